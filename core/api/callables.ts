@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+
+import { ANALYSIS_CALLABLES } from './analysis';
+import { DASHBOARD_CALLABLES } from './dashboards';
+import { DATASET_CALLABLES } from './datasets';
+import { QUERY_CALLABLES } from './queries';
+import { SIGN_IN_CALLABLES } from './sign-in';
+import { WORKSPACE_CALLABLES } from './workspaces';
+
+/** Every callable function by name. App and server both take their types from this table. */
+export const CALLABLES = {
+  ...ANALYSIS_CALLABLES,
+  ...DASHBOARD_CALLABLES,
+  ...DATASET_CALLABLES,
+  ...QUERY_CALLABLES,
+  ...SIGN_IN_CALLABLES,
+  ...WORKSPACE_CALLABLES,
+};
+
+export type CallableName = keyof typeof CALLABLES;
+export type CallableInput<Name extends CallableName> = z.input<(typeof CALLABLES)[Name]['input']>;
+export type ParsedInput<Name extends CallableName> = z.output<(typeof CALLABLES)[Name]['input']>;
+export type CallableOutput<Name extends CallableName> = z.output<(typeof CALLABLES)[Name]['output']>;

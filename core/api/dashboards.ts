@@ -1,0 +1,3 @@
+import type { ContractTable } from './contract';
+
+export const DASHBOARD_CALLABLES = {} satisfies ContractTable;

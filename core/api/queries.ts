@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { grainSchema } from '../calendar';
+import type { SerializedError } from '../errors/domain-error';
+import { fieldNameSchema } from '../fields';
+import { filterListSchema } from '../filters';
+import { idSchema } from '../primitives';
+import type { ProfileResult, RowsResult, WidgetResult } from '../results';
+import { rowSortSchema, widgetDefinitionSchema } from '../widgets';
+import type { ContractTable } from './contract';
+
+/** Exactly one of `widgetId` and `widget` is given. An unsaved `widget` is for analysts and admins. */
+export const widgetTargetSchema = z.object({
+  widgetId: idSchema.optional(),
+  widget: widgetDefinitionSchema.optional(),
+  filters: filterListSchema.nullish().transform((filters) => filters ?? []),
+});
+
+const pagingShape = {
+  /** Table rows: 0 is the first 50. Periods: 0 is the latest, 1 the ones before them. */
+  pageIndex: z.int().min(0).default(0),
+  rowSort: rowSortSchema.optional(),
+};
+
+/** What a widget shows. */
+const widgetRequestSchema = widgetTargetSchema.extend({
+  ...pagingShape,
+  kind: z.literal('widget'),
+  grain: grainSchema.nullish(),
+  /** Answers as a bar widget of the same measure over this field, without split or transform. */
+  breakdownBy: fieldNameSchema.optional(),
+});
+
+/** The rows behind a widget's numbers, with every field. Analysts and admins only. */
+const rowsRequestSchema = widgetTargetSchema.extend({ ...pagingShape, kind: z.literal('rows') });
+
+/** A summary of each field of a dataset. Analysts and admins only. */
+const profileRequestSchema = z.object({ kind: z.literal('profile'), datasetId: idSchema });
+
+/** The server reads a request without `kind` as `widget`. */
+export const queryRequestSchema = z.discriminatedUnion('kind', [
+  widgetRequestSchema,
+  rowsRequestSchema,
+  profileRequestSchema,
+]);
+
+export interface QueryResults {
+  widget: WidgetResult;
+  rows: RowsResult;
+  profile: ProfileResult;
+}
+
+export type QueryKind = keyof QueryResults;
+export type QueryRequest<Kind extends QueryKind = QueryKind> = z.input<typeof queryRequestSchema> & {
+  kind: Kind;
+};
+export type QueryOutcome = QueryResults[QueryKind] | { error: SerializedError };
+
+export const QUERY_CALLABLES = {
+  /** One request, or `{requests}`. The requests of a batch are validated, and fail, one by one. */
+  aggregate: {
+    input: z.looseObject({}),
+    output: z.custom<QueryResults[QueryKind] | { results: QueryOutcome[] }>(),
+  },
+} satisfies ContractTable;

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+export const ROLES = ['viewer', 'analyst', 'admin'] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+/** firestore.rules states the same table for direct reads and writes. */
+const ROLES_BY_PERMISSION = {
+  /** Open the portal, filter and bookmark. */
+  view: ['viewer', 'analyst', 'admin'],
+  /** Read datasets and rows; create dashboards and datasets. */
+  build: ['analyst', 'admin'],
+  /** Manage members, invites and the workspace; change anyone's dashboards and datasets. */
+  administer: ['admin'],
+} satisfies Record<string, Role[]>;
+export type Permission = keyof typeof ROLES_BY_PERMISSION;
+
+interface Actor {
+  userId: string;
+  role: Role;
+}
+
+export function hasPermission(role: Role, permission: Permission): boolean {
+  const roles: Role[] = ROLES_BY_PERMISSION[permission];
+  return roles.includes(role);
+}
+
+/** Whether `actor` may change a dashboard or dataset of their workspace. */
+export function canModify(actor: Actor, { ownerId }: { ownerId: string }): boolean {
+  return hasPermission(actor.role, actor.userId === ownerId ? 'build' : 'administer');
+}
+
+export function canReadDashboard(actor: Actor, dashboard: { ownerId: string; state: string }): boolean {
+  return dashboard.state === 'published' || canModify(actor, dashboard);
+}

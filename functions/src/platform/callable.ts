@@ -1,0 +1,46 @@
+import { type CallableName, type CallableOutput, CALLABLES, type ParsedInput } from '@core/api/callables';
+import { DomainError } from '@core/errors/domain-error';
+import { parseInput } from '@core/parse-input';
+import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
+
+export interface Caller {
+  userId: string;
+}
+
+function requireCaller({ auth }: CallableRequest<unknown>): Caller {
+  if (!auth) throw new DomainError('signInRequired');
+  // Anyone can register an unverified address with a password, so a session alone proves nothing.
+  if (auth.token.email_verified !== true) throw new DomainError('emailNotVerified');
+  return { userId: auth.uid };
+}
+
+export function parseCallableInput<Name extends CallableName>(name: Name, data: unknown): ParsedInput<Name> {
+  return parseInput(CALLABLES[name].input, data) as ParsedInput<Name>;
+}
+
+/** A callable that needs no session. It reports a `DomainError` with its code, reason and parameters. */
+export function definePublicCallable<Output>(
+  handler: (request: CallableRequest<unknown>) => Promise<Output>,
+  options: CallableOptions = {},
+) {
+  return onCall<unknown, Promise<Output>>(options, async (request) => {
+    try {
+      return await handler(request);
+    } catch (error) {
+      if (!(error instanceof DomainError)) throw error;
+      throw new HttpsError(error.code, error.message, { reason: error.reason, parameters: error.parameters });
+    }
+  });
+}
+
+/** A callable for users with a verified e-mail address, validated against its contract in `core/api`. */
+export function defineCallable<Name extends CallableName>(
+  name: Name,
+  handler: (input: ParsedInput<Name>, caller: Caller) => Promise<CallableOutput<Name>>,
+  options: CallableOptions = {},
+) {
+  return definePublicCallable((request) => {
+    const caller = requireCaller(request);
+    return handler(parseCallableInput(name, request.data), caller);
+  }, options);
+}

@@ -1,0 +1,35 @@
+import { DomainError } from '@core/errors/domain-error';
+import { timestampSchema } from '@core/primitives';
+import { Timestamp } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { computeDigest } from './digest';
+import { getDatabase, parseDocument } from './firebase';
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowMinutes: number;
+}
+
+const MS_PER_MINUTE = 60_000;
+const windowSchema = z.object({ count: z.int(), expiresAt: timestampSchema });
+
+/** Counts one use by `subject` in a fixed window, or throws `rateLimited`. The subject is stored hashed. */
+export async function consumeRateLimit(limit: RateLimit, subject: string): Promise<void> {
+  const database = getDatabase();
+  const windowRef = database.collection('rateLimits').doc(`${limit.name}_${computeDigest(subject)}`);
+  await database.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(windowRef);
+    const nowMs = Date.now();
+    const stored = snapshot.exists ? parseDocument(windowSchema, snapshot) : null;
+    const { count, expiresAt } =
+      stored && stored.expiresAt > nowMs
+        ? stored
+        : { count: 0, expiresAt: nowMs + limit.windowMinutes * MS_PER_MINUTE };
+    if (count >= limit.maxCount) {
+      throw new DomainError('rateLimited', { minutes: Math.ceil((expiresAt - nowMs) / MS_PER_MINUTE) });
+    }
+    transaction.set(windowRef, { count: count + 1, expiresAt: Timestamp.fromMillis(expiresAt) });
+  });
+}
