@@ -11,7 +11,7 @@ export const inviteSchema = z.object({
   code: z.string(),
   workspaceId: idSchema,
   role: roleSchema,
-  createdAt: timestampSchema,
+  createdAt: timestampSchema.default(0),
   expiresAt: timestampSchema,
   usedCount: z.int(),
 });
@@ -20,4 +20,9 @@ export type Invite = z.infer<typeof inviteSchema>;
 /** Accepts a code as it is typed or pasted: any letter case, with spaces or dashes. */
 export function normalizeInviteCode(text: string): string {
   return text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+}
+
+/** An admin invite works once; the others work until they expire. */
+export function isInviteOpen(invite: Invite, nowMs: number): boolean {
+  return invite.expiresAt > nowMs && !(invite.role === 'admin' && invite.usedCount > 0);
 }

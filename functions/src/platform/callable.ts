@@ -5,13 +5,15 @@ import { type CallableOptions, type CallableRequest, HttpsError, onCall } from '
 
 export interface Caller {
   userId: string;
+  email: string;
 }
 
 function requireCaller({ auth }: CallableRequest<unknown>): Caller {
   if (!auth) throw new DomainError('signInRequired');
   // Anyone can register an unverified address with a password, so a session alone proves nothing.
-  if (auth.token.email_verified !== true) throw new DomainError('emailNotVerified');
-  return { userId: auth.uid };
+  const { email, email_verified: isVerified } = auth.token;
+  if (!email || isVerified !== true) throw new DomainError('emailNotVerified');
+  return { userId: auth.uid, email };
 }
 
 export function parseCallableInput<Name extends CallableName>(name: Name, data: unknown): ParsedInput<Name> {

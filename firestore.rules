@@ -1,0 +1,222 @@
+rules_version = '2';
+
+// Anything not matched below is closed to every client. The server bypasses these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // Anyone can register an unverified address, so a session alone proves nothing.
+    function isVerified() {
+      return request.auth != null && request.auth.token.get('email_verified', false) == true;
+    }
+
+    function getMemberPath(workspaceId) {
+      return /databases/$(database)/documents/members/$(workspaceId + '_' + request.auth.uid);
+    }
+
+    function getDashboardPath(dashboardId) {
+      return /databases/$(database)/documents/dashboards/$(dashboardId);
+    }
+
+    function hasRole(workspaceId, roles) {
+      return isVerified()
+        && exists(getMemberPath(workspaceId))
+        && get(getMemberPath(workspaceId)).data.role in roles;
+    }
+
+    function canView(workspaceId) {
+      return hasRole(workspaceId, ['viewer', 'analyst', 'admin']);
+    }
+
+    function canBuild(workspaceId) {
+      return hasRole(workspaceId, ['analyst', 'admin']);
+    }
+
+    function canAdminister(workspaceId) {
+      return hasRole(workspaceId, ['admin']);
+    }
+
+    function ownsDashboard(dashboard) {
+      return canBuild(dashboard.workspaceId) && dashboard.ownerId == request.auth.uid;
+    }
+
+    function canReadDashboard(dashboard) {
+      return canAdminister(dashboard.workspaceId)
+        || (canView(dashboard.workspaceId) && dashboard.state == 'published')
+        || ownsDashboard(dashboard);
+    }
+
+    function isOwnedByMember(data) {
+      return canView(data.workspaceId) && data.userId == request.auth.uid;
+    }
+
+    // A transaction reads a document before it creates it.
+    function isMissing() {
+      return isVerified() && resource == null;
+    }
+
+    // Numbered ids cap a count without a counter document.
+    function isSlotId(id, prefix, slotPattern) {
+      return id.size() > prefix.size()
+        && id[0:prefix.size()] == prefix
+        && id[prefix.size():id.size()].matches(slotPattern);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isOptionalText(value, maxLength) {
+      return value == null || isText(value, 0, maxLength);
+    }
+
+    function isList(value, maxLength) {
+      return value is list && value.size() <= maxLength;
+    }
+
+    function getChangedKeys() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    match /workspaces/{workspaceId} {
+      allow get: if canView(workspaceId);
+    }
+
+    match /members/{memberId} {
+      allow read: if (isVerified() && resource.data.userId == request.auth.uid)
+        || canAdminister(resource.data.workspaceId);
+    }
+
+    match /invites/{code} {
+      allow read: if canAdminister(resource.data.workspaceId);
+    }
+
+    match /datasets/{datasetId} {
+      function canReadDataset() {
+        return isVerified() && canBuild(get(/databases/$(database)/documents/datasets/$(datasetId)).data.workspaceId);
+      }
+
+      allow read: if canBuild(resource.data.workspaceId);
+
+      match /rows/{rowId} {
+        allow get: if canReadDataset();
+        allow list: if canReadDataset() && request.query.limit <= 50;
+      }
+    }
+
+    match /datasetVersions/{datasetId} {
+      allow read: if canView(resource.data.workspaceId);
+    }
+
+    match /dashboards/{dashboardId} {
+      function isValidDashboard(data) {
+        return data.keys().hasOnly([
+            'workspaceId', 'title', 'ownerId', 'state', 'widgetIds', 'datasetIds', 'leadWidget',
+            'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt', 'archivedAt'
+          ])
+          && isText(data.title, 1, 80)
+          && data.state in ['draft', 'published', 'archived']
+          && isList(data.widgetIds, 20)
+          && isList(data.get('datasetIds', []), 20)
+          && (data.get('leadWidget', null) == null || data.leadWidget is map)
+          && isOptionalText(data.get('thumbnailUrl', null), 500)
+          && data.get('viewerFields', {}) is map
+          && data.get('revision', 0) is int
+          && data.updatedAt == request.time
+          // The purge counts from archivedAt, so a client cannot choose it.
+          && data.get('archivedAt', null) == (data.state == 'archived' ? request.time : null);
+      }
+
+      allow get: if isMissing();
+      allow read: if canReadDashboard(resource.data);
+      allow create: if ownsDashboard(request.resource.data)
+        && dashboardId.matches('[A-Za-z0-9-]{1,64}')
+        && isValidDashboard(request.resource.data);
+      allow update: if ownsDashboard(resource.data)
+        && !getChangedKeys().hasAny(['workspaceId', 'ownerId'])
+        && request.resource.data.revision == resource.data.get('revision', 0) + 1
+        && isValidDashboard(request.resource.data);
+
+      match /images/{partId} {
+        function isValidImagePart(data) {
+          return data.keys().hasOnly(['imageId', 'partIndex', 'partCount', 'bytes'])
+            && isText(data.imageId, 1, 64)
+            && isSlotId(partId, data.imageId + '_', '[0-9]')
+            && data.partIndex is int
+            && data.partCount is int
+            && data.bytes is bytes;
+        }
+
+        allow read: if isVerified() && canReadDashboard(get(getDashboardPath(dashboardId)).data);
+        allow create, update: if isVerified()
+          && ownsDashboard(getAfter(getDashboardPath(dashboardId)).data)
+          && isValidImagePart(request.resource.data);
+        allow delete: if isVerified() && ownsDashboard(get(getDashboardPath(dashboardId)).data);
+      }
+    }
+
+    // The server checks that a widget's dataset is in the same workspace: a batch allows too few look-ups.
+    match /widgets/{widgetId} {
+      function isWritableWidget(data) {
+        return isVerified()
+          && ownsDashboard(getAfter(getDashboardPath(data.dashboardId)).data)
+          && isSlotId(widgetId, data.dashboardId + '_', '1?[0-9]')
+          && data.keys().hasOnly([
+            'dashboardId', 'key', 'order', 'type', 'title', 'datasetId', 'dimension', 'measure',
+            'aggregation', 'localFilters', 'imageUrl', 'options'
+          ])
+          && data.type in ['line', 'bar', 'kpi', 'table', 'image']
+          && data.order is int
+          && isOptionalText(data.get('title', null), 80)
+          && isList(data.get('localFilters', []), 50)
+          && data.get('options', {}) is map;
+      }
+
+      allow read: if isVerified() && canReadDashboard(get(getDashboardPath(resource.data.dashboardId)).data);
+      allow create: if isWritableWidget(request.resource.data);
+      allow update: if isWritableWidget(request.resource.data) && !getChangedKeys().hasAny(['dashboardId']);
+      allow delete: if isVerified() && ownsDashboard(get(getDashboardPath(resource.data.dashboardId)).data);
+    }
+
+    match /bookmarks/{bookmarkId} {
+      function isValidBookmark(data) {
+        return data.keys().hasOnly([
+            'workspaceId', 'dashboardId', 'userId', 'key', 'name', 'filters', 'grains', 'createdAt'
+          ])
+          && isSlotId(bookmarkId, data.dashboardId + '_' + request.auth.uid + '_', '[1-4]?[0-9]')
+          && isText(data.key, 1, 64)
+          && isText(data.name, 1, 40)
+          && isList(data.filters, 50)
+          && data.get('grains', {}) is map
+          && data.createdAt is timestamp;
+      }
+
+      function isOnReadableDashboard(data) {
+        let dashboard = get(getDashboardPath(data.dashboardId)).data;
+        return dashboard.workspaceId == data.workspaceId && canReadDashboard(dashboard);
+      }
+
+      allow get: if isMissing() && request.auth.uid in bookmarkId.split('_');
+      allow read, delete: if isOwnedByMember(resource.data);
+      allow create: if isOwnedByMember(request.resource.data)
+        && isValidBookmark(request.resource.data)
+        && isOnReadableDashboard(request.resource.data);
+      // Only the name may change, so a second device cannot overwrite a taken slot.
+      allow update: if isOwnedByMember(resource.data)
+        && getChangedKeys().hasOnly(['name'])
+        && isValidBookmark(request.resource.data);
+    }
+
+    match /globalFilters/{memberId} {
+      // Authorised by id, because the document does not exist until the first filter is set.
+      function isOwnGlobalFilter() {
+        let memberPath = /databases/$(database)/documents/members/$(memberId);
+        return isVerified() && exists(memberPath) && get(memberPath).data.userId == request.auth.uid;
+      }
+
+      allow get, delete: if isOwnGlobalFilter();
+      allow create, update: if isOwnedByMember(request.resource.data)
+        && memberId == request.resource.data.workspaceId + '_' + request.auth.uid
+        && request.resource.data.keys().hasOnly(['workspaceId', 'userId', 'filters'])
+        && isList(request.resource.data.filters, 50);
+    }
+  }
+}

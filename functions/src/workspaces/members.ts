@@ -1,0 +1,79 @@
+import type { ParsedInput } from '@core/api/callables';
+import { DomainError } from '@core/errors/domain-error';
+import { workspaceSchema } from '@core/workspaces';
+import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+
+import type { Caller } from '../platform/callable';
+import { deleteDocuments } from '../platform/delete-documents';
+import { getDatabase, parseDocument } from '../platform/firebase';
+import { getMemberRef, getWorkspaceRef, requireMember } from '../platform/membership';
+import { INVITE_VALIDITY_MS } from './invites';
+import {
+  getRemovalRef,
+  queryByUser,
+  queryByWorkspace,
+  type StoredMember,
+  storedMemberSchema,
+} from './member-documents';
+
+async function readMember(
+  transaction: Transaction,
+  workspaceId: string,
+  userId: string,
+): Promise<StoredMember> {
+  const snapshot = await transaction.get(getMemberRef(workspaceId, userId));
+  if (!snapshot.exists) throw new DomainError('memberNotFound');
+  return parseDocument(storedMemberSchema, snapshot);
+}
+
+/** Reading the admins in the transaction serialises two admins who demote each other at once. */
+export async function requireSecondAdmin(transaction: Transaction, workspaceId: string): Promise<void> {
+  const admins = await transaction.get(queryByWorkspace('members', workspaceId).where('role', '==', 'admin'));
+  if (admins.size > 1) return;
+  const workspace = parseDocument(workspaceSchema, await transaction.get(getWorkspaceRef(workspaceId)));
+  throw new DomainError('lastAdmin', { workspace: workspace.name });
+}
+
+/** A former admin has seen every open invite, so all of them are revoked. */
+async function endAdminRole(transaction: Transaction, workspaceId: string): Promise<void> {
+  await requireSecondAdmin(transaction, workspaceId);
+  const invites = await transaction.get(queryByWorkspace('invites', workspaceId));
+  for (const invite of invites.docs) transaction.delete(invite.ref);
+}
+
+export async function setMemberRole(
+  { workspaceId, userId, role }: ParsedInput<'setMemberRole'>,
+  caller: Caller,
+) {
+  await getDatabase().runTransaction(async (transaction) => {
+    await requireMember(workspaceId, caller.userId, 'administer', transaction);
+    const member = await readMember(transaction, workspaceId, userId);
+    if (member.role === 'admin' && role !== 'admin') await endAdminRole(transaction, workspaceId);
+    transaction.update(getMemberRef(workspaceId, userId), { role });
+  });
+}
+
+/** The member's dashboards and datasets stay for the admins; bookmarks and the global filter go. */
+export async function removeMember({ workspaceId, userId }: ParsedInput<'removeMember'>, caller: Caller) {
+  const database = getDatabase();
+  const memberRef = getMemberRef(workspaceId, userId);
+  await database.runTransaction(async (transaction) => {
+    await requireMember(
+      workspaceId,
+      caller.userId,
+      userId === caller.userId ? 'view' : 'administer',
+      transaction,
+    );
+    const member = await readMember(transaction, workspaceId, userId);
+    if (member.role === 'admin') await endAdminRole(transaction, workspaceId);
+    transaction.delete(memberRef);
+    transaction.delete(database.collection('globalFilters').doc(memberRef.id));
+    const nowMs = Date.now();
+    transaction.set(getRemovalRef(member.removalId), {
+      removedAt: Timestamp.fromMillis(nowMs),
+      // By then every invite that predates the removal has expired.
+      expiresAt: Timestamp.fromMillis(nowMs + INVITE_VALIDITY_MS),
+    });
+  });
+  await deleteDocuments(queryByUser('bookmarks', userId).where('workspaceId', '==', workspaceId));
+}

@@ -1,0 +1,50 @@
+import type { ParsedInput } from '@core/api/callables';
+import { DomainError } from '@core/errors/domain-error';
+import { workspaceSchema } from '@core/workspaces';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import type { Caller } from '../platform/callable';
+import { getDatabase, parseDocument } from '../platform/firebase';
+import { getMemberRef, getWorkspaceRef, requireMember } from '../platform/membership';
+import { consumeRateLimit, type RateLimit } from '../platform/rate-limit';
+import { buildMemberDocument, queryByWorkspace } from './member-documents';
+
+const CREATE_LIMIT: RateLimit = { name: 'createWorkspace', maxCount: 100, windowMinutes: 60 };
+
+export async function createWorkspace({ name, timeZone }: ParsedInput<'createWorkspace'>, caller: Caller) {
+  await consumeRateLimit(CREATE_LIMIT, caller.email);
+  const database = getDatabase();
+  const workspaceRef = database.collection('workspaces').doc();
+  const member = await buildMemberDocument(workspaceRef.id, caller, 'admin');
+  await database
+    .batch()
+    .create(workspaceRef, {
+      name,
+      timeZone,
+      weekStart: 'monday',
+      createdBy: caller.userId,
+      createdAt: FieldValue.serverTimestamp(),
+    })
+    .create(getMemberRef(workspaceRef.id, caller.userId), member)
+    .commit();
+  return { workspaceId: workspaceRef.id };
+}
+
+async function hasRows(transaction: Transaction, workspaceId: string): Promise<boolean> {
+  const datasets = await transaction.get(queryByWorkspace('datasets', workspaceId).select('rowCount'));
+  return datasets.docs.some((dataset) => dataset.get('rowCount') !== 0);
+}
+
+export async function updateWorkspace(input: ParsedInput<'updateWorkspace'>, caller: Caller) {
+  const { workspaceId } = input;
+  await getDatabase().runTransaction(async (transaction) => {
+    await requireMember(workspaceId, caller.userId, 'administer', transaction);
+    const workspace = parseDocument(workspaceSchema, await transaction.get(getWorkspaceRef(workspaceId)));
+    const { name = workspace.name, timeZone = workspace.timeZone, weekStart = workspace.weekStart } = input;
+    // Times were converted to days at load, so a new zone would mix two calendars in one dataset.
+    if (timeZone !== workspace.timeZone && (await hasRows(transaction, workspaceId))) {
+      throw new DomainError('timeZoneFixed');
+    }
+    transaction.update(getWorkspaceRef(workspaceId), { name, timeZone, weekStart });
+  });
+}
