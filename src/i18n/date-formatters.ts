@@ -1,0 +1,94 @@
+import type { TFunction } from 'i18next';
+
+import {
+  type DateRange,
+  getDateParts,
+  type Grain,
+  type IsoDate,
+  parseIsoDate,
+  toEpochDay,
+} from '@core/calendar';
+
+const MS_PER_MINUTE = 60_000;
+const MINUTES_PER_HOUR = 60;
+
+function getDeviceDay(epochMs: number): number {
+  const date = new Date(epochMs);
+  return toEpochDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
+}
+
+function getYear(isoDate: IsoDate): number {
+  return getDateParts(parseIsoDate(isoDate)).year;
+}
+
+export function createDateFormatters(locale: string, t: TFunction) {
+  /** A plain date is midnight UTC and is formatted in UTC, so the device's zone cannot shift it. */
+  function createPlainDateFormat(options: Intl.DateTimeFormatOptions): (isoDate: IsoDate) => string {
+    const dateFormat = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    return (isoDate) => dateFormat.format(Date.parse(isoDate));
+  }
+
+  const formatDate = createPlainDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const formatDayAndMonth = createPlainDateFormat({ day: 'numeric', month: 'short' });
+  const formatYear = (isoDate: IsoDate) => String(getYear(isoDate));
+
+  function formatQuarter(isoDate: IsoDate): string {
+    const { year, month } = getDateParts(parseIsoDate(isoDate));
+    return t('period.quarter', { quarter: Math.ceil(month / 3), year });
+  }
+
+  const periodFormats: Record<Grain, Record<'short' | 'long', (isoDate: IsoDate) => string>> = {
+    day: {
+      short: formatDayAndMonth,
+      long: createPlainDateFormat({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' }),
+    },
+    week: { short: formatDayAndMonth, long: (isoDate) => t('period.week', { date: formatDate(isoDate) }) },
+    month: {
+      short: createPlainDateFormat({ month: 'short', year: 'numeric' }),
+      long: createPlainDateFormat({ month: 'long', year: 'numeric' }),
+    },
+    quarter: { short: formatQuarter, long: formatQuarter },
+    year: { short: formatYear, long: formatYear },
+  };
+
+  const dayOptions = { day: 'numeric', month: 'short' } as const;
+  const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
+  const dayFormat = new Intl.DateTimeFormat(locale, dayOptions);
+  const dayAndYearFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
+  const timeFormat = new Intl.DateTimeFormat(locale, timeOptions);
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric', ...timeOptions });
+
+  return {
+    /** "5 Oct 2026" */
+    formatDate,
+
+    /** "5 Oct – 3 Nov 2026" */
+    formatDateRange: ({ from, to }: DateRange): string => {
+      if (from === to) return formatDate(from);
+      const start = getYear(from) === getYear(to) ? formatDayAndMonth(from) : formatDate(from);
+      return `${start} – ${formatDate(to)}`;
+    },
+
+    /** `periodStart` is the period's first day. Short: "30 Nov". Long: "Week of 30 Nov 2026". */
+    formatPeriod: (periodStart: IsoDate, grain: Grain, length: 'short' | 'long' = 'short') =>
+      periodFormats[grain][length](periodStart),
+
+    /** An instant in the device's zone: "14:05" today, otherwise "4 Jan 2027, 14:05". */
+    formatTime: (epochMs: number, nowMs = Date.now()): string => {
+      const isToday = getDeviceDay(epochMs) === getDeviceDay(nowMs);
+      return (isToday ? timeFormat : dateTimeFormat).format(epochMs);
+    },
+
+    /** A past instant: "just now", "2 min ago", "1 h ago", "yesterday", "4 Jan". */
+    formatRelativeTime: (epochMs: number, nowMs = Date.now()): string => {
+      const minutes = Math.floor((nowMs - epochMs) / MS_PER_MINUTE);
+      if (minutes < 1) return t('time.justNow');
+      if (minutes < MINUTES_PER_HOUR) return t('time.minutesAgo', { minutes });
+      const dayCount = getDeviceDay(nowMs) - getDeviceDay(epochMs);
+      if (dayCount === 0) return t('time.hoursAgo', { hours: Math.floor(minutes / MINUTES_PER_HOUR) });
+      if (dayCount === 1) return t('time.yesterday');
+      const isThisYear = new Date(epochMs).getFullYear() === new Date(nowMs).getFullYear();
+      return (isThisYear ? dayFormat : dayAndYearFormat).format(epochMs);
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { analysis } from './de/analysis';
+import { charts } from './de/charts';
+import { common } from './de/common';
+import { datasets } from './de/datasets';
+import { editor } from './de/editor';
+import { filters } from './de/filters';
+import { images } from './de/images';
+import { portal } from './de/portal';
+import { settings } from './de/settings';
+import { shell } from './de/shell';
+import { teams } from './de/teams';
+
+export const de = {
+  analysis,
+  charts,
+  common,
+  datasets,
+  editor,
+  filters,
+  images,
+  portal,
+  settings,
+  shell,
+  teams,
+};

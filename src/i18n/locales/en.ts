@@ -1,0 +1,25 @@
+import { analysis } from './en/analysis';
+import { charts } from './en/charts';
+import { common } from './en/common';
+import { datasets } from './en/datasets';
+import { editor } from './en/editor';
+import { filters } from './en/filters';
+import { images } from './en/images';
+import { portal } from './en/portal';
+import { settings } from './en/settings';
+import { shell } from './en/shell';
+import { teams } from './en/teams';
+
+export const en = {
+  analysis,
+  charts,
+  common,
+  datasets,
+  editor,
+  filters,
+  images,
+  portal,
+  settings,
+  shell,
+  teams,
+};

@@ -1,0 +1,25 @@
+import { analysis } from './es/analysis';
+import { charts } from './es/charts';
+import { common } from './es/common';
+import { datasets } from './es/datasets';
+import { editor } from './es/editor';
+import { filters } from './es/filters';
+import { images } from './es/images';
+import { portal } from './es/portal';
+import { settings } from './es/settings';
+import { shell } from './es/shell';
+import { teams } from './es/teams';
+
+export const es = {
+  analysis,
+  charts,
+  common,
+  datasets,
+  editor,
+  filters,
+  images,
+  portal,
+  settings,
+  shell,
+  teams,
+};

@@ -1,0 +1,36 @@
+import type { CellValue, FieldType } from '@core/fields';
+import type { Language } from '@core/languages';
+import { createNumberFormatters, NO_VALUE } from '@core/number-format';
+
+import { createDateFormatters } from './date-formatters';
+import { i18n } from './i18n';
+import { getLocaleTag, useLanguage } from './language-store';
+
+function createFormatters(language: Language) {
+  const locale = getLocaleTag(language);
+  const numberFormatters = createNumberFormatters(language, locale);
+  const dateFormatters = createDateFormatters(locale, i18n.getFixedT(language));
+
+  function formatCell(value: CellValue, type: FieldType): string {
+    if (value === null) return NO_VALUE;
+    if (typeof value === 'number') return numberFormatters.formatNumber(value);
+    return type === 'date' ? dateFormatters.formatDate(value) : value;
+  }
+
+  return { ...numberFormatters, ...dateFormatters, formatCell, locale };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+const formattersByLanguage = new Map<Language, Formatters>();
+
+/** Returns the same object for the same language, since Intl formatters are slow to construct. */
+export function getFormatters(language: Language): Formatters {
+  const formatters = formattersByLanguage.get(language) ?? createFormatters(language);
+  formattersByLanguage.set(language, formatters);
+  return formatters;
+}
+
+export function useFormatters(): Formatters {
+  return getFormatters(useLanguage());
+}
