@@ -7,13 +7,16 @@ import { widgetDefinitionSchema } from './widgets';
 
 export const dashboardTitleSchema = createNameSchema(MAX_TITLE_LENGTH);
 
+export const dashboardStateSchema = z.enum(['draft', 'published', 'archived']);
+export type DashboardState = z.infer<typeof dashboardStateSchema>;
+
 /** `dashboards/{id}` */
 export const dashboardSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
   title: dashboardTitleSchema,
   ownerId: z.string(),
-  state: z.enum(['draft', 'published', 'archived']),
+  state: dashboardStateSchema,
   /** In display order. */
   widgetIds: z.array(idSchema).max(MAX_WIDGETS_PER_DASHBOARD),
   datasetIds: z.array(idSchema).default([]),

@@ -1,3 +1,31 @@
+import { z } from 'zod';
+
+import { imagePartSchema } from '../dashboard-images';
+import { dashboardDraftSchema, draftWidgetSchema } from '../dashboard-writes';
+import { dashboardStateSchema } from '../dashboards';
+import { MAX_WIDGETS_PER_DASHBOARD } from '../limits';
+import { idSchema } from '../primitives';
 import type { ContractTable } from './contract';
 
-export const DASHBOARD_CALLABLES = {} satisfies ContractTable;
+export const DASHBOARD_CALLABLES = {
+  /** Without `dashboardId`, this creates a dashboard that the caller owns. */
+  saveDashboard: {
+    input: dashboardDraftSchema.extend({
+      workspaceId: idSchema,
+      dashboardId: idSchema.optional(),
+      /** The revision on which the edits are based. */
+      baseRevision: z.int().default(0),
+      /** A widget without `key` is new. */
+      widgets: z
+        .array(draftWidgetSchema.partial({ key: true }))
+        .max(MAX_WIDGETS_PER_DASHBOARD, `A dashboard has at most ${MAX_WIDGETS_PER_DASHBOARD} widgets`),
+      state: dashboardStateSchema.exclude(['archived']).optional(),
+    }),
+    output: z.object({ dashboardId: idSchema, widgetIds: z.array(idSchema), revision: z.int() }),
+  },
+  setDashboardState: {
+    input: z.object({ dashboardId: idSchema, state: dashboardStateSchema }),
+    output: z.void(),
+  },
+  saveImagePart: { input: z.object({ dashboardId: idSchema, part: imagePartSchema }), output: z.void() },
+} satisfies ContractTable;

@@ -1,3 +1,40 @@
 import type { ErrorTable } from './error-table';
 
-export const DASHBOARD_ERRORS = {} satisfies ErrorTable;
+export const DASHBOARD_ERRORS = {
+  dashboardDeleted: {
+    code: 'not-found',
+    en: 'This dashboard has been deleted',
+    de: 'Dieses Dashboard wurde gelöscht',
+    es: 'Este panel se ha eliminado',
+  },
+  dashboardConflict: {
+    code: 'aborted',
+    en: 'Someone else saved this dashboard while you were editing',
+    de: 'Jemand anderes hat dieses Dashboard gespeichert, während Sie es bearbeitet haben',
+    es: 'Otra persona guardó este panel mientras lo editabas',
+  },
+  tooManyWidgets: {
+    code: 'invalid-argument',
+    en: 'A dashboard holds at most {{limit}} widgets',
+    de: 'Ein Dashboard enthält höchstens {{limit}} Widgets',
+    es: 'Un panel admite como máximo {{limit}} widgets',
+  },
+  imageTooLarge: {
+    code: 'invalid-argument',
+    en: 'This picture is too large. Crop it or choose another.',
+    de: 'Dieses Bild ist zu groß. Schneiden Sie es zu oder wählen Sie ein anderes.',
+    es: 'Esta imagen es demasiado grande. Recórtala o elige otra.',
+  },
+  imageUnreadable: {
+    code: 'invalid-argument',
+    en: 'This picture could not be read. Choose another.',
+    de: 'Dieses Bild konnte nicht gelesen werden. Wählen Sie ein anderes.',
+    es: 'No se pudo leer esta imagen. Elige otra.',
+  },
+  imageNotFound: {
+    code: 'not-found',
+    en: 'This image is no longer available',
+    de: 'Dieses Bild ist nicht mehr verfügbar',
+    es: 'Esta imagen ya no está disponible',
+  },
+} satisfies ErrorTable;

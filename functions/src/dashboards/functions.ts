@@ -1,1 +1,16 @@
-export const dashboardFunctions = {};
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+
+import { defineCallable } from '../platform/callable';
+import { purgeExpiredDashboards } from './purge-dashboards';
+import { saveDashboard } from './save-dashboard';
+import { saveImagePart } from './save-image-part';
+import { setDashboardState } from './set-dashboard-state';
+
+export const dashboardFunctions = {
+  saveDashboard: defineCallable('saveDashboard', saveDashboard),
+  setDashboardState: defineCallable('setDashboardState', setDashboardState),
+  saveImagePart: defineCallable('saveImagePart', saveImagePart),
+  purgeDashboards: onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 540 }, () =>
+    purgeExpiredDashboards(Date.now()),
+  ),
+};

@@ -1,0 +1,21 @@
+import type { ParsedInput } from '@core/api/callables';
+import { planStateChange } from '@core/dashboard-writes';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { Caller } from '../platform/callable';
+import { getDatabase } from '../platform/firebase';
+import { getDashboardCollection, requireModifiableDashboard } from './dashboard-access';
+
+export function setDashboardState(
+  { dashboardId, state }: ParsedInput<'setDashboardState'>,
+  caller: Caller,
+): Promise<void> {
+  return getDatabase().runTransaction(async (transaction) => {
+    const dashboard = await requireModifiableDashboard(transaction, dashboardId, caller);
+    if (dashboard.state === state) return;
+    transaction.update(
+      getDashboardCollection().doc(dashboardId),
+      planStateChange({ dashboard, state, nowMs: Date.now() }, FieldValue.serverTimestamp()),
+    );
+  });
+}
