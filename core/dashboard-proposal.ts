@@ -2,6 +2,8 @@ import { rankFields } from './field-ranking';
 import { createChart, type DatasetProfile } from './widget-defaults';
 import type { WidgetDefinition } from './widgets';
 
+/** With fewer categories than this, a histogram of the main measure is added. */
+const MIN_BREAKDOWN_COUNT = 2;
 const MAX_BREAKDOWN_COUNT = 3;
 const MAX_MEASURE_KPI_COUNT = 3;
 /** A histogram of fewer distinct values shows nothing that the KPI does not. */
@@ -31,7 +33,7 @@ export function proposeWidgets({ datasetId, fields }: DatasetProfile): WidgetDef
   if (
     measure &&
     measure.distinctCount >= MIN_HISTOGRAM_VALUE_COUNT &&
-    breakdowns.length < MAX_BREAKDOWN_COUNT
+    breakdowns.length < MIN_BREAKDOWN_COUNT
   ) {
     breakdowns.push(createChart('bar', datasetId, { dimension: measure }));
   }
