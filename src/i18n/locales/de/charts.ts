@@ -1,1 +1,31 @@
-export const charts = {};
+export const charts = {
+  types: {
+    line: { name: 'Linie', description: 'Wie sich eine Zahl entwickelt' },
+    bar: { name: 'Balken', description: 'Gruppen im Vergleich' },
+    kpi: { name: 'Kennzahl', description: 'Eine Zahl und ihre Veränderung' },
+    table: { name: 'Tabelle', description: 'Zeilen mit Spalten Ihrer Wahl' },
+    image: { name: 'Bild', description: 'Ein Foto, eine Karte oder ein Schaubild' },
+  },
+  aggregations: {
+    sum: 'Summe',
+    count: 'Anzahl',
+    avg: 'Mittelwert',
+    min: 'Min.',
+    max: 'Max.',
+    distinct: 'Verschiedene Werte',
+    median: 'Median',
+    ratio: 'Verhältnis',
+  },
+  measures: {
+    rows: 'Zeilen',
+    sum: '{{measure}}',
+    count: 'Anzahl {{measure}}',
+    avg: 'Mittelwert {{measure}}',
+    min: 'Minimum {{measure}}',
+    max: 'Maximum {{measure}}',
+    distinct: 'Verschiedene Werte in {{measure}}',
+    median: 'Median {{measure}}',
+    ratio: '{{measure}} ÷ {{denominator}}',
+  },
+  measureByDimension: '{{measure}} nach {{dimension}}',
+};

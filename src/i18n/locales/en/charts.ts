@@ -1,1 +1,31 @@
-export const charts = {};
+export const charts = {
+  types: {
+    line: { name: 'Line', description: 'How a number moves over time' },
+    bar: { name: 'Bar', description: 'How groups compare' },
+    kpi: { name: 'KPI', description: 'One number and its change' },
+    table: { name: 'Table', description: 'Rows with the columns you choose' },
+    image: { name: 'Image', description: 'A photo, map or diagram' },
+  },
+  aggregations: {
+    sum: 'Sum',
+    count: 'Count',
+    avg: 'Average',
+    min: 'Min',
+    max: 'Max',
+    distinct: 'Distinct count',
+    median: 'Median',
+    ratio: 'Ratio',
+  },
+  measures: {
+    rows: 'Rows',
+    sum: '{{measure}}',
+    count: 'Count of {{measure}}',
+    avg: 'Average {{measure}}',
+    min: 'Lowest {{measure}}',
+    max: 'Highest {{measure}}',
+    distinct: 'Distinct {{measure}}',
+    median: 'Median {{measure}}',
+    ratio: '{{measure}} ÷ {{denominator}}',
+  },
+  measureByDimension: '{{measure}} by {{dimension}}',
+};

@@ -1,1 +1,31 @@
-export const charts = {};
+export const charts = {
+  types: {
+    line: { name: 'Línea', description: 'Cómo evoluciona una cifra' },
+    bar: { name: 'Barras', description: 'Cómo se comparan los grupos' },
+    kpi: { name: 'KPI', description: 'Una cifra y su variación' },
+    table: { name: 'Tabla', description: 'Filas con las columnas que elijas' },
+    image: { name: 'Imagen', description: 'Una foto, un mapa o un esquema' },
+  },
+  aggregations: {
+    sum: 'Suma',
+    count: 'Recuento',
+    avg: 'Media',
+    min: 'Mín.',
+    max: 'Máx.',
+    distinct: 'Valores distintos',
+    median: 'Mediana',
+    ratio: 'Cociente',
+  },
+  measures: {
+    rows: 'Filas',
+    sum: '{{measure}}',
+    count: 'Recuento de {{measure}}',
+    avg: 'Media de {{measure}}',
+    min: 'Mínimo de {{measure}}',
+    max: 'Máximo de {{measure}}',
+    distinct: 'Valores distintos de {{measure}}',
+    median: 'Mediana de {{measure}}',
+    ratio: '{{measure}} ÷ {{denominator}}',
+  },
+  measureByDimension: '{{measure}} por {{dimension}}',
+};

@@ -1,0 +1,57 @@
+import type { Icon } from '@tabler/icons-react-native';
+import IconChartBar from '@tabler/icons-react-native/IconChartBar';
+import IconChartLine from '@tabler/icons-react-native/IconChartLine';
+import IconGauge from '@tabler/icons-react-native/IconGauge';
+import IconPhoto from '@tabler/icons-react-native/IconPhoto';
+import IconTable from '@tabler/icons-react-native/IconTable';
+
+import type { FieldType } from '@core/fields';
+import type { WidgetOptions, WidgetType } from '@core/widgets';
+
+import type { AccentName } from '@/theme/themes';
+
+interface WidgetKind {
+  icon: Icon;
+  accent: AccentName;
+  /** The field types that it can group by, best first. Empty when it takes no dimension. */
+  dimensionTypes: readonly FieldType[];
+  hasMeasure: boolean;
+  /** The options that have an effect on it. */
+  optionKeys: readonly (keyof WidgetOptions)[];
+}
+
+const MEASURE_OPTION_KEYS = ['format', 'denominator', 'comparison', 'dateField', 'goodDirection'] as const;
+const GROUPING_OPTION_KEYS = ['grain', 'isBinned', 'transform', 'splitBy'] as const;
+
+/** Names and descriptions are under `types` in the `charts` namespace. */
+export const WIDGET_CATALOG: Record<WidgetType, WidgetKind> = {
+  line: {
+    icon: IconChartLine,
+    accent: 'blue',
+    dimensionTypes: ['date', 'number', 'text'],
+    hasMeasure: true,
+    optionKeys: [...MEASURE_OPTION_KEYS, ...GROUPING_OPTION_KEYS],
+  },
+  bar: {
+    icon: IconChartBar,
+    accent: 'violet',
+    dimensionTypes: ['text', 'date', 'number'],
+    hasMeasure: true,
+    optionKeys: [...MEASURE_OPTION_KEYS, ...GROUPING_OPTION_KEYS, 'seriesLayout', 'sort', 'topCount'],
+  },
+  kpi: {
+    icon: IconGauge,
+    accent: 'emerald',
+    dimensionTypes: [],
+    hasMeasure: true,
+    optionKeys: [...MEASURE_OPTION_KEYS, 'target'],
+  },
+  table: {
+    icon: IconTable,
+    accent: 'sky',
+    dimensionTypes: [],
+    hasMeasure: false,
+    optionKeys: ['columns', 'rowSort'],
+  },
+  image: { icon: IconPhoto, accent: 'amber', dimensionTypes: [], hasMeasure: false, optionKeys: ['caption'] },
+};
