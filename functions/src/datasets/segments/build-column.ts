@@ -1,0 +1,66 @@
+import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from '../../engine/table';
+import type { ParsedColumn } from '../files/parsed-rows';
+
+/** 10^22 is the largest power of ten that a double holds exactly. */
+const MAX_EXACT_DECIMAL_PLACES = 22;
+
+/** The narrowest array that can index a dictionary of `dictionarySize` entries. */
+export function allocateCodes(dictionarySize: number, rowCount: number): Codes {
+  if (dictionarySize <= 2 ** 8) return new Uint8Array(rowCount);
+  return dictionarySize <= 2 ** 16 ? new Uint16Array(rowCount) : new Uint32Array(rowCount);
+}
+
+/** Values that `initialEntries` lacks are added to the dictionary in order of first occurrence. */
+function encodeDictionary<Value>(values: readonly Value[], initialEntries: readonly Value[]) {
+  const codeByValue = new Map(initialEntries.map((value, code) => [value, code]));
+  const wideCodes = new Uint32Array(values.length);
+  values.forEach((value, rowIndex) => {
+    let code = codeByValue.get(value);
+    if (code === undefined) {
+      code = codeByValue.size;
+      codeByValue.set(value, code);
+    }
+    wideCodes[rowIndex] = code;
+  });
+  const codes = allocateCodes(codeByValue.size, values.length);
+  codes.set(wideCodes);
+  return { codes, entries: [...codeByValue.keys()] };
+}
+
+export function buildTextColumn(values: readonly string[]): TextColumn {
+  const { codes, entries } = encodeDictionary(values, ['']);
+  // UTF-8 stores every unpaired surrogate as U+FFFD, which would leave equal labels under different codes.
+  if (!entries.every((label) => label.isWellFormed())) {
+    return buildTextColumn(values.map((value) => value.toWellFormed()));
+  }
+  return { type: 'text', codes, labels: entries };
+}
+
+export function buildDateColumn(values: readonly number[]): DateColumn {
+  const days = [...new Set(values)].filter((day) => !Number.isNaN(day)).sort((left, right) => left - right);
+  const { codes } = encodeDictionary(values, [NaN, ...days]);
+  return { type: 'date', codes, days: Int32Array.from([0, ...days]) };
+}
+
+function countDecimalPlaces(value: number): number {
+  const [mantissa = '', exponent] = value.toExponential().split('e');
+  const [, fraction = ''] = mantissa.split('.');
+  return fraction.length - Number(exponent);
+}
+
+function buildNumberColumn(values: readonly number[]): NumberColumn {
+  let decimalPlaces = 0;
+  let scale = 1;
+  for (const value of values) {
+    // Formatting is slow, so it is skipped for a value that the places found so far already express.
+    if (Number.isNaN(value) || Math.round(value * scale) / scale === value) continue;
+    decimalPlaces = Math.max(decimalPlaces, countDecimalPlaces(value));
+    scale = 10 ** Math.min(decimalPlaces, MAX_EXACT_DECIMAL_PLACES);
+  }
+  return { type: 'number', values: new Float64Array(values), decimalPlaces };
+}
+
+export function buildColumn(parsed: ParsedColumn): Column {
+  if (parsed.type === 'text') return buildTextColumn(parsed.values);
+  return parsed.type === 'date' ? buildDateColumn(parsed.values) : buildNumberColumn(parsed.values);
+}
