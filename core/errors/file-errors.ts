@@ -1,3 +1,136 @@
 import type { ErrorTable } from './error-table';
 
-export const FILE_ERRORS = {} satisfies ErrorTable;
+export const FILE_ERRORS = {
+  fileEmpty: {
+    code: 'invalid-argument',
+    en: 'The file has no data rows.',
+    de: 'Die Datei enthält keine Datenzeilen.',
+    es: 'El archivo no tiene filas de datos.',
+  },
+  fileNotUtf8: {
+    code: 'invalid-argument',
+    en: 'The file is not UTF-8 text. Save it as “CSV UTF-8” or as an .xlsx workbook.',
+    de: 'Die Datei ist kein UTF-8-Text. Speichern Sie sie als „CSV UTF-8“ oder als .xlsx-Arbeitsmappe.',
+    es: 'El archivo no es texto UTF-8. Guárdalo como «CSV UTF-8» o como libro .xlsx.',
+  },
+  fileMalformed: {
+    code: 'invalid-argument',
+    en: 'The file is not valid {{format}}. Save it again and retry.',
+    de: 'Die Datei ist kein gültiges {{format}}. Speichern Sie sie neu und versuchen Sie es erneut.',
+    es: 'El archivo no es un {{format}} válido. Guárdalo de nuevo y vuelve a intentarlo.',
+  },
+  fileContentTooLarge: {
+    code: 'invalid-argument',
+    en: 'The file’s content exceeds the limit of {{megabytes}} MB unpacked.',
+    de: 'Der Inhalt der Datei überschreitet entpackt die Grenze von {{megabytes}} MB.',
+    es: 'El contenido del archivo supera el límite de {{megabytes}} MB sin comprimir.',
+  },
+  fileTooManyRows: {
+    code: 'invalid-argument',
+    en: 'Too many rows: a dataset holds at most {{limit}} rows.',
+    de: 'Zu viele Zeilen: Ein Datensatz fasst höchstens {{limit}} Zeilen.',
+    es: 'Demasiadas filas: un conjunto de datos admite como máximo {{limit}} filas.',
+  },
+  fileTooManyColumns: {
+    code: 'invalid-argument',
+    en: 'Too many columns: a dataset has at most {{limit}} fields.',
+    de: 'Zu viele Spalten: Ein Datensatz hat höchstens {{limit}} Felder.',
+    es: 'Demasiadas columnas: un conjunto de datos tiene como máximo {{limit}} campos.',
+  },
+  fileTooManyCells: {
+    code: 'invalid-argument',
+    en: 'The file spans more than {{limit}} cells. Delete the rows, columns and sheets outside the table.',
+    de: 'Die Datei umfasst mehr als {{limit}} Zellen. Löschen Sie Zeilen, Spalten und Blätter außerhalb der Tabelle.',
+    es: 'El archivo abarca más de {{limit}} celdas. Elimina las filas, columnas y hojas ajenas a la tabla.',
+  },
+  sheetNotFound: {
+    code: 'invalid-argument',
+    en: 'The workbook has no sheet “{{sheet}}” with data. Its sheets are: {{sheets}}.',
+    de: 'Die Arbeitsmappe hat kein Blatt „{{sheet}}“ mit Daten. Ihre Blätter: {{sheets}}.',
+    es: 'El libro no tiene ninguna hoja «{{sheet}}» con datos. Sus hojas son: {{sheets}}.',
+  },
+  sheetAmbiguous: {
+    code: 'invalid-argument',
+    en: 'Several sheets have this dataset’s columns: {{sheets}}. Set sheet=NAME.',
+    de: 'Mehrere Blätter haben die Spalten dieses Datensatzes: {{sheets}}. Wählen Sie eines.',
+    es: 'Varias hojas tienen las columnas de este conjunto de datos: {{sheets}}. Elige una.',
+  },
+  headerMissing: {
+    code: 'invalid-argument',
+    en: 'Row {{row}} holds data, not column names. Add a header row above it.',
+    de: 'Zeile {{row}} enthält Daten, keine Spaltennamen. Fügen Sie darüber eine Kopfzeile ein.',
+    es: 'La fila {{row}} contiene datos, no nombres de columna. Añade encima una fila de encabezado.',
+  },
+  noMatchingColumns: {
+    code: 'invalid-argument',
+    en: 'No column name matches a field of this dataset. Its fields are: {{fields}}.',
+    de: 'Kein Spaltenname passt zu einem Feld dieses Datensatzes. Seine Felder: {{fields}}.',
+    es: 'Ningún nombre de columna coincide con un campo de este conjunto de datos. Sus campos son: {{fields}}.',
+  },
+  quoteUnbalanced: {
+    code: 'invalid-argument',
+    en: 'Row {{row}} has a quotation mark that is not closed or not doubled.',
+    de: 'Zeile {{row}} enthält ein Anführungszeichen, das nicht geschlossen oder nicht verdoppelt ist.',
+    es: 'La fila {{row}} tiene unas comillas sin cerrar o sin duplicar.',
+  },
+  rowTooWide: {
+    code: 'invalid-argument',
+    en: 'Row {{row}} has more cells than the header. Put quotation marks around values that contain the separator.',
+    de: 'Zeile {{row}} hat mehr Zellen als die Kopfzeile. Setzen Sie Werte mit dem Trennzeichen in Anführungszeichen.',
+    es: 'La fila {{row}} tiene más celdas que el encabezado. Pon entre comillas los valores que contengan el separador.',
+  },
+  rowNotObject: {
+    code: 'invalid-argument',
+    en: 'Row {{row}} must be an object that gives each field once, as text, a number or null.',
+    de: 'Zeile {{row}} muss ein Objekt sein, das jedes Feld einmal als Text, Zahl oder null angibt.',
+    es: 'La fila {{row}} debe ser un objeto que indique cada campo una vez, como texto, número o null.',
+  },
+  cellTooLong: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: a cell holds at most {{limit}} characters.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: Eine Zelle fasst höchstens {{limit}} Zeichen.',
+    es: 'Fila {{row}}, columna «{{column}}»: una celda admite como máximo {{limit}} caracteres.',
+  },
+  numberInvalid: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: “{{value}}” is not a number that this column can hold.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ ist keine Zahl, die in diese Spalte passt.',
+    es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» no es un número válido para esta columna.',
+  },
+  dateInvalid: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: “{{value}}” is not a date that exists.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ ist kein gültiges Datum.',
+    es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» no es una fecha válida.',
+  },
+  numberAmbiguous: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: the mark in “{{value}}” could be a decimal or a thousands mark.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: Das Zeichen in „{{value}}“ kann Dezimal- oder Tausenderzeichen sein.',
+    es: 'Fila {{row}}, columna «{{column}}»: el signo de «{{value}}» puede ser decimal o de miles.',
+  },
+  dateAmbiguous: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: the date “{{value}}” could have the day or the month first.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: Im Datum „{{value}}“ kann der Tag oder der Monat vorn stehen.',
+    es: 'Fila {{row}}, columna «{{column}}»: la fecha «{{value}}» puede empezar por el día o por el mes.',
+  },
+  totalsRowFound: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: “{{value}}” looks like a totals row or a footnote, not data.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ sieht nach einer Summenzeile oder Fußnote aus.',
+    es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» parece una fila de totales o una nota al pie.',
+  },
+  columnMissing: {
+    code: 'invalid-argument',
+    en: 'The file has no column for “{{column}}”.',
+    de: 'Die Datei hat keine Spalte für „{{column}}“.',
+    es: 'El archivo no tiene ninguna columna para «{{column}}».',
+  },
+  readOptionRequired: {
+    code: 'invalid-argument',
+    en: '{{cause}} Correct the file, or set {{settings}}.',
+    de: '{{cause}} Korrigieren Sie die Datei oder setzen Sie {{settings}}.',
+    es: '{{cause}} Corrige el archivo o indica {{settings}}.',
+  },
+} satisfies ErrorTable;
