@@ -12,7 +12,7 @@ import {
 const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 
-function getDeviceDay(epochMs: number): number {
+export function getDeviceDay(epochMs: number): number {
   const date = new Date(epochMs);
   return toEpochDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
 }

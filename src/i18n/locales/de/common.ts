@@ -25,6 +25,7 @@ export const common = {
   noMatches: 'Keine Treffer',
   clearSearch: 'Suche leeren',
   clearField: '{{label}} leeren',
+  removeItem: '{{label}} entfernen',
   pickDate: 'Datum wählen',
   errorTitle: 'Etwas ist schiefgelaufen',
   discardChanges: {

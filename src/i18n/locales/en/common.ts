@@ -25,6 +25,7 @@ export const common = {
   noMatches: 'No matches',
   clearSearch: 'Clear search',
   clearField: 'Clear {{label}}',
+  removeItem: 'Remove {{label}}',
   pickDate: 'Pick a date',
   errorTitle: 'Something went wrong',
   discardChanges: {

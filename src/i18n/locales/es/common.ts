@@ -25,6 +25,7 @@ export const common = {
   noMatches: 'Sin resultados',
   clearSearch: 'Borrar búsqueda',
   clearField: 'Borrar {{label}}',
+  removeItem: 'Quitar {{label}}',
   pickDate: 'Elige una fecha',
   errorTitle: 'Algo ha fallado',
   discardChanges: {

@@ -1,0 +1,93 @@
+import type { Icon } from '@tabler/icons-react-native';
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { iconSize, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
+import { createThemedStyles, useTheme } from '@/theme/use-theme';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const LABEL_COLOR_BY_VARIANT = {
+  solid: 'onSolid',
+  danger: 'onSolid',
+  outline: 'text',
+  dangerOutline: 'dangerText',
+  secondary: 'text',
+  ghost: 'text',
+  link: 'brandText',
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof LABEL_COLOR_BY_VARIANT;
+  size?: 'small' | 'regular';
+  icon?: Icon;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'solid',
+  size = 'regular',
+  icon: ButtonIcon,
+  isBusy = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
+  const styles = useStyles();
+  const color = useTheme().colors[LABEL_COLOR_BY_VARIANT[variant]];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      isDisabled={isDisabled || isBusy}
+      onPress={() => {
+        onPress();
+      }}
+      style={style}
+    >
+      <View style={[styles.shape, styles[size], styles[variant]]}>
+        {isBusy && <ActivityIndicator aria-hidden color={color} style={styles.spinner} />}
+        {!isBusy && ButtonIcon && <ButtonIcon size={iconSize.button} color={color} />}
+        <Text
+          variant={size === 'small' ? 'small' : 'label'}
+          weight="semibold"
+          align="center"
+          style={[styles.label, { color }]}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  shape: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+  },
+  small: { minHeight: 34, paddingHorizontal: spacing.md, gap: 6 },
+  regular: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14, gap: spacing.sm },
+  solid: { backgroundColor: colors.brand },
+  danger: { backgroundColor: colors.danger },
+  outline: { backgroundColor: colors.card, borderColor: colors.border },
+  dangerOutline: { backgroundColor: colors.card, borderColor: colors.border },
+  secondary: { backgroundColor: colors.fill },
+  ghost: {},
+  link: { paddingHorizontal: spacing.xs },
+  label: { flexShrink: 1 },
+  spinner: { width: iconSize.button, height: iconSize.button },
+}));

@@ -1,0 +1,144 @@
+import type { Icon } from '@tabler/icons-react-native';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import { Children, type ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { iconSize, spacing } from '@/theme/tokens';
+import { createThemedStyles, useTheme } from '@/theme/use-theme';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: Icon;
+  /** Drawn in place of `icon`. */
+  leading?: ReactNode;
+  /** Quiet text at the end of the row. */
+  value?: string;
+  /** Content at the end of the row that is not itself pressable, such as a badge. */
+  trailing?: ReactNode;
+  /** A control beside the row, with a touch target of its own. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  /** When defined, the row is a radio button with a check mark. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function RowContent({
+  title,
+  subtitle,
+  icon: RowIcon,
+  leading,
+  value,
+  trailing,
+  hasChevron,
+  isSelected,
+  isDestructive,
+}: ListRowProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <>
+      {leading}
+      {RowIcon && (
+        <RowIcon size={iconSize.list} color={isDestructive ? colors.dangerText : colors.mutedText} />
+      )}
+      <View style={styles.fill}>
+        <Text
+          weight={isSelected ? 'semibold' : 'medium'}
+          tone={isDestructive ? 'danger' : 'default'}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text tone="muted" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {isSelected && <IconCheck size={iconSize.list} color={colors.brandText} />}
+      {hasChevron && <IconChevronRight size={iconSize.list} color={colors.mutedText} />}
+    </>
+  );
+}
+
+export function ListRow(props: ListRowProps) {
+  const { action, isSelected, isDisabled, onPress, accessibilityLabel, style } = props;
+  const styles = useStyles();
+  const rowStyle = [styles.row, styles.fill, Boolean(action) && styles.rowBeforeAction, style];
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Touchable
+          role={isSelected === undefined ? 'button' : 'radio'}
+          aria-checked={isSelected}
+          aria-label={accessibilityLabel}
+          feedback="highlight"
+          isDisabled={isDisabled}
+          onPress={() => {
+            onPress();
+          }}
+          style={rowStyle}
+        >
+          <RowContent {...props} />
+        </Touchable>
+      ) : (
+        <View style={rowStyle}>
+          <RowContent {...props} />
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+interface ListRowsProps {
+  /** Cancels the padding of the surrounding sheet or card, so that rows reach its edges. */
+  isFullBleed?: boolean;
+  hasDividers?: boolean;
+  children: ReactNode;
+}
+
+export function ListRows({ isFullBleed, hasDividers = true, children }: ListRowsProps) {
+  const styles = useStyles();
+  return (
+    <View style={isFullBleed && styles.fullBleed}>
+      {Children.map(Children.toArray(children), (row, index) => (
+        <View style={hasDividers && index > 0 && styles.divider}>{row}</View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 50,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  rowBeforeAction: { paddingRight: spacing.xs },
+  action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  fill: { flex: 1 },
+  value: { maxWidth: '50%' },
+  fullBleed: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  divider: { borderTopWidth: 1, borderColor: colors.rule },
+}));

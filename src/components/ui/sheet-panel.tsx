@@ -1,0 +1,209 @@
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_FORM_WIDTH, radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { SheetHeader, type SheetHeaderProps } from './sheet-header';
+
+export const SHEET_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
+
+export interface SheetProps extends SheetHeaderProps {
+  isOpen: boolean;
+  /** `short` fits its content; `tall` fills the screen. */
+  size?: 'short' | 'tall';
+  /** False gives a tall, unpadded body to a child that scrolls by itself, such as a FlashList. */
+  isScrollable?: boolean;
+  /** Pinned below the body, above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The library takes its handle as a component type, which must be stable, so the content comes by context. */
+const HandleContentContext = createContext<ReactNode>(null);
+
+function Handle() {
+  return <>{use(HandleContentContext)}</>;
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** Listeners run last-added first, so the topmost sheet gets the press. */
+function useAndroidBack(isEnabled: boolean, onBack: () => void) {
+  const handleBackPress = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+    };
+  }, [isEnabled]);
+}
+
+function Scrim({ isVisible, onPress }: { isVisible: boolean; onPress: () => void }) {
+  const styles = useStyles();
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withTiming(isVisible ? 1 : 0, SHEET_ANIMATION));
+  }, [isVisible, opacity]);
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable tabIndex={-1} onPress={onPress} style={styles.scrim} />
+    </Animated.View>
+  );
+}
+
+export function SheetPanel({
+  isOpen,
+  size = 'short',
+  isScrollable = true,
+  footer,
+  scrollRef,
+  children,
+  ...headerProps
+}: SheetProps) {
+  const { title, onBack, onClose } = headerProps;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [headerHeight, setHeaderHeight] = useState(1);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [dragCloseCount, setDragCloseCount] = useState(0);
+
+  const topInset = insets.top + spacing.xl;
+  const maxHeight = Math.max(frame.height - topInset, 1);
+  const isTall = size === 'tall' || !isScrollable;
+  const height = isTall ? maxHeight : Math.min(headerHeight + bodyHeight + footerHeight, maxHeight);
+  const snapPoints = useMemo(() => [Math.ceil(height)], [height]);
+
+  useAndroidBack(isOpen, onBack ?? onClose);
+
+  useEffect(() => {
+    if (!isOpen) {
+      Keyboard.dismiss();
+      sheetRef.current?.forceClose();
+    } else if (dragCloseCount > 0) {
+      // The sheet was dragged shut, but its caller keeps it open.
+      sheetRef.current?.snapToIndex(0);
+    }
+  }, [isOpen, dragCloseCount]);
+
+  function handleClosed() {
+    if (!isOpen) return;
+    setDragCloseCount((count) => count + 1);
+    onClose();
+  }
+
+  const header = (
+    <View
+      onLayout={(event) => {
+        setHeaderHeight(event.nativeEvent.layout.height);
+      }}
+    >
+      <SheetHeader {...headerProps} />
+    </View>
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onBack ?? onClose}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
+      <Scrim isVisible={isOpen} onPress={onClose} />
+      <View style={styles.column}>
+        <HandleContentContext value={header}>
+          <BottomSheet
+            ref={sheetRef}
+            snapPoints={snapPoints}
+            topInset={topInset}
+            enableDynamicSizing={false}
+            enableOverDrag={false}
+            enablePanDownToClose
+            // Only the header drags the sheet, so sliders and lists in the body keep their gestures.
+            enableContentPanningGesture={false}
+            enableBlurKeyboardOnGesture
+            keyboardBlurBehavior="restore"
+            animationConfigs={SHEET_ANIMATION}
+            handleComponent={Handle}
+            backgroundComponent={Background}
+            onClose={handleClosed}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+          >
+            {isScrollable ? (
+              <ScrollView
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                onContentSizeChange={(_width, contentHeight) => {
+                  setBodyHeight(contentHeight);
+                }}
+                style={styles.body}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.body}>{children}</View>
+            )}
+            <View
+              onLayout={(event) => {
+                setFooterHeight(event.nativeEvent.layout.height);
+              }}
+              style={{ paddingBottom: insets.bottom }}
+            >
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
+          </BottomSheet>
+        </HandleContentContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  overlay: { alignItems: 'center', overflow: 'hidden' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: { flex: 1, width: '100%', maxWidth: MAX_FORM_WIDTH, pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  body: { flex: 1 },
+  content: { padding: spacing.lg, gap: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+}));

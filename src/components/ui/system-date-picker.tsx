@@ -1,0 +1,95 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+import { useFormatters } from '@/i18n/use-formatters';
+import { useTheme } from '@/theme/use-theme';
+import { getDeviceDay } from '@/i18n/date-formatters';
+import { formatIsoDate, type IsoDate } from '@core/calendar';
+
+import { Button } from './button';
+import { Sheet } from './sheet';
+
+interface SystemDatePickerProps {
+  isOpen: boolean;
+  title: string;
+  value: IsoDate | null;
+  min?: IsoDate;
+  max?: IsoDate;
+  onPick: (value: IsoDate) => void;
+  onClose: () => void;
+}
+
+/** The picker works in the device's zone. Noon exists on every day, unlike midnight under daylight saving. */
+function toDeviceNoon(isoDate: IsoDate): Date {
+  return new Date(`${isoDate}T12:00:00`);
+}
+
+/** Android's date dialog, or the iOS calendar in a sheet. */
+export function SystemDatePicker({ isOpen, title, value, min, max, onPick, onClose }: SystemDatePickerProps) {
+  const { t } = useTranslation();
+  const { locale } = useFormatters();
+  const { colors, isDark } = useTheme();
+  const [today] = useState(() => formatIsoDate(getDeviceDay(Date.now())));
+  const [draftDate, setDraftDate] = useState<Date | null>(null);
+
+  const pickerProps = {
+    value: draftDate ?? toDeviceNoon(value ?? max ?? min ?? today),
+    minimumDate: min === undefined ? undefined : toDeviceNoon(min),
+    maximumDate: max === undefined ? undefined : toDeviceNoon(max),
+  };
+
+  function closePicker() {
+    setDraftDate(null);
+    onClose();
+  }
+
+  function pickDate(date: Date) {
+    closePicker();
+    onPick(formatIsoDate(getDeviceDay(date.getTime())));
+  }
+
+  if (Platform.OS === 'android') {
+    if (!isOpen) return null;
+    return (
+      <DateTimePicker
+        {...pickerProps}
+        onValueChange={(_event, date) => {
+          pickDate(date);
+        }}
+        onDismiss={closePicker}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={closePicker}
+      title={title}
+      footer={
+        <Button
+          label={t('done')}
+          onPress={() => {
+            pickDate(pickerProps.value);
+          }}
+        />
+      }
+    >
+      <DateTimePicker
+        {...pickerProps}
+        display="inline"
+        locale={locale}
+        accentColor={colors.brandText}
+        themeVariant={isDark ? 'dark' : 'light'}
+        onValueChange={(_event, date) => {
+          setDraftDate(date);
+        }}
+        style={styles.calendar}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

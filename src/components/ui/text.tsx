@@ -1,0 +1,52 @@
+import type { Ref } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { fontFamily, type FontWeight, type TextVariant, typography } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+const COLOR_ROLE_BY_TONE = {
+  default: 'text',
+  muted: 'mutedText',
+  brand: 'brandText',
+  danger: 'dangerText',
+  warning: 'warningText',
+  onSolid: 'onSolid',
+} as const;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: keyof typeof COLOR_ROLE_BY_TONE;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+  /** Digits of equal width, for numbers in columns. */
+  isTabular?: boolean;
+  ref?: Ref<NativeText>;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        styles[variant],
+        { color: colors[COLOR_ROLE_BY_TONE[tone]] },
+        weight && { fontFamily: fontFamily[weight] },
+        align && { textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typography, tabular: { fontVariant: ['tabular-nums'] } });

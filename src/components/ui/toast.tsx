@@ -1,0 +1,121 @@
+import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
+import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
+import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { iconSize, MAX_DIALOG_WIDTH, radius, spacing } from '@/theme/tokens';
+import { createThemedStyles, useTheme } from '@/theme/use-theme';
+
+import { Button } from './button';
+import { FLOATING_BUTTON_CLEARANCE } from './floating-add-button';
+import { playHaptic } from './haptics';
+import { Text } from './text';
+
+const SHORT_DURATION_MS = 3_500;
+const LONG_DURATION_MS = 7_000;
+
+const TONES = {
+  success: { icon: IconCircleCheck, colorRole: 'brandText' },
+  error: { icon: IconAlertCircle, colorRole: 'dangerText' },
+  info: { icon: IconInfoCircle, colorRole: 'mutedText' },
+} as const;
+
+interface ToastOptions {
+  tone?: keyof typeof TONES;
+  /** A button such as Undo. */
+  action?: { label: string; onPress: () => void };
+}
+
+interface ToastCardProps extends ToastOptions {
+  message: string;
+}
+
+let visibleMessage: string | null = null;
+
+/** A message that is already on screen is not repeated, unless it brings a new action. */
+export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
+  if (message === visibleMessage && !action) return;
+  if (tone !== 'info') playHaptic(tone);
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'card',
+    props: { message, tone, action } satisfies ToastCardProps,
+    visibilityTime: action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    onShow: () => {
+      visibleMessage = message;
+    },
+    onHide: clearVisibleMessage,
+  });
+}
+
+function clearVisibleMessage() {
+  visibleMessage = null;
+}
+
+function ToastCard({ message, tone = 'success', action }: ToastCardProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { icon: ToneIcon, colorRole } = TONES[tone];
+  return (
+    <View role="status" style={styles.card}>
+      <View style={styles.content}>
+        <ToneIcon size={iconSize.list} color={colors[colorRole]} />
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Button
+          label={action.label}
+          variant="link"
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted, where its action would still be reachable by screen readers.
+  card: ({ isVisible, props }: ToastConfigParams<ToastCardProps>) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  useEffect(() => clearVisibleMessage, []);
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="card"
+      position="bottom"
+      swipeable={false}
+      bottomOffset={insets.bottom + FLOATING_BUTTON_CLEARANCE}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  // Only the action takes touches, so a toast never blocks the control beneath it.
+  card: {
+    pointerEvents: 'box-none',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    width: '92%',
+    maxWidth: MAX_DIALOG_WIDTH,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+    boxShadow: shadows.raised,
+  },
+  content: { pointerEvents: 'none', flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: 14 },
+  message: { flex: 1 },
+}));
