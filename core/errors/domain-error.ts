@@ -1,6 +1,7 @@
 import type { Language } from '../languages';
 import { ANALYSIS_ERRORS } from './analysis-errors';
 import { COMMON_ERRORS } from './common-errors';
+import { CONNECTION_ERRORS } from './connection-errors';
 import { DASHBOARD_ERRORS } from './dashboard-errors';
 import { DATASET_ERRORS } from './dataset-errors';
 import type { ErrorCode } from './error-table';
@@ -12,6 +13,7 @@ import { WORKSPACE_ERRORS } from './workspace-errors';
 const ERRORS = {
   ...ANALYSIS_ERRORS,
   ...COMMON_ERRORS,
+  ...CONNECTION_ERRORS,
   ...DASHBOARD_ERRORS,
   ...DATASET_ERRORS,
   ...FILE_ERRORS,

@@ -71,7 +71,11 @@ export function addDrills(view: ViewState, filters: readonly Filter[]): ViewStat
 }
 
 /** Ignores the order of filters, and the grains of widgets that are not in `widgetKeys`. */
-export function isSameSnapshot(left: ViewSnapshot, right: ViewSnapshot, widgetKeys: readonly string[]): boolean {
+export function isSameSnapshot(
+  left: ViewSnapshot,
+  right: ViewSnapshot,
+  widgetKeys: readonly string[],
+): boolean {
   const serializeFilters = ({ filters }: ViewSnapshot) => filters.map(getFilterSignature).sort().join();
   return (
     serializeFilters(left) === serializeFilters(right) &&

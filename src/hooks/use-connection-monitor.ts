@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+
+import type { ListenerState } from '@/lib/listeners';
+import { probeServer } from '@/services/connection';
+import { selectIsOffline, useConnectionStore } from '@/stores/connection-store';
+
+const PROBE_INTERVAL_MS = 5_000;
+
+/** How long a listener may stay in a phase before the database counts as unreachable. */
+const UNREACHABLE_AFTER_MS: Partial<Record<ListenerState['phase'], number>> = {
+  // Firestore's own limit for a first connection.
+  connecting: 10_000,
+  // Firestore is also briefly out of sync while it confirms that a document was removed.
+  unsynced: 1_500,
+};
+
+/** Derives the database's reachability from a listener that is always open, and probes for recovery. */
+export function useConnectionMonitor(listenerPhase: ListenerState['phase'] | null): void {
+  useEffect(() => {
+    const delayMs = listenerPhase ? UNREACHABLE_AFTER_MS[listenerPhase] : undefined;
+    if (delayMs === undefined) {
+      useConnectionStore.setState({ isDatabaseReachable: true });
+      return;
+    }
+    const timer = setTimeout(() => useConnectionStore.setState({ isDatabaseReachable: false }), delayMs);
+    return () => clearTimeout(timer);
+  }, [listenerPhase]);
+
+  const shouldProbe = useConnectionStore((state) => state.hasNetwork && selectIsOffline(state));
+  useEffect(() => {
+    if (!shouldProbe) return;
+    let isStopped = false;
+    const probeRepeatedly = async () => {
+      await new Promise((resolve) => setTimeout(resolve, PROBE_INTERVAL_MS));
+      if (isStopped) return;
+      await probeServer();
+      void probeRepeatedly();
+    };
+    void probeRepeatedly();
+    return () => {
+      isStopped = true;
+    };
+  }, [shouldProbe]);
+}

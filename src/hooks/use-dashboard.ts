@@ -1,0 +1,48 @@
+import { type Dashboard, dashboardSchema } from '@core/dashboards';
+import { canReadDashboard } from '@core/permissions';
+import { type Widget, widgetSchema } from '@core/widgets';
+import { useMemo } from 'react';
+
+import { useWorkspace } from '@/contexts/workspace-context';
+
+import { type LiveReadState, useLiveDocument, useLiveQuery } from './use-live-read';
+
+export interface DashboardContent {
+  dashboard: Dashboard;
+  /** In display order. */
+  widgets: Widget[];
+}
+
+/** `data` is null once the dashboard is unavailable to the user: deleted, or unpublished and someone else's. */
+export function useDashboard(dashboardId: string | undefined): LiveReadState<DashboardContent | null> {
+  const actor = useWorkspace();
+  const dashboardRead = useLiveDocument(
+    dashboardId ? { collection: 'dashboards', id: dashboardId, schema: dashboardSchema } : null,
+  );
+  const dashboard = dashboardRead.data;
+  const isAvailable = (candidate: Dashboard | null) =>
+    candidate?.workspaceId === actor.workspaceId &&
+    candidate.state !== 'archived' &&
+    canReadDashboard(actor, candidate);
+  const isUnavailable = dashboard !== undefined && !isAvailable(dashboard);
+
+  const widgetsRead = useLiveQuery(
+    dashboardId && !isUnavailable
+      ? { collection: 'widgets', where: { dashboardId }, schema: widgetSchema }
+      : null,
+  );
+  const widgets = widgetsRead.data;
+  const content = useMemo(() => {
+    if (!dashboard || !widgets) return undefined;
+    const findWidget = (widgetId: string) => widgets.find((widget) => widget.id === widgetId) ?? [];
+    return { dashboard, widgets: dashboard.widgetIds.flatMap(findWidget) };
+  }, [dashboard, widgets]);
+
+  if (isUnavailable) return { ...dashboardRead, data: null };
+  const read = dashboardRead.status === 'ready' ? widgetsRead : dashboardRead;
+  return {
+    ...read,
+    data: content,
+    phase: dashboardRead.phase === 'synced' ? widgetsRead.phase : dashboardRead.phase,
+  };
+}

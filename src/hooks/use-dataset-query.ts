@@ -1,0 +1,123 @@
+import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
+import { DomainError } from '@core/errors/domain-error';
+import { getDefinitionHash, type WidgetDefinition } from '@core/widgets';
+import { hashKey } from '@tanstack/react-query';
+import { use, useCallback, useState } from 'react';
+import { z } from 'zod';
+
+import { useCacheScope } from '@/contexts/cache-scope-context';
+import { DatasetVersionsContext } from '@/contexts/dataset-versions-context';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { getEntryQueryOptions } from '@/lib/cache/entries';
+import { queryClient } from '@/lib/query-client';
+import { queryDataset } from '@/services/dataset-queries';
+
+import { type CachedRead, type CachedReadState, useCachedRead, useCachedReads } from './use-cached-read';
+
+interface DatasetQueryOptions {
+  /** The request is repeated when one of these datasets changes. */
+  datasetIds: readonly string[];
+  /** The stored widget's definition as the device knows it. An answer for another definition is rejected. */
+  definition?: WidgetDefinition;
+  isEnabled?: boolean;
+}
+
+export interface DatasetQuery<Kind extends QueryKind = QueryKind> extends DatasetQueryOptions {
+  request: QueryRequest<Kind>;
+}
+
+export interface DatasetQueryState<Result> extends CachedReadState<Result> {
+  /** `data` answers the previous filters, grain or page, and is shown until the new answer arrives. */
+  isStale: boolean;
+}
+
+/** Every kind of result names the dataset versions that it answers. */
+const stampedResultSchema = z.union([
+  z.looseObject({ datasetVersion: z.number() }),
+  z.looseObject({ datasets: z.array(z.unknown()) }),
+]);
+
+// Hashing on every render of every widget would be measurable on a phone.
+const definitionHashes = new WeakMap<WidgetDefinition, string>();
+
+function getExpectedHash({ definition }: DatasetQueryOptions): string | null {
+  if (!definition) return null;
+  const definitionHash = definitionHashes.get(definition) ?? getDefinitionHash(definition);
+  definitionHashes.set(definition, definitionHash);
+  return definitionHash;
+}
+
+// Neither dataset versions nor today's date are in the key, so an entry still opens offline after both moved on.
+function createCachedRead<Kind extends QueryKind>(query: DatasetQuery<Kind>): CachedRead<QueryResults[Kind]> {
+  const expectedHash = getExpectedHash(query);
+  return {
+    key: ['aggregate', query.request, expectedHash],
+    schema: z.custom<QueryResults[Kind]>((value) => stampedResultSchema.safeParse(value).success),
+    read: async () => {
+      const result = await queryDataset(query.request);
+      if (expectedHash && 'definitionHash' in result && result.definitionHash !== expectedHash) {
+        throw new DomainError('definitionMismatch');
+      }
+      return result;
+    },
+  };
+}
+
+function useLiveReadFactory() {
+  const versions = use(DatasetVersionsContext);
+  const { calendar } = useWorkspace();
+  return <Kind extends QueryKind>(query: DatasetQuery<Kind>): CachedRead<QueryResults[Kind]> => ({
+    ...createCachedRead(query),
+    revision: [query.datasetIds.map((datasetId) => versions?.get(datasetId)), calendar],
+    isEnabled: query.isEnabled,
+    isPaused: versions === undefined,
+  });
+}
+
+/** Several queries in one call. A `useDatasetQuery` with an equal query shares its request and its answer. */
+export function useDatasetQueries<Kind extends QueryKind>(
+  queries: DatasetQuery<Kind>[],
+): CachedReadState<QueryResults[Kind]>[] {
+  return useCachedReads(queries.map(useLiveReadFactory()));
+}
+
+/** Runs a request of the `aggregate` function, with the device cache behind it, and keeps the result current. */
+export function useDatasetQuery<Kind extends QueryKind>(
+  request: QueryRequest<Kind>,
+  options: DatasetQueryOptions,
+): DatasetQueryState<QueryResults[Kind]> {
+  const createLiveRead = useLiveReadFactory();
+  const read = useCachedRead(createLiveRead<Kind>({ ...options, request }));
+
+  // A result can stand in only for a request of the same subject; another widget's has another shape.
+  const target = 'widgetId' in request ? request.widgetId : undefined;
+  const subject = hashKey([
+    useCacheScope(),
+    request.kind,
+    target,
+    options.datasetIds,
+    getExpectedHash(options),
+  ]);
+  const [previous, setPrevious] = useState({ subject, data: read.data });
+  const isLoading = read.status === 'loading';
+  if (!isLoading && (previous.data !== read.data || previous.subject !== subject)) {
+    setPrevious({ subject, data: read.data });
+  }
+
+  const isStale = isLoading && previous.subject === subject && previous.data !== undefined;
+  return { ...read, isStale, data: isStale ? previous.data : read.data };
+}
+
+/** Returns a function that tells whether the device can answer a query without the server. */
+export function useHasCachedResult(): (query: DatasetQuery) => Promise<boolean> {
+  const scope = useCacheScope();
+  return useCallback(
+    async (query) => {
+      const { key, schema } = createCachedRead(query);
+      return (
+        (await queryClient.fetchQuery(getEntryQueryOptions({ scope, key: hashKey(key) }, schema))) !== null
+      );
+    },
+    [scope],
+  );
+}

@@ -1,0 +1,37 @@
+import { datasetVersionSchema } from '@core/datasets';
+import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
+
+import { useLiveQuery } from './use-live-read';
+
+/** However often rows arrive, open screens query at most once in this interval. */
+const REFETCH_INTERVAL_MS = 2_000;
+
+export function useDatasetVersionDocuments(workspaceId: string | undefined) {
+  return useLiveQuery(
+    workspaceId
+      ? { collection: 'datasetVersions', where: { workspaceId }, schema: datasetVersionSchema }
+      : null,
+  );
+}
+
+/** The workspace's dataset versions by id, throttled. Undefined until they are first known. */
+export function useThrottledDatasetVersions(
+  workspaceId: string | undefined,
+): ReadonlyMap<string, number> | undefined {
+  const { data, status } = useDatasetVersionDocuments(workspaceId);
+  const isLoading = status === 'loading';
+  const latest = useMemo(
+    () => ({
+      workspaceId,
+      versions: isLoading ? undefined : new Map(data?.map(({ id, version }) => [id, version])),
+    }),
+    [workspaceId, isLoading, data],
+  );
+  const [throttled] = useDebounce(latest, REFETCH_INTERVAL_MS, {
+    leading: true,
+    maxWait: REFETCH_INTERVAL_MS,
+  });
+  // A workspace's first versions are not held back, because its first queries wait for them.
+  return (throttled.workspaceId === workspaceId ? throttled.versions : undefined) ?? latest.versions;
+}

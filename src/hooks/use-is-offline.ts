@@ -1,0 +1,6 @@
+import { selectIsOffline, useConnectionStore } from '@/stores/connection-store';
+
+/** True without a network, and on a network from which the database or the functions cannot be reached. */
+export function useIsOffline(): boolean {
+  return useConnectionStore(selectIsOffline);
+}

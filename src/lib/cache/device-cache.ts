@@ -1,0 +1,186 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { hash } from 'ohash';
+import { z } from 'zod';
+
+import { CacheIndex, type EntrySize, storedIndexSchema } from './cache-index';
+import type { FileStore } from './file-store';
+
+/** Raise the version when the shape of cached data changes: entries of other versions are then removed. */
+const FORMAT_VERSION = 1;
+const ENTRY_PREFIX = 'cache-entry:';
+const CURRENT_ENTRY_PREFIX = `${ENTRY_PREFIX}${FORMAT_VERSION}:`;
+const INDEX_KEY = 'cache-index';
+/** Android cannot read back an AsyncStorage value that exceeds its 2 MB cursor window. */
+const MAX_ENTRY_TEXT_BYTES = 1_900_000;
+const INDEX_SAVE_DELAY_MS = 1_000;
+
+export interface CacheAddress {
+  /** Whose data the entry is. Access ends, and entries are removed, one scope at a time. */
+  scope: string;
+  key: string;
+}
+
+export interface CacheEntry<Data> {
+  data: Data;
+  fetchedAt: number;
+}
+
+const storedEntrySchema = z.object({ data: z.unknown(), fetchedAt: z.number(), fileBytes: z.number() });
+type StoredEntry = z.infer<typeof storedEntrySchema>;
+
+function parseStoredJson<Value>(schema: z.ZodType<Value>, text: string | null): Value | undefined {
+  try {
+    return text === null ? undefined : schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+function getStorageKey({ scope, key }: CacheAddress): string {
+  return `${CURRENT_ENTRY_PREFIX}${scope}:${hash(key)}`;
+}
+
+function getEntrySize(storageKey: string, text: string, fileBytes: number): EntrySize {
+  return { textBytes: new TextEncoder().encode(storageKey + text).length, fileBytes };
+}
+
+/**
+ * A size-bounded LRU cache that survives a restart. No method rejects: a corrupt entry is a miss, and an entry
+ * that cannot be stored is dropped.
+ */
+export class DeviceCache {
+  private readonly index = new CacheIndex();
+  private isScopeRetained: (scope: string) => boolean = () => true;
+  private limitBytes = Infinity;
+  private indexSaveTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Changes run one at a time. Reads do not wait for them, so start-up does not wait for the index. */
+  private lastChange: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly storage: AsyncStorageStatic,
+    private readonly files: FileStore,
+  ) {
+    void this.enqueueChange(() => this.loadIndex());
+  }
+
+  async read<Data>(address: CacheAddress, schema: z.ZodType<Data>): Promise<CacheEntry<Data> | null> {
+    if (!this.isScopeRetained(address.scope)) return null;
+    const storageKey = getStorageKey(address);
+    const text = await this.storage.getItem(storageKey).catch(() => null);
+    const entry = parseStoredJson(storedEntrySchema, text);
+    const content = schema.safeParse(entry?.data);
+    if (!entry || !content.success) return null;
+    void this.enqueueChange(() => this.index.markUsed(storageKey));
+    return { data: content.data, fetchedAt: entry.fetchedAt };
+  }
+
+  write(address: CacheAddress, entry: CacheEntry<unknown>): Promise<void> {
+    return this.enqueueChange(() => this.storeEntry(address, { ...entry, fileBytes: 0 }));
+  }
+
+  /** Null on a miss, which includes a file that the operating system has purged. */
+  async readFileUri(address: CacheAddress): Promise<string | null> {
+    const entry = await this.read(address, z.null());
+    return entry && this.files.getUri(getStorageKey(address));
+  }
+
+  writeFile(address: CacheAddress, base64: string): Promise<void> {
+    const entry = { data: null, fetchedAt: Date.now(), fileBytes: Math.ceil((base64.length * 3) / 4) };
+    return this.enqueueChange(() => this.storeEntry(address, entry, base64));
+  }
+
+  remove(address: CacheAddress): Promise<void> {
+    return this.enqueueChange(() => this.removeKeys([getStorageKey(address)]));
+  }
+
+  /** Removes the entries of every other scope, and ignores later writes to them, such as a late answer. */
+  retainScopes(isScopeRetained: (scope: string) => boolean): Promise<void> {
+    this.isScopeRetained = isScopeRetained;
+    const isRevoked = (storageKey: string) =>
+      !isScopeRetained(storageKey.slice(CURRENT_ENTRY_PREFIX.length, storageKey.lastIndexOf(':')));
+    return this.enqueueChange(() => this.removeKeys([...this.index.keys()].filter(isRevoked)));
+  }
+
+  clear(): Promise<void> {
+    return this.enqueueChange(() => this.removeKeys([...this.index.keys()]));
+  }
+
+  setLimit(limitBytes: number): Promise<void> {
+    this.limitBytes = limitBytes;
+    return this.enqueueChange(() => this.removeKeys(this.index.selectEvictions(limitBytes)));
+  }
+
+  async getUsedBytes(): Promise<number> {
+    await this.lastChange;
+    return this.sumUsedBytes();
+  }
+
+  private sumUsedBytes(): number {
+    const { textBytes, fileBytes } = this.index.getTotalSize();
+    return textBytes + fileBytes;
+  }
+
+  private enqueueChange(change: () => void | Promise<void>): Promise<void> {
+    this.lastChange = this.lastChange
+      .then(change)
+      .then(() => this.scheduleIndexSave())
+      .catch((error: unknown) => console.warn('The device cache could not be updated', error));
+    return this.lastChange;
+  }
+
+  private async storeEntry(address: CacheAddress, entry: StoredEntry, fileBase64?: string): Promise<void> {
+    if (!this.isScopeRetained(address.scope)) return;
+    const storageKey = getStorageKey(address);
+    const text = JSON.stringify(entry);
+    const size = getEntrySize(storageKey, text, entry.fileBytes);
+    if (size.textBytes > MAX_ENTRY_TEXT_BYTES || size.textBytes + size.fileBytes > this.limitBytes) {
+      return this.removeKeys([storageKey]);
+    }
+
+    const storeWithin = async (limitBytes: number) => {
+      this.index.delete(storageKey);
+      await this.removeKeys(this.index.selectEvictions(limitBytes, size));
+      this.index.markUsed(storageKey, size);
+      // The entry is written before its file, so an interruption leaves no file that nothing refers to.
+      await this.storage.setItem(storageKey, text);
+      if (fileBase64 !== undefined) this.files.write(storageKey, fileBase64);
+    };
+    // A write fails when the disk is full. Give up the older half of the cache, then the entry itself.
+    await storeWithin(this.limitBytes)
+      .catch(() => storeWithin(this.sumUsedBytes() / 2))
+      .catch(() => this.removeKeys([storageKey]));
+  }
+
+  private async removeKeys(storageKeys: string[]): Promise<void> {
+    if (storageKeys.length === 0) return;
+    for (const storageKey of storageKeys) {
+      if (this.index.get(storageKey)?.fileBytes) this.files.remove(storageKey);
+      this.index.delete(storageKey);
+    }
+    await this.storage.multiRemove(storageKeys);
+  }
+
+  /** The saved index only supplies order and sizes. The stored keys decide which entries exist. */
+  private async loadIndex(): Promise<void> {
+    const allKeys = await this.storage.getAllKeys();
+    const unindexedKeys = new Set(allKeys.filter((key) => key.startsWith(ENTRY_PREFIX)));
+    const savedIndex = parseStoredJson(storedIndexSchema, await this.storage.getItem(INDEX_KEY)) ?? [];
+    for (const [storageKey, size] of savedIndex) {
+      if (unindexedKeys.delete(storageKey)) this.index.set(storageKey, size);
+    }
+    for (const storageKey of unindexedKeys) {
+      const text = await this.storage.getItem(storageKey);
+      const fileBytes = parseStoredJson(storedEntrySchema, text)?.fileBytes ?? 0;
+      this.index.set(storageKey, getEntrySize(storageKey, text ?? '', fileBytes));
+    }
+    await this.removeKeys([...this.index.keys()].filter((key) => !key.startsWith(CURRENT_ENTRY_PREFIX)));
+  }
+
+  private scheduleIndexSave(): void {
+    this.indexSaveTimer ??= setTimeout(() => {
+      this.indexSaveTimer = undefined;
+      // A failed save loses only the order of use, because loadIndex() measures unindexed entries.
+      this.storage.setItem(INDEX_KEY, JSON.stringify([...this.index])).catch(() => undefined);
+    }, INDEX_SAVE_DELAY_MS);
+  }
+}

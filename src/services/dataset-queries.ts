@@ -1,0 +1,41 @@
+import type { QueryKind, QueryOutcome, QueryRequest, QueryResults } from '@core/api/queries';
+import { DomainError, isErrorReason } from '@core/errors/domain-error';
+import { MAX_REQUESTS_PER_CALL } from '@core/limits';
+import { hashKey } from '@tanstack/react-query';
+import DataLoader from 'dataloader';
+
+import { callServer } from '@/lib/call-server';
+
+/** About one frame, which also covers the components that a list mounts in its second layout pass. */
+const BATCH_WINDOW_MS = 16;
+
+type QueryResult = QueryResults[QueryKind];
+
+function toResultOrError(outcome: QueryOutcome): QueryResult | DomainError {
+  if (!('error' in outcome)) return outcome;
+  const { reason, parameters } = outcome.error;
+  // A newer server may give a reason that this version of the app does not know.
+  return isErrorReason(reason) ? new DomainError(reason, parameters) : new DomainError('serverFault');
+}
+
+const loader = new DataLoader<QueryRequest, QueryResult, string>(
+  async (requests): Promise<(QueryResult | DomainError)[]> => {
+    // The loader's cache only removes duplicates within one batch.
+    loader.clearAll();
+    const response = await callServer('aggregate', { requests });
+    if (!('results' in response)) throw new Error('aggregate answered a batch without "results"');
+    return response.results.map(toResultOrError);
+  },
+  {
+    maxBatchSize: MAX_REQUESTS_PER_CALL,
+    batchScheduleFn: (dispatch) => setTimeout(dispatch, BATCH_WINDOW_MS),
+    cacheKeyFn: (request) => hashKey([request]),
+  },
+);
+
+/** Requests that are made together are sent as one `aggregate` call, and succeed or fail one by one. */
+export function queryDataset<Kind extends QueryKind>(
+  request: QueryRequest<Kind>,
+): Promise<QueryResults[Kind]> {
+  return loader.load(request) as Promise<QueryResults[Kind]>;
+}

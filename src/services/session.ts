@@ -1,0 +1,29 @@
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+
+import type { Session } from '@/contexts/session-context';
+import { retainCacheScopes } from '@/lib/cache/entries';
+import { getAccountScope } from '@/lib/cache/scopes';
+import { getFirebase } from '@/lib/firebase';
+import { queryClient } from '@/lib/query-client';
+import { useSessionStore } from '@/stores/session-store';
+
+/** Whatever ends a session, nothing of its user stays on the device. */
+function applySession(session: Session | null): void {
+  const previousSession = useSessionStore.getState().session;
+  if (session && session.userId === previousSession?.userId) return;
+  useSessionStore.setState({ session, selection: null });
+  queryClient.removeQueries();
+  void retainCacheScopes((scope) => session !== null && scope.startsWith(getAccountScope(session.userId)));
+}
+
+/** Restores the stored session, then follows Firebase Auth for as long as the app runs. */
+export async function watchSession(): Promise<void> {
+  await useSessionStore.persist.rehydrate();
+  onAuthStateChanged(getFirebase().auth, (user) => {
+    applySession(user && { userId: user.uid, email: user.email ?? '' });
+  });
+}
+
+export function signOutUser(): Promise<void> {
+  return signOut(getFirebase().auth);
+}
