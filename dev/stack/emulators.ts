@@ -1,0 +1,155 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import firebaseConfig from '../../firebase.dev.json';
+import { LOOPBACK_HOST, PROJECT_ID } from './addresses';
+import { PORTS } from './environment';
+import { runNode } from './run-node';
+
+interface EmulatorOptions {
+  /** Without the Functions emulator, start-up takes a fraction of the time and no trigger fires. */
+  hasFunctions: boolean;
+  /** This computer's network address. When given, Auth, Firestore and Functions listen on every interface. */
+  lanHost?: string;
+  /** State is imported from here at start and exported to here at stop. */
+  dataDirectory?: string;
+  onOutputLine?: (line: string) => void;
+}
+
+interface Emulators {
+  /** Resolves when the Firebase CLI has exited, for any reason. */
+  exited: Promise<void>;
+  stop: () => Promise<void>;
+}
+
+const READY_MESSAGE = 'All emulators ready';
+const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
+
+const CLI_ENVIRONMENT = {
+  // The JVM's default limit is a quarter of physical memory. This one fits several full datasets.
+  JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xms128m -Xmx4g -XX:+UseSerialGC',
+  // Discovery through a file opens no random port.
+  FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  // No credential probe, update check or SDK version look-up.
+  METADATA_SERVER_DETECTION: 'none',
+  NO_UPDATE_NOTIFIER: '1',
+  npm_config_offline: 'true',
+  // The message of the day and the editor webhook cannot be disabled, so they address our own hub.
+  FIREBASE_REALTIME_URL: `http://localhost:${PORTS.hub}`,
+  VSCODE_WEBHOOK_PORT: String(PORTS.hub),
+};
+
+export async function isPortListening(port: number): Promise<boolean> {
+  const socket = connect(port, LOOPBACK_HOST);
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch {
+    return false;
+  } finally {
+    socket.destroy();
+  }
+}
+
+/** The CLI reads ports only from a config file, and requires that file beside the rules. */
+function writeShiftedConfig(serviceHost: string): string {
+  const configPath = `firebase.running-${PORTS.hub}.json`;
+  const emulators = {
+    ...firebaseConfig.emulators,
+    auth: { host: serviceHost, port: PORTS.auth },
+    firestore: { host: serviceHost, port: PORTS.firestore, websocketPort: PORTS.firestoreWebsocket },
+    functions: { host: serviceHost, port: PORTS.functions },
+    hub: { host: LOOPBACK_HOST, port: PORTS.hub },
+    logging: { host: LOOPBACK_HOST, port: PORTS.logging },
+    eventarc: { host: LOOPBACK_HOST, port: PORTS.eventarc },
+    tasks: { host: LOOPBACK_HOST, port: PORTS.tasks },
+  };
+  writeFileSync(configPath, JSON.stringify({ ...firebaseConfig, emulators }));
+  return configPath;
+}
+
+export async function buildDevFunctions(): Promise<void> {
+  await runNode(['functions/build.mjs', 'dev/functions/index.ts', 'dev/functions/lib/index.js']);
+}
+
+/** Resolves when the emulators accept requests. The working directory must be the repository root. */
+export async function startEmulators(options: EmulatorOptions): Promise<Emulators> {
+  const { hasFunctions, lanHost, dataDirectory, onOutputLine } = options;
+  if (await isPortListening(PORTS.firestore)) {
+    throw new Error(`Port ${PORTS.firestore} is in use. Stop that process or set TALLGRASS_PORT_OFFSET.`);
+  }
+  if (hasFunctions) await buildDevFunctions();
+
+  const configPath = writeShiftedConfig(lanHost ? '0.0.0.0' : LOOPBACK_HOST);
+  // The CLI locates its hub through a temporary file named after the project, which checkouts must not share.
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'tallgrass-'));
+  const cli = spawn(
+    'firebase',
+    [
+      'emulators:start',
+      `--project=${PROJECT_ID}`,
+      `--config=${configPath}`,
+      `--only=${hasFunctions ? 'auth,firestore,functions' : 'auth,firestore'}`,
+      ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+    ],
+    {
+      env: { ...process.env, ...CLI_ENVIRONMENT, TMPDIR: temporaryDirectory, TALLGRASS_LAN_HOST: lanHost },
+      // A second signal makes the CLI abandon the JVM, so Ctrl-C must reach it only through `stop`.
+      detached: true,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+
+  function requestShutdown() {
+    if (!cli.killed) cli.kill('SIGTERM');
+    rmSync(configPath, { force: true });
+  }
+  process.once('exit', requestShutdown);
+  const exited = Promise.allSettled([once(cli, 'exit')]).then(() =>
+    rmSync(temporaryDirectory, { recursive: true, force: true }),
+  );
+  async function stop() {
+    requestShutdown();
+    await exited;
+  }
+
+  const startupLines: string[] = [];
+  const output = createInterface({ input: cli.stdout });
+  if (onOutputLine) output.on('line', onOutputLine);
+  const isReady = await new Promise<boolean>((resolve) => {
+    void exited.then(() => resolve(false));
+    output.on('line', function checkLine(line) {
+      startupLines.push(line);
+      if (!line.includes(READY_MESSAGE) && !line.includes(LOAD_FAILURE_MESSAGE)) return;
+      output.off('line', checkLine);
+      resolve(line.includes(READY_MESSAGE));
+    });
+  });
+  if (!isReady) {
+    await stop();
+    throw new Error(
+      `The emulators did not start. They need the Firebase CLI and Java on PATH.\n${startupLines.join('\n')}`,
+    );
+  }
+  return { exited, stop };
+}
+
+/** Reuses emulators that already listen, or starts them. The returned function stops only what this call started. */
+export async function ensureEmulators({
+  hasFunctions,
+}: {
+  hasFunctions: boolean;
+}): Promise<() => Promise<void>> {
+  if (!(await isPortListening(hasFunctions ? PORTS.functions : PORTS.auth))) {
+    return (await startEmulators({ hasFunctions })).stop;
+  }
+  // The Functions emulator reloads the bundle when it changes.
+  if (hasFunctions) await buildDevFunctions();
+  return () => Promise.resolve();
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { getFunctionsUrl, getPorts, LOOPBACK_HOST, PROJECT_ID } from './addresses';
+
+const MAX_PORT_OFFSET = 50_000;
+const settingsSchema = z.object({
+  TALLGRASS_PORT_OFFSET: z.coerce.number().int().min(0).max(MAX_PORT_OFFSET).default(0),
+});
+
+export const PORTS = getPorts(settingsSchema.parse(process.env).TALLGRASS_PORT_OFFSET);
+export const AUTH_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}`;
+export const FUNCTIONS_URL = getFunctionsUrl(LOOPBACK_HOST, PORTS.functions);
+export const OUTBOX_URL = `${FUNCTIONS_URL}/outbox`;
+export const WEB_URL = `http://localhost:${PORTS.web}`;
+
+/** Points the Admin SDK of a test or benchmark process at the emulators. */
+export const ADMIN_SDK_ENVIRONMENT = {
+  GCLOUD_PROJECT: PROJECT_ID,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.auth}`,
+  METADATA_SERVER_DETECTION: 'none',
+};

@@ -1,0 +1,101 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+const { configs: typescriptConfigs } = require('typescript-eslint');
+
+const COLOR_PATTERN = String.raw`/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\()/i`;
+const COLOR_MESSAGE = 'Take colours from the theme.';
+const SERVER_PACKAGES = '^(node:|firebase-admin|firebase-functions)';
+
+/** Files in `directory` may import only from it, from `allowedPaths` and from packages. */
+function createImportZone(directory, allowedPaths) {
+  return { target: directory, from: '.', except: [directory, ...allowedPaths, 'node_modules'] };
+}
+
+function restrictPackages(regex, message) {
+  return { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['.cache', '**/.expo', 'dist', 'functions/lib', 'dev/functions/lib', 'test-results']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    rules: {
+      // These parse every imported package to repeat what the compiler checks.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': ['error', { ignore: ['^@tabler/icons-react-native/'] }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            createImportZone('core', []),
+            createImportZone('functions/src', ['core']),
+            createImportZone('src', ['core', 'assets']),
+            createImportZone('index.ts', ['src', 'core']),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescriptConfigs.base],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['{index,app.config}.ts', '{core,src,functions/src,dev,bench}/**/*.{ts,tsx}'],
+    extends: [typescriptConfigs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['core/**'],
+    rules: restrictPackages('^(node:|react|expo|@?firebase)', 'core/ runs in the app and on the server.'),
+  },
+  {
+    files: ['functions/src/engine/**'],
+    rules: restrictPackages('^@?firebase|/platform/', 'The engine is independent of Firebase.'),
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: SERVER_PACKAGES, message: 'This package does not run on a phone.' }],
+          paths: [
+            {
+              name: '@tabler/icons-react-native',
+              allowTypeImports: true,
+              message: 'Import each icon by its own path: the index doubles the bundle size.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: `Literal[value=${COLOR_PATTERN}]`, message: COLOR_MESSAGE },
+        { selector: `TemplateElement[value.raw=${COLOR_PATTERN}]`, message: COLOR_MESSAGE },
+      ],
+    },
+  },
+  { files: ['{core,src,functions/src}/**'], rules: { 'no-console': 'error' } },
+  { files: ['**/*.{js,mjs,mts}'], languageOptions: { globals: globals.node } },
+  { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
+]);

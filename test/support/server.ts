@@ -1,0 +1,57 @@
+// Runs the server in the test's own process, against the Auth and Firestore emulators.
+import { once } from 'node:events';
+
+import type { Session } from '@dev/client/session';
+import { getAdminApp } from '@server/platform/firebase';
+import { createServer } from '@server/server';
+import express from 'express';
+import { getAuth } from 'firebase-admin/auth';
+import { onTestFinished, vi } from 'vitest';
+
+import { createEmailAddress, createTeamWith } from './content';
+
+export const mailer = { send: vi.fn(() => Promise.resolve()) };
+export const server = createServer({ mailer });
+
+/** Passes a value through JSON as the callable protocol does, which also refuses NaN and Infinity. */
+function copyThroughJson(value) {
+  const json = JSON.stringify(value ?? null, (key, property) => {
+    if (typeof property === 'number' && !Number.isFinite(property)) {
+      throw new TypeError(`Property "${key}" is ${property}, which a callable cannot encode`);
+    }
+    return property;
+  });
+  return JSON.parse(json);
+}
+
+/** Without `auth`, the caller is signed out. A refusal rejects with `{code, message, details: {reason}}`. */
+export async function callInProcess(name, input, auth?) {
+  return copyThroughJson(await server[name].run({ data: copyThroughJson(input), auth }));
+}
+
+export async function createUser(label = 'user', { emailVerified = true } = {}): Promise<Session> {
+  const email = createEmailAddress(label);
+  const { uid } = await getAuth(getAdminApp()).createUser({ email, emailVerified });
+  const auth = { uid, token: { email, email_verified: emailVerified } };
+  return { userId: uid, email, call: (name, input) => callInProcess(name, input, auth) };
+}
+
+export function createTeam(workspace = {}) {
+  return createTeamWith(createUser, workspace);
+}
+
+/** Serves an HTTP function until the test ends, with bodies parsed as Cloud Functions does. Returns its URL. */
+export async function serveHttpFunction(httpFunction) {
+  const options = {
+    limit: '32mb',
+    verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),
+  };
+  const listener = express()
+    .use(express.json(options), express.urlencoded(options), express.text(options))
+    .use(express.raw({ ...options, type: '*/*' }))
+    .use((request, response) => httpFunction(request, response))
+    .listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  onTestFinished(() => void listener.close());
+  return `http://127.0.0.1:${listener.address().port}/`;
+}

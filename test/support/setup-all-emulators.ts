@@ -1,0 +1,5 @@
+import { ensureEmulators } from '@dev/stack/emulators';
+
+export default function setUpAllEmulators() {
+  return ensureEmulators({ hasFunctions: true });
+}

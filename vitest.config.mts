@@ -1,0 +1,53 @@
+import path from 'node:path';
+
+import { defineConfig } from 'vitest/config';
+
+import tsconfig from './tsconfig.json' with { type: 'json' };
+
+const alias = Object.fromEntries(
+  Object.entries(tsconfig.compilerOptions.paths).map(([pattern, [target]]) => [
+    path.dirname(pattern),
+    path.resolve(path.dirname(target)),
+  ]),
+);
+
+// The Firestore emulator can hold a contended transaction's locks for 30 seconds.
+const emulatorOptions = {
+  setupFiles: 'test/support/setup-admin-sdk.ts',
+  testTimeout: 90_000,
+  hookTimeout: 90_000,
+};
+
+export default defineConfig({
+  cacheDir: '.cache/vite',
+  resolve: { alias },
+  test: {
+    teardownTimeout: 30_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['test/{core,engine,files,dev}/**/*.test.ts'], testTimeout: 30_000 },
+      },
+      // Listed before `emulator`, which can then reuse its stack in a run of all projects.
+      {
+        extends: true,
+        test: {
+          ...emulatorOptions,
+          name: 'http',
+          include: ['test/http/**/*.test.ts'],
+          globalSetup: 'test/support/setup-all-emulators.ts',
+          fileParallelism: false,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          ...emulatorOptions,
+          name: 'emulator',
+          include: ['test/{server,rules}/**/*.test.ts'],
+          globalSetup: 'test/support/setup-data-emulators.ts',
+        },
+      },
+    ],
+  },
+});
