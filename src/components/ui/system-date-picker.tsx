@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -50,22 +50,23 @@ export function SystemDatePicker({ isOpen, title, value, min, max, onPick, onClo
     onPick(formatIsoDate(getDeviceDay(date.getTime())));
   }
 
-  if (Platform.OS === 'android') {
-    if (!isOpen) return null;
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_event, date) => {
-          pickDate(date);
-        }}
-        onDismiss={closePicker}
-      />
-    );
-  }
+  // The component form of Android's dialog would reset the selection on every render.
+  const openAndroidDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      onValueChange: (_event, date) => {
+        pickDate(date);
+      },
+      onDismiss: closePicker,
+    });
+  });
+  useEffect(() => {
+    if (isOpen && Platform.OS === 'android') openAndroidDialog();
+  }, [isOpen]);
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen={isOpen && Platform.OS === 'ios'}
       onClose={closePicker}
       title={title}
       footer={
