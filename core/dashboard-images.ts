@@ -18,7 +18,7 @@ export const imagePartSchema = z
   .refine((part) => part.partIndex < part.partCount, 'partIndex must be less than partCount');
 export type ImagePart = z.infer<typeof imagePartSchema>;
 
-/** A stored JPEG. Its content never changes: replacing a picture creates a new `imageId`. */
+/** Stored content never changes: replacing a picture creates a new `imageId`. */
 export interface ImageLocation {
   dashboardId: string;
   imageId: string;

@@ -28,7 +28,7 @@ export interface StoredDashboard {
   widgets: Widget[];
 }
 
-interface SaveRequest {
+export interface SaveRequest {
   identity: Pick<Dashboard, 'id' | 'workspaceId' | 'ownerId'>;
   /** Null for the first save. */
   stored: StoredDashboard | null;

@@ -10,7 +10,7 @@ export type RouteParams = {
   Portal: undefined;
   Dashboard: { dashboardId: string };
   Widget: { dashboardId: string; widgetKey: string; mode?: 'chart' | 'table' };
-  ImageViewer: { imageUrl: string; caption?: string };
+  ImageViewer: { imageUrl: string; title: string; caption?: string };
   Dashboards: undefined;
   Editor: { dashboardId?: string; datasetId?: string } | undefined;
   Datasets: undefined;

@@ -1,0 +1,137 @@
+import { formatImageUrl, parseImageUrl, splitImage } from '@core/dashboard-images';
+import {
+  assertNoConflict,
+  type DashboardDraft,
+  planDashboardSave,
+  planStateChange,
+  type SaveRequest,
+  type StoredDashboard,
+} from '@core/dashboard-writes';
+import { type Dashboard, dashboardSchema, type DashboardState } from '@core/dashboards';
+import { DomainError } from '@core/errors/domain-error';
+import { widgetSchema } from '@core/widgets';
+import {
+  collection,
+  doc,
+  type DocumentSnapshot,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  serverTimestamp,
+  where,
+} from 'firebase/firestore';
+
+import { callServer } from '@/lib/call-server';
+import { commitWrite } from '@/lib/commit-write';
+import { getDocumentRef, getFirebase } from '@/lib/firebase';
+import { runWithTimeout } from '@/lib/timeout';
+
+import { readImage, uploadImagePart } from './images';
+
+// The rules let only a dashboard's owner write it, so an admin's change to another's goes through a callable.
+
+function parseDashboard(snapshot: DocumentSnapshot): Dashboard {
+  if (!snapshot.exists()) throw new DomainError('dashboardDeleted');
+  return dashboardSchema.parse({ ...snapshot.data(), id: snapshot.id });
+}
+
+/** Bypasses the device cache: edits must be based on what the server holds. Widgets are in display order. */
+export function fetchStoredDashboard(dashboardId: string): Promise<StoredDashboard> {
+  return runWithTimeout(async () => {
+    // In this order, a save between the two reads leaves the revision stale, which is reported as a conflict.
+    const dashboard = parseDashboard(await getDocFromServer(getDocumentRef('dashboards', dashboardId)));
+    if (dashboard.state === 'archived') throw new DomainError('dashboardDeleted');
+    const { docs } = await getDocsFromServer(
+      query(collection(getFirebase().firestore, 'widgets'), where('dashboardId', '==', dashboardId)),
+    );
+    const widgets = docs.map((snapshot) => widgetSchema.parse({ ...snapshot.data(), id: snapshot.id }));
+    return { dashboard, widgets: widgets.sort((left, right) => left.order - right.order) };
+  });
+}
+
+async function commitDocuments(request: SaveRequest, userId: string): Promise<StoredDashboard> {
+  const { identity, stored, draft, state } = request;
+  const { dashboard, widgets, documents, deletedPaths } = planDashboardSave(request, serverTimestamp());
+  const baseRevision = stored?.dashboard.revision ?? 0;
+
+  if (identity.ownerId === userId) {
+    const { firestore } = getFirebase();
+    await commitWrite(async (transaction) => {
+      const snapshot = await transaction.get(getDocumentRef('dashboards', identity.id));
+      if (stored !== null || snapshot.exists()) assertNoConflict(parseDashboard(snapshot), baseRevision);
+      for (const { path, data } of documents) transaction.set(doc(firestore, path), data);
+      for (const path of deletedPaths) transaction.delete(doc(firestore, path));
+    });
+  } else {
+    const { id: dashboardId, workspaceId } = identity;
+    await callServer('saveDashboard', { ...draft, workspaceId, dashboardId, baseRevision, state });
+  }
+  return { dashboard: { ...dashboard, updatedAt: Date.now() }, widgets };
+}
+
+/** An image is readable only through its own dashboard, so a copied widget needs its own copy of the image. */
+function relocateImages(draft: DashboardDraft, dashboardId: string): DashboardDraft {
+  const widgets = draft.widgets.map((widget) => {
+    const location = parseImageUrl(widget.imageUrl);
+    return location ? { ...widget, imageUrl: formatImageUrl({ ...location, dashboardId }) } : widget;
+  });
+  return { ...draft, widgets };
+}
+
+/** By image id: the URL from which to read each image that the dashboard does not hold yet. */
+function findNewImages({ draft, stored }: SaveRequest): Map<string, string> {
+  const storedUrls = new Set(stored?.widgets.map(({ imageUrl }) => imageUrl));
+  const locations = draft.widgets
+    .filter(({ imageUrl }) => !storedUrls.has(imageUrl))
+    .flatMap(({ imageUrl }) => parseImageUrl(imageUrl) ?? []);
+  return new Map(locations.map((location) => [location.imageId, formatImageUrl(location)]));
+}
+
+/**
+ * Stores a draft in one atomic write. Images exceed the size limit of a write, so they are uploaded before it.
+ * `onCommit` receives each revision as it is stored: after a failure, the retry must build on the last one.
+ */
+export async function saveDashboard(
+  request: SaveRequest,
+  userId: string,
+  onCommit?: (stored: StoredDashboard) => void,
+): Promise<StoredDashboard> {
+  const { identity, draft } = request;
+  const newImages = findNewImages(request);
+
+  let { stored } = request;
+  if (!stored && newImages.size > 0) {
+    // The rules authorise an image through its dashboard, which therefore has to exist first.
+    stored = await commitDocuments({ identity, stored, draft: { ...draft, widgets: [] } }, userId);
+    onCommit?.(stored);
+  }
+  for (const [imageId, sourceUrl] of newImages) {
+    for (const part of splitImage(imageId, await readImage(sourceUrl))) {
+      await uploadImagePart(identity.id, part, { isOwner: identity.ownerId === userId });
+    }
+  }
+
+  const saved = await commitDocuments(
+    { ...request, stored, draft: relocateImages(draft, identity.id) },
+    userId,
+  );
+  onCommit?.(saved);
+  return saved;
+}
+
+export function setDashboardState(
+  { id, ownerId }: Pick<Dashboard, 'id' | 'ownerId'>,
+  state: DashboardState,
+  userId: string,
+): Promise<void> {
+  if (ownerId !== userId) return callServer('setDashboardState', { dashboardId: id, state });
+  return commitWrite(async (transaction) => {
+    const dashboardRef = getDocumentRef('dashboards', id);
+    const dashboard = parseDashboard(await transaction.get(dashboardRef));
+    if (dashboard.state === state) return;
+    transaction.update(
+      dashboardRef,
+      planStateChange({ dashboard, state, nowMs: Date.now() }, serverTimestamp()),
+    );
+  });
+}

@@ -1,0 +1,63 @@
+import {
+  countImageParts,
+  formatImageUrl,
+  getImagePartPath,
+  getImagePartPaths,
+  type ImagePart,
+  MAX_IMAGE_PARTS,
+  parseImageUrl,
+} from '@core/dashboard-images';
+import { DomainError } from '@core/errors/domain-error';
+import { Bytes, doc, getDocFromServer } from 'firebase/firestore';
+
+import { callServer } from '@/lib/call-server';
+import { commitWrite } from '@/lib/commit-write';
+import { createDocumentId, getFirebase } from '@/lib/firebase';
+
+/** One part is 1.2 MB on the wire, which a slow mobile connection does not send within the default timeout. */
+const UPLOAD_OPTIONS = { timeoutMs: 60_000 };
+
+/** The base64 content of the images that were picked in an open editor, by image URL. */
+const stagedImages = new Map<string, string>();
+
+/** Holds `base64` in memory, and returns the URL under which a save of the dashboard will store it. */
+export function stageImage(dashboardId: string, base64: string): string {
+  const partCount = countImageParts(base64);
+  if (partCount > MAX_IMAGE_PARTS) throw new DomainError('imageTooLarge');
+  const imageUrl = formatImageUrl({ dashboardId, imageId: createDocumentId(), partCount });
+  stagedImages.set(imageUrl, base64);
+  return imageUrl;
+}
+
+export function releaseStagedImages(dashboardId: string): void {
+  for (const imageUrl of stagedImages.keys()) {
+    if (parseImageUrl(imageUrl)?.dashboardId === dashboardId) stagedImages.delete(imageUrl);
+  }
+}
+
+async function downloadImagePart(path: string): Promise<string> {
+  const bytes: unknown = (await getDocFromServer(doc(getFirebase().firestore, path))).get('bytes');
+  if (!(bytes instanceof Bytes)) throw new DomainError('imageNotFound');
+  return bytes.toBase64();
+}
+
+/** The content of a staged or stored image, in base64. */
+export async function readImage(imageUrl: string | null): Promise<string> {
+  const location = parseImageUrl(imageUrl);
+  if (!location) throw new DomainError('imageNotFound');
+  const staged = stagedImages.get(formatImageUrl(location));
+  return staged ?? (await Promise.all(getImagePartPaths(location).map(downloadImagePart))).join('');
+}
+
+export function uploadImagePart(
+  dashboardId: string,
+  part: ImagePart,
+  { isOwner }: { isOwner: boolean },
+): Promise<void> {
+  if (!isOwner) return callServer('saveImagePart', { dashboardId, part }, UPLOAD_OPTIONS);
+  const { base64, ...fields } = part;
+  const partRef = doc(getFirebase().firestore, getImagePartPath(dashboardId, part.imageId, part.partIndex));
+  return commitWrite((transaction) => {
+    transaction.set(partRef, { ...fields, bytes: Bytes.fromBase64String(base64) });
+  }, UPLOAD_OPTIONS);
+}
