@@ -125,6 +125,12 @@ service cloud.firestore {
           && data.get('archivedAt', null) == (data.state == 'archived' ? request.time : null);
       }
 
+      // Past the retention period the purge may already be under way.
+      function isTimelyRestore() {
+        return request.resource.data.state == 'draft'
+          && request.time < resource.data.archivedAt + duration.value(30, 'd');
+      }
+
       allow get: if isMissing();
       allow read: if canReadDashboard(resource.data);
       allow create: if ownsDashboard(request.resource.data)
@@ -133,6 +139,7 @@ service cloud.firestore {
       allow update: if ownsDashboard(resource.data)
         && !getChangedKeys().hasAny(['workspaceId', 'ownerId'])
         && request.resource.data.revision == resource.data.get('revision', 0) + 1
+        && (resource.data.state != 'archived' || isTimelyRestore())
         && isValidDashboard(request.resource.data);
 
       match /images/{partId} {
@@ -145,7 +152,8 @@ service cloud.firestore {
             && data.bytes is bytes;
         }
 
-        allow read: if isVerified() && canReadDashboard(get(getDashboardPath(dashboardId)).data);
+        // No list: parts are uploaded before the save, and viewers must not find an unsaved image.
+        allow get: if isVerified() && canReadDashboard(get(getDashboardPath(dashboardId)).data);
         allow create, update: if isVerified()
           && ownsDashboard(getAfter(getDashboardPath(dashboardId)).data)
           && isValidImagePart(request.resource.data);

@@ -103,6 +103,12 @@ export const FILE_ERRORS = {
     de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ ist kein gültiges Datum.',
     es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» no es una fecha válida.',
   },
+  dateIsSerial: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: “{{value}}” is a spreadsheet’s serial number. Format the column as dates and save again.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ ist eine fortlaufende Zahl. Formatieren Sie die Spalte als Datum und speichern Sie erneut.',
+    es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» es un número de serie. Da formato de fecha a la columna y guarda de nuevo.',
+  },
   numberAmbiguous: {
     code: 'invalid-argument',
     en: 'Row {{row}}, column “{{column}}”: the mark in “{{value}}” could be a decimal or a thousands mark.',

@@ -31,10 +31,9 @@ function isRepeatedHeader({ cells }: RawRow, header: Header): boolean {
 /** A lone text in a wider table: either written without separators or set apart by a blank row. */
 function isNoteRow({ cells }: RawRow, header: Header, isSetApart: boolean): boolean {
   if (header.cells.length === 1 || (cells.length > 1 && !isSetApart)) return false;
-  const filledCells = cells.filter(isFilled);
-  return (
-    filledCells.length === 1 && typeof filledCells[0] === 'string' && header.cells.filter(isFilled).length > 1
-  );
+  const [text, ...otherCells] = cells.filter(isFilled);
+  const isLoneText = otherCells.length === 0 && typeof text === 'string' && !/^[-+\d]/.test(text);
+  return isLoneText && header.cells.filter(isFilled).length > 1;
 }
 
 /**

@@ -18,16 +18,15 @@ function endsWithItsSum(column: ParsedColumn): boolean {
   return Math.abs(fsum(column.values) - 2 * lastValue) < SUM_TOLERANCE * Math.abs(lastValue);
 }
 
-/** A last row that lacks a text or date and in which a number is the sum of the column above it. */
+/** A last row whose texts and dates are all blank and in which a number is the sum of the column above it. */
 function findUnlabeledTotal(
   rows: ParsedRows,
   fields: readonly Field[],
   rowNumber: number,
 ): ErrorParameters | undefined {
-  const hasBlankLabel = rows.columns.some(
-    ({ type, values }) => type !== 'number' && (values.at(-1) === '' || Number.isNaN(values.at(-1))),
-  );
-  if (!hasBlankLabel || rows.rowCount <= MIN_SUMMED_ROW_COUNT) return undefined;
+  const labels = rows.columns.filter(({ type }) => type !== 'number').map(({ values }) => values.at(-1));
+  const isUnlabeled = labels.length > 0 && labels.every((label) => label === '' || Number.isNaN(label));
+  if (!isUnlabeled || rows.rowCount <= MIN_SUMMED_ROW_COUNT) return undefined;
   const fieldIndex = rows.columns.findIndex(endsWithItsSum);
   const field = fields[fieldIndex];
   return field && describeCell(rowNumber, field.name, rows.columns[fieldIndex]?.values.at(-1) ?? '');

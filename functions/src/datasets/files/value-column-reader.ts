@@ -10,6 +10,9 @@ import type { RawCell } from './row-source';
 /** An index into `Readings`. */
 type Convention = 0 | 1;
 
+/** Not converted, because the number does not say whether it counts from 1900 or from 1904. */
+const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
+
 const QUESTIONS_BY_TYPE = {
   number: { option: 'decimalMark', ambiguous: 'numberAmbiguous', invalid: 'numberInvalid' },
   date: { option: 'dateOrder', ambiguous: 'dateAmbiguous', invalid: 'dateInvalid' },
@@ -69,7 +72,9 @@ export class ValueColumnReader {
     }
 
     if (invalidCell && !options.invalidValues) {
-      questions.push({ option: 'invalidValues', reason: invalid, parameters: invalidCell });
+      const isSerialDate = this.type === 'date' && SERIAL_DATE.test(String(invalidCell.value));
+      const reason = isSerialDate ? 'dateIsSerial' : invalid;
+      questions.push({ option: 'invalidValues', reason, parameters: invalidCell });
     }
     return { values, questions };
   }
