@@ -2,6 +2,8 @@ import type { DateRange, Grain, IsoDate } from './calendar';
 import type { CellValue, Field } from './fields';
 import type { FieldProfile } from './viewer-fields';
 
+export const OTHER_LABEL = 'Other';
+
 export interface Group {
   /** Null for blanks, `YYYY-MM-DD` for a period's first day, `Other` for the remainder. */
   label: string | null;
@@ -13,10 +15,12 @@ export interface Group {
   share?: number;
   /** The period is cut short by the date filter or by the start or end of the data. */
   partial?: true;
-  /** A number bin: `from` included, `to` excluded. */
-  bin?: { from: number; to: number };
+  /** A number bin: `from` included, `to` excluded. `last` is its inclusive end, such as 199.99 for 200. */
+  bin?: { from: number; to: number; last: number };
   /** The same group, or the corresponding period, in the comparison range: like for like. */
   previous?: number | null;
+  /** The group in `comparison.current`, which `previous` stands against. Periods compare `value` instead. */
+  current?: number | null;
 }
 
 /** One value of `options.splitBy`. */
@@ -36,6 +40,8 @@ export interface Timeline {
   range: DateRange;
   /** The days that the groups' `previous` values cover. */
   previousRange?: DateRange;
+  /** The first and last date of the rows in Other. They may lie on both sides of `range`. */
+  otherRange?: DateRange;
   hasEarlierPage: boolean;
 }
 
@@ -45,7 +51,7 @@ export interface Comparison {
   basis: 'filter' | 'latest-month';
   current: DateRange & { value: number | null };
   previous: DateRange & { value: number | null };
-  /** The data ends inside the current range, and both ranges are cut to the same length. */
+  /** The data ends inside the current range or starts inside the previous one, so both are cut alike. */
   partial: boolean;
 }
 
@@ -82,7 +88,7 @@ export interface WidgetResult extends FilteredResult {
   decimalPlaces: number;
   dimension: Field | null;
   timeline?: Timeline;
-  /** Present when the dataset has a date field and the widget compares. */
+  /** Present when the widget compares and the dataset's dates reach back to the previous range. */
   comparison?: Comparison;
   /** A KPI's value per period, in date order. */
   sparkline?: { grain: Grain; groups: Group[] };

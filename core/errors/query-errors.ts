@@ -1,3 +1,82 @@
 import type { ErrorTable } from './error-table';
 
-export const QUERY_ERRORS = {} satisfies ErrorTable;
+export const QUERY_ERRORS = {
+  widgetNotFound: {
+    code: 'not-found',
+    en: 'This widget no longer exists',
+    de: 'Dieses Widget existiert nicht mehr',
+    es: 'Este widget ya no existe',
+  },
+  dashboardNotReadable: {
+    code: 'permission-denied',
+    en: 'This dashboard is not published',
+    de: 'Dieses Dashboard ist nicht veröffentlicht',
+    es: 'Este panel no está publicado',
+  },
+  widgetHasNoDataset: {
+    code: 'invalid-argument',
+    en: 'This widget has no dataset',
+    de: 'Dieses Widget hat keinen Datensatz',
+    es: 'Este widget no tiene conjunto de datos',
+  },
+  fieldNotFound: {
+    code: 'invalid-argument',
+    en: 'The dataset has no field named “{{field}}”',
+    de: 'Der Datensatz hat kein Feld namens „{{field}}“',
+    es: 'El conjunto de datos no tiene ningún campo llamado «{{field}}»',
+  },
+  fieldNotOpen: {
+    code: 'permission-denied',
+    en: '“{{field}}” is not available on this dashboard',
+    de: '„{{field}}“ ist auf diesem Dashboard nicht verfügbar',
+    es: '«{{field}}» no está disponible en este panel',
+  },
+  dimensionMissing: {
+    code: 'invalid-argument',
+    en: 'Choose a dimension to group by',
+    de: 'Wählen Sie eine Dimension zum Gruppieren',
+    es: 'Elige una dimensión por la que agrupar',
+  },
+  measureMissing: {
+    code: 'invalid-argument',
+    en: 'Choose a measure. Only count works without one.',
+    de: 'Wählen Sie eine Kennzahl. Nur die Anzahl kommt ohne aus.',
+    es: 'Elige una medida. Solo el recuento funciona sin ella.',
+  },
+  measureNotNumeric: {
+    code: 'invalid-argument',
+    en: 'A measure must be a number field, except with count. “{{field}}” is not one.',
+    de: 'Eine Kennzahl muss ein Zahlenfeld sein, außer bei der Anzahl. „{{field}}“ ist keines.',
+    es: 'Una medida debe ser un campo numérico, salvo con el recuento. «{{field}}» no lo es.',
+  },
+  denominatorMissing: {
+    code: 'invalid-argument',
+    en: 'Choose the field that the ratio divides by',
+    de: 'Wählen Sie das Feld, durch das geteilt wird',
+    es: 'Elige el campo por el que se divide',
+  },
+  columnsMissing: {
+    code: 'invalid-argument',
+    en: 'Choose at least one column for the table',
+    de: 'Wählen Sie mindestens eine Spalte für die Tabelle',
+    es: 'Elige al menos una columna para la tabla',
+  },
+  dateFieldNotDate: {
+    code: 'invalid-argument',
+    en: '“{{field}}” is not a date field',
+    de: '„{{field}}“ ist kein Datumsfeld',
+    es: '«{{field}}» no es un campo de fecha',
+  },
+  localFilterNotApplicable: {
+    code: 'invalid-argument',
+    en: 'This widget’s filter on “{{field}}” does not fit the dataset’s fields',
+    de: 'Der Filter dieses Widgets auf „{{field}}“ passt nicht zu den Feldern des Datensatzes',
+    es: 'El filtro de este widget sobre «{{field}}» no encaja con los campos del conjunto de datos',
+  },
+  resultOutOfRange: {
+    code: 'failed-precondition',
+    en: 'The result is too large to show as a number',
+    de: 'Das Ergebnis ist zu groß, um es als Zahl anzuzeigen',
+    es: 'El resultado es demasiado grande para mostrarlo como número',
+  },
+} satisfies ErrorTable;

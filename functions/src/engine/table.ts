@@ -1,4 +1,5 @@
-import type { Field } from '@core/fields';
+import { DomainError } from '@core/errors/domain-error';
+import { type Field, type FieldType, findField } from '@core/fields';
 
 /** One dictionary index per row. Index 0 is the blank. */
 export type Codes = Uint8Array | Uint16Array | Uint32Array;
@@ -34,4 +35,29 @@ export interface Table {
   fields: readonly Field[];
   /** By the field's exact name. */
   columns: ReadonlyMap<string, Column>;
+}
+
+/** Assigns each row, or each group of a finer grouping, to a group below `groupCount`. */
+export interface Grouping {
+  codes: Codes;
+  groupCount: number;
+}
+
+export function getColumn<Type extends FieldType>(
+  table: Table,
+  field: { name: string; type: Type },
+): Extract<Column, { type: Type }> {
+  const column = table.columns.get(field.name);
+  if (column?.type !== field.type) throw new Error(`The table has no ${field.type} column "${field.name}"`);
+  return column as Extract<Column, { type: Type }>;
+}
+
+export function hasType<Type extends FieldType>(field: Field, type: Type): field is Field & { type: Type } {
+  return field.type === type;
+}
+
+export function requireField(fields: readonly Field[], fieldName: string): Field {
+  const field = findField(fields, fieldName);
+  if (!field) throw new DomainError('fieldNotFound', { field: fieldName });
+  return field;
 }

@@ -1,0 +1,88 @@
+import { memoizeByColumn } from './memoize';
+import type { NumberColumn } from './table';
+
+/** Below this, `value * 10 ** places` is within a quarter of the integer that it stands for. */
+const MAX_EXACT_UNITS = 2 ** 50;
+/** The powers of ten that a double holds exactly. */
+const POWERS_OF_TEN = Array.from({ length: 23 }, (_unused, exponent) => Number(`1e${exponent}`));
+/** A double holds the sum of 2 ** 23 limbs exactly. */
+const LIMB_BASE = 2n ** 30n;
+/** Kept beyond a column's decimal places if its values have more, so that thirds still add up to 1. */
+const GUARD_PLACES = 7;
+
+/**
+ * A column's values as whole multiples of 10 ** −`places`, which add up without rounding error.
+ * Integers too large for that are split into limbs, least significant first, that are summed separately.
+ */
+export interface ScaledValues {
+  /** NaN is the blank. */
+  limbs: Float64Array[];
+  places: number;
+}
+
+/** The numbers `units[i] / scale`. Dividing last keeps averages and ratios free of float residue. */
+export interface Fractions {
+  units: Float64Array;
+  scale: number;
+}
+
+/** Returns NaN where doubles cannot compute the integer exactly. */
+function toUnits(value: number, places: number): number {
+  const units = Math.round(value * (POWERS_OF_TEN[places] ?? NaN));
+  return Math.abs(units) < MAX_EXACT_UNITS ? units : NaN;
+}
+
+/** Leaves `value` as it is if a double has no digits to spare at that place. */
+export function roundToPlaces(value: number, places: number): number {
+  const units = toUnits(value, places);
+  return Number.isNaN(units) ? value : units / POWERS_OF_TEN[places]!;
+}
+
+/** Scales the shortest decimal form of `value`, which is the number as it was loaded. */
+function toBigUnits(value: number, places: number): bigint {
+  const units = toUnits(value, places);
+  if (!Number.isNaN(units)) return BigInt(units);
+  const [mantissa = '', exponent] = value.toExponential().split('e');
+  const [integerDigits = '', fractionDigits = ''] = mantissa.split('.');
+  const digits = BigInt(integerDigits + fractionDigits);
+  const shift = Number(exponent) - fractionDigits.length + places;
+  return shift >= 0 ? digits * 10n ** BigInt(shift) : digits / 10n ** BigInt(-shift);
+}
+
+function splitIntoLimbs(values: Float64Array, places: number): Float64Array[] {
+  const limbs: Float64Array[] = [values.map((value) => (Number.isNaN(value) ? NaN : 0))];
+  values.forEach((value, row) => {
+    let units = Number.isNaN(value) ? 0n : toBigUnits(value, places);
+    for (let index = 0; units !== 0n; index++, units /= LIMB_BASE) {
+      const limb = (limbs[index] ??= new Float64Array(values.length));
+      limb[row] = Number(units % LIMB_BASE);
+    }
+  });
+  return limbs;
+}
+
+export const scaleColumn = memoizeByColumn(({ values, decimalPlaces }: NumberColumn): ScaledValues => {
+  const units = new Float64Array(values.length).fill(NaN);
+  let absoluteSum = 0;
+  let places = decimalPlaces;
+  for (let row = 0; row < values.length; row++) {
+    const value = values[row]!;
+    if (Number.isNaN(value)) continue;
+    units[row] = toUnits(value, decimalPlaces);
+    absoluteSum += Math.abs(units[row]!);
+    if (roundToPlaces(value, decimalPlaces) !== value) places = decimalPlaces + GUARD_PLACES;
+  }
+  const fitsOneLimb = places === decimalPlaces && absoluteSum <= Number.MAX_SAFE_INTEGER;
+  return { limbs: fitsOneLimb ? [units] : splitIntoLimbs(values, places), places };
+});
+
+/** Combines each group's sums of limbs into its sum, rounded to `decimalPlaces`. */
+export function combineLimbs({ limbs, places }: ScaledValues, decimalPlaces: number): Fractions {
+  const scale = POWERS_OF_TEN[places];
+  if (limbs.length === 1 && places === decimalPlaces && scale) return { units: limbs[0]!, scale };
+  const sums = limbs[0]!.map((_limb, group) => {
+    const units = limbs.reduceRight((total, limb) => total * LIMB_BASE + BigInt(limb[group]!), 0n);
+    return roundToPlaces(Number(`${units}e-${places}`), decimalPlaces);
+  });
+  return { units: sums, scale: 1 };
+}

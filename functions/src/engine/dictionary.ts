@@ -1,0 +1,89 @@
+import { assertNever } from '@core/assert-never';
+import { formatIsoDate } from '@core/calendar';
+import type { CellValue } from '@core/fields';
+import { bisectLeft, bisectRight } from 'd3-array';
+
+import { memoizeByColumn } from './memoize';
+import type { Range } from './ranges';
+import type { Column, DateColumn, Grouping, NumberColumn, TextColumn } from './table';
+
+export const BLANK_CODE = 0;
+export const FIRST_VALUE_CODE = 1;
+
+const encodeNumbers = memoizeByColumn(({ values }: NumberColumn) => {
+  const distinctValues = new Set(values);
+  distinctValues.delete(NaN);
+  const sortedValues = new Float64Array(FIRST_VALUE_CODE + distinctValues.size);
+  sortedValues.set(Float64Array.from(distinctValues).sort(), FIRST_VALUE_CODE);
+  sortedValues[BLANK_CODE] = NaN;
+  const codesByValue = new Map<number, number>();
+  sortedValues.forEach((value, code) => codesByValue.set(value, code));
+  const codes = new Uint32Array(values.length).map((_zero, row) => codesByValue.get(values[row]!)!);
+  return { codes, sortedValues };
+});
+
+export const getCodesByLabel = memoizeByColumn(
+  ({ labels }: TextColumn) => new Map(labels.map((label, code) => [label, code])),
+);
+
+/** Epoch days or numbers by code, ascending from `FIRST_VALUE_CODE`. */
+export function getSortedValues(column: DateColumn | NumberColumn): Int32Array | Float64Array {
+  return column.type === 'date' ? column.days : encodeNumbers(column).sortedValues;
+}
+
+/** Groups rows by the distinct values of `column`. The group `BLANK_CODE` holds the blanks. */
+export function groupByValue(column: Column): Grouping {
+  if (column.type === 'text') return { codes: column.codes, groupCount: column.labels.length };
+  const { codes } = column.type === 'date' ? column : encodeNumbers(column);
+  return { codes, groupCount: getSortedValues(column).length };
+}
+
+/** The value of one group of `groupByValue(column)`. */
+export function decodeValue(column: Column, code: number): CellValue {
+  if (code === BLANK_CODE) return null;
+  switch (column.type) {
+    case 'text':
+      return column.labels[code]!;
+    case 'date':
+      return formatIsoDate(column.days[code]!);
+    case 'number':
+      return getSortedValues(column)[code]!;
+    default:
+      return assertNever(column);
+  }
+}
+
+export function readCell(column: Column, row: number): CellValue {
+  if (column.type !== 'number') return decodeValue(column, column.codes[row]!);
+  const value = column.values[row]!;
+  return Number.isNaN(value) ? null : value;
+}
+
+/** The codes of the values within `range`: the first, and the one after the last. */
+export function findCodeRange(column: DateColumn | NumberColumn, { from, to }: Range): [number, number] {
+  const values = getSortedValues(column);
+  return [bisectLeft(values, from, FIRST_VALUE_CODE), bisectRight(values, to, FIRST_VALUE_CODE)];
+}
+
+/**
+ * Merges the groups of `groupByValue(column)` into one group for each of the disjoint `ranges`.
+ * A null range stays empty. One more group, the last, takes all other values and the blanks.
+ */
+export function groupCodesByRange(
+  column: DateColumn | NumberColumn,
+  ranges: readonly (Range | null)[],
+): Grouping {
+  const codes = new Uint16Array(getSortedValues(column).length).fill(ranges.length);
+  ranges.forEach((range, index) => {
+    if (range) codes.fill(index, ...findCodeRange(column, range));
+  });
+  return { codes, groupCount: ranges.length + 1 };
+}
+
+let zeroCodes = new Uint8Array(0);
+
+/** Puts `length` rows or groups into a single group. */
+export function groupAll(length: number): Grouping {
+  if (zeroCodes.length < length) zeroCodes = new Uint8Array(length);
+  return { codes: zeroCodes, groupCount: 1 };
+}

@@ -1,0 +1,63 @@
+import { LRUCache } from 'lru-cache';
+
+import type { Column } from './table';
+
+const MEBIBYTE = 1024 * 1024;
+const MAX_SCAN_CACHE_BYTES = 12 * MEBIBYTE;
+const MAX_ENCODING_CACHE_BYTES = 96 * MEBIBYTE;
+/** Approximate heap cost of one `Map` entry whose key is shared with the column. */
+const MAP_ENTRY_BYTES = 40;
+
+/** Selections and scans that the requests of one call share. It never outlives the call. */
+export type ScanCache = LRUCache<string, object>;
+
+const objectIds = new WeakMap<object, number>();
+let nextObjectId = 0;
+
+/** Lets a cache key name an object without keeping it alive. */
+export function getObjectId(object: object): number {
+  const id = objectIds.get(object) ?? nextObjectId++;
+  objectIds.set(object, id);
+  return id;
+}
+
+function estimateBytes(value: unknown): number {
+  if (typeof value !== 'object' || value === null) return 0;
+  if (ArrayBuffer.isView(value)) return value.byteLength;
+  if (value instanceof Map) return value.size * MAP_ENTRY_BYTES;
+  return Object.values(value).reduce((total: number, property) => total + estimateBytes(property), 0);
+}
+
+function createBoundedCache(maxBytes: number): LRUCache<string, object> {
+  return new LRUCache({
+    maxSize: maxBytes,
+    sizeCalculation: (value, key) => estimateBytes(value) + key.length,
+  });
+}
+
+export function createScanCache(): ScanCache {
+  return createBoundedCache(MAX_SCAN_CACHE_BYTES);
+}
+
+/** `key` must determine the type of the value. */
+export function getOrCompute<Value extends object>(
+  cache: ScanCache,
+  key: string,
+  compute: () => Value,
+): Value {
+  const cached = cache.get(key);
+  if (cached) return cached as Value;
+  const value = compute();
+  cache.set(key, value);
+  return value;
+}
+
+const encodings = createBoundedCache(MAX_ENCODING_CACHE_BYTES);
+
+/** Memoises another encoding of a column across calls. `encode` must not depend on any query. */
+export function memoizeByColumn<Input extends Column, Encoding extends object>(
+  encode: (column: Input) => Encoding,
+): (column: Input) => Encoding {
+  return (column) =>
+    getOrCompute(encodings, `${getObjectId(encode)}:${getObjectId(column)}`, () => encode(column));
+}

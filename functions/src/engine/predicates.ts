@@ -1,0 +1,94 @@
+import { type Calendar, isoDateSchema, parseIsoDate } from '@core/calendar';
+import { DomainError } from '@core/errors/domain-error';
+import { type CellValue, type Field, type FieldType, findField } from '@core/fields';
+import type { Filter } from '@core/filters';
+import { type RelativeRange, resolveRelativeRange } from '@core/relative-range';
+
+import type { Range } from './ranges';
+
+/** A filter that is bound to a field and has no relative part left. Blanks are null. */
+export interface Predicate {
+  field: Field;
+  op: 'in' | 'between';
+  values: CellValue[];
+  isExcluded: boolean;
+  /** What `values` were resolved from, which decides the period that precedes them. */
+  relative?: RelativeRange;
+}
+
+function isIsoDate(value: CellValue): boolean {
+  return isoDateSchema.safeParse(value).success;
+}
+
+function fitsType(filter: Filter, values: CellValue[], type: FieldType): boolean {
+  if (filter.type && filter.type !== type) return false;
+  if (filter.relative) return type === 'date';
+  const operands = values.filter((value) => value !== null);
+  if (type === 'date') return operands.every(isIsoDate);
+  if (type === 'number') return operands.every((value) => typeof value === 'number');
+  const isDateRange = !filter.type && filter.op === 'between' && operands.some(isIsoDate);
+  return !isDateRange && operands.every((value) => typeof value === 'string');
+}
+
+function resolveValues(filter: Filter, calendar: Calendar): CellValue[] {
+  if (filter.relative) {
+    const { from, to } = resolveRelativeRange(filter.relative, calendar);
+    return [from, to];
+  }
+  return filter.values.map((value) => (typeof value === 'string' ? value.normalize('NFC') || null : value));
+}
+
+/** Returns null unless `fields` has a field of the filter's name and type. */
+export function compileFilter(
+  filter: Filter,
+  fields: readonly Field[],
+  calendar: Calendar,
+): Predicate | null {
+  const field = findField(fields, filter.field);
+  const values = resolveValues(filter, calendar);
+  if (!field || !fitsType(filter, values, field.type)) return null;
+  const op = filter.op === 'between' ? 'between' : 'in';
+  return { field, op, values, isExcluded: filter.exclude === true, relative: filter.relative };
+}
+
+/** A caller's filter that cannot apply is skipped, and its field is named in `notApplied`. */
+export function compileCallerFilters(
+  filters: readonly Filter[],
+  fields: readonly Field[],
+  calendar: Calendar,
+): { predicates: Predicate[]; notApplied: string[] } {
+  const predicates: Predicate[] = [];
+  const notApplied = new Set<string>();
+  for (const filter of filters) {
+    const predicate = compileFilter(filter, fields, calendar);
+    if (predicate) predicates.push(predicate);
+    else notApplied.add(filter.field);
+  }
+  return { predicates, notApplied: [...notApplied] };
+}
+
+/** A widget's own filter that cannot apply is an error: skipping it would show a different number. */
+export function compileLocalFilters(
+  filters: readonly Filter[],
+  fields: readonly Field[],
+  calendar: Calendar,
+): Predicate[] {
+  return filters.map((filter) => {
+    const predicate = compileFilter(filter, fields, calendar);
+    if (!predicate) throw new DomainError('localFilterNotApplicable', { field: filter.field });
+    return predicate;
+  });
+}
+
+/** The numbers or epoch days that a predicate names, ignoring `isExcluded`: disjoint and ascending. */
+export function getOperandRanges({ op, values }: Predicate): Range[] {
+  const operands = values.map((value) => (typeof value === 'string' ? parseIsoDate(value) : value));
+  if (op === 'between') {
+    const range = { from: operands[0] ?? -Infinity, to: operands[1] ?? Infinity };
+    return range.from <= range.to ? [range] : [];
+  }
+  return [...new Set(operands)]
+    .filter((operand) => operand !== null)
+    .sort((left, right) => left - right)
+    .map((operand) => ({ from: operand, to: operand }));
+}

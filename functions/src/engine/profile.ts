@@ -1,0 +1,58 @@
+import type { Field } from '@core/fields';
+import type { FieldProfile } from '@core/viewer-fields';
+
+import { BLANK_CODE, decodeValue, groupByValue } from './dictionary';
+import { accumulateRowCounts } from './kernels/accumulate';
+import { listAllRows } from './kernels/filter-rows';
+import { memoizeByColumn } from './memoize';
+import {
+  type Column,
+  type DateColumn,
+  getColumn,
+  type NumberColumn,
+  type Table,
+  type TextColumn,
+} from './table';
+
+type ColumnProfile = Omit<FieldProfile, keyof Field>;
+
+function profileNumbers({ values, decimalPlaces }: NumberColumn): ColumnProfile {
+  // A typed array sorts NaN last.
+  const sorted = values.toSorted();
+  const valueCount = sorted.findLastIndex((value) => !Number.isNaN(value)) + 1;
+  let distinctCount = 0;
+  for (let i = 0; i < valueCount; i++) if (i === 0 || sorted[i] !== sorted[i - 1]) distinctCount++;
+  return {
+    blankCount: values.length - valueCount,
+    valueCount,
+    distinctCount,
+    min: valueCount > 0 ? sorted[0]! : null,
+    max: sorted[valueCount - 1] ?? null,
+    decimalPlaces,
+  };
+}
+
+function profileDictionary(column: TextColumn | DateColumn): ColumnProfile {
+  const rowCounts = accumulateRowCounts(listAllRows(column.codes.length), groupByValue(column));
+  const usedCodes = listAllRows(rowCounts.length).filter(
+    (code) => code !== BLANK_CODE && rowCounts[code]! > 0,
+  );
+  const blankCount = rowCounts[BLANK_CODE]!;
+  const isDate = column.type === 'date';
+  return {
+    blankCount,
+    valueCount: column.codes.length - blankCount,
+    distinctCount: usedCodes.length,
+    min: isDate ? decodeValue(column, usedCodes[0] ?? BLANK_CODE) : null,
+    max: isDate ? decodeValue(column, usedCodes.at(-1) ?? BLANK_CODE) : null,
+    decimalPlaces: 0,
+  };
+}
+
+const profileColumn = memoizeByColumn((column: Column) =>
+  column.type === 'number' ? profileNumbers(column) : profileDictionary(column),
+);
+
+export function profileField(table: Table, field: Field): FieldProfile {
+  return { name: field.name, type: field.type, ...profileColumn(getColumn(table, field)) };
+}

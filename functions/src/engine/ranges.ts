@@ -1,0 +1,39 @@
+import { type DateRange, formatIsoDate } from '@core/calendar';
+
+/** Numbers or epoch days. Both ends are included, and an open end is infinite. */
+export interface Range {
+  from: number;
+  to: number;
+}
+
+export const UNBOUNDED_RANGE: Range = { from: -Infinity, to: Infinity };
+
+/** Both arguments and the result are disjoint ranges in ascending order. */
+export function intersectRanges(left: readonly Range[], right: readonly Range[]): Range[] {
+  const overlaps: Range[] = [];
+  for (let i = 0, j = 0; i < left.length && j < right.length;) {
+    const from = Math.max(left[i]!.from, right[j]!.from);
+    const to = Math.min(left[i]!.to, right[j]!.to);
+    if (from <= to) overlaps.push({ from, to });
+    if (left[i]!.to === to) i++;
+    else j++;
+  }
+  return overlaps;
+}
+
+/** The days outside `ranges`, which are disjoint and in ascending order. */
+export function complementDayRanges(ranges: readonly Range[]): Range[] {
+  const starts = [-Infinity, ...ranges.map(({ to }) => to + 1)];
+  return starts
+    .map((from, index) => ({ from, to: (ranges[index]?.from ?? Infinity) - 1 }))
+    .filter(({ from, to }) => from <= to && from !== Infinity && to !== -Infinity);
+}
+
+/** From the start of the first to the end of the last of `ranges`, which must not be empty. */
+export function getEnclosingRange(ranges: readonly Range[]): Range {
+  return { from: ranges[0]!.from, to: ranges.at(-1)!.to };
+}
+
+export function formatDayRange({ from, to }: Range): DateRange {
+  return { from: formatIsoDate(from), to: formatIsoDate(to) };
+}

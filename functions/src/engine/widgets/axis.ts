@@ -1,0 +1,69 @@
+import type { Group } from '@core/results';
+
+import { type Aggregate, toResultValue } from '../aggregate';
+import type { Measure } from '../measure';
+import type { Grouping } from '../table';
+import type { ChartQuery } from './chart-query';
+
+export type GroupHeader = Omit<Group, 'value' | 'rowCount'>;
+
+/** How the distinct values of a dimension merge into the groups that a chart shows. */
+export interface Axis {
+  headers: GroupHeader[];
+  /** From dictionary code to index in `headers`. Any further group holds no selected rows. */
+  groups: Grouping;
+  /**
+   * From dictionary code to the first group whose running total includes it. The last group holds
+   * the values that no running total includes.
+   */
+  runningGroups: Grouping;
+  /** Periods and bins exist without rows too, and their sum is then 0. */
+  isContinuous: boolean;
+}
+
+/** The measure for each pair of group and series, at index `group * seriesCount + series`. */
+export interface Cells {
+  seriesCount: number;
+  aggregateGroups: (groups: Grouping) => Aggregate;
+}
+
+export function readValues(aggregate: Aggregate, measure: Measure, isContinuous: boolean): (number | null)[] {
+  const isEmptyZero = isContinuous && measure.aggregation === 'sum';
+  return Array.from(aggregate.computeValues(), (value, group) =>
+    isEmptyZero && aggregate.rowCounts[group] === 0 ? 0 : toResultValue(value),
+  );
+}
+
+/** Merges the states of all groups so far, so running averages and distinct counts are right too. */
+function computeRunningValues(measure: Measure, axis: Axis, cells: Cells): (number | null)[] {
+  const { seriesCount } = cells;
+  const aggregate = cells.aggregateGroups(axis.runningGroups);
+  const seriesByCell = new Uint8Array(aggregate.rowCounts.length).fill(seriesCount);
+  const values: (number | null)[] = [];
+  for (let group = 0; group < axis.runningGroups.groupCount - 1; group++) {
+    for (let series = 0; series < seriesCount; series++) seriesByCell[group * seriesCount + series] = series;
+    const running = aggregate.merge({ codes: seriesByCell, groupCount: seriesCount + 1 });
+    values.push(...readValues(running, measure, axis.isContinuous).slice(0, seriesCount));
+  }
+  return values;
+}
+
+/** Applies `options.transform` to `values`, which are those of `cells` on `axis.groups`. */
+export function transformValues(
+  { measure, options }: ChartQuery,
+  { axis, cells, total }: { axis: Axis; cells: Cells; total: number | null },
+  values: (number | null)[],
+): (number | null)[] {
+  if (options.transform === 'share-of-total') {
+    return values.map((value) => (value === null || !total ? null : toResultValue(value / total)));
+  }
+  if (options.transform === 'running-total') {
+    const runningValues = computeRunningValues(measure, axis, cells);
+    return [...runningValues, ...values.slice(runningValues.length)];
+  }
+  return values;
+}
+
+export function toSingleSeries(byValue: Aggregate): Cells {
+  return { seriesCount: 1, aggregateGroups: byValue.merge };
+}

@@ -1,0 +1,27 @@
+import type { Calendar } from '@core/calendar';
+import type { WidgetOptions } from '@core/widgets';
+
+import { type Aggregate, aggregateRows } from '../aggregate';
+import { groupByValue } from '../dictionary';
+import type { Measure } from '../measure';
+import type { Predicate } from '../predicates';
+import type { Selection } from '../selection';
+import type { Column, Table } from '../table';
+
+/** A KPI, line or bar widget that is bound to a table. */
+export interface ChartQuery {
+  table: Table;
+  calendar: Calendar;
+  measure: Measure;
+  /** The caller's filters and the widget's own. */
+  predicates: readonly Predicate[];
+  /** The rows that pass `predicates`. */
+  selection: Selection;
+  options: WidgetOptions & Required<Pick<WidgetOptions, 'comparison'>>;
+  pageIndex: number;
+}
+
+/** The query's measure for each distinct value of `column`. */
+export function aggregateByValue({ table, selection, measure }: ChartQuery, column: Column): Aggregate {
+  return aggregateRows(table, selection, groupByValue(column), measure);
+}

@@ -1,0 +1,70 @@
+import { formatIsoDate, type Grain, GRAINS } from '@core/calendar';
+import { MAX_GROUPS } from '@core/limits';
+import { OTHER_LABEL, type Timeline } from '@core/results';
+
+import { BLANK_CODE, groupCodesByRange } from '../dictionary';
+import { formatDayRange, getEnclosingRange } from '../ranges';
+import type { Axis, GroupHeader } from './axis';
+import type { ChartQuery } from './chart-query';
+import type { DateScope } from './date-scope';
+import { createPeriodSequence, type Period } from './periods';
+
+/** How many periods a span needs before the tile offers the grain. */
+const MIN_PERIOD_COUNTS: Record<Grain, number> = { day: 0, week: 0, month: 0, quarter: 5, year: 3 };
+
+export interface TimeAxis extends Axis {
+  periods: Period[];
+  /** Null if there are no periods. */
+  timeline: Timeline | null;
+}
+
+function selectPeriods({ calendar, options, pageIndex: requestedIndex }: ChartQuery, scope: DateScope) {
+  const getSequence = (grain: Grain) => createPeriodSequence(scope.chartedRanges, grain, calendar.weekStart);
+  const grain =
+    options.grain ?? GRAINS.find((candidate) => getSequence(candidate).length <= MAX_GROUPS) ?? 'year';
+  const grains = GRAINS.filter(
+    (candidate) => candidate === grain || getSequence(candidate).length >= MIN_PERIOD_COUNTS[candidate],
+  );
+  const sequence = getSequence(grain);
+  const pageSize = sequence.length > MAX_GROUPS ? MAX_GROUPS - 1 : MAX_GROUPS;
+  const pageIndex = Math.max(0, Math.min(requestedIndex, Math.ceil(sequence.length / pageSize) - 1));
+  const end = sequence.length - pageIndex * pageSize;
+  const periods = sequence.slice(Math.max(0, end - pageSize), end);
+  return { periods, grain, grains, hasEarlierPage: end > pageSize };
+}
+
+function createPeriodHeader({ start, isPartial }: Period): GroupHeader {
+  const label = formatIsoDate(start);
+  return isPartial ? { label, partial: true } : { label };
+}
+
+/** One page of periods in date order, then Other for the rows on all other days, then the blanks. */
+export function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
+  const { column } = scope;
+  const { periods, ...paging } = selectPeriods(query, scope);
+  const headers = periods.map(createPeriodHeader);
+  const timeline: Timeline | null =
+    periods.length > 0 ? { ...paging, range: formatDayRange(getEnclosingRange(periods)) } : null;
+
+  const { codes } = groupCodesByRange(column, periods);
+  const otherDays = column.days.filter(
+    (_day, code) => code !== BLANK_CODE && codes[code] === periods.length && rowCounts[code]! > 0,
+  );
+  if (timeline && otherDays.length > 0) {
+    headers.push({ label: OTHER_LABEL, other: true });
+    timeline.otherRange = formatDayRange({ from: otherDays[0]!, to: otherDays.at(-1)! });
+  }
+  codes[BLANK_CODE] = headers.length;
+  if (rowCounts[BLANK_CODE]! > 0) headers.push({ label: null });
+
+  // A running total opens with all earlier rows, so a period has the same value on every page.
+  const runningRanges = periods.map(({ from, to }, index) => ({ from: index === 0 ? -Infinity : from, to }));
+  return {
+    headers,
+    groups: { codes, groupCount: headers.length + 1 },
+    runningGroups: groupCodesByRange(column, runningRanges),
+    isContinuous: true,
+    periods,
+    timeline,
+  };
+}
