@@ -50,7 +50,7 @@ export function writeNextVersion(
   const { id, ...next } = { ...dataset, ...changes, version: dataset.version + 1 };
   const updatedAt = Timestamp.fromMillis(next.updatedAt);
   const archivedAt = next.archivedAt === null ? null : Timestamp.fromMillis(next.archivedAt);
-  transaction.set(getDatasetRef(id), { ...next, updatedAt, archivedAt });
+  transaction.set(getDatasetRef(id), { ...next, updatedAt, archivedAt }, { merge: true });
   transaction.set(getVersionRef(id), { workspaceId: next.workspaceId, version: next.version, updatedAt });
 }
 

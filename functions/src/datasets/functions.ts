@@ -1,1 +1,56 @@
-export const datasetFunctions = {};
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import { onRequest } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+
+import { defineCallable } from '../platform/callable';
+import { renewExpiredJobs, runDatasetJob } from './jobs/run-job';
+import { handleLoadRequest } from './loader/load-request';
+import { createLoaderKey, listLoaderKeys, revokeLoaderKey } from './loader/loader-keys';
+import { appendRows, createDataset, getEditableRows, replaceRows } from './loads/edit-rows';
+import { undoLoad } from './loads/undo-load';
+import { archiveDataset, getDatasetUsage, renameDataset, restoreDataset } from './manage-dataset';
+import { purgeExpiredDatasets } from './purge-datasets';
+import { deleteUnreferencedRuns } from './segments/segment-store';
+import { cancelUpload, commitUpload, inspectUpload, startUpload, uploadPart } from './uploads/import-file';
+import { deleteExpiredUploads } from './uploads/upload-store';
+
+/** One request may hold a whole dataset in memory, so it gets an instance to itself. */
+const WHOLE_DATASET_OPTIONS = { memory: '4GiB', concurrency: 1, timeoutSeconds: 540 } as const;
+/** For requests whose JSON body runs to megabytes. */
+const LARGE_REQUEST_OPTIONS = { memory: '2GiB', concurrency: 4, timeoutSeconds: 120 } as const;
+
+export const datasetFunctions = {
+  createDataset: defineCallable('createDataset', createDataset, LARGE_REQUEST_OPTIONS),
+  appendRows: defineCallable('appendRows', appendRows, LARGE_REQUEST_OPTIONS),
+  getEditableRows: defineCallable('getEditableRows', getEditableRows, LARGE_REQUEST_OPTIONS),
+  replaceRows: defineCallable('replaceRows', replaceRows, LARGE_REQUEST_OPTIONS),
+  undoLoad: defineCallable('undoLoad', undoLoad),
+
+  renameDataset: defineCallable('renameDataset', renameDataset),
+  getDatasetUsage: defineCallable('getDatasetUsage', getDatasetUsage),
+  archiveDataset: defineCallable('archiveDataset', archiveDataset),
+  restoreDataset: defineCallable('restoreDataset', restoreDataset),
+
+  createLoaderKey: defineCallable('createLoaderKey', createLoaderKey),
+  listLoaderKeys: defineCallable('listLoaderKeys', listLoaderKeys),
+  revokeLoaderKey: defineCallable('revokeLoaderKey', revokeLoaderKey),
+  load: onRequest(WHOLE_DATASET_OPTIONS, handleLoadRequest),
+
+  startUpload: defineCallable('startUpload', startUpload),
+  uploadPart: defineCallable('uploadPart', uploadPart, LARGE_REQUEST_OPTIONS),
+  inspectUpload: defineCallable('inspectUpload', inspectUpload, WHOLE_DATASET_OPTIONS),
+  commitUpload: defineCallable('commitUpload', commitUpload, WHOLE_DATASET_OPTIONS),
+  cancelUpload: defineCallable('cancelUpload', cancelUpload),
+
+  runDatasetJob: onDocumentCreated(
+    { ...WHOLE_DATASET_OPTIONS, document: 'datasetJobs/{jobId}', retry: true },
+    (event) => runDatasetJob(event.params.jobId),
+  ),
+  purgeDatasets: onSchedule({ schedule: 'every 1 hours', memory: '1GiB', timeoutSeconds: 1800 }, async () => {
+    const nowMs = Date.now();
+    await renewExpiredJobs(nowMs);
+    await deleteExpiredUploads(nowMs);
+    await deleteUnreferencedRuns(nowMs);
+    await purgeExpiredDatasets(nowMs);
+  }),
+};

@@ -52,7 +52,10 @@ async function readColumn(location: ColumnLocation): Promise<Column> {
 }
 
 /** Loads the stored fields whose exact names are in `fieldNames`, at the version that `dataset` describes. */
-export async function loadTable(dataset: StoredDataset, fieldNames: Iterable<string>): Promise<Table> {
+export async function loadTable(
+  dataset: StoredDataset,
+  fieldNames: Iterable<string> = dataset.fields.map((field) => field.name),
+): Promise<Table> {
   const { id: datasetId, fields, manifest, rowCount } = dataset;
   const requestedNames = new Set(fieldNames);
   const entries = await pMap(

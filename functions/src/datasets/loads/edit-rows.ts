@@ -1,0 +1,50 @@
+import type { ParsedInput } from '@core/api/callables';
+import { DomainError } from '@core/errors/domain-error';
+import { MAX_EDITABLE_ROWS } from '@core/limits';
+
+import { getCellValue } from '../../engine/cells';
+import type { Caller } from '../../platform/callable';
+import { requireModifiableDataset } from '../dataset-access';
+import { parseJsonRows } from '../files/json-rows';
+import { loadTable } from '../load-table';
+import { commitLoad, type LoadRequest } from './commit-load';
+import { type LoadTarget, openExistingTarget, openNewTarget } from './load-target';
+
+function commitRows(target: LoadTarget, jsonRows: unknown[], request: Omit<LoadRequest, 'rows' | 'source'>) {
+  const rows = parseJsonRows(jsonRows, { fields: target.dataset.fields, timeZone: target.timeZone });
+  return commitLoad(target, { ...request, rows, source: 'rows' });
+}
+
+export async function createDataset(
+  { rows, batchId, ...dataset }: ParsedInput<'createDataset'>,
+  { userId }: Caller,
+) {
+  return commitRows(await openNewTarget(dataset, userId, batchId), rows, { mode: 'append', batchId });
+}
+
+export async function appendRows(
+  { datasetId, rows, batchId }: ParsedInput<'appendRows'>,
+  { userId }: Caller,
+) {
+  return commitRows(await openExistingTarget(datasetId, userId), rows, { mode: 'append', batchId });
+}
+
+export async function replaceRows(input: ParsedInput<'replaceRows'>, { userId }: Caller) {
+  const { datasetId, rows, batchId, expectedVersion } = input;
+  return commitRows(await openExistingTarget(datasetId, userId), rows, {
+    mode: 'replace',
+    batchId,
+    expectedVersion,
+  });
+}
+
+export async function getEditableRows({ datasetId }: ParsedInput<'getEditableRows'>, { userId }: Caller) {
+  const dataset = await requireModifiableDataset(datasetId, userId);
+  if (dataset.rowCount > MAX_EDITABLE_ROWS)
+    throw new DomainError('datasetTooLargeToEdit', { maxRows: MAX_EDITABLE_ROWS });
+  const columns = [...(await loadTable(dataset)).columns.values()];
+  const rows = Array.from({ length: dataset.rowCount }, (_, rowIndex) =>
+    columns.map((column) => getCellValue(column, rowIndex)),
+  );
+  return { version: dataset.version, rows };
+}
