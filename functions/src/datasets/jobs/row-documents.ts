@@ -1,9 +1,9 @@
-import { MS_PER_DAY } from '@core/calendar';
 import { getRowValueKey, type Load } from '@core/datasets';
 import { type DocumentReference, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 
 import type { Column, Table } from '../../engine/table';
 import { computeDigest } from '../../platform/digest';
+import { getCellValue } from '../cell-value';
 import { getDatasetRef } from '../stored-dataset';
 import type { StoredProgress } from './job-documents';
 
@@ -19,15 +19,8 @@ function getRowRef(datasetId: string, position: number): DocumentReference {
 }
 
 function getStoredValue(column: Column, position: number): string | number | Timestamp | null {
-  if (column.type === 'number') {
-    const value = column.values[position]!;
-    return Number.isNaN(value) ? null : value;
-  }
-  const code = column.codes[position]!;
-  if (code === 0) return null;
-  return column.type === 'text'
-    ? column.labels[code]!
-    : Timestamp.fromMillis(column.days[code]! * MS_PER_DAY);
+  const value = getCellValue(column, position);
+  return column.type === 'date' && value !== null ? Timestamp.fromDate(new Date(value)) : value;
 }
 
 /** Adds the next row documents of `load` to `batch`, and returns the progress after them. */

@@ -1,17 +1,29 @@
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
+import type { Field } from '@core/fields';
 import { MAX_EDITABLE_ROWS } from '@core/limits';
 
-import { getCellValue } from '../../engine/cells';
 import type { Caller } from '../../platform/callable';
+import { getCellValue } from '../cell-value';
 import { requireModifiableDataset } from '../dataset-access';
 import { parseJsonRows } from '../files/json-rows';
 import { loadTable } from '../load-table';
 import { commitLoad, type LoadRequest } from './commit-load';
 import { type LoadTarget, openExistingTarget, openNewTarget } from './load-target';
 
+/** The app sends rows as arrays, because the callable protocol mangles keys such as `__proto__` and `@type`. */
+function toRowObject(row: unknown, rowIndex: number, fields: readonly Field[]): unknown {
+  if (!Array.isArray(row)) return row;
+  if (row.length !== fields.length) {
+    throw new DomainError('invalidInput', { detail: `rows.${rowIndex}: expected ${fields.length} values` });
+  }
+  return Object.fromEntries(fields.map(({ name }, fieldIndex) => [name, row[fieldIndex]]));
+}
+
 function commitRows(target: LoadTarget, jsonRows: unknown[], request: Omit<LoadRequest, 'rows' | 'source'>) {
-  const rows = parseJsonRows(jsonRows, { fields: target.dataset.fields, timeZone: target.timeZone });
+  const { fields } = target.dataset;
+  const rowObjects = jsonRows.map((row, rowIndex) => toRowObject(row, rowIndex, fields));
+  const rows = parseJsonRows(rowObjects, { fields, timeZone: target.timeZone });
   return commitLoad(target, { ...request, rows, source: 'rows' });
 }
 

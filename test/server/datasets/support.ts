@@ -1,0 +1,93 @@
+import { getRowCells, rowSchema } from '@core/datasets';
+import { getCellValue } from '@server/datasets/cell-value';
+import { getJobCollection, getProgressRef } from '@server/datasets/jobs/job-documents';
+import { readRunColumn } from '@server/datasets/segments/segment-store';
+import { getDatasetRef, storedDatasetSchema } from '@server/datasets/stored-dataset';
+import { parseDocument } from '@server/platform/firebase';
+import { createDataset } from '@test/support/content';
+import { createTeam, server } from '@test/support/server';
+import { DocumentReference } from 'firebase-admin/firestore';
+import { expect, onTestFinished, vi } from 'vitest';
+
+export const AMOUNT_FIELDS = [{ name: 'amount', type: 'number' }];
+
+export function toAmountRows(amounts) {
+  return amounts.map((amount) => ({ amount }));
+}
+
+export async function readDataset(datasetId) {
+  return parseDocument(storedDatasetSchema, await getDatasetRef(datasetId).get());
+}
+
+/** The first column, from the segments and bypassing the cache. */
+export async function readAmounts(datasetId) {
+  const { manifest } = await readDataset(datasetId);
+  const columns = await Promise.all(manifest.runs.map((run) => readRunColumn(datasetId, run, 0)));
+  return columns.flatMap((column) => Array.from(column.values, (_, index) => getCellValue(column, index)));
+}
+
+/** A team whose analyst owns a dataset with the single field `amount`. */
+export async function setUpAmounts(amounts = []) {
+  const team = await createTeam();
+  const { analyst, workspaceId } = team;
+  const datasetId = await createDataset(analyst, workspaceId, {
+    fields: AMOUNT_FIELDS,
+    rows: toAmountRows(amounts),
+  });
+  return {
+    ...team,
+    datasetId,
+    appendAmounts: (values, batchId?) =>
+      analyst.call('appendRows', { datasetId, rows: toAmountRows(values), batchId }),
+    replaceAmounts: async (values) => {
+      const expectedVersion = (await readDataset(datasetId)).version;
+      return analyst.call('replaceRows', { datasetId, rows: toAmountRows(values), expectedVersion });
+    },
+    undoLatestLoad: async () =>
+      analyst.call('undoLoad', { datasetId, loadId: (await readDataset(datasetId)).undoableLoadId }),
+  };
+}
+
+export async function listJobIds(datasetId) {
+  const jobs = await getJobCollection().where('datasetId', '==', datasetId).get();
+  return jobs.docs.map((job) => job.id);
+}
+
+export function fireJobTrigger(jobId) {
+  return server.runDatasetJob.run({ params: { jobId } });
+}
+
+/** Fires the trigger for each job document of the dataset until none is left. */
+export async function runJobs(datasetId) {
+  for (let jobIds = await listJobIds(datasetId); jobIds.length > 0; jobIds = await listJobIds(datasetId)) {
+    await Promise.all(jobIds.map(fireJobTrigger));
+  }
+}
+
+export async function readRowDocuments(datasetId) {
+  const rows = await getDatasetRef(datasetId).collection('rows').orderBy('position').get();
+  return rows.docs.map((row) => parseDocument(rowSchema, row));
+}
+
+/** The cells that the app's preview would show now. */
+export async function readPreviewRows(datasetId) {
+  const { fields } = await readDataset(datasetId);
+  const syncedRowCount = (await getProgressRef(datasetId).get()).get('syncedRowCount');
+  const rows = await readRowDocuments(datasetId);
+  return rows.filter((row) => row.position < syncedRowCount).map((row) => getRowCells(row, fields));
+}
+
+/** Runs `action` when the next segment is about to be written. If it throws, that write fails. */
+export function interceptSegmentWrite(action, { skipCount = 0 } = {}) {
+  const { set } = DocumentReference.prototype;
+  let segmentIndex = 0;
+  const spy = vi.spyOn(DocumentReference.prototype, 'set').mockImplementation(async function (...parameters) {
+    if (this.parent.id === 'segments' && segmentIndex++ === skipCount) await action();
+    return set.apply(this, parameters);
+  });
+  onTestFinished(() => spy.mockRestore());
+}
+
+export function expectRefusal(promise, reason) {
+  return expect(promise).rejects.toMatchObject({ details: { reason } });
+}
