@@ -100,6 +100,14 @@ service cloud.firestore {
         allow get: if canReadDataset();
         allow list: if canReadDataset() && request.query.limit <= 50;
       }
+
+      match /loads/{loadId} {
+        allow read: if canReadDataset();
+      }
+
+      match /progress/rows {
+        allow get: if canReadDataset();
+      }
     }
 
     match /datasetVersions/{datasetId} {

@@ -1,3 +1,5 @@
+import { MAX_FILE_BYTES } from '@core/limits';
+import { zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { previewFile, readRows } from './support/reading';
@@ -50,10 +52,8 @@ test('a value in the last cell of a sheet is refused before the sheet is expande
   await expect(previewFile(workbook)).rejects.toMatchObject({ reason: 'fileTooManyCells' });
 });
 
-test('a declared size over the limit is refused before anything is inflated', async () => {
-  const workbook = Buffer.from(TWO_SHEETS);
-  const uncompressedSizeOffset = workbook.indexOf('PK\u0001\u0002') + 24;
-  workbook.writeUInt32LE(2 ** 30, uncompressedSizeOffset);
+test('a workbook that unpacks beyond the size limit is refused', async () => {
+  const workbook = zipSync({ 'xl/workbook.xml': new Uint8Array(MAX_FILE_BYTES + 1) }, { level: 1 });
   await expect(previewFile(workbook)).rejects.toMatchObject({ reason: 'fileContentTooLarge' });
 });
 
