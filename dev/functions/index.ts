@@ -1,3 +1,18 @@
+import { APP_RETURN_URL } from '@core/api/sign-in';
 import { createServer } from '@server/server';
 
-export = createServer({ mailer: { send: (mail) => Promise.resolve(console.log(mail)) } });
+import { LOOPBACK_HOST } from '../stack/addresses';
+import { PORTS } from '../stack/environment';
+import { outbox, outboxMailer } from './outbox';
+
+const hosts = ['localhost', LOOPBACK_HOST, process.env.TALLGRASS_LAN_HOST].filter(Boolean);
+// The return addresses of the app in a browser and in Expo Go.
+const devReturnUrls = hosts.flatMap((host) => [
+  `http://${host}:${PORTS.web}/sign-in`,
+  `exp://${host}:${PORTS.web}/--/sign-in`,
+]);
+
+export = {
+  ...createServer({ mailer: outboxMailer, returnUrls: [APP_RETURN_URL, ...devReturnUrls] }),
+  outbox,
+};

@@ -16,6 +16,7 @@ export const WEB_URL = `http://localhost:${PORTS.web}`;
 /** Points the Admin SDK of a test or benchmark process at the emulators. */
 export const ADMIN_SDK_ENVIRONMENT = {
   GCLOUD_PROJECT: PROJECT_ID,
+  FIREBASE_CONFIG: JSON.stringify({ projectId: PROJECT_ID }),
   FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.firestore}`,
   FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.auth}`,
   METADATA_SERVER_DETECTION: 'none',

@@ -1,7 +1,6 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-
-export const EXPO_CLI_PATH = `${process.cwd()}/node_modules/expo/bin/cli`;
+import path from 'node:path';
 
 interface RunOptions extends Omit<SpawnOptions, 'env'> {
   /** Added to this process's environment. */
@@ -19,4 +18,12 @@ export async function runNode(args: string[], { env, ...options }: RunOptions = 
   if (child.exitCode !== 0) {
     throw new Error(`"node ${args.join(' ')}" exited with ${child.exitCode ?? child.signalCode}`);
   }
+}
+
+/** Runs the Expo CLI without its account, version and telemetry requests. */
+export function runExpo(args: string[], { env, ...options }: RunOptions): Promise<void> {
+  return runNode([path.resolve('node_modules/.bin/expo'), ...args], {
+    ...options,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
 }

@@ -1,6 +1,7 @@
 // Runs the server in the test's own process, against the Auth and Firestore emulators.
 import { once } from 'node:events';
 
+import { APP_RETURN_URL } from '@core/api/sign-in';
 import type { Session } from '@dev/client/session';
 import { getAdminApp } from '@server/platform/firebase';
 import { createServer } from '@server/server';
@@ -11,7 +12,7 @@ import { onTestFinished, vi } from 'vitest';
 import { createEmailAddress, createTeamWith } from './content';
 
 export const mailer = { send: vi.fn(() => Promise.resolve()) };
-export const server = createServer({ mailer });
+export const server = createServer({ mailer, returnUrls: [APP_RETURN_URL] });
 
 /** Passes a value through JSON as the callable protocol does, which also refuses NaN and Infinity. */
 function copyThroughJson(value) {

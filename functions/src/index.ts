@@ -1,0 +1,37 @@
+import { APP_RETURN_URL } from '@core/api/sign-in';
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+
+import { createServer } from './server';
+import { createSmtpMailer } from './sign-in/smtp-mailer';
+
+// `firebase deploy` asks for each parameter that has no value, and stops when it cannot ask.
+const REQUIRED_TEXT = { text: { nonEmpty: true } };
+const smtpHost = defineString('SMTP_HOST', {
+  description: 'Host name of the mail server',
+  input: REQUIRED_TEXT,
+});
+const smtpPort = defineInt('SMTP_PORT', {
+  description: '465 for TLS; any other port must offer STARTTLS',
+  default: 587,
+});
+const smtpUser = defineString('SMTP_USER', {
+  description: 'User name on the mail server',
+  input: REQUIRED_TEXT,
+});
+const smtpPassword = defineSecret('SMTP_PASSWORD');
+const mailFrom = defineString('MAIL_FROM', {
+  description: 'Sender address of sign-in mail',
+  input: REQUIRED_TEXT,
+});
+
+export = createServer({
+  mailer: createSmtpMailer(() => ({
+    SMTP_HOST: smtpHost.value(),
+    SMTP_PORT: smtpPort.value(),
+    SMTP_USER: smtpUser.value(),
+    SMTP_PASSWORD: smtpPassword.value(),
+    MAIL_FROM: mailFrom.value(),
+  })),
+  mailerSecrets: [smtpPassword],
+  returnUrls: [APP_RETURN_URL],
+});

@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+
+import { WEB_URL } from './dev/stack/environment';
+import { CHROMIUM_ARGUMENTS, findChromium } from './test/support/browser/chromium';
+import { SCREENSHOT_VIEWPORT } from './test/support/browser/screenshots';
+
+export default defineConfig({
+  tsconfig: './tsconfig.json',
+  globalSetup: './test/support/browser/global-setup.ts',
+  // The Functions emulator starts another process for each concurrent call.
+  workers: 1,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: WEB_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      timeout: 360_000,
+      use: { viewport: SCREENSHOT_VIEWPORT, deviceScaleFactor: 2 },
+    },
+  ],
+});

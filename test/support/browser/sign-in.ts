@@ -1,0 +1,37 @@
+import { readLatestCode } from '@dev/client/sign-in';
+import { expect } from '@playwright/test';
+
+/** Returns the window that shows the hosted page. */
+export async function openHostedPage(page) {
+  await page.goto('/');
+  const popupPromise = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Sign in' }).tap();
+  return popupPromise;
+}
+
+export async function requestCode(hostedPage, email) {
+  await hostedPage.getByLabel('E-mail address').fill(email);
+  await hostedPage.getByRole('button', { name: 'Send code' }).tap();
+  await hostedPage.getByLabel('Code').waitFor();
+}
+
+export async function submitCode(hostedPage, code) {
+  await hostedPage.getByLabel('Code').fill(code);
+  await hostedPage.getByRole('button', { name: 'Sign in' }).tap();
+}
+
+/** Signs in through the hosted page with the code from the outbox. Ends on the workspace picker. */
+export async function signIn(page, { email }) {
+  const hostedPage = await openHostedPage(page);
+  await requestCode(hostedPage, email);
+  await submitCode(hostedPage, await readLatestCode(email));
+  await expect(page).toHaveURL('/workspaces', { timeout: 60_000 });
+}
+
+/** Signs in and opens the workspace's portal, or `path` within that workspace. */
+export async function openApp(page, user, { path, workspaceName = 'Sales Ops' } = {}) {
+  await signIn(page, user);
+  await page.getByRole('button', { name: workspaceName }).tap();
+  await expect(page).toHaveURL('/');
+  if (path) await page.goto(path);
+}
