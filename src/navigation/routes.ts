@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Permission } from '@core/permissions';
+
 // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- React Navigation needs a type alias.
 export type RouteParams = {
   SignIn: undefined;
@@ -24,6 +26,28 @@ export type RouteParams = {
 
 export type RouteName = keyof RouteParams;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+/** What a screen, and the menu row that opens it, requires. Null: it opens without a workspace. */
+export const ROUTE_PERMISSIONS: Record<RouteName, Permission | null> = {
+  SignIn: null,
+  WorkspacePicker: null,
+  JoinWorkspace: null,
+  Settings: null,
+  Account: null,
+  Portal: 'view',
+  Dashboard: 'view',
+  Widget: 'view',
+  ImageViewer: 'view',
+  WorkspaceSettings: 'view',
+  Dashboards: 'build',
+  Editor: 'build',
+  Datasets: 'build',
+  Dataset: 'build',
+  DatasetCreate: 'build',
+  DatasetRows: 'build',
+  DatasetImport: 'build',
+  Members: 'administer',
+};
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- This is how useNavigation() gets its types.

@@ -1,1 +1,62 @@
-export const shell = {};
+export const shell = {
+  appName: 'Tallgrass',
+  renderFailure: 'This screen could not be shown.',
+  signIn: {
+    headline: 'See how your business grows',
+    message: 'Your company’s dashboards, live on your phone.',
+    button: 'Sign in',
+    hint: 'We e-mail you a code. No password needed.',
+    failure: 'Sign-in failed, try again',
+  },
+  menu: {
+    title: 'Menu',
+    open: 'Open menu',
+    close: 'Close menu',
+    routes: {
+      Portal: 'Portal',
+      Dashboards: 'Dashboards',
+      Datasets: 'Datasets',
+      Editor: 'Create dashboard',
+      Members: 'Members',
+      WorkspaceSettings: 'Workspace',
+      WorkspacePicker: 'Switch workspace',
+      Settings: 'Settings',
+    },
+  },
+  offline: {
+    title: 'Offline',
+    banner: 'Offline — showing data from {{time}}',
+    notCachedTitle: 'Not available offline',
+    notCachedMessage: 'This is not saved on your device. It will load as soon as you are connected.',
+    needsConnection: 'Needs a connection',
+  },
+  access: {
+    title: 'Not available in your role',
+    message: 'Ask an admin of this workspace if you need it.',
+    openPortal: 'Go to the portal',
+    workspaceClosed: 'You are no longer a member of that workspace',
+  },
+  link: {
+    unavailableTitle: 'This link does not open',
+    unavailableMessage:
+      'The dashboard is not published, or you are not a member of its workspace. Ask the person who sent it.',
+    openWorkspaces: 'Go to your workspaces',
+  },
+  workspaces: {
+    title: 'Workspaces',
+    signedInAs: 'Signed in as {{email}}',
+    emptyTitle: 'Create or join a workspace',
+    emptyMessage:
+      'A workspace holds your team’s data and dashboards. To join one, ask its admin for an invite code.',
+    current: 'Current',
+    nameUnavailable: 'Name not available',
+    create: 'Create workspace',
+    join: 'Join with a code',
+    submit: 'Create',
+    name: 'Workspace name',
+    nameHint: 'You will be its admin.',
+    nameInvalid: 'Use {{min}} to {{max}} characters',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Taken from this device. You can change it until the first rows are loaded.',
+  },
+};

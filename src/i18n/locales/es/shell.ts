@@ -1,1 +1,62 @@
-export const shell = {};
+export const shell = {
+  appName: 'Tallgrass',
+  renderFailure: 'No se ha podido mostrar esta pantalla.',
+  signIn: {
+    headline: 'Mira cómo crece tu negocio',
+    message: 'Los paneles de tu empresa, en directo en tu móvil.',
+    button: 'Iniciar sesión',
+    hint: 'Te enviamos un código por correo. Sin contraseña.',
+    failure: 'No se pudo iniciar sesión, vuelve a intentarlo',
+  },
+  menu: {
+    title: 'Menú',
+    open: 'Abrir menú',
+    close: 'Cerrar menú',
+    routes: {
+      Portal: 'Portal',
+      Dashboards: 'Paneles',
+      Datasets: 'Conjuntos de datos',
+      Editor: 'Crear panel',
+      Members: 'Miembros',
+      WorkspaceSettings: 'Espacio de trabajo',
+      WorkspacePicker: 'Cambiar de espacio',
+      Settings: 'Ajustes',
+    },
+  },
+  offline: {
+    title: 'Sin conexión',
+    banner: 'Sin conexión — datos guardados: {{time}}',
+    notCachedTitle: 'No disponible sin conexión',
+    notCachedMessage: 'No está guardado en tu dispositivo. Se cargará en cuanto te conectes.',
+    needsConnection: 'Necesita conexión',
+  },
+  access: {
+    title: 'No disponible con tu rol',
+    message: 'Si lo necesitas, pídeselo a un administrador de este espacio de trabajo.',
+    openPortal: 'Ir al portal',
+    workspaceClosed: 'Ya no eres miembro de ese espacio de trabajo',
+  },
+  link: {
+    unavailableTitle: 'Este enlace no se puede abrir',
+    unavailableMessage:
+      'El panel no está publicado o no eres miembro de su espacio de trabajo. Pregunta a quien te lo envió.',
+    openWorkspaces: 'Ir a tus espacios de trabajo',
+  },
+  workspaces: {
+    title: 'Espacios de trabajo',
+    signedInAs: 'Sesión iniciada como {{email}}',
+    emptyTitle: 'Crea un espacio de trabajo o únete a uno',
+    emptyMessage:
+      'Un espacio de trabajo reúne los datos y paneles de tu equipo. Para unirte, pide un código de invitación a su administrador.',
+    current: 'Actual',
+    nameUnavailable: 'Nombre no disponible',
+    create: 'Crear espacio de trabajo',
+    join: 'Unirse con un código',
+    submit: 'Crear',
+    name: 'Nombre del espacio de trabajo',
+    nameHint: 'Serás su administrador.',
+    nameInvalid: 'Usa entre {{min}} y {{max}} caracteres',
+    timeZone: 'Zona horaria',
+    timeZoneHint: 'Es la de este dispositivo. Puedes cambiarla hasta que se carguen las primeras filas.',
+  },
+};

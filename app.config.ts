@@ -1,0 +1,58 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_IDENTIFIER = 'app.tallgrass.mobile';
+const CAMERA_PERMISSION = 'Tallgrass uses the camera to scan an invite code.';
+
+const config: ExpoConfig = {
+  name: 'Tallgrass',
+  slug: 'tallgrass',
+  scheme: 'tallgrass',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_IDENTIFIER, supportsTablet: true },
+  android: {
+    package: APP_IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#15803d',
+    },
+    // The device cache holds company data, which must not reach a personal cloud backup.
+    allowBackup: false,
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 112,
+        backgroundColor: '#e8e8e8',
+        dark: { backgroundColor: '#1c1c1c' },
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'de', 'es'] }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Tallgrass opens your photos so that you can add one to a dashboard.',
+        // `false` would remove the camera permission from the whole app.
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+  ],
+  extra: {
+    FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
+    FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
+    FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
+  },
+};
+
+export default config;

@@ -1,0 +1,59 @@
+import '@/i18n/i18n';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import type { ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AccountProviders } from '@/contexts/account-providers';
+import { type FirebaseSettings, initializeFirebase } from '@/lib/firebase';
+import { queryClient } from '@/lib/query-client';
+import { AppErrorBoundary } from '@/navigation/error-boundaries';
+import { RootNavigator } from '@/navigation/root-navigator';
+import { watchCacheLimit } from '@/services/cache';
+import { watchNetwork } from '@/services/connection';
+import { watchSession } from '@/services/session';
+import { useSessionStore } from '@/stores/session-store';
+import { createThemedStyles, useTheme } from '@/theme/use-theme';
+import { useThemeFonts } from '@/theme/use-theme-fonts';
+
+function App() {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const hasFonts = useThemeFonts();
+  const session = useSessionStore((state) => state.session);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <QueryClientProvider client={queryClient}>
+          <AppErrorBoundary onError={SplashScreen.hide}>
+            {hasFonts && session !== undefined && (
+              <AccountProviders session={session}>
+                <RootNavigator isSignedIn={session !== null} onReady={SplashScreen.hide} />
+              </AccountProviders>
+            )}
+          </AppErrorBoundary>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Starts the app's services and returns its root component. An entry point calls it once. */
+export function createApp(settings: FirebaseSettings): ComponentType {
+  // In a browser, sign-in returns to the app in a pop-up, which only hands the ticket to its opener.
+  if (maybeCompleteAuthSession().type === 'success') return () => null;
+
+  void SplashScreen.preventAutoHideAsync();
+  initializeFirebase(settings);
+  watchNetwork();
+  watchCacheLimit();
+  void watchSession();
+  return App;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({ root: { flex: 1, backgroundColor: colors.page } }));

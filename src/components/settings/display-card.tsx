@@ -1,0 +1,37 @@
+import IconPalette from '@tabler/icons-react-native/IconPalette';
+import { useTranslation } from 'react-i18next';
+
+import { LANGUAGES } from '@core/languages';
+
+import { Card } from '@/components/ui/card';
+import { FormField } from '@/components/ui/form-field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { LANGUAGE_NAMES, useLanguage, useLanguageStore } from '@/i18n/language-store';
+import { APPEARANCES, useAppearanceStore } from '@/theme/appearance-store';
+
+export function DisplayCard() {
+  const { t } = useTranslation('settings');
+  const language = useLanguage();
+  const setLanguage = useLanguageStore((state) => state.setLanguage);
+  const { appearance, setAppearance } = useAppearanceStore();
+  return (
+    <Card title={t('display')} icon={IconPalette}>
+      <FormField label={t('language')}>
+        <SegmentedControl
+          label={t('language')}
+          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          value={language}
+          onChange={setLanguage}
+        />
+      </FormField>
+      <FormField label={t('appearance')}>
+        <SegmentedControl
+          label={t('appearance')}
+          options={APPEARANCES.map((value) => ({ value, label: t(`appearances.${value}`) }))}
+          value={appearance}
+          onChange={setAppearance}
+        />
+      </FormField>
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import IconLinkOff from '@tabler/icons-react-native/IconLinkOff';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { dashboardSchema } from '@core/dashboards';
+import { idSchema } from '@core/primitives';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useSession } from '@/contexts/session-context';
+import { useLiveDocument } from '@/hooks/use-live-read';
+import { getAccountScope } from '@/lib/cache/scopes';
+import { selectWorkspace, useSessionStore } from '@/stores/session-store';
+
+import { ReadBoundary } from './read-boundary';
+import { Screen } from './screen';
+
+const dashboardLocationSchema = dashboardSchema.pick({ workspaceId: true });
+
+function UnavailableLink() {
+  const { t } = useTranslation('shell');
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={IconLinkOff}
+      tone="neutral"
+      title={t('link.unavailableTitle')}
+      message={t('link.unavailableMessage')}
+    >
+      <Button
+        label={t('link.openWorkspaces')}
+        onPress={() => navigation.reset({ routes: [{ name: 'WorkspacePicker' }] })}
+      />
+    </EmptyState>
+  );
+}
+
+/** Selects the workspace of a linked dashboard, then draws the screen. */
+export function DashboardLink({ dashboardId, children }: PropsWithChildren<{ dashboardId: string }>) {
+  const { t } = useTranslation('shell');
+  const scope = getAccountScope(useSession().userId);
+  const selectedId = useSessionStore((state) => state.selection?.workspaceId);
+  const [isResolved, setIsResolved] = useState(false);
+  const isValidId = idSchema.safeParse(dashboardId).success;
+  const read = useLiveDocument(
+    isValidId && !isResolved
+      ? { collection: 'dashboards', id: dashboardId, schema: dashboardLocationSchema, scope }
+      : null,
+  );
+  const linkedId = read.data?.workspaceId;
+
+  useEffect(() => {
+    if (linkedId && linkedId !== selectedId) selectWorkspace(linkedId);
+  }, [linkedId, selectedId]);
+
+  // If the look-up finds nothing, the screen itself opens the device's copy or says what is wrong.
+  const canOpen =
+    read.status !== 'loading' && selectedId !== undefined && (linkedId ?? selectedId) === selectedId;
+  if (canOpen && !isResolved) setIsResolved(true);
+
+  if (isResolved) return children;
+  return (
+    <Screen title={t('appName')}>
+      {isValidId ? (
+        <ReadBoundary read={read}>{(location) => location === null && <UnavailableLink />}</ReadBoundary>
+      ) : (
+        <UnavailableLink />
+      )}
+    </Screen>
+  );
+}

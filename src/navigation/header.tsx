@@ -1,0 +1,79 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
+import IconMenu2 from '@tabler/icons-react-native/IconMenu2';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { openMenu } from '@/stores/menu-store';
+import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+export function Header({ title, action }: { title: string; action?: ReactNode }) {
+  const { t } = useTranslation(['shell', 'common']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const canGoBack = useNavigationState((state) => state.routes[0]?.key !== route.key);
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
+
+  useEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
+
+  return (
+    <View
+      style={[
+        styles.header,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={styles.row}>
+        <View style={styles.backSlot}>
+          {canGoBack && (
+            <IconButton
+              icon={IconArrowLeft}
+              size={iconSize.navigation}
+              label={t('common:back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+        </View>
+        <View style={styles.titleSlot}>
+          {/* Centres the title on the screen, and gives way before a long title is cut. */}
+          <View style={[styles.spacer, { width: actionsWidth - MIN_TOUCH_SIZE }]} />
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        </View>
+        <View
+          style={styles.actions}
+          onLayout={(event) => setActionsWidth(Math.max(MIN_TOUCH_SIZE, event.nativeEvent.layout.width))}
+        >
+          {action}
+          <IconButton icon={IconMenu2} size={iconSize.navigation} label={t('menu.open')} onPress={openMenu} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { borderBottomWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: spacing.xs },
+  backSlot: { width: MIN_TOUCH_SIZE },
+  titleSlot: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  spacer: { flexShrink: 1 },
+  title: { flexShrink: 0, maxWidth: '100%' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+}));

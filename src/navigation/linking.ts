@@ -1,0 +1,37 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import { SIGN_IN_RETURN_PATH } from '@/services/sign-in';
+
+import type { RouteParams } from './routes';
+
+export function createLinking(): LinkingOptions<RouteParams> {
+  return {
+    prefixes: [createURL('/'), 'tallgrass://'],
+    // The return from the sign-in page belongs to the browser session that is waiting for it.
+    filter: (url) => !url.startsWith(createURL(SIGN_IN_RETURN_PATH)),
+    config: {
+      initialRouteName: 'Portal',
+      screens: {
+        Portal: '',
+        SignIn: 'welcome',
+        WorkspacePicker: 'workspaces',
+        JoinWorkspace: 'join',
+        Settings: 'settings',
+        Account: 'account',
+        Dashboards: 'dashboards',
+        Dashboard: 'dashboards/:dashboardId',
+        Widget: 'dashboards/:dashboardId/widgets/:widgetKey',
+        ImageViewer: 'image',
+        Editor: 'editor',
+        Datasets: 'datasets',
+        DatasetCreate: 'datasets/new',
+        DatasetImport: 'datasets/import',
+        Dataset: 'datasets/:datasetId',
+        DatasetRows: 'datasets/:datasetId/rows/:mode',
+        Members: 'members',
+        WorkspaceSettings: 'workspace',
+      },
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Drawer } from 'react-native-drawer-layout';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { closeMenu, openMenu, useMenuStore } from '@/stores/menu-store';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { Menu } from './menu';
+
+const MENU_WIDTH = 280;
+
+export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnabled: boolean }>) {
+  const { t } = useTranslation('shell');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOpen = useMenuStore((state) => state.isOpen);
+  // A closed menu is unmounted, so that neither a screen reader nor a keyboard reaches it.
+  const [isMounted, setIsMounted] = useState(false);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  useEffect(() => closeMenu, [isEnabled]);
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeMenu();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  return (
+    <Drawer
+      open={isOpen}
+      onOpen={openMenu}
+      onClose={closeMenu}
+      onTransitionEnd={(isClosing) => setIsMounted(!isClosing)}
+      drawerPosition="right"
+      drawerType="front"
+      // An edge swipe would compete with charts and tables that scroll sideways.
+      swipeEnabled={isOpen}
+      drawerStyle={[styles.drawer, { width: MENU_WIDTH + insets.right }]}
+      overlayStyle={styles.overlay}
+      overlayAccessibilityLabel={t('menu.close')}
+      style={styles.container}
+      renderDrawerContent={() => isEnabled && isMounted && <Menu />}
+    >
+      {children}
+    </Drawer>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { overflow: 'hidden' },
+  drawer: { backgroundColor: colors.card },
+  overlay: { backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,36 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '@/theme/use-theme';
+
+import { createLinking } from './linking';
+import { MenuDrawer } from './menu-drawer';
+import { RetainedOverlayHost } from './retained-overlay-host';
+import { StackNavigator } from './stack-navigator';
+
+function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page, card: colors.card } };
+  }, [isDark, colors]);
+}
+
+export function RootNavigator({ isSignedIn, onReady }: { isSignedIn: boolean; onReady: () => void }) {
+  const { t } = useTranslation('shell');
+  const [linking] = useState(createLinking);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={{ formatter: (options?: { title?: string }) => options?.title ?? t('appName') }}
+      onReady={onReady}
+    >
+      <MenuDrawer isEnabled={isSignedIn}>
+        <StackNavigator isSignedIn={isSignedIn} />
+      </MenuDrawer>
+      <RetainedOverlayHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { MAX_FORM_WIDTH, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { Header } from './header';
+import { OfflineBanner } from './offline-banner';
+import { PullToRefresh } from './pull-to-refresh';
+
+const MAX_WIDTHS = { form: MAX_FORM_WIDTH, content: 960 };
+
+interface ScreenFrameProps {
+  title: string;
+  /** Drawn before the menu button. */
+  headerAction?: ReactNode;
+  /** Pinned above the content, without padding. */
+  toolbar?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** The width at which the content is centred on a tablet or desktop. */
+  width?: keyof typeof MAX_WIDTHS;
+  /** False for content that scrolls itself: it then fills the safe area, without padding. */
+  isScrollable?: boolean;
+  canRefresh?: boolean;
+  children?: ReactNode;
+}
+
+/** The frame of every screen: header, offline banner, safe areas and keyboard avoidance. */
+export function Screen({
+  title,
+  headerAction,
+  toolbar,
+  footer,
+  width = 'content',
+  isScrollable = true,
+  canRefresh = false,
+  children,
+}: ScreenFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+  const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomInset = footer ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header title={title} action={headerAction} />
+      {isOffline && <OfflineBanner />}
+      <View style={[styles.fill, sideInsets]}>
+        {toolbar ? <View style={columnStyle}>{toolbar}</View> : null}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={canRefresh ? <PullToRefresh /> : undefined}
+            contentContainerStyle={[columnStyle, styles.content, { paddingBottom: spacing.xl + bottomInset }]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[columnStyle, styles.fill, { paddingBottom: bottomInset }]}>{children}</View>
+        )}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
+          <View style={[columnStyle, styles.footerContent]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },
+  footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,67 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
+import { Fragment, type PropsWithChildren, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasPermission, type Permission } from '@core/permissions';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { showToast } from '@/components/ui/toast';
+import { useOptionalWorkspace } from '@/contexts/workspace-context';
+import { useSelectedWorkspace } from '@/hooks/use-selected-workspace';
+import { selectWorkspace, useSessionStore } from '@/stores/session-store';
+
+import { ReadBoundary } from './read-boundary';
+import { Screen } from './screen';
+
+/** Waits for the selected workspace, or opens the picker if there is none. */
+function MissingWorkspace() {
+  const { t } = useTranslation('shell');
+  const navigation = useNavigation();
+  const read = useSelectedWorkspace();
+  const hasNoWorkspace = read.data === null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasNoWorkspace) return;
+      if (useSessionStore.getState().selection) showToast(t('access.workspaceClosed'), { tone: 'info' });
+      selectWorkspace(null);
+      navigation.reset({ routes: [{ name: 'WorkspacePicker' }] });
+    }, [hasNoWorkspace, navigation, t]),
+  );
+
+  return (
+    <Screen title={t('appName')}>
+      <ReadBoundary read={read}>{() => null}</ReadBoundary>
+    </Screen>
+  );
+}
+
+function RoleRefusal() {
+  const { t } = useTranslation('shell');
+  const navigation = useNavigation();
+  return (
+    <Screen title={t('appName')}>
+      <EmptyState
+        icon={IconShieldLock}
+        tone="neutral"
+        title={t('access.title')}
+        message={t('access.message')}
+      >
+        <Button
+          label={t('access.openPortal')}
+          onPress={() => navigation.reset({ routes: [{ name: 'Portal' }] })}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Draws a screen only for a member with `permission`, and mounts it afresh in each workspace. */
+export function WorkspaceGuard({ permission, children }: PropsWithChildren<{ permission: Permission }>) {
+  const openWorkspace = useOptionalWorkspace();
+  if (!openWorkspace) return <MissingWorkspace />;
+  if (!hasPermission(openWorkspace.role, permission)) return <RoleRefusal />;
+  return <Fragment key={openWorkspace.workspaceId}>{children}</Fragment>;
+}

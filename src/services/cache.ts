@@ -1,0 +1,21 @@
+import { deviceCache } from '@/lib/cache/entries';
+import { restartListeners } from '@/lib/listeners';
+import { queryClient } from '@/lib/query-client';
+import { useCacheLimitStore } from '@/stores/cache-limit-store';
+
+/** Applies the user's size limit now and whenever it changes. */
+export function watchCacheLimit(): void {
+  const applyLimit = ({ limitBytes }: { limitBytes: number }) => void deviceCache.setLimit(limitBytes);
+  useCacheLimitStore.subscribe(applyLimit);
+  // Until the stored limit is known, the default could evict entries that the user chose to keep.
+  if (useCacheLimitStore.persist.hasHydrated()) applyLimit(useCacheLimitStore.getState());
+}
+
+/** Open listeners then store their documents again, so that the app can still start offline. */
+export async function clearCache(): Promise<void> {
+  await deviceCache.clear();
+  queryClient.removeQueries({ type: 'inactive' });
+  restartListeners();
+  void queryClient.invalidateQueries({ queryKey: ['file'] });
+  void queryClient.invalidateQueries({ queryKey: ['fetch'] });
+}
