@@ -32,7 +32,7 @@ export type RowSort = z.infer<typeof rowSortSchema>;
 const widgetOptionsSchema = z
   .object({
     format: valueFormatSchema,
-    /** Order of text groups; default `largest`. `smallest` also keeps the smallest under `topCount`. */
+    /** Default `largest`, but `label` for a line over numbers. `smallest` also keeps the smallest groups. */
     sort: z.enum(['largest', 'smallest', 'label']),
     /** Groups kept by name; the rest become Other, unless only one is left. */
     topCount: z
@@ -49,6 +49,7 @@ const widgetOptionsSchema = z
     /** Default `up`. */
     goodDirection: z.enum(['up', 'down']),
     denominator: fieldNameSchema,
+    /** Line and bar only. */
     transform: z.enum(['running-total', 'share-of-total']),
     /** Groups a number dimension in round bins, not by distinct value. */
     isBinned: z.boolean(),
@@ -91,6 +92,10 @@ export type Widget = z.infer<typeof widgetSchema>;
 
 export function getWidgetId(dashboardId: string, slot: number): string {
   return `${dashboardId}_${slot}`;
+}
+
+export function getDashboardIdOfWidget(widgetId: string): string | undefined {
+  return /^(.+)_\d+$/.exec(widgetId)?.[1];
 }
 
 /** Equal on app and server for equal definitions, so a result can be matched with the widget it answers. */

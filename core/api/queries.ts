@@ -4,6 +4,7 @@ import { grainSchema } from '../calendar';
 import type { SerializedError } from '../errors/domain-error';
 import { fieldNameSchema } from '../fields';
 import { filterListSchema } from '../filters';
+import { MAX_REQUESTS_PER_CALL } from '../limits';
 import { idSchema } from '../primitives';
 import type { ProfileResult, RowsResult, WidgetResult } from '../results';
 import { rowSortSchema, widgetDefinitionSchema } from '../widgets';
@@ -44,6 +45,12 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   profileRequestSchema,
 ]);
 
+export const queryBatchSchema = z.object({
+  requests: z
+    .array(z.unknown())
+    .max(MAX_REQUESTS_PER_CALL, `A call has at most ${MAX_REQUESTS_PER_CALL} requests`),
+});
+
 export interface QueryResults {
   widget: WidgetResult;
   rows: RowsResult;
@@ -54,6 +61,10 @@ export type QueryKind = keyof QueryResults;
 export type QueryRequest<Kind extends QueryKind = QueryKind> = z.input<typeof queryRequestSchema> & {
   kind: Kind;
 };
+export type ParsedQueryRequest<Kind extends QueryKind> = Extract<
+  z.output<typeof queryRequestSchema>,
+  { kind: Kind }
+>;
 export type QueryOutcome = QueryResults[QueryKind] | { error: SerializedError };
 
 export const QUERY_CALLABLES = {

@@ -9,6 +9,8 @@ const POWERS_OF_TEN = Array.from({ length: 23 }, (_unused, exponent) => Number(`
 const LIMB_BASE = 2n ** 30n;
 /** Kept beyond a column's decimal places if its values have more, so that thirds still add up to 1. */
 const GUARD_PLACES = 7;
+/** Bounds the number of limbs. Digits beyond this place do not reach a sum. */
+const MAX_PLACES = 100;
 
 /**
  * A column's values as whole multiples of 10 ** −`places`, which add up without rounding error.
@@ -72,6 +74,7 @@ export const scaleColumn = memoizeByColumn(({ values, decimalPlaces }: NumberCol
     absoluteSum += Math.abs(units[row]!);
     if (roundToPlaces(value, decimalPlaces) !== value) places = decimalPlaces + GUARD_PLACES;
   }
+  places = Math.min(places, MAX_PLACES);
   const fitsOneLimb = places === decimalPlaces && absoluteSum <= Number.MAX_SAFE_INTEGER;
   return { limbs: fitsOneLimb ? [units] : splitIntoLimbs(values, places), places };
 });

@@ -1,1 +1,40 @@
-export const queryFunctions = {};
+import { queryBatchSchema, type QueryOutcome, queryRequestSchema } from '@core/api/queries';
+import { DomainError } from '@core/errors/domain-error';
+import { parseInput } from '@core/parse-input';
+import { error as logError } from 'firebase-functions/logger';
+
+import { defineCallable } from '../platform/callable';
+import { createQueryContext, type QueryContext } from './query-context';
+import { dispatchQuery } from './query-handlers';
+
+/** Scans hold the instance's one thread, so more calls than this would queue rather than overlap. */
+export const AGGREGATE_OPTIONS = { memory: '1GiB', cpu: 1, concurrency: 16 } as const;
+
+async function answerRequest(input: unknown, context: QueryContext) {
+  const request = parseInput(
+    queryRequestSchema,
+    typeof input === 'object' ? { kind: 'widget', ...input } : input,
+  );
+  return dispatchQuery(request.kind, request, context);
+}
+
+function toFailedOutcome(error: unknown): QueryOutcome {
+  if (error instanceof DomainError) return { error: error.serialize() };
+  logError('A request of a batch failed', error);
+  return { error: new DomainError('serverFault').serialize() };
+}
+
+/** One function answers every query, so that all of them share an instance's column cache. */
+const aggregate = defineCallable(
+  'aggregate',
+  async (input, { userId }) => {
+    const context = createQueryContext(userId);
+    if (!('requests' in input)) return answerRequest(input, context);
+    const { requests } = parseInput(queryBatchSchema, input);
+    const outcomes = requests.map((request) => answerRequest(request, context).catch(toFailedOutcome));
+    return { results: await Promise.all(outcomes) };
+  },
+  AGGREGATE_OPTIONS,
+);
+
+export const queryFunctions = { aggregate };

@@ -1,0 +1,92 @@
+import type { Calendar } from '@core/calendar';
+import type { Dashboard } from '@core/dashboards';
+import { type Field, getFieldKey } from '@core/fields';
+import { hasPermission } from '@core/permissions';
+import type { DatasetStamp } from '@core/results';
+import { isOpenToViewersByDefault } from '@core/viewer-fields';
+import type { WidgetDefinition } from '@core/widgets';
+import type { Member } from '@core/workspaces';
+
+import type { StoredDataset } from '../datasets/stored-dataset';
+import { profileField } from '../engine/profile';
+import type { Table } from '../engine/table';
+import { loadQueryTable } from './load-query-table';
+
+/** A dataset as one caller may query it. */
+export interface DataSource {
+  dataset: StoredDataset;
+  stamp: DatasetStamp;
+  calendar: Calendar;
+  /** Every stored and calculated field. Only a stored widget's own definition may use all of them. */
+  fields: Field[];
+  /** Whether the caller is an analyst or admin. */
+  canBuild: boolean;
+  /** The fields that the caller may filter, list and break down by: all, or those among `fieldNames`. */
+  getOpenFields: (fieldNames?: readonly string[]) => Promise<Field[]>;
+  /** The widgets on this dataset of the dashboard through which the caller reached it. */
+  readWidgets: () => Promise<WidgetDefinition[]>;
+  loadTable: (fieldNames: readonly string[]) => Promise<Table>;
+}
+
+interface DataSourceOptions {
+  dataset: StoredDataset;
+  calendar: Calendar;
+  member: Member;
+  /** Null if the dataset is queried directly, which only analysts and admins may do. */
+  dashboard: Dashboard | null;
+  readWidgets: DataSource['readWidgets'];
+}
+
+/** Only a text field's values decide whether it is open by default, so no other column is loaded. */
+const EMPTY_PROFILE = {
+  blankCount: 0,
+  valueCount: 0,
+  distinctCount: 0,
+  min: null,
+  max: null,
+  decimalPlaces: 0,
+};
+
+function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
+  const keys = new Set(fieldNames.map(getFieldKey));
+  return keys.size === 0 ? [] : fields.filter(({ name }) => keys.has(getFieldKey(name)));
+}
+
+export function createDataSource(options: DataSourceOptions): DataSource {
+  const { dataset, calendar, member, dashboard, readWidgets } = options;
+  const fields = [...dataset.fields, ...dataset.calculatedFields.map(({ name, type }) => ({ name, type }))];
+  const canBuild = hasPermission(member.role, 'build');
+
+  async function pickDefaultViewerFields(candidates: Field[]): Promise<Field[]> {
+    const textFields = candidates.filter(({ type }) => type === 'text');
+    const table = await loadQueryTable(
+      dataset,
+      textFields.map(({ name }) => name),
+    );
+    const profiles = candidates.map((field) =>
+      field.type === 'text' ? profileField(table, field) : { ...field, ...EMPTY_PROFILE },
+    );
+    // Dates and categories are open whatever the widgets use, which saves the portal reading them all.
+    if (profiles.every((profile) => isOpenToViewersByDefault(profile, []))) return candidates;
+    const widgets = await readWidgets();
+    return candidates.filter((_field, index) => isOpenToViewersByDefault(profiles[index]!, widgets));
+  }
+
+  async function getOpenFields(fieldNames?: readonly string[]): Promise<Field[]> {
+    const candidates = fieldNames ? pickFields(fields, fieldNames) : fields;
+    if (canBuild || candidates.length === 0) return candidates;
+    const listedNames = dashboard?.viewerFields[dataset.id];
+    return listedNames ? pickFields(candidates, listedNames) : pickDefaultViewerFields(candidates);
+  }
+
+  return {
+    dataset,
+    stamp: { datasetId: dataset.id, datasetVersion: dataset.version, dataUpdatedAt: dataset.updatedAt },
+    calendar,
+    fields,
+    canBuild,
+    getOpenFields,
+    readWidgets,
+    loadTable: (fieldNames) => loadQueryTable(dataset, fieldNames),
+  };
+}

@@ -1,0 +1,122 @@
+import type { Dashboard } from '@core/dashboards';
+import { DomainError } from '@core/errors/domain-error';
+import { parseInput } from '@core/parse-input';
+import { canReadDashboard, hasPermission } from '@core/permissions';
+import { idSchema } from '@core/primitives';
+import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets';
+import type { Member } from '@core/workspaces';
+
+import type { StoredDataset } from '../datasets/stored-dataset';
+import { createScanCache, type ScanCache } from '../engine/memoize';
+import { createDataSource, type DataSource } from './data-source';
+import { createQueryDocuments } from './query-documents';
+
+interface WidgetTarget {
+  widgetId?: string;
+  widget?: WidgetDefinition;
+}
+
+export interface AuthorizedWidget {
+  definition: WidgetDefinition;
+  source: DataSource;
+}
+
+/** What the requests of one call share. Columns are reachable only through its `authorize` functions. */
+export interface QueryContext {
+  scans: ScanCache;
+  /** A stored widget for whoever may read its dashboard; an unsaved one for analysts and admins. */
+  authorizeWidget: (target: WidgetTarget) => Promise<AuthorizedWidget>;
+  /** For whoever may read the dashboard. Removed datasets are left out of `sources`. */
+  authorizeDashboard: (dashboardId: string) => Promise<{ dashboard: Dashboard; sources: DataSource[] }>;
+  /** For analysts and admins. */
+  authorizeDataset: (datasetId: string) => Promise<DataSource>;
+}
+
+/** Decides what `userId` may query. A context serves one call, so every decision rests on fresh reads. */
+export function createQueryContext(userId: string): QueryContext {
+  const documents = createQueryDocuments(userId);
+
+  async function readWidgets(dashboard: Dashboard | null, datasetId: string): Promise<WidgetDefinition[]> {
+    const widgetIds = dashboard?.widgetIds.filter((id) => getDashboardIdOfWidget(id) === dashboard.id) ?? [];
+    const widgets = await Promise.all(widgetIds.map(documents.readWidget));
+    return widgets
+      .flatMap((widget) => widgetDefinitionSchema.safeParse(widget).data ?? [])
+      .filter((definition) => definition.datasetId === datasetId);
+  }
+
+  /** Null for a dataset that is missing, archived or in another workspace; the caller cannot tell which. */
+  async function openSource(dataset: StoredDataset | null, member: Member, dashboard: Dashboard | null) {
+    const calendar = await documents.readCalendar(member.workspaceId);
+    if (!calendar || dataset?.workspaceId !== member.workspaceId || dataset.archivedAt !== null) return null;
+    return createDataSource({
+      dataset,
+      calendar,
+      member,
+      dashboard,
+      readWidgets: () => readWidgets(dashboard, dataset.id),
+    });
+  }
+
+  async function requireReader(dashboard: Dashboard): Promise<Member> {
+    const member = await documents.readMember(dashboard.workspaceId);
+    if (!canReadDashboard(member, dashboard)) throw new DomainError('dashboardNotReadable');
+    return member;
+  }
+
+  async function authorizeDataset(datasetId: string): Promise<DataSource> {
+    documents.prefetchReferences(datasetId);
+    const dataset = await documents.readDataset(datasetId);
+    if (!dataset) throw new DomainError('dataSourceRemoved');
+    documents.followReferences(datasetId, { workspaceId: dataset.workspaceId, datasetIds: [] });
+
+    const member = await documents.readMember(dataset.workspaceId);
+    if (!hasPermission(member.role, 'build')) throw new DomainError('roleNotAllowed');
+    const source = await openSource(dataset, member, null);
+    if (!source) throw new DomainError('dataSourceRemoved');
+    return source;
+  }
+
+  async function authorizeDashboard(dashboardId: string) {
+    documents.prefetchReferences(dashboardId);
+    const dashboard = await documents.readDashboard(dashboardId);
+    if (!dashboard) throw new DomainError('dashboardDeleted');
+    const datasetIds = [...new Set(dashboard.datasetIds)];
+    documents.followReferences(dashboardId, { workspaceId: dashboard.workspaceId, datasetIds });
+
+    const member = await requireReader(dashboard);
+    const datasets = await Promise.all(datasetIds.map(documents.readDataset));
+    const sources = await Promise.all(datasets.map((dataset) => openSource(dataset, member, dashboard)));
+    return { dashboard, sources: sources.filter((source) => source !== null) };
+  }
+
+  async function authorizeStoredWidget(widgetId: string): Promise<AuthorizedWidget> {
+    const dashboardId = getDashboardIdOfWidget(widgetId);
+    if (!dashboardId) throw new DomainError('widgetNotFound');
+    documents.prefetchReferences(widgetId);
+    const [dashboard, widget] = await Promise.all([
+      documents.readDashboard(dashboardId),
+      documents.readWidget(widgetId),
+    ]);
+    if (!widget || !dashboard?.widgetIds.includes(widgetId)) throw new DomainError('widgetNotFound');
+    const { data: datasetId } = idSchema.safeParse(widget.datasetId);
+    const { workspaceId } = dashboard;
+    documents.followReferences(widgetId, { workspaceId, datasetIds: datasetId ? [datasetId] : [] });
+
+    const member = await requireReader(dashboard);
+    if (!datasetId) throw new DomainError('widgetHasNoDataset');
+    const source = await openSource(await documents.readDataset(datasetId), member, dashboard);
+    if (!source) throw new DomainError('dataSourceRemoved');
+    return { definition: parseInput(widgetDefinitionSchema, widget), source };
+  }
+
+  async function authorizeWidget({ widgetId, widget }: WidgetTarget): Promise<AuthorizedWidget> {
+    if (widgetId && !widget) return authorizeStoredWidget(widgetId);
+    if (widgetId || !widget) {
+      throw new DomainError('invalidInput', { detail: 'Exactly one of widgetId and widget is required' });
+    }
+    if (!widget.datasetId) throw new DomainError('widgetHasNoDataset');
+    return { definition: widget, source: await authorizeDataset(widget.datasetId) };
+  }
+
+  return { scans: createScanCache(), authorizeWidget, authorizeDashboard, authorizeDataset };
+}

@@ -1,0 +1,92 @@
+import type { Calendar } from '@core/calendar';
+import { type Dashboard, dashboardSchema } from '@core/dashboards';
+import { getCalendar } from '@core/time-zone';
+import { type Member, workspaceSchema } from '@core/workspaces';
+import DataLoader from 'dataloader';
+import type { DocumentData, DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
+import { LRUCache } from 'lru-cache';
+import type { z } from 'zod';
+
+import { getDashboardCollection } from '../dashboards/dashboard-access';
+import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
+import { getDatabase, parseDocument } from '../platform/firebase';
+import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
+
+/** The documents that a widget, dashboard or dataset refers to. */
+interface References {
+  workspaceId: string;
+  datasetIds: readonly string[];
+}
+
+/** The reads of one call. Each document is read once, and concurrent reads share one round trip. */
+export interface QueryDocuments {
+  /** Throws unless the caller is a member. */
+  readMember: (workspaceId: string) => Promise<Member>;
+  readCalendar: (workspaceId: string) => Promise<Calendar | null>;
+  readDashboard: (dashboardId: string) => Promise<Dashboard | null>;
+  readDataset: (datasetId: string) => Promise<StoredDataset | null>;
+  /** Not parsed, because owners write widgets directly and one may be invalid. */
+  readWidget: (widgetId: string) => Promise<DocumentData | undefined>;
+  /** Starts reading what `targetId` referred to in an earlier call. */
+  prefetchReferences: (targetId: string) => void;
+  /** Starts reading `references`, and records them for `prefetchReferences`. */
+  followReferences: (targetId: string, references: References) => void;
+}
+
+/**
+ * Lets a call read a document and those that it refers to in one round trip instead of two.
+ * It holds only ids and decides nothing: a stale entry costs a few unused reads.
+ */
+const knownReferences = new LRUCache<string, References>({ max: 10_000 });
+
+function memoizeById<Value>(read: (id: string) => Promise<Value>): (id: string) => Promise<Value> {
+  const reads = new Map<string, Promise<Value>>();
+  return (id) => {
+    const pendingRead = reads.get(id) ?? read(id);
+    reads.set(id, pendingRead);
+    return pendingRead;
+  };
+}
+
+export function createQueryDocuments(userId: string): QueryDocuments {
+  const database = getDatabase();
+  const loader = new DataLoader<DocumentReference, DocumentSnapshot, string>(
+    (refs) => database.getAll(...refs),
+    { cacheKeyFn: (ref) => ref.path },
+  );
+
+  async function readDocument<Schema extends z.ZodType>(schema: Schema, ref: DocumentReference) {
+    const snapshot = await loader.load(ref);
+    return snapshot.exists ? parseDocument(schema, snapshot) : null;
+  }
+
+  function prefetch({ workspaceId, datasetIds }: References): void {
+    // loadMany never rejects; a failed read surfaces where its document is used.
+    void loader.loadMany([
+      getMemberRef(workspaceId, userId),
+      getWorkspaceRef(workspaceId),
+      ...datasetIds.map(getDatasetRef),
+    ]);
+  }
+
+  return {
+    readMember: memoizeById(async (workspaceId) =>
+      authorizeMember(await loader.load(getMemberRef(workspaceId, userId)), 'view'),
+    ),
+    readCalendar: memoizeById(async (workspaceId) => {
+      const workspace = await readDocument(workspaceSchema, getWorkspaceRef(workspaceId));
+      return workspace && getCalendar(workspace, Date.now());
+    }),
+    readDashboard: memoizeById((id) => readDocument(dashboardSchema, getDashboardCollection().doc(id))),
+    readDataset: memoizeById((id) => readDocument(storedDatasetSchema, getDatasetRef(id))),
+    readWidget: async (id) => (await loader.load(database.collection('widgets').doc(id))).data(),
+    prefetchReferences: (targetId) => {
+      const references = knownReferences.get(targetId);
+      if (references) prefetch(references);
+    },
+    followReferences: (targetId, references) => {
+      knownReferences.set(targetId, references);
+      prefetch(references);
+    },
+  };
+}
