@@ -30,5 +30,6 @@ export async function deleteAccount(caller: Caller) {
   for (const membership of memberships) await removeMember(membership, caller);
   // Covers bookmarks that an interrupted removal left behind.
   await deleteDocuments(queryByUser('bookmarks', caller.userId));
+  await deleteDocuments(getDatabase().collection('loaderKeys').where('createdBy', '==', caller.userId));
   await getAuth(getAdminApp()).deleteUser(caller.userId);
 }
