@@ -13,7 +13,7 @@ import { type FirebaseSettings, initializeFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
 import { AppErrorBoundary } from '@/navigation/error-boundaries';
 import { RootNavigator } from '@/navigation/root-navigator';
-import { watchCacheLimit } from '@/services/cache';
+import { maintainCache } from '@/services/cache';
 import { watchNetwork } from '@/services/connection';
 import { watchSession } from '@/services/session';
 import { useSessionStore } from '@/stores/session-store';
@@ -51,7 +51,7 @@ export function createApp(settings: FirebaseSettings): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   initializeFirebase(settings);
   watchNetwork();
-  watchCacheLimit();
+  maintainCache();
   void watchSession();
   return App;
 }

@@ -21,17 +21,14 @@ export function useThrottledDatasetVersions(
 ): ReadonlyMap<string, number> | undefined {
   const { data, status } = useDatasetVersionDocuments(workspaceId);
   const isLoading = status === 'loading';
-  const latest = useMemo(
-    () => ({
-      workspaceId,
-      versions: isLoading ? undefined : new Map(data?.map(({ id, version }) => [id, version])),
-    }),
-    [workspaceId, isLoading, data],
-  );
+  const latest = useMemo(() => {
+    if (isLoading) return undefined;
+    return { workspaceId, versions: new Map(data?.map(({ id, version }) => [id, version])) };
+  }, [workspaceId, isLoading, data]);
   const [throttled] = useDebounce(latest, REFETCH_INTERVAL_MS, {
     leading: true,
     maxWait: REFETCH_INTERVAL_MS,
   });
   // A workspace's first versions are not held back, because its first queries wait for them.
-  return (throttled.workspaceId === workspaceId ? throttled.versions : undefined) ?? latest.versions;
+  return (throttled?.workspaceId === workspaceId ? throttled : latest)?.versions;
 }

@@ -1,10 +1,15 @@
+import { AppState } from 'react-native';
+
 import { deviceCache } from '@/lib/cache/entries';
 import { restartListeners } from '@/lib/listeners';
 import { queryClient } from '@/lib/query-client';
 import { useCacheLimitStore } from '@/stores/cache-limit-store';
 
-/** Applies the user's size limit now and whenever it changes. */
-export function watchCacheLimit(): void {
+/** Applies the user's size limit whenever it changes, and saves the index when the app is left. */
+export function maintainCache(): void {
+  AppState.addEventListener('change', (state) => {
+    if (state === 'background') void deviceCache.saveIndex();
+  });
   const applyLimit = ({ limitBytes }: { limitBytes: number }) => void deviceCache.setLimit(limitBytes);
   useCacheLimitStore.subscribe(applyLimit);
   // Until the stored limit is known, the default could evict entries that the user chose to keep.

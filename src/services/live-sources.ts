@@ -26,7 +26,6 @@ function parseDocuments<Data>(snapshots: DocumentSnapshot[], schema: z.ZodType<D
     const data = snapshot.data();
     if (!data) return [];
     const result = schema.safeParse({ ...data, id: snapshot.id });
-    if (!result.success) console.warn(`A document in ${snapshot.ref.parent.id} does not match its schema`);
     return result.success ? [result.data] : [];
   });
 }

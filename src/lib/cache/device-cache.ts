@@ -12,7 +12,6 @@ const CURRENT_ENTRY_PREFIX = `${ENTRY_PREFIX}${FORMAT_VERSION}:`;
 const INDEX_KEY = 'cache-index';
 /** Android cannot read back an AsyncStorage value that exceeds its 2 MB cursor window. */
 const MAX_ENTRY_TEXT_BYTES = 1_900_000;
-const INDEX_SAVE_DELAY_MS = 1_000;
 
 export interface CacheAddress {
   /** Whose data the entry is. Access ends, and entries are removed, one scope at a time. */
@@ -52,7 +51,6 @@ export class DeviceCache {
   private readonly index = new CacheIndex();
   private isScopeRetained: (scope: string) => boolean = () => true;
   private limitBytes = Infinity;
-  private indexSaveTimer: ReturnType<typeof setTimeout> | undefined;
   /** Changes run one at a time. Reads do not wait for them, so start-up does not wait for the index. */
   private lastChange: Promise<void> = Promise.resolve();
 
@@ -110,6 +108,11 @@ export class DeviceCache {
     return this.enqueueChange(() => this.removeKeys(this.index.selectEvictions(limitBytes)));
   }
 
+  /** Keeps the order of use for the next start. Entries that a saved index lacks count as the newest. */
+  saveIndex(): Promise<void> {
+    return this.enqueueChange(() => this.storage.setItem(INDEX_KEY, JSON.stringify([...this.index])));
+  }
+
   async getUsedBytes(): Promise<number> {
     await this.lastChange;
     return this.sumUsedBytes();
@@ -121,10 +124,8 @@ export class DeviceCache {
   }
 
   private enqueueChange(change: () => void | Promise<void>): Promise<void> {
-    this.lastChange = this.lastChange
-      .then(change)
-      .then(() => this.scheduleIndexSave())
-      .catch((error: unknown) => console.warn('The device cache could not be updated', error));
+    // The app works without its cache, so a storage failure must not stop later changes or reach a screen.
+    this.lastChange = this.lastChange.then(change).catch(() => undefined);
     return this.lastChange;
   }
 
@@ -174,13 +175,5 @@ export class DeviceCache {
       this.index.set(storageKey, getEntrySize(storageKey, text ?? '', fileBytes));
     }
     await this.removeKeys([...this.index.keys()].filter((key) => !key.startsWith(CURRENT_ENTRY_PREFIX)));
-  }
-
-  private scheduleIndexSave(): void {
-    this.indexSaveTimer ??= setTimeout(() => {
-      this.indexSaveTimer = undefined;
-      // A failed save loses only the order of use, because loadIndex() measures unindexed entries.
-      this.storage.setItem(INDEX_KEY, JSON.stringify([...this.index])).catch(() => undefined);
-    }, INDEX_SAVE_DELAY_MS);
   }
 }

@@ -1,0 +1,69 @@
+import { act } from '@testing-library/react-native';
+
+import { DomainError } from '@core/errors/domain-error';
+
+import * as callServerModule from '@/lib/call-server';
+import * as liveSources from '@/services/live-sources';
+
+function matchesSource(document, source) {
+  const constraints = 'id' in source ? { id: source.id } : source.where;
+  return Object.entries(constraints).every(([field, value]) => document[field] === value);
+}
+
+function refuseQuery() {
+  throw new DomainError('serverFault');
+}
+
+function serializeRefusal(error) {
+  if (error instanceof DomainError) return { error: error.serialize() };
+  throw error;
+}
+
+/**
+ * Replaces Firestore's listeners and the callable functions.
+ *
+ * - `documents`: by collection, a list of documents with their `id`.
+ * - `callables`: by name, a function from input to output.
+ * - `answerQuery`: answers one request of an `aggregate` batch, or throws a `DomainError`.
+ */
+export function installFakeBackend({ documents = {}, callables = {}, answerQuery = refuseQuery }) {
+  const collections = { ...documents };
+  const listeners = new Set();
+
+  function sendSnapshot({ source, observer }) {
+    const matches = (collections[source.collection] ?? [])
+      .filter((document) => matchesSource(document, source))
+      .map((document) => source.schema.parse(document));
+    observer.onServerData('id' in source ? (matches[0] ?? null) : matches);
+  }
+
+  jest.spyOn(liveSources, 'listenToSource').mockImplementation((source, observer) => {
+    const listener = { source, observer };
+    listeners.add(listener);
+    sendSnapshot(listener);
+    return () => listeners.delete(listener);
+  });
+
+  const handlers = {
+    aggregate: async ({ requests }) => ({
+      results: await Promise.all(
+        requests.map((request) => Promise.resolve(request).then(answerQuery).catch(serializeRefusal)),
+      ),
+    }),
+    ...callables,
+  };
+  const callServer = jest
+    .spyOn(callServerModule, 'callServer')
+    .mockClear()
+    .mockImplementation(async (name, input) => handlers[name](input));
+
+  return {
+    callServer,
+    /** Replaces a collection's documents and notifies its listeners. */
+    setDocuments: (collection, newDocuments) =>
+      act(async () => {
+        collections[collection] = newDocuments;
+        [...listeners].filter(({ source }) => source.collection === collection).forEach(sendSnapshot);
+      }),
+  };
+}
