@@ -3,6 +3,7 @@ import type { Language } from '@core/languages';
 import { createNumberFormatters, NO_VALUE } from '@core/number-format';
 
 import { createDateFormatters } from './date-formatters';
+import { createDateInputFormat } from './date-input';
 import { i18n } from './i18n';
 import { getLocaleTag, useLanguage } from './language-store';
 
@@ -17,7 +18,7 @@ function createFormatters(language: Language) {
     return type === 'date' ? dateFormatters.formatDate(value) : value;
   }
 
-  return { ...numberFormatters, ...dateFormatters, formatCell, locale };
+  return { ...numberFormatters, ...dateFormatters, ...createDateInputFormat(locale), formatCell, locale };
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;
