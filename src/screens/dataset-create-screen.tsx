@@ -1,1 +1,125 @@
-export const DatasetCreateScreen = () => null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import IconClipboard from '@tabler/icons-react-native/IconClipboard';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { datasetFormSchema, type DatasetFormValues } from '@/components/datasets/form/dataset-form-schema';
+import { DatasetNameField } from '@/components/datasets/form/dataset-name-field';
+import { FieldsFormCard } from '@/components/datasets/form/fields-form-card';
+import { guessPastedFields } from '@/components/datasets/grid/pasted-table';
+import { RowGridScreen } from '@/components/datasets/grid/row-grid-screen';
+import { readClipboardRows, useRowGrid } from '@/components/datasets/grid/use-row-grid';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { showToast } from '@/components/ui/toast';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useWrite } from '@/hooks/use-write';
+import { callServer } from '@/lib/call-server';
+import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/navigation/screen';
+import type { CellValue } from '@core/fields';
+import { MAX_EDITABLE_ROWS, MAX_FIELDS_PER_DATASET } from '@core/limits';
+
+/** Two steps: the name and fields, then the rows. Going back to the fields keeps the rows. */
+export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>) {
+  const { t } = useTranslation('datasets');
+  const { workspaceId } = useWorkspace();
+  const form = useForm<DatasetFormValues>({
+    resolver: zodResolver(datasetFormSchema),
+    defaultValues: { name: '', fields: [{ name: '', type: 'text' }] },
+  });
+  // The first step's validated values, set while the second step is shown.
+  const [definition, setDefinition] = useState<DatasetFormValues | null>(null);
+  const grid = useRowGrid(definition?.fields ?? []);
+  const { discardDialog, releaseGuard } = useDiscardGuard(form.formState.isDirty || grid.hasChanges);
+  const [batchId] = useState(randomUUID);
+
+  const save = useWrite(
+    (rows: CellValue[][]) => callServer('createDataset', { ...form.getValues(), workspaceId, rows, batchId }),
+    {
+      isErrorShownInline: true,
+      onSuccess: ({ datasetId }) => {
+        showToast(t('create.done'));
+        releaseGuard();
+        navigation.replace('Dataset', { datasetId });
+      },
+    },
+  );
+
+  function openGrid(values: DatasetFormValues) {
+    setDefinition(values);
+    if (!grid.hasChanges) grid.selectCell({ rowIndex: 0, columnIndex: 0 });
+  }
+
+  async function pasteTable() {
+    const pastedRows = await readClipboardRows();
+    if (pastedRows.length === 0) return showToast(t('grid.clipboardEmpty'), { tone: 'info' });
+    if (pastedRows.length - 1 > MAX_EDITABLE_ROWS) {
+      return showToast(t('grid.tooManyRows', { limit: MAX_EDITABLE_ROWS }), { tone: 'error' });
+    }
+    if (pastedRows.some((row) => row.length > MAX_FIELDS_PER_DATASET)) {
+      return showToast(t('fields.limitReached', { limit: MAX_FIELDS_PER_DATASET }), { tone: 'error' });
+    }
+    const { fields, rows } = guessPastedFields(pastedRows, grid.parseCell);
+    form.setValue('fields', fields, { shouldDirty: true });
+    form.clearErrors('fields');
+    grid.setRows(rows);
+  }
+
+  const canPasteTable = !grid.hasChanges && !form.formState.dirtyFields.fields?.some((field) => field?.name);
+
+  return (
+    <>
+      {definition ? (
+        <RowGridScreen
+          title={definition.name}
+          grid={grid}
+          save={save}
+          saveLabel={t('create.submit')}
+          secondaryAction={
+            <Button
+              label={t('create.editFields')}
+              variant="outline"
+              isDisabled={save.isPending}
+              onPress={() => setDefinition(null)}
+            />
+          }
+        />
+      ) : (
+        <Screen
+          title={t('create.title')}
+          width="form"
+          footer={<Button label={t('create.continue')} onPress={() => void form.handleSubmit(openGrid)()} />}
+        >
+          <Card>
+            <DatasetNameField
+              control={form.control}
+              name="name"
+              onSubmitEditing={() => form.setFocus('fields.0.name')}
+            />
+          </Card>
+          <FieldsFormCard form={form} grid={grid} />
+          {grid.hasChanges && (
+            <Notice tone="brand" message={t('create.rowsReady', { count: grid.filledRowCount })} />
+          )}
+          {canPasteTable && (
+            <Card isPadded={false}>
+              <ListRow
+                icon={IconClipboard}
+                title={t('create.paste')}
+                subtitle={t('create.pasteDescription')}
+                onPress={() => void pasteTable()}
+              />
+            </Card>
+          )}
+        </Screen>
+      )}
+      {discardDialog}
+    </>
+  );
+}

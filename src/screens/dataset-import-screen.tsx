@@ -1,1 +1,83 @@
-export const DatasetImportScreen = () => null;
+import IconFileSpreadsheet from '@tabler/icons-react-native/IconFileSpreadsheet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
+import { FileImport } from '@/components/datasets/import/file-import';
+import { OfflineNotice } from '@/components/datasets/offline-notice';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useWrite } from '@/hooks/use-write';
+import { useFormatters } from '@/i18n/use-formatters';
+import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/navigation/screen';
+import { pickDataFile } from '@/services/data-files';
+import { FileUpload } from '@/services/file-upload';
+import type { Dataset } from '@core/datasets';
+import { MAX_FIELDS_PER_DATASET, MAX_FILE_BYTES, MAX_ROWS_PER_DATASET } from '@core/limits';
+
+export function DatasetImportScreen({ route }: ScreenProps<'DatasetImport'>) {
+  const datasetId = route.params?.datasetId;
+  if (datasetId === undefined) return <ImportFlow />;
+  return (
+    <DatasetBoundary datasetId={datasetId} requiresOwner>
+      {(dataset) => <ImportFlow dataset={dataset} />}
+    </DatasetBoundary>
+  );
+}
+
+function ImportFlow({ dataset }: { dataset?: Dataset }) {
+  const { t } = useTranslation('datasets');
+  const { formatBytes } = useFormatters();
+  const { workspaceId } = useWorkspace();
+  const isOffline = useIsOffline();
+  const [upload, setUpload] = useState<FileUpload | null>(null);
+  const pick = useWrite(pickDataFile, {
+    onSuccess: (file) => file && setUpload(new FileUpload(workspaceId, file)),
+  });
+
+  function resetImport() {
+    setUpload(null);
+    showToast(t('import.cancelled'), { tone: 'info' });
+  }
+
+  if (upload)
+    return (
+      <FileImport
+        key={upload.key}
+        upload={upload}
+        dataset={dataset}
+        onChangeFile={pick.mutate}
+        onCancelled={resetImport}
+      />
+    );
+
+  return (
+    <Screen title={t('import.title')} width="form">
+      <EmptyState
+        icon={IconFileSpreadsheet}
+        title={t('import.introTitle')}
+        message={dataset ? t('import.introExisting', { name: dataset.name }) : t('import.introNew')}
+      >
+        <Button
+          label={t('import.choose')}
+          isBusy={pick.isPending}
+          isDisabled={isOffline}
+          onPress={pick.mutate}
+        />
+        <OfflineNotice />
+      </EmptyState>
+      <Text variant="small" tone="muted" align="center">
+        {t('import.limits', {
+          rows: MAX_ROWS_PER_DATASET,
+          fields: MAX_FIELDS_PER_DATASET,
+          size: formatBytes(MAX_FILE_BYTES),
+        })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,1 +1,58 @@
-export const DatasetScreen = () => null;
+import IconChartBar from '@tabler/icons-react-native/IconChartBar';
+import { useTranslation } from 'react-i18next';
+
+import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
+import { DatasetMenu } from '@/components/datasets/detail/dataset-menu';
+import { FieldsCard } from '@/components/datasets/detail/fields-card';
+import { LoadHistoryCard } from '@/components/datasets/detail/load-history-card';
+import { LoaderCard } from '@/components/datasets/detail/loader-card';
+import { PreviewCard } from '@/components/datasets/detail/preview-card';
+import { SummaryCard } from '@/components/datasets/detail/summary-card';
+import { OfflineNotice } from '@/components/datasets/offline-notice';
+import { Button } from '@/components/ui/button';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/navigation/screen';
+import { canModify } from '@core/permissions';
+
+export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
+  const { datasetId } = route.params;
+  const { t } = useTranslation('datasets');
+  const actor = useWorkspace();
+  const isOffline = useIsOffline();
+
+  const footer = (
+    <>
+      <OfflineNotice />
+      <Button
+        label={t('detail.buildDashboard')}
+        icon={IconChartBar}
+        isDisabled={isOffline}
+        onPress={() => navigation.navigate('Editor', { datasetId })}
+      />
+    </>
+  );
+
+  return (
+    <DatasetBoundary datasetId={datasetId}>
+      {(dataset) => {
+        const isEditable = canModify(actor, dataset);
+        return (
+          <Screen
+            title={dataset.name}
+            headerAction={isEditable && <DatasetMenu dataset={dataset} />}
+            footer={footer}
+            canRefresh
+          >
+            <SummaryCard dataset={dataset} isEditable={isEditable} />
+            <FieldsCard dataset={dataset} />
+            <PreviewCard dataset={dataset} />
+            <LoadHistoryCard dataset={dataset} isEditable={isEditable} />
+            {isEditable && <LoaderCard dataset={dataset} />}
+          </Screen>
+        );
+      }}
+    </DatasetBoundary>
+  );
+}

@@ -1,0 +1,55 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import IconDatabaseOff from '@tabler/icons-react-native/IconDatabaseOff';
+import IconLock from '@tabler/icons-react-native/IconLock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { useLiveDocument } from '@/hooks/use-live-read';
+import { ReadBoundary } from '@/navigation/read-boundary';
+import { Screen } from '@/navigation/screen';
+import { type Dataset, datasetSchema } from '@core/datasets';
+import { canModify } from '@core/permissions';
+
+interface DatasetBoundaryProps {
+  datasetId: string;
+  /** Refuses anyone but the dataset's owner and admins. */
+  requiresOwner?: boolean;
+  children: (dataset: Dataset) => ReactNode;
+}
+
+/** Draws a screen about one dataset, or a screen that says why the dataset cannot be opened. */
+export function DatasetBoundary({ datasetId, requiresOwner, children }: DatasetBoundaryProps) {
+  const { t } = useTranslation('datasets');
+  const navigation = useNavigation();
+  const actor = useWorkspace();
+  // The list's listener may not have received a dataset that was created a moment ago.
+  const read = useLiveDocument({ collection: 'datasets', id: datasetId, schema: datasetSchema });
+  const dataset =
+    read.data?.workspaceId === actor.workspaceId && read.data.archivedAt === null ? read.data : null;
+
+  if (dataset && (!requiresOwner || canModify(actor, dataset))) return children(dataset);
+
+  const cause = dataset ? 'notOwner' : 'notFound';
+  return (
+    <Screen title={dataset?.name ?? t('detail.title')}>
+      <ReadBoundary read={read}>
+        {() => (
+          <EmptyState
+            icon={dataset ? IconLock : IconDatabaseOff}
+            tone="warning"
+            title={t(`${cause}.title`)}
+            message={t(`${cause}.message`)}
+          >
+            <Button
+              label={t('showAll')}
+              onPress={() => navigation.dispatch(StackActions.popTo('Datasets'))}
+            />
+          </EmptyState>
+        )}
+      </ReadBoundary>
+    </Screen>
+  );
+}

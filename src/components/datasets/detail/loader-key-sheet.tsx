@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import IconKey from '@tabler/icons-react-native/IconKey';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { FormTextField } from '@/components/ui/text-field';
+import { useWrite } from '@/hooks/use-write';
+import { callServer } from '@/lib/call-server';
+import { loaderKeyNameSchema } from '@core/api/datasets';
+
+import { CopyableCode } from './copyable-code';
+import { LoaderCommand } from './loader-command';
+
+const keyFormSchema = z.object({ name: loaderKeyNameSchema });
+
+interface LoaderKeySheetProps {
+  datasetId: string;
+  isOpen: boolean;
+  onCreated: () => void;
+  onClose: () => void;
+}
+
+/** Asks for a key's name, then shows the new key once. */
+export function LoaderKeySheet({ datasetId, isOpen, onCreated, onClose }: LoaderKeySheetProps) {
+  const { t } = useTranslation(['datasets', 'common']);
+  const form = useForm({ resolver: zodResolver(keyFormSchema), defaultValues: { name: '' } });
+  const create = useWrite((name: string) => callServer('createLoaderKey', { datasetId, name }), {
+    onSuccess: () => {
+      form.reset();
+      onCreated();
+    },
+  });
+
+  function submitForm() {
+    if (!create.isPending) void form.handleSubmit(({ name }) => create.mutate(name))();
+  }
+
+  function closeSheet() {
+    if (create.isPending) return;
+    onClose();
+    create.reset();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t('loader.newKey')}
+      icon={IconKey}
+      footer={
+        create.data ? (
+          <Button label={t('common:done')} onPress={closeSheet} />
+        ) : (
+          <Button label={t('loader.createKey')} isBusy={create.isPending} onPress={submitForm} />
+        )
+      }
+    >
+      {create.data ? (
+        <>
+          <Notice tone="warning" message={t('loader.shownOnce')} />
+          <CopyableCode title={t('loader.key')} copyLabel={t('loader.copyKey')} code={create.data.key} />
+          <LoaderCommand datasetId={datasetId} loaderKey={create.data.key} />
+        </>
+      ) : (
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('loader.keyName')}
+          hint={t('loader.keyNameHint')}
+          invalidMessage={t('name.invalid', { limit: loaderKeyNameSchema.maxLength })}
+          onSubmitEditing={submitForm}
+        />
+      )}
+    </Sheet>
+  );
+}

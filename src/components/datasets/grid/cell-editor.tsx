@@ -1,0 +1,126 @@
+import IconCalendar from '@tabler/icons-react-native/IconCalendar';
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { SystemDatePicker } from '@/components/ui/system-date-picker';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useFormatters } from '@/i18n/use-formatters';
+import { spacing } from '@/theme/tokens';
+import type { Field } from '@core/fields';
+import { MAX_CELL_LENGTH } from '@core/limits';
+
+import { type CellAddress, getNextCell, setCellText } from './grid-rows';
+import { useInputExamples } from './use-input-examples';
+import type { RowGridState } from './use-row-grid';
+
+/** The decimal pad of iOS has no minus sign and no return key. */
+const DIGIT_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface CellEditorProps {
+  grid: RowGridState;
+  cell: CellAddress;
+  field: Field;
+}
+
+/** The grid's only text input. It sits above the keyboard, which stays open from cell to cell. */
+export function CellEditor({ grid, cell, field }: CellEditorProps) {
+  const { t } = useTranslation(['datasets', 'common']);
+  const { parseDate, formatDateInput } = useFormatters();
+  const example = useInputExamples()[field.type];
+  const inputRef = useRef<TextInput>(null);
+  // Half-typed text is not reported as an error.
+  const [cellBeingTyped, setCellBeingTyped] = useState<CellAddress | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const text = grid.rows[cell.rowIndex]?.[cell.columnIndex] ?? '';
+  const isInvalid = grid.parseCell(text, field.type) === undefined;
+  const label = t('grid.cell', { row: cell.rowIndex + 1, field: field.name });
+  const error = t(`grid.error.${field.type}`, { example, limit: MAX_CELL_LENGTH });
+
+  useEffect(() => {
+    inputRef.current?.focus();
+  }, [cell]);
+
+  function changeText(newText: string) {
+    // A tab arrives only by pasting several cells, whose line breaks a single-line input has dropped.
+    if (newText.includes('\t') && !text.includes('\t')) {
+      void grid.pasteRows();
+      return;
+    }
+    setCellBeingTyped(cell);
+    grid.setRows((rows) => setCellText(rows, cell, newText));
+  }
+
+  function moveToNextCell() {
+    if (isInvalid) setCellBeingTyped(null);
+    else grid.selectCell(getNextCell(cell, grid.fields.length));
+  }
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <Text variant="label" numberOfLines={1} style={styles.fill}>
+          {label}
+        </Text>
+        <IconButton
+          icon={IconTrash}
+          label={t('grid.deleteRow', { row: cell.rowIndex + 1 })}
+          onPress={() => grid.deleteRow(cell.rowIndex)}
+        />
+        <Button label={t('common:done')} variant="link" onPress={() => grid.selectCell(null)} />
+      </View>
+      <View style={styles.inputRow}>
+        <TextField
+          // An input that has focus does not change its keyboard.
+          key={field.type}
+          ref={inputRef}
+          label={label}
+          isLabelHidden
+          value={text}
+          placeholder={example}
+          error={isInvalid && cellBeingTyped !== cell ? error : undefined}
+          keyboardType={field.type === 'text' ? 'default' : DIGIT_KEYBOARD}
+          autoCorrect={false}
+          autoComplete="off"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          // react-native-web does not read `submitBehavior`.
+          blurOnSubmit={false}
+          onChangeText={changeText}
+          onSubmitEditing={moveToNextCell}
+          trailing={
+            field.type === 'date' &&
+            Platform.OS !== 'web' && (
+              <IconButton
+                icon={IconCalendar}
+                label={t('common:pickDate')}
+                onPress={() => setIsPickerOpen(true)}
+              />
+            )
+          }
+          style={styles.fill}
+        />
+        <Button label={t('grid.next')} onPress={moveToNextCell} style={styles.next} />
+      </View>
+      <SystemDatePicker
+        isOpen={isPickerOpen}
+        title={label}
+        value={parseDate(text)}
+        onPick={(date) => changeText(formatDateInput(date))}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.md },
+  inputRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  fill: { flex: 1 },
+  next: { marginTop: 1 },
+});

@@ -1,0 +1,18 @@
+import type { Formatters } from '@/i18n/use-formatters';
+import type { CellValue, FieldType } from '@core/fields';
+import { MAX_CELL_LENGTH } from '@core/limits';
+
+/** Returns undefined if `text` is not a value of `type`, and null if it is blank. */
+export type CellParser = (text: string, type: FieldType) => CellValue | undefined;
+
+export function createCellParser({ parseNumber, parseDate }: Formatters): CellParser {
+  return (text, type) => {
+    const trimmedText = text.trim();
+    if (trimmedText === '') return null;
+    if (trimmedText.length > MAX_CELL_LENGTH) return undefined;
+    if (type === 'text') return trimmedText;
+    if (type === 'date') return parseDate(trimmedText) ?? undefined;
+    // A spreadsheet copies an amount as it is displayed.
+    return parseNumber(trimmedText.replace(/[$€£¥]/, '')) ?? undefined;
+  };
+}

@@ -1,0 +1,125 @@
+import IconClipboard from '@tabler/icons-react-native/IconClipboard';
+import type { UseMutationResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { Screen } from '@/navigation/screen';
+import { spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+import type { LoadResult } from '@core/api/datasets';
+import type { DomainError } from '@core/errors/domain-error';
+import type { CellValue } from '@core/fields';
+
+import { OfflineNotice } from '../offline-notice';
+import { CellEditor } from './cell-editor';
+import { RowGrid } from './row-grid';
+import { useInputExamples } from './use-input-examples';
+import type { RowGridState } from './use-row-grid';
+
+interface RowGridScreenProps {
+  title: string;
+  grid: RowGridState;
+  save: UseMutationResult<LoadResult, DomainError, CellValue[][]>;
+  saveLabel: string;
+  isSaveDisabled?: boolean;
+  secondaryAction: ReactNode;
+}
+
+export function RowGridScreen({
+  title,
+  grid,
+  save,
+  saveLabel,
+  isSaveDisabled = false,
+  secondaryAction,
+}: RowGridScreenProps) {
+  const { t } = useTranslation(['datasets', 'common']);
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const getErrorMessage = useErrorMessage();
+  const examples = useInputExamples();
+  const activeField = grid.activeCell && grid.fields[grid.activeCell.columnIndex];
+
+  const toolbar = (
+    <View style={styles.toolbar}>
+      <View style={styles.fill}>
+        <Text weight="semibold">{t('common:rowCount', { count: grid.filledRowCount })}</Text>
+        <Text variant="caption" tone="muted">
+          {t('grid.formats', { number: examples.number, date: examples.date })}
+        </Text>
+      </View>
+      <Button
+        label={t('grid.paste')}
+        icon={IconClipboard}
+        variant="outline"
+        size="small"
+        isDisabled={save.isPending}
+        onPress={() => void grid.pasteRows()}
+      />
+    </View>
+  );
+
+  const saveBar = (
+    <>
+      {save.error && (
+        <Notice
+          tone="danger"
+          message={
+            save.error.reason === 'batchIdReused' ? t('grid.alreadySaved') : getErrorMessage(save.error)
+          }
+        />
+      )}
+      <OfflineNotice />
+      <ButtonRow>
+        {secondaryAction}
+        <Button
+          label={saveLabel}
+          isBusy={save.isPending}
+          isDisabled={isOffline || isSaveDisabled}
+          onPress={() => grid.submitRows(save.mutate)}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      isScrollable={false}
+      toolbar={toolbar}
+      footer={
+        grid.activeCell && activeField ? (
+          <CellEditor grid={grid} cell={grid.activeCell} field={activeField} />
+        ) : (
+          saveBar
+        )
+      }
+    >
+      <View style={[styles.fill, save.isPending && styles.saving]}>
+        <RowGrid grid={grid} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  fill: { flex: 1 },
+  // An edit made during the save would be lost when the screen closes.
+  saving: { opacity: 0.6, pointerEvents: 'none' },
+}));

@@ -1,0 +1,85 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/toast';
+import { useFormatters } from '@/i18n/use-formatters';
+import type { CellValue, Field } from '@core/fields';
+import { MAX_EDITABLE_ROWS } from '@core/limits';
+
+import { createCellParser } from './cell-parser';
+import { type CellAddress, type GridRow, isFilledRow, parseGridRows, removeItem } from './grid-rows';
+import { alignPastedRows, splitPastedText } from './pasted-table';
+
+/** A refused permission reads as an empty clipboard, which is how iOS reports it too. */
+export async function readClipboardRows(): Promise<GridRow[]> {
+  return splitPastedText(await getStringAsync().catch(() => ''));
+}
+
+export type RowGridState = ReturnType<typeof useRowGrid>;
+
+export function useRowGrid(fields: Field[], storedRows: CellValue[][] = []) {
+  const { t } = useTranslation(['datasets', 'common']);
+  const formatters = useFormatters();
+  const parseCell = useMemo(() => createCellParser(formatters), [formatters]);
+  const [initialRows] = useState<GridRow[]>(() =>
+    storedRows.map((row) =>
+      row.map((value) => (typeof value === 'string' ? value : formatters.formatNumberInput(value))),
+    ),
+  );
+  const [rows, setRows] = useState(initialRows);
+  const [activeCell, selectCell] = useState<CellAddress | null>(null);
+  const filledRowCount = rows.filter(isFilledRow).length;
+
+  /** Pasted rows go below the filled ones, so they never overwrite typed text. */
+  async function pasteRows() {
+    const pasted = alignPastedRows(await readClipboardRows(), fields);
+    if (pasted.rows.length === 0) return showToast(t('grid.clipboardEmpty'), { tone: 'info' });
+    if (filledRowCount + pasted.rows.length > MAX_EDITABLE_ROWS) {
+      return showToast(t('grid.tooManyRows', { limit: MAX_EDITABLE_ROWS }), { tone: 'error' });
+    }
+    setRows((currentRows) => [...currentRows.filter(isFilledRow), ...pasted.rows]);
+    selectCell(null);
+    if (pasted.skippedColumnCount > 0) {
+      showToast(t('grid.columnsSkipped', { count: pasted.skippedColumnCount }), { tone: 'info' });
+    } else {
+      showToast(t('grid.pasted', { count: pasted.rows.length }));
+    }
+  }
+
+  function deleteRow(rowIndex: number) {
+    const row = rows[rowIndex];
+    setRows(removeItem(rows, rowIndex));
+    selectCell(null);
+    if (!row || !isFilledRow(row)) return;
+    const restoreRow = () => {
+      selectCell(null);
+      setRows((currentRows) => [...currentRows.slice(0, rowIndex), row, ...currentRows.slice(rowIndex)]);
+    };
+    showToast(t('grid.rowDeleted', { row: rowIndex + 1 }), {
+      action: { label: t('common:undo'), onPress: restoreRow },
+    });
+  }
+
+  /** Calls `onValid` with the rows to save, or selects the first invalid cell. */
+  function submitRows(onValid: (values: CellValue[][]) => void) {
+    const result = parseGridRows(rows, fields, parseCell);
+    if ('values' in result) onValid(result.values);
+    else selectCell(result.invalidCell);
+  }
+
+  const hasChanges = initialRows.length === 0 ? filledRowCount > 0 : rows !== initialRows;
+  return {
+    fields,
+    rows,
+    setRows,
+    filledRowCount,
+    hasChanges,
+    activeCell,
+    selectCell,
+    parseCell,
+    pasteRows,
+    deleteRow,
+    submitRows,
+  };
+}

@@ -1,0 +1,93 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import IconFileAlert from '@tabler/icons-react-native/IconFileAlert';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { isTransientError, toDomainError } from '@/lib/errors';
+import { Screen } from '@/navigation/screen';
+import type { FileUpload } from '@/services/file-upload';
+import type { Dataset } from '@core/datasets';
+
+import { ImportProgress } from './import-progress';
+import { ImportReview } from './import-review';
+import { useFilePreview } from './use-file-preview';
+
+interface FileImportProps {
+  upload: FileUpload;
+  /** Undefined when the file becomes a new dataset. */
+  dataset: Dataset | undefined;
+  onChangeFile: () => void;
+  onCancelled: () => void;
+}
+
+/** Takes one picked file through upload, review and commit. */
+export function FileImport({ upload, dataset, onChangeFile, onCancelled }: FileImportProps) {
+  const { t } = useTranslation(['datasets', 'common']);
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const state = useFilePreview(upload, dataset?.id);
+  const { uploadId, preview, error } = state;
+  const { discardDialog, releaseGuard } = useDiscardGuard(preview !== undefined || !error);
+
+  function openDataset(datasetId: string) {
+    releaseGuard();
+    navigation.dispatch(
+      dataset ? StackActions.popTo('Dataset', { datasetId }) : StackActions.replace('Dataset', { datasetId }),
+    );
+  }
+
+  function renderStep() {
+    if (uploadId && preview) {
+      return (
+        <ImportReview
+          {...state}
+          file={upload.file}
+          uploadId={uploadId}
+          preview={preview}
+          dataset={dataset}
+          onChangeFile={onChangeFile}
+          onImported={openDataset}
+          onCancelled={onCancelled}
+        />
+      );
+    }
+    if (!error) {
+      return (
+        <ImportProgress
+          file={upload.file}
+          status={t(uploadId ? 'import.reading' : 'import.uploading')}
+          fraction={uploadId ? undefined : state.sentFraction}
+          onCancel={onCancelled}
+        />
+      );
+    }
+    const canRetry = isTransientError(toDomainError(error));
+    return (
+      <Screen title={t('import.title')} width="form">
+        <EmptyState
+          icon={IconFileAlert}
+          tone="danger"
+          title={t('import.failed')}
+          message={getErrorMessage(error)}
+        >
+          {canRetry && <Button label={t('common:retry')} onPress={state.retry} />}
+          <Button
+            label={t('import.chooseAnother')}
+            variant={canRetry ? 'outline' : 'solid'}
+            onPress={onChangeFile}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      {renderStep()}
+      {discardDialog}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/i18n/use-formatters';
+import { Screen } from '@/navigation/screen';
+import type { DataFile } from '@/services/data-files';
+import { spacing } from '@/theme/tokens';
+
+import { FileCard } from './file-card';
+
+interface ImportProgressProps {
+  file: DataFile;
+  status: string;
+  /** From 0 to 1, for a step whose progress is known. */
+  fraction?: number;
+  isCancelling?: boolean;
+  onCancel: () => void;
+}
+
+export function ImportProgress({ file, status, fraction, isCancelling, onCancel }: ImportProgressProps) {
+  const { t } = useTranslation(['datasets', 'common']);
+  const { formatPercent } = useFormatters();
+  return (
+    <Screen title={t('import.title')} width="form">
+      <FileCard
+        file={file}
+        action={
+          <Button
+            label={t('common:cancel')}
+            variant="outline"
+            size="small"
+            isBusy={isCancelling}
+            onPress={onCancel}
+          />
+        }
+      >
+        <View style={styles.status}>
+          <Spinner />
+          <Text variant="label" aria-live="polite" style={styles.statusText}>
+            {status}
+          </Text>
+          {fraction !== undefined && (
+            <Text tone="muted" isTabular>
+              {formatPercent(fraction, 0)}
+            </Text>
+          )}
+        </View>
+        {fraction !== undefined && <ProgressBar fraction={fraction} label={status} />}
+      </FileCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  statusText: { flex: 1 },
+});

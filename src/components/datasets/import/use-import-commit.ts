@@ -1,0 +1,56 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/toast';
+import { useWrite } from '@/hooks/use-write';
+import { callServer } from '@/lib/call-server';
+import { LOAD_TIMEOUT_MS } from '@/services/datasets';
+import type { CallableInput } from '@core/api/callables';
+
+interface ImportCommitCallbacks {
+  onImported: (datasetId: string) => void;
+  onCancelled: () => void;
+}
+
+/** A cancellation can come too late, so the commit's own outcome decides which callback runs. */
+export function useImportCommit(uploadId: string, { onImported, onCancelled }: ImportCommitCallbacks) {
+  const { t } = useTranslation('datasets');
+  const isCancelRequestedRef = useRef(false);
+  const cancel = useWrite(() => callServer('cancelUpload', { uploadId }));
+  const commit = useWrite(
+    (input: CallableInput<'commitUpload'>) =>
+      callServer('commitUpload', input, { timeoutMs: LOAD_TIMEOUT_MS }),
+    {
+      isErrorShownInline: true,
+      onSuccess: ({ duplicate, loadedRowCount }) =>
+        showToast(duplicate ? t('import.duplicate') : t('import.done', { count: loadedRowCount })),
+    },
+  );
+
+  function startCommit(input: Omit<CallableInput<'commitUpload'>, 'uploadId'>) {
+    commit.mutate(
+      { ...input, uploadId },
+      {
+        onSuccess: ({ datasetId }) => onImported(datasetId),
+        onError: ({ reason }) => {
+          // Deleting the upload makes the commit miss either the upload or one of its parts.
+          if (isCancelRequestedRef.current && ['uploadNotFound', 'uploadIncomplete'].includes(reason))
+            onCancelled();
+        },
+      },
+    );
+  }
+
+  function cancelCommit() {
+    isCancelRequestedRef.current = true;
+    cancel.mutate();
+  }
+
+  return {
+    startCommit,
+    cancelCommit,
+    isPending: commit.isPending,
+    isCancelling: cancel.isPending || cancel.isSuccess,
+    error: commit.error,
+  };
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/toast';
+import { callServer } from '@/lib/call-server';
+import type { Dataset } from '@core/datasets';
+
+import { useWrite } from './use-write';
+
+export function useRestoreDataset({ id, name }: Dataset) {
+  const { t } = useTranslation('datasets');
+  return useWrite(() => callServer('restoreDataset', { datasetId: id }), {
+    onSuccess: () => showToast(t('deleted.restored', { name })),
+  });
+}

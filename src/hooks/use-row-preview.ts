@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { readRowPage } from '@/services/datasets';
+import { type Dataset, rowProgressSchema } from '@core/datasets';
+import { ROWS_PER_PAGE } from '@core/limits';
+
+import { useCachedRead } from './use-cached-read';
+import { useLiveDocument } from './use-live-read';
+
+const pageSchema = z.union([z.string(), z.number(), z.null()]).array().array();
+
+/** Pages through the row documents, which the server writes some time after a load commits. */
+export function useRowPreview(dataset: Dataset) {
+  const progress = useLiveDocument({
+    collection: `datasets/${dataset.id}/progress`,
+    id: 'rows',
+    schema: rowProgressSchema,
+  });
+  const syncedRowCount = Math.min(progress.data?.syncedRowCount ?? 0, dataset.rowCount);
+
+  const [requestedPageIndex, setPageIndex] = useState(0);
+  const lastPageIndex = Math.max(0, Math.ceil(syncedRowCount / ROWS_PER_PAGE) - 1);
+  const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
+  const pageEnd = Math.min(syncedRowCount, (pageIndex + 1) * ROWS_PER_PAGE);
+
+  const page = useCachedRead({
+    key: ['dataset-rows', dataset.id, pageIndex],
+    revision: [dataset.version, pageEnd],
+    read: () => readRowPage(dataset, pageIndex, syncedRowCount),
+    schema: pageSchema,
+    isEnabled: syncedRowCount > 0,
+  });
+
+  const hasProgress = progress.data !== undefined;
+  return {
+    page: hasProgress ? page : { ...progress, data: undefined },
+    pageIndex,
+    setPageIndex,
+    syncedRowCount,
+    isSyncing: hasProgress && syncedRowCount < dataset.rowCount,
+  };
+}

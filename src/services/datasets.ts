@@ -1,0 +1,50 @@
+import { collection, getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
+
+import { getFirebase, getFunctionUrl } from '@/lib/firebase';
+import { type Dataset, getRowCells, type Load, type LoadMode, loadSchema, rowSchema } from '@core/datasets';
+import type { CellValue } from '@core/fields';
+import { ROWS_PER_PAGE } from '@core/limits';
+
+/** The server's own limit for reading and storing a load. */
+export const LOAD_TIMEOUT_MS = 540_000;
+
+function getSubcollection(datasetId: string, name: 'rows' | 'loads') {
+  return collection(getFirebase().firestore, 'datasets', datasetId, name);
+}
+
+/** Row documents at or past `syncedRowCount` are left from earlier loads, so they are excluded. */
+export async function readRowPage(
+  dataset: Dataset,
+  pageIndex: number,
+  syncedRowCount: number,
+): Promise<CellValue[][]> {
+  const { docs } = await getDocsFromServer(
+    query(
+      getSubcollection(dataset.id, 'rows'),
+      where('position', '<', syncedRowCount),
+      orderBy('position'),
+      startAfter(pageIndex * ROWS_PER_PAGE - 1),
+      limit(ROWS_PER_PAGE),
+    ),
+  );
+  return docs.map((snapshot) => getRowCells(rowSchema.parse(snapshot.data()), dataset.fields));
+}
+
+/** Newest first. */
+export async function readLoads(datasetId: string, maxCount: number): Promise<Load[]> {
+  const { docs } = await getDocsFromServer(
+    query(getSubcollection(datasetId, 'loads'), orderBy('version', 'desc'), limit(maxCount)),
+  );
+  return docs.map((snapshot) => loadSchema.parse({ ...snapshot.data(), id: snapshot.id }));
+}
+
+/** Without `key`, the command reads it from an environment variable. */
+export function buildLoaderCommand(datasetId: string, mode: LoadMode, key = '$TALLGRASS_KEY'): string {
+  return [
+    'curl --fail-with-body',
+    `-H "Authorization: Bearer ${key}"`,
+    '-H "Content-Type: text/csv"',
+    '--data-binary @data.csv',
+    `"${getFunctionUrl('load')}?datasetId=${datasetId}&mode=${mode}"`,
+  ].join(' \\\n  ');
+}
