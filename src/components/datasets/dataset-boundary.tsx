@@ -32,7 +32,8 @@ export function DatasetBoundary({ datasetId, requiresOwner, children }: DatasetB
 
   if (dataset && (!requiresOwner || canModify(actor, dataset))) return children(dataset);
 
-  const cause = dataset ? 'notOwner' : 'notFound';
+  const missingCause = read.data?.archivedAt ? 'archived' : 'notFound';
+  const cause = dataset ? 'notOwner' : missingCause;
   return (
     <Screen title={dataset?.name ?? t('detail.title')}>
       <ReadBoundary read={read}>
