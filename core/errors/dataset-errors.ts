@@ -63,9 +63,9 @@ export const DATASET_ERRORS = {
   },
   requestTooLarge: {
     code: 'invalid-argument',
-    en: 'One request holds at most {{megabytes}} MB. Compress the file with gzip or send it in parts.',
-    de: 'Eine Anfrage fasst höchstens {{megabytes}} MB. Komprimieren Sie die Datei mit gzip oder senden Sie sie in Teilen.',
-    es: 'Una solicitud admite como máximo {{megabytes}} MB. Comprime el archivo con gzip o envíalo por partes.',
+    en: 'One request holds at most {{megabytes}} MB. Send the file in parts or as application/gzip.',
+    de: 'Eine Anfrage fasst höchstens {{megabytes}} MB. Senden Sie die Datei in Teilen oder als application/gzip.',
+    es: 'Una solicitud admite como máximo {{megabytes}} MB. Envía el archivo por partes o como application/gzip.',
   },
   uploadTooLarge: {
     code: 'invalid-argument',

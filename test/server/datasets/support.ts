@@ -1,12 +1,12 @@
 import { getRowCells, rowSchema } from '@core/datasets';
-import { getCellValue } from '@server/datasets/cell-value';
 import { getJobCollection, getProgressRef } from '@server/datasets/jobs/job-documents';
 import { readRunColumn } from '@server/datasets/segments/segment-store';
 import { getDatasetRef, storedDatasetSchema } from '@server/datasets/stored-dataset';
+import { readCell } from '@server/engine/dictionary';
 import { parseDocument } from '@server/platform/firebase';
 import { createDataset } from '@test/support/content';
 import { createTeam, server } from '@test/support/server';
-import { DocumentReference } from 'firebase-admin/firestore';
+import { DocumentReference, Timestamp } from 'firebase-admin/firestore';
 import { expect, onTestFinished, vi } from 'vitest';
 
 export const AMOUNT_FIELDS = [{ name: 'amount', type: 'number' }];
@@ -23,7 +23,7 @@ export async function readDataset(datasetId) {
 export async function readAmounts(datasetId) {
   const { manifest } = await readDataset(datasetId);
   const columns = await Promise.all(manifest.runs.map((run) => readRunColumn(datasetId, run, 0)));
-  return columns.flatMap((column) => Array.from(column.values, (_, index) => getCellValue(column, index)));
+  return columns.flatMap((column) => Array.from(column.values, (_, index) => readCell(column, index)));
 }
 
 /** A team whose analyst owns a dataset with the single field `amount`. */
@@ -90,4 +90,18 @@ export function interceptSegmentWrite(action, { skipCount = 0 } = {}) {
 
 export function expectRefusal(promise, reason) {
   return expect(promise).rejects.toMatchObject({ details: { reason } });
+}
+
+/** Backdates the documents of `query` instead of advancing the clock, which would expire other tests' too. */
+export async function expireDocuments(query) {
+  const { docs } = await query.get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ expiresAt: Timestamp.fromMillis(0) })));
+}
+
+export async function countDocuments(query) {
+  return (await query.select().get()).size;
+}
+
+export function runScheduledPurge() {
+  return server.purgeDatasets.run({});
 }

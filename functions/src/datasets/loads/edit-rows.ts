@@ -3,8 +3,8 @@ import { DomainError } from '@core/errors/domain-error';
 import type { Field } from '@core/fields';
 import { MAX_EDITABLE_ROWS } from '@core/limits';
 
+import { readCell } from '../../engine/dictionary';
 import type { Caller } from '../../platform/callable';
-import { getCellValue } from '../cell-value';
 import { requireModifiableDataset } from '../dataset-access';
 import { parseJsonRows } from '../files/json-rows';
 import { loadTable } from '../load-table';
@@ -56,7 +56,7 @@ export async function getEditableRows({ datasetId }: ParsedInput<'getEditableRow
     throw new DomainError('datasetTooLargeToEdit', { maxRows: MAX_EDITABLE_ROWS });
   const columns = [...(await loadTable(dataset)).columns.values()];
   const rows = Array.from({ length: dataset.rowCount }, (_, rowIndex) =>
-    columns.map((column) => getCellValue(column, rowIndex)),
+    columns.map((column) => readCell(column, rowIndex)),
   );
   return { version: dataset.version, rows };
 }

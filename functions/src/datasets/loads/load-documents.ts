@@ -1,4 +1,6 @@
+import { loadSchema } from '@core/datasets';
 import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { computeDigest } from '../../platform/digest';
 import { writeNextVersion } from '../dataset-access';
@@ -6,6 +8,15 @@ import { buildJob } from '../jobs/job-documents';
 import { countRows } from '../segments/manifest';
 import { buildUnreferencedRun, getUnreferencedRunRef } from '../segments/segment-store';
 import { getDatasetRef, type StoredDataset } from '../stored-dataset';
+
+/** Adds the properties by which a job finds the load that holds a row. */
+export const storedLoadSchema = loadSchema.extend({
+  /** Null once the load is undone. */
+  lineageId: z.string().nullable(),
+  /** Exclusive. */
+  endPosition: z.int(),
+});
+export type StoredLoad = z.infer<typeof storedLoadSchema>;
 
 type RowState = Pick<StoredDataset, 'manifest' | 'undoManifest' | 'undoableLoadId'>;
 
