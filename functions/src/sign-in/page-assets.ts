@@ -44,6 +44,11 @@ addEventListener('submit', (event) => {
 addEventListener('pageshow', () => document.body.removeAttribute('aria-busy'));
 `;
 
-export const LOGO_SVG = `<svg width="40" height="40" viewBox="0 0 48 48" aria-hidden="true">
-<rect width="48" height="48" rx="11" fill="#15803d"/>
-<path fill="#ffffff" d="M11 38v-6q0-6 6-9v15zM21 38V26q0-7 6-10v22zM31 38V20q0-8 6-11v29z"/></svg>`;
+export const LOGO_SVG = `<svg width="40" height="40" viewBox="0 0 1024 1024" aria-hidden="true">
+<rect width="1024" height="1024" rx="228" fill="#15803d"/>
+<g transform="translate(222 204.6) scale(5.8)">
+  <path d="M3 96V84C3 66 11 53 24 46C21 58 20 70 20 84V96Z" fill="#86efac"/>
+  <path d="M27 96V69C27 51 35 38 48 31C45 43 44 55 44 69V96Z" fill="#bbf7d0"/>
+  <path d="M51 96V54C51 36 59 23 72 16C69 28 68 40 68 54V96Z" fill="#dcfce7"/>
+  <path d="M75 96V38C75 20 83 7 96 0C93 12 92 24 92 38V96Z" fill="#ffffff"/>
+</g></svg>`;

@@ -20,6 +20,7 @@ const { TALLGRASS_WIDTH: width, TALLGRASS_LANGUAGE: language } = z
   .parse(process.env);
 
 export const SCREENSHOT_VIEWPORT = VIEWPORTS[width];
+export const SCREENSHOT_LANGUAGE = language;
 
 /** Repeats the screenshot until two in a row are equal. A spinner never settles, hence the limit. */
 async function saveSettledScreenshot(page, path) {

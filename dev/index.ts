@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { Platform } from 'react-native';
+
+import { createApp } from '@/app';
+import { useLanguageStore } from '@/i18n/language-store';
+
+import { DEFAULT_WEB_PORT, FIREBASE_OPTIONS, getFunctionsUrl, getPorts } from './stack/addresses';
+
+// The emulators run on the computer that served this bundle, with the same port offset.
+const { hostname, port } = new URL(
+  Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`,
+);
+const ports = getPorts(Number(port) - DEFAULT_WEB_PORT);
+
+// Screenshot tests find controls by their English names and change the language only to capture.
+Object.assign(globalThis, { setAppLanguage: useLanguageStore.getState().setLanguage });
+
+registerRootComponent(
+  createApp({
+    firebaseOptions: FIREBASE_OPTIONS,
+    functionsUrl: getFunctionsUrl(hostname, ports.functions),
+    configureFirebase({ auth, firestore }) {
+      connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
+      connectFirestoreEmulator(firestore, hostname, ports.firestore);
+    },
+  }),
+);
