@@ -40,6 +40,10 @@ export function toEpochDay(year: number, month: number, dayOfMonth: number): Epo
   return new Date(0).setUTCFullYear(year, month - 1, dayOfMonth) / MS_PER_DAY;
 }
 
+/** The days that an ISO date can name. */
+export const FIRST_DAY = toEpochDay(1, 1, 1);
+export const LAST_DAY = toEpochDay(9999, 12, 31);
+
 export function getDateParts(day: EpochDay): { year: number; month: number; dayOfMonth: number } {
   const date = new Date(day * MS_PER_DAY);
   return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, dayOfMonth: date.getUTCDate() };

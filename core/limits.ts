@@ -2,6 +2,8 @@ export const MAX_ROWS_PER_DATASET = 200_000;
 export const MAX_FIELDS_PER_DATASET = 100;
 export const MAX_FIELD_NAME_LENGTH = 40;
 export const MAX_CELL_LENGTH = 1_000;
+/** Keeps every sum over a full dataset finite. */
+export const MAX_MAGNITUDE = 1e100;
 export const MAX_DATASET_NAME_LENGTH = 60;
 export const MAX_EDITABLE_ROWS = 1_000;
 

@@ -1,3 +1,90 @@
+import { z } from 'zod';
+
+import { type DateRange, isoDateSchema } from '../calendar';
+import { type Field, fieldNameSchema, type FieldType } from '../fields';
+import { MAX_FORMULA_LENGTH } from '../formulas';
+import { idSchema } from '../primitives';
+import type { DatasetStamp, FilteredResult, TablePage } from '../results';
 import type { ContractTable } from './contract';
 
-export const ANALYSIS_CALLABLES = {} satisfies ContractTable;
+const formulaSchema = z
+  .string()
+  .max(MAX_FORMULA_LENGTH, `A formula has at most ${MAX_FORMULA_LENGTH} characters`);
+
+const dateRangeSchema = z
+  .object({ from: isoDateSchema, to: isoDateSchema })
+  .refine(({ from, to }) => from <= to, '"from" must not be after "to"');
+
+/** With a widget target: compares two ranges of the widget's date field, in place of its date filters. */
+export const changeRequestShape = {
+  kind: z.literal('change'),
+  current: dateRangeSchema,
+  previous: dateRangeSchema,
+};
+
+/** Checks a formula and evaluates it on the first rows. `name` is given when editing a saved field. */
+export const formulaRequestSchema = z.object({
+  kind: z.literal('formula'),
+  datasetId: idSchema,
+  name: fieldNameSchema.optional(),
+  formula: formulaSchema,
+});
+
+/** Of a change in an average or ratio: the part due to shifting weights, and the part due to the groups' own values. */
+export interface MixAndRate {
+  mix: number;
+  rate: number;
+}
+
+export interface Contributor {
+  /** Null for blanks. */
+  label: string | null;
+  /** Set on the remainder: the number of groups in it. */
+  otherCount?: number;
+  previous: number | null;
+  current: number | null;
+  /** The contributions of a dimension add up to the change. Null when the method is `none`. */
+  contribution: number | null;
+  effects?: MixAndRate;
+}
+
+export interface ChangeBreakdown {
+  field: Field;
+  /** The best explanation first, the rest by size, then the remainder. */
+  contributors: Contributor[];
+  effects?: MixAndRate;
+}
+
+export interface ChangeResult extends FilteredResult {
+  dateField: string;
+  current: DateRange & { value: number | null };
+  previous: DateRange & { value: number | null };
+  change: number | null;
+  /** `none`: the measure does not add up over groups, or one period has no value. */
+  method: 'additive' | 'mix-rate' | 'none';
+  /** The dimension that explains the change best comes first. */
+  breakdowns: ChangeBreakdown[];
+}
+
+export interface FormulaResult extends DatasetStamp {
+  type: FieldType;
+  /** The fields that the formula reads, then its result in a column with an empty name. */
+  table: TablePage;
+}
+
+export const ANALYSIS_CALLABLES = {
+  /** With `isNew`, adds the field; otherwise changes the formula of the field of that name. */
+  saveCalculatedField: {
+    input: z.object({
+      datasetId: idSchema,
+      name: fieldNameSchema,
+      formula: formulaSchema,
+      isNew: z.boolean().default(true),
+    }),
+    output: z.void(),
+  },
+  removeCalculatedField: {
+    input: z.object({ datasetId: idSchema, name: fieldNameSchema }),
+    output: z.void(),
+  },
+} satisfies ContractTable;

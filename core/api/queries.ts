@@ -8,6 +8,7 @@ import { MAX_REQUESTS_PER_CALL } from '../limits';
 import { idSchema } from '../primitives';
 import type { ProfileResult, RowsResult, WidgetResult } from '../results';
 import { rowSortSchema, widgetDefinitionSchema } from '../widgets';
+import { changeRequestShape, type ChangeResult, formulaRequestSchema, type FormulaResult } from './analysis';
 import type { ContractTable } from './contract';
 
 /** Exactly one of `widgetId` and `widget` is given. An unsaved `widget` is for analysts and admins. */
@@ -43,6 +44,8 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   widgetRequestSchema,
   rowsRequestSchema,
   profileRequestSchema,
+  widgetTargetSchema.extend(changeRequestShape),
+  formulaRequestSchema,
 ]);
 
 export const queryBatchSchema = z.object({
@@ -55,6 +58,8 @@ export interface QueryResults {
   widget: WidgetResult;
   rows: RowsResult;
   profile: ProfileResult;
+  change: ChangeResult;
+  formula: FormulaResult;
 }
 
 export type QueryKind = keyof QueryResults;

@@ -1,3 +1,4 @@
+import { analysisFunctions } from './analysis/functions';
 import { dashboardFunctions } from './dashboards/functions';
 import { datasetFunctions } from './datasets/functions';
 import { queryFunctions } from './queries/functions';
@@ -12,5 +13,6 @@ export function createServer(dependencies: SignInDependencies) {
     ...datasetFunctions,
     ...dashboardFunctions,
     ...queryFunctions,
+    ...analysisFunctions,
   };
 }

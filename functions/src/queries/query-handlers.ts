@@ -1,5 +1,7 @@
 import type { ParsedQueryRequest, QueryKind, QueryResults } from '@core/api/queries';
 
+import { queryChange } from '../analysis/change-query';
+import { queryFormula } from '../analysis/formula-query';
 import type { QueryContext } from './query-context';
 import { queryProfile, queryRows, queryWidget } from './widget-queries';
 
@@ -14,6 +16,8 @@ const QUERY_HANDLERS: QueryHandlers = {
   widget: queryWidget,
   rows: queryRows,
   profile: queryProfile,
+  change: queryChange,
+  formula: queryFormula,
 };
 
 export function dispatchQuery<Kind extends QueryKind>(

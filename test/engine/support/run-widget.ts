@@ -1,7 +1,7 @@
 import { formatIsoDate, parseIsoDate } from '@core/calendar';
 import { filterListSchema } from '@core/filters';
 import { widgetDefinitionSchema } from '@core/widgets';
-import { buildColumn } from '@server/datasets/segments/build-column';
+import { buildColumn } from '@server/engine/build-column';
 import { createScanCache } from '@server/engine/memoize';
 import { compileCallerFilters } from '@server/engine/predicates';
 import { planWidget } from '@server/engine/widgets/plan-widget';

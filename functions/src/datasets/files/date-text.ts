@@ -1,4 +1,4 @@
-import { getDateParts, MS_PER_DAY, toEpochDay } from '@core/calendar';
+import { FIRST_DAY, getDateParts, LAST_DAY, MS_PER_DAY, toEpochDay } from '@core/calendar';
 import { LANGUAGES } from '@core/languages';
 import { createZonedDayConverter } from '@core/time-zone';
 import { LRUCache } from 'lru-cache';
@@ -12,8 +12,6 @@ const MS_PER_MINUTE = 60_000;
 const ZONE_INTERVAL_MS = 15 * MS_PER_MINUTE;
 /** As in POSIX strptime: 69–99 are 1969–1999 and 00–68 are 2000–2068. */
 const CENTURY_PIVOT = 69;
-const FIRST_DAY = toEpochDay(1, 1, 1);
-const LAST_DAY = toEpochDay(9999, 12, 31);
 
 const TIME_SUFFIX =
   /(?:T|,? +)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::[0-6]\d(?:[.,]\d+)?)? ?(?:(?<meridiem>[ap])\.? ?m\.?)? ?(?<utc>Z|UTC|GMT)?(?:(?<sign>[+-])(?<offsetHour>[01]?\d)(?::?(?<offsetMinute>[0-5]\d))?)?$/i;

@@ -1,7 +1,6 @@
-import { INVALID_READINGS, type Readings } from './readings';
+import { MAX_MAGNITUDE } from '@core/limits';
 
-/** Keeps every sum and product of a full dataset finite. */
-export const MAX_MAGNITUDE = 1e100;
+import { INVALID_READINGS, type Readings } from './readings';
 
 const PLAIN_INTEGER = /^-?\d{1,15}$/;
 /** Any count of decimals but three, which could be a group of thousands. */

@@ -1,5 +1,4 @@
-/** Text: the empty string is the blank. Numbers and dates (epoch days): NaN is the blank. */
-export type ParsedColumn = { type: 'text'; values: string[] } | { type: 'number' | 'date'; values: number[] };
+import type { ParsedColumn } from '../../engine/build-column';
 
 /** Validated rows, ready to store. */
 export interface ParsedRows {

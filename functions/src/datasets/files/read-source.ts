@@ -2,9 +2,10 @@ import { DomainError, type ErrorParameters } from '@core/errors/domain-error';
 import type { Field } from '@core/fields';
 import { fsum } from 'd3-array';
 
+import type { ParsedColumn } from '../../engine/build-column';
 import { forEachDataRow } from './data-rows';
 import { findColumnIndexes, type Header } from './header';
-import type { ParsedColumn, ParsedRows } from './parsed-rows';
+import type { ParsedRows } from './parsed-rows';
 import { describeCell } from './questions';
 import { type ReadOutcome, type ReadSettings, RowCollector } from './row-collector';
 import { isFilled, type RowSource } from './row-source';

@@ -3,11 +3,12 @@ import { DomainError } from '@core/errors/domain-error';
 import type { CellValue, Field } from '@core/fields';
 import type { FilePreview } from '@core/file-reading';
 
+import type { ParsedColumn } from '../../engine/build-column';
 import { openFile } from './file-content';
 import { guessFields } from './guess-fields';
 import { createNoMatchingColumnsError, guessHeader, matchHeader } from './header';
 import { parseJsonRows } from './json-rows';
-import type { ParsedColumn, ParsedRows } from './parsed-rows';
+import type { ParsedRows } from './parsed-rows';
 import { requireNoQuestions } from './questions';
 import { readSource } from './read-source';
 import type { ReadSettings } from './row-collector';

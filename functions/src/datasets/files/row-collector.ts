@@ -3,9 +3,10 @@ import type { Field } from '@core/fields';
 import type { FileQuestion, ReadOptions } from '@core/file-reading';
 import { MAX_ROWS_PER_DATASET } from '@core/limits';
 
+import type { ParsedColumn } from '../../engine/build-column';
 import { createDateParser } from './date-text';
 import { createNumberParser } from './number-text';
-import type { ParsedColumn, ParsedRows } from './parsed-rows';
+import type { ParsedRows } from './parsed-rows';
 import type { RawCell } from './row-source';
 import { TextColumnReader } from './text-column-reader';
 import { ValueColumnReader } from './value-column-reader';

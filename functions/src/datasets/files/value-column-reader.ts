@@ -1,8 +1,8 @@
 import { MS_PER_DAY } from '@core/calendar';
 import type { ErrorParameters } from '@core/errors/domain-error';
 import { type FileQuestion, READ_OPTION_CHOICES, type ReadOptions } from '@core/file-reading';
+import { MAX_MAGNITUDE } from '@core/limits';
 
-import { MAX_MAGNITUDE } from './number-text';
 import { describeCell } from './questions';
 import { INVALID_READINGS, type Readings } from './readings';
 import type { RawCell } from './row-source';

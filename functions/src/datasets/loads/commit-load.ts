@@ -13,7 +13,7 @@ import { requireMember } from '../../platform/membership';
 import { requireModifiableDataset, writeNextVersion } from '../dataset-access';
 import type { ParsedRows } from '../files/parsed-rows';
 import { getProgressRef, INITIAL_PROGRESS, rewindProgress } from '../jobs/job-documents';
-import { buildColumn } from '../segments/build-column';
+import { buildColumn } from '../../engine/build-column';
 import { EMPTY_MANIFEST, type Run } from '../segments/manifest';
 import { stageRun } from '../segments/segment-store';
 import { getDatasetRef, type StoredDataset } from '../stored-dataset';

@@ -1,7 +1,7 @@
 import type { FieldType } from '@core/fields';
 
 import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from '../../engine/table';
-import { allocateCodes, buildDateColumn, buildTextColumn } from './build-column';
+import { allocateCodes, buildDateColumn, buildTextColumn } from '../../engine/build-column';
 
 function getDictionarySize(column: TextColumn | DateColumn): number {
   return column.type === 'text' ? column.labels.length : column.days.length;

@@ -1,5 +1,7 @@
-import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from '../../engine/table';
-import type { ParsedColumn } from '../files/parsed-rows';
+import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from './table';
+
+/** Text: the empty string is the blank. Numbers and dates (epoch days): NaN is the blank. */
+export type ParsedColumn = { type: 'text'; values: string[] } | { type: 'number' | 'date'; values: number[] };
 
 /** 10^22 is the largest power of ten that a double holds exactly. */
 const MAX_EXACT_DECIMAL_PLACES = 22;
@@ -48,7 +50,7 @@ function countDecimalPlaces(value: number): number {
   return fraction.length - Number(exponent);
 }
 
-function buildNumberColumn(values: readonly number[]): NumberColumn {
+export function buildNumberColumn(values: readonly number[]): NumberColumn {
   let decimalPlaces = 0;
   let scale = 1;
   for (const value of values) {

@@ -1,0 +1,83 @@
+import type { ChangeResult } from '@core/api/analysis';
+import type { ParsedQueryRequest } from '@core/api/queries';
+import { type DateRange, parseIsoDate } from '@core/calendar';
+import { DomainError } from '@core/errors/domain-error';
+import { findField } from '@core/fields';
+
+import { explainChange } from '../engine/change/explain-change';
+import { pickExplanatoryFields } from '../engine/change/explanatory-fields';
+import { resolveMeasure } from '../engine/measure';
+import { compileLocalFilters, type Predicate } from '../engine/predicates';
+import { selectRows } from '../engine/selection';
+import { getAdmittedDays } from '../engine/widgets/date-scope';
+import { planWidget, resolveDateField } from '../engine/widgets/plan-widget';
+import type { QueryContext } from '../queries/query-context';
+import { bindFilters } from '../queries/widget-queries';
+
+function admitsRange(predicate: Predicate, range: DateRange): boolean {
+  return getAdmittedDays(predicate).some(
+    ({ from, to }) => from <= parseIsoDate(range.from) && parseIsoDate(range.to) <= to,
+  );
+}
+
+export async function queryChange(
+  request: ParsedQueryRequest<'change'>,
+  context: QueryContext,
+): Promise<ChangeResult> {
+  const widget = await context.authorizeWidget(request);
+  const { definition, source } = widget;
+  const { fields, calendar } = source;
+  const openFields = await source.getOpenFields();
+  const dateField = resolveDateField(definition, fields);
+  if (!dateField || !findField(openFields, dateField.name)) throw new DomainError('changeNeedsDateField');
+
+  const { predicates, header } = await bindFilters(widget, request.filters);
+  const localPredicates = compileLocalFilters(definition.localFilters, fields, calendar);
+  const kpiDefinition = { ...definition, type: 'kpi' as const };
+  const kpiPlan = planWidget({ definition: kpiDefinition, fields, predicates, calendar, pageIndex: 0 });
+  const textFields = openFields.filter(({ type }) => type === 'text');
+  const table = await source.loadTable([...kpiPlan.fieldNames, ...textFields.map(({ name }) => name)]);
+
+  const isDateRange = ({ field, op, isExcluded }: Predicate) =>
+    field.name === dateField.name && op === 'between' && !isExcluded;
+
+  /** A viewer stays within the widget's own dates, or the earlier period that the widget itself compares. */
+  const isRangeAllowed = (range: DateRange) => {
+    if (
+      source.canBuild ||
+      localPredicates.filter(isDateRange).every((predicate) => admitsRange(predicate, range))
+    )
+      return true;
+    const compared = kpiPlan.run(table, context.scans).comparison?.previous;
+    return compared !== undefined && compared.from <= range.from && range.to <= compared.to;
+  };
+
+  const selectPeriod = (range: DateRange) => {
+    if (!isRangeAllowed(range)) throw new DomainError('changeOutsideWidget');
+    const inRange: Predicate = {
+      field: dateField,
+      op: 'between',
+      values: [range.from, range.to],
+      isExcluded: false,
+    };
+    const otherPredicates = [...predicates, ...localPredicates].filter(
+      (predicate) => !isDateRange(predicate),
+    );
+    return selectRows(table, [...otherPredicates, inRange], context.scans);
+  };
+
+  const selections = { previous: selectPeriod(request.previous), current: selectPeriod(request.current) };
+  const dimensions = pickExplanatoryFields(table, textFields);
+  const { totals, ...explanation } = explainChange(
+    { table, selections, measure: resolveMeasure(definition, fields) },
+    dimensions,
+  );
+  return {
+    ...header,
+    ...explanation,
+    rowCount: selections.current.rows.length,
+    dateField: dateField.name,
+    previous: { ...request.previous, value: totals.previous },
+    current: { ...request.current, value: totals.current },
+  };
+}

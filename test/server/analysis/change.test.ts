@@ -1,0 +1,69 @@
+import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
+import { createTeam } from '@test/support/server';
+import { beforeAll, expect, test } from 'vitest';
+
+const JANUARY = { from: '2026-01-01', to: '2026-01-31' };
+const MARCH = { from: '2026-03-01', to: '2026-03-31' };
+const APRIL = { from: '2026-04-01', to: '2026-04-30' };
+const APRIL_FILTER = { field: 'day', op: 'between', values: [APRIL.from, APRIL.to] };
+
+let team;
+let datasetId;
+
+beforeAll(async () => {
+  team = await createTeam();
+  const fields = Object.entries({ day: 'date', region: 'text', seller: 'text', amount: 'number' });
+  datasetId = await createDataset(team.analyst, team.workspaceId, {
+    fields: fields.map(([name, type]) => ({ name, type })),
+    rows: [
+      ['2026-01-01', 'North', 'Ann', 900],
+      ['2026-03-01', 'North', 'Ann', 8],
+      ['2026-03-02', 'South', 'Ben', 90],
+      ['2026-04-01', 'North', 'Ann', 10],
+      ['2026-04-30', 'South', 'Ben', 2],
+    ],
+  });
+});
+
+async function createRequest({ widget = {}, viewerFields = ['day', 'region'], ...request } = {}) {
+  const { widgetIds } = await createDashboard(team.analyst, team.workspaceId, {
+    widgets: [createWidgetDefinition(datasetId, { type: 'kpi', dimension: null, ...widget })],
+    viewerFields: { [datasetId]: viewerFields },
+  });
+  return { kind: 'change', widgetId: widgetIds[0], previous: MARCH, current: APRIL, ...request };
+}
+
+test('a date filter does not remove the earlier period', async () => {
+  const result = await team.viewer.call('aggregate', await createRequest({ filters: [APRIL_FILTER] }));
+  expect(result).toMatchObject({ previous: { value: 98 }, current: { value: 12 }, change: -86 });
+});
+
+test('other filters narrow both periods', async () => {
+  const filters = [{ field: 'region', op: 'eq', values: ['North'] }];
+  expect((await team.viewer.call('aggregate', await createRequest({ filters }))).change).toBe(2);
+});
+
+test.each([
+  ['viewer', ['region']],
+  ['analyst', ['region', 'seller']],
+])('a %s gets breakdowns by %j', async (role, expected) => {
+  const { breakdowns } = await team[role].call('aggregate', await createRequest());
+  expect(breakdowns.map(({ field }) => field.name)).toEqual(expected);
+});
+
+test('a viewer cannot compare by a closed date field', async () => {
+  const request = await createRequest({ viewerFields: ['region'] });
+  await expect(team.viewer.call('aggregate', request)).rejects.toMatchObject({
+    details: { reason: 'changeNeedsDateField' },
+  });
+});
+
+test('a viewer can explain the comparison of a widget that has its own date filter', async () => {
+  const request = await createRequest({ widget: { localFilters: [APRIL_FILTER] } });
+  expect((await team.viewer.call('aggregate', request)).change).toBe(-86);
+});
+
+test('a viewer cannot reach other dates outside the widget’s own filter', async () => {
+  const request = await createRequest({ widget: { localFilters: [APRIL_FILTER] }, previous: JANUARY });
+  await expect(team.viewer.call('aggregate', request)).rejects.toMatchObject({ code: 'permission-denied' });
+});
