@@ -91,7 +91,7 @@ export interface WidgetResult extends FilteredResult {
   /** Present when the widget compares and the dataset's dates reach back to the previous range. */
   comparison?: Comparison;
   /** A KPI's value per period, in date order. */
-  sparkline?: { grain: Grain; groups: Group[] };
+  sparkline?: { dateField: string; grain: Grain; range: DateRange; groups: Group[] };
   split?: { field: Field; series: Series[] };
   table?: TablePage;
 }

@@ -1,7 +1,7 @@
 import { assertNever } from '@core/assert-never';
 import { DomainError } from '@core/errors/domain-error';
 
-import { combineLimbs, type Fractions, roundToPlaces, type ScaledValues } from './decimals';
+import { divideScaled, roundToPlaces, type ScaledValues } from './decimals';
 import { groupAll, groupByValue } from './dictionary';
 import {
   accumulateMinima,
@@ -61,24 +61,20 @@ function aggregateCount(selection: Selection, grouping: Grouping, column: Column
   return createAggregate({ rowCounts, blankCounts }, mergeCountState, countValues);
 }
 
-function divideSums({ units, scale }: Fractions, counts: Counts, isAverage: boolean): Float64Array {
-  const { rowCounts, blankCounts } = counts;
-  const values = new Float64Array(units.length);
-  for (let i = 0; i < units.length; i++) {
-    const valueCount = rowCounts[i]! - blankCounts[i]!;
-    values[i] = valueCount === 0 ? NaN : units[i]! / (isAverage ? scale * valueCount : scale);
-  }
-  return values;
+function aggregateSum(selection: Selection, grouping: Grouping, column: NumberColumn): Aggregate {
+  return createAggregate(scanSums(selection, grouping, column), mergeSumState, (state) => {
+    // A divisor of 0 leaves a group without values blank.
+    const divisors = countValues(state);
+    for (let i = 0; i < divisors.length; i++) divisors[i] = +(divisors[i]! > 0);
+    const sums = divideScaled(state, { limbs: [divisors], places: 0 });
+    const { decimalPlaces } = column;
+    return state.places > decimalPlaces ? sums.map((sum) => roundToPlaces(sum, decimalPlaces)) : sums;
+  });
 }
 
-function aggregateSum(
-  selection: Selection,
-  grouping: Grouping,
-  column: NumberColumn,
-  isAverage: boolean,
-): Aggregate {
+function aggregateAverage(selection: Selection, grouping: Grouping, column: NumberColumn): Aggregate {
   return createAggregate(scanSums(selection, grouping, column), mergeSumState, (state) =>
-    divideSums(combineLimbs(state, column.decimalPlaces), state, isAverage),
+    divideScaled(state, { limbs: [countValues(state)], places: 0 }),
   );
 }
 
@@ -92,14 +88,10 @@ function aggregateRatio(
     { ...scanSums(selection, grouping, numerator), divisor: scanSums(selection, grouping, denominator) },
     (state, target) => ({ ...mergeSumState(state, target), divisor: mergeSumState(state.divisor, target) }),
     (state) => {
-      const dividend = combineLimbs(state, numerator.decimalPlaces);
-      const divisor = combineLimbs(state.divisor, denominator.decimalPlaces);
-      const scale = Math.max(dividend.scale, divisor.scale);
-      return countValues(state).map((valueCount, group) => {
-        const dividendUnits = dividend.units[group]! * (scale / dividend.scale);
-        const divisorUnits = divisor.units[group]! * (scale / divisor.scale);
-        return valueCount === 0 || divisorUnits === 0 ? NaN : dividendUnits / divisorUnits;
-      });
+      const valueCounts = countValues(state);
+      return divideScaled(state, state.divisor).map((ratio, group) =>
+        valueCounts[group] === 0 ? NaN : ratio,
+      );
     },
   );
 }
@@ -170,13 +162,9 @@ export function aggregateRows(
     case 'count':
       return aggregateCount(selection, grouping, measure.field && getColumn(table, measure.field));
     case 'sum':
+      return aggregateSum(selection, grouping, getColumn(table, measure.field));
     case 'avg':
-      return aggregateSum(
-        selection,
-        grouping,
-        getColumn(table, measure.field),
-        measure.aggregation === 'avg',
-      );
+      return aggregateAverage(selection, grouping, getColumn(table, measure.field));
     case 'min':
       return aggregateExtreme(selection, grouping, getColumn(table, measure.field), 1);
     case 'max':

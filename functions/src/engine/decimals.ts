@@ -7,6 +7,9 @@ const MAX_EXACT_UNITS = 2 ** 50;
 const POWERS_OF_TEN = Array.from({ length: 23 }, (_unused, exponent) => Number(`1e${exponent}`));
 /** A double holds the sum of 2 ** 23 limbs exactly. */
 const LIMB_BASE = 2n ** 30n;
+const MAX_LIMB_SUM_DIGITS = 16;
+/** More significant digits than a double holds. */
+const QUOTIENT_DIGITS = 24;
 /** Kept beyond a column's decimal places if its values have more, so that thirds still add up to 1. */
 const GUARD_PLACES = 7;
 /** Bounds the number of limbs. Digits beyond this place do not reach a sum. */
@@ -20,12 +23,6 @@ export interface ScaledValues {
   /** NaN is the blank. */
   limbs: Float64Array[];
   places: number;
-}
-
-/** The numbers `units[i] / scale`. Dividing last keeps averages and ratios free of float residue. */
-export interface Fractions {
-  units: Float64Array;
-  scale: number;
 }
 
 /** Returns NaN where doubles cannot compute the integer exactly. */
@@ -79,13 +76,30 @@ export const scaleColumn = memoizeByColumn(({ values, decimalPlaces }: NumberCol
   return { limbs: fitsOneLimb ? [units] : splitIntoLimbs(values, places), places };
 });
 
-/** Combines each group's sums of limbs into its sum, rounded to `decimalPlaces`. */
-export function combineLimbs({ limbs, places }: ScaledValues, decimalPlaces: number): Fractions {
-  const scale = POWERS_OF_TEN[places];
-  if (limbs.length === 1 && places === decimalPlaces && scale) return { units: limbs[0]!, scale };
-  const sums = limbs[0]!.map((_limb, group) => {
-    const units = limbs.reduceRight((total, limb) => total * LIMB_BASE + BigInt(limb[group]!), 0n);
-    return roundToPlaces(Number(`${units}e-${places}`), decimalPlaces);
-  });
-  return { units: sums, scale: 1 };
+function joinLimbs({ limbs }: ScaledValues, index: number): bigint {
+  return limbs.reduceRight((units, limb) => units * LIMB_BASE + BigInt(limb[index]!), 0n);
+}
+
+/** The quotients, or NaN for a zero divisor. Integers are divided, so 0.6 / 3 is 0.2 without residue. */
+export function divideScaled(dividends: ScaledValues, divisors: ScaledValues): Float64Array {
+  const exponent = divisors.places - dividends.places;
+  const dividendScale = POWERS_OF_TEN[Math.max(exponent, 0)];
+  const divisorScale = POWERS_OF_TEN[Math.max(-exponent, 0)];
+  const dividendUnits = dividends.limbs[0]!;
+  const divisorUnits = divisors.limbs[0]!;
+  if (dividends.limbs.length > 1 || divisors.limbs.length > 1 || !dividendScale || !divisorScale) {
+    const extraDigits = QUOTIENT_DIGITS + divisors.limbs.length * MAX_LIMB_SUM_DIGITS;
+    const extraScale = 10n ** BigInt(extraDigits);
+    return dividendUnits.map((_units, index) => {
+      const divisor = joinLimbs(divisors, index);
+      if (divisor === 0n) return NaN;
+      return Number(`${(joinLimbs(dividends, index) * extraScale) / divisor}e${exponent - extraDigits}`);
+    });
+  }
+  const quotients = new Float64Array(dividendUnits.length);
+  for (let i = 0; i < quotients.length; i++) {
+    const divisor = divisorUnits[i]! * divisorScale;
+    quotients[i] = divisor === 0 ? NaN : (dividendUnits[i]! * dividendScale) / divisor;
+  }
+  return quotients;
 }

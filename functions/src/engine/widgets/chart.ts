@@ -58,8 +58,15 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
   const axis = createTimeAxis(query, scope, byDay.rowCounts);
   const { groups, total } = computeGroups(query, axis, byDay);
   const data = createData(total);
-  if (axis.timeline)
-    data.sparkline = { grain: axis.timeline.grain, groups: groups.slice(0, axis.periods.length) };
+  if (axis.timeline) {
+    const { grain, range } = axis.timeline;
+    data.sparkline = {
+      dateField: dateField.name,
+      grain,
+      range,
+      groups: groups.slice(0, axis.periods.length),
+    };
+  }
   const comparison = computeComparison(query, scope);
   if (comparison) data.comparison = comparison;
   return data;

@@ -1,0 +1,300 @@
+// PROPERTY_RUNS sets the number of cases for each property, and PROPERTY_SEED other cases.
+import { GRAINS } from '@core/calendar';
+import { getGroupFilters, getRunningTotalFilters } from '@core/group-filters';
+import { createScanCache } from '@server/engine/memoize';
+import { profileField } from '@server/engine/profile';
+import { sum } from 'd3-array';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import {
+  createDatasetArbitrary,
+  createWidgetArbitrary,
+  dateRanges,
+  FIELD_NAMES,
+  FIELD_TYPES,
+  fieldNames,
+  loadInParts,
+  OPTIONS,
+  requests,
+} from './support/arbitraries';
+import { createOracle, toConditionSql, toMeasureSql, toPeriodSql } from './support/duckdb-oracle';
+import { filterBetween, runWidget } from './support/run-widget';
+
+const RUN_OPTIONS = {
+  numRuns: Number(process.env.PROPERTY_RUNS ?? 150),
+  seed: Number(process.env.PROPERTY_SEED ?? 1),
+};
+const anyChart = createWidgetArbitrary(
+  { type: fc.constantFrom('bar', 'line'), dimension: fieldNames },
+  OPTIONS,
+);
+
+let oracle;
+
+beforeAll(async () => {
+  oracle = await createOracle();
+});
+
+afterAll(() => oracle.close());
+
+/** Runs each generated widget on a generated dataset, which DuckDB holds too. */
+function checkWidgets(widgets, checkResult, datasets = createDatasetArbitrary()) {
+  const property = fc.asyncProperty(
+    datasets,
+    widgets,
+    requests,
+    fc.nat(),
+    async (dataset, widget, request, sampleIndex) => {
+      await oracle.loadRows(dataset.rows);
+      const table = loadInParts(dataset);
+      const filters = [...request.filters, ...widget.localFilters];
+      const result = runWidget(table, widget, request);
+      await checkResult({
+        result,
+        table,
+        widget,
+        request,
+        filters,
+        where: toConditionSql(filters),
+        sampleIndex,
+      });
+    },
+  );
+  return fc.assert(property, RUN_OPTIONS);
+}
+
+/** DuckDB divides rounded operands, so a quotient may differ in its last digit. All else must be equal. */
+function matchValue({ aggregation }, expected) {
+  if (expected === null) return null;
+  if (expected === 0 || !['avg', 'ratio'].includes(aggregation)) return expected + 0;
+  return expect.closeTo(expected, 14 - Math.log10(Math.abs(expected)));
+}
+
+function toCell(fieldName, value) {
+  return value !== null && FIELD_TYPES[fieldName] === 'number' ? Number(value) : value;
+}
+
+function summarizeGroup({ label, value, rowCount }) {
+  return { label, value, rowCount };
+}
+
+/** The measure and the row count under each list of filters. */
+async function queryCells(widget, filterLists) {
+  const cells = filterLists
+    .map(toConditionSql)
+    .map(
+      (condition) =>
+        `{value: ${toMeasureSql(widget, condition)}, rowCount: (count(*) FILTER (${condition}))::INT}`,
+    );
+  const [row] = await oracle.queryRows(`SELECT [${cells.join()}] AS cells FROM facts`);
+  return row.cells;
+}
+
+describe('against DuckDB', { timeout: 1_000 * RUN_OPTIONS.numRuns }, () => {
+  it('ranks the same groups and computes the same Other', () => {
+    const widgets = createWidgetArbitrary(
+      { dimension: fc.constantFrom('category', 'category', 'segment', 'amount') },
+      { topCount: OPTIONS.topCount, sort: fc.constantFrom('largest', 'smallest') },
+    );
+    return checkWidgets(widgets, async ({ result, widget, where }) => {
+      const {
+        dimension,
+        options: { topCount = 49, sort },
+      } = widget;
+      const expected = await oracle.queryRows(`
+        WITH selected AS (FROM facts WHERE ${where}),
+        ranked AS (
+          SELECT ${dimension} AS key, count(*) OVER () AS groupCount, row_number() OVER (
+            ORDER BY ${toMeasureSql(widget)} ${sort === 'largest' ? 'DESC' : 'ASC'} NULLS LAST, ${dimension} NULLS LAST
+          ) AS rank
+          FROM selected GROUP BY key)
+        SELECT least(rank, ${topCount + 1}) AS position,
+          if(rank > ${topCount} AND groupCount > ${topCount + 1}, 'Other', key::VARCHAR) AS label,
+          ${toMeasureSql(widget)} AS value, count(*)::INT AS rowCount
+        FROM selected JOIN ranked ON key IS NOT DISTINCT FROM ${dimension}
+        GROUP BY ALL ORDER BY position`);
+      expect(result.groups.map(summarizeGroup)).toEqual(
+        expected.map(({ label, value, rowCount }) => ({
+          label: label === 'Other' ? label : (toCell(dimension, label)?.toString() ?? null),
+          value: matchValue(widget, value),
+          rowCount,
+        })),
+      );
+    });
+  });
+
+  it('charts the same periods', () => {
+    const widgets = createWidgetArbitrary(
+      { type: fc.constantFrom('line', 'bar'), dimension: fc.constant('day') },
+      { grain: OPTIONS.grain },
+    );
+    return checkWidgets(widgets, async ({ result, widget, request, filters, where }) => {
+      const chartedDays = `(
+        FROM (SELECT unnest(generate_series(min(day), max(day), INTERVAL 1 DAY))::DATE AS day FROM facts)
+        WHERE ${toConditionSql(filters.filter(({ field }) => field === 'day'))})`;
+      const countSql = GRAINS.map((grain) => `count(DISTINCT ${toPeriodSql(grain, request.weekStart)})::INT`);
+      const [{ counts }] = await oracle.queryRows(
+        `SELECT [${countSql.join()}] AS counts FROM ${chartedDays}`,
+      );
+      const grain = widget.options.grain ?? GRAINS[counts.findIndex((count) => count <= 50)];
+      const periodCount = counts[GRAINS.indexOf(grain)];
+      const pageSize = periodCount > 50 ? 49 : 50;
+      const pageIndex = Math.max(0, Math.min(request.pageIndex, Math.ceil(periodCount / pageSize) - 1));
+      const period = toPeriodSql(grain, request.weekStart);
+      const expected = await oracle.queryRows(`
+        SELECT start::VARCHAR AS label, value, coalesce(rowCount, 0) AS rowCount,
+          start + dayCount < start + INTERVAL 1 ${grain} AS partial
+        FROM (SELECT ${period} AS start, count(*)::INT AS dayCount FROM ${chartedDays} GROUP BY start)
+        LEFT JOIN (
+          SELECT ${period} AS start, ${toMeasureSql(widget)} AS value, count(*)::INT AS rowCount
+          FROM facts WHERE ${where} GROUP BY start) USING (start)
+        ORDER BY start DESC LIMIT ${pageSize} OFFSET ${pageIndex * pageSize}`);
+      const emptyValue = ['sum', 'count', 'distinct'].includes(widget.aggregation) ? 0 : null;
+      const periods = result.groups.filter(({ label, other }) => label !== null && !other);
+      expect(periods.map((group) => ({ ...summarizeGroup(group), partial: group.partial ?? false }))).toEqual(
+        expected
+          .reverse()
+          .map((row) => ({ ...row, value: row.rowCount > 0 ? matchValue(widget, row.value) : emptyValue })),
+      );
+    });
+  });
+
+  it('shows for each group and series the aggregation over the rows that it opens', () =>
+    checkWidgets(
+      anyChart,
+      async ({ result, table, widget, request, filters, sampleIndex }) => {
+        const { groups, split } = result;
+        const { transform } = widget.options;
+        const getFilters = transform === 'running-total' ? getRunningTotalFilters : getGroupFilters;
+        const series = split?.series[sampleIndex % split.series.length];
+        // The last two groups are Other and the blanks, if there are any.
+        const cells = groups.flatMap((group, index) =>
+          index === sampleIndex % groups.length || index >= groups.length - 2
+            ? { value: series ? series.values[index] : group.value, drill: getFilters(result, group, series) }
+            : [],
+        );
+        const [whole, ...expected] = await queryCells(widget, [
+          filters,
+          ...cells.map(({ drill }) => [...filters, ...drill]),
+        ]);
+
+        expect(result).toMatchObject({ total: matchValue(widget, whole.value), rowCount: whole.rowCount });
+        expect(sum(groups, ({ rowCount }) => rowCount)).toBe(whole.rowCount);
+        const isEmptyZero =
+          widget.aggregation === 'sum' &&
+          (widget.dimension === 'day' ||
+            (FIELD_TYPES[widget.dimension] === 'number' && widget.options.isBinned));
+        cells.forEach(({ value, drill }, index) => {
+          const { rowCount } = expected[index];
+          const rawValue = rowCount === 0 && isEmptyZero ? 0 : expected[index].value;
+          const share = rawValue === null || !whole.value ? null : rawValue / whole.value;
+          expect(value).toEqual(matchValue(widget, transform === 'share-of-total' ? share : rawValue));
+          expect(
+            runWidget(table, widget, { ...request, filters: [...request.filters, ...drill] }).rowCount,
+          ).toBe(rowCount);
+        });
+      },
+      fc.oneof(createDatasetArbitrary(), createDatasetArbitrary({ hasStrayDates: true })),
+    ));
+
+  it('compares the values of the ranges that it names', () => {
+    const comparingWidgets = createWidgetArbitrary(
+      { type: fc.constantFrom('kpi', 'bar'), dimension: fc.constant('segment') },
+      {
+        comparison: fc.constantFrom('previous-period', 'previous-period', 'previous-year'),
+        topCount: OPTIONS.topCount,
+      },
+    );
+    const widgets = fc
+      .tuple(comparingWidgets, fc.array(dateRanges, { maxLength: 1 }))
+      .map(([widget, ranges]) => ({
+        ...widget,
+        localFilters: ranges.map((range) => filterBetween('day', ...range)),
+      }));
+    return checkWidgets(widgets, async ({ result, widget, filters, sampleIndex }) => {
+      const { comparison, groups } = result;
+      fc.pre(comparison !== undefined && groups.length > 0);
+      const group = groups[sampleIndex % groups.length];
+      const otherFilters = [
+        ...filters.filter(({ field }) => field !== 'day'),
+        ...getGroupFilters(result, group),
+      ];
+      const ranges = [comparison.current, comparison.previous];
+      const expected = await queryCells(
+        widget,
+        ranges.map(({ from, to }) => [...otherFilters, filterBetween('day', from, to)]),
+      );
+      const values =
+        widget.type === 'kpi' ? ranges.map(({ value }) => value) : [group.current, group.previous];
+      expect(values).toEqual(
+        expected.map(({ value, rowCount }) =>
+          rowCount === 0 && widget.aggregation === 'sum' ? 0 : matchValue(widget, value),
+        ),
+      );
+    });
+  });
+
+  it('pages the same rows', () => {
+    const rowSorts = fc.record({
+      field: fc.constantFrom('segment', 'day', 'amount'),
+      direction: fc.constantFrom('asc', 'desc'),
+    });
+    const widgets = createWidgetArbitrary(
+      { type: fc.constant('table') },
+      { columns: fc.constant(FIELD_NAMES), rowSort: fc.option(rowSorts, { nil: undefined }) },
+    );
+    return checkWidgets(
+      widgets,
+      async ({
+        result: { table: page },
+        widget: {
+          options: { rowSort },
+        },
+        where,
+      }) => {
+        const order = rowSort ? `${rowSort.field} ${rowSort.direction} NULLS LAST, rowid` : 'rowid';
+        const expected = await oracle.queryRows(
+          `FROM facts WHERE ${where} ORDER BY ${order} LIMIT 50 OFFSET ${50 * page.pageIndex}`,
+        );
+        expect(page.rows).toEqual(expected.map((row) => FIELD_NAMES.map((name) => toCell(name, row[name]))));
+      },
+    );
+  });
+
+  it('profiles a field alike', () => {
+    const property = fc.asyncProperty(createDatasetArbitrary(), fieldNames, async (dataset, name) => {
+      await oracle.loadRows(dataset.rows);
+      const [{ min, max, ...counts }] = await oracle.queryRows(`
+        SELECT count(${name})::INT AS valueCount, count(*)::INT - valueCount AS blankCount,
+          count(DISTINCT ${name})::INT AS distinctCount, min(${name}) AS min, max(${name}) AS max
+        FROM facts`);
+      const type = FIELD_TYPES[name];
+      const bounds =
+        type === 'text' ? { min: null, max: null } : { min: toCell(name, min), max: toCell(name, max) };
+      expect(profileField(loadInParts(dataset), { name, type })).toMatchObject({ ...counts, ...bounds });
+    });
+    return fc.assert(property, RUN_OPTIONS);
+  });
+});
+
+it(
+  'gives the same results whether or not widgets share their scans',
+  { timeout: 1_000 * RUN_OPTIONS.numRuns },
+  () => {
+    const dashboards = fc.array(anyChart, { minLength: 2, maxLength: 8 });
+    const property = fc.property(
+      createDatasetArbitrary(),
+      dashboards,
+      requests,
+      (dataset, widgets, request) => {
+        const table = loadInParts(dataset);
+        const scans = createScanCache();
+        expect(widgets.map((widget) => runWidget(table, widget, { ...request, scans }))).toEqual(
+          widgets.map((widget) => runWidget(table, widget, request)),
+        );
+      },
+    );
+    fc.assert(property, RUN_OPTIONS);
+  },
+);
