@@ -1,13 +1,10 @@
-import { formatIsoDate, type IsoDate, parseIsoDate, addPeriods } from './calendar';
+import { addPeriods, formatIsoDate, type IsoDate, LAST_DAY, parseIsoDate } from './calendar';
 import type { CellValue, Field } from './fields';
 import type { Filter } from './filters';
 import type { Group, Series, Timeline, WidgetResult } from './results';
 
 type GroupedResult = Pick<WidgetResult, 'dimension' | 'groups' | 'timeline' | 'split'>;
 type Category = Pick<Group, 'label' | 'other'>;
-
-/** The week of 9999-12-31 ends in a year that an ISO date cannot name. */
-const LAST_DAY = parseIsoDate('9999-12-31');
 
 function createDrillFilter(field: Field, op: Filter['op'], values: CellValue[]): Filter {
   return { field: field.name, type: field.type, op, values, scope: 'drill' };

@@ -22,6 +22,7 @@ export function getObjectId(object: object): number {
 }
 
 function estimateBytes(value: unknown): number {
+  if (typeof value === 'string') return 2 * value.length;
   if (typeof value !== 'object' || value === null) return 0;
   if (ArrayBuffer.isView(value)) return value.byteLength;
   if (value instanceof Map) return value.size * MAP_ENTRY_BYTES;
@@ -31,7 +32,7 @@ function estimateBytes(value: unknown): number {
 function createBoundedCache(maxBytes: number): LRUCache<string, object> {
   return new LRUCache({
     maxSize: maxBytes,
-    sizeCalculation: (value, key) => estimateBytes(value) + key.length,
+    sizeCalculation: (value, key) => estimateBytes(value) + estimateBytes(key),
   });
 }
 

@@ -1,4 +1,4 @@
-import { loadTable } from '../datasets/load-table';
+import { loadCalculatedTable } from '../analysis/calculated-table';
 import type { StoredDataset } from '../datasets/stored-dataset';
 import type { Table } from '../engine/table';
 
@@ -12,7 +12,7 @@ let latestLargeLoad: Promise<unknown> = Promise.resolve();
  * columns even once the cache has evicted them, so concurrent ones could exhaust the memory.
  */
 export function loadQueryTable(dataset: StoredDataset, fieldNames: readonly string[]): Promise<Table> {
-  const load = () => loadTable(dataset, fieldNames);
+  const load = () => loadCalculatedTable(dataset, fieldNames);
   if (dataset.rowCount * fieldNames.length <= MAX_CONCURRENT_CELL_COUNT) return load();
   const table = latestLargeLoad.then(load);
   latestLargeLoad = Promise.allSettled([table]).then(() => undefined);

@@ -30,6 +30,8 @@ export interface QueryContext {
   authorizeDashboard: (dashboardId: string) => Promise<{ dashboard: Dashboard; sources: DataSource[] }>;
   /** For analysts and admins. */
   authorizeDataset: (datasetId: string) => Promise<DataSource>;
+  /** For any member. */
+  authorizeWorkspace: (workspaceId: string) => Promise<Member>;
 }
 
 /** Decides what `userId` may query. A context serves one call, so every decision rests on fresh reads. */
@@ -118,5 +120,11 @@ export function createQueryContext(userId: string): QueryContext {
     return { definition: widget, source: await authorizeDataset(widget.datasetId) };
   }
 
-  return { scans: createScanCache(), authorizeWidget, authorizeDashboard, authorizeDataset };
+  return {
+    scans: createScanCache(),
+    authorizeWidget,
+    authorizeDashboard,
+    authorizeDataset,
+    authorizeWorkspace: documents.readMember,
+  };
 }
