@@ -28,6 +28,15 @@ export default defineConfig({
         extends: true,
         test: { name: 'unit', include: ['test/{core,engine,files,dev}/**/*.test.ts'], testTimeout: 30_000 },
       },
+      {
+        extends: true,
+        test: {
+          name: 'bundles',
+          include: ['test/bundles/*.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 1_200_000,
+        },
+      },
       // Listed before `emulator`, which can then reuse its stack in a run of all projects.
       {
         extends: true,

@@ -1,11 +1,17 @@
-// Usage: node functions/build.mjs [entryPoint outputFile]
-import { build } from 'esbuild';
+// Usage: node functions/build.mjs [entryPoint outputFile] [--watch]
+import { parseArgs } from 'node:util';
 
-const [entryPoint = 'functions/src/index.ts', outputFile = 'functions/lib/index.js'] = process.argv.slice(2);
+import { build, context } from 'esbuild';
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { watch: { type: 'boolean' } },
+});
+const [entryPoint = 'functions/src/index.ts', outputFile = 'functions/lib/index.js'] = positionals;
 
 // One file holds core/ and every library except the Firebase SDKs, so its directory deploys stand-alone.
 // esbuild evaluates a module behind `await import()` on first use, which keeps it out of a cold start.
-await build({
+const options = {
   entryPoints: [entryPoint],
   outfile: outputFile,
   bundle: true,
@@ -13,5 +19,10 @@ await build({
   target: 'node20',
   format: 'cjs',
   external: ['firebase-admin', 'firebase-functions'],
+  sourcemap: true,
+  sourcesContent: false,
   logLevel: 'warning',
-});
+};
+
+if (values.watch) await (await context(options)).watch();
+else await build(options);

@@ -1,6 +1,8 @@
 import type { CallableInput, CallableName, CallableOutput } from '@core/api/callables';
 import type { Role } from '@core/permissions';
 
+export type WidgetInput = CallableInput<'saveDashboard'>['widgets'][number];
+
 /** A signed-in user of the server's callables. */
 export interface Session {
   userId: string;

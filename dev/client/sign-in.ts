@@ -9,6 +9,10 @@ import { AUTH_URL, FUNCTIONS_URL, OUTBOX_URL } from '../stack/environment';
 import { callOverHttp, fetchJson, postJson } from './http';
 import type { Session } from './session';
 
+export interface HttpSession extends Session {
+  idToken: string;
+}
+
 /** Drives the hosted page without a browser. */
 export function createPageClient(
   query: Record<string, string> = {},
@@ -63,7 +67,7 @@ export function signInWithEmailLink({ email, emailLink }: { email: string; email
 }
 
 /** The complete sign-in: hosted page, mailed code, ticket and e-mail link. */
-export async function signInOverHttp(email: string): Promise<Session> {
+export async function signInOverHttp(email: string): Promise<HttpSession> {
   const { codeVerifier, submitForm } = createPageClient();
   const { ok, status } = await submitForm({ intent: 'send', email });
   if (!ok) throw new Error(`The sign-in page answered ${status} to a code request for ${email}`);
@@ -73,5 +77,5 @@ export async function signInOverHttp(email: string): Promise<Session> {
   const { localId, idToken } = await signInWithEmailLink(
     await callOverHttp('redeemSignInTicket', { ticket, codeVerifier }),
   );
-  return { userId: localId, email, call: (name, input) => callOverHttp(name, input, idToken) };
+  return { userId: localId, email, idToken, call: (name, input) => callOverHttp(name, input, idToken) };
 }

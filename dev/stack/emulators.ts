@@ -27,6 +27,7 @@ interface Emulators {
   stop: () => Promise<void>;
 }
 
+const BUILD_ARGUMENTS = ['functions/build.mjs', 'dev/functions/index.ts', 'dev/functions/lib/index.js'];
 const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 
@@ -74,8 +75,9 @@ function writeShiftedConfig(serviceHost: string): string {
   return configPath;
 }
 
-export async function buildDevFunctions(): Promise<void> {
-  await runNode(['functions/build.mjs', 'dev/functions/index.ts', 'dev/functions/lib/index.js']);
+/** Rebuilds the server whenever its source changes, until `signal` aborts. */
+export function watchDevFunctions(signal: AbortSignal): Promise<void> {
+  return runNode([...BUILD_ARGUMENTS, '--watch'], { signal });
 }
 
 /** Resolves when the emulators accept requests. The working directory must be the repository root. */
@@ -84,7 +86,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   if (await isPortListening(PORTS.firestore)) {
     throw new Error(`Port ${PORTS.firestore} is in use. Stop that process or set TALLGRASS_PORT_OFFSET.`);
   }
-  if (hasFunctions) await buildDevFunctions();
+  if (hasFunctions) await runNode(BUILD_ARGUMENTS);
 
   const configPath = writeShiftedConfig(lanHost ? '0.0.0.0' : LOOPBACK_HOST);
   // The CLI locates its hub through a temporary file named after the project, which checkouts must not share.
@@ -150,6 +152,6 @@ export async function ensureEmulators({
     return (await startEmulators({ hasFunctions })).stop;
   }
   // The Functions emulator reloads the bundle when it changes.
-  if (hasFunctions) await buildDevFunctions();
+  if (hasFunctions) await runNode(BUILD_ARGUMENTS);
   return () => Promise.resolve();
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CallableInput } from '@core/api/callables';
-import { addMember, type Session } from '@dev/client/session';
+import { addMember, type Session, type WidgetInput } from '@dev/client/session';
 
 export const SMALL_ORDERS = {
   name: 'Orders',
@@ -15,7 +15,7 @@ export const SMALL_ORDERS = {
     { region: 'North', amount: 5, day: '2026-06-02' },
     { region: 'South', amount: 7, day: '2026-06-03' },
   ],
-};
+} satisfies Partial<CallableInput<'createDataset'>>;
 
 export function createEmailAddress(label = 'user') {
   return `${label}@${randomUUID().slice(0, 8)}.example`;
@@ -47,7 +47,7 @@ export async function createDataset(
 }
 
 /** A bar widget of amount by region over `SMALL_ORDERS`: North 15, South 7. */
-export function createWidgetDefinition(datasetId: string, overrides = {}) {
+export function createWidgetDefinition(datasetId: string, overrides: Partial<WidgetInput> = {}): WidgetInput {
   return { type: 'bar', datasetId, dimension: 'region', measure: 'amount', aggregation: 'sum', ...overrides };
 }
 
@@ -55,7 +55,10 @@ export function createWidgetDefinition(datasetId: string, overrides = {}) {
 export function createDashboard(
   owner: Session,
   workspaceId: string,
-  { isPublished = true, ...dashboard } = {},
+  {
+    isPublished = true,
+    ...dashboard
+  }: Partial<CallableInput<'saveDashboard'>> & { isPublished?: boolean } = {},
 ) {
   return owner.call('saveDashboard', {
     workspaceId,

@@ -14,7 +14,7 @@ export const CHROMIUM_ARGUMENTS = [
 ];
 
 export function findChromium() {
-  const directories = process.env.PATH.split(path.delimiter);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

@@ -1,0 +1,83 @@
+import { mkdirSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
+import { parseArgs, stripVTControlCharacters } from 'node:util';
+
+import { prepareSample, SAMPLE_EMAILS } from '../sample/prepare-sample';
+import { pauseDatasetJobs, resumeDatasetJobs } from '../stack/dataset-jobs';
+import { isPortListening, startEmulators, watchDevFunctions } from '../stack/emulators';
+import { ADMIN_SDK_ENVIRONMENT, OUTBOX_URL, PORTS, WEB_URL } from '../stack/environment';
+import { runExpo } from '../stack/run-node';
+import { runCommand, waitForStopSignal } from './run-command';
+
+const DATA_DIRECTORY = 'dev/.data';
+
+function findLanHost(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const host =
+    process.env.TALLGRASS_LAN_HOST ??
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
+  if (!host) throw new Error('--lan found no network address. Set TALLGRASS_LAN_HOST.');
+  return host;
+}
+
+/** Prints the functions' own output (`>`) and warnings, without the lines that every call causes. */
+function printServerLine(line: string): void {
+  const text = stripVTControlCharacters(line);
+  if (/^[>⚠]/.test(text) && !text.includes('"severity":"DEBUG"')) console.log(text);
+}
+
+function printInstructions(lanHost: string | undefined): void {
+  console.log(`
+Tallgrass is starting. Ctrl-C saves the data and stops everything.
+
+  App      ${WEB_URL}
+  Phone    ${lanHost ? `exp://${lanHost}:${PORTS.web} in Expo Go` : 'npm run dev -- --lan'}
+  Sign in  ${Object.values(SAMPLE_EMAILS).join(', ')} or any other address
+  Mail     printed here and listed at ${OUTBOX_URL}
+`);
+}
+
+function serveApp(lanHost: string | undefined, signal: AbortSignal): Promise<void> {
+  return runExpo(['start', '--go', `--port=${PORTS.web}`, lanHost ? '--lan' : '--localhost'], {
+    cwd: 'dev',
+    signal,
+    // Headless mode downloads no desktop debugger and announces nothing on the network.
+    env: { EXPO_UNSTABLE_HEADLESS: '1', ...(lanHost && { REACT_NATIVE_PACKAGER_HOSTNAME: lanHost }) },
+  });
+}
+
+runCommand(async () => {
+  const { values } = parseArgs({ options: { lan: { type: 'boolean' } } });
+  const lanHost = values.lan ? findLanHost() : undefined;
+  const stopSignal = waitForStopSignal();
+  Object.assign(process.env, ADMIN_SDK_ENVIRONMENT);
+  mkdirSync(DATA_DIRECTORY, { recursive: true });
+
+  console.log('Starting the Firebase emulators…');
+  let isSampleReady = false;
+  const emulators = await startEmulators({
+    hasFunctions: true,
+    lanHost,
+    dataDirectory: `${DATA_DIRECTORY}/emulators`,
+    // The sample's own sign-in codes are already used, so printing them would mislead.
+    onOutputLine: (line) => isSampleReady && printServerLine(line),
+  });
+  const childController = new AbortController();
+  try {
+    await resumeDatasetJobs();
+    await prepareSample();
+    isSampleReady = true;
+    printInstructions(lanHost);
+    await Promise.race([
+      stopSignal,
+      emulators.exited,
+      serveApp(lanHost, childController.signal),
+      watchDevFunctions(childController.signal),
+    ]);
+  } finally {
+    console.log('Saving the data and stopping…');
+    childController.abort();
+    if (await isPortListening(PORTS.firestore)) await pauseDatasetJobs();
+    await emulators.stop();
+  }
+});

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { formatImageUrl, splitImage } from '@core/dashboard-images';
+import type { Filter } from '@core/filters';
+import { getMemberId } from '@core/workspaces';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, doc, getFirestore, setDoc } from 'firebase/firestore/lite';
+
+import { addMember, type Session } from '../client/session';
+import type { HttpSession } from '../client/sign-in';
+import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../stack/addresses';
+import { PORTS } from '../stack/environment';
+import { ORDER_DASHBOARDS, type SampleDashboard, STOCK_DASHBOARD } from './dashboards';
+import { getToday, loadOrders } from './order-history';
+import { ORDER_FIELDS } from './orders';
+import { generateStock, STOCK_FIELDS } from './stock';
+
+const LAST_13_WEEKS: Filter = {
+  field: 'Order date',
+  type: 'date',
+  op: 'between',
+  values: [],
+  relative: { unit: 'week', count: 13, end: 'previous-period' },
+};
+
+function bindDataset({ title, widgets }: SampleDashboard, datasetId: string): SampleDashboard {
+  return { title, widgets: widgets.map((widget) => ({ ...widget, datasetId })) };
+}
+
+/** An image is stored under its dashboard, so the dashboard is saved once before and once after it. */
+async function publishStockDashboard(owner: Session, workspaceId: string): Promise<void> {
+  const { datasetId } = await owner.call('createDataset', {
+    workspaceId,
+    name: 'Stock',
+    fields: STOCK_FIELDS,
+    rows: generateStock(),
+  });
+  const { title, widgets } = bindDataset(STOCK_DASHBOARD, datasetId);
+  const { dashboardId, revision } = await owner.call('saveDashboard', { workspaceId, title, widgets: [] });
+
+  const imageId = randomUUID();
+  const parts = splitImage(imageId, await readFile('dev/sample/floor-plan.jpg', 'base64'));
+  for (const part of parts) await owner.call('saveImagePart', { dashboardId, part });
+  const imageUrl = formatImageUrl({ dashboardId, imageId, partCount: parts.length });
+  await owner.call('saveDashboard', {
+    workspaceId,
+    dashboardId,
+    baseRevision: revision,
+    title,
+    widgets: [
+      ...widgets,
+      {
+        type: 'image',
+        title: 'Omaha floor plan',
+        imageUrl,
+        options: { caption: 'Zoom in to read the bay numbers' },
+      },
+    ],
+    state: 'published',
+  });
+}
+
+/** Writes with the user's own token, so the security rules apply as they do in the app. */
+async function saveGlobalFilter({ userId, idToken }: HttpSession, workspaceId: string): Promise<void> {
+  const app = initializeApp(FIREBASE_OPTIONS, userId);
+  const firestore = getFirestore(app);
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: idToken });
+  await setDoc(doc(firestore, 'globalFilters', getMemberId(workspaceId, userId)), {
+    workspaceId,
+    userId,
+    filters: [LAST_13_WEEKS],
+  });
+  await deleteApp(app);
+}
+
+/** Builds the sample workspace through the interfaces that the app and a loader use. */
+export async function createSampleWorkspace(admin: HttpSession, analyst: HttpSession, viewer: HttpSession) {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const { workspaceId } = await admin.call('createWorkspace', { name: 'Sales Ops', timeZone });
+  await addMember(admin, workspaceId, analyst, 'analyst');
+  await addMember(admin, workspaceId, viewer, 'viewer');
+  await admin.call('setDisplayName', { displayName: 'Ada Okafor' });
+  await analyst.call('setDisplayName', { displayName: 'Noor Lindqvist' });
+  await viewer.call('setDisplayName', { displayName: 'Victor Reyes' });
+  for (const member of [admin, analyst, viewer]) await saveGlobalFilter(member, workspaceId);
+
+  const { datasetId } = await analyst.call('createDataset', {
+    workspaceId,
+    name: 'Orders',
+    fields: ORDER_FIELDS,
+  });
+  const history = await loadOrders(analyst, datasetId, getToday(timeZone));
+
+  // The portal lists the latest change first.
+  await publishStockDashboard(analyst, workspaceId);
+  for (const dashboard of ORDER_DASHBOARDS.toReversed()) {
+    await analyst.call('saveDashboard', {
+      ...bindDataset(dashboard, datasetId),
+      workspaceId,
+      state: 'published',
+    });
+  }
+  return { datasetId, timeZone, history };
+}

@@ -1,0 +1,68 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+import { CALLABLES } from '@core/api/callables';
+import { PROJECT_ID } from '@dev/stack/addresses';
+import { runExpo, runNode } from '@dev/stack/run-node';
+import { beforeAll, describe, expect, test } from 'vitest';
+
+const EXPORT_DIRECTORY = '.cache/production-export';
+const SERVER_BUNDLE_PATH = path.resolve('functions/lib/index.js');
+const DEV_MARKERS = [PROJECT_ID, 'tallgrass.example', 'devOutbox', 'TALLGRASS_PORT_OFFSET'];
+
+function findAppBundle(platform) {
+  const directory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
+  return path.join(
+    directory,
+    readdirSync(directory).find((name) => /^index-.*\.js$/.test(name)),
+  );
+}
+
+function readOwnSources(bundlePath) {
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  return sources.filter((source) => !source.includes('node_modules/'));
+}
+
+function defineIsolationTests(getBundlePath) {
+  test('is built from no file of dev/, test/ or bench/', () => {
+    const sources = readOwnSources(getBundlePath());
+    expect(sources).toContainEqual(expect.stringContaining('core/limits.ts'));
+    expect(sources.filter((source) => /(^|\/)(dev|test|bench)\//.test(source))).toEqual([]);
+  });
+
+  test('holds no development address or setting', () => {
+    const code = readFileSync(getBundlePath(), 'utf8');
+    expect(DEV_MARKERS.filter((marker) => code.includes(marker))).toEqual([]);
+  });
+}
+
+describe('the app', () => {
+  // Bytecode would hide the text under test, and Hermes has no compiler for Linux on Arm.
+  beforeAll(() =>
+    runExpo(['export', '--no-bytecode', '--source-maps', '--output-dir', EXPORT_DIRECTORY], {
+      env: { NODE_ENV: 'production' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    }),
+  );
+
+  describe.each(['ios', 'android', 'web'])('for %s', (platform) => {
+    defineIsolationTests(() => findAppBundle(platform));
+  });
+});
+
+describe('the server', () => {
+  beforeAll(() => runNode(['functions/build.mjs']));
+
+  function loadServer() {
+    return createRequire(SERVER_BUNDLE_PATH)(SERVER_BUNDLE_PATH);
+  }
+
+  defineIsolationTests(() => SERVER_BUNDLE_PATH);
+
+  test('exports every function of the interface', () => {
+    expect(Object.keys(loadServer())).toEqual(
+      expect.arrayContaining([...Object.keys(CALLABLES), 'signIn', 'load']),
+    );
+  });
+});
