@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { DateRange, IsoDate } from '../calendar';
+import type { DateRange } from '../calendar';
 import type { DatePresetName } from '../date-presets';
 import { type Field, fieldNameSchema, fieldSchema, getFieldKey } from '../fields';
 import { filterListSchema } from '../filters';
@@ -37,7 +37,7 @@ export const facetsRequestSchema = facetContextSchema.extend({
   kind: z.literal('facets'),
   /** The fields to count. Unknown ones are skipped. */
   fields: z.array(fieldSchema).max(MAX_FIELDS_PER_DATASET).default([]),
-  /** Also counts the first `SUGGESTED_FIELD_COUNT` of the result's `fields`. */
+  /** Also counts the first `SUGGESTED_FIELD_COUNT` of the result's `fields`, and those of `selections`. */
   includeSuggested: z.boolean().default(false),
 });
 
@@ -72,8 +72,8 @@ export interface TextFacet {
   valueCount: number;
   /** Every value, in an order that filters do not change; or, over `MAX_FACET_VALUES`, the most frequent. */
   values: ValueCount[];
-  /** The values of this field's selection. */
-  selectedValues: ValueCount[];
+  /** The values of this field's selection, then the blank if there are blanks. */
+  pinnedValues: ValueCount[];
 }
 
 /** Equal bins with round edges. The first and last bin also hold the outliers beyond them. */
@@ -103,8 +103,6 @@ export type Facet = TextFacet | NumberFacet | DateFacet;
 
 interface SourceResult {
   datasets: DatasetStamp[];
-  /** The workspace's date on which relative ranges were resolved. */
-  today: IsoDate;
 }
 
 export interface FacetsResult extends SourceResult {
@@ -114,7 +112,6 @@ export interface FacetsResult extends SourceResult {
   facets: Facet[];
   /** Rows that pass `filters` and `selections`, summed over the source's datasets. */
   rowCount: number;
-  totalRowCount: number;
 }
 
 export interface ValuesResult extends SourceResult {
@@ -126,4 +123,9 @@ export interface ValuesResult extends SourceResult {
 /** Fields of different datasets are one filterable field when their names and types agree. */
 export function getFacetKey({ name, type }: Field): string {
   return `${type}:${getFieldKey(name)}`;
+}
+
+export function findFacet<T extends Field>(facets: readonly T[], field: Field): T | undefined {
+  const key = getFacetKey(field);
+  return facets.find((facet) => getFacetKey(facet) === key);
 }

@@ -10,6 +10,7 @@ import type { ProfileResult, RowsResult, WidgetResult } from '../results';
 import { rowSortSchema, widgetDefinitionSchema } from '../widgets';
 import { changeRequestShape, type ChangeResult, formulaRequestSchema, type FormulaResult } from './analysis';
 import type { ContractTable } from './contract';
+import { facetsRequestSchema, type FacetsResult, valuesRequestSchema, type ValuesResult } from './facets';
 
 /** Exactly one of `widgetId` and `widget` is given. An unsaved `widget` is for analysts and admins. */
 export const widgetTargetSchema = z.object({
@@ -46,6 +47,8 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   profileRequestSchema,
   widgetTargetSchema.extend(changeRequestShape),
   formulaRequestSchema,
+  facetsRequestSchema,
+  valuesRequestSchema,
 ]);
 
 export const queryBatchSchema = z.object({
@@ -60,6 +63,8 @@ export interface QueryResults {
   profile: ProfileResult;
   change: ChangeResult;
   formula: FormulaResult;
+  facets: FacetsResult;
+  values: ValuesResult;
 }
 
 export type QueryKind = keyof QueryResults;

@@ -6,6 +6,7 @@ import { DASHBOARD_ERRORS } from './dashboard-errors';
 import { DATASET_ERRORS } from './dataset-errors';
 import type { ErrorCode } from './error-table';
 import { FILE_ERRORS } from './file-errors';
+import { FILTER_ERRORS } from './filter-errors';
 import { QUERY_ERRORS } from './query-errors';
 import { SIGN_IN_ERRORS } from './sign-in-errors';
 import { WORKSPACE_ERRORS } from './workspace-errors';
@@ -17,6 +18,7 @@ const ERRORS = {
   ...DASHBOARD_ERRORS,
   ...DATASET_ERRORS,
   ...FILE_ERRORS,
+  ...FILTER_ERRORS,
   ...QUERY_ERRORS,
   ...SIGN_IN_ERRORS,
   ...WORKSPACE_ERRORS,

@@ -2,7 +2,7 @@ import type { Bookmark } from '@core/bookmarks';
 import type { Grain } from '@core/calendar';
 import type { Filter } from '@core/filters';
 
-import { getFilterSignature } from '@/utils/filter-signature';
+import { getFilterListSignature, getFilterSignature } from '@/utils/filter-signature';
 
 /** By widget key. */
 export type Grains = Record<string, Grain>;
@@ -76,9 +76,8 @@ export function isSameSnapshot(
   right: ViewSnapshot,
   widgetKeys: readonly string[],
 ): boolean {
-  const serializeFilters = ({ filters }: ViewSnapshot) => filters.map(getFilterSignature).sort().join();
   return (
-    serializeFilters(left) === serializeFilters(right) &&
+    getFilterListSignature(left.filters) === getFilterListSignature(right.filters) &&
     widgetKeys.every((key) => left.grains[key] === right.grains[key])
   );
 }

@@ -1,15 +1,23 @@
 import { getFieldKey } from '@core/fields';
 import type { Filter } from '@core/filters';
 
+import { getFilterScope } from './filter-scope';
+
 /** Equal for filters of equal meaning and scope, whatever the order of their keys or picked values. */
-export function getFilterSignature({ field, type, op, values, relative, exclude, scope }: Filter): string {
+export function getFilterSignature(filter: Filter): string {
+  const { field, type, op, values, relative, exclude = false } = filter;
   const operands = values.map((value) => JSON.stringify(value));
   return JSON.stringify([
-    scope ?? 'global',
+    getFilterScope(filter),
     getFieldKey(field),
     type,
     op === 'between' ? { between: operands } : operands.sort(),
     relative && [relative.unit, relative.count, relative.end],
-    exclude ?? false,
+    exclude,
   ]);
+}
+
+/** Equal for lists of equal filters in any order. */
+export function getFilterListSignature(filters: readonly Filter[]): string {
+  return filters.map(getFilterSignature).sort().join();
 }

@@ -2,6 +2,7 @@ import type { ParsedQueryRequest, QueryKind, QueryResults } from '@core/api/quer
 
 import { queryChange } from '../analysis/change-query';
 import { queryFormula } from '../analysis/formula-query';
+import { queryFacets, queryValues } from '../facets/facet-queries';
 import type { QueryContext } from './query-context';
 import { queryProfile, queryRows, queryWidget } from './widget-queries';
 
@@ -18,6 +19,8 @@ const QUERY_HANDLERS: QueryHandlers = {
   profile: queryProfile,
   change: queryChange,
   formula: queryFormula,
+  facets: queryFacets,
+  values: queryValues,
 };
 
 export function dispatchQuery<Kind extends QueryKind>(

@@ -1,8 +1,17 @@
+import { ascending } from 'd3-array';
+
 import type { IsoDate } from '@core/calendar';
 import { type CellValue, type Field, getFieldKey } from '@core/fields';
-import type { Filter } from '@core/filters';
+import { type Filter, filterSchema } from '@core/filters';
 import { MAX_VALUES_PER_FILTER } from '@core/limits';
 import type { RelativeRange } from '@core/relative-range';
+
+/** The props of every control that edits one field's filter. */
+export interface SelectionProps {
+  selection: Filter | undefined;
+  /** Undefined clears the field. */
+  onChange: (selection: Filter | undefined) => void;
+}
 
 export function isFilterOnField(filter: Filter, field: Field): boolean {
   return getFieldKey(filter.field) === getFieldKey(field.name) && (filter.type ?? field.type) === field.type;
@@ -13,48 +22,68 @@ export function findSelection(selections: readonly Filter[], field: Field): Filt
   return selections.find((filter) => isFilterOnField(filter, field));
 }
 
-/** Replaces the selection of `field` in place, appends it, or removes it when `selection` is undefined. */
+/**
+ * Replaces, adds or, when `selection` is undefined, removes the selection of `field`. Selections and their
+ * values are sorted, so that the same choices made in another order find the same cached results.
+ */
 export function setSelection(
   selections: readonly Filter[],
   field: Field,
   selection: Filter | undefined,
 ): Filter[] {
   const current = findSelection(selections, field);
-  if (!selection) return selections.filter((filter) => filter !== current);
-  if (!current) return [...selections, selection];
-  return selections.map((filter) => (filter === current ? selection : filter));
+  return [...selections.filter((filter) => filter !== current), ...(selection ? [selection] : [])].sort(
+    (left, right) => ascending(left.type, right.type) || ascending(left.field, right.field),
+  );
 }
 
 /** False for "Exclude" before any value is picked, which a draft holds but never applies. */
 export function isEffective(filter: Filter): boolean {
-  return filter.op === 'between' || filter.values.length > 0;
+  return filter.op === 'between' || filter.values.length > 0 || !filter.exclude;
+}
+
+export function isReversedRange({ op, values: [from = null, to = null] }: Filter): boolean {
+  return op === 'between' && from !== null && to !== null && from > to;
+}
+
+/** False while a typed bound or period count is unusable. The draft holds such input as NaN. */
+export function isValidSelection(filter: Filter): boolean {
+  return filterSchema.safeParse(filter).success && !isReversedRange(filter);
 }
 
 export function createValueSelection(
   field: Field,
   values: readonly CellValue[],
-  isExcluding: boolean,
+  isExcluding = false,
 ): Filter | undefined {
   if (values.length === 0 && !isExcluding) return undefined;
   return {
     field: field.name,
     type: field.type,
     op: 'in',
-    values: [...new Set(values)].slice(0, MAX_VALUES_PER_FILTER),
+    values: [...new Set(values)].slice(0, MAX_VALUES_PER_FILTER).sort(),
     ...(isExcluding && { exclude: true }),
   };
 }
 
-export function toggleValue(field: Field, selection: Filter | undefined, value: CellValue): Filter | undefined {
-  const values = selection?.values ?? [];
+export function getPickedValues(selection: Filter | undefined): CellValue[] {
+  return selection && selection.op !== 'between' ? selection.values : [];
+}
+
+export function toggleValue(
+  field: Field,
+  selection: Filter | undefined,
+  value: CellValue,
+): Filter | undefined {
+  const values = getPickedValues(selection);
   return createValueSelection(
     field,
     values.includes(value) ? values.filter((picked) => picked !== value) : [...values, value],
-    selection?.exclude ?? false,
+    selection?.exclude,
   );
 }
 
-/** A null bound is open. Two open bounds select nothing. */
+/** A null bound is open. Two open bounds clear the field. */
 export function createRangeSelection<Bound extends number | IsoDate>(
   field: Field,
   from: Bound | null,
@@ -62,6 +91,11 @@ export function createRangeSelection<Bound extends number | IsoDate>(
 ): Filter | undefined {
   if (from === null && to === null) return undefined;
   return { field: field.name, type: field.type, op: 'between', values: [from, to] };
+}
+
+export function getRangeBounds(selection: Filter | undefined): [CellValue, CellValue] {
+  const [from = null, to = null] = selection?.op === 'between' && !selection.relative ? selection.values : [];
+  return [from, to];
 }
 
 export function createRelativeSelection(field: Field, relative: RelativeRange): Filter {

@@ -1,0 +1,58 @@
+import { bisectLeft, bisectRight, tickStep } from 'd3-array';
+
+import type { HistogramScale } from '@core/api/facets';
+
+const TARGET_BIN_COUNT = 22;
+/** The share of values at each end that is left out when measuring the spread. */
+const TAIL_FRACTION = 0.1;
+/** A value further than this many spreads from the bulk is an outlier. */
+const FENCE_FACTOR = 1.5;
+/** Fewer values than this show no bulk that an outlier could lie outside of. */
+const MIN_SAMPLE_SIZE = 8;
+
+export interface Distribution {
+  min: number;
+  max: number;
+  /** Evenly spaced rows' values, ascending. */
+  sample: Float64Array;
+  decimalPlaces: number;
+}
+
+/** Tukey's fences, on the outer deciles. Null if `sortedValues` has no spread between them. */
+function getFences(sortedValues: Float64Array): [number, number] | null {
+  if (sortedValues.length < MIN_SAMPLE_SIZE) return null;
+  const tailLength = Math.ceil((sortedValues.length - 1) * TAIL_FRACTION);
+  const lowDecile = sortedValues[tailLength]!;
+  const highDecile = sortedValues.at(-1 - tailLength)!;
+  const margin = (highDecile - lowDecile) * FENCE_FACTOR;
+  return margin > 0 ? [lowDecile - margin, highDecile + margin] : null;
+}
+
+/** The extent of the values without outliers. */
+function getBulkExtent({ min, max, sample }: Distribution): [number, number] {
+  // Where one value fills most rows, as zero does for discounts, the distinct values show the spread.
+  const [lowFence, highFence] = getFences(sample) ??
+    getFences(Float64Array.from(new Set(sample))) ?? [min, max];
+  return [
+    min >= lowFence ? min : sample[bisectLeft(sample, lowFence)]!,
+    max <= highFence ? max : sample[bisectRight(sample, highFence) - 1]!,
+  ];
+}
+
+/** Round bins over the bulk of the values, so that a few outliers cannot squeeze the rest into one bin. */
+export function chooseHistogramScale(distribution: Distribution): HistogramScale {
+  const [low, high] = getBulkExtent(distribution);
+  const precision = Number(`1e-${distribution.decimalPlaces}`);
+  const roundWidth = tickStep(0, high / TARGET_BIN_COUNT - low / TARGET_BIN_COUNT, 1);
+  const binWidth = roundWidth > precision ? roundWidth : precision;
+  const firstBin = getBinNumber(low, binWidth);
+  return { start: firstBin * binWidth, binWidth, binCount: getBinNumber(high, binWidth) - firstBin + 1 };
+}
+
+/** Without it, 0.3 / 0.1 = 2.9999999999999996 would put a value on an edge into the bin below. */
+const EDGE_TOLERANCE = 1e-9;
+
+/** Bin `n` holds the values from `n * binWidth`, included, to the next edge. */
+export function getBinNumber(value: number, binWidth: number): number {
+  return Math.floor(value / binWidth + EDGE_TOLERANCE);
+}

@@ -1,0 +1,59 @@
+import { group } from 'd3-array';
+
+import type { FacetSource } from '@core/api/facets';
+import type { WidgetDefinition } from '@core/widgets';
+
+import { getDashboardCollection } from '../dashboards/dashboard-access';
+import type { GrantedDataset } from '../engine/facets/list-fields';
+import type { RowScope } from '../engine/facets/plan-count';
+import { compileCallerFilters } from '../engine/predicates';
+import type { DataSource } from '../queries/data-source';
+import type { QueryContext } from '../queries/query-context';
+
+export type FacetDataset = GrantedDataset & Pick<DataSource, 'stamp' | 'calendar' | 'loadTable'>;
+
+/** A widget whose own filter cannot apply shows an error, so it opens no rows. */
+function getRowScope(widgets: readonly WidgetDefinition[], { fields, calendar }: DataSource): RowScope {
+  return widgets
+    .map(({ localFilters }) => compileCallerFilters(localFilters, fields, calendar))
+    .filter(({ notApplied }) => notApplied.length === 0)
+    .map(({ predicates }) => predicates);
+}
+
+async function authorizeDashboard(dashboardId: string, context: QueryContext): Promise<FacetDataset[]> {
+  const { sources } = await context.authorizeDashboard(dashboardId);
+  const datasets = await Promise.all(
+    sources.map(async (source) => {
+      const [allWidgets, fields] = await Promise.all([source.readWidgets(), source.getOpenFields()]);
+      const widgets = allWidgets.filter(({ type }) => type !== 'image');
+      const rowScope = getRowScope(widgets, source);
+      return rowScope.length === 0 ? [] : [{ ...source, widgets, grants: [{ fields, rowScope }] }];
+    }),
+  );
+  return datasets.flat();
+}
+
+async function authorizePortal(workspaceId: string, context: QueryContext): Promise<FacetDataset[]> {
+  await context.authorizeWorkspace(workspaceId);
+  const { docs } = await getDashboardCollection()
+    .where('workspaceId', '==', workspaceId)
+    .where('state', '==', 'published')
+    .select()
+    .get();
+  const uses = (await Promise.all(docs.map(({ id }) => authorizeDashboard(id, context)))).flat();
+  return Array.from(group(uses, ({ stamp }) => stamp.datasetId).values(), (datasetUses) => ({
+    ...datasetUses[0]!,
+    grants: datasetUses.flatMap(({ grants }) => grants),
+    widgets: datasetUses.flatMap(({ widgets }) => widgets),
+  }));
+}
+
+/** The datasets of `source`, each with the fields and rows that the caller may count. */
+export async function authorizeSource(source: FacetSource, context: QueryContext): Promise<FacetDataset[]> {
+  if ('dashboardId' in source) return authorizeDashboard(source.dashboardId, context);
+  if ('workspaceId' in source) return authorizePortal(source.workspaceId, context);
+  const dataSource = await context.authorizeDataset(source.datasetId);
+  return [
+    { ...dataSource, widgets: [], grants: [{ fields: await dataSource.getOpenFields(), rowScope: [[]] }] },
+  ];
+}

@@ -1,0 +1,66 @@
+import IconBookmark from '@tabler/icons-react-native/IconBookmark';
+import IconBookmarkFilled from '@tabler/icons-react-native/IconBookmarkFilled';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Bookmark } from '@core/bookmarks';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import type { DatasetQuery } from '@/hooks/use-dataset-query';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useIsViewAvailable } from '@/hooks/use-offline-availability';
+import { iconSize } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+interface BookmarkRowProps {
+  bookmark: Bookmark;
+  isActive: boolean;
+  /** The queries that applying the bookmark leads to. */
+  queries: DatasetQuery[];
+  onApply: () => void;
+  onRename: () => void;
+  onDelete: () => void;
+}
+
+export function BookmarkRow({ bookmark, isActive, queries, onApply, onRename, onDelete }: BookmarkRowProps) {
+  const { t } = useTranslation('filters');
+  const { colors } = useTheme();
+  const { describeFilterList } = useFilterDescriber();
+  const isAvailable = useIsViewAvailable(queries);
+  const actionProps = { color: colors.mutedText, isDisabled: useIsOffline() };
+  const { name } = bookmark;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={isAvailable ? describeFilterList(bookmark.filters) : t('bookmarks.unavailableOffline')}
+      icon={isActive ? undefined : IconBookmark}
+      leading={isActive && <IconBookmarkFilled size={iconSize.list} color={colors.brandText} />}
+      isSelected={isActive}
+      isDisabled={!isAvailable}
+      onPress={onApply}
+      action={
+        <View style={styles.actions}>
+          <IconButton
+            icon={IconPencil}
+            label={t('bookmarks.rename', { name })}
+            onPress={onRename}
+            {...actionProps}
+          />
+          <IconButton
+            icon={IconTrash}
+            label={t('bookmarks.delete', { name })}
+            onPress={onDelete}
+            {...actionProps}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });

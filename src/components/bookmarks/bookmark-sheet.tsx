@@ -1,0 +1,130 @@
+import IconBookmark from '@tabler/icons-react-native/IconBookmark';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Bookmark } from '@core/bookmarks';
+import { DomainError } from '@core/errors/domain-error';
+import { MAX_BOOKMARKS_PER_DASHBOARD } from '@core/limits';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRows } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import type { Bookmarks } from '@/hooks/use-bookmarks';
+import type { DashboardView } from '@/hooks/use-dashboard-view';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { ReadBoundary } from '@/navigation/read-boundary';
+import { isGlobalFilter } from '@/utils/filter-scope';
+
+import { BookmarkNameForm } from './bookmark-name-form';
+import { BookmarkRow } from './bookmark-row';
+
+interface BookmarkSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  bookmarks: Bookmarks;
+  view: DashboardView;
+}
+
+/** Lists, applies and edits the user's bookmarks over the dashboard that they belong to. */
+export function BookmarkSheet({ isOpen, onClose, bookmarks, view }: BookmarkSheetProps) {
+  const { t } = useTranslation(['filters', 'common']);
+  const { describeFilterList } = useFilterDescriber();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const [renamedBookmark, setRenamedBookmark] = useState<Bookmark | null>(null);
+  // Held outside the sheet, so that closing it to adjust a filter does not lose a typed name.
+  const [newName, setNewName] = useState('');
+  const isFull = (bookmarks.read.data?.length ?? 0) >= MAX_BOOKMARKS_PER_DASHBOARD;
+
+  function getAddHint(): string {
+    if (isOffline) return t('bookmarks.offline');
+    if (isFull)
+      return getErrorMessage(new DomainError('tooManyBookmarks', { limit: MAX_BOOKMARKS_PER_DASHBOARD }));
+    const summary = describeFilterList(bookmarks.currentView.filters);
+    return view.filters.some(isGlobalFilter) ? t('bookmarks.withoutGlobal', { summary }) : summary;
+  }
+
+  function stopRenaming() {
+    setRenamedBookmark(null);
+  }
+
+  function close() {
+    stopRenaming();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={close}
+      icon={IconBookmark}
+      title={t('bookmarks.title')}
+      footer={
+        renamedBookmark ? (
+          <BookmarkNameForm
+            key={renamedBookmark.key}
+            autoFocus
+            label={t('bookmarks.newName')}
+            submitLabel={t('common:save')}
+            initialName={renamedBookmark.name}
+            onSubmit={(name) => bookmarks.rename(renamedBookmark, name).then(stopRenaming)}
+          >
+            <IconButton icon={IconX} label={t('common:cancel')} onPress={stopRenaming} />
+          </BookmarkNameForm>
+        ) : (
+          <BookmarkNameForm
+            label={t('bookmarks.add')}
+            submitLabel={t('common:add')}
+            initialName={newName}
+            hint={getAddHint()}
+            isDisabled={isOffline || isFull}
+            onNameChange={setNewName}
+            onSubmit={async (name) => {
+              await bookmarks.addCurrentView(name);
+              setNewName('');
+            }}
+          />
+        )
+      }
+    >
+      <ReadBoundary isCompact read={bookmarks.read}>
+        {(list) =>
+          list.length === 0 ? (
+            <EmptyState
+              isCompact
+              icon={IconBookmark}
+              title={t('bookmarks.emptyTitle')}
+              message={t('bookmarks.emptyMessage')}
+            />
+          ) : (
+            <ListRows isFullBleed>
+              {list.map((bookmark) => (
+                <BookmarkRow
+                  key={bookmark.key}
+                  bookmark={bookmark}
+                  isActive={bookmarks.isActive(bookmark)}
+                  queries={view.getBookmarkQueries(bookmark)}
+                  onApply={() => {
+                    view.applyBookmark(bookmark);
+                    close();
+                  }}
+                  onRename={() => {
+                    setRenamedBookmark(bookmark);
+                  }}
+                  onDelete={() => {
+                    if (bookmark.key === renamedBookmark?.key) stopRenaming();
+                    bookmarks.deleteWithUndo(bookmark);
+                  }}
+                />
+              ))}
+            </ListRows>
+          )
+        }
+      </ReadBoundary>
+    </Sheet>
+  );
+}

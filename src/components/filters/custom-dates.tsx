@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DateFacet } from '@core/api/facets';
+
+import { DateField } from '@/components/ui/date-field';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/i18n/use-formatters';
+import { spacing } from '@/theme/tokens';
+
+import { createRangeSelection, getRangeBounds, isReversedRange, type SelectionProps } from './selections';
+
+/** A first and a last day, either of which may stay open. */
+export function CustomDates({ facet, selection, onChange }: SelectionProps & { facet: DateFacet }) {
+  const { t } = useTranslation('filters');
+  const { formatDateRange } = useFormatters();
+  const [from = null, to = null] = getRangeBounds(selection).map((bound) =>
+    bound === null ? null : String(bound),
+  );
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.fields}>
+        <DateField
+          label={t('range.from')}
+          value={from}
+          onChange={(date) => {
+            onChange(createRangeSelection(facet, date, to));
+          }}
+          style={styles.field}
+        />
+        <DateField
+          label={t('range.to')}
+          value={to}
+          min={from ?? undefined}
+          error={selection && isReversedRange(selection) ? t('dates.beforeFrom') : undefined}
+          onChange={(date) => {
+            onChange(createRangeSelection(facet, from, date));
+          }}
+          style={styles.field}
+        />
+      </View>
+      {facet.extent && (
+        <Text variant="caption" tone="muted">
+          {t('dates.extent', { range: formatDateRange(facet.extent) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingTop: spacing.xs },
+  fields: { flexDirection: 'row', gap: spacing.md },
+  field: { flex: 1 },
+});

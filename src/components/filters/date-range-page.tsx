@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DateFacet } from '@core/api/facets';
+import { DATE_PRESET_NAMES } from '@core/date-presets';
+import type { Filter } from '@core/filters';
+import { type RelativeRange, resolveRelativeRange } from '@core/relative-range';
+
+import { ListRows } from '@/components/ui/list-row';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useWorkspace } from '@/contexts/workspace-context';
+
+import { CustomDates } from './custom-dates';
+import { DatePresetList } from './date-preset-list';
+import { findDatePreset } from './date-preset-names';
+import { LastPeriods } from './last-periods';
+import {
+  createRangeSelection,
+  createRelativeSelection,
+  isValidSelection,
+  type SelectionProps,
+} from './selections';
+
+const MODES = ['preset', 'lastPeriods', 'custom'] as const;
+const DEFAULT_LAST_PERIODS: RelativeRange = { unit: 'month', count: 3, end: 'previous-period' };
+
+type Mode = (typeof MODES)[number];
+
+function getInitialMode(selection: Filter | undefined): Mode {
+  if (!selection || findDatePreset(selection.relative)) return 'preset';
+  return selection.relative ? 'lastPeriods' : 'custom';
+}
+
+/** Every way to choose dates: all presets, the last N periods, or a first and last day. */
+export function DateRangePage({ facet, selection, onChange }: SelectionProps & { facet: DateFacet }) {
+  const { t } = useTranslation('filters');
+  const { calendar } = useWorkspace();
+  const [chosenMode, setChosenMode] = useState(getInitialMode(selection));
+  const relative = selection?.relative;
+  const mode = chosenMode === 'lastPeriods' && !relative ? 'preset' : chosenMode;
+
+  /** Each form starts from the current range, so that what it shows is always what Apply applies. */
+  function changeMode(nextMode: Mode) {
+    setChosenMode(nextMode);
+    if (nextMode === 'lastPeriods') {
+      onChange(createRelativeSelection(facet, relative ?? DEFAULT_LAST_PERIODS));
+    } else if (selection && !isValidSelection(selection)) {
+      onChange(undefined);
+    } else if (nextMode === 'custom' && relative) {
+      const { from, to } = resolveRelativeRange(relative, calendar);
+      onChange(createRangeSelection(facet, from, to));
+    }
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('dates.range')}
+        options={MODES.map((value) => ({ value, label: t(`dates.modes.${value}`) }))}
+        value={mode}
+        onChange={changeMode}
+      />
+      {mode === 'preset' && (
+        <ListRows isFullBleed>
+          <DatePresetList
+            facet={facet}
+            presets={DATE_PRESET_NAMES}
+            selection={selection}
+            onChange={onChange}
+          />
+        </ListRows>
+      )}
+      {mode === 'lastPeriods' && relative && (
+        <LastPeriods
+          range={relative}
+          onChange={(range) => {
+            onChange(createRelativeSelection(facet, range));
+          }}
+        />
+      )}
+      {mode === 'custom' && <CustomDates facet={facet} selection={selection} onChange={onChange} />}
+    </>
+  );
+}

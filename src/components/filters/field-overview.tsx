@@ -1,0 +1,114 @@
+import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
+import IconSearch from '@tabler/icons-react-native/IconSearch';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getFacetKey } from '@core/api/facets';
+import type { Field } from '@core/fields';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Skeleton } from '@/components/ui/skeleton';
+import type { FacetsState } from '@/hooks/use-facets';
+import { radius, spacing } from '@/theme/tokens';
+
+import { ChipGroup } from './chip-group';
+import { FieldSection } from './field-section';
+import { FilterChips } from './filter-chips';
+import { ReadFailure } from './read-failure';
+import { findSelection, isFilterOnField } from './selections';
+import type { FilterDraft } from './use-filter-draft';
+
+const SKELETON_CHIP_WIDTHS = [
+  [92, 104, 76],
+  [80, 96],
+  [104, 72, 88],
+];
+
+function OverviewSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')}>
+      {SKELETON_CHIP_WIDTHS.map((widths, index) => (
+        <View key={index} style={styles.skeletonSection}>
+          <Skeleton width={120} height={16} />
+          <ChipGroup>
+            {widths.map((width) => (
+              <Skeleton key={width} width={width} height={32} style={styles.skeletonChip} />
+            ))}
+          </ChipGroup>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface FieldOverviewProps {
+  read: FacetsState;
+  draft: FilterDraft;
+  onOpenField: (field: Field) => void;
+  onFindField: () => void;
+}
+
+/** The first page of the filter sheet: a section for each suggested or filtered field. */
+export function FieldOverview({ read, draft, onOpenField, onFindField }: FieldOverviewProps) {
+  const { t } = useTranslation('filters');
+  if (!read.data && !read.error) return <OverviewSkeleton />;
+
+  const { facets = [], fields = [], datasets = [] } = read.data ?? {};
+  const partialKeys = fields.filter((field) => field.datasetCount < datasets.length).map(getFacetKey);
+  const hiddenFieldCount = fields.length - facets.length;
+  // A filter outlives its field, and must stay removable without a section.
+  const filtersWithoutSection = [
+    ...draft.inherited.filter((filter) => !facets.some((facet) => isFilterOnField(filter, facet))),
+    ...draft.selections.filter(
+      (filter) => !facets.some((facet) => findSelection(draft.selections, facet) === filter),
+    ),
+  ];
+
+  return (
+    <>
+      {filtersWithoutSection.length > 0 && (
+        <ChipGroup>
+          <FilterChips filters={filtersWithoutSection} onRemove={draft.remove} />
+        </ChipGroup>
+      )}
+      {(!read.data || read.status !== 'offline') && <ReadFailure read={read} />}
+      {read.data && fields.length === 0 && (
+        <EmptyState
+          isCompact
+          icon={IconFilterOff}
+          title={t('fields.emptyTitle')}
+          message={t('fields.emptyMessage')}
+        />
+      )}
+      {facets.map((facet) => (
+        <FieldSection
+          key={getFacetKey(facet)}
+          facet={facet}
+          selection={findSelection(draft.selections, facet)}
+          inherited={draft.inherited}
+          isPartial={partialKeys.includes(getFacetKey(facet))}
+          onSelect={draft.select}
+          onRemove={draft.remove}
+          onOpenPage={onOpenField}
+        />
+      ))}
+      {hiddenFieldCount > 0 && (
+        <Button
+          variant="outline"
+          icon={IconSearch}
+          label={t('fields.more', { count: hiddenFieldCount })}
+          onPress={onFindField}
+          style={styles.moreFields}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonSection: { gap: spacing.lg, paddingVertical: spacing.md },
+  skeletonChip: { borderRadius: radius.pill },
+  moreFields: { marginTop: spacing.md },
+});

@@ -1,0 +1,62 @@
+import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { findFacet } from '@core/api/facets';
+import type { Field } from '@core/fields';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { Spinner } from '@/components/ui/spinner';
+import type { FacetQuery, FacetsState } from '@/hooks/use-facets';
+import { spacing } from '@/theme/tokens';
+
+import { DateRangePage } from './date-range-page';
+import { NumberRange } from './number-range';
+import { ReadFailure } from './read-failure';
+import type { SelectionProps } from './selections';
+import { ValueSearchPage } from './value-search-page';
+
+/** Stands in for the control of a field that is still loading, could not be read, or no longer exists. */
+export function MissingFacet({ read }: { read: FacetsState }) {
+  const { t } = useTranslation('filters');
+  if (read.error) return <ReadFailure read={read} />;
+  if (!read.isCurrent) return <Spinner isCentered />;
+  return (
+    <EmptyState
+      isCompact
+      icon={IconFilterOff}
+      tone="neutral"
+      title={t('fields.missingTitle')}
+      message={t('fields.missingMessage')}
+    />
+  );
+}
+
+interface FieldPageProps extends SelectionProps {
+  field: Field;
+  read: FacetsState;
+  query: FacetQuery;
+  isSearchFocused: boolean;
+}
+
+/** The full control of one field. */
+export function FieldPage({ field, read, query, isSearchFocused, ...selectionProps }: FieldPageProps) {
+  const facet = findFacet(read.data?.facets ?? [], field);
+  if (!facet) return <MissingFacet read={read} />;
+  if (facet.type === 'text') {
+    return (
+      <ValueSearchPage facet={facet} query={query} isSearchFocused={isSearchFocused} {...selectionProps} />
+    );
+  }
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {facet.type === 'date' ? (
+        <DateRangePage facet={facet} {...selectionProps} />
+      ) : (
+        <NumberRange facet={facet} {...selectionProps} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md, padding: spacing.lg } });

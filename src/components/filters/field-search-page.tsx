@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import IconSearchOff from '@tabler/icons-react-native/IconSearchOff';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getFacetKey } from '@core/api/facets';
+import type { Field } from '@core/fields';
+import type { Filter } from '@core/filters';
+import { foldSearchText } from '@core/search-text';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
+import { ListRow } from '@/components/ui/list-row';
+import { SearchField } from '@/components/ui/search-field';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { spacing } from '@/theme/tokens';
+
+import { findSelection } from './selections';
+
+interface FieldSearchPageProps {
+  fields: readonly Field[];
+  selections: readonly Filter[];
+  onPick: (field: Field) => void;
+}
+
+/** Every filterable field, searched by name. */
+export function FieldSearchPage({ fields, selections, onPick }: FieldSearchPageProps) {
+  const { t } = useTranslation(['filters', 'common']);
+  const { describeCondition } = useFilterDescriber();
+  const [searchText, setSearchText] = useState('');
+  const search = foldSearchText(searchText.trim());
+
+  return (
+    <>
+      <SearchField
+        placeholder={t('fields.search', { count: fields.length })}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <FlashList
+        data={fields.filter((field) => foldSearchText(field.name).includes(search))}
+        keyExtractor={getFacetKey}
+        renderItem={({ item: field }) => {
+          const selection = findSelection(selections, field);
+          return (
+            <ListRow
+              hasChevron
+              icon={FIELD_TYPE_ICONS[field.type]}
+              title={field.name}
+              value={selection && describeCondition(selection)}
+              onPress={() => {
+                onPick(field);
+              }}
+            />
+          );
+        }}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState isCompact icon={IconSearchOff} tone="neutral" title={t('common:noMatches')} />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginHorizontal: spacing.lg, marginVertical: spacing.md } });

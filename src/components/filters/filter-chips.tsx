@@ -1,0 +1,45 @@
+import IconCornerDownRight from '@tabler/icons-react-native/IconCornerDownRight';
+import IconWorld from '@tabler/icons-react-native/IconWorld';
+import { useTranslation } from 'react-i18next';
+
+import { getFieldKey } from '@core/fields';
+import type { Filter } from '@core/filters';
+
+import { Chip } from '@/components/ui/chip';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { getFilterScope } from '@/utils/filter-scope';
+
+const SCOPE_ICONS = { global: IconWorld, local: undefined, drill: IconCornerDownRight };
+
+interface FilterChipsProps {
+  filters: readonly Filter[];
+  onPress?: (filter: Filter) => void;
+  onRemove: (filter: Filter) => void;
+}
+
+/** A removable chip for each filter, marked with its scope. */
+export function FilterChips({ filters, onPress, onRemove }: FilterChipsProps) {
+  const { t } = useTranslation('filters');
+  const { describeCondition, describeFilter } = useFilterDescriber();
+  const dateFilters = filters.filter((filter) => filter.type === 'date');
+  const hasOneDateField = new Set(dateFilters.map((filter) => getFieldKey(filter.field))).size === 1;
+
+  return filters.map((filter, index) => (
+    <Chip
+      key={index}
+      isSelected
+      icon={SCOPE_ICONS[getFilterScope(filter)]}
+      label={filter.relative && hasOneDateField ? describeCondition(filter) : describeFilter(filter)}
+      accessibilityLabel={t(`chip.${getFilterScope(filter)}`, { filter: describeFilter(filter) })}
+      onPress={
+        onPress &&
+        (() => {
+          onPress(filter);
+        })
+      }
+      onRemove={() => {
+        onRemove(filter);
+      }}
+    />
+  ));
+}

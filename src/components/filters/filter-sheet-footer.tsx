@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_FILTERS_PER_REQUEST } from '@core/limits';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { spacing } from '@/theme/tokens';
+
+interface FilterSheetFooterProps {
+  filterCount: number;
+  /** Undefined until the server has counted the draft. */
+  rowCount: number | undefined;
+  isValid: boolean;
+  /** False offline for filters whose results are not on the device. */
+  isAvailable: boolean;
+  onClear: () => void;
+  onApply: () => void;
+}
+
+export function FilterSheetFooter({
+  filterCount,
+  rowCount,
+  isValid,
+  isAvailable,
+  onClear,
+  onApply,
+}: FilterSheetFooterProps) {
+  const { t } = useTranslation(['filters', 'common']);
+
+  function getRefusal(): string | undefined {
+    if (!isValid) return t('invalidDraft');
+    if (filterCount > MAX_FILTERS_PER_REQUEST) return t('tooManyFilters', { count: MAX_FILTERS_PER_REQUEST });
+    return isAvailable ? undefined : t('offline.unavailable');
+  }
+
+  const refusal = getRefusal();
+  const warning = refusal ?? (rowCount === 0 && filterCount > 0 ? t('noMatchingRows') : undefined);
+  return (
+    <>
+      {warning && <Notice tone="warning" message={warning} />}
+      <View style={styles.buttons}>
+        <Button
+          variant="outline"
+          label={filterCount > 0 ? t('clearWithCount', { count: filterCount }) : t('common:clear')}
+          isDisabled={filterCount === 0}
+          onPress={onClear}
+          style={styles.clear}
+        />
+        <Button
+          label={rowCount === undefined || refusal ? t('common:apply') : t('apply', { count: rowCount })}
+          isDisabled={refusal !== undefined}
+          onPress={onApply}
+          style={styles.apply}
+        />
+      </View>
+    </>
+  );
+}
+
+// Apply is the wider button, so that a six-digit count fits on one line.
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  clear: { minWidth: '32%' },
+  apply: { flex: 1 },
+});

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findFacet, MAX_FACET_VALUES } from '@core/api/facets';
+import type { Field } from '@core/fields';
+
+import { Chip } from '@/components/ui/chip';
+import { Popover } from '@/components/ui/popover';
+import { Text } from '@/components/ui/text';
+import { type FacetQuery, useFacets } from '@/hooks/use-facets';
+import { useFilterDescription } from '@/hooks/use-filter-description';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+
+import { MissingFacet } from './field-page';
+import type { SelectionProps } from './selections';
+import { TopValues } from './top-values';
+import { ValueModeSwitch } from './value-mode-switch';
+
+interface ValueMenuProps extends SelectionProps {
+  field: Field;
+  query: FacetQuery;
+  onSearch: () => void;
+}
+
+function ValueMenu({ field, query, selection, onChange, onSearch }: ValueMenuProps) {
+  // A field's own selection changes none of its counts, so the opening query serves every tap.
+  const [openingQuery] = useState(query);
+  const read = useFacets(openingQuery, { fields: [field] });
+  const facet = findFacet(read.data?.facets ?? [], field);
+  if (facet?.type !== 'text') return <MissingFacet read={read} />;
+
+  return (
+    <View role="group" aria-label={field.name} style={styles.menu}>
+      <View style={styles.header}>
+        <Text weight="semibold" numberOfLines={2} style={styles.name}>
+          {field.name}
+        </Text>
+        {selection && <ValueModeSwitch field={field} selection={selection} onChange={onChange} />}
+      </View>
+      <TopValues
+        facet={facet}
+        rowCount={MAX_FACET_VALUES}
+        selection={selection}
+        onChange={onChange}
+        onSearch={onSearch}
+      />
+    </View>
+  );
+}
+
+interface GlobalValueChipProps extends ValueMenuProps {
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+/** A text field of the portal's global filter. Each tick in its pop-up applies at once. */
+export function GlobalValueChip({ isOpen, onOpenChange, ...menuProps }: GlobalValueChipProps) {
+  const describeFilter = useFilterDescription();
+  const { field, selection, onChange } = menuProps;
+  return (
+    <Popover
+      width={300}
+      isPadded={false}
+      isOpen={isOpen}
+      onClose={() => {
+        onOpenChange(false);
+      }}
+      anchor={
+        <Chip
+          label={selection ? describeFilter(selection) : field.name}
+          isSelected={selection !== undefined}
+          onPress={() => {
+            onOpenChange(true);
+          }}
+          onRemove={() => {
+            onChange(undefined);
+          }}
+        />
+      }
+    >
+      <ValueMenu {...menuProps} />
+    </Popover>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { paddingVertical: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.lg,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { GRAINS } from '@core/calendar';
+import type { RelativeRange } from '@core/relative-range';
+
+import { FormField } from '@/components/ui/form-field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { spacing } from '@/theme/tokens';
+
+import { NumberInput } from './number-input';
+import { useResolvedDates } from './use-resolved-dates';
+
+interface LastPeriodsProps {
+  range: RelativeRange;
+  onChange: (range: RelativeRange) => void;
+}
+
+/** Edits "the last N days, weeks, months, quarters or years". */
+export function LastPeriods({ range, onChange }: LastPeriodsProps) {
+  const { t } = useTranslation(['filters', 'common']);
+  const dates = useResolvedDates()(range);
+  return (
+    <View style={styles.form}>
+      <NumberInput
+        label={t('dates.periodCount')}
+        keyboardType="number-pad"
+        maxLength={3}
+        value={range.count}
+        hint={dates}
+        error={dates === undefined ? t('dates.periodCountError') : undefined}
+        onChange={(count) => {
+          onChange({ ...range, count: count ?? NaN });
+        }}
+      />
+      <FormField label={t('dates.periodUnit')}>
+        <SegmentedControl
+          label={t('dates.periodUnit')}
+          options={GRAINS.map((grain) => ({ value: grain, label: t(`common:grain.${grain}`) }))}
+          value={range.unit}
+          onChange={(unit) => {
+            onChange({ ...range, unit });
+          }}
+        />
+      </FormField>
+      <SwitchRow
+        label={t(`dates.includeCurrent.${range.unit}`)}
+        value={range.end !== 'previous-period'}
+        onChange={(isIncluded) => {
+          onChange({ ...range, end: isIncluded ? 'today' : 'previous-period' });
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: spacing.lg } });

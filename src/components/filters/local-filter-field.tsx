@@ -1,0 +1,60 @@
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Filter } from '@core/filters';
+
+import { Chip } from '@/components/ui/chip';
+import { FormField } from '@/components/ui/form-field';
+
+import { ChipGroup } from './chip-group';
+import { FilterChips } from './filter-chips';
+import { FilterSheet } from './filter-sheet';
+import { getFilterPage, type SheetPage } from './sheet-page';
+
+interface LocalFilterFieldProps {
+  datasetId: string;
+  value: Filter[];
+  onChange: (filters: Filter[]) => void;
+  error?: string;
+}
+
+/** The form field for a widget's own filters. */
+export function LocalFilterField({ datasetId, value, onChange, error }: LocalFilterFieldProps) {
+  const { t } = useTranslation('filters');
+  const [page, setPage] = useState<SheetPage | null>(null);
+  const filters = useMemo(() => value.map((filter): Filter => ({ ...filter, scope: 'local' })), [value]);
+
+  return (
+    <FormField label={t('local.label')} hint={t('local.hint')} error={error}>
+      <ChipGroup>
+        <FilterChips
+          filters={filters}
+          onPress={(filter) => {
+            setPage(getFilterPage(filter));
+          }}
+          onRemove={(removed) => {
+            onChange(filters.filter((filter) => filter !== removed));
+          }}
+        />
+        <Chip
+          icon={IconPlus}
+          label={t('local.add')}
+          onPress={() => {
+            setPage({ name: 'overview' });
+          }}
+        />
+      </ChipGroup>
+      <FilterSheet
+        key={datasetId}
+        page={page}
+        onPageChange={setPage}
+        source={{ datasetId }}
+        datasetIds={[datasetId]}
+        filters={filters}
+        scope="local"
+        onApply={onChange}
+      />
+    </FormField>
+  );
+}

@@ -1,0 +1,161 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import type { NumberFacet } from '@core/api/facets';
+
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/i18n/use-formatters';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+import { Histogram } from './histogram';
+import { NumberInput } from './number-input';
+import { createRangeSelection, getRangeBounds, isReversedRange, type SelectionProps } from './selections';
+import { createSliderScale, type SliderScale } from './slider-scale';
+
+const RANGE_ENDS = ['from', 'to'] as const;
+const END_LABEL_WIDTH = 44;
+/** The iOS number pads have no minus key. */
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+type RangeEnd = (typeof RANGE_ENDS)[number];
+type Bounds = Record<RangeEnd, number | null>;
+
+interface BoundSliderProps {
+  end: RangeEnd;
+  label: string;
+  scale: SliderScale;
+  bounds: Bounds;
+  onChange: (bound: number | null) => void;
+}
+
+/** A thumb at its own end of the track leaves that bound open, so outliers and new extremes stay in. */
+function BoundSlider({ end, label, scale, bounds, onChange }: BoundSliderProps) {
+  const { t } = useTranslation('filters');
+  const { formatNumber } = useFormatters();
+  const { colors } = useTheme();
+  const openPositions = { from: 0, to: scale.stepCount };
+  const bound = bounds[end];
+
+  function getPosition(rangeEnd: RangeEnd): number {
+    const value = bounds[rangeEnd];
+    return value === null || Number.isNaN(value) ? openPositions[rangeEnd] : scale.getPosition(value);
+  }
+
+  return (
+    <View style={styles.sliderRow}>
+      <Text aria-hidden variant="caption" tone="muted" maxFontSizeMultiplier={1.2} style={styles.endLabel}>
+        {t(`range.${end}`)}
+      </Text>
+      <Slider
+        aria-label={label}
+        aria-valuenow={getPosition(end)}
+        aria-valuetext={bound === null || Number.isNaN(bound) ? t('range.any') : formatNumber(bound)}
+        tapToSeek
+        step={1}
+        minimumValue={0}
+        maximumValue={scale.stepCount}
+        lowerLimit={end === 'to' ? getPosition('from') : undefined}
+        upperLimit={end === 'from' ? getPosition('to') : undefined}
+        value={getPosition(end)}
+        onValueChange={(position) => {
+          // The library also reports a position that it was given, which must not round a typed bound.
+          if (position === getPosition(end)) return;
+          onChange(position === openPositions[end] ? null : scale.getValue(position));
+        }}
+        thumbTintColor={colors.brand}
+        minimumTrackTintColor={end === 'from' ? colors.fill : colors.brand}
+        maximumTrackTintColor={end === 'from' ? colors.brand : colors.fill}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+/** A field's histogram over two linked sliders, with inputs for exact bounds. */
+export function NumberRange({ facet, selection, onChange }: SelectionProps & { facet: NumberFacet }) {
+  const { t } = useTranslation('filters');
+  const { formatNumber } = useFormatters();
+  const { histogram, name: field } = facet;
+  if (!histogram) return <Text tone="muted">{t('fields.allBlank')}</Text>;
+
+  const scale = createSliderScale(histogram, facet.decimalPlaces);
+  const [from = null, to = null] = getRangeBounds(selection).map((bound) =>
+    bound === null ? null : Number(bound),
+  );
+  const bounds = { from, to };
+  const extent = { from: formatNumber(histogram.min), to: formatNumber(histogram.max) };
+
+  function setBound(end: RangeEnd, bound: number | null) {
+    const nextBounds = { ...bounds, [end]: bound };
+    onChange(createRangeSelection(facet, nextBounds.from, nextBounds.to));
+  }
+
+  /** A typed bound lies between two slider steps, so the other thumb could pass it by part of a step. */
+  function setSliderBound(end: RangeEnd, bound: number | null) {
+    const otherBound = end === 'from' ? to : from;
+    const isPastOther =
+      bound !== null && otherBound !== null && (end === 'from' ? bound > otherBound : bound < otherBound);
+    setBound(end, isPastOther ? otherBound : bound);
+  }
+
+  function getError(end: RangeEnd): string | undefined {
+    if (Number.isNaN(bounds[end])) return t('range.notNumber');
+    return end === 'to' && selection && isReversedRange(selection) ? t('range.belowFrom') : undefined;
+  }
+
+  return (
+    <View>
+      {scale.stepCount > 0 && (
+        <>
+          <View style={styles.histogram}>
+            <Histogram
+              label={t('range.histogram', { field, ...extent })}
+              counts={histogram.counts}
+              isBinSelected={(binIndex) => scale.isBinInRange(binIndex, from, to)}
+            />
+          </View>
+          {RANGE_ENDS.map((end) => (
+            <BoundSlider
+              key={end}
+              end={end}
+              label={t(`range.${end}Label`, { field })}
+              scale={scale}
+              bounds={bounds}
+              onChange={(bound) => {
+                setSliderBound(end, bound);
+              }}
+            />
+          ))}
+        </>
+      )}
+      <View style={styles.inputs}>
+        {RANGE_ENDS.map((end) => (
+          <NumberInput
+            key={end}
+            label={t(`range.${end}Label`, { field })}
+            isLabelHidden
+            placeholder={t(`range.${end}Placeholder`, { bound: extent[end] })}
+            keyboardType={histogram.min < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
+            value={bounds[end]}
+            error={getError(end)}
+            onChange={(bound) => {
+              setBound(end, bound);
+            }}
+            style={styles.input}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  histogram: { marginLeft: END_LABEL_WIDTH, paddingHorizontal: spacing.sm },
+  sliderRow: { flexDirection: 'row', alignItems: 'center' },
+  endLabel: { width: END_LABEL_WIDTH },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  inputs: { flexDirection: 'row', gap: spacing.md },
+  input: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import type { Field } from '@core/fields';
+import type { Filter } from '@core/filters';
+
+import { type FilterScope, getFilterScope } from '@/utils/filter-scope';
+
+import { isEffective, isValidSelection, setSelection } from './selections';
+
+/**
+ * An editable copy of `filters`. Controls edit the filters of `scope`, called selections;
+ * the inherited filters of other scopes can only be removed.
+ */
+export function useFilterDraft(filters: Filter[], scope: FilterScope) {
+  const initialDraft = useMemo(
+    () => ({
+      selections: filters.filter((filter) => getFilterScope(filter) === scope),
+      inherited: filters.filter((filter) => getFilterScope(filter) !== scope),
+    }),
+    [filters, scope],
+  );
+  const [editedDraft, setEditedDraft] = useState<typeof initialDraft>();
+  const { selections, inherited } = editedDraft ?? initialDraft;
+
+  const select = useCallback(
+    (field: Field, selection: Filter | undefined) => {
+      setEditedDraft((draft = initialDraft) => ({
+        ...draft,
+        selections: setSelection(draft.selections, field, selection && { ...selection, scope }),
+      }));
+    },
+    [initialDraft, scope],
+  );
+
+  const remove = useCallback(
+    (removed: Filter) => {
+      setEditedDraft((draft = initialDraft) => ({
+        selections: draft.selections.filter((filter) => filter !== removed),
+        inherited: draft.inherited.filter((filter) => filter !== removed),
+      }));
+    },
+    [initialDraft],
+  );
+
+  /** What the server counts: unfinished selections are left out. */
+  const countedFilters = useMemo(
+    () => ({ filters: inherited, selections: selections.filter(isEffective).filter(isValidSelection) }),
+    [inherited, selections],
+  );
+
+  return {
+    selections,
+    inherited,
+    countedFilters,
+    /** What Apply applies. */
+    filters: [...inherited, ...selections.filter(isEffective)],
+    isValid: selections.every(isValidSelection),
+    select,
+    remove,
+    clear: () => {
+      setEditedDraft({ selections: [], inherited: [] });
+    },
+    reset: () => {
+      setEditedDraft(undefined);
+    },
+  };
+}
+
+export type FilterDraft = ReturnType<typeof useFilterDraft>;

@@ -1,0 +1,48 @@
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconMinus from '@tabler/icons-react-native/IconMinus';
+
+import type { TextFacet } from '@core/api/facets';
+
+import { Chip } from '@/components/ui/chip';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
+
+import { ChipGroup } from './chip-group';
+import { getPickedValues, type SelectionProps, toggleValue } from './selections';
+import { useCountLabels } from './use-count-labels';
+
+/** Every value of a field that has few, each with its row count. */
+export function ValueChips({ facet, selection, onChange }: SelectionProps & { facet: TextFacet }) {
+  const { describeValue } = useFilterDescriber();
+  const getCountLabels = useCountLabels();
+  const pickedValues = getPickedValues(selection);
+  const pickedIcon = selection?.exclude ? IconMinus : IconCheck;
+  // A picked value may have left the data since, and still needs a chip to unpick it.
+  const absentValues = pickedValues
+    .filter((picked) => !facet.values.some(({ value }) => value === picked))
+    .map((value) => ({ value, count: 0 }));
+
+  return (
+    <ChipGroup>
+      {[...facet.values, ...absentValues].map(({ value, count }) => {
+        const label = describeValue(value);
+        const { countText, accessibilityLabel, hasNoRows } = getCountLabels(label, count);
+        const isPicked = pickedValues.includes(value);
+        return (
+          <Chip
+            key={JSON.stringify(value)}
+            role="checkbox"
+            label={label}
+            detail={countText}
+            accessibilityLabel={accessibilityLabel}
+            icon={isPicked ? pickedIcon : undefined}
+            isSelected={isPicked}
+            isDimmed={hasNoRows}
+            onPress={() => {
+              onChange(toggleValue(facet, selection, value));
+            }}
+          />
+        );
+      })}
+    </ChipGroup>
+  );
+}

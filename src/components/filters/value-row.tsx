@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import type { CellValue, Field } from '@core/fields';
+
+import { Checkbox } from '@/components/ui/checkbox';
+import { Text } from '@/components/ui/text';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { getPickedValues, type SelectionProps, toggleValue } from './selections';
+import { useCountLabels } from './use-count-labels';
+
+interface ValueRowProps extends SelectionProps {
+  field: Field;
+  value: CellValue;
+  count: number | undefined;
+  /** The count that fills the bar. */
+  maxCount: number;
+}
+
+/** A checkbox for one value, with its row count as a number and a bar. */
+export function ValueRow({ field, value, count, maxCount, selection, onChange }: ValueRowProps) {
+  const styles = useStyles();
+  const label = useFilterDescriber().describeValue(value);
+  const { countText, accessibilityLabel } = useCountLabels()(label, count);
+  const isPicked = getPickedValues(selection).includes(value);
+  const percent = count ? Math.max(4, (100 * count) / maxCount) : 0;
+
+  return (
+    <Checkbox
+      label={label}
+      accessibilityLabel={accessibilityLabel}
+      isChecked={isPicked}
+      onChange={() => {
+        onChange(toggleValue(field, selection, value));
+      }}
+      style={styles.row}
+      trailing={
+        countText !== undefined && (
+          <>
+            <View style={styles.track}>
+              <View style={[styles.bar, isPicked && styles.pickedBar, { width: `${percent}%` }]} />
+            </View>
+            <Text variant="small" tone="muted" align="right" isTabular style={styles.count}>
+              {countText}
+            </Text>
+          </>
+        )
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { paddingHorizontal: spacing.lg },
+  track: { width: '16%', height: 5, borderRadius: radius.pill, backgroundColor: colors.fill },
+  bar: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.chartMuted },
+  pickedBar: { backgroundColor: colors.success },
+  count: { minWidth: 44 },
+}));

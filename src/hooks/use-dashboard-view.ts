@@ -1,0 +1,133 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import { type Grain, GRAINS } from '@core/calendar';
+import type { Filter } from '@core/filters';
+import { getGroupFilters } from '@core/group-filters';
+import { MAX_FILTERS_PER_REQUEST } from '@core/limits';
+import type { Group, Series, WidgetResult } from '@core/results';
+
+import { showToast } from '@/components/ui/toast';
+import { getWidgetQuery } from '@/dashboard/widget-query';
+import {
+  addDrills,
+  EMPTY_VIEW,
+  fromViewSnapshot,
+  setFilters,
+  setGrains,
+  toViewSnapshot,
+  type ViewSnapshot,
+  type ViewState,
+} from '@/stores/view-state';
+import { saveView, useViewStore } from '@/stores/view-store';
+import { getFilterListSignature } from '@/utils/filter-signature';
+import { isGlobalFilter } from '@/utils/filter-scope';
+
+import { useDashboard } from './use-dashboard';
+import type { DatasetQuery } from './use-dataset-query';
+import { useGlobalFilters } from './use-global-filters';
+import { useViewGuard } from './use-offline-availability';
+
+function getFinerGrain({ timeline }: WidgetResult, group: Group): Grain | undefined {
+  const isPeriod = group.label !== null && !group.other;
+  return timeline && isPeriod ? GRAINS[GRAINS.indexOf(timeline.grain) - 1] : undefined;
+}
+
+/**
+ * The filters and grains under which the user sees a dashboard, and the actions that change them.
+ * `filters` holds the global, local and drill filters, in that order. Do not query before `isReady`.
+ */
+export function useDashboardView(dashboardId: string) {
+  const { t } = useTranslation('filters');
+  const { isReady, filters: globalFilters, setFilters: setGlobalFilters } = useGlobalFilters();
+  const widgets = useDashboard(dashboardId).data?.widgets;
+  const guardView = useViewGuard();
+  const filters = useViewStore(
+    useShallow(({ views }) => [
+      ...globalFilters,
+      ...toViewSnapshot(views[dashboardId] ?? EMPTY_VIEW).filters,
+    ]),
+  );
+  const grains = useViewStore(
+    useShallow(({ views }) => toViewSnapshot(views[dashboardId] ?? EMPTY_VIEW).grains),
+  );
+
+  const actions = useMemo(() => {
+    function getQueries(snapshot: ViewSnapshot): DatasetQuery[] {
+      return (widgets ?? []).flatMap((widget) =>
+        widget.datasetId === null
+          ? []
+          : {
+              request: getWidgetQuery(widget, snapshot.filters, snapshot.grains[widget.key]),
+              datasetIds: [widget.datasetId],
+              definition: widget,
+            },
+      );
+    }
+
+    function getCurrentView(): ViewState {
+      return useViewStore.getState().views[dashboardId] ?? EMPTY_VIEW;
+    }
+
+    function withGlobalFilters(view: ViewState, nextGlobalFilters = globalFilters): ViewSnapshot {
+      const snapshot = toViewSnapshot(view);
+      return { ...snapshot, filters: [...nextGlobalFilters, ...snapshot.filters] };
+    }
+
+    function splitByOwner(allFilters: Filter[]): [ViewState, Filter[]] {
+      const viewFilters = allFilters.filter((filter) => !isGlobalFilter(filter));
+      return [setFilters(getCurrentView(), viewFilters), allFilters.filter(isGlobalFilter)];
+    }
+
+    function showView(view: ViewState, nextGlobalFilters = globalFilters): void {
+      const snapshot = withGlobalFilters(view, nextGlobalFilters);
+      const currentCount = withGlobalFilters(getCurrentView()).filters.length;
+      if (snapshot.filters.length > Math.max(MAX_FILTERS_PER_REQUEST, currentCount)) {
+        showToast(t('tooManyFilters', { count: MAX_FILTERS_PER_REQUEST }), { tone: 'error' });
+        return;
+      }
+      guardView(getQueries(snapshot), () => {
+        saveView(dashboardId, view);
+        if (getFilterListSignature(nextGlobalFilters) !== getFilterListSignature(globalFilters)) {
+          setGlobalFilters(nextGlobalFilters);
+        }
+      });
+    }
+
+    return {
+      setGrain: (widgetKey: string, grain: Grain) => {
+        showView(setGrains(getCurrentView(), { [widgetKey]: grain }));
+      },
+      /** Narrows the dashboard to `group`. A period also moves its widget to the next finer grain. */
+      drillDown: (widgetKey: string, result: WidgetResult, group: Group, series?: Series) => {
+        const view = addDrills(getCurrentView(), getGroupFilters(result, group, series));
+        const grain = getFinerGrain(result, group);
+        showView(grain ? setGrains(view, { [widgetKey]: grain }) : view);
+      },
+      addDrill: (drillFilters: Filter[]) => {
+        showView(addDrills(getCurrentView(), drillFilters));
+      },
+      /** Removes the local and drill filters. */
+      clearFilters: () => {
+        showView(setFilters(getCurrentView(), []));
+      },
+      /** Replaces the filters of all three scopes. */
+      replaceFilters: (allFilters: Filter[]) => {
+        showView(...splitByOwner(allFilters));
+      },
+      applyBookmark: (bookmark: ViewSnapshot) => {
+        showView(fromViewSnapshot(bookmark));
+      },
+      /** The queries that the widgets would send after `replaceFilters(allFilters)`. */
+      getFilterQueries: (allFilters: Filter[]) => getQueries(withGlobalFilters(...splitByOwner(allFilters))),
+      /** The queries that the widgets would send after `applyBookmark(bookmark)`. */
+      getBookmarkQueries: (bookmark: ViewSnapshot) =>
+        getQueries(withGlobalFilters(fromViewSnapshot(bookmark))),
+    };
+  }, [dashboardId, widgets, globalFilters, setGlobalFilters, guardView, t]);
+
+  return useMemo(() => ({ isReady, filters, grains, ...actions }), [isReady, filters, grains, actions]);
+}
+
+export type DashboardView = ReturnType<typeof useDashboardView>;

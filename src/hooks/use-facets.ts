@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import type { FacetContext, FacetSource, FacetsResult } from '@core/api/facets';
+import type { Field } from '@core/fields';
+
+import type { ReadState } from '@/lib/read-state';
+
+import { useDatasetQuery } from './use-dataset-query';
+
+/** What is being filtered. */
+export interface FilterTarget {
+  source: FacetSource;
+  /** Counts are read again when one of these datasets changes. */
+  datasetIds: readonly string[];
+}
+
+export type FacetQuery = FilterTarget & FacetContext;
+
+interface FacetOptions {
+  fields: Field[];
+  includeSuggested?: boolean;
+  isEnabled?: boolean;
+}
+
+export interface FacetsState extends ReadState<FacetsResult> {
+  /** False while `data` holds the counts of earlier filters. */
+  isCurrent: boolean;
+}
+
+/** Keeps the last result while the next one is loading or out of reach, so that controls stay in place. */
+export function useFacets(
+  { datasetIds, ...context }: FacetQuery,
+  { fields, includeSuggested = false, isEnabled = true }: FacetOptions,
+): FacetsState {
+  const read = useDatasetQuery(
+    {
+      kind: 'facets',
+      ...context,
+      fields: fields.map(({ name, type }) => ({ name, type })),
+      includeSuggested,
+    },
+    { datasetIds, isEnabled },
+  );
+  const [lastResult, setLastResult] = useState(read.data);
+  if (read.data && read.data !== lastResult) setLastResult(read.data);
+
+  return {
+    ...read,
+    data: read.status === 'error' ? read.data : (read.data ?? lastResult),
+    isCurrent: read.data !== undefined && !read.isStale,
+  };
+}

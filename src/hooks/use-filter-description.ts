@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Filter } from '@core/filters';
+
+import { createFilterDescriber } from '@/components/filters/filter-description';
+import { useFormatters } from '@/i18n/use-formatters';
+
+export function useFilterDescriber() {
+  const { t } = useTranslation(['filters', 'common']);
+  const formatters = useFormatters();
+  return useMemo(() => createFilterDescriber(t, formatters), [t, formatters]);
+}
+
+/** Returns a function that words a filter in the user's language, as in "Region: North". */
+export function useFilterDescription(): (filter: Filter) => string {
+  return useFilterDescriber().describeFilter;
+}
