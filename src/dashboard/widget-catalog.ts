@@ -16,18 +16,21 @@ interface WidgetKind {
   /** The field types that it can group by, best first. Empty when it takes no dimension. */
   dimensionTypes: readonly FieldType[];
   hasMeasure: boolean;
+  /** The space that a tile's body reserves while it loads, in points. */
+  typicalHeight: number;
   /** The options that have an effect on it. */
   optionKeys: readonly (keyof WidgetOptions)[];
 }
 
 const MEASURE_OPTION_KEYS = ['format', 'denominator', 'comparison', 'dateField', 'goodDirection'] as const;
-const GROUPING_OPTION_KEYS = ['grain', 'isBinned', 'transform', 'splitBy'] as const;
+const GROUPING_OPTION_KEYS = ['grain', 'isBinned', 'sort', 'transform', 'splitBy'] as const;
 
 /** Names and descriptions are under `types` in the `charts` namespace. */
 export const WIDGET_CATALOG: Record<WidgetType, WidgetKind> = {
   line: {
     icon: IconChartLine,
     accent: 'blue',
+    typicalHeight: 299,
     dimensionTypes: ['date', 'number', 'text'],
     hasMeasure: true,
     optionKeys: [...MEASURE_OPTION_KEYS, ...GROUPING_OPTION_KEYS],
@@ -35,13 +38,15 @@ export const WIDGET_CATALOG: Record<WidgetType, WidgetKind> = {
   bar: {
     icon: IconChartBar,
     accent: 'violet',
+    typicalHeight: 217,
     dimensionTypes: ['text', 'date', 'number'],
     hasMeasure: true,
-    optionKeys: [...MEASURE_OPTION_KEYS, ...GROUPING_OPTION_KEYS, 'seriesLayout', 'sort', 'topCount'],
+    optionKeys: [...MEASURE_OPTION_KEYS, ...GROUPING_OPTION_KEYS, 'seriesLayout', 'topCount'],
   },
   kpi: {
     icon: IconGauge,
     accent: 'emerald',
+    typicalHeight: 126,
     dimensionTypes: [],
     hasMeasure: true,
     optionKeys: [...MEASURE_OPTION_KEYS, 'target'],
@@ -49,9 +54,17 @@ export const WIDGET_CATALOG: Record<WidgetType, WidgetKind> = {
   table: {
     icon: IconTable,
     accent: 'sky',
+    typicalHeight: 270,
     dimensionTypes: [],
     hasMeasure: false,
     optionKeys: ['columns', 'rowSort'],
   },
-  image: { icon: IconPhoto, accent: 'amber', dimensionTypes: [], hasMeasure: false, optionKeys: ['caption'] },
+  image: {
+    icon: IconPhoto,
+    accent: 'amber',
+    typicalHeight: 238,
+    dimensionTypes: [],
+    hasMeasure: false,
+    optionKeys: ['caption'],
+  },
 };

@@ -1,1 +1,51 @@
-export const WidgetScreen = () => null;
+import IconChartBarOff from '@tabler/icons-react-native/IconChartBarOff';
+import { useTranslation } from 'react-i18next';
+
+import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { DashboardBoundary } from '@/dashboard/components/dashboard-boundary';
+import { FullScreenWidget } from '@/dashboard/components/full-screen-widget';
+import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
+import { useDashboard } from '@/hooks/use-dashboard';
+import { useDashboardView } from '@/hooks/use-dashboard-view';
+import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/navigation/screen';
+
+export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
+  const { dashboardId, widgetKey, mode } = route.params;
+  const { t } = useTranslation('charts');
+  const getWidgetTitle = useWidgetTitle();
+  const read = useDashboard(dashboardId);
+  const view = useDashboardView(dashboardId);
+  // An image opens in the image viewer instead.
+  const widget = read.data?.widgets.find(({ key, type }) => key === widgetKey && type !== 'image');
+
+  return (
+    <Screen
+      title={widget ? getWidgetTitle(widget) : t('dashboard.title')}
+      isScrollable={false}
+      toolbar={widget && <DashboardFilterBar dashboardId={dashboardId} />}
+    >
+      <DashboardBoundary read={read} isViewReady={view.isReady}>
+        {() =>
+          widget ? (
+            <FullScreenWidget
+              widget={widget}
+              view={view}
+              mode={mode === 'table' ? 'table' : 'chart'}
+              onModeChange={(nextMode) => navigation.setParams({ mode: nextMode })}
+            />
+          ) : (
+            <EmptyState tone="neutral" icon={IconChartBarOff} title={t('fullScreen.removed')}>
+              <Button
+                label={t('fullScreen.toDashboard')}
+                onPress={() => navigation.popTo('Dashboard', { dashboardId })}
+              />
+            </EmptyState>
+          )
+        }
+      </DashboardBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { TimeSeries } from '@core/trend/points';
+import type { WidgetDefinition, WidgetOptions } from '@core/widgets';
+
+import type { MarkSymbol } from './marks';
+
+export interface ChartSeries {
+  key: string;
+  label: string;
+  color: string;
+  /** Tells series apart without colour. */
+  symbol: MarkSymbol;
+  /** Parallel to the result's groups. */
+  values: TimeSeries;
+  isVisible: boolean;
+}
+
+export type SeriesLayout = NonNullable<WidgetOptions['seriesLayout']>;
+
+export interface BarSegment {
+  key: string;
+  color: string;
+  from: number;
+  to: number;
+}
+
+/** Averages, extremes and the like do not add up, so a stack of them would show a total that is not one. */
+export function getSeriesLayout({ aggregation, options }: WidgetDefinition): SeriesLayout {
+  const isAdditive = aggregation === 'sum' || aggregation === 'count';
+  return options.splitBy && isAdditive ? (options.seriesLayout ?? 'stacked') : 'grouped';
+}
+
+/** One segment per visible series. Positive and negative values stack away from zero separately. */
+export function getBarSegments(
+  seriesList: readonly ChartSeries[],
+  groupIndex: number,
+  layout: SeriesLayout,
+): BarSegment[] {
+  const getValue = (series: ChartSeries) => series.values[groupIndex] ?? 0;
+  // Hidden series stay in the whole, so hiding one never changes another's share.
+  const whole = seriesList.reduce((total, series) => total + Math.abs(getValue(series)), 0);
+  const divisor = layout === 'percent' && whole > 0 ? whole : 1;
+  const stackEnds = { positive: 0, negative: 0 };
+
+  return seriesList
+    .filter((series) => series.isVisible)
+    .map((series) => {
+      const value = getValue(series);
+      const side = value < 0 ? 'negative' : 'positive';
+      const from = layout === 'grouped' ? 0 : stackEnds[side];
+      stackEnds[side] += value;
+      return { key: series.key, color: series.color, from: from / divisor, to: (from + value) / divisor };
+    });
+}

@@ -1,0 +1,133 @@
+import { G, Path, type PathProps } from 'react-native-svg';
+import { Area, Bar, Curve, Point, VictoryArea, VictoryBar, VictoryLine } from 'victory-native';
+
+import type { TimeSeries } from '@core/trend/points';
+
+import type { PlotFrame } from './plot-layout';
+
+export type MarkSymbol = 'circle' | 'square' | 'triangleUp' | 'diamond' | 'triangleDown' | 'star' | 'plus';
+
+export interface Stroke {
+  color: string;
+  width: number;
+  dash?: string;
+}
+
+/** Victory's own path hands accessibility props to react-native-svg that it does not support. */
+function MarkPath({ d, style = {} }: { d?: string; style?: PathProps }) {
+  const { fill, fillOpacity, stroke, strokeWidth, strokeDasharray } = style;
+  return (
+    <Path
+      d={d}
+      {...{ fill, fillOpacity, stroke, strokeWidth, strokeDasharray }}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
+const MARK_PATH = <MarkPath />;
+const SHARED_PROPS = { standalone: false, groupComponent: <G /> };
+
+function toData(values: TimeSeries) {
+  return values.map((y, x) => ({ x, y }));
+}
+
+interface SeriesMarkProps {
+  frame: PlotFrame;
+  /** A null leaves a gap. */
+  values: TimeSeries;
+}
+
+export function LineMark({ frame, values, stroke }: SeriesMarkProps & { stroke: Stroke }) {
+  return (
+    <VictoryLine
+      {...SHARED_PROPS}
+      {...frame}
+      data={toData(values)}
+      dataComponent={<Curve pathComponent={MARK_PATH} />}
+      style={{
+        data: { fill: 'none', stroke: stroke.color, strokeWidth: stroke.width, strokeDasharray: stroke.dash },
+      }}
+    />
+  );
+}
+
+export function AreaMark({
+  frame,
+  values,
+  color,
+  opacity,
+}: SeriesMarkProps & { color: string; opacity: number }) {
+  return (
+    <VictoryArea
+      {...SHARED_PROPS}
+      {...frame}
+      data={toData(values).map((datum) => ({ ...datum, y0: frame.domain.y[0] }))}
+      dataComponent={<Area pathComponent={MARK_PATH} />}
+      style={{ data: { fill: color, fillOpacity: opacity, stroke: 'none' } }}
+    />
+  );
+}
+
+export interface Column {
+  /** In index units. */
+  x: number;
+  from: number;
+  to: number;
+}
+
+interface ColumnMarkProps {
+  frame: PlotFrame;
+  columns: readonly Column[];
+  columnWidth: number;
+  color: string;
+  /** Pale with a dashed outline, for partial periods. */
+  isOutlined?: boolean;
+  cornerRadius?: number;
+}
+
+export function ColumnMark({
+  frame,
+  columns,
+  columnWidth,
+  color,
+  isOutlined,
+  cornerRadius = 0,
+}: ColumnMarkProps) {
+  if (columns.length === 0) return null;
+  const outline = isOutlined
+    ? { fillOpacity: 0.25, strokeWidth: 1, strokeDasharray: '2 3' }
+    : { strokeWidth: 0 };
+  return (
+    <VictoryBar
+      {...SHARED_PROPS}
+      {...frame}
+      data={columns.map(({ x, from, to }) => ({ x, y0: from, y: to }))}
+      barWidth={columnWidth}
+      cornerRadius={cornerRadius}
+      dataComponent={<Bar pathComponent={MARK_PATH} />}
+      style={{ data: { fill: color, stroke: color, ...outline } }}
+    />
+  );
+}
+
+interface PointMarkProps {
+  x: number;
+  y: number;
+  size: number;
+  fill: string;
+  outline?: string;
+  symbol?: MarkSymbol;
+}
+
+export function PointMark({ fill, outline = 'none', symbol = 'circle', ...position }: PointMarkProps) {
+  return (
+    <Point
+      {...position}
+      symbol={symbol}
+      pathComponent={MARK_PATH}
+      style={{ fill, stroke: outline, strokeWidth: 1.5 }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { Fragment } from 'react';
+import { Line, Text } from 'react-native-svg';
+
+import { fontFamily } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+import { getY, type PlotLayout, TICK_LABEL_GAP } from './plot-layout';
+
+export function PlotAxes({ layout }: { layout: PlotLayout }) {
+  const { colors } = useTheme();
+  const { frame, fontSize, valueTicks, axisLabels } = layout;
+  const textProps = { fontSize, fontFamily: fontFamily.regular, fill: colors.mutedText };
+  return (
+    <>
+      {valueTicks.map(({ value, text }) => {
+        const y = getY(frame, value);
+        return (
+          <Fragment key={value}>
+            <Line
+              x1={frame.padding.left}
+              x2={frame.width}
+              y1={y}
+              y2={y}
+              stroke={value === 0 ? colors.chartMuted : colors.rule}
+            />
+            <Text
+              {...textProps}
+              x={frame.padding.left - TICK_LABEL_GAP}
+              y={y + fontSize / 3}
+              textAnchor="end"
+            >
+              {text}
+            </Text>
+          </Fragment>
+        );
+      })}
+      {axisLabels.map(({ text, x }) => (
+        <Text key={x} {...textProps} x={x} y={frame.height - fontSize / 2} textAnchor="middle">
+          {text}
+        </Text>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { pairs, range } from 'd3-array';
+
+import { estimateMaxTextWidth, estimateTextWidth } from './text-width';
+import { createValueAxis } from './value-axis';
+
+/** The props that place a Victory mark. Point `index` sits at x = `index`. */
+export interface PlotFrame {
+  width: number;
+  height: number;
+  padding: { top: number; right: number; bottom: number; left: number };
+  domain: { x: [number, number]; y: [number, number] };
+}
+
+interface AxisLabel {
+  text: string;
+  /** The label's centre. */
+  x: number;
+  width: number;
+}
+
+export interface PlotLayout {
+  frame: PlotFrame;
+  fontSize: number;
+  valueTicks: { value: number; text: string }[];
+  axisLabels: AxisLabel[];
+}
+
+export interface PlotContent {
+  /** One per point. */
+  labels: readonly string[];
+  /** `start` puts each label at its column's left edge, as bin boundaries need. */
+  labelAlignment: 'center' | 'start';
+  /** Every value that the plot must hold. */
+  values: readonly number[];
+  includesZero: boolean;
+  formatTicks: (values: number[]) => string[];
+}
+
+export const TICK_LABEL_GAP = 6;
+const MIN_LABEL_GAP = 14;
+const MAX_LABEL_LENGTH = 16;
+const MIN_TICK_SPACING_EM = 4;
+
+export function getStepWidth({ width, padding, domain }: PlotFrame): number {
+  return (width - padding.left - padding.right) / (domain.x[1] - domain.x[0]);
+}
+
+export function getX(frame: PlotFrame, index: number): number {
+  return frame.padding.left + (index - frame.domain.x[0]) * getStepWidth(frame);
+}
+
+export function getY({ height, padding, domain }: PlotFrame, value: number): number {
+  const fraction = (value - domain.y[0]) / (domain.y[1] - domain.y[0]);
+  return height - padding.bottom - fraction * (height - padding.top - padding.bottom);
+}
+
+export function findNearestIndex(frame: PlotFrame, x: number): number {
+  const index = Math.round(frame.domain.x[0] + (x - frame.padding.left) / getStepWidth(frame));
+  return Math.max(0, Math.min(index, Math.floor(frame.domain.x[1])));
+}
+
+function truncateLabel(label: string): string {
+  const characters = [...label];
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`
+    : label;
+}
+
+/** Every nth label, for the smallest n at which none touch. Labels at the edges shift inwards. */
+function placeAxisLabels(
+  frame: PlotFrame,
+  { labels, labelAlignment }: PlotContent,
+  fontSize: number,
+): AxisLabel[] {
+  const candidates = labels.map((label, index) => {
+    const text = truncateLabel(label);
+    const width = estimateTextWidth(text, fontSize);
+    const x = getX(frame, labelAlignment === 'start' ? index - 0.5 : index);
+    return { text, width, x: Math.min(Math.max(x, width / 2), frame.width - width / 2) };
+  });
+  const isApart = ([left, right]: [AxisLabel, AxisLabel]) =>
+    right.x - left.x >= (left.width + right.width) / 2 + MIN_LABEL_GAP;
+
+  for (const stride of range(1, labels.length + 1)) {
+    // Counted from the end, so that the latest period is always named.
+    const placed = candidates.filter((_label, index) => (labels.length - 1 - index) % stride === 0);
+    if (pairs(placed).every(isApart)) return placed;
+  }
+  return [];
+}
+
+export function createPlotLayout(
+  content: PlotContent,
+  { width, height, fontSize }: { width: number; height: number; fontSize: number },
+): PlotLayout {
+  const top = fontSize;
+  const bottom = fontSize * 2;
+  const intervalCount = Math.floor((height - top - bottom) / (fontSize * MIN_TICK_SPACING_EM));
+  const axis = createValueAxis(content.values, content.includesZero, Math.min(Math.max(intervalCount, 2), 6));
+  const tickTexts = content.formatTicks(axis.ticks);
+  const frame: PlotFrame = {
+    width,
+    height,
+    padding: { top, bottom, right: 4, left: estimateMaxTextWidth(tickTexts, fontSize) + TICK_LABEL_GAP },
+    domain: { x: [-0.5, content.labels.length - 0.5], y: axis.domain },
+  };
+  return {
+    frame,
+    fontSize,
+    valueTicks: axis.ticks.map((value, index) => ({ value, text: tickTexts[index] ?? '' })),
+    axisLabels: placeAxisLabels(frame, content, fontSize),
+  };
+}

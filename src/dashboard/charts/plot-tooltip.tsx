@@ -1,0 +1,103 @@
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Touchable } from '@/components/ui/touchable';
+import { iconSize, radius, spacing } from '@/theme/tokens';
+import { createThemedStyles, useTheme } from '@/theme/use-theme';
+
+import { DetailsSummary } from '../details/details-summary';
+import type { ValueDetails } from '../details/value-details';
+import { useChartFontScale } from '../hooks/use-font-scale';
+import { ChartText } from './chart-text';
+
+const TOOLTIP_WIDTH = 172;
+const CURSOR_GAP = 10;
+
+interface PlotTooltipProps {
+  details: ValueDetails;
+  cursorX: number;
+  plotWidth: number;
+  onClose: () => void;
+}
+
+/** A card beside the cursor with the first action. The other actions line up under the plot, clear of the data. */
+export function PlotTooltip({ details, cursorX, plotWidth, onClose }: PlotTooltipProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const width = Math.min(TOOLTIP_WIDTH * useChartFontScale(), plotWidth);
+  const preferredLeft = cursorX > plotWidth / 2 ? cursorX - CURSOR_GAP - width : cursorX + CURSOR_GAP;
+  const left = Math.min(Math.max(preferredLeft, -spacing.sm), plotWidth - width + spacing.sm);
+  const [mainAction, ...otherActions] = details.actions;
+
+  return (
+    <>
+      <View role="tooltip" style={[styles.tooltip, { left, width }]}>
+        <DetailsSummary details={details} isCompact />
+        {mainAction && (
+          <View style={styles.buttons}>
+            <Touchable
+              isDisabled={mainAction.isDisabled}
+              onPress={mainAction.onPress}
+              style={styles.mainAction}
+            >
+              <ChartText variant="caption" weight="semibold" tone="brand" style={styles.actionLabel}>
+                {mainAction.label}
+              </ChartText>
+              <IconChevronRight size={iconSize.badge} strokeWidth={3} color={colors.brandText} />
+            </Touchable>
+            <IconButton
+              icon={IconX}
+              label={t('close')}
+              size={iconSize.button}
+              color={colors.mutedText}
+              onPress={onClose}
+            />
+          </View>
+        )}
+      </View>
+      {otherActions.length > 0 && (
+        <View style={styles.actionBar}>
+          {otherActions.map(({ label, icon: ActionIcon, isDisabled, onPress }) => (
+            <Touchable key={label} isDisabled={isDisabled} onPress={onPress} style={styles.otherAction}>
+              <ActionIcon size={iconSize.button} color={colors.brandText} />
+              <ChartText variant="micro" weight="semibold" tone="brand" align="center" numberOfLines={2}>
+                {label}
+              </ChartText>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  tooltip: {
+    position: 'absolute',
+    top: 0,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+    boxShadow: shadows.raised,
+    // The points under the card stay reachable.
+    pointerEvents: 'box-none',
+  },
+  buttons: { flexDirection: 'row', marginTop: -spacing.xs, marginRight: -10, marginBottom: -spacing.md },
+  mainAction: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.xxs,
+  },
+  actionLabel: { flexShrink: 1 },
+  actionBar: { flex: 1, flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
+  otherAction: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+}));

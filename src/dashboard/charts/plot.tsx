@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens';
+
+import { useChartFontScale } from '../hooks/use-font-scale';
+import { useLayoutSize } from '../hooks/use-layout-size';
+import { PlotAxes } from './plot-axes';
+import { PlotCursor, type PlotInteraction } from './plot-cursor';
+import { createPlotLayout, type PlotContent, type PlotFrame } from './plot-layout';
+
+interface PlotProps {
+  content: PlotContent;
+  interaction: PlotInteraction;
+  /** The plot grows beyond this when its parent has room. */
+  minHeight: number;
+  renderMarks: (frame: PlotFrame) => ReactNode;
+  /** Drawn under the plot, where the selected point's actions cover it. */
+  legend: ReactNode;
+}
+
+/** Axes, marks and a cursor. The selection is the cursor's state, so scrubbing never redraws the marks. */
+export function Plot({ content, interaction, minHeight, renderMarks, legend }: PlotProps) {
+  const { width, height, onLayout } = useLayoutSize();
+  const fontScale = useChartFontScale();
+  const fontSize = typography.micro.fontSize * fontScale;
+  const layout = width > 0 ? createPlotLayout(content, { width, height, fontSize }) : null;
+
+  return (
+    <View style={styles.plot}>
+      <View testID="plot" onLayout={onLayout} style={[styles.grow, { minHeight: minHeight * fontScale }]}>
+        {layout && (
+          <View aria-hidden style={styles.drawing}>
+            <Svg width={width} height={height}>
+              <PlotAxes layout={layout} />
+              {renderMarks(layout.frame)}
+            </Svg>
+          </View>
+        )}
+      </View>
+      <View style={styles.legend}>{legend}</View>
+      {/* A selection outlives new values, but not new points. */}
+      {layout && <PlotCursor key={content.labels.join()} frame={layout.frame} {...interaction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { flexGrow: 1, marginTop: spacing.xs },
+  grow: { flexGrow: 1 },
+  drawing: { position: 'absolute', pointerEvents: 'none' },
+  legend: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -1,0 +1,155 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Touchable } from '@/components/ui/touchable';
+import { spacing, typography } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { ChangeIndicator } from '../details/change-indicator';
+import { useChartFontScale } from '../hooks/use-font-scale';
+import type { ChangeDescription } from '../widget-presenter';
+import { BarTrack } from './bar-track';
+import type { BarSegment } from './chart-series';
+import { ChartText } from './chart-text';
+import { estimateMaxTextWidth } from './text-width';
+
+export interface RankedBar {
+  key: string;
+  label: string;
+  /** A quiet line under the label. */
+  caption?: string;
+  valueText: string;
+  /** Quiet text after the value, such as a share. */
+  detailText?: string;
+  change?: ChangeDescription | null;
+  accessibilityLabel: string;
+  /** A plain bar has one segment, from zero to its value. */
+  segments: BarSegment[];
+  /** Drawn under a rule and left out of the scale, so that a large remainder cannot flatten the rest. */
+  isRemainder?: boolean;
+  /** Mutes the label, which sets the blanks apart from a value that reads the same. */
+  isBlank?: boolean;
+}
+
+interface RankedBarsProps<Bar extends RankedBar> {
+  bars: readonly Bar[];
+  /** Draws a bar's segments in lanes instead of end to end. */
+  isGrouped?: boolean;
+  onPress: (bar: Bar) => void;
+  onLongPress?: (bar: Bar) => void;
+  /** Content laid over a bar's row, such as its tooltip. */
+  renderOverlay?: (bar: Bar) => ReactNode;
+}
+
+/** When text would take more of the window's width than this, each bar moves under its text. */
+const MAX_TEXT_WIDTH_FRACTION = 0.48;
+const MAX_TEXT_WIDTH = 320;
+
+function getDomain(bars: readonly RankedBar[]): [number, number] {
+  const getEnds = (scaledBars: readonly RankedBar[]) =>
+    scaledBars.flatMap((bar) => bar.segments.map(({ to }) => to));
+  const namedEnds = getEnds(bars.filter((bar) => !bar.isRemainder));
+  // A remainder sets the scale only on a side of zero that no other bar uses.
+  const min = Math.min(0, ...namedEnds) || Math.min(0, ...getEnds(bars));
+  const max = Math.max(0, ...namedEnds) || Math.max(0, ...getEnds(bars));
+  return min === max ? [0, 1] : [min, max];
+}
+
+/** Horizontal bars from a common zero, one pressable row each. Rows have their own side padding. */
+export function RankedBars<Bar extends RankedBar>({
+  bars,
+  isGrouped = false,
+  onPress,
+  onLongPress,
+  renderOverlay,
+}: RankedBarsProps<Bar>) {
+  const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
+  const fontSize = typography.small.fontSize * useChartFontScale();
+  const labelWidth = estimateMaxTextWidth(
+    bars.flatMap((bar) => [bar.label, bar.caption ?? '']),
+    fontSize,
+  );
+  const valueWidth = estimateMaxTextWidth(
+    bars.map((bar) => bar.valueText),
+    fontSize,
+  );
+  const detailWidth = estimateMaxTextWidth(
+    bars.map((bar) => bar.detailText ?? ''),
+    fontSize,
+  );
+  const isInline =
+    !bars.some((bar) => bar.change) &&
+    labelWidth + valueWidth + detailWidth <= Math.min(windowWidth * MAX_TEXT_WIDTH_FRACTION, MAX_TEXT_WIDTH);
+  const domain = getDomain(bars);
+
+  return bars.map((bar) => {
+    const track = (
+      <BarTrack
+        segments={bar.segments}
+        domain={domain}
+        thickness={isInline ? 20 : 10}
+        isGrouped={isGrouped}
+      />
+    );
+    return (
+      <View key={bar.key} style={bar.isRemainder && styles.remainder}>
+        <Touchable
+          aria-label={bar.accessibilityLabel}
+          feedback="highlight"
+          onPress={() => onPress(bar)}
+          onLongPress={onLongPress && (() => onLongPress(bar))}
+          style={styles.row}
+        >
+          <View style={styles.line}>
+            <View style={isInline ? { width: labelWidth } : styles.fill}>
+              <ChartText
+                variant="small"
+                tone={bar.isRemainder || bar.isBlank ? 'muted' : 'default'}
+                numberOfLines={2}
+              >
+                {bar.label}
+              </ChartText>
+              {bar.caption ? (
+                <ChartText variant="caption" tone="muted">
+                  {bar.caption}
+                </ChartText>
+              ) : null}
+            </View>
+            {bar.change && <ChangeIndicator change={bar.change} />}
+            {isInline && <View style={styles.fill}>{track}</View>}
+            <ChartText
+              variant="small"
+              weight="semibold"
+              align="right"
+              isTabular
+              style={{ minWidth: valueWidth }}
+            >
+              {bar.valueText}
+            </ChartText>
+            {detailWidth > 0 && (
+              <ChartText
+                variant="caption"
+                tone="muted"
+                align="right"
+                isTabular
+                style={{ minWidth: detailWidth }}
+              >
+                {bar.detailText}
+              </ChartText>
+            )}
+          </View>
+          {!isInline && track}
+        </Touchable>
+        {renderOverlay?.(bar)}
+      </View>
+    );
+  });
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 6, userSelect: 'none' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  remainder: { marginTop: spacing.xs, paddingTop: spacing.xxs, borderTopWidth: 1, borderColor: colors.rule },
+}));

@@ -1,0 +1,62 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { Group } from '@core/results';
+
+import { applyOpacity } from '@/theme/themes';
+
+import { useLayoutSize } from '../hooks/use-layout-size';
+import { ColumnMark } from './marks';
+import { getStepWidth, type PlotFrame } from './plot-layout';
+
+const RANKED_COLUMN_COUNT = 6;
+
+interface SparkColumnsProps {
+  groups: readonly Group[];
+  /** Shows only the leading groups. */
+  isRanking: boolean;
+  color: string;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Columns without axes. Of a ranking, the first one stands out. */
+export function SparkColumns({ groups, isRanking, color, style }: SparkColumnsProps) {
+  const { width, height, onLayout } = useLayoutSize();
+  const columns = (isRanking ? groups.slice(0, RANKED_COLUMN_COUNT) : groups).map((group, index) => ({
+    x: index,
+    from: 0,
+    to: group.value ?? 0,
+    isPale: isRanking ? index > 0 : group.partial === true,
+  }));
+  const values = [0, ...columns.map((column) => column.to)];
+  const frame: PlotFrame = {
+    width,
+    height,
+    padding: { top: 0, right: 0, bottom: 0, left: 0 },
+    // Few columns keep their width and stay at the right edge.
+    domain: {
+      x: [Math.min(0, columns.length - RANKED_COLUMN_COUNT) - 0.5, columns.length - 0.5],
+      y: [Math.min(...values), Math.max(...values)],
+    },
+  };
+  const columnWidth = getStepWidth(frame) * 0.7;
+
+  return (
+    <View aria-hidden onLayout={onLayout} style={style}>
+      {width > 0 && (
+        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+          {[false, true].map((isPale) => (
+            <ColumnMark
+              key={String(isPale)}
+              frame={frame}
+              columns={columns.filter((column) => column.isPale === isPale && column.to !== 0)}
+              columnWidth={columnWidth}
+              color={isPale ? applyOpacity(color, 0.5) : color}
+              cornerRadius={Math.min(2, columnWidth / 4)}
+            />
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import IconTable from '@tabler/icons-react-native/IconTable';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { Widget } from '@core/widgets';
+
+import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
+import { Card } from '@/components/ui/card';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import type { DashboardView } from '@/hooks/use-dashboard-view';
+import { spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { useWidgetControls } from '../hooks/use-widget-controls';
+import { useWidgetRead } from '../hooks/use-widget-read';
+import { WIDGET_CATALOG } from '../widget-catalog';
+import { WidgetBody } from './widget-body';
+import { WidgetMenu } from './widget-menu';
+
+interface FullScreenWidgetProps {
+  widget: Widget;
+  view: DashboardView;
+  mode: 'chart' | 'table';
+  onModeChange: (mode: 'chart' | 'table') => void;
+}
+
+export function FullScreenWidget({ widget, view, mode, onModeChange }: FullScreenWidgetProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('charts');
+  const viewRef = useRef<View>(null);
+  const read = useWidgetRead(widget, view.filters, view.grains[widget.key]);
+  const controls = useWidgetControls(view, widget.key);
+  const { snapshot } = read;
+  const display = widget.type === 'table' ? 'table' : mode;
+  const body = (
+    <View ref={viewRef} collapsable={false} style={styles.body}>
+      <WidgetBody read={read} display={display} controls={controls} viewRef={viewRef} />
+    </View>
+  );
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <View style={styles.toolbar}>
+        {widget.type !== 'table' && (
+          <SegmentedControl
+            size="compact"
+            label={t('fullScreen.mode')}
+            options={[
+              { value: 'chart', label: t('fullScreen.chart'), icon: WIDGET_CATALOG[widget.type].icon },
+              { value: 'table', label: t('types.table.name'), icon: IconTable },
+            ]}
+            value={mode}
+            onChange={onModeChange}
+          />
+        )}
+        {snapshot && (
+          <View style={styles.actions}>
+            <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
+            <WidgetMenu snapshot={snapshot} controls={controls} viewRef={viewRef} />
+          </View>
+        )}
+      </View>
+      {display === 'table' ? (
+        body
+      ) : (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+          {body}
+        </ScrollView>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flex: 1, marginHorizontal: spacing.sm, marginBottom: spacing.sm },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.surface,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  body: { flexGrow: 1, backgroundColor: colors.card },
+}));

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Widget } from '@core/widgets';
+
+import type { DashboardView } from '@/hooks/use-dashboard-view';
+
+import { useDelayedValue } from '../hooks/use-delayed-value';
+import { useWidgetControls } from '../hooks/use-widget-controls';
+import { useWidgetRead } from '../hooks/use-widget-read';
+import type { WidgetControls } from '../widget-actions';
+import { WIDGET_CATALOG } from '../widget-catalog';
+import { WidgetCard } from './widget-card';
+
+const TILE_HEADER_HEIGHT = 51;
+
+export function estimateTileHeight({ type }: Widget): number {
+  return TILE_HEADER_HEIGHT + WIDGET_CATALOG[type].typicalHeight;
+}
+
+interface StackedWidgetProps {
+  widget: Widget;
+  view: DashboardView;
+  /** How long drawing may lag behind the data. Zero while the tile is on screen. */
+  drawDelayMs: number;
+}
+
+/** Always queries at once, so that the whole dashboard is one call and is cached for offline use. */
+export function StackedWidget({ widget, view, drawDelayMs }: StackedWidgetProps) {
+  const navigation = useNavigation();
+  const read = useWidgetRead(widget, view.filters, view.grains[widget.key]);
+  const viewControls = useWidgetControls(view, widget.key);
+  const { dashboardId, key: widgetKey } = widget;
+  const controls = useMemo(
+    (): WidgetControls => ({
+      ...viewControls,
+      openFullScreen: (mode) => navigation.navigate('Widget', { dashboardId, widgetKey, mode }),
+    }),
+    [viewControls, navigation, dashboardId, widgetKey],
+  );
+  const card = useMemo(() => <WidgetCard read={read} controls={controls} />, [read, controls]);
+  const drawnCard = useDelayedValue(card, drawDelayMs);
+
+  return <View style={[styles.cell, !drawnCard && { height: estimateTileHeight(widget) }]}>{drawnCard}</View>;
+}
+
+const styles = StyleSheet.create({ cell: { flex: 1 } });

@@ -1,0 +1,72 @@
+import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { Grain } from '@core/calendar';
+import type { Timeline } from '@core/results';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import type { WidgetRead } from '../hooks/use-widget-read';
+
+interface TimeControlsProps {
+  read: WidgetRead;
+  timeline: Timeline;
+  onGrainChange: (grain: Grain) => void;
+}
+
+/** The grain switch, between the arrows that page through a long history. */
+export function TimeControls({ read, timeline, onGrainChange }: TimeControlsProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('charts');
+  const isOffline = useIsOffline();
+  const { pageIndex, setPageIndex, isStale } = read;
+  const hasPages = timeline.hasEarlierPage || pageIndex > 0;
+
+  return (
+    <View style={styles.controls}>
+      {hasPages && (
+        <IconButton
+          icon={IconChevronLeft}
+          label={t('time.earlier')}
+          isDisabled={!timeline.hasEarlierPage || isStale || isOffline}
+          onPress={() => setPageIndex(pageIndex + 1)}
+        />
+      )}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.grains}
+      >
+        <SegmentedControl
+          size="compact"
+          label={t('time.grain')}
+          options={timeline.grains.map((grain) => ({
+            value: grain,
+            label: t(`grain.${grain}`, { ns: 'common' }),
+          }))}
+          value={read.grain ?? timeline.grain}
+          onChange={onGrainChange}
+        />
+      </ScrollView>
+      {hasPages && (
+        <IconButton
+          icon={IconChevronRight}
+          label={t('time.later')}
+          isDisabled={pageIndex === 0}
+          onPress={() => setPageIndex(pageIndex - 1)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  controls: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.rule },
+  grains: { flexGrow: 1, justifyContent: 'center' },
+}));

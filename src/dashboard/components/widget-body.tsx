@@ -1,0 +1,90 @@
+import type { RefObject } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '@/components/ui/error-state';
+import { Spinner } from '@/components/ui/spinner';
+
+import type { WidgetRead } from '../hooks/use-widget-read';
+import type { WidgetControls, WidgetSnapshot } from '../widget-actions';
+import { WIDGET_CATALOG } from '../widget-catalog';
+import { ChartView, type WidgetDisplay } from '../widgets/chart-view';
+import { TableView } from '../widgets/table-view';
+import { TimeControls } from './time-controls';
+import { MissingResult, NoRows, NoValues, RefreshFailure } from './widget-states';
+
+interface WidgetBodyProps {
+  read: WidgetRead;
+  display: WidgetDisplay;
+  controls: WidgetControls | undefined;
+  /** The view that Share captures. */
+  viewRef: RefObject<View | null>;
+}
+
+function ResultView({
+  read,
+  snapshot,
+  display,
+  controls,
+  viewRef,
+}: WidgetBodyProps & { snapshot: WidgetSnapshot }) {
+  const { table, rowCount, total, groups } = snapshot.result;
+  if (rowCount === 0) return <NoRows snapshot={snapshot} onClearFilters={controls?.clearFilters} />;
+  if (table) {
+    const openFullScreen = controls?.openFullScreen;
+    const onOpen = openFullScreen && (() => openFullScreen('table'));
+    return (
+      <TableView
+        read={read}
+        page={table}
+        rowCount={rowCount}
+        isFullScreen={display !== 'tile'}
+        onOpen={onOpen}
+      />
+    );
+  }
+  const isAllBlank = total === null && groups.every((group) => group.value === null || group.rowCount === 0);
+  if (isAllBlank) return <NoValues snapshot={snapshot} />;
+  return <ChartView snapshot={snapshot} display={display} controls={controls} viewRef={viewRef} />;
+}
+
+/** A widget's result, or the state that stands in for it. */
+export function WidgetBody(props: WidgetBodyProps) {
+  const { read, controls } = props;
+  const { snapshot, isStale } = read;
+  if (!snapshot) {
+    return (
+      <View
+        style={[
+          styles.grow,
+          read.status === 'loading' && { minHeight: WIDGET_CATALOG[read.widget.type].typicalHeight },
+        ]}
+      >
+        <MissingResult read={read} />
+      </View>
+    );
+  }
+
+  const { timeline, rowCount } = snapshot.result;
+  return (
+    <>
+      <View aria-busy={isStale} style={styles.grow}>
+        <View style={[styles.grow, isStale && styles.stale]}>
+          <ErrorBoundary fallback={<ErrorState isCompact />} resetKeys={[snapshot]}>
+            <ResultView {...props} snapshot={snapshot} />
+          </ErrorBoundary>
+        </View>
+        {isStale && <Spinner style={StyleSheet.absoluteFill} />}
+      </View>
+      {read.error && <RefreshFailure read={read} />}
+      {timeline && rowCount > 0 && controls && (
+        <TimeControls read={read} timeline={timeline} onGrainChange={controls.setGrain} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  stale: { opacity: 0.35, pointerEvents: 'none' },
+});

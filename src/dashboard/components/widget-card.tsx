@@ -1,0 +1,71 @@
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
+import { TileFrame } from '@/components/ui/tile-frame';
+import { spacing } from '@/theme/tokens';
+
+import type { WidgetRead } from '../hooks/use-widget-read';
+import { useWidgetTitle } from '../hooks/use-widget-title';
+import type { WidgetControls } from '../widget-actions';
+import { WIDGET_CATALOG } from '../widget-catalog';
+import { ImageWidget } from '../widgets/image-widget';
+import { WidgetBody } from './widget-body';
+import { WidgetMenu } from './widget-menu';
+
+interface WidgetCardProps {
+  read: WidgetRead;
+  controls?: WidgetControls;
+  isInteractive?: boolean;
+  /** Replaces the menu. */
+  headerAction?: ReactNode;
+}
+
+/** A widget in the tile frame. */
+export function WidgetCard({ read, controls, isInteractive = true, headerAction }: WidgetCardProps) {
+  const { widget, snapshot } = read;
+  const { icon, accent } = WIDGET_CATALOG[widget.type];
+  const title = useWidgetTitle()(widget);
+  const viewRef = useRef<View>(null);
+
+  const badge = snapshot && snapshot.result.notApplied.length > 0 && (
+    <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
+  );
+  // Half a row leaves a KPI's header no room: its badge goes below, and its tooltip is its menu.
+  const isKpi = widget.type === 'kpi';
+  const defaultHeaderAction = snapshot && !isKpi && (
+    <>
+      {badge}
+      {isInteractive && <WidgetMenu snapshot={snapshot} controls={controls} viewRef={viewRef} />}
+    </>
+  );
+
+  return (
+    <TileFrame
+      ref={viewRef}
+      collapsable={false}
+      role="region"
+      aria-label={title}
+      accent={accent}
+      icon={icon}
+      title={title}
+      headerAction={headerAction ?? defaultHeaderAction}
+      style={styles.card}
+      bodyStyle={[styles.body, !isInteractive && !read.error && styles.inert]}
+    >
+      {widget.type === 'image' ? (
+        <ImageWidget definition={widget} isInteractive={isInteractive} />
+      ) : (
+        <WidgetBody read={read} display="tile" controls={controls} viewRef={viewRef} />
+      )}
+      {isKpi && badge && <View style={styles.badge}>{badge}</View>}
+    </TileFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  body: { paddingHorizontal: 0, paddingVertical: 0 },
+  inert: { pointerEvents: 'none' },
+  badge: { alignItems: 'flex-start', marginTop: -spacing.sm, paddingHorizontal: spacing.sm },
+});

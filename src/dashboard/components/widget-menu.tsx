@@ -1,0 +1,36 @@
+import IconDots from '@tabler/icons-react-native/IconDots';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '@/components/ui/action-sheet';
+import { IconButton } from '@/components/ui/icon-button';
+import { useFilterDescription } from '@/hooks/use-filter-description';
+
+import { type ActionTarget, useValueActions } from '../hooks/use-value-actions';
+import { useWidgetTitle } from '../hooks/use-widget-title';
+
+export function WidgetMenu(target: ActionTarget) {
+  const { widget } = target.snapshot;
+  const { t } = useTranslation('charts');
+  const [isOpen, setIsOpen] = useState(false);
+  const title = useWidgetTitle()(widget);
+  const describeFilter = useFilterDescription();
+  const actions = useValueActions(target)(null);
+  if (actions.length === 0) return null;
+
+  return (
+    <>
+      <IconButton icon={IconDots} label={t('actions.menu', { title })} onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        subtitle={widget.localFilters.map((filter) => describeFilter(filter)).join(' · ')}
+        actions={actions.map((action) => ({
+          ...action,
+          description: action.isDisabled ? t('states.offline') : undefined,
+        }))}
+      />
+    </>
+  );
+}

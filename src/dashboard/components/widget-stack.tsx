@@ -1,0 +1,88 @@
+import { bisectLeft, cumsum } from 'd3-array';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
+
+import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
+import type { Widget } from '@core/widgets';
+
+import type { DashboardView } from '@/hooks/use-dashboard-view';
+import { PullToRefresh } from '@/navigation/pull-to-refresh';
+import { spacing } from '@/theme/tokens';
+
+import { arrangeWidgetRows } from '../widget-rows';
+import { estimateTileHeight, StackedWidget } from './stacked-widget';
+
+/** Below this window width, divided by the text scale, a KPI needs the whole row. */
+const MIN_PAIRING_WIDTH = 280;
+/** Rows off screen are drawn one after another, once those on screen are done. */
+const DRAW_DELAYS_MS = { first: 250, perRow: 50 };
+const VIEWABILITY = { itemVisiblePercentThreshold: 0 };
+
+interface WidgetRowProps {
+  widgets: Widget[];
+  rowIndex: number;
+  view: DashboardView;
+  /** A store, so that scrolling renders only the rows that enter or leave the screen. */
+  visibleRows: StoreApi<{ first: number; last: number }>;
+}
+
+function WidgetRow({ widgets, rowIndex, view, visibleRows }: WidgetRowProps) {
+  const isVisible = useStore(visibleRows, ({ first, last }) => first <= rowIndex && rowIndex <= last);
+  const drawDelayMs = isVisible ? 0 : DRAW_DELAYS_MS.first + rowIndex * DRAW_DELAYS_MS.perRow;
+  return (
+    <View style={styles.row}>
+      {widgets.map((widget) => (
+        <StackedWidget key={widget.id + widget.key} widget={widget} view={view} drawDelayMs={drawDelayMs} />
+      ))}
+    </View>
+  );
+}
+
+interface WidgetStackProps {
+  widgets: Widget[];
+  view: DashboardView;
+  header: ReactElement;
+}
+
+export function WidgetStack({ widgets, view, header }: WidgetStackProps) {
+  const { width, height, fontScale } = useWindowDimensions();
+  const pairsKpis = width / fontScale >= MIN_PAIRING_WIDTH;
+  const rows = useMemo(() => arrangeWidgetRows(widgets, pairsKpis), [widgets, pairsKpis]);
+
+  // Until the list has measured its rows, their typical heights say which are on screen.
+  const [visibleRows] = useState(() => {
+    const rowEnds = cumsum(rows, (row) => Math.max(...row.map(estimateTileHeight)));
+    return createStore(() => ({ first: 0, last: bisectLeft(rowEnds, height / 2) }));
+  });
+  const updateVisibleRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+      const indexes = viewableItems.flatMap((token) => token.index ?? []);
+      if (indexes.length > 0)
+        visibleRows.setState({ first: Math.min(...indexes), last: Math.max(...indexes) });
+    },
+    [visibleRows],
+  );
+
+  return (
+    <FlatList
+      testID="widget-stack"
+      data={rows}
+      keyExtractor={(row) => row.map((widget) => widget.id).join()}
+      renderItem={({ item, index }) => (
+        <WidgetRow widgets={item} rowIndex={index} view={view} visibleRows={visibleRows} />
+      )}
+      initialNumToRender={MAX_WIDGETS_PER_DASHBOARD}
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={updateVisibleRows}
+      refreshControl={<PullToRefresh />}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
+});

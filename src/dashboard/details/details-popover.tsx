@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import { ListRow } from '@/components/ui/list-row';
+import { Popover } from '@/components/ui/popover';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { DetailsSummary } from './details-summary';
+import type { ValueDetails } from './value-details';
+
+interface DetailsPopoverProps {
+  details: ValueDetails;
+  onClose: () => void;
+}
+
+/** An open tooltip that points at the top of its parent view. Mount it only for the selected value. */
+export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.position}>
+      <Popover
+        isOpen
+        onClose={onClose}
+        align="center"
+        isPadded={false}
+        anchor={<View style={styles.anchor} />}
+      >
+        <View role="tooltip">
+          <View style={styles.summary}>
+            <DetailsSummary details={details} />
+          </View>
+          {details.actions.map(({ label, icon, isDisabled, onPress }) => (
+            <ListRow
+              key={label}
+              title={label}
+              icon={icon}
+              isDisabled={isDisabled}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+              style={styles.action}
+            />
+          ))}
+        </View>
+      </Popover>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  position: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
+  anchor: { height: MIN_TOUCH_SIZE },
+  summary: { padding: spacing.md },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+}));

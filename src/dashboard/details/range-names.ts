@@ -1,0 +1,43 @@
+import { type DateRange, getDateParts, getPeriodEnd, getPeriodStart, parseIsoDate } from '@core/calendar';
+
+import type { Formatters } from '@/i18n/use-formatters';
+
+const NAMED_GRAINS = ['month', 'quarter', 'year'] as const;
+const DAYS_PER_YEAR = 365;
+
+function formatRangeName(range: DateRange, hasYear: boolean, formatters: Formatters): string {
+  const from = parseIsoDate(range.from);
+  const to = parseIsoDate(range.to);
+  // The week start has no effect on these grains.
+  const wholeGrain = NAMED_GRAINS.find(
+    (grain) => getPeriodStart(from, grain, 'monday') === from && getPeriodEnd(from, grain, 'monday') === to,
+  );
+  if (wholeGrain) return formatters.formatPeriod(range.from, wholeGrain);
+
+  const lastDate = hasYear ? formatters.formatDate(range.to) : formatters.formatPeriod(range.to, 'day');
+  if (from === to) return lastDate;
+  // Hermes has no formatRange. In each of our languages, a date's first number is its day.
+  if (to <= getPeriodEnd(from, 'month', 'monday')) {
+    return lastDate.replace(
+      /\d+(\.?)/,
+      (lastDay, ordinalMark: string) => `${getDateParts(from).dayOfMonth}${ordinalMark}–${lastDay}`,
+    );
+  }
+  return hasYear
+    ? formatters.formatDateRange(range)
+    : `${formatters.formatPeriod(range.from, 'day')} – ${lastDate}`;
+}
+
+/** The shortest names that tell two compared ranges apart: "Jun 1–10" and "May 1–10". */
+export function getRangeNames(
+  { current, previous }: { current: DateRange; previous: DateRange },
+  today: string,
+  formatters: Formatters,
+): { current: string; previous: string } {
+  const hasYear =
+    current.to > today || parseIsoDate(today) - parseIsoDate(previous.from) >= DAYS_PER_YEAR - 1;
+  return {
+    current: formatRangeName(current, hasYear, formatters),
+    previous: formatRangeName(previous, hasYear, formatters),
+  };
+}

@@ -1,0 +1,144 @@
+import type { Icon } from '@tabler/icons-react-native';
+
+import type { Group } from '@core/results';
+
+import { type ChartSeries, getBarSegments, getSeriesLayout } from '../charts/chart-series';
+import type { SwatchStyle } from '../charts/swatch';
+import { getComparedValue } from '../groups';
+import { getMeasureLabel } from '../hooks/use-widget-title';
+import type { ChangeDescription, WidgetPresenter } from '../widget-presenter';
+import { getPeriodStep } from './period-step';
+import { getRangeNames } from './range-names';
+
+export interface ValueAction {
+  label: string;
+  icon: Icon;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export interface DetailRow {
+  label: string;
+  valueText?: string;
+  change?: ChangeDescription | null;
+  swatch?: SwatchStyle;
+}
+
+/** The content of a tooltip. */
+export interface ValueDetails {
+  title: string;
+  valueText: string;
+  /** A caution about the value: partial, or unusual. */
+  note?: string;
+  rows: DetailRow[];
+  actions: ValueAction[];
+}
+
+export function getPreviousLabel({ widget, t }: WidgetPresenter): string {
+  return t(widget.options.comparison === 'previous-year' ? 'legend.previousYear' : 'legend.previousPeriod');
+}
+
+function getRangeRows(
+  presenter: WidgetPresenter,
+  current: number | null,
+  previous: Group['previous'],
+): DetailRow[] {
+  const { result, formatters, t } = presenter;
+  if (!result.comparison || previous === undefined) return [];
+  const names = getRangeNames(result.comparison, result.today, formatters);
+  const change = presenter.describeChange(current, previous);
+  return [
+    { label: names.current, valueText: presenter.formatExact(current) },
+    { label: names.previous, valueText: presenter.formatExact(previous) },
+    ...(change ? [{ label: t('details.change'), change }] : []),
+  ];
+}
+
+function getPeriodRows(presenter: WidgetPresenter, group: Group): DetailRow[] {
+  const { widget, result, t } = presenter;
+  const rows: DetailRow[] = [];
+  const previousGroup = getPeriodStep(result, group)?.previousGroup;
+  const change = presenter.describeChange(group.value, previousGroup?.value);
+  if (previousGroup && change && widget.options.transform !== 'running-total') {
+    rows.push({
+      label: t('details.against', { period: presenter.formatGroupLabel(previousGroup, 'short') }),
+      change,
+    });
+  }
+  if (typeof group.previous === 'number' && !result.split) {
+    rows.push({ label: getPreviousLabel(presenter), valueText: presenter.formatShort(group.previous) });
+  }
+  return rows;
+}
+
+function getCategoryRows(presenter: WidgetPresenter, group: Group): DetailRow[] {
+  const { formatters, t } = presenter;
+  return [
+    ...getRangeRows(presenter, getComparedValue(group), group.previous),
+    ...(group.share === undefined
+      ? []
+      : [{ label: t('details.share'), valueText: formatters.formatPercent(group.share) }]),
+    ...(presenter.widget.measure === null
+      ? []
+      : [{ label: t('measures.rows'), valueText: formatters.formatCount(group.rowCount) }]),
+  ];
+}
+
+function getSeriesRows(
+  presenter: WidgetPresenter,
+  group: Group,
+  seriesList: readonly ChartSeries[],
+): DetailRow[] {
+  const { widget, result, formatters } = presenter;
+  if (!result.split) return [];
+  const index = result.groups.indexOf(group);
+  const shares =
+    widget.type === 'bar' && getSeriesLayout(widget) === 'percent'
+      ? getBarSegments(seriesList, index, 'percent')
+      : [];
+  return seriesList
+    .filter((series) => series.isVisible)
+    .map(({ key, label, color, symbol, values }) => {
+      const share = shares.find((segment) => segment.key === key);
+      return {
+        label: share ? `${formatters.formatPercent(share.to - share.from, 0)} ${label}` : label,
+        swatch: { color, symbol },
+        valueText: presenter.formatExact(values[index] ?? null),
+      };
+    });
+}
+
+export function describeGroup(
+  presenter: WidgetPresenter,
+  group: Group,
+  seriesList: readonly ChartSeries[],
+  actions: ValueAction[],
+): ValueDetails {
+  const { result, t } = presenter;
+  const isPeriod = getPeriodStep(result, group) !== null;
+  return {
+    title: presenter.formatGroupLabel(group),
+    valueText: presenter.formatExact(group.value),
+    note: group.partial && t('details.partial'),
+    rows: [
+      ...(isPeriod ? getPeriodRows(presenter, group) : getCategoryRows(presenter, group)),
+      ...getSeriesRows(presenter, group, seriesList),
+    ],
+    actions,
+  };
+}
+
+export function describeTotal(presenter: WidgetPresenter, actions: ValueAction[]): ValueDetails {
+  const { widget, result, formatters, t } = presenter;
+  const { comparison, total, rowCount } = result;
+  return {
+    title: getMeasureLabel(widget, t),
+    valueText: presenter.formatExact(total),
+    note: comparison?.partial ? t('kpi.partialNote') : undefined,
+    rows: [
+      ...getRangeRows(presenter, comparison?.current.value ?? null, comparison?.previous.value),
+      { label: t('measures.rows'), valueText: formatters.formatCount(rowCount) },
+    ],
+    actions,
+  };
+}

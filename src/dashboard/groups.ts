@@ -1,0 +1,21 @@
+import type { Group, WidgetResult } from '@core/results';
+
+/** Distinct for the remainder, the blanks and any text that reads like either. */
+export function getGroupKey({ label, other }: Pick<Group, 'label' | 'other'>): string {
+  return other ? 'other' : JSON.stringify(label);
+}
+
+/** The leading groups that have a position on an axis. Other has none, nor has a blank date or number. */
+export function getAxisGroups({ groups, dimension }: WidgetResult): Group[] {
+  return groups.filter((group) => !group.other && (group.label !== null || dimension?.type === 'text'));
+}
+
+/** Periods and bins have an order of their own; other groups are ranked. */
+export function isContinuous({ timeline, groups }: WidgetResult): boolean {
+  return timeline !== undefined || groups[0]?.bin !== undefined;
+}
+
+/** The value that `group.previous` stands against. */
+export function getComparedValue(group: Group): number | null {
+  return group.current === undefined ? group.value : group.current;
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { useTheme } from '@/theme/use-theme';
+
+import type { ChartSeries } from '../charts/chart-series';
+import type { MarkSymbol } from '../charts/marks';
+import { getGroupKey } from '../groups';
+import { WIDGET_CATALOG } from '../widget-catalog';
+import type { WidgetPresenter } from '../widget-presenter';
+import { getMeasureLabel } from './use-widget-title';
+
+const LINE_SYMBOLS: MarkSymbol[] = [
+  'circle',
+  'square',
+  'triangleUp',
+  'diamond',
+  'triangleDown',
+  'star',
+  'plus',
+];
+
+/** The series of a split with the legend's state, or else the widget's only series. */
+export function useChartSeries(presenter: WidgetPresenter): {
+  seriesList: ChartSeries[];
+  toggleSeries: (key: string) => void;
+} {
+  const { widget, result, t } = presenter;
+  const theme = useTheme();
+  const [hiddenKeys, setHiddenKeys] = useState<string[]>([]);
+  const { split } = result;
+  const keys = split?.series.map(getGroupKey) ?? [];
+  // Hiding the last visible series, by a tap or by a filter, brings all of them back.
+  const activeHiddenKeys = keys.every((key) => hiddenKeys.includes(key)) ? [] : hiddenKeys;
+
+  function toggleSeries(key: string) {
+    setHiddenKeys(
+      activeHiddenKeys.includes(key)
+        ? activeHiddenKeys.filter((other) => other !== key)
+        : [...activeHiddenKeys, key],
+    );
+  }
+
+  if (!split) {
+    const onlySeries: ChartSeries = {
+      key: 'value',
+      label: getMeasureLabel(widget, t),
+      color: theme.accents[WIDGET_CATALOG[widget.type].accent].base,
+      symbol: 'circle',
+      values: result.groups.map((group) => group.value),
+      isVisible: true,
+    };
+    return { seriesList: [onlySeries], toggleSeries };
+  }
+
+  const seriesList = split.series.map((series, index): ChartSeries => ({
+    key: getGroupKey(series),
+    label: presenter.formatCategory(series, split.field),
+    color: (series.other ? undefined : theme.series[index]) ?? theme.colors.chartMuted,
+    symbol: (widget.type === 'line' ? LINE_SYMBOLS[index] : undefined) ?? 'square',
+    values: series.values,
+    isVisible: !activeHiddenKeys.includes(getGroupKey(series)),
+  }));
+  return { seriesList, toggleSeries };
+}

@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+
+import { playHaptic } from '@/components/ui/haptics';
+import type { DashboardView } from '@/hooks/use-dashboard-view';
+
+import type { WidgetControls } from '../widget-actions';
+
+export function useWidgetControls(
+  { setGrain, drillDown, clearFilters }: DashboardView,
+  widgetKey: string,
+): WidgetControls {
+  return useMemo(
+    () => ({
+      setGrain: (grain) => setGrain(widgetKey, grain),
+      drillDown: (result, group) => {
+        playHaptic('medium');
+        drillDown(widgetKey, result, group);
+      },
+      clearFilters,
+    }),
+    [setGrain, drillDown, clearFilters, widgetKey],
+  );
+}

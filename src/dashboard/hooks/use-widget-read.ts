@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+
+import type { Grain } from '@core/calendar';
+import type { Filter } from '@core/filters';
+import type { WidgetResult } from '@core/results';
+import type { RowSort } from '@core/widgets';
+
+import { type DatasetQueryState, useDatasetQuery } from '@/hooks/use-dataset-query';
+
+import type { WidgetSnapshot } from '../widget-actions';
+import { getWidgetQuery, type QueryableWidget } from '../widget-query';
+
+export interface WidgetRead extends Pick<DatasetQueryState<WidgetResult>, 'status' | 'error' | 'isStale'> {
+  widget: QueryableWidget;
+  /** The grain that the viewer chose, which a stale result does not have yet. */
+  grain: Grain | undefined;
+  /** The result to draw. While it is stale, its filters are the earlier ones that it answers. */
+  snapshot: WidgetSnapshot | undefined;
+  /** Present after a failure. */
+  retry: (() => void) | undefined;
+  pageIndex: number;
+  setPageIndex: (pageIndex: number) => void;
+  rowSort: RowSort | undefined;
+  setRowSort: (rowSort: RowSort) => void;
+}
+
+/** Queries a widget and holds its page and sort. The returned object changes only when its content does. */
+export function useWidgetRead(widget: QueryableWidget, filters: Filter[], grain?: Grain): WidgetRead {
+  const [rowSort, setRowSort] = useState<RowSort>();
+  const viewKey = useMemo(() => JSON.stringify([filters, grain, rowSort]), [filters, grain, rowSort]);
+  const [page, setPage] = useState({ viewKey, index: 0 });
+  // Other filters, another grain or another order start again at the first page.
+  if (page.viewKey !== viewKey && page.index > 0) setPage({ viewKey, index: 0 });
+  const pageIndex = page.index;
+
+  const {
+    data: result,
+    status,
+    error,
+    isStale,
+    ...query
+  } = useDatasetQuery<'widget'>(
+    {
+      ...getWidgetQuery(widget, filters, grain),
+      ...(pageIndex > 0 && { pageIndex }),
+      ...(rowSort && { rowSort }),
+    },
+    {
+      datasetIds: widget.datasetId ? [widget.datasetId] : [],
+      definition: widget,
+      isEnabled: widget.type !== 'image',
+    },
+  );
+  const [settledFilters, setSettledFilters] = useState(filters);
+  if (!isStale && settledFilters !== filters) setSettledFilters(filters);
+  const snapshot = useMemo(
+    () => result && { widget, filters: settledFilters, result },
+    [widget, settledFilters, result],
+  );
+  const retry = error ? query.retry : undefined;
+
+  return useMemo(
+    () => ({
+      widget,
+      grain,
+      snapshot,
+      status,
+      error,
+      isStale,
+      retry,
+      pageIndex,
+      setPageIndex: (index) => setPage({ viewKey, index }),
+      rowSort: rowSort ?? widget.options.rowSort,
+      setRowSort,
+    }),
+    [widget, grain, snapshot, status, error, isStale, retry, pageIndex, viewKey, rowSort],
+  );
+}

@@ -1,0 +1,50 @@
+import { createContext, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { DateRange, Grain } from '@core/calendar';
+import type { Filter } from '@core/filters';
+import type { Group, WidgetResult } from '@core/results';
+
+import type { QueryableWidget } from './widget-query';
+
+/** A widget as the user sees it. */
+export interface WidgetSnapshot {
+  widget: QueryableWidget;
+  /** The filters of the request that gave `result`. */
+  filters: Filter[];
+  result: WidgetResult;
+}
+
+export interface GroupSelection extends WidgetSnapshot {
+  /** Null for the widget as a whole. */
+  group: Group | null;
+  /** Added to `filters`, these select exactly the rows behind the group's value. */
+  groupFilters: Filter[];
+}
+
+export interface ChangeSelection extends WidgetSnapshot {
+  dateField: string;
+  current: DateRange;
+  previous: DateRange;
+}
+
+/** The follow-up questions that a screen can answer. Tooltips and menus offer those that are provided. */
+export interface WidgetActions {
+  explainChange?: (selection: ChangeSelection) => void;
+  breakDown?: (selection: GroupSelection) => void;
+  showRows?: (selection: GroupSelection) => void;
+  /** `viewRef` is the drawn tile, for capturing as an image. */
+  share?: (snapshot: WidgetSnapshot, viewRef: RefObject<View | null>) => void;
+}
+
+/** Keep the value's identity stable: a new one redraws every chart. */
+export const WidgetActionsContext = createContext<WidgetActions>({});
+
+/** How a widget changes the dashboard view that it is part of. A preview has none. */
+export interface WidgetControls {
+  setGrain: (grain: Grain) => void;
+  drillDown: (result: WidgetResult, group: Group) => void;
+  clearFilters: () => void;
+  /** Absent on the full-screen view itself. */
+  openFullScreen?: (mode: 'chart' | 'table') => void;
+}

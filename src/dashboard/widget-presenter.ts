@@ -1,0 +1,121 @@
+import type { TFunction } from 'i18next';
+
+import type { Field } from '@core/fields';
+import type { Group, WidgetResult } from '@core/results';
+import { type Direction, getChange } from '@core/trend/change';
+import type { ValueFormat, WidgetDefinition } from '@core/widgets';
+
+import type { Formatters } from '@/i18n/use-formatters';
+
+export interface ChangeDescription {
+  direction: Direction;
+  tone: 'brand' | 'danger' | 'muted';
+  /** Without a sign where the arrow gives it: "14.1%", "2.3 points". */
+  text: string;
+  accessibilityLabel: string;
+}
+
+export const PERCENT_FORMAT: ValueFormat = { style: 'percent' };
+const NUMBER_FORMAT: ValueFormat = { style: 'number' };
+const MAX_EXACT_DECIMALS = 6;
+const MAX_SHORT_TEXT_LENGTH = 7;
+
+/** A sum, minimum or maximum is exact at its column's decimal places. */
+function getExactFormat(
+  format: ValueFormat,
+  { aggregation }: WidgetDefinition,
+  decimalPlaces: number,
+): ValueFormat {
+  const keepsDecimals =
+    ['sum', 'min', 'max'].includes(aggregation) &&
+    format.style !== 'percent' &&
+    decimalPlaces > 0 &&
+    decimalPlaces <= MAX_EXACT_DECIMALS;
+  const decimals = Math.max(decimalPlaces, format.style === 'currency' ? 2 : 0);
+  return keepsDecimals ? { ...format, decimals: format.decimals ?? decimals } : format;
+}
+
+/** Words and formats the labels, values and changes of one result, so that every view of it agrees. */
+export function createWidgetPresenter(
+  widget: WidgetDefinition,
+  result: WidgetResult,
+  t: TFunction<'charts'>,
+  formatters: Formatters,
+) {
+  const { transform, goodDirection = 'up' } = widget.options;
+  const isShare = transform === 'share-of-total' && widget.type !== 'kpi';
+  const format = isShare ? PERCENT_FORMAT : (widget.options.format ?? NUMBER_FORMAT);
+  const exactFormat = getExactFormat(format, widget, result.decimalPlaces);
+
+  function formatCategory({ label, other }: Pick<Group, 'label' | 'other'>, field: Field | null): string {
+    if (other) return t('other', { ns: 'common' });
+    if (label === null) return t('blank', { ns: 'common' });
+    if (field?.type === 'date') return formatters.formatDate(label);
+    // Whole numbers that label a group are mostly years and ids, which take no thousands separator.
+    if (field?.type === 'number' && !Number.isInteger(Number(label)))
+      return formatters.formatNumber(Number(label));
+    return label;
+  }
+
+  function formatGroupLabel(group: Group, length: 'short' | 'long' = 'long'): string {
+    if (group.bin) {
+      const from = formatters.formatNumber(group.bin.from);
+      return length === 'short' ? from : t('bin', { from, to: formatters.formatNumber(group.bin.to) });
+    }
+    if (result.dimension?.type === 'date' && group.label === null) return t('noDate');
+    if (result.timeline && group.label !== null && !group.other) {
+      return formatters.formatPeriod(group.label, result.timeline.grain, length);
+    }
+    return formatCategory(group, result.dimension);
+  }
+
+  function formatPoints(points: number): string {
+    const magnitude = Math.abs(points);
+    const count = Number(magnitude < 1 ? magnitude.toPrecision(2) : magnitude.toFixed(1));
+    return t('change.points', { count, points: formatters.formatNumber(count) });
+  }
+
+  function describeChange(current: Group['previous'], previous: Group['previous']): ChangeDescription | null {
+    const change = getChange(current, previous, { isRate: format.style === 'percent' });
+    if (!change) return null;
+    const { direction, difference, fraction, points } = change;
+    if (direction === 'flat') {
+      return { direction, tone: 'muted', text: t('change.flat'), accessibilityLabel: t('change.flat') };
+    }
+    let text = formatters.formatSignedCompact(difference, format);
+    if (points !== null) text = formatPoints(points);
+    if (fraction !== null)
+      text = formatters.formatPercent(Math.abs(fraction), Math.abs(fraction) >= 1 ? 0 : undefined);
+    return {
+      direction,
+      tone: direction === goodDirection ? 'brand' : 'danger',
+      text,
+      accessibilityLabel: t(`change.${direction}`, { amount: text }),
+    };
+  }
+
+  /** In full while `value` and all its `peers` are short, otherwise compact: "48,310", but "$4.01M". */
+  function formatShort(value: number | null, peers: readonly (number | null)[] = []): string {
+    const isShort = [...peers, value].every(
+      (peer) => formatters.formatValue(peer, format).length <= MAX_SHORT_TEXT_LENGTH,
+    );
+    return isShort ? formatters.formatValue(value, format) : formatters.formatCompact(value, format);
+  }
+
+  return {
+    widget,
+    result,
+    t,
+    formatters,
+    format,
+    exactFormat,
+    formatExact: (value: number | null) => formatters.formatValue(value, exactFormat),
+    formatShort,
+    formatPoints,
+    formatCategory,
+    formatGroupLabel,
+    describeChange,
+  };
+}
+
+export type WidgetPresenter = ReturnType<typeof createWidgetPresenter>;

@@ -1,0 +1,125 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getValues, toPoints } from '@core/trend/points';
+
+import { spacing } from '@/theme/tokens';
+
+import { ChartLegend } from '../charts/chart-legend';
+import { getBarSegments, getSeriesLayout } from '../charts/chart-series';
+import { ColumnSeries } from '../charts/column-series';
+import { DrillHint } from '../charts/drill-hint';
+import { LineSeries } from '../charts/line-series';
+import { LineMark } from '../charts/marks';
+import { OutlierMarks } from '../charts/outlier-marks';
+import { Plot } from '../charts/plot';
+import type { PlotInteraction } from '../charts/plot-cursor';
+import type { PlotContent, PlotFrame } from '../charts/plot-layout';
+import { TrendSentence } from '../charts/trend-sentence';
+import { summarizeTrend } from '../charts/trend-summary';
+import { formatTicks } from '../charts/value-axis';
+import { describeGroup } from '../details/value-details';
+import { getAxisGroups } from '../groups';
+import { useChartSeries } from '../hooks/use-chart-series';
+import { useGuideLines } from '../hooks/use-guide-lines';
+import { useWidgetTitle } from '../hooks/use-widget-title';
+import { PERCENT_FORMAT } from '../widget-presenter';
+import { OffAxisGroups } from './off-axis-groups';
+import type { WidgetViewProps } from './widget-view-props';
+
+const PLOT_HEIGHT = 176;
+/** The tooltip of a split has a line per series and must fit inside the plot. */
+const TOOLTIP_HEIGHTS = { base: 130, perSeries: 19 };
+
+/** Lines, or a bar widget's columns, over a horizontal axis. */
+export function AxisChart(props: WidgetViewProps) {
+  const { presenter, getActions, onDrill } = props;
+  const { widget, result, formatters, t } = presenter;
+  const title = useWidgetTitle()(widget);
+  const groups = getAxisGroups(result);
+  const summary = summarizeTrend(presenter);
+  const outlierIndexes = summary?.analysis?.outlierIndexes ?? [];
+  const { seriesList, toggleSeries } = useChartSeries(presenter);
+  const { guideLines, toggleGuideLine } = useGuideLines(presenter, summary?.analysis ?? null);
+
+  const hasColumns = widget.type === 'bar';
+  const seriesLayout = getSeriesLayout(widget);
+  const segments = hasColumns
+    ? groups.map((_group, index) => getBarSegments(seriesList, index, seriesLayout))
+    : [];
+  const lines = hasColumns ? [] : seriesList.filter((series) => series.isVisible);
+  const visibleGuideLines = guideLines.filter((line) => line.isVisible);
+
+  const content: PlotContent = {
+    labels: groups.map((group) => presenter.formatGroupLabel(group, 'short')),
+    labelAlignment: hasColumns && groups[0]?.bin ? 'start' : 'center',
+    values: [
+      ...segments.flat().map((segment) => segment.to),
+      ...[...lines, ...visibleGuideLines].flatMap(({ values }) =>
+        getValues(toPoints(values.slice(0, groups.length))),
+      ),
+    ],
+    includesZero: hasColumns,
+    formatTicks: (values) =>
+      formatTicks(
+        values,
+        hasColumns && seriesLayout === 'percent' ? PERCENT_FORMAT : presenter.format,
+        formatters,
+      ),
+  };
+
+  const interaction: PlotInteraction = {
+    groups,
+    summary: summary ? `${title}. ${summary.text}` : title,
+    getDetails: (group) => {
+      const details = describeGroup(presenter, group, seriesList, getActions(group));
+      return outlierIndexes.includes(groups.indexOf(group))
+        ? { ...details, note: t('details.unusual') }
+        : details;
+    },
+    lines,
+    onLongPress: hasColumns ? onDrill : undefined,
+  };
+
+  const outliers = toPoints(groups.map((group) => group.value)).filter(({ index }) =>
+    outlierIndexes.includes(index),
+  );
+  const renderMarks = (frame: PlotFrame) => (
+    <>
+      {hasColumns && <ColumnSeries frame={frame} groups={groups} segments={segments} layout={seriesLayout} />}
+      {visibleGuideLines.map((line) => (
+        <LineMark key={line.key} frame={frame} values={line.values} stroke={line} />
+      ))}
+      {lines.map((series) => (
+        <LineSeries key={series.key} frame={frame} groups={groups} series={series} />
+      ))}
+      <OutlierMarks frame={frame} points={outliers} />
+    </>
+  );
+
+  function renderLegend() {
+    if (result.split) return <ChartLegend items={seriesList} onToggle={toggleSeries} />;
+    if (guideLines.length > 0) return <ChartLegend items={guideLines} onToggle={toggleGuideLine} />;
+    return interaction.onLongPress && <DrillHint />;
+  }
+
+  return (
+    <View style={styles.chart}>
+      {summary && <TrendSentence summary={summary} />}
+      <Plot
+        content={content}
+        interaction={interaction}
+        minHeight={Math.max(
+          PLOT_HEIGHT,
+          TOOLTIP_HEIGHTS.base + seriesList.length * TOOLTIP_HEIGHTS.perSeries,
+        )}
+        renderMarks={renderMarks}
+        legend={renderLegend()}
+      />
+      <OffAxisGroups {...props} seriesList={seriesList} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1, paddingTop: 10, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,86 @@
+import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TablePage } from '@core/results';
+
+import { Button } from '@/components/ui/button';
+import { Pager } from '@/components/ui/pager';
+import { Text } from '@/components/ui/text';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import type { WidgetRead } from '../hooks/use-widget-read';
+import { DataTable } from '../table/data-table';
+
+const TILE_ROW_COUNT = 5;
+
+interface TableViewProps {
+  read: WidgetRead;
+  page: TablePage;
+  rowCount: number;
+  isFullScreen: boolean;
+  onOpen?: () => void;
+}
+
+export function TableView({ read, page, rowCount, isFullScreen, onOpen }: TableViewProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('charts');
+  const isOffline = useIsOffline();
+  const rows = useMemo(
+    () => (isFullScreen ? page.rows : page.rows.slice(0, TILE_ROW_COUNT)),
+    [page, isFullScreen],
+  );
+
+  return (
+    <>
+      <DataTable
+        columns={page.columns}
+        rows={rows}
+        isInline={!isFullScreen}
+        sort={read.rowSort}
+        onSortChange={isOffline ? undefined : read.setRowSort}
+      />
+      {isFullScreen ? (
+        <View style={styles.rule}>
+          <Pager
+            pageIndex={page.pageIndex}
+            rowCount={rowCount}
+            isDisabled={isOffline}
+            onPageChange={read.setPageIndex}
+          />
+        </View>
+      ) : (
+        <View style={[styles.rule, styles.tileFooter]}>
+          <Text variant="caption" tone="muted">
+            {t('rowCount', { ns: 'common', count: rowCount })}
+          </Text>
+          {onOpen && (
+            <Button
+              variant="link"
+              size="small"
+              icon={IconArrowsMaximize}
+              label={t('table.open')}
+              onPress={onOpen}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  rule: { borderTopWidth: 1, borderColor: colors.rule },
+  tileFooter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 32,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+  },
+}));
