@@ -6,7 +6,7 @@ import { httpsCallableFromURL } from 'firebase/functions';
 import { useConnectionStore } from '@/stores/connection-store';
 
 import { toDomainError } from './errors';
-import { getFirebase, getFunctionUrl } from './firebase';
+import { getFirebase, getFunctionUrl, waitForIdToken } from './firebase';
 import { runWithTimeout } from './timeout';
 
 /** Calls a function of `core/api`. Rejects only with a `DomainError`, and never retries. */
@@ -15,15 +15,13 @@ export async function callServer<Name extends CallableName>(
   input: CallableInput<Name>,
   { timeoutMs = CALL_TIMEOUT_MS }: { timeoutMs?: number } = {},
 ): Promise<CallableOutput<Name>> {
-  const { auth, functions } = getFirebase();
+  const { functions } = getFirebase();
   const callable = httpsCallableFromURL<unknown, CallableOutput<Name>>(functions, getFunctionUrl(name), {
     timeout: timeoutMs,
   });
   try {
     const { data } = await runWithTimeout(async (signal) => {
-      // The client waits for the ID token outside its own timeout, and would send the call however late.
-      await auth.authStateReady();
-      await auth.currentUser?.getIdToken();
+      await waitForIdToken();
       if (signal.aborted) throw new DomainError('timeout');
       // JSON drops undefined properties, which the callable protocol would send as null.
       return callable(JSON.parse(JSON.stringify(input)));

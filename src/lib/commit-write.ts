@@ -3,7 +3,7 @@ import { runTransaction, type Transaction } from 'firebase/firestore';
 
 import { selectIsOffline, useConnectionStore } from '@/stores/connection-store';
 
-import { getFirebase } from './firebase';
+import { getFirebase, waitForIdToken } from './firebase';
 import { runWithTimeout } from './timeout';
 
 /** The second attempt lets `write` see a concurrent change and report it. */
@@ -21,6 +21,7 @@ export async function commitWrite<Result>(
   return runWithTimeout((signal) => {
     const writeUnlessTimedOut = async (transaction: Transaction) => {
       const result = await write(transaction);
+      await waitForIdToken();
       if (signal.aborted) throw new DomainError('timeout');
       return result;
     };

@@ -45,6 +45,13 @@ export function getFirebase(): FirebaseClients {
   return clients;
 }
 
+/** The clients wait for the token outside their own timeouts, and would then send a request however late. */
+export async function waitForIdToken(): Promise<void> {
+  const { auth } = getFirebase();
+  await auth.authStateReady();
+  await auth.currentUser?.getIdToken();
+}
+
 export function getFunctionUrl(functionName: string): string {
   return `${getFirebase().functionsUrl}/${functionName}`;
 }

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useSession } from '@/contexts/session-context';
 import { useLiveDocument } from '@/hooks/use-live-read';
+import { useMemberships } from '@/hooks/use-memberships';
 import { getAccountScope } from '@/lib/cache/scopes';
 import { selectWorkspace, useSessionStore } from '@/stores/session-store';
 
@@ -39,7 +40,9 @@ function UnavailableLink() {
 /** Selects the workspace of a linked dashboard, then draws the screen. */
 export function DashboardLink({ dashboardId, children }: PropsWithChildren<{ dashboardId: string }>) {
   const { t } = useTranslation('shell');
-  const scope = getAccountScope(useSession().userId);
+  const { userId } = useSession();
+  const scope = getAccountScope(userId);
+  const memberships = useMemberships(userId);
   const selectedId = useSessionStore((state) => state.selection?.workspaceId);
   const [isResolved, setIsResolved] = useState(false);
   const isValidId = idSchema.safeParse(dashboardId).success;
@@ -48,22 +51,25 @@ export function DashboardLink({ dashboardId, children }: PropsWithChildren<{ das
       ? { collection: 'dashboards', id: dashboardId, schema: dashboardLocationSchema, scope }
       : null,
   );
-  const linkedId = read.data?.workspaceId;
+  // The device's copy of the location may have outlived the membership.
+  const linkedId = memberships.data?.find(
+    (member) => member.workspaceId === read.data?.workspaceId,
+  )?.workspaceId;
+  const isLoading = read.status === 'loading' || memberships.status === 'loading';
 
   useEffect(() => {
     if (linkedId && linkedId !== selectedId) selectWorkspace(linkedId);
   }, [linkedId, selectedId]);
 
   // If the look-up finds nothing, the screen itself opens the device's copy or says what is wrong.
-  const canOpen =
-    read.status !== 'loading' && selectedId !== undefined && (linkedId ?? selectedId) === selectedId;
+  const canOpen = !isLoading && selectedId !== undefined && (linkedId ?? selectedId) === selectedId;
   if (canOpen && !isResolved) setIsResolved(true);
 
   if (isResolved) return children;
   return (
     <Screen title={t('appName')}>
       {isValidId ? (
-        <ReadBoundary read={read}>{(location) => location === null && <UnavailableLink />}</ReadBoundary>
+        <ReadBoundary read={read}>{() => !isLoading && !linkedId && <UnavailableLink />}</ReadBoundary>
       ) : (
         <UnavailableLink />
       )}
