@@ -26,19 +26,13 @@ export function getDefaultAggregation(measure: FieldProfile | undefined): Widget
 
 /** The options that keep a chart over `dimension` readable. */
 export function getDimensionOptions(type: WidgetType, dimension: FieldProfile): WidgetOptions {
-  switch (dimension.type) {
-    case 'date':
-      return {};
-    case 'number': {
-      const maxValueCount = getFieldRole(dimension) === 'calendarPart' ? MAX_GROUPS : MAX_DEFAULT_BAR_COUNT;
-      return dimension.distinctCount > maxValueCount ? { isBinned: true } : { sort: 'label' };
-    }
-    case 'text':
-      if (type === 'line') return { sort: 'label' };
-      return dimension.distinctCount > MAX_DEFAULT_BAR_COUNT ? { topCount: DEFAULT_TOP_COUNT } : {};
-    default:
-      return assertNever(dimension.type);
-  }
+  if (dimension.type === 'date') return {};
+  const maxGroupCount = getFieldRole(dimension) === 'calendarPart' ? MAX_GROUPS : MAX_DEFAULT_BAR_COUNT;
+  const hasManyGroups = dimension.distinctCount > maxGroupCount;
+  if (dimension.type === 'number' && hasManyGroups) return { isBinned: true };
+  if (type !== 'bar') return {};
+  if (dimension.type === 'number') return { sort: 'label' };
+  return hasManyGroups ? { topCount: DEFAULT_TOP_COUNT } : {};
 }
 
 /** Counts rows when `measure` is undefined. The title is left empty, so the app generates one. */

@@ -13,6 +13,12 @@ export const DASHBOARD_ERRORS = {
     de: 'Jemand anderes hat dieses Dashboard gespeichert, während Sie es bearbeitet haben',
     es: 'Otra persona guardó este panel mientras lo editabas',
   },
+  dashboardStateChanged: {
+    code: 'aborted',
+    en: 'The status of this dashboard has changed. Check it, then save again.',
+    de: 'Der Status dieses Dashboards hat sich geändert. Prüfen Sie ihn und speichern Sie erneut.',
+    es: 'El estado de este panel ha cambiado. Revísalo y vuelve a guardar.',
+  },
   tooManyWidgets: {
     code: 'invalid-argument',
     en: 'A dashboard holds at most {{limit}} widgets',

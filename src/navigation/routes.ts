@@ -14,7 +14,7 @@ export type RouteParams = {
   Widget: { dashboardId: string; widgetKey: string; mode?: 'chart' | 'table' };
   ImageViewer: { imageUrl: string; title: string; caption?: string };
   Dashboards: undefined;
-  Editor: { dashboardId?: string; datasetId?: string } | undefined;
+  Editor: { dashboardId?: string; datasetId?: string; action?: 'publish' } | undefined;
   Datasets: undefined;
   Dataset: { datasetId: string };
   DatasetCreate: undefined;

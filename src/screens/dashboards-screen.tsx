@@ -1,1 +1,80 @@
-export const DashboardsScreen = () => null;
+import type { Dashboard } from '@core/dashboards';
+import { ARCHIVE_RETENTION_DAYS } from '@core/limits';
+import { foldSearchText } from '@core/search-text';
+import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
+import IconSearchOff from '@tabler/icons-react-native/IconSearchOff';
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { DashboardList } from '@/components/dashboards/dashboard-list';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FloatingAddButton } from '@/components/ui/floating-add-button';
+import { SearchField } from '@/components/ui/search-field';
+import { useDashboardList } from '@/hooks/use-dashboard-list';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { ReadBoundary } from '@/navigation/read-boundary';
+import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/navigation/screen';
+import { spacing } from '@/theme/tokens';
+
+const TABS = ['all', 'draft', 'published', 'archived'] as const;
+type Tab = (typeof TABS)[number];
+
+function filterDashboards(dashboards: Dashboard[], tab: Tab, searchText: string): Dashboard[] {
+  const query = foldSearchText(searchText.trim());
+  return dashboards
+    .filter(({ state }) => (tab === 'all' ? state !== 'archived' : state === tab))
+    .filter(({ title }) => foldSearchText(title).includes(query));
+}
+
+export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>) {
+  const { t } = useTranslation(['editor', 'common']);
+  const read = useDashboardList();
+  const isOffline = useIsOffline();
+  const [tab, setTab] = useState<Tab>('all');
+  const [searchText, setSearchText] = useState('');
+
+  const toolbar = (
+    <>
+      <SearchField placeholder={t('list.search')} value={searchText} onChangeText={setSearchText} style={styles.search} />
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('list.show')}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
+        {TABS.map((value) => (
+          <Chip key={value} role="radio" label={t(`list.tabs.${value}`)} isSelected={value === tab} onPress={() => setTab(value)} />
+        ))}
+      </ScrollView>
+    </>
+  );
+  const emptyState = searchText.trim() ? (
+    <EmptyState icon={IconSearchOff} tone="neutral" title={t('common:noMatches')} message={t('list.noMatchesHint')} />
+  ) : (
+    <EmptyState
+      icon={tab === 'archived' ? IconTrash : IconLayoutDashboard}
+      title={t(`list.empty.${tab}`)}
+      message={t(`list.emptyHint.${tab}`, { days: ARCHIVE_RETENTION_DAYS })}
+    />
+  );
+
+  return (
+    <Screen title={t('list.title')} width="form" isScrollable={false} toolbar={toolbar}>
+      <ReadBoundary read={read}>
+        {(dashboards) => <DashboardList dashboards={filterDashboards(dashboards, tab, searchText)} emptyState={emptyState} />}
+      </ReadBoundary>
+      <FloatingAddButton label={t('list.create')} isDisabled={isOffline} onPress={() => navigation.navigate('Editor')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  tabs: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { showToast } from '@/components/ui/toast';
+import { useWrite } from '@/hooks/use-write';
+import { fetchStoredDashboard } from '@/services/dashboards';
+
+import { useDashboardCopier } from './use-dashboard-copier';
+import type { DraftState } from './use-dashboard-draft';
+import type { ConflictReason } from './use-draft-save';
+
+interface ConflictDialogProps {
+  reason: ConflictReason;
+  draft: DraftState;
+  onCopied: (dashboardId: string) => void;
+  onClose: () => void;
+}
+
+/** Offers no way to overwrite the newer save: its author would lose their work without being told. */
+export function ConflictDialog({ reason, draft, onCopied, onClose }: ConflictDialogProps) {
+  const { t } = useTranslation(['editor', 'common']);
+  const copy = useWrite(useDashboardCopier(), {
+    onSuccess: ({ dashboard }) => {
+      showToast(t('toasts.copied', { title: dashboard.title }));
+      onClose();
+      onCopied(dashboard.id);
+    },
+  });
+  const reload = useWrite(() => fetchStoredDashboard(draft.dashboardId), {
+    onSuccess: (latest) => {
+      draft.resetDraft(latest);
+      onClose();
+    },
+  });
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title={t(`${reason}.title`)}
+      message={t(`${reason}.message`)}
+      confirmLabel={t('saveCopy')}
+      cancelLabel={t('common:discardChanges.keepEditing')}
+      isBusy={copy.isPending}
+      isConfirmDisabled={reload.isPending}
+      onConfirm={() => draft.validateDraft(copy.mutate)}
+      onCancel={onClose}
+    >
+      {reason === 'dashboardConflict' && (
+        <Button
+          label={t('dashboardConflict.reload')}
+          variant="dangerOutline"
+          isBusy={reload.isPending}
+          isDisabled={copy.isPending}
+          onPress={reload.mutate}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,131 @@
+import type { DraftWidget, StoredDashboard } from '@core/dashboard-writes';
+import { MAX_TITLE_LENGTH } from '@core/limits';
+import type { WidgetDefinition } from '@core/widgets';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { FormTextField } from '@/components/ui/text-field';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { createDocumentId } from '@/lib/firebase';
+import { Screen } from '@/navigation/screen';
+import { spacing } from '@/theme/tokens';
+
+import { upsertWidget } from './draft';
+import { EditorFooter } from './editor-footer';
+import { EditorToolbar } from './editor-toolbar';
+import { SortableWidgets } from './sortable-widgets';
+import { StartOptions } from './start-options';
+import { useDashboardDraft } from './use-dashboard-draft';
+import { WidgetSheet } from './widget-form/widget-sheet';
+import { WidgetMenu } from './widget-menu';
+
+/** An added tile grows in steps as it is measured and loaded. The list scrolls along for this long. */
+const FOLLOW_DURATION_MS = 1_500;
+
+interface DashboardEditorProps {
+  /** Null for a new dashboard. */
+  stored: StoredDashboard | null;
+  /** A new dashboard starts from the proposal for this dataset. */
+  datasetId?: string;
+  isPublishRequested?: boolean;
+}
+
+interface WidgetSheetState {
+  isOpen: boolean;
+  openCount: number;
+  widget: DraftWidget | null;
+}
+
+export function DashboardEditor({ stored, datasetId, isPublishRequested = false }: DashboardEditorProps) {
+  const { t } = useTranslation('editor');
+  const navigation = useNavigation();
+  const draft = useDashboardDraft(stored);
+  const { widgets, setWidgets } = draft;
+  const { discardDialog, releaseGuard } = useDiscardGuard(draft.hasChanges);
+  const [proposalDatasetId, setProposalDatasetId] = useState(datasetId ?? null);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [menuWidget, setMenuWidget] = useState<DraftWidget | null>(null);
+  const [sheet, setSheet] = useState<WidgetSheetState>({ isOpen: false, openCount: 0, widget: null });
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const followUntilMsRef = useRef(0);
+
+  const openSheet = useCallback((widget: DraftWidget | null) => {
+    setSheet(({ openCount }) => ({ isOpen: true, openCount: openCount + 1, widget }));
+  }, []);
+  const closeSheet = () => setSheet({ ...sheet, isOpen: false });
+
+  function submitWidget(definition: WidgetDefinition) {
+    if (!sheet.widget) followUntilMsRef.current = Date.now() + FOLLOW_DURATION_MS;
+    setWidgets(upsertWidget(widgets, { ...definition, key: sheet.widget?.key ?? createDocumentId() }));
+    closeSheet();
+  }
+
+  function openDashboard(dashboardId: string) {
+    releaseGuard();
+    navigation.dispatch(StackActions.popTo('Dashboard', { dashboardId }));
+  }
+
+  return (
+    <Screen
+      title={t(stored ? 'editDashboard' : 'newDashboard')}
+      width="form"
+      isScrollable={false}
+      toolbar={
+        <EditorToolbar
+          widgetCount={widgets.length}
+          isCollapsed={isCollapsed}
+          onAddWidget={() => openSheet(null)}
+          onCollapsedChange={setIsCollapsed}
+        />
+      }
+      footer={<EditorFooter draft={draft} isPublishRequested={isPublishRequested} onFinish={openDashboard} />}
+    >
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onContentSizeChange={() => {
+          if (Date.now() < followUntilMsRef.current) scrollRef.current?.scrollToEnd();
+        }}
+      >
+        <FormTextField
+          control={draft.titleControl}
+          name="title"
+          label={t('dashboardTitle')}
+          placeholder={t('dashboardTitlePlaceholder')}
+          invalidMessage={t('dashboardTitleRequired')}
+          maxLength={MAX_TITLE_LENGTH}
+          enterKeyHint="done"
+        />
+        {widgets.length === 0 ? (
+          <StartOptions draft={draft} datasetId={proposalDatasetId} onDatasetChange={setProposalDatasetId} />
+        ) : (
+          <SortableWidgets
+            widgets={widgets}
+            scrollRef={scrollRef}
+            isCollapsed={isCollapsed}
+            onReorder={setWidgets}
+            onEdit={openSheet}
+            onOpenMenu={setMenuWidget}
+          />
+        )}
+      </Animated.ScrollView>
+      <WidgetMenu selectedWidget={menuWidget} draft={draft} onEdit={openSheet} onClose={() => setMenuWidget(null)} />
+      <WidgetSheet
+        key={sheet.openCount}
+        isOpen={sheet.isOpen}
+        dashboardId={draft.dashboardId}
+        widget={sheet.widget}
+        usedDatasetId={widgets.flatMap((widget) => widget.datasetId ?? []).at(-1)}
+        onSubmit={submitWidget}
+        onClose={closeSheet}
+      />
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg } });

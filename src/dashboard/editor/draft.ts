@@ -1,0 +1,42 @@
+import { type DashboardDraft, type DraftWidget, draftWidgetSchema, type StoredDashboard } from '@core/dashboard-writes';
+import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
+import { getDefinitionHash } from '@core/widgets';
+import { isEqual } from 'ohash';
+
+export type DraftContent = Omit<DashboardDraft, 'title'>;
+
+export function createDraft(stored: StoredDashboard | null): DashboardDraft {
+  return {
+    title: stored?.dashboard.title ?? '',
+    viewerFields: stored?.dashboard.viewerFields ?? {},
+    widgets: stored?.widgets.map((widget) => draftWidgetSchema.parse({ ...widget, key: widget.key || widget.id })) ?? [],
+  };
+}
+
+export function hasEqualContent(left: DraftContent, right: DraftContent): boolean {
+  const getSignature = ({ widgets, viewerFields }: DraftContent) => [
+    viewerFields,
+    widgets.map((widget) => [widget.key, getDefinitionHash(widget)]),
+  ];
+  return isEqual(getSignature(left), getSignature(right));
+}
+
+/** Returns `widgets` itself if the dashboard is full or already holds the widget. */
+export function insertWidget(widgets: DraftWidget[], widget: DraftWidget, index: number): DraftWidget[] {
+  if (widgets.length >= MAX_WIDGETS_PER_DASHBOARD || widgets.some(({ key }) => key === widget.key)) return widgets;
+  return [...widgets.slice(0, index), widget, ...widgets.slice(index)];
+}
+
+export function removeWidget(widgets: DraftWidget[], { key }: DraftWidget): DraftWidget[] {
+  return widgets.filter((widget) => widget.key !== key);
+}
+
+export function moveWidget(widgets: DraftWidget[], widget: DraftWidget, index: number): DraftWidget[] {
+  return insertWidget(removeWidget(widgets, widget), widget, index);
+}
+
+/** Replaces the widget that has the same key, or else appends `widget`. */
+export function upsertWidget(widgets: DraftWidget[], widget: DraftWidget): DraftWidget[] {
+  const index = widgets.findIndex(({ key }) => key === widget.key);
+  return moveWidget(widgets, widget, index < 0 ? widgets.length : index);
+}

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StateBadge } from '@/components/dashboards/state-badge';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { spacing } from '@/theme/tokens';
+
+import { ConflictDialog } from './conflict-dialog';
+import { PublishSheet } from './publish-sheet';
+import type { DraftState } from './use-dashboard-draft';
+import { useDraftSave } from './use-draft-save';
+
+function getStatusKey({ stored, isPublished, hasChanges }: DraftState, isOffline: boolean) {
+  if (isOffline) return 'offline';
+  if (isPublished) return 'updatesPortal';
+  if (hasChanges) return 'unsaved';
+  return stored ? 'saved' : 'private';
+}
+
+interface EditorFooterProps {
+  draft: DraftState;
+  /** Opens with the publish sheet. */
+  isPublishRequested: boolean;
+  /** Called when the work is stored and the author should see the dashboard. */
+  onFinish: (dashboardId: string) => void;
+}
+
+/** Save, Publish and Unpublish, with the sheet and the dialog that they lead to. */
+export function EditorFooter({ draft, isPublishRequested, onFinish }: EditorFooterProps) {
+  const { dashboardId, widgets, isPublished, hasChanges } = draft;
+  const { t } = useTranslation(['editor', 'common']);
+  const isOffline = useIsOffline();
+  const [isSheetOpen, setIsSheetOpen] = useState(isPublishRequested);
+  const { saveDraft, isSaving, isChangingState, conflictReason, dismissConflict } = useDraftSave(draft);
+  const isBlocked = isOffline || isSaving;
+
+  function finishEditing(finishedId: string) {
+    setIsSheetOpen(false);
+    onFinish(finishedId);
+  }
+
+  function handleSaved() {
+    showToast(t(isPublished ? 'toasts.portalUpdated' : 'toasts.draftSaved'));
+    if (isPublished) finishEditing(dashboardId);
+  }
+
+  function handlePublished() {
+    showToast(t('toasts.published'));
+    finishEditing(dashboardId);
+  }
+
+  const saveButton = (
+    <Button
+      label={t('common:save')}
+      variant={isPublished ? 'solid' : 'outline'}
+      isBusy={isSaving && !isChangingState}
+      isDisabled={isBlocked || !hasChanges}
+      onPress={() => saveDraft(undefined, handleSaved)}
+    />
+  );
+
+  return (
+    <>
+      <View style={styles.status}>
+        <StateBadge state={isPublished ? 'published' : 'draft'} />
+        <Text variant="small" tone="muted" style={styles.statusText}>
+          {t(`status.${getStatusKey(draft, isOffline)}`)}
+        </Text>
+        {isPublished && (
+          <Button label={t('viewerAccess')} variant="link" size="small" onPress={() => setIsSheetOpen(true)} style={styles.statusAction} />
+        )}
+      </View>
+      {isPublished ? (
+        <ButtonRow>
+          <Button
+            label={t('unpublish')}
+            variant="outline"
+            isBusy={isChangingState}
+            isDisabled={isBlocked}
+            onPress={() => saveDraft('draft', () => showToast(t('toasts.unpublished')))}
+          />
+          {saveButton}
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
+          {saveButton}
+          <Button
+            label={t('publish')}
+            isDisabled={isBlocked || widgets.length === 0}
+            onPress={() => draft.validateDraft(() => setIsSheetOpen(true))}
+          />
+        </ButtonRow>
+      )}
+      <PublishSheet
+        isOpen={isSheetOpen}
+        draft={draft}
+        isBusy={isSaving}
+        onPublish={() => saveDraft('published', handlePublished)}
+        onClose={() => setIsSheetOpen(false)}
+      />
+      {conflictReason && <ConflictDialog reason={conflictReason} draft={draft} onCopied={finishEditing} onClose={dismissConflict} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  statusText: { flex: 1 },
+  // The touch target extends into the footer's padding, so that the row stays one line high.
+  statusAction: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+});

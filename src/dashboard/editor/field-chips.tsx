@@ -1,0 +1,37 @@
+import type { Field } from '@core/fields';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { spacing } from '@/theme/tokens';
+import { FIELD_TYPE_ICONS } from 'FIELD_ICONS_MODULE';
+
+interface FieldChipsProps {
+  fields: readonly Field[];
+  selectedNames: string[];
+  /** A newly selected name comes last. */
+  onChange: (names: string[]) => void;
+}
+
+export function FieldChips({ fields, selectedNames, onChange }: FieldChipsProps) {
+  return (
+    <View style={styles.chips}>
+      {fields.map(({ name, type }) => {
+        const isSelected = selectedNames.includes(name);
+        const otherNames = selectedNames.filter((selectedName) => selectedName !== name);
+        return (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={name}
+            icon={isSelected ? IconCheck : FIELD_TYPE_ICONS[type]}
+            isSelected={isSelected}
+            onPress={() => onChange(isSelected ? otherNames : [...otherNames, name])}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

@@ -1,0 +1,63 @@
+import { type DashboardDraft, dashboardDraftSchema, type StoredDashboard } from '@core/dashboard-writes';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { createDocumentId } from '@/lib/firebase';
+import { releaseStagedImages } from '@/services/images';
+
+import { createDraft, hasEqualContent } from './draft';
+
+const titleResolver = zodResolver(dashboardDraftSchema.pick({ title: true }));
+
+/** The editor's working copy, and the stored revision on which it is based. `initial` is null for a new dashboard. */
+export function useDashboardDraft(initial: StoredDashboard | null) {
+  const [dashboardId] = useState(() => initial?.dashboard.id ?? createDocumentId());
+  const [stored, setStored] = useState(initial);
+  const savedDraft = useMemo(() => createDraft(stored), [stored]);
+  const [widgets, setWidgets] = useState(savedDraft.widgets);
+  const [viewerFields, setViewerFields] = useState(savedDraft.viewerFields);
+  const titleForm = useForm({ resolver: titleResolver, defaultValues: { title: savedDraft.title } });
+  const title = useWatch({ control: titleForm.control, name: 'title' });
+  const isContentSaved = useMemo(
+    () => hasEqualContent({ widgets, viewerFields }, savedDraft),
+    [widgets, viewerFields, savedDraft],
+  );
+
+  useEffect(() => () => releaseStagedImages(dashboardId), [dashboardId]);
+
+  /** Calls `onValid` with the draft, or else shows the title's error and focuses it. */
+  function validateDraft(onValid: (draft: DashboardDraft) => void) {
+    void titleForm.handleSubmit((values) => onValid({ ...values, widgets, viewerFields }))();
+  }
+
+  function resetDraft(latest: StoredDashboard) {
+    const draft = createDraft(latest);
+    setStored(latest);
+    setWidgets(draft.widgets);
+    setViewerFields(draft.viewerFields);
+    titleForm.reset({ title: draft.title });
+  }
+
+  function suggestTitle(suggestion: string) {
+    if (titleForm.getValues('title').trim() === '') titleForm.setValue('title', suggestion, { shouldValidate: true });
+  }
+
+  return {
+    dashboardId,
+    stored,
+    widgets,
+    viewerFields,
+    titleControl: titleForm.control,
+    isPublished: stored?.dashboard.state === 'published',
+    hasChanges: !isContentSaved || title.trim().normalize('NFC') !== savedDraft.title,
+    setStored,
+    setWidgets,
+    setViewerFields,
+    suggestTitle,
+    validateDraft,
+    resetDraft,
+  };
+}
+
+export type DraftState = ReturnType<typeof useDashboardDraft>;

@@ -1,0 +1,74 @@
+import { WIDGET_TYPES } from '@core/widgets';
+import IconDatabase from '@tabler/icons-react-native/IconDatabase';
+import { useTranslation } from 'react-i18next';
+
+import { LocalFilterField } from '@/components/filters/local-filter-field';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Select } from '@/components/ui/select';
+import { ReadBoundary } from '@/navigation/read-boundary';
+
+import { WIDGET_CATALOG } from '../../widget-catalog';
+import { useDatasetOptions } from '../use-dataset-options';
+import { ChartFields } from './chart-fields';
+import { FieldRow } from './field-row';
+import type { DefinitionControlsProps } from './field-select';
+import { MoreOptions } from './more-options';
+import { TitleField } from './title-field';
+import type { WidgetForm } from './use-widget-form';
+
+const DATA_WIDGET_TYPES = WIDGET_TYPES.filter((type) => type !== 'image');
+
+function DefinitionFields({ form, datasetId, ...props }: DefinitionControlsProps & { form: WidgetForm; datasetId: string }) {
+  const { definition, onChange } = props;
+  return (
+    <>
+      {WIDGET_CATALOG[definition.type].hasMeasure && <ChartFields {...props} />}
+      <LocalFilterField
+        datasetId={datasetId}
+        value={definition.localFilters}
+        onChange={(localFilters) => onChange({ ...definition, localFilters })}
+      />
+      <TitleField form={form} />
+      <MoreOptions {...props} control={form.control} hasInvalidTarget={form.hasInvalidTarget} />
+    </>
+  );
+}
+
+export function DataFields({ form, onOpenDatasets }: { form: WidgetForm; onOpenDatasets: () => void }) {
+  const { t } = useTranslation(['editor', 'charts']);
+  const datasetOptions = useDatasetOptions();
+  const { definition } = form;
+
+  if (datasetOptions?.length === 0) {
+    return (
+      <EmptyState icon={IconDatabase} title={t('noDatasets.title')} message={t('noDatasets.message')}>
+        <Button label={t('noDatasets.action')} onPress={onOpenDatasets} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <FieldRow>
+        <Select
+          label={t('form.type')}
+          options={DATA_WIDGET_TYPES.map((value) => ({
+            value,
+            label: t(`charts:types.${value}.name`),
+            icon: WIDGET_CATALOG[value].icon,
+          }))}
+          value={DATA_WIDGET_TYPES.find((type) => type === form.type)}
+          onChange={form.selectType}
+        />
+        <Select label={t('form.dataset')} options={datasetOptions ?? []} value={form.datasetId} onChange={form.selectDataset} />
+      </FieldRow>
+      <ReadBoundary read={form.profileRead} isCompact>
+        {({ datasetId, fields }) =>
+          definition && (
+            <DefinitionFields form={form} datasetId={datasetId} definition={definition} fields={fields} onChange={form.setDefinition} />
+          )
+        }
+      </ReadBoundary>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+const MIN_FIELD_WIDTH = 150;
+
+/** Places fields side by side where they fit, and stacks them on a narrow screen or with large text. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
+  return (
+    <View style={styles.row}>{Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import { type Field, findField } from '@core/fields';
+import type { FieldProfile } from '@core/viewer-fields';
+import type { WidgetDefinition } from '@core/widgets';
+
+import type { FormFieldProps } from '@/components/ui/form-field';
+import type { Option } from '@/components/ui/option-sheet';
+import { Select } from '@/components/ui/select';
+import { FIELD_TYPE_ICONS } from 'FIELD_ICONS_MODULE';
+
+/** The props of a group of controls that edit a definition. */
+export interface DefinitionControlsProps {
+  definition: WidgetDefinition;
+  fields: readonly FieldProfile[];
+  onChange: (definition: WidgetDefinition) => void;
+}
+
+interface FieldSelectProps extends FormFieldProps {
+  fields: readonly Field[];
+  value: string | null | undefined;
+  /** Adds a first option that stands for no field. */
+  noneLabel?: string;
+  /** Not called when the current value is chosen again. */
+  onChange: (name: string | null) => void;
+}
+
+export function FieldSelect({ fields, value, noneLabel, onChange, ...fieldProps }: FieldSelectProps) {
+  const options: Option<string | null>[] = [
+    ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
+    ...fields.map(({ name, type }) => ({ value: name, label: name, icon: FIELD_TYPE_ICONS[type] })),
+  ];
+  const selectedName = value ? findField(fields, value)?.name : null;
+  return (
+    <Select
+      {...fieldProps}
+      options={options}
+      value={selectedName}
+      onChange={(name) => {
+        if (name !== selectedName) onChange(name);
+      }}
+    />
+  );
+}

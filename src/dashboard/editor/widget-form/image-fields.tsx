@@ -1,0 +1,62 @@
+import { MAX_CAPTION_LENGTH } from '@core/limits';
+import IconPhoto from '@tabler/icons-react-native/IconPhoto';
+import IconPhotoPlus from '@tabler/icons-react-native/IconPhotoPlus';
+import IconSettings from '@tabler/icons-react-native/IconSettings';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { FormTextField } from '@/components/ui/text-field';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useWrite } from '@/hooks/use-write';
+import { stageImage } from '@/services/images';
+import { pickPhoto } from '@/services/photo-library';
+
+import { TitleField } from './title-field';
+import type { WidgetForm } from './use-widget-form';
+
+export function ImageFields({ form, dashboardId }: { form: WidgetForm; dashboardId: string }) {
+  const { t } = useTranslation('images');
+  const getErrorMessage = useErrorMessage();
+  const picker = useWrite(
+    async () => {
+      const result = await pickPhoto();
+      if (result.status === 'picked') form.setImageUrl(stageImage(dashboardId, result.base64));
+      return result.status;
+    },
+    { isErrorShownInline: true },
+  );
+  const buttonProps = { icon: IconPhotoPlus, isBusy: picker.isPending, onPress: picker.mutate };
+
+  return (
+    <>
+      {form.definition ? (
+        <Button {...buttonProps} label={t('replace')} variant="outline" />
+      ) : (
+        <View>
+          <EmptyState isCompact icon={IconPhoto} tone="neutral" title={t('emptyTitle')} message={t('privacy')}>
+            <Button {...buttonProps} label={t('choose')} />
+          </EmptyState>
+        </View>
+      )}
+      {picker.error && <Notice tone="danger" message={getErrorMessage(picker.error)} />}
+      {picker.data === 'denied' && (
+        <>
+          <Notice tone="warning" message={t('permissionDenied')} />
+          <Button label={t('openSettings')} icon={IconSettings} variant="outline" onPress={() => void Linking.openSettings()} />
+        </>
+      )}
+      <TitleField form={form} />
+      <FormTextField
+        control={form.control}
+        name="caption"
+        label={t('caption')}
+        hint={t('captionHint')}
+        maxLength={MAX_CAPTION_LENGTH}
+        multiline
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { MAX_TITLE_LENGTH } from '@core/limits';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/ui/text-field';
+
+import { useWidgetTitle } from '../../hooks/use-widget-title';
+import type { WidgetForm } from './use-widget-form';
+
+/** Left empty, the widget shows a generated title that follows its fields and the reader's language. */
+export function TitleField({ form: { control, definition } }: { form: WidgetForm }) {
+  const { t } = useTranslation('editor');
+  const getWidgetTitle = useWidgetTitle();
+  return (
+    <FormTextField
+      control={control}
+      name="title"
+      label={t('form.title')}
+      placeholder={definition ? getWidgetTitle({ ...definition, title: '' }) : undefined}
+      maxLength={MAX_TITLE_LENGTH}
+      enterKeyHint="done"
+    />
+  );
+}

@@ -1,0 +1,144 @@
+import { inferMeasureOptions } from '@core/field-roles';
+import { findField } from '@core/fields';
+import type { FieldProfile } from '@core/viewer-fields';
+import {
+  createDefaultWidget,
+  type DatasetProfile,
+  type DataWidgetType,
+  getDefaultAggregation,
+  getDimensionOptions,
+} from '@core/widget-defaults';
+import { type Aggregation, AGGREGATIONS, type WidgetDefinition, type WidgetOptions } from '@core/widgets';
+
+import { WIDGET_CATALOG } from '../../widget-catalog';
+
+// Each `change…` function returns a valid definition: it also adjusts whatever depended on the changed value.
+
+type Fields = readonly FieldProfile[];
+type OptionKey = keyof WidgetOptions;
+
+/** Aggregations whose result is not in the unit of the measure. */
+const UNITLESS_AGGREGATIONS: readonly Aggregation[] = ['count', 'distinct', 'ratio'];
+
+function findOptionalField(fields: Fields, name: string | null | undefined): FieldProfile | undefined {
+  return name ? findField(fields, name) : undefined;
+}
+
+function isAdditive({ aggregation }: WidgetDefinition): boolean {
+  return aggregation === 'sum' || aggregation === 'count';
+}
+
+export function getDateFields(fields: Fields): FieldProfile[] {
+  return fields.filter((field) => field.type === 'date');
+}
+
+export function getDenominatorChoices({ measure }: WidgetDefinition, fields: Fields): FieldProfile[] {
+  return fields.filter((field) => field.type === 'number' && field.name !== measure);
+}
+
+export function getSplitChoices({ dimension }: WidgetDefinition, fields: Fields): FieldProfile[] {
+  return fields.filter((field) => field.type === 'text' && field.name !== dimension);
+}
+
+export function getTableColumns({ dimension, measure, options }: WidgetDefinition, fields: Fields): FieldProfile[] {
+  return (options.columns ?? [dimension, measure]).flatMap((name) => findOptionalField(fields, name) ?? []);
+}
+
+export function getAggregationChoices(definition: WidgetDefinition, fields: Fields): Aggregation[] {
+  const measure = findOptionalField(fields, definition.measure);
+  if (!measure) return ['count'];
+  if (measure.type !== 'number') return ['count', 'distinct'];
+  const hasDenominator = getDenominatorChoices(definition, fields).length > 0;
+  return AGGREGATIONS.filter((aggregation) => aggregation !== 'ratio' || hasDenominator);
+}
+
+export function getComparison({ type, options }: WidgetDefinition): NonNullable<WidgetOptions['comparison']> {
+  return options.comparison ?? (type === 'bar' ? 'none' : 'previous-period');
+}
+
+/** The options that have an effect on `definition`. The form shows no others. */
+export function getApplicableOptions(definition: WidgetDefinition, fields: Fields): Set<OptionKey> {
+  const { type, aggregation, options } = definition;
+  const dimensionType = findOptionalField(fields, definition.dimension)?.type;
+  const dateFieldCount = getDateFields(fields).length;
+  const isRanked = dimensionType === 'text' || (dimensionType === 'number' && !options.isBinned);
+  const isCompared = dateFieldCount > 0 && getComparison(definition) !== 'none';
+  const conditions: Partial<Record<OptionKey, boolean>> = {
+    sort: isRanked,
+    topCount: isRanked,
+    grain: dimensionType === 'date',
+    isBinned: dimensionType === 'number',
+    comparison: dateFieldCount > 0,
+    dateField: dateFieldCount > 1 && dimensionType !== 'date' && (isCompared || type === 'kpi'),
+    goodDirection: isCompared || type === 'kpi',
+    denominator: aggregation === 'ratio',
+    transform: isAdditive(definition),
+    splitBy: getSplitChoices(definition, fields).length > 0,
+    seriesLayout: options.splitBy !== undefined,
+  };
+  return new Set(WIDGET_CATALOG[type].optionKeys.filter((key) => conditions[key] ?? true));
+}
+
+/** Only values that add up can be stacked. */
+export function getSeriesLayoutChoices(definition: WidgetDefinition): NonNullable<WidgetOptions['seriesLayout']>[] {
+  return isAdditive(definition) ? ['stacked', 'grouped', 'percent'] : ['grouped'];
+}
+
+export function changeOptions(definition: WidgetDefinition, changes: WidgetOptions, fields: Fields): WidgetDefinition {
+  const requested = { ...definition.options, ...changes };
+  const denominators = getDenominatorChoices(definition, fields);
+  const columns = getTableColumns({ ...definition, options: requested }, fields);
+  const options: WidgetOptions = {
+    ...requested,
+    denominator: (findOptionalField(denominators, requested.denominator) ?? denominators[0])?.name,
+    splitBy: findOptionalField(getSplitChoices(definition, fields), requested.splitBy)?.name,
+    dateField: findOptionalField(getDateFields(fields), requested.dateField)?.name,
+    seriesLayout: isAdditive(definition) ? requested.seriesLayout : 'grouped',
+    columns: columns.map(({ name }) => name),
+    rowSort: findOptionalField(columns, requested.rowSort?.field) && requested.rowSort,
+  };
+  const keys = [...getApplicableOptions({ ...definition, options }, fields)].filter((key) => options[key] !== undefined);
+  return { ...definition, options: Object.fromEntries(keys.map((key) => [key, options[key]])) };
+}
+
+export function changeDimension(definition: WidgetDefinition, name: string | null, fields: Fields): WidgetDefinition {
+  const dimension = findOptionalField(fields, name);
+  const resetOptions = { sort: undefined, topCount: undefined, isBinned: undefined };
+  const defaultOptions = dimension && getDimensionOptions(definition.type, dimension);
+  return changeOptions({ ...definition, dimension: name }, { ...resetOptions, ...defaultOptions }, fields);
+}
+
+/** An aggregation that the author chose is kept if it is valid for the new measure; a default one is not. */
+export function changeMeasure(definition: WidgetDefinition, name: string | null, fields: Fields): WidgetDefinition {
+  const measure = findOptionalField(fields, name);
+  const changed = { ...definition, measure: name };
+  const wasChosen = definition.aggregation !== getDefaultAggregation(findOptionalField(fields, definition.measure));
+  const isKept = wasChosen && getAggregationChoices(changed, fields).includes(definition.aggregation);
+  const aggregation = isKept ? definition.aggregation : getDefaultAggregation(measure);
+  const { format, goodDirection } =
+    measure && !UNITLESS_AGGREGATIONS.includes(aggregation) ? inferMeasureOptions(measure) : {};
+  return changeOptions({ ...changed, aggregation }, { format, goodDirection }, fields);
+}
+
+export function changeAggregation(definition: WidgetDefinition, aggregation: Aggregation, fields: Fields): WidgetDefinition {
+  const changes = UNITLESS_AGGREGATIONS.includes(aggregation) ? { format: undefined } : {};
+  return changeOptions({ ...definition, aggregation }, changes, fields);
+}
+
+/** Keeps the measure and the local filters; the dimension becomes the one that suits `type`. */
+export function changeType(definition: WidgetDefinition, type: DataWidgetType, profile: DatasetProfile): WidgetDefinition {
+  const defaults = createDefaultWidget(type, profile);
+  if (!WIDGET_CATALOG[definition.type].hasMeasure || !WIDGET_CATALOG[type].hasMeasure) {
+    return { ...defaults, localFilters: definition.localFilters };
+  }
+  return changeDimension({ ...definition, type }, defaults.dimension, profile.fields);
+}
+
+/** False while the definition lacks a field that it needs, for example after a calculated field was deleted. */
+export function hasRequiredFields(definition: WidgetDefinition, fields: Fields): boolean {
+  const { type, dimension, measure } = definition;
+  if (type === 'table') return getTableColumns(definition, fields).length > 0;
+  const needsDimension = WIDGET_CATALOG[type].dimensionTypes.length > 0;
+  if (needsDimension && !findOptionalField(fields, dimension)) return false;
+  return measure === null || findField(fields, measure) !== undefined;
+}

@@ -1,0 +1,89 @@
+import type { WidgetDefinition } from '@core/widgets';
+import { useNavigation } from '@react-navigation/native';
+import IconLayoutGridAdd from '@tabler/icons-react-native/IconLayoutGridAdd';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { DiscardDialog } from '@/components/ui/discard-dialog';
+import { Sheet } from '@/components/ui/sheet';
+
+import { DataFields } from './data-fields';
+import { ImageFields } from './image-fields';
+import { PreviewLayout } from './preview-layout';
+import { useWidgetForm } from './use-widget-form';
+import { WidgetGallery } from './widget-gallery';
+
+interface WidgetSheetProps {
+  isOpen: boolean;
+  dashboardId: string;
+  /** The widget to edit, or null to add one. It is read once: give each opening its own `key`. */
+  widget: WidgetDefinition | null;
+  /** A dataset that the dashboard already uses. A new widget starts from it. */
+  usedDatasetId?: string;
+  onSubmit: (definition: WidgetDefinition) => void;
+  onClose: () => void;
+}
+
+export function WidgetSheet({ isOpen, dashboardId, widget, usedDatasetId, onSubmit, onClose }: WidgetSheetProps) {
+  const { t } = useTranslation(['editor', 'common']);
+  const navigation = useNavigation();
+  const form = useWidgetForm(widget, usedDatasetId);
+  const [isGalleryShown, setIsGalleryShown] = useState(widget === null);
+  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
+
+  function requestClose() {
+    if (form.hasChanges) setIsDiscardAsked(true);
+    else onClose();
+  }
+
+  function openDatasets() {
+    onClose();
+    navigation.navigate('Datasets');
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button label={t('common:cancel')} variant="outline" onPress={requestClose} />
+      <Button
+        label={t(widget ? 'common:apply' : 'common:add')}
+        isDisabled={!form.canSubmit}
+        onPress={() => form.submitForm(onSubmit)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        title={t(widget ? 'editWidget' : 'addWidget')}
+        icon={widget ? IconPencil : IconLayoutGridAdd}
+        isScrollable={isGalleryShown}
+        footer={!isGalleryShown && footer}
+        onBack={widget === null && !isGalleryShown ? () => setIsGalleryShown(true) : undefined}
+        onClose={requestClose}
+      >
+        {isGalleryShown ? (
+          <WidgetGallery
+            onSelect={(type) => {
+              form.selectType(type);
+              setIsGalleryShown(false);
+            }}
+          />
+        ) : (
+          <PreviewLayout preview={form.canSubmit ? form.preview : null}>
+            {form.type === 'image' ? (
+              <ImageFields form={form} dashboardId={dashboardId} />
+            ) : (
+              <DataFields form={form} onOpenDatasets={openDatasets} />
+            )}
+          </PreviewLayout>
+        )}
+      </Sheet>
+      <DiscardDialog isOpen={isOpen && isDiscardAsked} onDiscard={onClose} onCancel={() => setIsDiscardAsked(false)} />
+    </>
+  );
+}
