@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { spacing } from '@/theme/tokens';
-import { FIELD_TYPE_ICONS } from 'FIELD_ICONS_MODULE';
+import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 
 interface FieldChipsProps {
   fields: readonly Field[];

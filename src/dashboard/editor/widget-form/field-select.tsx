@@ -5,7 +5,7 @@ import type { WidgetDefinition } from '@core/widgets';
 import type { FormFieldProps } from '@/components/ui/form-field';
 import type { Option } from '@/components/ui/option-sheet';
 import { Select } from '@/components/ui/select';
-import { FIELD_TYPE_ICONS } from 'FIELD_ICONS_MODULE';
+import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 
 /** The props of a group of controls that edit a definition. */
 export interface DefinitionControlsProps {

@@ -1,0 +1,52 @@
+import { getBookmarkId } from '@core/bookmarks';
+import { MS_PER_DAY } from '@core/calendar';
+import { splitImage } from '@core/dashboard-images';
+import { getDatabase } from '@server/platform/firebase';
+import { createDashboard, createWidgetDefinition } from '@test/support/content';
+import { createTeam, server } from '@test/support/server';
+import { Timestamp } from 'firebase-admin/firestore';
+import { describe, expect, it } from 'vitest';
+
+const getPastTimestamp = (dayCount) => Timestamp.fromMillis(Date.now() - dayCount * MS_PER_DAY);
+
+/** Returns the references of a new dashboard, then of its widget, its image and a bookmark. */
+async function createDashboardDocuments() {
+  const { workspaceId, analyst, viewer } = await createTeam();
+  const { dashboardId, widgetIds } = await createDashboard(analyst, workspaceId, {
+    widgets: [createWidgetDefinition('orders')],
+  });
+  await analyst.call('saveImagePart', { dashboardId, part: splitImage('photo', 'AAAA')[0] });
+  const bookmarkPath = `bookmarks/${getBookmarkId(dashboardId, viewer.userId, 0)}`;
+  await getDatabase().doc(bookmarkPath).set({ workspaceId, dashboardId, userId: viewer.userId });
+  return [
+    `dashboards/${dashboardId}`,
+    `widgets/${widgetIds[0]}`,
+    `dashboards/${dashboardId}/images/photo_0`,
+    bookmarkPath,
+  ].map((path) => getDatabase().doc(path));
+}
+
+async function purgeAndCountRemaining(documentRefs) {
+  await server.purgeDashboards.run({});
+  return (await getDatabase().getAll(...documentRefs)).filter(({ exists }) => exists).length;
+}
+
+describe('purgeDashboards', () => {
+  it('keeps everything 29 days after deletion', async () => {
+    const documentRefs = await createDashboardDocuments();
+    await documentRefs[0].update({ state: 'archived', archivedAt: getPastTimestamp(29) });
+    expect(await purgeAndCountRemaining(documentRefs)).toBe(4);
+  });
+
+  it('deletes the dashboard, its widgets, images and bookmarks after 31 days', async () => {
+    const documentRefs = await createDashboardDocuments();
+    await documentRefs[0].update({ state: 'archived', archivedAt: getPastTimestamp(31) });
+    expect(await purgeAndCountRemaining(documentRefs)).toBe(0);
+  });
+
+  it('keeps an old dashboard that is not archived', async () => {
+    const documentRefs = await createDashboardDocuments();
+    await documentRefs[0].update({ updatedAt: getPastTimestamp(400) });
+    expect(await purgeAndCountRemaining(documentRefs)).toBe(4);
+  });
+});
