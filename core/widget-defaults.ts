@@ -30,8 +30,7 @@ export function getDimensionOptions(type: WidgetType, dimension: FieldProfile): 
   const maxGroupCount = getFieldRole(dimension) === 'calendarPart' ? MAX_GROUPS : MAX_DEFAULT_BAR_COUNT;
   const hasManyGroups = dimension.distinctCount > maxGroupCount;
   if (dimension.type === 'number' && hasManyGroups) return { isBinned: true };
-  if (type !== 'bar') return {};
-  if (dimension.type === 'number') return { sort: 'label' };
+  if (dimension.type === 'number' || type === 'line') return { sort: 'label' };
   return hasManyGroups ? { topCount: DEFAULT_TOP_COUNT } : {};
 }
 

@@ -2,7 +2,7 @@ import { proposeWidgets } from '@core/dashboard-proposal';
 import { getWidgetFieldNames } from '@core/widgets';
 import { describe, expect, it } from 'vitest';
 
-import { createProfile, ORDERS_PROFILE } from './field-profiles';
+import { createProfile, ORDERS_PROFILE } from '@test/support/field-profiles';
 
 const summarizeWidget = ({ type, aggregation, measure, dimension }) => [
   type,

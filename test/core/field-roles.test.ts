@@ -1,7 +1,7 @@
 import { getFieldRole, inferMeasureOptions } from '@core/field-roles';
 import { describe, expect, it } from 'vitest';
 
-import { createProfile } from './field-profiles';
+import { createProfile } from '@test/support/field-profiles';
 
 const getNumberRole = (name, overrides) => getFieldRole(createProfile(name, 'number', overrides));
 

@@ -1,7 +1,7 @@
 import { createDefaultWidget } from '@core/widget-defaults';
 import { describe, expect, it } from 'vitest';
 
-import { createProfile, ORDERS_PROFILE } from './field-profiles';
+import { createProfile, ORDERS_PROFILE } from '@test/support/field-profiles';
 
 describe('createDefaultWidget', () => {
   it.each([

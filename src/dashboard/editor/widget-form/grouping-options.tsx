@@ -75,7 +75,7 @@ export function GroupingOptions({ definition, fields, applicableOptions, onOptio
             value={options.sort ?? 'largest'}
             onChange={(sort) => onOptionsChange({ sort })}
           />
-          <Select
+          {applicableOptions.has('topCount') && <Select
             label={t('options.topCount')}
             options={[undefined, ...topCounts].map((value) => ({
               value,
@@ -83,7 +83,7 @@ export function GroupingOptions({ definition, fields, applicableOptions, onOptio
             }))}
             value={options.topCount}
             onChange={(topCount) => onOptionsChange({ topCount })}
-          />
+          />}
         </FieldRow>
       )}
     </>

@@ -1,3 +1,4 @@
+import { rankFields } from '@core/field-ranking';
 import { inferMeasureOptions } from '@core/field-roles';
 import { findField } from '@core/fields';
 import type { FieldProfile } from '@core/viewer-fields';
@@ -87,10 +88,11 @@ export function getSeriesLayoutChoices(definition: WidgetDefinition): NonNullabl
 export function changeOptions(definition: WidgetDefinition, changes: WidgetOptions, fields: Fields): WidgetDefinition {
   const requested = { ...definition.options, ...changes };
   const denominators = getDenominatorChoices(definition, fields);
+  const defaultDenominator = rankFields(denominators).measures[0] ?? denominators[0];
   const columns = getTableColumns({ ...definition, options: requested }, fields);
   const options: WidgetOptions = {
     ...requested,
-    denominator: (findOptionalField(denominators, requested.denominator) ?? denominators[0])?.name,
+    denominator: (findOptionalField(denominators, requested.denominator) ?? defaultDenominator)?.name,
     splitBy: findOptionalField(getSplitChoices(definition, fields), requested.splitBy)?.name,
     dateField: findOptionalField(getDateFields(fields), requested.dateField)?.name,
     seriesLayout: isAdditive(definition) ? requested.seriesLayout : 'grouped',
