@@ -15,8 +15,13 @@ export function useDashboardList(): ReadState<Dashboard[]> {
   const { workspaceId, userId, role } = useWorkspace();
   const nowMs = useNow();
   const isAdmin = hasPermission(role, 'administer');
-  const modifiableRead = useLiveQuery({ ...SOURCE, where: isAdmin ? { workspaceId } : { workspaceId, ownerId: userId } });
-  const publishedRead = useLiveQuery(isAdmin ? null : { ...SOURCE, where: { workspaceId, state: 'published' } });
+  const modifiableRead = useLiveQuery({
+    ...SOURCE,
+    where: isAdmin ? { workspaceId } : { workspaceId, ownerId: userId },
+  });
+  const publishedRead = useLiveQuery(
+    isAdmin ? null : { ...SOURCE, where: { workspaceId, state: 'published' } },
+  );
 
   const dashboards = modifiableRead.data
     ?.concat(publishedRead.data?.filter(({ ownerId }) => ownerId !== userId) ?? [])

@@ -39,7 +39,12 @@ export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>) {
 
   const toolbar = (
     <>
-      <SearchField placeholder={t('list.search')} value={searchText} onChangeText={setSearchText} style={styles.search} />
+      <SearchField
+        placeholder={t('list.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
       <ScrollView
         horizontal
         role="radiogroup"
@@ -49,13 +54,24 @@ export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>) {
         contentContainerStyle={styles.tabs}
       >
         {TABS.map((value) => (
-          <Chip key={value} role="radio" label={t(`list.tabs.${value}`)} isSelected={value === tab} onPress={() => setTab(value)} />
+          <Chip
+            key={value}
+            role="radio"
+            label={t(`list.tabs.${value}`)}
+            isSelected={value === tab}
+            onPress={() => setTab(value)}
+          />
         ))}
       </ScrollView>
     </>
   );
   const emptyState = searchText.trim() ? (
-    <EmptyState icon={IconSearchOff} tone="neutral" title={t('common:noMatches')} message={t('list.noMatchesHint')} />
+    <EmptyState
+      icon={IconSearchOff}
+      tone="neutral"
+      title={t('common:noMatches')}
+      message={t('list.noMatchesHint')}
+    />
   ) : (
     <EmptyState
       icon={tab === 'archived' ? IconTrash : IconLayoutDashboard}
@@ -67,9 +83,15 @@ export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>) {
   return (
     <Screen title={t('list.title')} width="form" isScrollable={false} toolbar={toolbar}>
       <ReadBoundary read={read}>
-        {(dashboards) => <DashboardList dashboards={filterDashboards(dashboards, tab, searchText)} emptyState={emptyState} />}
+        {(dashboards) => (
+          <DashboardList dashboards={filterDashboards(dashboards, tab, searchText)} emptyState={emptyState} />
+        )}
       </ReadBoundary>
-      <FloatingAddButton label={t('list.create')} isDisabled={isOffline} onPress={() => navigation.navigate('Editor')} />
+      <FloatingAddButton
+        label={t('list.create')}
+        isDisabled={isOffline}
+        onPress={() => navigation.navigate('Editor')}
+      />
     </Screen>
   );
 }

@@ -13,7 +13,13 @@ import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/screen';
 import { fetchStoredDashboard } from '@/services/dashboards';
 
-function StoredDashboardEditor({ dashboardId, isPublishRequested }: { dashboardId: string; isPublishRequested: boolean }) {
+function StoredDashboardEditor({
+  dashboardId,
+  isPublishRequested,
+}: {
+  dashboardId: string;
+  isPublishRequested: boolean;
+}) {
   const { t } = useTranslation('editor');
   const getErrorMessage = useErrorMessage();
   const actor = useWorkspace();
@@ -22,7 +28,8 @@ function StoredDashboardEditor({ dashboardId, isPublishRequested }: { dashboardI
     queryKey: ['editor', useId()],
     queryFn: async () => {
       const stored = await fetchStoredDashboard(dashboardId);
-      const isEditable = stored.dashboard.workspaceId === actor.workspaceId && canModify(actor, stored.dashboard);
+      const isEditable =
+        stored.dashboard.workspaceId === actor.workspaceId && canModify(actor, stored.dashboard);
       if (!isEditable) throw new DomainError('notOwner');
       return stored;
     },
@@ -45,7 +52,11 @@ function StoredDashboardEditor({ dashboardId, isPublishRequested }: { dashboardI
 export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   const { dashboardId, datasetId, action } = route.params ?? {};
   return dashboardId ? (
-    <StoredDashboardEditor key={dashboardId} dashboardId={dashboardId} isPublishRequested={action === 'publish'} />
+    <StoredDashboardEditor
+      key={dashboardId}
+      dashboardId={dashboardId}
+      isPublishRequested={action === 'publish'}
+    />
   ) : (
     <DashboardEditor stored={null} datasetId={datasetId} />
   );

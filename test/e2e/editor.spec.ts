@@ -13,45 +13,56 @@ import { drag } from '@test/support/browser/touch';
 import { createDataset } from '@test/support/content';
 
 const getTitleField = (page) => page.getByRole('textbox', { name: 'Dashboard title' });
-const openEditor = (page, user, dashboardId) => openApp(page, user, { path: `/editor?dashboardId=${dashboardId}` });
+const openEditor = (page, user, dashboardId) =>
+  openApp(page, user, { path: `/editor?dashboardId=${dashboardId}` });
 
 /** From top to bottom. The sortable list positions tiles absolutely, so the document's order says nothing. */
 function getWidgetTitles(page) {
-  return page.getByRole('button', { name: /^Actions for / }).evaluateAll((buttons) =>
-    buttons
-      .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
-      .map((button) => button.ariaLabel.replace('Actions for ', '')),
-  );
+  return page
+    .getByRole('button', { name: /^Actions for / })
+    .evaluateAll((buttons) =>
+      buttons
+        .sort((left, right) => left.getBoundingClientRect().y - right.getBoundingClientRect().y)
+        .map((button) => button.ariaLabel.replace('Actions for ', '')),
+    );
 }
 
 test.describe('dashboard editor', { tag: '@editor' }, () => {
-  test('a bar widget of region, amount and sum reads North 15 and South 7', { tag: '@acceptance' }, async ({ page, team }) => {
-    await createDataset(team.analyst, team.workspaceId);
-    await openApp(page, team.analyst);
-    await getButton(page, 'Create dashboard').tap();
-    const sheet = await startWidget(page, 'Bar');
-    await expect(getButton(sheet, 'Dimension: region')).toBeVisible();
-    await expect(getButton(sheet, 'Measure: amount')).toBeVisible();
-    await expect(sheet.getByRole('radio', { name: 'Sum' })).toBeChecked();
-    await getButton(sheet, 'Add').tap();
+  test(
+    'a bar widget of region, amount and sum reads North 15 and South 7',
+    { tag: '@acceptance' },
+    async ({ page, team }) => {
+      await createDataset(team.analyst, team.workspaceId);
+      await openApp(page, team.analyst);
+      await getButton(page, 'Create dashboard').tap();
+      const sheet = await startWidget(page, 'Bar');
+      await expect(getButton(sheet, 'Dimension: region')).toBeVisible();
+      await expect(getButton(sheet, 'Measure: amount')).toBeVisible();
+      await expect(sheet.getByRole('radio', { name: 'Sum' })).toBeChecked();
+      await getButton(sheet, 'Add').tap();
 
-    await expect(sheet).toBeHidden();
-    await expect(page.getByLabel(/^North\b.*\b15\b/)).toHaveCount(1);
-    await expect(page.getByLabel(/^South\b.*\b7\b/)).toBeVisible();
-  });
+      await expect(sheet).toBeHidden();
+      await expect(page.getByLabel('North: 15', { exact: true })).toHaveCount(1);
+      await expect(page.getByLabel('South: 7', { exact: true })).toBeVisible();
+    },
+  );
 
-  test("publishing a saved draft puts a card on a viewer's open portal", { tag: '@acceptance' }, async ({ page, team, openSecondPhone }) => {
-    const dashboardId = await createKpiDashboard(team, ['Revenue'], { isPublished: false });
-    const viewerPage = await openSecondPhone();
-    await openApp(viewerPage, team.viewer);
-    await expect(viewerPage.getByText('No published dashboards')).toBeVisible();
+  test(
+    "publishing a saved draft puts a card on a viewer's open portal",
+    { tag: '@acceptance' },
+    async ({ page, team, openSecondPhone }) => {
+      const dashboardId = await createKpiDashboard(team, ['Revenue'], { isPublished: false });
+      const viewerPage = await openSecondPhone();
+      await openApp(viewerPage, team.viewer);
+      await expect(viewerPage.getByText('No published dashboards')).toBeVisible();
 
-    await openEditor(page, team.analyst, dashboardId);
-    await getButton(page, 'Publish').tap();
-    await getButton(getSheet(page, 'Publish to the portal'), 'Publish').tap();
+      await openEditor(page, team.analyst, dashboardId);
+      await getButton(page, 'Publish').tap();
+      await getButton(getSheet(page, 'Publish to the portal'), 'Publish').tap();
 
-    await expect(viewerPage.getByText('Sales', { exact: true })).toBeVisible();
-  });
+      await expect(viewerPage.getByText('Sales', { exact: true })).toBeVisible();
+    },
+  );
 
   test("a dataset's proposal is published in two taps", async ({ page, team }) => {
     const datasetId = await createDataset(team.analyst, team.workspaceId);
@@ -68,7 +79,7 @@ test.describe('dashboard editor', { tag: '@editor' }, () => {
     await openApp(page, team.analyst, { path: '/editor' });
     const sheet = await startWidget(page, 'Bar');
     await selectOption(page, 'Measure', 'Rows');
-    await expect(sheet.getByLabel(/^North\b.*\b2\b/)).toBeVisible();
+    await expect(sheet.getByLabel('North: 2', { exact: true })).toBeVisible();
   });
 
   test('a field that the author closes cannot be filtered by viewers', async ({ page, team }) => {
@@ -129,7 +140,13 @@ test.describe('dashboard editor', { tag: '@editor' }, () => {
     await openEditor(page, team.analyst, dashboardId);
     await getTitleField(page).fill('Mine');
     const { workspaceId } = team;
-    await team.admin.call('saveDashboard', { workspaceId, dashboardId, baseRevision: 1, title: 'Theirs', widgets: [] });
+    await team.admin.call('saveDashboard', {
+      workspaceId,
+      dashboardId,
+      baseRevision: 1,
+      title: 'Theirs',
+      widgets: [],
+    });
 
     await getButton(page, 'Save').tap();
     await getButton(page.getByRole('alertdialog'), 'Save as a copy').tap();

@@ -48,19 +48,24 @@ async function createNoisePicture(page) {
 }
 
 test.describe('images', { tag: '@editor' }, () => {
-  test('an image opens full screen, pinches to 5× and resets on a double-tap', { tag: '@acceptance' }, async ({ page, team }) => {
-    await publishFloorPlan(page, team.analyst);
-    await getButton(page, 'Open Image full screen').tap();
-    const getScale = async () => (await getPicture(page).locator('img').boundingBox()).width / page.viewportSize().width;
-    await expect.poll(getScale).toBe(1);
+  test(
+    'an image opens full screen, pinches to 5× and resets on a double-tap',
+    { tag: '@acceptance' },
+    async ({ page, team }) => {
+      await publishFloorPlan(page, team.analyst);
+      await getButton(page, 'Open Image full screen').tap();
+      const getScale = async () =>
+        (await getPicture(page).locator('img').boundingBox()).width / page.viewportSize().width;
+      await expect.poll(getScale).toBe(1);
 
-    await pinch(getPicture(page), { startDistance: 20, endDistance: 360 });
-    await pinch(getPicture(page), { startDistance: 20, endDistance: 360 });
-    await expect.poll(getScale).toBeCloseTo(5);
+      await pinch(getPicture(page), { startDistance: 20, endDistance: 360 });
+      await pinch(getPicture(page), { startDistance: 20, endDistance: 360 });
+      await expect.poll(getScale).toBeCloseTo(5);
 
-    await doubleTap(getPicture(page));
-    await expect.poll(getScale).toBe(1);
-  });
+      await doubleTap(getPicture(page));
+      await expect.poll(getScale).toBe(1);
+    },
+  );
 
   test('swiping down closes the viewer', async ({ page, team }) => {
     await publishFloorPlan(page, team.analyst);
@@ -77,13 +82,23 @@ test.describe('images', { tag: '@editor' }, () => {
     await runMenuAction(page, 'Warehouse', 'Duplicate');
     await expect(page.getByText('Saved as “Warehouse (copy)”')).toBeVisible();
     const { workspaceId } = team;
-    await team.admin.call('saveDashboard', { workspaceId, dashboardId, baseRevision: 2, title: 'Emptied', widgets: [] });
+    await team.admin.call('saveDashboard', {
+      workspaceId,
+      dashboardId,
+      baseRevision: 2,
+      title: 'Emptied',
+      widgets: [],
+    });
 
     await page.getByRole('button', { name: /^Warehouse \(copy\)/ }).tap();
     await expect.poll(() => getNaturalWidth(page)).toBe(1800);
   });
 
-  test("a large picture that an admin adds to another's dashboard reaches a viewer, resized", async ({ page, team, openSecondPhone }) => {
+  test("a large picture that an admin adds to another's dashboard reaches a viewer, resized", async ({
+    page,
+    team,
+    openSecondPhone,
+  }) => {
     const { dashboardId } = await createDashboard(team.analyst, team.workspaceId);
     await openApp(page, team.admin, { path: `/editor?dashboardId=${dashboardId}` });
     await addImageWidget(page, await createNoisePicture(page));

@@ -16,7 +16,10 @@ import { pinch } from '@test/support/browser/touch';
 import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
 
 function createOrders({ analyst, workspaceId }) {
-  return createDataset(analyst, workspaceId, { fields: ORDER_FIELDS, rows: generateOrders({ rowCount: 1000 }) });
+  return createDataset(analyst, workspaceId, {
+    fields: ORDER_FIELDS,
+    rows: generateOrders({ rowCount: 1000 }),
+  });
 }
 
 async function captureLoadedScreen(page, name) {
@@ -24,7 +27,8 @@ async function captureLoadedScreen(page, name) {
   await captureScreen(page, name);
 }
 
-const scrollIntoView = (locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+const scrollIntoView = (locator) =>
+  locator.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
 
 test('new dashboard', async ({ page, team }) => {
   await openApp(page, team.analyst, { path: '/editor' });
@@ -114,7 +118,11 @@ test('dashboards list and save conflict', async ({ page, team: { admin, analyst,
 
   const datasetId = await createDataset(analyst, workspaceId);
   const addDashboard = (owner, title, type, isPublished) =>
-    createDashboard(owner, workspaceId, { title, isPublished, widgets: [createWidgetDefinition(datasetId, { type })] });
+    createDashboard(owner, workspaceId, {
+      title,
+      isPublished,
+      widgets: [createWidgetDefinition(datasetId, { type })],
+    });
   await addDashboard(admin, 'Returns by reason, carrier and warehouse for the second half', 'table', false);
   await addDashboard(analyst, 'Delivery times', 'line', true);
   await addDashboard(admin, 'Revenue overview', 'kpi', true);
@@ -133,7 +141,13 @@ test('dashboards list and save conflict', async ({ page, team: { admin, analyst,
   await page.getByRole('radio', { name: 'Drafts' }).tap();
   await runMenuAction(page, 'Product mix', 'Edit');
   await page.getByRole('textbox', { name: 'Dashboard title' }).fill('Product mix by region');
-  await analyst.call('saveDashboard', { workspaceId, dashboardId, baseRevision: 1, title: 'Products', widgets: [] });
+  await analyst.call('saveDashboard', {
+    workspaceId,
+    dashboardId,
+    baseRevision: 1,
+    title: 'Products',
+    widgets: [],
+  });
   await getButton(page, 'Save').tap();
   await page.getByRole('alertdialog').waitFor();
   await captureScreen(page, 'editor-conflict');

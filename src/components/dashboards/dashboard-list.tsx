@@ -14,13 +14,21 @@ import { spacing } from '@/theme/tokens';
 import { DashboardMenu } from './dashboard-menu';
 import { DashboardRow, DeletedDashboardRow } from './dashboard-row';
 
-export function DashboardList({ dashboards, emptyState }: { dashboards: Dashboard[]; emptyState: ReactElement }) {
+export function DashboardList({
+  dashboards,
+  emptyState,
+}: {
+  dashboards: Dashboard[];
+  emptyState: ReactElement;
+}) {
   const { t } = useTranslation('editor');
   const { workspaceId, userId, role } = useWorkspace();
   const [menuDashboardId, setMenuDashboardId] = useState<string | null>(null);
   // Only admins may read other members' names.
   const members = useLiveQuery(
-    hasPermission(role, 'administer') ? { collection: 'members', where: { workspaceId }, schema: memberSchema } : null,
+    hasPermission(role, 'administer')
+      ? { collection: 'members', where: { workspaceId }, schema: memberSchema }
+      : null,
   ).data;
 
   function getOwnerName({ ownerId }: Dashboard): string | undefined {
@@ -40,7 +48,11 @@ export function DashboardList({ dashboards, emptyState }: { dashboards: Dashboar
           renderItem={({ item }) => (
             <View style={styles.item}>
               {item.archivedAt === null ? (
-                <DashboardRow dashboard={item} ownerName={getOwnerName(item)} onOpenMenu={() => setMenuDashboardId(item.id)} />
+                <DashboardRow
+                  dashboard={item}
+                  ownerName={getOwnerName(item)}
+                  onOpenMenu={() => setMenuDashboardId(item.id)}
+                />
               ) : (
                 <DeletedDashboardRow key={item.id} dashboard={item} archivedAt={item.archivedAt} />
               )}

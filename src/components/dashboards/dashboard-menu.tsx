@@ -34,9 +34,12 @@ export function DashboardMenu({ selectedDashboard, onClose }: DashboardMenuProps
   const copyDashboard = useDashboardCopier();
   const [dashboardToDelete, setDashboardToDelete] = useState<Dashboard | null>(null);
 
-  const duplicate = useWrite(async ({ id }: Dashboard) => copyDashboard(createDraft(await fetchStoredDashboard(id))), {
-    onSuccess: ({ dashboard }) => showToast(t('toasts.copied', { title: dashboard.title })),
-  });
+  const duplicate = useWrite(
+    async ({ id }: Dashboard) => copyDashboard(createDraft(await fetchStoredDashboard(id))),
+    {
+      onSuccess: ({ dashboard }) => showToast(t('toasts.copied', { title: dashboard.title })),
+    },
+  );
   const unpublish = useWrite((dashboard: Dashboard) => setDashboardState(dashboard, 'draft', actor.userId), {
     onSuccess: () => showToast(t('toasts.unpublished')),
   });
@@ -65,12 +68,25 @@ export function DashboardMenu({ selectedDashboard, onClose }: DashboardMenuProps
       description: isEmpty ? t('list.needsWidget') : undefined,
       onPress: () => navigation.navigate('Editor', { dashboardId, action: 'publish' }),
     };
-    const unpublishAction = { label: t('unpublish'), icon: IconWorldOff, onPress: () => unpublish.mutate(dashboard) };
+    const unpublishAction = {
+      label: t('unpublish'),
+      icon: IconWorldOff,
+      onPress: () => unpublish.mutate(dashboard),
+    };
     return [
-      { label: t('common:edit'), icon: IconPencil, onPress: () => navigation.navigate('Editor', { dashboardId }) },
+      {
+        label: t('common:edit'),
+        icon: IconPencil,
+        onPress: () => navigation.navigate('Editor', { dashboardId }),
+      },
       dashboard.state === 'published' ? unpublishAction : publishAction,
       duplicateAction,
-      { label: t('common:delete'), icon: IconTrash, isDestructive: true, onPress: () => setDashboardToDelete(dashboard) },
+      {
+        label: t('common:delete'),
+        icon: IconTrash,
+        isDestructive: true,
+        onPress: () => setDashboardToDelete(dashboard),
+      },
     ];
   }
 

@@ -27,7 +27,9 @@ import { StateBadge } from './state-badge';
 
 function DashboardIcon({ dashboard: { leadWidget } }: { dashboard: Dashboard }) {
   const kind = leadWidget && WIDGET_CATALOG[leadWidget.type];
-  return <AccentIcon icon={kind?.icon ?? IconLayoutDashboard} accent={kind?.accent ?? 'emerald'} size="large" />;
+  return (
+    <AccentIcon icon={kind?.icon ?? IconLayoutDashboard} accent={kind?.accent ?? 'emerald'} size="large" />
+  );
 }
 
 export function DeletedDashboardRow({ dashboard, archivedAt }: { dashboard: Dashboard; archivedAt: number }) {
@@ -74,7 +76,11 @@ export function DashboardRow({ dashboard, ownerName, onOpenMenu }: DashboardRowP
   return (
     <Card isPadded={false}>
       <View style={styles.row}>
-        <Touchable feedback="highlight" onPress={() => navigation.navigate('Dashboard', { dashboardId: id })} style={styles.link}>
+        <Touchable
+          feedback="highlight"
+          onPress={() => navigation.navigate('Dashboard', { dashboardId: id })}
+          style={styles.link}
+        >
           <DashboardIcon dashboard={dashboard} />
           <View style={styles.texts}>
             <Text weight="semibold" numberOfLines={2}>
@@ -93,7 +99,12 @@ export function DashboardRow({ dashboard, ownerName, onOpenMenu }: DashboardRowP
             ) : null}
           </View>
         </Touchable>
-        <IconButton icon={IconDots} label={t('actionsFor', { title })} onPress={onOpenMenu} style={styles.menuButton} />
+        <IconButton
+          icon={IconDots}
+          label={t('actionsFor', { title })}
+          onPress={onOpenMenu}
+          style={styles.menuButton}
+        />
       </View>
     </Card>
   );
@@ -101,8 +112,21 @@ export function DashboardRow({ dashboard, ownerName, onOpenMenu }: DashboardRowP
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: 0,
+  },
   texts: { flex: 1, gap: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   menuButton: { marginRight: spacing.xs },
 });

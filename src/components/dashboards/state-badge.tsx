@@ -5,7 +5,13 @@ import { Badge } from '@/components/ui/badge';
 
 export function StateBadge({ state }: { state: 'draft' | 'published' }) {
   const { t } = useTranslation('editor');
-  return <Badge label={t(`states.${state}`)} tone={state === 'published' ? 'brand' : 'neutral'} style={styles.badge} />;
+  return (
+    <Badge
+      label={t(`states.${state}`)}
+      tone={state === 'published' ? 'brand' : 'neutral'}
+      style={styles.badge}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ badge: { alignSelf: 'center' } });

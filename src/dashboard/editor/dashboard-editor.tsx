@@ -113,7 +113,12 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
           />
         )}
       </Animated.ScrollView>
-      <WidgetMenu selectedWidget={menuWidget} draft={draft} onEdit={openSheet} onClose={() => setMenuWidget(null)} />
+      <WidgetMenu
+        selectedWidget={menuWidget}
+        draft={draft}
+        onEdit={openSheet}
+        onClose={() => setMenuWidget(null)}
+      />
       <WidgetSheet
         key={sheet.openCount}
         isOpen={sheet.isOpen}

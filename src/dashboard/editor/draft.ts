@@ -1,4 +1,9 @@
-import { type DashboardDraft, type DraftWidget, draftWidgetSchema, type StoredDashboard } from '@core/dashboard-writes';
+import {
+  type DashboardDraft,
+  type DraftWidget,
+  draftWidgetSchema,
+  type StoredDashboard,
+} from '@core/dashboard-writes';
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
 import { getDefinitionHash } from '@core/widgets';
 import { isEqual } from 'ohash';
@@ -9,7 +14,9 @@ export function createDraft(stored: StoredDashboard | null): DashboardDraft {
   return {
     title: stored?.dashboard.title ?? '',
     viewerFields: stored?.dashboard.viewerFields ?? {},
-    widgets: stored?.widgets.map((widget) => draftWidgetSchema.parse({ ...widget, key: widget.key || widget.id })) ?? [],
+    widgets:
+      stored?.widgets.map((widget) => draftWidgetSchema.parse({ ...widget, key: widget.key || widget.id })) ??
+      [],
   };
 }
 
@@ -23,7 +30,8 @@ export function hasEqualContent(left: DraftContent, right: DraftContent): boolea
 
 /** Returns `widgets` itself if the dashboard is full or already holds the widget. */
 export function insertWidget(widgets: DraftWidget[], widget: DraftWidget, index: number): DraftWidget[] {
-  if (widgets.length >= MAX_WIDGETS_PER_DASHBOARD || widgets.some(({ key }) => key === widget.key)) return widgets;
+  if (widgets.length >= MAX_WIDGETS_PER_DASHBOARD || widgets.some(({ key }) => key === widget.key))
+    return widgets;
   return [...widgets.slice(0, index), widget, ...widgets.slice(index)];
 }
 

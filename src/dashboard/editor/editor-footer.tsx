@@ -72,7 +72,13 @@ export function EditorFooter({ draft, isPublishRequested, onFinish }: EditorFoot
           {t(`status.${getStatusKey(draft, isOffline)}`)}
         </Text>
         {isPublished && (
-          <Button label={t('viewerAccess')} variant="link" size="small" onPress={() => setIsSheetOpen(true)} style={styles.statusAction} />
+          <Button
+            label={t('viewerAccess')}
+            variant="link"
+            size="small"
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.statusAction}
+          />
         )}
       </View>
       {isPublished ? (
@@ -103,7 +109,14 @@ export function EditorFooter({ draft, isPublishRequested, onFinish }: EditorFoot
         onPublish={() => saveDraft('published', handlePublished)}
         onClose={() => setIsSheetOpen(false)}
       />
-      {conflictReason && <ConflictDialog reason={conflictReason} draft={draft} onCopied={finishEditing} onClose={dismissConflict} />}
+      {conflictReason && (
+        <ConflictDialog
+          reason={conflictReason}
+          draft={draft}
+          onCopied={finishEditing}
+          onClose={dismissConflict}
+        />
+      )}
     </>
   );
 }

@@ -19,15 +19,33 @@ interface EditorToolbarProps {
   onCollapsedChange: (isCollapsed: boolean) => void;
 }
 
-export function EditorToolbar({ widgetCount, isCollapsed, onAddWidget, onCollapsedChange }: EditorToolbarProps) {
+export function EditorToolbar({
+  widgetCount,
+  isCollapsed,
+  onAddWidget,
+  onCollapsedChange,
+}: EditorToolbarProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const isOffline = useIsOffline();
   const isFull = widgetCount >= MAX_WIDGETS_PER_DASHBOARD;
   return (
     <View style={styles.toolbar}>
-      <Button label={t('addWidget')} icon={IconPlus} variant="outline" isDisabled={isFull || isOffline} onPress={onAddWidget} />
-      <Text variant="small" tone={isFull ? 'warning' : 'muted'} align="right" isTabular maxFontSizeMultiplier={1.3} style={styles.count}>
+      <Button
+        label={t('addWidget')}
+        icon={IconPlus}
+        variant="outline"
+        isDisabled={isFull || isOffline}
+        onPress={onAddWidget}
+      />
+      <Text
+        variant="small"
+        tone={isFull ? 'warning' : 'muted'}
+        align="right"
+        isTabular
+        maxFontSizeMultiplier={1.3}
+        style={styles.count}
+      >
         {t('widgetUsage', { used: widgetCount, limit: MAX_WIDGETS_PER_DASHBOARD })}
       </Text>
       {widgetCount > 0 && (
@@ -52,4 +70,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  count: { flex: 1 },
 }));

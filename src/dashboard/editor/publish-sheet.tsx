@@ -40,11 +40,21 @@ function ViewerFields({ dataset, widgets, names, onChange }: ViewerFieldsProps) 
     <FormField label={t('publishSheet.fieldsOf', { dataset: dataset.name })}>
       <ReadBoundary read={profileRead} isCompact>
         {({ fields }) => (
-          <FieldChips fields={fields} selectedNames={getOpenFields(fields).map(({ name }) => name)} onChange={onChange} />
+          <FieldChips
+            fields={fields}
+            selectedNames={getOpenFields(fields).map(({ name }) => name)}
+            onChange={onChange}
+          />
         )}
       </ReadBoundary>
       {names && (
-        <Button label={t('publishSheet.reset')} variant="link" size="small" onPress={() => onChange(undefined)} style={styles.reset} />
+        <Button
+          label={t('publishSheet.reset')}
+          variant="link"
+          size="small"
+          onPress={() => onChange(undefined)}
+          style={styles.reset}
+        />
       )}
     </FormField>
   );
@@ -101,7 +111,9 @@ export function PublishSheet({ isOpen, draft, isBusy, onPublish, onClose }: Publ
       <Text variant="small" tone="muted">
         {t(datasets.length > 0 ? 'publishSheet.explanation' : 'publishSheet.noData')}
       </Text>
-      {widgets.some(({ type }) => type === 'table') && <Notice tone="warning" message={t('publishSheet.tableWarning')} />}
+      {widgets.some(({ type }) => type === 'table') && (
+        <Notice tone="warning" message={t('publishSheet.tableWarning')} />
+      )}
     </Sheet>
   );
 }

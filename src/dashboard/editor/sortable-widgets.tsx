@@ -47,7 +47,13 @@ function EditableTile({ widget, isCollapsed, onEdit, onOpenMenu }: TileOptions &
   return (
     <Touchable role="none" accessible={false} tabIndex={-1} onPress={() => onEdit(widget)}>
       {isCollapsed ? (
-        <TileFrame icon={icon} accent={accent} title={title} headerAction={actions} bodyStyle={styles.hidden} />
+        <TileFrame
+          icon={icon}
+          accent={accent}
+          title={title}
+          headerAction={actions}
+          bodyStyle={styles.hidden}
+        />
       ) : (
         <WidgetTile definition={widget} isInteractive={false} headerAction={actions} />
       )}

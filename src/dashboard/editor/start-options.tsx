@@ -15,6 +15,8 @@ import { useDataset } from '@/hooks/use-datasets';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { createDocumentId } from '@/lib/firebase';
+import { radius } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
 
 import type { DraftState } from './use-dashboard-draft';
 import { useDatasetOptions } from './use-dataset-options';
@@ -42,7 +44,9 @@ export function StartOptions({ draft, datasetId, onDatasetChange }: StartOptions
 
   const applyProposal = useEffectEvent(() => {
     if (!dataset || !profile) return;
-    draft.setWidgets(proposeWidgets(profile).map((definition) => ({ ...definition, key: createDocumentId() })));
+    draft.setWidgets(
+      proposeWidgets(profile).map((definition) => ({ ...definition, key: createDocumentId() })),
+    );
     draft.suggestTitle(t('proposalTitle', { dataset: dataset.name }));
     onDatasetChange(null);
   });
@@ -85,5 +89,11 @@ export function StartOptions({ draft, datasetId, onDatasetChange }: StartOptions
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { flexGrow: 1, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong, borderRadius: radius.sheet },
+  frame: {
+    flexGrow: 1,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radius.sheet,
+  },
 }));

@@ -40,7 +40,8 @@ export function useDashboardDraft(initial: StoredDashboard | null) {
   }
 
   function suggestTitle(suggestion: string) {
-    if (titleForm.getValues('title').trim() === '') titleForm.setValue('title', suggestion, { shouldValidate: true });
+    if (titleForm.getValues('title').trim() === '')
+      titleForm.setValue('title', suggestion, { shouldValidate: true });
   }
 
   return {

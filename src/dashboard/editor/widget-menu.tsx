@@ -23,7 +23,12 @@ interface WidgetMenuProps {
   onClose: () => void;
 }
 
-export function WidgetMenu({ selectedWidget, draft: { widgets, setWidgets }, onEdit, onClose }: WidgetMenuProps) {
+export function WidgetMenu({
+  selectedWidget,
+  draft: { widgets, setWidgets },
+  onEdit,
+  onClose,
+}: WidgetMenuProps) {
   const { t } = useTranslation(['editor', 'common']);
   const getWidgetTitle = useWidgetTitle();
   const isFull = widgets.length >= MAX_WIDGETS_PER_DASHBOARD;
@@ -32,7 +37,10 @@ export function WidgetMenu({ selectedWidget, draft: { widgets, setWidgets }, onE
     setWidgets(removeWidget(widgets, widget));
     showToast(t('toasts.widgetRemoved', { title: getWidgetTitle(widget) }), {
       tone: 'info',
-      action: { label: t('common:undo'), onPress: () => setWidgets((current) => insertWidget(current, widget, index)) },
+      action: {
+        label: t('common:undo'),
+        onPress: () => setWidgets((current) => insertWidget(current, widget, index)),
+      },
     });
   }
 
@@ -59,7 +67,12 @@ export function WidgetMenu({ selectedWidget, draft: { widgets, setWidgets }, onE
         isDisabled: index === widgets.length - 1,
         onPress: () => setWidgets(moveWidget(widgets, widget, index + 1)),
       },
-      { label: t('common:remove'), icon: IconTrash, isDestructive: true, onPress: () => removeWithUndo(widget, index) },
+      {
+        label: t('common:remove'),
+        icon: IconTrash,
+        isDestructive: true,
+        onPress: () => removeWithUndo(widget, index),
+      },
     ];
   }
 

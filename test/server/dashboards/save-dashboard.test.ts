@@ -24,7 +24,14 @@ const saveImagePart = (user) => user.call('saveImagePart', { dashboardId, part: 
 
 function saveDashboard(user, changes = {}) {
   const { workspaceId } = team;
-  return user.call('saveDashboard', { workspaceId, dashboardId, baseRevision: 1, title: 'Edited', widgets: [], ...changes });
+  return user.call('saveDashboard', {
+    workspaceId,
+    dashboardId,
+    baseRevision: 1,
+    title: 'Edited',
+    widgets: [],
+    ...changes,
+  });
 }
 
 function setRole({ userId }, role) {
@@ -59,7 +66,11 @@ describe.each([
 describe('saveDashboard', () => {
   it("keeps the owner when an admin saves another's dashboard", async () => {
     await saveDashboard(team.admin);
-    expect(await readDashboard()).toMatchObject({ title: 'Edited', ownerId: team.analyst.userId, revision: 2 });
+    expect(await readDashboard()).toMatchObject({
+      title: 'Edited',
+      ownerId: team.analyst.userId,
+      revision: 2,
+    });
   });
 
   it("authorises by the dashboard's workspace, not by the given workspaceId", async () => {

@@ -6,7 +6,9 @@ export const getSheet = (page, name) => page.getByRole('dialog', { name, exact: 
 /** Opens the `Select` that is labelled `label` and picks the option whose name starts with `option`. */
 export async function selectOption(page, label, option) {
   await page.getByRole('button', { name: `${label}: ` }).tap();
-  await getSheet(page, label).getByRole('radio', { name: new RegExp(`^${option}`) }).tap();
+  await getSheet(page, label)
+    .getByRole('radio', { name: new RegExp(`^${option}`) })
+    .tap();
 }
 
 /** Returns the sheet, showing the form for a new widget of the type named `typeName`. */
@@ -26,7 +28,9 @@ export async function runMenuAction(page, title, action) {
 /** An analyst's dashboard "Sales" over the three sample orders, with one KPI per title. Returns its id. */
 export async function createKpiDashboard({ analyst, workspaceId }, titles, options) {
   const datasetId = await createDataset(analyst, workspaceId);
-  const widgets = titles.map((title) => createWidgetDefinition(datasetId, { type: 'kpi', dimension: null, title }));
+  const widgets = titles.map((title) =>
+    createWidgetDefinition(datasetId, { type: 'kpi', dimension: null, title }),
+  );
   return (await createDashboard(analyst, workspaceId, { widgets, ...options })).dashboardId;
 }
 

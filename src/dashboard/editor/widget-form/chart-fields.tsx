@@ -17,7 +17,14 @@ interface AggregationControlProps extends DefinitionControlsProps {
   hint?: string;
 }
 
-export function AggregationControl({ label, aggregations, hint, definition, fields, onChange }: AggregationControlProps) {
+export function AggregationControl({
+  label,
+  aggregations,
+  hint,
+  definition,
+  fields,
+  onChange,
+}: AggregationControlProps) {
   const { t } = useTranslation('editor');
   const validChoices = getAggregationChoices(definition, fields);
   return (
@@ -31,7 +38,8 @@ export function AggregationControl({ label, aggregations, hint, definition, fiel
         }))}
         value={definition.aggregation}
         onChange={(aggregation) => {
-          if (aggregation !== definition.aggregation) onChange(changeAggregation(definition, aggregation, fields));
+          if (aggregation !== definition.aggregation)
+            onChange(changeAggregation(definition, aggregation, fields));
         }}
       />
     </FormField>

@@ -10,7 +10,12 @@ import { getComparison, getDateFields } from './widget-edits';
 const COMPARISONS = ['none', 'previous-period', 'previous-year'] as const;
 const GOOD_DIRECTIONS = ['up', 'down'] as const;
 
-export function ComparisonOptions({ definition, fields, applicableOptions, onOptionsChange }: OptionControlsProps) {
+export function ComparisonOptions({
+  definition,
+  fields,
+  applicableOptions,
+  onOptionsChange,
+}: OptionControlsProps) {
   const { t } = useTranslation('editor');
   const dateFields = getDateFields(fields);
   return (

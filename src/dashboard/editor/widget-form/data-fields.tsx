@@ -19,7 +19,11 @@ import type { WidgetForm } from './use-widget-form';
 
 const DATA_WIDGET_TYPES = WIDGET_TYPES.filter((type) => type !== 'image');
 
-function DefinitionFields({ form, datasetId, ...props }: DefinitionControlsProps & { form: WidgetForm; datasetId: string }) {
+function DefinitionFields({
+  form,
+  datasetId,
+  ...props
+}: DefinitionControlsProps & { form: WidgetForm; datasetId: string }) {
   const { definition, onChange } = props;
   return (
     <>
@@ -60,12 +64,23 @@ export function DataFields({ form, onOpenDatasets }: { form: WidgetForm; onOpenD
           value={DATA_WIDGET_TYPES.find((type) => type === form.type)}
           onChange={form.selectType}
         />
-        <Select label={t('form.dataset')} options={datasetOptions ?? []} value={form.datasetId} onChange={form.selectDataset} />
+        <Select
+          label={t('form.dataset')}
+          options={datasetOptions ?? []}
+          value={form.datasetId}
+          onChange={form.selectDataset}
+        />
       </FieldRow>
       <ReadBoundary read={form.profileRead} isCompact>
         {({ datasetId, fields }) =>
           definition && (
-            <DefinitionFields form={form} datasetId={datasetId} definition={definition} fields={fields} onChange={form.setDefinition} />
+            <DefinitionFields
+              form={form}
+              datasetId={datasetId}
+              definition={definition}
+              fields={fields}
+              onChange={form.setDefinition}
+            />
           )
         }
       </ReadBoundary>

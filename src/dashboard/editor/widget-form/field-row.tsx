@@ -10,7 +10,9 @@ export function FieldRow({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   return (
-    <View style={styles.row}>{Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}</View>
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+    </View>
   );
 }
 

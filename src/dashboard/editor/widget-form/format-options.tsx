@@ -12,7 +12,9 @@ const FORMAT_STYLES = ['number', 'currency', 'percent'] as const;
 const DECIMAL_COUNTS = [0, 1, 2, 3, 4];
 const EXAMPLE_AMOUNT = 1250;
 const COMMON_CURRENCIES =
-  'USD EUR GBP CHF JPY CNY INR CAD AUD NZD SEK NOK DKK PLN CZK MXN BRL ARS CLP COP ZAR SGD HKD KRW AED TRY'.split(' ');
+  'USD EUR GBP CHF JPY CNY INR CAD AUD NZD SEK NOK DKK PLN CZK MXN BRL ARS CLP COP ZAR SGD HKD KRW AED TRY'.split(
+    ' ',
+  );
 
 export function FormatOptions({ definition, onOptionsChange }: OptionControlsProps) {
   const { t } = useTranslation('editor');
@@ -20,7 +22,8 @@ export function FormatOptions({ definition, onOptionsChange }: OptionControlsPro
   const localCurrency = useLocales()[0].currencyCode ?? 'USD';
   const format: ValueFormat = definition.options.format ?? { style: 'number' };
   const currency = format.currency ?? localCurrency;
-  const changeFormat = (changes: Partial<ValueFormat>) => onOptionsChange({ format: { ...format, ...changes } });
+  const changeFormat = (changes: Partial<ValueFormat>) =>
+    onOptionsChange({ format: { ...format, ...changes } });
 
   return (
     <>
@@ -45,7 +48,10 @@ export function FormatOptions({ definition, onOptionsChange }: OptionControlsPro
         )}
         <Select
           label={t('options.decimals')}
-          options={[undefined, ...DECIMAL_COUNTS].map((value) => ({ value, label: value?.toString() ?? t('options.automatic') }))}
+          options={[undefined, ...DECIMAL_COUNTS].map((value) => ({
+            value,
+            label: value?.toString() ?? t('options.automatic'),
+          }))}
           value={format.decimals}
           onChange={(decimals) => changeFormat({ decimals })}
         />

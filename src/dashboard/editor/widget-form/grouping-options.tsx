@@ -14,10 +14,17 @@ const SORT_ORDERS = ['largest', 'smallest', 'label'] as const;
 const TRANSFORMS = ['running-total', 'share-of-total'] as const;
 const TOP_COUNTS = [3, 5, 8, 10, 15, 20, 30];
 
-export function GroupingOptions({ definition, fields, applicableOptions, onOptionsChange }: OptionControlsProps) {
+export function GroupingOptions({
+  definition,
+  fields,
+  applicableOptions,
+  onOptionsChange,
+}: OptionControlsProps) {
   const { t } = useTranslation(['editor', 'common']);
   const { options } = definition;
-  const topCounts = [...new Set(TOP_COUNTS.concat(options.topCount ?? []))].sort((left, right) => left - right);
+  const topCounts = [...new Set(TOP_COUNTS.concat(options.topCount ?? []))].sort(
+    (left, right) => left - right,
+  );
 
   return (
     <>
@@ -33,7 +40,10 @@ export function GroupingOptions({ definition, fields, applicableOptions, onOptio
           {applicableOptions.has('seriesLayout') && (
             <Select
               label={t('options.seriesLayout')}
-              options={getSeriesLayoutChoices(definition).map((value) => ({ value, label: t(`seriesLayouts.${value}`) }))}
+              options={getSeriesLayoutChoices(definition).map((value) => ({
+                value,
+                label: t(`seriesLayouts.${value}`),
+              }))}
               value={options.seriesLayout ?? 'stacked'}
               onChange={(seriesLayout) => onOptionsChange({ seriesLayout })}
             />
@@ -43,7 +53,10 @@ export function GroupingOptions({ definition, fields, applicableOptions, onOptio
       {applicableOptions.has('transform') && (
         <Select
           label={t('options.transform')}
-          options={[undefined, ...TRANSFORMS].map((value) => ({ value, label: t(`transforms.${value ?? 'none'}`) }))}
+          options={[undefined, ...TRANSFORMS].map((value) => ({
+            value,
+            label: t(`transforms.${value ?? 'none'}`),
+          }))}
           value={options.transform}
           onChange={(transform) => onOptionsChange({ transform })}
         />
@@ -75,15 +88,19 @@ export function GroupingOptions({ definition, fields, applicableOptions, onOptio
             value={options.sort ?? 'largest'}
             onChange={(sort) => onOptionsChange({ sort })}
           />
-          {applicableOptions.has('topCount') && <Select
-            label={t('options.topCount')}
-            options={[undefined, ...topCounts].map((value) => ({
-              value,
-              label: value ? t('options.top', { limit: value }) : t('options.allGroups', { limit: MAX_GROUPS }),
-            }))}
-            value={options.topCount}
-            onChange={(topCount) => onOptionsChange({ topCount })}
-          />}
+          {applicableOptions.has('topCount') && (
+            <Select
+              label={t('options.topCount')}
+              options={[undefined, ...topCounts].map((value) => ({
+                value,
+                label: value
+                  ? t('options.top', { limit: value })
+                  : t('options.allGroups', { limit: MAX_GROUPS }),
+              }))}
+              value={options.topCount}
+              onChange={(topCount) => onOptionsChange({ topCount })}
+            />
+          )}
         </FieldRow>
       )}
     </>

@@ -36,7 +36,13 @@ export function ImageFields({ form, dashboardId }: { form: WidgetForm; dashboard
         <Button {...buttonProps} label={t('replace')} variant="outline" />
       ) : (
         <View>
-          <EmptyState isCompact icon={IconPhoto} tone="neutral" title={t('emptyTitle')} message={t('privacy')}>
+          <EmptyState
+            isCompact
+            icon={IconPhoto}
+            tone="neutral"
+            title={t('emptyTitle')}
+            message={t('privacy')}
+          >
             <Button {...buttonProps} label={t('choose')} />
           </EmptyState>
         </View>
@@ -45,7 +51,12 @@ export function ImageFields({ form, dashboardId }: { form: WidgetForm; dashboard
       {picker.data === 'denied' && (
         <>
           <Notice tone="warning" message={t('permissionDenied')} />
-          <Button label={t('openSettings')} icon={IconSettings} variant="outline" onPress={() => void Linking.openSettings()} />
+          <Button
+            label={t('openSettings')}
+            icon={IconSettings}
+            variant="outline"
+            onPress={() => void Linking.openSettings()}
+          />
         </>
       )}
       <TitleField form={form} />

@@ -13,7 +13,13 @@ const MIN_WINDOW_HEIGHT_TO_PIN = 720;
 const MAX_PINNED_HEIGHT_RATIO = 0.38;
 
 /** A scrolling form under a live preview, which stays in view while there is room for both. */
-export function PreviewLayout({ preview, children }: { preview: WidgetDefinition | null; children: ReactNode }) {
+export function PreviewLayout({
+  preview,
+  children,
+}: {
+  preview: WidgetDefinition | null;
+  children: ReactNode;
+}) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -23,7 +29,10 @@ export function PreviewLayout({ preview, children }: { preview: WidgetDefinition
   return (
     <>
       {tile && isPinned && !isKeyboardVisible && (
-        <ScrollView style={[styles.pinned, { maxHeight: height * MAX_PINNED_HEIGHT_RATIO }]} contentContainerStyle={styles.pinnedContent}>
+        <ScrollView
+          style={[styles.pinned, { maxHeight: height * MAX_PINNED_HEIGHT_RATIO }]}
+          contentContainerStyle={styles.pinnedContent}
+        >
           {tile}
         </ScrollView>
       )}
@@ -36,7 +45,13 @@ export function PreviewLayout({ preview, children }: { preview: WidgetDefinition
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pinned: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
+  pinned: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
   pinnedContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   form: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
 }));

@@ -34,7 +34,9 @@ export function TableOptions({ definition, fields, onOptionsChange }: OptionCont
           fields={columns}
           noneLabel={t('options.loadOrder')}
           value={rowSort?.field}
-          onChange={(field) => onOptionsChange({ rowSort: field ? { direction: 'desc', ...rowSort, field } : undefined })}
+          onChange={(field) =>
+            onOptionsChange({ rowSort: field ? { direction: 'desc', ...rowSort, field } : undefined })
+          }
         />
         {rowSort && (
           <Select

@@ -25,7 +25,11 @@ const textsSchema = z.object({
 type WidgetTexts = z.infer<typeof textsSchema>;
 type NumberParser = (text: string) => number | null;
 
-function applyTexts(definition: WidgetDefinition, texts: Partial<WidgetTexts>, parseNumber: NumberParser): WidgetDefinition {
+function applyTexts(
+  definition: WidgetDefinition,
+  texts: Partial<WidgetTexts>,
+  parseNumber: NumberParser,
+): WidgetDefinition {
   const { type, options } = definition;
   const caption = type === 'image' ? texts.caption?.trim() : undefined;
   const target = type === 'kpi' ? parseNumber(texts.target ?? '') : null;
@@ -56,7 +60,9 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
   const profileRead = useDatasetProfile(datasetId);
   const profile = profileRead.data;
 
-  const targetSchema = z.string().refine((text) => type !== 'kpi' || text.trim() === '' || parseNumber(text) !== null);
+  const targetSchema = z
+    .string()
+    .refine((text) => type !== 'kpi' || text.trim() === '' || parseNumber(text) !== null);
   const { control, formState, handleSubmit } = useForm<WidgetTexts>({
     resolver: zodResolver(textsSchema.extend({ target: targetSchema })),
     mode: 'onTouched',
@@ -72,7 +78,10 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
     if (type === 'image') return imageUrl ? widgetDefinitionSchema.parse({ type, imageUrl }) : null;
     return edited ?? (profile ? createDefaultWidget(type, profile) : null);
   }, [type, imageUrl, edited, profile]);
-  const preview = useMemo(() => definition && applyTexts(definition, texts, parseNumber), [definition, texts, parseNumber]);
+  const preview = useMemo(
+    () => definition && applyTexts(definition, texts, parseNumber),
+    [definition, texts, parseNumber],
+  );
 
   function selectType(newType: WidgetType) {
     setType(newType);
@@ -90,7 +99,8 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
     if (definition) void handleSubmit((values) => onValid(applyTexts(definition, values, parseNumber)))();
   }
 
-  const hasFields = definition !== null && profile !== undefined && hasRequiredFields(definition, profile.fields);
+  const hasFields =
+    definition !== null && profile !== undefined && hasRequiredFields(definition, profile.fields);
   const isEdited = (edited !== null && edited !== initial) || imageUrl !== (initial?.imageUrl ?? null);
   return {
     type,

@@ -41,7 +41,10 @@ export function getSplitChoices({ dimension }: WidgetDefinition, fields: Fields)
   return fields.filter((field) => field.type === 'text' && field.name !== dimension);
 }
 
-export function getTableColumns({ dimension, measure, options }: WidgetDefinition, fields: Fields): FieldProfile[] {
+export function getTableColumns(
+  { dimension, measure, options }: WidgetDefinition,
+  fields: Fields,
+): FieldProfile[] {
   return (options.columns ?? [dimension, measure]).flatMap((name) => findOptionalField(fields, name) ?? []);
 }
 
@@ -81,11 +84,17 @@ export function getApplicableOptions(definition: WidgetDefinition, fields: Field
 }
 
 /** Only values that add up can be stacked. */
-export function getSeriesLayoutChoices(definition: WidgetDefinition): NonNullable<WidgetOptions['seriesLayout']>[] {
+export function getSeriesLayoutChoices(
+  definition: WidgetDefinition,
+): NonNullable<WidgetOptions['seriesLayout']>[] {
   return isAdditive(definition) ? ['stacked', 'grouped', 'percent'] : ['grouped'];
 }
 
-export function changeOptions(definition: WidgetDefinition, changes: WidgetOptions, fields: Fields): WidgetDefinition {
+export function changeOptions(
+  definition: WidgetDefinition,
+  changes: WidgetOptions,
+  fields: Fields,
+): WidgetDefinition {
   const requested = { ...definition.options, ...changes };
   const denominators = getDenominatorChoices(definition, fields);
   const defaultDenominator = rankFields(denominators).measures[0] ?? denominators[0];
@@ -99,11 +108,17 @@ export function changeOptions(definition: WidgetDefinition, changes: WidgetOptio
     columns: columns.map(({ name }) => name),
     rowSort: findOptionalField(columns, requested.rowSort?.field) && requested.rowSort,
   };
-  const keys = [...getApplicableOptions({ ...definition, options }, fields)].filter((key) => options[key] !== undefined);
+  const keys = [...getApplicableOptions({ ...definition, options }, fields)].filter(
+    (key) => options[key] !== undefined,
+  );
   return { ...definition, options: Object.fromEntries(keys.map((key) => [key, options[key]])) };
 }
 
-export function changeDimension(definition: WidgetDefinition, name: string | null, fields: Fields): WidgetDefinition {
+export function changeDimension(
+  definition: WidgetDefinition,
+  name: string | null,
+  fields: Fields,
+): WidgetDefinition {
   const dimension = findOptionalField(fields, name);
   const resetOptions = { sort: undefined, topCount: undefined, isBinned: undefined };
   const defaultOptions = dimension && getDimensionOptions(definition.type, dimension);
@@ -111,10 +126,15 @@ export function changeDimension(definition: WidgetDefinition, name: string | nul
 }
 
 /** An aggregation that the author chose is kept if it is valid for the new measure; a default one is not. */
-export function changeMeasure(definition: WidgetDefinition, name: string | null, fields: Fields): WidgetDefinition {
+export function changeMeasure(
+  definition: WidgetDefinition,
+  name: string | null,
+  fields: Fields,
+): WidgetDefinition {
   const measure = findOptionalField(fields, name);
   const changed = { ...definition, measure: name };
-  const wasChosen = definition.aggregation !== getDefaultAggregation(findOptionalField(fields, definition.measure));
+  const wasChosen =
+    definition.aggregation !== getDefaultAggregation(findOptionalField(fields, definition.measure));
   const isKept = wasChosen && getAggregationChoices(changed, fields).includes(definition.aggregation);
   const aggregation = isKept ? definition.aggregation : getDefaultAggregation(measure);
   const { format, goodDirection } =
@@ -122,13 +142,21 @@ export function changeMeasure(definition: WidgetDefinition, name: string | null,
   return changeOptions({ ...changed, aggregation }, { format, goodDirection }, fields);
 }
 
-export function changeAggregation(definition: WidgetDefinition, aggregation: Aggregation, fields: Fields): WidgetDefinition {
+export function changeAggregation(
+  definition: WidgetDefinition,
+  aggregation: Aggregation,
+  fields: Fields,
+): WidgetDefinition {
   const changes = UNITLESS_AGGREGATIONS.includes(aggregation) ? { format: undefined } : {};
   return changeOptions({ ...definition, aggregation }, changes, fields);
 }
 
 /** Keeps the measure and the local filters; the dimension becomes the one that suits `type`. */
-export function changeType(definition: WidgetDefinition, type: DataWidgetType, profile: DatasetProfile): WidgetDefinition {
+export function changeType(
+  definition: WidgetDefinition,
+  type: DataWidgetType,
+  profile: DatasetProfile,
+): WidgetDefinition {
   const defaults = createDefaultWidget(type, profile);
   if (!WIDGET_CATALOG[definition.type].hasMeasure || !WIDGET_CATALOG[type].hasMeasure) {
     return { ...defaults, localFilters: definition.localFilters };

@@ -16,8 +16,14 @@ const SKETCH_PATHS: Record<WidgetType, { fill: string; stroke: string }> = {
   line: { fill: 'M2 32L16 24L28 28L42 12L54 18L70 4V40H2Z', stroke: 'M2 32L16 24L28 28L42 12L54 18L70 4' },
   bar: { fill: 'M2 2H70V12H2ZM2 15H50V25H2ZM2 28H30V38H2Z', stroke: 'M2 2V38' },
   kpi: { fill: 'M2 2H46V20H2ZM20 29H70V35H20Z', stroke: 'M3 37L13 27M6 27H13V34' },
-  table: { fill: 'M2 2H70V12H2Z', stroke: 'M4 20H26M34 20H48M56 20H68M4 28H22M34 28H48M60 28H68M4 36H26M34 36H44M56 36H68' },
-  image: { fill: 'M2 38L24 12L40 30L50 20L70 38ZM54 8A6 6 0 1 0 66 8A6 6 0 1 0 54 8', stroke: 'M2 38L24 12L40 30L50 20L70 38' },
+  table: {
+    fill: 'M2 2H70V12H2Z',
+    stroke: 'M4 20H26M34 20H48M56 20H68M4 28H22M34 28H48M60 28H68M4 36H26M34 36H44M56 36H68',
+  },
+  image: {
+    fill: 'M2 38L24 12L40 30L50 20L70 38ZM54 8A6 6 0 1 0 66 8A6 6 0 1 0 54 8',
+    stroke: 'M2 38L24 12L40 30L50 20L70 38',
+  },
 };
 
 function GalleryCard({ type, onPress }: { type: WidgetType; onPress: () => void }) {
@@ -36,7 +42,14 @@ function GalleryCard({ type, onPress }: { type: WidgetType; onPress: () => void 
           <AccentIcon icon={icon} accent={accent} size="large" />
           <Svg width={58} height={32} viewBox="0 0 72 40">
             <Path d={SKETCH_PATHS[type].fill} fill={color} fillOpacity={0.25} />
-            <Path d={SKETCH_PATHS[type].stroke} fill="none" stroke={color} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
+            <Path
+              d={SKETCH_PATHS[type].stroke}
+              fill="none"
+              stroke={color}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
           </Svg>
         </View>
         <Text variant="subheading">{name}</Text>
@@ -74,5 +87,10 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   stripe: { height: 4 },
   body: { gap: spacing.xxs, padding: spacing.md },
-  artwork: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: spacing.sm },
+  artwork: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: spacing.sm,
+  },
 }));

@@ -27,7 +27,14 @@ interface WidgetSheetProps {
   onClose: () => void;
 }
 
-export function WidgetSheet({ isOpen, dashboardId, widget, usedDatasetId, onSubmit, onClose }: WidgetSheetProps) {
+export function WidgetSheet({
+  isOpen,
+  dashboardId,
+  widget,
+  usedDatasetId,
+  onSubmit,
+  onClose,
+}: WidgetSheetProps) {
   const { t } = useTranslation(['editor', 'common']);
   const navigation = useNavigation();
   const form = useWidgetForm(widget, usedDatasetId);
@@ -83,7 +90,11 @@ export function WidgetSheet({ isOpen, dashboardId, widget, usedDatasetId, onSubm
           </PreviewLayout>
         )}
       </Sheet>
-      <DiscardDialog isOpen={isOpen && isDiscardAsked} onDiscard={onClose} onCancel={() => setIsDiscardAsked(false)} />
+      <DiscardDialog
+        isOpen={isOpen && isDiscardAsked}
+        onDiscard={onClose}
+        onCancel={() => setIsDiscardAsked(false)}
+      />
     </>
   );
 }

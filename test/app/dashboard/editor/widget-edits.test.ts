@@ -24,7 +24,9 @@ describe('changeMeasure', () => {
   });
 
   it('keeps an aggregation that the author chose', () => {
-    expect(changeMeasure(changeAggregation(bar, 'max', fields), 'Unit price', fields).aggregation).toBe('max');
+    expect(changeMeasure(changeAggregation(bar, 'max', fields), 'Unit price', fields).aggregation).toBe(
+      'max',
+    );
   });
 
   it("drops the previous measure's currency", () => {
@@ -51,18 +53,25 @@ describe('changeAggregation', () => {
 
 describe('changeDimension', () => {
   it('drops a split by the new dimension', () => {
-    expect(changeDimension(createBar({ splitBy: 'Product' }), 'Product', fields).options.splitBy).toBeUndefined();
+    expect(
+      changeDimension(createBar({ splitBy: 'Product' }), 'Product', fields).options.splitBy,
+    ).toBeUndefined();
   });
 
   it('drops sort and top N for a date', () => {
-    expect(changeDimension(createBar({ sort: 'smallest', topCount: 3 }), 'Day', fields).options).toStrictEqual({});
+    expect(
+      changeDimension(createBar({ sort: 'smallest', topCount: 3 }), 'Day', fields).options,
+    ).toStrictEqual({});
   });
 });
 
 describe('changeType', () => {
   it('keeps the measure and chooses a dimension for the new type', () => {
     const widget = changeMeasure(bar, 'Unit price', fields);
-    expect(changeType(widget, 'line', ORDERS_PROFILE)).toMatchObject({ measure: 'Unit price', dimension: 'Day' });
+    expect(changeType(widget, 'line', ORDERS_PROFILE)).toMatchObject({
+      measure: 'Unit price',
+      dimension: 'Day',
+    });
   });
 
   it('keeps the local filters for a table', () => {
@@ -75,7 +84,9 @@ describe('changeOptions', () => {
   it('drops the row order of a removed column', () => {
     const table = createDefaultWidget('table', ORDERS_PROFILE);
     const sorted = changeOptions(table, { rowSort: { field: 'Region', direction: 'asc' } }, fields);
-    expect(changeOptions(sorted, { columns: ['Product'] }, fields).options).toStrictEqual({ columns: ['Product'] });
+    expect(changeOptions(sorted, { columns: ['Product'] }, fields).options).toStrictEqual({
+      columns: ['Product'],
+    });
   });
 });
 
