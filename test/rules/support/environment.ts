@@ -1,7 +1,16 @@
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { Bytes, doc, serverTimestamp, setLogLevel, writeBatch } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  Bytes,
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  serverTimestamp,
+  setLogLevel,
+  writeBatch,
+} from 'firebase/firestore';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
 /** `owner` is an analyst who owns every seeded document. `unverified` and `removed` are the same user. */
@@ -68,18 +77,16 @@ const SEED_DOCUMENTS = {
 export function setUpRulesProject(projectId) {
   let environment;
   const databases = {};
+  const unrestrictedDatabase = getFirestore(initializeApp({ projectId }, projectId));
 
   /** Writes past the rules. A null value deletes its document. */
   function writeDocuments(documentsByPath) {
-    return environment.withSecurityRulesDisabled((context) => {
-      const database = context.firestore();
-      const batch = writeBatch(database);
-      for (const [path, data] of Object.entries(documentsByPath)) {
-        if (data) batch.set(doc(database, path), data);
-        else batch.delete(doc(database, path));
-      }
-      return batch.commit();
-    });
+    const batch = writeBatch(unrestrictedDatabase);
+    for (const [path, data] of Object.entries(documentsByPath)) {
+      if (data) batch.set(doc(unrestrictedDatabase, path), data);
+      else batch.delete(doc(unrestrictedDatabase, path));
+    }
+    return batch.commit();
   }
 
   async function isAllowed(actor, operation) {
@@ -105,13 +112,16 @@ export function setUpRulesProject(projectId) {
         .authenticatedContext(userId, { email_verified: actor !== 'unverified' })
         .firestore();
     }
+    const { host, port } = environment.emulators.firestore;
+    // The emulator exempts this token from the rules.
+    connectFirestoreEmulator(unrestrictedDatabase, host, port, { mockUserToken: 'owner' });
     databases.signedOut = environment.unauthenticatedContext().firestore();
   });
   beforeEach(async () => {
     await environment.clearFirestore();
     await writeDocuments(SEED_DOCUMENTS);
   });
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), deleteApp(unrestrictedDatabase.app)]));
 
   return { isAllowed, writeDocuments };
 }
