@@ -4,13 +4,11 @@ import type { FacetSource } from '@core/api/facets';
 import type { WidgetDefinition } from '@core/widgets';
 
 import { getDashboardCollection } from '../dashboards/dashboard-access';
-import type { GrantedDataset } from '../engine/facets/list-fields';
+import type { FacetDataset } from '../engine/facets/answer-requests';
 import type { RowScope } from '../engine/facets/plan-count';
 import { compileCallerFilters } from '../engine/predicates';
 import type { DataSource } from '../queries/data-source';
 import type { QueryContext } from '../queries/query-context';
-
-export type FacetDataset = GrantedDataset & Pick<DataSource, 'stamp' | 'calendar' | 'loadTable'>;
 
 /** A widget whose own filter cannot apply shows an error, so it opens no rows. */
 function getRowScope(widgets: readonly WidgetDefinition[], { fields, calendar }: DataSource): RowScope {

@@ -1,0 +1,43 @@
+import { facetsRequestSchema, valuesRequestSchema } from '@core/api/facets';
+import { parseIsoDate } from '@core/calendar';
+import { widgetDefinitionSchema } from '@core/widgets';
+import { answerFacetsRequest, answerValuesRequest } from '@server/engine/facets/answer-requests';
+import { createScanCache } from '@server/engine/memoize';
+import { compileLocalFilters } from '@server/engine/predicates';
+
+export const TODAY = '2024-03-05';
+
+const calendar = { today: parseIsoDate(TODAY), weekStart: 'monday' };
+const source = { dashboardId: 'dashboard' };
+
+/** Each of `grants` is `{fieldNames, rowScope}`, with a filter list per widget; by default all is open. */
+export function createFacetDataset(table, { grants = [{}], widgets = [] } = {}) {
+  return {
+    calendar,
+    stamp: {},
+    widgets: widgets.map((widget) => widgetDefinitionSchema.parse(widget)),
+    grants: grants.map(({ fieldNames, rowScope = [[]] }) => ({
+      fields: table.fields.filter(({ name }) => fieldNames?.includes(name) ?? true),
+      rowScope: rowScope.map((filters) => compileLocalFilters(filters, table.fields, calendar)),
+    })),
+    loadTable: async (names) => ({
+      ...table,
+      columns: new Map(names.map((name) => [name, table.columns.get(name)])),
+    }),
+  };
+}
+
+/** The result of a `facets` request, with `facets` keyed by field name. */
+export async function runFacets(datasets, request = {}) {
+  const parsed = facetsRequestSchema.parse({ kind: 'facets', source, includeSuggested: true, ...request });
+  const result = await answerFacetsRequest(parsed, datasets, createScanCache());
+  return { ...result, facets: Object.fromEntries(result.facets.map((facet) => [facet.name, facet])) };
+}
+
+export function runValues(datasets, request) {
+  return answerValuesRequest(valuesRequestSchema.parse({ kind: 'values', source, ...request }), datasets, createScanCache());
+}
+
+export function listCounts({ values }) {
+  return values.map(({ value, count }) => [value, count]);
+}

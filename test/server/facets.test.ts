@@ -1,0 +1,132 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
+import { createTeam, createUser } from '@test/support/server';
+
+const PAYROLL = {
+  fields: [
+    { name: 'person', type: 'text' },
+    { name: 'region', type: 'text' },
+    { name: 'amount', type: 'number' },
+    { name: 'salary', type: 'number' },
+  ],
+  rows: [
+    { person: 'Ada', region: 'North', amount: 1, salary: 10 },
+    { person: 'Ben', region: 'North', amount: 2, salary: 20 },
+    { person: 'Cy', region: 'South', amount: 3, salary: 30 },
+    { person: 'Di', region: 'West', amount: 4, salary: 900 },
+  ],
+};
+
+async function createPayrollTeam() {
+  const team = await createTeam();
+  const datasetId = await createDataset(team.analyst, team.workspaceId, PAYROLL);
+  /** Returns the facet source of a new dashboard with a bar widget for each entry of `widgets`. */
+  async function addDashboard({ widgets = [{}], ...dashboard } = {}) {
+    const { dashboardId } = await createDashboard(team.analyst, team.workspaceId, {
+      ...dashboard,
+      widgets: widgets.map((overrides) => createWidgetDefinition(datasetId, overrides)),
+    });
+    return { dashboardId };
+  }
+  return { ...team, datasetId, addDashboard };
+}
+
+const limitTo = (region) => ({ localFilters: [{ field: 'region', op: 'eq', values: [region] }] });
+const listFieldNames = ({ fields }) => fields.map(({ name }) => name);
+
+function readFacets(user, source, request = {}) {
+  return user.call('aggregate', { kind: 'facets', source, includeSuggested: true, ...request });
+}
+
+async function readValues(user, source, field) {
+  const { values } = await user.call('aggregate', { kind: 'values', source, field });
+  return values.map(({ value }) => value);
+}
+
+describe('a dashboard', () => {
+  let team;
+  let published;
+
+  beforeAll(async () => {
+    team = await createPayrollTeam();
+    published = await team.addDashboard();
+  });
+
+  it('opens every field to an analyst', async () => {
+    expect(listFieldNames(await readFacets(team.analyst, published))).toEqual(['region', 'amount', 'person', 'salary']);
+  });
+
+  it('counts only the open fields for a viewer, whichever are requested', async () => {
+    const result = await readFacets(team.viewer, published, { fields: PAYROLL.fields });
+    expect(listFieldNames(result)).toEqual(['region', 'amount']);
+    expect(result.facets.map(({ name }) => name)).toEqual(['region', 'amount']);
+  });
+
+  it("skips a viewer's filter on a closed field", async () => {
+    const filters = [{ field: 'salary', op: 'between', values: [100, null] }];
+    expect(await readFacets(team.viewer, published, { filters, selections: filters })).toEqual(await readFacets(team.viewer, published));
+  });
+
+  it("refuses a viewer's search in a closed field", async () => {
+    await expect(readValues(team.viewer, published, 'person')).rejects.toMatchObject({ details: { reason: 'fieldNotFilterable' } });
+  });
+
+  it("follows the author's list of viewer fields", async () => {
+    const source = await team.addDashboard({ viewerFields: { [team.datasetId]: ['person'] } });
+    expect(listFieldNames(await readFacets(team.viewer, source))).toEqual(['person']);
+  });
+
+  it("opens only the rows that some widget's own filters leave", async () => {
+    const source = await team.addDashboard({ widgets: [limitTo('North'), limitTo('South')] });
+    expect(await readValues(team.viewer, source, 'region')).toEqual(['North', 'South']);
+  });
+
+  it("applies a widget's own filter on a closed field", async () => {
+    const source = await team.addDashboard({ widgets: [limitTo('North')], viewerFields: { [team.datasetId]: ['person'] } });
+    expect(await readValues(team.viewer, source, 'person')).toEqual(['Ada', 'Ben']);
+  });
+
+  it('is closed to a viewer while it is a draft', async () => {
+    const source = await team.addDashboard({ isPublished: false });
+    await expect(readFacets(team.viewer, source)).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+
+  it('leaves out a dataset that was deleted', async () => {
+    const datasetId = await createDataset(team.analyst, team.workspaceId);
+    const source = await team.addDashboard({ widgets: [{}, { datasetId }] });
+    expect((await readFacets(team.viewer, source)).rowCount).toBe(4 + 3);
+    await team.analyst.call('deleteDataset', { datasetId });
+    expect((await readFacets(team.viewer, source)).rowCount).toBe(4);
+  });
+});
+
+describe('the portal', () => {
+  it('joins what the published dashboards open, and ignores drafts', async () => {
+    const { viewer, workspaceId, addDashboard } = await createPayrollTeam();
+    await addDashboard({ widgets: [limitTo('North')] });
+    await addDashboard({ widgets: [limitTo('South'), limitTo('North')] });
+    await addDashboard({ isPublished: false });
+    expect(await readValues(viewer, { workspaceId }, 'region')).toEqual(['North', 'South']);
+    expect((await readFacets(viewer, { workspaceId })).rowCount).toBe(3);
+  });
+
+  it('has no fields while nothing is published', async () => {
+    const { viewer, workspaceId } = await createPayrollTeam();
+    expect(await readFacets(viewer, { workspaceId })).toEqual({ datasets: [], fields: [], facets: [], rowCount: 0 });
+  });
+});
+
+it('opens a dataset to analysts but not to viewers', async () => {
+  const { analyst, viewer, datasetId } = await createPayrollTeam();
+  expect(await readValues(analyst, { datasetId }, 'person')).toHaveLength(4);
+  await expect(readFacets(viewer, { datasetId })).rejects.toMatchObject({ details: { reason: 'roleNotAllowed' } });
+});
+
+it('refuses every source to someone outside the workspace', async () => {
+  const { workspaceId, datasetId, addDashboard } = await createPayrollTeam();
+  const outsider = await createUser();
+  for (const source of [{ workspaceId }, { datasetId }, await addDashboard()]) {
+    await expect(readFacets(outsider, source)).rejects.toMatchObject({ details: { reason: 'notMember' } });
+  }
+});
