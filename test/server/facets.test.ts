@@ -54,7 +54,12 @@ describe('a dashboard', () => {
   });
 
   it('opens every field to an analyst', async () => {
-    expect(listFieldNames(await readFacets(team.analyst, published))).toEqual(['region', 'amount', 'person', 'salary']);
+    expect(listFieldNames(await readFacets(team.analyst, published))).toEqual([
+      'region',
+      'amount',
+      'person',
+      'salary',
+    ]);
   });
 
   it('counts only the open fields for a viewer, whichever are requested', async () => {
@@ -65,11 +70,15 @@ describe('a dashboard', () => {
 
   it("skips a viewer's filter on a closed field", async () => {
     const filters = [{ field: 'salary', op: 'between', values: [100, null] }];
-    expect(await readFacets(team.viewer, published, { filters, selections: filters })).toEqual(await readFacets(team.viewer, published));
+    expect(await readFacets(team.viewer, published, { filters, selections: filters })).toEqual(
+      await readFacets(team.viewer, published),
+    );
   });
 
   it("refuses a viewer's search in a closed field", async () => {
-    await expect(readValues(team.viewer, published, 'person')).rejects.toMatchObject({ details: { reason: 'fieldNotFilterable' } });
+    await expect(readValues(team.viewer, published, 'person')).rejects.toMatchObject({
+      details: { reason: 'fieldNotFilterable' },
+    });
   });
 
   it("follows the author's list of viewer fields", async () => {
@@ -83,7 +92,10 @@ describe('a dashboard', () => {
   });
 
   it("applies a widget's own filter on a closed field", async () => {
-    const source = await team.addDashboard({ widgets: [limitTo('North')], viewerFields: { [team.datasetId]: ['person'] } });
+    const source = await team.addDashboard({
+      widgets: [limitTo('North')],
+      viewerFields: { [team.datasetId]: ['person'] },
+    });
     expect(await readValues(team.viewer, source, 'person')).toEqual(['Ada', 'Ben']);
   });
 
@@ -96,7 +108,7 @@ describe('a dashboard', () => {
     const datasetId = await createDataset(team.analyst, team.workspaceId);
     const source = await team.addDashboard({ widgets: [{}, { datasetId }] });
     expect((await readFacets(team.viewer, source)).rowCount).toBe(4 + 3);
-    await team.analyst.call('deleteDataset', { datasetId });
+    await team.analyst.call('archiveDataset', { datasetId });
     expect((await readFacets(team.viewer, source)).rowCount).toBe(4);
   });
 });
@@ -113,14 +125,21 @@ describe('the portal', () => {
 
   it('has no fields while nothing is published', async () => {
     const { viewer, workspaceId } = await createPayrollTeam();
-    expect(await readFacets(viewer, { workspaceId })).toEqual({ datasets: [], fields: [], facets: [], rowCount: 0 });
+    expect(await readFacets(viewer, { workspaceId })).toEqual({
+      datasets: [],
+      fields: [],
+      facets: [],
+      rowCount: 0,
+    });
   });
 });
 
 it('opens a dataset to analysts but not to viewers', async () => {
   const { analyst, viewer, datasetId } = await createPayrollTeam();
   expect(await readValues(analyst, { datasetId }, 'person')).toHaveLength(4);
-  await expect(readFacets(viewer, { datasetId })).rejects.toMatchObject({ details: { reason: 'roleNotAllowed' } });
+  await expect(readFacets(viewer, { datasetId })).rejects.toMatchObject({
+    details: { reason: 'roleNotAllowed' },
+  });
 });
 
 it('refuses every source to someone outside the workspace', async () => {

@@ -5,10 +5,16 @@ import { answerFacetsRequest, answerValuesRequest } from '../engine/facets/answe
 import type { QueryContext } from '../queries/query-context';
 import { authorizeSource } from './authorize-source';
 
-export async function queryFacets(request: ParsedQueryRequest<'facets'>, context: QueryContext): Promise<FacetsResult> {
+export async function queryFacets(
+  request: ParsedQueryRequest<'facets'>,
+  context: QueryContext,
+): Promise<FacetsResult> {
   return answerFacetsRequest(request, await authorizeSource(request.source, context), context.scans);
 }
 
-export async function queryValues(request: ParsedQueryRequest<'values'>, context: QueryContext): Promise<ValuesResult> {
+export async function queryValues(
+  request: ParsedQueryRequest<'values'>,
+  context: QueryContext,
+): Promise<ValuesResult> {
   return answerValuesRequest(request, await authorizeSource(request.source, context), context.scans);
 }

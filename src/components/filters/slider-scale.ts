@@ -1,7 +1,7 @@
 import type { HistogramScale } from '@core/api/facets';
+import { removeFloatResidue } from '@core/float-residue';
 
 const STEPS_PER_BIN_CHOICES = [5, 4, 2];
-const SIGNIFICANT_DIGITS = 15;
 
 /** Maps the slider positions `0..stepCount` to round values. */
 export interface SliderScale {
@@ -11,10 +11,6 @@ export interface SliderScale {
   getPosition: (value: number) => number;
   /** Whether a value of the bin can lie in the range. A null bound is open. */
   isBinInRange: (binIndex: number, from: number | null, to: number | null) => boolean;
-}
-
-function removeFloatResidue(value: number): number {
-  return Number(value.toPrecision(SIGNIFICANT_DIGITS));
 }
 
 export function createSliderScale(

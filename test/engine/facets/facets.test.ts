@@ -14,7 +14,12 @@ const STAFF = createTable({ name: 'text', team: 'text', site: 'text', salary: 'n
 const staff = createFacetDataset(STAFF);
 
 function createColumnDataset(type, cells, name = 'field') {
-  return createFacetDataset(createTable({ [name]: type }, cells.map((cell) => [cell])));
+  return createFacetDataset(
+    createTable(
+      { [name]: type },
+      cells.map((cell) => [cell]),
+    ),
+  );
 }
 
 async function getFacet(type, cells, request) {
@@ -24,22 +29,37 @@ async function getFacet(type, cells, request) {
 describe('counts', () => {
   it('follow the selections of other fields, and keep values that have no rows left', async () => {
     const { facets } = await runFacets([staff], { selections: [filterIn('team', 'Legal')] });
-    expect(listCounts(facets.site)).toEqual([['North', 0], ['South', 1], ['West', 0]]);
+    expect(listCounts(facets.site)).toEqual([
+      ['North', 0],
+      ['South', 1],
+      ['West', 0],
+    ]);
   });
 
   it("ignore the field's own selection", async () => {
     const { facets, rowCount } = await runFacets([staff], { selections: [filterIn('TEAM', 'Legal')] });
-    expect(listCounts(facets.team)).toEqual([['Sales', 3], ['Board', 1], ['Legal', 1]]);
+    expect(listCounts(facets.team)).toEqual([
+      ['Sales', 3],
+      ['Board', 1],
+      ['Legal', 1],
+    ]);
     expect(rowCount).toBe(1);
   });
 
   it('follow an inherited filter on the same field', async () => {
     const { facets } = await runFacets([staff], { filters: [filterIn('team', 'Legal')] });
-    expect(listCounts(facets.team)).toEqual([['Sales', 0], ['Board', 0], ['Legal', 1]]);
+    expect(listCounts(facets.team)).toEqual([
+      ['Sales', 0],
+      ['Board', 0],
+      ['Legal', 1],
+    ]);
   });
 
   it('keep blanks apart from text that reads like their label', async () => {
-    expect(listCounts(await getFacet('text', [null, '', '(Blank)']))).toEqual([[null, 2], ['(Blank)', 1]]);
+    expect(listCounts(await getFacet('text', [null, '', '(Blank)']))).toEqual([
+      [null, 2],
+      ['(Blank)', 1],
+    ]);
   });
 
   it('include picked values and blanks that are too rare to be listed', async () => {
@@ -47,13 +67,23 @@ describe('counts', () => {
     const facet = await getFacet('text', [...frequentValues, 'rare', null], {
       selections: [filterIn('field', 'rare', 'absent')],
     });
-    expect(facet.pinnedValues).toEqual([{ value: 'rare', count: 1 }, { value: 'absent', count: 0 }, { value: null, count: 1 }]);
+    expect(facet.pinnedValues).toEqual([
+      { value: 'rare', count: 1 },
+      { value: 'absent', count: 0 },
+      { value: null, count: 1 },
+    ]);
   });
 
   it('of date presets leave out the future', async () => {
     const days = createDailyRows('2024-01-01', 100).map(([day]) => day);
     const { presetCounts } = await getFacet('date', days);
-    expect(presetCounts).toMatchObject({ today: 1, last7Days: 7, lastMonth: 29, yearToDate: 65, lastYear: 0 });
+    expect(presetCounts).toMatchObject({
+      today: 1,
+      last7Days: 7,
+      lastMonth: 29,
+      yearToDate: 65,
+      lastYear: 0,
+    });
   });
 
   it.each([
@@ -68,7 +98,14 @@ describe('counts', () => {
 describe('histogram', () => {
   it('spreads the bulk of the values although outliers stretch the range', async () => {
     const { histogram } = await getFacet('number', [-1e6, ...range(100), 1e9]);
-    expect(histogram).toEqual({ start: 0, binWidth: 5, binCount: 20, min: -1e6, max: 1e9, counts: [6, ...Array(18).fill(5), 6] });
+    expect(histogram).toEqual({
+      start: 0,
+      binWidth: 5,
+      binCount: 20,
+      min: -1e6,
+      max: 1e9,
+      counts: [6, ...Array(18).fill(5), 6],
+    });
   });
 
   it('ignores an outlier of a field that is mostly zero', async () => {
@@ -118,7 +155,12 @@ describe('several datasets', () => {
 
   it('add up the counts of fields whose names differ only in case', async () => {
     const { facets, fields } = await runFacets([staff, offices]);
-    expect(listCounts(facets.site)).toEqual([['West', 3], ['North', 2], ['South', 2], ['East', 1]]);
+    expect(listCounts(facets.site)).toEqual([
+      ['West', 3],
+      ['North', 2],
+      ['South', 2],
+      ['East', 1],
+    ]);
     expect(fields).toContainEqual({ name: 'site', type: 'text', datasetCount: 2 });
   });
 
@@ -141,7 +183,10 @@ describe('grants', () => {
   it("reveal nothing of rows outside the widgets' own filters", async () => {
     const { facets, rowCount } = await runFacets([withoutBoard]);
     expect(rowCount).toBe(4);
-    expect(listCounts(facets.team)).toEqual([['Sales', 3], ['Legal', 1]]);
+    expect(listCounts(facets.team)).toEqual([
+      ['Sales', 3],
+      ['Legal', 1],
+    ]);
     expect(facets.salary.histogram.max).toBe(40);
     expect(facets.hired.extent.from).toBe('2024-01-01');
   });
@@ -153,7 +198,9 @@ describe('grants', () => {
   });
 
   it('of two dashboards do not combine fields that neither opens together', async () => {
-    const portal = createFacetDataset(STAFF, { grants: [{ fieldNames: ['name'] }, { fieldNames: ['salary'] }] });
+    const portal = createFacetDataset(STAFF, {
+      grants: [{ fieldNames: ['name'] }, { fieldNames: ['salary'] }],
+    });
     const highEarners = filterBetween('salary', 100, null);
     const countRowsOf = async (name) =>
       (await runFacets([portal], { selections: [highEarners, filterIn('name', name)] })).rowCount;
@@ -165,7 +212,16 @@ describe('grants', () => {
 });
 
 describe('value search', () => {
-  const cities = createColumnDataset('text', ['São Paulo', 'Gießen', 'Łódź', 'İzmir', 'ΑΘΉΝΑ', 'a.c', 'ab', 'cd']);
+  const cities = createColumnDataset('text', [
+    'São Paulo',
+    'Gießen',
+    'Łódź',
+    'İzmir',
+    'ΑΘΉΝΑ',
+    'a.c',
+    'ab',
+    'cd',
+  ]);
 
   it.each([
     ['SAO', ['São Paulo']],
@@ -182,6 +238,8 @@ describe('value search', () => {
 
   it('refuses a field that no grant opens', async () => {
     const dataset = createFacetDataset(STAFF, { grants: [{ fieldNames: ['team'] }] });
-    await expect(runValues([dataset], { field: 'name' })).rejects.toMatchObject({ reason: 'fieldNotFilterable' });
+    await expect(runValues([dataset], { field: 'name' })).rejects.toMatchObject({
+      reason: 'fieldNotFilterable',
+    });
   });
 });

@@ -35,7 +35,11 @@ export async function runFacets(datasets, request = {}) {
 }
 
 export function runValues(datasets, request) {
-  return answerValuesRequest(valuesRequestSchema.parse({ kind: 'values', source, ...request }), datasets, createScanCache());
+  return answerValuesRequest(
+    valuesRequestSchema.parse({ kind: 'values', source, ...request }),
+    datasets,
+    createScanCache(),
+  );
 }
 
 export function listCounts({ values }) {

@@ -11,12 +11,7 @@ import type { DatasetStamp } from '@core/results';
 import { computeFacet, filterByColumnType } from './compute-facet';
 import { type FieldRows, selectFieldRows, selectPlannedRows } from './field-rows';
 import { type GrantedDataset, listFilterableFields } from './list-fields';
-import {
-  type CountFilters,
-  getPlanFieldNames,
-  planFieldCount,
-  planRowCount,
-} from './plan-count';
+import { type CountFilters, getPlanFieldNames, planFieldCount, planRowCount } from './plan-count';
 import { searchValues } from './text-facet';
 import type { ScanCache } from '../memoize';
 import type { Table } from '../table';

@@ -1,6 +1,7 @@
 import { bisectLeft, bisectRight, tickStep } from 'd3-array';
 
 import type { HistogramScale } from '@core/api/facets';
+import { removeFloatResidue } from '@core/float-residue';
 
 const TARGET_BIN_COUNT = 22;
 /** The share of values at each end that is left out when measuring the spread. */
@@ -9,6 +10,8 @@ const TAIL_FRACTION = 0.1;
 const FENCE_FACTOR = 1.5;
 /** Fewer values than this show no bulk that an outlier could lie outside of. */
 const MIN_SAMPLE_SIZE = 8;
+/** Keeps the scale's width and its outer edges finite. */
+const MAX_SCALE_MAGNITUDE = 1e300;
 
 export interface Distribution {
   min: number;
@@ -39,20 +42,21 @@ function getBulkExtent({ min, max, sample }: Distribution): [number, number] {
   ];
 }
 
+/** Bin `n` holds the values from `n * binWidth`, included, to the next edge. */
+function getBinNumber(value: number, binWidth: number): number {
+  return Math.floor(removeFloatResidue(value / binWidth));
+}
+
+function clampMagnitude(value: number): number {
+  return Math.max(-MAX_SCALE_MAGNITUDE, Math.min(MAX_SCALE_MAGNITUDE, value));
+}
+
 /** Round bins over the bulk of the values, so that a few outliers cannot squeeze the rest into one bin. */
 export function chooseHistogramScale(distribution: Distribution): HistogramScale {
-  const [low, high] = getBulkExtent(distribution);
+  const [low = 0, high = 0] = getBulkExtent(distribution).map(clampMagnitude);
   const precision = Number(`1e-${distribution.decimalPlaces}`);
-  const roundWidth = tickStep(0, high / TARGET_BIN_COUNT - low / TARGET_BIN_COUNT, 1);
+  const roundWidth = tickStep(low, high, TARGET_BIN_COUNT);
   const binWidth = roundWidth > precision ? roundWidth : precision;
   const firstBin = getBinNumber(low, binWidth);
   return { start: firstBin * binWidth, binWidth, binCount: getBinNumber(high, binWidth) - firstBin + 1 };
-}
-
-/** Without it, 0.3 / 0.1 = 2.9999999999999996 would put a value on an edge into the bin below. */
-const EDGE_TOLERANCE = 1e-9;
-
-/** Bin `n` holds the values from `n * binWidth`, included, to the next edge. */
-export function getBinNumber(value: number, binWidth: number): number {
-  return Math.floor(value / binWidth + EDGE_TOLERANCE);
 }

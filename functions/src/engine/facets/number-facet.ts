@@ -1,9 +1,10 @@
 import type { HistogramScale, NumberFacet } from '@core/api/facets';
+import { removeFloatResidue } from '@core/float-residue';
 
 import { filterByRange } from '../kernels/filter-rows';
 import type { NumberColumn } from '../table';
 import { createDomainSummary, type FieldRows } from './field-rows';
-import { chooseHistogramScale, type Distribution, getBinNumber } from './histogram-scale';
+import { chooseHistogramScale, type Distribution } from './histogram-scale';
 
 const SAMPLE_SIZE = 500;
 const ANY_NUMBER = { from: -Infinity, to: Infinity };
@@ -41,12 +42,17 @@ function accumulateBinCounts(
 ): void {
   const firstBin = Math.round(start / binWidth);
   const lastIndex = counts.length - 1;
+  const binsPerUnit = 1 / binWidth;
+  const lowerEdges = Float64Array.from(counts, (_count, index) =>
+    index === 0 ? -Infinity : removeFloatResidue((firstBin + index) * binWidth),
+  );
   for (let i = 0; i < rows.length; i++) {
-    const index = getBinNumber(values[rows[i]!]!, binWidth) - firstBin;
-    // A blank gives NaN, which fails all three comparisons.
-    if (index > lastIndex) counts[lastIndex]!++;
-    else if (index >= 0) counts[index | 0]!++;
-    else if (index < 0) counts[0]!++;
+    const value = values[rows[i]!]!;
+    if (Number.isNaN(value)) continue;
+    // Arithmetic finds the nearest edge and a comparison picks its side, so rounding never misplaces a value.
+    const position = value * binsPerUnit - firstBin + 0.5;
+    const edgeIndex = position < lastIndex ? Math.max(position, 0) | 0 : lastIndex;
+    counts[edgeIndex - +(value < lowerEdges[edgeIndex]!)]!++;
   }
 }
 

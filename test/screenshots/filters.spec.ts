@@ -1,0 +1,126 @@
+import { expect } from '@playwright/test';
+
+import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
+import {
+  applyFilters,
+  getFilterBar,
+  getSheet,
+  openFilterSheet,
+  pickValue,
+} from '@test/support/browser/filters';
+import { test } from '@test/support/browser/fixtures';
+import { captureScreen } from '@test/support/browser/screenshots';
+import { openApp } from '@test/support/browser/sign-in';
+import { createDashboard, createDataset } from '@test/support/content';
+
+async function createRevenueDashboard({ analyst, workspaceId }) {
+  const rows = generateOrders({ rowCount: 2_000, lastDate: new Date().toISOString().slice(0, 10) });
+  const datasetId = await createDataset(analyst, workspaceId, { fields: ORDER_FIELDS, rows });
+  const revenue = { datasetId, measure: 'Amount', aggregation: 'sum' };
+  const { dashboardId } = await createDashboard(analyst, workspaceId, {
+    title: 'Revenue overview',
+    widgets: [
+      { ...revenue, type: 'line', dimension: 'Order date' },
+      { ...revenue, type: 'bar', dimension: 'Channel' },
+      { ...revenue, type: 'table', options: { columns: ['Product', 'Amount'] } },
+    ],
+  });
+  return `/dashboards/${dashboardId}`;
+}
+
+async function captureSheet(page, name) {
+  await expect(page.getByRole('button', { name: /^Apply ·/ })).toBeVisible();
+  await captureScreen(page, `filters-${name}`);
+}
+
+test('filter sheet', async ({ page, team }) => {
+  await openApp(page, team.analyst, { path: await createRevenueDashboard(team) });
+  const sheet = getSheet(page);
+  const goBack = () => sheet.getByRole('button', { name: 'Back' }).tap();
+  await openFilterSheet(page);
+  await captureSheet(page, 'sheet-empty');
+
+  await sheet.getByRole('radio', { name: /^Last 90 days/ }).tap();
+  await pickValue(page, 'Online');
+  await sheet.getByRole('textbox', { name: 'Amount from' }).fill('50');
+  await sheet.getByRole('textbox', { name: 'Amount to' }).fill('4');
+  await captureScreen(page, 'filters-sheet-invalid');
+  await sheet.getByRole('textbox', { name: 'Amount to' }).fill('400');
+  await captureSheet(page, 'sheet');
+
+  await sheet.getByRole('group', { name: 'Category', exact: true }).scrollIntoViewIfNeeded();
+  await captureSheet(page, 'sheet-scrolled');
+
+  await sheet.getByRole('button', { name: /^Search .* values/ }).tap();
+  await sheet.getByRole('textbox', { name: /^Search/ }).fill('tent');
+  await expect(sheet.getByRole('checkbox').first()).toHaveAccessibleName(/tent/i);
+  await sheet.getByRole('checkbox').nth(1).tap();
+  await captureSheet(page, 'value-search');
+  await goBack();
+
+  await sheet.getByRole('button', { name: 'More date ranges' }).tap();
+  await captureSheet(page, 'date-presets');
+  await sheet.getByRole('radio', { name: 'Last…' }).tap();
+  await captureSheet(page, 'date-last-periods');
+  await sheet.getByRole('radio', { name: 'Pick dates' }).tap();
+  await captureSheet(page, 'date-custom');
+  await goBack();
+
+  await sheet.getByRole('button', { name: 'Find a field' }).tap();
+  await captureSheet(page, 'field-search');
+});
+
+test('bookmarks', async ({ page, team, context }) => {
+  await openApp(page, team.viewer, { path: await createRevenueDashboard(team) });
+  await openFilterSheet(page);
+  await getSheet(page)
+    .getByRole('radio', { name: /^Last 90 days/ })
+    .tap();
+  await pickValue(page, 'Online');
+  await applyFilters(page);
+  await captureScreen(page, 'filters-dashboard-bar');
+
+  await getFilterBar(page).getByRole('button', { name: 'Bookmarks' }).tap();
+  await expect(page.getByText('No bookmarks yet')).toBeVisible();
+  await captureScreen(page, 'bookmarks-empty');
+  await page.getByRole('textbox', { name: 'Add current view' }).fill('Online this quarter');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('radio', { name: /^Online this quarter/ })).toBeVisible();
+  await captureScreen(page, 'bookmarks');
+
+  await context.setOffline(true);
+  await expect(page.getByText(/bookmarks needs a connection/)).toBeVisible();
+  await captureScreen(page, 'bookmarks-offline');
+  await getSheet(page).getByRole('button', { name: 'Close' }).tap();
+  await openFilterSheet(page);
+  await pickValue(page, 'Store');
+  await expect(page.getByText(/^This needs a connection/)).toBeVisible();
+  await captureScreen(page, 'filters-sheet-offline');
+});
+
+test('global filter', async ({ page, team }) => {
+  await createRevenueDashboard(team);
+  const datasetId = await createDataset(team.analyst, team.workspaceId, { name: 'Stock' });
+  await createDashboard(team.analyst, team.workspaceId, {
+    title: 'Stock on hand',
+    widgets: [{ type: 'bar', datasetId, dimension: 'region', measure: 'amount', aggregation: 'sum' }],
+  });
+  await openApp(page, team.viewer);
+
+  await page.getByRole('button', { name: /^Date range/ }).tap();
+  await page.getByRole('radio', { name: 'Order date' }).tap();
+  await captureScreen(page, 'filters-global-dates');
+  await page.getByRole('radio', { name: /^Last 90 days/ }).tap();
+
+  await page.getByRole('button', { name: 'Add global filter' }).tap();
+  await pickValue(page, 'Online');
+  await captureSheet(page, 'global-sheet');
+  await applyFilters(page);
+  await page.getByRole('button', { name: 'filter not applied' }).tap();
+  await captureScreen(page, 'filters-not-applied');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Channel: Online', exact: true }).tap();
+  await expect(page.getByRole('checkbox', { name: /^Store/ })).toBeVisible();
+  await captureScreen(page, 'filters-global-values');
+});
