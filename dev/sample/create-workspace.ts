@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { formatImageUrl, splitImage } from '@core/dashboard-images';
 import type { Filter } from '@core/filters';
+import type { Role } from '@core/permissions';
 import { getMemberId } from '@core/workspaces';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, doc, getFirestore, setDoc } from 'firebase/firestore/lite';
@@ -11,10 +12,12 @@ import { addMember, type Session } from '../client/session';
 import type { HttpSession } from '../client/sign-in';
 import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../stack/addresses';
 import { PORTS } from '../stack/environment';
-import { ORDER_DASHBOARDS, type SampleDashboard, STOCK_DASHBOARD } from './dashboards';
+import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD } from './dashboards';
 import { getToday, loadOrders } from './order-history';
 import { ORDER_FIELDS } from './orders';
 import { generateStock, STOCK_FIELDS } from './stock';
+
+type Members = Record<Role, HttpSession>;
 
 const LAST_13_WEEKS: Filter = {
   field: 'Order date',
@@ -23,10 +26,6 @@ const LAST_13_WEEKS: Filter = {
   values: [],
   relative: { unit: 'week', count: 13, end: 'previous-period' },
 };
-
-function bindDataset({ title, widgets }: SampleDashboard, datasetId: string): SampleDashboard {
-  return { title, widgets: widgets.map((widget) => ({ ...widget, datasetId })) };
-}
 
 /** An image is stored under its dashboard, so the dashboard is saved once before and once after it. */
 async function publishStockDashboard(owner: Session, workspaceId: string): Promise<void> {
@@ -74,10 +73,7 @@ async function saveGlobalFilter({ userId, idToken }: HttpSession, workspaceId: s
   await deleteApp(app);
 }
 
-/** Builds the sample workspace through the interfaces that the app and a loader use. */
-export async function createSampleWorkspace(admin: HttpSession, analyst: HttpSession, viewer: HttpSession) {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const { workspaceId } = await admin.call('createWorkspace', { name: 'Sales Ops', timeZone });
+async function populateWorkspace(workspaceId: string, timeZone: string, { admin, analyst, viewer }: Members) {
   await addMember(admin, workspaceId, analyst, 'analyst');
   await addMember(admin, workspaceId, viewer, 'viewer');
   await admin.call('setDisplayName', { displayName: 'Ada Okafor' });
@@ -101,5 +97,18 @@ export async function createSampleWorkspace(admin: HttpSession, analyst: HttpSes
       state: 'published',
     });
   }
-  return { datasetId, timeZone, history };
+  return { workspaceId, datasetId, timeZone, history };
+}
+
+/** Builds the sample workspace through the interfaces that the app and a loader use. */
+export async function createSampleWorkspace(members: Members) {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const { workspaceId } = await members.admin.call('createWorkspace', { name: 'Sales Ops', timeZone });
+  try {
+    return await populateWorkspace(workspaceId, timeZone, members);
+  } catch (error) {
+    // The next run starts again and would list an incomplete workspace beside the new one.
+    await members.admin.call('deleteWorkspace', { workspaceId });
+    throw error;
+  }
 }

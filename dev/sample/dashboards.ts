@@ -2,7 +2,7 @@ import type { ValueFormat } from '@core/widgets';
 
 import type { WidgetInput } from '../client/session';
 
-export interface SampleDashboard {
+interface SampleDashboard {
   title: string;
   /** Without `datasetId`, which is known only after the load. */
   widgets: WidgetInput[];
@@ -126,3 +126,7 @@ export const STOCK_DASHBOARD: SampleDashboard = {
     },
   ],
 };
+
+export function bindDataset({ title, widgets }: SampleDashboard, datasetId: string): SampleDashboard {
+  return { title, widgets: widgets.map((widget) => ({ ...widget, datasetId })) };
+}

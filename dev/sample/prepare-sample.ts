@@ -27,7 +27,7 @@ export async function prepareSample(): Promise<void> {
     const admin = await signInOverHttp(SAMPLE_EMAILS.admin);
     const analyst = await signInOverHttp(SAMPLE_EMAILS.analyst);
     const viewer = await signInOverHttp(SAMPLE_EMAILS.viewer);
-    await stateRef.set(await createSampleWorkspace(admin, analyst, viewer));
+    await stateRef.set(await createSampleWorkspace({ admin, analyst, viewer }));
     return;
   }
 

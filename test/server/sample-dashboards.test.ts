@@ -1,0 +1,25 @@
+import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD } from '@dev/sample/dashboards';
+import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
+import { generateStock, STOCK_FIELDS } from '@dev/sample/stock';
+import { createDashboard, createDataset } from '@test/support/content';
+import { createTeam } from '@test/support/server';
+import { expect, test } from 'vitest';
+
+const ORDERS = { fields: ORDER_FIELDS, rows: generateOrders({ rowCount: 500 }) };
+const STOCK = { fields: STOCK_FIELDS, rows: generateStock() };
+
+test.each([
+  ...ORDER_DASHBOARDS.map((dashboard) => ({ dashboard, dataset: ORDERS })),
+  { dashboard: STOCK_DASHBOARD, dataset: STOCK },
+])('every widget of the sample dashboard $dashboard.title has a result', async ({ dashboard, dataset }) => {
+  const { workspaceId, analyst, viewer } = await createTeam();
+  const datasetId = await createDataset(analyst, workspaceId, dataset);
+  const { widgetIds } = await createDashboard(analyst, workspaceId, bindDataset(dashboard, datasetId));
+
+  const { results } = await viewer.call('aggregate', {
+    requests: widgetIds.map((widgetId) => ({ widgetId })),
+  });
+
+  expect(results).toHaveLength(dashboard.widgets.length);
+  expect(results.filter((result) => 'error' in result)).toEqual([]);
+});
