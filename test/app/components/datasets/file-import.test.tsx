@@ -1,0 +1,146 @@
+import { UPLOAD_PART_BYTES } from '@core/api/datasets';
+import { DomainError } from '@core/errors/domain-error';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
+
+import { DatasetImportScreen } from '@/screens/dataset-import-screen';
+
+import { createPendingCallable, ORDERS, pressControl, renderDatasetScreen } from './support';
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({
+    assets: [{ name: 'June_orders.csv', uri: 'file:///cache/orders.csv', mimeType: 'text/csv' }],
+  }),
+}));
+jest.mock('expo-file-system/legacy', () => ({
+  getInfoAsync: jest.fn(),
+  deleteAsync: jest.fn(),
+  readAsStringAsync: async (_uri, { position, length }) => `${position}+${length}`,
+}));
+
+const PREVIEW = {
+  sheets: [],
+  sheet: null,
+  fields: ORDERS.fields,
+  sampleRows: [['North', 10, '2026-06-01']],
+  rowCount: 3,
+  skippedColumns: [],
+  questions: [],
+};
+const INVALID_NUMBER = {
+  option: 'invalidValues',
+  reason: 'numberInvalid',
+  parameters: { row: 3, column: 'amount', value: 'ten' },
+};
+
+function inspectInvalidNumber({ fields = ORDERS.fields, options }) {
+  const isSettled = options.invalidValues || fields[1].type === 'text';
+  return { ...PREVIEW, fields, questions: isSettled ? [] : [INVALID_NUMBER] };
+}
+
+async function chooseFile(overrides) {
+  getInfoAsync.mockResolvedValue({ exists: true, size: UPLOAD_PART_BYTES + 10 });
+  const callables = {
+    startUpload: () => ({ uploadId: 'upload-1', partCount: 2 }),
+    uploadPart: jest.fn(),
+    inspectUpload: () => PREVIEW,
+    commitUpload: createPendingCallable(),
+    cancelUpload: jest.fn(),
+    ...overrides,
+  };
+  const view = await renderDatasetScreen(DatasetImportScreen, { callables });
+  await pressControl('Choose a file');
+  return { ...view, ...callables };
+}
+
+test('resumes a failed upload at the part that failed', async () => {
+  const uploadPart = jest.fn().mockResolvedValueOnce().mockRejectedValueOnce(new DomainError('timeout'));
+  await chooseFile({ uploadPart });
+
+  await pressControl('Retry');
+
+  await screen.findByText('Import 3 rows');
+  expect(uploadPart.mock.calls.map(([{ base64 }]) => base64)).toEqual([
+    `0+${UPLOAD_PART_BYTES}`,
+    `${UPLOAD_PART_BYTES}+10`,
+    `${UPLOAD_PART_BYTES}+10`,
+  ]);
+});
+
+test('cancelling an upload deletes the file from the server and the cache directory', async () => {
+  const { cancelUpload } = await chooseFile({ uploadPart: createPendingCallable() });
+  deleteAsync.mockClear();
+
+  await pressControl('Cancel');
+
+  expect(cancelUpload).toHaveBeenCalledWith({ uploadId: 'upload-1' });
+  expect(deleteAsync).toHaveBeenCalledWith('file:///cache/orders.csv', { idempotent: true });
+});
+
+test('commits the answers and a name made from the file’s', async () => {
+  const { commitUpload } = await chooseFile({ inspectUpload: inspectInvalidNumber });
+
+  await pressControl('Leave all such cells blank', 'radio');
+  await pressControl('Import 3 rows');
+
+  expect(commitUpload).toHaveBeenCalledWith({
+    uploadId: 'upload-1',
+    options: { invalidValues: 'blank' },
+    target: { mode: 'create', name: 'June orders', fields: ORDERS.fields },
+  });
+});
+
+test('a word among numbers can be kept by making the field text, without another upload', async () => {
+  const { commitUpload, uploadPart } = await chooseFile({ inspectUpload: inspectInvalidNumber });
+
+  await pressControl('Make the field text', 'radio');
+  await pressControl('Import 3 rows');
+
+  expect(commitUpload.mock.lastCall[0].target.fields[1]).toEqual({ name: 'amount', type: 'text' });
+  expect(uploadPart).toHaveBeenCalledTimes(2);
+});
+
+test('asks again before blanking cells once a type has changed', async () => {
+  await chooseFile({ inspectUpload: inspectInvalidNumber });
+  await pressControl('Leave all such cells blank', 'radio');
+
+  await pressControl('Type of region: Text');
+  await pressControl(/^Number/, 'radio');
+
+  expect(await screen.findByText('Answer 1 question to continue')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import 3 rows' })).toBeDisabled();
+});
+
+test('another sheet can be chosen after one that cannot be read', async () => {
+  const { commitUpload } = await chooseFile({
+    inspectUpload: ({ options }) => {
+      if (options.sheet === 'Notes') throw new DomainError('fileEmpty');
+      return { ...PREVIEW, sheets: ['Orders', 'Notes'], sheet: 'Orders' };
+    },
+  });
+  await pressControl('Sheet: Orders');
+  await pressControl('Notes', 'radio');
+  await screen.findByText('The file has no data rows.');
+
+  await pressControl('Sheet: Notes');
+  await pressControl('Orders', 'radio');
+  await pressControl('Import 3 rows');
+
+  expect(commitUpload.mock.lastCall[0].options).toEqual({ sheet: 'Orders' });
+});
+
+test('reports the import as done when Cancel comes too late', async () => {
+  let finishCommit;
+  const { navigation } = await chooseFile({
+    commitUpload: () => new Promise((resolve) => (finishCommit = resolve)),
+  });
+  await pressControl('Import 3 rows');
+  await pressControl('Cancel');
+
+  await act(async () => finishCommit({ datasetId: 'june', loadedRowCount: 3 }));
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Dataset', params: { datasetId: 'june' } }),
+  );
+  expect(screen.getByText('3 rows imported')).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import { createDateFormatters } from '@/i18n/date-formatters';
+import { createDateInputFormat } from '@/i18n/date-input';
+import { i18n } from '@/i18n/i18n';
+
+const { formatDateRange, formatPeriod, formatRelativeTime, formatTime } = createDateFormatters(
+  'en-GB',
+  i18n.getFixedT('en'),
+);
+const NOW = Date.parse('2027-01-08T14:00');
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
+  'a plain date does not shift on a phone in %s',
+  (timeZone) => {
+    const { DateTimeFormat } = Intl;
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((locale, options) => new DateTimeFormat(locale, { timeZone, ...options }));
+
+    expect(createDateFormatters('en-GB', i18n.t).formatDate('2026-01-01')).toBe('1 Jan 2026');
+  },
+);
+
+test.each([
+  ['2026-10-05', '2026-10-05', '5 Oct 2026'],
+  ['2026-10-05', '2026-11-03', '5 Oct – 3 Nov 2026'],
+  ['2026-10-05', '2027-01-03', '5 Oct 2026 – 3 Jan 2027'],
+])('the range from %s to %s reads %s', (from, to, expected) => {
+  expect(formatDateRange({ from, to })).toBe(expected);
+});
+
+test.each([
+  ['week', 'short', '1 Oct'],
+  ['week', 'long', 'Week of 1 Oct 2026'],
+  ['month', 'short', 'Oct 2026'],
+  ['month', 'long', 'October 2026'],
+  ['quarter', 'short', 'Q4 2026'],
+  ['year', 'long', '2026'],
+])('a %s has the %s label %s', (grain, length, expected) => {
+  expect(formatPeriod('2026-10-01', grain, length)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-08T14:02', 'just now'],
+  ['2027-01-08T13:58', '2 min ago'],
+  ['2027-01-08T12:30', '1 h ago'],
+  ['2027-01-07T23:00', 'yesterday'],
+  ['2027-01-04T09:00', '4 Jan'],
+  ['2026-12-24T09:00', '24 Dec 2026'],
+])('the instant %s reads %s', (instant, expected) => {
+  expect(formatRelativeTime(Date.parse(instant), NOW)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-08T10:05', '10:05'],
+  ['2027-01-07T10:05', '7 Jan 2027, 10:05'],
+])('the time %s reads %s', (instant, expected) => {
+  expect(formatTime(Date.parse(instant), NOW)).toBe(expected);
+});
+
+describe('parseDate', () => {
+  test.each([
+    ['en-US', '3/4/2026', '2026-03-04'],
+    ['en-GB', '3/4/2026', '2026-04-03'],
+    ['de', '03.04.26', '2026-04-03'],
+    ['es', '3-4-99', '1999-04-03'],
+    ['de', '2026-03-04', '2026-03-04'],
+  ])('in %s reads %s as %s', (locale, text, expected) => {
+    expect(createDateInputFormat(locale).parseDate(text)).toBe(expected);
+  });
+
+  test.each(['2/29/2026', '25/4/2026', '3/4', '3/4/202', 'soon'])('in en-US refuses %s', (text) => {
+    expect(createDateInputFormat('en-US').parseDate(text)).toBeNull();
+  });
+
+  test.each(['en-US', 'en-CA', 'en-GB', 'de', 'es'])('in %s reads back formatDateInput', (locale) => {
+    const { parseDate, formatDateInput } = createDateInputFormat(locale);
+
+    expect(parseDate(formatDateInput('2026-03-04'))).toBe('2026-03-04');
+  });
+});
