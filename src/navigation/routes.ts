@@ -2,7 +2,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Permission } from '@core/permissions';
 
-// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- React Navigation needs a type alias.
 export type RouteParams = {
   SignIn: undefined;
   WorkspacePicker: undefined;
@@ -50,7 +49,6 @@ export const ROUTE_PERMISSIONS: Record<RouteName, Permission | null> = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- This is how useNavigation() gets its types.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RouteParams {}

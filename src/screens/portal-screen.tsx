@@ -1,30 +1,66 @@
+import IconSearch from '@tabler/icons-react-native/IconSearch';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { GlobalFilterBar } from '@/components/filters/global-filter-bar';
+import { CardList, CardListSkeleton } from '@/components/portal/card-list';
 import { EmptyPortal } from '@/components/portal/empty-portal';
-import { ListRow } from '@/components/ui/list-row';
+import { IconButton } from '@/components/ui/icon-button';
+import { SearchField } from '@/components/ui/search-field';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { usePublishedDashboards } from '@/hooks/use-published-dashboards';
 import { ReadBoundary } from '@/navigation/read-boundary';
-import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/screen';
+import { spacing } from '@/theme/tokens';
 
-export function PortalScreen({ navigation }: ScreenProps<'Portal'>) {
+export function PortalScreen() {
+  const { t } = useTranslation('portal');
   const { workspace } = useWorkspace();
+  const read = usePublishedDashboards();
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
+
+  if (!read.data?.length) {
+    return (
+      <Screen title={workspace.name}>
+        <ReadBoundary read={read} skeleton={<CardListSkeleton />}>
+          {() => <EmptyPortal />}
+        </ReadBoundary>
+      </Screen>
+    );
+  }
+
   return (
-    <Screen title={workspace.name}>
-      <ReadBoundary read={usePublishedDashboards()}>
-        {(dashboards) =>
-          dashboards.length === 0 ? (
-            <EmptyPortal />
-          ) : (
-            dashboards.map(({ id, title }) => (
-              <ListRow
-                key={id}
-                title={title}
-                onPress={() => navigation.navigate('Dashboard', { dashboardId: id })}
-              />
-            ))
-          )
-        }
-      </ReadBoundary>
+    <Screen
+      title={workspace.name}
+      isScrollable={false}
+      headerAction={
+        <IconButton
+          icon={isSearching ? IconX : IconSearch}
+          label={t(isSearching ? 'closeSearch' : 'search')}
+          onPress={() => setSearchText(isSearching ? null : '')}
+        />
+      }
+      toolbar={
+        <>
+          {isSearching && (
+            <SearchField
+              autoFocus
+              placeholder={t('search')}
+              value={searchText}
+              onChangeText={setSearchText}
+              style={styles.search}
+            />
+          )}
+          <GlobalFilterBar dashboards={read.data} />
+        </>
+      }
+    >
+      <CardList dashboards={read.data} searchText={searchText ?? ''} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ search: { marginHorizontal: spacing.lg, marginTop: spacing.md } });
