@@ -22,11 +22,11 @@ export function useRowPreview(dataset: Dataset) {
   const [requestedPageIndex, setPageIndex] = useState(0);
   const lastPageIndex = Math.max(0, Math.ceil(syncedRowCount / ROWS_PER_PAGE) - 1);
   const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
-  const pageEnd = Math.min(syncedRowCount, (pageIndex + 1) * ROWS_PER_PAGE);
 
   const page = useCachedRead({
     key: ['dataset-rows', dataset.id, pageIndex],
-    revision: [dataset.version, pageEnd],
+    // A replacement can end at the same row count, so every change of the progress document counts.
+    revision: [dataset.version, progress.fetchedAt],
     read: () => readRowPage(dataset, pageIndex, syncedRowCount),
     schema: pageSchema,
     isEnabled: syncedRowCount > 0,

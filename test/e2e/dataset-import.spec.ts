@@ -18,6 +18,21 @@ const JULY_ORDERS = createCsvFile('July orders.csv', [
 ]);
 
 test.describe('file import', { tag: '@datasets' }, () => {
+  test('a picked file becomes a published dashboard in four taps', async ({ page, team }) => {
+    await openApp(page, team.analyst, { path: '/datasets' });
+    await getButton(page, 'Import a file').tap();
+    await chooseFile(page, JULY_ORDERS);
+
+    await getButton(page, 'Import 2 rows').tap();
+    await getButton(page, 'Build a dashboard').tap();
+    await getButton(page, 'Publish').tap();
+    await getButton(page.getByRole('dialog'), 'Publish').tap();
+
+    await expect(page).toHaveURL(/\/dashboards\/\w/);
+    await page.goto('/');
+    await expect(page.getByText('July orders overview')).toBeVisible();
+  });
+
   test('an ambiguous file is imported once its questions are answered', async ({ page, team }) => {
     await openApp(page, team.analyst, { path: '/datasets/import' });
     await chooseFile(

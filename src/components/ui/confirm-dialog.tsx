@@ -1,12 +1,13 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_DIALOG_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { Button } from './button';
+import { useModalLayer } from './modal-layers';
 import { Text } from './text';
 
 interface ConfirmDialogProps {
@@ -40,10 +41,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+  useModalLayer(isOpen);
 
   if (!isOpen) return null;
   return (

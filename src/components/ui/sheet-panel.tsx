@@ -10,13 +10,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
+import { useLayerImportance } from './modal-layers';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 
 export const SHEET_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
@@ -75,17 +76,21 @@ function Scrim({ isVisible, onPress }: { isVisible: boolean; onPress: () => void
 
 export function SheetPanel({
   isOpen,
+  layerId,
   size = 'short',
   isScrollable = true,
   footer,
   scrollRef,
   children,
   ...headerProps
-}: SheetProps) {
+}: SheetProps & { layerId: string }) {
   const { title, onBack, onClose } = headerProps;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const importance = useLayerImportance(layerId);
+  // The library calls `onClose` from a worklet, which may hold the callback of an earlier render.
+  const isOpenRef = useRef(isOpen);
   const sheetRef = useRef<BottomSheet>(null);
   const [headerHeight, setHeaderHeight] = useState(1);
   const [bodyHeight, setBodyHeight] = useState(0);
@@ -101,8 +106,8 @@ export function SheetPanel({
   useAndroidBack(isOpen, onBack ?? onClose);
 
   useEffect(() => {
+    isOpenRef.current = isOpen;
     if (!isOpen) {
-      Keyboard.dismiss();
       sheetRef.current?.forceClose();
     } else if (dragCloseCount > 0) {
       // The sheet was dragged shut, but its caller keeps it open.
@@ -111,7 +116,7 @@ export function SheetPanel({
   }, [isOpen, dragCloseCount]);
 
   function handleClosed() {
-    if (!isOpen) return;
+    if (!isOpenRef.current) return;
     setDragCloseCount((count) => count + 1);
     onClose();
   }
@@ -132,6 +137,7 @@ export function SheetPanel({
       aria-label={title}
       aria-modal={isOpen}
       aria-hidden={!isOpen}
+      importantForAccessibility={importance}
       onAccessibilityEscape={onBack ?? onClose}
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >
@@ -144,6 +150,7 @@ export function SheetPanel({
             topInset={topInset}
             enableDynamicSizing={false}
             enableOverDrag={false}
+            overDragResistanceFactor={0}
             enablePanDownToClose
             // Only the header drags the sheet, so sliders and lists in the body keep their gestures.
             enableContentPanningGesture={false}
@@ -183,6 +190,8 @@ export function SheetPanel({
           </BottomSheet>
         </HandleContentContext>
       </View>
+      {/* Absorbs the second tap of a double tap, which would repeat the closing action. */}
+      {!isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Portal } from '@rn-primitives/portal';
-import { useEffect, useId, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useState } from 'react';
 
+import { useModalLayer } from './modal-layers';
 import { SHEET_ANIMATION, SheetPanel, type SheetProps } from './sheet-panel';
 
 /**
@@ -12,17 +12,13 @@ import { SHEET_ANIMATION, SheetPanel, type SheetProps } from './sheet-panel';
  */
 export function Sheet(props: SheetProps) {
   const { isOpen } = props;
-  const id = useId();
+  const layerId = useModalLayer(isOpen);
   // Kept for the closing animation, since callers usually clear the sheet's data as they close it.
   const [lastOpenProps, setLastOpenProps] = useState<SheetProps | null>(null);
   const [opening, setOpening] = useState({ isOpen, count: 0 });
 
   if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
   if (isOpen !== opening.isOpen) setOpening({ isOpen, count: opening.count + (isOpen ? 1 : 0) });
-
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
 
   const isClosing = !isOpen && lastOpenProps !== null;
   useEffect(() => {
@@ -34,10 +30,10 @@ export function Sheet(props: SheetProps) {
   }, [isClosing]);
 
   if (lastOpenProps === null) return null;
-  const name = `${id}-${opening.count}`;
+  const name = `${layerId}-${opening.count}`;
   return (
     <Portal name={name}>
-      <SheetPanel key={name} {...lastOpenProps} isOpen={isOpen} />
+      <SheetPanel key={name} {...lastOpenProps} isOpen={isOpen} layerId={layerId} />
     </Portal>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Spinner } from '@/components/ui/spinner';
-import { useDatasetQuery } from '@/hooks/use-dataset-query';
+import { useDatasetProfile } from '@/hooks/use-dataset-profile';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { Dataset } from '@core/datasets';
 import { findField } from '@core/fields';
@@ -17,12 +17,8 @@ import { ExpandableRows } from '../expandable-rows';
 export function FieldsCard({ dataset }: { dataset: Dataset }) {
   const { t } = useTranslation(['datasets', 'common']);
   const { formatCell } = useFormatters();
-  const hasRows = dataset.rowCount > 0;
-  const read = useDatasetQuery(
-    { kind: 'profile', datasetId: dataset.id },
-    { datasetIds: [dataset.id], isEnabled: hasRows },
-  );
-  const profiles = hasRows ? (read.data?.fields ?? []) : [];
+  const read = useDatasetProfile(dataset.rowCount > 0 ? dataset.id : null);
+  const profiles = read.data?.fields ?? [];
   const hasFailed = read.status === 'error' || read.status === 'timeout';
 
   function describeProfile({ type, min, max, distinctCount, blankCount }: FieldProfile): string {

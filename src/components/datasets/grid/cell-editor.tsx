@@ -9,13 +9,11 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SystemDatePicker } from '@/components/ui/system-date-picker';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
 import type { Field } from '@core/fields';
 import { MAX_CELL_LENGTH } from '@core/limits';
 
 import { type CellAddress, getNextCell, setCellText } from './grid-rows';
-import { useInputExamples } from './use-input-examples';
 import type { RowGridState } from './use-row-grid';
 
 /** The decimal pad of iOS has no minus sign and no return key. */
@@ -30,8 +28,8 @@ interface CellEditorProps {
 /** The grid's only text input. It sits above the keyboard, which stays open from cell to cell. */
 export function CellEditor({ grid, cell, field }: CellEditorProps) {
   const { t } = useTranslation(['datasets', 'common']);
-  const { parseDate, formatDateInput } = useFormatters();
-  const example = useInputExamples()[field.type];
+  const { parseDate, formatDateInput } = grid.formatters;
+  const example = grid.examples[field.type];
   const inputRef = useRef<TextInput>(null);
   // Half-typed text is not reported as an error.
   const [cellBeingTyped, setCellBeingTyped] = useState<CellAddress | null>(null);

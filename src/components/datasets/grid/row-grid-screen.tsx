@@ -20,7 +20,6 @@ import type { CellValue } from '@core/fields';
 import { OfflineNotice } from '../offline-notice';
 import { CellEditor } from './cell-editor';
 import { RowGrid } from './row-grid';
-import { useInputExamples } from './use-input-examples';
 import type { RowGridState } from './use-row-grid';
 
 interface RowGridScreenProps {
@@ -44,7 +43,7 @@ export function RowGridScreen({
   const styles = useStyles();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
-  const examples = useInputExamples();
+  const { examples } = grid;
   const activeField = grid.activeCell && grid.fields[grid.activeCell.columnIndex];
 
   const toolbar = (

@@ -20,7 +20,8 @@ export type RowGridState = ReturnType<typeof useRowGrid>;
 
 export function useRowGrid(fields: Field[], storedRows: CellValue[][] = []) {
   const { t } = useTranslation(['datasets', 'common']);
-  const formatters = useFormatters();
+  // Fixed for the grid's lifetime: after a change of language, a typed 1.250 must not become 1250.
+  const [formatters] = useState(useFormatters());
   const parseCell = useMemo(() => createCellParser(formatters), [formatters]);
   const [initialRows] = useState<GridRow[]>(() =>
     storedRows.map((row) =>
@@ -68,6 +69,11 @@ export function useRowGrid(fields: Field[], storedRows: CellValue[][] = []) {
     else selectCell(result.invalidCell);
   }
 
+  const examples = {
+    text: '',
+    number: formatters.formatNumberInput(1234.5),
+    date: formatters.formatDateInput('2026-12-31'),
+  };
   const hasChanges = initialRows.length === 0 ? filledRowCount > 0 : rows !== initialRows;
   return {
     fields,
@@ -78,6 +84,8 @@ export function useRowGrid(fields: Field[], storedRows: CellValue[][] = []) {
     activeCell,
     selectCell,
     parseCell,
+    formatters,
+    examples,
     pasteRows,
     deleteRow,
     submitRows,

@@ -30,7 +30,8 @@ export function renderDatasetScreen(Screen, { dataset, documents, ...options } =
 
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  fireEvent.press(control);
+  await act(async () => {});
 }
 
 /** A callable that records its input and never answers, so that the screen stays open. */
