@@ -34,7 +34,7 @@ export function FullScreenWidget({ widget, view, mode, onModeChange }: FullScree
   const { snapshot } = read;
   const display = widget.type === 'table' ? 'table' : mode;
   const body = (
-    <View ref={viewRef} collapsable={false} style={styles.body}>
+    <View ref={viewRef} collapsable={false} style={[styles.body, display === 'table' && styles.tableBody]}>
       <WidgetBody read={read} display={display} controls={controls} viewRef={viewRef} />
     </View>
   );
@@ -83,5 +83,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  tableBody: { flexShrink: 1, flexBasis: 0 },
   body: { flexGrow: 1, backgroundColor: colors.card },
 }));

@@ -6,11 +6,11 @@ import type { Widget } from '@core/widgets';
 
 import type { DashboardView } from '@/hooks/use-dashboard-view';
 
-import { useDelayedValue } from '../hooks/use-delayed-value';
 import { useWidgetControls } from '../hooks/use-widget-controls';
 import { useWidgetRead } from '../hooks/use-widget-read';
 import type { WidgetControls } from '../widget-actions';
 import { WIDGET_CATALOG } from '../widget-catalog';
+import { Delayed } from './delayed';
 import { WidgetCard } from './widget-card';
 
 const TILE_HEADER_HEIGHT = 51;
@@ -40,9 +40,17 @@ export function StackedWidget({ widget, view, drawDelayMs }: StackedWidgetProps)
     [viewControls, navigation, dashboardId, widgetKey],
   );
   const card = useMemo(() => <WidgetCard read={read} controls={controls} />, [read, controls]);
-  const drawnCard = useDelayedValue(card, drawDelayMs);
 
-  return <View style={[styles.cell, !drawnCard && { height: estimateTileHeight(widget) }]}>{drawnCard}</View>;
+  return (
+    <View testID="widget-slot" style={styles.cell}>
+      <Delayed
+        delayMs={drawDelayMs}
+        placeholder={<View aria-busy style={{ height: estimateTileHeight(widget) }} />}
+      >
+        {card}
+      </Delayed>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ cell: { flex: 1 } });

@@ -50,7 +50,7 @@ function ResultView({
 
 /** A widget's result, or the state that stands in for it. */
 export function WidgetBody(props: WidgetBodyProps) {
-  const { read, controls } = props;
+  const { read, display, controls } = props;
   const { snapshot, isStale } = read;
   if (!snapshot) {
     return (
@@ -66,10 +66,11 @@ export function WidgetBody(props: WidgetBodyProps) {
   }
 
   const { timeline, rowCount } = snapshot.result;
+  const sizeStyle = display === 'table' ? styles.fill : styles.grow;
   return (
     <>
-      <View aria-busy={isStale} style={styles.grow}>
-        <View style={[styles.grow, isStale && styles.stale]}>
+      <View aria-busy={isStale} style={sizeStyle}>
+        <View style={[sizeStyle, isStale && styles.stale]}>
           <ErrorBoundary fallback={<ErrorState isCompact />} resetKeys={[snapshot]}>
             <ResultView {...props} snapshot={snapshot} />
           </ErrorBoundary>
@@ -86,5 +87,7 @@ export function WidgetBody(props: WidgetBodyProps) {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
+  // A table scrolls inside the space that it is given.
+  fill: { flex: 1 },
   stale: { opacity: 0.35, pointerEvents: 'none' },
 });

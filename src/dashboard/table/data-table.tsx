@@ -104,6 +104,8 @@ export function DataTable({ columns, rows, isInline = false, ...sortProps }: Dat
   ));
   const body = (
     <Animated.ScrollView
+      role="rowgroup"
+      tabIndex={0}
       horizontal
       bounces={false}
       overScrollMode="never"
