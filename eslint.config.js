@@ -17,7 +17,7 @@ function restrictPackages(regex, message) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '**/.expo', 'dist', 'functions/lib', 'dev/functions/lib', 'test-results']),
+  globalIgnores(['.cache', '**/.expo', '**/dist', '**/functions/lib', 'test-results']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
