@@ -23,6 +23,21 @@ const config: ExpoConfig = {
     allowBackup: false,
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  locales: {
+    de: {
+      ios: {
+        NSCameraUsageDescription: 'Tallgrass verwendet die Kamera, um einen Einladungscode zu scannen.',
+        NSPhotoLibraryUsageDescription:
+          'Tallgrass öffnet Ihre Fotos, damit Sie eines zu einem Dashboard hinzufügen können.',
+      },
+    },
+    es: {
+      ios: {
+        NSCameraUsageDescription: 'Tallgrass usa la cámara para escanear un código de invitación.',
+        NSPhotoLibraryUsageDescription: 'Tallgrass abre tus fotos para que puedas añadir una a un panel.',
+      },
+    },
+  },
   plugins: [
     [
       'expo-splash-screen',

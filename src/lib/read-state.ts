@@ -21,13 +21,14 @@ interface ReadInputs<Data> {
   retry: () => void;
 }
 
+const OFFLINE_ERROR = new DomainError('offline');
+
 export function createReadState<Data>({ entry, error, isOffline, retry }: ReadInputs<Data>): ReadState<Data> {
   const state = { data: entry?.data, fetchedAt: entry?.fetchedAt, error: null, retry };
   const isDisconnected = isOffline || error?.reason === 'offline';
   if (error && !isDisconnected)
     return { ...state, error, status: error.reason === 'timeout' ? 'timeout' : 'error' };
   if (entry) return { ...state, status: 'ready' };
-  if (entry === null && isDisconnected)
-    return { ...state, status: 'offline', error: new DomainError('offline') };
+  if (entry === null && isDisconnected) return { ...state, status: 'offline', error: OFFLINE_ERROR };
   return { ...state, status: 'loading' };
 }

@@ -1,9 +1,10 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform, View, type ViewStyle } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayerImportance } from '@/components/ui/modal-layers';
 import { closeMenu, openMenu, useMenuStore } from '@/stores/menu-store';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -15,6 +16,7 @@ export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnable
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const importance = useLayerImportance();
   const isOpen = useMenuStore((state) => state.isOpen);
   // A closed menu is unmounted, so that neither a screen reader nor a keyboard reaches it.
   const [isMounted, setIsMounted] = useState(false);
@@ -48,13 +50,17 @@ export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnable
       style={styles.container}
       renderDrawerContent={() => isEnabled && isMounted && <Menu />}
     >
-      {children}
+      <View importantForAccessibility={importance} style={styles.screens}>
+        {children}
+      </View>
     </Drawer>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { overflow: 'hidden' },
+  // A browser scrolls a `hidden` overflow towards the closed menu when it moves the focus.
+  container: { overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'] },
+  screens: { flex: 1 },
   drawer: { backgroundColor: colors.card },
   overlay: { backgroundColor: colors.scrim },
 }));

@@ -1,5 +1,5 @@
 import IconSearch from '@tabler/icons-react-native/IconSearch';
-import IconX from '@tabler/icons-react-native/IconX';
+import IconSearchOff from '@tabler/icons-react-native/IconSearchOff';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -38,7 +38,7 @@ export function PortalScreen() {
       isScrollable={false}
       headerAction={
         <IconButton
-          icon={isSearching ? IconX : IconSearch}
+          icon={isSearching ? IconSearchOff : IconSearch}
           label={t(isSearching ? 'closeSearch' : 'search')}
           onPress={() => setSearchText(isSearching ? null : '')}
         />

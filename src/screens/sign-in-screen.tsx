@@ -54,6 +54,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1 },
   main: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
   card: { width: '100%', maxWidth: MAX_DIALOG_WIDTH, padding: spacing.sm },
-  introduction: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  introduction: {
+    alignSelf: 'center',
+    maxWidth: 240,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   headline: { marginTop: spacing.lg },
 }));

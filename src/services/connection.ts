@@ -18,7 +18,8 @@ export function watchNetwork(): void {
   // NetInfo's own reachability test would contact a third party.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => {
-    useConnectionStore.setState({ hasNetwork: isConnected !== false });
+    // A call that failed on the previous network says nothing about this one.
+    useConnectionStore.setState({ hasNetwork: isConnected !== false, isServerReachable: true });
   });
   useConnectionStore.subscribe((state, previous) => {
     const hasRecovered =
