@@ -20,7 +20,7 @@ const MAX_PLACES = 100;
  * Integers too large for that are split into limbs, least significant first, that are summed separately.
  */
 export interface ScaledValues {
-  /** NaN is the blank. */
+  /** A blank is 0. */
   limbs: Float64Array[];
   places: number;
 }
@@ -49,7 +49,7 @@ function toBigUnits(value: number, places: number): bigint {
 }
 
 function splitIntoLimbs(values: Float64Array, places: number): Float64Array[] {
-  const limbs: Float64Array[] = [values.map((value) => (Number.isNaN(value) ? NaN : 0))];
+  const limbs: Float64Array[] = [new Float64Array(values.length)];
   values.forEach((value, row) => {
     let units = Number.isNaN(value) ? 0n : toBigUnits(value, places);
     for (let index = 0; units !== 0n; index++, units /= LIMB_BASE) {
@@ -61,7 +61,7 @@ function splitIntoLimbs(values: Float64Array, places: number): Float64Array[] {
 }
 
 export const scaleColumn = memoizeByColumn(({ values, decimalPlaces }: NumberColumn): ScaledValues => {
-  const units = new Float64Array(values.length).fill(NaN);
+  const units = new Float64Array(values.length);
   let absoluteSum = 0;
   let places = decimalPlaces;
   for (let row = 0; row < values.length; row++) {
@@ -78,6 +78,18 @@ export const scaleColumn = memoizeByColumn(({ values, decimalPlaces }: NumberCol
 
 function joinLimbs({ limbs }: ScaledValues, index: number): bigint {
   return limbs.reduceRight((units, limb) => units * LIMB_BASE + BigInt(limb[index]!), 0n);
+}
+
+/** The doubles nearest to `scaled`. */
+export function unscaleValues(scaled: ScaledValues): Float64Array {
+  const units = scaled.limbs[0]!;
+  const scale = POWERS_OF_TEN[scaled.places];
+  if (scaled.limbs.length > 1 || !scale) {
+    return units.map((_units, index) => Number(`${joinLimbs(scaled, index)}e-${scaled.places}`));
+  }
+  const values = new Float64Array(units.length);
+  for (let i = 0; i < values.length; i++) values[i] = units[i]! / scale;
+  return values;
 }
 
 /** The quotients, or NaN for a zero divisor. Integers are divided, so 0.6 / 3 is 0.2 without residue. */

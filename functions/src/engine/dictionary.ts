@@ -9,6 +9,8 @@ import type { Column, DateColumn, Grouping, NumberColumn, TextColumn } from './t
 
 export const BLANK_CODE = 0;
 export const FIRST_VALUE_CODE = 1;
+/** Shorter runs take longer to find than to scan. */
+const MIN_MEAN_RUN_LENGTH = 25;
 
 const encodeNumbers = memoizeByColumn(({ values }: NumberColumn) => {
   const distinctValues = new Set(values);
@@ -22,6 +24,15 @@ const encodeNumbers = memoizeByColumn(({ values }: NumberColumn) => {
   return { codes, sortedValues };
 });
 
+const groupByCode = memoizeByColumn((column: TextColumn | DateColumn): Grouping => {
+  const codes = new Uint32Array(column.codes);
+  const groupCount = column.type === 'text' ? column.labels.length : column.days.length;
+  const isSorted =
+    groupCount * MIN_MEAN_RUN_LENGTH <= codes.length &&
+    codes.every((code, row) => row === 0 || code >= codes[row - 1]!);
+  return { codes, groupCount, isSorted };
+});
+
 export const getCodesByLabel = memoizeByColumn(
   ({ labels }: TextColumn) => new Map(labels.map((label, code) => [label, code])),
 );
@@ -33,9 +44,9 @@ export function getSortedValues(column: DateColumn | NumberColumn): Int32Array |
 
 /** Groups rows by the distinct values of `column`. The group `BLANK_CODE` holds the blanks. */
 export function groupByValue(column: Column): Grouping {
-  if (column.type === 'text') return { codes: column.codes, groupCount: column.labels.length };
-  const { codes } = column.type === 'date' ? column : encodeNumbers(column);
-  return { codes, groupCount: getSortedValues(column).length };
+  if (column.type !== 'number') return groupByCode(column);
+  const { codes, sortedValues } = encodeNumbers(column);
+  return { codes, groupCount: sortedValues.length };
 }
 
 /** The value of one group of `groupByValue(column)`. */
@@ -66,24 +77,29 @@ export function findCodeRange(column: DateColumn | NumberColumn, { from, to }: R
 }
 
 /**
- * Merges the groups of `groupByValue(column)` into one group for each of the disjoint `ranges`.
+ * Merges the groups of `groupByValue(column)` into one group for each of the disjoint, ascending `ranges`.
  * A null range stays empty. One more group, the last, takes all other values and the blanks.
  */
 export function groupCodesByRange(
   column: DateColumn | NumberColumn,
   ranges: readonly (Range | null)[],
 ): Grouping {
-  const codes = new Uint16Array(getSortedValues(column).length).fill(ranges.length);
+  const values = getSortedValues(column);
+  const codes = new Uint32Array(values.length).fill(ranges.length);
+  let code = FIRST_VALUE_CODE;
   ranges.forEach((range, index) => {
-    if (range) codes.fill(index, ...findCodeRange(column, range));
+    if (!range) return;
+    for (; code < values.length && values[code]! <= range.to; code++) {
+      if (values[code]! >= range.from) codes[code] = index;
+    }
   });
   return { codes, groupCount: ranges.length + 1 };
 }
 
-let zeroCodes = new Uint8Array(0);
+let zeroCodes = new Uint32Array(0);
 
 /** Puts `length` rows or groups into a single group. */
 export function groupAll(length: number): Grouping {
-  if (zeroCodes.length < length) zeroCodes = new Uint8Array(length);
-  return { codes: zeroCodes, groupCount: 1 };
+  if (zeroCodes.length < length) zeroCodes = new Uint32Array(length);
+  return { codes: zeroCodes, groupCount: 1, isSorted: true };
 }

@@ -81,7 +81,7 @@ export function compileLocalFilters(
 }
 
 /** The numbers or epoch days that a predicate names, ignoring `isExcluded`: disjoint and ascending. */
-export function getOperandRanges({ op, values }: Predicate): Range[] {
+export function getOperandRanges({ op, values }: Pick<Predicate, 'op' | 'values'>): Range[] {
   const operands = values.map((value) => (typeof value === 'string' ? parseIsoDate(value) : value));
   if (op === 'between') {
     const range = { from: operands[0] ?? -Infinity, to: operands[1] ?? Infinity };

@@ -7,6 +7,7 @@ export interface Range {
 }
 
 export const UNBOUNDED_RANGE: Range = { from: -Infinity, to: Infinity };
+export const EMPTY_RANGE: Range = { from: Infinity, to: -Infinity };
 
 /** Both arguments and the result are disjoint ranges in ascending order. */
 export function intersectRanges(left: readonly Range[], right: readonly Range[]): Range[] {

@@ -4,8 +4,8 @@ import type { TablePage } from '@core/results';
 import type { RowSort } from '@core/widgets';
 
 import { BLANK_CODE, FIRST_VALUE_CODE, groupByValue, readCell } from './dictionary';
-import { listAllRows } from './kernels/filter-rows';
-import { sortRowsByCode } from './kernels/sorted-rows';
+import { filterByMask, listAllRows } from './kernels/filter-rows';
+import { sortRowsByCode } from './kernels/sort-rows';
 import { memoizeByColumn } from './memoize';
 import { countRows } from './scans';
 import type { Selection } from './selection';
@@ -26,28 +26,63 @@ const sortLabelCodes = memoizeByColumn(({ labels }: TextColumn) =>
     .sort((left, right) => compareAlphabetically(labels[left]!, labels[right]!)),
 );
 
-/** Blanks come last in both directions, and equal values stay in load order. */
-function sortRows(selection: Selection, column: Column, direction: RowSort['direction']): Int32Array {
-  const byValue = groupByValue(column);
+/** Returns the code at each rank of the sort order. Blanks come last in both directions. */
+function createCodeLookup(column: Column, direction: RowSort['direction']): (rank: number) => number {
   const ascendingCodes =
     column.type === 'text'
       ? sortLabelCodes(column)
-      : listAllRows(byValue.groupCount).subarray(FIRST_VALUE_CODE);
-  const codeOrder = new Int32Array(byValue.groupCount).fill(BLANK_CODE);
-  codeOrder.set(direction === 'asc' ? ascendingCodes : ascendingCodes.toReversed());
-  return sortRowsByCode(selection.rows, byValue.codes, countRows(selection, byValue), codeOrder);
+      : listAllRows(groupByValue(column).groupCount).subarray(FIRST_VALUE_CODE);
+  return (rank) =>
+    ascendingCodes[direction === 'asc' ? rank : ascendingCodes.length - 1 - rank] ?? BLANK_CODE;
 }
 
-/** A `pageIndex` past the end gives the last page, as happens when a filter shortens an open table. */
+/** Sorts only the rows whose values reach the page from `start`. Equal values stay in load order. */
+function findSortedPage(
+  selection: Selection,
+  column: Column,
+  direction: RowSort['direction'],
+  start: number,
+): Int32Array {
+  const byValue = groupByValue(column);
+  const rowCounts = countRows(selection, byValue);
+  const getCodeAt = createCodeLookup(column, direction);
+  const mask = new Uint8Array(byValue.groupCount);
+  const pageCodes: number[] = [];
+  let skippedCount = 0;
+  for (let rank = 0, end = 0; rank < byValue.groupCount && end < start + ROWS_PER_PAGE; rank++) {
+    const code = getCodeAt(rank);
+    end += rowCounts[code]!;
+    if (end <= start) {
+      skippedCount = end;
+    } else {
+      mask[code] = 1;
+      pageCodes.push(code);
+    }
+  }
+  const rows = filterByMask(selection.rows, byValue.codes, mask);
+  return sortRowsByCode(rows, byValue.codes, rowCounts, new Int32Array(pageCodes)).subarray(
+    start - skippedCount,
+  );
+}
+
+/** An index past the end gives the last page, as happens when a filter shortens an open table or chart. */
+export function clampPageIndex(pageIndex: number, itemCount: number, pageSize: number): number {
+  return Math.max(0, Math.min(pageIndex, Math.ceil(itemCount / pageSize) - 1));
+}
+
 export function readTablePage(table: Table, selection: Selection, query: PageQuery): TablePage {
   const { columns, sort } = query;
-  const rows = sort ? sortRows(selection, getColumn(table, sort.field), sort.direction) : selection.rows;
-  const pageIndex = Math.max(0, Math.min(query.pageIndex, Math.ceil(rows.length / ROWS_PER_PAGE) - 1));
-  const pageRows = rows.subarray(pageIndex * ROWS_PER_PAGE, (pageIndex + 1) * ROWS_PER_PAGE);
+  const pageIndex = clampPageIndex(query.pageIndex, selection.rows.length, ROWS_PER_PAGE);
+  const start = pageIndex * ROWS_PER_PAGE;
+  const rows = sort
+    ? findSortedPage(selection, getColumn(table, sort.field), sort.direction, start)
+    : selection.rows.subarray(start);
   const pageColumns = columns.map((field) => getColumn(table, field));
   return {
     columns,
-    rows: Array.from(pageRows, (row) => pageColumns.map((column) => readCell(column, row))),
+    rows: Array.from(rows.subarray(0, ROWS_PER_PAGE), (row) =>
+      pageColumns.map((column) => readCell(column, row)),
+    ),
     pageIndex,
   };
 }

@@ -39,8 +39,11 @@ export interface Table {
 
 /** Assigns each row, or each group of a finer grouping, to a group below `groupCount`. */
 export interface Grouping {
-  codes: Codes;
+  /** Always one array type, so that the kernels are compiled for it alone. */
+  codes: Uint32Array;
   groupCount: number;
+  /** Set if codes never decrease, as with rows that were loaded in date order. */
+  isSorted?: boolean;
 }
 
 export function getColumn<Type extends FieldType>(

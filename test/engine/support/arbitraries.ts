@@ -1,6 +1,6 @@
 import { formatIsoDate, GRAINS, parseIsoDate, WEEK_STARTS } from '@core/calendar';
 import { concatenateColumns } from '@server/datasets/segments/concatenate-columns';
-import { range } from 'd3-array';
+import { range, sort } from 'd3-array';
 import fc from 'fast-check';
 
 import { createTable } from './run-widget';
@@ -65,7 +65,10 @@ export function createDatasetArbitrary({ hasStrayDates = false } = {}) {
     days: fc.constantFrom(3, 49, 60, 400, 3_000).map(createDays).map(addStrays),
     amounts: fc.constantFrom(sizes, cents, hugeCents),
   });
-  return fc.record({ rows: shapes.chain(createRows), loadSize: fc.constantFrom(150, 40, 3) });
+  const rows = shapes.chain(createRows);
+  // Rows in date order take other kernels.
+  const rowsByDate = rows.map((unsorted) => sort(unsorted, ([, , day]) => day ?? ''));
+  return fc.record({ rows: fc.oneof(rows, rowsByDate), loadSize: fc.constantFrom(150, 40, 3) });
 }
 
 /** Builds the columns as storage does: one part per load, concatenated. */

@@ -1,14 +1,22 @@
+// The loops take four rows at a time and read their groups before updating any. A processor may hold
+// back loads until the addresses of earlier stores are known, which makes the plain loop three times slower.
 import type { Grouping } from '../table';
-
-export interface Counts {
-  rowCounts: Int32Array;
-  /** Rows whose measure is blank. */
-  blankCounts: Int32Array;
-}
+import { listAllRows } from './filter-rows';
 
 export function accumulateRowCounts(rows: Int32Array, { codes, groupCount }: Grouping): Int32Array {
   const rowCounts = new Int32Array(groupCount);
-  for (let i = 0; i < rows.length; i++) rowCounts[codes[rows[i]!]!]!++;
+  let i = 0;
+  for (const end = rows.length - 3; i < end; i += 4) {
+    const group0 = codes[rows[i]!]!;
+    const group1 = codes[rows[i + 1]!]!;
+    const group2 = codes[rows[i + 2]!]!;
+    const group3 = codes[rows[i + 3]!]!;
+    rowCounts[group0]!++;
+    rowCounts[group1]!++;
+    rowCounts[group2]!++;
+    rowCounts[group3]!++;
+  }
+  for (; i < rows.length; i++) rowCounts[codes[rows[i]!]!]!++;
   return rowCounts;
 }
 
@@ -16,48 +24,72 @@ export function accumulateSums(
   rows: Int32Array,
   { codes, groupCount }: Grouping,
   values: Float64Array,
-): Counts & { sums: Float64Array } {
-  const rowCounts = new Int32Array(groupCount);
-  const blankCounts = new Int32Array(groupCount);
+): Float64Array {
   const sums = new Float64Array(groupCount);
-  for (let i = 0; i < rows.length; i++) {
-    const row = rows[i]!;
-    const group = codes[row]!;
-    const value = values[row]!;
-    rowCounts[group]!++;
-    if (Number.isNaN(value)) blankCounts[group]!++;
-    else sums[group]! += value;
+  let i = 0;
+  for (const end = rows.length - 3; i < end; i += 4) {
+    const row0 = rows[i]!;
+    const row1 = rows[i + 1]!;
+    const row2 = rows[i + 2]!;
+    const row3 = rows[i + 3]!;
+    const group0 = codes[row0]!;
+    const group1 = codes[row1]!;
+    const group2 = codes[row2]!;
+    const group3 = codes[row3]!;
+    // Neighbours often share a group, and separate additions to one sum would wait for each other.
+    if (((group0 ^ group1) | (group0 ^ group2) | (group0 ^ group3)) === 0) {
+      sums[group0]! += values[row0]! + values[row1]! + values[row2]! + values[row3]!;
+    } else {
+      sums[group0]! += values[row0]!;
+      sums[group1]! += values[row1]!;
+      sums[group2]! += values[row2]!;
+      sums[group3]! += values[row3]!;
+    }
   }
-  return { rowCounts, blankCounts, sums };
+  for (; i < rows.length; i++) sums[codes[rows[i]!]!]! += values[rows[i]!]!;
+  return sums;
 }
 
-/** The least `sign` × value of each group, or Infinity if it has no value. A `sign` of −1 finds maxima. */
-export function accumulateMinima(
+function updateExtremes(min: Float64Array, max: Float64Array, group: number, value: number): void {
+  if (value < min[group]!) min[group] = value;
+  if (value > max[group]!) max[group] = value;
+}
+
+/** NaN is skipped. A group without values keeps infinite extremes. */
+export function accumulateExtremes(
   rows: Int32Array,
   { codes, groupCount }: Grouping,
   values: Float64Array,
-  sign: number,
-): { rowCounts: Int32Array; minima: Float64Array } {
-  const rowCounts = new Int32Array(groupCount);
-  const minima = new Float64Array(groupCount).fill(Infinity);
-  for (let i = 0; i < rows.length; i++) {
-    const row = rows[i]!;
-    const group = codes[row]!;
-    const value = sign * values[row]!;
-    rowCounts[group]!++;
-    if (value < minima[group]!) minima[group] = value;
+): Record<'min' | 'max', Float64Array> {
+  const min = new Float64Array(groupCount).fill(Infinity);
+  const max = new Float64Array(groupCount).fill(-Infinity);
+  let i = 0;
+  for (const end = rows.length - 3; i < end; i += 4) {
+    const row0 = rows[i]!;
+    const row1 = rows[i + 1]!;
+    const row2 = rows[i + 2]!;
+    const row3 = rows[i + 3]!;
+    updateExtremes(min, max, codes[row0]!, values[row0]!);
+    updateExtremes(min, max, codes[row1]!, values[row1]!);
+    updateExtremes(min, max, codes[row2]!, values[row2]!);
+    updateExtremes(min, max, codes[row3]!, values[row3]!);
   }
-  return { rowCounts, minima };
+  for (; i < rows.length; i++) updateExtremes(min, max, codes[rows[i]!]!, values[rows[i]!]!);
+  return { min, max };
+}
+
+export function mergeSums(sums: Float64Array, target: Grouping): Float64Array {
+  return accumulateSums(listAllRows(sums.length), target, sums);
 }
 
 export function mergeCounts(counts: Int32Array, { codes, groupCount }: Grouping): Int32Array {
   const merged = new Int32Array(groupCount);
-  for (let i = 0; i < counts.length; i++) merged[codes[i]!]! += counts[i]!;
-  return merged;
-}
-
-export function mergeSums(sums: Float64Array, { codes, groupCount }: Grouping): Float64Array {
-  const merged = new Float64Array(groupCount);
-  for (let i = 0; i < sums.length; i++) merged[codes[i]!]! += sums[i]!;
+  // Neighbouring groups mostly merge into the same period, or into Other.
+  for (let i = 0; i < counts.length;) {
+    const group = codes[i]!;
+    let count = 0;
+    while (i < counts.length && codes[i] === group) count += counts[i++]!;
+    merged[group]! += count;
+  }
   return merged;
 }

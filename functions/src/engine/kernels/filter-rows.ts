@@ -1,6 +1,5 @@
-import type { Codes } from '../table';
-
-// Each kernel writes every row and advances only past matches: a branch per row would be mispredicted.
+// Each kernel writes every row and advances only past matches, since a branch per row would be
+// mispredicted. They take four rows at a time for the reason given in accumulate.ts.
 
 let allRows = new Int32Array(0);
 let scratch = new Int32Array(0);
@@ -17,15 +16,31 @@ function getScratch(length: number): Int32Array {
 }
 
 /** Keeps the rows whose code has a 1 in `mask`. */
-export function filterByMask(rows: Int32Array, codes: Codes, mask: Uint8Array): Int32Array {
+export function filterByMask(rows: Int32Array, codes: Uint32Array, mask: Uint8Array): Int32Array {
   const matches = getScratch(rows.length);
   let matchCount = 0;
-  for (let i = 0; i < rows.length; i++) {
-    const row = rows[i]!;
-    matches[matchCount] = row;
-    matchCount += mask[codes[row]!]!;
+  let i = 0;
+  for (const end = rows.length - 3; i < end; i += 4) {
+    const row0 = rows[i]!;
+    const row1 = rows[i + 1]!;
+    const row2 = rows[i + 2]!;
+    const row3 = rows[i + 3]!;
+    const index0 = matchCount;
+    const index1 = index0 + mask[codes[row0]!]!;
+    const index2 = index1 + mask[codes[row1]!]!;
+    const index3 = index2 + mask[codes[row2]!]!;
+    matchCount = index3 + mask[codes[row3]!]!;
+    matches[index0] = row0;
+    matches[index1] = row1;
+    matches[index2] = row2;
+    matches[index3] = row3;
   }
+  for (; i < rows.length; i++) if (mask[codes[rows[i]!]!]) matches[matchCount++] = rows[i]!;
   return matches.slice(0, matchCount);
+}
+
+function matchRange(value: number, from: number, to: number): number {
+  return +(value >= from) & +(value <= to);
 }
 
 /** Keeps the rows whose value is within `from` and `to`, or with `isExcluded` all others, blanks included. */
@@ -38,11 +53,24 @@ export function filterByRange(
   const matches = getScratch(rows.length);
   const inversion = Number(isExcluded);
   let matchCount = 0;
-  for (let i = 0; i < rows.length; i++) {
-    const row = rows[i]!;
-    const value = values[row]!;
-    matches[matchCount] = row;
-    matchCount += (+(value >= from) & +(value <= to)) ^ inversion;
+  let i = 0;
+  for (const end = rows.length - 3; i < end; i += 4) {
+    const row0 = rows[i]!;
+    const row1 = rows[i + 1]!;
+    const row2 = rows[i + 2]!;
+    const row3 = rows[i + 3]!;
+    const index0 = matchCount;
+    const index1 = index0 + (matchRange(values[row0]!, from, to) ^ inversion);
+    const index2 = index1 + (matchRange(values[row1]!, from, to) ^ inversion);
+    const index3 = index2 + (matchRange(values[row2]!, from, to) ^ inversion);
+    matchCount = index3 + (matchRange(values[row3]!, from, to) ^ inversion);
+    matches[index0] = row0;
+    matches[index1] = row1;
+    matches[index2] = row2;
+    matches[index3] = row3;
+  }
+  for (; i < rows.length; i++) {
+    if (matchRange(values[rows[i]!]!, from, to) ^ inversion) matches[matchCount++] = rows[i]!;
   }
   return matches.slice(0, matchCount);
 }

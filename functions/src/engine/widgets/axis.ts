@@ -5,7 +5,7 @@ import type { Measure } from '../measure';
 import type { Grouping } from '../table';
 import type { ChartQuery } from './chart-query';
 
-export type GroupHeader = Omit<Group, 'value' | 'rowCount'>;
+export type GroupHeader = Pick<Group, 'label' | 'other' | 'partial' | 'bin'>;
 
 /** How the distinct values of a dimension merge into the groups that a chart shows. */
 export interface Axis {
@@ -29,16 +29,19 @@ export interface Cells {
 
 export function readValues(aggregate: Aggregate, measure: Measure, isContinuous: boolean): (number | null)[] {
   const isEmptyZero = isContinuous && measure.aggregation === 'sum';
-  return Array.from(aggregate.computeValues(), (value, group) =>
-    isEmptyZero && aggregate.rowCounts[group] === 0 ? 0 : toResultValue(value),
-  );
+  const values = aggregate.computeValues();
+  const results: (number | null)[] = [];
+  for (let group = 0; group < values.length; group++) {
+    results.push(isEmptyZero && aggregate.rowCounts[group] === 0 ? 0 : toResultValue(values[group]!));
+  }
+  return results;
 }
 
 /** Merges the states of all groups so far, so running averages and distinct counts are right too. */
 function computeRunningValues(measure: Measure, axis: Axis, cells: Cells): (number | null)[] {
   const { seriesCount } = cells;
   const aggregate = cells.aggregateGroups(axis.runningGroups);
-  const seriesByCell = new Uint8Array(aggregate.rowCounts.length).fill(seriesCount);
+  const seriesByCell = new Uint32Array(aggregate.rowCounts.length).fill(seriesCount);
   const values: (number | null)[] = [];
   for (let group = 0; group < axis.runningGroups.groupCount - 1; group++) {
     for (let series = 0; series < seriesCount; series++) seriesByCell[group * seriesCount + series] = series;

@@ -11,10 +11,10 @@ import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
 import { createBinAxis } from './bin-axis';
 import { aggregateByValue, type ChartQuery } from './chart-query';
 import { compareGroups, comparePeriods, computeComparison } from './comparison';
-import { createDateScope, type DateField } from './date-scope';
+import { getDateScope, type DateField } from './date-scope';
 import { createRankedAxis } from './ranked-axis';
-import { computeSeries } from './split';
-import { createTimeAxis } from './time-axis';
+import { computeSeries, createSplitSource } from './split';
+import { getTimeAxis } from './time-axis';
 
 export type ChartData = Pick<
   WidgetResult,
@@ -35,8 +35,11 @@ function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate): Chart
   const shownValues = transformValues(query, { axis, cells: toSingleSeries(byValue), total }, values);
   const hasShares =
     isAdditive(query.measure) && !query.options.transform && values.every((value) => (value ?? 0) >= 0);
-  const groups = axis.headers.map((header, index) => {
-    const group: Group = { ...header, value: shownValues[index]!, rowCount: byGroup.rowCounts[index]! };
+  const groups = axis.headers.map(({ label, other, partial, bin }, index) => {
+    const group: Group = { label, value: shownValues[index]!, rowCount: byGroup.rowCounts[index]! };
+    if (other) group.other = other;
+    if (partial) group.partial = partial;
+    if (bin) group.bin = bin;
     if (hasShares && total && group.value !== null) group.share = group.value / total;
     return group;
   });
@@ -53,9 +56,9 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
     return createData(computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), measure)));
   }
 
-  const scope = createDateScope(query, dateField);
+  const scope = getDateScope(query, dateField);
   const byDay = aggregateByValue(query, scope.column);
-  const axis = createTimeAxis(query, scope, byDay.rowCounts);
+  const axis = getTimeAxis(query, scope, byDay.rowCounts);
   const { groups, total } = computeGroups(query, axis, byDay);
   const data = createData(total);
   if (axis.timeline) {
@@ -72,25 +75,31 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
   return data;
 }
 
-function computePeriods(query: ChartQuery, dimension: DateField): { axis: Axis; data: ChartData } {
-  const scope = createDateScope(query, dimension);
-  const byDay = aggregateByValue(query, scope.column);
-  const axis = createTimeAxis(query, scope, byDay.rowCounts);
+function computePeriods(
+  query: ChartQuery,
+  dimension: DateField,
+  byDay: Aggregate,
+): { axis: Axis; data: ChartData } {
+  const scope = getDateScope(query, dimension);
+  const axis = getTimeAxis(query, scope, byDay.rowCounts);
   const data = computeGroups(query, axis, byDay);
   if (!axis.timeline) return { axis, data };
 
   data.timeline = axis.timeline;
   const previous = comparePeriods(query, scope, axis);
   if (previous) {
-    data.timeline.previousRange = formatDayRange(previous.range);
+    data.timeline = { ...axis.timeline, previousRange: formatDayRange(previous.range) };
     previous.values.forEach((value, index) => (data.groups[index]!.previous = value));
   }
   return { axis, data };
 }
 
-function computeCategories(query: ChartQuery, column: Column): { axis: Axis; data: ChartData } {
+function computeCategories(
+  query: ChartQuery,
+  column: Column,
+  byValue: Aggregate,
+): { axis: Axis; data: ChartData } {
   const { isBinned, sort = 'largest', topCount = MAX_GROUPS - 1 } = query.options;
-  const byValue = aggregateByValue(query, column);
   const axis =
     column.type === 'number' && isBinned
       ? createBinAxis(column, byValue.rowCounts)
@@ -104,11 +113,13 @@ export function computeChart(
   { dimension, splitField, dateField }: ChartFields,
 ): ChartData {
   const column = getColumn(query.table, dimension);
+  const splitSource = splitField && createSplitSource(query, column, getColumn(query.table, splitField));
+  const byValue = splitSource?.aggregateItems(splitSource.byDimension) ?? aggregateByValue(query, column);
   const { axis, data } = hasType(dimension, 'date')
-    ? computePeriods(query, dimension)
-    : computeCategories(query, column);
+    ? computePeriods(query, dimension, byValue)
+    : computeCategories(query, column, byValue);
 
-  const scope = dateField && createDateScope(query, dateField);
+  const scope = dateField && getDateScope(query, dateField);
   const comparison = scope && computeComparison(query, scope);
   if (comparison) data.comparison = comparison;
   if (comparison && column.type !== 'date' && !query.options.transform) {
@@ -116,13 +127,11 @@ export function computeChart(
     data.groups = data.groups.map((group, index) => ({ ...group, ...compared[index] }));
   }
 
-  if (splitField) {
-    const series = computeSeries(query, getColumn(query.table, splitField), {
-      column,
-      axis,
-      total: data.total,
-    });
-    data.split = { field: splitField, series };
+  if (splitSource) {
+    data.split = {
+      field: splitField,
+      series: computeSeries(query, splitSource, { axis, total: data.total }),
+    };
   }
   return data;
 }

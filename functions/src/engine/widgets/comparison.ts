@@ -60,9 +60,11 @@ function aggregateAllDays(query: ChartQuery, scope: DateScope) {
   return aggregateByValue(replaceDateFilters(query, scope, []), scope.column);
 }
 
-function computeRangeValue(query: ChartQuery, scope: DateScope, range: Range): number | null {
-  const aggregate = aggregateAllDays(query, scope).merge(groupCodesByRange(scope.column, [range]));
-  return readValues(aggregate, query.measure, true)[0]!;
+function computeRangeValues(query: ChartQuery, scope: DateScope, ranges: Range[]): (number | null)[] {
+  const byDay = aggregateAllDays(query, scope);
+  return ranges.map(
+    (range) => readValues(byDay.merge(groupCodesByRange(scope.column, [range])), query.measure, true)[0]!,
+  );
 }
 
 /** Compares the filtered range, or else the latest month with data. Null if no earlier data compares. */
@@ -86,11 +88,12 @@ export function computeComparison(query: ChartQuery, scope: DateScope): Comparis
     previous.from = extent.from;
     current.from = addPeriods(extent.from, shift.unit, shift.count);
   }
+  const [currentValue = null, previousValue = null] = computeRangeValues(query, scope, [current, previous]);
   return {
     dateField: scope.field.name,
     basis,
-    current: { ...formatDayRange(current), value: computeRangeValue(query, scope, current) },
-    previous: { ...formatDayRange(previous), value: computeRangeValue(query, scope, previous) },
+    current: { ...formatDayRange(current), value: currentValue },
+    previous: { ...formatDayRange(previous), value: previousValue },
     partial: startsBeforeData || (periodEnd !== Infinity && periodEnd > charted.to),
   };
 }
@@ -139,7 +142,7 @@ export function comparePeriods(
     groups: groupCodesByRange(scope.column, ranges),
     runningGroups: groupCodesByRange(scope.column, runningRanges),
   };
-  const total = query.options.transform ? computeRangeValue(query, scope, span) : null;
+  const [total = null] = query.options.transform ? computeRangeValues(query, scope, [span]) : [];
   const values = transformValues(
     query,
     { axis: previousAxis, cells: toSingleSeries(byDay), total },

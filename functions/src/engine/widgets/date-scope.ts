@@ -4,8 +4,10 @@ import type { Field } from '@core/fields';
 import type { RelativeRange } from '@core/relative-range';
 
 import { findCodeRange, FIRST_VALUE_CODE } from '../dictionary';
+import { getObjectId } from '../memoize';
 import { getOperandRanges, type Predicate } from '../predicates';
 import { complementDayRanges, intersectRanges, type Range, UNBOUNDED_RANGE } from '../ranges';
+import { shareScan } from '../selection';
 import { type DateColumn, getColumn } from '../table';
 import type { ChartQuery } from './chart-query';
 import { findDateExtent } from './date-extent';
@@ -41,7 +43,7 @@ function listDaysWithin(column: DateColumn, ranges: Range[]): Int32Array {
   );
 }
 
-export function createDateScope({ table, predicates, calendar }: ChartQuery, field: DateField): DateScope {
+function createDateScope({ table, predicates, calendar }: ChartQuery, field: DateField): DateScope {
   const column = getColumn(table, field);
   const datePredicates = predicates.filter((predicate) => predicate.field.name === field.name);
   const filteredRanges = datePredicates.map(getAdmittedDays).reduce(intersectRanges, [UNBOUNDED_RANGE]);
@@ -58,4 +60,11 @@ export function createDateScope({ table, predicates, calendar }: ChartQuery, fie
     (predicate) => predicate.relative && isDeepStrictEqual(getOperandRanges(predicate), filteredRanges),
   )?.relative;
   return { field, column, extent, filteredRanges, chartedRanges, relative };
+}
+
+/** Shared by the widgets of a call that have the same filters. */
+export function getDateScope(query: ChartQuery, field: DateField): DateScope {
+  const relativeRanges = query.predicates.map(({ relative }) => relative);
+  const key = JSON.stringify(['date-scope', getObjectId(getColumn(query.table, field)), relativeRanges]);
+  return shareScan(query.selection, key, () => createDateScope(query, field));
 }

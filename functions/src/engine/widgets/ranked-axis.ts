@@ -29,20 +29,25 @@ function findTopCodes(byValue: Aggregate, sign: number, limit: number, breakTie:
   const { rowCounts } = byValue;
   const values = byValue.computeValues();
   const getScore = (code: number) => (Number.isNaN(values[code]) ? -Infinity : sign * values[code]!);
-  const compare: CodeComparator = (left, right) => getScore(right) - getScore(left) || breakTie(left, right);
-  // Most of 100,000 groups lose against the worst one that was kept, so few are ever sorted.
-  const candidates: number[] = [];
-  let cutoffCode: number | undefined;
-  let cutoffScore = -Infinity;
-  for (let code = 0; code < values.length; code++) {
-    if (sign * values[code]! < cutoffScore || rowCounts[code] === 0) continue;
-    if (cutoffCode !== undefined && compare(code, cutoffCode) > 0) continue;
-    if (candidates.push(code) < 2 * limit) continue;
-    candidates.sort(compare).splice(limit);
-    cutoffCode = candidates[limit - 1]!;
-    cutoffScore = getScore(cutoffCode);
+  const topCodes: number[] = [];
+  for (let code = 0, cutoffScore = -Infinity; code < values.length; code++) {
+    const score = getScore(code);
+    // Of 100,000 groups, nearly all lose against the last one that is kept.
+    if (score < cutoffScore || rowCounts[code] === 0) continue;
+    if (score === cutoffScore && topCodes.length === limit && breakTie(code, topCodes[limit - 1]!) > 0)
+      continue;
+    let rank = 0;
+    for (let end = topCodes.length; rank < end;) {
+      const middle = (rank + end) >> 1;
+      const rival = topCodes[middle]!;
+      if ((getScore(rival) - score || breakTie(code, rival)) > 0) rank = middle + 1;
+      else end = middle;
+    }
+    for (let i = Math.min(topCodes.length, limit - 1); i > rank; i--) topCodes[i] = topCodes[i - 1]!;
+    topCodes[rank] = code;
+    if (topCodes.length === limit) cutoffScore = getScore(topCodes[limit - 1]!);
   }
-  return candidates.sort(compare).slice(0, limit);
+  return topCodes;
 }
 
 /** Keeps `topCount` values by name and merges the rest into Other, unless the rest is a single value. */
@@ -57,7 +62,7 @@ export function createRankedAxis(
   const namedCodes = hasOther ? topCodes.slice(0, topCount) : topCodes;
   if (sort === 'label') namedCodes.sort(createLabelComparator(column, compareAlphabetically));
 
-  const codes = new Uint16Array(byValue.rowCounts.length).fill(namedCodes.length);
+  const codes = new Uint32Array(byValue.rowCounts.length).fill(namedCodes.length);
   namedCodes.forEach((code, index) => (codes[code] = index));
   const headers = namedCodes.map((code): GroupHeader => ({
     label: decodeValue(column, code)?.toString() ?? null,

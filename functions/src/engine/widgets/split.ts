@@ -1,44 +1,64 @@
 import { MAX_SERIES } from '@core/limits';
 import type { Series } from '@core/results';
 
-import { aggregateRows } from '../aggregate';
+import { type Aggregate, aggregateRows } from '../aggregate';
 import { groupByValue } from '../dictionary';
-import { crossGroupings } from '../kernels/cross-groupings';
-import type { Column } from '../table';
+import { crossGroupings, hasFewPairs, mergeGroupings, uncrossGroupings } from '../kernels/regroup-rows';
+import type { Column, Grouping } from '../table';
 import { type Axis, type Cells, readValues, transformValues } from './axis';
-import { aggregateByValue, type ChartQuery } from './chart-query';
+import type { ChartQuery } from './chart-query';
 import { createRankedAxis } from './ranked-axis';
 
-/** The top values of `splitColumn` and Other, each with a value for every group of the dimension's axis. */
+/** What a split chart aggregates: the selected rows, or their states by pair of dimension and split value. */
+export interface SplitSource {
+  splitColumn: Column;
+  byDimension: Grouping;
+  bySplit: Grouping;
+  /** `grouping.codes` is indexed by item. */
+  aggregateItems: (grouping: Grouping) => Aggregate;
+}
+
+/** With few enough pairs, one scan of the rows serves the groups, the series and their cells. */
+export function createSplitSource(
+  { table, selection, measure }: ChartQuery,
+  column: Column,
+  splitColumn: Column,
+): SplitSource {
+  const byDimension = groupByValue(column);
+  const bySplit = groupByValue(splitColumn);
+  const aggregateItems = (grouping: Grouping) => aggregateRows(table, selection, grouping, measure);
+  if (!hasFewPairs(byDimension, bySplit, selection.rows.length)) {
+    return { splitColumn, byDimension, bySplit, aggregateItems };
+  }
+  const [pairsByDimension, pairsBySplit] = uncrossGroupings(byDimension, bySplit);
+  const byPair = aggregateItems(crossGroupings(byDimension, bySplit));
+  return { splitColumn, byDimension: pairsByDimension, bySplit: pairsBySplit, aggregateItems: byPair.merge };
+}
+
+/** The top values of the split column and Other, each with a value for every group of `axis`. */
 export function computeSeries(
   query: ChartQuery,
-  splitColumn: Column,
-  { column, axis, total }: { column: Column; axis: Axis; total: number | null },
+  { splitColumn, byDimension, bySplit, aggregateItems }: SplitSource,
+  { axis, total }: { axis: Axis; total: number | null },
 ): Series[] {
-  const { table, selection, measure } = query;
-  const seriesAxis = createRankedAxis(splitColumn, aggregateByValue(query, splitColumn), {
+  const seriesAxis = createRankedAxis(splitColumn, aggregateItems(bySplit), {
     sort: 'largest',
     topCount: MAX_SERIES - 1,
   });
   const seriesCount = seriesAxis.headers.length;
+  const bySeries = mergeGroupings(bySplit, {
+    codes: seriesAxis.groups.codes,
+    groupCount: seriesCount,
+  });
   const cells: Cells = {
     seriesCount,
-    aggregateGroups: (groups) => {
-      const byCell = crossGroupings(
-        selection.rows,
-        { rowCodes: groupByValue(column).codes, merged: groups },
-        {
-          rowCodes: groupByValue(splitColumn).codes,
-          merged: { ...seriesAxis.groups, groupCount: seriesCount },
-        },
-      );
-      return aggregateRows(table, selection, byCell, measure);
-    },
+    aggregateGroups: (groups) =>
+      aggregateItems(crossGroupings(mergeGroupings(byDimension, groups), bySeries)),
   };
   const values = transformValues(
     query,
     { axis, cells, total },
-    readValues(cells.aggregateGroups(axis.groups), measure, axis.isContinuous),
+    readValues(cells.aggregateGroups(axis.groups), query.measure, axis.isContinuous),
   );
   return seriesAxis.headers.map((header, series) => ({
     ...header,

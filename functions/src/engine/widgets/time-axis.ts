@@ -3,7 +3,10 @@ import { MAX_GROUPS } from '@core/limits';
 import { OTHER_LABEL, type Timeline } from '@core/results';
 
 import { BLANK_CODE, groupCodesByRange } from '../dictionary';
+import { getObjectId } from '../memoize';
 import { formatDayRange, getEnclosingRange } from '../ranges';
+import { shareScan } from '../selection';
+import { clampPageIndex } from '../table-page';
 import type { Axis, GroupHeader } from './axis';
 import type { ChartQuery } from './chart-query';
 import type { DateScope } from './date-scope';
@@ -27,7 +30,7 @@ function selectPeriods({ calendar, options, pageIndex: requestedIndex }: ChartQu
   );
   const sequence = getSequence(grain);
   const pageSize = sequence.length > MAX_GROUPS ? MAX_GROUPS - 1 : MAX_GROUPS;
-  const pageIndex = Math.max(0, Math.min(requestedIndex, Math.ceil(sequence.length / pageSize) - 1));
+  const pageIndex = clampPageIndex(requestedIndex, sequence.length, pageSize);
   const end = sequence.length - pageIndex * pageSize;
   const periods = sequence.slice(Math.max(0, end - pageSize), end);
   return { periods, grain, grains, hasEarlierPage: end > pageSize };
@@ -38,8 +41,7 @@ function createPeriodHeader({ start, isPartial }: Period): GroupHeader {
   return isPartial ? { label, partial: true } : { label };
 }
 
-/** One page of periods in date order, then Other for the rows on all other days, then the blanks. */
-export function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
+function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
   const { column } = scope;
   const { periods, ...paging } = selectPeriods(query, scope);
   const headers = periods.map(createPeriodHeader);
@@ -67,4 +69,13 @@ export function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: I
     periods,
     timeline,
   };
+}
+
+/**
+ * One page of periods in date order, then Other for the rows on all other days, then the blanks.
+ * `rowCounts` holds the selected rows by day. Widgets that differ only in their measure share the axis.
+ */
+export function getTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
+  const key = `time-axis:${getObjectId(scope)}:${query.options.grain}:${query.pageIndex}`;
+  return shareScan(query.selection, key, () => createTimeAxis(query, scope, rowCounts));
 }

@@ -1,0 +1,126 @@
+// Aggregations that need all values of a group. Their state is the rows in value order, which a merge regroups.
+import type { Aggregate } from '../aggregate';
+import { roundToPlaces } from '../decimals';
+import { BLANK_CODE, groupByValue } from '../dictionary';
+import { accumulateRowCounts, mergeCounts } from '../kernels/accumulate';
+import { listAllRows } from '../kernels/filter-rows';
+import { crossGroupings, hasFewPairs, mergeGroupings, uncrossGroupings } from '../kernels/regroup-rows';
+import { sortRowsByCode } from '../kernels/sort-rows';
+import { sortByValue } from '../scans';
+import type { Selection } from '../selection';
+import type { Column, Grouping, NumberColumn } from '../table';
+import { type Counts, mergeAllCounts, scanCounts } from './counts';
+
+/** Computes the value of the group that holds `rows[start]` to `rows[end - 1]`, in value order. */
+type GroupReducer = (rows: Int32Array, start: number, end: number) => number;
+
+/** The one group with values that each group of `target` merges, or −1 for none. Null if any merges several. */
+function findSoleSources(valueCounts: Int32Array, target: Grouping): Int32Array | null {
+  const sources = new Int32Array(target.groupCount).fill(-1);
+  for (let source = 0; source < valueCounts.length; source++) {
+    if (valueCounts[source] === 0) continue;
+    const group = target.codes[source]!;
+    if (sources[group] !== -1) return null;
+    sources[group] = source;
+  }
+  return sources;
+}
+
+function aggregateSortedRows(
+  sortedRows: Int32Array,
+  grouping: Grouping,
+  sourceCounts: Counts,
+  reduceGroup: GroupReducer,
+): Aggregate {
+  let sourceValues: Float64Array | undefined;
+
+  function reduceGroups(rows: Int32Array, valueCounts: Int32Array): Float64Array {
+    const values = new Float64Array(valueCounts.length);
+    for (let group = 0, start = 0; group < values.length; group++) {
+      const end = start + valueCounts[group]!;
+      values[group] = reduceGroup(rows, start, end);
+      start = end;
+    }
+    return values;
+  }
+
+  function computeValues({ codes }: Grouping, valueCounts: Int32Array): Float64Array {
+    return reduceGroups(sortRowsByCode(sortedRows, codes, valueCounts), valueCounts);
+  }
+
+  function computeMergedValues(target: Grouping, valueCounts: Int32Array): Float64Array {
+    if (target.groupCount === 1) return reduceGroups(sortedRows, valueCounts);
+    // Ranking without an Other only reorders groups whose values are known already.
+    const sources = sourceValues && findSoleSources(sourceCounts.valueCounts, target);
+    if (sources)
+      return Float64Array.from(sources, (source) => sourceValues?.[source] ?? reduceGroup(sortedRows, 0, 0));
+    return computeValues(mergeGroupings(grouping, target), valueCounts);
+  }
+
+  function createMerged(target: Grouping, counts: Counts): Aggregate {
+    return {
+      rowCounts: counts.rowCounts,
+      computeValues: () => computeMergedValues(target, counts.valueCounts),
+      merge: (next) => createMerged(mergeGroupings(target, next), mergeAllCounts(counts, next)),
+    };
+  }
+
+  return {
+    rowCounts: sourceCounts.rowCounts,
+    computeValues: () => (sourceValues ??= computeValues(grouping, sourceCounts.valueCounts)),
+    merge: (target) => createMerged(target, mergeAllCounts(sourceCounts, target)),
+  };
+}
+
+function countCodeChanges(codes: Uint32Array, rows: Int32Array, start: number, end: number): number {
+  let changeCount = 0;
+  for (let i = start, previousCode = -1; i < end; i++) {
+    const code = codes[rows[i]!]!;
+    changeCount += +(code !== previousCode);
+    previousCode = code;
+  }
+  return changeCount;
+}
+
+function createDistinctCounter({ codes }: Grouping): GroupReducer {
+  return (rows, start, end) => countCodeChanges(codes, rows, start, end);
+}
+
+/** Repeats do not matter to a distinct count, so the pairs of value and group that occur stand in for the rows. */
+function aggregateDistinctPairs(selection: Selection, grouping: Grouping, byValue: Grouping): Aggregate {
+  const pairCounts = accumulateRowCounts(selection.rows, crossGroupings(byValue, grouping));
+  const [pairsByValue, pairsByGroup] = uncrossGroupings(byValue, grouping);
+  const pairs = listAllRows(pairCounts.length).filter(
+    (pair) => pairCounts[pair]! > 0 && pairsByValue.codes[pair] !== BLANK_CODE,
+  );
+  const counts = {
+    rowCounts: mergeCounts(pairCounts, pairsByGroup),
+    valueCounts: accumulateRowCounts(pairs, pairsByGroup),
+  };
+  return aggregateSortedRows(pairs, pairsByGroup, counts, createDistinctCounter(pairsByValue));
+}
+
+export function aggregateDistinct(selection: Selection, grouping: Grouping, column: Column): Aggregate {
+  const byValue = groupByValue(column);
+  if (hasFewPairs(byValue, grouping, selection.rows.length))
+    return aggregateDistinctPairs(selection, grouping, byValue);
+  const counts = scanCounts(selection, grouping, column);
+  return aggregateSortedRows(
+    sortByValue(selection, column),
+    grouping,
+    counts,
+    createDistinctCounter(byValue),
+  );
+}
+
+export function aggregateMedian(selection: Selection, grouping: Grouping, column: NumberColumn): Aggregate {
+  const { values, decimalPlaces } = column;
+  const counts = scanCounts(selection, grouping, column);
+  return aggregateSortedRows(sortByValue(selection, column), grouping, counts, (rows, start, end) => {
+    if (start === end) return NaN;
+    const lower = values[rows[(start + end - 1) >> 1]!]!;
+    const upper = values[rows[(start + end) >> 1]!]!;
+    // The mean of two values has at most one more decimal place than they do.
+    return roundToPlaces((lower + upper) / 2, decimalPlaces + 1);
+  });
+}
