@@ -101,9 +101,13 @@ export function createNumberFormatters(language: Language, locale: string = lang
     return formatDigits(magnitude, format, getExactDecimals(magnitude, format));
   }
 
-  function formatCompactMagnitude(magnitude: number, format: ValueFormat): string {
+  function formatCompactMagnitude(
+    magnitude: number,
+    format: ValueFormat,
+    digitCount = ROUNDED_DIGIT_COUNT,
+  ): string {
     if (format.style === 'percent') return formatExactMagnitude(magnitude, format);
-    const rounded = roundToDigits(magnitude, ROUNDED_DIGIT_COUNT);
+    const rounded = roundToDigits(magnitude, digitCount);
     if (rounded < 1000) {
       // Rounding $12.34 to three digits would print $12.30.
       const keepsDecimals = format.decimals !== undefined || (format.style === 'currency' && rounded < 100);
@@ -112,7 +116,7 @@ export function createNumberFormatters(language: Language, locale: string = lang
     const power = Math.floor(Math.log10(rounded) / 3);
     const suffix = COMPACT_SUFFIXES[language][power - 1];
     if (suffix === undefined) return formatWithExponent(magnitude, format);
-    return formatDigits(rounded / 1000 ** power, format, { min: 0, max: 2 }, suffix);
+    return formatDigits(rounded / 1000 ** power, format, { min: 0, max: digitCount - 1 }, suffix);
   }
 
   function formatUnroundedMagnitude(magnitude: number): string {
@@ -131,9 +135,9 @@ export function createNumberFormatters(language: Language, locale: string = lang
   return {
     formatValue,
 
-    /** 4012345 → "$4.01M" */
-    formatCompact: (value: number | null, format = PLAIN_FORMAT) =>
-      formatWithSign(value, (magnitude) => formatCompactMagnitude(magnitude, format)),
+    /** 4012345 → "$4.01M". `digitCount` is the number of significant digits, 3 by default. */
+    formatCompact: (value: number | null, format = PLAIN_FORMAT, digitCount?: number) =>
+      formatWithSign(value, (magnitude) => formatCompactMagnitude(magnitude, format, digitCount)),
 
     /** 93000 → "+$93,000" */
     formatSignedValue: (value: number | null, format = PLAIN_FORMAT) =>

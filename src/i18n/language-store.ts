@@ -18,9 +18,7 @@ export const useLanguageStore = create<LanguageState>()(
   persist(
     (set) => ({
       chosenLanguage: null,
-      setLanguage: (language) => {
-        set({ chosenLanguage: language });
-      },
+      setLanguage: (language) => set({ chosenLanguage: language }),
     }),
     { name: 'preferences/language', version: 1, storage: createJSONStorage(() => AsyncStorage) },
   ),

@@ -14,9 +14,7 @@ export const useAppearanceStore = create<AppearanceState>()(
   persist(
     (set) => ({
       appearance: 'system',
-      setAppearance: (appearance) => {
-        set({ appearance });
-      },
+      setAppearance: (appearance) => set({ appearance }),
     }),
     { name: 'preferences/appearance', version: 1, storage: createJSONStorage(() => AsyncStorage) },
   ),

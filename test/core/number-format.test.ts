@@ -52,6 +52,10 @@ describe('formatCompact', () => {
     expect(english.formatCompact(value, format)).toBe(expected);
   });
 
+  test('tells close values apart when given more digits', () => {
+    expect(english.formatCompact(1_002_000, undefined, 4)).toBe('1.002M');
+  });
+
   test('puts the suffix before a trailing currency sign', () => {
     expect(german.formatCompact(4_012_345, EUROS)).toBe('4,01\u00a0Mio.\u00a0€');
   });

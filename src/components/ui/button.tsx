@@ -48,9 +48,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
-      onPress={() => {
-        onPress();
-      }}
+      onPress={() => onPress()}
       style={style}
     >
       <View style={[styles.shape, styles[size], styles[variant]]}>

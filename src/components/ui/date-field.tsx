@@ -47,9 +47,7 @@ function PhoneDateInput({ label, value, onChange, min, max, isDisabled }: DateFi
         aria-label={label}
         aria-valuetext={text}
         isDisabled={isDisabled}
-        onPress={() => {
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
         style={styles.value}
       >
         <Text
@@ -69,9 +67,7 @@ function PhoneDateInput({ label, value, onChange, min, max, isDisabled }: DateFi
           size={iconSize.button}
           label={t('clearField', { label })}
           isDisabled={isDisabled}
-          onPress={() => {
-            onChange(null);
-          }}
+          onPress={() => onChange(null)}
           style={styles.trailing}
         />
       )}
@@ -82,9 +78,7 @@ function PhoneDateInput({ label, value, onChange, min, max, isDisabled }: DateFi
         min={min}
         max={max}
         onPick={onChange}
-        onClose={() => {
-          setIsPickerOpen(false);
-        }}
+        onClose={() => setIsPickerOpen(false)}
       />
     </>
   );
@@ -100,9 +94,7 @@ function BrowserDateInput({ label, value, onChange, min, max = '9999-12-31', isD
       min={min}
       max={max}
       disabled={isDisabled}
-      onChange={(event) => {
-        onChange(event.target.value || null);
-      }}
+      onChange={(event) => onChange(event.target.value || null)}
       style={{
         flex: 1,
         minWidth: 0,

@@ -29,33 +29,38 @@ export function IconButton({
   variant = 'plain',
   size = iconSize.list,
   color,
-  count = 0,
+  count,
   isDisabled,
   style,
 }: IconButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  return (
+  const button = (
     <Touchable
       aria-label={label}
-      accessibilityValue={count > 0 ? { text: String(count) } : undefined}
+      accessibilityValue={count ? { text: String(count) } : undefined}
       isDisabled={isDisabled}
-      onPress={() => {
-        onPress();
-      }}
+      onPress={() => onPress()}
       style={[styles.centered, style]}
     >
       <View style={[styles.centered, styles[variant]]}>
         <ButtonIcon size={size} color={color ?? colors.text} />
       </View>
+    </Touchable>
+  );
+
+  if (count === undefined) return button;
+  return (
+    <View>
+      {button}
       {count > 0 && (
-        <View style={[styles.centered, styles.bubble]}>
+        <View aria-hidden style={[styles.centered, styles.bubble]}>
           <Text variant="micro" weight="bold" tone="onSolid" maxFontSizeMultiplier={1.2}>
             {count}
           </Text>
         </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 
@@ -72,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   round: { width: 34, height: 34, borderRadius: radius.pill, backgroundColor: colors.fill },
   bubble: {
+    pointerEvents: 'none',
     position: 'absolute',
     top: -3,
     right: -3,

@@ -90,9 +90,7 @@ export function ListRow(props: ListRowProps) {
           aria-label={accessibilityLabel}
           feedback="highlight"
           isDisabled={isDisabled}
-          onPress={() => {
-            onPress();
-          }}
+          onPress={() => onPress()}
           style={rowStyle}
         >
           <RowContent {...props} />

@@ -35,9 +35,7 @@ export function Pager({
         icon={IconChevronLeft}
         label={t('pager.previous')}
         isDisabled={isDisabled || pageIndex === 0}
-        onPress={() => {
-          onPageChange(pageIndex - 1);
-        }}
+        onPress={() => onPageChange(pageIndex - 1)}
       />
       <Text
         variant="caption"
@@ -58,9 +56,7 @@ export function Pager({
         icon={IconChevronRight}
         label={t('pager.next')}
         isDisabled={isDisabled || lastRowNumber >= rowCount}
-        onPress={() => {
-          onPageChange(pageIndex + 1);
-        }}
+        onPress={() => onPageChange(pageIndex + 1)}
       />
     </View>
   );

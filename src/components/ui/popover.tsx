@@ -1,6 +1,6 @@
 import * as PopoverPrimitive from '@rn-primitives/popover';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/theme/tokens';
@@ -76,6 +76,8 @@ export function Popover({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   trigger: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
   popover: {
+    // The web primitive ignores `insets`.
+    marginHorizontal: Platform.OS === 'web' ? spacing.sm : 0,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,

@@ -36,9 +36,7 @@ export function SearchField({ label, placeholder, ...props }: SearchFieldProps) 
             icon={IconX}
             size={iconSize.button}
             label={t('clearSearch')}
-            onPress={() => {
-              props.onChangeText('');
-            }}
+            onPress={() => props.onChangeText('')}
           />
         )
       }

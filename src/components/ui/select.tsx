@@ -36,9 +36,7 @@ export function Select<const Value>({
         aria-expanded={isOpen}
         feedback="highlight"
         isDisabled={isDisabled}
-        onPress={() => {
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         style={[styles.box, Boolean(fieldProps.error) && styles.invalid]}
       >
         {selectedOption?.icon && <selectedOption.icon size={iconSize.list} color={colors.mutedText} />}
@@ -54,9 +52,7 @@ export function Select<const Value>({
       </Touchable>
       <OptionSheet
         isOpen={isOpen}
-        onClose={() => {
-          setIsOpen(false);
-        }}
+        onClose={() => setIsOpen(false)}
         title={fieldProps.label}
         options={options}
         value={value}

@@ -1,16 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import {
-  createContext,
-  type ReactNode,
-  type Ref,
-  use,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, type Ref, use, useEffect, useMemo, useRef, useState } from 'react';
+import { Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +9,8 @@ import { createThemedStyles } from '@/theme/use-theme';
 
 import { useLayerImportance } from './modal-layers';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
+import { SheetScrollView } from './sheet-scroll-view';
+import { useAndroidBack } from './use-android-back';
 
 export const SHEET_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
 
@@ -43,21 +35,6 @@ function Handle() {
 
 function Background({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
-}
-
-/** Listeners run last-added first, so the topmost sheet gets the press. */
-function useAndroidBack(isEnabled: boolean, onBack: () => void) {
-  const handleBackPress = useEffectEvent(onBack);
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBackPress();
-      return true;
-    });
-    return () => {
-      subscription.remove();
-    };
-  }, [isEnabled]);
 }
 
 function Scrim({ isVisible, onPress }: { isVisible: boolean; onPress: () => void }) {
@@ -122,11 +99,7 @@ export function SheetPanel({
   }
 
   const header = (
-    <View
-      onLayout={(event) => {
-        setHeaderHeight(event.nativeEvent.layout.height);
-      }}
-    >
+    <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
       <SheetHeader {...headerProps} />
     </View>
   );
@@ -165,24 +138,19 @@ export function SheetPanel({
             accessibilityLabel={null}
           >
             {isScrollable ? (
-              <ScrollView
+              <SheetScrollView
                 ref={scrollRef}
-                keyboardShouldPersistTaps="handled"
-                onContentSizeChange={(_width, contentHeight) => {
-                  setBodyHeight(contentHeight);
-                }}
+                onContentSizeChange={(_width, contentHeight) => setBodyHeight(contentHeight)}
                 style={styles.body}
                 contentContainerStyle={styles.content}
               >
                 {children}
-              </ScrollView>
+              </SheetScrollView>
             ) : (
               <View style={styles.body}>{children}</View>
             )}
             <View
-              onLayout={(event) => {
-                setFooterHeight(event.nativeEvent.layout.height);
-              }}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={{ paddingBottom: insets.bottom }}
             >
               {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -24,9 +24,7 @@ export function Sheet(props: SheetProps) {
   useEffect(() => {
     if (!isClosing) return;
     const timer = setTimeout(setLastOpenProps, SHEET_ANIMATION.duration, null);
-    return () => {
-      clearTimeout(timer);
-    };
+    return () => clearTimeout(timer);
   }, [isClosing]);
 
   if (lastOpenProps === null) return null;

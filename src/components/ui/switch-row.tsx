@@ -25,9 +25,7 @@ export function SwitchRow({ label, description, value, onChange, isDisabled, sty
         accessible={false}
         tabIndex={-1}
         isDisabled={isDisabled}
-        onPress={() => {
-          onChange(!value);
-        }}
+        onPress={() => onChange(!value)}
         style={styles.label}
       >
         <Text variant="label">{label}</Text>

@@ -54,9 +54,7 @@ export function SystemDatePicker({ isOpen, title, value, min, max, onPick, onClo
   const openAndroidDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       ...pickerProps,
-      onValueChange: (_event, date) => {
-        pickDate(date);
-      },
+      onValueChange: (_event, date) => pickDate(date),
       onDismiss: closePicker,
     });
   });
@@ -69,14 +67,7 @@ export function SystemDatePicker({ isOpen, title, value, min, max, onPick, onClo
       isOpen={isOpen && Platform.OS === 'ios'}
       onClose={closePicker}
       title={title}
-      footer={
-        <Button
-          label={t('done')}
-          onPress={() => {
-            pickDate(pickerProps.value);
-          }}
-        />
-      }
+      footer={<Button label={t('done')} onPress={() => pickDate(pickerProps.value)} />}
     >
       <DateTimePicker
         {...pickerProps}
@@ -84,9 +75,7 @@ export function SystemDatePicker({ isOpen, title, value, min, max, onPick, onClo
         locale={locale}
         accentColor={colors.brandText}
         themeVariant={isDark ? 'dark' : 'light'}
-        onValueChange={(_event, date) => {
-          setDraftDate(date);
-        }}
+        onValueChange={(_event, date) => setDraftDate(date)}
         style={styles.calendar}
       />
     </Sheet>
