@@ -8,6 +8,7 @@ import {
   startWidget,
 } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
+import { getBar } from '@test/support/browser/portal';
 import { openApp } from '@test/support/browser/sign-in';
 import { drag } from '@test/support/browser/touch';
 import { createDataset } from '@test/support/content';
@@ -42,8 +43,8 @@ test.describe('dashboard editor', { tag: '@editor' }, () => {
       await getButton(sheet, 'Add').tap();
 
       await expect(sheet).toBeHidden();
-      await expect(page.getByLabel('North: 15', { exact: true })).toHaveCount(1);
-      await expect(page.getByLabel('South: 7', { exact: true })).toBeVisible();
+      await expect(getBar(page, 'North', 15)).toHaveCount(1);
+      await expect(getBar(page, 'South', 7)).toBeVisible();
     },
   );
 
@@ -79,7 +80,7 @@ test.describe('dashboard editor', { tag: '@editor' }, () => {
     await openApp(page, team.analyst, { path: '/editor' });
     const sheet = await startWidget(page, 'Bar');
     await selectOption(page, 'Measure', 'Rows');
-    await expect(sheet.getByLabel('North: 2', { exact: true })).toBeVisible();
+    await expect(getBar(sheet, 'North', 2)).toBeVisible();
   });
 
   test('a field that the author closes cannot be filtered by viewers', async ({ page, team }) => {

@@ -59,10 +59,10 @@ test('widget sheet', async ({ page, team }) => {
   await createOrders(team);
   await openApp(page, team.analyst, { path: '/editor' });
   const sheet = await startWidget(page, 'Bar');
-  await getButton(sheet, 'More').waitFor();
+  await getButton(sheet, /^More/).waitFor();
   await captureLoadedScreen(page, 'editor-form-bar');
 
-  await getButton(sheet, 'More').tap();
+  await getButton(sheet, /^More/).tap();
   await selectOption(page, 'Split by', 'Channel');
   await scrollIntoView(sheet.getByRole('button', { name: 'Sort: ' }));
   await captureLoadedScreen(page, 'editor-form-more');

@@ -52,6 +52,7 @@ export function ZoomableImage({ uri, description, onScaleChange, onDismiss }: Zo
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.content, imageStyle]}>
           <Image
             source={uri}
+            accessibilityLabel=""
             contentFit="contain"
             cachePolicy="none"
             // By default the image is decoded at the size of its view, which blurs when zoomed.

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { showToast } from '@/components/ui/toast';
 import { useWrite } from '@/hooks/use-write';
 import { fetchStoredDashboard } from '@/services/dashboards';
+import { spacing } from '@/theme/tokens';
 
 import { useDashboardCopier } from './use-dashboard-copier';
 import type { DraftState } from './use-dashboard-draft';
@@ -53,8 +55,11 @@ export function ConflictDialog({ reason, draft, onCopied, onClose }: ConflictDia
           isBusy={reload.isPending}
           isDisabled={copy.isPending}
           onPress={reload.mutate}
+          style={styles.reload}
         />
       )}
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({ reload: { marginTop: spacing.md } });

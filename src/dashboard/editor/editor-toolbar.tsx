@@ -1,6 +1,6 @@
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
-import IconFold from '@tabler/icons-react-native/IconFold';
-import IconArrowsMoveVertical from '@tabler/icons-react-native/IconArrowsMoveVertical';
+import IconArrowsMinimize from '@tabler/icons-react-native/IconArrowsMinimize';
+import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,7 +50,7 @@ export function EditorToolbar({
       </Text>
       {widgetCount > 0 && (
         <IconButton
-          icon={isCollapsed ? IconArrowsMoveVertical : IconFold}
+          icon={isCollapsed ? IconArrowsMaximize : IconArrowsMinimize}
           variant="outline"
           label={t(isCollapsed ? 'expandWidgets' : 'collapseWidgets')}
           onPress={() => onCollapsedChange(!isCollapsed)}

@@ -36,7 +36,7 @@ export function ImageWidget({ definition, isInteractive }: ImageWidgetProps) {
           // The device cache is the only copy on disk, so that signing out removes it.
           <Image
             source={read.data}
-            alt={caption ?? title}
+            accessibilityLabel={caption ?? title}
             contentFit="contain"
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}

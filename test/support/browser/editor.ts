@@ -15,7 +15,7 @@ export async function selectOption(page, label, option) {
 export async function startWidget(page, typeName) {
   await getButton(page, 'Add widget').tap();
   const sheet = getSheet(page, 'Add widget');
-  await getButton(sheet, typeName).tap();
+  await getButton(sheet, new RegExp(`^${typeName}`)).tap();
   return sheet;
 }
 

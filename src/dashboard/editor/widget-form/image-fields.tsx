@@ -13,12 +13,15 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useWrite } from '@/hooks/use-write';
 import { stageImage } from '@/services/images';
 import { pickPhoto } from '@/services/photo-library';
+import { radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
 
 import { TitleField } from './title-field';
 import type { WidgetForm } from './use-widget-form';
 
 export function ImageFields({ form, dashboardId }: { form: WidgetForm; dashboardId: string }) {
   const { t } = useTranslation('images');
+  const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const picker = useWrite(
     async () => {
@@ -35,7 +38,7 @@ export function ImageFields({ form, dashboardId }: { form: WidgetForm; dashboard
       {form.definition ? (
         <Button {...buttonProps} label={t('replace')} variant="outline" />
       ) : (
-        <View>
+        <View style={styles.placeholder}>
           <EmptyState
             isCompact
             icon={IconPhoto}
@@ -43,7 +46,7 @@ export function ImageFields({ form, dashboardId }: { form: WidgetForm; dashboard
             title={t('emptyTitle')}
             message={t('privacy')}
           >
-            <Button {...buttonProps} label={t('choose')} />
+            <Button {...buttonProps} label={t('choose')} style={styles.chooseButton} />
           </EmptyState>
         </View>
       )}
@@ -71,3 +74,14 @@ export function ImageFields({ form, dashboardId }: { form: WidgetForm; dashboard
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  placeholder: {
+    paddingVertical: spacing.xl,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    borderRadius: radius.card,
+  },
+  chooseButton: { marginTop: spacing.md },
+}));

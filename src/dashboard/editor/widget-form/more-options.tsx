@@ -85,12 +85,7 @@ export function MoreOptions(props: MoreOptionsProps) {
 
   return (
     <>
-      <Touchable
-        aria-label={t('form.more')}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.toggle}
-      >
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
         <IconAdjustmentsHorizontal size={iconSize.list} color={colors.text} />
         <View style={styles.texts}>
           <Text weight="semibold">{t('form.more')}</Text>

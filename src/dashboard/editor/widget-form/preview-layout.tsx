@@ -1,6 +1,6 @@
 import type { WidgetDefinition } from '@core/widgets';
-import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { spacing } from '@/theme/tokens';
@@ -9,27 +9,41 @@ import { createThemedStyles } from '@/theme/use-theme';
 import { WidgetTile } from '../../components/widget-tile';
 
 /** In a shorter window, a pinned preview would leave too little room for the form. */
-const MIN_WINDOW_HEIGHT_TO_PIN = 720;
-const MAX_PINNED_HEIGHT_RATIO = 0.38;
+const MIN_WINDOW_HEIGHT_TO_PIN = 780;
+const MAX_PINNED_HEIGHT_RATIO = 0.4;
 
-/** A scrolling form under a live preview, which stays in view while there is room for both. */
-export function PreviewLayout({
-  preview,
-  children,
-}: {
+/** Never shrinks, so that the form does not move under the finger each time the preview reloads. */
+function Preview({ definition }: { definition: WidgetDefinition }) {
+  const styles = useStyles();
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+      style={[styles.preview, { minHeight }]}
+    >
+      <WidgetTile definition={definition} isInteractive={false} />
+    </View>
+  );
+}
+
+interface PreviewLayoutProps {
   preview: WidgetDefinition | null;
   children: ReactNode;
-}) {
+}
+
+/** A scrolling form under a live preview, which stays in view while there is room for both. */
+export function PreviewLayout({ preview, children }: PreviewLayoutProps) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isPinned = height / fontScale >= MIN_WINDOW_HEIGHT_TO_PIN;
-  const tile = preview && <WidgetTile key={preview.type} definition={preview} isInteractive={false} />;
+  const tile = preview && <Preview key={`${preview.type}:${preview.dimension}`} definition={preview} />;
 
   return (
     <>
       {tile && isPinned && !isKeyboardVisible && (
         <ScrollView
+          tabIndex={0}
           style={[styles.pinned, { maxHeight: height * MAX_PINNED_HEIGHT_RATIO }]}
           contentContainerStyle={styles.pinnedContent}
         >
@@ -45,6 +59,7 @@ export function PreviewLayout({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  preview: { justifyContent: 'center' },
   pinned: {
     flexGrow: 0,
     flexShrink: 0,
@@ -52,6 +67,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  pinnedContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  pinnedContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   form: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
 }));

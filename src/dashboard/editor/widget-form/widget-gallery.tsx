@@ -31,11 +31,9 @@ function GalleryCard({ type, onPress }: { type: WidgetType; onPress: () => void 
   const styles = useStyles();
   const { icon, accent } = WIDGET_CATALOG[type];
   const color = useTheme().accents[accent].base;
-  const name = t(`types.${type}.name`);
-  const description = t(`types.${type}.description`);
 
   return (
-    <Touchable aria-label={name} accessibilityHint={description} onPress={onPress} style={styles.card}>
+    <Touchable onPress={onPress} style={styles.card}>
       <View style={[styles.stripe, { backgroundColor: color }]} />
       <View style={styles.body}>
         <View style={styles.artwork}>
@@ -52,9 +50,9 @@ function GalleryCard({ type, onPress }: { type: WidgetType; onPress: () => void 
             />
           </Svg>
         </View>
-        <Text variant="subheading">{name}</Text>
+        <Text variant="subheading">{t(`types.${type}.name`)}</Text>
         <Text variant="small" tone="muted">
-          {description}
+          {t(`types.${type}.description`)}
         </Text>
       </View>
     </Touchable>

@@ -1,0 +1,203 @@
+import { planDashboardSave } from '@core/dashboard-writes';
+import { DomainError } from '@core/errors/domain-error';
+import { renderWithProviders, setOffline, WORKSPACE } from '@test/app/support/render';
+import { ORDERS_PROFILE } from '@test/support/field-profiles';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { DashboardEditor } from '@/dashboard/editor/dashboard-editor';
+import * as dashboardService from '@/services/dashboards';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+
+const DATASET = {
+  id: ORDERS_PROFILE.datasetId,
+  workspaceId: WORKSPACE.id,
+  name: 'Orders',
+  ownerId: 'colleague',
+  fields: ORDERS_PROFILE.fields,
+  rowCount: 1000,
+  version: 1,
+  updatedAt: 0,
+};
+
+/** A colleague's dashboard, so that the signed-in admin saves it through the callable. */
+function createStored(titles, { state, stored = null } = {}) {
+  const identity = { id: 'sales', workspaceId: WORKSPACE.id, ownerId: 'colleague' };
+  const widgets = titles.map((title) => ({ key: title, title, type: 'kpi', datasetId: DATASET.id }));
+  return planDashboardSave({ identity, stored, state, draft: { title: 'Sales', widgets } }, 0);
+}
+
+function answerQuery({ kind }) {
+  if (kind !== 'profile') throw new DomainError('serverFault');
+  return { ...ORDERS_PROFILE, datasetVersion: 1 };
+}
+
+async function renderEditor(titles = []) {
+  const saveDashboard = jest.fn();
+  await renderWithProviders(<DashboardEditor stored={createStored(titles)} />, {
+    documents: { datasets: [DATASET] },
+    callables: { saveDashboard },
+    answerQuery,
+  });
+  return saveDashboard;
+}
+
+const pressControl = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const getWidgetTitles = () =>
+  screen
+    .getAllByLabelText(/^Actions for/)
+    .map(({ props }) => props.accessibilityLabel.replace('Actions for ', ''));
+
+async function startWidget(typeName) {
+  await pressControl('Add widget');
+  await pressControl(new RegExp(`^${typeName}`));
+}
+
+async function saveWithTitle(title) {
+  fireEvent.changeText(screen.getByLabelText('Dashboard title'), title);
+  await pressControl('Save');
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('widget list', () => {
+  it.each([
+    ['Move up', ['B', 'A', 'C']],
+    ['Move down', ['A', 'C', 'B']],
+    ['Duplicate', ['A', 'B', 'B', 'C']],
+    ['Remove', ['A', 'C']],
+  ])('applies %s to the middle widget', async (action, expected) => {
+    await renderEditor(['A', 'B', 'C']);
+    await pressControl('Actions for B');
+    await pressControl(action);
+    await waitFor(() => expect(getWidgetTitles()).toEqual(expected));
+  });
+
+  it('restores a removed widget at its index on Undo', async () => {
+    await renderEditor(['A', 'B', 'C']);
+    await pressControl('Actions for B');
+    await pressControl('Remove');
+    await pressControl('Undo');
+    await waitFor(() => expect(getWidgetTitles()).toEqual(['A', 'B', 'C']));
+  });
+
+  it('disables Add widget at 20 widgets', async () => {
+    await renderEditor([...'ABCDEFGHIJKLMNOPQRST']);
+    expect(screen.getByLabelText('Add widget')).toBeDisabled();
+  });
+});
+
+describe('widget form', () => {
+  it('adds a titled chart in three taps', async () => {
+    await renderEditor();
+    await startWidget('Bar');
+    await screen.findByLabelText('Measure: Amount');
+    await pressControl('Add');
+    await waitFor(() => expect(getWidgetTitles()).toEqual(['Amount by Region']));
+  });
+
+  it('disables Sum for a text measure', async () => {
+    await renderEditor();
+    await startWidget('KPI');
+    await pressControl('Measure: Amount');
+    await pressControl('Customer', 'radio');
+    expect(await screen.findByRole('radio', { name: 'Sum' })).toBeDisabled();
+  });
+
+  it('replaces the edited widget in place', async () => {
+    await renderEditor(['A', 'B']);
+    await pressControl('Actions for A');
+    await pressControl('Edit');
+    fireEvent.changeText(await screen.findByLabelText('Widget title'), 'Revenue');
+    await pressControl('Apply');
+    await waitFor(() => expect(getWidgetTitles()).toEqual(['Revenue', 'B']));
+  });
+
+  it('refuses a target that is not a number', async () => {
+    await renderEditor();
+    await startWidget('KPI');
+    await pressControl(/^More/);
+    fireEvent.changeText(await screen.findByLabelText('Target'), 'a lot');
+    await pressControl('Add');
+    expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards typed text', async () => {
+    await renderEditor();
+    await startWidget('Bar');
+    fireEvent.changeText(await screen.findByLabelText('Widget title'), 'Revenue');
+    await pressControl('Cancel');
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('asks for no photo permission before a picture is chosen', async () => {
+    await renderEditor();
+    await startWidget('Image');
+    await screen.findByText('No picture yet');
+    expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  it('links to the system settings when photo access is refused', async () => {
+    await renderEditor();
+    await startWidget('Image');
+    await pressControl('Choose a picture');
+    await pressControl('Open settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('saving', () => {
+  it('requires a title', async () => {
+    const saveDashboard = await renderEditor(['A']);
+    await saveWithTitle('  ');
+    await screen.findByText('Give the dashboard a title');
+    expect(saveDashboard).not.toHaveBeenCalled();
+  });
+
+  it('shows a toast and keeps the work when the write is refused', async () => {
+    const saveDashboard = await renderEditor(['A']);
+    saveDashboard.mockRejectedValue(new DomainError('roleNotAllowed'));
+    await saveWithTitle('Edited');
+    await screen.findByText('Your role does not allow this');
+    expect(screen.getByDisplayValue('Edited')).toBeOnTheScreen();
+  });
+
+  it('is disabled while offline', async () => {
+    await renderEditor(['A']);
+    await setOffline(true);
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+});
+
+describe('saving over a newer revision', () => {
+  async function saveOverRevision(titles, state) {
+    const latest = createStored(titles, { state, stored: createStored(['A']) });
+    jest.spyOn(dashboardService, 'fetchStoredDashboard').mockResolvedValue(latest);
+    const saveDashboard = await renderEditor(['A']);
+    saveDashboard.mockRejectedValueOnce(new DomainError('dashboardConflict'));
+    await saveWithTitle('Edited');
+    return saveDashboard;
+  }
+
+  it("loads the other author's widgets on request", async () => {
+    await saveOverRevision(['A', 'Theirs']);
+    await pressControl('Discard mine and load theirs');
+    await waitFor(() => expect(getWidgetTitles()).toEqual(['A', 'Theirs']));
+  });
+
+  it('bases the next save on a revision that only changed the state', async () => {
+    const saveDashboard = await saveOverRevision(['A'], 'published');
+    await screen.findByText(/status of this dashboard has changed/);
+    await pressControl('Save');
+    await screen.findByText('Saved. The portal is updated.');
+    expect(saveDashboard).toHaveBeenLastCalledWith(
+      expect.objectContaining({ title: 'Edited', baseRevision: 2 }),
+    );
+  });
+});
