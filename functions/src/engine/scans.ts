@@ -2,15 +2,18 @@
 import { scaleColumn, type ScaledValues } from './decimals';
 import { BLANK_CODE, groupByValue } from './dictionary';
 import { accumulateExtremes, accumulateRowCounts, accumulateSums } from './kernels/accumulate';
+import { listAllRows } from './kernels/filter-rows';
 import { findRunExtremes, measureRuns, sumRuns } from './kernels/runs';
 import { sortRowsByCode } from './kernels/sort-rows';
 import { getObjectId, memoizeByColumn } from './memoize';
 import { filterRows, type Selection, shareScan } from './selection';
 import type { Column, Grouping, NumberColumn } from './table';
 
-const inspectColumn = memoizeByColumn((column: Column) => ({
-  hasBlanks: column.type === 'number' ? column.values.includes(NaN) : column.codes.includes(BLANK_CODE),
-}));
+const listBlankRows = memoizeByColumn((column: Column) =>
+  column.type === 'number'
+    ? listAllRows(column.values.length).filter((row) => Number.isNaN(column.values[row]))
+    : listAllRows(column.codes.length).filter((row) => column.codes[row] === BLANK_CODE),
+);
 
 function getScanKey(name: string, grouping: Grouping, column: Column): string {
   return `${name}:${getObjectId(grouping.codes)}:${getObjectId(column)}`;
@@ -24,8 +27,14 @@ export function countRows(selection: Selection, grouping: Grouping): Int32Array 
 
 /** Null if the column has no blanks. */
 export function countBlanks(selection: Selection, grouping: Grouping, column: Column): Int32Array | null {
-  if (!inspectColumn(column).hasBlanks) return null;
-  return countRows(filterRows(selection, column, { op: 'in', values: [null], isExcluded: false }), grouping);
+  const blankRows = listBlankRows(column);
+  if (blankRows.length === 0) return null;
+  const { length: rowCount } = column.type === 'number' ? column.values : column.codes;
+  const blanks =
+    selection.rows.length === rowCount
+      ? { ...selection, rows: blankRows }
+      : filterRows(selection, column, { op: 'in', values: [null], isExcluded: false });
+  return countRows(blanks, grouping);
 }
 
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): ScaledValues {

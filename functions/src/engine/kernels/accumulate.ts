@@ -1,16 +1,27 @@
 // The loops take four rows at a time and read their groups before updating any. A processor may hold
 // back loads until the addresses of earlier stores are known, which makes the plain loop three times slower.
 import type { Grouping } from '../table';
-import { listAllRows } from './filter-rows';
+import { isAllRows, listAllRows } from './filter-rows';
 
 export function accumulateRowCounts(rows: Int32Array, { codes, groupCount }: Grouping): Int32Array {
   const rowCounts = new Int32Array(groupCount);
+  const isFiltered = !isAllRows(rows);
   let i = 0;
   for (const end = rows.length - 3; i < end; i += 4) {
-    const group0 = codes[rows[i]!]!;
-    const group1 = codes[rows[i + 1]!]!;
-    const group2 = codes[rows[i + 2]!]!;
-    const group3 = codes[rows[i + 3]!]!;
+    let row0 = i;
+    let row1 = i + 1;
+    let row2 = i + 2;
+    let row3 = i + 3;
+    if (isFiltered) {
+      row0 = rows[row0]!;
+      row1 = rows[row1]!;
+      row2 = rows[row2]!;
+      row3 = rows[row3]!;
+    }
+    const group0 = codes[row0]!;
+    const group1 = codes[row1]!;
+    const group2 = codes[row2]!;
+    const group3 = codes[row3]!;
     rowCounts[group0]!++;
     rowCounts[group1]!++;
     rowCounts[group2]!++;
@@ -26,12 +37,19 @@ export function accumulateSums(
   values: Float64Array,
 ): Float64Array {
   const sums = new Float64Array(groupCount);
+  const isFiltered = !isAllRows(rows);
   let i = 0;
   for (const end = rows.length - 3; i < end; i += 4) {
-    const row0 = rows[i]!;
-    const row1 = rows[i + 1]!;
-    const row2 = rows[i + 2]!;
-    const row3 = rows[i + 3]!;
+    let row0 = i;
+    let row1 = i + 1;
+    let row2 = i + 2;
+    let row3 = i + 3;
+    if (isFiltered) {
+      row0 = rows[row0]!;
+      row1 = rows[row1]!;
+      row2 = rows[row2]!;
+      row3 = rows[row3]!;
+    }
     const group0 = codes[row0]!;
     const group1 = codes[row1]!;
     const group2 = codes[row2]!;
@@ -63,12 +81,19 @@ export function accumulateExtremes(
 ): Record<'min' | 'max', Float64Array> {
   const min = new Float64Array(groupCount).fill(Infinity);
   const max = new Float64Array(groupCount).fill(-Infinity);
+  const isFiltered = !isAllRows(rows);
   let i = 0;
   for (const end = rows.length - 3; i < end; i += 4) {
-    const row0 = rows[i]!;
-    const row1 = rows[i + 1]!;
-    const row2 = rows[i + 2]!;
-    const row3 = rows[i + 3]!;
+    let row0 = i;
+    let row1 = i + 1;
+    let row2 = i + 2;
+    let row3 = i + 3;
+    if (isFiltered) {
+      row0 = rows[row0]!;
+      row1 = rows[row1]!;
+      row2 = rows[row2]!;
+      row3 = rows[row3]!;
+    }
     updateExtremes(min, max, codes[row0]!, values[row0]!);
     updateExtremes(min, max, codes[row1]!, values[row1]!);
     updateExtremes(min, max, codes[row2]!, values[row2]!);

@@ -10,6 +10,11 @@ export function listAllRows(rowCount: number): Int32Array {
   return allRows.subarray(0, rowCount);
 }
 
+/** Whether `rows` came from `listAllRows`, so that a kernel need not read it. */
+export function isAllRows(rows: Int32Array): boolean {
+  return rows.buffer === allRows.buffer && rows.byteOffset === 0;
+}
+
 function getScratch(length: number): Int32Array {
   if (scratch.length < length) scratch = new Int32Array(length);
   return scratch;
