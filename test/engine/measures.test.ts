@@ -47,6 +47,10 @@ describe('float residue', () => {
     expect(computeTotal([0.1, 0.2], 'median')).toBe(0.15);
   });
 
+  it('does not reach the median of large values that nearly cancel', () => {
+    expect(computeTotal([-9_000_000_000_000.01, 9_000_000_000_000.02], 'median')).toBe(0.005);
+  });
+
   it('does not build up over 200,000 large amounts', () => {
     const amounts = [...Array(100_000).fill(1_000_000_000_000.01), ...Array(100_000).fill(-1e12)];
     expect(computeTotal(amounts)).toBe(1_000);

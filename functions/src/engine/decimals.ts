@@ -48,6 +48,15 @@ function toBigUnits(value: number, places: number): bigint {
   return shift >= 0 ? digits * 10n ** BigInt(shift) : digits / 10n ** BigInt(-shift);
 }
 
+/** The exact mean of two values, which has at most one more decimal place than they do. */
+export function computeMidpoint(lower: number, upper: number, decimalPlaces: number): number {
+  if (lower === upper) return lower;
+  const places = decimalPlaces + 1;
+  const units = toUnits(lower, places) + toUnits(upper, places);
+  if (!Number.isNaN(units)) return units / 2 / POWERS_OF_TEN[places]!;
+  return Number(`${(toBigUnits(lower, places) + toBigUnits(upper, places)) / 2n}e-${places}`);
+}
+
 function splitIntoLimbs(values: Float64Array, places: number): Float64Array[] {
   const limbs: Float64Array[] = [new Float64Array(values.length)];
   values.forEach((value, row) => {

@@ -1,6 +1,6 @@
 // Aggregations that need all values of a group. Their state is the rows in value order, which a merge regroups.
 import type { Aggregate } from '../aggregate';
-import { roundToPlaces } from '../decimals';
+import { computeMidpoint } from '../decimals';
 import { BLANK_CODE, groupByValue } from '../dictionary';
 import { accumulateRowCounts, mergeCounts } from '../kernels/accumulate';
 import { listAllRows } from '../kernels/filter-rows';
@@ -120,7 +120,6 @@ export function aggregateMedian(selection: Selection, grouping: Grouping, column
     if (start === end) return NaN;
     const lower = values[rows[(start + end - 1) >> 1]!]!;
     const upper = values[rows[(start + end) >> 1]!]!;
-    // The mean of two values has at most one more decimal place than they do.
-    return roundToPlaces((lower + upper) / 2, decimalPlaces + 1);
+    return computeMidpoint(lower, upper, decimalPlaces);
   });
 }
