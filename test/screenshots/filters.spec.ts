@@ -99,7 +99,7 @@ test('bookmarks', async ({ page, team, context }) => {
 });
 
 test('global filter', async ({ page, team }) => {
-  await createRevenueDashboard(team);
+  const dashboardPath = await createRevenueDashboard(team);
   const datasetId = await createDataset(team.analyst, team.workspaceId, { name: 'Stock' });
   await createDashboard(team.analyst, team.workspaceId, {
     title: 'Stock on hand',
@@ -123,4 +123,8 @@ test('global filter', async ({ page, team }) => {
   await page.getByRole('button', { name: 'Channel: Online', exact: true }).tap();
   await expect(page.getByRole('checkbox', { name: /^Store/ })).toBeVisible();
   await captureScreen(page, 'filters-global-values');
+
+  await page.goto(dashboardPath);
+  await openFilterSheet(page);
+  await captureSheet(page, 'sheet-with-global');
 });

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DateFacet } from '@core/api/facets';
@@ -7,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 
 import { findDatePreset } from './date-preset-names';
 import { createRelativeSelection, type SelectionProps } from './selections';
-import { useCountLabels } from './use-count-labels';
+import { CountsKnownContext } from './use-count-labels';
 import { useResolvedDates } from './use-resolved-dates';
 
 interface DatePresetListProps extends SelectionProps {
@@ -18,25 +19,19 @@ interface DatePresetListProps extends SelectionProps {
 
 /** A row for each preset, with the dates that it stands for and its row count. */
 export function DatePresetList({ facet, presets, selection, onChange }: DatePresetListProps) {
-  const { t } = useTranslation('filters');
-  const getCountLabels = useCountLabels();
+  const { t } = useTranslation(['filters', 'common']);
+  const areCountsKnown = use(CountsKnownContext);
   const getResolvedDates = useResolvedDates();
   const selectedPreset = findDatePreset(selection?.relative);
 
   return presets.map((name) => {
-    const title = t(`dates.presets.${name}`);
-    const dates = getResolvedDates(DATE_PRESETS[name]);
-    const { countText, accessibilityLabel } = getCountLabels(
-      [title, dates].join(', '),
-      facet.presetCounts?.[name],
-    );
+    const count = areCountsKnown ? facet.presetCounts?.[name] : undefined;
     return (
       <ListRow
         key={name}
-        title={title}
-        subtitle={dates}
-        value={countText}
-        accessibilityLabel={accessibilityLabel}
+        title={t(`dates.presets.${name}`)}
+        subtitle={getResolvedDates(DATE_PRESETS[name])}
+        value={count === undefined ? undefined : t('common:rowCount', { count })}
         isSelected={name === selectedPreset}
         onPress={() => {
           onChange(createRelativeSelection(facet, DATE_PRESETS[name]));

@@ -10,8 +10,15 @@ import type { Formatters } from '@/i18n/use-formatters';
 import { findDatePreset } from './date-preset-names';
 
 const MAX_NAMED_VALUES = 2;
+const MAX_NAMED_FILTERS = 3;
+const MAX_VALUE_LENGTH = 40;
 /** Periods that have a name of their own, such as "March 2026". None depends on the week start. */
 const NAMED_GRAINS = ['month', 'quarter', 'year'] as const;
+
+function truncateText(text: string): string {
+  const characters = Array.from(text);
+  return characters.length > MAX_VALUE_LENGTH ? `${characters.slice(0, MAX_VALUE_LENGTH).join('')}…` : text;
+}
 
 export function createFilterDescriber(t: TFunction<['filters', 'common']>, formatters: Formatters) {
   function describeRelativeRange(range: RelativeRange): string {
@@ -51,12 +58,16 @@ export function createFilterDescriber(t: TFunction<['filters', 'common']>, forma
     return [...new Set([from, to])].map((bound) => describeValue(bound, filter)).join(' – ');
   }
 
+  function appendRemainder(values: string, count: number): string {
+    return count > 0 ? t('description.more', { values, count }) : values;
+  }
+
   function describeValueList(filter: Filter): string {
     if (filter.values.length === 0) return t('description.nothing');
-    const namedValues = filter.values.slice(0, MAX_NAMED_VALUES);
-    const values = namedValues.map((value) => describeValue(value, filter)).join(', ');
-    const count = filter.values.length - namedValues.length;
-    return count > 0 ? t('description.more', { values, count }) : values;
+    const labels = filter.values
+      .slice(0, MAX_NAMED_VALUES)
+      .map((value) => truncateText(describeValue(value, filter)));
+    return appendRemainder(labels.join(', '), filter.values.length - labels.length);
   }
 
   /** "North, South +2" */
@@ -71,7 +82,9 @@ export function createFilterDescriber(t: TFunction<['filters', 'common']>, forma
   }
 
   function describeFilterList(filters: readonly Filter[]): string {
-    return filters.length === 0 ? t('none') : filters.map(describeFilter).join(' · ');
+    if (filters.length === 0) return t('none');
+    const descriptions = filters.slice(0, MAX_NAMED_FILTERS).map(describeFilter);
+    return appendRemainder(descriptions.join(' · '), filters.length - descriptions.length);
   }
 
   return { describeValue, describeCondition, describeFilter, describeFilterList };

@@ -11,7 +11,8 @@ interface FilterSheetFooterProps {
   filterCount: number;
   /** Undefined until the server has counted the draft. */
   rowCount: number | undefined;
-  isValid: boolean;
+  /** The name of a field whose typed input cannot be applied. */
+  invalidField: string | undefined;
   /** False offline for filters whose results are not on the device. */
   isAvailable: boolean;
   onClear: () => void;
@@ -21,7 +22,7 @@ interface FilterSheetFooterProps {
 export function FilterSheetFooter({
   filterCount,
   rowCount,
-  isValid,
+  invalidField,
   isAvailable,
   onClear,
   onApply,
@@ -29,16 +30,21 @@ export function FilterSheetFooter({
   const { t } = useTranslation(['filters', 'common']);
 
   function getRefusal(): string | undefined {
-    if (!isValid) return t('invalidDraft');
     if (filterCount > MAX_FILTERS_PER_REQUEST) return t('tooManyFilters', { count: MAX_FILTERS_PER_REQUEST });
     return isAvailable ? undefined : t('offline.unavailable');
   }
 
   const refusal = getRefusal();
-  const warning = refusal ?? (rowCount === 0 && filterCount > 0 ? t('noMatchingRows') : undefined);
+
+  // What happens while typing is said on the button, since a notice would take the room left by the keyboard.
+  function getApplyLabel(): string {
+    if (invalidField) return t('checkField', { field: invalidField });
+    return rowCount === undefined || refusal ? t('common:apply') : t('apply', { count: rowCount });
+  }
+
   return (
     <>
-      {warning && <Notice tone="warning" message={warning} />}
+      {refusal && <Notice tone="warning" message={refusal} />}
       <View style={styles.buttons}>
         <Button
           variant="outline"
@@ -48,8 +54,8 @@ export function FilterSheetFooter({
           style={styles.clear}
         />
         <Button
-          label={rowCount === undefined || refusal ? t('common:apply') : t('apply', { count: rowCount })}
-          isDisabled={refusal !== undefined}
+          label={getApplyLabel()}
+          isDisabled={refusal !== undefined || invalidField !== undefined}
           onPress={onApply}
           style={styles.apply}
         />

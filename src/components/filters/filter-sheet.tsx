@@ -118,7 +118,7 @@ export function FilterSheet({
         <FilterSheetFooter
           filterCount={draft.filters.length}
           rowCount={isRowCountCurrent ? read.data?.rowCount : undefined}
-          isValid={draft.isValid}
+          invalidField={draft.invalidField}
           isAvailable={isAvailable}
           onClear={draft.clear}
           onApply={() => {

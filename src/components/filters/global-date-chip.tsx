@@ -33,7 +33,10 @@ function DateMenu({ query, selection, onChange, onOpenSheet }: GlobalDateChipPro
     selection && { name: selection.field, type: 'date' },
   );
   const otherSelections = query.selections.filter((filter) => filter !== selection);
-  const read = useFacets({ ...query, selections: otherSelections }, { fields: [], includeSuggested: true });
+  const read = useFacets(
+    { ...query, selections: otherSelections },
+    { fields: chosenField ? [chosenField] : [], includeSuggested: true },
+  );
   const dateFields = (read.data?.fields ?? []).filter(
     (candidate) => candidate.type === 'date' && !findSelection(otherSelections, candidate),
   );
@@ -101,7 +104,7 @@ export function GlobalDateChip({ query, selection, onChange, onOpenSheet }: Glob
 
   return (
     <Popover
-      width={300}
+      width={344}
       isPadded={false}
       isOpen={isOpen}
       onClose={() => {

@@ -19,7 +19,6 @@ export function NumberInput({ value, onChange, ...fieldProps }: NumberInputProps
   return (
     <TextField
       {...fieldProps}
-      selectTextOnFocus
       enterKeyHint="done"
       value={isTypedValue ? typedText : formatNumberInput(value)}
       onChangeText={(text) => {

@@ -16,6 +16,8 @@ import { createSliderScale, type SliderScale } from './slider-scale';
 
 const RANGE_ENDS = ['from', 'to'] as const;
 const END_LABEL_WIDTH = 44;
+/** Part of a step. The slider rejects equal limits, as when the other thumb is at the end of the track. */
+const LIMIT_MARGIN = 0.25;
 /** The iOS number pads have no minus key. */
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
@@ -56,10 +58,11 @@ function BoundSlider({ end, label, scale, bounds, onChange }: BoundSliderProps) 
         step={1}
         minimumValue={0}
         maximumValue={scale.stepCount}
-        lowerLimit={end === 'to' ? getPosition('from') : undefined}
-        upperLimit={end === 'from' ? getPosition('to') : undefined}
+        lowerLimit={end === 'to' ? getPosition('from') - LIMIT_MARGIN : undefined}
+        upperLimit={end === 'from' ? getPosition('to') + LIMIT_MARGIN : undefined}
         value={getPosition(end)}
-        onValueChange={(position) => {
+        onValueChange={(sliderValue) => {
+          const position = Math.round(sliderValue);
           // The library also reports a position that it was given, which must not round a typed bound.
           if (position === getPosition(end)) return;
           onChange(position === openPositions[end] ? null : scale.getValue(position));

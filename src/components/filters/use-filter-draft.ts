@@ -54,7 +54,7 @@ export function useFilterDraft(filters: Filter[], scope: FilterScope) {
     countedFilters,
     /** What Apply applies. */
     filters: [...inherited, ...selections.filter(isEffective)],
-    isValid: selections.every(isValidSelection),
+    invalidField: selections.find((filter) => !isValidSelection(filter))?.field,
     select,
     remove,
     clear: () => {

@@ -1,5 +1,6 @@
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconMinus from '@tabler/icons-react-native/IconMinus';
+import { sort } from 'd3-array';
 
 import type { TextFacet } from '@core/api/facets';
 
@@ -20,10 +21,11 @@ export function ValueChips({ facet, selection, onChange }: SelectionProps & { fa
   const absentValues = pickedValues
     .filter((picked) => !facet.values.some(({ value }) => value === picked))
     .map((value) => ({ value, count: 0 }));
+  const chips = sort([...facet.values, ...absentValues], ({ value }) => value === null);
 
   return (
     <ChipGroup>
-      {[...facet.values, ...absentValues].map(({ value, count }) => {
+      {chips.map(({ value, count }) => {
         const label = describeValue(value);
         const { countText, accessibilityLabel, hasNoRows } = getCountLabels(label, count);
         const isPicked = pickedValues.includes(value);

@@ -5,8 +5,7 @@ export const filters = {
   clearFilters: 'Filter entfernen',
   apply_one: 'Anwenden · {{count, number}} Zeile',
   apply_other: 'Anwenden · {{count, number}} Zeilen',
-  noMatchingRows: 'Keine Zeile passt. Entfernen oder erweitern Sie einen Filter.',
-  invalidDraft: 'Korrigieren Sie die markierte Eingabe, um die Filter anzuwenden.',
+  checkField: '„{{field}}“ prüfen',
   tooManyFilters:
     'Höchstens {{count, number}} Filter können gleichzeitig aktiv sein. Entfernen Sie zuerst einen.',
   choiceWithRows_one: '{{label}}, {{count, number}} Zeile',
