@@ -10,6 +10,8 @@ import { runExpo } from '../stack/run-node';
 import { runCommand, waitForStopSignal } from './run-command';
 
 const DATA_DIRECTORY = 'dev/.data';
+/** What the emulators log for every call, sign-in or reload. */
+const ROUTINE_OUTPUT_PATTERN = /"severity":"DEBUG"|canHandleCodeInApp|requested "node" version/;
 
 function findLanHost(): string {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -20,10 +22,10 @@ function findLanHost(): string {
   return host;
 }
 
-/** Prints the functions' own output (`>`) and warnings, without the lines that every call causes. */
+/** Prints the functions' own output (`>`) and warnings. */
 function printServerLine(line: string): void {
   const text = stripVTControlCharacters(line);
-  if (/^[>⚠]/.test(text) && !text.includes('"severity":"DEBUG"')) console.log(text);
+  if (/^[>⚠]/.test(text) && !ROUTINE_OUTPUT_PATTERN.test(text)) console.log(text);
 }
 
 function printInstructions(lanHost: string | undefined): void {

@@ -84,7 +84,6 @@ export const ORDER_DASHBOARDS: SampleDashboard[] = [
         type: 'line',
         title: 'On time',
         dimension: 'Order date',
-        options: { format: PERCENT, target: 0.93 },
       },
       { ...DELIVERY_DAYS, type: 'kpi', title: 'Days to deliver' },
       { type: 'kpi', title: 'Shipments', measure: 'Delivery days', aggregation: 'count' },
