@@ -36,7 +36,11 @@ export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>
   // The first step's validated values, set while the second step is shown.
   const [definition, setDefinition] = useState<DatasetFormValues | null>(null);
   const grid = useRowGrid(definition?.fields ?? []);
-  const { discardDialog, releaseGuard } = useDiscardGuard(form.formState.isDirty || grid.hasChanges);
+  const closeGrid = () => setDefinition(null);
+  const { discardDialog, releaseGuard } = useDiscardGuard(
+    form.formState.isDirty || grid.hasChanges,
+    definition ? closeGrid : undefined,
+  );
   const [batchId] = useState(randomUUID);
 
   const save = useWrite(
@@ -53,7 +57,7 @@ export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>
 
   function openGrid(values: DatasetFormValues) {
     setDefinition(values);
-    if (!grid.hasChanges) grid.selectCell({ rowIndex: 0, columnIndex: 0 });
+    grid.selectCell(grid.hasChanges ? null : { rowIndex: 0, columnIndex: 0 });
   }
 
   async function pasteTable() {
@@ -86,7 +90,7 @@ export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>
               label={t('create.editFields')}
               variant="outline"
               isDisabled={save.isPending}
-              onPress={() => setDefinition(null)}
+              onPress={closeGrid}
             />
           }
         />

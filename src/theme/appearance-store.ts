@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance as NativeAppearance, Platform } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -19,3 +20,9 @@ export const useAppearanceStore = create<AppearanceState>()(
     { name: 'preferences/appearance', version: 1, storage: createJSONStorage(() => AsyncStorage) },
   ),
 );
+
+// The system's own views (pickers, share sheet, text menus) follow the choice too.
+useAppearanceStore.subscribe(({ appearance }) => {
+  if (Platform.OS !== 'web')
+    NativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+});

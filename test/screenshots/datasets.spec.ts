@@ -50,7 +50,9 @@ test('dataset entry', { tag: '@datasets' }, async ({ page, team }) => {
   await getButton(page, 'Done').tap();
   await captureScreen(page, 'datasets-grid-error');
   await getButton(page, 'Back').tap();
-  await captureScreen(page, 'datasets-grid-discard');
+  await expect(page.getByText('2 rows are ready')).toBeVisible();
+  await getButton(page, 'Back').tap();
+  await captureScreen(page, 'datasets-create-discard');
 });
 
 test('dataset detail', { tag: '@datasets' }, async ({ page, context, team: { analyst, workspaceId } }) => {

@@ -11,9 +11,6 @@ import { createPendingCallable, ORDERS, pressControl, renderDatasetScreen } from
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => globalThis.crypto.randomUUID() }));
 
-// FlatList renders its later rows from timers, which must fire inside act().
-jest.useFakeTimers();
-
 function renderGrid(mode, callables, dataset) {
   return renderDatasetScreen(DatasetRowsScreen, {
     params: { datasetId: ORDERS.id, mode },

@@ -2,6 +2,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { renderWithProviders, SESSION, WORKSPACE } from '@test/app/support/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+// Lists, toasts and queries update from timers, which must fire inside act().
+jest.useFakeTimers();
+
 export const ORDERS = {
   id: 'orders',
   workspaceId: WORKSPACE.id,
@@ -31,7 +34,7 @@ export function renderDatasetScreen(Screen, { dataset, documents, ...options } =
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   fireEvent.press(control);
-  await act(async () => {});
+  await act(() => jest.advanceTimersByTimeAsync(10));
 }
 
 /** A callable that records its input and never answers, so that the screen stays open. */

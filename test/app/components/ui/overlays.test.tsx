@@ -11,6 +11,8 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
 
+jest.useFakeTimers();
+
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
