@@ -108,7 +108,8 @@ export function SheetPanel({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
+      // Two modal siblings would hide each other from VoiceOver.
+      aria-modal={isOpen && importance === 'auto'}
       aria-hidden={!isOpen}
       importantForAccessibility={importance}
       onAccessibilityEscape={onBack ?? onClose}

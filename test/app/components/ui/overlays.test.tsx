@@ -35,6 +35,16 @@ function SheetWithOpener({ title = 'Filters', children }) {
   );
 }
 
+async function openStackedSheets() {
+  await renderWithProviders(
+    <SheetWithOpener>
+      <SheetWithOpener title="Region" />
+    </SheetWithOpener>,
+  );
+  pressButton('Open Filters');
+  pressButton('Open Region');
+}
+
 describe('Sheet', () => {
   test('keeps its last content while it slides away, then unmounts', async () => {
     const queryContent = () => screen.queryByText('Filters content', { includeHiddenElements: true });
@@ -62,16 +72,17 @@ describe('Sheet', () => {
     expect(screen.getByLabelText('Draft')).toHaveDisplayValue('');
   });
 
+  test('exposes only the topmost sheet to screen readers', async () => {
+    await openStackedSheets();
+
+    expect(screen.getByText('Region content')).toBeOnTheScreen();
+    expect(screen.queryByText('Filters content')).not.toBeOnTheScreen();
+  });
+
   test('closes only the topmost sheet on Android’s back button', async () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderWithProviders(
-      <SheetWithOpener>
-        <SheetWithOpener title="Region" />
-      </SheetWithOpener>,
-    );
-    pressButton('Open Filters');
-    pressButton('Open Region');
+    await openStackedSheets();
 
     act(() => void addBackListener.mock.lastCall[1]());
 
