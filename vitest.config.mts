@@ -45,7 +45,9 @@ export default defineConfig({
           name: 'http',
           include: ['test/http/**/*.test.ts'],
           globalSetup: 'test/support/setup-all-emulators.ts',
+          // The Functions emulator starts a process for each function's first call and for each concurrent call.
           fileParallelism: false,
+          testTimeout: 180_000,
         },
       },
       {

@@ -16,3 +16,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 48 }),
 }));
+
+// On Android, the date picker requires these native modules when it is imported.
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`, () => ({}));
+}
