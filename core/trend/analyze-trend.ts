@@ -4,9 +4,9 @@ import { sum } from 'simple-statistics';
 import type { Grain } from '../calendar';
 import { getCriticalValue } from './critical-value';
 import { type Fit, fitTrend, getNoiseLevel, MIN_SEASON_COUNT } from './fit';
-import { findLevelShift, type LevelShift } from './level-shift';
+import { findLevelShift, type LevelShift, MIN_SEGMENT_LENGTH } from './level-shift';
 import { findOutliers } from './outliers';
-import { type TimeSeries, toPoints } from './points';
+import { type Point, type TimeSeries, toPoints } from './points';
 
 /** The one claim that a series supports. */
 export type TrendPattern =
@@ -46,6 +46,19 @@ function getPattern(fit: Fit): TrendPattern {
   return { kind: 'unclear' };
 }
 
+/** A long run of extreme points at either end has not returned to normal: it is a level, not an exception. */
+function dropEdgeRuns(points: readonly Point[], suspectIndexes: readonly number[]): number[] {
+  const typicalIndexes = points
+    .map((point) => point.index)
+    .filter((index) => !suspectIndexes.includes(index));
+  const edgeRuns = [
+    suspectIndexes.filter((index) => index < Math.min(...typicalIndexes)),
+    suspectIndexes.filter((index) => index > Math.max(...typicalIndexes)),
+  ];
+  const levelIndexes = edgeRuns.filter((run) => run.length >= MIN_SEGMENT_LENGTH).flat();
+  return suspectIndexes.filter((index) => !levelIndexes.includes(index));
+}
+
 /** `yearEarlier` holds the same periods a year before, where known: a peak that it shares is not an outlier. */
 export function analyzeTrend(series: TimeSeries, grain: Grain, yearEarlier: TimeSeries = []): TrendAnalysis {
   const points = toPoints(series);
@@ -60,7 +73,8 @@ export function analyzeTrend(series: TimeSeries, grain: Grain, yearEarlier: Time
   const seasonLength = SEASON_LENGTHS[grain];
   // Daily business data nearly always has a weekly season, and under two weeks cannot reveal it.
   const isSeasonUnknown = grain === 'day' && series.length < MIN_SEASON_COUNT * seasonLength;
-  const outlierIndexes = isSeasonUnknown ? [] : findOutliers(points, seasonLength, toPoints(yearEarlier));
+  const suspectIndexes = isSeasonUnknown ? [] : findOutliers(points, seasonLength, toPoints(yearEarlier));
+  const outlierIndexes = dropEdgeRuns(points, suspectIndexes);
   const typicalPoints = points.filter((point) => !outlierIndexes.includes(point.index));
   return { pattern: getPattern(fitTrend(typicalPoints, seasonLength)), outlierIndexes };
 }

@@ -93,8 +93,8 @@ export function fitTrend(points: readonly Point[], seasonLength: number): Fit {
   return isSeasonal ? seasonalFit : linearFit;
 }
 
-/** Noise is taken as at least this fraction of the level, so that a nearly constant series proves nothing. */
-const MIN_RELATIVE_NOISE = 0.001;
+/** Noise is taken as at least this fraction of the level, so that floating-point residue proves nothing. */
+const MIN_RELATIVE_NOISE = 1e-10;
 
 /** The standard deviation of the residuals. */
 export function getNoiseLevel({ points, squaredError, degreesOfFreedom }: Fit): number {

@@ -12,7 +12,7 @@ export interface LevelShift {
   levelAfter: number;
 }
 
-const MIN_SEGMENT_LENGTH = 4;
+export const MIN_SEGMENT_LENGTH = 4;
 /** Two levels must leave at most this fraction of the line's squared error to replace it. */
 const MAX_ERROR_RATIO = 0.5;
 const SIGNIFICANCE_LEVEL = 0.001;

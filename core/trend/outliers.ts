@@ -1,22 +1,21 @@
 import { greatest } from 'd3-array';
-import { median } from 'simple-statistics';
 
 import { getCriticalValue } from './critical-value';
 import { type Fit, type FittedPoint, fitTrend, getNoiseLevel } from './fit';
 import type { Point } from './points';
 
 const MIN_POINT_COUNT = 8;
-const MAX_OUTLIER_FRACTION = 0.1;
+const MAX_OUTLIER_FRACTION = 0.2;
 /** The probability that a whole series of normal noise has any point marked. */
 const SIGNIFICANCE_LEVEL = 0.01;
-const NEIGHBOR_RADIUS = 2;
-/** A deviation counts as repeated when another point deviates the same way by this fraction of it. */
-const REPEAT_FRACTION = 0.5;
+/** The standard deviation that rounding to whole numbers adds. */
+const ROUNDING_NOISE = Math.sqrt(1 / 12);
+/** A deviation counts as shared when another point deviates the same way by this fraction of it. */
+const SHARED_FRACTION = 0.5;
 
 interface Candidate {
   index: number;
-  /** The point's distance from the fit of the other points. */
-  deviation: number;
+
   isSignificant: boolean;
   fitWithoutPoint: Fit;
 }
@@ -34,9 +33,10 @@ function findMostExtremePoint({ points }: Fit): FittedPoint | undefined {
 
 /** Sets the most extreme point aside and refits, repeatedly, so that one outlier cannot mask another. */
 function rankCandidates(points: readonly Point[], seasonLength: number): Candidate[] {
-  const maxCount = Math.max(1, Math.floor(points.length * MAX_OUTLIER_FRACTION));
+  const minNoise = points.every((point) => Number.isInteger(point.value)) ? ROUNDING_NOISE : 0;
   const candidates: Candidate[] = [];
   let fit = fitTrend(points, seasonLength);
+  const maxCount = Math.max(1, Math.floor(fit.degreesOfFreedom * MAX_OUTLIER_FRACTION));
   while (candidates.length < maxCount) {
     const suspect = findMostExtremePoint(fit);
     if (!suspect) break;
@@ -47,8 +47,8 @@ function rankCandidates(points: readonly Point[], seasonLength: number): Candida
     const threshold = getCriticalValue(SIGNIFICANCE_LEVEL / points.length, fit.degreesOfFreedom);
     candidates.push({
       index: suspect.index,
-      deviation: suspect.residual / (1 - suspect.leverage),
-      isSignificant: getStandardizedResidual(suspect) > threshold * getNoiseLevel(fit),
+
+      isSignificant: getStandardizedResidual(suspect) > threshold * Math.max(getNoiseLevel(fit), minNoise),
       fitWithoutPoint: fit,
     });
   }
@@ -67,7 +67,7 @@ function getDeviations(points: readonly Point[], fit: Fit, seasonLength: number)
 }
 
 /**
- * Returns the indexes of isolated points that neither trend nor season explains, in order.
+ * Returns the indexes of the points that neither trend nor season explains, in order.
  * It is the generalised extreme Studentized deviate test on the residuals of `fitTrend`.
  * `priorSeasonPoints` are the same periods one or more whole seasons earlier, at the same indexes.
  */
@@ -91,21 +91,20 @@ export function findOutliers(
       ? getDeviations(priorSeasonPoints, fitTrend(priorSeasonPoints, seasonLength), seasonLength)
       : new Map<number, number>();
 
-  const isRepeated = ({ index, deviation }: Candidate) => {
-    const neighborDeviations = [...deviations]
-      .filter(([otherIndex]) => otherIndex !== index && Math.abs(otherIndex - index) <= NEIGHBOR_RADIUS)
-      .map(([, neighborDeviation]) => neighborDeviation);
-    return [
-      neighborDeviations.length > 0 ? median(neighborDeviations) : 0,
-      deviations.get(index - seasonLength),
-      deviations.get(index + seasonLength),
-      priorDeviations.get(index),
-    ].some((otherDeviation = 0) => otherDeviation / deviation >= REPEAT_FRACTION);
-  };
+  const suspectIndexes = new Set(candidates.slice(0, significantCount).map((candidate) => candidate.index));
+  const findTypicalNeighbor = (index: number, step: number): number =>
+    suspectIndexes.has(index) ? findTypicalNeighbor(index + step, step) : index;
 
-  return candidates
-    .slice(0, significantCount)
-    .filter((candidate) => !isRepeated(candidate))
-    .map((candidate) => candidate.index)
-    .sort((first, second) => first - second);
+  // A deviation that a typical neighbour shares is a curve or a new level; one that recurs is the season.
+  const isShared = (index: number) =>
+    [
+      deviations.get(findTypicalNeighbor(index, -1)),
+      deviations.get(findTypicalNeighbor(index, 1)),
+      ...(seasonLength > 1
+        ? [deviations.get(index - seasonLength), deviations.get(index + seasonLength)]
+        : []),
+      priorDeviations.get(index),
+    ].some((otherDeviation = 0) => otherDeviation / (deviations.get(index) ?? 0) >= SHARED_FRACTION);
+
+  return [...suspectIndexes].filter((index) => !isShared(index)).sort((first, second) => first - second);
 }

@@ -12,7 +12,8 @@ export interface ChangeDescription {
   tone: 'brand' | 'danger' | 'muted';
   /** Without a sign where the arrow gives it: "14.1%", "2.3 points". */
   text: string;
-  accessibilityLabel: string;
+  /** With its sign, for where there is no arrow: "+14.1%". */
+  signedText: string;
 }
 
 export const PERCENT_FORMAT: ValueFormat = { style: 'percent' };
@@ -80,17 +81,20 @@ export function createWidgetPresenter(
     if (!change) return null;
     const { direction, difference, fraction, points } = change;
     if (direction === 'flat') {
-      return { direction, tone: 'muted', text: t('change.flat'), accessibilityLabel: t('change.flat') };
+      return { direction, tone: 'muted', text: t('change.flat'), signedText: t('change.flat') };
     }
-    let text = formatters.formatSignedCompact(difference, format);
+    let text = formatters.formatCompact(Math.abs(difference), format);
     if (points !== null) text = formatPoints(points);
     if (fraction !== null)
       text = formatters.formatPercent(Math.abs(fraction), Math.abs(fraction) >= 1 ? 0 : undefined);
+    const signedText = (direction === 'up' ? '+' : '−') + text;
+    // Without its sign, a bare amount would read as the value itself.
+    const isAmount = points === null && fraction === null;
     return {
       direction,
       tone: direction === goodDirection ? 'brand' : 'danger',
-      text,
-      accessibilityLabel: t(`change.${direction}`, { amount: text }),
+      text: isAmount ? signedText : text,
+      signedText,
     };
   }
 

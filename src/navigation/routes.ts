@@ -10,7 +10,13 @@ export type RouteParams = {
   Account: undefined;
   Portal: undefined;
   Dashboard: { dashboardId: string };
-  Widget: { dashboardId: string; widgetKey: string; mode?: 'chart' | 'table' };
+  Widget: {
+    dashboardId: string;
+    widgetKey: string;
+    mode?: 'chart' | 'table';
+    sortField?: string;
+    sortDirection?: string;
+  };
   ImageViewer: { imageUrl: string; title: string; caption?: string };
   Dashboards: undefined;
   Editor: { dashboardId?: string; datasetId?: string; action?: 'publish' } | undefined;

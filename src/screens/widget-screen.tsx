@@ -1,6 +1,8 @@
 import IconChartBarOff from '@tabler/icons-react-native/IconChartBarOff';
 import { useTranslation } from 'react-i18next';
 
+import { rowSortSchema } from '@core/widgets';
+
 import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -13,7 +15,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/screen';
 
 export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
-  const { dashboardId, widgetKey, mode } = route.params;
+  const { dashboardId, widgetKey, mode, sortField, sortDirection } = route.params;
   const { t } = useTranslation('charts');
   const getWidgetTitle = useWidgetTitle();
   const read = useDashboard(dashboardId);
@@ -33,6 +35,7 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
             <FullScreenWidget
               widget={widget}
               view={view}
+              initialRowSort={rowSortSchema.safeParse({ field: sortField, direction: sortDirection }).data}
               mode={mode === 'table' ? 'table' : 'chart'}
               onModeChange={(nextMode) => navigation.setParams({ mode: nextMode })}
             />

@@ -1,14 +1,17 @@
 import { Fragment } from 'react';
-import { Line, Text } from 'react-native-svg';
+import { Line, Path, Text } from 'react-native-svg';
 
 import { fontFamily } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { getY, type PlotLayout, TICK_LABEL_GAP } from './plot-layout';
 
+const TICK_LENGTH = 4;
+
 export function PlotAxes({ layout }: { layout: PlotLayout }) {
   const { colors } = useTheme();
   const { frame, fontSize, valueTicks, axisLabels } = layout;
+  const baselineY = frame.height - frame.padding.bottom;
   const textProps = { fontSize, fontFamily: fontFamily.regular, fill: colors.mutedText };
   return (
     <>
@@ -34,6 +37,10 @@ export function PlotAxes({ layout }: { layout: PlotLayout }) {
           </Fragment>
         );
       })}
+      <Path
+        d={axisLabels.map(({ tickX }) => `M${tickX} ${baselineY}v${TICK_LENGTH}`).join('')}
+        stroke={colors.chartMuted}
+      />
       {axisLabels.map(({ text, x }) => (
         <Text key={x} {...textProps} x={x} y={frame.height - fontSize / 2} textAnchor="middle">
           {text}

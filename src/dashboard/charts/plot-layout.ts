@@ -13,7 +13,9 @@ export interface PlotFrame {
 
 interface AxisLabel {
   text: string;
-  /** The label's centre. */
+  /** The position that the label names. */
+  tickX: number;
+  /** The label's centre, which is further inwards at an edge. */
   x: number;
   width: number;
 }
@@ -28,6 +30,8 @@ export interface PlotLayout {
 export interface PlotContent {
   /** One per point. */
   labels: readonly string[];
+  /** Labels are spaced in step with this many points, such as the 7 days of a week. */
+  cycleLength: number;
   /** `start` puts each label at its column's left edge, as bin boundaries need. */
   labelAlignment: 'center' | 'start';
   /** Every value that the plot must hold. */
@@ -37,7 +41,7 @@ export interface PlotContent {
 }
 
 export const TICK_LABEL_GAP = 6;
-const MIN_LABEL_GAP = 14;
+const MIN_LABEL_GAP = 8;
 const MAX_LABEL_LENGTH = 16;
 const MIN_TICK_SPACING_EM = 4;
 
@@ -66,25 +70,30 @@ function truncateLabel(label: string): string {
     : label;
 }
 
-/** Every nth label, for the smallest n at which none touch. Labels at the edges shift inwards. */
+/** Every nth label, for the smallest n at which none touch.  */
 function placeAxisLabels(
   frame: PlotFrame,
-  { labels, labelAlignment }: PlotContent,
+  { labels, cycleLength, labelAlignment }: PlotContent,
   fontSize: number,
 ): AxisLabel[] {
   const candidates = labels.map((label, index) => {
     const text = truncateLabel(label);
     const width = estimateTextWidth(text, fontSize);
-    const x = getX(frame, labelAlignment === 'start' ? index - 0.5 : index);
-    return { text, width, x: Math.min(Math.max(x, width / 2), frame.width - width / 2) };
+    const tickX = getX(frame, labelAlignment === 'start' ? index - 0.5 : index);
+    return { text, width, tickX, x: Math.min(Math.max(tickX, width / 2), frame.width - width / 2) };
   });
   const isApart = ([left, right]: [AxisLabel, AxisLabel]) =>
     right.x - left.x >= (left.width + right.width) / 2 + MIN_LABEL_GAP;
 
-  for (const stride of range(1, labels.length + 1)) {
-    // Counted from the end, so that the latest period is always named.
-    const placed = candidates.filter((_label, index) => (labels.length - 1 - index) % stride === 0);
-    if (pairs(placed).every(isApart)) return placed;
+  const strides = range(1, labels.length + cycleLength).filter(
+    (stride) => cycleLength % stride === 0 || stride % cycleLength === 0,
+  );
+  for (const stride of strides) {
+    // The latest period is named if that costs no label.
+    for (const anchorIndex of [labels.length - 1, 0]) {
+      const placed = candidates.filter((_label, index) => (anchorIndex - index) % stride === 0);
+      if (pairs(placed).every(isApart)) return placed;
+    }
   }
   return [];
 }

@@ -13,7 +13,7 @@ import type { ValueDetails } from '../details/value-details';
 import { useChartFontScale } from '../hooks/use-font-scale';
 import { ChartText } from './chart-text';
 
-const TOOLTIP_WIDTH = 172;
+const TOOLTIP_WIDTHS = { single: 168, split: 196 };
 const CURSOR_GAP = 10;
 
 interface PlotTooltipProps {
@@ -28,7 +28,8 @@ export function PlotTooltip({ details, cursorX, plotWidth, onClose }: PlotToolti
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const width = Math.min(TOOLTIP_WIDTH * useChartFontScale(), plotWidth);
+  const isSplit = details.rows.some((row) => row.swatch);
+  const width = Math.min(TOOLTIP_WIDTHS[isSplit ? 'split' : 'single'] * useChartFontScale(), plotWidth);
   const preferredLeft = cursorX > plotWidth / 2 ? cursorX - CURSOR_GAP - width : cursorX + CURSOR_GAP;
   const left = Math.min(Math.max(preferredLeft, -spacing.sm), plotWidth - width + spacing.sm);
   const [mainAction, ...otherActions] = details.actions;

@@ -16,12 +16,12 @@ interface PlotProps {
   /** The plot grows beyond this when its parent has room. */
   minHeight: number;
   renderMarks: (frame: PlotFrame) => ReactNode;
-  /** Drawn under the plot, where the selected point's actions cover it. */
-  legend: ReactNode;
+  /** The legend and captions. The selected point's actions cover them. */
+  children: ReactNode;
 }
 
 /** Axes, marks and a cursor. The selection is the cursor's state, so scrubbing never redraws the marks. */
-export function Plot({ content, interaction, minHeight, renderMarks, legend }: PlotProps) {
+export function Plot({ content, interaction, minHeight, renderMarks, children }: PlotProps) {
   const { width, height, onLayout } = useLayoutSize();
   const fontScale = useChartFontScale();
   const fontSize = typography.micro.fontSize * fontScale;
@@ -39,7 +39,7 @@ export function Plot({ content, interaction, minHeight, renderMarks, legend }: P
           </View>
         )}
       </View>
-      <View style={styles.legend}>{legend}</View>
+      <View style={styles.legend}>{children}</View>
       {/* A selection outlives new values, but not new points. */}
       {layout && <PlotCursor key={content.labels.join()} frame={layout.frame} {...interaction} />}
     </View>

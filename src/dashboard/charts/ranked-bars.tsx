@@ -22,7 +22,6 @@ export interface RankedBar {
   /** Quiet text after the value, such as a share. */
   detailText?: string;
   change?: ChangeDescription | null;
-  accessibilityLabel: string;
   /** A plain bar has one segment, from zero to its value. */
   segments: BarSegment[];
   /** Drawn under a rule and left out of the scale, so that a large remainder cannot flatten the rest. */
@@ -44,6 +43,7 @@ interface RankedBarsProps<Bar extends RankedBar> {
 /** When text would take more of the window's width than this, each bar moves under its text. */
 const MAX_TEXT_WIDTH_FRACTION = 0.48;
 const MAX_TEXT_WIDTH = 320;
+const ARROW_WIDTH = 16;
 
 function getDomain(bars: readonly RankedBar[]): [number, number] {
   const getEnds = (scaledBars: readonly RankedBar[]) =>
@@ -53,6 +53,11 @@ function getDomain(bars: readonly RankedBar[]): [number, number] {
   const min = Math.min(0, ...namedEnds) || Math.min(0, ...getEnds(bars));
   const max = Math.max(0, ...namedEnds) || Math.max(0, ...getEnds(bars));
   return min === max ? [0, 1] : [min, max];
+}
+
+/** The row's text in reading order, which is what voice control matches. */
+function describeBar({ label, caption, valueText, detailText, change }: RankedBar): string {
+  return `${label}: ${[caption, valueText, detailText, change?.signedText].filter(Boolean).join(', ')}`;
 }
 
 /** Horizontal bars from a common zero, one pressable row each. Rows have their own side padding. */
@@ -66,20 +71,20 @@ export function RankedBars<Bar extends RankedBar>({
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const fontSize = typography.small.fontSize * useChartFontScale();
-  const labelWidth = estimateMaxTextWidth(
-    bars.flatMap((bar) => [bar.label, bar.caption ?? '']),
-    fontSize,
+  const measureColumn = (getText: (bar: Bar) => string | undefined) =>
+    estimateMaxTextWidth(
+      bars.map((bar) => getText(bar) ?? ''),
+      fontSize,
+    );
+  const labelWidth = Math.max(
+    measureColumn((bar) => bar.label),
+    measureColumn((bar) => bar.caption),
   );
-  const valueWidth = estimateMaxTextWidth(
-    bars.map((bar) => bar.valueText),
-    fontSize,
-  );
-  const detailWidth = estimateMaxTextWidth(
-    bars.map((bar) => bar.detailText ?? ''),
-    fontSize,
-  );
+  const valueWidth = measureColumn((bar) => bar.valueText);
+  const detailWidth = measureColumn((bar) => bar.detailText);
+  const changeWidth = measureColumn((bar) => bar.change?.text);
   const isInline =
-    !bars.some((bar) => bar.change) &&
+    changeWidth === 0 &&
     labelWidth + valueWidth + detailWidth <= Math.min(windowWidth * MAX_TEXT_WIDTH_FRACTION, MAX_TEXT_WIDTH);
   const domain = getDomain(bars);
 
@@ -95,7 +100,7 @@ export function RankedBars<Bar extends RankedBar>({
     return (
       <View key={bar.key} style={bar.isRemainder && styles.remainder}>
         <Touchable
-          aria-label={bar.accessibilityLabel}
+          aria-label={describeBar(bar)}
           feedback="highlight"
           onPress={() => onPress(bar)}
           onLongPress={onLongPress && (() => onLongPress(bar))}
@@ -116,7 +121,7 @@ export function RankedBars<Bar extends RankedBar>({
                 </ChartText>
               ) : null}
             </View>
-            {bar.change && <ChangeIndicator change={bar.change} />}
+
             {isInline && <View style={styles.fill}>{track}</View>}
             <ChartText
               variant="small"
@@ -138,6 +143,11 @@ export function RankedBars<Bar extends RankedBar>({
                 {bar.detailText}
               </ChartText>
             )}
+            {changeWidth > 0 && (
+              <View style={[styles.change, { minWidth: changeWidth + ARROW_WIDTH }]}>
+                {bar.change && <ChangeIndicator change={bar.change} />}
+              </View>
+            )}
           </View>
           {!isInline && track}
         </Touchable>
@@ -151,5 +161,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 6, userSelect: 'none' },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
+  change: { alignItems: 'flex-end' },
   remainder: { marginTop: spacing.xs, paddingTop: spacing.xxs, borderTopWidth: 1, borderColor: colors.rule },
 }));

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import type { Widget } from '@core/widgets';
+import type { RowSort, Widget } from '@core/widgets';
 
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
 import { Card } from '@/components/ui/card';
@@ -21,15 +21,22 @@ import { WidgetMenu } from './widget-menu';
 interface FullScreenWidgetProps {
   widget: Widget;
   view: DashboardView;
+  initialRowSort: RowSort | undefined;
   mode: 'chart' | 'table';
   onModeChange: (mode: 'chart' | 'table') => void;
 }
 
-export function FullScreenWidget({ widget, view, mode, onModeChange }: FullScreenWidgetProps) {
+export function FullScreenWidget({
+  widget,
+  view,
+  initialRowSort,
+  mode,
+  onModeChange,
+}: FullScreenWidgetProps) {
   const styles = useStyles();
   const { t } = useTranslation('charts');
   const viewRef = useRef<View>(null);
-  const read = useWidgetRead(widget, view.filters, view.grains[widget.key]);
+  const read = useWidgetRead(widget, view.filters, view.grains[widget.key], initialRowSort);
   const controls = useWidgetControls(view, widget.key);
   const { snapshot } = read;
   const display = widget.type === 'table' ? 'table' : mode;

@@ -32,12 +32,19 @@ export function StackedWidget({ widget, view, drawDelayMs }: StackedWidgetProps)
   const read = useWidgetRead(widget, view.filters, view.grains[widget.key]);
   const viewControls = useWidgetControls(view, widget.key);
   const { dashboardId, key: widgetKey } = widget;
+  const { rowSort } = read;
   const controls = useMemo(
     (): WidgetControls => ({
       ...viewControls,
-      openFullScreen: (mode) => navigation.navigate('Widget', { dashboardId, widgetKey, mode }),
+      openFullScreen: (mode) =>
+        navigation.navigate('Widget', {
+          dashboardId,
+          widgetKey,
+          mode,
+          ...(rowSort && { sortField: rowSort.field, sortDirection: rowSort.direction }),
+        }),
     }),
-    [viewControls, navigation, dashboardId, widgetKey],
+    [viewControls, navigation, dashboardId, widgetKey, rowSort],
   );
   const card = useMemo(() => <WidgetCard read={read} controls={controls} />, [read, controls]);
 

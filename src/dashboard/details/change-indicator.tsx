@@ -16,7 +16,7 @@ export function ChangeIndicator({ change }: { change: ChangeDescription }) {
   const { colors } = useTheme();
   const Arrow = ARROWS[change.direction];
   return (
-    <View accessible role="img" aria-label={change.accessibilityLabel} style={styles.change}>
+    <View accessible role="img" aria-label={change.signedText} style={styles.change}>
       <Arrow size={14} strokeWidth={2.5} color={colors[`${change.tone}Text`]} />
       <ChartText variant="small" weight="semibold" tone={change.tone} style={styles.text}>
         {change.text}

@@ -13,7 +13,7 @@ interface DetailsPopoverProps {
   onClose: () => void;
 }
 
-/** An open tooltip that points at the top of its parent view. Mount it only for the selected value. */
+/** An open tooltip that shades its parent view and points at its top. Mount it only for the selected value. */
 export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
   const styles = useStyles();
   return (
@@ -49,7 +49,7 @@ export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  position: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
+  position: { position: 'absolute', inset: 0, backgroundColor: colors.pressed, pointerEvents: 'none' },
   anchor: { height: MIN_TOUCH_SIZE },
   summary: { padding: spacing.md },
   action: {

@@ -20,13 +20,19 @@ export interface WidgetRead extends Pick<DatasetQueryState<WidgetResult>, 'statu
   retry: (() => void) | undefined;
   pageIndex: number;
   setPageIndex: (pageIndex: number) => void;
+  /** The order that the viewer chose, in place of the widget's own. */
   rowSort: RowSort | undefined;
   setRowSort: (rowSort: RowSort) => void;
 }
 
 /** Queries a widget and holds its page and sort. The returned object changes only when its content does. */
-export function useWidgetRead(widget: QueryableWidget, filters: Filter[], grain?: Grain): WidgetRead {
-  const [rowSort, setRowSort] = useState<RowSort>();
+export function useWidgetRead(
+  widget: QueryableWidget,
+  filters: Filter[],
+  grain?: Grain,
+  initialRowSort?: RowSort,
+): WidgetRead {
+  const [rowSort, setRowSort] = useState(initialRowSort);
   const viewKey = useMemo(() => JSON.stringify([filters, grain, rowSort]), [filters, grain, rowSort]);
   const [page, setPage] = useState({ viewKey, index: 0 });
   // Other filters, another grain or another order start again at the first page.
@@ -70,7 +76,7 @@ export function useWidgetRead(widget: QueryableWidget, filters: Filter[], grain?
       retry,
       pageIndex,
       setPageIndex: (index) => setPage({ viewKey, index }),
-      rowSort: rowSort ?? widget.options.rowSort,
+      rowSort,
       setRowSort,
     }),
     [widget, grain, snapshot, status, error, isStale, retry, pageIndex, viewKey, rowSort],

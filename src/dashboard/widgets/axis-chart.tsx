@@ -7,7 +7,7 @@ import { spacing } from '@/theme/tokens';
 import { ChartLegend } from '../charts/chart-legend';
 import { getBarSegments, getSeriesLayout } from '../charts/chart-series';
 import { ColumnSeries } from '../charts/column-series';
-import { DrillHint } from '../charts/drill-hint';
+import { GestureHint } from '../charts/gesture-hint';
 import { LineSeries } from '../charts/line-series';
 import { LineMark } from '../charts/marks';
 import { OutlierMarks } from '../charts/outlier-marks';
@@ -26,6 +26,7 @@ import { PERCENT_FORMAT } from '../widget-presenter';
 import { OffAxisGroups } from './off-axis-groups';
 import type { WidgetViewProps } from './widget-view-props';
 
+const LABEL_CYCLES = { day: 7, week: 1, month: 12, quarter: 4, year: 1 };
 const PLOT_HEIGHT = 176;
 /** The tooltip of a split has a line per series and must fit inside the plot. */
 const TOOLTIP_HEIGHTS = { base: 130, perSeries: 19 };
@@ -51,6 +52,7 @@ export function AxisChart(props: WidgetViewProps) {
 
   const content: PlotContent = {
     labels: groups.map((group) => presenter.formatGroupLabel(group, 'short')),
+    cycleLength: result.timeline ? LABEL_CYCLES[result.timeline.grain] : 1,
     labelAlignment: hasColumns && groups[0]?.bin ? 'start' : 'center',
     values: [
       ...segments.flat().map((segment) => segment.to),
@@ -99,7 +101,8 @@ export function AxisChart(props: WidgetViewProps) {
   function renderLegend() {
     if (result.split) return <ChartLegend items={seriesList} onToggle={toggleSeries} />;
     if (guideLines.length > 0) return <ChartLegend items={guideLines} onToggle={toggleGuideLine} />;
-    return interaction.onLongPress && <DrillHint />;
+    const hasCaptions = groups.length < result.groups.length;
+    return !hasCaptions && onDrill && <GestureHint gesture={hasColumns ? 'drill' : 'scrub'} />;
   }
 
   return (
@@ -113,9 +116,10 @@ export function AxisChart(props: WidgetViewProps) {
           TOOLTIP_HEIGHTS.base + seriesList.length * TOOLTIP_HEIGHTS.perSeries,
         )}
         renderMarks={renderMarks}
-        legend={renderLegend()}
-      />
-      <OffAxisGroups {...props} seriesList={seriesList} />
+      >
+        {renderLegend()}
+        <OffAxisGroups {...props} seriesList={seriesList} />
+      </Plot>
     </View>
   );
 }

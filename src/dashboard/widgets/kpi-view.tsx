@@ -19,16 +19,18 @@ import type { WidgetViewProps } from './widget-view-props';
 const FULL_SCREEN_FONT_SIZE = 44;
 
 export function KpiView({ presenter, isFullScreen = false, getActions }: WidgetViewProps) {
-  const { widget, result } = presenter;
+  const { widget, result, t } = presenter;
   const { comparison, sparkline, total } = result;
   const title = useWidgetTitle()(widget);
   const color = useTheme().accents[WIDGET_CATALOG.kpi.accent].base;
   const [isSelected, setIsSelected] = useState(false);
   const change = presenter.describeChange(comparison?.current.value, comparison?.previous.value);
   const progress = getTargetProgress(presenter);
+  const valueText = isFullScreen ? presenter.formatExact(total) : presenter.formatShort(total);
   const spokenParts = [
-    `${title}: ${presenter.formatExact(total)}`,
-    change?.accessibilityLabel,
+    `${title}: ${valueText}`,
+    change?.signedText,
+    change && comparison?.basis === 'latest-month' && t('kpi.latestMonth'),
     change && describeComparedRanges(presenter),
     progress?.text,
   ];
@@ -41,11 +43,7 @@ export function KpiView({ presenter, isFullScreen = false, getActions }: WidgetV
         onPress={() => setIsSelected(true)}
         style={styles.kpi}
       >
-        {isFullScreen ? (
-          <HeadlineValue text={presenter.formatExact(total)} maxFontSize={FULL_SCREEN_FONT_SIZE} />
-        ) : (
-          <HeadlineValue text={presenter.formatShort(total)} />
-        )}
+        <HeadlineValue text={valueText} maxFontSize={isFullScreen ? FULL_SCREEN_FONT_SIZE : undefined} />
         {change && (
           <>
             <ChangeLine change={change} comparison={comparison} />

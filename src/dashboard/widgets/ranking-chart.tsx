@@ -11,7 +11,7 @@ import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { ChartLegend } from '../charts/chart-legend';
 import { getBarSegments, getSeriesLayout } from '../charts/chart-series';
-import { DrillHint } from '../charts/drill-hint';
+import { GestureHint } from '../charts/gesture-hint';
 import { type RankedBar, RankedBars } from '../charts/ranked-bars';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup } from '../details/value-details';
@@ -54,7 +54,6 @@ export function RankingChart({ presenter, isFullScreen = false, getActions, onDr
       valueText: presenter.formatShort(group.value, leadingValues),
       detailText: group.share === undefined ? undefined : formatShare(presenter, group.share),
       change: presenter.describeChange(getComparedValue(group), group.previous),
-      accessibilityLabel: `${label}: ${presenter.formatExact(group.value)}`,
       segments:
         group.other && !result.split
           ? segments.map((segment) => ({ ...segment, color: colors.chartMuted }))
@@ -84,13 +83,13 @@ export function RankingChart({ presenter, isFullScreen = false, getActions, onDr
         />
         {bars.some((bar) => bar.change) && (
           <View style={styles.ranges}>
-            <ComparedRanges presenter={presenter} />
+            <ComparedRanges presenter={presenter} prefix={`${t('details.change')}: `} />
           </View>
         )}
       </View>
       {(isCollapsible || onDrill) && (
         <View style={[styles.footer, isCollapsible && styles.splitFooter]}>
-          {onDrill && <DrillHint />}
+          {onDrill && <GestureHint gesture="drill" />}
           {isCollapsible && (
             <Button
               variant="link"

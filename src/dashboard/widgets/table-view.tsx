@@ -40,7 +40,7 @@ export function TableView({ read, page, rowCount, isFullScreen, onOpen }: TableV
         columns={page.columns}
         rows={rows}
         isInline={!isFullScreen}
-        sort={read.rowSort}
+        sort={read.rowSort ?? read.widget.options.rowSort}
         onSortChange={isOffline ? undefined : read.setRowSort}
       />
       {isFullScreen ? (

@@ -50,11 +50,11 @@ describe('pattern', () => {
     expect(analyzeTrend(series, 'day').pattern).toMatchObject({ slope: expect.closeTo(-0.3, 0.7) });
   });
 
-  it('reports a collapse as a level shift', () => {
-    const series = range(49).map((index) => (index < 39 ? 100 : 1));
+  it.each([6, 39, 44])('reports a collapse at index %i as a level shift', (shiftIndex) => {
+    const series = range(49).map((index) => (index < shiftIndex ? 100 : 1));
 
     expect(analyzeTrend(series, 'day')).toEqual({
-      pattern: { kind: 'level-shift', index: 39, levelBefore: 100, levelAfter: 1 },
+      pattern: { kind: 'level-shift', index: shiftIndex, levelBefore: 100, levelAfter: 1 },
       outlierIndexes: [],
     });
   });
@@ -141,6 +141,25 @@ describe('outliers', () => {
     });
 
     expect(analyzeTrend(series, 'week').outlierIndexes).toEqual([5, 18, 31]);
+  });
+
+  it('marks every day of an unusual week', () => {
+    const series = createSeries({
+      length: 49,
+      getLevel: (index) => getWeeklyLevel(index) + (index >= 14 && index < 21 ? 60 : 0),
+    });
+
+    expect(analyzeTrend(series, 'day').outlierIndexes).toEqual(range(14, 21));
+  });
+
+  it('marks a collapse that is too recent to be a new level', () => {
+    const series = createSeries({ length: 30, getLevel: (index) => (index < 27 ? 100 : 10) });
+
+    expect(analyzeTrend(series, 'day').outlierIndexes).toEqual([27, 28, 29]);
+  });
+
+  it('does not mark a step of one in a series of whole numbers', () => {
+    expect(analyzeTrend([3, 3, 3, 4, 3, 3, 3, 3, 3, 3, 3, 3], 'week').outlierIndexes).toEqual([]);
   });
 
   it.each([24, 36, 48])('does not mark a yearly peak in %i months', (length) => {

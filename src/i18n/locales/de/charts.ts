@@ -36,8 +36,6 @@ export const charts = {
     outside: 'Sonstige, außerhalb {{range}}',
   },
   change: {
-    up: 'Anstieg um {{amount}}',
-    down: 'Rückgang um {{amount}}',
     flat: 'Unverändert',
     points_one: '{{points}} Punkt',
     points_other: '{{points}} Punkte',
@@ -93,16 +91,16 @@ export const charts = {
     unusual: 'Ungewöhnlicher Wert',
   },
   kpi: {
-    ranges: '{{current}} ggü. {{previous}}',
-    partialRanges: '{{current}} ggü. {{previous}} (anteilig)',
+    ranges: '{{current}} ggü.\u00a0{{previous}}',
+    partialRanges: '{{current}} ggü.\u00a0{{previous}} (anteilig)',
     partialNote: 'Unvollständiger Zeitraum: Verglichen werden dieselben Tage.',
     latestMonth: 'jüngster Monat',
     targetMet: 'Ziel {{target}} erreicht',
     belowTarget: 'Unter dem Ziel {{target}}',
     aboveTarget: 'Über dem Ziel {{target}}',
   },
+  hints: { drill: 'Balken halten zum Eingrenzen', scrub: 'Tippen oder ziehen zeigt Werte' },
   bars: {
-    drillHint: 'Balken halten zum Eingrenzen',
     showAll: 'Alle {{groupCount}} zeigen',
     showFewer: 'Weniger zeigen',
   },

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { ChartText } from './chart-text';
 
-export function DrillHint() {
+export function GestureHint({ gesture }: { gesture: 'drill' | 'scrub' }) {
   const { t } = useTranslation('charts');
   return (
     <ChartText variant="caption" tone="muted" style={styles.hint}>
-      {t('bars.drillHint')}
+      {t(`hints.${gesture}`)}
     </ChartText>
   );
 }

@@ -1,0 +1,127 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { DomainError } from '@core/errors/domain-error';
+import { createDailyRows } from '@test/engine/support/run-widget';
+
+import { WidgetScreen } from '@/screens/widget-screen';
+
+import { setOffline } from '../support/render';
+import { DASHBOARD, renderDashboard } from './render-dashboard';
+
+const BAR = { type: 'bar', dimension: 'region' };
+const ROWS = [
+  ['2026-06-01', 10, 'North'],
+  ['2026-06-02', 5, 'North'],
+  ['2026-06-03', 7, 'South'],
+];
+
+const findBar = (name) => screen.findByRole('button', { name });
+
+describe('dashboard screen', () => {
+  it('asks for all twenty widgets in one call and draws those off screen later', async () => {
+    const { callServer } = await renderDashboard(Array(20).fill(BAR), ROWS);
+
+    expect((await screen.findAllByLabelText(/^North: 15/)).length).toBeLessThan(20);
+    await waitFor(() => expect(screen.getAllByLabelText(/^North: 15/)).toHaveLength(20), {
+      timeout: 30_000,
+      interval: 500,
+    });
+    expect(callServer.mock.calls.map(([, { requests }]) => requests.length)).toEqual([20]);
+  });
+
+  it('keeps the old numbers under a spinner while a drill-down loads', async () => {
+    let releaseQuery;
+    const pendingQuery = new Promise((resolve) => (releaseQuery = resolve));
+    await renderDashboard([BAR], ROWS, { beforeQuery: ({ filters }) => filters.length > 0 && pendingQuery });
+
+    fireEvent(await findBar(/^South: 7/), 'longPress');
+
+    expect(await screen.findByLabelText('Loading')).toBeVisible();
+    expect(screen.getByLabelText(/^North: 15/)).toBeOnTheScreen();
+    releaseQuery();
+    await waitFor(() => expect(screen.queryByLabelText(/^North: 15/)).not.toBeOnTheScreen());
+  });
+
+  it('offers Retry after a timeout', async () => {
+    await renderDashboard([BAR], ROWS, {
+      beforeQuery: jest.fn().mockRejectedValueOnce(new DomainError('timeout')),
+    });
+    expect(await screen.findByText('Taking longer than usual')).toBeVisible();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await findBar(/^North: 15/)).toBeVisible();
+  });
+
+  it('shows "Data source removed" without Retry', async () => {
+    await renderDashboard([BAR], ROWS, {
+      beforeQuery: () => Promise.reject(new DomainError('dataSourceRemoved')),
+    });
+
+    expect(await screen.findByText('Data source removed')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('shows the age of the data', async () => {
+    await renderDashboard([BAR], ROWS);
+
+    expect(await screen.findByText('Data updated just now')).toBeVisible();
+  });
+
+  it('withdraws the numbers from a viewer when the dashboard is unpublished', async () => {
+    const { setDocuments } = await renderDashboard([BAR], ROWS, { role: 'viewer' });
+    await findBar(/^North: 15/);
+
+    await setDocuments('dashboards', [{ ...DASHBOARD, state: 'draft' }]);
+
+    expect(await screen.findByText('Dashboard not available')).toBeVisible();
+    expect(screen.queryByLabelText(/^North: 15/)).toBeNull();
+  });
+
+  it.each(['viewer', 'analyst'])('hides Edit from a %s who does not own the dashboard', async (role) => {
+    await renderDashboard([BAR], ROWS, { role });
+    await findBar(/^North: 15/);
+
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  });
+
+  it('disables Edit offline', async () => {
+    await renderDashboard([BAR], ROWS);
+    await findBar(/^North: 15/);
+
+    await setOffline(true);
+
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeDisabled();
+  });
+});
+
+describe('widget screen', () => {
+  const renderFullScreen = (widget, rows, params) =>
+    renderDashboard([widget], rows, { component: WidgetScreen, params: { widgetKey: 'key-0', ...params } });
+
+  it('shows a chart as a table with its shares', async () => {
+    await renderFullScreen(BAR, ROWS, { mode: 'table' });
+
+    expect(await screen.findByText('68.2%')).toBeVisible();
+  });
+
+  it('returns to the first page when the order changes', async () => {
+    await renderFullScreen(
+      { type: 'table', options: { columns: ['day'] } },
+      createDailyRows('2026-01-01', 120, 1),
+    );
+    fireEvent.press(await screen.findByRole('button', { name: 'Next page' }));
+    expect(await screen.findByText('51–100 of 120')).toBeVisible();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Sort by day' }));
+
+    expect(await screen.findByText('1–50 of 120')).toBeVisible();
+    expect(screen.getByText('Apr 30, 2026')).toBeVisible();
+  });
+
+  it('says when the widget no longer exists', async () => {
+    await renderFullScreen(BAR, ROWS, { widgetKey: 'removed' });
+
+    expect(await screen.findByText('This widget was removed')).toBeVisible();
+  });
+});
