@@ -38,12 +38,28 @@ describe('a KPI', () => {
   it('takes monthly rows to cover their whole month', () => {
     const { comparison } = runWidget(
       createDailySales([
-        ['2026-05-31', -40],
-        ['2026-06-30', -10],
+        ['2026-05-15', -40],
+        ['2026-06-15', -10],
       ]),
       KPI,
     );
-    expect(comparison).toMatchObject({ current: { value: -10 }, previous: { value: -40 } });
+    expect(comparison).toMatchObject({
+      current: { value: -10 },
+      previous: { from: '2026-05-01', value: -40 },
+    });
+  });
+
+  it('does not compare three monthly rows with two', () => {
+    const rows = ['03', '04', '05', '06', '07', '08'].map((month) => [`2026-${month}-01`, 1]);
+    const filters = [filterBetween('day', '2026-05-01', '2026-07-31')];
+    const { comparison } = runWidget(createDailySales(rows), KPI, { filters });
+    expect(comparison).toMatchObject({ current: { value: 2 }, previous: { value: 2 }, partial: true });
+  });
+
+  it('compares 28 February with one day of a leap year', () => {
+    const widget = { ...KPI, options: { comparison: 'previous-year' } };
+    const { comparison } = runWidget(DAY_COUNTS, widget, { filters: [filterIn('day', '2025-02-28')] });
+    expect(comparison.previous.value).toBe(1);
   });
 
   it('does not take a stray date for the latest month', () => {

@@ -60,6 +60,10 @@ describe('float residue', () => {
     expect(computeTotal([1e100, 0.07, -1e100])).toBe(0.07);
   });
 
+  it('does not reach a sum of 17-digit values', () => {
+    expect(computeTotal([0.30000000000000004, 1234.5678901234567, -1234.8678901234])).toBe(5.670004e-11);
+  });
+
   it('does not reach a sum of tiny values', () => {
     expect(computeTotal([1.1e-30, 2.2e-30])).toBe(3.3e-30);
   });

@@ -5,11 +5,13 @@ import type { NumberColumn } from './table';
 const MAX_EXACT_UNITS = 2 ** 50;
 /** The powers of ten that a double holds exactly. */
 const POWERS_OF_TEN = Array.from({ length: 23 }, (_unused, exponent) => Number(`1e${exponent}`));
-/** A double holds the sum of 2 ** 23 limbs exactly. */
-const LIMB_BASE = 2n ** 30n;
+/** A double holds the sum of nine million such limbs exactly. */
+const LIMB_DIGITS = 9;
+const LIMB_BASE = 10n ** BigInt(LIMB_DIGITS);
 const MAX_LIMB_SUM_DIGITS = 16;
 /** More significant digits than a double holds. */
 const QUOTIENT_DIGITS = 24;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 /** Kept beyond a column's decimal places if its values have more, so that thirds still add up to 1. */
 const GUARD_PLACES = 7;
 /** Bounds the number of limbs. Digits beyond this place do not reach a sum. */
@@ -37,35 +39,22 @@ export function roundToPlaces(value: number, places: number): number {
   return Number.isNaN(units) ? value : units / POWERS_OF_TEN[places]!;
 }
 
-/** Scales the shortest decimal form of `value`, which is the number as it was loaded. */
-function toBigUnits(value: number, places: number): bigint {
-  const units = toUnits(value, places);
-  if (!Number.isNaN(units)) return BigInt(units);
-  const [mantissa = '', exponent] = value.toExponential().split('e');
-  const [integerDigits = '', fractionDigits = ''] = mantissa.split('.');
-  const digits = BigInt(integerDigits + fractionDigits);
-  const shift = Number(exponent) - fractionDigits.length + places;
-  return shift >= 0 ? digits * 10n ** BigInt(shift) : digits / 10n ** BigInt(-shift);
-}
-
-/** The exact mean of two values, which has at most one more decimal place than they do. */
-export function computeMidpoint(lower: number, upper: number, decimalPlaces: number): number {
-  if (lower === upper) return lower;
-  const places = decimalPlaces + 1;
-  const units = toUnits(lower, places) + toUnits(upper, places);
-  if (!Number.isNaN(units)) return units / 2 / POWERS_OF_TEN[places]!;
-  return Number(`${(toBigUnits(lower, places) + toBigUnits(upper, places)) / 2n}e-${places}`);
-}
-
+/** Distributes the digits of each value's shortest decimal form, which is the number as it was loaded. */
 function splitIntoLimbs(values: Float64Array, places: number): Float64Array[] {
-  const limbs: Float64Array[] = [new Float64Array(values.length)];
-  values.forEach((value, row) => {
-    let units = Number.isNaN(value) ? 0n : toBigUnits(value, places);
-    for (let index = 0; units !== 0n; index++, units /= LIMB_BASE) {
-      const limb = (limbs[index] ??= new Float64Array(values.length));
-      limb[row] = Number(units % LIMB_BASE);
+  const limbs = [new Float64Array(values.length)];
+  for (let row = 0; row < values.length; row++) {
+    const value = values[row]!;
+    if (value === 0 || Number.isNaN(value)) continue;
+    const text = Math.abs(value).toExponential();
+    const exponentIndex = text.indexOf('e');
+    let position = Number(text.slice(exponentIndex + 1)) + places;
+    while (limbs.length * LIMB_DIGITS <= position) limbs.push(new Float64Array(values.length));
+    // Index 1 is the decimal point.
+    for (let index = 0; index < exponentIndex && position >= 0; index += index === 0 ? 2 : 1, position--) {
+      const digit = Math.sign(value) * (text.charCodeAt(index) - ZERO_CHAR_CODE);
+      limbs[Math.floor(position / LIMB_DIGITS)]![row]! += digit * POWERS_OF_TEN[position % LIMB_DIGITS]!;
     }
-  });
+  }
   return limbs;
 }
 
@@ -123,4 +112,14 @@ export function divideScaled(dividends: ScaledValues, divisors: ScaledValues): F
     quotients[i] = divisor === 0 ? NaN : (dividendUnits[i]! * dividendScale) / divisor;
   }
   return quotients;
+}
+
+/** The exact mean of two values, which has at most one more decimal place than they do. */
+export function computeMidpoint(lower: number, upper: number, decimalPlaces: number): number {
+  if (lower === upper) return lower;
+  const places = decimalPlaces + 1;
+  const units = toUnits(lower, places) + toUnits(upper, places);
+  if (!Number.isNaN(units)) return units / 2 / POWERS_OF_TEN[places]!;
+  const scaled = { limbs: splitIntoLimbs(Float64Array.of(lower, upper), places), places };
+  return Number(`${(joinLimbs(scaled, 0) + joinLimbs(scaled, 1)) / 2n}e-${places}`);
 }

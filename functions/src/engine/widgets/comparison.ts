@@ -14,6 +14,8 @@ import { alignShift, inferShift, type Shift, shiftPeriod, shiftRange, YEAR_SHIFT
 import type { TimeAxis } from './time-axis';
 
 const CADENCE_SAMPLE_SIZE = 10;
+/** Below 28 / 31, so that a missing February is not taken for part of a monthly interval. */
+const MAX_UNCOVERED_INTERVAL_SHARE = 0.9;
 
 function isBounded({ from, to }: Range): boolean {
   return Number.isFinite(from) || Number.isFinite(to);
@@ -32,12 +34,13 @@ function canCompare({ options, predicates }: ChartQuery, scope: DateScope): bool
   );
 }
 
-/** Whether the data reaches back to `day`. Monthly rows dated the 15th cover their month from the 1st. */
-function isCovered(day: EpochDay, { column, extent }: DateScope): boolean {
-  if (!extent) return false;
-  if (day >= extent.from) return true;
+/** Whether the data reaches back to `from`. Monthly rows dated the 15th cover their month from the 1st. */
+function isCovered({ from, to }: Range, { column, extent }: DateScope): boolean {
+  if (!extent || to < extent.from) return false;
+  if (from >= extent.from) return true;
   const firstDays = column.days.subarray(...findCodeRange(column, extent)).subarray(0, CADENCE_SAMPLE_SIZE);
-  return extent.from - day < (max(pairs(firstDays, (earlier, later) => later - earlier)) ?? 1);
+  const interval = max(pairs(firstDays, (earlier, later) => later - earlier)) ?? 1;
+  return extent.from - from < MAX_UNCOVERED_INTERVAL_SHARE * interval;
 }
 
 /** `unfilteredShift` applies where no date filter says how long the period is. */
@@ -83,7 +86,7 @@ export function computeComparison(query: ChartQuery, scope: DateScope): Comparis
   const previous = shiftRange(current, shift);
   if (previous.to < extent.from) return null;
 
-  const startsBeforeData = !isCovered(previous.from, scope);
+  const startsBeforeData = !isCovered(previous, scope);
   if (startsBeforeData) {
     previous.from = extent.from;
     current.from = addPeriods(extent.from, shift.unit, shift.count);
@@ -127,11 +130,11 @@ export function comparePeriods(
   const shift = alignShift(chooseShift(query, scope, pageShift), grain, charted.from);
   const ranges = axis.periods
     .map((period) => shiftPeriod(period, grain, shift))
-    .map((range) => (range && isCovered(range.from, scope) ? range : null));
+    .map((range) => (range && isCovered(range, scope) ? range : null));
   const coveredRanges = ranges.filter((range) => range !== null);
   // Shares and running totals depend on the whole span, not only on the periods of this page.
   const span = shiftRange(charted, shift);
-  if (coveredRanges.length === 0 || (query.options.transform && !isCovered(span.from, scope))) return null;
+  if (coveredRanges.length === 0 || (query.options.transform && !isCovered(span, scope))) return null;
 
   const byDay = aggregateAllDays(query, scope);
   const runningRanges = ranges.map((range) =>

@@ -35,10 +35,11 @@ export function inferShift({ from, to }: Range, weekStart: WeekStart): Shift {
   return { unit: 'month', count: createPeriodSequence([{ from, to }], 'month', weekStart).length };
 }
 
-/** The end of a month maps to the end of a month, so that all of June stands against all of May. */
+/** A whole last month maps to a whole month, so that all of June stands against all of May. */
 export function shiftRange({ from, to }: Range, shift: Shift): Range {
   const shiftDay = (day: EpochDay) => addPeriods(day, shift.unit, -shift.count);
-  return { from: shiftDay(from), to: isMonthStart(to + 1) ? shiftDay(to + 1) - 1 : shiftDay(to) };
+  const endsWithWholeMonth = isMonthStart(to + 1) && from <= addPeriods(to + 1, 'month', -1);
+  return { from: shiftDay(from), to: endsWithWholeMonth ? shiftDay(to + 1) - 1 : shiftDay(to) };
 }
 
 /** Weekly periods move by the nearest number of whole weeks, so each keeps its length and weekdays. */

@@ -46,10 +46,10 @@ export function computeSeries(
     topCount: MAX_SERIES - 1,
   });
   const seriesCount = seriesAxis.headers.length;
-  const bySeries = mergeGroupings(bySplit, {
-    codes: seriesAxis.groups.codes,
-    groupCount: seriesCount,
-  });
+  if (seriesCount === 0) return [];
+  // Values without selected rows add nothing, so they may join the last series.
+  const seriesCodes = seriesAxis.groups.codes.map((series) => Math.min(series, seriesCount - 1));
+  const bySeries = mergeGroupings(bySplit, { codes: seriesCodes, groupCount: seriesCount });
   const cells: Cells = {
     seriesCount,
     aggregateGroups: (groups) =>
