@@ -34,7 +34,7 @@ export default defineConfig({
           name: 'bundles',
           include: ['test/bundles/*.test.ts'],
           testTimeout: 60_000,
-          hookTimeout: 1_200_000,
+          hookTimeout: 1_800_000,
         },
       },
       // Listed before `emulator`, which can then reuse its stack in a run of all projects.

@@ -8,9 +8,16 @@ interface ErrorBody {
   error: { message: string; status?: string; details?: unknown };
 }
 
+type RequestOptions = Omit<RequestInit, 'headers'> & { headers: Record<string, string> };
+
+/** Keeps no connection open: the emulator can close an idle one while generating rows blocks the event loop. */
+export function sendRequest(url: string, options: RequestOptions): Promise<Response> {
+  return fetch(url, { ...options, headers: { ...options.headers, Connection: 'close' } });
+}
+
 /** A refusal rejects with the `code`, `message` and `details` that the Firebase SDK would report. */
-export async function fetchJson<Body>(url: string, init: RequestInit): Promise<Body> {
-  const response = await fetch(url, init);
+export async function fetchJson<Body>(url: string, options: RequestOptions): Promise<Body> {
+  const response = await sendRequest(url, options);
   if (response.ok) return (await response.json()) as Body;
   if (!response.headers.get('Content-Type')?.includes('json')) {
     throw new Error(`${url} answered ${response.status}: ${await response.text()}`);

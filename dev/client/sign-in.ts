@@ -6,7 +6,7 @@ import type { Mail } from '@server/sign-in/mailer';
 
 import { FIREBASE_OPTIONS } from '../stack/addresses';
 import { AUTH_URL, FUNCTIONS_URL, OUTBOX_URL } from '../stack/environment';
-import { callOverHttp, fetchJson, postJson } from './http';
+import { callOverHttp, fetchJson, postJson, sendRequest } from './http';
 import type { Session } from './session';
 
 export interface HttpSession extends Session {
@@ -26,7 +26,12 @@ export function createPageClient(
   });
   const url = `${pageUrl}?${search.toString()}`;
   function submitForm(fields: Record<string, string>, headers: Record<string, string> = {}) {
-    return fetch(url, { method: 'POST', headers, body: new URLSearchParams(fields), redirect: 'manual' });
+    return sendRequest(url, {
+      method: 'POST',
+      headers,
+      body: new URLSearchParams(fields),
+      redirect: 'manual',
+    });
   }
   return { url, codeVerifier, submitForm };
 }
