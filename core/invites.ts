@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { INVITE_CODE_LENGTH } from './limits';
 import { roleSchema } from './permissions';
 import { idSchema, timestampSchema } from './primitives';
 
@@ -18,8 +19,15 @@ export const inviteSchema = z.object({
 export type Invite = z.infer<typeof inviteSchema>;
 
 /** Accepts a code as it is typed or pasted: any letter case, with spaces or dashes. */
-export function normalizeInviteCode(text: string): string {
-  return text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+export const inviteCodeSchema = z
+  .string()
+  .overwrite((text) => text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+  .length(INVITE_CODE_LENGTH)
+  .regex(/^[A-Z\d]*$/);
+
+/** `ACDE-3467`, which is easier to read out. */
+export function formatInviteCode(code: string): string {
+  return `${code.slice(0, INVITE_CODE_LENGTH / 2)}-${code.slice(INVITE_CODE_LENGTH / 2)}`;
 }
 
 /** An admin invite works once; the others work until they expire. */

@@ -1,1 +1,86 @@
-export const JoinWorkspaceScreen = () => null;
+import { inviteCodeSchema } from '@core/invites';
+import { INVITE_CODE_LENGTH } from '@core/limits';
+import { zodResolver } from '@hookform/resolvers/zod';
+import IconTicket from '@tabler/icons-react-native/IconTicket';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import { InviteScanner } from '@/components/workspaces/invite-scanner';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOpenWorkspace } from '@/hooks/use-open-workspace';
+import { useWrite } from '@/hooks/use-write';
+import { callServer } from '@/lib/call-server';
+import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/navigation/screen';
+
+const formSchema = z.object({ code: inviteCodeSchema });
+
+export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
+  const { t } = useTranslation('teams');
+  const isOffline = useIsOffline();
+  const openWorkspace = useOpenWorkspace();
+  const getErrorMessage = useErrorMessage();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { code: route.params?.code ?? '' },
+  });
+  const { field, fieldState } = useController({ control, name: 'code' });
+  const redemption = useWrite((code: string) => callServer('redeemInvite', { code }), {
+    onSuccess: ({ workspaceId }) => openWorkspace(workspaceId),
+    isErrorShownInline: true,
+  });
+  const refusal = redemption.error ? getErrorMessage(redemption.error) : undefined;
+
+  function changeCode(code: string) {
+    redemption.reset();
+    field.onChange(code);
+  }
+
+  function submitForm() {
+    if (!redemption.isPending) void handleSubmit(({ code }) => redemption.mutate(code))();
+  }
+
+  function submitScannedCode(code: string) {
+    field.onChange(code);
+    submitForm();
+  }
+
+  return (
+    <Screen
+      title={t('join.title')}
+      width="form"
+      footer={
+        <Button
+          label={t('join.submit')}
+          isDisabled={isOffline}
+          isBusy={redemption.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      {isOffline && <Notice tone="neutral" message={t('offline')} />}
+      <Card>
+        <TextField
+          label={t('invites.codeTitle')}
+          icon={IconTicket}
+          hint={t('join.hint', { length: INVITE_CODE_LENGTH })}
+          error={fieldState.invalid ? t('join.invalidLength', { length: INVITE_CODE_LENGTH }) : refusal}
+          value={field.value}
+          onChangeText={changeCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+        />
+      </Card>
+      <InviteScanner isDisabled={isOffline} onScan={submitScannedCode} />
+    </Screen>
+  );
+}

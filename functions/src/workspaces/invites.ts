@@ -3,9 +3,9 @@ import { randomInt } from 'node:crypto';
 import type { ParsedInput } from '@core/api/callables';
 import { MS_PER_DAY } from '@core/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { INVITE_ALPHABET, inviteSchema, isInviteOpen, normalizeInviteCode } from '@core/invites';
+import { INVITE_ALPHABET, inviteCodeSchema, inviteSchema, isInviteOpen } from '@core/invites';
 import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/limits';
-import { idSchema, timestampSchema } from '@core/primitives';
+import { timestampSchema } from '@core/primitives';
 import { type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
 import type { Caller } from '../platform/callable';
@@ -52,8 +52,8 @@ export async function revokeInvite({ workspaceId, code }: ParsedInput<'revokeInv
 
 export async function redeemInvite(input: ParsedInput<'redeemInvite'>, caller: Caller) {
   await consumeRateLimit(REDEEM_LIMIT, caller.email);
-  const code = normalizeInviteCode(input.code);
-  if (!idSchema.safeParse(code).success) throw new DomainError('inviteNotValid');
+  const code = inviteCodeSchema.safeParse(input.code).data;
+  if (!code) throw new DomainError('inviteNotValid');
 
   return getDatabase().runTransaction(async (transaction) => {
     const inviteSnapshot = await transaction.get(getInviteRef(code));

@@ -1,0 +1,104 @@
+import type { Role } from '@core/permissions';
+import type { Member } from '@core/workspaces';
+import IconUser from '@tabler/icons-react-native/IconUser';
+import IconUserMinus from '@tabler/icons-react-native/IconUserMinus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { showToast } from '@/components/ui/toast';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useWrite } from '@/hooks/use-write';
+import { callServer } from '@/lib/call-server';
+
+import { RoleOptions } from './role-options';
+
+interface MemberSheetProps {
+  member: Member;
+  isOnlyAdmin: boolean;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, isOnlyAdmin, isOpen, onClose }: MemberSheetProps) {
+  const { t } = useTranslation(['teams', 'common']);
+  const { workspaceId, userId, displayName } = member;
+  const isSelf = useWorkspace().userId === userId;
+  const isOffline = useIsOffline();
+  const [chosenRole, setChosenRole] = useState<Role | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const role = chosenRole ?? member.role;
+
+  function closeSheet() {
+    setChosenRole(null);
+    setIsConfirming(false);
+    onClose();
+  }
+
+  function finishWith(message: string) {
+    closeSheet();
+    showToast(message);
+  }
+
+  const roleChange = useWrite(() => callServer('setMemberRole', { workspaceId, userId, role }), {
+    onSuccess: () => finishWith(t('members.roleChanged')),
+  });
+  const removal = useWrite(() => callServer('removeMember', { workspaceId, userId }), {
+    onSuccess: () => finishWith(t('members.removed')),
+  });
+
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        icon={IconUser}
+        title={displayName}
+        footer={
+          <ButtonRow>
+            <Button label={t('common:cancel')} variant="outline" onPress={closeSheet} />
+            <Button
+              label={t('common:save')}
+              isDisabled={isOffline || role === member.role}
+              isBusy={roleChange.isPending}
+              onPress={() => roleChange.mutate()}
+            />
+          </ButtonRow>
+        }
+      >
+        <RoleOptions value={role} onChange={setChosenRole} isDisabled={isOnlyAdmin} />
+        {isOnlyAdmin && <Notice tone="neutral" message={t('members.onlyAdmin')} />}
+        {member.role === 'admin' && role !== 'admin' && (
+          <Notice tone="warning" message={t('members.revokesInvites')} />
+        )}
+        {isOffline && <Notice tone="warning" message={t('offline')} />}
+        {!isSelf && (
+          <Button
+            label={t('members.remove')}
+            icon={IconUserMinus}
+            variant="dangerOutline"
+            isDisabled={isOffline}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
+      </Sheet>
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t('members.removeTitle', { name: displayName })}
+        message={t('members.removeMessage')}
+        confirmLabel={t('common:remove')}
+        isDestructive
+        isBusy={removal.isPending}
+        onConfirm={() => removal.mutate()}
+        onCancel={() => setIsConfirming(false)}
+      >
+        {member.role === 'admin' && <Notice tone="warning" message={t('members.revokesInvites')} />}
+      </ConfirmDialog>
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { WORKSPACE_CALLABLES } from '@core/api/workspaces';
+import { WEEK_STARTS } from '@core/calendar';
+import { MAX_WORKSPACE_NAME_LENGTH, MIN_WORKSPACE_NAME_LENGTH } from '@core/limits';
+import { zodResolver } from '@hookform/resolvers/zod';
+import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FormField } from '@/components/ui/form-field';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Select } from '@/components/ui/select';
+import { FormTextField } from '@/components/ui/text-field';
+import { showToast } from '@/components/ui/toast';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { useDatasets } from '@/hooks/use-datasets';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useWrite } from '@/hooks/use-write';
+import { callServer } from '@/lib/call-server';
+
+const formSchema = WORKSPACE_CALLABLES.updateWorkspace.input.required();
+
+export function WorkspaceForm() {
+  const { t } = useTranslation(['teams', 'shell', 'common']);
+  const { workspace, workspaceId } = useWorkspace();
+  const { name, weekStart, timeZone } = workspace;
+  const isOffline = useIsOffline();
+  const hasRows = useDatasets().data?.some(({ rowCount }) => rowCount > 0);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    values: { workspaceId, name, weekStart, timeZone },
+  });
+  const weekStartField = useController({ control, name: 'weekStart' }).field;
+  const timeZoneField = useController({ control, name: 'timeZone' }).field;
+  const { discardDialog } = useDiscardGuard(formState.isDirty);
+  const update = useWrite((values: z.infer<typeof formSchema>) => callServer('updateWorkspace', values), {
+    onSuccess: () => showToast(t('workspace.saved')),
+  });
+
+  return (
+    <Card>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('shell:workspaces.name')}
+        invalidMessage={t('shell:workspaces.nameInvalid', {
+          min: MIN_WORKSPACE_NAME_LENGTH,
+          max: MAX_WORKSPACE_NAME_LENGTH,
+        })}
+        autoCapitalize="words"
+      />
+      <FormField label={t('workspace.weekStart')}>
+        <SegmentedControl
+          label={t('workspace.weekStart')}
+          options={WEEK_STARTS.map((value) => ({ value, label: t(`workspace.weekdays.${value}`) }))}
+          value={weekStartField.value}
+          onChange={weekStartField.onChange}
+        />
+      </FormField>
+      <Select
+        label={t('shell:workspaces.timeZone')}
+        hint={t('workspace.timeZoneHint')}
+        options={[...new Set([timeZone, 'UTC', ...timeZoneNames])].map((value) => ({
+          value,
+          label: value.replaceAll('_', ' '),
+        }))}
+        value={timeZoneField.value}
+        onChange={timeZoneField.onChange}
+        isDisabled={hasRows}
+      />
+      <Button
+        label={t('common:save')}
+        isDisabled={isOffline || !formState.isDirty}
+        isBusy={update.isPending}
+        onPress={() => void handleSubmit((values) => update.mutate(values))()}
+      />
+      {discardDialog}
+    </Card>
+  );
+}

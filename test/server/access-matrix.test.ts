@@ -1,0 +1,186 @@
+import { CALLABLES } from '@core/api/callables';
+import { getDatabase } from '@server/platform/firebase';
+import { getMemberRef } from '@server/platform/membership';
+import { buildMemberDocument } from '@server/workspaces/member-documents';
+import { createDashboard, createDataset, createWidgetDefinition, SMALL_ORDERS } from '@test/support/content';
+import { callInProcess, createUser } from '@test/support/server';
+import { beforeAll, expect, test } from 'vitest';
+
+const MEMBERS = ['viewer', 'analyst', 'owner', 'admin'];
+const BUILDERS = ['analyst', 'owner', 'admin'];
+const EDITORS = ['owner', 'admin'];
+const OWNER = ['owner'];
+const ADMIN = ['admin'];
+const ROLES_BY_ACTOR = { viewer: 'viewer', analyst: 'analyst', owner: 'analyst', target: 'viewer' };
+/** These act only on what is the caller's own, or need no session. */
+const UNRESTRICTED_CALLABLES = [
+  'createWorkspace',
+  'redeemInvite',
+  'setDisplayName',
+  'deleteAccount',
+  'cancelUpload',
+  'redeemSignInTicket',
+];
+const REFUSAL_CODES = ['unauthenticated', 'permission-denied', 'not-found'];
+const CSV = 'region,amount,day\nEast,1,2026-06-04';
+const JUNE = { from: '2026-06-01', to: '2026-06-30' };
+
+const users = {};
+
+beforeAll(async () => {
+  for (const label of ['outsider', 'admin', ...Object.keys(ROLES_BY_ACTOR)])
+    users[label] = await createUser(label);
+  await users.outsider.call('createWorkspace', { name: 'Other' });
+});
+
+async function createWorkspace() {
+  const { id: workspaceId } = await getDatabase()
+    .collection('workspaces')
+    .add({
+      name: 'Sales Ops',
+      timeZone: 'UTC',
+      weekStart: 'monday',
+      createdBy: users.admin.userId,
+      createdAt: new Date(),
+    });
+  const writes = Object.entries({ ...ROLES_BY_ACTOR, admin: 'admin' }).map(async ([label, role]) =>
+    getMemberRef(workspaceId, users[label].userId).set(
+      await buildMemberDocument(workspaceId, users[label], role),
+    ),
+  );
+  await Promise.all(writes);
+  return { workspaceId };
+}
+
+// Each of these adds to the input the ids of something that it creates as `owner`.
+
+async function addDataset({ workspaceId }) {
+  const datasetId = await createDataset(users.owner, workspaceId);
+  const dataset = await getDatabase().doc(`datasets/${datasetId}`).get();
+  return { datasetId, expectedVersion: dataset.get('version'), loadId: dataset.get('undoableLoadId') };
+}
+
+async function addDashboard({ workspaceId, datasetId, isPublished = true }) {
+  const widgets = datasetId ? [createWidgetDefinition(datasetId)] : [];
+  const { dashboardId, widgetIds, revision } = await createDashboard(users.owner, workspaceId, {
+    widgets,
+    isPublished,
+  });
+  return { dashboardId, widgetId: widgetIds[0], baseRevision: revision, source: { dashboardId } };
+}
+
+async function addUpload({ workspaceId }) {
+  const file = { workspaceId, fileName: 'orders.csv', contentType: 'text/csv', byteCount: CSV.length };
+  const { uploadId } = await users.owner.call('startUpload', file);
+  const part = { uploadId, partIndex: 0, base64: btoa(CSV) };
+  await users.owner.call('uploadPart', part);
+  return part;
+}
+
+const addLoaderKey = (input) => users.owner.call('createLoaderKey', input);
+const archiveDataset = (input) => users.owner.call('archiveDataset', input);
+const addUnsavedWidget = ({ datasetId }) => ({ widget: createWidgetDefinition(datasetId) });
+const addTargetMember = () => ({ userId: users.target.userId });
+const ON_WIDGET = [addDataset, addDashboard];
+
+/** Callable, allowed actors, fixed input, set-up steps. */
+const CASES = [
+  ['updateWorkspace', ADMIN, { name: 'Finance' }],
+  ['deleteWorkspace', ADMIN, {}],
+  ['createInvite', ADMIN, { role: 'viewer' }],
+  ['revokeInvite', ADMIN, { code: 'AAAAAAAA' }],
+  ['setMemberRole', ADMIN, { role: 'admin' }, [addTargetMember]],
+  ['removeMember', ADMIN, {}, [addTargetMember]],
+
+  ['createDataset', BUILDERS, SMALL_ORDERS],
+  ['appendRows', EDITORS, { rows: [{ amount: 1 }] }, [addDataset]],
+  ['getEditableRows', EDITORS, {}, [addDataset]],
+  ['replaceRows', EDITORS, { rows: [{ amount: 1 }] }, [addDataset]],
+  ['undoLoad', EDITORS, {}, [addDataset]],
+  ['renameDataset', EDITORS, { name: 'Sales' }, [addDataset]],
+  ['getDatasetUsage', EDITORS, {}, [addDataset]],
+  ['archiveDataset', EDITORS, {}, [addDataset]],
+  ['restoreDataset', EDITORS, {}, [addDataset, archiveDataset]],
+  ['createLoaderKey', EDITORS, {}, [addDataset]],
+  ['listLoaderKeys', EDITORS, {}, [addDataset]],
+  ['revokeLoaderKey', EDITORS, {}, [addDataset, addLoaderKey]],
+  ['saveCalculatedField', EDITORS, { name: 'one', formula: '1' }, [addDataset]],
+  [
+    'removeCalculatedField',
+    EDITORS,
+    { name: 'one', formula: '1' },
+    [addDataset, (input) => users.owner.call('saveCalculatedField', input)],
+  ],
+
+  ['startUpload', BUILDERS, { fileName: 'orders.csv', contentType: 'text/csv', byteCount: 1 }],
+  ['uploadPart', OWNER, {}, [addUpload]],
+  ['inspectUpload', OWNER, {}, [addUpload]],
+  ['commitUpload', OWNER, { target: { mode: 'create', ...SMALL_ORDERS } }, [addUpload]],
+
+  ['saveDashboard', BUILDERS, { title: 'New', widgets: [] }],
+  ['saveDashboard', EDITORS, { title: 'Renamed', widgets: [] }, [addDashboard]],
+  ['setDashboardState', EDITORS, { state: 'draft' }, [addDashboard]],
+  [
+    'saveImagePart',
+    EDITORS,
+    { part: { imageId: 'i', partIndex: 0, partCount: 1, base64: 'AAAA' } },
+    [addDashboard],
+  ],
+
+  ['aggregate', MEMBERS, { kind: 'widget' }, ON_WIDGET],
+  ['aggregate', EDITORS, { kind: 'widget', isPublished: false }, ON_WIDGET],
+  ['aggregate', BUILDERS, {}, [addDataset, addUnsavedWidget]],
+  ['aggregate', BUILDERS, { kind: 'rows' }, ON_WIDGET],
+  ['aggregate', BUILDERS, { kind: 'profile' }, [addDataset]],
+  ['aggregate', BUILDERS, { kind: 'formula', formula: '[amount]' }, [addDataset]],
+  ['aggregate', MEMBERS, { kind: 'change', current: JUNE, previous: JUNE }, ON_WIDGET],
+  ['aggregate', MEMBERS, { kind: 'facets' }, ON_WIDGET],
+  ['aggregate', EDITORS, { kind: 'facets', isPublished: false }, ON_WIDGET],
+  ['aggregate', MEMBERS, { kind: 'values', field: 'region' }, ON_WIDGET],
+];
+
+/** `unverified` and `removed` are the owner, so that nothing else explains their refusal. */
+async function callAs(actor, name, input) {
+  const { userId, email } = users.owner;
+  if (actor === 'signedOut') return callInProcess(name, input);
+  if (actor === 'unverified')
+    return callInProcess(name, input, { uid: userId, token: { email, email_verified: false } });
+  if (actor === 'removed') await getMemberRef(input.workspaceId, userId).delete();
+  return (users[actor] ?? users.owner).call(name, input);
+}
+
+test.each(CASES)(
+  '%s is allowed to exactly %j with %j',
+  async (name, expectedActors, fixedInput, steps = []) => {
+    const allowedActors = [];
+    let input;
+    for (const actor of ['signedOut', 'unverified', 'outsider', ...MEMBERS, 'removed']) {
+      if (!input) {
+        input = { ...fixedInput };
+        for (const step of [createWorkspace, ...steps]) Object.assign(input, await step(input));
+      }
+      try {
+        await callAs(actor, name, input);
+        allowedActors.push(actor);
+        // The call may have used up what the steps created.
+        input = undefined;
+      } catch (error) {
+        if (!REFUSAL_CODES.includes(error.code)) throw error;
+      }
+    }
+    expect(allowedActors).toEqual(expectedActors);
+  },
+);
+
+test('the matrix covers every callable', () => {
+  const coveredNames = new Set([...UNRESTRICTED_CALLABLES, ...CASES.map(([name]) => name)]);
+  expect(coveredNames).toEqual(new Set(Object.keys(CALLABLES)));
+});
+
+test.each(UNRESTRICTED_CALLABLES.filter((name) => name !== 'redeemSignInTicket'))(
+  '%s needs a verified address',
+  async (name) => {
+    await expect(callAs('signedOut', name, {})).rejects.toMatchObject({ code: 'unauthenticated' });
+    await expect(callAs('unverified', name, {})).rejects.toMatchObject({ code: 'permission-denied' });
+  },
+);
