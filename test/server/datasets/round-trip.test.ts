@@ -22,38 +22,41 @@ const stepArbitrary = fc.record({
   isJobRun: fc.boolean(),
 });
 
-test('segments and row documents equal a plain array after any sequence of loads, undos and jobs', async () => {
-  const { analyst, workspaceId } = await createTeam();
-  const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { minLength: 15, maxLength: 25 }),
-    async (steps) => {
-      const datasetId = await createDataset(analyst, workspaceId, { fields: SMALL_ORDERS.fields });
-      let expectedRows = [];
-      let rowsBeforeLatestLoad = [];
-      for (const [stepIndex, { action, rows, isJobRun }] of steps.entries()) {
-        const { version, undoableLoadId } = await readDataset(datasetId);
-        if (action !== 'undo') {
-          await analyst.call(`${action}Rows`, {
-            datasetId,
-            rows,
-            batchId: `step-${stepIndex}`,
-            expectedVersion: version,
-          });
-          rowsBeforeLatestLoad = expectedRows;
-          expectedRows = action === 'append' ? [...expectedRows, ...rows] : rows;
-        } else if (undoableLoadId) {
-          await analyst.call('undoLoad', { datasetId, loadId: undoableLoadId });
-          expectedRows = rowsBeforeLatestLoad;
-        }
-        if (isJobRun) await runJobs(datasetId);
+test.each([1, 2, 3])(
+  'stored rows equal a plain array after random loads and undos (seed %i)',
+  async (seed) => {
+    const { analyst, workspaceId } = await createTeam();
+    const property = fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 15, maxLength: 25 }),
+      async (steps) => {
+        const datasetId = await createDataset(analyst, workspaceId, { fields: SMALL_ORDERS.fields });
+        let expectedRows = [];
+        let rowsBeforeLatestLoad = [];
+        for (const [stepIndex, { action, rows, isJobRun }] of steps.entries()) {
+          const { version, undoableLoadId } = await readDataset(datasetId);
+          if (action !== 'undo') {
+            await analyst.call(`${action}Rows`, {
+              datasetId,
+              rows,
+              batchId: `step-${stepIndex}`,
+              expectedVersion: version,
+            });
+            rowsBeforeLatestLoad = expectedRows;
+            expectedRows = action === 'append' ? [...expectedRows, ...rows] : rows;
+          } else if (undoableLoadId) {
+            await analyst.call('undoLoad', { datasetId, loadId: undoableLoadId });
+            expectedRows = rowsBeforeLatestLoad;
+          }
+          if (isJobRun) await runJobs(datasetId);
 
-        expect((await analyst.call('getEditableRows', { datasetId })).rows).toEqual(expectedRows);
-        const previewRows = await readPreviewRows(datasetId);
-        expect(previewRows).toEqual(isJobRun ? expectedRows : expectedRows.slice(0, previewRows.length));
-      }
-      await runJobs(datasetId);
-      expect(await readRowDocuments(datasetId)).toHaveLength(expectedRows.length);
-    },
-  );
-  await fc.assert(property, { seed: 7, numRuns: 5, endOnFailure: true });
-});
+          expect((await analyst.call('getEditableRows', { datasetId })).rows).toEqual(expectedRows);
+          const previewRows = await readPreviewRows(datasetId);
+          expect(previewRows).toEqual(isJobRun ? expectedRows : expectedRows.slice(0, previewRows.length));
+        }
+        await runJobs(datasetId);
+        expect(await readRowDocuments(datasetId)).toHaveLength(expectedRows.length);
+      },
+    );
+    await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: true });
+  },
+);

@@ -1,6 +1,6 @@
-import { buildColumn } from '@server/datasets/segments/build-column';
 import { decodeColumn, encodeColumn } from '@server/datasets/segments/column-codec';
 import { concatenateColumns } from '@server/datasets/segments/concatenate-columns';
+import { buildColumn } from '@server/engine/build-column';
 import { range } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
