@@ -1,11 +1,12 @@
 import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { findFacet } from '@core/api/facets';
 import type { Field } from '@core/fields';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import { Spinner } from '@/components/ui/spinner';
 import type { FacetQuery, FacetsState } from '@/hooks/use-facets';
 import { spacing } from '@/theme/tokens';
@@ -49,13 +50,13 @@ export function FieldPage({ field, read, query, isSearchFocused, ...selectionPro
     );
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <SheetScrollView contentContainerStyle={styles.content}>
       {facet.type === 'date' ? (
         <DateRangePage facet={facet} {...selectionProps} />
       ) : (
         <NumberRange facet={facet} {...selectionProps} />
       )}
-    </ScrollView>
+    </SheetScrollView>
   );
 }
 

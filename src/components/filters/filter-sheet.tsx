@@ -2,7 +2,7 @@ import IconFilter from '@tabler/icons-react-native/IconFilter';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { findFacet, SUGGESTED_FIELD_COUNT } from '@core/api/facets';
@@ -12,6 +12,7 @@ import type { Filter } from '@core/filters';
 import { playHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import { type FilterTarget, useFacets } from '@/hooks/use-facets';
 import { useIsViewAvailable } from '@/hooks/use-offline-availability';
@@ -131,9 +132,9 @@ export function FilterSheet({
     >
       <CountsKnownContext value={read.isCurrent || read.status === 'loading'}>
         {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
-        <ScrollView
+        <SheetScrollView
           aria-hidden={!isOverview}
-          keyboardShouldPersistTaps="handled"
+
           contentContainerStyle={styles.overview}
         >
           <FieldOverview
@@ -142,7 +143,7 @@ export function FilterSheet({
             onOpenField={searchInField}
             onFindField={showFieldSearch}
           />
-        </ScrollView>
+        </SheetScrollView>
         {!isOverview && (
           <View style={[StyleSheet.absoluteFill, styles.page]}>
             {page?.name === 'field' ? (

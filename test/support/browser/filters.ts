@@ -10,10 +10,6 @@ export async function openDashboard(page, { analyst, viewer, workspaceId }, { wi
   await openApp(page, viewer, { path: `/dashboards/${dashboardId}` });
 }
 
-export function getBar(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function getFilterBar(page) {
   return page.getByRole('toolbar', { name: 'Filters', exact: true });
 }

@@ -31,7 +31,7 @@ export function selectPlannedRows(
   ];
   const key = `union:${table.rowCount}:${rowLists.map(getObjectId).join()}`;
   const flags = getOrCompute(scans, key, () => {
-    const isInScope = new Uint8Array(table.rowCount);
+    const isInScope = new Uint32Array(table.rowCount);
     for (const rows of rowLists) for (let i = 0; i < rows.length; i++) isInScope[rows[i]!] = 1;
     return isInScope;
   });
@@ -51,7 +51,7 @@ export function selectFieldRows(table: Table, plan: FieldPlan, scans: ScanCache)
 /** Applies `summarize` to a field's domain. The summary of all rows depends on no query, so it is kept. */
 export function createDomainSummary<FieldColumn extends Column, Summary extends object>(
   summarize: (column: FieldColumn, rows: Int32Array) => Summary,
-): (fieldRows: FieldRows<FieldColumn>) => Summary {
+): (domain: Omit<FieldRows<FieldColumn>, 'selection'>) => Summary {
   const summarizeAllRows = memoizeByColumn((column: FieldColumn) =>
     summarize(column, listAllRows(column.type === 'number' ? column.values.length : column.codes.length)),
   );

@@ -1,8 +1,13 @@
+import { range, sum } from 'd3-array';
+import { isEqual } from 'ohash';
+
 import type { HistogramScale, NumberFacet } from '@core/api/facets';
 import { removeFloatResidue } from '@core/float-residue';
 
 import { filterByRange } from '../kernels/filter-rows';
-import type { NumberColumn } from '../table';
+import { memoizeByColumn } from '../memoize';
+import { countRows } from '../scans';
+import type { Grouping, NumberColumn } from '../table';
 import { createDomainSummary, type FieldRows } from './field-rows';
 import { chooseHistogramScale, type Distribution } from './histogram-scale';
 
@@ -34,36 +39,48 @@ function mergeDistributions(left: Distribution, right: Distribution): Distributi
   };
 }
 
-function accumulateBinCounts(
-  counts: Int32Array,
-  rows: Int32Array,
-  values: Float64Array,
-  { start, binWidth }: HistogramScale,
-): void {
+/** Groups rows by bin. One more group, the last, takes the blanks. */
+function encodeBins({ values }: NumberColumn, { start, binWidth, binCount }: HistogramScale): Grouping {
   const firstBin = Math.round(start / binWidth);
-  const lastIndex = counts.length - 1;
-  const binsPerUnit = 1 / binWidth;
-  const lowerEdges = Float64Array.from(counts, (_count, index) =>
+  const lastIndex = binCount - 1;
+  const lowerEdges = new Float64Array(binCount).map((_zero, index) =>
     index === 0 ? -Infinity : removeFloatResidue((firstBin + index) * binWidth),
   );
-  for (let i = 0; i < rows.length; i++) {
-    const value = values[rows[i]!]!;
-    if (Number.isNaN(value)) continue;
+  const codes = new Uint32Array(values.length);
+  for (let row = 0; row < values.length; row++) {
+    const value = values[row]!;
     // Arithmetic finds the nearest edge and a comparison picks its side, so rounding never misplaces a value.
-    const position = value * binsPerUnit - firstBin + 0.5;
+    const position = value / binWidth - firstBin + 0.5;
     const edgeIndex = position < lastIndex ? Math.max(position, 0) | 0 : lastIndex;
-    counts[edgeIndex - +(value < lowerEdges[edgeIndex]!)]!++;
+    codes[row] = Number.isNaN(value) ? binCount : edgeIndex - +(value < lowerEdges[edgeIndex]!);
   }
+  return { codes, groupCount: binCount + 1 };
+}
+
+/** The bins of a column on its own, which most requests use: one dataset, with all of its rows open. */
+const getDefaultBins = memoizeByColumn((column: NumberColumn) => {
+  const scale = chooseHistogramScale(describeDomain({ column, domainRows: null }));
+  return { scale, grouping: encodeBins(column, scale) };
+});
+
+function countBins({ column, selection }: FieldRows<NumberColumn>, scale: HistogramScale): Int32Array {
+  const defaultBins = getDefaultBins(column);
+  return countRows(
+    selection,
+    isEqual(scale, defaultBins.scale) ? defaultBins.grouping : encodeBins(column, scale),
+  );
 }
 
 export function computeNumberFacet(name: string, parts: readonly FieldRows<NumberColumn>[]): NumberFacet {
-  const distribution = parts.map(describeDomain).reduce(mergeDistributions);
+  const distributions = parts.map(describeDomain);
+  const distribution = distributions.reduce(mergeDistributions);
   const { min, max, decimalPlaces } = distribution;
   if (distribution.sample.length === 0) return { type: 'number', name, decimalPlaces, histogram: null };
 
   const scale = chooseHistogramScale(distribution);
-  const counts = new Int32Array(scale.binCount);
-  for (const { selection, column } of parts)
-    accumulateBinCounts(counts, selection.rows, column.values, scale);
-  return { type: 'number', name, decimalPlaces, histogram: { ...scale, min, max, counts: [...counts] } };
+  const partCounts = parts
+    .filter((_part, index) => distributions[index]!.sample.length > 0)
+    .map((part) => countBins(part, scale));
+  const counts = range(scale.binCount).map((bin) => sum(partCounts, (binCounts) => binCounts[bin]));
+  return { type: 'number', name, decimalPlaces, histogram: { ...scale, min, max, counts } };
 }

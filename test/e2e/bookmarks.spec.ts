@@ -1,0 +1,70 @@
+import { expect } from '@playwright/test';
+
+import {
+  applyFilters,
+  getFilterBar,
+  getSheet,
+  openDashboard,
+  openFilterSheet,
+} from '@test/support/browser/filters';
+import { test } from '@test/support/browser/fixtures';
+import { getBar } from '@test/support/browser/portal';
+import { longPress } from '@test/support/browser/touch';
+
+const openBookmarks = (page) => getFilterBar(page).getByRole('button', { name: 'Bookmarks' }).tap();
+const getBookmark = (page, name) => getSheet(page).getByRole('radio', { name });
+
+async function addBookmark(page, name) {
+  await page.getByRole('textbox', { name: 'Add current view' }).fill(name);
+  await page.getByRole('button', { name: 'Add', exact: true }).tap();
+  await expect(getBookmark(page, name)).toBeChecked();
+}
+
+test(
+  'a bookmark restores a drill-down without leaving the page',
+  { tag: ['@filters', '@acceptance'] },
+  async ({ page, team }) => {
+    await openDashboard(page, team);
+    await longPress(getBar(page, 'South', 7));
+    await expect(getBar(page, 'North', 15)).toBeHidden();
+    const dashboardUrl = page.url();
+    await openBookmarks(page);
+    await addBookmark(page, 'South view');
+    await page.getByRole('button', { name: 'Close' }).tap();
+
+    await openFilterSheet(page);
+    await page.getByRole('button', { name: 'Clear (1)' }).tap();
+    await applyFilters(page);
+    await expect(getBar(page, 'North', 15)).toBeVisible();
+
+    await openBookmarks(page);
+    await expect(getBookmark(page, 'South view')).not.toBeChecked();
+    await getBookmark(page, 'South view').tap();
+    await expect(getFilterBar(page)).toContainText('region: South');
+    await expect(getBar(page, 'North', 15)).toBeHidden();
+    await expect(getBar(page, 'South', 7)).toBeVisible();
+    await expect(page).toHaveURL(dashboardUrl);
+  },
+);
+
+test(
+  'a bookmark is renamed, deleted and restored, and outlasts a restart',
+  { tag: '@filters' },
+  async ({ page, team }) => {
+    await openDashboard(page, team);
+    await openBookmarks(page);
+    await addBookmark(page, 'Everything');
+
+    await page.getByRole('button', { name: 'Rename Everything' }).tap();
+    await page.getByRole('textbox', { name: 'New name' }).fill('Overview');
+    await page.getByRole('button', { name: 'Save' }).tap();
+    await page.getByRole('button', { name: 'Delete Overview' }).tap();
+    await expect(page.getByText('No bookmarks yet')).toBeVisible();
+    await page.getByRole('button', { name: 'Undo' }).tap();
+    await expect(getBookmark(page, 'Overview')).toBeVisible();
+
+    await page.reload();
+    await openBookmarks(page);
+    await expect(getBookmark(page, 'Overview')).toBeVisible();
+  },
+);
