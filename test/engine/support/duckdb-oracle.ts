@@ -29,6 +29,13 @@ export function toMeasureSql({ aggregation, measure, options }, condition = 'tru
   const apply = (call) => `(${call} FILTER (${condition}))`;
   const toDouble = (expression) => `(${expression})::VARCHAR::DOUBLE`;
   if (aggregation === 'distinct') return toDouble(apply(`count(DISTINCT ${measure})`));
+  if (aggregation === 'median') {
+    // DuckDB's median() interpolates in doubles, which is inexact for the largest amounts.
+    const [lower, negatedUpper] = [measure, `-${measure}`].map((operand) =>
+      apply(`quantile_disc(${operand}, 0.5)`),
+    );
+    return toDouble(`(${lower} - ${negatedUpper}) * 0.5`);
+  }
   if (aggregation !== 'ratio') return toDouble(apply(`${aggregation}(${measure ?? '*'})`));
   const [dividend, divisor] = [measure, options.denominator].map((field) =>
     toDouble(`100 * ${apply(`sum(${field})`)}`),
