@@ -37,7 +37,9 @@ export function PlotTooltip({ details, cursorX, plotWidth, onClose }: PlotToolti
   return (
     <>
       <View role="tooltip" style={[styles.tooltip, { left, width }]}>
-        <DetailsSummary details={details} isCompact />
+        <View style={styles.summary}>
+          <DetailsSummary details={details} isCompact />
+        </View>
         {mainAction && (
           <View style={styles.buttons}>
             <Touchable
@@ -80,8 +82,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tooltip: {
     position: 'absolute',
     top: 0,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
@@ -90,7 +90,15 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     // The points under the card stay reachable.
     pointerEvents: 'box-none',
   },
-  buttons: { flexDirection: 'row', marginTop: -spacing.xs, marginRight: -10, marginBottom: -spacing.md },
+  summary: { zIndex: 1, paddingHorizontal: 10, paddingVertical: spacing.sm, pointerEvents: 'none' },
+  buttons: {
+    flexDirection: 'row',
+    marginTop: -spacing.lg,
+    paddingLeft: 10,
+    borderRadius: radius.card,
+    // On Android, a touch on a view without a background reaches the plot's gestures underneath.
+    backgroundColor: colors.input,
+  },
   mainAction: {
     flex: 1,
     flexDirection: 'row',

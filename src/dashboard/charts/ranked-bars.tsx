@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Touchable } from '@/components/ui/touchable';
 import { spacing, typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -11,6 +10,7 @@ import type { ChangeDescription } from '../widget-presenter';
 import { BarTrack } from './bar-track';
 import type { BarSegment } from './chart-series';
 import { ChartText } from './chart-text';
+import { DrillTarget } from './drill-target';
 import { estimateMaxTextWidth } from './text-width';
 
 export interface RankedBar {
@@ -99,7 +99,7 @@ export function RankedBars<Bar extends RankedBar>({
     );
     return (
       <View key={bar.key} style={bar.isRemainder && styles.remainder}>
-        <Touchable
+        <DrillTarget
           aria-label={describeBar(bar)}
           feedback="highlight"
           onPress={() => onPress(bar)}
@@ -150,7 +150,7 @@ export function RankedBars<Bar extends RankedBar>({
             )}
           </View>
           {!isInline && track}
-        </Touchable>
+        </DrillTarget>
         {renderOverlay?.(bar)}
       </View>
     );

@@ -34,19 +34,33 @@ export function createValueAxis(
 }
 
 const COMPACT_DIGIT_COUNT = 3;
+/** The limit of Intl.NumberFormat. */
+const MAX_DECIMALS = 20;
+/** The magnitudes at which a suffix such as M exists and shortens a label of any precision. */
+const SUFFIXED_MAGNITUDES = { min: 1e4, max: 1e15 };
 
-/** Compact labels, unless rounding to them would misstate a tick. */
+function getExponent(value: number): number {
+  return Number(value.toExponential().split('e')[1]);
+}
+
+/** Compact labels, with as many digits as it takes to state each tick exactly. */
 export function formatTicks(
   values: readonly number[],
   format: ValueFormat,
   formatters: Formatters,
 ): string[] {
-  const fitsCompact = values.every((value) => Number(value.toPrecision(COMPACT_DIGIT_COUNT)) === value);
-  if (fitsCompact)
-    return values.map((value) => formatters.formatCompact(value, { ...format, decimals: undefined }));
-
   const [first = 0, second = 1] = values;
-  const step = Math.abs(second - first) * (format.style === 'percent' ? 100 : 1);
-  const decimals = Math.min(Math.max(0, -Math.floor(Math.log10(Number(step.toPrecision(1))))), 20);
+  const stepExponent = getExponent(Number((second - first).toPrecision(1)));
+  const magnitude = Math.max(...values.map(Math.abs));
+  const digitCount = Math.max(getExponent(magnitude) - stepExponent + 1, COMPACT_DIGIT_COUNT);
+  const isPercent = format.style === 'percent';
+  const hasSuffix = !isPercent && magnitude >= SUFFIXED_MAGNITUDES.min && magnitude < SUFFIXED_MAGNITUDES.max;
+
+  if (hasSuffix || digitCount === COMPACT_DIGIT_COUNT) {
+    return values.map((value) =>
+      formatters.formatCompact(value, { ...format, decimals: undefined }, digitCount),
+    );
+  }
+  const decimals = Math.min(Math.max(-stepExponent - (isPercent ? 2 : 0), 0), MAX_DECIMALS);
   return values.map((value) => formatters.formatValue(value, { ...format, decimals }));
 }

@@ -73,6 +73,8 @@ export function WidgetStack({ widgets, view, header }: WidgetStackProps) {
         <WidgetRow widgets={item} rowIndex={index} view={view} visibleRows={visibleRows} />
       )}
       initialNumToRender={MAX_WIDGETS_PER_DASHBOARD}
+      // A drill-down changes the height of tiles above the one that was pressed.
+      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={updateVisibleRows}
       refreshControl={<PullToRefresh />}

@@ -18,7 +18,7 @@ export function DetailsSummary({
   isCompact,
 }: DetailsSummaryProps) {
   return (
-    <View accessible style={styles.summary}>
+    <View accessible>
       <ChartText variant="caption" tone="muted" numberOfLines={isCompact ? 2 : undefined}>
         {title}
       </ChartText>
@@ -49,7 +49,6 @@ export function DetailsSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { pointerEvents: 'none' },
   note: { marginBottom: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 19 },
   label: { flex: 1 },

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Group } from '@core/results';
 
-import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/theme/tokens';
 
 import type { ChartSeries } from '../charts/chart-series';
 import { ChartText } from '../charts/chart-text';
+import { DrillTarget } from '../charts/drill-target';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup } from '../details/value-details';
 import { getAxisGroups, getGroupKey } from '../groups';
@@ -38,7 +38,7 @@ export function OffAxisGroups({
     <View style={styles.captions}>
       {groups.map((group) => (
         <View key={getGroupKey(group)} style={styles.caption}>
-          <Touchable
+          <DrillTarget
             onPress={() => setSelectedKey(getGroupKey(group))}
             onLongPress={onDrill && (() => onDrill(group))}
           >
@@ -48,7 +48,7 @@ export function OffAxisGroups({
                 {presenter.formatShort(group.value)}
               </ChartText>
             </ChartText>
-          </Touchable>
+          </DrillTarget>
           {selectedKey === getGroupKey(group) && (
             <DetailsPopover
               details={describeGroup(presenter, group, seriesList, getActions(group))}
