@@ -4,7 +4,7 @@ import type { WidgetDefinition } from '@core/widgets';
 
 import { hasType, requireField } from './table';
 
-export type NumberField = Field & { type: 'number' };
+type NumberField = Field & { type: 'number' };
 
 /** An aggregation with the fields that it reads, checked for their types. */
 export type Measure =

@@ -39,11 +39,7 @@ function resolveValues(filter: Filter, calendar: Calendar): CellValue[] {
 }
 
 /** Returns null unless `fields` has a field of the filter's name and type. */
-export function compileFilter(
-  filter: Filter,
-  fields: readonly Field[],
-  calendar: Calendar,
-): Predicate | null {
+function compileFilter(filter: Filter, fields: readonly Field[], calendar: Calendar): Predicate | null {
   const field = findField(fields, filter.field);
   const values = resolveValues(filter, calendar);
   if (!field || !fitsType(filter, values, field.type)) return null;

@@ -11,7 +11,7 @@ import { countRows } from './scans';
 import type { Selection } from './selection';
 import { type Column, getColumn, type Table, type TextColumn } from './table';
 
-export interface PageQuery {
+interface PageQuery {
   columns: Field[];
   sort: { field: Field; direction: RowSort['direction'] } | null;
   pageIndex: number;

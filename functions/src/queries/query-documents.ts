@@ -19,7 +19,7 @@ interface References {
 }
 
 /** The reads of one call. Each document is read once, and concurrent reads share one round trip. */
-export interface QueryDocuments {
+interface QueryDocuments {
   /** Throws unless the caller is a member. */
   readMember: (workspaceId: string) => Promise<Member>;
   readCalendar: (workspaceId: string) => Promise<Calendar | null>;

@@ -52,9 +52,9 @@ function aggregateSortedRows(
     if (target.groupCount === 1) return reduceGroups(sortedRows, valueCounts);
     // Ranking without an Other only reorders groups whose values are known already.
     const sources = sourceValues && findSoleSources(sourceCounts.valueCounts, target);
-    if (sources)
-      return Float64Array.from(sources, (source) => sourceValues?.[source] ?? reduceGroup(sortedRows, 0, 0));
-    return computeValues(mergeGroupings(grouping, target), valueCounts);
+    if (!sources) return computeValues(mergeGroupings(grouping, target), valueCounts);
+    const emptyValue = reduceGroup(sortedRows, 0, 0);
+    return Float64Array.from(sources, (source) => sourceValues?.[source] ?? emptyValue);
   }
 
   function createMerged(target: Grouping, counts: Counts): Aggregate {
@@ -102,8 +102,9 @@ function aggregateDistinctPairs(selection: Selection, grouping: Grouping, byValu
 
 export function aggregateDistinct(selection: Selection, grouping: Grouping, column: Column): Aggregate {
   const byValue = groupByValue(column);
-  if (hasFewPairs(byValue, grouping, selection.rows.length))
+  if (hasFewPairs(byValue, grouping, selection.rows.length)) {
     return aggregateDistinctPairs(selection, grouping, byValue);
+  }
   const counts = scanCounts(selection, grouping, column);
   return aggregateSortedRows(
     sortByValue(selection, column),
