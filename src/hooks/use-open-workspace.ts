@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { selectWorkspace } from '@/stores/session-store';
-
-/** Returns a function that opens a workspace's portal and closes every screen of the previous workspace. */
+/**
+ * Returns a function that opens a workspace's portal and closes every other screen. The switch is part of the
+ * navigation, so a screen with unsaved work can still ask first.
+ */
 export function useOpenWorkspace(): (workspaceId: string) => void {
   const navigation = useNavigation();
-  return (workspaceId) => {
-    selectWorkspace(workspaceId);
-    navigation.reset({ routes: [{ name: 'Portal' }] });
-  };
+  return (workspaceId) => navigation.reset({ routes: [{ name: 'Portal', params: { workspaceId } }] });
 }

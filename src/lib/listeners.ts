@@ -3,7 +3,7 @@ import { CALL_TIMEOUT_MS } from '@core/limits';
 import { create } from 'zustand';
 
 import type { CacheAddress } from './cache/device-cache';
-import { removeEntry, saveEntry } from './cache/entries';
+import { deviceCache, removeEntry, saveEntry } from './cache/entries';
 import { isTransientError, toDomainError } from './errors';
 
 export interface SourceObserver {
@@ -47,6 +47,8 @@ function startListener(address: CacheAddress, subscribe: Subscribe): () => void 
     () => setListenerState(address, { phase: 'unsynced', error: new DomainError('timeout') }),
     CALL_TIMEOUT_MS,
   );
+  // The memberships are written once, at start-up, and no screen opens offline without them.
+  const unpin = deviceCache.pin(address);
   const unsubscribe = subscribe({
     onServerData(data) {
       clearTimeout(timer);
@@ -64,6 +66,7 @@ function startListener(address: CacheAddress, subscribe: Subscribe): () => void 
   return () => {
     clearTimeout(timer);
     unsubscribe();
+    unpin();
     setListenerState(address, null);
   };
 }

@@ -13,7 +13,8 @@ export function createLinking(): LinkingOptions<RouteParams> {
     config: {
       initialRouteName: 'Portal',
       screens: {
-        Portal: '',
+        // A link selects a workspace only through one of its dashboards.
+        Portal: { path: '', parse: { workspaceId: () => undefined } },
         SignIn: 'welcome',
         WorkspacePicker: 'workspaces',
         JoinWorkspace: 'join',

@@ -1,10 +1,11 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View, type ViewStyle } from 'react-native';
+import { Keyboard, Platform, View, type ViewStyle } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayerImportance } from '@/components/ui/modal-layers';
+import { useAndroidBack } from '@/components/ui/use-android-back';
 import { closeMenu, openMenu, useMenuStore } from '@/stores/menu-store';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -22,16 +23,10 @@ export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnable
   const [isMounted, setIsMounted] = useState(false);
   if (isOpen && !isMounted) setIsMounted(true);
 
+  useAndroidBack(isOpen, closeMenu);
   useEffect(() => closeMenu, [isEnabled]);
   useEffect(() => {
-    if (!isOpen) return;
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeMenu();
-      return true;
-    });
-    return () => subscription.remove();
+    if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
 
   return (

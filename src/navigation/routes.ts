@@ -8,7 +8,8 @@ export type RouteParams = {
   JoinWorkspace: { code?: string } | undefined;
   Settings: undefined;
   Account: undefined;
-  Portal: undefined;
+  /** `workspaceId` switches to that workspace. */
+  Portal: { workspaceId?: string } | undefined;
   Dashboard: { dashboardId: string };
   Widget: {
     dashboardId: string;

@@ -10,6 +10,8 @@ export const storedIndexSchema = z.array(z.tuple([z.string(), entrySizeSchema]))
 
 /** The sizes of the cache's entries by storage key, least recently used first. */
 export class CacheIndex extends Map<string, EntrySize> {
+  readonly pinnedKeys = new Set<string>();
+
   markUsed(storageKey: string, size = this.get(storageKey)): void {
     if (!size) return;
     this.delete(storageKey);
@@ -33,6 +35,7 @@ export class CacheIndex extends Map<string, EntrySize> {
     const evictedKeys: string[] = [];
     for (const [storageKey, size] of this) {
       if (textBytes <= MAX_TEXT_BYTES && textBytes + fileBytes <= limitBytes) break;
+      if (this.pinnedKeys.has(storageKey)) continue;
       evictedKeys.push(storageKey);
       textBytes -= size.textBytes;
       fileBytes -= size.fileBytes;

@@ -87,6 +87,16 @@ export class DeviceCache {
     return this.enqueueChange(() => this.storeEntry(address, entry, base64));
   }
 
+  /** Protects an entry that is in use from eviction, until the returned function is called. */
+  pin(address: CacheAddress): () => void {
+    const storageKey = getStorageKey(address);
+    this.index.pinnedKeys.add(storageKey);
+    return () => {
+      this.index.pinnedKeys.delete(storageKey);
+      void this.enqueueChange(() => this.index.markUsed(storageKey));
+    };
+  }
+
   remove(address: CacheAddress): Promise<void> {
     return this.enqueueChange(() => this.removeKeys([getStorageKey(address)]));
   }

@@ -71,6 +71,16 @@ test('entries count towards the size even if the index was never saved', async (
   expect(await createCache().getUsedBytes()).toBe(await cache.getUsedBytes());
 });
 
+test('a pinned entry is not evicted, however old', async () => {
+  const cache = createCache();
+  await cache.setLimit(TWO_ENTRY_LIMIT_BYTES);
+  cache.pin(getAddress('a'));
+
+  await writeEntries(cache, ['a', 'b', 'c']);
+
+  expect(await findCachedKeys(cache, ['a', 'b', 'c'])).toEqual(['a', 'c']);
+});
+
 test('lowering the limit evicts at once', async () => {
   const cache = createCache();
   await writeEntries(cache, ['a', 'b', 'c']);
