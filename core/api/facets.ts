@@ -15,9 +15,9 @@ export const MAX_VALUE_PAGES = 40;
 export const MAX_SEARCH_LENGTH = 100;
 export const SUGGESTED_FIELD_COUNT = 10;
 
-/** A dashboard, a workspace's portal, or a dataset (analysts and admins only). */
+/** A dashboard or one of its datasets, a workspace's portal, or a whole dataset (analysts and admins only). */
 const facetSourceSchema = z.union([
-  z.strictObject({ dashboardId: idSchema }),
+  z.strictObject({ dashboardId: idSchema, datasetId: idSchema.optional() }),
   z.strictObject({ workspaceId: idSchema }),
   z.strictObject({ datasetId: idSchema }),
 ]);

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { getDashboardCollection } from '@server/dashboards/dashboard-access';
 import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
 import { createTeam, createUser } from '@test/support/server';
 
@@ -104,6 +105,13 @@ describe('a dashboard', () => {
     await expect(readFacets(team.viewer, source)).rejects.toMatchObject({ code: 'permission-denied' });
   });
 
+  it('narrows to one of its datasets, and opens no other', async () => {
+    const datasetId = await createDataset(team.analyst, team.workspaceId);
+    const source = await team.addDashboard({ widgets: [{}, { datasetId }] });
+    expect((await readFacets(team.viewer, { ...source, datasetId })).rowCount).toBe(3);
+    expect((await readFacets(team.viewer, { ...published, datasetId })).fields).toEqual([]);
+  });
+
   it('leaves out a dataset that was deleted', async () => {
     const datasetId = await createDataset(team.analyst, team.workspaceId);
     const source = await team.addDashboard({ widgets: [{}, { datasetId }] });
@@ -121,6 +129,16 @@ describe('the portal', () => {
     await addDashboard({ isPublished: false });
     expect(await readValues(viewer, { workspaceId }, 'region')).toEqual(['North', 'South']);
     expect((await readFacets(viewer, { workspaceId })).rowCount).toBe(3);
+  });
+
+  it('skips a dashboard whose document is invalid', async () => {
+    const { viewer, workspaceId, addDashboard } = await createPayrollTeam();
+    await addDashboard({ widgets: [limitTo('North')] });
+    const { dashboardId } = await addDashboard();
+    await getDashboardCollection()
+      .doc(dashboardId)
+      .update({ leadWidget: { type: 'pie' } });
+    expect(await readValues(viewer, { workspaceId }, 'region')).toEqual(['North']);
   });
 
   it('has no fields while nothing is published', async () => {

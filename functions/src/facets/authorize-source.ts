@@ -1,6 +1,7 @@
 import { group } from 'd3-array';
 
 import type { FacetSource } from '@core/api/facets';
+import { dashboardSchema } from '@core/dashboards';
 import type { WidgetDefinition } from '@core/widgets';
 
 import { getDashboardCollection } from '../dashboards/dashboard-access';
@@ -36,9 +37,10 @@ async function authorizePortal(workspaceId: string, context: QueryContext): Prom
   const { docs } = await getDashboardCollection()
     .where('workspaceId', '==', workspaceId)
     .where('state', '==', 'published')
-    .select()
     .get();
-  const uses = (await Promise.all(docs.map(({ id }) => authorizeDashboard(id, context)))).flat();
+  // Owners write dashboards directly, and one that is invalid must not disable everyone's global filter.
+  const validDocs = docs.filter((doc) => dashboardSchema.safeParse({ ...doc.data(), id: doc.id }).success);
+  const uses = (await Promise.all(validDocs.map(({ id }) => authorizeDashboard(id, context)))).flat();
   return Array.from(group(uses, ({ stamp }) => stamp.datasetId).values(), (datasetUses) => ({
     ...datasetUses[0]!,
     grants: datasetUses.flatMap(({ grants }) => grants),
@@ -48,7 +50,10 @@ async function authorizePortal(workspaceId: string, context: QueryContext): Prom
 
 /** The datasets of `source`, each with the fields and rows that the caller may count. */
 export async function authorizeSource(source: FacetSource, context: QueryContext): Promise<FacetDataset[]> {
-  if ('dashboardId' in source) return authorizeDashboard(source.dashboardId, context);
+  if ('dashboardId' in source) {
+    const datasets = await authorizeDashboard(source.dashboardId, context);
+    return datasets.filter(({ stamp }) => !source.datasetId || stamp.datasetId === source.datasetId);
+  }
   if ('workspaceId' in source) return authorizePortal(source.workspaceId, context);
   const dataSource = await context.authorizeDataset(source.datasetId);
   return [
