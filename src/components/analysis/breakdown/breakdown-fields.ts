@@ -1,0 +1,30 @@
+import { sort } from 'd3-array';
+
+import { type Field, type FieldType, getFieldKey } from '@core/fields';
+
+import type { GroupSelection } from '@/dashboard/widget-actions';
+
+const TYPE_ORDER: readonly FieldType[] = ['text', 'date', 'number'];
+
+/**
+ * The fields worth breaking `selection` down by: categories first, and none that a filter has narrowed to one
+ * value. The chart's own dimension comes first for Other, which it opens, and otherwise last.
+ */
+export function listBreakdownFields(
+  openFields: readonly Field[],
+  { widget, filters, group, groupFilters }: Omit<GroupSelection, 'result'>,
+): Field[] {
+  const fixedKeys = new Set(
+    [...widget.localFilters, ...filters, ...groupFilters]
+      .filter(({ op, values, exclude }) => op !== 'between' && values.length === 1 && !exclude)
+      .map(({ field }) => getFieldKey(field)),
+  );
+  const getRank = ({ name, type }: Field) => {
+    if (name !== widget.dimension) return TYPE_ORDER.indexOf(type);
+    return group?.other ? -1 : TYPE_ORDER.length;
+  };
+  return sort(
+    openFields.filter(({ name }) => !fixedKeys.has(getFieldKey(name))),
+    getRank,
+  );
+}
