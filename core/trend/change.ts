@@ -1,3 +1,5 @@
+import { subtractWithoutResidue } from '../float-residue';
+
 export type Direction = 'up' | 'down' | 'flat';
 
 export interface Change {
@@ -22,7 +24,8 @@ export function getChange(
   if (typeof current !== 'number' || typeof previous !== 'number') return null;
 
   const tolerance = RELATIVE_TOLERANCE * Math.max(Math.abs(current), Math.abs(previous));
-  const difference = Math.abs(current - previous) <= tolerance ? 0 : current - previous;
+  const difference =
+    Math.abs(current - previous) <= tolerance ? 0 : subtractWithoutResidue(current, previous);
   const hasBase = Math.abs(previous) > tolerance;
   return {
     direction: getDirection(difference),

@@ -1,9 +1,9 @@
-import { createContext, type RefObject } from 'react';
-import type { View } from 'react-native';
+import { createContext } from 'react';
 
 import type { DateRange, Grain } from '@core/calendar';
 import type { Filter } from '@core/filters';
 import type { Group, WidgetResult } from '@core/results';
+import type { RowSort } from '@core/widgets';
 
 import type { QueryableWidget } from './widget-query';
 
@@ -13,6 +13,8 @@ export interface WidgetSnapshot {
   /** The filters of the request that gave `result`. */
   filters: Filter[];
   result: WidgetResult;
+  /** The order that the viewer chose for a table, in place of the widget's own. */
+  rowSort?: RowSort;
 }
 
 export interface GroupSelection extends WidgetSnapshot {
@@ -33,8 +35,7 @@ export interface WidgetActions {
   explainChange?: (selection: ChangeSelection) => void;
   breakDown?: (selection: GroupSelection) => void;
   showRows?: (selection: GroupSelection) => void;
-  /** `viewRef` is the drawn tile, for capturing as an image. */
-  share?: (snapshot: WidgetSnapshot, viewRef: RefObject<View | null>) => void;
+  share?: (snapshot: WidgetSnapshot) => void;
 }
 
 /** Keep the value's identity stable: a new one redraws every chart. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { canModify } from '@core/permissions';
 
+import { AnalysisProvider } from '@/components/analysis/analysis-provider';
 import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -46,7 +47,9 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
       <DashboardBoundary read={read} isViewReady={view.isReady}>
         {({ widgets }) =>
           widgets.length > 0 ? (
-            <WidgetStack widgets={widgets} view={view} header={<DataAge widgets={widgets} view={view} />} />
+            <AnalysisProvider dashboardId={dashboardId} onDrill={view.addDrill}>
+              <WidgetStack widgets={widgets} view={view} header={<DataAge widgets={widgets} view={view} />} />
+            </AnalysisProvider>
           ) : (
             <EmptyState
               icon={IconLayoutDashboard}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { rowSortSchema } from '@core/widgets';
 
+import { AnalysisProvider } from '@/components/analysis/analysis-provider';
 import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -32,13 +33,15 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
       <DashboardBoundary read={read} isViewReady={view.isReady}>
         {() =>
           widget ? (
-            <FullScreenWidget
-              widget={widget}
-              view={view}
-              initialRowSort={rowSortSchema.safeParse({ field: sortField, direction: sortDirection }).data}
-              mode={mode === 'table' ? 'table' : 'chart'}
-              onModeChange={(nextMode) => navigation.setParams({ mode: nextMode })}
-            />
+            <AnalysisProvider dashboardId={dashboardId} onDrill={view.addDrill}>
+              <FullScreenWidget
+                widget={widget}
+                view={view}
+                initialRowSort={rowSortSchema.safeParse({ field: sortField, direction: sortDirection }).data}
+                mode={mode === 'table' ? 'table' : 'chart'}
+                onModeChange={(nextMode) => navigation.setParams({ mode: nextMode })}
+              />
+            </AnalysisProvider>
           ) : (
             <EmptyState tone="neutral" icon={IconChartBarOff} title={t('fullScreen.removed')}>
               <Button

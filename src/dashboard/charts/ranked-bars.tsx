@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { spacing, typography } from '@/theme/tokens';
+import { radius, spacing, typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { ChangeIndicator } from '../details/change-indicator';
@@ -34,6 +34,8 @@ interface RankedBarsProps<Bar extends RankedBar> {
   bars: readonly Bar[];
   /** Draws a bar's segments in lanes instead of end to end. */
   isGrouped?: boolean;
+  /** Makes the rows radio buttons, of which the bar with this key is checked. */
+  selectedKey?: string;
   onPress: (bar: Bar) => void;
   onLongPress?: (bar: Bar) => void;
   /** Content laid over a bar's row, such as its tooltip. */
@@ -64,6 +66,7 @@ function describeBar({ label, caption, valueText, detailText, change }: RankedBa
 export function RankedBars<Bar extends RankedBar>({
   bars,
   isGrouped = false,
+  selectedKey,
   onPress,
   onLongPress,
   renderOverlay,
@@ -101,10 +104,11 @@ export function RankedBars<Bar extends RankedBar>({
       <View key={bar.key} style={bar.isRemainder && styles.remainder}>
         <DrillTarget
           aria-label={describeBar(bar)}
+          {...(selectedKey !== undefined && { role: 'radio', 'aria-checked': bar.key === selectedKey })}
           feedback="highlight"
           onPress={() => onPress(bar)}
           onLongPress={onLongPress && (() => onLongPress(bar))}
-          style={styles.row}
+          style={[styles.row, bar.key === selectedKey && styles.selectedRow]}
         >
           <View style={styles.line}>
             <View style={isInline ? { width: labelWidth } : styles.fill}>
@@ -159,6 +163,11 @@ export function RankedBars<Bar extends RankedBar>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 6, userSelect: 'none' },
+  selectedRow: {
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: `inset 0 0 0 1px ${colors.borderStrong}`,
+  },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   change: { alignItems: 'flex-end' },

@@ -1,5 +1,4 @@
 import IconTable from '@tabler/icons-react-native/IconTable';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -35,14 +34,13 @@ export function FullScreenWidget({
 }: FullScreenWidgetProps) {
   const styles = useStyles();
   const { t } = useTranslation('charts');
-  const viewRef = useRef<View>(null);
   const read = useWidgetRead(widget, view.filters, view.grains[widget.key], initialRowSort);
   const controls = useWidgetControls(view, widget.key);
   const { snapshot } = read;
   const display = widget.type === 'table' ? 'table' : mode;
   const body = (
-    <View ref={viewRef} collapsable={false} style={[styles.body, display === 'table' && styles.tableBody]}>
-      <WidgetBody read={read} display={display} controls={controls} viewRef={viewRef} />
+    <View style={[styles.body, display === 'table' && styles.tableBody]}>
+      <WidgetBody read={read} display={display} controls={controls} />
     </View>
   );
 
@@ -64,7 +62,7 @@ export function FullScreenWidget({
         {snapshot && (
           <View style={styles.actions}>
             <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
-            <WidgetMenu snapshot={snapshot} controls={controls} viewRef={viewRef} />
+            <WidgetMenu snapshot={snapshot} controls={controls} />
           </View>
         )}
       </View>

@@ -1,4 +1,3 @@
-import type { RefObject } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,17 +16,9 @@ interface WidgetBodyProps {
   read: WidgetRead;
   display: WidgetDisplay;
   controls: WidgetControls | undefined;
-  /** The view that Share captures. */
-  viewRef: RefObject<View | null>;
 }
 
-function ResultView({
-  read,
-  snapshot,
-  display,
-  controls,
-  viewRef,
-}: WidgetBodyProps & { snapshot: WidgetSnapshot }) {
+function ResultView({ read, snapshot, display, controls }: WidgetBodyProps & { snapshot: WidgetSnapshot }) {
   const { table, rowCount, total, groups } = snapshot.result;
   if (rowCount === 0) return <NoRows snapshot={snapshot} onClearFilters={controls?.clearFilters} />;
   if (table) {
@@ -45,7 +36,7 @@ function ResultView({
   }
   const isAllBlank = total === null && groups.every((group) => group.value === null || group.rowCount === 0);
   if (isAllBlank) return <NoValues snapshot={snapshot} />;
-  return <ChartView snapshot={snapshot} display={display} controls={controls} viewRef={viewRef} />;
+  return <ChartView snapshot={snapshot} display={display} controls={controls} />;
 }
 
 /** A widget's result, or the state that stands in for it. */

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
@@ -26,7 +26,6 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
   const { widget, snapshot } = read;
   const { icon, accent } = WIDGET_CATALOG[widget.type];
   const title = useWidgetTitle()(widget);
-  const viewRef = useRef<View>(null);
 
   const badge = snapshot && snapshot.result.notApplied.length > 0 && (
     <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
@@ -36,14 +35,12 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
   const defaultHeaderAction = snapshot && !isKpi && (
     <>
       {badge}
-      {isInteractive && <WidgetMenu snapshot={snapshot} controls={controls} viewRef={viewRef} />}
+      {isInteractive && <WidgetMenu snapshot={snapshot} controls={controls} />}
     </>
   );
 
   return (
     <TileFrame
-      ref={viewRef}
-      collapsable={false}
       role="region"
       aria-label={title}
       accent={accent}
@@ -56,7 +53,7 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
       {widget.type === 'image' ? (
         <ImageWidget definition={widget} isInteractive={isInteractive} />
       ) : (
-        <WidgetBody read={read} display="tile" controls={controls} viewRef={viewRef} />
+        <WidgetBody read={read} display="tile" controls={controls} />
       )}
       {isKpi && badge && <View style={styles.badge}>{badge}</View>}
     </TileFrame>

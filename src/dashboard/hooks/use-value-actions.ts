@@ -6,9 +6,8 @@ import IconShare from '@tabler/icons-react-native/IconShare';
 import IconTable from '@tabler/icons-react-native/IconTable';
 import IconZoomIn from '@tabler/icons-react-native/IconZoomIn';
 import type { TFunction } from 'i18next';
-import { type RefObject, use } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 
 import { getGroupFilters, getRunningTotalFilters } from '@core/group-filters';
 import type { Group } from '@core/results';
@@ -29,7 +28,6 @@ import {
 export interface ActionTarget {
   snapshot: WidgetSnapshot;
   controls: WidgetControls | undefined;
-  viewRef: RefObject<View | null>;
 }
 
 interface ActionScope extends ActionTarget {
@@ -96,7 +94,7 @@ function listAnalysisActions(
   return actions;
 }
 
-function listViewActions({ snapshot, controls, viewRef, handlers: { share }, t }: ActionScope) {
+function listViewActions({ snapshot, controls, handlers: { share }, t }: ActionScope) {
   const actions: ValueAction[] = [];
   const openFullScreen = controls?.openFullScreen;
   if (openFullScreen) {
@@ -113,8 +111,7 @@ function listViewActions({ snapshot, controls, viewRef, handlers: { share }, t }
       onPress: () => openFullScreen('table'),
     });
   }
-  if (share)
-    actions.push({ label: t('actions.share'), icon: IconShare, onPress: () => share(snapshot, viewRef) });
+  if (share) actions.push({ label: t('actions.share'), icon: IconShare, onPress: () => share(snapshot) });
   return actions;
 }
 

@@ -60,8 +60,8 @@ export function useWidgetRead(
   const [settledFilters, setSettledFilters] = useState(filters);
   if (!isStale && settledFilters !== filters) setSettledFilters(filters);
   const snapshot = useMemo(
-    () => result && { widget, filters: settledFilters, result },
-    [widget, settledFilters, result],
+    () => result && { widget, filters: settledFilters, result, rowSort },
+    [widget, settledFilters, result, rowSort],
   );
   const retry = error ? query.retry : undefined;
 

@@ -15,7 +15,6 @@ import { Text } from '@/components/ui/text';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
 import type { ChangeSelection } from '@/dashboard/widget-actions';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
-import { spacing } from '@/theme/tokens';
 
 import { createTotalWidget, getDatasetIds } from '../derived-widgets';
 import { FieldPicker } from '../field-picker';
