@@ -1,4 +1,4 @@
-import { formatImageUrl, parseImageUrl, splitImage } from '@core/dashboard-images';
+import { formatImageUrl, type ImagePart, parseImageUrl, splitImage } from '@core/dashboard-images';
 import {
   assertNoConflict,
   type DashboardDraft,
@@ -78,13 +78,15 @@ function relocateImages(draft: DashboardDraft, dashboardId: string): DashboardDr
   return { ...draft, widgets };
 }
 
-/** By image id: the URL from which to read each image that the dashboard does not hold yet. */
-function findNewImages({ draft, stored }: SaveRequest): Map<string, string> {
-  const storedUrls = new Set(stored?.widgets.map(({ imageUrl }) => imageUrl));
-  const locations = draft.widgets
-    .filter(({ imageUrl }) => !storedUrls.has(imageUrl))
-    .flatMap(({ imageUrl }) => parseImageUrl(imageUrl) ?? []);
-  return new Map(locations.map((location) => [location.imageId, formatImageUrl(location)]));
+/** The parts of every image in the draft that the dashboard does not hold yet. */
+async function readNewImageParts({ draft, stored }: SaveRequest): Promise<ImagePart[]> {
+  const imageUrls = new Set(draft.widgets.map(({ imageUrl }) => imageUrl));
+  for (const { imageUrl } of stored?.widgets ?? []) imageUrls.delete(imageUrl);
+  const images = [...imageUrls].map(async (imageUrl) => {
+    const location = parseImageUrl(imageUrl);
+    return location ? splitImage(location.imageId, await readImage(imageUrl)) : [];
+  });
+  return (await Promise.all(images)).flat();
 }
 
 /**
@@ -97,18 +99,16 @@ export async function saveDashboard(
   onCommit?: (stored: StoredDashboard) => void,
 ): Promise<StoredDashboard> {
   const { identity, draft } = request;
-  const newImages = findNewImages(request);
+  const imageParts = await readNewImageParts(request);
 
   let { stored } = request;
-  if (!stored && newImages.size > 0) {
+  if (!stored && imageParts.length > 0) {
     // The rules authorise an image through its dashboard, which therefore has to exist first.
     stored = await commitDocuments({ identity, stored, draft: { ...draft, widgets: [] } }, userId);
     onCommit?.(stored);
   }
-  for (const [imageId, sourceUrl] of newImages) {
-    for (const part of splitImage(imageId, await readImage(sourceUrl))) {
-      await uploadImagePart(identity.id, part, { isOwner: identity.ownerId === userId });
-    }
+  for (const part of imageParts) {
+    await uploadImagePart(identity.id, part, { isOwner: identity.ownerId === userId });
   }
 
   const saved = await commitDocuments(

@@ -57,8 +57,9 @@ export function useZoomGesture(image: Size, viewport: Size, onDismiss: () => voi
       if (canDismiss.get()) dismissOffset.set(Math.max(0, translationY));
       else setZoom({ scale: zoom.scale, x: zoom.x + changeX, y: zoom.y + changeY });
     })
-    .onEnd(({ translationY, velocityX, velocityY }) => {
-      if (canDismiss.get() && translationY + velocityY * FLICK_PROJECTION_SECONDS > DISMISS_DISTANCE) {
+    .onEnd(({ translationY, velocityX, velocityY }, isCompleted) => {
+      const projectedDistance = translationY + velocityY * FLICK_PROJECTION_SECONDS;
+      if (isCompleted && canDismiss.get() && projectedDistance > DISMISS_DISTANCE) {
         scheduleOnRN(onDismiss);
         return;
       }

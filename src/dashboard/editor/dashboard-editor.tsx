@@ -19,6 +19,7 @@ import { EditorToolbar } from './editor-toolbar';
 import { SortableWidgets } from './sortable-widgets';
 import { StartOptions } from './start-options';
 import { useDashboardDraft } from './use-dashboard-draft';
+import { useDraftSave } from './use-draft-save';
 import { WidgetSheet } from './widget-form/widget-sheet';
 import { WidgetMenu } from './widget-menu';
 
@@ -44,6 +45,7 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
   const navigation = useNavigation();
   const draft = useDashboardDraft(stored);
   const { widgets, setWidgets } = draft;
+  const save = useDraftSave(draft);
   const { discardDialog, releaseGuard } = useDiscardGuard(draft.hasChanges);
   const [proposalDatasetId, setProposalDatasetId] = useState(datasetId ?? null);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -76,16 +78,19 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
       toolbar={
         <EditorToolbar
           widgetCount={widgets.length}
+          isSaving={save.isSaving}
           isCollapsed={isCollapsed}
           onAddWidget={() => openSheet(null)}
           onCollapsedChange={setIsCollapsed}
         />
       }
-      footer={<EditorFooter draft={draft} isPublishRequested={isPublishRequested} onFinish={openDashboard} />}
+      footer={<EditorFooter draft={draft} save={save} isPublishRequested={isPublishRequested} onFinish={openDashboard} />}
     >
       <Animated.ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
+        // A successful save may leave the editor, which would drop an edit that was made meanwhile.
+        style={save.isSaving && styles.locked}
         contentContainerStyle={styles.content}
         onContentSizeChange={() => {
           if (Date.now() < followUntilMsRef.current) scrollRef.current?.scrollToEnd();
@@ -98,6 +103,7 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
           placeholder={t('dashboardTitlePlaceholder')}
           invalidMessage={t('dashboardTitleRequired')}
           maxLength={MAX_TITLE_LENGTH}
+          readOnly={save.isSaving}
           enterKeyHint="done"
         />
         {widgets.length === 0 ? (
@@ -133,4 +139,4 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg }, locked: { pointerEvents: 'none', opacity: 0.6 } });

@@ -8,7 +8,7 @@ import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
 import { getDefinitionHash } from '@core/widgets';
 import { isEqual } from 'ohash';
 
-export type DraftContent = Omit<DashboardDraft, 'title'>;
+type DraftContent = Omit<DashboardDraft, 'title'>;
 
 export function createDraft(stored: StoredDashboard | null): DashboardDraft {
   return {
@@ -20,11 +20,10 @@ export function createDraft(stored: StoredDashboard | null): DashboardDraft {
   };
 }
 
+/** Ignores the viewer fields of datasets that no widget uses, since a save drops them. */
 export function hasEqualContent(left: DraftContent, right: DraftContent): boolean {
-  const getSignature = ({ widgets, viewerFields }: DraftContent) => [
-    viewerFields,
-    widgets.map((widget) => [widget.key, getDefinitionHash(widget)]),
-  ];
+  const getSignature = ({ widgets, viewerFields }: DraftContent) =>
+    widgets.map((widget) => [widget.key, getDefinitionHash(widget), widget.datasetId && viewerFields[widget.datasetId]]);
   return isEqual(getSignature(left), getSignature(right));
 }
 

@@ -13,7 +13,7 @@ import { spacing } from '@/theme/tokens';
 import { ConflictDialog } from './conflict-dialog';
 import { PublishSheet } from './publish-sheet';
 import type { DraftState } from './use-dashboard-draft';
-import { useDraftSave } from './use-draft-save';
+import type { useDraftSave } from './use-draft-save';
 
 function getStatusKey({ stored, isPublished, hasChanges }: DraftState, isOffline: boolean) {
   if (isOffline) return 'offline';
@@ -24,6 +24,7 @@ function getStatusKey({ stored, isPublished, hasChanges }: DraftState, isOffline
 
 interface EditorFooterProps {
   draft: DraftState;
+  save: ReturnType<typeof useDraftSave>;
   /** Opens with the publish sheet. */
   isPublishRequested: boolean;
   /** Called when the work is stored and the author should see the dashboard. */
@@ -31,12 +32,12 @@ interface EditorFooterProps {
 }
 
 /** Save, Publish and Unpublish, with the sheet and the dialog that they lead to. */
-export function EditorFooter({ draft, isPublishRequested, onFinish }: EditorFooterProps) {
+export function EditorFooter({ draft, save, isPublishRequested, onFinish }: EditorFooterProps) {
   const { dashboardId, widgets, isPublished, hasChanges } = draft;
   const { t } = useTranslation(['editor', 'common']);
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(isPublishRequested);
-  const { saveDraft, isSaving, isChangingState, conflictReason, dismissConflict } = useDraftSave(draft);
+  const { saveDraft, isSaving, isChangingState, conflictReason, dismissConflict } = save;
   const isBlocked = isOffline || isSaving;
 
   function finishEditing(finishedId: string) {

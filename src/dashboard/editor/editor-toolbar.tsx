@@ -14,6 +14,7 @@ import { createThemedStyles } from '@/theme/use-theme';
 
 interface EditorToolbarProps {
   widgetCount: number;
+  isSaving: boolean;
   isCollapsed: boolean;
   onAddWidget: () => void;
   onCollapsedChange: (isCollapsed: boolean) => void;
@@ -21,6 +22,7 @@ interface EditorToolbarProps {
 
 export function EditorToolbar({
   widgetCount,
+  isSaving,
   isCollapsed,
   onAddWidget,
   onCollapsedChange,
@@ -35,7 +37,7 @@ export function EditorToolbar({
         label={t('addWidget')}
         icon={IconPlus}
         variant="outline"
-        isDisabled={isFull || isOffline}
+        isDisabled={isFull || isOffline || isSaving}
         onPress={onAddWidget}
       />
       <Text

@@ -60,9 +60,8 @@ function OptionFields({ definition, fields, onChange, control }: MoreOptionsProp
         <FormTextField
           control={control}
           name="target"
-          label={t('options.target')}
+          label={t(definition.options.format?.style === 'percent' ? 'options.percentTarget' : 'options.target')}
           placeholder={t('options.noTarget')}
-          hint={definition.options.format?.style === 'percent' ? t('options.percentTargetHint') : undefined}
           invalidMessage={t('options.targetInvalid')}
           // The decimal keypad of iOS has no minus sign.
           keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}

@@ -25,6 +25,13 @@ const textsSchema = z.object({
 type WidgetTexts = z.infer<typeof textsSchema>;
 type NumberParser = (text: string) => number | null;
 
+/** The target of a percentage is typed as 95 and stored as 0.95. */
+function convertTarget(target: number, { options }: WidgetDefinition, unit: 'stored' | 'typed'): number {
+  if (options.format?.style !== 'percent') return target;
+  // Rounding removes the float residue of the multiplication.
+  return Number((unit === 'typed' ? target * 100 : target / 100).toPrecision(15));
+}
+
 function applyTexts(
   definition: WidgetDefinition,
   texts: Partial<WidgetTexts>,
@@ -36,7 +43,7 @@ function applyTexts(
   return {
     ...definition,
     title: texts.title?.trim() ?? '',
-    options: { ...options, caption: caption === '' ? undefined : caption, target: target ?? undefined },
+    options: { ...options, caption: caption === '' ? undefined : caption, target: target === null ? undefined : convertTarget(target, definition, 'stored') },
   };
 }
 
@@ -69,7 +76,7 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
     defaultValues: {
       title: initial?.title ?? '',
       caption: initial?.options.caption ?? '',
-      target: formatNumberInput(initial?.options.target ?? null),
+      target: initial?.options.target === undefined ? '' : formatNumberInput(convertTarget(initial.options.target, initial, 'typed')),
     },
   });
   const [texts] = useDebounce(useWatch({ control }), PREVIEW_DEBOUNCE_MS);

@@ -128,6 +128,19 @@ describe('widget form', () => {
     expect(await screen.findByText('Enter a number')).toBeOnTheScreen();
   });
 
+  it('stores the target of a percentage as a fraction', async () => {
+    const saveDashboard = await renderEditor();
+    await startWidget('KPI');
+    await pressControl(/^More/);
+    await pressControl('Percent', 'radio');
+    fireEvent.changeText(await screen.findByLabelText('Target in percent'), '95');
+    await pressControl('Add');
+    await screen.findByText('Unsaved changes');
+    await pressControl('Save');
+    await screen.findByText('All changes saved');
+    expect(saveDashboard.mock.lastCall[0].widgets[0].options.target).toBe(0.95);
+  });
+
   it('asks before it discards typed text', async () => {
     await renderEditor();
     await startWidget('Bar');
