@@ -75,12 +75,17 @@ test.describe('dashboard editor', { tag: '@editor' }, () => {
     await expect(page.getByRole('heading', { name: 'Amount by region' })).toBeVisible();
   });
 
-  test('the preview follows the form', async ({ page, team }) => {
-    await createDataset(team.analyst, team.workspaceId);
+  test('the preview shows a calculated measure under a local filter', async ({ page, team }) => {
+    const datasetId = await createDataset(team.analyst, team.workspaceId);
+    await team.analyst.call('saveCalculatedField', { datasetId, name: 'gross', formula: '[amount] * 2' });
     await openApp(page, team.analyst, { path: '/editor' });
     const sheet = await startWidget(page, 'Bar');
-    await selectOption(page, 'Measure', 'Rows');
-    await expect(getBar(sheet, 'North', 2)).toBeVisible();
+    await selectOption(page, 'Measure', 'gross');
+    await getButton(sheet, 'Add filter').tap();
+    await page.getByRole('checkbox', { name: /^North/ }).tap();
+    await getButton(page, /^Apply/).tap();
+
+    await expect(getBar(sheet, 'North', 30)).toContainText('100%');
   });
 
   test('a field that the author closes cannot be filtered by viewers', async ({ page, team }) => {
@@ -99,7 +104,7 @@ test.describe('dashboard editor', { tag: '@editor' }, () => {
 
   test('an order made by dragging a handle is saved', async ({ page, team }) => {
     await openEditor(page, team.analyst, await createKpiDashboard(team, ['A', 'B'], { isPublished: false }));
-    await expect(page.getByText('22', { exact: true })).toHaveCount(2);
+    await expect(page.getByRole('region').getByText('22', { exact: true })).toHaveCount(2);
     await drag(page.getByTestId('drag-handle').first(), { y: 220, holdMs: 300 });
     await getButton(page, 'Save').tap();
     await expect(page.getByText('All changes saved')).toBeVisible();
@@ -110,7 +115,7 @@ test.describe('dashboard editor', { tag: '@editor' }, () => {
 
   test('the list scrolls while a widget is held at its edge', async ({ page, team }) => {
     await openEditor(page, team.analyst, await createKpiDashboard(team, [...'ABCDEFGH']));
-    await expect(page.getByText('22', { exact: true })).toHaveCount(8);
+    await expect(page.getByRole('region').getByText('22', { exact: true })).toHaveCount(8);
     await drag(page.getByTestId('drag-handle').first(), {
       y: 500,
       holdMs: 300,

@@ -75,6 +75,18 @@ test.describe('images', { tag: '@editor' }, () => {
     await expect(page.getByRole('heading', { name: 'Warehouse' })).toBeVisible();
   });
 
+  test('an image that was shown before opens without the server', async ({ page, team }) => {
+    await publishFloorPlan(page, team.analyst);
+    await getButton(page, 'Open Image full screen').waitFor();
+    const appOrigin = new URL(page.url()).origin;
+    await page.route(
+      (url) => url.origin !== appOrigin,
+      (route) => route.abort(),
+    );
+    await page.reload();
+    await expect.poll(() => getNaturalWidth(page)).toBe(1800);
+  });
+
   test('a duplicated dashboard has its own copy of the image', async ({ page, team }) => {
     await publishFloorPlan(page, team.analyst);
     const dashboardId = new URL(page.url()).pathname.split('/').at(-1);

@@ -84,7 +84,14 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
           onCollapsedChange={setIsCollapsed}
         />
       }
-      footer={<EditorFooter draft={draft} save={save} isPublishRequested={isPublishRequested} onFinish={openDashboard} />}
+      footer={
+        <EditorFooter
+          draft={draft}
+          save={save}
+          isPublishRequested={isPublishRequested}
+          onFinish={openDashboard}
+        />
+      }
     >
       <Animated.ScrollView
         ref={scrollRef}
@@ -139,4 +146,7 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg }, locked: { pointerEvents: 'none', opacity: 0.6 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  locked: { pointerEvents: 'none', opacity: 0.6 },
+});

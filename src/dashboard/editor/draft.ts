@@ -23,7 +23,11 @@ export function createDraft(stored: StoredDashboard | null): DashboardDraft {
 /** Ignores the viewer fields of datasets that no widget uses, since a save drops them. */
 export function hasEqualContent(left: DraftContent, right: DraftContent): boolean {
   const getSignature = ({ widgets, viewerFields }: DraftContent) =>
-    widgets.map((widget) => [widget.key, getDefinitionHash(widget), widget.datasetId && viewerFields[widget.datasetId]]);
+    widgets.map((widget) => [
+      widget.key,
+      getDefinitionHash(widget),
+      widget.datasetId && viewerFields[widget.datasetId],
+    ]);
   return isEqual(getSignature(left), getSignature(right));
 }
 

@@ -1,9 +1,8 @@
 import type { Field } from '@core/fields';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import { StyleSheet, View } from 'react-native';
 
+import { ChipGroup } from '@/components/filters/chip-group';
 import { Chip } from '@/components/ui/chip';
-import { spacing } from '@/theme/tokens';
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 
 interface FieldChipsProps {
@@ -15,7 +14,7 @@ interface FieldChipsProps {
 
 export function FieldChips({ fields, selectedNames, onChange }: FieldChipsProps) {
   return (
-    <View style={styles.chips}>
+    <ChipGroup>
       {fields.map(({ name, type }) => {
         const isSelected = selectedNames.includes(name);
         const otherNames = selectedNames.filter((selectedName) => selectedName !== name);
@@ -30,10 +29,6 @@ export function FieldChips({ fields, selectedNames, onChange }: FieldChipsProps)
           />
         );
       })}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -60,7 +60,9 @@ function OptionFields({ definition, fields, onChange, control }: MoreOptionsProp
         <FormTextField
           control={control}
           name="target"
-          label={t(definition.options.format?.style === 'percent' ? 'options.percentTarget' : 'options.target')}
+          label={t(
+            definition.options.format?.style === 'percent' ? 'options.percentTarget' : 'options.target',
+          )}
           placeholder={t('options.noTarget')}
           invalidMessage={t('options.targetInvalid')}
           // The decimal keypad of iOS has no minus sign.

@@ -43,7 +43,11 @@ function applyTexts(
   return {
     ...definition,
     title: texts.title?.trim() ?? '',
-    options: { ...options, caption: caption === '' ? undefined : caption, target: target === null ? undefined : convertTarget(target, definition, 'stored') },
+    options: {
+      ...options,
+      caption: caption === '' ? undefined : caption,
+      target: target === null ? undefined : convertTarget(target, definition, 'stored'),
+    },
   };
 }
 
@@ -76,7 +80,10 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
     defaultValues: {
       title: initial?.title ?? '',
       caption: initial?.options.caption ?? '',
-      target: initial?.options.target === undefined ? '' : formatNumberInput(convertTarget(initial.options.target, initial, 'typed')),
+      target:
+        initial?.options.target === undefined
+          ? ''
+          : formatNumberInput(convertTarget(initial.options.target, initial, 'typed')),
     },
   });
   const [texts] = useDebounce(useWatch({ control }), PREVIEW_DEBOUNCE_MS);
