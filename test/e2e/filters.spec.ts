@@ -142,8 +142,7 @@ test('drills into Other and blank stack, and are undone one at a time', TAGS, as
   });
   await longPress(getBar(page, 'Other', 3));
   await expect(getBar(page, 'South', 2)).toBeVisible();
-  await getBar(page, '\\(Blank\\)', 1).tap();
-  await page.getByRole('button', { name: 'Drill down' }).tap();
+  await longPress(getBar(page, '\\(Blank\\)', 1));
   await expect(getBar(page, 'South', 2)).toBeHidden();
 
   await page.getByRole('button', { name: 'Remove region: (Blank)' }).tap();

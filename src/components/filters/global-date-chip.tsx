@@ -22,6 +22,9 @@ import { COMMON_DATE_PRESETS } from './date-preset-names';
 import { MissingFacet } from './field-page';
 import { findSelection, type SelectionProps } from './selections';
 
+/** One fewer than in the sheet, so that the row which leads to the others fits in the pop-up. */
+const MENU_PRESETS = COMMON_DATE_PRESETS.filter((name) => name !== 'lastMonth');
+
 interface GlobalDateChipProps extends SelectionProps {
   query: FacetQuery;
   onOpenSheet: (field: Field) => void;
@@ -79,7 +82,7 @@ function DateMenu({ query, selection, onChange, onOpenSheet }: GlobalDateChipPro
         />
         <DatePresetList
           facet={facet?.type === 'date' ? facet : { name: field.name, type: 'date' }}
-          presets={COMMON_DATE_PRESETS}
+          presets={MENU_PRESETS}
           selection={selection}
           onChange={onChange}
         />
