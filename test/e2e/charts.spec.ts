@@ -212,7 +212,7 @@ test('a slow widget offers Retry after 15 seconds', TAGS, async ({ page, team })
   await page.route('**/aggregate', () => {});
   await openDashboard(page, team, { widgets: [{ title: 'Regions' }] });
   await expect(getTile(page, 'Regions').getByRole('progressbar')).toBeVisible();
-  await expect(page.getByText('Taking longer than usual')).toBeVisible();
+  await expect(getTile(page, 'Regions').getByText('Taking longer than usual')).toBeVisible();
 
   await page.unroute('**/aggregate');
   await page.getByRole('button', { name: 'Retry' }).tap();

@@ -170,7 +170,8 @@ test('extreme data and states', async ({ page, team }) => {
 
   await page.route('**/aggregate', () => {});
   await longPress(page.getByRole('button', { name: 'North: 40' }));
-  await captureTile(page, 'All blank', 'stale');
-  await expect(page.getByText('Taking longer than usual').first()).toBeVisible();
+  await getTile(page, 'All blank').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'charts-stale');
+  await expect(getTile(page, 'All blank').getByText('Taking longer than usual')).toBeVisible();
   await captureScreen(page, 'charts-timeout');
 });

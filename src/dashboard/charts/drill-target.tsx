@@ -8,8 +8,8 @@ interface DrillTargetProps extends Omit<ComponentProps<typeof Touchable>, 'onLon
 }
 
 /**
- * A control that its own long press may remove. In a browser the handler waits for the release: the
- * `touchend` of a removed element never reaches react-native-web, which then ignores the next gesture.
+ * A control that its own long press may replace. In a browser the handler waits for the release and
+ * cancels it, since the release would otherwise click whatever has appeared under the finger.
  */
 export function DrillTarget({ onLongPress, ...props }: DrillTargetProps) {
   const isHeldRef = useRef(false);
@@ -21,9 +21,11 @@ export function DrillTarget({ onLongPress, ...props }: DrillTargetProps) {
       onLongPress={() => {
         isHeldRef.current = true;
       }}
-      onPressOut={() => {
-        if (isHeldRef.current) onLongPress();
+      onPressOut={(event) => {
+        if (!isHeldRef.current) return;
         isHeldRef.current = false;
+        if (event.cancelable) event.preventDefault();
+        onLongPress();
       }}
     />
   );

@@ -103,7 +103,7 @@ export function createPlotLayout(
   { width, height, fontSize }: { width: number; height: number; fontSize: number },
 ): PlotLayout {
   const top = fontSize;
-  const bottom = fontSize * 2;
+  const bottom = fontSize * 2.25;
   const intervalCount = Math.floor((height - top - bottom) / (fontSize * MIN_TICK_SPACING_EM));
   const axis = createValueAxis(content.values, content.includesZero, Math.min(Math.max(intervalCount, 2), 6));
   const tickTexts = content.formatTicks(axis.ticks);

@@ -1,7 +1,7 @@
 import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
 interface DelayedProps {
-  /** Zero renders `children` at once. */
+  /** Zero renders `children` at once; Infinity holds them back. */
   delayMs: number;
   /** Shown until the first children are rendered. */
   placeholder: ReactNode;
@@ -14,7 +14,7 @@ export function Delayed({ delayMs, placeholder, children }: DelayedProps) {
   if (delayMs === 0 && content !== children) setContent(children);
 
   useEffect(() => {
-    if (content === children) return;
+    if (content === children || delayMs === Infinity) return;
     const timer = setTimeout(() => startTransition(() => setContent(children)), delayMs);
     return () => clearTimeout(timer);
   }, [content, children, delayMs]);

@@ -48,10 +48,13 @@ export function StackedWidget({ widget, view, drawDelayMs }: StackedWidgetProps)
   );
   const card = useMemo(() => <WidgetCard read={read} controls={controls} />, [read, controls]);
 
+  // Off screen, a spinner would only take time from the tiles that the user is waiting for.
+  const delayMs = drawDelayMs > 0 && read.status === 'loading' ? Infinity : drawDelayMs;
+
   return (
     <View testID="widget-slot" style={styles.cell}>
       <Delayed
-        delayMs={drawDelayMs}
+        delayMs={delayMs}
         placeholder={<View aria-busy style={{ height: estimateTileHeight(widget) }} />}
       >
         {card}
