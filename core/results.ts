@@ -40,7 +40,7 @@ export interface Timeline {
   range: DateRange;
   /** The days that the groups' `previous` values cover. */
   previousRange?: DateRange;
-  /** The first and last date of the rows in Other. They may lie on both sides of `range`. */
+  /** Other's first and last date, maybe on both sides of `range`. Absent if Other holds undated rows. */
   otherRange?: DateRange;
   hasEarlierPage: boolean;
 }

@@ -102,6 +102,12 @@ describe('a KPI', () => {
     expect(runWidget(DAY_COUNTS, KPI, { filters: [filter] })).not.toHaveProperty('comparison');
   });
 
+  it('does not compare with days that the widget excludes', () => {
+    const localFilters = [{ ...filterBetween('day', '2026-03-01', '2026-03-31'), exclude: true }];
+    const filters = [filterBetween('day', '2026-04-01', '2026-04-30')];
+    expect(runWidget(DAY_COUNTS, { ...KPI, localFilters }, { filters })).not.toHaveProperty('comparison');
+  });
+
   it('does not compare under a range on another date field', () => {
     const rows = MAY_AND_TEN_DAYS.map(([day, amount]) => [day, day, amount]);
     const table = createTable({ ordered: 'date', shipped: 'date', amount: 'number' }, rows);

@@ -19,7 +19,7 @@ import {
   requests,
 } from './support/arbitraries';
 import { createOracle, toConditionSql, toMeasureSql, toPeriodSql } from './support/duckdb-oracle';
-import { filterBetween, runWidget } from './support/run-widget';
+import { filterBetween, filterIn, runWidget } from './support/run-widget';
 
 const RUN_OPTIONS = {
   numRuns: Number(process.env.PROPERTY_RUNS ?? 30),
@@ -137,7 +137,8 @@ describe('against DuckDB', TEST_OPTIONS, () => {
       );
       const grain = widget.options.grain ?? GRAINS[counts.findIndex((count) => count <= 50)];
       const periodCount = counts[GRAINS.indexOf(grain)];
-      const pageSize = periodCount > 50 ? 49 : 50;
+      const [undated] = await queryCells(widget, [[...filters, filterIn('day', null)]]);
+      const pageSize = periodCount + Math.sign(undated.rowCount) > 50 ? 49 : 50;
       const pageIndex = Math.max(0, Math.min(request.pageIndex, Math.ceil(periodCount / pageSize) - 1));
       const period = toPeriodSql(grain, request.weekStart);
       const expected = await oracle.queryRows(`
@@ -179,6 +180,7 @@ describe('against DuckDB', TEST_OPTIONS, () => {
 
         expect(result).toMatchObject({ total: matchValue(widget, whole.value), rowCount: whole.rowCount });
         expect(sum(groups, ({ rowCount }) => rowCount)).toBe(whole.rowCount);
+        expect(groups.length).toBeLessThanOrEqual(50);
         const isEmptyZero =
           widget.aggregation === 'sum' &&
           (widget.dimension === 'day' ||

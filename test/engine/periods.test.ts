@@ -77,6 +77,19 @@ describe('more than 50 periods', () => {
   });
 });
 
+describe('undated rows beside 50 periods', () => {
+  const rows = [...createDailyRows('2026-01-01', 50, 1), [null, 7]];
+
+  it('join Other, so that there are 50 groups', () => {
+    expect(listPairs(runLine(rows)).slice(49)).toEqual([['Other', 8]]);
+  });
+
+  it('open with Other', () => {
+    const result = runLine(rows);
+    expect(runLine(rows, {}, { filters: getGroupFilters(result, result.groups[49]) }).total).toBe(8);
+  });
+});
+
 describe('an empty period', () => {
   const table = createTable({ region: 'text', day: 'date', amount: 'number' }, [
     ['North', '2026-02-10', 40],

@@ -8,12 +8,17 @@ import { createQueryContext, type QueryContext } from './query-context';
 import { dispatchQuery } from './query-handlers';
 
 /** Scans hold the instance's one thread, so more calls than this would queue rather than overlap. */
-export const AGGREGATE_OPTIONS = { memory: '1GiB', cpu: 1, concurrency: 16 } as const;
+export const AGGREGATE_OPTIONS = { memory: '1GiB', cpu: 1, concurrency: 8 } as const;
+
+/** The Firebase SDK sends an undefined property as null. Nulls in arrays are values, and stay. */
+function omitNullProperties(input: object): object {
+  return JSON.parse(JSON.stringify(input, (_key, value: unknown) => value ?? undefined)) as object;
+}
 
 async function answerRequest(input: unknown, context: QueryContext) {
   const request = parseInput(
     queryRequestSchema,
-    typeof input === 'object' ? { kind: 'widget', ...input } : input,
+    typeof input === 'object' && input ? { kind: 'widget', ...omitNullProperties(input) } : input,
   );
   return dispatchQuery(request.kind, request, context);
 }

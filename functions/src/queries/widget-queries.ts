@@ -49,6 +49,10 @@ async function applyView(
   const { definition, source } = widget;
   const { options } = definition;
   if (breakdownBy) {
+    // A table or image may still name a measure that it does not show.
+    if (definition.type === 'table' || definition.type === 'image') {
+      throw new DomainError('invalidInput', { detail: 'breakdownBy requires a kpi, line or bar widget' });
+    }
     const { name } = await requireOpenField(source, breakdownBy);
     const breakdownOptions = { denominator: options.denominator, grain: grain ?? undefined, isBinned: true };
     return { ...definition, type: 'bar', dimension: name, options: breakdownOptions };

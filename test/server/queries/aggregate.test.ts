@@ -47,6 +47,12 @@ describe('a widget request', () => {
     expect(await team.viewer.call('aggregate', { widgetId, filters })).toMatchObject({ total: 15 });
   });
 
+  it('reads null properties as absent', async () => {
+    const filters = [{ field: 'amount', op: 'between', values: [6, null], type: null, scope: null }];
+    const result = await team.analyst.call('aggregate', { widgetId: null, widget, filters });
+    expect(result.total).toBe(17);
+  });
+
   it('names a filter on a missing field as not applied', async () => {
     const filters = [{ field: 'country', op: 'eq', values: ['Peru'] }];
     const result = await team.analyst.call('aggregate', { widget, filters });

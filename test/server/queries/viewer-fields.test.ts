@@ -116,6 +116,11 @@ describe("a viewer's breakdown", () => {
     expect(groups.map(({ label }) => label)).toEqual(['Sales', 'Support']);
   });
 
+  it('is refused for a table', async () => {
+    const { tableId } = await publishDashboard();
+    expect(await getViewerErrors([{ widgetId: tableId, breakdownBy: 'team' }])).toEqual(['invalidInput']);
+  });
+
   it('refuses a closed field just as a missing one', async () => {
     const { kpiId } = await publishDashboard();
     const requests = ['name', 'nickname'].map((breakdownBy) => ({ widgetId: kpiId, breakdownBy }));

@@ -3,8 +3,8 @@ import type { Comparison, Group } from '@core/results';
 import { max, pairs } from 'd3-array';
 
 import { findCodeRange, groupCodesByRange } from '../dictionary';
-import type { Predicate } from '../predicates';
-import { formatDayRange, getEnclosingRange, type Range } from '../ranges';
+import { getOperandRanges, type Predicate } from '../predicates';
+import { formatDayRange, getEnclosingRange, intersectRanges, type Range } from '../ranges';
 import { selectRows } from '../selection';
 import type { Column } from '../table';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
@@ -41,6 +41,13 @@ function isCovered({ from, to }: Range, { column, extent }: DateScope): boolean 
   const firstDays = column.days.subarray(...findCodeRange(column, extent)).subarray(0, CADENCE_SAMPLE_SIZE);
   const interval = max(pairs(firstDays, (earlier, later) => later - earlier)) ?? 1;
   return extent.from - from < MAX_UNCOVERED_INTERVAL_SHARE * interval;
+}
+
+/** A comparison moves the date range, but never brings back days that a filter excludes. */
+function hasExcludedDays({ predicates }: ChartQuery, scope: DateScope, range: Range): boolean {
+  return predicates
+    .filter(({ field, isExcluded }) => isExcluded && field.name === scope.field.name)
+    .some((predicate) => intersectRanges(getOperandRanges(predicate), [range]).length > 0);
 }
 
 /** `unfilteredShift` applies where no date filter says how long the period is. */
@@ -84,7 +91,7 @@ export function computeComparison(query: ChartQuery, scope: DateScope): Comparis
   const shift = chooseShift(query, scope, { unit: 'month', count: 1 });
   const current = { from, to: charted.to };
   const previous = shiftRange(current, shift);
-  if (previous.to < extent.from) return null;
+  if (previous.to < extent.from || hasExcludedDays(query, scope, previous)) return null;
 
   const startsBeforeData = !isCovered(previous, scope);
   if (startsBeforeData) {
@@ -128,13 +135,14 @@ export function comparePeriods(
   const { grain } = axis.timeline;
   const pageShift = { unit: grain, count: axis.periods.length };
   const shift = alignShift(chooseShift(query, scope, pageShift), grain, charted.from);
+  const isComparable = (range: Range) => isCovered(range, scope) && !hasExcludedDays(query, scope, range);
   const ranges = axis.periods
     .map((period) => shiftPeriod(period, grain, shift))
-    .map((range) => (range && isCovered(range, scope) ? range : null));
+    .map((range) => (range && isComparable(range) ? range : null));
   const coveredRanges = ranges.filter((range) => range !== null);
   // Shares and running totals depend on the whole span, not only on the periods of this page.
   const span = shiftRange(charted, shift);
-  if (coveredRanges.length === 0 || (query.options.transform && !isCovered(span, scope))) return null;
+  if (coveredRanges.length === 0 || (query.options.transform && !isComparable(span))) return null;
 
   const byDay = aggregateAllDays(query, scope);
   const runningRanges = ranges.map((range) =>

@@ -3,6 +3,7 @@ import { MAX_GROUPS } from '@core/limits';
 import { OTHER_LABEL, type Timeline } from '@core/results';
 
 import { BLANK_CODE, groupCodesByRange } from '../dictionary';
+import { mergeCounts } from '../kernels/accumulate';
 import { getObjectId } from '../memoize';
 import { formatDayRange, getEnclosingRange } from '../ranges';
 import { shareScan } from '../selection';
@@ -21,7 +22,13 @@ export interface TimeAxis extends Axis {
   timeline: Timeline | null;
 }
 
-function selectPeriods({ calendar, options, pageIndex: requestedIndex }: ChartQuery, scope: DateScope) {
+/** Whether any selected row is undated or on a stray date. */
+function hasUnchartedRows({ column, chartedRanges }: DateScope, rowCounts: Int32Array): boolean {
+  return mergeCounts(rowCounts, groupCodesByRange(column, chartedRanges))[chartedRanges.length]! > 0;
+}
+
+function selectPeriods(query: ChartQuery, scope: DateScope, rowCounts: Int32Array) {
+  const { calendar, options, pageIndex: requestedIndex } = query;
   const getSequence = (grain: Grain) => createPeriodSequence(scope.chartedRanges, grain, calendar.weekStart);
   const grain =
     options.grain ?? GRAINS.find((candidate) => getSequence(candidate).length <= MAX_GROUPS) ?? 'year';
@@ -29,7 +36,8 @@ function selectPeriods({ calendar, options, pageIndex: requestedIndex }: ChartQu
     (candidate) => candidate === grain || getSequence(candidate).length >= MIN_PERIOD_COUNTS[candidate],
   );
   const sequence = getSequence(grain);
-  const pageSize = sequence.length > MAX_GROUPS ? MAX_GROUPS - 1 : MAX_GROUPS;
+  const groupCount = sequence.length + Number(hasUnchartedRows(scope, rowCounts));
+  const pageSize = groupCount > MAX_GROUPS ? MAX_GROUPS - 1 : MAX_GROUPS;
   const pageIndex = clampPageIndex(requestedIndex, sequence.length, pageSize);
   const end = sequence.length - pageIndex * pageSize;
   const periods = sequence.slice(Math.max(0, end - pageSize), end);
@@ -43,7 +51,7 @@ function createPeriodHeader({ start, isPartial }: Period): GroupHeader {
 
 function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
   const { column } = scope;
-  const { periods, ...paging } = selectPeriods(query, scope);
+  const { periods, ...paging } = selectPeriods(query, scope, rowCounts);
   const headers = periods.map(createPeriodHeader);
   const timeline: Timeline | null =
     periods.length > 0 ? { ...paging, range: formatDayRange(getEnclosingRange(periods)) } : null;
@@ -52,12 +60,16 @@ function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Arr
   const otherDays = column.days.filter(
     (_day, code) => code !== BLANK_CODE && codes[code] === periods.length && rowCounts[code]! > 0,
   );
-  if (timeline && otherDays.length > 0) {
-    headers.push({ label: OTHER_LABEL, other: true });
-    timeline.otherRange = formatDayRange({ from: otherDays[0]!, to: otherDays.at(-1)! });
+  if (otherDays.length > 0) headers.push({ label: OTHER_LABEL, other: true });
+  const hasBlanks = rowCounts[BLANK_CODE]! > 0;
+  const areBlanksInOther = hasBlanks && headers.length === MAX_GROUPS;
+  if (!areBlanksInOther) {
+    codes[BLANK_CODE] = headers.length;
+    if (hasBlanks) headers.push({ label: null });
+    if (timeline && otherDays.length > 0) {
+      timeline.otherRange = formatDayRange({ from: otherDays[0]!, to: otherDays.at(-1)! });
+    }
   }
-  codes[BLANK_CODE] = headers.length;
-  if (rowCounts[BLANK_CODE]! > 0) headers.push({ label: null });
 
   // A running total opens with all earlier rows, so a period has the same value on every page.
   const runningRanges = periods.map(({ from, to }, index) => ({ from: index === 0 ? -Infinity : from, to }));
