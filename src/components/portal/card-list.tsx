@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Dashboard } from '@core/dashboards';
+import { foldSearchText } from '@core/search-text';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -15,15 +16,6 @@ import { DashboardCard } from './dashboard-card';
 const TWO_COLUMN_MIN_WIDTH = 720;
 const CARD_HEIGHT = 180;
 const CARD_GAP = spacing.md;
-
-/** Ignores letter case and accents. */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
 
 function renderCard({ item }: { item: Dashboard }) {
   return (
@@ -37,10 +29,10 @@ function renderCard({ item }: { item: Dashboard }) {
 export function CardList({ dashboards, searchText }: { dashboards: Dashboard[]; searchText: string }) {
   const { t } = useTranslation(['portal', 'common']);
   const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
-  const searchTerm = normalizeSearchText(searchText);
+  const searchTerm = foldSearchText(searchText.trim());
   return (
     <FlashList
-      data={dashboards.filter(({ title }) => normalizeSearchText(title).includes(searchTerm))}
+      data={dashboards.filter(({ title }) => foldSearchText(title).includes(searchTerm))}
       renderItem={renderCard}
       keyExtractor={({ id }) => id}
       getItemType={({ leadWidget }) => leadWidget?.type}
