@@ -30,7 +30,7 @@ export type RouteParams = {
   WorkspaceSettings: undefined;
 };
 
-export type RouteName = keyof RouteParams;
+type RouteName = keyof RouteParams;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
 
 /** What a screen, and the menu row that opens it, requires. Null: it opens without a workspace. */

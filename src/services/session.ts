@@ -7,6 +7,8 @@ import { getFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
 import { useSessionStore } from '@/stores/session-store';
 
+import { removeSharedFiles } from './shared-files';
+
 /** Whatever ends a session, nothing of its user stays on the device. */
 function applySession(session: Session | null): void {
   const previousSession = useSessionStore.getState().session;
@@ -14,6 +16,7 @@ function applySession(session: Session | null): void {
   useSessionStore.setState({ session, selection: null });
   queryClient.removeQueries();
   void retainCacheScopes((scope) => session !== null && scope.startsWith(getAccountScope(session.userId)));
+  removeSharedFiles();
 }
 
 /** Restores the stored session, then follows Firebase Auth for as long as the app runs. */

@@ -1,0 +1,115 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { RootNavigator } from '@/navigation/root-navigator';
+import { useSessionStore } from '@/stores/session-store';
+
+import { AppProviders, createMember, prepareApp, SESSION, WORKSPACE } from '../support/render';
+
+jest.mock('expo-linking', () => ({ createURL: (path) => `tallgrass://${path}` }));
+
+const SUPPORT_DOCUMENTS = {
+  members: [createMember('viewer'), createMember('viewer', 'support')],
+  workspaces: [WORKSPACE, { ...WORKSPACE, id: 'support', name: 'Support' }],
+  dashboards: [
+    {
+      id: 'tickets',
+      workspaceId: 'support',
+      title: 'Tickets',
+      ownerId: 'grace',
+      state: 'published',
+      widgetIds: [],
+      updatedAt: 0,
+    },
+  ],
+};
+const DASHBOARD_LINK = 'tallgrass://dashboards/tickets';
+
+function Navigator() {
+  const isSignedIn = useSessionStore((state) => state.session !== null);
+  return <RootNavigator isSignedIn={isSignedIn} onReady={jest.fn()} />;
+}
+
+function renderApp(options, sessionState = {}) {
+  const backend = prepareApp(options);
+  useSessionStore.setState(sessionState);
+  render(<Navigator />, { wrapper: AppProviders });
+  return backend;
+}
+
+const findHeading = (name) => screen.findByRole('heading', { name }, { timeout: 20_000 });
+
+function openLink(url) {
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+  return act(async () => listener({ url }));
+}
+
+test.each([
+  ['viewer', ['Portal', 'Workspace', 'Switch workspace', 'Settings']],
+  [
+    'analyst',
+    ['Portal', 'Dashboards', 'Datasets', 'Create dashboard', 'Workspace', 'Switch workspace', 'Settings'],
+  ],
+  [
+    'admin',
+    [
+      'Portal',
+      'Dashboards',
+      'Datasets',
+      'Create dashboard',
+      'Members',
+      'Workspace',
+      'Switch workspace',
+      'Settings',
+    ],
+  ],
+])('the menu lists what the role %s may open', async (role, expectedLabels) => {
+  renderApp({ role });
+  await findHeading('No published dashboards');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open menu' }));
+
+  // The drawer reveals its content through animated props, which Jest does not apply.
+  const rows = within(screen.getByLabelText('Menu', { hidden: true })).getAllByRole('button', {
+    hidden: true,
+  });
+  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual(expectedLabels);
+});
+
+test('a link to a screen above the role is refused', async () => {
+  renderApp({ role: 'viewer' });
+  await findHeading('Sales Ops');
+
+  await openLink('tallgrass://editor');
+
+  expect(await findHeading('Not available in your role')).toBeOnTheScreen();
+});
+
+test("a dashboard link selects the dashboard's workspace", async () => {
+  renderApp({ documents: SUPPORT_DOCUMENTS });
+  await findHeading('Sales Ops');
+
+  await openLink(DASHBOARD_LINK);
+
+  expect(await findHeading('Tickets')).toBeOnTheScreen();
+  expect(useSessionStore.getState().selection.workspaceId).toBe('support');
+});
+
+test('a link that arrives on the sign-in screen opens after sign-in', async () => {
+  renderApp({ documents: SUPPORT_DOCUMENTS }, { session: null, selection: null });
+  await findHeading('See how your business grows');
+  await openLink(DASHBOARD_LINK);
+
+  await act(async () => useSessionStore.setState({ session: SESSION }));
+
+  expect(await findHeading('Tickets')).toBeOnTheScreen();
+});
+
+test('a removed member is taken to the workspace picker', async () => {
+  const { setDocuments } = renderApp();
+  await findHeading('Sales Ops');
+
+  await setDocuments('members', []);
+
+  expect(await findHeading('Create or join a workspace')).toBeOnTheScreen();
+});
