@@ -1,11 +1,16 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { useAppearanceStore } from './appearance-store';
 import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
 
+// One subscription for the app. With `useColorScheme` in every component, they could disagree after a change.
+const useSystemAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemAppearance.setState({ colorScheme }));
+
 export function useTheme(): Theme {
   const appearance = useAppearanceStore((state) => state.appearance);
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemAppearance((state) => state.colorScheme);
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
