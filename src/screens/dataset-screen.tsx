@@ -1,6 +1,7 @@
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import { useTranslation } from 'react-i18next';
 
+import { CalculatedFieldsCard } from '@/components/analysis/formulas/calculated-fields-card';
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { DatasetMenu } from '@/components/datasets/detail/dataset-menu';
 import { FieldsCard } from '@/components/datasets/detail/fields-card';
@@ -47,6 +48,7 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
           >
             <SummaryCard dataset={dataset} isEditable={isEditable} />
             <FieldsCard dataset={dataset} />
+            <CalculatedFieldsCard dataset={dataset} isEditable={isEditable} />
             <PreviewCard dataset={dataset} />
             <LoadHistoryCard dataset={dataset} isEditable={isEditable} />
             {isEditable && <LoaderCard dataset={dataset} />}
