@@ -41,7 +41,7 @@ export async function createDataset(
   workspaceId: string,
   dataset: Partial<CallableInput<'createDataset'>> = {},
 ) {
-  const defaults = dataset.fields ? { name: SMALL_ORDERS.name } : SMALL_ORDERS;
+  const defaults = dataset.fields ? { name: SMALL_ORDERS.name, fields: dataset.fields } : SMALL_ORDERS;
   const { datasetId } = await owner.call('createDataset', { ...defaults, ...dataset, workspaceId });
   return datasetId;
 }

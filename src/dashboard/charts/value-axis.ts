@@ -4,7 +4,7 @@ import type { ValueFormat } from '@core/widgets';
 
 import type { Formatters } from '@/i18n/use-formatters';
 
-export interface ValueAxis {
+interface ValueAxis {
   domain: [number, number];
   ticks: number[];
 }

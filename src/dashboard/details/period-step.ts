@@ -1,7 +1,7 @@
 import { addPeriods, type DateRange, formatIsoDate, parseIsoDate } from '@core/calendar';
 import type { Group, WidgetResult } from '@core/results';
 
-export interface PeriodStep {
+interface PeriodStep {
   current: DateRange;
   /** Cut like `current` when that is partial. */
   previous: DateRange;

@@ -17,7 +17,7 @@ export interface ValueAction {
   onPress: () => void;
 }
 
-export interface DetailRow {
+interface DetailRow {
   label: string;
   valueText?: string;
   change?: ChangeDescription | null;

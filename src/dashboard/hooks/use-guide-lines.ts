@@ -14,7 +14,7 @@ import { WIDGET_CATALOG } from '../widget-catalog';
 import type { WidgetPresenter } from '../widget-presenter';
 
 /** A secondary line that helps to read the main series. */
-export interface GuideLine extends Stroke {
+interface GuideLine extends Stroke {
   key: string;
   label: string;
   values: TimeSeries;
