@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   statusText: { flex: 1 },
   // The touch target extends into the footer's padding, so that the row stays one line high.
-  statusAction: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+  statusAction: { marginVertical: -spacing.sm, marginRight: -spacing.xs },
 });

@@ -39,6 +39,7 @@ export function EditorToolbar({
         variant="outline"
         isDisabled={isFull || isOffline || isSaving}
         onPress={onAddWidget}
+        style={styles.addButton}
       />
       <Text
         variant="small"
@@ -72,5 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  count: { flex: 1 },
+  addButton: { flexShrink: 1 },
+  count: { flexGrow: 1, flexBasis: 72 },
 }));

@@ -13,13 +13,15 @@ const MIN_WINDOW_HEIGHT_TO_PIN = 780;
 const MAX_PINNED_HEIGHT_RATIO = 0.4;
 
 /** Never shrinks, so that the form does not move under the finger each time the preview reloads. */
-function Preview({ definition }: { definition: WidgetDefinition }) {
+function Preview({ definition, maxHeight }: { definition: WidgetDefinition; maxHeight: number }) {
   const styles = useStyles();
-  const [minHeight, setMinHeight] = useState(0);
+  const [tallestHeight, setTallestHeight] = useState(0);
   return (
     <View
-      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
-      style={[styles.preview, { minHeight }]}
+      onLayout={({ nativeEvent }) =>
+        setTallestHeight(Math.max(tallestHeight, Math.floor(nativeEvent.layout.height)))
+      }
+      style={[styles.preview, { minHeight: Math.min(tallestHeight, maxHeight) }]}
     >
       <WidgetTile definition={definition} isInteractive={false} />
     </View>
@@ -37,14 +39,21 @@ export function PreviewLayout({ preview, children }: PreviewLayoutProps) {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isPinned = height / fontScale >= MIN_WINDOW_HEIGHT_TO_PIN;
-  const tile = preview && <Preview key={`${preview.type}:${preview.dimension}`} definition={preview} />;
+  const maxHeight = height * MAX_PINNED_HEIGHT_RATIO;
+  const tile = preview && (
+    <Preview
+      key={`${preview.type}:${preview.dimension}`}
+      definition={preview}
+      maxHeight={maxHeight - 2 * spacing.sm}
+    />
+  );
 
   return (
     <>
       {tile && isPinned && !isKeyboardVisible && (
         <ScrollView
           tabIndex={0}
-          style={[styles.pinned, { maxHeight: height * MAX_PINNED_HEIGHT_RATIO }]}
+          style={[styles.pinned, { maxHeight }]}
           contentContainerStyle={styles.pinnedContent}
         >
           {tile}

@@ -9,7 +9,7 @@ export const editor = {
   copyTitle: '{{title}} (Kopie)',
   addWidget: 'Widget hinzufügen',
   editWidget: 'Widget bearbeiten',
-  widgetUsage: '{{used}} von {{limit}} Widgets',
+  widgetUsage: '{{used}} von {{limit}}',
   widgetLimit: 'Die Grenze von {{limit}} Widgets ist erreicht',
   collapseWidgets: 'Widgets einklappen',
   expandWidgets: 'Widgets ausklappen',

@@ -9,7 +9,7 @@ export const editor = {
   copyTitle: '{{title}} (copia)',
   addWidget: 'Añadir widget',
   editWidget: 'Editar widget',
-  widgetUsage: '{{used}} de {{limit}} widgets',
+  widgetUsage: '{{used}} de {{limit}}',
   widgetLimit: 'Se alcanzó el límite de {{limit}} widgets',
   collapseWidgets: 'Contraer los widgets',
   expandWidgets: 'Expandir los widgets',
