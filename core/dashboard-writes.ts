@@ -38,7 +38,7 @@ export interface SaveRequest {
 }
 
 /** Validates `draft` and drops its undefined properties, which Firestore rejects and callables turn into null. */
-export function normalizeDraft(draft: DashboardDraft): DashboardDraft {
+function normalizeDraft(draft: DashboardDraft): DashboardDraft {
   return parseInput(dashboardDraftSchema, JSON.parse(JSON.stringify(draft)));
 }
 

@@ -5,7 +5,7 @@ import { MAX_FIELDS_PER_DATASET, MAX_TITLE_LENGTH, MAX_WIDGETS_PER_DASHBOARD } f
 import { createNameSchema, idSchema, timestampSchema } from './primitives';
 import { widgetDefinitionSchema } from './widgets';
 
-export const dashboardTitleSchema = createNameSchema(MAX_TITLE_LENGTH);
+const dashboardTitleSchema = createNameSchema(MAX_TITLE_LENGTH);
 
 export const dashboardStateSchema = z.enum(['draft', 'published', 'archived']);
 export type DashboardState = z.infer<typeof dashboardStateSchema>;
