@@ -10,8 +10,16 @@ const THIRTEEN_WEEKS = [{ field: 'Order date', op: 'between', values: ['2026-09-
 const ORDERS = { fields: ORDER_FIELDS, rows: generateOrders({ rowCount: 2_000 }) };
 const RECENT_ORDERS = {
   fields: ORDER_FIELDS,
-  rows: generateOrders({ rowCount: 6_400 }).filter((order) => order['Order date'] >= '2026-06-29'),
+  rows: generateOrders({ rowCount: 6_400 })
+    .filter((order) => order['Order date'] >= '2026-06-29')
+    .map(amplifyPattern),
 };
+
+/** Adds growth and a peak week that stand out from the noise of a small sample. */
+function amplifyPattern(order, index) {
+  const isPeakWeek = order['Order date'] >= '2026-11-23' && order['Order date'] <= '2026-11-29';
+  return { ...order, Amount: Math.round(order.Amount * (0.5 + index / 500) * (isPeakWeek ? 1.8 : 1)) };
+}
 
 function createRevenueWidget(type, title, dimension, options = {}, overrides = {}) {
   return {

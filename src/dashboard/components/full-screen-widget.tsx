@@ -14,6 +14,7 @@ import { createThemedStyles } from '@/theme/use-theme';
 import { useWidgetControls } from '../hooks/use-widget-controls';
 import { useWidgetRead } from '../hooks/use-widget-read';
 import { WIDGET_CATALOG } from '../widget-catalog';
+import { TableSize } from '../widgets/table-view';
 import { WidgetBody } from './widget-body';
 import { WidgetMenu } from './widget-menu';
 
@@ -58,6 +59,9 @@ export function FullScreenWidget({
             value={mode}
             onChange={onModeChange}
           />
+        )}
+        {snapshot?.result.table && (
+          <TableSize rowCount={snapshot.result.rowCount} columnCount={snapshot.result.table.columns.length} />
         )}
         {snapshot && (
           <View style={styles.actions}>

@@ -17,6 +17,16 @@ import { DataTable } from '../table/data-table';
 
 const TILE_ROW_COUNT = 5;
 
+/** The column count is the cue that a table scrolls sideways when no column happens to be cut off. */
+export function TableSize({ rowCount, columnCount }: { rowCount: number; columnCount: number }) {
+  const { t } = useTranslation('charts');
+  return (
+    <Text variant="caption" tone="muted">
+      {t('rowCount', { ns: 'common', count: rowCount })} · {t('table.columnCount', { count: columnCount })}
+    </Text>
+  );
+}
+
 interface TableViewProps {
   read: WidgetRead;
   page: TablePage;
@@ -54,9 +64,7 @@ export function TableView({ read, page, rowCount, isFullScreen, onOpen }: TableV
         </View>
       ) : (
         <View style={[styles.rule, styles.tileFooter]}>
-          <Text variant="caption" tone="muted">
-            {t('rowCount', { ns: 'common', count: rowCount })}
-          </Text>
+          <TableSize rowCount={rowCount} columnCount={page.columns.length} />
           {onOpen && (
             <Button
               variant="link"

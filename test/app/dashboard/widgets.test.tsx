@@ -204,7 +204,7 @@ describe('table', () => {
     );
 
     expect(await screen.findAllByText('1.5')).toHaveLength(5);
-    expect(screen.getByText('60 rows')).toBeVisible();
+    expect(screen.getByText('60 rows · 1 column')).toBeVisible();
   });
 });
 

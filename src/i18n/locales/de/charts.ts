@@ -106,6 +106,8 @@ export const charts = {
   },
   table: {
     open: 'Tabelle öffnen',
+    columnCount_one: '{{count}} Spalte',
+    columnCount_other: '{{count}} Spalten',
     partialLabel: '{{label}} (anteilig)',
     sort: {
       none: 'Nach {{column}} sortieren',

@@ -106,6 +106,8 @@ export const charts = {
   },
   table: {
     open: 'Open table',
+    columnCount_one: '{{count}} column',
+    columnCount_other: '{{count}} columns',
     partialLabel: '{{label}} (partial)',
     sort: {
       none: 'Sort by {{column}}',

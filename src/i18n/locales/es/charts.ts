@@ -106,6 +106,8 @@ export const charts = {
   },
   table: {
     open: 'Abrir tabla',
+    columnCount_one: '{{count}} columna',
+    columnCount_other: '{{count}} columnas',
     partialLabel: '{{label}} (parcial)',
     sort: {
       none: 'Ordenar por {{column}}',
