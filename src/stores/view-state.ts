@@ -5,7 +5,7 @@ import type { Filter } from '@core/filters';
 import { getFilterListSignature, getFilterSignature } from '@/utils/filter-signature';
 
 /** By widget key. */
-export type Grains = Record<string, Grain>;
+type Grains = Record<string, Grain>;
 
 /** What a bookmark holds. */
 export type ViewSnapshot = Pick<Bookmark, 'filters' | 'grains'>;

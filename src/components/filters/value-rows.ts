@@ -1,7 +1,7 @@
 import type { ValueCount } from '@core/api/facets';
 import type { CellValue } from '@core/fields';
 
-export interface ValueRowData {
+interface ValueRowData {
   value: CellValue;
   /** Undefined until the server has counted a value that is not on the loaded pages. */
   count: number | undefined;

@@ -1,0 +1,122 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { LocalFilterField } from '@/components/filters/local-filter-field';
+
+import { renderWithProviders } from '../../support/render';
+
+const FACETS = [
+  { type: 'date', name: 'day', extent: null, presetCounts: {} },
+  { type: 'text', name: 'region', valueCount: 1, values: [{ value: 'North', count: 2 }], pinnedValues: [] },
+  {
+    type: 'number',
+    name: 'amount',
+    decimalPlaces: 2,
+    histogram: { start: 0, binWidth: 50, binCount: 2, min: 5, max: 9_000, counts: [2, 1] },
+  },
+];
+const FIELDS = FACETS.map(({ name, type }) => ({ name, type, datasetCount: 1 }));
+
+jest.useFakeTimers();
+
+async function openSheet(filters = []) {
+  const onChange = jest.fn();
+  await renderWithProviders(<LocalFilterField datasetId="orders" value={filters} onChange={onChange} />, {
+    answerQuery: () => ({ datasets: [{}], fields: FIELDS, facets: FACETS, rowCount: 3 }),
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Add filter' }));
+  await screen.findByText('Apply · 3 rows');
+  return onChange;
+}
+
+async function pressApply() {
+  fireEvent.press(await screen.findByText('Apply · 3 rows'));
+}
+
+// Each bound has a slider and, after it, a text input with the same label.
+const moveSlider = (label, position) =>
+  fireEvent(screen.getAllByLabelText(label)[0], 'valueChange', position);
+const typeBound = (label, text) => fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
+
+it('keeps edits in a draft until Apply, and relative dates relative', async () => {
+  const onChange = await openSheet();
+  fireEvent.press(screen.getByRole('checkbox', { name: 'North, 2 rows' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Last 30 days' }));
+  expect(onChange).not.toHaveBeenCalled();
+
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([
+    { field: 'day', values: [], relative: { unit: 'day', count: 30, end: 'today' } },
+    { field: 'region', values: ['North'] },
+  ]);
+});
+
+it('reopens a bound whose thumb returns to its end of the track', async () => {
+  const onChange = await openSheet();
+  moveSlider('amount from', 2);
+  moveSlider('amount to', 8);
+  moveSlider('amount to', 10);
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([{ field: 'amount', values: [20, null] }]);
+});
+
+it('stops a thumb at a typed bound between two steps', async () => {
+  const onChange = await openSheet();
+  typeBound('amount to', '47.5');
+  moveSlider('amount from', 5);
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([{ values: [47.5, 47.5] }]);
+});
+
+it.each([
+  ['4', 'Must not be below “From”'],
+  ['4x', 'Enter a number'],
+])('keeps the unusable bound %j, explains it and blocks Apply', async (text, message) => {
+  await openSheet();
+  typeBound('amount from', '50');
+  typeBound('amount to', text);
+  expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Check “amount”' })).toBeDisabled();
+});
+
+it('applies no filter for Exclude without a value', async () => {
+  const onChange = await openSheet([{ field: 'region', op: 'in', values: ['North'], exclude: true }]);
+  fireEvent.press(screen.getByRole('checkbox', { name: /^North/ }));
+  await pressApply();
+  expect(onChange).toHaveBeenCalledWith([]);
+});
+
+it('builds a range of the last N periods', async () => {
+  const onChange = await openSheet();
+  fireEvent.press(screen.getByRole('button', { name: 'More date ranges' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Last…' }));
+  fireEvent.changeText(screen.getByLabelText('Number of periods'), '');
+  fireEvent.changeText(screen.getByLabelText('Number of periods'), '13');
+  fireEvent.press(screen.getByRole('radio', { name: 'Week' }));
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([
+    { relative: { unit: 'week', count: 13, end: 'previous-period' } },
+  ]);
+});
+
+it('lets the filter of a removed field be removed', async () => {
+  const onChange = await openSheet([{ field: 'colour', op: 'in', values: ['Red'] }]);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Remove colour: Red' }).at(-1));
+  await pressApply();
+  expect(onChange).toHaveBeenCalledWith([]);
+});
+
+if (Platform.OS === 'android') {
+  it('goes back a page and then closes on the back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = () => act(async () => addListener.mock.lastCall[1]());
+    await openSheet();
+    fireEvent.press(screen.getByRole('button', { name: 'More date ranges' }));
+
+    await pressBack();
+    expect(screen.getByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
+    await pressBack();
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Filters' })).toBeNull());
+  });
+}
