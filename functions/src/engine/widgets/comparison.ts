@@ -1,4 +1,4 @@
-import { addPeriods, type EpochDay, getPeriodEnd, getPeriodStart } from '@core/calendar';
+import { addPeriods, getPeriodEnd, getPeriodStart } from '@core/calendar';
 import type { Comparison, Group } from '@core/results';
 import { max, pairs } from 'd3-array';
 
