@@ -1,6 +1,6 @@
 export type AccentName = 'emerald' | 'blue' | 'amber' | 'violet' | 'sky';
 
-export interface Accent {
+interface Accent {
   /** Stripes, borders, bars and lines. */
   base: string;
   /** A 12% wash of `base`. */
@@ -48,7 +48,7 @@ const LIGHT_COLORS = {
   scrim: '#00000080',
   transparent: 'transparent',
 };
-export type ThemeColors = typeof LIGHT_COLORS;
+type ThemeColors = typeof LIGHT_COLORS;
 
 const DARK_COLORS: ThemeColors = {
   page: '#1c1c1c',
