@@ -21,15 +21,19 @@ interface MixAndRateSummaryProps {
 export function MixAndRateSummary({ presenter, fieldName, effects }: MixAndRateSummaryProps) {
   const styles = useStyles();
   const { t } = useTranslation('analysis');
+  const lines = EFFECT_NAMES.map((name) => ({
+    label: t(`change.effects.${name}`, { field: fieldName }),
+    valueText: presenter.formatDifference(effects[name], [effects.rate, effects.mix]),
+  }));
   return (
     <View style={styles.summary}>
-      {EFFECT_NAMES.map((name) => (
-        <View key={name} accessible style={styles.effect}>
+      {lines.map(({ label, valueText }) => (
+        <View key={label} accessible role="group" aria-label={`${label}: ${valueText}`} style={styles.effect}>
           <Text variant="small" style={styles.label}>
-            {t(`change.effects.${name}`, { field: fieldName })}
+            {label}
           </Text>
           <Text variant="small" weight="semibold" isTabular>
-            {presenter.formatDifference(effects[name], [effects.rate, effects.mix])}
+            {valueText}
           </Text>
         </View>
       ))}
