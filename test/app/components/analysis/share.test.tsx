@@ -130,6 +130,9 @@ describe('an image', () => {
 
     await pressButtons(/^More actions/, 'Share', 'Share image');
 
-    expect(await screen.findByText('The file could not be shared. Try again.')).toBeOnTheScreen();
+    // The toast is a sibling of the modal sheet.
+    expect(
+      await screen.findByText('The file could not be shared. Try again.', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 });

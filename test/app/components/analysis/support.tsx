@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { queryRequestSchema } from '@core/api/queries';
 import { parseIsoDate } from '@core/calendar';
@@ -15,6 +16,9 @@ import { pressControl } from '../datasets/support';
 
 const HANDLERS = { widget: queryWidget, rows: queryRows, change: queryChange, formula: queryFormula };
 const SUM_OF_AMOUNT = { datasetId: 'orders', measure: 'amount', aggregation: 'sum' };
+
+// A tooltip opens only once its anchor is measured, and Jest performs no layout.
+View.prototype.measure = (onMeasure) => onMeasure(0, 0, 100, 44, 0, 0);
 
 /** Answers requests with the server's own handlers, over `rows` in memory. */
 export function createQueryHandler({ definitions = [], rows = WEEKLY_ROWS } = {}) {
