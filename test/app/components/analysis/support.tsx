@@ -30,7 +30,7 @@ export function createQueryHandler({ definitions = [], rows = WEEKLY_ROWS } = {}
     calendar: { today: parseIsoDate('2026-06-15'), weekStart: 'monday' },
     fields,
     canBuild: true,
-    getOpenFields: async () => fields,
+    getOpenFields: async (names) => fields.filter(({ name }) => names?.includes(name) ?? true),
     loadTable: async () => table,
   };
   const getStoredDefinition = (widgetId) =>
