@@ -71,7 +71,7 @@ export function BreakdownSheet({
   const { t } = useTranslation(['analysis', 'charts']);
   const datasetIds = getDatasetIds(target.selection.widget);
   const openFields = useDatasetQuery(
-    { kind: 'facets', source: { dashboardId, datasetId: datasetIds[0] } },
+    { kind: 'facets', source: { dashboardId, datasetId: datasetIds[0] }, includeSuggested: true },
     { datasetIds, isEnabled: isOpen },
   );
 
@@ -80,7 +80,7 @@ export function BreakdownSheet({
       <View style={styles.body}>
         <ReadBoundary read={openFields} skeleton={<BarsSkeleton />} isCompact>
           {(facets) => {
-            const fields = listBreakdownFields(facets.fields, target.selection);
+            const fields = listBreakdownFields(facets, target.selection);
             return fields[0] ? (
               <Breakdown {...target} fields={fields} initialFieldName={fields[0].name} />
             ) : (

@@ -124,7 +124,7 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
         </Text>
       </View>
       <QueryBoundary query={query} style={styles.table}>
-        {({ rowCount }) =>
+        {({ rowCount, table: page }) =>
           table && rowCount > 0 ? (
             <>
               <DataTable
@@ -136,7 +136,7 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
               />
               <View style={styles.pager}>
                 <Pager
-                  pageIndex={pageIndex}
+                  pageIndex={page.pageIndex}
                   rowCount={rowCount}
                   isDisabled={isOffline}
                   onPageChange={(index) => setView({ periodIndex, rowSort, pageIndex: index })}
