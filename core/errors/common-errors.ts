@@ -49,6 +49,12 @@ export const COMMON_ERRORS = {
     de: 'Zu viele Versuche. Versuchen Sie es in {{minutes}} Min. erneut.',
     es: 'Demasiados intentos. Vuelve a intentarlo en {{minutes}} min.',
   },
+  serverBusy: {
+    code: 'unavailable',
+    en: 'The server is busy. Try again in a moment.',
+    de: 'Der Server ist ausgelastet. Versuchen Sie es gleich noch einmal.',
+    es: 'El servidor está ocupado. Vuelve a intentarlo en un momento.',
+  },
   serverFault: {
     code: 'internal',
     en: 'Something went wrong. Try again.',

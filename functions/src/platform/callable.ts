@@ -3,6 +3,8 @@ import { DomainError } from '@core/errors/domain-error';
 import { parseInput } from '@core/parse-input';
 import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
 
+import { toExpectedError } from './errors';
+
 export interface Caller {
   userId: string;
   email: string;
@@ -28,8 +30,9 @@ export function definePublicCallable<Output>(
   return onCall<unknown, Promise<Output>>(options, async (request) => {
     try {
       return await handler(request);
-    } catch (error) {
-      if (!(error instanceof DomainError)) throw error;
+    } catch (cause) {
+      const error = toExpectedError(cause);
+      if (!error) throw cause;
       throw new HttpsError(error.code, error.message, { reason: error.reason, parameters: error.parameters });
     }
   });

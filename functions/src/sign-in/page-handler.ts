@@ -1,9 +1,9 @@
 import { type SignInQuery, signInQuerySchema } from '@core/api/sign-in';
 import { DomainError } from '@core/errors/domain-error';
-import * as logger from 'firebase-functions/logger';
-import { type HttpsFunction, HttpsError, type Request } from 'firebase-functions/v2/https';
+import type { HttpsFunction, Request } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 
+import { getHttpStatus, toDomainError } from '../platform/errors';
 import { consumeCode } from './codes';
 import type { Mailer } from './mailer';
 import { getSecurityHeaders, type PageState, renderPage } from './page';
@@ -33,7 +33,7 @@ const formSchema = z
   .catch({ intent: 'edit', email: '', code: '' });
 
 function sendPage(response: Response, state: PageState): void {
-  const status = state.error ? new HttpsError(state.error.code, '').httpErrorCode.status : 200;
+  const status = state.error ? getHttpStatus(state.error) : 200;
   response.status(status).type('html').send(renderPage(state));
 }
 
@@ -46,12 +46,6 @@ function parseEmail(text: string): string {
 /** Google's front end appends the address that it sees. Earlier entries are the client's own claims. */
 function getClientIp(request: Request): string | undefined {
   return request.get('X-Forwarded-For')?.split(',').at(-1)?.trim();
-}
-
-function toDomainError(error: unknown): DomainError {
-  if (error instanceof DomainError) return error;
-  logger.error('The sign-in page failed', error);
-  return new DomainError('serverFault');
 }
 
 async function handleForm(mailer: Mailer, query: SignInQuery, request: Request, response: Response) {

@@ -14,6 +14,7 @@ import {
   runJobs,
   runScheduledPurge,
   setUpAmounts,
+  throwLockTimeout,
 } from './support';
 
 afterEach(() => vi.restoreAllMocks());
@@ -71,6 +72,17 @@ describe.each([
     const { datasetId, original } = await setUpFailedLoad();
     await collectGarbage(datasetId);
     expect(await readStoredRunIds(datasetId)).toEqual(new Set([original.manifest.runs[0].id]));
+  });
+});
+
+test('a load that fails on lock contention is reported as retryable', async () => {
+  const { appendOrders } = await setUpOrders();
+  interceptSegmentWrite(() =>
+    vi.spyOn(getDatabase(), 'runTransaction').mockImplementationOnce(throwLockTimeout),
+  );
+  await expect(appendOrders()).rejects.toMatchObject({
+    code: 'unavailable',
+    details: { reason: 'serverBusy' },
   });
 });
 

@@ -8,7 +8,7 @@ import { createDataset } from '@test/support/content';
 import { serveHttpFunction, server } from '@test/support/server';
 import { describe, expect, test } from 'vitest';
 
-import { expectRefusal, interceptSegmentWrite, readAmounts, setUpAmounts } from './support';
+import { expectRefusal, interceptSegmentWrite, readAmounts, setUpAmounts, throwLockTimeout } from './support';
 
 async function setUpLoader(amounts = []) {
   const fixture = await setUpAmounts(amounts);
@@ -50,6 +50,12 @@ describe('load', () => {
     const { datasetId, postFile } = await setUpLoader([7]);
     expect((await postFile(body, { mode: 'replace' })).status).toBe(400);
     expect(await readAmounts(datasetId)).toEqual([7]);
+  });
+
+  test('answers lock contention with 503, which curl retries', async () => {
+    const { postFile } = await setUpLoader();
+    interceptSegmentWrite(throwLockTimeout);
+    expect(await postFile(CSV)).toMatchObject({ status: 503, error: { reason: 'serverBusy' } });
   });
 
   test('recognises a repeated batch in another spelling', async () => {

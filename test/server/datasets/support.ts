@@ -6,7 +6,7 @@ import { readCell } from '@server/engine/dictionary';
 import { parseDocument } from '@server/platform/firebase';
 import { createDataset } from '@test/support/content';
 import { createTeam, server } from '@test/support/server';
-import { DocumentReference, Timestamp } from 'firebase-admin/firestore';
+import { DocumentReference, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { expect, onTestFinished, vi } from 'vitest';
 
 export const AMOUNT_FIELDS = [{ name: 'amount', type: 'number' }];
@@ -86,6 +86,11 @@ export function interceptSegmentWrite(action, { skipCount = 0 } = {}) {
     return set.apply(this, parameters);
   });
   onTestFinished(() => spy.mockRestore());
+}
+
+/** Throws what the Firestore client does when a transaction has lost every attempt to get its locks. */
+export function throwLockTimeout() {
+  throw Object.assign(new Error('10 ABORTED: Transaction lock timeout.'), { code: GrpcStatus.ABORTED });
 }
 
 export function expectRefusal(promise, reason) {

@@ -5,11 +5,11 @@ import { readOptionsSchema } from '@core/file-reading';
 import { MAX_REQUEST_BYTES } from '@core/limits';
 import { parseInput } from '@core/parse-input';
 import { idSchema } from '@core/primitives';
-import { error as logError } from 'firebase-functions/logger';
-import { HttpsError, type HttpsFunction, type Request } from 'firebase-functions/v2/https';
+import type { HttpsFunction, Request } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 
 import { computeDigest } from '../../platform/digest';
+import { getHttpStatus, toDomainError } from '../../platform/errors';
 import { commitFile } from '../loads/commit-file';
 import { type LoadTarget, openExistingTarget } from '../loads/load-target';
 import { createUpload, readUploadBytes, requireUpload, storePart } from '../uploads/upload-store';
@@ -126,9 +126,7 @@ export async function handleLoadRequest(request: Request, response: Response): P
     const { status, body } = await processLoadRequest(request);
     response.status(status).json(body);
   } catch (cause) {
-    const error = cause instanceof DomainError ? cause : new DomainError('serverFault');
-    if (error !== cause) logError('Load request failed', cause);
-    const { status } = new HttpsError(error.code, error.message).httpErrorCode;
-    response.status(status).json({ error: error.serialize() });
+    const error = toDomainError(cause);
+    response.status(getHttpStatus(error)).json({ error: error.serialize() });
   }
 }
