@@ -3,6 +3,7 @@ import { timestampSchema } from '@core/primitives';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { retryOnConflict } from './conditional-commit';
 import { computeDigest } from './digest';
 import { getDatabase, parseDocument } from './firebase';
 
@@ -17,10 +18,11 @@ const windowSchema = z.object({ count: z.int(), expiresAt: timestampSchema });
 
 /** Counts one use by `subject` in a fixed window, or throws `rateLimited`. The subject is stored hashed. */
 export async function consumeRateLimit(limit: RateLimit, subject: string): Promise<void> {
-  const database = getDatabase();
-  const windowRef = database.collection('rateLimits').doc(`${limit.name}_${computeDigest(subject)}`);
-  await database.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(windowRef);
+  const windowRef = getDatabase()
+    .collection('rateLimits')
+    .doc(`${limit.name}_${computeDigest(subject)}`);
+  await retryOnConflict(async () => {
+    const snapshot = await windowRef.get();
     const nowMs = Date.now();
     const stored = snapshot.exists ? parseDocument(windowSchema, snapshot) : null;
     const { count, expiresAt } =
@@ -30,6 +32,8 @@ export async function consumeRateLimit(limit: RateLimit, subject: string): Promi
     if (count >= limit.maxCount) {
       throw new DomainError('rateLimited', { minutes: Math.ceil((expiresAt - nowMs) / MS_PER_MINUTE) });
     }
-    transaction.set(windowRef, { count: count + 1, expiresAt: Timestamp.fromMillis(expiresAt) });
+    const nextWindow = { count: count + 1, expiresAt: Timestamp.fromMillis(expiresAt) };
+    if (stored) await windowRef.update(nextWindow, { lastUpdateTime: snapshot.updateTime });
+    else await windowRef.create(nextWindow);
   });
 }

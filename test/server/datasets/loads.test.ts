@@ -108,16 +108,23 @@ describe('repeated loads', () => {
 describe('concurrent loads', () => {
   test('each commits whole', async () => {
     const { datasetId, appendAmounts } = await setUpAmounts();
-    const results = await Promise.all(range(8).map((amount) => appendAmounts([amount, amount])));
+    const results = await Promise.all(range(25).map((amount) => appendAmounts([amount, amount])));
     const amounts = await readAmounts(datasetId);
     expect(results.map(({ rowCount }) => amounts.slice(rowCount - 2, rowCount))).toEqual(
-      range(8).map((amount) => [amount, amount]),
+      range(25).map((amount) => [amount, amount]),
     );
   });
 
   test('a batch sent twice at once is stored once', async () => {
     const { datasetId, appendAmounts } = await setUpAmounts();
     await Promise.all([appendAmounts([1], 'monday'), appendAmounts([1], 'monday')]);
+    expect(await readAmounts(datasetId)).toEqual([1]);
+  });
+
+  test('a dataset created twice at once with one batch id is stored once', async () => {
+    const { analyst, workspaceId } = await setUpAmounts();
+    const input = { workspaceId, name: 'Orders', fields: AMOUNT_FIELDS, rows: [[1]], batchId: 'monday' };
+    const [{ datasetId }] = await Promise.all(range(2).map(() => analyst.call('createDataset', input)));
     expect(await readAmounts(datasetId)).toEqual([1]);
   });
 

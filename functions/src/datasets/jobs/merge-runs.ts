@@ -1,3 +1,4 @@
+import { commitUnlessChanged } from '../../platform/conditional-commit';
 import { getDatabase, parseDocument } from '../../platform/firebase';
 import { concatenateColumns } from '../segments/concatenate-columns';
 import { countRows, type Run } from '../segments/manifest';
@@ -8,7 +9,6 @@ import {
   stageRun,
 } from '../segments/segment-store';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../stored-dataset';
-import { commitUnlessChanged } from '../conditional-commit';
 
 /** The first run is rewritten only once the rows after it reach this share of it. */
 const FULL_MERGE_SHARE = 1 / 32;

@@ -9,8 +9,8 @@ import {
 } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { commitUnlessChanged } from '../../platform/conditional-commit';
 import { getDatabase, parseDocument } from '../../platform/firebase';
-import { commitUnlessChanged } from '../conditional-commit';
 import { getLoadCollection, type StoredLoad, storedLoadSchema } from '../loads/load-documents';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../stored-dataset';
 import { buildJob, getJobCollection, getProgressRef, storedProgressSchema } from './job-documents';

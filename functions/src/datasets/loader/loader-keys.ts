@@ -9,11 +9,11 @@ import { type CollectionReference, FieldValue, type Query, type Transaction } fr
 import { z } from 'zod';
 
 import type { Caller } from '../../platform/callable';
+import { commitUnlessChanged } from '../../platform/conditional-commit';
 import { computeDigest } from '../../platform/digest';
 import { getDatabase, parseDocument } from '../../platform/firebase';
 import { getMemberRef } from '../../platform/membership';
 import { requireDatasetAccess, requireModifiableDataset } from '../dataset-access';
-import { commitUnlessChanged } from '../conditional-commit';
 
 const MAX_KEYS_PER_DATASET = 20;
 /** Lets secret scanners recognise a leaked key. */

@@ -5,18 +5,23 @@ import type { Load } from '@core/datasets';
 import { DomainError } from '@core/errors/domain-error';
 import type { Field } from '@core/fields';
 import { MAX_ROWS_PER_DATASET } from '@core/limits';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import {
+  type DocumentSnapshot,
+  FieldValue,
+  type Timestamp,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
+import { buildColumn } from '../../engine/build-column';
 import type { Column } from '../../engine/table';
-import { getDatabase } from '../../platform/firebase';
-import { requireMember } from '../../platform/membership';
-import { requireModifiableDataset, writeNextVersion } from '../dataset-access';
+import { retryOnConflict } from '../../platform/conditional-commit';
+import { getDatabase, parseDocument } from '../../platform/firebase';
+import { requireOwnerOrAdmin, writeNextVersion } from '../dataset-access';
 import type { ParsedRows } from '../files/parsed-rows';
 import { getProgressRef, INITIAL_PROGRESS, rewindProgress } from '../jobs/job-documents';
-import { buildColumn } from '../../engine/build-column';
 import { EMPTY_MANIFEST, type Run } from '../segments/manifest';
 import { stageRun } from '../segments/segment-store';
-import { getDatasetRef, type StoredDataset } from '../stored-dataset';
+import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../stored-dataset';
 import { getBatchRef, getLoadCollection, writeRowState } from './load-documents';
 import { type LoadTarget, readTimeZone } from './load-target';
 
@@ -39,6 +44,8 @@ interface PendingLoad extends LoadRequest {
 
 interface CheckedLoad {
   dataset: StoredDataset;
+  /** Of the dataset document; undefined until it exists. */
+  updateTime: Timestamp | undefined;
   isDuplicate: boolean;
 }
 
@@ -55,32 +62,37 @@ function computeContentDigest(fields: readonly Field[], columns: readonly Column
   return digest.digest('base64url');
 }
 
-/** Repeats every check against current documents, because parsing and staging a file can take minutes. */
+/**
+ * Repeats every check against current documents, because parsing and staging a file can take minutes. The
+ * dataset and the batch are read outside `transaction`, so that concurrent loads do not compete for locks.
+ */
 async function checkLoad(
   transaction: Transaction,
   target: LoadTarget,
   load: PendingLoad,
 ): Promise<CheckedLoad> {
   const { id: datasetId, workspaceId } = target.dataset;
-  const isAbsent = target.isNew && !(await transaction.get(getDatasetRef(datasetId))).exists;
-  if (isAbsent) await requireMember(workspaceId, target.userId, 'build', transaction);
-  const dataset = isAbsent
-    ? target.dataset
-    : await requireModifiableDataset(datasetId, target.userId, transaction);
-  const [batch, timeZone] = await Promise.all([
-    transaction.get(getBatchRef(datasetId, load.batchId)),
-    readTimeZone(workspaceId, transaction),
-  ]);
+  await requireOwnerOrAdmin(target.dataset, target.userId, transaction);
   await load.verifySource?.(transaction);
-  if (timeZone !== target.timeZone) throw new DomainError('timeZoneChanged');
+  if ((await readTimeZone(workspaceId, transaction)) !== target.timeZone)
+    throw new DomainError('timeZoneChanged');
+
+  const [snapshot, batch] = (await getDatabase().getAll(
+    getDatasetRef(datasetId),
+    getBatchRef(datasetId, load.batchId),
+  )) as [DocumentSnapshot, DocumentSnapshot];
+  const dataset = snapshot.exists ? parseDocument(storedDatasetSchema, snapshot) : target.dataset;
+  if (!(snapshot.exists || target.isNew) || dataset.archivedAt !== null)
+    throw new DomainError('datasetNotFound');
+  const { updateTime } = snapshot;
 
   if (batch.get('contentDigest') === load.contentDigest && batch.get('mode') === load.mode) {
-    return { dataset, isDuplicate: true };
+    return { dataset, updateTime, isDuplicate: true };
   }
-  if (batch.exists || (target.isNew && !isAbsent))
+  if (batch.exists || (target.isNew && snapshot.exists))
     throw new DomainError('batchIdReused', { batchId: load.batchId });
   if (load.isComparedWithLatest && load.contentDigest === dataset.manifest.latestDigest) {
-    return { dataset, isDuplicate: true };
+    return { dataset, updateTime, isDuplicate: true };
   }
 
   if (load.expectedVersion !== undefined && load.expectedVersion !== dataset.version) {
@@ -89,7 +101,14 @@ async function checkLoad(
   const rowCount = getFirstPosition(dataset, load) + load.rows.rowCount;
   if (rowCount > MAX_ROWS_PER_DATASET)
     throw new DomainError('datasetFull', { maxRows: MAX_ROWS_PER_DATASET, rowCount });
-  return { dataset, isDuplicate: false };
+  return { dataset, updateTime, isDuplicate: false };
+}
+
+/** Fails the commit if the dataset has been changed, or created, since `checkLoad` read it. */
+function addCommitPrecondition(transaction: Transaction, { dataset, updateTime }: CheckedLoad): void {
+  const { id, version } = dataset;
+  if (updateTime) transaction.update(getDatasetRef(id), { version }, { lastUpdateTime: updateTime });
+  else transaction.create(getProgressRef(id), INITIAL_PROGRESS);
 }
 
 function getFirstPosition(dataset: StoredDataset, load: PendingLoad): number {
@@ -157,10 +176,10 @@ export async function commitLoad(target: LoadTarget, request: LoadRequest): Prom
   if (precheck.isDuplicate || (isEmptyAppend && !target.isNew)) return buildResult(precheck);
 
   const runs = rowCount === 0 ? [] : [await stageRun(datasetId, rowCount, columns, (column) => column)];
-  return database.runTransaction(async (transaction) => {
+  const checkAndWrite = async (transaction: Transaction) => {
     const checked = await checkLoad(transaction, target, load);
     if (checked.isDuplicate) return buildResult(checked);
-    if (target.isNew) transaction.create(getProgressRef(datasetId), INITIAL_PROGRESS);
+    addCommitPrecondition(transaction, checked);
     if (isEmptyAppend) writeNextVersion(transaction, checked.dataset, {});
     else writeLoad(transaction, checked.dataset, load, runs);
     transaction.create(getBatchRef(datasetId, load.batchId), {
@@ -168,5 +187,6 @@ export async function commitLoad(target: LoadTarget, request: LoadRequest): Prom
       contentDigest: load.contentDigest,
     });
     return buildResult(checked);
-  });
+  };
+  return retryOnConflict(() => database.runTransaction(checkAndWrite));
 }

@@ -5,11 +5,11 @@ import { type CollectionReference, FieldPath, Timestamp, type Transaction } from
 import pMap from 'p-map';
 import { z } from 'zod';
 
+import { commitUnlessChanged } from '../../platform/conditional-commit';
 import { deleteDocuments } from '../../platform/delete-documents';
 import { computeDigest } from '../../platform/digest';
 import { getDatabase, parseDocument } from '../../platform/firebase';
 import { countChunks, readChunks, writeChunks } from '../chunk-documents';
-import { commitUnlessChanged } from '../conditional-commit';
 
 const UPLOAD_LIFETIME_MS = 6 * 60 * 60_000;
 const READ_CONCURRENCY = 4;
