@@ -11,6 +11,7 @@ import type { StoredDataset } from './stored-dataset';
 const CACHE_BYTES = 320 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 1024;
 const STRING_OVERHEAD_BYTES = 32;
+const MAX_TRACKED_COLUMNS = 10_000;
 
 interface ColumnLocation {
   datasetId: string;
@@ -37,9 +38,27 @@ const columnCache = new LRUCache<string, Column, ColumnLocation>({
   ignoreFetchAbort: true,
 });
 
+/** By dataset and column: the cache keys of the version that was loaded last. */
+const latestCacheKeys = new LRUCache<string, Set<string>>({ max: MAX_TRACKED_COLUMNS });
+
+function getCacheKey({ datasetId, columnIndex, runs }: ColumnLocation): string {
+  return [datasetId, columnIndex, ...runs.map((run) => run.id)].join('/');
+}
+
+function splitByRun(location: ColumnLocation): ColumnLocation[] {
+  return location.runs.map((run) => ({ ...location, runs: [run] }));
+}
+
+/** Otherwise each append would leave a full copy of the column that no query asks for again. */
+function evictOtherVersions(location: ColumnLocation): void {
+  const columnId = `${location.datasetId}/${location.columnIndex}`;
+  const keys = new Set([location, ...splitByRun(location)].map(getCacheKey));
+  for (const key of latestCacheKeys.get(columnId) ?? []) if (!keys.has(key)) columnCache.delete(key);
+  latestCacheKeys.set(columnId, keys);
+}
+
 function fetchColumn(location: ColumnLocation): Promise<Column> {
-  const key = [location.datasetId, location.columnIndex, ...location.runs.map((run) => run.id)].join('/');
-  return columnCache.forceFetch(key, { context: location });
+  return columnCache.forceFetch(getCacheKey(location), { context: location });
 }
 
 /** Each run is also cached alone, so after an append only the new run is read. */
@@ -47,8 +66,7 @@ async function readColumn(location: ColumnLocation): Promise<Column> {
   const { datasetId, runs, columnIndex, type } = location;
   const [firstRun] = runs;
   if (firstRun && runs.length === 1) return readRunColumn(datasetId, firstRun, columnIndex);
-  const parts = await Promise.all(runs.map((run) => fetchColumn({ ...location, runs: [run] })));
-  return concatenateColumns(type, parts);
+  return concatenateColumns(type, await Promise.all(splitByRun(location).map(fetchColumn)));
 }
 
 /** Loads the stored fields whose exact names are in `fieldNames`, at the version that `dataset` describes. */
@@ -60,8 +78,11 @@ export async function loadTable(
   const requestedNames = new Set(fieldNames);
   const entries = await pMap(
     [...fields.entries()].filter(([, field]) => requestedNames.has(field.name)),
-    async ([columnIndex, { name, type }]) =>
-      [name, await fetchColumn({ datasetId, runs: manifest.runs, columnIndex, type })] as const,
+    async ([columnIndex, { name, type }]) => {
+      const location = { datasetId, runs: manifest.runs, columnIndex, type };
+      evictOtherVersions(location);
+      return [name, await fetchColumn(location)] as const;
+    },
     { concurrency: COLUMN_CONCURRENCY },
   );
   return { rowCount, fields, columns: new Map(entries) };

@@ -37,6 +37,25 @@ test('reads only the new run after an append', async () => {
   expect(await recordSegmentReads(() => loadTable(dataset))).toEqual([`${dataset.manifest.runs[1].id}_0_0`]);
 });
 
+test('evicts the column of the previous version after an append', async () => {
+  const { datasetId, appendAmounts } = await setUpAmounts([1]);
+  await appendAmounts([2]);
+  const previousVersion = await readDataset(datasetId);
+  const previousColumn = (await loadTable(previousVersion)).columns.get('amount');
+  await appendAmounts([3]);
+  await loadTable(await readDataset(datasetId));
+  expect((await loadTable(previousVersion)).columns.get('amount')).not.toBe(previousColumn);
+});
+
+test('a read that a newer version evicts in flight still answers', async () => {
+  const { datasetId, replaceAmounts } = await setUpAmounts([1]);
+  const previousVersion = await readDataset(datasetId);
+  await replaceAmounts([2]);
+  const versions = [previousVersion, await readDataset(datasetId)];
+  const tables = await Promise.all(versions.map((dataset) => loadTable(dataset)));
+  expect(tables.map(({ columns }) => [...columns.get('amount').values])).toEqual([[1], [2]]);
+});
+
 test('does not cache a failed read', async () => {
   const dataset = await readDataset((await setUpAmounts([1])).datasetId);
   vi.spyOn(getDatabase(), 'getAll').mockRejectedValueOnce(new Error('Injected failure'));
