@@ -159,6 +159,12 @@ test('cancelUpload deletes the file', async () => {
   expect(await countDocuments(chunksQuery)).toBe(0);
 });
 
+test('cancelUpload by another user leaves the upload intact', async () => {
+  const { admin, uploadId, commitUpload } = await setUpUpload();
+  await admin.call('cancelUpload', { uploadId });
+  expect(await commitUpload({ mode: 'append' })).toMatchObject({ loadedRowCount: 2 });
+});
+
 test('the scheduled function deletes an abandoned upload only after it expires', async () => {
   const { workspaceId, chunksQuery } = await setUpUpload();
   const queries = [chunksQuery, getDatabase().collection('uploads').where('workspaceId', '==', workspaceId)];
