@@ -15,9 +15,11 @@ const dateRangeSchema = z
   .object({ from: isoDateSchema, to: isoDateSchema })
   .refine(({ from, to }) => from <= to, '"from" must not be after "to"');
 
-/** With a widget target: compares two ranges of the widget's date field, in place of its date filters. */
+/** With a widget target: compares two ranges of a date field, in place of the date filters on it. */
 export const changeRequestShape = {
   kind: z.literal('change'),
+  /** Default: the field that the widget's comparison uses. */
+  dateField: fieldNameSchema.optional(),
   current: dateRangeSchema,
   previous: dateRangeSchema,
 };

@@ -27,19 +27,28 @@ export async function queryChange(
   const widget = await context.authorizeWidget(request);
   const { definition, source } = widget;
   const { fields, calendar } = source;
+  // A table publishes its columns, which need not include its measure.
+  if (definition.type === 'table') {
+    throw new DomainError('invalidInput', { detail: 'A change needs a KPI, line or bar widget' });
+  }
   const openFields = await source.getOpenFields();
-  const dateField = resolveDateField(definition, fields);
-  if (!dateField || !findField(openFields, dateField.name)) throw new DomainError('changeNeedsDateField');
+  const dateFieldName = request.dateField ?? resolveDateField(definition, fields)?.name ?? '';
+  const dateField = findField(openFields, dateFieldName);
+  if (dateField?.type !== 'date') throw new DomainError('changeNeedsDateField');
 
   const { predicates, header } = await bindFilters(widget, request.filters);
   const localPredicates = compileLocalFilters(definition.localFilters, fields, calendar);
-  const kpiDefinition = { ...definition, type: 'kpi' as const };
-  const kpiPlan = planWidget({ definition: kpiDefinition, fields, predicates, calendar, pageIndex: 0 });
+  const widgetPlan = planWidget({ definition, fields, predicates, calendar, pageIndex: 0 });
   const textFields = openFields.filter(({ type }) => type === 'text');
-  const table = await source.loadTable([...kpiPlan.fieldNames, ...textFields.map(({ name }) => name)]);
+  const table = await source.loadTable([
+    ...widgetPlan.fieldNames,
+    ...[dateField, ...textFields].map(({ name }) => name),
+  ]);
 
-  const isDateRange = ({ field, op, isExcluded }: Predicate) =>
-    field.name === dateField.name && op === 'between' && !isExcluded;
+  const isDateRange = (predicate: Predicate) =>
+    predicate.field.name === dateField.name &&
+    !predicate.isExcluded &&
+    getAdmittedDays(predicate).length === 1;
 
   /** A viewer stays within the widget's own dates, or the earlier period that the widget itself compares. */
   const isRangeAllowed = (range: DateRange) => {
@@ -48,8 +57,9 @@ export async function queryChange(
       localPredicates.filter(isDateRange).every((predicate) => admitsRange(predicate, range))
     )
       return true;
-    const compared = kpiPlan.run(table, context.scans).comparison?.previous;
-    return compared !== undefined && compared.from <= range.from && range.to <= compared.to;
+    const { comparison } = widgetPlan.run(table, context.scans);
+    if (comparison?.dateField !== dateField.name) return false;
+    return comparison.previous.from <= range.from && range.to <= comparison.previous.to;
   };
 
   const selectPeriod = (range: DateRange) => {

@@ -67,3 +67,38 @@ test('a viewer cannot reach other dates outside the widget’s own filter', asyn
   const request = await createRequest({ widget: { localFilters: [APRIL_FILTER] }, previous: JANUARY });
   await expect(team.viewer.call('aggregate', request)).rejects.toMatchObject({ code: 'permission-denied' });
 });
+
+test('a viewer cannot reach the earlier period of a widget that shows no comparison', async () => {
+  const request = await createRequest({
+    widget: { type: 'bar', dimension: 'region', localFilters: [APRIL_FILTER] },
+  });
+  await expect(team.viewer.call('aggregate', request)).rejects.toMatchObject({ code: 'permission-denied' });
+});
+
+test.each(['table', 'image'])('a %s widget reveals no change of its unused measure', async (type) => {
+  const request = await createRequest({ widget: { type, options: { columns: ['region'] } } });
+  await expect(team.viewer.call('aggregate', request)).rejects.toMatchObject({ code: 'invalid-argument' });
+});
+
+test('a filter on a single day does not remove the day before', async () => {
+  const request = await createRequest({
+    filters: [{ field: 'day', op: 'eq', values: ['2026-03-02'] }],
+    previous: { from: '2026-03-01', to: '2026-03-01' },
+    current: { from: '2026-03-02', to: '2026-03-02' },
+  });
+  expect((await team.viewer.call('aggregate', request)).change).toBe(82);
+});
+
+test('dateField selects the field that the periods apply to', async () => {
+  const deliveriesId = await createDataset(team.analyst, team.workspaceId, {
+    fields: [
+      { name: 'ordered', type: 'date' },
+      { name: 'delivered', type: 'date' },
+      { name: 'amount', type: 'number' },
+    ],
+    rows: [['2026-03-30', '2026-04-02', 5]],
+  });
+  const widget = createWidgetDefinition(deliveriesId, { type: 'kpi', dimension: null });
+  const request = { kind: 'change', widget, dateField: 'delivered', previous: MARCH, current: APRIL };
+  expect((await team.analyst.call('aggregate', request)).change).toBe(5);
+});

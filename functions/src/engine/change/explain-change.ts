@@ -1,5 +1,6 @@
 import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
 import type { Field } from '@core/fields';
+import { OTHER_LABEL } from '@core/results';
 import { fsum } from 'd3-array';
 
 import { type Aggregate, toResultValue } from '../aggregate';
@@ -94,7 +95,7 @@ function listContributors(
     label: decodeValue(getColumn(table, field), group)?.toString() ?? null,
   }));
   if (ranked.length > named.length)
-    headers.push({ label: 'Other', otherCount: ranked.length - named.length });
+    headers.push({ label: OTHER_LABEL, otherCount: ranked.length - named.length });
   return {
     field: { name: field.name, type: field.type },
     contributors: headers.map((header, index) => ({
