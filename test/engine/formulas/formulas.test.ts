@@ -92,3 +92,8 @@ test('three thirds sum to one', () => {
   const thirds = evaluateFormula(compileFormula('[amount] / 3', table.fields), table);
   expect(runWidget({ ...table, columns: new Map([['amount', thirds]]) }, { type: 'kpi' }).total).toBe(1);
 });
+
+test('a product has no more decimal places than a double', () => {
+  const table = createTable({ rate: 'number' }, [[1e-200], [1]]);
+  expect(evaluateFormula(compileFormula('[rate] * [rate]', table.fields), table).decimalPlaces).toBe(324);
+});

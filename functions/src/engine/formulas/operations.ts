@@ -12,6 +12,8 @@ export interface Operation {
 
 /** A quotient has no last decimal place; it and the sums over it are exact to this one. */
 export const QUOTIENT_PLACES = 10;
+/** The smallest double is 5e-324. */
+const MAX_DOUBLE_PLACES = 324;
 const RESIDUE_TOLERANCE = 4 * Number.EPSILON;
 
 function addVectors(left: Vector, right: Vector, sign: number): Vector {
@@ -19,8 +21,14 @@ function addVectors(left: Vector, right: Vector, sign: number): Vector {
   return createVector(addValues(left.values, right.values, sign, places), places);
 }
 
+/** Capped, because chained products multiply their places and a median allocates memory for each place. */
+function addDecimalPlaces(leftPlaces: number, rightPlaces: number): number {
+  const places = leftPlaces + rightPlaces;
+  return places === Infinity ? places : Math.min(places, MAX_DOUBLE_PLACES);
+}
+
 function multiplyVectors(left: Vector, right: Vector): Vector {
-  const places = left.decimalPlaces + right.decimalPlaces;
+  const places = addDecimalPlaces(left.decimalPlaces, right.decimalPlaces);
   return createVector(multiplyValues(left.values, right.values, places), places);
 }
 
