@@ -12,7 +12,10 @@ const inviteCodeSchema = z.object({ code: z.string().max(100) });
 
 export const WORKSPACE_CALLABLES = {
   createWorkspace: {
-    input: z.object({ name: workspaceNameSchema, timeZone: timeZoneSchema.default('UTC') }),
+    input: z.object({
+      name: workspaceNameSchema,
+      timeZone: timeZoneSchema.nullish().transform((timeZone) => timeZone ?? 'UTC'),
+    }),
     output: workspaceIdSchema,
   },
   updateWorkspace: {

@@ -24,6 +24,11 @@ test('a workspace starts in UTC with Monday weeks', async () => {
   });
 });
 
+test('a null time zone, which is how the callable client sends undefined, means UTC', async () => {
+  ({ workspaceId } = await admin.call('createWorkspace', { name: 'Sales Ops', timeZone: null }));
+  expect((await readWorkspace()).timeZone).toBe('UTC');
+});
+
 test.each([{ name: ' ab ' }, { name: 'a'.repeat(61) }, { name: 'Sales', timeZone: 'Mars/Olympus' }])(
   'createWorkspace refuses %j',
   async (input) => {
