@@ -22,6 +22,10 @@ test('an id too long for a number stays text', async () => {
   ]);
 });
 
+test('an international phone number keeps its plus sign', async () => {
+  expect((await previewFile('phone,change\n+4930901820,+15')).sampleRows).toEqual([['+4930901820', 15]]);
+});
+
 test('duplicate, empty and over-long headers get usable names', async () => {
   const longName = 'n'.repeat(50);
   const preview = await previewFile(`Amount,amount,,${longName},${longName}\n1,2,3,4,5`);

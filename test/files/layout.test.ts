@@ -105,6 +105,11 @@ test('a name that starts with "Total" is data', async () => {
   expect(await readRows(`${CLEAN_FILE}Total Wine,4,2026-03-03`, TYPES)).toHaveLength(3);
 });
 
+test('reads a full dataset of one-cell rows below a header with thousands of blank columns', async () => {
+  const content = `region,amount${','.repeat(16_000)}\n${'North\n'.repeat(199_999)}South,1`;
+  expect((await readFile(content, { region: 'text', amount: 'number' })).rowCount).toBe(200_000);
+});
+
 test.each([
   ['fileEmpty', ''],
   ['fileEmpty', 'region,amount,day\n'],

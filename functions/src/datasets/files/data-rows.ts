@@ -19,7 +19,7 @@ function isTotalsRow({ cells }: RawRow, header: Header): boolean {
   const hasTotalLabel =
     TOTAL_LABEL.test(label) ||
     (QUALIFIED_TOTAL_LABEL.test(label) &&
-      header.cells.some((name, index) => isFilled(name) && cells[index] === ''));
+      cells.some((cell, index) => !isFilled(cell) && isFilled(header.cells[index] ?? '')));
   return hasTotalLabel && cells.slice(labelIndex + 1).some((cell) => /\d/.test(String(cell)));
 }
 
@@ -28,12 +28,11 @@ function isRepeatedHeader({ cells }: RawRow, header: Header): boolean {
   return header.cells.length > 1 && header.cells.every((name, index) => cells[index] === name);
 }
 
-/** A lone text in a wider table: either written without separators or set apart by a blank row. */
-function isNoteRow({ cells }: RawRow, header: Header, isSetApart: boolean): boolean {
-  if (header.cells.length === 1 || (cells.length > 1 && !isSetApart)) return false;
+/** A lone text: either written without separators or set apart by a blank row. */
+function isNoteRow({ cells }: RawRow, isSetApart: boolean): boolean {
+  if (cells.length > 1 && !isSetApart) return false;
   const [text, ...otherCells] = cells.filter(isFilled);
-  const isLoneText = otherCells.length === 0 && typeof text === 'string' && !/^[-+\d]/.test(text);
-  return isLoneText && header.cells.filter(isFilled).length > 1;
+  return otherCells.length === 0 && typeof text === 'string' && !/^[-+\d]/.test(text);
 }
 
 /**
@@ -46,7 +45,8 @@ export function forEachDataRow(
   { totalsRow }: ReadOptions,
   visit: (row: RawRow) => void,
 ): ErrorParameters | undefined {
-  const totalsRows: RawRow[] = [];
+  const hasSeveralColumns = header.cells.filter(isFilled).length > 1;
+  let firstTotalsRow: RawRow | undefined;
   // Note rows are footnotes only if no data row follows them.
   const pendingNotes: RawRow[] = [];
   let lastDataRowNumber = header.rowNumber;
@@ -58,12 +58,13 @@ export function forEachDataRow(
     }
     if (totalsRow !== 'keep') {
       if (isTotalsRow(row, header)) {
-        totalsRows.push(row);
+        firstTotalsRow ??= row;
         return;
       }
       if (
+        hasSeveralColumns &&
         pendingNotes.length < MAX_FOOTNOTE_ROWS &&
-        isNoteRow(row, header, row.rowNumber > lastDataRowNumber + 1)
+        isNoteRow(row, row.rowNumber > lastDataRowNumber + 1)
       ) {
         pendingNotes.push(row);
         return;
@@ -74,7 +75,7 @@ export function forEachDataRow(
     lastDataRowNumber = row.rowNumber;
   });
 
-  const omittedRow = totalsRows[0] ?? pendingNotes[0];
+  const omittedRow = firstTotalsRow ?? pendingNotes[0];
   if (!omittedRow) return undefined;
   const columnIndex = omittedRow.cells.findIndex(isFilled);
   return describeCell(

@@ -8,8 +8,8 @@ import { forEachDataRow } from './data-rows';
 import type { Header } from './header';
 import { isFilled, type RowSource } from './row-source';
 
-/** A leading zero, or more digits than a number keeps exactly. */
-const IDENTIFIER = /^(0\d+|\d{16,})$/;
+/** A leading zero, a phone number, or more digits than a number keeps exactly. */
+const IDENTIFIER = /^(0\d+|\+\d{10,}|\d{16,})$/;
 /** These say nothing about a column's type. In a number or date column they still raise a question. */
 const MISSING_VALUE_MARKER = /^(n\/?a|nan|null|none|[-–—?.]+|#.{3,7})$/i;
 const MIN_TYPED_SHARE = 0.6;
