@@ -45,7 +45,13 @@ export function ConfirmDialog({
 
   if (!isOpen) return null;
   return (
-    <AlertDialog.Root open onOpenChange={() => onCancel()} style={styles.root}>
+    <AlertDialog.Root
+      open
+      onOpenChange={() => {
+        if (!isBusy) onCancel();
+      }}
+      style={styles.root}
+    >
       <AlertDialog.Portal>
         <AlertDialog.Overlay style={StyleSheet.absoluteFill}>
           <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -1,6 +1,6 @@
 import * as PopoverPrimitive from '@rn-primitives/popover';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/theme/tokens';
@@ -62,9 +62,11 @@ export function Popover({
                 width: Math.min(width, windowSize.width - spacing.xl),
                 maxHeight: windowSize.height * 0.6,
               }}
-              contentContainerStyle={isPadded && styles.padded}
             >
-              {children}
+              {/* `Content` would otherwise become the responder, which stops a scroll view inside it. */}
+              <View onStartShouldSetResponder={() => true} style={isPadded && styles.padded}>
+                {children}
+              </View>
             </ScrollView>
           </PopoverPrimitive.Content>
         </PopoverPrimitive.Overlay>

@@ -2,7 +2,7 @@ import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -42,6 +42,8 @@ export function showToast(message: string, { tone = 'success', action }: ToastOp
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'card',
+    // The library lifts a toast above the keyboard only on iOS, and an edge-to-edge window is not resized.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     props: { message, tone, action } satisfies ToastCardProps,
     visibilityTime: action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
     onShow: () => {
@@ -93,8 +95,9 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       type="card"
-      position="bottom"
+
       swipeable={false}
+      topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + FLOATING_BUTTON_CLEARANCE}
     />
   );

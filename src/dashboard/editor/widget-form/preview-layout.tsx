@@ -2,6 +2,7 @@ import type { WidgetDefinition } from '@core/widgets';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
@@ -59,10 +60,10 @@ export function PreviewLayout({ preview, children }: PreviewLayoutProps) {
           {tile}
         </ScrollView>
       )}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+      <SheetScrollView contentContainerStyle={styles.form}>
         {!isPinned && tile}
         {children}
-      </ScrollView>
+      </SheetScrollView>
     </>
   );
 }
