@@ -1,7 +1,8 @@
 import { inviteCodeSchema } from '@core/invites';
+import { useIsFocused } from '@react-navigation/native';
 import IconScan from '@tabler/icons-react-native/IconScan';
 import { type BarcodeScanningResult, CameraView, useCameraPermissions } from 'expo-camera';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking, Platform, StyleSheet, View } from 'react-native';
 
@@ -28,16 +29,23 @@ export function InviteScanner({
   const styles = useStyles();
   const [, requestPermission] = useCameraPermissions({ get: false });
   const [state, setState] = useState<ScannerState>('idle');
+  // The camera reports a code on every frame until it is unmounted.
+  const hasScannedRef = useRef(false);
+  const isFocused = useIsFocused();
+  // A covered screen stays mounted, and would keep the camera running.
+  if (!isFocused && state === 'scanning') setState('idle');
 
   async function startScanning() {
     Keyboard.dismiss();
+    hasScannedRef.current = false;
     const { granted } = await requestPermission();
     setState(granted ? 'scanning' : 'denied');
   }
 
   function handleBarcode({ data }: BarcodeScanningResult) {
     const code = inviteCodeSchema.safeParse(data).data;
-    if (!code) return;
+    if (!code || hasScannedRef.current) return;
+    hasScannedRef.current = true;
     setState('idle');
     playHaptic('light');
     onScan(code);
