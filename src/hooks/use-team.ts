@@ -1,14 +1,19 @@
 import { inviteSchema } from '@core/invites';
+import { hasPermission } from '@core/permissions';
 import { memberSchema } from '@core/workspaces';
 
 import { useWorkspace } from '@/contexts/workspace-context';
 
 import { useLiveQuery } from './use-live-read';
 
-/** Admins only. */
+/** Only admins may read other members. For any other role, `data` stays undefined. */
 export function useMembers() {
-  const { workspaceId } = useWorkspace();
-  return useLiveQuery({ collection: 'members', where: { workspaceId }, schema: memberSchema });
+  const { workspaceId, role } = useWorkspace();
+  return useLiveQuery(
+    hasPermission(role, 'administer')
+      ? { collection: 'members', where: { workspaceId }, schema: memberSchema }
+      : null,
+  );
 }
 
 /** Admins only. Includes expired and used-up invites. */

@@ -1,6 +1,5 @@
 import type { Dashboard } from '@core/dashboards';
 import { ARCHIVE_RETENTION_DAYS } from '@core/limits';
-import { foldSearchText } from '@core/search-text';
 import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import IconSearchOff from '@tabler/icons-react-native/IconSearchOff';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
@@ -19,15 +18,15 @@ import { ReadBoundary } from '@/navigation/read-boundary';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/screen';
 import { spacing } from '@/theme/tokens';
+import { filterBySearch } from '@/utils/search';
 
 const TABS = ['all', 'draft', 'published', 'archived'] as const;
 type Tab = (typeof TABS)[number];
 
 function filterDashboards(dashboards: Dashboard[], tab: Tab, searchText: string): Dashboard[] {
-  const query = foldSearchText(searchText.trim());
-  return dashboards
-    .filter(({ state }) => (tab === 'all' ? state !== 'archived' : state === tab))
-    .filter(({ title }) => foldSearchText(title).includes(query));
+  return filterBySearch(dashboards, searchText, ({ title }) => title).filter(({ state }) =>
+    tab === 'all' ? state !== 'archived' : state === tab,
+  );
 }
 
 export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>) {

@@ -1,6 +1,4 @@
 import type { Dashboard } from '@core/dashboards';
-import { hasPermission } from '@core/permissions';
-import { memberSchema } from '@core/workspaces';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-add-button';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { useLiveQuery } from '@/hooks/use-live-read';
+import { useMembers } from '@/hooks/use-team';
 import { spacing } from '@/theme/tokens';
 
 import { DashboardMenu } from './dashboard-menu';
@@ -22,14 +20,9 @@ export function DashboardList({
   emptyState: ReactElement;
 }) {
   const { t } = useTranslation('editor');
-  const { workspaceId, userId, role } = useWorkspace();
+  const { userId } = useWorkspace();
   const [menuDashboardId, setMenuDashboardId] = useState<string | null>(null);
-  // Only admins may read other members' names.
-  const members = useLiveQuery(
-    hasPermission(role, 'administer')
-      ? { collection: 'members', where: { workspaceId }, schema: memberSchema }
-      : null,
-  ).data;
+  const members = useMembers().data;
 
   function getOwnerName({ ownerId }: Dashboard): string | undefined {
     if (ownerId === userId) return undefined;

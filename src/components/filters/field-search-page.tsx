@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { getFacetKey } from '@core/api/facets';
 import type { Field } from '@core/fields';
 import type { Filter } from '@core/filters';
-import { foldSearchText } from '@core/search-text';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
@@ -15,6 +14,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { spacing } from '@/theme/tokens';
+import { filterBySearch } from '@/utils/search';
 
 import { findSelection } from './selections';
 
@@ -29,7 +29,6 @@ export function FieldSearchPage({ fields, selections, onPick }: FieldSearchPageP
   const { t } = useTranslation(['filters', 'common']);
   const { describeCondition } = useFilterDescriber();
   const [searchText, setSearchText] = useState('');
-  const search = foldSearchText(searchText.trim());
 
   return (
     <>
@@ -40,7 +39,7 @@ export function FieldSearchPage({ fields, selections, onPick }: FieldSearchPageP
         style={styles.search}
       />
       <FlashList
-        data={fields.filter((field) => foldSearchText(field.name).includes(search))}
+        data={filterBySearch(fields, searchText, ({ name }) => name)}
         keyExtractor={getFacetKey}
         renderItem={({ item: field }) => {
           const selection = findSelection(selections, field);

@@ -1,24 +1,19 @@
 import type { TFunction } from 'i18next';
 
-import { type DateRange, formatIsoDate, getPeriodEnd, getPeriodStart, parseIsoDate } from '@core/calendar';
+import { type DateRange } from '@core/calendar';
 import type { CellValue } from '@core/fields';
 import type { Filter } from '@core/filters';
 import type { RelativeRange } from '@core/relative-range';
 
 import type { Formatters } from '@/i18n/use-formatters';
+import { truncateText } from '@/utils/truncate-text';
+import { findWholePeriodGrain } from '@/utils/whole-period';
 
 import { findDatePreset } from './date-preset-names';
 
 const MAX_NAMED_VALUES = 2;
 const MAX_NAMED_FILTERS = 3;
 const MAX_VALUE_LENGTH = 40;
-/** Periods that have a name of their own, such as "March 2026". None depends on the week start. */
-const NAMED_GRAINS = ['month', 'quarter', 'year'] as const;
-
-function truncateText(text: string): string {
-  const characters = Array.from(text);
-  return characters.length > MAX_VALUE_LENGTH ? `${characters.slice(0, MAX_VALUE_LENGTH).join('')}…` : text;
-}
 
 export function createFilterDescriber(t: TFunction<['filters', 'common']>, formatters: Formatters) {
   function describeRelativeRange(range: RelativeRange): string {
@@ -32,12 +27,7 @@ export function createFilterDescriber(t: TFunction<['filters', 'common']>, forma
   }
 
   function describeDateRange(range: DateRange): string {
-    const firstDay = parseIsoDate(range.from);
-    const grain = NAMED_GRAINS.find(
-      (candidate) =>
-        getPeriodStart(firstDay, candidate, 'monday') === firstDay &&
-        formatIsoDate(getPeriodEnd(firstDay, candidate, 'monday')) === range.to,
-    );
+    const grain = findWholePeriodGrain(range);
     return grain ? formatters.formatPeriod(range.from, grain, 'long') : formatters.formatDateRange(range);
   }
 
@@ -66,7 +56,7 @@ export function createFilterDescriber(t: TFunction<['filters', 'common']>, forma
     if (filter.values.length === 0) return t('description.nothing');
     const labels = filter.values
       .slice(0, MAX_NAMED_VALUES)
-      .map((value) => truncateText(describeValue(value, filter)));
+      .map((value) => truncateText(describeValue(value, filter), MAX_VALUE_LENGTH));
     return appendRemainder(labels.join(', '), filter.values.length - labels.length);
   }
 

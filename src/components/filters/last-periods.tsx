@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GRAINS } from '@core/calendar';
 import type { RelativeRange } from '@core/relative-range';
 
-import { FormField } from '@/components/ui/form-field';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedField } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { spacing } from '@/theme/tokens';
 
@@ -34,16 +33,14 @@ export function LastPeriods({ range, onChange }: LastPeriodsProps) {
           onChange({ ...range, count: count ?? NaN });
         }}
       />
-      <FormField label={t('dates.periodUnit')}>
-        <SegmentedControl
-          label={t('dates.periodUnit')}
-          options={GRAINS.map((grain) => ({ value: grain, label: t(`common:grain.${grain}`) }))}
-          value={range.unit}
-          onChange={(unit) => {
-            onChange({ ...range, unit });
-          }}
-        />
-      </FormField>
+      <SegmentedField
+        label={t('dates.periodUnit')}
+        options={GRAINS.map((grain) => ({ value: grain, label: t(`common:grain.${grain}`) }))}
+        value={range.unit}
+        onChange={(unit) => {
+          onChange({ ...range, unit });
+        }}
+      />
       <SwitchRow
         label={t(`dates.includeCurrent.${range.unit}`)}
         value={range.end !== 'previous-period'}

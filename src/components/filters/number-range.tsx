@@ -1,10 +1,11 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { NumberFacet } from '@core/api/facets';
 
 import { Text } from '@/components/ui/text';
+import { SIGNED_NUMBER_KEYBOARD } from '@/components/ui/text-input';
 import { useFormatters } from '@/i18n/use-formatters';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
@@ -18,8 +19,6 @@ const RANGE_ENDS = ['from', 'to'] as const;
 const END_LABEL_WIDTH = 44;
 /** Part of a step. The slider rejects equal limits, as when the other thumb is at the end of the track. */
 const LIMIT_MARGIN = 0.25;
-/** The iOS number pads have no minus key. */
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type RangeEnd = (typeof RANGE_ENDS)[number];
 type Bounds = Record<RangeEnd, number | null>;
@@ -39,6 +38,7 @@ function BoundSlider({ end, label, scale, bounds, onChange }: BoundSliderProps) 
   const { colors } = useTheme();
   const openPositions = { from: 0, to: scale.stepCount };
   const bound = bounds[end];
+  const valueText = bound === null || Number.isNaN(bound) ? t('range.any') : formatNumber(bound);
 
   function getPosition(rangeEnd: RangeEnd): number {
     const value = bounds[rangeEnd];
@@ -53,7 +53,10 @@ function BoundSlider({ end, label, scale, bounds, onChange }: BoundSliderProps) 
       <Slider
         aria-label={label}
         aria-valuenow={getPosition(end)}
-        aria-valuetext={bound === null || Number.isNaN(bound) ? t('range.any') : formatNumber(bound)}
+        aria-valuetext={valueText}
+        // The native slider is not a `View`, so nothing translates the ARIA props for it.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         tapToSeek
         step={1}
         minimumValue={0}
@@ -140,7 +143,7 @@ export function NumberRange({ facet, selection, onChange }: SelectionProps & { f
             label={t(`range.${end}Label`, { field })}
             isLabelHidden
             placeholder={t(`range.${end}Placeholder`, { bound: extent[end] })}
-            keyboardType={histogram.min < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
+            keyboardType={histogram.min < 0 ? SIGNED_NUMBER_KEYBOARD : 'decimal-pad'}
             value={bounds[end]}
             error={getError(end)}
             onChange={(bound) => {

@@ -1,4 +1,3 @@
-import { foldSearchText } from '@core/search-text';
 import type { Member } from '@core/workspaces';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { InitialDisc } from '@/components/workspaces/initial-disc';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useFormatters } from '@/i18n/use-formatters';
+import { filterBySearch } from '@/utils/search';
 
 import { MemberSheet } from './member-sheet';
 
@@ -26,9 +26,9 @@ export function MemberList({ members }: { members: Member[] }) {
   const [sheet, setSheet] = useState<{ member: Member; isOpen: boolean } | null>(null);
 
   const adminCount = members.filter(({ role }) => role === 'admin').length;
-  const matches = members
-    .filter(({ displayName }) => foldSearchText(displayName).includes(foldSearchText(search.trim())))
-    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+  const matches = filterBySearch(members, search, ({ displayName }) => displayName).sort((first, second) =>
+    first.displayName.localeCompare(second.displayName),
+  );
 
   return (
     <>

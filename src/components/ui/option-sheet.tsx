@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
+import { filterBySearch } from '@/utils/search';
 
 import { ListRow, ListRows } from './list-row';
 import { SearchField } from './search-field';
@@ -79,12 +80,12 @@ interface SearchableOptionsProps<Value> {
 function SearchableOptions<Value>({ options, renderOption }: SearchableOptionsProps<Value>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
+
   return (
     <>
       <SearchField value={searchText} onChangeText={setSearchText} style={styles.inset} />
       <FlashList
-        data={options.filter((option) => option.label.toLowerCase().includes(query))}
+        data={filterBySearch(options, searchText, ({ label }) => label)}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

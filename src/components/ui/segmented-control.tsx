@@ -3,13 +3,14 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { iconSize, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
+import { FormField } from './form-field';
 import { playHaptic } from './haptics';
 import type { ChoiceProps } from './option-sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
-  /** Read by screen readers. Wrap the control in `FormField` for a visible label. */
+  /** Read by screen readers. `SegmentedField` also shows it. */
   label: string;
   /** `regular` fills the width; `compact` fits its labels, for tile headers. */
   size?: 'regular' | 'compact';
@@ -70,6 +71,14 @@ export function SegmentedControl<const Value>({
         );
       })}
     </View>
+  );
+}
+
+export function SegmentedField<const Value>(props: ChoiceProps<Value> & { label: string }) {
+  return (
+    <FormField label={props.label}>
+      <SegmentedControl {...props} />
+    </FormField>
   );
 }
 

@@ -9,6 +9,9 @@ import {
 import { fontFamily, MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
+/** The number pads of iOS have no minus sign and no return key. */
+export const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
 }

@@ -5,12 +5,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FormField } from '@/components/ui/form-field';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 import { FormTextField } from '@/components/ui/text-field';
 import { showToast } from '@/components/ui/toast';
@@ -21,7 +20,8 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';
 
-const formSchema = WORKSPACE_CALLABLES.updateWorkspace.input.required();
+// The server validates the zone: an older phone does not know every zone name.
+const formSchema = WORKSPACE_CALLABLES.updateWorkspace.input.required().extend({ timeZone: z.string() });
 
 export function WorkspaceForm() {
   const { t } = useTranslation(['teams', 'shell', 'common']);
@@ -52,14 +52,12 @@ export function WorkspaceForm() {
         })}
         autoCapitalize="words"
       />
-      <FormField label={t('workspace.weekStart')}>
-        <SegmentedControl
-          label={t('workspace.weekStart')}
-          options={WEEK_STARTS.map((value) => ({ value, label: t(`workspace.weekdays.${value}`) }))}
-          value={weekStartField.value}
-          onChange={weekStartField.onChange}
-        />
-      </FormField>
+      <SegmentedField
+        label={t('workspace.weekStart')}
+        options={WEEK_STARTS.map((value) => ({ value, label: t(`workspace.weekdays.${value}`) }))}
+        value={weekStartField.value}
+        onChange={weekStartField.onChange}
+      />
       <Select
         label={t('shell:workspaces.timeZone')}
         hint={t('workspace.timeZoneHint')}

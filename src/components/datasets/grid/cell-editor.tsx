@@ -9,15 +9,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SystemDatePicker } from '@/components/ui/system-date-picker';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { SIGNED_NUMBER_KEYBOARD } from '@/components/ui/text-input';
 import { spacing } from '@/theme/tokens';
 import type { Field } from '@core/fields';
 import { MAX_CELL_LENGTH } from '@core/limits';
 
 import { type CellAddress, getNextCell, setCellText } from './grid-rows';
 import type { RowGridState } from './use-row-grid';
-
-/** The decimal pad of iOS has no minus sign and no return key. */
-const DIGIT_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface CellEditorProps {
   grid: RowGridState;
@@ -82,7 +80,7 @@ export function CellEditor({ grid, cell, field }: CellEditorProps) {
           value={text}
           placeholder={example}
           error={isInvalid && cellBeingTyped !== cell ? error : undefined}
-          keyboardType={field.type === 'text' ? 'default' : DIGIT_KEYBOARD}
+          keyboardType={field.type === 'text' ? 'default' : SIGNED_NUMBER_KEYBOARD}
           autoCorrect={false}
           autoComplete="off"
           enterKeyHint="next"

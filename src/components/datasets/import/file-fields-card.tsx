@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/i18n/use-formatters';
+import { truncateText } from '@/utils/truncate-text';
 import type { Field, FieldType } from '@core/fields';
 import type { FilePreview } from '@core/file-reading';
 
@@ -24,8 +25,7 @@ export function FileFieldsCard({ preview, chosenFields, onChangeType }: FileFiel
 
   function getExample({ type }: Field, index: number): string {
     const value = preview.sampleRows.map((row) => row[index]).find((cell) => cell !== null);
-    const text = formatCell(value ?? null, type);
-    return text.length > MAX_EXAMPLE_LENGTH ? `${text.slice(0, MAX_EXAMPLE_LENGTH)}…` : text;
+    return truncateText(formatCell(value ?? null, type), MAX_EXAMPLE_LENGTH);
   }
 
   return (

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListRows } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { useNow } from '@/hooks/use-now';
+import { filterBySearch } from '@/utils/search';
 import type { Dataset } from '@core/datasets';
 
 import { DatasetRow } from './dataset-row';
@@ -17,8 +18,7 @@ export function DatasetList({ datasets }: { datasets: Dataset[] }) {
   const { t } = useTranslation(['datasets', 'common']);
   const nowMs = useNow();
   const [searchText, setSearchText] = useState('');
-  const query = searchText.trim().toLowerCase();
-  const matches = datasets.filter((dataset) => dataset.name.toLowerCase().includes(query));
+  const matches = filterBySearch(datasets, searchText, ({ name }) => name);
   return (
     <>
       {(datasets.length > MAX_DATASETS_WITHOUT_SEARCH || searchText !== '') && (

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 
 import { FieldRow } from './field-row';
 import { FieldSelect } from './field-select';
-import { type OptionControlsProps, SegmentedField } from './option-controls';
+import type { OptionControlsProps } from './option-controls';
 import { getComparison, getDateFields } from './widget-edits';
 
 const COMPARISONS = ['none', 'previous-period', 'previous-year'] as const;

@@ -4,10 +4,11 @@ import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { FormTextField } from '@/components/ui/text-field';
+import { SIGNED_NUMBER_KEYBOARD } from '@/components/ui/text-input';
 import { Touchable } from '@/components/ui/touchable';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
@@ -65,8 +66,7 @@ function OptionFields({ definition, fields, onChange, control }: MoreOptionsProp
           )}
           placeholder={t('options.noTarget')}
           invalidMessage={t('options.targetInvalid')}
-          // The decimal keypad of iOS has no minus sign.
-          keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+          keyboardType={SIGNED_NUMBER_KEYBOARD}
         />
       )}
       <ComparisonOptions {...optionProps} />
