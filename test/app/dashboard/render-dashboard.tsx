@@ -26,10 +26,10 @@ export const DASHBOARD = {
 };
 
 /** Answers requests with the real engine. Each row is `[day, amount, region]`. */
-function createQueryHandler(widgets, rows) {
+export function createQueryHandler(widgets, rows) {
   const table = createTable({ day: 'date', amount: 'number', region: 'text' }, rows);
-  return ({ widgetId, filters, pageIndex, grain, rowSort }) => {
-    const widget = widgets.find(({ id }) => id === widgetId);
+  return ({ widgetId, widget: unsavedWidget, filters, pageIndex, grain, rowSort }) => {
+    const widget = unsavedWidget ?? widgets.find(({ id }) => id === widgetId);
     const options = { ...widget.options, ...(grain && { grain }), ...(rowSort && { rowSort }) };
     return {
       ...runWidget(table, { ...widget, options }, { filters, pageIndex, today: TODAY }),
