@@ -1,12 +1,24 @@
-import { getCalendar } from '@core/time-zone';
+import type { EpochDay } from '@core/calendar';
+import { getCalendar, timeZoneSchema } from '@core/time-zone';
+import type { Workspace } from '@core/workspaces';
 import { useMemo } from 'react';
 
 import type { OpenWorkspace } from '@/contexts/workspace-context';
+import { getDeviceDay } from '@/i18n/date-formatters';
 import type { ReadState } from '@/lib/read-state';
 import { useSessionStore } from '@/stores/session-store';
 
 import { useMemberships, useMemberWorkspace } from './use-memberships';
 import { useNow } from './use-now';
+
+/**
+ * A phone's zone database may be older than the server's (Europe/Kyiv dates from 2022), and Intl throws for an
+ * unknown zone. The device's day then labels relative ranges; the server resolves them on its own calendar.
+ */
+function getToday(workspace: Workspace, nowMs: number): EpochDay {
+  const isKnownZone = timeZoneSchema.safeParse(workspace.timeZone).success;
+  return isKnownZone ? getCalendar(workspace, nowMs).today : getDeviceDay(nowMs);
+}
 
 /** `data` is null if no workspace is selected, or the user is no longer a member of the selected one. */
 export function useSelectedWorkspace(): ReadState<OpenWorkspace | null> {
@@ -17,7 +29,7 @@ export function useSelectedWorkspace(): ReadState<OpenWorkspace | null> {
   const workspace = workspaceRead.data;
 
   const now = useNow();
-  const today = useMemo(() => workspace && getCalendar(workspace, now).today, [workspace, now]);
+  const today = useMemo(() => workspace && getToday(workspace, now), [workspace, now]);
   const openWorkspace = useMemo(() => {
     if (!member || !workspace || typeof today !== 'number') return undefined;
     const { workspaceId, userId, role } = member;

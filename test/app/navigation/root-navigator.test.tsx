@@ -113,3 +113,9 @@ test('a removed member is taken to the workspace picker', async () => {
 
   expect(await findHeading('Create or join a workspace')).toBeOnTheScreen();
 });
+
+test('a workspace opens although the phone does not know its time zone', async () => {
+  renderApp({ documents: { workspaces: [{ ...WORKSPACE, timeZone: 'Europe/Renamed' }] } });
+
+  expect(await findHeading('No published dashboards')).toBeOnTheScreen();
+});
