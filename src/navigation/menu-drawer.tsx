@@ -4,7 +4,7 @@ import { Keyboard, Platform, View, type ViewStyle } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayerImportance } from '@/components/ui/modal-layers';
+import { useLayerProps } from '@/components/ui/modal-layers';
 import { useAndroidBack } from '@/components/ui/use-android-back';
 import { closeMenu, openMenu, useMenuStore } from '@/stores/menu-store';
 import { createThemedStyles } from '@/theme/use-theme';
@@ -17,7 +17,7 @@ export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnable
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const importance = useLayerImportance();
+  const layerProps = useLayerProps();
   const isOpen = useMenuStore((state) => state.isOpen);
   // A closed menu is unmounted, so that neither a screen reader nor a keyboard reaches it.
   const [isMounted, setIsMounted] = useState(false);
@@ -45,7 +45,7 @@ export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnable
       style={styles.container}
       renderDrawerContent={() => isEnabled && isMounted && <Menu />}
     >
-      <View importantForAccessibility={importance} style={styles.screens}>
+      <View {...layerProps} style={styles.screens}>
         {children}
       </View>
     </Drawer>

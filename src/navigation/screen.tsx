@@ -47,7 +47,12 @@ export function Screen({
   const bottomInset = footer ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the content is already padded by.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       <Header title={title} action={headerAction} />
       {isOffline && <OfflineBanner />}
       <View style={[styles.fill, sideInsets]}>

@@ -1,17 +1,22 @@
 import { useEffect, useId } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 
 /** The ids of the open sheets and dialogs, lowest first. */
 const useLayerIds = create<string[]>(() => []);
 
 /**
- * The `importantForAccessibility` of a layer, or of the screens when `layerId` is omitted. Android has no
- * `aria-modal`, so whatever lies under a sheet or dialog must hide itself from TalkBack.
+ * The props that hide a covered layer from screen readers, or the screens when `layerId` is omitted.
+ * A native `View` ignores `aria-modal`.
  */
-export function useLayerImportance(layerId?: string) {
+export function useLayerProps(layerId?: string): ViewProps {
   const isCovered = useLayerIds((ids) => ids.length > 0 && ids.at(-1) !== layerId);
-  return isCovered ? 'no-hide-descendants' : 'auto';
+  return {
+    // A flattened view would be created when it is covered, which detaches and reattaches its children.
+    collapsable: false,
+    accessibilityElementsHidden: isCovered,
+    importantForAccessibility: isCovered ? 'no-hide-descendants' : 'auto',
+  };
 }
 
 /** Covers the layers below while `isOpen`, and returns this layer's id. */

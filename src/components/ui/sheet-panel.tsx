@@ -7,7 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { MAX_FORM_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { useLayerImportance } from './modal-layers';
+import { useLayerProps } from './modal-layers';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 import { SheetScrollView } from './sheet-scroll-view';
 import { useAndroidBack } from './use-android-back';
@@ -65,7 +65,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const importance = useLayerImportance(layerId);
+  const layerProps = useLayerProps(layerId);
   // The library calls `onClose` from a worklet, which may hold the callback of an earlier render.
   const isOpenRef = useRef(isOpen);
   const sheetRef = useRef<BottomSheet>(null);
@@ -108,10 +108,10 @@ export function SheetPanel({
     <View
       role="dialog"
       aria-label={title}
-      // Two modal siblings would hide each other from VoiceOver.
-      aria-modal={isOpen && importance === 'auto'}
+      // Two modal siblings would hide each other from a screen reader.
+      aria-modal={isOpen && !layerProps.accessibilityElementsHidden}
       aria-hidden={!isOpen}
-      importantForAccessibility={importance}
+      {...layerProps}
       onAccessibilityEscape={onBack ?? onClose}
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >

@@ -87,7 +87,8 @@ export function PlotCursor({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // `role="slider"` does not set the iOS trait that lets VoiceOver step through the points.
+          accessibilityRole="adjustable"
           aria-label={summary}
           aria-valuemin={0}
           aria-valuemax={groups.length}

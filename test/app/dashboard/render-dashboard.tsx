@@ -82,13 +82,13 @@ export async function layOutPlot() {
   fireEvent(await screen.findByTestId('plot'), 'layout', {
     nativeEvent: { layout: { width: 330, height: 180 } },
   });
-  return screen.getByRole('slider');
+  return screen.getByRole('adjustable');
 }
 
 /** Selects the last point and then moves `stepCount` points back, as a screen reader does. */
 export function selectPointFromEnd(stepCount = 0) {
   for (let step = 0; step <= stepCount; step++) {
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
   }

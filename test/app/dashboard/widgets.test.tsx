@@ -39,7 +39,7 @@ describe('line', () => {
 
     selectPointFromEnd(6);
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Week of Jan 12, 2026: 770' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Week of Jan 12, 2026: 770' });
     expect(screen.getByLabelText('+10%')).toBeVisible();
   });
 
