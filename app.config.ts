@@ -21,6 +21,8 @@ const config: ExpoConfig = {
     },
     // The device cache holds company data, which must not reach a personal cloud backup.
     allowBackup: false,
+    // The manifest template requests it, and the app never draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   locales: {

@@ -14,7 +14,8 @@ function applySession(session: Session | null): void {
   const previousSession = useSessionStore.getState().session;
   if (session && session.userId === previousSession?.userId) return;
   useSessionStore.setState({ session, selection: null });
-  queryClient.removeQueries();
+  // Finished mutations hold data too, such as typed rows and new loader keys.
+  queryClient.clear();
   void retainCacheScopes((scope) => session !== null && scope.startsWith(getAccountScope(session.userId)));
   removeSharedFiles();
 }

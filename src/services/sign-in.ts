@@ -31,6 +31,8 @@ export async function signInWithHostedPage(
   const result = await openAuthSessionAsync(
     `${getFunctionUrl(SIGN_IN_FUNCTION_NAME)}?${query.toString()}`,
     returnUrl,
+    // The page needs no shared cookie. Without this, iOS first asks whether the app may use the server's domain.
+    { preferEphemeralSession: true },
   );
 
   const ticket = result.type === 'success' ? parse(result.url).queryParams?.ticket : undefined;
