@@ -3,6 +3,8 @@ import type { Grain } from '@core/calendar';
 import type { Filter } from '@core/filters';
 import type { WidgetDefinition } from '@core/widgets';
 
+import type { DatasetQuery } from '@/hooks/use-dataset-query';
+
 /** A stored widget has an `id`. One without is an unsaved definition. */
 export type QueryableWidget = WidgetDefinition & { id?: string };
 
@@ -17,5 +19,18 @@ export function getWidgetQuery(
     ...(widget.id ? { widgetId: widget.id } : { widget }),
     filters,
     ...(grain && { grain }),
+  };
+}
+
+/** `getWidgetQuery` with what the device cache needs. Equal arguments share one cache entry. */
+export function getWidgetDatasetQuery(
+  widget: QueryableWidget,
+  filters: Filter[],
+  grain?: Grain,
+): DatasetQuery<'widget'> {
+  return {
+    request: getWidgetQuery(widget, filters, grain),
+    datasetIds: widget.datasetId ? [widget.datasetId] : [],
+    definition: widget,
   };
 }

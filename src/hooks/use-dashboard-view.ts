@@ -9,7 +9,7 @@ import { MAX_FILTERS_PER_REQUEST } from '@core/limits';
 import type { Group, Series, WidgetResult } from '@core/results';
 
 import { showToast } from '@/components/ui/toast';
-import { getWidgetQuery } from '@/dashboard/widget-query';
+import { getWidgetDatasetQuery } from '@/dashboard/widget-query';
 import {
   addDrills,
   EMPTY_VIEW,
@@ -58,11 +58,7 @@ export function useDashboardView(dashboardId: string) {
       return (widgets ?? []).flatMap((widget) =>
         widget.datasetId === null
           ? []
-          : {
-              request: getWidgetQuery(widget, snapshot.filters, snapshot.grains[widget.key]),
-              datasetIds: [widget.datasetId],
-              definition: widget,
-            },
+          : getWidgetDatasetQuery(widget, snapshot.filters, snapshot.grains[widget.key]),
       );
     }
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Dashboard } from '@core/dashboards';
-import { foldSearchText } from '@core/search-text';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { PullToRefresh } from '@/navigation/pull-to-refresh';
 import { spacing } from '@/theme/tokens';
+import { filterBySearch } from '@/utils/search';
 
 import { DashboardCard } from './dashboard-card';
 
@@ -29,10 +29,10 @@ function renderCard({ item }: { item: Dashboard }) {
 export function CardList({ dashboards, searchText }: { dashboards: Dashboard[]; searchText: string }) {
   const { t } = useTranslation(['portal', 'common']);
   const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
-  const searchTerm = foldSearchText(searchText.trim());
+
   return (
     <FlashList
-      data={dashboards.filter(({ title }) => foldSearchText(title).includes(searchTerm))}
+      data={filterBySearch(dashboards, searchText, ({ title }) => title)}
       renderItem={renderCard}
       keyExtractor={({ id }) => id}
       getItemType={({ leadWidget }) => leadWidget?.type}

@@ -1,7 +1,7 @@
 import type { Dashboard } from '@core/dashboards';
 import type { Filter } from '@core/filters';
 
-import { getWidgetQuery } from '@/dashboard/widget-query';
+import { getWidgetDatasetQuery } from '@/dashboard/widget-query';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 
 /** The query behind a card's thumbnail, shared with the dashboard's first tile. Null if that needs no data. */
@@ -11,9 +11,5 @@ export function getCardQuery(
 ): DatasetQuery<'widget'> | null {
   const [id] = widgetIds;
   if (!id || !leadWidget?.datasetId || leadWidget.type === 'image') return null;
-  return {
-    request: getWidgetQuery({ ...leadWidget, id }, filters),
-    datasetIds: [leadWidget.datasetId],
-    definition: leadWidget,
-  };
+  return getWidgetDatasetQuery({ ...leadWidget, id }, filters);
 }

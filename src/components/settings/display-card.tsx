@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '@core/languages';
 
 import { Card } from '@/components/ui/card';
-import { FormField } from '@/components/ui/form-field';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedField } from '@/components/ui/segmented-control';
 import { LANGUAGE_NAMES, useLanguage, useLanguageStore } from '@/i18n/language-store';
 import { APPEARANCES, useAppearanceStore } from '@/theme/appearance-store';
 
@@ -16,22 +15,18 @@ export function DisplayCard() {
   const { appearance, setAppearance } = useAppearanceStore();
   return (
     <Card title={t('display')} icon={IconPalette}>
-      <FormField label={t('language')}>
-        <SegmentedControl
-          label={t('language')}
-          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-          value={language}
-          onChange={setLanguage}
-        />
-      </FormField>
-      <FormField label={t('appearance')}>
-        <SegmentedControl
-          label={t('appearance')}
-          options={APPEARANCES.map((value) => ({ value, label: t(`appearances.${value}`) }))}
-          value={appearance}
-          onChange={setAppearance}
-        />
-      </FormField>
+      <SegmentedField
+        label={t('language')}
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        value={language}
+        onChange={setLanguage}
+      />
+      <SegmentedField
+        label={t('appearance')}
+        options={APPEARANCES.map((value) => ({ value, label: t(`appearances.${value}`) }))}
+        value={appearance}
+        onChange={setAppearance}
+      />
     </Card>
   );
 }

@@ -24,9 +24,13 @@ export interface BarSegment {
 }
 
 /** Averages, extremes and the like do not add up, so a stack of them would show a total that is not one. */
-export function getSeriesLayout({ aggregation, options }: WidgetDefinition): SeriesLayout {
-  const isAdditive = aggregation === 'sum' || aggregation === 'count';
-  return options.splitBy && isAdditive ? (options.seriesLayout ?? 'stacked') : 'grouped';
+export function isAdditive({ aggregation }: WidgetDefinition): boolean {
+  return aggregation === 'sum' || aggregation === 'count';
+}
+
+export function getSeriesLayout(definition: WidgetDefinition): SeriesLayout {
+  const { splitBy, seriesLayout = 'stacked' } = definition.options;
+  return splitBy && isAdditive(definition) ? seriesLayout : 'grouped';
 }
 
 /** One segment per visible series. Positive and negative values stack away from zero separately. */

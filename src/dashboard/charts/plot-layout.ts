@@ -1,5 +1,7 @@
 import { pairs, range } from 'd3-array';
 
+import { truncateText } from '@/utils/truncate-text';
+
 import { estimateMaxTextWidth, estimateTextWidth } from './text-width';
 import { createValueAxis } from './value-axis';
 
@@ -63,13 +65,6 @@ export function findNearestIndex(frame: PlotFrame, x: number): number {
   return Math.max(0, Math.min(index, Math.floor(frame.domain.x[1])));
 }
 
-function truncateLabel(label: string): string {
-  const characters = [...label];
-  return characters.length > MAX_LABEL_LENGTH
-    ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`
-    : label;
-}
-
 /** Every nth label, for the smallest n at which none touch.  */
 function placeAxisLabels(
   frame: PlotFrame,
@@ -77,7 +72,7 @@ function placeAxisLabels(
   fontSize: number,
 ): AxisLabel[] {
   const candidates = labels.map((label, index) => {
-    const text = truncateLabel(label);
+    const text = truncateText(label, MAX_LABEL_LENGTH);
     const width = estimateTextWidth(text, fontSize);
     const tickX = getX(frame, labelAlignment === 'start' ? index - 0.5 : index);
     return { text, width, tickX, x: Math.min(Math.max(tickX, width / 2), frame.width - width / 2) };

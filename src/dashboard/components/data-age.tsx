@@ -16,7 +16,7 @@ import { iconSize, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { useFormatters } from '@/i18n/use-formatters';
 
-import { getWidgetQuery } from '../widget-query';
+import { getWidgetDatasetQuery } from '../widget-query';
 
 /** When the rows behind the shown numbers last changed. A tap refreshes, for those who cannot pull. */
 export function DataAge({ widgets, view }: { widgets: Widget[]; view: DashboardView }) {
@@ -31,11 +31,9 @@ export function DataAge({ widgets, view }: { widgets: Widget[]; view: DashboardV
     widgets.flatMap((widget) => (widget.datasetId ? [[widget.datasetId, widget]] : [])),
   );
   const reads = useDatasetQueries(
-    [...widgetsByDataset].map(([datasetId, widget]) => ({
-      request: getWidgetQuery(widget, view.filters, view.grains[widget.key]),
-      datasetIds: [datasetId],
-      definition: widget,
-    })),
+    [...widgetsByDataset.values()].map((widget) =>
+      getWidgetDatasetQuery(widget, view.filters, view.grains[widget.key]),
+    ),
   );
   const [oldest, newest] = extent(reads, (read) => read.data?.dataUpdatedAt);
 

@@ -1,17 +1,14 @@
-import { type DateRange, getDateParts, getPeriodEnd, getPeriodStart, parseIsoDate } from '@core/calendar';
+import { type DateRange, getDateParts, getPeriodEnd, parseIsoDate } from '@core/calendar';
 
 import type { Formatters } from '@/i18n/use-formatters';
+import { findWholePeriodGrain } from '@/utils/whole-period';
 
-const NAMED_GRAINS = ['month', 'quarter', 'year'] as const;
 const DAYS_PER_YEAR = 365;
 
 function formatRangeName(range: DateRange, hasYear: boolean, formatters: Formatters): string {
   const from = parseIsoDate(range.from);
   const to = parseIsoDate(range.to);
-  // The week start has no effect on these grains.
-  const wholeGrain = NAMED_GRAINS.find(
-    (grain) => getPeriodStart(from, grain, 'monday') === from && getPeriodEnd(from, grain, 'monday') === to,
-  );
+  const wholeGrain = findWholePeriodGrain(range);
   if (wholeGrain) return formatters.formatPeriod(range.from, wholeGrain);
 
   const lastDate = hasYear ? formatters.formatDate(range.to) : formatters.formatPeriod(range.to, 'day');

@@ -11,6 +11,8 @@ import {
 } from '@core/widget-defaults';
 import { type Aggregation, AGGREGATIONS, type WidgetDefinition, type WidgetOptions } from '@core/widgets';
 
+import { isAdditive } from '@/dashboard/charts/chart-series';
+
 import { WIDGET_CATALOG } from '../../widget-catalog';
 
 // Each `change…` function returns a valid definition: it also adjusts whatever depended on the changed value.
@@ -23,10 +25,6 @@ const UNITLESS_AGGREGATIONS: readonly Aggregation[] = ['count', 'distinct', 'rat
 
 function findOptionalField(fields: Fields, name: string | null | undefined): FieldProfile | undefined {
   return name ? findField(fields, name) : undefined;
-}
-
-function isAdditive({ aggregation }: WidgetDefinition): boolean {
-  return aggregation === 'sum' || aggregation === 'count';
 }
 
 export function getDateFields(fields: Fields): FieldProfile[] {
