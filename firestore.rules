@@ -152,12 +152,12 @@ service cloud.firestore {
 
       match /images/{partId} {
         function isValidImagePart(data) {
-          return data.keys().hasOnly(['imageId', 'partIndex', 'partCount', 'bytes'])
+          return data.keys().hasOnly(['imageId', 'partIndex', 'partCount', 'base64'])
             && isText(data.imageId, 1, 64)
             && isSlotId(partId, data.imageId + '_', '[0-9]')
             && data.partIndex is int
             && data.partCount is int
-            && data.bytes is bytes;
+            && data.base64 is string;
         }
 
         // No list: parts are uploaded before the save, and viewers must not find an unsaved image.

@@ -2,12 +2,14 @@ import { z } from 'zod';
 
 import { idSchema } from './primitives';
 
-/** Below Firestore's 1 MiB per document, and a multiple of 3, so that base64 text splits at the same offsets. */
-const IMAGE_PART_BYTES = 900_000;
-const IMAGE_PART_BASE64_LENGTH = (IMAGE_PART_BYTES / 3) * 4;
-export const MAX_IMAGE_PARTS = 6;
+/** Below Firestore's 1 MiB per document. */
+const IMAGE_PART_BASE64_LENGTH = 900_000;
+export const MAX_IMAGE_PARTS = 8;
 
-/** `dashboards/{dashboardId}/images/{imageId}_{partIndex}`. The document holds `base64` decoded, as `bytes`. */
+/**
+ * `dashboards/{dashboardId}/images/{imageId}_{partIndex}`. The content is text, not `Bytes`: Firestore's React
+ * Native build decodes those with one function argument per byte, which overflows Hermes's stack near 128 kB.
+ */
 export const imagePartSchema = z
   .object({
     imageId: idSchema,

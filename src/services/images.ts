@@ -8,13 +8,13 @@ import {
   parseImageUrl,
 } from '@core/dashboard-images';
 import { DomainError } from '@core/errors/domain-error';
-import { Bytes, doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { callServer } from '@/lib/call-server';
 import { commitWrite } from '@/lib/commit-write';
 import { createDocumentId, getFirebase } from '@/lib/firebase';
 
-/** One part is 1.2 MB on the wire, which a slow mobile connection does not send within the default timeout. */
+/** One part is 900 kB on the wire, which a slow mobile connection does not send within the default timeout. */
 const UPLOAD_OPTIONS = { timeoutMs: 60_000 };
 
 /** The base64 content of the images that were picked in an open editor, by image URL. */
@@ -36,9 +36,9 @@ export function releaseStagedImages(dashboardId: string): void {
 }
 
 async function downloadImagePart(path: string): Promise<string> {
-  const bytes: unknown = (await getDocFromServer(doc(getFirebase().firestore, path))).get('bytes');
-  if (!(bytes instanceof Bytes)) throw new DomainError('imageNotFound');
-  return bytes.toBase64();
+  const base64: unknown = (await getDocFromServer(doc(getFirebase().firestore, path))).get('base64');
+  if (typeof base64 !== 'string') throw new DomainError('imageNotFound');
+  return base64;
 }
 
 /** The content of a staged or stored image, in base64. */
@@ -55,9 +55,8 @@ export function uploadImagePart(
   { isOwner }: { isOwner: boolean },
 ): Promise<void> {
   if (!isOwner) return callServer('saveImagePart', { dashboardId, part }, UPLOAD_OPTIONS);
-  const { base64, ...fields } = part;
   const partRef = doc(getFirebase().firestore, getImagePartPath(dashboardId, part.imageId, part.partIndex));
   return commitWrite((transaction) => {
-    transaction.set(partRef, { ...fields, bytes: Bytes.fromBase64String(base64) });
+    transaction.set(partRef, part);
   }, UPLOAD_OPTIONS);
 }

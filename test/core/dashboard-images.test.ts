@@ -16,17 +16,14 @@ describe('parseImageUrl', () => {
 });
 
 describe('splitImage', () => {
-  const image = Buffer.alloc(2_000_000, 'pattern');
-  const parts = splitImage('photo', image.toString('base64')).map(({ base64 }) =>
-    Buffer.from(base64, 'base64'),
-  );
+  const image = Buffer.alloc(1_500_000, 'pattern').toString('base64');
+  const parts = splitImage('photo', image).map(({ base64 }) => base64);
 
   it('keeps every part below the document size limit', () => {
-    expect(parts.map((bytes) => bytes.length)).toEqual([900_000, 900_000, 200_000]);
+    expect(parts.map((base64) => base64.length)).toEqual([900_000, 900_000, 200_000]);
   });
 
-  it('gives parts whose base64 concatenates to the image', () => {
-    const base64 = parts.map((bytes) => bytes.toString('base64')).join('');
-    expect(Buffer.from(base64, 'base64').equals(image)).toBe(true);
+  it('gives parts that concatenate to the image', () => {
+    expect(parts.join('')).toBe(image);
   });
 });

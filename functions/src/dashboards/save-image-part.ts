@@ -7,16 +7,13 @@ import { getDatabase } from '../platform/firebase';
 import { requireModifiableDashboard } from './dashboard-access';
 
 export function saveImagePart(
-  { dashboardId, part: { base64, ...part } }: ParsedInput<'saveImagePart'>,
+  { dashboardId, part }: ParsedInput<'saveImagePart'>,
   caller: Caller,
 ): Promise<void> {
   const database = getDatabase();
   return database.runTransaction(async (transaction) => {
     const dashboard = await requireModifiableDashboard(transaction, dashboardId, caller);
     if (dashboard.state === 'archived') throw new DomainError('dashboardDeleted');
-    transaction.set(database.doc(getImagePartPath(dashboardId, part.imageId, part.partIndex)), {
-      ...part,
-      bytes: Buffer.from(base64, 'base64'),
-    });
+    transaction.set(database.doc(getImagePartPath(dashboardId, part.imageId, part.partIndex)), part);
   });
 }

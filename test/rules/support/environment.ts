@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { deleteApp, initializeApp } from 'firebase/app';
 import {
-  Bytes,
   connectFirestoreEmulator,
   doc,
   getFirestore,
@@ -55,7 +54,7 @@ export function createBookmark(overrides = {}) {
 }
 
 export function createImagePart(imageId) {
-  return { imageId, partIndex: 0, partCount: 1, bytes: Bytes.fromBase64String('AAAA') };
+  return { imageId, partIndex: 0, partCount: 1, base64: 'AAAA' };
 }
 
 function createMember(workspaceId, userId, role) {

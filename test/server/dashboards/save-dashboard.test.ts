@@ -131,9 +131,8 @@ describe('setDashboardState', () => {
 });
 
 describe('saveImagePart', () => {
-  it('stores the decoded bytes', async () => {
+  it('stores the part as base64 text', async () => {
     await saveImagePart(team.admin);
-    const { bytes } = await readDocument(`dashboards/${dashboardId}/images/photo_0`);
-    expect(Buffer.from(bytes).toString()).toBe('pixels');
+    expect(await readDocument(`dashboards/${dashboardId}/images/photo_0`)).toMatchObject(IMAGE_PART);
   });
 });
