@@ -7,14 +7,18 @@ const CENTURY_PIVOT = 69;
 
 function buildIsoDate(year = '', month = '', day = ''): IsoDate | null {
   const fullYear = year.padStart(4, Number(year) < CENTURY_PIVOT ? '20' : '19');
-  return isoDateSchema.safeParse(`${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`).data ?? null;
+  return (
+    isoDateSchema.safeParse(`${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`).data ?? null
+  );
 }
 
 /** Dates typed as digits, in the order of `locale` or with the year first. */
 export function createDateInputFormat(locale: string) {
-  const sample = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'numeric', timeZone: 'UTC' }).format(
-    Date.parse('2000-12-31'),
-  );
+  const sample = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'numeric',
+    timeZone: 'UTC',
+  }).format(Date.parse('2000-12-31'));
   const isDayFirst = sample.indexOf('31') < sample.indexOf('12');
   const separator = sample.includes('.') ? '.' : '/';
 

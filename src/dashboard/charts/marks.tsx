@@ -70,7 +70,7 @@ export function AreaMark({
   );
 }
 
-export interface Column {
+interface Column {
   /** In index units. */
   x: number;
   from: number;
