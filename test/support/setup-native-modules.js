@@ -21,3 +21,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`, () => ({}));
 }
+
+const { Platform, ReactNativeVersion, ScrollView } = require('react-native');
+
+// The preset reports version 1000, for which the drawer falls back to the deprecated InteractionManager.
+const { major, minor, patch } = ReactNativeVersion;
+Platform.constants.reactNativeVersion = { major, minor, patch };
+
+// Reanimated needs a view tag to observe a scroll offset, and the mocked ScrollView has none.
+ScrollView.prototype.getScrollableNode = () => 1;
