@@ -49,6 +49,12 @@ export const COMMON_ERRORS = {
     de: 'Zu viele Versuche. Versuchen Sie es in {{minutes}} Min. erneut.',
     es: 'Demasiados intentos. Vuelve a intentarlo en {{minutes}} min.',
   },
+  responseTooLarge: {
+    code: 'resource-exhausted',
+    en: 'These rows hold too much text to load at once (over {{megabytes}} MB).',
+    de: 'Diese Zeilen enthalten zu viel Text, um sie auf einmal zu laden (über {{megabytes}} MB).',
+    es: 'Estas filas tienen demasiado texto para cargarlas de una vez (más de {{megabytes}} MB).',
+  },
   serverBusy: {
     code: 'unavailable',
     en: 'The server is busy. Try again in a moment.',

@@ -1,9 +1,9 @@
 import { queryBatchSchema, type QueryOutcome, queryRequestSchema } from '@core/api/queries';
-import { DomainError } from '@core/errors/domain-error';
 import { parseInput } from '@core/parse-input';
-import { error as logError } from 'firebase-functions/logger';
 
 import { defineCallable } from '../platform/callable';
+import { toDomainError } from '../platform/errors';
+import { createResponseSizeCheck } from '../platform/response-size';
 import { createQueryContext, type QueryContext } from './query-context';
 import { dispatchQuery } from './query-handlers';
 
@@ -23,10 +23,19 @@ async function answerRequest(input: unknown, context: QueryContext) {
   return dispatchQuery(request.kind, request, context);
 }
 
-function toFailedOutcome(error: unknown): QueryOutcome {
-  if (error instanceof DomainError) return { error: error.serialize() };
-  logError('A request of a batch failed', error);
-  return { error: new DomainError('serverFault').serialize() };
+function answerBatch(requests: unknown[], context: QueryContext): Promise<QueryOutcome[]> {
+  const checkResponseSize = createResponseSizeCheck();
+  return Promise.all(
+    requests.map(async (request) => {
+      try {
+        const result = await answerRequest(request, context);
+        if ('table' in result && result.table) checkResponseSize(result.table.rows);
+        return result;
+      } catch (error) {
+        return { error: toDomainError(error).serialize() };
+      }
+    }),
+  );
 }
 
 /** One function answers every query, so that all of them share an instance's column cache. */
@@ -36,8 +45,7 @@ const aggregate = defineCallable(
     const context = createQueryContext(userId);
     if (!('requests' in input)) return answerRequest(input, context);
     const { requests } = parseInput(queryBatchSchema, input);
-    const outcomes = requests.map((request) => answerRequest(request, context).catch(toFailedOutcome));
-    return { results: await Promise.all(outcomes) };
+    return { results: await answerBatch(requests, context) };
   },
   AGGREGATE_OPTIONS,
 );

@@ -5,6 +5,7 @@ import { MAX_EDITABLE_ROWS } from '@core/limits';
 
 import { readCell } from '../../engine/dictionary';
 import type { Caller } from '../../platform/callable';
+import { createResponseSizeCheck } from '../../platform/response-size';
 import { requireModifiableDataset } from '../dataset-access';
 import { parseJsonRows } from '../files/json-rows';
 import { loadTable } from '../load-table';
@@ -58,5 +59,7 @@ export async function getEditableRows({ datasetId }: ParsedInput<'getEditableRow
   const rows = Array.from({ length: dataset.rowCount }, (_, rowIndex) =>
     columns.map((column) => readCell(column, rowIndex)),
   );
+  const checkResponseSize = createResponseSizeCheck();
+  checkResponseSize(rows);
   return { version: dataset.version, rows };
 }
