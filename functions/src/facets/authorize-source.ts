@@ -1,10 +1,8 @@
 import { group } from 'd3-array';
 
 import type { FacetSource } from '@core/api/facets';
-import { dashboardSchema } from '@core/dashboards';
 import type { WidgetDefinition } from '@core/widgets';
 
-import { getDashboardCollection } from '../dashboards/dashboard-access';
 import type { FacetDataset } from '../engine/facets/answer-requests';
 import type { RowScope } from '../engine/facets/plan-count';
 import { compileCallerFilters } from '../engine/predicates';
@@ -33,14 +31,8 @@ async function authorizeDashboard(dashboardId: string, context: QueryContext): P
 }
 
 async function authorizePortal(workspaceId: string, context: QueryContext): Promise<FacetDataset[]> {
-  await context.authorizeWorkspace(workspaceId);
-  const { docs } = await getDashboardCollection()
-    .where('workspaceId', '==', workspaceId)
-    .where('state', '==', 'published')
-    .get();
-  // Owners write dashboards directly, and one that is invalid must not disable everyone's global filter.
-  const validDocs = docs.filter((doc) => dashboardSchema.safeParse({ ...doc.data(), id: doc.id }).success);
-  const uses = (await Promise.all(validDocs.map(({ id }) => authorizeDashboard(id, context)))).flat();
+  const dashboardIds = await context.authorizePortal(workspaceId);
+  const uses = (await Promise.all(dashboardIds.map((id) => authorizeDashboard(id, context)))).flat();
   return Array.from(group(uses, ({ stamp }) => stamp.datasetId).values(), (datasetUses) => ({
     ...datasetUses[0]!,
     grants: datasetUses.flatMap(({ grants }) => grants),

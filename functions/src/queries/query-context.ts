@@ -30,8 +30,8 @@ export interface QueryContext {
   authorizeDashboard: (dashboardId: string) => Promise<{ dashboard: Dashboard; sources: DataSource[] }>;
   /** For analysts and admins. */
   authorizeDataset: (datasetId: string) => Promise<DataSource>;
-  /** For any member. */
-  authorizeWorkspace: (workspaceId: string) => Promise<Member>;
+  /** For any member. Returns the ids of the published dashboards. */
+  authorizePortal: (workspaceId: string) => Promise<string[]>;
 }
 
 /** Decides what `userId` may query. A context serves one call, so every decision rests on fresh reads. */
@@ -91,6 +91,11 @@ export function createQueryContext(userId: string): QueryContext {
     return { dashboard, sources: sources.filter((source) => source !== null) };
   }
 
+  async function authorizePortal(workspaceId: string): Promise<string[]> {
+    await documents.readMember(workspaceId);
+    return documents.listPublishedDashboardIds(workspaceId);
+  }
+
   async function authorizeStoredWidget(widgetId: string): Promise<AuthorizedWidget> {
     const dashboardId = getDashboardIdOfWidget(widgetId);
     if (!dashboardId) throw new DomainError('widgetNotFound');
@@ -125,6 +130,6 @@ export function createQueryContext(userId: string): QueryContext {
     authorizeWidget,
     authorizeDashboard,
     authorizeDataset,
-    authorizeWorkspace: documents.readMember,
+    authorizePortal,
   };
 }

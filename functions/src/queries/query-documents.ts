@@ -24,6 +24,7 @@ interface QueryDocuments {
   readMember: (workspaceId: string) => Promise<Member>;
   readCalendar: (workspaceId: string) => Promise<Calendar | null>;
   readDashboard: (dashboardId: string) => Promise<Dashboard | null>;
+  listPublishedDashboardIds: (workspaceId: string) => Promise<string[]>;
   readDataset: (datasetId: string) => Promise<StoredDataset | null>;
   /** Not parsed, because owners write widgets directly and one may be invalid. */
   readWidget: (widgetId: string) => Promise<DocumentData | undefined>;
@@ -60,6 +61,18 @@ export function createQueryDocuments(userId: string): QueryDocuments {
     return snapshot.exists ? parseDocument(schema, snapshot) : null;
   }
 
+  async function listPublishedDashboardIds(workspaceId: string): Promise<string[]> {
+    const { docs } = await getDashboardCollection()
+      .where('workspaceId', '==', workspaceId)
+      .where('state', '==', 'published')
+      .get();
+    for (const snapshot of docs) loader.prime(snapshot.ref, snapshot);
+    // Owners write dashboards directly, and one that is invalid must not disable everyone's global filter.
+    return docs.flatMap(
+      (snapshot) => dashboardSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data?.id ?? [],
+    );
+  }
+
   function prefetch({ workspaceId, datasetIds }: References): void {
     // loadMany never rejects; a failed read surfaces where its document is used.
     void loader.loadMany([
@@ -78,6 +91,7 @@ export function createQueryDocuments(userId: string): QueryDocuments {
       return workspace && getCalendar(workspace, Date.now());
     }),
     readDashboard: memoizeById((id) => readDocument(dashboardSchema, getDashboardCollection().doc(id))),
+    listPublishedDashboardIds: memoizeById(listPublishedDashboardIds),
     readDataset: memoizeById((id) => readDocument(storedDatasetSchema, getDatasetRef(id))),
     readWidget: async (id) => (await loader.load(database.collection('widgets').doc(id))).data(),
     prefetchReferences: (targetId) => {

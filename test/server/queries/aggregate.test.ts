@@ -198,3 +198,13 @@ describe('limits', () => {
     });
   });
 });
+
+describe('a request for the portal’s facets', () => {
+  it('does not read the dashboards again after listing them', async () => {
+    await publishWidgets(widget);
+    const getAll = vi.spyOn(getDatabase(), 'getAll');
+    await team.viewer.call('aggregate', { kind: 'facets', source: { workspaceId: team.workspaceId } });
+    const collections = new Set(getAll.mock.calls.flat().map((ref) => ref.parent.id));
+    expect(collections).toEqual(new Set(['members', 'workspaces', 'datasets', 'widgets']));
+  });
+});
