@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 /** A callable's input, validated on the server, and the type of its output. */
-export interface CallableContract {
+interface CallableContract {
   input: z.ZodType;
   output: z.ZodType;
 }

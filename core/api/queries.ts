@@ -13,7 +13,7 @@ import type { ContractTable } from './contract';
 import { facetsRequestSchema, type FacetsResult, valuesRequestSchema, type ValuesResult } from './facets';
 
 /** Exactly one of `widgetId` and `widget` is given. An unsaved `widget` is for analysts and admins. */
-export const widgetTargetSchema = z.object({
+const widgetTargetSchema = z.object({
   widgetId: idSchema.optional(),
   widget: widgetDefinitionSchema.optional(),
   filters: filterListSchema.nullish().transform((filters) => filters ?? []),

@@ -34,15 +34,13 @@ beforeAll(async () => {
 });
 
 async function createWorkspace() {
-  const { id: workspaceId } = await getDatabase()
-    .collection('workspaces')
-    .add({
-      name: 'Sales Ops',
-      timeZone: 'UTC',
-      weekStart: 'monday',
-      createdBy: users.admin.userId,
-      createdAt: new Date(),
-    });
+  const { id: workspaceId } = await getDatabase().collection('workspaces').add({
+    name: 'Sales Ops',
+    timeZone: 'UTC',
+    weekStart: 'monday',
+    createdBy: users.admin.userId,
+    createdAt: new Date(),
+  });
   const writes = Object.entries({ ...ROLES_BY_ACTOR, admin: 'admin' }).map(async ([label, role]) =>
     getMemberRef(workspaceId, users[label].userId).set(
       await buildMemberDocument(workspaceId, users[label], role),

@@ -11,7 +11,7 @@ import { expect, onTestFinished, vi } from 'vitest';
 
 export const AMOUNT_FIELDS = [{ name: 'amount', type: 'number' }];
 
-export function toAmountRows(amounts) {
+function toAmountRows(amounts) {
   return amounts.map((amount) => ({ amount }));
 }
 
