@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
+import { useModalLayer } from './modal-layers';
+
 interface PopoverProps {
   isOpen: boolean;
   onClose: () => void;
@@ -33,6 +35,7 @@ export function Popover({
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const triggerRef = useRef<PopoverPrimitive.TriggerRef>(null);
+  useModalLayer(isOpen);
 
   // The primitive has no `open` prop: it is controlled through the trigger, which it also measures.
   useEffect(() => {
