@@ -31,7 +31,7 @@ test('the Monday review is done on the phone alone', TAGS, async ({ page, team }
   await test.step('how did last week compare', async () => {
     await runValueAction(getTile(page, 'Last week'), /^Last week: 750, −25%/, 'What changed?');
 
-    await expect(changeSheet).toContainText(/Amount, Jun 8–14.* against Jun 1–7.*−250/);
+    await expect(changeSheet).toContainText(/Last week, Jun 8–14 against Jun 1–7.*−250/);
     await expect(changeSheet).toContainText('South accounts for 80% of the fall.');
   });
 
@@ -66,9 +66,10 @@ test('the Monday review is done on the phone alone', TAGS, async ({ page, team }
     const widgetSheet = await startWidget(page, 'Bar');
     await selectOption(page, 'Dimension', 'product');
     await selectOption(page, 'Measure', 'Margin');
+    await widgetSheet.getByRole('radio', { name: 'Sum' }).tap();
     await getButton(widgetSheet, /^Add/).last().tap();
-    await getButton(page, /^Save/).tap();
-    await expect(getButton(page, /^Save/)).toBeDisabled();
+    await getButton(page, 'Save').tap();
+    await expect(page.getByText('All changes saved')).toBeVisible();
     await getButton(page, 'Back').tap();
 
     await expect(getButton(getTile(page, 'Margin by product'), /^Tea: 355/)).toBeVisible();

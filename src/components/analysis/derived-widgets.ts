@@ -2,6 +2,8 @@ import type { WidgetDefinition } from '@core/widgets';
 
 /** An unsaved KPI of the widget's plain measure under its own filters: no grouping, transform or comparison. */
 export function createTotalWidget({
+  type,
+  title,
   datasetId,
   measure,
   aggregation,
@@ -10,7 +12,8 @@ export function createTotalWidget({
 }: WidgetDefinition): WidgetDefinition {
   return {
     type: 'kpi',
-    title: '',
+    // Only a KPI's title names the measure alone.
+    title: type === 'kpi' ? title : '',
     datasetId,
     dimension: null,
     measure,

@@ -12,7 +12,8 @@ export function PlotAxes({ layout }: { layout: PlotLayout }) {
   const { colors } = useTheme();
   const { frame, fontSize, valueTicks, axisLabels } = layout;
   const baselineY = frame.height - frame.padding.bottom;
-  const textProps = { fontSize, fontFamily: fontFamily.regular, fill: colors.mutedText };
+  // A browser draws the SVG of a shared image without the page's fonts.
+  const textProps = { fontSize, fontFamily: `${fontFamily.regular}, sans-serif`, fill: colors.mutedText };
   return (
     <>
       {valueTicks.map(({ value, text }) => {

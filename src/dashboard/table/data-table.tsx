@@ -19,7 +19,7 @@ import { createThemedStyles } from '@/theme/use-theme';
 import { useChartFontScale } from '../hooks/use-font-scale';
 import { useLayoutSize } from '../hooks/use-layout-size';
 import { HeaderCell, type SortProps } from './header-cell';
-import { getColumnWidths } from './table-layout';
+import { CELL_PADDING, getColumnWidths } from './table-layout';
 import { TableRows } from './table-rows';
 
 export interface TableColumn extends Field {
@@ -32,6 +32,8 @@ interface DataTableProps extends SortProps {
   rows: readonly CellValue[][];
   /** One line per row, and as tall as its rows. Otherwise it fills its parent and scrolls. */
   isInline?: boolean;
+  /** For an image, which cannot scroll: leaves out the columns that do not fit whole. */
+  isStatic?: boolean;
 }
 
 /** Columns are mounted this many at a time, as they near the viewport. */
@@ -64,7 +66,13 @@ function formatRows({ columns, rows }: DataTableProps, { formatCell, formatValue
 }
 
 /** Rows under a pinned header, with a pinned first column. */
-export function DataTable({ columns, rows, isInline = false, ...sortProps }: DataTableProps) {
+export function DataTable({
+  columns,
+  rows,
+  isInline = false,
+  isStatic = false,
+  ...sortProps
+}: DataTableProps) {
   const styles = useStyles();
   const formatters = useFormatters();
   const fontSize = typography.small.fontSize * useChartFontScale();
@@ -81,7 +89,10 @@ export function DataTable({ columns, rows, isInline = false, ...sortProps }: Dat
   const countNeededColumns = (offset: number) =>
     Math.ceil((bisectRight(columnEnds, offset + 2 * tableWidth) + 1) / COLUMN_BATCH_SIZE) * COLUMN_BATCH_SIZE;
   const [reachedColumnCount, setReachedColumnCount] = useState(0);
-  const mountedColumns = columns.slice(0, Math.max(reachedColumnCount, countNeededColumns(0)));
+  const mountedColumnCount = isStatic
+    ? bisectRight(columnEnds, tableWidth + CELL_PADDING)
+    : Math.max(reachedColumnCount, countNeededColumns(0));
+  const mountedColumns = columns.slice(0, mountedColumnCount);
 
   const [scrollX] = useState(() => new Animated.Value(0));
   const onScroll = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {

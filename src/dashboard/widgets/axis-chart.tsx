@@ -100,7 +100,8 @@ export function AxisChart(props: WidgetViewProps) {
 
   function renderLegend() {
     if (result.split) return <ChartLegend items={seriesList} onToggle={toggleSeries} />;
-    if (guideLines.length > 0) return <ChartLegend items={guideLines} onToggle={toggleGuideLine} />;
+    const legendLines = props.isStatic ? visibleGuideLines : guideLines;
+    if (legendLines.length > 0) return <ChartLegend items={legendLines} onToggle={toggleGuideLine} />;
     const hasCaptions = groups.length < result.groups.length;
     return !hasCaptions && onDrill && <GestureHint gesture={hasColumns ? 'drill' : 'scrub'} />;
   }

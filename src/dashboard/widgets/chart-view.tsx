@@ -17,9 +17,10 @@ export type WidgetDisplay = 'tile' | 'chart' | 'table';
 
 interface ChartViewProps extends ActionTarget {
   display: WidgetDisplay;
+  isStatic?: boolean;
 }
 
-function useViewProps({ display, ...target }: ChartViewProps) {
+function useViewProps({ display, isStatic, ...target }: ChartViewProps) {
   const { snapshot, controls } = target;
   const drillInto = (group: Group) => {
     if (group.rowCount > 0) controls?.drillDown(snapshot.result, group);
@@ -27,6 +28,7 @@ function useViewProps({ display, ...target }: ChartViewProps) {
   return {
     presenter: useWidgetPresenter(snapshot.widget, snapshot.result),
     isFullScreen: display !== 'tile',
+    isStatic,
     getActions: useValueActions(target),
     onDrill: controls && drillInto,
   };

@@ -83,7 +83,7 @@ export function createChangePresenter(
     result,
     measure,
     periodNames,
-    caption: t('change.periods', { measure: measureLabel, ...periodNames }),
+    caption: t('change.periods', { measure: measure.widget.title.trim() || measureLabel, ...periodNames }),
     formatDifference,
     formatContributor,
     getBarValue,

@@ -31,7 +31,7 @@ function TableExcerpt({ page, rowCount }: { page: TablePage; rowCount: number })
   const offset = page.pageIndex * ROWS_PER_PAGE;
   return (
     <>
-      <DataTable columns={page.columns} rows={rows} isInline />
+      <DataTable columns={page.columns} rows={rows} isInline isStatic />
       <Text variant="caption" tone="muted" style={styles.rowRange}>
         {t('pager.range', {
           first: formatCount(offset + 1),
@@ -78,7 +78,7 @@ export function ShareCard({ snapshot, ref }: { snapshot: WidgetSnapshot; ref: Re
         {result.table ? (
           <TableExcerpt page={result.table} rowCount={result.rowCount} />
         ) : (
-          <ChartView snapshot={snapshot} display="chart" controls={undefined} />
+          <ChartView snapshot={snapshot} display="chart" controls={undefined} isStatic />
         )}
       </TileFrame>
     </View>

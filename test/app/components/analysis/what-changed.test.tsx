@@ -34,7 +34,7 @@ async function openWhatChanged(overrides = {}, options = {}) {
 it('names both periods and the signed change', async () => {
   await openWhatChanged();
 
-  expect(await screen.findByText('Amount, Jun 8–14 against Jun 1–7')).toBeOnTheScreen();
+  expect(await screen.findByText('Last week, Jun 8–14 against Jun 1–7')).toBeOnTheScreen();
   expect(screen.getByText('−250')).toBeOnTheScreen();
 });
 
