@@ -48,8 +48,10 @@ export function StackedWidget({ widget, view, drawDelayMs }: StackedWidgetProps)
   );
   const card = useMemo(() => <WidgetCard read={read} controls={controls} />, [read, controls]);
 
+  // An image has no query to wait for, and is cached for offline use only once it is drawn.
+  const isQuerying = widget.type !== 'image' && read.status === 'loading';
   // Off screen, a spinner would only take time from the tiles that the user is waiting for.
-  const delayMs = drawDelayMs > 0 && read.status === 'loading' ? Infinity : drawDelayMs;
+  const delayMs = drawDelayMs > 0 && isQuerying ? Infinity : drawDelayMs;
 
   return (
     <View testID="widget-slot" style={styles.cell}>
