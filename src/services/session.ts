@@ -23,11 +23,17 @@ function applySession(session: Session | null): void {
 /** Restores the stored session, then follows Firebase Auth for as long as the app runs. */
 export async function watchSession(): Promise<void> {
   await useSessionStore.persist.rehydrate();
-  onAuthStateChanged(getFirebase().auth, (user) => {
+  const { auth } = getFirebase();
+  await auth.authStateReady();
+  // The app may have been closed before Firebase Auth completed a sign-out.
+  if (auth.currentUser && useSessionStore.getState().session === null) await signOut(auth);
+  onAuthStateChanged(auth, (user) => {
     applySession(user && { userId: user.uid, email: user.email ?? '' });
   });
 }
 
+/** Ends the session at once: Firebase Auth queues a sign-out behind its start-up request, which can hang. */
 export function signOutUser(): Promise<void> {
+  applySession(null);
   return signOut(getFirebase().auth);
 }
