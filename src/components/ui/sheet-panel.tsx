@@ -11,6 +11,7 @@ import { useLayerProps } from './modal-layers';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 import { SheetScrollView } from './sheet-scroll-view';
 import { useAndroidBack } from './use-android-back';
+import { useEscapeKey } from './use-escape-key';
 
 export const SHEET_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
 
@@ -80,7 +81,9 @@ export function SheetPanel({
   const height = isTall ? maxHeight : Math.min(headerHeight + bodyHeight + footerHeight, maxHeight);
   const snapPoints = useMemo(() => [Math.ceil(height)], [height]);
 
+  const isTopmost = isOpen && !layerProps.accessibilityElementsHidden;
   useAndroidBack(isOpen, onBack ?? onClose);
+  useEscapeKey(isTopmost, onBack ?? onClose);
 
   useEffect(() => {
     isOpenRef.current = isOpen;
@@ -109,7 +112,7 @@ export function SheetPanel({
       role="dialog"
       aria-label={title}
       // Two modal siblings would hide each other from a screen reader.
-      aria-modal={isOpen && !layerProps.accessibilityElementsHidden}
+      aria-modal={isTopmost}
       aria-hidden={!isOpen}
       {...layerProps}
       onAccessibilityEscape={onBack ?? onClose}
