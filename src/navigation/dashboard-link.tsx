@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import IconLinkOff from '@tabler/icons-react-native/IconLinkOff';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +37,24 @@ function UnavailableLink() {
   );
 }
 
+/** A link that waited for sign-in is restored as the only route, from which Back would leave the app. */
+function usePortalAsBackTarget(isEnabled: boolean): void {
+  const navigation = useNavigation();
+  const isOnlyRoute = useNavigationState(({ routes }) => routes.length === 1);
+  useEffect(() => {
+    if (!isEnabled || !isOnlyRoute) return;
+    navigation.dispatch(({ routes }) =>
+      CommonActions.reset({
+        index: routes.length,
+        routes: [
+          { name: 'Portal' },
+          ...routes.map(({ key, name, params, path }) => ({ key, name, params, path })),
+        ],
+      }),
+    );
+  }, [isEnabled, isOnlyRoute, navigation]);
+}
+
 /** Selects the workspace of a linked dashboard, then draws the screen. */
 export function DashboardLink({ dashboardId, children }: PropsWithChildren<{ dashboardId: string }>) {
   const { t } = useTranslation('shell');
@@ -45,6 +63,7 @@ export function DashboardLink({ dashboardId, children }: PropsWithChildren<{ das
   const memberships = useMemberships(userId);
   const selectedId = useSessionStore((state) => state.selection?.workspaceId);
   const [isResolved, setIsResolved] = useState(false);
+  usePortalAsBackTarget(isResolved);
   const isValidId = idSchema.safeParse(dashboardId).success;
   const read = useLiveDocument(
     isValidId && !isResolved

@@ -26,6 +26,8 @@ export function RootNavigator({ isSignedIn, onReady }: { isSignedIn: boolean; on
       theme={useNavigationTheme()}
       documentTitle={{ formatter: (options?: { title?: string }) => options?.title ?? t('appName') }}
       onReady={onReady}
+      // Before sign-in a link is expected to go unhandled: the stack replays it afterwards.
+      onUnhandledAction={isSignedIn ? undefined : () => undefined}
     >
       <MenuDrawer isEnabled={isSignedIn}>
         <StackNavigator isSignedIn={isSignedIn} />

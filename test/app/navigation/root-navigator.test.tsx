@@ -6,6 +6,7 @@ import { useSessionStore } from '@/stores/session-store';
 
 import { AppProviders, createMember, prepareApp, SESSION, WORKSPACE } from '../support/render';
 
+jest.useFakeTimers();
 jest.mock('expo-linking', () => ({ createURL: (path) => `tallgrass://${path}` }));
 
 const SUPPORT_DOCUMENTS = {
@@ -68,6 +69,7 @@ test.each([
   await findHeading('No published dashboards');
 
   fireEvent.press(screen.getByRole('button', { name: 'Open menu' }));
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
 
   // The drawer reveals its content through animated props, which Jest does not apply.
   const rows = within(screen.getByLabelText('Menu', { hidden: true })).getAllByRole('button', {
@@ -95,7 +97,7 @@ test("a dashboard link selects the dashboard's workspace", async () => {
   expect(useSessionStore.getState().selection.workspaceId).toBe('support');
 });
 
-test('a link that arrives on the sign-in screen opens after sign-in', async () => {
+test('a link that arrives on the sign-in screen opens above the portal after sign-in', async () => {
   renderApp({ documents: SUPPORT_DOCUMENTS }, { session: null, selection: null });
   await findHeading('See how your business grows');
   await openLink(DASHBOARD_LINK);
@@ -103,6 +105,7 @@ test('a link that arrives on the sign-in screen opens after sign-in', async () =
   await act(async () => useSessionStore.setState({ session: SESSION }));
 
   expect(await findHeading('Tickets')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
 });
 
 test('a removed member is taken to the workspace picker', async () => {
