@@ -9,6 +9,7 @@ import { Linking } from 'react-native';
 import { DashboardEditor } from '@/dashboard/editor/dashboard-editor';
 import * as dashboardService from '@/services/dashboards';
 
+jest.useFakeTimers();
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
