@@ -8,6 +8,8 @@ import { WidgetScreen } from '@/screens/widget-screen';
 import { setOffline } from '../support/render';
 import { DASHBOARD, renderDashboard } from './render-dashboard';
 
+jest.useFakeTimers();
+
 const BAR = { type: 'bar', dimension: 'region' };
 const ROWS = [
   ['2026-06-01', 10, 'North'],

@@ -5,6 +5,8 @@ import { createDailyRows, filterBetween, filterIn } from '@test/engine/support/r
 
 import { layOutPlot, renderDashboard, selectPointFromEnd } from './render-dashboard';
 
+jest.useFakeTimers();
+
 const LINE = { type: 'line', dimension: 'day', options: { grain: 'week' } };
 const BAR = { type: 'bar', dimension: 'region' };
 
