@@ -64,15 +64,11 @@ function getStyleOptions({ style, currency }: ValueFormat): Intl.NumberFormatOpt
 }
 
 /** Adds the sign to the formatted magnitude, unless the digits shown are all zero. */
-function formatWithSign(
-  value: number | null,
-  formatMagnitude: (magnitude: number) => string,
-  positiveSign = '',
-): string {
+function formatWithSign(value: number | null, formatMagnitude: (magnitude: number) => string): string {
   if (value === null || !Number.isFinite(value)) return NO_VALUE;
   const text = formatMagnitude(Math.abs(value));
   if (!/[1-9]/.test(text)) return text;
-  return (value < 0 ? MINUS_SIGN : positiveSign) + text;
+  return value < 0 ? MINUS_SIGN + text : text;
 }
 
 /** `locale` is a regional variant of `language`, such as de-CH. */
@@ -138,14 +134,6 @@ export function createNumberFormatters(language: Language, locale: string = lang
     /** 4012345 → "$4.01M". `digitCount` is the number of significant digits, 3 by default. */
     formatCompact: (value: number | null, format = PLAIN_FORMAT, digitCount?: number) =>
       formatWithSign(value, (magnitude) => formatCompactMagnitude(magnitude, format, digitCount)),
-
-    /** 93000 → "+$93,000" */
-    formatSignedValue: (value: number | null, format = PLAIN_FORMAT) =>
-      formatWithSign(value, (magnitude) => formatExactMagnitude(magnitude, format), '+'),
-
-    /** 93000 → "+$93k" */
-    formatSignedCompact: (value: number | null, format = PLAIN_FORMAT) =>
-      formatWithSign(value, (magnitude) => formatCompactMagnitude(magnitude, format), '+'),
 
     /** A stored number with all of its decimals: 1234.56789 → "1,234.56789" */
     formatNumber: (value: number | null) => formatWithSign(value, formatUnroundedMagnitude),

@@ -14,6 +14,11 @@ export type WidgetType = (typeof WIDGET_TYPES)[number];
 export const AGGREGATIONS = ['sum', 'count', 'avg', 'min', 'max', 'distinct', 'median', 'ratio'] as const;
 export type Aggregation = (typeof AGGREGATIONS)[number];
 
+/** Whether the values of disjoint groups add up to the value of their union. */
+export function isAdditive({ aggregation }: { aggregation: Aggregation }): boolean {
+  return aggregation === 'sum' || aggregation === 'count';
+}
+
 const valueFormatSchema = z.object({
   /** `percent` shows the fraction 0.25 as 25%. */
   style: z.enum(['number', 'currency', 'percent']),

@@ -36,8 +36,3 @@ export function getMeasureFields(measure: Measure): Field[] {
   if (measure.aggregation === 'ratio') return [measure.field, measure.denominator];
   return measure.field ? [measure.field] : [];
 }
-
-/** Whether the values of disjoint groups add up to the value of their union. */
-export function isAdditive({ aggregation }: Measure): boolean {
-  return aggregation === 'sum' || aggregation === 'count';
-}

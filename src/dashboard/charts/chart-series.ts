@@ -1,5 +1,5 @@
 import type { TimeSeries } from '@core/trend/points';
-import type { WidgetDefinition, WidgetOptions } from '@core/widgets';
+import { isAdditive, type WidgetDefinition, type WidgetOptions } from '@core/widgets';
 
 import type { MarkSymbol } from './marks';
 
@@ -21,11 +21,6 @@ export interface BarSegment {
   color: string;
   from: number;
   to: number;
-}
-
-/** Averages, extremes and the like do not add up, so a stack of them would show a total that is not one. */
-export function isAdditive({ aggregation }: WidgetDefinition): boolean {
-  return aggregation === 'sum' || aggregation === 'count';
 }
 
 export function getSeriesLayout(definition: WidgetDefinition): SeriesLayout {

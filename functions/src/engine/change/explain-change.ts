@@ -1,6 +1,7 @@
 import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
 import type { Field } from '@core/fields';
 import { OTHER_LABEL } from '@core/results';
+import { isAdditive } from '@core/widgets';
 import { fsum } from 'd3-array';
 
 import { type Aggregate, toResultValue } from '../aggregate';
@@ -8,7 +9,6 @@ import { roundToPlaces } from '../decimals';
 import { decodeValue, groupAll, groupByValue } from '../dictionary';
 import { mergeSums } from '../kernels/accumulate';
 import { listAllRows } from '../kernels/filter-rows';
-import { isAdditive } from '../measure';
 import { getColumn, type Grouping } from '../table';
 import {
   aggregatePeriods,

@@ -1,10 +1,10 @@
 import type { Field } from '@core/fields';
 import { MAX_GROUPS } from '@core/limits';
 import type { Group, WidgetResult } from '@core/results';
+import { isAdditive } from '@core/widgets';
 
 import { type Aggregate, aggregateRows, computeTotal } from '../aggregate';
 import { groupAll } from '../dictionary';
-import { isAdditive } from '../measure';
 import { formatDayRange } from '../ranges';
 import { type Column, getColumn, hasType } from '../table';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';

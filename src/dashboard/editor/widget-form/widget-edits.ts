@@ -9,9 +9,13 @@ import {
   getDefaultAggregation,
   getDimensionOptions,
 } from '@core/widget-defaults';
-import { type Aggregation, AGGREGATIONS, type WidgetDefinition, type WidgetOptions } from '@core/widgets';
-
-import { isAdditive } from '@/dashboard/charts/chart-series';
+import {
+  isAdditive,
+  type Aggregation,
+  AGGREGATIONS,
+  type WidgetDefinition,
+  type WidgetOptions,
+} from '@core/widgets';
 
 import { WIDGET_CATALOG } from '../../widget-catalog';
 
