@@ -54,8 +54,9 @@ test('200,000 real flights are loaded and charted', { tag: '@flights' }, async (
 
     const originBars = page.getByRole('button', { name: /^[A-Z]{3}: / });
     await expect(originBars).toHaveCount(49);
-    await expect(originBars.first()).toHaveAccessibleName(/^ORD: 8,663,099, /);
     await expect(page.getByRole('button', { name: /^Other/ })).toHaveCount(1);
+    await originBars.first().tap();
+    await expect(page.getByRole('tooltip')).toContainText(/^ORD\s*8,663,099/);
   } finally {
     // Otherwise the emulator writes 200,000 row documents during the following tests.
     await loadCsv(analyst, datasetId, csv.split('\n', 2).join('\n'), 'replace');
