@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getDefinitionHash, widgetSchema } from '@core/widgets';
 import { createTable, runWidget } from '@test/engine/support/run-widget';
@@ -8,9 +8,6 @@ import { DashboardScreen } from '@/screens/dashboard-screen';
 import { useViewStore } from '@/stores/view-store';
 
 import { renderWithProviders, WORKSPACE } from '../support/render';
-
-// The first render of a file loads the chart libraries.
-configure({ asyncUtilTimeout: 20_000 });
 
 const TODAY = '2026-12-31';
 

@@ -3,7 +3,7 @@ import '@/i18n/i18n';
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
-import { act, render, renderHook, waitFor } from '@testing-library/react-native';
+import { act, configure, render, renderHook, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -36,6 +36,9 @@ export function createMember(role, workspaceId = WORKSPACE.id) {
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
+
+// The first render of a file loads the libraries that its screens use.
+configure({ asyncUtilTimeout: 20_000 });
 
 notifyManager.setNotifyFunction((notify) => act(notify));
 // A finite gcTime starts a timer that keeps Jest from exiting.
