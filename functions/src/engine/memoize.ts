@@ -54,11 +54,18 @@ export function getOrCompute<Value extends object>(
 }
 
 const encodings = createBoundedCache(MAX_ENCODING_CACHE_BYTES);
+/** Each load supersedes columns, whose encodings would otherwise stay until the cache is full. */
+const encodedColumns = new FinalizationRegistry((key: string) => encodings.delete(key));
 
 /** Memoises another encoding of a column across calls. `encode` must not depend on any query. */
 export function memoizeByColumn<Input extends Column, Encoding extends object>(
   encode: (column: Input) => Encoding,
 ): (column: Input) => Encoding {
-  return (column) =>
-    getOrCompute(encodings, `${getObjectId(encode)}:${getObjectId(column)}`, () => encode(column));
+  return (column) => {
+    const key = `${getObjectId(encode)}:${getObjectId(column)}`;
+    return getOrCompute(encodings, key, () => {
+      encodedColumns.register(column, key);
+      return encode(column);
+    });
+  };
 }
