@@ -35,6 +35,16 @@ describe('a KPI', () => {
     });
   });
 
+  it('cuts the remainders of months of different lengths to the same number of days', () => {
+    const { comparison } = runWidget(createDailySales(createDailyRows('2026-02-15', 45, 1)), KPI);
+    expect(comparison).toMatchObject({ current: { to: '2026-03-28', value: 14 }, previous: { value: 14 } });
+  });
+
+  it('is absent if the data covers only the last day of the previous month', () => {
+    const { comparison } = runWidget(createDailySales(createDailyRows('2026-02-28', 32, 1)), KPI);
+    expect(comparison).toBeUndefined();
+  });
+
   it('takes monthly rows to cover their whole month', () => {
     const { comparison } = runWidget(
       createDailySales([

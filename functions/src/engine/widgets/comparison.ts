@@ -13,6 +13,8 @@ import { type DateScope, getAdmittedDays } from './date-scope';
 import { alignShift, inferShift, type Shift, shiftPeriod, shiftRange, YEAR_SHIFT } from './period-shift';
 import type { TimeAxis } from './time-axis';
 
+/** A shorter overlap with the data, such as one stray day, says nothing about the current range. */
+const MIN_COMPARED_FRACTION = 0.25;
 const CADENCE_SAMPLE_SIZE = 10;
 /** Below 28 / 31, so that a missing February is not taken for part of a monthly interval. */
 const MAX_UNCOVERED_INTERVAL_SHARE = 0.9;
@@ -97,6 +99,11 @@ export function computeComparison(query: ChartQuery, scope: DateScope): Comparis
   if (startsBeforeData) {
     previous.from = extent.from;
     current.from = addPeriods(extent.from, shift.unit, shift.count);
+    // Months differ in length, so their remainders can too.
+    const dayCount = 1 + Math.min(previous.to - previous.from, current.to - current.from);
+    if (dayCount < MIN_COMPARED_FRACTION * (charted.to - from + 1)) return null;
+    previous.to = previous.from + dayCount - 1;
+    current.to = current.from + dayCount - 1;
   }
   const [currentValue = null, previousValue = null] = computeRangeValues(query, scope, [current, previous]);
   return {
