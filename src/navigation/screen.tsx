@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -59,6 +59,8 @@ export function Screen({
         {toolbar ? <View style={columnStyle}>{toolbar}</View> : null}
         {isScrollable ? (
           <ScrollView
+            // In a browser, content without a control can otherwise not be scrolled by keyboard.
+            tabIndex={Platform.select({ web: 0 } as const)}
             keyboardShouldPersistTaps="handled"
             refreshControl={canRefresh ? <PullToRefresh /> : undefined}
             contentContainerStyle={[columnStyle, styles.content, { paddingBottom: spacing.xl + bottomInset }]}

@@ -24,7 +24,7 @@ test('members and invites', async ({ page, team }) => {
   await captureAfterTap(page, 'Invite someone', 'Choose the role', 'members-invite-role');
   await captureAfterTap(page, 'Generate invite code', 'Valid until', 'members-invite-code');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
-  await goOffline(page);
+  await goOffline(page.context());
   await expect(page.getByText('You are offline')).toBeVisible();
   await captureScreen(page, 'members-offline');
 });

@@ -61,7 +61,7 @@ export const filters = {
   dates: {
     range: 'Zeitraum',
     more: 'Mehr',
-    moreRanges: 'Weitere Zeiträume',
+    moreRanges: 'Mehr Zeiträume',
     pick: 'Datum wählen',
     modes: { preset: 'Vorgaben', lastPeriods: 'Letzte …', custom: 'Datum' },
     periodCount: 'Anzahl der Perioden',
