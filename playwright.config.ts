@@ -2,7 +2,6 @@ import { defineConfig } from '@playwright/test';
 
 import { WEB_URL } from './dev/stack/environment';
 import { CHROMIUM_ARGUMENTS, findChromium } from './test/support/browser/chromium';
-import { SCREENSHOT_VIEWPORT } from './test/support/browser/screenshots';
 
 export default defineConfig({
   tsconfig: './tsconfig.json',
@@ -34,7 +33,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'test/screenshots',
       timeout: 360_000,
-      use: { viewport: SCREENSHOT_VIEWPORT, deviceScaleFactor: 2 },
+      use: { deviceScaleFactor: 2 },
     },
   ],
 });

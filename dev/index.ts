@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { createApp } from '@/app';
 import { useLanguageStore } from '@/i18n/language-store';
@@ -15,8 +15,8 @@ const { hostname, port } = new URL(
 );
 const ports = getPorts(Number(port) - DEFAULT_WEB_PORT);
 
-// Screenshot tests find controls by their English names and change the language only to capture.
-Object.assign(globalThis, { setAppLanguage: useLanguageStore.getState().setLanguage });
+// Screenshot tests change the language and the font scale of a screen that is already open.
+Object.assign(globalThis, { Dimensions, setAppLanguage: useLanguageStore.getState().setLanguage });
 
 registerRootComponent(
   createApp({

@@ -1,6 +1,6 @@
 import { createPageClient } from '@dev/client/sign-in';
 import { test } from '@test/support/browser/fixtures';
-import { captureScreen, SCREENSHOT_LANGUAGE } from '@test/support/browser/screenshots';
+import { captureScreen, HOSTED_PAGE_LANGUAGE } from '@test/support/browser/screenshots';
 import { createEmailAddress } from '@test/support/content';
 
 async function submitField(page, value) {
@@ -9,7 +9,7 @@ async function submitField(page, value) {
 }
 
 test('hosted sign-in page', async ({ page }) => {
-  await page.goto(createPageClient({ language: SCREENSHOT_LANGUAGE }).url);
+  await page.goto(createPageClient({ language: HOSTED_PAGE_LANGUAGE }).url);
   await captureScreen(page, 'hosted-email');
   await submitField(page, 'ada@');
   await captureScreen(page, 'hosted-email-error');
@@ -17,6 +17,6 @@ test('hosted sign-in page', async ({ page }) => {
   await captureScreen(page, 'hosted-code');
   await submitField(page, '48213');
   await captureScreen(page, 'hosted-code-error');
-  await page.goto(createPageClient({ language: SCREENSHOT_LANGUAGE, returnUrl: '' }).url);
+  await page.goto(createPageClient({ language: HOSTED_PAGE_LANGUAGE, returnUrl: '' }).url);
   await captureScreen(page, 'hosted-invalid-link');
 });
