@@ -29,6 +29,7 @@ export interface Calendar {
 
 export const isoDateSchema = z.iso.date();
 
+export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 const MONTHS_PER_GRAIN = { month: 1, quarter: 3, year: 12 } as const;
 /** 1970-01-01 was a Thursday: its zero-based index within the week, for each week start. */

@@ -7,7 +7,7 @@ export const MAX_MAGNITUDE = 1e100;
 export const MAX_DATASET_NAME_LENGTH = 60;
 export const MAX_EDITABLE_ROWS = 1_000;
 
-const MEBIBYTE = 1024 * 1024;
+export const MEBIBYTE = 1024 * 1024;
 /** Cloud Functions accepts 32 MB per request; larger files are sent in parts. */
 export const MAX_REQUEST_BYTES = 30 * MEBIBYTE;
 /** Applies to the sum of a file's parts, and again to its content after decompression. */

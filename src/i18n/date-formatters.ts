@@ -5,11 +5,11 @@ import {
   getDateParts,
   type Grain,
   type IsoDate,
+  MS_PER_MINUTE,
   parseIsoDate,
   toEpochDay,
 } from '@core/calendar';
 
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 
 export function getDeviceDay(epochMs: number): number {

@@ -1,8 +1,8 @@
+import { MEBIBYTE } from '@core/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-const MEBIBYTE = 1024 * 1024;
 export const CACHE_LIMITS_BYTES = [2, 10, 50, 200].map((mebibytes) => mebibytes * MEBIBYTE);
 const DEFAULT_LIMIT_BYTES = 50 * MEBIBYTE;
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { closeSheet, downloadFile, openShareSheet, runValueAction } from '@test/support/browser/analysis';
-import { getButton, getSheet, selectOption, startWidget } from '@test/support/browser/editor';
+import { getButton, getSheet, selectOption } from '@test/support/browser/controls';
+import { startWidget } from '@test/support/browser/editor';
 import { applyFilters, openFilterSheet, pickValue } from '@test/support/browser/filters';
 import { test } from '@test/support/browser/fixtures';
 import { openMenuItem } from '@test/support/browser/menu';

@@ -1,15 +1,11 @@
 import { expect } from '@playwright/test';
 
-import {
-  applyFilters,
-  getFilterBar,
-  getSheet,
-  openDashboard,
-  openFilterSheet,
-} from '@test/support/browser/filters';
+import { getSheet } from '@test/support/browser/controls';
+import { applyFilters, getFilterBar, openFilterSheet } from '@test/support/browser/filters';
 import { test } from '@test/support/browser/fixtures';
 import { getBar } from '@test/support/browser/portal';
 import { longPress } from '@test/support/browser/touch';
+import { openDashboard } from '@test/support/browser/widgets';
 
 const openBookmarks = (page) => getFilterBar(page).getByRole('button', { name: 'Bookmarks' }).tap();
 const getBookmark = (page, name) => getSheet(page).getByRole('radio', { name });

@@ -1,12 +1,7 @@
 import { UPLOAD_PART_BYTES } from '@core/api/datasets';
 import { expect } from '@playwright/test';
-import {
-  chooseFile,
-  createCsvFile,
-  createWorkbookFile,
-  getButton,
-  selectOption,
-} from '@test/support/browser/datasets';
+import { getButton, selectOption } from '@test/support/browser/controls';
+import { chooseFile, createCsvFile, createWorkbookFile } from '@test/support/browser/datasets';
 import { test } from '@test/support/browser/fixtures';
 import { openApp } from '@test/support/browser/sign-in';
 import { createDataset } from '@test/support/content';

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { defineFields, getButton, openDatasetAction, typeCells } from '@test/support/browser/datasets';
+import { getButton } from '@test/support/browser/controls';
+import { defineFields, openDatasetAction, typeCells } from '@test/support/browser/datasets';
 import { test } from '@test/support/browser/fixtures';
 import { openApp } from '@test/support/browser/sign-in';
 import { drag } from '@test/support/browser/touch';

@@ -1,12 +1,6 @@
 import { expect } from '@playwright/test';
-import {
-  createKpiDashboard,
-  getButton,
-  getSheet,
-  runMenuAction,
-  selectOption,
-  startWidget,
-} from '@test/support/browser/editor';
+import { getButton, getSheet, selectOption } from '@test/support/browser/controls';
+import { createKpiDashboard, runMenuAction, startWidget } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
 import { getBar } from '@test/support/browser/portal';
 import { openApp } from '@test/support/browser/sign-in';

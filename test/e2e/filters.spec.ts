@@ -2,17 +2,12 @@ import { expect } from '@playwright/test';
 import { range } from 'd3-array';
 
 import { formatIsoDate, MS_PER_DAY } from '@core/calendar';
-import {
-  applyFilters,
-  getFilterBar,
-  getSheet,
-  openDashboard,
-  openFilterSheet,
-  pickValue,
-} from '@test/support/browser/filters';
+import { getSheet } from '@test/support/browser/controls';
+import { applyFilters, getFilterBar, openFilterSheet, pickValue } from '@test/support/browser/filters';
 import { test } from '@test/support/browser/fixtures';
 import { getBar } from '@test/support/browser/portal';
 import { drag, longPress } from '@test/support/browser/touch';
+import { openDashboard } from '@test/support/browser/widgets';
 
 const TAGS = { tag: '@filters' };
 
@@ -27,11 +22,13 @@ test(
   TAGS,
   async ({ page, team }) => {
     await openDashboard(page, team, {
-      rows: [
-        { region: 'North', amount: 10, day: getDateDaysAgo(3) },
-        { region: 'North', amount: 5, day: getDateDaysAgo(60) },
-        { region: 'South', amount: 7, day: getDateDaysAgo(60) },
-      ],
+      dataset: {
+        rows: [
+          { region: 'North', amount: 10, day: getDateDaysAgo(3) },
+          { region: 'North', amount: 5, day: getDateDaysAgo(60) },
+          { region: 'South', amount: 7, day: getDateDaysAgo(60) },
+        ],
+      },
     });
     await expect(getBar(page, 'North', 15)).toBeVisible();
     const calls = [];
@@ -83,7 +80,7 @@ test('dragging the sheet shut drops the draft', TAGS, async ({ page, team }) => 
 
 test('a slider works despite an outlier and leaves the untouched end open', TAGS, async ({ page, team }) => {
   await openDashboard(page, team, {
-    rows: [...range(100), 1e6].map((amount) => ({ region: 'North', amount })),
+    dataset: { rows: [...range(100), 1e6].map((amount) => ({ region: 'North', amount })) },
   });
   await openFilterSheet(page);
   await pickValue(page, 'North');
@@ -100,7 +97,7 @@ test('a slider works despite an outlier and leaves the untouched end open', TAGS
 
 test('many values are paged, searched without accents, and excluded', TAGS, async ({ page, team }) => {
   const towns = range(100, 300).map((index) => ({ region: `Town ${index}`, amount: 1 }));
-  await openDashboard(page, team, { rows: [...towns, { region: 'Zürich', amount: 9 }] });
+  await openDashboard(page, team, { dataset: { rows: [...towns, { region: 'Zürich', amount: 9 }] } });
   await expect(getBar(page, 'Zürich', 9)).toBeVisible();
   await openFilterSheet(page);
   await page.getByRole('button', { name: 'Search 201 values' }).tap();
@@ -137,8 +134,8 @@ test('a custom date range includes its last day', TAGS, async ({ page, team }) =
 
 test('drills into Other and blank stack, and are undone one at a time', TAGS, async ({ page, team }) => {
   await openDashboard(page, team, {
-    rows: [{ region: 'North', amount: 9 }, { region: 'South', amount: 2 }, { amount: 1 }],
-    widget: { options: { topCount: 1 } },
+    dataset: { rows: [{ region: 'North', amount: 9 }, { region: 'South', amount: 2 }, { amount: 1 }] },
+    widgets: [{ options: { topCount: 1 } }],
   });
   await longPress(getBar(page, 'Other', 3));
   await expect(getBar(page, 'South', 2)).toBeVisible();

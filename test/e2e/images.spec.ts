@@ -1,12 +1,6 @@
 import { expect } from '@playwright/test';
-import {
-  choosePicture,
-  createFloorPlan,
-  getButton,
-  getSheet,
-  runMenuAction,
-  startWidget,
-} from '@test/support/browser/editor';
+import { getButton, getSheet } from '@test/support/browser/controls';
+import { choosePicture, createFloorPlan, runMenuAction, startWidget } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
 import { openApp } from '@test/support/browser/sign-in';
 import { doubleTap, drag, pinch } from '@test/support/browser/touch';

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { expect } from '@playwright/test';
 import { closeSheet, downloadFile, openShareSheet, runValueAction } from '@test/support/browser/analysis';
-import { getButton, getSheet } from '@test/support/browser/editor';
+import { getButton, getSheet } from '@test/support/browser/controls';
 import { test } from '@test/support/browser/fixtures';
 import { captureScreen } from '@test/support/browser/screenshots';
 import { openApp } from '@test/support/browser/sign-in';

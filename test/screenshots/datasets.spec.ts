@@ -1,10 +1,10 @@
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { expect } from '@playwright/test';
+import { getButton } from '@test/support/browser/controls';
 import {
   chooseFile,
   createCsvFile,
   defineFields,
-  getButton,
   openDatasetAction,
   typeCells,
 } from '@test/support/browser/datasets';

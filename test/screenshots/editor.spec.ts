@@ -1,14 +1,7 @@
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { expect } from '@playwright/test';
-import {
-  choosePicture,
-  createFloorPlan,
-  getButton,
-  getSheet,
-  runMenuAction,
-  selectOption,
-  startWidget,
-} from '@test/support/browser/editor';
+import { getButton, getSheet, selectOption } from '@test/support/browser/controls';
+import { choosePicture, createFloorPlan, runMenuAction, startWidget } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
 import { captureScreen } from '@test/support/browser/screenshots';
 import { openApp } from '@test/support/browser/sign-in';

@@ -1,13 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
-import {
-  applyFilters,
-  getFilterBar,
-  getSheet,
-  openFilterSheet,
-  pickValue,
-} from '@test/support/browser/filters';
+import { getSheet } from '@test/support/browser/controls';
+import { applyFilters, getFilterBar, openFilterSheet, pickValue } from '@test/support/browser/filters';
 import { test } from '@test/support/browser/fixtures';
 import { captureScreen } from '@test/support/browser/screenshots';
 import { openApp } from '@test/support/browser/sign-in';

@@ -1,4 +1,5 @@
 import type { FieldType } from '@core/fields';
+import { MEBIBYTE } from '@core/limits';
 import { LRUCache } from 'lru-cache';
 import pMap from 'p-map';
 
@@ -8,7 +9,7 @@ import type { Run } from './segments/manifest';
 import { COLUMN_CONCURRENCY, readRunColumn } from './segments/segment-store';
 import type { StoredDataset } from './stored-dataset';
 
-const CACHE_BYTES = 320 * 1024 * 1024;
+const CACHE_BYTES = 320 * MEBIBYTE;
 const ENTRY_OVERHEAD_BYTES = 1024;
 const STRING_OVERHEAD_BYTES = 32;
 const MAX_TRACKED_COLUMNS = 10_000;

@@ -1,8 +1,8 @@
+import { MEBIBYTE } from '@core/limits';
 import { LRUCache } from 'lru-cache';
 
 import type { Column } from './table';
 
-const MEBIBYTE = 1024 * 1024;
 const MAX_SCAN_CACHE_BYTES = 12 * MEBIBYTE;
 const MAX_ENCODING_CACHE_BYTES = 96 * MEBIBYTE;
 /** Approximate heap cost of one `Map` entry whose key is shared with the column. */

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@core/calendar';
 import { DomainError } from '@core/errors/domain-error';
 import { timestampSchema } from '@core/primitives';
 import { Timestamp } from 'firebase-admin/firestore';
@@ -13,7 +14,6 @@ export interface RateLimit {
   windowMinutes: number;
 }
 
-const MS_PER_MINUTE = 60_000;
 const windowSchema = z.object({ count: z.int(), expiresAt: timestampSchema });
 
 /** Counts one use by `subject` in a fixed window, or throws `rateLimited`. The subject is stored hashed. */

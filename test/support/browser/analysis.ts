@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { getButton, getSheet } from './editor';
+import { getButton, getSheet } from './controls';
 
 /** Taps the KPI or bar in `scope` whose name matches `valueName`, then `action` in its tooltip. */
 export async function runValueAction(scope, valueName, action) {

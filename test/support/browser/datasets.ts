@@ -1,10 +1,8 @@
 import writeExcelFile from 'write-excel-file/node';
 
-const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+import { getButton, selectOption } from './controls';
 
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
+const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export function createCsvFile(name, lines) {
   return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
@@ -24,14 +22,6 @@ export async function chooseFile(page, file, buttonName = 'Choose a file') {
     getButton(page, buttonName).tap(),
   ]);
   await fileChooser.setFiles(file);
-}
-
-export async function selectOption(page, label, option) {
-  await page.getByRole('button', { name: `${label}:` }).tap();
-  await page
-    .getByRole('dialog', { name: label })
-    .getByRole('radio', { name: new RegExp(`^${option}`, 'i') })
-    .tap();
 }
 
 export async function defineFields(page, fields) {

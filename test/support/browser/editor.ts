@@ -1,15 +1,5 @@
 import { createDashboard, createDataset, createWidgetDefinition } from '../content';
-
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-export const getSheet = (page, name) => page.getByRole('dialog', { name, exact: true });
-
-/** Opens the `Select` that is labelled `label` and picks the option whose name starts with `option`. */
-export async function selectOption(page, label, option) {
-  await page.getByRole('button', { name: `${label}: ` }).tap();
-  await getSheet(page, label)
-    .getByRole('radio', { name: new RegExp(`^${option}`) })
-    .tap();
-}
+import { getButton, getSheet } from './controls';
 
 /** Returns the sheet, showing the form for a new widget of the type named `typeName`. */
 export async function startWidget(page, typeName) {

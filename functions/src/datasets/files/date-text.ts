@@ -1,4 +1,4 @@
-import { FIRST_DAY, getDateParts, LAST_DAY, MS_PER_DAY, toEpochDay } from '@core/calendar';
+import { FIRST_DAY, getDateParts, LAST_DAY, MS_PER_DAY, MS_PER_MINUTE, toEpochDay } from '@core/calendar';
 import { LANGUAGES } from '@core/languages';
 import { createZonedDayConverter } from '@core/time-zone';
 import { LRUCache } from 'lru-cache';
@@ -7,7 +7,6 @@ import { INVALID_READINGS, type Readings } from './readings';
 
 const MAX_TEXT_LENGTH = 60;
 const MEMO_ENTRY_COUNT = 4_096;
-const MS_PER_MINUTE = 60_000;
 /** Zone offsets are multiples of 15 minutes, so all instants of such an interval fall on one day. */
 const ZONE_INTERVAL_MS = 15 * MS_PER_MINUTE;
 /** As in POSIX strptime: 69–99 are 1969–1999 and 00–68 are 2000–2068. */

@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_FILE_BYTES } from '@core/limits';
+import { MAX_FILE_BYTES, MEBIBYTE } from '@core/limits';
 
 import { openDelimitedText } from './delimited-source';
 import { createContentSizeError, type RowSource } from './row-source';
@@ -10,7 +10,7 @@ import { createContentSizeError, type RowSource } from './row-source';
 export type FileContent = { kind: 'json'; rows: unknown } | { kind: 'table'; sources: RowSource[] };
 
 /** Parsed JSON takes many times the memory of its text. */
-const MAX_JSON_BYTES = 60 * 1024 * 1024;
+const MAX_JSON_BYTES = 60 * MEBIBYTE;
 const GZIP_SIGNATURE = '1f8b';
 const ZIP_SIGNATURE = '504b0304';
 const JSON_ROWS_START = /^\s*(\[\s*[{\]]|\{\s*")/;

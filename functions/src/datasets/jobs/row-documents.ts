@@ -1,4 +1,5 @@
 import { getRowValueKey } from '@core/datasets';
+import { MEBIBYTE } from '@core/limits';
 import { type DocumentReference, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
@@ -14,7 +15,7 @@ import type { StoredProgress } from './job-documents';
 
 const MAX_CHUNK_ROWS = 500;
 /** Well below the 10 MiB that one Firestore request may hold. */
-const MAX_CHUNK_BYTES = 2 * 1024 * 1024;
+const MAX_CHUNK_BYTES = 2 * MEBIBYTE;
 
 export interface LoadedRun {
   id: string;

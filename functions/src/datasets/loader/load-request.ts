@@ -2,7 +2,7 @@ import { batchIdSchema } from '@core/api/datasets';
 import { loadModeSchema } from '@core/datasets';
 import { DomainError } from '@core/errors/domain-error';
 import { readOptionsSchema } from '@core/file-reading';
-import { MAX_REQUEST_BYTES } from '@core/limits';
+import { MAX_REQUEST_BYTES, MEBIBYTE } from '@core/limits';
 import { parseInput } from '@core/parse-input';
 import { idSchema } from '@core/primitives';
 import type { HttpsFunction, Request } from 'firebase-functions/v2/https';
@@ -83,7 +83,7 @@ async function processLoadRequest(request: Request): Promise<{ status: number; b
     });
   }
   if (request.rawBody.length > MAX_REQUEST_BYTES) {
-    throw new DomainError('requestTooLarge', { megabytes: MAX_REQUEST_BYTES / 2 ** 20 });
+    throw new DomainError('requestTooLarge', { megabytes: MAX_REQUEST_BYTES / MEBIBYTE });
   }
 
   // A key acts as its creator, so it stops working as soon as they may not change the dataset.

@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_FILE_BYTES } from '@core/limits';
+import { MAX_FILE_BYTES, MEBIBYTE } from '@core/limits';
 import { idSchema, timestampSchema } from '@core/primitives';
 import { type CollectionReference, FieldPath, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
@@ -41,7 +41,7 @@ function getChunkCollection(): CollectionReference {
 
 export function checkUploadSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES)
-    throw new DomainError('uploadTooLarge', { megabytes: MAX_FILE_BYTES / 2 ** 20 });
+    throw new DomainError('uploadTooLarge', { megabytes: MAX_FILE_BYTES / MEBIBYTE });
 }
 
 /** An earlier upload with the same id loses its parts. */
