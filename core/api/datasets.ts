@@ -40,7 +40,7 @@ const loaderKeySummarySchema = z.object({
   suffix: z.string(),
   createdAt: z.number(),
   lastUsedAt: z.number().nullable(),
-  /** False while the key's creator may not change the dataset. */
+  /** False if the creator lost the right to change the dataset under version 1.0, which kept such keys. */
   isActive: z.boolean(),
 });
 export type LoaderKeySummary = z.infer<typeof loaderKeySummarySchema>;

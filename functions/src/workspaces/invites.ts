@@ -8,6 +8,7 @@ import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/limits';
 import { timestampSchema } from '@core/primitives';
 import { type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
+import { findMemberKeyRefs } from '../datasets/loader/loader-keys';
 import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { getMemberRef, requireMember } from '../platform/membership';
@@ -70,6 +71,9 @@ export async function redeemInvite(input: ParsedInput<'redeemInvite'>, caller: C
       removal.exists && invite.createdAt <= timestampSchema.parse(removal.get('removedAt'));
     if (predatesRemoval || !isInviteOpen(invite, nowMs)) throw new DomainError('inviteNotValid');
 
+    // Version 1.0 kept a former member's loader keys, which must not work again.
+    const keyRefs = await findMemberKeyRefs(transaction, { workspaceId, userId: caller.userId });
+    for (const keyRef of keyRefs) transaction.delete(keyRef);
     transaction.create(memberRef, await buildMemberDocument(workspaceId, caller, invite.role));
     transaction.update(inviteSnapshot.ref, { usedCount: invite.usedCount + 1 });
     return { workspaceId };

@@ -1,8 +1,10 @@
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
+import { canModify } from '@core/permissions';
 import { workspaceSchema } from '@core/workspaces';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
+import { findMemberKeyRefs } from '../datasets/loader/loader-keys';
 import type { Caller } from '../platform/callable';
 import { deleteDocuments } from '../platform/delete-documents';
 import { getDatabase, parseDocument } from '../platform/firebase';
@@ -48,12 +50,19 @@ export async function setMemberRole(
   await getDatabase().runTransaction(async (transaction) => {
     await requireMember(workspaceId, caller.userId, 'administer', transaction);
     const member = await readMember(transaction, workspaceId, userId);
+    // A loader key survives only if both the old and the new role allow it.
+    const keyRefs = await findMemberKeyRefs(
+      transaction,
+      member,
+      (dataset) => !canModify(member, dataset) || !canModify({ userId, role }, dataset),
+    );
     if (member.role === 'admin' && role !== 'admin') await endAdminRole(transaction, workspaceId);
+    for (const keyRef of keyRefs) transaction.delete(keyRef);
     transaction.update(getMemberRef(workspaceId, userId), { role });
   });
 }
 
-/** The member's dashboards and datasets stay for the admins; bookmarks and the global filter go. */
+/** The member's dashboards and datasets stay for the admins; loader keys, bookmarks and the global filter go. */
 export async function removeMember({ workspaceId, userId }: ParsedInput<'removeMember'>, caller: Caller) {
   const database = getDatabase();
   const memberRef = getMemberRef(workspaceId, userId);
@@ -65,7 +74,9 @@ export async function removeMember({ workspaceId, userId }: ParsedInput<'removeM
       transaction,
     );
     const member = await readMember(transaction, workspaceId, userId);
+    const keyRefs = await findMemberKeyRefs(transaction, member);
     if (member.role === 'admin') await endAdminRole(transaction, workspaceId);
+    for (const keyRef of keyRefs) transaction.delete(keyRef);
     transaction.delete(memberRef);
     transaction.delete(database.collection('globalFilters').doc(memberRef.id));
     const nowMs = Date.now();

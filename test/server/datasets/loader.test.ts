@@ -1,9 +1,11 @@
 import { gzipSync } from 'node:zlib';
 
 import { MAX_REQUEST_BYTES } from '@core/limits';
+import { addMember } from '@dev/client/session';
 import { getLoaderKeysQuery } from '@server/datasets/loader/loader-keys';
 import { computeDigest } from '@server/platform/digest';
 import { getDatabase } from '@server/platform/firebase';
+import { getMemberRef } from '@server/platform/membership';
 import { createDataset } from '@test/support/content';
 import { serveHttpFunction, server } from '@test/support/server';
 import { describe, expect, test } from 'vitest';
@@ -199,21 +201,68 @@ describe('a loader key', () => {
     expect((await postFile(CSV)).status).toBe(200);
   });
 
-  test.each(['setMemberRole', 'removeMember'])(
-    'stops working after %s takes its creator’s right',
-    async (name) => {
-      const { admin, analyst, workspaceId, datasetId, postFile } = await setUpLoader();
-      await admin.call(name, { workspaceId, userId: analyst.userId, role: 'viewer' });
-      expect((await postFile(CSV)).status).toBe(403);
-      expect((await admin.call('listLoaderKeys', { datasetId })).keys.filter((key) => key.isActive)).toEqual(
-        [],
-      );
-    },
-  );
-
   test('cannot be created beyond 20 per dataset', async () => {
     const { analyst, datasetId } = await setUpAmounts();
     for (let count = 0; count < 20; count++) await analyst.call('createLoaderKey', { datasetId });
     await expectRefusal(analyst.call('createLoaderKey', { datasetId }), 'tooManyLoaderKeys');
+  });
+});
+
+describe('a change to the membership of a key’s creator', () => {
+  function setRole({ admin, analyst, workspaceId }, role) {
+    return admin.call('setMemberRole', { workspaceId, userId: analyst.userId, role });
+  }
+
+  async function countKeys({ admin }, datasetId) {
+    return (await admin.call('listLoaderKeys', { datasetId })).keys.length;
+  }
+
+  test.each(['setMemberRole', 'removeMember'])('revokes the key when %s takes the right', async (name) => {
+    const loader = await setUpLoader();
+    const { admin, analyst, workspaceId, datasetId } = loader;
+    await admin.call(name, { workspaceId, userId: analyst.userId, role: 'viewer' });
+    expect(await countKeys(loader, datasetId)).toBe(0);
+  });
+
+  test('does not restore the key with the role', async () => {
+    const loader = await setUpLoader();
+    await setRole(loader, 'viewer');
+    await setRole(loader, 'analyst');
+    expect((await loader.postFile(CSV)).status).toBe(401);
+  });
+
+  test('from admin to analyst revokes only the keys of other owners’ datasets', async () => {
+    const loader = await setUpLoader();
+    const otherDatasetId = await createDataset(loader.admin, loader.workspaceId);
+    await setRole(loader, 'admin');
+    for (const name of ['Nightly', 'Hourly']) {
+      await loader.analyst.call('createLoaderKey', { datasetId: otherDatasetId, name });
+    }
+    await setRole(loader, 'analyst');
+    expect(await countKeys(loader, otherDatasetId)).toBe(0);
+    expect((await loader.postFile(CSV)).status).toBe(200);
+  });
+
+  test('in another workspace leaves the key valid', async () => {
+    const { admin, analyst, postFile } = await setUpLoader();
+    const { workspaceId } = await admin.call('createWorkspace', { name: 'Logistics' });
+    await addMember(admin, workspaceId, analyst, 'analyst');
+    await admin.call('removeMember', { workspaceId, userId: analyst.userId });
+    expect((await postFile(CSV)).status).toBe(200);
+  });
+
+  test('does not restore a key that version 1.0 kept for a viewer', async () => {
+    const loader = await setUpLoader();
+    await getMemberRef(loader.workspaceId, loader.analyst.userId).update({ role: 'viewer' });
+    expect((await loader.postFile(CSV)).status).toBe(403);
+    await setRole(loader, 'analyst');
+    expect((await loader.postFile(CSV)).status).toBe(401);
+  });
+
+  test('does not restore a key that version 1.0 kept for a former member', async () => {
+    const { admin, analyst, workspaceId, postFile } = await setUpLoader();
+    await getMemberRef(workspaceId, analyst.userId).delete();
+    await addMember(admin, workspaceId, analyst, 'analyst');
+    expect((await postFile(CSV)).status).toBe(401);
   });
 });

@@ -5,7 +5,13 @@ import { DomainError } from '@core/errors/domain-error';
 import { canModify } from '@core/permissions';
 import { idSchema, timestampSchema } from '@core/primitives';
 import { memberSchema } from '@core/workspaces';
-import { type CollectionReference, FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
+import {
+  type CollectionReference,
+  type DocumentReference,
+  FieldValue,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { Caller } from '../../platform/callable';
@@ -14,6 +20,7 @@ import { computeDigest } from '../../platform/digest';
 import { getDatabase, parseDocument } from '../../platform/firebase';
 import { getMemberRef } from '../../platform/membership';
 import { requireDatasetAccess, requireModifiableDataset } from '../dataset-access';
+import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../stored-dataset';
 
 const MAX_KEYS_PER_DATASET = 20;
 /** Lets secret scanners recognise a leaked key. */
@@ -105,4 +112,21 @@ export async function revokeLoaderKey(
   await requireDatasetAccess(datasetId, userId);
   const key = await getKeyCollection().doc(keyId).get();
   if (key.get('datasetId') === datasetId) await key.ref.delete();
+}
+
+/** The keys that `userId` created in the workspace, for the datasets that `includesDataset` accepts. */
+export async function findMemberKeyRefs(
+  transaction: Transaction,
+  { workspaceId, userId }: { workspaceId: string; userId: string },
+  includesDataset: (dataset: StoredDataset) => boolean = () => true,
+): Promise<DocumentReference[]> {
+  const { docs } = await transaction.get(getKeyCollection().where('createdBy', '==', userId));
+  if (docs.length === 0) return [];
+  const keys = docs.map((snapshot) => parseDocument(loaderKeySchema, snapshot));
+  const datasets = await transaction.getAll(...keys.map((key) => getDatasetRef(key.datasetId)));
+  const datasetIds = datasets
+    .filter((snapshot) => snapshot.get('workspaceId') === workspaceId)
+    .filter((snapshot) => includesDataset(parseDocument(storedDatasetSchema, snapshot)))
+    .map(({ id }) => id);
+  return keys.filter((key) => datasetIds.includes(key.datasetId)).map(({ id }) => getKeyCollection().doc(id));
 }
