@@ -72,6 +72,14 @@ service cloud.firestore {
       return value is list && value.size() <= maxLength;
     }
 
+    function isIdList(value, maxLength) {
+      return isList(value, maxLength) && value.join('').matches('[A-Za-z0-9_-]*');
+    }
+
+    function hasWidgetType(widget) {
+      return widget.type in ['line', 'bar', 'kpi', 'table', 'image'];
+    }
+
     function getChangedKeys() {
       return request.resource.data.diff(resource.data).affectedKeys();
     }
@@ -121,10 +129,11 @@ service cloud.firestore {
             'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt', 'archivedAt'
           ])
           && isText(data.title, 1, 80)
+          && data.title.trim() != ''
           && data.state in ['draft', 'published', 'archived']
-          && isList(data.widgetIds, 20)
-          && isList(data.get('datasetIds', []), 20)
-          && (data.get('leadWidget', null) == null || data.leadWidget is map)
+          && isIdList(data.widgetIds, 20)
+          && isIdList(data.get('datasetIds', []), 20)
+          && (data.get('leadWidget', null) == null || hasWidgetType(data.leadWidget))
           && isOptionalText(data.get('thumbnailUrl', null), 500)
           && data.get('viewerFields', {}) is map
           && data.get('revision', 0) is int
@@ -179,7 +188,7 @@ service cloud.firestore {
             'dashboardId', 'key', 'order', 'type', 'title', 'datasetId', 'dimension', 'measure',
             'aggregation', 'localFilters', 'imageUrl', 'options'
           ])
-          && data.type in ['line', 'bar', 'kpi', 'table', 'image']
+          && hasWidgetType(data)
           && data.order is int
           && isOptionalText(data.get('title', null), 80)
           && isList(data.get('localFilters', []), 50)

@@ -2,18 +2,20 @@ import { z } from 'zod';
 
 import { MS_PER_DAY } from './calendar';
 import { getImagePartPaths, parseImageUrl } from './dashboard-images';
-import { type Dashboard, dashboardSchema, type DashboardState } from './dashboards';
+import { type Dashboard, type DashboardState, viewerFieldListSchema } from './dashboards';
 import { DomainError } from './errors/domain-error';
-import { ARCHIVE_RETENTION_DAYS, MAX_WIDGETS_PER_DASHBOARD } from './limits';
+import { ARCHIVE_RETENTION_DAYS, MAX_TITLE_LENGTH, MAX_WIDGETS_PER_DASHBOARD } from './limits';
 import { parseInput } from './parse-input';
-import { idSchema } from './primitives';
+import { createNameSchema, idSchema } from './primitives';
 import { getWidgetId, type Widget, widgetDefinitionSchema } from './widgets';
 
 export const draftWidgetSchema = widgetDefinitionSchema.extend({ key: idSchema });
 export type DraftWidget = z.infer<typeof draftWidgetSchema>;
 
 /** What an author edits. Everything else in the stored documents is derived from it. */
-export const dashboardDraftSchema = dashboardSchema.pick({ title: true, viewerFields: true }).extend({
+export const dashboardDraftSchema = z.object({
+  title: createNameSchema(MAX_TITLE_LENGTH),
+  viewerFields: z.record(idSchema, viewerFieldListSchema).default({}),
   widgets: z
     .array(draftWidgetSchema)
     .refine(

@@ -1,32 +1,35 @@
 import { z } from 'zod';
 
 import { fieldNameSchema } from './fields';
-import { MAX_FIELDS_PER_DATASET, MAX_TITLE_LENGTH, MAX_WIDGETS_PER_DASHBOARD } from './limits';
-import { createNameSchema, idSchema, timestampSchema } from './primitives';
+import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from './limits';
+import { idSchema, timestampSchema } from './primitives';
 import { widgetDefinitionSchema } from './widgets';
 
-const dashboardTitleSchema = createNameSchema(MAX_TITLE_LENGTH);
+export const viewerFieldListSchema = z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET);
 
 export const dashboardStateSchema = z.enum(['draft', 'published', 'archived']);
 export type DashboardState = z.infer<typeof dashboardStateSchema>;
 
-/** `dashboards/{id}` */
+/**
+ * `dashboards/{id}`. Owners write it directly, and the rules cannot check all that its lists and maps hold.
+ * Whatever they accept must parse, or admins could neither see nor delete the dashboard.
+ */
 export const dashboardSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
-  title: dashboardTitleSchema,
+  title: z.string(),
   ownerId: z.string(),
   state: dashboardStateSchema,
   /** In display order. */
-  widgetIds: z.array(idSchema).max(MAX_WIDGETS_PER_DASHBOARD),
-  datasetIds: z.array(idSchema).default([]),
+  widgetIds: z.array(idSchema).max(MAX_WIDGETS_PER_DASHBOARD).catch([]),
+  datasetIds: z.array(idSchema).catch([]),
   /** A copy of the first widget, so that the portal draws its cards without reading widget documents. */
-  leadWidget: widgetDefinitionSchema.nullable().default(null),
+  leadWidget: widgetDefinitionSchema.nullable().catch(null),
   thumbnailUrl: z.string().nullable().default(null),
   /** By dataset id: the fields that viewers may filter, list and break down by. Absent: the default list. */
-  viewerFields: z.record(idSchema, z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET)).default({}),
+  viewerFields: z.record(z.string(), viewerFieldListSchema.catch([])).default({}),
   /** Every write raises it by one, which is how a save over someone else's newer save is detected. */
-  revision: z.int().default(0),
+  revision: z.int().catch(0),
   updatedAt: timestampSchema,
   archivedAt: timestampSchema.nullable().default(null),
 });

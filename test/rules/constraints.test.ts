@@ -40,6 +40,12 @@ describe('a dashboard update by its owner', () => {
     ['an unknown state', { state: 'featured' }, false],
     ['a stale revision', { revision: 1 }, false],
     ['21 widget ids', { widgetIds: Array(21).fill('draft_0') }, false],
+    ['a blank title', { title: '  ' }, false],
+    ['no widgets', { widgetIds: [], datasetIds: [], leadWidget: null }, true],
+    ['a widget', { widgetIds: ['draft_0'], datasetIds: ['orders'], leadWidget: { type: 'bar' } }, true],
+    ['a path as a widget id', { widgetIds: ['widgets/draft_0'] }, false],
+    ['a map as a dataset id', { datasetIds: [{ id: 'orders' }] }, false],
+    ['a lead widget of an unknown type', { leadWidget: { type: 'pie' } }, false],
     ['a chosen archive time', { state: 'archived', archivedAt: new Date(0) }, false],
   ])('with %s: %j is allowed: %s', async (_description, changes, expected) => {
     expect(await canWrite('owner', 'dashboards/draft', createDashboard({ revision: 2, ...changes }))).toBe(

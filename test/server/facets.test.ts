@@ -131,10 +131,9 @@ describe('the portal', () => {
     expect((await readFacets(viewer, { workspaceId })).rowCount).toBe(3);
   });
 
-  it('skips a dashboard whose document is invalid', async () => {
+  it('includes a dashboard whose lead widget is malformed', async () => {
     const { viewer, workspaceId, addDashboard } = await createPayrollTeam();
-    await addDashboard({ widgets: [limitTo('North')] });
-    const { dashboardId } = await addDashboard();
+    const { dashboardId } = await addDashboard({ widgets: [limitTo('North')] });
     await getDashboardCollection()
       .doc(dashboardId)
       .update({ leadWidget: { type: 'pie' } });
