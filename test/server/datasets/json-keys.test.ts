@@ -1,0 +1,37 @@
+import { createDataset, SMALL_ORDERS } from '@test/support/content';
+import { createTeam } from '@test/support/server';
+import { beforeEach, expect, test } from 'vitest';
+
+import { readDataset } from './support';
+
+/** Only the last row has the misspelt key, and no row has `amount` or `day`. */
+const rows = [{ region: 'East' }, { region: 'West', amuont: 3 }];
+
+let analyst;
+let workspaceId;
+let datasetId;
+
+beforeEach(async () => {
+  ({ analyst, workspaceId } = await createTeam());
+  datasetId = await createDataset(analyst, workspaceId, { rows: [] });
+});
+
+test.each(['createDataset', 'appendRows', 'replaceRows'])('%s names a key that is no field', async (name) => {
+  const expectedVersion = (await readDataset(datasetId)).version;
+  const result = await analyst.call(name, { ...SMALL_ORDERS, workspaceId, datasetId, expectedVersion, rows });
+  expect(result.skippedColumns).toEqual(['amuont']);
+});
+
+test('a repeated batch names the key again', async () => {
+  const appendBatch = () => analyst.call('appendRows', { datasetId, batchId: 'june', rows });
+  await appendBatch();
+  expect(await appendBatch()).toMatchObject({ duplicate: true, skippedColumns: ['amuont'] });
+});
+
+test('a field that no row has is stored as blanks', async () => {
+  await analyst.call('appendRows', { datasetId, rows });
+  expect((await analyst.call('getEditableRows', { datasetId })).rows).toEqual([
+    ['East', null, null],
+    ['West', null, null],
+  ]);
+});
