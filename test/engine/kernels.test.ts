@@ -1,5 +1,6 @@
 import { accumulateExtremes, accumulateRowCounts, accumulateSums } from '@server/engine/kernels/accumulate';
 import { findRunExtremes, measureRuns, sumRuns } from '@server/engine/kernels/runs';
+import { bisectRight } from 'd3-array';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -20,7 +21,10 @@ it.each([
   ['extremes', findRunExtremes, accumulateExtremes],
 ])('finds the same %s in runs as row by row', (_name, scanRuns, scanRows) => {
   const property = fc.property(sortedInputs, ({ rows, grouping, values }) => {
-    expect(scanRuns(rows, measureRuns(rows, grouping), values)).toEqual(scanRows(rows, grouping, values));
+    const runEnds = new Int32Array(grouping.groupCount).map((_zero, code) =>
+      bisectRight(grouping.codes, code),
+    );
+    expect(scanRuns(rows, measureRuns(rows, runEnds), values)).toEqual(scanRows(rows, grouping, values));
   });
   fc.assert(property, { seed: 1 });
 });

@@ -1,3 +1,5 @@
+import { mergeSums } from './kernels/accumulate';
+import { allocateArray } from './kernels/array-pool';
 import { memoizeByColumn } from './memoize';
 import type { NumberColumn } from './table';
 
@@ -74,6 +76,10 @@ export const scaleColumn = memoizeByColumn(({ values, decimalPlaces }: NumberCol
   return { limbs: fitsOneLimb ? [units] : splitIntoLimbs(values, places), places };
 });
 
+export function mergeScaledSums({ limbs, places }: ScaledValues, target: Grouping): ScaledValues {
+  return { limbs: limbs.map((sums) => mergeSums(sums, target)), places };
+}
+
 function joinLimbs({ limbs }: ScaledValues, index: number): bigint {
   return limbs.reduceRight((units, limb) => units * LIMB_BASE + BigInt(limb[index]!), 0n);
 }
@@ -85,7 +91,7 @@ export function unscaleValues(scaled: ScaledValues): Float64Array {
   if (scaled.limbs.length > 1 || !scale) {
     return units.map((_units, index) => Number(`${joinLimbs(scaled, index)}e-${scaled.places}`));
   }
-  const values = new Float64Array(units.length);
+  const values = allocateArray(Float64Array, units.length);
   for (let i = 0; i < values.length; i++) values[i] = units[i]! / scale;
   return values;
 }
@@ -106,7 +112,7 @@ export function divideScaled(dividends: ScaledValues, divisors: ScaledValues): F
       return Number(`${(joinLimbs(dividends, index) * extraScale) / divisor}e${exponent - extraDigits}`);
     });
   }
-  const quotients = new Float64Array(dividendUnits.length);
+  const quotients = allocateArray(Float64Array, dividendUnits.length);
   for (let i = 0; i < quotients.length; i++) {
     const divisor = divisorUnits[i]! * divisorScale;
     quotients[i] = divisor === 0 ? NaN : (dividendUnits[i]! * dividendScale) / divisor;

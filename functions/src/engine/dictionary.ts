@@ -3,6 +3,7 @@ import { formatIsoDate } from '@core/calendar';
 import type { CellValue } from '@core/fields';
 import { bisectLeft, bisectRight } from 'd3-array';
 
+import { allocateArray } from './kernels/array-pool';
 import { memoizeByColumn } from './memoize';
 import type { Range } from './ranges';
 import type { Column, DateColumn, Grouping, NumberColumn, TextColumn } from './table';
@@ -30,7 +31,9 @@ const groupByCode = memoizeByColumn((column: TextColumn | DateColumn): Grouping 
   const isSorted =
     groupCount * MIN_MEAN_RUN_LENGTH <= codes.length &&
     codes.every((code, row) => row === 0 || code >= codes[row - 1]!);
-  return { codes, groupCount, isSorted };
+  if (!isSorted) return { codes, groupCount };
+  const runEnds = new Int32Array(groupCount).map((_zero, code) => bisectRight(codes, code));
+  return { codes, groupCount, runEnds };
 });
 
 export const getCodesByLabel = memoizeByColumn(
@@ -85,7 +88,7 @@ export function groupCodesByRange(
   ranges: readonly (Range | null)[],
 ): Grouping {
   const values = getSortedValues(column);
-  const codes = new Uint32Array(values.length).fill(ranges.length);
+  const codes = allocateArray(Uint32Array, values.length).fill(ranges.length);
   let code = FIRST_VALUE_CODE;
   ranges.forEach((range, index) => {
     if (!range) return;
@@ -101,5 +104,5 @@ let zeroCodes = new Uint32Array(0);
 /** Puts `length` rows or groups into a single group. */
 export function groupAll(length: number): Grouping {
   if (zeroCodes.length < length) zeroCodes = new Uint32Array(length);
-  return { codes: zeroCodes, groupCount: 1, isSorted: true };
+  return { codes: zeroCodes, groupCount: 1, runEnds: Int32Array.of(length) };
 }

@@ -16,8 +16,8 @@ let nextObjectId = 0;
 
 /** Lets a cache key name an object without keeping it alive. */
 export function getObjectId(object: object): number {
-  const id = objectIds.get(object) ?? nextObjectId++;
-  objectIds.set(object, id);
+  let id = objectIds.get(object);
+  if (id === undefined) objectIds.set(object, (id = nextObjectId++));
   return id;
 }
 
@@ -55,17 +55,25 @@ export function getOrCompute<Value extends object>(
 
 const encodings = createBoundedCache(MAX_ENCODING_CACHE_BYTES);
 /** Each load supersedes columns, whose encodings would otherwise stay until the cache is full. */
-const encodedColumns = new FinalizationRegistry((key: string) => encodings.delete(key));
+const encodedInputs = new FinalizationRegistry((key: string) => encodings.delete(key));
+
+/** Memoises an encoding across calls by the identity of `inputs`. `encode` must depend on nothing else. */
+export function getOrEncode<Encoding extends object>(
+  name: string,
+  inputs: object[],
+  encode: () => Encoding,
+): Encoding {
+  const key = `${name}:${inputs.map(getObjectId).join()}`;
+  return getOrCompute(encodings, key, () => {
+    for (const input of inputs) encodedInputs.register(input, key);
+    return encode();
+  });
+}
 
 /** Memoises another encoding of a column across calls. `encode` must not depend on any query. */
 export function memoizeByColumn<Input extends Column, Encoding extends object>(
   encode: (column: Input) => Encoding,
 ): (column: Input) => Encoding {
-  return (column) => {
-    const key = `${getObjectId(encode)}:${getObjectId(column)}`;
-    return getOrCompute(encodings, key, () => {
-      encodedColumns.register(column, key);
-      return encode(column);
-    });
-  };
+  const name = String(getObjectId(encode));
+  return (column) => getOrEncode(name, [column], () => encode(column));
 }

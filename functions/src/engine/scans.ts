@@ -1,12 +1,20 @@
 // Each function here is a kernel's pass over a selection. Its result is shared, so never modify it.
-import { scaleColumn, type ScaledValues } from './decimals';
+import { isRollupFaster } from './composite-groupings';
+import { mergeScaledSums, scaleColumn, type ScaledValues } from './decimals';
 import { BLANK_CODE, groupByValue } from './dictionary';
-import { accumulateExtremes, accumulateRowCounts, accumulateSums } from './kernels/accumulate';
+import {
+  accumulateExtremes,
+  accumulateRowCounts,
+  accumulateSums,
+  type Extremes,
+  mergeCounts,
+  mergeExtremes,
+} from './kernels/accumulate';
 import { listAllRows } from './kernels/filter-rows';
 import { findRunExtremes, measureRuns, sumRuns } from './kernels/runs';
 import { sortRowsByCode } from './kernels/sort-rows';
 import { getObjectId, memoizeByColumn } from './memoize';
-import { filterRows, type Selection, shareScan } from './selection';
+import { type Selection, shareScan } from './selection';
 import type { Column, Grouping, NumberColumn } from './table';
 
 const listBlankRows = memoizeByColumn((column: Column) =>
@@ -19,29 +27,41 @@ function getScanKey(name: string, grouping: Grouping, column: Column): string {
   return `${name}:${getObjectId(grouping.codes)}:${getObjectId(column)}`;
 }
 
-export function countRows(selection: Selection, grouping: Grouping): Int32Array {
-  return shareScan(selection, `count:${getObjectId(grouping.codes)}`, () =>
-    grouping.isSorted ? measureRuns(selection.rows, grouping) : accumulateRowCounts(selection.rows, grouping),
-  );
+function findRollup({ rows }: Selection, { rollup }: Grouping): Grouping['rollup'] {
+  return rollup && isRollupFaster(rollup.source, rows.length) ? rollup : undefined;
 }
 
-/** Null if the column has no blanks. */
-export function countBlanks(selection: Selection, grouping: Grouping, column: Column): Int32Array | null {
-  const blankRows = listBlankRows(column);
-  if (blankRows.length === 0) return null;
-  const { length: rowCount } = column.type === 'number' ? column.values : column.codes;
-  const blanks =
-    selection.rows.length === rowCount
-      ? { ...selection, rows: blankRows }
-      : filterRows(selection, column, { op: 'in', values: [null], isExcluded: false });
-  return countRows(blanks, grouping);
+export function countRows(selection: Selection, grouping: Grouping): Int32Array {
+  return shareScan(selection, `count:${getObjectId(grouping.codes)}`, () => {
+    const rollup = findRollup(selection, grouping);
+    if (rollup) return mergeCounts(countRows(selection, rollup.source), rollup.target);
+    return grouping.runEnds
+      ? measureRuns(selection.rows, grouping.runEnds)
+      : accumulateRowCounts(selection.rows, grouping);
+  });
+}
+
+export function hasBlanks(column: Column): boolean {
+  return listBlankRows(column).length > 0;
+}
+
+/** Blanks are usually few, so it filters and counts those, and subtracts them. */
+export function countValues(selection: Selection, grouping: Grouping, column: Column): Int32Array {
+  return shareScan(selection, getScanKey('values', grouping, column), () => {
+    const blankCounts = countRows(selection.selectAmong(listBlankRows(column)), grouping);
+    const counts = countRows(selection, grouping).slice();
+    for (let group = 0; group < counts.length; group++) counts[group]! -= blankCounts[group]!;
+    return counts;
+  });
 }
 
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): ScaledValues {
   return shareScan(selection, getScanKey('sum', grouping, column), () => {
+    const rollup = findRollup(selection, grouping);
+    if (rollup) return mergeScaledSums(scanSums(selection, rollup.source, column), rollup.target);
     const { limbs, places } = scaleColumn(column);
     const sums = limbs.map((limb) =>
-      grouping.isSorted
+      grouping.runEnds
         ? sumRuns(selection.rows, countRows(selection, grouping), limb)
         : accumulateSums(selection.rows, grouping, limb),
     );
@@ -49,12 +69,17 @@ export function scanSums(selection: Selection, grouping: Grouping, column: Numbe
   });
 }
 
-export function scanExtremes(selection: Selection, grouping: Grouping, column: NumberColumn) {
-  return shareScan(selection, getScanKey('extremes', grouping, column), () =>
-    grouping.isSorted
+export function scanExtremes(selection: Selection, grouping: Grouping, column: NumberColumn): Extremes {
+  return shareScan(selection, getScanKey('extremes', grouping, column), () => {
+    const rollup = findRollup(selection, grouping);
+    if (rollup) {
+      const { min, max } = scanExtremes(selection, rollup.source, column);
+      return { min: mergeExtremes(min, rollup.target, 'min'), max: mergeExtremes(max, rollup.target, 'max') };
+    }
+    return grouping.runEnds
       ? findRunExtremes(selection.rows, countRows(selection, grouping), column.values)
-      : accumulateExtremes(selection.rows, grouping, column.values),
-  );
+      : accumulateExtremes(selection.rows, grouping, column.values);
+  });
 }
 
 /** The selected rows that have a value in `column`, in the order of their codes. */

@@ -1,8 +1,11 @@
-import { bisector } from 'd3-array';
+import { cumsum } from 'd3-array';
 
 import { BLANK_CODE, findCodeRange, getCodesByLabel, groupByValue } from './dictionary';
+import { accumulateRowCounts } from './kernels/accumulate';
 import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
-import { getObjectId, getOrCompute, type ScanCache } from './memoize';
+import { findRowIndex } from './kernels/runs';
+import { sortRowsByCode } from './kernels/sort-rows';
+import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from './memoize';
 import { getOperandRanges, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
 import { type Column, getColumn, type Table, type TextColumn } from './table';
@@ -12,6 +15,8 @@ export interface Selection {
   /** Row indexes in ascending order. */
   rows: Int32Array;
   scans: ScanCache;
+  /** Applies the same filters to other ascending rows. */
+  selectAmong: (rows: Int32Array) => Selection;
 }
 
 type Condition = Omit<Predicate, 'field'>;
@@ -49,6 +54,14 @@ function createMask(column: Column, condition: Condition): Uint8Array {
   return condition.isExcluded ? mask.map((bit) => bit ^ 1) : mask;
 }
 
+/** All rows by code, so that the commonest filter, one value, needs no scan. */
+const getInvertedIndex = memoizeByColumn((column: Column) => {
+  const byValue = groupByValue(column);
+  const rows = listAllRows(byValue.codes.length);
+  const rowCounts = accumulateRowCounts(rows, byValue);
+  return { sortedRows: sortRowsByCode(rows, byValue.codes, rowCounts), ends: cumsum(rowCounts) };
+});
+
 function findMatchingRows(rows: Int32Array, column: Column, condition: Condition): Int32Array {
   const { op, values, isExcluded } = condition;
   // One range, or the blanks alone, need no dictionary of the numbers.
@@ -58,27 +71,48 @@ function findMatchingRows(rows: Int32Array, column: Column, condition: Condition
     const [range = EMPTY_RANGE] = getOperandRanges(condition);
     return filterByRange(rows, column.values, range, isExcluded);
   }
-  const { codes, isSorted } = groupByValue(column);
-  if (isSorted && column.type === 'date' && op === 'between' && !isExcluded) {
+  const { codes, runEnds } = groupByValue(column);
+  if (runEnds && column.type === 'date' && op === 'between' && !isExcluded) {
     const [range = EMPTY_RANGE] = getOperandRanges(condition);
-    const rowBisector = bisector((row: number) => codes[row]);
-    const [start, end] = findCodeRange(column, range).map((code) => rowBisector.left(rows, code));
+    const [start, end] = findCodeRange(column, range).map((code) => findRowIndex(rows, runEnds[code - 1]!));
     return rows.subarray(start, end);
   }
-  return filterByMask(rows, codes, createMask(column, condition));
+  const mask = createMask(column, condition);
+  const firstCode = mask.indexOf(1);
+  if (rows.length === codes.length && firstCode !== -1 && firstCode === mask.lastIndexOf(1)) {
+    const { sortedRows, ends } = getInvertedIndex(column);
+    return sortedRows.subarray(ends[firstCode - 1] ?? 0, ends[firstCode]);
+  }
+  return filterByMask(rows, codes, mask);
 }
 
-export function filterRows(selection: Selection, column: Column, condition: Condition): Selection {
+function createSelection(rows: Int32Array, scans: ScanCache): Selection {
+  return { rows, scans, selectAmong: (otherRows) => createSelection(otherRows, scans) };
+}
+
+/** The part of `selection` that `keepRows` returns. `key` must identify `keepRows`. */
+export function narrowSelection(
+  selection: Selection,
+  key: string,
+  keepRows: (rows: Int32Array) => Int32Array,
+): Selection {
+  return {
+    rows: shareScan(selection, key, () => keepRows(selection.rows)),
+    scans: selection.scans,
+    selectAmong: (otherRows) => narrowSelection(selection.selectAmong(otherRows), key, keepRows),
+  };
+}
+
+function filterRows(selection: Selection, column: Column, condition: Condition): Selection {
   const key = JSON.stringify([getObjectId(column), condition.op, condition.isExcluded, condition.values]);
-  const rows = shareScan(selection, key, () => findMatchingRows(selection.rows, column, condition));
-  return { rows, scans: selection.scans };
+  return narrowSelection(selection, key, (rows) => findMatchingRows(rows, column, condition));
 }
 
 /** Applies `predicates` in order. Lists with a common prefix share its passes, so put common ones first. */
 export function selectRows(table: Table, predicates: readonly Predicate[], scans: ScanCache): Selection {
   const rows = getOrCompute(scans, `all:${table.rowCount}`, () => listAllRows(table.rowCount));
-  return predicates.reduce<Selection>(
+  return predicates.reduce(
     (selection, predicate) => filterRows(selection, getColumn(table, predicate.field), predicate),
-    { rows, scans },
+    createSelection(rows, scans),
   );
 }

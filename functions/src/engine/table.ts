@@ -42,8 +42,10 @@ export interface Grouping {
   /** Always one array type, so that the kernels are compiled for it alone. */
   codes: Uint32Array;
   groupCount: number;
-  /** Set if codes never decrease, as with rows that were loaded in date order. */
-  isSorted?: boolean;
+  /** If codes never decrease, as with rows that were loaded in date order: the row after each group's last. */
+  runEnds?: Int32Array;
+  /** A finer grouping of the rows whose scans other dimensions share, and how its groups merge into these. */
+  rollup?: { source: Grouping; target: Grouping };
 }
 
 export function getColumn<Type extends FieldType>(

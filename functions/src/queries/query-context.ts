@@ -5,9 +5,12 @@ import { canReadDashboard, hasPermission } from '@core/permissions';
 import { idSchema } from '@core/primitives';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets';
 import type { Member } from '@core/workspaces';
+import DataLoader from 'dataloader';
 
 import type { StoredDataset } from '../datasets/stored-dataset';
+import { type DimensionGroupings, groupDimensions } from '../engine/composite-groupings';
 import { createScanCache, type ScanCache } from '../engine/memoize';
+import type { Column } from '../engine/table';
 import { createDataSource, type DataSource } from './data-source';
 import { createQueryDocuments } from './query-documents';
 
@@ -24,6 +27,8 @@ export interface AuthorizedWidget {
 /** What the requests of one call share. Columns are reachable only through its `authorize` functions. */
 export interface QueryContext {
   scans: ScanCache;
+  /** Groups `column` together with the dimensions of the other widgets whose columns are ready. */
+  shareDimension: (column: Column) => Promise<DimensionGroupings>;
   /** A stored widget for whoever may read its dashboard; an unsaved one for analysts and admins. */
   authorizeWidget: (target: WidgetTarget) => Promise<AuthorizedWidget>;
   /** For whoever may read the dashboard. Removed datasets are left out of `sources`. */
@@ -37,6 +42,13 @@ export interface QueryContext {
 /** Decides what `userId` may query. A context serves one call, so every decision rests on fresh reads. */
 export function createQueryContext(userId: string): QueryContext {
   const documents = createQueryDocuments(userId);
+  const dimensionLoader = new DataLoader(
+    (columns: readonly Column[]) => {
+      const groupings = groupDimensions(columns);
+      return Promise.resolve(columns.map(() => groupings));
+    },
+    { cache: false },
+  );
 
   async function readWidgets(dashboard: Dashboard | null, datasetId: string): Promise<WidgetDefinition[]> {
     const widgetIds = dashboard?.widgetIds.filter((id) => getDashboardIdOfWidget(id) === dashboard.id) ?? [];
@@ -127,6 +139,7 @@ export function createQueryContext(userId: string): QueryContext {
 
   return {
     scans: createScanCache(),
+    shareDimension: (column) => dimensionLoader.load(column),
     authorizeWidget,
     authorizeDashboard,
     authorizeDataset,

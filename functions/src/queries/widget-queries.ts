@@ -8,6 +8,7 @@ import { getDefinitionHash, type RowSort, type WidgetDefinition } from '@core/wi
 
 import { compileCallerFilters, type Predicate } from '../engine/predicates';
 import { profileField } from '../engine/profile';
+import { getColumn } from '../engine/table';
 import { planRows, planWidget, resolveTableColumns } from '../engine/widgets/plan-widget';
 import type { DataSource } from './data-source';
 import type { AuthorizedWidget, QueryContext } from './query-context';
@@ -73,7 +74,9 @@ export async function queryWidget(
   const { predicates, header } = await bindFilters(widget, request.filters);
   const definition = await applyView(widget, request);
   const plan = planWidget({ definition, fields, predicates, calendar, pageIndex: request.pageIndex });
-  return { ...header, ...plan.run(await loadTable(plan.fieldNames), context.scans) };
+  const table = await loadTable(plan.fieldNames);
+  const groupings = plan.dimension && (await context.shareDimension(getColumn(table, plan.dimension)));
+  return { ...header, ...plan.run(table, context.scans, groupings) };
 }
 
 export async function queryRows(

@@ -36,7 +36,10 @@ export function runWidget(table, widget, request = {}) {
   const { predicates, notApplied } = compileCallerFilters(filterListSchema.parse(filters), fields, calendar);
   const plan = planWidget({ definition, fields, predicates, calendar, pageIndex });
   const columns = new Map(plan.fieldNames.map((name) => [name, table.columns.get(name)]));
-  return { ...plan.run({ ...table, columns }, request.scans ?? createScanCache()), notApplied };
+  return {
+    ...plan.run({ ...table, columns }, request.scans ?? createScanCache(), request.groupings),
+    notApplied,
+  };
 }
 
 export function listPairs({ groups }) {

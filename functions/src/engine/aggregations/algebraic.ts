@@ -1,8 +1,7 @@
 // Aggregations whose state is a few numbers per group, so that a merge never reads a row.
 import type { Aggregate } from '../aggregate';
-import { divideScaled, roundToPlaces, type ScaledValues, unscaleValues } from '../decimals';
-import { accumulateExtremes, mergeSums } from '../kernels/accumulate';
-import { listAllRows } from '../kernels/filter-rows';
+import { divideScaled, mergeScaledSums, roundToPlaces, unscaleValues } from '../decimals';
+import { mergeExtremes } from '../kernels/accumulate';
 import { scanExtremes, scanSums } from '../scans';
 import type { Selection } from '../selection';
 import type { Column, Grouping, NumberColumn } from '../table';
@@ -27,10 +26,6 @@ function createAggregate<State>(counts: Counts, state: State, aggregation: Aggre
       );
     },
   };
-}
-
-function mergeScaledSums({ limbs, places }: ScaledValues, target: Grouping): ScaledValues {
-  return { limbs: limbs.map((sums) => mergeSums(sums, target)), places };
 }
 
 function clearGroupsWithoutValues(values: Float64Array, valueCounts: Int32Array): Float64Array {
@@ -94,7 +89,7 @@ export function aggregateExtreme(
 ): Aggregate {
   const extremes = scanExtremes(selection, grouping, column)[extreme];
   return createAggregate(scanCounts(selection, grouping, column), extremes, {
-    mergeState: (values, target) => accumulateExtremes(listAllRows(values.length), target, values)[extreme],
+    mergeState: (values, target) => mergeExtremes(values, target, extreme),
     computeValues: (values, valueCounts) => clearGroupsWithoutValues(values.slice(), valueCounts),
   });
 }

@@ -1,5 +1,5 @@
 import { mergeCounts } from '../kernels/accumulate';
-import { countBlanks, countRows } from '../scans';
+import { countRows, countValues, hasBlanks } from '../scans';
 import type { Selection } from '../selection';
 import type { Column, Grouping } from '../table';
 
@@ -11,13 +11,12 @@ export interface Counts {
 
 export function scanCounts(selection: Selection, grouping: Grouping, column: Column | null): Counts {
   const rowCounts = countRows(selection, grouping);
-  const blankCounts = column && countBlanks(selection, grouping, column);
-  const valueCounts = blankCounts?.map((blankCount, group) => rowCounts[group]! - blankCount) ?? rowCounts;
+  const valueCounts = column && hasBlanks(column) ? countValues(selection, grouping, column) : rowCounts;
   return { rowCounts, valueCounts };
 }
 
 export function mergeAllCounts(counts: Counts, target: Grouping): Counts {
   const rowCounts = mergeCounts(counts.rowCounts, target);
-  const hasBlanks = counts.valueCounts !== counts.rowCounts;
-  return { rowCounts, valueCounts: hasBlanks ? mergeCounts(counts.valueCounts, target) : rowCounts };
+  if (counts.valueCounts === counts.rowCounts) return { rowCounts, valueCounts: rowCounts };
+  return { rowCounts, valueCounts: mergeCounts(counts.valueCounts, target) };
 }

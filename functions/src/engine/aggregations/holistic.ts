@@ -1,12 +1,13 @@
 // Aggregations that need all values of a group. Their state is the rows in value order, which a merge regroups.
 import type { Aggregate } from '../aggregate';
+import { getPairs, hasFewPairs } from '../composite-groupings';
 import { computeMidpoint } from '../decimals';
 import { BLANK_CODE, groupByValue } from '../dictionary';
 import { accumulateRowCounts, mergeCounts } from '../kernels/accumulate';
 import { listAllRows } from '../kernels/filter-rows';
-import { crossGroupings, hasFewPairs, mergeGroupings, uncrossGroupings } from '../kernels/regroup-rows';
+import { mergeGroupings } from '../kernels/regroup-rows';
 import { sortRowsByCode } from '../kernels/sort-rows';
-import { sortByValue } from '../scans';
+import { countRows, sortByValue } from '../scans';
 import type { Selection } from '../selection';
 import type { Column, Grouping, NumberColumn } from '../table';
 import { type Counts, mergeAllCounts, scanCounts } from './counts';
@@ -88,8 +89,8 @@ function createDistinctCounter({ codes }: Grouping): GroupReducer {
 
 /** Repeats do not matter to a distinct count, so the pairs of value and group that occur stand in for the rows. */
 function aggregateDistinctPairs(selection: Selection, grouping: Grouping, byValue: Grouping): Aggregate {
-  const pairCounts = accumulateRowCounts(selection.rows, crossGroupings(byValue, grouping));
-  const [pairsByValue, pairsByGroup] = uncrossGroupings(byValue, grouping);
+  const { byRow, toOuter: pairsByValue, toInner: pairsByGroup } = getPairs(byValue, grouping);
+  const pairCounts = countRows(selection, byRow);
   const pairs = listAllRows(pairCounts.length).filter(
     (pair) => pairCounts[pair]! > 0 && pairsByValue.codes[pair] !== BLANK_CODE,
   );

@@ -2,7 +2,7 @@ import { groupByValue } from '../dictionary';
 import { accumulateRowCounts } from '../kernels/accumulate';
 import { filterByMask, listAllRows } from '../kernels/filter-rows';
 import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from '../memoize';
-import { type Selection, selectRows, shareScan } from '../selection';
+import { narrowSelection, type Selection, selectRows } from '../selection';
 import { type Column, type DateColumn, getColumn, type Table, type TextColumn } from '../table';
 import { type FieldPlan, isUnrestricted, type RowPlan } from './plan-count';
 
@@ -35,7 +35,7 @@ export function selectPlannedRows(
     for (const rows of rowLists) for (let i = 0; i < rows.length; i++) isInScope[rows[i]!] = 1;
     return isInScope;
   });
-  return { scans, rows: shareScan(selection, key, () => filterByMask(selection.rows, flags, FLAG_MASK)) };
+  return narrowSelection(selection, key, (rows) => filterByMask(rows, flags, FLAG_MASK));
 }
 
 export function selectFieldRows(table: Table, plan: FieldPlan, scans: ScanCache): FieldRows {

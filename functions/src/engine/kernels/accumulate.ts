@@ -1,34 +1,54 @@
 // The loops take four rows at a time and read their groups before updating any. A processor may hold
 // back loads until the addresses of earlier stores are known, which makes the plain loop three times slower.
+// Each kernel's first loop serves an unfiltered selection, whose row indexes need not be read.
 import type { Grouping } from '../table';
+import { allocateArray } from './array-pool';
 import { isAllRows, listAllRows } from './filter-rows';
 
+export type Extremes = Record<'min' | 'max', Float64Array>;
+
+function countFour(counts: Int32Array, group0: number, group1: number, group2: number, group3: number): void {
+  counts[group0]!++;
+  counts[group1]!++;
+  counts[group2]!++;
+  counts[group3]!++;
+}
+
 export function accumulateRowCounts(rows: Int32Array, { codes, groupCount }: Grouping): Int32Array {
-  const rowCounts = new Int32Array(groupCount);
-  const isFiltered = !isAllRows(rows);
+  const counts = new Int32Array(groupCount);
+  const end = rows.length - 3;
   let i = 0;
-  for (const end = rows.length - 3; i < end; i += 4) {
-    let row0 = i;
-    let row1 = i + 1;
-    let row2 = i + 2;
-    let row3 = i + 3;
-    if (isFiltered) {
-      row0 = rows[row0]!;
-      row1 = rows[row1]!;
-      row2 = rows[row2]!;
-      row3 = rows[row3]!;
-    }
-    const group0 = codes[row0]!;
-    const group1 = codes[row1]!;
-    const group2 = codes[row2]!;
-    const group3 = codes[row3]!;
-    rowCounts[group0]!++;
-    rowCounts[group1]!++;
-    rowCounts[group2]!++;
-    rowCounts[group3]!++;
+  if (isAllRows(rows)) {
+    for (; i < end; i += 4) countFour(counts, codes[i]!, codes[i + 1]!, codes[i + 2]!, codes[i + 3]!);
   }
-  for (; i < rows.length; i++) rowCounts[codes[rows[i]!]!]!++;
-  return rowCounts;
+  for (; i < end; i += 4) {
+    countFour(counts, codes[rows[i]!]!, codes[rows[i + 1]!]!, codes[rows[i + 2]!]!, codes[rows[i + 3]!]!);
+  }
+  for (; i < rows.length; i++) counts[codes[rows[i]!]!]!++;
+  return counts;
+}
+
+function addFour(
+  sums: Float64Array,
+  codes: Uint32Array,
+  values: Float64Array,
+  row0: number,
+  row1: number,
+  row2: number,
+  row3: number,
+): void {
+  const group0 = codes[row0]!;
+  const group1 = codes[row1]!;
+  const group2 = codes[row2]!;
+  const group3 = codes[row3]!;
+  const value0 = values[row0]!;
+  const value1 = values[row1]!;
+  const value2 = values[row2]!;
+  const value3 = values[row3]!;
+  sums[group0]! += value0;
+  sums[group1]! += value1;
+  sums[group2]! += value2;
+  sums[group3]! += value3;
 }
 
 export function accumulateSums(
@@ -36,34 +56,11 @@ export function accumulateSums(
   { codes, groupCount }: Grouping,
   values: Float64Array,
 ): Float64Array {
-  const sums = new Float64Array(groupCount);
-  const isFiltered = !isAllRows(rows);
+  const sums = allocateArray(Float64Array, groupCount);
+  const end = rows.length - 3;
   let i = 0;
-  for (const end = rows.length - 3; i < end; i += 4) {
-    let row0 = i;
-    let row1 = i + 1;
-    let row2 = i + 2;
-    let row3 = i + 3;
-    if (isFiltered) {
-      row0 = rows[row0]!;
-      row1 = rows[row1]!;
-      row2 = rows[row2]!;
-      row3 = rows[row3]!;
-    }
-    const group0 = codes[row0]!;
-    const group1 = codes[row1]!;
-    const group2 = codes[row2]!;
-    const group3 = codes[row3]!;
-    // Neighbours often share a group, and separate additions to one sum would wait for each other.
-    if (((group0 ^ group1) | (group0 ^ group2) | (group0 ^ group3)) === 0) {
-      sums[group0]! += values[row0]! + values[row1]! + values[row2]! + values[row3]!;
-    } else {
-      sums[group0]! += values[row0]!;
-      sums[group1]! += values[row1]!;
-      sums[group2]! += values[row2]!;
-      sums[group3]! += values[row3]!;
-    }
-  }
+  if (isAllRows(rows)) for (; i < end; i += 4) addFour(sums, codes, values, i, i + 1, i + 2, i + 3);
+  for (; i < end; i += 4) addFour(sums, codes, values, rows[i]!, rows[i + 1]!, rows[i + 2]!, rows[i + 3]!);
   for (; i < rows.length; i++) sums[codes[rows[i]!]!]! += values[rows[i]!]!;
   return sums;
 }
@@ -78,38 +75,38 @@ export function accumulateExtremes(
   rows: Int32Array,
   { codes, groupCount }: Grouping,
   values: Float64Array,
-): Record<'min' | 'max', Float64Array> {
-  const min = new Float64Array(groupCount).fill(Infinity);
-  const max = new Float64Array(groupCount).fill(-Infinity);
-  const isFiltered = !isAllRows(rows);
+): Extremes {
+  const min = allocateArray(Float64Array, groupCount).fill(Infinity);
+  const max = allocateArray(Float64Array, groupCount).fill(-Infinity);
   let i = 0;
-  for (const end = rows.length - 3; i < end; i += 4) {
-    let row0 = i;
-    let row1 = i + 1;
-    let row2 = i + 2;
-    let row3 = i + 3;
-    if (isFiltered) {
-      row0 = rows[row0]!;
-      row1 = rows[row1]!;
-      row2 = rows[row2]!;
-      row3 = rows[row3]!;
-    }
-    updateExtremes(min, max, codes[row0]!, values[row0]!);
-    updateExtremes(min, max, codes[row1]!, values[row1]!);
-    updateExtremes(min, max, codes[row2]!, values[row2]!);
-    updateExtremes(min, max, codes[row3]!, values[row3]!);
+  for (const end = isAllRows(rows) ? rows.length - 3 : 0; i < end; i += 4) {
+    updateExtremes(min, max, codes[i]!, values[i]!);
+    updateExtremes(min, max, codes[i + 1]!, values[i + 1]!);
+    updateExtremes(min, max, codes[i + 2]!, values[i + 2]!);
+    updateExtremes(min, max, codes[i + 3]!, values[i + 3]!);
   }
   for (; i < rows.length; i++) updateExtremes(min, max, codes[rows[i]!]!, values[rows[i]!]!);
   return { min, max };
 }
 
-export function mergeSums(sums: Float64Array, target: Grouping): Float64Array {
-  return accumulateSums(listAllRows(sums.length), target, sums);
+/** Adds up runs, because neighbouring groups mostly merge into the same period, or into Other. */
+export function mergeSums(sums: Float64Array, { codes, groupCount }: Grouping): Float64Array {
+  const merged = allocateArray(Float64Array, groupCount);
+  for (let i = 0; i < sums.length;) {
+    const group = codes[i]!;
+    let sum = 0;
+    while (i < sums.length && codes[i] === group) sum += sums[i++]!;
+    merged[group]! += sum;
+  }
+  return merged;
+}
+
+export function mergeExtremes(values: Float64Array, target: Grouping, extreme: keyof Extremes): Float64Array {
+  return accumulateExtremes(listAllRows(values.length), target, values)[extreme];
 }
 
 export function mergeCounts(counts: Int32Array, { codes, groupCount }: Grouping): Int32Array {
-  const merged = new Int32Array(groupCount);
-  // Neighbouring groups mostly merge into the same period, or into Other.
+  const merged = allocateArray(Int32Array, groupCount);
   for (let i = 0; i < counts.length;) {
     const group = codes[i]!;
     let count = 0;

@@ -1,4 +1,14 @@
 import type { Grouping } from '../table';
+import { accumulateRowCounts } from './accumulate';
+import { listAllRows } from './filter-rows';
+
+export interface Pairs {
+  /** Gives each row its pair of groups. */
+  byRow: Grouping;
+  /** These two merge the pairs back into each side's groups. */
+  toOuter: Grouping;
+  toInner: Grouping;
+}
 
 /** Gives each row the group into which `target` merges its group in `source`. */
 export function mergeGroupings({ codes: sourceCodes }: Grouping, target: Grouping): Grouping {
@@ -17,23 +27,21 @@ export function crossGroupings(outer: Grouping, inner: Grouping): Grouping {
   return { codes, groupCount: outer.groupCount * innerCount };
 }
 
-/** The groupings that merge the pairs of `crossGroupings(outer, inner)` back into each side's groups. */
-export function uncrossGroupings(outer: Grouping, inner: Grouping): [Grouping, Grouping] {
-  const outerCodes = new Uint32Array(outer.groupCount * inner.groupCount);
-  const innerCodes = new Uint32Array(outerCodes.length);
-  for (let outerGroup = 0, pair = 0; outerGroup < outer.groupCount; outerGroup++) {
-    for (let innerGroup = 0; innerGroup < inner.groupCount; innerGroup++, pair++) {
-      outerCodes[pair] = outerGroup;
-      innerCodes[pair] = innerGroup;
-    }
+/** Numbers the pairs of groups that occur, ordered by outer group and then by inner group. */
+export function encodePairs(outer: Grouping, inner: Grouping): Pairs {
+  const crossed = crossGroupings(outer, inner);
+  const rowCounts = accumulateRowCounts(listAllRows(crossed.codes.length), crossed);
+  const pairs: number[] = [];
+  const codeByPair = new Uint32Array(crossed.groupCount);
+  for (let pair = 0; pair < codeByPair.length; pair++) {
+    codeByPair[pair] = pairs.length;
+    if (rowCounts[pair]! > 0) pairs.push(pair);
   }
-  return [
-    { codes: outerCodes, groupCount: outer.groupCount },
-    { codes: innerCodes, groupCount: inner.groupCount },
-  ];
-}
-
-/** Whether it pays to reduce `rowCount` rows to pairs of groups before working on them. */
-export function hasFewPairs(outer: Grouping, inner: Grouping, rowCount: number): boolean {
-  return outer.groupCount * inner.groupCount <= rowCount / 2;
+  const outerCodes = Uint32Array.from(pairs, (pair) => Math.floor(pair / inner.groupCount));
+  const innerCodes = Uint32Array.from(pairs, (pair) => pair % inner.groupCount);
+  return {
+    byRow: mergeGroupings(crossed, { codes: codeByPair, groupCount: pairs.length }),
+    toOuter: { codes: outerCodes, groupCount: outer.groupCount },
+    toInner: { codes: innerCodes, groupCount: inner.groupCount },
+  };
 }

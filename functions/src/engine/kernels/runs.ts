@@ -1,44 +1,69 @@
 // Kernels for a sorted grouping, in which each group is one run of the ascending `rows`.
 // They read no codes and accumulate in registers.
-import type { Grouping } from '../table';
+import type { Extremes } from './accumulate';
+import { allocateArray } from './array-pool';
 
-/** The length of each group's run, found by bisection. */
-export function measureRuns(rows: Int32Array, { codes, groupCount }: Grouping): Int32Array {
-  const runLengths = new Int32Array(groupCount);
-  for (let start = 0; start < rows.length;) {
-    const group = codes[rows[start]!]!;
-    let end = start + 1;
-    for (let limit = rows.length; end < limit;) {
-      const middle = (end + limit) >> 1;
-      if (codes[rows[middle]!] === group) end = middle + 1;
-      else limit = middle;
-    }
+/** The index of the first of the ascending `rows`, from `start` on, that is at least `row`. */
+export function findRowIndex(rows: Int32Array, row: number, start = 0): number {
+  if (start === rows.length || rows[start]! >= row) return start;
+  // Rows are distinct, which bounds the search. If none is filtered out, the bound is the answer.
+  let high = Math.min(rows.length, start + row - rows[start]!);
+  if (rows[high - 1]! < row) return high;
+  for (let low = start; low < high;) {
+    const middle = (low + high) >> 1;
+    if (rows[middle]! < row) low = middle + 1;
+    else high = middle;
+  }
+  return high;
+}
+
+/** The number of `rows` in each group's run. */
+export function measureRuns(rows: Int32Array, runEnds: Int32Array): Int32Array {
+  const runLengths = allocateArray(Int32Array, runEnds.length);
+  for (let group = 0, start = 0; group < runLengths.length; group++) {
+    const end = findRowIndex(rows, runEnds[group]!, start);
     runLengths[group] = end - start;
     start = end;
   }
   return runLengths;
 }
 
+function sumSlice(values: Float64Array, start: number, end: number): number {
+  let sum = 0;
+  let row = start;
+  for (; row < end - 3; row += 4) {
+    sum += values[row]! + values[row + 1]! + values[row + 2]! + values[row + 3]!;
+  }
+  for (; row < end; row++) sum += values[row]!;
+  return sum;
+}
+
+function sumRows(values: Float64Array, rows: Int32Array, start: number, end: number): number {
+  let sum = 0;
+  let i = start;
+  for (; i < end - 3; i += 4) {
+    sum += values[rows[i]!]! + values[rows[i + 1]!]! + values[rows[i + 2]!]! + values[rows[i + 3]!]!;
+  }
+  for (; i < end; i++) sum += values[rows[i]!]!;
+  return sum;
+}
+
 export function sumRuns(rows: Int32Array, runLengths: Int32Array, values: Float64Array): Float64Array {
-  const sums = new Float64Array(runLengths.length);
-  for (let group = 0, i = 0; group < sums.length; group++) {
-    const end = i + runLengths[group]!;
-    let sum = 0;
-    for (; i < end - 3; i += 4) {
-      sum += values[rows[i]!]! + values[rows[i + 1]!]! + values[rows[i + 2]!]! + values[rows[i + 3]!]!;
-    }
-    for (; i < end; i++) sum += values[rows[i]!]!;
-    sums[group] = sum;
+  const sums = allocateArray(Float64Array, runLengths.length);
+  for (let group = 0, start = 0; group < sums.length; group++) {
+    const end = start + runLengths[group]!;
+    if (start === end) continue;
+    const firstRow = rows[start]!;
+    const endRow = rows[end - 1]! + 1;
+    const isContiguous = endRow - firstRow === end - start;
+    sums[group] = isContiguous ? sumSlice(values, firstRow, endRow) : sumRows(values, rows, start, end);
+    start = end;
   }
   return sums;
 }
 
 /** NaN is skipped. A group without values gets infinite extremes. */
-export function findRunExtremes(
-  rows: Int32Array,
-  runLengths: Int32Array,
-  values: Float64Array,
-): Record<'min' | 'max', Float64Array> {
+export function findRunExtremes(rows: Int32Array, runLengths: Int32Array, values: Float64Array): Extremes {
   const extremes = { min: new Float64Array(runLengths.length), max: new Float64Array(runLengths.length) };
   for (let group = 0, i = 0; group < runLengths.length; group++) {
     let min = Infinity;

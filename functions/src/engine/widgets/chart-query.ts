@@ -2,6 +2,7 @@ import type { Calendar } from '@core/calendar';
 import type { WidgetOptions } from '@core/widgets';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
+import type { DimensionGroupings } from '../composite-groupings';
 import { groupByValue } from '../dictionary';
 import type { Measure } from '../measure';
 import type { Predicate } from '../predicates';
@@ -17,11 +18,15 @@ export interface ChartQuery {
   predicates: readonly Predicate[];
   /** The rows that pass `predicates`. */
   selection: Selection;
+  groupings?: DimensionGroupings;
   options: WidgetOptions & Required<Pick<WidgetOptions, 'comparison'>>;
   pageIndex: number;
 }
 
 /** The query's measure for each distinct value of `column`. */
-export function aggregateByValue({ table, selection, measure }: ChartQuery, column: Column): Aggregate {
-  return aggregateRows(table, selection, groupByValue(column), measure);
+export function aggregateByValue(
+  { table, selection, measure, groupings }: ChartQuery,
+  column: Column,
+): Aggregate {
+  return aggregateRows(table, selection, groupings?.get(column) ?? groupByValue(column), measure);
 }

@@ -5,7 +5,6 @@ import { isAdditive } from '@core/widgets';
 
 import { type Aggregate, aggregateRows, computeTotal } from '../aggregate';
 import { groupAll } from '../dictionary';
-import { formatDayRange } from '../ranges';
 import { type Column, getColumn, hasType } from '../table';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
 import { createBinAxis } from './bin-axis';
@@ -88,7 +87,7 @@ function computePeriods(
   data.timeline = axis.timeline;
   const previous = comparePeriods(query, scope, axis);
   if (previous) {
-    data.timeline = { ...axis.timeline, previousRange: formatDayRange(previous.range) };
+    data.timeline = { ...axis.timeline, previousRange: previous.range };
     previous.values.forEach((value, index) => (data.groups[index]!.previous = value));
   }
   return { axis, data };

@@ -5,6 +5,7 @@ import { type Field, findField } from '@core/fields';
 import type { FilteredResult, TablePage, WidgetResult } from '@core/results';
 import type { WidgetDefinition } from '@core/widgets';
 
+import type { DimensionGroupings } from '../composite-groupings';
 import { getMeasureFields, type Measure, resolveMeasure } from '../measure';
 import type { ScanCache } from '../memoize';
 import { compileLocalFilters, type Predicate } from '../predicates';
@@ -28,7 +29,9 @@ export interface WidgetQuery {
 /** A validated query. It names the columns that it needs before any of them is loaded. */
 export interface QueryPlan<Data> {
   fieldNames: string[];
-  run: (table: Table, scans: ScanCache) => Data;
+  /** The field that it groups rows by, if it can share that scan through `groupDimensions`. */
+  dimension?: Field;
+  run: (table: Table, scans: ScanCache, groupings?: DimensionGroupings) => Data;
 }
 
 export type WidgetData = Omit<WidgetResult, keyof FilteredResult> & { rowCount: number };
@@ -45,7 +48,7 @@ function orderPredicates({ definition, fields, predicates, calendar }: WidgetQue
 
 function listFieldNames(predicates: Predicate[], fields: (Field | null | undefined)[]): string[] {
   const usedFields = [...predicates.map(({ field }) => field), ...fields];
-  return [...new Set(usedFields.flatMap((field) => (field ? [field.name] : [])))];
+  return [...new Set(usedFields.filter((field) => !!field).map(({ name }) => name))];
 }
 
 /** The field that comparisons and sparklines use: the chosen one, a date dimension, or the first date field. */
@@ -84,14 +87,15 @@ function planChart(query: WidgetQuery, dimension: Field | null): QueryPlan<Widge
   const dateField = dimension && options.comparison === 'none' ? null : resolveDateField(definition, fields);
   return {
     fieldNames: listFieldNames(predicates, [dimension, splitField, dateField, ...getMeasureFields(measure)]),
-    run: (table, scans) => {
+    dimension: dimension && !splitField ? dimension : undefined,
+    run: (table, scans, groupings) => {
       const selection = selectRows(table, predicates, scans);
-      const chartQuery = { table, calendar, measure, predicates, selection, options, pageIndex };
+      const chartQuery = { table, calendar, measure, predicates, selection, groupings, options, pageIndex };
       const data = dimension
         ? computeChart(chartQuery, { dimension, splitField, dateField })
         : computeKpi(chartQuery, dateField);
       const decimalPlaces = getDecimalPlaces(table, measure);
-      return { ...data, dimension, decimalPlaces, rowCount: selection.rows.length };
+      return { dimension, decimalPlaces, rowCount: selection.rows.length, ...data };
     },
   };
 }

@@ -3,6 +3,7 @@ import type { WidgetOptions } from '@core/widgets';
 
 import type { Aggregate } from '../aggregate';
 import { BLANK_CODE, decodeValue } from '../dictionary';
+import { allocateArray } from '../kernels/array-pool';
 import type { Column } from '../table';
 import { compareAlphabetically } from '../table-page';
 import type { Axis, GroupHeader } from './axis';
@@ -62,7 +63,7 @@ export function createRankedAxis(
   const namedCodes = hasOther ? topCodes.slice(0, topCount) : topCodes;
   if (sort === 'label') namedCodes.sort(createLabelComparator(column, compareAlphabetically));
 
-  const codes = new Uint32Array(byValue.rowCounts.length).fill(namedCodes.length);
+  const codes = allocateArray(Uint32Array, byValue.rowCounts.length).fill(namedCodes.length);
   namedCodes.forEach((code, index) => (codes[code] = index));
   const headers = namedCodes.map((code): GroupHeader => ({
     label: decodeValue(column, code)?.toString() ?? null,

@@ -2,8 +2,9 @@ import { MAX_SERIES } from '@core/limits';
 import type { Series } from '@core/results';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
+import { getPairs, hasFewPairs } from '../composite-groupings';
 import { groupByValue } from '../dictionary';
-import { crossGroupings, hasFewPairs, mergeGroupings, uncrossGroupings } from '../kernels/regroup-rows';
+import { crossGroupings, mergeGroupings } from '../kernels/regroup-rows';
 import type { Column, Grouping } from '../table';
 import { type Axis, type Cells, readValues, transformValues } from './axis';
 import type { ChartQuery } from './chart-query';
@@ -30,9 +31,8 @@ export function createSplitSource(
   if (!hasFewPairs(byDimension, bySplit, selection.rows.length)) {
     return { splitColumn, byDimension, bySplit, aggregateItems };
   }
-  const [pairsByDimension, pairsBySplit] = uncrossGroupings(byDimension, bySplit);
-  const byPair = aggregateItems(crossGroupings(byDimension, bySplit));
-  return { splitColumn, byDimension: pairsByDimension, bySplit: pairsBySplit, aggregateItems: byPair.merge };
+  const { byRow, toOuter, toInner } = getPairs(byDimension, bySplit);
+  return { splitColumn, byDimension: toOuter, bySplit: toInner, aggregateItems: aggregateItems(byRow).merge };
 }
 
 /** The top values of the split column and Other, each with a value for every group of `axis`. */
