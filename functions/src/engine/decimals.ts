@@ -1,7 +1,7 @@
 import { mergeSums } from './kernels/accumulate';
 import { allocateArray } from './kernels/array-pool';
 import { memoizeByColumn } from './memoize';
-import type { NumberColumn } from './table';
+import type { Grouping, NumberColumn } from './table';
 
 /** Below this, `value * 10 ** places` is within a quarter of the integer that it stands for. */
 const MAX_EXACT_UNITS = 2 ** 50;

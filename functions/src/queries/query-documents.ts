@@ -11,6 +11,7 @@ import { getDashboardCollection } from '../dashboards/dashboard-access';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
+import { limitReadDuration } from '../platform/read-timeout';
 
 /** The documents that a widget, dashboard or dataset refers to. */
 interface References {
@@ -52,7 +53,7 @@ function memoizeById<Value>(read: (id: string) => Promise<Value>): (id: string) 
 export function createQueryDocuments(userId: string): QueryDocuments {
   const database = getDatabase();
   const loader = new DataLoader<DocumentReference, DocumentSnapshot, string>(
-    (refs) => database.getAll(...refs),
+    (refs) => limitReadDuration(database.getAll(...refs)),
     { cacheKeyFn: (ref) => ref.path },
   );
 
@@ -62,10 +63,12 @@ export function createQueryDocuments(userId: string): QueryDocuments {
   }
 
   async function listPublishedDashboardIds(workspaceId: string): Promise<string[]> {
-    const { docs } = await getDashboardCollection()
-      .where('workspaceId', '==', workspaceId)
-      .where('state', '==', 'published')
-      .get();
+    const { docs } = await limitReadDuration(
+      getDashboardCollection()
+        .where('workspaceId', '==', workspaceId)
+        .where('state', '==', 'published')
+        .get(),
+    );
     for (const snapshot of docs) loader.prime(snapshot.ref, snapshot);
     // Owners write dashboards directly, and one that is invalid must not disable everyone's global filter.
     return docs.flatMap(
