@@ -29,6 +29,14 @@ export function createZonedDayConverter(timeZone: string): (epochMs: number) => 
   };
 }
 
-export function getCalendar(workspace: { timeZone: string; weekStart: WeekStart }, nowMs: number): Calendar {
-  return { today: createZonedDayConverter(workspace.timeZone)(nowMs), weekStart: workspace.weekStart };
+/** By workspace time zone. Every query needs a converter, and its `Intl` format is slow to construct. */
+const dayConverters = new Map<string, (epochMs: number) => EpochDay>();
+
+export function getCalendar(
+  { timeZone, weekStart }: { timeZone: string; weekStart: WeekStart },
+  nowMs: number,
+): Calendar {
+  const toZonedDay = dayConverters.get(timeZone) ?? createZonedDayConverter(timeZone);
+  dayConverters.set(timeZone, toZonedDay);
+  return { today: toZonedDay(nowMs), weekStart };
 }

@@ -10,7 +10,7 @@ import { resolveMeasure } from '../engine/measure';
 import { compileLocalFilters, type Predicate } from '../engine/predicates';
 import { selectRows } from '../engine/selection';
 import { getAdmittedDays } from '../engine/widgets/date-scope';
-import { planWidget, resolveDateField } from '../engine/widgets/plan-widget';
+import { planWidget, resolveDateField, type WidgetData } from '../engine/widgets/plan-widget';
 import type { QueryContext } from '../queries/query-context';
 import { bindFilters } from '../queries/widget-queries';
 
@@ -50,6 +50,7 @@ export async function queryChange(
     !predicate.isExcluded &&
     getAdmittedDays(predicate).length === 1;
 
+  let widgetData: WidgetData | undefined;
   /** A viewer stays within the widget's own dates, or the earlier period that the widget itself compares. */
   const isRangeAllowed = (range: DateRange) => {
     if (
@@ -57,7 +58,8 @@ export async function queryChange(
       localPredicates.filter(isDateRange).every((predicate) => admitsRange(predicate, range))
     )
       return true;
-    const { comparison } = widgetPlan.run(table, context.scans);
+    widgetData ??= widgetPlan.run(table, context.scans);
+    const { comparison } = widgetData;
     if (comparison?.dateField !== dateField.name) return false;
     return comparison.previous.from <= range.from && range.to <= comparison.previous.to;
   };

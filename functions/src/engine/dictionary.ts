@@ -13,25 +13,39 @@ export const FIRST_VALUE_CODE = 1;
 /** Shorter runs take longer to find than to scan. */
 const MIN_MEAN_RUN_LENGTH = 25;
 
+/** The code of `value`, which `sortedValues` must hold. Several times faster than d3's generic bisector. */
+function findCode(sortedValues: Float64Array, value: number): number {
+  let code = FIRST_VALUE_CODE;
+  for (let candidateCount = sortedValues.length - FIRST_VALUE_CODE; candidateCount > 1;) {
+    const half = candidateCount >> 1;
+    code += half * +(sortedValues[code + half]! <= value);
+    candidateCount -= half;
+  }
+  return code;
+}
+
 const encodeNumbers = memoizeByColumn(({ values }: NumberColumn) => {
-  const distinctValues = new Set(values);
-  distinctValues.delete(NaN);
-  const sortedValues = new Float64Array(FIRST_VALUE_CODE + distinctValues.size);
-  sortedValues.set(Float64Array.from(distinctValues).sort(), FIRST_VALUE_CODE);
-  sortedValues[BLANK_CODE] = NaN;
-  const codesByValue = new Map<number, number>();
-  sortedValues.forEach((value, code) => codesByValue.set(value, code));
-  const codes = new Uint32Array(values.length).map((_zero, row) => codesByValue.get(values[row]!)!);
+  const distinctValues = [NaN];
+  for (const value of values.toSorted()) {
+    if (!Number.isNaN(value) && value !== distinctValues.at(-1)) distinctValues.push(value);
+  }
+  const sortedValues = new Float64Array(distinctValues);
+  const codes = new Uint32Array(values.length);
+  for (let row = 0; row < codes.length; row++) {
+    codes[row] = Number.isNaN(values[row]) ? BLANK_CODE : findCode(sortedValues, values[row]!);
+  }
   return { codes, sortedValues };
 });
+
+function isAscending(codes: Uint32Array): boolean {
+  for (let row = 1; row < codes.length; row++) if (codes[row]! < codes[row - 1]!) return false;
+  return true;
+}
 
 const groupByCode = memoizeByColumn((column: TextColumn | DateColumn): Grouping => {
   const codes = new Uint32Array(column.codes);
   const groupCount = column.type === 'text' ? column.labels.length : column.days.length;
-  const isSorted =
-    groupCount * MIN_MEAN_RUN_LENGTH <= codes.length &&
-    codes.every((code, row) => row === 0 || code >= codes[row - 1]!);
-  if (!isSorted) return { codes, groupCount };
+  if (groupCount * MIN_MEAN_RUN_LENGTH > codes.length || !isAscending(codes)) return { codes, groupCount };
   const runEnds = new Int32Array(groupCount).map((_zero, code) => bisectRight(codes, code));
   return { codes, groupCount, runEnds };
 });

@@ -10,18 +10,23 @@ import {
   mergeCounts,
   mergeExtremes,
 } from './kernels/accumulate';
-import { listAllRows } from './kernels/filter-rows';
+import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
 import { findRunExtremes, measureRuns, sumRuns } from './kernels/runs';
 import { sortRowsByCode } from './kernels/sort-rows';
 import { getObjectId, memoizeByColumn } from './memoize';
+import { UNBOUNDED_RANGE } from './ranges';
 import { type Selection, shareScan } from './selection';
 import type { Column, Grouping, NumberColumn } from './table';
 
-const listBlankRows = memoizeByColumn((column: Column) =>
-  column.type === 'number'
-    ? listAllRows(column.values.length).filter((row) => Number.isNaN(column.values[row]))
-    : listAllRows(column.codes.length).filter((row) => column.codes[row] === BLANK_CODE),
-);
+const listBlankRows = memoizeByColumn((column: Column) => {
+  if (column.type === 'number') {
+    return filterByRange(listAllRows(column.values.length), column.values, UNBOUNDED_RANGE, true);
+  }
+  const { codes, groupCount } = groupByValue(column);
+  const mask = new Uint8Array(groupCount);
+  mask[BLANK_CODE] = 1;
+  return filterByMask(listAllRows(codes.length), codes, mask);
+});
 
 function getScanKey(name: string, grouping: Grouping, column: Column): string {
   return `${name}:${getObjectId(grouping.codes)}:${getObjectId(column)}`;

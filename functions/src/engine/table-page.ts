@@ -6,25 +6,16 @@ import type { RowSort } from '@core/widgets';
 import { BLANK_CODE, FIRST_VALUE_CODE, groupByValue, readCell } from './dictionary';
 import { filterByMask, listAllRows } from './kernels/filter-rows';
 import { sortRowsByCode } from './kernels/sort-rows';
-import { memoizeByColumn } from './memoize';
+import { sortLabelCodes } from './label-order';
 import { countRows } from './scans';
 import type { Selection } from './selection';
-import { type Column, getColumn, type Table, type TextColumn } from './table';
+import { type Column, getColumn, type Table } from './table';
 
 interface PageQuery {
   columns: Field[];
   sort: { field: Field; direction: RowSort['direction'] } | null;
   pageIndex: number;
 }
-
-/** Alphabetical, with "Store 2" before "Store 10". The locale is fixed, so every user gets one order. */
-export const compareAlphabetically = new Intl.Collator('en', { numeric: true }).compare;
-
-const sortLabelCodes = memoizeByColumn(({ labels }: TextColumn) =>
-  listAllRows(labels.length)
-    .slice(FIRST_VALUE_CODE)
-    .sort((left, right) => compareAlphabetically(labels[left]!, labels[right]!)),
-);
 
 /** Returns the code at each rank of the sort order. Blanks come last in both directions. */
 function createCodeLookup(column: Column, direction: RowSort['direction']): (rank: number) => number {

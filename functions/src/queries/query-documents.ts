@@ -70,10 +70,7 @@ export function createQueryDocuments(userId: string): QueryDocuments {
         .get(),
     );
     for (const snapshot of docs) loader.prime(snapshot.ref, snapshot);
-    // Owners write dashboards directly, and one that is invalid must not disable everyone's global filter.
-    return docs.flatMap(
-      (snapshot) => dashboardSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data?.id ?? [],
-    );
+    return docs.map(({ id }) => id);
   }
 
   function prefetch({ workspaceId, datasetIds }: References): void {

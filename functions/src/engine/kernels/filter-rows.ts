@@ -20,25 +20,49 @@ function getScratch(length: number): Int32Array {
   return scratch;
 }
 
+/** Writes those of four rows that `mask` keeps to `matches` from `index0` on. Returns the next index. */
+function appendMatches(
+  matches: Int32Array,
+  index0: number,
+  codes: Uint32Array,
+  mask: Uint8Array,
+  row0: number,
+  row1: number,
+  row2: number,
+  row3: number,
+): number {
+  const index1 = index0 + mask[codes[row0]!]!;
+  const index2 = index1 + mask[codes[row1]!]!;
+  const index3 = index2 + mask[codes[row2]!]!;
+  const nextIndex = index3 + mask[codes[row3]!]!;
+  matches[index0] = row0;
+  matches[index1] = row1;
+  matches[index2] = row2;
+  matches[index3] = row3;
+  return nextIndex;
+}
+
 /** Keeps the rows whose code has a 1 in `mask`. */
 export function filterByMask(rows: Int32Array, codes: Uint32Array, mask: Uint8Array): Int32Array {
   const matches = getScratch(rows.length);
+  const end = rows.length - 3;
   let matchCount = 0;
   let i = 0;
-  for (const end = rows.length - 3; i < end; i += 4) {
-    const row0 = rows[i]!;
-    const row1 = rows[i + 1]!;
-    const row2 = rows[i + 2]!;
-    const row3 = rows[i + 3]!;
-    const index0 = matchCount;
-    const index1 = index0 + mask[codes[row0]!]!;
-    const index2 = index1 + mask[codes[row1]!]!;
-    const index3 = index2 + mask[codes[row2]!]!;
-    matchCount = index3 + mask[codes[row3]!]!;
-    matches[index0] = row0;
-    matches[index1] = row1;
-    matches[index2] = row2;
-    matches[index3] = row3;
+  if (isAllRows(rows)) {
+    for (; i < end; i += 4)
+      matchCount = appendMatches(matches, matchCount, codes, mask, i, i + 1, i + 2, i + 3);
+  }
+  for (; i < end; i += 4) {
+    matchCount = appendMatches(
+      matches,
+      matchCount,
+      codes,
+      mask,
+      rows[i]!,
+      rows[i + 1]!,
+      rows[i + 2]!,
+      rows[i + 3]!,
+    );
   }
   for (; i < rows.length; i++) if (mask[codes[rows[i]!]!]) matches[matchCount++] = rows[i]!;
   return matches.slice(0, matchCount);

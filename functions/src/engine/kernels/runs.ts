@@ -62,19 +62,34 @@ export function sumRuns(rows: Int32Array, runLengths: Int32Array, values: Float6
   return sums;
 }
 
+function isOutside(value: number, min: number, max: number): boolean {
+  return value < min || value > max;
+}
+
 /** NaN is skipped. A group without values gets infinite extremes. */
 export function findRunExtremes(rows: Int32Array, runLengths: Int32Array, values: Float64Array): Extremes {
-  const extremes = { min: new Float64Array(runLengths.length), max: new Float64Array(runLengths.length) };
+  const minimums = allocateArray(Float64Array, runLengths.length);
+  const maximums = allocateArray(Float64Array, runLengths.length);
   for (let group = 0, i = 0; group < runLengths.length; group++) {
     let min = Infinity;
     let max = -Infinity;
     for (const end = i + runLengths[group]!; i < end; i++) {
+      // Few rows set a new extreme, so the others are skipped four at a time.
+      while (
+        i < end - 4 &&
+        !isOutside(values[rows[i]!]!, min, max) &&
+        !isOutside(values[rows[i + 1]!]!, min, max) &&
+        !isOutside(values[rows[i + 2]!]!, min, max) &&
+        !isOutside(values[rows[i + 3]!]!, min, max)
+      ) {
+        i += 4;
+      }
       const value = values[rows[i]!]!;
       if (value < min) min = value;
       if (value > max) max = value;
     }
-    extremes.min[group] = min;
-    extremes.max[group] = max;
+    minimums[group] = min;
+    maximums[group] = max;
   }
-  return extremes;
+  return { min: minimums, max: maximums };
 }

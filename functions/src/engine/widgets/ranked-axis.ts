@@ -4,8 +4,8 @@ import type { WidgetOptions } from '@core/widgets';
 import type { Aggregate } from '../aggregate';
 import { BLANK_CODE, decodeValue } from '../dictionary';
 import { allocateArray } from '../kernels/array-pool';
+import { compareAlphabetically } from '../label-order';
 import type { Column } from '../table';
-import { compareAlphabetically } from '../table-page';
 import type { Axis, GroupHeader } from './axis';
 
 type CodeComparator = (left: number, right: number) => number;

@@ -1,0 +1,31 @@
+import { range } from 'd3-array';
+
+import { FIRST_VALUE_CODE } from './dictionary';
+import { memoizeByColumn } from './memoize';
+import type { TextColumn } from './table';
+
+const DIGIT_RUNS = /\d+/g;
+const PADDED_DIGIT_COUNT = 12;
+/** Bounds the memory that the keys take. */
+const KEY_PREFIX_LENGTH = 40;
+
+/** Alphabetical, with "Store 2" before "Store 10". The locale is fixed, so every user gets one order. */
+export const compareAlphabetically = new Intl.Collator('en', { numeric: true }).compare;
+
+/** A string whose code units sort nearly as `compareAlphabetically` sorts `label`. */
+function createApproximateKey(label: string): string {
+  return label
+    .slice(0, KEY_PREFIX_LENGTH)
+    .toLowerCase()
+    .replace(DIGIT_RUNS, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
+}
+
+/** The codes of a column's labels in alphabetical order, without the blank. */
+export const sortLabelCodes = memoizeByColumn(({ labels }: TextColumn) => {
+  const keys = labels.map(createApproximateKey);
+  // The collator is slow, and a merge sort calls it far less often on nearly sorted input.
+  const codes = range(FIRST_VALUE_CODE, labels.length)
+    .sort((left, right) => (keys[left]! < keys[right]! ? -1 : Number(keys[left] !== keys[right])))
+    .sort((left, right) => compareAlphabetically(labels[left]!, labels[right]!) || left - right);
+  return new Int32Array(codes);
+});
