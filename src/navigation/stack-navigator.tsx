@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AccountScreen } from '@/screens/account-screen';
 import { DashboardScreen } from '@/screens/dashboard-screen';
@@ -28,11 +29,13 @@ const Stack = createNativeStackNavigator<RouteParams>();
 const IMAGE_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
+  // A cross-fade is what iOS itself substitutes for a slide under reduced motion.
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <Stack.Navigator
       // A link that arrives before sign-in opens after it.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenOptions={{ animation, headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, children }) => <ScreenLayout route={route}>{children}</ScreenLayout>}
     >
       {isSignedIn ? (

@@ -3,6 +3,7 @@ import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -16,6 +17,7 @@ import { Text } from './text';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 7_000;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TONES = {
   success: { icon: IconCircleCheck, colorRole: 'brandText' },
@@ -90,12 +92,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   useEffect(() => clearVisibleMessage, []);
   return (
     <Toast
       config={TOAST_CONFIG}
       type="card"
-
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       swipeable={false}
       topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + FLOATING_BUTTON_CLEARANCE}

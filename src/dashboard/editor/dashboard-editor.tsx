@@ -5,7 +5,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 
 import { FormTextField } from '@/components/ui/text-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -51,6 +51,7 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [menuWidget, setMenuWidget] = useState<DraftWidget | null>(null);
   const [sheet, setSheet] = useState<WidgetSheetState>({ isOpen: false, openCount: 0, widget: null });
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const followUntilMsRef = useRef(0);
 
@@ -100,7 +101,8 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
         style={save.isSaving && styles.locked}
         contentContainerStyle={styles.content}
         onContentSizeChange={() => {
-          if (Date.now() < followUntilMsRef.current) scrollRef.current?.scrollToEnd();
+          if (Date.now() < followUntilMsRef.current)
+            scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
         }}
       >
         <FormTextField
