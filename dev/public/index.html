@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, an icon keeps its size beside a long text. */
+      svg {
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

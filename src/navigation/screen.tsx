@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { PinnedFontScale } from '@/theme/font-scale';
 import { MAX_FORM_WIDTH, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -20,6 +21,8 @@ interface ScreenFrameProps {
   toolbar?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Floats over the content, within its width. */
+  floatingButton?: ReactNode;
   /** The width at which the content is centred on a tablet or desktop. */
   width?: keyof typeof MAX_WIDTHS;
   /** False for content that scrolls itself: it then fills the safe area, without padding. */
@@ -34,6 +37,7 @@ export function Screen({
   headerAction,
   toolbar,
   footer,
+  floatingButton,
   width = 'content',
   isScrollable = true,
   canRefresh = false,
@@ -56,7 +60,11 @@ export function Screen({
       <Header title={title} action={headerAction} />
       {isOffline && <OfflineBanner />}
       <View style={[styles.fill, sideInsets]}>
-        {toolbar ? <View style={columnStyle}>{toolbar}</View> : null}
+        {toolbar ? (
+          <View style={columnStyle}>
+            <PinnedFontScale>{toolbar}</PinnedFontScale>
+          </View>
+        ) : null}
         {isScrollable ? (
           <ScrollView
             // In a browser, content without a control can otherwise not be scrolled by keyboard.
@@ -70,10 +78,13 @@ export function Screen({
         ) : (
           <View style={[columnStyle, styles.fill, { paddingBottom: bottomInset }]}>{children}</View>
         )}
+        {floatingButton ? <View style={[columnStyle, styles.floatingLayer]}>{floatingButton}</View> : null}
       </View>
       {footer ? (
         <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
-          <View style={[columnStyle, styles.footerContent]}>{footer}</View>
+          <View style={[columnStyle, styles.footerContent]}>
+            <PinnedFontScale>{footer}</PinnedFontScale>
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -85,6 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  floatingLayer: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameForm } from '@/components/account/display-name-form';
+import { OfflineNotice } from '@/components/offline-notice';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/contexts/session-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -29,7 +29,7 @@ export function AccountScreen() {
 
   return (
     <Screen title={t('account.title')} width="form">
-      {isOffline && <Notice tone="neutral" message={t('offline')} />}
+      <OfflineNotice />
       <Card>
         <FormField label={t('account.email')}>
           <Text variant="bodyLarge">{email}</Text>

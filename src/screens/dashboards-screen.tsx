@@ -5,12 +5,13 @@ import IconSearchOff from '@tabler/icons-react-native/IconSearchOff';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DashboardList } from '@/components/dashboards/dashboard-list';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FloatingAddButton } from '@/components/ui/floating-add-button';
+import { HorizontalScrollView } from '@/components/ui/horizontal-scroll-view';
 import { SearchField } from '@/components/ui/search-field';
 import { useDashboardList } from '@/hooks/use-dashboard-list';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -44,11 +45,9 @@ export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>) {
         onChangeText={setSearchText}
         style={styles.search}
       />
-      <ScrollView
-        horizontal
+      <HorizontalScrollView
         role="radiogroup"
         aria-label={t('list.show')}
-        showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tabs}
       >
@@ -61,7 +60,7 @@ export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>) {
             onPress={() => setTab(value)}
           />
         ))}
-      </ScrollView>
+      </HorizontalScrollView>
     </>
   );
   const emptyState = searchText.trim() ? (
@@ -79,18 +78,27 @@ export function DashboardsScreen({ navigation }: ScreenProps<'Dashboards'>) {
     />
   );
 
+  const addButton = (
+    <FloatingAddButton
+      label={t('list.create')}
+      isDisabled={isOffline}
+      onPress={() => navigation.navigate('Editor')}
+    />
+  );
+
   return (
-    <Screen title={t('list.title')} width="form" isScrollable={false} toolbar={toolbar}>
+    <Screen
+      title={t('list.title')}
+      width="form"
+      isScrollable={false}
+      toolbar={toolbar}
+      floatingButton={addButton}
+    >
       <ReadBoundary read={read}>
         {(dashboards) => (
           <DashboardList dashboards={filterDashboards(dashboards, tab, searchText)} emptyState={emptyState} />
         )}
       </ReadBoundary>
-      <FloatingAddButton
-        label={t('list.create')}
-        isDisabled={isOffline}
-        onPress={() => navigation.navigate('Editor')}
-      />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { FileImport } from '@/components/datasets/import/file-import';
-import { OfflineNotice } from '@/components/datasets/offline-notice';
+import { OfflineNotice } from '@/components/offline-notice';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';

@@ -9,7 +9,7 @@ import { LoadHistoryCard } from '@/components/datasets/detail/load-history-card'
 import { LoaderCard } from '@/components/datasets/detail/loader-card';
 import { PreviewCard } from '@/components/datasets/detail/preview-card';
 import { SummaryCard } from '@/components/datasets/detail/summary-card';
-import { OfflineNotice } from '@/components/datasets/offline-notice';
+import { OfflineNotice } from '@/components/offline-notice';
 import { Button } from '@/components/ui/button';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';

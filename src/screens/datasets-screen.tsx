@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DatasetList } from '@/components/datasets/list/dataset-list';
 import { DeletedDatasetsCard } from '@/components/datasets/list/deleted-datasets-card';
-import { OfflineNotice } from '@/components/datasets/offline-notice';
+import { OfflineNotice } from '@/components/offline-notice';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -41,9 +41,17 @@ export function DatasetsScreen({ navigation }: ScreenProps<'Datasets'>) {
     onPress: () => navigation.navigate('DatasetCreate'),
   };
 
+  const addButton = activeDatasets.length > 0 && (
+    <FloatingAddButton
+      label={t('create.submit')}
+      isDisabled={isOffline}
+      onPress={() => setIsMenuOpen(true)}
+    />
+  );
+
   return (
     <>
-      <Screen title={t('list.title')} width="form">
+      <Screen title={t('list.title')} width="form" floatingButton={addButton}>
         <OfflineNotice />
         <ReadBoundary read={read} skeleton={SKELETON}>
           {(datasets) => (
@@ -62,13 +70,6 @@ export function DatasetsScreen({ navigation }: ScreenProps<'Datasets'>) {
         </ReadBoundary>
         <View style={styles.clearance} />
       </Screen>
-      {activeDatasets.length > 0 && (
-        <FloatingAddButton
-          label={t('create.submit')}
-          isDisabled={isOffline}
-          onPress={() => setIsMenuOpen(true)}
-        />
-      )}
       <ActionSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

@@ -6,9 +6,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { OfflineNotice } from '@/components/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { InviteScanner } from '@/components/workspaces/invite-scanner';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -64,7 +64,7 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
         />
       }
     >
-      {isOffline && <Notice tone="neutral" message={t('offline')} />}
+      <OfflineNotice />
       <Card>
         <TextField
           label={t('invites.codeTitle')}

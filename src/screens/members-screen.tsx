@@ -6,8 +6,8 @@ import { CreateInviteSheet } from '@/components/members/create-invite-sheet';
 import { InviteList } from '@/components/members/invite-list';
 import { InviteSheet } from '@/components/members/invite-sheet';
 import { MemberList } from '@/components/members/member-list';
+import { OfflineNotice } from '@/components/offline-notice';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useInvites, useMembers } from '@/hooks/use-team';
@@ -45,7 +45,7 @@ export function MembersScreen() {
       <ReadBoundary read={membersRead} skeleton={<Skeleton height={220} />}>
         {(members) => (
           <>
-            {isOffline && <Notice tone="neutral" message={t('offline')} />}
+            <OfflineNotice />
             <MemberList members={members} />
             {invites && <InviteList invites={invites} onSelect={showInvite} />}
           </>

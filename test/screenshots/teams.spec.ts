@@ -25,7 +25,7 @@ test('members and invites', async ({ page, team }) => {
   await captureAfterTap(page, 'Generate invite code', 'Valid until', 'members-invite-code');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
   await goOffline(page.context());
-  await expect(page.getByText('You are offline')).toBeVisible();
+  await expect(page.getByText('Changes need a connection')).toBeVisible();
   await captureScreen(page, 'members-offline');
 });
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { HorizontalScrollView } from '@/components/ui/horizontal-scroll-view';
 import { spacing } from '@/theme/tokens';
 
 interface ChipRowProps {
@@ -12,17 +13,15 @@ interface ChipRowProps {
 /** One row of chips that scrolls to the edges of a sheet. A tap on a chip leaves the keyboard open. */
 export function ChipRow({ label, role, children }: ChipRowProps) {
   return (
-    <ScrollView
-      horizontal
+    <HorizontalScrollView
       role={role}
       aria-label={label}
-      showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       style={styles.row}
       contentContainerStyle={styles.content}
     >
       {children}
-    </ScrollView>
+    </HorizontalScrollView>
   );
 }
 

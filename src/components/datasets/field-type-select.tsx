@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Select } from '@/components/ui/select';
+import { useFontScale } from '@/theme/font-scale';
 import { FIELD_TYPES, type FieldType } from '@core/fields';
 
-const SELECT_WIDTH = 118;
+/** The padding, border and chevron. */
+const BOX_WIDTH = 54;
+const LABEL_WIDTH = 64;
 
 interface FieldTypeSelectProps {
   fieldName: string;
@@ -14,7 +16,7 @@ interface FieldTypeSelectProps {
 
 export function FieldTypeSelect({ fieldName, value, onChange }: FieldTypeSelectProps) {
   const { t } = useTranslation(['datasets', 'common']);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Select
       label={t('fields.typeOf', { name: fieldName })}
@@ -26,7 +28,7 @@ export function FieldTypeSelect({ fieldName, value, onChange }: FieldTypeSelectP
       }))}
       value={value}
       onChange={onChange}
-      style={{ width: SELECT_WIDTH * Math.min(fontScale, 1.3) }}
+      style={{ width: BOX_WIDTH + LABEL_WIDTH * fontScale }}
     />
   );
 }

@@ -1,7 +1,9 @@
 import { type ReactNode, useId, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { HorizontalScrollView } from '@/components/ui/horizontal-scroll-view';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -15,20 +17,19 @@ interface ChipScrollerProps {
 export function ChipScroller({ isPinnedToEnd = false, children }: ChipScrollerProps) {
   const { colors } = useTheme();
   const gradientId = useId();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   return (
     <View style={styles.container}>
-      <ScrollView
+      <HorizontalScrollView
         ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
         onContentSizeChange={() => {
-          if (isPinnedToEnd) scrollRef.current?.scrollToEnd();
+          if (isPinnedToEnd) scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
         }}
       >
         {children}
-      </ScrollView>
+      </HorizontalScrollView>
       <View aria-hidden style={styles.fade}>
         <Svg width="100%" height="100%">
           <Defs>

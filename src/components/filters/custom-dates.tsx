@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DateFacet } from '@core/api/facets';
 
 import { DateField } from '@/components/ui/date-field';
+import { FieldRow } from '@/components/ui/field-row';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
@@ -20,14 +21,13 @@ export function CustomDates({ facet, selection, onChange }: SelectionProps & { f
 
   return (
     <View style={styles.container}>
-      <View style={styles.fields}>
+      <FieldRow>
         <DateField
           label={t('range.from')}
           value={from}
           onChange={(date) => {
             onChange(createRangeSelection(facet, date, to));
           }}
-          style={styles.field}
         />
         <DateField
           label={t('range.to')}
@@ -37,9 +37,8 @@ export function CustomDates({ facet, selection, onChange }: SelectionProps & { f
           onChange={(date) => {
             onChange(createRangeSelection(facet, from, date));
           }}
-          style={styles.field}
         />
-      </View>
+      </FieldRow>
       {facet.extent && (
         <Text variant="caption" tone="muted">
           {t('dates.extent', { range: formatDateRange(facet.extent) })}
@@ -51,6 +50,4 @@ export function CustomDates({ facet, selection, onChange }: SelectionProps & { f
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingTop: spacing.xs },
-  fields: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
 });

@@ -50,7 +50,7 @@ function SelectionSummary({ facet, selection, onChange }: ControlProps) {
   if (facet.type === 'text')
     return <ValueModeSwitch field={facet} selection={selection} onChange={onChange} />;
   return (
-    <Text variant="small" tone="muted" align="right" style={styles.summary}>
+    <Text variant="small" tone="muted" align="right" maxFontSizeMultiplier={1.4} style={styles.summary}>
       {selection.relative ? getResolvedDates(selection.relative) : describeCondition(selection)}
     </Text>
   );
@@ -129,8 +129,8 @@ export const FieldSection = memo(function FieldSection({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
-  name: { flexGrow: 1, flexShrink: 1 },
-  summary: { flexShrink: 1 },
+  name: { flexShrink: 1, marginRight: 'auto', paddingVertical: spacing.sm },
+  summary: { flex: 1, minWidth: '35%', paddingVertical: spacing.sm },
   clear: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   note: { marginTop: -spacing.sm, marginBottom: spacing.xs },
   fullBleed: { marginHorizontal: -spacing.lg },

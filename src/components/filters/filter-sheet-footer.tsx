@@ -66,7 +66,7 @@ export function FilterSheetFooter({
 
 // Apply is the wider button, so that a six-digit count fits on one line.
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   clear: { minWidth: '32%' },
-  apply: { flex: 1 },
+  apply: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -74,7 +74,7 @@ export function InviteSheet({ invite, isOpen, onClose }: InviteSheetProps) {
         <View accessible role="img" aria-label={t('invites.qrLabel')} style={styles.qrCode}>
           <QRCode value={invite.code} size={QR_CODE_SIZE} quietZone={spacing.xl} />
         </View>
-        <Text variant="display" selectable style={styles.code}>
+        <Text variant="display" selectable maxFontSizeMultiplier={1.2} style={styles.code}>
           {code}
         </Text>
         <Text tone="muted" align="center">

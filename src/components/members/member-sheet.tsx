@@ -5,6 +5,7 @@ import IconUserMinus from '@tabler/icons-react-native/IconUserMinus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineNotice } from '@/components/offline-notice';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -76,7 +77,7 @@ export function MemberSheet({ member, isOnlyAdmin, isOpen, onClose }: MemberShee
         {member.role === 'admin' && role !== 'admin' && (
           <Notice tone="warning" message={t('members.revokesInvites')} />
         )}
-        {isOffline && <Notice tone="warning" message={t('offline')} />}
+        <OfflineNotice />
         {!isSelf && (
           <Button
             label={t('members.remove')}

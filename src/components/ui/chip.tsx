@@ -56,7 +56,12 @@ export function Chip({
   const content = (
     <>
       {ChipIcon && <ChipIcon size={CHIP_ICON_SIZE} color={color} />}
-      <Text variant="small" weight="medium" numberOfLines={1} style={[styles.label, { color }]}>
+      <Text
+        variant="small"
+        weight="medium"
+        numberOfLines={role === 'radio' ? 2 : 1}
+        style={[styles.label, { color }]}
+      >
         {label}
       </Text>
       {detail ? (
@@ -111,7 +116,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chip: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', maxWidth: 280 },
+  chip: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', flexShrink: 1, maxWidth: 280 },
   pill: {
     position: 'absolute',
     top: 6,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
+import { PinnedFontScale } from '@/theme/font-scale';
 import { MAX_DIALOG_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -72,21 +73,23 @@ export function ConfirmDialog({
                 {children}
               </ScrollView>
               <View style={styles.actions}>
-                <Button
-                  label={cancelLabel ?? t('cancel')}
-                  variant="outline"
-                  isDisabled={isBusy}
-                  onPress={onCancel}
-                  style={styles.action}
-                />
-                <Button
-                  label={confirmLabel}
-                  variant={isDestructive ? 'danger' : 'solid'}
-                  isBusy={isBusy}
-                  isDisabled={isConfirmDisabled}
-                  onPress={onConfirm}
-                  style={styles.action}
-                />
+                <PinnedFontScale>
+                  <Button
+                    label={cancelLabel ?? t('cancel')}
+                    variant="outline"
+                    isDisabled={isBusy}
+                    onPress={onCancel}
+                    style={styles.action}
+                  />
+                  <Button
+                    label={confirmLabel}
+                    variant={isDestructive ? 'danger' : 'solid'}
+                    isBusy={isBusy}
+                    isDisabled={isConfirmDisabled}
+                    onPress={onConfirm}
+                    style={styles.action}
+                  />
+                </PinnedFontScale>
               </View>
             </AlertDialog.Content>
           </KeyboardAvoidingView>
@@ -108,7 +111,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  content: { padding: spacing.xl, gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: spacing.xl, paddingTop: 0 },
+  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    padding: spacing.xl,
+    paddingTop: spacing.md,
+  },
   action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 }));

@@ -1,11 +1,14 @@
 import type { Icon } from '@tabler/icons-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { iconSize, radius, spacing } from '@/theme/tokens';
 
 import { type StatusTone, useStatusColors } from './status-colors';
 import { Text } from './text';
+
+/** In a lower window, at normal text size, the large icon would push the buttons out of view. */
+const MIN_HEIGHT_FOR_LARGE_ICON = 600;
 
 interface EmptyStateProps {
   icon: Icon;
@@ -24,16 +27,18 @@ export function EmptyState({
   title,
   message,
   tone = 'brand',
-  isCompact,
+  isCompact = false,
   children,
 }: EmptyStateProps) {
   const { backgroundColor, color } = useStatusColors(tone);
+  const { height, fontScale } = useWindowDimensions();
+  const hasSmallIcon = isCompact || height / fontScale < MIN_HEIGHT_FOR_LARGE_ICON;
   return (
-    <View style={[styles.state, isCompact && styles.compactState]}>
-      <View style={[styles.disc, isCompact && styles.compactDisc, { backgroundColor }]}>
+    <View style={[styles.state, hasSmallIcon && styles.compactState]}>
+      <View style={[styles.disc, hasSmallIcon && styles.compactDisc, { backgroundColor }]}>
         <StateIcon
-          size={isCompact ? iconSize.list : iconSize.state}
-          strokeWidth={isCompact ? 2 : 1.5}
+          size={hasSmallIcon ? iconSize.list : iconSize.state}
+          strokeWidth={hasSmallIcon ? 2 : 1.5}
           color={color}
         />
       </View>

@@ -17,7 +17,7 @@ interface FloatingAddButtonProps {
   isDisabled?: boolean;
 }
 
-/** Floats over the bottom right corner of its parent, which must not scroll. */
+/** For the `floatingButton` of a `Screen`. */
 export function FloatingAddButton(props: FloatingAddButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();

@@ -4,11 +4,16 @@ import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { Children, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useFontScale } from '@/theme/font-scale';
 import { iconSize, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** With less room than this at normal text size, what is beside the title moves below it. */
+const MIN_TITLE_WIDTH = 120;
+const MIN_WIDTH_BESIDE_ACTION = 140;
 
 interface ListRowProps {
   title: string;
@@ -45,32 +50,35 @@ function RowContent({
 }: ListRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   return (
     <>
       {leading}
       {RowIcon && (
         <RowIcon size={iconSize.list} color={isDestructive ? colors.dangerText : colors.mutedText} />
       )}
-      <View style={styles.fill}>
-        <Text
-          weight={isSelected ? 'semibold' : 'medium'}
-          tone={isDestructive ? 'danger' : 'default'}
-          numberOfLines={2}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" tone="muted">
-            {subtitle}
+      <View style={[styles.wrapping, styles.texts]}>
+        <View style={[styles.flexible, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <Text
+            weight={isSelected ? 'semibold' : 'medium'}
+            tone={isDestructive ? 'danger' : 'default'}
+            numberOfLines={Math.round(2 * fontScale)}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text tone="muted" numberOfLines={2} style={styles.value}>
+            {value}
           </Text>
         ) : null}
+        {trailing}
       </View>
-      {value ? (
-        <Text tone="muted" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
       {isSelected && <IconCheck size={iconSize.list} color={colors.brandText} />}
       {hasChevron && <IconChevronRight size={iconSize.list} color={colors.mutedText} />}
     </>
@@ -80,9 +88,16 @@ function RowContent({
 export function ListRow(props: ListRowProps) {
   const { action, isSelected, isDisabled, onPress, accessibilityLabel, style } = props;
   const styles = useStyles();
-  const rowStyle = [styles.row, styles.fill, Boolean(action) && styles.rowBeforeAction, style];
+  const flexBasis = MIN_WIDTH_BESIDE_ACTION * useFontScale();
+  const rowStyle = [
+    styles.row,
+    styles.flexible,
+    { flexBasis },
+    Boolean(action) && styles.rowBeforeAction,
+    style,
+  ];
   return (
-    <View style={styles.container}>
+    <View style={styles.wrapping}>
       {onPress ? (
         <Touchable
           role={isSelected === undefined ? 'button' : 'radio'}
@@ -124,7 +139,7 @@ export function ListRows({ isFullBleed, hasDividers = true, children }: ListRows
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -134,9 +149,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
   },
   rowBeforeAction: { paddingRight: spacing.xs },
-  action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  fill: { flex: 1 },
-  value: { maxWidth: '50%' },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: 'auto',
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  flexible: { flexGrow: 1, flexShrink: 1 },
+  texts: { flex: 1, columnGap: spacing.md, rowGap: spacing.xs },
+  value: { flexShrink: 1 },
   fullBleed: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
   divider: { borderTopWidth: 1, borderColor: colors.rule },
 }));

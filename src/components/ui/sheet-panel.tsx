@@ -4,6 +4,7 @@ import { Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PinnedFontScale } from '@/theme/font-scale';
 import { MAX_FORM_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -14,6 +15,8 @@ import { useAndroidBack } from './use-android-back';
 import { useEscapeKey } from './use-escape-key';
 
 export const SHEET_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
+/** After its container is resized, the library does not move a sheet to position 0. */
+const MIN_POSITION = 2;
 
 export interface SheetProps extends SheetHeaderProps {
   isOpen: boolean;
@@ -65,7 +68,8 @@ export function SheetPanel({
   const { title, onBack, onClose } = headerProps;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  // In a browser, the safe area's frame does not follow a resize of the window.
+  const [overlayHeight, setOverlayHeight] = useState(useSafeAreaFrame().height);
   const layerProps = useLayerProps(layerId);
   // The library calls `onClose` from a worklet, which may hold the callback of an earlier render.
   const isOpenRef = useRef(isOpen);
@@ -76,7 +80,7 @@ export function SheetPanel({
   const [dragCloseCount, setDragCloseCount] = useState(0);
 
   const topInset = insets.top + spacing.xl;
-  const maxHeight = Math.max(frame.height - topInset, 1);
+  const maxHeight = Math.max(overlayHeight - topInset - MIN_POSITION, 1);
   const isTall = size === 'tall' || !isScrollable;
   const height = isTall ? maxHeight : Math.min(headerHeight + bodyHeight + footerHeight, maxHeight);
   const snapPoints = useMemo(() => [Math.ceil(height)], [height]);
@@ -116,6 +120,7 @@ export function SheetPanel({
       aria-hidden={!isOpen}
       {...layerProps}
       onAccessibilityEscape={onBack ?? onClose}
+      onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >
       <Scrim isVisible={isOpen} onPress={onClose} />
@@ -157,7 +162,11 @@ export function SheetPanel({
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={{ paddingBottom: insets.bottom }}
             >
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
+              {footer ? (
+                <View style={styles.footer}>
+                  <PinnedFontScale>{footer}</PinnedFontScale>
+                </View>
+              ) : null}
             </View>
           </BottomSheet>
         </HandleContentContext>

@@ -6,6 +6,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
+import { useMaxFontSizeMultiplier } from '@/theme/font-scale';
 import { fontFamily, MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
@@ -23,6 +24,7 @@ const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 export function TextInput({ style, ...props }: TextInputProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const maxFontSizeMultiplier = useMaxFontSizeMultiplier(typography.bodyLarge.fontSize);
   const isInSheet = useBottomSheetInternal(true) !== null;
   // BottomSheetTextInput calls TextInput.State.currentlyFocusedInput, which react-native-web lacks.
   const Input = isInSheet && Platform.OS !== 'web' ? SheetTextInput : NativeTextInput;
@@ -31,7 +33,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
       placeholderTextColor={colors.mutedText}
       cursorColor={colors.success}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}
     />

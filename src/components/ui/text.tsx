@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { useMaxFontSizeMultiplier } from '@/theme/font-scale';
 import { fontFamily, type FontWeight, type TextVariant, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -33,9 +34,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const maxFontSizeMultiplier = useMaxFontSizeMultiplier(typography[variant].fontSize);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles[variant],
         { color: colors[COLOR_ROLE_BY_TONE[tone]] },

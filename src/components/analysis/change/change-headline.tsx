@@ -21,9 +21,7 @@ export function ChangeHeadline({ presenter }: { presenter: ChangePresenter }) {
         {presenter.caption}
       </Text>
       <View style={styles.line}>
-        <Text variant="display" maxFontSizeMultiplier={1.4}>
-          {presenter.formatDifference(change)}
-        </Text>
+        <Text variant="display">{presenter.formatDifference(change)}</Text>
         {description && hasPercentage && <ChangeIndicator change={description} />}
         <Text variant="small" tone="muted" style={styles.totals}>
           {t('change.fromTo', {

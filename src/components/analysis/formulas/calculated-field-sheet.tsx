@@ -10,7 +10,7 @@ import type { Dataset } from '@core/datasets';
 import type { DomainError } from '@core/errors/domain-error';
 import { MAX_FIELD_NAME_LENGTH } from '@core/limits';
 
-import { OfflineNotice } from '@/components/datasets/offline-notice';
+import { OfflineNotice } from '@/components/offline-notice';
 import { Button } from '@/components/ui/button';
 import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Sheet } from '@/components/ui/sheet';

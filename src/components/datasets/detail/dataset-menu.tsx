@@ -14,7 +14,7 @@ import { DeleteDatasetDialog } from './delete-dataset-dialog';
 import { RenameDatasetSheet } from './rename-dataset-sheet';
 
 export function DatasetMenu({ dataset }: { dataset: Dataset }) {
-  const { t } = useTranslation(['datasets', 'common']);
+  const { t } = useTranslation(['datasets', 'common', 'shell']);
   const isOffline = useIsOffline();
   const [overlay, setOverlay] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const closeOverlay = () => setOverlay(null);
@@ -30,7 +30,7 @@ export function DatasetMenu({ dataset }: { dataset: Dataset }) {
         isOpen={overlay === 'menu'}
         onClose={closeOverlay}
         title={dataset.name}
-        subtitle={isOffline ? t('offline') : undefined}
+        subtitle={isOffline ? t('shell:offline.changesNeedConnection') : undefined}
         actions={[
           {
             label: t('common:rename'),

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { FormTextField } from '@/components/ui/text-field';
+import { useFontScale } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/limits';
 
@@ -17,6 +18,8 @@ import { FieldTypeSelect } from '../field-type-select';
 import { removeItem } from '../grid/grid-rows';
 import type { RowGridState } from '../grid/use-row-grid';
 import type { DatasetFormValues } from './dataset-form-schema';
+
+const MIN_NAME_WIDTH = 96;
 
 interface FieldsFormCardProps {
   form: UseFormReturn<DatasetFormValues>;
@@ -88,6 +91,7 @@ interface FieldRowProps {
 
 function FieldRow({ form: { control }, index, isRemovable, onRemove }: FieldRowProps) {
   const { t } = useTranslation(['datasets', 'common']);
+  const fontScale = useFontScale();
   const namePath = `fields.${index}.name` as const;
   const placeholder = t('fields.numbered', { number: index + 1 });
   const fieldName = useWatch({ control, name: namePath }) || placeholder;
@@ -107,31 +111,34 @@ function FieldRow({ form: { control }, index, isRemovable, onRemove }: FieldRowP
         invalidMessage={
           isDuplicate ? t('fields.duplicate') : t('name.invalid', { limit: MAX_FIELD_NAME_LENGTH })
         }
-        style={styles.name}
+        style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
       />
-      <Controller
-        control={control}
-        name={`fields.${index}.type`}
-        render={({ field }) => (
-          <FieldTypeSelect fieldName={fieldName} value={field.value} onChange={field.onChange} />
-        )}
-      />
-      {isRemovable && (
-        <IconButton
-          icon={IconX}
-          size={18}
-          label={t('common:removeItem', { label: fieldName })}
-          onPress={onRemove}
-          style={styles.remove}
+      <View style={styles.controls}>
+        <Controller
+          control={control}
+          name={`fields.${index}.type`}
+          render={({ field }) => (
+            <FieldTypeSelect fieldName={fieldName} value={field.value} onChange={field.onChange} />
+          )}
         />
-      )}
+        {isRemovable && (
+          <IconButton
+            icon={IconX}
+            size={18}
+            label={t('common:removeItem', { label: fieldName })}
+            onPress={onRemove}
+            style={styles.remove}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
-  remove: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
+  controls: { flexDirection: 'row' },
+  remove: { marginRight: -spacing.md },
 });

@@ -58,7 +58,7 @@ export function CellEditor({ grid, cell, field }: CellEditorProps) {
   }
 
   return (
-    <View>
+    <View style={styles.editor}>
       <View style={styles.header}>
         <Text variant="label" numberOfLines={1} style={styles.fill}>
           {label}
@@ -115,7 +115,8 @@ export function CellEditor({ grid, cell, field }: CellEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.md },
+  editor: { marginTop: -spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   inputRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   fill: { flex: 1 },
   next: { marginTop: 1 },

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OfflineNotice } from '@/components/offline-notice';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Notice } from '@/components/ui/notice';
@@ -17,7 +18,6 @@ import type { LoadResult } from '@core/api/datasets';
 import type { DomainError } from '@core/errors/domain-error';
 import type { CellValue } from '@core/fields';
 
-import { OfflineNotice } from '../offline-notice';
 import { CellEditor } from './cell-editor';
 import { RowGrid } from './row-grid';
 import type { RowGridState } from './use-row-grid';

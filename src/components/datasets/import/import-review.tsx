@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineNotice } from '@/components/offline-notice';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
@@ -19,7 +20,6 @@ import { MAX_DATASET_NAME_LENGTH } from '@core/limits';
 import { nameFormSchema } from '../form/dataset-form-schema';
 import { DatasetNameField } from '../form/dataset-name-field';
 import { LoadModeControl } from '../load-mode-control';
-import { OfflineNotice } from '../offline-notice';
 import { FileCard } from './file-card';
 import { FileReading } from './file-reading';
 import { getReadOptions } from './import-choices';

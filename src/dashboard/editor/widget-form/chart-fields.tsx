@@ -1,11 +1,11 @@
 import type { Aggregation } from '@core/widgets';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { FormField } from '@/components/ui/form-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 
 import { WIDGET_CATALOG } from '../../widget-catalog';
-import { FieldRow } from './field-row';
 import { type DefinitionControlsProps, FieldSelect } from './field-select';
 import { changeAggregation, changeDimension, changeMeasure, getAggregationChoices } from './widget-edits';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 
-import { FieldRow } from './field-row';
 import { FieldSelect } from './field-select';
 import type { OptionControlsProps } from './option-controls';
 import { getComparison, getDateFields } from './widget-edits';

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { LocalFilterField } from '@/components/filters/local-filter-field';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
 import { ReadBoundary } from '@/navigation/read-boundary';
 
 import { WIDGET_CATALOG } from '../../widget-catalog';
 import { useDatasetOptions } from '../use-dataset-options';
 import { ChartFields } from './chart-fields';
-import { FieldRow } from './field-row';
 import type { DefinitionControlsProps } from './field-select';
 import { MoreOptions } from './more-options';
 import { TitleField } from './title-field';

@@ -2,11 +2,11 @@ import type { ValueFormat } from '@core/widgets';
 import { useLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 import { useFormatters } from '@/i18n/use-formatters';
 
-import { FieldRow } from './field-row';
 import type { OptionControlsProps } from './option-controls';
 
 const FORMAT_STYLES = ['number', 'currency', 'percent'] as const;

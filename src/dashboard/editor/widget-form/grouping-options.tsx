@@ -2,10 +2,10 @@ import { GRAINS } from '@core/calendar';
 import { MAX_GROUPS } from '@core/limits';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
 
-import { FieldRow } from './field-row';
 import { FieldSelect } from './field-select';
 import type { OptionControlsProps } from './option-controls';
 import { getSeriesLayoutChoices, getSplitChoices } from './widget-edits';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { FormField } from '@/components/ui/form-field';
 import { Select } from '@/components/ui/select';
 
 import { FieldChips } from '../field-chips';
-import { FieldRow } from './field-row';
 import { FieldSelect } from './field-select';
 import type { OptionControlsProps } from './option-controls';
 import { getTableColumns } from './widget-edits';

@@ -6,10 +6,13 @@ import Svg, { Path } from 'react-native-svg';
 import { AccentIcon } from '@/components/ui/accent-icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useFontScale } from '@/theme/font-scale';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { WIDGET_CATALOG } from '../../widget-catalog';
+
+const MIN_CARD_WIDTH = 110;
 
 /** Drawn in a 72 × 40 box: `fill` as a pale area, `stroke` on top of it. */
 const SKETCH_PATHS: Record<WidgetType, { fill: string; stroke: string }> = {
@@ -31,9 +34,10 @@ function GalleryCard({ type, onPress }: { type: WidgetType; onPress: () => void 
   const styles = useStyles();
   const { icon, accent } = WIDGET_CATALOG[type];
   const color = useTheme().accents[accent].base;
+  const minWidth = MIN_CARD_WIDTH * useFontScale();
 
   return (
-    <Touchable onPress={onPress} style={styles.card}>
+    <Touchable onPress={onPress} style={[styles.card, { minWidth }]}>
       <View style={[styles.stripe, { backgroundColor: color }]} />
       <View style={styles.body}>
         <View style={styles.artwork}>

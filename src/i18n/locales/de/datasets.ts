@@ -5,7 +5,6 @@ export const datasets = {
   showAll: 'Alle Datensätze anzeigen',
   showMore: '{{hiddenCount}} weitere anzeigen',
   showFewer: 'Weniger anzeigen',
-  offline: 'Änderungen brauchen eine Verbindung.',
   notFound: {
     title: 'Datensatz nicht gefunden',
     message: 'Er existiert nicht mehr oder gehört zu einem anderen Arbeitsbereich.',

@@ -30,6 +30,7 @@ export const shell = {
     notCachedMessage:
       'Dieser Inhalt ist nicht auf Ihrem Gerät gespeichert. Er wird geladen, sobald Sie verbunden sind.',
     needsConnection: 'Nur mit Verbindung möglich',
+    changesNeedConnection: 'Änderungen brauchen eine Verbindung.',
   },
   access: {
     title: 'In Ihrer Rolle nicht verfügbar',

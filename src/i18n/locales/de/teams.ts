@@ -4,7 +4,6 @@ export const teams = {
     analyst: 'Lädt außerdem Datensätze und erstellt Dashboards',
     admin: 'Verwaltet außerdem Mitglieder und die Arbeit aller',
   },
-  offline: 'Sie sind offline. Für Änderungen ist eine Verbindung nötig.',
   members: {
     title: 'Mitglieder',
     count_one: '{{count, number}} Mitglied',

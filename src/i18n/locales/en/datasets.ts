@@ -5,7 +5,6 @@ export const datasets = {
   showAll: 'Show all datasets',
   showMore: 'Show {{hiddenCount}} more',
   showFewer: 'Show fewer',
-  offline: 'Changes need a connection.',
   notFound: {
     title: 'Dataset not found',
     message: 'It no longer exists, or it belongs to another workspace.',

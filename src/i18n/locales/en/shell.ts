@@ -29,6 +29,7 @@ export const shell = {
     notCachedTitle: 'Not available offline',
     notCachedMessage: 'This is not saved on your device. It will load as soon as you are connected.',
     needsConnection: 'Needs a connection',
+    changesNeedConnection: 'Changes need a connection.',
   },
   access: {
     title: 'Not available in your role',

@@ -4,7 +4,6 @@ export const teams = {
     analyst: 'Also loads datasets and builds dashboards',
     admin: 'Also manages members and everyone’s work',
   },
-  offline: 'You are offline. Connect to make changes.',
   members: {
     title: 'Members',
     count_one: '{{count, number}} member',

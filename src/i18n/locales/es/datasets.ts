@@ -5,7 +5,6 @@ export const datasets = {
   showAll: 'Ver todos los conjuntos',
   showMore: 'Mostrar {{hiddenCount}} más',
   showFewer: 'Mostrar menos',
-  offline: 'Los cambios necesitan conexión.',
   notFound: {
     title: 'Conjunto no encontrado',
     message: 'Ya no existe o pertenece a otro espacio de trabajo.',

@@ -29,6 +29,7 @@ export const shell = {
     notCachedTitle: 'No disponible sin conexión',
     notCachedMessage: 'No está guardado en tu dispositivo. Se cargará en cuanto te conectes.',
     needsConnection: 'Necesita conexión',
+    changesNeedConnection: 'Los cambios necesitan conexión.',
   },
   access: {
     title: 'No disponible con tu rol',

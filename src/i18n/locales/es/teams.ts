@@ -4,7 +4,6 @@ export const teams = {
     analyst: 'Además carga datos y crea paneles',
     admin: 'Además gestiona los miembros y el trabajo de todos',
   },
-  offline: 'No tienes conexión. Conéctate para hacer cambios.',
   members: {
     title: 'Miembros',
     count_one: '{{count, number}} miembro',

@@ -1,14 +1,14 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 
 const MIN_FIELD_WIDTH = 150;
 
 /** Places fields side by side where they fit, and stacks them on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
+  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * useFontScale() }];
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}

@@ -5,11 +5,11 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 
 /** Says why the controls beside it are disabled. */
 export function OfflineNotice() {
-  const { t } = useTranslation('datasets');
+  const { t } = useTranslation('shell');
   if (!useIsOffline()) return null;
   return (
     <Text variant="small" tone="muted" align="center">
-      {t('offline')}
+      {t('offline.changesNeedConnection')}
     </Text>
   );
 }
