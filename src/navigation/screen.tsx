@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -78,7 +78,11 @@ export function Screen({
         ) : (
           <View style={[columnStyle, styles.fill, { paddingBottom: bottomInset }]}>{children}</View>
         )}
-        {floatingButton ? <View style={[columnStyle, styles.floatingLayer]}>{floatingButton}</View> : null}
+        {floatingButton ? (
+          <View style={[StyleSheet.absoluteFill, styles.floating, sideInsets]}>
+            <View style={[columnStyle, styles.fill, styles.floating]}>{floatingButton}</View>
+          </View>
+        ) : null}
       </View>
       {footer ? (
         <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
@@ -96,7 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  floatingLayer: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
+  floating: { pointerEvents: 'box-none' },
   footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));
