@@ -76,6 +76,15 @@ test.describe('a desktop browser with a mouse', { tag: '@desktop' }, () => {
       await expect(lastField).toBeInViewport();
     });
 
+    await test.step('the sheet follows the height of the window', async () => {
+      for (const height of [1200, 500, 900]) {
+        await page.setViewportSize({ width: 1440, height });
+        await expect
+          .poll(async () => height - (await getButton(getSheet(page), /^Apply/).boundingBox()).y)
+          .toBeCloseTo(56, -1);
+      }
+    });
+
     await test.step('Apply adds the filter', async () => {
       await getButton(getSheet(page), /^Apply/).click();
       await expect(getFilterBar(page)).toContainText('Amount');

@@ -15,8 +15,8 @@ import { useAndroidBack } from './use-android-back';
 import { useEscapeKey } from './use-escape-key';
 
 export const SHEET_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
-/** After its container is resized, the library does not move a sheet to position 0. */
-const MIN_POSITION = 2;
+/** Below 100%, because the library does not move a sheet to position 0 when its container is resized. */
+const TALL_SNAP_POINT = '99.9%';
 
 export interface SheetProps extends SheetHeaderProps {
   isOpen: boolean;
@@ -80,10 +80,10 @@ export function SheetPanel({
   const [dragCloseCount, setDragCloseCount] = useState(0);
 
   const topInset = insets.top + spacing.xl;
-  const maxHeight = Math.max(overlayHeight - topInset - MIN_POSITION, 1);
-  const isTall = size === 'tall' || !isScrollable;
-  const height = isTall ? maxHeight : Math.min(headerHeight + bodyHeight + footerHeight, maxHeight);
-  const snapPoints = useMemo(() => [Math.ceil(height)], [height]);
+  const contentHeight = Math.ceil(headerHeight + bodyHeight + footerHeight);
+  const isTall = size === 'tall' || !isScrollable || contentHeight >= overlayHeight - topInset;
+  const snapPoint = isTall ? TALL_SNAP_POINT : contentHeight;
+  const snapPoints = useMemo(() => [snapPoint], [snapPoint]);
 
   const isTopmost = isOpen && !layerProps.accessibilityElementsHidden;
   useAndroidBack(isOpen, onBack ?? onClose);
@@ -149,7 +149,7 @@ export function SheetPanel({
             {isScrollable ? (
               <SheetScrollView
                 ref={scrollRef}
-                onContentSizeChange={(_width, contentHeight) => setBodyHeight(contentHeight)}
+                onContentSizeChange={(_width, height) => setBodyHeight(height)}
                 style={styles.body}
                 contentContainerStyle={styles.content}
               >
