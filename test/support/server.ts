@@ -1,15 +1,13 @@
 // Runs the server in the test's own process, against the Auth and Firestore emulators.
-import { once } from 'node:events';
-
 import { APP_RETURN_URL } from '@core/api/sign-in';
 import type { Session } from '@dev/client/session';
 import { getAdminApp } from '@server/platform/firebase';
 import { createServer } from '@server/server';
-import express from 'express';
 import { getAuth } from 'firebase-admin/auth';
 import { onTestFinished, vi } from 'vitest';
 
 import { createEmailAddress, createTeamWith } from './content';
+import { startHttpFunction } from './http-function';
 
 export const mailer = { send: vi.fn(() => Promise.resolve()) };
 export const server = createServer({ mailer, returnUrls: [APP_RETURN_URL] });
@@ -41,18 +39,9 @@ export function createTeam(workspace = {}) {
   return createTeamWith(createUser, workspace);
 }
 
-/** Serves an HTTP function until the test ends, with bodies parsed as Cloud Functions does. Returns its URL. */
+/** Serves an HTTP function until the test ends. Returns its URL. */
 export async function serveHttpFunction(httpFunction) {
-  const options = {
-    limit: '32mb',
-    verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),
-  };
-  const listener = express()
-    .use(express.json(options), express.urlencoded(options), express.text(options))
-    .use(express.raw({ ...options, type: '*/*' }))
-    .use((request, response) => httpFunction(request, response))
-    .listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => void listener.close());
-  return `http://127.0.0.1:${listener.address().port}/`;
+  const { url, stop } = await startHttpFunction(httpFunction);
+  onTestFinished(stop);
+  return url;
 }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { getButton, getSheet } from './controls';
+import { getButton, getSheet, waitForSheetToSettle } from './controls';
 
 /** Taps the KPI or bar in `scope` whose name matches `valueName`, then `action` in its tooltip. */
 export async function runValueAction(scope, valueName, action) {
@@ -11,6 +11,7 @@ export async function runValueAction(scope, valueName, action) {
 export async function openShareSheet(page, title) {
   await getButton(page, `More actions: ${title}`).tap();
   await getButton(getSheet(page, title), 'Share').tap();
+  await waitForSheetToSettle(page, 'Share');
 }
 
 export async function closeSheet(page, title) {

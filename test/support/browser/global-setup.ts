@@ -21,6 +21,8 @@ async function ensureWebServer() {
 }
 
 export default async function setUpBrowserTests() {
+  // Read by the `emptyDatabase` fixture. Emulators that are already running may hold a developer's data.
+  process.env.TALLGRASS_OWNS_EMULATORS = String(!(await isPortListening(PORTS.firestore)));
   const [stopEmulators] = await Promise.all([ensureEmulators({ hasFunctions: true }), ensureWebServer()]);
   return stopEmulators;
 }
