@@ -1,9 +1,10 @@
 import type { QueryRequest } from '@core/api/queries';
 import type { Grain } from '@core/calendar';
 import type { Filter } from '@core/filters';
-import type { WidgetDefinition } from '@core/widgets';
+import type { Widget, WidgetDefinition } from '@core/widgets';
 
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
+import type { ViewSnapshot } from '@/stores/view-state';
 
 /** A stored widget has an `id`. One without is an unsaved definition. */
 export type QueryableWidget = WidgetDefinition & { id?: string };
@@ -33,4 +34,14 @@ export function getWidgetDatasetQuery(
     datasetIds: widget.datasetId ? [widget.datasetId] : [],
     definition: widget,
   };
+}
+
+/** The queries of all widgets that have a dataset. `grains` is by widget key. */
+export function getDashboardQueries(
+  widgets: readonly Widget[],
+  { filters, grains }: ViewSnapshot,
+): DatasetQuery<'widget'>[] {
+  return widgets
+    .filter((widget) => widget.datasetId !== null)
+    .map((widget) => getWidgetDatasetQuery(widget, filters, grains[widget.key]));
 }

@@ -9,7 +9,7 @@ import { MAX_FILTERS_PER_REQUEST } from '@core/limits';
 import type { Group, Series, WidgetResult } from '@core/results';
 
 import { showToast } from '@/components/ui/toast';
-import { getWidgetDatasetQuery } from '@/dashboard/widget-query';
+import { getDashboardQueries } from '@/dashboard/widget-query';
 import {
   addDrills,
   EMPTY_VIEW,
@@ -55,11 +55,7 @@ export function useDashboardView(dashboardId: string) {
 
   const actions = useMemo(() => {
     function getQueries(snapshot: ViewSnapshot): DatasetQuery[] {
-      return (widgets ?? []).flatMap((widget) =>
-        widget.datasetId === null
-          ? []
-          : getWidgetDatasetQuery(widget, snapshot.filters, snapshot.grains[widget.key]),
-      );
+      return getDashboardQueries(widgets ?? [], snapshot);
     }
 
     function getCurrentView(): ViewState {

@@ -2,7 +2,7 @@ import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
 import { DomainError } from '@core/errors/domain-error';
 import { getDefinitionHash, type WidgetDefinition } from '@core/widgets';
 import { hashKey } from '@tanstack/react-query';
-import { use, useCallback, useState } from 'react';
+import { use, useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import { useCacheScope } from '@/contexts/cache-scope-context';
@@ -10,9 +10,15 @@ import { DatasetVersionsContext } from '@/contexts/dataset-versions-context';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { getEntryQueryOptions } from '@/lib/cache/entries';
 import { queryClient } from '@/lib/query-client';
-import { queryDataset } from '@/services/dataset-queries';
+import { flushDatasetQueries, queryDataset } from '@/services/dataset-queries';
 
-import { type CachedRead, type CachedReadState, useCachedRead, useCachedReads } from './use-cached-read';
+import {
+  type CachedRead,
+  type CachedReadState,
+  useCachedRead,
+  useCachedReads,
+  usePrefetchedReads,
+} from './use-cached-read';
 
 interface DatasetQueryOptions {
   /** The request is repeated when one of these datasets changes. */
@@ -36,6 +42,7 @@ const stampedResultSchema = z.union([
   z.looseObject({ datasetVersion: z.number() }),
   z.looseObject({ datasets: z.array(z.unknown()) }),
 ]);
+const storedResultSchema = z.custom((value) => stampedResultSchema.safeParse(value).success);
 
 // Hashing on every render of every widget would be measurable on a phone.
 const definitionHashes = new WeakMap<WidgetDefinition, string>();
@@ -52,7 +59,7 @@ function createCachedRead<Kind extends QueryKind>(query: DatasetQuery<Kind>): Ca
   const expectedHash = getExpectedHash(query);
   return {
     key: ['aggregate', query.request, expectedHash],
-    schema: z.custom<QueryResults[Kind]>((value) => stampedResultSchema.safeParse(value).success),
+    schema: storedResultSchema as z.ZodType<QueryResults[Kind]>,
     read: async () => {
       const result = await queryDataset(query.request);
       if (expectedHash && 'definitionHash' in result && result.definitionHash !== expectedHash) {
@@ -79,6 +86,12 @@ export function useDatasetQueries<Kind extends QueryKind>(
   queries: DatasetQuery<Kind>[],
 ): CachedReadState<QueryResults[Kind]>[] {
   return useCachedReads(queries.map(useLiveReadFactory()));
+}
+
+/** Sends a screen's queries at once and in one call, however late the components that show them render. */
+export function usePrefetchedDatasetQueries(queries: DatasetQuery[]): void {
+  usePrefetchedReads(queries.map(useLiveReadFactory()));
+  useEffect(() => flushDatasetQueries(), [queries]);
 }
 
 /** Runs a request of the `aggregate` function, with the device cache behind it, and keeps the result current. */

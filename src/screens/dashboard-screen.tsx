@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { canModify } from '@core/permissions';
 
-import { AnalysisProvider } from '@/components/analysis/analysis-provider';
 import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { DashboardBoundary } from '@/dashboard/components/dashboard-boundary';
-import { DataAge } from '@/dashboard/components/data-age';
-import { WidgetStack } from '@/dashboard/components/widget-stack';
+import { DashboardWidgets } from '@/dashboard/components/dashboard-widgets';
 import { useDashboard } from '@/hooks/use-dashboard';
-import { useDashboardView } from '@/hooks/use-dashboard-view';
+import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/navigation/screen';
@@ -24,7 +22,7 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
   const actor = useWorkspace();
   const isOffline = useIsOffline();
   const read = useDashboard(dashboardId);
-  const view = useDashboardView(dashboardId);
+  const isViewReady = useGlobalFilters().isReady;
   const dashboard = read.data?.dashboard;
   const canEdit = dashboard !== undefined && canModify(actor, dashboard);
 
@@ -44,12 +42,10 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
         )
       }
     >
-      <DashboardBoundary read={read} isViewReady={view.isReady}>
+      <DashboardBoundary read={read} isViewReady={isViewReady}>
         {({ widgets }) =>
           widgets.length > 0 ? (
-            <AnalysisProvider dashboardId={dashboardId} onDrill={view.addDrill}>
-              <WidgetStack widgets={widgets} view={view} header={<DataAge widgets={widgets} view={view} />} />
-            </AnalysisProvider>
+            <DashboardWidgets dashboardId={dashboardId} widgets={widgets} />
           ) : (
             <EmptyState
               icon={IconLayoutDashboard}

@@ -18,6 +18,20 @@ function toResultOrError(outcome: QueryOutcome): QueryResult | DomainError {
   return isErrorReason(reason) ? new DomainError(reason, parameters) : new DomainError('serverFault');
 }
 
+const pendingDispatches: (() => void)[] = [];
+let batchTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Ends the batch window early, for a caller that has made all of its screen's requests. */
+export function flushDatasetQueries(): void {
+  clearTimeout(batchTimer);
+  for (const dispatch of pendingDispatches.splice(0)) dispatch();
+}
+
+function scheduleBatch(dispatch: () => void): void {
+  if (pendingDispatches.length === 0) batchTimer = setTimeout(flushDatasetQueries, BATCH_WINDOW_MS);
+  pendingDispatches.push(dispatch);
+}
+
 const loader = new DataLoader<QueryRequest, QueryResult, string>(
   async (requests): Promise<(QueryResult | DomainError)[]> => {
     // The loader's cache only removes duplicates within one batch.
@@ -28,7 +42,7 @@ const loader = new DataLoader<QueryRequest, QueryResult, string>(
   },
   {
     maxBatchSize: MAX_REQUESTS_PER_CALL,
-    batchScheduleFn: (dispatch) => setTimeout(dispatch, BATCH_WINDOW_MS),
+    batchScheduleFn: scheduleBatch,
     cacheKeyFn: (request) => hashKey([request]),
   },
 );

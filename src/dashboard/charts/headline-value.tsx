@@ -14,11 +14,11 @@ interface HeadlineValueProps {
 
 /** A large number that shrinks to its parent's width, so that no digit is ever cut off. */
 export function HeadlineValue({ text, maxFontSize = typography.display.fontSize }: HeadlineValueProps) {
-  const { width, onLayout } = useLayoutSize();
+  const { width, layoutProps } = useLayoutSize();
   const fullSize = maxFontSize * useChartFontScale();
   const fitFactor = width > 0 ? Math.min(1, width / estimateTextWidth(text, fullSize)) : 1;
   return (
-    <View onLayout={onLayout}>
+    <View {...layoutProps}>
       <Text
         variant="display"
         allowFontScaling={false}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -40,35 +40,44 @@ export function PlotCursor({
 }: PlotInteraction & { frame: PlotFrame }) {
   const styles = useStyles();
   const [index, setIndex] = useState<number | null>(null);
+  const [isScrubbing, setIsScrubbing] = useState(false);
 
   useEffect(() => {
     if (index !== null) playHaptic('selection');
   }, [index]);
 
-  const selectNearest = ({ x }: { x: number }) => setIndex(findNearestIndex(frame, x));
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onStart(selectNearest)
-      .onUpdate(selectNearest),
-    Gesture.LongPress()
-      .runOnJS(true)
-      .enabled(onLongPress !== undefined)
-      .minDuration(LONG_PRESS_MS)
-      .onStart(({ x }) => {
-        const group = groups[findNearestIndex(frame, x)];
-        if (group) onLongPress?.(group);
-      }),
-    Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(DRAG_THRESHOLD)
-      .onStart(({ x }) => {
-        const tappedIndex = findNearestIndex(frame, x);
-        setIndex((currentIndex) => (currentIndex === tappedIndex ? null : tappedIndex));
-      }),
-  );
+  // A new gesture object would reconfigure the native handlers at every point of a scrub.
+  const gesture = useMemo(() => {
+    const selectNearest = ({ x }: { x: number }) => setIndex(findNearestIndex(frame, x));
+    return Gesture.Race(
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+        .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+        .onStart((event) => {
+          setIsScrubbing(true);
+          selectNearest(event);
+        })
+        .onUpdate(selectNearest)
+        .onFinalize(() => setIsScrubbing(false))
+        .withTestId('scrub'),
+      Gesture.LongPress()
+        .runOnJS(true)
+        .enabled(onLongPress !== undefined)
+        .minDuration(LONG_PRESS_MS)
+        .onStart(({ x }) => {
+          const group = groups[findNearestIndex(frame, x)];
+          if (group) onLongPress?.(group);
+        }),
+      Gesture.Tap()
+        .runOnJS(true)
+        .maxDistance(DRAG_THRESHOLD)
+        .onStart(({ x }) => {
+          const tappedIndex = findNearestIndex(frame, x);
+          setIndex((currentIndex) => (currentIndex === tappedIndex ? null : tappedIndex));
+        }),
+    );
+  }, [frame, groups, onLongPress]);
 
   function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
@@ -116,6 +125,7 @@ export function PlotCursor({
             details={selection.details}
             cursorX={selection.x}
             plotWidth={frame.width}
+            hasActions={!isScrubbing}
             onClose={() => setIndex(null)}
           />
         </>

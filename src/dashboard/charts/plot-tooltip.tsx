@@ -20,11 +20,13 @@ interface PlotTooltipProps {
   details: ValueDetails;
   cursorX: number;
   plotWidth: number;
+  /** False during a scrub, when buttons would only cover the data and slow every step. */
+  hasActions: boolean;
   onClose: () => void;
 }
 
 /** A card beside the cursor with the first action. The other actions line up under the plot, clear of the data. */
-export function PlotTooltip({ details, cursorX, plotWidth, onClose }: PlotTooltipProps) {
+export function PlotTooltip({ details, cursorX, plotWidth, hasActions, onClose }: PlotTooltipProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ export function PlotTooltip({ details, cursorX, plotWidth, onClose }: PlotToolti
   const width = Math.min(TOOLTIP_WIDTHS[isSplit ? 'split' : 'single'] * useChartFontScale(), plotWidth);
   const preferredLeft = cursorX > plotWidth / 2 ? cursorX - CURSOR_GAP - width : cursorX + CURSOR_GAP;
   const left = Math.min(Math.max(preferredLeft, -spacing.sm), plotWidth - width + spacing.sm);
-  const [mainAction, ...otherActions] = details.actions;
+  const [mainAction, ...otherActions] = hasActions ? details.actions : [];
 
   return (
     <>

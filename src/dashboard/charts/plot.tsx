@@ -22,14 +22,14 @@ interface PlotProps {
 
 /** Axes, marks and a cursor. The selection is the cursor's state, so scrubbing never redraws the marks. */
 export function Plot({ content, interaction, minHeight, renderMarks, children }: PlotProps) {
-  const { width, height, onLayout } = useLayoutSize();
+  const { width, height, layoutProps } = useLayoutSize();
   const fontScale = useChartFontScale();
   const fontSize = typography.micro.fontSize * fontScale;
   const layout = width > 0 ? createPlotLayout(content, { width, height, fontSize }) : null;
 
   return (
     <View style={styles.plot}>
-      <View testID="plot" onLayout={onLayout} style={[styles.grow, { minHeight: minHeight * fontScale }]}>
+      <View testID="plot" {...layoutProps} style={[styles.grow, { minHeight: minHeight * fontScale }]}>
         {layout && (
           <View aria-hidden style={styles.drawing}>
             <Svg width={width} height={height}>

@@ -21,7 +21,7 @@ interface SparkColumnsProps {
 
 /** Columns without axes. Of a ranking, the first one stands out. */
 export function SparkColumns({ groups, isRanking, color, style }: SparkColumnsProps) {
-  const { width, height, onLayout } = useLayoutSize();
+  const { width, height, layoutProps } = useLayoutSize();
   const columns = (isRanking ? groups.slice(0, RANKED_COLUMN_COUNT) : groups).map((group, index) => ({
     x: index,
     from: 0,
@@ -42,7 +42,7 @@ export function SparkColumns({ groups, isRanking, color, style }: SparkColumnsPr
   const columnWidth = getStepWidth(frame) * 0.7;
 
   return (
-    <View aria-hidden onLayout={onLayout} style={style}>
+    <View aria-hidden {...layoutProps} style={style}>
       {width > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           {[false, true].map((isPale) => (

@@ -19,7 +19,7 @@ interface SparklineProps {
 
 /** Leaves partial periods out where it can: without an axis, they would read as a fall. */
 export function Sparkline({ groups, color, style }: SparklineProps) {
-  const { width, height, onLayout } = useLayoutSize();
+  const { width, height, layoutProps } = useLayoutSize();
   const wholePeriods = groups.filter((group) => !group.partial);
   const series = (wholePeriods.length > 1 ? wholePeriods : groups).map((group) => group.value);
   const points = toPoints(series);
@@ -35,7 +35,7 @@ export function Sparkline({ groups, color, style }: SparklineProps) {
   };
 
   return (
-    <View aria-hidden testID="sparkline" onLayout={onLayout} style={style}>
+    <View aria-hidden testID="sparkline" {...layoutProps} style={style}>
       {width > 0 && lastPoint && points.length > 1 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           <AreaMark frame={frame} values={series} color={color} opacity={0.14} />

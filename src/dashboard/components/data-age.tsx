@@ -16,7 +16,7 @@ import { iconSize, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { useFormatters } from '@/i18n/use-formatters';
 
-import { getWidgetDatasetQuery } from '../widget-query';
+import { getDashboardQueries } from '../widget-query';
 
 /** When the rows behind the shown numbers last changed. A tap refreshes, for those who cannot pull. */
 export function DataAge({ widgets, view }: { widgets: Widget[]; view: DashboardView }) {
@@ -30,11 +30,7 @@ export function DataAge({ widgets, view }: { widgets: Widget[]; view: DashboardV
   const widgetsByDataset = new Map(
     widgets.flatMap((widget) => (widget.datasetId ? [[widget.datasetId, widget]] : [])),
   );
-  const reads = useDatasetQueries(
-    [...widgetsByDataset.values()].map((widget) =>
-      getWidgetDatasetQuery(widget, view.filters, view.grains[widget.key]),
-    ),
-  );
+  const reads = useDatasetQueries(getDashboardQueries([...widgetsByDataset.values()], view));
   const [oldest, newest] = extent(reads, (read) => read.data?.dataUpdatedAt);
 
   function describeAge(): string | null {

@@ -1,5 +1,5 @@
 import IconDots from '@tabler/icons-react-native/IconDots';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
@@ -9,7 +9,7 @@ import { useFilterDescription } from '@/hooks/use-filter-description';
 import { type ActionTarget, useValueActions } from '../hooks/use-value-actions';
 import { useWidgetTitle } from '../hooks/use-widget-title';
 
-export function WidgetMenu(target: ActionTarget) {
+export const WidgetMenu = memo(function WidgetMenu(target: ActionTarget) {
   const { widget } = target.snapshot;
   const { t } = useTranslation('charts');
   const [isOpen, setIsOpen] = useState(false);
@@ -33,4 +33,4 @@ export function WidgetMenu(target: ActionTarget) {
       />
     </>
   );
-}
+});

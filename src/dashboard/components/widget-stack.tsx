@@ -1,5 +1,5 @@
 import { bisectLeft, cumsum } from 'd3-array';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
@@ -11,13 +11,31 @@ import { PullToRefresh } from '@/navigation/pull-to-refresh';
 import { spacing } from '@/theme/tokens';
 
 import { arrangeWidgetRows } from '../widget-rows';
-import { estimateTileHeight, StackedWidget } from './stacked-widget';
+import { DrawDelayContext, estimateTileHeight, StackedWidget, TilePlaceholder } from './stacked-widget';
 
 /** Below this window width, divided by the text scale, a KPI needs the whole row. */
 const MIN_PAIRING_WIDTH = 280;
 /** Rows off screen are drawn one after another, once those on screen are done. */
 const DRAW_DELAYS_MS = { first: 250, perRow: 50 };
 const VIEWABILITY = { itemVisiblePercentThreshold: 0 };
+
+interface RowTilesProps {
+  widgets: Widget[];
+  /** Null only reserves the tiles' space. */
+  view: DashboardView | null;
+}
+
+const RowTiles = memo(function RowTiles({ widgets, view }: RowTilesProps) {
+  return (
+    <View style={styles.row}>
+      {widgets.map((widget) => (
+        <View key={widget.id + widget.key} testID="widget-slot" style={styles.slot}>
+          {view ? <StackedWidget widget={widget} view={view} /> : <TilePlaceholder widget={widget} />}
+        </View>
+      ))}
+    </View>
+  );
+});
 
 interface WidgetRowProps {
   widgets: Widget[];
@@ -27,15 +45,14 @@ interface WidgetRowProps {
   visibleRows: StoreApi<{ first: number; last: number }>;
 }
 
+/** Off screen, a row takes up a new view in a background render, which the rows on screen can interrupt. */
 function WidgetRow({ widgets, rowIndex, view, visibleRows }: WidgetRowProps) {
   const isVisible = useStore(visibleRows, ({ first, last }) => first <= rowIndex && rowIndex <= last);
-  const drawDelayMs = isVisible ? 0 : DRAW_DELAYS_MS.first + rowIndex * DRAW_DELAYS_MS.perRow;
+  const deferredView = useDeferredValue<DashboardView | null>(view, null);
   return (
-    <View style={styles.row}>
-      {widgets.map((widget) => (
-        <StackedWidget key={widget.id + widget.key} widget={widget} view={view} drawDelayMs={drawDelayMs} />
-      ))}
-    </View>
+    <DrawDelayContext value={isVisible ? 0 : DRAW_DELAYS_MS.first + rowIndex * DRAW_DELAYS_MS.perRow}>
+      <RowTiles widgets={widgets} view={isVisible ? view : deferredView} />
+    </DrawDelayContext>
   );
 }
 
@@ -87,4 +104,5 @@ export function WidgetStack({ widgets, view, header }: WidgetStackProps) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
+  slot: { flex: 1 },
 });

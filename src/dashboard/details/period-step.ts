@@ -15,7 +15,10 @@ const DAYS_PER_WEEK = 7;
 export function getPeriodStep({ timeline, groups }: WidgetResult, group: Group): PeriodStep | null {
   if (!timeline || group.other || group.label === null) return null;
   const { grain, range } = timeline;
-  const findGroup = (day: number) => groups.find(({ label }) => label === formatIsoDate(day));
+  const findGroup = (day: number) => {
+    const isoDate = formatIsoDate(day);
+    return groups.find(({ label }) => label === isoDate);
+  };
 
   const start = parseIsoDate(group.label);
   const end = addPeriods(start, grain, 1) - 1;

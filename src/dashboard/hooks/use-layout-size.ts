@@ -1,17 +1,22 @@
-import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
 
-/** The size of the view that gets `onLayout`. It is zero until that view is laid out. */
+/** The size of the view that gets `layoutProps`. It is zero until that view is laid out. */
 export function useLayoutSize() {
+  const ref = useRef<View>(null);
   const [width, setWidth] = useState(0);
   const [height, setHeight] = useState(0);
 
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  const setSize = useCallback((newWidth = 0, newHeight = 0) => {
     // A screen under another one reports no size. Keeping the last one saves a redraw on return.
-    if (layout.width === 0) return;
-    setWidth(Math.floor(layout.width));
-    setHeight(Math.floor(layout.height));
-  }
+    if (newWidth === 0) return;
+    setWidth(Math.floor(newWidth));
+    setHeight(Math.floor(newHeight));
+  }, []);
 
-  return { width, height, onLayout };
+  // `onLayout` reports only after the first paint, which would show an empty chart.
+  useLayoutEffect(() => setSize(ref.current?.offsetWidth, ref.current?.offsetHeight), [setSize]);
+
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => setSize(layout.width, layout.height);
+  return { width, height, layoutProps: { ref, onLayout } };
 }

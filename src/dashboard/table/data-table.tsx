@@ -77,7 +77,7 @@ export function DataTable({
   const formatters = useFormatters();
   const fontSize = typography.small.fontSize * useChartFontScale();
   const windowWidth = useWindowDimensions().width;
-  const { width, onLayout } = useLayoutSize();
+  const { width, layoutProps } = useLayoutSize();
   const tableWidth = width || windowWidth;
   const cellTexts = useMemo(() => formatRows({ columns, rows }, formatters), [columns, rows, formatters]);
   const widths = useMemo(
@@ -136,7 +136,7 @@ export function DataTable({
   );
 
   return (
-    <View role="table" onLayout={onLayout} style={!isInline && styles.fill}>
+    <View role="table" {...layoutProps} style={!isInline && styles.fill}>
       <View role="row" style={styles.header}>
         <View style={styles.pinnedHeader}>{firstHeader}</View>
         <Animated.View

@@ -2,6 +2,7 @@ import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import type { Group } from '@core/results';
 
@@ -14,7 +15,7 @@ import { getBarSegments, getSeriesLayout } from '../charts/chart-series';
 import { GestureHint } from '../charts/gesture-hint';
 import { type RankedBar, RankedBars } from '../charts/ranked-bars';
 import { DetailsPopover } from '../details/details-popover';
-import { describeGroup } from '../details/value-details';
+import { describeGroup, type ValueDetails } from '../details/value-details';
 import { getComparedValue, getGroupKey } from '../groups';
 import { useChartSeries } from '../hooks/use-chart-series';
 import type { WidgetPresenter } from '../widget-presenter';
@@ -29,13 +30,25 @@ function formatShare({ formatters }: WidgetPresenter, share: number): string {
   return isTiny ? `<${formatters.formatPercent(MIN_PRINTED_SHARE, 0)}` : formatters.formatPercent(share, 0);
 }
 
+interface BarTooltipProps {
+  barKey: string;
+  /** The selected bar's key. A store, so that a tooltip opens and closes without redrawing the bars. */
+  selection: StoreApi<string | null>;
+  getDetails: () => ValueDetails;
+}
+
+function BarTooltip({ barKey, selection, getDetails }: BarTooltipProps) {
+  const isSelected = useStore(selection, (selectedKey) => selectedKey === barKey);
+  return isSelected && <DetailsPopover details={getDetails()} onClose={() => selection.setState(null)} />;
+}
+
 /** Horizontal bars with value and share: the first few, until expanded. */
 export function RankingChart({ presenter, isFullScreen = false, getActions, onDrill }: WidgetViewProps) {
   const { widget, result, t } = presenter;
   const styles = useStyles();
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const [selection] = useState(() => createStore<string | null>(() => null));
   const { seriesList, toggleSeries } = useChartSeries(presenter);
   const seriesLayout = getSeriesLayout(widget);
 
@@ -70,16 +83,15 @@ export function RankingChart({ presenter, isFullScreen = false, getActions, onDr
         <RankedBars
           bars={bars}
           isGrouped={seriesLayout === 'grouped'}
-          onPress={({ key }) => setSelectedKey(key)}
+          onPress={({ key }) => selection.setState(key)}
           onLongPress={onDrill && (({ group }) => onDrill(group))}
-          renderOverlay={({ key, group }) =>
-            key === selectedKey && (
-              <DetailsPopover
-                details={describeGroup(presenter, group, seriesList, getActions(group))}
-                onClose={() => setSelectedKey(null)}
-              />
-            )
-          }
+          renderOverlay={({ key, group }) => (
+            <BarTooltip
+              barKey={key}
+              selection={selection}
+              getDetails={() => describeGroup(presenter, group, seriesList, getActions(group))}
+            />
+          )}
         />
         {bars.some((bar) => bar.change) && (
           <View style={styles.ranges}>

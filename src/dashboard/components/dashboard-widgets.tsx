@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import type { Widget } from '@core/widgets';
+
+import { AnalysisProvider } from '@/components/analysis/analysis-provider';
+import { useDashboardView } from '@/hooks/use-dashboard-view';
+import { type DatasetQuery, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
+
+import { getDashboardQueries } from '../widget-query';
+import { DataAge } from './data-age';
+import { WidgetStack } from './widget-stack';
+
+/** A component of its own, because the hook renders its caller a second time for new queries. */
+function QueryPrefetcher({ queries }: { queries: DatasetQuery[] }) {
+  usePrefetchedDatasetQueries(queries);
+  return null;
+}
+
+/** Queries all widgets at once, so that the dashboard is one call and is cached whole for offline use. */
+export function DashboardWidgets({ dashboardId, widgets }: { dashboardId: string; widgets: Widget[] }) {
+  const view = useDashboardView(dashboardId);
+  const queries = useMemo(() => getDashboardQueries(widgets, view), [widgets, view]);
+  return (
+    <AnalysisProvider dashboardId={dashboardId} onDrill={view.addDrill}>
+      <WidgetStack widgets={widgets} view={view} header={<DataAge widgets={widgets} view={view} />} />
+      {/* Last, so that the call includes the request of a tile that the viewer has sorted. */}
+      <QueryPrefetcher queries={queries} />
+    </AnalysisProvider>
+  );
+}
