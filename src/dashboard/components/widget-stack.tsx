@@ -17,6 +17,8 @@ import { DrawDelayContext, estimateTileHeight, StackedWidget, TilePlaceholder } 
 const MIN_PAIRING_WIDTH = 280;
 /** Rows off screen are drawn one after another, once those on screen are done. */
 const DRAW_DELAYS_MS = { first: 250, perRow: 50 };
+/** The status bar, header and filter bar above the first row. */
+const TYPICAL_HEADER_HEIGHT = 180;
 const VIEWABILITY = { itemVisiblePercentThreshold: 0 };
 
 interface RowTilesProps {
@@ -70,7 +72,7 @@ export function WidgetStack({ widgets, view, header }: WidgetStackProps) {
   // Until the list has measured its rows, their typical heights say which are on screen.
   const [visibleRows] = useState(() => {
     const rowEnds = cumsum(rows, (row) => Math.max(...row.map(estimateTileHeight)));
-    return createStore(() => ({ first: 0, last: bisectLeft(rowEnds, height / 2) }));
+    return createStore(() => ({ first: 0, last: bisectLeft(rowEnds, height - TYPICAL_HEADER_HEIGHT) }));
   });
   const updateVisibleRows = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) => {
