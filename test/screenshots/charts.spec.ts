@@ -94,6 +94,53 @@ test('widgets, tooltips and full screen', async ({ page, team }) => {
   await captureScreen(page, 'charts-table-full-screen');
 });
 
+test('moving average, prior periods and targets', async ({ page, team }) => {
+  const during = (from, to) => ({
+    localFilters: [{ field: 'Order date', op: 'between', values: [from, to] }],
+  });
+  const lastYear = during('2026-01-01', '2026-12-31');
+  await openDashboard(page, team, {
+    dataset: ORDERS,
+    widgets: [
+      createRevenueWidget(
+        'line',
+        'Previous period',
+        'Order date',
+        { comparison: 'previous-period' },
+        { localFilters: THIRTEEN_WEEKS },
+      ),
+      createRevenueWidget(
+        'line',
+        'Previous year',
+        'Order date',
+        { comparison: 'previous-year', grain: 'month' },
+        lastYear,
+      ),
+      createRevenueWidget('kpi', 'Revenue', null, { target: 100_000, comparison: 'previous-year' }, lastYear),
+      createRevenueWidget(
+        'kpi',
+        'Delivery days',
+        null,
+        { format: { style: 'number' }, target: 2, goodDirection: 'down' },
+        { measure: 'Delivery days', aggregation: 'avg' },
+      ),
+    ],
+  });
+  await getTile(page, 'Previous period').getByRole('checkbox', { name: '4-week average' }).tap();
+  await captureTile(page, 'Previous period', 'moving-average');
+
+  await scrollToTile(page, 'Previous year');
+  await getTile(page, 'Previous year')
+    .getByRole('slider')
+    .tap({ position: { x: 100, y: 80 } });
+  await captureTile(page, 'Previous year', 'previous-year');
+  await captureTile(page, 'Revenue', 'targets');
+
+  await chooseMenuAction(page, 'Previous year', 'Full screen');
+  await page.getByRole('checkbox', { name: '3-month average' }).tap();
+  await captureScreen(page, 'charts-line-full-screen');
+});
+
 test('splits, bins and transforms', async ({ page, team }) => {
   const byChannel = { splitBy: 'Channel' };
   await openDashboard(page, team, {
