@@ -234,3 +234,52 @@ test('an open dashboard follows new rows and its withdrawal', TAGS, async ({ pag
   await team.analyst.call('setDashboardState', { dashboardId, state: 'draft' });
   await expect(page.getByText('Dashboard not available')).toBeVisible();
 });
+
+test('the grains open as a list where their segments do not fit', TAGS, async ({ page, team }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const widget = { ...LINE, dimension: 'Order date', measure: 'Amount', options: { grain: 'week' } };
+  await openDashboard(page, team, { dataset: ORDERS, widgets: [widget] });
+
+  await page.getByRole('button', { name: /: Week$/ }).tap();
+  await page.getByRole('dialog').getByText('Quarter').tap();
+
+  await expect(page.getByTestId('plot')).toContainText('Q4 2026');
+});
+
+test.describe('with a mouse and reduced motion', () => {
+  test.use({
+    viewport: { width: 1440, height: 900 },
+    isMobile: false,
+    contextOptions: { reducedMotion: 'reduce' },
+  });
+
+  test(
+    'a drag scrubs without selecting text, and its release offers the actions',
+    TAGS,
+    async ({ page, team }) => {
+      await openDashboard(page, team, { dataset: TEN_WEEKS, widgets: [LINE] });
+      const { x, y, width } = await page.getByRole('slider').boundingBox();
+
+      await page.mouse.move(x + width - 8, y + 150);
+      await page.mouse.down();
+      await page.mouse.move(x + 8, y - 20, { steps: 20 });
+      await expect(page.getByRole('tooltip')).toContainText('Week of Jan 5, 2026');
+      await expect(page.getByRole('button', { name: 'Drill down' })).toBeHidden();
+      await page.mouse.up();
+
+      await expect(page.getByRole('button', { name: 'Drill down' })).toBeVisible();
+      expect(await page.evaluate(() => getSelection().toString())).toBe('');
+    },
+  );
+
+  test('clicks drill into a point and then into a bar', TAGS, async ({ page, team }) => {
+    await openDashboard(page, team, { dataset: TEN_WEEKS, widgets: [LINE, {}] });
+
+    await page.getByRole('slider').click({ position: { x: 8, y: 150 } });
+    await page.getByRole('button', { name: 'Drill down' }).click();
+    await page.getByRole('button', { name: /^South: 200/ }).click();
+    await page.getByRole('button', { name: 'Drill down' }).click();
+
+    await expect(page.getByRole('button', { name: 'South: 200, 100%' })).toBeVisible();
+  });
+});

@@ -32,9 +32,12 @@ function createRevenueWidget(type, title, dimension, options = {}, overrides = {
   };
 }
 
+/** Keeps the tile at the top of the screen while each variant changes the heights of those above it. */
 async function captureTile(page, title, name) {
   await scrollToTile(page, title);
+  const timer = await getTile(page, title).evaluate((tile) => setInterval(() => tile.scrollIntoView(), 50));
   await captureScreen(page, `charts-${name}`);
+  await page.evaluate((id) => clearInterval(id), timer);
 }
 
 async function chooseMenuAction(page, title, action) {
@@ -68,7 +71,7 @@ test('widgets, tooltips and full screen', async ({ page, team }) => {
   await captureScreen(page, 'charts-dashboard');
 
   await plot.tap({ position: { x: 235, y: 80 } });
-  await captureScreen(page, 'charts-line-tooltip');
+  await captureTile(page, 'Revenue by week', 'line-tooltip');
 
   await page.getByRole('button', { name: /^Revenue: / }).tap();
   await captureScreen(page, 'charts-kpi-tooltip');
@@ -86,7 +89,7 @@ test('widgets, tooltips and full screen', async ({ page, team }) => {
 
   await captureTile(page, 'Revenue by region', 'bars');
   await page.getByRole('button', { name: /^South: / }).tap();
-  await captureScreen(page, 'charts-bar-tooltip');
+  await captureTile(page, 'Revenue by region', 'bar-tooltip');
   await page.keyboard.press('Escape');
 
   await captureTile(page, 'Orders', 'table');
@@ -172,9 +175,10 @@ test('splits, bins and transforms', async ({ page, team }) => {
   await getTile(page, 'Lines')
     .getByRole('slider')
     .tap({ position: { x: 80, y: 80 } });
-  await captureScreen(page, 'charts-split-tooltip');
+  await captureTile(page, 'Lines', 'split-tooltip');
   await captureTile(page, 'Grouped columns', 'split-columns');
   await captureTile(page, 'Grouped bars', 'split-bars');
+  await captureTile(page, 'Top products', 'compared-bars');
   await captureTile(page, 'Delivery times', 'bins');
   await captureTile(page, 'Weekly columns', 'columns');
 });

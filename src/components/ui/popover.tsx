@@ -1,6 +1,13 @@
 import * as PopoverPrimitive from '@rn-primitives/popover';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type DimensionValue,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/theme/tokens';
@@ -56,14 +63,19 @@ export function Popover({
           <PopoverPrimitive.Content
             side={side}
             align={align}
-            insets={{ top: insets.top, bottom: insets.bottom, left: spacing.sm, right: spacing.sm }}
+            insets={{
+              top: insets.top + spacing.sm,
+              bottom: insets.bottom + spacing.sm,
+              left: spacing.sm,
+              right: spacing.sm,
+            }}
             style={styles.popover}
           >
             <ScrollView
               alwaysBounceVertical={false}
               style={{
                 width: Math.min(width, windowSize.width - spacing.xl),
-                maxHeight: windowSize.height * 0.6,
+                maxHeight: windowSize.height * 0.75,
               }}
             >
               {/* `Content` would otherwise become the responder, which stops a scroll view inside it. */}
@@ -81,8 +93,11 @@ export function Popover({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   trigger: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
   popover: {
-    // The web primitive ignores `insets`.
-    marginHorizontal: Platform.OS === 'web' ? spacing.sm : 0,
+    // The web primitive ignores `insets`, and never slides over its anchor to stay on the screen.
+    ...(Platform.OS === 'web' && {
+      marginHorizontal: spacing.sm,
+      maxHeight: `calc(var(--radix-popover-content-available-height) - ${spacing.sm}px)` as DimensionValue,
+    }),
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,

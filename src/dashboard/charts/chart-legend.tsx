@@ -5,8 +5,11 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+import { useChartFontScale } from '../hooks/use-font-scale';
 import { ChartText } from './chart-text';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
+
+const MAX_ITEM_WIDTH = 180;
 
 interface LegendItem extends SwatchStyle {
   key: string;
@@ -21,6 +24,7 @@ interface ChartLegendProps {
 
 export function ChartLegend({ items, onToggle }: ChartLegendProps) {
   const { colors } = useTheme();
+  const maxWidth = MAX_ITEM_WIDTH * useChartFontScale();
   return (
     <View style={styles.legend}>
       {items.map(({ key, label, isVisible, color, symbol, dash }) => (
@@ -29,7 +33,7 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
           role="checkbox"
           aria-checked={isVisible}
           onPress={() => onToggle(key)}
-          style={styles.item}
+          style={[styles.item, { maxWidth }]}
         >
           {isVisible ? (
             <Swatch color={color} symbol={symbol} dash={dash} />
@@ -56,15 +60,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.md,
-    paddingVertical: spacing.sm,
   },
-  // The margin keeps wrapped lines close although each touch target is 44 points high.
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    maxWidth: 180,
-    marginVertical: -spacing.sm,
   },
   label: { flexShrink: 1 },
 });

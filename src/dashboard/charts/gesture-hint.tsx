@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/theme/tokens';
+
 import { ChartText } from './chart-text';
 
 export function GestureHint({ gesture }: { gesture: 'drill' | 'scrub' }) {
@@ -12,4 +14,6 @@ export function GestureHint({ gesture }: { gesture: 'drill' | 'scrub' }) {
   );
 }
 
-const styles = StyleSheet.create({ hint: { flexShrink: 1, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  hint: { flexShrink: 1, alignSelf: 'center', paddingVertical: spacing.xs },
+});

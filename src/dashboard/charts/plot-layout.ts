@@ -81,7 +81,7 @@ function placeAxisLabels(
     right.x - left.x >= (left.width + right.width) / 2 + MIN_LABEL_GAP;
 
   const strides = range(1, labels.length + cycleLength).filter(
-    (stride) => cycleLength % stride === 0 || stride % cycleLength === 0,
+    (stride) => labels.length <= cycleLength || cycleLength % stride === 0 || stride % cycleLength === 0,
   );
   for (const stride of strides) {
     // The latest period is named if that costs no label.

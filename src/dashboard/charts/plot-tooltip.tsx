@@ -15,6 +15,8 @@ import { ChartText } from './chart-text';
 
 const TOOLTIP_WIDTHS = { single: 168, split: 196 };
 const CURSOR_GAP = 10;
+/** What the longest labels of the action bar need at the default text size. */
+const ACTION_BAR_WIDTH = 240;
 
 interface PlotTooltipProps {
   details: ValueDetails;
@@ -30,8 +32,10 @@ export function PlotTooltip({ details, cursorX, plotWidth, hasActions, onClose }
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const fontScale = useChartFontScale();
+  const actionBarScale = Math.max(1, Math.min(fontScale, plotWidth / ACTION_BAR_WIDTH));
   const isSplit = details.rows.some((row) => row.swatch);
-  const width = Math.min(TOOLTIP_WIDTHS[isSplit ? 'split' : 'single'] * useChartFontScale(), plotWidth);
+  const width = Math.min(TOOLTIP_WIDTHS[isSplit ? 'split' : 'single'] * fontScale, plotWidth);
   const preferredLeft = cursorX > plotWidth / 2 ? cursorX - CURSOR_GAP - width : cursorX + CURSOR_GAP;
   const left = Math.min(Math.max(preferredLeft, -spacing.sm), plotWidth - width + spacing.sm);
   const [mainAction, ...otherActions] = hasActions ? details.actions : [];
@@ -69,7 +73,12 @@ export function PlotTooltip({ details, cursorX, plotWidth, hasActions, onClose }
           {otherActions.map(({ label, icon: ActionIcon, isDisabled, onPress }) => (
             <Touchable key={label} isDisabled={isDisabled} onPress={onPress} style={styles.otherAction}>
               <ActionIcon size={iconSize.button} color={colors.brandText} />
-              <ChartText variant="micro" weight="semibold" tone="brand" align="center" numberOfLines={2}>
+              <ChartText
+                variant="micro"
+                weight="semibold"
+                tone="brand"
+                maxFontSizeMultiplier={actionBarScale}
+              >
                 {label}
               </ChartText>
             </Touchable>
@@ -110,5 +119,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   actionLabel: { flexShrink: 1 },
   actionBar: { flex: 1, flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
-  otherAction: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  otherAction: { flexGrow: 1, alignItems: 'center', gap: spacing.xxs },
 }));

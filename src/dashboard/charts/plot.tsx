@@ -4,6 +4,7 @@ import Svg from 'react-native-svg';
 
 import { MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens';
 
+import { getGroupKey } from '../groups';
 import { useChartFontScale } from '../hooks/use-font-scale';
 import { useLayoutSize } from '../hooks/use-layout-size';
 import { PlotAxes } from './plot-axes';
@@ -41,7 +42,9 @@ export function Plot({ content, interaction, minHeight, renderMarks, children }:
       </View>
       <View style={styles.legend}>{children}</View>
       {/* A selection outlives new values, but not new points. */}
-      {layout && <PlotCursor key={content.labels.join()} frame={layout.frame} {...interaction} />}
+      {layout && (
+        <PlotCursor key={interaction.groups.map(getGroupKey).join()} frame={layout.frame} {...interaction} />
+      )}
     </View>
   );
 }

@@ -45,6 +45,8 @@ interface RankedBarsProps<Bar extends RankedBar> {
 /** When text would take more of the window's width than this, each bar moves under its text. */
 const MAX_TEXT_WIDTH_FRACTION = 0.48;
 const MAX_TEXT_WIDTH = 320;
+/** When the numbers would take more of the window's width than this, they move under the label. */
+const MAX_NUMBERS_WIDTH_FRACTION = 0.55;
 const ARROW_WIDTH = 16;
 
 function getDomain(bars: readonly RankedBar[]): [number, number] {
@@ -89,6 +91,8 @@ export function RankedBars<Bar extends RankedBar>({
   const isInline =
     changeWidth === 0 &&
     labelWidth + valueWidth + detailWidth <= Math.min(windowWidth * MAX_TEXT_WIDTH_FRACTION, MAX_TEXT_WIDTH);
+  const hasLabelLine = valueWidth + detailWidth + changeWidth > windowWidth * MAX_NUMBERS_WIDTH_FRACTION;
+  const getColumnStyle = (minWidth: number) => !hasLabelLine && { minWidth };
   const domain = getDomain(bars);
 
   return bars.map((bar) => {
@@ -110,8 +114,8 @@ export function RankedBars<Bar extends RankedBar>({
           onLongPress={onLongPress && (() => onLongPress(bar))}
           style={[styles.row, bar.key === selectedKey && styles.selectedRow]}
         >
-          <View style={styles.line}>
-            <View style={isInline ? { width: labelWidth } : styles.fill}>
+          <View style={[styles.line, hasLabelLine && styles.wrappedLine]}>
+            <View style={[isInline ? { width: labelWidth } : styles.fill, hasLabelLine && styles.labelLine]}>
               <ChartText
                 variant="small"
                 tone={bar.isRemainder || bar.isBlank ? 'muted' : 'default'}
@@ -132,7 +136,7 @@ export function RankedBars<Bar extends RankedBar>({
               weight="semibold"
               align="right"
               isTabular
-              style={{ minWidth: valueWidth }}
+              style={getColumnStyle(valueWidth)}
             >
               {bar.valueText}
             </ChartText>
@@ -142,13 +146,13 @@ export function RankedBars<Bar extends RankedBar>({
                 tone="muted"
                 align="right"
                 isTabular
-                style={{ minWidth: detailWidth }}
+                style={getColumnStyle(detailWidth)}
               >
                 {bar.detailText}
               </ChartText>
             )}
             {changeWidth > 0 && (
-              <View style={[styles.change, { minWidth: changeWidth + ARROW_WIDTH }]}>
+              <View style={[styles.change, getColumnStyle(changeWidth + ARROW_WIDTH)]}>
                 {bar.change && <ChangeIndicator change={bar.change} />}
               </View>
             )}
@@ -169,7 +173,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `inset 0 0 0 1px ${colors.borderStrong}`,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappedLine: { flexWrap: 'wrap', rowGap: 0 },
+  labelLine: { minWidth: '100%' },
   fill: { flex: 1 },
-  change: { alignItems: 'flex-end' },
+  change: { alignItems: 'flex-end', marginLeft: 'auto' },
   remainder: { marginTop: spacing.xs, paddingTop: spacing.xxs, borderTopWidth: 1, borderColor: colors.rule },
 }));

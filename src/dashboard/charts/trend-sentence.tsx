@@ -1,14 +1,13 @@
-import { Text } from '@/components/ui/text';
-
+import { ChartText } from './chart-text';
 import type { TrendSummary } from './trend-summary';
 
 export function TrendSentence({ summary: { text, emphasis = '' } }: { summary: TrendSummary }) {
   const start = text.lastIndexOf(emphasis);
   return (
-    <Text>
+    <ChartText>
       {text.slice(0, start)}
-      <Text weight="semibold">{emphasis}</Text>
+      <ChartText weight="semibold">{emphasis}</ChartText>
       {text.slice(start + emphasis.length)}
-    </Text>
+    </ChartText>
   );
 }

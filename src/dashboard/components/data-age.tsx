@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import type { Widget } from '@core/widgets';
 
-import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { DashboardView } from '@/hooks/use-dashboard-view';
 import { useDatasetQueries } from '@/hooks/use-dataset-query';
@@ -16,6 +15,7 @@ import { iconSize, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { useFormatters } from '@/i18n/use-formatters';
 
+import { ChartText } from '../charts/chart-text';
 import { getDashboardQueries } from '../widget-query';
 
 /** When the rows behind the shown numbers last changed. A tap refreshes, for those who cannot pull. */
@@ -50,9 +50,9 @@ export function DataAge({ widgets, view }: { widgets: Widget[]; view: DashboardV
       style={styles.age}
     >
       <IconRefresh size={iconSize.badge} color={colors.mutedText} />
-      <Text variant="caption" tone="muted" style={styles.text}>
+      <ChartText variant="caption" tone="muted" style={styles.text}>
         {text}
-      </Text>
+      </ChartText>
     </Touchable>
   );
 }
@@ -63,8 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     gap: spacing.xs,
-    marginTop: -14,
-    marginBottom: -6,
   },
   text: { flexShrink: 1 },
 });

@@ -1,17 +1,17 @@
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Grain } from '@core/calendar';
 import type { Timeline } from '@core/results';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import type { WidgetRead } from '../hooks/use-widget-read';
+import { GrainSwitch } from './grain-switch';
 
 interface TimeControlsProps {
   read: WidgetRead;
@@ -37,23 +37,7 @@ export function TimeControls({ read, timeline, onGrainChange }: TimeControlsProp
           onPress={() => setPageIndex(pageIndex + 1)}
         />
       )}
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.grains}
-      >
-        <SegmentedControl
-          size="compact"
-          label={t('time.grain')}
-          options={timeline.grains.map((grain) => ({
-            value: grain,
-            label: t(`grain.${grain}`, { ns: 'common' }),
-          }))}
-          value={read.grain ?? timeline.grain}
-          onChange={onGrainChange}
-        />
-      </ScrollView>
+      <GrainSwitch grains={timeline.grains} value={read.grain ?? timeline.grain} onChange={onGrainChange} />
       {hasPages && (
         <IconButton
           icon={IconChevronRight}

@@ -87,7 +87,7 @@ export function WidgetStack({ widgets, view, header }: WidgetStackProps) {
     <FlatList
       testID="widget-stack"
       data={rows}
-      keyExtractor={(row) => row.map((widget) => widget.id).join()}
+      keyExtractor={([firstWidget]) => firstWidget?.id ?? ''}
       renderItem={({ item, index }) => (
         <WidgetRow widgets={item} rowIndex={index} view={view} visibleRows={visibleRows} />
       )}

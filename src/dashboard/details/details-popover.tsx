@@ -5,8 +5,11 @@ import { Popover } from '@/components/ui/popover';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
+import { useChartFontScale } from '../hooks/use-font-scale';
 import { DetailsSummary } from './details-summary';
 import type { ValueDetails } from './value-details';
+
+const TOOLTIP_WIDTH = 260;
 
 interface DetailsPopoverProps {
   details: ValueDetails;
@@ -16,6 +19,7 @@ interface DetailsPopoverProps {
 /** An open tooltip that shades its parent view and points at its top. Mount it only for the selected value. */
 export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
   const styles = useStyles();
+  const fontScale = useChartFontScale();
   return (
     <View style={styles.position}>
       <Popover
@@ -23,7 +27,8 @@ export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
         onClose={onClose}
         align="center"
         isPadded={false}
-        anchor={<View style={styles.anchor} />}
+        width={TOOLTIP_WIDTH * fontScale}
+        anchor={<View style={{ height: MIN_TOUCH_SIZE * fontScale }} />}
       >
         <View role="tooltip">
           <View style={styles.summary}>
@@ -50,7 +55,6 @@ export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   position: { position: 'absolute', inset: 0, backgroundColor: colors.pressed, pointerEvents: 'none' },
-  anchor: { height: MIN_TOUCH_SIZE },
   summary: { padding: spacing.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,

@@ -33,7 +33,12 @@ export function DetailsSummary({
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
           {row.swatch && <Swatch {...row.swatch} />}
-          <ChartText variant="caption" tone="muted" numberOfLines={isCompact ? 1 : 2} style={styles.label}>
+          <ChartText
+            variant="caption"
+            tone="muted"
+            numberOfLines={isCompact && row.swatch ? 1 : 2}
+            style={styles.label}
+          >
             {row.label}
           </ChartText>
           {row.valueText ? (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getValues, toPoints } from '@core/trend/points';
 
@@ -27,7 +27,9 @@ import { OffAxisGroups } from './off-axis-groups';
 import type { WidgetViewProps } from './widget-view-props';
 
 const LABEL_CYCLES = { day: 7, week: 1, month: 12, quarter: 4, year: 1 };
-const PLOT_HEIGHT = 176;
+const PLOT_HEIGHTS = { phone: 176, tablet: 260 };
+/** The window's shorter side, so that a phone in landscape keeps the lower plot. */
+const MIN_TABLET_SIZE = 600;
 /** The tooltip of a split has a line per series and must fit inside the plot. */
 const TOOLTIP_HEIGHTS = { base: 130, perSeries: 19 };
 
@@ -36,6 +38,7 @@ export function AxisChart(props: WidgetViewProps) {
   const { presenter, getActions, onDrill } = props;
   const { widget, result, formatters, t } = presenter;
   const title = useWidgetTitle()(widget);
+  const { width, height } = useWindowDimensions();
   const groups = getAxisGroups(result);
   const summary = summarizeTrend(presenter);
   const outlierIndexes = summary?.analysis?.outlierIndexes ?? [];
@@ -113,7 +116,7 @@ export function AxisChart(props: WidgetViewProps) {
         content={content}
         interaction={interaction}
         minHeight={Math.max(
-          PLOT_HEIGHT,
+          PLOT_HEIGHTS[Math.min(width, height) < MIN_TABLET_SIZE ? 'phone' : 'tablet'],
           TOOLTIP_HEIGHTS.base + seriesList.length * TOOLTIP_HEIGHTS.perSeries,
         )}
         renderMarks={renderMarks}

@@ -63,5 +63,5 @@ export function OffAxisGroups({
 
 const styles = StyleSheet.create({
   captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg },
-  caption: { maxWidth: '100%', marginTop: -spacing.md, marginBottom: -spacing.xs },
+  caption: { maxWidth: '100%' },
 });

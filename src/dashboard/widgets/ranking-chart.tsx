@@ -133,5 +133,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.rule,
   },
-  splitFooter: { justifyContent: 'space-between', paddingRight: spacing.sm },
+  splitFooter: { flexWrap: 'wrap', rowGap: 0, justifyContent: 'space-between', paddingRight: spacing.sm },
 }));

@@ -7,11 +7,11 @@ import type { TablePage } from '@core/results';
 
 import { Button } from '@/components/ui/button';
 import { Pager } from '@/components/ui/pager';
-import { Text } from '@/components/ui/text';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
+import { ChartText } from '../charts/chart-text';
 import type { WidgetRead } from '../hooks/use-widget-read';
 import { DataTable } from '../table/data-table';
 
@@ -21,9 +21,9 @@ const TILE_ROW_COUNT = 5;
 export function TableSize({ rowCount, columnCount }: { rowCount: number; columnCount: number }) {
   const { t } = useTranslation('charts');
   return (
-    <Text variant="caption" tone="muted">
+    <ChartText variant="caption" tone="muted">
       {t('rowCount', { ns: 'common', count: rowCount })} · {t('table.columnCount', { count: columnCount })}
-    </Text>
+    </ChartText>
   );
 }
 

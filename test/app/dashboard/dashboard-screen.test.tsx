@@ -30,6 +30,17 @@ describe('dashboard screen', () => {
     expect(callServer.mock.calls.map(([, { requests }]) => requests.length)).toEqual([20]);
   });
 
+  it('drills all twenty widgets down in one call', async () => {
+    const { callServer } = await renderDashboard(Array(20).fill(BAR), ROWS);
+
+    fireEvent((await screen.findAllByLabelText(/^South: 7/))[0], 'longPress');
+
+    await waitFor(() => expect(screen.getAllByLabelText('South: 7, 100%')).toHaveLength(20), {
+      interval: 500,
+    });
+    expect(callServer.mock.calls.map(([, { requests }]) => requests.length)).toEqual([20, 20]);
+  });
+
   it('keeps the old numbers under a spinner while a drill-down loads', async () => {
     let releaseQuery;
     const pendingQuery = new Promise((resolve) => (releaseQuery = resolve));

@@ -1,0 +1,66 @@
+import { sum } from 'd3-array';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Grain } from '@core/calendar';
+
+import { Chip } from '@/components/ui/chip';
+import { OptionSheet } from '@/components/ui/option-sheet';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { MIN_TOUCH_SIZE, typography } from '@/theme/tokens';
+
+import { estimateTextWidth } from '../charts/text-width';
+import { useChartFontScale } from '../hooks/use-font-scale';
+import { useLayoutSize } from '../hooks/use-layout-size';
+
+/** A segment's padding and border. */
+const SEGMENT_INSETS = 17;
+
+interface GrainSwitchProps {
+  grains: readonly Grain[];
+  value: Grain;
+  onChange: (grain: Grain) => void;
+}
+
+/** One segment per grain, or a chip that opens a list where the segments would not fit. */
+export function GrainSwitch({ grains, value, onChange }: GrainSwitchProps) {
+  const { t } = useTranslation('charts');
+  const { width, layoutProps } = useLayoutSize();
+  const fontSize = typography.caption.fontSize * useChartFontScale();
+  const [isListOpen, setIsListOpen] = useState(false);
+
+  const label = t('time.grain');
+  const getGrainName = (grain: Grain) => t(`grain.${grain}`, { ns: 'common' });
+  const options = grains.map((grain) => ({ value: grain, label: getGrainName(grain) }));
+  const segmentsWidth = sum(options, (option) =>
+    Math.max(MIN_TOUCH_SIZE, estimateTextWidth(option.label, fontSize) + SEGMENT_INSETS),
+  );
+
+  return (
+    <View {...layoutProps} style={styles.slot}>
+      {width > 0 && segmentsWidth > width ? (
+        <>
+          <Chip
+            hasChevron
+            label={getGrainName(value)}
+            accessibilityLabel={`${label}: ${getGrainName(value)}`}
+            onPress={() => setIsListOpen(true)}
+          />
+          <OptionSheet
+            isOpen={isListOpen}
+            onClose={() => setIsListOpen(false)}
+            title={label}
+            options={options}
+            value={value}
+            onChange={onChange}
+          />
+        </>
+      ) : (
+        <SegmentedControl size="compact" label={label} options={options} value={value} onChange={onChange} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slot: { flex: 1, flexDirection: 'row', justifyContent: 'center' } });
