@@ -1,4 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
+import { MEBIBYTE } from '@core/limits';
 
 /** Text is trimmed and the empty string is the blank. A Date holds a wall-clock time in its UTC fields. */
 export type RawCell = string | number | Date;
@@ -30,7 +31,7 @@ export function isFilled(cell: RawCell): boolean {
 }
 
 export function createContentSizeError(maxBytes: number): DomainError {
-  return new DomainError('fileContentTooLarge', { megabytes: maxBytes / 1024 / 1024 });
+  return new DomainError('fileContentTooLarge', { megabytes: maxBytes / MEBIBYTE });
 }
 
 export function formatRawCell(cell: RawCell): string {
