@@ -123,8 +123,8 @@ export function EditorFooter({ draft, save, isPublishRequested, onFinish }: Edit
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusText: { flex: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  statusText: { flexGrow: 1, flexBasis: '35%' },
   // The touch target extends into the footer's padding, so that the row stays one line high.
   statusAction: { marginVertical: -spacing.sm, marginRight: -spacing.xs },
 });
