@@ -1,5 +1,5 @@
 import { bisectRight, cumsum } from 'd3-array';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import {
   Animated,
   type NativeScrollEvent,
@@ -38,6 +38,7 @@ interface DataTableProps extends SortProps {
 
 /** Columns are mounted this many at a time, as they near the viewport. */
 const COLUMN_BATCH_SIZE = 6;
+const MIN_ROW_HEIGHT = 36;
 const MAX_ALIGNED_DECIMALS = 4;
 
 /** Gives a column's numbers the same decimal places, so that their decimal marks line up. */
@@ -76,7 +77,7 @@ export function DataTable({
   const styles = useStyles();
   const formatters = useFormatters();
   const fontSize = typography.small.fontSize * useChartFontScale();
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const { width, layoutProps } = useLayoutSize();
   const tableWidth = width || windowWidth;
   const cellTexts = useMemo(() => formatRows({ columns, rows }, formatters), [columns, rows, formatters]);
@@ -93,6 +94,11 @@ export function DataTable({
     ? bisectRight(columnEnds, tableWidth + CELL_PADDING)
     : Math.max(reachedColumnCount, countNeededColumns(0));
   const mountedColumns = columns.slice(0, mountedColumnCount);
+  // The rows beyond the first screen mount in a background render.
+  const mountedRowCount = useDeferredValue(
+    Infinity,
+    isInline ? Infinity : Math.ceil(windowHeight / MIN_ROW_HEIGHT),
+  );
 
   const [scrollX] = useState(() => new Animated.Value(0));
   const onScroll = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
@@ -127,7 +133,7 @@ export function DataTable({
         <TableRows
           columns={mountedColumns}
           widths={widths}
-          cellTexts={cellTexts}
+          cellTexts={cellTexts.slice(0, mountedRowCount)}
           maxLineCount={isInline ? 1 : 4}
           scrollX={scrollX}
         />
