@@ -11,6 +11,7 @@ import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { useFontScale } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -80,6 +81,7 @@ export const FieldSection = memo(function FieldSection({
 }: FieldSectionProps) {
   const { t } = useTranslation(['filters', 'common']);
   const { colors } = useTheme();
+  const isTextEnlarged = useFontScale() > 1;
   const TypeIcon = FIELD_TYPE_ICONS[facet.type];
   const onChange = (nextSelection?: Filter) => {
     onSelect(facet, nextSelection);
@@ -87,7 +89,7 @@ export const FieldSection = memo(function FieldSection({
 
   return (
     <View role="group" aria-label={facet.name}>
-      <View style={styles.header}>
+      <View style={[styles.header, isTextEnlarged && styles.wrapping]}>
         <TypeIcon size={18} color={colors.text} />
         <Text role="heading" weight="semibold" numberOfLines={2} style={styles.name}>
           {facet.name}
@@ -129,6 +131,7 @@ export const FieldSection = memo(function FieldSection({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   name: { flexShrink: 1, marginRight: 'auto', paddingVertical: spacing.sm },
   summary: { flex: 1, minWidth: '35%', paddingVertical: spacing.sm },
   clear: { marginLeft: -spacing.sm, marginRight: -spacing.md },
