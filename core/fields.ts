@@ -20,9 +20,6 @@ export function getFieldKey(name: string): string {
 }
 
 export function findField<T extends Field>(fields: readonly T[], name: string): T | undefined {
-  // Most names are spelled exactly, which spares normalising up to 100 others.
-  const exactField = fields.find((field) => field.name === name);
-  if (exactField) return exactField;
   const key = getFieldKey(name);
   return fields.find((field) => getFieldKey(field.name) === key);
 }
