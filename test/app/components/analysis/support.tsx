@@ -6,6 +6,7 @@ import { parseIsoDate } from '@core/calendar';
 import { widgetDefinitionSchema } from '@core/widgets';
 import { queryChange } from '@server/analysis/change-query';
 import { queryFormula } from '@server/analysis/formula-query';
+import { groupDimensions } from '@server/engine/composite-groupings';
 import { createScanCache } from '@server/engine/memoize';
 import { queryRows, queryWidget } from '@server/queries/widget-queries';
 import { renderDashboard } from '@test/app/dashboard/render-dashboard';
@@ -40,6 +41,7 @@ export function createQueryHandler({ definitions = [], rows = WEEKLY_ROWS } = {}
     if (request.kind === 'facets') return { datasets: [source.stamp], fields, facets: [] };
     return HANDLERS[request.kind](queryRequestSchema.parse(request), {
       scans: createScanCache(),
+      shareDimension: async (column) => groupDimensions([column]),
       authorizeDataset: async () => source,
       authorizeWidget: async ({ widget, widgetId }) => ({
         source,
