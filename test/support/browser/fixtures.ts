@@ -25,7 +25,7 @@ function collectErrors(context, errors) {
 export const test = baseTest.extend({
   /**
    * The Firestore emulator keeps the listeners of closed pages and runs their queries on each write to their
-   * collection, which takes seconds after 100 page loads. Without its membership, a listener is denied and dropped.
+   * collection, which takes seconds after 100 page loads. Clearing ends those that need a membership.
    */
   emptyDatabase: [
     async ({}, provide) => {
