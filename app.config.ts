@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: 'Tallgrass',
   slug: 'tallgrass',
   scheme: 'tallgrass',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
