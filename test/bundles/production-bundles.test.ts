@@ -11,12 +11,12 @@ const EXPORT_DIRECTORY = '.cache/production-export';
 const SERVER_BUNDLE_PATH = path.resolve('functions/lib/index.js');
 const DEV_MARKERS = [PROJECT_ID, 'tallgrass.example', 'devOutbox', 'TALLGRASS_PORT_OFFSET'];
 
-function findAppBundle(platform) {
+/** The web export is split into several files. */
+function listAppBundles(platform) {
   const directory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
-  return path.join(
-    directory,
-    readdirSync(directory).find((name) => /^index-.*\.js$/.test(name)),
-  );
+  return readdirSync(directory)
+    .filter((name) => /^index-.*\.js$/.test(name))
+    .map((name) => path.join(directory, name));
 }
 
 function readOwnSources(bundlePath) {
@@ -24,16 +24,16 @@ function readOwnSources(bundlePath) {
   return sources.filter((source) => !source.includes('node_modules/'));
 }
 
-function defineIsolationTests(getBundlePath) {
+function defineIsolationTests(getBundlePaths) {
   test('is built from no file of dev/, test/ or bench/', () => {
-    const sources = readOwnSources(getBundlePath());
+    const sources = getBundlePaths().flatMap(readOwnSources);
     expect(sources).toContainEqual(expect.stringContaining('core/limits.ts'));
     expect(sources.filter((source) => /(^|\/)(dev|test|bench)\//.test(source))).toEqual([]);
   });
 
   test('holds no development address or setting', () => {
-    const code = readFileSync(getBundlePath(), 'utf8');
-    expect(DEV_MARKERS.filter((marker) => code.includes(marker))).toEqual([]);
+    const bundles = getBundlePaths().map((bundlePath) => readFileSync(bundlePath, 'utf8'));
+    expect(DEV_MARKERS.filter((marker) => bundles.some((code) => code.includes(marker)))).toEqual([]);
   });
 }
 
@@ -47,7 +47,7 @@ describe('the app', () => {
   );
 
   describe.each(['ios', 'android', 'web'])('for %s', (platform) => {
-    defineIsolationTests(() => findAppBundle(platform));
+    defineIsolationTests(() => listAppBundles(platform));
   });
 });
 
@@ -58,7 +58,7 @@ describe('the server', () => {
     return createRequire(SERVER_BUNDLE_PATH)(SERVER_BUNDLE_PATH);
   }
 
-  defineIsolationTests(() => SERVER_BUNDLE_PATH);
+  defineIsolationTests(() => [SERVER_BUNDLE_PATH]);
 
   test('exports every function of the interface', () => {
     expect(Object.keys(loadServer())).toEqual(
