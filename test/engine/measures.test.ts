@@ -73,6 +73,28 @@ describe('float residue', () => {
     table.columns.get('amount').decimalPlaces = 6;
     expect(runWidget(table, { type: 'kpi' }).total).toBe(1);
   });
+
+  it('does not appear when such values are mixed with ones too large to scale', () => {
+    const table = createAmounts([1e12, 1 / 3, 1 / 3, 1 / 3, -1e12]);
+    table.columns.get('amount').decimalPlaces = 6;
+    expect(runWidget(table, { type: 'kpi' }).total).toBe(1);
+  });
+});
+
+describe('a sum of large integers', () => {
+  it.each([1e9 - 1, 1e9, 2 ** 31, 2 ** 50 - 1, 2 ** 50])('is exact at the limb boundary %d', (amount) => {
+    expect(computeTotal([amount, amount, -amount, 1])).toBe(amount + 1);
+  });
+
+  it('is exact if group sums exceed the safe integers and cancel in the total', () => {
+    const amount = 2 ** 50 - 1;
+    const table = createTable({ region: 'text', amount: 'number' }, [
+      ...Array(101).fill(['North', amount]),
+      ...Array(101).fill(['South', -amount]),
+      ['South', 3],
+    ]);
+    expect(runWidget(table, { dimension: 'region' }).total).toBe(3);
+  });
 });
 
 describe('a ratio', () => {

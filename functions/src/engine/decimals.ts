@@ -1,37 +1,31 @@
 import { mergeSums } from './kernels/accumulate';
 import { allocateArray } from './kernels/array-pool';
+import { joinLimbs, LIMB_BASE, LIMB_DIGITS, POWERS_OF_TEN, splitDecimals } from './limbs';
 import { memoizeByColumn } from './memoize';
 import type { Grouping, NumberColumn } from './table';
 
 /** Below this, `value * 10 ** places` is within a quarter of the integer that it stands for. */
 const MAX_EXACT_UNITS = 2 ** 50;
-/** The powers of ten that a double holds exactly. */
-const POWERS_OF_TEN = Array.from({ length: 23 }, (_unused, exponent) => Number(`1e${exponent}`));
-/** A double holds the sum of nine million such limbs exactly. */
-const LIMB_DIGITS = 9;
-const LIMB_BASE = 10n ** BigInt(LIMB_DIGITS);
 const MAX_LIMB_SUM_DIGITS = 16;
 /** More significant digits than a double holds. */
 const QUOTIENT_DIGITS = 24;
-const ZERO_CHAR_CODE = '0'.charCodeAt(0);
-/** Kept beyond a column's decimal places if its values have more, so that thirds still add up to 1. */
-const GUARD_PLACES = 7;
 /** Bounds the number of limbs. Digits beyond this place do not reach a sum. */
 const MAX_PLACES = 100;
 
 /**
- * A column's values as whole multiples of 10 ** −`places`, which add up without rounding error.
- * Integers too large for that are split into limbs, least significant first, that are summed separately.
+ * Values as whole multiples of 10 ** −`places`, which add up without rounding error.
+ * Large integers have several limbs, which are summed separately.
  */
-export interface ScaledValues {
+export interface ScaledValues<Limb = Float64Array> {
   /** A blank is 0. */
-  limbs: Float64Array[];
+  limbs: Limb[];
   places: number;
 }
 
 /** Returns NaN where doubles cannot compute the integer exactly. */
 function toUnits(value: number, places: number): number {
-  const units = Math.round(value * (POWERS_OF_TEN[places] ?? NaN));
+  // Math.round branches on the direction, which a processor cannot predict.
+  const units = Math.floor(value * (POWERS_OF_TEN[places] ?? NaN) + 0.5);
   return Math.abs(units) < MAX_EXACT_UNITS ? units : NaN;
 }
 
@@ -41,47 +35,52 @@ export function roundToPlaces(value: number, places: number): number {
   return Number.isNaN(units) ? value : units / POWERS_OF_TEN[places]!;
 }
 
-/** Distributes the digits of each value's shortest decimal form, which is the number as it was loaded. */
-function splitIntoLimbs(values: Float64Array, places: number): Float64Array[] {
-  const limbs = [new Float64Array(values.length)];
-  for (let row = 0; row < values.length; row++) {
-    const value = values[row]!;
-    if (value === 0 || Number.isNaN(value)) continue;
-    const text = Math.abs(value).toExponential();
-    const exponentIndex = text.indexOf('e');
-    let position = Number(text.slice(exponentIndex + 1)) + places;
-    while (limbs.length * LIMB_DIGITS <= position) limbs.push(new Float64Array(values.length));
-    // Index 1 is the decimal point.
-    for (let index = 0; index < exponentIndex && position >= 0; index += index === 0 ? 2 : 1, position--) {
-      const digit = Math.sign(value) * (text.charCodeAt(index) - ZERO_CHAR_CODE);
-      limbs[Math.floor(position / LIMB_DIGITS)]![row]! += digit * POWERS_OF_TEN[position % LIMB_DIGITS]!;
-    }
-  }
-  return limbs;
-}
-
-export const scaleColumn = memoizeByColumn(({ values, decimalPlaces }: NumberColumn): ScaledValues => {
-  const units = new Float64Array(values.length);
-  let absoluteSum = 0;
-  let places = decimalPlaces;
+/** Many times faster than `scaleByDigits`. Returns null if `toUnits` cannot convert some value. */
+function scaleByArithmetic({ values, decimalPlaces }: NumberColumn): ScaledValues<Int32Array> | null {
+  const scale = POWERS_OF_TEN[decimalPlaces] ?? NaN;
+  const guardLimb = new Int32Array(values.length);
+  const lowLimb = new Int32Array(values.length);
+  const highLimb = new Int32Array(values.length);
+  let usesGuardLimb = false;
+  let usesHighLimb = false;
   for (let row = 0; row < values.length; row++) {
     const value = values[row]!;
     if (Number.isNaN(value)) continue;
-    units[row] = toUnits(value, decimalPlaces);
-    absoluteSum += Math.abs(units[row]!);
-    if (roundToPlaces(value, decimalPlaces) !== value) places = decimalPlaces + GUARD_PLACES;
+    const units = toUnits(value, decimalPlaces);
+    if (Number.isNaN(units)) return null;
+    const highUnits = Math.trunc(units / LIMB_BASE);
+    const remainder = value - units / scale;
+    lowLimb[row] = units - highUnits * LIMB_BASE;
+    if (highUnits !== 0) {
+      highLimb[row] = highUnits;
+      usesHighLimb = true;
+    }
+    if (remainder !== 0) {
+      guardLimb[row] = toUnits(remainder * scale, LIMB_DIGITS);
+      usesGuardLimb = true;
+    }
   }
-  places = Math.min(places, MAX_PLACES);
-  const fitsOneLimb = places === decimalPlaces && absoluteSum <= Number.MAX_SAFE_INTEGER;
-  return { limbs: fitsOneLimb ? [units] : splitIntoLimbs(values, places), places };
-});
+  const limbs = usesHighLimb ? [lowLimb, highLimb] : [lowLimb];
+  return usesGuardLimb
+    ? { limbs: [guardLimb, ...limbs], places: decimalPlaces + LIMB_DIGITS }
+    : { limbs, places: decimalPlaces };
+}
+
+function scaleByDigits({ values, decimalPlaces }: NumberColumn): ScaledValues<Int32Array> {
+  const usesGuardLimb = values.some(
+    (value) => !Number.isNaN(value) && roundToPlaces(value, decimalPlaces) !== value,
+  );
+  const places = Math.min(decimalPlaces + (usesGuardLimb ? LIMB_DIGITS : 0), MAX_PLACES);
+  return { limbs: splitDecimals(values, places), places };
+}
+
+/** Quotients have more places than their column. A guard limb keeps those, so that thirds still add up to 1. */
+export const scaleColumn = memoizeByColumn(
+  (column: NumberColumn) => scaleByArithmetic(column) ?? scaleByDigits(column),
+);
 
 export function mergeScaledSums({ limbs, places }: ScaledValues, target: Grouping): ScaledValues {
   return { limbs: limbs.map((sums) => mergeSums(sums, target)), places };
-}
-
-function joinLimbs({ limbs }: ScaledValues, index: number): bigint {
-  return limbs.reduceRight((units, limb) => units * LIMB_BASE + BigInt(limb[index]!), 0n);
 }
 
 /** The doubles nearest to `scaled`. */
@@ -89,7 +88,7 @@ export function unscaleValues(scaled: ScaledValues): Float64Array {
   const units = scaled.limbs[0]!;
   const scale = POWERS_OF_TEN[scaled.places];
   if (scaled.limbs.length > 1 || !scale) {
-    return units.map((_units, index) => Number(`${joinLimbs(scaled, index)}e-${scaled.places}`));
+    return units.map((_units, index) => Number(`${joinLimbs(scaled.limbs, index)}e-${scaled.places}`));
   }
   const values = allocateArray(Float64Array, units.length);
   for (let i = 0; i < values.length; i++) values[i] = units[i]! / scale;
@@ -107,9 +106,11 @@ export function divideScaled(dividends: ScaledValues, divisors: ScaledValues): F
     const extraDigits = QUOTIENT_DIGITS + divisors.limbs.length * MAX_LIMB_SUM_DIGITS;
     const extraScale = 10n ** BigInt(extraDigits);
     return dividendUnits.map((_units, index) => {
-      const divisor = joinLimbs(divisors, index);
+      const divisor = joinLimbs(divisors.limbs, index);
       if (divisor === 0n) return NaN;
-      return Number(`${(joinLimbs(dividends, index) * extraScale) / divisor}e${exponent - extraDigits}`);
+      return Number(
+        `${(joinLimbs(dividends.limbs, index) * extraScale) / divisor}e${exponent - extraDigits}`,
+      );
     });
   }
   const quotients = allocateArray(Float64Array, dividendUnits.length);
@@ -126,6 +127,6 @@ export function computeMidpoint(lower: number, upper: number, decimalPlaces: num
   const places = decimalPlaces + 1;
   const units = toUnits(lower, places) + toUnits(upper, places);
   if (!Number.isNaN(units)) return units / 2 / POWERS_OF_TEN[places]!;
-  const scaled = { limbs: splitIntoLimbs(Float64Array.of(lower, upper), places), places };
-  return Number(`${(joinLimbs(scaled, 0) + joinLimbs(scaled, 1)) / 2n}e-${places}`);
+  const limbs = splitDecimals(Float64Array.of(lower, upper), places);
+  return Number(`${(joinLimbs(limbs, 0) + joinLimbs(limbs, 1)) / 2n}e-${places}`);
 }

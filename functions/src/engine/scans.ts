@@ -10,23 +10,17 @@ import {
   mergeCounts,
   mergeExtremes,
 } from './kernels/accumulate';
-import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
+import { listAllRows } from './kernels/filter-rows';
 import { findRunExtremes, measureRuns, sumRuns } from './kernels/runs';
 import { sortRowsByCode } from './kernels/sort-rows';
+import { compactLimbSums } from './limbs';
 import { getObjectId, memoizeByColumn } from './memoize';
-import { UNBOUNDED_RANGE } from './ranges';
-import { type Selection, shareScan } from './selection';
-import type { Column, Grouping, NumberColumn } from './table';
+import { findMatchingRows, type Selection, shareScan } from './selection';
+import { type Column, getRowCount, type Grouping, type NumberColumn } from './table';
 
-const listBlankRows = memoizeByColumn((column: Column) => {
-  if (column.type === 'number') {
-    return filterByRange(listAllRows(column.values.length), column.values, UNBOUNDED_RANGE, true);
-  }
-  const { codes, groupCount } = groupByValue(column);
-  const mask = new Uint8Array(groupCount);
-  mask[BLANK_CODE] = 1;
-  return filterByMask(listAllRows(codes.length), codes, mask);
-});
+const listBlankRows = memoizeByColumn((column: Column) =>
+  findMatchingRows(listAllRows(getRowCount(column)), column, { op: 'in', values: [null], isExcluded: false }),
+);
 
 function getScanKey(name: string, grouping: Grouping, column: Column): string {
   return `${name}:${getObjectId(grouping.codes)}:${getObjectId(column)}`;
@@ -70,7 +64,7 @@ export function scanSums(selection: Selection, grouping: Grouping, column: Numbe
         ? sumRuns(selection.rows, countRows(selection, grouping), limb)
         : accumulateSums(selection.rows, grouping, limb),
     );
-    return { limbs: sums, places };
+    return { limbs: compactLimbSums(sums), places };
   });
 }
 

@@ -62,7 +62,7 @@ const getInvertedIndex = memoizeByColumn((column: Column) => {
   return { sortedRows: sortRowsByCode(rows, byValue.codes, rowCounts), ends: cumsum(rowCounts) };
 });
 
-function findMatchingRows(rows: Int32Array, column: Column, condition: Condition): Int32Array {
+export function findMatchingRows(rows: Int32Array, column: Column, condition: Condition): Int32Array {
   const { op, values, isExcluded } = condition;
   // One range, or the blanks alone, need no dictionary of the numbers.
   if (column.type === 'number' && (op === 'between' || values.length === 1)) {

@@ -57,6 +57,10 @@ export function getColumn<Type extends FieldType>(
   return column as Extract<Column, { type: Type }>;
 }
 
+export function getRowCount(column: Column): number {
+  return column.type === 'number' ? column.values.length : column.codes.length;
+}
+
 export function hasType<Type extends FieldType>(field: Field, type: Type): field is Field & { type: Type } {
   return field.type === type;
 }

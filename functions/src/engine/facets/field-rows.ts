@@ -3,7 +3,7 @@ import { accumulateRowCounts } from '../kernels/accumulate';
 import { filterByMask, listAllRows } from '../kernels/filter-rows';
 import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from '../memoize';
 import { narrowSelection, type Selection, selectRows } from '../selection';
-import { type Column, type DateColumn, getColumn, type Table, type TextColumn } from '../table';
+import { type Column, type DateColumn, getColumn, getRowCount, type Table, type TextColumn } from '../table';
 import { type FieldPlan, isUnrestricted, type RowPlan } from './plan-count';
 
 /** One dataset's part of a filterable field. */
@@ -53,7 +53,7 @@ export function createDomainSummary<FieldColumn extends Column, Summary extends 
   summarize: (column: FieldColumn, rows: Int32Array) => Summary,
 ): (domain: Omit<FieldRows<FieldColumn>, 'selection'>) => Summary {
   const summarizeAllRows = memoizeByColumn((column: FieldColumn) =>
-    summarize(column, listAllRows(column.type === 'number' ? column.values.length : column.codes.length)),
+    summarize(column, listAllRows(getRowCount(column))),
   );
   return ({ column, domainRows }) => (domainRows ? summarize(column, domainRows) : summarizeAllRows(column));
 }

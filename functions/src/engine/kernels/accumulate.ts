@@ -3,7 +3,7 @@
 // Each kernel's first loop serves an unfiltered selection, whose row indexes need not be read.
 import type { Grouping } from '../table';
 import { allocateArray } from './array-pool';
-import { isAllRows, listAllRows } from './filter-rows';
+import { isAllRows } from './filter-rows';
 
 export type Extremes = Record<'min' | 'max', Float64Array>;
 
@@ -31,7 +31,7 @@ export function accumulateRowCounts(rows: Int32Array, { codes, groupCount }: Gro
 function addFour(
   sums: Float64Array,
   codes: Uint32Array,
-  values: Float64Array,
+  values: Int32Array,
   row0: number,
   row1: number,
   row2: number,
@@ -54,7 +54,7 @@ function addFour(
 export function accumulateSums(
   rows: Int32Array,
   { codes, groupCount }: Grouping,
-  values: Float64Array,
+  values: Int32Array,
 ): Float64Array {
   const sums = allocateArray(Float64Array, groupCount);
   const end = rows.length - 3;
@@ -101,8 +101,18 @@ export function mergeSums(sums: Float64Array, { codes, groupCount }: Grouping): 
   return merged;
 }
 
-export function mergeExtremes(values: Float64Array, target: Grouping, extreme: keyof Extremes): Float64Array {
-  return accumulateExtremes(listAllRows(values.length), target, values)[extreme];
+export function mergeExtremes(
+  values: Float64Array,
+  { codes, groupCount }: Grouping,
+  extreme: keyof Extremes,
+): Float64Array {
+  const sign = extreme === 'max' ? 1 : -1;
+  const merged = allocateArray(Float64Array, groupCount).fill(sign * -Infinity);
+  for (let i = 0; i < values.length; i++) {
+    const group = codes[i]!;
+    if (sign * values[i]! > sign * merged[group]!) merged[group] = values[i]!;
+  }
+  return merged;
 }
 
 export function mergeCounts(counts: Int32Array, { codes, groupCount }: Grouping): Int32Array {

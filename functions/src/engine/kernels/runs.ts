@@ -28,7 +28,7 @@ export function measureRuns(rows: Int32Array, runEnds: Int32Array): Int32Array {
   return runLengths;
 }
 
-function sumSlice(values: Float64Array, start: number, end: number): number {
+function sumSlice(values: Int32Array, start: number, end: number): number {
   let sum = 0;
   let row = start;
   for (; row < end - 3; row += 4) {
@@ -38,7 +38,7 @@ function sumSlice(values: Float64Array, start: number, end: number): number {
   return sum;
 }
 
-function sumRows(values: Float64Array, rows: Int32Array, start: number, end: number): number {
+function sumRows(values: Int32Array, rows: Int32Array, start: number, end: number): number {
   let sum = 0;
   let i = start;
   for (; i < end - 3; i += 4) {
@@ -48,7 +48,7 @@ function sumRows(values: Float64Array, rows: Int32Array, start: number, end: num
   return sum;
 }
 
-export function sumRuns(rows: Int32Array, runLengths: Int32Array, values: Float64Array): Float64Array {
+export function sumRuns(rows: Int32Array, runLengths: Int32Array, values: Int32Array): Float64Array {
   const sums = allocateArray(Float64Array, runLengths.length);
   for (let group = 0, start = 0; group < sums.length; group++) {
     const end = start + runLengths[group]!;
