@@ -73,13 +73,15 @@ export function createQueryDocuments(userId: string): QueryDocuments {
     return docs.map(({ id }) => id);
   }
 
+  // loadMany never rejects; a failed read surfaces where its document is used.
+  const prefetchWorkspace = memoizeById((id) =>
+    loader.loadMany([getMemberRef(id, userId), getWorkspaceRef(id)]),
+  );
+  const prefetchDataset = memoizeById((id) => loader.loadMany([getDatasetRef(id)]));
+
   function prefetch({ workspaceId, datasetIds }: References): void {
-    // loadMany never rejects; a failed read surfaces where its document is used.
-    void loader.loadMany([
-      getMemberRef(workspaceId, userId),
-      getWorkspaceRef(workspaceId),
-      ...datasetIds.map(getDatasetRef),
-    ]);
+    void prefetchWorkspace(workspaceId);
+    for (const datasetId of datasetIds) void prefetchDataset(datasetId);
   }
 
   return {
