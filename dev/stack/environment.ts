@@ -3,8 +3,19 @@ import { z } from 'zod';
 import { getFunctionsUrl, getPorts, LOOPBACK_HOST, PROJECT_ID } from './addresses';
 
 const MAX_PORT_OFFSET = 50_000;
+/** Browsers and Node's `fetch` refuse to connect to it. An offset of 2,000 would give it to Firestore. */
+const BLOCKED_PORT = 10_080;
 const settingsSchema = z.object({
-  TALLGRASS_PORT_OFFSET: z.coerce.number().int().min(0).max(MAX_PORT_OFFSET).default(0),
+  TALLGRASS_PORT_OFFSET: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_PORT_OFFSET)
+    .refine(
+      (offset) => !Object.values(getPorts(offset)).includes(BLOCKED_PORT),
+      `This offset selects port ${BLOCKED_PORT}, which browsers block`,
+    )
+    .default(0),
 });
 
 export const PORTS = getPorts(settingsSchema.parse(process.env).TALLGRASS_PORT_OFFSET);

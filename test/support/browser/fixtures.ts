@@ -28,9 +28,10 @@ export const test = baseTest.extend({
    * collection, which takes seconds after 100 page loads. Clearing ends those that need a membership.
    */
   emptyDatabase: [
-    async ({}, provide) => {
+    async ({}, provide, { config }) => {
+      const isOnlyClient = process.env.TALLGRASS_OWNS_EMULATORS === 'true' && config.workers === 1;
       // A transaction of the previous test's row job may still hold locks.
-      if (process.env.TALLGRASS_OWNS_EMULATORS === 'true') await expect(clearDatabase).toPass();
+      if (isOnlyClient) await expect(clearDatabase).toPass();
       await provide();
     },
     { auto: true },
