@@ -58,3 +58,13 @@ test('nothing slides or pulses under reduced motion', { tag: '@motion' }, async 
     expect.soft(stateCount, `state count of ${name}`).toBeLessThanOrEqual(MAX_STATIC_STATE_COUNT);
   }
 });
+
+test('a loading widget does not spin under reduced motion', { tag: '@motion' }, async ({ page, team }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const dashboardId = await createKpiDashboard(team, ['Total']);
+  await page.route('**/aggregate', () => undefined);
+  await openApp(page, team.viewer, { path: `/dashboards/${dashboardId}` });
+
+  await expect(page.getByRole('region', { name: 'Total' }).getByRole('progressbar')).toBeVisible();
+  expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
+});

@@ -1,9 +1,10 @@
 import type { Icon } from '@tabler/icons-react-native';
-import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { iconSize, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
+import { BusyIndicator } from './busy-indicator';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -52,7 +53,7 @@ export function Button({
       style={style}
     >
       <View style={[styles.shape, styles[size], styles[variant]]}>
-        {isBusy && <ActivityIndicator aria-hidden color={color} style={styles.spinner} />}
+        {isBusy && <BusyIndicator aria-hidden color={color} style={styles.spinner} />}
         {!isBusy && ButtonIcon && <ButtonIcon size={iconSize.button} color={color} />}
         <Text
           variant={size === 'small' ? 'small' : 'label'}

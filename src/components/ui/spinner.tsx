@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
+
+import { BusyIndicator } from './busy-indicator';
 
 interface SpinnerProps {
   size?: 'small' | 'large';
@@ -15,7 +17,7 @@ export function Spinner({ size = 'small', isCentered, style }: SpinnerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <ActivityIndicator
+    <BusyIndicator
       aria-label={t('loading')}
       size={size}
       color={colors.brandText}
