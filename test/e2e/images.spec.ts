@@ -61,6 +61,19 @@ test.describe('images', { tag: '@editor' }, () => {
     },
   );
 
+  test('a zoomed image pans to its edge after the window is resized', async ({ page, team }) => {
+    await publishFloorPlan(page, team.analyst);
+    await getButton(page, 'Open Image full screen').tap();
+    await expect(page.getByText('1×')).toBeVisible();
+    await page.setViewportSize({ width: 600, height: 844 });
+
+    await pinch(getPicture(page), { startDistance: 200, endDistance: 320 });
+    const getLeftEdge = async () => (await getPicture(page).locator('img').boundingBox()).x;
+    await expect.poll(getLeftEdge).toBeLessThan(-50);
+    await drag(getPicture(page), { x: 280 });
+    await expect.poll(getLeftEdge).toBeCloseTo(0, 0);
+  });
+
   test('swiping down closes the viewer', async ({ page, team }) => {
     await publishFloorPlan(page, team.analyst);
     await getButton(page, 'Open Image full screen').tap();

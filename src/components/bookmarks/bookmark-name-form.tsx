@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { FormTextField } from '@/components/ui/text-field';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useWrite } from '@/hooks/use-write';
+import { useIsNarrowLayout } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 
 const formSchema = z.object({ name: bookmarkNameSchema });
@@ -44,6 +45,7 @@ export function BookmarkNameForm({
 }: BookmarkNameFormProps) {
   const { t } = useTranslation('filters');
   const getErrorMessage = useErrorMessage();
+  const isNarrowLayout = useIsNarrowLayout();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: initialName },
@@ -79,7 +81,7 @@ export function BookmarkNameForm({
           enterKeyHint="done"
           onChange={(event) => onNameChange?.(event.nativeEvent.text)}
           onSubmitEditing={submit}
-          style={styles.field}
+          style={isNarrowLayout ? styles.fullWidthField : styles.field}
         />
         <Button label={submitLabel} isBusy={write.isPending} isDisabled={isDisabled} onPress={submit} />
         {children}
@@ -90,6 +92,13 @@ export function BookmarkNameForm({
 
 const styles = StyleSheet.create({
   form: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+  },
   field: { flex: 1 },
+  fullWidthField: { width: '100%' },
 });

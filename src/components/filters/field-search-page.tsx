@@ -13,6 +13,7 @@ import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { ListRow } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { PinnedFontScale } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { filterBySearch } from '@/utils/search';
 
@@ -32,12 +33,14 @@ export function FieldSearchPage({ fields, selections, onPick }: FieldSearchPageP
 
   return (
     <>
-      <SearchField
-        placeholder={t('fields.search', { count: fields.length })}
-        value={searchText}
-        onChangeText={setSearchText}
-        style={styles.search}
-      />
+      <PinnedFontScale>
+        <SearchField
+          placeholder={t('fields.search', { count: fields.length })}
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.search}
+        />
+      </PinnedFontScale>
       <FlashList
         data={filterBySearch(fields, searchText, ({ name }) => name)}
         keyExtractor={getFacetKey}

@@ -11,7 +11,7 @@ import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
-import { useFontScale } from '@/theme/font-scale';
+import { PinnedFontScale, useIsNarrowLayout } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -51,9 +51,11 @@ function SelectionSummary({ facet, selection, onChange }: ControlProps) {
   if (facet.type === 'text')
     return <ValueModeSwitch field={facet} selection={selection} onChange={onChange} />;
   return (
-    <Text variant="small" tone="muted" align="right" maxFontSizeMultiplier={1.4} style={styles.summary}>
-      {selection.relative ? getResolvedDates(selection.relative) : describeCondition(selection)}
-    </Text>
+    <PinnedFontScale>
+      <Text variant="small" tone="muted" align="right" style={styles.summary}>
+        {selection.relative ? getResolvedDates(selection.relative) : describeCondition(selection)}
+      </Text>
+    </PinnedFontScale>
   );
 }
 
@@ -81,20 +83,21 @@ export const FieldSection = memo(function FieldSection({
 }: FieldSectionProps) {
   const { t } = useTranslation(['filters', 'common']);
   const { colors } = useTheme();
-  const isTextEnlarged = useFontScale() > 1;
+  const isNarrowLayout = useIsNarrowLayout();
   const TypeIcon = FIELD_TYPE_ICONS[facet.type];
   const onChange = (nextSelection?: Filter) => {
     onSelect(facet, nextSelection);
   };
+  const summary = <SelectionSummary facet={facet} selection={selection} onChange={onChange} />;
 
   return (
     <View role="group" aria-label={facet.name}>
-      <View style={[styles.header, isTextEnlarged && styles.wrapping]}>
+      <View style={styles.header}>
         <TypeIcon size={18} color={colors.text} />
         <Text role="heading" weight="semibold" numberOfLines={2} style={styles.name}>
           {facet.name}
         </Text>
-        <SelectionSummary facet={facet} selection={selection} onChange={onChange} />
+        {!isNarrowLayout && summary}
         {selection && (
           <IconButton
             icon={IconX}
@@ -106,6 +109,7 @@ export const FieldSection = memo(function FieldSection({
           />
         )}
       </View>
+      {isNarrowLayout && <View style={styles.summaryLine}>{summary}</View>}
       {isPartial && (
         <Text variant="caption" tone="muted" style={styles.note}>
           {t('fields.partial')}
@@ -131,7 +135,7 @@ export const FieldSection = memo(function FieldSection({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
-  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  summaryLine: { flexDirection: 'row', justifyContent: 'flex-end' },
   name: { flexShrink: 1, marginRight: 'auto', paddingVertical: spacing.sm },
   summary: { flex: 1, minWidth: '35%', paddingVertical: spacing.sm },
   clear: { marginLeft: -spacing.sm, marginRight: -spacing.md },

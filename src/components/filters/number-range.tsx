@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NumberFacet } from '@core/api/facets';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { Text } from '@/components/ui/text';
 import { SIGNED_NUMBER_KEYBOARD } from '@/components/ui/text-input';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -136,7 +137,7 @@ export function NumberRange({ facet, selection, onChange }: SelectionProps & { f
           ))}
         </>
       )}
-      <View style={styles.inputs}>
+      <FieldRow>
         {RANGE_ENDS.map((end) => (
           <NumberInput
             key={end}
@@ -149,10 +150,9 @@ export function NumberRange({ facet, selection, onChange }: SelectionProps & { f
             onChange={(bound) => {
               setBound(end, bound);
             }}
-            style={styles.input}
           />
         ))}
-      </View>
+      </FieldRow>
     </View>
   );
 }
@@ -162,6 +162,4 @@ const styles = StyleSheet.create({
   sliderRow: { flexDirection: 'row', alignItems: 'center' },
   endLabel: { width: END_LABEL_WIDTH },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },
-  inputs: { flexDirection: 'row', gap: spacing.md },
-  input: { flex: 1 },
 });

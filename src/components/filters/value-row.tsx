@@ -5,6 +5,7 @@ import type { CellValue, Field } from '@core/fields';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Text } from '@/components/ui/text';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { useIsNarrowLayout } from '@/theme/font-scale';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -19,9 +20,10 @@ interface ValueRowProps extends SelectionProps {
   maxCount: number;
 }
 
-/** A checkbox for one value, with its row count as a number and a bar. */
+/** A checkbox for one value, with its row count as a number and, if there is room, a bar. */
 export function ValueRow({ field, value, count, maxCount, selection, onChange }: ValueRowProps) {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   const label = useFilterDescriber().describeValue(value);
   const { countText, accessibilityLabel } = useCountLabels()(label, count);
   const isPicked = getPickedValues(selection).includes(value);
@@ -39,9 +41,11 @@ export function ValueRow({ field, value, count, maxCount, selection, onChange }:
       trailing={
         countText !== undefined && (
           <>
-            <View style={styles.track}>
-              <View style={[styles.bar, isPicked && styles.pickedBar, { width: `${percent}%` }]} />
-            </View>
+            {!isNarrowLayout && (
+              <View style={styles.track}>
+                <View style={[styles.bar, isPicked && styles.pickedBar, { width: `${percent}%` }]} />
+              </View>
+            )}
             <Text variant="small" tone="muted" align="right" isTabular style={styles.count}>
               {countText}
             </Text>

@@ -15,6 +15,7 @@ import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import type { FacetQuery } from '@/hooks/use-facets';
 import { useValueSearch } from '@/hooks/use-value-search';
+import { PinnedFontScale } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -70,34 +71,36 @@ export function ValueSearchPage({
 
   return (
     <>
-      <View style={styles.toolbar}>
-        <SearchField
-          autoFocus={isSearchFocused}
-          maxLength={MAX_SEARCH_LENGTH}
-          placeholder={t('values.search', { count: facet.valueCount })}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-        <View style={styles.statusRow}>
-          <View style={styles.status}>
-            {canSelectMatches ? (
-              <Button
-                variant="link"
-                size="small"
-                label={t('values.selectMatches', { count: matchCount })}
-                onPress={() => {
-                  onChange(createValueSelection(facet, [...picksWithMatches], selection?.exclude));
-                }}
-              />
-            ) : (
-              <Text variant="small" tone="muted" aria-live="polite">
-                {t('values.picked', { picked: pickedValues.length, total: facet.valueCount })}
-              </Text>
-            )}
+      <PinnedFontScale>
+        <View style={styles.toolbar}>
+          <SearchField
+            autoFocus={isSearchFocused}
+            maxLength={MAX_SEARCH_LENGTH}
+            placeholder={t('values.search', { count: facet.valueCount })}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <View style={styles.statusRow}>
+            <View style={styles.status}>
+              {canSelectMatches ? (
+                <Button
+                  variant="link"
+                  size="small"
+                  label={t('values.selectMatches', { count: matchCount })}
+                  onPress={() => {
+                    onChange(createValueSelection(facet, [...picksWithMatches], selection?.exclude));
+                  }}
+                />
+              ) : (
+                <Text variant="small" tone="muted" aria-live="polite">
+                  {t('values.picked', { picked: pickedValues.length, total: facet.valueCount })}
+                </Text>
+              )}
+            </View>
+            <ValueModeSwitch field={facet} selection={selection} onChange={onChange} />
           </View>
-          <ValueModeSwitch field={facet} selection={selection} onChange={onChange} />
         </View>
-      </View>
+      </PinnedFontScale>
       <FlashList
         key={search}
         data={rows}

@@ -2,14 +2,9 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import {
-  clampToEdges,
-  getMaxOffset,
-  MIN_SCALE,
-  scaleAboutPoint,
-  type Size,
-  type Zoom,
-} from './zoom-geometry';
+import type { Size } from '@/lib/size';
+
+import { clampToEdges, getMaxOffset, MIN_SCALE, scaleAboutPoint, type Zoom } from './zoom-geometry';
 
 const DISMISS_DISTANCE = 120;
 /** A flick counts as the distance that it would cover in this time. */

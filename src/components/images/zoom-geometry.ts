@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/lib/size';
 
 /** Measured from the centre of the viewport. */
 interface Point {

@@ -21,7 +21,7 @@ interface ZoomableImageProps {
 /** Fills the screen. */
 export function ZoomableImage({ uri, description, onScaleChange, onDismiss }: ZoomableImageProps) {
   const { t } = useTranslation('images');
-  const viewport = useSafeAreaFrame();
+  const [viewport, setViewport] = useState(useSafeAreaFrame());
   const [aspectRatio, setAspectRatio] = useState(viewport.width / viewport.height);
   const { gesture, imageStyle, scale, adjustScale } = useZoomGesture(
     fitSize(aspectRatio, viewport),
@@ -47,6 +47,7 @@ export function ZoomableImage({ uri, description, onScaleChange, onDismiss }: Zo
           { name: 'zoomOut', label: t('zoomOut') },
         ]}
         onAccessibilityAction={({ nativeEvent }) => adjustScale(nativeEvent.actionName === 'zoomIn' ? 1 : -1)}
+        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
         style={StyleSheet.absoluteFill}
       >
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.content, imageStyle]}>

@@ -13,6 +13,7 @@ import { WIDGET_CATALOG } from '@/dashboard/widget-catalog';
 import { useDatasetVersionDocuments } from '@/hooks/use-dataset-versions';
 import { useNow } from '@/hooks/use-now';
 import { useFormatters } from '@/i18n/use-formatters';
+import { useIsNarrowLayout } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -21,7 +22,7 @@ const EMPTY_DASHBOARD_LOOK = { icon: IconLayoutDashboard, accent: 'emerald' } as
 
 interface CardFrameProps {
   dashboard: Dashboard;
-  /** A control that takes the chevron's place. */
+  /** A control that takes the chevron's place, or in a narrow layout a line under the footer. */
   action?: ReactNode;
 }
 
@@ -40,6 +41,8 @@ export function CardFrame({ dashboard, action, children }: PropsWithChildren<Car
   const navigation = useNavigation();
   const time = useFormatters().formatRelativeTime(useUpdatedAt(dashboard), useNow());
   const [actionWidth, setActionWidth] = useState(0);
+  const isActionBelow = useIsNarrowLayout() && Boolean(action);
+  const isActionInHeader = Boolean(action) && !isActionBelow;
   const { icon, accent } = dashboard.leadWidget
     ? WIDGET_CATALOG[dashboard.leadWidget.type]
     : EMPTY_DASHBOARD_LOOK;
@@ -55,19 +58,22 @@ export function CardFrame({ dashboard, action, children }: PropsWithChildren<Car
           accent={accent}
           title={dashboard.title}
           footer={t('updated', { time })}
-          style={styles.grow}
+          style={[styles.grow, isActionBelow && styles.actionClearance]}
           headerAction={
-            <View style={action ? { width: actionWidth + spacing.xs } : styles.chevron}>
-              {action ? null : <IconChevronRight size={iconSize.list} color={colors.mutedText} />}
+            <View style={isActionInHeader ? { width: actionWidth + spacing.xs } : styles.chevron}>
+              {!isActionInHeader && <IconChevronRight size={iconSize.list} color={colors.mutedText} />}
             </View>
           }
         >
           <View style={styles.thumbnail}>{children}</View>
         </TileFrame>
       </Touchable>
-      {/* Laid over the header, because a screen reader cannot reach a button inside another button. */}
+      {/* Laid over the card, because a screen reader cannot reach a button inside another button. */}
       {action ? (
-        <View style={styles.action} onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}>
+        <View
+          style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionInHeader]}
+          onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+        >
           {action}
         </View>
       ) : null}
@@ -79,11 +85,8 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   chevron: { paddingRight: spacing.sm },
   thumbnail: { minHeight: THUMBNAIL_HEIGHT, justifyContent: 'center' },
-  action: {
-    position: 'absolute',
-    top: 5,
-    right: spacing.sm,
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-  },
+  action: { position: 'absolute', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionInHeader: { top: 5, right: spacing.sm },
+  actionBelow: { bottom: 0, left: spacing.md },
+  actionClearance: { paddingBottom: MIN_TOUCH_SIZE - spacing.sm },
 });

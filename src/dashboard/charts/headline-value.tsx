@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/text';
 import { typography } from '@/theme/tokens';
 
 import { useChartFontScale } from '../hooks/use-font-scale';
-import { useLayoutSize } from '../hooks/use-layout-size';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { estimateTextWidth } from './text-width';
 
 interface HeadlineValueProps {

@@ -30,6 +30,13 @@ const LONG_PRESS_MS = 450;
 const POINT_SIZE = 12;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+function listPoints(frame: PlotFrame, lines: readonly ChartSeries[], index: number) {
+  return lines.flatMap(({ key, color, values }) => {
+    const value = values[index];
+    return typeof value === 'number' ? [{ key, color, y: getY(frame, value) }] : [];
+  });
+}
+
 export function PlotCursor({
   frame,
   groups,
@@ -87,7 +94,7 @@ export function PlotCursor({
   const selectedGroup = index === null ? undefined : groups[index];
   const selection =
     index !== null && selectedGroup
-      ? { index, x: getX(frame, index), details: getDetails(selectedGroup) }
+      ? { x: getX(frame, index), points: listPoints(frame, lines, index), details: getDetails(selectedGroup) }
       : null;
   const { top, bottom } = frame.padding;
 
@@ -115,16 +122,13 @@ export function PlotCursor({
           <View
             style={[styles.line, { left: selection.x - 0.5, top, height: frame.height - top - bottom }]}
           />
-          {lines.map(({ key, color, values }) => {
-            const value = values[selection.index];
-            if (typeof value !== 'number') return null;
-            const position = { left: selection.x, top: getY(frame, value) };
-            return <View key={key} style={[styles.point, position, { backgroundColor: color }]} />;
-          })}
+          {selection.points.map(({ key, color, y }) => (
+            <View key={key} style={[styles.point, { left: selection.x, top: y, backgroundColor: color }]} />
+          ))}
           <PlotTooltip
             details={selection.details}
-            cursorX={selection.x}
-            plotWidth={frame.width}
+            cursor={{ x: selection.x, pointYs: selection.points.map(({ y }) => y) }}
+            frame={frame}
             hasActions={!isScrubbing}
             onClose={() => setIndex(null)}
           />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
@@ -12,37 +13,40 @@ import { DetailsSummary } from '../details/details-summary';
 import type { ValueDetails } from '../details/value-details';
 import { useChartFontScale } from '../hooks/use-font-scale';
 import { ChartText } from './chart-text';
+import type { PlotFrame } from './plot-layout';
+import { type Cursor, getTooltipPosition } from './tooltip-position';
 
 const TOOLTIP_WIDTHS = { single: 168, split: 196 };
-const CURSOR_GAP = 10;
+/** The least room that a tile has above its plot, at the default text size. */
+const MAX_TOP_OVERHANG = 56;
 /** What the longest labels of the action bar need at the default text size. */
 const ACTION_BAR_WIDTH = 240;
 
 interface PlotTooltipProps {
   details: ValueDetails;
-  cursorX: number;
-  plotWidth: number;
+  cursor: Cursor;
+  frame: PlotFrame;
   /** False during a scrub, when buttons would only cover the data and slow every step. */
   hasActions: boolean;
   onClose: () => void;
 }
 
 /** A card beside the cursor with the first action. The other actions line up under the plot, clear of the data. */
-export function PlotTooltip({ details, cursorX, plotWidth, hasActions, onClose }: PlotTooltipProps) {
+export function PlotTooltip({ details, cursor, frame, hasActions, onClose }: PlotTooltipProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
   const fontScale = useChartFontScale();
-  const actionBarScale = Math.max(1, Math.min(fontScale, plotWidth / ACTION_BAR_WIDTH));
+  const actionBarScale = Math.max(1, Math.min(fontScale, frame.width / ACTION_BAR_WIDTH));
   const isSplit = details.rows.some((row) => row.swatch);
-  const width = Math.min(TOOLTIP_WIDTHS[isSplit ? 'split' : 'single'] * fontScale, plotWidth);
-  const preferredLeft = cursorX > plotWidth / 2 ? cursorX - CURSOR_GAP - width : cursorX + CURSOR_GAP;
-  const left = Math.min(Math.max(preferredLeft, -spacing.sm), plotWidth - width + spacing.sm);
+  const width = Math.min(TOOLTIP_WIDTHS[isSplit ? 'split' : 'single'] * fontScale, frame.width);
+  const { height, layoutProps } = useLayoutSize();
+  const position = getTooltipPosition(cursor, { width, height }, frame, MAX_TOP_OVERHANG * fontScale);
   const [mainAction, ...otherActions] = hasActions ? details.actions : [];
 
   return (
     <>
-      <View role="tooltip" style={[styles.tooltip, { left, width }]}>
+      <View role="tooltip" {...layoutProps} style={[styles.tooltip, position, { width }]}>
         <View style={styles.summary}>
           <DetailsSummary details={details} isCompact />
         </View>
@@ -92,7 +96,6 @@ export function PlotTooltip({ details, cursorX, plotWidth, hasActions, onClose }
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tooltip: {
     position: 'absolute',
-    top: 0,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,

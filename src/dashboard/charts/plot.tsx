@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens';
 
 import { getGroupKey } from '../groups';
 import { useChartFontScale } from '../hooks/use-font-scale';
-import { useLayoutSize } from '../hooks/use-layout-size';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { PlotAxes } from './plot-axes';
 import { PlotCursor, type PlotInteraction } from './plot-cursor';
 import { createPlotLayout, type PlotContent, type PlotFrame } from './plot-layout';

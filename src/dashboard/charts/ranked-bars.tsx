@@ -46,7 +46,7 @@ interface RankedBarsProps<Bar extends RankedBar> {
 const MAX_TEXT_WIDTH_FRACTION = 0.48;
 const MAX_TEXT_WIDTH = 320;
 /** When the numbers would take more of the window's width than this, they move under the label. */
-const MAX_NUMBERS_WIDTH_FRACTION = 0.55;
+const MAX_NUMBERS_WIDTH_FRACTION = 0.5;
 const ARROW_WIDTH = 16;
 
 function getDomain(bars: readonly RankedBar[]): [number, number] {

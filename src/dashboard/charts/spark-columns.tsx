@@ -5,7 +5,7 @@ import type { Group } from '@core/results';
 
 import { applyOpacity } from '@/theme/themes';
 
-import { useLayoutSize } from '../hooks/use-layout-size';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { ColumnMark } from './marks';
 import { getStepWidth, type PlotFrame } from './plot-layout';
 

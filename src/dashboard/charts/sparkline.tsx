@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 import type { Group } from '@core/results';
 import { getValues, toPoints } from '@core/trend/points';
 
-import { useLayoutSize } from '../hooks/use-layout-size';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { AreaMark, LineMark, PointMark } from './marks';
 import { getX, getY, type PlotFrame } from './plot-layout';
 

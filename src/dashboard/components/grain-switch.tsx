@@ -12,7 +12,7 @@ import { MIN_TOUCH_SIZE, typography } from '@/theme/tokens';
 
 import { estimateTextWidth } from '../charts/text-width';
 import { useChartFontScale } from '../hooks/use-font-scale';
-import { useLayoutSize } from '../hooks/use-layout-size';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 
 /** A segment's padding and border. */
 const SEGMENT_INSETS = 17;

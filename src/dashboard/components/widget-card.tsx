@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
 import { TileFrame } from '@/components/ui/tile-frame';
+import { useIsNarrowLayout } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 
 import type { WidgetRead } from '../hooks/use-widget-read';
@@ -26,15 +27,17 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
   const { widget, snapshot } = read;
   const { icon, accent } = WIDGET_CATALOG[widget.type];
   const title = useWidgetTitle()(widget);
+  const isNarrowLayout = useIsNarrowLayout();
 
   const badge = snapshot && snapshot.result.notApplied.length > 0 && (
     <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
   );
   // Half a row leaves a KPI's header no room: its badge goes below, and its tooltip is its menu.
   const isKpi = widget.type === 'kpi';
+  const isBadgeBelow = isKpi || isNarrowLayout;
   const defaultHeaderAction = snapshot && !isKpi && (
     <>
-      {badge}
+      {!isBadgeBelow && badge}
       {isInteractive && <WidgetMenu snapshot={snapshot} controls={controls} />}
     </>
   );
@@ -55,7 +58,7 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
       ) : (
         <WidgetBody read={read} display="tile" controls={controls} />
       )}
-      {isKpi && badge && <View style={styles.badge}>{badge}</View>}
+      {isBadgeBelow && badge && <View style={styles.badge}>{badge}</View>}
     </TileFrame>
   );
 }

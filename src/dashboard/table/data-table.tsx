@@ -17,7 +17,7 @@ import { typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { useChartFontScale } from '../hooks/use-font-scale';
-import { useLayoutSize } from '../hooks/use-layout-size';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { HeaderCell, type SortProps } from './header-cell';
 import { CELL_PADDING, getColumnWidths } from './table-layout';
 import { TableRows } from './table-rows';

@@ -32,7 +32,9 @@ function scaleTexts(fontScale) {
     if (animation.id === ANIMATION_ID) animation.cancel();
   }
   if (fontScale === 1) return;
-  const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span')];
+  // The hosted sign-in page has no React root, and its texts are sized relative to the root element.
+  const selector = document.getElementById('root') ? '[dir=auto], [dir=auto] span' : 'html';
+  const elements = [...document.querySelectorAll(selector)];
   const styles = elements.map(getScaledStyle);
   elements.forEach((element, index) =>
     element.animate(styles[index], { id: ANIMATION_ID, fill: 'forwards' }),

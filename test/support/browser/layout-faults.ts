@@ -85,8 +85,21 @@ function findTextFaults() {
   return faults;
 }
 
+/** Runs in the page. */
+function findClippedPlaceholders() {
+  const context = document.createElement('canvas').getContext('2d');
+  return [...document.querySelectorAll('input:placeholder-shown')]
+    .filter((input) => input.checkVisibility() && !input.closest('[inert]'))
+    .filter((input) => {
+      const { fontSize, fontFamily } = getComputedStyle(input);
+      context.font = `${fontSize} ${fontFamily}`;
+      return context.measureText(input.placeholder).width > input.clientWidth;
+    })
+    .map(({ placeholder }) => `clipped placeholder: ${placeholder}`);
+}
+
 /** Describes each control under 44 points, horizontal page overflow and each text that does not fit. */
 export async function findLayoutFaults(page) {
-  const checks = [findSmallControls, findPageOverflow, findTextFaults];
+  const checks = [findSmallControls, findPageOverflow, findTextFaults, findClippedPlaceholders];
   return (await Promise.all(checks.map((check) => page.evaluate(check)))).flat();
 }

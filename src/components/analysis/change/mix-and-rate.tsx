@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { MixAndRate } from '@core/api/analysis';
 
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/theme/font-scale';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -21,6 +22,7 @@ interface MixAndRateSummaryProps {
 export function MixAndRateSummary({ presenter, fieldName, effects }: MixAndRateSummaryProps) {
   const styles = useStyles();
   const { t } = useTranslation('analysis');
+  const isNarrowLayout = useIsNarrowLayout();
   const lines = EFFECT_NAMES.map((name) => ({
     label: t(`change.effects.${name}`, { field: fieldName }),
     valueText: presenter.formatDifference(effects[name], [effects.rate, effects.mix]),
@@ -28,8 +30,14 @@ export function MixAndRateSummary({ presenter, fieldName, effects }: MixAndRateS
   return (
     <View style={styles.summary}>
       {lines.map(({ label, valueText }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${valueText}`} style={styles.effect}>
-          <Text variant="small" style={styles.label}>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${valueText}`}
+          style={!isNarrowLayout && styles.row}
+        >
+          <Text variant="small" style={!isNarrowLayout && styles.label}>
             {label}
           </Text>
           <Text variant="small" weight="semibold" isTabular>
@@ -46,6 +54,6 @@ export function MixAndRateSummary({ presenter, fieldName, effects }: MixAndRateS
 
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: { gap: 6, padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.surface },
-  effect: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
   label: { flex: 1 },
 }));

@@ -88,7 +88,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.rule },
   note: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.xs,

@@ -38,24 +38,28 @@ export function ImportProgress({ file, status, fraction, isCancelling, onCancel 
           />
         }
       >
-        <View style={styles.status}>
+        <View style={styles.row}>
           <Spinner />
-          <Text variant="label" aria-live="polite" style={styles.statusText}>
+          <Text variant="label" aria-live="polite" style={styles.fill}>
             {status}
           </Text>
-          {fraction !== undefined && (
+        </View>
+        {fraction !== undefined && (
+          <View style={styles.row}>
+            <View style={styles.fill}>
+              <ProgressBar fraction={fraction} label={status} />
+            </View>
             <Text tone="muted" isTabular>
               {formatPercent(fraction, 0)}
             </Text>
-          )}
-        </View>
-        {fraction !== undefined && <ProgressBar fraction={fraction} label={status} />}
+          </View>
+        )}
       </FileCard>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusText: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { MAX_TITLE_LENGTH } from '@core/limits';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/text-field';
+import { useIsNarrowLayout } from '@/theme/font-scale';
 
 import { useWidgetTitle } from '../../hooks/use-widget-title';
 import type { WidgetForm } from './use-widget-form';
@@ -10,12 +11,17 @@ import type { WidgetForm } from './use-widget-form';
 export function TitleField({ form: { control, definition } }: { form: WidgetForm }) {
   const { t } = useTranslation('editor');
   const getWidgetTitle = useWidgetTitle();
+  const generatedTitle = definition ? getWidgetTitle({ ...definition, title: '' }) : undefined;
+  // A hint wraps, which a placeholder cannot.
+  const generatedTitleProps = useIsNarrowLayout()
+    ? { hint: generatedTitle }
+    : { placeholder: generatedTitle };
   return (
     <FormTextField
       control={control}
       name="title"
       label={t('form.title')}
-      placeholder={definition ? getWidgetTitle({ ...definition, title: '' }) : undefined}
+      {...generatedTitleProps}
       maxLength={MAX_TITLE_LENGTH}
       enterKeyHint="done"
     />

@@ -3,7 +3,7 @@ export const editor = {
   editDashboard: 'Dashboard bearbeiten',
   cannotEdit: 'Dashboard nicht bearbeitbar',
   dashboardTitle: 'Titel des Dashboards',
-  dashboardTitlePlaceholder: 'Zum Beispiel Wochenumsatz',
+  dashboardTitlePlaceholder: 'Wochenumsatz',
   dashboardTitleRequired: 'Geben Sie dem Dashboard einen Titel',
   proposalTitle: 'Übersicht {{dataset}}',
   copyTitle: '{{title}} (Kopie)',

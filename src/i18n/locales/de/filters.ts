@@ -25,8 +25,8 @@ export const filters = {
     find: 'Feld suchen',
     more_one: '{{count, number}} weiteres Feld',
     more_other: '{{count, number}} weitere Felder',
-    search_one: '{{count, number}} Feld durchsuchen',
-    search_other: '{{count, number}} Felder durchsuchen',
+    search_one: 'Suche in {{count, number}} Feld',
+    search_other: 'Suche in {{count, number}} Feldern',
     partial: 'Gilt nur für Widgets, deren Daten dieses Feld haben.',
     emptyTitle: 'Nichts zu filtern',
     emptyMessage:
@@ -36,8 +36,8 @@ export const filters = {
     allBlank: 'Dieses Feld hat noch keine Werte.',
   },
   values: {
-    search_one: '{{count, number}} Wert durchsuchen',
-    search_other: '{{count, number}} Werte durchsuchen',
+    search_one: 'Suche in {{count, number}} Wert',
+    search_other: 'Suche in {{count, number}} Werten',
     mode: '{{field}} ein- oder ausschließen',
     include: 'Nur diese',
     exclude: 'Ohne diese',

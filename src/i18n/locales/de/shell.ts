@@ -6,7 +6,7 @@ export const shell = {
     message: 'Die Dashboards Ihres Unternehmens, live auf dem Smartphone.',
     button: 'Anmelden',
     hint: 'Wir senden Ihnen einen Code per E-Mail. Ganz ohne Passwort.',
-    failure: 'Anmeldung fehlgeschlagen, versuchen Sie es erneut',
+    failure: 'Anmeldung nicht möglich, versuchen Sie es erneut',
   },
   menu: {
     title: 'Menü',

@@ -3,7 +3,7 @@ export const editor = {
   editDashboard: 'Edit dashboard',
   cannotEdit: 'Cannot edit this dashboard',
   dashboardTitle: 'Dashboard title',
-  dashboardTitlePlaceholder: 'For example, Weekly sales',
+  dashboardTitlePlaceholder: 'Weekly sales',
   dashboardTitleRequired: 'Give the dashboard a title',
   proposalTitle: '{{dataset}} overview',
   copyTitle: '{{title}} (copy)',

@@ -3,7 +3,7 @@ export const editor = {
   editDashboard: 'Editar panel',
   cannotEdit: 'No se puede editar este panel',
   dashboardTitle: 'Título del panel',
-  dashboardTitlePlaceholder: 'Por ejemplo, Ventas semanales',
+  dashboardTitlePlaceholder: 'Ventas del mes',
   dashboardTitleRequired: 'Ponle un título al panel',
   proposalTitle: 'Resumen de {{dataset}}',
   copyTitle: '{{title}} (copia)',
