@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: 'Tallgrass',
   slug: 'tallgrass',
   scheme: 'tallgrass',
-  version: '1.1.0',
+  version: '1.1.1',
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
