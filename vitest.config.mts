@@ -26,7 +26,11 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['test/{core,engine,files,dev}/**/*.test.ts'], testTimeout: 30_000 },
+        test: {
+          name: 'unit',
+          include: ['test/{app-logic,core,engine,files,dev}/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
       },
       {
         extends: true,

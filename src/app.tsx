@@ -8,7 +8,7 @@ import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AccountProviders } from '@/contexts/account-providers';
+import { AccountProviders } from '@/navigation/account-providers';
 import { type FirebaseSettings, initializeFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
 import { AppErrorBoundary } from '@/navigation/error-boundaries';

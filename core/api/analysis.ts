@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { type DateRange, isoDateSchema } from '../calendar';
-import { type Field, fieldNameSchema, type FieldType } from '../fields';
-import { MAX_FORMULA_LENGTH } from '../formulas';
-import { idSchema } from '../primitives';
-import type { DatasetStamp, FilteredResult, TablePage } from '../results';
+import { type DateRange, isoDateSchema } from '../time/calendar';
+import { type Field, fieldNameSchema, type FieldType } from '../datasets/fields';
+import { MAX_FORMULA_LENGTH } from '../datasets/formulas';
+import { idSchema } from '../common/primitives';
+import type { DatasetStamp, FilteredResult, TablePage } from '../queries/results';
 import type { ContractTable } from './contract';
 
 const formulaSchema = z

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { imagePartSchema } from '../dashboard-images';
-import { dashboardDraftSchema, draftWidgetSchema } from '../dashboard-writes';
-import { dashboardStateSchema } from '../dashboards';
-import { MAX_WIDGETS_PER_DASHBOARD } from '../limits';
-import { idSchema } from '../primitives';
+import { imagePartSchema } from '../dashboards/dashboard-images';
+import { dashboardDraftSchema, draftWidgetSchema } from '../dashboards/dashboard-writes';
+import { dashboardStateSchema } from '../dashboards/dashboards';
+import { MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
+import { idSchema } from '../common/primitives';
 import type { ContractTable } from './contract';
 
 export const DASHBOARD_CALLABLES = {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { datasetNameSchema, loadModeSchema } from '../datasets';
-import { type CellValue, fieldListSchema } from '../fields';
-import { type FilePreview, readOptionsSchema } from '../file-reading';
-import { MAX_EDITABLE_ROWS } from '../limits';
-import { createNameSchema, idSchema } from '../primitives';
+import { datasetNameSchema, loadModeSchema } from '../datasets/datasets';
+import { type CellValue, fieldListSchema } from '../datasets/fields';
+import { type FilePreview, readOptionsSchema } from '../datasets/file-reading';
+import { MAX_EDITABLE_ROWS } from '../common/limits';
+import { createNameSchema, idSchema } from '../common/primitives';
 import type { ContractTable } from './contract';
 
 /** The size of every part of an upload but the last. A multiple of 3, so base64 text can be sliced too. */

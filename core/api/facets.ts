@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { DateRange } from '../calendar';
-import type { DatePresetName } from '../date-presets';
-import { type Field, fieldNameSchema, fieldSchema, getFieldKey } from '../fields';
-import { filterListSchema } from '../filters';
-import { MAX_FIELDS_PER_DATASET } from '../limits';
-import { idSchema } from '../primitives';
-import type { DatasetStamp } from '../results';
+import type { DateRange } from '../time/calendar';
+import type { DatePresetName } from '../time/date-presets';
+import { type Field, fieldNameSchema, fieldSchema, getFieldKey } from '../datasets/fields';
+import { filterListSchema } from '../queries/filters';
+import { MAX_FIELDS_PER_DATASET } from '../common/limits';
+import { idSchema } from '../common/primitives';
+import type { DatasetStamp } from '../queries/results';
 
 /** A text facet lists this many values. A field with no more than that is shown as chips. */
 export const MAX_FACET_VALUES = 12;

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { grainSchema } from '../calendar';
+import { grainSchema } from '../time/calendar';
 import type { SerializedError } from '../errors/domain-error';
-import { fieldNameSchema } from '../fields';
-import { filterListSchema } from '../filters';
-import { MAX_REQUESTS_PER_CALL } from '../limits';
-import { idSchema } from '../primitives';
-import type { ProfileResult, RowsResult, WidgetResult } from '../results';
-import { rowSortSchema, widgetDefinitionSchema } from '../widgets';
+import { fieldNameSchema } from '../datasets/fields';
+import { filterListSchema } from '../queries/filters';
+import { MAX_REQUESTS_PER_CALL } from '../common/limits';
+import { idSchema } from '../common/primitives';
+import type { ProfileResult, RowsResult, WidgetResult } from '../queries/results';
+import { rowSortSchema, widgetDefinitionSchema } from '../widgets/widgets';
 import { changeRequestShape, type ChangeResult, formulaRequestSchema, type FormulaResult } from './analysis';
 import type { ContractTable } from './contract';
 import { facetsRequestSchema, type FacetsResult, valuesRequestSchema, type ValuesResult } from './facets';

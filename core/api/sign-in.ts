@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { LANGUAGES } from '../languages';
+import { LANGUAGES } from '../common/languages';
 import type { ContractTable } from './contract';
 
 /** The HTTP function that serves the hosted sign-in page. */

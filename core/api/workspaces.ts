@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { weekStartSchema } from '../calendar';
-import { roleSchema } from '../permissions';
-import { idSchema } from '../primitives';
-import { timeZoneSchema } from '../time-zone';
-import { displayNameSchema, workspaceNameSchema } from '../workspaces';
+import { weekStartSchema } from '../time/calendar';
+import { roleSchema } from '../workspaces/permissions';
+import { idSchema } from '../common/primitives';
+import { timeZoneSchema } from '../time/time-zone';
+import { displayNameSchema, workspaceNameSchema } from '../workspaces/workspaces';
 import type { ContractTable } from './contract';
 
 const workspaceIdSchema = z.object({ workspaceId: idSchema });

@@ -1,4 +1,4 @@
-import type { Language } from '../languages';
+import type { Language } from '../common/languages';
 import { ANALYSIS_ERRORS } from './analysis-errors';
 import { COMMON_ERRORS } from './common-errors';
 import { CONNECTION_ERRORS } from './connection-errors';

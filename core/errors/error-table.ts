@@ -1,4 +1,4 @@
-import type { Language } from '../languages';
+import type { Language } from '../common/languages';
 
 /** The callable error codes that the server uses. */
 export type ErrorCode =

@@ -1,7 +1,7 @@
 import { pairs } from 'd3-array';
 import { sum } from 'simple-statistics';
 
-import type { Grain } from '../calendar';
+import type { Grain } from '../time/calendar';
 import { getCriticalValue } from './critical-value';
 import { type Fit, fitTrend, getNoiseLevel, MIN_SEASON_COUNT } from './fit';
 import { findLevelShift, type LevelShift, MIN_SEGMENT_LENGTH } from './level-shift';

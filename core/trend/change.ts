@@ -1,4 +1,4 @@
-import { subtractWithoutResidue } from '../float-residue';
+import { subtractWithoutResidue } from '../common/float-residue';
 
 export type Direction = 'up' | 'down' | 'flat';
 

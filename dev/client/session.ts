@@ -1,5 +1,5 @@
 import type { CallableInput, CallableName, CallableOutput } from '@core/api/callables';
-import type { Role } from '@core/permissions';
+import type { Role } from '@core/workspaces/permissions';
 
 export type WidgetInput = CallableInput<'saveDashboard'>['widgets'][number];
 

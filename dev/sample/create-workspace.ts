@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { formatImageUrl, splitImage } from '@core/dashboard-images';
-import type { Filter } from '@core/filters';
-import type { Role } from '@core/permissions';
-import { getMemberId } from '@core/workspaces';
+import { formatImageUrl, splitImage } from '@core/dashboards/dashboard-images';
+import type { Filter } from '@core/queries/filters';
+import type { Role } from '@core/workspaces/permissions';
+import { getMemberId } from '@core/workspaces/workspaces';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, doc, getFirestore, setDoc } from 'firebase/firestore/lite';
 

@@ -1,4 +1,4 @@
-import type { ValueFormat } from '@core/widgets';
+import type { ValueFormat } from '@core/widgets/widgets';
 
 import type { WidgetInput } from '../client/session';
 

@@ -1,6 +1,6 @@
-import { formatIsoDate, type IsoDate, isoDateSchema } from '@core/calendar';
-import { MAX_ROWS_PER_DATASET } from '@core/limits';
-import { createZonedDayConverter } from '@core/time-zone';
+import { formatIsoDate, type IsoDate, isoDateSchema } from '@core/time/calendar';
+import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
+import { createZonedDayConverter } from '@core/time/time-zone';
 import Papa from 'papaparse';
 import { z } from 'zod';
 

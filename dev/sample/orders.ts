@@ -1,5 +1,11 @@
-import { type EpochDay, formatIsoDate, getPeriodStart, type IsoDate, parseIsoDate } from '@core/calendar';
-import type { Field } from '@core/fields';
+import {
+  type EpochDay,
+  formatIsoDate,
+  getPeriodStart,
+  type IsoDate,
+  parseIsoDate,
+} from '@core/time/calendar';
+import type { Field } from '@core/datasets/fields';
 import { bisectRight, cumsum, range, sum } from 'd3-array';
 import { randomLcg } from 'd3-random';
 

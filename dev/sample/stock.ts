@@ -1,4 +1,4 @@
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 import { cross } from 'd3-array';
 import { randomLcg } from 'd3-random';
 

@@ -3,7 +3,7 @@ import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconHash from '@tabler/icons-react-native/IconHash';
 import IconTag from '@tabler/icons-react-native/IconTag';
 
-import type { FieldType } from '@core/fields';
+import type { FieldType } from '@core/datasets/fields';
 
 export const FIELD_TYPE_ICONS: Record<FieldType, Icon> = {
   text: IconTag,

@@ -1,6 +1,6 @@
-import type { Calendar } from '@core/calendar';
-import type { Role } from '@core/permissions';
-import type { Member, Workspace } from '@core/workspaces';
+import type { Calendar } from '@core/time/calendar';
+import type { Role } from '@core/workspaces/permissions';
+import type { Member, Workspace } from '@core/workspaces/workspaces';
 import { createContext, use } from 'react';
 
 export interface OpenWorkspace {

@@ -1,4 +1,4 @@
-import type { Group, WidgetResult } from '@core/results';
+import type { Group, WidgetResult } from '@core/queries/results';
 
 /** Distinct for the remainder, the blanks and any text that reads like either. */
 export function getGroupKey({ label, other }: Pick<Group, 'label' | 'other'>): string {

@@ -1,4 +1,4 @@
-import type { WidgetResult } from '@core/results';
+import type { WidgetResult } from '@core/queries/results';
 
 /** A KPI's sparkline as the result of a chart over time. Null when it has none. */
 export function getKpiHistory(result: WidgetResult): WidgetResult | null {

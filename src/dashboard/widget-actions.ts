@@ -1,9 +1,9 @@
 import { createContext } from 'react';
 
-import type { DateRange, Grain } from '@core/calendar';
-import type { Filter } from '@core/filters';
-import type { Group, WidgetResult } from '@core/results';
-import type { RowSort } from '@core/widgets';
+import type { DateRange, Grain } from '@core/time/calendar';
+import type { Filter } from '@core/queries/filters';
+import type { Group, WidgetResult } from '@core/queries/results';
+import type { RowSort } from '@core/widgets/widgets';
 
 import type { QueryableWidget } from './widget-query';
 

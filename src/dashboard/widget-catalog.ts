@@ -5,8 +5,8 @@ import IconGauge from '@tabler/icons-react-native/IconGauge';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import IconTable from '@tabler/icons-react-native/IconTable';
 
-import type { FieldType } from '@core/fields';
-import type { WidgetOptions, WidgetType } from '@core/widgets';
+import type { FieldType } from '@core/datasets/fields';
+import type { WidgetOptions, WidgetType } from '@core/widgets/widgets';
 
 import type { AccentName } from '@/theme/themes';
 

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { Field } from '@core/fields';
-import type { Group, WidgetResult } from '@core/results';
+import type { Field } from '@core/datasets/fields';
+import type { Group, WidgetResult } from '@core/queries/results';
 import { type Direction, getChange } from '@core/trend/change';
-import type { ValueFormat, WidgetDefinition } from '@core/widgets';
+import type { ValueFormat, WidgetDefinition } from '@core/widgets/widgets';
 
 import type { Formatters } from '@/i18n/use-formatters';
 

@@ -1,7 +1,7 @@
 import type { QueryRequest } from '@core/api/queries';
-import type { Grain } from '@core/calendar';
-import type { Filter } from '@core/filters';
-import type { Widget, WidgetDefinition } from '@core/widgets';
+import type { Grain } from '@core/time/calendar';
+import type { Filter } from '@core/queries/filters';
+import type { Widget, WidgetDefinition } from '@core/widgets/widgets';
 
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import type { ViewSnapshot } from '@/stores/view-state';

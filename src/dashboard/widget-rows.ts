@@ -1,4 +1,4 @@
-import type { Widget } from '@core/widgets';
+import type { Widget } from '@core/widgets/widgets';
 
 /** The rows of the vertical stack. With `pairsKpis`, two neighbouring KPIs share a row. */
 export function arrangeWidgetRows(widgets: readonly Widget[], pairsKpis: boolean): Widget[][] {

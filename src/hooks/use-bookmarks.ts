@@ -1,9 +1,9 @@
 import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
-import { type Bookmark, bookmarkSchema } from '@core/bookmarks';
+import { type Bookmark, bookmarkSchema } from '@/schemas/bookmarks';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { createDocumentId } from '@/lib/firebase';
 import { createBookmark, deleteBookmark, type NewBookmark, renameBookmark } from '@/services/bookmarks';

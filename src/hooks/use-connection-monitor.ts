@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import type { ListenerState } from '@/lib/listeners';
 import { probeServer } from '@/services/connection';
-import { selectIsOffline, useConnectionStore } from '@/stores/connection-store';
+import { selectIsOffline, useConnectionStore } from '@/lib/connection-store';
 
 const PROBE_INTERVAL_MS = 5_000;
 

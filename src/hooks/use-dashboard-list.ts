@@ -1,6 +1,6 @@
-import { countDaysUntilPurge } from '@core/dashboard-writes';
-import { type Dashboard, dashboardSchema } from '@core/dashboards';
-import { hasPermission } from '@core/permissions';
+import { countDaysUntilPurge } from '@core/dashboards/dashboard-writes';
+import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
+import { hasPermission } from '@core/workspaces/permissions';
 
 import { useWorkspace } from '@/contexts/workspace-context';
 import type { ReadState } from '@/lib/read-state';

@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { type Grain, GRAINS } from '@core/calendar';
-import type { Filter } from '@core/filters';
-import { getGroupFilters } from '@core/group-filters';
-import { MAX_FILTERS_PER_REQUEST } from '@core/limits';
-import type { Group, Series, WidgetResult } from '@core/results';
+import { type Grain, GRAINS } from '@core/time/calendar';
+import type { Filter } from '@core/queries/filters';
+import { getGroupFilters } from '@/utils/group-filters';
+import { MAX_FILTERS_PER_REQUEST } from '@core/common/limits';
+import type { Group, Series, WidgetResult } from '@core/queries/results';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { getDashboardQueries } from '@/dashboard/widget-query';
 import {
   addDrills,

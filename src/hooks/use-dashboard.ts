@@ -1,6 +1,6 @@
-import { type Dashboard, dashboardSchema } from '@core/dashboards';
-import { canReadDashboard } from '@core/permissions';
-import { type Widget, widgetSchema } from '@core/widgets';
+import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
+import { canReadDashboard } from '@core/workspaces/permissions';
+import { type Widget, widgetSchema } from '@core/widgets/widgets';
 import { useMemo } from 'react';
 
 import { useWorkspace } from '@/contexts/workspace-context';

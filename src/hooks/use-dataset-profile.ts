@@ -1,4 +1,4 @@
-import type { ProfileResult } from '@core/results';
+import type { ProfileResult } from '@core/queries/results';
 
 import { type DatasetQueryState, useDatasetQuery } from './use-dataset-query';
 

@@ -1,6 +1,6 @@
 import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
 import { DomainError } from '@core/errors/domain-error';
-import { getDefinitionHash, type WidgetDefinition } from '@core/widgets';
+import { getDefinitionHash, type WidgetDefinition } from '@core/widgets/widgets';
 import { hashKey } from '@tanstack/react-query';
 import { use, useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import { datasetVersionSchema } from '@core/datasets';
+import { datasetVersionSchema } from '@core/datasets/datasets';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 

@@ -1,5 +1,5 @@
-import { type Dataset, datasetSchema } from '@core/datasets';
-import { hasPermission } from '@core/permissions';
+import { type Dataset, datasetSchema } from '@core/datasets/datasets';
+import { hasPermission } from '@core/workspaces/permissions';
 import { useMemo } from 'react';
 
 import { useWorkspace } from '@/contexts/workspace-context';

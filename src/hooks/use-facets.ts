@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { FacetContext, FacetSource, FacetsResult } from '@core/api/facets';
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 
 import type { ReadState } from '@/lib/read-state';
 

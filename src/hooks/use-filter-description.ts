@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Filter } from '@core/filters';
+import type { Filter } from '@core/queries/filters';
 
-import { createFilterDescriber } from '@/components/filters/filter-description';
+import { createFilterDescriber } from '@/i18n/filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
 
 export function useFilterDescriber() {

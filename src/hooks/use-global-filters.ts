@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo } from 'react';
 
-import type { Filter } from '@core/filters';
-import { globalFilterSchema } from '@core/global-filter';
-import { getMemberId } from '@core/workspaces';
+import type { Filter } from '@core/queries/filters';
+import { globalFilterSchema } from '@/schemas/global-filter';
+import { getMemberId } from '@core/workspaces/workspaces';
 
 import { useWorkspace } from '@/contexts/workspace-context';
 import { saveGlobalFilter } from '@/services/global-filters';

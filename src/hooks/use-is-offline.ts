@@ -1,4 +1,4 @@
-import { selectIsOffline, useConnectionStore } from '@/stores/connection-store';
+import { selectIsOffline, useConnectionStore } from '@/lib/connection-store';
 
 /** True without a network, and on a network from which the database or the functions cannot be reached. */
 export function useIsOffline(): boolean {

@@ -1,4 +1,4 @@
-import { type Member, memberSchema, type Workspace, workspaceSchema } from '@core/workspaces';
+import { type Member, memberSchema, type Workspace, workspaceSchema } from '@core/workspaces/workspaces';
 
 import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useCacheScope } from '@/contexts/cache-scope-context';
 
 import { type DatasetQuery, useHasCachedResult } from './use-dataset-query';

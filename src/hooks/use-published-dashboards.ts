@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { type Dashboard, dashboardSchema } from '@core/dashboards';
+import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 
 import { useWorkspace } from '@/contexts/workspace-context';
 

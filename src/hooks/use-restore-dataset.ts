@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { callServer } from '@/lib/call-server';
-import type { Dataset } from '@core/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 
 import { useWrite } from './use-write';
 

@@ -1,6 +1,6 @@
-import type { EpochDay } from '@core/calendar';
-import { getCalendar, timeZoneSchema } from '@core/time-zone';
-import type { Workspace } from '@core/workspaces';
+import type { EpochDay } from '@core/time/calendar';
+import { getCalendar, timeZoneSchema } from '@core/time/time-zone';
+import type { Workspace } from '@core/workspaces/workspaces';
 import { useMemo } from 'react';
 
 import type { OpenWorkspace } from '@/contexts/workspace-context';

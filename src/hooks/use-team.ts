@@ -1,6 +1,6 @@
-import { inviteSchema } from '@core/invites';
-import { hasPermission } from '@core/permissions';
-import { memberSchema } from '@core/workspaces';
+import { inviteSchema } from '@core/workspaces/invites';
+import { hasPermission } from '@core/workspaces/permissions';
+import { memberSchema } from '@core/workspaces/workspaces';
 
 import { useWorkspace } from '@/contexts/workspace-context';
 

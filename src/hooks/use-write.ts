@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { DomainError } from '@core/errors/domain-error';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { toDomainError } from '@/lib/errors';
 
 import { useErrorMessage } from './use-error-message';

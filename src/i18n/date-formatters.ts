@@ -8,7 +8,7 @@ import {
   MS_PER_MINUTE,
   parseIsoDate,
   toEpochDay,
-} from '@core/calendar';
+} from '@core/time/calendar';
 
 const MINUTES_PER_HOUR = 60;
 

@@ -1,4 +1,4 @@
-import { type IsoDate, isoDateSchema } from '@core/calendar';
+import { type IsoDate, isoDateSchema } from '@core/time/calendar';
 
 const YEAR_FIRST = /^(\d{4})[-./ ]+(\d{1,2})[-./ ]+(\d{1,2})$/;
 const YEAR_LAST = /^(\d{1,2})[-./ ]+(\d{1,2})[-./ ]+(\d{4}|\d{2})$/;

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { type Language, LANGUAGES } from '@core/languages';
+import { type Language, LANGUAGES } from '@core/common/languages';
 
 /** Each language is named in itself, so that it can be found from any other. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', de: 'Deutsch', es: 'Español' };

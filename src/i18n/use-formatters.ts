@@ -1,6 +1,6 @@
-import type { CellValue, FieldType } from '@core/fields';
-import type { Language } from '@core/languages';
-import { createNumberFormatters, NO_VALUE } from '@core/number-format';
+import type { CellValue, FieldType } from '@core/datasets/fields';
+import type { Language } from '@core/common/languages';
+import { createNumberFormatters, NO_VALUE } from './number-format';
 
 import { createDateFormatters } from './date-formatters';
 import { createDateInputFormat } from './date-input';

@@ -1,9 +1,9 @@
 import type { CallableInput, CallableName, CallableOutput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
-import { CALL_TIMEOUT_MS } from '@core/limits';
+import { CALL_TIMEOUT_MS } from '@core/common/limits';
 import { httpsCallableFromURL } from 'firebase/functions';
 
-import { useConnectionStore } from '@/stores/connection-store';
+import { useConnectionStore } from './connection-store';
 
 import { toDomainError } from './errors';
 import { getFirebase, getFunctionUrl, waitForIdToken } from './firebase';

@@ -1,7 +1,7 @@
 import { DomainError } from '@core/errors/domain-error';
 import { runTransaction, type Transaction } from 'firebase/firestore';
 
-import { selectIsOffline, useConnectionStore } from '@/stores/connection-store';
+import { selectIsOffline, useConnectionStore } from './connection-store';
 
 import { getFirebase, waitForIdToken } from './firebase';
 import { runWithTimeout } from './timeout';

@@ -3,8 +3,8 @@ import IconLinkOff from '@tabler/icons-react-native/IconLinkOff';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dashboardSchema } from '@core/dashboards';
-import { idSchema } from '@core/primitives';
+import { dashboardSchema } from '@core/dashboards/dashboards';
+import { idSchema } from '@core/common/primitives';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -14,8 +14,8 @@ import { useMemberships } from '@/hooks/use-memberships';
 import { getAccountScope } from '@/lib/cache/scopes';
 import { selectWorkspace, useSessionStore } from '@/stores/session-store';
 
-import { ReadBoundary } from './read-boundary';
-import { Screen } from './screen';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 
 const dashboardLocationSchema = dashboardSchema.pick({ workspaceId: true });
 

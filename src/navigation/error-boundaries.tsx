@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ui/error-state';
 
-import { Screen } from './screen';
+import { Screen } from '@/components/screen/screen';
 
 function RenderFailure({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation('shell');

@@ -3,7 +3,7 @@ import { createURL } from 'expo-linking';
 
 import { SIGN_IN_RETURN_PATH } from '@/services/sign-in';
 
-import type { RouteParams } from './routes';
+import type { RouteParams } from '@/lib/routes';
 
 export function createLinking(): LinkingOptions<RouteParams> {
   return {

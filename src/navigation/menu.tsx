@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { hasPermission } from '@core/permissions';
+import { hasPermission } from '@core/workspaces/permissions';
 
 import { Text } from '@/components/ui/text';
 import { InitialDisc } from '@/components/workspaces/initial-disc';
@@ -23,7 +23,7 @@ import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { MenuRow } from './menu-row';
-import { ROUTE_PERMISSIONS } from './routes';
+import { ROUTE_PERMISSIONS } from '@/lib/routes';
 
 const MENU_ICONS = {
   Portal: IconHome,

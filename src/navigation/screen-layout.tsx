@@ -6,7 +6,7 @@ import { selectWorkspace } from '@/stores/session-store';
 
 import { DashboardLink } from './dashboard-link';
 import { ScreenErrorBoundary } from './error-boundaries';
-import { ROUTE_PERMISSIONS, type RouteParams } from './routes';
+import { ROUTE_PERMISSIONS, type RouteParams } from '@/lib/routes';
 import { WorkspaceGuard } from './workspace-guard';
 
 /** React Navigation sets `path` only on a route that a link opened. */

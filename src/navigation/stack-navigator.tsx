@@ -20,7 +20,7 @@ import { WidgetScreen } from '@/screens/widget-screen';
 import { WorkspacePickerScreen } from '@/screens/workspace-picker-screen';
 import { WorkspaceSettingsScreen } from '@/screens/workspace-settings-screen';
 
-import type { RouteParams } from './routes';
+import type { RouteParams } from '@/lib/routes';
 import { ScreenLayout } from './screen-layout';
 
 const Stack = createNativeStackNavigator<RouteParams>();

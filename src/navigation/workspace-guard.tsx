@@ -3,17 +3,17 @@ import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
 import { Fragment, type PropsWithChildren, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasPermission, type Permission } from '@core/permissions';
+import { hasPermission, type Permission } from '@core/workspaces/permissions';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
 import { useSelectedWorkspace } from '@/hooks/use-selected-workspace';
 import { selectWorkspace, useSessionStore } from '@/stores/session-store';
 
-import { ReadBoundary } from './read-boundary';
-import { Screen } from './screen';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 
 /** Waits for the selected workspace, or opens the picker if there is none. */
 function MissingWorkspace() {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameForm } from '@/components/account/display-name-form';
-import { OfflineNotice } from '@/components/offline-notice';
+import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
@@ -14,7 +14,7 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useMemberships } from '@/hooks/use-memberships';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';
-import { Screen } from '@/navigation/screen';
+import { Screen } from '@/components/screen/screen';
 import { signOutUser } from '@/services/session';
 
 export function AccountScreen() {

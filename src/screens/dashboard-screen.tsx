@@ -2,7 +2,7 @@ import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard'
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import { useTranslation } from 'react-i18next';
 
-import { canModify } from '@core/permissions';
+import { canModify } from '@core/workspaces/permissions';
 
 import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -13,8 +13,8 @@ import { DashboardWidgets } from '@/dashboard/components/dashboard-widgets';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
 
 export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>) {
   const { dashboardId } = route.params;

@@ -15,15 +15,15 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
-import type { CellValue } from '@core/fields';
-import { MAX_EDITABLE_ROWS, MAX_FIELDS_PER_DATASET } from '@core/limits';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
+import type { CellValue } from '@core/datasets/fields';
+import { MAX_EDITABLE_ROWS, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
 /** Two steps: the name and fields, then the rows. Going back to the fields keeps the rows. */
 export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>) {

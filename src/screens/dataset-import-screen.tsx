@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { FileImport } from '@/components/datasets/import/file-import';
-import { OfflineNotice } from '@/components/offline-notice';
+import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
 import { pickDataFile } from '@/services/data-files';
 import { FileUpload } from '@/services/file-upload';
-import type { Dataset } from '@core/datasets';
-import { MAX_FIELDS_PER_DATASET, MAX_FILE_BYTES, MAX_ROWS_PER_DATASET } from '@core/limits';
+import type { Dataset } from '@core/datasets/datasets';
+import { MAX_FIELDS_PER_DATASET, MAX_FILE_BYTES, MAX_ROWS_PER_DATASET } from '@core/common/limits';
 
 export function DatasetImportScreen({ route }: ScreenProps<'DatasetImport'>) {
   const datasetId = route.params?.datasetId;

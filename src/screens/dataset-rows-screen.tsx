@@ -7,9 +7,9 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { callServer } from '@/lib/call-server';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
-import type { Dataset } from '@core/datasets';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
+import type { Dataset } from '@core/datasets/datasets';
 
 export function DatasetRowsScreen({ route }: ScreenProps<'DatasetRows'>) {
   const { datasetId, mode } = route.params;

@@ -1,7 +1,7 @@
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import { useTranslation } from 'react-i18next';
 
-import { CalculatedFieldsCard } from '@/components/analysis/formulas/calculated-fields-card';
+import { CalculatedFieldsCard } from '@/components/datasets/formulas/calculated-fields-card';
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { DatasetMenu } from '@/components/datasets/detail/dataset-menu';
 import { FieldsCard } from '@/components/datasets/detail/fields-card';
@@ -9,13 +9,13 @@ import { LoadHistoryCard } from '@/components/datasets/detail/load-history-card'
 import { LoaderCard } from '@/components/datasets/detail/loader-card';
 import { PreviewCard } from '@/components/datasets/detail/preview-card';
 import { SummaryCard } from '@/components/datasets/detail/summary-card';
-import { OfflineNotice } from '@/components/offline-notice';
+import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
-import { canModify } from '@core/permissions';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
+import { canModify } from '@core/workspaces/permissions';
 
 export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
   const { datasetId } = route.params;

@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { canModify } from '@core/permissions';
+import { canModify } from '@core/workspaces/permissions';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,8 @@ import { Spinner } from '@/components/ui/spinner';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { DashboardEditor } from '@/dashboard/editor/dashboard-editor';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
 import { fetchStoredDashboard } from '@/services/dashboards';
 
 function StoredDashboardEditor({

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useStoredImage } from '@/hooks/use-stored-image';
 import { useFormatters } from '@/i18n/use-formatters';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/lib/routes';
 import { applyOpacity } from '@/theme/themes';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';

@@ -1,12 +1,12 @@
-import { inviteCodeSchema } from '@core/invites';
-import { INVITE_CODE_LENGTH } from '@core/limits';
+import { inviteCodeSchema } from '@core/workspaces/invites';
+import { INVITE_CODE_LENGTH } from '@core/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
 import IconTicket from '@tabler/icons-react-native/IconTicket';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { OfflineNotice } from '@/components/offline-notice';
+import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { TextField } from '@/components/ui/text-field';
@@ -16,8 +16,8 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useOpenWorkspace } from '@/hooks/use-open-workspace';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
 
 const formSchema = z.object({ code: inviteCodeSchema });
 

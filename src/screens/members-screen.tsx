@@ -6,13 +6,13 @@ import { CreateInviteSheet } from '@/components/members/create-invite-sheet';
 import { InviteList } from '@/components/members/invite-list';
 import { InviteSheet } from '@/components/members/invite-sheet';
 import { MemberList } from '@/components/members/member-list';
-import { OfflineNotice } from '@/components/offline-notice';
+import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useInvites, useMembers } from '@/hooks/use-team';
-import { ReadBoundary } from '@/navigation/read-boundary';
-import { Screen } from '@/navigation/screen';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 
 export function MembersScreen() {
   const { t } = useTranslation('teams');

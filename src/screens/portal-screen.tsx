@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GlobalFilterBar } from '@/components/filters/global-filter-bar';
-import { CardList, CardListSkeleton } from '@/components/portal/card-list';
-import { EmptyPortal } from '@/components/portal/empty-portal';
+import { GlobalFilterBar } from '@/dashboard/portal/global-filter-bar';
+import { CardList, CardListSkeleton } from '@/dashboard/portal/card-list';
+import { EmptyPortal } from '@/dashboard/portal/empty-portal';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { usePublishedDashboards } from '@/hooks/use-published-dashboards';
-import { ReadBoundary } from '@/navigation/read-boundary';
-import { Screen } from '@/navigation/screen';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 import { spacing } from '@/theme/tokens';
 
 export function PortalScreen() {

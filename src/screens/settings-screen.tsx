@@ -12,8 +12,8 @@ import { ListRow, ListRows } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/contexts/session-context';
 import { useWrite } from '@/hooks/use-write';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
 import { signOutUser } from '@/services/session';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {

@@ -1,9 +1,9 @@
 import IconChartBarOff from '@tabler/icons-react-native/IconChartBarOff';
 import { useTranslation } from 'react-i18next';
 
-import { rowSortSchema } from '@core/widgets';
+import { rowSortSchema } from '@core/widgets/widgets';
 
-import { AnalysisProvider } from '@/components/analysis/analysis-provider';
+import { AnalysisProvider } from '@/dashboard/analysis/analysis-provider';
 import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -12,8 +12,8 @@ import { FullScreenWidget } from '@/dashboard/components/full-screen-widget';
 import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useDashboardView } from '@/hooks/use-dashboard-view';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
 
 export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
   const { dashboardId, widgetKey, mode, sortField, sortDirection } = route.params;

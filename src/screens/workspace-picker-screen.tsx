@@ -4,7 +4,7 @@ import IconQrcode from '@tabler/icons-react-native/IconQrcode';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Member } from '@core/workspaces';
+import type { Member } from '@core/workspaces/workspaces';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -17,9 +17,9 @@ import { WorkspaceRow } from '@/components/workspaces/workspace-row';
 import { useSession } from '@/contexts/session-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useMemberships } from '@/hooks/use-memberships';
-import { ReadBoundary } from '@/navigation/read-boundary';
-import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/navigation/screen';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import type { ScreenProps } from '@/lib/routes';
+import { Screen } from '@/components/screen/screen';
 
 function WorkspaceList({ memberships }: { memberships: Member[] }) {
   const { t } = useTranslation('shell');

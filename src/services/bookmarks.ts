@@ -1,8 +1,8 @@
 import { Timestamp, type Transaction } from 'firebase/firestore';
 
-import { type Bookmark, bookmarkSchema, getBookmarkId } from '@core/bookmarks';
+import { type Bookmark, bookmarkSchema, getBookmarkId } from '@/schemas/bookmarks';
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_BOOKMARKS_PER_DASHBOARD } from '@core/limits';
+import { MAX_BOOKMARKS_PER_DASHBOARD } from '@core/common/limits';
 
 import { commitWrite } from '@/lib/commit-write';
 import { getDocumentRef } from '@/lib/firebase';

@@ -1,4 +1,4 @@
-import { formatImageUrl, type ImagePart, parseImageUrl, splitImage } from '@core/dashboard-images';
+import { formatImageUrl, type ImagePart, parseImageUrl, splitImage } from '@core/dashboards/dashboard-images';
 import {
   assertNoConflict,
   type DashboardDraft,
@@ -6,10 +6,10 @@ import {
   planStateChange,
   type SaveRequest,
   type StoredDashboard,
-} from '@core/dashboard-writes';
-import { type Dashboard, dashboardSchema, type DashboardState } from '@core/dashboards';
+} from '@core/dashboards/dashboard-writes';
+import { type Dashboard, dashboardSchema, type DashboardState } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
-import { widgetSchema } from '@core/widgets';
+import { widgetSchema } from '@core/widgets/widgets';
 import {
   collection,
   doc,

@@ -1,6 +1,6 @@
 import type { QueryKind, QueryOutcome, QueryRequest, QueryResults } from '@core/api/queries';
 import { DomainError, isErrorReason } from '@core/errors/domain-error';
-import { MAX_REQUESTS_PER_CALL } from '@core/limits';
+import { MAX_REQUESTS_PER_CALL } from '@core/common/limits';
 import { hashKey } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
 

@@ -1,9 +1,16 @@
 import { collection, getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 
 import { getFirebase, getFunctionUrl } from '@/lib/firebase';
-import { type Dataset, getRowCells, type Load, type LoadMode, loadSchema, rowSchema } from '@core/datasets';
-import type { CellValue } from '@core/fields';
-import { ROWS_PER_PAGE } from '@core/limits';
+import {
+  type Dataset,
+  getRowCells,
+  type Load,
+  type LoadMode,
+  loadSchema,
+  rowSchema,
+} from '@core/datasets/datasets';
+import type { CellValue } from '@core/datasets/fields';
+import { ROWS_PER_PAGE } from '@core/common/limits';
 
 /** The server's own limit for reading and storing a load. */
 export const LOAD_TIMEOUT_MS = 540_000;

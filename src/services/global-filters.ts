@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-import type { globalFilterSchema } from '@core/global-filter';
-import { getMemberId } from '@core/workspaces';
+import type { globalFilterSchema } from '@/schemas/global-filter';
+import { getMemberId } from '@core/workspaces/workspaces';
 
 import { commitWrite } from '@/lib/commit-write';
 import { getDocumentRef } from '@/lib/firebase';

@@ -6,7 +6,7 @@ import {
   type ImagePart,
   MAX_IMAGE_PARTS,
   parseImageUrl,
-} from '@core/dashboard-images';
+} from '@core/dashboards/dashboard-images';
 import { DomainError } from '@core/errors/domain-error';
 import { doc, getDocFromServer } from 'firebase/firestore';
 

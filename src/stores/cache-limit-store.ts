@@ -1,4 +1,4 @@
-import { MEBIBYTE } from '@core/limits';
+import { MEBIBYTE } from '@core/common/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Filter } from '@core/filters';
+import type { Filter } from '@core/queries/filters';
 
 import { useSessionStore } from './session-store';
 

@@ -1,6 +1,6 @@
-import type { Bookmark } from '@core/bookmarks';
-import type { Grain } from '@core/calendar';
-import type { Filter } from '@core/filters';
+import type { Bookmark } from '@/schemas/bookmarks';
+import type { Grain } from '@core/time/calendar';
+import type { Filter } from '@core/queries/filters';
 
 import { getFilterListSignature, getFilterSignature } from '@/utils/filter-signature';
 

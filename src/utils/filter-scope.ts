@@ -1,4 +1,4 @@
-import type { Filter } from '@core/filters';
+import type { Filter } from '@core/queries/filters';
 
 export type FilterScope = NonNullable<Filter['scope']>;
 

@@ -1,5 +1,5 @@
-import { getFieldKey } from '@core/fields';
-import type { Filter } from '@core/filters';
+import { getFieldKey } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import { getFilterScope } from './filter-scope';
 

@@ -1,4 +1,4 @@
-import { foldSearchText } from '@core/search-text';
+import { foldSearchText } from '@core/common/search-text';
 
 /** The items whose text contains `searchText`, ignoring letter case and accents. */
 export function filterBySearch<Item>(

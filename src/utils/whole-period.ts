@@ -1,4 +1,4 @@
-import { type DateRange, getPeriodEnd, getPeriodStart, type Grain, parseIsoDate } from '@core/calendar';
+import { type DateRange, getPeriodEnd, getPeriodStart, type Grain, parseIsoDate } from '@core/time/calendar';
 
 /** Periods that have a name of their own, such as "March 2026". None depends on the week start. */
 const NAMED_GRAINS = ['month', 'quarter', 'year'] as const;

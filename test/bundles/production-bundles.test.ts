@@ -27,7 +27,7 @@ function readOwnSources(bundlePath) {
 function defineIsolationTests(getBundlePaths) {
   test('is built from no file of dev/, test/ or bench/', () => {
     const sources = getBundlePaths().flatMap(readOwnSources);
-    expect(sources).toContainEqual(expect.stringContaining('core/limits.ts'));
+    expect(sources).toContainEqual(expect.stringContaining('core/common/limits.ts'));
     expect(sources.filter((source) => /(^|\/)(dev|test|bench)\//.test(source))).toEqual([]);
   });
 

@@ -1,4 +1,4 @@
-import { formatImageUrl, parseImageUrl, splitImage } from '@core/dashboard-images';
+import { formatImageUrl, parseImageUrl, splitImage } from '@core/dashboards/dashboard-images';
 import { describe, expect, it } from 'vitest';
 
 describe('parseImageUrl', () => {

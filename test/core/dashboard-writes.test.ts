@@ -1,11 +1,11 @@
-import { MS_PER_DAY } from '@core/calendar';
-import { formatImageUrl } from '@core/dashboard-images';
+import { MS_PER_DAY } from '@core/time/calendar';
+import { formatImageUrl } from '@core/dashboards/dashboard-images';
 import {
   assertNoConflict,
   countDaysUntilPurge,
   planDashboardSave,
   planStateChange,
-} from '@core/dashboard-writes';
+} from '@core/dashboards/dashboard-writes';
 import { describe, expect, it } from 'vitest';
 
 const NOW_MS = Date.UTC(2026, 5, 15);

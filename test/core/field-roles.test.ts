@@ -1,4 +1,4 @@
-import { getFieldRole, inferMeasureOptions } from '@core/field-roles';
+import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
 import { describe, expect, it } from 'vitest';
 
 import { createProfile } from '@test/support/field-profiles';

@@ -5,7 +5,7 @@ import { drag, longPress } from '@test/support/browser/touch';
 import { getTile, openDashboard, scrollToTile } from '@test/support/browser/widgets';
 import { SMALL_ORDERS } from '@test/support/content';
 
-import { formatIsoDate, parseIsoDate } from '@core/calendar';
+import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 
 const TAGS = { tag: '@charts' };
 const LINE = { type: 'line', title: 'Weekly', dimension: 'day' };

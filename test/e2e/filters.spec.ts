@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { range } from 'd3-array';
 
-import { formatIsoDate, MS_PER_DAY } from '@core/calendar';
+import { formatIsoDate, MS_PER_DAY } from '@core/time/calendar';
 import { getSheet } from '@test/support/browser/controls';
 import { applyFilters, getFilterBar, openFilterSheet, pickValue } from '@test/support/browser/filters';
 import { test } from '@test/support/browser/fixtures';

@@ -1,4 +1,4 @@
-import { formatImageUrl, splitImage } from '@core/dashboard-images';
+import { formatImageUrl, splitImage } from '@core/dashboards/dashboard-images';
 import { expect } from '@playwright/test';
 import { test } from '@test/support/browser/fixtures';
 import { openMenu, openMenuItem } from '@test/support/browser/menu';

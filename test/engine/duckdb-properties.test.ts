@@ -1,6 +1,6 @@
 // PROPERTY_RUNS sets the number of datasets for each property, and PROPERTY_SEED selects other ones.
-import { GRAINS } from '@core/calendar';
-import { getGroupFilters, getRunningTotalFilters } from '@core/group-filters';
+import { GRAINS } from '@core/time/calendar';
+import { getGroupFilters, getRunningTotalFilters } from '@/utils/group-filters';
 import { createScanCache } from '@server/engine/memoize';
 import { profileField } from '@server/engine/profile';
 import { sum } from 'd3-array';

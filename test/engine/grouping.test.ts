@@ -1,4 +1,4 @@
-import { getGroupFilters } from '@core/group-filters';
+import { getGroupFilters } from '@/utils/group-filters';
 import { describe, expect, it } from 'vitest';
 
 import { createTable, filterBetween, filterIn, listPairs, listValues, runWidget } from './support/run-widget';

@@ -1,4 +1,4 @@
-import { getGroupFilters } from '@core/group-filters';
+import { getGroupFilters } from '@/utils/group-filters';
 import { sum } from 'd3-array';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 

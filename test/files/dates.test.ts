@@ -1,4 +1,4 @@
-import { formatIsoDate, MS_PER_DAY } from '@core/calendar';
+import { formatIsoDate, MS_PER_DAY } from '@core/time/calendar';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '@core/limits';
+import { MAX_FILE_BYTES } from '@core/common/limits';
 import { zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 

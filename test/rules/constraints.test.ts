@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from '@core/calendar';
+import { MS_PER_DAY } from '@core/time/calendar';
 import {
   collection,
   doc,

@@ -1,9 +1,9 @@
 import type { ParsedInput } from '@core/api/callables';
-import type { Dataset } from '@core/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 import { DomainError } from '@core/errors/domain-error';
-import { type Field, findField } from '@core/fields';
-import { MAX_CALCULATED_FIELDS } from '@core/formulas';
-import { MAX_FIELDS_PER_DATASET } from '@core/limits';
+import { type Field, findField } from '@core/datasets/fields';
+import { MAX_CALCULATED_FIELDS } from '@core/datasets/formulas';
+import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
 import { compileFormula } from '../engine/formulas/compile-formula';
 

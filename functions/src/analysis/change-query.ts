@@ -1,8 +1,8 @@
 import type { ChangeResult } from '@core/api/analysis';
 import type { ParsedQueryRequest } from '@core/api/queries';
-import { type DateRange, parseIsoDate } from '@core/calendar';
+import { type DateRange, parseIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { findField } from '@core/fields';
+import { findField } from '@core/datasets/fields';
 
 import { explainChange } from '../engine/change/explain-change';
 import { pickExplanatoryFields } from '../engine/change/explanatory-fields';

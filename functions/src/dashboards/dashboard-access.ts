@@ -1,6 +1,6 @@
-import { type Dashboard, dashboardSchema } from '@core/dashboards';
+import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
-import { canModify } from '@core/permissions';
+import { canModify } from '@core/workspaces/permissions';
 import type { CollectionReference, Query, Transaction } from 'firebase-admin/firestore';
 
 import type { Caller } from '../platform/callable';

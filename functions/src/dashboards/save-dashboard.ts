@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
-import { assertNoConflict, planDashboardSave, type StoredDashboard } from '@core/dashboard-writes';
-import { widgetSchema } from '@core/widgets';
+import { assertNoConflict, planDashboardSave, type StoredDashboard } from '@core/dashboards/dashboard-writes';
+import { widgetSchema } from '@core/widgets/widgets';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { Caller } from '../platform/callable';

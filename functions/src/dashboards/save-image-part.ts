@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@core/api/callables';
-import { getImagePartPath } from '@core/dashboard-images';
+import { getImagePartPath } from '@core/dashboards/dashboard-images';
 import { DomainError } from '@core/errors/domain-error';
 
 import type { Caller } from '../platform/callable';

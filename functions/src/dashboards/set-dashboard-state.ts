@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@core/api/callables';
-import { planStateChange } from '@core/dashboard-writes';
+import { planStateChange } from '@core/dashboards/dashboard-writes';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Caller } from '../platform/callable';

@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { canModify } from '@core/permissions';
+import { canModify } from '@core/workspaces/permissions';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { getDatabase, parseDocument } from '../platform/firebase';

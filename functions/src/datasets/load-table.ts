@@ -1,5 +1,5 @@
-import type { FieldType } from '@core/fields';
-import { MEBIBYTE } from '@core/limits';
+import type { FieldType } from '@core/datasets/fields';
+import { MEBIBYTE } from '@core/common/limits';
 import { LRUCache } from 'lru-cache';
 import pMap from 'p-map';
 

@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@core/api/callables';
-import { countDaysUntilPurge } from '@core/dashboard-writes';
+import { countDaysUntilPurge } from '@core/dashboards/dashboard-writes';
 import { DomainError } from '@core/errors/domain-error';
 
 import { getDashboardCollection } from '../dashboards/dashboard-access';

@@ -1,4 +1,4 @@
-import { datasetSchema } from '@core/datasets';
+import { datasetSchema } from '@core/datasets/datasets';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { assertNever } from '@core/assert-never';
+import { assertNever } from '@core/common/assert-never';
 import { DomainError } from '@core/errors/domain-error';
 
 import { aggregateDistinct, aggregateMedian } from './aggregations/holistic';

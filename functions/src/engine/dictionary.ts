@@ -1,6 +1,6 @@
-import { assertNever } from '@core/assert-never';
-import { formatIsoDate } from '@core/calendar';
-import type { CellValue } from '@core/fields';
+import { assertNever } from '@core/common/assert-never';
+import { formatIsoDate } from '@core/time/calendar';
+import type { CellValue } from '@core/datasets/fields';
 import { bisectLeft, bisectRight } from 'd3-array';
 
 import { allocateArray } from './kernels/array-pool';

@@ -1,6 +1,6 @@
 import { DomainError } from '@core/errors/domain-error';
-import type { Field } from '@core/fields';
-import type { WidgetDefinition } from '@core/widgets';
+import type { Field } from '@core/datasets/fields';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import { hasType, requireField } from './table';
 

@@ -1,4 +1,4 @@
-import { MEBIBYTE } from '@core/limits';
+import { MEBIBYTE } from '@core/common/limits';
 import { LRUCache } from 'lru-cache';
 
 import type { Column } from './table';

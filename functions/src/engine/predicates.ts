@@ -1,8 +1,8 @@
-import { type Calendar, isoDateSchema, parseIsoDate } from '@core/calendar';
+import { type Calendar, isoDateSchema, parseIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { type CellValue, type Field, type FieldType, findField } from '@core/fields';
-import type { Filter } from '@core/filters';
-import { type RelativeRange, resolveRelativeRange } from '@core/relative-range';
+import { type CellValue, type Field, type FieldType, findField } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
+import { type RelativeRange, resolveRelativeRange } from '@core/time/relative-range';
 
 import type { Range } from './ranges';
 

@@ -1,5 +1,5 @@
-import type { Field } from '@core/fields';
-import type { FieldProfile } from '@core/viewer-fields';
+import type { Field } from '@core/datasets/fields';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 
 import { BLANK_CODE, decodeValue, groupByValue } from './dictionary';
 import { accumulateRowCounts } from './kernels/accumulate';

@@ -1,4 +1,4 @@
-import { type DateRange, formatIsoDate } from '@core/calendar';
+import { type DateRange, formatIsoDate } from '@core/time/calendar';
 
 /** Numbers or epoch days. Both ends are included, and an open end is infinite. */
 export interface Range {

@@ -1,7 +1,7 @@
-import type { Field } from '@core/fields';
-import { ROWS_PER_PAGE } from '@core/limits';
-import type { TablePage } from '@core/results';
-import type { RowSort } from '@core/widgets';
+import type { Field } from '@core/datasets/fields';
+import { ROWS_PER_PAGE } from '@core/common/limits';
+import type { TablePage } from '@core/queries/results';
+import type { RowSort } from '@core/widgets/widgets';
 
 import { BLANK_CODE, FIRST_VALUE_CODE, groupByValue, readCell } from './dictionary';
 import { filterByMask, listAllRows } from './kernels/filter-rows';

@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { type Field, type FieldType, findField } from '@core/fields';
+import { type Field, type FieldType, findField } from '@core/datasets/fields';
 
 /** One dictionary index per row. Index 0 is the blank. */
 export type Codes = Uint8Array | Uint16Array | Uint32Array;

@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 
 import type { FacetSource } from '@core/api/facets';
-import type { WidgetDefinition } from '@core/widgets';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import type { FacetDataset } from '../engine/facets/answer-requests';
 import type { RowScope } from '../engine/facets/plan-count';

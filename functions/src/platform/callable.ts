@@ -1,6 +1,6 @@
 import { type CallableName, type CallableOutput, CALLABLES, type ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
-import { parseInput } from '@core/parse-input';
+import { parseInput } from '@core/common/parse-input';
 import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
 
 import { toExpectedError } from './errors';

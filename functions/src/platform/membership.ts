@@ -1,6 +1,6 @@
 import { DomainError } from '@core/errors/domain-error';
-import { hasPermission, type Permission } from '@core/permissions';
-import { getMemberId, type Member, memberSchema } from '@core/workspaces';
+import { hasPermission, type Permission } from '@core/workspaces/permissions';
+import { getMemberId, type Member, memberSchema } from '@core/workspaces/workspaces';
 import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { getDatabase, parseDocument } from './firebase';

@@ -1,6 +1,6 @@
-import { MS_PER_MINUTE } from '@core/calendar';
+import { MS_PER_MINUTE } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { timestampSchema } from '@core/primitives';
+import { timestampSchema } from '@core/common/primitives';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 

@@ -1,6 +1,6 @@
 import { DomainError } from '@core/errors/domain-error';
-import type { CellValue } from '@core/fields';
-import { MEBIBYTE } from '@core/limits';
+import type { CellValue } from '@core/datasets/fields';
+import { MEBIBYTE } from '@core/common/limits';
 
 /** Cloud Functions fails a response above 32 MB, which the emulator lets pass. The rest is left for charts. */
 const MAX_ROW_MEBIBYTES = 24;

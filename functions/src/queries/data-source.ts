@@ -1,11 +1,11 @@
-import type { Calendar } from '@core/calendar';
-import type { Dashboard } from '@core/dashboards';
-import { type Field, getFieldKey } from '@core/fields';
-import { hasPermission } from '@core/permissions';
-import type { DatasetStamp } from '@core/results';
-import { isOpenToViewersByDefault } from '@core/viewer-fields';
-import type { WidgetDefinition } from '@core/widgets';
-import type { Member } from '@core/workspaces';
+import type { Calendar } from '@core/time/calendar';
+import type { Dashboard } from '@core/dashboards/dashboards';
+import { type Field, getFieldKey } from '@core/datasets/fields';
+import { hasPermission } from '@core/workspaces/permissions';
+import type { DatasetStamp } from '@core/queries/results';
+import { isOpenToViewersByDefault } from '@core/dashboards/viewer-fields';
+import type { WidgetDefinition } from '@core/widgets/widgets';
+import type { Member } from '@core/workspaces/workspaces';
 
 import type { StoredDataset } from '../datasets/stored-dataset';
 import { profileField } from '../engine/profile';

@@ -1,5 +1,5 @@
 import { queryBatchSchema, type QueryOutcome, queryRequestSchema } from '@core/api/queries';
-import { parseInput } from '@core/parse-input';
+import { parseInput } from '@core/common/parse-input';
 
 import { defineCallable } from '../platform/callable';
 import { toDomainError } from '../platform/errors';

@@ -1,10 +1,10 @@
-import type { Dashboard } from '@core/dashboards';
+import type { Dashboard } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
-import { parseInput } from '@core/parse-input';
-import { canReadDashboard, hasPermission } from '@core/permissions';
-import { idSchema } from '@core/primitives';
-import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets';
-import type { Member } from '@core/workspaces';
+import { parseInput } from '@core/common/parse-input';
+import { canReadDashboard, hasPermission } from '@core/workspaces/permissions';
+import { idSchema } from '@core/common/primitives';
+import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
+import type { Member } from '@core/workspaces/workspaces';
 import DataLoader from 'dataloader';
 
 import type { StoredDataset } from '../datasets/stored-dataset';

@@ -1,7 +1,7 @@
-import type { Calendar } from '@core/calendar';
-import { type Dashboard, dashboardSchema } from '@core/dashboards';
-import { getCalendar } from '@core/time-zone';
-import { type Member, workspaceSchema } from '@core/workspaces';
+import type { Calendar } from '@core/time/calendar';
+import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
+import { getCalendar } from '@core/time/time-zone';
+import { type Member, workspaceSchema } from '@core/workspaces/workspaces';
 import DataLoader from 'dataloader';
 import type { DocumentData, DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';

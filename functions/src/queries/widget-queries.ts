@@ -1,10 +1,10 @@
 import type { ParsedQueryRequest } from '@core/api/queries';
-import { formatIsoDate } from '@core/calendar';
+import { formatIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { type Field, findField } from '@core/fields';
-import type { Filter } from '@core/filters';
-import type { FilteredResult, ProfileResult, RowsResult, WidgetResult } from '@core/results';
-import { getDefinitionHash, type RowSort, type WidgetDefinition } from '@core/widgets';
+import { type Field, findField } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
+import type { FilteredResult, ProfileResult, RowsResult, WidgetResult } from '@core/queries/results';
+import { getDefinitionHash, type RowSort, type WidgetDefinition } from '@core/widgets/widgets';
 
 import { compileCallerFilters, type Predicate } from '../engine/predicates';
 import { profileField } from '../engine/profile';

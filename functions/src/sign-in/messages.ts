@@ -1,4 +1,4 @@
-import type { Language } from '@core/languages';
+import type { Language } from '@core/common/languages';
 
 const en = {
   title: 'Sign in',

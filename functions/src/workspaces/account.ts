@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@core/api/callables';
-import { memberSchema } from '@core/workspaces';
+import { memberSchema } from '@core/workspaces/workspaces';
 import { getAuth } from 'firebase-admin/auth';
 
 import type { Caller } from '../platform/callable';

@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 
 import type { ParsedInput } from '@core/api/callables';
-import { MS_PER_DAY } from '@core/calendar';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { INVITE_ALPHABET, inviteCodeSchema, inviteSchema, isInviteOpen } from '@core/invites';
-import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/limits';
-import { timestampSchema } from '@core/primitives';
+import { INVITE_ALPHABET, inviteCodeSchema, inviteSchema, isInviteOpen } from '@core/workspaces/invites';
+import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/common/limits';
+import { timestampSchema } from '@core/common/primitives';
 import { type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
 import { findMemberKeyRefs } from '../datasets/loader/loader-keys';

@@ -1,6 +1,6 @@
-import { MAX_DISPLAY_NAME_LENGTH } from '@core/limits';
-import type { Role } from '@core/permissions';
-import { memberSchema } from '@core/workspaces';
+import { MAX_DISPLAY_NAME_LENGTH } from '@core/common/limits';
+import type { Role } from '@core/workspaces/permissions';
+import { memberSchema } from '@core/workspaces/workspaces';
 import { type DocumentReference, FieldValue, type Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 

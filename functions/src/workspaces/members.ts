@@ -1,7 +1,7 @@
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
-import { canModify } from '@core/permissions';
-import { workspaceSchema } from '@core/workspaces';
+import { canModify } from '@core/workspaces/permissions';
+import { workspaceSchema } from '@core/workspaces/workspaces';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { findMemberKeyRefs } from '../datasets/loader/loader-keys';

@@ -1,6 +1,6 @@
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
-import { workspaceSchema } from '@core/workspaces';
+import { workspaceSchema } from '@core/workspaces/workspaces';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { Caller } from '../platform/callable';

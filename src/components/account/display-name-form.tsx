@@ -1,13 +1,13 @@
 import { WORKSPACE_CALLABLES } from '@core/api/workspaces';
-import { MAX_DISPLAY_NAME_LENGTH } from '@core/limits';
+import { MAX_DISPLAY_NAME_LENGTH } from '@core/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/text-field';
-import { showToast } from '@/components/ui/toast';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { showToast } from '@/lib/toast';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';

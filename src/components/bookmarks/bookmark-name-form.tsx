@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { bookmarkNameSchema } from '@core/bookmarks';
-import { MAX_BOOKMARK_NAME_LENGTH } from '@core/limits';
+import { bookmarkNameSchema } from '@/schemas/bookmarks';
+import { MAX_BOOKMARK_NAME_LENGTH } from '@core/common/limits';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

@@ -5,7 +5,7 @@ import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Bookmark } from '@core/bookmarks';
+import type { Bookmark } from '@/schemas/bookmarks';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';

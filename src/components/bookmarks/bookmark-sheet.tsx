@@ -3,9 +3,9 @@ import IconX from '@tabler/icons-react-native/IconX';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Bookmark } from '@core/bookmarks';
+import type { Bookmark } from '@/schemas/bookmarks';
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_BOOKMARKS_PER_DASHBOARD } from '@core/limits';
+import { MAX_BOOKMARKS_PER_DASHBOARD } from '@core/common/limits';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -16,7 +16,7 @@ import type { DashboardView } from '@/hooks/use-dashboard-view';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { ReadBoundary } from '@/navigation/read-boundary';
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { isGlobalFilter } from '@/utils/filter-scope';
 
 import { BookmarkNameForm } from './bookmark-name-form';

@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useLiveDocument } from '@/hooks/use-live-read';
-import { ReadBoundary } from '@/navigation/read-boundary';
-import { Screen } from '@/navigation/screen';
-import { type Dataset, datasetSchema } from '@core/datasets';
-import { canModify } from '@core/permissions';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
+import { type Dataset, datasetSchema } from '@core/datasets/datasets';
+import { canModify } from '@core/workspaces/permissions';
 
 interface DatasetBoundaryProps {
   datasetId: string;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Select } from '@/components/ui/select';
 import { useFontScale } from '@/theme/font-scale';
-import { FIELD_TYPES, type FieldType } from '@core/fields';
+import { FIELD_TYPES, type FieldType } from '@core/datasets/fields';
 
 /** The padding, border and chevron. */
 const BOX_WIDTH = 54;

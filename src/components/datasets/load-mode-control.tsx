@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { type LoadMode, loadModeSchema } from '@core/datasets';
+import { type LoadMode, loadModeSchema } from '@core/datasets/datasets';
 
 export function LoadModeControl(props: { value: LoadMode; onChange: (mode: LoadMode) => void }) {
   const { t } = useTranslation('datasets');

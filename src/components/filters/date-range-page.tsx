@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DateFacet } from '@core/api/facets';
-import { DATE_PRESET_NAMES } from '@core/date-presets';
-import type { Filter } from '@core/filters';
-import { type RelativeRange, resolveRelativeRange } from '@core/relative-range';
+import { DATE_PRESET_NAMES } from '@core/time/date-presets';
+import type { Filter } from '@core/queries/filters';
+import { type RelativeRange, resolveRelativeRange } from '@core/time/relative-range';
 
 import { ListRows } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -12,7 +12,7 @@ import { useWorkspace } from '@/contexts/workspace-context';
 
 import { CustomDates } from './custom-dates';
 import { DatePresetList } from './date-preset-list';
-import { findDatePreset } from './date-preset-names';
+import { findDatePreset } from '@/i18n/date-preset-names';
 import { LastPeriods } from './last-periods';
 import {
   createRangeSelection,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFacetKey } from '@core/api/facets';
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { findFacet } from '@core/api/facets';
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SheetScrollView } from '@/components/ui/sheet-scroll-view';

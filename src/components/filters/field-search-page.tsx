@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getFacetKey } from '@core/api/facets';
-import type { Field } from '@core/fields';
-import type { Filter } from '@core/filters';
+import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';

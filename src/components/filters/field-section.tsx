@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type Facet, MAX_FACET_VALUES } from '@core/api/facets';
-import type { Field } from '@core/fields';
-import type { Filter } from '@core/filters';
+import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { IconButton } from '@/components/ui/icon-button';

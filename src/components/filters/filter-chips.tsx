@@ -2,8 +2,8 @@ import IconCornerDownRight from '@tabler/icons-react-native/IconCornerDownRight'
 import IconWorld from '@tabler/icons-react-native/IconWorld';
 import { useTranslation } from 'react-i18next';
 
-import { getFieldKey } from '@core/fields';
-import type { Filter } from '@core/filters';
+import { getFieldKey } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import { Chip } from '@/components/ui/chip';
 import { useFilterDescriber } from '@/hooks/use-filter-description';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_FILTERS_PER_REQUEST } from '@core/limits';
+import { MAX_FILTERS_PER_REQUEST } from '@core/common/limits';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';

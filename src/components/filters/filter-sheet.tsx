@@ -6,10 +6,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { findFacet, SUGGESTED_FIELD_COUNT } from '@core/api/facets';
-import type { Field } from '@core/fields';
-import type { Filter } from '@core/filters';
+import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
-import { playHaptic } from '@/components/ui/haptics';
+import { playHaptic } from '@/lib/haptics';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetScrollView } from '@/components/ui/sheet-scroll-view';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findFacet, getFacetKey } from '@core/api/facets';
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -18,7 +18,7 @@ import { spacing } from '@/theme/tokens';
 
 import { ChipGroup } from './chip-group';
 import { DatePresetList } from './date-preset-list';
-import { COMMON_DATE_PRESETS } from './date-preset-names';
+import { COMMON_DATE_PRESETS } from '@/i18n/date-preset-names';
 import { MissingFacet } from './field-page';
 import { findSelection, type SelectionProps } from './selections';
 

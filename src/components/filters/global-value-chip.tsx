@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findFacet, MAX_FACET_VALUES } from '@core/api/facets';
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 
 import { Chip } from '@/components/ui/chip';
 import { Popover } from '@/components/ui/popover';

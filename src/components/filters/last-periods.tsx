@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GRAINS } from '@core/calendar';
-import type { RelativeRange } from '@core/relative-range';
+import { GRAINS } from '@core/time/calendar';
+import type { RelativeRange } from '@core/time/relative-range';
 
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';

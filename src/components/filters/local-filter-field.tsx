@@ -2,7 +2,7 @@ import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Filter } from '@core/filters';
+import type { Filter } from '@core/queries/filters';
 
 import { Chip } from '@/components/ui/chip';
 import { FormField } from '@/components/ui/form-field';

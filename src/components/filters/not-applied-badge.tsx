@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getFieldKey } from '@core/fields';
-import type { Filter } from '@core/filters';
-import { hasPermission } from '@core/permissions';
+import { getFieldKey } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
+import { hasPermission } from '@core/workspaces/permissions';
 
 import { Badge } from '@/components/ui/badge';
 import { Popover } from '@/components/ui/popover';

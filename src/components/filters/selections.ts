@@ -1,10 +1,10 @@
 import { ascending } from 'd3-array';
 
-import type { IsoDate } from '@core/calendar';
-import { type CellValue, type Field, getFieldKey } from '@core/fields';
-import { type Filter, filterSchema } from '@core/filters';
-import { MAX_VALUES_PER_FILTER } from '@core/limits';
-import type { RelativeRange } from '@core/relative-range';
+import type { IsoDate } from '@core/time/calendar';
+import { type CellValue, type Field, getFieldKey } from '@core/datasets/fields';
+import { type Filter, filterSchema } from '@core/queries/filters';
+import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
+import type { RelativeRange } from '@core/time/relative-range';
 
 /** The props of every control that edits one field's filter. */
 export interface SelectionProps {

@@ -1,5 +1,5 @@
-import type { Field } from '@core/fields';
-import type { Filter } from '@core/filters';
+import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 export type SheetPage =
   | { name: 'overview' }

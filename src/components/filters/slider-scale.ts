@@ -1,5 +1,5 @@
 import type { HistogramScale } from '@core/api/facets';
-import { removeFloatResidue } from '@core/float-residue';
+import { removeFloatResidue } from '@core/common/float-residue';
 
 const STEPS_PER_BIN_CHOICES = [5, 4, 2];
 

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import type { Field } from '@core/fields';
-import type { Filter } from '@core/filters';
+import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import { type FilterScope, getFilterScope } from '@/utils/filter-scope';
 

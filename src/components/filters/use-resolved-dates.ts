@@ -1,4 +1,4 @@
-import { type RelativeRange, relativeRangeSchema, resolveRelativeRange } from '@core/relative-range';
+import { type RelativeRange, relativeRangeSchema, resolveRelativeRange } from '@core/time/relative-range';
 
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useFormatters } from '@/i18n/use-formatters';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { CellValue, Field } from '@core/fields';
+import type { CellValue, Field } from '@core/datasets/fields';
 
 import { Checkbox } from '@/components/ui/checkbox';
 import { Text } from '@/components/ui/text';

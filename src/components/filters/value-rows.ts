@@ -1,5 +1,5 @@
 import type { ValueCount } from '@core/api/facets';
-import type { CellValue } from '@core/fields';
+import type { CellValue } from '@core/datasets/fields';
 
 interface ValueRowData {
   value: CellValue;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_SEARCH_LENGTH, type TextFacet } from '@core/api/facets';
-import { MAX_VALUES_PER_FILTER } from '@core/limits';
-import { foldSearchText } from '@core/search-text';
+import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
+import { foldSearchText } from '@core/common/search-text';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';

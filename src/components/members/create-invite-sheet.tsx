@@ -1,4 +1,4 @@
-import type { Role } from '@core/permissions';
+import type { Role } from '@core/workspaces/permissions';
 import IconUserPlus from '@tabler/icons-react-native/IconUserPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { formatInviteCode, type Invite, isInviteOpen } from '@core/invites';
+import { formatInviteCode, type Invite, isInviteOpen } from '@core/workspaces/invites';
 import IconTicket from '@tabler/icons-react-native/IconTicket';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { formatInviteCode, type Invite } from '@core/invites';
+import { formatInviteCode, type Invite } from '@core/workspaces/invites';
 import IconCopy from '@tabler/icons-react-native/IconCopy';
 import IconShare from '@tabler/icons-react-native/IconShare';
 import IconTicket from '@tabler/icons-react-native/IconTicket';
@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';

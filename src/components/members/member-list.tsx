@@ -1,4 +1,4 @@
-import type { Member } from '@core/workspaces';
+import type { Member } from '@core/workspaces/workspaces';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

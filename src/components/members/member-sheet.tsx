@@ -1,17 +1,17 @@
-import type { Role } from '@core/permissions';
-import type { Member } from '@core/workspaces';
+import type { Role } from '@core/workspaces/permissions';
+import type { Member } from '@core/workspaces/workspaces';
 import IconUser from '@tabler/icons-react-native/IconUser';
 import IconUserMinus from '@tabler/icons-react-native/IconUserMinus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineNotice } from '@/components/offline-notice';
+import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';

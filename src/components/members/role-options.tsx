@@ -1,4 +1,4 @@
-import { type Role, ROLES } from '@core/permissions';
+import { type Role, ROLES } from '@core/workspaces/permissions';
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import IconEye from '@tabler/icons-react-native/IconEye';
 import IconShieldCheck from '@tabler/icons-react-native/IconShieldCheck';

@@ -1,7 +1,7 @@
 import IconPalette from '@tabler/icons-react-native/IconPalette';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGES } from '@core/languages';
+import { LANGUAGES } from '@core/common/languages';
 
 import { Card } from '@/components/ui/card';
 import { SegmentedField } from '@/components/ui/segmented-control';

@@ -5,7 +5,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
-import { playHaptic } from './haptics';
+import { playHaptic } from '@/lib/haptics';
 import { Text } from './text';
 import { Touchable } from './touchable';
 

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
-import { playHaptic } from './haptics';
+import { playHaptic } from '@/lib/haptics';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -7,7 +7,7 @@ import { Platform, View } from 'react-native';
 import { useFormatters } from '@/i18n/use-formatters';
 import { fontFamily, iconSize, MIN_TOUCH_SIZE, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
-import type { IsoDate } from '@core/calendar';
+import type { IsoDate } from '@core/time/calendar';
 
 import { FormField, type FormFieldProps, useInputBoxStyles } from './form-field';
 import { IconButton } from './icon-button';

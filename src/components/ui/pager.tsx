@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/i18n/use-formatters';
-import { ROWS_PER_PAGE } from '@core/limits';
+import { ROWS_PER_PAGE } from '@core/common/limits';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';

@@ -4,7 +4,7 @@ import { iconSize, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { FormField } from './form-field';
-import { playHaptic } from './haptics';
+import { playHaptic } from '@/lib/haptics';
 import type { ChoiceProps } from './option-sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';

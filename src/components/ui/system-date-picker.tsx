@@ -6,7 +6,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useTheme } from '@/theme/use-theme';
 import { getDeviceDay } from '@/i18n/date-formatters';
-import { formatIsoDate, type IsoDate } from '@core/calendar';
+import { formatIsoDate, type IsoDate } from '@core/time/calendar';
 
 import { Button } from './button';
 import { Sheet } from './sheet';

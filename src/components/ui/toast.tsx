@@ -2,21 +2,19 @@ import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { clearVisibleMessage, type ToastCardProps } from '@/lib/toast';
 import { iconSize, MAX_DIALOG_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { Button } from './button';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-add-button';
-import { playHaptic } from './haptics';
 import { Text } from './text';
 
-const SHORT_DURATION_MS = 3_500;
-const LONG_DURATION_MS = 7_000;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TONES = {
@@ -24,40 +22,6 @@ const TONES = {
   error: { icon: IconAlertCircle, colorRole: 'dangerText' },
   info: { icon: IconInfoCircle, colorRole: 'mutedText' },
 } as const;
-
-interface ToastOptions {
-  tone?: keyof typeof TONES;
-  /** A button such as Undo. */
-  action?: { label: string; onPress: () => void };
-}
-
-interface ToastCardProps extends ToastOptions {
-  message: string;
-}
-
-let visibleMessage: string | null = null;
-
-/** A message that is already on screen is not repeated, unless it brings a new action. */
-export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
-  if (message === visibleMessage && !action) return;
-  if (tone !== 'info') playHaptic(tone);
-  AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
-    type: 'card',
-    // The library lifts a toast above the keyboard only on iOS, and an edge-to-edge window is not resized.
-    position: Keyboard.isVisible() ? 'top' : 'bottom',
-    props: { message, tone, action } satisfies ToastCardProps,
-    visibilityTime: action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    onShow: () => {
-      visibleMessage = message;
-    },
-    onHide: clearVisibleMessage,
-  });
-}
-
-function clearVisibleMessage() {
-  visibleMessage = null;
-}
 
 function ToastCard({ message, tone = 'success', action }: ToastCardProps) {
   const styles = useStyles();

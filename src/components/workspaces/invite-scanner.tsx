@@ -1,4 +1,4 @@
-import { inviteCodeSchema } from '@core/invites';
+import { inviteCodeSchema } from '@core/workspaces/invites';
 import { useIsFocused } from '@react-navigation/native';
 import IconScan from '@tabler/icons-react-native/IconScan';
 import { type BarcodeScanningResult, CameraView, useCameraPermissions } from 'expo-camera';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { playHaptic } from '@/components/ui/haptics';
+import { playHaptic } from '@/lib/haptics';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { radius } from '@/theme/tokens';

@@ -1,5 +1,5 @@
-import { foldSearchText } from '@core/search-text';
-import { hasPermission } from '@core/permissions';
+import { foldSearchText } from '@core/common/search-text';
+import { hasPermission } from '@core/workspaces/permissions';
 import IconDoorExit from '@tabler/icons-react-native/IconDoorExit';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState } from 'react';

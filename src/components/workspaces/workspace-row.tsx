@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Member } from '@core/workspaces';
+import type { Member } from '@core/workspaces/workspaces';
 
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';

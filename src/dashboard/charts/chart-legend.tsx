@@ -5,8 +5,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-import { useChartFontScale } from '../hooks/use-font-scale';
-import { ChartText } from './chart-text';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
+import { ChartText } from '@/components/ui/chart-text';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
 
 const MAX_ITEM_WIDTH = 180;

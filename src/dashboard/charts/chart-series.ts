@@ -1,5 +1,5 @@
 import type { TimeSeries } from '@core/trend/points';
-import { isAdditive, type WidgetDefinition, type WidgetOptions } from '@core/widgets';
+import { isAdditive, type WidgetDefinition, type WidgetOptions } from '@core/widgets/widgets';
 
 import type { MarkSymbol } from './marks';
 

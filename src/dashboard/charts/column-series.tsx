@@ -1,6 +1,6 @@
 import { flatGroup } from 'd3-array';
 
-import type { Group } from '@core/results';
+import type { Group } from '@core/queries/results';
 
 import type { BarSegment, SeriesLayout } from './chart-series';
 import { ColumnMark } from './marks';

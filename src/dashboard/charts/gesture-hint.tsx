@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { ChartText } from './chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 
 export function GestureHint({ gesture }: { gesture: 'drill' | 'scrub' }) {
   const { t } = useTranslation('charts');

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { typography } from '@/theme/tokens';
 
-import { useChartFontScale } from '../hooks/use-font-scale';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import { estimateTextWidth } from './text-width';
+import { estimateTextWidth } from '@/utils/text-width';
 
 interface HeadlineValueProps {
   text: string;

@@ -1,4 +1,4 @@
-import type { Group } from '@core/results';
+import type { Group } from '@core/queries/results';
 
 import { useTheme } from '@/theme/use-theme';
 

@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Group } from '@core/results';
+import type { Group } from '@core/queries/results';
 
-import { playHaptic } from '@/components/ui/haptics';
+import { playHaptic } from '@/lib/haptics';
 import { radius } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 

@@ -2,7 +2,7 @@ import { pairs, range } from 'd3-array';
 
 import { truncateText } from '@/utils/truncate-text';
 
-import { estimateMaxTextWidth, estimateTextWidth } from './text-width';
+import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 import { createValueAxis } from './value-axis';
 
 /** The props that place a Victory mark. Point `index` sits at x = `index`. */

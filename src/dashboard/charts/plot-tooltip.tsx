@@ -11,8 +11,8 @@ import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { DetailsSummary } from '../details/details-summary';
 import type { ValueDetails } from '../details/value-details';
-import { useChartFontScale } from '../hooks/use-font-scale';
-import { ChartText } from './chart-text';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
+import { ChartText } from '@/components/ui/chart-text';
 import type { PlotFrame } from './plot-layout';
 import { type Cursor, getTooltipPosition } from './tooltip-position';
 

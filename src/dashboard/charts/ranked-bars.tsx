@@ -5,13 +5,13 @@ import { radius, spacing, typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { ChangeIndicator } from '../details/change-indicator';
-import { useChartFontScale } from '../hooks/use-font-scale';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import type { ChangeDescription } from '../widget-presenter';
 import { BarTrack } from './bar-track';
 import type { BarSegment } from './chart-series';
-import { ChartText } from './chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import { DrillTarget } from './drill-target';
-import { estimateMaxTextWidth } from './text-width';
+import { estimateMaxTextWidth } from '@/utils/text-width';
 
 export interface RankedBar {
   key: string;

@@ -1,4 +1,4 @@
-import { ChartText } from './chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import type { TrendSummary } from './trend-summary';
 
 export function TrendSentence({ summary: { text, emphasis = '' } }: { summary: TrendSummary }) {

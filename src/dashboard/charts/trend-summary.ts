@@ -1,5 +1,5 @@
-import { parseIsoDate } from '@core/calendar';
-import type { Group, Timeline } from '@core/results';
+import { parseIsoDate } from '@core/time/calendar';
+import type { Group, Timeline } from '@core/queries/results';
 import { analyzeTrend, type TrendAnalysis, type TrendPattern } from '@core/trend/analyze-trend';
 import type { TimeSeries } from '@core/trend/points';
 

@@ -1,6 +1,6 @@
 import { nice, ticks } from 'd3-array';
 
-import type { ValueFormat } from '@core/widgets';
+import type { ValueFormat } from '@core/widgets/widgets';
 
 import type { Formatters } from '@/i18n/use-formatters';
 

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Spinner } from '@/components/ui/spinner';
 import type { DashboardContent } from '@/hooks/use-dashboard';
 import type { ReadState } from '@/lib/read-state';
-import { ReadBoundary } from '@/navigation/read-boundary';
+import { ReadBoundary } from '@/components/screen/read-boundary';
 
 interface DashboardBoundaryProps {
   read: ReadState<DashboardContent | null>;

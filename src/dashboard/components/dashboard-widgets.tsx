@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import type { Widget } from '@core/widgets';
+import type { Widget } from '@core/widgets/widgets';
 
-import { AnalysisProvider } from '@/components/analysis/analysis-provider';
+import { AnalysisProvider } from '../analysis/analysis-provider';
 import { useDashboardView } from '@/hooks/use-dashboard-view';
 import { type DatasetQuery, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 

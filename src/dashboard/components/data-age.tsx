@@ -3,7 +3,7 @@ import { extent } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Widget } from '@core/widgets';
+import type { Widget } from '@core/widgets/widgets';
 
 import { Touchable } from '@/components/ui/touchable';
 import type { DashboardView } from '@/hooks/use-dashboard-view';
@@ -15,7 +15,7 @@ import { iconSize, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { useFormatters } from '@/i18n/use-formatters';
 
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import { getDashboardQueries } from '../widget-query';
 
 /** When the rows behind the shown numbers last changed. A tap refreshes, for those who cannot pull. */

@@ -2,7 +2,7 @@ import IconTable from '@tabler/icons-react-native/IconTable';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import type { RowSort, Widget } from '@core/widgets';
+import type { RowSort, Widget } from '@core/widgets/widgets';
 
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
 import { Card } from '@/components/ui/card';

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Grain } from '@core/calendar';
+import type { Grain } from '@core/time/calendar';
 
 import { Chip } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { MIN_TOUCH_SIZE, typography } from '@/theme/tokens';
 
-import { estimateTextWidth } from '../charts/text-width';
-import { useChartFontScale } from '../hooks/use-font-scale';
+import { estimateTextWidth } from '@/utils/text-width';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
 /** A segment's padding and border. */

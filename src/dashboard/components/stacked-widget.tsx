@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
 import { View } from 'react-native';
 
-import type { Widget, WidgetDefinition } from '@core/widgets';
+import type { Widget, WidgetDefinition } from '@core/widgets/widgets';
 
 import type { DashboardView } from '@/hooks/use-dashboard-view';
 

@@ -3,8 +3,8 @@ import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Grain } from '@core/calendar';
-import type { Timeline } from '@core/results';
+import type { Grain } from '@core/time/calendar';
+import type { Timeline } from '@core/queries/results';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { useIsOffline } from '@/hooks/use-is-offline';

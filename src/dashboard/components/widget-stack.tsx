@@ -3,11 +3,11 @@ import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useSta
 import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
-import type { Widget } from '@core/widgets';
+import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
+import type { Widget } from '@core/widgets/widgets';
 
 import type { DashboardView } from '@/hooks/use-dashboard-view';
-import { PullToRefresh } from '@/navigation/pull-to-refresh';
+import { PullToRefresh } from '@/components/screen/pull-to-refresh';
 import { spacing } from '@/theme/tokens';
 
 import { arrangeWidgetRows } from '../widget-rows';

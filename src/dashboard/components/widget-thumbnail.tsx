@@ -2,13 +2,13 @@ import { greatest } from 'd3-array';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { WidgetResult } from '@core/results';
-import type { WidgetDefinition } from '@core/widgets';
+import type { WidgetResult } from '@core/queries/results';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import { HeadlineValue } from '../charts/headline-value';
 import { SparkColumns } from '../charts/spark-columns';
 import { Sparkline } from '../charts/sparkline';

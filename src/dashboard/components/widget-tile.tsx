@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import type { Filter } from '@core/filters';
-import type { WidgetDefinition } from '@core/widgets';
+import type { Filter } from '@core/queries/filters';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import { useWidgetRead } from '../hooks/use-widget-read';
 import { WidgetCard } from './widget-card';

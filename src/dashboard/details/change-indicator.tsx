@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import type { ChangeDescription } from '../widget-presenter';
 
 const ARROWS = { up: IconArrowUpRight, down: IconArrowDownRight, flat: IconArrowRight };

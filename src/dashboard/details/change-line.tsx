@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Comparison } from '@core/results';
+import type { Comparison } from '@core/queries/results';
 
 import { spacing } from '@/theme/tokens';
 
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import type { ChangeDescription } from '../widget-presenter';
 import { ChangeIndicator } from './change-indicator';
 

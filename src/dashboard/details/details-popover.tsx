@@ -5,7 +5,7 @@ import { Popover } from '@/components/ui/popover';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { useChartFontScale } from '../hooks/use-font-scale';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { DetailsSummary } from './details-summary';
 import type { ValueDetails } from './value-details';
 

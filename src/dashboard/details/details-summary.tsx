@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import { Swatch } from '../charts/swatch';
 import { ChangeIndicator } from './change-indicator';
 import type { ValueDetails } from './value-details';

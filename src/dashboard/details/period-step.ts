@@ -1,5 +1,5 @@
-import { addPeriods, type DateRange, formatIsoDate, parseIsoDate } from '@core/calendar';
-import type { Group, WidgetResult } from '@core/results';
+import { addPeriods, type DateRange, formatIsoDate, parseIsoDate } from '@core/time/calendar';
+import type { Group, WidgetResult } from '@core/queries/results';
 
 interface PeriodStep {
   current: DateRange;

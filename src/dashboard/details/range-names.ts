@@ -1,4 +1,4 @@
-import { type DateRange, getDateParts, getPeriodEnd, parseIsoDate } from '@core/calendar';
+import { type DateRange, getDateParts, getPeriodEnd, parseIsoDate } from '@core/time/calendar';
 
 import type { Formatters } from '@/i18n/use-formatters';
 import { findWholePeriodGrain } from '@/utils/whole-period';

@@ -1,6 +1,6 @@
 import type { Icon } from '@tabler/icons-react-native';
 
-import type { Group } from '@core/results';
+import type { Group } from '@core/queries/results';
 
 import { type ChartSeries, getBarSegments, getSeriesLayout } from '../charts/chart-series';
 import type { SwatchStyle } from '../charts/swatch';

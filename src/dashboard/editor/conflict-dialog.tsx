@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useWrite } from '@/hooks/use-write';
 import { fetchStoredDashboard } from '@/services/dashboards';
 import { spacing } from '@/theme/tokens';

@@ -1,6 +1,6 @@
-import type { DraftWidget, StoredDashboard } from '@core/dashboard-writes';
-import { MAX_TITLE_LENGTH } from '@core/limits';
-import type { WidgetDefinition } from '@core/widgets';
+import type { DraftWidget, StoredDashboard } from '@core/dashboards/dashboard-writes';
+import { MAX_TITLE_LENGTH } from '@core/common/limits';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +8,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 
 import { FormTextField } from '@/components/ui/text-field';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { createDocumentId } from '@/lib/firebase';
-import { Screen } from '@/navigation/screen';
+import { Screen } from '@/components/screen/screen';
 import { spacing } from '@/theme/tokens';
 
 import { upsertWidget } from './draft';

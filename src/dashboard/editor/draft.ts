@@ -3,9 +3,9 @@ import {
   type DraftWidget,
   draftWidgetSchema,
   type StoredDashboard,
-} from '@core/dashboard-writes';
-import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
-import { getDefinitionHash } from '@core/widgets';
+} from '@core/dashboards/dashboard-writes';
+import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
+import { getDefinitionHash } from '@core/widgets/widgets';
 import { isEqual } from 'ohash';
 
 type DraftContent = Omit<DashboardDraft, 'title'>;

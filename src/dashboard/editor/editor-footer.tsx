@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StateBadge } from '@/components/dashboards/state-badge';
+import { StateBadge } from '../list/state-badge';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { spacing } from '@/theme/tokens';
 

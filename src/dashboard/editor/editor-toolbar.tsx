@@ -1,4 +1,4 @@
-import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
+import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
 import IconArrowsMinimize from '@tabler/icons-react-native/IconArrowsMinimize';
 import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
 import IconPlus from '@tabler/icons-react-native/IconPlus';

@@ -1,4 +1,4 @@
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 
 import { ChipGroup } from '@/components/filters/chip-group';

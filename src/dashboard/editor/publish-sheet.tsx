@@ -1,7 +1,7 @@
-import type { Dataset } from '@core/datasets';
-import { findField } from '@core/fields';
-import { type FieldProfile, isOpenToViewersByDefault } from '@core/viewer-fields';
-import type { WidgetDefinition } from '@core/widgets';
+import type { Dataset } from '@core/datasets/datasets';
+import { findField } from '@core/datasets/fields';
+import { type FieldProfile, isOpenToViewersByDefault } from '@core/dashboards/viewer-fields';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 import IconWorldUpload from '@tabler/icons-react-native/IconWorldUpload';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { useDatasetProfile } from '@/hooks/use-dataset-profile';
 import { useDatasets } from '@/hooks/use-datasets';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { ReadBoundary } from '@/navigation/read-boundary';
+import { ReadBoundary } from '@/components/screen/read-boundary';
 
 import { FieldChips } from './field-chips';
 import type { DraftState } from './use-dashboard-draft';

@@ -1,4 +1,4 @@
-import type { DraftWidget } from '@core/dashboard-writes';
+import type { DraftWidget } from '@core/dashboards/dashboard-writes';
 import IconDots from '@tabler/icons-react-native/IconDots';
 import IconGripVertical from '@tabler/icons-react-native/IconGripVertical';
 import { memo, useCallback } from 'react';
@@ -8,7 +8,7 @@ import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { playHaptic } from '@/components/ui/haptics';
+import { playHaptic } from '@/lib/haptics';
 import { IconButton } from '@/components/ui/icon-button';
 import { TileFrame } from '@/components/ui/tile-frame';
 import { Touchable } from '@/components/ui/touchable';

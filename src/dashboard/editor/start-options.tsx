@@ -1,4 +1,4 @@
-import { proposeWidgets } from '@core/dashboard-proposal';
+import { proposeWidgets } from '../proposals/dashboard-proposal';
 import { useNavigation } from '@react-navigation/native';
 import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import IconWand from '@tabler/icons-react-native/IconWand';

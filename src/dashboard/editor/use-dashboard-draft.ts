@@ -1,4 +1,8 @@
-import { type DashboardDraft, dashboardDraftSchema, type StoredDashboard } from '@core/dashboard-writes';
+import {
+  type DashboardDraft,
+  dashboardDraftSchema,
+  type StoredDashboard,
+} from '@core/dashboards/dashboard-writes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';

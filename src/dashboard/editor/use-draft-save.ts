@@ -1,7 +1,7 @@
-import type { SaveRequest } from '@core/dashboard-writes';
+import type { SaveRequest } from '@core/dashboards/dashboard-writes';
 import { DomainError } from '@core/errors/domain-error';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useWrite } from '@/hooks/use-write';

@@ -1,5 +1,5 @@
-import type { DraftWidget } from '@core/dashboard-writes';
-import { MAX_WIDGETS_PER_DASHBOARD } from '@core/limits';
+import type { DraftWidget } from '@core/dashboards/dashboard-writes';
+import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import IconCopy from '@tabler/icons-react-native/IconCopy';
@@ -8,7 +8,7 @@ import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { createDocumentId } from '@/lib/firebase';
 
 import { useWidgetTitle } from '../hooks/use-widget-title';

@@ -9,8 +9,8 @@ import type { TFunction } from 'i18next';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getGroupFilters, getRunningTotalFilters } from '@core/group-filters';
-import type { Group } from '@core/results';
+import { getGroupFilters, getRunningTotalFilters } from '@/utils/group-filters';
+import type { Group } from '@core/queries/results';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
 

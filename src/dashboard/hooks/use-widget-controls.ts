@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { playHaptic } from '@/components/ui/haptics';
+import { playHaptic } from '@/lib/haptics';
 import type { DashboardView } from '@/hooks/use-dashboard-view';
 
 import type { WidgetControls } from '../widget-actions';

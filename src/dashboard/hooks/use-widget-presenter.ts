@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { WidgetResult } from '@core/results';
-import type { WidgetDefinition } from '@core/widgets';
+import type { WidgetResult } from '@core/queries/results';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import { useFormatters } from '@/i18n/use-formatters';
 

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import type { Grain } from '@core/calendar';
-import type { Filter } from '@core/filters';
-import type { WidgetResult } from '@core/results';
-import type { RowSort } from '@core/widgets';
+import type { Grain } from '@core/time/calendar';
+import type { Filter } from '@core/queries/filters';
+import type { WidgetResult } from '@core/queries/results';
+import type { RowSort } from '@core/widgets/widgets';
 
 import { type DatasetQueryState, useDatasetQuery } from '@/hooks/use-dataset-query';
 

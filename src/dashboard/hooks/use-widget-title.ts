@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { WidgetDefinition } from '@core/widgets';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,13 +1,13 @@
 import { memo, useMemo } from 'react';
 
-import type { Group } from '@core/results';
+import type { Group } from '@core/queries/results';
 
 import { getAxisGroups, isContinuous } from '../groups';
 import { type ActionTarget, useValueActions } from '../hooks/use-value-actions';
 import { useWidgetPresenter } from '../hooks/use-widget-presenter';
 import { getKpiHistory } from '../kpi-history';
-import { DataTable } from '../table/data-table';
-import { getResultTable } from '../table/result-table';
+import { DataTable } from '@/components/table/data-table';
+import { getResultTable } from '../result-table';
 import { AxisChart } from './axis-chart';
 import { KpiView } from './kpi-view';
 import { RankingChart } from './ranking-chart';

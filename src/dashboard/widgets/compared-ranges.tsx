@@ -1,4 +1,4 @@
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import { getRangeNames } from '../details/range-names';
 import type { WidgetPresenter } from '../widget-presenter';
 

@@ -1,4 +1,4 @@
-import type { WidgetDefinition } from '@core/widgets';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 import { useNavigation } from '@react-navigation/native';
 import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
 import { Image } from 'expo-image';

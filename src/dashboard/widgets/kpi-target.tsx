@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import type { WidgetPresenter } from '../widget-presenter';
 
 interface TargetProgress {

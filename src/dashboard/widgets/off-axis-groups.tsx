@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Group } from '@core/results';
+import type { Group } from '@core/queries/results';
 
 import { spacing } from '@/theme/tokens';
 
 import type { ChartSeries } from '../charts/chart-series';
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import { DrillTarget } from '../charts/drill-target';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup } from '../details/value-details';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { Group } from '@core/results';
+import type { Group } from '@core/queries/results';
 
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/theme/tokens';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { TablePage } from '@core/results';
+import type { TablePage } from '@core/queries/results';
 
 import { Button } from '@/components/ui/button';
 import { Pager } from '@/components/ui/pager';
@@ -11,9 +11,9 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { ChartText } from '../charts/chart-text';
+import { ChartText } from '@/components/ui/chart-text';
 import type { WidgetRead } from '../hooks/use-widget-read';
-import { DataTable } from '../table/data-table';
+import { DataTable } from '@/components/table/data-table';
 
 const TILE_ROW_COUNT = 5;
 

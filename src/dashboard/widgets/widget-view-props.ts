@@ -1,4 +1,4 @@
-import type { Group } from '@core/results';
+import type { Group } from '@core/queries/results';
 
 import type { ValueAction } from '../details/value-details';
 import type { WidgetPresenter } from '../widget-presenter';

@@ -1,5 +1,5 @@
-import { hasPermission } from '@core/permissions';
-import type { Member } from '@core/workspaces';
+import { hasPermission } from '@core/workspaces/permissions';
+import type { Member } from '@core/workspaces/workspaces';
 
 /** Data that belongs to no workspace: the list of the user's memberships. */
 export function getAccountScope(userId: string): string {

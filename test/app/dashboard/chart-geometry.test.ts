@@ -1,7 +1,7 @@
 import { pairs, range } from 'd3-array';
 import fc from 'fast-check';
 
-import { widgetDefinitionSchema } from '@core/widgets';
+import { widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import { getBarSegments, getSeriesLayout } from '@/dashboard/charts/chart-series';
 import { createPlotLayout, findNearestIndex, getX } from '@/dashboard/charts/plot-layout';

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getDefinitionHash, widgetSchema } from '@core/widgets';
+import { getDefinitionHash, widgetSchema } from '@core/widgets/widgets';
 import { createTable, runWidget } from '@test/engine/support/run-widget';
 
 import { DashboardScreen } from '@/screens/dashboard-screen';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addPeriods, formatIsoDate, parseIsoDate } from '@core/calendar';
+import { addPeriods, formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { createDailyRows, filterBetween, filterIn } from '@test/engine/support/run-widget';
 
 import { layOutPlot, renderDashboard, selectPointFromEnd } from './render-dashboard';

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { DomainError } from '@core/errors/domain-error';
-import { getDefinitionHash, widgetDefinitionSchema } from '@core/widgets';
+import { getDefinitionHash, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import { useDatasetQueries, useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useRefresh } from '@/hooks/use-refresh';

@@ -3,7 +3,7 @@ import { getFunctions } from 'firebase/functions';
 
 import { callServer } from '@/lib/call-server';
 import * as firebase from '@/lib/firebase';
-import { selectIsOffline, useConnectionStore } from '@/stores/connection-store';
+import { selectIsOffline, useConnectionStore } from '@/lib/connection-store';
 
 const functions = getFunctions(initializeApp({ projectId: 'demo-tallgrass' }));
 const input = { name: 'Sales Ops', timeZone: undefined };

@@ -1,7 +1,7 @@
 import { runTransaction } from 'firebase/firestore';
 
 import { commitWrite } from '@/lib/commit-write';
-import { useConnectionStore } from '@/stores/connection-store';
+import { useConnectionStore } from '@/lib/connection-store';
 
 jest.mock('firebase/firestore', () => ({ runTransaction: jest.fn() }));
 jest.mock('@/lib/firebase', () => ({ getFirebase: () => ({}), waitForIdToken: async () => undefined }));

@@ -1,6 +1,6 @@
 import { facetsRequestSchema, valuesRequestSchema } from '@core/api/facets';
-import { parseIsoDate } from '@core/calendar';
-import { widgetDefinitionSchema } from '@core/widgets';
+import { parseIsoDate } from '@core/time/calendar';
+import { widgetDefinitionSchema } from '@core/widgets/widgets';
 import { answerFacetsRequest, answerValuesRequest } from '@server/engine/facets/answer-requests';
 import { createScanCache } from '@server/engine/memoize';
 import { compileLocalFilters } from '@server/engine/predicates';

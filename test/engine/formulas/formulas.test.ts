@@ -1,4 +1,4 @@
-import { formatFieldReference } from '@core/formulas';
+import { formatFieldReference } from '@core/datasets/formulas';
 import { readCell } from '@server/engine/dictionary';
 import { compileFormula } from '@server/engine/formulas/compile-formula';
 import { evaluateFormula } from '@server/engine/formulas/evaluate-formula';

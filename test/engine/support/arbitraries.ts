@@ -1,4 +1,4 @@
-import { formatIsoDate, GRAINS, parseIsoDate, WEEK_STARTS } from '@core/calendar';
+import { formatIsoDate, GRAINS, parseIsoDate, WEEK_STARTS } from '@core/time/calendar';
 import { concatenateColumns } from '@server/datasets/segments/concatenate-columns';
 import { range, sort } from 'd3-array';
 import fc from 'fast-check';

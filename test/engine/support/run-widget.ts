@@ -1,6 +1,6 @@
-import { formatIsoDate, parseIsoDate } from '@core/calendar';
-import { filterListSchema } from '@core/filters';
-import { widgetDefinitionSchema } from '@core/widgets';
+import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
+import { filterListSchema } from '@core/queries/filters';
+import { widgetDefinitionSchema } from '@core/widgets/widgets';
 import { buildColumn } from '@server/engine/build-column';
 import { createScanCache } from '@server/engine/memoize';
 import { compileCallerFilters } from '@server/engine/predicates';

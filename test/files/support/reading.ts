@@ -1,4 +1,4 @@
-import { formatIsoDate } from '@core/calendar';
+import { formatIsoDate } from '@core/time/calendar';
 import { previewTable, readTable } from '@server/datasets/files/read-table';
 
 /** `{region: 'text'}` becomes `[{name: 'region', type: 'text'}]`. */

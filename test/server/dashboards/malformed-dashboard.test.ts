@@ -1,5 +1,5 @@
 // An owner writes a dashboard directly, and the rules cannot check everything inside its lists and maps.
-import { dashboardSchema } from '@core/dashboards';
+import { dashboardSchema } from '@core/dashboards/dashboards';
 import { getDashboardCollection } from '@server/dashboards/dashboard-access';
 import { parseDocument } from '@server/platform/firebase';
 import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';

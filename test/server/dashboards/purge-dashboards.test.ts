@@ -1,6 +1,6 @@
-import { getBookmarkId } from '@core/bookmarks';
-import { MS_PER_DAY } from '@core/calendar';
-import { splitImage } from '@core/dashboard-images';
+import { getBookmarkId } from '@/schemas/bookmarks';
+import { MS_PER_DAY } from '@core/time/calendar';
+import { splitImage } from '@core/dashboards/dashboard-images';
 import { getDatabase } from '@server/platform/firebase';
 import { createDashboard, createWidgetDefinition } from '@test/support/content';
 import { createTeam, server } from '@test/support/server';

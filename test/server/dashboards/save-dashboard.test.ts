@@ -1,4 +1,4 @@
-import { formatImageUrl, splitImage } from '@core/dashboard-images';
+import { formatImageUrl, splitImage } from '@core/dashboards/dashboard-images';
 import { getDatabase } from '@server/platform/firebase';
 import { createDashboard, createWidgetDefinition } from '@test/support/content';
 import { createTeam, createUser } from '@test/support/server';

@@ -1,4 +1,4 @@
-import { MAX_CELL_LENGTH } from '@core/limits';
+import { MAX_CELL_LENGTH } from '@core/common/limits';
 import { getJobCollection } from '@server/datasets/jobs/job-documents';
 import { selectRunsToMerge } from '@server/datasets/jobs/merge-runs';
 import { createDataset } from '@test/support/content';

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import { MAX_REQUEST_BYTES } from '@core/limits';
+import { MAX_REQUEST_BYTES } from '@core/common/limits';
 import { addMember } from '@dev/client/session';
 import { getLoaderKeysQuery } from '@server/datasets/loader/loader-keys';
 import { computeDigest } from '@server/platform/digest';

@@ -1,4 +1,4 @@
-import { MAX_EDITABLE_ROWS, MAX_ROWS_PER_DATASET } from '@core/limits';
+import { MAX_EDITABLE_ROWS, MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import { getVersionRef } from '@server/datasets/dataset-access';
 import { getLoadCollection } from '@server/datasets/loads/load-documents';
 import { SMALL_ORDERS } from '@test/support/content';

@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from '@core/calendar';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { getVersionRef } from '@server/datasets/dataset-access';
 import { getLoaderKeysQuery } from '@server/datasets/loader/loader-keys';
 import { getDatasetRef } from '@server/datasets/stored-dataset';

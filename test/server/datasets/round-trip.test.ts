@@ -1,4 +1,4 @@
-import { formatIsoDate, parseIsoDate } from '@core/calendar';
+import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { createDataset, SMALL_ORDERS } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import fc from 'fast-check';

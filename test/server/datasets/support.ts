@@ -1,4 +1,4 @@
-import { getRowCells, rowSchema } from '@core/datasets';
+import { getRowCells, rowSchema } from '@core/datasets/datasets';
 import { getJobCollection, getProgressRef } from '@server/datasets/jobs/job-documents';
 import { readRunColumn } from '@server/datasets/segments/segment-store';
 import { getDatasetRef, storedDatasetSchema } from '@server/datasets/stored-dataset';

@@ -1,5 +1,5 @@
 import { UPLOAD_PART_BYTES } from '@core/api/datasets';
-import { MAX_FILE_BYTES } from '@core/limits';
+import { MAX_FILE_BYTES } from '@core/common/limits';
 import { getDatabase } from '@server/platform/firebase';
 import { createDataset } from '@test/support/content';
 import { range } from 'd3-array';

@@ -1,4 +1,4 @@
-import { MAX_CELL_LENGTH } from '@core/limits';
+import { MAX_CELL_LENGTH } from '@core/common/limits';
 import { createDataset } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { range } from 'd3-array';

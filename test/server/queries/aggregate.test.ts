@@ -1,4 +1,4 @@
-import { getDefinitionHash, widgetDefinitionSchema } from '@core/widgets';
+import { getDefinitionHash, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { getDatabase } from '@server/platform/firebase';
 import { createDashboard, createDataset, createWidgetDefinition, SMALL_ORDERS } from '@test/support/content';
 import { createTeam } from '@test/support/server';

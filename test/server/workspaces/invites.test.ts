@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from '@core/calendar';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { getDatabase } from '@server/platform/firebase';
 import { getMemberRef } from '@server/platform/membership';
 import { callInProcess, createTeam, createUser } from '@test/support/server';

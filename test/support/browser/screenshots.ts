@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@core/languages';
+import { LANGUAGES } from '@core/common/languages';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 import { z } from 'zod';

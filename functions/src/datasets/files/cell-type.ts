@@ -1,4 +1,4 @@
-import type { FieldType } from '@core/fields';
+import type { FieldType } from '@core/datasets/fields';
 
 import { createDateParser } from './date-text';
 import { createNumberParser } from './number-text';

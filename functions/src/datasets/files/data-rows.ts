@@ -1,5 +1,5 @@
 import { DomainError, type ErrorParameters } from '@core/errors/domain-error';
-import type { ReadOptions } from '@core/file-reading';
+import type { ReadOptions } from '@core/datasets/file-reading';
 
 import type { Header } from './header';
 import { describeCell } from './questions';

@@ -1,6 +1,13 @@
-import { FIRST_DAY, getDateParts, LAST_DAY, MS_PER_DAY, MS_PER_MINUTE, toEpochDay } from '@core/calendar';
-import { LANGUAGES } from '@core/languages';
-import { createZonedDayConverter } from '@core/time-zone';
+import {
+  FIRST_DAY,
+  getDateParts,
+  LAST_DAY,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  toEpochDay,
+} from '@core/time/calendar';
+import { LANGUAGES } from '@core/common/languages';
+import { createZonedDayConverter } from '@core/time/time-zone';
 import { LRUCache } from 'lru-cache';
 
 import { INVALID_READINGS, type Readings } from './readings';

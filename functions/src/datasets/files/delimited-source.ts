@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_ROWS_PER_DATASET } from '@core/limits';
+import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import Papa from 'papaparse';
 
 import { detectDelimiter } from './delimiter';

@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_FILE_BYTES, MEBIBYTE } from '@core/limits';
+import { MAX_FILE_BYTES, MEBIBYTE } from '@core/common/limits';
 
 import { openDelimitedText } from './delimited-source';
 import { createContentSizeError, type RowSource } from './row-source';

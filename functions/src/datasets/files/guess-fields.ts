@@ -1,7 +1,7 @@
 import { DomainError } from '@core/errors/domain-error';
-import type { Field, FieldType } from '@core/fields';
-import type { ReadOptions } from '@core/file-reading';
-import { MAX_FIELDS_PER_DATASET } from '@core/limits';
+import type { Field, FieldType } from '@core/datasets/fields';
+import type { ReadOptions } from '@core/datasets/file-reading';
+import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
 import { createCellClassifier } from './cell-type';
 import { forEachDataRow } from './data-rows';

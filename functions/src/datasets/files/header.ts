@@ -1,6 +1,6 @@
 import { DomainError } from '@core/errors/domain-error';
-import { type Field, getFieldKey } from '@core/fields';
-import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/limits';
+import { type Field, getFieldKey } from '@core/datasets/fields';
+import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 import { greatest } from 'd3-array';
 
 import { createCellClassifier } from './cell-type';

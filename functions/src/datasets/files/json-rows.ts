@@ -1,6 +1,6 @@
 import { DomainError } from '@core/errors/domain-error';
-import { getFieldKey } from '@core/fields';
-import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/limits';
+import { getFieldKey } from '@core/datasets/fields';
+import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
 import { createNoMatchingColumnsError, MAX_COLUMNS_PER_FILE } from './header';
 import type { ParsedRows } from './parsed-rows';

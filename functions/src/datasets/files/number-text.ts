@@ -1,4 +1,4 @@
-import { MAX_MAGNITUDE } from '@core/limits';
+import { MAX_MAGNITUDE } from '@core/common/limits';
 
 import { INVALID_READINGS, type Readings } from './readings';
 

@@ -1,5 +1,5 @@
 import { DomainError, type ErrorParameters, formatErrorMessage } from '@core/errors/domain-error';
-import { type FileQuestion, READ_OPTION_CHOICES } from '@core/file-reading';
+import { type FileQuestion, READ_OPTION_CHOICES } from '@core/datasets/file-reading';
 
 import { formatRawCell, type RawCell } from './row-source';
 

@@ -1,5 +1,5 @@
 import { DomainError, type ErrorParameters } from '@core/errors/domain-error';
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 import { fsum } from 'd3-array';
 
 import type { ParsedColumn } from '../../engine/build-column';

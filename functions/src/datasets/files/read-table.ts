@@ -1,7 +1,7 @@
-import { formatIsoDate } from '@core/calendar';
+import { formatIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import type { CellValue, Field } from '@core/fields';
-import type { FilePreview } from '@core/file-reading';
+import type { CellValue, Field } from '@core/datasets/fields';
+import type { FilePreview } from '@core/datasets/file-reading';
 
 import type { ParsedColumn } from '../../engine/build-column';
 import { openFile } from './file-content';

@@ -1,7 +1,7 @@
 import { DomainError } from '@core/errors/domain-error';
-import type { Field } from '@core/fields';
-import type { FileQuestion, ReadOptions } from '@core/file-reading';
-import { MAX_ROWS_PER_DATASET } from '@core/limits';
+import type { Field } from '@core/datasets/fields';
+import type { FileQuestion, ReadOptions } from '@core/datasets/file-reading';
+import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 
 import type { ParsedColumn } from '../../engine/build-column';
 import { createDateParser } from './date-text';

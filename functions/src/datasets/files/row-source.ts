@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { MEBIBYTE } from '@core/limits';
+import { MEBIBYTE } from '@core/common/limits';
 
 /** Text is trimmed and the empty string is the blank. A Date holds a wall-clock time in its UTC fields. */
 export type RawCell = string | number | Date;

@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_CELL_LENGTH } from '@core/limits';
+import { MAX_CELL_LENGTH } from '@core/common/limits';
 
 import { formatRawCell, type RawCell } from './row-source';
 

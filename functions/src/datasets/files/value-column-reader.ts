@@ -1,7 +1,7 @@
-import { MS_PER_DAY } from '@core/calendar';
+import { MS_PER_DAY } from '@core/time/calendar';
 import type { ErrorParameters } from '@core/errors/domain-error';
-import { type FileQuestion, READ_OPTION_CHOICES, type ReadOptions } from '@core/file-reading';
-import { MAX_MAGNITUDE } from '@core/limits';
+import { type FileQuestion, READ_OPTION_CHOICES, type ReadOptions } from '@core/datasets/file-reading';
+import { MAX_MAGNITUDE } from '@core/common/limits';
 
 import { describeCell } from './questions';
 import { INVALID_READINGS, type Readings } from './readings';

@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_FILE_BYTES } from '@core/limits';
+import { MAX_FILE_BYTES } from '@core/common/limits';
 import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import readWorkbook, { type Sheet } from 'read-excel-file/universal';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { rowProgressSchema } from '@core/datasets';
+import { rowProgressSchema } from '@core/datasets/datasets';
 import {
   type CollectionReference,
   type DocumentReference,

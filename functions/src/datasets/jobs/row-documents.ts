@@ -1,5 +1,5 @@
-import { getRowValueKey } from '@core/datasets';
-import { MEBIBYTE } from '@core/limits';
+import { getRowValueKey } from '@core/datasets/datasets';
+import { MEBIBYTE } from '@core/common/limits';
 import { type DocumentReference, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 

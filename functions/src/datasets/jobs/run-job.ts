@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { idSchema, timestampSchema } from '@core/primitives';
+import { idSchema, timestampSchema } from '@core/common/primitives';
 import {
   type DocumentReference,
   type Precondition,

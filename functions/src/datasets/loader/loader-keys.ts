@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
-import { canModify } from '@core/permissions';
-import { idSchema, timestampSchema } from '@core/primitives';
-import { memberSchema } from '@core/workspaces';
+import { canModify } from '@core/workspaces/permissions';
+import { idSchema, timestampSchema } from '@core/common/primitives';
+import { memberSchema } from '@core/workspaces/workspaces';
 import {
   type CollectionReference,
   type DocumentReference,

@@ -1,5 +1,5 @@
 import type { LoadResult } from '@core/api/datasets';
-import type { ReadOptions } from '@core/file-reading';
+import type { ReadOptions } from '@core/datasets/file-reading';
 
 import { commitLoad, type LoadRequest } from './commit-load';
 import type { LoadTarget } from './load-target';

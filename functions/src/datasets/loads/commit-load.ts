@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 
 import type { LoadResult } from '@core/api/datasets';
-import type { Load } from '@core/datasets';
+import type { Load } from '@core/datasets/datasets';
 import { DomainError } from '@core/errors/domain-error';
-import type { Field } from '@core/fields';
-import { MAX_ROWS_PER_DATASET } from '@core/limits';
+import type { Field } from '@core/datasets/fields';
+import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import {
   type DocumentSnapshot,
   FieldValue,

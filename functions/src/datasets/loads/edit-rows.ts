@@ -1,7 +1,7 @@
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
-import type { Field } from '@core/fields';
-import { MAX_EDITABLE_ROWS } from '@core/limits';
+import type { Field } from '@core/datasets/fields';
+import { MAX_EDITABLE_ROWS } from '@core/common/limits';
 
 import { readCell } from '../../engine/dictionary';
 import type { Caller } from '../../platform/callable';

@@ -1,4 +1,4 @@
-import { loadSchema } from '@core/datasets';
+import { loadSchema } from '@core/datasets/datasets';
 import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 

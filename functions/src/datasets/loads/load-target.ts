@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import type { Dataset } from '@core/datasets';
-import { workspaceSchema } from '@core/workspaces';
+import type { Dataset } from '@core/datasets/datasets';
+import { workspaceSchema } from '@core/workspaces/workspaces';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { parseDocument } from '../../platform/firebase';

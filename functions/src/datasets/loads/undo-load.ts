@@ -1,5 +1,5 @@
 import type { ParsedInput } from '@core/api/callables';
-import { loadSchema, rowProgressSchema } from '@core/datasets';
+import { loadSchema, rowProgressSchema } from '@core/datasets/datasets';
 import { DomainError } from '@core/errors/domain-error';
 import { FieldValue } from 'firebase-admin/firestore';
 

@@ -1,4 +1,4 @@
-import type { FieldType } from '@core/fields';
+import type { FieldType } from '@core/datasets/fields';
 
 import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from '../../engine/table';
 import { allocateCodes, buildDateColumn, buildTextColumn } from '../../engine/build-column';

@@ -1,7 +1,7 @@
 import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
-import type { Field } from '@core/fields';
-import { OTHER_LABEL } from '@core/results';
-import { isAdditive } from '@core/widgets';
+import type { Field } from '@core/datasets/fields';
+import { OTHER_LABEL } from '@core/queries/results';
+import { isAdditive } from '@core/widgets/widgets';
 import { fsum } from 'd3-array';
 
 import { type Aggregate, toResultValue } from '../aggregate';

@@ -1,7 +1,7 @@
-import { getFieldRole, isNamedLikeIdentifier } from '@core/field-roles';
-import type { Field } from '@core/fields';
-import { MAX_GROUPS } from '@core/limits';
-import type { FieldProfile } from '@core/viewer-fields';
+import { getFieldRole, isNamedLikeIdentifier } from '@core/datasets/field-roles';
+import type { Field } from '@core/datasets/fields';
+import { MAX_GROUPS } from '@core/common/limits';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 
 import { profileField } from '../profile';
 import type { Table } from '../table';

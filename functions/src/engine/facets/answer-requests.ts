@@ -3,10 +3,10 @@ import pMap from 'p-map';
 
 import { type FacetsResult, findFacet, SUGGESTED_FIELD_COUNT, type ValuesResult } from '@core/api/facets';
 import type { ParsedQueryRequest } from '@core/api/queries';
-import type { Calendar } from '@core/calendar';
+import type { Calendar } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { type Field, getFieldKey } from '@core/fields';
-import type { DatasetStamp } from '@core/results';
+import { type Field, getFieldKey } from '@core/datasets/fields';
+import type { DatasetStamp } from '@core/queries/results';
 
 import { computeFacet, filterByColumnType } from './compute-facet';
 import { type FieldRows, selectFieldRows, selectPlannedRows } from './field-rows';

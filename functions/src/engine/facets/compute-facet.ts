@@ -1,8 +1,8 @@
 import type { Facet } from '@core/api/facets';
-import { assertNever } from '@core/assert-never';
-import type { Calendar } from '@core/calendar';
-import { type Field, type FieldType, getFieldKey } from '@core/fields';
-import type { Filter } from '@core/filters';
+import { assertNever } from '@core/common/assert-never';
+import type { Calendar } from '@core/time/calendar';
+import { type Field, type FieldType, getFieldKey } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import type { Column } from '../table';
 import { computeDateFacet } from './date-facet';

@@ -1,9 +1,9 @@
 import { extent, sum } from 'd3-array';
 
 import type { DateFacet } from '@core/api/facets';
-import { type Calendar, formatIsoDate, parseIsoDate } from '@core/calendar';
-import { DATE_PRESETS } from '@core/date-presets';
-import { type RelativeRange, resolveRelativeRange } from '@core/relative-range';
+import { type Calendar, formatIsoDate, parseIsoDate } from '@core/time/calendar';
+import { DATE_PRESETS } from '@core/time/date-presets';
+import { type RelativeRange, resolveRelativeRange } from '@core/time/relative-range';
 
 import { BLANK_CODE, findCodeRange, groupByValue } from '../dictionary';
 import { countRows } from '../scans';

@@ -1,7 +1,7 @@
 import { bisectLeft, bisectRight, tickStep } from 'd3-array';
 
 import type { HistogramScale } from '@core/api/facets';
-import { removeFloatResidue } from '@core/float-residue';
+import { removeFloatResidue } from '@core/common/float-residue';
 
 const TARGET_BIN_COUNT = 22;
 /** The share of values at each end that is left out when measuring the spread. */

@@ -1,4 +1,4 @@
-import { foldSearchText } from '@core/search-text';
+import { foldSearchText } from '@core/common/search-text';
 
 import { memoizeByColumn } from '../memoize';
 import type { TextColumn } from '../table';

@@ -2,7 +2,7 @@ import { range, sum } from 'd3-array';
 import { isEqual } from 'ohash';
 
 import type { HistogramScale, NumberFacet } from '@core/api/facets';
-import { removeFloatResidue } from '@core/float-residue';
+import { removeFloatResidue } from '@core/common/float-residue';
 
 import { filterByRange } from '../kernels/filter-rows';
 import { memoizeByColumn } from '../memoize';

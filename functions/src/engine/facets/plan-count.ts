@@ -1,8 +1,8 @@
 import { greatest } from 'd3-array';
 
 import { type FacetContext, findFacet } from '@core/api/facets';
-import type { Calendar } from '@core/calendar';
-import type { Field } from '@core/fields';
+import type { Calendar } from '@core/time/calendar';
+import type { Field } from '@core/datasets/fields';
 
 import { compileCallerFilters, type Predicate } from '../predicates';
 

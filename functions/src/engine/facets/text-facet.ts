@@ -7,7 +7,7 @@ import {
   VALUES_PER_PAGE,
   type ValuesResult,
 } from '@core/api/facets';
-import { foldSearchText } from '@core/search-text';
+import { foldSearchText } from '@core/common/search-text';
 
 import { BLANK_CODE, getCodesByLabel, groupByValue } from '../dictionary';
 import { listAllRows } from '../kernels/filter-rows';

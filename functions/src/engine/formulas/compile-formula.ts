@@ -1,5 +1,5 @@
-import { isoDateSchema, parseIsoDate } from '@core/calendar';
-import { type Field, type FieldType, findField } from '@core/fields';
+import { isoDateSchema, parseIsoDate } from '@core/time/calendar';
+import { type Field, type FieldType, findField } from '@core/datasets/fields';
 
 import { FUNCTIONS, type Operation, OPERATIONS } from './operations';
 import { createFormulaError, parseFormula, type SyntaxNode } from './syntax';

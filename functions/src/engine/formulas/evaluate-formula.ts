@@ -1,5 +1,5 @@
-import { FIRST_DAY, LAST_DAY } from '@core/calendar';
-import { MAX_MAGNITUDE } from '@core/limits';
+import { FIRST_DAY, LAST_DAY } from '@core/time/calendar';
+import { MAX_MAGNITUDE } from '@core/common/limits';
 
 import { buildDateColumn, buildNumberColumn, buildTextColumn } from '../build-column';
 import { BLANK_CODE } from '../dictionary';

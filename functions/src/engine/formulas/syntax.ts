@@ -1,5 +1,5 @@
 import { DomainError, type ErrorParameters, type ErrorReason } from '@core/errors/domain-error';
-import { MAX_FORMULA_DEPTH } from '@core/formulas';
+import { MAX_FORMULA_DEPTH } from '@core/datasets/formulas';
 import jsep from 'jsep';
 
 /** Character indexes in the formula; `end` is excluded. */

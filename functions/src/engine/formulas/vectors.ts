@@ -1,4 +1,4 @@
-import type { FieldType } from '@core/fields';
+import type { FieldType } from '@core/datasets/fields';
 
 /**
  * An intermediate result: one value per row, or a single value for a constant. NaN is the blank. Dates are

@@ -1,5 +1,5 @@
-import type { Calendar } from '@core/calendar';
-import type { WidgetOptions } from '@core/widgets';
+import type { Calendar } from '@core/time/calendar';
+import type { WidgetOptions } from '@core/widgets/widgets';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
 import type { DimensionGroupings } from '../composite-groupings';

@@ -1,7 +1,7 @@
-import type { Field } from '@core/fields';
-import { MAX_GROUPS } from '@core/limits';
-import type { Group, WidgetResult } from '@core/results';
-import { isAdditive } from '@core/widgets';
+import type { Field } from '@core/datasets/fields';
+import { MAX_GROUPS } from '@core/common/limits';
+import type { Group, WidgetResult } from '@core/queries/results';
+import { isAdditive } from '@core/widgets/widgets';
 
 import { type Aggregate, aggregateRows, computeTotal } from '../aggregate';
 import { groupAll } from '../dictionary';

@@ -1,6 +1,6 @@
 // Which days a comparison sets against which. None of it depends on the measure.
-import { addPeriods, type DateRange, getPeriodEnd, getPeriodStart } from '@core/calendar';
-import type { Comparison } from '@core/results';
+import { addPeriods, type DateRange, getPeriodEnd, getPeriodStart } from '@core/time/calendar';
+import type { Comparison } from '@core/queries/results';
 import { max, pairs } from 'd3-array';
 
 import { findCodeRange, groupCodesByRange } from '../dictionary';

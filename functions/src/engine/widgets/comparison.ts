@@ -1,5 +1,5 @@
-import type { DateRange } from '@core/calendar';
-import type { Comparison, Group } from '@core/results';
+import type { DateRange } from '@core/time/calendar';
+import type { Comparison, Group } from '@core/queries/results';
 
 import type { Aggregate } from '../aggregate';
 import type { Predicate } from '../predicates';

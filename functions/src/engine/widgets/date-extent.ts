@@ -1,4 +1,4 @@
-import type { EpochDay } from '@core/calendar';
+import type { EpochDay } from '@core/time/calendar';
 import { least } from 'd3-array';
 
 import type { Range } from '../ranges';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Field } from '@core/fields';
-import type { RelativeRange } from '@core/relative-range';
+import type { Field } from '@core/datasets/fields';
+import type { RelativeRange } from '@core/time/relative-range';
 
 import { findCodeRange, FIRST_VALUE_CODE } from '../dictionary';
 import { getObjectId } from '../memoize';

@@ -5,7 +5,7 @@ import {
   getPeriodStart,
   type Grain,
   type WeekStart,
-} from '@core/calendar';
+} from '@core/time/calendar';
 
 import type { Range } from '../ranges';
 import { createPeriodSequence } from './periods';

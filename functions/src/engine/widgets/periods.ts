@@ -1,4 +1,4 @@
-import { addPeriods, type EpochDay, getPeriodStart, type Grain, type WeekStart } from '@core/calendar';
+import { addPeriods, type EpochDay, getPeriodStart, type Grain, type WeekStart } from '@core/time/calendar';
 import { range as listIntegers, sum } from 'd3-array';
 
 import { getEnclosingRange, intersectRanges, type Range } from '../ranges';

@@ -1,9 +1,9 @@
-import { assertNever } from '@core/assert-never';
-import type { Calendar } from '@core/calendar';
+import { assertNever } from '@core/common/assert-never';
+import type { Calendar } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { type Field, findField } from '@core/fields';
-import type { FilteredResult, TablePage, WidgetResult } from '@core/results';
-import type { WidgetDefinition } from '@core/widgets';
+import { type Field, findField } from '@core/datasets/fields';
+import type { FilteredResult, TablePage, WidgetResult } from '@core/queries/results';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import type { DimensionGroupings } from '../composite-groupings';
 import { getMeasureFields, type Measure, resolveMeasure } from '../measure';

@@ -1,5 +1,5 @@
-import { OTHER_LABEL } from '@core/results';
-import type { WidgetOptions } from '@core/widgets';
+import { OTHER_LABEL } from '@core/queries/results';
+import type { WidgetOptions } from '@core/widgets/widgets';
 
 import type { Aggregate } from '../aggregate';
 import { BLANK_CODE, decodeValue } from '../dictionary';

@@ -1,5 +1,5 @@
-import { MAX_SERIES } from '@core/limits';
-import type { Series } from '@core/results';
+import { MAX_SERIES } from '@core/common/limits';
+import type { Series } from '@core/queries/results';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
 import { getPairs, hasFewPairs } from '../composite-groupings';

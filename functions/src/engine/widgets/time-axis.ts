@@ -1,6 +1,6 @@
-import { formatIsoDate, type Grain, GRAINS } from '@core/calendar';
-import { MAX_GROUPS } from '@core/limits';
-import { OTHER_LABEL, type Timeline } from '@core/results';
+import { formatIsoDate, type Grain, GRAINS } from '@core/time/calendar';
+import { MAX_GROUPS } from '@core/common/limits';
+import { OTHER_LABEL, type Timeline } from '@core/queries/results';
 
 import { BLANK_CODE, groupCodesByRange } from '../dictionary';
 import { mergeCounts } from '../kernels/accumulate';

@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 

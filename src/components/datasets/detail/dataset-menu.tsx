@@ -8,7 +8,7 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { iconSize } from '@/theme/tokens';
-import type { Dataset } from '@core/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 
 import { DeleteDatasetDialog } from './delete-dataset-dialog';
 import { RenameDatasetSheet } from './rename-dataset-sheet';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useRestoreDataset } from '@/hooks/use-restore-dataset';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';
-import type { Dataset } from '@core/datasets';
-import { ARCHIVE_RETENTION_DAYS } from '@core/limits';
+import type { Dataset } from '@core/datasets/datasets';
+import { ARCHIVE_RETENTION_DAYS } from '@core/common/limits';
 
 export function DeleteDatasetDialog({ dataset, onClose }: { dataset: Dataset; onClose: () => void }) {
   const { id: datasetId, name } = dataset;

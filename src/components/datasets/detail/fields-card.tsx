@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Spinner } from '@/components/ui/spinner';
 import { useDatasetProfile } from '@/hooks/use-dataset-profile';
 import { useFormatters } from '@/i18n/use-formatters';
-import type { Dataset } from '@core/datasets';
-import { findField } from '@core/fields';
-import type { FieldProfile } from '@core/viewer-fields';
+import type { Dataset } from '@core/datasets/datasets';
+import { findField } from '@core/datasets/fields';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 
 import { ExpandableRows } from '../expandable-rows';
 

@@ -9,15 +9,15 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useCachedRead } from '@/hooks/use-cached-read';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
 import { callServer } from '@/lib/call-server';
-import { ReadBoundary } from '@/navigation/read-boundary';
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { readLoads } from '@/services/datasets';
-import { type Dataset, type Load, loadSchema } from '@core/datasets';
+import { type Dataset, type Load, loadSchema } from '@core/datasets/datasets';
 
 import { ExpandableRows } from '../expandable-rows';
 

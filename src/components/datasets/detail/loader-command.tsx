@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildLoaderCommand } from '@/services/datasets';
 import { spacing } from '@/theme/tokens';
-import type { LoadMode } from '@core/datasets';
+import type { LoadMode } from '@core/datasets/datasets';
 
 import { LoadModeControl } from '../load-mode-control';
 import { CopyableCode } from './copyable-code';

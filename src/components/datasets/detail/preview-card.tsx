@@ -8,12 +8,12 @@ import { ListRows } from '@/components/ui/list-row';
 import { Pager } from '@/components/ui/pager';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { DataTable } from '@/dashboard/table/data-table';
+import { DataTable } from '@/components/table/data-table';
 import { useRowPreview } from '@/hooks/use-row-preview';
-import { ReadBoundary } from '@/navigation/read-boundary';
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { spacing } from '@/theme/tokens';
-import type { Dataset } from '@core/datasets';
-import { ROWS_PER_PAGE } from '@core/limits';
+import type { Dataset } from '@core/datasets/datasets';
+import { ROWS_PER_PAGE } from '@core/common/limits';
 
 const MAX_INLINE_ROWS = 10;
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';
-import type { Dataset } from '@core/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 
 import { nameFormSchema } from '../form/dataset-form-schema';
 import { DatasetNameField } from '../form/dataset-name-field';

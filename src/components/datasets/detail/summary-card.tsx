@@ -13,8 +13,8 @@ import { useNow } from '@/hooks/use-now';
 import { useFormatters } from '@/i18n/use-formatters';
 import { iconSize, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
-import type { Dataset } from '@core/datasets';
-import { MAX_EDITABLE_ROWS } from '@core/limits';
+import type { Dataset } from '@core/datasets/datasets';
+import { MAX_EDITABLE_ROWS } from '@core/common/limits';
 
 export function SummaryCard({ dataset, isEditable }: { dataset: Dataset; isEditable: boolean }) {
   const { t } = useTranslation(['datasets', 'common']);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { datasetNameSchema } from '@core/datasets';
-import { fieldSchema, findField } from '@core/fields';
+import { datasetNameSchema } from '@core/datasets/datasets';
+import { fieldSchema, findField } from '@core/datasets/fields';
 
 /** `fieldListSchema` reports a repeated name for the whole list; a form must mark the field that repeats it. */
 const formFieldsSchema = z.array(fieldSchema).superRefine((fields, context) => {

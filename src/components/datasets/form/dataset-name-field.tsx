@@ -2,7 +2,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/text-field';
-import { MAX_DATASET_NAME_LENGTH } from '@core/limits';
+import { MAX_DATASET_NAME_LENGTH } from '@core/common/limits';
 
 interface DatasetNameFieldProps<Values extends FieldValues> {
   control: Control<Values>;

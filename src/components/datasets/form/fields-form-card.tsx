@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { FormTextField } from '@/components/ui/text-field';
 import { useFontScale } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
-import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/limits';
+import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
 import { FieldTypeSelect } from '../field-type-select';
 import { removeItem } from '../grid/grid-rows';

@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SIGNED_NUMBER_KEYBOARD } from '@/components/ui/text-input';
 import { spacing } from '@/theme/tokens';
-import type { Field } from '@core/fields';
-import { MAX_CELL_LENGTH } from '@core/limits';
+import type { Field } from '@core/datasets/fields';
+import { MAX_CELL_LENGTH } from '@core/common/limits';
 
 import { type CellAddress, getNextCell, setCellText } from './grid-rows';
 import type { RowGridState } from './use-row-grid';

@@ -1,6 +1,6 @@
 import type { Formatters } from '@/i18n/use-formatters';
-import type { CellValue, FieldType } from '@core/fields';
-import { MAX_CELL_LENGTH } from '@core/limits';
+import type { CellValue, FieldType } from '@core/datasets/fields';
+import { MAX_CELL_LENGTH } from '@core/common/limits';
 
 /** Returns undefined if `text` is not a value of `type`, and null if it is blank. */
 export type CellParser = (text: string, type: FieldType) => CellValue | undefined;

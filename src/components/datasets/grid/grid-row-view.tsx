@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useFormatters } from '@/i18n/use-formatters';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
-import type { Field } from '@core/fields';
+import type { Field } from '@core/datasets/fields';
 
 import type { CellParser } from './cell-parser';
 import type { CellAddress, GridRow } from './grid-rows';

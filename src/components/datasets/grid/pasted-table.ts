@@ -1,6 +1,6 @@
 import { parse } from 'papaparse';
 
-import { type Field, type FieldType, getFieldKey } from '@core/fields';
+import { type Field, type FieldType, getFieldKey } from '@core/datasets/fields';
 
 import type { CellParser } from './cell-parser';
 import { type GridRow, isFilledRow } from './grid-rows';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MAX_EDITABLE_ROWS } from '@core/limits';
+import { MAX_EDITABLE_ROWS } from '@core/common/limits';
 
 import { GridHeader, GridRowView, ROW_HEIGHT, ROW_NUMBER_WIDTH } from './grid-row-view';
 import { BLANK_ROW, type GridRow } from './grid-rows';

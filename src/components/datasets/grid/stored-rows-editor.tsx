@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { showToast } from '@/components/ui/toast';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { showToast } from '@/lib/toast';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';
 import type { CallableOutput } from '@core/api/callables';
-import type { Dataset } from '@core/datasets';
-import type { CellValue } from '@core/fields';
+import type { Dataset } from '@core/datasets/datasets';
+import type { CellValue } from '@core/datasets/fields';
 
 import { RowGridScreen } from './row-grid-screen';
 import { useRowGrid } from './use-row-grid';

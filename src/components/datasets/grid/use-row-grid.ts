@@ -2,10 +2,10 @@ import { getStringAsync } from 'expo-clipboard';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useFormatters } from '@/i18n/use-formatters';
-import type { CellValue, Field } from '@core/fields';
-import { MAX_EDITABLE_ROWS } from '@core/limits';
+import type { CellValue, Field } from '@core/datasets/fields';
+import { MAX_EDITABLE_ROWS } from '@core/common/limits';
 
 import { createCellParser } from './cell-parser';
 import { type CellAddress, type GridRow, isFilledRow, parseGridRows, removeItem } from './grid-rows';

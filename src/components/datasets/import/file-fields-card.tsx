@@ -4,8 +4,8 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/i18n/use-formatters';
 import { truncateText } from '@/utils/truncate-text';
-import type { Field, FieldType } from '@core/fields';
-import type { FilePreview } from '@core/file-reading';
+import type { Field, FieldType } from '@core/datasets/fields';
+import type { FilePreview } from '@core/datasets/file-reading';
 
 import { ExpandableRows } from '../expandable-rows';
 import { FieldTypeSelect } from '../field-type-select';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { isTransientError, toDomainError } from '@/lib/errors';
-import { Screen } from '@/navigation/screen';
+import { Screen } from '@/components/screen/screen';
 import type { FileUpload } from '@/services/file-upload';
-import type { Dataset } from '@core/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 
 import { ImportProgress } from './import-progress';
 import { ImportReview } from './import-review';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { DataTable } from '@/dashboard/table/data-table';
-import type { FieldType } from '@core/fields';
-import type { FilePreview } from '@core/file-reading';
+import { DataTable } from '@/components/table/data-table';
+import type { FieldType } from '@core/datasets/fields';
+import type { FilePreview } from '@core/datasets/file-reading';
 
 import { FileFieldsCard } from './file-fields-card';
 import { answerQuestion, changeFieldType, type ImportChoices } from './import-choices';

@@ -1,10 +1,10 @@
-import type { Field, FieldType } from '@core/fields';
+import type { Field, FieldType } from '@core/datasets/fields';
 import {
   type FilePreview,
   type FileQuestion,
   type READ_OPTION_CHOICES,
   type ReadOptions,
-} from '@core/file-reading';
+} from '@core/datasets/file-reading';
 
 export interface Answer {
   question: FileQuestion;

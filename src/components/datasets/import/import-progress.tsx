@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
-import { Screen } from '@/navigation/screen';
+import { Screen } from '@/components/screen/screen';
 import type { DataFile } from '@/services/data-files';
 import { spacing } from '@/theme/tokens';
 

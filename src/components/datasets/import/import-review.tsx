@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineNotice } from '@/components/offline-notice';
+import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
@@ -11,11 +11,11 @@ import { Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { Screen } from '@/navigation/screen';
+import { Screen } from '@/components/screen/screen';
 import type { DataFile } from '@/services/data-files';
-import type { Dataset, LoadMode } from '@core/datasets';
-import type { FilePreview } from '@core/file-reading';
-import { MAX_DATASET_NAME_LENGTH } from '@core/limits';
+import type { Dataset, LoadMode } from '@core/datasets/datasets';
+import type { FilePreview } from '@core/datasets/file-reading';
+import { MAX_DATASET_NAME_LENGTH } from '@core/common/limits';
 
 import { nameFormSchema } from '../form/dataset-form-schema';
 import { DatasetNameField } from '../form/dataset-name-field';

@@ -9,7 +9,7 @@ import { TileFrame } from '@/components/ui/tile-frame';
 import { useLanguage } from '@/i18n/language-store';
 import { spacing } from '@/theme/tokens';
 import { formatErrorMessage } from '@core/errors/domain-error';
-import { type FileQuestion, READ_OPTION_CHOICES } from '@core/file-reading';
+import { type FileQuestion, READ_OPTION_CHOICES } from '@core/datasets/file-reading';
 
 import type { Answer } from './import-choices';
 

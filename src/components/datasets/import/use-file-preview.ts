@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { callServer } from '@/lib/call-server';
 import { LOAD_TIMEOUT_MS } from '@/services/datasets';
 import type { FileUpload } from '@/services/file-upload';
-import type { FilePreview } from '@core/file-reading';
+import type { FilePreview } from '@core/datasets/file-reading';
 
 import { getReadOptions, type ImportChoices } from './import-choices';
 

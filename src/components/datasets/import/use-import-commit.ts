@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 import { useWrite } from '@/hooks/use-write';
 import { callServer } from '@/lib/call-server';
 import { LOAD_TIMEOUT_MS } from '@/services/datasets';

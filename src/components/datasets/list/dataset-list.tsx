@@ -8,7 +8,7 @@ import { ListRows } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { useNow } from '@/hooks/use-now';
 import { filterBySearch } from '@/utils/search';
-import type { Dataset } from '@core/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 
 import { DatasetRow } from './dataset-row';
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useRestoreDataset } from '@/hooks/use-restore-dataset';
 import { useFormatters } from '@/i18n/use-formatters';
-import type { Dataset } from '@core/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 
 export function DatasetRow({ dataset, nowMs }: { dataset: Dataset; nowMs: number }) {
   const { t } = useTranslation(['datasets', 'common']);

@@ -5,9 +5,9 @@ import { Card } from '@/components/ui/card';
 import { ListRows } from '@/components/ui/list-row';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useNow } from '@/hooks/use-now';
-import { countDaysUntilPurge } from '@core/dashboard-writes';
-import type { Dataset } from '@core/datasets';
-import { canModify } from '@core/permissions';
+import { countDaysUntilPurge } from '@core/dashboards/dashboard-writes';
+import type { Dataset } from '@core/datasets/datasets';
+import { canModify } from '@core/workspaces/permissions';
 
 import { DeletedDatasetRow } from './dataset-row';
 

@@ -1,4 +1,4 @@
-import type { Aggregation } from '@core/widgets';
+import type { Aggregation } from '@core/widgets/widgets';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/ui/field-row';

@@ -1,4 +1,4 @@
-import { WIDGET_TYPES } from '@core/widgets';
+import { WIDGET_TYPES } from '@core/widgets/widgets';
 import IconDatabase from '@tabler/icons-react-native/IconDatabase';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
-import { ReadBoundary } from '@/navigation/read-boundary';
+import { ReadBoundary } from '@/components/screen/read-boundary';
 
 import { WIDGET_CATALOG } from '../../widget-catalog';
 import { useDatasetOptions } from '../use-dataset-options';

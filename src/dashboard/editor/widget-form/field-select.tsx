@@ -1,6 +1,6 @@
-import { type Field, findField } from '@core/fields';
-import type { FieldProfile } from '@core/viewer-fields';
-import type { WidgetDefinition } from '@core/widgets';
+import { type Field, findField } from '@core/datasets/fields';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import type { FormFieldProps } from '@/components/ui/form-field';
 import type { Option } from '@/components/ui/option-sheet';

@@ -1,4 +1,4 @@
-import type { ValueFormat } from '@core/widgets';
+import type { ValueFormat } from '@core/widgets/widgets';
 import { useLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 

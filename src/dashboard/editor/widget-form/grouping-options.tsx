@@ -1,5 +1,5 @@
-import { GRAINS } from '@core/calendar';
-import { MAX_GROUPS } from '@core/limits';
+import { GRAINS } from '@core/time/calendar';
+import { MAX_GROUPS } from '@core/common/limits';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/ui/field-row';

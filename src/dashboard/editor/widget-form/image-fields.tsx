@@ -1,4 +1,4 @@
-import { MAX_CAPTION_LENGTH } from '@core/limits';
+import { MAX_CAPTION_LENGTH } from '@core/common/limits';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import IconPhotoPlus from '@tabler/icons-react-native/IconPhotoPlus';
 import IconSettings from '@tabler/icons-react-native/IconSettings';

@@ -1,4 +1,4 @@
-import { AGGREGATIONS } from '@core/widgets';
+import { AGGREGATIONS } from '@core/widgets/widgets';
 import IconAdjustmentsHorizontal from '@tabler/icons-react-native/IconAdjustmentsHorizontal';
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';

@@ -1,4 +1,4 @@
-import type { WidgetOptions } from '@core/widgets';
+import type { WidgetOptions } from '@core/widgets/widgets';
 
 import type { DefinitionControlsProps } from './field-select';
 

@@ -1,4 +1,4 @@
-import type { WidgetDefinition } from '@core/widgets';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH } from '@core/limits';
+import { MAX_TITLE_LENGTH } from '@core/common/limits';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/text-field';

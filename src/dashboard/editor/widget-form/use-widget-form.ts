@@ -1,7 +1,7 @@
-import type { Dataset } from '@core/datasets';
-import { MAX_CAPTION_LENGTH, MAX_TITLE_LENGTH } from '@core/limits';
-import { createDefaultWidget } from '@core/widget-defaults';
-import { type WidgetDefinition, widgetDefinitionSchema, type WidgetType } from '@core/widgets';
+import type { Dataset } from '@core/datasets/datasets';
+import { MAX_CAPTION_LENGTH, MAX_TITLE_LENGTH } from '@core/common/limits';
+import { createDefaultWidget } from '@/dashboard/proposals/widget-defaults';
+import { type WidgetDefinition, widgetDefinitionSchema, type WidgetType } from '@core/widgets/widgets';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';

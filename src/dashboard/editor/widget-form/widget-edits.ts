@@ -1,21 +1,21 @@
-import { rankFields } from '@core/field-ranking';
-import { inferMeasureOptions } from '@core/field-roles';
-import { findField } from '@core/fields';
-import type { FieldProfile } from '@core/viewer-fields';
+import { rankFields } from '@/dashboard/proposals/field-ranking';
+import { inferMeasureOptions } from '@core/datasets/field-roles';
+import { findField } from '@core/datasets/fields';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import {
   createDefaultWidget,
   type DatasetProfile,
   type DataWidgetType,
   getDefaultAggregation,
   getDimensionOptions,
-} from '@core/widget-defaults';
+} from '@/dashboard/proposals/widget-defaults';
 import {
   isAdditive,
   type Aggregation,
   AGGREGATIONS,
   type WidgetDefinition,
   type WidgetOptions,
-} from '@core/widgets';
+} from '@core/widgets/widgets';
 
 import { WIDGET_CATALOG } from '../../widget-catalog';
 

@@ -1,4 +1,4 @@
-import { WIDGET_TYPES, type WidgetType } from '@core/widgets';
+import { WIDGET_TYPES, type WidgetType } from '@core/widgets/widgets';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';

@@ -1,4 +1,4 @@
-import type { WidgetDefinition } from '@core/widgets';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 import { useNavigation } from '@react-navigation/native';
 import IconLayoutGridAdd from '@tabler/icons-react-native/IconLayoutGridAdd';
 import IconPencil from '@tabler/icons-react-native/IconPencil';

@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from '@core/calendar';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { setOffline } from '@test/app/support/render';
 import { screen } from '@testing-library/react-native';
 

@@ -1,4 +1,4 @@
-import { createFilterDescriber } from '@/components/filters/filter-description';
+import { createFilterDescriber } from '@/i18n/filter-description';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 

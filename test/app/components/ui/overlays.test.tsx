@@ -9,7 +9,7 @@ import { Select } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { showToast } from '@/components/ui/toast';
+import { showToast } from '@/lib/toast';
 
 jest.useFakeTimers();
 

@@ -1,4 +1,4 @@
-import { planDashboardSave } from '@core/dashboard-writes';
+import { planDashboardSave } from '@core/dashboards/dashboard-writes';
 import { DomainError } from '@core/errors/domain-error';
 import { renderWithProviders, setOffline, WORKSPACE } from '@test/app/support/render';
 import { ORDERS_PROFILE } from '@test/support/field-profiles';

@@ -1,4 +1,4 @@
-import { createDefaultWidget } from '@core/widget-defaults';
+import { createDefaultWidget } from '@/dashboard/proposals/widget-defaults';
 import { ORDERS_PROFILE } from '@test/support/field-profiles';
 
 import {

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { fieldNameSchema } from '../datasets/fields';
+import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
+import { idSchema, timestampSchema } from '../common/primitives';
+import { widgetDefinitionSchema } from '../widgets/widgets';
+
+export const viewerFieldListSchema = z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET);
+
+export const dashboardStateSchema = z.enum(['draft', 'published', 'archived']);
+export type DashboardState = z.infer<typeof dashboardStateSchema>;
+
+/**
+ * `dashboards/{id}`. Owners write it directly, and the rules cannot check all that its lists and maps hold.
+ * Whatever they accept must parse, or admins could neither see nor delete the dashboard.
+ */
+export const dashboardSchema = z.object({
+  id: idSchema,
+  workspaceId: idSchema,
+  title: z.string(),
+  ownerId: z.string(),
+  state: dashboardStateSchema,
+  /** In display order. */
+  widgetIds: z.array(idSchema).max(MAX_WIDGETS_PER_DASHBOARD).catch([]),
+  datasetIds: z.array(idSchema).catch([]),
+  /** A copy of the first widget, so that the portal draws its cards without reading widget documents. */
+  leadWidget: widgetDefinitionSchema.nullable().catch(null),
+  thumbnailUrl: z.string().nullable().default(null),
+  /** By dataset id: the fields that viewers may filter, list and break down by. Absent: the default list. */
+  viewerFields: z.record(z.string(), viewerFieldListSchema.catch([])).default({}),
+  /** Every write raises it by one, which is how a save over someone else's newer save is detected. */
+  revision: z.int().catch(0),
+  updatedAt: timestampSchema,
+  archivedAt: timestampSchema.nullable().default(null),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -1,0 +1,119 @@
+import type { FieldProfile } from '../dashboards/viewer-fields';
+import type { WidgetOptions } from '../widgets/widgets';
+
+/**
+ * What a field is good for, as far as its name and profile tell.
+ * `additive` numbers have a meaningful sum (revenue); `nonAdditive` ones only an average (price, age).
+ * `calendarPart` is a number such as a year or month; `identifier` also covers postcodes and coordinates.
+ */
+export type FieldRole = 'additive' | 'nonAdditive' | 'calendarPart' | 'category' | 'date' | 'identifier';
+
+/** A pattern for whole words of a name. The lists below cover English, German and Spanish. */
+function createWordPattern(alternatives: string): RegExp {
+  return new RegExp(`(^| )(${alternatives.trim().split(/\s+/).join('|')})( |$)`);
+}
+
+const IDENTIFIER_WORDS = createWordPattern(`
+  ids? (?!\\w*(paid|bid|acid|fluid|liquid|solid|hybrid|grid|valid|caid))\\w+id key \\w*codes? codigo ref serial
+  (no|nr|num|number|numero)$ \\w*nummer \\w+nr zip postal plz cp fips sku ean upc isbn iban
+  \\w*phone telefono? fax lat latitude? lon lng longitude? breitengrad langengrad timestamp`);
+const CALENDAR_PART_NAME =
+  /^((fiscal|calendar|order|model|birth) )?(year|quarter|month|week|weekday|day|hour|jahr|quartal|monat|woche|kw|tag|stunde|ano|trimestre|mes|semana|dia|hora)( (no|nr|number|of \w+))?$/;
+const RATE_WORDS = createWordPattern(`
+  rate ratio percent\\w* perc pct share margin \\w*quote anteil prozent marge tasa porcentaje margen`);
+const NON_ADDITIVE_WORDS = createWordPattern(`
+  per pro por avg average mean median min max unit price score rating index age
+  \\w*preis durchschnitt\\w* alter precio promedio media unitario edad`);
+const HEADLINE_WORDS = createWordPattern(`
+  total revenues? sales amounts? turnover gross profits? receipts \\w*umsatz \\w*betrag erlos \\w*gewinn
+  ingresos? ventas? importe monto beneficios?`);
+const ADDITIVE_WORDS = createWordPattern(`
+  subtotal sum costs? spend expenses? budget tax fees? paid refunds? quantity qty units count number volume
+  orders items visits clicks views sessions tickets people population stock hand hours
+  \\w*summe \\w*kosten \\w*menge anzahl stuck \\w*bestand stunden cantidad unidades cost[eo]s? gastos? horas`);
+const UNDESIRABLE_WORDS = createWordPattern(`
+  costs? expenses? delays? refunds? errors? defects? churn complaints? deaths
+  \\w*kosten verspatung fehler cost[eo]s? gastos? retrasos? errores`);
+
+const CURRENCY_PATTERNS = { USD: /\$|\busd\b/i, EUR: /€|\beur\b/i, GBP: /£|\bgbp\b/i };
+const YEAR_RANGE = { min: 1800, max: 2100 };
+/** Fewer distinct integers than this are as likely to be amounts as row numbers. */
+const MIN_SEQUENCE_LENGTH = 10;
+const MIN_SEQUENCE_DENSITY = 0.8;
+const MAX_CATEGORY_DISTINCT_RATIO = 0.8;
+const CATEGORY_CODE = { maxValue: 9, minRowsPerValue: 10 };
+
+/** `OrderID` and `order_id` both become `order id`. */
+function splitWords(name: string): string {
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/#/g, ' number ')
+    .replace(/%/g, ' percent ')
+    .replace(/[^a-z]+/g, ' ')
+    .trim();
+}
+
+function getIntegerRange({ min, max, decimalPlaces }: FieldProfile): { min: number; max: number } | null {
+  return decimalPlaces === 0 && typeof min === 'number' && typeof max === 'number' ? { min, max } : null;
+}
+
+function isRowSequence(field: FieldProfile): boolean {
+  const range = getIntegerRange(field);
+  if (!range || field.distinctCount < Math.max(field.valueCount, MIN_SEQUENCE_LENGTH)) return false;
+  return field.distinctCount / (range.max - range.min + 1) >= MIN_SEQUENCE_DENSITY;
+}
+
+function hasCategoryCodes(field: FieldProfile): boolean {
+  const range = getIntegerRange(field);
+  if (!range || range.min < 0 || range.max > CATEGORY_CODE.maxValue) return false;
+  return field.valueCount >= field.distinctCount * CATEGORY_CODE.minRowsPerValue;
+}
+
+export function hasYearValues(field: FieldProfile): boolean {
+  const range = getIntegerRange(field);
+  return range !== null && range.min >= YEAR_RANGE.min && range.max <= YEAR_RANGE.max;
+}
+
+function getNumberRole(field: FieldProfile): FieldRole {
+  const words = splitWords(field.name);
+  if (CALENDAR_PART_NAME.test(words)) return 'calendarPart';
+  if (IDENTIFIER_WORDS.test(words)) return 'identifier';
+  if (RATE_WORDS.test(words) || NON_ADDITIVE_WORDS.test(words)) return 'nonAdditive';
+  if (HEADLINE_WORDS.test(words) || ADDITIVE_WORDS.test(words)) return 'additive';
+  if (hasYearValues(field)) return 'calendarPart';
+  if (hasCategoryCodes(field)) return 'category';
+  // An average is meaningful for any quantity and a sum is not, so an unknown name is never summed.
+  return isRowSequence(field) ? 'identifier' : 'nonAdditive';
+}
+
+export function getFieldRole(field: FieldProfile): FieldRole {
+  if (field.type === 'number') return getNumberRole(field);
+  if (field.type === 'date') return 'date';
+  const hasRepeats = field.distinctCount < field.valueCount * MAX_CATEGORY_DISTINCT_RATIO;
+  return hasRepeats ? 'category' : 'identifier';
+}
+
+export function isNamedLikeIdentifier(field: FieldProfile): boolean {
+  return IDENTIFIER_WORDS.test(splitWords(field.name));
+}
+
+export function isNamedLikeHeadlineMeasure(field: FieldProfile): boolean {
+  return HEADLINE_WORDS.test(splitWords(field.name));
+}
+
+/** The format and good direction that a measure's name states. A currency is never assumed. */
+export function inferMeasureOptions(field: FieldProfile): Pick<WidgetOptions, 'format' | 'goodDirection'> {
+  const words = splitWords(field.name);
+  const [currency] =
+    Object.entries(CURRENCY_PATTERNS).find(([, pattern]) => pattern.test(field.name.replace(/_/g, ' '))) ??
+    [];
+  const isFraction = RATE_WORDS.test(words) && Number(field.min) >= -1 && Number(field.max) <= 1;
+  return {
+    ...(currency && { format: { style: 'currency', currency } }),
+    ...(isFraction && { format: { style: 'percent' } }),
+    ...(UNDESIRABLE_WORDS.test(words) && { goodDirection: 'down' }),
+  };
+}

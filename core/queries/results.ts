@@ -1,0 +1,107 @@
+import type { DateRange, Grain, IsoDate } from '../time/calendar';
+import type { CellValue, Field } from '../datasets/fields';
+import type { FieldProfile } from '../dashboards/viewer-fields';
+
+export const OTHER_LABEL = 'Other';
+
+export interface Group {
+  /** Null for blanks, `YYYY-MM-DD` for a period's first day, `Other` for the remainder. */
+  label: string | null;
+  value: number | null;
+  /** Marks the remainder, which is distinct from a real value named Other. */
+  other?: true;
+  rowCount: number;
+  /** Fraction of the total. Present only where groups add up to the total and none is negative. */
+  share?: number;
+  /** The period is cut short by the date filter or by the start or end of the data. */
+  partial?: true;
+  /** A number bin: `from` included, `to` excluded. `last` is its inclusive end, such as 199.99 for 200. */
+  bin?: { from: number; to: number; last: number };
+  /** The same group, or the corresponding period, in the comparison range: like for like. */
+  previous?: number | null;
+  /** The group in `comparison.current`, which `previous` stands against. Periods compare `value` instead. */
+  current?: number | null;
+}
+
+/** One value of `options.splitBy`. */
+export interface Series {
+  label: string | null;
+  other?: true;
+  /** Parallel to `WidgetResult.groups`. */
+  values: (number | null)[];
+}
+
+/** Describes `groups` when the dimension is a date: periods in date order, then Other, then blank. */
+export interface Timeline {
+  grain: Grain;
+  /** The grains that suit the filtered span, for the tile's switch. */
+  grains: Grain[];
+  /** The days that the returned periods cover. */
+  range: DateRange;
+  /** The days that the groups' `previous` values cover. */
+  previousRange?: DateRange;
+  /** Other's first and last date, maybe on both sides of `range`. Absent if Other holds undated rows. */
+  otherRange?: DateRange;
+  hasEarlierPage: boolean;
+}
+
+export interface Comparison {
+  dateField: string;
+  /** `latest-month`: no date filter applies, so the latest month with data is compared, not the total. */
+  basis: 'filter' | 'latest-month';
+  current: DateRange & { value: number | null };
+  previous: DateRange & { value: number | null };
+  /** The data ends inside the current range or starts inside the previous one, so both are cut alike. */
+  partial: boolean;
+}
+
+export interface TablePage {
+  columns: Field[];
+  rows: CellValue[][];
+  pageIndex: number;
+}
+
+export interface DatasetStamp {
+  datasetId: string;
+  datasetVersion: number;
+  /** When the dataset last changed, in epoch milliseconds. */
+  dataUpdatedAt: number;
+}
+
+export interface FilteredResult extends DatasetStamp {
+  /** `getDefinitionHash` of the widget that was answered. */
+  definitionHash: string;
+  /** The workspace's date on which relative ranges were resolved. */
+  today: IsoDate;
+  /** Field names of the caller's filters that were skipped. */
+  notApplied: string[];
+  /** Rows that pass all filters. */
+  rowCount: number;
+}
+
+export interface WidgetResult extends FilteredResult {
+  /** One group for a KPI, none for a table. */
+  groups: Group[];
+  /** The aggregation over all rows that pass the filters. */
+  total: number | null;
+  /** Decimal places of the measure's column. */
+  decimalPlaces: number;
+  dimension: Field | null;
+  timeline?: Timeline;
+  /** Present when the widget compares and the dataset's dates reach back to the previous range. */
+  comparison?: Comparison;
+  /** A KPI's value per period, in date order. */
+  sparkline?: { dateField: string; grain: Grain; range: DateRange; groups: Group[] };
+  split?: { field: Field; series: Series[] };
+  table?: TablePage;
+}
+
+export interface RowsResult extends FilteredResult {
+  table: TablePage;
+}
+
+export interface ProfileResult extends DatasetStamp {
+  rowCount: number;
+  /** Stored fields, then calculated ones. */
+  fields: FieldProfile[];
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { INVITE_CODE_LENGTH } from '../common/limits';
+import { roleSchema } from './permissions';
+import { idSchema, timestampSchema } from '../common/primitives';
+
+/** Omits the look-alikes 0/O, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
+export const INVITE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
+
+/** `invites/{code}`. Revoking an invite deletes its document. */
+export const inviteSchema = z.object({
+  code: z.string(),
+  workspaceId: idSchema,
+  role: roleSchema,
+  createdAt: timestampSchema.default(0),
+  expiresAt: timestampSchema,
+  usedCount: z.int(),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+/** Accepts a code as it is typed or pasted: any letter case, with spaces or dashes. */
+export const inviteCodeSchema = z
+  .string()
+  .overwrite((text) => text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+  .length(INVITE_CODE_LENGTH)
+  .regex(/^[A-Z\d]*$/);
+
+/** `ACDE-3467`, which is easier to read out. */
+export function formatInviteCode(code: string): string {
+  return `${code.slice(0, INVITE_CODE_LENGTH / 2)}-${code.slice(INVITE_CODE_LENGTH / 2)}`;
+}
+
+/** An admin invite works once; the others work until they expire. */
+export function isInviteOpen(invite: Invite, nowMs: number): boolean {
+  return invite.expiresAt > nowMs && !(invite.role === 'admin' && invite.usedCount > 0);
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { weekStartSchema } from '../time/calendar';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_WORKSPACE_NAME_LENGTH,
+  MIN_WORKSPACE_NAME_LENGTH,
+} from '../common/limits';
+import { roleSchema } from './permissions';
+import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
+
+export const workspaceNameSchema = createNameSchema(MAX_WORKSPACE_NAME_LENGTH, MIN_WORKSPACE_NAME_LENGTH);
+export const displayNameSchema = createNameSchema(MAX_DISPLAY_NAME_LENGTH);
+
+/** `workspaces/{id}` */
+export const workspaceSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  createdBy: z.string(),
+  createdAt: timestampSchema,
+  timeZone: z.string(),
+  weekStart: weekStartSchema,
+});
+export type Workspace = z.infer<typeof workspaceSchema>;
+
+/** `members/{workspaceId}_{userId}` */
+export const memberSchema = z.object({
+  workspaceId: idSchema,
+  userId: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  joinedAt: timestampSchema,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export function getMemberId(workspaceId: string, userId: string): string {
+  return `${workspaceId}_${userId}`;
+}

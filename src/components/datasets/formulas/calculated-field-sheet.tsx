@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import IconMathFunction from '@tabler/icons-react-native/IconMathFunction';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { ANALYSIS_CALLABLES } from '@core/api/analysis';
+import type { Dataset } from '@core/datasets/datasets';
+import type { DomainError } from '@core/errors/domain-error';
+import { MAX_FIELD_NAME_LENGTH } from '@core/common/limits';
+
+import { OfflineNotice } from '@/components/screen/offline-notice';
+import { Button } from '@/components/ui/button';
+import { DiscardDialog } from '@/components/ui/discard-dialog';
+import { Sheet } from '@/components/ui/sheet';
+import { FormTextField } from '@/components/ui/text-field';
+import { showToast } from '@/lib/toast';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useWrite } from '@/hooks/use-write';
+import { callServer } from '@/lib/call-server';
+
+import type { SheetControl } from '@/hooks/use-sheet-state';
+import { getMistakeRange } from './formula-editing';
+import { FormulaEditor } from './formula-editor';
+
+export type CalculatedField = Dataset['calculatedFields'][number];
+
+const formSchema = ANALYSIS_CALLABLES.saveCalculatedField.input.pick({ name: true, formula: true });
+
+interface CalculatedFieldSheetProps extends SheetControl {
+  dataset: Dataset;
+  /** Null adds a field. */
+  field: CalculatedField | null;
+}
+
+export function CalculatedFieldSheet({ dataset, field, isOpen, onClose }: CalculatedFieldSheetProps) {
+  const { t } = useTranslation(['analysis', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    setError,
+    formState: { errors, isDirty, isSubmitted },
+  } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: field?.name ?? '', formula: field?.formula ?? '' },
+  });
+  const save = useWrite(
+    (values: z.output<typeof formSchema>) =>
+      callServer('saveCalculatedField', { ...values, datasetId: dataset.id, isNew: field === null }),
+    {
+      isErrorShownInline: true,
+      onSuccess: (_result, { name }) => {
+        onClose();
+        showToast(t('formulas.saved', { name }));
+      },
+    },
+  );
+
+  // The editor marks a mistake in the formula by itself, since its preview gets the same refusal.
+  function showRefusal(error: DomainError) {
+    const message = getErrorMessage(error);
+    if (error.reason === 'fieldNameTaken')
+      setError('name', { type: 'server', message }, { shouldFocus: true });
+    else if (!getMistakeRange(error)) showToast(message, { tone: 'error' });
+  }
+
+  const submitForm = () => void handleSubmit((values) => save.mutate(values, { onError: showRefusal }))();
+
+  const footer = (
+    <>
+      <OfflineNotice />
+      <Button label={t('common:save')} isBusy={save.isPending} isDisabled={isOffline} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+        size="tall"
+        icon={IconMathFunction}
+        title={field ? field.name : t('formulas.newTitle')}
+        subtitle={field ? t('formulas.editSubtitle') : undefined}
+        footer={footer}
+      >
+        {!field && (
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('formulas.name')}
+            placeholder={t('formulas.namePlaceholder')}
+            maxLength={MAX_FIELD_NAME_LENGTH}
+            invalidMessage={errors.name?.type === 'server' ? errors.name.message : t('formulas.nameRequired')}
+          />
+        )}
+        <Controller
+          control={control}
+          name="formula"
+          render={({ field: { value, onChange } }) => (
+            <FormulaEditor
+              dataset={dataset}
+              fieldName={field?.name}
+              value={value}
+              onChange={onChange}
+              isSubmitted={isSubmitted}
+            />
+          )}
+        />
+      </Sheet>
+      <DiscardDialog
+        isOpen={isOpen && isConfirmingDiscard}
+        onDiscard={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Dataset } from '@core/datasets/datasets';
+import { MAX_CALCULATED_FIELDS } from '@core/datasets/formulas';
+import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
+
+import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow, ListRows } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/lib/toast';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { useWrite } from '@/hooks/use-write';
+import { callServer } from '@/lib/call-server';
+import { iconSize } from '@/theme/tokens';
+
+import { useSheetState } from '@/hooks/use-sheet-state';
+import { type CalculatedField, CalculatedFieldSheet } from './calculated-field-sheet';
+
+export function CalculatedFieldsCard({ dataset, isEditable }: { dataset: Dataset; isEditable: boolean }) {
+  const { id: datasetId, fields, calculatedFields } = dataset;
+  const { t } = useTranslation(['analysis', 'common']);
+  const isOffline = useIsOffline();
+  const sheet = useSheetState<CalculatedField | null>();
+  const [nameToDelete, setNameToDelete] = useState<string | null>(null);
+  const removal = useWrite((name: string) => callServer('removeCalculatedField', { datasetId, name }), {
+    onSuccess: (_result, name) => showToast(t('formulas.deleted', { name })),
+  });
+  if (!isEditable && calculatedFields.length === 0) return null;
+
+  const isFull =
+    calculatedFields.length >= Math.min(MAX_CALCULATED_FIELDS, MAX_FIELDS_PER_DATASET - fields.length);
+
+  const renderField = (field: CalculatedField) => (
+    <ListRow
+      key={field.name}
+      icon={FIELD_TYPE_ICONS[field.type]}
+      title={field.name}
+      subtitle={field.formula}
+      onPress={isEditable && !isOffline ? () => sheet.open(field) : undefined}
+      action={
+        isEditable && (
+          <IconButton
+            icon={IconTrash}
+            size={iconSize.list}
+            label={t('formulas.delete', { name: field.name })}
+            isDisabled={isOffline}
+            onPress={() => setNameToDelete(field.name)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Card title={t('formulas.title')} description={t('formulas.description')}>
+      {calculatedFields.length > 0 && <ListRows isFullBleed>{calculatedFields.map(renderField)}</ListRows>}
+      {isEditable &&
+        (isFull ? (
+          <Text variant="small" tone="muted">
+            {t('formulas.full', { limit: MAX_CALCULATED_FIELDS, fieldLimit: MAX_FIELDS_PER_DATASET })}
+          </Text>
+        ) : (
+          <Button
+            variant="outline"
+            icon={IconPlus}
+            label={t('formulas.add')}
+            isDisabled={isOffline}
+            onPress={() => sheet.open(null)}
+          />
+        ))}
+      {sheet.subject !== undefined && (
+        <CalculatedFieldSheet key={sheet.key} {...sheet.control} dataset={dataset} field={sheet.subject} />
+      )}
+      {nameToDelete !== null && (
+        <ConfirmDialog
+          isOpen
+          isDestructive
+          title={t('formulas.deleteTitle', { name: nameToDelete })}
+          message={t('formulas.deleteMessage')}
+          confirmLabel={t('common:delete')}
+          isBusy={removal.isPending}
+          onConfirm={() => removal.mutate(nameToDelete, { onSettled: () => setNameToDelete(null) })}
+          onCancel={() => setNameToDelete(null)}
+        />
+      )}
+    </Card>
+  );
+}

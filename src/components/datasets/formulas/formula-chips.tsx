@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Field } from '@core/datasets/fields';
+import { formatFieldReference } from '@core/datasets/formulas';
+
+import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
+import { Chip } from '@/components/ui/chip';
+import { playHaptic } from '@/lib/haptics';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { ChipRow } from '@/components/ui/chip-row';
+
+const OPERATORS = [
+  { name: 'add', token: '+' },
+  { name: 'subtract', token: '-', symbol: '−' },
+  { name: 'multiply', token: '*', symbol: '×' },
+  { name: 'divide', token: '/', symbol: '÷' },
+  { name: 'openBracket', token: '(' },
+  { name: 'closeBracket', token: ')' },
+  { name: 'comma', token: ',' },
+  { name: 'equal', token: '=' },
+  { name: 'notEqual', token: '<>', symbol: '≠' },
+  { name: 'less', token: '<' },
+  { name: 'greater', token: '>' },
+  { name: 'lessOrEqual', token: '<=', symbol: '≤' },
+  { name: 'greaterOrEqual', token: '>=', symbol: '≥' },
+] as const;
+
+const KEYWORDS = [
+  { name: 'if', token: 'if(' },
+  { name: 'days', token: 'days(' },
+  { name: 'round', token: 'round(' },
+  { name: 'abs', token: 'abs(' },
+  { name: 'isblank', token: 'isblank(' },
+  { name: 'not', token: 'not(' },
+  { name: 'and', token: 'and' },
+  { name: 'or', token: 'or' },
+] as const;
+
+interface FormulaChipsProps {
+  fields: readonly Field[];
+  onInsert: (token: string) => void;
+}
+
+export function FormulaChips({ fields, onInsert }: FormulaChipsProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('analysis');
+  const [lastKeyword, setLastKeyword] = useState<(typeof KEYWORDS)[number]['name']>();
+  return (
+    <View>
+      <ChipRow role="group" label={t('formulas.fields')}>
+        {fields.map(({ name, type }) => (
+          <Chip
+            key={name}
+            label={name}
+            icon={FIELD_TYPE_ICONS[type]}
+            onPress={() => onInsert(formatFieldReference(name))}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow role="group" label={t('formulas.operators')}>
+        {OPERATORS.map((operator) => (
+          <Touchable
+            key={operator.name}
+            aria-label={t(`formulas.operatorNames.${operator.name}`)}
+            onPress={() => {
+              playHaptic('selection');
+              onInsert(operator.token);
+            }}
+          >
+            <View style={styles.key}>
+              <Text variant="subheading" align="center">
+                {'symbol' in operator ? operator.symbol : operator.token}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </ChipRow>
+      <ChipRow role="group" label={t('formulas.functions')}>
+        {KEYWORDS.map(({ name, token }) => (
+          <Chip
+            key={name}
+            label={token === name ? name : `${name}( )`}
+            onPress={() => {
+              setLastKeyword(name);
+              onInsert(token);
+            }}
+          />
+        ))}
+      </ChipRow>
+      {lastKeyword && (
+        <Text variant="caption" tone="muted" aria-live="polite">
+          {t(`formulas.usage.${lastKeyword}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  key: { paddingVertical: spacing.xs, borderRadius: radius.control, backgroundColor: colors.fill },
+}));

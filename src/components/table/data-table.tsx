@@ -1,0 +1,176 @@
+import { bisectRight, cumsum } from 'd3-array';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  Animated,
+  type NativeScrollEvent,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import type { CellValue, Field } from '@core/datasets/fields';
+import type { ValueFormat } from '@core/widgets/widgets';
+
+import { type Formatters, useFormatters } from '@/i18n/use-formatters';
+import { typography } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import { HeaderCell, type SortProps } from './header-cell';
+import { CELL_PADDING, getColumnWidths } from './table-layout';
+import { TableRows } from './table-rows';
+
+export interface TableColumn extends Field {
+  /** Without it, numbers keep all their digits. */
+  format?: ValueFormat;
+}
+
+interface DataTableProps extends SortProps {
+  columns: readonly TableColumn[];
+  rows: readonly CellValue[][];
+  /** One line per row, and as tall as its rows. Otherwise it fills its parent and scrolls. */
+  isInline?: boolean;
+  /** For an image, which cannot scroll: leaves out the columns that do not fit whole. */
+  isStatic?: boolean;
+}
+
+/** Columns are mounted this many at a time, as they near the viewport. */
+const COLUMN_BATCH_SIZE = 6;
+const MIN_ROW_HEIGHT = 36;
+const MAX_ALIGNED_DECIMALS = 4;
+
+/** Gives a column's numbers the same decimal places, so that their decimal marks line up. */
+function getAlignedFormat(values: CellValue[]): ValueFormat | undefined {
+  const numbers = values.filter((value) => typeof value === 'number');
+  for (let decimals = 0; decimals <= MAX_ALIGNED_DECIMALS; decimals++) {
+    if (numbers.every((value) => Number(value.toFixed(decimals)) === value)) {
+      return decimals === 0 ? undefined : { style: 'number', decimals };
+    }
+  }
+  return undefined;
+}
+
+function formatRows({ columns, rows }: DataTableProps, { formatCell, formatValue }: Formatters): string[][] {
+  const formats = columns.map(
+    (column, index) => column.format ?? getAlignedFormat(rows.map((row) => row[index] ?? null)),
+  );
+  return rows.map((row) =>
+    columns.map((column, index) => {
+      const value = row[index] ?? null;
+      return typeof value === 'number' && formats[index]
+        ? formatValue(value, formats[index])
+        : formatCell(value, column.type);
+    }),
+  );
+}
+
+/** Rows under a pinned header, with a pinned first column. */
+export function DataTable({
+  columns,
+  rows,
+  isInline = false,
+  isStatic = false,
+  ...sortProps
+}: DataTableProps) {
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const fontSize = typography.small.fontSize * useChartFontScale();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const { width, layoutProps } = useLayoutSize();
+  const tableWidth = width || windowWidth;
+  const cellTexts = useMemo(() => formatRows({ columns, rows }, formatters), [columns, rows, formatters]);
+  const widths = useMemo(
+    () => getColumnWidths(columns, cellTexts, tableWidth, fontSize),
+    [columns, cellTexts, tableWidth, fontSize],
+  );
+
+  const columnEnds = cumsum(widths);
+  const countNeededColumns = (offset: number) =>
+    Math.ceil((bisectRight(columnEnds, offset + 2 * tableWidth) + 1) / COLUMN_BATCH_SIZE) * COLUMN_BATCH_SIZE;
+  const [reachedColumnCount, setReachedColumnCount] = useState(0);
+  const mountedColumnCount = isStatic
+    ? bisectRight(columnEnds, tableWidth + CELL_PADDING)
+    : Math.max(reachedColumnCount, countNeededColumns(0));
+  const mountedColumns = columns.slice(0, mountedColumnCount);
+  // The rows beyond the first screen mount in a background render.
+  const mountedRowCount = useDeferredValue(
+    Infinity,
+    isInline ? Infinity : Math.ceil(windowHeight / MIN_ROW_HEIGHT),
+  );
+
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const onScroll = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+    useNativeDriver: Platform.OS !== 'web',
+    listener: ({ nativeEvent }) => {
+      const neededCount = countNeededColumns(nativeEvent.contentOffset.x);
+      if (neededCount > reachedColumnCount) setReachedColumnCount(neededCount);
+    },
+  });
+
+  const verticalScrollRef = useRef<ScrollView>(null);
+  const firstRowText = cellTexts[0]?.join();
+  // Another page or order starts at its top; a refresh of the same rows keeps the position.
+  useEffect(() => {
+    verticalScrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [firstRowText]);
+
+  const [firstHeader, ...otherHeaders] = mountedColumns.map((column, index) => (
+    <HeaderCell key={index} column={column} width={widths[index]} {...sortProps} />
+  ));
+  const body = (
+    <Animated.ScrollView
+      role="rowgroup"
+      tabIndex={0}
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      scrollEventThrottle={1}
+      onScroll={onScroll}
+    >
+      <View style={{ width: columnEnds.at(-1) }}>
+        <TableRows
+          columns={mountedColumns}
+          widths={widths}
+          cellTexts={cellTexts.slice(0, mountedRowCount)}
+          maxLineCount={isInline ? 1 : 4}
+          scrollX={scrollX}
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+
+  return (
+    <View role="table" {...layoutProps} style={!isInline && styles.fill}>
+      <View role="row" style={styles.header}>
+        <View style={styles.pinnedHeader}>{firstHeader}</View>
+        <Animated.View
+          style={[styles.headerCells, { transform: [{ translateX: Animated.multiply(scrollX, -1) }] }]}
+        >
+          {otherHeaders}
+        </Animated.View>
+      </View>
+      {isInline ? (
+        body
+      ) : (
+        <ScrollView ref={verticalScrollRef} nestedScrollEnabled style={styles.fill}>
+          {body}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  pinnedHeader: { zIndex: 1, flexDirection: 'row', backgroundColor: colors.card },
+  headerCells: { flexDirection: 'row' },
+}));

@@ -1,0 +1,68 @@
+import { Animated, Platform, Text, View } from 'react-native';
+
+import type { Field } from '@core/datasets/fields';
+
+import { fontFamily, typography } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { MAX_CHART_FONT_SCALE } from '@/hooks/use-chart-font-scale';
+import { CELL_PADDING } from './table-layout';
+
+interface TableRowsProps {
+  /** The columns to mount, from the first. */
+  columns: readonly Field[];
+  widths: readonly number[];
+  cellTexts: readonly string[][];
+  maxLineCount: number;
+  scrollX: Animated.Value;
+}
+
+export function TableRows({ columns, widths, cellTexts, maxLineCount, scrollX }: TableRowsProps) {
+  const styles = useStyles();
+  // A browser has no native animation driver, so a translated cell would trail the scroll there.
+  const pinnedStyle = Platform.OS === 'web' ? styles.sticky : { transform: [{ translateX: scrollX }] };
+
+  return cellTexts.map((texts, rowIndex) => {
+    const fillStyle = rowIndex % 2 === 0 ? styles.evenRow : styles.oddRow;
+    // A page has thousands of cells, so they are bare text nodes without hooks.
+    const [firstCell, ...otherCells] = columns.map((column, index) => (
+      <Text
+        key={index}
+        role="cell"
+        numberOfLines={maxLineCount}
+        maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+        style={[
+          styles.cell,
+          index === 0 && styles.firstCell,
+          column.type === 'number' && styles.numberCell,
+          { width: widths[index] },
+        ]}
+      >
+        {texts[index]}
+      </Text>
+    ));
+    return (
+      <View key={rowIndex} role="row" style={[styles.row, fillStyle]}>
+        <Animated.View style={[styles.pinned, fillStyle, pinnedStyle]}>{firstCell}</Animated.View>
+        {otherCells}
+      </View>
+    );
+  });
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  evenRow: { backgroundColor: colors.card },
+  oddRow: { backgroundColor: colors.surface },
+  pinned: { zIndex: 1, marginRight: -1, borderRightWidth: 1, borderColor: colors.rule },
+  sticky: Platform.select({ web: { position: 'sticky', left: 0 }, default: {} }),
+  cell: {
+    ...typography.small,
+    alignSelf: 'flex-start',
+    marginVertical: 9,
+    paddingHorizontal: CELL_PADDING,
+    color: colors.text,
+  },
+  firstCell: { fontFamily: fontFamily.medium },
+  numberCell: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,81 @@
+import { type ReactNode, useMemo } from 'react';
+
+import type { Filter } from '@core/queries/filters';
+import { hasPermission } from '@core/workspaces/permissions';
+
+import { playHaptic } from '@/lib/haptics';
+import { useWorkspace } from '@/contexts/workspace-context';
+import {
+  type ChangeSelection,
+  type GroupSelection,
+  type WidgetActions,
+  WidgetActionsContext,
+  type WidgetSnapshot,
+} from '../widget-actions';
+
+import { BreakdownSheet } from './breakdown/breakdown-sheet';
+import { ChangeSheet } from './change/change-sheet';
+import { getGroupRowScope, type RowScope } from './rows/row-scope';
+import { RowsSheet } from './rows/rows-sheet';
+import { ShareSheet } from '../share/share-sheet';
+import { useSheetState } from '@/hooks/use-sheet-state';
+
+interface AnalysisProviderProps {
+  dashboardId: string;
+  /** Adds drill filters to the dashboard view. */
+  onDrill: (filters: Filter[]) => void;
+  children: ReactNode;
+}
+
+/** Offers What changed, Break down, See rows and Share to the widgets below it, and hosts their sheets. */
+export function AnalysisProvider({ dashboardId, onDrill, children }: AnalysisProviderProps) {
+  const change = useSheetState<ChangeSelection>();
+  const breakdown = useSheetState<GroupSelection>();
+  const rows = useSheetState<RowScope>();
+  const share = useSheetState<WidgetSnapshot>();
+  const showRows = hasPermission(useWorkspace().role, 'build') ? rows.open : undefined;
+
+  const actions = useMemo<WidgetActions>(
+    () => ({
+      explainChange: change.open,
+      breakDown: breakdown.open,
+      showRows: showRows && ((selection) => showRows(getGroupRowScope(selection))),
+      share: share.open,
+    }),
+    [change.open, breakdown.open, showRows, share.open],
+  );
+
+  function drillDown(filters: Filter[]) {
+    playHaptic('medium');
+    change.control.onClose();
+    breakdown.control.onClose();
+    onDrill(filters);
+  }
+
+  return (
+    <WidgetActionsContext value={actions}>
+      {children}
+      {change.subject && (
+        <ChangeSheet
+          key={`change-${change.key}`}
+          {...change.control}
+          selection={change.subject}
+          onDrill={drillDown}
+          onShowRows={showRows}
+        />
+      )}
+      {breakdown.subject && (
+        <BreakdownSheet
+          key={`breakdown-${breakdown.key}`}
+          {...breakdown.control}
+          dashboardId={dashboardId}
+          selection={breakdown.subject}
+          onDrill={drillDown}
+          onShowRows={showRows}
+        />
+      )}
+      {rows.subject && <RowsSheet key={`rows-${rows.key}`} {...rows.control} scope={rows.subject} />}
+      {share.subject && <ShareSheet key={`share-${share.key}`} {...share.control} snapshot={share.subject} />}
+    </WidgetActionsContext>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
+import { getFieldKey } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
+import { getGroupFilters } from '@/utils/group-filters';
+import type { Group } from '@core/queries/results';
+
+import type { WidgetSnapshot } from '@/dashboard/widget-actions';
+
+import { createTotalWidget } from '../derived-widgets';
+import type { RowScope } from '../rows/row-scope';
+
+const PERIODS = ['previous', 'current'] as const;
+
+export function toGroup({ label, otherCount, current }: Contributor): Group {
+  return { label, value: current, rowCount: 0, ...(otherCount !== undefined && { other: true }) };
+}
+
+export function getContributorFilters(
+  { field, contributors }: ChangeBreakdown,
+  contributor: Contributor,
+): Filter[] {
+  return getGroupFilters({ dimension: field, groups: contributors.map(toGroup) }, toGroup(contributor));
+}
+
+/**
+ * The rows behind a change. As on the server, each period replaces the date ranges of the view and of the
+ * widget itself, which would otherwise hide the earlier period.
+ */
+export function getChangeRowScope(
+  { widget, filters }: Pick<WidgetSnapshot, 'widget' | 'filters'>,
+  change: Pick<ChangeResult, 'dateField' | 'previous' | 'current'>,
+  periodNames: Record<(typeof PERIODS)[number], string>,
+  contributorFilters: readonly Filter[],
+): RowScope {
+  const isRetained = ({ field, op, exclude }: Filter) =>
+    op !== 'between' || exclude === true || getFieldKey(field) !== getFieldKey(change.dateField);
+  return {
+    widget: createTotalWidget({ ...widget, localFilters: widget.localFilters.filter(isRetained) }),
+    filters: [...filters.filter(isRetained), ...contributorFilters],
+    periods: PERIODS.map((period) => ({
+      name: periodNames[period],
+      filter: {
+        field: change.dateField,
+        type: 'date',
+        op: 'between',
+        values: [change[period].from, change[period].to],
+        scope: 'drill',
+      },
+    })),
+  };
+}

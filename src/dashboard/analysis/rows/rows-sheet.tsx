@@ -1,0 +1,172 @@
+import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
+import IconListDetails from '@tabler/icons-react-native/IconListDetails';
+import IconShare from '@tabler/icons-react-native/IconShare';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findField } from '@core/datasets/fields';
+import type { TablePage, WidgetResult } from '@core/queries/results';
+import type { RowSort, WidgetDefinition } from '@core/widgets/widgets';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Pager } from '@/components/ui/pager';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet } from '@/components/ui/sheet';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
+import { getMeasureLabel } from '@/dashboard/hooks/use-widget-title';
+import { DataTable } from '@/components/table/data-table';
+import { useDatasetQuery } from '@/hooks/use-dataset-query';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { spacing, typography } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { getDatasetIds } from '../derived-widgets';
+import { QueryBoundary } from '@/components/screen/query-boundary';
+import { useRowExport } from '@/dashboard/share/use-row-export';
+import { useFilterSummary } from '../use-filter-summary';
+import type { SheetControl } from '@/hooks/use-sheet-state';
+import type { RowScope } from './row-scope';
+
+/** The rows that weigh most on the number come first. */
+function getInitialSort({ measure, aggregation }: WidgetDefinition): RowSort | undefined {
+  return measure === null ? undefined : { field: measure, direction: aggregation === 'min' ? 'asc' : 'desc' };
+}
+
+/** Moves the column `measure` beside the pinned first column, where a phone shows it without scrolling. */
+function promoteMeasureColumn({ columns, rows }: TablePage, measure: string | null) {
+  const field = measure === null ? undefined : findField(columns, measure);
+  const index = field ? columns.indexOf(field) : 0;
+  if (index <= 1) return { columns, rows };
+  const reorderCells = <Cell,>(cells: Cell[]) => [
+    ...cells.slice(0, 1),
+    ...cells.slice(index, index + 1),
+    ...cells.slice(1, index),
+    ...cells.slice(index + 1),
+  ];
+  return { columns: reorderCells(columns), rows: rows.map(reorderCells) };
+}
+
+function RowsTotal({ widget, result }: { widget: WidgetDefinition; result: WidgetResult }) {
+  const { t, formatExact } = useWidgetPresenter(widget, result);
+  const rowCountText = t('rowCount', { ns: 'common', count: result.rowCount });
+  const hasValue = widget.measure !== null && result.rowCount > 0;
+  return (
+    <Text variant="subheading">
+      {hasValue
+        ? `${getMeasureLabel(widget, t)}: ${formatExact(result.total)} · ${rowCountText}`
+        : rowCountText}
+    </Text>
+  );
+}
+
+export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScope }) {
+  const { widget, periods = [] } = scope;
+  const styles = useStyles();
+  const { t } = useTranslation('analysis');
+  const isOffline = useIsOffline();
+  const [{ periodIndex, rowSort, pageIndex }, setView] = useState({
+    periodIndex: periods.length - 1,
+    rowSort: getInitialSort(widget),
+    pageIndex: 0,
+  });
+  const period = periods[periodIndex];
+  const filters = period ? [...scope.filters, period.filter] : scope.filters;
+
+  const options = { datasetIds: getDatasetIds(widget), isEnabled: control.isOpen };
+  const request = { kind: 'rows' as const, widget, filters, rowSort };
+  const query = useDatasetQuery<'rows'>({ ...request, pageIndex }, options);
+  const total = useDatasetQuery({ kind: 'widget', widget, filters }, options);
+  const filterSummary = useFilterSummary(widget, filters, query.data?.notApplied);
+  const rowExport = useRowExport();
+  const table = useMemo(
+    () => query.data && promoteMeasureColumn(query.data.table, widget.measure),
+    [query.data, widget.measure],
+  );
+
+  const exportButton = rowExport.isPending ? (
+    <Spinner />
+  ) : (
+    <IconButton
+      icon={IconShare}
+      label={t('share.csv')}
+      isDisabled={isOffline || !query.data?.rowCount}
+      onPress={() => rowExport.mutate({ title: t('rows.title'), request })}
+    />
+  );
+
+  return (
+    <Sheet
+      {...control}
+      isScrollable={false}
+      icon={IconListDetails}
+      title={t('rows.title')}
+      headerAction={exportButton}
+    >
+      <View style={styles.summary}>
+        {period && (
+          <SegmentedControl
+            label={t('rows.period')}
+            options={periods.map(({ name }, index) => ({ value: index, label: name }))}
+            value={periodIndex}
+            onChange={(index) => setView({ periodIndex: index, rowSort, pageIndex: 0 })}
+            style={styles.periods}
+          />
+        )}
+        <View style={styles.total}>
+          {total.data && !total.isStale && <RowsTotal widget={widget} result={total.data} />}
+        </View>
+        <Text variant="small" tone="muted" numberOfLines={5} maxFontSizeMultiplier={1.4}>
+          {filterSummary}
+        </Text>
+      </View>
+      <QueryBoundary query={query} style={styles.table}>
+        {({ rowCount, table: page }) =>
+          table && rowCount > 0 ? (
+            <>
+              <DataTable
+                {...table}
+                sort={rowSort}
+                onSortChange={
+                  isOffline ? undefined : (sort) => setView({ periodIndex, rowSort: sort, pageIndex: 0 })
+                }
+              />
+              <View style={styles.pager}>
+                <Pager
+                  pageIndex={page.pageIndex}
+                  rowCount={rowCount}
+                  isDisabled={isOffline}
+                  onPageChange={(index) => setView({ periodIndex, rowSort, pageIndex: index })}
+                />
+              </View>
+            </>
+          ) : (
+            <EmptyState
+              tone="neutral"
+              icon={IconFilterOff}
+              title={t('rows.empty')}
+              message={t(period ? 'rows.emptyPeriodHint' : 'rows.emptyHint')}
+            />
+          )
+        }
+      </QueryBoundary>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  summary: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  periods: { marginBottom: spacing.sm },
+  total: { minHeight: typography.subheading.lineHeight },
+  table: { flex: 1 },
+  pager: { paddingHorizontal: spacing.xs, borderTopWidth: 1, borderColor: colors.rule },
+}));

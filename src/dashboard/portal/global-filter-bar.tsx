@@ -1,0 +1,137 @@
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Dashboard } from '@core/dashboards/dashboards';
+import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
+
+import { getCardQuery } from './card-query';
+import { Chip } from '@/components/ui/chip';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { useGlobalFilters } from '@/hooks/use-global-filters';
+import { useViewGuard } from '@/hooks/use-offline-availability';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+
+import { ChipScroller } from '@/components/filters/chip-scroller';
+import { FilterChips } from '@/components/filters/filter-chips';
+import { FilterSheet } from '@/components/filters/filter-sheet';
+import { GlobalDateChip } from '@/components/filters/global-date-chip';
+import { GlobalValueChip } from '@/components/filters/global-value-chip';
+import { findSelection, isEffective, setSelection } from '@/components/filters/selections';
+import { getFilterPage, type SheetPage } from '@/components/filters/sheet-page';
+
+const BAR_PADDING = 6;
+
+/** The portal's date range and dimension chips, which apply to every dashboard that has their fields. */
+export function GlobalFilterBar({ dashboards }: { dashboards: readonly Dashboard[] }) {
+  const { t } = useTranslation('filters');
+  const { workspaceId } = useWorkspace();
+  const { isReady, filters, setFilters } = useGlobalFilters();
+  const guardView = useViewGuard();
+  const [page, setPage] = useState<SheetPage | null>(null);
+  const [openFieldName, setOpenFieldName] = useState<string | null>(null);
+  if (!isReady) return <View style={styles.bar} />;
+
+  const target = {
+    source: { workspaceId },
+    datasetIds: [...new Set(dashboards.flatMap((dashboard) => dashboard.datasetIds))],
+  };
+  const query = { ...target, filters: [], selections: filters };
+  const dateRange = filters.find((filter) => filter.type === 'date');
+  // A chip outlasts its last value while its pop-up is open, so that another value can be picked.
+  const textFieldNames = new Set(filters.filter(({ type }) => type === 'text').map(({ field }) => field));
+  if (openFieldName !== null) textFieldNames.add(openFieldName);
+
+  function getQueries(nextFilters: Filter[]) {
+    return dashboards.flatMap((dashboard) => getCardQuery(dashboard, nextFilters) ?? []);
+  }
+
+  function applyFilters(nextFilters: Filter[]) {
+    guardView(getQueries(nextFilters), () => {
+      setFilters(nextFilters);
+    });
+  }
+
+  function replaceFilter(current: Filter | undefined, replacement?: Filter) {
+    const others = filters.filter((filter) => filter !== current);
+    applyFilters(
+      replacement?.type && isEffective(replacement)
+        ? setSelection(
+            others,
+            { name: replacement.field, type: replacement.type },
+            { ...replacement, scope: 'global' },
+          )
+        : others,
+    );
+  }
+
+  return (
+    <View role="toolbar" aria-label={t('global.title')} style={styles.bar}>
+      <ChipScroller>
+        <GlobalDateChip
+          query={query}
+          selection={dateRange}
+          onChange={(selection) => {
+            replaceFilter(dateRange, selection);
+          }}
+          onOpenSheet={(field) => {
+            setPage({ name: 'field', field });
+          }}
+        />
+        {[...textFieldNames].sort().map((name) => {
+          const field: Field = { name, type: 'text' };
+          const current = findSelection(filters, field);
+          return (
+            <GlobalValueChip
+              key={name}
+              field={field}
+              query={query}
+              selection={current}
+              isOpen={name === openFieldName}
+              onOpenChange={(isOpen) => {
+                setOpenFieldName(isOpen ? name : null);
+              }}
+              onChange={(selection) => {
+                replaceFilter(current, selection);
+              }}
+              onSearch={() => {
+                setOpenFieldName(null);
+                setPage({ name: 'field', field, isSearchFocused: true });
+              }}
+            />
+          );
+        })}
+        <FilterChips
+          filters={filters.filter((filter) => filter !== dateRange && filter.type !== 'text')}
+          onPress={(filter) => {
+            setPage(getFilterPage(filter));
+          }}
+          onRemove={replaceFilter}
+        />
+        <Chip
+          icon={IconPlus}
+          label={t('global.add')}
+          accessibilityLabel={t('global.addLabel')}
+          onPress={() => {
+            setPage({ name: 'overview' });
+          }}
+        />
+      </ChipScroller>
+      <FilterSheet
+        {...target}
+        page={page}
+        onPageChange={setPage}
+        filters={filters}
+        scope="global"
+        onApply={applyFilters}
+        getQueries={getQueries}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE + 2 * BAR_PADDING, paddingVertical: BAR_PADDING },
+});

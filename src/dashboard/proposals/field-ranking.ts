@@ -1,0 +1,55 @@
+import {
+  type FieldRole,
+  getFieldRole,
+  hasYearValues,
+  isNamedLikeIdentifier,
+  isNamedLikeHeadlineMeasure,
+} from '@core/datasets/field-roles';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
+
+/** A bar chart reads best with about this many bars. */
+const IDEAL_GROUP_COUNT = 6;
+
+/** Each list is best first, and holds only fields with something to show. */
+interface RankedFields {
+  measures: FieldProfile[];
+  /** Dates, then years and other calendar parts that are stored as numbers. */
+  timeAxes: FieldProfile[];
+  categories: FieldProfile[];
+}
+
+function getFillRate({ valueCount, blankCount }: FieldProfile): number {
+  return valueCount / (valueCount + blankCount);
+}
+
+/** Scores are coarse, so that near ties keep the dataset's order: authors put important columns first. */
+function sortByScore(fields: FieldProfile[], getScore: (field: FieldProfile) => number): FieldProfile[] {
+  const getTotal = (field: FieldProfile) => getScore(field) + Math.round(3 * getFillRate(field));
+  return [...fields].sort((left, right) => getTotal(right) - getTotal(left));
+}
+
+function scoreMeasure(field: FieldProfile): number {
+  if (getFieldRole(field) === 'additive') return isNamedLikeHeadlineMeasure(field) ? 4 : 3;
+  // A number with few distinct values is often a flag or a coded category.
+  return Math.min(2, Math.floor(Math.log10(field.distinctCount)));
+}
+
+function scoreTimeAxis(field: FieldProfile): number {
+  if (field.type === 'date') return 3;
+  return hasYearValues(field) ? 1 : 0;
+}
+
+function scoreCategory(field: FieldProfile): number {
+  const distance = Math.floor(Math.abs(Math.log(field.distinctCount / IDEAL_GROUP_COUNT)));
+  return -distance - (isNamedLikeIdentifier(field) ? 2 : 0);
+}
+
+export function rankFields(fields: readonly FieldProfile[]): RankedFields {
+  const selectFields = (minDistinctCount: number, ...roles: FieldRole[]) =>
+    fields.filter((field) => field.distinctCount >= minDistinctCount && roles.includes(getFieldRole(field)));
+  return {
+    measures: sortByScore(selectFields(1, 'additive', 'nonAdditive'), scoreMeasure),
+    timeAxes: sortByScore(selectFields(2, 'date', 'calendarPart'), scoreTimeAxis),
+    categories: sortByScore(selectFields(2, 'category'), scoreCategory),
+  };
+}

@@ -1,0 +1,82 @@
+import { assertNever } from '@core/common/assert-never';
+import { rankFields } from './field-ranking';
+import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
+import { MAX_GROUPS } from '@core/common/limits';
+import type { ProfileResult } from '@core/queries/results';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
+import {
+  type WidgetDefinition,
+  widgetDefinitionSchema,
+  type WidgetOptions,
+  type WidgetType,
+} from '@core/widgets/widgets';
+
+export type DataWidgetType = Exclude<WidgetType, 'image'>;
+export type DatasetProfile = Pick<ProfileResult, 'datasetId' | 'fields'>;
+
+/** More bars than this do not fit a phone's screen. */
+const MAX_DEFAULT_BAR_COUNT = 12;
+const DEFAULT_TOP_COUNT = 10;
+const DEFAULT_COLUMN_COUNT = 5;
+
+export function getDefaultAggregation(measure: FieldProfile | undefined): WidgetDefinition['aggregation'] {
+  if (measure?.type !== 'number') return 'count';
+  return getFieldRole(measure) === 'additive' ? 'sum' : 'avg';
+}
+
+/** The options that keep a chart over `dimension` readable. */
+export function getDimensionOptions(type: WidgetType, dimension: FieldProfile): WidgetOptions {
+  if (dimension.type === 'date') return {};
+  const maxGroupCount = getFieldRole(dimension) === 'calendarPart' ? MAX_GROUPS : MAX_DEFAULT_BAR_COUNT;
+  const hasManyGroups = dimension.distinctCount > maxGroupCount;
+  if (dimension.type === 'number' && hasManyGroups) return { isBinned: true };
+  if (dimension.type === 'number' || type === 'line') return { sort: 'label' };
+  return hasManyGroups ? { topCount: DEFAULT_TOP_COUNT } : {};
+}
+
+/** Counts rows when `measure` is undefined. The title is left empty, so the app generates one. */
+export function createChart(
+  type: 'kpi' | 'line' | 'bar',
+  datasetId: string,
+  { measure, dimension }: { measure?: FieldProfile; dimension?: FieldProfile },
+): WidgetDefinition {
+  return widgetDefinitionSchema.parse({
+    type,
+    datasetId,
+    dimension: dimension?.name,
+    measure: measure?.name,
+    aggregation: getDefaultAggregation(measure),
+    options: {
+      ...(measure && inferMeasureOptions(measure)),
+      ...(dimension && getDimensionOptions(type, dimension)),
+    },
+  });
+}
+
+export function createDefaultWidget(
+  type: DataWidgetType,
+  { datasetId, fields }: DatasetProfile,
+): WidgetDefinition {
+  const { measures, timeAxes, categories } = rankFields(fields);
+  const [measure] = measures;
+  const [timeAxis] = timeAxes;
+  const fallback =
+    fields.find((field) => field.type === 'text') ?? fields.find((field) => field !== measure) ?? measure;
+
+  switch (type) {
+    case 'kpi':
+      return createChart(type, datasetId, { measure });
+    case 'line': {
+      const dateField = fields.find((field) => field.type === 'date');
+      return createChart(type, datasetId, { measure, dimension: timeAxis ?? dateField ?? fallback });
+    }
+    case 'bar':
+      return createChart(type, datasetId, { measure, dimension: categories[0] ?? fallback });
+    case 'table': {
+      const columns = fields.slice(0, DEFAULT_COLUMN_COUNT).map(({ name }) => name);
+      return widgetDefinitionSchema.parse({ type, datasetId, options: { columns } });
+    }
+    default:
+      return assertNever(type);
+  }
+}

@@ -1,0 +1,65 @@
+import type { CellValue } from '@core/datasets/fields';
+import type { Group } from '@core/queries/results';
+import { getChange } from '@core/trend/change';
+
+import { getRangeNames } from './details/range-names';
+import { getPreviousLabel } from './details/value-details';
+import { getComparedValue } from './groups';
+import { getMeasureLabel } from './hooks/use-widget-title';
+import { PERCENT_FORMAT, type WidgetPresenter } from './widget-presenter';
+import type { TableColumn } from '@/components/table/data-table';
+
+interface ResultColumn extends TableColumn {
+  getCell: (group: Group, index: number) => CellValue | undefined;
+}
+
+function listColumns(presenter: WidgetPresenter): ResultColumn[] {
+  const { widget, result, formatters, t } = presenter;
+  const { dimension, split, comparison } = result;
+  const createNumberColumn = (
+    name: string,
+    getCell: ResultColumn['getCell'],
+    format = presenter.exactFormat,
+  ): ResultColumn => ({
+    name,
+    type: 'number',
+    format,
+    getCell,
+  });
+  const getLabel = (group: Group) => {
+    const label = presenter.formatGroupLabel(group);
+    return group.partial ? t('table.partialLabel', { label }) : label;
+  };
+  const rangeNames =
+    comparison && !result.timeline ? getRangeNames(comparison, result.today, formatters) : null;
+
+  return [
+    ...(dimension ? [{ name: dimension.name, type: 'text' as const, getCell: getLabel }] : []),
+    createNumberColumn(getMeasureLabel(widget, t), (group) => group.value),
+    ...(split?.series.map((series) =>
+      createNumberColumn(
+        presenter.formatCategory(series, split.field),
+        (_group, index) => series.values[index],
+      ),
+    ) ?? []),
+    createNumberColumn(t('details.share'), (group) => group.share, { ...PERCENT_FORMAT, decimals: 1 }),
+    ...(rangeNames ? [createNumberColumn(rangeNames.current, (group) => group.current)] : []),
+    createNumberColumn(rangeNames?.previous ?? getPreviousLabel(presenter), (group) => group.previous),
+    createNumberColumn(
+      t('details.change'),
+      (group) => getChange(getComparedValue(group), group.previous)?.difference,
+    ),
+  ];
+}
+
+/** A chart's numbers, one row per group. A column that no group has a cell for is left out. */
+export function getResultTable(presenter: WidgetPresenter): { columns: TableColumn[]; rows: CellValue[][] } {
+  const { groups } = presenter.result;
+  const columns = listColumns(presenter).filter(({ getCell }) =>
+    groups.some((group, index) => getCell(group, index) !== undefined),
+  );
+  return {
+    columns,
+    rows: groups.map((group, index) => columns.map(({ getCell }) => getCell(group, index) ?? null)),
+  };
+}

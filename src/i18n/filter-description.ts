@@ -1,0 +1,81 @@
+import type { TFunction } from 'i18next';
+
+import { type DateRange } from '@core/time/calendar';
+import type { CellValue } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
+import type { RelativeRange } from '@core/time/relative-range';
+
+import type { Formatters } from './use-formatters';
+import { truncateText } from '@/utils/truncate-text';
+import { findWholePeriodGrain } from '@/utils/whole-period';
+
+import { findDatePreset } from './date-preset-names';
+
+const MAX_NAMED_VALUES = 2;
+const MAX_NAMED_FILTERS = 3;
+const MAX_VALUE_LENGTH = 40;
+
+export function createFilterDescriber(t: TFunction<['filters', 'common']>, formatters: Formatters) {
+  function describeRelativeRange(range: RelativeRange): string {
+    const preset = findDatePreset(range);
+    if (preset) return t(`dates.presets.${preset}`);
+    const periods = t(`dates.last.${range.unit}`, { count: range.count });
+    const includesToday = range.end !== 'previous-period';
+    // By convention "last 7 days" includes today, while "last 3 months" means whole months.
+    if (range.unit === 'day') return includesToday ? periods : t('dates.beforeToday', { periods });
+    return includesToday ? t('dates.toDate', { periods }) : periods;
+  }
+
+  function describeDateRange(range: DateRange): string {
+    const grain = findWholePeriodGrain(range);
+    return grain ? formatters.formatPeriod(range.from, grain, 'long') : formatters.formatDateRange(range);
+  }
+
+  function describeValue(value: CellValue, { type = 'text' }: Pick<Filter, 'type'> = {}): string {
+    return value === null || value === '' ? t('common:blank') : formatters.formatCell(value, type);
+  }
+
+  function describeRange(filter: Filter): string {
+    if (filter.relative) return describeRelativeRange(filter.relative);
+    const [from = null, to = null] = filter.values;
+    if (from === null && to === null) return t('description.anyValue');
+    if (to === null) return t('description.from', { bound: describeValue(from, filter) });
+    if (from === null) {
+      const bound = describeValue(to, filter);
+      return t(filter.type === 'date' ? 'description.until' : 'description.upTo', { bound });
+    }
+    if (filter.type === 'date') return describeDateRange({ from: String(from), to: String(to) });
+    return [...new Set([from, to])].map((bound) => describeValue(bound, filter)).join(' – ');
+  }
+
+  function appendRemainder(values: string, count: number): string {
+    return count > 0 ? t('description.more', { values, count }) : values;
+  }
+
+  function describeValueList(filter: Filter): string {
+    if (filter.values.length === 0) return t('description.nothing');
+    const labels = filter.values
+      .slice(0, MAX_NAMED_VALUES)
+      .map((value) => truncateText(describeValue(value, filter), MAX_VALUE_LENGTH));
+    return appendRemainder(labels.join(', '), filter.values.length - labels.length);
+  }
+
+  /** "North, South +2" */
+  function describeCondition(filter: Filter): string {
+    const condition = filter.op === 'between' ? describeRange(filter) : describeValueList(filter);
+    return filter.exclude ? t('description.not', { condition }) : condition;
+  }
+
+  /** "Region: North, South +2" */
+  function describeFilter(filter: Filter): string {
+    return t('description.field', { field: filter.field, condition: describeCondition(filter) });
+  }
+
+  function describeFilterList(filters: readonly Filter[]): string {
+    if (filters.length === 0) return t('none');
+    const descriptions = filters.slice(0, MAX_NAMED_FILTERS).map(describeFilter);
+    return appendRemainder(descriptions.join(' · '), filters.length - descriptions.length);
+  }
+
+  return { describeValue, describeCondition, describeFilter, describeFilterList };
+}

@@ -1,0 +1,63 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Permission } from '@core/workspaces/permissions';
+
+export type RouteParams = {
+  SignIn: undefined;
+  WorkspacePicker: undefined;
+  JoinWorkspace: { code?: string } | undefined;
+  Settings: undefined;
+  Account: undefined;
+  /** `workspaceId` switches to that workspace. */
+  Portal: { workspaceId?: string } | undefined;
+  Dashboard: { dashboardId: string };
+  Widget: {
+    dashboardId: string;
+    widgetKey: string;
+    mode?: 'chart' | 'table';
+    sortField?: string;
+    sortDirection?: string;
+  };
+  ImageViewer: { imageUrl: string; title: string; caption?: string };
+  Dashboards: undefined;
+  Editor: { dashboardId?: string; datasetId?: string; action?: 'publish' } | undefined;
+  Datasets: undefined;
+  Dataset: { datasetId: string };
+  DatasetCreate: undefined;
+  DatasetRows: { datasetId: string; mode: 'add' | 'edit' };
+  DatasetImport: { datasetId?: string } | undefined;
+  Members: undefined;
+  WorkspaceSettings: undefined;
+};
+
+type RouteName = keyof RouteParams;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+/** What a screen, and the menu row that opens it, requires. Null: it opens without a workspace. */
+export const ROUTE_PERMISSIONS: Record<RouteName, Permission | null> = {
+  SignIn: null,
+  WorkspacePicker: null,
+  JoinWorkspace: null,
+  Settings: null,
+  Account: null,
+  Portal: 'view',
+  Dashboard: 'view',
+  Widget: 'view',
+  ImageViewer: 'view',
+  WorkspaceSettings: 'view',
+  Dashboards: 'build',
+  Editor: 'build',
+  Datasets: 'build',
+  Dataset: 'build',
+  DatasetCreate: 'build',
+  DatasetRows: 'build',
+  DatasetImport: 'build',
+  Members: 'administer',
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}
