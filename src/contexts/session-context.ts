@@ -1,9 +1,6 @@
 import { createContext, use } from 'react';
 
-export interface Session {
-  userId: string;
-  email: string;
-}
+import type { Session } from '@/stores/session-store';
 
 export const SessionContext = createContext<Session | null>(null);
 

@@ -9,11 +9,15 @@ import { toDomainError } from './errors';
 import { getFirebase, getFunctionUrl, waitForIdToken } from './firebase';
 import { runWithTimeout } from './timeout';
 
+export interface CallOptions {
+  timeoutMs?: number;
+}
+
 /** Calls a function of `core/api`. Rejects only with a `DomainError`, and never retries. */
 export async function callServer<Name extends CallableName>(
   name: Name,
   input: CallableInput<Name>,
-  { timeoutMs = CALL_TIMEOUT_MS }: { timeoutMs?: number } = {},
+  { timeoutMs = CALL_TIMEOUT_MS }: CallOptions = {},
 ): Promise<CallableOutput<Name>> {
   const { functions } = getFirebase();
   const callable = httpsCallableFromURL<unknown, CallableOutput<Name>>(functions, getFunctionUrl(name), {

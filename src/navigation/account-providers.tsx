@@ -9,8 +9,9 @@ import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
 
 import { CacheScopeContext } from '@/contexts/cache-scope-context';
 import { DatasetVersionsContext } from '@/contexts/dataset-versions-context';
-import { type Session, SessionContext } from '@/contexts/session-context';
+import { SessionContext } from '@/contexts/session-context';
 import { useOptionalWorkspace, WorkspaceContext } from '@/contexts/workspace-context';
+import type { Session } from '@/stores/session-store';
 
 function DatasetVersionsProvider({ children }: PropsWithChildren) {
   const versions = useThrottledDatasetVersions(useOptionalWorkspace()?.workspaceId);

@@ -13,7 +13,7 @@ import { useSession } from '@/contexts/session-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useMemberships } from '@/hooks/use-memberships';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { deleteAccount } from '@/services/account';
 import { Screen } from '@/components/screen/screen';
 import { signOutUser } from '@/services/session';
 
@@ -24,7 +24,7 @@ export function AccountScreen() {
   const displayName = useMemberships(userId).data?.[0]?.displayName;
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useWrite(() => callServer('deleteAccount', {}), { onSuccess: signOutUser });
+  const deletion = useWrite(() => deleteAccount({}), { onSuccess: signOutUser });
   const closeDialog = () => setIsConfirming(false);
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { canModify } from '@core/workspaces/permissions';
 
-import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
+import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { useWorkspace } from '@/contexts/workspace-context';

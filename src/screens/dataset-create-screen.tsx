@@ -19,7 +19,7 @@ import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { createDataset } from '@/services/datasets';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 import type { CellValue } from '@core/datasets/fields';
@@ -44,7 +44,7 @@ export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>
   const [batchId] = useState(randomUUID);
 
   const save = useWrite(
-    (rows: CellValue[][]) => callServer('createDataset', { ...form.getValues(), workspaceId, rows, batchId }),
+    (rows: CellValue[][]) => createDataset({ ...form.getValues(), workspaceId, rows, batchId }),
     {
       isErrorShownInline: true,
       onSuccess: ({ datasetId }) => {

@@ -6,7 +6,7 @@ import { StoredRowsEditor } from '@/components/datasets/grid/stored-rows-editor'
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { callServer } from '@/lib/call-server';
+import { getEditableRows } from '@/services/datasets';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 import type { Dataset } from '@core/datasets/datasets';
@@ -28,7 +28,7 @@ function SnapshotEditor({ dataset }: { dataset: Dataset }) {
   // Read once per visit: a refetch would move the expected version past changes that the grid does not show.
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['editable-rows', dataset.id],
-    queryFn: () => callServer('getEditableRows', { datasetId: dataset.id }),
+    queryFn: () => getEditableRows({ datasetId: dataset.id }),
     staleTime: 'static',
     gcTime: 0,
   });

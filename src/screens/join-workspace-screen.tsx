@@ -15,7 +15,7 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useOpenWorkspace } from '@/hooks/use-open-workspace';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { redeemInvite } from '@/services/account';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 
@@ -31,7 +31,7 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
     defaultValues: { code: route.params?.code ?? '' },
   });
   const { field, fieldState } = useController({ control, name: 'code' });
-  const redemption = useWrite((code: string) => callServer('redeemInvite', { code }), {
+  const redemption = useWrite((code: string) => redeemInvite({ code }), {
     onSuccess: ({ workspaceId }) => openWorkspace(workspaceId),
     isErrorShownInline: true,
   });

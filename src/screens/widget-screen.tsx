@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { rowSortSchema } from '@core/widgets/widgets';
 
 import { AnalysisProvider } from '@/dashboard/analysis/analysis-provider';
-import { DashboardFilterBar } from '@/components/filters/dashboard-filter-bar';
+import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { DashboardBoundary } from '@/dashboard/components/dashboard-boundary';
 import { FullScreenWidget } from '@/dashboard/components/full-screen-widget';
 import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
 import { useDashboard } from '@/hooks/use-dashboard';
-import { useDashboardView } from '@/hooks/use-dashboard-view';
+import { useDashboardView } from '@/dashboard/view/use-dashboard-view';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 

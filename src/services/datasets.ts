@@ -12,8 +12,20 @@ import {
 import type { CellValue } from '@core/datasets/fields';
 import { ROWS_PER_PAGE } from '@core/common/limits';
 
+import { bindCallable } from './bind-callable';
+
 /** The server's own limit for reading and storing a load. */
 export const LOAD_TIMEOUT_MS = 540_000;
+
+export const createDataset = bindCallable('createDataset');
+export const renameDataset = bindCallable('renameDataset');
+export const getDatasetUsage = bindCallable('getDatasetUsage');
+export const archiveDataset = bindCallable('archiveDataset');
+export const restoreDataset = bindCallable('restoreDataset');
+export const appendRows = bindCallable('appendRows');
+export const getEditableRows = bindCallable('getEditableRows');
+export const replaceRows = bindCallable('replaceRows');
+export const undoLoad = bindCallable('undoLoad');
 
 function getSubcollection(datasetId: string, name: 'rows' | 'loads') {
   return collection(getFirebase().firestore, 'datasets', datasetId, name);

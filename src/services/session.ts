@@ -1,11 +1,10 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
-import type { Session } from '@/contexts/session-context';
 import { retainCacheScopes } from '@/lib/cache/entries';
 import { getAccountScope } from '@/lib/cache/scopes';
 import { getFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
-import { useSessionStore } from '@/stores/session-store';
+import { type Session, useSessionStore } from '@/stores/session-store';
 
 import { removeSharedFiles } from './shared-files';
 

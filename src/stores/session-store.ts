@@ -2,7 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Session } from '@/contexts/session-context';
+export interface Session {
+  userId: string;
+  email: string;
+}
 
 interface SessionState {
   /** Undefined until it is known whether someone is signed in. */

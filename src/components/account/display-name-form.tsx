@@ -10,7 +10,7 @@ import { showToast } from '@/lib/toast';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { setDisplayName } from '@/services/account';
 
 export function DisplayNameForm({ displayName }: { displayName: string }) {
   const { t } = useTranslation(['teams', 'common']);
@@ -20,7 +20,7 @@ export function DisplayNameForm({ displayName }: { displayName: string }) {
     values: { displayName },
   });
   const { discardDialog } = useDiscardGuard(formState.isDirty);
-  const update = useWrite((values: { displayName: string }) => callServer('setDisplayName', values), {
+  const update = useWrite(setDisplayName, {
     onSuccess: () => showToast(t('account.saved')),
   });
   const submitForm = () => void handleSubmit((values) => update.mutate(values))();

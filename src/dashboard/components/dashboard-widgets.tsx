@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Widget } from '@core/widgets/widgets';
 
 import { AnalysisProvider } from '../analysis/analysis-provider';
-import { useDashboardView } from '@/hooks/use-dashboard-view';
+import { useDashboardView } from '../view/use-dashboard-view';
 import { type DatasetQuery, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 
 import { getDashboardQueries } from '../widget-query';

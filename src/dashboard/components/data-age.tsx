@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Widget } from '@core/widgets/widgets';
 
 import { Touchable } from '@/components/ui/touchable';
-import type { DashboardView } from '@/hooks/use-dashboard-view';
+import type { DashboardView } from '../view/use-dashboard-view';
 import { useDatasetQueries } from '@/hooks/use-dataset-query';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';

@@ -7,7 +7,7 @@ import type { RowSort, Widget } from '@core/widgets/widgets';
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
 import { Card } from '@/components/ui/card';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import type { DashboardView } from '@/hooks/use-dashboard-view';
+import type { DashboardView } from '../view/use-dashboard-view';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 

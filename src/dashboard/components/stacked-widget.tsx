@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Widget, WidgetDefinition } from '@core/widgets/widgets';
 
-import type { DashboardView } from '@/hooks/use-dashboard-view';
+import type { DashboardView } from '../view/use-dashboard-view';
 
 import { useWidgetControls } from '../hooks/use-widget-controls';
 import { useWidgetRead, type WidgetRead } from '../hooks/use-widget-read';

@@ -6,7 +6,7 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
 import type { Widget } from '@core/widgets/widgets';
 
-import type { DashboardView } from '@/hooks/use-dashboard-view';
+import type { DashboardView } from '../view/use-dashboard-view';
 import { PullToRefresh } from '@/components/screen/pull-to-refresh';
 import { spacing } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { playHaptic } from '@/lib/haptics';
-import type { DashboardView } from '@/hooks/use-dashboard-view';
+import type { DashboardView } from '../view/use-dashboard-view';
 
 import type { WidgetControls } from '../widget-actions';
 

@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { DomainError } from '@core/errors/domain-error';
 
 import * as toast from '@/components/ui/toast';
-import { useDashboardView } from '@/hooks/use-dashboard-view';
+import { useDashboardView } from '@/dashboard/view/use-dashboard-view';
 import * as globalFilterService from '@/services/global-filters';
 import { useSessionStore } from '@/stores/session-store';
 

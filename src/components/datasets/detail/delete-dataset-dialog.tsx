@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/lib/toast';
 import { useRestoreDataset } from '@/hooks/use-restore-dataset';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { archiveDataset, getDatasetUsage } from '@/services/datasets';
 import type { Dataset } from '@core/datasets/datasets';
 import { ARCHIVE_RETENTION_DAYS } from '@core/common/limits';
 
@@ -18,10 +18,10 @@ export function DeleteDatasetDialog({ dataset, onClose }: { dataset: Dataset; on
   const restore = useRestoreDataset(dataset);
   const usage = useQuery({
     queryKey: ['dataset-usage', datasetId],
-    queryFn: () => callServer('getDatasetUsage', { datasetId }),
+    queryFn: () => getDatasetUsage({ datasetId }),
     gcTime: 0,
   });
-  const archive = useWrite(() => callServer('archiveDataset', { datasetId }), {
+  const archive = useWrite(() => archiveDataset({ datasetId }), {
     onSuccess: () => {
       navigation.dispatch(StackActions.popTo('Datasets'));
       showToast(t('delete.done', { name }), { action: { label: t('common:undo'), onPress: restore.mutate } });

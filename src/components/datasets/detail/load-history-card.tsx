@@ -14,9 +14,8 @@ import { useCachedRead } from '@/hooks/use-cached-read';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
-import { callServer } from '@/lib/call-server';
 import { ReadBoundary } from '@/components/screen/read-boundary';
-import { readLoads } from '@/services/datasets';
+import { readLoads, undoLoad } from '@/services/datasets';
 import { type Dataset, type Load, loadSchema } from '@core/datasets/datasets';
 
 import { ExpandableRows } from '../expandable-rows';
@@ -37,7 +36,7 @@ export function LoadHistoryCard({ dataset, isEditable }: { dataset: Dataset; isE
     read: () => readLoads(dataset.id, MAX_LISTED_LOADS),
     schema: loadListSchema,
   });
-  const undo = useWrite((loadId: string) => callServer('undoLoad', { datasetId: dataset.id, loadId }), {
+  const undo = useWrite((loadId: string) => undoLoad({ datasetId: dataset.id, loadId }), {
     onSuccess: () => showToast(t('history.undoDone')),
   });
 

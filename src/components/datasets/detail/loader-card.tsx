@@ -13,7 +13,7 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
-import { callServer } from '@/lib/call-server';
+import { listLoaderKeys, revokeLoaderKey } from '@/services/loader-keys';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { DATASET_CALLABLES, type LoaderKeySummary } from '@core/api/datasets';
 import type { Dataset } from '@core/datasets/datasets';
@@ -31,10 +31,10 @@ export function LoaderCard({ dataset: { id: datasetId, version } }: { dataset: D
   const read = useCachedRead({
     key: ['loader-keys', datasetId],
     revision: version,
-    read: () => callServer('listLoaderKeys', { datasetId }),
+    read: () => listLoaderKeys({ datasetId }),
     schema: DATASET_CALLABLES.listLoaderKeys.output,
   });
-  const revoke = useWrite((keyId: string) => callServer('revokeLoaderKey', { datasetId, keyId }), {
+  const revoke = useWrite((keyId: string) => revokeLoaderKey({ datasetId, keyId }), {
     onSuccess: () => {
       read.retry();
       showToast(t('loader.revoked'));

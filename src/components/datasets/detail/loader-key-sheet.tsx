@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/text-field';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { createLoaderKey } from '@/services/loader-keys';
 import { loaderKeyNameSchema } from '@core/api/datasets';
 
 import { CopyableCode } from './copyable-code';
@@ -28,7 +28,7 @@ interface LoaderKeySheetProps {
 export function LoaderKeySheet({ datasetId, isOpen, onCreated, onClose }: LoaderKeySheetProps) {
   const { t } = useTranslation(['datasets', 'common']);
   const form = useForm({ resolver: zodResolver(keyFormSchema), defaultValues: { name: '' } });
-  const create = useWrite((name: string) => callServer('createLoaderKey', { datasetId, name }), {
+  const create = useWrite((name: string) => createLoaderKey({ datasetId, name }), {
     onSuccess: () => {
       form.reset();
       onCreated();

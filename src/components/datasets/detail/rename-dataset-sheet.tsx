@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { renameDataset } from '@/services/datasets';
 import type { Dataset } from '@core/datasets/datasets';
 
 import { nameFormSchema } from '../form/dataset-form-schema';
@@ -20,7 +20,7 @@ interface RenameDatasetSheetProps {
 export function RenameDatasetSheet({ dataset, isOpen, onClose }: RenameDatasetSheetProps) {
   const { t } = useTranslation(['datasets', 'common']);
   const form = useForm({ resolver: zodResolver(nameFormSchema), values: { name: dataset.name } });
-  const rename = useWrite((name: string) => callServer('renameDataset', { datasetId: dataset.id, name }), {
+  const rename = useWrite((name: string) => renameDataset({ datasetId: dataset.id, name }), {
     onSuccess: onClose,
   });
   const submitForm = () => void form.handleSubmit(({ name }) => rename.mutate(name))();

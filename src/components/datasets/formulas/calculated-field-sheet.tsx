@@ -19,7 +19,7 @@ import { showToast } from '@/lib/toast';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { saveCalculatedField } from '@/services/calculated-fields';
 
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import { getMistakeRange } from './formula-editing';
@@ -51,7 +51,7 @@ export function CalculatedFieldSheet({ dataset, field, isOpen, onClose }: Calcul
   });
   const save = useWrite(
     (values: z.output<typeof formSchema>) =>
-      callServer('saveCalculatedField', { ...values, datasetId: dataset.id, isNew: field === null }),
+      saveCalculatedField({ ...values, datasetId: dataset.id, isNew: field === null }),
     {
       isErrorShownInline: true,
       onSuccess: (_result, { name }) => {

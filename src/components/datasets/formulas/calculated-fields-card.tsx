@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/toast';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { removeCalculatedField } from '@/services/calculated-fields';
 import { iconSize } from '@/theme/tokens';
 
 import { useSheetState } from '@/hooks/use-sheet-state';
@@ -29,7 +29,7 @@ export function CalculatedFieldsCard({ dataset, isEditable }: { dataset: Dataset
   const isOffline = useIsOffline();
   const sheet = useSheetState<CalculatedField | null>();
   const [nameToDelete, setNameToDelete] = useState<string | null>(null);
-  const removal = useWrite((name: string) => callServer('removeCalculatedField', { datasetId, name }), {
+  const removal = useWrite((name: string) => removeCalculatedField({ datasetId, name }), {
     onSuccess: (_result, name) => showToast(t('formulas.deleted', { name })),
   });
   if (!isEditable && calculatedFields.length === 0) return null;

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { showToast } from '@/lib/toast';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { appendRows, replaceRows } from '@/services/datasets';
 import type { CallableOutput } from '@core/api/callables';
 import type { Dataset } from '@core/datasets/datasets';
 import type { CellValue } from '@core/datasets/fields';
@@ -31,9 +31,7 @@ export function StoredRowsEditor({ dataset, snapshot }: StoredRowsEditorProps) {
 
   function saveRows(rows: CellValue[][]) {
     const input = { datasetId: dataset.id, rows, batchId };
-    return snapshot
-      ? callServer('replaceRows', { ...input, expectedVersion: snapshot.version })
-      : callServer('appendRows', input);
+    return snapshot ? replaceRows({ ...input, expectedVersion: snapshot.version }) : appendRows(input);
   }
 
   const save = useWrite(saveRows, {

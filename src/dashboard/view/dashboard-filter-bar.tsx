@@ -3,19 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BookmarkButton } from '@/components/bookmarks/bookmark-button';
+import { BookmarkButton } from '../bookmarks/bookmark-button';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useDashboard } from '@/hooks/use-dashboard';
-import { useDashboardView } from '@/hooks/use-dashboard-view';
+import { useDashboardView } from './use-dashboard-view';
 import { spacing } from '@/theme/tokens';
 import { isGlobalFilter } from '@/utils/filter-scope';
 
-import { ChipScroller } from './chip-scroller';
-import { FilterChips } from './filter-chips';
-import { FilterSheet } from './filter-sheet';
-import { getFilterPage, type SheetPage } from './sheet-page';
+import { ChipScroller } from '@/components/filters/chip-scroller';
+import { FilterChips } from '@/components/filters/filter-chips';
+import { FilterSheet } from '@/components/filters/filter-sheet';
+import { getFilterPage, type SheetPage } from '@/components/filters/sheet-page';
 
 /** Everything that narrows a dashboard's numbers, with the buttons for its filter sheet and bookmarks. */
 export function DashboardFilterBar({ dashboardId }: { dashboardId: string }) {

@@ -10,9 +10,9 @@ import { createBookmark, deleteBookmark, type NewBookmark, renameBookmark } from
 import { isSameSnapshot, type ViewSnapshot } from '@/stores/view-state';
 import { isGlobalFilter } from '@/utils/filter-scope';
 
-import { useDashboard } from './use-dashboard';
-import { useLiveQuery } from './use-live-read';
-import { useWrite } from './use-write';
+import { useDashboard } from '@/hooks/use-dashboard';
+import { useLiveQuery } from '@/hooks/use-live-read';
+import { useWrite } from '@/hooks/use-write';
 
 /** The user's bookmarks of a dashboard, newest first. `view` is the current view, global filters included. */
 export function useBookmarks(dashboardId: string, view: ViewSnapshot) {

@@ -9,7 +9,7 @@ import { MAX_FILTERS_PER_REQUEST } from '@core/common/limits';
 import type { Group, Series, WidgetResult } from '@core/queries/results';
 
 import { showToast } from '@/lib/toast';
-import { getDashboardQueries } from '@/dashboard/widget-query';
+import { getDashboardQueries } from '../widget-query';
 import {
   addDrills,
   EMPTY_VIEW,
@@ -24,10 +24,10 @@ import { saveView, useViewStore } from '@/stores/view-store';
 import { getFilterListSignature } from '@/utils/filter-signature';
 import { isGlobalFilter } from '@/utils/filter-scope';
 
-import { useDashboard } from './use-dashboard';
-import type { DatasetQuery } from './use-dataset-query';
-import { useGlobalFilters } from './use-global-filters';
-import { useViewGuard } from './use-offline-availability';
+import { useDashboard } from '@/hooks/use-dashboard';
+import type { DatasetQuery } from '@/hooks/use-dataset-query';
+import { useGlobalFilters } from '@/hooks/use-global-filters';
+import { useViewGuard } from '@/hooks/use-offline-availability';
 
 function getFinerGrain({ timeline }: WidgetResult, group: Group): Grain | undefined {
   const isPeriod = group.label !== null && !group.other;

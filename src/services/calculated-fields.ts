@@ -1,0 +1,4 @@
+import { bindCallable } from './bind-callable';
+
+export const saveCalculatedField = bindCallable('saveCalculatedField');
+export const removeCalculatedField = bindCallable('removeCalculatedField');
