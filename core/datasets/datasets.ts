@@ -1,11 +1,21 @@
 import { z } from 'zod';
 
 import { formatIsoDate, MS_PER_DAY } from '../time/calendar';
-import { type CellValue, type Field, fieldSchema } from './fields';
+import { type CellValue, type DatasetField, datasetFieldSchema, type Field, findFieldById } from './fields';
+import { readOptionsSchema } from './file-reading';
 import { MAX_DATASET_NAME_LENGTH } from '../common/limits';
 import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
 
 export const datasetNameSchema = createNameSchema(MAX_DATASET_NAME_LENGTH);
+
+export const MAX_KEY_FIELDS = 3;
+
+/** Release 1 stored no ids and referred to fields by name, so there the name is the id. */
+const storedFieldSchema = datasetFieldSchema.partial({ id: true });
+
+function addDefaultId<T extends { id?: string; name: string }>(field: T): T & { id: string } {
+  return { ...field, id: field.id ?? field.name };
+}
 
 /** `datasets/{id}` */
 export const datasetSchema = z.object({
@@ -13,10 +23,18 @@ export const datasetSchema = z.object({
   workspaceId: idSchema,
   name: datasetNameSchema,
   ownerId: z.string(),
-  /** The stored fields, in column order. */
-  fields: z.array(fieldSchema),
+  /** The fields whose values are stored. */
+  fields: z.array(storedFieldSchema.transform(addDefaultId)),
   /** Computed from `formula` at query time, never stored as columns. */
-  calculatedFields: z.array(fieldSchema.extend({ formula: z.string() })).default([]),
+  calculatedFields: z
+    .array(storedFieldSchema.extend({ formula: z.string() }).transform(addDefaultId))
+    .default([]),
+  /** The ids of the stored fields whose values together identify a row. Empty if there is no key. */
+  key: z.array(z.string()).max(MAX_KEY_FIELDS).default([]),
+  /** Null until someone chooses. Read it with `getMainDateField`. */
+  mainDateFieldId: z.string().nullable().default(null),
+  /** The answers given for earlier files, which apply to the next one unless it overrides them. */
+  readOptions: readOptionsSchema.default({}),
   rowCount: z.int(),
   /** Rises with every change that can alter a query's result. */
   version: z.int(),
@@ -27,6 +45,18 @@ export const datasetSchema = z.object({
   archivedAt: timestampSchema.nullable().default(null),
 });
 export type Dataset = z.infer<typeof datasetSchema>;
+
+/** The field that periods apply to: the chosen date field, or else the first one. */
+export function getMainDateField(
+  dataset: Pick<Dataset, 'fields' | 'calculatedFields' | 'mainDateFieldId'>,
+): DatasetField | undefined {
+  const dateFields = [...dataset.fields, ...dataset.calculatedFields].filter(({ type }) => type === 'date');
+  return findFieldById(dateFields, dataset.mainDateFieldId ?? '') ?? dateFields[0];
+}
+
+export function getKeyFields({ fields, key }: Pick<Dataset, 'fields' | 'key'>): DatasetField[] {
+  return key.flatMap((fieldId) => findFieldById(fields, fieldId) ?? []);
+}
 
 /** `datasetVersions/{datasetId}`: what every member, viewers too, listens to for new rows. */
 export const datasetVersionSchema = z.object({

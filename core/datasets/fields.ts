@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '../common/limits';
 import { createNameSchema } from '../common/primitives';
+import { valueFormatSchema } from './value-format';
 
 export const FIELD_TYPES = ['text', 'number', 'date'] as const;
 export const fieldTypeSchema = z.enum(FIELD_TYPES);
@@ -10,6 +11,19 @@ export type FieldType = z.infer<typeof fieldTypeSchema>;
 export const fieldNameSchema = createNameSchema(MAX_FIELD_NAME_LENGTH);
 export const fieldSchema = z.object({ name: fieldNameSchema, type: fieldTypeSchema });
 export type Field = z.infer<typeof fieldSchema>;
+
+/** A field of a saved dataset. */
+export const datasetFieldSchema = fieldSchema.extend({
+  /**
+   * Permanent, and what stored documents refer to. It is the name that the field was created with, made
+   * unique by `createFieldId`, so it is always a valid field name.
+   */
+  id: fieldNameSchema,
+  format: valueFormatSchema.optional(),
+  /** Text values in display order. Unlisted values follow them. */
+  valueOrder: z.array(z.string()).optional(),
+});
+export type DatasetField = z.infer<typeof datasetFieldSchema>;
 
 /** A cell as it travels between app and server: dates are `YYYY-MM-DD`, blanks are null. */
 export type CellValue = string | number | null;
@@ -24,12 +38,30 @@ export function findField<T extends Field>(fields: readonly T[], name: string): 
   return fields.find((field) => getFieldKey(field.name) === key);
 }
 
+/** Resolves a stored reference. Ids are compared as names are. */
+export function findFieldById<T extends { id: string }>(fields: readonly T[], id: string): T | undefined {
+  const key = getFieldKey(id);
+  return fields.find((field) => getFieldKey(field.id) === key);
+}
+
+/** `name`, with a numeric suffix if a renamed field already has it as its id. */
+export function createFieldId(fields: readonly { id: string }[], name: string): string {
+  let id = name;
+  for (let count = 2; findFieldById(fields, id); count++) {
+    const suffix = `~${count}`;
+    // Slicing may split a surrogate pair, whose first half is not valid text.
+    id = name.slice(0, MAX_FIELD_NAME_LENGTH - suffix.length).replace(/[\uD800-\uDBFF]$/, '') + suffix;
+  }
+  return id;
+}
+
 function hasUniqueNames(fields: readonly Field[]): boolean {
   return new Set(fields.map((field) => getFieldKey(field.name))).size === fields.length;
 }
 
+/** The fields of a new dataset. */
 export const fieldListSchema = z
-  .array(fieldSchema)
+  .array(datasetFieldSchema.omit({ id: true }))
   .min(1)
   .max(MAX_FIELDS_PER_DATASET, `A dataset has at most ${MAX_FIELDS_PER_DATASET} fields`)
   .refine(hasUniqueNames, 'Field names must be unique, ignoring letter case');

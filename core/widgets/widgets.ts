@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { grainSchema } from '../time/calendar';
 import { fieldNameSchema } from '../datasets/fields';
+import { valueFormatSchema } from '../datasets/value-format';
 import { filterListSchema } from '../queries/filters';
 import { MAX_CAPTION_LENGTH, MAX_FIELDS_PER_DATASET, MAX_GROUPS, MAX_TITLE_LENGTH } from '../common/limits';
 import { idSchema } from '../common/primitives';
@@ -19,17 +20,7 @@ export function isAdditive({ aggregation }: { aggregation: Aggregation }): boole
   return aggregation === 'sum' || aggregation === 'count';
 }
 
-const valueFormatSchema = z.object({
-  /** `percent` shows the fraction 0.25 as 25%. */
-  style: z.enum(['number', 'currency', 'percent']),
-  /** ISO 4217 code. */
-  currency: z
-    .string()
-    .regex(/^[A-Z]{3}$/)
-    .optional(),
-  decimals: z.int().min(0).max(6).optional(),
-});
-export type ValueFormat = z.infer<typeof valueFormatSchema>;
+export type { ValueFormat } from '../datasets/value-format';
 
 export const rowSortSchema = z.object({ field: fieldNameSchema, direction: z.enum(['asc', 'desc']) });
 export type RowSort = z.infer<typeof rowSortSchema>;

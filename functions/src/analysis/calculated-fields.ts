@@ -1,7 +1,7 @@
 import type { ParsedInput } from '@core/api/callables';
 import type { Dataset } from '@core/datasets/datasets';
 import { DomainError } from '@core/errors/domain-error';
-import { type Field, findField } from '@core/datasets/fields';
+import { createFieldId, type Field, findField } from '@core/datasets/fields';
 import { MAX_CALCULATED_FIELDS } from '@core/datasets/formulas';
 import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
@@ -50,7 +50,8 @@ function addCalculatedField(dataset: DatasetFields, name: string, formula: strin
       fieldLimit: MAX_FIELDS_PER_DATASET,
     });
   }
-  return [...dataset.calculatedFields, { name, formula, type: compileFormula(formula, fields).type }];
+  const id = createFieldId([...dataset.fields, ...dataset.calculatedFields], name);
+  return [...dataset.calculatedFields, { id, name, formula, type: compileFormula(formula, fields).type }];
 }
 
 /** The dataset's calculated fields after the save. */

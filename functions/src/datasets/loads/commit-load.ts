@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type { LoadResult } from '@core/api/datasets';
 import type { Load } from '@core/datasets/datasets';
 import { DomainError } from '@core/errors/domain-error';
-import type { Field } from '@core/datasets/fields';
+import type { DatasetField } from '@core/datasets/fields';
 import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import {
   type DocumentSnapshot,
@@ -50,8 +50,10 @@ interface CheckedLoad {
 }
 
 /** Digests parsed values, so two spellings of the same rows are the same content. */
-function computeContentDigest(fields: readonly Field[], columns: readonly Column[]): string {
-  const digest = createHash('sha256').update(JSON.stringify(fields));
+function computeContentDigest(fields: readonly DatasetField[], columns: readonly Column[]): string {
+  const digest = createHash('sha256').update(
+    JSON.stringify(fields.map(({ id, type }) => ({ name: id, type }))),
+  );
   for (const column of columns) {
     if (column.type === 'number') digest.update(column.values);
     else

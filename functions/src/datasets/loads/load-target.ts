@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import type { Dataset } from '@core/datasets/datasets';
+import type { ParsedInput } from '@core/api/callables';
 import { workspaceSchema } from '@core/workspaces/workspaces';
 import type { Transaction } from 'firebase-admin/firestore';
 
@@ -38,7 +38,7 @@ export async function openExistingTarget(datasetId: string, userId: string): Pro
 
 /** The dataset's id derives from `batchId`, so a repeated request addresses the dataset of the first. */
 export async function openNewTarget(
-  { workspaceId, name, fields }: Pick<Dataset, 'workspaceId' | 'name' | 'fields'>,
+  { workspaceId, name, fields }: Pick<ParsedInput<'createDataset'>, 'workspaceId' | 'name' | 'fields'>,
   userId: string,
   batchId: string | null | undefined,
 ): Promise<LoadTarget> {

@@ -1,0 +1,26 @@
+import { MAX_ROWS_PER_DATASET, MEBIBYTE } from '@core/common/limits';
+import { z } from 'zod';
+
+const MAX_CONFIGURABLE_ROWS = 5_000_000;
+
+const settingsSchema = z.object({
+  MAX_DATASET_ROWS: z.coerce.number().int().min(1).max(MAX_CONFIGURABLE_ROWS).default(MAX_ROWS_PER_DATASET),
+});
+
+/** The limits that follow from a deployment's `MAX_DATASET_ROWS`. */
+export interface Capacity {
+  maxDatasetRows: number;
+  /** The size of a dataset's columns in memory. */
+  maxDatasetBytes: number;
+  /** The budget that all caches of one instance share. */
+  cacheBytes: number;
+}
+
+const STANDARD_LIMITS = { maxDatasetBytes: 256 * MEBIBYTE, cacheBytes: 384 * MEBIBYTE };
+const RAISED_LIMITS = { maxDatasetBytes: 2048 * MEBIBYTE, cacheBytes: 3072 * MEBIBYTE };
+
+/** Reads the environment on each call, because the CLI loads this code without settings to discover it. */
+export function getCapacity(): Capacity {
+  const maxDatasetRows = settingsSchema.parse(process.env).MAX_DATASET_ROWS;
+  return { maxDatasetRows, ...(maxDatasetRows > MAX_ROWS_PER_DATASET ? RAISED_LIMITS : STANDARD_LIMITS) };
+}
