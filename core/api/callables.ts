@@ -5,6 +5,7 @@ import { DASHBOARD_CALLABLES } from './dashboards';
 import { DATASET_CALLABLES } from './datasets';
 import { QUERY_CALLABLES } from './queries';
 import { SIGN_IN_CALLABLES } from './sign-in';
+import { UPLOAD_CALLABLES } from './uploads';
 import { WORKSPACE_CALLABLES } from './workspaces';
 
 /** Every callable function by name. App and server both take their types from this table. */
@@ -14,6 +15,7 @@ export const CALLABLES = {
   ...DATASET_CALLABLES,
   ...QUERY_CALLABLES,
   ...SIGN_IN_CALLABLES,
+  ...UPLOAD_CALLABLES,
   ...WORKSPACE_CALLABLES,
 };
 

@@ -1,14 +1,10 @@
 import { z } from 'zod';
 
-import { datasetNameSchema, loadModeSchema } from '../datasets/datasets';
+import { datasetNameSchema } from '../datasets/datasets';
 import { type CellValue, fieldListSchema } from '../datasets/fields';
-import { type FilePreview, readOptionsSchema } from '../datasets/file-reading';
 import { MAX_EDITABLE_ROWS } from '../common/limits';
 import { createNameSchema, idSchema } from '../common/primitives';
 import type { ContractTable } from './contract';
-
-/** The size of every part of an upload but the last. A multiple of 3, so base64 text can be sliced too. */
-export const UPLOAD_PART_BYTES = 3 * 512 * 1024;
 
 export const loaderKeyNameSchema = createNameSchema(40);
 
@@ -18,11 +14,10 @@ export const batchIdSchema = z.string().min(1).max(200);
 /** Each row is `{fieldName: value}` or an array of values in field order. Dates are ISO text. */
 const rowListSchema = z.array(z.unknown());
 
-const datasetIdSchema = z.object({ datasetId: idSchema });
-const uploadIdSchema = z.object({ uploadId: idSchema });
-const newDatasetSchema = z.object({ name: datasetNameSchema, fields: fieldListSchema });
+export const datasetIdSchema = z.object({ datasetId: idSchema });
+export const newDatasetSchema = z.object({ name: datasetNameSchema, fields: fieldListSchema });
 
-const loadResultSchema = datasetIdSchema.extend({
+export const loadResultSchema = datasetIdSchema.extend({
   /** The dataset's new total. */
   rowCount: z.int(),
   loadedRowCount: z.int(),
@@ -92,44 +87,4 @@ export const DATASET_CALLABLES = {
   },
   listLoaderKeys: { input: datasetIdSchema, output: z.object({ keys: z.array(loaderKeySummarySchema) }) },
   revokeLoaderKey: { input: datasetIdSchema.extend({ keyId: idSchema }), output: z.void() },
-
-  startUpload: {
-    input: z.object({
-      workspaceId: idSchema,
-      fileName: z.string().max(255),
-      contentType: z.string().max(255),
-      byteCount: z.int().min(0),
-    }),
-    output: uploadIdSchema.extend({ partCount: z.int() }),
-  },
-  /** Parts may be sent in any order, and sent again. */
-  uploadPart: {
-    input: uploadIdSchema.extend({
-      partIndex: z.int().min(0),
-      base64: z.string().max((UPLOAD_PART_BYTES / 3) * 4),
-    }),
-    output: z.void(),
-  },
-  /** Reads the file against the fields of `datasetId`, or else `fields`; with neither, it guesses them. */
-  inspectUpload: {
-    input: uploadIdSchema.extend({
-      datasetId: idSchema.nullish(),
-      fields: fieldListSchema.nullish(),
-      options: readOptionsSchema.default({}),
-    }),
-    output: z.custom<FilePreview>(),
-  },
-  /** Safe to repeat. After a refusal the upload remains, to be committed with other options. */
-  commitUpload: {
-    input: uploadIdSchema.extend({
-      target: z.discriminatedUnion('mode', [
-        newDatasetSchema.extend({ mode: z.literal('create') }),
-        datasetIdSchema.extend({ mode: loadModeSchema }),
-      ]),
-      options: readOptionsSchema.default({}),
-    }),
-    output: loadResultSchema,
-  },
-  /** Deletes the uploaded file. A `commitUpload` that is still reading it fails and changes nothing. */
-  cancelUpload: { input: uploadIdSchema, output: z.void() },
 } satisfies ContractTable;

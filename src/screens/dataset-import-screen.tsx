@@ -31,7 +31,7 @@ export function DatasetImportScreen({ route }: ScreenProps<'DatasetImport'>) {
 }
 
 function ImportFlow({ dataset }: { dataset?: Dataset }) {
-  const { t } = useTranslation('datasets');
+  const { t } = useTranslation('imports');
   const { formatBytes } = useFormatters();
   const { workspaceId } = useWorkspace();
   const isOffline = useIsOffline();
@@ -42,7 +42,7 @@ function ImportFlow({ dataset }: { dataset?: Dataset }) {
 
   function resetImport() {
     setUpload(null);
-    showToast(t('import.cancelled'), { tone: 'info' });
+    showToast(t('cancelled'), { tone: 'info' });
   }
 
   if (upload)
@@ -57,22 +57,17 @@ function ImportFlow({ dataset }: { dataset?: Dataset }) {
     );
 
   return (
-    <Screen title={t('import.title')} width="form">
+    <Screen title={t('title')} width="form">
       <EmptyState
         icon={IconFileSpreadsheet}
-        title={t('import.introTitle')}
-        message={dataset ? t('import.introExisting', { name: dataset.name }) : t('import.introNew')}
+        title={t('introTitle')}
+        message={dataset ? t('introExisting', { name: dataset.name }) : t('introNew')}
       >
-        <Button
-          label={t('import.choose')}
-          isBusy={pick.isPending}
-          isDisabled={isOffline}
-          onPress={pick.mutate}
-        />
+        <Button label={t('choose')} isBusy={pick.isPending} isDisabled={isOffline} onPress={pick.mutate} />
         <OfflineNotice />
       </EmptyState>
       <Text variant="small" tone="muted" align="center">
-        {t('import.limits', {
+        {t('limits', {
           rows: MAX_ROWS_PER_DATASET,
           fields: MAX_FIELDS_PER_DATASET,
           size: formatBytes(MAX_FILE_BYTES),

@@ -29,7 +29,7 @@ export function DatasetsScreen({ navigation }: ScreenProps<'Datasets'>) {
   const activeDatasets = read.data?.filter((dataset) => dataset.archivedAt === null) ?? [];
 
   const importAction = {
-    label: t('import.title'),
+    label: t('list.importFile'),
     icon: IconFileImport,
     isDisabled: isOffline,
     onPress: () => navigation.navigate('DatasetImport'),

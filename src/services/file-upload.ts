@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { callServer } from '@/lib/call-server';
-import { UPLOAD_PART_BYTES } from '@core/api/datasets';
+import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { DomainError } from '@core/errors/domain-error';
 
 import type { DataFile } from './data-files';

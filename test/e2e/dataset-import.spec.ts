@@ -1,4 +1,4 @@
-import { UPLOAD_PART_BYTES } from '@core/api/datasets';
+import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { expect } from '@playwright/test';
 import { getButton, selectOption } from '@test/support/browser/controls';
 import { chooseFile, createCsvFile, createWorkbookFile } from '@test/support/browser/datasets';

@@ -5,6 +5,7 @@ import { datasets } from './de/datasets';
 import { editor } from './de/editor';
 import { filters } from './de/filters';
 import { images } from './de/images';
+import { imports } from './de/imports';
 import { portal } from './de/portal';
 import { settings } from './de/settings';
 import { shell } from './de/shell';
@@ -18,6 +19,7 @@ export const de = {
   editor,
   filters,
   images,
+  imports,
   portal,
   settings,
   shell,

@@ -5,6 +5,7 @@ import { datasets } from './en/datasets';
 import { editor } from './en/editor';
 import { filters } from './en/filters';
 import { images } from './en/images';
+import { imports } from './en/imports';
 import { portal } from './en/portal';
 import { settings } from './en/settings';
 import { shell } from './en/shell';
@@ -18,6 +19,7 @@ export const en = {
   editor,
   filters,
   images,
+  imports,
   portal,
   settings,
   shell,

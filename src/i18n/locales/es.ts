@@ -5,6 +5,7 @@ import { datasets } from './es/datasets';
 import { editor } from './es/editor';
 import { filters } from './es/filters';
 import { images } from './es/images';
+import { imports } from './es/imports';
 import { portal } from './es/portal';
 import { settings } from './es/settings';
 import { shell } from './es/shell';
@@ -18,6 +19,7 @@ export const es = {
   editor,
   filters,
   images,
+  imports,
   portal,
   settings,
   shell,

@@ -1,4 +1,4 @@
-import { UPLOAD_PART_BYTES } from '@core/api/datasets';
+import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { MAX_FILE_BYTES } from '@core/common/limits';
 import { getDatabase } from '@server/platform/firebase';
 import { createDataset } from '@test/support/content';

@@ -56,6 +56,17 @@ export function parseJsonRows(rows: unknown, settings: ReadSettings): ParsedRows
   }
 
   const outcome = collector.resolveRows({ skippedColumns, impliesDecimalPoint: true });
+  const matchedIndexes = new Set(fieldIndexes.values());
+  const missingNames = settings.fields
+    .filter((_field, index) => !matchedIndexes.has(index))
+    .map(({ name }) => name);
+  if (missingNames.length > 0 && skippedColumns.length > 0 && !settings.options?.missingFields) {
+    outcome.questions.unshift({
+      option: 'missingFields',
+      reason: 'columnMissing',
+      parameters: { column: missingNames.join(', ') },
+    });
+  }
   const [question] = outcome.questions;
   // A caller that takes no options gets the cause alone.
   if (question && !settings.options) throw new DomainError(question.reason, question.parameters);

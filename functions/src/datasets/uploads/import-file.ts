@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ParsedInput } from '@core/api/callables';
-import { UPLOAD_PART_BYTES } from '@core/api/datasets';
+import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { DomainError } from '@core/errors/domain-error';
 
 import type { Caller } from '../../platform/callable';

@@ -54,7 +54,7 @@ function RowActions({ dataset: { id: datasetId, rowCount } }: { dataset: Dataset
       onPress: () => navigation.navigate('DatasetRows', { datasetId, mode: 'add' }),
     },
     {
-      label: t('import.title'),
+      label: t('list.importFile'),
       icon: IconFileImport,
       onPress: () => navigation.navigate('DatasetImport', { datasetId }),
     },

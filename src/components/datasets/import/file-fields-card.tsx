@@ -20,7 +20,7 @@ interface FileFieldsCardProps {
 }
 
 export function FileFieldsCard({ preview, chosenFields, onChangeType }: FileFieldsCardProps) {
-  const { t } = useTranslation('datasets');
+  const { t } = useTranslation('imports');
   const { formatCell } = useFormatters();
 
   function getExample({ type }: Field, index: number): string {
@@ -29,7 +29,7 @@ export function FileFieldsCard({ preview, chosenFields, onChangeType }: FileFiel
   }
 
   return (
-    <Card title={t('fields.title')} description={t('import.fieldsDescription')} isPadded={false}>
+    <Card title={t('fields.title', { ns: 'datasets' })} description={t('fieldsDescription')} isPadded={false}>
       <ExpandableRows collapsedCount={12}>
         {preview.fields.map((field, index) => (
           <ListRow

@@ -25,7 +25,7 @@ interface FileImportProps {
 
 /** Takes one picked file through upload, review and commit. */
 export function FileImport({ upload, dataset, onChangeFile, onCancelled }: FileImportProps) {
-  const { t } = useTranslation(['datasets', 'common']);
+  const { t } = useTranslation(['imports', 'common']);
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const state = useFilePreview(upload, dataset?.id);
@@ -58,7 +58,7 @@ export function FileImport({ upload, dataset, onChangeFile, onCancelled }: FileI
       return (
         <ImportProgress
           file={upload.file}
-          status={t(uploadId ? 'import.reading' : 'import.uploading')}
+          status={t(uploadId ? 'reading' : 'uploading')}
           fraction={uploadId ? undefined : state.sentFraction}
           onCancel={onCancelled}
         />
@@ -66,16 +66,11 @@ export function FileImport({ upload, dataset, onChangeFile, onCancelled }: FileI
     }
     const canRetry = isTransientError(toDomainError(error));
     return (
-      <Screen title={t('import.title')} width="form">
-        <EmptyState
-          icon={IconFileAlert}
-          tone="danger"
-          title={t('import.failed')}
-          message={getErrorMessage(error)}
-        >
+      <Screen title={t('title')} width="form">
+        <EmptyState icon={IconFileAlert} tone="danger" title={t('failed')} message={getErrorMessage(error)}>
           {canRetry && <Button label={t('common:retry')} onPress={state.retry} />}
           <Button
-            label={t('import.chooseAnother')}
+            label={t('chooseAnother')}
             variant={canRetry ? 'outline' : 'solid'}
             onPress={onChangeFile}
           />

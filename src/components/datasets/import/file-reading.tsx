@@ -19,7 +19,7 @@ interface FileReadingProps {
 
 /** How the server reads the file, with the controls that change it. */
 export function FileReading({ preview, choices, canChangeTypes, onChange }: FileReadingProps) {
-  const { t } = useTranslation('datasets');
+  const { t } = useTranslation('imports');
   const changeType = (name: string, type: FieldType) =>
     onChange(changeFieldType(choices, preview, name, type));
   return (
@@ -33,13 +33,13 @@ export function FileReading({ preview, choices, canChangeTypes, onChange }: File
       {preview.skippedColumns.length > 0 && (
         <Notice
           tone="warning"
-          message={t('import.skippedColumns', { columns: preview.skippedColumns.join(', ') })}
+          message={t('skippedColumns', { columns: preview.skippedColumns.join(', ') })}
         />
       )}
       {canChangeTypes && (
         <FileFieldsCard preview={preview} chosenFields={choices.fields} onChangeType={changeType} />
       )}
-      <Card title={t('import.sample')} description={t('import.sampleDescription')} isPadded={false}>
+      <Card title={t('sample')} description={t('sampleDescription')} isPadded={false}>
         <DataTable columns={preview.fields} rows={preview.sampleRows} isInline />
       </Card>
     </>

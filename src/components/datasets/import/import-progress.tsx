@@ -22,10 +22,10 @@ interface ImportProgressProps {
 }
 
 export function ImportProgress({ file, status, fraction, isCancelling, onCancel }: ImportProgressProps) {
-  const { t } = useTranslation(['datasets', 'common']);
+  const { t } = useTranslation(['imports', 'common']);
   const { formatPercent } = useFormatters();
   return (
-    <Screen title={t('import.title')} width="form">
+    <Screen title={t('title')} width="form">
       <FileCard
         file={file}
         action={

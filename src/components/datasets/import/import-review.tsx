@@ -47,7 +47,7 @@ function suggestDatasetName(fileName: string): string {
 
 export function ImportReview(props: ImportReviewProps) {
   const { file, uploadId, preview, dataset, choices, setChoices, isPreviewCurrent } = props;
-  const { t } = useTranslation(['datasets', 'common']);
+  const { t } = useTranslation(['imports', 'common']);
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
   const form = useForm({
@@ -69,7 +69,7 @@ export function ImportReview(props: ImportReviewProps) {
     return (
       <ImportProgress
         file={file}
-        status={t('import.importing', { count: preview.rowCount })}
+        status={t('importing', { count: preview.rowCount })}
         isCancelling={commit.isCancelling}
         onCancel={commit.cancelCommit}
       />
@@ -84,14 +84,14 @@ export function ImportReview(props: ImportReviewProps) {
       <OfflineNotice />
       {questionCount > 0 && (
         <Text variant="small" weight="medium" tone="warning" align="center">
-          {t('import.openQuestions', { count: questionCount })}
+          {t('openQuestions', { count: questionCount })}
         </Text>
       )}
       {props.error ? (
         <Button label={t('common:retry')} variant="outline" onPress={props.retry} />
       ) : (
         <Button
-          label={t(`import.submit.${mode}`, { count: preview.rowCount })}
+          label={t(`submit.${mode}`, { count: preview.rowCount })}
           isBusy={!isPreviewCurrent}
           isDisabled={isOffline || questionCount > 0}
           onPress={submitImport}
@@ -101,15 +101,13 @@ export function ImportReview(props: ImportReviewProps) {
   );
 
   return (
-    <Screen title={t('import.title')} width="form" footer={footer}>
+    <Screen title={t('title')} width="form" footer={footer}>
       <FileCard
         file={file}
-        action={
-          <Button label={t('import.change')} variant="outline" size="small" onPress={props.onChangeFile} />
-        }
+        action={<Button label={t('change')} variant="outline" size="small" onPress={props.onChangeFile} />}
       >
         {dataset ? (
-          <FormField label={t('import.target', { name: dataset.name })} hint={t(`import.modeHint.${mode}`)}>
+          <FormField label={t('target', { name: dataset.name })} hint={t(`modeHint.${mode}`)}>
             <LoadModeControl value={mode} onChange={setMode} />
           </FormField>
         ) : (
@@ -117,7 +115,7 @@ export function ImportReview(props: ImportReviewProps) {
         )}
         {preview.sheets.length > 1 && (
           <Select
-            label={t('import.sheet')}
+            label={t('sheet')}
             options={preview.sheets.map((sheet) => ({ value: sheet, label: sheet }))}
             value={choices.sheet ?? preview.sheet}
             onChange={(sheet) => setChoices({ sheet, answers: [] })}

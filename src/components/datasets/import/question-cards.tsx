@@ -23,14 +23,14 @@ interface QuestionCardsProps {
 
 /** One card per ambiguity, in a fixed order. An answered card stays, so that the answer can be changed. */
 export function QuestionCards({ openQuestions, answers, onAnswer, onKeepAsText }: QuestionCardsProps) {
-  const { t } = useTranslation('datasets');
+  const { t } = useTranslation('imports');
   const language = useLanguage();
 
   return Object.entries(READ_OPTION_CHOICES).map(([option, choices]) => {
     const answer = answers.find(({ question }) => question.option === option);
     const question = answer?.question ?? openQuestions.find((candidate) => candidate.option === option);
     if (!question) return null;
-    const title = t(`import.question.${question.option}`);
+    const title = t(`question.${question.option}`);
     return (
       <TileFrame
         key={option}
@@ -46,7 +46,7 @@ export function QuestionCards({ openQuestions, answers, onAnswer, onKeepAsText }
             <Chip
               key={choice}
               role="radio"
-              label={t(`import.choice.${choice}`)}
+              label={t(`choice.${choice}`)}
               isSelected={choice === answer?.choice}
               onPress={() => onAnswer({ question, choice })}
             />
@@ -54,7 +54,7 @@ export function QuestionCards({ openQuestions, answers, onAnswer, onKeepAsText }
           {question.option === 'invalidValues' && onKeepAsText && (
             <Chip
               role="radio"
-              label={t('import.choice.text')}
+              label={t('choice.text')}
               onPress={() => onKeepAsText(String(question.parameters.column))}
             />
           )}

@@ -14,7 +14,7 @@ interface ImportCommitCallbacks {
 
 /** A cancellation can come too late, so the commit's own outcome decides which callback runs. */
 export function useImportCommit(uploadId: string, { onImported, onCancelled }: ImportCommitCallbacks) {
-  const { t } = useTranslation('datasets');
+  const { t } = useTranslation('imports');
   const isCancelRequestedRef = useRef(false);
   const cancel = useWrite(() => callServer('cancelUpload', { uploadId }));
   const commit = useWrite(
@@ -23,7 +23,7 @@ export function useImportCommit(uploadId: string, { onImported, onCancelled }: I
     {
       isErrorShownInline: true,
       onSuccess: ({ duplicate, loadedRowCount }) =>
-        showToast(duplicate ? t('import.duplicate') : t('import.done', { count: loadedRowCount })),
+        showToast(duplicate ? t('duplicate') : t('done', { count: loadedRowCount })),
     },
   );
 

@@ -1,4 +1,4 @@
-import { UPLOAD_PART_BYTES } from '@core/api/datasets';
+import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { DomainError } from '@core/errors/domain-error';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
