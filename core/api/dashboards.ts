@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { imagePartSchema } from '../dashboards/dashboard-images';
-import { dashboardDraftSchema, draftWidgetSchema } from '../dashboards/dashboard-writes';
+import { dashboardDraftSchema } from '../dashboards/dashboard-writes';
 import { dashboardStateSchema } from '../dashboards/dashboards';
 import { MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { idSchema } from '../common/primitives';
+import { widgetDefinitionSchema } from '../widgets/widgets';
 import type { ContractTable } from './contract';
 
 export const DASHBOARD_CALLABLES = {
@@ -17,7 +18,7 @@ export const DASHBOARD_CALLABLES = {
       baseRevision: z.int().default(0),
       /** A widget without `key` is new. */
       widgets: z
-        .array(draftWidgetSchema.partial({ key: true }))
+        .array(widgetDefinitionSchema.and(z.object({ key: idSchema.optional() })))
         .max(MAX_WIDGETS_PER_DASHBOARD, `A dashboard has at most ${MAX_WIDGETS_PER_DASHBOARD} widgets`),
       state: dashboardStateSchema.exclude(['archived']).optional(),
     }),

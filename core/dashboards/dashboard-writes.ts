@@ -9,7 +9,7 @@ import { parseInput } from '../common/parse-input';
 import { createNameSchema, idSchema } from '../common/primitives';
 import { getWidgetId, type Widget, widgetDefinitionSchema } from '../widgets/widgets';
 
-export const draftWidgetSchema = widgetDefinitionSchema.extend({ key: idSchema });
+export const draftWidgetSchema = widgetDefinitionSchema.and(z.object({ key: idSchema }));
 export type DraftWidget = z.infer<typeof draftWidgetSchema>;
 
 /** What an author edits. Everything else in the stored documents is derived from it. */

@@ -1,90 +1,78 @@
 import { hash } from 'ohash';
 import { z } from 'zod';
 
-import { grainSchema } from '../time/calendar';
-import { fieldNameSchema } from '../datasets/fields';
-import { valueFormatSchema } from '../datasets/value-format';
-import { filterListSchema } from '../queries/filters';
-import { MAX_CAPTION_LENGTH, MAX_FIELDS_PER_DATASET, MAX_GROUPS, MAX_TITLE_LENGTH } from '../common/limits';
 import { idSchema } from '../common/primitives';
-
-export const WIDGET_TYPES = ['line', 'bar', 'kpi', 'table', 'image'] as const;
-export type WidgetType = (typeof WIDGET_TYPES)[number];
-
-/** `distinct` counts the different non-empty values; `ratio` is sum(measure) / sum(options.denominator). */
-export const AGGREGATIONS = ['sum', 'count', 'avg', 'min', 'max', 'distinct', 'median', 'ratio'] as const;
-export type Aggregation = (typeof AGGREGATIONS)[number];
-
-/** Whether the values of disjoint groups add up to the value of their union. */
-export function isAdditive({ aggregation }: { aggregation: Aggregation }): boolean {
-  return aggregation === 'sum' || aggregation === 'count';
-}
+import type { SharedOptions } from './shared-options';
+import { WIDGET_TRAITS, type WidgetType, widgetUnionSchema } from './widget-types';
 
 export type { ValueFormat } from '../datasets/value-format';
+export { type Aggregation, AGGREGATIONS, isAdditive } from './aggregations';
+export { type RowSort, rowSortSchema } from './types/table';
+export { WIDGET_TRAITS, WIDGET_TYPES, type WidgetType } from './widget-types';
 
-export const rowSortSchema = z.object({ field: fieldNameSchema, direction: z.enum(['asc', 'desc']) });
-export type RowSort = z.infer<typeof rowSortSchema>;
+type UnionMember = z.output<typeof widgetUnionSchema>;
+type KeyOfUnion<Union> = Union extends unknown ? keyof Union : never;
+type ValueInUnion<Union, Key> = Union extends unknown ? Union[Key & keyof Union] : never;
 
-const widgetOptionsSchema = z
-  .object({
-    format: valueFormatSchema,
-    /** Default `largest`, but `label` for a line over numbers. `smallest` also keeps the smallest groups. */
-    sort: z.enum(['largest', 'smallest', 'label']),
-    /** Groups kept by name; the rest become Other, unless only one is left. */
-    topCount: z
-      .int()
-      .min(1)
-      .max(MAX_GROUPS - 1),
-    /** Default: automatic. */
-    grain: grainSchema,
-    /** Default: `previous-period` for KPI and line, `none` for bar. */
-    comparison: z.enum(['none', 'previous-period', 'previous-year']),
-    /** The field that comparisons and sparklines use; default: a date dimension, else the first date field. */
-    dateField: fieldNameSchema,
-    target: z.number(),
-    /** Default `up`. */
-    goodDirection: z.enum(['up', 'down']),
-    denominator: fieldNameSchema,
-    /** Line and bar only. */
-    transform: z.enum(['running-total', 'share-of-total']),
-    /** Groups a number dimension in round bins, not by distinct value. */
-    isBinned: z.boolean(),
-    splitBy: fieldNameSchema,
-    /** How the bars of a split are drawn; default `stacked`. */
-    seriesLayout: z.enum(['stacked', 'grouped', 'percent']),
-    /** A table's columns; default: its dimension and measure. */
-    columns: z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET),
-    rowSort: rowSortSchema,
-    caption: z.string().max(MAX_CAPTION_LENGTH),
-  })
-  .partial();
-export type WidgetOptions = z.infer<typeof widgetOptionsSchema>;
+export type WidgetOptionKey = KeyOfUnion<UnionMember['options']>;
+/** The options of all types together. */
+export type WidgetOptions = { [Key in WidgetOptionKey]?: ValueInUnion<UnionMember['options'], Key> };
 
-export const widgetDefinitionSchema = z.object({
-  type: z.enum(WIDGET_TYPES),
-  title: z.string().max(MAX_TITLE_LENGTH).default(''),
-  datasetId: idSchema.nullable().default(null),
-  dimension: fieldNameSchema.nullable().default(null),
-  measure: fieldNameSchema.nullable().default(null),
-  aggregation: z
-    .enum(AGGREGATIONS)
-    .nullish()
-    .transform((aggregation) => aggregation ?? 'count'),
-  localFilters: filterListSchema.nullish().transform((filters) => filters ?? []),
-  imageUrl: z.string().max(500).nullable().default(null),
-  options: widgetOptionsSchema.default({}),
-});
-export type WidgetDefinition = z.infer<typeof widgetDefinitionSchema>;
+/** Declares the other types' options as undefined, so that shared code can read any option without narrowing. */
+type WithAllOptionKeys<Member extends UnionMember> = Member extends unknown
+  ? Member & { options: Partial<Record<Exclude<WidgetOptionKey, keyof Member['options']>, undefined>> }
+  : never;
 
-/** `widgets/{dashboardId}_{slot}`. Slots 0–19 let the rules cap the count without a counter. */
-export const widgetSchema = widgetDefinitionSchema.extend({
+export type WidgetDefinition = WithAllOptionKeys<UnionMember>;
+
+type DefinitionInput = Omit<z.input<typeof widgetUnionSchema>, 'options'> & { options?: WidgetOptions };
+
+/** Parsing drops the options that the definition's type does not have. */
+export const widgetDefinitionSchema: z.ZodType<WidgetDefinition, DefinitionInput> = widgetUnionSchema;
+
+/** What `widgets/{dashboardId}_{slot}` holds beside the definition. Slots 0–19 let the rules cap the count. */
+export const widgetPlacementSchema = z.object({
   id: idSchema,
   dashboardId: idSchema,
   /** Random and permanent. A slot is reused, so bookmarks and view state refer to this, never to `id`. */
   key: z.string().default(''),
   order: z.int(),
 });
+
+export const widgetSchema = widgetDefinitionSchema.and(widgetPlacementSchema);
 export type Widget = z.infer<typeof widgetSchema>;
+
+/** Whether the widget reads a dataset at all. */
+export function hasQuery({ type }: { type: WidgetType }): boolean {
+  return WIDGET_TRAITS[type].content !== 'static';
+}
+
+/** Whether the widget shows aggregates of its `measure`. Another type may name a `measure` and not show it. */
+export function showsMeasure({ type }: { type: WidgetType }): boolean {
+  return WIDGET_TRAITS[type].content === 'measure';
+}
+
+/** Whether the widget shows single rows of its dataset. */
+export function showsRows({ type }: { type: WidgetType }): boolean {
+  return WIDGET_TRAITS[type].content === 'rows';
+}
+
+export function hasDimension({ type }: { type: WidgetType }): boolean {
+  return WIDGET_TRAITS[type].dimensionTypes.length > 0;
+}
+
+export function getComparison({ type, options }: WidgetDefinition): SharedOptions['comparison'] {
+  return options.comparison ?? WIDGET_TRAITS[type].defaultComparison;
+}
+
+/** The definition with those of `changes` that its type has. An undefined value removes the option. */
+export function mergeOptions(
+  { type, options, ...properties }: WidgetDefinition,
+  changes: WidgetOptions,
+): WidgetDefinition {
+  const entries = Object.entries({ ...options, ...changes }).filter(([, value]) => value !== undefined);
+  return { ...widgetDefinitionSchema.parse({ type, options: Object.fromEntries(entries) }), ...properties };
+}
 
 export function getWidgetId(dashboardId: string, slot: number): string {
   return `${dashboardId}_${slot}`;

@@ -4,7 +4,7 @@ import { DomainError } from '@core/errors/domain-error';
 import { type Field, findField } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 import type { FilteredResult, ProfileResult, RowsResult, WidgetResult } from '@core/queries/results';
-import { getDefinitionHash, type RowSort, type WidgetDefinition } from '@core/widgets/widgets';
+import { getDefinitionHash, mergeOptions, type RowSort, type WidgetDefinition } from '@core/widgets/widgets';
 
 import { compileCallerFilters, type Predicate } from '../engine/predicates';
 import { profileField } from '../engine/profile';
@@ -60,9 +60,9 @@ async function applyView(
   }
   if (definition.type === 'table' && rowSort) {
     await authorizeRowSort(widget, rowSort);
-    return { ...definition, options: { ...options, rowSort } };
+    return mergeOptions(definition, { rowSort });
   }
-  return grain ? { ...definition, options: { ...options, grain } } : definition;
+  return grain ? mergeOptions(definition, { grain }) : definition;
 }
 
 export async function queryWidget(
@@ -87,7 +87,11 @@ export async function queryRows(
   const { fields, calendar, canBuild, loadTable } = widget.source;
   if (!canBuild) throw new DomainError('roleNotAllowed');
   const { predicates, header } = await bindFilters(widget, request.filters);
-  const definition = { ...widget.definition, options: { rowSort: request.rowSort } };
+  const definition: WidgetDefinition = {
+    ...widget.definition,
+    type: 'table',
+    options: { rowSort: request.rowSort },
+  };
   const plan = planRows({ definition, fields, predicates, calendar, pageIndex: request.pageIndex }, fields);
   return { ...header, ...plan.run(await loadTable(plan.fieldNames), context.scans) };
 }

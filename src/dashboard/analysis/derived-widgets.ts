@@ -1,4 +1,4 @@
-import type { WidgetDefinition } from '@core/widgets/widgets';
+import { type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 /** An unsaved KPI of the widget's plain measure under its own filters: no grouping, transform or comparison. */
 export function createTotalWidget({
@@ -26,7 +26,7 @@ export function createTotalWidget({
 
 /** The bar widget that the server answers a `breakdownBy` request as. */
 export function createBreakdownWidget(widget: WidgetDefinition, dimension: string | null): WidgetDefinition {
-  return { ...createTotalWidget(widget), type: 'bar', dimension };
+  return widgetDefinitionSchema.parse({ ...createTotalWidget(widget), type: 'bar', dimension });
 }
 
 export function getDatasetIds({ datasetId }: WidgetDefinition): string[] {

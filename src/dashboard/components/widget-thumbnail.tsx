@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WidgetResult } from '@core/queries/results';
-import type { WidgetDefinition } from '@core/widgets/widgets';
+import { mergeOptions, type WidgetDefinition } from '@core/widgets/widgets';
 
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
@@ -111,10 +111,7 @@ export function WidgetThumbnail({
   definition: WidgetDefinition;
   result: WidgetResult;
 }) {
-  const untransformed = useMemo(
-    () => ({ ...definition, options: { ...definition.options, transform: undefined } }),
-    [definition],
-  );
+  const untransformed = useMemo(() => mergeOptions(definition, { transform: undefined }), [definition]);
   const presenter = useWidgetPresenter(definition, result);
   const { label, valueText, change } = getHeadline(presenter, useWidgetPresenter(untransformed, result));
 

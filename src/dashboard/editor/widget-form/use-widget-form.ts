@@ -1,7 +1,12 @@
 import type { Dataset } from '@core/datasets/datasets';
 import { MAX_CAPTION_LENGTH, MAX_TITLE_LENGTH } from '@core/common/limits';
 import { createDefaultWidget } from '@/dashboard/proposals/widget-defaults';
-import { type WidgetDefinition, widgetDefinitionSchema, type WidgetType } from '@core/widgets/widgets';
+import {
+  mergeOptions,
+  type WidgetDefinition,
+  widgetDefinitionSchema,
+  type WidgetType,
+} from '@core/widgets/widgets';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -37,18 +42,16 @@ function applyTexts(
   texts: Partial<WidgetTexts>,
   parseNumber: NumberParser,
 ): WidgetDefinition {
-  const { type, options } = definition;
+  const { type } = definition;
   const caption = type === 'image' ? texts.caption?.trim() : undefined;
   const target = type === 'kpi' ? parseNumber(texts.target ?? '') : null;
-  return {
-    ...definition,
-    title: texts.title?.trim() ?? '',
-    options: {
-      ...options,
+  return mergeOptions(
+    { ...definition, title: texts.title?.trim() ?? '' },
+    {
       caption: caption === '' ? undefined : caption,
       target: target === null ? undefined : convertTarget(target, definition, 'stored'),
     },
-  };
+  );
 }
 
 /** The dataset that the dashboard already uses, or else the one that changed last. */
@@ -63,7 +66,7 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
   const { parseNumber, formatNumberInput } = useFormatters();
   const [type, setType] = useState(initial?.type ?? 'bar');
   const [chosenDatasetId, setChosenDatasetId] = useState(initial?.datasetId ?? null);
-  const [edited, setEdited] = useState(initial?.type === 'image' ? null : initial);
+  const [edited, setEdited] = useState<WidgetDefinition | null>(initial?.type === 'image' ? null : initial);
   const [imageUrl, setImageUrl] = useState(initial?.imageUrl ?? null);
 
   const datasets = useDatasets().data ?? [];

@@ -11,6 +11,8 @@ import {
 } from '@/dashboard/proposals/widget-defaults';
 import {
   isAdditive,
+  mergeOptions,
+  widgetDefinitionSchema,
   type Aggregation,
   AGGREGATIONS,
   type WidgetDefinition,
@@ -100,7 +102,7 @@ export function changeOptions(
   const requested = { ...definition.options, ...changes };
   const denominators = getDenominatorChoices(definition, fields);
   const defaultDenominator = rankFields(denominators).measures[0] ?? denominators[0];
-  const columns = getTableColumns({ ...definition, options: requested }, fields);
+  const columns = getTableColumns(mergeOptions(definition, changes), fields);
   const options: WidgetOptions = {
     ...requested,
     denominator: (findOptionalField(denominators, requested.denominator) ?? defaultDenominator)?.name,
@@ -110,7 +112,7 @@ export function changeOptions(
     columns: columns.map(({ name }) => name),
     rowSort: findOptionalField(columns, requested.rowSort?.field) && requested.rowSort,
   };
-  const keys = [...getApplicableOptions({ ...definition, options }, fields)].filter(
+  const keys = [...getApplicableOptions(mergeOptions(definition, options), fields)].filter(
     (key) => options[key] !== undefined,
   );
   return { ...definition, options: Object.fromEntries(keys.map((key) => [key, options[key]])) };
@@ -163,7 +165,11 @@ export function changeType(
   if (!WIDGET_CATALOG[definition.type].hasMeasure || !WIDGET_CATALOG[type].hasMeasure) {
     return { ...defaults, localFilters: definition.localFilters };
   }
-  return changeDimension({ ...definition, type }, defaults.dimension, profile.fields);
+  return changeDimension(
+    widgetDefinitionSchema.parse({ ...definition, type }),
+    defaults.dimension,
+    profile.fields,
+  );
 }
 
 /** False while the definition lacks a field that it needs, for example after a calculated field was deleted. */

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { MAX_GROUPS } from '../common/limits';
+import { fieldNameSchema } from '../datasets/fields';
+import { valueFormatSchema } from '../datasets/value-format';
+import { grainSchema } from '../time/calendar';
+
+/** The options from which the types that aggregate pick theirs, so that a name has one meaning in all types. */
+export const sharedOptionsSchema = z.object({
+  format: valueFormatSchema,
+  /** Default `largest`, but `label` for a line over numbers. `smallest` also keeps the smallest groups. */
+  sort: z.enum(['largest', 'smallest', 'label']),
+  /** Groups kept by name; the rest become Other, unless only one is left. */
+  topCount: z
+    .int()
+    .min(1)
+    .max(MAX_GROUPS - 1),
+  /** Default: automatic. */
+  grain: grainSchema,
+  /** Default: the type's `defaultComparison`. */
+  comparison: z.enum(['none', 'previous-period', 'previous-year']),
+  /** The field that comparisons and sparklines use; default: a date dimension, else the first date field. */
+  dateField: fieldNameSchema,
+  target: z.number(),
+  /** Default `up`. */
+  goodDirection: z.enum(['up', 'down']),
+  denominator: fieldNameSchema,
+  transform: z.enum(['running-total', 'share-of-total']),
+  /** Groups a number dimension in round bins, not by distinct value. */
+  isBinned: z.boolean(),
+  splitBy: fieldNameSchema,
+});
+export type SharedOptions = z.infer<typeof sharedOptionsSchema>;

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { sharedOptionsSchema } from '../shared-options';
+import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
+
+export const barSchema = createDefinitionSchema(
+  'bar',
+  sharedOptionsSchema.omit({ target: true }).extend({
+    /** How the bars of a split are drawn; default `stacked`. */
+    seriesLayout: z.enum(['stacked', 'grouped', 'percent']),
+  }),
+);
+
+export const BAR_TRAITS: WidgetTraits = {
+  content: 'measure',
+  dimensionTypes: ['text', 'date', 'number'],
+  isSequential: false,
+  defaultComparison: 'none',
+};

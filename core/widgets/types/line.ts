@@ -1,0 +1,11 @@
+import { sharedOptionsSchema } from '../shared-options';
+import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
+
+export const lineSchema = createDefinitionSchema('line', sharedOptionsSchema.omit({ target: true }));
+
+export const LINE_TRAITS: WidgetTraits = {
+  content: 'measure',
+  dimensionTypes: ['date', 'number', 'text'],
+  isSequential: true,
+  defaultComparison: 'previous-period',
+};
