@@ -27,7 +27,7 @@ export interface Group {
 export interface Series {
   label: string | null;
   other?: true;
-  /** Parallel to `WidgetResult.groups`. */
+  /** Parallel to `ChartResult.groups`. */
   values: (number | null)[];
 }
 
@@ -79,8 +79,9 @@ export interface FilteredResult extends DatasetStamp {
   rowCount: number;
 }
 
-export interface WidgetResult extends FilteredResult {
-  /** One group for a KPI, none for a table. */
+/** What a KPI, line, bar or breakdown shows. */
+export interface ChartResult extends FilteredResult {
+  /** One group if there is no dimension. */
   groups: Group[];
   /** The aggregation over all rows that pass the filters. */
   total: number | null;
@@ -93,8 +94,9 @@ export interface WidgetResult extends FilteredResult {
   /** A KPI's value per period, in date order. */
   sparkline?: { dateField: string; grain: Grain; range: DateRange; groups: Group[] };
   split?: { field: Field; series: Series[] };
-  table?: TablePage;
 }
+
+export type WidgetResult = ChartResult & { table?: TablePage };
 
 export interface RowsResult extends FilteredResult {
   table: TablePage;

@@ -1,10 +1,10 @@
 import type { ParsedQueryRequest, QueryKind, QueryResults } from '@core/api/queries';
 
-import { queryChange } from '../analysis/change-query';
-import { queryFormula } from '../analysis/formula-query';
-import { queryFacets, queryValues } from '../facets/facet-queries';
+import { queryChange } from './handlers/change';
+import { queryFormula } from './handlers/formula';
+import { queryFacets, queryValues } from './handlers/facets';
 import type { QueryContext } from './query-context';
-import { queryProfile, queryRows, queryWidget } from './widget-queries';
+import { queryProfile, queryRows, queryWidget } from './handlers/widget';
 
 type QueryHandlers = {
   [Kind in QueryKind]: (

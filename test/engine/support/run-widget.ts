@@ -4,7 +4,7 @@ import { widgetDefinitionSchema } from '@core/widgets/widgets';
 import { buildColumn } from '@server/engine/build-column';
 import { createScanCache } from '@server/engine/memoize';
 import { compileCallerFilters } from '@server/engine/predicates';
-import { planWidget } from '@server/engine/widgets/plan-widget';
+import { planWidget } from '@server/engine/charts/plan-widget';
 
 const CELL_PARSERS = {
   text: (cell) => cell ?? '',

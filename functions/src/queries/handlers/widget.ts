@@ -6,12 +6,12 @@ import type { Filter } from '@core/queries/filters';
 import type { FilteredResult, ProfileResult, RowsResult, WidgetResult } from '@core/queries/results';
 import { getDefinitionHash, mergeOptions, type RowSort, type WidgetDefinition } from '@core/widgets/widgets';
 
-import { compileCallerFilters, type Predicate } from '../engine/predicates';
-import { profileField } from '../engine/profile';
-import { getColumn } from '../engine/table';
-import { planRows, planWidget, resolveTableColumns } from '../engine/widgets/plan-widget';
-import type { DataSource } from './data-source';
-import type { AuthorizedWidget, QueryContext } from './query-context';
+import { compileCallerFilters, type Predicate } from '../../engine/predicates';
+import { profileField } from '../../engine/profile';
+import { getColumn } from '../../engine/table';
+import { planRows, planWidget, resolveTableColumns } from '../../engine/charts/plan-widget';
+import type { DataSource } from '../data-source';
+import type { AuthorizedWidget, QueryContext } from '../query-context';
 
 /** Binds the caller's filters to the fields open to them, and describes the answer that they will get. */
 export async function bindFilters(

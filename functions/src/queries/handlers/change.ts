@@ -4,15 +4,15 @@ import { type DateRange, parseIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 import { findField } from '@core/datasets/fields';
 
-import { explainChange } from '../engine/change/explain-change';
-import { pickExplanatoryFields } from '../engine/change/explanatory-fields';
-import { resolveMeasure } from '../engine/measure';
-import { compileLocalFilters, type Predicate } from '../engine/predicates';
-import { selectRows } from '../engine/selection';
-import { getAdmittedDays } from '../engine/widgets/date-scope';
-import { planWidget, resolveDateField, type WidgetData } from '../engine/widgets/plan-widget';
-import type { QueryContext } from '../queries/query-context';
-import { bindFilters } from '../queries/widget-queries';
+import { explainChange } from '../../engine/change/explain-change';
+import { pickExplanatoryFields } from '../../engine/change/explanatory-fields';
+import { resolveMeasure } from '../../engine/measure';
+import { compileLocalFilters, type Predicate } from '../../engine/predicates';
+import { selectRows } from '../../engine/selection';
+import { getAdmittedDays } from '../../engine/charts/date-scope';
+import { planWidget, resolveDateField, type WidgetData } from '../../engine/charts/plan-widget';
+import type { QueryContext } from '../query-context';
+import { bindFilters } from './widget';
 
 function admitsRange(predicate: Predicate, range: DateRange): boolean {
   return getAdmittedDays(predicate).some(

@@ -1,9 +1,9 @@
 import type { FacetsResult, ValuesResult } from '@core/api/facets';
 import type { ParsedQueryRequest } from '@core/api/queries';
 
-import { answerFacetsRequest, answerValuesRequest } from '../engine/facets/answer-requests';
-import type { QueryContext } from '../queries/query-context';
-import { authorizeSource } from './authorize-source';
+import { answerFacetsRequest, answerValuesRequest } from '../../engine/facets/answer-requests';
+import type { QueryContext } from '../query-context';
+import { authorizeSource } from '../authorize-source';
 
 export async function queryFacets(
   request: ParsedQueryRequest<'facets'>,

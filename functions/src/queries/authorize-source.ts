@@ -6,8 +6,8 @@ import type { WidgetDefinition } from '@core/widgets/widgets';
 import type { FacetDataset } from '../engine/facets/answer-requests';
 import type { RowScope } from '../engine/facets/plan-count';
 import { compileCallerFilters } from '../engine/predicates';
-import type { DataSource } from '../queries/data-source';
-import type { QueryContext } from '../queries/query-context';
+import type { DataSource } from './data-source';
+import type { QueryContext } from './query-context';
 
 /** A widget whose own filter cannot apply shows an error, so it opens no rows. */
 function getRowScope(widgets: readonly WidgetDefinition[], { fields, calendar }: DataSource): RowScope {

@@ -1,12 +1,12 @@
 import type { FormulaResult } from '@core/api/analysis';
 import type { ParsedQueryRequest } from '@core/api/queries';
 
-import { readCell } from '../engine/dictionary';
-import { compileFormula } from '../engine/formulas/compile-formula';
-import { evaluateFormula } from '../engine/formulas/evaluate-formula';
-import { type Column, getColumn } from '../engine/table';
-import type { QueryContext } from '../queries/query-context';
-import { listUsableFields } from './calculated-fields';
+import { readCell } from '../../engine/dictionary';
+import { compileFormula } from '../../engine/formulas/compile-formula';
+import { evaluateFormula } from '../../engine/formulas/evaluate-formula';
+import { type Column, getColumn } from '../../engine/table';
+import type { QueryContext } from '../query-context';
+import { listUsableFields } from '../../analysis/calculated-fields';
 
 const PREVIEW_ROW_COUNT = 5;
 
