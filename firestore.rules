@@ -60,8 +60,9 @@ service cloud.firestore {
         && id[prefix.size():id.size()].matches(slotPattern);
     }
 
+    // The pattern counts code points, as the app's schemas do. size() counts an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     function isOptionalText(value, maxLength) {
@@ -204,13 +205,16 @@ service cloud.firestore {
     match /bookmarks/{bookmarkId} {
       function isValidBookmark(data) {
         return data.keys().hasOnly([
-            'workspaceId', 'dashboardId', 'userId', 'key', 'name', 'filters', 'grains', 'createdAt'
+            'workspaceId', 'dashboardId', 'userId', 'key', 'name', 'globalFilters', 'filters', 'grains',
+            'drillGrains', 'createdAt'
           ])
           && isSlotId(bookmarkId, data.dashboardId + '_' + request.auth.uid + '_', '[1-4]?[0-9]')
           && isText(data.key, 1, 64)
           && isText(data.name, 1, 40)
+          && isList(data.get('globalFilters', []), 50)
           && isList(data.filters, 50)
           && data.get('grains', {}) is map
+          && isList(data.get('drillGrains', []), 50)
           && data.createdAt is timestamp;
       }
 

@@ -8,6 +8,12 @@ export const CONNECTION_ERRORS = {
     de: 'Sie sind offline. Versuchen Sie es erneut, sobald Sie verbunden sind.',
     es: 'No hay conexión. Vuelve a intentarlo cuando te conectes.',
   },
+  cacheExpired: {
+    code: 'unavailable',
+    en: 'This device has not been online for {{days}} days, so your company’s data was removed from it. Connect to the internet to load it again.',
+    de: 'Dieses Gerät war {{days}} Tage nicht online, deshalb wurden die Daten Ihres Unternehmens davon entfernt. Verbinden Sie sich mit dem Internet, um sie wieder zu laden.',
+    es: 'Este dispositivo lleva {{days}} días sin conexión, por lo que se han borrado de él los datos de tu empresa. Conéctate a internet para volver a cargarlos.',
+  },
   timeout: {
     code: 'unavailable',
     en: 'Taking longer than usual',

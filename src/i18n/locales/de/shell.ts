@@ -29,6 +29,7 @@ export const shell = {
     notCachedTitle: 'Offline nicht verfügbar',
     notCachedMessage:
       'Dieser Inhalt ist nicht auf Ihrem Gerät gespeichert. Er wird geladen, sobald Sie verbunden sind.',
+    expiredTitle: 'Zum Fortfahren verbinden',
     needsConnection: 'Nur mit Verbindung möglich',
     changesNeedConnection: 'Änderungen brauchen eine Verbindung.',
   },

@@ -134,6 +134,7 @@ export const filters = {
     namePlaceholder: 'Name this view',
     newName: 'New name',
     nameError: 'Enter a name of 1 to {{count, number}} characters',
+    globalChanged: '“{{name}}” also changed the global filter',
     withoutGlobal: '{{summary}}. The global filter is not saved.',
     rename: 'Rename {{name}}',
     delete: 'Delete {{name}}',

@@ -28,6 +28,7 @@ export const shell = {
     banner: 'Offline — showing data from {{time}}',
     notCachedTitle: 'Not available offline',
     notCachedMessage: 'This is not saved on your device. It will load as soon as you are connected.',
+    expiredTitle: 'Connect to continue',
     needsConnection: 'Needs a connection',
     changesNeedConnection: 'Changes need a connection.',
   },

@@ -135,6 +135,7 @@ export const filters = {
     namePlaceholder: 'Nombre de la vista',
     newName: 'Nuevo nombre',
     nameError: 'Escribe un nombre de 1 a {{count, number}} caracteres',
+    globalChanged: '«{{name}}» también ha cambiado el filtro global',
     withoutGlobal: '{{summary}}. El filtro global no se guarda.',
     rename: 'Cambiar el nombre de {{name}}',
     delete: 'Eliminar {{name}}',

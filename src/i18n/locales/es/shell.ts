@@ -28,6 +28,7 @@ export const shell = {
     banner: 'Sin conexión — datos guardados: {{time}}',
     notCachedTitle: 'No disponible sin conexión',
     notCachedMessage: 'No está guardado en tu dispositivo. Se cargará en cuanto te conectes.',
+    expiredTitle: 'Conéctate para continuar',
     needsConnection: 'Necesita conexión',
     changesNeedConnection: 'Los cambios necesitan conexión.',
   },
