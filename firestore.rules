@@ -151,9 +151,7 @@ service cloud.firestore {
 
       allow get: if isMissing();
       allow read: if canReadDashboard(resource.data);
-      allow create: if ownsDashboard(request.resource.data)
-        && dashboardId.matches('[A-Za-z0-9-]{1,64}')
-        && isValidDashboard(request.resource.data);
+      // The server creates a dashboard, within the workspace's quota. Its owner writes it from then on.
       allow update: if ownsDashboard(resource.data)
         && !getChangedKeys().hasAny(['workspaceId', 'ownerId'])
         && request.resource.data.revision == resource.data.get('revision', 0) + 1
@@ -161,20 +159,9 @@ service cloud.firestore {
         && isValidDashboard(request.resource.data);
 
       match /images/{partId} {
-        function isValidImagePart(data) {
-          return data.keys().hasOnly(['imageId', 'partIndex', 'partCount', 'base64'])
-            && isText(data.imageId, 1, 64)
-            && isSlotId(partId, data.imageId + '_', '[0-9]')
-            && data.partIndex is int
-            && data.partCount is int
-            && data.base64 is string;
-        }
-
         // No list: parts are uploaded before the save, and viewers must not find an unsaved image.
         allow get: if isVerified() && canReadDashboard(get(getDashboardPath(dashboardId)).data);
-        allow create, update: if isVerified()
-          && ownsDashboard(getAfter(getDashboardPath(dashboardId)).data)
-          && isValidImagePart(request.resource.data);
+        // The server stores a part, within the workspace's quota.
         allow delete: if isVerified() && ownsDashboard(get(getDashboardPath(dashboardId)).data);
       }
     }

@@ -14,6 +14,11 @@ export const DASHBOARD_CALLABLES = {
     input: dashboardDraftSchema.extend({
       workspaceId: idSchema,
       dashboardId: idSchema.optional(),
+      /** The id of a dashboard to create; default: a random one. If it is taken, the save is a conflict. */
+      newDashboardId: z
+        .string()
+        .regex(/^[A-Za-z0-9-]{1,64}$/)
+        .optional(),
       /** The revision on which the edits are based. */
       baseRevision: z.int().default(0),
       /** A widget without `key` is new. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { weekStartSchema } from '../time/calendar';
+import { getUseLimit } from '../workspaces/invites';
 import { roleSchema } from '../workspaces/permissions';
 import { idSchema } from '../common/primitives';
 import { timeZoneSchema } from '../time/time-zone';
@@ -15,6 +16,8 @@ export const WORKSPACE_CALLABLES = {
     input: z.object({
       name: workspaceNameSchema,
       timeZone: timeZoneSchema.nullish().transform((timeZone) => timeZone ?? 'UTC'),
+      /** A repeat with the same `requestId` and `name` returns the workspace that the first call created. */
+      requestId: idSchema.nullish(),
     }),
     output: workspaceIdSchema,
   },
@@ -27,9 +30,30 @@ export const WORKSPACE_CALLABLES = {
     output: z.void(),
   },
   deleteWorkspace: { input: workspaceIdSchema, output: z.void() },
-  createInvite: { input: workspaceIdSchema.extend({ role: roleSchema }), output: inviteCodeSchema },
+  createInvite: {
+    input: workspaceIdSchema
+      .extend({
+        role: roleSchema,
+        /** Default: any number for a viewer code, and 1 for the others. */
+        maxUses: z.int().min(1).nullish(),
+      })
+      .refine(
+        (input) => !input.maxUses || input.maxUses === getUseLimit(input),
+        'maxUses must be 1 for an analyst or admin code',
+      ),
+    output: inviteCodeSchema,
+  },
   revokeInvite: { input: workspaceIdSchema.extend({ code: idSchema }), output: z.void() },
-  redeemInvite: { input: inviteCodeSchema, output: workspaceIdSchema },
+  /** `keptRole` is the caller's unchanged role, if they are already a member and the code is for a higher one. */
+  redeemInvite: {
+    input: inviteCodeSchema,
+    output: workspaceIdSchema.extend({ keptRole: roleSchema.optional() }),
+  },
+  /** The members' verified addresses by user id. Admins only. */
+  listMemberEmails: {
+    input: workspaceIdSchema,
+    output: z.object({ emails: z.record(z.string(), z.string()) }),
+  },
   setMemberRole: {
     input: workspaceIdSchema.extend({ userId: idSchema, role: roleSchema }),
     output: z.void(),

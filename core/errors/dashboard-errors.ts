@@ -25,6 +25,18 @@ export const DASHBOARD_ERRORS = {
     de: 'Ein Dashboard enthält höchstens {{limit}} Widgets',
     es: 'Un panel admite como máximo {{limit}} widgets',
   },
+  tooManyDashboards: {
+    code: 'resource-exhausted',
+    en: 'A workspace holds at most {{limit}} dashboards, including those deleted in the last {{days}} days',
+    de: 'Ein Arbeitsbereich enthält höchstens {{limit}} Dashboards, einschließlich der in den letzten {{days}} Tagen gelöschten',
+    es: 'Un espacio de trabajo admite como máximo {{limit}} paneles, incluidos los eliminados en los últimos {{days}} días',
+  },
+  imageStorageFull: {
+    code: 'resource-exhausted',
+    en: 'A workspace holds at most {{megabytes}} MB of pictures. Remove some first.',
+    de: 'Ein Arbeitsbereich enthält höchstens {{megabytes}} MB an Bildern. Entfernen Sie zuerst einige.',
+    es: 'Un espacio de trabajo admite como máximo {{megabytes}} MB de imágenes. Quita antes algunas.',
+  },
   imageTooLarge: {
     code: 'invalid-argument',
     en: 'This picture is too large. Crop it or choose another.',

@@ -21,9 +21,9 @@ export const SIGN_IN_ERRORS = {
   },
   signInCodeIncorrect: {
     code: 'permission-denied',
-    en: 'That code is not correct. Enter the six digits from the latest e-mail.',
-    de: 'Der Code stimmt nicht. Geben Sie die sechs Ziffern aus der neuesten E-Mail ein.',
-    es: 'El código no es correcto. Escribe los seis dígitos del último correo.',
+    en: 'That code is not correct. Enter the digits from the latest e-mail.',
+    de: 'Der Code stimmt nicht. Geben Sie die Ziffern aus der neuesten E-Mail ein.',
+    es: 'El código no es correcto. Escribe los dígitos del último correo.',
   },
   signInCodeExpired: {
     code: 'permission-denied',

@@ -7,6 +7,24 @@ export const WORKSPACE_ERRORS = {
     de: 'Einladung ungültig',
     es: 'Invitación no válida',
   },
+  tooManyInvites: {
+    code: 'resource-exhausted',
+    en: 'A workspace has at most {{limit}} open invites. Revoke one first.',
+    de: 'Ein Arbeitsbereich hat höchstens {{limit}} offene Einladungen. Widerrufen Sie zuerst eine.',
+    es: 'Un espacio de trabajo admite como máximo {{limit}} invitaciones abiertas. Revoca antes una.',
+  },
+  tooManyWorkspaces: {
+    code: 'resource-exhausted',
+    en: 'You can create at most {{limit}} workspaces. Delete one first.',
+    de: 'Sie können höchstens {{limit}} Arbeitsbereiche erstellen. Löschen Sie zuerst einen.',
+    es: 'Puedes crear como máximo {{limit}} espacios de trabajo. Elimina antes uno.',
+  },
+  workspaceCreationNotAllowed: {
+    code: 'permission-denied',
+    en: 'This e-mail address cannot create a workspace. Sign in with your work address, or join with an invite code.',
+    de: 'Mit dieser E-Mail-Adresse lässt sich kein Arbeitsbereich erstellen. Melden Sie sich mit Ihrer Firmenadresse an oder treten Sie mit einem Einladungscode bei.',
+    es: 'Esta dirección no puede crear espacios de trabajo. Inicia sesión con tu correo del trabajo o únete con un código de invitación.',
+  },
   memberNotFound: {
     code: 'not-found',
     en: 'This person is no longer a member',

@@ -15,6 +15,8 @@ export const inviteSchema = z.object({
   createdAt: timestampSchema.default(0),
   expiresAt: timestampSchema,
   usedCount: z.int(),
+  /** Read it through `getUseLimit`. */
+  maxUses: z.int().nullish(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
@@ -30,7 +32,11 @@ export function formatInviteCode(code: string): string {
   return `${code.slice(0, INVITE_CODE_LENGTH / 2)}-${code.slice(INVITE_CODE_LENGTH / 2)}`;
 }
 
-/** An admin invite works once; the others work until they expire. */
+/** Null for any number of uses. A code that opens raw rows works once, whatever its document says. */
+export function getUseLimit({ role, maxUses }: Pick<Invite, 'role' | 'maxUses'>): number | null {
+  return role === 'viewer' ? (maxUses ?? null) : 1;
+}
+
 export function isInviteOpen(invite: Invite, nowMs: number): boolean {
-  return invite.expiresAt > nowMs && !(invite.role === 'admin' && invite.usedCount > 0);
+  return invite.expiresAt > nowMs && invite.usedCount < (getUseLimit(invite) ?? Infinity);
 }

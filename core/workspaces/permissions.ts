@@ -25,6 +25,10 @@ export function hasPermission(role: Role, permission: Permission): boolean {
   return roles.includes(role);
 }
 
+export function isHigherRole(role: Role, otherRole: Role): boolean {
+  return ROLES.indexOf(role) > ROLES.indexOf(otherRole);
+}
+
 /** Whether `actor` may change a dashboard or dataset of their workspace. */
 export function canModify(actor: Actor, { ownerId }: { ownerId: string }): boolean {
   return hasPermission(actor.role, actor.userId === ownerId ? 'build' : 'administer');

@@ -37,7 +37,7 @@ export function createPageClient(
 }
 
 export function extractCode(mail: Mail | undefined): string {
-  const code = mail?.text.match(/\b\d{6}\b/)?.[0];
+  const code = mail?.text.match(/\d[\d ]{4,}\d/)?.[0];
   if (!code) throw new Error('No mail with a sign-in code was sent');
   return code;
 }

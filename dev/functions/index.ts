@@ -1,5 +1,6 @@
 import { APP_RETURN_URL } from '@core/api/sign-in';
 import { createServer } from '@server/server';
+import { ANY_DOMAIN } from '@server/workspaces/creator-domains';
 
 import { LOOPBACK_HOST } from '../stack/addresses';
 import { PORTS } from '../stack/environment';
@@ -13,6 +14,10 @@ const devReturnUrls = hosts.flatMap((host) => [
 ]);
 
 export = {
-  ...createServer({ mailer: outboxMailer, returnUrls: [APP_RETURN_URL, ...devReturnUrls] }),
+  ...createServer({
+    mailer: outboxMailer,
+    returnUrls: [APP_RETURN_URL, ...devReturnUrls],
+    getCreatorDomains: () => ANY_DOMAIN,
+  }),
   outbox,
 };

@@ -23,7 +23,7 @@ export const outboxMailer: Mailer = {
 
 function renderMail({ to, subject, text, sentAt }: StoredMail): string {
   return `<article><h2>${escapeHtml(to)}</h2><small>${escapeHtml(subject)} · ${new Date(sentAt).toUTCString()}</small>
-<p>${escapeHtml(text).replace(/\d{6}/, '<mark>$&</mark>')}</p></article>`;
+<p>${escapeHtml(text).replace(/\d[\d ]{4,}\d/, '<mark>$&</mark>')}</p></article>`;
 }
 
 function renderOutbox(mails: StoredMail[]): string {

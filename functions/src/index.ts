@@ -23,6 +23,15 @@ const mailFrom = defineString('MAIL_FROM', {
   description: 'Sender address of sign-in mail',
   input: REQUIRED_TEXT,
 });
+const creatorDomains = defineString('WORKSPACE_CREATOR_DOMAINS', {
+  description: 'E-mail domains that may create a workspace, separated by commas, or * for anyone',
+  input: {
+    text: {
+      validationRegex: /^(\*|[\w.-]+(\s*,\s*[\w.-]+)*)$/,
+      validationErrorMessage: 'Enter domains such as company.example,branch.example, or *',
+    },
+  },
+});
 
 export = createServer({
   mailer: createSmtpMailer(() => ({
@@ -34,4 +43,5 @@ export = createServer({
   })),
   mailerSecrets: [smtpPassword],
   returnUrls: [APP_RETURN_URL],
+  getCreatorDomains: () => creatorDomains.value(),
 });

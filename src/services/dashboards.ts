@@ -29,6 +29,7 @@ import { runWithTimeout } from '@/lib/timeout';
 import { readImage, uploadImagePart } from './images';
 
 // The rules let only a dashboard's owner write it, so an admin's change to another's goes through a callable.
+// So does whatever counts against a quota: a dashboard's first save, and its images.
 
 function parseDashboard(snapshot: DocumentSnapshot): Dashboard {
   if (!snapshot.exists()) throw new DomainError('dashboardDeleted');
@@ -54,17 +55,18 @@ async function commitDocuments(request: SaveRequest, userId: string): Promise<St
   const { dashboard, widgets, documents, deletedPaths } = planDashboardSave(request, serverTimestamp());
   const baseRevision = stored?.dashboard.revision ?? 0;
 
-  if (identity.ownerId === userId) {
+  if (stored && identity.ownerId === userId) {
     const { firestore } = getFirebase();
     await commitWrite(async (transaction) => {
       const snapshot = await transaction.get(getDocumentRef('dashboards', identity.id));
-      if (stored !== null || snapshot.exists()) assertNoConflict(parseDashboard(snapshot), baseRevision);
+      assertNoConflict(parseDashboard(snapshot), baseRevision);
       for (const { path, data } of documents) transaction.set(doc(firestore, path), data);
       for (const path of deletedPaths) transaction.delete(doc(firestore, path));
     });
   } else {
-    const { id: dashboardId, workspaceId } = identity;
-    await callServer('saveDashboard', { ...draft, workspaceId, dashboardId, baseRevision, state });
+    const { id, workspaceId } = identity;
+    const target = stored ? { dashboardId: id, baseRevision } : { newDashboardId: id };
+    await callServer('saveDashboard', { ...draft, ...target, workspaceId, state });
   }
   return { dashboard: { ...dashboard, updatedAt: Date.now() }, widgets };
 }
@@ -103,13 +105,11 @@ export async function saveDashboard(
 
   let { stored } = request;
   if (!stored && imageParts.length > 0) {
-    // The rules authorise an image through its dashboard, which therefore has to exist first.
+    // The server authorises an image through its dashboard, which therefore has to exist first.
     stored = await commitDocuments({ identity, stored, draft: { ...draft, widgets: [] } }, userId);
     onCommit?.(stored);
   }
-  for (const part of imageParts) {
-    await uploadImagePart(identity.id, part, { isOwner: identity.ownerId === userId });
-  }
+  for (const part of imageParts) await uploadImagePart(identity.id, part);
 
   const saved = await commitDocuments(
     { ...request, stored, draft: relocateImages(draft, identity.id) },

@@ -11,7 +11,6 @@ import { DomainError } from '@core/errors/domain-error';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { callServer } from '@/lib/call-server';
-import { commitWrite } from '@/lib/commit-write';
 import { createDocumentId, getFirebase } from '@/lib/firebase';
 
 /** One part is 900 kB on the wire, which a slow mobile connection does not send within the default timeout. */
@@ -49,14 +48,6 @@ export async function readImage(imageUrl: string | null): Promise<string> {
   return staged ?? (await Promise.all(getImagePartPaths(location).map(downloadImagePart))).join('');
 }
 
-export function uploadImagePart(
-  dashboardId: string,
-  part: ImagePart,
-  { isOwner }: { isOwner: boolean },
-): Promise<void> {
-  if (!isOwner) return callServer('saveImagePart', { dashboardId, part }, UPLOAD_OPTIONS);
-  const partRef = doc(getFirebase().firestore, getImagePartPath(dashboardId, part.imageId, part.partIndex));
-  return commitWrite((transaction) => {
-    transaction.set(partRef, part);
-  }, UPLOAD_OPTIONS);
+export function uploadImagePart(dashboardId: string, part: ImagePart): Promise<void> {
+  return callServer('saveImagePart', { dashboardId, part }, UPLOAD_OPTIONS);
 }

@@ -6,11 +6,12 @@ import { expect, test } from 'vitest';
 
 const { indexes, fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
 
-/** Every query with a range filter or a sort: its collection, its equality fields and its ordered field. */
+/** Every query with a range filter, a sort or a sum: its collection, its equality fields and its ordered field. */
 const ORDERED_QUERIES = [
   ['dashboards', [], 'archivedAt'],
   ['datasetJobs', [], 'expiresAt'],
   ['datasets', [], 'archivedAt'],
+  ['images', ['workspaceId'], 'byteCount'],
   ['loads', [], 'version'],
   ['loads', ['lineageId'], 'endPosition'],
   ['rows', [], 'position'],
@@ -33,7 +34,7 @@ const EQUALITY_FIELDS_BY_COLLECTION = {
   segments: ['runId'],
   uploadChunks: ['uploadId'],
   widgets: ['dashboardId', 'datasetId'],
-  workspaces: ['isDeleted'],
+  workspaces: ['createdBy', 'isDeleted'],
 };
 
 const EQUALITY_FILTER = /\bwhere\(\s*'([\w.]+)',\s*'(?:==|in)'/g;
@@ -108,7 +109,7 @@ test.each(Object.entries(EQUALITY_FIELDS_BY_COLLECTION))(
   },
 );
 
-test.each(['invites', 'rateLimits', 'removals', 'signInCodes', 'signInTickets'])(
+test.each(['invites', 'quotaVersions', 'rateLimits', 'removals', 'signInCodes', 'signInTickets'])(
   'expired %s, which no function purges, have a TTL policy',
   (collectionGroup) => {
     expect(fieldOverrides).toContainEqual({

@@ -87,6 +87,7 @@ const CASES = [
   ['deleteWorkspace', ADMIN, {}],
   ['createInvite', ADMIN, { role: 'viewer' }],
   ['revokeInvite', ADMIN, { code: 'AAAAAAAA' }],
+  ['listMemberEmails', ADMIN, {}],
   ['setMemberRole', ADMIN, { role: 'admin' }, [addTargetMember]],
   ['removeMember', ADMIN, {}, [addTargetMember]],
 

@@ -3,6 +3,7 @@ import { APP_RETURN_URL } from '@core/api/sign-in';
 import type { Session } from '@dev/client/session';
 import { getAdminApp } from '@server/platform/firebase';
 import { createServer } from '@server/server';
+import { ANY_DOMAIN } from '@server/workspaces/creator-domains';
 import { getAuth } from 'firebase-admin/auth';
 import { onTestFinished, vi } from 'vitest';
 
@@ -10,7 +11,11 @@ import { createEmailAddress, createTeamWith } from './content';
 import { startHttpFunction } from './http-function';
 
 export const mailer = { send: vi.fn(() => Promise.resolve()) };
-export const server = createServer({ mailer, returnUrls: [APP_RETURN_URL] });
+export const server = createServer({
+  mailer,
+  returnUrls: [APP_RETURN_URL],
+  getCreatorDomains: () => ANY_DOMAIN,
+});
 
 /** Passes a value through JSON as the callable protocol does, which also refuses NaN and Infinity. */
 function copyThroughJson(value) {
@@ -28,8 +33,10 @@ export async function callInProcess(name, input, auth?) {
   return copyThroughJson(await server[name].run({ data: copyThroughJson(input), auth }));
 }
 
-export async function createUser(label = 'user', { emailVerified = true } = {}): Promise<Session> {
-  const email = createEmailAddress(label);
+export async function createUser(
+  label = 'user',
+  { emailVerified = true, email = createEmailAddress(label) } = {},
+): Promise<Session> {
   const { uid } = await getAuth(getAdminApp()).createUser({ email, emailVerified });
   const auth = { uid, token: { email, email_verified: emailVerified } };
   return { userId: uid, email, call: (name, input) => callInProcess(name, input, auth) };

@@ -15,13 +15,14 @@ export function getWidgetsQuery(dashboardId: string): Query {
   return getDatabase().collection('widgets').where('dashboardId', '==', dashboardId);
 }
 
-/** Reads the dashboard in `transaction`; throws unless `caller` is its owner or an admin of its workspace. */
+/** Reads the dashboard; throws unless `caller` is its owner or an admin of its workspace. */
 export async function requireModifiableDashboard(
-  transaction: Transaction,
   dashboardId: string,
   caller: Caller,
+  transaction?: Transaction,
 ): Promise<Dashboard> {
-  const snapshot = await transaction.get(getDashboardCollection().doc(dashboardId));
+  const dashboardRef = getDashboardCollection().doc(dashboardId);
+  const snapshot = await (transaction ? transaction.get(dashboardRef) : dashboardRef.get());
   if (!snapshot.exists) throw new DomainError('dashboardDeleted');
   const dashboard = parseDocument(dashboardSchema, snapshot);
   const member = await requireMember(dashboard.workspaceId, caller.userId, 'build', transaction);

@@ -2,6 +2,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { defineCallable } from '../platform/callable';
 import { purgeExpiredDashboards } from './purge-dashboards';
+import { purgeUnusedImageParts } from './purge-images';
 import { saveDashboard } from './save-dashboard';
 import { saveImagePart } from './save-image-part';
 import { setDashboardState } from './set-dashboard-state';
@@ -10,7 +11,8 @@ export const dashboardFunctions = {
   saveDashboard: defineCallable('saveDashboard', saveDashboard),
   setDashboardState: defineCallable('setDashboardState', setDashboardState),
   saveImagePart: defineCallable('saveImagePart', saveImagePart),
-  purgeDashboards: onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 540 }, () =>
-    purgeExpiredDashboards(Date.now()),
-  ),
+  purgeDashboards: onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 540 }, async () => {
+    await purgeExpiredDashboards(Date.now());
+    await purgeUnusedImageParts(Date.now());
+  }),
 };

@@ -1,51 +1,69 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
-import { assertNoConflict, planDashboardSave, type StoredDashboard } from '@core/dashboards/dashboard-writes';
+import { assertNoConflict, planDashboardSave, type SaveRequest } from '@core/dashboards/dashboard-writes';
+import { DomainError } from '@core/errors/domain-error';
 import { widgetSchema } from '@core/widgets/widgets';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { requireMember } from '../platform/membership';
+import { commitWithinQuota } from '../platform/quota';
 import { getDashboardCollection, getWidgetsQuery, requireModifiableDashboard } from './dashboard-access';
+import { getDashboardQuota } from './quotas';
 
 type SaveInput = ParsedInput<'saveDashboard'>;
+type SaveOutput = CallableOutput<'saveDashboard'>;
 
-/** Returns the documents that the save replaces, or null if it creates a dashboard. */
-async function authorizeSave(
-  transaction: Transaction,
-  { workspaceId, dashboardId, baseRevision }: SaveInput,
-  caller: Caller,
-): Promise<StoredDashboard | null> {
-  if (!dashboardId) {
-    await requireMember(workspaceId, caller.userId, 'build', transaction);
-    return null;
-  }
-  const dashboard = await requireModifiableDashboard(transaction, dashboardId, caller);
-  assertNoConflict(dashboard, baseRevision);
-  const { docs } = await transaction.get(getWidgetsQuery(dashboardId));
-  return { dashboard, widgets: docs.map((snapshot) => parseDocument(widgetSchema, snapshot)) };
+function createDraft({ title, viewerFields, widgets }: SaveInput): SaveRequest['draft'] {
+  return {
+    title,
+    viewerFields,
+    widgets: widgets.map((widget) => ({ ...widget, key: widget.key ?? randomUUID() })),
+  };
 }
 
-export function saveDashboard(input: SaveInput, caller: Caller): Promise<CallableOutput<'saveDashboard'>> {
-  const { workspaceId, title, viewerFields, state } = input;
-  const widgets = input.widgets.map((widget) => ({ ...widget, key: widget.key ?? randomUUID() }));
-  const database = getDatabase();
+function writeDocuments(transaction: Transaction, request: SaveRequest): SaveOutput {
+  const { dashboard, documents, deletedPaths } = planDashboardSave(request, FieldValue.serverTimestamp());
+  for (const { path, data } of documents) transaction.set(getDatabase().doc(path), data);
+  for (const path of deletedPaths) transaction.delete(getDatabase().doc(path));
+  return { dashboardId: dashboard.id, widgetIds: dashboard.widgetIds, revision: dashboard.revision };
+}
 
-  return database.runTransaction(async (transaction) => {
-    const stored = await authorizeSave(transaction, input, caller);
-    const identity = stored?.dashboard ?? {
-      id: getDashboardCollection().doc().id,
-      workspaceId,
-      ownerId: caller.userId,
-    };
-    const { dashboard, documents, deletedPaths } = planDashboardSave(
-      { identity, stored, draft: { title, viewerFields, widgets }, state },
-      FieldValue.serverTimestamp(),
-    );
-    for (const { path, data } of documents) transaction.set(database.doc(path), data);
-    for (const path of deletedPaths) transaction.delete(database.doc(path));
-    return { dashboardId: dashboard.id, widgetIds: dashboard.widgetIds, revision: dashboard.revision };
+async function createDashboard(input: SaveInput, { userId }: Caller): Promise<SaveOutput> {
+  const { workspaceId, state, newDashboardId: id = getDashboardCollection().doc().id } = input;
+  await requireMember(workspaceId, userId, 'build');
+  const draft = createDraft(input);
+
+  return commitWithinQuota(getDashboardQuota(workspaceId), async (transaction) => {
+    await requireMember(workspaceId, userId, 'build', transaction);
+    const existing = await transaction.get(getDashboardCollection().doc(id));
+    if (existing.exists) throw new DomainError('dashboardConflict');
+    return writeDocuments(transaction, {
+      identity: { id, workspaceId, ownerId: userId },
+      stored: null,
+      draft,
+      state,
+    });
   });
+}
+
+async function updateDashboard(dashboardId: string, input: SaveInput, caller: Caller): Promise<SaveOutput> {
+  const { baseRevision, state } = input;
+  const draft = createDraft(input);
+
+  return getDatabase().runTransaction(async (transaction) => {
+    const dashboard = await requireModifiableDashboard(dashboardId, caller, transaction);
+    assertNoConflict(dashboard, baseRevision);
+    const { docs } = await transaction.get(getWidgetsQuery(dashboardId));
+    const widgets = docs.map((snapshot) => parseDocument(widgetSchema, snapshot));
+    return writeDocuments(transaction, { identity: dashboard, stored: { dashboard, widgets }, draft, state });
+  });
+}
+
+export function saveDashboard(input: SaveInput, caller: Caller): Promise<SaveOutput> {
+  return input.dashboardId
+    ? updateDashboard(input.dashboardId, input, caller)
+    : createDashboard(input, caller);
 }

@@ -11,7 +11,7 @@ export function setDashboardState(
   caller: Caller,
 ): Promise<void> {
   return getDatabase().runTransaction(async (transaction) => {
-    const dashboard = await requireModifiableDashboard(transaction, dashboardId, caller);
+    const dashboard = await requireModifiableDashboard(dashboardId, caller, transaction);
     if (dashboard.state === state) return;
     transaction.update(
       getDashboardCollection().doc(dashboardId),

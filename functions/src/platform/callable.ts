@@ -3,12 +3,18 @@ import { DomainError } from '@core/errors/domain-error';
 import { parseInput } from '@core/common/parse-input';
 import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
 
+import { requireAccount } from './accounts';
 import { toExpectedError } from './errors';
 
 export interface Caller {
   userId: string;
   email: string;
 }
+
+type CallableHandler<Name extends CallableName> = (
+  input: ParsedInput<Name>,
+  caller: Caller,
+) => Promise<CallableOutput<Name>>;
 
 function requireCaller({ auth }: CallableRequest<unknown>): Caller {
   if (!auth) throw new DomainError('signInRequired');
@@ -41,11 +47,25 @@ export function definePublicCallable<Output>(
 /** A callable for users with a verified e-mail address, validated against its contract in `core/api`. */
 export function defineCallable<Name extends CallableName>(
   name: Name,
-  handler: (input: ParsedInput<Name>, caller: Caller) => Promise<CallableOutput<Name>>,
+  handler: CallableHandler<Name>,
   options: CallableOptions = {},
 ) {
-  return definePublicCallable((request) => {
+  return definePublicCallable(async (request) => {
     const caller = requireCaller(request);
-    return handler(parseCallableInput(name, request.data), caller);
+    try {
+      return await handler(parseCallableInput(name, request.data), caller);
+    } catch (error) {
+      // A deleted account has no membership, so a member's call never waits for this lookup.
+      if (error instanceof DomainError && error.reason === 'notMember') await requireAccount(caller.userId);
+      throw error;
+    }
   }, options);
+}
+
+/** For a callable that needs no membership, whose absence would otherwise stop a deleted account. */
+export function defineAccountCallable<Name extends CallableName>(name: Name, handler: CallableHandler<Name>) {
+  return defineCallable(name, async (input, caller) => {
+    await requireAccount(caller.userId);
+    return handler(input, caller);
+  });
 }

@@ -10,7 +10,7 @@ import { getDatabase, parseDocument } from '../platform/firebase';
 
 export const CODE_VALIDITY_MINUTES = 10;
 const CODE_VALIDITY_MS = CODE_VALIDITY_MINUTES * 60_000;
-const CODE_LENGTH = 6;
+export const CODE_LENGTH = 6;
 const MAX_GUESSES = 5;
 
 /** A code belongs to one address on one device, so a stranger can neither replace it nor use up its guesses. */
@@ -34,6 +34,11 @@ function getCodeRef({ email, codeChallenge }: CodeOwner): DocumentReference {
 /** The challenge is not stored, so a reader of the database cannot test the million possible codes. */
 function computeCodeDigest({ codeChallenge }: CodeOwner, code: string): string {
   return computeDigest(codeChallenge + code);
+}
+
+/** Removes the spaces and dashes of a typed or pasted code. */
+export function normalizeCode(text: string): string {
+  return text.replace(/[\s-]/g, '');
 }
 
 export function generateCode(): string {

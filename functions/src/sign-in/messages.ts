@@ -7,6 +7,9 @@ const en = {
   sendCode: 'Send code',
   codeTitle: 'Check your e-mail',
   codeIntro: 'We sent a six-digit code to',
+  longCodeIntro:
+    'Many codes were requested, so this one has 16 digits. It is in the latest e-mail, sent within the last 15 minutes to',
+  codeResent: 'A new code is on its way. Use the latest e-mail.',
   codeLabel: 'Code',
   submitCode: 'Sign in',
   resendCode: 'Send a new code',
@@ -28,6 +31,9 @@ export const MESSAGES: Record<Language, typeof en> = {
     sendCode: 'Code senden',
     codeTitle: 'Prüfen Sie Ihr Postfach',
     codeIntro: 'Wir haben einen sechsstelligen Code gesendet an',
+    longCodeIntro:
+      'Es wurden viele Codes angefordert, daher hat dieser 16 Ziffern. Er steht in der neuesten E-Mail, gesendet in den letzten 15 Minuten an',
+    codeResent: 'Ein neuer Code ist unterwegs. Verwenden Sie die neueste E-Mail.',
     codeLabel: 'Code',
     submitCode: 'Anmelden',
     resendCode: 'Neuen Code senden',
@@ -44,6 +50,9 @@ export const MESSAGES: Record<Language, typeof en> = {
     sendCode: 'Enviar código',
     codeTitle: 'Revisa tu correo',
     codeIntro: 'Hemos enviado un código de seis dígitos a',
+    longCodeIntro:
+      'Se han pedido muchos códigos, así que este tiene 16 dígitos. Está en el último correo, enviado en los últimos 15 minutos a',
+    codeResent: 'Hay un código nuevo en camino. Usa el último correo.',
     codeLabel: 'Código',
     submitCode: 'Iniciar sesión',
     resendCode: 'Enviar un código nuevo',

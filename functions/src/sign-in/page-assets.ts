@@ -25,6 +25,8 @@ input, button { width: 100%; min-height: 48px; border-radius: 6px; font: inherit
 input { padding: 0 12px; background: var(--input); color: inherit; border: 1px solid var(--border-strong); }
 input[aria-invalid] { border-color: var(--danger-text); outline-color: var(--danger-text); }
 #code { font-size: 1.5rem; font-weight: 600; letter-spacing: 0.3em; text-align: center; }
+#code.long { font-size: 1.125rem; letter-spacing: 0.04em; }
+#status { color: var(--brand-text); font-weight: 600; }
 #error { margin-top: 6px; color: var(--danger-text); }
 button { padding: 8px 12px; border: 0; background: none;
   color: var(--brand-text); font-weight: 600; cursor: pointer; }

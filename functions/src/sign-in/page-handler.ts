@@ -4,7 +4,8 @@ import type { HttpsFunction, Request } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 
 import { getHttpStatus, toDomainError } from '../platform/errors';
-import { consumeCode } from './codes';
+import { CODE_LENGTH, consumeCode, normalizeCode } from './codes';
+import { consumeLongCode } from './long-codes';
 import type { Mailer } from './mailer';
 import { getSecurityHeaders, type PageState, renderPage } from './page';
 import { sendCode } from './send-code';
@@ -29,8 +30,9 @@ const formSchema = z
     intent: z.enum(['edit', 'send', 'resend', 'verify']),
     email: formValueSchema,
     code: formValueSchema,
+    isLongCode: z.stringbool().catch(false),
   })
-  .catch({ intent: 'edit', email: '', code: '' });
+  .catch({ intent: 'edit', email: '', code: '', isLongCode: false });
 
 function sendPage(response: Response, state: PageState): void {
   const status = state.error ? getHttpStatus(state.error) : 200;
@@ -54,11 +56,19 @@ async function handleForm(mailer: Mailer, query: SignInQuery, request: Request, 
   try {
     const email = parseEmail(fields.email);
     if (intent === 'verify') {
-      await consumeCode({ email, codeChallenge: query.codeChallenge }, fields.code.replace(/[\s-]/g, ''));
+      const guess = normalizeCode(fields.code);
+      if (guess.length > CODE_LENGTH) await consumeLongCode(email, guess);
+      else await consumeCode({ email, codeChallenge: query.codeChallenge }, guess);
       response.redirect(303, `${query.returnUrl}?ticket=${await issueTicket(email, query.codeChallenge)}`);
     } else {
-      await sendCode(mailer, { email, query, clientIp: getClientIp(request) });
-      sendPage(response, { ...query, email, step: 'code' });
+      const delivery = await sendCode(mailer, { email, query, clientIp: getClientIp(request) });
+      sendPage(response, {
+        ...query,
+        email,
+        step: 'code',
+        isLongCode: delivery !== 'shortCode',
+        isResent: intent === 'resend' && delivery !== 'earlierLongCode',
+      });
     }
   } catch (error) {
     const step = intent === 'send' ? 'email' : 'code';

@@ -12,6 +12,9 @@ export interface PageState extends Pick<SignInQuery, 'language' | 'colorScheme'>
   /** As typed: it may be invalid. */
   email?: string;
   code?: string;
+  isLongCode?: boolean;
+  /** A new code has just been sent on request. */
+  isResent?: boolean;
   error?: DomainError;
 }
 
@@ -44,12 +47,14 @@ function renderCodeStep(state: PageState): string {
   const messages = MESSAGES[state.language];
   const email = escapeHtml(state.email);
   return `<h1>${messages.codeTitle}</h1>
-<p>${messages.codeIntro} <strong>${email}</strong></p>
+<p>${state.isLongCode ? messages.longCodeIntro : messages.codeIntro} <strong>${email}</strong></p>
+${state.isResent ? `<p id="status" role="status">${messages.codeResent}</p>` : ''}
 <form method="post">
+  <input type="hidden" name="isLongCode" value="${state.isLongCode ?? false}">
   <input type="hidden" name="email" value="${email}">
   <input type="hidden" name="intent" value="verify">
   <label for="code">${messages.codeLabel}</label>
-  <input ${renderFieldAttributes(state, 'code')} inputmode="numeric" autocomplete="one-time-code" enterkeyhint="go">
+  <input ${renderFieldAttributes(state, 'code')} class="${state.isLongCode ? 'long' : ''}" inputmode="numeric" autocomplete="one-time-code" enterkeyhint="go">
   ${renderError(state)}
   <button class="primary">${messages.submitCode}</button>
 </form>

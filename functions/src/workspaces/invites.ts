@@ -1,21 +1,31 @@
 import { randomInt } from 'node:crypto';
 
-import type { ParsedInput } from '@core/api/callables';
+import type { CallableOutput, ParsedInput } from '@core/api/callables';
 import { MS_PER_DAY } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { INVITE_ALPHABET, inviteCodeSchema, inviteSchema, isInviteOpen } from '@core/workspaces/invites';
+import {
+  getUseLimit,
+  INVITE_ALPHABET,
+  inviteCodeSchema,
+  inviteSchema,
+  isInviteOpen,
+} from '@core/workspaces/invites';
 import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/common/limits';
 import { timestampSchema } from '@core/common/primitives';
-import { type DocumentReference, Timestamp } from 'firebase-admin/firestore';
+import { isHigherRole } from '@core/workspaces/permissions';
+import { memberSchema } from '@core/workspaces/workspaces';
+import { type DocumentReference, FieldValue, Timestamp } from 'firebase-admin/firestore';
 
-import { findMemberKeyRefs } from '../datasets/loader/loader-keys';
 import type { Caller } from '../platform/callable';
+import { retryOnConflict } from '../platform/conditional-commit';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { getMemberRef, requireMember } from '../platform/membership';
+import { commitWithinQuota, type Quota } from '../platform/quota';
 import { consumeRateLimit, type RateLimit } from '../platform/rate-limit';
-import { buildMemberDocument, getRemovalId, getRemovalRef } from './member-documents';
+import { buildMemberDocument, getRemovalId, getRemovalRef, queryByWorkspace } from './member-documents';
 
 export const INVITE_VALIDITY_MS = INVITE_VALIDITY_DAYS * MS_PER_DAY;
+const MAX_OPEN_INVITES_PER_WORKSPACE = 500;
 const REDEEM_LIMIT: RateLimit = { name: 'redeemInvite', maxCount: 20, windowMinutes: 15 };
 
 function getInviteRef(code: string): DocumentReference {
@@ -27,10 +37,28 @@ function generateInviteCode(): string {
   return Array.from({ length: INVITE_CODE_LENGTH }, pickCharacter).join('');
 }
 
-export async function createInvite({ workspaceId, role }: ParsedInput<'createInvite'>, caller: Caller) {
+function getInviteQuota(workspaceId: string): Quota {
+  return {
+    id: `invites_${workspaceId}`,
+    hasCapacity: async () => {
+      const { docs } = await queryByWorkspace('invites', workspaceId).get();
+      const invites = docs.map((snapshot) => parseDocument(inviteSchema, snapshot));
+      return (
+        invites.filter((invite) => isInviteOpen(invite, Date.now())).length < MAX_OPEN_INVITES_PER_WORKSPACE
+      );
+    },
+    error: new DomainError('tooManyInvites', { limit: MAX_OPEN_INVITES_PER_WORKSPACE }),
+  };
+}
+
+export async function createInvite(
+  { workspaceId, role, maxUses }: ParsedInput<'createInvite'>,
+  caller: Caller,
+) {
+  await requireMember(workspaceId, caller.userId, 'administer');
   const code = generateInviteCode();
-  // In a transaction, so that an admin who is being demoted cannot add an invite after the revocation.
-  await getDatabase().runTransaction(async (transaction) => {
+  await commitWithinQuota(getInviteQuota(workspaceId), async (transaction) => {
+    // Checked again, so that an admin who is being demoted cannot add an invite after the revocation.
     await requireMember(workspaceId, caller.userId, 'administer', transaction);
     const nowMs = Date.now();
     transaction.create(getInviteRef(code), {
@@ -40,6 +68,7 @@ export async function createInvite({ workspaceId, role }: ParsedInput<'createInv
       createdAt: Timestamp.fromMillis(nowMs),
       expiresAt: Timestamp.fromMillis(nowMs + INVITE_VALIDITY_MS),
       usedCount: 0,
+      maxUses: getUseLimit({ role, maxUses }),
     });
   });
   return { code };
@@ -51,31 +80,39 @@ export async function revokeInvite({ workspaceId, code }: ParsedInput<'revokeInv
   if (snapshot.get('workspaceId') === workspaceId) await snapshot.ref.delete();
 }
 
+/** Takes no lock on the invite: transactions that did would abort each other when a team joins at once. */
+async function joinWorkspace(code: string, caller: Caller): Promise<CallableOutput<'redeemInvite'>> {
+  const inviteSnapshot = await getInviteRef(code).get();
+  const invite = inviteSnapshot.exists ? parseDocument(inviteSchema, inviteSnapshot) : null;
+  const nowMs = Date.now();
+  if (!invite || invite.expiresAt <= nowMs) throw new DomainError('inviteNotValid');
+
+  const { workspaceId } = invite;
+  const memberSnapshot = await getMemberRef(workspaceId, caller.userId).get();
+  if (memberSnapshot.exists) {
+    const { role } = parseDocument(memberSchema, memberSnapshot);
+    return { workspaceId, ...(isHigherRole(invite.role, role) && { keptRole: role }) };
+  }
+
+  const removal = await getRemovalRef(getRemovalId(workspaceId, caller)).get();
+  const predatesRemoval =
+    removal.exists && invite.createdAt <= timestampSchema.parse(removal.get('removedAt'));
+  if (predatesRemoval || !isInviteOpen(invite, nowMs)) throw new DomainError('inviteNotValid');
+
+  // A code without a limit only has to be unrevoked, so its redemptions never conflict.
+  const precondition =
+    getUseLimit(invite) === null ? { exists: true } : { lastUpdateTime: inviteSnapshot.updateTime };
+  await getDatabase()
+    .batch()
+    .create(memberSnapshot.ref, await buildMemberDocument(workspaceId, caller, invite.role))
+    .update(inviteSnapshot.ref, { usedCount: FieldValue.increment(1) }, precondition)
+    .commit();
+  return { workspaceId };
+}
+
 export async function redeemInvite(input: ParsedInput<'redeemInvite'>, caller: Caller) {
   await consumeRateLimit(REDEEM_LIMIT, caller.email);
   const code = inviteCodeSchema.safeParse(input.code).data;
   if (!code) throw new DomainError('inviteNotValid');
-
-  return getDatabase().runTransaction(async (transaction) => {
-    const inviteSnapshot = await transaction.get(getInviteRef(code));
-    const invite = inviteSnapshot.exists ? parseDocument(inviteSchema, inviteSnapshot) : null;
-    const nowMs = Date.now();
-    if (!invite || invite.expiresAt <= nowMs) throw new DomainError('inviteNotValid');
-
-    const { workspaceId } = invite;
-    const memberRef = getMemberRef(workspaceId, caller.userId);
-    if ((await transaction.get(memberRef)).exists) return { workspaceId };
-
-    const removal = await transaction.get(getRemovalRef(getRemovalId(workspaceId, caller)));
-    const predatesRemoval =
-      removal.exists && invite.createdAt <= timestampSchema.parse(removal.get('removedAt'));
-    if (predatesRemoval || !isInviteOpen(invite, nowMs)) throw new DomainError('inviteNotValid');
-
-    // Version 1.0 kept a former member's loader keys, which must not work again.
-    const keyRefs = await findMemberKeyRefs(transaction, { workspaceId, userId: caller.userId });
-    for (const keyRef of keyRefs) transaction.delete(keyRef);
-    transaction.create(memberRef, await buildMemberDocument(workspaceId, caller, invite.role));
-    transaction.update(inviteSnapshot.ref, { usedCount: invite.usedCount + 1 });
-    return { workspaceId };
-  });
+  return retryOnConflict(() => joinWorkspace(code, caller));
 }

@@ -5,6 +5,7 @@ import { workspaceSchema } from '@core/workspaces/workspaces';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { findMemberKeyRefs } from '../datasets/loader/loader-keys';
+import { readVerifiedEmails } from '../platform/accounts';
 import type { Caller } from '../platform/callable';
 import { deleteDocuments } from '../platform/delete-documents';
 import { getDatabase, parseDocument } from '../platform/firebase';
@@ -41,6 +42,14 @@ async function endAdminRole(transaction: Transaction, workspaceId: string): Prom
   await requireSecondAdmin(transaction, workspaceId);
   const invites = await transaction.get(queryByWorkspace('invites', workspaceId));
   for (const invite of invites.docs) transaction.delete(invite.ref);
+}
+
+/** Addresses are read from Authentication on demand, so that Firestore holds none. */
+export async function listMemberEmails({ workspaceId }: ParsedInput<'listMemberEmails'>, caller: Caller) {
+  await requireMember(workspaceId, caller.userId, 'administer');
+  const { docs } = await queryByWorkspace('members', workspaceId).get();
+  const userIds = docs.map((snapshot) => parseDocument(storedMemberSchema, snapshot).userId);
+  return { emails: await readVerifiedEmails(userIds) };
 }
 
 export async function setMemberRole(

@@ -1,34 +1,12 @@
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
 import { workspaceSchema } from '@core/workspaces/workspaces';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
-import { getMemberRef, getWorkspaceRef, requireMember } from '../platform/membership';
-import { consumeRateLimit, type RateLimit } from '../platform/rate-limit';
-import { buildMemberDocument, queryByWorkspace } from './member-documents';
-
-const CREATE_LIMIT: RateLimit = { name: 'createWorkspace', maxCount: 100, windowMinutes: 60 };
-
-export async function createWorkspace({ name, timeZone }: ParsedInput<'createWorkspace'>, caller: Caller) {
-  await consumeRateLimit(CREATE_LIMIT, caller.email);
-  const database = getDatabase();
-  const workspaceRef = database.collection('workspaces').doc();
-  const member = await buildMemberDocument(workspaceRef.id, caller, 'admin');
-  await database
-    .batch()
-    .create(workspaceRef, {
-      name,
-      timeZone,
-      weekStart: 'monday',
-      createdBy: caller.userId,
-      createdAt: FieldValue.serverTimestamp(),
-    })
-    .create(getMemberRef(workspaceRef.id, caller.userId), member)
-    .commit();
-  return { workspaceId: workspaceRef.id };
-}
+import { getWorkspaceRef, requireMember } from '../platform/membership';
+import { queryByWorkspace } from './member-documents';
 
 async function hasRows(transaction: Transaction, workspaceId: string): Promise<boolean> {
   const datasets = await transaction.get(queryByWorkspace('datasets', workspaceId).select('rowCount'));

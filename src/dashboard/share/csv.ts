@@ -11,16 +11,33 @@ import type { SharedFile } from '@/services/shared-files';
 /** Without it, Excel reads UTF-8 as the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 /** Papa Parse's own pattern misses text that has a line break, and a sign that follows spaces. */
-const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+const FORMULA_START = /^(?:[\t\r]|[\s"]*[=+\-@＝＋－＠])/;
+/**
+ * A spreadsheet that expects another separator, as German and Spanish Excel do, ignores our quotation marks.
+ * It starts a new cell at that separator or at a line break inside our text.
+ */
+const EMBEDDED_FORMULA_START = /[;|\t\r\n](?=[\s"]*[=+\-@＝＋－＠])/g;
 
 interface CsvTable {
   columns: readonly Pick<Field, 'name'>[];
   rows: readonly CellValue[][];
 }
 
-/** Text and headers that a spreadsheet would run get a leading apostrophe. Numbers never do. */
+function formatCsvRow(row: readonly CellValue[]): string {
+  const cells = row.map((cell) =>
+    typeof cell === 'string' ? cell.replace(EMBEDDED_FORMULA_START, "$&'") : cell,
+  );
+  // Read as one cell, `-1,5+A1` is a formula in German Excel, and `-1,"5+A1"` is not.
+  const startsWithSign = typeof row[0] === 'number' && row[0] < 0;
+  return Papa.unparse([cells], {
+    escapeFormulae: FORMULA_START,
+    quotes: (cell) => startsWithSign && typeof cell === 'string',
+  });
+}
+
+/** Text and headers that a spreadsheet would run get an apostrophe. Numbers never do. */
 export function createCsvFile(title: string, { columns, rows }: CsvTable): SharedFile {
-  const csv = Papa.unparse([columns.map(({ name }) => name), ...rows], { escapeFormulae: FORMULA_START });
+  const csv = [columns.map(({ name }) => name), ...rows].map(formatCsvRow).join('\r\n');
   return { title, extension: 'csv', bytes: new TextEncoder().encode(BYTE_ORDER_MARK + csv) };
 }
 

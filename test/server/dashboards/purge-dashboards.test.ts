@@ -1,6 +1,6 @@
 import { getBookmarkId } from '@/schemas/bookmarks';
 import { MS_PER_DAY } from '@core/time/calendar';
-import { splitImage } from '@core/dashboards/dashboard-images';
+import { formatImageUrl, splitImage } from '@core/dashboards/dashboard-images';
 import { getDatabase } from '@server/platform/firebase';
 import { createDashboard, createWidgetDefinition } from '@test/support/content';
 import { createTeam, server } from '@test/support/server';
@@ -48,5 +48,25 @@ describe('purgeDashboards', () => {
     const documentRefs = await createDashboardDocuments();
     await documentRefs[0].update({ updatedAt: getPastTimestamp(400) });
     expect(await purgeAndCountRemaining(documentRefs)).toBe(4);
+  });
+});
+
+describe('an image part', () => {
+  it.each([
+    { isUsed: false, ageDays: 2, expectedCount: 0 },
+    { isUsed: false, ageDays: 0.5, expectedCount: 1 },
+    { isUsed: true, ageDays: 2, expectedCount: 1 },
+  ])('is purged only when unused for a day: %j', async ({ isUsed, ageDays, expectedCount }) => {
+    const { workspaceId, analyst } = await createTeam();
+    const dashboardId = crypto.randomUUID();
+    const imageUrl = formatImageUrl({ dashboardId, imageId: isUsed ? 'photo' : 'other', partCount: 1 });
+    await createDashboard(analyst, workspaceId, {
+      newDashboardId: dashboardId,
+      widgets: [{ type: 'image', imageUrl }],
+    });
+    await analyst.call('saveImagePart', { dashboardId, part: splitImage('photo', 'AAAA')[0] });
+    const partRef = getDatabase().doc(`dashboards/${dashboardId}/images/photo_0`);
+    await partRef.update({ uploadedAt: getPastTimestamp(ageDays) });
+    expect(await purgeAndCountRemaining([partRef])).toBe(expectedCount);
   });
 });

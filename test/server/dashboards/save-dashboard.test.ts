@@ -82,6 +82,20 @@ describe('saveDashboard', () => {
     await expectRefusal(createDashboard(team.viewer, team.workspaceId), 'roleNotAllowed');
   });
 
+  it('creates a dashboard under newDashboardId', async () => {
+    const newDashboardId = crypto.randomUUID();
+    const saved = await createDashboard(team.analyst, team.workspaceId, { newDashboardId });
+    expect(saved.dashboardId).toBe(newDashboardId);
+  });
+
+  it('never overwrites the dashboard that has newDashboardId', async () => {
+    const { admin, workspaceId } = await createTeam();
+    await expectRefusal(
+      createDashboard(admin, workspaceId, { newDashboardId: dashboardId }),
+      'dashboardConflict',
+    );
+  });
+
   it('deletes the document of a removed widget', async () => {
     const { widgetIds } = await saveDashboard(team.admin, { widgets: [createWidget('second')] });
     expect(widgetIds).toEqual([`${dashboardId}_1`]);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { consumeRateLimit } from '@server/platform/rate-limit';
+import { consumeInstanceRateLimit, consumeRateLimit } from '@server/platform/rate-limit';
 import { range } from 'd3-array';
 import { expect, test } from 'vitest';
 
@@ -17,4 +17,11 @@ test('an expired window starts a new count', async () => {
   const limit = { name: 'expiry', maxCount: 1, windowMinutes: 0 };
   await consumeRateLimit(limit, subject);
   await expect(consumeRateLimit(limit, subject)).resolves.toBeUndefined();
+});
+
+test('an instance limit refuses only the subject that exceeds it', () => {
+  const limit = { name: 'instance', maxCount: 1, windowMinutes: 10 };
+  consumeInstanceRateLimit(limit, 'first');
+  expect(() => consumeInstanceRateLimit(limit, 'first')).toThrow('Try again in 10 min');
+  expect(() => consumeInstanceRateLimit(limit, 'second')).not.toThrow();
 });

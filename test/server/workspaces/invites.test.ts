@@ -1,7 +1,8 @@
 import { MS_PER_DAY } from '@core/time/calendar';
 import { getDatabase } from '@server/platform/firebase';
 import { getMemberRef } from '@server/platform/membership';
-import { callInProcess, createTeam, createUser } from '@test/support/server';
+import { createTeam, createUser } from '@test/support/server';
+import { FieldValue } from 'firebase-admin/firestore';
 import { beforeEach, expect, test } from 'vitest';
 
 let team;
@@ -11,8 +12,8 @@ beforeEach(async () => {
   [team, guest] = await Promise.all([createTeam(), createUser('guest')]);
 });
 
-async function createInvite(role = 'viewer') {
-  return (await team.admin.call('createInvite', { workspaceId: team.workspaceId, role })).code;
+async function createInvite(role = 'viewer', maxUses?) {
+  return (await team.admin.call('createInvite', { workspaceId: team.workspaceId, role, maxUses })).code;
 }
 
 function getInviteRef(code) {
@@ -72,18 +73,57 @@ test('a member who redeems a code keeps their role', async () => {
   expect(await readRole(team.viewer)).toBe('viewer');
 });
 
-test('an admin invite admits only one of two people who redeem it at once', async () => {
-  const code = await createInvite('admin');
-  const guests = [guest, await createUser('second')];
-  await Promise.allSettled(guests.map((user) => user.call('redeemInvite', { code })));
-  expect((await Promise.all(guests.map(readRole))).sort()).toEqual(['admin', undefined]);
+test.each([
+  ['viewer', 'admin', 'viewer'],
+  ['analyst', 'analyst', undefined],
+  ['analyst', 'viewer', undefined],
+])('a %s who redeems a code for %s gets the keptRole %s', async (role, inviteRole, expected) => {
+  const { keptRole } = await team[role].call('redeemInvite', { code: await createInvite(inviteRole) });
+  expect(keptRole).toBe(expected);
+});
+
+/** Returns the reasons of the refusals. */
+async function redeemConcurrently(code, guestCount) {
+  const guests = await Promise.all(Array.from({ length: guestCount }, () => createUser('guest')));
+  const outcomes = await Promise.allSettled(guests.map((user) => user.call('redeemInvite', { code })));
+  return outcomes.flatMap(({ reason }) => (reason ? [reason.details?.reason] : []));
+}
+
+test.each(['analyst', 'admin'])('an %s code admits only one of two people', async (role) => {
+  expect(await redeemConcurrently(await createInvite(role), 2)).toEqual(['inviteNotValid']);
+});
+
+test('an analyst code cannot be made for several uses', async () => {
+  await expect(createInvite('analyst', 2)).rejects.toThrow('maxUses must be 1');
+});
+
+test.each([
+  ['analyst', ['inviteNotValid']],
+  ['viewer', []],
+])('a used %s code that is stored without maxUses gives the refusals %j', async (role, expected) => {
+  const code = await createInvite(role);
+  await getInviteRef(code).update({ usedCount: 1, maxUses: FieldValue.delete() });
+  expect(await redeemConcurrently(code, 1)).toEqual(expected);
+});
+
+test.each([undefined, 30])('thirty people join at once on a viewer code with maxUses %s', async (maxUses) => {
+  const code = await createInvite('viewer', maxUses);
+  expect(await redeemConcurrently(code, 30)).toEqual([]);
+  expect((await getInviteRef(code).get()).get('usedCount')).toBe(30);
+});
+
+test('a viewer code admits exactly maxUses of a burst', async () => {
+  expect(await redeemConcurrently(await createInvite('viewer', 3), 8)).toEqual(
+    Array(5).fill('inviteNotValid'),
+  );
 });
 
 test('a removed member cannot return on an earlier code, even with a new account', async () => {
   const code = await createInvite();
   await team.admin.call('removeMember', { workspaceId: team.workspaceId, userId: team.viewer.userId });
-  const newAccount = { uid: 'newAccount', token: { email: team.viewer.email, email_verified: true } };
-  await expect(callInProcess('redeemInvite', { code }, newAccount)).rejects.toThrow('Invite not valid');
+  await team.viewer.call('deleteAccount', {});
+  const newAccount = await createUser('viewer', { email: team.viewer.email });
+  await expect(newAccount.call('redeemInvite', { code })).rejects.toThrow('Invite not valid');
 });
 
 test('a removed member can return on a later code', async () => {

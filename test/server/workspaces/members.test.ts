@@ -81,3 +81,29 @@ test('a refused account deletion leaves every membership in place', async () => 
   await expect(viewer.call('deleteAccount', {})).rejects.toThrow('“Own workspace”');
   expect(await readValues(queryByUser('members', viewer.userId), 'role')).toHaveLength(2);
 });
+
+test.each(['createWorkspace', 'redeemInvite', 'setDisplayName', 'deleteAccount', 'removeMember'])(
+  '%s asks a deleted account to sign in',
+  async (name) => {
+    const { code } = await admin.call('createInvite', { workspaceId, role: 'viewer' });
+    await viewer.call('deleteAccount', {});
+    const input = { name: 'Finance', code, displayName: 'Vera', workspaceId, userId: viewer.userId };
+    await expect(viewer.call(name, input)).rejects.toMatchObject({ details: { reason: 'signInRequired' } });
+  },
+);
+
+test('an admin gets the address of each member', async () => {
+  const { emails } = await admin.call('listMemberEmails', { workspaceId });
+  expect(emails).toEqual(
+    Object.fromEntries([admin, analyst, viewer].map(({ userId, email }) => [userId, email])),
+  );
+});
+
+test('an address that a member changed and did not verify is not listed', async () => {
+  await getAuth(getAdminApp()).updateUser(viewer.userId, {
+    email: `ceo.${viewer.email}`,
+    emailVerified: false,
+  });
+  const { emails } = await admin.call('listMemberEmails', { workspaceId });
+  expect(emails).not.toHaveProperty(viewer.userId);
+});

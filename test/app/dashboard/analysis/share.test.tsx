@@ -33,7 +33,7 @@ describe('createCsvFile', () => {
     expect(readLines(file)).toEqual([`"'+net"`, `"'=6*7"`, `"'@depot"`, '-8.5']);
   });
 
-  it.each(['=1\n+2', ' =1', '\t1'])('guards %j', (text) => {
+  it.each(['=1\n2', ' =1', '\t1'])('guards %j', (text) => {
     expect(readLines(createCsvFile('', { columns: [{ name: 'note' }], rows: [[text]] }))[1]).toBe(
       `"'${text}"`,
     );
