@@ -1,3 +1,5 @@
+import './test/support/browser/worker-environment';
+
 import { defineConfig } from '@playwright/test';
 
 import { WEB_URL } from './dev/stack/environment';
@@ -6,9 +8,10 @@ import { CHROMIUM_ARGUMENTS, findChromium } from './test/support/browser/chromiu
 export default defineConfig({
   tsconfig: './tsconfig.json',
   globalSetup: './test/support/browser/global-setup.ts',
-  // The Functions emulator starts another process for each concurrent call.
-  workers: 1,
-  timeout: 180_000,
+  build: { external: ['**/functions/lib/*.js'] },
+  fullyParallel: true,
+  workers: '75%',
+  timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
   // The report lists a test that needed its retry as flaky.
@@ -21,14 +24,12 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-US',
     timezoneId: 'UTC',
-    actionTimeout: 30_000,
+    actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e', grepInvert: /@flights/ },
-    // Runs last, because the Firestore emulator stays slow once it has held many row documents.
-    { name: 'large-data', testDir: 'test/e2e', grep: /@flights/ },
+    { name: 'e2e', testDir: 'test/e2e' },
     {
       name: 'screenshots',
       testDir: 'test/screenshots',

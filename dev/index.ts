@@ -7,7 +7,7 @@ import { Dimensions, Platform } from 'react-native';
 import { createApp } from '@/app';
 import { useLanguageStore } from '@/i18n/language-store';
 
-import { DEFAULT_WEB_PORT, FIREBASE_OPTIONS, getFunctionsUrl, getPorts } from './stack/addresses';
+import { DEFAULT_WEB_PORT, FIREBASE_OPTIONS, getFunctionsUrl, getPorts, PROJECT_ID } from './stack/addresses';
 
 // The emulators run on the computer that served this bundle, with the same port offset.
 const { hostname, port } = new URL(
@@ -15,13 +15,17 @@ const { hostname, port } = new URL(
 );
 const ports = getPorts(Number(port) - DEFAULT_WEB_PORT);
 
+// A browser test defines this global to give the app a Firestore project and a server of its own.
+const { testBackend } = globalThis as { testBackend?: { projectId: string; functionsPort: number } };
+const { projectId, functionsPort } = testBackend ?? { projectId: PROJECT_ID, functionsPort: ports.functions };
+
 // Screenshot tests change the language and the font scale of a screen that is already open.
 Object.assign(globalThis, { Dimensions, setAppLanguage: useLanguageStore.getState().setLanguage });
 
 registerRootComponent(
   createApp({
-    firebaseOptions: FIREBASE_OPTIONS,
-    functionsUrl: getFunctionsUrl(hostname, ports.functions),
+    firebaseOptions: { ...FIREBASE_OPTIONS, projectId },
+    functionsUrl: getFunctionsUrl(hostname, functionsPort),
     configureFirebase({ auth, firestore }) {
       connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
       connectFirestoreEmulator(firestore, hostname, ports.firestore);

@@ -27,13 +27,17 @@ interface Emulators {
   stop: () => Promise<void>;
 }
 
-const BUILD_ARGUMENTS = ['functions/build.mjs', 'dev/functions/index.ts', 'dev/functions/lib/index.js'];
+export const DEV_FUNCTIONS_BUNDLE = 'dev/functions/lib/index.js';
+const BUILD_ARGUMENTS = ['functions/build.mjs', 'dev/functions/index.ts', DEV_FUNCTIONS_BUNDLE];
 const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 
+// The heap fits several full datasets; its default limit is a quarter of physical memory.
+// The optimizing compiler is off, because it takes more CPU time than the emulator's own work.
+const JVM_OPTIONS = '-Xms256m -Xmx4g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
+
 const CLI_ENVIRONMENT = {
-  // The JVM's default limit is a quarter of physical memory. This one fits several full datasets.
-  JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xms128m -Xmx4g -XX:+UseSerialGC',
+  JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? JVM_OPTIONS,
   // Discovery through a file opens no random port.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
@@ -75,6 +79,10 @@ function writeShiftedConfig(serviceHost: string): string {
   return configPath;
 }
 
+export function buildDevFunctions(): Promise<void> {
+  return runNode(BUILD_ARGUMENTS);
+}
+
 /** Rebuilds the server whenever its source changes, until `signal` aborts. */
 export function watchDevFunctions(signal: AbortSignal): Promise<void> {
   return runNode([...BUILD_ARGUMENTS, '--watch'], { signal });
@@ -86,7 +94,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   if (await isPortListening(PORTS.firestore)) {
     throw new Error(`Port ${PORTS.firestore} is in use. Stop that process or set TALLGRASS_PORT_OFFSET.`);
   }
-  if (hasFunctions) await runNode(BUILD_ARGUMENTS);
+  if (hasFunctions) await buildDevFunctions();
 
   const configPath = writeShiftedConfig(lanHost ? '0.0.0.0' : LOOPBACK_HOST);
   // The CLI locates its hub through a temporary file named after the project, which checkouts must not share.
@@ -152,6 +160,6 @@ export async function ensureEmulators({
     return (await startEmulators({ hasFunctions })).stop;
   }
   // The Functions emulator reloads the bundle when it changes.
-  if (hasFunctions) await runNode(BUILD_ARGUMENTS);
+  if (hasFunctions) await buildDevFunctions();
   return () => Promise.resolve();
 }

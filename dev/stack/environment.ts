@@ -16,9 +16,18 @@ const settingsSchema = z.object({
       `This offset selects port ${BLOCKED_PORT}, which browsers block`,
     )
     .default(0),
+  /** Set by Playwright in each of its workers. */
+  TEST_PARALLEL_INDEX: z.coerce.number().optional(),
 });
 
-export const PORTS = getPorts(settingsSchema.parse(process.env).TALLGRASS_PORT_OFFSET);
+function readPorts() {
+  const { TALLGRASS_PORT_OFFSET: offset, TEST_PARALLEL_INDEX: workerIndex } = settingsSchema.parse(process.env);
+  const ports = getPorts(offset);
+  // A browser test worker serves the functions itself, on a port above the Functions emulator's.
+  return workerIndex === undefined ? ports : { ...ports, functions: ports.functions + 1 + workerIndex };
+}
+
+export const PORTS = readPorts();
 export const AUTH_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}`;
 export const FUNCTIONS_URL = getFunctionsUrl(LOOPBACK_HOST, PORTS.functions);
 export const OUTBOX_URL = `${FUNCTIONS_URL}/outbox`;

@@ -22,8 +22,8 @@ export function createEmailAddress(label = 'user') {
 }
 
 /** A workspace with one member of each role. `createUser` decides how their calls reach the server. */
-export async function createTeamWith(
-  createUser: (label: string) => Promise<Session>,
+export async function createTeamWith<User extends Session>(
+  createUser: (label: string) => Promise<User>,
   workspace: Partial<CallableInput<'createWorkspace'>> = {},
 ) {
   const admin = await createUser('admin');

@@ -11,13 +11,13 @@ const BODY_OPTIONS = {
 };
 
 /** Serves an HTTP function in this process, with bodies parsed as Cloud Functions does. */
-export async function startHttpFunction(httpFunction: HttpsFunction) {
+export async function startHttpFunction(httpFunction: HttpsFunction, requestedPort = 0) {
   const listener = express()
     .use(express.json(BODY_OPTIONS), express.urlencoded(BODY_OPTIONS), express.text(BODY_OPTIONS))
     .use(express.raw({ ...BODY_OPTIONS, type: '*/*' }))
     .use((request, response) => httpFunction(request as Parameters<HttpsFunction>[0], response))
-    .listen(0, LOOPBACK_HOST);
+    .listen(requestedPort, LOOPBACK_HOST);
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
-  return { url: `http://${LOOPBACK_HOST}:${port}/`, stop: () => void listener.close() };
+  return { url: `http://${LOOPBACK_HOST}:${port}/`, stop: () => listener.close().closeAllConnections() };
 }

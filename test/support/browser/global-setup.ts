@@ -1,28 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { buildDevFunctions } from '@dev/stack/emulators';
 
-import { LOOPBACK_HOST } from '@dev/stack/addresses';
-import { ensureEmulators, isPortListening } from '@dev/stack/emulators';
-import { PORTS } from '@dev/stack/environment';
-import { runExpo } from '@dev/stack/run-node';
-import sirv from 'sirv';
-
-/** Serves a static export of the dev entry until this process exits, unless the app is already being served. */
-async function ensureWebServer() {
-  if (await isPortListening(PORTS.web)) return;
-  if (!process.env.TALLGRASS_SKIP_EXPORT) {
-    await runExpo(['export', '--platform', 'web', '--no-minify'], {
-      cwd: 'dev',
-      stdio: ['ignore', 'ignore', 'inherit'],
-    });
-  }
-  const server = createServer(sirv('dev/dist', { single: true, etag: true }));
-  await once(server.listen(PORTS.web, LOOPBACK_HOST).unref(), 'listening');
-}
+import setUpDataEmulators from '../setup-data-emulators';
+import { ensureWebServer } from './web-server';
 
 export default async function setUpBrowserTests() {
-  // Read by the `emptyDatabase` fixture. Emulators that are already running may hold a developer's data.
-  process.env.TALLGRASS_OWNS_EMULATORS = String(!(await isPortListening(PORTS.firestore)));
-  const [stopEmulators] = await Promise.all([ensureEmulators({ hasFunctions: true }), ensureWebServer()]);
+  const [stopEmulators] = await Promise.all([setUpDataEmulators(), buildDevFunctions(), ensureWebServer()]);
   return stopEmulators;
 }
