@@ -11,9 +11,12 @@ const alias = Object.fromEntries(
   ]),
 );
 
+const AUTH_TESTS = ['test/server/{sign-in,workspaces}/**/*.test.ts', 'test/server/logs.test.ts'];
+
 // The Firestore emulator can hold a contended transaction's locks for 30 seconds.
 const emulatorOptions = {
-  setupFiles: 'test/support/setup-admin-sdk.ts',
+  globalSetup: 'test/support/setup-emulators.ts',
+  setupFiles: ['test/support/setup-admin-sdk.ts'],
   testTimeout: 90_000,
   hookTimeout: 90_000,
 };
@@ -48,7 +51,7 @@ export default defineConfig({
           ...emulatorOptions,
           name: 'http',
           include: ['test/http/**/*.test.ts'],
-          globalSetup: 'test/support/setup-all-emulators.ts',
+          provide: { emulatorNames: ['auth', 'firestore', 'functions'] },
           // The Functions emulator starts a process for each function's first call and for each concurrent call.
           fileParallelism: false,
           testTimeout: 180_000,
@@ -60,7 +63,18 @@ export default defineConfig({
           ...emulatorOptions,
           name: 'emulator',
           include: ['test/{server,rules}/**/*.test.ts'],
-          globalSetup: 'test/support/setup-data-emulators.ts',
+          exclude: AUTH_TESTS,
+          provide: { emulatorNames: ['firestore'] },
+          setupFiles: [...emulatorOptions.setupFiles, 'test/support/setup-account-server.ts'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          ...emulatorOptions,
+          name: 'auth',
+          include: AUTH_TESTS,
+          provide: { emulatorNames: ['auth', 'firestore'] },
         },
       },
     ],

@@ -13,11 +13,12 @@ import { DEFAULT_WEB_PORT, FIREBASE_OPTIONS, getFunctionsUrl, getPorts, PROJECT_
 const { hostname, port } = new URL(
   Platform.OS === 'web' ? location.href : `http://${Constants.expoConfig?.hostUri}`,
 );
-const ports = getPorts(Number(port) - DEFAULT_WEB_PORT);
-
-// A browser test defines this global to give the app a Firestore project and a server of its own.
-const { testBackend } = globalThis as { testBackend?: { projectId: string; functionsPort: number } };
-const { projectId, functionsPort } = testBackend ?? { projectId: PROJECT_ID, functionsPort: ports.functions };
+// A browser test defines this global to give the app a Firestore project and servers of its own.
+const { testBackend } = globalThis as {
+  testBackend?: { projectId: string; ports: { auth: number; functions: number } };
+};
+const projectId = testBackend?.projectId ?? PROJECT_ID;
+const ports = { ...getPorts(Number(port) - DEFAULT_WEB_PORT), ...testBackend?.ports };
 
 // Screenshot tests change the language and the font scale of a screen that is already open.
 Object.assign(globalThis, { Dimensions, setAppLanguage: useLanguageStore.getState().setLanguage });
@@ -25,7 +26,7 @@ Object.assign(globalThis, { Dimensions, setAppLanguage: useLanguageStore.getStat
 registerRootComponent(
   createApp({
     firebaseOptions: { ...FIREBASE_OPTIONS, projectId },
-    functionsUrl: getFunctionsUrl(hostname, functionsPort),
+    functionsUrl: getFunctionsUrl(hostname, ports.functions),
     configureFirebase({ auth, firestore }) {
       connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
       connectFirestoreEmulator(firestore, hostname, ports.firestore);

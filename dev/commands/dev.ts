@@ -58,7 +58,6 @@ runCommand(async () => {
   console.log('Starting the Firebase emulators…');
   let isSampleReady = false;
   const emulators = await startEmulators({
-    hasFunctions: true,
     lanHost,
     dataDirectory: `${DATA_DIRECTORY}/emulators`,
     // The sample's own sign-in codes are already used, so printing them would mislead.

@@ -11,9 +11,13 @@ import { LOOPBACK_HOST, PROJECT_ID } from './addresses';
 import { PORTS } from './environment';
 import { runNode } from './run-node';
 
+const ALL_EMULATORS = ['auth', 'firestore', 'functions'] as const;
+type EmulatorName = (typeof ALL_EMULATORS)[number];
+
 interface EmulatorOptions {
-  /** Without the Functions emulator, start-up takes a fraction of the time and no trigger fires. */
-  hasFunctions: boolean;
+  /** Default: all of them. */
+  names?: readonly EmulatorName[];
+  hasFunctions?: false;
   /** This computer's network address. When given, Auth, Firestore and Functions listen on every interface. */
   lanHost?: string;
   /** State is imported from here at start and exported to here at stop. */
@@ -36,19 +40,21 @@ const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 // The optimizing compiler is off, because it takes more CPU time than the emulator's own work.
 const JVM_OPTIONS = '-Xms256m -Xmx4g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
-const CLI_ENVIRONMENT = {
-  JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? JVM_OPTIONS,
-  // Discovery through a file opens no random port.
-  FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
-  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-  // No credential probe, update check or SDK version look-up.
-  METADATA_SERVER_DETECTION: 'none',
-  NO_UPDATE_NOTIFIER: '1',
-  npm_config_offline: 'true',
-  // The message of the day and the editor webhook cannot be disabled, so they address our own hub.
-  FIREBASE_REALTIME_URL: `http://localhost:${PORTS.hub}`,
-  VSCODE_WEBHOOK_PORT: String(PORTS.hub),
-};
+function getCliEnvironment(hubPort: number) {
+  return {
+    JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? JVM_OPTIONS,
+    // Discovery through a file opens no random port.
+    FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    // No credential probe, update check or SDK version look-up.
+    METADATA_SERVER_DETECTION: 'none',
+    NO_UPDATE_NOTIFIER: '1',
+    npm_config_offline: 'true',
+    // The message of the day and the editor webhook cannot be disabled, so they address our own hub.
+    FIREBASE_REALTIME_URL: `http://localhost:${hubPort}`,
+    VSCODE_WEBHOOK_PORT: String(hubPort),
+  };
+}
 
 export async function isPortListening(port: number): Promise<boolean> {
   const socket = connect(port, LOOPBACK_HOST);
@@ -62,16 +68,21 @@ export async function isPortListening(port: number): Promise<boolean> {
   }
 }
 
+/** Each running CLI needs a hub port and a logging port of its own. */
+async function findFreePort(firstPort: number): Promise<number> {
+  return (await isPortListening(firstPort)) ? findFreePort(firstPort + 1) : firstPort;
+}
+
 /** The CLI reads ports only from a config file, and requires that file beside the rules. */
-function writeShiftedConfig(serviceHost: string): string {
-  const configPath = `firebase.running-${PORTS.hub}.json`;
+async function writeShiftedConfig(serviceHost: string, hubPort: number): Promise<string> {
+  const configPath = `firebase.running-${hubPort}.json`;
   const emulators = {
     ...firebaseConfig.emulators,
     auth: { host: serviceHost, port: PORTS.auth },
     firestore: { host: serviceHost, port: PORTS.firestore, websocketPort: PORTS.firestoreWebsocket },
     functions: { host: serviceHost, port: PORTS.functions },
-    hub: { host: LOOPBACK_HOST, port: PORTS.hub },
-    logging: { host: LOOPBACK_HOST, port: PORTS.logging },
+    hub: { host: LOOPBACK_HOST, port: hubPort },
+    logging: { host: LOOPBACK_HOST, port: await findFreePort(PORTS.logging) },
     eventarc: { host: LOOPBACK_HOST, port: PORTS.eventarc },
     tasks: { host: LOOPBACK_HOST, port: PORTS.tasks },
   };
@@ -89,14 +100,19 @@ export function watchDevFunctions(signal: AbortSignal): Promise<void> {
 }
 
 /** Resolves when the emulators accept requests. The working directory must be the repository root. */
-export async function startEmulators(options: EmulatorOptions): Promise<Emulators> {
-  const { hasFunctions, lanHost, dataDirectory, onOutputLine } = options;
-  if (await isPortListening(PORTS.firestore)) {
-    throw new Error(`Port ${PORTS.firestore} is in use. Stop that process or set TALLGRASS_PORT_OFFSET.`);
+export async function startEmulators(options: EmulatorOptions = {}): Promise<Emulators> {
+  const defaultNames: readonly EmulatorName[] =
+    options.hasFunctions === false ? ['auth', 'firestore'] : ALL_EMULATORS;
+  const { names = defaultNames, lanHost, dataDirectory, onOutputLine } = options;
+  for (const name of names) {
+    if (await isPortListening(PORTS[name])) {
+      throw new Error(`Port ${PORTS[name]} is in use. Stop that process or set TALLGRASS_PORT_OFFSET.`);
+    }
   }
-  if (hasFunctions) await buildDevFunctions();
+  if (names.includes('functions')) await buildDevFunctions();
 
-  const configPath = writeShiftedConfig(lanHost ? '0.0.0.0' : LOOPBACK_HOST);
+  const hubPort = await findFreePort(PORTS.hub);
+  const configPath = await writeShiftedConfig(lanHost ? '0.0.0.0' : LOOPBACK_HOST, hubPort);
   // The CLI locates its hub through a temporary file named after the project, which checkouts must not share.
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'tallgrass-'));
   const cli = spawn(
@@ -105,11 +121,16 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
       'emulators:start',
       `--project=${PROJECT_ID}`,
       `--config=${configPath}`,
-      `--only=${hasFunctions ? 'auth,firestore,functions' : 'auth,firestore'}`,
+      `--only=${names.join(',')}`,
       ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
     ],
     {
-      env: { ...process.env, ...CLI_ENVIRONMENT, TMPDIR: temporaryDirectory, TALLGRASS_LAN_HOST: lanHost },
+      env: {
+        ...process.env,
+        ...getCliEnvironment(hubPort),
+        TMPDIR: temporaryDirectory,
+        TALLGRASS_LAN_HOST: lanHost,
+      },
       // A second signal makes the CLI abandon the JVM, so Ctrl-C must reach it only through `stop`.
       detached: true,
       stdio: ['ignore', 'pipe', 'inherit'],
@@ -150,16 +171,16 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   return { exited, stop };
 }
 
-/** Reuses emulators that already listen, or starts them. The returned function stops only what this call started. */
-export async function ensureEmulators({
-  hasFunctions,
-}: {
-  hasFunctions: boolean;
-}): Promise<() => Promise<void>> {
-  if (!(await isPortListening(hasFunctions ? PORTS.functions : PORTS.auth))) {
-    return (await startEmulators({ hasFunctions })).stop;
+/** Starts those of `names` that do not listen yet. The returned function stops only what this call started. */
+export async function ensureEmulators(
+  names: readonly EmulatorName[] = ALL_EMULATORS,
+): Promise<() => Promise<void>> {
+  const missingNames: EmulatorName[] = [];
+  for (const name of names) {
+    if (!(await isPortListening(PORTS[name]))) missingNames.push(name);
   }
+  if (missingNames.length > 0) return (await startEmulators({ names: missingNames })).stop;
   // The Functions emulator reloads the bundle when it changes.
-  if (hasFunctions) await buildDevFunctions();
+  if (names.includes('functions')) await buildDevFunctions();
   return () => Promise.resolve();
 }

@@ -21,7 +21,9 @@ const settingsSchema = z.object({
 });
 
 function readPorts() {
-  const { TALLGRASS_PORT_OFFSET: offset, TEST_PARALLEL_INDEX: workerIndex } = settingsSchema.parse(process.env);
+  const { TALLGRASS_PORT_OFFSET: offset, TEST_PARALLEL_INDEX: workerIndex } = settingsSchema.parse(
+    process.env,
+  );
   const ports = getPorts(offset);
   // A browser test worker serves the functions itself, on a port above the Functions emulator's.
   return workerIndex === undefined ? ports : { ...ports, functions: ports.functions + 1 + workerIndex };

@@ -2,14 +2,13 @@ import { MS_PER_DAY } from '@core/time/calendar';
 import { expect } from '@playwright/test';
 import { getDatabase } from '@server/platform/firebase';
 import { test } from '@test/support/browser/fixtures';
-import { openApp, signIn } from '@test/support/browser/sign-in';
-import { createEmailAddress } from '@test/support/content';
-import '@test/support/setup-admin-sdk';
+import { openApp, openWorkspacePicker } from '@test/support/browser/sign-in';
+import { createUser } from '@test/support/http';
 
 const TAG = { tag: '@teams' };
 
 async function joinAsNewUser(page, code) {
-  await signIn(page, { email: createEmailAddress('guest') });
+  await openWorkspacePicker(page, await createUser('guest'));
   await page.getByRole('button', { name: 'Join with a code' }).tap();
   await page.getByRole('textbox', { name: 'Invite code' }).fill(code);
   await page.getByRole('button', { name: 'Join', exact: true }).tap();

@@ -5,8 +5,9 @@ import { openMenu, openMenuItem } from '@test/support/browser/menu';
 import { goOffline } from '@test/support/browser/network';
 import { getCard, publishRegions } from '@test/support/browser/portal';
 import { captureScreen } from '@test/support/browser/screenshots';
-import { openApp, openHostedPage, signIn } from '@test/support/browser/sign-in';
-import { createDashboard, createDataset, createEmailAddress } from '@test/support/content';
+import { openApp, openHostedPage, openWorkspacePicker } from '@test/support/browser/sign-in';
+import { createDashboard, createDataset } from '@test/support/content';
+import { createUser } from '@test/support/http';
 
 const DOLLARS = { format: { style: 'currency', currency: 'USD' } };
 const LEAD_WIDGETS = {
@@ -45,7 +46,7 @@ test('from sign-in to an empty portal', async ({ page }) => {
   await (await openHostedPage(page)).close();
   await captureWithText(page, 'Sign-in failed', 'sign-in-failed');
 
-  await signIn(page, { email: createEmailAddress('ada') });
+  await openWorkspacePicker(page, await createUser('ada'));
   await captureWithText(page, 'Create or join a workspace', 'workspaces-empty');
 
   await page.getByRole('button', { name: 'Create workspace' }).tap();
@@ -95,7 +96,7 @@ test('the portal, the menu and settings', async ({ page, context, team }) => {
 });
 
 test('screens that a viewer cannot open', async ({ page, team }) => {
-  await signIn(page, team.viewer);
+  await openWorkspacePicker(page, team.viewer);
   await page.goto('/dashboards/unknown');
   await captureWithText(page, 'This link does not open', 'link-unavailable');
 

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { PROJECT_ID } from '@dev/stack/addresses';
+import { LOOPBACK_HOST, PROJECT_ID } from '@dev/stack/addresses';
 import { DEV_FUNCTIONS_BUNDLE } from '@dev/stack/emulators';
 import { FUNCTIONS_URL, PORTS } from '@dev/stack/environment';
 import { getDatabase } from '@server/platform/firebase';
@@ -64,7 +64,8 @@ function watchTrigger(trigger, invocations: Promise<unknown>[]) {
  * The Firestore emulator keeps the listeners of closed pages and runs their queries on every write to their
  * project, so a shared project would get slower with each test.
  */
-export async function startBackend() {
+export async function startBackend(authPort: number) {
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${authPort}`;
   const projectId = `${PROJECT_ID}-${randomUUID().slice(0, 8)}`;
   const app = initializeAdminApp(projectId);
   const functions = loadFunctions();
@@ -80,5 +81,5 @@ export async function startBackend() {
     await Promise.allSettled(invocations);
     await deleteApp(app);
   }
-  return { projectId, stop };
+  return { projectId, ports: { auth: authPort, functions: PORTS.functions }, stop };
 }

@@ -1,17 +1,17 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its first parameter. */
-import { PORTS } from '@dev/stack/environment';
 import { test as baseTest, expect } from '@playwright/test';
 
+import { startAccountServer } from '../account-server';
 import { createTeam } from '../http';
 import { startBackend } from './backend';
 
 /** What Chromium and the Firestore SDK log for a refused call or a lost connection, both of which the app handles. */
 const NETWORK_ERRORS = [/^Failed to load resource/, /Could not reach Cloud Firestore backend/];
 
-function connectToBackend(context, { projectId }) {
+function connectToBackend(context, { projectId, ports }) {
   return context.addInitScript((testBackend) => void Object.assign(globalThis, { testBackend }), {
     projectId,
-    functionsPort: PORTS.functions,
+    ports,
   });
 }
 
@@ -23,10 +23,17 @@ function collectErrors(context, errors) {
 }
 
 export const test = baseTest.extend({
+  /** Tests of the real sign-in replace it with the Auth emulator's port. */
+  authPort: async ({}, provide) => {
+    const { url, stop } = await startAccountServer();
+    await provide(Number(new URL(url).port));
+    stop();
+  },
+
   /** While it runs, `getDatabase()` and every session's calls reach this test's own Firestore project. */
   backend: [
-    async ({}, provide) => {
-      const backend = await startBackend();
+    async ({ authPort }, provide) => {
+      const backend = await startBackend(authPort);
       await provide(backend);
       await backend.stop();
     },

@@ -1,9 +1,12 @@
-import { buildDevFunctions } from '@dev/stack/emulators';
+import { buildDevFunctions, ensureEmulators } from '@dev/stack/emulators';
 
-import setUpDataEmulators from '../setup-data-emulators';
 import { ensureWebServer } from './web-server';
 
 export default async function setUpBrowserTests() {
-  const [stopEmulators] = await Promise.all([setUpDataEmulators(), buildDevFunctions(), ensureWebServer()]);
+  const [stopEmulators] = await Promise.all([
+    ensureEmulators(['firestore']),
+    buildDevFunctions(),
+    ensureWebServer(),
+  ]);
   return stopEmulators;
 }

@@ -4,7 +4,7 @@ import { WEB_URL } from '@dev/stack/environment';
 import { expect, type Page } from '@playwright/test';
 import { getDatabase } from '@server/platform/firebase';
 
-const TOKEN_LIFETIME_MS = 3_600_000;
+import { TOKEN_LIFETIME_SECONDS } from '../http';
 
 /** Returns the window that shows the hosted page. */
 export async function openHostedPage(page: Page) {
@@ -26,7 +26,7 @@ export async function submitCode(hostedPage: Page, code: string) {
 }
 
 /** Signs in through the hosted page with the code from the outbox. Ends on the workspace picker. */
-export async function signIn(page: Page, { email }: { email: string }) {
+export async function signInThroughHostedPage(page: Page, { email }: { email: string }) {
   const hostedPage = await openHostedPage(page);
   await requestCode(hostedPage, email);
   await submitCode(hostedPage, await readLatestCode(email));
@@ -43,22 +43,36 @@ async function findWorkspaceId(userId: string, workspaceName: string) {
   return workspace.id;
 }
 
-/** What Firebase Auth and the app keep on a device after signing in and selecting a workspace. */
-function buildDeviceStorage({ userId, email, idToken, refreshToken }: HttpSession, workspaceId: string) {
-  const stsTokenManager = { accessToken: idToken, refreshToken, expirationTime: Date.now() + TOKEN_LIFETIME_MS };
-  return {
-    [`firebase:authUser:${FIREBASE_OPTIONS.apiKey}:[DEFAULT]`]: { uid: userId, email, emailVerified: true, isAnonymous: false, stsTokenManager },
-    session: {
-      version: 1,
-      state: { session: { userId, email }, selection: { workspaceId, selectedAt: Date.now() } },
+/** Replaces the device's storage with what Firebase Auth and the app keep there after a sign-in. */
+async function storeSession(page: Page, { userId, email, idToken }: HttpSession, workspaceId?: string) {
+  const expirationTime = Date.now() + 1000 * TOKEN_LIFETIME_SECONDS;
+  const stsTokenManager = { accessToken: idToken, expirationTime };
+  const selection = workspaceId ? { workspaceId, selectedAt: Date.now() } : null;
+  const localStorage = Object.entries({
+    [`firebase:authUser:${FIREBASE_OPTIONS.apiKey}:[DEFAULT]`]: {
+      uid: userId,
+      email,
+      emailVerified: true,
+      isAnonymous: false,
+      stsTokenManager,
     },
-  };
+    session: { version: 1, state: { session: { userId, email }, selection } },
+  }).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  await page.context().setStorageState({ cookies: [], origins: [{ origin: WEB_URL, localStorage }] });
 }
 
-/** Starts the app on a device where `user` is already signed in, at the workspace's portal or at `path`. */
-export async function openApp(page: Page, user: HttpSession, { path = '/', workspaceName = 'Sales Ops' } = {}) {
-  const storage = buildDeviceStorage(user, await findWorkspaceId(user.userId, workspaceName));
-  const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
-  await page.context().setStorageState({ cookies: [], origins: [{ origin: WEB_URL, localStorage }] });
+/** Starts the app on the workspace picker, with `user` already signed in. */
+export async function openWorkspacePicker(page: Page, user: HttpSession) {
+  await storeSession(page, user);
+  await page.goto('/workspaces');
+}
+
+/** Starts the app on the workspace's portal or at `path`, with `user` already signed in. */
+export async function openApp(
+  page: Page,
+  user: HttpSession,
+  { path = '/', workspaceName = 'Sales Ops' } = {},
+) {
+  await storeSession(page, user, await findWorkspaceId(user.userId, workspaceName));
   await page.goto(path);
 }

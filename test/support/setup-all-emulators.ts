@@ -1,5 +1,0 @@
-import { ensureEmulators } from '@dev/stack/emulators';
-
-export default function setUpAllEmulators() {
-  return ensureEmulators({ hasFunctions: true });
-}
