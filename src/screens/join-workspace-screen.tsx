@@ -1,5 +1,5 @@
 import { inviteCodeSchema } from '@core/workspaces/invites';
-import { INVITE_CODE_LENGTH } from '@core/common/limits';
+import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
 import IconTicket from '@tabler/icons-react-native/IconTicket';
 import { useController, useForm } from 'react-hook-form';
@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { InviteScanner } from '@/components/workspaces/invite-scanner';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -22,7 +23,7 @@ import { Screen } from '@/components/screen/screen';
 const formSchema = z.object({ code: inviteCodeSchema });
 
 export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
-  const { t } = useTranslation('teams');
+  const { t } = useTranslation(['teams', 'common']);
   const isOffline = useIsOffline();
   const openWorkspace = useOpenWorkspace();
   const getErrorMessage = useErrorMessage();
@@ -32,23 +33,31 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
   });
   const { field, fieldState } = useController({ control, name: 'code' });
   const redemption = useWrite((code: string) => redeemInvite({ code }), {
-    onSuccess: ({ workspaceId }) => openWorkspace(workspaceId),
+    onSuccess: ({ workspaceId, keptRole }) => {
+      if (!keptRole) openWorkspace(workspaceId);
+    },
     isErrorShownInline: true,
   });
   const refusal = redemption.error ? getErrorMessage(redemption.error) : undefined;
+  const keptRole = redemption.data?.keptRole;
 
   function changeCode(code: string) {
     redemption.reset();
     field.onChange(code);
   }
 
-  function submitForm() {
+  function redeemCode() {
     if (!redemption.isPending) void handleSubmit(({ code }) => redemption.mutate(code))();
   }
 
   function submitScannedCode(code: string) {
     field.onChange(code);
-    submitForm();
+    redeemCode();
+  }
+
+  function submitForm() {
+    if (redemption.data) openWorkspace(redemption.data.workspaceId);
+    else redeemCode();
   }
 
   return (
@@ -57,7 +66,7 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
       width="form"
       footer={
         <Button
-          label={t('join.submit')}
+          label={t(keptRole ? 'join.openWorkspace' : 'join.submit')}
           isDisabled={isOffline}
           isBusy={redemption.isPending}
           onPress={submitForm}
@@ -79,6 +88,10 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
           returnKeyType="go"
           onSubmitEditing={submitForm}
         />
+        {redemption.error?.reason === 'inviteNotValid' && (
+          <Notice message={t('join.notValidHelp', { days: INVITE_VALIDITY_DAYS })} />
+        )}
+        {keptRole && <Notice message={t('join.roleKept', { role: t(`common:role.${keptRole}`) })} />}
       </Card>
       <InviteScanner isDisabled={isOffline} onScan={submitScannedCode} />
     </Screen>

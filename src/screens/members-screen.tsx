@@ -1,5 +1,4 @@
 import IconUserPlus from '@tabler/icons-react-native/IconUserPlus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CreateInviteSheet } from '@/components/members/create-invite-sheet';
@@ -10,6 +9,7 @@ import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { useSheetState } from '@/hooks/use-sheet-state';
 import { useInvites, useMembers } from '@/hooks/use-team';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Screen } from '@/components/screen/screen';
@@ -19,14 +19,13 @@ export function MembersScreen() {
   const membersRead = useMembers();
   const { data: invites } = useInvites();
   const isOffline = useIsOffline();
-  const [openSheet, setOpenSheet] = useState<'create' | 'invite' | null>(null);
-  const [selectedCode, setSelectedCode] = useState<string | null>(null);
-  const selectedInvite = invites?.find(({ code }) => code === selectedCode);
-  const closeSheet = () => setOpenSheet(null);
+  const creationSheet = useSheetState<void>();
+  const codeSheet = useSheetState<string>();
+  const selectedInvite = invites?.find(({ code }) => code === codeSheet.subject);
 
   function showInvite(code: string) {
-    setSelectedCode(code);
-    setOpenSheet('invite');
+    creationSheet.control.onClose();
+    codeSheet.open(code);
   }
 
   return (
@@ -38,7 +37,7 @@ export function MembersScreen() {
           label={t('invites.invite')}
           icon={IconUserPlus}
           isDisabled={isOffline}
-          onPress={() => setOpenSheet('create')}
+          onPress={() => creationSheet.open()}
         />
       }
     >
@@ -51,10 +50,8 @@ export function MembersScreen() {
           </>
         )}
       </ReadBoundary>
-      <CreateInviteSheet isOpen={openSheet === 'create'} onClose={closeSheet} onCreated={showInvite} />
-      {selectedInvite && (
-        <InviteSheet invite={selectedInvite} isOpen={openSheet === 'invite'} onClose={closeSheet} />
-      )}
+      <CreateInviteSheet key={creationSheet.key} {...creationSheet.control} onCreated={showInvite} />
+      {selectedInvite && <InviteSheet invite={selectedInvite} {...codeSheet.control} />}
     </Screen>
   );
 }

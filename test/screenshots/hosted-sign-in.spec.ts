@@ -17,6 +17,10 @@ test('hosted sign-in page', async ({ page }) => {
   await captureScreen(page, 'hosted-code');
   await submitField(page, '48213');
   await captureScreen(page, 'hosted-code-error');
+  for (let count = 0; count < 10; count++) {
+    await Promise.all([page.waitForEvent('load'), page.locator('[value=resend]').tap()]);
+  }
+  await captureScreen(page, 'hosted-long-code');
   await page.goto(createPageClient({ language: HOSTED_PAGE_LANGUAGE, returnUrl: '' }).url);
   await captureScreen(page, 'hosted-invalid-link');
 });

@@ -33,6 +33,12 @@ test('workspace settings of an admin', async ({ page, team }) => {
   await openApp(page, team.admin, { path: '/workspace' });
   await expect(page.getByText('Delete workspace')).toBeVisible();
   await captureScreen(page, 'workspace-admin');
+  await page.getByRole('button', { name: 'Time zone' }).tap();
+  await page.getByRole('textbox', { name: 'Search' }).fill('united');
+  await captureScreen(page, 'workspace-zone-search');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
+  await captureAfterTap(page, 'Leave workspace', 'revokes all open invites', 'workspace-leave');
+  await page.getByRole('button', { name: 'Cancel' }).tap();
   await captureAfterTap(page, 'Delete workspace', 'cannot be undone', 'workspace-delete');
 });
 
@@ -45,4 +51,7 @@ test('workspace, account and joining of a viewer', async ({ page, team }) => {
   await captureScreen(page, 'account');
   await page.goto('/join?code=AAAA-AAAA');
   await captureAfterTap(page, /^Join$/, 'Invite not valid', 'join-invalid');
+  const { code } = await team.admin.call('createInvite', { workspaceId: team.workspaceId, role: 'analyst' });
+  await page.goto(`/join?code=${code}`);
+  await captureAfterTap(page, /^Join$/, 'already a member', 'join-role-kept');
 });

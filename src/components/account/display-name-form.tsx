@@ -1,29 +1,25 @@
 import { WORKSPACE_CALLABLES } from '@core/api/workspaces';
 import { MAX_DISPLAY_NAME_LENGTH } from '@core/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/text-field';
-import { showToast } from '@/lib/toast';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useWrite } from '@/hooks/use-write';
+import { useSettingsForm } from '@/hooks/use-settings-form';
 import { setDisplayName } from '@/services/account';
 
 export function DisplayNameForm({ displayName }: { displayName: string }) {
   const { t } = useTranslation(['teams', 'common']);
   const isOffline = useIsOffline();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, hasChanges, isSaving, submitForm } = useSettingsForm({
     resolver: zodResolver(WORKSPACE_CALLABLES.setDisplayName.input),
-    values: { displayName },
+    storedValues: { displayName },
+    saveValues: setDisplayName,
+    savedMessage: t('account.saved'),
   });
-  const { discardDialog } = useDiscardGuard(formState.isDirty);
-  const update = useWrite(setDisplayName, {
-    onSuccess: () => showToast(t('account.saved')),
-  });
-  const submitForm = () => void handleSubmit((values) => update.mutate(values))();
+  const { discardDialog } = useDiscardGuard(hasChanges);
 
   return (
     <>
@@ -34,14 +30,15 @@ export function DisplayNameForm({ displayName }: { displayName: string }) {
         hint={t('account.displayNameHint')}
         invalidMessage={t('account.displayNameInvalid', { max: MAX_DISPLAY_NAME_LENGTH })}
         autoCapitalize="words"
+        readOnly={isSaving}
         autoComplete="name"
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
       <Button
         label={t('common:save')}
-        isDisabled={isOffline || !formState.isDirty}
-        isBusy={update.isPending}
+        isDisabled={isOffline || !hasChanges}
+        isBusy={isSaving}
         onPress={submitForm}
       />
       {discardDialog}

@@ -1,4 +1,4 @@
-import { formatInviteCode, type Invite, isInviteOpen } from '@core/workspaces/invites';
+import { formatInviteCode, getUseLimit, type Invite, isInviteOpen } from '@core/workspaces/invites';
 import IconTicket from '@tabler/icons-react-native/IconTicket';
 import { useTranslation } from 'react-i18next';
 
@@ -16,20 +16,28 @@ export function InviteList({ invites, onSelect }: { invites: Invite[]; onSelect:
     .sort((first, second) => second.expiresAt - first.expiresAt);
   const isEmpty = openInvites.length === 0;
 
+  function describeUses(invite: Invite): string {
+    const limit = getUseLimit(invite);
+    if (limit === null) return t('invites.teamUses', { count: invite.usedCount });
+    return limit === 1
+      ? t('invites.recipients.person')
+      : t('invites.limitedUses', { used: invite.usedCount, limit });
+  }
+
   return (
     <Card icon={IconTicket} title={t('invites.title')} isPadded={isEmpty}>
       {isEmpty ? (
         <Text tone="muted">{t('invites.empty')}</Text>
       ) : (
         <ListRows>
-          {openInvites.map(({ code, role, usedCount }) => (
+          {openInvites.map((invite) => (
             <ListRow
-              key={code}
-              title={formatInviteCode(code)}
-              subtitle={t('invites.useCount', { count: usedCount })}
-              trailing={<Badge label={t(`common:role.${role}`)} />}
+              key={invite.code}
+              title={formatInviteCode(invite.code)}
+              subtitle={describeUses(invite)}
+              trailing={<Badge label={t(`common:role.${invite.role}`)} />}
               hasChevron
-              onPress={() => onSelect(code)}
+              onPress={() => onSelect(invite.code)}
             />
           ))}
         </ListRows>

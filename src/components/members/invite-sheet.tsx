@@ -1,4 +1,4 @@
-import { formatInviteCode, type Invite } from '@core/workspaces/invites';
+import { formatInviteCode, getUseLimit, type Invite } from '@core/workspaces/invites';
 import IconCopy from '@tabler/icons-react-native/IconCopy';
 import IconShare from '@tabler/icons-react-native/IconShare';
 import IconTicket from '@tabler/icons-react-native/IconTicket';
@@ -16,7 +16,7 @@ import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
-import { callServer } from '@/lib/call-server';
+import { revokeInvite } from '@/services/workspaces';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -36,9 +36,16 @@ export function InviteSheet({ invite, isOpen, onClose }: InviteSheetProps) {
   const { workspace, workspaceId } = useWorkspace();
   const isOffline = useIsOffline();
   const code = formatInviteCode(invite.code);
-  const revocation = useWrite(() => callServer('revokeInvite', { workspaceId, code: invite.code }), {
+  const revocation = useWrite(() => revokeInvite({ workspaceId, code: invite.code }), {
     onSuccess: () => showToast(t('invites.revoked')),
   });
+
+  function describeRemainingUses(): string {
+    const limit = getUseLimit(invite);
+    if (limit === null) return t('invites.multipleUse');
+    const count = limit - invite.usedCount;
+    return count > 0 ? t('invites.remainingUses', { count }) : t('invites.used');
+  }
 
   async function copyCode() {
     if (await setStringAsync(code)) showToast(t('common:copied'));
@@ -80,7 +87,7 @@ export function InviteSheet({ invite, isOpen, onClose }: InviteSheetProps) {
         <Text tone="muted" align="center">
           {t('invites.validUntil', { time: formatTime(invite.expiresAt) })}
           {'\n'}
-          {t(invite.role === 'admin' ? 'invites.singleUse' : 'invites.multipleUse')}
+          {describeRemainingUses()}
         </Text>
         <Button
           label={t('invites.revoke')}

@@ -4,21 +4,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow, ListRows } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { InitialDisc } from '@/components/workspaces/initial-disc';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { useFormatters } from '@/i18n/use-formatters';
+import { useMemberEmails } from '@/hooks/use-member-emails';
 import { filterBySearch } from '@/utils/search';
 
 import { MemberSheet } from './member-sheet';
 
 const PAGE_SIZE = 20;
+const MAX_MEMBERS_WITHOUT_SEARCH = 5;
 
 export function MemberList({ members }: { members: Member[] }) {
   const { t } = useTranslation(['teams', 'common']);
-  const { formatRelativeTime } = useFormatters();
+  const emailsRead = useMemberEmails(members);
+  const emails = emailsRead.data?.emails ?? {};
   const { userId } = useWorkspace();
   const [search, setSearch] = useState('');
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
@@ -26,17 +29,27 @@ export function MemberList({ members }: { members: Member[] }) {
   const [sheet, setSheet] = useState<{ member: Member; isOpen: boolean } | null>(null);
 
   const adminCount = members.filter(({ role }) => role === 'admin').length;
-  const matches = filterBySearch(members, search, ({ displayName }) => displayName).sort((first, second) =>
-    first.displayName.localeCompare(second.displayName),
-  );
+  const matches = filterBySearch(
+    members,
+    search,
+    (member) => `${member.displayName} ${emails[member.userId] ?? ''}`,
+  ).sort((first, second) => first.displayName.localeCompare(second.displayName));
 
   return (
     <>
-      {members.length > PAGE_SIZE && (
+      {(members.length > MAX_MEMBERS_WITHOUT_SEARCH || search !== '') && (
         <SearchField placeholder={t('members.search')} value={search} onChangeText={setSearch} />
       )}
       <Card icon={IconUsers} title={t('members.count', { count: members.length })} isPadded={false}>
         <ListRows>
+          {emailsRead.error && (
+            <ListRow
+              title={t('members.emailsFailed')}
+              action={
+                <Button label={t('common:retry')} variant="link" size="small" onPress={emailsRead.retry} />
+              }
+            />
+          )}
           {matches.slice(0, shownCount).map((member) => (
             <ListRow
               key={member.userId}
@@ -46,7 +59,7 @@ export function MemberList({ members }: { members: Member[] }) {
                   ? t('members.ownName', { name: member.displayName })
                   : member.displayName
               }
-              subtitle={t('members.joined', { time: formatRelativeTime(member.joinedAt) })}
+              subtitle={emails[member.userId]}
               trailing={
                 <Badge
                   label={t(`common:role.${member.role}`)}
@@ -66,6 +79,7 @@ export function MemberList({ members }: { members: Member[] }) {
       {sheet && (
         <MemberSheet
           {...sheet}
+          email={emails[sheet.member.userId]}
           isOnlyAdmin={sheet.member.role === 'admin' && adminCount === 1}
           onClose={() => setSheet({ ...sheet, isOpen: false })}
         />

@@ -9,27 +9,32 @@ import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/i18n/use-formatters';
 import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { removeMember, setMemberRole } from '@/services/workspaces';
 
 import { RoleOptions } from './role-options';
 
 interface MemberSheetProps {
   member: Member;
+  email: string | undefined;
   isOnlyAdmin: boolean;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function MemberSheet({ member, isOnlyAdmin, isOpen, onClose }: MemberSheetProps) {
+export function MemberSheet({ member, email, isOnlyAdmin, isOpen, onClose }: MemberSheetProps) {
   const { t } = useTranslation(['teams', 'common']);
   const { workspaceId, userId, displayName } = member;
   const isSelf = useWorkspace().userId === userId;
+  const { formatRelativeTime } = useFormatters();
   const isOffline = useIsOffline();
   const [chosenRole, setChosenRole] = useState<Role | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -46,10 +51,10 @@ export function MemberSheet({ member, isOnlyAdmin, isOpen, onClose }: MemberShee
     showToast(message);
   }
 
-  const roleChange = useWrite(() => callServer('setMemberRole', { workspaceId, userId, role }), {
+  const roleChange = useWrite(() => setMemberRole({ workspaceId, userId, role }), {
     onSuccess: () => finishWith(t('members.roleChanged')),
   });
-  const removal = useWrite(() => callServer('removeMember', { workspaceId, userId }), {
+  const removal = useWrite(() => removeMember({ workspaceId, userId }), {
     onSuccess: () => finishWith(t('members.removed')),
   });
 
@@ -60,6 +65,7 @@ export function MemberSheet({ member, isOnlyAdmin, isOpen, onClose }: MemberShee
         onClose={closeSheet}
         icon={IconUser}
         title={displayName}
+        subtitle={t('members.joined', { time: formatRelativeTime(member.joinedAt) })}
         footer={
           <ButtonRow>
             <Button label={t('common:cancel')} variant="outline" onPress={closeSheet} />
@@ -72,6 +78,13 @@ export function MemberSheet({ member, isOnlyAdmin, isOpen, onClose }: MemberShee
           </ButtonRow>
         }
       >
+        {email !== undefined && (
+          <FormField label={t('account.email')}>
+            <Text variant="bodyLarge" selectable>
+              {email}
+            </Text>
+          </FormField>
+        )}
         <RoleOptions value={role} onChange={setChosenRole} isDisabled={isOnlyAdmin} />
         {isOnlyAdmin && <Notice tone="neutral" message={t('members.onlyAdmin')} />}
         {member.role === 'admin' && role !== 'admin' && (

@@ -18,6 +18,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** Not shown. The search matches them, as it does `label` and `description`. */
+  keywords?: readonly string[];
   icon?: Icon;
   isDisabled?: boolean;
 }
@@ -85,7 +87,9 @@ function SearchableOptions<Value>({ options, renderOption }: SearchableOptionsPr
     <>
       <SearchField value={searchText} onChangeText={setSearchText} style={styles.inset} />
       <FlashList
-        data={filterBySearch(options, searchText, ({ label }) => label)}
+        data={filterBySearch(options, searchText, ({ label, description, keywords = [] }) =>
+          [label, description, ...keywords].join('\n'),
+        )}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

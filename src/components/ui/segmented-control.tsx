@@ -74,9 +74,12 @@ export function SegmentedControl<const Value>({
   );
 }
 
-export function SegmentedField<const Value>(props: ChoiceProps<Value> & { label: string }) {
+export function SegmentedField<const Value>({
+  hint,
+  ...props
+}: ChoiceProps<Value> & { label: string; hint?: string }) {
   return (
-    <FormField label={props.label}>
+    <FormField label={props.label} hint={hint}>
       <SegmentedControl {...props} />
     </FormField>
   );

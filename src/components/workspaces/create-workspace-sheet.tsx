@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import IconBuilding from '@tabler/icons-react-native/IconBuilding';
 import { useCalendars } from 'expo-localization';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,12 +11,17 @@ import { MAX_WORKSPACE_NAME_LENGTH, MIN_WORKSPACE_NAME_LENGTH } from '@core/comm
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { FormField } from '@/components/ui/form-field';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { FormTextField } from '@/components/ui/text-field';
+import { useErrorMessage } from '@/hooks/use-error-message';
 import { useOpenWorkspace } from '@/hooks/use-open-workspace';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { createDocumentId } from '@/lib/firebase';
+import { createWorkspace } from '@/services/workspaces';
+
+import { formatTimeZone } from './time-zone-options';
 
 const formSchema = WORKSPACE_CALLABLES.createWorkspace.input.pick({ name: true });
 
@@ -25,12 +31,13 @@ export function CreateWorkspaceSheet({ isOpen, onClose }: { isOpen: boolean; onC
   const timeZone = useCalendars()[0].timeZone ?? 'UTC';
   const openWorkspace = useOpenWorkspace();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: '' } });
-  const creation = useWrite(
-    ({ name }: { name: string }) => callServer('createWorkspace', { name, timeZone }),
-    {
-      onSuccess: ({ workspaceId }) => openWorkspace(workspaceId),
-    },
-  );
+  // A second tap after a lost answer then opens the workspace that the first one created.
+  const [requestId] = useState(createDocumentId);
+  const getErrorMessage = useErrorMessage();
+  const creation = useWrite(({ name }: { name: string }) => createWorkspace({ name, timeZone, requestId }), {
+    onSuccess: ({ workspaceId }) => openWorkspace(workspaceId),
+    isErrorShownInline: true,
+  });
 
   function submitForm() {
     if (!creation.isPending) void form.handleSubmit((values) => creation.mutate(values))();
@@ -63,8 +70,9 @@ export function CreateWorkspaceSheet({ isOpen, onClose }: { isOpen: boolean; onC
         onSubmitEditing={submitForm}
       />
       <FormField label={t('workspaces.timeZone')} hint={t('workspaces.timeZoneHint')}>
-        <Text variant="bodyLarge">{timeZone.replaceAll('_', ' ')}</Text>
+        <Text variant="bodyLarge">{formatTimeZone(timeZone)}</Text>
       </FormField>
+      {creation.error && <Notice tone="danger" message={getErrorMessage(creation.error)} />}
     </Sheet>
   );
 }

@@ -8,21 +8,23 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow, ListRows } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { deleteWorkspace, removeMember } from '@/services/workspaces';
 
 /** Both actions end the membership, on which the navigator returns to the workspace picker by itself. */
 export function WorkspaceExitCard() {
   const { t } = useTranslation(['teams', 'common']);
   const { workspace, workspaceId, userId, role } = useWorkspace();
+  const isAdmin = hasPermission(role, 'administer');
   const isOffline = useIsOffline();
   const [openDialog, setOpenDialog] = useState<'leave' | 'delete' | null>(null);
   const [typedName, setTypedName] = useState('');
-  const departure = useWrite(() => callServer('removeMember', { workspaceId, userId }));
-  const deletion = useWrite(() => callServer('deleteWorkspace', { workspaceId }));
+  const departure = useWrite(() => removeMember({ workspaceId, userId }), { onSuccess: closeDialog });
+  const deletion = useWrite(() => deleteWorkspace({ workspaceId }), { onSuccess: closeDialog });
 
   function closeDialog() {
     setOpenDialog(null);
@@ -39,7 +41,7 @@ export function WorkspaceExitCard() {
           isDisabled={isOffline}
           onPress={() => setOpenDialog('leave')}
         />
-        {hasPermission(role, 'administer') && (
+        {isAdmin && (
           <ListRow
             icon={IconTrash}
             title={t('workspace.delete')}
@@ -58,7 +60,9 @@ export function WorkspaceExitCard() {
         isBusy={departure.isPending}
         onConfirm={() => departure.mutate(undefined, { onError: closeDialog })}
         onCancel={closeDialog}
-      />
+      >
+        {isAdmin && <Notice tone="warning" message={t('workspace.leaveRevokesInvites')} />}
+      </ConfirmDialog>
       <ConfirmDialog
         isOpen={openDialog === 'delete'}
         title={t('workspace.deleteTitle', { name: workspace.name })}

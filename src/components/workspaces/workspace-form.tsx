@@ -2,8 +2,8 @@ import { WORKSPACE_CALLABLES } from '@core/api/workspaces';
 import { WEEK_STARTS } from '@core/time/calendar';
 import { MAX_WORKSPACE_NAME_LENGTH, MIN_WORKSPACE_NAME_LENGTH } from '@core/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
-import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
-import { useController, useForm } from 'react-hook-form';
+import { useMemo } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -12,13 +12,15 @@ import { Card } from '@/components/ui/card';
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 import { FormTextField } from '@/components/ui/text-field';
-import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDatasets } from '@/hooks/use-datasets';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
+import { useSettingsForm } from '@/hooks/use-settings-form';
+import { useLanguage } from '@/i18n/language-store';
+import { updateWorkspace } from '@/services/workspaces';
+
+import { listTimeZoneOptions } from './time-zone-options';
 
 // The server validates the zone: an older phone does not know every zone name.
 const formSchema = WORKSPACE_CALLABLES.updateWorkspace.input.required().extend({ timeZone: z.string() });
@@ -29,16 +31,17 @@ export function WorkspaceForm() {
   const { name, weekStart, timeZone } = workspace;
   const isOffline = useIsOffline();
   const hasRows = useDatasets().data?.some(({ rowCount }) => rowCount > 0);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, hasChanges, isSaving, submitForm } = useSettingsForm({
     resolver: zodResolver(formSchema),
-    values: { workspaceId, name, weekStart, timeZone },
+    storedValues: { workspaceId, name, weekStart, timeZone },
+    saveValues: updateWorkspace,
+    savedMessage: t('workspace.saved'),
   });
+  const language = useLanguage();
+  const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone, language), [timeZone, language]);
   const weekStartField = useController({ control, name: 'weekStart' }).field;
   const timeZoneField = useController({ control, name: 'timeZone' }).field;
-  const { discardDialog } = useDiscardGuard(formState.isDirty);
-  const update = useWrite((values: z.infer<typeof formSchema>) => callServer('updateWorkspace', values), {
-    onSuccess: () => showToast(t('workspace.saved')),
-  });
+  const { discardDialog } = useDiscardGuard(hasChanges);
 
   return (
     <Card>
@@ -51,6 +54,7 @@ export function WorkspaceForm() {
           max: MAX_WORKSPACE_NAME_LENGTH,
         })}
         autoCapitalize="words"
+        readOnly={isSaving}
       />
       <SegmentedField
         label={t('workspace.weekStart')}
@@ -61,19 +65,16 @@ export function WorkspaceForm() {
       <Select
         label={t('shell:workspaces.timeZone')}
         hint={t('workspace.timeZoneHint')}
-        options={[...new Set([timeZone, 'UTC', ...timeZoneNames])].map((value) => ({
-          value,
-          label: value.replaceAll('_', ' '),
-        }))}
+        options={timeZoneOptions}
         value={timeZoneField.value}
         onChange={timeZoneField.onChange}
         isDisabled={hasRows}
       />
       <Button
         label={t('common:save')}
-        isDisabled={isOffline || !formState.isDirty}
-        isBusy={update.isPending}
-        onPress={() => void handleSubmit((values) => update.mutate(values))()}
+        isDisabled={isOffline || !hasChanges}
+        isBusy={isSaving}
+        onPress={submitForm}
       />
       {discardDialog}
     </Card>

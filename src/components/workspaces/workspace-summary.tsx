@@ -4,6 +4,8 @@ import { Card } from '@/components/ui/card';
 import { ListRow, ListRows } from '@/components/ui/list-row';
 import { useWorkspace } from '@/contexts/workspace-context';
 
+import { formatTimeZone } from './time-zone-options';
+
 export function WorkspaceSummary() {
   const { t } = useTranslation(['teams', 'shell']);
   const { name, weekStart, timeZone } = useWorkspace().workspace;
@@ -11,7 +13,7 @@ export function WorkspaceSummary() {
     <Card title={name} description={t('workspace.adminsOnly')} isPadded={false}>
       <ListRows>
         <ListRow title={t('workspace.weekStart')} value={t(`workspace.weekdays.${weekStart}`)} />
-        <ListRow title={t('shell:workspaces.timeZone')} value={timeZone.replaceAll('_', ' ')} />
+        <ListRow title={t('shell:workspaces.timeZone')} value={formatTimeZone(timeZone)} />
       </ListRows>
     </Card>
   );

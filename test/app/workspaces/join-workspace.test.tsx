@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { DomainError } from '@core/errors/domain-error';
 import { JoinWorkspaceScreen } from '@/screens/join-workspace-screen';
 
 import { renderWithProviders } from '../support/render';
@@ -48,4 +49,16 @@ test('a refused permission leads to the system settings', async () => {
   fireEvent.press(screen.getByText('Scan QR code'));
   fireEvent.press(await screen.findByText('Open settings'));
   expect(openSettings).toHaveBeenCalled();
+});
+
+test('an invalid invite names the next step', async () => {
+  (await renderScreen()).mockRejectedValue(new DomainError('inviteNotValid'));
+  await scanBarcode('ACDE3467');
+  expect(await screen.findByText(/a new one from your admin/)).toBeOnTheScreen();
+});
+
+test('a member with a code for a higher role is told that their role stays', async () => {
+  (await renderScreen()).mockReturnValue({ workspaceId: 'workspace-1', keptRole: 'viewer' });
+  await scanBarcode('ACDE3467');
+  expect(await screen.findByText(/already a member, as Viewer/)).toBeOnTheScreen();
 });
