@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { fieldNameSchema } from '../datasets/fields';
 import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { idSchema, timestampSchema } from '../common/primitives';
-import { widgetDefinitionSchema } from '../widgets/widgets';
+import { storedDefinitionSchema } from '../widgets/stored-widgets';
 
 export const viewerFieldListSchema = z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET);
 
@@ -24,7 +24,7 @@ export const dashboardSchema = z.object({
   widgetIds: z.array(idSchema).max(MAX_WIDGETS_PER_DASHBOARD).catch([]),
   datasetIds: z.array(idSchema).catch([]),
   /** A copy of the first widget, so that the portal draws its cards without reading widget documents. */
-  leadWidget: widgetDefinitionSchema.nullable().catch(null),
+  leadWidget: storedDefinitionSchema.nullable().catch(null),
   thumbnailUrl: z.string().nullable().default(null),
   /** By dataset id: the fields that viewers may filter, list and break down by. Absent: the default list. */
   viewerFields: z.record(z.string(), viewerFieldListSchema.catch([])).default({}),

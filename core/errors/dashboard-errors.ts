@@ -19,6 +19,12 @@ export const DASHBOARD_ERRORS = {
     de: 'Der Status dieses Dashboards hat sich geändert. Prüfen Sie ihn und speichern Sie erneut.',
     es: 'El estado de este panel ha cambiado. Revísalo y vuelve a guardar.',
   },
+  appOutdated: {
+    code: 'failed-precondition',
+    en: 'This dashboard was saved with a newer version. Update the app to edit, copy or publish it.',
+    de: 'Dieses Dashboard wurde mit einer neueren Version gespeichert. Aktualisieren Sie die App, um es zu bearbeiten, zu kopieren oder zu veröffentlichen.',
+    es: 'Este panel se guardó con una versión más reciente. Actualiza la aplicación para editarlo, copiarlo o publicarlo.',
+  },
   tooManyWidgets: {
     code: 'invalid-argument',
     en: 'A dashboard holds at most {{limit}} widgets',

@@ -61,6 +61,12 @@ export function hasDimension({ type }: { type: WidgetType }): boolean {
   return WIDGET_TRAITS[type].dimensionTypes.length > 0;
 }
 
+export function listOptionKeys(type: WidgetType): WidgetOptionKey[] {
+  return widgetUnionSchema.options.flatMap(({ shape }) =>
+    shape.type.value === type ? shape.options.in.unwrap().keyof().options : [],
+  );
+}
+
 export function getComparison({ type, options }: WidgetDefinition): SharedOptions['comparison'] {
   return options.comparison ?? WIDGET_TRAITS[type].defaultComparison;
 }

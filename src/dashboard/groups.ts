@@ -1,4 +1,8 @@
-import type { Group, WidgetResult } from '@core/queries/results';
+import type { ChartResult, FilteredResult, Group } from '@core/queries/results';
+
+export function isChartResult(result: FilteredResult): result is ChartResult {
+  return 'dimension' in result && !('table' in result);
+}
 
 /** Distinct for the remainder, the blanks and any text that reads like either. */
 export function getGroupKey({ label, other }: Pick<Group, 'label' | 'other'>): string {
@@ -6,12 +10,12 @@ export function getGroupKey({ label, other }: Pick<Group, 'label' | 'other'>): s
 }
 
 /** The leading groups that have a position on an axis. Other has none, nor has a blank date or number. */
-export function getAxisGroups({ groups, dimension }: WidgetResult): Group[] {
+export function getAxisGroups({ groups, dimension }: ChartResult): Group[] {
   return groups.filter((group) => !group.other && (group.label !== null || dimension?.type === 'text'));
 }
 
 /** Periods and bins have an order of their own; other groups are ranked. */
-export function isContinuous({ timeline, groups }: WidgetResult): boolean {
+export function isContinuous({ timeline, groups }: ChartResult): boolean {
   return timeline !== undefined || groups[0]?.bin !== undefined;
 }
 

@@ -5,7 +5,7 @@ import { getChange } from '@core/trend/change';
 import { getRangeNames } from './details/range-names';
 import { getPreviousLabel } from './details/value-details';
 import { getComparedValue } from './groups';
-import { getMeasureLabel } from './hooks/use-widget-title';
+import { getMeasureLabel } from './measure-label';
 import { PERCENT_FORMAT, type WidgetPresenter } from './widget-presenter';
 import type { TableColumn } from '@/components/table/data-table';
 

@@ -2,29 +2,31 @@ import { createContext } from 'react';
 
 import type { DateRange, Grain } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
-import type { Group, WidgetResult } from '@core/queries/results';
+import type { ChartResult, Group, WidgetResult } from '@core/queries/results';
 import type { RowSort } from '@core/widgets/widgets';
 
 import type { QueryableWidget } from './widget-query';
 
 /** A widget as the user sees it. */
-export interface WidgetSnapshot {
+export interface WidgetSnapshot<Result = WidgetResult> {
   widget: QueryableWidget;
   /** The filters of the request that gave `result`. */
   filters: Filter[];
-  result: WidgetResult;
+  result: Result;
   /** The order that the viewer chose for a table, in place of the widget's own. */
   rowSort?: RowSort;
 }
 
-export interface GroupSelection extends WidgetSnapshot {
+export interface GroupSelection extends WidgetSnapshot<ChartResult> {
   /** Null for the widget as a whole. */
   group: Group | null;
   /** Added to `filters`, these select exactly the rows behind the group's value. */
   groupFilters: Filter[];
 }
 
-export interface ChangeSelection extends WidgetSnapshot {
+export type RowSelection = Pick<GroupSelection, 'widget' | 'filters' | 'groupFilters'>;
+
+export interface ChangeSelection extends WidgetSnapshot<ChartResult> {
   dateField: string;
   current: DateRange;
   previous: DateRange;
@@ -34,7 +36,7 @@ export interface ChangeSelection extends WidgetSnapshot {
 export interface WidgetActions {
   explainChange?: (selection: ChangeSelection) => void;
   breakDown?: (selection: GroupSelection) => void;
-  showRows?: (selection: GroupSelection) => void;
+  showRows?: (selection: RowSelection) => void;
   share?: (snapshot: WidgetSnapshot) => void;
 }
 
@@ -44,7 +46,7 @@ export const WidgetActionsContext = createContext<WidgetActions>({});
 /** How a widget changes the dashboard view that it is part of. A preview has none. */
 export interface WidgetControls {
   setGrain: (grain: Grain) => void;
-  drillDown: (result: WidgetResult, group: Group) => void;
+  drillDown: (result: ChartResult, group: Group) => void;
   clearFilters: () => void;
   /** Absent on the full-screen view itself. */
   openFullScreen?: (mode: 'chart' | 'table') => void;

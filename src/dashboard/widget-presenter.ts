@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import type { Field } from '@core/datasets/fields';
-import type { Group, WidgetResult } from '@core/queries/results';
+import type { Group, ChartResult } from '@core/queries/results';
 import { type Direction, getChange } from '@core/trend/change';
-import type { ValueFormat, WidgetDefinition } from '@core/widgets/widgets';
+import type { ValueFormat } from '@core/widgets/widgets';
 
 import type { Formatters } from '@/i18n/use-formatters';
+
+import type { MeasureDefinition } from './measure-label';
 
 export interface ChangeDescription {
   direction: Direction;
@@ -24,7 +26,7 @@ const MAX_SHORT_TEXT_LENGTH = 7;
 /** A sum, minimum or maximum is exact at its column's decimal places. */
 function getExactFormat(
   format: ValueFormat,
-  { aggregation }: WidgetDefinition,
+  { aggregation }: MeasureDefinition,
   decimalPlaces: number,
 ): ValueFormat {
   const keepsDecimals =
@@ -38,13 +40,13 @@ function getExactFormat(
 
 /** Words and formats the labels, values and changes of one result, so that every view of it agrees. */
 export function createWidgetPresenter(
-  widget: WidgetDefinition,
-  result: WidgetResult,
+  widget: MeasureDefinition,
+  result: ChartResult,
   t: TFunction<'charts'>,
   formatters: Formatters,
 ) {
   const { transform, goodDirection = 'up' } = widget.options;
-  const isShare = transform === 'share-of-total' && widget.type !== 'kpi';
+  const isShare = transform === 'share-of-total';
   const format = isShare ? PERCENT_FORMAT : (widget.options.format ?? NUMBER_FORMAT);
   const exactFormat = getExactFormat(format, widget, result.decimalPlaces);
 

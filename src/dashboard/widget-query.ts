@@ -1,7 +1,8 @@
 import type { QueryRequest } from '@core/api/queries';
 import type { Grain } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
-import type { Widget, WidgetDefinition } from '@core/widgets/widgets';
+import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import type { ViewSnapshot } from '@/stores/view-state';
@@ -38,10 +39,11 @@ export function getWidgetDatasetQuery(
 
 /** The queries of all widgets that have a dataset. `grains` is by widget key. */
 export function getDashboardQueries(
-  widgets: readonly Widget[],
+  widgets: readonly StoredWidget[],
   { filters, grains }: ViewSnapshot,
 ): DatasetQuery<'widget'>[] {
   return widgets
+    .filter(isSupported)
     .filter((widget) => widget.datasetId !== null)
     .map((widget) => getWidgetDatasetQuery(widget, filters, grains[widget.key]));
 }

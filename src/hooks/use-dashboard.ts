@@ -1,6 +1,6 @@
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { canReadDashboard } from '@core/workspaces/permissions';
-import { type Widget, widgetSchema } from '@core/widgets/widgets';
+import { type StoredWidget, storedWidgetSchema } from '@core/widgets/stored-widgets';
 import { useMemo } from 'react';
 
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -10,7 +10,7 @@ import { type LiveReadState, useLiveDocument, useLiveQuery } from './use-live-re
 export interface DashboardContent {
   dashboard: Dashboard;
   /** In display order. */
-  widgets: Widget[];
+  widgets: StoredWidget[];
 }
 
 /** `data` is null once the dashboard is unavailable to the user: deleted, or unpublished and someone else's. */
@@ -28,7 +28,7 @@ export function useDashboard(dashboardId: string | undefined): LiveReadState<Das
 
   const widgetsRead = useLiveQuery(
     dashboardId && !isUnavailable
-      ? { collection: 'widgets', where: { dashboardId }, schema: widgetSchema }
+      ? { collection: 'widgets', where: { dashboardId }, schema: storedWidgetSchema }
       : null,
   );
   const widgets = widgetsRead.data;

@@ -1,17 +1,13 @@
-import { DomainError } from '@core/errors/domain-error';
-import { canModify } from '@core/workspaces/permissions';
-import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
-import { useWorkspace } from '@/contexts/workspace-context';
 import { DashboardEditor } from '@/dashboard/editor/dashboard-editor';
+import { useStoredDashboard } from '@/dashboard/editor/use-stored-dashboard';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { isTransientError, toDomainError } from '@/lib/errors';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
-import { fetchStoredDashboard } from '@/services/dashboards';
 
 function StoredDashboardEditor({
   dashboardId,
@@ -22,20 +18,8 @@ function StoredDashboardEditor({
 }) {
   const { t } = useTranslation('editor');
   const getErrorMessage = useErrorMessage();
-  const actor = useWorkspace();
-  // Read once per editor: a live read would move the revision on which the edits are based.
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['editor', useId()],
-    queryFn: async () => {
-      const stored = await fetchStoredDashboard(dashboardId);
-      const isEditable =
-        stored.dashboard.workspaceId === actor.workspaceId && canModify(actor, stored.dashboard);
-      if (!isEditable) throw new DomainError('notOwner');
-      return stored;
-    },
-    staleTime: 'static',
-    gcTime: 0,
-  });
+  const { data, error, isFetching, refetch } = useStoredDashboard(dashboardId);
+  const canRetry = isTransientError(toDomainError(error));
 
   if (data) return <DashboardEditor stored={data} isPublishRequested={isPublishRequested} />;
   return (
@@ -43,7 +27,11 @@ function StoredDashboardEditor({
       {isFetching ? (
         <Spinner isCentered size="large" />
       ) : (
-        <ErrorState title={t('cannotEdit')} message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        <ErrorState
+          title={t('cannotEdit')}
+          message={getErrorMessage(error)}
+          onRetry={canRetry ? () => void refetch() : undefined}
+        />
       )}
     </Screen>
   );

@@ -1,7 +1,8 @@
 import IconChartBarOff from '@tabler/icons-react-native/IconChartBarOff';
 import { useTranslation } from 'react-i18next';
 
-import { rowSortSchema } from '@core/widgets/widgets';
+import { isSupported } from '@core/widgets/stored-widgets';
+import { hasQuery, rowSortSchema } from '@core/widgets/widgets';
 
 import { AnalysisProvider } from '@/dashboard/analysis/analysis-provider';
 import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
@@ -22,7 +23,10 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
   const read = useDashboard(dashboardId);
   const view = useDashboardView(dashboardId);
   // An image opens in the image viewer instead.
-  const widget = read.data?.widgets.find(({ key, type }) => key === widgetKey && type !== 'image');
+  const widget = read.data?.widgets
+    .filter(isSupported)
+    .filter(hasQuery)
+    .find(({ key }) => key === widgetKey);
 
   return (
     <Screen

@@ -9,7 +9,7 @@ import {
 } from '@core/dashboards/dashboard-writes';
 import { type Dashboard, dashboardSchema, type DashboardState } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
-import { widgetSchema } from '@core/widgets/widgets';
+import { isSupported, storedWidgetSchema } from '@core/widgets/stored-widgets';
 import {
   collection,
   doc,
@@ -36,16 +36,27 @@ function parseDashboard(snapshot: DocumentSnapshot): Dashboard {
   return dashboardSchema.parse({ ...snapshot.data(), id: snapshot.id });
 }
 
-/** Bypasses the device cache: edits must be based on what the server holds. Widgets are in display order. */
+function hasUnknownProperty(snapshot: DocumentSnapshot): boolean {
+  return Object.keys(snapshot.data() ?? {}).some((key) => !(key in dashboardSchema.shape));
+}
+
+/**
+ * Bypasses the device cache: edits must be based on what the server holds. Widgets are in display order.
+ * Throws `appOutdated` if the documents hold anything that a save by this release would drop.
+ */
 export function fetchStoredDashboard(dashboardId: string): Promise<StoredDashboard> {
   return runWithTimeout(async () => {
     // In this order, a save between the two reads leaves the revision stale, which is reported as a conflict.
-    const dashboard = parseDashboard(await getDocFromServer(getDocumentRef('dashboards', dashboardId)));
+    const dashboardSnapshot = await getDocFromServer(getDocumentRef('dashboards', dashboardId));
+    const dashboard = parseDashboard(dashboardSnapshot);
     if (dashboard.state === 'archived') throw new DomainError('dashboardDeleted');
     const { docs } = await getDocsFromServer(
       query(collection(getFirebase().firestore, 'widgets'), where('dashboardId', '==', dashboardId)),
     );
-    const widgets = docs.map((snapshot) => widgetSchema.parse({ ...snapshot.data(), id: snapshot.id }));
+    const widgets = docs.map((snapshot) => storedWidgetSchema.parse({ ...snapshot.data(), id: snapshot.id }));
+    if (hasUnknownProperty(dashboardSnapshot) || !widgets.every(isSupported)) {
+      throw new DomainError('appOutdated');
+    }
     return { dashboard, widgets: widgets.sort((left, right) => left.order - right.order) };
   });
 }

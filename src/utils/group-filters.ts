@@ -1,9 +1,9 @@
 import { addPeriods, formatIsoDate, type IsoDate, LAST_DAY, parseIsoDate } from '@core/time/calendar';
 import type { CellValue, Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
-import type { Group, Series, Timeline, WidgetResult } from '@core/queries/results';
+import type { Group, Series, Timeline, ChartResult } from '@core/queries/results';
 
-type GroupedResult = Pick<WidgetResult, 'dimension' | 'groups' | 'timeline' | 'split'>;
+type GroupedResult = Pick<ChartResult, 'dimension' | 'groups' | 'timeline' | 'split'>;
 type Category = Pick<Group, 'label' | 'other'>;
 
 function createDrillFilter(field: Field, op: Filter['op'], values: CellValue[]): Filter {

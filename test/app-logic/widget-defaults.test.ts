@@ -1,15 +1,19 @@
-import { createDefaultWidget } from '@/dashboard/proposals/widget-defaults';
+import { createDefaultBar } from '@/dashboard/widgets/bar/bar-defaults';
+import { createDefaultKpi } from '@/dashboard/widgets/kpi/kpi-defaults';
+import { createDefaultLine } from '@/dashboard/widgets/line/line-defaults';
+import { createDefaultTable } from '@/dashboard/widgets/table/table-edits';
 import { describe, expect, it } from 'vitest';
 
 import { createProfile, ORDERS_PROFILE } from '@test/support/field-profiles';
 
-describe('createDefaultWidget', () => {
+describe('default widgets', () => {
   it.each([
-    ['kpi', null],
-    ['line', 'Day'],
-    ['bar', 'Region'],
-  ])('sums the main measure in a %s over %s', (type, dimension) => {
-    expect(createDefaultWidget(type, ORDERS_PROFILE)).toMatchObject({
+    ['kpi', null, createDefaultKpi],
+    ['line', 'Day', createDefaultLine],
+    ['bar', 'Region', createDefaultBar],
+  ])('sums the main measure in a %s over %s', (type, dimension, createDefault) => {
+    expect(createDefault(ORDERS_PROFILE)).toMatchObject({
+      type,
       dimension,
       measure: 'Amount',
       aggregation: 'sum',
@@ -17,7 +21,7 @@ describe('createDefaultWidget', () => {
   });
 
   it('gives a table the first five columns', () => {
-    expect(createDefaultWidget('table', ORDERS_PROFILE).options.columns).toHaveLength(5);
+    expect(createDefaultTable(ORDERS_PROFILE).options.columns).toHaveLength(5);
   });
 
   it('groups by a text field without repeats when there is no category', () => {
@@ -25,12 +29,12 @@ describe('createDefaultWidget', () => {
       createProfile('Sales', 'number'),
       createProfile('Store', 'text', { distinctCount: 1000 }),
     ];
-    expect(createDefaultWidget('bar', { datasetId: 'stores', fields }).dimension).toBe('Store');
+    expect(createDefaultBar({ datasetId: 'stores', fields }).dimension).toBe('Store');
   });
 
   it('bins the only field of a dataset of numbers', () => {
     const fields = [createProfile('Weight', 'number')];
-    expect(createDefaultWidget('bar', { datasetId: 'parcels', fields })).toMatchObject({
+    expect(createDefaultBar({ datasetId: 'parcels', fields })).toMatchObject({
       dimension: 'Weight',
       options: { isBinned: true },
     });

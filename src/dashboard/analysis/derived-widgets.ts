@@ -1,32 +1,29 @@
-import { type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
+import {
+  hasDimension,
+  showsMeasure,
+  type WidgetDefinition,
+  widgetDefinitionSchema,
+} from '@core/widgets/widgets';
 
-/** An unsaved KPI of the widget's plain measure under its own filters: no grouping, transform or comparison. */
-export function createTotalWidget({
-  type,
-  title,
-  datasetId,
-  measure,
-  aggregation,
-  localFilters,
-  options: { format, denominator, goodDirection },
-}: WidgetDefinition): WidgetDefinition {
+import type { MeasureDefinition } from '../measure-label';
+
+/** The widget's measure without grouping, transform or comparison. For a widget of rows, their count. */
+export function getPlainMeasure(widget: WidgetDefinition): MeasureDefinition {
+  if (!showsMeasure(widget)) return { title: '', measure: null, aggregation: 'count', options: {} };
+  const { format, denominator, goodDirection } = widget.options;
   return {
-    type: 'kpi',
-    // Only a KPI's title names the measure alone.
-    title: type === 'kpi' ? title : '',
-    datasetId,
-    dimension: null,
-    measure,
-    aggregation,
-    localFilters,
-    imageUrl: null,
+    // The title of a chart also names its dimension.
+    title: hasDimension(widget) ? '' : widget.title,
+    measure: widget.measure,
+    aggregation: widget.aggregation,
     options: { format, denominator, goodDirection, comparison: 'none' },
   };
 }
 
-/** The bar widget that the server answers a `breakdownBy` request as. */
-export function createBreakdownWidget(widget: WidgetDefinition, dimension: string | null): WidgetDefinition {
-  return widgetDefinitionSchema.parse({ ...createTotalWidget(widget), type: 'bar', dimension });
+/** An unsaved KPI of the widget's plain measure under its own filters. */
+export function createTotalWidget(widget: WidgetDefinition): WidgetDefinition {
+  const { datasetId, localFilters } = widget;
+  return widgetDefinitionSchema.parse({ ...getPlainMeasure(widget), type: 'kpi', datasetId, localFilters });
 }
 
 export function getDatasetIds({ datasetId }: WidgetDefinition): string[] {

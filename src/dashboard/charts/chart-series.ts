@@ -1,6 +1,7 @@
 import type { TimeSeries } from '@core/trend/points';
-import { isAdditive, type WidgetDefinition, type WidgetOptions } from '@core/widgets/widgets';
+import { isAdditive, type WidgetOptions } from '@core/widgets/widgets';
 
+import type { MeasureDefinition } from '../measure-label';
 import type { MarkSymbol } from './marks';
 
 export interface ChartSeries {
@@ -23,7 +24,7 @@ export interface BarSegment {
   to: number;
 }
 
-export function getSeriesLayout(definition: WidgetDefinition): SeriesLayout {
+export function getSeriesLayout(definition: MeasureDefinition): SeriesLayout {
   const { splitBy, seriesLayout = 'stacked' } = definition.options;
   return splitBy && isAdditive(definition) ? seriesLayout : 'grouped';
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Widget } from '@core/widgets/widgets';
+import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
 
 import { AnalysisProvider } from '../analysis/analysis-provider';
 import { useDashboardView } from '../view/use-dashboard-view';
@@ -17,12 +17,16 @@ function QueryPrefetcher({ queries }: { queries: DatasetQuery[] }) {
 }
 
 /** Queries all widgets at once, so that the dashboard is one call and is cached whole for offline use. */
-export function DashboardWidgets({ dashboardId, widgets }: { dashboardId: string; widgets: Widget[] }) {
+export function DashboardWidgets({ dashboardId, widgets }: { dashboardId: string; widgets: StoredWidget[] }) {
   const view = useDashboardView(dashboardId);
   const queries = useMemo(() => getDashboardQueries(widgets, view), [widgets, view]);
   return (
     <AnalysisProvider dashboardId={dashboardId} onDrill={view.addDrill}>
-      <WidgetStack widgets={widgets} view={view} header={<DataAge widgets={widgets} view={view} />} />
+      <WidgetStack
+        widgets={widgets}
+        view={view}
+        header={<DataAge widgets={widgets.filter(isSupported)} view={view} />}
+      />
       {/* Last, so that the call includes the request of a tile that the viewer has sorted. */}
       <QueryPrefetcher queries={queries} />
     </AnalysisProvider>

@@ -13,8 +13,7 @@ import { createThemedStyles } from '@/theme/use-theme';
 
 import { useWidgetControls } from '../hooks/use-widget-controls';
 import { useWidgetRead } from '../hooks/use-widget-read';
-import { WIDGET_CATALOG } from '../widget-catalog';
-import { TableSize } from '../widgets/table-view';
+import { getQueryModule } from '../widgets/widget-modules';
 import { WidgetBody } from './widget-body';
 import { WidgetMenu } from './widget-menu';
 
@@ -38,7 +37,8 @@ export function FullScreenWidget({
   const read = useWidgetRead(widget, view.filters, view.grains[widget.key], initialRowSort);
   const controls = useWidgetControls(view, widget.key);
   const { snapshot } = read;
-  const display = widget.type === 'table' ? 'table' : mode;
+  const { icon, isTabular, Summary } = getQueryModule(widget);
+  const display = isTabular ? 'table' : mode;
   const body = (
     <View style={[styles.body, display === 'table' && styles.tableBody]}>
       <WidgetBody read={read} display={display} controls={controls} />
@@ -48,21 +48,19 @@ export function FullScreenWidget({
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.toolbar}>
-        {widget.type !== 'table' && (
+        {!isTabular && (
           <SegmentedControl
             size="compact"
             label={t('fullScreen.mode')}
             options={[
-              { value: 'chart', label: t('fullScreen.chart'), icon: WIDGET_CATALOG[widget.type].icon },
+              { value: 'chart', label: t('fullScreen.chart'), icon },
               { value: 'table', label: t('types.table.name'), icon: IconTable },
             ]}
             value={mode}
             onChange={onModeChange}
           />
         )}
-        {snapshot?.result.table && (
-          <TableSize rowCount={snapshot.result.rowCount} columnCount={snapshot.result.table.columns.length} />
-        )}
+        {snapshot && Summary && <Summary result={snapshot.result} />}
         {snapshot && (
           <View style={styles.actions}>
             <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />

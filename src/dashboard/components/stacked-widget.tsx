@@ -2,21 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
 import { View } from 'react-native';
 
-import type { Widget, WidgetDefinition } from '@core/widgets/widgets';
+import { isSupported, type StoredDefinition } from '@core/widgets/stored-widgets';
+import { hasQuery, type Widget, type WidgetDefinition } from '@core/widgets/widgets';
 
 import type { DashboardView } from '../view/use-dashboard-view';
 
 import { useWidgetControls } from '../hooks/use-widget-controls';
 import { useWidgetRead, type WidgetRead } from '../hooks/use-widget-read';
 import type { WidgetControls } from '../widget-actions';
-import { WIDGET_CATALOG } from '../widget-catalog';
+import { WIDGET_MODULES } from '../widgets/widget-modules';
 import { Delayed } from './delayed';
+import { UNSUPPORTED_BODY_HEIGHT } from './unsupported-tile';
 import { WidgetCard } from './widget-card';
 
 const TILE_HEADER_HEIGHT = 51;
 
-export function estimateTileHeight({ type }: WidgetDefinition): number {
-  return TILE_HEADER_HEIGHT + WIDGET_CATALOG[type].typicalHeight;
+export function estimateTileHeight(widget: StoredDefinition): number {
+  const bodyHeight = isSupported(widget)
+    ? WIDGET_MODULES[widget.type].typicalHeight
+    : UNSUPPORTED_BODY_HEIGHT;
+  return TILE_HEADER_HEIGHT + bodyHeight;
 }
 
 /** How long a tile's drawing may lag behind its data, in milliseconds. Zero while it is on screen. */
@@ -30,7 +35,7 @@ function DelayedCard({ read, controls }: { read: WidgetRead; controls: WidgetCon
   const drawDelayMs = use(DrawDelayContext);
   const card = useMemo(() => <WidgetCard read={read} controls={controls} />, [read, controls]);
   // An image has no query to wait for, and is cached for offline use only once it is drawn.
-  const isQuerying = read.widget.type !== 'image' && read.status === 'loading';
+  const isQuerying = hasQuery(read.widget) && read.status === 'loading';
   // Off screen, a spinner would only take time from the tiles that the user is waiting for.
   const delayMs = drawDelayMs > 0 && isQuerying ? Infinity : drawDelayMs;
 

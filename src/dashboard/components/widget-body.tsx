@@ -1,16 +1,20 @@
+import { memo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
+
+import type { WidgetResult } from '@core/queries/results';
 
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 
+import { isChartResult } from '../groups';
 import type { WidgetRead } from '../hooks/use-widget-read';
-import type { WidgetControls, WidgetSnapshot } from '../widget-actions';
-import { WIDGET_CATALOG } from '../widget-catalog';
-import { ChartView, type WidgetDisplay } from '../widgets/chart-view';
-import { TableView } from '../widgets/table-view';
+import { useWidgetTitle } from '../hooks/use-widget-title';
+import type { WidgetControls } from '../widget-actions';
+import type { ResultViewProps, WidgetDisplay } from '../widgets/widget-module';
+import { getQueryModule, WIDGET_MODULES } from '../widgets/widget-modules';
 import { TimeControls } from './time-controls';
-import { MissingResult, NoRows, NoValues, RefreshFailure } from './widget-states';
+import { MissingResult, NoRows, RefreshFailure } from './widget-states';
 
 interface WidgetBodyProps {
   read: WidgetRead;
@@ -18,37 +22,26 @@ interface WidgetBodyProps {
   controls: WidgetControls | undefined;
 }
 
-function ResultView({ read, snapshot, display, controls }: WidgetBodyProps & { snapshot: WidgetSnapshot }) {
-  const { table, rowCount, total, groups } = snapshot.result;
-  if (rowCount === 0) return <NoRows snapshot={snapshot} onClearFilters={controls?.clearFilters} />;
-  if (table) {
-    const openFullScreen = controls?.openFullScreen;
-    const onOpen = openFullScreen && (() => openFullScreen('table'));
-    return (
-      <TableView
-        read={read}
-        page={table}
-        rowCount={rowCount}
-        isFullScreen={display !== 'tile'}
-        onOpen={onOpen}
-      />
-    );
+/** Memoised, since dimming a stale tile must not redraw it. */
+const ResultView = memo(function ResultView(props: Omit<ResultViewProps<WidgetResult>, 'title' | 'accent'>) {
+  const { snapshot, controls } = props;
+  const title = useWidgetTitle()(snapshot.widget);
+  if (snapshot.result.rowCount === 0) {
+    return <NoRows snapshot={snapshot} onClearFilters={controls?.clearFilters} />;
   }
-  const isAllBlank = total === null && groups.every((group) => group.value === null || group.rowCount === 0);
-  if (isAllBlank) return <NoValues snapshot={snapshot} />;
-  return <ChartView snapshot={snapshot} display={display} controls={controls} />;
-}
+  const widgetModule = getQueryModule(snapshot.widget);
+  return <widgetModule.View {...props} title={title} accent={widgetModule.accent} />;
+});
 
 /** A widget's result, or the state that stands in for it. */
-export function WidgetBody(props: WidgetBodyProps) {
-  const { read, display, controls } = props;
+export function WidgetBody({ read, display, controls }: WidgetBodyProps) {
   const { snapshot, isStale } = read;
   if (!snapshot) {
     return (
       <View
         style={[
           styles.grow,
-          read.status === 'loading' && { minHeight: WIDGET_CATALOG[read.widget.type].typicalHeight },
+          read.status === 'loading' && { minHeight: WIDGET_MODULES[read.widget.type].typicalHeight },
         ]}
       >
         <MissingResult read={read} />
@@ -56,20 +49,27 @@ export function WidgetBody(props: WidgetBodyProps) {
     );
   }
 
-  const { timeline, rowCount } = snapshot.result;
+  const { result } = snapshot;
+  const timeline = result.rowCount > 0 && isChartResult(result) && result.timeline;
   const sizeStyle = display === 'table' ? styles.fill : styles.grow;
   return (
     <>
       <View aria-busy={isStale} style={sizeStyle}>
         <View style={[sizeStyle, isStale && styles.stale]}>
           <ErrorBoundary fallback={<ErrorState isCompact />} resetKeys={[snapshot]}>
-            <ResultView {...props} snapshot={snapshot} />
+            <ResultView
+              snapshot={snapshot}
+              display={display}
+              controls={controls}
+              onPageChange={read.setPageIndex}
+              onRowSortChange={read.setRowSort}
+            />
           </ErrorBoundary>
         </View>
         {isStale && <Spinner style={StyleSheet.absoluteFill} />}
       </View>
       {read.error && <RefreshFailure read={read} />}
-      {timeline && rowCount > 0 && controls && (
+      {timeline && controls && (
         <TimeControls read={read} timeline={timeline} onGrainChange={controls.setGrain} />
       )}
     </>

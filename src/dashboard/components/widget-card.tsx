@@ -9,8 +9,7 @@ import { spacing } from '@/theme/tokens';
 import type { WidgetRead } from '../hooks/use-widget-read';
 import { useWidgetTitle } from '../hooks/use-widget-title';
 import type { WidgetControls } from '../widget-actions';
-import { WIDGET_CATALOG } from '../widget-catalog';
-import { ImageWidget } from '../widgets/image-widget';
+import { WIDGET_MODULES } from '../widgets/widget-modules';
 import { WidgetBody } from './widget-body';
 import { WidgetMenu } from './widget-menu';
 
@@ -25,17 +24,16 @@ interface WidgetCardProps {
 /** A widget in the tile frame. */
 export function WidgetCard({ read, controls, isInteractive = true, headerAction }: WidgetCardProps) {
   const { widget, snapshot } = read;
-  const { icon, accent } = WIDGET_CATALOG[widget.type];
+  const widgetModule = WIDGET_MODULES[widget.type];
+  const { icon, accent, isHalfWidth = false } = widgetModule;
   const title = useWidgetTitle()(widget);
   const isNarrowLayout = useIsNarrowLayout();
 
   const badge = snapshot && snapshot.result.notApplied.length > 0 && (
     <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
   );
-  // Half a row leaves a KPI's header no room: its badge goes below, and its tooltip is its menu.
-  const isKpi = widget.type === 'kpi';
-  const isBadgeBelow = isKpi || isNarrowLayout;
-  const defaultHeaderAction = snapshot && !isKpi && (
+  const isBadgeBelow = isHalfWidth || isNarrowLayout;
+  const defaultHeaderAction = snapshot && !isHalfWidth && (
     <>
       {!isBadgeBelow && badge}
       {isInteractive && <WidgetMenu snapshot={snapshot} controls={controls} />}
@@ -53,8 +51,8 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
       style={styles.card}
       bodyStyle={[styles.body, !isInteractive && !read.error && styles.inert]}
     >
-      {widget.type === 'image' ? (
-        <ImageWidget definition={widget} isInteractive={isInteractive} />
+      {widgetModule.kind === 'static' ? (
+        <widgetModule.View widget={widget} title={title} isInteractive={isInteractive} />
       ) : (
         <WidgetBody read={read} display="tile" controls={controls} />
       )}

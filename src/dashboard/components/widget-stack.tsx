@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
-import type { Widget } from '@core/widgets/widgets';
+import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
 
 import type { DashboardView } from '../view/use-dashboard-view';
 import { PullToRefresh } from '@/components/screen/pull-to-refresh';
@@ -12,6 +12,7 @@ import { spacing } from '@/theme/tokens';
 
 import { arrangeWidgetRows } from '../widget-rows';
 import { DrawDelayContext, estimateTileHeight, StackedWidget, TilePlaceholder } from './stacked-widget';
+import { UnsupportedTile } from './unsupported-tile';
 
 /** Below this window width, divided by the text scale, a KPI needs the whole row. */
 const MIN_PAIRING_WIDTH = 280;
@@ -22,9 +23,14 @@ const TYPICAL_HEADER_HEIGHT = 180;
 const VIEWABILITY = { itemVisiblePercentThreshold: 0 };
 
 interface RowTilesProps {
-  widgets: Widget[];
+  widgets: StoredWidget[];
   /** Null only reserves the tiles' space. */
   view: DashboardView | null;
+}
+
+function renderTile(widget: StoredWidget, view: DashboardView | null) {
+  if (!isSupported(widget)) return <UnsupportedTile widget={widget} />;
+  return view ? <StackedWidget widget={widget} view={view} /> : <TilePlaceholder widget={widget} />;
 }
 
 const RowTiles = memo(function RowTiles({ widgets, view }: RowTilesProps) {
@@ -32,7 +38,7 @@ const RowTiles = memo(function RowTiles({ widgets, view }: RowTilesProps) {
     <View style={styles.row}>
       {widgets.map((widget) => (
         <View key={widget.id + widget.key} testID="widget-slot" style={styles.slot}>
-          {view ? <StackedWidget widget={widget} view={view} /> : <TilePlaceholder widget={widget} />}
+          {renderTile(widget, view)}
         </View>
       ))}
     </View>
@@ -40,7 +46,7 @@ const RowTiles = memo(function RowTiles({ widgets, view }: RowTilesProps) {
 });
 
 interface WidgetRowProps {
-  widgets: Widget[];
+  widgets: StoredWidget[];
   rowIndex: number;
   view: DashboardView;
   /** A store, so that scrolling renders only the rows that enter or leave the screen. */
@@ -59,15 +65,15 @@ function WidgetRow({ widgets, rowIndex, view, visibleRows }: WidgetRowProps) {
 }
 
 interface WidgetStackProps {
-  widgets: Widget[];
+  widgets: StoredWidget[];
   view: DashboardView;
   header: ReactElement;
 }
 
 export function WidgetStack({ widgets, view, header }: WidgetStackProps) {
   const { width, height, fontScale } = useWindowDimensions();
-  const pairsKpis = width / fontScale >= MIN_PAIRING_WIDTH;
-  const rows = useMemo(() => arrangeWidgetRows(widgets, pairsKpis), [widgets, pairsKpis]);
+  const allowsPairs = width / fontScale >= MIN_PAIRING_WIDTH;
+  const rows = useMemo(() => arrangeWidgetRows(widgets, allowsPairs), [widgets, allowsPairs]);
 
   // Until the list has measured its rows, their typical heights say which are on screen.
   const [visibleRows] = useState(() => {

@@ -1,4 +1,3 @@
-import IconCircleOff from '@tabler/icons-react-native/IconCircleOff';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconDatabaseOff from '@tabler/icons-react-native/IconDatabaseOff';
 import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
@@ -99,23 +98,6 @@ export function NoRows({
         <Button variant="outline" size="small" label={t('states.clearFilters')} onPress={onClearFilters} />
       )}
     </EmptyState>
-  );
-}
-
-export function NoValues({ snapshot: { widget, result } }: { snapshot: WidgetSnapshot }) {
-  const { t } = useTranslation('charts');
-  const message =
-    widget.aggregation === 'ratio'
-      ? t('states.noRatioHint', { measure: widget.measure, denominator: widget.options.denominator })
-      : t('states.noValuesHint', { measure: widget.measure, count: result.rowCount });
-  return (
-    <EmptyState
-      isCompact
-      tone="neutral"
-      icon={IconCircleOff}
-      title={t('states.noValues')}
-      message={message}
-    />
   );
 }
 

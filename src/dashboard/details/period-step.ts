@@ -1,5 +1,5 @@
 import { addPeriods, type DateRange, formatIsoDate, parseIsoDate } from '@core/time/calendar';
-import type { Group, WidgetResult } from '@core/queries/results';
+import type { Group, ChartResult } from '@core/queries/results';
 
 interface PeriodStep {
   current: DateRange;
@@ -12,7 +12,7 @@ interface PeriodStep {
 const DAYS_PER_WEEK = 7;
 
 /** What a period's change is measured against: the period before, or for a day the same weekday if it is charted. */
-export function getPeriodStep({ timeline, groups }: WidgetResult, group: Group): PeriodStep | null {
+export function getPeriodStep({ timeline, groups }: ChartResult, group: Group): PeriodStep | null {
   if (!timeline || group.other || group.label === null) return null;
   const { grain, range } = timeline;
   const findGroup = (day: number) => {

@@ -5,7 +5,7 @@ import type { Group } from '@core/queries/results';
 import { type ChartSeries, getBarSegments, getSeriesLayout } from '../charts/chart-series';
 import type { SwatchStyle } from '../charts/swatch';
 import { getComparedValue } from '../groups';
-import { getMeasureLabel } from '../hooks/use-widget-title';
+import { getMeasureLabel } from '../measure-label';
 import type { ChangeDescription, WidgetPresenter } from '../widget-presenter';
 import { getPeriodStep } from './period-step';
 import { getRangeNames } from './range-names';
@@ -92,10 +92,7 @@ function getSeriesRows(
   const { widget, result, formatters } = presenter;
   if (!result.split) return [];
   const index = result.groups.indexOf(group);
-  const shares =
-    widget.type === 'bar' && getSeriesLayout(widget) === 'percent'
-      ? getBarSegments(seriesList, index, 'percent')
-      : [];
+  const shares = getSeriesLayout(widget) === 'percent' ? getBarSegments(seriesList, index, 'percent') : [];
   return seriesList
     .filter((series) => series.isVisible)
     .map(({ key, label, color, symbol, values }) => {

@@ -5,12 +5,12 @@ import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { showToast } from '@/lib/toast';
 import { useWrite } from '@/hooks/use-write';
-import { fetchStoredDashboard } from '@/services/dashboards';
 import { spacing } from '@/theme/tokens';
 
 import { useDashboardCopier } from './use-dashboard-copier';
 import type { DraftState } from './use-dashboard-draft';
 import type { ConflictReason } from './use-draft-save';
+import { useDashboardReload } from './use-stored-dashboard';
 
 interface ConflictDialogProps {
   reason: ConflictReason;
@@ -29,11 +29,9 @@ export function ConflictDialog({ reason, draft, onCopied, onClose }: ConflictDia
       onCopied(dashboard.id);
     },
   });
-  const reload = useWrite(() => fetchStoredDashboard(draft.dashboardId), {
-    onSuccess: (latest) => {
-      draft.resetDraft(latest);
-      onClose();
-    },
+  const reload = useDashboardReload(draft.dashboardId, (latest) => {
+    draft.resetDraft(latest);
+    onClose();
   });
 
   return (

@@ -17,7 +17,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { WidgetTile } from '../components/widget-tile';
 import { useWidgetTitle } from '../hooks/use-widget-title';
-import { WIDGET_CATALOG } from '../widget-catalog';
+import { WIDGET_MODULES } from '../widgets/widget-modules';
 
 interface TileOptions {
   /** Shows only the headers, so that a long dashboard fits on the screen while it is rearranged. */
@@ -30,7 +30,7 @@ function EditableTile({ widget, isCollapsed, onEdit, onOpenMenu }: TileOptions &
   const { t } = useTranslation('editor');
   const { colors } = useTheme();
   const title = useWidgetTitle()(widget);
-  const { icon, accent } = WIDGET_CATALOG[widget.type];
+  const { icon, accent } = WIDGET_MODULES[widget.type];
 
   const actions = (
     <>

@@ -27,7 +27,11 @@ export function useDraftSave({ dashboardId, stored, setStored, validateDraft }: 
 
   /** A newer revision holds nobody's edits if it only changed the state, or is an unconfirmed save of this draft. */
   async function rebaseIfSafe({ draft }: SaveInput): Promise<boolean> {
-    const latest = await fetchStoredDashboard(dashboardId);
+    const latest = await fetchStoredDashboard(dashboardId).catch((error: unknown) => {
+      if (toDomainError(error).reason === 'appOutdated') return null;
+      throw error;
+    });
+    if (!latest) return false;
     const latestDraft = createDraft(latest);
     const isSafe = [createDraft(stored), draft].some(
       (known) => known.title === latestDraft.title && hasEqualContent(known, latestDraft),

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
+import type { AccentName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
+import type { ChartMark } from '../charts/chart-props';
 import type { ChartSeries } from '../charts/chart-series';
 import type { MarkSymbol } from '../charts/marks';
 import { getGroupKey } from '../groups';
-import { WIDGET_CATALOG } from '../widget-catalog';
 import type { WidgetPresenter } from '../widget-presenter';
-import { getMeasureLabel } from './use-widget-title';
+import { getMeasureLabel } from '../measure-label';
 
 const LINE_SYMBOLS: MarkSymbol[] = [
   'circle',
@@ -20,7 +21,11 @@ const LINE_SYMBOLS: MarkSymbol[] = [
 ];
 
 /** The series of a split with the legend's state, or else the widget's only series. */
-export function useChartSeries(presenter: WidgetPresenter): {
+export function useChartSeries(
+  presenter: WidgetPresenter,
+  accent: AccentName,
+  mark: ChartMark,
+): {
   seriesList: ChartSeries[];
   toggleSeries: (key: string) => void;
 } {
@@ -44,7 +49,7 @@ export function useChartSeries(presenter: WidgetPresenter): {
     const onlySeries: ChartSeries = {
       key: 'value',
       label: getMeasureLabel(widget, t),
-      color: theme.accents[WIDGET_CATALOG[widget.type].accent].base,
+      color: theme.accents[accent].base,
       symbol: 'circle',
       values: result.groups.map((group) => group.value),
       isVisible: true,
@@ -56,7 +61,7 @@ export function useChartSeries(presenter: WidgetPresenter): {
     key: getGroupKey(series),
     label: presenter.formatCategory(series, split.field),
     color: (series.other ? undefined : theme.series[index]) ?? theme.colors.chartMuted,
-    symbol: (widget.type === 'line' ? LINE_SYMBOLS[index] : undefined) ?? 'square',
+    symbol: (mark === 'line' ? LINE_SYMBOLS[index] : undefined) ?? 'square',
     values: series.values,
     isVisible: !activeHiddenKeys.includes(getGroupKey(series)),
   }));

@@ -4,13 +4,13 @@ import { getTrendValue, type TrendAnalysis } from '@core/trend/analyze-trend';
 import { getMovingAverage, MOVING_AVERAGE_WINDOWS } from '@core/trend/moving-average';
 import { type TimeSeries, toPoints } from '@core/trend/points';
 
+import type { AccentName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
 import type { Stroke } from '../charts/marks';
 import { getWholePeriodValues } from '../charts/trend-summary';
 import { getPreviousLabel } from '../details/value-details';
 import { getAxisGroups } from '../groups';
-import { WIDGET_CATALOG } from '../widget-catalog';
 import type { WidgetPresenter } from '../widget-presenter';
 
 /** A secondary line that helps to read the main series. */
@@ -22,21 +22,25 @@ interface GuideLine extends Stroke {
 }
 
 /** The trend, moving average and prior period of a single series over time, with the legend's state. */
-export function useGuideLines(presenter: WidgetPresenter, analysis: TrendAnalysis | null) {
-  const { widget, result, t } = presenter;
+export function useGuideLines(
+  presenter: WidgetPresenter,
+  analysis: TrendAnalysis | null,
+  accent: AccentName,
+) {
+  const { result, t } = presenter;
   const { colors, accents } = useTheme();
   const [visibility, setVisibility] = useState<Record<string, boolean>>({ trend: true, previous: true });
   const groups = getAxisGroups(result);
   const lines: Omit<GuideLine, 'isVisible'>[] = [];
 
-  if (analysis && result.timeline && widget.type !== 'bar') {
+  if (analysis && result.timeline) {
     const { grain } = result.timeline;
     const windowLength = MOVING_AVERAGE_WINDOWS[grain];
     lines.push(
       {
         key: 'trend',
         label: t('legend.trend'),
-        color: accents[WIDGET_CATALOG[widget.type].accent].base,
+        color: accents[accent].base,
         width: 1.25,
         dash: '4 4',
         values: groups.map((group, index) => (group.partial ? null : getTrendValue(analysis.pattern, index))),

@@ -10,15 +10,16 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getGroupFilters, getRunningTotalFilters } from '@/utils/group-filters';
-import type { Group } from '@core/queries/results';
+import type { Filter } from '@core/queries/filters';
+import type { ChartResult, Group } from '@core/queries/results';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
 
 import { getPeriodStep } from '../details/period-step';
 import type { ValueAction } from '../details/value-details';
+import { isChartResult } from '../groups';
 import {
   type ChangeSelection,
-  type GroupSelection,
   type WidgetActions,
   WidgetActionsContext,
   type WidgetControls,
@@ -28,6 +29,8 @@ import {
 export interface ActionTarget {
   snapshot: WidgetSnapshot;
   controls: WidgetControls | undefined;
+  /** Lists Drill down first, where it names what a long press does. */
+  drillsOnLongPress?: boolean;
 }
 
 interface ActionScope extends ActionTarget {
@@ -36,13 +39,15 @@ interface ActionScope extends ActionTarget {
   t: TFunction<'charts'>;
 }
 
-function selectGroup(snapshot: WidgetSnapshot, group: Group | null): GroupSelection {
-  const getFilters =
-    snapshot.widget.options.transform === 'running-total' ? getRunningTotalFilters : getGroupFilters;
-  return { ...snapshot, group, groupFilters: group ? getFilters(snapshot.result, group) : [] };
+type ChartSnapshot = WidgetSnapshot<ChartResult>;
+
+/** The filters that select the rows behind the group's value. */
+function selectGroupRows({ widget, result }: ChartSnapshot, group: Group | null): Filter[] {
+  const getFilters = widget.options.transform === 'running-total' ? getRunningTotalFilters : getGroupFilters;
+  return group ? getFilters(result, group) : [];
 }
 
-function selectChange(snapshot: WidgetSnapshot, group: Group | null): ChangeSelection | null {
+function selectChange(snapshot: ChartSnapshot, group: Group | null): ChangeSelection | null {
   const { comparison, dimension } = snapshot.result;
   const ranges = group ? getPeriodStep(snapshot.result, group) : comparison;
   const dateField = group ? dimension?.name : comparison?.dateField;
@@ -56,11 +61,12 @@ function selectChange(snapshot: WidgetSnapshot, group: Group | null): ChangeSele
   };
 }
 
-function listAnalysisActions(
-  { snapshot, controls, handlers, isOffline, t }: ActionScope,
+function listChartActions(
+  { controls, drillsOnLongPress, handlers, isOffline, t }: ActionScope,
+  snapshot: ChartSnapshot,
   group: Group | null,
 ) {
-  const { explainChange, breakDown, showRows } = handlers;
+  const { explainChange, breakDown } = handlers;
   const actions: ValueAction[] = [];
   const change = selectChange(snapshot, group);
   if (explainChange && change) {
@@ -79,16 +85,28 @@ function listAnalysisActions(
       icon: IconZoomIn,
       onPress: () => controls.drillDown(snapshot.result, group),
     };
-    // On a bar it comes first, since it names what a long press does.
-    if (snapshot.widget.type === 'bar') actions.unshift(drillAction);
+    if (drillsOnLongPress) actions.unshift(drillAction);
     else actions.push(drillAction);
   }
   if (breakDown) {
-    const onPress = () => breakDown(selectGroup(snapshot, group));
+    const onPress = () => breakDown({ ...snapshot, group, groupFilters: selectGroupRows(snapshot, group) });
     actions.push({ label: t('actions.breakDown'), icon: IconArrowsSplit, isDisabled: isOffline, onPress });
   }
-  if (showRows) {
-    const onPress = () => showRows(selectGroup(snapshot, group));
+  return actions;
+}
+
+function listAnalysisActions(scope: ActionScope, group: Group | null) {
+  const {
+    snapshot,
+    handlers: { showRows },
+    isOffline,
+    t,
+  } = scope;
+  const { result } = snapshot;
+  const chart = isChartResult(result) ? { ...snapshot, result } : null;
+  const actions = chart ? listChartActions(scope, chart, group) : [];
+  if (showRows && (group ?? result).rowCount > 0) {
+    const onPress = () => showRows({ ...snapshot, groupFilters: chart ? selectGroupRows(chart, group) : [] });
     actions.push({ label: t('actions.showRows'), icon: IconListDetails, isDisabled: isOffline, onPress });
   }
   return actions;
@@ -104,7 +122,7 @@ function listViewActions({ snapshot, controls, handlers: { share }, t }: ActionS
       onPress: () => openFullScreen('chart'),
     });
   }
-  if (openFullScreen && snapshot.result.dimension && snapshot.widget.type !== 'table') {
+  if (openFullScreen && isChartResult(snapshot.result) && snapshot.result.dimension) {
     actions.push({
       label: t('actions.showAsTable'),
       icon: IconTable,

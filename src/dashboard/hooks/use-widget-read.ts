@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Grain } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
 import type { WidgetResult } from '@core/queries/results';
-import type { RowSort } from '@core/widgets/widgets';
+import { hasQuery, type RowSort } from '@core/widgets/widgets';
 
 import { type DatasetQueryState, useDatasetQuery } from '@/hooks/use-dataset-query';
 
@@ -34,10 +34,13 @@ export function useWidgetRead(
 ): WidgetRead {
   const [rowSort, setRowSort] = useState(initialRowSort);
   const viewKey = useMemo(() => JSON.stringify([filters, grain, rowSort]), [filters, grain, rowSort]);
-  const [page, setPage] = useState({ viewKey, index: 0 });
+  const [pageIndex, setPageIndex] = useState(0);
+  const [pagedViewKey, setPagedViewKey] = useState(viewKey);
   // Other filters, another grain or another order start again at the first page.
-  if (page.viewKey !== viewKey && page.index > 0) setPage({ viewKey, index: 0 });
-  const pageIndex = page.index;
+  if (pagedViewKey !== viewKey) {
+    setPagedViewKey(viewKey);
+    setPageIndex(0);
+  }
 
   const {
     data: result,
@@ -54,7 +57,7 @@ export function useWidgetRead(
     {
       datasetIds: widget.datasetId ? [widget.datasetId] : [],
       definition: widget,
-      isEnabled: widget.type !== 'image',
+      isEnabled: hasQuery(widget),
     },
   );
   const [settledFilters, setSettledFilters] = useState(filters);
@@ -75,10 +78,10 @@ export function useWidgetRead(
       isStale,
       retry,
       pageIndex,
-      setPageIndex: (index) => setPage({ viewKey, index }),
+      setPageIndex,
       rowSort,
       setRowSort,
     }),
-    [widget, grain, snapshot, status, error, isStale, retry, pageIndex, viewKey, rowSort],
+    [widget, grain, snapshot, status, error, isStale, retry, pageIndex, rowSort],
   );
 }

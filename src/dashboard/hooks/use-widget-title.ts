@@ -4,25 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** What a widget's numbers are: "Amount", "Average amount", "Rows". */
-export function getMeasureLabel(
-  { measure, aggregation, options }: WidgetDefinition,
-  t: TFunction<'charts'>,
-): string {
-  if (measure === null) return t('measures.rows');
-  return capitalize(t(`measures.${aggregation}`, { measure, denominator: options.denominator ?? '' }));
-}
+import { WIDGET_MODULES } from '../widgets/widget-modules';
 
 function getWidgetTitle(definition: WidgetDefinition, t: TFunction<'charts'>): string {
-  const { title, type, dimension } = definition;
+  const { title, type } = definition;
   if (title.trim()) return title;
-  if (type === 'table' || type === 'image') return t(`types.${type}.name`);
-  const measure = getMeasureLabel(definition, t);
-  return type === 'kpi' || dimension === null ? measure : t('measureByDimension', { measure, dimension });
+  return WIDGET_MODULES[type].getDefaultTitle?.(definition, t) ?? t(`types.${type}.name`);
 }
 
 /** Returns a function that gives a widget's own title, or else one generated from its fields. */

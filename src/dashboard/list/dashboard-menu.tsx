@@ -14,11 +14,9 @@ import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { createDraft } from '../editor/draft';
-import { useDashboardCopier } from '../editor/use-dashboard-copier';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useWrite } from '@/hooks/use-write';
-import { fetchStoredDashboard, setDashboardState } from '@/services/dashboards';
+
+import { useDashboardDuplication, useDashboardStateChange } from './use-dashboard-writes';
 
 interface DashboardMenuProps {
   /** Null closes the menu. */
@@ -31,23 +29,15 @@ export function DashboardMenu({ selectedDashboard, onClose }: DashboardMenuProps
   const navigation = useNavigation();
   const actor = useWorkspace();
   const isOffline = useIsOffline();
-  const copyDashboard = useDashboardCopier();
   const [dashboardToDelete, setDashboardToDelete] = useState<Dashboard | null>(null);
 
-  const duplicate = useWrite(
-    async ({ id }: Dashboard) => copyDashboard(createDraft(await fetchStoredDashboard(id))),
-    {
-      onSuccess: ({ dashboard }) => showToast(t('toasts.copied', { title: dashboard.title })),
-    },
+  const duplicate = useDashboardDuplication(({ dashboard }) =>
+    showToast(t('toasts.copied', { title: dashboard.title })),
   );
-  const unpublish = useWrite((dashboard: Dashboard) => setDashboardState(dashboard, 'draft', actor.userId), {
-    onSuccess: () => showToast(t('toasts.unpublished')),
-  });
-  const archive = useWrite((dashboard: Dashboard) => setDashboardState(dashboard, 'archived', actor.userId), {
-    onSuccess: () => {
-      setDashboardToDelete(null);
-      showToast(t('toasts.deleted'));
-    },
+  const unpublish = useDashboardStateChange('draft', () => showToast(t('toasts.unpublished')));
+  const archive = useDashboardStateChange('archived', () => {
+    setDashboardToDelete(null);
+    showToast(t('toasts.deleted'));
   });
 
   function getActions(dashboard: Dashboard): SheetAction[] {

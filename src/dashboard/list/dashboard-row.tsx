@@ -2,7 +2,6 @@ import { countDaysUntilPurge } from '@core/dashboards/dashboard-writes';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { useNavigation } from '@react-navigation/native';
 import IconDots from '@tabler/icons-react-native/IconDots';
-import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,32 +13,25 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/toast';
 import { Touchable } from '@/components/ui/touchable';
-import { useWorkspace } from '@/contexts/workspace-context';
-import { WIDGET_CATALOG } from '../widget-catalog';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
-import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
-import { setDashboardState } from '@/services/dashboards';
 import { spacing } from '@/theme/tokens';
 
+import { getDashboardAppearance } from '../dashboard-appearance';
 import { StateBadge } from './state-badge';
+import { useDashboardStateChange } from './use-dashboard-writes';
 
-function DashboardIcon({ dashboard: { leadWidget } }: { dashboard: Dashboard }) {
-  const kind = leadWidget && WIDGET_CATALOG[leadWidget.type];
-  return (
-    <AccentIcon icon={kind?.icon ?? IconLayoutDashboard} accent={kind?.accent ?? 'emerald'} size="large" />
-  );
+function DashboardIcon({ dashboard }: { dashboard: Dashboard }) {
+  const { icon, accent } = getDashboardAppearance(dashboard);
+  return <AccentIcon icon={icon} accent={accent} size="large" />;
 }
 
 export function DeletedDashboardRow({ dashboard, archivedAt }: { dashboard: Dashboard; archivedAt: number }) {
   const { t } = useTranslation('editor');
-  const { userId } = useWorkspace();
   const isOffline = useIsOffline();
   const nowMs = useNow();
-  const restore = useWrite(() => setDashboardState(dashboard, 'draft', userId), {
-    onSuccess: () => showToast(t('toasts.restored')),
-  });
+  const restore = useDashboardStateChange('draft', () => showToast(t('toasts.restored')));
   return (
     <Card isPadded={false}>
       <ListRow
@@ -53,7 +45,7 @@ export function DeletedDashboardRow({ dashboard, archivedAt }: { dashboard: Dash
             variant="link"
             isBusy={restore.isPending}
             isDisabled={isOffline}
-            onPress={restore.mutate}
+            onPress={() => restore.mutate(dashboard)}
           />
         }
       />

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import type { Dashboard } from '@core/dashboards/dashboards';
 
 import { TileFrame } from '@/components/ui/tile-frame';
 import { Touchable } from '@/components/ui/touchable';
-import { WIDGET_CATALOG } from '../widget-catalog';
+import { getDashboardAppearance } from '../dashboard-appearance';
 import { useDatasetVersionDocuments } from '@/hooks/use-dataset-versions';
 import { useNow } from '@/hooks/use-now';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -17,8 +16,7 @@ import { useIsNarrowLayout } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-export const THUMBNAIL_HEIGHT = 84;
-const EMPTY_DASHBOARD_LOOK = { icon: IconLayoutDashboard, accent: 'emerald' } as const;
+import { THUMBNAIL_HEIGHT } from './thumbnail-layout';
 
 interface CardFrameProps {
   dashboard: Dashboard;
@@ -43,9 +41,7 @@ export function CardFrame({ dashboard, action, children }: PropsWithChildren<Car
   const [actionWidth, setActionWidth] = useState(0);
   const isActionBelow = useIsNarrowLayout() && Boolean(action);
   const isActionInHeader = Boolean(action) && !isActionBelow;
-  const { icon, accent } = dashboard.leadWidget
-    ? WIDGET_CATALOG[dashboard.leadWidget.type]
-    : EMPTY_DASHBOARD_LOOK;
+  const { icon, accent } = getDashboardAppearance(dashboard);
 
   return (
     <View style={styles.grow}>

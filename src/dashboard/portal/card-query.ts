@@ -1,5 +1,7 @@
 import type { Dashboard } from '@core/dashboards/dashboards';
 import type { Filter } from '@core/queries/filters';
+import { isSupported } from '@core/widgets/stored-widgets';
+import { hasQuery } from '@core/widgets/widgets';
 
 import { getWidgetDatasetQuery } from '../widget-query';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
@@ -10,6 +12,7 @@ export function getCardQuery(
   filters: Filter[],
 ): DatasetQuery<'widget'> | null {
   const [id] = widgetIds;
-  if (!id || !leadWidget?.datasetId || leadWidget.type === 'image') return null;
+  if (!id || !leadWidget || !isSupported(leadWidget)) return null;
+  if (!hasQuery(leadWidget) || !leadWidget.datasetId) return null;
   return getWidgetDatasetQuery({ ...leadWidget, id }, filters);
 }

@@ -7,10 +7,10 @@ import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
 import { Button } from '@/components/ui/button';
-import { WidgetThumbnail } from '../components/widget-thumbnail';
 import { type DatasetQuery, useDatasetQuery } from '@/hooks/use-dataset-query';
 import { isTransientError } from '@/lib/errors';
 
+import { getQueryModule } from '../widgets/widget-modules';
 import { CardFrame } from './card-frame';
 import { ThumbnailPlaceholder } from './thumbnail-placeholder';
 
@@ -29,6 +29,7 @@ export function ChartCard({
 }: ChartCardProps) {
   const { t } = useTranslation();
   const read = useDatasetQuery(request, options);
+  const { Thumbnail, accent } = getQueryModule(leadWidget);
 
   function renderAction() {
     if (read.error && read.status !== 'offline' && isTransientError(read.error)) {
@@ -42,7 +43,7 @@ export function ChartCard({
     <CardFrame dashboard={dashboard} action={renderAction()}>
       {read.data ? (
         <View aria-busy={read.isStale} style={read.isStale && styles.stale}>
-          <WidgetThumbnail definition={leadWidget} result={read.data} />
+          <Thumbnail widget={leadWidget} result={read.data} accent={accent} />
         </View>
       ) : (
         <ThumbnailPlaceholder read={read} />

@@ -1,55 +1,53 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Dashboard } from '@core/dashboards/dashboards';
+import { isSupported } from '@core/widgets/stored-widgets';
 
 import { Text } from '@/components/ui/text';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
-import { useStoredImage } from '@/hooks/use-stored-image';
-import { radius } from '@/theme/tokens';
 
-import { CardFrame, THUMBNAIL_HEIGHT } from './card-frame';
+import { WIDGET_MODULES } from '../widgets/widget-modules';
+import { CardFrame } from './card-frame';
 import { getCardQuery } from './card-query';
 import { ChartCard } from './chart-card';
-import { ThumbnailPlaceholder } from './thumbnail-placeholder';
 
-function ImageThumbnail({ imageUrl }: { imageUrl: string }) {
-  const read = useStoredImage(imageUrl);
-  if (!read.data) return <ThumbnailPlaceholder read={read} />;
+function MessageCard({ dashboard, message }: { dashboard: Dashboard; message: string }) {
   return (
-    <Image source={read.data} recyclingKey={imageUrl} alt="" cachePolicy="memory" style={styles.image} />
+    <CardFrame dashboard={dashboard}>
+      <Text tone="muted" align="center">
+        {message}
+      </Text>
+    </CardFrame>
   );
 }
 
 /** A dashboard's card. Its thumbnail is the first widget, drawn live under the global filter. */
 export function DashboardCard({ dashboard }: { dashboard: Dashboard }) {
-  const { t } = useTranslation('portal');
+  const { t } = useTranslation(['portal', 'charts']);
   const { isReady, filters } = useGlobalFilters();
-  const { leadWidget, thumbnailUrl } = dashboard;
-  const query = getCardQuery(dashboard, filters);
+  const { leadWidget } = dashboard;
+  if (!leadWidget) return <MessageCard dashboard={dashboard} message={t('noWidgets')} />;
+  if (!isSupported(leadWidget)) {
+    return <MessageCard dashboard={dashboard} message={t('charts:unsupported.update')} />;
+  }
 
-  if (query && leadWidget) {
+  const widgetModule = WIDGET_MODULES[leadWidget.type];
+  if (widgetModule.kind === 'static') {
     return (
-      <ChartCard
-        dashboard={dashboard}
-        leadWidget={leadWidget}
-        filters={filters}
-        query={{ ...query, isEnabled: isReady }}
-      />
+      <CardFrame dashboard={dashboard}>
+        <widgetModule.Thumbnail widget={leadWidget} />
+      </CardFrame>
     );
   }
+
+  const query = getCardQuery(dashboard, filters);
+  if (!query) return <MessageCard dashboard={dashboard} message={t('noWidgets')} />;
   return (
-    <CardFrame dashboard={dashboard}>
-      {thumbnailUrl ? (
-        <ImageThumbnail imageUrl={thumbnailUrl} />
-      ) : (
-        <Text tone="muted" align="center">
-          {t('noWidgets')}
-        </Text>
-      )}
-    </CardFrame>
+    <ChartCard
+      dashboard={dashboard}
+      leadWidget={leadWidget}
+      filters={filters}
+      query={{ ...query, isEnabled: isReady }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ image: { height: THUMBNAIL_HEIGHT, borderRadius: radius.small } });

@@ -1,23 +1,20 @@
-import { assertNever } from '@core/common/assert-never';
-import { rankFields } from './field-ranking';
 import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
 import { MAX_GROUPS } from '@core/common/limits';
 import type { ProfileResult } from '@core/queries/results';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import {
+  WIDGET_TRAITS,
   type WidgetDefinition,
   widgetDefinitionSchema,
   type WidgetOptions,
   type WidgetType,
 } from '@core/widgets/widgets';
 
-export type DataWidgetType = Exclude<WidgetType, 'image'>;
 export type DatasetProfile = Pick<ProfileResult, 'datasetId' | 'fields'>;
 
 /** More bars than this do not fit a phone's screen. */
 const MAX_DEFAULT_BAR_COUNT = 12;
 const DEFAULT_TOP_COUNT = 10;
-const DEFAULT_COLUMN_COUNT = 5;
 
 export function getDefaultAggregation(measure: FieldProfile | undefined): WidgetDefinition['aggregation'] {
   if (measure?.type !== 'number') return 'count';
@@ -30,13 +27,13 @@ export function getDimensionOptions(type: WidgetType, dimension: FieldProfile): 
   const maxGroupCount = getFieldRole(dimension) === 'calendarPart' ? MAX_GROUPS : MAX_DEFAULT_BAR_COUNT;
   const hasManyGroups = dimension.distinctCount > maxGroupCount;
   if (dimension.type === 'number' && hasManyGroups) return { isBinned: true };
-  if (dimension.type === 'number' || type === 'line') return { sort: 'label' };
+  if (dimension.type === 'number' || WIDGET_TRAITS[type].isSequential) return { sort: 'label' };
   return hasManyGroups ? { topCount: DEFAULT_TOP_COUNT } : {};
 }
 
 /** Counts rows when `measure` is undefined. The title is left empty, so the app generates one. */
 export function createChart(
-  type: 'kpi' | 'line' | 'bar',
+  type: WidgetType,
   datasetId: string,
   { measure, dimension }: { measure?: FieldProfile; dimension?: FieldProfile },
 ): WidgetDefinition {
@@ -53,30 +50,12 @@ export function createChart(
   });
 }
 
-export function createDefaultWidget(
-  type: DataWidgetType,
-  { datasetId, fields }: DatasetProfile,
-): WidgetDefinition {
-  const { measures, timeAxes, categories } = rankFields(fields);
-  const [measure] = measures;
-  const [timeAxis] = timeAxes;
-  const fallback =
-    fields.find((field) => field.type === 'text') ?? fields.find((field) => field !== measure) ?? measure;
-
-  switch (type) {
-    case 'kpi':
-      return createChart(type, datasetId, { measure });
-    case 'line': {
-      const dateField = fields.find((field) => field.type === 'date');
-      return createChart(type, datasetId, { measure, dimension: timeAxis ?? dateField ?? fallback });
-    }
-    case 'bar':
-      return createChart(type, datasetId, { measure, dimension: categories[0] ?? fallback });
-    case 'table': {
-      const columns = fields.slice(0, DEFAULT_COLUMN_COUNT).map(({ name }) => name);
-      return widgetDefinitionSchema.parse({ type, datasetId, options: { columns } });
-    }
-    default:
-      return assertNever(type);
-  }
+/** A dimension for a dataset in which no field suits a chart well. */
+export function findFallbackDimension(
+  fields: readonly FieldProfile[],
+  measure: FieldProfile | undefined,
+): FieldProfile | undefined {
+  return (
+    fields.find((field) => field.type === 'text') ?? fields.find((field) => field !== measure) ?? measure
+  );
 }

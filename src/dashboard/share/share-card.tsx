@@ -2,51 +2,25 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ROWS_PER_PAGE } from '@core/common/limits';
-import type { TablePage } from '@core/queries/results';
-
 import { Text } from '@/components/ui/text';
 import { TileFrame } from '@/components/ui/tile-frame';
 import { Wordmark } from '@/components/ui/wordmark';
 import { useWidgetTitle } from '../hooks/use-widget-title';
-import { DataTable } from '@/components/table/data-table';
 import type { WidgetSnapshot } from '../widget-actions';
-import { WIDGET_CATALOG } from '../widget-catalog';
-import { ChartView } from '../widgets/chart-view';
+import { getQueryModule } from '../widgets/widget-modules';
 import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { useFilterSummary } from '../analysis/use-filter-summary';
 
-const IMAGE_ROW_COUNT = 10;
 /** Passed as "now", so that the stamp has its date even for today: the image is read on other days. */
 const UNIX_EPOCH_MS = 0;
-
-function TableExcerpt({ page, rowCount }: { page: TablePage; rowCount: number }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { formatCount } = useFormatters();
-  const rows = page.rows.slice(0, IMAGE_ROW_COUNT);
-  const offset = page.pageIndex * ROWS_PER_PAGE;
-  return (
-    <>
-      <DataTable columns={page.columns} rows={rows} isInline isStatic />
-      <Text variant="caption" tone="muted" style={styles.rowRange}>
-        {t('pager.range', {
-          first: formatCount(offset + 1),
-          last: formatCount(offset + rows.length),
-          total: formatCount(rowCount),
-        })}
-      </Text>
-    </>
-  );
-}
 
 /** The image that is shared: the widget without its controls, stamped with its filters and data time. */
 export function ShareCard({ snapshot, ref }: { snapshot: WidgetSnapshot; ref: Ref<View> }) {
   const { widget, filters, result } = snapshot;
-  const { icon, accent } = WIDGET_CATALOG[widget.type];
+  const { icon, accent, SharedImage } = getQueryModule(widget);
   const styles = useStyles();
   const { t } = useTranslation('analysis');
   const { formatTime } = useFormatters();
@@ -75,11 +49,7 @@ export function ShareCard({ snapshot, ref }: { snapshot: WidgetSnapshot; ref: Re
         style={styles.frame}
         bodyStyle={styles.body}
       >
-        {result.table ? (
-          <TableExcerpt page={result.table} rowCount={result.rowCount} />
-        ) : (
-          <ChartView snapshot={snapshot} display="chart" controls={undefined} isStatic />
-        )}
+        <SharedImage snapshot={snapshot} title={title} accent={accent} display="image" controls={undefined} />
       </TileFrame>
     </View>
   );
@@ -90,7 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   canvas: { margin: -spacing.sm, padding: spacing.sm, backgroundColor: colors.card, pointerEvents: 'none' },
   frame: { boxShadow: 'none' },
   body: { paddingHorizontal: 0, paddingVertical: 0 },
-  rowRange: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   stamp: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   source: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dataTime: { flex: 1 },

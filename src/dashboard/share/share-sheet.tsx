@@ -12,15 +12,16 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useWidgetPresenter } from '../hooks/use-widget-presenter';
 import { useWidgetTitle } from '../hooks/use-widget-title';
 import type { WidgetSnapshot } from '../widget-actions';
-import { getWidgetQuery } from '../widget-query';
+import type { ExportTable } from '../widgets/widget-module';
+import { getQueryModule } from '../widgets/widget-modules';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { useFormatters } from '@/i18n/use-formatters';
 import type { SharedFile } from '@/services/shared-files';
 
 import type { SheetControl } from '@/hooks/use-sheet-state';
-import { createCsvFile, getChartCsvTable } from './csv';
+import { createCsvFile } from './csv';
 import { ShareCard } from './share-card';
 import { MAX_EXPORTED_ROWS, useRowExport } from './use-row-export';
 import { useShare } from './use-share';
@@ -36,24 +37,26 @@ async function captureImage(title: string, viewRef: RefObject<View | null>): Pro
 }
 
 function ShareButtons({ snapshot, cardRef }: { snapshot: WidgetSnapshot; cardRef: RefObject<View | null> }) {
-  const { widget, filters, result, rowSort } = snapshot;
+  const { widget, result } = snapshot;
   const { t } = useTranslation('analysis');
   const isOffline = useIsOffline();
   const title = useWidgetTitle()(widget);
-  const presenter = useWidgetPresenter(widget, result);
+  const { t: translateChart } = useTranslation('charts');
+  const formatters = useFormatters();
   const imageShare = useShare(() => captureImage(title, cardRef));
-  const chartExport = useShare(() => createCsvFile(title, getChartCsvTable(presenter)));
+  const resultExport = useShare((table: ExportTable) => createCsvFile(title, table));
   const rowExport = useRowExport();
-  const isTable = widget.type === 'table';
+  const { dataExport } = getQueryModule(widget);
+  const isPaged = dataExport.source === 'pages';
 
   function shareCsv() {
-    if (isTable) rowExport.mutate({ title, request: { ...getWidgetQuery(widget, filters), rowSort } });
-    else chartExport.mutate();
+    if (dataExport.source === 'pages') rowExport.mutate({ title, request: dataExport.getRequest(snapshot) });
+    else resultExport.mutate(dataExport.getTable(snapshot, translateChart, formatters));
   }
 
   return (
     <>
-      {isTable && (isOffline || result.rowCount > MAX_EXPORTED_ROWS) && (
+      {isPaged && (isOffline || result.rowCount > MAX_EXPORTED_ROWS) && (
         <Text variant="small" tone="muted" align="center">
           {isOffline
             ? t('share.tableOffline')
@@ -65,8 +68,8 @@ function ShareButtons({ snapshot, cardRef }: { snapshot: WidgetSnapshot; cardRef
           variant="outline"
           icon={IconFileSpreadsheet}
           label={t('share.csv')}
-          isBusy={chartExport.isPending || rowExport.isPending}
-          isDisabled={isTable && isOffline}
+          isBusy={resultExport.isPending || rowExport.isPending}
+          isDisabled={isPaged && isOffline}
           onPress={shareCsv}
         />
         <Button

@@ -16,7 +16,12 @@ export const MAX_EXPORTED_ROWS = MAX_REQUESTS_PER_CALL * ROWS_PER_PAGE;
 type PagedRequest = QueryRequest<'widget' | 'rows'>;
 
 async function fetchRows(request: PagedRequest) {
-  const fetchPage = (pageIndex: number) => queryDataset<'widget' | 'rows'>({ ...request, pageIndex });
+  const fetchPage = async (pageIndex: number) => {
+    const result = await queryDataset<'widget' | 'rows'>({ ...request, pageIndex });
+    const table = 'table' in result ? result.table : undefined;
+    if (!table) throw new Error(`The result of a "${request.kind}" export request has no table`);
+    return { ...result, table };
+  };
   const firstPage = await fetchPage(0);
   const { rowCount, datasetVersion, table } = firstPage;
   const pageCount = Math.ceil(Math.min(rowCount, MAX_EXPORTED_ROWS) / ROWS_PER_PAGE);
@@ -24,7 +29,7 @@ async function fetchRows(request: PagedRequest) {
   if (pages.some((page) => page.datasetVersion !== datasetVersion)) {
     throw new Error(`datasetVersion changed from ${datasetVersion} between the pages of an export`);
   }
-  return { rowCount, columns: table?.columns ?? [], rows: pages.flatMap((page) => page.table?.rows ?? []) };
+  return { rowCount, columns: table.columns, rows: pages.flatMap((page) => page.table.rows) };
 }
 
 /** Shares the rows of a table widget or of See rows as CSV, and says so if there are more than the file holds. */

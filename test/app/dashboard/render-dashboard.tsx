@@ -1,13 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getDefinitionHash, widgetSchema } from '@core/widgets/widgets';
-import { createTable, runWidget } from '@test/engine/support/run-widget';
+import { createTable } from '@test/engine/support/run-widget';
 
 import { DashboardScreen } from '@/screens/dashboard-screen';
 import { useViewStore } from '@/stores/view-store';
 
 import { renderWithProviders, WORKSPACE } from '../support/render';
+import { createInMemoryServer } from './in-memory-server';
 
 const TODAY = '2026-12-31';
 
@@ -22,46 +22,38 @@ export const DASHBOARD = {
   updatedAt: 0,
 };
 
-/** Answers requests with the real engine. Each row is `[day, amount, region]`. */
+/** Each row is `[day, amount, region]`. */
 export function createQueryHandler(widgets, rows) {
   const table = createTable({ day: 'date', amount: 'number', region: 'text' }, rows);
-  return ({ widgetId, widget: unsavedWidget, filters, pageIndex, grain, rowSort }) => {
-    const widget = unsavedWidget ?? widgets.find(({ id }) => id === widgetId);
-    const options = { ...widget.options, ...(grain && { grain }), ...(rowSort && { rowSort }) };
-    return {
-      ...runWidget(table, { ...widget, options }, { filters, pageIndex, today: TODAY }),
-      datasetId: widget.datasetId,
-      datasetVersion: 1,
-      dataUpdatedAt: Date.now(),
-      definitionHash: getDefinitionHash(widget),
-      today: TODAY,
-    };
-  };
+  return createInMemoryServer({ table, widgets, today: TODAY, dataUpdatedAt: Date.now() });
 }
 
 function RoutedScreen({ component: Component }) {
   return <Component route={useRoute()} navigation={useNavigation()} />;
 }
 
-/** Widgets default to the sum of `amount`, and have the keys `key-0`, `key-1`, … `beforeQuery` may delay or throw. */
+/** Widgets default to the sum of `amount`, and have the keys `key-0`, `key-1`, … */
+export function createWidgetDocuments(definitions) {
+  return definitions.map((definition, order) => ({
+    id: `sales_${order}`,
+    key: `key-${order}`,
+    dashboardId: DASHBOARD.id,
+    datasetId: 'orders',
+    measure: 'amount',
+    aggregation: 'sum',
+    order,
+    ...definition,
+  }));
+}
+
+/** `beforeQuery` may delay or throw. */
 export function renderDashboard(
   definitions,
   rows,
   { component = DashboardScreen, params, beforeQuery, ...options } = {},
 ) {
   useViewStore.setState(useViewStore.getInitialState());
-  const widgets = definitions.map((definition, order) =>
-    widgetSchema.parse({
-      id: `sales_${order}`,
-      key: `key-${order}`,
-      dashboardId: DASHBOARD.id,
-      datasetId: 'orders',
-      measure: 'amount',
-      aggregation: 'sum',
-      order,
-      ...definition,
-    }),
-  );
+  const widgets = createWidgetDocuments(definitions);
   const handleQuery = createQueryHandler(widgets, rows);
   return renderWithProviders(<RoutedScreen component={component} />, {
     params: { dashboardId: DASHBOARD.id, ...params },

@@ -6,17 +6,19 @@ import { useTranslation } from 'react-i18next';
 
 import type { Filter } from '@core/queries/filters';
 import { getGroupFilters } from '@/utils/group-filters';
-import type { Group, WidgetResult } from '@core/queries/results';
+import type { Group, ChartResult } from '@core/queries/results';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import type { ValueAction } from '@/dashboard/details/value-details';
 import { isContinuous } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
+import { getChartTitle } from '@/dashboard/measure-label';
+import type { ChartProps } from '@/dashboard/charts/chart-props';
 import type { GroupSelection } from '@/dashboard/widget-actions';
-import { AxisChart } from '@/dashboard/widgets/axis-chart';
-import { RankingChart } from '@/dashboard/widgets/ranking-chart';
+import { AxisChart } from '@/dashboard/charts/axis-chart';
+import { RankingChart } from '@/dashboard/charts/ranking-chart';
 
-import { createBreakdownWidget } from '../derived-widgets';
+import { getPlainMeasure } from '../derived-widgets';
 import { getGroupRowScope, type RowScope } from '../rows/row-scope';
 
 export interface BreakdownTarget {
@@ -32,14 +34,11 @@ export function BreakdownChart({
   result,
   onDrill,
   onShowRows,
-}: BreakdownTarget & { result: WidgetResult }) {
+}: BreakdownTarget & { result: ChartResult }) {
   const { t } = useTranslation('analysis');
   const dimension = result.dimension?.name ?? null;
-  const widget = useMemo(
-    () => createBreakdownWidget(selection.widget, dimension),
-    [selection.widget, dimension],
-  );
-  const presenter = useWidgetPresenter(widget, result);
+  const measure = useMemo(() => getPlainMeasure(selection.widget), [selection.widget]);
+  const presenter = useWidgetPresenter(measure, result);
   if (result.rowCount === 0) {
     return (
       <EmptyState
@@ -70,8 +69,8 @@ export function BreakdownChart({
     return [drillAction, { label: presenter.t('actions.showRows'), icon: IconListDetails, onPress }];
   }
 
-  const Chart = isContinuous(result) ? AxisChart : RankingChart;
-  return (
-    <Chart key={dimension} presenter={presenter} isFullScreen getActions={getActions} onDrill={drillInto} />
-  );
+  const chartProps: ChartProps = { presenter, accent: 'violet', getActions, onDrill: drillInto };
+  if (!isContinuous(result)) return <RankingChart key={dimension} {...chartProps} showsAllBars />;
+  const title = getChartTitle({ ...measure, dimension }, presenter.t);
+  return <AxisChart key={dimension} {...chartProps} title={title} mark="bar" />;
 }

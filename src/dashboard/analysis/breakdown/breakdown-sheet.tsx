@@ -8,13 +8,14 @@ import type { Field } from '@core/datasets/fields';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { getMeasureLabel } from '@/dashboard/hooks/use-widget-title';
+import { getMeasureLabel } from '@/dashboard/measure-label';
+import { isChartResult } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { spacing } from '@/theme/tokens';
 
-import { createTotalWidget, getDatasetIds } from '../derived-widgets';
+import { getPlainMeasure, getDatasetIds } from '../derived-widgets';
 import { FieldPicker } from '../field-picker';
 import { BarsSkeleton, QueryBoundary } from '@/components/screen/query-boundary';
 import { useFilterSummary } from '../use-filter-summary';
@@ -30,7 +31,7 @@ interface BreakdownProps extends BreakdownTarget {
 function Breakdown({ fields, initialFieldName, ...target }: BreakdownProps) {
   const { widget, result, groupFilters } = target.selection;
   const [fieldName, setFieldName] = useState(initialFieldName);
-  const { t, formatExact } = useWidgetPresenter(createTotalWidget(widget), result);
+  const { t, formatExact } = useWidgetPresenter(getPlainMeasure(widget), result);
   const filters = [...target.selection.filters, ...groupFilters];
   const filterSummary = useFilterSummary(widget, filters, result.notApplied);
   const query = useDatasetQuery(
@@ -43,7 +44,9 @@ function Breakdown({ fields, initialFieldName, ...target }: BreakdownProps) {
     <View style={styles.content}>
       <View>
         <Text variant="subheading">
-          {query.data ? `${measureLabel}: ${formatExact(query.data.total)}` : measureLabel}
+          {query.data && isChartResult(query.data)
+            ? `${measureLabel}: ${formatExact(query.data.total)}`
+            : measureLabel}
         </Text>
         <Text variant="small" tone="muted">
           {filterSummary}
@@ -56,7 +59,7 @@ function Breakdown({ fields, initialFieldName, ...target }: BreakdownProps) {
         onChange={setFieldName}
       />
       <QueryBoundary query={query} skeleton={<BarsSkeleton />} style={styles.chart}>
-        {(breakdown) => <BreakdownChart {...target} result={breakdown} />}
+        {(breakdown) => isChartResult(breakdown) && <BreakdownChart {...target} result={breakdown} />}
       </QueryBoundary>
     </View>
   );

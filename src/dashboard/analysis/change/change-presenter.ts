@@ -4,7 +4,7 @@ import type { ChangeResult, Contributor } from '@core/api/analysis';
 import { getChange } from '@core/trend/change';
 
 import { getRangeNames } from '@/dashboard/details/range-names';
-import { getMeasureLabel } from '@/dashboard/hooks/use-widget-title';
+import { getMeasureLabel } from '@/dashboard/measure-label';
 import type { WidgetPresenter } from '@/dashboard/widget-presenter';
 
 /** A share closer than this to 0 or 1 would round to "0%" or "100%". */

@@ -16,7 +16,7 @@ import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
 import type { ChangeSelection } from '@/dashboard/widget-actions';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 
-import { createTotalWidget, getDatasetIds } from '../derived-widgets';
+import { getPlainMeasure, getDatasetIds } from '../derived-widgets';
 import { FieldPicker } from '../field-picker';
 import { BarsSkeleton, QueryBoundary } from '@/components/screen/query-boundary';
 import type { RowScope } from '../rows/row-scope';
@@ -113,7 +113,7 @@ export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: Chan
   const { widget, filters, dateField, current, previous } = selection;
   const { t } = useTranslation('analysis');
   const [choice, setChoice] = useState<Choice>({});
-  const measure = useWidgetPresenter(createTotalWidget(widget), selection.result);
+  const measure = useWidgetPresenter(getPlainMeasure(widget), selection.result);
   const query = useDatasetQuery(
     { kind: 'change', widgetId: widget.id, filters, dateField, current, previous },
     { datasetIds: getDatasetIds(widget), definition: widget, isEnabled: control.isOpen },

@@ -1,7 +1,7 @@
 import type { Filter } from '@core/queries/filters';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
-import type { GroupSelection } from '@/dashboard/widget-actions';
+import type { RowSelection } from '@/dashboard/widget-actions';
 
 import { createTotalWidget } from '../derived-widgets';
 
@@ -14,9 +14,6 @@ export interface RowScope {
   periods?: { name: string; filter: Filter }[];
 }
 
-export function getGroupRowScope({ widget, filters, groupFilters }: GroupSelection): RowScope {
-  // A table's `measure` only names a column; its number is the row count.
-  const measuredWidget: WidgetDefinition =
-    widget.type === 'table' ? { ...widget, measure: null, aggregation: 'count' } : widget;
-  return { widget: createTotalWidget(measuredWidget), filters: [...filters, ...groupFilters] };
+export function getGroupRowScope({ widget, filters, groupFilters }: RowSelection): RowScope {
+  return { widget: createTotalWidget(widget), filters: [...filters, ...groupFilters] };
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findField } from '@core/datasets/fields';
-import type { TablePage, WidgetResult } from '@core/queries/results';
+import type { TablePage, ChartResult } from '@core/queries/results';
 import type { RowSort, WidgetDefinition } from '@core/widgets/widgets';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -16,8 +16,9 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
+import { isChartResult } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
-import { getMeasureLabel } from '@/dashboard/hooks/use-widget-title';
+import { getMeasureLabel } from '@/dashboard/measure-label';
 import { DataTable } from '@/components/table/data-table';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -50,7 +51,7 @@ function promoteMeasureColumn({ columns, rows }: TablePage, measure: string | nu
   return { columns: reorderCells(columns), rows: rows.map(reorderCells) };
 }
 
-function RowsTotal({ widget, result }: { widget: WidgetDefinition; result: WidgetResult }) {
+function RowsTotal({ widget, result }: { widget: WidgetDefinition; result: ChartResult }) {
   const { t, formatExact } = useWidgetPresenter(widget, result);
   const rowCountText = t('rowCount', { ns: 'common', count: result.rowCount });
   const hasValue = widget.measure !== null && result.rowCount > 0;
@@ -117,7 +118,9 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
           />
         )}
         <View style={styles.total}>
-          {total.data && !total.isStale && <RowsTotal widget={widget} result={total.data} />}
+          {total.data && !total.isStale && isChartResult(total.data) && (
+            <RowsTotal widget={widget} result={total.data} />
+          )}
         </View>
         <Text variant="small" tone="muted" numberOfLines={5} maxFontSizeMultiplier={1.4}>
           {filterSummary}

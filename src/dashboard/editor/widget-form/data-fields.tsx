@@ -1,4 +1,4 @@
-import { WIDGET_TYPES } from '@core/widgets/widgets';
+import { hasQuery, WIDGET_TYPES } from '@core/widgets/widgets';
 import IconDatabase from '@tabler/icons-react-native/IconDatabase';
 import { useTranslation } from 'react-i18next';
 
@@ -9,15 +9,15 @@ import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 
-import { WIDGET_CATALOG } from '../../widget-catalog';
+import { getQueryModule, WIDGET_MODULES } from '@/dashboard/widgets/widget-modules';
 import { useDatasetOptions } from '../use-dataset-options';
-import { ChartFields } from './chart-fields';
-import type { DefinitionControlsProps } from './field-select';
+import { BASIC_AGGREGATIONS } from '../controls/chart-fields';
+import type { DefinitionControlsProps } from '../controls/field-select';
 import { MoreOptions } from './more-options';
 import { TitleField } from './title-field';
 import type { WidgetForm } from './use-widget-form';
 
-const DATA_WIDGET_TYPES = WIDGET_TYPES.filter((type) => type !== 'image');
+const DATA_WIDGET_TYPES = WIDGET_TYPES.filter((type) => hasQuery({ type }));
 
 function DefinitionFields({
   form,
@@ -25,16 +25,26 @@ function DefinitionFields({
   ...props
 }: DefinitionControlsProps & { form: WidgetForm; datasetId: string }) {
   const { definition, onChange } = props;
+  const { t } = useTranslation('charts');
+  const { Fields, Options, optionsSummaryKey } = getQueryModule(definition).form;
   return (
     <>
-      {WIDGET_CATALOG[definition.type].hasMeasure && <ChartFields {...props} />}
+      {Fields && <Fields {...props} control={form.control} />}
       <LocalFilterField
         datasetId={datasetId}
         value={definition.localFilters}
         onChange={(localFilters) => onChange({ ...definition, localFilters })}
       />
       <TitleField form={form} />
-      <MoreOptions {...props} control={form.control} hasInvalidTarget={form.hasInvalidTarget} />
+      {Options && (
+        <MoreOptions
+          summary={t(optionsSummaryKey)}
+          isInitiallyExpanded={!BASIC_AGGREGATIONS.includes(definition.aggregation)}
+          hasError={form.hasInvalidText}
+        >
+          <Options {...props} control={form.control} />
+        </MoreOptions>
+      )}
     </>
   );
 }
@@ -59,9 +69,9 @@ export function DataFields({ form, onOpenDatasets }: { form: WidgetForm; onOpenD
           options={DATA_WIDGET_TYPES.map((value) => ({
             value,
             label: t(`charts:types.${value}.name`),
-            icon: WIDGET_CATALOG[value].icon,
+            icon: WIDGET_MODULES[value].icon,
           }))}
-          value={DATA_WIDGET_TYPES.find((type) => type === form.type)}
+          value={form.type}
           onChange={form.selectType}
         />
         <Select

@@ -10,29 +10,14 @@ import { useFontScale } from '@/theme/font-scale';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
-import { WIDGET_CATALOG } from '../../widget-catalog';
+import { WIDGET_MODULES } from '@/dashboard/widgets/widget-modules';
 
 const MIN_CARD_WIDTH = 110;
-
-/** Drawn in a 72 × 40 box: `fill` as a pale area, `stroke` on top of it. */
-const SKETCH_PATHS: Record<WidgetType, { fill: string; stroke: string }> = {
-  line: { fill: 'M2 32L16 24L28 28L42 12L54 18L70 4V40H2Z', stroke: 'M2 32L16 24L28 28L42 12L54 18L70 4' },
-  bar: { fill: 'M2 2H70V12H2ZM2 15H50V25H2ZM2 28H30V38H2Z', stroke: 'M2 2V38' },
-  kpi: { fill: 'M2 2H46V20H2ZM20 29H70V35H20Z', stroke: 'M3 37L13 27M6 27H13V34' },
-  table: {
-    fill: 'M2 2H70V12H2Z',
-    stroke: 'M4 20H26M34 20H48M56 20H68M4 28H22M34 28H48M60 28H68M4 36H26M34 36H44M56 36H68',
-  },
-  image: {
-    fill: 'M2 38L24 12L40 30L50 20L70 38ZM54 8A6 6 0 1 0 66 8A6 6 0 1 0 54 8',
-    stroke: 'M2 38L24 12L40 30L50 20L70 38',
-  },
-};
 
 function GalleryCard({ type, onPress }: { type: WidgetType; onPress: () => void }) {
   const { t } = useTranslation('charts');
   const styles = useStyles();
-  const { icon, accent } = WIDGET_CATALOG[type];
+  const { icon, accent, sketch } = WIDGET_MODULES[type];
   const color = useTheme().accents[accent].base;
   const minWidth = MIN_CARD_WIDTH * useFontScale();
 
@@ -43,9 +28,9 @@ function GalleryCard({ type, onPress }: { type: WidgetType; onPress: () => void 
         <View style={styles.artwork}>
           <AccentIcon icon={icon} accent={accent} size="large" />
           <Svg width={58} height={32} viewBox="0 0 72 40">
-            <Path d={SKETCH_PATHS[type].fill} fill={color} fillOpacity={0.25} />
+            <Path d={sketch.fill} fill={color} fillOpacity={0.25} />
             <Path
-              d={SKETCH_PATHS[type].stroke}
+              d={sketch.stroke}
               fill="none"
               stroke={color}
               strokeWidth={2.5}

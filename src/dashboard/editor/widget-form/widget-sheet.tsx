@@ -11,8 +11,8 @@ import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Sheet } from '@/components/ui/sheet';
 
 import { DataFields } from './data-fields';
-import { ImageFields } from './image-fields';
 import { PreviewLayout } from './preview-layout';
+import { StaticFields } from './static-fields';
 import { useWidgetForm } from './use-widget-form';
 import { WidgetGallery } from './widget-gallery';
 
@@ -82,8 +82,8 @@ export function WidgetSheet({
           />
         ) : (
           <PreviewLayout preview={form.canSubmit ? form.preview : null}>
-            {form.type === 'image' ? (
-              <ImageFields form={form} dashboardId={dashboardId} />
+            {form.widgetModule.kind === 'static' ? (
+              <StaticFields form={form} sections={form.widgetModule.form} dashboardId={dashboardId} />
             ) : (
               <DataFields form={form} onOpenDatasets={openDatasets} />
             )}

@@ -1,9 +1,25 @@
 export const charts = {
   types: {
-    line: { name: 'Linie', description: 'Wie sich eine Zahl entwickelt' },
-    bar: { name: 'Balken', description: 'Gruppen im Vergleich' },
-    kpi: { name: 'Kennzahl', description: 'Eine Zahl und ihre Veränderung' },
-    table: { name: 'Tabelle', description: 'Zeilen mit Spalten Ihrer Wahl' },
+    line: {
+      name: 'Linie',
+      description: 'Wie sich eine Zahl entwickelt',
+      options: 'Aufteilung, laufende Summe, Format, Vergleich',
+    },
+    bar: {
+      name: 'Balken',
+      description: 'Gruppen im Vergleich',
+      options: 'Aufteilung, Sortierung, Top N, Format, Vergleich',
+    },
+    kpi: {
+      name: 'Kennzahl',
+      description: 'Eine Zahl und ihre Veränderung',
+      options: 'Median, Verhältnis, Format, Ziel, Vergleich',
+    },
+    table: {
+      name: 'Tabelle',
+      description: 'Zeilen mit Spalten Ihrer Wahl',
+      options: 'Spalten und Sortierung',
+    },
     image: { name: 'Bild', description: 'Ein Foto, eine Karte oder ein Schaubild' },
   },
   aggregations: {
@@ -139,6 +155,11 @@ export const charts = {
     noValuesHint_one: '{{measure}} ist in der einzigen passenden Zeile leer.',
     noValuesHint_other: '{{measure}} ist in allen {{count, number}} passenden Zeilen leer.',
     noRatioHint: '{{measure}} ist leer, oder die Summe von {{denominator}} ist null.',
+  },
+  unsupported: {
+    title: 'Widget',
+    update: 'Aktualisieren Sie die App, um dies zu sehen',
+    hint: 'Es wurde mit einer neueren Version von Tallgrass erstellt.',
   },
   dashboard: {
     title: 'Dashboard',

@@ -54,12 +54,6 @@ export const editor = {
     numberMeasureHint: 'Wählen Sie ein Zahlenfeld als Messgröße, um zu summieren oder zu mitteln.',
     title: 'Titel des Widgets',
     more: 'Mehr',
-    moreSummary: {
-      line: 'Aufteilung, laufende Summe, Format, Vergleich',
-      bar: 'Aufteilung, Sortierung, Top N, Format, Vergleich',
-      kpi: 'Median, Verhältnis, Format, Ziel, Vergleich',
-      table: 'Spalten und Sortierung',
-    },
   },
   aggregations: {
     sum: 'Summe',

@@ -1,9 +1,25 @@
 export const charts = {
   types: {
-    line: { name: 'Line', description: 'How a number moves over time' },
-    bar: { name: 'Bar', description: 'How groups compare' },
-    kpi: { name: 'KPI', description: 'One number and its change' },
-    table: { name: 'Table', description: 'Rows with the columns you choose' },
+    line: {
+      name: 'Line',
+      description: 'How a number moves over time',
+      options: 'Split, running total, format, comparison',
+    },
+    bar: {
+      name: 'Bar',
+      description: 'How groups compare',
+      options: 'Split, sort, top N, format, comparison',
+    },
+    kpi: {
+      name: 'KPI',
+      description: 'One number and its change',
+      options: 'Median, ratio, format, target, comparison',
+    },
+    table: {
+      name: 'Table',
+      description: 'Rows with the columns you choose',
+      options: 'Columns and row order',
+    },
     image: { name: 'Image', description: 'A photo, map or diagram' },
   },
   aggregations: {
@@ -139,6 +155,11 @@ export const charts = {
     noValuesHint_one: '{{measure}} is blank in the only matching row.',
     noValuesHint_other: '{{measure}} is blank in all {{count, number}} matching rows.',
     noRatioHint: '{{measure}} is blank, or {{denominator}} adds up to zero.',
+  },
+  unsupported: {
+    title: 'Widget',
+    update: 'Update the app to see this',
+    hint: 'It was made with a newer version of Tallgrass.',
   },
   dashboard: {
     title: 'Dashboard',

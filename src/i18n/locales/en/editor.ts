@@ -52,12 +52,6 @@ export const editor = {
     numberMeasureHint: 'Choose a number field as the measure to sum or average it.',
     title: 'Widget title',
     more: 'More',
-    moreSummary: {
-      line: 'Split, running total, format, comparison',
-      bar: 'Split, sort, top N, format, comparison',
-      kpi: 'Median, ratio, format, target, comparison',
-      table: 'Columns and row order',
-    },
   },
   aggregations: {
     sum: 'Sum',

@@ -1,9 +1,25 @@
 export const charts = {
   types: {
-    line: { name: 'Línea', description: 'Cómo evoluciona una cifra' },
-    bar: { name: 'Barras', description: 'Cómo se comparan los grupos' },
-    kpi: { name: 'KPI', description: 'Una cifra y su variación' },
-    table: { name: 'Tabla', description: 'Filas con las columnas que elijas' },
+    line: {
+      name: 'Línea',
+      description: 'Cómo evoluciona una cifra',
+      options: 'Series, acumulado, formato, comparación',
+    },
+    bar: {
+      name: 'Barras',
+      description: 'Cómo se comparan los grupos',
+      options: 'Series, orden, top N, formato, comparación',
+    },
+    kpi: {
+      name: 'KPI',
+      description: 'Una cifra y su variación',
+      options: 'Mediana, razón, formato, objetivo, comparación',
+    },
+    table: {
+      name: 'Tabla',
+      description: 'Filas con las columnas que elijas',
+      options: 'Columnas y orden de las filas',
+    },
     image: { name: 'Imagen', description: 'Una foto, un mapa o un esquema' },
   },
   aggregations: {
@@ -139,6 +155,11 @@ export const charts = {
     noValuesHint_one: '{{measure}} está vacío en la única fila que coincide.',
     noValuesHint_other: '{{measure}} está vacío en las {{count, number}} filas que coinciden.',
     noRatioHint: '{{measure}} está vacío o {{denominator}} suma cero.',
+  },
+  unsupported: {
+    title: 'Widget',
+    update: 'Actualiza la aplicación para ver esto',
+    hint: 'Se creó con una versión más reciente de Tallgrass.',
   },
   dashboard: {
     title: 'Panel',

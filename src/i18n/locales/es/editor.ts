@@ -54,12 +54,6 @@ export const editor = {
     numberMeasureHint: 'Elige un campo numérico como medida para sumarlo o promediarlo.',
     title: 'Título del widget',
     more: 'Más',
-    moreSummary: {
-      line: 'Series, acumulado, formato, comparación',
-      bar: 'Series, orden, top N, formato, comparación',
-      kpi: 'Mediana, razón, formato, objetivo, comparación',
-      table: 'Columnas y orden de las filas',
-    },
   },
   aggregations: {
     sum: 'Suma',

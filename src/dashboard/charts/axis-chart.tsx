@@ -1,0 +1,140 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getValues, toPoints } from '@core/trend/points';
+
+import { spacing } from '@/theme/tokens';
+
+import { ChartLegend } from './chart-legend';
+import { getBarSegments, getSeriesLayout } from './chart-series';
+import { ColumnSeries } from './column-series';
+import { GestureHint } from './gesture-hint';
+import { LineSeries } from './line-series';
+import { LineMark } from './marks';
+import { OutlierMarks } from './outlier-marks';
+import { Plot } from './plot';
+import type { PlotInteraction } from './plot-cursor';
+import type { PlotContent, PlotFrame } from './plot-layout';
+import { TrendSentence } from './trend-sentence';
+import { summarizeTrend } from './trend-summary';
+import { formatTicks } from './value-axis';
+import { describeGroup } from '../details/value-details';
+import { getAxisGroups } from '../groups';
+import { useChartSeries } from '../hooks/use-chart-series';
+import { useGuideLines } from '../hooks/use-guide-lines';
+import { PERCENT_FORMAT } from '../widget-presenter';
+import { OffAxisGroups } from './off-axis-groups';
+import type { ChartMark, ChartProps } from './chart-props';
+
+const LABEL_CYCLES = { day: 7, week: 1, month: 12, quarter: 4, year: 1 };
+const PLOT_HEIGHTS = { phone: 176, tablet: 260 };
+/** The window's shorter side, so that a phone in landscape keeps the lower plot. */
+const MIN_TABLET_SIZE = 600;
+/** The tooltip of a split has a line per series and must fit inside the plot. */
+const TOOLTIP_HEIGHTS = { base: 130, perSeries: 19 };
+
+interface AxisChartProps extends ChartProps {
+  /** What a screen reader announces first. */
+  title: string;
+  mark: ChartMark;
+  /** For an image: leaves out what only a tap could use. */
+  isStatic?: boolean;
+}
+
+/** Lines or columns over a horizontal axis. */
+export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChartProps) {
+  const { presenter, accent, getActions, onDrill } = props;
+  const { widget, result, formatters, t } = presenter;
+  const hasColumns = mark === 'bar';
+  const { width, height } = useWindowDimensions();
+  const groups = getAxisGroups(result);
+  const summary = summarizeTrend(presenter);
+  const outlierIndexes = summary?.analysis?.outlierIndexes ?? [];
+  const { seriesList, toggleSeries } = useChartSeries(presenter, accent, mark);
+  const drawnAnalysis = hasColumns ? null : (summary?.analysis ?? null);
+  const { guideLines, toggleGuideLine } = useGuideLines(presenter, drawnAnalysis, accent);
+
+  const seriesLayout = getSeriesLayout(widget);
+  const segments = hasColumns
+    ? groups.map((_group, index) => getBarSegments(seriesList, index, seriesLayout))
+    : [];
+  const lines = hasColumns ? [] : seriesList.filter((series) => series.isVisible);
+  const visibleGuideLines = guideLines.filter((line) => line.isVisible);
+
+  const content: PlotContent = {
+    labels: groups.map((group) => presenter.formatGroupLabel(group, 'short')),
+    cycleLength: result.timeline ? LABEL_CYCLES[result.timeline.grain] : 1,
+    labelAlignment: hasColumns && groups[0]?.bin ? 'start' : 'center',
+    values: [
+      ...segments.flat().map((segment) => segment.to),
+      ...[...lines, ...visibleGuideLines].flatMap(({ values }) =>
+        getValues(toPoints(values.slice(0, groups.length))),
+      ),
+    ],
+    includesZero: hasColumns,
+    formatTicks: (values) =>
+      formatTicks(
+        values,
+        hasColumns && seriesLayout === 'percent' ? PERCENT_FORMAT : presenter.format,
+        formatters,
+      ),
+  };
+
+  const interaction: PlotInteraction = {
+    groups,
+    summary: summary ? `${title}. ${summary.text}` : title,
+    getDetails: (group) => {
+      const details = describeGroup(presenter, group, seriesList, getActions(group));
+      return outlierIndexes.includes(groups.indexOf(group))
+        ? { ...details, note: t('details.unusual') }
+        : details;
+    },
+    lines,
+    onLongPress: hasColumns ? onDrill : undefined,
+  };
+
+  const outliers = toPoints(groups.map((group) => group.value)).filter(({ index }) =>
+    outlierIndexes.includes(index),
+  );
+  const renderMarks = (frame: PlotFrame) => (
+    <>
+      {hasColumns && <ColumnSeries frame={frame} groups={groups} segments={segments} layout={seriesLayout} />}
+      {visibleGuideLines.map((line) => (
+        <LineMark key={line.key} frame={frame} values={line.values} stroke={line} />
+      ))}
+      {lines.map((series) => (
+        <LineSeries key={series.key} frame={frame} groups={groups} series={series} />
+      ))}
+      <OutlierMarks frame={frame} points={outliers} />
+    </>
+  );
+
+  function renderLegend() {
+    if (result.split) return <ChartLegend items={seriesList} onToggle={toggleSeries} />;
+    const legendLines = isStatic ? visibleGuideLines : guideLines;
+    if (legendLines.length > 0) return <ChartLegend items={legendLines} onToggle={toggleGuideLine} />;
+    const hasCaptions = groups.length < result.groups.length;
+    return !hasCaptions && onDrill && <GestureHint gesture={hasColumns ? 'drill' : 'scrub'} />;
+  }
+
+  return (
+    <View style={styles.chart}>
+      {summary && <TrendSentence summary={summary} />}
+      <Plot
+        content={content}
+        interaction={interaction}
+        minHeight={Math.max(
+          PLOT_HEIGHTS[Math.min(width, height) < MIN_TABLET_SIZE ? 'phone' : 'tablet'],
+          TOOLTIP_HEIGHTS.base + seriesList.length * TOOLTIP_HEIGHTS.perSeries,
+        )}
+        renderMarks={renderMarks}
+      >
+        {renderLegend()}
+        <OffAxisGroups {...props} seriesList={seriesList} />
+      </Plot>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1, paddingTop: 10, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,17 @@
+import type { Group } from '@core/queries/results';
+
+import type { AccentName } from '@/theme/themes';
+
+import type { ValueAction } from '../details/value-details';
+import type { WidgetPresenter } from '../widget-presenter';
+
+export type ChartMark = 'line' | 'bar';
+
+export interface ChartProps {
+  presenter: WidgetPresenter;
+  /** The colour of a chart that has one series. */
+  accent: AccentName;
+  /** Null stands for the chart as a whole. */
+  getActions: (group: Group | null) => ValueAction[];
+  onDrill?: (group: Group) => void;
+}

@@ -1,0 +1,30 @@
+import IconCircleOff from '@tabler/icons-react-native/IconCircleOff';
+import { useTranslation } from 'react-i18next';
+
+import type { ChartResult } from '@core/queries/results';
+
+import { EmptyState } from '@/components/ui/empty-state';
+
+import type { WidgetSnapshot } from '../widget-actions';
+
+/** False when the measure is blank in every row. */
+export function hasValues({ total, groups }: ChartResult): boolean {
+  return total !== null || groups.some((group) => group.value !== null && group.rowCount > 0);
+}
+
+export function NoValues({ snapshot: { widget, result } }: { snapshot: WidgetSnapshot<ChartResult> }) {
+  const { t } = useTranslation('charts');
+  const message =
+    widget.aggregation === 'ratio'
+      ? t('states.noRatioHint', { measure: widget.measure, denominator: widget.options.denominator })
+      : t('states.noValuesHint', { measure: widget.measure, count: result.rowCount });
+  return (
+    <EmptyState
+      isCompact
+      tone="neutral"
+      icon={IconCircleOff}
+      title={t('states.noValues')}
+      message={message}
+    />
+  );
+}

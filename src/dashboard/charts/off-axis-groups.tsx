@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Group } from '@core/queries/results';
+
+import { spacing } from '@/theme/tokens';
+
+import type { ChartSeries } from './chart-series';
+import { ChartText } from '@/components/ui/chart-text';
+import { DrillTarget } from './drill-target';
+import { DetailsPopover } from '../details/details-popover';
+import { describeGroup } from '../details/value-details';
+import { getAxisGroups, getGroupKey } from '../groups';
+import type { WidgetPresenter } from '../widget-presenter';
+import type { ChartProps } from './chart-props';
+
+function getCaptionLabel(presenter: WidgetPresenter, group: Group): string {
+  const { result, formatters, t } = presenter;
+  const { range, otherRange } = result.timeline ?? {};
+  if (!group.other || !range || !otherRange) return presenter.formatGroupLabel(group);
+  if (otherRange.to < range.from) return t('other.before', { date: formatters.formatDate(range.from) });
+  if (otherRange.from > range.to) return t('other.after', { date: formatters.formatDate(range.to) });
+  return t('other.outside', { range: formatters.formatDateRange(range) });
+}
+
+/** Other and the blanks, which belong to the total but have no position on the axis. */
+export function OffAxisGroups({
+  presenter,
+  getActions,
+  onDrill,
+  seriesList,
+}: ChartProps & { seriesList: ChartSeries[] }) {
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const groups = presenter.result.groups.slice(getAxisGroups(presenter.result).length);
+  if (groups.length === 0) return null;
+
+  return (
+    <View style={styles.captions}>
+      {groups.map((group) => (
+        <View key={getGroupKey(group)} style={styles.caption}>
+          <DrillTarget
+            onPress={() => setSelectedKey(getGroupKey(group))}
+            onLongPress={onDrill && (() => onDrill(group))}
+          >
+            <ChartText variant="caption" tone="muted" align="center">
+              {getCaptionLabel(presenter, group)}:{' '}
+              <ChartText variant="caption" weight="semibold">
+                {presenter.formatShort(group.value)}
+              </ChartText>
+            </ChartText>
+          </DrillTarget>
+          {selectedKey === getGroupKey(group) && (
+            <DetailsPopover
+              details={describeGroup(presenter, group, seriesList, getActions(group))}
+              onClose={() => setSelectedKey(null)}
+            />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg },
+  caption: { maxWidth: '100%' },
+});

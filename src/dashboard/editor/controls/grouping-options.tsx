@@ -1,0 +1,108 @@
+import { GRAINS } from '@core/time/calendar';
+import { MAX_GROUPS } from '@core/common/limits';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow } from '@/components/ui/field-row';
+import { Select } from '@/components/ui/select';
+import { SwitchRow } from '@/components/ui/switch-row';
+
+import { FieldSelect } from './field-select';
+import type { OptionControlsProps } from './option-controls';
+import { getSeriesLayoutChoices, getSplitChoices } from './chart-edits';
+
+const SORT_ORDERS = ['largest', 'smallest', 'label'] as const;
+const TRANSFORMS = ['running-total', 'share-of-total'] as const;
+const TOP_COUNTS = [3, 5, 8, 10, 15, 20, 30];
+
+export function GroupingOptions({
+  definition,
+  fields,
+  applicableOptions,
+  onOptionsChange,
+}: OptionControlsProps) {
+  const { t } = useTranslation(['editor', 'common']);
+  const { options } = definition;
+  const topCounts = [...new Set(TOP_COUNTS.concat(options.topCount ?? []))].sort(
+    (left, right) => left - right,
+  );
+
+  return (
+    <>
+      {applicableOptions.has('splitBy') && (
+        <FieldRow>
+          <FieldSelect
+            label={t('options.splitBy')}
+            fields={getSplitChoices(definition, fields)}
+            noneLabel={t('options.noSplit')}
+            value={options.splitBy}
+            onChange={(name) => onOptionsChange({ splitBy: name ?? undefined })}
+          />
+          {applicableOptions.has('seriesLayout') && (
+            <Select
+              label={t('options.seriesLayout')}
+              options={getSeriesLayoutChoices(definition).map((value) => ({
+                value,
+                label: t(`seriesLayouts.${value}`),
+              }))}
+              value={options.seriesLayout ?? 'stacked'}
+              onChange={(seriesLayout) => onOptionsChange({ seriesLayout })}
+            />
+          )}
+        </FieldRow>
+      )}
+      {applicableOptions.has('transform') && (
+        <Select
+          label={t('options.transform')}
+          options={[undefined, ...TRANSFORMS].map((value) => ({
+            value,
+            label: t(`transforms.${value ?? 'none'}`),
+          }))}
+          value={options.transform}
+          onChange={(transform) => onOptionsChange({ transform })}
+        />
+      )}
+      {applicableOptions.has('grain') && (
+        <Select
+          label={t('options.grain')}
+          options={[undefined, ...GRAINS].map((value) => ({
+            value,
+            label: value ? t(`common:grain.${value}`) : t('options.automatic'),
+          }))}
+          value={options.grain}
+          onChange={(grain) => onOptionsChange({ grain })}
+        />
+      )}
+      {applicableOptions.has('isBinned') && (
+        <SwitchRow
+          label={t('options.isBinned')}
+          description={t('options.isBinnedHint')}
+          value={options.isBinned ?? false}
+          onChange={(isBinned) => onOptionsChange({ isBinned })}
+        />
+      )}
+      {applicableOptions.has('sort') && (
+        <FieldRow>
+          <Select
+            label={t('options.sort')}
+            options={SORT_ORDERS.map((value) => ({ value, label: t(`sortOrders.${value}`) }))}
+            value={options.sort ?? 'largest'}
+            onChange={(sort) => onOptionsChange({ sort })}
+          />
+          {applicableOptions.has('topCount') && (
+            <Select
+              label={t('options.topCount')}
+              options={[undefined, ...topCounts].map((value) => ({
+                value,
+                label: value
+                  ? t('options.top', { limit: value })
+                  : t('options.allGroups', { limit: MAX_GROUPS }),
+              }))}
+              value={options.topCount}
+              onChange={(topCount) => onOptionsChange({ topCount })}
+            />
+          )}
+        </FieldRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AGGREGATIONS } from '@core/widgets/widgets';
+
+import { changeOptions, getApplicableOptions, getDenominatorChoices, hasChartFields } from './chart-edits';
+import { AggregationControl, BASIC_AGGREGATIONS, ChartFields } from './chart-fields';
+import { ComparisonOptions } from './comparison-options';
+import { type DefinitionControlsProps, FieldSelect } from './field-select';
+import { FormatOptions } from './format-options';
+import { GroupingOptions } from './grouping-options';
+import type { OptionControlsProps } from './option-controls';
+
+const EXTRA_AGGREGATIONS = AGGREGATIONS.filter((aggregation) => !BASIC_AGGREGATIONS.includes(aggregation));
+
+/** The controls of the shared options that apply to `definition`. `children` follow the format. */
+export function MeasureOptions({ children, ...props }: PropsWithChildren<DefinitionControlsProps>) {
+  const { definition, fields, onChange } = props;
+  const { t } = useTranslation('editor');
+  const applicableOptions = getApplicableOptions(definition, fields);
+  const optionProps: OptionControlsProps = {
+    definition,
+    fields,
+    applicableOptions,
+    onOptionsChange: (changes) => onChange(changeOptions(definition, changes, fields)),
+  };
+
+  return (
+    <>
+      <AggregationControl
+        {...props}
+        label={t('options.extraAggregations')}
+        aggregations={EXTRA_AGGREGATIONS}
+      />
+      {applicableOptions.has('denominator') && (
+        <FieldSelect
+          label={t('options.denominator')}
+          fields={getDenominatorChoices(definition, fields)}
+          value={definition.options.denominator}
+          onChange={(name) => optionProps.onOptionsChange({ denominator: name ?? undefined })}
+        />
+      )}
+      <GroupingOptions {...optionProps} />
+      <FormatOptions {...optionProps} />
+      {children}
+      <ComparisonOptions {...optionProps} />
+    </>
+  );
+}
+
+/** The form sections of a type that shows one measure, with or without a dimension. */
+export const MEASURE_FORM = { Fields: ChartFields, Options: MeasureOptions, isComplete: hasChartFields };

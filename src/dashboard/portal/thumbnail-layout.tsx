@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChartResult, Comparison } from '@core/queries/results';
+import type { WidgetDefinition } from '@core/widgets/widgets';
+
+import { ChartText } from '@/components/ui/chart-text';
+import { spacing } from '@/theme/tokens';
+
+import { HeadlineValue } from '../charts/headline-value';
+import { ChangeLine } from '../details/change-line';
+import { useWidgetPresenter } from '../hooks/use-widget-presenter';
+import { getMeasureLabel } from '../measure-label';
+import type { ChangeDescription } from '../widget-presenter';
+
+export const THUMBNAIL_HEIGHT = 84;
+export const THUMBNAIL_CHART_STYLE = { height: 76 };
+
+export interface Headline {
+  label: string;
+  valueText: string;
+  change: ChangeDescription | null;
+  /** The periods that `change` compares. */
+  comparison?: Comparison;
+}
+
+/** The widget's total and its change. */
+export function useTotalHeadline(widget: WidgetDefinition, result: ChartResult): Headline {
+  // A total is never a share, whatever the groups are.
+  const untransformed = { ...widget, options: { ...widget.options, transform: undefined } };
+  const { t, formatShort, describeChange } = useWidgetPresenter(untransformed, result);
+  return {
+    label: widget.title || getMeasureLabel(widget, t),
+    valueText: formatShort(result.total),
+    change: describeChange(result.comparison?.current.value, result.comparison?.previous.value),
+    comparison: result.comparison,
+  };
+}
+
+interface ThumbnailLayoutProps {
+  headline: Headline;
+  rowCount: number;
+  /** A small chart, drawn unless `rowCount` is 0. */
+  children: ReactNode;
+}
+
+/** A widget at a glance: its headline value and change, beside a small chart. */
+export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayoutProps) {
+  const { label, valueText, change, comparison } = headline;
+  const { t } = useTranslation();
+  return (
+    <View style={styles.thumbnail}>
+      <View style={styles.headline}>
+        <ChartText variant="small" tone="muted" numberOfLines={1}>
+          {label}
+        </ChartText>
+        <HeadlineValue text={valueText} />
+        {change ? (
+          <ChangeLine change={change} comparison={comparison} />
+        ) : (
+          <ChartText variant="small" tone="muted">
+            {t('rowCount', { count: rowCount })}
+          </ChartText>
+        )}
+      </View>
+      <View style={styles.chartSlot}>{rowCount > 0 && children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: THUMBNAIL_HEIGHT },
+  headline: { flex: 5 },
+  chartSlot: { flex: 6 },
+});

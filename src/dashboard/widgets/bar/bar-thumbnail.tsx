@@ -1,0 +1,47 @@
+import { greatest } from 'd3-array';
+
+import { useTheme } from '@/theme/use-theme';
+
+import { SparkColumns } from '../../charts/spark-columns';
+import { getAxisGroups, getComparedValue, isContinuous } from '../../groups';
+import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
+import {
+  type Headline,
+  THUMBNAIL_CHART_STYLE,
+  ThumbnailLayout,
+  useTotalHeadline,
+} from '../../portal/thumbnail-layout';
+import type { WidgetPresenter } from '../../widget-presenter';
+import type { ThumbnailProps } from '../widget-module';
+
+/** The first group of a ranking. Null for any other chart. */
+function getLeaderHeadline(presenter: WidgetPresenter): Headline | null {
+  const { widget, result, t } = presenter;
+  const { sort, transform } = widget.options;
+  if (isContinuous(result) || transform === 'running-total') return null;
+  const sign = sort === 'smallest' ? -1 : 1;
+  const leader = greatest(getAxisGroups(result), ({ value }) => (value === null ? NaN : sign * value));
+  if (!leader) return null;
+  return {
+    label: t(sign > 0 ? 'thumbnail.top' : 'thumbnail.lowest', { label: presenter.formatGroupLabel(leader) }),
+    valueText: presenter.formatShort(leader.value),
+    change: presenter.describeChange(getComparedValue(leader), leader.previous),
+    comparison: result.comparison,
+  };
+}
+
+export function BarThumbnail({ widget, result, accent }: ThumbnailProps) {
+  const leaderHeadline = getLeaderHeadline(useWidgetPresenter(widget, result));
+  const totalHeadline = useTotalHeadline(widget, result);
+  const color = useTheme().accents[accent].base;
+  return (
+    <ThumbnailLayout headline={leaderHeadline ?? totalHeadline} rowCount={result.rowCount}>
+      <SparkColumns
+        groups={getAxisGroups(result)}
+        isRanking={!isContinuous(result)}
+        color={color}
+        style={THUMBNAIL_CHART_STYLE}
+      />
+    </ThumbnailLayout>
+  );
+}

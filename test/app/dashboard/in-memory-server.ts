@@ -1,0 +1,37 @@
+import { queryRequestSchema } from '@core/api/queries';
+import { parseIsoDate } from '@core/time/calendar';
+import { widgetDefinitionSchema } from '@core/widgets/widgets';
+import { queryChange } from '@server/queries/handlers/change';
+import { queryFormula } from '@server/queries/handlers/formula';
+import { groupDimensions } from '@server/engine/composite-groupings';
+import { createScanCache } from '@server/engine/memoize';
+import { queryRows, queryWidget } from '@server/queries/handlers/widget';
+
+const HANDLERS = { widget: queryWidget, rows: queryRows, change: queryChange, formula: queryFormula };
+
+/** Returns a function that answers one request with the server's own handlers, over `table` as dataset `orders`. */
+export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
+  const { fields } = table;
+  const source = {
+    dataset: { fields, calculatedFields: [] },
+    stamp: { datasetId: 'orders', datasetVersion: 1, dataUpdatedAt },
+    calendar: { today: parseIsoDate(today), weekStart: 'monday' },
+    fields,
+    canBuild: true,
+    getOpenFields: async (names) => fields.filter(({ name }) => names?.includes(name) ?? true),
+    loadTable: async () => table,
+  };
+
+  return (request) => {
+    if (request.kind === 'facets') return { datasets: [source.stamp], fields, facets: [] };
+    return HANDLERS[request.kind](queryRequestSchema.parse(request), {
+      scans: createScanCache(),
+      shareDimension: async (column) => groupDimensions([column]),
+      authorizeDataset: async () => source,
+      authorizeWidget: async ({ widget, widgetId }) => ({
+        source,
+        definition: widget ?? widgetDefinitionSchema.parse(widgets.find(({ id }) => id === widgetId)),
+      }),
+    });
+  };
+}
