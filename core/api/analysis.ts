@@ -7,7 +7,7 @@ import { idSchema } from '../common/primitives';
 import type { DatasetStamp, FilteredResult, TablePage } from '../queries/results';
 import type { ContractTable } from './contract';
 
-const formulaSchema = z
+export const formulaSchema = z
   .string()
   .max(MAX_FORMULA_LENGTH, `A formula has at most ${MAX_FORMULA_LENGTH} characters`);
 

@@ -6,22 +6,32 @@ import { fieldNameSchema } from '../datasets/fields';
 import { filterListSchema } from '../queries/filters';
 import { MAX_REQUESTS_PER_CALL } from '../common/limits';
 import { idSchema } from '../common/primitives';
-import type { ProfileResult, RowsResult, WidgetResult } from '../queries/results';
-import { rowSortSchema, widgetDefinitionSchema } from '../widgets/widgets';
-import { changeRequestShape, type ChangeResult, formulaRequestSchema, type FormulaResult } from './analysis';
+import { groupOrderSchema, MAX_DIMENSIONS, MAX_METRICS, rowSortSchema } from '../queries/query';
+import type { ProfileResult, RowsResult, SummaryResult, WidgetResult } from '../queries/results';
+import { widgetDefinitionSchema } from '../widgets/widgets';
+import {
+  changeRequestShape,
+  type ChangeResult,
+  formulaRequestSchema,
+  type FormulaResult,
+  formulaSchema,
+} from './analysis';
 import type { ContractTable } from './contract';
 import { facetsRequestSchema, type FacetsResult, valuesRequestSchema, type ValuesResult } from './facets';
+
+const callerFiltersSchema = filterListSchema.nullish().transform((filters) => filters ?? []);
+const pageIndexSchema = z.int().min(0).default(0);
 
 /** Exactly one of `widgetId` and `widget` is given. An unsaved `widget` is for analysts and admins. */
 const widgetTargetSchema = z.object({
   widgetId: idSchema.optional(),
   widget: widgetDefinitionSchema.optional(),
-  filters: filterListSchema.nullish().transform((filters) => filters ?? []),
+  filters: callerFiltersSchema,
 });
 
 const pagingShape = {
   /** Table rows: 0 is the first 50. Periods: 0 is the latest, 1 the ones before them. */
-  pageIndex: z.int().min(0).default(0),
+  pageIndex: pageIndexSchema,
   rowSort: rowSortSchema.optional(),
 };
 
@@ -30,19 +40,41 @@ const widgetRequestSchema = widgetTargetSchema.extend({
   ...pagingShape,
   kind: z.literal('widget'),
   grain: grainSchema.nullish(),
-  /** Answers as a bar widget of the same measure over this field, without split or transform. */
+  /** Groups the widget's metric by this field instead, without split, transform or comparison. */
   breakdownBy: fieldNameSchema.optional(),
 });
 
 /** The rows behind a widget's numbers, with every field. Analysts and admins only. */
 const rowsRequestSchema = widgetTargetSchema.extend({ ...pagingShape, kind: z.literal('rows') });
 
-/** A summary of each field of a dataset. Analysts and admins only. */
+/** Any metrics by any dimensions. Analysts and admins only. */
+const summaryRequestSchema = z
+  .object({
+    kind: z.literal('query'),
+    datasetId: idSchema,
+    dimensions: z
+      .array(z.object({ field: fieldNameSchema, grain: grainSchema.optional() }))
+      .max(MAX_DIMENSIONS, `A query has at most ${MAX_DIMENSIONS} dimensions`)
+      .default([]),
+    metrics: z.array(formulaSchema).max(MAX_METRICS, `A query has at most ${MAX_METRICS} metrics`),
+    filters: callerFiltersSchema,
+    order: groupOrderSchema.optional(),
+    includeSubtotals: z.boolean().default(false),
+    pageIndex: pageIndexSchema,
+  })
+  .refine(
+    ({ order, dimensions, metrics }) =>
+      !order || order.index < (order.by === 'metric' ? metrics : dimensions).length,
+    { path: ['order', 'index'], message: 'The query has no dimension or metric at this index' },
+  );
+
+/** Statistics of each field of a dataset. Analysts and admins only. */
 const profileRequestSchema = z.object({ kind: z.literal('profile'), datasetId: idSchema });
 
 /** The server reads a request without `kind` as `widget`. */
 export const queryRequestSchema = z.discriminatedUnion('kind', [
   widgetRequestSchema,
+  summaryRequestSchema,
   rowsRequestSchema,
   profileRequestSchema,
   widgetTargetSchema.extend(changeRequestShape),
@@ -59,6 +91,7 @@ export const queryBatchSchema = z.object({
 
 export interface QueryResults {
   widget: WidgetResult;
+  query: SummaryResult;
   rows: RowsResult;
   profile: ProfileResult;
   change: ChangeResult;

@@ -73,6 +73,42 @@ export const QUERY_ERRORS = {
     de: 'Der Filter dieses Widgets auf „{{field}}“ passt nicht zu den Feldern des Datensatzes',
     es: 'El filtro de este widget sobre «{{field}}» no encaja con los campos del conjunto de datos',
   },
+  formulaNeedsAggregate: {
+    code: 'invalid-argument',
+    en: 'Say how to combine the rows of {{text}}, for example sum({{text}}) or distinct({{text}}).',
+    de: 'Geben Sie an, wie die Zeilen von {{text}} zusammengefasst werden, etwa sum({{text}}) oder distinct({{text}}).',
+    es: 'Indica cómo combinar las filas de {{text}}, por ejemplo sum({{text}}) o distinct({{text}}).',
+  },
+  formulaNestedAggregate: {
+    code: 'invalid-argument',
+    en: '“{{name}}” combines many rows, but this part of the formula is about a single row.',
+    de: '„{{name}}“ fasst viele Zeilen zusammen, aber dieser Teil der Formel gilt für eine einzelne Zeile.',
+    es: '«{{name}}» combina muchas filas, pero esta parte de la fórmula se refiere a una sola fila.',
+  },
+  formulaNotNumeric: {
+    code: 'invalid-argument',
+    en: 'A metric must give a number, not a text or a date.',
+    de: 'Eine Kennzahl muss eine Zahl ergeben, keinen Text und kein Datum.',
+    es: 'Una métrica debe dar un número, no un texto ni una fecha.',
+  },
+  formulaNeedsDateField: {
+    code: 'invalid-argument',
+    en: '“closing” needs a date field, and this dataset has none.',
+    de: '„closing“ braucht ein Datumsfeld, und dieser Datensatz hat keines.',
+    es: '«closing» necesita un campo de fecha y este conjunto de datos no tiene ninguno.',
+  },
+  formulaTooManyAggregates: {
+    code: 'invalid-argument',
+    en: 'A metric can use functions such as sum and count at most {{limit}} times.',
+    de: 'Eine Kennzahl darf Funktionen wie sum und count höchstens {{limit}}-mal verwenden.',
+    es: 'Una métrica puede usar funciones como sum y count como máximo {{limit}} veces.',
+  },
+  metricHasTooManyGroups: {
+    code: 'invalid-argument',
+    en: 'There are too many groups for this metric. Group by a field with fewer values, or simplify the metric.',
+    de: 'Für diese Kennzahl gibt es zu viele Gruppen. Gruppieren Sie nach einem Feld mit weniger Werten oder vereinfachen Sie die Kennzahl.',
+    es: 'Hay demasiados grupos para esta métrica. Agrupa por un campo con menos valores o simplifica la métrica.',
+  },
   resultOutOfRange: {
     code: 'failed-precondition',
     en: 'The result is too large to show as a number',

@@ -68,15 +68,38 @@ export interface DatasetStamp {
   dataUpdatedAt: number;
 }
 
-export interface FilteredResult extends DatasetStamp {
-  /** `getDefinitionHash` of the widget that was answered. */
-  definitionHash: string;
+/** What the answer to any query starts with. */
+export interface ResultHeader extends DatasetStamp {
   /** The workspace's date on which relative ranges were resolved. */
   today: IsoDate;
   /** Field names of the caller's filters that were skipped. */
   notApplied: string[];
   /** Rows that pass all filters. */
   rowCount: number;
+}
+
+export interface FilteredResult extends ResultHeader {
+  /** `getDefinitionHash` of the widget that was answered. */
+  definitionHash: string;
+}
+
+export interface SummaryRow {
+  /** Parallel to the query's dimensions; a subtotal has fewer. Each is as `Group.label`. */
+  labels: (string | null)[];
+  /** Parallel to the query's metrics. */
+  values: (number | null)[];
+}
+
+export interface SummaryResult extends ResultHeader {
+  /** One page of the groups that have rows. Without dimensions there is always one group. */
+  rows: SummaryRow[];
+  /** If requested: the outer groups that `rows` belong to, those of the first dimension first. */
+  subtotals?: SummaryRow[];
+  /** Each metric over all rows that pass the filters. */
+  totals: (number | null)[];
+  /** On all pages. */
+  groupCount: number;
+  pageIndex: number;
 }
 
 /** What a KPI, line, bar or breakdown shows. */

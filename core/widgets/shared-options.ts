@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_GROUPS } from '../common/limits';
 import { fieldNameSchema } from '../datasets/fields';
 import { valueFormatSchema } from '../datasets/value-format';
+import { comparisonModeSchema, transformSchema } from '../queries/query';
 import { grainSchema } from '../time/calendar';
 
 /** The options from which the types that aggregate pick theirs, so that a name has one meaning in all types. */
@@ -18,14 +19,14 @@ export const sharedOptionsSchema = z.object({
   /** Default: automatic. */
   grain: grainSchema,
   /** Default: the type's `defaultComparison`. */
-  comparison: z.enum(['none', 'previous-period', 'previous-year']),
+  comparison: comparisonModeSchema,
   /** The field that comparisons and sparklines use; default: a date dimension, else the first date field. */
   dateField: fieldNameSchema,
   target: z.number(),
   /** Default `up`. */
   goodDirection: z.enum(['up', 'down']),
   denominator: fieldNameSchema,
-  transform: z.enum(['running-total', 'share-of-total']),
+  transform: transformSchema,
   /** Groups a number dimension in round bins, not by distinct value. */
   isBinned: z.boolean(),
   splitBy: fieldNameSchema,

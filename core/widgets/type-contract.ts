@@ -4,7 +4,7 @@ import { MAX_TITLE_LENGTH } from '../common/limits';
 import { idSchema } from '../common/primitives';
 import { fieldNameSchema, type FieldType } from '../datasets/fields';
 import { filterListSchema } from '../queries/filters';
-import { AGGREGATIONS } from './aggregations';
+import { AGGREGATIONS } from '../queries/aggregations';
 import type { SharedOptions } from './shared-options';
 
 /** What code outside a type's own files may know about it. Such code never compares `type` with a literal. */

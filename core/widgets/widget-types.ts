@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { DomainError } from '../errors/domain-error';
+import type { Query } from '../queries/query';
 import type { WidgetTraits } from './type-contract';
-import { BAR_TRAITS, barSchema } from './types/bar';
+import { BAR_TRAITS, barSchema, buildBarQuery } from './types/bar';
 import { IMAGE_TRAITS, imageSchema } from './types/image';
-import { KPI_TRAITS, kpiSchema } from './types/kpi';
-import { LINE_TRAITS, lineSchema } from './types/line';
-import { TABLE_TRAITS, tableSchema } from './types/table';
+import { buildKpiQuery, KPI_TRAITS, kpiSchema } from './types/kpi';
+import { buildLineQuery, LINE_TRAITS, lineSchema } from './types/line';
+import { buildTableQuery, TABLE_TRAITS, tableSchema } from './types/table';
 
 /** In the gallery's order. `firestore.rules` lists the same types. */
 export const widgetUnionSchema = z.discriminatedUnion('type', [
@@ -26,3 +28,26 @@ export const WIDGET_TRAITS: Record<WidgetType, WidgetTraits> = {
   table: TABLE_TRAITS,
   image: IMAGE_TRAITS,
 };
+
+type WidgetQuery = Query<'chart'> | Query<'rows'>;
+type DefinitionOf<Type extends WidgetType> = z.output<typeof widgetUnionSchema> & { type: Type };
+
+/** Null for a type that reads no dataset. */
+const QUERY_BUILDERS: { [Type in WidgetType]: ((definition: DefinitionOf<Type>) => WidgetQuery) | null } = {
+  line: buildLineQuery,
+  bar: buildBarQuery,
+  kpi: buildKpiQuery,
+  table: buildTableQuery,
+  image: null,
+};
+
+/**
+ * The query that a widget draws. It holds only what the widget shows, so a reader of the widget may run it.
+ * Throws a `DomainError` that names what the definition lacks.
+ */
+export function buildWidgetQuery<Type extends WidgetType>(definition: DefinitionOf<Type>): WidgetQuery {
+  const type: Type = definition.type;
+  const buildQuery = QUERY_BUILDERS[type];
+  if (!buildQuery) throw new DomainError('widgetHasNoDataset');
+  return buildQuery(definition);
+}

@@ -6,9 +6,9 @@ import type { SharedOptions } from './shared-options';
 import { WIDGET_TRAITS, type WidgetType, widgetUnionSchema } from './widget-types';
 
 export type { ValueFormat } from '../datasets/value-format';
-export { type Aggregation, AGGREGATIONS, isAdditive } from './aggregations';
-export { type RowSort, rowSortSchema } from './types/table';
-export { WIDGET_TRAITS, WIDGET_TYPES, type WidgetType } from './widget-types';
+export { type Aggregation, AGGREGATIONS, isAdditive } from '../queries/aggregations';
+export type { RowSort } from '../queries/query';
+export { buildWidgetQuery, WIDGET_TRAITS, WIDGET_TYPES, type WidgetType } from './widget-types';
 
 type UnionMember = z.output<typeof widgetUnionSchema>;
 type KeyOfUnion<Union> = Union extends unknown ? keyof Union : never;

@@ -2,7 +2,8 @@ import IconChartBarOff from '@tabler/icons-react-native/IconChartBarOff';
 import { useTranslation } from 'react-i18next';
 
 import { isSupported } from '@core/widgets/stored-widgets';
-import { hasQuery, rowSortSchema } from '@core/widgets/widgets';
+import { rowSortSchema } from '@core/queries/query';
+import { hasQuery } from '@core/widgets/widgets';
 
 import { AnalysisProvider } from '@/dashboard/analysis/analysis-provider';
 import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';

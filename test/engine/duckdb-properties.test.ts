@@ -1,4 +1,3 @@
-// PROPERTY_RUNS sets the number of datasets for each property, and PROPERTY_SEED selects other ones.
 import { GRAINS } from '@core/time/calendar';
 import { getGroupFilters, getRunningTotalFilters } from '@/utils/group-filters';
 import { createScanCache } from '@server/engine/memoize';
@@ -19,16 +18,10 @@ import {
   requests,
 } from './support/arbitraries';
 import { createOracle, toConditionSql, toMeasureSql, toPeriodSql } from './support/duckdb-oracle';
+import { RUN_OPTIONS, TEST_OPTIONS } from './support/property-options';
 import { filterBetween, filterIn, runWidget } from './support/run-widget';
 
-const RUN_OPTIONS = {
-  numRuns: Number(process.env.PROPERTY_RUNS ?? 30),
-  seed: Number(process.env.PROPERTY_SEED ?? 1),
-  // Shrinking would take thousands of DuckDB queries, and the error already names the failing widget.
-  endOnFailure: true,
-};
 const WIDGETS_PER_DATASET = 10;
-const TEST_OPTIONS = { timeout: 10_000 * RUN_OPTIONS.numRuns };
 const anyChart = createWidgetArbitrary(
   { type: fc.constantFrom('bar', 'line'), dimension: fieldNames },
   OPTIONS,

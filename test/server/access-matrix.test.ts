@@ -130,6 +130,7 @@ const CASES = [
   ['aggregate', EDITORS, { kind: 'widget', isPublished: false }, ON_WIDGET],
   ['aggregate', BUILDERS, {}, [addDataset, addUnsavedWidget]],
   ['aggregate', BUILDERS, { kind: 'rows' }, ON_WIDGET],
+  ['aggregate', BUILDERS, { kind: 'query', metrics: ['count()'] }, [addDataset]],
   ['aggregate', BUILDERS, { kind: 'profile' }, [addDataset]],
   ['aggregate', BUILDERS, { kind: 'formula', formula: '[amount]' }, [addDataset]],
   ['aggregate', MEMBERS, { kind: 'change', current: JUNE, previous: JUNE }, ON_WIDGET],

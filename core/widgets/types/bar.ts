@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Query } from '../../queries/query';
+import { buildAxisQuery } from '../query-builders';
 import { sharedOptionsSchema } from '../shared-options';
 import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
 
@@ -17,3 +19,7 @@ export const BAR_TRAITS: WidgetTraits = {
   isSequential: false,
   defaultComparison: 'none',
 };
+
+export function buildBarQuery(definition: z.output<typeof barSchema>): Query<'chart'> {
+  return buildAxisQuery(definition, BAR_TRAITS);
+}

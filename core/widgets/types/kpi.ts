@@ -1,3 +1,7 @@
+import type { z } from 'zod';
+
+import type { Query } from '../../queries/query';
+import { buildValueQuery } from '../query-builders';
 import { sharedOptionsSchema } from '../shared-options';
 import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
 
@@ -20,3 +24,8 @@ export const KPI_TRAITS: WidgetTraits = {
   isSequential: false,
   defaultComparison: 'previous-period',
 };
+
+export function buildKpiQuery(definition: z.output<typeof kpiSchema>): Query<'chart'> {
+  const sparkline = { field: definition.dimension ?? undefined, grain: definition.options.grain };
+  return { ...buildValueQuery(definition, KPI_TRAITS), sparkline };
+}

@@ -1,3 +1,7 @@
+import type { z } from 'zod';
+
+import type { Query } from '../../queries/query';
+import { buildAxisQuery } from '../query-builders';
 import { sharedOptionsSchema } from '../shared-options';
 import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
 
@@ -9,3 +13,7 @@ export const LINE_TRAITS: WidgetTraits = {
   isSequential: true,
   defaultComparison: 'previous-period',
 };
+
+export function buildLineQuery(definition: z.output<typeof lineSchema>): Query<'chart'> {
+  return buildAxisQuery(definition, LINE_TRAITS);
+}

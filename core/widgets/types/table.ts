@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { MAX_FIELDS_PER_DATASET } from '../../common/limits';
 import { fieldNameSchema } from '../../datasets/fields';
+import { DomainError } from '../../errors/domain-error';
+import { type Query, rowSortSchema } from '../../queries/query';
+import { buildQueryBase } from '../query-builders';
 import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
-
-export const rowSortSchema = z.object({ field: fieldNameSchema, direction: z.enum(['asc', 'desc']) });
-export type RowSort = z.infer<typeof rowSortSchema>;
 
 export const tableSchema = createDefinitionSchema(
   'table',
@@ -22,3 +22,12 @@ export const TABLE_TRAITS: WidgetTraits = {
   isSequential: false,
   defaultComparison: 'none',
 };
+
+export function buildTableQuery(definition: z.output<typeof tableSchema>): Query<'rows'> {
+  const { dimension, measure, options } = definition;
+  const columns = options.columns?.length
+    ? options.columns
+    : [dimension, measure].filter((name) => name !== null);
+  if (columns.length === 0) throw new DomainError('columnsMissing');
+  return { shape: 'rows', ...buildQueryBase(definition), columns, order: options.rowSort };
+}

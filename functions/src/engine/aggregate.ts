@@ -1,56 +1,81 @@
-import { assertNever } from '@core/common/assert-never';
 import { DomainError } from '@core/errors/domain-error';
 
-import { aggregateDistinct, aggregateMedian } from './aggregations/holistic';
-import {
-  aggregateAverage,
-  aggregateCount,
-  aggregateExtreme,
-  aggregateRatio,
-  aggregateSum,
-} from './aggregations/algebraic';
 import { groupAll } from './dictionary';
-import type { Measure } from './measure';
+import { type Expression, evaluateExpression, listInputs, mapInputs } from './formulas/expression';
+import { removeResidue } from './formulas/operations';
+import { createVector } from './formulas/vectors';
+import { mergeCounts } from './kernels/accumulate';
+import type { Metric } from './metrics/metric';
+import { aggregateTerm, getTermPlaces } from './metrics/terms';
+import { countRows } from './scans';
 import type { Selection } from './selection';
-import { getColumn, type Grouping, type Table } from './table';
+import type { Grouping, Table } from './table';
 
-/** A measure's state for each group. Totals, periods and Other merge states, never finished values. */
+/** Of one metric: its terms times its groups. A state takes 4 to about 30 bytes. */
+const MAX_STATE_COUNT = 10_000_000;
+
+/** A metric's state for each group. Totals, periods and Other merge states, never finished values. */
 export interface Aggregate {
   rowCounts: Int32Array;
-  /** One value per group; NaN where the measure has none. */
+  /** One value per group; NaN where the metric has none. */
   computeValues: () => Float64Array;
   /** `target.codes` is indexed by this aggregate's groups. */
   merge: (target: Grouping) => Aggregate;
+  /** What a formula is computed from. Under `where`, a term has fewer rows than the formula. */
+  terms?: Aggregate[];
 }
 
-/** Accumulates `measure` over the selected rows of each group. `grouping.codes` is indexed by row. */
+interface TermState {
+  aggregate: Aggregate;
+  decimalPlaces: number;
+}
+
+/** Merges the terms one by one, and evaluates the formula only on their merged values. */
+function combineTerms(expression: Expression<TermState>, rowCounts: Int32Array): Aggregate {
+  return {
+    rowCounts,
+    terms: listInputs(expression).map(({ aggregate }) => aggregate),
+    computeValues() {
+      const values = removeResidue(
+        evaluateExpression(expression, ({ aggregate, decimalPlaces }) =>
+          createVector(aggregate.computeValues(), decimalPlaces),
+        ),
+      );
+      // A formula without terms gives one constant.
+      return values.length === 1 ? new Float64Array(rowCounts.length).fill(values[0]!) : values;
+    },
+    merge: (target) =>
+      combineTerms(
+        mapInputs(expression, (term) => ({ ...term, aggregate: term.aggregate.merge(target) })),
+        mergeCounts(rowCounts, target),
+      ),
+  };
+}
+
+/** Accumulates `metric` over the selected rows of each group. `grouping.codes` is indexed by row. */
 export function aggregateRows(
   table: Table,
   selection: Selection,
   grouping: Grouping,
-  measure: Measure,
+  { expression }: Metric,
 ): Aggregate {
-  switch (measure.aggregation) {
-    case 'count':
-      return aggregateCount(selection, grouping, measure.field && getColumn(table, measure.field));
-    case 'sum':
-      return aggregateSum(selection, grouping, getColumn(table, measure.field));
-    case 'avg':
-      return aggregateAverage(selection, grouping, getColumn(table, measure.field));
-    case 'min':
-    case 'max':
-      return aggregateExtreme(selection, grouping, getColumn(table, measure.field), measure.aggregation);
-    case 'distinct':
-      return aggregateDistinct(selection, grouping, getColumn(table, measure.field));
-    case 'median':
-      return aggregateMedian(selection, grouping, getColumn(table, measure.field));
-    case 'ratio': {
-      const denominator = getColumn(table, measure.denominator);
-      return aggregateRatio(selection, grouping, getColumn(table, measure.field), denominator);
-    }
-    default:
-      return assertNever(measure);
+  const rows = { table, selection, grouping };
+  if (expression.kind === 'input' && expression.input.restrictions.length === 0) {
+    return aggregateTerm(rows, expression.input);
   }
+  if (listInputs(expression).length * grouping.groupCount > MAX_STATE_COUNT) {
+    throw new DomainError('metricHasTooManyGroups');
+  }
+  const states = mapInputs(expression, (term) => ({
+    aggregate: aggregateTerm(rows, term),
+    decimalPlaces: getTermPlaces(table, term),
+  }));
+  return combineTerms(states, countRows(selection, grouping));
+}
+
+/** Whether the metric reads no row of `group`: it has none, or none meets the metric's conditions. */
+export function isGroupEmpty({ rowCounts, terms }: Aggregate, group: number): boolean {
+  return terms ? terms.every((term) => term.rowCounts[group] === 0) : rowCounts[group] === 0;
 }
 
 /** Converts a computed value for a response: JSON has no NaN, infinity or negative zero. */
@@ -60,7 +85,7 @@ export function toResultValue(value: number): number | null {
   return value === 0 ? 0 : value;
 }
 
-/** The measure over the rows of all groups together. */
+/** The metric over the rows of all groups together. */
 export function computeTotal(aggregate: Aggregate): number | null {
   return toResultValue(aggregate.merge(groupAll(aggregate.rowCounts.length)).computeValues()[0]!);
 }

@@ -1,6 +1,6 @@
 import { group, sort } from 'd3-array';
 
-import { groupByValue } from './dictionary';
+import { groupAll, groupByValue, groupSeparately } from './dictionary';
 import { encodePairs, type Pairs } from './kernels/regroup-rows';
 import { getOrEncode } from './memoize';
 import type { Column, Grouping } from './table';
@@ -17,6 +17,12 @@ export function hasFewPairs(outer: Grouping, inner: Grouping, rowCount: number):
 
 /** A composite key of two groupings. It holds no counts or values, and is kept like a column's encoding. */
 export function getPairs(outer: Grouping, inner: Grouping): Pairs {
+  if (outer.groupCount === 1) {
+    return { byRow: inner, toOuter: groupAll(inner.groupCount), toInner: groupSeparately(inner.groupCount) };
+  }
+  if (inner.groupCount === 1) {
+    return { byRow: outer, toOuter: groupSeparately(outer.groupCount), toInner: groupAll(outer.groupCount) };
+  }
   return getOrEncode('pairs', [outer.codes, inner.codes], () => encodePairs(outer, inner));
 }
 
@@ -47,8 +53,8 @@ function combineGroupings(groupings: Grouping[]): Grouping[] {
 export function groupDimensions(columns: readonly Column[]): DimensionGroupings {
   const dimensions = [...new Set(columns)]
     .map((column) => ({ column, grouping: groupByValue(column) }))
-    // Scanning runs is faster still.
-    .filter(({ grouping }) => !grouping.runEnds);
+    // Scanning sorted groups is faster still.
+    .filter(({ grouping }) => !grouping.groupEnds);
   const smallestFirst = sort(dimensions, ({ grouping }) => grouping.groupCount);
   const groupings = new Map<Column, Grouping>();
   // A call may span datasets, and only columns of one length can be crossed.

@@ -3,15 +3,15 @@ import { formatIsoDate } from '@core/time/calendar';
 import type { CellValue } from '@core/datasets/fields';
 import { bisectLeft, bisectRight } from 'd3-array';
 
-import { allocateArray } from './kernels/array-pool';
+import { listAllRows } from './kernels/filter-rows';
 import { memoizeByColumn } from './memoize';
 import type { Range } from './ranges';
 import type { Column, DateColumn, Grouping, NumberColumn, TextColumn } from './table';
 
 export const BLANK_CODE = 0;
 export const FIRST_VALUE_CODE = 1;
-/** Shorter runs take longer to find than to scan. */
-const MIN_MEAN_RUN_LENGTH = 25;
+/** The ends of smaller groups take longer to find than their rows take to scan. */
+const MIN_ROWS_PER_SORTED_GROUP = 25;
 
 /** The code of `value`, which `sortedValues` must hold. Several times faster than d3's generic bisector. */
 function findCode(sortedValues: Float64Array, value: number): number {
@@ -45,9 +45,10 @@ function isAscending(codes: Uint32Array): boolean {
 const groupByCode = memoizeByColumn((column: TextColumn | DateColumn): Grouping => {
   const codes = new Uint32Array(column.codes);
   const groupCount = column.type === 'text' ? column.labels.length : column.days.length;
-  if (groupCount * MIN_MEAN_RUN_LENGTH > codes.length || !isAscending(codes)) return { codes, groupCount };
-  const runEnds = new Int32Array(groupCount).map((_zero, code) => bisectRight(codes, code));
-  return { codes, groupCount, runEnds };
+  if (groupCount * MIN_ROWS_PER_SORTED_GROUP > codes.length || !isAscending(codes))
+    return { codes, groupCount };
+  const groupEnds = new Int32Array(groupCount).map((_zero, code) => bisectRight(codes, code));
+  return { codes, groupCount, groupEnds };
 });
 
 export const getCodesByLabel = memoizeByColumn(
@@ -81,6 +82,11 @@ export function decodeValue(column: Column, code: number): CellValue {
   }
 }
 
+/** A group's label in a result: its value as text, or null for the blanks. */
+export function decodeLabel(column: Column, code: number): string | null {
+  return decodeValue(column, code)?.toString() ?? null;
+}
+
 export function readCell(column: Column, row: number): CellValue {
   if (column.type !== 'number') return decodeValue(column, column.codes[row]!);
   const value = column.values[row]!;
@@ -102,7 +108,7 @@ export function groupCodesByRange(
   ranges: readonly (Range | null)[],
 ): Grouping {
   const values = getSortedValues(column);
-  const codes = allocateArray(Uint32Array, values.length).fill(ranges.length);
+  const codes = new Uint32Array(values.length).fill(ranges.length);
   let code = FIRST_VALUE_CODE;
   ranges.forEach((range, index) => {
     if (!range) return;
@@ -115,8 +121,13 @@ export function groupCodesByRange(
 
 let zeroCodes = new Uint32Array(0);
 
-/** Puts `length` rows or groups into a single group. */
+/** Puts `length` rows or groups into a single group, with a view of one shared array as its codes. */
 export function groupAll(length: number): Grouping {
   if (zeroCodes.length < length) zeroCodes = new Uint32Array(length);
-  return { codes: zeroCodes, groupCount: 1, runEnds: Int32Array.of(length) };
+  return { codes: zeroCodes.subarray(0, length), groupCount: 1, groupEnds: Int32Array.of(length) };
+}
+
+/** Leaves each of `length` groups on its own. */
+export function groupSeparately(length: number): Grouping {
+  return { codes: new Uint32Array(listAllRows(length)), groupCount: length };
 }

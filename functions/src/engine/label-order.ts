@@ -29,3 +29,10 @@ export const sortLabelCodes = memoizeByColumn(({ labels }: TextColumn) => {
     .sort((left, right) => compareAlphabetically(labels[left]!, labels[right]!) || left - right);
   return new Int32Array(codes);
 });
+
+/** The alphabetical rank of each label, by code. */
+export const getLabelRanks = memoizeByColumn((column: TextColumn) => {
+  const ranks = new Int32Array(column.labels.length);
+  sortLabelCodes(column).forEach((code, rank) => (ranks[code] = rank));
+  return ranks;
+});

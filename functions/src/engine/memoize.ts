@@ -1,12 +1,11 @@
 import { MEBIBYTE } from '@core/common/limits';
 import { LRUCache } from 'lru-cache';
 
+import { estimateBytes } from '../memory/estimate-bytes';
+import { createSharedCache } from '../memory/shared-cache';
 import type { Column } from './table';
 
 const MAX_SCAN_CACHE_BYTES = 12 * MEBIBYTE;
-const MAX_ENCODING_CACHE_BYTES = 96 * MEBIBYTE;
-/** Approximate heap cost of one `Map` entry whose key is shared with the column. */
-const MAP_ENTRY_BYTES = 40;
 
 /** Selections and scans that the requests of one call share. It never outlives the call. */
 export type ScanCache = LRUCache<string, object>;
@@ -21,23 +20,11 @@ export function getObjectId(object: object): number {
   return id;
 }
 
-function estimateBytes(value: unknown): number {
-  if (typeof value === 'string') return 2 * value.length;
-  if (typeof value !== 'object' || value === null) return 0;
-  if (ArrayBuffer.isView(value)) return value.byteLength;
-  if (value instanceof Map) return value.size * MAP_ENTRY_BYTES;
-  return Object.values(value).reduce((total: number, property) => total + estimateBytes(property), 0);
-}
-
-function createBoundedCache(maxBytes: number): LRUCache<string, object> {
+export function createScanCache(): ScanCache {
   return new LRUCache({
-    maxSize: maxBytes,
+    maxSize: MAX_SCAN_CACHE_BYTES,
     sizeCalculation: (value, key) => estimateBytes(value) + estimateBytes(key),
   });
-}
-
-export function createScanCache(): ScanCache {
-  return createBoundedCache(MAX_SCAN_CACHE_BYTES);
 }
 
 /** `key` must determine the type of the value. */
@@ -53,21 +40,21 @@ export function getOrCompute<Value extends object>(
   return value;
 }
 
-const encodings = createBoundedCache(MAX_ENCODING_CACHE_BYTES);
+const encodings = createSharedCache();
 /** Each load supersedes columns, whose encodings would otherwise stay until the cache is full. */
 const encodedInputs = new FinalizationRegistry((key: string) => encodings.delete(key));
 
-/** Memoises an encoding across calls by the identity of `inputs`. `encode` must depend on nothing else. */
+/** Memoises an encoding across calls by the identity of `inputs`. `name` must identify `encode`. */
 export function getOrEncode<Encoding extends object>(
   name: string,
   inputs: object[],
   encode: () => Encoding,
 ): Encoding {
   const key = `${name}:${inputs.map(getObjectId).join()}`;
-  return getOrCompute(encodings, key, () => {
+  return encodings.getOrCompute(key, () => {
     for (const input of inputs) encodedInputs.register(input, key);
     return encode();
-  });
+  }) as Encoding;
 }
 
 /** Memoises another encoding of a column across calls. `encode` must not depend on any query. */

@@ -63,8 +63,8 @@ export function compileCallerFilters(
   return { predicates, notApplied: [...notApplied] };
 }
 
-/** A widget's own filter that cannot apply is an error: skipping it would show a different number. */
-export function compileLocalFilters(
+/** A query's own filter that cannot apply is an error: skipping it would show a different number. */
+export function compileOwnFilters(
   filters: readonly Filter[],
   fields: readonly Field[],
   calendar: Calendar,

@@ -1,7 +1,7 @@
 // Each function here is a kernel's pass over a selection. Its result is shared, so never modify it.
 import { isRollupFaster } from './composite-groupings';
-import { mergeScaledSums, scaleColumn, type ScaledValues } from './decimals';
 import { BLANK_CODE, groupByValue } from './dictionary';
+import { compactLimbSums, encodeFixedPoint, type FixedPoint, mergeFixedPoint } from './fixed-point';
 import {
   accumulateExtremes,
   accumulateRowCounts,
@@ -11,9 +11,8 @@ import {
   mergeExtremes,
 } from './kernels/accumulate';
 import { listAllRows } from './kernels/filter-rows';
-import { findRunExtremes, measureRuns, sumRuns } from './kernels/runs';
+import { findSortedGroupExtremes, countSortedGroups, sumSortedGroups } from './kernels/sorted-groups';
 import { sortRowsByCode } from './kernels/sort-rows';
-import { compactLimbSums } from './limbs';
 import { getObjectId, memoizeByColumn } from './memoize';
 import { findMatchingRows, type Selection, shareScan } from './selection';
 import { type Column, getRowCount, type Grouping, type NumberColumn } from './table';
@@ -22,8 +21,13 @@ const listBlankRows = memoizeByColumn((column: Column) =>
   findMatchingRows(listAllRows(getRowCount(column)), column, { op: 'in', values: [null], isExcluded: false }),
 );
 
+/** All groupings with a single group are equal. */
+function getGroupingKey({ codes, groupCount }: Grouping): number | string {
+  return groupCount === 1 ? 'all' : getObjectId(codes);
+}
+
 function getScanKey(name: string, grouping: Grouping, column: Column): string {
-  return `${name}:${getObjectId(grouping.codes)}:${getObjectId(column)}`;
+  return `${name}:${getGroupingKey(grouping)}:${getObjectId(column)}`;
 }
 
 function findRollup({ rows }: Selection, { rollup }: Grouping): Grouping['rollup'] {
@@ -31,11 +35,11 @@ function findRollup({ rows }: Selection, { rollup }: Grouping): Grouping['rollup
 }
 
 export function countRows(selection: Selection, grouping: Grouping): Int32Array {
-  return shareScan(selection, `count:${getObjectId(grouping.codes)}`, () => {
+  return shareScan(selection, `count:${getGroupingKey(grouping)}`, () => {
     const rollup = findRollup(selection, grouping);
     if (rollup) return mergeCounts(countRows(selection, rollup.source), rollup.target);
-    return grouping.runEnds
-      ? measureRuns(selection.rows, grouping.runEnds)
+    return grouping.groupEnds
+      ? countSortedGroups(selection.rows, grouping.groupEnds)
       : accumulateRowCounts(selection.rows, grouping);
   });
 }
@@ -54,14 +58,14 @@ export function countValues(selection: Selection, grouping: Grouping, column: Co
   });
 }
 
-export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): ScaledValues {
+export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {
   return shareScan(selection, getScanKey('sum', grouping, column), () => {
     const rollup = findRollup(selection, grouping);
-    if (rollup) return mergeScaledSums(scanSums(selection, rollup.source, column), rollup.target);
-    const { limbs, places } = scaleColumn(column);
+    if (rollup) return mergeFixedPoint(scanSums(selection, rollup.source, column), rollup.target);
+    const { limbs, places } = encodeFixedPoint(column);
     const sums = limbs.map((limb) =>
-      grouping.runEnds
-        ? sumRuns(selection.rows, countRows(selection, grouping), limb)
+      grouping.groupEnds
+        ? sumSortedGroups(selection.rows, countRows(selection, grouping), limb)
         : accumulateSums(selection.rows, grouping, limb),
     );
     return { limbs: compactLimbSums(sums), places };
@@ -75,8 +79,8 @@ export function scanExtremes(selection: Selection, grouping: Grouping, column: N
       const { min, max } = scanExtremes(selection, rollup.source, column);
       return { min: mergeExtremes(min, rollup.target, 'min'), max: mergeExtremes(max, rollup.target, 'max') };
     }
-    return grouping.runEnds
-      ? findRunExtremes(selection.rows, countRows(selection, grouping), column.values)
+    return grouping.groupEnds
+      ? findSortedGroupExtremes(selection.rows, countRows(selection, grouping), column.values)
       : accumulateExtremes(selection.rows, grouping, column.values);
   });
 }

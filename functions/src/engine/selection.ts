@@ -2,8 +2,8 @@ import { cumsum } from 'd3-array';
 
 import { BLANK_CODE, findCodeRange, getCodesByLabel, groupByValue } from './dictionary';
 import { accumulateRowCounts } from './kernels/accumulate';
-import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
-import { findRowIndex } from './kernels/runs';
+import { filterByMask, filterByRange, isAllRows, listAllRows } from './kernels/filter-rows';
+import { findRowIndex } from './kernels/sorted-groups';
 import { sortRowsByCode } from './kernels/sort-rows';
 import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from './memoize';
 import { getOperandRanges, type Predicate } from './predicates';
@@ -71,15 +71,15 @@ export function findMatchingRows(rows: Int32Array, column: Column, condition: Co
     const [range = EMPTY_RANGE] = getOperandRanges(condition);
     return filterByRange(rows, column.values, range, isExcluded);
   }
-  const { codes, runEnds } = groupByValue(column);
-  if (runEnds && column.type === 'date' && op === 'between' && !isExcluded) {
+  const { codes, groupEnds } = groupByValue(column);
+  if (groupEnds && column.type === 'date' && op === 'between' && !isExcluded) {
     const [range = EMPTY_RANGE] = getOperandRanges(condition);
-    const [start, end] = findCodeRange(column, range).map((code) => findRowIndex(rows, runEnds[code - 1]!));
+    const [start, end] = findCodeRange(column, range).map((code) => findRowIndex(rows, groupEnds[code - 1]!));
     return rows.subarray(start, end);
   }
   const mask = createMask(column, condition);
   const firstCode = mask.indexOf(1);
-  if (rows.length === codes.length && firstCode !== -1 && firstCode === mask.lastIndexOf(1)) {
+  if (isAllRows(rows, codes) && firstCode !== -1 && firstCode === mask.lastIndexOf(1)) {
     const { sortedRows, ends } = getInvertedIndex(column);
     return sortedRows.subarray(ends[firstCode - 1] ?? 0, ends[firstCode]);
   }
@@ -103,7 +103,7 @@ export function narrowSelection(
   };
 }
 
-function filterRows(selection: Selection, column: Column, condition: Condition): Selection {
+export function filterRows(selection: Selection, column: Column, condition: Condition): Selection {
   const key = JSON.stringify([getObjectId(column), condition.op, condition.isExcluded, condition.values]);
   return narrowSelection(selection, key, (rows) => findMatchingRows(rows, column, condition));
 }

@@ -1,7 +1,7 @@
-import type { Field } from '@core/datasets/fields';
+import type { CellValue, Field } from '@core/datasets/fields';
 import { ROWS_PER_PAGE } from '@core/common/limits';
+import type { RowSort } from '@core/queries/query';
 import type { TablePage } from '@core/queries/results';
-import type { RowSort } from '@core/widgets/widgets';
 
 import { BLANK_CODE, FIRST_VALUE_CODE, groupByValue, readCell } from './dictionary';
 import { filterByMask, listAllRows } from './kernels/filter-rows';
@@ -56,9 +56,13 @@ function findSortedPage(
   );
 }
 
-/** An index past the end gives the last page, as happens when a filter shortens an open table or chart. */
+/** An index past the end gives the last page, as happens when a filter shortens the table or chart on screen. */
 export function clampPageIndex(pageIndex: number, itemCount: number, pageSize: number): number {
   return Math.max(0, Math.min(pageIndex, Math.ceil(itemCount / pageSize) - 1));
+}
+
+export function readRows(columns: readonly Column[], rows: Iterable<number>): CellValue[][] {
+  return Array.from(rows, (row) => columns.map((column) => readCell(column, row)));
 }
 
 export function readTablePage(table: Table, selection: Selection, query: PageQuery): TablePage {
@@ -71,9 +75,7 @@ export function readTablePage(table: Table, selection: Selection, query: PageQue
   const pageColumns = columns.map((field) => getColumn(table, field));
   return {
     columns,
-    rows: Array.from(rows.subarray(0, ROWS_PER_PAGE), (row) =>
-      pageColumns.map((column) => readCell(column, row)),
-    ),
+    rows: readRows(pageColumns, rows.subarray(0, ROWS_PER_PAGE)),
     pageIndex,
   };
 }

@@ -43,7 +43,7 @@ export interface Grouping {
   codes: Uint32Array;
   groupCount: number;
   /** If codes never decrease, as with rows that were loaded in date order: the row after each group's last. */
-  runEnds?: Int32Array;
+  groupEnds?: Int32Array;
   /** A finer grouping of the rows whose scans other dimensions share, and how its groups merge into these. */
   rollup?: { source: Grouping; target: Grouping };
 }

@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 
 import type { FacetSource } from '@core/api/facets';
-import type { WidgetDefinition } from '@core/widgets/widgets';
+import { hasQuery, type WidgetDefinition } from '@core/widgets/widgets';
 
 import type { FacetDataset } from '../engine/facets/answer-requests';
 import type { RowScope } from '../engine/facets/plan-count';
@@ -9,7 +9,7 @@ import { compileCallerFilters } from '../engine/predicates';
 import type { DataSource } from './data-source';
 import type { QueryContext } from './query-context';
 
-/** A widget whose own filter cannot apply shows an error, so it opens no rows. */
+/** A widget whose own filter cannot apply shows an error, so it grants no rows. */
 function getRowScope(widgets: readonly WidgetDefinition[], { fields, calendar }: DataSource): RowScope {
   return widgets
     .map(({ localFilters }) => compileCallerFilters(localFilters, fields, calendar))
@@ -22,7 +22,7 @@ async function authorizeDashboard(dashboardId: string, context: QueryContext): P
   const datasets = await Promise.all(
     sources.map(async (source) => {
       const [allWidgets, fields] = await Promise.all([source.readWidgets(), source.getOpenFields()]);
-      const widgets = allWidgets.filter(({ type }) => type !== 'image');
+      const widgets = allWidgets.filter(hasQuery);
       const rowScope = getRowScope(widgets, source);
       return rowScope.length === 0 ? [] : [{ ...source, widgets, grants: [{ fields, rowScope }] }];
     }),

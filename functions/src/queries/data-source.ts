@@ -9,23 +9,18 @@ import type { Member } from '@core/workspaces/workspaces';
 
 import type { StoredDataset } from '../datasets/stored-dataset';
 import { profileField } from '../engine/profile';
-import type { Table } from '../engine/table';
-import { loadQueryTable } from './load-query-table';
+import { createTableProvider, type TableProvider } from './table-provider';
 
-/** A dataset as one caller may query it. */
-export interface DataSource {
-  dataset: StoredDataset;
+/** A dataset as one caller may query it. Only a stored widget's own query may use all of its `fields`. */
+export interface DataSource extends TableProvider {
   stamp: DatasetStamp;
   calendar: Calendar;
-  /** Every stored and calculated field. Only a stored widget's own definition may use all of them. */
-  fields: Field[];
   /** Whether the caller is an analyst or admin. */
   canBuild: boolean;
   /** The fields that the caller may filter, list and break down by: all, or those among `fieldNames`. */
   getOpenFields: (fieldNames?: readonly string[]) => Promise<Field[]>;
   /** The widgets on this dataset of the dashboard through which the caller reached it. */
   readWidgets: () => Promise<WidgetDefinition[]>;
-  loadTable: (fieldNames: readonly string[]) => Promise<Table>;
 }
 
 interface DataSourceOptions {
@@ -54,15 +49,13 @@ function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
 
 export function createDataSource(options: DataSourceOptions): DataSource {
   const { dataset, calendar, member, dashboard, readWidgets } = options;
-  const fields = [...dataset.fields, ...dataset.calculatedFields.map(({ name, type }) => ({ name, type }))];
+  const provider = createTableProvider(dataset);
+  const { fields } = provider;
   const canBuild = hasPermission(member.role, 'build');
 
   async function pickDefaultViewerFields(candidates: Field[]): Promise<Field[]> {
     const textFields = candidates.filter(({ type }) => type === 'text');
-    const table = await loadQueryTable(
-      dataset,
-      textFields.map(({ name }) => name),
-    );
+    const table = await provider.loadTable(textFields.map(({ name }) => name));
     const profiles = candidates.map((field) =>
       field.type === 'text' ? profileField(table, field) : { ...field, ...EMPTY_PROFILE },
     );
@@ -80,13 +73,11 @@ export function createDataSource(options: DataSourceOptions): DataSource {
   }
 
   return {
-    dataset,
+    ...provider,
     stamp: { datasetId: dataset.id, datasetVersion: dataset.version, dataUpdatedAt: dataset.updatedAt },
     calendar,
-    fields,
     canBuild,
     getOpenFields,
     readWidgets,
-    loadTable: (fieldNames) => loadQueryTable(dataset, fieldNames),
   };
 }

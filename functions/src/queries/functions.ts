@@ -1,14 +1,52 @@
-import { queryBatchSchema, type QueryOutcome, queryRequestSchema } from '@core/api/queries';
+import {
+  type ParsedQueryRequest,
+  queryBatchSchema,
+  type QueryKind,
+  type QueryOutcome,
+  queryRequestSchema,
+  type QueryResults,
+} from '@core/api/queries';
 import { parseInput } from '@core/common/parse-input';
 
 import { defineCallable } from '../platform/callable';
 import { toDomainError } from '../platform/errors';
 import { createResponseSizeCheck } from '../platform/response-size';
+import { queryChange } from './handlers/change';
+import { queryFacets, queryValues } from './handlers/facets';
+import { queryFormula } from './handlers/formula';
+import { queryProfile } from './handlers/profile';
+import { queryRows } from './handlers/rows';
+import { querySummary } from './handlers/summary';
+import { queryWidget } from './handlers/widget';
 import { createQueryContext, type QueryContext } from './query-context';
-import { dispatchQuery } from './query-handlers';
 
 /** Scans hold the instance's one thread, so more calls than this would queue rather than overlap. */
 export const AGGREGATE_OPTIONS = { memory: '1GiB', cpu: 1, concurrency: 8 } as const;
+
+const HANDLERS: {
+  [Kind in QueryKind]: (
+    request: ParsedQueryRequest<Kind>,
+    context: QueryContext,
+  ) => Promise<QueryResults[Kind]>;
+} = {
+  widget: queryWidget,
+  query: querySummary,
+  rows: queryRows,
+  profile: queryProfile,
+  change: queryChange,
+  formula: queryFormula,
+  facets: queryFacets,
+  values: queryValues,
+};
+
+/** Generic, so that the compiler can match the request with its handler. */
+function dispatchRequest<Kind extends QueryKind>(
+  kind: Kind,
+  request: ParsedQueryRequest<Kind>,
+  context: QueryContext,
+) {
+  return HANDLERS[kind](request, context);
+}
 
 /** The Firebase SDK sends an undefined property as null. Nulls in arrays are values, and stay. */
 function omitNullProperties(input: object): object {
@@ -20,7 +58,7 @@ async function answerRequest(input: unknown, context: QueryContext) {
     queryRequestSchema,
     typeof input === 'object' && input ? { kind: 'widget', ...omitNullProperties(input) } : input,
   );
-  return dispatchQuery(request.kind, request, context);
+  return dispatchRequest(request.kind, request, context);
 }
 
 function answerBatch(requests: unknown[], context: QueryContext): Promise<QueryOutcome[]> {
@@ -30,6 +68,8 @@ function answerBatch(requests: unknown[], context: QueryContext): Promise<QueryO
       try {
         const result = await answerRequest(request, context);
         if ('table' in result && result.table) checkResponseSize(result.table.rows);
+        if ('rows' in result)
+          checkResponseSize([...result.rows, ...(result.subtotals ?? [])].map(({ labels }) => labels));
         return result;
       } catch (error) {
         return { error: toDomainError(error).serialize() };

@@ -59,7 +59,7 @@ export function createQueryContext(userId: string): QueryContext {
   }
 
   /** Null for a dataset that is missing, archived or in another workspace; the caller cannot tell which. */
-  async function openSource(dataset: StoredDataset | null, member: Member, dashboard: Dashboard | null) {
+  async function createSource(dataset: StoredDataset | null, member: Member, dashboard: Dashboard | null) {
     const calendar = await documents.readCalendar(member.workspaceId);
     if (!calendar || dataset?.workspaceId !== member.workspaceId || dataset.archivedAt !== null) return null;
     return createDataSource({
@@ -85,7 +85,7 @@ export function createQueryContext(userId: string): QueryContext {
 
     const member = await documents.readMember(dataset.workspaceId);
     if (!hasPermission(member.role, 'build')) throw new DomainError('roleNotAllowed');
-    const source = await openSource(dataset, member, null);
+    const source = await createSource(dataset, member, null);
     if (!source) throw new DomainError('dataSourceRemoved');
     return source;
   }
@@ -99,7 +99,7 @@ export function createQueryContext(userId: string): QueryContext {
 
     const member = await requireReader(dashboard);
     const datasets = await Promise.all(datasetIds.map(documents.readDataset));
-    const sources = await Promise.all(datasets.map((dataset) => openSource(dataset, member, dashboard)));
+    const sources = await Promise.all(datasets.map((dataset) => createSource(dataset, member, dashboard)));
     return { dashboard, sources: sources.filter((source) => source !== null) };
   }
 
@@ -123,7 +123,7 @@ export function createQueryContext(userId: string): QueryContext {
 
     const member = await requireReader(dashboard);
     if (!datasetId) throw new DomainError('widgetHasNoDataset');
-    const source = await openSource(await documents.readDataset(datasetId), member, dashboard);
+    const source = await createSource(await documents.readDataset(datasetId), member, dashboard);
     if (!source) throw new DomainError('dataSourceRemoved');
     return { definition: parseInput(widgetDefinitionSchema, widget), source };
   }

@@ -1,11 +1,12 @@
 import { queryRequestSchema } from '@core/api/queries';
-import { parseIsoDate } from '@core/time/calendar';
 import { widgetDefinitionSchema } from '@core/widgets/widgets';
 import { queryChange } from '@server/queries/handlers/change';
 import { queryFormula } from '@server/queries/handlers/formula';
 import { groupDimensions } from '@server/engine/composite-groupings';
 import { createScanCache } from '@server/engine/memoize';
-import { queryRows, queryWidget } from '@server/queries/handlers/widget';
+import { queryRows } from '@server/queries/handlers/rows';
+import { queryWidget } from '@server/queries/handlers/widget';
+import { createScope } from '@test/engine/support/run-widget';
 
 const HANDLERS = { widget: queryWidget, rows: queryRows, change: queryChange, formula: queryFormula };
 
@@ -13,10 +14,9 @@ const HANDLERS = { widget: queryWidget, rows: queryRows, change: queryChange, fo
 export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
   const { fields } = table;
   const source = {
-    dataset: { fields, calculatedFields: [] },
+    ...createScope(table, { today }),
+    listFormulaFields: () => fields,
     stamp: { datasetId: 'orders', datasetVersion: 1, dataUpdatedAt },
-    calendar: { today: parseIsoDate(today), weekStart: 'monday' },
-    fields,
     canBuild: true,
     getOpenFields: async (names) => fields.filter(({ name }) => names?.includes(name) ?? true),
     loadTable: async () => table,

@@ -1,8 +1,10 @@
 import { explainChange } from '@server/engine/change/explain-change';
 import { pickExplanatoryFields } from '@server/engine/change/explanatory-fields';
-import { resolveMeasure } from '@server/engine/measure';
 import { createScanCache } from '@server/engine/memoize';
+import { compileMetric } from '@server/engine/metrics/compile-metric';
 import { selectRows } from '@server/engine/selection';
+
+import { createScope, createWidgetQuery } from '../support/run-widget';
 
 /** Compares the rows whose number field `period` is 1 with those where it is 0. */
 export function runChange(table, widget = {}) {
@@ -10,10 +12,8 @@ export function runChange(table, widget = {}) {
   const field = { name: 'period', type: 'number' };
   const selectPeriod = (period) =>
     selectRows(table, [{ field, op: 'in', values: [period], isExcluded: false }], scans);
-  const measure = resolveMeasure(
-    { aggregation: 'sum', measure: 'amount', options: {}, ...widget },
-    table.fields,
-  );
+  const [formula] = createWidgetQuery({ type: 'kpi', ...widget }).metrics;
+  const metric = compileMetric(formula, createScope(table));
   const selections = { previous: selectPeriod(0), current: selectPeriod(1) };
-  return explainChange({ table, measure, selections }, pickExplanatoryFields(table, table.fields));
+  return explainChange({ table, metric, selections }, pickExplanatoryFields(table, table.fields));
 }

@@ -3,7 +3,7 @@ import { parseIsoDate } from '@core/time/calendar';
 import { widgetDefinitionSchema } from '@core/widgets/widgets';
 import { answerFacetsRequest, answerValuesRequest } from '@server/engine/facets/answer-requests';
 import { createScanCache } from '@server/engine/memoize';
-import { compileLocalFilters } from '@server/engine/predicates';
+import { compileOwnFilters } from '@server/engine/predicates';
 
 export const TODAY = '2024-03-05';
 
@@ -18,7 +18,7 @@ export function createFacetDataset(table, { grants = [{}], widgets = [] } = {}) 
     widgets: widgets.map((widget) => widgetDefinitionSchema.parse(widget)),
     grants: grants.map(({ fieldNames, rowScope = [[]] }) => ({
       fields: table.fields.filter(({ name }) => fieldNames?.includes(name) ?? true),
-      rowScope: rowScope.map((filters) => compileLocalFilters(filters, table.fields, calendar)),
+      rowScope: rowScope.map((filters) => compileOwnFilters(filters, table.fields, calendar)),
     })),
     loadTable: async (names) => ({
       ...table,

@@ -1,10 +1,10 @@
 import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { filterListSchema } from '@core/queries/filters';
-import { widgetDefinitionSchema } from '@core/widgets/widgets';
+import { buildWidgetQuery, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { buildColumn } from '@server/engine/build-column';
 import { createScanCache } from '@server/engine/memoize';
 import { compileCallerFilters } from '@server/engine/predicates';
-import { planWidget } from '@server/engine/charts/plan-widget';
+import { planQuery } from '@server/engine/query/plan-query';
 
 const CELL_PARSERS = {
   text: (cell) => cell ?? '',
@@ -22,24 +22,44 @@ export function createTable(fieldTypes, rows) {
   return { rowCount: rows.length, fields, columns: new Map(columns) };
 }
 
-/** Runs `widget`, by default a bar of the sum of `amount`, as the `aggregate` function does. */
-export function runWidget(table, widget, request = {}) {
-  const { filters = [], today = '2026-12-31', weekStart = 'monday', pageIndex = 0 } = request;
-  const { fields } = table;
-  const calendar = { today: parseIsoDate(today), weekStart };
-  const definition = widgetDefinitionSchema.parse({
-    type: 'bar',
-    measure: 'amount',
-    aggregation: 'sum',
-    ...widget,
-  });
-  const { predicates, notApplied } = compileCallerFilters(filterListSchema.parse(filters), fields, calendar);
-  const plan = planWidget({ definition, fields, predicates, calendar, pageIndex });
+export function createScope({ fields }, { today = '2026-12-31', weekStart = 'monday' } = {}) {
+  const mainDate = fields.find(({ type }) => type === 'date') ?? null;
+  return { fields, mainDate, calendar: { today: parseIsoDate(today), weekStart } };
+}
+
+/** Runs `query` as the `aggregate` function does: on only the columns that its plan names. */
+function runQuery(table, query, request = {}) {
+  const { filters = [], pageIndex = 0, scans = createScanCache(), groupings } = request;
+  const scope = createScope(table, request);
+  const { predicates, notApplied } = compileCallerFilters(
+    filterListSchema.parse(filters),
+    scope.fields,
+    scope.calendar,
+  );
+  const plan = planQuery({ ...query, pageIndex }, scope, predicates);
   const columns = new Map(plan.fieldNames.map((name) => [name, table.columns.get(name)]));
-  return {
-    ...plan.run({ ...table, columns }, request.scans ?? createScanCache(), request.groupings),
-    notApplied,
-  };
+  return { ...plan.execute({ ...table, columns }, scans, groupings), notApplied };
+}
+
+/** The query of `widget`, by default a bar of the sum of `amount`. A `formula` replaces its metric. */
+export function createWidgetQuery({ formula, ...widget }) {
+  const defaults = { type: 'bar', datasetId: 'orders', measure: 'amount', aggregation: 'sum' };
+  const query = buildWidgetQuery(widgetDefinitionSchema.parse({ ...defaults, ...widget }));
+  return formula ? { ...query, metrics: [formula] } : query;
+}
+
+export function runWidget(table, widget, request = {}) {
+  return runQuery(table, createWidgetQuery(widget), request);
+}
+
+/** A dimension may be given as its field's name. */
+export function runSummary(table, { dimensions = [], ...query }, request = {}) {
+  const toDimension = (dimension) => (typeof dimension === 'string' ? { field: dimension } : dimension);
+  return runQuery(
+    table,
+    { shape: 'summary', filters: [], dimensions: dimensions.map(toDimension), ...query },
+    request,
+  );
 }
 
 export function listPairs({ groups }) {

@@ -1,7 +1,7 @@
 import { fsum } from 'd3-array';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
-import type { Measure } from '../measure';
+import type { Metric } from '../metrics/metric';
 import type { Selection } from '../selection';
 import type { Grouping, Table } from '../table';
 
@@ -12,7 +12,7 @@ export interface Periods<Value> {
 
 export interface ChangeQuery {
   table: Table;
-  measure: Measure;
+  metric: Metric;
   selections: Periods<Selection>;
 }
 
@@ -30,10 +30,10 @@ export function mapPeriods<From, To>(periods: Periods<From>, convert: (value: Fr
 }
 
 export function aggregatePeriods(
-  { table, measure, selections }: ChangeQuery,
+  { table, metric, selections }: ChangeQuery,
   grouping: Grouping,
 ): Periods<Aggregate> {
-  return mapPeriods(selections, (selection) => aggregateRows(table, selection, grouping, measure));
+  return mapPeriods(selections, (selection) => aggregateRows(table, selection, grouping, metric));
 }
 
 function computeSums(query: ChangeQuery, grouping: Grouping): Periods<Float64Array> {
@@ -62,16 +62,6 @@ export function computeAdditiveContributions(query: ChangeQuery, grouping: Group
   };
 }
 
-/** The sums whose quotient is `measure`, or null if it is not a quotient of sums. */
-export function getQuotientParts(measure: Measure): [Measure, Measure] | null {
-  if (measure.aggregation !== 'avg' && measure.aggregation !== 'ratio') return null;
-  const denominator: Measure =
-    measure.aggregation === 'ratio'
-      ? { aggregation: 'sum', field: measure.denominator }
-      : { aggregation: 'count', field: measure.field };
-  return [{ aggregation: 'sum', field: measure.field }, denominator];
-}
-
 /**
  * The overall quotient is the sum of each group's weight times its quotient. With both periods averaged, a
  * group contributes weight × Δquotient (rate) plus Δweight × its distance from the overall quotient (mix).
@@ -79,10 +69,10 @@ export function getQuotientParts(measure: Measure): [Measure, Measure] | null {
 export function computeQuotientContributions(
   query: ChangeQuery,
   grouping: Grouping,
-  parts: [Measure, Measure],
+  parts: [Metric, Metric],
 ): Contributions {
-  const numerators = computeSums({ ...query, measure: parts[0] }, grouping);
-  const denominators = computeSums({ ...query, measure: parts[1] }, grouping);
+  const numerators = computeSums({ ...query, metric: parts[0] }, grouping);
+  const denominators = computeSums({ ...query, metric: parts[1] }, grouping);
   const weights = mapPeriods(denominators, toShares);
   const totals = mapPeriods(denominators, (sums) => fsum(sums));
   const overallMean =

@@ -1,14 +1,14 @@
 import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
 import type { Field } from '@core/datasets/fields';
 import { OTHER_LABEL } from '@core/queries/results';
-import { isAdditive } from '@core/widgets/widgets';
 import { fsum } from 'd3-array';
 
 import { type Aggregate, toResultValue } from '../aggregate';
 import { roundToPlaces } from '../decimals';
-import { decodeValue, groupAll, groupByValue } from '../dictionary';
+import { decodeLabel, groupAll, groupByValue } from '../dictionary';
 import { mergeSums } from '../kernels/accumulate';
 import { listAllRows } from '../kernels/filter-rows';
+import { getExactPlaces, getQuotientParts } from '../metrics/metric';
 import { getColumn, type Grouping } from '../table';
 import {
   aggregatePeriods,
@@ -18,7 +18,6 @@ import {
   computeRowShares,
   type Contributions,
   estimateContributions,
-  getQuotientParts,
   mapPeriods,
   type Periods,
 } from './contributions';
@@ -39,7 +38,7 @@ interface Explanation extends ChangeQuery {
 }
 
 function readPeriods(query: ChangeQuery, aggregates: Periods<Aggregate>): Periods<(number | null)[]> {
-  const emptyValue = isAdditive(query.measure) ? 0 : null;
+  const emptyValue = query.metric.isAdditive ? 0 : null;
   return mapPeriods(aggregates, (aggregate) =>
     Array.from(aggregate.computeValues(), (value) => toResultValue(value) ?? emptyValue),
   );
@@ -55,7 +54,7 @@ function splitEffects(contribution: number, rate: number, places: number) {
 
 function computeContributions(explanation: Explanation, grouping: Grouping): Contributions {
   if (explanation.method === 'none') return estimateContributions(aggregatePeriods(explanation, grouping));
-  const parts = getQuotientParts(explanation.measure);
+  const parts = getQuotientParts(explanation.metric);
   return parts
     ? computeQuotientContributions(explanation, grouping, parts)
     : computeAdditiveContributions(explanation, grouping);
@@ -92,7 +91,7 @@ function listContributors(
   const rates = contributions.rateEffects && mergeSums(contributions.rateEffects, target);
 
   const headers: Pick<Contributor, 'label' | 'otherCount'>[] = Array.from(named, (group) => ({
-    label: decodeValue(getColumn(table, field), group)?.toString() ?? null,
+    label: decodeLabel(getColumn(table, field), group),
   }));
   if (ranked.length > named.length)
     headers.push({ label: OTHER_LABEL, otherCount: ranked.length - named.length });
@@ -109,24 +108,21 @@ function listContributors(
   };
 }
 
-function chooseMethod({ measure }: ChangeQuery, totals: Periods<number | null>): Method {
-  if (isAdditive(measure)) return 'additive';
-  return getQuotientParts(measure) && totals.previous !== null && totals.current !== null
+function chooseMethod({ metric }: ChangeQuery, totals: Periods<number | null>): Method {
+  if (metric.isAdditive) return 'additive';
+  return getQuotientParts(metric) && totals.previous !== null && totals.current !== null
     ? 'mix-rate'
     : 'none';
 }
 
-function choosePlaces(
-  { table, measure }: ChangeQuery,
-  { previous, current }: Periods<number | null>,
-): number {
-  if (measure.aggregation === 'count' || measure.aggregation === 'distinct') return 0;
-  if (measure.aggregation === 'sum') return getColumn(table, measure.field).decimalPlaces;
+function choosePlaces({ table, metric }: ChangeQuery, { previous, current }: Periods<number | null>): number {
+  const exactPlaces = getExactPlaces(table, metric);
+  if (Number.isFinite(exactPlaces)) return exactPlaces;
   const magnitude = Math.max(Math.abs(previous ?? 0), Math.abs(current ?? 0)) || 1;
   return Math.max(0, SIGNIFICANT_DIGITS - Math.ceil(Math.log10(magnitude)));
 }
 
-/** Splits the change in the measure between two selections by each of `dimensions`, best explanation first. */
+/** Splits the change in the metric between two selections by each of `dimensions`, best explanation first. */
 export function explainChange(query: ChangeQuery, dimensions: readonly Field[]) {
   const overall = readPeriods(query, aggregatePeriods(query, groupAll(query.table.rowCount)));
   const totals = mapPeriods(overall, ([total = null]) => total);

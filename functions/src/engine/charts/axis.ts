@@ -1,7 +1,7 @@
 import type { Group } from '@core/queries/results';
 
-import { type Aggregate, toResultValue } from '../aggregate';
-import type { Measure } from '../measure';
+import { type Aggregate, isGroupEmpty, toResultValue } from '../aggregate';
+import type { Metric } from '../metrics/metric';
 import type { Grouping } from '../table';
 import type { ChartQuery } from './chart-query';
 
@@ -21,24 +21,24 @@ export interface Axis {
   isContinuous: boolean;
 }
 
-/** The measure for each pair of group and series, at index `group * seriesCount + series`. */
+/** The metric for each pair of group and series, at index `group * seriesCount + series`. */
 export interface Cells {
   seriesCount: number;
   aggregateGroups: (groups: Grouping) => Aggregate;
 }
 
-export function readValues(aggregate: Aggregate, measure: Measure, isContinuous: boolean): (number | null)[] {
-  const isEmptyZero = isContinuous && measure.aggregation === 'sum';
+export function readValues(aggregate: Aggregate, metric: Metric, isContinuous: boolean): (number | null)[] {
+  const isEmptyZero = isContinuous && metric.isAdditive;
   const values = aggregate.computeValues();
   const results: (number | null)[] = [];
   for (let group = 0; group < values.length; group++) {
-    results.push(isEmptyZero && aggregate.rowCounts[group] === 0 ? 0 : toResultValue(values[group]!));
+    results.push(isEmptyZero && isGroupEmpty(aggregate, group) ? 0 : toResultValue(values[group]!));
   }
   return results;
 }
 
 /** Merges the states of all groups so far, so running averages and distinct counts are right too. */
-function computeRunningValues(measure: Measure, axis: Axis, cells: Cells): (number | null)[] {
+function computeRunningValues(metric: Metric, axis: Axis, cells: Cells): (number | null)[] {
   const { seriesCount } = cells;
   const aggregate = cells.aggregateGroups(axis.runningGroups);
   const seriesByCell = new Uint32Array(aggregate.rowCounts.length).fill(seriesCount);
@@ -46,14 +46,14 @@ function computeRunningValues(measure: Measure, axis: Axis, cells: Cells): (numb
   for (let group = 0; group < axis.runningGroups.groupCount - 1; group++) {
     for (let series = 0; series < seriesCount; series++) seriesByCell[group * seriesCount + series] = series;
     const running = aggregate.merge({ codes: seriesByCell, groupCount: seriesCount + 1 });
-    values.push(...readValues(running, measure, axis.isContinuous).slice(0, seriesCount));
+    values.push(...readValues(running, metric, axis.isContinuous).slice(0, seriesCount));
   }
   return values;
 }
 
 /** Applies `options.transform` to `values`, which are those of `cells` on `axis.groups`. */
 export function transformValues(
-  { measure, options }: ChartQuery,
+  { metric, options }: ChartQuery,
   { axis, cells, total }: { axis: Axis; cells: Cells; total: number | null },
   values: (number | null)[],
 ): (number | null)[] {
@@ -61,7 +61,7 @@ export function transformValues(
     return values.map((value) => (value === null || !total ? null : toResultValue(value / total)));
   }
   if (options.transform === 'running-total') {
-    const runningValues = computeRunningValues(measure, axis, cells);
+    const runningValues = computeRunningValues(metric, axis, cells);
     return [...runningValues, ...values.slice(runningValues.length)];
   }
   return values;

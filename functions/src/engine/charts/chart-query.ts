@@ -1,32 +1,33 @@
+import type { ChartDimension, GroupOrder, Query } from '@core/queries/query';
 import type { Calendar } from '@core/time/calendar';
-import type { WidgetOptions } from '@core/widgets/widgets';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
 import type { DimensionGroupings } from '../composite-groupings';
 import { groupByValue } from '../dictionary';
-import type { Measure } from '../measure';
+import type { Metric } from '../metrics/metric';
 import type { Predicate } from '../predicates';
 import type { Selection } from '../selection';
 import type { Column, Table } from '../table';
 
-/** A KPI, line or bar widget that is bound to a table. */
+/** A chart query that is bound to a table. */
 export interface ChartQuery {
   table: Table;
   calendar: Calendar;
-  measure: Measure;
-  /** The caller's filters and the widget's own. */
+  metric: Metric;
+  /** The caller's filters and the query's own. */
   predicates: readonly Predicate[];
   /** The rows that pass `predicates`. */
   selection: Selection;
   groupings?: DimensionGroupings;
-  options: WidgetOptions & Required<Pick<WidgetOptions, 'comparison'>>;
+  options: Pick<Query<'chart'>, 'comparison' | 'transform'> &
+    Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order: GroupOrder };
   pageIndex: number;
 }
 
-/** The query's measure for each distinct value of `column`. */
+/** The query's metric for each distinct value of `column`. */
 export function aggregateByValue(
-  { table, selection, measure, groupings }: ChartQuery,
+  { table, selection, metric, groupings }: ChartQuery,
   column: Column,
 ): Aggregate {
-  return aggregateRows(table, selection, groupings?.get(column) ?? groupByValue(column), measure);
+  return aggregateRows(table, selection, groupings?.get(column) ?? groupByValue(column), metric);
 }

@@ -1,7 +1,6 @@
 import type { Field } from '@core/datasets/fields';
 import { MAX_GROUPS } from '@core/common/limits';
-import type { Group, WidgetResult } from '@core/queries/results';
-import { isAdditive } from '@core/widgets/widgets';
+import type { Group, ChartResult } from '@core/queries/results';
 
 import { type Aggregate, aggregateRows, computeTotal } from '../aggregate';
 import { groupAll } from '../dictionary';
@@ -16,24 +15,24 @@ import { computeSeries, createSplitSource } from './split';
 import { getTimeAxis } from './time-axis';
 
 export type ChartData = Pick<
-  WidgetResult,
+  ChartResult,
   'groups' | 'total' | 'timeline' | 'comparison' | 'sparkline' | 'split'
 >;
 
 interface ChartFields {
   dimension: Field;
   splitField: Field | null;
-  /** Null if the widget does not compare. */
+  /** Null if the query does not compare. */
   dateField: DateField | null;
 }
 
 function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate): ChartData {
   const byGroup = byValue.merge(axis.groups);
   const total = computeTotal(byGroup);
-  const values = readValues(byGroup, query.measure, axis.isContinuous);
+  const values = readValues(byGroup, query.metric, axis.isContinuous);
   const shownValues = transformValues(query, { axis, cells: toSingleSeries(byValue), total }, values);
   const hasShares =
-    isAdditive(query.measure) && !query.options.transform && values.every((value) => (value ?? 0) >= 0);
+    query.metric.isAdditive && !query.options.transform && values.every((value) => (value ?? 0) >= 0);
   const groups = axis.headers.map(({ label, other, partial, bin }, index) => {
     const group: Group = { label, value: shownValues[index]!, rowCount: byGroup.rowCounts[index]! };
     if (other) group.other = other;
@@ -46,13 +45,13 @@ function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate): Chart
 }
 
 export function computeKpi(query: ChartQuery, dateField: DateField | null): ChartData {
-  const { table, selection, measure } = query;
+  const { table, selection, metric } = query;
   const createData = (total: number | null): ChartData => ({
     groups: [{ label: null, value: total, rowCount: selection.rows.length }],
     total,
   });
   if (!dateField) {
-    return createData(computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), measure)));
+    return createData(computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), metric)));
   }
 
   const scope = getDateScope(query, dateField);
@@ -98,15 +97,15 @@ function computeCategories(
   column: Column,
   byValue: Aggregate,
 ): { axis: Axis; data: ChartData } {
-  const { isBinned, sort = 'largest', topCount = MAX_GROUPS - 1 } = query.options;
+  const { isBinned, order, topCount = MAX_GROUPS - 1 } = query.options;
   const axis =
     column.type === 'number' && isBinned
       ? createBinAxis(column, byValue.rowCounts)
-      : createRankedAxis(column, byValue, { sort, topCount });
+      : createRankedAxis(column, byValue, { order, topCount });
   return { axis, data: computeGroups(query, axis, byValue) };
 }
 
-/** The data of a line or bar widget. */
+/** The data of a query that has a dimension. */
 export function computeChart(
   query: ChartQuery,
   { dimension, splitField, dateField }: ChartFields,

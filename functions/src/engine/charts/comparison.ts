@@ -20,7 +20,7 @@ function replaceDateFilters(query: ChartQuery, scope: DateScope, { from, to }: D
   return { ...query, predicates, selection: selectRows(query.table, predicates, query.selection.scans) };
 }
 
-/** The measure by day, complete at least within `range`. */
+/** The metric by day, complete at least within `range`. */
 function aggregateDays(query: ChartQuery, scope: DateScope, range: ComparedRange): Aggregate {
   return aggregateByValue(
     range.isSelected ? query : replaceDateFilters(query, scope, range.dates),
@@ -29,7 +29,7 @@ function aggregateDays(query: ChartQuery, scope: DateScope, range: ComparedRange
 }
 
 function computeRangeValue(query: ChartQuery, scope: DateScope, range: ComparedRange): number | null {
-  return readValues(aggregateDays(query, scope, range).merge(range.days), query.measure, true)[0]!;
+  return readValues(aggregateDays(query, scope, range).merge(range.days), query.metric, true)[0]!;
 }
 
 /** Null if no earlier data compares. */
@@ -58,7 +58,7 @@ export function compareGroups(
 ): Pick<Group, 'current' | 'previous'>[] {
   const [current = [], previous = []] = [comparison.current, comparison.previous].map((dates) => {
     const byValue = aggregateByValue(replaceDateFilters(query, scope, dates), column);
-    return readValues(byValue.merge(axis.groups), query.measure, true);
+    return readValues(byValue.merge(axis.groups), query.metric, true);
   });
   return axis.headers.map((_header, index) => ({ current: current[index]!, previous: previous[index]! }));
 }
@@ -77,7 +77,7 @@ export function comparePeriods(
   const values = transformValues(
     query,
     { axis: { ...axis, groups, runningGroups }, cells: toSingleSeries(byDay), total },
-    readValues(byDay.merge(groups), query.measure, true),
+    readValues(byDay.merge(groups), query.metric, true),
   );
   return {
     range: previous.dates,

@@ -1,9 +1,8 @@
+import type { GroupOrder } from '@core/queries/query';
 import { OTHER_LABEL } from '@core/queries/results';
-import type { WidgetOptions } from '@core/widgets/widgets';
 
 import type { Aggregate } from '../aggregate';
-import { BLANK_CODE, decodeValue } from '../dictionary';
-import { allocateArray } from '../kernels/array-pool';
+import { BLANK_CODE, decodeLabel } from '../dictionary';
 import { compareAlphabetically } from '../label-order';
 import type { Column } from '../table';
 import type { Axis, GroupHeader } from './axis';
@@ -55,19 +54,21 @@ function findTopCodes(byValue: Aggregate, sign: number, limit: number, breakTie:
 export function createRankedAxis(
   column: Column,
   byValue: Aggregate,
-  { sort, topCount }: Required<Pick<WidgetOptions, 'sort' | 'topCount'>>,
+  { order, topCount }: { order: Omit<GroupOrder, 'index'>; topCount: number },
 ): Axis {
   const breakTie = createLabelComparator(column, compareCodeUnits);
-  const topCodes = findTopCodes(byValue, sort === 'smallest' ? -1 : 1, topCount + 2, breakTie);
+  const keepsSmallest = order.by === 'metric' && order.direction === 'asc';
+  const topCodes = findTopCodes(byValue, keepsSmallest ? -1 : 1, topCount + 2, breakTie);
   const hasOther = topCodes.length > topCount + 1;
   const namedCodes = hasOther ? topCodes.slice(0, topCount) : topCodes;
-  if (sort === 'label') namedCodes.sort(createLabelComparator(column, compareAlphabetically));
+  if (order.by === 'dimension') {
+    namedCodes.sort(createLabelComparator(column, compareAlphabetically));
+    if (order.direction === 'desc') namedCodes.reverse();
+  }
 
-  const codes = allocateArray(Uint32Array, byValue.rowCounts.length).fill(namedCodes.length);
+  const codes = new Uint32Array(byValue.rowCounts.length).fill(namedCodes.length);
   namedCodes.forEach((code, index) => (codes[code] = index));
-  const headers = namedCodes.map((code): GroupHeader => ({
-    label: decodeValue(column, code)?.toString() ?? null,
-  }));
+  const headers = namedCodes.map((code): GroupHeader => ({ label: decodeLabel(column, code) }));
   if (hasOther) headers.push({ label: OTHER_LABEL, other: true });
   const groups = { codes, groupCount: headers.length + 1 };
   return { headers, groups, runningGroups: groups, isContinuous: false };

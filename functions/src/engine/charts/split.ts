@@ -21,13 +21,13 @@ export interface SplitSource {
 
 /** With few enough pairs, one scan of the rows serves the groups, the series and their cells. */
 export function createSplitSource(
-  { table, selection, measure }: ChartQuery,
+  { table, selection, metric }: ChartQuery,
   column: Column,
   splitColumn: Column,
 ): SplitSource {
   const byDimension = groupByValue(column);
   const bySplit = groupByValue(splitColumn);
-  const aggregateItems = (grouping: Grouping) => aggregateRows(table, selection, grouping, measure);
+  const aggregateItems = (grouping: Grouping) => aggregateRows(table, selection, grouping, metric);
   if (!hasFewPairs(byDimension, bySplit, selection.rows.length)) {
     return { splitColumn, byDimension, bySplit, aggregateItems };
   }
@@ -42,7 +42,7 @@ export function computeSeries(
   { axis, total }: { axis: Axis; total: number | null },
 ): Series[] {
   const seriesAxis = createRankedAxis(splitColumn, aggregateItems(bySplit), {
-    sort: 'largest',
+    order: { by: 'metric', direction: 'desc' },
     topCount: MAX_SERIES - 1,
   });
   const seriesCount = seriesAxis.headers.length;
@@ -58,7 +58,7 @@ export function computeSeries(
   const values = transformValues(
     query,
     { axis, cells, total },
-    readValues(cells.aggregateGroups(axis.groups), query.measure, axis.isContinuous),
+    readValues(cells.aggregateGroups(axis.groups), query.metric, axis.isContinuous),
   );
   return seriesAxis.headers.map((header, series) => ({
     ...header,

@@ -1,4 +1,4 @@
-import { quickselect, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
 import {
   MAX_FACET_VALUES,
@@ -11,6 +11,7 @@ import { foldSearchText } from '@core/common/search-text';
 
 import { BLANK_CODE, getCodesByLabel, groupByValue } from '../dictionary';
 import { listAllRows } from '../kernels/filter-rows';
+import { sortRange } from '../kernels/sort-range';
 import { countRows } from '../scans';
 import type { TextColumn } from '../table';
 import { countDomain, type FieldRows } from './field-rows';
@@ -71,10 +72,7 @@ function rankValues(
 ): ValueCount[] {
   const compare = (left: number, right: number) =>
     scores[right]! - scores[left]! || (labels[left]! < labels[right]! ? -1 : Number(left !== right));
-  const ranked = codes.slice();
-  if (end < ranked.length)
-    quickselect(ranked, end, 0, ranked.length - 1, (left, right) => compare(Number(left), Number(right)));
-  return Array.from(ranked.subarray(0, end).sort(compare).subarray(start), (code) => ({
+  return Array.from(sortRange(codes, compare, start, end), (code) => ({
     value: labels[code] === '' ? null : labels[code]!,
     count: counts[code]!,
   }));

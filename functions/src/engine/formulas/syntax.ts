@@ -15,6 +15,7 @@ export type SyntaxNode = Span &
     | { kind: 'field'; name: string }
     | { kind: 'call'; name: string; operands: SyntaxNode[] }
   );
+export type CallNode = SyntaxNode & { kind: 'call' };
 
 type Token = Span & ({ type: 'Field' | 'Word'; name: string } | { type: 'Value'; value: number | string });
 type ParsedNode = jsep.CoreExpression | Token;

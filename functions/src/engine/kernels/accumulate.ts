@@ -2,7 +2,6 @@
 // back loads until the addresses of earlier stores are known, which makes the plain loop three times slower.
 // Each kernel's first loop serves an unfiltered selection, whose row indexes need not be read.
 import type { Grouping } from '../table';
-import { allocateArray } from './array-pool';
 import { isAllRows } from './filter-rows';
 
 export type Extremes = Record<'min' | 'max', Float64Array>;
@@ -18,7 +17,7 @@ export function accumulateRowCounts(rows: Int32Array, { codes, groupCount }: Gro
   const counts = new Int32Array(groupCount);
   const end = rows.length - 3;
   let i = 0;
-  if (isAllRows(rows)) {
+  if (isAllRows(rows, codes)) {
     for (; i < end; i += 4) countFour(counts, codes[i]!, codes[i + 1]!, codes[i + 2]!, codes[i + 3]!);
   }
   for (; i < end; i += 4) {
@@ -56,10 +55,10 @@ export function accumulateSums(
   { codes, groupCount }: Grouping,
   values: Int32Array,
 ): Float64Array {
-  const sums = allocateArray(Float64Array, groupCount);
+  const sums = new Float64Array(groupCount);
   const end = rows.length - 3;
   let i = 0;
-  if (isAllRows(rows)) for (; i < end; i += 4) addFour(sums, codes, values, i, i + 1, i + 2, i + 3);
+  if (isAllRows(rows, codes)) for (; i < end; i += 4) addFour(sums, codes, values, i, i + 1, i + 2, i + 3);
   for (; i < end; i += 4) addFour(sums, codes, values, rows[i]!, rows[i + 1]!, rows[i + 2]!, rows[i + 3]!);
   for (; i < rows.length; i++) sums[codes[rows[i]!]!]! += values[rows[i]!]!;
   return sums;
@@ -76,10 +75,10 @@ export function accumulateExtremes(
   { codes, groupCount }: Grouping,
   values: Float64Array,
 ): Extremes {
-  const min = allocateArray(Float64Array, groupCount).fill(Infinity);
-  const max = allocateArray(Float64Array, groupCount).fill(-Infinity);
+  const min = new Float64Array(groupCount).fill(Infinity);
+  const max = new Float64Array(groupCount).fill(-Infinity);
   let i = 0;
-  for (const end = isAllRows(rows) ? rows.length - 3 : 0; i < end; i += 4) {
+  for (const end = isAllRows(rows, codes) ? rows.length - 3 : 0; i < end; i += 4) {
     updateExtremes(min, max, codes[i]!, values[i]!);
     updateExtremes(min, max, codes[i + 1]!, values[i + 1]!);
     updateExtremes(min, max, codes[i + 2]!, values[i + 2]!);
@@ -89,9 +88,9 @@ export function accumulateExtremes(
   return { min, max };
 }
 
-/** Adds up runs, because neighbouring groups mostly merge into the same period, or into Other. */
+/** Adds up neighbouring groups first, because they mostly merge into the same period, or into Other. */
 export function mergeSums(sums: Float64Array, { codes, groupCount }: Grouping): Float64Array {
-  const merged = allocateArray(Float64Array, groupCount);
+  const merged = new Float64Array(groupCount);
   for (let i = 0; i < sums.length;) {
     const group = codes[i]!;
     let sum = 0;
@@ -107,7 +106,7 @@ export function mergeExtremes(
   extreme: keyof Extremes,
 ): Float64Array {
   const sign = extreme === 'max' ? 1 : -1;
-  const merged = allocateArray(Float64Array, groupCount).fill(sign * -Infinity);
+  const merged = new Float64Array(groupCount).fill(sign * -Infinity);
   for (let i = 0; i < values.length; i++) {
     const group = codes[i]!;
     if (sign * values[i]! > sign * merged[group]!) merged[group] = values[i]!;
@@ -116,7 +115,7 @@ export function mergeExtremes(
 }
 
 export function mergeCounts(counts: Int32Array, { codes, groupCount }: Grouping): Int32Array {
-  const merged = allocateArray(Int32Array, groupCount);
+  const merged = new Int32Array(groupCount);
   for (let i = 0; i < counts.length;) {
     const group = codes[i]!;
     let count = 0;

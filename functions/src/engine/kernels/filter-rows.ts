@@ -10,9 +10,9 @@ export function listAllRows(rowCount: number): Int32Array {
   return allRows.subarray(0, rowCount);
 }
 
-/** Whether `rows` came from `listAllRows`, so that a kernel need not read it. */
-export function isAllRows(rows: Int32Array): boolean {
-  return rows.buffer === allRows.buffer && rows.byteOffset === 0;
+/** Whether the ascending, distinct `rows` list every index of `codes`, so that a kernel need not read them. */
+export function isAllRows(rows: Int32Array, codes: Uint32Array): boolean {
+  return rows.length === codes.length;
 }
 
 function getScratch(length: number): Int32Array {
@@ -48,7 +48,7 @@ export function filterByMask(rows: Int32Array, codes: Uint32Array, mask: Uint8Ar
   const end = rows.length - 3;
   let matchCount = 0;
   let i = 0;
-  if (isAllRows(rows)) {
+  if (isAllRows(rows, codes)) {
     for (; i < end; i += 4)
       matchCount = appendMatches(matches, matchCount, codes, mask, i, i + 1, i + 2, i + 3);
   }

@@ -1,6 +1,7 @@
 import type { Grouping } from '../table';
 import { accumulateRowCounts } from './accumulate';
 import { listAllRows } from './filter-rows';
+import { sortRowsByCode } from './sort-rows';
 
 export interface Pairs {
   /** Gives each row its pair of groups. */
@@ -27,21 +28,43 @@ export function crossGroupings(outer: Grouping, inner: Grouping): Grouping {
   return { codes, groupCount: outer.groupCount * innerCount };
 }
 
-/** Numbers the pairs of groups that occur, ordered by outer group and then by inner group. */
-export function encodePairs(outer: Grouping, inner: Grouping): Pairs {
+/** Takes memory for every possible pair. */
+function numberPairsByCounting(outer: Grouping, inner: Grouping): Grouping {
   const crossed = crossGroupings(outer, inner);
   const rowCounts = accumulateRowCounts(listAllRows(crossed.codes.length), crossed);
-  const pairs: number[] = [];
-  const codeByPair = new Uint32Array(crossed.groupCount);
-  for (let pair = 0; pair < codeByPair.length; pair++) {
-    codeByPair[pair] = pairs.length;
-    if (rowCounts[pair]! > 0) pairs.push(pair);
+  const codes = new Uint32Array(crossed.groupCount);
+  let groupCount = 0;
+  for (let pair = 0; pair < codes.length; pair++) if (rowCounts[pair]! > 0) codes[pair] = groupCount++;
+  return mergeGroupings(crossed, { codes, groupCount });
+}
+
+/** Slower, but takes memory only for each row. */
+function numberPairsBySorting(outer: Grouping, inner: Grouping): Grouping {
+  const rows = listAllRows(outer.codes.length);
+  const byInner = sortRowsByCode(rows, inner.codes, accumulateRowCounts(rows, inner));
+  const sortedRows = sortRowsByCode(byInner, outer.codes, accumulateRowCounts(rows, outer));
+  const codes = new Uint32Array(rows.length);
+  let groupCount = 0;
+  for (let i = 0, previousPair = -1; i < sortedRows.length; i++) {
+    const row = sortedRows[i]!;
+    const pair = outer.codes[row]! * inner.groupCount + inner.codes[row]!;
+    if (pair !== previousPair) groupCount++;
+    codes[row] = groupCount - 1;
+    previousPair = pair;
   }
-  const outerCodes = Uint32Array.from(pairs, (pair) => Math.floor(pair / inner.groupCount));
-  const innerCodes = Uint32Array.from(pairs, (pair) => pair % inner.groupCount);
-  return {
-    byRow: mergeGroupings(crossed, { codes: codeByPair, groupCount: pairs.length }),
-    toOuter: { codes: outerCodes, groupCount: outer.groupCount },
-    toInner: { codes: innerCodes, groupCount: inner.groupCount },
-  };
+  return { codes, groupCount };
+}
+
+/** How the groups of `fine` merge into those of `coarse`. Each must lie within one group of `coarse`. */
+function findMergeTarget(fine: Grouping, coarse: Grouping): Grouping {
+  const codes = new Uint32Array(fine.groupCount);
+  for (let row = 0; row < fine.codes.length; row++) codes[fine.codes[row]!] = coarse.codes[row]!;
+  return { codes, groupCount: coarse.groupCount };
+}
+
+/** Numbers the pairs of groups that occur, ordered by outer group and then by inner group. */
+export function encodePairs(outer: Grouping, inner: Grouping): Pairs {
+  const isSparse = outer.groupCount * inner.groupCount > outer.codes.length;
+  const byRow = isSparse ? numberPairsBySorting(outer, inner) : numberPairsByCounting(outer, inner);
+  return { byRow, toOuter: findMergeTarget(byRow, outer), toInner: findMergeTarget(byRow, inner) };
 }

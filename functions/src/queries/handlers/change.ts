@@ -3,16 +3,18 @@ import type { ParsedQueryRequest } from '@core/api/queries';
 import { type DateRange, parseIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 import { findField } from '@core/datasets/fields';
+import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
 import { explainChange } from '../../engine/change/explain-change';
 import { pickExplanatoryFields } from '../../engine/change/explanatory-fields';
-import { resolveMeasure } from '../../engine/measure';
-import { compileLocalFilters, type Predicate } from '../../engine/predicates';
+import { compileMetric } from '../../engine/metrics/compile-metric';
+import { compileOwnFilters, type Predicate } from '../../engine/predicates';
 import { selectRows } from '../../engine/selection';
 import { getAdmittedDays } from '../../engine/charts/date-scope';
-import { planWidget, resolveDateField, type WidgetData } from '../../engine/charts/plan-widget';
+import { resolveDateField } from '../../engine/query/plan-chart';
+import { planQuery, type QueryData } from '../../engine/query/plan-query';
+import { bindFilters } from '../execute-query';
 import type { QueryContext } from '../query-context';
-import { bindFilters } from './widget';
 
 function admitsRange(predicate: Predicate, range: DateRange): boolean {
   return getAdmittedDays(predicate).some(
@@ -24,21 +26,19 @@ export async function queryChange(
   request: ParsedQueryRequest<'change'>,
   context: QueryContext,
 ): Promise<ChangeResult> {
-  const widget = await context.authorizeWidget(request);
-  const { definition, source } = widget;
-  const { fields, calendar } = source;
-  // A table publishes its columns, which need not include its measure.
-  if (definition.type === 'table') {
-    throw new DomainError('invalidInput', { detail: 'A change needs a KPI, line or bar widget' });
+  const { definition, source } = await context.authorizeWidget(request);
+  const query = buildWidgetQuery(definition);
+  if (query.shape !== 'chart') {
+    throw new DomainError('invalidInput', { detail: 'A change requires a widget that shows a metric' });
   }
   const openFields = await source.getOpenFields();
-  const dateFieldName = request.dateField ?? resolveDateField(definition, fields)?.name ?? '';
+  const dateFieldName = request.dateField ?? resolveDateField(query, source)?.name ?? '';
   const dateField = findField(openFields, dateFieldName);
   if (dateField?.type !== 'date') throw new DomainError('changeNeedsDateField');
 
-  const { predicates, header } = await bindFilters(widget, request.filters);
-  const localPredicates = compileLocalFilters(definition.localFilters, fields, calendar);
-  const widgetPlan = planWidget({ definition, fields, predicates, calendar, pageIndex: 0 });
+  const { predicates, header } = await bindFilters(source, request.filters);
+  const ownPredicates = compileOwnFilters(query.filters, source.fields, source.calendar);
+  const widgetPlan = planQuery<'chart'>(query, source, predicates);
   const textFields = openFields.filter(({ type }) => type === 'text');
   const table = await source.loadTable([
     ...widgetPlan.fieldNames,
@@ -50,15 +50,15 @@ export async function queryChange(
     !predicate.isExcluded &&
     getAdmittedDays(predicate).length === 1;
 
-  let widgetData: WidgetData | undefined;
+  let widgetData: QueryData<'chart'> | undefined;
   /** A viewer stays within the widget's own dates, or the earlier period that the widget itself compares. */
   const isRangeAllowed = (range: DateRange) => {
     if (
       source.canBuild ||
-      localPredicates.filter(isDateRange).every((predicate) => admitsRange(predicate, range))
+      ownPredicates.filter(isDateRange).every((predicate) => admitsRange(predicate, range))
     )
       return true;
-    widgetData ??= widgetPlan.run(table, context.scans);
+    widgetData ??= widgetPlan.execute(table, context.scans);
     const { comparison } = widgetData;
     if (comparison?.dateField !== dateField.name) return false;
     return comparison.previous.from <= range.from && range.to <= comparison.previous.to;
@@ -72,21 +72,20 @@ export async function queryChange(
       values: [range.from, range.to],
       isExcluded: false,
     };
-    const otherPredicates = [...predicates, ...localPredicates].filter(
-      (predicate) => !isDateRange(predicate),
-    );
+    const otherPredicates = [...predicates, ...ownPredicates].filter((predicate) => !isDateRange(predicate));
     return selectRows(table, [...otherPredicates, inRange], context.scans);
   };
 
   const selections = { previous: selectPeriod(request.previous), current: selectPeriod(request.current) };
   const dimensions = pickExplanatoryFields(table, textFields);
   const { totals, ...explanation } = explainChange(
-    { table, selections, measure: resolveMeasure(definition, fields) },
+    { table, selections, metric: compileMetric(query.metrics[0], source) },
     dimensions,
   );
   return {
     ...header,
     ...explanation,
+    definitionHash: getDefinitionHash(definition),
     rowCount: selections.current.rows.length,
     dateField: dateField.name,
     previous: { ...request.previous, value: totals.previous },

@@ -1,12 +1,12 @@
 import type { FormulaResult } from '@core/api/analysis';
 import type { ParsedQueryRequest } from '@core/api/queries';
+import { range } from 'd3-array';
 
-import { readCell } from '../../engine/dictionary';
 import { compileFormula } from '../../engine/formulas/compile-formula';
 import { evaluateFormula } from '../../engine/formulas/evaluate-formula';
 import { type Column, getColumn } from '../../engine/table';
+import { readRows } from '../../engine/table-page';
 import type { QueryContext } from '../query-context';
-import { listUsableFields } from '../../analysis/calculated-fields';
 
 const PREVIEW_ROW_COUNT = 5;
 
@@ -19,9 +19,9 @@ export async function queryFormula(
   request: ParsedQueryRequest<'formula'>,
   context: QueryContext,
 ): Promise<FormulaResult> {
-  const { dataset, stamp, loadTable } = await context.authorizeDataset(request.datasetId);
-  const formula = compileFormula(request.formula, listUsableFields(dataset, request.name));
-  const fields = formula.inputs.map(({ name, type }) => ({ name, type }));
+  const { stamp, listFormulaFields, loadTable } = await context.authorizeDataset(request.datasetId);
+  const formula = compileFormula(request.formula, listFormulaFields(request.name));
+  const fields = formula.inputs;
   const table = await loadTable(fields.map(({ name }) => name));
 
   const rowCount = Math.min(table.rowCount, PREVIEW_ROW_COUNT);
@@ -34,7 +34,7 @@ export async function queryFormula(
     type: formula.type,
     table: {
       columns: [...fields, { name: '', type: formula.type }],
-      rows: Array.from({ length: rowCount }, (_value, row) => columns.map((column) => readCell(column, row))),
+      rows: readRows(columns, range(rowCount)),
       pageIndex: 0,
     },
   };

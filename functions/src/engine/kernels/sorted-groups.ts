@@ -1,7 +1,6 @@
-// Kernels for a sorted grouping, in which each group is one run of the ascending `rows`.
+// Kernels for a sorted grouping, in which each group is one slice of the ascending `rows`.
 // They read no codes and accumulate in registers.
 import type { Extremes } from './accumulate';
-import { allocateArray } from './array-pool';
 
 /** The index of the first of the ascending `rows`, from `start` on, that is at least `row`. */
 export function findRowIndex(rows: Int32Array, row: number, start = 0): number {
@@ -17,15 +16,15 @@ export function findRowIndex(rows: Int32Array, row: number, start = 0): number {
   return high;
 }
 
-/** The number of `rows` in each group's run. */
-export function measureRuns(rows: Int32Array, runEnds: Int32Array): Int32Array {
-  const runLengths = allocateArray(Int32Array, runEnds.length);
-  for (let group = 0, start = 0; group < runLengths.length; group++) {
-    const end = findRowIndex(rows, runEnds[group]!, start);
-    runLengths[group] = end - start;
+/** The number of `rows` in each group. */
+export function countSortedGroups(rows: Int32Array, groupEnds: Int32Array): Int32Array {
+  const rowCounts = new Int32Array(groupEnds.length);
+  for (let group = 0, start = 0; group < rowCounts.length; group++) {
+    const end = findRowIndex(rows, groupEnds[group]!, start);
+    rowCounts[group] = end - start;
     start = end;
   }
-  return runLengths;
+  return rowCounts;
 }
 
 function sumSlice(values: Int32Array, start: number, end: number): number {
@@ -48,10 +47,10 @@ function sumRows(values: Int32Array, rows: Int32Array, start: number, end: numbe
   return sum;
 }
 
-export function sumRuns(rows: Int32Array, runLengths: Int32Array, values: Int32Array): Float64Array {
-  const sums = allocateArray(Float64Array, runLengths.length);
+export function sumSortedGroups(rows: Int32Array, rowCounts: Int32Array, values: Int32Array): Float64Array {
+  const sums = new Float64Array(rowCounts.length);
   for (let group = 0, start = 0; group < sums.length; group++) {
-    const end = start + runLengths[group]!;
+    const end = start + rowCounts[group]!;
     if (start === end) continue;
     const firstRow = rows[start]!;
     const endRow = rows[end - 1]! + 1;
@@ -67,13 +66,17 @@ function isOutside(value: number, min: number, max: number): boolean {
 }
 
 /** NaN is skipped. A group without values gets infinite extremes. */
-export function findRunExtremes(rows: Int32Array, runLengths: Int32Array, values: Float64Array): Extremes {
-  const minimums = allocateArray(Float64Array, runLengths.length);
-  const maximums = allocateArray(Float64Array, runLengths.length);
-  for (let group = 0, i = 0; group < runLengths.length; group++) {
+export function findSortedGroupExtremes(
+  rows: Int32Array,
+  rowCounts: Int32Array,
+  values: Float64Array,
+): Extremes {
+  const minimums = new Float64Array(rowCounts.length);
+  const maximums = new Float64Array(rowCounts.length);
+  for (let group = 0, i = 0; group < rowCounts.length; group++) {
     let min = Infinity;
     let max = -Infinity;
-    for (const end = i + runLengths[group]!; i < end; i++) {
+    for (const end = i + rowCounts[group]!; i < end; i++) {
       // Few rows set a new extreme, so the others are skipped four at a time.
       while (
         i < end - 4 &&

@@ -1,7 +1,7 @@
-import { mergeCounts } from '../kernels/accumulate';
-import { countRows, countValues, hasBlanks } from '../scans';
-import type { Selection } from '../selection';
-import type { Column, Grouping } from '../table';
+import { mergeCounts } from '../../kernels/accumulate';
+import { countRows, countValues, hasBlanks } from '../../scans';
+import type { Selection } from '../../selection';
+import type { Column, Grouping } from '../../table';
 
 export interface Counts {
   rowCounts: Int32Array;

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+import { fieldNameSchema } from '../datasets/fields';
+import type { Grain } from '../time/calendar';
+import type { Filter } from './filters';
+
+export const MAX_DIMENSIONS = 3;
+export const MAX_METRICS = 10;
+
+const directionSchema = z.enum(['asc', 'desc']);
+
+export const rowSortSchema = z.object({ field: fieldNameSchema, direction: directionSchema });
+export type RowSort = z.infer<typeof rowSortSchema>;
+
+/** Orders groups by the labels of `dimensions[index]` or by the values of `metrics[index]`. */
+export const groupOrderSchema = z.object({
+  by: z.enum(['dimension', 'metric']),
+  index: z.int().min(0),
+  direction: directionSchema,
+});
+export type GroupOrder = z.infer<typeof groupOrderSchema>;
+
+export const comparisonModeSchema = z.enum(['none', 'previous-period', 'previous-year']);
+export const transformSchema = z.enum(['running-total', 'share-of-total']);
+
+interface Dimension {
+  field: string;
+  /** For a date field. Default: days in a summary, automatic in a chart. */
+  grain?: Grain;
+}
+
+export interface ChartDimension extends Dimension {
+  /** Groups numbers in round bins, not by distinct value. */
+  isBinned?: boolean;
+  /** Groups kept by name; the rest become Other. */
+  topCount?: number;
+  /** Without an `order`, numbers such as years run in their own order instead of by the metric. */
+  isSequential?: boolean;
+}
+
+interface QueryBase {
+  datasetId: string;
+  /** The query's own filters, all of which must apply. A caller's filters narrow them further. */
+  filters: Filter[];
+  pageIndex: number;
+}
+
+/** Every combination of dimension values that has rows, in pages. */
+interface SummaryQuery extends QueryBase {
+  shape: 'summary';
+  dimensions: Dimension[];
+  /** Metric formulas. */
+  metrics: string[];
+  /** Default: dates ascending, and other dimensions by the first metric, descending. */
+  order?: GroupOrder;
+  includeSubtotals: boolean;
+}
+
+/** At most `MAX_GROUPS` groups, the rest merged into Other, and periods without gaps. */
+interface ChartQuery extends QueryBase {
+  shape: 'chart';
+  /** None for a single value. The first is the axis, and the second splits it into series. */
+  dimensions: ChartDimension[];
+  metrics: [string];
+  /** Default: by the metric, descending. */
+  order?: GroupOrder;
+  comparison: z.infer<typeof comparisonModeSchema>;
+  /** The field that comparisons and the sparkline use. Default: a date on the axis, else the main date. */
+  dateField?: string;
+  transform?: z.infer<typeof transformSchema>;
+  /** Without dimensions: the axis on which the value is also given per period. */
+  sparkline?: Partial<Dimension>;
+}
+
+/** Single rows, in pages. */
+interface RowsQuery extends QueryBase {
+  shape: 'rows';
+  columns: string[];
+  /** Default: load order. */
+  order?: RowSort;
+}
+
+interface QueriesByShape {
+  summary: SummaryQuery;
+  chart: ChartQuery;
+  rows: RowsQuery;
+}
+
+export type QueryShape = keyof QueriesByShape;
+/** What to compute from a dataset. It says nothing of how the result is drawn. */
+export type Query<Shape extends QueryShape = QueryShape> = QueriesByShape[Shape] & { shape: Shape };

@@ -1,0 +1,87 @@
+import type { Field } from '@core/datasets/fields';
+import { type AggregateName, AGGREGATION_TRAITS } from '@core/queries/aggregations';
+
+import { AGGREGATE_FUNCTIONS } from '../aggregations/registry';
+import type { Formula } from '../formulas/compile-formula';
+import { evaluateExpression, type Expression, listInputs } from '../formulas/expression';
+import { createVector } from '../formulas/vectors';
+import type { Table } from '../table';
+import { getMeasurePlaces, getTermPlaces, listTermFields, type Term } from './terms';
+
+/** A formula with one number per group of rows. */
+export interface Metric {
+  expression: Expression<Term>;
+  /** The fields that the metric reads, possibly repeated. */
+  inputs: Field[];
+  /** Whether the values of disjoint groups add up to the value of their union. */
+  isAdditive: boolean;
+}
+
+function isConstant(expression: Expression<Term>): boolean {
+  return listInputs(expression).length === 0;
+}
+
+/** Sums and counts are additive, and so are their sums, differences and constant multiples. */
+export function isAdditiveExpression(expression: Expression<Term>): boolean {
+  if (expression.kind === 'literal') return false;
+  if (expression.kind === 'input') {
+    const { name, restrictions } = expression.input;
+    return AGGREGATION_TRAITS[name].isAdditive && restrictions.every(({ kind }) => kind === 'where');
+  }
+  const [left, right] = expression.operands;
+  if (!left || !right) return false;
+  const isLeftAdditive = isAdditiveExpression(left);
+  const isRightAdditive = isAdditiveExpression(right);
+  switch (expression.name) {
+    case '+':
+    case '-':
+      // The parser reads −x as 0 − x.
+      return isRightAdditive && (isLeftAdditive || (left.kind === 'literal' && left.value === 0));
+    case '*':
+      return (isLeftAdditive && isConstant(right)) || (isRightAdditive && isConstant(left));
+    case '/':
+      return isLeftAdditive && isConstant(right);
+    default:
+      return false;
+  }
+}
+
+export function createMetric(expression: Expression<Term>): Metric {
+  return {
+    expression,
+    inputs: listInputs(expression).flatMap(listTermFields),
+    isAdditive: isAdditiveExpression(expression),
+  };
+}
+
+function listQuotientOperands(expression: Expression<Term>): Expression<Term>[] {
+  if (expression.kind === 'literal') return [];
+  if (expression.kind === 'call') return expression.name === '/' ? expression.operands : [];
+  const term = expression.input;
+  const toExpression = ([name, measure]: [AggregateName, Formula]) => ({
+    ...expression,
+    input: { ...term, name, operands: [measure] },
+  });
+  return AGGREGATE_FUNCTIONS[term.name].toQuotient?.(...term.operands).map(toExpression) ?? [];
+}
+
+/** The two additive metrics whose quotient is `metric`, or null if there are none. */
+export function getQuotientParts({ expression }: Metric): [Metric, Metric] | null {
+  const [dividend, divisor] = listQuotientOperands(expression).map(createMetric);
+  return dividend?.isAdditive && divisor?.isAdditive ? [dividend, divisor] : null;
+}
+
+/** The most decimal places that the metric's values can have. Infinite for an average or any other quotient. */
+export function getExactPlaces(table: Table, { expression }: Metric): number {
+  const noValues = new Float64Array(0);
+  return evaluateExpression(expression, (term) => createVector(noValues, getTermPlaces(table, term)))
+    .decimalPlaces;
+}
+
+/** The decimal places to report: the exact ones, or else those of the metric's first measure. */
+export function getDecimalPlaces(table: Table, metric: Metric): number {
+  const exactPlaces = getExactPlaces(table, metric);
+  if (Number.isFinite(exactPlaces)) return exactPlaces;
+  const [term] = listInputs(metric.expression);
+  return term ? getMeasurePlaces(table, term) : 0;
+}

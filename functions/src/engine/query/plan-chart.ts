@@ -1,0 +1,62 @@
+import { type Field, findField } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
+import type { GroupOrder, Query } from '@core/queries/query';
+import type { ChartResult, FilteredResult } from '@core/queries/results';
+
+import { computeChart, computeKpi } from '../charts/chart';
+import type { ChartQuery } from '../charts/chart-query';
+import type { DateField } from '../charts/date-scope';
+import { compileMetric } from '../metrics/compile-metric';
+import { getDecimalPlaces } from '../metrics/metric';
+import { hasType, requireField } from '../table';
+import type { QueryScope, ShapePlan } from './plan';
+
+export type ChartResultData = Omit<ChartResult, keyof FilteredResult>;
+
+/** The field that comparisons and sparklines use: the chosen one, a date on the axis, or the main date. */
+export function resolveDateField(query: Query<'chart'>, { fields, mainDate }: QueryScope): DateField | null {
+  if (query.dateField) {
+    const field = requireField(fields, query.dateField);
+    if (!hasType(field, 'date')) throw new DomainError('dateFieldNotDate', { field: field.name });
+    return field;
+  }
+  const axisName = (query.dimensions[0] ?? query.sparkline)?.field;
+  const axisField = axisName ? findField(fields, axisName) : undefined;
+  if (axisField && hasType(axisField, 'date')) return axisField;
+  return mainDate && hasType(mainDate, 'date') ? mainDate : null;
+}
+
+function resolveOrder({ order, dimensions: [axis] }: Query<'chart'>, dimension: Field | null): GroupOrder {
+  if (order) return order;
+  return axis?.isSequential && dimension?.type === 'number'
+    ? { by: 'dimension', index: 0, direction: 'asc' }
+    : { by: 'metric', index: 0, direction: 'desc' };
+}
+
+export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<ChartResultData> {
+  const { dimensions, sparkline, comparison, transform, pageIndex } = query;
+  const { fields, calendar } = scope;
+  const [dimension = null, splitField = null] = dimensions.map(({ field }) => requireField(fields, field));
+  const metric = compileMetric(query.metrics[0], scope);
+  const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;
+  const [axis] = dimensions;
+  const options: ChartQuery['options'] = {
+    grain: (axis ?? sparkline)?.grain,
+    isBinned: axis?.isBinned,
+    topCount: axis?.topCount,
+    order: resolveOrder(query, dimension),
+    comparison,
+    transform,
+  };
+  return {
+    inputs: [dimension, splitField, dateField, ...metric.inputs].filter((field) => field !== null),
+    dimension: dimension && !splitField ? dimension : undefined,
+    compute: ({ table, predicates, selection, groupings }) => {
+      const chartQuery = { table, calendar, metric, predicates, selection, groupings, options, pageIndex };
+      const data = dimension
+        ? computeChart(chartQuery, { dimension, splitField, dateField })
+        : computeKpi(chartQuery, dateField);
+      return { dimension, decimalPlaces: getDecimalPlaces(table, metric), ...data };
+    },
+  };
+}

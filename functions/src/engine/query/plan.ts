@@ -1,0 +1,31 @@
+import type { Field } from '@core/datasets/fields';
+import type { Calendar } from '@core/time/calendar';
+
+import type { DimensionGroupings } from '../composite-groupings';
+import type { MetricScope } from '../metrics/compile-metric';
+import type { Predicate } from '../predicates';
+import type { Selection } from '../selection';
+import type { Table } from '../table';
+
+/** What a query is validated against. It says nothing of the rows. */
+export interface QueryScope extends MetricScope {
+  calendar: Calendar;
+}
+
+interface FilteredTable {
+  table: Table;
+  /** The caller's filters and the query's own. */
+  predicates: readonly Predicate[];
+  /** The rows that pass `predicates`. */
+  selection: Selection;
+  groupings?: DimensionGroupings;
+}
+
+/** The part of a plan that depends on the query's shape. */
+export interface ShapePlan<Data> {
+  /** The fields that `compute` reads, possibly repeated. */
+  inputs: Field[];
+  /** The field that it groups rows by, if it can share that scan through `groupDimensions`. */
+  dimension?: Field;
+  compute: (filteredTable: FilteredTable) => Data;
+}

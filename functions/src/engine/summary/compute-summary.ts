@@ -1,0 +1,79 @@
+import { ROWS_PER_PAGE } from '@core/common/limits';
+import type { Query } from '@core/queries/query';
+import type { ResultHeader, SummaryResult, SummaryRow } from '@core/queries/results';
+
+import { aggregateRows, computeTotal, toResultValue } from '../aggregate';
+import { decodeLabel } from '../dictionary';
+import { listAllRows } from '../kernels/filter-rows';
+import { sortRange } from '../kernels/sort-range';
+import type { Metric } from '../metrics/metric';
+import { countRows } from '../scans';
+import type { Selection } from '../selection';
+import type { Column, Table } from '../table';
+import { clampPageIndex } from '../table-page';
+import { createGroupComparator } from './group-order';
+import { type Level, nestColumns } from './levels';
+
+export type SummaryData = Omit<SummaryResult, keyof ResultHeader>;
+
+interface SummaryInput extends Pick<Query<'summary'>, 'order' | 'pageIndex' | 'includeSubtotals'> {
+  /** One for each dimension. */
+  columns: Column[];
+  metrics: Metric[];
+}
+
+/** A row without values for each group of `levels[index]` that holds any of `pageGroups`, by that group. */
+function createLevelRows(levels: Level[], index: number, pageGroups: Int32Array): Map<number, SummaryRow> {
+  const rows = new Map<number, SummaryRow>();
+  for (const group of pageGroups) {
+    const labels = levels
+      .slice(0, index + 1)
+      .map(({ column, groups, valueCodes }) => decodeLabel(column, valueCodes[groups.codes[group]!]!));
+    rows.set(levels[index]!.groups.codes[group]!, { labels, values: [] });
+  }
+  return rows;
+}
+
+/** One page of all groups that have rows. Totals and subtotals cover the groups of every page. */
+export function computeSummary(table: Table, selection: Selection, input: SummaryInput): SummaryData {
+  const { columns, metrics, order, includeSubtotals } = input;
+  const { byRow, levels } = nestColumns(columns, table.rowCount);
+  const aggregateMetric = (metric: Metric) => aggregateRows(table, selection, byRow, metric);
+  if (levels.length === 0) {
+    const totals = metrics.map((metric) => computeTotal(aggregateMetric(metric)));
+    const rows = [{ labels: [], values: totals }];
+    return { rows, ...(includeSubtotals && { subtotals: [] }), totals, groupCount: 1, pageIndex: 0 };
+  }
+
+  const rowCounts = countRows(selection, byRow);
+  const groups = listAllRows(byRow.groupCount).filter((group) => rowCounts[group]! > 0);
+  const sortMetric = metrics[order?.by === 'metric' ? order.index : 0];
+  const sortAggregate = sortMetric && aggregateMetric(sortMetric);
+  const compareGroups = createGroupComparator(levels, order, sortAggregate);
+  const pageIndex = clampPageIndex(input.pageIndex, groups.length, ROWS_PER_PAGE);
+  const start = pageIndex * ROWS_PER_PAGE;
+  const pageGroups = sortRange(groups, compareGroups, start, start + ROWS_PER_PAGE);
+
+  const shownLevels = levels
+    .map((level, index) => ({ level, rows: createLevelRows(levels, index, pageGroups) }))
+    .slice(includeSubtotals ? 0 : -1);
+  const totals: SummaryData['totals'] = [];
+  // One metric at a time, so that the states of the others can be freed.
+  for (const metric of metrics) {
+    const aggregate = (metric === sortMetric && sortAggregate) || aggregateMetric(metric);
+    totals.push(computeTotal(aggregate));
+    for (const { level, rows } of shownLevels) {
+      const values = aggregate.merge(level.groups).computeValues();
+      for (const [group, row] of rows) row.values.push(toResultValue(values[group]!));
+    }
+  }
+
+  const rowLists = shownLevels.map(({ rows }) => [...rows.values()]);
+  return {
+    rows: rowLists.at(-1)!,
+    ...(includeSubtotals && { subtotals: rowLists.slice(0, -1).flat() }),
+    totals,
+    groupCount: groups.length,
+    pageIndex,
+  };
+}

@@ -1,0 +1,48 @@
+import { type Calendar, getPeriodStart, type Grain } from '@core/time/calendar';
+
+import { buildDateColumn } from '../build-column';
+import { getPairs } from '../composite-groupings';
+import { BLANK_CODE, groupAll, groupByValue, groupSeparately } from '../dictionary';
+import { mergeGroupings } from '../kernels/regroup-rows';
+import { getOrEncode } from '../memoize';
+import type { Column, DateColumn, Grouping } from '../table';
+
+/** The groups of one dimension within those of the dimensions before it. */
+export interface Level {
+  column: Column;
+  /** Merges the groups of the last level into this level's. */
+  groups: Grouping;
+  /** For each of this level's groups, the code of its value in `column`. */
+  valueCodes: Uint32Array;
+}
+
+/** `column` with each date replaced by the first day of its period. */
+export function truncateDates(column: DateColumn, grain: Grain, calendar: Calendar): DateColumn {
+  return getOrEncode(JSON.stringify(['periods', grain, calendar]), [column], () => {
+    const periods = buildDateColumn(
+      Array.from(column.days, (day, code) =>
+        code === BLANK_CODE ? NaN : getPeriodStart(day, grain, calendar.weekStart),
+      ),
+    );
+    const toPeriod = { codes: new Uint32Array(periods.codes), groupCount: periods.days.length };
+    return { ...periods, codes: mergeGroupings(groupByValue(column), toPeriod).codes };
+  });
+}
+
+/** Groups rows by all `columns`. Only combinations that occur are numbered, so memory follows the row count. */
+export function nestColumns(
+  columns: readonly Column[],
+  rowCount: number,
+): { byRow: Grouping; levels: Level[] } {
+  let byRow = groupAll(rowCount);
+  let levels: Level[] = [];
+  for (const column of columns) {
+    const pairs = getPairs(byRow, groupByValue(column));
+    byRow = pairs.byRow;
+    levels = [
+      ...levels.map((level) => ({ ...level, groups: mergeGroupings(pairs.toOuter, level.groups) })),
+      { column, groups: groupSeparately(byRow.groupCount), valueCodes: pairs.toInner.codes },
+    ];
+  }
+  return { byRow, levels };
+}

@@ -1,0 +1,34 @@
+import type { Filter } from '@core/queries/filters';
+import type { Query, QueryShape } from '@core/queries/query';
+import type { ResultHeader } from '@core/queries/results';
+import { formatIsoDate } from '@core/time/calendar';
+
+import { compileCallerFilters, type Predicate } from '../engine/predicates';
+import { planQuery, type QueryData } from '../engine/query/plan-query';
+import { getColumn } from '../engine/table';
+import type { DataSource } from './data-source';
+import type { QueryContext } from './query-context';
+
+/** Binds the caller's filters to the fields open to them, and describes the answer that they will get. */
+export async function bindFilters(
+  source: DataSource,
+  filters: readonly Filter[],
+): Promise<{ predicates: Predicate[]; header: Omit<ResultHeader, 'rowCount'> }> {
+  const openFields = await source.getOpenFields(filters.map(({ field }) => field));
+  const { predicates, notApplied } = compileCallerFilters(filters, openFields, source.calendar);
+  return { predicates, header: { ...source.stamp, today: formatIsoDate(source.calendar.today), notApplied } };
+}
+
+/** Answers `query` under the caller's `filters`. `query` may use any field, so it must be authorised already. */
+export async function executeQuery<Shape extends QueryShape>(
+  query: Query<Shape>,
+  source: DataSource,
+  filters: readonly Filter[],
+  { scans, shareDimension }: QueryContext,
+): Promise<Omit<ResultHeader, 'rowCount'> & QueryData<Shape>> {
+  const { predicates, header } = await bindFilters(source, filters);
+  const plan = planQuery(query, source, predicates);
+  const table = await source.loadTable(plan.fieldNames);
+  const groupings = plan.dimension && (await shareDimension(getColumn(table, plan.dimension)));
+  return { ...header, ...plan.execute(table, scans, groupings) };
+}
