@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APP_IDENTIFIER = 'app.tallgrass.mobile';
 const CAMERA_PERMISSION = 'Tallgrass uses the camera to scan an invite code.';
 
@@ -7,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Tallgrass',
   slug: 'tallgrass',
   scheme: 'tallgrass',
-  version: '1.1.1',
+  version,
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',

@@ -11,12 +11,13 @@ const alias = Object.fromEntries(
   ]),
 );
 
+const IN_PROCESS_SETUP_FILES = ['test/support/setup-admin-sdk.ts', 'test/support/setup-isolated-project.ts'];
+/** Only these wait for the Auth emulator to start. */
 const AUTH_TESTS = ['test/server/{sign-in,workspaces}/**/*.test.ts', 'test/server/logs.test.ts'];
 
 // The Firestore emulator can hold a contended transaction's locks for 30 seconds.
 const emulatorOptions = {
   globalSetup: 'test/support/setup-emulators.ts',
-  setupFiles: ['test/support/setup-admin-sdk.ts'],
   testTimeout: 90_000,
   hookTimeout: 90_000,
 };
@@ -44,7 +45,7 @@ export default defineConfig({
           hookTimeout: 1_800_000,
         },
       },
-      // Listed before `emulator`, which can then reuse its stack in a run of all projects.
+      // Listed before the next two, which can then reuse its stack in a run of all projects.
       {
         extends: true,
         test: {
@@ -65,7 +66,7 @@ export default defineConfig({
           include: ['test/{server,rules}/**/*.test.ts'],
           exclude: AUTH_TESTS,
           provide: { emulatorNames: ['firestore'] },
-          setupFiles: [...emulatorOptions.setupFiles, 'test/support/setup-account-server.ts'],
+          setupFiles: [...IN_PROCESS_SETUP_FILES, 'test/support/setup-account-server.ts'],
         },
       },
       {
@@ -75,6 +76,7 @@ export default defineConfig({
           name: 'auth',
           include: AUTH_TESTS,
           provide: { emulatorNames: ['auth', 'firestore'] },
+          setupFiles: IN_PROCESS_SETUP_FILES,
         },
       },
     ],

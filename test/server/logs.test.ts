@@ -22,12 +22,13 @@ beforeEach(() => {
   for (const logFunction of logFunctions) logFunction.mockClear();
 });
 
-/** `expectedEntry` proves that the log of a failure was captured. */
-function expectLogWithout(secrets, expectedEntry = '') {
+function readLog() {
   const entries = logFunctions.flatMap((logFunction) => logFunction.mock.calls);
-  const logText = inspect(entries, { depth: null, maxArrayLength: null, maxStringLength: null });
-  expect(logText).toContain(expectedEntry);
-  expect(secrets.filter((secret) => logText.includes(secret))).toEqual([]);
+  return inspect(entries, { depth: null, maxArrayLength: null, maxStringLength: null });
+}
+
+function expectLogWithout(secrets) {
+  expect(secrets.filter((secret) => readLog().includes(secret))).toEqual([]);
 }
 
 function throwFault() {
@@ -47,7 +48,8 @@ describe('the log holds no code, ticket or address', () => {
   test('after a mail server’s refusal that quotes the mail', async () => {
     mailer.send.mockImplementationOnce(({ to, text }) => Promise.reject(new Error(`550 ${to}: ${text}`)));
     const { email, code } = await openCodeStep();
-    expectLogWithout([email, code], 'The sign-in mail was not sent');
+    expect(readLog()).toContain('The sign-in mail was not sent');
+    expectLogWithout([email, code]);
   });
 });
 
@@ -95,13 +97,15 @@ describe('the log holds no loader key or row value', () => {
   ])('after a load that fails with "%s"', async (message, throwError) => {
     interceptSegmentWrite(throwError);
     await postRow();
-    expectLogWithout([key, ROW_VALUE], message);
+    expect(readLog()).toContain(message);
+    expectLogWithout([key, ROW_VALUE]);
   });
 
   test('after a fault in a query that filters by the value', async () => {
     const filters = [{ field: 'region', op: 'in', values: [ROW_VALUE] }];
     vi.spyOn(getDatabase(), 'getAll').mockRejectedValueOnce(new Error('Simulated fault'));
     await analyst.call('aggregate', { requests: [{ widget: createWidgetDefinition(datasetId), filters }] });
-    expectLogWithout([ROW_VALUE], 'Simulated fault');
+    expect(readLog()).toContain('Simulated fault');
+    expectLogWithout([ROW_VALUE]);
   });
 });

@@ -1,4 +1,6 @@
-// Runs the server in the test's own process, against the Auth and Firestore emulators.
+// Runs the server in the test's own process, against the Firestore emulator.
+import { randomUUID } from 'node:crypto';
+
 import { APP_RETURN_URL } from '@core/api/sign-in';
 import type { Session } from '@dev/client/session';
 import { getAdminApp } from '@server/platform/firebase';
@@ -35,9 +37,9 @@ export async function callInProcess(name, input, auth?) {
 
 export async function createUser(
   label = 'user',
-  { emailVerified = true, email = createEmailAddress(label) } = {},
+  { emailVerified = true, email = createEmailAddress(label), uid = randomUUID() } = {},
 ): Promise<Session> {
-  const { uid } = await getAuth(getAdminApp()).createUser({ email, emailVerified });
+  await getAuth(getAdminApp()).createUser({ uid, email, emailVerified });
   const auth = { uid, token: { email, email_verified: emailVerified } };
   return { userId: uid, email, call: (name, input) => callInProcess(name, input, auth) };
 }

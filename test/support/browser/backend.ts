@@ -1,32 +1,22 @@
 // One browser test's server: the dev functions bundle in the worker's own process, over an empty Firestore project.
 // The Functions emulator would start a 130 MB process for each function and for each concurrent call.
-import { randomUUID } from 'node:crypto';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { LOOPBACK_HOST, PROJECT_ID } from '@dev/stack/addresses';
+import { LOOPBACK_HOST } from '@dev/stack/addresses';
 import { DEV_FUNCTIONS_BUNDLE } from '@dev/stack/emulators';
 import { FUNCTIONS_URL, PORTS } from '@dev/stack/environment';
 import { getDatabase } from '@server/platform/firebase';
 import express from 'express';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { deleteApp } from 'firebase-admin/app';
 
+import { initializeIsolatedApp } from '../admin-app';
 import { startHttpFunction } from '../http-function';
 
 const DOCUMENT_CREATED_EVENT = 'google.cloud.firestore.document.v1.created';
 
 function loadFunctions() {
   return createRequire(__filename)(path.resolve(DEV_FUNCTIONS_BUNDLE));
-}
-
-/** Auth stays in `PROJECT_ID`, the only project that the Auth emulator serves to an app. */
-function initializeAdminApp(firestoreProjectId: string) {
-  const app = initializeApp({});
-  // Each service reads this variable on first use.
-  process.env.GCLOUD_PROJECT = firestoreProjectId;
-  getDatabase();
-  process.env.GCLOUD_PROJECT = PROJECT_ID;
-  return app;
 }
 
 function createRouter(functions, invocations: Promise<unknown>[]) {
@@ -66,8 +56,7 @@ function watchTrigger(trigger, invocations: Promise<unknown>[]) {
  */
 export async function startBackend(authPort: number) {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${authPort}`;
-  const projectId = `${PROJECT_ID}-${randomUUID().slice(0, 8)}`;
-  const app = initializeAdminApp(projectId);
+  const { app, projectId } = initializeIsolatedApp();
   const functions = loadFunctions();
   const invocations: Promise<unknown>[] = [];
   const httpServer = await startHttpFunction(createRouter(functions, invocations), PORTS.functions);
