@@ -6,10 +6,37 @@ const { configs: typescriptConfigs } = require('typescript-eslint');
 const COLOR_PATTERN = String.raw`/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\()/i`;
 const COLOR_MESSAGE = 'Take colours from the theme.';
 const SERVER_PACKAGES = '^(node:|firebase-admin|firebase-functions)';
+const BACKEND_CLIENTS = {
+  regex: '^@?firebase/|/lib/(call-server|commit-write|firebase)$|/bind-callable$',
+  allowImportNames: ['createDocumentId'],
+  message: 'Reach the server and Firestore through a function in src/services.',
+};
+
+/** The directories of `src/`, highest first. Each may import only those after it. */
+const APP_LAYERS = ['navigation', 'screens', 'dashboard', 'components', 'hooks', 'contexts', 'services', 'stores', 'lib', 'theme', 'i18n', 'schemas', 'utils'];
 
 /** Files in `directory` may import only from it, from `allowedPaths` and from packages. */
 function createImportZone(directory, allowedPaths) {
   return { target: directory, from: '.', except: [directory, ...allowedPaths, 'node_modules'] };
+}
+
+/** Forbids imports from the layers that precede `layer` in `APP_LAYERS`. */
+function createLayerZones(layer, index) {
+  return APP_LAYERS.slice(0, index).map((higherLayer) => ({
+    target: `src/${layer}`,
+    from: `src/${higherLayer}`,
+    message: `Imports run one way: ${APP_LAYERS.join(' → ')}.`,
+  }));
+}
+
+function restrictAppImports(...patterns) {
+  const iconIndex = {
+    name: '@tabler/icons-react-native',
+    allowTypeImports: true,
+    message: 'Import each icon by its own path: the index doubles the bundle size.',
+  };
+  const serverPackages = { regex: SERVER_PACKAGES, message: 'This package does not run on a phone.' };
+  return { 'no-restricted-imports': ['error', { paths: [iconIndex], patterns: [serverPackages, ...patterns] }] };
 }
 
 function restrictPackages(regex, message) {
@@ -36,6 +63,7 @@ module.exports = defineConfig([
             createImportZone('functions/src', ['core']),
             createImportZone('src', ['core', 'assets']),
             createImportZone('index.ts', ['src', 'core']),
+            ...APP_LAYERS.flatMap(createLayerZones),
           ],
         },
       ],
@@ -66,23 +94,10 @@ module.exports = defineConfig([
     files: ['functions/src/engine/**'],
     rules: restrictPackages('^@?firebase|/platform/', 'The engine is independent of Firebase.'),
   },
+  { files: ['src/**'], rules: restrictAppImports() },
   {
-    files: ['src/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [{ regex: SERVER_PACKAGES, message: 'This package does not run on a phone.' }],
-          paths: [
-            {
-              name: '@tabler/icons-react-native',
-              allowTypeImports: true,
-              message: 'Import each icon by its own path: the index doubles the bundle size.',
-            },
-          ],
-        },
-      ],
-    },
+    files: APP_LAYERS.slice(0, APP_LAYERS.indexOf('services')).map((layer) => `src/${layer}/**`),
+    rules: restrictAppImports(BACKEND_CLIENTS),
   },
   {
     files: ['src/**'],

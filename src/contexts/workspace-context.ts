@@ -3,7 +3,7 @@ import type { Role } from '@core/workspaces/permissions';
 import type { Member, Workspace } from '@core/workspaces/workspaces';
 import { createContext, use } from 'react';
 
-export interface OpenWorkspace {
+export interface ActiveWorkspace {
   workspace: Workspace;
   workspaceId: string;
   member: Member;
@@ -12,15 +12,15 @@ export interface OpenWorkspace {
   calendar: Calendar;
 }
 
-export const WorkspaceContext = createContext<OpenWorkspace | null>(null);
+export const WorkspaceContext = createContext<ActiveWorkspace | null>(null);
 
 /** For the screens that also open without a workspace. */
-export function useOptionalWorkspace(): OpenWorkspace | null {
+export function useOptionalWorkspace(): ActiveWorkspace | null {
   return use(WorkspaceContext);
 }
 
-export function useWorkspace(): OpenWorkspace {
-  const openWorkspace = useOptionalWorkspace();
-  if (!openWorkspace) throw new Error('useWorkspace() requires an open workspace');
-  return openWorkspace;
+export function useWorkspace(): ActiveWorkspace {
+  const activeWorkspace = useOptionalWorkspace();
+  if (!activeWorkspace) throw new Error('useWorkspace() requires an active workspace');
+  return activeWorkspace;
 }

@@ -10,6 +10,7 @@ import { deviceCache, getQueryKey } from '@/lib/cache/entries';
 import type { FileContent } from '@/lib/cache/file-store';
 import { toDomainError } from '@/lib/errors';
 import { createReadState, type ReadState } from '@/lib/read-state';
+import { getRetryDelayMs } from '@/lib/retry-delay';
 import { runWithTimeout } from '@/lib/timeout';
 
 import { useIsOffline } from './use-is-offline';
@@ -46,6 +47,8 @@ export function useCachedFile(key: string | null, download: Download): ReadState
     queryFn: key === null ? skipToken : loadUri,
     // The file may have been evicted since the last look.
     staleTime: 0,
+    refetchInterval: ({ state }) =>
+      !isOffline && state.error !== null && getRetryDelayMs(toDomainError(state.error), state.errorUpdateCount),
   });
 
   const retryIfFailed = useEffectEvent(() => {
@@ -57,10 +60,8 @@ export function useCachedFile(key: string | null, download: Download): ReadState
 
   const failure = error && !isFetching ? toDomainError(error) : null;
   const entry = data === undefined ? undefined : { data, fetchedAt: dataUpdatedAt };
-  return createReadState({
-    entry: failure ? null : entry,
+  return createReadState({ entry: failure ? null : entry,
     error: failure,
     isOffline,
-    retry: () => void refetch(),
   });
 }

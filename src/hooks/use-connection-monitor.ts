@@ -14,7 +14,7 @@ const UNREACHABLE_AFTER_MS: Partial<Record<ListenerState['phase'], number>> = {
   unsynced: 1_500,
 };
 
-/** Derives the database's reachability from a listener that is always open, and probes for recovery. */
+/** Derives the database's reachability from a listener that always runs, and probes for recovery. */
 export function useConnectionMonitor(listenerPhase: ListenerState['phase'] | null): void {
   useEffect(() => {
     const delayMs = listenerPhase ? UNREACHABLE_AFTER_MS[listenerPhase] : undefined;

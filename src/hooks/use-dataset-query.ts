@@ -1,4 +1,5 @@
 import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
+import type { Calendar } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 import { getDefinitionHash, type WidgetDefinition } from '@core/widgets/widgets';
 import { hashKey } from '@tanstack/react-query';
@@ -6,12 +7,12 @@ import { use, useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import { useCacheScope } from '@/contexts/cache-scope-context';
-import { DatasetVersionsContext } from '@/contexts/dataset-versions-context';
+import { type QuerySources, QuerySourcesContext } from '@/contexts/query-sources-context';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { getEntryQueryOptions } from '@/lib/cache/entries';
-import { queryClient } from '@/lib/query-client';
+import { restoreEntry } from '@/lib/cache/entries';
 import { flushDatasetQueries, queryDataset } from '@/services/dataset-queries';
 
+import { getSourceRevision, isResultOutdated } from './query-freshness';
 import {
   type CachedRead,
   type CachedReadState,
@@ -55,10 +56,17 @@ function getExpectedHash({ definition }: DatasetQueryOptions): string | null {
 }
 
 // Neither dataset versions nor today's date are in the key, so an entry still opens offline after both moved on.
-function createCachedRead<Kind extends QueryKind>(query: DatasetQuery<Kind>): CachedRead<QueryResults[Kind]> {
+function getCacheKey(query: DatasetQuery): unknown[] {
+  return ['aggregate', query.request, query.datasetIds, getExpectedHash(query)];
+}
+
+function toCachedRead<Kind extends QueryKind>(query: DatasetQuery<Kind>, sources: QuerySources | undefined, calendar: Calendar): CachedRead<QueryResults[Kind]> {
   const expectedHash = getExpectedHash(query);
   return {
-    key: ['aggregate', query.request, expectedHash],
+    key: getCacheKey(query),
+    revision: [sources && getSourceRevision(query.request, query.datasetIds, sources), calendar],
+    isEnabled: query.isEnabled,
+    isPaused: sources === undefined,
     schema: storedResultSchema as z.ZodType<QueryResults[Kind]>,
     read: async () => {
       const result = await queryDataset(query.request);
@@ -70,27 +78,21 @@ function createCachedRead<Kind extends QueryKind>(query: DatasetQuery<Kind>): Ca
   };
 }
 
-function useLiveReadFactory() {
-  const versions = use(DatasetVersionsContext);
-  const { calendar } = useWorkspace();
-  return <Kind extends QueryKind>(query: DatasetQuery<Kind>): CachedRead<QueryResults[Kind]> => ({
-    ...createCachedRead(query),
-    revision: [query.datasetIds.map((datasetId) => versions?.get(datasetId)), calendar],
-    isEnabled: query.isEnabled,
-    isPaused: versions === undefined,
-  });
-}
-
 /** Several queries in one call. A `useDatasetQuery` with an equal query shares its request and its answer. */
 export function useDatasetQueries<Kind extends QueryKind>(
   queries: DatasetQuery<Kind>[],
 ): CachedReadState<QueryResults[Kind]>[] {
-  return useCachedReads(queries.map(useLiveReadFactory()));
+  const sources = use(QuerySourcesContext);
+  const { calendar } = useWorkspace();
+  const reads = useCachedReads(queries.map((query) => toCachedRead(query, sources, calendar)));
+  return reads.map((read) => ({ ...read, isOutdated: isResultOutdated(read.data, sources) }));
 }
 
 /** Sends a screen's queries at once and in one call, however late the components that show them render. */
 export function usePrefetchedDatasetQueries(queries: DatasetQuery[]): void {
-  usePrefetchedReads(queries.map(useLiveReadFactory()));
+  const sources = use(QuerySourcesContext);
+  const { calendar } = useWorkspace();
+  usePrefetchedReads(queries.map((query) => toCachedRead(query, sources, calendar)));
   useEffect(() => flushDatasetQueries(), [queries]);
 }
 
@@ -99,8 +101,9 @@ export function useDatasetQuery<Kind extends QueryKind>(
   request: QueryRequest<Kind>,
   options: DatasetQueryOptions,
 ): DatasetQueryState<QueryResults[Kind]> {
-  const createLiveRead = useLiveReadFactory();
-  const read = useCachedRead(createLiveRead<Kind>({ ...options, request }));
+  const sources = use(QuerySourcesContext);
+  const { calendar } = useWorkspace();
+  const read = useCachedRead(toCachedRead<Kind>({ ...options, request }, sources, calendar));
 
   // A result can stand in only for a request of the same subject; another widget's has another shape.
   const target = 'widgetId' in request ? request.widgetId : undefined;
@@ -111,14 +114,15 @@ export function useDatasetQuery<Kind extends QueryKind>(
     options.datasetIds,
     getExpectedHash(options),
   ]);
-  const [previous, setPrevious] = useState({ subject, data: read.data });
+  const [previous, setPrevious] = useState({ subject, data: read.data, fetchedAt: read.fetchedAt });
   const isLoading = read.status === 'loading';
-  if (!isLoading && (previous.data !== read.data || previous.subject !== subject)) {
-    setPrevious({ subject, data: read.data });
+  if (!isLoading && (previous.data !== read.data || previous.fetchedAt !== read.fetchedAt || previous.subject !== subject)) {
+    setPrevious({ subject, data: read.data, fetchedAt: read.fetchedAt });
   }
 
   const isStale = isLoading && previous.subject === subject && previous.data !== undefined;
-  return { ...read, isStale, data: isStale ? previous.data : read.data };
+  const { data, fetchedAt } = isStale ? previous : read;
+  return { ...read, data, fetchedAt, isStale, isOutdated: isResultOutdated(data, sources) };
 }
 
 /** Returns a function that tells whether the device can answer a query without the server. */
@@ -126,10 +130,8 @@ export function useHasCachedResult(): (query: DatasetQuery) => Promise<boolean> 
   const scope = useCacheScope();
   return useCallback(
     async (query) => {
-      const { key, schema } = createCachedRead(query);
-      return (
-        (await queryClient.fetchQuery(getEntryQueryOptions({ scope, key: hashKey(key) }, schema))) !== null
-      );
+      const address = { scope, key: hashKey(getCacheKey(query)) };
+      return (await restoreEntry(address, storedResultSchema)) !== null;
     },
     [scope],
   );

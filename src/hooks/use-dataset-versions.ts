@@ -4,7 +4,7 @@ import { useDebounce } from 'use-debounce';
 
 import { useLiveQuery } from './use-live-read';
 
-/** However often rows arrive, open screens query at most once in this interval. */
+/** However often rows arrive, mounted screens query at most once in this interval. */
 const REFETCH_INTERVAL_MS = 2_000;
 
 export function useDatasetVersionDocuments(workspaceId: string | undefined) {

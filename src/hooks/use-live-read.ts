@@ -1,15 +1,14 @@
-import { hashKey, useQuery } from '@tanstack/react-query';
+import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { z } from 'zod';
 
 import { useCacheScope } from '@/contexts/cache-scope-context';
 import { useReportDataAge } from '@/contexts/data-age-context';
-import { getEntryQueryOptions } from '@/lib/cache/entries';
+import type { CacheEntry } from '@/lib/cache/device-cache';
+import { getQueryKey } from '@/lib/cache/entries';
 import {
   type ListenerState,
-  restartListeners,
   retainListener,
-  type SourceObserver,
   useListenerState,
 } from '@/lib/listeners';
 import { createReadState, type ReadState } from '@/lib/read-state';
@@ -23,11 +22,12 @@ export interface LiveReadState<Data> extends ReadState<Data> {
 }
 
 interface ScopeOverride {
-  /** The cache scope, for data that does not belong to the open workspace. */
+  /** The cache scope, for data that does not belong to the active workspace. */
   scope?: string;
 }
 
-function useLiveRead<Data>(
+/** Listens to `source` without reporting the data's age to the screen's offline banner. */
+export function useLiveRead<Data>(
   source: ((DocumentSource<unknown> | QuerySource<unknown>) & ScopeOverride) | null,
   entrySchema: z.ZodType<Data> = z.never(),
 ): LiveReadState<Data> {
@@ -35,20 +35,17 @@ function useLiveRead<Data>(
   const scope = source?.scope ?? defaultScope;
   const key = hashKey(source ? [source.collection, 'id' in source ? source.id : source.where] : []);
   const address = useMemo(() => ({ scope, key }), [scope, key]);
-  const isEnabled = source !== null;
 
   const startListening = useEffectEvent(() => {
     if (source)
-      return retainListener(address, (observer: SourceObserver) => listenToSource(source, observer));
+      return retainListener(address, entrySchema, (observer) => listenToSource(source, observer));
   });
   useEffect(() => startListening(), [address]);
 
-  const { data: entry } = useQuery({ ...getEntryQueryOptions(address, entrySchema), enabled: isEnabled });
+  const { data: entry } = useQuery<CacheEntry<Data> | null>({ queryKey: getQueryKey('entry', address), queryFn: skipToken });
   const { phase, error } = useListenerState(address);
   const isOffline = useIsOffline();
-  const read = createReadState({ entry, error, isOffline, retry: () => restartListeners(address) });
-  useReportDataAge([read]);
-  return { ...read, phase };
+  return { ...createReadState({ entry, error, isOffline }), phase };
 }
 
 /** Listens to one document. `data` is null if it does not exist or the user may not read it. */
@@ -60,6 +57,7 @@ export function useLiveDocument<Data>(
     source,
     useMemo(() => schema?.nullable(), [schema]),
   );
+  useReportDataAge([read]);
   if (read.error?.code !== 'permission-denied') return read;
   return { ...read, data: null, status: 'ready', phase: 'synced', error: null };
 }
@@ -69,8 +67,10 @@ export function useLiveQuery<Data>(
   source: (QuerySource<Data> & ScopeOverride) | null,
 ): LiveReadState<Data[]> {
   const schema = source?.schema;
-  return useLiveRead<Data[]>(
+  const read = useLiveRead<Data[]>(
     source,
     useMemo(() => schema?.array(), [schema]),
   );
+  useReportDataAge([read]);
+  return read;
 }

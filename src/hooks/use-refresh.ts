@@ -1,11 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { queryClient } from '@/lib/query-client';
+import { refreshReads } from '@/lib/refresh-reads';
 
-/** Pull to refresh: repeats the mounted queries. Listeners are current already. */
+/** Pull to refresh: repeats the mounted reads. */
 export function useRefresh(): { isRefreshing: boolean; refresh: () => void } {
-  const { isPending, mutate } = useMutation({
-    mutationFn: () => queryClient.invalidateQueries({ queryKey: ['fetch'] }),
-  });
+  const { isPending, mutate } = useMutation({ mutationFn: refreshReads });
   return { isRefreshing: isPending, refresh: () => mutate() };
 }

@@ -3,7 +3,7 @@ import { getCalendar, timeZoneSchema } from '@core/time/time-zone';
 import type { Workspace } from '@core/workspaces/workspaces';
 import { useMemo } from 'react';
 
-import type { OpenWorkspace } from '@/contexts/workspace-context';
+import type { ActiveWorkspace } from '@/contexts/workspace-context';
 import { getDeviceDay } from '@/i18n/date-formatters';
 import type { ReadState } from '@/lib/read-state';
 import { useSessionStore } from '@/stores/session-store';
@@ -21,7 +21,7 @@ function getToday(workspace: Workspace, nowMs: number): EpochDay {
 }
 
 /** `data` is null if no workspace is selected, or the user is no longer a member of the selected one. */
-export function useSelectedWorkspace(): ReadState<OpenWorkspace | null> {
+export function useSelectedWorkspace(): ReadState<ActiveWorkspace | null> {
   const { session, selection } = useSessionStore();
   const memberships = useMemberships(session?.userId);
   const member = memberships.data?.find(({ workspaceId }) => workspaceId === selection?.workspaceId);
@@ -30,7 +30,7 @@ export function useSelectedWorkspace(): ReadState<OpenWorkspace | null> {
 
   const now = useNow();
   const today = useMemo(() => workspace && getToday(workspace, now), [workspace, now]);
-  const openWorkspace = useMemo(() => {
+  const activeWorkspace = useMemo(() => {
     if (!member || !workspace || typeof today !== 'number') return undefined;
     const { workspaceId, userId, role } = member;
     return {
@@ -44,8 +44,8 @@ export function useSelectedWorkspace(): ReadState<OpenWorkspace | null> {
   }, [member, workspace, today]);
 
   // A workspace that was just created or joined is selected before its membership arrives.
-  const isMembershipPending = !!selection && (memberships.fetchedAt ?? 0) < selection.selectedAt;
-  if (member) return { ...workspaceRead, data: workspace === null ? null : openWorkspace };
+  const isMembershipPending = !!selection && (memberships.isExpired || (memberships.fetchedAt ?? 0) < selection.selectedAt);
+  if (member) return { ...workspaceRead, data: workspace === null ? null : activeWorkspace };
   if (!isMembershipPending) return { ...memberships, data: null, status: 'ready', error: null };
   return { ...memberships, data: undefined, status: memberships.data ? 'loading' : memberships.status };
 }

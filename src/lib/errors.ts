@@ -11,6 +11,8 @@ const serverErrorSchema = z.object({
 
 const REASONS_BY_FIREBASE_CODE: Partial<Record<string, ErrorReason>> = {
   'auth/network-request-failed': 'offline',
+  'auth/user-disabled': 'signInRequired',
+  'auth/user-token-expired': 'signInRequired',
   'deadline-exceeded': 'timeout',
   'functions/deadline-exceeded': 'timeout',
   'functions/permission-denied': 'accessDenied',
@@ -37,6 +39,7 @@ export function toDomainError(error: unknown): DomainError {
 }
 
 /** Whether the same request may succeed later. Any other error means that cached data is no longer valid. */
-export function isTransientError({ code }: DomainError): boolean {
+export function isTransientError({ code, reason }: DomainError): boolean {
+  if (reason === 'responseTooLarge') return false;
   return ['aborted', 'internal', 'resource-exhausted', 'unauthenticated', 'unavailable'].includes(code);
 }

@@ -1,10 +1,13 @@
 import { DomainError } from '@core/errors/domain-error';
 import { CALL_TIMEOUT_MS } from '@core/common/limits';
+import type { z } from 'zod';
 import { create } from 'zustand';
 
+import { checkAccessIfRefused } from './access-checks';
 import type { CacheAddress } from './cache/device-cache';
-import { deviceCache, removeEntry, saveEntry } from './cache/entries';
-import { isTransientError, toDomainError } from './errors';
+import { deviceCache, removeEntry, restoreEntry, saveEntry } from './cache/entries';
+import { toDomainError } from './errors';
+import { getRetryDelayMs } from './retry-delay';
 
 export interface SourceObserver {
   onServerData: (data: unknown) => void;
@@ -22,9 +25,12 @@ export interface ListenerState {
 }
 
 interface Listener {
+  address: CacheAddress;
+  subscribe: Subscribe;
   subscriberCount: number;
-  start: () => () => void;
-  stop: () => void;
+  /** Failures since the last snapshot. */
+  failureCount: number;
+  stop?: () => void;
 }
 
 const CONNECTING: ListenerState = { phase: 'connecting', error: null };
@@ -42,28 +48,36 @@ function setListenerState(address: CacheAddress, state: ListenerState | null): v
   useListenerStore.setState(states, true);
 }
 
-function startListener(address: CacheAddress, subscribe: Subscribe): () => void {
-  const timer = setTimeout(
+function startListener(listener: Listener): void {
+  const { address } = listener;
+  // Holds the timeout of the first snapshot, and after a failure the backoff.
+  let timer = setTimeout(
     () => setListenerState(address, { phase: 'unsynced', error: new DomainError('timeout') }),
     CALL_TIMEOUT_MS,
   );
-  // The memberships are written once, at start-up, and no screen opens offline without them.
+  // The memberships are rarely written, and no screen opens offline without them.
   const unpin = deviceCache.pin(address);
-  const unsubscribe = subscribe({
+  const unsubscribe = listener.subscribe({
     onServerData(data) {
       clearTimeout(timer);
+      listener.failureCount = 0;
       saveEntry(address, data);
       setListenerState(address, { phase: 'synced', error: null });
     },
     onUnsynced: () => setListenerState(address, { phase: 'unsynced', error: null }),
+    // Firestore ends a listener at its first error.
     onError(cause) {
       clearTimeout(timer);
+      listener.failureCount += 1;
       const error = toDomainError(cause);
-      if (!isTransientError(error)) removeEntry(address);
+      const retryDelayMs = getRetryDelayMs(error, listener.failureCount);
+      if (retryDelayMs === false) removeEntry(address);
+      else timer = setTimeout(() => restartTogether([listener]), retryDelayMs);
       setListenerState(address, { phase: 'failed', error });
+      checkAccessIfRefused(error);
     },
   });
-  return () => {
+  listener.stop = () => {
     clearTimeout(timer);
     unsubscribe();
     unpin();
@@ -71,28 +85,36 @@ function startListener(address: CacheAddress, subscribe: Subscribe): () => void 
   };
 }
 
+/** All stop before any starts, because Firestore answers a query that is still active from memory. */
+function restartTogether(selectedListeners: Listener[]): void {
+  for (const listener of selectedListeners) listener.stop?.();
+  for (const listener of selectedListeners) startListener(listener);
+}
+
 /** Keeps the entry at `address` current until the returned function is called. Subscribers share one listener. */
-export function retainListener(address: CacheAddress, subscribe: Subscribe): () => void {
+export function retainListener(address: CacheAddress, schema: z.ZodType, subscribe: Subscribe): () => void {
   const listenerKey = getListenerKey(address);
-  const start = () => startListener(address, subscribe);
-  const listener = listeners.get(listenerKey) ?? { subscriberCount: 0, start, stop: start() };
-  listeners.set(listenerKey, listener);
+  const listener = listeners.get(listenerKey) ?? { address, subscribe, subscriberCount: 0, failureCount: 0 };
+  if (listener.subscriberCount === 0) {
+    listeners.set(listenerKey, listener);
+    void restoreEntry(address, schema);
+    startListener(listener);
+  }
   listener.subscriberCount += 1;
   return () => {
     listener.subscriberCount -= 1;
     if (listener.subscriberCount > 0) return;
-    listener.stop();
+    listener.stop?.();
     listeners.delete(listenerKey);
   };
 }
 
-/** Firestore ends a listener at its first error. Without `address`, every listener is restarted. */
-export function restartListeners(address?: CacheAddress): void {
-  for (const [listenerKey, listener] of listeners) {
-    if (address && getListenerKey(address) !== listenerKey) continue;
-    listener.stop();
-    listener.stop = listener.start();
-  }
+/** Makes the server authorise and answer again each listener whose state passes `isSelected`. */
+export function restartListeners(isSelected: (state: ListenerState) => boolean = () => true): void {
+  const states = useListenerStore.getState();
+  restartTogether(
+    [...listeners.values()].filter(({ address }) => isSelected(states.get(getListenerKey(address)) ?? CONNECTING)),
+  );
 }
 
 export function useListenerState(address: CacheAddress): ListenerState {

@@ -1,10 +1,14 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { checkAccessIfRefused } from './access-checks';
 
 /** Long enough that scrolling a list back and forth repeats no call. */
-const STALE_TIME_MS = 10_000;
+export const STALE_TIME_MS = 10_000;
 
 // `networkMode: 'always'`: by default an offline mutation is paused and sent on reconnection.
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: checkAccessIfRefused }),
+  mutationCache: new MutationCache({ onError: checkAccessIfRefused }),
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, staleTime: STALE_TIME_MS },
     mutations: { networkMode: 'always' },

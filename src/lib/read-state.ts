@@ -1,5 +1,7 @@
 import { DomainError } from '@core/errors/domain-error';
 
+import { refreshReads } from './refresh-reads';
+
 /** `offline`: there is no connection and the device holds no copy. */
 type ReadStatus = 'loading' | 'ready' | 'offline' | 'timeout' | 'error';
 
@@ -10,6 +12,9 @@ export interface ReadState<Data> {
   error: DomainError | null;
   /** When the server supplied `data`, in epoch milliseconds. */
   fetchedAt: number | undefined;
+  /** `data` is a cached copy, and the last attempt to renew it ended in `error`. */
+  hasRefreshFailed: boolean;
+  /** Repeats this and every other mounted read. Transient failures are also retried automatically. */
   retry: () => void;
 }
 
@@ -18,16 +23,21 @@ interface ReadInputs<Data> {
   entry: { data: Data; fetchedAt: number } | null | undefined;
   error: DomainError | null;
   isOffline: boolean;
-  retry: () => void;
 }
 
 const OFFLINE_ERROR = new DomainError('offline');
 
-export function createReadState<Data>({ entry, error, isOffline, retry }: ReadInputs<Data>): ReadState<Data> {
-  const state = { data: entry?.data, fetchedAt: entry?.fetchedAt, error: null, retry };
+function retryReads(): void {
+  void refreshReads();
+}
+
+export function createReadState<Data>({ entry, error, isOffline }: ReadInputs<Data>): ReadState<Data> {
+  const state = { data: entry?.data, fetchedAt: entry?.fetchedAt, error: null, hasRefreshFailed: false, retry: retryReads };
   const isDisconnected = isOffline || error?.reason === 'offline';
-  if (error && !isDisconnected)
-    return { ...state, error, status: error.reason === 'timeout' ? 'timeout' : 'error' };
+  if (error && !isDisconnected) {
+    const status = error.reason === 'timeout' ? 'timeout' : 'error';
+    return { ...state, error, status, hasRefreshFailed: Boolean(entry) };
+  }
   if (entry) return { ...state, status: 'ready' };
   if (entry === null && isDisconnected) return { ...state, status: 'offline', error: OFFLINE_ERROR };
   return { ...state, status: 'loading' };

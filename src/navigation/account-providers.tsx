@@ -1,41 +1,35 @@
-import { type PropsWithChildren, useEffect } from 'react';
-
-import { useConnectionMonitor } from '@/hooks/use-connection-monitor';
-import { useThrottledDatasetVersions } from '@/hooks/use-dataset-versions';
-import { useMemberships } from '@/hooks/use-memberships';
-import { useSelectedWorkspace } from '@/hooks/use-selected-workspace';
-import { retainCacheScopes } from '@/lib/cache/entries';
-import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
+import type { PropsWithChildren } from 'react';
 
 import { CacheScopeContext } from '@/contexts/cache-scope-context';
-import { DatasetVersionsContext } from '@/contexts/dataset-versions-context';
 import { SessionContext } from '@/contexts/session-context';
-import { useOptionalWorkspace, WorkspaceContext } from '@/contexts/workspace-context';
+import { WorkspaceContext } from '@/contexts/workspace-context';
+import { useAccessMonitor } from '@/hooks/use-access-monitor';
+import { useConnectionMonitor } from '@/hooks/use-connection-monitor';
+import { useMemberships } from '@/hooks/use-memberships';
+import { useSelectedWorkspace } from '@/hooks/use-selected-workspace';
+import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
 import type { Session } from '@/stores/session-store';
 
-function DatasetVersionsProvider({ children }: PropsWithChildren) {
-  const versions = useThrottledDatasetVersions(useOptionalWorkspace()?.workspaceId);
-  return <DatasetVersionsContext value={versions}>{children}</DatasetVersionsContext>;
-}
+import { GlobalFilterSync } from './global-filter-sync';
+import { QuerySourcesProvider } from './query-sources-provider';
 
-/** Provides the session and the open workspace, and removes the cached data of a workspace when access ends. */
+/** Provides the session and the active workspace, and keeps both in step with the server. */
 export function AccountProviders({ session, children }: PropsWithChildren<{ session: Session | null }>) {
-  const accountScope = getAccountScope(session?.userId ?? '');
-  const { data: memberships, phase } = useMemberships(session?.userId);
-  const openWorkspace = useSelectedWorkspace().data ?? null;
+  const memberships = useMemberships(session?.userId);
+  const activeWorkspace = useSelectedWorkspace().data ?? null;
+  const cacheScope = activeWorkspace
+    ? getMemberScope(activeWorkspace.member)
+    : getAccountScope(session?.userId ?? '');
 
-  useConnectionMonitor(session && phase);
-  useEffect(() => {
-    if (!memberships) return;
-    const scopes = new Set([accountScope, ...memberships.map(getMemberScope)]);
-    void retainCacheScopes((scope) => scopes.has(scope));
-  }, [accountScope, memberships]);
+  useConnectionMonitor(session && memberships.phase);
+  useAccessMonitor(session?.userId, memberships);
 
   return (
     <SessionContext value={session}>
-      <WorkspaceContext value={openWorkspace}>
-        <CacheScopeContext value={openWorkspace ? getMemberScope(openWorkspace.member) : accountScope}>
-          <DatasetVersionsProvider>{children}</DatasetVersionsProvider>
+      <WorkspaceContext value={activeWorkspace}>
+        <CacheScopeContext value={cacheScope}>
+          <QuerySourcesProvider>{children}</QuerySourcesProvider>
+          {activeWorkspace && <GlobalFilterSync key={activeWorkspace.workspaceId} />}
         </CacheScopeContext>
       </WorkspaceContext>
     </SessionContext>

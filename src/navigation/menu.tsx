@@ -47,8 +47,8 @@ function MenuHeading() {
   const { t } = useTranslation(['shell', 'common']);
   const styles = useStyles();
   const { email } = useSession();
-  const openWorkspace = useOptionalWorkspace();
-  const title = openWorkspace?.workspace.name ?? t('appName');
+  const activeWorkspace = useOptionalWorkspace();
+  const title = activeWorkspace?.workspace.name ?? t('appName');
   return (
     <View style={styles.heading}>
       <InitialDisc name={title} />
@@ -57,8 +57,8 @@ function MenuHeading() {
           {title}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>
-          {openWorkspace
-            ? `${t(`common:role.${openWorkspace.role}`)} · ${openWorkspace.member.displayName}`
+          {activeWorkspace
+            ? `${t(`common:role.${activeWorkspace.role}`)} · ${activeWorkspace.member.displayName}`
             : email}
         </Text>
       </View>

@@ -13,10 +13,10 @@ function useLastNonNull<Value>(value: Value | null): Value | null {
 /** A sheet leaves the host one render after its screen unmounts, and needs its contexts until then. */
 export function RetainedOverlayHost() {
   const session = useLastNonNull(use(SessionContext));
-  const openWorkspace = useLastNonNull(use(WorkspaceContext));
+  const activeWorkspace = useLastNonNull(use(WorkspaceContext));
   return (
     <SessionContext value={session}>
-      <WorkspaceContext value={openWorkspace}>
+      <WorkspaceContext value={activeWorkspace}>
         <OverlayHost />
       </WorkspaceContext>
     </SessionContext>

@@ -60,8 +60,10 @@ function RoleRefusal() {
 
 /** Draws a screen only for a member with `permission`, and mounts it afresh in each workspace. */
 export function WorkspaceGuard({ permission, children }: PropsWithChildren<{ permission: Permission }>) {
-  const openWorkspace = useOptionalWorkspace();
-  if (!openWorkspace) return <MissingWorkspace />;
-  if (!hasPermission(openWorkspace.role, permission)) return <RoleRefusal />;
-  return <Fragment key={openWorkspace.workspaceId}>{children}</Fragment>;
+  const activeWorkspace = useOptionalWorkspace();
+  if (!activeWorkspace) return <MissingWorkspace />;
+  if (!hasPermission(activeWorkspace.role, permission)) return <RoleRefusal />;
+  // A screen that viewers share may hold a sheet of rows, which has to close when the member becomes a viewer.
+  const canBuild = hasPermission(activeWorkspace.role, 'build');
+  return <Fragment key={`${activeWorkspace.workspaceId}/${canBuild}`}>{children}</Fragment>;
 }

@@ -7,6 +7,9 @@ import { createNameSchema, idSchema, timestampSchema } from '@core/common/primit
 
 export const bookmarkNameSchema = createNameSchema(MAX_BOOKMARK_NAME_LENGTH);
 
+/** By widget key. */
+const grainsSchema = z.record(z.string(), grainSchema);
+
 /** `bookmarks/{dashboardId}_{userId}_{slot}`. Slots 0–49 let the rules cap the count without a counter. */
 export const bookmarkSchema = z.object({
   id: idSchema,
@@ -16,9 +19,14 @@ export const bookmarkSchema = z.object({
   /** Random and permanent, unlike the slot in `id`. */
   key: z.string(),
   name: bookmarkNameSchema,
+  /** Absent on bookmarks from before version 2, which leave the global filter unchanged. */
+  globalFilters: filterListSchema.optional(),
+  /** The dashboard's filters, then one filter per drill. */
   filters: filterListSchema,
-  /** By widget key. */
-  grains: z.record(z.string(), grainSchema).default({}),
+  /** The grains before the first drill. */
+  grains: grainsSchema.default({}),
+  /** The grains that each drill set. Absent on bookmarks from before version 2, whose `grains` include them. */
+  drillGrains: z.array(grainsSchema).optional(),
   createdAt: timestampSchema,
 });
 export type Bookmark = z.infer<typeof bookmarkSchema>;

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { deviceCache } from '@/lib/cache/entries';
 import { restartListeners } from '@/lib/listeners';
 import { queryClient } from '@/lib/query-client';
+import { refreshReads } from '@/lib/refresh-reads';
 import { useCacheLimitStore } from '@/stores/cache-limit-store';
 
 /** Applies the user's size limit whenever it changes, and saves the index when the app is left. */
@@ -16,11 +17,10 @@ export function maintainCache(): void {
   if (useCacheLimitStore.persist.hasHydrated()) applyLimit(useCacheLimitStore.getState());
 }
 
-/** Open listeners then store their documents again, so that the app can still start offline. */
+/** Running listeners then store their documents again, so that the app can still start offline. */
 export async function clearCache(): Promise<void> {
   await deviceCache.clear();
   queryClient.removeQueries({ type: 'inactive' });
   restartListeners();
-  void queryClient.invalidateQueries({ queryKey: ['file'] });
-  void queryClient.invalidateQueries({ queryKey: ['fetch'] });
+  void refreshReads();
 }

@@ -4,6 +4,7 @@ import { retainCacheScopes } from '@/lib/cache/entries';
 import { getAccountScope } from '@/lib/cache/scopes';
 import { getFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
+import { useGlobalFilterStore } from '@/stores/global-filter-store';
 import { type Session, useSessionStore } from '@/stores/session-store';
 
 import { removeSharedFiles } from './shared-files';
@@ -21,6 +22,8 @@ function applySession(session: Session | null): void {
 
 /** Restores the stored session, then follows Firebase Auth for as long as the app runs. */
 export async function watchSession(): Promise<void> {
+  // First, because screens are drawn as soon as the session is known.
+  await useGlobalFilterStore.persist.rehydrate();
   await useSessionStore.persist.rehydrate();
   const { auth } = getFirebase();
   await auth.authStateReady();

@@ -1,14 +1,16 @@
-import type { Bookmark } from '@/schemas/bookmarks';
 import type { Grain } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
 
-import { getFilterListSignature, getFilterSignature } from '@/utils/filter-signature';
+import { getFilterSignature } from '@/utils/filter-signature';
 
 /** By widget key. */
-type Grains = Record<string, Grain>;
+export type Grains = Record<string, Grain>;
 
-/** What a bookmark holds. */
-export type ViewSnapshot = Pick<Bookmark, 'filters' | 'grains'>;
+/** The filters and grains under which widgets are queried. */
+export interface ViewSnapshot {
+  filters: Filter[];
+  grains: Grains;
+}
 
 interface Drill {
   filter: Filter;
@@ -18,30 +20,27 @@ interface Drill {
 
 /** One user's exploration of one dashboard. The global filter is not part of it. */
 export interface ViewState {
-  localFilters: Filter[];
+  /** Set in the dashboard's filter sheet. Their stored scope is `local`. */
+  dashboardFilters: Filter[];
   drills: Drill[];
   grains: Grains;
 }
 
-export const EMPTY_VIEW: ViewState = { localFilters: [], drills: [], grains: {} };
+export const EMPTY_VIEW: ViewState = { dashboardFilters: [], drills: [], grains: {} };
 
-export function toViewSnapshot({ localFilters, drills, grains }: ViewState): ViewSnapshot {
+export function toViewSnapshot({ dashboardFilters, drills, grains }: ViewState): ViewSnapshot {
   return {
-    filters: [...localFilters, ...drills.map((drill) => drill.filter)],
+    filters: [...dashboardFilters, ...drills.map((drill) => drill.filter)],
     grains: drills.reduce((merged, drill) => ({ ...merged, ...drill.grains }), grains),
   };
 }
 
-export function fromViewSnapshot({ filters, grains }: ViewSnapshot): ViewState {
-  return setGrains(setFilters(EMPTY_VIEW, filters), grains);
-}
-
-/** Replaces the local and drill filters. A drill that remains keeps its grains. */
+/** Replaces the dashboard and drill filters. A drill that remains keeps its grains. */
 export function setFilters(view: ViewState, filters: readonly Filter[]): ViewState {
   const currentDrills = new Map(view.drills.map((drill) => [getFilterSignature(drill.filter), drill]));
   return {
     grains: view.grains,
-    localFilters: filters
+    dashboardFilters: filters
       .filter((filter) => filter.scope !== 'drill')
       .map((filter) => ({ ...filter, scope: 'local' })),
     drills: filters
@@ -68,16 +67,4 @@ export function addDrills(view: ViewState, filters: readonly Filter[]): ViewStat
     .map((filter): Drill => ({ filter: { ...filter, scope: 'drill' }, grains: {} }))
     .filter((drill) => !signatures.has(getFilterSignature(drill.filter)));
   return { ...view, drills: [...view.drills, ...newDrills] };
-}
-
-/** Ignores the order of filters, and the grains of widgets that are not in `widgetKeys`. */
-export function isSameSnapshot(
-  left: ViewSnapshot,
-  right: ViewSnapshot,
-  widgetKeys: readonly string[],
-): boolean {
-  return (
-    getFilterListSignature(left.filters) === getFilterListSignature(right.filters) &&
-    widgetKeys.every((key) => left.grains[key] === right.grains[key])
-  );
 }

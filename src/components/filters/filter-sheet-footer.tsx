@@ -9,6 +9,7 @@ import { spacing } from '@/theme/tokens';
 
 interface FilterSheetFooterProps {
   filterCount: number;
+  clearableCount: number;
   /** Undefined until the server has counted the draft. */
   rowCount: number | undefined;
   /** The name of a field whose typed input cannot be applied. */
@@ -21,6 +22,7 @@ interface FilterSheetFooterProps {
 
 export function FilterSheetFooter({
   filterCount,
+  clearableCount,
   rowCount,
   invalidField,
   isAvailable,
@@ -48,8 +50,8 @@ export function FilterSheetFooter({
       <View style={styles.buttons}>
         <Button
           variant="outline"
-          label={filterCount > 0 ? t('clearWithCount', { count: filterCount }) : t('common:clear')}
-          isDisabled={filterCount === 0}
+          label={clearableCount > 0 ? t('clearWithCount', { count: clearableCount }) : t('common:clear')}
+          isDisabled={clearableCount === 0}
           onPress={onClear}
           style={styles.clear}
         />

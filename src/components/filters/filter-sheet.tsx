@@ -118,6 +118,7 @@ export function FilterSheet({
       footer={
         <FilterSheetFooter
           filterCount={draft.filters.length}
+          clearableCount={draft.clearableCount}
           rowCount={isRowCountCurrent ? read.data?.rowCount : undefined}
           invalidField={draft.invalidField}
           isAvailable={isAvailable}

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 
-import { type FilterScope, getFilterScope } from '@/utils/filter-scope';
+import { type FilterScope, getFilterScope, isGlobalFilter } from '@/utils/filter-scope';
 
 import { isEffective, isValidSelection, setSelection } from './selections';
 
@@ -48,17 +48,23 @@ export function useFilterDraft(filters: Filter[], scope: FilterScope) {
     [inherited, selections],
   );
 
+  const draftFilters = [...inherited, ...selections.filter(isEffective)];
+  // An inherited global filter belongs to every dashboard, so only its own chip removes it.
+  const retainedFilters = inherited.filter(isGlobalFilter);
+
   return {
     selections,
     inherited,
     countedFilters,
     /** What Apply applies. */
-    filters: [...inherited, ...selections.filter(isEffective)],
+    filters: draftFilters,
+    /** How many of `filters` are removed by `clear`. */
+    clearableCount: draftFilters.length - retainedFilters.length,
     invalidField: selections.find((filter) => !isValidSelection(filter))?.field,
     select,
     remove,
     clear: () => {
-      setEditedDraft({ selections: [], inherited: [] });
+      setEditedDraft({ selections: [], inherited: retainedFilters });
     },
     reset: () => {
       setEditedDraft(undefined);

@@ -27,13 +27,13 @@ interface QueryBoundaryProps<Result> {
   children: (result: Result) => ReactNode;
 }
 
-/** A `ReadBoundary` that dims the answer to an earlier request, and says when a cached answer failed to refresh. */
+/** A `ReadBoundary` that dims an answer that is being replaced, and says when a cached answer failed to refresh. */
 export function QueryBoundary<Result>({ query, skeleton, style, children }: QueryBoundaryProps<Result>) {
   const getErrorMessage = useErrorMessage();
   return (
     <ReadBoundary read={query} skeleton={skeleton} isCompact>
       {(result) => (
-        <View aria-busy={query.isStale} style={[style, query.isStale && styles.stale]}>
+        <View aria-busy={query.isStale} style={[style, query.isOutdated && query.isFetching && styles.outdated, query.isStale && styles.stale]}>
           {children(result)}
           {query.error && <ErrorState isCompact title={getErrorMessage(query.error)} onRetry={query.retry} />}
         </View>
@@ -44,5 +44,6 @@ export function QueryBoundary<Result>({ query, skeleton, style, children }: Quer
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.lg, paddingVertical: spacing.sm },
+  outdated: { opacity: 0.6 },
   stale: { opacity: 0.35, pointerEvents: 'none' },
 });

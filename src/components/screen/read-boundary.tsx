@@ -26,13 +26,15 @@ export function ReadBoundary<Data>({ read, skeleton, isCompact, children }: Read
   if (read.status === 'loading')
     return skeleton ?? <Spinner isCentered size={isCompact ? 'small' : 'large'} />;
   if (read.status === 'offline') {
+    const isExpired = read.error?.reason === 'cacheExpired';
+    const explanation = isExpired ? getErrorMessage(read.error) : t('offline.notCachedMessage');
     return (
       <EmptyState
         icon={IconCloudOff}
         tone="warning"
         isCompact={isCompact}
-        title={t('offline.notCachedTitle')}
-        message={isCompact ? undefined : t('offline.notCachedMessage')}
+        title={t(isExpired ? 'offline.expiredTitle' : 'offline.notCachedTitle')}
+        message={isCompact ? undefined : explanation}
       />
     );
   }

@@ -14,7 +14,7 @@ import { BookmarkSheet } from './bookmark-sheet';
 export function BookmarkButton({ dashboardId, view }: { dashboardId: string; view: DashboardView }) {
   const { t } = useTranslation('filters');
   const { colors } = useTheme();
-  const bookmarks = useBookmarks(dashboardId, view);
+  const bookmarks = useBookmarks(dashboardId);
   const [isOpen, setIsOpen] = useState(false);
   const hasActive = bookmarks.read.data?.some(bookmarks.isActive) ?? false;
 

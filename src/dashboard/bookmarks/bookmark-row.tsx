@@ -16,6 +16,8 @@ import { useIsViewAvailable } from '@/hooks/use-offline-availability';
 import { iconSize } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+import { listSavedFilters } from './saved-view';
+
 interface BookmarkRowProps {
   bookmark: Bookmark;
   isActive: boolean;
@@ -37,7 +39,7 @@ export function BookmarkRow({ bookmark, isActive, queries, onApply, onRename, on
   return (
     <ListRow
       title={name}
-      subtitle={isAvailable ? describeFilterList(bookmark.filters) : t('bookmarks.unavailableOffline')}
+      subtitle={isAvailable ? describeFilterList(listSavedFilters(bookmark)) : t('bookmarks.unavailableOffline')}
       icon={isActive ? undefined : IconBookmark}
       leading={isActive && <IconBookmarkFilled size={iconSize.list} color={colors.brandText} />}
       isSelected={isActive}

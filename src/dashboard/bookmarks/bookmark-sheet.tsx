@@ -17,10 +17,10 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { ReadBoundary } from '@/components/screen/read-boundary';
-import { isGlobalFilter } from '@/utils/filter-scope';
 
 import { BookmarkNameForm } from './bookmark-name-form';
 import { BookmarkRow } from './bookmark-row';
+import { listSavedFilters } from './saved-view';
 
 interface BookmarkSheetProps {
   isOpen: boolean;
@@ -44,8 +44,7 @@ export function BookmarkSheet({ isOpen, onClose, bookmarks, view }: BookmarkShee
     if (isOffline) return t('bookmarks.offline');
     if (isFull)
       return getErrorMessage(new DomainError('tooManyBookmarks', { limit: MAX_BOOKMARKS_PER_DASHBOARD }));
-    const summary = describeFilterList(bookmarks.currentView.filters);
-    return view.filters.some(isGlobalFilter) ? t('bookmarks.withoutGlobal', { summary }) : summary;
+    return describeFilterList(listSavedFilters(bookmarks.currentView));
   }
 
   function stopRenaming() {

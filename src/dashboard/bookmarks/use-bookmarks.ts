@@ -1,55 +1,62 @@
 import { sort } from 'd3-array';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useThrottledCallback } from 'use-debounce';
 
-import { type Bookmark, bookmarkSchema } from '@/schemas/bookmarks';
-
-import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { createDocumentId } from '@/lib/firebase';
-import { createBookmark, deleteBookmark, type NewBookmark, renameBookmark } from '@/services/bookmarks';
-import { isSameSnapshot, type ViewSnapshot } from '@/stores/view-state';
-import { isGlobalFilter } from '@/utils/filter-scope';
-
 import { useDashboard } from '@/hooks/use-dashboard';
+import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useLiveQuery } from '@/hooks/use-live-read';
 import { useWrite } from '@/hooks/use-write';
+import { createDocumentId } from '@/lib/firebase';
+import { showToast } from '@/lib/toast';
+import { type Bookmark, bookmarkSchema } from '@/schemas/bookmarks';
+import { createBookmark, deleteBookmark, type NewBookmark, renameBookmark } from '@/services/bookmarks';
+import { EMPTY_VIEW } from '@/stores/view-state';
+import { useViewStore } from '@/stores/view-store';
 
-/** The user's bookmarks of a dashboard, newest first. `view` is the current view, global filters included. */
-export function useBookmarks(dashboardId: string, view: ViewSnapshot) {
+import { isViewApplied, type SavedView, toSavedView } from './saved-view';
+
+/** A deletion moves another row's button under the finger, where the second tap of a double tap would hit it. */
+const DOUBLE_TAP_WINDOW_MS = 600;
+
+/** The user's bookmarks of a dashboard, newest first. */
+export function useBookmarks(dashboardId: string) {
   const { t } = useTranslation(['filters', 'common']);
   const { workspaceId, userId } = useWorkspace();
   const owner = { workspaceId, userId, dashboardId };
   const read = useLiveQuery({ collection: 'bookmarks', where: owner, schema: bookmarkSchema });
   const widgetKeys = useDashboard(dashboardId).data?.widgets.map((widget) => widget.key) ?? [];
-  const currentView: ViewSnapshot = {
-    filters: view.filters.filter((filter) => !isGlobalFilter(filter)),
-    grains: Object.fromEntries(Object.entries(view.grains).filter(([key]) => widgetKeys.includes(key))),
-  };
+  const view = useViewStore(({ views }) => views[dashboardId] ?? EMPTY_VIEW);
+  const currentView = toSavedView(view, useGlobalFilters().filters, widgetKeys);
+  const isActive = (bookmark: SavedView) => isViewApplied(bookmark, currentView, widgetKeys);
+  const storeBookmark = (bookmark: NewBookmark) => createBookmark(bookmark, read.data ?? []);
 
-  function addBookmark(bookmark: NewBookmark): Promise<void> {
-    return createBookmark(bookmark, read.data?.map(({ id }) => id) ?? []);
+  // A failed write may have been applied, so adding the same name and view again reuses its key.
+  const unconfirmedRef = useRef<NewBookmark | null>(null);
+  async function addCurrentView(name: string): Promise<void> {
+    const unconfirmed = unconfirmedRef.current;
+    const key = unconfirmed?.name === name && isActive(unconfirmed) ? unconfirmed.key : createDocumentId();
+    unconfirmedRef.current = { ...owner, ...currentView, name, key, createdAt: Date.now() };
+    await storeBookmark(unconfirmedRef.current);
+    unconfirmedRef.current = null;
   }
 
-  const { mutate: restore } = useWrite(addBookmark);
-  const { mutate: deleteWithUndo } = useWrite(async (bookmark: Bookmark) => {
-    await deleteBookmark(bookmark);
-    showToast(t('bookmarks.deleted', { name: bookmark.name }), {
-      tone: 'info',
-      action: {
-        label: t('common:undo'),
-        onPress: () => {
-          restore(bookmark);
-        },
-      },
-    });
+  const { mutate: restoreBookmark } = useWrite(storeBookmark);
+  const deletion = useWrite(deleteBookmark, {
+    onSuccess: (_result, bookmark) =>
+      showToast(t('bookmarks.deleted', { name: bookmark.name }), {
+        tone: 'info',
+        action: { label: t('common:undo'), onPress: () => restoreBookmark(bookmark) },
+      }),
   });
+  const deleteWithUndo = useThrottledCallback(deletion.mutate, DOUBLE_TAP_WINDOW_MS, { trailing: false });
 
   return {
     read: { ...read, data: read.data && sort(read.data, ({ createdAt }) => -createdAt) },
     currentView,
-    isActive: (bookmark: Bookmark) => isSameSnapshot(bookmark, currentView, widgetKeys),
-    addCurrentView: (name: string) =>
-      addBookmark({ ...owner, ...currentView, name, key: createDocumentId(), createdAt: Date.now() }),
+    isActive,
+    addCurrentView,
     rename: renameBookmark,
     deleteWithUndo,
   };

@@ -13,13 +13,13 @@ import { getDashboardQueries } from '../widget-query';
 import {
   addDrills,
   EMPTY_VIEW,
-  fromViewSnapshot,
   setFilters,
   setGrains,
   toViewSnapshot,
   type ViewSnapshot,
   type ViewState,
 } from '@/stores/view-state';
+import { fromSavedView, type SavedView } from '../bookmarks/saved-view';
 import { saveView, useViewStore } from '@/stores/view-store';
 import { getFilterListSignature } from '@/utils/filter-signature';
 import { isGlobalFilter } from '@/utils/filter-scope';
@@ -36,10 +36,10 @@ function getFinerGrain({ timeline }: WidgetResult, group: Group): Grain | undefi
 
 /**
  * The filters and grains under which the user sees a dashboard, and the actions that change them.
- * `filters` holds the global, local and drill filters, in that order. Do not query before `isReady`.
+ * `filters` holds the global, dashboard and drill filters, in that order. Do not query before `isReady`.
  */
 export function useDashboardView(dashboardId: string) {
-  const { t } = useTranslation('filters');
+  const { t } = useTranslation(['filters', 'common']);
   const { isReady, filters: globalFilters, setFilters: setGlobalFilters } = useGlobalFilters();
   const widgets = useDashboard(dashboardId).data?.widgets;
   const guardView = useViewGuard();
@@ -72,7 +72,7 @@ export function useDashboardView(dashboardId: string) {
       return [setFilters(getCurrentView(), viewFilters), allFilters.filter(isGlobalFilter)];
     }
 
-    function showView(view: ViewState, nextGlobalFilters = globalFilters): void {
+    function showView(view: ViewState, nextGlobalFilters = globalFilters, onGlobalChange?: () => void): void {
       const snapshot = withGlobalFilters(view, nextGlobalFilters);
       const currentCount = withGlobalFilters(getCurrentView()).filters.length;
       if (snapshot.filters.length > Math.max(MAX_FILTERS_PER_REQUEST, currentCount)) {
@@ -83,6 +83,7 @@ export function useDashboardView(dashboardId: string) {
         saveView(dashboardId, view);
         if (getFilterListSignature(nextGlobalFilters) !== getFilterListSignature(globalFilters)) {
           setGlobalFilters(nextGlobalFilters);
+          onGlobalChange?.();
         }
       });
     }
@@ -100,7 +101,7 @@ export function useDashboardView(dashboardId: string) {
       addDrill: (drillFilters: Filter[]) => {
         showView(addDrills(getCurrentView(), drillFilters));
       },
-      /** Removes the local and drill filters. */
+      /** Removes the dashboard and drill filters. */
       clearFilters: () => {
         showView(setFilters(getCurrentView(), []));
       },
@@ -108,14 +109,25 @@ export function useDashboardView(dashboardId: string) {
       replaceFilters: (allFilters: Filter[]) => {
         showView(...splitByOwner(allFilters));
       },
-      applyBookmark: (bookmark: ViewSnapshot) => {
-        showView(fromViewSnapshot(bookmark));
+      /** A change of the global filter reaches every dashboard, so it is announced and can be undone. */
+      applyBookmark: (bookmark: SavedView & { name: string }) => {
+        const previousView = getCurrentView();
+        const restorePreviousView = () => {
+          saveView(dashboardId, previousView);
+          setGlobalFilters(globalFilters);
+        };
+        showView(fromSavedView(bookmark), bookmark.globalFilters, () => {
+          showToast(t('bookmarks.globalChanged', { name: bookmark.name }), {
+            tone: 'info',
+            action: { label: t('common:undo'), onPress: restorePreviousView },
+          });
+        });
       },
       /** The queries that the widgets would send after `replaceFilters(allFilters)`. */
       getFilterQueries: (allFilters: Filter[]) => getQueries(withGlobalFilters(...splitByOwner(allFilters))),
       /** The queries that the widgets would send after `applyBookmark(bookmark)`. */
-      getBookmarkQueries: (bookmark: ViewSnapshot) =>
-        getQueries(withGlobalFilters(fromViewSnapshot(bookmark))),
+      getBookmarkQueries: (bookmark: SavedView) =>
+        getQueries(withGlobalFilters(fromSavedView(bookmark), bookmark.globalFilters)),
     };
   }, [dashboardId, widgets, globalFilters, setGlobalFilters, guardView, t]);
 

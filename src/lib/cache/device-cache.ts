@@ -6,7 +6,7 @@ import { CacheIndex, type EntrySize, storedIndexSchema } from './cache-index';
 import type { FileStore } from './file-store';
 
 /** Raise the version when the shape of cached data changes: entries of other versions are then removed. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const ENTRY_PREFIX = 'cache-entry:';
 const CURRENT_ENTRY_PREFIX = `${ENTRY_PREFIX}${FORMAT_VERSION}:`;
 const INDEX_KEY = 'cache-index';
@@ -22,9 +22,11 @@ export interface CacheAddress {
 export interface CacheEntry<Data> {
   data: Data;
   fetchedAt: number;
+  /** The state of the data's sources when it was requested. Absent on data from a listener. */
+  revision?: string;
 }
 
-const storedEntrySchema = z.object({ data: z.unknown(), fetchedAt: z.number(), fileBytes: z.number() });
+const storedEntrySchema = z.object({ data: z.unknown(), fetchedAt: z.number(), revision: z.string().optional(), fileBytes: z.number() });
 type StoredEntry = z.infer<typeof storedEntrySchema>;
 
 function parseStoredJson<Value>(schema: z.ZodType<Value>, text: string | null): Value | undefined {
@@ -69,7 +71,7 @@ export class DeviceCache {
     const content = schema.safeParse(entry?.data);
     if (!entry || !content.success) return null;
     void this.enqueueChange(() => this.index.markUsed(storageKey));
-    return { data: content.data, fetchedAt: entry.fetchedAt };
+    return { data: content.data, fetchedAt: entry.fetchedAt, revision: entry.revision };
   }
 
   write(address: CacheAddress, entry: CacheEntry<unknown>): Promise<void> {
@@ -101,12 +103,20 @@ export class DeviceCache {
     return this.enqueueChange(() => this.removeKeys([getStorageKey(address)]));
   }
 
-  /** Removes the entries of every other scope, and ignores later writes to them, such as a late answer. */
-  retainScopes(isScopeRetained: (scope: string) => boolean): Promise<void> {
+  /**
+   * Removes the entries of every other scope, and ignores later writes to them, such as a late answer.
+   * Resolves to the number of removed entries.
+   */
+  async retainScopes(isScopeRetained: (scope: string) => boolean): Promise<number> {
     this.isScopeRetained = isScopeRetained;
     const isRevoked = (storageKey: string) =>
       !isScopeRetained(storageKey.slice(CURRENT_ENTRY_PREFIX.length, storageKey.lastIndexOf(':')));
-    return this.enqueueChange(() => this.removeKeys([...this.index.keys()].filter(isRevoked)));
+    let revokedKeys: string[] = [];
+    await this.enqueueChange(() => {
+      revokedKeys = [...this.index.keys()].filter(isRevoked);
+      return this.removeKeys(revokedKeys);
+    });
+    return revokedKeys.length;
   }
 
   clear(): Promise<void> {

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { queryOptions } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import { queryClient } from '../query-client';
@@ -8,27 +7,27 @@ import { nativeFileStore } from './file-store';
 
 export const deviceCache = new DeviceCache(AsyncStorage, nativeFileStore);
 
-/** `entry` queries hold the data that screens draw, `fetch` queries renew it, and `file` queries hold URIs. */
-type QueryLayer = 'entry' | 'fetch' | 'file';
-const QUERY_LAYERS: unknown[] = ['entry', 'fetch', 'file'] satisfies QueryLayer[];
+/** An `entry` query holds a `CacheEntry`, or null if there is none. A `file` query holds a URI. */
+type QueryFamily = 'entry' | 'file';
+const QUERY_FAMILIES: unknown[] = ['entry', 'file'] satisfies QueryFamily[];
 
-export function getQueryKey(layer: QueryLayer, { scope, key }: CacheAddress): string[] {
-  return [layer, scope, key];
+export function getQueryKey(family: QueryFamily, { scope, key }: CacheAddress): string[] {
+  return [family, scope, key];
 }
 
-/** An entry in memory, loaded from the device cache on first use. Its data is null on a miss. */
-export function getEntryQueryOptions<Data>(address: CacheAddress, schema: z.ZodType<Data>) {
+/** Returns the entry in memory, which is copied from the device on first use. */
+export async function restoreEntry<Data>(
+  address: CacheAddress,
+  schema: z.ZodType<Data>,
+): Promise<CacheEntry<Data> | null> {
   const queryKey = getQueryKey('entry', address);
-  return queryOptions({
-    queryKey,
-    staleTime: Infinity,
-    queryFn: async () => {
-      const storedEntry = await deviceCache.read(address, schema);
-      // The server may have answered while the device was being read.
-      const newerEntry = queryClient.getQueryData<CacheEntry<Data> | null>(queryKey);
-      return newerEntry === undefined ? storedEntry : newerEntry;
-    },
-  });
+  const getEntry = () => queryClient.getQueryData<CacheEntry<Data> | null>(queryKey);
+  if (getEntry() === undefined) {
+    const storedEntry = await deviceCache.read(address, schema);
+    // The server may have answered while the device was being read.
+    if (getEntry() === undefined) queryClient.setQueryData(queryKey, storedEntry, { updatedAt: 0 });
+  }
+  return getEntry() ?? null;
 }
 
 export function saveEntry(address: CacheAddress, data: unknown): void {
@@ -42,11 +41,11 @@ export function removeEntry(address: CacheAddress): void {
   void deviceCache.remove(address);
 }
 
-/** Removes the data of every other scope from memory and from the device. */
-export function retainCacheScopes(isScopeRetained: (scope: string) => boolean): Promise<void> {
+/** Removes the data of every other scope from memory and the device. Resolves to the number of entries. */
+export function retainCacheScopes(isScopeRetained: (scope: string) => boolean): Promise<number> {
   queryClient.removeQueries({
-    predicate: ({ queryKey: [layer, scope] }) =>
-      QUERY_LAYERS.includes(layer) && !isScopeRetained(String(scope)),
+    predicate: ({ queryKey: [family, scope] }) =>
+      QUERY_FAMILIES.includes(family) && !isScopeRetained(String(scope)),
   });
   return deviceCache.retainScopes(isScopeRetained);
 }

@@ -1,4 +1,3 @@
-import { hasPermission } from '@core/workspaces/permissions';
 import type { Member } from '@core/workspaces/workspaces';
 
 /** Data that belongs to no workspace: the list of the user's memberships. */
@@ -6,7 +5,7 @@ export function getAccountScope(userId: string): string {
   return `${userId}/`;
 }
 
-/** Includes the access level, so that a member who becomes a viewer keeps no rows or closed fields. */
+/** Includes the role, so that a demoted member keeps nothing that was read under the former one. */
 export function getMemberScope({ userId, workspaceId, role }: Member): string {
-  return `${getAccountScope(userId)}${workspaceId}/${hasPermission(role, 'build') ? 'build' : 'view'}`;
+  return `${getAccountScope(userId)}${workspaceId}/${role}`;
 }

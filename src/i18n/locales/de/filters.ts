@@ -137,7 +137,6 @@ export const filters = {
     newName: 'Neuer Name',
     nameError: 'Geben Sie einen Namen mit 1 bis {{count, number}} Zeichen ein',
     globalChanged: '„{{name}}“ hat auch den globalen Filter geändert',
-    withoutGlobal: '{{summary}}. Der globale Filter wird nicht gespeichert.',
     rename: '{{name}} umbenennen',
     delete: '{{name}} löschen',
     deleted: '„{{name}}“ gelöscht',

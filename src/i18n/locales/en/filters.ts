@@ -135,7 +135,6 @@ export const filters = {
     newName: 'New name',
     nameError: 'Enter a name of 1 to {{count, number}} characters',
     globalChanged: '“{{name}}” also changed the global filter',
-    withoutGlobal: '{{summary}}. The global filter is not saved.',
     rename: 'Rename {{name}}',
     delete: 'Delete {{name}}',
     deleted: 'Deleted “{{name}}”',

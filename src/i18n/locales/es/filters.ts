@@ -136,7 +136,6 @@ export const filters = {
     newName: 'Nuevo nombre',
     nameError: 'Escribe un nombre de 1 a {{count, number}} caracteres',
     globalChanged: '«{{name}}» también ha cambiado el filtro global',
-    withoutGlobal: '{{summary}}. El filtro global no se guarda.',
     rename: 'Cambiar el nombre de {{name}}',
     delete: 'Eliminar {{name}}',
     deleted: 'Se ha eliminado «{{name}}»',
