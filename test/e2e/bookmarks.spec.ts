@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { getSheet } from '@test/support/browser/controls';
-import { applyFilters, getFilterBar, openFilterSheet } from '@test/support/browser/filters';
+import { applyFilters, getFilterBar, openFilterSheet, pickValue } from '@test/support/browser/filters';
 import { test } from '@test/support/browser/fixtures';
-import { getBar } from '@test/support/browser/portal';
+import { getBar, getCard, publishRegions } from '@test/support/browser/portal';
+import { openApp } from '@test/support/browser/sign-in';
 import { longPress } from '@test/support/browser/touch';
 import { openDashboard } from '@test/support/browser/widgets';
 
@@ -64,3 +65,29 @@ test(
     await expect(getBookmark(page, 'Overview')).toBeVisible();
   },
 );
+
+test('a bookmark restores the global filter, and a lost answer stores it once', { tag: ['@filters', '@captions'] }, async ({ page, team }) => {
+  await publishRegions(team);
+  await openApp(page, team.viewer);
+  await page.getByRole('button', { name: 'Add global filter' }).tap();
+  await pickValue(page, 'South');
+  await Promise.all([page.waitForResponse(/documents:commit/), applyFilters(page)]);
+  await getCard(page, 'Regions').tap();
+  await openBookmarks(page);
+  await page.route(/documents:commit/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await addBookmark(page, 'South view');
+  await expect(page.getByRole('textbox', { name: 'Add current view' })).toBeEmpty();
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await getFilterBar(page).getByRole('button', { name: /^Remove/ }).tap();
+  await expect(getBar(page, 'North', 15)).toBeVisible();
+  await openBookmarks(page);
+  await expect(getBookmark(page, 'South view')).toHaveCount(1);
+  await expect(getBookmark(page, 'South view')).not.toBeChecked();
+  await getBookmark(page, 'South view').tap();
+  await expect(getFilterBar(page)).toContainText('region: South');
+  await expect(getBar(page, 'North', 15)).toBeHidden();
+
+  await page.getByRole('button', { name: 'Undo' }).tap();
+  await expect(getBar(page, 'North', 15)).toBeVisible();
+});

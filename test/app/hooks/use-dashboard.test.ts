@@ -4,6 +4,8 @@ import { useDashboard } from '@/hooks/use-dashboard';
 
 import { renderHookWithProviders, WORKSPACE } from '../support/render';
 
+jest.useFakeTimers();
+
 const dashboard = {
   id: 'sales',
   workspaceId: WORKSPACE.id,
@@ -40,4 +42,24 @@ test.each([
   await setDocuments('dashboards', [{ ...dashboard, ...change }]);
 
   await waitFor(() => expect(result.current).toMatchObject({ status: 'ready', data: null }));
+});
+
+test('a refused dashboard is available again once it is republished', async () => {
+  const { result, setDocuments, failListeners } = await renderDashboard('viewer');
+  await setDocuments('dashboards', [{ ...dashboard, state: 'draft' }]);
+  await waitFor(() => expect(result.current.data).toBeNull());
+  await failListeners({ id: 'sales' }, 'accessDenied');
+
+  await setDocuments('dashboards', [dashboard]);
+
+  await waitFor(() => expect(result.current.data?.widgets).toHaveLength(2));
+});
+
+test('a listener that failed with a server fault restarts by itself', async () => {
+  const { result, failListeners } = await renderDashboard('viewer');
+
+  await failListeners({ collection: 'widgets' }, 'serverFault');
+  expect(result.current.status).toBe('error');
+
+  await waitFor(() => expect(result.current).toMatchObject({ status: 'ready', phase: 'synced' }));
 });

@@ -1,7 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { deviceCache } from '@/lib/cache/entries';
+import { getMemberScope } from '@/lib/cache/scopes';
 import { RootNavigator } from '@/navigation/root-navigator';
+import * as liveSources from '@/services/live-sources';
+import * as sharedFiles from '@/services/shared-files';
 import { useSessionStore } from '@/stores/session-store';
 
 import { AppProviders, createMember, prepareApp, SESSION, WORKSPACE } from '../support/render';
@@ -121,4 +126,48 @@ test('a workspace opens although the phone does not know its time zone', async (
   renderApp({ documents: { workspaces: [{ ...WORKSPACE, timeZone: 'Europe/Renamed' }] } });
 
   expect(await findHeading('No published dashboards')).toBeOnTheScreen();
+});
+
+test('a refusal reveals a demotion that no snapshot reported', async () => {
+  const { setDocumentsSilently, failListeners } = renderApp();
+  await findHeading('Sales Ops');
+  await openLink('tallgrass://datasets');
+  await findHeading('Datasets');
+
+  setDocumentsSilently('members', [createMember('viewer')]);
+  await failListeners({ collection: 'datasets' }, 'accessDenied');
+
+  expect(await findHeading('Not available in your role')).toBeOnTheScreen();
+});
+
+describe('a device that stays offline', () => {
+  const imageAddress = { scope: getMemberScope(createMember('admin')), key: 'image' };
+
+  async function restartOfflineAfter(dayCount) {
+    renderApp();
+    await findHeading('No published dashboards');
+    await deviceCache.writeFile(imageAddress, 'AAAA');
+    screen.unmount();
+
+    jest.setSystemTime(Date.now() + dayCount * 86_400_000);
+    prepareApp({ isOffline: true });
+    liveSources.listenToSource.mockImplementation(() => () => undefined);
+    render(<Navigator />, { wrapper: AppProviders });
+  }
+
+  test('opens the portal after 13 days', async () => {
+    await restartOfflineAfter(13);
+
+    expect(await findHeading('No published dashboards')).toBeOnTheScreen();
+  });
+
+  test('asks for a connection after 14 days, and keeps no data or file of the workspace', async () => {
+    const removeSharedFiles = jest.spyOn(sharedFiles, 'removeSharedFiles');
+    await restartOfflineAfter(14);
+
+    await findHeading('Connect to continue');
+    await act(() => deviceCache.getUsedBytes());
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(WORKSPACE.id))).toEqual([]);
+    expect(removeSharedFiles).toHaveBeenCalled();
+  });
 });

@@ -59,6 +59,18 @@ export function installFakeBackend({ documents = {}, callables = {}, answerQuery
 
   return {
     callServer,
+    /** Replaces a collection's documents without a snapshot, so only a new listener sees them. */
+    setDocumentsSilently: (collection, newDocuments) => {
+      collections[collection] = newDocuments;
+    },
+    /** Ends each listener whose source has the properties in `where`, as an error in Firestore does. */
+    failListeners: (where, reason) =>
+      act(async () => {
+        for (const listener of [...listeners].filter(({ source }) => matchesSource(source, { where }))) {
+          listeners.delete(listener);
+          listener.observer.onError(new DomainError(reason));
+        }
+      }),
     /** Replaces a collection's documents and notifies its listeners. */
     setDocuments: (collection, newDocuments) =>
       act(async () => {
