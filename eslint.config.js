@@ -13,7 +13,21 @@ const BACKEND_CLIENTS = {
 };
 
 /** The directories of `src/`, highest first. Each may import only those after it. */
-const APP_LAYERS = ['navigation', 'screens', 'dashboard', 'components', 'hooks', 'contexts', 'services', 'stores', 'lib', 'theme', 'i18n', 'schemas', 'utils'];
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'dashboard',
+  'components',
+  'hooks',
+  'contexts',
+  'services',
+  'stores',
+  'lib',
+  'theme',
+  'i18n',
+  'schemas',
+  'utils',
+];
 
 /** Files in `directory` may import only from it, from `allowedPaths` and from packages. */
 function createImportZone(directory, allowedPaths) {
@@ -36,7 +50,9 @@ function restrictAppImports(...patterns) {
     message: 'Import each icon by its own path: the index doubles the bundle size.',
   };
   const serverPackages = { regex: SERVER_PACKAGES, message: 'This package does not run on a phone.' };
-  return { 'no-restricted-imports': ['error', { paths: [iconIndex], patterns: [serverPackages, ...patterns] }] };
+  return {
+    'no-restricted-imports': ['error', { paths: [iconIndex], patterns: [serverPackages, ...patterns] }],
+  };
 }
 
 function restrictPackages(regex, message) {

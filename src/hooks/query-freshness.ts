@@ -12,8 +12,14 @@ function isAuthorizedThrough(request: QueryRequest, dashboard: Dashboard): boole
 }
 
 /** A value that changes with the rows of `datasetIds` and with the dashboards that authorise `request`. */
-export function getSourceRevision(request: QueryRequest, datasetIds: readonly string[], sources: QuerySources) {
-  const dashboards = sources.publishedDashboards.filter((dashboard) => isAuthorizedThrough(request, dashboard));
+export function getSourceRevision(
+  request: QueryRequest,
+  datasetIds: readonly string[],
+  sources: QuerySources,
+) {
+  const dashboards = sources.publishedDashboards.filter((dashboard) =>
+    isAuthorizedThrough(request, dashboard),
+  );
   return {
     versions: datasetIds.map((datasetId) => sources.datasetVersions.get(datasetId)),
     // Saving or publishing a dashboard raises the latest time, and unpublishing one lowers the count.
@@ -23,9 +29,14 @@ export function getSourceRevision(request: QueryRequest, datasetIds: readonly st
 }
 
 /** Whether `result` was computed from an earlier version of a dataset than the device knows of. */
-export function isResultOutdated(result: QueryResults[QueryKind] | undefined, sources: QuerySources | undefined): boolean {
+export function isResultOutdated(
+  result: QueryResults[QueryKind] | undefined,
+  sources: QuerySources | undefined,
+): boolean {
   if (!result || !sources) return false;
   const { datasetVersions } = sources;
   const stamps = 'datasets' in result ? result.datasets : [result];
-  return stamps.some(({ datasetId, datasetVersion }) => datasetVersion < (datasetVersions.get(datasetId) ?? 0));
+  return stamps.some(
+    ({ datasetId, datasetVersion }) => datasetVersion < (datasetVersions.get(datasetId) ?? 0),
+  );
 }

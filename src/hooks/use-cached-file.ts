@@ -48,7 +48,9 @@ export function useCachedFile(key: string | null, download: Download): ReadState
     // The file may have been evicted since the last look.
     staleTime: 0,
     refetchInterval: ({ state }) =>
-      !isOffline && state.error !== null && getRetryDelayMs(toDomainError(state.error), state.errorUpdateCount),
+      !isOffline &&
+      state.error !== null &&
+      getRetryDelayMs(toDomainError(state.error), state.errorUpdateCount),
   });
 
   const retryIfFailed = useEffectEvent(() => {
@@ -60,8 +62,5 @@ export function useCachedFile(key: string | null, download: Download): ReadState
 
   const failure = error && !isFetching ? toDomainError(error) : null;
   const entry = data === undefined ? undefined : { data, fetchedAt: dataUpdatedAt };
-  return createReadState({ entry: failure ? null : entry,
-    error: failure,
-    isOffline,
-  });
+  return createReadState({ entry: failure ? null : entry, error: failure, isOffline });
 }

@@ -96,6 +96,9 @@ export function usePrefetchedReads<Data>(reads: CachedRead<Data>[]): void {
   const scope = useCacheScope();
   const isOffline = useIsOffline();
   useQueries({
-    queries: reads.map((read) => ({ ...createQuery(read, scope, isOffline).options, notifyOnChangeProps: [] })),
+    queries: reads.map((read) => ({
+      ...createQuery(read, scope, isOffline).options,
+      notifyOnChangeProps: [],
+    })),
   });
 }

@@ -60,7 +60,11 @@ function getCacheKey(query: DatasetQuery): unknown[] {
   return ['aggregate', query.request, query.datasetIds, getExpectedHash(query)];
 }
 
-function toCachedRead<Kind extends QueryKind>(query: DatasetQuery<Kind>, sources: QuerySources | undefined, calendar: Calendar): CachedRead<QueryResults[Kind]> {
+function toCachedRead<Kind extends QueryKind>(
+  query: DatasetQuery<Kind>,
+  sources: QuerySources | undefined,
+  calendar: Calendar,
+): CachedRead<QueryResults[Kind]> {
   const expectedHash = getExpectedHash(query);
   return {
     key: getCacheKey(query),
@@ -116,7 +120,10 @@ export function useDatasetQuery<Kind extends QueryKind>(
   ]);
   const [previous, setPrevious] = useState({ subject, data: read.data, fetchedAt: read.fetchedAt });
   const isLoading = read.status === 'loading';
-  if (!isLoading && (previous.data !== read.data || previous.fetchedAt !== read.fetchedAt || previous.subject !== subject)) {
+  if (
+    !isLoading &&
+    (previous.data !== read.data || previous.fetchedAt !== read.fetchedAt || previous.subject !== subject)
+  ) {
     setPrevious({ subject, data: read.data, fetchedAt: read.fetchedAt });
   }
 

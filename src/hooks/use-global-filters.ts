@@ -35,6 +35,9 @@ export function useGlobalFilters(): GlobalFilters {
   const { workspaceId } = useWorkspace();
   const stored = useStoredGlobalFilters();
   const change = useGlobalFilterChange(workspaceId);
-  const setFilters = useCallback((filters: Filter[]) => changeGlobalFilter(workspaceId, filters), [workspaceId]);
+  const setFilters = useCallback(
+    (filters: Filter[]) => changeGlobalFilter(workspaceId, filters),
+    [workspaceId],
+  );
   return { isReady: stored.isReady, filters: change?.filters ?? stored.filters, setFilters };
 }

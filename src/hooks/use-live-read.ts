@@ -6,11 +6,7 @@ import { useCacheScope } from '@/contexts/cache-scope-context';
 import { useReportDataAge } from '@/contexts/data-age-context';
 import type { CacheEntry } from '@/lib/cache/device-cache';
 import { getQueryKey } from '@/lib/cache/entries';
-import {
-  type ListenerState,
-  retainListener,
-  useListenerState,
-} from '@/lib/listeners';
+import { type ListenerState, retainListener, useListenerState } from '@/lib/listeners';
 import { createReadState, type ReadState } from '@/lib/read-state';
 import { type DocumentSource, listenToSource, type QuerySource } from '@/services/live-sources';
 
@@ -37,12 +33,14 @@ export function useLiveRead<Data>(
   const address = useMemo(() => ({ scope, key }), [scope, key]);
 
   const startListening = useEffectEvent(() => {
-    if (source)
-      return retainListener(address, entrySchema, (observer) => listenToSource(source, observer));
+    if (source) return retainListener(address, entrySchema, (observer) => listenToSource(source, observer));
   });
   useEffect(() => startListening(), [address]);
 
-  const { data: entry } = useQuery<CacheEntry<Data> | null>({ queryKey: getQueryKey('entry', address), queryFn: skipToken });
+  const { data: entry } = useQuery<CacheEntry<Data> | null>({
+    queryKey: getQueryKey('entry', address),
+    queryFn: skipToken,
+  });
   const { phase, error } = useListenerState(address);
   const isOffline = useIsOffline();
   return { ...createReadState({ entry, error, isOffline }), phase };

@@ -44,7 +44,8 @@ export function useSelectedWorkspace(): ReadState<ActiveWorkspace | null> {
   }, [member, workspace, today]);
 
   // A workspace that was just created or joined is selected before its membership arrives.
-  const isMembershipPending = !!selection && (memberships.isExpired || (memberships.fetchedAt ?? 0) < selection.selectedAt);
+  const isMembershipPending =
+    !!selection && (memberships.isExpired || (memberships.fetchedAt ?? 0) < selection.selectedAt);
   if (member) return { ...workspaceRead, data: workspace === null ? null : activeWorkspace };
   if (!isMembershipPending) return { ...memberships, data: null, status: 'ready', error: null };
   return { ...memberships, data: undefined, status: memberships.data ? 'loading' : memberships.status };

@@ -113,7 +113,9 @@ export function retainListener(address: CacheAddress, schema: z.ZodType, subscri
 export function restartListeners(isSelected: (state: ListenerState) => boolean = () => true): void {
   const states = useListenerStore.getState();
   restartTogether(
-    [...listeners.values()].filter(({ address }) => isSelected(states.get(getListenerKey(address)) ?? CONNECTING)),
+    [...listeners.values()].filter(({ address }) =>
+      isSelected(states.get(getListenerKey(address)) ?? CONNECTING),
+    ),
   );
 }
 

@@ -32,7 +32,13 @@ function retryReads(): void {
 }
 
 export function createReadState<Data>({ entry, error, isOffline }: ReadInputs<Data>): ReadState<Data> {
-  const state = { data: entry?.data, fetchedAt: entry?.fetchedAt, error: null, hasRefreshFailed: false, retry: retryReads };
+  const state = {
+    data: entry?.data,
+    fetchedAt: entry?.fetchedAt,
+    error: null,
+    hasRefreshFailed: false,
+    retry: retryReads,
+  };
   const isDisconnected = isOffline || error?.reason === 'offline';
   if (error && !isDisconnected) {
     const status = error.reason === 'timeout' ? 'timeout' : 'error';

@@ -11,7 +11,8 @@ export function QuerySourcesProvider({ children }: PropsWithChildren) {
   const { data: dashboards, status } = usePublishedDashboards();
   const isLoading = status === 'loading';
   const sources = useMemo(
-    () => (datasetVersions && !isLoading ? { datasetVersions, publishedDashboards: dashboards ?? [] } : undefined),
+    () =>
+      datasetVersions && !isLoading ? { datasetVersions, publishedDashboards: dashboards ?? [] } : undefined,
     [datasetVersions, dashboards, isLoading],
   );
 

@@ -17,7 +17,11 @@ function listCandidateIds(bookmark: NewBookmark, knownBookmarks: readonly Bookma
   const slotIds = Array.from({ length: MAX_BOOKMARKS_PER_DASHBOARD }, (_, slot) =>
     getBookmarkId(bookmark.dashboardId, bookmark.userId, slot),
   );
-  return sort(slotIds, (id) => keysById.get(id) !== bookmark.key, (id) => keysById.has(id));
+  return sort(
+    slotIds,
+    (id) => keysById.get(id) !== bookmark.key,
+    (id) => keysById.has(id),
+  );
 }
 
 /** Stores `bookmark` in a free slot. Repeating the call with the same `key` stores nothing more. */

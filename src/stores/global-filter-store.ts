@@ -45,7 +45,9 @@ export function changeGlobalFilter(workspaceId: string, filters: Filter[]): void
 
 /** Does nothing if a later change has superseded `savedChange`. */
 export function markGlobalFilterSaved(savedChange: GlobalFilterChange): void {
-  updateChanges((changes) => changes.map((change) => (change === savedChange ? { ...change, isSaved: true } : change)));
+  updateChanges((changes) =>
+    changes.map((change) => (change === savedChange ? { ...change, isSaved: true } : change)),
+  );
 }
 
 /** Does nothing if a later change has superseded `droppedChange`. */

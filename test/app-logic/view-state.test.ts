@@ -1,13 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { fromSavedView, isViewApplied, toSavedView } from '@/dashboard/bookmarks/saved-view';
-import {
-  addDrills,
-  EMPTY_VIEW,
-  setFilters,
-  setGrains,
-  toViewSnapshot,
-} from '@/stores/view-state';
+import { addDrills, EMPTY_VIEW, setFilters, setGrains, toViewSnapshot } from '@/stores/view-state';
 
 const NORTH = { field: 'region', type: 'text', op: 'in', values: ['North'], scope: 'drill' };
 const MARCH = {

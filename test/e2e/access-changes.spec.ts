@@ -13,7 +13,10 @@ async function openAdminScreens(page, { admin, analyst, workspaceId }) {
   await openMenuItem(page, 'Dashboards');
   await page.getByText('Salary draft').waitFor();
   await openMenuItem(page, 'Members');
-  await page.getByRole('button', { name: /viewer/i }).waitFor();
+  await page
+    .getByRole('button', { name: /viewer/i })
+    .first()
+    .waitFor();
 }
 
 test.describe('a change of access', { tag: '@roles' }, () => {
@@ -40,20 +43,29 @@ test.describe('a change of access', { tag: '@roles' }, () => {
     await expect(page.getByRole('alertdialog')).toBeHidden();
   });
 
-  test('reaches a viewer at Unpublish and at the next Publish', { tag: '@captions' }, async ({ page, team }) => {
-    const { dashboardId, datasetId } = await publishRegions(team);
-    await openApp(page, team.viewer);
-    await getCard(page, 'Regions').tap();
-    await getBar(page, 'North', 15).waitFor();
+  test(
+    'reaches a viewer at Unpublish and at the next Publish',
+    { tag: '@captions' },
+    async ({ page, team }) => {
+      const { dashboardId, datasetId } = await publishRegions(team);
+      await openApp(page, team.viewer);
+      await getCard(page, 'Regions').tap();
+      await getBar(page, 'North', 15).waitFor();
 
-    // Like the editor, this rewrites the widgets in the same commit.
-    await createDashboard(team.analyst, team.workspaceId, { dashboardId, baseRevision: 1, state: 'draft', widgets: [createWidgetDefinition(datasetId, { title: 'By region' })] });
-    await expect(page.getByText('No published dashboards')).toBeAttached();
-    await expect(getBar(page, 'North', 15)).toBeHidden();
+      // Like the editor, this rewrites the widgets in the same commit.
+      await createDashboard(team.analyst, team.workspaceId, {
+        dashboardId,
+        baseRevision: 1,
+        state: 'draft',
+        widgets: [createWidgetDefinition(datasetId, { title: 'By region' })],
+      });
+      await expect(page.getByText('No published dashboards')).toBeAttached();
+      await expect(getBar(page, 'North', 15)).toBeHidden();
 
-    await team.analyst.call('setDashboardState', { dashboardId, state: 'published' });
-    await expect(getBar(page, 'North', 15)).toBeVisible();
-  });
+      await team.analyst.call('setDashboardState', { dashboardId, state: 'published' });
+      await expect(getBar(page, 'North', 15)).toBeVisible();
+    },
+  );
 
   test('signs a deleted account out of its second device', async ({ page, team }) => {
     await publishRegions(team);

@@ -66,28 +66,34 @@ test(
   },
 );
 
-test('a bookmark restores the global filter, and a lost answer stores it once', { tag: ['@filters', '@captions'] }, async ({ page, team }) => {
-  await publishRegions(team);
-  await openApp(page, team.viewer);
-  await page.getByRole('button', { name: 'Add global filter' }).tap();
-  await pickValue(page, 'South');
-  await Promise.all([page.waitForResponse(/documents:commit/), applyFilters(page)]);
-  await getCard(page, 'Regions').tap();
-  await openBookmarks(page);
-  await page.route(/documents:commit/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await addBookmark(page, 'South view');
-  await expect(page.getByRole('textbox', { name: 'Add current view' })).toBeEmpty();
-  await page.getByRole('button', { name: 'Close' }).tap();
+test(
+  'a bookmark restores the global filter, and a lost answer stores it once',
+  { tag: ['@filters', '@captions'] },
+  async ({ page, team }) => {
+    await publishRegions(team);
+    await openApp(page, team.viewer);
+    await page.getByRole('button', { name: 'Add global filter' }).tap();
+    await pickValue(page, 'South');
+    await Promise.all([page.waitForResponse(/documents:commit/), applyFilters(page)]);
+    await getCard(page, 'Regions').tap();
+    await openBookmarks(page);
+    await page.route(/documents:commit/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await addBookmark(page, 'South view');
+    await expect(page.getByRole('textbox', { name: 'Add current view' })).toBeEmpty();
+    await page.getByRole('button', { name: 'Close' }).tap();
 
-  await getFilterBar(page).getByRole('button', { name: /^Remove/ }).tap();
-  await expect(getBar(page, 'North', 15)).toBeVisible();
-  await openBookmarks(page);
-  await expect(getBookmark(page, 'South view')).toHaveCount(1);
-  await expect(getBookmark(page, 'South view')).not.toBeChecked();
-  await getBookmark(page, 'South view').tap();
-  await expect(getFilterBar(page)).toContainText('region: South');
-  await expect(getBar(page, 'North', 15)).toBeHidden();
+    await getFilterBar(page)
+      .getByRole('button', { name: /^Remove/ })
+      .tap();
+    await expect(getBar(page, 'North', 15)).toBeVisible();
+    await openBookmarks(page);
+    await expect(getBookmark(page, 'South view')).toHaveCount(1);
+    await expect(getBookmark(page, 'South view')).not.toBeChecked();
+    await getBookmark(page, 'South view').tap();
+    await expect(getFilterBar(page)).toContainText('region: South');
+    await expect(getBar(page, 'North', 15)).toBeHidden();
 
-  await page.getByRole('button', { name: 'Undo' }).tap();
-  await expect(getBar(page, 'North', 15)).toBeVisible();
-});
+    await page.getByRole('button', { name: 'Undo' }).tap();
+    await expect(getBar(page, 'North', 15)).toBeVisible();
+  },
+);

@@ -33,7 +33,14 @@ export function QueryBoundary<Result>({ query, skeleton, style, children }: Quer
   return (
     <ReadBoundary read={query} skeleton={skeleton} isCompact>
       {(result) => (
-        <View aria-busy={query.isStale} style={[style, query.isOutdated && query.isFetching && styles.outdated, query.isStale && styles.stale]}>
+        <View
+          aria-busy={query.isStale}
+          style={[
+            style,
+            query.isOutdated && query.isFetching && styles.outdated,
+            query.isStale && styles.stale,
+          ]}
+        >
           {children(result)}
           {query.error && <ErrorState isCompact title={getErrorMessage(query.error)} onRetry={query.retry} />}
         </View>

@@ -39,7 +39,9 @@ export function BookmarkRow({ bookmark, isActive, queries, onApply, onRename, on
   return (
     <ListRow
       title={name}
-      subtitle={isAvailable ? describeFilterList(listSavedFilters(bookmark)) : t('bookmarks.unavailableOffline')}
+      subtitle={
+        isAvailable ? describeFilterList(listSavedFilters(bookmark)) : t('bookmarks.unavailableOffline')
+      }
       icon={isActive ? undefined : IconBookmark}
       leading={isActive && <IconBookmarkFilled size={iconSize.list} color={colors.brandText} />}
       isSelected={isActive}

@@ -1,14 +1,25 @@
 import type { Filter } from '@core/queries/filters';
 
 import type { Bookmark } from '@/schemas/bookmarks';
-import { EMPTY_VIEW, type Grains, setFilters, setGrains, toViewSnapshot, type ViewState } from '@/stores/view-state';
+import {
+  EMPTY_VIEW,
+  type Grains,
+  setFilters,
+  setGrains,
+  toViewSnapshot,
+  type ViewState,
+} from '@/stores/view-state';
 import { getFilterListSignature } from '@/utils/filter-signature';
 
 /** A view in the form in which a bookmark stores it. */
 export type SavedView = Pick<Bookmark, 'globalFilters' | 'filters' | 'grains' | 'drillGrains'>;
 
 /** Leaves out the grains of widgets that are not in `widgetKeys`. */
-export function toSavedView(view: ViewState, globalFilters: Filter[], widgetKeys: readonly string[]): SavedView {
+export function toSavedView(
+  view: ViewState,
+  globalFilters: Filter[],
+  widgetKeys: readonly string[],
+): SavedView {
   const pickGrains = (grains: Grains) =>
     Object.fromEntries(Object.entries(grains).filter(([key]) => widgetKeys.includes(key)));
   return {
@@ -32,7 +43,10 @@ export function listSavedFilters({ globalFilters = [], filters }: SavedView): Fi
 
 /** Whether applying `saved` would leave the filters of `current`, and its grains of `widgetKeys`, unchanged. */
 export function isViewApplied(saved: SavedView, current: SavedView, widgetKeys: readonly string[]): boolean {
-  const savedFilters = listSavedFilters({ ...saved, globalFilters: saved.globalFilters ?? current.globalFilters });
+  const savedFilters = listSavedFilters({
+    ...saved,
+    globalFilters: saved.globalFilters ?? current.globalFilters,
+  });
   const savedGrains = toViewSnapshot(fromSavedView(saved)).grains;
   const currentGrains = toViewSnapshot(fromSavedView(current)).grains;
   return (

@@ -26,7 +26,12 @@ export interface CacheEntry<Data> {
   revision?: string;
 }
 
-const storedEntrySchema = z.object({ data: z.unknown(), fetchedAt: z.number(), revision: z.string().optional(), fileBytes: z.number() });
+const storedEntrySchema = z.object({
+  data: z.unknown(),
+  fetchedAt: z.number(),
+  revision: z.string().optional(),
+  fileBytes: z.number(),
+});
 type StoredEntry = z.infer<typeof storedEntrySchema>;
 
 function parseStoredJson<Value>(schema: z.ZodType<Value>, text: string | null): Value | undefined {

@@ -116,7 +116,9 @@ describe('a change of the global filter', () => {
     const showToast = jest.spyOn(toast, 'showToast').mockImplementation();
     const { result } = await renderView();
     await act(async () => result.current.replaceFilters([GLOBAL, LOCAL]));
-    await act(async () => result.current.applyBookmark({ name: 'All', globalFilters: [], filters: [DRILL], grains: {} }));
+    await act(async () =>
+      result.current.applyBookmark({ name: 'All', globalFilters: [], filters: [DRILL], grains: {} }),
+    );
     expect(result.current.filters).toEqual([DRILL]);
 
     await act(async () => showToast.mock.lastCall[1].action.onPress());

@@ -20,7 +20,13 @@ function createRequest(region, widgetId = 'widget-1') {
 }
 
 function createResult(total, overrides) {
-  return { total, datasetId: 'orders', datasetVersion: 1, definitionHash: getDefinitionHash(definition), ...overrides };
+  return {
+    total,
+    datasetId: 'orders',
+    datasetVersion: 1,
+    definitionHash: getDefinitionHash(definition),
+    ...overrides,
+  };
 }
 
 function createVersions(version) {
@@ -203,13 +209,19 @@ test('a refresh repeats the mounted query', async () => {
 test.each([
   [1, false],
   [2, true],
-])('offline, with the known dataset version %d, a result of version 1 is outdated: %s', async (version, isOutdated) => {
-  await cacheTotal(15);
-  const { result } = await renderQuery({ isOffline: true, documents: { datasetVersions: createVersions(version) } });
-  await advanceTime(100);
+])(
+  'offline, with the known dataset version %d, a result of version 1 is outdated: %s',
+  async (version, isOutdated) => {
+    await cacheTotal(15);
+    const { result } = await renderQuery({
+      isOffline: true,
+      documents: { datasetVersions: createVersions(version) },
+    });
+    await advanceTime(100);
 
-  expect(result.current).toMatchObject({ isOutdated, data: { total: 15 } });
-});
+    expect(result.current).toMatchObject({ isOutdated, data: { total: 15 } });
+  },
+);
 
 test('a failed refresh keeps the fetch time of the cached result', async () => {
   await cacheTotal(15);
@@ -225,7 +237,9 @@ test.each([
   ['serverFault', 4],
   ['fieldNotOpen', 1],
 ])('a query that fails with %s is sent %d times in 30 seconds', async (reason, expectedCount) => {
-  const { result, callServer } = await renderQuery({ answerQuery: () => Promise.reject(new DomainError(reason)) });
+  const { result, callServer } = await renderQuery({
+    answerQuery: () => Promise.reject(new DomainError(reason)),
+  });
   await waitFor(() => expect(result.current.status).toBe('error'));
 
   await advanceTime(30_000);
@@ -249,7 +263,15 @@ test('one retry repeats every failed query', async () => {
 });
 
 test("a change of the dashboard's viewer fields repeats the query", async () => {
-  const dashboard = { id: 'sales', workspaceId: WORKSPACE.id, title: 'Sales', ownerId: 'grace', state: 'published', widgetIds: ['widget-1'], updatedAt: 1 };
+  const dashboard = {
+    id: 'sales',
+    workspaceId: WORKSPACE.id,
+    title: 'Sales',
+    ownerId: 'grace',
+    state: 'published',
+    widgetIds: ['widget-1'],
+    updatedAt: 1,
+  };
   const answerQuery = jest.fn().mockResolvedValueOnce(createResult(15)).mockResolvedValue(createResult(22));
   const { result, setDocuments } = await renderQuery({ answerQuery, documents: { dashboards: [dashboard] } });
   await waitFor(() => expect(result.current.data?.total).toBe(15));
