@@ -14,7 +14,7 @@ import { TextField } from '@/components/ui/text-field';
 import { InviteScanner } from '@/components/workspaces/invite-scanner';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useOpenWorkspace } from '@/hooks/use-open-workspace';
+import { useSwitchWorkspace } from '@/hooks/use-switch-workspace';
 import { useWrite } from '@/hooks/use-write';
 import { redeemInvite } from '@/services/account';
 import type { ScreenProps } from '@/lib/routes';
@@ -25,7 +25,7 @@ const formSchema = z.object({ code: inviteCodeSchema });
 export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
   const { t } = useTranslation(['teams', 'common']);
   const isOffline = useIsOffline();
-  const openWorkspace = useOpenWorkspace();
+  const switchWorkspace = useSwitchWorkspace();
   const getErrorMessage = useErrorMessage();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -34,7 +34,7 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
   const { field, fieldState } = useController({ control, name: 'code' });
   const redemption = useWrite((code: string) => redeemInvite({ code }), {
     onSuccess: ({ workspaceId, keptRole }) => {
-      if (!keptRole) openWorkspace(workspaceId);
+      if (!keptRole) switchWorkspace(workspaceId);
     },
     isErrorShownInline: true,
   });
@@ -56,7 +56,7 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
   }
 
   function submitForm() {
-    if (redemption.data) openWorkspace(redemption.data.workspaceId);
+    if (redemption.data) switchWorkspace(redemption.data.workspaceId);
     else redeemCode();
   }
 
@@ -66,7 +66,7 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
       width="form"
       footer={
         <Button
-          label={t(keptRole ? 'join.openWorkspace' : 'join.submit')}
+          label={t(keptRole ? 'join.switchWorkspace' : 'join.submit')}
           isDisabled={isOffline}
           isBusy={redemption.isPending}
           onPress={submitForm}

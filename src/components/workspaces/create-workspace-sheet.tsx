@@ -16,7 +16,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { FormTextField } from '@/components/ui/text-field';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useOpenWorkspace } from '@/hooks/use-open-workspace';
+import { useSwitchWorkspace } from '@/hooks/use-switch-workspace';
 import { useWrite } from '@/hooks/use-write';
 import { createDocumentId } from '@/lib/firebase';
 import { createWorkspace } from '@/services/workspaces';
@@ -29,13 +29,13 @@ const formSchema = WORKSPACE_CALLABLES.createWorkspace.input.pick({ name: true }
 export function CreateWorkspaceSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const { t } = useTranslation(['shell', 'common']);
   const timeZone = useCalendars()[0].timeZone ?? 'UTC';
-  const openWorkspace = useOpenWorkspace();
+  const switchWorkspace = useSwitchWorkspace();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: '' } });
   // A second tap after a lost answer then opens the workspace that the first one created.
   const [requestId] = useState(createDocumentId);
   const getErrorMessage = useErrorMessage();
   const creation = useWrite(({ name }: { name: string }) => createWorkspace({ name, timeZone, requestId }), {
-    onSuccess: ({ workspaceId }) => openWorkspace(workspaceId),
+    onSuccess: ({ workspaceId }) => switchWorkspace(workspaceId),
     isErrorShownInline: true,
   });
 

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
 import { useMemberWorkspace } from '@/hooks/use-memberships';
-import { useOpenWorkspace } from '@/hooks/use-open-workspace';
+import { useSwitchWorkspace } from '@/hooks/use-switch-workspace';
 
 import { InitialDisc } from './initial-disc';
 
@@ -14,7 +14,7 @@ export function WorkspaceRow({ member }: { member: Member }) {
   const { t } = useTranslation(['shell', 'common']);
   const { data: workspace, status } = useMemberWorkspace(member);
   const isCurrent = useOptionalWorkspace()?.workspaceId === member.workspaceId;
-  const openWorkspace = useOpenWorkspace();
+  const switchWorkspace = useSwitchWorkspace();
   return (
     <ListRow
       title={
@@ -24,7 +24,7 @@ export function WorkspaceRow({ member }: { member: Member }) {
       leading={<InitialDisc name={workspace?.name ?? ''} />}
       trailing={isCurrent && <Badge label={t('workspaces.current')} tone="brand" />}
       hasChevron
-      onPress={() => openWorkspace(member.workspaceId)}
+      onPress={() => switchWorkspace(member.workspaceId)}
     />
   );
 }

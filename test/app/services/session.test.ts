@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
 import { signOutUser, watchSession } from '@/services/session';
+import { changeGlobalFilter, useGlobalFilterStore } from '@/stores/global-filter-store';
 import { useSessionStore } from '@/stores/session-store';
 
 jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn(), signOut: jest.fn() }));
@@ -34,4 +36,18 @@ test('watchSession keeps a stored session signed in', async () => {
   await watchSession();
 
   expect(signOut).not.toHaveBeenCalled();
+});
+
+test('watchSession restores a global filter that was not saved before the restart', async () => {
+  changeGlobalFilter('sales', []);
+  const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  useSessionStore.setState({ session: undefined });
+  useGlobalFilterStore.setState({ changes: [] });
+  await AsyncStorage.multiSet(storedItems);
+
+  await watchSession();
+
+  expect(useGlobalFilterStore.getState().changes).toEqual([
+    { workspaceId: 'sales', filters: [], isSaved: false },
+  ]);
 });
