@@ -66,7 +66,7 @@ export function JoinWorkspaceScreen({ route }: ScreenProps<'JoinWorkspace'>) {
       width="form"
       footer={
         <Button
-          label={t(keptRole ? 'join.switchWorkspace' : 'join.submit')}
+          label={t(keptRole ? 'join.openWorkspace' : 'join.submit')}
           isDisabled={isOffline}
           isBusy={redemption.isPending}
           onPress={submitForm}

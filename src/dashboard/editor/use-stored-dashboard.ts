@@ -12,18 +12,17 @@ import { fetchStoredDashboard } from '@/services/dashboards';
 /** Reads a dashboard once per editor: a live read would move the revision on which the edits are based. */
 export function useStoredDashboard(dashboardId: string) {
   const actor = useWorkspace();
-  return useQuery({
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['editor', useId()],
-    queryFn: async () => {
-      const stored = await fetchStoredDashboard(dashboardId);
-      const isEditable =
-        stored.dashboard.workspaceId === actor.workspaceId && canModify(actor, stored.dashboard);
-      if (!isEditable) throw new DomainError('notOwner');
-      return stored;
-    },
+    queryFn: () => fetchStoredDashboard(dashboardId),
     staleTime: 'static',
     gcTime: 0,
   });
+  // Checked on every render, because the role can change while the editor is on the stack.
+  if (data && !(data.dashboard.workspaceId === actor.workspaceId && canModify(actor, data.dashboard))) {
+    return { data: undefined, error: new DomainError('notOwner'), isFetching, refetch };
+  }
+  return { data, error, isFetching, refetch };
 }
 
 /** A mutation that reads the dashboard's latest revision. A failure shows a toast. */
