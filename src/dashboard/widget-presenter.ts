@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { Field } from '@core/datasets/fields';
+import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import type { Group, ChartResult } from '@core/queries/results';
 import { type Direction, getChange } from '@core/trend/change';
 import type { ValueFormat } from '@core/widgets/widgets';
 
+import type { NumberFormat } from '@/i18n/number-format';
 import type { Formatters } from '@/i18n/use-formatters';
 
 import type { MeasureDefinition } from './measure-label';
@@ -20,23 +22,9 @@ export interface ChangeDescription {
 
 export const PERCENT_FORMAT: ValueFormat = { style: 'percent' };
 const NUMBER_FORMAT: ValueFormat = { style: 'number' };
-const MAX_EXACT_DECIMALS = 6;
 const MAX_SHORT_TEXT_LENGTH = 7;
-
-/** A sum, minimum or maximum is exact at its column's decimal places. */
-function getExactFormat(
-  format: ValueFormat,
-  { aggregation }: MeasureDefinition,
-  decimalPlaces: number,
-): ValueFormat {
-  const keepsDecimals =
-    ['sum', 'min', 'max'].includes(aggregation) &&
-    format.style !== 'percent' &&
-    decimalPlaces > 0 &&
-    decimalPlaces <= MAX_EXACT_DECIMALS;
-  const decimals = Math.max(decimalPlaces, format.style === 'currency' ? 2 : 0);
-  return keepsDecimals ? { ...format, decimals: format.decimals ?? decimals } : format;
-}
+/** What `formatApart` tries in turn: significant digits of the compact form, then decimal places of the full one. */
+const FINER_PRECISIONS = { digitCounts: [4, 5], decimals: [0, 1, 2, 3, 4, 5, 6] };
 
 /** Words and formats the labels, values and changes of one result, so that every view of it agrees. */
 export function createWidgetPresenter(
@@ -48,7 +36,10 @@ export function createWidgetPresenter(
   const { transform, goodDirection = 'up' } = widget.options;
   const isShare = transform === 'share-of-total';
   const format = isShare ? PERCENT_FORMAT : (widget.options.format ?? NUMBER_FORMAT);
-  const exactFormat = getExactFormat(format, widget, result.decimalPlaces);
+  const hasMeasurePrecision = AGGREGATION_TRAITS[widget.aggregation].precision === 'measure';
+  const exactFormat: NumberFormat = hasMeasurePrecision
+    ? { ...format, exactDecimals: result.decimalPlaces }
+    : format;
 
   function formatCategory({ label, other }: Pick<Group, 'label' | 'other'>, field: Field | null): string {
     if (other) return t('other', { ns: 'common' });
@@ -78,6 +69,13 @@ export function createWidgetPresenter(
     return t('change.points', { count, points: formatters.formatNumber(count) });
   }
 
+  /** Without the format's decimal places if they would round `difference` to zero, as in "−0.0". */
+  function getDifferenceFormat(difference: number): ValueFormat {
+    const isRoundedAway =
+      difference !== 0 && formatters.formatValue(difference, format) === formatters.formatValue(0, format);
+    return isRoundedAway ? { ...format, decimals: undefined } : format;
+  }
+
   function describeChange(current: Group['previous'], previous: Group['previous']): ChangeDescription | null {
     const change = getChange(current, previous, { isRate: format.style === 'percent' });
     if (!change) return null;
@@ -85,7 +83,7 @@ export function createWidgetPresenter(
     if (direction === 'flat') {
       return { direction, tone: 'muted', text: t('change.flat'), signedText: t('change.flat') };
     }
-    let text = formatters.formatCompact(Math.abs(difference), format);
+    let text = formatters.formatCompact(Math.abs(difference), getDifferenceFormat(difference));
     if (points !== null) text = formatPoints(points);
     if (fraction !== null)
       text = formatters.formatPercent(Math.abs(fraction), Math.abs(fraction) >= 1 ? 0 : undefined);
@@ -100,12 +98,44 @@ export function createWidgetPresenter(
     };
   }
 
+  /** Decimal places that the author chose do not count, or choosing them would hide them. */
+  function isShort(value: number | null): boolean {
+    const measuredFormat = format.decimals === undefined ? format : { ...format, decimals: 0 };
+    return formatters.formatValue(value, measuredFormat).length <= MAX_SHORT_TEXT_LENGTH;
+  }
+
   /** In full while `value` and all its `peers` are short, otherwise compact: "48,310", but "$4.01M". */
-  function formatShort(value: number | null, peers: readonly (number | null)[] = []): string {
-    const isShort = [...peers, value].every(
-      (peer) => formatters.formatValue(peer, format).length <= MAX_SHORT_TEXT_LENGTH,
-    );
-    return isShort ? formatters.formatValue(value, format) : formatters.formatCompact(value, format);
+  function formatShort(
+    value: number | null,
+    peers: readonly (number | null)[] = [],
+    valueFormat = format,
+  ): string {
+    return [...peers, value].every(isShort)
+      ? formatters.formatValue(value, valueFormat)
+      : formatters.formatCompact(value, valueFormat);
+  }
+
+  /** The size of `difference` without its sign. `peers` are the differences shown beside it. */
+  function formatMagnitude(difference: number, peers: readonly (number | null)[] = []): string {
+    const magnitudes = peers.map((peer) => Math.abs(peer ?? 0));
+    return formatShort(Math.abs(difference), magnitudes, getDifferenceFormat(difference));
+  }
+
+  /** Both values in short form, with more digits if it takes those to tell them apart. */
+  function formatApart(first: number, second: number): [string, string] {
+    const formatWithPeer = (value: number) => formatShort(value, [first, second]);
+    const candidates = [
+      formatWithPeer,
+      ...FINER_PRECISIONS.digitCounts.map(
+        (digitCount) => (value: number) => formatters.formatCompact(value, format, digitCount),
+      ),
+      ...FINER_PRECISIONS.decimals.map(
+        (decimals) => (value: number) => formatters.formatValue(value, { ...format, decimals }),
+      ),
+    ];
+    const formatOne =
+      candidates.find((candidate) => candidate(first) !== candidate(second)) ?? formatWithPeer;
+    return [formatOne(first), formatOne(second)];
   }
 
   return {
@@ -117,6 +147,8 @@ export function createWidgetPresenter(
     exactFormat,
     formatExact: (value: number | null) => formatters.formatValue(value, exactFormat),
     formatShort,
+    formatMagnitude,
+    formatApart,
     formatPoints,
     formatCategory,
     formatGroupLabel,

@@ -9,6 +9,10 @@ const PLAIN_FORMAT: ValueFormat = { style: 'number' };
 const EXACT_DIGIT_COUNT = 15;
 const ROUNDED_DIGIT_COUNT = 3;
 const MAX_FRACTION_DIGITS = 20;
+/** A number with more decimal places than this was computed, not typed, and is shown rounded. */
+export const MAX_TYPED_DECIMALS = 6;
+/** Beyond two decimal places, a number shows at most this many significant digits and decimal places. */
+const DETAIL_LIMITS = { digitCount: 6, currencyDigitCount: 4, decimalCount: 4 };
 /** Magnitudes outside this range are written with an exponent. */
 const MIN_PLAIN_MAGNITUDE = 1e-6;
 const MAX_PLAIN_MAGNITUDE = 1e18;
@@ -50,11 +54,33 @@ interface DecimalRange {
   max: number;
 }
 
-function getExactDecimals(magnitude: number, format: ValueFormat): DecimalRange {
-  if (format.decimals !== undefined) return { min: format.decimals, max: format.decimals };
-  if (format.style === 'percent') return { min: 0, max: Math.max(1, countDecimals(magnitude * 100, 2)) };
-  const max = Math.max(2, countDecimals(magnitude, ROUNDED_DIGIT_COUNT));
-  const hasCents = format.style === 'currency' && !Number.isInteger(Number(magnitude.toFixed(max)));
+export interface NumberFormat extends ValueFormat {
+  /** The decimal places at which the value is exact. Without `decimals`, they are shown as far as they are readable. */
+  exactDecimals?: number;
+}
+
+/** At least two decimal places and three significant digits. */
+function countRoundedDecimals(magnitude: number): number {
+  return Math.max(2, countDecimals(magnitude, ROUNDED_DIGIT_COUNT));
+}
+
+/** Enough for a rate of 1.0842 or a price of $3.459, but not for $83,829.3188. */
+function countReadableDecimals(magnitude: number, { style }: ValueFormat): number {
+  const digitCount = style === 'currency' ? DETAIL_LIMITS.currencyDigitCount : DETAIL_LIMITS.digitCount;
+  const decimals = Math.min(countDecimals(magnitude, digitCount), DETAIL_LIMITS.decimalCount);
+  return Math.max(decimals, countRoundedDecimals(magnitude));
+}
+
+function getExactDecimals(magnitude: number, format: NumberFormat): DecimalRange {
+  const { style, decimals, exactDecimals } = format;
+  if (decimals !== undefined) return { min: decimals, max: decimals };
+  if (style === 'percent') return { min: 0, max: Math.max(1, countDecimals(magnitude * 100, 2)) };
+  if (exactDecimals) {
+    const min = style === 'currency' ? 2 : Math.min(exactDecimals, 2);
+    return { min, max: Math.max(min, Math.min(exactDecimals, countReadableDecimals(magnitude, format))) };
+  }
+  const max = countRoundedDecimals(magnitude);
+  const hasCents = style === 'currency' && !Number.isInteger(Number(magnitude.toFixed(max)));
   return { min: hasCents ? 2 : 0, max };
 }
 
@@ -91,7 +117,7 @@ export function createNumberFormatters(language: Language, locale: string = lang
     return formatDigits(Number(mantissa) / scale, format, { min: 0, max: 2 }, `E${Number(exponent)}`);
   }
 
-  function formatExactMagnitude(magnitude: number, format: ValueFormat): string {
+  function formatExactMagnitude(magnitude: number, format: NumberFormat): string {
     if (format.decimals === undefined && needsExponent(magnitude))
       return formatWithExponent(magnitude, format);
     return formatDigits(magnitude, format, getExactDecimals(magnitude, format));
@@ -115,16 +141,17 @@ export function createNumberFormatters(language: Language, locale: string = lang
     return formatDigits(rounded / 1000 ** power, format, { min: 0, max: digitCount - 1 }, suffix);
   }
 
-  function formatUnroundedMagnitude(magnitude: number): string {
-    if (needsExponent(magnitude)) return magnitude.toExponential().toUpperCase().replace('.', decimalMark);
-    return formatDigits(magnitude, PLAIN_FORMAT, {
-      min: 0,
-      max: countDecimals(magnitude, EXACT_DIGIT_COUNT),
-    });
+  function formatStoredMagnitude(magnitude: number): string {
+    if (needsExponent(magnitude)) return formatWithExponent(magnitude, PLAIN_FORMAT);
+    const isTyped = Number(magnitude.toFixed(MAX_TYPED_DECIMALS)) === magnitude;
+    const max = isTyped
+      ? countDecimals(magnitude, EXACT_DIGIT_COUNT)
+      : countReadableDecimals(magnitude, PLAIN_FORMAT);
+    return formatDigits(magnitude, PLAIN_FORMAT, { min: 0, max });
   }
 
   /** 402118 → "$402,118" */
-  function formatValue(value: number | null, format = PLAIN_FORMAT): string {
+  function formatValue(value: number | null, format: NumberFormat = PLAIN_FORMAT): string {
     return formatWithSign(value, (magnitude) => formatExactMagnitude(magnitude, format));
   }
 
@@ -135,8 +162,11 @@ export function createNumberFormatters(language: Language, locale: string = lang
     formatCompact: (value: number | null, format = PLAIN_FORMAT, digitCount?: number) =>
       formatWithSign(value, (magnitude) => formatCompactMagnitude(magnitude, format, digitCount)),
 
-    /** A stored number with all of its decimals: 1234.56789 → "1,234.56789" */
-    formatNumber: (value: number | null) => formatWithSign(value, formatUnroundedMagnitude),
+    /** A stored number as it was typed, or rounded if it was computed: "1,234.56789", "0.7751" */
+    formatNumber: (value: number | null) => formatWithSign(value, formatStoredMagnitude),
+
+    /** An integer that names something, as a year or an order number does: "100013" */
+    formatCode: (code: number) => formatWithSign(code, String),
 
     formatCount: (count: number) => formatValue(count, { style: 'number', decimals: 0 }),
 

@@ -24,6 +24,7 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
   const styles = useStyles();
   const read = useStoredImage(imageUrl);
   const [scale, setScale] = useState(MIN_SCALE);
+  const isZoomed = scale > MIN_SCALE;
   const closeViewer = () => navigation.goBack();
 
   return (
@@ -47,14 +48,12 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
         </View>
         <IconButton icon={IconX} variant="round" label={t('common:close')} onPress={closeViewer} />
       </SafeAreaView>
-      {scale === MIN_SCALE && (
-        <SafeAreaView edges={['bottom', 'left', 'right']} style={[styles.bar, styles.bottomBar]}>
-          {caption ? <Text align="center">{caption}</Text> : null}
-          <Text variant="caption" tone="muted" align="center">
-            {t('gestureHint')}
-          </Text>
-        </SafeAreaView>
-      )}
+      <SafeAreaView edges={['bottom', 'left', 'right']} style={[styles.bar, styles.bottomBar]}>
+        {caption && !isZoomed ? <Text align="center">{caption}</Text> : null}
+        <Text variant="caption" tone="muted" align="center">
+          {t(isZoomed ? 'resetHint' : 'gestureHint')}
+        </Text>
+      </SafeAreaView>
     </View>
   );
 }

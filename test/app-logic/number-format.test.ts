@@ -68,8 +68,13 @@ test.each([
   expect(english.formatCompact(value, DOLLARS)).toBe(expected);
 });
 
-test('formatNumber keeps every stored decimal', () => {
-  expect(english.formatNumber(1234.56789)).toBe('1,234.56789');
+test.each([
+  [1234.56789, '1,234.56789'],
+  [0.775070290534208, '0.7751'],
+  [1234 + 1 / 3, '1,234.33'],
+  [0.00001 / 3, '0.00000333'],
+])('formatNumber writes %d as %s', (value, expected) => {
+  expect(english.formatNumber(value)).toBe(expected);
 });
 
 test.each([

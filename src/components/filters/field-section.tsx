@@ -109,7 +109,17 @@ export const FieldSection = memo(function FieldSection({
           />
         )}
       </View>
-      {isNarrowLayout && <View style={styles.summaryLine}>{summary}</View>}
+      {isNarrowLayout && (
+        <View style={styles.summaryLine}>
+          {selection ? (
+            summary
+          ) : (
+            <Text variant="small" tone="muted">
+              {t('description.anyValue')}
+            </Text>
+          )}
+        </View>
+      )}
       {isPartial && (
         <Text variant="caption" tone="muted" style={styles.note}>
           {t('fields.partial')}
@@ -135,7 +145,13 @@ export const FieldSection = memo(function FieldSection({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
-  summaryLine: { flexDirection: 'row', justifyContent: 'flex-end' },
+  // Its height is reserved, so that the first selection moves no chip or slider from under the finger.
+  summaryLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: MIN_TOUCH_SIZE,
+  },
   name: { flexShrink: 1, marginRight: 'auto', paddingVertical: spacing.sm },
   summary: { flex: 1, minWidth: '35%', paddingVertical: spacing.sm },
   clear: { marginLeft: -spacing.sm, marginRight: -spacing.md },

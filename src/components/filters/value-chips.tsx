@@ -6,10 +6,14 @@ import type { TextFacet } from '@core/api/facets';
 
 import { Chip } from '@/components/ui/chip';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { truncateText } from '@/utils/truncate-text';
 
 import { ChipGroup } from './chip-group';
 import { getPickedValues, type SelectionProps, toggleValue } from './selections';
 import { useCountLabels } from './use-count-labels';
+
+/** About two lines. */
+const MAX_LABEL_LENGTH = 52;
 
 /** Every value of a field that has few, each with its row count. */
 export function ValueChips({ facet, selection, onChange }: SelectionProps & { facet: TextFacet }) {
@@ -33,7 +37,7 @@ export function ValueChips({ facet, selection, onChange }: SelectionProps & { fa
           <Chip
             key={JSON.stringify(value)}
             role="checkbox"
-            label={label}
+            label={truncateText(label, MAX_LABEL_LENGTH)}
             detail={countText}
             accessibilityLabel={accessibilityLabel}
             icon={isPicked ? pickedIcon : undefined}

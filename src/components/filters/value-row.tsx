@@ -8,9 +8,13 @@ import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsNarrowLayout } from '@/theme/font-scale';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
+import { truncateText } from '@/utils/truncate-text';
 
 import { getPickedValues, type SelectionProps, toggleValue } from './selections';
 import { useCountLabels } from './use-count-labels';
+
+/** About three lines. */
+const MAX_LABEL_LENGTH = 80;
 
 interface ValueRowProps extends SelectionProps {
   field: Field;
@@ -31,7 +35,7 @@ export function ValueRow({ field, value, count, maxCount, selection, onChange }:
 
   return (
     <Checkbox
-      label={label}
+      label={truncateText(label, MAX_LABEL_LENGTH)}
       accessibilityLabel={accessibilityLabel}
       isChecked={isPicked}
       onChange={() => {

@@ -7,6 +7,8 @@ import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useLayoutSize } from '@/hooks/use-layout-size';
+
 import { useZoomGesture } from './use-zoom-gesture';
 import { fitSize } from './zoom-geometry';
 
@@ -21,7 +23,9 @@ interface ZoomableImageProps {
 /** Fills the screen. */
 export function ZoomableImage({ uri, description, onScaleChange, onDismiss }: ZoomableImageProps) {
   const { t } = useTranslation('images');
-  const [viewport, setViewport] = useState(useSafeAreaFrame());
+  const frame = useSafeAreaFrame();
+  const { layoutProps, ...size } = useLayoutSize();
+  const viewport = size.width > 0 ? size : frame;
   const [aspectRatio, setAspectRatio] = useState(viewport.width / viewport.height);
   const { gesture, imageStyle, scale, adjustScale } = useZoomGesture(
     fitSize(aspectRatio, viewport),
@@ -47,7 +51,7 @@ export function ZoomableImage({ uri, description, onScaleChange, onDismiss }: Zo
           { name: 'zoomOut', label: t('zoomOut') },
         ]}
         onAccessibilityAction={({ nativeEvent }) => adjustScale(nativeEvent.actionName === 'zoomIn' ? 1 : -1)}
-        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+        {...layoutProps}
         style={StyleSheet.absoluteFill}
       >
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.content, imageStyle]}>

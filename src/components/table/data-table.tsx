@@ -10,8 +10,8 @@ import {
 } from 'react-native';
 
 import type { CellValue, Field } from '@core/datasets/fields';
-import type { ValueFormat } from '@core/widgets/widgets';
 
+import { MAX_TYPED_DECIMALS, type NumberFormat } from '@/i18n/number-format';
 import { type Formatters, useFormatters } from '@/i18n/use-formatters';
 import { typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
@@ -23,8 +23,8 @@ import { CELL_PADDING, getColumnWidths } from './table-layout';
 import { TableRows } from './table-rows';
 
 export interface TableColumn extends Field {
-  /** Without it, numbers keep all their digits. */
-  format?: ValueFormat;
+  /** Without it, numbers are shown as they were typed. */
+  format?: NumberFormat;
 }
 
 interface DataTableProps extends SortProps {
@@ -39,12 +39,11 @@ interface DataTableProps extends SortProps {
 /** Columns are mounted this many at a time, as they near the viewport. */
 const COLUMN_BATCH_SIZE = 6;
 const MIN_ROW_HEIGHT = 36;
-const MAX_ALIGNED_DECIMALS = 4;
 
 /** Gives a column's numbers the same decimal places, so that their decimal marks line up. */
-function getAlignedFormat(values: CellValue[]): ValueFormat | undefined {
+function getAlignedFormat(values: CellValue[]): NumberFormat | undefined {
   const numbers = values.filter((value) => typeof value === 'number');
-  for (let decimals = 0; decimals <= MAX_ALIGNED_DECIMALS; decimals++) {
+  for (let decimals = 0; decimals <= MAX_TYPED_DECIMALS; decimals++) {
     if (numbers.every((value) => Number(value.toFixed(decimals)) === value)) {
       return decimals === 0 ? undefined : { style: 'number', decimals };
     }

@@ -52,7 +52,7 @@ export function Checkbox({
         {isChecked && <IconCheck size={14} strokeWidth={3} color={colors.onSolid} />}
       </View>
       <View style={styles.texts}>
-        <Text numberOfLines={2}>{label}</Text>
+        <Text>{label}</Text>
         {description ? (
           <Text variant="caption" tone="muted">
             {description}

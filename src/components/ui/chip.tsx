@@ -59,7 +59,8 @@ export function Chip({
       <Text
         variant="small"
         weight="medium"
-        numberOfLines={role === 'radio' ? 2 : 1}
+        numberOfLines={role === 'button' ? 1 : undefined}
+        ellipsizeMode="middle"
         style={[styles.label, { color }]}
       >
         {label}

@@ -59,7 +59,14 @@ export function Popover({
       <PopoverPrimitive.Trigger ref={triggerRef} aria-hidden disabled style={styles.trigger} />
       {anchor}
       <PopoverPrimitive.Portal>
-        <PopoverPrimitive.Overlay style={StyleSheet.absoluteFill}>
+        <View style={StyleSheet.absoluteFill}>
+          {/* The web primitive's overlay has no `closeOnPress`, and hides the press from its own outside detection. */}
+          <PopoverPrimitive.Overlay
+            closeOnPress={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <PopoverPrimitive.Content
             side={side}
             align={align}
@@ -84,7 +91,7 @@ export function Popover({
               </View>
             </ScrollView>
           </PopoverPrimitive.Content>
-        </PopoverPrimitive.Overlay>
+        </View>
       </PopoverPrimitive.Portal>
     </PopoverPrimitive.Root>
   );

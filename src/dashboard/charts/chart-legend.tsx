@@ -2,14 +2,16 @@ import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
-import { spacing } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { ChartText } from '@/components/ui/chart-text';
+import { fitText } from '@/utils/truncate-text';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
 
 const MAX_ITEM_WIDTH = 180;
+const MAX_LABEL_WIDTH = MAX_ITEM_WIDTH - SWATCH_SIZE - spacing.xs;
 
 interface LegendItem extends SwatchStyle {
   key: string;
@@ -31,6 +33,7 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
         <Touchable
           key={key}
           role="checkbox"
+          aria-label={label}
           aria-checked={isVisible}
           onPress={() => onToggle(key)}
           style={[styles.item, { maxWidth }]}
@@ -46,7 +49,7 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
             numberOfLines={1}
             style={styles.label}
           >
-            {label}
+            {fitText(label, MAX_LABEL_WIDTH, typography.caption.fontSize)}
           </ChartText>
         </Touchable>
       ))}

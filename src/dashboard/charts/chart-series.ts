@@ -8,6 +8,8 @@ export interface ChartSeries {
   key: string;
   label: string;
   color: string;
+  /** For bars below zero. The series of a split have none, since their colours tell them apart. */
+  negativeColor?: string;
   /** Tells series apart without colour. */
   symbol: MarkSymbol;
   /** Parallel to the result's groups. */
@@ -48,6 +50,7 @@ export function getBarSegments(
       const side = value < 0 ? 'negative' : 'positive';
       const from = layout === 'grouped' ? 0 : stackEnds[side];
       stackEnds[side] += value;
-      return { key: series.key, color: series.color, from: from / divisor, to: (from + value) / divisor };
+      const color = value < 0 ? (series.negativeColor ?? series.color) : series.color;
+      return { key: series.key, color, from: from / divisor, to: (from + value) / divisor };
     });
 }

@@ -17,6 +17,7 @@ import type { PlotFrame } from './plot-layout';
 import { type Cursor, getTooltipPosition } from './tooltip-position';
 
 const TOOLTIP_WIDTHS = { single: 168, split: 196 };
+const SIDE_PADDING = 10;
 /** The least room that a tile has above its plot, at the default text size. */
 const MAX_TOP_OVERHANG = 56;
 /** What the longest labels of the action bar need at the default text size. */
@@ -48,7 +49,7 @@ export function PlotTooltip({ details, cursor, frame, hasActions, onClose }: Plo
     <>
       <View role="tooltip" {...layoutProps} style={[styles.tooltip, position, { width }]}>
         <View style={styles.summary}>
-          <DetailsSummary details={details} isCompact />
+          <DetailsSummary details={details} compactWidth={width / fontScale - 2 * SIDE_PADDING} />
         </View>
         {mainAction && (
           <View style={styles.buttons}>
@@ -104,11 +105,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     // The points under the card stay reachable.
     pointerEvents: 'box-none',
   },
-  summary: { zIndex: 1, paddingHorizontal: 10, paddingVertical: spacing.sm, pointerEvents: 'none' },
+  summary: { zIndex: 1, paddingHorizontal: SIDE_PADDING, paddingVertical: spacing.sm, pointerEvents: 'none' },
   buttons: {
     flexDirection: 'row',
     marginTop: -spacing.lg,
-    paddingLeft: 10,
+    paddingLeft: SIDE_PADDING,
     borderRadius: radius.card,
     // On Android, a touch on a view without a background reaches the plot's gestures underneath.
     backgroundColor: colors.input,

@@ -12,6 +12,7 @@ import type { BarSegment } from './chart-series';
 import { ChartText } from '@/components/ui/chart-text';
 import { DrillTarget } from './drill-target';
 import { estimateMaxTextWidth } from '@/utils/text-width';
+import { truncateText } from '@/utils/truncate-text';
 
 export interface RankedBar {
   key: string;
@@ -48,6 +49,8 @@ const MAX_TEXT_WIDTH = 320;
 /** When the numbers would take more of the window's width than this, they move under the label. */
 const MAX_NUMBERS_WIDTH_FRACTION = 0.5;
 const ARROW_WIDTH = 16;
+/** About two lines. */
+const MAX_LABEL_LENGTH = 64;
 
 function getDomain(bars: readonly RankedBar[]): [number, number] {
   const getEnds = (scaledBars: readonly RankedBar[]) =>
@@ -116,12 +119,8 @@ export function RankedBars<Bar extends RankedBar>({
         >
           <View style={[styles.line, hasLabelLine && styles.wrappedLine]}>
             <View style={[isInline ? { width: labelWidth } : styles.fill, hasLabelLine && styles.labelLine]}>
-              <ChartText
-                variant="small"
-                tone={bar.isRemainder || bar.isBlank ? 'muted' : 'default'}
-                numberOfLines={2}
-              >
-                {bar.label}
+              <ChartText variant="small" tone={bar.isRemainder || bar.isBlank ? 'muted' : 'default'}>
+                {truncateText(bar.label, MAX_LABEL_LENGTH)}
               </ChartText>
               {bar.caption ? (
                 <ChartText variant="caption" tone="muted">

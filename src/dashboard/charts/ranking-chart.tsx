@@ -42,7 +42,7 @@ function BarTooltip({ barKey, selection, getDetails }: BarTooltipProps) {
   return isSelected && <DetailsPopover details={getDetails()} onClose={() => selection.setState(null)} />;
 }
 
-/** Horizontal bars with value and share: the first few, until expanded. */
+/** Horizontal bars with value and share: the top N, or else the first few until expanded. */
 export function RankingChart({
   presenter,
   accent,
@@ -58,14 +58,18 @@ export function RankingChart({
   const { seriesList, toggleSeries } = useChartSeries(presenter, accent, 'bar');
   const seriesLayout = getSeriesLayout(widget);
 
+  const { sort, topCount } = widget.options;
+  const collapsedCount = topCount ?? COLLAPSED_BAR_COUNT;
   // The control is as tall as a bar, so hiding a single bar would save nothing.
-  const isCollapsible = !showsAllBars && result.groups.length > COLLAPSED_BAR_COUNT + 1;
-  const groups = isCollapsible && !isExpanded ? result.groups.slice(0, COLLAPSED_BAR_COUNT) : result.groups;
+  const isCollapsible = !showsAllBars && result.groups.length > collapsedCount + 1;
+  const groups = isCollapsible && !isExpanded ? result.groups.slice(0, collapsedCount) : result.groups;
   const leadingValues = groups.slice(0, COLLAPSED_BAR_COUNT).map((group) => group.value);
 
   const bars = groups.map((group, index): RankedBar & { group: Group } => {
     const label = presenter.formatGroupLabel(group);
     const segments = getBarSegments(seriesList, index, seriesLayout);
+    // A remainder of one group comes with that group's name, but is not part of the top N.
+    const isRemainder = group.other ?? (index === topCount && sort !== 'label');
     return {
       group,
       key: getGroupKey(group),
@@ -74,10 +78,10 @@ export function RankingChart({
       detailText: group.share === undefined ? undefined : formatShare(presenter, group.share),
       change: presenter.describeChange(getComparedValue(group), group.previous),
       segments:
-        group.other && !result.split
+        isRemainder && !result.split
           ? segments.map((segment) => ({ ...segment, color: colors.chartMuted }))
           : segments,
-      isRemainder: group.other,
+      isRemainder,
       isBlank: group.label === null,
     };
   });

@@ -1,3 +1,4 @@
+import { flatGroup } from 'd3-array';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -16,18 +17,18 @@ interface SparkColumnsProps {
   /** Shows only the leading groups. */
   isRanking: boolean;
   color: string;
+  negativeColor: string;
   style: StyleProp<ViewStyle>;
 }
 
 /** Columns without axes. Of a ranking, the first one stands out. */
-export function SparkColumns({ groups, isRanking, color, style }: SparkColumnsProps) {
+export function SparkColumns({ groups, isRanking, color, negativeColor, style }: SparkColumnsProps) {
   const { width, height, layoutProps } = useLayoutSize();
-  const columns = (isRanking ? groups.slice(0, RANKED_COLUMN_COUNT) : groups).map((group, index) => ({
-    x: index,
-    from: 0,
-    to: group.value ?? 0,
-    isPale: isRanking ? index > 0 : group.partial === true,
-  }));
+  const columns = (isRanking ? groups.slice(0, RANKED_COLUMN_COUNT) : groups).map((group, index) => {
+    const to = group.value ?? 0;
+    const isPale = isRanking ? index > 0 : group.partial === true;
+    return { x: index, from: 0, to, fill: applyOpacity(to < 0 ? negativeColor : color, isPale ? 0.5 : 1) };
+  });
   const values = [0, ...columns.map((column) => column.to)];
   const frame: PlotFrame = {
     width,
@@ -45,13 +46,16 @@ export function SparkColumns({ groups, isRanking, color, style }: SparkColumnsPr
     <View aria-hidden {...layoutProps} style={style}>
       {width > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          {[false, true].map((isPale) => (
+          {flatGroup(
+            columns.filter(({ to }) => to !== 0),
+            ({ fill }) => fill,
+          ).map(([fill, markColumns]) => (
             <ColumnMark
-              key={String(isPale)}
+              key={fill}
               frame={frame}
-              columns={columns.filter((column) => column.isPale === isPale && column.to !== 0)}
+              columns={markColumns}
               columnWidth={columnWidth}
-              color={isPale ? applyOpacity(color, 0.5) : color}
+              color={fill}
               cornerRadius={Math.min(2, columnWidth / 4)}
             />
           ))}

@@ -56,7 +56,9 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
       ) : (
         <WidgetBody read={read} display="tile" controls={controls} />
       )}
-      {isBadgeBelow && badge && <View style={styles.badge}>{badge}</View>}
+      {isBadgeBelow && badge && (
+        <View style={[styles.badge, isHalfWidth && styles.raisedBadge]}>{badge}</View>
+      )}
     </TileFrame>
   );
 }
@@ -65,5 +67,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   body: { paddingHorizontal: 0, paddingVertical: 0 },
   inert: { pointerEvents: 'none' },
-  badge: { alignItems: 'flex-start', marginTop: -spacing.sm, paddingHorizontal: spacing.sm },
+  badge: { alignItems: 'flex-start', paddingHorizontal: spacing.sm },
+  // Only where the body ends in padding: in a chart, the badge's target would cover the controls above it.
+  raisedBadge: { marginTop: -spacing.sm },
 });

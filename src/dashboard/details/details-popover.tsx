@@ -1,9 +1,12 @@
+import IconX from '@tabler/icons-react-native/IconX';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Popover } from '@/components/ui/popover';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/use-theme';
+import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { DetailsSummary } from './details-summary';
@@ -19,6 +22,8 @@ interface DetailsPopoverProps {
 /** An open tooltip that shades its parent view and points at its top. Mount it only for the selected value. */
 export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   const fontScale = useChartFontScale();
   return (
     <View style={styles.position}>
@@ -32,8 +37,16 @@ export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
       >
         <View role="tooltip">
           <View style={styles.summary}>
-            <DetailsSummary details={details} />
+            <DetailsSummary details={details} titleStyle={styles.title} />
           </View>
+          <IconButton
+            icon={IconX}
+            label={t('close')}
+            size={iconSize.button}
+            color={colors.mutedText}
+            onPress={onClose}
+            style={styles.close}
+          />
           {details.actions.map(({ label, icon, isDisabled, onPress }) => (
             <ListRow
               key={label}
@@ -56,6 +69,8 @@ export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   position: { position: 'absolute', inset: 0, backgroundColor: colors.pressed, pointerEvents: 'none' },
   summary: { padding: spacing.md },
+  title: { marginRight: spacing.xl },
+  close: { position: 'absolute', top: 0, right: 0 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,

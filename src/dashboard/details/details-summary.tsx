@@ -1,26 +1,41 @@
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 
-import { spacing } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
 
+import { estimateTextWidth } from '@/utils/text-width';
+import { fitText, truncateText } from '@/utils/truncate-text';
 import { ChartText } from '@/components/ui/chart-text';
-import { Swatch } from '../charts/swatch';
+import { Swatch, SWATCH_SIZE } from '../charts/swatch';
 import { ChangeIndicator } from './change-indicator';
 import type { ValueDetails } from './value-details';
 
+const MAX_LABEL_LENGTHS = { compact: 40, full: 160 };
+
 interface DetailsSummaryProps {
   details: ValueDetails;
-  /** Cuts long labels short, where the tooltip must fit inside a plot. */
-  isCompact?: boolean;
+  /** Its width at the default text size, if it must fit inside a plot. Each series then gets one line. */
+  compactWidth?: number;
+  titleStyle?: StyleProp<TextStyle>;
 }
 
 export function DetailsSummary({
   details: { title, valueText, note, rows },
-  isCompact,
+  compactWidth,
+  titleStyle,
 }: DetailsSummaryProps) {
+  const maxLabelLength = MAX_LABEL_LENGTHS[compactWidth ? 'compact' : 'full'];
+
+  function shortenLabel({ label, swatch, valueText = '' }: ValueDetails['rows'][number]): string {
+    if (!compactWidth || !swatch) return truncateText(label, maxLabelLength);
+    const { fontSize } = typography.caption;
+    const usedWidth = SWATCH_SIZE + 2 * spacing.xs + estimateTextWidth(valueText, fontSize);
+    return fitText(label, compactWidth - usedWidth, fontSize);
+  }
+
   return (
     <View accessible>
-      <ChartText variant="caption" tone="muted" numberOfLines={isCompact ? 2 : undefined}>
-        {title}
+      <ChartText variant="caption" tone="muted" style={titleStyle}>
+        {truncateText(title, maxLabelLength)}
       </ChartText>
       <ChartText variant="subheading" weight="bold">
         {valueText}
@@ -36,10 +51,10 @@ export function DetailsSummary({
           <ChartText
             variant="caption"
             tone="muted"
-            numberOfLines={isCompact && row.swatch ? 1 : 2}
+            numberOfLines={compactWidth && row.swatch ? 1 : undefined}
             style={styles.label}
           >
-            {row.label}
+            {shortenLabel(row)}
           </ChartText>
           {row.valueText ? (
             <ChartText variant="caption" weight="medium" isTabular>

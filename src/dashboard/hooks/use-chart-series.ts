@@ -6,9 +6,11 @@ import { useTheme } from '@/theme/use-theme';
 import type { ChartMark } from '../charts/chart-props';
 import type { ChartSeries } from '../charts/chart-series';
 import type { MarkSymbol } from '../charts/marks';
+import { getNegativeColor } from '../charts/negative-color';
 import { getGroupKey } from '../groups';
 import type { WidgetPresenter } from '../widget-presenter';
 import { getMeasureLabel } from '../measure-label';
+import { useSeriesColors } from './use-series-colors';
 
 const LINE_SYMBOLS: MarkSymbol[] = [
   'circle',
@@ -32,6 +34,7 @@ export function useChartSeries(
   const { widget, result, t } = presenter;
   const theme = useTheme();
   const [hiddenKeys, setHiddenKeys] = useState<string[]>([]);
+  const colorIndexes = useSeriesColors(result, theme.series.length);
   const { split } = result;
   const keys = split?.series.map(getGroupKey) ?? [];
   // Hiding the last visible series, by a tap or by a filter, brings all of them back.
@@ -50,6 +53,7 @@ export function useChartSeries(
       key: 'value',
       label: getMeasureLabel(widget, t),
       color: theme.accents[accent].base,
+      negativeColor: getNegativeColor(widget, theme),
       symbol: 'circle',
       values: result.groups.map((group) => group.value),
       isVisible: true,
@@ -57,13 +61,18 @@ export function useChartSeries(
     return { seriesList: [onlySeries], toggleSeries };
   }
 
-  const seriesList = split.series.map((series, index): ChartSeries => ({
-    key: getGroupKey(series),
-    label: presenter.formatCategory(series, split.field),
-    color: (series.other ? undefined : theme.series[index]) ?? theme.colors.chartMuted,
-    symbol: (mark === 'line' ? LINE_SYMBOLS[index] : undefined) ?? 'square',
-    values: series.values,
-    isVisible: !activeHiddenKeys.includes(getGroupKey(series)),
-  }));
+  const seriesList = split.series.map((series): ChartSeries => {
+    const key = getGroupKey(series);
+    // Other has no index: it is grey, and has the last symbol.
+    const index = colorIndexes.get(key) ?? theme.series.length;
+    return {
+      key,
+      label: presenter.formatCategory(series, split.field),
+      color: theme.series[index] ?? theme.colors.chartMuted,
+      symbol: (mark === 'line' ? LINE_SYMBOLS[index] : undefined) ?? 'square',
+      values: series.values,
+      isVisible: !activeHiddenKeys.includes(key),
+    };
+  });
   return { seriesList, toggleSeries };
 }

@@ -4,8 +4,8 @@ import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 import { hasQuery, WIDGET_TYPES } from '@core/widgets/widgets';
 import { ORDERS_PROFILE } from '@test/support/field-profiles';
 
-import { DashboardMenu } from '@/dashboard/list/dashboard-menu';
 import { WIDGET_MODULES } from '@/dashboard/widgets/widget-modules';
+import { DashboardsScreen } from '@/screens/dashboards-screen';
 import { EditorScreen } from '@/screens/editor-screen';
 import { PortalScreen } from '@/screens/portal-screen';
 
@@ -81,8 +81,9 @@ describe('a widget that is newer than the app', () => {
 
   it('refuses to copy its dashboard', async () => {
     mockServerDocuments([BAR, NEWER_TYPE]);
-    await renderWithProviders(<DashboardMenu selectedDashboard={DASHBOARD} onClose={jest.fn()} />);
+    await renderDashboard([], [], { component: DashboardsScreen });
 
+    fireEvent.press(await screen.findByRole('button', { name: 'Actions for Sales' }));
     fireEvent.press(await screen.findByRole('button', { name: 'Duplicate' }));
 
     expect(await screen.findByText(REFUSAL_TEXT)).toBeOnTheScreen();

@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addPeriods, formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { createDailyRows, filterBetween, filterIn } from '@test/engine/support/run-widget';
 
+import { LIGHT_THEME } from '@/theme/themes';
+
 import { layOutPlot, renderDashboard, selectPointFromEnd } from './render-dashboard';
 
 jest.useFakeTimers();
@@ -118,6 +120,38 @@ describe('bar', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Show all 7' }));
 
     expect(screen.getAllByTestId('bar')).toHaveLength(7);
+  });
+
+  it('shows all of a top ten without expanding', async () => {
+    const rows = createRegionRows([13, 12, 11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1]);
+    await renderDashboard([{ ...BAR, options: { topCount: 10 } }], rows);
+
+    expect(await screen.findAllByLabelText(/^R\d+: /)).toHaveLength(10);
+  });
+
+  it('draws a single group beyond the top N as the remainder', async () => {
+    await renderDashboard([{ ...BAR, options: { topCount: 2 } }], createRegionRows([9, 8, 7]));
+
+    expect((await screen.findAllByTestId('bar'))[2]).toHaveStyle({
+      backgroundColor: LIGHT_THEME.colors.chartMuted,
+    });
+  });
+
+  it('draws a loss in another colour than a profit', async () => {
+    await renderDashboard([BAR], createRegionRows([30, -10]));
+
+    expect((await screen.findAllByTestId('bar'))[1]).toHaveStyle({
+      backgroundColor: LIGHT_THEME.colors.dangerText,
+    });
+  });
+
+  it("keeps a series' colour when a drill-down makes it the first", async () => {
+    await renderDashboard([{ ...BAR, options: { splitBy: 'amount' } }], createRegionRows([30, 10]));
+
+    fireEvent(await screen.findByLabelText(/^R1: 10/), 'longPress');
+
+    await screen.findByLabelText('R1: 10, 100%');
+    expect(screen.getByTestId('bar')).toHaveStyle({ backgroundColor: LIGHT_THEME.series[1] });
   });
 
   it('compares a group with its own earlier value despite a filter and a cap', async () => {

@@ -38,10 +38,7 @@ export function createChangePresenter(
     const magnitude =
       measure.format.style === 'percent'
         ? measure.formatPoints(difference * 100)
-        : measure.formatShort(
-            Math.abs(difference),
-            peers.map((peer) => Math.abs(peer ?? 0)),
-          );
+        : measure.formatMagnitude(difference, peers);
     if (difference === 0) return magnitude;
     return (difference > 0 ? '+' : '−') + magnitude;
   }

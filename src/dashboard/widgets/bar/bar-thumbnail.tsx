@@ -2,6 +2,7 @@ import { greatest } from 'd3-array';
 
 import { useTheme } from '@/theme/use-theme';
 
+import { getNegativeColor } from '../../charts/negative-color';
 import { SparkColumns } from '../../charts/spark-columns';
 import { getAxisGroups, getComparedValue, isContinuous } from '../../groups';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
@@ -33,13 +34,14 @@ function getLeaderHeadline(presenter: WidgetPresenter): Headline | null {
 export function BarThumbnail({ widget, result, accent }: ThumbnailProps) {
   const leaderHeadline = getLeaderHeadline(useWidgetPresenter(widget, result));
   const totalHeadline = useTotalHeadline(widget, result);
-  const color = useTheme().accents[accent].base;
+  const theme = useTheme();
   return (
     <ThumbnailLayout headline={leaderHeadline ?? totalHeadline} rowCount={result.rowCount}>
       <SparkColumns
         groups={getAxisGroups(result)}
         isRanking={!isContinuous(result)}
-        color={color}
+        color={theme.accents[accent].base}
+        negativeColor={getNegativeColor(widget, theme)}
         style={THUMBNAIL_CHART_STYLE}
       />
     </ThumbnailLayout>

@@ -10,6 +10,8 @@ interface TargetProgress {
   value: number;
   target: number;
   isMet: boolean;
+  /** `value` with enough digits to differ from the target in `text`. */
+  valueText: string;
   text: string;
 }
 
@@ -20,11 +22,13 @@ export function getTargetProgress(presenter: WidgetPresenter): TargetProgress | 
   if (target === undefined || value === null) return null;
   const isMet = goodDirection === 'up' ? value >= target : value <= target;
   const missedKey = value < target ? 'kpi.belowTarget' : 'kpi.aboveTarget';
+  const [valueText, targetText] = presenter.formatApart(value, target);
   return {
     value,
     target,
     isMet,
-    text: t(isMet ? 'kpi.targetMet' : missedKey, { target: presenter.formatShort(target) }),
+    valueText,
+    text: t(isMet ? 'kpi.targetMet' : missedKey, { target: targetText }),
   };
 }
 

@@ -30,7 +30,9 @@ export function KpiValue({ snapshot, title, accent, display, controls }: Snapsho
   const [isSelected, setIsSelected] = useState(false);
   const change = presenter.describeChange(comparison?.current.value, comparison?.previous.value);
   const progress = getTargetProgress(presenter);
-  const valueText = isFullScreen ? presenter.formatExact(total) : presenter.formatShort(total);
+  const valueText = isFullScreen
+    ? presenter.formatExact(total)
+    : (progress?.valueText ?? presenter.formatShort(total));
   const spokenParts = [
     `${title}: ${valueText}`,
     change?.signedText,

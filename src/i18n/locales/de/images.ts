@@ -5,6 +5,7 @@ export const images = {
   zoomIn: 'Vergrößern',
   zoomOut: 'Verkleinern',
   gestureHint: 'Mit zwei Fingern zoomen · Zum Schließen nach unten wischen',
+  resetHint: 'Zum Zurücksetzen doppeltippen',
   choose: 'Bild auswählen',
   replace: 'Bild ersetzen',
   emptyTitle: 'Noch kein Bild',

@@ -5,6 +5,7 @@ export const images = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   gestureHint: 'Pinch to zoom · Swipe down to close',
+  resetHint: 'Double-tap to reset',
   choose: 'Choose a picture',
   replace: 'Replace picture',
   emptyTitle: 'No picture yet',

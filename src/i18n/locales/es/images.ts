@@ -5,6 +5,7 @@ export const images = {
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
   gestureHint: 'Pellizca para ampliar · Desliza hacia abajo para cerrar',
+  resetHint: 'Toca dos veces para restablecer',
   choose: 'Elegir una imagen',
   replace: 'Cambiar la imagen',
   emptyTitle: 'Aún no hay imagen',
