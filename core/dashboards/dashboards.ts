@@ -26,7 +26,7 @@ export const dashboardSchema = z.object({
   /** A copy of the first widget, so that the portal draws its cards without reading widget documents. */
   leadWidget: storedDefinitionSchema.nullable().catch(null),
   thumbnailUrl: z.string().nullable().default(null),
-  /** By dataset id: the fields that viewers may filter, list and break down by. Absent: the default list. */
+  /** By dataset id: the ids of the fields that viewers may filter, list and break down by. */
   viewerFields: z.record(z.string(), viewerFieldListSchema.catch([])).default({}),
   /** Every write raises it by one, which is how a save over someone else's newer save is detected. */
   revision: z.int().catch(0),

@@ -1,6 +1,5 @@
-import { type Field, getFieldKey } from '../datasets/fields';
-import { MAX_GROUPS } from '../common/limits';
-import { getWidgetFieldNames, type WidgetDefinition } from '../widgets/widgets';
+import { type DatasetField, type Field, findFieldById } from '../datasets/fields';
+import { hasDimension, showsRows, type WidgetDefinition } from '../widgets/widgets';
 
 export interface FieldProfile extends Field {
   blankCount: number;
@@ -14,16 +13,28 @@ export interface FieldProfile extends Field {
   decimalPlaces: number;
 }
 
-/** A text field in which no value repeats identifies single rows, so it stays closed however short it is. */
-export function isOpenToViewersByDefault(
-  profile: FieldProfile,
+/** The fields whose values `widget` displays: a table's columns, or a chart's groups and series. */
+export function listShownFields(widget: WidgetDefinition, fields: readonly DatasetField[]): DatasetField[] {
+  const { dimension, measure, options } = widget;
+  const columnIds = options.columns?.length ? options.columns : [dimension, measure];
+  const groupIds = hasDimension(widget) ? [dimension, options.splitBy] : [];
+  return (showsRows(widget) ? columnIds : groupIds).flatMap((id) =>
+    id ? (findFieldById(fields, id) ?? []) : [],
+  );
+}
+
+/**
+ * The ids of the fields to open when the author chooses none: what `widgets` show, dates, and the categories
+ * that single nobody out. An aggregated number is not among them, because its filter reveals single values.
+ */
+export function proposeViewerFields(
+  fields: readonly DatasetField[],
   widgets: readonly WidgetDefinition[],
-): boolean {
-  const key = getFieldKey(profile.name);
-  const isUsed = widgets.flatMap(getWidgetFieldNames).some((name) => getFieldKey(name) === key);
-  const isCategory =
-    profile.type === 'text' &&
-    profile.distinctCount <= MAX_GROUPS &&
-    profile.distinctCount < profile.valueCount;
-  return isUsed || isCategory || profile.type === 'date';
+  anonymousCategories: readonly string[],
+): string[] {
+  const shownFields = widgets.flatMap((widget) => listShownFields(widget, fields));
+  const categoryNames = new Set(anonymousCategories);
+  return fields
+    .filter((field) => shownFields.includes(field) || field.type === 'date' || categoryNames.has(field.name))
+    .map(({ id }) => id);
 }

@@ -34,6 +34,20 @@ const ADDITIVE_WORDS = createWordPattern(`
 const UNDESIRABLE_WORDS = createWordPattern(`
   costs? expenses? delays? refunds? errors? defects? churn complaints? deaths
   \\w*kosten verspatung fehler cost[eo]s? gastos? retrasos? errores`);
+const PERSON_WORDS = createWordPattern(`
+  employees? emp staff workers? \\w*person people customers? clients? patients? students? pupils? members? users?
+  owners? managers? supervisors? reps? representative salesman agents? assignee authors? contacts? drivers? doctors?
+  nurses? teachers? technicians? consultants? cashiers? buyers? sellers? candidates? applicants? donors? payee e?mail by$
+  \\w*arbeiter(in)? angestellter? kunden? (mitarbeiter|kunden|personal|benutzer)(name|nr|nummer|id) benutzer mitglied
+  verkaufer vertreter berater fahrer schuler \\w*leiter
+  emplead[oa]s? trabajador(a|es)? personas? clientes? pacientes? alumnos? usuarios? vendedor(a|es)? responsable gerente correo`);
+const PERSONAL_NAME =
+  /^((first|last|full|given|family|sur|user|vor|nach|familien) ?)?name$|^(nombre( completo)?|apellidos?)$/;
+/** These make `Customer segment` a property of people, not their name. */
+const CLASSIFIER_WORDS = createWordPattern(`
+  type segment group category class tier level grade status role title team department gender source channel
+  region country state city location typ gruppe kategorie abteilung land stadt
+  tipo segmento grupo categoria nivel estado departamento pais ciudad`);
 
 const CURRENCY_PATTERNS = { USD: /\$|\busd\b/i, EUR: /€|\beur\b/i, GBP: /£|\bgbp\b/i };
 const YEAR_RANGE = { min: 1800, max: 2100 };
@@ -98,6 +112,11 @@ export function getFieldRole(field: FieldProfile): FieldRole {
 
 export function isNamedLikeIdentifier(field: FieldProfile): boolean {
   return IDENTIFIER_WORDS.test(splitWords(field.name));
+}
+
+export function isNamedLikePerson({ name }: { name: string }): boolean {
+  const words = splitWords(name);
+  return PERSONAL_NAME.test(words) || (PERSON_WORDS.test(words) && !CLASSIFIER_WORDS.test(words));
 }
 
 export function isNamedLikeHeadlineMeasure(field: FieldProfile): boolean {

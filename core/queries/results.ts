@@ -129,4 +129,6 @@ export interface ProfileResult extends DatasetStamp {
   rowCount: number;
   /** Stored fields, then calculated ones. */
   fields: FieldProfile[];
+  /** The names of the text fields that Publish proposes to open to viewers. */
+  anonymousCategories: string[];
 }

@@ -23,7 +23,7 @@ const ORDERED_QUERIES = [
 /** Firestore serves any combination of equality filters by merging single-field indexes. */
 const EQUALITY_FIELDS_BY_COLLECTION = {
   bookmarks: ['dashboardId', 'userId', 'workspaceId'],
-  dashboards: ['ownerId', 'state', 'workspaceId'],
+  dashboards: ['datasetIds', 'ownerId', 'state', 'workspaceId'],
   datasetJobs: ['datasetId'],
   datasets: ['workspaceId'],
   datasetVersions: ['workspaceId'],
@@ -37,8 +37,9 @@ const EQUALITY_FIELDS_BY_COLLECTION = {
   workspaces: ['createdBy', 'isDeleted'],
 };
 
-const EQUALITY_FILTER = /\bwhere\(\s*'([\w.]+)',\s*'(?:==|in)'/g;
-const RANGE_FILTER_OR_SORT = /\bwhere\(\s*'([\w.]+)',\s*'(?!==|in')|\borderBy\(\s*'([\w.]+)'/g;
+const EQUALITY_FILTER = /\bwhere\(\s*'([\w.]+)',\s*'(?:==|in|array-contains)'/g;
+const RANGE_FILTER_OR_SORT =
+  /\bwhere\(\s*'([\w.]+)',\s*'(?!==|in'|array-contains')|\borderBy\(\s*'([\w.]+)'/g;
 
 function matchFields(statement, pattern) {
   return [...new Set(Array.from(statement.matchAll(pattern), (match) => match[1] ?? match[2]))];

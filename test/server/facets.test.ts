@@ -65,8 +65,8 @@ describe('a dashboard', () => {
 
   it('counts only the open fields for a viewer, whichever are requested', async () => {
     const result = await readFacets(team.viewer, published, { fields: PAYROLL.fields });
-    expect(listFieldNames(result)).toEqual(['region', 'amount']);
-    expect(result.facets.map(({ name }) => name)).toEqual(['region', 'amount']);
+    expect(listFieldNames(result)).toEqual(['region']);
+    expect(result.facets.map(({ name }) => name)).toEqual(['region']);
   });
 
   it("skips a viewer's filter on a closed field", async () => {

@@ -1,21 +1,17 @@
 import { MEBIBYTE } from '@core/common/limits';
 import { MS_PER_DAY } from '@core/time/calendar';
-import { deleteDocuments } from '@server/platform/delete-documents';
 import { getDatabase } from '@server/platform/firebase';
-import { queryByWorkspace } from '@server/workspaces/member-documents';
 import { createDashboard } from '@test/support/content';
 import { createTeam, createUser, server } from '@test/support/server';
 import { range } from 'd3-array';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 const expectRefusal = (call, reason) => expect(call).rejects.toMatchObject({ details: { reason } });
 
-/** The documents are deleted after the test, because the emulator scans a whole collection for each query. */
 async function seedDocuments(collection, count, data) {
   const batch = getDatabase().batch();
   for (let index = 0; index < count; index++) batch.create(getDatabase().collection(collection).doc(), data);
   await batch.commit();
-  onTestFinished(() => deleteDocuments(queryByWorkspace(collection, data.workspaceId)));
 }
 
 test('every function has maxInstances', () => {
@@ -74,4 +70,12 @@ test('the images of all dashboards of a workspace share 2,000 MiB', async () => 
   await (await saveImage()).update({ byteCount: 2_000 * MEBIBYTE - 4 });
   await saveImage();
   await expectRefusal(saveImage(), 'imageStorageFull');
+});
+
+test("an account's 10,001st query in ten minutes is refused", async () => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const user = await createUser();
+  for (let count = 0; count < 10_000; count++) await user.call('aggregate', { requests: [] });
+  await expectRefusal(user.call('aggregate', { requests: [] }), 'rateLimited');
 });

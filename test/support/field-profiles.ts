@@ -15,6 +15,7 @@ export function createProfile(name, type, overrides = {}) {
 
 export const ORDERS_PROFILE = {
   datasetId: 'orders',
+  anonymousCategories: ['Region'],
   fields: [
     createProfile('Order ID', 'number', { distinctCount: 1000 }),
     createProfile('Customer', 'text', { distinctCount: 990 }),

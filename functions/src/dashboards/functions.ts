@@ -1,6 +1,7 @@
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { defineCallable } from '../platform/callable';
+import { AGGREGATE_OPTIONS } from '../queries/functions';
 import { purgeExpiredDashboards } from './purge-dashboards';
 import { purgeUnusedImageParts } from './purge-images';
 import { saveDashboard } from './save-dashboard';
@@ -8,8 +9,9 @@ import { saveImagePart } from './save-image-part';
 import { setDashboardState } from './set-dashboard-state';
 
 export const dashboardFunctions = {
-  saveDashboard: defineCallable('saveDashboard', saveDashboard),
-  setDashboardState: defineCallable('setDashboardState', setDashboardState),
+  // Publishing reads a dataset's columns, to propose the fields open to viewers.
+  saveDashboard: defineCallable('saveDashboard', saveDashboard, AGGREGATE_OPTIONS),
+  setDashboardState: defineCallable('setDashboardState', setDashboardState, AGGREGATE_OPTIONS),
   saveImagePart: defineCallable('saveImagePart', saveImagePart),
   purgeDashboards: onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 540 }, async () => {
     await purgeExpiredDashboards(Date.now());

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
 import { assertNoConflict, planDashboardSave, type SaveRequest } from '@core/dashboards/dashboard-writes';
+import type { Dashboard } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
 import { widgetSchema } from '@core/widgets/widgets';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
@@ -12,15 +13,23 @@ import { requireMember } from '../platform/membership';
 import { commitWithinQuota } from '../platform/quota';
 import { getDashboardCollection, getWidgetsQuery, requireModifiableDashboard } from './dashboard-access';
 import { getDashboardQuota } from './quotas';
+import { completeViewerFields } from './viewer-fields';
 
 type SaveInput = ParsedInput<'saveDashboard'>;
 type SaveOutput = CallableOutput<'saveDashboard'>;
 
-function createDraft({ title, viewerFields, widgets }: SaveInput): SaveRequest['draft'] {
+/** A stored list of viewer fields that `input` omits is kept, so that saving again never widens it. */
+async function createDraft(input: SaveInput, stored?: Dashboard): Promise<SaveRequest['draft']> {
+  const { workspaceId } = stored ?? input;
+  const widgets = input.widgets.map((widget) => ({ ...widget, key: widget.key ?? randomUUID() }));
+  const viewerFields = { ...stored?.viewerFields, ...input.viewerFields };
+  const isPublished = (input.state ?? stored?.state) === 'published';
   return {
-    title,
-    viewerFields,
-    widgets: widgets.map((widget) => ({ ...widget, key: widget.key ?? randomUUID() })),
+    title: input.title,
+    widgets,
+    viewerFields: isPublished
+      ? await completeViewerFields({ workspaceId, viewerFields }, widgets)
+      : viewerFields,
   };
 }
 
@@ -34,7 +43,7 @@ function writeDocuments(transaction: Transaction, request: SaveRequest): SaveOut
 async function createDashboard(input: SaveInput, { userId }: Caller): Promise<SaveOutput> {
   const { workspaceId, state, newDashboardId: id = getDashboardCollection().doc().id } = input;
   await requireMember(workspaceId, userId, 'build');
-  const draft = createDraft(input);
+  const draft = await createDraft(input);
 
   return commitWithinQuota(getDashboardQuota(workspaceId), async (transaction) => {
     await requireMember(workspaceId, userId, 'build', transaction);
@@ -51,7 +60,7 @@ async function createDashboard(input: SaveInput, { userId }: Caller): Promise<Sa
 
 async function updateDashboard(dashboardId: string, input: SaveInput, caller: Caller): Promise<SaveOutput> {
   const { baseRevision, state } = input;
-  const draft = createDraft(input);
+  const draft = await createDraft(input, await requireModifiableDashboard(dashboardId, caller));
 
   return getDatabase().runTransaction(async (transaction) => {
     const dashboard = await requireModifiableDashboard(dashboardId, caller, transaction);

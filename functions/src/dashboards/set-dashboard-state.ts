@@ -5,12 +5,13 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { Caller } from '../platform/callable';
 import { getDatabase } from '../platform/firebase';
 import { getDashboardCollection, requireModifiableDashboard } from './dashboard-access';
+import { ensureViewerFields } from './viewer-fields';
 
-export function setDashboardState(
+export async function setDashboardState(
   { dashboardId, state }: ParsedInput<'setDashboardState'>,
   caller: Caller,
 ): Promise<void> {
-  return getDatabase().runTransaction(async (transaction) => {
+  await getDatabase().runTransaction(async (transaction) => {
     const dashboard = await requireModifiableDashboard(dashboardId, caller, transaction);
     if (dashboard.state === state) return;
     transaction.update(
@@ -18,4 +19,5 @@ export function setDashboardState(
       planStateChange({ dashboard, state, nowMs: Date.now() }, FieldValue.serverTimestamp()),
     );
   });
+  if (state === 'published') await ensureViewerFields(dashboardId);
 }

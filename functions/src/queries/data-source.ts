@@ -1,14 +1,13 @@
 import type { Calendar } from '@core/time/calendar';
 import type { Dashboard } from '@core/dashboards/dashboards';
-import { type Field, getFieldKey } from '@core/datasets/fields';
+import { type Field, findFieldById, getFieldKey } from '@core/datasets/fields';
 import { hasPermission } from '@core/workspaces/permissions';
 import type { DatasetStamp } from '@core/queries/results';
-import { isOpenToViewersByDefault } from '@core/dashboards/viewer-fields';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import type { Member } from '@core/workspaces/workspaces';
 
+import { ensureViewerFields } from '../dashboards/viewer-fields';
 import type { StoredDataset } from '../datasets/stored-dataset';
-import { profileField } from '../engine/profile';
 import { createTableProvider, type TableProvider } from './table-provider';
 
 /** A dataset as one caller may query it. Only a stored widget's own query may use all of its `fields`. */
@@ -32,16 +31,6 @@ interface DataSourceOptions {
   readWidgets: DataSource['readWidgets'];
 }
 
-/** Only a text field's values decide whether it is open by default, so no other column is loaded. */
-const EMPTY_PROFILE = {
-  blankCount: 0,
-  valueCount: 0,
-  distinctCount: 0,
-  min: null,
-  max: null,
-  decimalPlaces: 0,
-};
-
 function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
   const keys = new Set(fieldNames.map(getFieldKey));
   return keys.size === 0 ? [] : fields.filter(({ name }) => keys.has(getFieldKey(name)));
@@ -53,23 +42,18 @@ export function createDataSource(options: DataSourceOptions): DataSource {
   const { fields } = provider;
   const canBuild = hasPermission(member.role, 'build');
 
-  async function pickDefaultViewerFields(candidates: Field[]): Promise<Field[]> {
-    const textFields = candidates.filter(({ type }) => type === 'text');
-    const table = await provider.loadTable(textFields.map(({ name }) => name));
-    const profiles = candidates.map((field) =>
-      field.type === 'text' ? profileField(table, field) : { ...field, ...EMPTY_PROFILE },
-    );
-    // Dates and categories are open whatever the widgets use, which saves the portal reading them all.
-    if (profiles.every((profile) => isOpenToViewersByDefault(profile, []))) return candidates;
-    const widgets = await readWidgets();
-    return candidates.filter((_field, index) => isOpenToViewersByDefault(profiles[index]!, widgets));
+  async function listViewerFieldNames(): Promise<string[]> {
+    if (!dashboard) return [];
+    const fieldIds =
+      dashboard.viewerFields[dataset.id] ?? (await ensureViewerFields(dashboard.id))[dataset.id] ?? [];
+    const datasetFields = [...dataset.fields, ...dataset.calculatedFields];
+    return fieldIds.flatMap((id) => findFieldById(datasetFields, id)?.name ?? []);
   }
 
   async function getOpenFields(fieldNames?: readonly string[]): Promise<Field[]> {
     const candidates = fieldNames ? pickFields(fields, fieldNames) : fields;
     if (canBuild || candidates.length === 0) return candidates;
-    const listedNames = dashboard?.viewerFields[dataset.id];
-    return listedNames ? pickFields(candidates, listedNames) : pickDefaultViewerFields(candidates);
+    return pickFields(candidates, await listViewerFieldNames());
   }
 
   return {

@@ -8,8 +8,10 @@ import {
 } from '@core/api/queries';
 import { parseInput } from '@core/common/parse-input';
 
+import { requireAccount } from '../platform/accounts';
 import { defineCallable } from '../platform/callable';
 import { toDomainError } from '../platform/errors';
+import { consumeInstanceRateLimit, type RateLimit } from '../platform/rate-limit';
 import { createResponseSizeCheck } from '../platform/response-size';
 import { queryChange } from './handlers/change';
 import { queryFacets, queryValues } from './handlers/facets';
@@ -22,6 +24,7 @@ import { createQueryContext, type QueryContext } from './query-context';
 
 /** Scans hold the instance's one thread, so more calls than this would queue rather than overlap. */
 export const AGGREGATE_OPTIONS = { memory: '1GiB', cpu: 1, concurrency: 8 } as const;
+const QUERY_LIMIT: RateLimit = { name: 'aggregate', maxCount: 10_000, windowMinutes: 10 };
 
 const HANDLERS: {
   [Kind in QueryKind]: (
@@ -82,10 +85,14 @@ function answerBatch(requests: unknown[], context: QueryContext): Promise<QueryO
 const aggregate = defineCallable(
   'aggregate',
   async (input, { userId }) => {
+    consumeInstanceRateLimit(QUERY_LIMIT, userId);
     const context = createQueryContext(userId);
     if (!('requests' in input)) return answerRequest(input, context);
     const { requests } = parseInput(queryBatchSchema, input);
-    return { results: await answerBatch(requests, context) };
+    const results = await answerBatch(requests, context);
+    if (results.some((result) => 'error' in result && result.error.reason === 'notMember'))
+      await requireAccount(userId);
+    return { results };
   },
   AGGREGATE_OPTIONS,
 );

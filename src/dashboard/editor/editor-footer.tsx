@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/toast';
+import { useDatasets } from '@/hooks/use-datasets';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { spacing } from '@/theme/tokens';
 
@@ -39,6 +40,12 @@ export function EditorFooter({ draft, save, isPublishRequested, onFinish }: Edit
   const [isSheetOpen, setIsSheetOpen] = useState(isPublishRequested);
   const { saveDraft, isSaving, isChangingState, conflictReason, dismissConflict } = save;
   const isBlocked = isOffline || isSaving;
+  const datasets = useDatasets().data ?? [];
+  // A dataset that is new to the portal is published like a new dashboard: its author sees what it opens.
+  const needsAccessReview =
+    isPublished &&
+    datasets.some(({ id }) => !draft.viewerFields[id] && widgets.some(({ datasetId }) => datasetId === id));
+  const openSheet = () => draft.validateDraft(() => setIsSheetOpen(true));
 
   function finishEditing(finishedId: string) {
     setIsSheetOpen(false);
@@ -60,8 +67,8 @@ export function EditorFooter({ draft, save, isPublishRequested, onFinish }: Edit
       label={t('common:save')}
       variant={isPublished ? 'solid' : 'outline'}
       isBusy={isSaving && !isChangingState}
-      isDisabled={isBlocked || !hasChanges}
-      onPress={() => saveDraft(undefined, handleSaved)}
+      isDisabled={isBlocked || !hasChanges || (isPublished && widgets.length === 0)}
+      onPress={() => (needsAccessReview ? openSheet() : saveDraft(undefined, handleSaved))}
     />
   );
 
@@ -72,12 +79,12 @@ export function EditorFooter({ draft, save, isPublishRequested, onFinish }: Edit
         <Text variant="small" tone="muted" style={styles.statusText}>
           {t(`status.${getStatusKey(draft, isOffline)}`)}
         </Text>
-        {isPublished && (
+        {isPublished && widgets.length > 0 && (
           <Button
             label={t('viewerAccess')}
             variant="link"
             size="small"
-            onPress={() => setIsSheetOpen(true)}
+            onPress={openSheet}
             style={styles.statusAction}
           />
         )}
@@ -96,18 +103,18 @@ export function EditorFooter({ draft, save, isPublishRequested, onFinish }: Edit
       ) : (
         <ButtonRow>
           {saveButton}
-          <Button
-            label={t('publish')}
-            isDisabled={isBlocked || widgets.length === 0}
-            onPress={() => draft.validateDraft(() => setIsSheetOpen(true))}
-          />
+          <Button label={t('publish')} isDisabled={isBlocked || widgets.length === 0} onPress={openSheet} />
         </ButtonRow>
       )}
       <PublishSheet
         isOpen={isSheetOpen}
         draft={draft}
         isBusy={isSaving}
-        onPublish={() => saveDraft('published', handlePublished)}
+        onConfirm={(viewerFields) =>
+          isPublished
+            ? saveDraft(undefined, handleSaved, { viewerFields })
+            : saveDraft('published', handlePublished, { viewerFields })
+        }
         onClose={() => setIsSheetOpen(false)}
       />
       {conflictReason && (

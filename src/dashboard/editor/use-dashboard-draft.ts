@@ -20,7 +20,12 @@ export function useDashboardDraft(initial: StoredDashboard | null) {
   const [stored, setStored] = useState(initial);
   const savedDraft = useMemo(() => createDraft(stored), [stored]);
   const [widgets, setWidgets] = useState(savedDraft.widgets);
-  const [viewerFields, setViewerFields] = useState(savedDraft.viewerFields);
+  const [editedViewerFields, setViewerFields] = useState(savedDraft.viewerFields);
+  // Publishing stores a list for each dataset whose list the author did not edit.
+  const viewerFields = useMemo(
+    () => ({ ...savedDraft.viewerFields, ...editedViewerFields }),
+    [savedDraft, editedViewerFields],
+  );
   const titleForm = useForm({ resolver: titleResolver, defaultValues: { title: savedDraft.title } });
   const title = useWatch({ control: titleForm.control, name: 'title' });
   const isContentSaved = useMemo(

@@ -25,7 +25,7 @@ export function useDraftSave({ dashboardId, stored, setStored, validateDraft }: 
   const { workspaceId, userId } = useWorkspace();
   const getErrorMessage = useErrorMessage();
 
-  /** A newer revision holds nobody's edits if it only changed the state, or is an unconfirmed save of this draft. */
+  /** A newer revision holds nobody's edits if it only published or unpublished, or is an unconfirmed save of this draft. */
   async function rebaseIfSafe({ draft }: SaveInput): Promise<boolean> {
     const latest = await fetchStoredDashboard(dashboardId).catch((error: unknown) => {
       if (toDomainError(error).reason === 'appOutdated') return null;
@@ -34,7 +34,12 @@ export function useDraftSave({ dashboardId, stored, setStored, validateDraft }: 
     if (!latest) return false;
     const latestDraft = createDraft(latest);
     const isSafe = [createDraft(stored), draft].some(
-      (known) => known.title === latestDraft.title && hasEqualContent(known, latestDraft),
+      (known) =>
+        known.title === latestDraft.title &&
+        hasEqualContent(
+          { ...known, viewerFields: { ...latestDraft.viewerFields, ...known.viewerFields } },
+          latestDraft,
+        ),
     );
     if (isSafe) setStored(latest);
     return isSafe;
@@ -54,11 +59,17 @@ export function useDraftSave({ dashboardId, stored, setStored, validateDraft }: 
     { isErrorShownInline: true },
   );
 
-  function saveDraft(state: SaveInput['state'], onSuccess: () => void) {
+  function saveDraft(
+    state: SaveInput['state'],
+    onSuccess: () => void,
+    changes: Partial<SaveInput['draft']> = {},
+  ) {
     const onError = (error: DomainError) => {
       if (!getConflictReason(error)) showToast(getErrorMessage(error), { tone: 'error' });
     };
-    validateDraft((draft) => write.mutate({ draft, state }, { onSuccess, onError }));
+    validateDraft((draft) =>
+      write.mutate({ draft: { ...draft, ...changes }, state }, { onSuccess, onError }),
+    );
   }
 
   return {

@@ -82,15 +82,20 @@ test('a refused account deletion leaves every membership in place', async () => 
   expect(await readValues(queryByUser('members', viewer.userId), 'role')).toHaveLength(2);
 });
 
-test.each(['createWorkspace', 'redeemInvite', 'setDisplayName', 'deleteAccount', 'removeMember'])(
-  '%s asks a deleted account to sign in',
-  async (name) => {
-    const { code } = await admin.call('createInvite', { workspaceId, role: 'viewer' });
-    await viewer.call('deleteAccount', {});
-    const input = { name: 'Finance', code, displayName: 'Vera', workspaceId, userId: viewer.userId };
-    await expect(viewer.call(name, input)).rejects.toMatchObject({ details: { reason: 'signInRequired' } });
-  },
-);
+test.each([
+  'createWorkspace',
+  'redeemInvite',
+  'setDisplayName',
+  'deleteAccount',
+  'removeMember',
+  'aggregate',
+])('%s asks a deleted account to sign in', async (name) => {
+  const { code } = await admin.call('createInvite', { workspaceId, role: 'viewer' });
+  await viewer.call('deleteAccount', {});
+  const requests = [{ kind: 'facets', source: { workspaceId } }];
+  const input = { requests, name: 'Finance', code, displayName: 'Vera', workspaceId, userId: viewer.userId };
+  await expect(viewer.call(name, input)).rejects.toMatchObject({ details: { reason: 'signInRequired' } });
+});
 
 test('an admin gets the address of each member', async () => {
   const { emails } = await admin.call('listMemberEmails', { workspaceId });

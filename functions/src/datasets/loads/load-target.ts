@@ -4,6 +4,7 @@ import type { ParsedInput } from '@core/api/callables';
 import { workspaceSchema } from '@core/workspaces/workspaces';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { ensureViewerFieldsOfDataset } from '../../dashboards/viewer-fields';
 import { parseDocument } from '../../platform/firebase';
 import { getWorkspaceRef, requireMember } from '../../platform/membership';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
@@ -33,6 +34,7 @@ export async function readTimeZone(workspaceId: string, transaction?: Transactio
 export async function openExistingTarget(datasetId: string, userId: string): Promise<LoadTarget> {
   const dataset = await requireModifiableDataset(datasetId, userId);
   await consumeRateLimit(LOAD_LIMIT, datasetId);
+  await ensureViewerFieldsOfDataset(datasetId);
   return { dataset, isNew: false, userId, timeZone: await readTimeZone(dataset.workspaceId) };
 }
 

@@ -133,10 +133,14 @@ export const editor = {
     title: 'Im Portal veröffentlichen',
     audience: 'Für alle im Arbeitsbereich sichtbar',
     fieldsOf: 'Betrachter können {{dataset}} filtern nach',
-    explanation:
-      'Betrachter können die Werte der markierten Felder auflisten und Diagramme danach aufschlüsseln. Lassen Sie Vertrauliches weg.',
+    explanation: 'Lassen Sie Vertrauliches weg. Neue Daten ändern diese Auswahl nie.',
     noData: 'Dieses Dashboard nutzt keinen Datensatz, daher gibt es nichts zu filtern.',
-    tableWarning: 'Betrachter sehen jede Zeile der Spalten, die eine Tabelle zeigt.',
+    summaryOf: 'Betrachter sehen aus {{dataset}}',
+    list: '{{others}} und {{last}}',
+    measuresBy: '{{measures}} nach {{dimensions}}',
+    totalOnly: '{{measures}}, nur insgesamt',
+    rows: 'Jede Zeile von {{fields}}',
+    singleValues: 'Einzelwerte von {{fields}}, etwa den kleinsten und größten',
     reset: 'Vorgeschlagene Felder verwenden',
   },
   dashboardConflict: {

@@ -131,10 +131,14 @@ export const editor = {
     title: 'Publish to the portal',
     audience: 'Visible to everyone in the workspace',
     fieldsOf: 'Viewers can filter {{dataset}} by',
-    explanation:
-      'Viewers can list the values of the ticked fields and break the charts down by them. Leave out anything confidential.',
+    explanation: 'Leave out anything confidential. New data never changes this choice.',
     noData: 'This dashboard uses no dataset, so there is nothing to filter.',
-    tableWarning: 'Viewers see every row of the columns shown in a table.',
+    summaryOf: 'Viewers will see from {{dataset}}',
+    list: '{{others}} and {{last}}',
+    measuresBy: '{{measures}} by {{dimensions}}',
+    totalOnly: '{{measures}}, only overall',
+    rows: 'Every row of {{fields}}',
+    singleValues: 'Single values of {{fields}}, such as the lowest and highest',
     reset: 'Use the suggested fields',
   },
   dashboardConflict: {

@@ -133,10 +133,14 @@ export const editor = {
     title: 'Publicar en el portal',
     audience: 'Visible para todo el espacio de trabajo',
     fieldsOf: 'Los lectores pueden filtrar {{dataset}} por',
-    explanation:
-      'Los lectores pueden ver los valores de los campos marcados y desglosar los gráficos por ellos. Deja fuera lo confidencial.',
+    explanation: 'Deja fuera lo confidencial. Los datos nuevos nunca cambian esta selección.',
     noData: 'Este panel no usa ningún conjunto de datos, así que no hay nada que filtrar.',
-    tableWarning: 'Los lectores ven todas las filas de las columnas que muestra una tabla.',
+    summaryOf: 'Los lectores verán de {{dataset}}',
+    list: '{{others}} y {{last}}',
+    measuresBy: '{{measures}} por {{dimensions}}',
+    totalOnly: '{{measures}}, solo en conjunto',
+    rows: 'Todas las filas de {{fields}}',
+    singleValues: 'Valores sueltos de {{fields}}, como el mínimo y el máximo',
     reset: 'Usar los campos sugeridos',
   },
   dashboardConflict: {

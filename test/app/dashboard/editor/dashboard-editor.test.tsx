@@ -30,7 +30,8 @@ const DATASET = {
 function createStored(titles, { state, stored = null } = {}) {
   const identity = { id: 'sales', workspaceId: WORKSPACE.id, ownerId: 'colleague' };
   const widgets = titles.map((title) => ({ key: title, title, type: 'kpi', datasetId: DATASET.id }));
-  return planDashboardSave({ identity, stored, state, draft: { title: 'Sales', widgets } }, 0);
+  const viewerFields = state === 'published' ? { [DATASET.id]: ['Region'] } : {};
+  return planDashboardSave({ identity, stored, state, draft: { title: 'Sales', widgets, viewerFields } }, 0);
 }
 
 function answerQuery({ kind }) {
@@ -213,5 +214,51 @@ describe('saving over a newer revision', () => {
     expect(saveDashboard).toHaveBeenLastCalledWith(
       expect.objectContaining({ title: 'Edited', baseRevision: 2 }),
     );
+  });
+});
+
+describe('viewer access', () => {
+  const AMOUNT = { key: 'A', type: 'kpi', datasetId: DATASET.id, measure: 'Amount', aggregation: 'sum' };
+
+  async function renderDashboard({ state, widgets = [AMOUNT], viewerFields } = {}) {
+    const { dashboard: identity } = createStored([]);
+    const stored = planDashboardSave(
+      { identity, stored: null, state, draft: { title: 'Sales', widgets, viewerFields } },
+      0,
+    );
+    const saveDashboard = jest.fn();
+    await renderWithProviders(<DashboardEditor stored={stored} />, {
+      documents: { datasets: [DATASET] },
+      callables: { saveDashboard },
+      answerQuery,
+    });
+    return saveDashboard;
+  }
+
+  it('stores the proposal that Publish describes', async () => {
+    const saveDashboard = await renderDashboard();
+    await pressControl('Publish');
+    await screen.findByText('Amount by Region and Day');
+    fireEvent.press(screen.getAllByText('Publish').at(-1));
+    await screen.findByText('Published to the portal');
+    expect(saveDashboard.mock.lastCall[0].viewerFields).toEqual({ orders: ['Region', 'Day'] });
+  });
+
+  it.each([
+    ['Single values of Amount, such as the lowest and highest', AMOUNT, ['Amount']],
+    ['Amount by Day', AMOUNT, []],
+    ['Amount by Customer', { ...AMOUNT, type: 'bar', dimension: 'Customer' }, []],
+    ['Every row of Customer and Amount', { ...AMOUNT, type: 'table', dimension: 'Customer' }, []],
+  ])('says "%s"', async (expected, widget, openFields) => {
+    await renderDashboard({ widgets: [widget], viewerFields: { orders: openFields } });
+    await pressControl('Publish');
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('is shown before a published dashboard is saved with a dataset that has no list', async () => {
+    const saveDashboard = await renderDashboard({ state: 'published' });
+    await saveWithTitle('Edited');
+    await screen.findByText('Amount by Region and Day');
+    expect(saveDashboard).not.toHaveBeenCalled();
   });
 });

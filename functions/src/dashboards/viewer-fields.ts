@@ -1,0 +1,80 @@
+// A published dashboard stores, for each dataset, the fields open to viewers. A list never follows the data.
+import { isDeepStrictEqual } from 'node:util';
+
+import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
+import { proposeViewerFields } from '@core/dashboards/viewer-fields';
+import { type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
+import { FieldPath } from 'firebase-admin/firestore';
+
+import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
+import { listAnonymousCategories } from '../engine/anonymous-categories';
+import { retryOnConflict } from '../platform/conditional-commit';
+import { parseDocument } from '../platform/firebase';
+import { createTableProvider } from '../queries/table-provider';
+import { getDashboardCollection, getWidgetsQuery } from './dashboard-access';
+
+async function computeProposal(
+  dataset: StoredDataset,
+  widgets: readonly WidgetDefinition[],
+): Promise<string[]> {
+  const fields = [...dataset.fields, ...dataset.calculatedFields];
+  const fieldNames = fields.filter(({ type }) => type !== 'number').map(({ name }) => name);
+  const categories = listAnonymousCategories(
+    await createTableProvider(dataset).loadTable(fieldNames),
+    fields,
+  );
+  return proposeViewerFields(
+    fields,
+    widgets.filter(({ datasetId }) => datasetId === dataset.id),
+    categories,
+  );
+}
+
+/** The dashboard's valid widgets. */
+async function readWidgetDefinitions({ id, widgetIds }: Dashboard): Promise<WidgetDefinition[]> {
+  const { docs } = await getWidgetsQuery(id).get();
+  return docs
+    .filter((widget) => widgetIds.includes(widget.id))
+    .flatMap((widget) => widgetDefinitionSchema.safeParse(widget.data()).data ?? []);
+}
+
+/** `viewerFields`, plus the proposal for each of the workspace's datasets that `widgets` use and it lacks. */
+export async function completeViewerFields(
+  { workspaceId, viewerFields }: Pick<Dashboard, 'workspaceId' | 'viewerFields'>,
+  widgets: readonly WidgetDefinition[],
+): Promise<Dashboard['viewerFields']> {
+  const completed = { ...viewerFields };
+  for (const datasetId of new Set(widgets.flatMap((widget) => widget.datasetId ?? []))) {
+    if (completed[datasetId]) continue;
+    const snapshot = await getDatasetRef(datasetId).get();
+    if (snapshot.get('workspaceId') !== workspaceId) continue;
+    completed[datasetId] = await computeProposal(parseDocument(storedDatasetSchema, snapshot), widgets);
+  }
+  return completed;
+}
+
+/** Returns a published dashboard's lists, after storing the proposal for each dataset that has none. */
+export function ensureViewerFields(dashboardId: string): Promise<Dashboard['viewerFields']> {
+  return retryOnConflict(async () => {
+    const snapshot = await getDashboardCollection().doc(dashboardId).get();
+    if (snapshot.get('state') !== 'published') return {};
+    const dashboard = parseDocument(dashboardSchema, snapshot);
+    const viewerFields = await completeViewerFields(dashboard, await readWidgetDefinitions(dashboard));
+    if (!isDeepStrictEqual(viewerFields, dashboard.viewerFields)) {
+      // The revision stays: this is nobody's edit, so an open editor must not see a conflict.
+      await snapshot.ref.update({ viewerFields }, { lastUpdateTime: snapshot.updateTime });
+    }
+    return viewerFields;
+  });
+}
+
+/** Runs before a load, so that its rows cannot enter the proposal of a dashboard that is already published. */
+export async function ensureViewerFieldsOfDataset(datasetId: string): Promise<void> {
+  const listPath = new FieldPath('viewerFields', datasetId);
+  const { docs } = await getDashboardCollection()
+    .where('datasetIds', 'array-contains', datasetId)
+    .where('state', '==', 'published')
+    .select(listPath)
+    .get();
+  for (const dashboard of docs) if (!dashboard.get(listPath)) await ensureViewerFields(dashboard.id);
+}
