@@ -4,6 +4,7 @@ import { ANALYSIS_CALLABLES } from './analysis';
 import { DASHBOARD_CALLABLES } from './dashboards';
 import { DATASET_CALLABLES } from './datasets';
 import { QUERY_CALLABLES } from './queries';
+import { ROW_CALLABLES } from './rows';
 import { SIGN_IN_CALLABLES } from './sign-in';
 import { UPLOAD_CALLABLES } from './uploads';
 import { WORKSPACE_CALLABLES } from './workspaces';
@@ -14,6 +15,7 @@ export const CALLABLES = {
   ...DASHBOARD_CALLABLES,
   ...DATASET_CALLABLES,
   ...QUERY_CALLABLES,
+  ...ROW_CALLABLES,
   ...SIGN_IN_CALLABLES,
   ...UPLOAD_CALLABLES,
   ...WORKSPACE_CALLABLES,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { datasetNameSchema } from '../datasets/datasets';
-import { type CellValue, fieldListSchema } from '../datasets/fields';
-import { MAX_EDITABLE_ROWS } from '../common/limits';
+import { datasetNameSchema, MAX_KEY_FIELDS } from '../datasets/datasets';
+import { fieldListSchema, fieldNameSchema } from '../datasets/fields';
+import { rowCountsSchema } from '../datasets/loads';
 import { createNameSchema, idSchema } from '../common/primitives';
 import type { ContractTable } from './contract';
 
@@ -15,12 +15,15 @@ export const batchIdSchema = z.string().min(1).max(200);
 const rowListSchema = z.array(z.unknown());
 
 export const datasetIdSchema = z.object({ datasetId: idSchema });
+/** Field names. */
+export const keySchema = z.array(fieldNameSchema).max(MAX_KEY_FIELDS);
 export const newDatasetSchema = z.object({ name: datasetNameSchema, fields: fieldListSchema });
 
 export const loadResultSchema = datasetIdSchema.extend({
   /** The dataset's new total. */
   rowCount: z.int(),
   loadedRowCount: z.int(),
+  ...rowCountsSchema.shape,
   /** The load repeats an earlier one and changed nothing. */
   duplicate: z.boolean(),
   /** Columns of the input that match no field. */
@@ -35,8 +38,6 @@ const loaderKeySummarySchema = z.object({
   suffix: z.string(),
   createdAt: z.number(),
   lastUsedAt: z.number().nullable(),
-  /** False if the creator lost the right to change the dataset under version 1.0, which kept such keys. */
-  isActive: z.boolean(),
 });
 export type LoaderKeySummary = z.infer<typeof loaderKeySummarySchema>;
 
@@ -54,22 +55,21 @@ export const DATASET_CALLABLES = {
     input: datasetIdSchema.extend({ rows: rowListSchema, batchId: batchIdSchema.nullish() }),
     output: loadResultSchema,
   },
-  /** Every row of a dataset that is small enough for the grid, with cells in field order. */
-  getEditableRows: {
-    input: datasetIdSchema,
-    output: z.object({ version: z.int(), rows: z.custom<CellValue[][]>() }),
+  /** Undoes `loadId` and every later load. `latestLoadId`, by default `loadId`, must be `undoableLoadId`. */
+  undoLoad: {
+    input: datasetIdSchema.extend({ loadId: idSchema, latestLoadId: idSchema.nullish() }),
+    output: z.object({ rowCount: z.int() }),
   },
-  /** Fails with `datasetChanged` unless the dataset is still at `expectedVersion`. */
-  replaceRows: {
-    input: datasetIdSchema.extend({
-      rows: rowListSchema.max(MAX_EDITABLE_ROWS),
-      expectedVersion: z.int(),
-      batchId: batchIdSchema.nullish(),
-    }),
-    output: loadResultSchema,
+  /** An empty list removes the key. Refused unless the key tells all stored rows apart. */
+  setDatasetKey: {
+    input: datasetIdSchema.extend({ fields: keySchema }),
+    output: z.void(),
   },
-  /** `loadId` is the dataset's `undoableLoadId`. */
-  undoLoad: { input: datasetIdSchema.extend({ loadId: idSchema }), output: z.object({ rowCount: z.int() }) },
+  setMainDate: { input: datasetIdSchema.extend({ field: fieldNameSchema }), output: z.void() },
+  getDatasetLimits: {
+    input: z.object({ workspaceId: idSchema }),
+    output: z.object({ maxRowCount: z.int(), maxByteCount: z.int() }),
+  },
 
   renameDataset: { input: datasetIdSchema.extend({ name: datasetNameSchema }), output: z.void() },
   /** Counts over everyone's drafts and published dashboards. */
@@ -79,6 +79,8 @@ export const DATASET_CALLABLES = {
   },
   archiveDataset: { input: datasetIdSchema, output: z.void() },
   restoreDataset: { input: datasetIdSchema, output: z.void() },
+  /** Ends the time in which an archived dataset can be restored. */
+  deleteArchivedDataset: { input: datasetIdSchema, output: z.void() },
 
   /** Only a digest of `key` is stored, so it cannot be shown again. */
   createLoaderKey: {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { idSchema } from '../common/primitives';
-import { loadModeSchema } from '../datasets/datasets';
 import { fieldListSchema } from '../datasets/fields';
+import { loadModeSchema } from '../datasets/loads';
 import { type FilePreview, readOptionsSchema } from '../datasets/file-reading';
 import type { ContractTable } from './contract';
-import { datasetIdSchema, loadResultSchema, newDatasetSchema } from './datasets';
+import { datasetIdSchema, keySchema, loadResultSchema, newDatasetSchema } from './datasets';
 
 /** The size of every part of an upload but the last. A multiple of 3, so base64 text can be sliced too. */
 export const UPLOAD_PART_BYTES = 3 * 512 * 1024;
@@ -44,7 +44,10 @@ export const UPLOAD_CALLABLES = {
     input: uploadIdSchema.extend({
       target: z.discriminatedUnion('mode', [
         newDatasetSchema.extend({ mode: z.literal('create') }),
-        datasetIdSchema.extend({ mode: loadModeSchema }),
+        datasetIdSchema.extend({
+ mode: loadModeSchema,
+/** Becomes the dataset's key with this load. */
+key: keySchema.nullish() }),
       ]),
       options: readOptionsSchema.default({}),
     }),

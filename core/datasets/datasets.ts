@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { formatIsoDate, MS_PER_DAY } from '../time/calendar';
-import { type CellValue, type DatasetField, datasetFieldSchema, type Field, findFieldById } from './fields';
+import { type CellValue, type DatasetField, datasetFieldSchema, findFieldById } from './fields';
 import { readOptionsSchema } from './file-reading';
-import { MAX_DATASET_NAME_LENGTH } from '../common/limits';
+import { MAX_DATASET_NAME_LENGTH, MAX_ROWS_PER_DATASET } from '../common/limits';
 import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
 
 export const datasetNameSchema = createNameSchema(MAX_DATASET_NAME_LENGTH);
@@ -36,22 +36,36 @@ export const datasetSchema = z.object({
   /** The answers given for earlier files, which apply to the next one unless it overrides them. */
   readOptions: readOptionsSchema.default({}),
   rowCount: z.int(),
+  /** The size of the rows, as the limits count it. */
+  byteCount: z.int().default(0),
   /** Rises with every change that can alter a query's result. */
   version: z.int(),
-  /** The latest load, until it is undone. */
+  /** The latest load that can be undone. */
   undoableLoadId: idSchema.nullable().default(null),
+  /** How many loads can be undone, that one included. Release 1 kept one. */
+  undoableLoadCount: z.int().default(1),
   /** When the rows last changed. */
   updatedAt: timestampSchema,
   archivedAt: timestampSchema.nullable().default(null),
 });
 export type Dataset = z.infer<typeof datasetSchema>;
 
+type DatasetFields = Pick<Dataset, 'fields' | 'calculatedFields'>;
+
+export function listDateFields({ fields, calculatedFields }: DatasetFields): DatasetField[] {
+  return [...fields, ...calculatedFields].filter(({ type }) => type === 'date');
+}
+
 /** The field that periods apply to: the chosen date field, or else the first one. */
-export function getMainDateField(
-  dataset: Pick<Dataset, 'fields' | 'calculatedFields' | 'mainDateFieldId'>,
-): DatasetField | undefined {
-  const dateFields = [...dataset.fields, ...dataset.calculatedFields].filter(({ type }) => type === 'date');
+export function getMainDateField(dataset: DatasetFields & Pick<Dataset, 'mainDateFieldId'>): DatasetField | undefined {
+  const dateFields = listDateFields(dataset);
   return findFieldById(dateFields, dataset.mainDateFieldId ?? '') ?? dateFields[0];
+}
+
+/** The main date by which loads work. Undefined if it is calculated. */
+export function getStoredMainDate(dataset: Dataset): DatasetField | undefined {
+  const mainDate = getMainDateField(dataset);
+  return dataset.fields.find((field) => field === mainDate);
 }
 
 export function getKeyFields({ fields, key }: Pick<Dataset, 'fields' | 'key'>): DatasetField[] {
@@ -66,33 +80,19 @@ export const datasetVersionSchema = z.object({
   updatedAt: timestampSchema,
 });
 
-export const loadModeSchema = z.enum(['append', 'replace']);
-export type LoadMode = z.infer<typeof loadModeSchema>;
-
-/** `datasets/{datasetId}/loads/{id}`: the load history. Order it by `version`. */
-export const loadSchema = z.object({
-  id: idSchema,
-  batchId: z.string(),
-  mode: loadModeSchema,
-  /** `rows` were typed in the grid or sent to `appendRows`. */
-  source: z.enum(['rows', 'import', 'loader']),
-  /** The name of the imported file or of the loader key. */
-  sourceName: z.string().nullable(),
-  loadedRowCount: z.int(),
-  /** The zero-based position in the dataset of the load's first row. */
-  firstPosition: z.int(),
-  /** The dataset version that the load produced. */
-  version: z.int(),
-  createdAt: timestampSchema,
-  undoneAt: timestampSchema.nullable(),
-});
-export type Load = z.infer<typeof loadSchema>;
+/** However large a dataset may be, only its first rows have documents. */
+export function countRowDocuments({ rowCount }: Pick<Dataset, 'rowCount'>): number {
+  return Math.min(rowCount, MAX_ROWS_PER_DATASET);
+}
 
 /**
  * `datasets/{datasetId}/progress/rows`. Row documents are written after a load commits. Those with a
  * `position` below `syncedRowCount` are current; any others are left from earlier loads and must not be shown.
  */
-export const rowProgressSchema = z.object({ syncedRowCount: z.int() });
+export const rowProgressSchema = z.object({
+ syncedRowCount: z.int(),
+/** The server has stopped trying until the rows next change. */
+hasFailed: z.boolean().default(false) });
 
 /** `datasets/{datasetId}/rows/{id}` */
 export const rowSchema = z.object({
@@ -105,14 +105,14 @@ export const rowSchema = z.object({
 });
 export type Row = z.infer<typeof rowSchema>;
 
-/** Firestore reserves keys of the form `__name__`. Field names are trimmed, so a padded key is unique. */
-export function getRowValueKey(fieldName: string): string {
-  return fieldName.startsWith('__') ? ` ${fieldName}` : fieldName;
+/** Firestore reserves keys of the form `__name__`. Field ids are trimmed, so a padded key is unique. */
+export function getRowValueKey(fieldId: string): string {
+  return fieldId.startsWith('__') ? ` ${fieldId}` : fieldId;
 }
 
-export function getRowCells(row: Row, fields: readonly Field[]): CellValue[] {
-  return fields.map(({ name, type }) => {
-    const value = row.values[getRowValueKey(name)] ?? null;
+export function getRowCells(row: Row, fields: readonly DatasetField[]): CellValue[] {
+  return fields.map(({ id, type }) => {
+    const value = row.values[getRowValueKey(id)] ?? null;
     return type === 'date' && typeof value === 'number' ? formatIsoDate(value / MS_PER_DAY) : value;
   });
 }

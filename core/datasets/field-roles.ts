@@ -110,7 +110,7 @@ export function getFieldRole(field: FieldProfile): FieldRole {
   return hasRepeats ? 'category' : 'identifier';
 }
 
-export function isNamedLikeIdentifier(field: FieldProfile): boolean {
+export function isNamedLikeIdentifier(field: Pick<FieldProfile, 'name'>): boolean {
   return IDENTIFIER_WORDS.test(splitWords(field.name));
 }
 

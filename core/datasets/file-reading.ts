@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { ErrorParameters, ErrorReason } from '../errors/domain-error';
 import type { CellValue, Field } from './fields';
+import { overlapChoiceSchema } from './loads';
 
 /** The answers that settle each kind of ambiguity in a file. */
 export const READ_OPTION_CHOICES = {
@@ -23,6 +24,7 @@ export const readOptionsSchema = z
     totalsRow: z.enum(READ_OPTION_CHOICES.totalsRow),
     invalidValues: z.enum(READ_OPTION_CHOICES.invalidValues),
     missingFields: z.enum(READ_OPTION_CHOICES.missingFields),
+    overlap: overlapChoiceSchema,
   })
   .partial();
 export type ReadOptions = z.infer<typeof readOptionsSchema>;

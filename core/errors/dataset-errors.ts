@@ -15,15 +15,27 @@ export const DATASET_ERRORS = {
   },
   datasetChanged: {
     code: 'aborted',
-    en: 'The dataset changed while you were editing. Open its rows again to see the changes.',
-    de: 'Der Datensatz wurde inzwischen geändert. Öffnen Sie die Zeilen erneut, um die Änderungen zu sehen.',
-    es: 'El conjunto de datos cambió mientras lo editabas. Vuelve a abrir sus filas para ver los cambios.',
+    en: 'The dataset’s fields changed meanwhile. Check the rows against them and try again.',
+    de: 'Die Felder des Datensatzes wurden inzwischen geändert. Prüfen Sie die Zeilen und versuchen Sie es erneut.',
+    es: 'Los campos del conjunto de datos han cambiado. Revisa las filas y vuelve a intentarlo.',
   },
   datasetTooLargeToEdit: {
     code: 'failed-precondition',
-    en: 'Only datasets of up to {{maxRows}} rows can be edited here. Replace the rows with a file instead.',
-    de: 'Hier lassen sich nur Datensätze mit bis zu {{maxRows}} Zeilen bearbeiten. Ersetzen Sie die Zeilen durch eine Datei.',
-    es: 'Aquí solo se pueden editar conjuntos de hasta {{maxRows}} filas. Sustituye las filas con un archivo.',
+    en: 'The grid holds at most {{maxRows}} rows. Search for the row that you want to correct.',
+    de: 'Die Tabelle fasst höchstens {{maxRows}} Zeilen. Suchen Sie nach der Zeile, die Sie korrigieren möchten.',
+    es: 'La cuadrícula admite como máximo {{maxRows}} filas. Busca la fila que quieras corregir.',
+  },
+  datasetNotArchived: {
+    code: 'failed-precondition',
+    en: 'This dataset is in use again, so it was not deleted for good',
+    de: 'Dieser Datensatz wird wieder verwendet und wurde daher nicht endgültig gelöscht',
+    es: 'Este conjunto de datos vuelve a estar en uso, así que no se eliminó definitivamente',
+  },
+  mainDateNotDate: {
+    code: 'invalid-argument',
+    en: 'The dataset has no date field named “{{field}}”',
+    de: 'Der Datensatz hat kein Datumsfeld namens „{{field}}“',
+    es: 'El conjunto de datos no tiene ningún campo de fecha llamado «{{field}}»',
   },
   batchIdReused: {
     code: 'already-exists',
@@ -45,9 +57,9 @@ export const DATASET_ERRORS = {
   },
   loadNotUndoable: {
     code: 'failed-precondition',
-    en: 'Only the latest load can be undone',
-    de: 'Nur der letzte Ladevorgang lässt sich rückgängig machen',
-    es: 'Solo se puede deshacer la última carga',
+    en: 'This load can no longer be undone, or a newer one has arrived',
+    de: 'Dieser Ladevorgang lässt sich nicht mehr rückgängig machen, oder ein neuerer ist hinzugekommen',
+    es: 'Esta carga ya no se puede deshacer, o ha llegado otra más reciente',
   },
   loaderKeyInvalid: {
     code: 'unauthenticated',

@@ -7,6 +7,7 @@ import { DATASET_ERRORS } from './dataset-errors';
 import type { ErrorCode } from './error-table';
 import { FILE_ERRORS } from './file-errors';
 import { FILTER_ERRORS } from './filter-errors';
+import { LOAD_ERRORS } from './load-errors';
 import { QUERY_ERRORS } from './query-errors';
 import { SIGN_IN_ERRORS } from './sign-in-errors';
 import { WORKSPACE_ERRORS } from './workspace-errors';
@@ -19,6 +20,7 @@ const ERRORS = {
   ...DATASET_ERRORS,
   ...FILE_ERRORS,
   ...FILTER_ERRORS,
+  ...LOAD_ERRORS,
   ...QUERY_ERRORS,
   ...SIGN_IN_ERRORS,
   ...WORKSPACE_ERRORS,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { readRowPage } from '@/services/datasets';
-import { type Dataset, rowProgressSchema } from '@core/datasets/datasets';
+import { countRowDocuments, type Dataset, rowProgressSchema } from '@core/datasets/datasets';
 import { ROWS_PER_PAGE } from '@core/common/limits';
 
 import { useCachedRead } from './use-cached-read';
@@ -38,6 +38,7 @@ export function useRowPreview(dataset: Dataset) {
     pageIndex,
     setPageIndex,
     syncedRowCount,
-    isSyncing: hasProgress && syncedRowCount < dataset.rowCount,
+    isSyncing: hasProgress && syncedRowCount < countRowDocuments(dataset),
+    hasFailed: progress.data?.hasFailed ?? false,
   };
 }

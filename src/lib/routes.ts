@@ -24,7 +24,7 @@ export type RouteParams = {
   Datasets: undefined;
   Dataset: { datasetId: string };
   DatasetCreate: undefined;
-  DatasetRows: { datasetId: string; mode: 'add' | 'edit' };
+  DatasetRows: { datasetId: string; mode: 'add' | 'edit' | 'find' };
   DatasetImport: { datasetId?: string } | undefined;
   Members: undefined;
   WorkspaceSettings: undefined;

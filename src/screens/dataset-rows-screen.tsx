@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { StoredRowsEditor } from '@/components/datasets/grid/stored-rows-editor';
+import { RowFinder } from '@/components/datasets/rows/row-finder';
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -11,13 +12,14 @@ import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 import type { Dataset } from '@core/datasets/datasets';
 
+const EDITOR_BY_MODE = { add: StoredRowsEditor, edit: SnapshotEditor, find: RowFinder };
+
 export function DatasetRowsScreen({ route }: ScreenProps<'DatasetRows'>) {
   const { datasetId, mode } = route.params;
+  const Editor = EDITOR_BY_MODE[mode];
   return (
     <DatasetBoundary datasetId={datasetId} requiresOwner>
-      {(dataset) =>
-        mode === 'edit' ? <SnapshotEditor dataset={dataset} /> : <StoredRowsEditor dataset={dataset} />
-      }
+      {(dataset) => <Editor dataset={dataset} />}
     </DatasetBoundary>
   );
 }
@@ -25,7 +27,7 @@ export function DatasetRowsScreen({ route }: ScreenProps<'DatasetRows'>) {
 function SnapshotEditor({ dataset }: { dataset: Dataset }) {
   const { t } = useTranslation('datasets');
   const getErrorMessage = useErrorMessage();
-  // Read once per visit: a refetch would move the expected version past changes that the grid does not show.
+  // Read once per visit: the edits are found by comparing the grid with the rows that it started from.
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['editable-rows', dataset.id],
     queryFn: () => getEditableRows({ datasetId: dataset.id }),
@@ -33,7 +35,7 @@ function SnapshotEditor({ dataset }: { dataset: Dataset }) {
     gcTime: 0,
   });
 
-  if (data) return <StoredRowsEditor dataset={dataset} snapshot={data} />;
+  if (data) return <StoredRowsEditor dataset={dataset} storedRows={data.rows} />;
   return (
     <Screen title={t('rows.edit')}>
       {error && !isFetching ? (

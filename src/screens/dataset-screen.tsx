@@ -5,9 +5,11 @@ import { CalculatedFieldsCard } from '@/components/datasets/formulas/calculated-
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { DatasetMenu } from '@/components/datasets/detail/dataset-menu';
 import { FieldsCard } from '@/components/datasets/detail/fields-card';
+import { KeyCard } from '@/components/datasets/detail/key-card';
 import { LoadHistoryCard } from '@/components/datasets/detail/load-history-card';
 import { LoaderCard } from '@/components/datasets/detail/loader-card';
 import { PreviewCard } from '@/components/datasets/detail/preview-card';
+import { SizeNotice } from '@/components/datasets/detail/size-notice';
 import { SummaryCard } from '@/components/datasets/detail/summary-card';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
@@ -47,9 +49,11 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
             canRefresh
           >
             <SummaryCard dataset={dataset} isEditable={isEditable} />
-            <FieldsCard dataset={dataset} />
+            <SizeNotice dataset={dataset} />
+<FieldsCard dataset={dataset} />
+<KeyCard dataset={dataset} isEditable={isEditable} />
             <CalculatedFieldsCard dataset={dataset} isEditable={isEditable} />
-            <PreviewCard dataset={dataset} />
+            <PreviewCard dataset={dataset} isEditable={isEditable} />
             <LoadHistoryCard dataset={dataset} isEditable={isEditable} />
             {isEditable && <LoaderCard dataset={dataset} />}
           </Screen>

@@ -1,14 +1,8 @@
 import { collection, getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 
 import { getFirebase, getFunctionUrl } from '@/lib/firebase';
-import {
-  type Dataset,
-  getRowCells,
-  type Load,
-  type LoadMode,
-  loadSchema,
-  rowSchema,
-} from '@core/datasets/datasets';
+import { type Dataset, getRowCells, rowSchema } from '@core/datasets/datasets';
+import { type Load, type LoadMode, loadSchema, MAX_LISTED_LOADS } from '@core/datasets/loads';
 import type { CellValue } from '@core/datasets/fields';
 import { ROWS_PER_PAGE } from '@core/common/limits';
 
@@ -16,6 +10,8 @@ import { bindCallable } from './bind-callable';
 
 /** The server's own limit for reading and storing a load. */
 export const LOAD_TIMEOUT_MS = 540_000;
+/** For calls that may have to read a whole dataset. */
+const WHOLE_DATASET = { timeoutMs: 120_000 };
 
 export const createDataset = bindCallable('createDataset');
 export const renameDataset = bindCallable('renameDataset');
@@ -24,8 +20,13 @@ export const archiveDataset = bindCallable('archiveDataset');
 export const restoreDataset = bindCallable('restoreDataset');
 export const appendRows = bindCallable('appendRows');
 export const getEditableRows = bindCallable('getEditableRows');
-export const replaceRows = bindCallable('replaceRows');
-export const undoLoad = bindCallable('undoLoad');
+export const findRows = bindCallable('findRows', WHOLE_DATASET);
+export const editRows = bindCallable('editRows', WHOLE_DATASET);
+export const undoLoad = bindCallable('undoLoad', WHOLE_DATASET);
+export const setDatasetKey = bindCallable('setDatasetKey', WHOLE_DATASET);
+export const setMainDate = bindCallable('setMainDate');
+export const getDatasetLimits = bindCallable('getDatasetLimits');
+export const deleteArchivedDataset = bindCallable('deleteArchivedDataset');
 
 function getSubcollection(datasetId: string, name: 'rows' | 'loads') {
   return collection(getFirebase().firestore, 'datasets', datasetId, name);
@@ -50,9 +51,9 @@ export async function readRowPage(
 }
 
 /** Newest first. */
-export async function readLoads(datasetId: string, maxCount: number): Promise<Load[]> {
+export async function readLoads(datasetId: string): Promise<Load[]> {
   const { docs } = await getDocsFromServer(
-    query(getSubcollection(datasetId, 'loads'), orderBy('version', 'desc'), limit(maxCount)),
+    query(getSubcollection(datasetId, 'loads'), orderBy('version', 'desc'), limit(MAX_LISTED_LOADS)),
   );
   return docs.map((snapshot) => loadSchema.parse({ ...snapshot.data(), id: snapshot.id }));
 }

@@ -11,7 +11,9 @@ const ORDERED_QUERIES = [
   ['dashboards', [], 'archivedAt'],
   ['datasetJobs', [], 'expiresAt'],
   ['datasets', [], 'archivedAt'],
+  ['datasets', ['workspaceId'], 'byteCount'],
   ['images', ['workspaceId'], 'byteCount'],
+  ['loads', [], 'createdAt'],
   ['loads', [], 'version'],
   ['loads', ['lineageId'], 'endPosition'],
   ['rows', [], 'position'],
@@ -22,6 +24,7 @@ const ORDERED_QUERIES = [
 
 /** Firestore serves any combination of equality filters by merging single-field indexes. */
 const EQUALITY_FIELDS_BY_COLLECTION = {
+  batches: ['contentDigest'],
   bookmarks: ['dashboardId', 'userId', 'workspaceId'],
   dashboards: ['datasetIds', 'ownerId', 'state', 'workspaceId'],
   datasetJobs: ['datasetId'],
@@ -32,7 +35,7 @@ const EQUALITY_FIELDS_BY_COLLECTION = {
   loaderKeys: ['createdBy', 'datasetId'],
   members: ['role', 'userId', 'workspaceId'],
   segments: ['runId'],
-  uploadChunks: ['uploadId'],
+  uploadChunks: ['uploadId', 'workspaceId'],
   widgets: ['dashboardId', 'datasetId'],
   workspaces: ['createdBy', 'isDeleted'],
 };

@@ -55,7 +55,7 @@ async function createWorkspace() {
 async function addDataset({ workspaceId }) {
   const datasetId = await createDataset(users.owner, workspaceId);
   const dataset = await getDatabase().doc(`datasets/${datasetId}`).get();
-  return { datasetId, expectedVersion: dataset.get('version'), loadId: dataset.get('undoableLoadId') };
+  return { datasetId, loadId: dataset.get('undoableLoadId') };
 }
 
 async function addDashboard({ workspaceId, datasetId, isPublished = true }) {
@@ -94,7 +94,12 @@ const CASES = [
   ['createDataset', BUILDERS, SMALL_ORDERS],
   ['appendRows', EDITORS, { rows: [{ amount: 1 }] }, [addDataset]],
   ['getEditableRows', EDITORS, {}, [addDataset]],
-  ['replaceRows', EDITORS, { rows: [{ amount: 1 }] }, [addDataset]],
+  ['findRows', EDITORS, { terms: [] }, [addDataset]],
+  ['editRows', EDITORS, { corrections: [], addedRows: [['East', 1, null]] }, [addDataset]],
+  ['setDatasetKey', EDITORS, { fields: ['day'] }, [addDataset]],
+  ['setMainDate', EDITORS, { field: 'day' }, [addDataset]],
+  ['getDatasetLimits', BUILDERS, {}],
+  ['deleteArchivedDataset', EDITORS, {}, [addDataset, archiveDataset]],
   ['undoLoad', EDITORS, {}, [addDataset]],
   ['renameDataset', EDITORS, { name: 'Sales' }, [addDataset]],
   ['getDatasetUsage', EDITORS, {}, [addDataset]],

@@ -4,9 +4,7 @@ import { type DocumentReference, Timestamp, type Transaction } from 'firebase-ad
 
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { requireMember } from '../platform/membership';
-import { getDatasetRef, type StoredDataset, storedDatasetSchema } from './stored-dataset';
-
-type DatasetChanges = Partial<Omit<StoredDataset, 'id' | 'version'>>;
+import { applyDatasetChanges, type DatasetChanges, getDatasetRef, type StoredDataset, storedDatasetSchema } from './stored-dataset';
 
 export function getVersionRef(datasetId: string): DocumentReference {
   return getDatabase().collection('datasetVersions').doc(datasetId);
@@ -56,10 +54,10 @@ export function writeNextVersion(
   dataset: StoredDataset,
   changes: DatasetChanges,
 ): void {
-  const { id, ...next } = { ...dataset, ...changes, version: dataset.version + 1 };
+  const { id, ...next } = { ...applyDatasetChanges(dataset, changes), version: dataset.version + 1 };
   const updatedAt = Timestamp.fromMillis(next.updatedAt);
   const archivedAt = next.archivedAt === null ? null : Timestamp.fromMillis(next.archivedAt);
-  transaction.set(getDatasetRef(id), { ...next, updatedAt, archivedAt }, { merge: true });
+  transaction.set(getDatasetRef(id), { ...next, updatedAt, archivedAt }, { mergeFields: Object.keys(next) });
   transaction.set(getVersionRef(id), { workspaceId: next.workspaceId, version: next.version, updatedAt });
 }
 

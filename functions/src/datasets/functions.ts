@@ -6,11 +6,14 @@ import { defineCallable } from '../platform/callable';
 import { renewExpiredJobs, runDatasetJob } from './jobs/run-job';
 import { handleLoadRequest } from './loader/load-request';
 import { createLoaderKey, listLoaderKeys, revokeLoaderKey } from './loader/loader-keys';
-import { appendRows, createDataset, getEditableRows, replaceRows } from './loads/edit-rows';
+import { appendRows, createDataset } from './loads/append-rows';
 import { undoLoad } from './loads/undo-load';
-import { archiveDataset, getDatasetUsage, renameDataset, restoreDataset } from './manage-dataset';
+import { archiveDataset, deleteArchivedDataset, getDatasetLimits, getDatasetUsage, renameDataset, restoreDataset, setMainDate } from './manage-dataset';
 import { purgeExpiredDatasets } from './purge-datasets';
-import { deleteUnreferencedRuns } from './segments/segment-store';
+import { setDatasetKey } from './rows/dataset-key';
+import { editRows } from './rows/edit-rows';
+import { findRows, getEditableRows } from './rows/read-rows';
+import { deleteUnreferencedRuns } from './segments/run-store';
 import { cancelUpload, commitUpload, inspectUpload, startUpload, uploadPart } from './uploads/import-file';
 import { deleteExpiredUploads } from './uploads/upload-store';
 
@@ -18,18 +21,25 @@ import { deleteExpiredUploads } from './uploads/upload-store';
 const WHOLE_DATASET_OPTIONS = { memory: '4GiB', concurrency: 1, timeoutSeconds: 540 } as const;
 /** For requests whose JSON body runs to megabytes. */
 const LARGE_REQUEST_OPTIONS = { memory: '2GiB', concurrency: 4, timeoutSeconds: 120 } as const;
+/** For requests that read stored runs, and so fill the instance's cache. */
+const STORED_ROWS_OPTIONS = { ...LARGE_REQUEST_OPTIONS, memory: '4GiB' } as const;
 
 export const datasetFunctions = {
   createDataset: defineCallable('createDataset', createDataset, LARGE_REQUEST_OPTIONS),
-  appendRows: defineCallable('appendRows', appendRows, LARGE_REQUEST_OPTIONS),
-  getEditableRows: defineCallable('getEditableRows', getEditableRows, LARGE_REQUEST_OPTIONS),
-  replaceRows: defineCallable('replaceRows', replaceRows, LARGE_REQUEST_OPTIONS),
-  undoLoad: defineCallable('undoLoad', undoLoad),
+  appendRows: defineCallable('appendRows', appendRows, STORED_ROWS_OPTIONS),
+  getEditableRows: defineCallable('getEditableRows', getEditableRows, STORED_ROWS_OPTIONS),
+  findRows: defineCallable('findRows', findRows, STORED_ROWS_OPTIONS),
+  editRows: defineCallable('editRows', editRows, STORED_ROWS_OPTIONS),
+  undoLoad: defineCallable('undoLoad', undoLoad, WHOLE_DATASET_OPTIONS),
+  setDatasetKey: defineCallable('setDatasetKey', setDatasetKey, WHOLE_DATASET_OPTIONS),
 
   renameDataset: defineCallable('renameDataset', renameDataset),
+  setMainDate: defineCallable('setMainDate', setMainDate),
+  getDatasetLimits: defineCallable('getDatasetLimits', getDatasetLimits),
   getDatasetUsage: defineCallable('getDatasetUsage', getDatasetUsage),
   archiveDataset: defineCallable('archiveDataset', archiveDataset),
   restoreDataset: defineCallable('restoreDataset', restoreDataset),
+  deleteArchivedDataset: defineCallable('deleteArchivedDataset', deleteArchivedDataset),
 
   createLoaderKey: defineCallable('createLoaderKey', createLoaderKey),
   listLoaderKeys: defineCallable('listLoaderKeys', listLoaderKeys),

@@ -1,73 +1,83 @@
-import type { FieldType } from '@core/datasets/fields';
-import { MEBIBYTE } from '@core/common/limits';
-import { LRUCache } from 'lru-cache';
+import type { DatasetField } from '@core/datasets/fields';
 import pMap from 'p-map';
 
 import type { Column, Table } from '../engine/table';
+import { createSharedCache } from '../memory/shared-cache';
+import { listRowRange, takeLeadingRows, takeRows } from './segments/column-values';
 import { concatenateColumns } from './segments/concatenate-columns';
-import type { Run } from './segments/manifest';
-import { COLUMN_CONCURRENCY, readRunColumn } from './segments/segment-store';
-import type { StoredDataset } from './stored-dataset';
+import { countRows, locateRuns, type Manifest } from './segments/manifest';
+import { loadRunColumn, loadRunStatistics } from './segments/read-runs';
+import { COLUMN_CONCURRENCY, RUN_CONCURRENCY } from './segments/run-store';
+import { getColumnAddress, type StoredDataset } from './stored-dataset';
 
-const CACHE_BYTES = 320 * MEBIBYTE;
-const ENTRY_OVERHEAD_BYTES = 1024;
-const STRING_OVERHEAD_BYTES = 32;
-const MAX_TRACKED_COLUMNS = 10_000;
-
-interface ColumnLocation {
-  datasetId: string;
-  runs: readonly Run[];
-  columnIndex: number;
-  type: FieldType;
+interface JoinedColumn {
+  manifest: Manifest;
+  column: Column;
 }
 
-function estimateColumnBytes(column: Column): number {
-  if (column.type === 'number') return column.values.buffer.byteLength;
-  const dictionaryBytes =
-    column.type === 'date'
-      ? column.days.byteLength
-      : column.labels.reduce((bytes, label) => bytes + STRING_OVERHEAD_BYTES + 2 * label.length, 0);
-  return column.codes.buffer.byteLength + dictionaryBytes;
+/** Holds one version of each column, from which the next is built without joining its earlier runs again. */
+const joinedColumns = createSharedCache<JoinedColumn>();
+
+/** How many leading rows two versions of a dataset are known to have in common. */
+function countSharedRows(previous: Manifest, next: Manifest): number {
+  const previousRowCount = countRows(previous.runs);
+  if (previous.lineageId === next.lineageId && previousRowCount <= countRows(next.runs)) return previousRowCount;
+  const firstDifference = previous.runs.findIndex((run, index) => run.id !== next.runs[index]?.id);
+  return firstDifference === -1 ? previousRowCount : countRows(previous.runs.slice(0, firstDifference));
 }
 
-/** Runs are immutable, so entries never go stale. Concurrent fetches of one key share one read. */
-const columnCache = new LRUCache<string, Column, ColumnLocation>({
-  maxSize: CACHE_BYTES,
-  sizeCalculation: (column) => ENTRY_OVERHEAD_BYTES + estimateColumnBytes(column),
-  fetchMethod: (_key, _staleColumn, { context }) => readColumn(context),
-  // A read whose entry is evicted while it is in flight must still answer its callers.
-  ignoreFetchAbort: true,
-});
-
-/** By dataset and column: the cache keys of the version that was loaded last. */
-const latestCacheKeys = new LRUCache<string, Set<string>>({ max: MAX_TRACKED_COLUMNS });
-
-function getCacheKey({ datasetId, columnIndex, runs }: ColumnLocation): string {
-  return [datasetId, columnIndex, ...runs.map((run) => run.id)].join('/');
+function hasSameRows(left: Manifest, right: Manifest): boolean {
+  return left.lineageId === right.lineageId && countRows(left.runs) === countRows(right.runs);
 }
 
-function splitByRun(location: ColumnLocation): ColumnLocation[] {
-  return location.runs.map((run) => ({ ...location, runs: [run] }));
+/** The first `rowCount` rows of `previous`. Unless they are all of it, they end where a run of `dataset` does. */
+async function reuseLeadingRows(
+  dataset: StoredDataset,
+  field: DatasetField,
+  previous: JoinedColumn,
+  rowCount: number,
+): Promise<Column> {
+  const { column, manifest } = previous;
+  if (rowCount === countRows(manifest.runs)) return column;
+  if (column.type !== 'number') return takeLeadingRows(column, rowCount);
+  const sharedRuns = locateRuns(dataset.manifest.runs).filter(({ endPosition }) => endPosition <= rowCount);
+  const statistics = await Promise.all(sharedRuns.map(({ run }) => loadRunStatistics(dataset, run, field)));
+  const decimalPlaces = Math.max(0, ...statistics.map((ofRun) => ofRun.decimalPlaces));
+  return { type: 'number', values: column.values.subarray(0, rowCount), decimalPlaces };
 }
 
-/** Otherwise each append would leave a full copy of the column that no query asks for again. */
-function evictOtherVersions(location: ColumnLocation): void {
-  const columnId = `${location.datasetId}/${location.columnIndex}`;
-  const keys = new Set([location, ...splitByRun(location)].map(getCacheKey));
-  for (const key of latestCacheKeys.get(columnId) ?? []) if (!keys.has(key)) columnCache.delete(key);
-  latestCacheKeys.set(columnId, keys);
+/** The rows of `field` from `startPosition` on, run by run. */
+function loadTrailingRows(dataset: StoredDataset, field: DatasetField, startPosition: number): Promise<Column[]> {
+  return pMap(
+    locateRuns(dataset.manifest.runs).filter(({ endPosition }) => endPosition > startPosition),
+    async ({ run, firstPosition }) => {
+      const column = await loadRunColumn(dataset.id, run, getColumnAddress(dataset, field));
+      const startRow = startPosition - firstPosition;
+      return startRow > 0 ? takeRows(column, listRowRange(startRow, run.rowCount)) : column;
+    },
+    { concurrency: RUN_CONCURRENCY },
+  );
 }
 
-function fetchColumn(location: ColumnLocation): Promise<Column> {
-  return columnCache.forceFetch(getCacheKey(location), { context: location });
-}
+/** All rows of the stored `field`, at the version that `dataset` describes. */
+export async function loadColumn(dataset: StoredDataset, field: DatasetField): Promise<Column> {
+  const { manifest } = dataset;
+  const address = getColumnAddress(dataset, field);
+  if (manifest.runs.length === 1) return loadRunColumn(dataset.id, manifest.runs[0]!, address);
 
-/** Each run is also cached alone, so after an append only the new run is read. */
-async function readColumn(location: ColumnLocation): Promise<Column> {
-  const { datasetId, runs, columnIndex, type } = location;
-  const [firstRun] = runs;
-  if (firstRun && runs.length === 1) return readRunColumn(datasetId, firstRun, columnIndex);
-  return concatenateColumns(type, await Promise.all(splitByRun(location).map(fetchColumn)));
+  const cacheKey = [dataset.id, address.key, address.type].join('/');
+  const previous = joinedColumns.get(cacheKey);
+  if (previous && hasSameRows(previous.manifest, manifest)) return previous.column;
+  const sharedRowCount = previous ? countSharedRows(previous.manifest, manifest) : 0;
+  const parts = await loadTrailingRows(dataset, field, sharedRowCount);
+  if (previous) parts.unshift(await reuseLeadingRows(dataset, field, previous, sharedRowCount));
+
+  // A concurrent call may have joined this version meanwhile, and encodings are cached by column identity.
+  const latest = joinedColumns.get(cacheKey);
+  if (latest && hasSameRows(latest.manifest, manifest)) return latest.column;
+  const column = concatenateColumns(field.type, parts);
+  joinedColumns.set(cacheKey, { manifest, column });
+  return column;
 }
 
 /** Loads the stored fields whose exact names are in `fieldNames`, at the version that `dataset` describes. */
@@ -75,15 +85,11 @@ export async function loadTable(
   dataset: StoredDataset,
   fieldNames: Iterable<string> = dataset.fields.map((field) => field.name),
 ): Promise<Table> {
-  const { id: datasetId, fields, manifest, rowCount } = dataset;
+  const { fields, rowCount } = dataset;
   const requestedNames = new Set(fieldNames);
   const entries = await pMap(
-    [...fields.entries()].filter(([, field]) => requestedNames.has(field.name)),
-    async ([columnIndex, { name, type }]) => {
-      const location = { datasetId, runs: manifest.runs, columnIndex, type };
-      evictOtherVersions(location);
-      return [name, await fetchColumn(location)] as const;
-    },
+    fields.filter((field) => requestedNames.has(field.name)),
+    async (field) => [field.name, await loadColumn(dataset, field)] as const,
     { concurrency: COLUMN_CONCURRENCY },
   );
   return { rowCount, fields, columns: new Map(entries) };

@@ -1,11 +1,16 @@
 import type { ParsedInput } from '@core/api/callables';
-import { countDaysUntilPurge } from '@core/dashboards/dashboard-writes';
+import { findField } from '@core/datasets/fields';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 
 import { getDashboardCollection } from '../dashboards/dashboard-access';
+import { getCapacity } from '../memory/capacity';
 import type { Caller } from '../platform/callable';
 import { getDatabase } from '../platform/firebase';
-import { requireDatasetAccess, requireModifiableDataset, writeNextVersion } from './dataset-access';
+import { requireMember } from '../platform/membership';
+import { changeDataset, requireDatasetAccess, requireModifiableDataset, writeNextVersion } from './dataset-access';
+import { buildJob } from './jobs/job-documents';
+import { getPurgeCutoff, isDueForPurge } from './purge-datasets';
 import { getDatasetRef } from './stored-dataset';
 
 export function renameDataset({ datasetId, name }: ParsedInput<'renameDataset'>, { userId }: Caller) {
@@ -13,6 +18,20 @@ export function renameDataset({ datasetId, name }: ParsedInput<'renameDataset'>,
     await requireModifiableDataset(datasetId, userId, transaction);
     transaction.update(getDatasetRef(datasetId), { name });
   });
+}
+
+export function setMainDate({ datasetId, field: name }: ParsedInput<'setMainDate'>, { userId }: Caller) {
+  return changeDataset(datasetId, userId, ({ fields, calculatedFields }) => {
+    const field = findField([...fields, ...calculatedFields], name);
+    if (field?.type !== 'date') throw new DomainError('mainDateNotDate', { field: name });
+    return { mainDateFieldId: field.id };
+  });
+}
+
+export async function getDatasetLimits({ workspaceId }: ParsedInput<'getDatasetLimits'>, { userId }: Caller) {
+  await requireMember(workspaceId, userId, 'build');
+  const { maxDatasetRows, maxDatasetBytes } = getCapacity();
+  return { maxRowCount: maxDatasetRows, maxByteCount: maxDatasetBytes };
 }
 
 export function archiveDataset({ datasetId }: ParsedInput<'archiveDataset'>, { userId }: Caller) {
@@ -27,8 +46,21 @@ export function restoreDataset({ datasetId }: ParsedInput<'restoreDataset'>, { u
     const dataset = await requireDatasetAccess(datasetId, userId, transaction);
     if (dataset.archivedAt === null) return;
     // The purge may already have deleted some segments of a dataset that is due.
-    if (countDaysUntilPurge(dataset.archivedAt, Date.now()) === 0) throw new DomainError('datasetNotFound');
+    if (isDueForPurge(dataset, Date.now())) throw new DomainError('datasetNotFound');
     writeNextVersion(transaction, dataset, { archivedAt: null });
+  });
+}
+
+/** The rows stop counting at once, for the workspace's size and time zone. A job then purges the documents. */
+export function deleteArchivedDataset({ datasetId }: ParsedInput<'deleteArchivedDataset'>, { userId }: Caller) {
+  return getDatabase().runTransaction(async (transaction) => {
+    const dataset = await requireDatasetAccess(datasetId, userId, transaction);
+    if (dataset.archivedAt === null) throw new DomainError('datasetNotArchived');
+    // A day before the cutoff, so that a device whose clock is behind hides it too.
+    const archivedAt = getPurgeCutoff(Date.now()) - MS_PER_DAY;
+    writeNextVersion(transaction, dataset, { archivedAt, rowCount: 0, byteCount: 0 });
+    const job = buildJob(datasetId);
+    transaction.set(job.ref, job.data);
   });
 }
 

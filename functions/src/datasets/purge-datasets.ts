@@ -7,7 +7,16 @@ import { getDatabase } from '../platform/firebase';
 import { getVersionRef } from './dataset-access';
 import { getJobCollection, getProgressRef } from './jobs/job-documents';
 import { getLoaderKeysQuery } from './loader/loader-keys';
-import { getDatasetRef } from './stored-dataset';
+import { getDatasetRef, type StoredDataset } from './stored-dataset';
+
+/** A dataset that was archived at or before this time can no longer be restored. */
+export function getPurgeCutoff(nowMs: number): number {
+  return nowMs - ARCHIVE_RETENTION_DAYS * MS_PER_DAY;
+}
+
+export function isDueForPurge({ archivedAt }: StoredDataset, nowMs: number): boolean {
+  return archivedAt !== null && archivedAt <= getPurgeCutoff(nowMs);
+}
 
 /** The dataset must be closed to loads: archived, or in a workspace that has lost its members. */
 export async function purgeDataset(datasetId: string): Promise<void> {
@@ -25,7 +34,7 @@ export async function purgeDataset(datasetId: string): Promise<void> {
 }
 
 export async function purgeExpiredDatasets(nowMs: number): Promise<void> {
-  const cutoff = Timestamp.fromMillis(nowMs - ARCHIVE_RETENTION_DAYS * MS_PER_DAY);
+  const cutoff = Timestamp.fromMillis(getPurgeCutoff(nowMs));
   const expired = await getDatabase().collection('datasets').where('archivedAt', '<=', cutoff).select().get();
   for (const { id } of expired.docs) await purgeDataset(id);
 }

@@ -1,6 +1,7 @@
 import { datasetSchema } from '@core/datasets/datasets';
-import type { DocumentReference } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type { DatasetField, FieldType } from '@core/datasets/fields';
+import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { getDatabase } from '../platform/firebase';
 import { EMPTY_MANIFEST, manifestSchema } from './segments/manifest';
@@ -8,11 +9,48 @@ import { EMPTY_MANIFEST, manifestSchema } from './segments/manifest';
 /** `datasets/{id}` with the properties that only the server uses. */
 export const storedDatasetSchema = datasetSchema.extend({
   manifest: manifestSchema.default(EMPTY_MANIFEST),
-  /** What undoing `undoableLoadId` restores. */
+  /** By column index: the id of the field that it holds, or null if that was deleted. Default: `fields`. */
+  columnFieldIds: z.array(z.string().nullable()).nullable().default(null),
+  /** Format 1 kept its single undo step here. The next change of rows moves it to the undo stack. */
   undoManifest: manifestSchema.nullable().default(null),
 });
 export type StoredDataset = z.infer<typeof storedDatasetSchema>;
+export type DatasetChanges = Partial<Omit<StoredDataset, 'id' | 'version' | 'columnFieldIds'>>;
+
+/** Names a column in every run of one dataset. */
+export interface ColumnAddress {
+  key: string;
+  type: FieldType;
+}
+
+/** Holds the batch id of the load that each row came from. */
+export const BATCH_COLUMN: ColumnAddress = { key: 'batch', type: 'text' };
 
 export function getDatasetRef(datasetId: string): DocumentReference {
   return getDatabase().collection('datasets').doc(datasetId);
+}
+
+export function getLoadCollection(datasetId: string): CollectionReference {
+  return getDatasetRef(datasetId).collection('loads');
+}
+
+function listColumnFieldIds({ columnFieldIds, fields }: StoredDataset): (string | null)[] {
+  return columnFieldIds ?? fields.map((field) => field.id);
+}
+
+export function getColumnAddress(dataset: StoredDataset, { id, type }: DatasetField): ColumnAddress {
+  return { key: String(listColumnFieldIds(dataset).indexOf(id)), type };
+}
+
+/** The columns of whole rows: each field's, in field order, and then `BATCH_COLUMN`. */
+export function listColumnAddresses(dataset: StoredDataset): ColumnAddress[] {
+  return [...dataset.fields.map((field) => getColumnAddress(dataset, field)), BATCH_COLUMN];
+}
+
+/** An added field gets a column index that no run has, so it is blank even if a deleted field had its id. */
+export function applyDatasetChanges(dataset: StoredDataset, changes: DatasetChanges): StoredDataset {
+  const next = { ...dataset, ...changes };
+  const fieldIds = next.fields.map((field) => field.id);
+  const keptIds = listColumnFieldIds(dataset).map((id) => (id !== null && fieldIds.includes(id) ? id : null));
+  return { ...next, columnFieldIds: [...keptIds, ...fieldIds.filter((id) => !keptIds.includes(id))] };
 }

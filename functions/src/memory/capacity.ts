@@ -10,14 +10,16 @@ const settingsSchema = z.object({
 /** The limits that follow from a deployment's `MAX_DATASET_ROWS`. */
 export interface Capacity {
   maxDatasetRows: number;
-  /** The size of a dataset's columns in memory. */
   maxDatasetBytes: number;
+  /** The sum over a workspace's datasets, archived ones included. */
+  maxWorkspaceBytes: number;
   /** The budget that all caches of one instance share. */
   cacheBytes: number;
 }
 
-const STANDARD_LIMITS = { maxDatasetBytes: 256 * MEBIBYTE, cacheBytes: 384 * MEBIBYTE };
-const RAISED_LIMITS = { maxDatasetBytes: 2048 * MEBIBYTE, cacheBytes: 3072 * MEBIBYTE };
+export const GIBIBYTE = 1024 * MEBIBYTE;
+const STANDARD_LIMITS = { maxDatasetBytes: GIBIBYTE / 2, maxWorkspaceBytes: 10 * GIBIBYTE, cacheBytes: 384 * MEBIBYTE };
+const RAISED_LIMITS = { maxDatasetBytes: 2 * GIBIBYTE, maxWorkspaceBytes: 40 * GIBIBYTE, cacheBytes: 1.5 * GIBIBYTE };
 
 /** Reads the environment on each call, because the CLI loads this code without settings to discover it. */
 export function getCapacity(): Capacity {

@@ -6,6 +6,7 @@ import { editor } from './de/editor';
 import { filters } from './de/filters';
 import { images } from './de/images';
 import { imports } from './de/imports';
+import { loads } from './de/loads';
 import { portal } from './de/portal';
 import { settings } from './de/settings';
 import { shell } from './de/shell';
@@ -20,6 +21,7 @@ export const de = {
   filters,
   images,
   imports,
+  loads,
   portal,
   settings,
   shell,

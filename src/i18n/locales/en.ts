@@ -6,6 +6,7 @@ import { editor } from './en/editor';
 import { filters } from './en/filters';
 import { images } from './en/images';
 import { imports } from './en/imports';
+import { loads } from './en/loads';
 import { portal } from './en/portal';
 import { settings } from './en/settings';
 import { shell } from './en/shell';
@@ -20,6 +21,7 @@ export const en = {
   filters,
   images,
   imports,
+  loads,
   portal,
   settings,
   shell,

@@ -6,6 +6,7 @@ import { editor } from './es/editor';
 import { filters } from './es/filters';
 import { images } from './es/images';
 import { imports } from './es/imports';
+import { loads } from './es/loads';
 import { portal } from './es/portal';
 import { settings } from './es/settings';
 import { shell } from './es/shell';
@@ -20,6 +21,7 @@ export const es = {
   filters,
   images,
   imports,
+  loads,
   portal,
   settings,
   shell,

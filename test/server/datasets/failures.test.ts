@@ -1,19 +1,22 @@
 import { loadTable } from '@server/datasets/load-table';
+import { readRowState } from '@server/datasets/loads/row-state';
 import { getDatasetRef } from '@server/datasets/stored-dataset';
 import { getDatabase } from '@server/platform/firebase';
 import { createDataset, SMALL_ORDERS } from '@test/support/content';
 import { createTeam } from '@test/support/server';
-import { CollectionReference, Transaction } from 'firebase-admin/firestore';
+import { Transaction } from 'firebase-admin/firestore';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import {
   expireDocuments,
+  interceptBatchCommit,
   interceptSegmentWrite,
   readAmounts,
   readDataset,
   runJobs,
   runScheduledPurge,
   setUpAmounts,
+  setUpDataset,
   throwLockTimeout,
 } from './support';
 
@@ -30,7 +33,8 @@ async function collectGarbage(datasetId) {
 
 async function readStoredRunIds(datasetId) {
   const segments = await getDatasetRef(datasetId).collection('segments').get();
-  return new Set(segments.docs.map((segment) => segment.get('runId')));
+  const runs = await getDatasetRef(datasetId).collection('runs').get();
+  return new Set([...segments.docs.map((segment) => segment.get('runId')), ...runs.docs.map((run) => run.id)]);
 }
 
 async function setUpOrders() {
@@ -41,38 +45,59 @@ async function setUpOrders() {
   return { analyst, datasetId, appendOrders };
 }
 
-describe.each([
+const STORED_ROW = ['A-1', 10, '2026-06-01'];
+const CHANGED_ROW = ['A-1', 11, '2026-06-01'];
+const NEW_ROW = ['A-2', 5, '2026-06-02'];
+const loadInMode = (mode) => ({ load }) => load([CHANGED_ROW, NEW_ROW], { mode, batchId: 'june' });
+const CHANGES = [
+  ['an append', ({ load }) => load([NEW_ROW], { batchId: 'june' }), [STORED_ROW, NEW_ROW]],
+  ['an update by key', loadInMode('upsert'), [CHANGED_ROW, NEW_ROW]],
+  ['a replacement of dates', loadInMode('replace-dates'), [CHANGED_ROW, NEW_ROW]],
   [
-    'recording the staged run',
-    () => vi.spyOn(CollectionReference.prototype, 'add').mockImplementationOnce(throwFailure),
+    'an edit',
+    ({ call }) => call('editRows', { corrections: [{ position: 0, original: STORED_ROW, cells: CHANGED_ROW }], batchId: 'june' }),
+    [CHANGED_ROW],
   ],
+];
+
+describe.each([
+  ['recording the staged run', () => interceptBatchCommit('unreferencedRuns', throwFailure)],
   ['writing the first segment', () => interceptSegmentWrite(throwFailure)],
-  ['writing the last segment', () => interceptSegmentWrite(throwFailure, { skipCount: 2 })],
+  ['writing the last segment', () => interceptSegmentWrite(throwFailure, { skipCount: 3 })],
+  ['writing the run’s statistics', () => interceptBatchCommit('runs', throwFailure)],
   ['committing', () => vi.spyOn(Transaction.prototype, 'create').mockImplementationOnce(throwFailure)],
-])('a load that fails while %s', (_step, injectFailure) => {
-  async function setUpFailedLoad() {
-    const fixture = await setUpOrders();
-    const original = await readDataset(fixture.datasetId);
+])('after a failure while %s', (_step, injectFailure) => {
+  async function setUpFailedChange(sendChange) {
+    const fixture = await setUpDataset([STORED_ROW], { key: ['Order ID'] });
+    const original = await readRowState(fixture.datasetId);
     injectFailure();
-    await expect(fixture.appendOrders()).rejects.toThrow('Injected failure');
+    await expect(sendChange(fixture)).rejects.toThrow('Injected failure');
     return { ...fixture, original };
   }
 
-  test('leaves the dataset unchanged', async () => {
-    const { datasetId, original } = await setUpFailedLoad();
-    expect(await readDataset(datasetId)).toEqual(original);
+  test.each(CHANGES)('%s has changed nothing and can be sent again', async (_label, sendChange, expectedRows) => {
+    const fixture = await setUpFailedChange(sendChange);
+    expect(await readRowState(fixture.datasetId)).toEqual(fixture.original);
+    await sendChange(fixture);
+    expect(await fixture.readRows()).toEqual(expectedRows);
   });
 
-  test('succeeds when it is sent again with the same batch id', async () => {
-    const { appendOrders } = await setUpFailedLoad();
-    expect(await appendOrders()).toMatchObject({ rowCount: 6, duplicate: false });
-  });
-
-  test('leaves no segment after the grace period', async () => {
-    const { datasetId, original } = await setUpFailedLoad();
+  test('no staged run outlasts the grace period', async () => {
+    const { datasetId, original } = await setUpFailedChange(loadInMode('upsert'));
     await collectGarbage(datasetId);
-    expect(await readStoredRunIds(datasetId)).toEqual(new Set([original.manifest.runs[0].id]));
+    expect(await readStoredRunIds(datasetId)).toEqual(new Set([original.dataset.manifest.runs[0].id]));
   });
+});
+
+test.each([
+  ['an undo', ({ undoLatestLoad }) => undoLatestLoad()],
+  ['setting a key', ({ call }) => call('setDatasetKey', { fields: ['Order ID'] })],
+])('%s that fails at its commit changes nothing', async (_label, sendChange) => {
+  const fixture = await setUpDataset([STORED_ROW]);
+  const original = await readRowState(fixture.datasetId);
+  vi.spyOn(Transaction.prototype, 'set').mockImplementationOnce(throwFailure);
+  await expect(sendChange(fixture)).rejects.toThrow('Injected failure');
+  expect(await readRowState(fixture.datasetId)).toEqual(original);
 });
 
 test('a load that fails on lock contention is reported as retryable', async () => {
@@ -110,16 +135,16 @@ describe('garbage collection', () => {
     expect((await loadTable(original)).columns.get('amount').values).toEqual(Float64Array.of(1, 2));
   });
 
-  test('keeps exactly the runs of the current rows and of an undo', async () => {
+  test('keeps exactly the runs of the current rows and of the undo steps', async () => {
     const { datasetId, appendAmounts, replaceAmounts } = await setUpAmounts([1]);
     await replaceAmounts([2]);
-    for (const amount of [3, 4, 5]) {
+    for (const amount of [3, 4, 5, 6, 7, 8, 9]) {
       await appendAmounts([amount]);
       await runJobs(datasetId);
     }
     await collectGarbage(datasetId);
-    const { manifest, undoManifest } = await readDataset(datasetId);
-    const expectedRunIds = new Set([...manifest.runs, ...undoManifest.runs].map((run) => run.id));
+    const { dataset, undoSteps } = await readRowState(datasetId);
+    const expectedRunIds = new Set([dataset, ...undoSteps].flatMap(({ manifest }) => manifest.runs.map((run) => run.id)));
     expect(await readStoredRunIds(datasetId)).toEqual(expectedRunIds);
   });
 

@@ -1,14 +1,21 @@
 import { MAX_CELL_LENGTH } from '@core/common/limits';
-import { getJobCollection } from '@server/datasets/jobs/job-documents';
+import { MAX_LISTED_LOADS } from '@core/datasets/loads';
+import { getJobCollection, getProgressRef } from '@server/datasets/jobs/job-documents';
 import { selectRunsToMerge } from '@server/datasets/jobs/merge-runs';
+import { MAX_JOB_ATTEMPTS } from '@server/datasets/jobs/run-job';
+import { getDatasetRef, getLoadCollection } from '@server/datasets/stored-dataset';
+import { deleteDocuments } from '@server/platform/delete-documents';
 import { createDataset } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { range } from 'd3-array';
-import { Timestamp, WriteBatch } from 'firebase-admin/firestore';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { Timestamp } from 'firebase-admin/firestore';
+import { describe, expect, test } from 'vitest';
 
 import {
+  countDocuments,
+  expireDocuments,
   fireJobTrigger,
+  interceptBatchCommit,
   interceptSegmentWrite,
   listJobIds,
   readAmounts,
@@ -19,17 +26,6 @@ import {
   runScheduledPurge,
   setUpAmounts,
 } from './support';
-
-/** Runs `action` just before the batch with zero-based index `batchIndex` commits. */
-function interceptBatchCommit(batchIndex, action) {
-  const { commit } = WriteBatch.prototype;
-  let commitCount = 0;
-  const spy = vi.spyOn(WriteBatch.prototype, 'commit').mockImplementation(async function () {
-    if (commitCount++ === batchIndex) await action();
-    return commit.call(this);
-  });
-  onTestFinished(() => spy.mockRestore());
-}
 
 async function readDocumentAmounts(datasetId) {
   return (await readRowDocuments(datasetId)).map((row) => row.values.amount);
@@ -89,6 +85,30 @@ describe('row documents', () => {
     expect(await readPreviewRows(datasetId)).toEqual([[1]]);
   });
 
+  test.each([
+    ['an identical replacement', range(600), 0],
+    ['a replacement that differs in its last row', [...range(599), -1], 100],
+  ])('are rewritten only in the blocks that %s changes', async (_label, amounts, expectedCount) => {
+    const { datasetId, appendAmounts, replaceAmounts } = await setUpAmounts(range(300));
+    await appendAmounts(range(300, 600));
+    await runJobs(datasetId);
+    const { readTime } = await getDatasetRef(datasetId).get();
+    await replaceAmounts(amounts);
+    await runJobs(datasetId);
+    const { docs } = await getDatasetRef(datasetId).collection('rows').get();
+    expect(docs.filter(({ updateTime }) => updateTime > readTime)).toHaveLength(expectedCount);
+    expect((await readPreviewRows(datasetId)).flat()).toEqual(amounts);
+  });
+
+  test('that an undo deleted return with the same load', async () => {
+    const { datasetId, appendAmounts, undoLatestLoad } = await setUpAmounts([1]);
+    for (const change of [() => appendAmounts([2]), undoLatestLoad, () => appendAmounts([2])]) {
+      await change();
+      await runJobs(datasetId);
+    }
+    expect(await readDocumentAmounts(datasetId)).toEqual([1, 2]);
+  });
+
   test('beyond the end of a replacement are deleted', async () => {
     const { datasetId, replaceAmounts } = await setUpAmounts([1, 2, 3]);
     await runJobs(datasetId);
@@ -101,21 +121,21 @@ describe('row documents', () => {
 describe('the trigger', () => {
   test('discards a chunk that a replacement overtook', async () => {
     const { datasetId, replaceAmounts } = await setUpAmounts([1, 2]);
-    interceptBatchCommit(0, () => replaceAmounts([8, 9]));
+    interceptBatchCommit('rows', () => replaceAmounts([8, 9]));
     await runJobs(datasetId);
     expect(await readDocumentAmounts(datasetId)).toEqual([8, 9]);
   });
 
   test('does not finish without a load that committed during its last step', async () => {
     const { datasetId, appendAmounts } = await setUpAmounts([1]);
-    interceptBatchCommit(1, () => appendAmounts([2]));
+    interceptBatchCommit('datasetJobs', () => appendAmounts([2]));
     await runJobs(datasetId);
     expect(await readDocumentAmounts(datasetId)).toEqual([1, 2]);
   });
 
   test('completes the rows when it is retried after a failure', async () => {
     const { datasetId } = await setUpAmounts(range(600));
-    interceptBatchCommit(1, () => Promise.reject(new Error('Injected failure')));
+    interceptBatchCommit('rows', () => Promise.reject(new Error('Injected failure')), 1);
     await expect(runJobs(datasetId)).rejects.toThrow('Injected failure');
     await runJobs(datasetId);
     expect(await readDocumentAmounts(datasetId)).toEqual(range(600));
@@ -150,13 +170,51 @@ describe('the trigger', () => {
   });
 });
 
+describe('a job that always fails', () => {
+  async function setUpAbandonedJob(afterFailure = () => {}) {
+    const fixture = await setUpAmounts([1]);
+    const { datasetId } = fixture;
+    await deleteDocuments(getDatasetRef(datasetId).collection('segments'));
+    for (let attempt = 0; attempt <= MAX_JOB_ATTEMPTS; attempt++) await runJobs(datasetId).catch(() => afterFailure(datasetId));
+    return fixture;
+  }
+
+  test.each([
+    ['within its window', undefined],
+    ['across renewals', (datasetId) => expireDocuments(getJobCollection().where('datasetId', '==', datasetId))],
+  ])('is abandoned %s, and the preview says so', async (_label, afterFailure) => {
+    const { datasetId } = await setUpAbandonedJob(afterFailure);
+    expect(await listJobIds(datasetId)).toEqual([]);
+    expect((await getProgressRef(datasetId).get()).get('hasFailed')).toBe(true);
+  });
+
+  test('does not stop the job of the next load', async () => {
+    const { datasetId, replaceAmounts } = await setUpAbandonedJob();
+    await replaceAmounts([2]);
+    await runJobs(datasetId);
+    expect((await getProgressRef(datasetId).get()).data()).toMatchObject({ syncedRowCount: 1, hasFailed: false });
+  });
+});
+
+test('a job prunes old loads and their batch records down to those that the app lists', async () => {
+  const { datasetId, appendAmounts } = await setUpAmounts([0]);
+  for (const amount of range(1, MAX_LISTED_LOADS + 3)) await appendAmounts([amount]);
+  const loads = await getLoadCollection(datasetId).get();
+  await Promise.all(loads.docs.map(({ ref }) => ref.update({ createdAt: Timestamp.fromMillis(0) })));
+  await runJobs(datasetId);
+  const counts = ['loads', 'batches'].map((name) => countDocuments(getDatasetRef(datasetId).collection(name)));
+  expect(await Promise.all(counts)).toEqual([MAX_LISTED_LOADS, MAX_LISTED_LOADS]);
+});
+
 describe('merging', () => {
   test.each([
     { rowCounts: [3200, 5], expected: [] },
     { rowCounts: [3200, 50, 49], expected: [50, 49] },
     { rowCounts: [3200, 50, 50], expected: [3200, 50, 50] },
+    { rowCounts: [65_000, 3000, 3000], expected: [] },
+    { rowCounts: [65_000, 9, 9, 9, 65_535], expected: [9, 9, 9] },
   ])('of runs with $rowCounts rows rewrites $expected', ({ rowCounts, expected }) => {
-    const selectedRuns = selectRunsToMerge(rowCounts.map((rowCount) => ({ rowCount })));
+    const selectedRuns = selectRunsToMerge(rowCounts.map((rowCount) => ({ rowCount, byteCount: 8 * rowCount })));
     expect(selectedRuns.map((run) => run.rowCount)).toEqual(expected);
   });
 

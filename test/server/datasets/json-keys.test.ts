@@ -2,8 +2,6 @@ import { createDataset, SMALL_ORDERS } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { beforeEach, expect, test } from 'vitest';
 
-import { readDataset } from './support';
-
 /** Only the last row has the misspelt key, and no row has `amount` or `day`. */
 const rows = [{ region: 'East' }, { region: 'West', amuont: 3 }];
 
@@ -16,9 +14,8 @@ beforeEach(async () => {
   datasetId = await createDataset(analyst, workspaceId, { rows: [] });
 });
 
-test.each(['createDataset', 'appendRows', 'replaceRows'])('%s names a key that is no field', async (name) => {
-  const expectedVersion = (await readDataset(datasetId)).version;
-  const result = await analyst.call(name, { ...SMALL_ORDERS, workspaceId, datasetId, expectedVersion, rows });
+test.each(['createDataset', 'appendRows'])('%s names a key that is no field', async (name) => {
+  const result = await analyst.call(name, { ...SMALL_ORDERS, workspaceId, datasetId, rows });
   expect(result.skippedColumns).toEqual(['amuont']);
 });
 

@@ -1,4 +1,4 @@
-import { MAX_EDITABLE_ROWS, MAX_ROWS_PER_DATASET } from '@core/common/limits';
+import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import { getVersionRef } from '@server/datasets/dataset-access';
 import { getLoadCollection } from '@server/datasets/loads/load-documents';
 import { SMALL_ORDERS } from '@test/support/content';
@@ -160,32 +160,29 @@ describe('changes between staging and commit', () => {
   });
 });
 
-describe('editing in the grid', () => {
-  test.each([[[7, 8]], [[]]])('replaceRows leaves exactly %j', async (amounts) => {
-    const { datasetId, replaceAmounts } = await setUpAmounts([1, 2, 3]);
-    await replaceAmounts(amounts);
-    expect(await readAmounts(datasetId)).toEqual(amounts);
-  });
-
-  test('replaceRows does not overwrite rows that arrived during the edit', async () => {
-    const { datasetId, appendAmounts, replaceAmounts } = await setUpAmounts([1]);
-    interceptSegmentWrite(() => appendAmounts([2]));
-    await expectRefusal(replaceAmounts([9]), 'datasetChanged');
-    expect(await readAmounts(datasetId)).toEqual([1, 2]);
-  });
-
-  test('getEditableRows refuses a dataset above the limit instead of truncating it', async () => {
-    const { analyst, datasetId } = await setUpAmounts(range(MAX_EDITABLE_ROWS + 1));
-    await expectRefusal(analyst.call('getEditableRows', { datasetId }), 'datasetTooLargeToEdit');
-  });
-});
-
 describe('undoLoad', () => {
   test.each(['appendAmounts', 'replaceAmounts'])('restores the rows from before %s', async (loadName) => {
     const fixture = await setUpAmounts([1, 2]);
     await fixture[loadName]([9]);
     expect(await fixture.undoLatestLoad()).toEqual({ rowCount: 2 });
     expect(await readAmounts(fixture.datasetId)).toEqual([1, 2]);
+  });
+
+  test('reaches back five loads and no further', async () => {
+    const { datasetId, appendAmounts, undoLatestLoad } = await setUpAmounts([0]);
+    for (const amount of range(1, 7)) await appendAmounts([amount]);
+    for (let count = 0; count < 5; count++) await undoLatestLoad();
+    expect(await readAmounts(datasetId)).toEqual([0, 1]);
+    expect((await readDataset(datasetId)).undoableLoadId).toBeNull();
+  });
+
+  test('undoes an earlier load together with the later ones that the caller has seen', async () => {
+    const { analyst, datasetId, appendAmounts, replaceAmounts } = await setUpAmounts([1]);
+    await replaceAmounts([2]);
+    const loadId = (await readDataset(datasetId)).undoableLoadId;
+    await appendAmounts([3]);
+    await analyst.call('undoLoad', { datasetId, loadId, latestLoadId: (await readDataset(datasetId)).undoableLoadId });
+    expect(await readAmounts(datasetId)).toEqual([1]);
   });
 
   test('frees the batch id', async () => {

@@ -20,7 +20,7 @@ import {
 test.each([
   ['appendRows', { rows: [] }],
   ['getEditableRows', {}],
-  ['replaceRows', { rows: [], expectedVersion: 1 }],
+  ['editRows', { corrections: [] }],
   ['undoLoad', { loadId: 'any' }],
   ['renameDataset', { name: 'Renamed' }],
   ['getDatasetUsage', {}],
@@ -58,14 +58,14 @@ test('getDatasetUsage counts the widgets of drafts and published dashboards, not
 
 describe('a deleted dataset', () => {
   async function setUpArchivedDataset(ageDays) {
-    const { analyst, datasetId } = await setUpAmounts([1, 2]);
+    const { admin, analyst, workspaceId, datasetId } = await setUpAmounts([1, 2]);
     await runJobs(datasetId);
     await analyst.call('createLoaderKey', { datasetId });
     await analyst.call('archiveDataset', { datasetId });
     await getDatasetRef(datasetId).update({
       archivedAt: Timestamp.fromMillis(Date.now() - ageDays * MS_PER_DAY),
     });
-    return { analyst, datasetId };
+    return { admin, analyst, workspaceId, datasetId };
   }
 
   test('raises its version, so that open dashboards notice', async () => {
@@ -84,6 +84,33 @@ describe('a deleted dataset', () => {
   test('cannot be restored on day 31, even before the purge', async () => {
     const { analyst, datasetId } = await setUpArchivedDataset(31);
     await expectRefusal(analyst.call('restoreDataset', { datasetId }), 'datasetNotFound');
+  });
+
+  test('frees the time zone as soon as it is deleted for good', async () => {
+    const { admin, analyst, workspaceId, datasetId } = await setUpArchivedDataset(0);
+    const changeTimeZone = () => admin.call('updateWorkspace', { workspaceId, timeZone: 'Asia/Tokyo' });
+    await expectRefusal(changeTimeZone(), 'timeZoneFixed');
+    await analyst.call('deleteArchivedDataset', { datasetId });
+    await expect(changeTimeZone()).resolves.toBeNull();
+  });
+
+  test('cannot be restored once it is deleted for good', async () => {
+    const { analyst, datasetId } = await setUpArchivedDataset(0);
+    await analyst.call('deleteArchivedDataset', { datasetId });
+    await expectRefusal(analyst.call('restoreDataset', { datasetId }), 'datasetNotFound');
+  });
+
+  test('is purged by a job once it is deleted for good', async () => {
+    const { analyst, datasetId } = await setUpArchivedDataset(0);
+    await analyst.call('deleteArchivedDataset', { datasetId });
+    await runJobs(datasetId);
+    expect(await getDatasetRef(datasetId).listCollections()).toEqual([]);
+  });
+
+  test('is not deleted for good after someone has restored it', async () => {
+    const { admin, analyst, datasetId } = await setUpArchivedDataset(0);
+    await admin.call('restoreDataset', { datasetId });
+    await expectRefusal(analyst.call('deleteArchivedDataset', { datasetId }), 'datasetNotArchived');
   });
 
   test('is purged with its rows, segments, history and keys on day 31', async () => {

@@ -1,5 +1,9 @@
 import { decodeColumn, encodeColumn } from '@server/datasets/segments/column-codec';
+import { computeStatistics, mayShareValues } from '@server/datasets/segments/column-statistics';
+import { takeRows } from '@server/datasets/segments/column-values';
 import { concatenateColumns } from '@server/datasets/segments/concatenate-columns';
+import { MAX_RUN_BYTES } from '@server/datasets/segments/manifest';
+import { splitIntoRuns } from '@server/datasets/segments/stage-runs';
 import { buildColumn } from '@server/engine/build-column';
 import { range } from 'd3-array';
 import fc from 'fast-check';
@@ -33,6 +37,24 @@ describe.each([
     await fc.assert(property, PROPERTY_OPTIONS);
   });
 
+  test('reduced to some rows equals the column of a load of those', () => {
+    const property = fc.property(fc.array(valueArbitrary, { minLength: 1 }), fc.array(fc.nat()), (values, picks) => {
+      const rows = picks.map((pick) => pick % values.length);
+      expect(takeRows(buildColumn({ type, values }), Int32Array.from(rows))).toEqual(
+        buildColumn({ type, values: rows.map((row) => values[row]) }),
+      );
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  test('has bounds that never rule out one of its values', () => {
+    const property = fc.property(valueArbitrary, fc.array(valueArbitrary), (value, others) => {
+      const [single, all] = [[value], [...others, value]].map((values) => computeStatistics(buildColumn({ type, values })));
+      expect(mayShareValues(single, all)).toBe(true);
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
   test('joined from parts equals the column of one load', () => {
     const property = fc.property(fc.array(fc.array(valueArbitrary)), (loads) => {
       const parts = loads.map((values) => buildColumn({ type, values }));
@@ -60,6 +82,13 @@ test.each([
   { values: [1e21, 1.5e-7], expected: 8 },
 ])('$values have $expected decimal places', ({ values, expected }) => {
   expect(buildColumn({ type: 'number', values }).decimalPlaces).toBe(expected);
+});
+
+test.each([
+  ['narrow rows evenly', 200_000, 8, [50_000, 50_000, 50_000, 50_000]],
+  ['wide rows by their bytes', 600, MAX_RUN_BYTES / 256, [256, 256, 88]],
+])('a load divides %s into runs', (_label, rowCount, bytesPerRow, expected) => {
+  expect(splitIntoRuns(new Int32Array(rowCount).fill(bytesPerRow))).toEqual(expected);
 });
 
 test('damaged bytes are rejected', async () => {

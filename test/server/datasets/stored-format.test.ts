@@ -1,12 +1,14 @@
-// The fixture holds documents as format 1 wrote them. Customers' databases do too, so never regenerate it:
+// The fixtures hold documents as each format wrote them. Customers' databases do too, so never regenerate them:
 // a release that changes the format adds a fixture and keeps these tests passing.
+import { loadFieldStatistics } from '@server/datasets/segments/read-runs';
 import { getDatabase } from '@server/platform/firebase';
 import { createTeam } from '@test/support/server';
 import { Timestamp } from 'firebase-admin/firestore';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import storedDocuments from './fixtures/format-1.json';
-import { readDataset, readPreviewRows, runJobs } from './support';
+import format1Documents from './fixtures/format-1.json';
+import format2Documents from './fixtures/format-2.json';
+import { readDataset, readPreviewRows, readRowDocuments, runJobs } from './support';
 
 const FIRST_LOAD = [
   ['North', 10.25, '2026-06-01'],
@@ -20,7 +22,7 @@ function reviveValue(_key, value) {
   return value?.epochMs ? Timestamp.fromMillis(value.epochMs) : value;
 }
 
-async function setUpStoredDataset() {
+async function setUpStoredDataset(storedDocuments) {
   const { analyst, workspaceId } = await createTeam();
   const datasetRef = getDatabase().collection('datasets').doc();
   for (const [relativePath, data] of Object.entries(storedDocuments)) {
@@ -33,19 +35,43 @@ async function setUpStoredDataset() {
   return { datasetId, callWithDataset: (name, input = {}) => analyst.call(name, { datasetId, ...input }) };
 }
 
-test('a format 1 dataset is read', async () => {
-  const { callWithDataset } = await setUpStoredDataset();
-  expect((await callWithDataset('getEditableRows')).rows).toEqual([...FIRST_LOAD, ...SECOND_LOAD]);
-});
+describe.each([
+  [1, format1Documents],
+  [2, format2Documents],
+])('a format %i dataset', (_formatVersion, storedDocuments) => {
+  test('is read', async () => {
+    const { callWithDataset } = await setUpStoredDataset(storedDocuments);
+    expect((await callWithDataset('getEditableRows')).rows).toEqual([...FIRST_LOAD, ...SECOND_LOAD]);
+  });
 
-test('a format 1 dataset recognises a repeat of its batch', async () => {
-  const { callWithDataset } = await setUpStoredDataset();
-  expect((await callWithDataset('appendRows', { batchId: 'first', rows: FIRST_LOAD })).duplicate).toBe(true);
-});
+  test('has statistics for each run', async () => {
+    const dataset = await readDataset((await setUpStoredDataset(storedDocuments)).datasetId);
+    expect(await loadFieldStatistics(dataset, dataset.fields[1])).toMatchObject([
+      { min: -3, max: 10.25, blankCount: 1, distinctCount: 2, decimalPlaces: 2 },
+      { min: 7, max: 7, blankCount: 0, distinctCount: 1, decimalPlaces: 0 },
+    ]);
+  });
 
-test('a format 1 dataset undoes its latest load', async () => {
-  const { datasetId, callWithDataset } = await setUpStoredDataset();
-  await callWithDataset('undoLoad', { loadId: (await readDataset(datasetId)).undoableLoadId });
-  await runJobs(datasetId);
-  expect(await readPreviewRows(datasetId)).toEqual(FIRST_LOAD);
+  test('recognises a repeat of its batch', async () => {
+    const { callWithDataset } = await setUpStoredDataset(storedDocuments);
+    expect((await callWithDataset('appendRows', { batchId: 'first', rows: FIRST_LOAD })).duplicate).toBe(true);
+  });
+
+  test('undoes its latest load, also after a newer one and a job', async () => {
+    const { datasetId, callWithDataset } = await setUpStoredDataset(storedDocuments);
+    await callWithDataset('appendRows', { rows: [['East', 1, null]] });
+    for (let count = 0; count < 2; count++) {
+      await runJobs(datasetId);
+      await callWithDataset('undoLoad', { loadId: (await readDataset(datasetId)).undoableLoadId });
+    }
+    await runJobs(datasetId);
+    expect(await readPreviewRows(datasetId)).toEqual(FIRST_LOAD);
+  });
+
+  test('keeps the batch id of each row when a deletion moves it', async () => {
+    const { datasetId, callWithDataset } = await setUpStoredDataset(storedDocuments);
+    await callWithDataset('editRows', { corrections: [{ position: 0, original: FIRST_LOAD[0], cells: null }] });
+    await runJobs(datasetId);
+    expect((await readRowDocuments(datasetId)).map((row) => row.batchId)).toEqual(['first', 'first', 'second']);
+  });
 });

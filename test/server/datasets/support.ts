@@ -1,12 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import { getRowCells, rowSchema } from '@core/datasets/datasets';
 import { getJobCollection, getProgressRef } from '@server/datasets/jobs/job-documents';
-import { readRunColumn } from '@server/datasets/segments/segment-store';
+import { commitLoad } from '@server/datasets/loads/commit-load';
+import { parseRowList } from '@server/datasets/loads/append-rows';
+import { openExistingTarget } from '@server/datasets/loads/load-target';
+import { readRunColumn } from '@server/datasets/segments/read-runs';
 import { getDatasetRef, storedDatasetSchema } from '@server/datasets/stored-dataset';
 import { readCell } from '@server/engine/dictionary';
 import { parseDocument } from '@server/platform/firebase';
 import { createDataset } from '@test/support/content';
 import { createTeam, server } from '@test/support/server';
-import { DocumentReference, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
+import { DocumentReference, GrpcStatus, Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import { expect, onTestFinished, vi } from 'vitest';
 
 export const AMOUNT_FIELDS = [{ name: 'amount', type: 'number' }];
@@ -22,8 +27,36 @@ export async function readDataset(datasetId) {
 /** The first column, from the segments and bypassing the cache. */
 export async function readAmounts(datasetId) {
   const { manifest } = await readDataset(datasetId);
-  const columns = await Promise.all(manifest.runs.map((run) => readRunColumn(datasetId, run, 0)));
+  const columns = await Promise.all(manifest.runs.map((run) => readRunColumn(datasetId, run, { key: '0', type: 'number' })));
   return columns.flatMap((column) => Array.from(column.values, (_, index) => readCell(column, index)));
+}
+
+/** Loads `rows` as the loader does once it has parsed its file. */
+export async function loadRows({ userId }, datasetId, rows, request = {}) {
+  const target = await openExistingTarget(datasetId, userId);
+  return commitLoad(target, { mode: 'append', source: 'loader', batchId: randomUUID(), rows: parseRowList(target, rows), ...request });
+}
+
+export const ORDER_FIELDS = [
+  { name: 'Order ID', type: 'text' },
+  { name: 'Amount', type: 'number' },
+  { name: 'Day', type: 'date' },
+];
+
+/** A team whose analyst owns a dataset of `rows`, which are arrays in the order of `fields`. */
+export async function setUpDataset(rows, { fields = ORDER_FIELDS, key = [] } = {}) {
+  const team = await createTeam();
+  const datasetId = await createDataset(team.analyst, team.workspaceId, { fields, rows });
+  const call = (name, input = {}) => team.analyst.call(name, { datasetId, ...input });
+  if (key.length > 0) await call('setDatasetKey', { fields: key });
+  return {
+    ...team,
+    datasetId,
+    call,
+    load: (loadedRows, request?) => loadRows(team.analyst, datasetId, loadedRows, request),
+    readRows: async () => (await call('getEditableRows')).rows,
+    undoLatestLoad: async () => call('undoLoad', { loadId: (await readDataset(datasetId)).undoableLoadId }),
+  };
 }
 
 /** A team whose analyst owns a dataset with the single field `amount`. */
@@ -39,10 +72,7 @@ export async function setUpAmounts(amounts = []) {
     datasetId,
     appendAmounts: (values, batchId?) =>
       analyst.call('appendRows', { datasetId, rows: toAmountRows(values), batchId }),
-    replaceAmounts: async (values) => {
-      const expectedVersion = (await readDataset(datasetId)).version;
-      return analyst.call('replaceRows', { datasetId, rows: toAmountRows(values), expectedVersion });
-    },
+    replaceAmounts: (values) => loadRows(analyst, datasetId, toAmountRows(values), { mode: 'replace' }),
     undoLatestLoad: async () =>
       analyst.call('undoLoad', { datasetId, loadId: (await readDataset(datasetId)).undoableLoadId }),
   };
@@ -86,6 +116,27 @@ export function interceptSegmentWrite(action, { skipCount = 0 } = {}) {
     return set.apply(this, parameters);
   });
   onTestFinished(() => spy.mockRestore());
+}
+
+/** Runs `action` just before the batch with zero-based index `batchIndex` among those that write to `collectionId` commits. */
+export function interceptBatchCommit(collectionId, action, batchIndex = 0) {
+  const { commit, set, delete: remove } = WriteBatch.prototype;
+  const batches = new WeakSet();
+  const recordWrite = (write) =>
+    function (ref, ...parameters) {
+      if (ref.parent.id === collectionId) batches.add(this);
+      return write.call(this, ref, ...parameters);
+    };
+  let commitCount = 0;
+  const spies = [
+    vi.spyOn(WriteBatch.prototype, 'set').mockImplementation(recordWrite(set)),
+    vi.spyOn(WriteBatch.prototype, 'delete').mockImplementation(recordWrite(remove)),
+    vi.spyOn(WriteBatch.prototype, 'commit').mockImplementation(async function () {
+      if (batches.has(this) && commitCount++ === batchIndex) await action();
+      return commit.call(this);
+    }),
+  ];
+  onTestFinished(() => spies.forEach((spy) => spy.mockRestore()));
 }
 
 /** Throws what the Firestore client does when a transaction has lost every attempt to get its locks. */

@@ -1,78 +1,91 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { idSchema, timestampSchema } from '@core/common/primitives';
+import { countRowDocuments } from '@core/datasets/datasets';
 import {
   type DocumentReference,
+  type DocumentSnapshot,
+  FieldValue,
   type Precondition,
   Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { commitUnlessChanged } from '../../platform/conditional-commit';
 import { getDatabase, parseDocument } from '../../platform/firebase';
-import { getLoadCollection, type StoredLoad, storedLoadSchema } from '../loads/load-documents';
-import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../stored-dataset';
-import { buildJob, getJobCollection, getProgressRef, storedProgressSchema } from './job-documents';
+import { pruneLoadHistory } from '../loads/load-documents';
+import { isDueForPurge, purgeDataset } from '../purge-datasets';
+import { getDatasetRef, storedDatasetSchema } from '../stored-dataset';
+import { buildJob, getBlockDigestsRef, getJobCollection, getProgressRef, rowDocumentStateSchema } from './job-documents';
 import { mergeRuns, selectRunsToMerge } from './merge-runs';
-import { buildDeleteChunk, buildWriteChunk, type LoadedRun, loadRunAt, type RowChunk } from './row-documents';
+import { buildRowDeletions, buildRowWrites, createBlockReader, type RowWrites } from './row-documents';
 
 /** Firestore's limit for a collection with an indexed sequential field, here `position`. */
 const ROW_WRITES_PER_SECOND = 500;
+export const MAX_JOB_ATTEMPTS = 10;
 
-const jobSchema = z.object({ datasetId: idSchema, expiresAt: timestampSchema });
-
-async function findLoadAt(
-  transaction: Transaction,
-  dataset: StoredDataset,
-  position: number,
-): Promise<StoredLoad> {
-  const query = getLoadCollection(dataset.id)
-    .where('lineageId', '==', dataset.manifest.lineageId)
-    .where('endPosition', '>', position)
-    .orderBy('endPosition')
-    .limit(1);
-  const [load] = (await transaction.get(query)).docs;
-  if (!load) throw new Error(`No load of dataset ${dataset.id} holds the row at position ${position}`);
-  return parseDocument(storedLoadSchema, load);
-}
+const jobSchema = z.object({ datasetId: idSchema, expiresAt: timestampSchema, attemptCount: z.int().default(0) });
 
 /** Reads one consistent snapshot, without locks. */
-function readJobState(jobRef: DocumentReference) {
+function readJobState(jobRef: DocumentReference, datasetId: string) {
   async function readDocuments(transaction: Transaction) {
-    const jobSnapshot = await transaction.get(jobRef);
-    if (!jobSnapshot.exists) return { status: 'finished' } as const;
-    const { datasetId, expiresAt } = parseDocument(jobSchema, jobSnapshot);
-    const progressSnapshot = await transaction.get(getProgressRef(datasetId));
-    if (!progressSnapshot.exists) return { status: 'purged' } as const;
-    if (Date.now() >= expiresAt) return { status: 'expired', datasetId } as const;
-
-    const progress = parseDocument(storedProgressSchema, progressSnapshot);
-    const dataset = parseDocument(storedDatasetSchema, await transaction.get(getDatasetRef(datasetId)));
-    const hasUnsyncedRows = progress.syncedRowCount < dataset.rowCount;
+    const refs = [jobRef, getDatasetRef(datasetId), getProgressRef(datasetId), getBlockDigestsRef(datasetId)];
+    const [job, dataset, progress, digests] = await transaction.getAll(...refs);
+    if (!job?.exists) return { status: 'finished' } as const;
+    if (!dataset?.exists || !progress?.exists) return { status: 'purged' } as const;
     return {
-      status: 'active',
-      dataset,
-      progress,
-      nextLoad: hasUnsyncedRows ? await findLoadAt(transaction, dataset, progress.syncedRowCount) : null,
-      jobPrecondition: { lastUpdateTime: jobSnapshot.updateTime },
-      progressPrecondition: { lastUpdateTime: progressSnapshot.updateTime },
-    } as const;
+status: 'active' as const,
+      dataset: parseDocument(storedDatasetSchema, dataset),
+      documents: rowDocumentStateSchema.parse({ ...progress.data(), ...digests?.data() }),
+      jobPrecondition: { lastUpdateTime: job.updateTime },
+      progressPrecondition: { lastUpdateTime: progress.updateTime },
+    };
   }
   return getDatabase().runTransaction(readDocuments, { readOnly: true });
 }
 
-/** The checkpoint commits with the rows. Neither does after a replacement, an undo or another worker's chunk. */
-async function commitChunk(datasetId: string, chunk: RowChunk, precondition: Precondition): Promise<void> {
-  chunk.batch.update(getProgressRef(datasetId), chunk.progress, precondition);
-  const minDurationMs = (1000 * chunk.writeCount) / ROW_WRITES_PER_SECOND;
-  await Promise.all([commitUnlessChanged(chunk.batch), sleep(minDurationMs)]);
+/** The checkpoint commits with the rows. Neither does after a change of those rows or another worker's write. */
+async function commitRowWrites(datasetId: string, writes: RowWrites, precondition: Precondition): Promise<void> {
+  const { blockDigests, ...progress } = writes.state;
+  writes.batch
+    .update(getProgressRef(datasetId), { ...progress, hasFailed: false }, precondition)
+    .set(getBlockDigestsRef(datasetId), { blockDigests });
+  const minDurationMs = (1000 * writes.writeCount) / ROW_WRITES_PER_SECOND;
+  await Promise.all([commitUnlessChanged(writes.batch), sleep(minDurationMs)]);
 }
 
 /** Replaces an expired job with one in the current window, which fires the trigger again. */
-async function renewJob(jobRef: DocumentReference, datasetId: string): Promise<void> {
-  const nextJob = buildJob(datasetId);
+async function renewJob(jobRef: DocumentReference, datasetId: string, attemptCount: number): Promise<void> {
+  const nextJob = buildJob(datasetId, attemptCount);
   await getDatabase().batch().delete(jobRef).set(nextJob.ref, nextJob.data).commit();
+}
+
+/** The dataset's next change starts a new job. Until then the preview says that it is incomplete. */
+async function abandonJob(jobRef: DocumentReference, datasetId: string): Promise<void> {
+  logger.error(`The job of dataset ${datasetId} was abandoned after ${MAX_JOB_ATTEMPTS} attempts`);
+  await commitUnlessChanged(getDatabase().batch().update(getProgressRef(datasetId), { hasFailed: true }));
+  await jobRef.delete();
+}
+
+/**
+ * Counts an attempt before it starts, so that one which ends its process counts too. Returns the job, or null
+ * if it is finished, abandoned or renewed instead.
+ */
+async function startAttempt(snapshot: DocumentSnapshot) {
+  if (!snapshot.exists) return null;
+  const job = parseDocument(jobSchema, snapshot);
+  if (job.attemptCount >= MAX_JOB_ATTEMPTS) {
+    await abandonJob(snapshot.ref, job.datasetId);
+    return null;
+  }
+  if (Date.now() >= job.expiresAt) {
+    await renewJob(snapshot.ref, job.datasetId, job.attemptCount + 1);
+    return null;
+  }
+  const count = getDatabase().batch().update(snapshot.ref, { attemptCount: FieldValue.increment(1) });
+  return (await commitUnlessChanged(count)) ? job : null;
 }
 
 /**
@@ -81,30 +94,34 @@ async function renewJob(jobRef: DocumentReference, datasetId: string): Promise<v
  */
 export async function runDatasetJob(jobId: string): Promise<void> {
   const jobRef = getJobCollection().doc(jobId);
-  let run: LoadedRun | undefined;
-  while (true) {
-    const state = await readJobState(jobRef);
-    if (state.status === 'expired') await renewJob(jobRef, state.datasetId);
+  const job = await startAttempt(await jobRef.get());
+  if (!job) return;
+  const { datasetId } = job;
+  const readBlock = createBlockReader();
+  while (Date.now() < job.expiresAt) {
+    const state = await readJobState(jobRef, datasetId);
     if (state.status === 'purged') await jobRef.delete();
     if (state.status !== 'active') return;
+    const { dataset, documents, progressPrecondition } = state;
+    if (isDueForPurge(dataset, Date.now())) return purgeDataset(datasetId);
 
-    const { dataset, progress, nextLoad, progressPrecondition } = state;
     const sourceRuns = selectRunsToMerge(dataset.manifest.runs);
     if (sourceRuns.length > 0) await mergeRuns(dataset, sourceRuns);
 
-    if (nextLoad) {
-      run = await loadRunAt(dataset, progress.syncedRowCount, run);
-      await commitChunk(dataset.id, buildWriteChunk(run, nextLoad, progress), progressPrecondition);
-    } else if (progress.documentCount > dataset.rowCount) {
-      await commitChunk(dataset.id, buildDeleteChunk(dataset, progress), progressPrecondition);
-    } else {
-      await commitUnlessChanged(getDatabase().batch().delete(jobRef, state.jobPrecondition));
+    if (documents.syncedRowCount < countRowDocuments(dataset)) {
+      await commitRowWrites(datasetId, await buildRowWrites(dataset, documents, readBlock), progressPrecondition);
+    } else if (documents.documentCount > dataset.rowCount) {
+      await commitRowWrites(datasetId, buildRowDeletions(dataset, documents), progressPrecondition);
+    } else if (sourceRuns.length === 0) {
+      await pruneLoadHistory(datasetId, Date.now());
+      if (await commitUnlessChanged(getDatabase().batch().delete(jobRef, state.jobPrecondition))) return;
     }
   }
+  await renewJob(jobRef, datasetId, 0);
 }
 
 /** Restarts the jobs whose trigger has exhausted its retries. */
 export async function renewExpiredJobs(nowMs: number): Promise<void> {
   const expired = await getJobCollection().where('expiresAt', '<=', Timestamp.fromMillis(nowMs)).get();
-  for (const job of expired.docs) await renewJob(job.ref, parseDocument(jobSchema, job).datasetId);
+  for (const job of expired.docs) await startAttempt(job);
 }

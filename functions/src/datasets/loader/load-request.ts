@@ -1,5 +1,5 @@
 import { batchIdSchema } from '@core/api/datasets';
-import { loadModeSchema } from '@core/datasets/datasets';
+import { loadModeSchema } from '@core/datasets/loads';
 import { DomainError } from '@core/errors/domain-error';
 import { readOptionsSchema } from '@core/datasets/file-reading';
 import { MAX_REQUEST_BYTES, MEBIBYTE } from '@core/common/limits';

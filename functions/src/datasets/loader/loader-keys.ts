@@ -2,9 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
-import { canModify } from '@core/workspaces/permissions';
 import { idSchema, timestampSchema } from '@core/common/primitives';
-import { memberSchema } from '@core/workspaces/workspaces';
 import {
   type CollectionReference,
   type DocumentReference,
@@ -18,7 +16,6 @@ import type { Caller } from '../../platform/callable';
 import { commitUnlessChanged } from '../../platform/conditional-commit';
 import { computeDigest } from '../../platform/digest';
 import { getDatabase, parseDocument } from '../../platform/firebase';
-import { getMemberRef } from '../../platform/membership';
 import { requireDatasetAccess, requireModifiableDataset } from '../dataset-access';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../stored-dataset';
 
@@ -92,16 +89,12 @@ export function createLoaderKey({ datasetId, name }: ParsedInput<'createLoaderKe
 
 /** Newest first. */
 export async function listLoaderKeys({ datasetId }: ParsedInput<'listLoaderKeys'>, { userId }: Caller) {
-  const dataset = await requireDatasetAccess(datasetId, userId);
-  const snapshots = await getLoaderKeysQuery(datasetId).get();
-  const keys = await Promise.all(
-    snapshots.docs.map(async (snapshot) => {
-      const { id, createdBy, name, suffix, createdAt, lastUsedAt } = parseDocument(loaderKeySchema, snapshot);
-      const creator = await getMemberRef(dataset.workspaceId, createdBy).get();
-      const isActive = creator.exists && canModify(parseDocument(memberSchema, creator), dataset);
-      return { keyId: id, name, suffix, createdAt, lastUsedAt, isActive };
-    }),
-  );
+  await requireDatasetAccess(datasetId, userId);
+  const { docs } = await getLoaderKeysQuery(datasetId).get();
+  const keys = docs.map((snapshot) => {
+    const { id, name, suffix, createdAt, lastUsedAt } = parseDocument(loaderKeySchema, snapshot);
+    return { keyId: id, name, suffix, createdAt, lastUsedAt };
+  });
   return { keys: keys.sort((left, right) => right.createdAt - left.createdAt) };
 }
 

@@ -13,5 +13,5 @@ export async function commitFile(
   const { readTable } = await import('../files/read-table');
   const { dataset, timeZone } = target;
   const rows = await readTable(bytes, { contentType, fields: dataset.fields, timeZone, options });
-  return commitLoad(target, { ...request, rows });
+  return commitLoad(target, { ...request, rows, overlap: options.overlap });
 }

@@ -1,56 +1,45 @@
-import { loadSchema } from '@core/datasets/datasets';
-import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import { loadSchema, MAX_LISTED_LOADS } from '@core/datasets/loads';
+import { MS_PER_DAY } from '@core/time/calendar';
+import { type CollectionReference, type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
 import { computeDigest } from '../../platform/digest';
-import { writeNextVersion } from '../dataset-access';
-import { buildJob } from '../jobs/job-documents';
-import { countRows } from '../segments/manifest';
-import { buildUnreferencedRun, getUnreferencedRunRef } from '../segments/segment-store';
-import { getDatasetRef, type StoredDataset } from '../stored-dataset';
+import { getDatabase, parseDocument } from '../../platform/firebase';
+import { getDatasetRef, getLoadCollection } from '../stored-dataset';
+import { findRowState } from './row-state';
 
-/** Adds the properties by which a job finds the load that holds a row. */
-export const storedLoadSchema = loadSchema.extend({
-  /** Null once the load is undone. */
-  lineageId: z.string().nullable(),
-  /** Exclusive. */
-  endPosition: z.int(),
-});
-export type StoredLoad = z.infer<typeof storedLoadSchema>;
+const HISTORY_RETENTION_DAYS = 90;
+/** More loads than the rate limit admits between two jobs, so pruning keeps up. */
+const MAX_PRUNED_LOADS = 1_500;
 
-type RowState = Pick<StoredDataset, 'manifest' | 'undoManifest' | 'undoableLoadId'>;
-
-export function getLoadCollection(datasetId: string): CollectionReference {
-  return getDatasetRef(datasetId).collection('loads');
+function getBatchCollection(datasetId: string): CollectionReference {
+  return getDatasetRef(datasetId).collection('batches');
 }
 
 /** Records the mode and content digest for which a batch id was used. */
 export function getBatchRef(datasetId: string, batchId: string): DocumentReference {
-  return getDatasetRef(datasetId).collection('batches').doc(computeDigest(batchId));
+  return getBatchCollection(datasetId).doc(computeDigest(batchId));
 }
 
-function getRunIds({ manifest, undoManifest }: RowState): Set<string> {
-  return new Set([...manifest.runs, ...(undoManifest?.runs ?? [])].map((run) => run.id));
+export async function hasBatchWithContent(datasetId: string, contentDigest: string): Promise<boolean> {
+  return !(await getBatchCollection(datasetId).where('contentDigest', '==', contentDigest).limit(1).get()).empty;
 }
 
-/** The one write that changes a dataset's rows. It also queues the job that follows every such change. */
-export function writeRowState(transaction: Transaction, dataset: StoredDataset, next: RowState): void {
-  writeNextVersion(transaction, dataset, {
-    ...next,
-    rowCount: countRows(next.manifest.runs),
-    updatedAt: Date.now(),
-  });
+/** Deletes old loads and their batch records, except those that the app lists or that can be undone. */
+export async function pruneLoadHistory(datasetId: string, nowMs: number): Promise<void> {
+  const loads = getLoadCollection(datasetId);
+  const cutoff = Timestamp.fromMillis(nowMs - HISTORY_RETENTION_DAYS * MS_PER_DAY);
+  const expired = await loads.where('createdAt', '<=', cutoff).limit(MAX_PRUNED_LOADS).get();
+  if (expired.empty) return;
+  const listed = await loads.orderBy('version', 'desc').limit(MAX_LISTED_LOADS).select().get();
+  const undoSteps = (await findRowState(datasetId))?.undoSteps ?? [];
+  const keptIds = new Set([...listed.docs.map(({ id }) => id), ...undoSteps.map((step) => step.loadId)]);
 
-  const previousRunIds = getRunIds(dataset);
-  const nextRunIds = getRunIds(next);
-  for (const runId of nextRunIds) {
-    if (!previousRunIds.has(runId)) transaction.delete(getUnreferencedRunRef(runId));
+  const batch = getDatabase().batch();
+  for (const snapshot of expired.docs.filter(({ id }) => !keptIds.has(id))) {
+    const { batchId, undoneAt } = parseDocument(loadSchema, snapshot);
+    batch.delete(snapshot.ref);
+    // An undo frees the batch id, which a later load may hold by now.
+    if (undoneAt === null) batch.delete(getBatchRef(datasetId, batchId));
   }
-  for (const runId of previousRunIds) {
-    if (!nextRunIds.has(runId))
-      transaction.set(getUnreferencedRunRef(runId), buildUnreferencedRun(dataset.id));
-  }
-
-  const job = buildJob(dataset.id);
-  transaction.set(job.ref, job.data);
+  await batch.commit();
 }

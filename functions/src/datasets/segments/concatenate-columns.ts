@@ -2,39 +2,52 @@ import type { FieldType } from '@core/datasets/fields';
 
 import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from '../../engine/table';
 import { allocateCodes, buildDateColumn, buildTextColumn } from '../../engine/build-column';
+import { getDictionarySize, listRowRange } from './column-values';
 
-function getDictionarySize(column: TextColumn | DateColumn): number {
-  return column.type === 'text' ? column.labels.length : column.days.length;
-}
-
-/** `merged` has one row per dictionary entry of `parts`, in order, so its codes translate theirs. */
-function translateCodes(parts: readonly (TextColumn | DateColumn)[], merged: TextColumn | DateColumn): Codes {
+/** `translations` has, for each of `parts`, the new code of each of its codes. */
+function translateCodes(
+  parts: readonly (TextColumn | DateColumn)[],
+  translations: readonly Int32Array[],
+  dictionarySize: number,
+): Codes {
   const rowCount = parts.reduce((count, part) => count + part.codes.length, 0);
-  const codes = allocateCodes(getDictionarySize(merged), rowCount);
+  const codes = allocateCodes(dictionarySize, rowCount);
   let rowOffset = 0;
-  let entryOffset = 0;
-  for (const part of parts) {
-    const partCodes = part.codes;
-    const translation = merged.codes.subarray(entryOffset, entryOffset + getDictionarySize(part));
-    if (translation.every((mergedCode, code) => mergedCode === code)) {
+  for (const [partIndex, { codes: partCodes }] of parts.entries()) {
+    const translation = translations[partIndex]!;
+    if (translation.every((newCode, code) => newCode === code)) {
       codes.set(partCodes, rowOffset);
     } else {
       for (let i = 0; i < partCodes.length; i++) codes[rowOffset + i] = translation[partCodes[i]!]!;
     }
     rowOffset += partCodes.length;
-    entryOffset += translation.length;
   }
   return codes;
 }
 
-function concatenateText(parts: readonly TextColumn[]): TextColumn {
-  const merged = buildTextColumn(parts.flatMap((part) => part.labels));
-  return { ...merged, codes: translateCodes(parts, merged) };
+/** The first part may have millions of labels, so only those of the later parts are put in a map. */
+function concatenateText([first = buildTextColumn([]), ...later]: readonly TextColumn[]): TextColumn {
+  const codeByLabel = new Map<string, number | null>();
+  for (const part of later) for (const label of part.labels) codeByLabel.set(label, null);
+  first.labels.forEach((label, code) => {
+    if (codeByLabel.has(label)) codeByLabel.set(label, code);
+  });
+  const labels = first.labels.slice();
+  for (const [label, code] of codeByLabel) if (code === null) codeByLabel.set(label, labels.push(label) - 1);
+
+  const translations = [
+    listRowRange(0, first.labels.length),
+    ...later.map((part) => Int32Array.from(part.labels, (label) => codeByLabel.get(label)!)),
+  ];
+  return { type: 'text', labels, codes: translateCodes([first, ...later], translations, labels.length) };
 }
 
 function concatenateDates(parts: readonly DateColumn[]): DateColumn {
-  const merged = buildDateColumn(parts.flatMap((part) => [NaN, ...part.days.subarray(1)]));
-  return { ...merged, codes: translateCodes(parts, merged) };
+  // One row for each dictionary entry of `parts`, so its codes translate theirs.
+  const { codes, days } = buildDateColumn(parts.flatMap((part) => [NaN, ...part.days.subarray(1)]));
+  let offset = 0;
+  const translations = parts.map((part) => new Int32Array(codes.subarray(offset, (offset += getDictionarySize(part)))));
+  return { type: 'date', days, codes: translateCodes(parts, translations, days.length) };
 }
 
 function concatenateNumbers(parts: readonly NumberColumn[]): NumberColumn {

@@ -9,12 +9,14 @@ import { commitUnlessChanged } from '../../platform/conditional-commit';
 import { deleteDocuments } from '../../platform/delete-documents';
 import { computeDigest } from '../../platform/digest';
 import { getDatabase, parseDocument } from '../../platform/firebase';
-import { countChunks, readChunks, writeChunks } from '../chunk-documents';
+import { countSegments, readSegments, SEGMENT_BYTES, writeSegments } from '../segments/segment-documents';
 
-const UPLOAD_LIFETIME_MS = 6 * 60 * 60_000;
+const UPLOAD_LIFETIME_HOURS = 6;
+const UPLOAD_LIFETIME_MS = UPLOAD_LIFETIME_HOURS * 60 * 60_000;
+const MAX_WORKSPACE_GIGABYTES = 10;
 const READ_CONCURRENCY = 4;
 
-/** `uploads/{id}`: a file that arrives in parts. Its bytes are in `uploadChunks`. */
+/** `uploads/{id}`: a file that arrives in parts. Their segments are in `uploadChunks`. */
 const uploadSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
@@ -34,8 +36,8 @@ function getUploadCollection(): CollectionReference {
   return getDatabase().collection('uploads');
 }
 
-/** Each chunk has its own expiry, so one that lands after its upload was cancelled is still collected. */
-function getChunkCollection(): CollectionReference {
+/** Each segment has its own expiry, so one that lands after its upload was cancelled is still collected. */
+function getSegmentCollection(): CollectionReference {
   return getDatabase().collection('uploadChunks');
 }
 
@@ -79,13 +81,22 @@ function countPartBytes(parts: Upload['parts']): number {
   return Object.values(parts).reduce((byteCount, part) => byteCount + part.byteCount, 0);
 }
 
-/** Chunks are named by content, so a part that is sent again never mixes with its earlier bytes. */
+/** Counts each segment as a full one, which also bounds their number. */
+async function checkWorkspaceUploads(workspaceId: string): Promise<void> {
+  const { count } = (await getSegmentCollection().where('workspaceId', '==', workspaceId).count().get()).data();
+  if (count * SEGMENT_BYTES >= MAX_WORKSPACE_GIGABYTES * 1e9) {
+    throw new DomainError('tooManyUploads', { gigabytes: MAX_WORKSPACE_GIGABYTES, hours: UPLOAD_LIFETIME_HOURS });
+  }
+}
+
+/** Segments are named by content, so a part that is sent again never mixes with its earlier bytes. */
 export async function storePart(upload: Upload, partIndex: number, bytes: Buffer): Promise<void> {
   const { id: uploadId, workspaceId } = upload;
   const part = { digest: computeDigest(bytes), byteCount: bytes.length };
   checkUploadSize(countPartBytes({ ...upload.parts, [partIndex]: part }));
+  await checkWorkspaceUploads(workspaceId);
   const metadata = { uploadId, workspaceId, expiresAt: Timestamp.fromMillis(upload.expiresAt) };
-  await writeChunks(getChunkCollection(), `${uploadId}_${part.digest}`, bytes, metadata);
+  await writeSegments(getSegmentCollection(), `${uploadId}_${part.digest}`, bytes, metadata);
   const batch = getDatabase()
     .batch()
     .update(getUploadCollection().doc(uploadId), new FieldPath('parts', String(partIndex)), part);
@@ -99,7 +110,7 @@ export async function readUploadBytes({ id, partCount, parts }: Upload): Promise
     Array.from({ length: partCount }, (_, partIndex) => parts[partIndex]),
     async (part, partIndex) => {
       const bytes =
-        part && (await readChunks(getChunkCollection(), `${id}_${part.digest}`, countChunks(part.byteCount)));
+        part && (await readSegments(getSegmentCollection(), `${id}_${part.digest}`, countSegments(part.byteCount)));
       if (!bytes) throw new DomainError('uploadIncomplete', { part: partIndex + 1, partCount });
       return bytes;
     },
@@ -110,11 +121,11 @@ export async function readUploadBytes({ id, partCount, parts }: Upload): Promise
 
 export async function deleteUpload(uploadId: string): Promise<void> {
   await getUploadCollection().doc(uploadId).delete();
-  await deleteDocuments(getChunkCollection().where('uploadId', '==', uploadId));
+  await deleteDocuments(getSegmentCollection().where('uploadId', '==', uploadId));
 }
 
 export async function deleteExpiredUploads(nowMs: number): Promise<void> {
-  for (const collection of [getUploadCollection(), getChunkCollection()]) {
+  for (const collection of [getUploadCollection(), getSegmentCollection()]) {
     await deleteDocuments(collection.where('expiresAt', '<=', Timestamp.fromMillis(nowMs)));
   }
 }

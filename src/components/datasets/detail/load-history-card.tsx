@@ -7,57 +7,59 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
-import { showToast } from '@/lib/toast';
 import { useCachedRead } from '@/hooks/use-cached-read';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
 import { ReadBoundary } from '@/components/screen/read-boundary';
-import { readLoads, undoLoad } from '@/services/datasets';
-import { type Dataset, type Load, loadSchema } from '@core/datasets/datasets';
+import { readLoads } from '@/services/datasets';
+import type { Dataset } from '@core/datasets/datasets';
+import { type Load, loadSchema } from '@core/datasets/loads';
 
 import { ExpandableRows } from '../expandable-rows';
+import { useRowCountsText } from '../use-row-counts-text';
+import { UndoLoadDialog, type UndoRequest } from './undo-load-dialog';
 
-const MAX_LISTED_LOADS = 30;
 const SOURCE_ICONS = { rows: IconKeyboard, import: IconFileImport, loader: IconTerminal2 };
 const loadListSchema = loadSchema.array();
 
 export function LoadHistoryCard({ dataset, isEditable }: { dataset: Dataset; isEditable: boolean }) {
-  const { t } = useTranslation(['datasets', 'common']);
+  const { t } = useTranslation(['loads', 'common']);
   const { formatTime } = useFormatters();
   const isOffline = useIsOffline();
-  // Held by id, so that a load arriving while the dialog is open is not the one undone.
-  const [loadToUndo, setLoadToUndo] = useState<Load | null>(null);
+  const describeCounts = useRowCountsText();
+  const [undoRequest, setUndoRequest] = useState<UndoRequest | null>(null);
   const read = useCachedRead({
     key: ['dataset-loads', dataset.id],
     revision: dataset.version,
-    read: () => readLoads(dataset.id, MAX_LISTED_LOADS),
+    read: () => readLoads(dataset.id),
     schema: loadListSchema,
   });
-  const undo = useWrite((loadId: string) => undoLoad({ datasetId: dataset.id, loadId }), {
-    onSuccess: () => showToast(t('history.undoDone')),
-  });
+  const appliedLoads = read.data?.filter((load) => load.undoneAt === null) ?? [];
+  // The cached history may be older than the dataset.
+  const isCurrent = appliedLoads[0]?.id === dataset.undoableLoadId;
+  const undoableLoads = isEditable && isCurrent ? appliedLoads.slice(0, dataset.undoableLoadCount) : [];
 
   function renderLoad(load: Load) {
-    const isUndoable = isEditable && load.id === dataset.undoableLoadId;
+    const loadCount = undoableLoads.indexOf(load) + 1;
+    const originText = `${load.sourceName ?? t(`history.source.${load.source}`)} · ${formatTime(load.createdAt)}`;
+    const counts = load.mode === 'append' || load.mode === 'replace' ? undefined : load.counts;
     return (
       <ListRow
         key={load.id}
         icon={SOURCE_ICONS[load.source]}
         title={t(`history.${load.mode}`, { count: load.loadedRowCount })}
-        subtitle={`${load.sourceName ?? t(`history.source.${load.source}`)} · ${formatTime(load.createdAt)}`}
+        subtitle={counts ? `${describeCounts(counts)}\n${originText}` : originText}
         trailing={load.undoneAt !== null && <Badge label={t('history.undone')} tone="warning" />}
         action={
-          isUndoable && (
+          loadCount > 0 && (
             <Button
               label={t('common:undo')}
-              accessibilityLabel={t('history.undo')}
+              accessibilityLabel={loadCount > 1 ? t('history.undoSeveral', { loadCount }) : t('history.undo')}
               variant="outline"
               size="small"
               isDisabled={isOffline}
-              onPress={() => setLoadToUndo(load)}
+              onPress={() => setUndoRequest({ load, loadCount, latestLoadId: dataset.undoableLoadId })}
             />
           )
         }
@@ -71,22 +73,7 @@ export function LoadHistoryCard({ dataset, isEditable }: { dataset: Dataset; isE
       <ReadBoundary read={read} isCompact>
         {(loads) => <ExpandableRows collapsedCount={3}>{loads.map(renderLoad)}</ExpandableRows>}
       </ReadBoundary>
-      {loadToUndo && (
-        <ConfirmDialog
-          isOpen
-          isDestructive
-          title={t('history.undoTitle')}
-          message={
-            loadToUndo.mode === 'append'
-              ? t('history.undoAppend', { count: loadToUndo.loadedRowCount })
-              : t('history.undoReplace')
-          }
-          confirmLabel={t('common:undo')}
-          isBusy={undo.isPending}
-          onConfirm={() => undo.mutate(loadToUndo.id, { onSettled: () => setLoadToUndo(null) })}
-          onCancel={() => setLoadToUndo(null)}
-        />
-      )}
+      {undoRequest && <UndoLoadDialog {...undoRequest} datasetId={dataset.id} onClose={() => setUndoRequest(null)} />}
     </Card>
   );
 }

@@ -21,7 +21,8 @@ import type { Dataset } from '@core/datasets/datasets';
 import { LoaderCommand } from './loader-command';
 import { LoaderKeySheet } from './loader-key-sheet';
 
-export function LoaderCard({ dataset: { id: datasetId, version } }: { dataset: Dataset }) {
+export function LoaderCard({ dataset }: { dataset: Dataset }) {
+  const { id: datasetId, version } = dataset;
   const { t } = useTranslation('datasets');
   const { formatRelativeTime } = useFormatters();
   const nowMs = useNow();
@@ -43,8 +44,7 @@ export function LoaderCard({ dataset: { id: datasetId, version } }: { dataset: D
 
   const getKeyName = (key: LoaderKeySummary) => key.name ?? t('loader.key');
 
-  function describeKeyUse({ isActive, lastUsedAt }: LoaderKeySummary): string {
-    if (!isActive) return t('loader.inactive');
+  function describeKeyUse({ lastUsedAt }: LoaderKeySummary): string {
     return lastUsedAt === null
       ? t('loader.neverUsed')
       : t('loader.lastUsed', { time: formatRelativeTime(lastUsedAt, nowMs) });
@@ -73,7 +73,7 @@ export function LoaderCard({ dataset: { id: datasetId, version } }: { dataset: D
 
   return (
     <Card title={t('loader.title')} description={t('loader.description')}>
-      <LoaderCommand datasetId={datasetId} />
+      <LoaderCommand dataset={dataset} />
       <ReadBoundary read={read} isCompact>
         {({ keys }) => keys.length > 0 && <ListRows isFullBleed>{keys.map(renderKey)}</ListRows>}
       </ReadBoundary>
@@ -85,7 +85,7 @@ export function LoaderCard({ dataset: { id: datasetId, version } }: { dataset: D
         onPress={() => setIsCreating(true)}
       />
       <LoaderKeySheet
-        datasetId={datasetId}
+        dataset={dataset}
         isOpen={isCreating}
         onCreated={read.retry}
         onClose={() => setIsCreating(false)}

@@ -4,21 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildLoaderCommand } from '@/services/datasets';
 import { spacing } from '@/theme/tokens';
-import type { LoadMode } from '@core/datasets/datasets';
+import type { Dataset } from '@core/datasets/datasets';
+import type { LoadMode } from '@core/datasets/loads';
 
-import { LoadModeControl } from '../load-mode-control';
 import { CopyableCode } from './copyable-code';
+import { LoadModeSelect } from './load-mode-select';
 
-export function LoaderCommand({ datasetId, loaderKey }: { datasetId: string; loaderKey?: string }) {
+export function LoaderCommand({ dataset, loaderKey }: { dataset: Dataset; loaderKey?: string }) {
   const { t } = useTranslation('datasets');
   const [mode, setMode] = useState<LoadMode>('append');
   return (
     <View style={styles.command}>
-      <LoadModeControl value={mode} onChange={setMode} />
+      <LoadModeSelect dataset={dataset} value={mode} onChange={setMode} />
       <CopyableCode
         title={t('loader.command')}
         copyLabel={t('loader.copyCommand')}
-        code={buildLoaderCommand(datasetId, mode, loaderKey)}
+        code={buildLoaderCommand(dataset.id, mode, loaderKey)}
       />
     </View>
   );

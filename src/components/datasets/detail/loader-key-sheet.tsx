@@ -11,6 +11,7 @@ import { FormTextField } from '@/components/ui/text-field';
 import { useWrite } from '@/hooks/use-write';
 import { createLoaderKey } from '@/services/loader-keys';
 import { loaderKeyNameSchema } from '@core/api/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 
 import { CopyableCode } from './copyable-code';
 import { LoaderCommand } from './loader-command';
@@ -18,17 +19,17 @@ import { LoaderCommand } from './loader-command';
 const keyFormSchema = z.object({ name: loaderKeyNameSchema });
 
 interface LoaderKeySheetProps {
-  datasetId: string;
+  dataset: Dataset;
   isOpen: boolean;
   onCreated: () => void;
   onClose: () => void;
 }
 
 /** Asks for a key's name, then shows the new key once. */
-export function LoaderKeySheet({ datasetId, isOpen, onCreated, onClose }: LoaderKeySheetProps) {
+export function LoaderKeySheet({ dataset, isOpen, onCreated, onClose }: LoaderKeySheetProps) {
   const { t } = useTranslation(['datasets', 'common']);
   const form = useForm({ resolver: zodResolver(keyFormSchema), defaultValues: { name: '' } });
-  const create = useWrite((name: string) => createLoaderKey({ datasetId, name }), {
+  const create = useWrite((name: string) => createLoaderKey({ datasetId: dataset.id, name }), {
     onSuccess: () => {
       form.reset();
       onCreated();
@@ -63,7 +64,7 @@ export function LoaderKeySheet({ datasetId, isOpen, onCreated, onClose }: Loader
         <>
           <Notice tone="warning" message={t('loader.shownOnce')} />
           <CopyableCode title={t('loader.key')} copyLabel={t('loader.copyKey')} code={create.data.key} />
-          <LoaderCommand datasetId={datasetId} loaderKey={create.data.key} />
+          <LoaderCommand dataset={dataset} loaderKey={create.data.key} />
         </>
       ) : (
         <FormTextField

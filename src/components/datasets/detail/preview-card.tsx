@@ -1,26 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconTable from '@tabler/icons-react-native/IconTable';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
 import { ListRows } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { Pager } from '@/components/ui/pager';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { DataTable } from '@/components/table/data-table';
+import { useIsOffline } from '@/hooks/use-is-offline';
 import { useRowPreview } from '@/hooks/use-row-preview';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { spacing } from '@/theme/tokens';
-import type { Dataset } from '@core/datasets/datasets';
+import { countRowDocuments, type Dataset } from '@core/datasets/datasets';
 import { ROWS_PER_PAGE } from '@core/common/limits';
 
 const MAX_INLINE_ROWS = 10;
 
-export function PreviewCard({ dataset }: { dataset: Dataset }) {
-  const { t } = useTranslation('datasets');
+export function PreviewCard({ dataset, isEditable }: { dataset: Dataset; isEditable: boolean }) {
+  const { t } = useTranslation(['datasets', 'loads']);
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const shownCount = countRowDocuments(dataset);
+  const findButton = isEditable && dataset.rowCount > 0 && (
+    <IconButton icon={IconSearch} label={t('loads:find.title')} isDisabled={isOffline}
+      onPress={() => navigation.navigate('DatasetRows', { datasetId: dataset.id, mode: 'find' })} />
+  );
   return (
-    <Card title={t('preview.title')} isPadded={false}>
+    <Card title={t('preview.title')} description={shownCount < dataset.rowCount ? t('loads:preview.partial', { shown: shownCount }) : undefined} headerAction={findButton} isPadded={false}>
       {dataset.rowCount === 0 ? (
         <EmptyState
           isCompact
@@ -36,18 +48,19 @@ export function PreviewCard({ dataset }: { dataset: Dataset }) {
 }
 
 function PagedRows({ dataset }: { dataset: Dataset }) {
-  const { t } = useTranslation('datasets');
-  const { page, pageIndex, setPageIndex, syncedRowCount, isSyncing } = useRowPreview(dataset);
+  const { t } = useTranslation(['datasets', 'loads']);
+  const { page, pageIndex, setPageIndex, syncedRowCount, isSyncing, hasFailed } = useRowPreview(dataset);
   const isInline = dataset.rowCount <= MAX_INLINE_ROWS;
-  const progressText = t('preview.syncing', { synced: syncedRowCount, total: dataset.rowCount });
+  const progressText = t('preview.syncing', { synced: syncedRowCount, total: countRowDocuments(dataset) });
   return (
     <ListRows>
-      {isSyncing && (
+      {isSyncing && hasFailed && <Notice tone="warning" message={t('loads:preview.failed', { synced: syncedRowCount })} style={styles.failure} />}
+      {isSyncing && !hasFailed && (
         <View style={styles.progress}>
           <Text variant="small" tone="muted">
             {progressText}
           </Text>
-          <ProgressBar fraction={syncedRowCount / dataset.rowCount} label={t('preview.title')} />
+          <ProgressBar fraction={syncedRowCount / countRowDocuments(dataset)} label={t('preview.title')} />
         </View>
       )}
       {(syncedRowCount > 0 || !isSyncing) && (
@@ -66,5 +79,6 @@ function PagedRows({ dataset }: { dataset: Dataset }) {
 
 const styles = StyleSheet.create({
   progress: { gap: spacing.sm, padding: spacing.lg },
+  failure: { margin: spacing.lg },
   table: { height: 380 },
 });

@@ -59,11 +59,12 @@ function RowActions({ dataset: { id: datasetId, rowCount } }: { dataset: Dataset
       onPress: () => navigation.navigate('DatasetImport', { datasetId }),
     },
   ];
-  if (rowCount > 0 && rowCount <= MAX_EDITABLE_ROWS) {
+  if (rowCount > 0) {
+ const mode = rowCount <= MAX_EDITABLE_ROWS ? 'edit' : 'find';
     actions.push({
       label: t('rows.edit'),
       icon: IconPencil,
-      onPress: () => navigation.navigate('DatasetRows', { datasetId, mode: 'edit' }),
+      onPress: () => navigation.navigate('DatasetRows', { datasetId, mode }),
     });
   }
 

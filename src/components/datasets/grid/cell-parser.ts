@@ -16,3 +16,8 @@ export function createCellParser({ parseNumber, parseDate }: Formatters): CellPa
     return parseNumber(trimmedText.replace(/[$€£¥]/, '')) ?? undefined;
   };
 }
+
+/** How a value of each type is typed in the user's language. */
+export function createCellExamples({ formatNumberInput, formatDateInput }: Formatters): Record<FieldType, string> {
+  return { text: '', number: formatNumberInput(1234.5), date: formatDateInput('2026-12-31') };
+}

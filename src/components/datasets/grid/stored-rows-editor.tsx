@@ -7,49 +7,53 @@ import { Button } from '@/components/ui/button';
 import { showToast } from '@/lib/toast';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useWrite } from '@/hooks/use-write';
-import { appendRows, replaceRows } from '@/services/datasets';
-import type { CallableOutput } from '@core/api/callables';
+import { appendRows, editRows } from '@/services/datasets';
 import type { Dataset } from '@core/datasets/datasets';
 import type { CellValue } from '@core/datasets/fields';
 
+import { diffRows } from './diff-rows';
 import { RowGridScreen } from './row-grid-screen';
 import { useRowGrid } from './use-row-grid';
 
 interface StoredRowsEditorProps {
   dataset: Dataset;
   /** The rows to correct. Without them, the grid starts blank and its rows are appended. */
-  snapshot?: CallableOutput<'getEditableRows'>;
+  storedRows?: CellValue[][];
 }
 
-export function StoredRowsEditor({ dataset, snapshot }: StoredRowsEditorProps) {
-  const { t } = useTranslation(['datasets', 'common']);
+export function StoredRowsEditor({ dataset, storedRows }: StoredRowsEditorProps) {
+  const { t } = useTranslation(['datasets', 'loads', 'common']);
   const navigation = useNavigation();
-  const grid = useRowGrid(dataset.fields, snapshot?.rows);
+  const grid = useRowGrid(dataset.fields, storedRows);
   const { discardDialog, releaseGuard } = useDiscardGuard(grid.hasChanges);
   // One id for every attempt, so that a retry after a lost response cannot add the rows twice.
   const [batchId] = useState(randomUUID);
+  // After a refusal for a row that someone else changed, the next attempt saves the other edits.
+  const [hasConflict, setHasConflict] = useState(false);
 
   function saveRows(rows: CellValue[][]) {
-    const input = { datasetId: dataset.id, rows, batchId };
-    return snapshot ? replaceRows({ ...input, expectedVersion: snapshot.version }) : appendRows(input);
+    const input = { datasetId: dataset.id, batchId };
+    if (!storedRows) return appendRows({ ...input, rows });
+    return editRows({ ...input, ...diffRows(storedRows, rows), onConflict: hasConflict ? 'skip' : 'refuse' });
   }
 
   const save = useWrite(saveRows, {
     isErrorShownInline: true,
     onSuccess: (_result, rows) => {
-      showToast(snapshot ? t('rows.saved') : t('rows.added', { count: rows.length }));
+      showToast(storedRows ? t('rows.saved') : t('rows.added', { count: rows.length }));
       releaseGuard();
       navigation.goBack();
     },
   });
+  if (save.error?.reason === 'rowChanged' && !hasConflict) setHasConflict(true);
 
   return (
     <>
       <RowGridScreen
-        title={t(snapshot ? 'rows.edit' : 'rows.add')}
+        title={t(storedRows ? 'rows.edit' : 'rows.add')}
         grid={grid}
         save={save}
-        saveLabel={t('common:save')}
+        saveLabel={hasConflict ? t('loads:row.saveOthers') : t('common:save')}
         isSaveDisabled={!grid.hasChanges}
         secondaryAction={
           <Button

@@ -7,7 +7,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import type { CellValue, Field } from '@core/datasets/fields';
 import { MAX_EDITABLE_ROWS } from '@core/common/limits';
 
-import { createCellParser } from './cell-parser';
+import { createCellExamples, createCellParser } from './cell-parser';
 import { type CellAddress, type GridRow, isFilledRow, parseGridRows, removeItem } from './grid-rows';
 import { alignPastedRows, splitPastedText } from './pasted-table';
 
@@ -69,11 +69,7 @@ export function useRowGrid(fields: Field[], storedRows: CellValue[][] = []) {
     else selectCell(result.invalidCell);
   }
 
-  const examples = {
-    text: '',
-    number: formatters.formatNumberInput(1234.5),
-    date: formatters.formatDateInput('2026-12-31'),
-  };
+  const examples = createCellExamples(formatters);
   const hasChanges = initialRows.length === 0 ? filledRowCount > 0 : rows !== initialRows;
   return {
     fields,

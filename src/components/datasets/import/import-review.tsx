@@ -13,7 +13,7 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { Screen } from '@/components/screen/screen';
 import type { DataFile } from '@/services/data-files';
-import type { Dataset, LoadMode } from '@core/datasets/datasets';
+import type { Dataset } from '@core/datasets/datasets';
 import type { FilePreview } from '@core/datasets/file-reading';
 import { MAX_DATASET_NAME_LENGTH } from '@core/common/limits';
 
@@ -54,7 +54,7 @@ export function ImportReview(props: ImportReviewProps) {
     resolver: zodResolver(nameFormSchema),
     defaultValues: { name: suggestDatasetName(file.name) },
   });
-  const [mode, setMode] = useState<LoadMode>('append');
+  const [mode, setMode] = useState<'append' | 'replace'>('append');
   const commit = useImportCommit(uploadId, props);
 
   function submitImport() {

@@ -9,7 +9,7 @@ import { countDaysUntilPurge } from '@core/dashboards/dashboard-writes';
 import type { Dataset } from '@core/datasets/datasets';
 import { canModify } from '@core/workspaces/permissions';
 
-import { DeletedDatasetRow } from './dataset-row';
+import { DeletedDatasetRow } from './deleted-dataset-row';
 
 /** Lists those of `datasets` that are archived and that the user can still restore. */
 export function DeletedDatasetsCard({ datasets }: { datasets: Dataset[] }) {

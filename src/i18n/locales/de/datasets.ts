@@ -121,25 +121,6 @@ export const datasets = {
     syncing:
       'Vorschau wird vorbereitet: {{synced, number}} von {{total, number}}. Diagramme nutzen bereits alle Zeilen.',
   },
-  history: {
-    title: 'Ladeverlauf',
-    append_one: '{{count, number}} Zeile hinzugefügt',
-    append_other: '{{count, number}} Zeilen hinzugefügt',
-    replace_one: 'Durch {{count, number}} Zeile ersetzt',
-    replace_other: 'Durch {{count, number}} Zeilen ersetzt',
-    source: {
-      rows: 'Eingegeben',
-      import: 'Datei',
-      loader: 'Automatisch geladen',
-    },
-    undo: 'Letzten Ladevorgang rückgängig machen',
-    undone: 'Zurückgenommen',
-    undoTitle: 'Letzten Ladevorgang rückgängig machen?',
-    undoAppend_one: 'Dadurch wird {{count, number}} hinzugefügte Zeile entfernt.',
-    undoAppend_other: 'Dadurch werden {{count, number}} hinzugefügte Zeilen entfernt.',
-    undoReplace: 'Seine Zeilen werden entfernt und die ersetzten wiederhergestellt.',
-    undoDone: 'Ladevorgang zurückgenommen',
-  },
   mode: {
     label: 'Vorhandene Zeilen',
     append: 'Anhängen',
@@ -160,7 +141,6 @@ export const datasets = {
       'Kopieren Sie den Schlüssel jetzt: Er wird nur einmal angezeigt. Wer ihn hat, kann die Zeilen dieses Datensatzes ergänzen oder ersetzen.',
     neverUsed: 'Nie verwendet',
     lastUsed: 'Verwendet: {{time}}',
-    inactive: 'Inaktiv: Der Ersteller darf diesen Datensatz nicht mehr ändern',
     revoke: 'Widerrufen',
     revokeNamed: '{{name}} widerrufen',
     revokeTitle: '„{{name}}“ widerrufen?',

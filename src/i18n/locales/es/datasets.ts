@@ -120,25 +120,6 @@ export const datasets = {
     syncing:
       'Preparando la vista previa: {{synced, number}} de {{total, number}}. Los gráficos ya usan todas las filas.',
   },
-  history: {
-    title: 'Historial de cargas',
-    append_one: 'Se añadió {{count, number}} fila',
-    append_other: 'Se añadieron {{count, number}} filas',
-    replace_one: 'Sustituido por {{count, number}} fila',
-    replace_other: 'Sustituido por {{count, number}} filas',
-    source: {
-      rows: 'Entrada manual',
-      import: 'Archivo',
-      loader: 'Cargador',
-    },
-    undo: 'Deshacer la última carga',
-    undone: 'Deshecha',
-    undoTitle: '¿Deshacer la última carga?',
-    undoAppend_one: 'Se quitará {{count, number}} fila añadida.',
-    undoAppend_other: 'Se quitarán las {{count, number}} filas añadidas.',
-    undoReplace: 'Se quitarán sus filas y volverán las que sustituyó.',
-    undoDone: 'Carga deshecha',
-  },
   mode: {
     label: 'Filas existentes',
     append: 'Añadir',
@@ -159,7 +140,6 @@ export const datasets = {
       'Copia la clave ahora: solo se muestra una vez. Quien la tenga puede añadir o sustituir las filas de este conjunto.',
     neverUsed: 'Sin usar',
     lastUsed: 'Usada: {{time}}',
-    inactive: 'Inactiva: quien la creó ya no puede cambiar este conjunto',
     revoke: 'Revocar',
     revokeNamed: 'Revocar {{name}}',
     revokeTitle: '¿Revocar «{{name}}»?',

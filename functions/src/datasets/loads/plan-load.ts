@@ -1,0 +1,123 @@
+import { createHash } from 'node:crypto';
+
+import { getKeyFields, getStoredMainDate } from '@core/datasets/datasets';
+import type { DatasetField } from '@core/datasets/fields';
+import type { LoadMode, OverlapChoice } from '@core/datasets/loads';
+import { DomainError } from '@core/errors/domain-error';
+import { sum } from 'd3-array';
+
+import { buildColumn } from '../../engine/build-column';
+import type { ParsedRows } from '../files/parsed-rows';
+import { checkIncomingKeys, describeKey } from '../rows/dataset-key';
+import { findChangedRows, type IncomingRows, markMatchedRows, matchRows, selectColumns } from '../rows/match-rows';
+import { computeStatistics, mayShareValues } from '../segments/column-statistics';
+import { createValueReader, listRowRange } from '../segments/column-values';
+import { loadFieldStatistics, loadRunColumns } from '../segments/read-runs';
+import { NO_ROW } from '../segments/row-index';
+import type { StoredDataset } from '../stored-dataset';
+import { isOverlap } from './overlap';
+import { getRunEdit, REMOVED, type RowChange } from './row-change';
+
+export interface LoadInput {
+  incoming: IncomingRows;
+  contentDigest: string;
+  overlap?: OverlapChoice;
+}
+
+/** Encodes `rows` and digests their values, so that two spellings of the same rows are the same content. */
+export function prepareInput(fields: readonly DatasetField[], rows: ParsedRows): LoadInput {
+  const columns = rows.columns.map(buildColumn);
+  const digest = createHash('sha256').update(JSON.stringify(fields.map(({ id, type }) => ({ name: id, type }))));
+  for (const column of columns) {
+    if (column.type === 'number') digest.update(column.values);
+    else digest.update(column.codes).update(JSON.stringify(column.type === 'text' ? column.labels : [...column.days]));
+  }
+  return { incoming: { ...rows, columns }, contentDigest: digest.digest('base64url') };
+}
+
+/** Pairs rows by the dataset's key, or without one by all their values. */
+async function matchIdentities(dataset: StoredDataset, incoming: IncomingRows) {
+  const matches = await matchRows(dataset, incoming, dataset.key.length > 0 ? getKeyFields(dataset) : dataset.fields);
+  const isMatched = markMatchedRows(matches, incoming.rowCount);
+  return { matches, isMatched, newRows: listRowRange(0, incoming.rowCount).filter((row) => !isMatched[row]) };
+}
+
+function addRows(addedRows: Int32Array): RowChange {
+  return { edits: new Map(), addedRows };
+}
+
+async function planAppend(dataset: StoredDataset, { incoming, contentDigest, overlap }: LoadInput) {
+  const hasKey = dataset.key.length > 0;
+  const allRows = listRowRange(0, incoming.rowCount);
+  if (dataset.rowCount === 0 || (overlap === 'keep' && !hasKey)) return addRows(allRows);
+
+  const { isMatched, newRows } = await matchIdentities(dataset, incoming);
+  if (overlap === 'skip') return addRows(newRows);
+  if (hasKey ? !isMatched.includes(1) : !(await isOverlap(dataset, incoming, isMatched, contentDigest))) {
+    return addRows(allRows);
+  }
+  if (!overlap) throw new DomainError('loadOverlaps', { option: 'overlap', rowCount: sum(isMatched) });
+  const keyColumns = selectColumns(dataset, incoming, getKeyFields(dataset));
+  throw new DomainError('keyTaken', describeKey(dataset, keyColumns, isMatched.indexOf(1)));
+}
+
+function planReplace(dataset: StoredDataset, { incoming, contentDigest }: LoadInput): RowChange {
+  const isIdentical = contentDigest === dataset.manifest.latestDigest && incoming.rowCount === dataset.rowCount;
+  if (isIdentical) return addRows(new Int32Array(0));
+  return { ...addRows(listRowRange(0, incoming.rowCount)), isReplacement: true };
+}
+
+/** Replaces the stored rows that have an incoming row's key and other values, and adds the rest. */
+async function planMerge(dataset: StoredDataset, incoming: IncomingRows, keptFieldIndexes: readonly number[]) {
+  const { matches, newRows } = await matchIdentities(dataset, incoming);
+  const comparedFields = dataset.fields.filter(
+    ({ id }, index) => dataset.key.length > 0 && !dataset.key.includes(id) && !keptFieldIndexes.includes(index),
+  );
+  const edits = await findChangedRows(dataset, incoming, matches, comparedFields);
+  return { matches, change: { edits, keptFieldIndexes, addedRows: newRows } };
+}
+
+/** How `incoming` relates to the stored rows, as a change that removes none of them. */
+export async function compareWithStoredRows(dataset: StoredDataset, incoming: IncomingRows): Promise<RowChange> {
+  return (await planMerge(dataset, incoming, incoming.absentFieldIndexes ?? [])).change;
+}
+
+function planUpsert(dataset: StoredDataset, { incoming }: LoadInput): Promise<RowChange> {
+  if (dataset.key.length === 0) throw new DomainError('keyRequired');
+  return compareWithStoredRows(dataset, incoming);
+}
+
+/** Stored rows that the file repeats stay where they are, so that few runs are rewritten. */
+async function planReplaceDates(dataset: StoredDataset, { incoming }: LoadInput): Promise<RowChange> {
+  const dateField = getStoredMainDate(dataset);
+  if (!dateField) throw new DomainError('mainDateRequired');
+  const { min, max } = computeStatistics(selectColumns(dataset, incoming, [dateField])[0]!);
+  if (min === null || max === null) throw new DomainError('loadHasNoDates', { field: dateField.name });
+
+  const { matches, change } = await planMerge(dataset, incoming, []);
+  const statistics = await loadFieldStatistics(dataset, dateField);
+  for (const [runIndex, run] of dataset.manifest.runs.entries()) {
+    if (!mayShareValues({ min, max, blankCount: 0 }, statistics[runIndex]!)) continue;
+    const readDay = createValueReader((await loadRunColumns(dataset, run, [dateField]))[0]!);
+    const pairedRows = matches.get(run);
+    for (let row = 0; row < run.rowCount; row++) {
+      const day = readDay(row);
+      const isInFile = (pairedRows?.[row] ?? NO_ROW) !== NO_ROW;
+      if (day !== null && day >= min && day <= max && !isInFile) getRunEdit(change.edits, run)[row] = REMOVED;
+    }
+  }
+  return change;
+}
+
+const PLANNERS: Record<LoadMode, (dataset: StoredDataset, input: LoadInput) => RowChange | Promise<RowChange>> = {
+  append: planAppend,
+  upsert: planUpsert,
+  'replace-dates': planReplaceDates,
+  replace: planReplace,
+};
+
+/** What loading `input` would do to `dataset`, or the refusal. It writes nothing. */
+export async function planLoad(dataset: StoredDataset, mode: LoadMode, input: LoadInput): Promise<RowChange> {
+  checkIncomingKeys(dataset, input.incoming);
+  return PLANNERS[mode](dataset, input);
+}

@@ -1,0 +1,93 @@
+// Runs are immutable, so nothing that is cached here goes stale.
+import type { DatasetField } from '@core/datasets/fields';
+import pMap from 'p-map';
+
+import type { Column } from '../../engine/table';
+import { estimateBytes } from '../../memory/estimate-bytes';
+import { createSharedCache } from '../../memory/shared-cache';
+import { parseDocument } from '../../platform/firebase';
+import { BATCH_COLUMN, type ColumnAddress, getColumnAddress, type StoredDataset } from '../stored-dataset';
+import { decodeColumn } from './column-codec';
+import { type ColumnStatistics, computeStatistics } from './column-statistics';
+import { createBlankColumn } from './column-values';
+import { readFormat1BatchIds } from './format-1';
+import type { Run } from './manifest';
+import {
+  COLUMN_CONCURRENCY,
+  getRunRef,
+  getSegmentCollection,
+  type RunDocument,
+  runDocumentSchema,
+} from './run-store';
+import { readSegments } from './segment-documents';
+
+/** A decoded array is a view that keeps the whole decompressed stream alive. */
+function countRetainedBytes(column: Column): number {
+  const view = column.type === 'number' ? column.values : column.codes;
+  return estimateBytes(column) - view.byteLength + view.buffer.byteLength;
+}
+
+const documentCache = createSharedCache<RunDocument>();
+const columnCache = createSharedCache(countRetainedBytes);
+const statisticsCache = createSharedCache<ColumnStatistics>();
+
+function loadRunDocument(datasetId: string, run: Run): Promise<RunDocument> {
+  return documentCache.getOrLoad(`${datasetId}/${run.id}`, async () =>
+    parseDocument(runDocumentSchema, await getRunRef(datasetId, run.id).get()),
+  );
+}
+
+function getCacheKey(datasetId: string, run: Run, { key, type }: ColumnAddress): string {
+  return [datasetId, run.id, key, type].join('/');
+}
+
+/** Bypasses the column cache. A column that the run lacks is blank. */
+export async function readRunColumn(datasetId: string, run: Run, { key, type }: ColumnAddress): Promise<Column> {
+  if (run.format1 && key === BATCH_COLUMN.key) return readFormat1BatchIds(datasetId, run.rowCount, run.format1);
+  const segmentCount = run.format1
+    ? run.format1.segmentCounts[Number(key)]
+    : (await loadRunDocument(datasetId, run)).columns[key]?.segmentCount;
+  if (!segmentCount) return createBlankColumn(type, run.rowCount);
+
+  const bytes = await readSegments(getSegmentCollection(datasetId), `${run.id}_${key}`, segmentCount);
+  if (!bytes) throw new Error(`Dataset ${datasetId} lacks a segment of run ${run.id}, column ${key}`);
+  const column = await decodeColumn(bytes);
+  if (column.type !== type) {
+    throw new TypeError(`Column ${key} of run ${run.id} has the type ${column.type}, expected ${type}`);
+  }
+  return column;
+}
+
+export function loadRunColumn(datasetId: string, run: Run, address: ColumnAddress): Promise<Column> {
+  return columnCache.getOrLoad(getCacheKey(datasetId, run, address), () =>
+    readRunColumn(datasetId, run, address),
+  );
+}
+
+/** The columns of one run for the stored `fields`. */
+export function loadRunColumns(dataset: StoredDataset, run: Run, fields: readonly DatasetField[]): Promise<Column[]> {
+  return pMap(fields, (field) => loadRunColumn(dataset.id, run, getColumnAddress(dataset, field)), {
+    concurrency: COLUMN_CONCURRENCY,
+  });
+}
+
+/** Reads no segment, except for a run of format 1. */
+export async function loadRunStatistics(
+  dataset: StoredDataset,
+  run: Run,
+  field: DatasetField,
+): Promise<ColumnStatistics> {
+  const address = getColumnAddress(dataset, field);
+  const stored = run.format1 ? undefined : (await loadRunDocument(dataset.id, run)).columns[address.key];
+  return (
+    stored ??
+    statisticsCache.getOrLoad(getCacheKey(dataset.id, run, address), async () =>
+      computeStatistics(await readRunColumn(dataset.id, run, address)),
+    )
+  );
+}
+
+/** The statistics of `field` in each run of the dataset. */
+export function loadFieldStatistics(dataset: StoredDataset, field: DatasetField): Promise<ColumnStatistics[]> {
+  return Promise.all(dataset.manifest.runs.map((run) => loadRunStatistics(dataset, run, field)));
+}

@@ -1,0 +1,68 @@
+import { MAX_DATASETS_PER_WORKSPACE } from '@server/datasets/loads/size-limits';
+import { getDatasetRef } from '@server/datasets/stored-dataset';
+import { getCapacity } from '@server/memory/capacity';
+import { getDatabase } from '@server/platform/firebase';
+import { createDataset } from '@test/support/content';
+import { range } from 'd3-array';
+import { AggregateQuery } from 'firebase-admin/firestore';
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { countDocuments, expectRefusal, readDataset, setUpAmounts } from './support';
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+  vi.restoreAllMocks();
+});
+
+test('MAX_DATASET_ROWS admits more than 200,000 rows, and the app can ask for it', async () => {
+  vi.stubEnv('MAX_DATASET_ROWS', '200001');
+  const { analyst, workspaceId, appendAmounts } = await setUpAmounts(Array(200_001).fill(1));
+  await expectRefusal(appendAmounts([2]), 'datasetFull');
+  expect((await analyst.call('getDatasetLimits', { workspaceId })).maxRowCount).toBe(200_001);
+});
+
+test('a dataset above a lowered limit can still lose a row', async () => {
+  const { analyst, datasetId } = await setUpAmounts([1, 2, 3]);
+  vi.stubEnv('MAX_DATASET_ROWS', '1');
+  const corrections = [{ position: 0, original: [1], cells: null }];
+  expect((await analyst.call('editRows', { datasetId, corrections })).rowCount).toBe(2);
+});
+
+test('a dataset’s size counts 8 bytes a cell and every occurrence of a text', async () => {
+  const { analyst, workspaceId } = await setUpAmounts();
+  const datasetId = await createDataset(analyst, workspaceId, { fields: [{ name: 'region', type: 'text' }], rows: [['Süd'], ['Süd']] });
+  expect((await readDataset(datasetId)).byteCount).toBe(24);
+});
+
+test('a load past the dataset’s byte limit is refused before anything is written', async () => {
+  const { datasetId, appendAmounts } = await setUpAmounts([1]);
+  const [run] = (await readDataset(datasetId)).manifest.runs;
+  await getDatasetRef(datasetId).update({ 'manifest.runs': [{ ...run, byteCount: getCapacity().maxDatasetBytes }] });
+  await expectRefusal(appendAmounts([2]), 'datasetTooLarge');
+  expect(await countDocuments(getDatasetRef(datasetId).collection('runs'))).toBe(1);
+});
+
+test('a full workspace takes rows again once a dataset is deleted for good', async () => {
+  const { analyst, workspaceId, appendAmounts } = await setUpAmounts([1]);
+  const datasetId = await createDataset(analyst, workspaceId);
+  await getDatasetRef(datasetId).update({ byteCount: getCapacity().maxWorkspaceBytes });
+  await analyst.call('archiveDataset', { datasetId });
+  await expectRefusal(appendAmounts([2]), 'workspaceFull');
+  await analyst.call('deleteArchivedDataset', { datasetId });
+  expect((await appendAmounts([2])).rowCount).toBe(2);
+});
+
+test('a workspace has at most 500 datasets', async () => {
+  const { analyst, workspaceId } = await setUpAmounts();
+  const batch = getDatabase().batch();
+  for (const index of range(MAX_DATASETS_PER_WORKSPACE - 1)) batch.set(getDatasetRef(`${workspaceId}-${index}`), { workspaceId });
+  await batch.commit();
+  await expectRefusal(createDataset(analyst, workspaceId), 'tooManyDatasets');
+});
+
+test('a workspace with 10 GB of uploads in progress takes no further part', async () => {
+  const { analyst, workspaceId } = await setUpAmounts();
+  const { uploadId } = await analyst.call('startUpload', { workspaceId, fileName: 'a.csv', contentType: 'text/csv', byteCount: 1 });
+  vi.spyOn(AggregateQuery.prototype, 'get').mockResolvedValue({ data: () => ({ count: 10_000 }) });
+  await expectRefusal(analyst.call('uploadPart', { uploadId, partIndex: 0, base64: btoa('a') }), 'tooManyUploads');
+});
