@@ -45,9 +45,10 @@ export const UPLOAD_CALLABLES = {
       target: z.discriminatedUnion('mode', [
         newDatasetSchema.extend({ mode: z.literal('create') }),
         datasetIdSchema.extend({
- mode: loadModeSchema,
-/** Becomes the dataset's key with this load. */
-key: keySchema.nullish() }),
+          mode: loadModeSchema,
+          /** Becomes the dataset's key with this load. */
+          key: keySchema.nullish(),
+        }),
       ]),
       options: readOptionsSchema.default({}),
     }),

@@ -57,7 +57,9 @@ export function listDateFields({ fields, calculatedFields }: DatasetFields): Dat
 }
 
 /** The field that periods apply to: the chosen date field, or else the first one. */
-export function getMainDateField(dataset: DatasetFields & Pick<Dataset, 'mainDateFieldId'>): DatasetField | undefined {
+export function getMainDateField(
+  dataset: DatasetFields & Pick<Dataset, 'mainDateFieldId'>,
+): DatasetField | undefined {
   const dateFields = listDateFields(dataset);
   return findFieldById(dateFields, dataset.mainDateFieldId ?? '') ?? dateFields[0];
 }
@@ -90,9 +92,10 @@ export function countRowDocuments({ rowCount }: Pick<Dataset, 'rowCount'>): numb
  * `position` below `syncedRowCount` are current; any others are left from earlier loads and must not be shown.
  */
 export const rowProgressSchema = z.object({
- syncedRowCount: z.int(),
-/** The server has stopped trying until the rows next change. */
-hasFailed: z.boolean().default(false) });
+  syncedRowCount: z.int(),
+  /** The server has stopped trying until the rows next change. */
+  hasFailed: z.boolean().default(false),
+});
 
 /** `datasets/{datasetId}/rows/{id}` */
 export const rowSchema = z.object({

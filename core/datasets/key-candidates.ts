@@ -19,7 +19,9 @@ export function listKeyCandidates<T extends Field>(
   countValues: (field: T) => ValueCounts | undefined,
 ): T[] {
   const namedFields = fields.filter((field) => field.type !== 'date' && isNamedLikeIdentifier(field));
-  const firstFields = fields.slice(0, 1).filter(({ type }) => type === 'text' && rowCount >= MIN_UNNAMED_ROW_COUNT);
+  const firstFields = fields
+    .slice(0, 1)
+    .filter(({ type }) => type === 'text' && rowCount >= MIN_UNNAMED_ROW_COUNT);
   return [...new Set([...namedFields, ...firstFields])].filter((field) => {
     const counts = countValues(field);
     return rowCount > 0 && counts?.distinctCount === rowCount && counts.decimalPlaces === 0;

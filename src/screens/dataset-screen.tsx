@@ -50,8 +50,8 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
           >
             <SummaryCard dataset={dataset} isEditable={isEditable} />
             <SizeNotice dataset={dataset} />
-<FieldsCard dataset={dataset} />
-<KeyCard dataset={dataset} isEditable={isEditable} />
+            <FieldsCard dataset={dataset} />
+            <KeyCard dataset={dataset} isEditable={isEditable} />
             <CalculatedFieldsCard dataset={dataset} isEditable={isEditable} />
             <PreviewCard dataset={dataset} isEditable={isEditable} />
             <LoadHistoryCard dataset={dataset} isEditable={isEditable} />

@@ -4,7 +4,13 @@ import { type DocumentReference, Timestamp, type Transaction } from 'firebase-ad
 
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { requireMember } from '../platform/membership';
-import { applyDatasetChanges, type DatasetChanges, getDatasetRef, type StoredDataset, storedDatasetSchema } from './stored-dataset';
+import {
+  applyDatasetChanges,
+  type DatasetChanges,
+  getDatasetRef,
+  type StoredDataset,
+  storedDatasetSchema,
+} from './stored-dataset';
 
 export function getVersionRef(datasetId: string): DocumentReference {
   return getDatabase().collection('datasetVersions').doc(datasetId);

@@ -8,7 +8,15 @@ import { handleLoadRequest } from './loader/load-request';
 import { createLoaderKey, listLoaderKeys, revokeLoaderKey } from './loader/loader-keys';
 import { appendRows, createDataset } from './loads/append-rows';
 import { undoLoad } from './loads/undo-load';
-import { archiveDataset, deleteArchivedDataset, getDatasetLimits, getDatasetUsage, renameDataset, restoreDataset, setMainDate } from './manage-dataset';
+import {
+  archiveDataset,
+  deleteArchivedDataset,
+  getDatasetLimits,
+  getDatasetUsage,
+  renameDataset,
+  restoreDataset,
+  setMainDate,
+} from './manage-dataset';
 import { purgeExpiredDatasets } from './purge-datasets';
 import { setDatasetKey } from './rows/dataset-key';
 import { editRows } from './rows/edit-rows';

@@ -21,7 +21,8 @@ const joinedColumns = createSharedCache<JoinedColumn>();
 /** How many leading rows two versions of a dataset are known to have in common. */
 function countSharedRows(previous: Manifest, next: Manifest): number {
   const previousRowCount = countRows(previous.runs);
-  if (previous.lineageId === next.lineageId && previousRowCount <= countRows(next.runs)) return previousRowCount;
+  if (previous.lineageId === next.lineageId && previousRowCount <= countRows(next.runs))
+    return previousRowCount;
   const firstDifference = previous.runs.findIndex((run, index) => run.id !== next.runs[index]?.id);
   return firstDifference === -1 ? previousRowCount : countRows(previous.runs.slice(0, firstDifference));
 }
@@ -47,7 +48,11 @@ async function reuseLeadingRows(
 }
 
 /** The rows of `field` from `startPosition` on, run by run. */
-function loadTrailingRows(dataset: StoredDataset, field: DatasetField, startPosition: number): Promise<Column[]> {
+function loadTrailingRows(
+  dataset: StoredDataset,
+  field: DatasetField,
+  startPosition: number,
+): Promise<Column[]> {
   return pMap(
     locateRuns(dataset.manifest.runs).filter(({ endPosition }) => endPosition > startPosition),
     async ({ run, firstPosition }) => {

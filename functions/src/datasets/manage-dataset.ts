@@ -8,7 +8,12 @@ import { getCapacity } from '../memory/capacity';
 import type { Caller } from '../platform/callable';
 import { getDatabase } from '../platform/firebase';
 import { requireMember } from '../platform/membership';
-import { changeDataset, requireDatasetAccess, requireModifiableDataset, writeNextVersion } from './dataset-access';
+import {
+  changeDataset,
+  requireDatasetAccess,
+  requireModifiableDataset,
+  writeNextVersion,
+} from './dataset-access';
 import { buildJob } from './jobs/job-documents';
 import { getPurgeCutoff, isDueForPurge } from './purge-datasets';
 import { getDatasetRef } from './stored-dataset';
@@ -52,7 +57,10 @@ export function restoreDataset({ datasetId }: ParsedInput<'restoreDataset'>, { u
 }
 
 /** The rows stop counting at once, for the workspace's size and time zone. A job then purges the documents. */
-export function deleteArchivedDataset({ datasetId }: ParsedInput<'deleteArchivedDataset'>, { userId }: Caller) {
+export function deleteArchivedDataset(
+  { datasetId }: ParsedInput<'deleteArchivedDataset'>,
+  { userId }: Caller,
+) {
   return getDatabase().runTransaction(async (transaction) => {
     const dataset = await requireDatasetAccess(datasetId, userId, transaction);
     if (dataset.archivedAt === null) throw new DomainError('datasetNotArchived');

@@ -18,8 +18,16 @@ export interface Capacity {
 }
 
 export const GIBIBYTE = 1024 * MEBIBYTE;
-const STANDARD_LIMITS = { maxDatasetBytes: GIBIBYTE / 2, maxWorkspaceBytes: 10 * GIBIBYTE, cacheBytes: 384 * MEBIBYTE };
-const RAISED_LIMITS = { maxDatasetBytes: 2 * GIBIBYTE, maxWorkspaceBytes: 40 * GIBIBYTE, cacheBytes: 1.5 * GIBIBYTE };
+const STANDARD_LIMITS = {
+  maxDatasetBytes: GIBIBYTE / 2,
+  maxWorkspaceBytes: 10 * GIBIBYTE,
+  cacheBytes: 384 * MEBIBYTE,
+};
+const RAISED_LIMITS = {
+  maxDatasetBytes: 2 * GIBIBYTE,
+  maxWorkspaceBytes: 40 * GIBIBYTE,
+  cacheBytes: 1.5 * GIBIBYTE,
+};
 
 /** Reads the environment on each call, because the CLI loads this code without settings to discover it. */
 export function getCapacity(): Capacity {

@@ -34,7 +34,10 @@ async function collectGarbage(datasetId) {
 async function readStoredRunIds(datasetId) {
   const segments = await getDatasetRef(datasetId).collection('segments').get();
   const runs = await getDatasetRef(datasetId).collection('runs').get();
-  return new Set([...segments.docs.map((segment) => segment.get('runId')), ...runs.docs.map((run) => run.id)]);
+  return new Set([
+    ...segments.docs.map((segment) => segment.get('runId')),
+    ...runs.docs.map((run) => run.id),
+  ]);
 }
 
 async function setUpOrders() {
@@ -48,14 +51,21 @@ async function setUpOrders() {
 const STORED_ROW = ['A-1', 10, '2026-06-01'];
 const CHANGED_ROW = ['A-1', 11, '2026-06-01'];
 const NEW_ROW = ['A-2', 5, '2026-06-02'];
-const loadInMode = (mode) => ({ load }) => load([CHANGED_ROW, NEW_ROW], { mode, batchId: 'june' });
+const loadInMode =
+  (mode) =>
+  ({ load }) =>
+    load([CHANGED_ROW, NEW_ROW], { mode, batchId: 'june' });
 const CHANGES = [
   ['an append', ({ load }) => load([NEW_ROW], { batchId: 'june' }), [STORED_ROW, NEW_ROW]],
   ['an update by key', loadInMode('upsert'), [CHANGED_ROW, NEW_ROW]],
   ['a replacement of dates', loadInMode('replace-dates'), [CHANGED_ROW, NEW_ROW]],
   [
     'an edit',
-    ({ call }) => call('editRows', { corrections: [{ position: 0, original: STORED_ROW, cells: CHANGED_ROW }], batchId: 'june' }),
+    ({ call }) =>
+      call('editRows', {
+        corrections: [{ position: 0, original: STORED_ROW, cells: CHANGED_ROW }],
+        batchId: 'june',
+      }),
     [CHANGED_ROW],
   ],
 ];
@@ -75,12 +85,15 @@ describe.each([
     return { ...fixture, original };
   }
 
-  test.each(CHANGES)('%s has changed nothing and can be sent again', async (_label, sendChange, expectedRows) => {
-    const fixture = await setUpFailedChange(sendChange);
-    expect(await readRowState(fixture.datasetId)).toEqual(fixture.original);
-    await sendChange(fixture);
-    expect(await fixture.readRows()).toEqual(expectedRows);
-  });
+  test.each(CHANGES)(
+    '%s has changed nothing and can be sent again',
+    async (_label, sendChange, expectedRows) => {
+      const fixture = await setUpFailedChange(sendChange);
+      expect(await readRowState(fixture.datasetId)).toEqual(fixture.original);
+      await sendChange(fixture);
+      expect(await fixture.readRows()).toEqual(expectedRows);
+    },
+  );
 
   test('no staged run outlasts the grace period', async () => {
     const { datasetId, original } = await setUpFailedChange(loadInMode('upsert'));
@@ -144,7 +157,9 @@ describe('garbage collection', () => {
     }
     await collectGarbage(datasetId);
     const { dataset, undoSteps } = await readRowState(datasetId);
-    const expectedRunIds = new Set([dataset, ...undoSteps].flatMap(({ manifest }) => manifest.runs.map((run) => run.id)));
+    const expectedRunIds = new Set(
+      [dataset, ...undoSteps].flatMap(({ manifest }) => manifest.runs.map((run) => run.id)),
+    );
     expect(await readStoredRunIds(datasetId)).toEqual(expectedRunIds);
   });
 

@@ -119,7 +119,7 @@ describe('row documents', () => {
 });
 
 describe('the trigger', () => {
-  test('discards a chunk that a replacement overtook', async () => {
+  test('discards writes that a replacement overtook', async () => {
     const { datasetId, replaceAmounts } = await setUpAmounts([1, 2]);
     interceptBatchCommit('rows', () => replaceAmounts([8, 9]));
     await runJobs(datasetId);
@@ -175,13 +175,17 @@ describe('a job that always fails', () => {
     const fixture = await setUpAmounts([1]);
     const { datasetId } = fixture;
     await deleteDocuments(getDatasetRef(datasetId).collection('segments'));
-    for (let attempt = 0; attempt <= MAX_JOB_ATTEMPTS; attempt++) await runJobs(datasetId).catch(() => afterFailure(datasetId));
+    for (let attempt = 0; attempt <= MAX_JOB_ATTEMPTS; attempt++)
+      await runJobs(datasetId).catch(() => afterFailure(datasetId));
     return fixture;
   }
 
   test.each([
     ['within its window', undefined],
-    ['across renewals', (datasetId) => expireDocuments(getJobCollection().where('datasetId', '==', datasetId))],
+    [
+      'across renewals',
+      (datasetId) => expireDocuments(getJobCollection().where('datasetId', '==', datasetId)),
+    ],
   ])('is abandoned %s, and the preview says so', async (_label, afterFailure) => {
     const { datasetId } = await setUpAbandonedJob(afterFailure);
     expect(await listJobIds(datasetId)).toEqual([]);
@@ -192,7 +196,10 @@ describe('a job that always fails', () => {
     const { datasetId, replaceAmounts } = await setUpAbandonedJob();
     await replaceAmounts([2]);
     await runJobs(datasetId);
-    expect((await getProgressRef(datasetId).get()).data()).toMatchObject({ syncedRowCount: 1, hasFailed: false });
+    expect((await getProgressRef(datasetId).get()).data()).toMatchObject({
+      syncedRowCount: 1,
+      hasFailed: false,
+    });
   });
 });
 
@@ -202,19 +209,23 @@ test('a job prunes old loads and their batch records down to those that the app 
   const loads = await getLoadCollection(datasetId).get();
   await Promise.all(loads.docs.map(({ ref }) => ref.update({ createdAt: Timestamp.fromMillis(0) })));
   await runJobs(datasetId);
-  const counts = ['loads', 'batches'].map((name) => countDocuments(getDatasetRef(datasetId).collection(name)));
+  const counts = ['loads', 'batches'].map((name) =>
+    countDocuments(getDatasetRef(datasetId).collection(name)),
+  );
   expect(await Promise.all(counts)).toEqual([MAX_LISTED_LOADS, MAX_LISTED_LOADS]);
 });
 
 describe('merging', () => {
   test.each([
     { rowCounts: [3200, 5], expected: [] },
-    { rowCounts: [3200, 50, 49], expected: [50, 49] },
+    { rowCounts: [3200, 40, 30, 29], expected: [40, 30, 29] },
     { rowCounts: [3200, 50, 50], expected: [3200, 50, 50] },
     { rowCounts: [65_000, 3000, 3000], expected: [] },
     { rowCounts: [65_000, 9, 9, 9, 65_535], expected: [9, 9, 9] },
   ])('of runs with $rowCounts rows rewrites $expected', ({ rowCounts, expected }) => {
-    const selectedRuns = selectRunsToMerge(rowCounts.map((rowCount) => ({ rowCount, byteCount: 8 * rowCount })));
+    const selectedRuns = selectRunsToMerge(
+      rowCounts.map((rowCount) => ({ rowCount, byteCount: 8 * rowCount })),
+    );
     expect(selectedRuns.map((run) => run.rowCount)).toEqual(expected);
   });
 

@@ -4,7 +4,7 @@ import { getCapacity } from '@server/memory/capacity';
 import { getDatabase } from '@server/platform/firebase';
 import { createDataset } from '@test/support/content';
 import { range } from 'd3-array';
-import { AggregateQuery } from 'firebase-admin/firestore';
+import { Query } from 'firebase-admin/firestore';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { countDocuments, expectRefusal, readDataset, setUpAmounts } from './support';
@@ -30,14 +30,19 @@ test('a dataset above a lowered limit can still lose a row', async () => {
 
 test('a dataset’s size counts 8 bytes a cell and every occurrence of a text', async () => {
   const { analyst, workspaceId } = await setUpAmounts();
-  const datasetId = await createDataset(analyst, workspaceId, { fields: [{ name: 'region', type: 'text' }], rows: [['Süd'], ['Süd']] });
+  const datasetId = await createDataset(analyst, workspaceId, {
+    fields: [{ name: 'region', type: 'text' }],
+    rows: [['Süd'], ['Süd']],
+  });
   expect((await readDataset(datasetId)).byteCount).toBe(24);
 });
 
 test('a load past the dataset’s byte limit is refused before anything is written', async () => {
   const { datasetId, appendAmounts } = await setUpAmounts([1]);
   const [run] = (await readDataset(datasetId)).manifest.runs;
-  await getDatasetRef(datasetId).update({ 'manifest.runs': [{ ...run, byteCount: getCapacity().maxDatasetBytes }] });
+  await getDatasetRef(datasetId).update({
+    'manifest.runs': [{ ...run, byteCount: getCapacity().maxDatasetBytes }],
+  });
   await expectRefusal(appendAmounts([2]), 'datasetTooLarge');
   expect(await countDocuments(getDatasetRef(datasetId).collection('runs'))).toBe(1);
 });
@@ -55,14 +60,25 @@ test('a full workspace takes rows again once a dataset is deleted for good', asy
 test('a workspace has at most 500 datasets', async () => {
   const { analyst, workspaceId } = await setUpAmounts();
   const batch = getDatabase().batch();
-  for (const index of range(MAX_DATASETS_PER_WORKSPACE - 1)) batch.set(getDatasetRef(`${workspaceId}-${index}`), { workspaceId });
+  for (const index of range(MAX_DATASETS_PER_WORKSPACE - 1))
+    batch.set(getDatasetRef(`${workspaceId}-${index}`), { workspaceId });
   await batch.commit();
   await expectRefusal(createDataset(analyst, workspaceId), 'tooManyDatasets');
 });
 
 test('a workspace with 10 GB of uploads in progress takes no further part', async () => {
   const { analyst, workspaceId } = await setUpAmounts();
-  const { uploadId } = await analyst.call('startUpload', { workspaceId, fileName: 'a.csv', contentType: 'text/csv', byteCount: 1 });
-  vi.spyOn(AggregateQuery.prototype, 'get').mockResolvedValue({ data: () => ({ count: 10_000 }) });
-  await expectRefusal(analyst.call('uploadPart', { uploadId, partIndex: 0, base64: btoa('a') }), 'tooManyUploads');
+  const { uploadId } = await analyst.call('startUpload', {
+    workspaceId,
+    fileName: 'a.csv',
+    contentType: 'text/csv',
+    byteCount: 1,
+  });
+  vi.spyOn(Query.prototype, 'count').mockReturnValue({
+    get: async () => ({ data: () => ({ count: 10_000 }) }),
+  });
+  await expectRefusal(
+    analyst.call('uploadPart', { uploadId, partIndex: 0, base64: btoa('a') }),
+    'tooManyUploads',
+  );
 });

@@ -16,7 +16,9 @@ const KEYED = { key: ['Order ID'] };
 describe('setDatasetKey', () => {
   test('names two rows that share a value', async () => {
     const { call } = await setUpDataset([A1, A2, CORRECTED_A2]);
-    await expect(call('setDatasetKey', { fields: ['order id'] })).rejects.toThrow('Rows 2 and 3 both have “A-2” as Order ID');
+    await expect(call('setDatasetKey', { fields: ['order id'] })).rejects.toThrow(
+      'Rows 2 and 3 both have “A-2” as Order ID',
+    );
   });
 
   test('refuses a blank key', async () => {
@@ -42,10 +44,13 @@ describe('setDatasetKey', () => {
     await expectRefusal(undoLatestLoad(), 'undoBreaksKey');
   });
 
-  test.each(['append', 'upsert', 'replace-dates', 'replace'])('makes %s refuse a file that repeats a key', async (mode) => {
-    const { load } = await setUpDataset([A1], KEYED);
-    await expectRefusal(load([A2, CORRECTED_A2], { mode }), 'keyRepeated');
-  });
+  test.each(['append', 'upsert', 'replace-dates', 'replace'])(
+    'makes %s refuse a file that repeats a key',
+    async (mode) => {
+      const { load } = await setUpDataset([A1], KEYED);
+      await expectRefusal(load([A2, CORRECTED_A2], { mode }), 'keyRepeated');
+    },
+  );
 });
 
 describe('upsert', () => {
@@ -61,7 +66,10 @@ describe('upsert', () => {
     await load([A2]);
     const [untouched, touched] = (await readDataset(datasetId)).manifest.runs;
     await load([A1, CORRECTED_A2], { mode: 'upsert' });
-    expect((await readDataset(datasetId)).manifest.runs).toEqual([untouched, expect.not.objectContaining({ id: touched.id })]);
+    expect((await readDataset(datasetId)).manifest.runs).toEqual([
+      untouched,
+      expect.not.objectContaining({ id: touched.id }),
+    ]);
   });
 
   test('is refused without a key', async () => {
@@ -93,7 +101,10 @@ describe('replace-dates', () => {
   });
 
   test('keeps stored rows without a date and does not repeat them', async () => {
-    const undatedRows = [['B-1', 1, null], ['B-2', 2, null]];
+    const undatedRows = [
+      ['B-1', 1, null],
+      ['B-2', 2, null],
+    ];
     const { load, readRows } = await setUpDataset(undatedRows);
     await load([A1, undatedRows[0]], REPLACE_DATES);
     expect(await readRows()).toEqual([...undatedRows, A1]);
@@ -130,7 +141,11 @@ describe('an append to a dataset without a key', () => {
   const fields = [{ name: 'Region', type: 'text' }, ...ORDER_FIELDS.slice(1)];
   /** `N5@2` is a sale of 5 in the region N on 2 June. */
   const parseSales = (text) =>
-    Array.from(text.matchAll(/(\w)(\d+)@(\d)/g), ([, region, amount, day]) => [region, Number(amount), `2026-06-0${day}`]);
+    Array.from(text.matchAll(/(\w)(\d+)@(\d)/g), ([, region, amount, day]) => [
+      region,
+      Number(amount),
+      `2026-06-0${day}`,
+    ]);
   const setUpSales = () => setUpDataset(parseSales('N1@1 S2@1 E3@1 N4@2 S5@2 E6@2'), { fields });
 
   test.each([
@@ -161,7 +176,10 @@ describe('an append to a dataset without a key', () => {
 
   test('skips as many identical rows as are stored with overlap=skip', async () => {
     const { load } = await setUpSales();
-    expect(await load(parseSales('E6@2 E6@2 N7@3'), { overlap: 'skip' })).toMatchObject({ rowCount: 8, unchangedRowCount: 1 });
+    expect(await load(parseSales('E6@2 E6@2 N7@3'), { overlap: 'skip' })).toMatchObject({
+      rowCount: 8,
+      unchangedRowCount: 1,
+    });
   });
 
   test('is never an overlap through appendRows', async () => {

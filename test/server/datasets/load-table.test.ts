@@ -18,7 +18,10 @@ afterEach(() => vi.restoreAllMocks());
 async function recordSegmentReads(action) {
   const getAll = vi.spyOn(getDatabase(), 'getAll');
   await action();
-  return getAll.mock.calls.flat().filter((ref) => ref.parent.id === 'segments').map((segmentRef) => segmentRef.id);
+  return getAll.mock.calls
+    .flat()
+    .filter((ref) => ref.parent.id === 'segments')
+    .map((segmentRef) => segmentRef.id);
 }
 
 test('reads only the requested columns', async () => {
@@ -77,7 +80,9 @@ test('reads a column that spans several runs', async () => {
 
 test('reads a column that spans several segments', async () => {
   const rows = range(1500).map(() => [randomBytes(750).toString('base64')]);
-  const dataset = await readDataset((await setUpDataset(rows, { fields: [{ name: 'note', type: 'text' }] })).datasetId);
+  const dataset = await readDataset(
+    (await setUpDataset(rows, { fields: [{ name: 'note', type: 'text' }] })).datasetId,
+  );
   expect(await recordSegmentReads(() => loadTable(dataset))).toHaveLength(2);
   expect((await loadTable(dataset)).columns.get('note').labels).toEqual(['', ...rows.flat()]);
 });
@@ -95,14 +100,18 @@ test('statistics come without reading a segment', async () => {
   const dataset = await readDataset((await setUpAmounts([2.5, null, -1, 2.5])).datasetId);
   const loadStatistics = () => loadFieldStatistics(dataset, dataset.fields[0]);
   expect(await recordSegmentReads(loadStatistics)).toEqual([]);
-  expect(await loadStatistics()).toMatchObject([{ min: -1, max: 2.5, blankCount: 1, distinctCount: 2, decimalPlaces: 1 }]);
+  expect(await loadStatistics()).toMatchObject([
+    { min: -1, max: 2.5, blankCount: 1, distinctCount: 2, decimalPlaces: 1 },
+  ]);
 });
 
 describe('after a change of fields', () => {
   async function setUpChangedFields(...changes) {
     const fixture = await setUpDataset([['A-1', 10, '2026-06-01']]);
     for (const change of changes) {
-      await changeDataset(fixture.datasetId, fixture.analyst.userId, ({ fields }) => ({ fields: change(fields) }));
+      await changeDataset(fixture.datasetId, fixture.analyst.userId, ({ fields }) => ({
+        fields: change(fields),
+      }));
     }
     return fixture;
   }
@@ -117,6 +126,9 @@ describe('after a change of fields', () => {
     const addAmount = (fields) => [...fields, { id: 'Amount', name: 'Amount', type: 'text' }];
     const { load, readRows } = await setUpChangedFields(deleteAmount, addAmount);
     await load([['A-2', '2026-06-02', 'ten']]);
-    expect(await readRows()).toEqual([['A-1', '2026-06-01', null], ['A-2', '2026-06-02', 'ten']]);
+    expect(await readRows()).toEqual([
+      ['A-1', '2026-06-01', null],
+      ['A-2', '2026-06-02', 'ten'],
+    ]);
   });
 });

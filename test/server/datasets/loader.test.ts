@@ -87,7 +87,11 @@ describe('load', () => {
   test('updates by key with mode=upsert', async () => {
     const { analyst, datasetId, postFile } = await setUpLoader([2, 7]);
     await analyst.call('setDatasetKey', { datasetId, fields: ['amount'] });
-    expect(await postFile(CSV, { mode: 'upsert' })).toMatchObject({ rowCount: 3, addedRowCount: 1, unchangedRowCount: 1 });
+    expect(await postFile(CSV, { mode: 'upsert' })).toMatchObject({
+      rowCount: 3,
+      addedRowCount: 1,
+      unchangedRowCount: 1,
+    });
   });
 
   test('reports the columns that it skipped', async () => {

@@ -1,6 +1,6 @@
 import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import { getVersionRef } from '@server/datasets/dataset-access';
-import { getLoadCollection } from '@server/datasets/loads/load-documents';
+import { getLoadCollection } from '@server/datasets/stored-dataset';
 import { SMALL_ORDERS } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { range } from 'd3-array';
@@ -181,7 +181,11 @@ describe('undoLoad', () => {
     await replaceAmounts([2]);
     const loadId = (await readDataset(datasetId)).undoableLoadId;
     await appendAmounts([3]);
-    await analyst.call('undoLoad', { datasetId, loadId, latestLoadId: (await readDataset(datasetId)).undoableLoadId });
+    await analyst.call('undoLoad', {
+      datasetId,
+      loadId,
+      latestLoadId: (await readDataset(datasetId)).undoableLoadId,
+    });
     expect(await readAmounts(datasetId)).toEqual([1]);
   });
 

@@ -4,10 +4,20 @@ import { DuckDBInstance } from '@duckdb/node-api';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { expectRefusal, readDataset, readPreviewRows, readRowDocuments, runJobs, setUpDataset } from './support';
+import {
+  expectRefusal,
+  readDataset,
+  readPreviewRows,
+  readRowDocuments,
+  runJobs,
+  setUpDataset,
+} from './support';
 
 // Small runs, so that every kind of change meets their boundaries.
-vi.mock('@server/datasets/segments/manifest', async (importOriginal) => ({ ...(await importOriginal()), MAX_RUN_ROWS: 5 }));
+vi.mock('@server/datasets/segments/manifest', async (importOriginal) => ({
+  ...(await importOriginal()),
+  MAX_RUN_ROWS: 5,
+}));
 
 const FIELDS = [
   { name: 'id', type: 'number' },
@@ -25,8 +35,22 @@ function createStepArbitrary(hasKey) {
   );
   const size = { minLength: 1, maxLength: 8 };
   return fc.record({
-    action: fc.constantFrom('append', 'append', 'skip', 'upsert', 'upsert', 'replace-dates', 'replace', 'correct', 'delete', 'undo', 'undo'),
-    rows: hasKey ? fc.uniqueArray(rowArbitrary, { ...size, selector: ([id]) => id }) : fc.array(rowArbitrary, size),
+    action: fc.constantFrom(
+      'append',
+      'append',
+      'skip',
+      'upsert',
+      'upsert',
+      'replace-dates',
+      'replace',
+      'correct',
+      'delete',
+      'undo',
+      'undo',
+    ),
+    rows: hasKey
+      ? fc.uniqueArray(rowArbitrary, { ...size, selector: ([id]) => id })
+      : fc.array(rowArbitrary, size),
     pick: fc.nat(),
     isJobRun: fc.boolean(),
   });
@@ -58,15 +82,22 @@ async function createOracle() {
   return {
     readRows: async (sql) => (await connection.runAndReadAll(sql)).getRowsJson(),
     async createTable(name, rows) {
-      await connection.run(`CREATE OR REPLACE TABLE ${name} (id INT, region VARCHAR, amount DOUBLE, day DATE)`);
-      for (const row of rows) await connection.run(`INSERT INTO ${name} VALUES (?, ?, ?, ?)`, row.map((cell) => cell?.toString() ?? null));
+      await connection.run(
+        `CREATE OR REPLACE TABLE ${name} (id INT, region VARCHAR, amount DOUBLE, day DATE)`,
+      );
+      for (const row of rows)
+        await connection.run(
+          `INSERT INTO ${name} VALUES (?, ?, ?, ?)`,
+          row.map((cell) => cell?.toString() ?? null),
+        );
     },
   };
 }
 
 function sendChange({ call, load }, { action, rows }, correction) {
   if (action === 'correct' || action === 'delete') return call('editRows', { corrections: [correction] });
-  if (action === 'append' || action === 'skip') return load(rows, { overlap: action === 'skip' ? 'skip' : 'keep' });
+  if (action === 'append' || action === 'skip')
+    return load(rows, { overlap: action === 'skip' ? 'skip' : 'keep' });
   return load(rows, { mode: action });
 }
 
@@ -80,10 +111,17 @@ const sortRows = (rows) => rows.map((row) => JSON.stringify(row)).sort();
 
 async function expectSameSums({ analyst, datasetId }, oracle, expectedRows) {
   await oracle.createTable('orders', expectedRows);
-  const query = { kind: 'query', datasetId, dimensions: [{ field: 'region' }], metrics: ['sum([amount])', 'distinct([day])'] };
+  const query = {
+    kind: 'query',
+    datasetId,
+    dimensions: [{ field: 'region' }],
+    metrics: ['sum([amount])', 'distinct([day])'],
+  };
   const { rows } = await analyst.call('aggregate', query);
   expect(sortRows(rows.map(({ labels, values }) => [...labels, ...values]))).toEqual(
-    sortRows(await oracle.readRows('SELECT region, sum(amount), count(DISTINCT day)::INT FROM orders GROUP BY ALL')),
+    sortRows(
+      await oracle.readRows('SELECT region, sum(amount), count(DISTINCT day)::INT FROM orders GROUP BY ALL'),
+    ),
   );
 }
 
@@ -107,7 +145,11 @@ test.each([
     }
     if (storedRows.length === 0 && ['correct', 'delete'].includes(step.action)) return storedRows;
     const position = step.pick % storedRows.length;
-    const correction = { position, original: storedRows[position], cells: step.action === 'correct' ? step.rows[0] : null };
+    const correction = {
+      position,
+      original: storedRows[position],
+      cells: step.action === 'correct' ? step.rows[0] : null,
+    };
     await oracle.createTable('orders', storedRows);
     await oracle.createTable('file', step.rows);
     await oracle.createTable('original', storedRows.slice(position, position + 1));

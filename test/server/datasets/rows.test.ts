@@ -18,7 +18,9 @@ describe('findRows', () => {
     ['all of several terms', [{ text: 'sao' }, { text: '10', number: 10 }], [0]],
   ])('finds %s, last row first', async (_label, terms, expectedPositions) => {
     const { call } = await setUpDataset(ROWS);
-    expect((await call('findRows', { terms })).rows).toEqual(expectedPositions.map((position) => ({ position, cells: ROWS[position] })));
+    expect((await call('findRows', { terms })).rows).toEqual(
+      expectedPositions.map((position) => ({ position, cells: ROWS[position] })),
+    );
   });
 
   test('pages across runs', async () => {
@@ -38,7 +40,10 @@ describe('editRows', () => {
 
   test('corrects, deletes and adds in one load', async () => {
     const { call, readRows } = await setUpDataset(ROWS);
-    await call('editRows', { corrections: [correctRow(0, null), correctRow(1, CORRECTED_ROW)], addedRows: [['New', 1, null]] });
+    await call('editRows', {
+      corrections: [correctRow(0, null), correctRow(1, CORRECTED_ROW)],
+      addedRows: [['New', 1, null]],
+    });
     expect(await readRows()).toEqual([CORRECTED_ROW, ROWS[2], ['New', 1, null]]);
   });
 
@@ -71,7 +76,8 @@ describe('editRows', () => {
 
   test('deletes one of two identical rows, also when it is sent twice', async () => {
     const { call, readRows } = await setUpDataset([ROWS[0], ROWS[0]]);
-    for (let count = 0; count < 2; count++) await call('editRows', { corrections: [correctRow(0, null)], batchId: 'edit' });
+    for (let count = 0; count < 2; count++)
+      await call('editRows', { corrections: [correctRow(0, null)], batchId: 'edit' });
     expect(await readRows()).toEqual([ROWS[0]]);
   });
 

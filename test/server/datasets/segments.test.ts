@@ -38,18 +38,24 @@ describe.each([
   });
 
   test('reduced to some rows equals the column of a load of those', () => {
-    const property = fc.property(fc.array(valueArbitrary, { minLength: 1 }), fc.array(fc.nat()), (values, picks) => {
-      const rows = picks.map((pick) => pick % values.length);
-      expect(takeRows(buildColumn({ type, values }), Int32Array.from(rows))).toEqual(
-        buildColumn({ type, values: rows.map((row) => values[row]) }),
-      );
-    });
+    const property = fc.property(
+      fc.array(valueArbitrary, { minLength: 1 }),
+      fc.array(fc.nat()),
+      (values, picks) => {
+        const rows = picks.map((pick) => pick % values.length);
+        expect(takeRows(buildColumn({ type, values }), Int32Array.from(rows))).toEqual(
+          buildColumn({ type, values: rows.map((row) => values[row]) }),
+        );
+      },
+    );
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
   test('has bounds that never rule out one of its values', () => {
     const property = fc.property(valueArbitrary, fc.array(valueArbitrary), (value, others) => {
-      const [single, all] = [[value], [...others, value]].map((values) => computeStatistics(buildColumn({ type, values })));
+      const [single, all] = [[value], [...others, value]].map((values) =>
+        computeStatistics(buildColumn({ type, values })),
+      );
       expect(mayShareValues(single, all)).toBe(true);
     });
     fc.assert(property, PROPERTY_OPTIONS);

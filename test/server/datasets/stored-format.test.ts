@@ -54,7 +54,9 @@ describe.each([
 
   test('recognises a repeat of its batch', async () => {
     const { callWithDataset } = await setUpStoredDataset(storedDocuments);
-    expect((await callWithDataset('appendRows', { batchId: 'first', rows: FIRST_LOAD })).duplicate).toBe(true);
+    expect((await callWithDataset('appendRows', { batchId: 'first', rows: FIRST_LOAD })).duplicate).toBe(
+      true,
+    );
   });
 
   test('undoes its latest load, also after a newer one and a job', async () => {
@@ -70,8 +72,14 @@ describe.each([
 
   test('keeps the batch id of each row when a deletion moves it', async () => {
     const { datasetId, callWithDataset } = await setUpStoredDataset(storedDocuments);
-    await callWithDataset('editRows', { corrections: [{ position: 0, original: FIRST_LOAD[0], cells: null }] });
+    await callWithDataset('editRows', {
+      corrections: [{ position: 0, original: FIRST_LOAD[0], cells: null }],
+    });
     await runJobs(datasetId);
-    expect((await readRowDocuments(datasetId)).map((row) => row.batchId)).toEqual(['first', 'first', 'second']);
+    expect((await readRowDocuments(datasetId)).map((row) => row.batchId)).toEqual([
+      'first',
+      'first',
+      'second',
+    ]);
   });
 });

@@ -27,14 +27,22 @@ export async function readDataset(datasetId) {
 /** The first column, from the segments and bypassing the cache. */
 export async function readAmounts(datasetId) {
   const { manifest } = await readDataset(datasetId);
-  const columns = await Promise.all(manifest.runs.map((run) => readRunColumn(datasetId, run, { key: '0', type: 'number' })));
+  const columns = await Promise.all(
+    manifest.runs.map((run) => readRunColumn(datasetId, run, { key: '0', type: 'number' })),
+  );
   return columns.flatMap((column) => Array.from(column.values, (_, index) => readCell(column, index)));
 }
 
 /** Loads `rows` as the loader does once it has parsed its file. */
 export async function loadRows({ userId }, datasetId, rows, request = {}) {
   const target = await openExistingTarget(datasetId, userId);
-  return commitLoad(target, { mode: 'append', source: 'loader', batchId: randomUUID(), rows: parseRowList(target, rows), ...request });
+  return commitLoad(target, {
+    mode: 'append',
+    source: 'loader',
+    batchId: randomUUID(),
+    rows: parseRowList(target, rows),
+    ...request,
+  });
 }
 
 export const ORDER_FIELDS = [
@@ -144,8 +152,11 @@ export function throwLockTimeout() {
   throw Object.assign(new Error('10 ABORTED: Transaction lock timeout.'), { code: GrpcStatus.ABORTED });
 }
 
+/** `promise` is a call of a callable, or of server code that throws a `DomainError`. */
 export function expectRefusal(promise, reason) {
-  return expect(promise).rejects.toMatchObject({ details: { reason } });
+  return expect(promise.catch((error) => Promise.reject(error.details ?? error))).rejects.toMatchObject({
+    reason,
+  });
 }
 
 /** Backdates the documents of `query` instead of advancing the clock, which would expire other tests' too. */

@@ -36,7 +36,11 @@ export function getBlockDigestsRef(datasetId: string): DocumentReference {
 }
 
 /** Marks the row documents from `position` on as stale, and fails any write of them that is in flight. */
-export async function rewindProgress(transaction: Transaction, dataset: StoredDataset, position: number): Promise<void> {
+export async function rewindProgress(
+  transaction: Transaction,
+  dataset: StoredDataset,
+  position: number,
+): Promise<void> {
   const snapshot = await transaction.get(getProgressRef(dataset.id));
   const syncedRowCount = Math.min(position, parseDocument(rowProgressSchema, snapshot).syncedRowCount);
   // Those writes are conditional on the update time, which a write of unchanged values would not move.

@@ -39,7 +39,11 @@ export function selectRunsToMerge(runs: readonly Run[]): Run[] {
 }
 
 /** Does nothing if a load, an undo or another merge has removed any of `sourceRuns` meanwhile. */
-async function substituteRuns(datasetId: string, sourceRuns: readonly Run[], mergedRuns: Run[]): Promise<void> {
+async function substituteRuns(
+  datasetId: string,
+  sourceRuns: readonly Run[],
+  mergedRuns: Run[],
+): Promise<void> {
   const state = await findRowState(datasetId);
   if (!state) return;
   const { dataset, undoSteps, updateTime } = state;
@@ -49,7 +53,11 @@ async function substituteRuns(datasetId: string, sourceRuns: readonly Run[], mer
   const runs = dataset.manifest.runs.toSpliced(startIndex, sourceRuns.length, ...mergedRuns);
   const manifest = { ...dataset.manifest, runs };
   await getDatabase().runTransaction((transaction) => {
-    transaction.update(getDatasetRef(datasetId), { manifest, byteCount: countBytes(runs) }, { lastUpdateTime: updateTime });
+    transaction.update(
+      getDatasetRef(datasetId),
+      { manifest, byteCount: countBytes(runs) },
+      { lastUpdateTime: updateTime },
+    );
     writeRunReferences(transaction, state, { manifest, undoSteps });
     return Promise.resolve();
   });
@@ -60,7 +68,10 @@ export async function mergeRuns(dataset: StoredDataset, sourceRuns: readonly Run
   const { runs, stage } = await planRuns(dataset, {
     rowCount: countRows(sourceRuns),
     getColumn: async (address) =>
-      concatenateColumns(address.type, await Promise.all(sourceRuns.map((run) => readRunColumn(dataset.id, run, address)))),
+      concatenateColumns(
+        address.type,
+        await Promise.all(sourceRuns.map((run) => readRunColumn(dataset.id, run, address))),
+      ),
   });
   await stage();
   await retryOnConflict(() => substituteRuns(dataset.id, sourceRuns, runs));

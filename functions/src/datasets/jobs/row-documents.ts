@@ -49,7 +49,9 @@ function readStoredValue(column: Column, row: number): RowContent['values'][stri
 
 /** `columns` are those of `listColumnAddresses`. */
 function readRowContent({ fields }: StoredDataset, columns: Column[], row: number): RowContent {
-  const entries = fields.map(({ id }, index) => [getRowValueKey(id), readStoredValue(columns[index]!, row)] as const);
+  const entries = fields.map(
+    ({ id }, index) => [getRowValueKey(id), readStoredValue(columns[index]!, row)] as const,
+  );
   return { batchId: String(readCell(columns.at(-1)!, row) ?? ''), values: Object.fromEntries(entries) };
 }
 
@@ -66,7 +68,10 @@ export function createBlockReader(): BlockReader {
       const key = JSON.stringify([run.id, addresses]);
       if (loaded?.key !== key) {
         const options = { concurrency: COLUMN_CONCURRENCY };
-        loaded = { key, columns: await pMap(addresses, (address) => readRunColumn(dataset.id, run, address), options) };
+        loaded = {
+          key,
+          columns: await pMap(addresses, (address) => readRunColumn(dataset.id, run, address), options),
+        };
       }
       for (let position = Math.max(start, firstPosition); position < Math.min(end, endPosition); position++) {
         rows.push(readRowContent(dataset, loaded.columns, position - firstPosition));
@@ -109,7 +114,11 @@ export async function buildRowWrites(
     }
     const blockDigests = { ...state.blockDigests, [blockIndex]: position === endPosition ? digest : null };
     const documentCount = Math.max(state.documentCount, position);
-    return { batch, writeCount: position - startPosition, state: { syncedRowCount: position, documentCount, blockDigests } };
+    return {
+      batch,
+      writeCount: position - startPosition,
+      state: { syncedRowCount: position, documentCount, blockDigests },
+    };
   }
   return { batch, writeCount: 0, state: { ...state, syncedRowCount: position } };
 }

@@ -18,7 +18,13 @@ import { getDatabase, parseDocument } from '../../platform/firebase';
 import { pruneLoadHistory } from '../loads/load-documents';
 import { isDueForPurge, purgeDataset } from '../purge-datasets';
 import { getDatasetRef, storedDatasetSchema } from '../stored-dataset';
-import { buildJob, getBlockDigestsRef, getJobCollection, getProgressRef, rowDocumentStateSchema } from './job-documents';
+import {
+  buildJob,
+  getBlockDigestsRef,
+  getJobCollection,
+  getProgressRef,
+  rowDocumentStateSchema,
+} from './job-documents';
 import { mergeRuns, selectRunsToMerge } from './merge-runs';
 import { buildRowDeletions, buildRowWrites, createBlockReader, type RowWrites } from './row-documents';
 
@@ -26,7 +32,11 @@ import { buildRowDeletions, buildRowWrites, createBlockReader, type RowWrites } 
 const ROW_WRITES_PER_SECOND = 500;
 export const MAX_JOB_ATTEMPTS = 10;
 
-const jobSchema = z.object({ datasetId: idSchema, expiresAt: timestampSchema, attemptCount: z.int().default(0) });
+const jobSchema = z.object({
+  datasetId: idSchema,
+  expiresAt: timestampSchema,
+  attemptCount: z.int().default(0),
+});
 
 /** Reads one consistent snapshot, without locks. */
 function readJobState(jobRef: DocumentReference, datasetId: string) {
@@ -36,7 +46,7 @@ function readJobState(jobRef: DocumentReference, datasetId: string) {
     if (!job?.exists) return { status: 'finished' } as const;
     if (!dataset?.exists || !progress?.exists) return { status: 'purged' } as const;
     return {
-status: 'active' as const,
+      status: 'active' as const,
       dataset: parseDocument(storedDatasetSchema, dataset),
       documents: rowDocumentStateSchema.parse({ ...progress.data(), ...digests?.data() }),
       jobPrecondition: { lastUpdateTime: job.updateTime },
@@ -47,7 +57,11 @@ status: 'active' as const,
 }
 
 /** The checkpoint commits with the rows. Neither does after a change of those rows or another worker's write. */
-async function commitRowWrites(datasetId: string, writes: RowWrites, precondition: Precondition): Promise<void> {
+async function commitRowWrites(
+  datasetId: string,
+  writes: RowWrites,
+  precondition: Precondition,
+): Promise<void> {
   const { blockDigests, ...progress } = writes.state;
   writes.batch
     .update(getProgressRef(datasetId), { ...progress, hasFailed: false }, precondition)
@@ -84,7 +98,9 @@ async function startAttempt(snapshot: DocumentSnapshot) {
     await renewJob(snapshot.ref, job.datasetId, job.attemptCount + 1);
     return null;
   }
-  const count = getDatabase().batch().update(snapshot.ref, { attemptCount: FieldValue.increment(1) });
+  const count = getDatabase()
+    .batch()
+    .update(snapshot.ref, { attemptCount: FieldValue.increment(1) });
   return (await commitUnlessChanged(count)) ? job : null;
 }
 
@@ -109,7 +125,11 @@ export async function runDatasetJob(jobId: string): Promise<void> {
     if (sourceRuns.length > 0) await mergeRuns(dataset, sourceRuns);
 
     if (documents.syncedRowCount < countRowDocuments(dataset)) {
-      await commitRowWrites(datasetId, await buildRowWrites(dataset, documents, readBlock), progressPrecondition);
+      await commitRowWrites(
+        datasetId,
+        await buildRowWrites(dataset, documents, readBlock),
+        progressPrecondition,
+      );
     } else if (documents.documentCount > dataset.rowCount) {
       await commitRowWrites(datasetId, buildRowDeletions(dataset, documents), progressPrecondition);
     } else if (sourceRuns.length === 0) {

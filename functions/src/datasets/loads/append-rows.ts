@@ -24,13 +24,25 @@ export function parseRowList({ dataset: { fields }, timeZone }: LoadTarget, rows
 
 /** These rows were chosen one by one and are no export, so only a key can make them an overlap. */
 function commitRows(target: LoadTarget, rows: unknown[], batchId: string | null | undefined) {
-  return commitLoad(target, { mode: 'append', rows: parseRowList(target, rows), overlap: 'keep', source: 'rows', batchId });
+  return commitLoad(target, {
+    mode: 'append',
+    rows: parseRowList(target, rows),
+    overlap: 'keep',
+    source: 'rows',
+    batchId,
+  });
 }
 
-export async function createDataset({ rows, batchId, ...dataset }: ParsedInput<'createDataset'>, { userId }: Caller) {
+export async function createDataset(
+  { rows, batchId, ...dataset }: ParsedInput<'createDataset'>,
+  { userId }: Caller,
+) {
   return commitRows(await openNewTarget(dataset, userId, batchId), rows, batchId);
 }
 
-export async function appendRows({ datasetId, rows, batchId }: ParsedInput<'appendRows'>, { userId }: Caller) {
+export async function appendRows(
+  { datasetId, rows, batchId }: ParsedInput<'appendRows'>,
+  { userId }: Caller,
+) {
   return commitRows(await openExistingTarget(datasetId, userId), rows, batchId);
 }

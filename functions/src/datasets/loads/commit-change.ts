@@ -5,7 +5,12 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { retryOnConflict } from '../../platform/conditional-commit';
 import { countRows, type Manifest } from '../segments/manifest';
-import { applyDatasetChanges, type DatasetChanges, getLoadCollection, type StoredDataset } from '../stored-dataset';
+import {
+  applyDatasetChanges,
+  type DatasetChanges,
+  getLoadCollection,
+  type StoredDataset,
+} from '../stored-dataset';
 import { getBatchRef } from './load-documents';
 import { type LoadTarget, readTimeZone } from './load-target';
 import type { LoadInput } from './plan-load';
@@ -13,7 +18,8 @@ import { countChanges, createChangeStager, findFirstChangedPosition, type RowCha
 import { commitAsUser, findRowState, type RowState, writeIfUnchanged, writeRowState } from './row-state';
 import { checkDatasetCount, checkDatasetSize } from './size-limits';
 
-export interface ChangeRequest extends Pick<Load, 'mode' | 'source'>, Pick<LoadInput, 'incoming' | 'contentDigest'> {
+export interface ChangeRequest
+  extends Pick<Load, 'mode' | 'source'>, Pick<LoadInput, 'incoming' | 'contentDigest'> {
   batchId: string | null | undefined;
   sourceName?: string | null;
   /** Whether the same rows as the latest load's make this a repeat, whatever the batch ids. */
@@ -37,14 +43,23 @@ interface StagedChange {
   loadedRowCount: number;
 }
 
-const NO_CHANGES = { loadedRowCount: 0, addedRowCount: 0, changedRowCount: 0, unchangedRowCount: 0, removedRowCount: 0 };
+const NO_CHANGES = {
+  loadedRowCount: 0,
+  addedRowCount: 0,
+  changedRowCount: 0,
+  unchangedRowCount: 0,
+  removedRowCount: 0,
+};
 
 function getColumnSignature({ fields }: StoredDataset): string {
   return JSON.stringify(fields.map(({ id, type }) => [id, type]));
 }
 
 /** Repeats the checks of `target` against current documents, because parsing a file can take minutes. */
-async function checkLoad(target: LoadTarget, load: PendingLoad): Promise<RowState & { isDuplicate: boolean }> {
+async function checkLoad(
+  target: LoadTarget,
+  load: PendingLoad,
+): Promise<RowState & { isDuplicate: boolean }> {
   const { id: datasetId, workspaceId } = target.dataset;
   const state = await findRowState(datasetId);
   if (!state && target.isNew) {
@@ -57,7 +72,8 @@ async function checkLoad(target: LoadTarget, load: PendingLoad): Promise<RowStat
   const isSameBatch = batch.get('contentDigest') === load.contentDigest && batch.get('mode') === load.mode;
   if (isSameBatch) return { ...state, isDuplicate: true };
   if (batch.exists || target.isNew) throw new DomainError('batchIdReused', { batchId: load.batchId });
-  if (getColumnSignature(state.dataset) !== getColumnSignature(target.dataset)) throw new DomainError('datasetChanged');
+  if (getColumnSignature(state.dataset) !== getColumnSignature(target.dataset))
+    throw new DomainError('datasetChanged');
   const isLatest = load.contentDigest === state.dataset.manifest.latestDigest;
   return { ...state, isDuplicate: load.isComparedWithLatest === true && isLatest };
 }
@@ -109,7 +125,10 @@ async function writeLoad(transaction: Transaction, state: RowState, load: Pendin
 }
 
 /** Stages a change as new runs, then makes it visible in one transaction: all of it or none. */
-export function commitChange(target: LoadTarget, request: ChangeRequest): Promise<Omit<LoadResult, 'skippedColumns'>> {
+export function commitChange(
+  target: LoadTarget,
+  request: ChangeRequest,
+): Promise<Omit<LoadResult, 'skippedColumns'>> {
   const { id: datasetId, workspaceId } = target.dataset;
   const loadId = getLoadCollection(datasetId).doc().id;
   const load: PendingLoad = { ...request, id: loadId, batchId: request.batchId ?? loadId };
@@ -118,18 +137,28 @@ export function commitChange(target: LoadTarget, request: ChangeRequest): Promis
 
   return retryOnConflict(async () => {
     const state = await checkLoad(target, load);
-    const unchanged = { ...NO_CHANGES, datasetId, rowCount: state.dataset.rowCount, duplicate: state.isDuplicate };
+    const unchanged = {
+      ...NO_CHANGES,
+      datasetId,
+      rowCount: state.dataset.rowCount,
+      duplicate: state.isDuplicate,
+    };
     if (state.isDuplicate) return unchanged;
     // A merge of runs or a rename keeps the version, and with it the plan.
-    if (staged?.baseVersion !== state.dataset.version) staged = await stageLoad(state.dataset, load, stageRuns);
+    if (staged?.baseVersion !== state.dataset.version)
+      staged = await stageLoad(state.dataset, load, stageRuns);
     if (!staged && !target.isNew) return unchanged;
 
     await commitAsUser(state, target.userId, async (transaction) => {
       await load.verifySource?.(transaction);
-      if ((await readTimeZone(workspaceId, transaction)) !== target.timeZone) throw new DomainError('timeZoneChanged');
+      if ((await readTimeZone(workspaceId, transaction)) !== target.timeZone)
+        throw new DomainError('timeZoneChanged');
       if (staged) await writeLoad(transaction, state, load, staged);
       else writeIfUnchanged(transaction, state, load.datasetChanges ?? {});
-      transaction.create(getBatchRef(datasetId, load.batchId), { mode: load.mode, contentDigest: load.contentDigest });
+      transaction.create(getBatchRef(datasetId, load.batchId), {
+        mode: load.mode,
+        contentDigest: load.contentDigest,
+      });
     });
     if (!staged) return unchanged;
     const { counts, loadedRowCount, manifest } = staged;

@@ -9,8 +9,10 @@ import { type ChangeRequest, commitChange } from './commit-change';
 import type { LoadTarget } from './load-target';
 import { planLoad, prepareInput } from './plan-load';
 
-export interface LoadRequest
-  extends Pick<ChangeRequest, 'source' | 'sourceName' | 'batchId' | 'datasetChanges' | 'verifySource'> {
+export interface LoadRequest extends Pick<
+  ChangeRequest,
+  'source' | 'sourceName' | 'batchId' | 'datasetChanges' | 'verifySource'
+> {
   mode: LoadMode;
   rows: ParsedRows;
   /** Without it, an append that repeats stored rows is refused. */

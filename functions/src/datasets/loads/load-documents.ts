@@ -21,7 +21,8 @@ export function getBatchRef(datasetId: string, batchId: string): DocumentReferen
 }
 
 export async function hasBatchWithContent(datasetId: string, contentDigest: string): Promise<boolean> {
-  return !(await getBatchCollection(datasetId).where('contentDigest', '==', contentDigest).limit(1).get()).empty;
+  return !(await getBatchCollection(datasetId).where('contentDigest', '==', contentDigest).limit(1).get())
+    .empty;
 }
 
 /** Deletes old loads and their batch records, except those that the app lists or that can be undone. */

@@ -4,7 +4,13 @@ import { sum } from 'd3-array';
 
 import type { Column } from '../../engine/table';
 import { findIdentifierFields } from '../rows/dataset-key';
-import { findCandidateRuns, type IncomingRows, markMatchedRows, matchRows, selectColumns } from '../rows/match-rows';
+import {
+  findCandidateRuns,
+  type IncomingRows,
+  markMatchedRows,
+  matchRows,
+  selectColumns,
+} from '../rows/match-rows';
 import { loadRunColumns } from '../segments/read-runs';
 import type { StoredDataset } from '../stored-dataset';
 import { hasBatchWithContent } from './load-documents';
@@ -22,7 +28,9 @@ function countRowsByDay(column: Column, counts: Map<number, number>, mask?: Uint
   if (column.type !== 'date') throw new TypeError(`Expected a date column, received ${column.type}`);
   const countByCode = new Int32Array(column.days.length);
   column.codes.forEach((code, row) => (countByCode[code]! += mask ? mask[row]! : 1));
-  column.days.forEach((day, code) => code > 0 && counts.set(day, (counts.get(day) ?? 0) + countByCode[code]!));
+  column.days.forEach(
+    (day, code) => code > 0 && counts.set(day, (counts.get(day) ?? 0) + countByCode[code]!),
+  );
   return counts;
 }
 
@@ -35,7 +43,8 @@ async function listSharedDays(
   const [dates] = selectColumns(dataset, incoming, [dateField]) as [Column];
   const storedCounts = new Map<number, number>();
   for (const run of await findCandidateRuns(dataset, [dateField], [dates])) {
-    for (const column of await loadRunColumns(dataset, run, [dateField])) countRowsByDay(column, storedCounts);
+    for (const column of await loadRunColumns(dataset, run, [dateField]))
+      countRowsByDay(column, storedCounts);
   }
   const repeatedCounts = countRowsByDay(dates, new Map(), isRepeated);
   return [...countRowsByDay(dates, new Map())].flatMap(([day, incomingCount]) => {
@@ -45,13 +54,22 @@ async function listSharedDays(
 }
 
 /** Whether the file gives stored days again with other figures, as an export after a correction does. */
-async function restatesDays(dataset: StoredDataset, incoming: IncomingRows, days: SharedDay[]): Promise<boolean> {
-  const [day, ...otherDays] = days.filter(({ incomingCount, storedCount }) => 2 * incomingCount >= storedCount);
+async function restatesDays(
+  dataset: StoredDataset,
+  incoming: IncomingRows,
+  days: SharedDay[],
+): Promise<boolean> {
+  const [day, ...otherDays] = days.filter(
+    ({ incomingCount, storedCount }) => 2 * incomingCount >= storedCount,
+  );
   if (otherDays.length > 0) return true;
   // Consecutive exports usually divide one day between them, so a single day needs stronger evidence.
   if (!day || day.incomingCount !== day.storedCount) return false;
   const labelFields = dataset.fields.filter((field) => field.type !== 'number');
-  return sum(markMatchedRows(await matchRows(dataset, incoming, labelFields), incoming.rowCount)) >= day.storedCount;
+  return (
+    sum(markMatchedRows(await matchRows(dataset, incoming, labelFields), incoming.rowCount)) >=
+    day.storedCount
+  );
 }
 
 /**
@@ -70,6 +88,8 @@ export async function isOverlap(
   }
   const dateField = getStoredMainDate(dataset);
   const days = dateField ? await listSharedDays(dataset, dateField, incoming, isRepeated) : [];
-  const repeatsDay = days.some((day) => 2 * day.repeatedCount >= Math.min(day.storedCount, day.incomingCount));
+  const repeatsDay = days.some(
+    (day) => 2 * day.repeatedCount >= Math.min(day.storedCount, day.incomingCount),
+  );
   return repeatsDay || restatesDays(dataset, incoming, days);
 }

@@ -9,7 +9,13 @@ import { sum } from 'd3-array';
 import { buildColumn } from '../../engine/build-column';
 import type { ParsedRows } from '../files/parsed-rows';
 import { checkIncomingKeys, describeKey } from '../rows/dataset-key';
-import { findChangedRows, type IncomingRows, markMatchedRows, matchRows, selectColumns } from '../rows/match-rows';
+import {
+  findChangedRows,
+  type IncomingRows,
+  markMatchedRows,
+  matchRows,
+  selectColumns,
+} from '../rows/match-rows';
 import { computeStatistics, mayShareValues } from '../segments/column-statistics';
 import { createValueReader, listRowRange } from '../segments/column-values';
 import { loadFieldStatistics, loadRunColumns } from '../segments/read-runs';
@@ -27,17 +33,26 @@ export interface LoadInput {
 /** Encodes `rows` and digests their values, so that two spellings of the same rows are the same content. */
 export function prepareInput(fields: readonly DatasetField[], rows: ParsedRows): LoadInput {
   const columns = rows.columns.map(buildColumn);
-  const digest = createHash('sha256').update(JSON.stringify(fields.map(({ id, type }) => ({ name: id, type }))));
+  const digest = createHash('sha256').update(
+    JSON.stringify(fields.map(({ id, type }) => ({ name: id, type }))),
+  );
   for (const column of columns) {
     if (column.type === 'number') digest.update(column.values);
-    else digest.update(column.codes).update(JSON.stringify(column.type === 'text' ? column.labels : [...column.days]));
+    else
+      digest
+        .update(column.codes)
+        .update(JSON.stringify(column.type === 'text' ? column.labels : [...column.days]));
   }
   return { incoming: { ...rows, columns }, contentDigest: digest.digest('base64url') };
 }
 
 /** Pairs rows by the dataset's key, or without one by all their values. */
 async function matchIdentities(dataset: StoredDataset, incoming: IncomingRows) {
-  const matches = await matchRows(dataset, incoming, dataset.key.length > 0 ? getKeyFields(dataset) : dataset.fields);
+  const matches = await matchRows(
+    dataset,
+    incoming,
+    dataset.key.length > 0 ? getKeyFields(dataset) : dataset.fields,
+  );
   const isMatched = markMatchedRows(matches, incoming.rowCount);
   return { matches, isMatched, newRows: listRowRange(0, incoming.rowCount).filter((row) => !isMatched[row]) };
 }
@@ -62,23 +77,32 @@ async function planAppend(dataset: StoredDataset, { incoming, contentDigest, ove
 }
 
 function planReplace(dataset: StoredDataset, { incoming, contentDigest }: LoadInput): RowChange {
-  const isIdentical = contentDigest === dataset.manifest.latestDigest && incoming.rowCount === dataset.rowCount;
+  const isIdentical =
+    contentDigest === dataset.manifest.latestDigest && incoming.rowCount === dataset.rowCount;
   if (isIdentical) return addRows(new Int32Array(0));
   return { ...addRows(listRowRange(0, incoming.rowCount)), isReplacement: true };
 }
 
 /** Replaces the stored rows that have an incoming row's key and other values, and adds the rest. */
-async function planMerge(dataset: StoredDataset, incoming: IncomingRows, keptFieldIndexes: readonly number[]) {
+async function planMerge(
+  dataset: StoredDataset,
+  incoming: IncomingRows,
+  keptFieldIndexes: readonly number[],
+) {
   const { matches, newRows } = await matchIdentities(dataset, incoming);
   const comparedFields = dataset.fields.filter(
-    ({ id }, index) => dataset.key.length > 0 && !dataset.key.includes(id) && !keptFieldIndexes.includes(index),
+    ({ id }, index) =>
+      dataset.key.length > 0 && !dataset.key.includes(id) && !keptFieldIndexes.includes(index),
   );
   const edits = await findChangedRows(dataset, incoming, matches, comparedFields);
   return { matches, change: { edits, keptFieldIndexes, addedRows: newRows } };
 }
 
 /** How `incoming` relates to the stored rows, as a change that removes none of them. */
-export async function compareWithStoredRows(dataset: StoredDataset, incoming: IncomingRows): Promise<RowChange> {
+export async function compareWithStoredRows(
+  dataset: StoredDataset,
+  incoming: IncomingRows,
+): Promise<RowChange> {
   return (await planMerge(dataset, incoming, incoming.absentFieldIndexes ?? [])).change;
 }
 
@@ -109,7 +133,10 @@ async function planReplaceDates(dataset: StoredDataset, { incoming }: LoadInput)
   return change;
 }
 
-const PLANNERS: Record<LoadMode, (dataset: StoredDataset, input: LoadInput) => RowChange | Promise<RowChange>> = {
+const PLANNERS: Record<
+  LoadMode,
+  (dataset: StoredDataset, input: LoadInput) => RowChange | Promise<RowChange>
+> = {
   append: planAppend,
   upsert: planUpsert,
   'replace-dates': planReplaceDates,

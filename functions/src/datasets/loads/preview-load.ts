@@ -29,9 +29,18 @@ function findDateRange(dataset: StoredDataset, incoming: IncomingRows): LoadPrev
   return min === null ? null : { from: formatIsoDate(Number(min)), to: formatIsoDate(Number(max)) };
 }
 
-async function predictOutcome(dataset: StoredDataset, input: LoadInput, mode: LoadMode, overlap?: OverlapChoice) {
+async function predictOutcome(
+  dataset: StoredDataset,
+  input: LoadInput,
+  mode: LoadMode,
+  overlap?: OverlapChoice,
+) {
   try {
-    const counts = countChanges(dataset, input.incoming, await planLoad(dataset, mode, { ...input, overlap }));
+    const counts = countChanges(
+      dataset,
+      input.incoming,
+      await planLoad(dataset, mode, { ...input, overlap }),
+    );
     checkRowCount(dataset, dataset.rowCount + counts.addedRowCount - counts.removedRowCount);
     return counts;
   } catch (error) {

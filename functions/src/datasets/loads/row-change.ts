@@ -47,7 +47,10 @@ export function countChanges(dataset: StoredDataset, incoming: IncomingRows, cha
   return { addedRowCount, changedRowCount, unchangedRowCount, removedRowCount };
 }
 
-export function findFirstChangedPosition(dataset: StoredDataset, { isReplacement, edits }: RowChange): number {
+export function findFirstChangedPosition(
+  dataset: StoredDataset,
+  { isReplacement, edits }: RowChange,
+): number {
   if (isReplacement) return 0;
   for (const { run, firstPosition } of locateRuns(dataset.manifest.runs)) {
     const edit = edits.get(run);
@@ -110,7 +113,10 @@ export function createChangeStager(load: LoadContent) {
   return async (dataset: StoredDataset, change: RowChange, checkSize: (runs: Run[]) => Promise<void>) => {
     const storedPlans = await pMap(
       change.isReplacement ? [] : dataset.manifest.runs,
-      (run) => (change.edits.has(run) ? planRuns(dataset, supplyEditedRun(dataset, run, change, load)) : keepRuns([run])),
+      (run) =>
+        change.edits.has(run)
+          ? planRuns(dataset, supplyEditedRun(dataset, run, change, load))
+          : keepRuns([run]),
       { concurrency: 1 },
     );
     const isWholeLoad = change.addedRows.length === load.incoming.rowCount;

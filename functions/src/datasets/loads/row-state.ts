@@ -8,7 +8,12 @@ import { requireOwnerOrAdmin, writeNextVersion } from '../dataset-access';
 import { buildJob, getProgressRef, INITIAL_PROGRESS, rewindProgress } from '../jobs/job-documents';
 import { countBytes, countRows, type Manifest, manifestSchema } from '../segments/manifest';
 import { buildUnreferencedRun, getUnreferencedRunCollection } from '../segments/run-store';
-import { type DatasetChanges, getDatasetRef, type StoredDataset, storedDatasetSchema } from '../stored-dataset';
+import {
+  type DatasetChanges,
+  getDatasetRef,
+  type StoredDataset,
+  storedDatasetSchema,
+} from '../stored-dataset';
 
 /** What undoing one load restores. */
 const undoStepSchema = z.object({
@@ -45,10 +50,10 @@ function getUndoStackRef(datasetId: string): DocumentReference {
 
 /** Takes no locks. Returns null if the dataset does not exist. */
 export async function findRowState(datasetId: string): Promise<RowState | null> {
-  const [snapshot, stack] = (await getDatabase().getAll(getDatasetRef(datasetId), getUndoStackRef(datasetId))) as [
-    DocumentSnapshot,
-    DocumentSnapshot,
-  ];
+  const [snapshot, stack] = (await getDatabase().getAll(
+    getDatasetRef(datasetId),
+    getUndoStackRef(datasetId),
+  )) as [DocumentSnapshot, DocumentSnapshot];
   if (!snapshot.exists) return null;
   const dataset = parseDocument(storedDatasetSchema, snapshot);
   const { undoableLoadId: loadId, undoManifest: manifest } = dataset;
@@ -82,13 +87,16 @@ export function commitAsUser(
  */
 export function writeIfUnchanged(transaction: Transaction, state: RowState, changes: DatasetChanges): void {
   const { id, version } = state.dataset;
-  if (state.updateTime) transaction.update(getDatasetRef(id), { version }, { lastUpdateTime: state.updateTime });
+  if (state.updateTime)
+    transaction.update(getDatasetRef(id), { version }, { lastUpdateTime: state.updateTime });
   else transaction.create(getProgressRef(id), INITIAL_PROGRESS);
   writeNextVersion(transaction, state.dataset, changes);
 }
 
 function listRunIds(manifest: Manifest, undoSteps: readonly UndoStep[]): Set<string> {
-  return new Set([manifest, ...undoSteps.map((step) => step.manifest)].flatMap(({ runs }) => runs.map(({ id }) => id)));
+  return new Set(
+    [manifest, ...undoSteps.map((step) => step.manifest)].flatMap(({ runs }) => runs.map(({ id }) => id)),
+  );
 }
 
 /** Keeps `unreferencedRuns` in step with a change from the manifests of `state` to those of `next`. */
@@ -107,10 +115,15 @@ export function writeRunReferences(
 }
 
 /** The one write that changes a dataset's rows. It reads first, and queues the job that follows every change. */
-export async function writeRowState(transaction: Transaction, state: RowState, next: NextRowState): Promise<void> {
+export async function writeRowState(
+  transaction: Transaction,
+  state: RowState,
+  next: NextRowState,
+): Promise<void> {
   const { dataset } = state;
   const { manifest, firstChangedPosition } = next;
-  if (firstChangedPosition < dataset.rowCount) await rewindProgress(transaction, dataset, firstChangedPosition);
+  if (firstChangedPosition < dataset.rowCount)
+    await rewindProgress(transaction, dataset, firstChangedPosition);
 
   const undoSteps = next.undoSteps.slice(0, MAX_UNDOABLE_LOADS);
   writeIfUnchanged(transaction, state, {

@@ -24,7 +24,8 @@ export async function checkDatasetCount(workspaceId: string): Promise<void> {
 /** Throws if `dataset` may not grow to `rowCount` rows. */
 export function checkRowCount(dataset: StoredDataset, rowCount: number): void {
   const maxRows = getCapacity().maxDatasetRows;
-  if (rowCount > Math.max(maxRows, dataset.rowCount)) throw new DomainError('datasetFull', { maxRows, rowCount });
+  if (rowCount > Math.max(maxRows, dataset.rowCount))
+    throw new DomainError('datasetFull', { maxRows, rowCount });
 }
 
 /** Throws if `dataset` may not consist of `runs`. A dataset that is already past a limit may still shrink. */

@@ -16,7 +16,10 @@ import { getBatchRef } from './load-documents';
 import { commitAsUser, readRowState, writeRowState } from './row-state';
 
 /** The caller names the first and the last load to undo, so a repeated or late call never undoes others. */
-export async function undoLoad({ datasetId, loadId, latestLoadId }: ParsedInput<'undoLoad'>, { userId }: Caller) {
+export async function undoLoad(
+  { datasetId, loadId, latestLoadId }: ParsedInput<'undoLoad'>,
+  { userId }: Caller,
+) {
   await requireModifiableDataset(datasetId, userId);
   const loads = getLoadCollection(datasetId);
   return retryOnConflict(async () => {
@@ -25,18 +28,24 @@ export async function undoLoad({ datasetId, loadId, latestLoadId }: ParsedInput<
     const stepIndex = undoSteps.findIndex((candidate) => candidate.loadId === loadId);
     const step = undoSteps[stepIndex];
     if (!step && (await loads.doc(loadId).get()).get('undoneAt')) return { rowCount: dataset.rowCount };
-    if (!step || dataset.undoableLoadId !== (latestLoadId ?? loadId)) throw new DomainError('loadNotUndoable');
+    if (!step || dataset.undoableLoadId !== (latestLoadId ?? loadId))
+      throw new DomainError('loadNotUndoable');
 
     // The next append would otherwise continue a lineage whose undone rows are still cached.
     const manifest = { ...step.manifest, lineageId: randomUUID() };
     const rowCount = countRows(manifest.runs);
-    if (!isKeyImplied(dataset.key, step.key) && (await findStoredKeyError({ ...dataset, manifest, rowCount }))) {
+    if (
+      !isKeyImplied(dataset.key, step.key) &&
+      (await findStoredKeyError({ ...dataset, manifest, rowCount }))
+    ) {
       throw new DomainError('undoBreaksKey');
     }
 
     const loadRefs = undoSteps.slice(0, stepIndex + 1).map((undone) => loads.doc(undone.loadId));
     await commitAsUser(state, userId, async (transaction) => {
-      const undoneLoads = (await transaction.getAll(...loadRefs)).map((load) => parseDocument(loadSchema, load));
+      const undoneLoads = (await transaction.getAll(...loadRefs)).map((load) =>
+        parseDocument(loadSchema, load),
+      );
       await writeRowState(transaction, state, {
         manifest,
         undoSteps: undoSteps.slice(stepIndex + 1),

@@ -20,7 +20,10 @@ import { type IncomingRows, selectColumns } from './match-rows';
 const MAX_QUOTED_LENGTH = 60;
 
 /** The field ids for the key that `fieldNames` name. */
-export function resolveKey({ fields, calculatedFields }: StoredDataset, fieldNames: readonly string[]): string[] {
+export function resolveKey(
+  { fields, calculatedFields }: StoredDataset,
+  fieldNames: readonly string[],
+): string[] {
   const fieldIds = fieldNames.map((name) => {
     const field = findField(fields, name);
     if (field) return field.id;
@@ -65,7 +68,10 @@ export function checkIncomingKeys(dataset: StoredDataset, incoming: IncomingRows
 
 /** Null if every stored row has its own value of `dataset.key`, which must not be empty. */
 export async function findStoredKeyError(dataset: StoredDataset): Promise<DomainError | null> {
-  return findKeyError(dataset, await Promise.all(getKeyFields(dataset).map((field) => loadColumn(dataset, field))));
+  return findKeyError(
+    dataset,
+    await Promise.all(getKeyFields(dataset).map((field) => loadColumn(dataset, field))),
+  );
 }
 
 /** The fields that look like an identifier and tell the rows of `incoming` apart, the likeliest first. */

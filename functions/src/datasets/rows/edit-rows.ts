@@ -46,7 +46,8 @@ async function locateByPosition(dataset: StoredDataset, corrections: RowCorrecti
     const columns = corrections.some(isInRun) ? await loadRunColumns(dataset, run, dataset.fields) : [];
     corrections.forEach((correction, index) => {
       const row = correction.position - firstPosition;
-      const isOriginal = (column: Column, fieldIndex: number) => readCell(column, row) === correction.original[fieldIndex];
+      const isOriginal = (column: Column, fieldIndex: number) =>
+        readCell(column, row) === correction.original[fieldIndex];
       if (isInRun(correction) && columns.every(isOriginal)) locations[index] = { run, row };
     });
   }
@@ -55,10 +56,17 @@ async function locateByPosition(dataset: StoredDataset, corrections: RowCorrecti
 
 async function locateByValues(dataset: StoredDataset, corrections: RowCorrection[]): Promise<RowLocations> {
   const columns = dataset.fields.map(({ type }, fieldIndex) =>
-    buildColumnFromCells(type, corrections.map(({ original }) => original[fieldIndex] ?? null)),
+    buildColumnFromCells(
+      type,
+      corrections.map(({ original }) => original[fieldIndex] ?? null),
+    ),
   );
   const locations: RowLocations = corrections.map(() => undefined);
-  for (const [run, pairedRows] of await matchRows(dataset, { rowCount: corrections.length, columns }, dataset.fields)) {
+  for (const [run, pairedRows] of await matchRows(
+    dataset,
+    { rowCount: corrections.length, columns },
+    dataset.fields,
+  )) {
     pairedRows.forEach((index, row) => {
       if (index !== NO_ROW) locations[index] = { run, row };
     });
@@ -88,15 +96,24 @@ function takeAppliedRows({ columns }: IncomingRows, appliedRows: AppliedRow[]): 
 }
 
 /** Throws if a row that `edits` keeps has the key of an incoming row. */
-async function checkKeysAreFree(dataset: StoredDataset, incoming: IncomingRows, edits: RunEdits): Promise<void> {
+async function checkKeysAreFree(
+  dataset: StoredDataset,
+  incoming: IncomingRows,
+  edits: RunEdits,
+): Promise<void> {
   const keyFields = getKeyFields(dataset);
   if (keyFields.length === 0) return;
   checkIncomingKeys(dataset, incoming);
   for (const [run, pairedRows] of await matchRows(dataset, incoming, keyFields)) {
     const edit = edits.get(run);
-    const row = pairedRows.find((paired, storedRow) => paired !== NO_ROW && (edit?.[storedRow] ?? KEPT) === KEPT);
+    const row = pairedRows.find(
+      (paired, storedRow) => paired !== NO_ROW && (edit?.[storedRow] ?? KEPT) === KEPT,
+    );
     if (row !== undefined) {
-      throw new DomainError('keyTaken', describeKey(dataset, selectColumns(dataset, incoming, keyFields), row));
+      throw new DomainError(
+        'keyTaken',
+        describeKey(dataset, selectColumns(dataset, incoming, keyFields), row),
+      );
     }
   }
 }
@@ -105,7 +122,10 @@ export async function editRows(input: ParsedInput<'editRows'>, { userId }: Calle
   const { datasetId, corrections, addedRows, onConflict, batchId } = input;
   const target = await openExistingTarget(datasetId, userId);
   const correctedRows = corrections.flatMap(({ cells }) => (cells ? [cells] : []));
-  const incoming = prepareInput(target.dataset.fields, parseRowList(target, [...correctedRows, ...addedRows])).incoming;
+  const incoming = prepareInput(
+    target.dataset.fields,
+    parseRowList(target, [...correctedRows, ...addedRows]),
+  ).incoming;
 
   async function planChange(dataset: StoredDataset) {
     if (corrections.length + addedRows.length === 0) return null;
@@ -119,7 +139,9 @@ export async function editRows(input: ParsedInput<'editRows'>, { userId }: Calle
       getRunEdit(edits, location.run)[location.row] = row;
       if (cells) appliedRows.push({ row, position });
     });
-    addedRows.forEach((_cells, index) => appliedRows.push({ row: correctedRows.length + index, position: dataset.rowCount + index }));
+    addedRows.forEach((_cells, index) =>
+      appliedRows.push({ row: correctedRows.length + index, position: dataset.rowCount + index }),
+    );
     await checkKeysAreFree(dataset, takeAppliedRows(incoming, appliedRows), edits);
     return { edits, addedRows: listRowRange(correctedRows.length, incoming.rowCount) };
   }

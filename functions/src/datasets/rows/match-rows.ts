@@ -27,7 +27,11 @@ export type RowMatches = Map<Run, Int32Array>;
 
 const hashCache = createSharedCache<Int32Array>();
 
-export function selectColumns(dataset: StoredDataset, { columns }: IncomingRows, fields: readonly DatasetField[]) {
+export function selectColumns(
+  dataset: StoredDataset,
+  { columns }: IncomingRows,
+  fields: readonly DatasetField[],
+) {
   return fields.map((field) => columns[dataset.fields.indexOf(field)]!);
 }
 
@@ -55,8 +59,14 @@ export async function findCandidateRuns(
   return [...candidates];
 }
 
-function loadRunHashes(dataset: StoredDataset, run: Run, fields: readonly DatasetField[]): Promise<Int32Array> {
-  const cacheKey = [dataset.id, run.id, ...fields.map((field) => getColumnAddress(dataset, field).key)].join('/');
+function loadRunHashes(
+  dataset: StoredDataset,
+  run: Run,
+  fields: readonly DatasetField[],
+): Promise<Int32Array> {
+  const cacheKey = [dataset.id, run.id, ...fields.map((field) => getColumnAddress(dataset, field).key)].join(
+    '/',
+  );
   return hashCache.getOrLoad(cacheKey, async () => hashRows(await loadRunColumns(dataset, run, fields)));
 }
 

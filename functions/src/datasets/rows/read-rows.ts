@@ -20,11 +20,20 @@ import { COLUMN_CONCURRENCY } from '../segments/run-store';
 import { getColumnAddress, type StoredDataset } from '../stored-dataset';
 
 /** Sets `isMatch` to 1 for the rows of `run` in which `field` matches `term`. */
-async function markMatches(dataset: StoredDataset, run: Run, field: DatasetField, term: SearchTerm, isMatch: Uint8Array) {
+async function markMatches(
+  dataset: StoredDataset,
+  run: Run,
+  field: DatasetField,
+  term: SearchTerm,
+  isMatch: Uint8Array,
+) {
   const value = field.type === 'date' ? term.date && parseIsoDate(term.date) : term.number;
   if (field.type !== 'text') {
     if (typeof value !== 'number') return;
-    if (!mayShareValues({ min: value, max: value, blankCount: 0 }, await loadRunStatistics(dataset, run, field))) return;
+    if (
+      !mayShareValues({ min: value, max: value, blankCount: 0 }, await loadRunStatistics(dataset, run, field))
+    )
+      return;
   }
   const column = await loadRunColumn(dataset.id, run, getColumnAddress(dataset, field));
   if (column.type === 'text') {
@@ -38,7 +47,12 @@ async function markMatches(dataset: StoredDataset, run: Run, field: DatasetField
 }
 
 /** Those of the first `rowCount` rows of `run` in which each of `terms` matches some field. */
-async function searchRun(dataset: StoredDataset, run: Run, rowCount: number, terms: SearchTerm[]): Promise<Int32Array> {
+async function searchRun(
+  dataset: StoredDataset,
+  run: Run,
+  rowCount: number,
+  terms: SearchTerm[],
+): Promise<Int32Array> {
   let rows = listRowRange(0, rowCount);
   for (const term of terms) {
     if (rows.length === 0) break;
@@ -52,7 +66,10 @@ async function searchRun(dataset: StoredDataset, run: Run, rowCount: number, ter
 }
 
 /** Searches from the last run backwards and stops at a full page, so it holds one run at a time. */
-export async function findRows({ datasetId, terms, beforePosition }: ParsedInput<'findRows'>, { userId }: Caller) {
+export async function findRows(
+  { datasetId, terms, beforePosition }: ParsedInput<'findRows'>,
+  { userId }: Caller,
+) {
   const dataset = await requireModifiableDataset(datasetId, userId);
   const rows: FoundRow[] = [];
   for (const { run, firstPosition, endPosition } of locateRuns(dataset.manifest.runs).reverse()) {

@@ -46,7 +46,9 @@ function concatenateDates(parts: readonly DateColumn[]): DateColumn {
   // One row for each dictionary entry of `parts`, so its codes translate theirs.
   const { codes, days } = buildDateColumn(parts.flatMap((part) => [NaN, ...part.days.subarray(1)]));
   let offset = 0;
-  const translations = parts.map((part) => new Int32Array(codes.subarray(offset, (offset += getDictionarySize(part)))));
+  const translations = parts.map(
+    (part) => new Int32Array(codes.subarray(offset, (offset += getDictionarySize(part)))),
+  );
   return { type: 'date', days, codes: translateCodes(parts, translations, days.length) };
 }
 

@@ -16,7 +16,9 @@ export async function readFormat1BatchIds(
     .get();
   const batchIds = new Array<string>(rowCount).fill('');
   for (const load of loads.docs) {
-    const [start, end] = ['firstPosition', 'endPosition'].map((name) => Number(load.get(name)) - firstPosition);
+    const [start, end] = ['firstPosition', 'endPosition'].map(
+      (name) => Number(load.get(name)) - firstPosition,
+    );
     batchIds.fill(String(load.get('batchId')), start, end);
   }
   return buildTextColumn(batchIds);

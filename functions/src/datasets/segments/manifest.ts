@@ -37,20 +37,18 @@ const format1ManifestSchema = currentManifestSchema
     formatVersion: z.literal(1),
     runs: z.array(z.object({ id: z.string(), rowCount: z.int(), segmentCounts: z.array(z.int()) })),
   })
-  .transform(
-    ({ runs, lineageId, latestDigest }): Manifest => ({
-      formatVersion: FORMAT_VERSION,
-      lineageId,
-      latestDigest,
-      runs: runs.map(({ id, rowCount, segmentCounts }, runIndex) => ({
-        id,
-        rowCount,
-        // Text is not counted until a job rewrites the run.
-        byteCount: rowCount * segmentCounts.length * CELL_BYTES,
-        format1: { segmentCounts, lineageId, firstPosition: countRows(runs.slice(0, runIndex)) },
-      })),
-    }),
-  );
+  .transform(({ runs, lineageId, latestDigest }): Manifest => ({
+    formatVersion: FORMAT_VERSION,
+    lineageId,
+    latestDigest,
+    runs: runs.map(({ id, rowCount, segmentCounts }, runIndex) => ({
+      id,
+      rowCount,
+      // Text is not counted until a job rewrites the run.
+      byteCount: rowCount * segmentCounts.length * CELL_BYTES,
+      format1: { segmentCounts, lineageId, firstPosition: countRows(runs.slice(0, runIndex)) },
+    })),
+  }));
 
 export const manifestSchema = z.union([currentManifestSchema, format1ManifestSchema]);
 

@@ -42,8 +42,13 @@ function getCacheKey(datasetId: string, run: Run, { key, type }: ColumnAddress):
 }
 
 /** Bypasses the column cache. A column that the run lacks is blank. */
-export async function readRunColumn(datasetId: string, run: Run, { key, type }: ColumnAddress): Promise<Column> {
-  if (run.format1 && key === BATCH_COLUMN.key) return readFormat1BatchIds(datasetId, run.rowCount, run.format1);
+export async function readRunColumn(
+  datasetId: string,
+  run: Run,
+  { key, type }: ColumnAddress,
+): Promise<Column> {
+  if (run.format1 && key === BATCH_COLUMN.key)
+    return readFormat1BatchIds(datasetId, run.rowCount, run.format1);
   const segmentCount = run.format1
     ? run.format1.segmentCounts[Number(key)]
     : (await loadRunDocument(datasetId, run)).columns[key]?.segmentCount;
@@ -65,7 +70,11 @@ export function loadRunColumn(datasetId: string, run: Run, address: ColumnAddres
 }
 
 /** The columns of one run for the stored `fields`. */
-export function loadRunColumns(dataset: StoredDataset, run: Run, fields: readonly DatasetField[]): Promise<Column[]> {
+export function loadRunColumns(
+  dataset: StoredDataset,
+  run: Run,
+  fields: readonly DatasetField[],
+): Promise<Column[]> {
   return pMap(fields, (field) => loadRunColumn(dataset.id, run, getColumnAddress(dataset, field)), {
     concurrency: COLUMN_CONCURRENCY,
   });
@@ -88,6 +97,9 @@ export async function loadRunStatistics(
 }
 
 /** The statistics of `field` in each run of the dataset. */
-export function loadFieldStatistics(dataset: StoredDataset, field: DatasetField): Promise<ColumnStatistics[]> {
+export function loadFieldStatistics(
+  dataset: StoredDataset,
+  field: DatasetField,
+): Promise<ColumnStatistics[]> {
   return Promise.all(dataset.manifest.runs.map((run) => loadRunStatistics(dataset, run, field)));
 }

@@ -37,13 +37,15 @@ export function hashRows(columns: readonly Column[]): Int32Array {
   for (const column of columns) {
     if (column.type === 'number') {
       const { values } = column;
-      for (let row = 0; row < hashes.length; row++) hashes[row] = mixHash(hashes[row]!, hashNumber(values[row]!));
+      for (let row = 0; row < hashes.length; row++)
+        hashes[row] = mixHash(hashes[row]!, hashNumber(values[row]!));
       continue;
     }
     const { codes } = column;
     const hashByCode =
       column.type === 'text' ? Int32Array.from(column.labels.map(hashText)) : column.days.map(hashNumber);
-    for (let row = 0; row < hashes.length; row++) hashes[row] = mixHash(hashes[row]!, hashByCode[codes[row]!]!);
+    for (let row = 0; row < hashes.length; row++)
+      hashes[row] = mixHash(hashes[row]!, hashByCode[codes[row]!]!);
   }
   return hashes;
 }

@@ -25,7 +25,10 @@ export async function writeSegments(
   await pMap(
     segmentRefs,
     (segmentRef, index) =>
-      segmentRef.set({ ...metadata, bytes: bytes.subarray(index * SEGMENT_BYTES, (index + 1) * SEGMENT_BYTES) }),
+      segmentRef.set({
+        ...metadata,
+        bytes: bytes.subarray(index * SEGMENT_BYTES, (index + 1) * SEGMENT_BYTES),
+      }),
     { concurrency: WRITE_CONCURRENCY },
   );
   return segmentRefs.length;

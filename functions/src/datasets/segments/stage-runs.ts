@@ -32,7 +32,8 @@ type PlannedRun = Run & { firstRow: number };
 async function measureRows(dataset: StoredDataset, { rowCount, getColumn }: RowSupply): Promise<Int32Array> {
   const rowBytes = new Int32Array(rowCount).fill(dataset.fields.length * CELL_BYTES);
   for (const [index, address] of listColumnAddresses(dataset).entries()) {
-    const column = address.type === 'text' && address !== BATCH_COLUMN ? await getColumn(address, index) : null;
+    const column =
+      address.type === 'text' && address !== BATCH_COLUMN ? await getColumn(address, index) : null;
     if (column?.type !== 'text') continue;
     const labelBytes = column.labels.map((label) => Buffer.byteLength(label));
     for (let row = 0; row < rowCount; row++) rowBytes[row]! += labelBytes[column.codes[row]!]!;
@@ -71,7 +72,8 @@ async function writeColumn(datasetId: string, run: PlannedRun, key: string, supp
 async function writeRuns(dataset: StoredDataset, supply: RowSupply, runs: PlannedRun[]): Promise<void> {
   if (runs.length === 0) return;
   const batch = getDatabase().batch();
-  for (const { id } of runs) batch.set(getUnreferencedRunCollection().doc(id), buildUnreferencedRun(dataset.id));
+  for (const { id } of runs)
+    batch.set(getUnreferencedRunCollection().doc(id), buildUnreferencedRun(dataset.id));
   await batch.commit();
 
   const documents = runs.map((run): RunDocument & { run: PlannedRun } => ({ run, columns: {} }));

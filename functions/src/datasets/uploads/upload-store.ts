@@ -83,9 +83,14 @@ function countPartBytes(parts: Upload['parts']): number {
 
 /** Counts each segment as a full one, which also bounds their number. */
 async function checkWorkspaceUploads(workspaceId: string): Promise<void> {
-  const { count } = (await getSegmentCollection().where('workspaceId', '==', workspaceId).count().get()).data();
+  const { count } = (
+    await getSegmentCollection().where('workspaceId', '==', workspaceId).count().get()
+  ).data();
   if (count * SEGMENT_BYTES >= MAX_WORKSPACE_GIGABYTES * 1e9) {
-    throw new DomainError('tooManyUploads', { gigabytes: MAX_WORKSPACE_GIGABYTES, hours: UPLOAD_LIFETIME_HOURS });
+    throw new DomainError('tooManyUploads', {
+      gigabytes: MAX_WORKSPACE_GIGABYTES,
+      hours: UPLOAD_LIFETIME_HOURS,
+    });
   }
 }
 
@@ -110,7 +115,8 @@ export async function readUploadBytes({ id, partCount, parts }: Upload): Promise
     Array.from({ length: partCount }, (_, partIndex) => parts[partIndex]),
     async (part, partIndex) => {
       const bytes =
-        part && (await readSegments(getSegmentCollection(), `${id}_${part.digest}`, countSegments(part.byteCount)));
+        part &&
+        (await readSegments(getSegmentCollection(), `${id}_${part.digest}`, countSegments(part.byteCount)));
       if (!bytes) throw new DomainError('uploadIncomplete', { part: partIndex + 1, partCount });
       return bytes;
     },

@@ -27,7 +27,9 @@ export function KeyCard({ dataset, isEditable }: { dataset: Dataset; isEditable:
   const profiles = useDatasetProfile(dataset.rowCount > 0 ? dataset.id : null).data?.fields ?? [];
 
   const keyNames = getKeyFields(dataset).map((field) => field.name);
-  const [candidate] = listKeyCandidates(dataset.fields, dataset.rowCount, ({ name }) => findField(profiles, name));
+  const [candidate] = listKeyCandidates(dataset.fields, dataset.rowCount, ({ name }) =>
+    findField(profiles, name),
+  );
   const proposedName = isEditable && keyNames.length === 0 ? candidate?.name : undefined;
   const mainDate = getMainDateField(dataset);
   const dateFields = listDateFields(dataset);
@@ -60,7 +62,9 @@ export function KeyCard({ dataset, isEditable }: { dataset: Dataset; isEditable:
           {...keySheet.control}
           dataset={dataset}
           initialNames={keySheet.subject}
-          uniqueNames={profiles.filter(({ distinctCount }) => distinctCount === dataset.rowCount).map(({ name }) => name)}
+          uniqueNames={profiles
+            .filter(({ distinctCount }) => distinctCount === dataset.rowCount)
+            .map(({ name }) => name)}
         />
       )}
       <OptionSheet

@@ -73,7 +73,9 @@ export function LoadHistoryCard({ dataset, isEditable }: { dataset: Dataset; isE
       <ReadBoundary read={read} isCompact>
         {(loads) => <ExpandableRows collapsedCount={3}>{loads.map(renderLoad)}</ExpandableRows>}
       </ReadBoundary>
-      {undoRequest && <UndoLoadDialog {...undoRequest} datasetId={dataset.id} onClose={() => setUndoRequest(null)} />}
+      {undoRequest && (
+        <UndoLoadDialog {...undoRequest} datasetId={dataset.id} onClose={() => setUndoRequest(null)} />
+      )}
     </Card>
   );
 }

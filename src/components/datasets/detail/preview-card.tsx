@@ -28,11 +28,22 @@ export function PreviewCard({ dataset, isEditable }: { dataset: Dataset; isEdita
   const isOffline = useIsOffline();
   const shownCount = countRowDocuments(dataset);
   const findButton = isEditable && dataset.rowCount > 0 && (
-    <IconButton icon={IconSearch} label={t('loads:find.title')} isDisabled={isOffline}
-      onPress={() => navigation.navigate('DatasetRows', { datasetId: dataset.id, mode: 'find' })} />
+    <IconButton
+      icon={IconSearch}
+      label={t('loads:find.title')}
+      isDisabled={isOffline}
+      onPress={() => navigation.navigate('DatasetRows', { datasetId: dataset.id, mode: 'find' })}
+    />
   );
   return (
-    <Card title={t('preview.title')} description={shownCount < dataset.rowCount ? t('loads:preview.partial', { shown: shownCount }) : undefined} headerAction={findButton} isPadded={false}>
+    <Card
+      title={t('preview.title')}
+      description={
+        shownCount < dataset.rowCount ? t('loads:preview.partial', { shown: shownCount }) : undefined
+      }
+      headerAction={findButton}
+      isPadded={false}
+    >
       {dataset.rowCount === 0 ? (
         <EmptyState
           isCompact
@@ -54,7 +65,13 @@ function PagedRows({ dataset }: { dataset: Dataset }) {
   const progressText = t('preview.syncing', { synced: syncedRowCount, total: countRowDocuments(dataset) });
   return (
     <ListRows>
-      {isSyncing && hasFailed && <Notice tone="warning" message={t('loads:preview.failed', { synced: syncedRowCount })} style={styles.failure} />}
+      {isSyncing && hasFailed && (
+        <Notice
+          tone="warning"
+          message={t('loads:preview.failed', { synced: syncedRowCount })}
+          style={styles.failure}
+        />
+      )}
       {isSyncing && !hasFailed && (
         <View style={styles.progress}>
           <Text variant="small" tone="muted">

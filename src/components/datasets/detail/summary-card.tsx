@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useFormatters } from '@/i18n/use-formatters';
+import { PinnedFontScale } from '@/theme/font-scale';
 import { iconSize, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 import type { Dataset } from '@core/datasets/datasets';
@@ -29,7 +30,9 @@ export function SummaryCard({ dataset, isEditable }: { dataset: Dataset; isEdita
       </View>
       <View style={styles.footer}>
         {isEditable ? (
-          <RowActions dataset={dataset} />
+          <PinnedFontScale>
+            <RowActions dataset={dataset} />
+          </PinnedFontScale>
         ) : (
           <Text variant="small" tone="muted" style={styles.note}>
             {t('notOwner.message')}
@@ -60,7 +63,7 @@ function RowActions({ dataset: { id: datasetId, rowCount } }: { dataset: Dataset
     },
   ];
   if (rowCount > 0) {
- const mode = rowCount <= MAX_EDITABLE_ROWS ? 'edit' : 'find';
+    const mode = rowCount <= MAX_EDITABLE_ROWS ? 'edit' : 'find';
     actions.push({
       label: t('rows.edit'),
       icon: IconPencil,
@@ -77,7 +80,7 @@ function RowActions({ dataset: { id: datasetId, rowCount } }: { dataset: Dataset
       style={[styles.action, index > 0 && styles.divided]}
     >
       <action.icon size={iconSize.list} color={colors.brandText} />
-      <Text variant="small" weight="medium" align="center" maxFontSizeMultiplier={1.4}>
+      <Text variant="small" weight="medium" align="center">
         {action.label}
       </Text>
     </Touchable>

@@ -27,7 +27,9 @@ export function UndoLoadDialog({ datasetId, load, latestLoadId, loadCount, onClo
 
   function describeEffect(): string {
     if (loadCount > 1) return t('history.undoSeveralMessage');
-    return load.mode === 'append' ? t('history.undoAppend', { count: load.loadedRowCount }) : t('history.undoChange');
+    return load.mode === 'append'
+      ? t('history.undoAppend', { count: load.loadedRowCount })
+      : t('history.undoChange');
   }
 
   return (

@@ -18,6 +18,9 @@ export function createCellParser({ parseNumber, parseDate }: Formatters): CellPa
 }
 
 /** How a value of each type is typed in the user's language. */
-export function createCellExamples({ formatNumberInput, formatDateInput }: Formatters): Record<FieldType, string> {
+export function createCellExamples({
+  formatNumberInput,
+  formatDateInput,
+}: Formatters): Record<FieldType, string> {
   return { text: '', number: formatNumberInput(1234.5), date: formatDateInput('2026-12-31') };
 }

@@ -6,7 +6,8 @@ export function diffRows(storedRows: readonly CellValue[][], editedRows: readonl
   // By row content: how many more times it occurs among the remaining edited rows than the remaining stored ones.
   const surpluses = new Map<string, number>();
   const getSurplus = (row: CellValue[]) => surpluses.get(JSON.stringify(row)) ?? 0;
-  const addSurplus = (row: CellValue[], count: number) => surpluses.set(JSON.stringify(row), getSurplus(row) + count);
+  const addSurplus = (row: CellValue[], count: number) =>
+    surpluses.set(JSON.stringify(row), getSurplus(row) + count);
   for (const row of editedRows) addSurplus(row, 1);
   for (const row of storedRows) addSurplus(row, -1);
 

@@ -57,7 +57,9 @@ export function RowFinder({ dataset }: { dataset: Dataset }) {
     const texts = dataset.fields.flatMap(({ name, type }, index) => {
       const cell = row.cells[index] ?? null;
       // A number alone does not say what it is.
-      return cell === null ? [] : [type === 'number' ? `${name} ${formatCell(cell, type)}` : formatCell(cell, type)];
+      return cell === null
+        ? []
+        : [type === 'number' ? `${name} ${formatCell(cell, type)}` : formatCell(cell, type)];
     });
     return (
       <ListRow
@@ -85,7 +87,9 @@ export function RowFinder({ dataset }: { dataset: Dataset }) {
       <Screen title={t('find.title')} width="form" toolbar={toolbar}>
         <OfflineNotice />
         {!rows && query.isFetching && SKELETON}
-        {rows?.length === 0 && <EmptyState icon={IconSearchOff} title={t('common:noMatches')} message={t('find.noMatches')} />}
+        {rows?.length === 0 && (
+          <EmptyState icon={IconSearchOff} title={t('common:noMatches')} message={t('find.noMatches')} />
+        )}
         {rows && rows.length > 0 && (
           <>
             <Text variant="small" tone="muted">
@@ -104,13 +108,22 @@ export function RowFinder({ dataset }: { dataset: Dataset }) {
           />
         ) : (
           query.hasNextPage && (
-            <Button label={t('find.more')} variant="outline" isBusy={query.isFetching} onPress={() => void query.fetchNextPage()} />
+            <Button
+              label={t('find.more')}
+              variant="outline"
+              isBusy={query.isFetching}
+              onPress={() => void query.fetchNextPage()}
+            />
           )
         )}
       </Screen>
-      {rowSheet.subject && <RowSheet key={rowSheet.key} {...rowSheet.control} dataset={dataset} row={rowSheet.subject} />}
+      {rowSheet.subject && (
+        <RowSheet key={rowSheet.key} {...rowSheet.control} dataset={dataset} row={rowSheet.subject} />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

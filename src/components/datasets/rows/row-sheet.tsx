@@ -64,7 +64,8 @@ export function RowSheet({ dataset, row: { position, cells: original }, isOpen, 
   const examples = createCellExamples(formatters);
 
   const save = useWrite(
-    (cells: CellValue[] | null) => editRows({ datasetId: dataset.id, corrections: [{ position, original, cells }], batchId }),
+    (cells: CellValue[] | null) =>
+      editRows({ datasetId: dataset.id, corrections: [{ position, original, cells }], batchId }),
     {
       isErrorShownInline: true,
       onSuccess: (_result, cells) => {
@@ -79,7 +80,11 @@ export function RowSheet({ dataset, row: { position, cells: original }, isOpen, 
       {save.error && (
         <Notice
           tone="danger"
-          message={save.error.reason === 'batchIdReused' ? t('datasets:grid.alreadySaved') : getErrorMessage(save.error)}
+          message={
+            save.error.reason === 'batchIdReused'
+              ? t('datasets:grid.alreadySaved')
+              : getErrorMessage(save.error)
+          }
         />
       )}
       <OfflineNotice />
@@ -119,11 +124,18 @@ export function RowSheet({ dataset, row: { position, cells: original }, isOpen, 
             keyboardType={type === 'text' ? 'default' : SIGNED_NUMBER_KEYBOARD}
             autoCorrect={false}
             autoComplete="off"
-            invalidMessage={t(`datasets:grid.error.${type}`, { example: examples[type], limit: MAX_CELL_LENGTH })}
+            invalidMessage={t(`datasets:grid.error.${type}`, {
+              example: examples[type],
+              limit: MAX_CELL_LENGTH,
+            })}
           />
         ))}
       </Sheet>
-      <DiscardDialog isOpen={isOpen && dialog === 'discard'} onDiscard={onClose} onCancel={() => setDialog(null)} />
+      <DiscardDialog
+        isOpen={isOpen && dialog === 'discard'}
+        onDiscard={onClose}
+        onCancel={() => setDialog(null)}
+      />
       <ConfirmDialog
         isOpen={dialog === 'delete'}
         isDestructive
