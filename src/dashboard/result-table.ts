@@ -7,7 +7,7 @@ import { getPreviousLabel } from './details/value-details';
 import { getComparedValue } from './groups';
 import { getMeasureLabel } from './measure-label';
 import { PERCENT_FORMAT, type WidgetPresenter } from './widget-presenter';
-import type { TableColumn } from '@/components/table/data-table';
+import type { TableColumn } from '@/components/table/format-rows';
 
 interface ResultColumn extends TableColumn {
   getCell: (group: Group, index: number) => CellValue | undefined;

@@ -53,8 +53,9 @@ export function createWidgetPresenter(
 
   function formatGroupLabel(group: Group, length: 'short' | 'long' = 'long'): string {
     if (group.bin) {
-      const from = formatters.formatNumber(group.bin.from);
-      return length === 'short' ? from : t('bin', { from, to: formatters.formatNumber(group.bin.to) });
+      const formatEdge = (edge: number) => formatters.formatCell(edge, 'number', result.dimension?.name);
+      const from = formatEdge(group.bin.from);
+      return length === 'short' ? from : t('bin', { from, to: formatEdge(group.bin.to) });
     }
     if (result.dimension?.type === 'date' && group.label === null) return t('noDate');
     if (result.timeline && group.label !== null && !group.other) {

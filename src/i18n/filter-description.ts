@@ -31,8 +31,8 @@ export function createFilterDescriber(t: TFunction<['filters', 'common']>, forma
     return grain ? formatters.formatPeriod(range.from, grain, 'long') : formatters.formatDateRange(range);
   }
 
-  function describeValue(value: CellValue, { type = 'text' }: Pick<Filter, 'type'> = {}): string {
-    return value === null || value === '' ? t('common:blank') : formatters.formatCell(value, type);
+  function describeValue(value: CellValue, { type = 'text', field }: Partial<Filter> = {}): string {
+    return value === null || value === '' ? t('common:blank') : formatters.formatCell(value, type, field);
   }
 
   function describeRange(filter: Filter): string {

@@ -1,5 +1,6 @@
 import type { CellValue, FieldType } from '@core/datasets/fields';
 import type { Language } from '@core/common/languages';
+import { areCodeValues } from '@/utils/code-values';
 import { createNumberFormatters, NO_VALUE } from './number-format';
 
 import { createDateFormatters } from './date-formatters';
@@ -12,9 +13,13 @@ function createFormatters(language: Language) {
   const numberFormatters = createNumberFormatters(language, locale);
   const dateFormatters = createDateFormatters(locale, i18n.getFixedT(language));
 
-  function formatCell(value: CellValue, type: FieldType): string {
+  /** With `fieldName`, an id or a year gets no thousands separator. */
+  function formatCell(value: CellValue, type: FieldType, fieldName?: string): string {
     if (value === null) return NO_VALUE;
-    if (typeof value === 'number') return numberFormatters.formatNumber(value);
+    if (typeof value === 'number') {
+      const isCode = fieldName !== undefined && areCodeValues(fieldName, [value]);
+      return isCode ? numberFormatters.formatCode(value) : numberFormatters.formatNumber(value);
+    }
     return type === 'date' ? dateFormatters.formatDate(value) : value;
   }
 

@@ -1,3 +1,4 @@
+import { getDimensionOptions } from '@/dashboard/proposals/widget-defaults';
 import { createDefaultBar } from '@/dashboard/widgets/bar/bar-defaults';
 import { createDefaultKpi } from '@/dashboard/widgets/kpi/kpi-defaults';
 import { createDefaultLine } from '@/dashboard/widgets/line/line-defaults';
@@ -38,5 +39,17 @@ describe('default widgets', () => {
       dimension: 'Weight',
       options: { isBinned: true },
     });
+  });
+});
+
+describe('getDimensionOptions', () => {
+  it.each([
+    ['Year', { min: 1880, max: 2026 }, { sort: 'label' }],
+    ['Order ID', { min: 100_001, max: 100_900 }, { topCount: 10 }],
+    ['Store', { min: 101, max: 460 }, { topCount: 10 }],
+    ['Quantity', { min: 1, max: 400 }, { isBinned: true }],
+  ])('groups a bar over the integers of %s, %j, with %j', (name, range, expected) => {
+    const field = createProfile(name, 'number', { ...range, decimalPlaces: 0, distinctCount: 140 });
+    expect(getDimensionOptions('bar', field)).toEqual(expected);
   });
 });

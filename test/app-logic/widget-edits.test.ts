@@ -1,5 +1,5 @@
 import { mergeOptions } from '@core/widgets/widgets';
-import { ORDERS_PROFILE } from '@test/support/field-profiles';
+import { createProfile, ORDERS_PROFILE } from '@test/support/field-profiles';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -7,12 +7,16 @@ import {
   changeDimension,
   changeMeasure,
   changeOptions,
-  hasChartFields,
 } from '@/dashboard/editor/controls/chart-edits';
+import { listFieldMismatches, removeReference } from '@/dashboard/editor/controls/field-mismatches';
 import { changeType } from '@/dashboard/editor/widget-form/change-type';
 import { createDefaultBar } from '@/dashboard/widgets/bar/bar-defaults';
+import { createDefaultKpi } from '@/dashboard/widgets/kpi/kpi-defaults';
 import { createDefaultLine } from '@/dashboard/widgets/line/line-defaults';
 import { changeColumns, createDefaultTable } from '@/dashboard/widgets/table/table-edits';
+
+const EUROS = { style: 'currency', currency: 'EUR' };
+const NORTH = { field: 'Region', op: 'eq', values: ['North'] };
 
 const { fields } = ORDERS_PROFILE;
 const bar = createDefaultBar(ORDERS_PROFILE);
@@ -35,9 +39,27 @@ describe('changeMeasure', () => {
     );
   });
 
-  it("drops the previous measure's currency", () => {
-    const widget = createBar({ format: { style: 'currency', currency: 'EUR' } });
-    expect(changeMeasure(widget, null, fields).options.format).toBeUndefined();
+  it('keeps a format that the author chose', () => {
+    expect(changeMeasure(createBar({ format: EUROS }), 'Unit price', fields).options.format).toEqual(EUROS);
+  });
+
+  it("keeps a ratio's percent format", () => {
+    const ratio = changeOptions(
+      changeAggregation(bar, 'ratio', fields),
+      { format: { style: 'percent' } },
+      fields,
+    );
+    expect(changeMeasure(ratio, 'Unit price', fields).options.format).toEqual({ style: 'percent' });
+  });
+
+  it("replaces a format that was read from the old measure's name", () => {
+    const pricedFields = [...fields, createProfile('Cost EUR', 'number')];
+    const widget = changeMeasure(bar, 'Cost EUR', pricedFields);
+    expect(changeMeasure(widget, 'Amount', pricedFields).options.format).toBeUndefined();
+  });
+
+  it('gives a count of rows no currency', () => {
+    expect(changeMeasure(createBar({ format: EUROS }), null, fields).options.format).toBeUndefined();
   });
 });
 
@@ -72,16 +94,21 @@ describe('changeDimension', () => {
 });
 
 describe('changeType', () => {
-  it('keeps the measure and chooses a dimension for the new type', () => {
-    const widget = changeMeasure(bar, 'Unit price', fields);
-    expect(changeType(widget, line, fields)).toMatchObject({
+  it('keeps the measure and the dimension', () => {
+    const widget = changeMeasure(line, 'Unit price', fields);
+    expect(changeType(widget, bar, fields)).toMatchObject({
+      type: 'bar',
       measure: 'Unit price',
       dimension: 'Day',
     });
   });
 
+  it('gives a KPI the default dimension of its new type', () => {
+    expect(changeType(createDefaultKpi(ORDERS_PROFILE), line, fields).dimension).toBe('Day');
+  });
+
   it('keeps the local filters for a table', () => {
-    const localFilters = [{ field: 'Region', op: 'eq', values: ['North'] }];
+    const localFilters = [NORTH];
     expect(changeType({ ...bar, localFilters }, table, fields).localFilters).toEqual(localFilters);
   });
 });
@@ -95,8 +122,42 @@ describe('changeColumns', () => {
   });
 });
 
-describe('hasChartFields', () => {
-  it('is false for a measure that the dataset no longer has', () => {
-    expect(hasChartFields({ ...bar, measure: 'Margin' }, fields)).toBe(false);
+describe('listFieldMismatches', () => {
+  const listRoles = (definition) => listFieldMismatches(definition, fields).map(({ role }) => role);
+
+  it('is empty if the dataset has every field', () => {
+    expect(listRoles({ ...createBar({ splitBy: 'Product' }), localFilters: [NORTH] })).toEqual([]);
+  });
+
+  it.each([
+    ['dimension', { dimension: 'Store' }],
+    ['measure', { measure: 'Margin' }],
+    ['measure', { measure: 'Customer' }],
+    ['denominator', { aggregation: 'ratio', options: { denominator: 'Region' } }],
+    ['splitBy', { options: { splitBy: 'Store' } }],
+    ['dateField', { options: { dateField: 'Region' } }],
+    ['filter', { localFilters: [{ ...NORTH, field: 'Store' }] }],
+    ['filter', { localFilters: [{ ...NORTH, type: 'number' }] }],
+  ])('finds the %s in %j', (role, changes) => {
+    expect(listRoles({ ...bar, ...changes })).toEqual([role]);
+  });
+
+  it.each([
+    ['splitBy', { options: { splitBy: 'Store' } }],
+    ['denominator', { aggregation: 'ratio', options: { denominator: 'Cost' } }],
+  ])('still finds the %s after an unrelated edit', (role, changes) => {
+    expect(listRoles(changeOptions({ ...bar, ...changes }, { sort: 'label' }, fields))).toEqual([role]);
+  });
+});
+
+describe('removeReference', () => {
+  it('repairs a table whose column was deleted', () => {
+    const broken = mergeOptions(table, { columns: ['Region', 'Margin'] });
+    const [mismatch] = listFieldMismatches(broken, fields);
+    expect(removeReference(broken, mismatch).options.columns).toEqual(['Region']);
+  });
+
+  it('cannot remove a measure', () => {
+    expect(removeReference(bar, { role: 'measure', name: 'Amount' })).toBeNull();
   });
 });

@@ -98,6 +98,23 @@ test('a bar drills down by a long press and from its tooltip', TAGS, async ({ pa
   await expect(page.getByRole('button', { name: 'Total: 15' })).toBeVisible();
 });
 
+test(
+  "a tap elsewhere closes a KPI's or a bar's tooltip",
+  { tag: ['@charts', '@captions'] },
+  async ({ page, team }) => {
+    await openDashboard(page, team, { widgets: [{ type: 'kpi', title: 'Total' }, {}] });
+
+    for (const name of ['Total: 22', 'North: 15']) {
+      await page.getByRole('button', { name }).tap();
+      await page.getByRole('tooltip').getByText('Rows', { exact: true }).tap();
+      await expect(page.getByRole('tooltip')).toBeVisible();
+
+      await page.touchscreen.tap(8, 800);
+      await expect(page.getByRole('tooltip')).toBeHidden();
+    }
+  },
+);
+
 test('a long press works after one that removed its own bar', TAGS, async ({ page, team }) => {
   const rows = [...SMALL_ORDERS.rows, { region: 'West', amount: 2 }];
   await openDashboard(page, team, { dataset: { rows }, widgets: [{ options: { topCount: 1 } }] });

@@ -23,11 +23,18 @@ export const TABLE_TRAITS: WidgetTraits = {
   defaultComparison: 'none',
 };
 
-export function buildTableQuery(definition: z.output<typeof tableSchema>): Query<'rows'> {
-  const { dimension, measure, options } = definition;
-  const columns = options.columns?.length
-    ? options.columns
-    : [dimension, measure].filter((name) => name !== null);
+type TableDefinition = z.output<typeof tableSchema>;
+
+export function listColumnNames({
+  dimension,
+  measure,
+  options,
+}: Pick<TableDefinition, 'dimension' | 'measure' | 'options'>): string[] {
+  return options.columns?.length ? options.columns : [dimension, measure].filter((name) => name !== null);
+}
+
+export function buildTableQuery(definition: TableDefinition): Query<'rows'> {
+  const columns = listColumnNames(definition);
   if (columns.length === 0) throw new DomainError('columnsMissing');
-  return { shape: 'rows', ...buildQueryBase(definition), columns, order: options.rowSort };
+  return { shape: 'rows', ...buildQueryBase(definition), columns, order: definition.options.rowSort };
 }

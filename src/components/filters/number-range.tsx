@@ -83,7 +83,7 @@ function BoundSlider({ end, label, scale, bounds, onChange }: BoundSliderProps) 
 /** A field's histogram over two linked sliders, with inputs for exact bounds. */
 export function NumberRange({ facet, selection, onChange }: SelectionProps & { facet: NumberFacet }) {
   const { t } = useTranslation('filters');
-  const { formatNumber } = useFormatters();
+  const { formatCell } = useFormatters();
   const { histogram, name: field } = facet;
   if (!histogram) return <Text tone="muted">{t('fields.allBlank')}</Text>;
 
@@ -92,7 +92,10 @@ export function NumberRange({ facet, selection, onChange }: SelectionProps & { f
     bound === null ? null : Number(bound),
   );
   const bounds = { from, to };
-  const extent = { from: formatNumber(histogram.min), to: formatNumber(histogram.max) };
+  const extent = {
+    from: formatCell(histogram.min, 'number', field),
+    to: formatCell(histogram.max, 'number', field),
+  };
 
   function setBound(end: RangeEnd, bound: number | null) {
     const nextBounds = { ...bounds, [end]: bound };

@@ -9,23 +9,18 @@ import {
   View,
 } from 'react-native';
 
-import type { CellValue, Field } from '@core/datasets/fields';
+import type { CellValue } from '@core/datasets/fields';
 
-import { MAX_TYPED_DECIMALS, type NumberFormat } from '@/i18n/number-format';
-import { type Formatters, useFormatters } from '@/i18n/use-formatters';
+import { useFormatters } from '@/i18n/use-formatters';
 import { typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { formatRows, type TableColumn } from './format-rows';
 import { HeaderCell, type SortProps } from './header-cell';
 import { CELL_PADDING, getColumnWidths } from './table-layout';
 import { TableRows } from './table-rows';
-
-export interface TableColumn extends Field {
-  /** Without it, numbers are shown as they were typed. */
-  format?: NumberFormat;
-}
 
 interface DataTableProps extends SortProps {
   columns: readonly TableColumn[];
@@ -39,31 +34,6 @@ interface DataTableProps extends SortProps {
 /** Columns are mounted this many at a time, as they near the viewport. */
 const COLUMN_BATCH_SIZE = 6;
 const MIN_ROW_HEIGHT = 36;
-
-/** Gives a column's numbers the same decimal places, so that their decimal marks line up. */
-function getAlignedFormat(values: CellValue[]): NumberFormat | undefined {
-  const numbers = values.filter((value) => typeof value === 'number');
-  for (let decimals = 0; decimals <= MAX_TYPED_DECIMALS; decimals++) {
-    if (numbers.every((value) => Number(value.toFixed(decimals)) === value)) {
-      return decimals === 0 ? undefined : { style: 'number', decimals };
-    }
-  }
-  return undefined;
-}
-
-function formatRows({ columns, rows }: DataTableProps, { formatCell, formatValue }: Formatters): string[][] {
-  const formats = columns.map(
-    (column, index) => column.format ?? getAlignedFormat(rows.map((row) => row[index] ?? null)),
-  );
-  return rows.map((row) =>
-    columns.map((column, index) => {
-      const value = row[index] ?? null;
-      return typeof value === 'number' && formats[index]
-        ? formatValue(value, formats[index])
-        : formatCell(value, column.type);
-    }),
-  );
-}
 
 /** Rows under a pinned header, with a pinned first column. */
 export function DataTable({
@@ -79,7 +49,7 @@ export function DataTable({
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const { width, layoutProps } = useLayoutSize();
   const tableWidth = width || windowWidth;
-  const cellTexts = useMemo(() => formatRows({ columns, rows }, formatters), [columns, rows, formatters]);
+  const cellTexts = useMemo(() => formatRows(columns, rows, formatters), [columns, rows, formatters]);
   const widths = useMemo(
     () => getColumnWidths(columns, cellTexts, tableWidth, fontSize),
     [columns, cellTexts, tableWidth, fontSize],

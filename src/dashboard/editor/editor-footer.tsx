@@ -16,9 +16,9 @@ import { PublishSheet } from './publish-sheet';
 import type { DraftState } from './use-dashboard-draft';
 import type { useDraftSave } from './use-draft-save';
 
-function getStatusKey({ stored, isPublished, hasChanges }: DraftState, isOffline: boolean) {
+function getStatusKey({ stored, widgets, isPublished, hasChanges }: DraftState, isOffline: boolean) {
   if (isOffline) return 'offline';
-  if (isPublished) return 'updatesPortal';
+  if (isPublished) return widgets.length === 0 ? 'emptyPublished' : 'updatesPortal';
   if (hasChanges) return 'unsaved';
   return stored ? 'saved' : 'private';
 }

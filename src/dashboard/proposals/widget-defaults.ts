@@ -1,5 +1,5 @@
-import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
-import { MAX_GROUPS } from '@core/common/limits';
+import { getFieldRole, hasYearValues, inferMeasureOptions } from '@core/datasets/field-roles';
+import { hasCodeValues } from '@core/datasets/code-fields';
 import type { ProfileResult } from '@core/queries/results';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import {
@@ -24,10 +24,12 @@ export function getDefaultAggregation(measure: FieldProfile | undefined): Widget
 /** The options that keep a chart over `dimension` readable. */
 export function getDimensionOptions(type: WidgetType, dimension: FieldProfile): WidgetOptions {
   if (dimension.type === 'date') return {};
-  const maxGroupCount = getFieldRole(dimension) === 'calendarPart' ? MAX_GROUPS : MAX_DEFAULT_BAR_COUNT;
-  const hasManyGroups = dimension.distinctCount > maxGroupCount;
-  if (dimension.type === 'number' && hasManyGroups) return { isBinned: true };
-  if (dimension.type === 'number' || WIDGET_TRAITS[type].isSequential) return { sort: 'label' };
+  const isNumber = dimension.type === 'number';
+  const hasManyGroups = dimension.distinctCount > MAX_DEFAULT_BAR_COUNT;
+  if (isNumber && hasManyGroups && !hasCodeValues(dimension)) return { isBinned: true };
+  const isCalendarPart = getFieldRole(dimension) === 'calendarPart' || hasYearValues(dimension);
+  if (isCalendarPart || (isNumber && !hasManyGroups) || WIDGET_TRAITS[type].isSequential)
+    return { sort: 'label' };
   return hasManyGroups ? { topCount: DEFAULT_TOP_COUNT } : {};
 }
 

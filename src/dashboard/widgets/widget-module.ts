@@ -4,7 +4,6 @@ import type { ComponentType } from 'react';
 import type { Control } from 'react-hook-form';
 
 import type { QueryRequest } from '@core/api/queries';
-import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import type { CellValue } from '@core/datasets/fields';
 import type { ChartResult, WidgetResult } from '@core/queries/results';
 import type { RowSort, WidgetDefinition, WidgetOptions } from '@core/widgets/widgets';
@@ -71,6 +70,8 @@ interface FormSections<Props> {
   /** The other controls, below the title. */
   Options?: ComponentType<Props>;
   textOptions?: Record<string, TextOption>;
+  /** False while the author still has to choose something. */
+  isComplete: (definition: WidgetDefinition) => boolean;
 }
 
 export interface ExportTable {
@@ -120,8 +121,6 @@ export interface QueryWidgetModule<Result = WidgetResult> extends BaseModule {
     /** Says what `Options` holds while it is collapsed. */
     optionsSummaryKey: ParseKeys<'charts'>;
     createDefault: (profile: DatasetProfile) => WidgetDefinition;
-    /** False while the definition lacks a field that it needs. */
-    isComplete: (definition: WidgetDefinition, fields: readonly FieldProfile[]) => boolean;
   };
 }
 
@@ -130,7 +129,7 @@ export interface StaticWidgetModule extends BaseModule {
   kind: 'static';
   View: ComponentType<StaticViewProps>;
   Thumbnail: ComponentType<{ widget: WidgetDefinition }>;
-  form: FormSections<StaticFormProps> & { isComplete: (definition: WidgetDefinition) => boolean };
+  form: FormSections<StaticFormProps>;
 }
 
 export type WidgetModule = QueryWidgetModule | StaticWidgetModule;

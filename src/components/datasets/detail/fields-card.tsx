@@ -21,14 +21,14 @@ export function FieldsCard({ dataset }: { dataset: Dataset }) {
   const profiles = read.data?.fields ?? [];
   const hasFailed = read.status === 'error' || read.status === 'timeout';
 
-  function describeProfile({ type, min, max, distinctCount, blankCount }: FieldProfile): string {
+  function describeProfile({ name, type, min, max, distinctCount, blankCount }: FieldProfile): string {
     const blanksText = blankCount > 0 ? t('profile.blanks', { count: blankCount }) : t('profile.noBlanks');
     const countsText = `${t('profile.distinct', { count: distinctCount })} · ${blanksText}`;
     if (min === null) return countsText;
     const rangeText =
       min === max
-        ? formatCell(min, type)
-        : t('profile.range', { min: formatCell(min, type), max: formatCell(max, type) });
+        ? formatCell(min, type, name)
+        : t('profile.range', { min: formatCell(min, type, name), max: formatCell(max, type, name) });
     return `${rangeText}\n${countsText}`;
   }
 

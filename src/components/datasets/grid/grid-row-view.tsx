@@ -89,7 +89,7 @@ export const GridRowView = memo(function GridRowView({
       {fields.map(({ name, type }, columnIndex) => {
         const typedText = row[columnIndex] ?? '';
         const value = parseCell(typedText, type);
-        const text = value === undefined || value === null ? typedText : formatCell(value, type);
+        const text = value === undefined || value === null ? typedText : formatCell(value, type, name);
         const isActive = columnIndex === activeColumnIndex;
         const hasError = value === undefined && !isActive;
         const labelParts = [

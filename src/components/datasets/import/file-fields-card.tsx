@@ -23,9 +23,9 @@ export function FileFieldsCard({ preview, chosenFields, onChangeType }: FileFiel
   const { t } = useTranslation('imports');
   const { formatCell } = useFormatters();
 
-  function getExample({ type }: Field, index: number): string {
+  function getExample({ name, type }: Field, index: number): string {
     const value = preview.sampleRows.map((row) => row[index]).find((cell) => cell !== null);
-    return truncateText(formatCell(value ?? null, type), MAX_EXAMPLE_LENGTH);
+    return truncateText(formatCell(value ?? null, type, name), MAX_EXAMPLE_LENGTH);
   }
 
   return (

@@ -1,3 +1,6 @@
+import { isEqual } from 'ohash';
+
+import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import { rankFields } from '@/dashboard/proposals/field-ranking';
 import { inferMeasureOptions } from '@core/datasets/field-roles';
 import { findField } from '@core/datasets/fields';
@@ -17,12 +20,11 @@ import {
   type WidgetOptions,
 } from '@core/widgets/widgets';
 
-// Each `change…` function returns a valid definition: it also adjusts whatever depended on the changed value.
+import { listFieldMismatches } from './field-mismatches';
+
+// Each `change…` function also adjusts whatever depended on the changed value.
 
 type Fields = readonly FieldProfile[];
-
-/** Aggregations whose result is not in the unit of the measure. */
-const UNITLESS_AGGREGATIONS: readonly Aggregation[] = ['count', 'distinct', 'ratio'];
 
 function findOptionalField(fields: Fields, name: string | null | undefined): FieldProfile | undefined {
   return name ? findField(fields, name) : undefined;
@@ -66,7 +68,7 @@ export function getApplicableOptions(definition: WidgetDefinition, fields: Field
     goodDirection: isCompared || optionKeys.includes('target'),
     denominator: aggregation === 'ratio',
     transform: isAdditive(definition),
-    splitBy: getSplitChoices(definition, fields).length > 0,
+    splitBy: options.splitBy !== undefined || getSplitChoices(definition, fields).length > 0,
     seriesLayout: options.splitBy !== undefined,
   };
   return new Set(optionKeys.filter((key) => conditions[key] ?? true));
@@ -79,25 +81,28 @@ export function getSeriesLayoutChoices(
   return isAdditive(definition) ? ['stacked', 'grouped', 'percent'] : ['grouped'];
 }
 
+/** Drops the options that lose their effect, but not one whose field is missing: the author is asked about that. */
 export function changeOptions(
   definition: WidgetDefinition,
   changes: WidgetOptions,
   fields: Fields,
 ): WidgetDefinition {
-  const requested = { ...definition.options, ...changes };
+  const { denominator, splitBy, seriesLayout } = { ...definition.options, ...changes };
   const denominators = getDenominatorChoices(definition, fields);
   const defaultDenominator = rankFields(denominators).measures[0] ?? denominators[0];
-  const options: WidgetOptions = {
-    ...requested,
-    denominator: (findOptionalField(denominators, requested.denominator) ?? defaultDenominator)?.name,
-    splitBy: findOptionalField(getSplitChoices(definition, fields), requested.splitBy)?.name,
-    dateField: findOptionalField(getDateFields(fields), requested.dateField)?.name,
-    seriesLayout: isAdditive(definition) ? requested.seriesLayout : 'grouped',
-  };
-  const keys = [...getApplicableOptions(mergeOptions(definition, options), fields)].filter(
-    (key) => options[key] !== undefined,
-  );
-  return { ...definition, options: Object.fromEntries(keys.map((key) => [key, options[key]])) };
+  const changed = mergeOptions(definition, {
+    ...changes,
+    denominator: denominator && denominator !== definition.measure ? denominator : defaultDenominator?.name,
+    splitBy: splitBy === definition.dimension ? undefined : splitBy,
+    seriesLayout: isAdditive(definition) ? seriesLayout : 'grouped',
+  });
+
+  const keptKeys = new Set<string>([
+    ...getApplicableOptions(changed, fields),
+    ...listFieldMismatches(changed, fields).map(({ role }) => role),
+  ]);
+  const droppedKeys = listOptionKeys(definition.type).filter((key) => !keptKeys.has(key));
+  return mergeOptions(changed, Object.fromEntries(droppedKeys.map((key) => [key, undefined])));
 }
 
 export function changeDimension(
@@ -111,21 +116,49 @@ export function changeDimension(
   return changeOptions({ ...definition, dimension: name }, { ...resetOptions, ...defaultOptions }, fields);
 }
 
+/** The format and good direction that the form proposes for a measure. */
+function getProposedOptions({ measure, aggregation }: WidgetDefinition, fields: Fields): WidgetOptions {
+  const field = findOptionalField(fields, measure);
+  return field && AGGREGATION_TRAITS[aggregation].keepsUnit ? inferMeasureOptions(field) : {};
+}
+
+/** Whether one format can suit both results. A count is no amount of money, and neither is a ratio of two. */
+function hasSameUnit(first: Aggregation, second: Aggregation): boolean {
+  return first === second || (AGGREGATION_TRAITS[first].keepsUnit && AGGREGATION_TRAITS[second].keepsUnit);
+}
+
+/** What the author chose stays; what the form proposed for the old measure follows the new one. */
+function adaptToMeasure(
+  definition: WidgetDefinition,
+  changed: WidgetDefinition,
+  fields: Fields,
+): WidgetDefinition {
+  const { format, goodDirection } = definition.options;
+  const oldProposal = getProposedOptions(definition, fields);
+  const newProposal = getProposedOptions(changed, fields);
+  const keepsFormat =
+    !isEqual(format, oldProposal.format) && hasSameUnit(definition.aggregation, changed.aggregation);
+  const changes = {
+    format: keepsFormat ? format : newProposal.format,
+    goodDirection: goodDirection === oldProposal.goodDirection ? newProposal.goodDirection : goodDirection,
+  };
+  return changeOptions(changed, changes, fields);
+}
+
 /** An aggregation that the author chose is kept if it is valid for the new measure; a default one is not. */
 export function changeMeasure(
   definition: WidgetDefinition,
   name: string | null,
   fields: Fields,
 ): WidgetDefinition {
-  const measure = findOptionalField(fields, name);
   const changed = { ...definition, measure: name };
   const wasChosen =
     definition.aggregation !== getDefaultAggregation(findOptionalField(fields, definition.measure));
   const isKept = wasChosen && getAggregationChoices(changed, fields).includes(definition.aggregation);
-  const aggregation = isKept ? definition.aggregation : getDefaultAggregation(measure);
-  const { format, goodDirection } =
-    measure && !UNITLESS_AGGREGATIONS.includes(aggregation) ? inferMeasureOptions(measure) : {};
-  return changeOptions({ ...changed, aggregation }, { format, goodDirection }, fields);
+  const aggregation = isKept
+    ? definition.aggregation
+    : getDefaultAggregation(findOptionalField(fields, name));
+  return adaptToMeasure(definition, { ...changed, aggregation }, fields);
 }
 
 export function changeAggregation(
@@ -133,13 +166,11 @@ export function changeAggregation(
   aggregation: Aggregation,
   fields: Fields,
 ): WidgetDefinition {
-  const changes = UNITLESS_AGGREGATIONS.includes(aggregation) ? { format: undefined } : {};
-  return changeOptions({ ...definition, aggregation }, changes, fields);
+  return adaptToMeasure(definition, { ...definition, aggregation }, fields);
 }
 
-/** False while the definition lacks a field that it needs, for example after a calculated field was deleted. */
-export function hasChartFields(definition: WidgetDefinition, fields: Fields): boolean {
-  const { dimension, measure } = definition;
-  if (hasDimension(definition) && !findOptionalField(fields, dimension)) return false;
-  return measure === null || findField(fields, measure) !== undefined;
+/** Whether the definition names every field that it needs. */
+export function hasChartFields(definition: WidgetDefinition): boolean {
+  const { dimension, measure, aggregation } = definition;
+  return (dimension !== null || !hasDimension(definition)) && (measure !== null || aggregation === 'count');
 }

@@ -13,6 +13,7 @@ import { getQueryModule, WIDGET_MODULES } from '@/dashboard/widgets/widget-modul
 import { useDatasetOptions } from '../use-dataset-options';
 import { BASIC_AGGREGATIONS } from '../controls/chart-fields';
 import type { DefinitionControlsProps } from '../controls/field-select';
+import { MismatchList } from './mismatch-list';
 import { MoreOptions } from './more-options';
 import { TitleField } from './title-field';
 import type { WidgetForm } from './use-widget-form';
@@ -24,11 +25,15 @@ function DefinitionFields({
   datasetId,
   ...props
 }: DefinitionControlsProps & { form: WidgetForm; datasetId: string }) {
-  const { definition, onChange } = props;
+  const { definition, fields, onChange } = props;
   const { t } = useTranslation('charts');
-  const { Fields, Options, optionsSummaryKey } = getQueryModule(definition).form;
+  const { Fields, Options, optionsSummaryKey, createDefault } = getQueryModule(definition).form;
   return (
     <>
+      <MismatchList
+        {...props}
+        onStartOver={() => onChange(createDefault({ datasetId, fields: [...fields] }))}
+      />
       {Fields && <Fields {...props} control={form.control} />}
       <LocalFilterField
         datasetId={datasetId}

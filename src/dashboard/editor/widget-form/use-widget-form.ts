@@ -12,6 +12,7 @@ import { useDatasetProfile } from '@/hooks/use-dataset-profile';
 import { useDatasets } from '@/hooks/use-datasets';
 
 import { WIDGET_MODULES } from '../../widgets/widget-modules';
+import { listFieldMismatches } from '../controls/field-mismatches';
 import { changeType } from './change-type';
 import { useFormTexts } from './use-form-texts';
 
@@ -41,31 +42,28 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
     if (widgetModule.kind === 'static') {
       return editedStatic?.type === type ? editedStatic : widgetDefinitionSchema.parse({ type });
     }
-    return editedQuery ?? (profile ? widgetModule.form.createDefault(profile) : null);
+    if (editedQuery?.type === type) return editedQuery;
+    if (!profile) return null;
+    // Derived, so that trying another type and returning loses nothing.
+    const defaults = widgetModule.form.createDefault(profile);
+    return editedQuery ? changeType(editedQuery, defaults, profile.fields) : defaults;
   }, [type, widgetModule, editedQuery, editedStatic, profile]);
   const { hasChangedText, ...texts } = useFormTexts(initial, definition);
 
-  function selectType(newType: WidgetType) {
-    setType(newType);
-    const newModule = WIDGET_MODULES[newType];
-    if (!editedQuery || newModule.kind === 'static' || newType === editedQuery.type) return;
-    setEditedQuery(
-      profile ? changeType(editedQuery, newModule.form.createDefault(profile), profile.fields) : null,
-    );
-  }
-
+  /** Keeps every choice. The form then asks about those that the new dataset has no field for. */
   function selectDataset(newDatasetId: string) {
     if (newDatasetId === datasetId) return;
     setChosenDatasetId(newDatasetId);
-    setEditedQuery(null);
+    setEditedQuery(editedQuery && { ...editedQuery, datasetId: newDatasetId });
   }
 
-  function isComplete(): boolean {
-    if (!definition) return false;
-    if (widgetModule.kind === 'static') return widgetModule.form.isComplete(definition);
-    return profile !== undefined && widgetModule.form.isComplete(definition, profile.fields);
+  function canSubmit(): boolean {
+    if (!definition || !widgetModule.form.isComplete(definition)) return false;
+    if (widgetModule.kind === 'static') return true;
+    return profile !== undefined && listFieldMismatches(definition, profile.fields).length === 0;
   }
 
+  const isEdited = [editedQuery, editedStatic].some((edited) => edited !== null && edited !== initial);
   return {
     ...texts,
     type,
@@ -73,9 +71,9 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
     datasetId,
     profileRead,
     definition,
-    hasChanges: hasChangedText || [editedQuery, editedStatic].some((edited) => edited && edited !== initial),
-    canSubmit: isComplete(),
-    selectType,
+    hasChanges: hasChangedText || isEdited || (initial !== null && type !== initial.type),
+    canSubmit: canSubmit(),
+    selectType: setType,
     selectDataset,
     setDefinition: widgetModule.kind === 'static' ? setEditedStatic : setEditedQuery,
   };

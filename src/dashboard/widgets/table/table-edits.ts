@@ -1,4 +1,5 @@
 import { type Field, findField } from '@core/datasets/fields';
+import { listColumnNames } from '@core/widgets/types/table';
 import { mergeOptions, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import type { DatasetProfile } from '../../proposals/widget-defaults';
@@ -11,19 +12,18 @@ export function createDefaultTable({ datasetId, fields }: DatasetProfile): Widge
 }
 
 /** The table's columns that `fields` has. */
-export function getTableColumns(
-  { dimension, measure, options }: WidgetDefinition,
-  fields: readonly Field[],
-): Field[] {
-  const names = options.columns ?? [dimension, measure].filter((name) => name !== null);
-  return names.flatMap((name) => findField(fields, name) ?? []);
+export function getTableColumns(definition: WidgetDefinition, fields: readonly Field[]): Field[] {
+  return listColumnNames(definition).flatMap((name) => findField(fields, name) ?? []);
 }
 
 /** Also removes a row order whose column is gone. */
 export function changeColumns(definition: WidgetDefinition, columns: readonly Field[]): WidgetDefinition {
   const { rowSort } = definition.options;
-  return mergeOptions(definition, {
-    columns: columns.map(({ name }) => name),
-    rowSort: rowSort && findField(columns, rowSort.field) ? rowSort : undefined,
-  });
+  return mergeOptions(
+    { ...definition, dimension: null, measure: null },
+    {
+      columns: columns.map(({ name }) => name),
+      rowSort: rowSort && findField(columns, rowSort.field) ? rowSort : undefined,
+    },
+  );
 }

@@ -1,9 +1,10 @@
 import IconTable from '@tabler/icons-react-native/IconTable';
 
 import type { RowsResult } from '@core/queries/results';
+import { listColumnNames } from '@core/widgets/types/table';
 
 import { defineQueryModule } from '../widget-module';
-import { createDefaultTable, getTableColumns } from './table-edits';
+import { createDefaultTable } from './table-edits';
 import { getTableRequest, TableExcerpt } from './table-export';
 import { TableOptions } from './table-form';
 import { TableThumbnail } from './table-thumbnail';
@@ -27,6 +28,6 @@ export const TABLE_MODULE = defineQueryModule<RowsResult>({
     Options: TableOptions,
     optionsSummaryKey: 'types.table.options',
     createDefault: createDefaultTable,
-    isComplete: (definition, fields) => getTableColumns(definition, fields).length > 0,
+    isComplete: (definition) => listColumnNames(definition).length > 0,
   },
 });

@@ -34,7 +34,9 @@ export function TableThumbnail({ widget, result, accent }: ThumbnailProps<RowsRe
             numberOfLines={1}
             style={[styles.line, { backgroundColor }]}
           >
-            {columns.map((column, index) => formatCell(row[index] ?? null, column.type)).join(' · ')}
+            {columns
+              .map((column, index) => formatCell(row[index] ?? null, column.type, column.name))
+              .join(' · ')}
           </ChartText>
         ))}
       </View>

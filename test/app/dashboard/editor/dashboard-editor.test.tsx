@@ -26,23 +26,35 @@ const DATASET = {
   updatedAt: 0,
 };
 
+const DATASETS = [
+  DATASET,
+  { ...DATASET, id: 'archive', name: 'Archive' },
+  {
+    ...DATASET,
+    id: 'returns',
+    name: 'Returns',
+    fields: DATASET.fields.filter(({ name }) => name !== 'Region'),
+  },
+];
+
 /** A colleague's dashboard, so that the signed-in admin saves it through the callable. */
-function createStored(titles, { state, stored = null } = {}) {
+function createStored(titles, { state, stored = null, definition } = {}) {
   const identity = { id: 'sales', workspaceId: WORKSPACE.id, ownerId: 'colleague' };
-  const widgets = titles.map((title) => ({ key: title, title, type: 'kpi', datasetId: DATASET.id }));
+  const widgets = titles.map((title) => ({ key: title, title, type: 'kpi', datasetId: DATASET.id, ...definition }));
   const viewerFields = state === 'published' ? { [DATASET.id]: ['Region'] } : {};
   return planDashboardSave({ identity, stored, state, draft: { title: 'Sales', widgets, viewerFields } }, 0);
 }
 
-function answerQuery({ kind }) {
+function answerQuery({ kind, datasetId }) {
   if (kind !== 'profile') throw new DomainError('serverFault');
-  return { ...ORDERS_PROFILE, datasetVersion: 1 };
+  const { fields } = DATASETS.find(({ id }) => id === datasetId);
+  return { ...ORDERS_PROFILE, datasetId, fields, datasetVersion: 1 };
 }
 
-async function renderEditor(titles = []) {
+async function renderEditor(titles = [], options = {}) {
   const saveDashboard = jest.fn();
-  await renderWithProviders(<DashboardEditor stored={createStored(titles)} />, {
-    documents: { datasets: [DATASET] },
+  await renderWithProviders(<DashboardEditor stored={createStored(titles, options)} />, {
+    documents: { datasets: DATASETS },
     callables: { saveDashboard },
     answerQuery,
   });
@@ -167,7 +179,51 @@ describe('widget form', () => {
   });
 });
 
+describe('choosing another dataset', () => {
+  const NORTH_PRICES = {
+    measure: 'Unit price',
+    aggregation: 'max',
+    localFilters: [{ field: 'Region', type: 'text', op: 'in', values: ['North'] }],
+  };
+
+  async function chooseDataset(name) {
+    const saveDashboard = await renderEditor(['A'], { definition: NORTH_PRICES });
+    for (const label of ['Actions for A', 'Edit', 'Dataset: Orders']) await pressControl(label);
+    await pressControl(new RegExp(`^${name}`), 'radio');
+    await screen.findByLabelText(`Dataset: ${name}`);
+    await screen.findByLabelText('Measure: Unit price');
+    return saveDashboard;
+  }
+
+  it('keeps the measure and the filter that it has fields for', async () => {
+    const saveDashboard = await chooseDataset('Archive');
+    await pressControl('Apply');
+    await screen.findByText('Unsaved changes');
+    await pressControl('Save');
+    await screen.findByText('All changes saved');
+    expect(saveDashboard.mock.lastCall[0].widgets[0]).toMatchObject({
+      ...NORTH_PRICES,
+      datasetId: 'archive',
+    });
+  });
+
+  it('can be applied only once the author removes a filter that it has no field for', async () => {
+    await chooseDataset('Returns');
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+    await pressControl('Remove Filter: Region');
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled();
+  });
+});
+
 describe('saving', () => {
+  it('is disabled for a published dashboard without widgets', async () => {
+    await renderEditor(['A'], { state: 'published' });
+    await pressControl('Actions for A');
+    await pressControl('Remove');
+    await screen.findByText('Add a widget, or unpublish');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   it('requires a title', async () => {
     const saveDashboard = await renderEditor(['A']);
     await saveWithTitle('  ');
