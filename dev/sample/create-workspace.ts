@@ -35,6 +35,7 @@ async function publishStockDashboard(owner: Session, workspaceId: string): Promi
     fields: STOCK_FIELDS,
     rows: generateStock(),
   });
+  await owner.call('setDatasetKey', { datasetId, fields: ['Warehouse', 'Product'] });
   const { title, widgets } = bindDataset(STOCK_DASHBOARD, datasetId);
   const { dashboardId, revision } = await owner.call('saveDashboard', { workspaceId, title, widgets: [] });
 

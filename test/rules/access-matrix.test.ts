@@ -33,7 +33,9 @@ const IN_WORKSPACE = { workspaceId: 'w' };
 const DASHBOARD_CHANGES = { title: 'Renamed', revision: 2, updatedAt: serverTimestamp() };
 
 const SERVER_ONLY_COLLECTIONS = [
+  'datasets/d/runs',
   'datasets/d/segments',
+  'datasets/d/undo',
   'datasets/d/batches',
   'datasetJobs',
   'loaderKeys',

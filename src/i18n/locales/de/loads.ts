@@ -85,8 +85,8 @@ export const loads = {
     partial: 'Die ersten {{shown, number}} Zeilen. Diagramme nutzen alle.',
   },
   size: {
-    rows: '{{percent}} % der {{limit, number}} Zeilen, die ein Datensatz fasst',
-    bytes: '{{percent}} % der {{limit, number}} MB, die ein Datensatz fasst',
+    rows: 'Dieser Datensatz belegt {{percent}} % der {{limit, number}} Zeilen, die er fasst.',
+    bytes: 'Dieser Datensatz belegt {{percent}} % der {{limit, number}} MB, die er fasst.',
   },
   purge: {
     actionNamed: '{{name}} jetzt löschen',

@@ -84,8 +84,8 @@ export const loads = {
     partial: 'Shows the first {{shown, number}} rows. Charts use every row.',
   },
   size: {
-    rows: '{{percent}}% of the {{limit, number}} rows that a dataset can hold',
-    bytes: '{{percent}}% of the {{limit, number}} MB that a dataset can hold',
+    rows: 'This dataset uses {{percent}}% of the {{limit, number}} rows that it can hold.',
+    bytes: 'This dataset uses {{percent}}% of the {{limit, number}} MB that it can hold.',
   },
   purge: {
     actionNamed: 'Delete {{name}} now',

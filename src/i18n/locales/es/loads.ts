@@ -85,8 +85,8 @@ export const loads = {
     partial: 'Las primeras {{shown, number}} filas. Los gráficos usan todas.',
   },
   size: {
-    rows: '{{percent}} % de las {{limit, number}} filas que admite un conjunto de datos',
-    bytes: '{{percent}} % de los {{limit, number}} MB que admite un conjunto de datos',
+    rows: 'Este conjunto de datos ocupa el {{percent}} % de las {{limit, number}} filas que admite.',
+    bytes: 'Este conjunto de datos ocupa el {{percent}} % de los {{limit, number}} MB que admite.',
   },
   purge: {
     actionNamed: 'Eliminar {{name}} ahora',

@@ -142,6 +142,17 @@ describe('correcting rows', () => {
     });
   });
 
+  test('offers to save the other edits when a load has changed one of the rows', async () => {
+    const editRows = createPendingCallable().mockRejectedValueOnce(new DomainError('rowChanged', { row: 1 }));
+    await renderGrid('edit', { getEditableRows, editRows });
+    await deleteFirstRow();
+    await pressControl('Save');
+
+    await pressControl('Save the rest');
+
+    expect(editRows.mock.calls.map(([input]) => input.onConflict)).toEqual(['refuse', 'skip']);
+  });
+
   test('puts a deleted row back on Undo', async () => {
     await renderGrid('edit', { getEditableRows });
     await deleteFirstRow();
