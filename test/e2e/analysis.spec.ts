@@ -107,7 +107,7 @@ test('a viewer breaks a bar down by an open field and drills from there', TAGS, 
 
   await runValueAction(getTile(page, 'By region'), /^South: 800/, 'Break down by');
 
-  await expect(sheet.getByRole('radio')).toHaveText(['product', 'day', 'amount']);
+  await expect(sheet.getByRole('radio')).toHaveText(['product', 'day']);
 
   await getButton(sheet, /^Tea: 460/).tap({ trial: true });
   await longPress(getButton(sheet, /^Tea: 460/));

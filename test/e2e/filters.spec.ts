@@ -81,6 +81,7 @@ test('dragging the sheet shut drops the draft', TAGS, async ({ page, team }) => 
 test('a slider works despite an outlier and leaves the untouched end open', TAGS, async ({ page, team }) => {
   await openDashboard(page, team, {
     dataset: { rows: [...range(100), 1e6].map((amount) => ({ region: 'North', amount })) },
+    user: team.analyst,
   });
   await openFilterSheet(page);
   await pickValue(page, 'North');
