@@ -29,6 +29,13 @@ const APP_LAYERS = [
   'utils',
 ];
 
+/** Outside the code that stores them, only the table provider reads a dataset's columns. */
+const STORED_COLUMNS_ZONE = {
+  target: 'functions/src/!(datasets)/**/!(table-provider).ts',
+  from: ['functions/src/datasets/load-table.ts', 'functions/src/datasets/segments'],
+  message: 'Read columns through createTableProvider, which applies the caller’s access.',
+};
+
 /** Files in `directory` may import only from it, from `allowedPaths` and from packages. */
 function createImportZone(directory, allowedPaths) {
   return { target: directory, from: '.', except: [directory, ...allowedPaths, 'node_modules'] };
@@ -80,6 +87,7 @@ module.exports = defineConfig([
             createImportZone('src', ['core', 'assets']),
             createImportZone('index.ts', ['src', 'core']),
             ...APP_LAYERS.flatMap(createLayerZones),
+            STORED_COLUMNS_ZONE,
           ],
         },
       ],

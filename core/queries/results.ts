@@ -119,7 +119,7 @@ export interface ChartResult extends FilteredResult {
   split?: { field: Field; series: Series[] };
 }
 
-export type WidgetResult = ChartResult & { table?: TablePage };
+export type WidgetResult = ChartResult | RowsResult;
 
 export interface RowsResult extends FilteredResult {
   table: TablePage;

@@ -2,7 +2,7 @@ import { formatFieldReference } from '../datasets/formulas';
 import { DomainError } from '../errors/domain-error';
 import type { Aggregation } from '../queries/aggregations';
 import type { Filter } from '../queries/filters';
-import type { ChartDimension, GroupOrder, Query } from '../queries/query';
+import type { GroupOrder, Query } from '../queries/query';
 import type { SharedOptions } from './shared-options';
 import type { WidgetTraits } from './type-contract';
 
@@ -41,16 +41,23 @@ function buildMetricFormula({ aggregation, measure, options }: ChartDefinition):
   return `${aggregation}(${fieldNames.map(formatFieldReference).join(', ')})`;
 }
 
-/** The widget's metric over all of its rows. */
-export function buildValueQuery(definition: ChartDefinition, traits: WidgetTraits): Query<'chart'> {
-  const { comparison = traits.defaultComparison, dateField } = definition.options;
+/** The widget's metric with its comparison, order and transform. */
+export function buildChartQuery(
+  definition: ChartDefinition,
+  traits: WidgetTraits,
+  { dimensions, sparkline }: Pick<Query<'chart'>, 'dimensions' | 'sparkline'>,
+): Query<'chart'> {
+  const { sort, comparison = traits.defaultComparison, dateField, transform } = definition.options;
   return {
     shape: 'chart',
-    ...buildQueryBase(definition),
-    dimensions: [],
+    dimensions,
     metrics: [buildMetricFormula(definition)],
+    order: sort && GROUP_ORDERS[sort],
     comparison,
     dateField,
+    transform,
+    sparkline,
+    ...buildQueryBase(definition),
   };
 }
 
@@ -58,12 +65,7 @@ export function buildValueQuery(definition: ChartDefinition, traits: WidgetTrait
 export function buildAxisQuery(definition: ChartDefinition, traits: WidgetTraits): Query<'chart'> {
   const { dimension: field, options } = definition;
   if (!field) throw new DomainError('dimensionMissing');
-  const { grain, isBinned, topCount, splitBy, sort, transform } = options;
-  const axis: ChartDimension = { field, grain, isBinned, topCount, isSequential: traits.isSequential };
-  return {
-    ...buildValueQuery(definition, traits),
-    dimensions: splitBy ? [axis, { field: splitBy }] : [axis],
-    order: sort && GROUP_ORDERS[sort],
-    transform,
-  };
+  const { grain, isBinned, topCount, splitBy } = options;
+  const axis = { field, grain, isBinned, topCount, isSequential: traits.isSequential };
+  return buildChartQuery(definition, traits, { dimensions: splitBy ? [axis, { field: splitBy }] : [axis] });
 }

@@ -49,6 +49,12 @@ describe('docs/query-api.md', () => {
       { label: 'South', value: 7 },
     ]);
   });
+
+  test('the query example returns the row that its comment shows', async () => {
+    const code = readCodeBlock('query-api', "kind: 'query'");
+    const { rows } = await team.analyst.call('aggregate', runInNewContext(`${code} request`, { datasetId }));
+    expect(rows).toContainEqual({ labels: ['North', '2026-06-01'], values: [15, 7.5] });
+  });
 });
 
 describe('docs/loader.md', () => {

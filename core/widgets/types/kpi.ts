@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { Query } from '../../queries/query';
-import { buildValueQuery } from '../query-builders';
+import { buildChartQuery } from '../query-builders';
 import { sharedOptionsSchema } from '../shared-options';
 import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
 
@@ -27,5 +27,5 @@ export const KPI_TRAITS: WidgetTraits = {
 
 export function buildKpiQuery(definition: z.output<typeof kpiSchema>): Query<'chart'> {
   const sparkline = { field: definition.dimension ?? undefined, grain: definition.options.grain };
-  return { ...buildValueQuery(definition, KPI_TRAITS), sparkline };
+  return buildChartQuery(definition, KPI_TRAITS, { dimensions: [], sparkline });
 }

@@ -14,19 +14,21 @@ export function toUnits(value: number, places: number): number {
 }
 
 /**
- * The units of a value of any size, as digits without a sign: "1250" for −12.5 at two places. They come from
- * the value's shortest decimal form, which is the number as it was loaded. Digits beyond `places` are dropped.
+ * The digits of a value's shortest decimal form, which is the number as it was loaded, and the power of ten of
+ * the first: "125" and 1 for −12.5.
  */
-export function toUnitDigits(value: number, places: number): string {
+export function splitDigits(value: number): { digits: string; exponent: number } {
   const text = Math.abs(value).toExponential();
   const exponentIndex = text.indexOf('e');
-  const significantDigits = text.slice(0, exponentIndex).replace('.', '');
-  const digitCount = Math.max(0, Number(text.slice(exponentIndex + 1)) + 1 + places);
-  return significantDigits.padEnd(digitCount, '0').slice(0, digitCount);
+  // In "1.25e+1", index 1 is the decimal point.
+  return { digits: text[0] + text.slice(2, exponentIndex), exponent: Number(text.slice(exponentIndex + 1)) };
 }
 
+/** As `toUnits`, for a value of any size. Digits beyond `places` are dropped. */
 function toBigUnits(value: number, places: number): bigint {
-  return BigInt(Math.sign(value)) * BigInt(toUnitDigits(value, places));
+  const { digits, exponent } = splitDigits(value);
+  const digitCount = Math.max(0, exponent + 1 + places);
+  return BigInt(Math.sign(value)) * BigInt(digits.padEnd(digitCount, '0').slice(0, digitCount));
 }
 
 /** The double nearest to `units` × 10 ** −`places`. Parsing rounds once, where a division would round twice. */

@@ -1,6 +1,6 @@
 // Exact sums of whole columns. Each value becomes its units (see decimals.ts), cut into limbs of nine digits.
 // The kernels sum each limb on its own, and only the finished sums are joined and rounded to a double.
-import { fromBigUnits, POWERS_OF_TEN, toUnitDigits, toUnits } from './decimals';
+import { fromBigUnits, POWERS_OF_TEN, splitDigits, toUnits } from './decimals';
 import { mergeSums } from './kernels/accumulate';
 import { memoizeByColumn } from './memoize';
 import type { Grouping, NumberColumn } from './table';
@@ -13,6 +13,7 @@ const MAX_LIMB_SUM_DIGITS = 16;
 const QUOTIENT_DIGITS = 24;
 /** Bounds the number of limbs. */
 const MAX_PLACES = 100;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 
 /** Entry `i` stands for (`limbs[0][i]` + `limbs[1][i]` × `LIMB_BASE` + …) × 10 ** −`places`. */
 export interface FixedPoint<Limb = Float64Array> {
@@ -22,10 +23,17 @@ export interface FixedPoint<Limb = Float64Array> {
 
 /** For a value too large or too fine for `toUnits`. Appends limbs as needed. */
 function writeDigits(limbs: Int32Array[], row: number, value: number, places: number): void {
-  const digits = toUnitDigits(value, places);
-  for (let index = 0, end = digits.length; end > 0; index++, end -= LIMB_DIGITS) {
-    const limb = (limbs[index] ??= new Int32Array(limbs[0]!.length));
-    limb[row] = Math.sign(value) * Number(digits.substring(end - LIMB_DIGITS, end));
+  const { digits, exponent } = splitDigits(value);
+  const sign = Math.sign(value);
+  while (limbs.length * LIMB_DIGITS <= exponent + places) limbs.push(new Int32Array(limbs[0]!.length));
+  // A digit is worth 10 ** `position` units.
+  for (
+    let index = 0, position = exponent + places;
+    index < digits.length && position >= 0;
+    index++, position--
+  ) {
+    const digit = digits.charCodeAt(index) - ZERO_CHAR_CODE;
+    limbs[Math.floor(position / LIMB_DIGITS)]![row]! += sign * digit * POWERS_OF_TEN[position % LIMB_DIGITS]!;
   }
 }
 

@@ -70,7 +70,7 @@ function answerBatch(requests: unknown[], context: QueryContext): Promise<QueryO
     requests.map(async (request) => {
       try {
         const result = await answerRequest(request, context);
-        if ('table' in result && result.table) checkResponseSize(result.table.rows);
+        if ('table' in result) checkResponseSize(result.table.rows);
         if ('rows' in result)
           checkResponseSize([...result.rows, ...(result.subtotals ?? [])].map(({ labels }) => labels));
         return result;

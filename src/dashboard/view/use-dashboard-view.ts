@@ -6,7 +6,7 @@ import { type Grain, GRAINS } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
 import { getGroupFilters } from '@/utils/group-filters';
 import { MAX_FILTERS_PER_REQUEST } from '@core/common/limits';
-import type { Group, Series, WidgetResult } from '@core/queries/results';
+import type { ChartResult, Group, Series } from '@core/queries/results';
 
 import { showToast } from '@/lib/toast';
 import { getDashboardQueries } from '../widget-query';
@@ -29,7 +29,7 @@ import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useViewGuard } from '@/hooks/use-offline-availability';
 
-function getFinerGrain({ timeline }: WidgetResult, group: Group): Grain | undefined {
+function getFinerGrain({ timeline }: ChartResult, group: Group): Grain | undefined {
   const isPeriod = group.label !== null && !group.other;
   return timeline && isPeriod ? GRAINS[GRAINS.indexOf(timeline.grain) - 1] : undefined;
 }
@@ -93,7 +93,7 @@ export function useDashboardView(dashboardId: string) {
         showView(setGrains(getCurrentView(), { [widgetKey]: grain }));
       },
       /** Narrows the dashboard to `group`. A period also moves its widget to the next finer grain. */
-      drillDown: (widgetKey: string, result: WidgetResult, group: Group, series?: Series) => {
+      drillDown: (widgetKey: string, result: ChartResult, group: Group, series?: Series) => {
         const view = addDrills(getCurrentView(), getGroupFilters(result, group, series));
         const grain = getFinerGrain(result, group);
         showView(grain ? setGrains(view, { [widgetKey]: grain }) : view);

@@ -25,13 +25,17 @@ export function calculateColumn(table: Table, formula: Formula, fieldName = ''):
 
 /** The values of `formula`: a field's own column, or a calculated one. */
 export function getFormulaColumn(table: Table, formula: Formula): Column {
-  const { expression, type } = formula;
-  return expression.kind === 'input' && expression.type === type
-    ? getColumn(table, expression.input)
-    : calculateColumn(table, formula);
+  const { expression } = formula;
+  return expression.kind === 'input' ? getColumn(table, expression.input) : calculateColumn(table, formula);
 }
 
 /** As `getFormulaColumn`, with dates as epoch days. `formula` must not give text. */
 export function getNumberColumn(table: Table, formula: Formula): NumberColumn {
-  return getFormulaColumn(table, { ...formula, type: 'number' }) as NumberColumn;
+  const column =
+    formula.type === 'date'
+      ? calculateColumn(table, { ...formula, type: 'number' })
+      : getFormulaColumn(table, formula);
+  if (column.type !== 'number')
+    throw new Error(`Expected a number or date formula, but its type is ${formula.type}`);
+  return column;
 }

@@ -2,6 +2,8 @@ import { DomainError, type ErrorParameters, type ErrorReason } from '@core/error
 import { MAX_FORMULA_DEPTH } from '@core/datasets/formulas';
 import jsep from 'jsep';
 
+import { createSharedCache } from '../../memory/shared-cache';
+
 /** Character indexes in the formula; `end` is excluded. */
 export interface Span {
   start: number;
@@ -130,7 +132,7 @@ function convertNode(expression: jsep.Expression, formula: string, depth: number
   }
 }
 
-export function parseFormula(formula: string): SyntaxNode {
+function buildSyntaxTree(formula: string): SyntaxNode {
   try {
     return convertNode(jsep(formula), formula, 0);
   } catch (error) {
@@ -140,4 +142,11 @@ export function parseFormula(formula: string): SyntaxNode {
       end: Math.min(error.index + 1, formula.length),
     });
   }
+}
+
+const syntaxTrees = createSharedCache<SyntaxNode>();
+
+/** Every widget of every call has a formula, so the trees are shared. Never modify one. */
+export function parseFormula(formula: string): SyntaxNode {
+  return syntaxTrees.getOrCompute(formula, () => buildSyntaxTree(formula));
 }

@@ -17,6 +17,8 @@ export interface Metric {
   isAdditive: boolean;
 }
 
+const NO_VALUES = new Float64Array(0);
+
 function isConstant(expression: Expression<Term>): boolean {
   return listInputs(expression).length === 0;
 }
@@ -73,8 +75,7 @@ export function getQuotientParts({ expression }: Metric): [Metric, Metric] | nul
 
 /** The most decimal places that the metric's values can have. Infinite for an average or any other quotient. */
 export function getExactPlaces(table: Table, { expression }: Metric): number {
-  const noValues = new Float64Array(0);
-  return evaluateExpression(expression, (term) => createVector(noValues, getTermPlaces(table, term)))
+  return evaluateExpression(expression, (term) => createVector(NO_VALUES, getTermPlaces(table, term)))
     .decimalPlaces;
 }
 

@@ -23,12 +23,13 @@ export interface Term {
 }
 
 export function listTermFields({ operands, restrictions }: Term): Field[] {
-  return [
-    ...operands.flatMap(({ inputs }) => inputs),
-    ...restrictions.flatMap((restriction) =>
-      restriction.kind === 'where' ? restriction.condition.inputs : restriction.dateField,
-    ),
-  ];
+  const fields: Field[] = [];
+  for (const operand of operands) fields.push(...operand.inputs);
+  for (const restriction of restrictions) {
+    if (restriction.kind === 'where') fields.push(...restriction.condition.inputs);
+    else fields.push(restriction.dateField);
+  }
+  return fields;
 }
 
 /** The decimal places of the values that a term aggregates; 0 if it only counts them. */

@@ -70,14 +70,9 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
     }
     case 'rows': {
       const view = await applyRowsView(query, request, source);
-      return {
-        definitionHash,
-        groups: [],
-        total: null,
-        decimalPlaces: 0,
-        dimension: null,
-        ...(await executeQuery(view, source, request.filters, context)),
-      };
+      const result = await executeQuery(view, source, request.filters, context);
+      // The public interface gives every widget a list of groups, which is empty for a table.
+      return { definitionHash, groups: [], ...result };
     }
     default:
       return assertNever(query);
