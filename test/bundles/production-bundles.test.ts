@@ -39,8 +39,9 @@ function defineIsolationTests(getBundlePaths) {
 
 describe('the app', () => {
   // Bytecode would hide the text under test, and Hermes has no compiler for Linux on Arm.
+  // Minifying takes long and changes nothing that is tested here.
   beforeAll(() =>
-    runExpo(['export', '--no-bytecode', '--source-maps', '--output-dir', EXPORT_DIRECTORY], {
+    runExpo(['export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', EXPORT_DIRECTORY], {
       env: { NODE_ENV: 'production' },
       stdio: ['ignore', 'ignore', 'inherit'],
     }),

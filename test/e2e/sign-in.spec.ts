@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { test } from '@test/support/browser/fixtures';
 import { openMenuItem, signOut } from '@test/support/browser/menu';
 import { goOffline } from '@test/support/browser/network';
-import { getBar, getCard, publishRegions, readDeviceCache } from '@test/support/browser/portal';
+import { getBar, getCard, getCardValue, publishRegions, readDeviceCache } from '@test/support/browser/portal';
 import {
   openApp,
   openHostedPage,
@@ -15,7 +15,7 @@ import {
 } from '@test/support/browser/sign-in';
 import { createEmailAddress } from '@test/support/content';
 
-test.describe('the hosted sign-in page', { tag: '@sign-in' }, () => {
+test.describe('the hosted sign-in page', { tag: ['@sign-in', '@session'] }, () => {
   // Only this file needs the Auth emulator. Its tests share one worker, which starts it once.
   test.describe.configure({ mode: 'default' });
   test.use({ authPort: PORTS.auth });
@@ -105,22 +105,30 @@ test.describe('the hosted sign-in page', { tag: '@sign-in' }, () => {
     },
   );
 
-  test('accepts the right code after a mistyped one', async ({ page }) => {
-    const email = createEmailAddress();
+  test('a member signs in despite mistakes, and stays signed in after a restart', async ({ page, team }) => {
+    const { email } = team.viewer;
     const hostedPage = await openHostedPage(page);
-    await requestCode(hostedPage, email);
-    await submitCode(hostedPage, '12345');
-    await expect(hostedPage.getByRole('alert')).toContainText('That code is not correct');
-    await submitCode(hostedPage, await readLatestCode(email));
-    await expect(page).toHaveURL('/workspaces');
-  });
 
-  test('keeps the address for correction', async ({ page }) => {
-    const email = createEmailAddress();
-    const hostedPage = await openHostedPage(page);
-    await requestCode(hostedPage, email);
-    await hostedPage.getByRole('button', { name: 'Use another address' }).tap();
-    await expect(hostedPage.getByLabel('E-mail address')).toHaveValue(email);
+    await test.step('a mistyped address is kept for correction', async () => {
+      await requestCode(hostedPage, `x${email}`);
+      await hostedPage.getByRole('button', { name: 'Use another address' }).tap();
+      await expect(hostedPage.getByLabel('E-mail address')).toHaveValue(`x${email}`);
+    });
+
+    await test.step('the right code is accepted after a mistyped one', async () => {
+      await requestCode(hostedPage, email);
+      await submitCode(hostedPage, '12345');
+      await expect(hostedPage.getByRole('alert')).toContainText('That code is not correct');
+      await submitCode(hostedPage, await readLatestCode(email));
+      await page.getByRole('button', { name: 'Sales Ops' }).tap();
+      await expect(page.getByRole('heading', { name: 'Sales Ops' })).toBeVisible();
+    });
+
+    await test.step('the session and the open workspace survive a restart', async () => {
+      await page.reload();
+      await publishRegions(team);
+      await expect(getCardValue(page, 'Regions', 15)).toBeVisible();
+    });
   });
 
   test('sends a new code, which the outbox page lists', async ({ page }) => {
@@ -132,5 +140,24 @@ test.describe('the hosted sign-in page', { tag: '@sign-in' }, () => {
     await pageLoad;
     await hostedPage.goto(OUTBOX_URL);
     await expect(hostedPage.getByRole('article').filter({ hasText: email })).toHaveCount(2);
+  });
+
+  test('closing the hosted page fails the sign-in', async ({ page }) => {
+    const hostedPage = await openHostedPage(page);
+
+    await hostedPage.close();
+
+    await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
+  });
+
+  test('a ticket that cannot be redeemed fails the sign-in', async ({ page }) => {
+    const email = createEmailAddress();
+    await page.route('**/redeemSignInTicket', (route) => route.abort());
+    const hostedPage = await openHostedPage(page);
+
+    await requestCode(hostedPage, email);
+    await submitCode(hostedPage, await readLatestCode(email));
+
+    await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
   });
 });

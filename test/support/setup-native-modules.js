@@ -30,3 +30,6 @@ Platform.constants.reactNativeVersion = { major, minor, patch };
 
 // Reanimated needs a view tag to observe a scroll offset, and the mocked ScrollView has none.
 ScrollView.prototype.getScrollableNode = () => 1;
+
+// React's development build captures a stack for every element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DomainError } from '@core/errors/domain-error';
 import { createDailyRows } from '@test/engine/support/run-widget';
 
+import { arrangeWidgetRows } from '@/dashboard/widget-rows';
 import { WidgetScreen } from '@/screens/widget-screen';
 
 import { setOffline } from '../support/render';
@@ -24,7 +25,7 @@ describe('dashboard screen', () => {
     const { callServer } = await renderDashboard(Array(20).fill(BAR), ROWS);
 
     expect((await screen.findAllByLabelText(/^North: 15/)).length).toBeLessThan(20);
-    await waitFor(() => expect(screen.getAllByLabelText(/^North: 15/)).toHaveLength(20), {
+    await waitFor(() => expect(screen.getAllByLabelText(/^North: 15/).length).toBe(20), {
       interval: 500,
     });
     expect(callServer.mock.calls.map(([, { requests }]) => requests.length)).toEqual([20]);
@@ -35,7 +36,7 @@ describe('dashboard screen', () => {
 
     fireEvent((await screen.findAllByLabelText(/^South: 7/))[0], 'longPress');
 
-    await waitFor(() => expect(screen.getAllByLabelText('South: 7, 100%')).toHaveLength(20), {
+    await waitFor(() => expect(screen.getAllByLabelText('South: 7, 100%').length).toBe(20), {
       interval: 500,
     });
     expect(callServer.mock.calls.map(([, { requests }]) => requests.length)).toEqual([20, 20]);
@@ -135,5 +136,13 @@ describe('widget screen', () => {
     await renderFullScreen(BAR, ROWS, { widgetKey: 'removed' });
 
     expect(await screen.findByText('This widget was removed')).toBeVisible();
+  });
+});
+
+describe('widget rows', () => {
+  it('pairs neighbouring KPIs only', () => {
+    const widgets = ['kpi', 'kpi', 'kpi', 'line', 'kpi'].map((type) => ({ type }));
+
+    expect(arrangeWidgetRows(widgets, true).map((row) => row.length)).toEqual([2, 1, 1, 1]);
   });
 });

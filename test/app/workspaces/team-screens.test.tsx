@@ -33,7 +33,7 @@ describe('Members', () => {
     for (const choice of choices)
       fireEvent.press(await screen.findByRole('radio', { name: new RegExp(`^${choice}`) }));
     await pressText('Generate invite code');
-    await waitFor(() => expect(screen.queryByText('Generate invite code')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Generate invite code')).not.toBeOnTheScreen());
   }
 
   test('the search matches an address', async () => {

@@ -117,6 +117,6 @@ if (Platform.OS === 'android') {
     await pressBack();
     expect(screen.getByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
     await pressBack();
-    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Filters' })).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Filters' })).not.toBeOnTheScreen());
   });
 }

@@ -1,3 +1,5 @@
+import { describe, expect, it } from 'vitest';
+
 import { clampToEdges, fitSize, scaleAboutPoint } from '@/components/images/zoom-geometry';
 
 const VIEWPORT = { width: 400, height: 800 };

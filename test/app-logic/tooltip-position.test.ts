@@ -1,3 +1,5 @@
+import { describe, expect, it } from 'vitest';
+
 import { getTooltipPosition } from '@/dashboard/charts/tooltip-position';
 
 const TOOLTIP = { width: 168, height: 110 };

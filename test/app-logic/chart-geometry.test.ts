@@ -1,12 +1,12 @@
 import { pairs, range } from 'd3-array';
 import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
 
 import { widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import { getBarSegments, getSeriesLayout } from '@/dashboard/charts/chart-series';
 import { createPlotLayout, findNearestIndex, getX } from '@/dashboard/charts/plot-layout';
 import { createValueAxis, formatTicks } from '@/dashboard/charts/value-axis';
-import { arrangeWidgetRows } from '@/dashboard/widget-rows';
 import { getFormatters } from '@/i18n/use-formatters';
 
 const formatEnglishTicks = (ticks, style = 'number') => formatTicks(ticks, { style }, getFormatters('en'));
@@ -124,13 +124,5 @@ describe('bar segments', () => {
     });
 
     expect(getSeriesLayout(widget)).toBe('grouped');
-  });
-});
-
-describe('widget rows', () => {
-  it('pairs neighbouring KPIs only', () => {
-    const widgets = ['kpi', 'kpi', 'kpi', 'line', 'kpi'].map((type) => ({ type }));
-
-    expect(arrangeWidgetRows(widgets, true).map((row) => row.length)).toEqual([2, 1, 1, 1]);
   });
 });

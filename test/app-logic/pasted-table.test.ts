@@ -1,3 +1,5 @@
+import { describe, expect, test } from 'vitest';
+
 import { createCellParser } from '@/components/datasets/grid/cell-parser';
 import { alignPastedRows, guessPastedFields, splitPastedText } from '@/components/datasets/grid/pasted-table';
 import { getFormatters } from '@/i18n/use-formatters';

@@ -1,3 +1,5 @@
+import { expect, test } from 'vitest';
+
 import { parseFirebaseSettings } from '@/lib/firebase-settings';
 
 test('the functions address follows from the project id', () => {

@@ -1,3 +1,5 @@
+import { describe, expect, test } from 'vitest';
+
 import { i18n } from '@/i18n/i18n';
 import { useLanguageStore } from '@/i18n/language-store';
 import { de } from '@/i18n/locales/de';

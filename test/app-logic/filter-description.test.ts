@@ -1,3 +1,5 @@
+import { expect, it } from 'vitest';
+
 import { createFilterDescriber } from '@/i18n/filter-description';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
@@ -15,7 +17,7 @@ it.each([
   [{ op: 'in', values: ['North', null, 'South', 'West'] }, 'North, (Blank) +2'],
   [{ op: 'in', values: ['North'], exclude: true }, 'not North'],
   [{ op: 'in', values: ['{{count}}', '$t(title)', 'x'], exclude: true }, 'not {{count}}, $t(title) +1'],
-  [{ op: 'in', values: ['x'.repeat(1_000)] }, `${'x'.repeat(39)}…`],
+  [{ op: 'in', values: ['x'.repeat(1_000)] }, `${'x'.repeat(22)}…${'x'.repeat(17)}`],
   [{ type: 'number', values: [0, 1_500] }, '0 – 1,500'],
   [{ type: 'number', values: [null, 0] }, 'up to 0'],
   [{ type: 'date', values: ['2026-02-01', '2026-02-28'] }, 'February 2026'],

@@ -1,3 +1,5 @@
+import { describe, expect, it } from 'vitest';
+
 import { createDailyRows, createTable, runWidget } from '@test/engine/support/run-widget';
 
 import { getPeriodStep } from '@/dashboard/details/period-step';

@@ -1,3 +1,5 @@
+import { afterEach, describe, expect, test, vi } from 'vitest';
+
 import { createDateFormatters } from '@/i18n/date-formatters';
 import { createDateInputFormat } from '@/i18n/date-input';
 import { i18n } from '@/i18n/i18n';
@@ -8,15 +10,15 @@ const { formatDateRange, formatPeriod, formatRelativeTime, formatTime } = create
 );
 const NOW = Date.parse('2027-01-08T14:00');
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => vi.restoreAllMocks());
 
 test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
   'a plain date does not shift on a phone in %s',
   (timeZone) => {
     const { DateTimeFormat } = Intl;
-    jest
+    vi
       .spyOn(Intl, 'DateTimeFormat')
-      .mockImplementation((locale, options) => new DateTimeFormat(locale, { timeZone, ...options }));
+      .mockImplementation(function (locale, options) { return new DateTimeFormat(locale, { timeZone, ...options }); });
 
     expect(createDateFormatters('en-GB', i18n.t).formatDate('2026-01-01')).toBe('1 Jan 2026');
   },

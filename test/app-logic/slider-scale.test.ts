@@ -1,3 +1,5 @@
+import { expect, it } from 'vitest';
+
 import { createSliderScale } from '@/components/filters/slider-scale';
 
 it('gives round values without float residue', () => {

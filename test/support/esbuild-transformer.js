@@ -1,0 +1,3 @@
+const { transformSync } = require('esbuild');
+
+exports.process = (source) => ({ code: transformSync(source, { format: 'cjs' }).code });
