@@ -4,7 +4,12 @@ const BABEL_PACKAGES = ['@gorhom', '@rn-primitives', '@shopify/flash-list'].join
 const ESM_PACKAGES = ['@?firebase', '@tabler', 'd3-', 'internmap', 'ohash', 'p-map', 'victory'].join('|');
 
 /** Every test runs under the iOS preset. These also run under Android's, because their subject differs there. */
-const ANDROID_TESTS = ['screens', 'components/ui/*', 'components/datasets/row-entry', 'components/filters/filter-sheet'];
+const ANDROID_TESTS = [
+  'screens',
+  'components/ui/*',
+  'components/datasets/row-entry',
+  'components/filters/filter-sheet',
+];
 
 function createProject(platform, testPatterns) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -21,7 +26,9 @@ function createProject(platform, testPatterns) {
       '\\.[jt]sx?$': [transformer, { ...options, presets: ['expo/internal/babel-preset'] }],
     },
     transformIgnorePatterns: [
-      ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('(.pnpm|', `(.pnpm|${BABEL_PACKAGES}|${ESM_PACKAGES}|`)),
+      ...preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(.pnpm|', `(.pnpm|${BABEL_PACKAGES}|${ESM_PACKAGES}|`),
+      ),
       // Already compiled, and the largest files that a test loads.
       '/react-native/Libraries/Renderer/implementations/',
     ],

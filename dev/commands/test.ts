@@ -39,7 +39,9 @@ async function runStage(script: string): Promise<StageResult> {
   await once(child, 'close');
 
   const hasPassed = child.exitCode === 0;
-  console.log(`\n===== ${script} ${hasPassed ? 'passed' : 'FAILED'} =====\n${Buffer.concat(chunks).toString()}`);
+  console.log(
+    `\n===== ${script} ${hasPassed ? 'passed' : 'FAILED'} =====\n${Buffer.concat(chunks).toString()}`,
+  );
   return { script, hasPassed, seconds: Math.round((Date.now() - startMs) / 1000) };
 }
 

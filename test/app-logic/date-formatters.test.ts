@@ -16,9 +16,9 @@ test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
   'a plain date does not shift on a phone in %s',
   (timeZone) => {
     const { DateTimeFormat } = Intl;
-    vi
-      .spyOn(Intl, 'DateTimeFormat')
-      .mockImplementation(function (locale, options) { return new DateTimeFormat(locale, { timeZone, ...options }); });
+    vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+      return new DateTimeFormat(locale, { timeZone, ...options });
+    });
 
     expect(createDateFormatters('en-GB', i18n.t).formatDate('2026-01-01')).toBe('1 Jan 2026');
   },

@@ -54,60 +54,55 @@ test('a person joins with the code that an admin generates', TAG, async ({ page,
   await expect(page.getByText(code)).toHaveCount(0);
 });
 
-
-
-
 test('an admin manages members and invites', TAG, async ({ page, team }) => {
   await openApp(page, team.admin, { path: '/members' });
 
   await test.step('change a role', async () => {
-  await page.getByRole('button', { name: /^viewer/ }).tap();
-  await page.getByRole('radio', { name: /^Analyst/ }).tap();
-  await page.getByRole('button', { name: 'Save' }).tap();
-  await expect(page.getByRole('button', { name: /^viewer/ })).toContainText('Analyst');
+    await page.getByRole('button', { name: /^viewer/ }).tap();
+    await page.getByRole('radio', { name: /^Analyst/ }).tap();
+    await page.getByRole('button', { name: 'Save' }).tap();
+    await expect(page.getByRole('button', { name: /^viewer/ })).toContainText('Analyst');
   });
 
   await test.step('remove a member', async () => {
-  await page.getByRole('button', { name: /^viewer/ }).tap();
-  await page.getByRole('button', { name: 'Remove from workspace' }).tap();
-  await confirmDialog(page, 'Remove');
-  await expect(page.getByText('2 members')).toBeVisible();
+    await page.getByRole('button', { name: /^viewer/ }).tap();
+    await page.getByRole('button', { name: 'Remove from workspace' }).tap();
+    await confirmDialog(page, 'Remove');
+    await expect(page.getByText('2 members')).toBeVisible();
   });
 
   await test.step('revoke an invite', async () => {
-  const code = await generateInvite(page, 'Viewer');
-  await page.getByRole('button', { name: 'Revoke invite' }).tap();
-  await expect(page.getByText(code)).toHaveCount(0);
+    const code = await generateInvite(page, 'Viewer');
+    await page.getByRole('button', { name: 'Revoke invite' }).tap();
+    await expect(page.getByText(code)).toHaveCount(0);
   });
-
 });
 
 test('an admin changes and then deletes the workspace', TAG, async ({ page, team }) => {
   await openApp(page, team.admin, { path: '/workspace' });
 
   await test.step('set name, week start and zone', async () => {
-  await page.getByRole('textbox', { name: 'Workspace name' }).fill('Finance');
-  await page.getByRole('radio', { name: 'Sunday' }).tap();
-  await page.getByRole('button', { name: 'Time zone' }).tap();
-  await page.getByRole('textbox', { name: 'Search' }).fill('new york');
-  await page.getByRole('radio', { name: 'America/New York' }).tap();
-  await page.getByRole('button', { name: 'Save' }).tap();
-  await expect(page.getByText('Workspace saved')).toBeVisible();
-  const workspace = await getDatabase().doc(`workspaces/${team.workspaceId}`).get();
-  expect(workspace.data()).toMatchObject({
-    name: 'Finance',
-    weekStart: 'sunday',
-    timeZone: 'America/New_York',
-  });
+    await page.getByRole('textbox', { name: 'Workspace name' }).fill('Finance');
+    await page.getByRole('radio', { name: 'Sunday' }).tap();
+    await page.getByRole('button', { name: 'Time zone' }).tap();
+    await page.getByRole('textbox', { name: 'Search' }).fill('new york');
+    await page.getByRole('radio', { name: 'America/New York' }).tap();
+    await page.getByRole('button', { name: 'Save' }).tap();
+    await expect(page.getByText('Workspace saved')).toBeVisible();
+    const workspace = await getDatabase().doc(`workspaces/${team.workspaceId}`).get();
+    expect(workspace.data()).toMatchObject({
+      name: 'Finance',
+      weekStart: 'sunday',
+      timeZone: 'America/New_York',
+    });
   });
 
   await test.step('delete after typing its name', async () => {
-  await page.getByRole('button', { name: 'Delete workspace' }).tap();
-  await page.getByRole('alertdialog').getByRole('textbox').fill('finance');
-  await confirmDialog(page, 'Delete');
-  await expect(page.getByText('Create or join a workspace')).toBeVisible();
+    await page.getByRole('button', { name: 'Delete workspace' }).tap();
+    await page.getByRole('alertdialog').getByRole('textbox').fill('finance');
+    await confirmDialog(page, 'Delete');
+    await expect(page.getByText('Create or join a workspace')).toBeVisible();
   });
-
 });
 
 test('a viewer leaves the workspace', TAG, async ({ page, team }) => {
@@ -116,8 +111,6 @@ test('a viewer leaves the workspace', TAG, async ({ page, team }) => {
   await confirmDialog(page, 'Leave');
   await expect(page.getByText('Create or join a workspace')).toBeVisible();
 });
-
-
 
 test('a display name shows in the member list', TAG, async ({ page, team }) => {
   await openApp(page, team.admin, { path: '/account' });
