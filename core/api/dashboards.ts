@@ -5,6 +5,8 @@ import { dashboardDraftSchema } from '../dashboards/dashboard-writes';
 import { dashboardStateSchema } from '../dashboards/dashboards';
 import { MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { idSchema } from '../common/primitives';
+import { fieldNameSchema, fieldTypeSchema } from '../datasets/fields';
+import { storedDefinitionSchema } from '../widgets/stored-widgets';
 import { widgetDefinitionSchema } from '../widgets/widgets';
 import type { ContractTable } from './contract';
 
@@ -34,4 +36,13 @@ export const DASHBOARD_CALLABLES = {
     output: z.void(),
   },
   saveImagePart: { input: z.object({ dashboardId: idSchema, part: imagePartSchema }), output: z.void() },
+  /** The widgets that work now and would fail if the field `name` were deleted or, with `type`, got that type. */
+  listBrokenWidgets: {
+    input: z.object({ datasetId: idSchema, name: fieldNameSchema, type: fieldTypeSchema.optional() }),
+    output: z.object({
+      widgets: z.array(z.object({ dashboardTitle: z.string(), widget: storedDefinitionSchema })),
+      /** Those on dashboards that the caller may not read. */
+      hiddenCount: z.int(),
+    }),
+  },
 } satisfies ContractTable;

@@ -1,4 +1,5 @@
 import { type DatasetField, type Field, findFieldById } from '../datasets/fields';
+import { listColumnNames } from '../widgets/types/table';
 import { hasDimension, showsRows, type WidgetDefinition } from '../widgets/widgets';
 
 export interface FieldProfile extends Field {
@@ -15,10 +16,9 @@ export interface FieldProfile extends Field {
 
 /** The fields whose values `widget` displays: a table's columns, or a chart's groups and series. */
 export function listShownFields(widget: WidgetDefinition, fields: readonly DatasetField[]): DatasetField[] {
-  const { dimension, measure, options } = widget;
-  const columnIds = options.columns?.length ? options.columns : [dimension, measure];
+  const { dimension, options } = widget;
   const groupIds = hasDimension(widget) ? [dimension, options.splitBy] : [];
-  return (showsRows(widget) ? columnIds : groupIds).flatMap((id) =>
+  return (showsRows(widget) ? listColumnNames(widget) : groupIds).flatMap((id) =>
     id ? (findFieldById(fields, id) ?? []) : [],
   );
 }

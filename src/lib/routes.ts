@@ -15,6 +15,7 @@ export type RouteParams = {
     dashboardId: string;
     widgetKey: string;
     mode?: 'chart' | 'table';
+    pageIndex?: string;
     sortField?: string;
     sortDirection?: string;
   };

@@ -14,6 +14,7 @@ import { SummaryCard } from '@/components/datasets/detail/summary-card';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
@@ -24,6 +25,7 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
   const { t } = useTranslation('datasets');
   const actor = useWorkspace();
   const isOffline = useIsOffline();
+  const getWidgetTitle = useWidgetTitle();
 
   const footer = (
     <>
@@ -52,7 +54,7 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
             <SizeNotice dataset={dataset} />
             <FieldsCard dataset={dataset} />
             <KeyCard dataset={dataset} isEditable={isEditable} />
-            <CalculatedFieldsCard dataset={dataset} isEditable={isEditable} />
+            <CalculatedFieldsCard dataset={dataset} isEditable={isEditable} getWidgetTitle={getWidgetTitle} />
             <PreviewCard dataset={dataset} isEditable={isEditable} />
             <LoadHistoryCard dataset={dataset} isEditable={isEditable} />
             {isEditable && <LoaderCard dataset={dataset} />}

@@ -1,5 +1,6 @@
 import IconChartBarOff from '@tabler/icons-react-native/IconChartBarOff';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { isSupported } from '@core/widgets/stored-widgets';
 import { rowSortSchema } from '@core/queries/query';
@@ -17,8 +18,10 @@ import { useDashboardView } from '@/dashboard/view/use-dashboard-view';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 
+const pageIndexSchema = z.coerce.number().int().min(0);
+
 export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
-  const { dashboardId, widgetKey, mode, sortField, sortDirection } = route.params;
+  const { dashboardId, widgetKey, mode, pageIndex, sortField, sortDirection } = route.params;
   const { t } = useTranslation('charts');
   const getWidgetTitle = useWidgetTitle();
   const read = useDashboard(dashboardId);
@@ -42,7 +45,10 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
               <FullScreenWidget
                 widget={widget}
                 view={view}
-                initialRowSort={rowSortSchema.safeParse({ field: sortField, direction: sortDirection }).data}
+                initialPage={{
+                  pageIndex: pageIndexSchema.safeParse(pageIndex).data,
+                  rowSort: rowSortSchema.safeParse({ field: sortField, direction: sortDirection }).data,
+                }}
                 mode={mode === 'table' ? 'table' : 'chart'}
                 onModeChange={(nextMode) => navigation.setParams({ mode: nextMode })}
               />

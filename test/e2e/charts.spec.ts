@@ -83,6 +83,12 @@ test('a viewer switches the grain and pages back in time', TAGS, async ({ page, 
   await page.getByRole('button', { name: 'Earlier dates' }).tap();
   await expect(page.getByText('Other, after Jan 25, 2026: 7,840')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Earlier dates' })).toBeDisabled();
+
+  await test.step('the table keeps the page', async () => {
+    await page.getByRole('button', { name: 'More actions' }).tap();
+    await page.getByRole('button', { name: 'Show as table' }).tap();
+    await expect(page.getByRole('cell', { name: 'Jan 5, 2026' })).toBeVisible();
+  });
 });
 
 test('a bar drills down by a long press and from its tooltip', TAGS, async ({ page, team }) => {

@@ -84,3 +84,24 @@ test('a widget that does not fit its new dataset', async ({ page, team: { analys
   await expect(getButton(getSheet(page, 'Edit widget'), 'Apply')).toBeDisabled();
   await captureScreen(page, 'editor-form-mismatches');
 });
+
+test('a calculated field that widgets need', async ({ page, team: { analyst, workspaceId } }) => {
+  const datasetId = await createDataset(analyst, workspaceId);
+  await analyst.call('saveCalculatedField', { datasetId, name: 'Gross', formula: '[amount] * 1.1' });
+  const widgets = ['kpi', 'bar'].map((type) => createWidgetDefinition(datasetId, { type, measure: 'Gross' }));
+  await createDashboard(analyst, workspaceId, { widgets });
+  await openApp(page, analyst, { path: `/datasets/${datasetId}` });
+
+  await getButton(page, 'Delete Gross').tap();
+  await page.getByText('Gross by region').waitFor();
+  await captureScreen(page, 'formula-delete');
+  await getButton(page, 'Cancel').tap();
+
+  await getButton(page, /^Gross/).tap();
+  await page.getByRole('textbox', { name: 'Formula' }).fill('[region]');
+  await getButton(page, 'Save').tap();
+  await page.getByText('Gross by region').waitFor();
+  await captureScreen(page, 'formula-retype');
+  await getButton(page, 'Change type').tap();
+  await expect(getSheet(page, 'Gross')).toBeHidden();
+});

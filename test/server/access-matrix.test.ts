@@ -103,6 +103,7 @@ const CASES = [
   ['undoLoad', EDITORS, {}, [addDataset]],
   ['renameDataset', EDITORS, { name: 'Sales' }, [addDataset]],
   ['getDatasetUsage', EDITORS, {}, [addDataset]],
+  ['listBrokenWidgets', EDITORS, { name: 'amount' }, [addDataset]],
   ['archiveDataset', EDITORS, {}, [addDataset]],
   ['restoreDataset', EDITORS, {}, [addDataset, archiveDataset]],
   ['createLoaderKey', EDITORS, {}, [addDataset]],

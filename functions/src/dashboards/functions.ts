@@ -2,6 +2,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { defineCallable } from '../platform/callable';
 import { AGGREGATE_OPTIONS } from '../queries/functions';
+import { listBrokenWidgets } from './broken-widgets';
 import { purgeExpiredDashboards } from './purge-dashboards';
 import { purgeUnusedImageParts } from './purge-images';
 import { saveDashboard } from './save-dashboard';
@@ -13,6 +14,7 @@ export const dashboardFunctions = {
   saveDashboard: defineCallable('saveDashboard', saveDashboard, AGGREGATE_OPTIONS),
   setDashboardState: defineCallable('setDashboardState', setDashboardState, AGGREGATE_OPTIONS),
   saveImagePart: defineCallable('saveImagePart', saveImagePart),
+  listBrokenWidgets: defineCallable('listBrokenWidgets', listBrokenWidgets),
   purgeDashboards: onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 540 }, async () => {
     await purgeExpiredDashboards(Date.now());
     await purgeUnusedImageParts(Date.now());

@@ -2,7 +2,7 @@ import IconTable from '@tabler/icons-react-native/IconTable';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import type { RowSort, Widget } from '@core/widgets/widgets';
+import type { Widget } from '@core/widgets/widgets';
 
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
 import { Card } from '@/components/ui/card';
@@ -12,7 +12,7 @@ import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { useWidgetControls } from '../hooks/use-widget-controls';
-import { useWidgetRead } from '../hooks/use-widget-read';
+import { useWidgetRead, type WidgetPage } from '../hooks/use-widget-read';
 import { getQueryModule } from '../widgets/widget-modules';
 import { WidgetBody } from './widget-body';
 import { WidgetMenu } from './widget-menu';
@@ -20,21 +20,16 @@ import { WidgetMenu } from './widget-menu';
 interface FullScreenWidgetProps {
   widget: Widget;
   view: DashboardView;
-  initialRowSort: RowSort | undefined;
+  /** The page and the row order that the tile showed. */
+  initialPage: Partial<WidgetPage>;
   mode: 'chart' | 'table';
   onModeChange: (mode: 'chart' | 'table') => void;
 }
 
-export function FullScreenWidget({
-  widget,
-  view,
-  initialRowSort,
-  mode,
-  onModeChange,
-}: FullScreenWidgetProps) {
+export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange }: FullScreenWidgetProps) {
   const styles = useStyles();
   const { t } = useTranslation('charts');
-  const read = useWidgetRead(widget, view.filters, view.grains[widget.key], initialRowSort);
+  const read = useWidgetRead(widget, view.filters, view.grains[widget.key], initialPage);
   const controls = useWidgetControls(view, widget.key);
   const { snapshot } = read;
   const { icon, isTabular, Summary } = getQueryModule(widget);

@@ -51,7 +51,7 @@ export function StackedWidget({ widget, view }: { widget: Widget; view: Dashboar
   const read = useWidgetRead(widget, view.filters, view.grains[widget.key]);
   const viewControls = useWidgetControls(view, widget.key);
   const { dashboardId, key: widgetKey } = widget;
-  const { rowSort } = read;
+  const { pageIndex, rowSort } = read;
   const controls = useMemo(
     (): WidgetControls => ({
       ...viewControls,
@@ -60,10 +60,11 @@ export function StackedWidget({ widget, view }: { widget: Widget; view: Dashboar
           dashboardId,
           widgetKey,
           mode,
+          ...(pageIndex > 0 && { pageIndex: String(pageIndex) }),
           ...(rowSort && { sortField: rowSort.field, sortDirection: rowSort.direction }),
         }),
     }),
-    [viewControls, navigation, dashboardId, widgetKey, rowSort],
+    [viewControls, navigation, dashboardId, widgetKey, pageIndex, rowSort],
   );
   return <DelayedCard read={read} controls={controls} />;
 }

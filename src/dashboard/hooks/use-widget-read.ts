@@ -25,16 +25,18 @@ export interface WidgetRead extends Pick<DatasetQueryState<WidgetResult>, 'statu
   setRowSort: (rowSort: RowSort) => void;
 }
 
+export type WidgetPage = Pick<WidgetRead, 'pageIndex' | 'rowSort'>;
+
 /** Queries a widget and holds its page and sort. The returned object changes only when its content does. */
 export function useWidgetRead(
   widget: QueryableWidget,
   filters: Filter[],
   grain?: Grain,
-  initialRowSort?: RowSort,
+  initialPage: Partial<WidgetPage> = {},
 ): WidgetRead {
-  const [rowSort, setRowSort] = useState(initialRowSort);
+  const [rowSort, setRowSort] = useState(initialPage.rowSort);
   const viewKey = useMemo(() => JSON.stringify([filters, grain, rowSort]), [filters, grain, rowSort]);
-  const [pageIndex, setPageIndex] = useState(0);
+  const [pageIndex, setPageIndex] = useState(initialPage.pageIndex ?? 0);
   const [pagedViewKey, setPagedViewKey] = useState(viewKey);
   // Other filters, another grain or another order start again at the first page.
   if (pagedViewKey !== viewKey) {

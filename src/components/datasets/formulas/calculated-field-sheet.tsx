@@ -7,6 +7,7 @@ import type { z } from 'zod';
 
 import { ANALYSIS_CALLABLES } from '@core/api/analysis';
 import type { Dataset } from '@core/datasets/datasets';
+import type { FieldType } from '@core/datasets/fields';
 import type { DomainError } from '@core/errors/domain-error';
 import { MAX_FIELD_NAME_LENGTH } from '@core/common/limits';
 
@@ -19,23 +20,31 @@ import { showToast } from '@/lib/toast';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
-import { saveCalculatedField } from '@/services/calculated-fields';
+import { fetchFormulaType, saveCalculatedField } from '@/services/calculated-fields';
 
 import type { SheetControl } from '@/hooks/use-sheet-state';
+import { FieldChangeDialog, type WidgetTitleProps } from '../field-change-dialog';
 import { getMistakeRange } from './formula-editing';
 import { FormulaEditor } from './formula-editor';
 
 export type CalculatedField = Dataset['calculatedFields'][number];
 
 const formSchema = ANALYSIS_CALLABLES.saveCalculatedField.input.pick({ name: true, formula: true });
+type FormValues = z.output<typeof formSchema>;
 
-interface CalculatedFieldSheetProps extends SheetControl {
+interface CalculatedFieldSheetProps extends SheetControl, WidgetTitleProps {
   dataset: Dataset;
   /** Null adds a field. */
   field: CalculatedField | null;
 }
 
-export function CalculatedFieldSheet({ dataset, field, isOpen, onClose }: CalculatedFieldSheetProps) {
+export function CalculatedFieldSheet({
+  dataset,
+  field,
+  getWidgetTitle,
+  isOpen,
+  onClose,
+}: CalculatedFieldSheetProps) {
   const { t } = useTranslation(['analysis', 'common']);
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
@@ -49,9 +58,10 @@ export function CalculatedFieldSheet({ dataset, field, isOpen, onClose }: Calcul
     resolver: zodResolver(formSchema),
     defaultValues: { name: field?.name ?? '', formula: field?.formula ?? '' },
   });
+  const [retyping, setRetyping] = useState<{ values: FormValues; type: FieldType } | null>(null);
+  const typeCheck = useWrite(fetchFormulaType, { isErrorShownInline: true });
   const save = useWrite(
-    (values: z.output<typeof formSchema>) =>
-      saveCalculatedField({ ...values, datasetId: dataset.id, isNew: field === null }),
+    (values: FormValues) => saveCalculatedField({ ...values, datasetId: dataset.id, isNew: field === null }),
     {
       isErrorShownInline: true,
       onSuccess: (_result, { name }) => {
@@ -69,12 +79,33 @@ export function CalculatedFieldSheet({ dataset, field, isOpen, onClose }: Calcul
     else if (!getMistakeRange(error)) showToast(message, { tone: 'error' });
   }
 
-  const submitForm = () => void handleSubmit((values) => save.mutate(values, { onError: showRefusal }))();
+  function saveField(values: FormValues) {
+    save.mutate(values, { onError: showRefusal, onSettled: () => setRetyping(null) });
+  }
+
+  /** Asks first if the new formula changes the field's type. */
+  function submitValues(values: FormValues) {
+    if (!field) return saveField(values);
+    typeCheck.mutate(
+      { ...values, datasetId: dataset.id },
+      {
+        onSuccess: (type) => (type === field.type ? saveField(values) : setRetyping({ values, type })),
+        onError: showRefusal,
+      },
+    );
+  }
+
+  const submitForm = () => void handleSubmit(submitValues)();
 
   const footer = (
     <>
       <OfflineNotice />
-      <Button label={t('common:save')} isBusy={save.isPending} isDisabled={isOffline} onPress={submitForm} />
+      <Button
+        label={t('common:save')}
+        isBusy={save.isPending || typeCheck.isPending}
+        isDisabled={isOffline}
+        onPress={submitForm}
+      />
     </>
   );
 
@@ -113,6 +144,18 @@ export function CalculatedFieldSheet({ dataset, field, isOpen, onClose }: Calcul
           )}
         />
       </Sheet>
+      {retyping && (
+        <FieldChangeDialog
+          change={{ datasetId: dataset.id, name: retyping.values.name, type: retyping.type }}
+          title={t(`formulas.retypeTitle.${retyping.type}`, { name: retyping.values.name })}
+          message={t('formulas.retypeMessage')}
+          confirmLabel={t('formulas.retype')}
+          isBusy={save.isPending}
+          getWidgetTitle={getWidgetTitle}
+          onConfirm={() => saveField(retyping.values)}
+          onCancel={() => setRetyping(null)}
+        />
+      )}
       <DiscardDialog
         isOpen={isOpen && isConfirmingDiscard}
         onDiscard={onClose}

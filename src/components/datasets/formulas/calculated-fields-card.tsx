@@ -10,7 +10,6 @@ import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, ListRows } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -21,9 +20,15 @@ import { removeCalculatedField } from '@/services/calculated-fields';
 import { iconSize } from '@/theme/tokens';
 
 import { useSheetState } from '@/hooks/use-sheet-state';
+import { FieldChangeDialog, type WidgetTitleProps } from '../field-change-dialog';
 import { type CalculatedField, CalculatedFieldSheet } from './calculated-field-sheet';
 
-export function CalculatedFieldsCard({ dataset, isEditable }: { dataset: Dataset; isEditable: boolean }) {
+interface CalculatedFieldsCardProps extends WidgetTitleProps {
+  dataset: Dataset;
+  isEditable: boolean;
+}
+
+export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: CalculatedFieldsCardProps) {
   const { id: datasetId, fields, calculatedFields } = dataset;
   const { t } = useTranslation(['analysis', 'common']);
   const isOffline = useIsOffline();
@@ -76,12 +81,18 @@ export function CalculatedFieldsCard({ dataset, isEditable }: { dataset: Dataset
           />
         ))}
       {sheet.subject !== undefined && (
-        <CalculatedFieldSheet key={sheet.key} {...sheet.control} dataset={dataset} field={sheet.subject} />
+        <CalculatedFieldSheet
+          key={sheet.key}
+          {...sheet.control}
+          dataset={dataset}
+          field={sheet.subject}
+          getWidgetTitle={getWidgetTitle}
+        />
       )}
       {nameToDelete !== null && (
-        <ConfirmDialog
-          isOpen
-          isDestructive
+        <FieldChangeDialog
+          change={{ datasetId, name: nameToDelete }}
+          getWidgetTitle={getWidgetTitle}
           title={t('formulas.deleteTitle', { name: nameToDelete })}
           message={t('formulas.deleteMessage')}
           confirmLabel={t('common:delete')}

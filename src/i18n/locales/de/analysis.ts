@@ -57,6 +57,16 @@ export const analysis = {
     truncatedTitle: 'Erste {{limit}} von {{rowCount}} {{title}}',
     tableOffline: 'Die CSV-Datei einer Tabelle braucht eine Verbindung.',
   },
+  brokenWidgets: {
+    checking: 'Widgets werden geprüft …',
+    unknown:
+      'Die Widgets konnten nicht geprüft werden. Alle, die dieses Feld brauchen, zeigen dann einen Fehler.',
+    none: 'Kein Widget fällt aus.',
+    count_one: 'Dieses Widget zeigt dann einen Fehler, bis es bearbeitet wird:',
+    count_other: 'Diese {{count}} Widgets zeigen dann einen Fehler, bis sie bearbeitet werden:',
+    hidden_one: 'Eines im Entwurf eines anderen Mitglieds',
+    hidden_other: '{{count}} in Entwürfen anderer Mitglieder',
+  },
   formulas: {
     title: 'Berechnete Felder',
     description: 'Aus anderen Feldern berechnet und überall wie ein Feld verwendbar.',
@@ -108,8 +118,14 @@ export const analysis = {
     saved: '„{{name}}“ gespeichert',
     delete: '{{name}} löschen',
     deleteTitle: '„{{name}}“ löschen?',
-    deleteMessage:
-      'Widgets mit diesem Feld zeigen einen Fehler, bis sie ein anderes erhalten. Ihre Zeilen bleiben unverändert.',
+    deleteMessage: 'Ihre Zeilen bleiben unverändert.',
+    retypeTitle: {
+      text: '„{{name}}“ zum Textfeld machen?',
+      number: '„{{name}}“ zum Zahlenfeld machen?',
+      date: '„{{name}}“ zum Datumsfeld machen?',
+    },
+    retypeMessage: 'Die neue Formel liefert eine andere Art von Wert als die alte.',
+    retype: 'Typ ändern',
     deleted: '„{{name}}“ gelöscht',
   },
 };

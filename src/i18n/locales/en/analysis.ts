@@ -55,6 +55,15 @@ export const analysis = {
     truncatedTitle: 'First {{limit}} of {{rowCount}} {{title}}',
     tableOffline: 'A table’s CSV needs a connection.',
   },
+  brokenWidgets: {
+    checking: 'Checking which widgets use it…',
+    unknown: 'The widgets could not be checked. Any that need this field will show an error.',
+    none: 'No widget will stop working.',
+    count_one: 'This widget will show an error until it is edited:',
+    count_other: 'These {{count}} widgets will show an error until they are edited:',
+    hidden_one: 'One in another member’s draft',
+    hidden_other: '{{count}} in other members’ drafts',
+  },
   formulas: {
     title: 'Calculated fields',
     description: 'Worked out from other fields, and usable wherever a field is.',
@@ -106,8 +115,14 @@ export const analysis = {
     saved: '“{{name}}” saved',
     delete: 'Delete {{name}}',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage:
-      'Widgets that use this field show an error until they get another. Your rows do not change.',
+    deleteMessage: 'Your rows are not changed.',
+    retypeTitle: {
+      text: 'Make “{{name}}” a text field?',
+      number: 'Make “{{name}}” a number field?',
+      date: 'Make “{{name}}” a date field?',
+    },
+    retypeMessage: 'The new formula gives another kind of value than the old one.',
+    retype: 'Change type',
     deleted: '“{{name}}” deleted',
   },
 };

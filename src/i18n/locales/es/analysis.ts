@@ -55,6 +55,15 @@ export const analysis = {
     truncatedTitle: 'Primeras {{limit}} de {{rowCount}} {{title}}',
     tableOffline: 'El CSV de una tabla necesita conexión.',
   },
+  brokenWidgets: {
+    checking: 'Comprobando qué widgets lo usan…',
+    unknown: 'No se pudieron comprobar los widgets. Los que necesiten este campo mostrarán un error.',
+    none: 'Ningún widget dejará de funcionar.',
+    count_one: 'Este widget mostrará un error hasta que se edite:',
+    count_other: 'Estos {{count}} widgets mostrarán un error hasta que se editen:',
+    hidden_one: 'Uno en el borrador de otro miembro',
+    hidden_other: '{{count}} en borradores de otros miembros',
+  },
   formulas: {
     title: 'Campos calculados',
     description: 'Se calculan a partir de otros campos y se usan como cualquier campo.',
@@ -106,8 +115,14 @@ export const analysis = {
     saved: 'Se guardó «{{name}}»',
     delete: 'Eliminar {{name}}',
     deleteTitle: '¿Eliminar «{{name}}»?',
-    deleteMessage:
-      'Los widgets que usan este campo mostrarán un error hasta que reciban otro. Tus filas no cambian.',
+    deleteMessage: 'Tus filas no cambian.',
+    retypeTitle: {
+      text: '¿Convertir «{{name}}» en campo de texto?',
+      number: '¿Convertir «{{name}}» en campo numérico?',
+      date: '¿Convertir «{{name}}» en campo de fecha?',
+    },
+    retypeMessage: 'La fórmula nueva da otro tipo de valor que la anterior.',
+    retype: 'Cambiar tipo',
     deleted: 'Se eliminó «{{name}}»',
   },
 };

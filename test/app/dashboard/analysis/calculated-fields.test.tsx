@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DomainError } from '@core/errors/domain-error';
 import { renderWithProviders } from '@test/app/support/render';
@@ -13,10 +13,13 @@ const MARGIN = { name: 'Margin', type: 'number', formula: '[amount] - [cost]' };
 const DATASET = { id: 'orders', fields: WEEKLY_ORDERS.fields, calculatedFields: [MARGIN] };
 
 function renderCard({ isEditable = true, ...options } = {}) {
-  return renderWithProviders(<CalculatedFieldsCard dataset={DATASET} isEditable={isEditable} />, {
-    answerQuery: createQueryHandler(),
-    ...options,
-  });
+  return renderWithProviders(
+    <CalculatedFieldsCard dataset={DATASET} isEditable={isEditable} getWidgetTitle={({ title }) => title} />,
+    {
+      answerQuery: createQueryHandler(),
+      ...options,
+    },
+  );
 }
 
 async function startField(name, formula, options) {
@@ -103,11 +106,39 @@ it('saves an edited formula under the same name', async () => {
 
   await pressButtons('Save');
 
+  await waitFor(() => expect(saveCalculatedField).toHaveBeenCalled());
   expect(saveCalculatedField).toHaveBeenCalledWith({
     datasetId: 'orders',
     name: 'Margin',
     formula: '[amount] / 2',
     isNew: false,
+  });
+});
+
+describe('a change that breaks widgets', () => {
+  const listBrokenWidgets = () => ({
+    widgets: [{ dashboardTitle: 'Sales', widget: { type: 'kpi', title: 'Total margin' } }],
+    hiddenCount: 0,
+  });
+
+  it('names them before a deletion', async () => {
+    await renderCard({ callables: { listBrokenWidgets } });
+
+    await pressButtons('Delete Margin');
+
+    expect(await screen.findByText('Total margin')).toBeOnTheScreen();
+  });
+
+  it('names them before it saves a formula of another type', async () => {
+    const saveCalculatedField = jest.fn();
+    await renderCard({ callables: { listBrokenWidgets, saveCalculatedField } });
+    await pressButtons(/^Margin/);
+    fireEvent.changeText(screen.getByLabelText('Formula'), '[region]');
+
+    await pressButtons('Save');
+
+    await screen.findByText('Total margin');
+    expect(saveCalculatedField).not.toHaveBeenCalled();
   });
 });
 

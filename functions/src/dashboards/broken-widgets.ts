@@ -1,0 +1,78 @@
+import type { CallableOutput, ParsedInput } from '@core/api/callables';
+import { dashboardSchema } from '@core/dashboards/dashboards';
+import type { Field, FieldType } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
+import { getCalendar } from '@core/time/time-zone';
+import { buildWidgetQuery, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
+import { canReadDashboard } from '@core/workspaces/permissions';
+import { workspaceSchema } from '@core/workspaces/workspaces';
+
+import { requireModifiableDataset } from '../datasets/dataset-access';
+import type { QueryScope } from '../engine/query/plan';
+import { planQuery } from '../engine/query/plan-query';
+import { requireField } from '../engine/table';
+import type { Caller } from '../platform/callable';
+import { getDatabase, parseDocument } from '../platform/firebase';
+import { getWorkspaceRef, requireMember } from '../platform/membership';
+import { createTableProvider } from '../queries/table-provider';
+import { getDashboardCollection } from './dashboard-access';
+
+function isAnswerable(widget: WidgetDefinition, scope: QueryScope): boolean {
+  try {
+    planQuery(buildWidgetQuery(widget), scope, []);
+    return true;
+  } catch (error) {
+    if (error instanceof DomainError) return false;
+    throw error;
+  }
+}
+
+/** `scope` with the field `name` changed to `type`, or without that field if `type` is undefined. */
+function changeField(scope: QueryScope, name: string, type: FieldType | undefined): QueryScope {
+  const changedName = requireField(scope.fields, name).name;
+  const fields = scope.fields.flatMap((field): Field[] => {
+    if (field.name !== changedName) return [field];
+    return type ? [{ ...field, type }] : [];
+  });
+  return { ...scope, fields, mainDate: scope.mainDate?.name === changedName ? null : scope.mainDate };
+}
+
+export async function listBrokenWidgets(
+  { datasetId, name, type }: ParsedInput<'listBrokenWidgets'>,
+  { userId }: Caller,
+): Promise<CallableOutput<'listBrokenWidgets'>> {
+  const dataset = await requireModifiableDataset(datasetId, userId);
+  const { workspaceId } = dataset;
+  const [member, workspace, dashboards, widgets] = await Promise.all([
+    requireMember(workspaceId, userId, 'build'),
+    getWorkspaceRef(workspaceId).get(),
+    getDashboardCollection().where('workspaceId', '==', workspaceId).get(),
+    getDatabase().collection('widgets').where('datasetId', '==', datasetId).get(),
+  ]);
+
+  const { fields, mainDate } = createTableProvider(dataset);
+  const scope = {
+    fields,
+    mainDate,
+    calendar: getCalendar(parseDocument(workspaceSchema, workspace), Date.now()),
+  };
+  const changedScope = changeField(scope, name, type);
+  const definitions = new Map(
+    widgets.docs.map((doc) => [doc.id, widgetDefinitionSchema.safeParse(doc.data()).data]),
+  );
+  const broken = dashboards.docs
+    .map((doc) => parseDocument(dashboardSchema, doc))
+    .filter(({ state }) => state !== 'archived')
+    .flatMap((dashboard) =>
+      dashboard.widgetIds
+        .flatMap((id) => definitions.get(id) ?? [])
+        .filter((widget) => isAnswerable(widget, scope) && !isAnswerable(widget, changedScope))
+        .map((widget) => ({ dashboard, widget })),
+    );
+
+  const readable = broken.filter(({ dashboard }) => canReadDashboard(member, dashboard));
+  return {
+    widgets: readable.map(({ dashboard, widget }) => ({ dashboardTitle: dashboard.title, widget })),
+    hiddenCount: broken.length - readable.length,
+  };
+}
