@@ -134,6 +134,19 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['test/app/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name=waitFor] MemberExpression[object.arguments.0.callee.object.name=screen][property.name=/^(toBeNull|toHaveLength)$/]',
+          message: 'Each failed attempt takes seconds to print the React tree. Use .not.toBeOnTheScreen() or compare .length.',
+        },
+      ],
+    },
+  },
   { files: ['{core,src,functions/src}/**'], rules: { 'no-console': 'error' } },
   { files: ['**/*.{js,mjs,mts}'], languageOptions: { globals: globals.node } },
   { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },

@@ -17,7 +17,6 @@ type EmulatorName = (typeof ALL_EMULATORS)[number];
 interface EmulatorOptions {
   /** Default: all of them. */
   names?: readonly EmulatorName[];
-  hasFunctions?: false;
   /** This computer's network address. When given, Auth, Firestore and Functions listen on every interface. */
   lanHost?: string;
   /** State is imported from here at start and exported to here at stop. */
@@ -101,9 +100,7 @@ export function watchDevFunctions(signal: AbortSignal): Promise<void> {
 
 /** Resolves when the emulators accept requests. The working directory must be the repository root. */
 export async function startEmulators(options: EmulatorOptions = {}): Promise<Emulators> {
-  const defaultNames: readonly EmulatorName[] =
-    options.hasFunctions === false ? ['auth', 'firestore'] : ALL_EMULATORS;
-  const { names = defaultNames, lanHost, dataDirectory, onOutputLine } = options;
+  const { names = ALL_EMULATORS, lanHost, dataDirectory, onOutputLine } = options;
   for (const name of names) {
     if (await isPortListening(PORTS[name])) {
       throw new Error(`Port ${PORTS[name]} is in use. Stop that process or set TALLGRASS_PORT_OFFSET.`);

@@ -16,4 +16,5 @@ test('each load fires the trigger that writes row documents and merges runs', as
   }
 
   expect((await getDatasetRef(datasetId).get()).get('manifest.runs')).toHaveLength(1);
+  expect((await getDatasetRef(datasetId).collection('rows').get()).size).toBe(9);
 });
