@@ -142,7 +142,8 @@ module.exports = defineConfig([
         {
           selector:
             'CallExpression[callee.name=waitFor] MemberExpression[object.arguments.0.callee.object.name=screen][property.name=/^(toBeNull|toHaveLength)$/]',
-          message: 'Each failed attempt takes seconds to print the React tree. Use .not.toBeOnTheScreen() or compare .length.',
+          message:
+            'Each failed attempt takes seconds to print the React tree. Use .not.toBeOnTheScreen() or compare .length.',
         },
       ],
     },

@@ -1,6 +1,11 @@
 import { callOverHttp, loadCsv } from '@dev/client/http';
 import { signInOverHttp } from '@dev/client/sign-in';
-import { createDashboard, createDataset, createEmailAddress, createWidgetDefinition } from '@test/support/content';
+import {
+  createDashboard,
+  createDataset,
+  createEmailAddress,
+  createWidgetDefinition,
+} from '@test/support/content';
 import { createTeam } from '@test/support/http';
 import { expect, test } from 'vitest';
 

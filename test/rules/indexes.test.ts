@@ -10,7 +10,8 @@ const { indexes, fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.j
 /** Firestore indexes each field within its collection, unless an override replaces that. */
 function hasSingleFieldIndex({ candidateCollections, queryScope }, field) {
   const override = fieldOverrides.find(
-    ({ collectionGroup, fieldPath }) => candidateCollections.includes(collectionGroup) && `${field}.`.startsWith(`${fieldPath}.`),
+    ({ collectionGroup, fieldPath }) =>
+      candidateCollections.includes(collectionGroup) && `${field}.`.startsWith(`${fieldPath}.`),
   );
   if (!override) return queryScope === 'COLLECTION';
   return override.indexes.some((index) => index.queryScope === queryScope);
@@ -21,7 +22,8 @@ function hasCompositeIndex({ candidateCollections, queryScope, equalityFields, o
     (index) =>
       candidateCollections.includes(index.collectionGroup) &&
       index.queryScope === queryScope &&
-      index.fields.map(({ fieldPath }) => fieldPath).join() === [...equalityFields, ...orderedFields].join() &&
+      index.fields.map(({ fieldPath }) => fieldPath).join() ===
+        [...equalityFields, ...orderedFields].join() &&
       index.fields.at(-1).order === order,
   );
 }

@@ -3,7 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const EQUALITY_FILTER = /\bwhere\(\s*'([\w.]+)',\s*'(?:==|in|array-contains(?:-any)?)'/g;
-const ORDERED_FIELD = /\b(?:where(?=\(\s*'[\w.]+',\s*'(?:[<>!]|not-in))|orderBy|AggregateField\.\w+)\(\s*'([\w.]+)'/g;
+const ORDERED_FIELD =
+  /\b(?:where(?=\(\s*'[\w.]+',\s*'(?:[<>!]|not-in))|orderBy|AggregateField\.\w+)\(\s*'([\w.]+)'/g;
 /** The `where` property of one of the app's `QuerySource` objects: a variable, or object literals. */
 const WHERE_PROPERTY = /\bwhere: (?:(\w+)(?=,| \})|((?:[^{};,<]*\{[^}]*\})(?:\s*: \{[^}]*\})?))/g;
 const OBJECT_KEY = /[{,]\s*(\w+)/g;
@@ -22,7 +23,9 @@ export function readSourceFiles() {
 }
 
 function inlineHelpers(text, helperBodies) {
-  return text.replace(/\b\w+(?=\()/g, (name) => (helperBodies.has(name) ? inlineHelpers(helperBodies.get(name), helperBodies) : name));
+  return text.replace(/\b\w+(?=\()/g, (name) =>
+    helperBodies.has(name) ? inlineHelpers(helperBodies.get(name), helperBodies) : name,
+  );
 }
 
 function listWherePropertyFields(statement, fileText) {
@@ -39,7 +42,9 @@ function listQuotedNames(text) {
 
 /** One entry per statement that filters, sorts or sums. If it names no collection, any in its file may be meant. */
 export function findQueries(files) {
-  const helperBodies = new Map(files.flatMap(({ text }) => Array.from(text.matchAll(QUERY_HELPER), (match) => match.slice(1))));
+  const helperBodies = new Map(
+    files.flatMap(({ text }) => Array.from(text.matchAll(QUERY_HELPER), (match) => match.slice(1))),
+  );
   return files
     .flatMap(({ path, text }) => {
       const fileText = inlineHelpers(text, helperBodies);
@@ -49,7 +54,10 @@ export function findQueries(files) {
           path,
           candidateCollections: quotedNames.length > 0 ? quotedNames : listQuotedNames(fileText),
           queryScope: statement.includes('collectionGroup(') ? 'COLLECTION_GROUP' : 'COLLECTION',
-          equalityFields: [...matchGroups(statement, EQUALITY_FILTER), ...listWherePropertyFields(statement, text)],
+          equalityFields: [
+            ...matchGroups(statement, EQUALITY_FILTER),
+            ...listWherePropertyFields(statement, text),
+          ],
           orderedFields: matchGroups(statement, ORDERED_FIELD),
           order: statement.includes("'desc'") ? 'DESCENDING' : 'ASCENDING',
         };
