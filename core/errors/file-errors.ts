@@ -9,9 +9,9 @@ export const FILE_ERRORS = {
   },
   fileNotUtf8: {
     code: 'invalid-argument',
-    en: 'The file is not UTF-8 text. Save it as “CSV UTF-8” or as an .xlsx workbook.',
-    de: 'Die Datei ist kein UTF-8-Text. Speichern Sie sie als „CSV UTF-8“ oder als .xlsx-Arbeitsmappe.',
-    es: 'El archivo no es texto UTF-8. Guárdalo como «CSV UTF-8» o como libro .xlsx.',
+    en: 'The file is not UTF-8 text, so its letters can be read in several ways.',
+    de: 'Die Datei ist kein UTF-8-Text, daher lassen sich ihre Zeichen verschieden lesen.',
+    es: 'El archivo no es texto UTF-8, así que sus letras pueden leerse de varias formas.',
   },
   fileMalformed: {
     code: 'invalid-argument',
@@ -57,9 +57,9 @@ export const FILE_ERRORS = {
   },
   headerMissing: {
     code: 'invalid-argument',
-    en: 'Row {{row}} holds data, not column names. Add a header row above it.',
-    de: 'Zeile {{row}} enthält Daten, keine Spaltennamen. Fügen Sie darüber eine Kopfzeile ein.',
-    es: 'La fila {{row}} contiene datos, no nombres de columna. Añade encima una fila de encabezado.',
+    en: 'Row {{row}} seems to hold data, not column names.',
+    de: 'Zeile {{row}} scheint Daten zu enthalten, keine Spaltennamen.',
+    es: 'La fila {{row}} parece contener datos, no nombres de columna.',
   },
   noMatchingColumns: {
     code: 'invalid-argument',
@@ -75,9 +75,9 @@ export const FILE_ERRORS = {
   },
   rowTooWide: {
     code: 'invalid-argument',
-    en: 'Row {{row}} has more cells than the header. Put quotation marks around values that contain the separator.',
-    de: 'Zeile {{row}} hat mehr Zellen als die Kopfzeile. Setzen Sie Werte mit dem Trennzeichen in Anführungszeichen.',
-    es: 'La fila {{row}} tiene más celdas que el encabezado. Pon entre comillas los valores que contengan el separador.',
+    en: 'Row {{row}} has more cells than the header. A value may contain the separator without quotation marks.',
+    de: 'Zeile {{row}} hat mehr Zellen als die Kopfzeile. Vielleicht enthält ein Wert ohne Anführungszeichen das Trennzeichen.',
+    es: 'La fila {{row}} tiene más celdas que el encabezado. Puede que un valor sin comillas contenga el separador.',
   },
   rowNotObject: {
     code: 'invalid-argument',
@@ -103,11 +103,11 @@ export const FILE_ERRORS = {
     de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ ist kein gültiges Datum.',
     es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» no es una fecha válida.',
   },
-  dateIsSerial: {
+  formulaUncalculated: {
     code: 'invalid-argument',
-    en: 'Row {{row}}, column “{{column}}”: “{{value}}” is a spreadsheet’s serial number. Format the column as dates and save again.',
-    de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ ist eine fortlaufende Zahl. Formatieren Sie die Spalte als Datum und speichern Sie erneut.',
-    es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» es un número de serie. Da formato de fecha a la columna y guarda de nuevo.',
+    en: 'Row {{row}}, column “{{column}}”: the formula has no stored result. Open the workbook in Excel and save it again.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: Die Formel hat kein gespeichertes Ergebnis. Öffnen Sie die Mappe in Excel und speichern Sie sie erneut.',
+    es: 'Fila {{row}}, columna «{{column}}»: la fórmula no tiene un resultado guardado. Abre el libro en Excel y guárdalo de nuevo.',
   },
   numberAmbiguous: {
     code: 'invalid-argument',
@@ -117,9 +117,9 @@ export const FILE_ERRORS = {
   },
   dateAmbiguous: {
     code: 'invalid-argument',
-    en: 'Row {{row}}, column “{{column}}”: the date “{{value}}” could have the day or the month first.',
-    de: 'Zeile {{row}}, Spalte „{{column}}“: Im Datum „{{value}}“ kann der Tag oder der Monat vorn stehen.',
-    es: 'Fila {{row}}, columna «{{column}}»: la fecha «{{value}}» puede empezar por el día o por el mes.',
+    en: 'Row {{row}}, column “{{column}}”: the date “{{value}}” can be read in more than one order.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: Das Datum „{{value}}“ lässt sich in mehr als einer Reihenfolge lesen.',
+    es: 'Fila {{row}}, columna «{{column}}»: la fecha «{{value}}» puede leerse en más de un orden.',
   },
   totalsRowFound: {
     code: 'invalid-argument',
@@ -132,6 +132,66 @@ export const FILE_ERRORS = {
     en: 'The file has no column for “{{column}}”.',
     de: 'Die Datei hat keine Spalte für „{{column}}“.',
     es: 'El archivo no tiene ninguna columna para «{{column}}».',
+  },
+  currencyMixed: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: “{{value}}” is not in {{currency}}, as the other amounts are.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ ist nicht in {{currency}} wie die übrigen Beträge.',
+    es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» no está en {{currency}}, como los demás importes.',
+  },
+  signAmbiguous: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: “{{value}}” is marked as a credit or a debit, which could be plus or minus.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ ist als Haben (CR) oder Soll (DR) markiert, was plus oder minus heißen kann.',
+    es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» está marcado como abono (CR) o cargo (DR), que puede ser positivo o negativo.',
+  },
+  letterCaseDiffers: {
+    code: 'invalid-argument',
+    en: 'Row {{row}}, column “{{column}}”: “{{value}}” differs from “{{spelling}}” only in letter case.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: „{{value}}“ unterscheidet sich von „{{spelling}}“ nur in der Groß- und Kleinschreibung.',
+    es: 'Fila {{row}}, columna «{{column}}»: «{{value}}» solo se distingue de «{{spelling}}» en las mayúsculas.',
+  },
+  tablesStacked: {
+    code: 'invalid-argument',
+    en: 'The file seems to hold {{count}} tables, one below the other.',
+    de: 'Die Datei scheint {{count}} Tabellen untereinander zu enthalten.',
+    es: 'El archivo parece contener {{count}} tablas, una debajo de otra.',
+  },
+  periodColumnsFound: {
+    code: 'invalid-argument',
+    en: 'The columns from “{{first}}” to “{{last}}” are periods. As rows, they can be charted over time.',
+    de: 'Die Spalten von „{{first}}“ bis „{{last}}“ sind Zeiträume. Als Zeilen lassen sie sich im Zeitverlauf darstellen.',
+    es: 'Las columnas de «{{first}}» a «{{last}}» son periodos. Como filas, pueden representarse en el tiempo.',
+  },
+  periodYearMissing: {
+    code: 'invalid-argument',
+    en: 'The column “{{column}}” does not name its year.',
+    de: 'Die Spalte „{{column}}“ nennt ihr Jahr nicht.',
+    es: 'La columna «{{column}}» no indica su año.',
+  },
+  headerRowBlank: {
+    code: 'invalid-argument',
+    en: 'Row {{row}} is blank, so it cannot be the header.',
+    de: 'Zeile {{row}} ist leer und kann daher nicht die Kopfzeile sein.',
+    es: 'La fila {{row}} está vacía, así que no puede ser el encabezado.',
+  },
+  fileEncrypted: {
+    code: 'invalid-argument',
+    en: 'The workbook is protected by a password. Save a copy without one.',
+    de: 'Die Arbeitsmappe ist durch ein Kennwort geschützt. Speichern Sie eine Kopie ohne Kennwort.',
+    es: 'El libro está protegido con contraseña. Guarda una copia sin ella.',
+  },
+  pasteTooLarge: {
+    code: 'invalid-argument',
+    en: 'The grid holds up to {{limit}} rows. Import a file for more.',
+    de: 'Die Tabelle fasst bis zu {{limit}} Zeilen. Importieren Sie für mehr eine Datei.',
+    es: 'La tabla admite hasta {{limit}} filas. Para más, importa un archivo.',
+  },
+  rowsAffected: {
+    code: 'invalid-argument',
+    en: 'This concerns {{count}} rows: {{rows}}.',
+    de: 'Das betrifft {{count}} Zeilen: {{rows}}.',
+    es: 'Afecta a {{count}} filas: {{rows}}.',
   },
   readOptionRequired: {
     code: 'invalid-argument',

@@ -1,12 +1,19 @@
-import { DomainError } from '@core/errors/domain-error';
-import { getFieldKey } from '@core/datasets/fields';
 import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
+import { getFieldKey } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
 
-import { createNoMatchingColumnsError, MAX_COLUMNS_PER_FILE } from './header';
+import { askAboutCells, checkRowCount, type ReadColumn } from './columns/read-column';
+import { RowCollector } from './columns/row-collector';
+import { createNoMatchingColumnsError, findColumnIndexes, MAX_COLUMNS_PER_FILE } from './layout/header';
 import type { ParsedRows } from './parsed-rows';
-import { requireNoQuestions } from './questions';
-import { type ReadSettings, RowCollector } from './row-collector';
-import type { RawCell } from './row-source';
+import { QuestionLog } from './questions';
+import type { TargetField } from './read-settings';
+import type { RawCell } from './sources/row-source';
+
+interface JsonSettings {
+  fields: readonly TargetField[];
+  timeZone: string;
+}
 
 function toRawCell(value: unknown, rowNumber: number): RawCell {
   if (typeof value === 'string') return value.trim();
@@ -16,31 +23,41 @@ function toRawCell(value: unknown, rowNumber: number): RawCell {
   throw new DomainError('rowNotObject', { row: rowNumber });
 }
 
-/** Reads `{fieldName: value}` objects. A missing key is blank; a key that is no field is skipped and reported. */
-export function parseJsonRows(rows: unknown, settings: ReadSettings): ParsedRows {
-  if (!Array.isArray(rows))
-    throw new DomainError('invalidInput', { detail: 'rows: expected an array of objects' });
-  const fieldKeys = settings.fields.map((field) => getFieldKey(field.name));
-  const fieldIndexes = new Map<string, number>();
-  const collector = new RowCollector(settings);
+function requireObjects(rows: unknown): object[] {
+  if (!Array.isArray(rows)) throw new DomainError('invalidInput', { detail: 'rows: expected an array of objects' });
+  checkRowCount(rows.length);
+  return rows.map((row: unknown, rowIndex) => {
+    if (typeof row === 'object' && row !== null && !Array.isArray(row)) return row;
+    throw new DomainError('rowNotObject', { row: rowIndex + 1 });
+  });
+}
 
-  function addKey(key: string): number {
-    if (fieldIndexes.size === MAX_COLUMNS_PER_FILE) {
-      throw new DomainError('fileTooManyColumns', { limit: MAX_FIELDS_PER_DATASET });
-    }
-    const fieldIndex = fieldKeys.indexOf(getFieldKey(key));
-    fieldIndexes.set(key, fieldIndex);
-    return fieldIndex;
+/** For each key of any row, the index of its field, or -1. */
+function matchKeys(objects: object[], fields: readonly TargetField[]): Map<string, number> {
+  const keys = new Set<string>();
+  for (const object of objects) {
+    for (const key of Object.keys(object)) keys.add(key);
+    if (keys.size > MAX_COLUMNS_PER_FILE) throw new DomainError('fileTooManyColumns', { limit: MAX_FIELDS_PER_DATASET });
   }
+  const names = [...keys].map(getFieldKey);
+  const matchedNames = findColumnIndexes(names, fields).map((index) => names[index]);
+  return new Map([...keys].map((key) => [key, matchedNames.indexOf(getFieldKey(key))]));
+}
 
-  rows.forEach((row: unknown, rowIndex) => {
+/** Reads `{fieldName: value}` objects. A missing key is blank; a key that is no field is skipped and reported. */
+export function readJsonRows(jsonRows: unknown, { fields, timeZone }: JsonSettings, log: QuestionLog): { rows: ParsedRows; columns: ReadColumn[]; rowNumbers: number[] } {
+  const objects = requireObjects(jsonRows);
+  const fieldIndexes = matchKeys(objects, fields);
+  const skippedColumns = [...fieldIndexes].filter(([, fieldIndex]) => fieldIndex === -1).map(([key]) => key.slice(0, MAX_FIELD_NAME_LENGTH));
+  if (fieldIndexes.size > 0 && skippedColumns.length === fieldIndexes.size) throw createNoMatchingColumnsError(fields);
+
+  const targets = fields.map((field, columnIndex) => ({ field, columnIndex, title: field.name }));
+  const collector = new RowCollector(targets, { impliesDecimalPoint: true }, timeZone);
+  objects.forEach((object, rowIndex) => {
     const rowNumber = rowIndex + 1;
-    if (typeof row !== 'object' || row === null || Array.isArray(row)) {
-      throw new DomainError('rowNotObject', { row: rowNumber });
-    }
     const cells: RawCell[] = [];
-    for (const [key, value] of Object.entries(row)) {
-      const fieldIndex = fieldIndexes.get(key) ?? addKey(key);
+    for (const [key, value] of Object.entries(object)) {
+      const fieldIndex = fieldIndexes.get(key) ?? -1;
       if (fieldIndex === -1) continue;
       if (cells[fieldIndex] !== undefined) throw new DomainError('rowNotObject', { row: rowNumber });
       cells[fieldIndex] = toRawCell(value, rowNumber);
@@ -48,28 +65,20 @@ export function parseJsonRows(rows: unknown, settings: ReadSettings): ParsedRows
     collector.addRow(cells, rowNumber);
   });
 
-  const skippedColumns = [...fieldIndexes]
-    .filter(([, fieldIndex]) => fieldIndex === -1)
-    .map(([key]) => key.slice(0, MAX_FIELD_NAME_LENGTH));
-  if (fieldIndexes.size > 0 && skippedColumns.length === fieldIndexes.size) {
-    throw createNoMatchingColumnsError(settings.fields);
-  }
+  const { rowNumbers } = collector;
+  const columns = collector.resolveColumns(log);
+  for (const column of columns) askAboutCells(column, rowNumbers, new Set(), log);
+  const presentIndexes = new Set(fieldIndexes.values());
+  const absentFieldIndexes = [...fields.keys()].filter((fieldIndex) => !presentIndexes.has(fieldIndex));
+  const rows = { rowCount: objects.length, columns: columns.map(({ parsed }) => parsed), skippedColumns, absentFieldIndexes };
+  return { rows, columns, rowNumbers };
+}
 
-  const outcome = collector.resolveRows({ skippedColumns, impliesDecimalPoint: true });
-  const matchedIndexes = new Set(fieldIndexes.values());
-  const missingNames = settings.fields
-    .filter((_field, index) => !matchedIndexes.has(index))
-    .map(({ name }) => name);
-  if (missingNames.length > 0 && skippedColumns.length > 0 && !settings.options?.missingFields) {
-    outcome.questions.unshift({
-      option: 'missingFields',
-      reason: 'columnMissing',
-      parameters: { column: missingNames.join(', ') },
-    });
-  }
-  const [question] = outcome.questions;
-  // A caller that takes no options gets the cause alone.
-  if (question && !settings.options) throw new DomainError(question.reason, question.parameters);
-  requireNoQuestions(outcome.questions);
-  return outcome.rows;
+/** For callables that take rows and no options, whose refusal is therefore the cause alone. */
+export function parseJsonRows(jsonRows: unknown, settings: JsonSettings): ParsedRows {
+  const log = new QuestionLog({});
+  const { rows } = readJsonRows(jsonRows, settings, log);
+  const [question] = log.openQuestions;
+  if (question) throw new DomainError(question.reason, question.parameters);
+  return rows;
 }

@@ -7,4 +7,6 @@ export interface ParsedRows {
   columns: ParsedColumn[];
   /** Columns of the input that match no field. */
   skippedColumns: string[];
+  /** Fields for which the input has no column. Their cells are blank. */
+  absentFieldIndexes?: number[];
 }

@@ -1,85 +1,141 @@
-import { DomainError, type ErrorParameters } from '@core/errors/domain-error';
-import type { Field } from '@core/datasets/fields';
-import { fsum } from 'd3-array';
+import { getFieldKey } from '@core/datasets/fields';
+import type { FileField } from '@core/datasets/file-reading';
+import { DomainError } from '@core/errors/domain-error';
+import { range } from 'd3-array';
 
-import type { ParsedColumn } from '../../engine/build-column';
-import { forEachDataRow } from './data-rows';
-import { findColumnIndexes, type Header } from './header';
+import { getUnitFormat } from './cells/units';
+import { guessFields } from './columns/guess-fields';
+import { resolveLetterCase } from './columns/letter-case';
+import { askAboutCells, CellList, checkRowCount, describeCells, type ReadColumn, selectRows } from './columns/read-column';
+import { type ColumnTarget, RowCollector } from './columns/row-collector';
+import { forEachDataRow, getLoneText, type Table } from './layout/data-rows';
+import { askAboutMissingFields, findColumnIndexes, type Header } from './layout/header';
+import { planPeriodRows } from './layout/period-columns';
+import { askAboutStackedTables } from './layout/stacked-tables';
+import { listWideFields, unpivotColumns } from './layout/unpivot-columns';
 import type { ParsedRows } from './parsed-rows';
-import { describeCell } from './questions';
-import { type ReadOutcome, type ReadSettings, RowCollector } from './row-collector';
-import { isFilled, type RowSource } from './row-source';
+import { excerptRow, type QuestionLog } from './questions';
+import { createsDataset, type ReadSettings, type TargetField } from './read-settings';
+import { isFilled } from './sources/row-source';
+import { findFileTotal } from './totals/file-totals';
+import { type CollectedRows, resolveSummaryRows } from './totals/summary-rows';
 
-const MIN_SUMMED_ROW_COUNT = 2;
-const SUM_TOLERANCE = 1e-9;
-
-function endsWithItsSum(column: ParsedColumn): boolean {
-  if (column.type !== 'number') return false;
-  const lastValue = column.values.at(-1) ?? NaN;
-  return Math.abs(fsum(column.values) - 2 * lastValue) < SUM_TOLERANCE * Math.abs(lastValue);
+/** Provisional while the log has open questions. */
+export interface TableReading {
+  /** With the formats that the file shows, for those that had none. */
+  fields: FileField[];
+  rows: ParsedRows;
+  /** By field name: the total that the file itself states. */
+  fileTotals: Map<string, number | undefined>;
 }
 
-/** A last row whose texts and dates are all blank and in which a number is the sum of the column above it. */
-function findUnlabeledTotal(
-  rows: ParsedRows,
-  fields: readonly Field[],
-  rowNumber: number,
-): ErrorParameters | undefined {
-  const labels = rows.columns.filter(({ type }) => type !== 'number').map(({ values }) => values.at(-1));
-  const isUnlabeled = labels.length > 0 && labels.every((label) => label === '' || Number.isNaN(label));
-  if (!isUnlabeled || rows.rowCount <= MIN_SUMMED_ROW_COUNT) return undefined;
-  const fieldIndex = rows.columns.findIndex(endsWithItsSum);
-  const field = fields[fieldIndex];
-  return field && describeCell(rowNumber, field.name, rows.columns[fieldIndex]?.values.at(-1) ?? '');
+interface CollectedTable extends CollectedRows {
+  wideRows: CellList;
+  skippedColumns: string[];
 }
 
-function removeLastRow(rows: ParsedRows): void {
-  rows.rowCount -= 1;
-  for (const column of rows.columns) column.values.pop();
+function findSkippedNames({ names, titles }: Header, skipColumns: string[] = []): Set<string> {
+  const keys = new Set(skipColumns.map(getFieldKey));
+  return new Set(names.filter((name, index) => keys.has(getFieldKey(name)) || keys.has(getFieldKey(titles[index] || name))));
 }
 
-/** Reads the table below `header` into the given fields, matching columns by name. */
-export function readSource(source: RowSource, header: Header, settings: ReadSettings): ReadOutcome {
-  const { fields, options = {} } = settings;
-  const columnIndexes = findColumnIndexes(header, fields);
-  const isColumnUsed = header.cells.map(isFilled);
-  const collector = new RowCollector(settings);
-  let lastRowNumber = header.rowNumber;
+function listTargets(header: Header, fields: readonly TargetField[], skippedNames: Set<string>, log: QuestionLog): ColumnTarget[] {
+  const columnIndexes = findColumnIndexes(header.names, fields);
+  askAboutMissingFields(fields.filter((_field, index) => columnIndexes[index] === -1), log);
+  return fields.map((field, index) => {
+    const columnIndex = columnIndexes[index] ?? -1;
+    const isSkipped = skippedNames.has(header.names[columnIndex] ?? '');
+    return { field, columnIndex: isSkipped ? -1 : columnIndex, title: header.titles[columnIndex] ?? '' };
+  });
+}
 
-  const labeledTotal = forEachDataRow(source, header, options, ({ cells, rowNumber }) => {
-    collector.addRow(
-      columnIndexes.map((columnIndex) => cells[columnIndex]),
-      rowNumber,
-    );
+function collectRows(table: Table, targets: ColumnTarget[], timeZone: string, log: QuestionLog): CollectedTable {
+  const { source, header } = table;
+  const columnCount = header.names.length;
+  const targetIndexes = new Set(targets.map(({ columnIndex }) => columnIndex));
+  const isColumnUsed = header.titles.map(isFilled);
+  // The label of a totals row may stand in a column that no field takes.
+  const labelIndex = isColumnUsed.findIndex((isUsed, index) => isUsed && !targetIndexes.has(index));
+  const labelTarget: ColumnTarget = { field: { name: header.names[labelIndex] ?? '', type: 'text' }, columnIndex: labelIndex, title: '' };
+  const collector = new RowCollector(labelIndex === -1 ? targets : [...targets, labelTarget], source, timeZone);
+  const { rowNumbers } = collector;
+  const loneTextRows: CollectedRows['loneTextRows'] = new Map();
+  const wideRows = new CellList();
+
+  const outlines = forEachDataRow(table, (row) => {
+    const { cells } = row;
+    if (getLoneText(row, header) !== undefined) loneTextRows.set(rowNumbers.length, { isUnseparated: cells.length === 1 && !source.sheet });
+    if (cells.length > columnCount && cells.findLastIndex(isFilled) >= columnCount) wideRows.addCell(rowNumbers.length, excerptRow(row).text);
     cells.forEach((cell, columnIndex) => (isColumnUsed[columnIndex] ||= isFilled(cell)));
-    lastRowNumber = rowNumber;
+    collector.addRow(cells, row.rowNumber);
   });
-
-  const skippedColumns = header.names.filter(
-    (_name, index) => isColumnUsed[index] && !columnIndexes.includes(index),
-  );
-  const { rows, questions } = collector.resolveRows({
-    skippedColumns,
-    impliesDecimalPoint: source.impliesDecimalPoint,
-  });
-  if (rows.rowCount === 0 && !labeledTotal) throw new DomainError('fileEmpty');
-
-  const unlabeledTotal =
-    options.totalsRow === 'keep' ? undefined : findUnlabeledTotal(rows, fields, lastRowNumber);
-  if (unlabeledTotal) removeLastRow(rows);
-  const total = labeledTotal ?? unlabeledTotal;
-  if (total && !options.totalsRow)
-    questions.unshift({ option: 'totalsRow', reason: 'totalsRowFound', parameters: total });
-
-  const missingNames = fields
-    .filter((_field, index) => columnIndexes[index] === -1)
-    .map((field) => field.name);
-  if (missingNames.length > 0 && !options.missingFields) {
-    questions.unshift({
-      option: 'missingFields',
-      reason: 'columnMissing',
-      parameters: { column: missingNames.join(', ') },
-    });
+  if (askAboutStackedTables(outlines, header, log) && !table.isJoined) {
+    return collectRows({ ...table, isJoined: true }, targets, timeZone, log);
   }
-  return { rows, questions };
+  if (rowNumbers.length === 0) throw new DomainError('fileEmpty');
+
+  const skippedColumns = header.names.filter((_name, index) => isColumnUsed[index] && !targetIndexes.has(index));
+  return { columns: collector.resolveColumns(log), rowNumbers, loneTextRows, wideRows, skippedColumns };
+}
+
+/** Returns the rows to leave out. A separator inside an unquoted value has shifted their cells. */
+function askAboutWideRows({ wideRows, rowNumbers }: CollectedTable, omittedRowIndexes: Set<number>, log: QuestionLog): number[] {
+  const rowIndexes = wideRows.rowIndexes.filter((rowIndex) => !omittedRowIndexes.has(rowIndex));
+  if (rowIndexes.length === 0) return [];
+  const isEveryRowWide = wideRows.rowIndexes.length === rowNumbers.length;
+  const choice = log.askQuestion({
+    option: 'wideRows',
+    reason: 'rowTooWide',
+    ...describeCells('', { rowIndexes, texts: wideRows.texts }, rowNumbers),
+    choices: isEveryRowWide ? ['shorten'] : ['skip', 'shorten'],
+    storeChoice: (answer) => (isEveryRowWide ? answer : undefined),
+  });
+  return isEveryRowWide || choice === 'shorten' ? [] : rowIndexes;
+}
+
+function toFileField({ field: { name, type, format }, unit }: ReadColumn): FileField {
+  const shownFormat = format ?? (unit === undefined ? undefined : getUnitFormat(unit));
+  return shownFormat ? { name, type, format: shownFormat } : { name, type };
+}
+
+/** Reads `table` into the fields of `settings`, matching columns by name, or into fields guessed from it. */
+export async function readSource(table: Table, settings: ReadSettings, log: QuestionLog): Promise<TableReading> {
+  const skippedNames = findSkippedNames(table.header, log.options.skipColumns);
+  const fields = settings.fields ?? guessFields(table, skippedNames, settings, log);
+  if (fields.length === 0) throw new DomainError('fileEmpty');
+  const periodPlan = planPeriodRows(table, fields, { skippedNames, isNewDataset: createsDataset(settings) }, log);
+  const targets = listTargets(table.header, periodPlan ? listWideFields(fields, periodPlan) : fields, skippedNames, log);
+
+  const collected = collectRows(table, targets, settings.timeZone, log);
+  const summaryRows = resolveSummaryRows(collected, log);
+  const omittedRowIndexes = new Set(summaryRows.omittedRowIndexes);
+  for (const rowIndex of askAboutWideRows(collected, omittedRowIndexes, log)) omittedRowIndexes.add(rowIndex);
+
+  let { rowNumbers } = collected;
+  let columns = collected.columns.slice(0, targets.length);
+  for (const column of columns) askAboutCells(column, rowNumbers, omittedRowIndexes, log);
+  const fileTotals = new Map(columns.map(({ field, parsed }) => [field.name, parsed.type === 'number' ? findFileTotal(parsed.values, summaryRows) : undefined]));
+
+  if (omittedRowIndexes.size > 0) {
+    const rowIndexes = range(rowNumbers.length).filter((rowIndex) => !omittedRowIndexes.has(rowIndex));
+    columns = columns.map((column) => selectRows(column, rowIndexes));
+    rowNumbers = rowNumbers.filter((_rowNumber, rowIndex) => !omittedRowIndexes.has(rowIndex));
+  }
+  for (const column of columns) await resolveLetterCase(column, rowNumbers, settings, log);
+
+  if (periodPlan) {
+    columns = unpivotColumns(columns, fields, periodPlan);
+    for (const { name, valueField } of periodPlan.columns) {
+      const periodTotal = fileTotals.get(name);
+      if (periodTotal !== undefined) fileTotals.set(valueField.name, (fileTotals.get(valueField.name) ?? 0) + periodTotal);
+    }
+  }
+  const rowCount = columns[0]?.parsed.values.length ?? 0;
+  checkRowCount(rowCount);
+  const absentFieldIndexes = targets.filter(({ columnIndex }) => columnIndex === -1).map(({ field }) => fields.indexOf(field));
+  return {
+    fields: columns.map(toFileField),
+    rows: { rowCount, columns: columns.map(({ parsed }) => parsed), skippedColumns: collected.skippedColumns, absentFieldIndexes },
+    fileTotals,
+  };
 }

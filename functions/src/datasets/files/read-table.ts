@@ -1,112 +1,59 @@
-import { formatIsoDate } from '@core/time/calendar';
+import type { Answer, FileField, FilePreview } from '@core/datasets/file-reading';
 import { DomainError } from '@core/errors/domain-error';
-import type { CellValue, Field } from '@core/datasets/fields';
-import type { FilePreview } from '@core/datasets/file-reading';
 
-import type { ParsedColumn } from '../../engine/build-column';
-import { openFile } from './file-content';
-import { guessFields } from './guess-fields';
-import { createNoMatchingColumnsError, guessHeader, matchHeader } from './header';
-import { parseJsonRows } from './json-rows';
+import { resolveLetterCase } from './columns/letter-case';
+import { createEmptyPreview, createPreview } from './file-preview';
+import { readJsonRows } from './json-rows';
+import { askAboutMissingFields } from './layout/header';
+import { getSheetNames, locateTable } from './layout/locate-table';
 import type { ParsedRows } from './parsed-rows';
-import { requireNoQuestions } from './questions';
+import { QuestionLog } from './questions';
+import type { ReadSettings } from './read-settings';
 import { readSource } from './read-source';
-import type { ReadSettings } from './row-collector';
-import type { RowSource } from './row-source';
+import { openFile } from './sources/file-content';
 
-interface FileSettings extends ReadSettings {
-  contentType?: string;
+type LoadSettings = ReadSettings & Required<Pick<ReadSettings, 'fields'>>;
+
+export interface FileRows extends ParsedRows {
+  /** The fields that were given, with the formats that the file shows. */
+  fields: readonly FileField[];
+  /** The answers that the dataset should remember. */
+  answers: Answer[];
 }
 
-type PreviewSettings = Omit<FileSettings, 'fields'> & { fields?: readonly Field[] };
-type NonEmptyList<T> = [T, ...T[]];
-
-const SAMPLE_ROW_COUNT = 10;
-
-function hasContent(source: RowSource): boolean {
-  return source.leadingRows.length > 0;
-}
-
-function getSheetNames(sources: RowSource[]): string[] {
-  return sources.filter(hasContent).flatMap((source) => source.sheet ?? []);
-}
-
-/** The sources with content; of a workbook, only `sheet` when it is given. */
-function selectSources(sources: RowSource[], sheet: string | undefined): NonEmptyList<RowSource> {
-  if (!sources.some(hasContent)) throw new DomainError('fileEmpty');
-  const isSelected = (source: RowSource) =>
-    !sheet || !source.sheet || source.sheet.toLowerCase() === sheet.toLowerCase();
-  const [first, ...others] = sources.filter(hasContent).filter(isSelected);
-  if (!first)
-    throw new DomainError('sheetNotFound', { sheet: sheet ?? '', sheets: getSheetNames(sources).join(', ') });
-  return [first, ...others];
-}
-
-/** The sources whose header names the most fields. */
-function findMatchingTables(sources: RowSource[], fields: readonly Field[]) {
-  const tables = sources.flatMap((source) => {
-    const match = matchHeader(source.leadingRows, fields);
-    return match ? [{ ...match, source, fields }] : [];
-  });
-  const maxMatchCount = Math.max(1, ...tables.map((table) => table.matchCount));
-  const [first, ...others] = tables.filter((table) => table.matchCount === maxMatchCount);
-  if (!first) throw createNoMatchingColumnsError(fields);
-  return [first, ...others] as const;
-}
-
-/** Takes the first sheet that is more than a cover page. */
-function guessTable(sources: NonEmptyList<RowSource>, { options = {} }: PreviewSettings) {
-  const isTable = ({ leadingRows }: RowSource) =>
-    leadingRows.filter((row) => row.cells.length > 1).length > 1;
-  const source = sources.find(isTable) ?? sources[0];
-  const header = guessHeader(source.leadingRows);
-  return { source, header, fields: guessFields(source, header, options) };
-}
-
-function getCellValue(column: ParsedColumn, rowIndex: number): CellValue {
-  const value = column.values[rowIndex] ?? '';
-  if (value === '' || Number.isNaN(value)) return null;
-  return column.type === 'date' ? formatIsoDate(Number(value)) : value;
-}
-
-/** Reads a CSV, TSV, XLSX or JSON file, gzipped or not. Anything ambiguous refuses the whole file. */
-export async function readTable(bytes: Buffer, settings: FileSettings): Promise<ParsedRows> {
-  const content = await openFile(bytes, settings.contentType);
-  if (content.kind === 'json') return parseJsonRows(content.rows, { options: {}, ...settings });
-
-  const tables = findMatchingTables(selectSources(content.sources, settings.options?.sheet), settings.fields);
-  if (tables.length > 1) {
-    throw new DomainError('sheetAmbiguous', {
-      sheets: getSheetNames(tables.map((table) => table.source)).join(', '),
-    });
+async function readJsonFile(jsonRows: unknown, settings: LoadSettings, log: QuestionLog) {
+  const { fields } = settings;
+  const { rows, columns, rowNumbers } = readJsonRows(jsonRows, settings, log);
+  // Programs omit keys whose values are null. Beside an unknown key, though, an absent one has been renamed.
+  if (rows.skippedColumns.length > 0) {
+    askAboutMissingFields(fields.filter((_field, index) => rows.absentFieldIndexes?.includes(index)), log);
   }
-  const { rows, questions } = readSource(tables[0].source, tables[0].header, settings);
-  requireNoQuestions(questions);
-  return rows;
+  for (const column of columns) await resolveLetterCase(column, rowNumbers, settings, log);
+  return { rows, fields };
 }
 
-/** Shows what `readTable` would store and what it needs to be told. Without `fields`, they are guessed. */
-export async function previewTable(bytes: Buffer, settings: PreviewSettings): Promise<FilePreview> {
-  const content = await openFile(bytes, settings.contentType);
-  if (content.kind === 'json') throw new DomainError('fileMalformed', { format: 'CSV' });
+/** Reads delimited text, a workbook or JSON, gzipped or not. An open question refuses the whole file. */
+export async function readTable(bytes: Buffer, settings: LoadSettings): Promise<FileRows> {
+  const log = new QuestionLog(settings);
+  const content = (await openFile(bytes, settings.contentType ?? '', log)) ?? { sources: [] };
+  log.requireAnswers();
+  const { rows, fields } =
+    'jsonRows' in content
+      ? await readJsonFile(content.jsonRows, settings, log)
+      : await readSource(locateTable(content, settings, log), settings, log);
+  log.requireAnswers();
+  return { ...rows, fields, answers: log.lastingAnswers };
+}
 
-  const sources = selectSources(content.sources, settings.options?.sheet);
-  const { source, header, fields } = settings.fields
-    ? findMatchingTables(sources, settings.fields)[0]
-    : guessTable(sources, settings);
-  const { rows, questions } = readSource(source, header, { ...settings, fields });
-  return {
-    sheets: getSheetNames(content.sources),
-    sheet: source.sheet,
-    fields: [...fields],
-    sampleRows: Array.from({ length: Math.min(rows.rowCount, SAMPLE_ROW_COUNT) }, (_value, rowIndex) =>
-      rows.columns.map((column) => getCellValue(column, rowIndex)),
-    ),
-    rowCount: rows.rowCount,
-    skippedColumns: rows.skippedColumns,
-    // One answer settles an option for the whole file.
-    questions: questions.filter(
-      (question) => question === questions.find(({ option }) => option === question.option),
-    ),
-  };
+/** Shows what `readTable` would store and what it needs to be told. `rows` is null while a question is open. */
+export async function inspectTable(bytes: Buffer, settings: ReadSettings): Promise<{ preview: FilePreview; rows: ParsedRows | null }> {
+  const log = new QuestionLog(settings);
+  const content = await openFile(bytes, settings.contentType ?? '', log);
+  if (!content) return { preview: createEmptyPreview(log), rows: null };
+  if ('jsonRows' in content) throw new DomainError('fileMalformed', { format: 'CSV' });
+
+  const table = locateTable(content, settings, log);
+  const reading = await readSource(table, settings, log);
+  const preview = { ...createPreview(table, reading, log), sheets: getSheetNames(content.sources) };
+  return { preview, rows: preview.questions.length === 0 ? reading.rows : null };
 }

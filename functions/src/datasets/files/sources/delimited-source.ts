@@ -1,22 +1,27 @@
 import { DomainError } from '@core/errors/domain-error';
-import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import Papa from 'papaparse';
 
-import { detectDelimiter } from './delimiter';
+import { getCapacity } from '../../../memory/capacity';
+import { detectDelimiter, isRuleRow } from './delimiter';
 import { isFilled, LEADING_ROW_COUNT, MAX_CELLS_PER_FILE, type RawRow, type RowSource } from './row-source';
 
 /** Excel's declaration of the delimiter, on the first line. */
 const SEPARATOR_LINE = /^"?sep=([,;\t|])"?[^\n]*/i;
-/** Blank rows included: a spreadsheet can export all of its 1,048,576 rows. */
-const MAX_LINE_COUNT = 1_100_000;
+/** Beyond the row limit: a spreadsheet can export all of its 1,048,576 rows, most of them blank. */
+const MAX_EXTRA_LINE_COUNT = 900_000;
+/** Raises the limit on cells where a deployment has raised the one on rows. */
+const CELLS_PER_DATASET_ROW = 20;
+/** Exports write `="007"` so that Excel keeps the zeros. */
+const TEXT_FORMULA = /^="(.*)"$/;
 
 function requireCellCountWithinLimit(text: string, delimiter: string): void {
-  if (text.length <= MAX_CELLS_PER_FILE) return;
+  const limit = Math.max(MAX_CELLS_PER_FILE, CELLS_PER_DATASET_ROW * getCapacity().maxDatasetRows);
+  if (text.length <= limit) return;
   let cellCount = 0;
   for (let index = text.indexOf(delimiter); index !== -1; index = text.indexOf(delimiter, index + 1)) {
     cellCount += 1;
-    if (cellCount > MAX_CELLS_PER_FILE)
-      throw new DomainError('fileTooManyCells', { limit: MAX_CELLS_PER_FILE });
+    if (cellCount > limit)
+      throw new DomainError('fileTooManyCells', { limit });
   }
 }
 
@@ -30,7 +35,18 @@ function removePaddingBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
+/** A spreadsheet leaves a tab-separated cell such as `"Big" tent` unquoted. */
+function quoteLeadingQuotations(text: string): string {
+  return text.replace(/(?<=^|[\t\n])"[^"\t\n]+" *[^"\s][^\t\n]*/g, (cell) => `"${cell.replaceAll('"', '""')}"`);
+}
+
+function cleanCell(cell: string): string {
+  const text = cell.trim();
+  return text.startsWith('="') ? text.replace(TEXT_FORMULA, '$1').trim() : text;
+}
+
 function visitRows(text: string, delimiter: string, maxRowCount: number, visit: (row: RawRow) => void): void {
+  const { maxDatasetRows } = getCapacity();
   let rowNumber = 0;
   let visitedCount = 0;
   Papa.parse<string[]>(text, {
@@ -41,10 +57,10 @@ function visitRows(text: string, delimiter: string, maxRowCount: number, visit: 
     step: ({ data, errors }, parser) => {
       rowNumber += 1;
       if (errors.length > 0) throw new DomainError('quoteUnbalanced', { row: rowNumber });
-      if (rowNumber > MAX_LINE_COUNT)
-        throw new DomainError('fileTooManyRows', { limit: MAX_ROWS_PER_DATASET });
-      const cells = data.map((cell) => cell.trim());
-      if (!cells.some(isFilled)) return;
+      if (rowNumber > maxDatasetRows + MAX_EXTRA_LINE_COUNT)
+        throw new DomainError('fileTooManyRows', { limit: maxDatasetRows });
+      const cells = data.map(cleanCell);
+      if (!cells.some(isFilled) || isRuleRow(cells)) return;
       visit({ rowNumber, cells });
       visitedCount += 1;
       if (visitedCount === maxRowCount) parser.abort();
@@ -52,11 +68,12 @@ function visitRows(text: string, delimiter: string, maxRowCount: number, visit: 
   });
 }
 
-export function openDelimitedText(content: string): RowSource {
+export function openDelimitedText(content: string, knownDelimiter?: string): RowSource {
   const lines = content.replace(/\r\n?/g, '\n');
-  const delimiter = SEPARATOR_LINE.exec(lines)?.[1] ?? detectDelimiter(lines);
+  const delimiter = knownDelimiter ?? SEPARATOR_LINE.exec(lines)?.[1] ?? detectDelimiter(lines);
   requireCellCountWithinLimit(lines, delimiter);
-  const text = removePaddingBeforeQuotes(lines.replace(SEPARATOR_LINE, ''), delimiter);
+  const unpaddedText = removePaddingBeforeQuotes(lines.replace(SEPARATOR_LINE, ''), delimiter);
+  const text = delimiter === '\t' ? quoteLeadingQuotations(unpaddedText) : unpaddedText;
 
   const leadingRows: RawRow[] = [];
   visitRows(text, delimiter, LEADING_ROW_COUNT, (row) => leadingRows.push(row));

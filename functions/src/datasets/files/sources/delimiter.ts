@@ -10,14 +10,25 @@ const SAMPLE_ROW_COUNT = 500;
 /** The rest may be footnotes. */
 const MIN_SPLIT_ROW_SHARE = 0.6;
 
+/** A printed report draws lines across the page, or under each column. */
+export function isRuleRow(cells: string[]): boolean {
+  return cells.every((cell) => /^[-=_+|: ]*$/.test(cell)) && cells.some((cell) => /[-=_]{3}/.test(cell));
+}
+
+/** In "Birch, Inc" the mark is punctuation: a space and a word follow it. */
+function isProse(cells: string[]): boolean {
+  return cells.slice(1).every((cell) => /^ \p{L}/u.test(cell));
+}
+
 /** The number of sample rows that `delimiter` splits into the most common width; 0 if it yields no table. */
 function countConsistentRows(sample: string, delimiter: string): number {
-  const { data: rows } = Papa.parse<string[]>(sample, {
+  const { data } = Papa.parse<string[]>(sample, {
     delimiter,
     newline: '\n',
     preview: SAMPLE_ROW_COUNT,
     skipEmptyLines: 'greedy',
   });
+  const rows = data.filter((row) => !isRuleRow(row));
   const splitRows = rows.filter((row) => row.length > 1);
   const [firstSplitRow] = splitRows;
   if (!firstSplitRow) return 0;
@@ -27,7 +38,8 @@ function countConsistentRows(sample: string, delimiter: string): number {
   const isTable =
     splitRows.length > 1 &&
     splitRows.length >= MIN_SPLIT_ROW_SHARE * (rows.length - titleRowCount) &&
-    firstSplitRow.some((cell) => /^\s*"?\p{L}/u.test(cell));
+    firstSplitRow.some((cell) => /^\s*"?\p{L}/u.test(cell)) &&
+    !splitRows.every(isProse);
   if (titleRowCount > 0 && !isTable) return 0;
 
   const rowCountByWidth = rollup(

@@ -1,0 +1,27 @@
+const DATE_NAME =
+  /(?<!\bto )\b(date|dt|fecha|timestamp|datetime)\b|datum\b|^(day|tag|d[ií]a|month|monat|mes|period[eo]?|week (of|starting|ending)|buchungstag|(created|updated|posted|closed)( at| on)?)$/;
+const CODE_NAME =
+  /\b(id|no|nr|code|c[oó]digo|pos|position|line|item|version|release|wbs|psp|section|chapter|clause|account|konto|cuenta|sku|ref|period[eo]?)$|nummer$/;
+const MEASURE_NAME =
+  /price|preis|precio|amount|betrag|importe|cost|kosten|total|revenue|umsatz|sales|value|wert|valor|\brate|kurs|weight|gewicht|peso|\bnet|gross|brutto|\btax|\bfee|discount|rabatt|margin|balance|saldo|hours|stunden|horas|qty|quantity|menge|cantidad|score|rating/;
+
+function toWords(name: string): string {
+  return name
+    .replace(/\(.*\)/, '')
+    .replace(/(?<=\p{Ll})(?=\p{Lu})|[^\p{L}]+/gu, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** A name only supports what a column's cells allow. */
+export function suggestsDate(name: string): boolean {
+  return DATE_NAME.test(toWords(name));
+}
+
+export function suggestsCode(name: string): boolean {
+  return CODE_NAME.test(toWords(name)) && !suggestsMeasure(name);
+}
+
+export function suggestsMeasure(name: string): boolean {
+  return MEASURE_NAME.test(toWords(name));
+}

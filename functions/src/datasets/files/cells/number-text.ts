@@ -1,0 +1,75 @@
+import { MAX_MAGNITUDE } from '@core/common/limits';
+
+import { INVALID_CELL, type ParsedCell } from './readings';
+import { findCurrency, PERCENT_UNIT } from './units';
+
+const PLAIN_INTEGER = /^-?\d{1,15}$/;
+/** Any count of decimals but three, which could be a group of thousands. */
+const PLAIN_DECIMAL = /^-?\d{1,15}\.(?:\d{1,2}|\d{4,20})$/;
+const DURATION = /^(-?)(\d{1,6}):([0-5]\d)(?::([0-5]\d))?$/;
+const ENTRY_MARK = /(?<!\p{L})(?:(?<credit>cr)|dr|db)\.?$/iu;
+const SIGNED_MAGNITUDE =
+  /^(?:\+\s*(?<positive>.+)|-\s*(?<leading>.+)|(?<trailing>.+?)\s*-|\(\s*(?<bracketed>.+?)\s*\))$/;
+const MAX_TEXT_LENGTH = 60;
+
+/** Thousands come in threes, or in India's twos before the last three. */
+function createMagnitudePattern(decimalMark: string, thousandsMark: string): RegExp {
+  const separator = `[${thousandsMark} '’]`;
+  const grouped = `[1-9]\\d{0,2}(?:${separator}\\d{3})+|[1-9]\\d?(?:${separator}\\d{2})+${separator}\\d{3}`;
+  return new RegExp(`^(?=.?\\d)(\\d*|${grouped})(?:[${decimalMark}](\\d*))?(?:[eE]([+-]?\\d{1,3}))?$`);
+}
+
+const POINT_PATTERN = createMagnitudePattern('.', ',');
+const COMMA_PATTERN = createMagnitudePattern(',', '.');
+
+function parseMagnitude(text: string, pattern: RegExp, exponentShift: number): number {
+  const match = pattern.exec(text);
+  if (!match) return NaN;
+  const [, integerPart = '', fraction, exponent] = match;
+  // Shifting the exponent in text, not dividing, makes 8.2% exactly 0.082.
+  const value = Number(
+    `0${integerPart.replace(/\D/g, '')}.${fraction ?? ''}0e${Number(exponent ?? 0) + exponentShift}`,
+  );
+  const limit = exponent === undefined ? Number.MAX_SAFE_INTEGER : MAX_MAGNITUDE;
+  return value <= limit ? value : NaN;
+}
+
+/** `37:30` is 37.5 hours. NaN for any other text. */
+export function parseDuration(text: string): number {
+  const [, sign, hours, minutes, seconds = '0'] = DURATION.exec(text) ?? [];
+  return ((sign ? -1 : 1) * (Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds))) / 3600;
+}
+
+/** Gives a text's value with a decimal point and with a decimal comma. */
+export function parseNumberText(text: string): ParsedCell {
+  if (PLAIN_INTEGER.test(text)) return { readings: [Number(text)] };
+  if (PLAIN_DECIMAL.test(text)) return { readings: [Number(text), NaN] };
+  if (text.length > MAX_TEXT_LENGTH) return INVALID_CELL;
+  if (text.includes(':')) return { readings: [parseDuration(text)] };
+
+  // NFKC maps full-width digits and no-break spaces to ASCII.
+  const normalized = text.normalize('NFKC').replace(/[−–—]/, '-');
+  const currency = findCurrency(normalized);
+  const entryMark = ENTRY_MARK.exec(normalized);
+  const signed = normalized
+    .slice(0, entryMark?.index)
+    .replace(currency?.sign ?? '', '')
+    .replace(/\s*%(?=\)?$)|^%/, '')
+    .trim();
+  const unit = normalized.includes('%') ? PERCENT_UNIT : currency?.code;
+  // The accounting format shows zero as a dash.
+  if (currency && signed === '-') return { readings: [0], unit };
+
+  const { positive, leading, trailing, bracketed } = SIGNED_MAGNITUDE.exec(signed)?.groups ?? {};
+  const negative = leading ?? trailing ?? bracketed;
+  const magnitude = negative ?? positive ?? signed;
+  // Rejects a sign between digits, as in 12€50, and an amount with two signs, as in -5 DR.
+  if (!normalized.includes(magnitude) || (entryMark && negative !== undefined)) return INVALID_CELL;
+
+  const sign = negative === undefined ? 1 : -1;
+  const exponentShift = unit === PERCENT_UNIT ? -2 : 0;
+  const readings = [POINT_PATTERN, COMMA_PATTERN].map(
+    (pattern) => sign * parseMagnitude(magnitude, pattern, exponentShift),
+  );
+  return entryMark ? { readings, unit, entry: entryMark.groups?.credit ? 'credit' : 'debit' } : { readings, unit };
+}

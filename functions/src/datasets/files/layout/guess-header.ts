@@ -1,0 +1,107 @@
+import { getFieldKey } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
+
+import { type CellType, classifyCell, isValueType } from '../cells/cell-type';
+import { isYear } from '../cells/period-text';
+import { countFilledCells, formatRawCell, isFilled, type RawCell, type RawRow, type RowSource } from '../sources/row-source';
+import { buildHeader, getTitles, type Header, joinTitles } from './header';
+
+/** Export details are a few lines. More rows above a header are a table of their own. */
+const MAX_DETAIL_ROWS = 25;
+
+/** `Period:` beside its value, or a comment. */
+function isDetailRow({ cells }: RawRow): boolean {
+  const [first = '', ...others] = cells.filter(isFilled).map(formatRawCell);
+  return /^# (?!of )/.test(first) || (/[:：]$/.test(first) && !others.every((text) => text.endsWith(':')));
+}
+
+/** A year or a date names a column whose values are something else. */
+function isPeriodTitle(cell: RawCell, type: CellType, cellBelow: RawCell = ''): boolean {
+  if (type === 'date') return classifyCell(cellBelow) !== 'date';
+  return isYear(formatRawCell(cell));
+}
+
+/** Whether `row` holds only names, at least one of them where `dataRow` has a number or a date. */
+export function namesValuesOf(row: RawRow, dataRow: RawRow): boolean {
+  const periodTitles: string[] = [];
+  let hasNamedValue = false;
+  for (const [index, cell] of row.cells.entries()) {
+    if (!isFilled(cell)) continue;
+    const type = classifyCell(cell);
+    const dataCell = dataRow.cells[index] ?? '';
+    if (isValueType(type)) {
+      if (!isPeriodTitle(cell, type, dataCell)) return false;
+      periodTitles.push(formatRawCell(cell));
+    }
+    const isYearAboveYear = type === 'number' && isYear(formatRawCell(dataCell));
+    hasNamedValue ||= type !== 'blank' && !isYearAboveYear && isValueType(classifyCell(dataCell));
+  }
+  const years = periodTitles.filter(isYear).map(Number);
+  // One year, or years far apart, are more likely amounts.
+  const hasStrayYear = years.some((year) => !years.includes(year - 1) && !years.includes(year + 1));
+  return hasNamedValue && !hasStrayYear && periodTitles.length !== 1;
+}
+
+function countRepeats(titles: string[]): number {
+  const keys = titles.filter(isFilled).map(getFieldKey);
+  return keys.length - new Set(keys).size;
+}
+
+/** Group names belong to the header when the names below them repeat or are missing. */
+function isTwoRowHeader(upperRow: RawRow, lowerRow: RawRow): boolean {
+  if (lowerRow.rowNumber !== upperRow.rowNumber + 1 || countFilledCells(upperRow) < 2) return false;
+  const [upperTitles, lowerTitles] = [getTitles(upperRow), getTitles(lowerRow)];
+  const hasGroups = countRepeats(upperTitles) > 0 || lowerTitles.some((title, index) => title && !upperTitles[index]);
+  if (!hasGroups || upperTitles.some((title) => title.endsWith(':'))) return false;
+  const suppliesName = upperTitles.some((title, index) => title && !lowerTitles[index]);
+  return suppliesName || countRepeats(joinTitles(upperRow, lowerRow)) < countRepeats(lowerTitles);
+}
+
+/** Years are common column names; any other number or date above a column of its own type is data. */
+function holdsData(row: RawRow, nextRow: RawRow | undefined): boolean {
+  const types = row.cells.map(classifyCell);
+  const nextTypes = nextRow?.cells.map(classifyCell) ?? types;
+  const hasDataCell = row.cells.some(
+    (cell, index) => isValueType(types[index]) && types[index] === nextTypes[index] && !isYear(formatRawCell(cell)),
+  );
+  return hasDataCell && !types.some((type, index) => type === 'text' && isValueType(nextTypes[index]));
+}
+
+/** The index in `rows` of the first names that stand above values, unless rows of data precede them. */
+function findNamesAboveValues(rows: RawRow[]): number {
+  const filledCounts = rows.map(countFilledCells);
+  const isFuller = (index: number, otherIndex: number) => (filledCounts[index] ?? 0) > (filledCounts[otherIndex] ?? 0);
+  const isSetApart = (index: number) => rows[index]?.rowNumber !== (rows[index - 1]?.rowNumber ?? NaN) + 1;
+  // In a file with a blank line after every row, a gap means nothing.
+  const hasAdjacentRows = rows.some((_row, index) => !isSetApart(index));
+  const startsTable = (index: number) => isFuller(index, index - 1) || (hasAdjacentRows && isSetApart(index));
+
+  let index = rows.findIndex((row, rowIndex) => namesValuesOf(row, rows[rowIndex + 1] ?? row));
+  // The first data rows may have words where the later ones have numbers.
+  while (index > 0 && !startsTable(index)) index -= 1;
+  return index > MAX_DETAIL_ROWS ? -1 : index;
+}
+
+/** Finds the header of an unknown table by its shape, below any title, export details or group names. */
+export function guessHeader(source: RowSource): Header {
+  const { leadingRows } = source;
+  const plainRows = leadingRows.every(isDetailRow) ? leadingRows : leadingRows.filter((row) => !isDetailRow(row));
+  const width = Math.max(...plainRows.map(countFilledCells));
+  const wideRows = plainRows.filter((row) => countFilledCells(row) > width / 2);
+  const [row, nextRow] = wideRows.slice(Math.max(0, findNamesAboveValues(wideRows)));
+  if (!row) throw new DomainError('fileEmpty');
+
+  const isAboveValues = nextRow !== undefined && namesValuesOf(row, nextRow);
+  if (!isAboveValues && holdsData(row, nextRow)) return buildHeader(source, 'none', row);
+
+  const rowIndex = leadingRows.indexOf(row);
+  const rowAbove = leadingRows[rowIndex - 1];
+  if (rowAbove && isTwoRowHeader(rowAbove, row)) return buildHeader(source, 'two-rows', rowAbove, row);
+  return guessHeaderAt(source, [row, ...leadingRows.slice(rowIndex + 1)]);
+}
+
+/** The header of one or two rows that starts with the first of the given rows. */
+export function guessHeaderAt(source: RowSource, [row, secondRow, thirdRow]: [RawRow, ...RawRow[]]): Header {
+  const hasTwoRows = secondRow && thirdRow && namesValuesOf(secondRow, thirdRow) && isTwoRowHeader(row, secondRow);
+  return buildHeader(source, hasTwoRows ? 'two-rows' : 'one-row', row, secondRow);
+}

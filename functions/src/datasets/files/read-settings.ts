@@ -1,0 +1,25 @@
+import type { Field } from '@core/datasets/fields';
+import type { Answer, FileField, ReadOptions } from '@core/datasets/file-reading';
+
+/** A field of a new dataset has no `id` yet; its name will become its id. */
+export type TargetField = FileField & { id?: string };
+
+export interface ReadSettings {
+  /** Guessed from the file when undefined. */
+  fields?: readonly TargetField[];
+  /** Replace the guessed types of the fields that they name. */
+  fieldTypes?: readonly Field[];
+  /** The workspace's zone, to which times of another zone are converted. */
+  timeZone: string;
+  contentType?: string;
+  options?: ReadOptions;
+  /** The file creates its dataset with `fields`, so it is read as it was when they were guessed. */
+  isNewDataset?: boolean;
+  rememberedAnswers?: Answer[];
+  /** Gives the values that the dataset already holds in a text field. */
+  loadStoredLabels?: (fieldName: string) => Promise<readonly string[]>;
+}
+
+export function createsDataset({ fields, isNewDataset = false }: ReadSettings): boolean {
+  return isNewDataset || fields === undefined;
+}

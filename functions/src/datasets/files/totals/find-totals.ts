@@ -1,0 +1,171 @@
+import { groups, rollup, sum } from 'd3-array';
+
+import { Block, weighEquality } from './block';
+import { getFamilyKey, hasTotalWord, type RowMark, type RowMarks } from './row-marks';
+import { type Total, TotalsScanner } from './totals-scanner';
+
+export interface TotalsInput {
+  numberColumns: number[][];
+  /** The table's first date column. */
+  days: number[] | undefined;
+  marks: RowMarks;
+  /** The rows that have a number, in order. */
+  rowIndexes: number[];
+}
+
+/** `isGrand` totals cover the whole table. */
+export type FoundTotals = Map<number, Total & { isGrand: boolean }>;
+
+/** Below this, in a short table, three numbers such as 10, 20 and 30 agree by chance too often. */
+const MIN_EVIDENCE = 3;
+const WORD_EVIDENCE = 3;
+const MAX_EDGE_ROWS = 10;
+const MAX_SCAN_COUNT = 4;
+/** Unmarked subtotals are looked for only in groups of up to this many rows. */
+const MAX_UNMARKED_GROUP_SIZE = 2_000;
+/** A family with this many rows that do not add up, and few that do, is given up during the scan. */
+const MAX_FAMILY_MISS_COUNT = 50;
+
+/** Each row is one more occasion for a chance agreement. */
+function getRequiredEvidence({ rowIndexes }: TotalsInput): number {
+  return MIN_EVIDENCE + Math.log10(rowIndexes.length);
+}
+
+/** The position in `rowIndexes` from which on a total can be one of the whole table. */
+function findEdgeStart({ rowIndexes, marks }: TotalsInput): number {
+  const lastUnmarked = rowIndexes.findLastIndex((rowIndex) => !marks[rowIndex]);
+  return Math.max(Math.min(lastUnmarked + 1, rowIndexes.length - 1), rowIndexes.length - MAX_EDGE_ROWS);
+}
+
+function weighWord({ kind }: Total, mark: RowMark | undefined): number {
+  if (mark?.word === (kind === 'mean' ? 'average' : 'total')) return WORD_EVIDENCE;
+  // A mean lies among the values, so rows of data come close to it.
+  return kind === 'mean' ? -1 : 0;
+}
+
+/** One pass in the order of `input.rowIndexes`, which takes every match of a family that is not yet ruled out. */
+function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, rejectedFamilies: Set<number>) {
+  const { numberColumns, days, marks, rowIndexes } = input;
+  const scanner = new TotalsScanner(numberColumns);
+  const edgeStart = findEdgeStart(input);
+  const requiredEvidence = getRequiredEvidence(input);
+  const totals: FoundTotals = new Map();
+  const provenRowIndexes = new Set<number>();
+  const missBalances = new Map<number, number>();
+
+  rowIndexes.forEach((rowIndex, position) => {
+    const mark = marks[rowIndex];
+    const family = mark ? getFamilyKey(mark) : 0;
+    const isEdge = position >= edgeStart;
+    // A total has no date, or that of the rows that it sums.
+    const day = days?.[rowIndex] ?? NaN;
+    const hasOwnDate = !Number.isNaN(day) && day !== days?.[rowIndexes[position - 1] ?? -1];
+    const isInFamily = family !== 0 && !rejectedFamilies.has(family) && (missBalances.get(family) ?? 0) < MAX_FAMILY_MISS_COUNT;
+
+    function isProven(total: Total): boolean {
+      if ((total.isRepeat || hasOwnDate) && !hasTotalWord(mark)) return false;
+      const evidence = total.evidence + (hasOwnDate ? 0 : weighWord(total, mark));
+      if (total.kind === 'derived') return total.followsTotal && evidence >= MIN_EVIDENCE;
+      if (!isEdge || !total.isCumulative) return !hasOwnDate && total.evidence > requiredEvidence + 1;
+      const hasRareBlanks = Boolean(mark?.missingLabels) && (familySizes.get(family) ?? 0) <= 3;
+      return total.followsTotal || evidence + (hasRareBlanks ? MIN_EVIDENCE : 0) + Number(total.kind === 'sum' && total.rowCount > 2) >= MIN_EVIDENCE;
+    }
+
+    const total = scanner.tryTotal(rowIndex, isInFamily || isEdge ? mark : undefined, isEdge, (candidate) => {
+      if (isProven(candidate)) provenRowIndexes.add(rowIndex);
+      return provenRowIndexes.has(rowIndex) || (isInFamily && (!hasOwnDate || (hasTotalWord(mark) && family > 1)));
+    });
+    if (total) totals.set(rowIndex, { ...total, isGrand: isEdge && total.isCumulative && total.kind !== 'derived' });
+    else scanner.addDataRow(rowIndex, isInFamily);
+    if (isInFamily) missBalances.set(family, (missBalances.get(family) ?? 0) + (total ? -1 : 1));
+  });
+  return { totals, provenRowIndexes };
+}
+
+function isConvincingFamily(members: [number, Total][], familySize: number, input: TotalsInput): boolean {
+  const mark = input.marks[members[0]?.[0] ?? -1];
+  const hasWord = hasTotalWord(mark);
+  const sumCount = members.filter(([, total]) => !total.isRepeat).length;
+  if (members.length < (hasWord ? 0.5 : 0.8) * familySize) return false;
+  if (sumCount < familySize / 4 && !(hasWord && members.length === familySize)) return false;
+  const blankEvidence = mark?.missingLabels ? 2 : 0;
+  const evidence = sum(members, ([rowIndex, total]) => total.evidence + weighWord(total, input.marks[rowIndex]) + blankEvidence);
+  return evidence - (familySize - members.length) >= getRequiredEvidence(input);
+}
+
+/** A chance match spoils the sums after it, so the scan is repeated without the families that do not convince. */
+function findMarkedTotals(input: TotalsInput): FoundTotals {
+  const getFamily = (rowIndex: number) => {
+    const mark = input.marks[rowIndex];
+    return mark ? getFamilyKey(mark) : 0;
+  };
+  const familySizes = rollup(input.rowIndexes.filter((rowIndex) => input.marks[rowIndex]), (group) => group.length, getFamily);
+  const rejectedFamilies = new Set<number>();
+  for (let scanCount = 1; ; scanCount++) {
+    const { totals, provenRowIndexes } = scanMarkedRows(input, familySizes, rejectedFamilies);
+    const doubtfulFamilies = groups(totals, ([rowIndex]) => getFamily(rowIndex))
+      .filter(([, members]) => members.some(([rowIndex]) => !provenRowIndexes.has(rowIndex)))
+      .filter(([family, members]) => !isConvincingFamily(members, familySizes.get(family) ?? 0, input))
+      .map(([family]) => family);
+    if (doubtfulFamilies.length === 0) return totals;
+    for (const family of scanCount < MAX_SCAN_COUNT ? doubtfulFamilies : familySizes.keys()) rejectedFamilies.add(family);
+  }
+}
+
+/** Subtotals that look like any other row count only if they divide the whole table into groups. */
+function findUnmarkedSubtotals(input: TotalsInput, requiredEvidence: number): FoundTotals {
+  const scanner = new TotalsScanner(input.numberColumns);
+  const totals: FoundTotals = new Map();
+  let groupSize = 0;
+  for (const [position, rowIndex] of input.rowIndexes.entries()) {
+    // Of two equal rows, the second is data if the next row is their sum.
+    const nextRowIndex = input.rowIndexes[position + 1] ?? -1;
+    const isHalfOfNext = () => input.numberColumns.some((values) => values[rowIndex] && values[nextRowIndex] === 2 * values[rowIndex]);
+    const total = scanner.tryTotal(rowIndex, undefined, false, ({ kind, isRepeat }) => kind === 'sum' && !(isRepeat && isHalfOfNext()));
+    if (total) totals.set(rowIndex, { ...total, isGrand: total.isCumulative && nextRowIndex === -1 });
+    else scanner.addDataRow(rowIndex, false);
+    groupSize = total ? 0 : groupSize + 1;
+    if (groupSize > MAX_UNMARKED_GROUP_SIZE) break;
+  }
+  const sums = [...totals.values()].filter(({ isRepeat }) => !isRepeat);
+  const isConvincing = sums.length >= totals.size / 3 && sum(sums, ({ evidence }) => evidence - 0.5) >= requiredEvidence;
+  return groupSize === 0 && totals.size > 1 && isConvincing ? totals : new Map<never, never>();
+}
+
+/** A labelled total that is a half or a third of the other rows shows that those hold unmarked subtotals. */
+function findTotalOverSubtotals({ numberColumns, marks, rowIndexes }: TotalsInput): FoundTotals {
+  const totals: FoundTotals = new Map();
+  const rowIndex = rowIndexes.at(-1) ?? -1;
+  if (marks[rowIndex]?.word !== 'total') return totals;
+  const otherRowIndexes = rowIndexes.slice(0, -1);
+  const block = new Block(numberColumns);
+  for (const otherRowIndex of otherRowIndexes) block.addRow(otherRowIndex);
+  const match = block.matchRow(rowIndex, 'sum', (value, column) => weighEquality(value, column.sum / 2) ?? weighEquality(value, column.sum / 3));
+  if (!match) return totals;
+
+  for (const order of [otherRowIndexes.toReversed(), otherRowIndexes]) {
+    const subtotals = findUnmarkedSubtotals({ numberColumns, marks, days: undefined, rowIndexes: order }, 0);
+    const rowCount = block.rowCount - subtotals.size;
+    if (subtotals.size > 0) return subtotals.set(rowIndex, { ...match, rowCount, isCumulative: true, followsTotal: false, isGrand: true });
+  }
+  return totals;
+}
+
+/** Finds the rows whose numbers are the sum or the mean of the block above or below them. */
+export function findTotals(input: TotalsInput): FoundTotals {
+  const totals: FoundTotals = new Map();
+  const searches = [
+    findMarkedTotals,
+    findTotalOverSubtotals,
+    (remaining: TotalsInput) => findUnmarkedSubtotals(remaining, getRequiredEvidence(remaining)),
+  ];
+  let { rowIndexes } = input;
+  for (const search of searches) {
+    for (const isUpward of [false, true]) {
+      const found = search({ ...input, rowIndexes: isUpward ? rowIndexes.toReversed() : rowIndexes });
+      for (const [rowIndex, total] of found) totals.set(rowIndex, total);
+      if (found.size > 0) rowIndexes = rowIndexes.filter((rowIndex) => !found.has(rowIndex));
+    }
+  }
+  return totals;
+}
