@@ -129,6 +129,8 @@ export interface ColumnSum {
 export interface TableLayout {
   headerRow: number;
   header: (typeof READ_OPTION_CHOICES.header)[number];
+  /** The names of the file's columns, in its order. */
+  columns: string[];
   /** The rows among which another header can be chosen. */
   leadingRows: RowExcerpt[];
 }
@@ -154,4 +156,9 @@ export interface FilePreview {
   /** The file loads only once this is empty. */
   questions: FileQuestion[];
   settledQuestions: SettledQuestion[];
+}
+
+export interface PastedCells extends Pick<FilePreview, 'fields' | 'skippedColumns' | 'questions'> {
+  /** Provisional while there are questions. */
+  rows: CellValue[][];
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { FileImport } from '@/components/datasets/import/file-import';
+import type { LoadModeState } from '@/components/datasets/import/import-review';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -36,6 +37,7 @@ function ImportFlow({ dataset }: { dataset?: Dataset }) {
   const { workspaceId } = useWorkspace();
   const isOffline = useIsOffline();
   const [upload, setUpload] = useState<FileUpload | null>(null);
+  const [mode, setMode] = useState<LoadModeState['mode']>('append');
   const pick = useWrite(pickDataFile, {
     onSuccess: (file) => file && setUpload(new FileUpload(workspaceId, file)),
   });
@@ -51,6 +53,8 @@ function ImportFlow({ dataset }: { dataset?: Dataset }) {
         key={upload.key}
         upload={upload}
         dataset={dataset}
+        mode={mode}
+        onChangeMode={setMode}
         onChangeFile={pick.mutate}
         onCancelled={resetImport}
       />

@@ -11,6 +11,7 @@ const DATA_FILE_TYPES = [
   'text/plain',
   'text/tab-separated-values',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.ms-excel.sheet.macroenabled.12',
 ];
 
 export interface DataFile {

@@ -4,9 +4,16 @@ import { callServer } from '@/lib/call-server';
 import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { DomainError } from '@core/errors/domain-error';
 
+import { bindCallable } from './bind-callable';
 import type { DataFile } from './data-files';
+import { LOAD_TIMEOUT_MS } from './datasets';
 
 const PART_TIMEOUT_MS = 120_000;
+
+export const inspectUpload = bindCallable('inspectUpload', { timeoutMs: LOAD_TIMEOUT_MS });
+export const commitUpload = bindCallable('commitUpload', { timeoutMs: LOAD_TIMEOUT_MS });
+export const cancelUpload = bindCallable('cancelUpload');
+export const readPastedCells = bindCallable('readPastedCells');
 
 /** Sends a file to the server in parts, once. It can then be inspected and committed by its `uploadId`. */
 export class FileUpload {
@@ -52,7 +59,7 @@ export class FileUpload {
     // A failure needs no handling: the server expires uploads and the system clears its cache directory.
     await Promise.allSettled([
       this.file.release(),
-      this.session && callServer('cancelUpload', { uploadId: this.session.uploadId }),
+      this.session && cancelUpload({ uploadId: this.session.uploadId }),
     ]);
   }
 }

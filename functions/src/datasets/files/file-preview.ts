@@ -43,10 +43,12 @@ export function createEmptyPreview(log: QuestionLog): FilePreview {
 export function createPreview({ source, header }: Table, { fields, rows, fileTotals }: TableReading, log: QuestionLog): FilePreview {
   const { rowCount, skippedColumns } = rows;
   const sampleRowCount = Math.min(rowCount, SAMPLE_ROW_COUNT);
+  const usedNames = new Set([...fields.map(({ name }) => name), ...skippedColumns]);
+  const columns = header.names.filter((name, index) => header.titles[index] !== '' || usedNames.has(name));
   const preview: FilePreview = {
     ...createEmptyPreview(log),
     sheet: source.sheet,
-    layout: { headerRow: header.rowNumber, header: header.kind, leadingRows: source.leadingRows.map(excerptRow) },
+    layout: { headerRow: header.rowNumber, header: header.kind, columns, leadingRows: source.leadingRows.map(excerptRow) },
     fields,
     sampleRows: listRows(rows, 0, sampleRowCount),
     lastRows: listRows(rows, Math.max(sampleRowCount, rowCount - LAST_ROW_COUNT), rowCount),

@@ -1,7 +1,8 @@
 import { MAX_EDITABLE_ROWS } from '@core/common/limits';
+import type { PastedCells } from '@core/datasets/file-reading';
 import { DomainError } from '@core/errors/domain-error';
 
-import { createPreview, listRows } from './file-preview';
+import { listRows } from './file-preview';
 import type { Table } from './layout/data-rows';
 import { buildHeader } from './layout/header';
 import { countMatches, locateTable, nameByPosition } from './layout/locate-table';
@@ -22,13 +23,13 @@ function alignByPosition(source: RowSource, fields: readonly TargetField[]): Tab
 }
 
 /** Reads the tab-separated text that a spreadsheet puts on the clipboard, as a file would be read. */
-export async function readPastedText(text: string, settings: ReadSettings) {
+export async function readPastedText(text: string, settings: ReadSettings): Promise<PastedCells> {
   // The grid shows the fields that stay blank, and all of the cells were selected by hand.
   const log = new QuestionLog({ options: { missingFields: 'blank', headerRow: 'all', ...settings.options } });
   const source = openDelimitedText(text, '\t');
   const table = (settings.fields && alignByPosition(source, settings.fields)) ?? locateTable({ sources: [source] }, settings, log);
-  const reading = await readSource(table, settings, log);
-  const { rowCount } = reading.rows;
+  const { fields, rows } = await readSource(table, settings, log);
+  const { rowCount, skippedColumns } = rows;
   if (rowCount > MAX_EDITABLE_ROWS) throw new DomainError('pasteTooLarge', { limit: MAX_EDITABLE_ROWS });
-  return { ...createPreview(table, reading, log), rows: listRows(reading.rows, 0, rowCount) };
+  return { fields, skippedColumns, questions: log.openQuestions, rows: listRows(rows, 0, rowCount) };
 }

@@ -1,19 +1,25 @@
 import type { Formatters } from '@/i18n/use-formatters';
-import type { CellValue, FieldType } from '@core/datasets/fields';
 import { MAX_CELL_LENGTH } from '@core/common/limits';
+import type { CellValue, FieldType } from '@core/datasets/fields';
 
 /** Returns undefined if `text` is not a value of `type`, and null if it is blank. */
 export type CellParser = (text: string, type: FieldType) => CellValue | undefined;
 
-export function createCellParser({ parseNumber, parseDate }: Formatters): CellParser {
+/** A year with a leading zero is a slip, except in the date that some systems export for "none". */
+const MISTYPED_YEAR = /^0(?!001-01-01)/;
+
+export function createCellParser({ parseNumber, parseDate }: Pick<Formatters, 'parseNumber' | 'parseDate'>): CellParser {
   return (text, type) => {
     const trimmedText = text.trim();
     if (trimmedText === '') return null;
     if (trimmedText.length > MAX_CELL_LENGTH) return undefined;
     if (type === 'text') return trimmedText;
-    if (type === 'date') return parseDate(trimmedText) ?? undefined;
-    // A spreadsheet copies an amount as it is displayed.
-    return parseNumber(trimmedText.replace(/[$€£¥]/, '')) ?? undefined;
+    if (type === 'date') {
+      const isoDate = parseDate(trimmedText);
+      return isoDate === null || MISTYPED_YEAR.test(isoDate) ? undefined : isoDate;
+    }
+    // An exponent, unlike a division, makes 8.2% exactly 0.082.
+    return parseNumber(trimmedText.replace(/[$€£¥]/, '').replace(/%$/, 'e-2')) ?? undefined;
   };
 }
 

@@ -4,8 +4,8 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/i18n/use-formatters';
 import { truncateText } from '@/utils/truncate-text';
-import type { Field, FieldType } from '@core/datasets/fields';
-import type { FilePreview } from '@core/datasets/file-reading';
+import { type Field, findField } from '@core/datasets/fields';
+import type { FileField, FilePreview } from '@core/datasets/file-reading';
 
 import { ExpandableRows } from '../expandable-rows';
 import { FieldTypeSelect } from '../field-type-select';
@@ -15,17 +15,18 @@ const MAX_EXAMPLE_LENGTH = 24;
 interface FileFieldsCardProps {
   preview: FilePreview;
   /** The user's types, which the preview follows after the next inspection. */
-  chosenFields: Field[] | undefined;
-  onChangeType: (fieldName: string, type: FieldType) => void;
+  fieldTypes: Field[];
+  onChangeType: (field: Field) => void;
 }
 
-export function FileFieldsCard({ preview, chosenFields, onChangeType }: FileFieldsCardProps) {
+export function FileFieldsCard({ preview, fieldTypes, onChangeType }: FileFieldsCardProps) {
   const { t } = useTranslation('imports');
-  const { formatCell } = useFormatters();
+  const { formatCell, formatValue } = useFormatters();
 
-  function getExample({ name, type }: Field, index: number): string {
+  function getExample({ type, format }: FileField, index: number): string {
     const value = preview.sampleRows.map((row) => row[index]).find((cell) => cell !== null);
-    return truncateText(formatCell(value ?? null, type, name), MAX_EXAMPLE_LENGTH);
+    if (format && typeof value === 'number') return formatValue(value, format);
+    return truncateText(formatCell(value ?? null, type), MAX_EXAMPLE_LENGTH);
   }
 
   return (
@@ -37,10 +38,10 @@ export function FileFieldsCard({ preview, chosenFields, onChangeType }: FileFiel
             title={field.name}
             subtitle={getExample(field, index)}
             action={
-              <FieldTypeSelect
+              preview.layout?.columns.includes(field.name) && <FieldTypeSelect
                 fieldName={field.name}
-                value={(chosenFields?.[index] ?? field).type}
-                onChange={(type) => onChangeType(field.name, type)}
+                value={(findField(fieldTypes, field.name) ?? field).type}
+                onChange={(type) => onChangeType({ name: field.name, type })}
               />
             }
           />

@@ -12,10 +12,10 @@ import type { FileUpload } from '@/services/file-upload';
 import type { Dataset } from '@core/datasets/datasets';
 
 import { ImportProgress } from './import-progress';
-import { ImportReview } from './import-review';
+import { ImportReview, type LoadModeState } from './import-review';
 import { useFilePreview } from './use-file-preview';
 
-interface FileImportProps {
+interface FileImportProps extends LoadModeState {
   upload: FileUpload;
   /** Undefined when the file becomes a new dataset. */
   dataset: Dataset | undefined;
@@ -24,7 +24,7 @@ interface FileImportProps {
 }
 
 /** Takes one picked file through upload, review and commit. */
-export function FileImport({ upload, dataset, onChangeFile, onCancelled }: FileImportProps) {
+export function FileImport({ upload, dataset, onChangeFile, onCancelled, ...modeState }: FileImportProps) {
   const { t } = useTranslation(['imports', 'common']);
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
@@ -44,6 +44,7 @@ export function FileImport({ upload, dataset, onChangeFile, onCancelled }: FileI
       return (
         <ImportReview
           {...state}
+          {...modeState}
           file={upload.file}
           uploadId={uploadId}
           preview={preview}

@@ -1,47 +1,43 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
 import { DataTable } from '@/components/table/data-table';
-import type { FieldType } from '@core/datasets/fields';
+import { Card } from '@/components/ui/card';
 import type { FilePreview } from '@core/datasets/file-reading';
 
+import { ColumnsAndRowsCard } from './columns-and-rows-card';
+import { FileCheckCard } from './file-check-card';
 import { FileFieldsCard } from './file-fields-card';
-import { answerQuestion, changeFieldType, type ImportChoices } from './import-choices';
+import { changeFieldType, type ChoiceControl } from './import-choices';
 import { QuestionCards } from './question-cards';
 
-interface FileReadingProps {
-  preview: FilePreview;
-  choices: ImportChoices;
-  canChangeTypes: boolean;
-  onChange: (choices: ImportChoices) => void;
-}
+/** Beside the last rows, fewer of the first are enough. */
+const SHORT_SAMPLE_ROW_COUNT = 5;
 
 /** How the server reads the file, with the controls that change it. */
-export function FileReading({ preview, choices, canChangeTypes, onChange }: FileReadingProps) {
+export function FileReading({ preview, ...control }: ChoiceControl & { preview: FilePreview }) {
   const { t } = useTranslation('imports');
-  const changeType = (name: string, type: FieldType) =>
-    onChange(changeFieldType(choices, preview, name, type));
+  const { choices, isNewDataset, onChange } = control;
+  const { layout, fields, sampleRows, lastRows } = preview;
+  const questionCards = <QuestionCards questions={preview.questions} {...control} />;
+  if (!layout) return questionCards;
+
+  const hasLastRows = lastRows.length > 0;
   return (
     <>
-      <QuestionCards
-        openQuestions={preview.questions}
-        answers={choices.answers}
-        onAnswer={(answer) => onChange(answerQuestion(choices, answer))}
-        onKeepAsText={canChangeTypes ? (name) => changeType(name, 'text') : undefined}
-      />
-      {preview.skippedColumns.length > 0 && (
-        <Notice
-          tone="warning"
-          message={t('skippedColumns', { columns: preview.skippedColumns.join(', ') })}
-        />
+      {questionCards}
+      <FileCheckCard preview={preview} />
+      <ColumnsAndRowsCard preview={preview} layout={layout} {...control} />
+      {isNewDataset && (
+        <FileFieldsCard preview={preview} fieldTypes={choices.fieldTypes} onChangeType={(field) => onChange(changeFieldType(choices, field))} />
       )}
-      {canChangeTypes && (
-        <FileFieldsCard preview={preview} chosenFields={choices.fields} onChangeType={changeType} />
-      )}
-      <Card title={t('sample')} description={t('sampleDescription')} isPadded={false}>
-        <DataTable columns={preview.fields} rows={preview.sampleRows} isInline />
+      <Card title={t(hasLastRows ? 'firstRows' : 'allRows')} description={t('sampleDescription')} isPadded={false}>
+        <DataTable columns={fields} rows={hasLastRows ? sampleRows.slice(0, SHORT_SAMPLE_ROW_COUNT) : sampleRows} isInline />
       </Card>
+      {hasLastRows && (
+        <Card title={t('lastRows')} isPadded={false}>
+          <DataTable columns={fields} rows={lastRows} isInline />
+        </Card>
+      )}
     </>
   );
 }

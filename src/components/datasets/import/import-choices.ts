@@ -1,50 +1,49 @@
-import type { Field, FieldType } from '@core/datasets/fields';
-import {
-  type FilePreview,
-  type FileQuestion,
-  type READ_OPTION_CHOICES,
-  type ReadOptions,
-} from '@core/datasets/file-reading';
-
-export interface Answer {
-  question: FileQuestion;
-  choice: (typeof READ_OPTION_CHOICES)[FileQuestion['option']][number];
-}
+import type { Field } from '@core/datasets/fields';
+import { type FileQuestion, mergeAnswers, type ReadOptions, readOptionsSchema } from '@core/datasets/file-reading';
 
 /** What the user has decided about a file. The server guesses the rest. */
 export interface ImportChoices {
-  sheet?: string;
-  fields?: Field[];
-  answers: Answer[];
+  options: ReadOptions;
+  fieldTypes: Field[];
 }
 
-/** Consent to blank invalid cells covers the reading that the user saw, so any other reading asks again. */
-function dropBlankingConsent(answers: Answer[]): Answer[] {
-  return answers.filter(({ question }) => question.option !== 'invalidValues');
+export const NO_CHOICES: ImportChoices = { options: {}, fieldTypes: [] };
+
+/** The options that say where the table is, each within the one before it. */
+const LOCATION_OPTIONS = ['encoding', 'sheet', 'headerRow', 'header'] as const;
+export type TableLocation = Pick<ReadOptions, (typeof LOCATION_OPTIONS)[number]>;
+
+/** Another location is another table, for which none of the later choices were made. */
+export function changeLocation({ options }: ImportChoices, location: TableLocation): ImportChoices {
+  const keptOptions = LOCATION_OPTIONS.slice(0, LOCATION_OPTIONS.findIndex((option) => option in location));
+  const keptEntries = keptOptions.filter((option) => option in options).map((option) => [option, options[option]] as const);
+  return { ...NO_CHOICES, options: { ...Object.fromEntries(keptEntries), ...location } };
 }
 
-export function answerQuestion(choices: ImportChoices, answer: Answer): ImportChoices {
-  const { option } = answer.question;
-  const keptAnswers = option === 'missingFields' ? choices.answers : dropBlankingConsent(choices.answers);
-  return {
-    ...choices,
-    answers: [...keptAnswers.filter(({ question }) => question.option !== option), answer],
-  };
+export function changeOptions(choices: ImportChoices, changes: ReadOptions): ImportChoices {
+  return { ...choices, options: { ...choices.options, ...changes } };
 }
 
-export function changeFieldType(
-  choices: ImportChoices,
-  preview: FilePreview,
-  name: string,
-  type: FieldType,
-): ImportChoices {
-  return {
-    sheet: preview.sheet ?? undefined,
-    fields: (choices.fields ?? preview.fields).map((field) => (field.name === name ? { name, type } : field)),
-    answers: dropBlankingConsent(choices.answers),
-  };
+/** The answer names its question's scope, so the server asks again about anything that was not listed. */
+export function answerQuestion(choices: ImportChoices, { option, scope }: FileQuestion, choice: string): ImportChoices {
+  if (LOCATION_OPTIONS.some((locationOption) => locationOption === option)) {
+    return changeLocation(choices, readOptionsSchema.parse({ [option]: choice }));
+  }
+  return changeOptions(choices, { answers: mergeAnswers([{ option, scope, choice }], choices.options.answers) });
 }
 
-export function getReadOptions({ sheet, answers }: ImportChoices): ReadOptions {
-  return { sheet, ...Object.fromEntries(answers.map(({ question, choice }) => [question.option, choice])) };
+export function changeFieldType(choices: ImportChoices, field: Field): ImportChoices {
+  return { ...choices, fieldTypes: [...choices.fieldTypes.filter(({ name }) => name !== field.name), field] };
+}
+
+export function skipColumn(choices: ImportChoices, name: string): ImportChoices {
+  return changeOptions(choices, { skipColumns: [...(choices.options.skipColumns ?? []), name] });
+}
+
+/** The props through which a part of the review shows and changes how the file is read. */
+export interface ChoiceControl {
+  choices: ImportChoices;
+  /** A new dataset's field types can still change. */
+  isNewDataset: boolean;
+  onChange: (choices: ImportChoices) => void;
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -22,12 +21,18 @@ import { DatasetNameField } from '../form/dataset-name-field';
 import { LoadModeControl } from '../load-mode-control';
 import { FileCard } from './file-card';
 import { FileReading } from './file-reading';
-import { getReadOptions } from './import-choices';
+import { changeLocation } from './import-choices';
 import { ImportProgress } from './import-progress';
 import type { FilePreviewState } from './use-file-preview';
 import { useImportCommit } from './use-import-commit';
 
-interface ImportReviewProps extends FilePreviewState {
+/** The load mode is kept above the review, so that it outlasts a change of file. */
+export interface LoadModeState {
+  mode: 'append' | 'replace';
+  onChangeMode: (mode: LoadModeState['mode']) => void;
+}
+
+interface ImportReviewProps extends FilePreviewState, LoadModeState {
   file: DataFile;
   uploadId: string;
   preview: FilePreview;
@@ -46,7 +51,7 @@ function suggestDatasetName(fileName: string): string {
 }
 
 export function ImportReview(props: ImportReviewProps) {
-  const { file, uploadId, preview, dataset, choices, setChoices, isPreviewCurrent } = props;
+  const { file, uploadId, preview, dataset, mode, choices, setChoices, isPreviewCurrent } = props;
   const { t } = useTranslation(['imports', 'common']);
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
@@ -54,11 +59,10 @@ export function ImportReview(props: ImportReviewProps) {
     resolver: zodResolver(nameFormSchema),
     defaultValues: { name: suggestDatasetName(file.name) },
   });
-  const [mode, setMode] = useState<'append' | 'replace'>('append');
   const commit = useImportCommit(uploadId, props);
 
   function submitImport() {
-    const options = getReadOptions({ ...choices, sheet: preview.sheet ?? undefined });
+    const options = { ...choices.options, sheet: preview.sheet ?? undefined };
     if (dataset) return commit.startCommit({ options, target: { mode, datasetId: dataset.id } });
     void form.handleSubmit(({ name }) =>
       commit.startCommit({ options, target: { mode: 'create', name, fields: preview.fields } }),
@@ -101,29 +105,29 @@ export function ImportReview(props: ImportReviewProps) {
   );
 
   return (
-    <Screen title={t('title')} width="form" footer={footer}>
+    <Screen title={dataset ? t('titleExisting', { name: dataset.name }) : t('title')} width="form" footer={footer}>
       <FileCard
         file={file}
-        action={<Button label={t('change')} variant="outline" size="small" onPress={props.onChangeFile} />}
+        action={<Button label={t('change')} accessibilityLabel={t('changeFile')} variant="outline" size="small" onPress={props.onChangeFile} />}
       >
         {dataset ? (
-          <FormField label={t('target', { name: dataset.name })} hint={t(`modeHint.${mode}`)}>
-            <LoadModeControl value={mode} onChange={setMode} />
+          <FormField label={t('target', { name: dataset.name })} isLabelHidden hint={t(`modeHint.${mode}`)}>
+            <LoadModeControl value={mode} onChange={props.onChangeMode} />
           </FormField>
         ) : (
           <DatasetNameField control={form.control} name="name" />
         )}
-        {preview.sheets.length > 1 && (
+        {preview.sheets.length > 1 && !preview.questions.some(({ option }) => option === 'sheet') && (
           <Select
             label={t('sheet')}
             options={preview.sheets.map((sheet) => ({ value: sheet, label: sheet }))}
-            value={choices.sheet ?? preview.sheet}
-            onChange={(sheet) => setChoices({ sheet, answers: [] })}
+            value={choices.options.sheet ?? preview.sheet}
+            onChange={(sheet) => setChoices(changeLocation(choices, { sheet }))}
           />
         )}
       </FileCard>
-      {(choices.sheet ?? preview.sheet) === preview.sheet && (
-        <FileReading preview={preview} choices={choices} canChangeTypes={!dataset} onChange={setChoices} />
+      {(choices.options.sheet ?? preview.sheet) === preview.sheet && (
+        <FileReading preview={preview} choices={choices} isNewDataset={!dataset} onChange={setChoices} />
       )}
     </Screen>
   );

@@ -1,19 +1,17 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { callServer } from '@/lib/call-server';
-import { LOAD_TIMEOUT_MS } from '@/services/datasets';
-import type { FileUpload } from '@/services/file-upload';
+import { type FileUpload, inspectUpload } from '@/services/file-upload';
 import type { FilePreview } from '@core/datasets/file-reading';
 
-import { getReadOptions, type ImportChoices } from './import-choices';
+import { NO_CHOICES } from './import-choices';
 
 export type FilePreviewState = ReturnType<typeof useFilePreview>;
 
 /** Sends the file, then asks the server how it reads under the current choices. */
 export function useFilePreview(upload: FileUpload, datasetId: string | undefined) {
   const [sentFraction, setSentFraction] = useState(0);
-  const [choices, setChoices] = useState<ImportChoices>({ answers: [] });
+  const [choices, setChoices] = useState(NO_CHOICES);
 
   const sending = useQuery({
     queryKey: ['upload', upload.key],
@@ -24,11 +22,11 @@ export function useFilePreview(upload: FileUpload, datasetId: string | undefined
   useEffect(() => () => void upload.discardCopies(), [upload]);
 
   const uploadId = sending.data;
-  const request = { datasetId, fields: choices.fields, options: getReadOptions(choices) };
+  const request = { datasetId, ...choices };
   const inspection = useQuery({
     queryKey: ['upload-preview', uploadId, request],
     queryFn: uploadId
-      ? () => callServer('inspectUpload', { uploadId, ...request }, { timeoutMs: LOAD_TIMEOUT_MS })
+      ? () => inspectUpload({ uploadId, ...request })
       : skipToken,
     staleTime: Infinity,
     gcTime: 0,

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/lib/toast';
 import { useWrite } from '@/hooks/use-write';
-import { callServer } from '@/lib/call-server';
-import { LOAD_TIMEOUT_MS } from '@/services/datasets';
+import { cancelUpload, commitUpload } from '@/services/file-upload';
 import type { CallableInput } from '@core/api/callables';
 
 interface ImportCommitCallbacks {
@@ -16,10 +15,9 @@ interface ImportCommitCallbacks {
 export function useImportCommit(uploadId: string, { onImported, onCancelled }: ImportCommitCallbacks) {
   const { t } = useTranslation('imports');
   const isCancelRequestedRef = useRef(false);
-  const cancel = useWrite(() => callServer('cancelUpload', { uploadId }));
+  const cancel = useWrite(() => cancelUpload({ uploadId }));
   const commit = useWrite(
-    (input: CallableInput<'commitUpload'>) =>
-      callServer('commitUpload', input, { timeoutMs: LOAD_TIMEOUT_MS }),
+    commitUpload,
     {
       isErrorShownInline: true,
       onSuccess: ({ duplicate, loadedRowCount }) =>
