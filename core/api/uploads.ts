@@ -1,16 +1,27 @@
 import { z } from 'zod';
 
+import { MAX_FIELDS_PER_DATASET, MEBIBYTE } from '../common/limits';
 import { idSchema } from '../common/primitives';
-import { fieldListSchema } from '../datasets/fields';
+import { fieldListSchema, fieldSchema } from '../datasets/fields';
 import { loadModeSchema } from '../datasets/loads';
-import { type FilePreview, readOptionsSchema } from '../datasets/file-reading';
+import { type FilePreview, type PastedCells, readOptionsSchema } from '../datasets/file-reading';
 import type { ContractTable } from './contract';
 import { datasetIdSchema, keySchema, loadResultSchema, newDatasetSchema } from './datasets';
 
 /** The size of every part of an upload but the last. A multiple of 3, so base64 text can be sliced too. */
 export const UPLOAD_PART_BYTES = 3 * 512 * 1024;
 
+const MAX_PASTED_LENGTH = 4 * MEBIBYTE;
+
 const uploadIdSchema = z.object({ uploadId: idSchema });
+
+const readRequestSchema = z.object({
+  /** Guessed unless given. */
+  fields: fieldListSchema.nullish(),
+  /** Replace the guessed types of the fields that they name. */
+  fieldTypes: z.array(fieldSchema).max(MAX_FIELDS_PER_DATASET).default([]),
+  options: readOptionsSchema.default({}),
+});
 
 export const UPLOAD_CALLABLES = {
   startUpload: {
@@ -34,8 +45,7 @@ export const UPLOAD_CALLABLES = {
   inspectUpload: {
     input: uploadIdSchema.extend({
       datasetId: idSchema.nullish(),
-      fields: fieldListSchema.nullish(),
-      options: readOptionsSchema.default({}),
+      ...readRequestSchema.shape,
     }),
     output: z.custom<FilePreview>(),
   },
@@ -56,4 +66,9 @@ export const UPLOAD_CALLABLES = {
   },
   /** Deletes the uploaded file. A `commitUpload` that is still reading it fails and changes nothing. */
   cancelUpload: { input: uploadIdSchema, output: z.void() },
+  /** Reads tab-separated text as a file is read, and stores nothing. */
+  readPastedCells: {
+    input: readRequestSchema.extend({ workspaceId: idSchema, text: z.string().max(MAX_PASTED_LENGTH) }),
+    output: z.custom<PastedCells>(),
+  },
 } satisfies ContractTable;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ErrorParameters, ErrorReason } from '../errors/domain-error';
 import type { DateRange } from '../time/calendar';
 import type { CellValue, DatasetField } from './fields';
+import { overlapChoiceSchema } from './loads';
 
 /** The answers that settle each kind of ambiguity in a file. */
 export const READ_OPTION_CHOICES = {
@@ -75,6 +76,7 @@ export const readOptionsSchema = questionOptionsSchema
     skipColumns: createListSchema(z.string().max(200)),
     /** Row numbers that are data although they look like totals. */
     keepRows: createListSchema(rowNumberSchema),
+    overlap: overlapChoiceSchema,
     /** The latest first. */
     answers: z.array(answerSchema).max(MAX_ANSWER_COUNT),
   })

@@ -8,13 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { datasetFormSchema, type DatasetFormValues } from '@/components/datasets/form/dataset-form-schema';
 import { DatasetNameField } from '@/components/datasets/form/dataset-name-field';
 import { FieldsFormCard } from '@/components/datasets/form/fields-form-card';
-import { guessPastedFields } from '@/components/datasets/grid/pasted-table';
 import { RowGridScreen } from '@/components/datasets/grid/row-grid-screen';
-import { readClipboardRows, useRowGrid } from '@/components/datasets/grid/use-row-grid';
+import { useRowGrid } from '@/components/datasets/grid/use-row-grid';
+import { usePastedCells } from '@/components/datasets/import/use-pasted-cells';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Spinner } from '@/components/ui/spinner';
 import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
@@ -23,7 +24,6 @@ import { createDataset } from '@/services/datasets';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 import type { CellValue } from '@core/datasets/fields';
-import { MAX_EDITABLE_ROWS, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
 /** Two steps: the name and fields, then the rows. Going back to the fields keeps the rows. */
 export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>) {
@@ -60,20 +60,11 @@ export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>
     grid.selectCell(grid.hasChanges ? null : { rowIndex: 0, columnIndex: 0 });
   }
 
-  async function pasteTable() {
-    const pastedRows = await readClipboardRows();
-    if (pastedRows.length === 0) return showToast(t('grid.clipboardEmpty'), { tone: 'info' });
-    if (pastedRows.length - 1 > MAX_EDITABLE_ROWS) {
-      return showToast(t('grid.tooManyRows', { limit: MAX_EDITABLE_ROWS }), { tone: 'error' });
-    }
-    if (pastedRows.some((row) => row.length > MAX_FIELDS_PER_DATASET)) {
-      return showToast(t('fields.limitReached', { limit: MAX_FIELDS_PER_DATASET }), { tone: 'error' });
-    }
-    const { fields, rows } = guessPastedFields(pastedRows, grid.parseCell);
-    form.setValue('fields', fields, { shouldDirty: true });
+  const paste = usePastedCells(undefined, (cells) => {
+    form.setValue('fields', cells.fields, { shouldDirty: true });
     form.clearErrors('fields');
-    grid.setRows(rows);
-  }
+    grid.addPastedRows(cells);
+  });
 
   const canPasteTable = !grid.hasChanges && !form.formState.dirtyFields.fields?.some((field) => field?.name);
 
@@ -117,12 +108,15 @@ export function DatasetCreateScreen({ navigation }: ScreenProps<'DatasetCreate'>
                 icon={IconClipboard}
                 title={t('create.paste')}
                 subtitle={t('create.pasteDescription')}
-                onPress={() => void pasteTable()}
+                trailing={paste.isReading && <Spinner />}
+                isDisabled={paste.isReading}
+                onPress={paste.pasteCells}
               />
             </Card>
           )}
         </Screen>
       )}
+      {paste.questionSheet}
       {discardDialog}
     </>
   );

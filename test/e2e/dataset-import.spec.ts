@@ -46,6 +46,29 @@ test.describe('file import', { tag: '@datasets' }, () => {
     await expect(page.getByText('Text', { exact: true })).toBeVisible();
   });
 
+  test('a report is checked against its total, and the next one raises no question', async ({
+    page,
+    team,
+  }) => {
+    const createReport = (lines) => ({
+      ...JULY_ORDERS,
+      buffer: Buffer.from(['Ort;Netto', ...lines].join('\n'), 'latin1'),
+    });
+    await openApp(page, team.analyst, { path: '/datasets/import' });
+    await chooseFile(page, createReport(['Zürich;£40,50', 'Genève;£2,25', 'Summe;£42,75']));
+    await page.getByRole('radio', { name: /Zürich.*windows-1252/ }).tap();
+    await page.getByRole('radio', { name: 'Leave out 1 row' }).tap();
+    await expect(page.getByText('£42.75')).toBeVisible();
+    await expect(page.getByText('agrees')).toBeVisible();
+    await getButton(page, 'Import 2 rows').tap();
+
+    await getButton(page, 'Import a file').tap();
+    await chooseFile(page, createReport(['Köniz;£1,00', 'Bülach;£6,00', 'Summe;£7,00']));
+    await getButton(page, 'Import 2 rows').tap();
+
+    await expect(page.getByText('4 rows', { exact: true })).toBeVisible();
+  });
+
   test('the chosen sheet of a workbook is imported', async ({ page, team }) => {
     const workbook = await createWorkbookFile('Plan.xlsx', {
       Budget: [
@@ -68,12 +91,16 @@ test.describe('file import', { tag: '@datasets' }, () => {
     await expect(page.getByRole('table')).toContainText('Graz');
   });
 
-  test('a file replaces the rows, and undo brings them back', async ({ page, team }) => {
+  test('a file that was changed after Replace replaces the rows, and undo brings them back', async ({
+    page,
+    team,
+  }) => {
     const datasetId = await createDataset(team.analyst, team.workspaceId);
     await openApp(page, team.analyst, { path: `/datasets/${datasetId}` });
     await getButton(page, 'Import a file').tap();
     await chooseFile(page, JULY_ORDERS);
     await page.getByRole('radio', { name: 'Replace' }).tap();
+    await chooseFile(page, JULY_ORDERS, 'Change the file');
     await getButton(page, 'Replace with 2 rows').tap();
     await expect(page.getByText('Replaced with 2 rows')).toBeVisible();
     await expect(page.getByRole('row')).toHaveText([/region/, /East/, /West/]);
@@ -91,7 +118,7 @@ test.describe('file import', { tag: '@datasets' }, () => {
     const lines = Array.from({ length: 200 }, (_line, index) => `Süd,${index + 1},2026-07-01,${skippedCell}`);
     await openApp(page, team.analyst, { path: `/datasets/import?datasetId=${datasetId}` });
     await chooseFile(page, createCsvFile('large.csv', ['region,amount,day,note', ...lines]));
-    await expect(page.getByText('no such field: note')).toBeVisible();
+    await expect(page.getByText('1 column is left out')).toBeVisible();
 
     await getButton(page, 'Import 200 rows').tap();
 

@@ -37,3 +37,13 @@ test.each([
 ])('refuses with %s: %j', (reason, rows) => {
   expect(() => parseJsonRows(rows, SETTINGS)).toThrow(expect.objectContaining({ reason }));
 });
+
+test('a file in which a key was renamed is refused', async () => {
+  await expect(readRows('[{"region":"North","amount_usd":1}]', TYPES)).rejects.toThrow(
+    /“amount”.*missingFields=blank/,
+  );
+});
+
+test('a file that only omits a key loads it as blank', async () => {
+  expect(await readRows('[{"region":"North"}]', TYPES)).toEqual([['North', null]]);
+});

@@ -113,15 +113,21 @@ test('reads a full dataset of one-cell rows below a header with thousands of bla
 test.each([
   ['fileEmpty', ''],
   ['fileEmpty', 'region,amount,day\n'],
-  ['fileNotUtf8', Buffer.from(CLEAN_FILE, 'latin1')],
-  ['fileNotUtf8', Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le')],
+  ['fileMalformed', Buffer.from([0x89, 0, 0, 0, 0, 0xff])],
   ['fileMalformed', gzipSync(CLEAN_FILE).subarray(0, 20)],
   ['quoteUnbalanced', `${CLEAN_FILE}"West,1,2026-03-03`],
-  ['rowTooWide', `${CLEAN_FILE}West,1,5,2026-03-03`],
   ['noMatchingColumns', 'a,b\n1,2'],
-  ['cellTooLong', `${CLEAN_FILE}${'x'.repeat(1001)},1,2026-03-03`],
   ['fileTooManyRows', CLEAN_FILE + 'a,1,\n'.repeat(199_999)],
   ['fileContentTooLarge', Buffer.concat(Array(201).fill(gzipSync(Buffer.alloc(1024 * 1024, 'a'))))],
 ])('refuses with %s (%#)', async (reason, content) => {
   await expect(readFile(content, TYPES)).rejects.toMatchObject({ reason });
+});
+
+test.each([
+  ['encoding=windows-1252', Buffer.from(CLEAN_FILE, 'latin1')],
+  ['encoding=utf-16le', Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le')],
+  ['wideRows=skip', `${CLEAN_FILE}West,1,5,2026-03-03`],
+  ['longCells=shorten', `${CLEAN_FILE}${'x'.repeat(1001)},1,2026-03-03`],
+])('refuses a file that needs %s', async (setting, content) => {
+  await expect(readFile(content, TYPES)).rejects.toThrow(setting);
 });

@@ -116,8 +116,8 @@ test('file import', { tag: '@datasets' }, async ({ page, team }) => {
   await expect(getButton(page, 'Choose a file')).toBeVisible();
   await captureScreen(page, 'datasets-import-start');
 
-  await chooseFile(page, { ...STORE_SALES, buffer: Buffer.from('region\nSüd', 'latin1') });
-  await expect(page.getByText('not UTF-8')).toBeVisible();
+  await chooseFile(page, { ...STORE_SALES, buffer: Buffer.from('region\n"Süd') });
+  await expect(page.getByText('quotation mark')).toBeVisible();
   await captureScreen(page, 'datasets-import-refused');
 
   const heldUpload = new Promise((resolve) => page.route('**/uploadPart', resolve, { times: 1 }));
@@ -128,8 +128,9 @@ test('file import', { tag: '@datasets' }, async ({ page, team }) => {
   await expect(page.getByText('Answer 2 questions')).toBeVisible();
   await captureScreen(page, 'datasets-import-questions');
   await page.getByRole('radio', { name: 'Day first' }).tap();
-  await page.getByRole('radio', { name: 'Yes, skip it' }).tap();
+  await page.getByRole('radio', { name: 'Leave out 1 row' }).tap();
   await expect(getButton(page, 'Import 3 rows')).toBeEnabled();
+  await captureScreen(page, 'datasets-import-check');
   await scrollToHeading(page, 'Fields');
   await captureScreen(page, 'datasets-import-fields');
 
@@ -141,4 +142,57 @@ test('file import', { tag: '@datasets' }, async ({ page, team }) => {
   await chooseFile(page, createCsvFile('May.csv', ['store,day,net amount,clerk', '007,2026-05-02,15.5,Ada']));
   await page.getByRole('radio', { name: 'Replace' }).tap();
   await captureScreen(page, 'datasets-import-replace');
+});
+
+test('file review', { tag: '@datasets' }, async ({ page, team }) => {
+  const lines = [
+    'Budget 2027',
+    'Region;Office;Jan;Feb;Mar;Total',
+    'Süd;München;£1200;£1350;£1400;£3950',
+    'Süd;Nürnberg;£800;£820;£910;£2530',
+    'Süd Total;;£2000;£2170;£2310;£6480',
+    'West;Köln;£950;£990;£1010;£2950',
+    'West;Düsseldorf;£700;tbd;£760;£1460',
+    'West Total;;£1650;£990;£1770;£4410',
+    'Grand Total;;£3650;£3160;£4080;£10890',
+  ];
+  await openApp(page, team.analyst, { path: '/datasets/import' });
+  await chooseFile(page, {
+    ...STORE_SALES,
+    name: 'Budget.csv',
+    buffer: Buffer.from(lines.join('\n'), 'latin1'),
+  });
+  await expect(page.getByText('Answer 1 question')).toBeVisible();
+  await captureScreen(page, 'datasets-review-encoding');
+
+  await page.getByRole('radio', { name: /windows-1252/ }).tap();
+  await expect(page.getByText('Answer 3 questions')).toBeVisible();
+  await scrollToHeading(page, 'Turn the period columns into rows?');
+  await captureScreen(page, 'datasets-review-questions');
+  for (const name of ['Turn into rows', 'Leave out 3 rows', 'Leave 1 cell blank']) {
+    await page.getByRole('radio', { name }).tap();
+    await expect(page.getByRole('radio', { name })).toBeHidden();
+  }
+  await scrollToHeading(page, 'Check against your file');
+  await captureScreen(page, 'datasets-review-check');
+  await scrollToHeading(page, 'First rows');
+  await captureScreen(page, 'datasets-review-rows');
+
+  for (const [name, screenName] of [
+    [/^Header in row 2/, 'header'],
+    [/^1 column is left out/, 'columns'],
+    [/^3 totals or notes/, 'totals'],
+  ]) {
+    await page.getByRole('button', { name }).tap();
+    await captureScreen(page, `datasets-review-${screenName}`);
+    await getButton(page, 'Close').tap();
+  }
+});
+
+test('pasted cells', { tag: '@datasets' }, async ({ page, team }) => {
+  await openApp(page, team.analyst, { path: '/datasets/new' });
+  await page.evaluate(() => navigator.clipboard.writeText('Store\tNet\nLeeds\t40\nYork\t25\nTotal\t65\n'));
+  await page.getByRole('button', { name: 'Paste from a spreadsheet' }).tap();
+  await expect(page.getByText('Before pasting')).toBeVisible();
+  await captureScreen(page, 'datasets-review-paste');
 });

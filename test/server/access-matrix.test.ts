@@ -118,6 +118,7 @@ const CASES = [
   ],
 
   ['startUpload', BUILDERS, { fileName: 'orders.csv', contentType: 'text/csv', byteCount: 1 }],
+  ['readPastedCells', BUILDERS, { text: 'region\nEast' }],
   ['uploadPart', OWNER, {}, [addUpload]],
   ['inspectUpload', OWNER, {}, [addUpload]],
   ['commitUpload', OWNER, { target: { mode: 'create', ...SMALL_ORDERS } }, [addUpload]],

@@ -23,6 +23,7 @@ import { editRows } from './rows/edit-rows';
 import { findRows, getEditableRows } from './rows/read-rows';
 import { deleteUnreferencedRuns } from './segments/run-store';
 import { cancelUpload, commitUpload, inspectUpload, startUpload, uploadPart } from './uploads/import-file';
+import { readPastedCells } from './uploads/read-pasted-cells';
 import { deleteExpiredUploads } from './uploads/upload-store';
 
 /** One request may hold a whole dataset in memory, so it gets an instance to itself. */
@@ -59,6 +60,7 @@ export const datasetFunctions = {
   inspectUpload: defineCallable('inspectUpload', inspectUpload, WHOLE_DATASET_OPTIONS),
   commitUpload: defineCallable('commitUpload', commitUpload, WHOLE_DATASET_OPTIONS),
   cancelUpload: defineCallable('cancelUpload', cancelUpload),
+  readPastedCells: defineCallable('readPastedCells', readPastedCells, LARGE_REQUEST_OPTIONS),
 
   runDatasetJob: onDocumentCreated(
     { ...WHOLE_DATASET_OPTIONS, document: 'datasetJobs/{jobId}', retry: true },

@@ -1,5 +1,5 @@
 import { formatIsoDate } from '@core/time/calendar';
-import { previewTable, readTable } from '@server/datasets/files/read-table';
+import { inspectTable, readTable } from '@server/datasets/files/read-table';
 
 /** `{region: 'text'}` becomes `[{name: 'region', type: 'text'}]`. */
 export function toFields(typesByName) {
@@ -30,6 +30,10 @@ export async function readColumn(type, cells, settings = {}) {
   return (await readRows(content, { value: type }, settings)).flat();
 }
 
-export function previewFile(content, settings = {}) {
-  return previewTable(Buffer.from(content), { timeZone: 'UTC', ...settings });
+export async function previewFile(content, settings = {}) {
+  return (await inspectTable(Buffer.from(content), { timeZone: 'UTC', ...settings })).preview;
+}
+
+export async function listOptionsAsked(content) {
+  return (await previewFile(content)).questions.map(({ option }) => option);
 }

@@ -22,25 +22,44 @@ function getCellValue(column: ParsedColumn, rowIndex: number): CellValue {
 }
 
 export function listRows({ columns }: ParsedRows, startIndex: number, endIndex: number): CellValue[][] {
-  return range(startIndex, endIndex).map((rowIndex) => columns.map((column) => getCellValue(column, rowIndex)));
+  return range(startIndex, endIndex).map((rowIndex) =>
+    columns.map((column) => getCellValue(column, rowIndex)),
+  );
 }
 
 function sumColumn(field: string, values: number[], fileTotal: number | undefined): ColumnSum {
   const sum = Number(fsum(values).toPrecision(EXACT_DIGIT_COUNT));
   if (fileTotal === undefined) return { field, sum, fileTotal: null };
-  return { field, sum, fileTotal: { value: fileTotal, isMatching: isWithinRounding(fileTotal, sum, values.length) } };
+  return {
+    field,
+    sum,
+    fileTotal: { value: fileTotal, isMatching: isWithinRounding(fileTotal, sum, values.length) },
+  };
 }
 
 /** The preview of a file that cannot be read until a question is answered. */
 export function createEmptyPreview(log: QuestionLog): FilePreview {
   return {
-    sheets: [], sheet: null, layout: null, fields: [], sampleRows: [], lastRows: [], rowCount: 0, sums: [], dateRanges: [], skippedColumns: [],
+    sheets: [],
+    sheet: null,
+    layout: null,
+    fields: [],
+    sampleRows: [],
+    lastRows: [],
+    rowCount: 0,
+    sums: [],
+    dateRanges: [],
+    skippedColumns: [],
     questions: log.openQuestions,
     settledQuestions: log.settledQuestions,
   };
 }
 
-export function createPreview({ source, header }: Table, { fields, rows, fileTotals }: TableReading, log: QuestionLog): FilePreview {
+export function createPreview(
+  { source, header }: Table,
+  { fields, rows, fileTotals }: TableReading,
+  log: QuestionLog,
+): FilePreview {
   const { rowCount, skippedColumns } = rows;
   const sampleRowCount = Math.min(rowCount, SAMPLE_ROW_COUNT);
   const usedNames = new Set([...fields.map(({ name }) => name), ...skippedColumns]);
@@ -48,7 +67,12 @@ export function createPreview({ source, header }: Table, { fields, rows, fileTot
   const preview: FilePreview = {
     ...createEmptyPreview(log),
     sheet: source.sheet,
-    layout: { headerRow: header.rowNumber, header: header.kind, columns, leadingRows: source.leadingRows.map(excerptRow) },
+    layout: {
+      headerRow: header.rowNumber,
+      header: header.kind,
+      columns,
+      leadingRows: source.leadingRows.map(excerptRow),
+    },
     fields,
     sampleRows: listRows(rows, 0, sampleRowCount),
     lastRows: listRows(rows, Math.max(sampleRowCount, rowCount - LAST_ROW_COUNT), rowCount),

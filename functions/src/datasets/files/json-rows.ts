@@ -24,7 +24,8 @@ function toRawCell(value: unknown, rowNumber: number): RawCell {
 }
 
 function requireObjects(rows: unknown): object[] {
-  if (!Array.isArray(rows)) throw new DomainError('invalidInput', { detail: 'rows: expected an array of objects' });
+  if (!Array.isArray(rows))
+    throw new DomainError('invalidInput', { detail: 'rows: expected an array of objects' });
   checkRowCount(rows.length);
   return rows.map((row: unknown, rowIndex) => {
     if (typeof row === 'object' && row !== null && !Array.isArray(row)) return row;
@@ -37,7 +38,8 @@ function matchKeys(objects: object[], fields: readonly TargetField[]): Map<strin
   const keys = new Set<string>();
   for (const object of objects) {
     for (const key of Object.keys(object)) keys.add(key);
-    if (keys.size > MAX_COLUMNS_PER_FILE) throw new DomainError('fileTooManyColumns', { limit: MAX_FIELDS_PER_DATASET });
+    if (keys.size > MAX_COLUMNS_PER_FILE)
+      throw new DomainError('fileTooManyColumns', { limit: MAX_FIELDS_PER_DATASET });
   }
   const names = [...keys].map(getFieldKey);
   const matchedNames = findColumnIndexes(names, fields).map((index) => names[index]);
@@ -45,11 +47,18 @@ function matchKeys(objects: object[], fields: readonly TargetField[]): Map<strin
 }
 
 /** Reads `{fieldName: value}` objects. A missing key is blank; a key that is no field is skipped and reported. */
-export function readJsonRows(jsonRows: unknown, { fields, timeZone }: JsonSettings, log: QuestionLog): { rows: ParsedRows; columns: ReadColumn[]; rowNumbers: number[] } {
+export function readJsonRows(
+  jsonRows: unknown,
+  { fields, timeZone }: JsonSettings,
+  log: QuestionLog,
+): { rows: ParsedRows; columns: ReadColumn[]; rowNumbers: number[] } {
   const objects = requireObjects(jsonRows);
   const fieldIndexes = matchKeys(objects, fields);
-  const skippedColumns = [...fieldIndexes].filter(([, fieldIndex]) => fieldIndex === -1).map(([key]) => key.slice(0, MAX_FIELD_NAME_LENGTH));
-  if (fieldIndexes.size > 0 && skippedColumns.length === fieldIndexes.size) throw createNoMatchingColumnsError(fields);
+  const skippedColumns = [...fieldIndexes]
+    .filter(([, fieldIndex]) => fieldIndex === -1)
+    .map(([key]) => key.slice(0, MAX_FIELD_NAME_LENGTH));
+  if (fieldIndexes.size > 0 && skippedColumns.length === fieldIndexes.size)
+    throw createNoMatchingColumnsError(fields);
 
   const targets = fields.map((field, columnIndex) => ({ field, columnIndex, title: field.name }));
   const collector = new RowCollector(targets, { impliesDecimalPoint: true }, timeZone);
@@ -70,7 +79,12 @@ export function readJsonRows(jsonRows: unknown, { fields, timeZone }: JsonSettin
   for (const column of columns) askAboutCells(column, rowNumbers, new Set(), log);
   const presentIndexes = new Set(fieldIndexes.values());
   const absentFieldIndexes = [...fields.keys()].filter((fieldIndex) => !presentIndexes.has(fieldIndex));
-  const rows = { rowCount: objects.length, columns: columns.map(({ parsed }) => parsed), skippedColumns, absentFieldIndexes };
+  const rows = {
+    rowCount: objects.length,
+    columns: columns.map(({ parsed }) => parsed),
+    skippedColumns,
+    absentFieldIndexes,
+  };
   return { rows, columns, rowNumbers };
 }
 

@@ -7,6 +7,8 @@ export interface ParsedRows {
   columns: ParsedColumn[];
   /** Columns of the input that match no field. */
   skippedColumns: string[];
+  /** Where each row is in the input, for messages. Default: its position. */
+  rowNumbers?: number[];
   /** Fields for which the input has no column. Their cells are blank. */
   absentFieldIndexes?: number[];
 }

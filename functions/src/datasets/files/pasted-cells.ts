@@ -16,7 +16,9 @@ import type { RowSource } from './sources/row-source';
 function alignByPosition(source: RowSource, fields: readonly TargetField[]): Table | undefined {
   const [firstRow] = source.leadingRows;
   const hasHeader = source.leadingRows.some(
-    (row) => countMatches(buildHeader(source, 'one-row', row), fields) > Math.min(fields.length, row.cells.length) / 2,
+    (row) =>
+      countMatches(buildHeader(source, 'one-row', row), fields) >
+      Math.min(fields.length, row.cells.length) / 2,
   );
   if (!firstRow || hasHeader) return undefined;
   return { source, header: nameByPosition(buildHeader(source, 'none', firstRow), fields), isJoined: true };
@@ -27,7 +29,9 @@ export async function readPastedText(text: string, settings: ReadSettings): Prom
   // The grid shows the fields that stay blank, and all of the cells were selected by hand.
   const log = new QuestionLog({ options: { missingFields: 'blank', headerRow: 'all', ...settings.options } });
   const source = openDelimitedText(text, '\t');
-  const table = (settings.fields && alignByPosition(source, settings.fields)) ?? locateTable({ sources: [source] }, settings, log);
+  const table =
+    (settings.fields && alignByPosition(source, settings.fields)) ??
+    locateTable({ sources: [source] }, settings, log);
   const { fields, rows } = await readSource(table, settings, log);
   const { rowCount, skippedColumns } = rows;
   if (rowCount > MAX_EDITABLE_ROWS) throw new DomainError('pasteTooLarge', { limit: MAX_EDITABLE_ROWS });

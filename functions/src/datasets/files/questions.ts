@@ -17,7 +17,8 @@ const MAX_QUOTED_LENGTH = 60;
 const SCOPE_DIGEST_LENGTH = 8;
 
 export interface QuestionDraft<Choice extends string = string>
-  extends Pick<FileQuestion, 'option' | 'reason'>,
+  extends
+    Pick<FileQuestion, 'option' | 'reason'>,
     Partial<Pick<FileQuestion, 'parameters' | 'samples' | 'count' | 'rows'>> {
   choices: readonly Choice[];
   /** What the question lists. An answer covers a later question only if that lists nothing else. */
@@ -44,8 +45,25 @@ function computeScope(subjects: string[]): string[] {
 }
 
 function toQuestion(draft: QuestionDraft): FileQuestion {
-  const { option, reason, parameters = {}, samples = [], subjects = [], rows = [], count = rows.length } = draft;
-  return { option, reason, parameters, choices: [...draft.choices], samples, scope: computeScope(subjects), count, rows };
+  const {
+    option,
+    reason,
+    parameters = {},
+    samples = [],
+    subjects = [],
+    rows = [],
+    count = rows.length,
+  } = draft;
+  return {
+    option,
+    reason,
+    parameters,
+    choices: [...draft.choices],
+    samples,
+    scope: computeScope(subjects),
+    count,
+    rows,
+  };
 }
 
 function findCoveringChoice(answers: Answer[], { option, choices, scope }: FileQuestion): string | undefined {
@@ -115,7 +133,10 @@ export class QuestionLog {
     const candidates = [
       ['answer', findCoveringChoice(this.options.answers ?? [], question)],
       ['answer', this.options[question.option]?.toString()],
-      ['dataset', storedChoice && question.choices.find((choice) => toStoredChoice(draft, choice) === storedChoice)],
+      [
+        'dataset',
+        storedChoice && question.choices.find((choice) => toStoredChoice(draft, choice) === storedChoice),
+      ],
       ['default', draft.defaultChoice],
     ] as const;
     for (const [origin, candidate] of candidates) {

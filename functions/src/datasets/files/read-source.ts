@@ -6,7 +6,14 @@ import { range } from 'd3-array';
 import { getUnitFormat } from './cells/units';
 import { guessFields } from './columns/guess-fields';
 import { resolveLetterCase } from './columns/letter-case';
-import { askAboutCells, CellList, checkRowCount, describeCells, type ReadColumn, selectRows } from './columns/read-column';
+import {
+  askAboutCells,
+  CellList,
+  checkRowCount,
+  describeCells,
+  type ReadColumn,
+  selectRows,
+} from './columns/read-column';
 import { type ColumnTarget, RowCollector } from './columns/row-collector';
 import { forEachDataRow, getLoneText, type Table } from './layout/data-rows';
 import { askAboutMissingFields, findColumnIndexes, type Header } from './layout/header';
@@ -36,12 +43,24 @@ interface CollectedTable extends CollectedRows {
 
 function findSkippedNames({ names, titles }: Header, skipColumns: string[] = []): Set<string> {
   const keys = new Set(skipColumns.map(getFieldKey));
-  return new Set(names.filter((name, index) => keys.has(getFieldKey(name)) || keys.has(getFieldKey(titles[index] || name))));
+  return new Set(
+    names.filter(
+      (name, index) => keys.has(getFieldKey(name)) || keys.has(getFieldKey(titles[index] || name)),
+    ),
+  );
 }
 
-function listTargets(header: Header, fields: readonly TargetField[], skippedNames: Set<string>, log: QuestionLog): ColumnTarget[] {
+function listTargets(
+  header: Header,
+  fields: readonly TargetField[],
+  skippedNames: Set<string>,
+  log: QuestionLog,
+): ColumnTarget[] {
   const columnIndexes = findColumnIndexes(header.names, fields);
-  askAboutMissingFields(fields.filter((_field, index) => columnIndexes[index] === -1), log);
+  askAboutMissingFields(
+    fields.filter((_field, index) => columnIndexes[index] === -1),
+    log,
+  );
   return fields.map((field, index) => {
     const columnIndex = columnIndexes[index] ?? -1;
     const isSkipped = skippedNames.has(header.names[columnIndex] ?? '');
@@ -49,23 +68,38 @@ function listTargets(header: Header, fields: readonly TargetField[], skippedName
   });
 }
 
-function collectRows(table: Table, targets: ColumnTarget[], timeZone: string, log: QuestionLog): CollectedTable {
+function collectRows(
+  table: Table,
+  targets: ColumnTarget[],
+  timeZone: string,
+  log: QuestionLog,
+): CollectedTable {
   const { source, header } = table;
   const columnCount = header.names.length;
   const targetIndexes = new Set(targets.map(({ columnIndex }) => columnIndex));
   const isColumnUsed = header.titles.map(isFilled);
   // The label of a totals row may stand in a column that no field takes.
   const labelIndex = isColumnUsed.findIndex((isUsed, index) => isUsed && !targetIndexes.has(index));
-  const labelTarget: ColumnTarget = { field: { name: header.names[labelIndex] ?? '', type: 'text' }, columnIndex: labelIndex, title: '' };
-  const collector = new RowCollector(labelIndex === -1 ? targets : [...targets, labelTarget], source, timeZone);
+  const labelTarget: ColumnTarget = {
+    field: { name: header.names[labelIndex] ?? '', type: 'text' },
+    columnIndex: labelIndex,
+    title: '',
+  };
+  const collector = new RowCollector(
+    labelIndex === -1 ? targets : [...targets, labelTarget],
+    source,
+    timeZone,
+  );
   const { rowNumbers } = collector;
   const loneTextRows: CollectedRows['loneTextRows'] = new Map();
   const wideRows = new CellList();
 
   const outlines = forEachDataRow(table, (row) => {
     const { cells } = row;
-    if (getLoneText(row, header) !== undefined) loneTextRows.set(rowNumbers.length, { isUnseparated: cells.length === 1 && !source.sheet });
-    if (cells.length > columnCount && cells.findLastIndex(isFilled) >= columnCount) wideRows.addCell(rowNumbers.length, excerptRow(row).text);
+    if (getLoneText(row, header) !== undefined)
+      loneTextRows.set(rowNumbers.length, { isUnseparated: cells.length === 1 && !source.sheet });
+    if (cells.length > columnCount && cells.findLastIndex(isFilled) >= columnCount)
+      wideRows.addCell(rowNumbers.length, excerptRow(row).text);
     cells.forEach((cell, columnIndex) => (isColumnUsed[columnIndex] ||= isFilled(cell)));
     collector.addRow(cells, row.rowNumber);
   });
@@ -74,12 +108,18 @@ function collectRows(table: Table, targets: ColumnTarget[], timeZone: string, lo
   }
   if (rowNumbers.length === 0) throw new DomainError('fileEmpty');
 
-  const skippedColumns = header.names.filter((_name, index) => isColumnUsed[index] && !targetIndexes.has(index));
+  const skippedColumns = header.names.filter(
+    (_name, index) => isColumnUsed[index] && !targetIndexes.has(index),
+  );
   return { columns: collector.resolveColumns(log), rowNumbers, loneTextRows, wideRows, skippedColumns };
 }
 
 /** Returns the rows to leave out. A separator inside an unquoted value has shifted their cells. */
-function askAboutWideRows({ wideRows, rowNumbers }: CollectedTable, omittedRowIndexes: Set<number>, log: QuestionLog): number[] {
+function askAboutWideRows(
+  { wideRows, rowNumbers }: CollectedTable,
+  omittedRowIndexes: Set<number>,
+  log: QuestionLog,
+): number[] {
   const rowIndexes = wideRows.rowIndexes.filter((rowIndex) => !omittedRowIndexes.has(rowIndex));
   if (rowIndexes.length === 0) return [];
   const isEveryRowWide = wideRows.rowIndexes.length === rowNumbers.length;
@@ -99,12 +139,26 @@ function toFileField({ field: { name, type, format }, unit }: ReadColumn): FileF
 }
 
 /** Reads `table` into the fields of `settings`, matching columns by name, or into fields guessed from it. */
-export async function readSource(table: Table, settings: ReadSettings, log: QuestionLog): Promise<TableReading> {
+export async function readSource(
+  table: Table,
+  settings: ReadSettings,
+  log: QuestionLog,
+): Promise<TableReading> {
   const skippedNames = findSkippedNames(table.header, log.options.skipColumns);
   const fields = settings.fields ?? guessFields(table, skippedNames, settings, log);
   if (fields.length === 0) throw new DomainError('fileEmpty');
-  const periodPlan = planPeriodRows(table, fields, { skippedNames, isNewDataset: createsDataset(settings) }, log);
-  const targets = listTargets(table.header, periodPlan ? listWideFields(fields, periodPlan) : fields, skippedNames, log);
+  const periodPlan = planPeriodRows(
+    table,
+    fields,
+    { skippedNames, isNewDataset: createsDataset(settings) },
+    log,
+  );
+  const targets = listTargets(
+    table.header,
+    periodPlan ? listWideFields(fields, periodPlan) : fields,
+    skippedNames,
+    log,
+  );
 
   const collected = collectRows(table, targets, settings.timeZone, log);
   const summaryRows = resolveSummaryRows(collected, log);
@@ -114,7 +168,12 @@ export async function readSource(table: Table, settings: ReadSettings, log: Ques
   let { rowNumbers } = collected;
   let columns = collected.columns.slice(0, targets.length);
   for (const column of columns) askAboutCells(column, rowNumbers, omittedRowIndexes, log);
-  const fileTotals = new Map(columns.map(({ field, parsed }) => [field.name, parsed.type === 'number' ? findFileTotal(parsed.values, summaryRows) : undefined]));
+  const fileTotals = new Map(
+    columns.map(({ field, parsed }) => [
+      field.name,
+      parsed.type === 'number' ? findFileTotal(parsed.values, summaryRows) : undefined,
+    ]),
+  );
 
   if (omittedRowIndexes.size > 0) {
     const rowIndexes = range(rowNumbers.length).filter((rowIndex) => !omittedRowIndexes.has(rowIndex));
@@ -124,18 +183,27 @@ export async function readSource(table: Table, settings: ReadSettings, log: Ques
   for (const column of columns) await resolveLetterCase(column, rowNumbers, settings, log);
 
   if (periodPlan) {
-    columns = unpivotColumns(columns, fields, periodPlan);
+    ({ columns, rowNumbers } = unpivotColumns({ columns, rowNumbers }, fields, periodPlan));
     for (const { name, valueField } of periodPlan.columns) {
       const periodTotal = fileTotals.get(name);
-      if (periodTotal !== undefined) fileTotals.set(valueField.name, (fileTotals.get(valueField.name) ?? 0) + periodTotal);
+      if (periodTotal !== undefined)
+        fileTotals.set(valueField.name, (fileTotals.get(valueField.name) ?? 0) + periodTotal);
     }
   }
   const rowCount = columns[0]?.parsed.values.length ?? 0;
   checkRowCount(rowCount);
-  const absentFieldIndexes = targets.filter(({ columnIndex }) => columnIndex === -1).map(({ field }) => fields.indexOf(field));
+  const absentFieldIndexes = targets
+    .filter(({ columnIndex }) => columnIndex === -1)
+    .map(({ field }) => fields.indexOf(field));
   return {
     fields: columns.map(toFileField),
-    rows: { rowCount, columns: columns.map(({ parsed }) => parsed), skippedColumns: collected.skippedColumns, absentFieldIndexes },
+    rows: {
+      rowCount,
+      columns: columns.map(({ parsed }) => parsed),
+      skippedColumns: collected.skippedColumns,
+      rowNumbers,
+      absentFieldIndexes,
+    },
     fileTotals,
   };
 }

@@ -26,7 +26,10 @@ async function readJsonFile(jsonRows: unknown, settings: LoadSettings, log: Ques
   const { rows, columns, rowNumbers } = readJsonRows(jsonRows, settings, log);
   // Programs omit keys whose values are null. Beside an unknown key, though, an absent one has been renamed.
   if (rows.skippedColumns.length > 0) {
-    askAboutMissingFields(fields.filter((_field, index) => rows.absentFieldIndexes?.includes(index)), log);
+    askAboutMissingFields(
+      fields.filter((_field, index) => rows.absentFieldIndexes?.includes(index)),
+      log,
+    );
   }
   for (const column of columns) await resolveLetterCase(column, rowNumbers, settings, log);
   return { rows, fields };
@@ -46,7 +49,10 @@ export async function readTable(bytes: Buffer, settings: LoadSettings): Promise<
 }
 
 /** Shows what `readTable` would store and what it needs to be told. `rows` is null while a question is open. */
-export async function inspectTable(bytes: Buffer, settings: ReadSettings): Promise<{ preview: FilePreview; rows: ParsedRows | null }> {
+export async function inspectTable(
+  bytes: Buffer,
+  settings: ReadSettings,
+): Promise<{ preview: FilePreview; rows: ParsedRows | null }> {
   const log = new QuestionLog(settings);
   const content = await openFile(bytes, settings.contentType ?? '', log);
   if (!content) return { preview: createEmptyPreview(log), rows: null };

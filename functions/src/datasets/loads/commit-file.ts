@@ -1,17 +1,62 @@
 import type { LoadResult } from '@core/api/datasets';
-import type { ReadOptions } from '@core/datasets/file-reading';
+import { mergeAnswers, type ReadOptions } from '@core/datasets/file-reading';
 
+import type { FileRows } from '../files/read-table';
+import { loadTable } from '../load-table';
+import type { DatasetChanges, StoredDataset } from '../stored-dataset';
 import { commitLoad, type LoadRequest } from './commit-load';
 import type { LoadTarget } from './load-target';
+
+/** What the reader needs to know about the dataset that a file is for. */
+export function getDatasetReadSettings(dataset: StoredDataset) {
+  return {
+    fields: dataset.fields,
+    rememberedAnswers: dataset.readOptions.answers,
+    loadStoredLabels: async (fieldName: string) => {
+      const column =
+        dataset.rowCount > 0 ? (await loadTable(dataset, [fieldName])).columns.get(fieldName) : null;
+      return column?.type === 'text' ? column.labels : [];
+    },
+  };
+}
+
+/** A dataset keeps the answers given for each file, and the formats of the file that first fills it. */
+function getDatasetChanges(dataset: StoredDataset, { answers, fields }: FileRows): DatasetChanges {
+  const changes: DatasetChanges = {};
+  if (answers.length > 0) {
+    changes.readOptions = {
+      ...dataset.readOptions,
+      answers: mergeAnswers(answers, dataset.readOptions.answers),
+    };
+  }
+  if (
+    dataset.rowCount === 0 &&
+    fields.some(({ format }, index) => format !== dataset.fields[index]?.format)
+  ) {
+    changes.fields = dataset.fields.map((field, index) => ({ ...field, ...fields[index] }));
+  }
+  return changes;
+}
 
 export async function commitFile(
   target: LoadTarget,
   { bytes, contentType, options }: { bytes: Buffer; contentType: string; options: ReadOptions },
-  request: Omit<LoadRequest, 'rows'>,
+  request: Omit<LoadRequest, 'rows' | 'datasetChanges'>,
 ): Promise<LoadResult> {
   // Imported on use, which keeps the file parsers out of every other function's cold start.
   const { readTable } = await import('../files/read-table');
-  const { dataset, timeZone } = target;
-  const rows = await readTable(bytes, { contentType, fields: dataset.fields, timeZone, options });
-  return commitLoad(target, { ...request, rows, overlap: options.overlap });
+  const { dataset, timeZone, isNew } = target;
+  const rows = await readTable(bytes, {
+    ...getDatasetReadSettings(dataset),
+    contentType,
+    timeZone,
+    options,
+    isNewDataset: isNew,
+  });
+  return commitLoad(target, {
+    ...request,
+    rows,
+    overlap: options.overlap,
+    datasetChanges: getDatasetChanges(dataset, rows),
+  });
 }

@@ -8,7 +8,7 @@ import type { Caller } from '../../platform/callable';
 import { requireMember } from '../../platform/membership';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { requireModifiableDataset } from '../dataset-access';
-import { commitFile } from '../loads/commit-file';
+import { commitFile, getDatasetReadSettings } from '../loads/commit-file';
 import { openExistingTarget, openNewTarget, readTimeZone } from '../loads/load-target';
 import type { StoredDataset } from '../stored-dataset';
 import {
@@ -72,13 +72,17 @@ export async function inspectUpload(input: ParsedInput<'inspectUpload'>, { userI
   const dataset = input.datasetId ? await requireModifiableDataset(input.datasetId, userId) : null;
   if (dataset) checkSameWorkspace(upload, dataset);
   await consumeRateLimit(INSPECT_LIMIT, userId);
-  const { previewTable } = await import('../files/read-table');
-  return previewTable(await readUploadBytes(upload), {
+  const { inspectTable } = await import('../files/read-table');
+  const { preview } = await inspectTable(await readUploadBytes(upload), {
     contentType: upload.contentType,
-    fields: dataset?.fields ?? input.fields ?? undefined,
+    ...(dataset
+      ? getDatasetReadSettings(dataset)
+      : { fields: input.fields ?? undefined, isNewDataset: true }),
+    fieldTypes: input.fieldTypes,
     timeZone: await readTimeZone(upload.workspaceId),
     options: input.options,
   });
+  return preview;
 }
 
 /** The upload outlives its commit, so that a caller who lost the response can repeat the call. */

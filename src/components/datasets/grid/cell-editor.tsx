@@ -21,10 +21,11 @@ interface CellEditorProps {
   grid: RowGridState;
   cell: CellAddress;
   field: Field;
+  onPasteCells: () => void;
 }
 
 /** The grid's only text input. It sits above the keyboard, which stays open from cell to cell. */
-export function CellEditor({ grid, cell, field }: CellEditorProps) {
+export function CellEditor({ grid, cell, field, onPasteCells }: CellEditorProps) {
   const { t } = useTranslation(['datasets', 'common']);
   const { parseDate, formatDateInput } = grid.formatters;
   const example = grid.examples[field.type];
@@ -45,7 +46,7 @@ export function CellEditor({ grid, cell, field }: CellEditorProps) {
   function changeText(newText: string) {
     // A tab arrives only by pasting several cells, whose line breaks a single-line input has dropped.
     if (newText.includes('\t') && !text.includes('\t')) {
-      void grid.pasteRows();
+      onPasteCells();
       return;
     }
     setCellBeingTyped(cell);

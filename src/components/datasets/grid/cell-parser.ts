@@ -8,7 +8,10 @@ export type CellParser = (text: string, type: FieldType) => CellValue | undefine
 /** A year with a leading zero is a slip, except in the date that some systems export for "none". */
 const MISTYPED_YEAR = /^0(?!001-01-01)/;
 
-export function createCellParser({ parseNumber, parseDate }: Pick<Formatters, 'parseNumber' | 'parseDate'>): CellParser {
+export function createCellParser({
+  parseNumber,
+  parseDate,
+}: Pick<Formatters, 'parseNumber' | 'parseDate'>): CellParser {
   return (text, type) => {
     const trimmedText = text.trim();
     if (trimmedText === '') return null;

@@ -18,6 +18,7 @@ import type { LoadResult } from '@core/api/datasets';
 import type { DomainError } from '@core/errors/domain-error';
 import type { CellValue } from '@core/datasets/fields';
 
+import { usePastedCells } from '../import/use-pasted-cells';
 import { CellEditor } from './cell-editor';
 import { RowGrid } from './row-grid';
 import type { RowGridState } from './use-row-grid';
@@ -43,6 +44,7 @@ export function RowGridScreen({
   const styles = useStyles();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
+  const paste = usePastedCells(grid.fields, grid.addPastedRows);
   const { examples } = grid;
   const activeField = grid.activeCell && grid.fields[grid.activeCell.columnIndex];
 
@@ -59,8 +61,9 @@ export function RowGridScreen({
         icon={IconClipboard}
         variant="outline"
         size="small"
-        isDisabled={save.isPending}
-        onPress={() => void grid.pasteRows()}
+        isBusy={paste.isReading}
+        isDisabled={save.isPending || isOffline}
+        onPress={paste.pasteCells}
       />
     </View>
   );
@@ -81,7 +84,7 @@ export function RowGridScreen({
         <Button
           label={saveLabel}
           isBusy={save.isPending}
-          isDisabled={isOffline || isSaveDisabled}
+          isDisabled={isOffline || isSaveDisabled || paste.isReading}
           onPress={() => grid.submitRows(save.mutate)}
         />
       </ButtonRow>
@@ -95,7 +98,12 @@ export function RowGridScreen({
       toolbar={toolbar}
       footer={
         grid.activeCell && activeField ? (
-          <CellEditor grid={grid} cell={grid.activeCell} field={activeField} />
+          <CellEditor
+            grid={grid}
+            cell={grid.activeCell}
+            field={activeField}
+            onPasteCells={paste.pasteCells}
+          />
         ) : (
           saveBar
         )
@@ -104,6 +112,7 @@ export function RowGridScreen({
       <View style={[styles.fill, save.isPending && styles.saving]}>
         <RowGrid grid={grid} />
       </View>
+      {paste.questionSheet}
     </Screen>
   );
 }

@@ -1,20 +1,14 @@
-import { getStringAsync } from 'expo-clipboard';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/lib/toast';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { CellValue, Field } from '@core/datasets/fields';
+import type { PastedCells } from '@core/datasets/file-reading';
 import { MAX_EDITABLE_ROWS } from '@core/common/limits';
 
 import { createCellExamples, createCellParser } from './cell-parser';
 import { type CellAddress, type GridRow, isFilledRow, parseGridRows, removeItem } from './grid-rows';
-import { alignPastedRows, splitPastedText } from './pasted-table';
-
-/** A refused permission reads as an empty clipboard, which is how iOS reports it too. */
-export async function readClipboardRows(): Promise<GridRow[]> {
-  return splitPastedText(await getStringAsync().catch(() => ''));
-}
 
 export type RowGridState = ReturnType<typeof useRowGrid>;
 
@@ -23,26 +17,22 @@ export function useRowGrid(fields: Field[], storedRows: CellValue[][] = []) {
   // Fixed for the grid's lifetime: after a change of language, a typed 1.250 must not become 1250.
   const [formatters] = useState(useFormatters());
   const parseCell = useMemo(() => createCellParser(formatters), [formatters]);
-  const [initialRows] = useState<GridRow[]>(() =>
-    storedRows.map((row) =>
-      row.map((value) => (typeof value === 'string' ? value : formatters.formatNumberInput(value))),
-    ),
-  );
+  const toGridRow = (values: CellValue[]): GridRow =>
+    values.map((value) => (typeof value === 'string' ? value : formatters.formatNumberInput(value)));
+  const [initialRows] = useState(() => storedRows.map(toGridRow));
   const [rows, setRows] = useState(initialRows);
   const [activeCell, selectCell] = useState<CellAddress | null>(null);
   const filledRowCount = rows.filter(isFilledRow).length;
 
   /** Pasted rows go below the filled ones, so they never overwrite typed text. */
-  async function pasteRows() {
-    const pasted = alignPastedRows(await readClipboardRows(), fields);
-    if (pasted.rows.length === 0) return showToast(t('grid.clipboardEmpty'), { tone: 'info' });
+  function addPastedRows(pasted: PastedCells) {
     if (filledRowCount + pasted.rows.length > MAX_EDITABLE_ROWS) {
       return showToast(t('grid.tooManyRows', { limit: MAX_EDITABLE_ROWS }), { tone: 'error' });
     }
-    setRows((currentRows) => [...currentRows.filter(isFilledRow), ...pasted.rows]);
+    setRows((currentRows) => [...currentRows.filter(isFilledRow), ...pasted.rows.map(toGridRow)]);
     selectCell(null);
-    if (pasted.skippedColumnCount > 0) {
-      showToast(t('grid.columnsSkipped', { count: pasted.skippedColumnCount }), { tone: 'info' });
+    if (pasted.skippedColumns.length > 0) {
+      showToast(t('grid.columnsSkipped', { count: pasted.skippedColumns.length }), { tone: 'info' });
     } else {
       showToast(t('grid.pasted', { count: pasted.rows.length }));
     }
@@ -82,7 +72,7 @@ export function useRowGrid(fields: Field[], storedRows: CellValue[][] = []) {
     parseCell,
     formatters,
     examples,
-    pasteRows,
+    addPastedRows,
     deleteRow,
     submitRows,
   };

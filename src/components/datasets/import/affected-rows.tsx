@@ -22,7 +22,11 @@ const COLLAPSED_ROW_COUNT = 4;
 const CONVENTION_OPTIONS: FileQuestion['option'][] = ['dateOrder', 'decimalMark', 'creditSign'];
 
 /** The rows that an answer will affect. Of several totals rows, each can be exempted. */
-export function AffectedRows({ question: { option, rows, count }, keepRows, onChangeKeepRows }: AffectedRowsProps) {
+export function AffectedRows({
+  question: { option, rows, count },
+  keepRows,
+  onChangeKeepRows,
+}: AffectedRowsProps) {
   const { t } = useTranslation('imports');
   const { formatNumber } = useFormatters();
   const styles = useStyles();
@@ -38,14 +42,18 @@ export function AffectedRows({ question: { option, rows, count }, keepRows, onCh
           label={text || rowLabel}
           description={[...(text ? [rowLabel] : []), ...numbers.map(formatNumber)].join(' · ')}
           isChecked={!keepRows.includes(row)}
-          onChange={(isChecked) => onChangeKeepRows(isChecked ? keepRows.filter((keptRow) => keptRow !== row) : [...keepRows, row])}
+          onChange={(isChecked) =>
+            onChangeKeepRows(isChecked ? keepRows.filter((keptRow) => keptRow !== row) : [...keepRows, row])
+          }
           style={styles.inset}
         />
       );
     }
     return (
       <View key={row} style={[styles.row, styles.inset]}>
-        <Text variant="small" tone="muted" isTabular>{rowLabel}</Text>
+        <Text variant="small" tone="muted" isTabular>
+          {rowLabel}
+        </Text>
         <Text variant="small" weight="medium" numberOfLines={2} style={styles.text}>
           {[text, ...numbers.map(formatNumber)].filter(Boolean).join(' · ')}
         </Text>
@@ -59,7 +67,9 @@ export function AffectedRows({ question: { option, rows, count }, keepRows, onCh
         <ExpandableRows collapsedCount={COLLAPSED_ROW_COUNT}>{rows.map(renderRow)}</ExpandableRows>
       </View>
       {count > rows.length && (
-        <Text variant="caption" tone="muted">{t('firstOfRows', { shownCount: rows.length, rowCount: count })}</Text>
+        <Text variant="caption" tone="muted">
+          {t('firstOfRows', { shownCount: rows.length, rowCount: count })}
+        </Text>
       )}
     </>
   );

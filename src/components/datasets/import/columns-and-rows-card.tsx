@@ -74,7 +74,9 @@ export function ColumnsAndRowsCard({ preview, layout, ...control }: ColumnsAndRo
         key={getQuestionKey(question)}
         icon={icon}
         title={describeOutcome(t, outcome)}
-        subtitle={[describeCases(t, outcome), question.origin === 'dataset' && t('remembered')].filter(Boolean).join('\n')}
+        subtitle={[describeCases(t, outcome), question.origin === 'dataset' && t('remembered')]
+          .filter(Boolean)
+          .join('\n')}
         actionLabel={t(question.option === 'totalsRow' ? 'review' : 'change')}
         onPress={() => questionSheet.open(question)}
       />
@@ -86,20 +88,32 @@ export function ColumnsAndRowsCard({ preview, layout, ...control }: ColumnsAndRo
       <ListRows>
         <ReadingRow
           icon={IconTableRow}
-          title={t(`outcome.header.${layout.header}`, { row: layout.headerRow, nextRow: layout.headerRow + 1 })}
+          title={t(`outcome.header.${layout.header}`, {
+            row: layout.headerRow,
+            nextRow: layout.headerRow + 1,
+          })}
           actionLabel={t('change')}
           onPress={() => headerSheet.open(null)}
         />
         <ReadingRow
           icon={IconColumns3}
-          title={skippedColumns.length > 0 ? t('outcome.extraColumns.skip', { count: skippedColumns.length }) : t('columns.all', { count: layout.columns.length })}
+          title={
+            skippedColumns.length > 0
+              ? t('outcome.extraColumns.skip', { count: skippedColumns.length })
+              : t('columns.all', { count: layout.columns.length })
+          }
           subtitle={listTexts(t, skippedColumns)}
           actionLabel={t('change')}
           onPress={() => columnsSheet.open(null)}
         />
         {preview.settledQuestions.map(renderOutcome)}
       </ListRows>
-      <HeaderSheet key={`header-${headerSheet.key}`} {...headerSheet.control} layout={layout} onApply={(location) => onChange(changeLocation(choices, location))} />
+      <HeaderSheet
+        key={`header-${headerSheet.key}`}
+        {...headerSheet.control}
+        layout={layout}
+        onApply={(location) => onChange(changeLocation(choices, location))}
+      />
       <ColumnsSheet
         key={`columns-${columnsSheet.key}`}
         {...columnsSheet.control}

@@ -16,7 +16,13 @@ interface ColumnsSheetProps extends SheetControl {
   onApply: (skipColumns: string[]) => void;
 }
 
-export function ColumnsSheet({ columns, skippedColumns, skipColumns, onApply, ...control }: ColumnsSheetProps) {
+export function ColumnsSheet({
+  columns,
+  skippedColumns,
+  skipColumns,
+  onApply,
+  ...control
+}: ColumnsSheetProps) {
   const { t } = useTranslation('imports');
   const [untickedNames, setUntickedNames] = useState(skipColumns);
   const isWithoutField = (name: string) => skippedColumns.includes(name) && !skipColumns.includes(name);
@@ -28,7 +34,11 @@ export function ColumnsSheet({ columns, skippedColumns, skipColumns, onApply, ..
   }
 
   return (
-    <Sheet {...control} title={t('columns.title')} footer={<Button label={t('apply')} isDisabled={!columns.some(isTicked)} onPress={applyColumns} />}>
+    <Sheet
+      {...control}
+      title={t('columns.title')}
+      footer={<Button label={t('apply')} isDisabled={!columns.some(isTicked)} onPress={applyColumns} />}
+    >
       <View>
         {columns.map((name) => (
           <Checkbox
@@ -37,7 +47,11 @@ export function ColumnsSheet({ columns, skippedColumns, skipColumns, onApply, ..
             description={isWithoutField(name) ? t('columns.noField') : undefined}
             isChecked={isTicked(name)}
             isDisabled={isWithoutField(name)}
-            onChange={(isChecked) => setUntickedNames(isChecked ? untickedNames.filter((other) => other !== name) : [...untickedNames, name])}
+            onChange={(isChecked) =>
+              setUntickedNames(
+                isChecked ? untickedNames.filter((other) => other !== name) : [...untickedNames, name],
+              )
+            }
           />
         ))}
       </View>

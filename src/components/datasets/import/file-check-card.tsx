@@ -18,7 +18,10 @@ import { ExpandableRows } from '../expandable-rows';
 const COLLAPSED_ROW_COUNT = 7;
 const MARK_SIZE = 14;
 
-function FileTotal({ fileTotal, format }: Pick<ColumnSum, 'fileTotal'> & { format: ValueFormat | undefined }) {
+function FileTotal({
+  fileTotal,
+  format,
+}: Pick<ColumnSum, 'fileTotal'> & { format: ValueFormat | undefined }) {
   const { t } = useTranslation('imports');
   const { formatValue } = useFormatters();
   const { colors } = useTheme();
@@ -35,7 +38,9 @@ function FileTotal({ fileTotal, format }: Pick<ColumnSum, 'fileTotal'> & { forma
   return (
     <>
       <IconAlertTriangle size={MARK_SIZE} color={colors.warningText} />
-      <Text tone="warning" isTabular aria-label={t('check.differs', { total })}>{total}</Text>
+      <Text tone="warning" isTabular aria-label={t('check.differs', { total })}>
+        {total}
+      </Text>
     </>
   );
 }
@@ -53,23 +58,31 @@ export function FileCheckCard({ preview }: { preview: FilePreview }) {
 
   const dateRows = preview.dateRanges.map((range) => (
     <View key={range.field} style={[styles.row, styles.wrapping]}>
-      <Text numberOfLines={2} style={styles.dateName}>{range.field}</Text>
+      <Text numberOfLines={2} style={styles.dateName}>
+        {range.field}
+      </Text>
       <Text>{formatDateRange(range)}</Text>
     </View>
   ));
   const headingRow = (
     <View key="" style={styles.row}>
-      <Text variant="small" tone="muted" align="right" style={styles.name}>{t('check.sum')}</Text>
+      <Text variant="small" tone="muted" align="right" style={styles.name}>
+        {t('check.sum')}
+      </Text>
       {hasFileTotals && (
         <View style={styles.total}>
-          <Text variant="small" tone="muted">{t('check.fileTotal')}</Text>
+          <Text variant="small" tone="muted">
+            {t('check.fileTotal')}
+          </Text>
         </View>
       )}
     </View>
   );
   const sumRows = sums.map(({ field, sum, fileTotal, format }) => (
     <View key={field} style={styles.row}>
-      <Text numberOfLines={2} style={styles.name}>{field}</Text>
+      <Text numberOfLines={2} style={styles.name}>
+        {field}
+      </Text>
       <Text isTabular>{formatValue(sum, format)}</Text>
       {hasFileTotals && (
         <View style={styles.total}>
@@ -81,15 +94,29 @@ export function FileCheckCard({ preview }: { preview: FilePreview }) {
 
   return (
     <Card title={t('check.title')} isPadded={false}>
-      <ExpandableRows collapsedCount={COLLAPSED_ROW_COUNT}>{[...dateRows, ...(sums.length > 0 ? [headingRow] : []), ...sumRows]}</ExpandableRows>
+      <ExpandableRows collapsedCount={COLLAPSED_ROW_COUNT}>
+        {[...dateRows, ...(sums.length > 0 ? [headingRow] : []), ...sumRows]}
+      </ExpandableRows>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   wrapping: { flexWrap: 'wrap' },
   dateName: { flexGrow: 1, flexShrink: 1 },
   name: { flex: 1 },
-  total: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs, minWidth: 84 },
+  total: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    minWidth: 84,
+  },
 });

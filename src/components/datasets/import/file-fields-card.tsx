@@ -23,10 +23,10 @@ export function FileFieldsCard({ preview, fieldTypes, onChangeType }: FileFields
   const { t } = useTranslation('imports');
   const { formatCell, formatValue } = useFormatters();
 
-  function getExample({ type, format }: FileField, index: number): string {
+  function getExample({ name, type, format }: FileField, index: number): string {
     const value = preview.sampleRows.map((row) => row[index]).find((cell) => cell !== null);
     if (format && typeof value === 'number') return formatValue(value, format);
-    return truncateText(formatCell(value ?? null, type), MAX_EXAMPLE_LENGTH);
+    return truncateText(formatCell(value ?? null, type, name), MAX_EXAMPLE_LENGTH);
   }
 
   return (
@@ -38,11 +38,13 @@ export function FileFieldsCard({ preview, fieldTypes, onChangeType }: FileFields
             title={field.name}
             subtitle={getExample(field, index)}
             action={
-              preview.layout?.columns.includes(field.name) && <FieldTypeSelect
-                fieldName={field.name}
-                value={(findField(fieldTypes, field.name) ?? field).type}
-                onChange={(type) => onChangeType({ name: field.name, type })}
-              />
+              preview.layout?.columns.includes(field.name) && (
+                <FieldTypeSelect
+                  fieldName={field.name}
+                  value={(findField(fieldTypes, field.name) ?? field).type}
+                  onChange={(type) => onChangeType({ name: field.name, type })}
+                />
+              )
             }
           />
         ))}

@@ -28,10 +28,22 @@ export function FileReading({ preview, ...control }: ChoiceControl & { preview: 
       <FileCheckCard preview={preview} />
       <ColumnsAndRowsCard preview={preview} layout={layout} {...control} />
       {isNewDataset && (
-        <FileFieldsCard preview={preview} fieldTypes={choices.fieldTypes} onChangeType={(field) => onChange(changeFieldType(choices, field))} />
+        <FileFieldsCard
+          preview={preview}
+          fieldTypes={choices.fieldTypes}
+          onChangeType={(field) => onChange(changeFieldType(choices, field))}
+        />
       )}
-      <Card title={t(hasLastRows ? 'firstRows' : 'allRows')} description={t('sampleDescription')} isPadded={false}>
-        <DataTable columns={fields} rows={hasLastRows ? sampleRows.slice(0, SHORT_SAMPLE_ROW_COUNT) : sampleRows} isInline />
+      <Card
+        title={t(hasLastRows ? 'firstRows' : 'allRows')}
+        description={t('sampleDescription')}
+        isPadded={false}
+      >
+        <DataTable
+          columns={fields}
+          rows={hasLastRows ? sampleRows.slice(0, SHORT_SAMPLE_ROW_COUNT) : sampleRows}
+          isInline
+        />
       </Card>
       {hasLastRows && (
         <Card title={t('lastRows')} isPadded={false}>

@@ -28,17 +28,29 @@ export function HeaderSheet({ layout, onApply, ...control }: HeaderSheetProps) {
   }
 
   return (
-    <Sheet {...control} title={t('header.title')} footer={<Button label={t('apply')} onPress={applyLocation} />}>
+    <Sheet
+      {...control}
+      title={t('header.title')}
+      footer={<Button label={t('apply')} onPress={applyLocation} />}
+    >
       <SegmentedControl
         label={t('header.kindLabel')}
         options={READ_OPTION_CHOICES.header.map((value) => ({ value, label: t(`header.kind.${value}`) }))}
         value={header}
         onChange={setHeader}
       />
-      <Text variant="small" tone="muted">{t(`header.hint.${header}`)}</Text>
+      <Text variant="small" tone="muted">
+        {t(`header.hint.${header}`)}
+      </Text>
       <ListRows isFullBleed>
         {layout.leadingRows.map(({ row, text }) => (
-          <ListRow key={row} title={text} subtitle={t('row', { row })} isSelected={row === headerRow} onPress={() => setHeaderRow(row)} />
+          <ListRow
+            key={row}
+            title={text}
+            subtitle={t('row', { row })}
+            isSelected={row === headerRow}
+            onPress={() => setHeaderRow(row)}
+          />
         ))}
       </ListRows>
     </Sheet>

@@ -1,5 +1,10 @@
 import type { Field } from '@core/datasets/fields';
-import { type FileQuestion, mergeAnswers, type ReadOptions, readOptionsSchema } from '@core/datasets/file-reading';
+import {
+  type FileQuestion,
+  mergeAnswers,
+  type ReadOptions,
+  readOptionsSchema,
+} from '@core/datasets/file-reading';
 
 /** What the user has decided about a file. The server guesses the rest. */
 export interface ImportChoices {
@@ -15,8 +20,13 @@ export type TableLocation = Pick<ReadOptions, (typeof LOCATION_OPTIONS)[number]>
 
 /** Another location is another table, for which none of the later choices were made. */
 export function changeLocation({ options }: ImportChoices, location: TableLocation): ImportChoices {
-  const keptOptions = LOCATION_OPTIONS.slice(0, LOCATION_OPTIONS.findIndex((option) => option in location));
-  const keptEntries = keptOptions.filter((option) => option in options).map((option) => [option, options[option]] as const);
+  const keptOptions = LOCATION_OPTIONS.slice(
+    0,
+    LOCATION_OPTIONS.findIndex((option) => option in location),
+  );
+  const keptEntries = keptOptions
+    .filter((option) => option in options)
+    .map((option) => [option, options[option]] as const);
   return { ...NO_CHOICES, options: { ...Object.fromEntries(keptEntries), ...location } };
 }
 
@@ -25,11 +35,17 @@ export function changeOptions(choices: ImportChoices, changes: ReadOptions): Imp
 }
 
 /** The answer names its question's scope, so the server asks again about anything that was not listed. */
-export function answerQuestion(choices: ImportChoices, { option, scope }: FileQuestion, choice: string): ImportChoices {
+export function answerQuestion(
+  choices: ImportChoices,
+  { option, scope }: FileQuestion,
+  choice: string,
+): ImportChoices {
   if (LOCATION_OPTIONS.some((locationOption) => locationOption === option)) {
     return changeLocation(choices, readOptionsSchema.parse({ [option]: choice }));
   }
-  return changeOptions(choices, { answers: mergeAnswers([{ option, scope, choice }], choices.options.answers) });
+  return changeOptions(choices, {
+    answers: mergeAnswers([{ option, scope, choice }], choices.options.answers),
+  });
 }
 
 export function changeFieldType(choices: ImportChoices, field: Field): ImportChoices {

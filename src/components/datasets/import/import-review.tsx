@@ -105,10 +105,22 @@ export function ImportReview(props: ImportReviewProps) {
   );
 
   return (
-    <Screen title={dataset ? t('titleExisting', { name: dataset.name }) : t('title')} width="form" footer={footer}>
+    <Screen
+      title={dataset ? t('titleExisting', { name: dataset.name }) : t('title')}
+      width="form"
+      footer={footer}
+    >
       <FileCard
         file={file}
-        action={<Button label={t('change')} accessibilityLabel={t('changeFile')} variant="outline" size="small" onPress={props.onChangeFile} />}
+        action={
+          <Button
+            label={t('change')}
+            accessibilityLabel={t('changeFile')}
+            variant="outline"
+            size="small"
+            onPress={props.onChangeFile}
+          />
+        }
       >
         {dataset ? (
           <FormField label={t('target', { name: dataset.name })} isLabelHidden hint={t(`modeHint.${mode}`)}>

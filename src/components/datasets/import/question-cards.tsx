@@ -14,7 +14,13 @@ import { getQuestionKey } from './question-wording';
 export function QuestionCards({ questions, ...control }: ChoiceControl & { questions: FileQuestion[] }) {
   const { t } = useTranslation('imports');
   return questions.map((question) => (
-    <TileFrame key={getQuestionKey(question)} accent="amber" icon={IconHelp} title={t(`question.${question.option}`)} bodyStyle={styles.body}>
+    <TileFrame
+      key={getQuestionKey(question)}
+      accent="amber"
+      icon={IconHelp}
+      title={t(`question.${question.option}`)}
+      bodyStyle={styles.body}
+    >
       <QuestionForm question={question} {...control} />
     </TileFrame>
   ));

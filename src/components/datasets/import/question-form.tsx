@@ -11,7 +11,13 @@ import type { FileQuestion } from '@core/datasets/file-reading';
 
 import { ExpandableRows } from '../expandable-rows';
 import { AffectedRows } from './affected-rows';
-import { answerQuestion, changeFieldType, changeOptions, type ChoiceControl, skipColumn } from './import-choices';
+import {
+  answerQuestion,
+  changeFieldType,
+  changeOptions,
+  type ChoiceControl,
+  skipColumn,
+} from './import-choices';
 import { describeCause, describeChoice } from './question-wording';
 
 interface QuestionFormProps extends ChoiceControl {
@@ -33,7 +39,13 @@ export function QuestionForm({ question, choices, isNewDataset, onChange }: Ques
 
   function submitChoice(choice: string) {
     setSelectedChoice(choice);
-    onChange(answerQuestion(option === 'totalsRow' ? changeOptions(choices, { keepRows }) : choices, question, choice));
+    onChange(
+      answerQuestion(
+        option === 'totalsRow' ? changeOptions(choices, { keepRows }) : choices,
+        question,
+        choice,
+      ),
+    );
   }
 
   return (
@@ -42,7 +54,11 @@ export function QuestionForm({ question, choices, isNewDataset, onChange }: Ques
         {describeCause(t, question, language)}
       </Text>
       <AffectedRows question={question} keepRows={keepRows} onChangeKeepRows={setKeepRows} />
-      <View role="radiogroup" aria-label={t(`question.${option}`)} style={samples.length > 0 ? styles.list : styles.chips}>
+      <View
+        role="radiogroup"
+        aria-label={t(`question.${option}`)}
+        style={samples.length > 0 ? styles.list : styles.chips}
+      >
         {samples.length > 0 ? (
           <ExpandableRows collapsedCount={COLLAPSED_SAMPLE_COUNT}>
             {question.choices.map((choice, index) => (
@@ -68,9 +84,15 @@ export function QuestionForm({ question, choices, isNewDataset, onChange }: Ques
           ))
         )}
         {option === 'invalidValues' && isNewDataset && question.reason !== 'formulaUncalculated' && (
-          <Chip role="radio" label={t('makeText')} onPress={() => onChange(changeFieldType(choices, { name: column, type: 'text' }))} />
+          <Chip
+            role="radio"
+            label={t('makeText')}
+            onPress={() => onChange(changeFieldType(choices, { name: column, type: 'text' }))}
+          />
         )}
-        {isAboutCells && <Chip role="radio" label={t('skipColumn')} onPress={() => onChange(skipColumn(choices, column))} />}
+        {isAboutCells && (
+          <Chip role="radio" label={t('skipColumn')} onPress={() => onChange(skipColumn(choices, column))} />
+        )}
       </View>
     </View>
   );

@@ -1,15 +1,26 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '@core/common/languages';
-import type { FileQuestion, FixedOption, READ_OPTION_CHOICES, SettledQuestion } from '@core/datasets/file-reading';
+import type {
+  FileQuestion,
+  FixedOption,
+  READ_OPTION_CHOICES,
+  SettledQuestion,
+} from '@core/datasets/file-reading';
 import { formatErrorMessage } from '@core/errors/domain-error';
 
 type Translate = TFunction<'imports'>;
-type ChoiceKey = { [Option in FixedOption]: `${Option}.${(typeof READ_OPTION_CHOICES)[Option][number]}` }[FixedOption];
+type ChoiceKey = {
+  [Option in FixedOption]: `${Option}.${(typeof READ_OPTION_CHOICES)[Option][number]}`;
+}[FixedOption];
 
 const MAX_NAMED_TEXTS = 2;
 
-export function describeCause(t: Translate, { option, reason, parameters, count }: FileQuestion, language: Language): string {
+export function describeCause(
+  t: Translate,
+  { option, reason, parameters, count }: FileQuestion,
+  language: Language,
+): string {
   if (option === 'totalsRow') return t('totalsCause', { count });
   return option === 'sheet' ? t('sheetCause') : formatErrorMessage(reason, parameters, language);
 }
@@ -25,8 +36,12 @@ export function describeChoice(t: Translate, { option, count }: FileQuestion, ch
 }
 
 /** States what a settled question does to the import. */
-export function describeOutcome(t: Translate, { option, choice, count, parameters }: SettledQuestion): string {
-  if (option === 'encoding' || option === 'sheet' || option === 'periodYear') return t(`outcome.${option}`, { choice });
+export function describeOutcome(
+  t: Translate,
+  { option, choice, count, parameters }: SettledQuestion,
+): string {
+  if (option === 'encoding' || option === 'sheet' || option === 'periodYear')
+    return t(`outcome.${option}`, { choice });
   if (option === 'headerRow') {
     return choice === 'all' ? t('tables.joined', { count }) : t('tables.leftOut', { count: count - 1 });
   }

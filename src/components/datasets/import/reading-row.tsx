@@ -13,5 +13,14 @@ interface ReadingRowProps {
 
 /** One statement of the "Columns and rows" card. The whole row is the button for its action. */
 export function ReadingRow({ actionLabel, ...rowProps }: ReadingRowProps) {
-  return <ListRow {...rowProps} trailing={<Text variant="small" weight="semibold" tone="brand">{actionLabel}</Text>} />;
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Text variant="small" weight="semibold" tone="brand">
+          {actionLabel}
+        </Text>
+      }
+    />
+  );
 }

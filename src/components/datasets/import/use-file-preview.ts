@@ -25,9 +25,7 @@ export function useFilePreview(upload: FileUpload, datasetId: string | undefined
   const request = { datasetId, ...choices };
   const inspection = useQuery({
     queryKey: ['upload-preview', uploadId, request],
-    queryFn: uploadId
-      ? () => inspectUpload({ uploadId, ...request })
-      : skipToken,
+    queryFn: uploadId ? () => inspectUpload({ uploadId, ...request }) : skipToken,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -16,14 +16,11 @@ export function useImportCommit(uploadId: string, { onImported, onCancelled }: I
   const { t } = useTranslation('imports');
   const isCancelRequestedRef = useRef(false);
   const cancel = useWrite(() => cancelUpload({ uploadId }));
-  const commit = useWrite(
-    commitUpload,
-    {
-      isErrorShownInline: true,
-      onSuccess: ({ duplicate, loadedRowCount }) =>
-        showToast(duplicate ? t('duplicate') : t('done', { count: loadedRowCount })),
-    },
-  );
+  const commit = useWrite(commitUpload, {
+    isErrorShownInline: true,
+    onSuccess: ({ duplicate, loadedRowCount }) =>
+      showToast(duplicate ? t('duplicate') : t('done', { count: loadedRowCount })),
+  });
 
   function startCommit(input: Omit<CallableInput<'commitUpload'>, 'uploadId'>) {
     commit.mutate(

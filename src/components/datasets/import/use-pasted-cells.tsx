@@ -26,7 +26,9 @@ export function usePastedCells(fields: Field[] | undefined, onRead: (cells: Past
   const { t } = useTranslation('imports');
   const { workspaceId } = useWorkspace();
   const [openPaste, setOpenPaste] = useState<(Paste & { questions: FileQuestion[] }) | null>(null);
-  const reading = useWrite(({ text, choices }: Paste) => readPastedCells({ workspaceId, text, fields, ...choices }));
+  const reading = useWrite(({ text, choices }: Paste) =>
+    readPastedCells({ workspaceId, text, fields, ...choices }),
+  );
 
   function readPaste(paste: Paste) {
     // A second answer may follow before this one's reading arrives, and must build on it.

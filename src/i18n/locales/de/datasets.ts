@@ -86,7 +86,6 @@ export const datasets = {
     pasted_other: '{{count, number}} Zeilen eingefügt',
     columnsSkipped_one: 'Eingefügt ohne {{count, number}} Spalte, für die es kein Feld gibt',
     columnsSkipped_other: 'Eingefügt ohne {{count, number}} Spalten, für die es kein Feld gibt',
-    clipboardEmpty: 'Nichts zum Einfügen. Kopieren Sie zuerst Zellen in einer Tabelle.',
     tooManyRows: 'Die Tabelle fasst bis zu {{limit, number}} Zeilen. Importieren Sie für mehr eine Datei.',
     alreadySaved:
       'Ihr früherer Versuch wurde doch gespeichert, ohne Ihre letzten Änderungen. Öffnen Sie den Datensatz, um ihn zu prüfen.',

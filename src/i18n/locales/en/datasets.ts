@@ -85,7 +85,6 @@ export const datasets = {
     pasted_other: '{{count, number}} rows pasted',
     columnsSkipped_one: 'Pasted without {{count, number}} column that has no field',
     columnsSkipped_other: 'Pasted without {{count, number}} columns that have no field',
-    clipboardEmpty: 'Nothing to paste. Copy cells in a spreadsheet first.',
     tooManyRows: 'The grid holds up to {{limit, number}} rows. Import a file for more.',
     alreadySaved:
       'Your earlier attempt was saved after all, without your latest changes. Open the dataset to check it.',

@@ -86,7 +86,6 @@ export const datasets = {
     pasted_other: '{{count, number}} filas pegadas',
     columnsSkipped_one: 'Pegado sin {{count, number}} columna que no tiene campo',
     columnsSkipped_other: 'Pegado sin {{count, number}} columnas que no tienen campo',
-    clipboardEmpty: 'No hay nada que pegar. Copia antes celdas de una hoja de cálculo.',
     tooManyRows: 'La tabla admite hasta {{limit, number}} filas. Para más, importa un archivo.',
     alreadySaved:
       'Tu intento anterior sí se guardó, sin los últimos cambios. Abre el conjunto para revisarlo.',

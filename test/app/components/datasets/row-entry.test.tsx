@@ -14,7 +14,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => globalThis.crypto.randomUUID
 function renderGrid(mode, callables, dataset) {
   return renderDatasetScreen(DatasetRowsScreen, {
     params: { datasetId: ORDERS.id, mode },
-    callables,
+    callables: { readPastedCells, ...callables },
     dataset,
   });
 }
@@ -29,6 +29,17 @@ async function typeRow(texts) {
     fireEvent.changeText(getCellInput(), text);
     fireEvent(getCellInput(), 'submitEditing');
   }
+}
+
+/** Stands in for the server's reader: without `fields`, the first row names them. */
+function readPastedCells({ text, fields }) {
+  const toValue = (cell) => (/^\d+$/.test(cell) ? Number(cell) : cell);
+  const rows = text.split('\n').map((line) => line.split('\t').map(toValue));
+  const guessField = (name, index) => ({
+    name,
+    type: typeof rows[0]?.[index] === 'number' ? 'number' : 'text',
+  });
+  return { fields: fields ?? rows.shift().map(guessField), rows, skippedColumns: [], questions: [] };
 }
 
 async function pasteText(text) {
@@ -98,13 +109,14 @@ describe('adding rows', () => {
     expect(screen.getByRole('button', { name: 'Row 2, region: South' })).toBeOnTheScreen();
   });
 
-  test('refuses a paste of more than 1,000 rows', async () => {
+  test('refuses a paste that takes the grid past 1,000 rows', async () => {
     await renderGrid('add');
+    await typeRow(['South']);
 
-    await pasteText('North\t1\n'.repeat(1001));
+    await pasteText(Array(1000).fill('North').join('\n'));
 
     expect(screen.getByText(/holds up to 1,000 rows/)).toBeOnTheScreen();
-    expect(screen.getByText('0 rows')).toBeOnTheScreen();
+    expect(screen.getByText('1 row')).toBeOnTheScreen();
   });
 
   test('is closed to an analyst who does not own the dataset', async () => {
@@ -165,7 +177,9 @@ describe('correcting rows', () => {
 
 describe('creating a dataset', () => {
   async function renderPastedTable(text, callables) {
-    const view = await renderDatasetScreen(DatasetCreateScreen, { callables });
+    const view = await renderDatasetScreen(DatasetCreateScreen, {
+      callables: { readPastedCells, ...callables },
+    });
     fireEvent.changeText(screen.getByLabelText('Dataset name'), 'Sales');
     await pasteText(text);
     return view;

@@ -1,5 +1,5 @@
 const DATE_NAME =
-  /(?<!\bto )\b(date|dt|fecha|timestamp|datetime)\b|datum\b|^(day|tag|d[ií]a|month|monat|mes|period[eo]?|week (of|starting|ending)|buchungstag|(created|updated|posted|closed)( at| on)?)$/;
+  /(?<!\bto )\b(date|dt|fecha|timestamp|datetime)\b|datum\b|日期|日付|^(day|tag|d[ií]a|month|monat|mes|period[eo]?|week (of|starting|ending)|buchungstag|(created|updated|posted|closed)( at| on)?)$/;
 const CODE_NAME =
   /\b(id|no|nr|code|c[oó]digo|pos|position|line|item|version|release|wbs|psp|section|chapter|clause|account|konto|cuenta|sku|ref|period[eo]?)$|nummer$/;
 const MEASURE_NAME =

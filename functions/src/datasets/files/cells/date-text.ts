@@ -1,4 +1,11 @@
-import { type EpochDay, FIRST_DAY, LAST_DAY, MS_PER_DAY, MS_PER_MINUTE, toEpochDay } from '@core/time/calendar';
+import {
+  type EpochDay,
+  FIRST_DAY,
+  LAST_DAY,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  toEpochDay,
+} from '@core/time/calendar';
 import { createZonedDayConverter } from '@core/time/time-zone';
 import { LRUCache } from 'lru-cache';
 
@@ -17,7 +24,8 @@ const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;
 const TIME_SUFFIX =
   /(?:T|[,;]? +(?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::[0-6]\d(?:[.,]\d+)?)? ?(?:(?<meridiem>[ap])\.? ?m\b\.?)? ?(?<zone>[-+([a-z].*)?$/i;
 const SERIAL_NUMBER = /^(\d{5})(?:[.,](\d+))?$/;
-const YEAR_FIRST = /^(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})[日.]?$|^(\d{4})(\d\d)(\d\d)$|^(\d{4})[-/](\d\d)$/;
+const YEAR_FIRST =
+  /^(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})[日.]?$|^(\d{4})(\d\d)(\d\d)$|^(\d{4})[-/](\d\d)$/;
 const SHORT_PARTS_FIRST = /^(\d{1,2})[/.] ?(\d{1,2})[/.] ?(\d{4}|\d\d)$|^(\d{1,2})-(\d{1,2})-(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(?:\p{L}+ )?(?<day>\d{1,2}) ?(?<name>\p{L}+) ?(?<year>\d{4}|\d\d)$/u;
 const NAME_THEN_DAY = /^(?:\p{L}+ )?(?<name>\p{L}+) (?<day>\d{1,2}) (?<year>\d{4}|\d\d)$/u;
@@ -70,7 +78,10 @@ export function createDateParser(
 ): (text: string) => ParsedCell {
   const toZonedDay = createZonedDayConverter(timeZone);
   const plainDates = new LRUCache<string, Readings>({ max: MEMO_ENTRY_COUNT, memoMethod: parsePlainDate });
-  const zones = new LRUCache<string, Zone | false>({ max: 100, memoMethod: (text) => parseZone(text) ?? false });
+  const zones = new LRUCache<string, Zone | false>({
+    max: 100,
+    memoMethod: (text) => parseZone(text) ?? false,
+  });
   const zonedDays = new LRUCache<number, number>({
     max: MEMO_ENTRY_COUNT,
     memoMethod: (intervalIndex) => toZonedDay(intervalIndex * ZONE_INTERVAL_MS),

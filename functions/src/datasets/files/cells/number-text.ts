@@ -71,5 +71,7 @@ export function parseNumberText(text: string): ParsedCell {
   const readings = [POINT_PATTERN, COMMA_PATTERN].map(
     (pattern) => sign * parseMagnitude(magnitude, pattern, exponentShift),
   );
-  return entryMark ? { readings, unit, entry: entryMark.groups?.credit ? 'credit' : 'debit' } : { readings, unit };
+  return entryMark
+    ? { readings, unit, entry: entryMark.groups?.credit ? 'credit' : 'debit' }
+    : { readings, unit };
 }

@@ -6,7 +6,12 @@ const CENTURY_PIVOT = 69;
 /** Their month names count only in a whole date, because alone several are English words, such as "Set" and "Out". */
 const OTHER_LANGUAGES = ['fr', 'it', 'nl', 'pt', 'sv'];
 /** The usual abbreviations that are not the start of their month's name. */
-const MONTHS_BY_ABBREVIATION = new Map([['jän', 1], ['mrz', 3], ['mrt', 3], ['maerz', 3]]);
+const MONTHS_BY_ABBREVIATION = new Map([
+  ['jän', 1],
+  ['mrz', 3],
+  ['mrt', 3],
+  ['maerz', 3],
+]);
 
 const YEAR = String.raw`(?<year>(?:19|20)\d\d)`;
 const ANY_YEAR = String.raw`'?(?<year>\d{4}|\d\d)`;
@@ -36,7 +41,9 @@ function getMonthNames(language: string): string[] {
   let names = monthNamesByLanguage.get(language);
   if (!names) {
     const monthFormat = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
-    names = Array.from({ length: 12 }, (_value, index) => monthFormat.format(Date.UTC(2000, index)).toLowerCase());
+    names = Array.from({ length: 12 }, (_value, index) =>
+      monthFormat.format(Date.UTC(2000, index)).toLowerCase(),
+    );
     monthNamesByLanguage.set(language, names);
   }
   return names;

@@ -7,8 +7,30 @@ const CURRENCY =
 
 /** As English locales write them, so that a widget shows the sign that the file had. */
 const CODES_BY_SIGN: Partial<Record<string, string>> = {
-  $: 'USD', US$: 'USD', C$: 'CAD', CA$: 'CAD', A$: 'AUD', AU$: 'AUD', NZ$: 'NZD', MX$: 'MXN', HK$: 'HKD', S$: 'SGD', R$: 'BRL',
-  '€': 'EUR', '£': 'GBP', '¥': 'JPY', 'JP¥': 'JPY', 'CN¥': 'CNY', '₹': 'INR', '₩': 'KRW', '₺': 'TRY', '₽': 'RUB', '₪': 'ILS', '₱': 'PHP', zł: 'PLN', Kč: 'CZK',
+  $: 'USD',
+  US$: 'USD',
+  C$: 'CAD',
+  CA$: 'CAD',
+  A$: 'AUD',
+  AU$: 'AUD',
+  NZ$: 'NZD',
+  MX$: 'MXN',
+  HK$: 'HKD',
+  S$: 'SGD',
+  R$: 'BRL',
+  '€': 'EUR',
+  '£': 'GBP',
+  '¥': 'JPY',
+  'JP¥': 'JPY',
+  'CN¥': 'CNY',
+  '₹': 'INR',
+  '₩': 'KRW',
+  '₺': 'TRY',
+  '₽': 'RUB',
+  '₪': 'ILS',
+  '₱': 'PHP',
+  zł: 'PLN',
+  Kč: 'CZK',
 };
 
 /** The first currency in `text`. `code` is its ISO 4217 code, or its sign if that stands for several. */

@@ -11,11 +11,53 @@ export const ZONE_INTERVAL_MS = 15 * MS_PER_MINUTE;
 const OFFSET = /^(?:Z|UTC|GMT)? ?([+-])([01]?\d)(?::?([0-5]\d))?(?![\d:])/i;
 const ZONE_ID = /^[A-Z][a-z]+(\/[\w+-]+)+$/;
 /** CST is that of RFC 5322. IST is missing because it names three zones. */
-const HOURS_BY_ABBREVIATION = new Map(Object.entries({
-  Z: 0, UTC: 0, GMT: 0, WET: 0, WEST: 1, BST: 1, CET: 1, MEZ: 1, CEST: 2, MESZ: 2, EET: 2, SAST: 2, EEST: 3, MSK: 3, SGT: 8, HKT: 8, AWST: 8, JST: 9, KST: 9, AEST: 10, AEDT: 11, NZST: 12, NZDT: 13,
-  BRT: -3, EDT: -4, EST: -5, CDT: -5, CST: -6, MDT: -6, MST: -7, PDT: -7, PST: -8, AKDT: -8, AKST: -9, HST: -10,
-}));
-const IDS_BY_ABBREVIATION = new Map(Object.entries({ ET: 'America/New_York', CT: 'America/Chicago', MT: 'America/Denver', PT: 'America/Los_Angeles' }));
+const HOURS_BY_ABBREVIATION = new Map(
+  Object.entries({
+    Z: 0,
+    UTC: 0,
+    GMT: 0,
+    WET: 0,
+    WEST: 1,
+    BST: 1,
+    CET: 1,
+    MEZ: 1,
+    CEST: 2,
+    MESZ: 2,
+    EET: 2,
+    SAST: 2,
+    EEST: 3,
+    MSK: 3,
+    SGT: 8,
+    HKT: 8,
+    AWST: 8,
+    JST: 9,
+    KST: 9,
+    AEST: 10,
+    AEDT: 11,
+    NZST: 12,
+    NZDT: 13,
+    BRT: -3,
+    EDT: -4,
+    EST: -5,
+    CDT: -5,
+    CST: -6,
+    MDT: -6,
+    MST: -7,
+    PDT: -7,
+    PST: -8,
+    AKDT: -8,
+    AKST: -9,
+    HST: -10,
+  }),
+);
+const IDS_BY_ABBREVIATION = new Map(
+  Object.entries({
+    ET: 'America/New_York',
+    CT: 'America/Chicago',
+    MT: 'America/Denver',
+    PT: 'America/Los_Angeles',
+  }),
+);
 
 function parseOffset(text: string): number | undefined {
   const [, sign, hours, minutes = '0'] = OFFSET.exec(text) ?? [];
@@ -26,7 +68,8 @@ function parseOffset(text: string): number | undefined {
 
 function createNamedZone(timeZone: string): Zone {
   const offsetFormat = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
-  const getOffsetAt = (epochMs: number) => parseOffset(offsetFormat.format(epochMs).replace(/^.*, /, '')) ?? 0;
+  const getOffsetAt = (epochMs: number) =>
+    parseOffset(offsetFormat.format(epochMs).replace(/^.*, /, '')) ?? 0;
   const offsets = new LRUCache<number, number>({
     max: 40_000,
     // The second look-up corrects the first within hours of a clock change.
@@ -44,7 +87,9 @@ export function parseZone(text: string): Zone | undefined {
   const offset = parseOffset(name);
   if (offset !== undefined) return () => offset;
   const zoneId = IDS_BY_ABBREVIATION.get(name) ?? name;
-  return ZONE_ID.test(zoneId) && timeZoneSchema.safeParse(zoneId).success ? createNamedZone(zoneId) : undefined;
+  return ZONE_ID.test(zoneId) && timeZoneSchema.safeParse(zoneId).success
+    ? createNamedZone(zoneId)
+    : undefined;
 }
 
 /** The zone of a header such as `Created (UTC)`, `paid_at_utc` or `Time (Europe/Berlin)`. "(est)" is an estimate. */

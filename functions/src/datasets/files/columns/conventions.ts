@@ -32,11 +32,15 @@ function listTexts(spellings: Spelling[]): string[] {
 
 /** The conventions under which all of `spellings` are valid. */
 function findSharedConventions(spellings: Spelling[], candidates: number[]): number[] {
-  return candidates.filter((convention) => spellings.every(({ conventions }) => conventions.includes(convention)));
+  return candidates.filter((convention) =>
+    spellings.every(({ conventions }) => conventions.includes(convention)),
+  );
 }
 
 function measureDates(reader: ValueColumnReader, convention: number) {
-  const [first = 0, last = 0] = extent(reader.spellings.flatMap((spelling) => reader.getReadings(spelling, convention)));
+  const [first = 0, last = 0] = extent(
+    reader.spellings.flatMap((spelling) => reader.getReadings(spelling, convention)),
+  );
   const today = Date.now() / MS_PER_DAY;
   return { span: last - first, distance: Math.max(Math.abs(first - today), Math.abs(last - today)) };
 }
@@ -61,7 +65,10 @@ function showsConvention(peer: ValueColumnReader, isPointLikely: boolean): boole
 }
 
 /** The conventions that the column's own cells allow, narrowed by those of its peers. */
-function inferConventions(reader: ValueColumnReader, { readers, impliesDecimalPoint }: ColumnContext): number[] {
+function inferConventions(
+  reader: ValueColumnReader,
+  { readers, impliesDecimalPoint }: ColumnContext,
+): number[] {
   let conventions = findSharedConventions(reader.spellings, [0, 1, YEAR_FIRST]);
   const [firstConvention] = conventions;
   // The column mixes spellings, so no other cell says how an ambiguous one is meant.
@@ -71,9 +78,13 @@ function inferConventions(reader: ValueColumnReader, { readers, impliesDecimalPo
   }
   if (conventions.length === 1) return conventions;
 
-  const isPointLikely = impliesDecimalPoint && listTexts(reader.spellings).every((text) => text.includes(','));
+  const isPointLikely =
+    impliesDecimalPoint && listTexts(reader.spellings).every((text) => text.includes(','));
   const peers = readers.filter((peer) => peer.type === reader.type && showsConvention(peer, isPointLikely));
-  const shared = findSharedConventions(peers.flatMap(({ spellings }) => spellings), conventions);
+  const shared = findSharedConventions(
+    peers.flatMap(({ spellings }) => spellings),
+    conventions,
+  );
   return shared.length > 0 ? shared : conventions;
 }
 
@@ -93,23 +104,32 @@ function isDecimalPointDoubtful(reader: ValueColumnReader): boolean {
   if ([...reader.cellsByUnit.keys()].some((unit) => !POINT_UNITS.includes(unit))) return true;
   if (texts.length < 2 || !texts.some((text) => text.endsWith('0'))) return false;
   const markedRowIndexes = new Set(reader.spellings.flatMap(({ cells }) => cells.rowIndexes));
-  return reader.applyConvention(0).some((value, rowIndex) => Math.abs(value) >= 100 && Math.abs(value) < 1000 && !markedRowIndexes.has(rowIndex));
+  return reader
+    .applyConvention(0)
+    .some(
+      (value, rowIndex) =>
+        Math.abs(value) >= 100 && Math.abs(value) < 1000 && !markedRowIndexes.has(rowIndex),
+    );
 }
 
 /**
  * Settles the decimal mark or the date order of a column. Returns its values, and the cells that contradict an
  * option that was set for the whole file.
  */
-export function resolveConvention(reader: ValueColumnReader, context: ColumnContext): { values: number[]; contradictingCells: CellList[] } {
+export function resolveConvention(
+  reader: ValueColumnReader,
+  context: ColumnContext,
+): { values: number[]; contradictingCells: CellList[] } {
   const { log, rowNumbers, impliesDecimalPoint } = context;
   const { option, reason } = QUESTIONS_BY_TYPE[reader.type];
   const names: readonly string[] = READ_OPTION_CHOICES[option];
   const { spellings } = reader;
   const forced = names.indexOf(log.options[option] ?? '');
   // `ymd` says nothing about a column whose years have four digits.
-  const isForced = forced === YEAR_FIRST ? spellings.some(({ conventions }) => conventions.includes(forced)) : forced !== -1;
+  const isForced =
+    forced === YEAR_FIRST ? spellings.some(({ conventions }) => conventions.includes(forced)) : forced !== -1;
 
-  const conventions = isForced ? [...new Set([0, 1, forced])] : inferConventions(reader, context);
+  const conventions = isForced ? [...names.keys()] : inferConventions(reader, context);
   const ambiguousSpellings = findAmbiguousSpellings(reader, conventions);
   let convention = isForced ? forced : (conventions[0] ?? 0);
   if (ambiguousSpellings.length > 0) {
@@ -117,7 +137,11 @@ export function resolveConvention(reader: ValueColumnReader, context: ColumnCont
     const choice = log.askQuestion({
       option,
       reason,
-      ...describeCells(reader.field.name, mergeCellLists(ambiguousSpellings.map(({ cells }) => cells)), rowNumbers),
+      ...describeCells(
+        reader.field.name,
+        mergeCellLists(ambiguousSpellings.map(({ cells }) => cells)),
+        rowNumbers,
+      ),
       choices: names.filter((_name, index) => conventions.includes(index)),
       // A file with another separator comes from another program, whose decimal mark may differ.
       subjects: isNumber ? [String(impliesDecimalPoint)] : [],

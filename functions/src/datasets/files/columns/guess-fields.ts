@@ -42,7 +42,8 @@ function holdsDatesAsNumbers(name: string, texts: string[]): boolean {
 /** As numbers, the positions 1.1 and 1.10 would become one. */
 function holdsOutlineCodes(name: string, texts: string[]): boolean {
   const codes = new Set(texts.filter((text) => !/^\d\d?$/.test(text)));
-  if (codes.size === 0 || ![...codes].every((text) => OUTLINE_CODE.test(text)) || suggestsMeasure(name)) return false;
+  if (codes.size === 0 || ![...codes].every((text) => OUTLINE_CODE.test(text)) || suggestsMeasure(name))
+    return false;
   return suggestsCode(name) || new Set([...codes].map(Number)).size < codes.size;
 }
 
@@ -56,18 +57,29 @@ function holdsDaysWithoutYear(texts: string[]): boolean {
 function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
   const typedCells = cells
     .map((cell) => ({ cell, text: formatRawCell(cell), type: classifyCell(cell) }))
-    .filter(({ text, type }) => type !== 'blank' && text !== UNCALCULATED_CELL && !PLACEHOLDER.test(text) && !findTotalWord(text));
+    .filter(
+      ({ text, type }) =>
+        type !== 'blank' && text !== UNCALCULATED_CELL && !PLACEHOLDER.test(text) && !findTotalWord(text),
+    );
   if (typedCells.length === 0) return cells.includes(UNCALCULATED_CELL) ? 'number' : 'text';
-  const listTexts = (type: FieldType) => typedCells.filter((cell) => cell.type === type).map(({ text }) => text);
+  const listTexts = (type: FieldType) =>
+    typedCells.filter((cell) => cell.type === type).map(({ text }) => text);
   const minTypedCount = MIN_TYPED_SHARE * typedCells.length;
 
   const dateTexts = listTexts('date');
-  if (dateTexts.length >= minTypedCount) return holdsDaysWithoutYear(dateTexts) || (suggestsCode(name) && !suggestsDate(name)) ? 'text' : 'date';
+  if (dateTexts.length >= minTypedCount)
+    return holdsDaysWithoutYear(dateTexts) || (suggestsCode(name) && !suggestsDate(name)) ? 'text' : 'date';
 
   const numberTexts = listTexts('number');
   const hasUnit = typedCells.some(({ cell }) => typeof cell === 'object');
-  if (numberTexts.length + dateTexts.length >= minTypedCount && !hasUnit && holdsDatesAsNumbers(name, numberTexts)) return 'date';
-  if (numberTexts.length >= minTypedCount) return hasIdentifier || holdsOutlineCodes(name, numberTexts) ? 'text' : 'number';
+  if (
+    numberTexts.length + dateTexts.length >= minTypedCount &&
+    !hasUnit &&
+    holdsDatesAsNumbers(name, numberTexts)
+  )
+    return 'date';
+  if (numberTexts.length >= minTypedCount)
+    return hasIdentifier || holdsOutlineCodes(name, numberTexts) ? 'text' : 'number';
 
   // Times of day end at 24:00; anything longer is a duration.
   const hours = typedCells.map(({ text }) => parseDuration(text));
@@ -75,7 +87,12 @@ function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
 }
 
 function sampleColumns(table: Table): ColumnSample[] {
-  const samples = table.header.names.map((name): ColumnSample => ({ name, cells: [], hasIdentifier: false, isEmpty: true }));
+  const samples = table.header.names.map((name): ColumnSample => ({
+    name,
+    cells: [],
+    hasIdentifier: false,
+    isEmpty: true,
+  }));
   let noteCount = 0;
   forEachDataRow(table, (row) => {
     const isNote = noteCount < MAX_NOTE_COUNT && getLoneText(row, table.header) !== undefined;
@@ -92,9 +109,17 @@ function sampleColumns(table: Table): ColumnSample[] {
 }
 
 /** A field for each column that has a name or a value. Where those are too many, empty columns give way first. */
-export function guessFields(table: Table, skippedNames: Set<string>, { fieldTypes = [] }: ReadSettings, log: QuestionLog): TargetField[] {
+export function guessFields(
+  table: Table,
+  skippedNames: Set<string>,
+  { fieldTypes = [] }: ReadSettings,
+  log: QuestionLog,
+): TargetField[] {
   const samples = sampleColumns(table).filter(({ name }) => !skippedNames.has(name));
-  const columnFields = samples.map((sample) => ({ name: sample.name, type: findField(fieldTypes, sample.name)?.type ?? chooseType(sample) }));
+  const columnFields = samples.map((sample) => ({
+    name: sample.name,
+    type: findField(fieldTypes, sample.name)?.type ?? chooseType(sample),
+  }));
   const fields = offerPeriodFields(columnFields, log);
   if (fields.length <= MAX_FIELDS_PER_DATASET) return fields;
 

@@ -17,15 +17,24 @@ function isCategory(distinctCount: number, rowCount: number): boolean {
 }
 
 /** Maps each spelling to be replaced to the stored one, else the most frequent, else the one in mixed case. */
-function chooseSpellings(values: string[], distinctTexts: Set<string>, storedLabels: readonly string[]): Map<string, string> {
+function chooseSpellings(
+  values: string[],
+  distinctTexts: Set<string>,
+  storedLabels: readonly string[],
+): Map<string, string> {
   const storedByKey = new Map(storedLabels.toReversed().map((label) => [foldCase(label), label]));
   const variantGroups = groups(distinctTexts, foldCase).filter(
     ([key, texts]) => texts.length > 1 || (storedByKey.get(key) ?? texts[0]) !== texts[0],
   );
   if (variantGroups.length === 0) return new Map();
 
-  const counts = rollup(values, (group) => group.length, (value) => value);
-  const rankSpelling = (text: string) => 2 * (counts.get(text) ?? 0) + Number(text !== foldCase(text) && text !== text.toUpperCase());
+  const counts = rollup(
+    values,
+    (group) => group.length,
+    (value) => value,
+  );
+  const rankSpelling = (text: string) =>
+    2 * (counts.get(text) ?? 0) + Number(text !== foldCase(text) && text !== text.toUpperCase());
   return new Map(
     variantGroups.flatMap(([key, texts]) => {
       const spelling = storedByKey.get(key) ?? greatest(texts, rankSpelling) ?? key;
@@ -60,7 +69,10 @@ export async function resolveLetterCase(
   const [firstRowIndex] = cells.rowIndexes;
   if (firstRowIndex === undefined) return;
   const description = describeCells(field.name, cells, rowNumbers);
-  const parameters = { ...description.parameters, spelling: spellings.get(parsed.values[firstRowIndex] ?? '') ?? '' };
+  const parameters = {
+    ...description.parameters,
+    spelling: spellings.get(parsed.values[firstRowIndex] ?? '') ?? '',
+  };
   if (log.askQuestion({ ...draft, ...description, parameters }) === 'merge') {
     parsed.values = parsed.values.map((value) => spellings.get(value) ?? value);
   }

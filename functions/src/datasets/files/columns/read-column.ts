@@ -17,7 +17,10 @@ export class CellList {
   addCell(rowIndex: number, cell: RawCell): void {
     this.rowIndexes.push(rowIndex);
     if (this.texts.size >= this.maxTextCount) return;
-    this.texts.set(rowIndex, quoteText(typeof cell === 'object' ? `${cell.value} ${cell.unit}` : formatRawCell(cell)));
+    this.texts.set(
+      rowIndex,
+      quoteText(typeof cell === 'object' ? `${cell.value} ${cell.unit}` : formatRawCell(cell)),
+    );
   }
 }
 
@@ -62,7 +65,11 @@ export function describeCells(
   const rows = rowIndexes
     .slice(0, MAX_LISTED_ROWS)
     .map((rowIndex) => ({ row: rowNumbers[rowIndex] ?? 0, text: texts.get(rowIndex) ?? '' }));
-  return { parameters: { row: rows[0]?.row ?? 0, column, value: rows[0]?.text ?? '' }, count: rowIndexes.length, rows };
+  return {
+    parameters: { row: rows[0]?.row ?? 0, column, value: rows[0]?.text ?? '' },
+    count: rowIndexes.length,
+    rows,
+  };
 }
 
 /** Asks one question for each of the column's problems, and blanks the values that are not to be kept. */
@@ -83,11 +90,15 @@ export function askAboutCells(
       parameters: { ...description.parameters, ...draft.parameters },
       subjects: [...causes].map((text) => JSON.stringify([field.id ?? field.name, draft.reason, text])),
     });
-    if (choice !== 'keep' && parsed.type !== 'text') for (const rowIndex of rowIndexes) parsed.values[rowIndex] = NaN;
+    if (choice !== 'keep' && parsed.type !== 'text')
+      for (const rowIndex of rowIndexes) parsed.values[rowIndex] = NaN;
   }
 }
 
-export function selectRows({ field, parsed, unit, distinctTexts }: ReadColumn, rowIndexes: number[]): ReadColumn {
+export function selectRows(
+  { field, parsed, unit, distinctTexts }: ReadColumn,
+  rowIndexes: number[],
+): ReadColumn {
   const selected: ParsedColumn =
     parsed.type === 'text'
       ? { type: parsed.type, values: rowIndexes.map((rowIndex) => parsed.values[rowIndex] ?? '') }

@@ -8,7 +8,11 @@ import type { ValueColumnReader } from './value-column-reader';
 const INVALID_REASONS = { number: 'numberInvalid', date: 'dateInvalid' } as const;
 
 /** A bank's credit is its customer's income, but a ledger's credit is negative. */
-function applyCreditSign({ field, cellsByEntry }: ValueColumnReader, values: number[], { log, rowNumbers }: ColumnContext): void {
+function applyCreditSign(
+  { field, cellsByEntry }: ValueColumnReader,
+  values: number[],
+  { log, rowNumbers }: ColumnContext,
+): void {
   if (cellsByEntry.size === 0) return;
   const creditSign = log.askQuestion({
     option: 'creditSign',
@@ -48,7 +52,12 @@ export function resolveValueColumn(reader: ValueColumnReader, context: ColumnCon
     unit: percentCount > 0 && percentCount > count(values) / 2 ? PERCENT_UNIT : mainCurrency,
     invalidTexts: invalidCells.texts,
     problems: [
-      { option: 'invalidValues', reason: INVALID_REASONS[type], choices: ['blank'], cells: mergeCellLists([invalidCells, ...contradictingCells]) },
+      {
+        option: 'invalidValues',
+        reason: INVALID_REASONS[type],
+        choices: ['blank'],
+        cells: mergeCellLists([invalidCells, ...contradictingCells]),
+      },
       ...currencyProblems,
     ],
   };

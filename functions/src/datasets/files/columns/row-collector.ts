@@ -26,7 +26,11 @@ const TOTALS_ALLOWANCE = 1.1;
 function createReader({ field, title }: ColumnTarget, { serialEpochDay }: SourceTraits, timeZone: string) {
   if (field.type === 'text') return new TextColumnReader(field);
   if (field.type === 'number') return new ValueColumnReader(field, 'number', parseNumberText);
-  return new ValueColumnReader(field, 'date', createDateParser(timeZone, { headerZone: findHeaderZone(title), serialEpochDay }));
+  return new ValueColumnReader(
+    field,
+    'date',
+    createDateParser(timeZone, { headerZone: findHeaderZone(title), serialEpochDay }),
+  );
 }
 
 /** Converts raw cells to their fields' types. Files, pasted cells and JSON rows all pass through it. */
@@ -35,7 +39,11 @@ export class RowCollector {
   private readonly maxRowCount = Math.ceil(getCapacity().maxDatasetRows * TOTALS_ALLOWANCE);
   private readonly columns;
 
-  constructor(targets: ColumnTarget[], private readonly source: SourceTraits, timeZone: string) {
+  constructor(
+    targets: ColumnTarget[],
+    private readonly source: SourceTraits,
+    timeZone: string,
+  ) {
     this.columns = targets.map((target) => ({
       columnIndex: target.columnIndex,
       reader: createReader(target, source, timeZone),
@@ -54,11 +62,25 @@ export class RowCollector {
   }
 
   resolveColumns(log: QuestionLog): ReadColumn[] {
-    const readers = this.columns.map(({ reader }) => reader).filter((reader) => reader instanceof ValueColumnReader);
-    const context = { readers, log, rowNumbers: this.rowNumbers, impliesDecimalPoint: this.source.impliesDecimalPoint };
+    const readers = this.columns
+      .map(({ reader }) => reader)
+      .filter((reader) => reader instanceof ValueColumnReader);
+    const context = {
+      readers,
+      log,
+      rowNumbers: this.rowNumbers,
+      impliesDecimalPoint: this.source.impliesDecimalPoint,
+    };
     return this.columns.map(({ reader, uncalculatedCells }) => {
-      const column = reader instanceof ValueColumnReader ? resolveValueColumn(reader, context) : reader.resolveColumn();
-      column.problems?.push({ option: 'invalidValues', reason: 'formulaUncalculated', choices: ['blank'], cells: uncalculatedCells, cause: 'formula' });
+      const column =
+        reader instanceof ValueColumnReader ? resolveValueColumn(reader, context) : reader.resolveColumn();
+      column.problems?.push({
+        option: 'invalidValues',
+        reason: 'formulaUncalculated',
+        choices: ['blank'],
+        cells: uncalculatedCells,
+        cause: 'formula',
+      });
       return column;
     });
   }

@@ -23,16 +23,29 @@ export class TextColumnReader {
     return {
       field: this.field,
       parsed: { type: 'text', values: this.values },
-      distinctTexts: this.sharedValues.size < MAX_SHARED_VALUES ? new Set(this.sharedValues.values()) : undefined,
+      distinctTexts:
+        this.sharedValues.size < MAX_SHARED_VALUES ? new Set(this.sharedValues.values()) : undefined,
       problems: [
-        { option: 'longCells', reason: 'cellTooLong', parameters: { limit: MAX_CELL_LENGTH }, choices: ['shorten'], cells: this.longCells, cause: 'length' },
+        {
+          option: 'longCells',
+          reason: 'cellTooLong',
+          parameters: { limit: MAX_CELL_LENGTH },
+          choices: ['shorten'],
+          cells: this.longCells,
+          cause: 'length',
+        },
       ],
     };
   }
 
   private normalizeText(rawText: string): string {
     // Fixed-width exports pad with NUL. Decomposed text is at most a few times its composed length.
-    const text = rawText.replaceAll('\0', '').trim().slice(0, 4 * MAX_CELL_LENGTH + 1).toWellFormed().normalize('NFC');
+    const text = rawText
+      .replaceAll('\0', '')
+      .trim()
+      .slice(0, 4 * MAX_CELL_LENGTH + 1)
+      .toWellFormed()
+      .normalize('NFC');
     if (text.length > MAX_CELL_LENGTH) {
       this.longCells.addCell(this.values.length, text);
       return `${text.slice(0, MAX_CELL_LENGTH - 1).replace(/\p{Surrogate}$/u, '')}…`;

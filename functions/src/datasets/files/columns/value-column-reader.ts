@@ -51,7 +51,8 @@ export class ValueColumnReader {
     // Adding zero turns -0 into 0.
     this.values.push((value ?? NaN) + 0);
     if (value === undefined) {
-      if (cell !== '' && !isMissingValueMarker(formatRawCell(cell))) this.invalidCells.addCell(rowIndex, cell);
+      if (cell !== '' && !isMissingValueMarker(formatRawCell(cell)))
+        this.invalidCells.addCell(rowIndex, cell);
       return;
     }
     if (readings.some((reading) => reading !== value)) this.addSpelling(readings, rowIndex, cell);
@@ -65,7 +66,8 @@ export class ValueColumnReader {
     const alternatives = this.alternatives.get(spelling);
     const offset = conventions.indexOf(convention);
     return cells.rowIndexes.map(
-      (rowIndex, index) => (alternatives ? alternatives[index * conventions.length + offset] : this.values[rowIndex]) ?? NaN,
+      (rowIndex, index) =>
+        (alternatives ? alternatives[index * conventions.length + offset] : this.values[rowIndex]) ?? NaN,
     );
   }
 
@@ -74,7 +76,9 @@ export class ValueColumnReader {
     for (const spelling of this.alternatives.keys()) {
       if (!spelling.conventions.includes(convention)) continue;
       const readings = this.getReadings(spelling, convention);
-      spelling.cells.rowIndexes.forEach((rowIndex, index) => (this.values[rowIndex] = (readings[index] ?? NaN) + 0));
+      spelling.cells.rowIndexes.forEach(
+        (rowIndex, index) => (this.values[rowIndex] = (readings[index] ?? NaN) + 0),
+      );
     }
     return this.values;
   }
@@ -88,10 +92,15 @@ export class ValueColumnReader {
 
   private addSpelling(readings: Readings, rowIndex: number, cell: RawCell): void {
     // 03/03/2026 is listed apart from 03/04/2026, so that a question quotes only what is ambiguous.
-    const key = readings.reduce((bits, reading) => 2 * bits + Number(!Number.isNaN(reading)), Number(readings[0] === readings[1]));
+    const key = readings.reduce(
+      (bits, reading) => 2 * bits + Number(!Number.isNaN(reading)),
+      Number(readings[0] === readings[1]),
+    );
     let spelling = this.spellingsByKey.get(key);
     if (!spelling) {
-      const conventions = readings.flatMap((reading, convention) => (Number.isNaN(reading) ? [] : convention));
+      const conventions = readings.flatMap((reading, convention) =>
+        Number.isNaN(reading) ? [] : convention,
+      );
       spelling = { conventions, cells: new CellList(MAX_SPELLING_TEXTS) };
       this.spellingsByKey.set(key, spelling);
       if (conventions.length > 1) this.alternatives.set(spelling, []);

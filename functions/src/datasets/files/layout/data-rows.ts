@@ -1,5 +1,11 @@
 import { classifyCell } from '../cells/cell-type';
-import { countFilledCells, formatRawCell, isFilled, type RawRow, type RowSource } from '../sources/row-source';
+import {
+  countFilledCells,
+  formatRawCell,
+  isFilled,
+  type RawRow,
+  type RowSource,
+} from '../sources/row-source';
 import { namesValuesOf } from './guess-header';
 import type { Header } from './header';
 
@@ -82,7 +88,9 @@ class TableSplitter {
     const { previousRow } = this;
     if (!previousRow) return this.outlines.length === 0;
     const isSetApart = row.rowNumber > previousRow.rowNumber + 1;
-    return isSetApart && countFilledCells(row) > 1 && (!this.isInSelectedTable || namesValuesOf(row, previousRow));
+    return (
+      isSetApart && countFilledCells(row) > 1 && (!this.isInSelectedTable || namesValuesOf(row, previousRow))
+    );
   }
 
   private resolvePendingHeader(nextRow: RawRow | undefined): void {
@@ -96,7 +104,8 @@ class TableSplitter {
 
   private addRepeatedHeader(row: RawRow): void {
     const isPageHeading = (text: string) => this.seenTitles.has(text) || PAGE_NUMBER.test(text);
-    const continuesTable = this.isInSelectedTable && this.pendingTitles.every(({ text }) => isPageHeading(text));
+    const continuesTable =
+      this.isInSelectedTable && this.pendingTitles.every(({ text }) => isPageHeading(text));
     if (continuesTable) this.pendingTitles = [];
     else this.startTable(row);
   }

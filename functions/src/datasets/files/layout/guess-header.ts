@@ -3,7 +3,14 @@ import { DomainError } from '@core/errors/domain-error';
 
 import { type CellType, classifyCell, isValueType } from '../cells/cell-type';
 import { isYear } from '../cells/period-text';
-import { countFilledCells, formatRawCell, isFilled, type RawCell, type RawRow, type RowSource } from '../sources/row-source';
+import {
+  countFilledCells,
+  formatRawCell,
+  isFilled,
+  type RawCell,
+  type RawRow,
+  type RowSource,
+} from '../sources/row-source';
 import { buildHeader, getTitles, type Header, joinTitles } from './header';
 
 /** Export details are a few lines. More rows above a header are a table of their own. */
@@ -51,7 +58,8 @@ function countRepeats(titles: string[]): number {
 function isTwoRowHeader(upperRow: RawRow, lowerRow: RawRow): boolean {
   if (lowerRow.rowNumber !== upperRow.rowNumber + 1 || countFilledCells(upperRow) < 2) return false;
   const [upperTitles, lowerTitles] = [getTitles(upperRow), getTitles(lowerRow)];
-  const hasGroups = countRepeats(upperTitles) > 0 || lowerTitles.some((title, index) => title && !upperTitles[index]);
+  const hasGroups =
+    countRepeats(upperTitles) > 0 || lowerTitles.some((title, index) => title && !upperTitles[index]);
   if (!hasGroups || upperTitles.some((title) => title.endsWith(':'))) return false;
   const suppliesName = upperTitles.some((title, index) => title && !lowerTitles[index]);
   return suppliesName || countRepeats(joinTitles(upperRow, lowerRow)) < countRepeats(lowerTitles);
@@ -62,7 +70,8 @@ function holdsData(row: RawRow, nextRow: RawRow | undefined): boolean {
   const types = row.cells.map(classifyCell);
   const nextTypes = nextRow?.cells.map(classifyCell) ?? types;
   const hasDataCell = row.cells.some(
-    (cell, index) => isValueType(types[index]) && types[index] === nextTypes[index] && !isYear(formatRawCell(cell)),
+    (cell, index) =>
+      isValueType(types[index]) && types[index] === nextTypes[index] && !isYear(formatRawCell(cell)),
   );
   return hasDataCell && !types.some((type, index) => type === 'text' && isValueType(nextTypes[index]));
 }
@@ -70,7 +79,8 @@ function holdsData(row: RawRow, nextRow: RawRow | undefined): boolean {
 /** The index in `rows` of the first names that stand above values, unless rows of data precede them. */
 function findNamesAboveValues(rows: RawRow[]): number {
   const filledCounts = rows.map(countFilledCells);
-  const isFuller = (index: number, otherIndex: number) => (filledCounts[index] ?? 0) > (filledCounts[otherIndex] ?? 0);
+  const isFuller = (index: number, otherIndex: number) =>
+    (filledCounts[index] ?? 0) > (filledCounts[otherIndex] ?? 0);
   const isSetApart = (index: number) => rows[index]?.rowNumber !== (rows[index - 1]?.rowNumber ?? NaN) + 1;
   // In a file with a blank line after every row, a gap means nothing.
   const hasAdjacentRows = rows.some((_row, index) => !isSetApart(index));
@@ -85,7 +95,9 @@ function findNamesAboveValues(rows: RawRow[]): number {
 /** Finds the header of an unknown table by its shape, below any title, export details or group names. */
 export function guessHeader(source: RowSource): Header {
   const { leadingRows } = source;
-  const plainRows = leadingRows.every(isDetailRow) ? leadingRows : leadingRows.filter((row) => !isDetailRow(row));
+  const plainRows = leadingRows.every(isDetailRow)
+    ? leadingRows
+    : leadingRows.filter((row) => !isDetailRow(row));
   const width = Math.max(...plainRows.map(countFilledCells));
   const wideRows = plainRows.filter((row) => countFilledCells(row) > width / 2);
   const [row, nextRow] = wideRows.slice(Math.max(0, findNamesAboveValues(wideRows)));
@@ -102,6 +114,7 @@ export function guessHeader(source: RowSource): Header {
 
 /** The header of one or two rows that starts with the first of the given rows. */
 export function guessHeaderAt(source: RowSource, [row, secondRow, thirdRow]: [RawRow, ...RawRow[]]): Header {
-  const hasTwoRows = secondRow && thirdRow && namesValuesOf(secondRow, thirdRow) && isTwoRowHeader(row, secondRow);
+  const hasTwoRows =
+    secondRow && thirdRow && namesValuesOf(secondRow, thirdRow) && isTwoRowHeader(row, secondRow);
   return buildHeader(source, hasTwoRows ? 'two-rows' : 'one-row', row, secondRow);
 }

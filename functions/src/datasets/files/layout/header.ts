@@ -47,7 +47,10 @@ export function getTitles({ cells }: RawRow): string[] {
     throw new DomainError('fileTooManyColumns', { limit: MAX_FIELDS_PER_DATASET });
   }
   return cells.map((cell) =>
-    formatRawCell(cell).replace(/\s+/g, ' ').slice(0, 4 * MAX_FIELD_NAME_LENGTH).normalize('NFC'),
+    formatRawCell(cell)
+      .replace(/\s+/g, ' ')
+      .slice(0, 4 * MAX_FIELD_NAME_LENGTH)
+      .normalize('NFC'),
   );
 }
 
@@ -63,13 +66,21 @@ export function joinTitles(upperRow: RawRow, lowerRow: RawRow): string[] {
   });
 }
 
-export function buildHeader(source: RowSource, kind: Header['kind'], firstRow: RawRow, secondRow?: RawRow): Header {
+export function buildHeader(
+  source: RowSource,
+  kind: Header['kind'],
+  firstRow: RawRow,
+  secondRow?: RawRow,
+): Header {
   let rows = [firstRow];
   let givenTitles = getTitles(firstRow);
   let columnCount = source.columnCount ?? 0;
   if (kind === 'none') {
     [rows, givenTitles] = [[], []];
-    columnCount = Math.max(columnCount, ...[firstRow, ...source.leadingRows].map((row) => getTitles(row).length));
+    columnCount = Math.max(
+      columnCount,
+      ...[firstRow, ...source.leadingRows].map((row) => getTitles(row).length),
+    );
   } else if (kind === 'two-rows' && secondRow) {
     [rows, givenTitles] = [[firstRow, secondRow], joinTitles(firstRow, secondRow)];
   }

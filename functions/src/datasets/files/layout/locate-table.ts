@@ -24,8 +24,12 @@ export function getSheetNames(sources: RowSource[]): string[] {
 }
 
 /** The sources with content, the active sheet first; of a workbook, only `sheet` when it is given. */
-function selectSources({ sources, hiddenSources = [], activeSheet }: SourceList, sheet: string | undefined): NonEmptyList<RowSource> {
-  const isRequested = (source: RowSource) => !source.sheet || source.sheet.toLowerCase() === sheet?.toLowerCase();
+function selectSources(
+  { sources, hiddenSources = [], activeSheet }: SourceList,
+  sheet: string | undefined,
+): NonEmptyList<RowSource> {
+  const isRequested = (source: RowSource) =>
+    !source.sheet || source.sheet.toLowerCase() === sheet?.toLowerCase();
   const [first, ...others] = (sheet ? [...sources, ...hiddenSources].filter(isRequested) : sources)
     .filter(hasContent)
     .sort((left, right) => Number(right.sheet === activeSheet) - Number(left.sheet === activeSheet));
@@ -35,7 +39,11 @@ function selectSources({ sources, hiddenSources = [], activeSheet }: SourceList,
 }
 
 /** The header that the options `headerRow` and `header` describe; undefined if its row is blank. */
-function readChosenHeader(source: RowSource, rowNumber: number, kind: Header['kind'] | undefined): Header | undefined {
+function readChosenHeader(
+  source: RowSource,
+  rowNumber: number,
+  kind: Header['kind'] | undefined,
+): Header | undefined {
   const rows: RawRow[] = [];
   const collectRow = (row: RawRow) => {
     if (row.rowNumber >= rowNumber && rows.length < HEADER_CONTEXT_ROW_COUNT) rows.push(row);
@@ -46,7 +54,9 @@ function readChosenHeader(source: RowSource, rowNumber: number, kind: Header['ki
 
   const [firstRow, ...otherRows] = rows;
   if (firstRow?.rowNumber !== rowNumber) return undefined;
-  return kind ? buildHeader(source, kind, firstRow, otherRows[0]) : guessHeaderAt(source, [firstRow, ...otherRows]);
+  return kind
+    ? buildHeader(source, kind, firstRow, otherRows[0])
+    : guessHeaderAt(source, [firstRow, ...otherRows]);
 }
 
 /** The headers that the options allow, the likeliest first. */
@@ -60,13 +70,18 @@ function* listHeaders(source: RowSource, settings: ReadSettings): Generator<Head
     return;
   }
   const { leadingRows } = source;
-  if (createsDataset(settings)) yield guessHeader(source);
+  const guessedHeader = guessHeader(source);
+  if (createsDataset(settings) || guessedHeader.kind === 'none') yield guessedHeader;
   for (const row of leadingRows) yield buildHeader(source, 'one-row', row);
-  for (const [index, row] of leadingRows.entries()) yield buildHeader(source, 'two-rows', row, leadingRows[index + 1]);
+  for (const [index, row] of leadingRows.entries())
+    yield buildHeader(source, 'two-rows', row, leadingRows[index + 1]);
 }
 
 export function countMatches(header: Header, fields: readonly TargetField[]): number {
-  return findColumnIndexes(header.names, fields).filter((index) => index !== -1).length;
+  const columnIndexes = findColumnIndexes(header.names, fields).filter((index) => index !== -1);
+  // A row of data with a blank cell would otherwise match a field named "Column 3".
+  const namesField = header.kind === 'none' || columnIndexes.some((index) => header.titles[index]);
+  return namesField ? columnIndexes.length : 0;
 }
 
 /** The first header of `source` that names the most fields. */
@@ -81,16 +96,19 @@ function matchHeader(source: RowSource, fields: readonly TargetField[], settings
   if (!best || best.matchCount > fields.length / 2 || headerRow || kind) return best;
 
   // A stacked table can start below the leading rows, where it takes a pass over the file to find.
-  const laterMatches = forEachDataRow({ ...best, isJoined: false }, () => undefined).map(({ headerRow: row }) => {
-    const header = buildHeader(source, 'one-row', row);
-    return { source, header, matchCount: countMatches(header, fields) };
-  });
+  const laterMatches = forEachDataRow({ ...best, isJoined: false }, () => undefined).map(
+    ({ headerRow: row }) => {
+      const header = buildHeader(source, 'one-row', row);
+      return { source, header, matchCount: countMatches(header, fields) };
+    },
+  );
   return greatest([best, ...laterMatches], (match) => match.matchCount);
 }
 
 /** Takes the first sheet that is more than a cover page. */
 function guessLocation(sources: NonEmptyList<RowSource>, settings: ReadSettings): Location {
-  const isTable = ({ leadingRows }: RowSource) => leadingRows.filter((row) => countFilledCells(row) > 1).length > 1;
+  const isTable = ({ leadingRows }: RowSource) =>
+    leadingRows.filter((row) => countFilledCells(row) > 1).length > 1;
   const source = sources.find(isTable) ?? sources[0];
   const [header] = listHeaders(source, { ...settings, isNewDataset: true });
   if (!header) throw new DomainError('headerRowBlank', { row: settings.options?.headerRow ?? 1 });
@@ -99,19 +117,34 @@ function guessLocation(sources: NonEmptyList<RowSource>, settings: ReadSettings)
 
 /** "Week 52" and "March" are not the sheets that the next file is about. */
 function namesPeriod(sheet: string): boolean {
-  return /\d/.test(sheet) || sheet.toLowerCase().split(/\P{L}+/u).some((word) => findMonth(word) > 0);
+  return (
+    /\d/.test(sheet) ||
+    sheet
+      .toLowerCase()
+      .split(/\P{L}+/u)
+      .some((word) => findMonth(word) > 0)
+  );
 }
 
-function matchLocation(sourceList: SourceList, fields: readonly TargetField[], settings: ReadSettings, log: QuestionLog): Location | undefined {
+function matchLocation(
+  sourceList: SourceList,
+  fields: readonly TargetField[],
+  settings: ReadSettings,
+  log: QuestionLog,
+): Location | undefined {
   const findBestMatches = (sheet: string | undefined) => {
-    const matches = selectSources(sourceList, sheet).flatMap((source) => matchHeader(source, fields, settings) ?? []);
+    const matches = selectSources(sourceList, sheet).flatMap(
+      (source) => matchHeader(source, fields, settings) ?? [],
+    );
     const maxMatchCount = Math.max(1, ...matches.map(({ matchCount }) => matchCount));
     return matches.filter(({ matchCount }) => matchCount === maxMatchCount);
   };
   const { sheet } = log.options;
   const matches = findBestMatches(sheet);
   const rivals = sheet && sourceList.sources.length > 1 ? findBestMatches(undefined) : matches;
-  const sheets = getSheetNames(sourceList.sources.filter((source) => rivals.some((rival) => rival.source === source)));
+  const sheets = getSheetNames(
+    sourceList.sources.filter((source) => rivals.some((rival) => rival.source === source)),
+  );
   const likeliestSheet = matches[0]?.source.sheet ?? '';
   if (sheets.length < 2 || !sheets.includes(likeliestSheet)) return matches[0];
 
@@ -151,5 +184,9 @@ export function locateTable(sourceList: SourceList, settings: ReadSettings, log:
   const { source, header } = match ?? guessLocation(selectSources(sourceList, log.options.sheet), settings);
   if (header.kind === 'none') askAboutMissingHeader({ source, header }, log);
   else if (fields && !match) throw createNoMatchingColumnsError(fields);
-  return { source, header: fields && !match ? nameByPosition(header, fields) : header, isJoined: log.options.headerRow === 'all' };
+  return {
+    source,
+    header: fields && !match ? nameByPosition(header, fields) : header,
+    isJoined: log.options.headerRow === 'all',
+  };
 }

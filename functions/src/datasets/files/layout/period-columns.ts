@@ -27,7 +27,12 @@ export interface PeriodPlan {
   year: number | TargetField;
 }
 
-const FIELD_NAMES_BY_GRAIN: Partial<Record<Grain, string>> = { week: 'Week', month: 'Month', quarter: 'Quarter', year: 'Year' };
+const FIELD_NAMES_BY_GRAIN: Partial<Record<Grain, string>> = {
+  week: 'Week',
+  month: 'Month',
+  quarter: 'Quarter',
+  year: 'Year',
+};
 const YEAR_NAME = /^(year|jahr|año)$/i;
 const MIN_MONTH_DAYS = 28;
 
@@ -40,7 +45,10 @@ function parsePeriodTitle(text: string): Period | undefined {
   const [firstDay, ...otherDays] = new Set(parseUtcDate(text).readings.filter((day) => !Number.isNaN(day)));
   if (firstDay === undefined) return undefined;
   // Of the readings of 01/02/2026, a column title means the one that starts a month.
-  const day = otherDays.length === 0 ? firstDay : [firstDay, ...otherDays].find((candidate) => getDateParts(candidate).dayOfMonth === 1);
+  const day =
+    otherDays.length === 0
+      ? firstDay
+      : [firstDay, ...otherDays].find((candidate) => getDateParts(candidate).dayOfMonth === 1);
   return parsePeriod(text) ?? (day === undefined ? undefined : { grain: 'day', firstDay: day });
 }
 
@@ -60,7 +68,10 @@ function toPeriodColumn(name: string): PeriodColumn | undefined {
 function findPeriodColumns(names: string[]): PeriodColumn[] {
   // Leaving one date out would lose its values.
   if (names.some((name) => classifyCell(name) === 'date' && !parsePeriodTitle(name))) return [];
-  const columnsByGrain = groups(names.flatMap((name) => toPeriodColumn(name) ?? []), ({ grain }) => grain);
+  const columnsByGrain = groups(
+    names.flatMap((name) => toPeriodColumn(name) ?? []),
+    ({ grain }) => grain,
+  );
   const [, columns = []] = greatest(columnsByGrain, ([, group]) => group.length) ?? [];
   return groups(columns, ({ measure }) => measure).flatMap(([, group]) => (group.length > 1 ? group : []));
 }
@@ -90,21 +101,31 @@ export function offerPeriodFields(fields: TargetField[], log: QuestionLog): Targ
 
   const dateName = nameDateField(columns);
   // A field for each month is hardly ever meant, but one for each year or quarter often is.
-  if (askAboutPeriodColumns(columns, log, dateName === 'Month' ? undefined : 'keep') !== 'rows') return fields;
+  if (askAboutPeriodColumns(columns, log, dateName === 'Month' ? undefined : 'keep') !== 'rows')
+    return fields;
 
   // Numbers after the first period are totals or shares of the periods, which each new row would repeat.
   const firstIndex = fields.findIndex(isPeriodField);
   const keptFields = fields.filter(
-    (field, index) => !isPeriodField(field) && (field.type !== 'number' || (index < firstIndex && !findTotalWord(field.name))),
+    (field, index) =>
+      !isPeriodField(field) &&
+      (field.type !== 'number' || (index < firstIndex && !findTotalWord(field.name))),
   );
   const measures = new Set(columns.map(({ measure }) => measure || 'Value'));
-  const newNames = toUniqueNames([...fields.map(({ name }) => name), dateName, ...measures]).slice(fields.length);
-  return [...keptFields, ...newNames.map((name, index): TargetField => ({ name, type: index === 0 ? 'date' : 'number' }))];
+  const newNames = toUniqueNames([...fields.map(({ name }) => name), dateName, ...measures]).slice(
+    fields.length,
+  );
+  return [
+    ...keptFields,
+    ...newNames.map((name, index): TargetField => ({ name, type: index === 0 ? 'date' : 'number' })),
+  ];
 }
 
 /** The only year that the sheet's name and the rows above the header mention. */
 function findTitleYear({ source, header }: Table): string | undefined {
-  const titles = source.leadingRows.filter(({ rowNumber }) => rowNumber < header.rowNumber).flatMap(getTitles);
+  const titles = source.leadingRows
+    .filter(({ rowNumber }) => rowNumber < header.rowNumber)
+    .flatMap(getTitles);
   const texts = [source.sheet ?? '', ...titles].filter((text) => !/\d\D+\d/.test(text));
   const [year, ...otherYears] = new Set(texts.join(' ').match(/\b20\d\d\b/g));
   return otherYears.length === 0 ? year : undefined;
@@ -130,7 +151,9 @@ function findUnmatched(header: Header, fields: readonly TargetField[], skippedNa
   const columnIndexes = findColumnIndexes(header.names, fields);
   return {
     freeFields: fields.filter((_field, index) => columnIndexes[index] === -1),
-    freeNames: header.names.filter((name, index) => !columnIndexes.includes(index) && !skippedNames.has(name)),
+    freeNames: header.names.filter(
+      (name, index) => !columnIndexes.includes(index) && !skippedNames.has(name),
+    ),
   };
 }
 
@@ -151,10 +174,17 @@ export function planPeriodRows(
     const isOnlyPair = measures.length === 1 && numberFields.length === 1;
     const valueField = isOnlyPair ? numberFields[0] : findField(numberFields, measure || 'Value');
     const months = group.map((column) => ('month' in column ? column.month : 0));
-    const countYearChanges = (index: number) => pairs(months.slice(0, index + 1)).filter(([left, right]) => left - right > 6).length;
-    return valueField ? group.map((column, index) => ({ ...column, valueField, yearOffset: countYearChanges(index) })) : [];
+    const countYearChanges = (index: number) =>
+      pairs(months.slice(0, index + 1)).filter(([left, right]) => left - right > 6).length;
+    return valueField
+      ? group.map((column, index) => ({ ...column, valueField, yearOffset: countYearChanges(index) }))
+      : [];
   });
-  if (columns.length === 0 || askAboutPeriodColumns(columns, log, isNewDataset ? 'rows' : undefined) === 'keep') return undefined;
+  if (
+    columns.length === 0 ||
+    askAboutPeriodColumns(columns, log, isNewDataset ? 'rows' : undefined) === 'keep'
+  )
+    return undefined;
 
   if (columns.every((column) => 'firstDay' in column)) return { dateField, columns, year: NaN };
   const yearField = fields.find((field) => YEAR_NAME.test(field.name) && !freeFields.includes(field));

@@ -5,25 +5,42 @@ import { checkRowCount, type ReadColumn, selectRows } from '../columns/read-colu
 import type { TargetField } from '../read-settings';
 import type { PeriodPlan } from './period-columns';
 
+interface NumberedColumns {
+  columns: ReadColumn[];
+  rowNumbers: number[];
+}
+
 /** The fields under which the table is read before its period columns become rows. */
-export function listWideFields(fields: readonly TargetField[], { dateField, columns }: PeriodPlan): TargetField[] {
+export function listWideFields(
+  fields: readonly TargetField[],
+  { dateField, columns }: PeriodPlan,
+): TargetField[] {
   return [
-    ...fields.filter((field) => field !== dateField && !columns.some(({ valueField }) => valueField === field)),
+    ...fields.filter(
+      (field) => field !== dateField && !columns.some(({ valueField }) => valueField === field),
+    ),
     ...columns.map(({ name }): TargetField => ({ name, type: 'number' })),
   ];
 }
 
 /** Makes a row for each period in which a row of `wideColumns` has a value. */
-export function unpivotColumns(wideColumns: ReadColumn[], fields: readonly TargetField[], plan: PeriodPlan): ReadColumn[] {
+export function unpivotColumns(
+  { columns: wideColumns, rowNumbers }: NumberedColumns,
+  fields: readonly TargetField[],
+  plan: PeriodPlan,
+): NumberedColumns {
   const columnsByName = new Map(wideColumns.map((column) => [column.field.name, column]));
   const getNumber = (name: string | undefined, rowIndex: number) =>
     Number(columnsByName.get(name ?? '')?.parsed.values[rowIndex] ?? NaN);
-  const periods = groups(plan.columns, (column) => ('firstDay' in column ? column.firstDay : `${column.yearOffset}-${column.month}`)).map(([, columns]) => columns);
+  const periods = groups(plan.columns, (column) =>
+    'firstDay' in column ? column.firstDay : `${column.yearOffset}-${column.month}`,
+  ).map(([, columns]) => columns);
 
   const rows: { rowIndex: number; columns: PeriodPlan['columns'] }[] = [];
-  wideColumns[0]?.parsed.values.forEach((_value, rowIndex) => {
+  rowNumbers.forEach((_rowNumber, rowIndex) => {
     for (const columns of periods) {
-      if (columns.some(({ name }) => !Number.isNaN(getNumber(name, rowIndex)))) rows.push({ rowIndex, columns });
+      if (columns.some(({ name }) => !Number.isNaN(getNumber(name, rowIndex))))
+        rows.push({ rowIndex, columns });
     }
     if (rowIndex % 1_000 === 0) checkRowCount(rows.length);
   });
@@ -35,12 +52,18 @@ export function unpivotColumns(wideColumns: ReadColumn[], fields: readonly Targe
   }
 
   const rowIndexes = rows.map(({ rowIndex }) => rowIndex);
-  return fields.map((field): ReadColumn => {
+  const longColumns = fields.map((field): ReadColumn => {
     const wideColumn = columnsByName.get(field.name);
     if (wideColumn) return selectRows(wideColumn, rowIndexes);
     if (field === plan.dateField) return { field, parsed: { type: 'date', values: rows.map(getFirstDay) } };
-    const findName = (columns: PeriodPlan['columns']) => columns.find(({ valueField }) => valueField === field)?.name;
+    const findName = (columns: PeriodPlan['columns']) =>
+      columns.find(({ valueField }) => valueField === field)?.name;
     const values = rows.map(({ rowIndex, columns }) => getNumber(findName(columns), rowIndex));
-    return { field, parsed: { type: 'number', values }, unit: columnsByName.get(findName(plan.columns) ?? '')?.unit };
+    return {
+      field,
+      parsed: { type: 'number', values },
+      unit: columnsByName.get(findName(plan.columns) ?? '')?.unit,
+    };
   });
+  return { columns: longColumns, rowNumbers: rowIndexes.map((rowIndex) => rowNumbers[rowIndex] ?? 0) };
 }

@@ -20,8 +20,7 @@ function requireCellCountWithinLimit(text: string, delimiter: string): void {
   let cellCount = 0;
   for (let index = text.indexOf(delimiter); index !== -1; index = text.indexOf(delimiter, index + 1)) {
     cellCount += 1;
-    if (cellCount > limit)
-      throw new DomainError('fileTooManyCells', { limit });
+    if (cellCount > limit) throw new DomainError('fileTooManyCells', { limit });
   }
 }
 
@@ -37,7 +36,10 @@ function removePaddingBeforeQuotes(text: string, delimiter: string): string {
 
 /** A spreadsheet leaves a tab-separated cell such as `"Big" tent` unquoted. */
 function quoteLeadingQuotations(text: string): string {
-  return text.replace(/(?<=^|[\t\n])"[^"\t\n]+" *[^"\s][^\t\n]*/g, (cell) => `"${cell.replaceAll('"', '""')}"`);
+  return text.replace(
+    /(?<=^|[\t\n])"[^"\t\n]+" *[^"\s][^\t\n]*/g,
+    (cell) => `"${cell.replaceAll('"', '""')}"`,
+  );
 }
 
 function cleanCell(cell: string): string {

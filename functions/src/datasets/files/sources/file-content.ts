@@ -51,7 +51,11 @@ function parseJson(text: string): unknown {
  * The content decides the format: phones label a CSV as an Excel file, and gzip does not name what it holds.
  * Returns undefined while the question about the encoding is open.
  */
-export async function openFile(file: Buffer, contentType: string, log: QuestionLog): Promise<FileContent | undefined> {
+export async function openFile(
+  file: Buffer,
+  contentType: string,
+  log: QuestionLog,
+): Promise<FileContent | undefined> {
   const bytes = hasSignature(file, GZIP_SIGNATURE) ? await decompressGzip(file) : file;
   if (hasSignature(bytes, ZIP_SIGNATURE)) return (await import('./workbook-source')).openXlsx(bytes);
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {

@@ -4,7 +4,22 @@ import { DomainError } from '@core/errors/domain-error';
 
 import { type QuestionLog, quoteText } from '../questions';
 
-const OFFERED_ENCODINGS = ['windows-1252', 'utf-16le', 'utf-16be', 'windows-1250', 'macintosh', 'windows-1251', 'windows-1253', 'windows-1254', 'windows-1257', 'gb18030', 'big5', 'shift_jis', 'euc-kr', 'utf-8'];
+const OFFERED_ENCODINGS = [
+  'windows-1252',
+  'utf-16le',
+  'utf-16be',
+  'windows-1250',
+  'macintosh',
+  'windows-1251',
+  'windows-1253',
+  'windows-1254',
+  'windows-1257',
+  'gb18030',
+  'big5',
+  'shift_jis',
+  'euc-kr',
+  'utf-8',
+];
 const SAMPLE_BYTES = 8_192;
 const SAMPLE_CONTEXT_LENGTH = 20;
 const NON_ASCII = /[^\p{ASCII}]/u;

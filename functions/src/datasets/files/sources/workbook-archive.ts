@@ -35,7 +35,9 @@ function countSpannedCells(xml: string): number {
   for (const [, letters = ''] of xml.matchAll(/\sr=["']([A-Z]{2,})\d+["'][^<>/]{0,300}>/g)) {
     filledColumns.add(letters);
   }
-  return lastRowNumber * [...filledColumns].reduce((last, letters) => Math.max(last, getColumnNumber(letters)), 1);
+  return (
+    lastRowNumber * [...filledColumns].reduce((last, letters) => Math.max(last, getColumnNumber(letters)), 1)
+  );
 }
 
 /** The XML parts of an XLSX file by path. Refuses a file that would take too much memory to parse. */
@@ -45,7 +47,8 @@ export function unpackWorkbook(bytes: Uint8Array): Map<string, Buffer> {
   for (const [path, content] of Object.entries(unpackXmlParts(bytes))) {
     const buffer = Buffer.from(content.buffer, content.byteOffset, content.length);
     if (!path.endsWith('sharedStrings.xml')) cellCount += countSpannedCells(buffer.toString('latin1'));
-    if (cellCount > MAX_CELLS_PER_FILE) throw new DomainError('fileTooManyCells', { limit: MAX_CELLS_PER_FILE });
+    if (cellCount > MAX_CELLS_PER_FILE)
+      throw new DomainError('fileTooManyCells', { limit: MAX_CELLS_PER_FILE });
     parts.set(path, buffer);
   }
   return parts;

@@ -13,7 +13,15 @@ const MS_PER_HOUR = MS_PER_DAY / 24;
 /** Zeros with at most literals between them, as in 00000, 000-00-0000 and "INV-"0000. */
 const PADDED_CODE_FORMAT = /^(?:"[^"]*"|\\.|[- ])*00(?:"[^"]*"|\\.|[- 0])*$/;
 /** By BIFF error code. */
-const ERROR_TEXTS: Partial<Record<number, string>> = { 0x00: '#NULL!', 0x07: '#DIV/0!', 0x0f: '#VALUE!', 0x17: '#REF!', 0x1d: '#NAME?', 0x24: '#NUM!', 0x2a: '#N/A' };
+const ERROR_TEXTS: Partial<Record<number, string>> = {
+  0x00: '#NULL!',
+  0x07: '#DIV/0!',
+  0x0f: '#VALUE!',
+  0x17: '#REF!',
+  0x1d: '#NAME?',
+  0x24: '#NUM!',
+  0x2a: '#N/A',
+};
 
 function dropResidue(value: number): number {
   return Number.isInteger(value) ? value : Number(value.toPrecision(EXCEL_PRECISION));
@@ -38,7 +46,8 @@ function createNumberConverter(pattern: string, serialEpochDay: EpochDay): Numbe
   if (isDate) {
     const length = type === 'date' ? 10 : undefined;
     // A formula that refers to a blank date gives zero.
-    return (serial) => (serial === 0 ? '' : (formatSerial(serial, serialEpochDay)?.slice(0, length) ?? '####'));
+    return (serial) =>
+      serial === 0 ? '' : (formatSerial(serial, serialEpochDay)?.slice(0, length) ?? '####');
   }
   const example = applyFormat(pattern, 1);
   if (example.includes('%')) {

@@ -1,6 +1,14 @@
 import { DomainError } from '@core/errors/domain-error';
 import type { EpochDay } from '@core/time/calendar';
-import { type CellObject, CFB, type ParsingOptions, type Range, read, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import {
+  type CellObject,
+  CFB,
+  type ParsingOptions,
+  type Range,
+  read,
+  type WorkBook,
+  type WorkSheet,
+} from '@e965/xlsx';
 import { zipSync } from 'fflate';
 import { z } from 'zod';
 
@@ -13,7 +21,13 @@ import { createCellConverter } from './workbook-cells';
 type SheetRow = (CellObject | undefined)[];
 
 /** Stubs are the cells without a value, among them the formulas that were never calculated. */
-const PARSING_OPTIONS: ParsingOptions = { dense: true, cellNF: true, cellText: false, cellHTML: false, sheetStubs: true };
+const PARSING_OPTIONS: ParsingOptions = {
+  dense: true,
+  cellNF: true,
+  cellText: false,
+  cellHTML: false,
+  sheetStubs: true,
+};
 /** [MS-XLS] 2.4.345 Window1, whose sixth 16-bit field is the index of the active sheet. */
 const WINDOW_RECORD = { type: 0x3d, activeSheetOffset: 10 };
 const RECORD_HEADER_BYTES = 4;
@@ -29,7 +43,11 @@ function hasContent(cell: CellObject | undefined): boolean {
  * A label that is merged over several rows belongs to each of them. An amount belongs to the group once, so a
  * number is repeated only as a year or in the first column.
  */
-function fillMergedRows(rows: (SheetRow | undefined)[], merges: Range[], isLabel: (cell: CellObject) => boolean): void {
+function fillMergedRows(
+  rows: (SheetRow | undefined)[],
+  merges: Range[],
+  isLabel: (cell: CellObject) => boolean,
+): void {
   for (const { s: start, e: end } of merges) {
     const firstRow = rows[start.r] ?? [];
     const cell = firstRow[start.c];
@@ -47,7 +65,11 @@ function toRowSource(sheet: string, worksheet: WorkSheet, serialEpochDay: EpochD
   fillMergedRows(rows, merges, (cell) => typeof convertCell(cell) === 'string' || isYear(String(cell.v)));
 
   function visitRows(maxRowCount: number, visit: (row: RawRow) => void): void {
-    for (let rowIndex = 0, visitedCount = 0; rowIndex < rows.length && visitedCount < maxRowCount; rowIndex++) {
+    for (
+      let rowIndex = 0, visitedCount = 0;
+      rowIndex < rows.length && visitedCount < maxRowCount;
+      rowIndex++
+    ) {
       const row = rows[rowIndex] ?? [];
       const cells = [...row.slice(0, row.findLastIndex(hasContent) + 1)].map(convertCell);
       if (!cells.some(isFilled)) continue;
@@ -97,8 +119,10 @@ function findActiveXlsSheet(bytes: Buffer): number | undefined {
     read(bytes: Buffer, options: { type: 'buffer' }): unknown;
     find(file: unknown, path: string): { content: Uint8Array } | null;
   };
-  const records = Buffer.from(container.find(container.read(bytes, { type: 'buffer' }), 'Workbook')?.content ?? []);
-  for (let offset = 0; offset + RECORD_HEADER_BYTES <= records.length; ) {
+  const records = Buffer.from(
+    container.find(container.read(bytes, { type: 'buffer' }), 'Workbook')?.content ?? [],
+  );
+  for (let offset = 0; offset + RECORD_HEADER_BYTES <= records.length;) {
     const dataOffset = offset + RECORD_HEADER_BYTES;
     if (records.readUInt16LE(offset) === WINDOW_RECORD.type) {
       return records.readUInt16LE(dataOffset + WINDOW_RECORD.activeSheetOffset);
@@ -123,10 +147,14 @@ export function openXlsx(bytes: Buffer): SourceList {
 }
 
 export function openXls(bytes: Buffer): SourceList {
-  return refuseMalformed('XLS', () => listSources(read(bytes, { ...PARSING_OPTIONS }), findActiveXlsSheet(bytes)));
+  return refuseMalformed('XLS', () =>
+    listSources(read(bytes, { ...PARSING_OPTIONS }), findActiveXlsSheet(bytes)),
+  );
 }
 
 /** Many systems export an HTML table or Excel 2003 XML under the name `.xls`. `raw` keeps their text as text. */
 export function openMarkup(text: string): SourceList {
-  return refuseMalformed('XLS', () => listSources(read(text.trimStart(), { ...PARSING_OPTIONS, type: 'string', raw: true })));
+  return refuseMalformed('XLS', () =>
+    listSources(read(text.trimStart(), { ...PARSING_OPTIONS, type: 'string', raw: true })),
+  );
 }

@@ -39,14 +39,22 @@ function getDigits(value: number): { digitCount: number; lastPlace: number } {
 export function isWithinRounding(total: number, sum: number, count: number): boolean {
   const error = Math.abs(total - sum);
   if (error <= FLOAT_ERROR * Math.max(1, Math.abs(total))) return true;
-  return error <= MAX_RELATIVE_ERROR * Math.abs(total) && error <= getDigits(total).lastPlace * Math.sqrt(count);
+  return (
+    error <= MAX_RELATIVE_ERROR * Math.abs(total) && error <= getDigits(total).lastPlace * Math.sqrt(count)
+  );
 }
 
 export function weighEquality(value: number, expected: number): number | undefined {
-  return Math.abs(value - expected) <= FLOAT_ERROR * Math.abs(value) ? getDigits(value).digitCount : undefined;
+  return Math.abs(value - expected) <= FLOAT_ERROR * Math.abs(value)
+    ? getDigits(value).digitCount
+    : undefined;
 }
 
-function weighSum(value: number, { sum, count, nonZeroCount, min, max }: ColumnStatistics, hasWord: boolean): number | undefined {
+function weighSum(
+  value: number,
+  { sum, count, nonZeroCount, min, max }: ColumnStatistics,
+  hasWord: boolean,
+): number | undefined {
   const error = Math.abs(value - sum);
   if (error > MAX_RELATIVE_ERROR * Math.abs(value)) return undefined;
   const exactEvidence = weighEquality(value, sum);
@@ -58,7 +66,12 @@ function weighSum(value: number, { sum, count, nonZeroCount, min, max }: ColumnS
   if (exactEvidence === undefined && !hasWord && !isRounded) return undefined;
   const digitEvidence = exactEvidence ?? Math.log10(Math.abs(value) / (2 * error));
   // A row of data is rarely as large as many others together, but mixed signs often cancel out to its size.
-  return digitEvidence + (largestShare < 1 && min * max >= 0 ? Math.min(nonZeroCount - 2, MAX_SIZE_EVIDENCE) : -Math.log10(count) / 2);
+  return (
+    digitEvidence +
+    (largestShare < 1 && min * max >= 0
+      ? Math.min(nonZeroCount - 2, MAX_SIZE_EVIDENCE)
+      : -Math.log10(count) / 2)
+  );
 }
 
 function weighMean(value: number, { sum, count, min, max }: ColumnStatistics): number | undefined {
@@ -75,7 +88,15 @@ export class Block {
   readonly columns: ColumnStatistics[];
 
   constructor(numberColumns: number[][]) {
-    this.columns = numberColumns.map((values) => ({ values, count: 0, nonZeroCount: 0, first: NaN, sum: 0, min: Infinity, max: -Infinity }));
+    this.columns = numberColumns.map((values) => ({
+      values,
+      count: 0,
+      nonZeroCount: 0,
+      first: NaN,
+      sum: 0,
+      min: Infinity,
+      max: -Infinity,
+    }));
   }
 
   addRow(rowIndex: number): void {
@@ -93,7 +114,10 @@ export class Block {
   }
 
   matchSum(rowIndex: number, hasWord: boolean): Match | undefined {
-    const isAllZero = hasWord && this.rowCount > 0 && this.columns.every(({ values, sum }) => !values[rowIndex] && (sum === 0 || values[rowIndex] !== 0));
+    const isAllZero =
+      hasWord &&
+      this.rowCount > 0 &&
+      this.columns.every(({ values, sum }) => !values[rowIndex] && (sum === 0 || values[rowIndex] !== 0));
     if (isAllZero) return { kind: 'sum', evidence: 0, isRepeat: true };
     return this.matchRow(rowIndex, 'sum', (value, column) => weighSum(value, column, hasWord));
   }
@@ -121,6 +145,8 @@ export class Block {
     if (isRepeat) return matchedCount === filledCount ? { kind, evidence: 0, isRepeat } : undefined;
     // Columns often follow each other, as amounts do quantities, so a second one adds little.
     const evidence = bestEvidence + (matchedCount - 1) / 2 - Math.log10(filledCount / matchedCount);
-    return 2 * matchedCount >= filledCount || evidence >= STANDALONE_EVIDENCE ? { kind, evidence, isRepeat } : undefined;
+    return 2 * matchedCount >= filledCount || evidence >= STANDALONE_EVIDENCE
+      ? { kind, evidence, isRepeat }
+      : undefined;
   }
 }

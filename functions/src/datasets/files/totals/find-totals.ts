@@ -60,7 +60,10 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
     // A total has no date, or that of the rows that it sums.
     const day = days?.[rowIndex] ?? NaN;
     const hasOwnDate = !Number.isNaN(day) && day !== days?.[rowIndexes[position - 1] ?? -1];
-    const isInFamily = family !== 0 && !rejectedFamilies.has(family) && (missBalances.get(family) ?? 0) < MAX_FAMILY_MISS_COUNT;
+    const isInFamily =
+      family !== 0 &&
+      !rejectedFamilies.has(family) &&
+      (missBalances.get(family) ?? 0) < MAX_FAMILY_MISS_COUNT;
 
     function isProven(total: Total): boolean {
       if ((total.isRepeat || hasOwnDate) && !hasTotalWord(mark)) return false;
@@ -68,14 +71,21 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
       if (total.kind === 'derived') return total.followsTotal && evidence >= MIN_EVIDENCE;
       if (!isEdge || !total.isCumulative) return !hasOwnDate && total.evidence > requiredEvidence + 1;
       const hasRareBlanks = Boolean(mark?.missingLabels) && (familySizes.get(family) ?? 0) <= 3;
-      return total.followsTotal || evidence + (hasRareBlanks ? MIN_EVIDENCE : 0) + Number(total.kind === 'sum' && total.rowCount > 2) >= MIN_EVIDENCE;
+      return (
+        total.followsTotal ||
+        evidence + (hasRareBlanks ? MIN_EVIDENCE : 0) + Number(total.kind === 'sum' && total.rowCount > 2) >=
+          MIN_EVIDENCE
+      );
     }
 
     const total = scanner.tryTotal(rowIndex, isInFamily || isEdge ? mark : undefined, isEdge, (candidate) => {
       if (isProven(candidate)) provenRowIndexes.add(rowIndex);
-      return provenRowIndexes.has(rowIndex) || (isInFamily && (!hasOwnDate || (hasTotalWord(mark) && family > 1)));
+      return (
+        provenRowIndexes.has(rowIndex) || (isInFamily && (!hasOwnDate || (hasTotalWord(mark) && family > 1)))
+      );
     });
-    if (total) totals.set(rowIndex, { ...total, isGrand: isEdge && total.isCumulative && total.kind !== 'derived' });
+    if (total)
+      totals.set(rowIndex, { ...total, isGrand: isEdge && total.isCumulative && total.kind !== 'derived' });
     else scanner.addDataRow(rowIndex, isInFamily);
     if (isInFamily) missBalances.set(family, (missBalances.get(family) ?? 0) + (total ? -1 : 1));
   });
@@ -89,7 +99,10 @@ function isConvincingFamily(members: [number, Total][], familySize: number, inpu
   if (members.length < (hasWord ? 0.5 : 0.8) * familySize) return false;
   if (sumCount < familySize / 4 && !(hasWord && members.length === familySize)) return false;
   const blankEvidence = mark?.missingLabels ? 2 : 0;
-  const evidence = sum(members, ([rowIndex, total]) => total.evidence + weighWord(total, input.marks[rowIndex]) + blankEvidence);
+  const evidence = sum(
+    members,
+    ([rowIndex, total]) => total.evidence + weighWord(total, input.marks[rowIndex]) + blankEvidence,
+  );
   return evidence - (familySize - members.length) >= getRequiredEvidence(input);
 }
 
@@ -99,7 +112,11 @@ function findMarkedTotals(input: TotalsInput): FoundTotals {
     const mark = input.marks[rowIndex];
     return mark ? getFamilyKey(mark) : 0;
   };
-  const familySizes = rollup(input.rowIndexes.filter((rowIndex) => input.marks[rowIndex]), (group) => group.length, getFamily);
+  const familySizes = rollup(
+    input.rowIndexes.filter((rowIndex) => input.marks[rowIndex]),
+    (group) => group.length,
+    getFamily,
+  );
   const rejectedFamilies = new Set<number>();
   for (let scanCount = 1; ; scanCount++) {
     const { totals, provenRowIndexes } = scanMarkedRows(input, familySizes, rejectedFamilies);
@@ -108,7 +125,8 @@ function findMarkedTotals(input: TotalsInput): FoundTotals {
       .filter(([family, members]) => !isConvincingFamily(members, familySizes.get(family) ?? 0, input))
       .map(([family]) => family);
     if (doubtfulFamilies.length === 0) return totals;
-    for (const family of scanCount < MAX_SCAN_COUNT ? doubtfulFamilies : familySizes.keys()) rejectedFamilies.add(family);
+    for (const family of scanCount < MAX_SCAN_COUNT ? doubtfulFamilies : familySizes.keys())
+      rejectedFamilies.add(family);
   }
 }
 
@@ -120,15 +138,22 @@ function findUnmarkedSubtotals(input: TotalsInput, requiredEvidence: number): Fo
   for (const [position, rowIndex] of input.rowIndexes.entries()) {
     // Of two equal rows, the second is data if the next row is their sum.
     const nextRowIndex = input.rowIndexes[position + 1] ?? -1;
-    const isHalfOfNext = () => input.numberColumns.some((values) => values[rowIndex] && values[nextRowIndex] === 2 * values[rowIndex]);
-    const total = scanner.tryTotal(rowIndex, undefined, false, ({ kind, isRepeat }) => kind === 'sum' && !(isRepeat && isHalfOfNext()));
+    const isHalfOfNext = () =>
+      input.numberColumns.some((values) => values[rowIndex] && values[nextRowIndex] === 2 * values[rowIndex]);
+    const total = scanner.tryTotal(
+      rowIndex,
+      undefined,
+      false,
+      ({ kind, isRepeat }) => kind === 'sum' && !(isRepeat && isHalfOfNext()),
+    );
     if (total) totals.set(rowIndex, { ...total, isGrand: total.isCumulative && nextRowIndex === -1 });
     else scanner.addDataRow(rowIndex, false);
     groupSize = total ? 0 : groupSize + 1;
     if (groupSize > MAX_UNMARKED_GROUP_SIZE) break;
   }
   const sums = [...totals.values()].filter(({ isRepeat }) => !isRepeat);
-  const isConvincing = sums.length >= totals.size / 3 && sum(sums, ({ evidence }) => evidence - 0.5) >= requiredEvidence;
+  const isConvincing =
+    sums.length >= totals.size / 3 && sum(sums, ({ evidence }) => evidence - 0.5) >= requiredEvidence;
   return groupSize === 0 && totals.size > 1 && isConvincing ? totals : new Map<never, never>();
 }
 
@@ -140,13 +165,24 @@ function findTotalOverSubtotals({ numberColumns, marks, rowIndexes }: TotalsInpu
   const otherRowIndexes = rowIndexes.slice(0, -1);
   const block = new Block(numberColumns);
   for (const otherRowIndex of otherRowIndexes) block.addRow(otherRowIndex);
-  const match = block.matchRow(rowIndex, 'sum', (value, column) => weighEquality(value, column.sum / 2) ?? weighEquality(value, column.sum / 3));
+  const match = block.matchRow(
+    rowIndex,
+    'sum',
+    (value, column) => weighEquality(value, column.sum / 2) ?? weighEquality(value, column.sum / 3),
+  );
   if (!match) return totals;
 
   for (const order of [otherRowIndexes.toReversed(), otherRowIndexes]) {
     const subtotals = findUnmarkedSubtotals({ numberColumns, marks, days: undefined, rowIndexes: order }, 0);
     const rowCount = block.rowCount - subtotals.size;
-    if (subtotals.size > 0) return subtotals.set(rowIndex, { ...match, rowCount, isCumulative: true, followsTotal: false, isGrand: true });
+    if (subtotals.size > 0)
+      return subtotals.set(rowIndex, {
+        ...match,
+        rowCount,
+        isCumulative: true,
+        followsTotal: false,
+        isGrand: true,
+      });
   }
   return totals;
 }

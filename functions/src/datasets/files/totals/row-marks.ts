@@ -26,7 +26,10 @@ function findBlankRows({ parsed, invalidTexts, distinctTexts }: ReadColumn): num
   return rowIndexes;
 }
 
-function forEachWordedRow({ parsed, invalidTexts, distinctTexts }: ReadColumn, visit: (label: string, rowIndex: number) => void): void {
+function forEachWordedRow(
+  { parsed, invalidTexts, distinctTexts }: ReadColumn,
+  visit: (label: string, rowIndex: number) => void,
+): void {
   const wordedTexts = distinctTexts && new Set([...distinctTexts].filter(findTotalWord));
   if (wordedTexts?.size === 0) return;
   const labels = parsed.type === 'text' ? parsed.values : invalidTexts;
@@ -42,7 +45,8 @@ export function markRows(columns: ReadColumn[], rowCount: number): RowMarks {
   columns.forEach((column, columnIndex) => {
     const blankRowIndexes = findBlankRows(column);
     if (blankRowIndexes.length <= 0.6 * rowCount) {
-      for (const rowIndex of blankRowIndexes) getMark(rowIndex).missingLabels |= 1 << columnIndex % LABEL_BIT_COUNT;
+      for (const rowIndex of blankRowIndexes)
+        getMark(rowIndex).missingLabels |= 1 << (columnIndex % LABEL_BIT_COUNT);
     }
     const labels = new Map<number, string>();
     forEachWordedRow(column, (label, rowIndex) => labels.set(rowIndex, label));

@@ -13,7 +13,10 @@ const TOTAL_PATTERN = createWordPattern(
   ].join('|'),
   '[合小総總总][計计]|[합소총]계',
 );
-const AVERAGE_PATTERN = createWordPattern('average|avg|mean|durchschnitt|mittelwert|promedio|^m[eé]dia$|moyenne|gemiddelde|ø', '平均');
+const AVERAGE_PATTERN = createWordPattern(
+  'average|avg|mean|durchschnitt|mittelwert|promedio|^m[eé]dia$|moyenne|gemiddelde|ø',
+  '平均',
+);
 const STATISTIC_PATTERN = /^(count|anzahl|min(imum)?|max(imum)?|median)\W*$/i;
 const MAX_LABEL_LENGTH = 80;
 
@@ -27,5 +30,8 @@ export function findTotalWord(label: string): TotalWord | undefined {
 
 /** True for "Total:", but not for "Total Wine". */
 export function isBareTotalWord(label: string): boolean {
-  return findTotalWord(label) !== undefined && !/\p{L}/u.test(label.replace(TOTAL_PATTERN, '').replace(AVERAGE_PATTERN, ''));
+  return (
+    findTotalWord(label) !== undefined &&
+    !/\p{L}/u.test(label.replace(TOTAL_PATTERN, '').replace(AVERAGE_PATTERN, ''))
+  );
 }

@@ -41,7 +41,12 @@ export class TotalsScanner {
    * Records the row as a total if it matches a block and `accept` agrees. `isEdge` rows are at the table's end,
    * where a mean needs no word.
    */
-  tryTotal(rowIndex: number, mark: RowMark | undefined, isEdge: boolean, accept: (total: Total) => boolean): Total | undefined {
+  tryTotal(
+    rowIndex: number,
+    mark: RowMark | undefined,
+    isEdge: boolean,
+    accept: (total: Total) => boolean,
+  ): Total | undefined {
     const found = this.findMatch(rowIndex, mark, isEdge);
     if (!found) return undefined;
     const { match, block } = found;
@@ -55,23 +60,35 @@ export class TotalsScanner {
 
     const level = block === this.allRows ? this.levels.length : Math.max(0, this.levels.indexOf(block));
     const closedCount = Math.min(level + 1, MAX_LEVEL_COUNT);
-    this.levels = [...Array.from({ length: closedCount }, () => new Block(this.numberColumns)), ...this.levels.slice(closedCount)];
+    this.levels = [
+      ...Array.from({ length: closedCount }, () => new Block(this.numberColumns)),
+      ...this.levels.slice(closedCount),
+    ];
     this.closedBlock = block;
     this.recentRowIndexes = [];
-    if (match.kind !== 'mean') this.totalRowIndexes = [rowIndex, ...this.totalRowIndexes].slice(0, MAX_OPERAND_COUNT);
+    if (match.kind !== 'mean')
+      this.totalRowIndexes = [rowIndex, ...this.totalRowIndexes].slice(0, MAX_OPERAND_COUNT);
     return total;
   }
 
   private findMatch(rowIndex: number, mark: RowMark | undefined, isEdge: boolean) {
     const hasWord = hasTotalWord(mark);
-    const blocks = this.closedBlock && (mark ?? isEdge) ? [...this.levels, this.allRows, this.closedBlock] : [...this.levels, this.allRows];
+    const blocks =
+      this.closedBlock && (mark ?? isEdge)
+        ? [...this.levels, this.allRows, this.closedBlock]
+        : [...this.levels, this.allRows];
     let best: { match: Match; block: Block } | undefined;
     for (const block of blocks) {
-      const match = block.matchSum(rowIndex, hasWord) ?? (isEdge || mark?.word === 'average' ? block.matchMean(rowIndex) : undefined);
+      const match =
+        block.matchSum(rowIndex, hasWord) ??
+        (isEdge || mark?.word === 'average' ? block.matchMean(rowIndex) : undefined);
       if (match && match.evidence > (best?.match.evidence ?? -Infinity)) best = { match, block };
     }
     if (best) return best;
-    return (mark && this.matchRecentRows(rowIndex)) ?? (hasWord || this.closedBlock ? this.matchDerived(rowIndex) : undefined);
+    return (
+      (mark && this.matchRecentRows(rowIndex)) ??
+      (hasWord || this.closedBlock ? this.matchDerived(rowIndex) : undefined)
+    );
   }
 
   /** A group need not start at a subtotal: the one before it may have none. */

@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest';
+
+import { createCellParser } from '@/components/datasets/grid/cell-parser';
+import { createDateInputFormat } from '@/i18n/date-input';
+import { createNumberFormatters } from '@/i18n/number-format';
+
+const parseCell = createCellParser({ ...createNumberFormatters('en'), ...createDateInputFormat('en-US') });
+
+test.each(['1/9/0227', '0227-01-09'])('refuses the year in %s', (text) => {
+  expect(parseCell(text, 'date')).toBeUndefined();
+});
+
+test('keeps the placeholder date that exports use for none', () => {
+  expect(parseCell('0001-01-01', 'date')).toBe('0001-01-01');
+});
+
+test('reads a percentage as a fraction', () => {
+  expect(parseCell('8.2%', 'number')).toBe(0.082);
+});
