@@ -70,8 +70,7 @@ function* listHeaders(source: RowSource, settings: ReadSettings): Generator<Head
     return;
   }
   const { leadingRows } = source;
-  const guessedHeader = guessHeader(source);
-  if (createsDataset(settings) || guessedHeader.kind === 'none') yield guessedHeader;
+  yield guessHeader(source);
   for (const row of leadingRows) yield buildHeader(source, 'one-row', row);
   for (const [index, row] of leadingRows.entries())
     yield buildHeader(source, 'two-rows', row, leadingRows[index + 1]);
@@ -110,7 +109,7 @@ function guessLocation(sources: NonEmptyList<RowSource>, settings: ReadSettings)
   const isTable = ({ leadingRows }: RowSource) =>
     leadingRows.filter((row) => countFilledCells(row) > 1).length > 1;
   const source = sources.find(isTable) ?? sources[0];
-  const [header] = listHeaders(source, { ...settings, isNewDataset: true });
+  const [header] = listHeaders(source, settings);
   if (!header) throw new DomainError('headerRowBlank', { row: settings.options?.headerRow ?? 1 });
   return { source, header };
 }
