@@ -31,8 +31,14 @@ const MAX_EXCERPT_NUMBERS = 3;
 const MIN_OUTLIER_ROW_COUNT = 5;
 
 /** A filtered or cut-off export keeps the total of all rows, and a count or a maximum may follow a total. */
-function findUnprovenTotals({ numberColumns, marks, rowIndexes }: TotalsInput, totals: FoundTotals, footerStart: number): number[] {
-  const edgeRowIndexes = [...new Set([0, ...range(footerStart, marks.length)])].filter((rowIndex) => marks[rowIndex] && !totals.has(rowIndex));
+function findUnprovenTotals(
+  { numberColumns, marks, rowIndexes }: TotalsInput,
+  totals: FoundTotals,
+  footerStart: number,
+): number[] {
+  const edgeRowIndexes = [...new Set([0, ...range(footerStart, marks.length)])].filter(
+    (rowIndex) => marks[rowIndex] && !totals.has(rowIndex),
+  );
   const grandRowIndex = [...totals].find(([, total]) => total.isGrand && total.kind === 'sum')?.[0];
   if (grandRowIndex !== undefined && grandRowIndex >= footerStart) {
     return edgeRowIndexes.filter((rowIndex) => rowIndex > grandRowIndex);
@@ -41,22 +47,29 @@ function findUnprovenTotals({ numberColumns, marks, rowIndexes }: TotalsInput, t
   if (wordedRowIndexes.length === 0) return [];
 
   const block = new Block(numberColumns);
-  for (const rowIndex of rowIndexes) if (!totals.has(rowIndex) && !wordedRowIndexes.includes(rowIndex)) block.addRow(rowIndex);
+  for (const rowIndex of rowIndexes)
+    if (!totals.has(rowIndex) && !wordedRowIndexes.includes(rowIndex)) block.addRow(rowIndex);
   return wordedRowIndexes.filter((rowIndex) => {
     const { isBareWord = false, missingLabels = 0 } = marks[rowIndex] ?? {};
-    const exceedsSum = block.columns.some(({ values, sum, count }) => count > 1 && (values[rowIndex] ?? NaN) / sum >= 0.9);
+    const exceedsSum = block.columns.some(
+      ({ values, sum, count }) => count > 1 && (values[rowIndex] ?? NaN) / sum >= 0.9,
+    );
     const hasNumber = numberColumns.some((values) => !Number.isNaN(values[rowIndex]));
-    if (missingLabels !== 0 || (!hasNumber && numberColumns.length > 0)) return exceedsSum || (isBareWord && rowIndex > 0);
+    if (missingLabels !== 0 || (!hasNumber && numberColumns.length > 0))
+      return exceedsSum || (isBareWord && rowIndex > 0);
     return isBareWord && exceedsSum && block.rowCount >= MIN_OUTLIER_ROW_COUNT;
   });
 }
 
 /** Below the last row of data: lone texts that are set apart, and remarks that stand in a number or date column. */
-function findFootnotes({ columns, rowNumbers, loneTextRows }: CollectedRows, totalRowIndexes: Set<number>): number[] {
-  const countValues = (rowIndex: number) => columns.filter(({ parsed }) => parsed.type !== 'text' && !Number.isNaN(parsed.values[rowIndex])).length;
+function findFootnotes(
+  { columns, rowNumbers, loneTextRows }: CollectedRows,
+  totalRowIndexes: Set<number>,
+): number[] {
+  const countValues = (rowIndex: number) =>
+    columns.filter(({ parsed }) => parsed.type !== 'text' && !Number.isNaN(parsed.values[rowIndex])).length;
   const isRemark = (rowIndex: number) =>
-    columns.some(({ invalidTexts }) => invalidTexts?.has(rowIndex)) &&
-    countValues(rowIndex) <= 1;
+    columns.some(({ invalidTexts }) => invalidTexts?.has(rowIndex)) && countValues(rowIndex) <= 1;
   // A statement starts each row with its date, so a word there, without any amount, is no transaction.
   const hasAmounts = columns.some(({ parsed }) => parsed.type === 'number');
   const leadingDateColumn = hasAmounts && columns[0]?.parsed.type === 'date' ? columns[0] : undefined;
@@ -64,11 +77,16 @@ function findFootnotes({ columns, rowNumbers, loneTextRows }: CollectedRows, tot
     totalRowIndexes.has(rowIndex - 1) ||
     (countValues(rowIndex) === 0 && leadingDateColumn?.invalidTexts?.has(rowIndex) === true) ||
     (rowNumbers[rowIndex] ?? 0) > (rowNumbers[rowIndex - 1] ?? Infinity) + 1 ||
-    (loneTextRows.has(rowIndex) && (loneTextRows.get(rowIndex)?.isUnseparated === true || isRemark(rowIndex)));
+    (loneTextRows.has(rowIndex) &&
+      (loneTextRows.get(rowIndex)?.isUnseparated === true || isRemark(rowIndex)));
 
   const lastRowIndexes = range(Math.max(1, rowNumbers.length - MAX_FOOTER_ROWS), rowNumbers.length);
-  const lastDataPosition = lastRowIndexes.findLastIndex((rowIndex) => !totalRowIndexes.has(rowIndex) && !loneTextRows.has(rowIndex) && !isRemark(rowIndex));
-  const footer = lastRowIndexes.slice(lastDataPosition + 1).filter((rowIndex) => !totalRowIndexes.has(rowIndex));
+  const lastDataPosition = lastRowIndexes.findLastIndex(
+    (rowIndex) => !totalRowIndexes.has(rowIndex) && !loneTextRows.has(rowIndex) && !isRemark(rowIndex),
+  );
+  const footer = lastRowIndexes
+    .slice(lastDataPosition + 1)
+    .filter((rowIndex) => !totalRowIndexes.has(rowIndex));
   const firstPosition = footer.findIndex(isSetApart);
   const headings = [...loneTextRows.keys()].filter((rowIndex) => columns.length > 2 && isRemark(rowIndex));
   return [...headings, ...(firstPosition === -1 ? [] : footer.slice(firstPosition))];
@@ -79,22 +97,37 @@ function getLabel({ parsed, invalidTexts }: ReadColumn, rowIndex: number): strin
   return /[\p{L}\p{N}]/u.test(text) ? text : '';
 }
 
-function excerptSummaryRow({ columns, rowNumbers }: CollectedRows, numberColumns: number[][], rowIndex: number): Required<RowExcerpt> {
+function excerptSummaryRow(
+  { columns, rowNumbers }: CollectedRows,
+  numberColumns: number[][],
+  rowIndex: number,
+): Required<RowExcerpt> {
   return {
     row: rowNumbers[rowIndex] ?? 0,
-    text: quoteText(columns.map((column) => getLabel(column, rowIndex)).filter(Boolean).join(' ')),
-    numbers: numberColumns.map((values) => values[rowIndex] ?? NaN).filter((value) => !Number.isNaN(value)).slice(0, MAX_EXCERPT_NUMBERS),
+    text: quoteText(
+      columns
+        .map((column) => getLabel(column, rowIndex))
+        .filter(Boolean)
+        .join(' '),
+    ),
+    numbers: numberColumns
+      .map((values) => values[rowIndex] ?? NaN)
+      .filter((value) => !Number.isNaN(value))
+      .slice(0, MAX_EXCERPT_NUMBERS),
   };
 }
 
 function prepareTotalsInput({ columns, rowNumbers }: CollectedRows): TotalsInput {
-  const listValues = (type: 'number' | 'date') => columns.flatMap(({ parsed }) => (parsed.type === type ? [parsed.values] : []));
+  const listValues = (type: 'number' | 'date') =>
+    columns.flatMap(({ parsed }) => (parsed.type === type ? [parsed.values] : []));
   const numberColumns = listValues('number');
   return {
     numberColumns,
     days: listValues('date')[0],
     marks: markRows(columns, rowNumbers.length),
-    rowIndexes: range(rowNumbers.length).filter((rowIndex) => numberColumns.some((values) => !Number.isNaN(values[rowIndex]))),
+    rowIndexes: range(rowNumbers.length).filter((rowIndex) =>
+      numberColumns.some((values) => !Number.isNaN(values[rowIndex])),
+    ),
   };
 }
 
@@ -103,10 +136,18 @@ export function resolveSummaryRows(rows: CollectedRows, log: QuestionLog): Summa
   const input = prepareTotalsInput(rows);
   const { marks, numberColumns } = input;
   const totals = findTotals(input);
-  const lastDataRowIndex = marks.findLastIndex((mark, rowIndex) => !mark && !totals.has(rowIndex) && !rows.loneTextRows.has(rowIndex));
-  const unprovenRowIndexes = findUnprovenTotals(input, totals, Math.max(lastDataRowIndex + 1, marks.length - MAX_FOOTER_ROWS));
+  const lastDataRowIndex = marks.findLastIndex(
+    (mark, rowIndex) => !mark && !totals.has(rowIndex) && !rows.loneTextRows.has(rowIndex),
+  );
+  const unprovenRowIndexes = findUnprovenTotals(
+    input,
+    totals,
+    Math.max(lastDataRowIndex + 1, marks.length - MAX_FOOTER_ROWS),
+  );
   const totalRowIndexes = new Set([...totals.keys(), ...unprovenRowIndexes]);
-  const rowIndexes = [...new Set([...totalRowIndexes, ...findFootnotes(rows, totalRowIndexes)])].sort((left, right) => left - right);
+  const rowIndexes = [...new Set([...totalRowIndexes, ...findFootnotes(rows, totalRowIndexes)])].sort(
+    (left, right) => left - right,
+  );
   const [firstRowIndex] = rowIndexes;
   if (firstRowIndex === undefined) return { totals, unprovenRowIndexes, omittedRowIndexes: [] };
 
@@ -122,13 +163,21 @@ export function resolveSummaryRows(rows: CollectedRows, log: QuestionLog): Summa
     rows.columns.find((candidate) => getLabel(candidate, firstRowIndex)) ??
     rows.columns.find(({ parsed }) => parsed.values[firstRowIndex] === first.numbers[0]);
   const keptRowNumbers = new Set(log.options.keepRows);
-  const omittedRowIndexes = rowIndexes.filter((rowIndex) => !keptRowNumbers.has(rows.rowNumbers[rowIndex] ?? 0));
+  const omittedRowIndexes = rowIndexes.filter(
+    (rowIndex) => !keptRowNumbers.has(rows.rowNumbers[rowIndex] ?? 0),
+  );
   const choice = log.askQuestion({
     option: 'totalsRow',
     reason: 'totalsRowFound',
-    parameters: { row: first.row, column: column?.field.name ?? '', value: first.text || String(first.numbers[0] ?? '') },
+    parameters: {
+      row: first.row,
+      column: column?.field.name ?? '',
+      value: first.text || String(first.numbers[0] ?? ''),
+    },
     count: rowIndexes.length,
-    rows: rowIndexes.slice(0, MAX_LISTED_SUMMARY_ROWS).map((rowIndex) => excerptSummaryRow(rows, numberColumns, rowIndex)),
+    rows: rowIndexes
+      .slice(0, MAX_LISTED_SUMMARY_ROWS)
+      .map((rowIndex) => excerptSummaryRow(rows, numberColumns, rowIndex)),
     choices: ['skip', 'keep'],
     subjects: rowIndexes.map(getSubject),
     // Exceptions are row numbers, which the next file does not share.
