@@ -2,6 +2,7 @@ import { readLatestCode } from '@dev/client/sign-in';
 import { ensureEmulators } from '@dev/stack/emulators';
 import { OUTBOX_URL, PORTS } from '@dev/stack/environment';
 import { expect } from '@playwright/test';
+import { getButton } from '@test/support/browser/controls';
 import { test } from '@test/support/browser/fixtures';
 import { openMenuItem, signOut } from '@test/support/browser/menu';
 import { goOffline } from '@test/support/browser/network';
@@ -159,5 +160,25 @@ test.describe('the hosted sign-in page', { tag: ['@sign-in', '@session'] }, () =
     await submitCode(hostedPage, await readLatestCode(email));
 
     await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
+  });
+
+  test.describe('in a desktop browser', { tag: '@desktop' }, () => {
+    test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false, isMobile: false });
+
+    test('a member signs in with mouse and keyboard', async ({ page, team }) => {
+      await page.goto('/');
+      const [hostedPage] = await Promise.all([
+        page.waitForEvent('popup'),
+        getButton(page, 'Sign in').click(),
+      ]);
+
+      await hostedPage.getByLabel('E-mail address').fill(team.viewer.email);
+      await getButton(hostedPage, 'Send code').click();
+      await hostedPage.getByLabel('Code').click();
+      await hostedPage.keyboard.type(await readLatestCode(team.viewer.email));
+      await getButton(hostedPage, 'Sign in').click();
+
+      await expect(page.getByRole('button', { name: 'Sales Ops' })).toBeVisible();
+    });
   });
 });
