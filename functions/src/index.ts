@@ -1,4 +1,5 @@
 import { APP_RETURN_URL } from '@core/api/sign-in';
+import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 
 import { createServer } from './server';
@@ -32,6 +33,16 @@ const creatorDomains = defineString('WORKSPACE_CREATOR_DOMAINS', {
     },
   },
 });
+const maxDatasetRows = defineInt('MAX_DATASET_ROWS', {
+  description: 'The most rows in one dataset, up to 5000000',
+  default: MAX_ROWS_PER_DATASET,
+  input: {
+    text: {
+      validationRegex: /^([1-9]\d{0,5}|[1-4]\d{6}|5000000)$/,
+      validationErrorMessage: 'Enter a whole number from 1 to 5000000',
+    },
+  },
+});
 
 export = createServer({
   mailer: createSmtpMailer(() => ({
@@ -44,4 +55,6 @@ export = createServer({
   mailerSecrets: [smtpPassword],
   returnUrls: [APP_RETURN_URL],
   getCreatorDomains: () => creatorDomains.value(),
+  // In MiB. `getCapacity` reads the same parameter from the environment.
+  queryMemory: maxDatasetRows.greaterThan(MAX_ROWS_PER_DATASET).thenElse(4096, 1024),
 });

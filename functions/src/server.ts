@@ -1,21 +1,29 @@
 // First, because the modules below define functions as they are evaluated.
 import './platform/global-options';
 
+import type { CallableOptions } from 'firebase-functions/v2/https';
+
 import { analysisFunctions } from './analysis/functions';
-import { dashboardFunctions } from './dashboards/functions';
+import { createDashboardFunctions } from './dashboards/functions';
 import { datasetFunctions } from './datasets/functions';
-import { queryFunctions } from './queries/functions';
+import { AGGREGATE_OPTIONS, createQueryFunctions } from './queries/functions';
 import { createSignInFunctions, type SignInDependencies } from './sign-in/functions';
 import { createWorkspaceFunctions, type WorkspaceDependencies } from './workspaces/functions';
 
+interface ServerDependencies extends SignInDependencies, WorkspaceDependencies {
+  /** For the functions that run queries, whose cache grows with `MAX_DATASET_ROWS`. */
+  queryMemory?: CallableOptions['memory'];
+}
+
 /** Every Cloud Function by its deployed name. An entry point supplies what differs between environments. */
-export function createServer(dependencies: SignInDependencies & WorkspaceDependencies) {
+export function createServer(dependencies: ServerDependencies) {
+  const queryOptions = { ...AGGREGATE_OPTIONS, memory: dependencies.queryMemory ?? AGGREGATE_OPTIONS.memory };
   return {
     ...createSignInFunctions(dependencies),
     ...createWorkspaceFunctions(dependencies),
     ...datasetFunctions,
-    ...dashboardFunctions,
-    ...queryFunctions,
+    ...createDashboardFunctions(queryOptions),
+    ...createQueryFunctions(queryOptions),
     ...analysisFunctions,
   };
 }

@@ -1,6 +1,7 @@
 import type { DatasetField } from '@core/datasets/fields';
 import pMap from 'p-map';
 
+import { recordPredecessor } from '../engine/memoize';
 import type { Column, Table } from '../engine/table';
 import { createSharedCache } from '../memory/shared-cache';
 import { listRowRange, takeLeadingRows, takeRows } from './segments/column-values';
@@ -81,6 +82,7 @@ export async function loadColumn(dataset: StoredDataset, field: DatasetField): P
   const latest = joinedColumns.get(cacheKey);
   if (latest && hasSameRows(latest.manifest, manifest)) return latest.column;
   const column = concatenateColumns(field.type, parts);
+  if (previous && sharedRowCount > 0) recordPredecessor(column, previous.column, sharedRowCount);
   joinedColumns.set(cacheKey, { manifest, column });
   return column;
 }

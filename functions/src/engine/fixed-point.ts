@@ -46,33 +46,49 @@ function isAllZero(limb: Int32Array): boolean {
  * A blank becomes 0. Calculated quotients have more digits than their column's `decimalPlaces`; the guard limb
  * keeps the next nine, so that three thirds add up to 1.
  */
-export const encodeFixedPoint = memoizeByColumn(
-  ({ values, decimalPlaces }: NumberColumn): FixedPoint<Int32Array> => {
-    const places = Math.min(decimalPlaces, MAX_PLACES);
-    const scale = POWERS_OF_TEN[places] ?? NaN;
-    const guardLimb = new Int32Array(values.length);
-    const lowLimb = new Int32Array(values.length);
-    const highLimb = new Int32Array(values.length);
-    const limbs = [guardLimb, lowLimb, highLimb];
-    for (let row = 0; row < values.length; row++) {
-      const value = values[row]!;
-      if (Number.isNaN(value)) continue;
-      const units = toUnits(value, places);
-      if (Number.isNaN(units)) {
-        writeDigits(limbs, row, value, places + LIMB_DIGITS);
-        continue;
-      }
-      const highUnits = Math.trunc(units / LIMB_BASE);
-      const remainder = value - units / scale;
-      lowLimb[row] = units - highUnits * LIMB_BASE;
-      if (highUnits !== 0) highLimb[row] = highUnits;
-      if (remainder !== 0) guardLimb[row] = toUnits(remainder * scale, LIMB_DIGITS);
+function encodeValues({ values, decimalPlaces }: NumberColumn): FixedPoint<Int32Array> {
+  const places = Math.min(decimalPlaces, MAX_PLACES);
+  const scale = POWERS_OF_TEN[places] ?? NaN;
+  const guardLimb = new Int32Array(values.length);
+  const lowLimb = new Int32Array(values.length);
+  const highLimb = new Int32Array(values.length);
+  const limbs = [guardLimb, lowLimb, highLimb];
+  for (let row = 0; row < values.length; row++) {
+    const value = values[row]!;
+    if (Number.isNaN(value)) continue;
+    const units = toUnits(value, places);
+    if (Number.isNaN(units)) {
+      writeDigits(limbs, row, value, places + LIMB_DIGITS);
+      continue;
     }
-    // Each limb costs a scan, and most columns need only the low one.
-    if (isAllZero(limbs.at(-1)!)) limbs.pop();
-    return isAllZero(guardLimb) ? { limbs: limbs.slice(1), places } : { limbs, places: places + LIMB_DIGITS };
-  },
-);
+    const highUnits = Math.trunc(units / LIMB_BASE);
+    const remainder = value - units / scale;
+    lowLimb[row] = units - highUnits * LIMB_BASE;
+    if (highUnits !== 0) highLimb[row] = highUnits;
+    if (remainder !== 0) guardLimb[row] = toUnits(remainder * scale, LIMB_DIGITS);
+  }
+  // Each limb costs a scan, and most columns need only the low one.
+  if (isAllZero(limbs.at(-1)!)) limbs.pop();
+  return isAllZero(guardLimb) ? { limbs: limbs.slice(1), places } : { limbs, places: places + LIMB_DIGITS };
+}
+
+function extendEncoding(
+  column: NumberColumn,
+  previous: FixedPoint<Int32Array>,
+  sharedRowCount: number,
+): FixedPoint<Int32Array> | null {
+  const added = encodeValues({ ...column, values: column.values.subarray(sharedRowCount) });
+  if (added.places !== previous.places || added.limbs.length > previous.limbs.length) return null;
+  const limbs = previous.limbs.map((previousLimb, index) => {
+    const limb = new Int32Array(column.values.length);
+    limb.set(previousLimb.subarray(0, sharedRowCount));
+    limb.set(added.limbs[index] ?? [], sharedRowCount);
+    return limb;
+  });
+  return { limbs, places: added.places };
+}
+
+export const encodeFixedPoint = memoizeByColumn(encodeValues, extendEncoding);
 
 /** Joins the sums of two limbs into one if a double holds any total of them, which avoids slow bigints. */
 export function compactLimbSums(limbSums: Float64Array[]): Float64Array[] {

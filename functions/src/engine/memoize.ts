@@ -44,23 +44,46 @@ const encodings = createSharedCache();
 /** Each load supersedes columns, whose encodings would otherwise stay until the cache is full. */
 const encodedInputs = new FinalizationRegistry((key: string) => encodings.delete(key));
 
+function getEncodingKey(name: string, objectIds: number[]): string {
+  return `${name}:${objectIds.join()}`;
+}
+
 /** Memoises an encoding across calls by the identity of `inputs`. `name` must identify `encode`. */
 export function getOrEncode<Encoding extends object>(
   name: string,
   inputs: object[],
   encode: () => Encoding,
 ): Encoding {
-  const key = `${name}:${inputs.map(getObjectId).join()}`;
+  const key = getEncodingKey(name, inputs.map(getObjectId));
   return encodings.getOrCompute(key, () => {
     for (const input of inputs) encodedInputs.register(input, key);
     return encode();
   }) as Encoding;
 }
 
-/** Memoises another encoding of a column across calls. `encode` must not depend on any query. */
+/** By column: the previous version of it, and how many leading rows the two have in common. */
+const predecessors = new WeakMap<Column, { objectId: number; sharedRowCount: number }>();
+
+export function recordPredecessor(column: Column, predecessor: Column, sharedRowCount: number): void {
+  predecessors.set(column, { objectId: getObjectId(predecessor), sharedRowCount });
+}
+
+/**
+ * Memoises another encoding of a column across calls. `encode` must not depend on any query. If the encoding of
+ * the column's predecessor is still cached, `extend` gets it, so that only the rows after the shared ones are
+ * encoded. It returns null if it cannot use it.
+ */
 export function memoizeByColumn<Input extends Column, Encoding extends object>(
   encode: (column: Input) => Encoding,
+  extend?: (column: Input, previous: Encoding, sharedRowCount: number) => Encoding | null,
 ): (column: Input) => Encoding {
   const name = String(getObjectId(encode));
-  return (column) => getOrEncode(name, [column], () => encode(column));
+  return (column) =>
+    getOrEncode(name, [column], () => {
+      const predecessor = predecessors.get(column);
+      const previous = predecessor && encodings.get(getEncodingKey(name, [predecessor.objectId]));
+      return (
+        (previous && extend?.(column, previous as Encoding, predecessor.sharedRowCount)) ?? encode(column)
+      );
+    });
 }

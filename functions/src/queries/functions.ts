@@ -7,6 +7,7 @@ import {
   type QueryResults,
 } from '@core/api/queries';
 import { parseInput } from '@core/common/parse-input';
+import type { CallableOptions } from 'firebase-functions/v2/https';
 
 import { requireAccount } from '../platform/accounts';
 import { defineCallable } from '../platform/callable';
@@ -82,19 +83,20 @@ function answerBatch(requests: unknown[], context: QueryContext): Promise<QueryO
 }
 
 /** One function answers every query, so that all of them share an instance's column cache. */
-const aggregate = defineCallable(
-  'aggregate',
-  async (input, { userId }) => {
-    consumeInstanceRateLimit(QUERY_LIMIT, userId);
-    const context = createQueryContext(userId);
-    if (!('requests' in input)) return answerRequest(input, context);
-    const { requests } = parseInput(queryBatchSchema, input);
-    const results = await answerBatch(requests, context);
-    if (results.some((result) => 'error' in result && result.error.reason === 'notMember'))
-      await requireAccount(userId);
-    return { results };
-  },
-  AGGREGATE_OPTIONS,
-);
-
-export const queryFunctions = { aggregate };
+export function createQueryFunctions(options: CallableOptions = AGGREGATE_OPTIONS) {
+  const aggregate = defineCallable(
+    'aggregate',
+    async (input, { userId }) => {
+      consumeInstanceRateLimit(QUERY_LIMIT, userId);
+      const context = createQueryContext(userId);
+      if (!('requests' in input)) return answerRequest(input, context);
+      const { requests } = parseInput(queryBatchSchema, input);
+      const results = await answerBatch(requests, context);
+      if (results.some((result) => 'error' in result && result.error.reason === 'notMember'))
+        await requireAccount(userId);
+      return { results };
+    },
+    options,
+  );
+  return { aggregate };
+}

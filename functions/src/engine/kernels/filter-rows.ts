@@ -4,9 +4,14 @@
 let allRows = new Int32Array(0);
 let scratch = new Int32Array(0);
 
+/** Each append would otherwise outgrow the shared arrays. */
+function allocateWithReserve(length: number) {
+  return new Int32Array(Math.ceil(length * 1.125));
+}
+
 /** The row indexes 0 to `rowCount` − 1, as a view of one shared array. */
 export function listAllRows(rowCount: number): Int32Array {
-  if (allRows.length < rowCount) allRows = new Int32Array(rowCount).map((_zero, index) => index);
+  if (allRows.length < rowCount) allRows = allocateWithReserve(rowCount).map((_zero, index) => index);
   return allRows.subarray(0, rowCount);
 }
 
@@ -16,7 +21,7 @@ export function isAllRows(rows: Int32Array, codes: Uint32Array): boolean {
 }
 
 function getScratch(length: number): Int32Array {
-  if (scratch.length < length) scratch = new Int32Array(length);
+  if (scratch.length < length) scratch = allocateWithReserve(length);
   return scratch;
 }
 

@@ -17,7 +17,7 @@ import type { Dataset } from '@core/datasets/datasets';
 import { type Load, loadSchema } from '@core/datasets/loads';
 
 import { ExpandableRows } from '../expandable-rows';
-import { useRowCountsText } from '../use-row-counts-text';
+import { useRowCountsText } from '../loads/use-row-counts-text';
 import { UndoLoadDialog, type UndoRequest } from './undo-load-dialog';
 
 const SOURCE_ICONS = { rows: IconKeyboard, import: IconFileImport, loader: IconTerminal2 };

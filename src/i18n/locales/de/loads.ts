@@ -95,4 +95,17 @@ export const loads = {
     confirm: 'Jetzt löschen',
     done: '„{{name}}“ endgültig gelöscht',
   },
+  review: {
+    addedRowCount: 'neu',
+    changedRowCount: 'geändert',
+    unchangedRowCount: 'schon geladen',
+    matchedByKey: 'Abgeglichen nach {{fields}}',
+    matchedByValues: 'Abgeglichen nach allen Werten',
+    overlapTitle: 'Was soll mit der Überschneidung geschehen?',
+    overlapMessage: 'Die Datei wiederholt Zeilen oder Tage, die schon geladen sind.',
+    appendAll: 'Trotzdem alle Zeilen anhängen',
+    countsTwice: 'Wiederholte Zeilen zählen doppelt.',
+    setsKey: '{{fields}} wird zum Schlüssel des Datensatzes.',
+    nothingNew: 'Nichts Neues zu importieren',
+  },
 };

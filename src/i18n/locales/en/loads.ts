@@ -94,4 +94,17 @@ export const loads = {
     confirm: 'Delete now',
     done: '“{{name}}” deleted for good',
   },
+  review: {
+    addedRowCount: 'new',
+    changedRowCount: 'changed',
+    unchangedRowCount: 'already loaded',
+    matchedByKey: 'Matched by {{fields}}',
+    matchedByValues: 'Matched by all values',
+    overlapTitle: 'What should happen to the overlap?',
+    overlapMessage: 'The file repeats rows or days that are already loaded.',
+    appendAll: 'Add all rows anyway',
+    countsTwice: 'Repeated rows count twice.',
+    setsKey: '{{fields}} becomes the dataset’s key.',
+    nothingNew: 'Nothing new to import',
+  },
 };

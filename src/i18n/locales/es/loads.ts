@@ -95,4 +95,17 @@ export const loads = {
     confirm: 'Eliminar ahora',
     done: '«{{name}}» eliminado definitivamente',
   },
+  review: {
+    addedRowCount: 'nuevas',
+    changedRowCount: 'modificadas',
+    unchangedRowCount: 'ya cargadas',
+    matchedByKey: 'Comparadas por {{fields}}',
+    matchedByValues: 'Comparadas por todos los valores',
+    overlapTitle: '¿Qué hacemos con el solapamiento?',
+    overlapMessage: 'El archivo repite filas o días que ya están cargados.',
+    appendAll: 'Añadir todas las filas igualmente',
+    countsTwice: 'Las filas repetidas cuentan dos veces.',
+    setsKey: '{{fields}} pasa a ser la clave del conjunto de datos.',
+    nothingNew: 'No hay nada nuevo que importar',
+  },
 };

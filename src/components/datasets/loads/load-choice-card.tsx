@@ -1,0 +1,70 @@
+import IconHelpCircle from '@tabler/icons-react-native/IconHelpCircle';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { ListRow, ListRows } from '@/components/ui/list-row';
+import { Select } from '@/components/ui/select';
+import type { LoadChoice, LoadPreview } from '@core/datasets/loads';
+
+import { getDefaultChoice, getOutcomeCounts, listLoadChoices } from './load-choices';
+import { useRowCountsText } from './use-row-counts-text';
+
+interface LoadChoiceCardProps {
+  preview: LoadPreview;
+  value: LoadChoice | null;
+  onChange: (choice: LoadChoice) => void;
+}
+
+/** The ways to load a file, each with its effect. Where there is no default, they are shown as a question. */
+export function LoadChoiceCard({ preview, value, onChange }: LoadChoiceCardProps) {
+  const { t } = useTranslation('loads');
+  const describeCounts = useRowCountsText();
+
+  const options = listLoadChoices(preview).map((choice) => {
+    const counts = getOutcomeCounts(preview, choice);
+    const repeatsRows = choice === 'append' && preview.hasOverlap;
+    const setsKey = choice === 'upsert' && preview.isKeyProposed;
+    const sentences = [
+      counts && `${describeCounts(counts)}.`,
+      repeatsRows && t('review.countsTwice'),
+      setsKey && t('review.setsKey', { fields: preview.keyFieldNames.join(' + ') }),
+    ];
+    return {
+      value: choice,
+      label: repeatsRows ? t('review.appendAll') : t(`mode.${choice}`),
+      description: sentences.filter(Boolean).join(' '),
+    };
+  });
+
+  if (getDefaultChoice(preview) !== null) {
+    const hint = options.find((option) => option.value === value)?.description;
+    return (
+      <Card>
+        <Select label={t('mode.label')} hint={hint} options={options} value={value} onChange={onChange} />
+      </Card>
+    );
+  }
+  return (
+    <Card
+      icon={IconHelpCircle}
+      title={t('review.overlapTitle')}
+      description={t('review.overlapMessage')}
+      isPadded={false}
+    >
+      <View role="radiogroup" aria-label={t('review.overlapTitle')}>
+        <ListRows>
+          {options.map((option) => (
+            <ListRow
+              key={option.value}
+              title={option.label}
+              subtitle={option.description}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </ListRows>
+      </View>
+    </Card>
+  );
+}
