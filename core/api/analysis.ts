@@ -59,6 +59,7 @@ export interface ChangeBreakdown {
 
 export interface ChangeResult extends FilteredResult {
   dateField: string;
+  /** The requested ranges, cut alike if the data ends inside one of them. */
   current: DateRange & { value: number | null };
   previous: DateRange & { value: number | null };
   change: number | null;
@@ -66,6 +67,15 @@ export interface ChangeResult extends FilteredResult {
   method: 'additive' | 'mix-rate' | 'none';
   /** The dimension that explains the change best comes first. */
   breakdowns: ChangeBreakdown[];
+  /** The group that moved more than it usually does, allowing for the number of groups tried. */
+  cause: { field: string; label: string | null } | null;
+  /** The group within `cause` that holds most of its change, such as Online in East. */
+  pair?: Contributor & { field: Field };
+  /**
+   * Without a cause, the change is `broad` or within the `usual` range; `unknown` if there is too little data
+   * to tell, and `incomparable` if the data does not cover both ranges alike.
+   */
+  verdict: 'cause' | 'broad' | 'usual' | 'unknown' | 'incomparable';
 }
 
 export interface FormulaResult extends DatasetStamp {

@@ -31,6 +31,8 @@ const ADDITIVE_WORDS = createWordPattern(`
   subtotal sum costs? spend expenses? budget tax fees? paid refunds? quantity qty units count number volume
   orders items visits clicks views sessions tickets people population stock hand hours
   \\w*summe \\w*kosten \\w*menge anzahl stuck \\w*bestand stunden cantidad unidades cost[eo]s? gastos? horas`);
+const UNIT_WORDS = createWordPattern(`
+  days minutes seconds duration distance weight discount tage minuten dauer gewicht rabatt dias minutos peso descuento`);
 const UNDESIRABLE_WORDS = createWordPattern(`
   costs? expenses? delays? refunds? errors? defects? churn complaints? deaths
   \\w*kosten verspatung fehler cost[eo]s? gastos? retrasos? errores`);
@@ -84,6 +86,23 @@ function hasCategoryCodes(field: FieldProfile): boolean {
   const range = getIntegerRange(field);
   if (!range || range.min < 0 || range.max > CATEGORY_CODE.maxValue) return false;
   return field.valueCount >= field.distinctCount * CATEGORY_CODE.minRowsPerValue;
+}
+
+/** Whether a number's name says that it measures or dates something, so that it is no code. */
+export function isNamedLikeQuantity({ name }: { name: string }): boolean {
+  const words = splitWords(name);
+  const patterns = [
+    RATE_WORDS,
+    NON_ADDITIVE_WORDS,
+    HEADLINE_WORDS,
+    ADDITIVE_WORDS,
+    UNIT_WORDS,
+    UNDESIRABLE_WORDS,
+  ];
+  return (
+    CALENDAR_PART_NAME.test(words) ||
+    (!IDENTIFIER_WORDS.test(words) && patterns.some((pattern) => pattern.test(words)))
+  );
 }
 
 export function hasYearValues(field: FieldProfile): boolean {

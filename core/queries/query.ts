@@ -68,6 +68,8 @@ interface ChartQuery extends QueryBase {
   /** The field that comparisons and the sparkline use. Default: a date on the axis, else the main date. */
   dateField?: string;
   transform?: z.infer<typeof transformSchema>;
+  /** The series are read as shares of their period, so the trend names the one whose share moved most. */
+  isMix?: boolean;
   /** Without dimensions: the axis on which the value is also given per period. */
   sparkline?: Partial<Dimension>;
 }

@@ -1,6 +1,7 @@
 import type { DateRange, Grain, IsoDate } from '../time/calendar';
 import type { CellValue, Field } from '../datasets/fields';
 import type { FieldProfile } from '../dashboards/viewer-fields';
+import type { Trend } from '../trend/trend';
 
 export const OTHER_LABEL = 'Other';
 
@@ -13,12 +14,18 @@ export interface Group {
   rowCount: number;
   /** Fraction of the total. Present only where groups add up to the total and none is negative. */
   share?: number;
-  /** The period is cut short by the date filter or by the start or end of the data. */
+  /** The period has not ended, or the date filter or either end of the data cuts it short. */
   partial?: true;
+  /** The period lies after today. It is also partial. */
+  future?: true;
   /** A number bin: `from` included, `to` excluded. `last` is its inclusive end, such as 199.99 for 200. */
   bin?: { from: number; to: number; last: number };
   /** The same group, or the corresponding period, in the comparison range: like for like. */
   previous?: number | null;
+  /** For a period: the days that `previous` covers. */
+  previousRange?: DateRange;
+  /** `previous` also takes in a day without a counterpart, such as 29 February, so that the periods add up. */
+  hasLongerBase?: true;
   /** The group in `comparison.current`, which `previous` stands against. Periods compare `value` instead. */
   current?: number | null;
 }
@@ -43,16 +50,30 @@ export interface Timeline {
   /** Other's first and last date, maybe on both sides of `range`. Absent if Other holds undated rows. */
   otherRange?: DateRange;
   hasEarlierPage: boolean;
+  /** Present if rows come on fewer than seven weekdays. By day, only those are charted. */
+  weekdayCount?: number;
 }
 
 export interface Comparison {
   dateField: string;
-  /** `latest-month`: no date filter applies, so the latest month with data is compared, not the total. */
+  /** `latest-month`: no filter gives a start, so the latest complete month, or unit of the cadence, is compared. */
   basis: 'filter' | 'latest-month';
   current: DateRange & { value: number | null };
   previous: DateRange & { value: number | null };
-  /** The data ends inside the current range or starts inside the previous one, so both are cut alike. */
+  /** The period is unfinished, so both ranges are cut to the same number of expected days, without today. */
   partial: boolean;
+  /** The expected days of both ranges, if they differ and the metric grows with them. */
+  dayCounts?: { current: number; previous: number };
+}
+
+export interface Sparkline {
+  dateField: string;
+  grain: Grain;
+  range: DateRange;
+  /** In date order. */
+  groups: Group[];
+  /** The groups are ranges like `comparison.current`, which is the last. Otherwise they are those of `history`. */
+  isTrailing: boolean;
 }
 
 export interface TablePage {
@@ -112,10 +133,13 @@ export interface ChartResult extends FilteredResult {
   decimalPlaces: number;
   dimension: Field | null;
   timeline?: Timeline;
+  /** Present with `timeline`. */
+  trend?: Trend;
   /** Present when the widget compares and the dataset's dates reach back to the previous range. */
   comparison?: Comparison;
-  /** A KPI's value per period, in date order. */
-  sparkline?: { dateField: string; grain: Grain; range: DateRange; groups: Group[] };
+  sparkline?: Sparkline;
+  /** A KPI's value in each period within its filters. */
+  history?: { dateField: string; groups: Group[]; timeline: Timeline; trend: Trend };
   split?: { field: Field; series: Series[] };
 }
 

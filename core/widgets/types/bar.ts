@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isAdditive } from '../../queries/aggregations';
 import type { Query } from '../../queries/query';
 import { buildAxisQuery } from '../query-builders';
 import { sharedOptionsSchema } from '../shared-options';
@@ -21,5 +22,6 @@ export const BAR_TRAITS: WidgetTraits = {
 };
 
 export function buildBarQuery(definition: z.output<typeof barSchema>): Query<'chart'> {
-  return buildAxisQuery(definition, BAR_TRAITS);
+  const isMix = definition.options.seriesLayout === 'percent' && isAdditive(definition);
+  return { ...buildAxisQuery(definition, BAR_TRAITS), isMix };
 }

@@ -14,6 +14,8 @@ export interface Predicate {
   isExcluded: boolean;
   /** What `values` were resolved from, which decides the period that precedes them. */
   relative?: RelativeRange;
+  /** Set on a query's own filters, which a caller cannot lift. */
+  isOwn?: true;
 }
 
 function isIsoDate(value: CellValue): boolean {
@@ -72,7 +74,7 @@ export function compileOwnFilters(
   return filters.map((filter) => {
     const predicate = compileFilter(filter, fields, calendar);
     if (!predicate) throw new DomainError('localFilterNotApplicable', { field: filter.field });
-    return predicate;
+    return { ...predicate, isOwn: true };
   });
 }
 

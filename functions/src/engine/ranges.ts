@@ -1,4 +1,4 @@
-import { type DateRange, formatIsoDate } from '@core/time/calendar';
+import { type DateRange, formatIsoDate, parseIsoDate } from '@core/time/calendar';
 
 /** Numbers or epoch days. Both ends are included, and an open end is infinite. */
 export interface Range {
@@ -33,6 +33,15 @@ export function complementDayRanges(ranges: readonly Range[]): Range[] {
 /** From the start of the first to the end of the last of `ranges`, which must not be empty. */
 export function getEnclosingRange(ranges: readonly Range[]): Range {
   return { from: ranges[0]!.from, to: ranges.at(-1)!.to };
+}
+
+/** Whether one of `ranges` holds all of `range`. */
+export function containsRange(ranges: readonly Range[], range: Range): boolean {
+  return ranges.some(({ from, to }) => from <= range.from && range.to <= to);
+}
+
+export function parseDayRange({ from, to }: DateRange): Range {
+  return { from: parseIsoDate(from), to: parseIsoDate(to) };
 }
 
 export function formatDayRange({ from, to }: Range): DateRange {

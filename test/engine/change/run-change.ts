@@ -1,5 +1,5 @@
 import { explainChange } from '@server/engine/change/explain-change';
-import { pickExplanatoryFields } from '@server/engine/change/explanatory-fields';
+import { listCandidateFields, pickExplanatoryFields } from '@server/engine/change/explanatory-fields';
 import { createScanCache } from '@server/engine/memoize';
 import { compileMetric } from '@server/engine/metrics/compile-metric';
 import { selectRows } from '@server/engine/selection';
@@ -15,5 +15,8 @@ export function runChange(table, widget = {}) {
   const [formula] = createWidgetQuery({ type: 'kpi', ...widget }).metrics;
   const metric = compileMetric(formula, createScope(table));
   const selections = { previous: selectPeriod(0), current: selectPeriod(1) };
-  return explainChange({ table, metric, selections }, pickExplanatoryFields(table, table.fields));
+  return explainChange(
+    { table, metric, selections, references: [] },
+    pickExplanatoryFields(table, listCandidateFields(table.fields, metric)),
+  );
 }

@@ -1,7 +1,7 @@
-import { fsum } from 'd3-array';
+import { fsum, sum } from 'd3-array';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
-import type { Metric } from '../metrics/metric';
+import { getQuotientParts, type Metric } from '../metrics/metric';
 import type { Selection } from '../selection';
 import type { Grouping, Table } from '../table';
 
@@ -14,6 +14,18 @@ export interface ChangeQuery {
   table: Table;
   metric: Metric;
   selections: Periods<Selection>;
+  /** Chains of equally long periods in date order. The change between neighbours is the usual movement. */
+  references: Selection[][];
+}
+
+/** One period, by group. */
+export interface GroupTotals {
+  aggregate: Aggregate;
+  rowCounts: Float64Array;
+  /** NaN where a group has none. */
+  values: Float64Array;
+  /** Present if the metric is a quotient of sums. */
+  quotient?: { numerators: Float64Array; denominators: Float64Array };
 }
 
 /** By group. */
@@ -29,35 +41,47 @@ export function mapPeriods<From, To>(periods: Periods<From>, convert: (value: Fr
   return { previous: convert(periods.previous), current: convert(periods.current) };
 }
 
-export function aggregatePeriods(
-  { table, metric, selections }: ChangeQuery,
+function fillBlanks(values: Float64Array): Float64Array {
+  return values.map((value) => value || 0);
+}
+
+export function computeGroupTotals(
+  { table, metric }: ChangeQuery,
+  selection: Selection,
   grouping: Grouping,
-): Periods<Aggregate> {
-  return mapPeriods(selections, (selection) => aggregateRows(table, selection, grouping, metric));
-}
-
-function computeSums(query: ChangeQuery, grouping: Grouping): Periods<Float64Array> {
-  return mapPeriods(aggregatePeriods(query, grouping), (aggregate) =>
-    aggregate.computeValues().map((sum) => sum || 0),
+): GroupTotals {
+  const aggregate = aggregateRows(table, selection, grouping, metric);
+  const [numerators, denominators] = (getQuotientParts(metric) ?? []).map((part) =>
+    fillBlanks(aggregateRows(table, selection, grouping, part).computeValues()),
   );
+  return {
+    aggregate,
+    rowCounts: new Float64Array(aggregate.rowCounts),
+    values: aggregate.computeValues(),
+    quotient: numerators && denominators && { numerators, denominators },
+  };
 }
 
-function toShares(weights: Float64Array): Float64Array {
-  const total = fsum(weights);
+export function toShares(weights: Float64Array): Float64Array {
+  const total = sum(weights);
   return weights.map((weight) => weight / total || 0);
 }
 
 /** Each group's fraction of the rows of both periods. */
-export function computeRowShares({ previous, current }: Periods<Aggregate>): Float64Array {
-  return toShares(
-    new Float64Array(previous.rowCounts).map((rowCount, group) => rowCount + current.rowCounts[group]!),
-  );
+export function computeRowShares({ previous, current }: Periods<GroupTotals>): Float64Array {
+  return toShares(previous.rowCounts.map((rowCount, group) => rowCount + current.rowCounts[group]!));
 }
 
-export function computeAdditiveContributions(query: ChangeQuery, grouping: Grouping): Contributions {
-  const { previous, current } = computeSums(query, grouping);
+/** Averages change alike if each moves by the same percentage or, where some are negative, the same amount. */
+function computeExpectedShares(weights: Float64Array, previousValues: Float64Array): Float64Array {
+  const weighted = weights.map((weight, group) => weight * previousValues[group]! || 0);
+  return weighted.some((value) => value < 0) || sum(weighted) === 0 ? weights : toShares(weighted);
+}
+
+export function computeAdditiveContributions(sums: Periods<Float64Array>): Contributions {
+  const { previous, current } = mapPeriods(sums, fillBlanks);
   return {
-    values: current.map((sum, group) => sum - previous[group]!),
+    values: current.map((value, group) => value - previous[group]!),
     expectedShares: toShares(previous.map(Math.abs)),
   };
 }
@@ -66,13 +90,9 @@ export function computeAdditiveContributions(query: ChangeQuery, grouping: Group
  * The overall quotient is the sum of each group's weight times its quotient. With both periods averaged, a
  * group contributes weight × Δquotient (rate) plus Δweight × its distance from the overall quotient (mix).
  */
-export function computeQuotientContributions(
-  query: ChangeQuery,
-  grouping: Grouping,
-  parts: [Metric, Metric],
-): Contributions {
-  const numerators = computeSums({ ...query, metric: parts[0] }, grouping);
-  const denominators = computeSums({ ...query, metric: parts[1] }, grouping);
+export function computeQuotientContributions(totalsByPeriod: Periods<GroupTotals>): Contributions {
+  const numerators = mapPeriods(totalsByPeriod, ({ quotient }) => quotient!.numerators);
+  const denominators = mapPeriods(totalsByPeriod, ({ quotient }) => quotient!.denominators);
   const weights = mapPeriods(denominators, toShares);
   const totals = mapPeriods(denominators, (sums) => fsum(sums));
   const overallMean =
@@ -91,13 +111,22 @@ export function computeQuotientContributions(
     // A group that is absent from one period has no change of its own: all of its effect is mix.
     return Number.isFinite(rateChange) ? weight * rateChange : 0;
   });
-  return { values, expectedShares: meanWeights, rateEffects };
+  return {
+    values,
+    expectedShares: computeExpectedShares(meanWeights, totalsByPeriod.previous.values),
+    rateEffects,
+  };
 }
 
 /** Only for ranking: each group's own change, weighted by its rows. These do not add up to the change. */
-export function estimateContributions(aggregates: Periods<Aggregate>): Contributions {
-  const { previous, current } = mapPeriods(aggregates, (aggregate) => aggregate.computeValues());
-  const rowShares = computeRowShares(aggregates);
-  const values = rowShares.map((share, group) => share * (current[group]! - previous[group]!) || 0);
-  return { values, expectedShares: rowShares };
+export function weighOwnChanges(
+  { previous, current }: Periods<Float64Array>,
+  rowShares: Float64Array,
+): Contributions {
+  const changes = current.map((value, group) => value - previous[group]!);
+  const shares = toShares(rowShares.map((share, group) => (Number.isFinite(changes[group]) ? share : 0)));
+  return {
+    values: shares.map((share, group) => share * changes[group]! || 0),
+    expectedShares: computeExpectedShares(shares, previous),
+  };
 }

@@ -3,27 +3,34 @@ import type { Field } from '@core/datasets/fields';
 import { OTHER_LABEL } from '@core/queries/results';
 import { fsum } from 'd3-array';
 
-import { type Aggregate, toResultValue } from '../aggregate';
+import { type Aggregate, aggregateRows, toResultValue } from '../aggregate';
 import { roundToPlaces } from '../decimals';
-import { decodeLabel, groupAll, groupByValue } from '../dictionary';
+import { decodeLabel, groupAll, groupByValue, groupSeparately } from '../dictionary';
 import { mergeSums } from '../kernels/accumulate';
 import { listAllRows } from '../kernels/filter-rows';
 import { getExactPlaces, getQuotientParts } from '../metrics/metric';
 import { getColumn, type Grouping } from '../table';
+import { listAspects } from './aspects';
 import {
-  aggregatePeriods,
   type ChangeQuery,
-  computeAdditiveContributions,
-  computeQuotientContributions,
+  computeGroupTotals,
   computeRowShares,
   type Contributions,
-  estimateContributions,
+  type GroupTotals,
   mapPeriods,
   type Periods,
 } from './contributions';
-import { findLeadGroup } from './find-lead';
+import { findLeads, type Lead } from './find-leads';
+import { findPair } from './find-pair';
 
 type Method = ChangeResult['method'];
+
+export interface ChangeExplanation extends Pick<
+  ChangeResult,
+  'change' | 'method' | 'breakdowns' | 'verdict' | 'cause' | 'pair'
+> {
+  totals: Periods<number | null>;
+}
 
 /** The remainder included. */
 const MAX_CONTRIBUTORS = 7;
@@ -52,43 +59,46 @@ function splitEffects(contribution: number, rate: number, places: number) {
   return { mix: roundDifference(contribution - rate, places), rate: roundDifference(rate, places) };
 }
 
-function computeContributions(explanation: Explanation, grouping: Grouping): Contributions {
-  if (explanation.method === 'none') return estimateContributions(aggregatePeriods(explanation, grouping));
-  const parts = getQuotientParts(explanation.metric);
-  return parts
-    ? computeQuotientContributions(explanation, grouping, parts)
-    : computeAdditiveContributions(explanation, grouping);
+function computeContributions({ metric }: ChangeQuery, totals: Periods<GroupTotals>): Contributions {
+  return listAspects(metric)[0].computeContributions(totals);
 }
 
-function scoreDimension(explanation: Explanation, field: Field) {
-  const grouping = groupByValue(getColumn(explanation.table, field));
-  const contributions = computeContributions(explanation, grouping);
-  const aggregates = aggregatePeriods(explanation, grouping);
-  const rowShares = computeRowShares(aggregates);
-  const groups = listAllRows(grouping.groupCount).filter((group) => rowShares[group]! > 0);
-  return { field, aggregates, contributions, groups, lead: findLeadGroup(contributions, rowShares) };
-}
-
-function listContributors(
+/** The figures of each group of `target`, which merges the groups of `totals`. */
+function describeGroups(
   explanation: Explanation,
-  dimension: ReturnType<typeof scoreDimension>,
-): ChangeBreakdown {
+  totals: Periods<GroupTotals>,
+  target: Grouping,
+): Omit<Contributor, 'label'>[] {
+  const { method, places } = explanation;
+  const { previous, current } = readPeriods(
+    explanation,
+    mapPeriods(totals, ({ aggregate }) => aggregate.merge(target)),
+  );
+  const { values, rateEffects } = computeContributions(explanation, totals);
+  const rates = method === 'mix-rate' && rateEffects && mergeSums(rateEffects, target);
+  return Array.from(mergeSums(values, target), (contribution, index) => ({
+    previous: previous[index]!,
+    current: current[index]!,
+    contribution: method === 'none' ? null : roundDifference(contribution, places),
+    ...(rates && { effects: splitEffects(contribution, rates[index]!, places) }),
+  }));
+}
+
+function listContributors(explanation: Explanation, lead: Lead): ChangeBreakdown {
   const { table, method, places } = explanation;
-  const { field, aggregates, contributions, groups, lead } = dimension;
+  const { field, totals } = lead;
+  const { values, rateEffects } = computeContributions(explanation, totals);
+  const rowShares = computeRowShares(totals);
   const getRank = (group: number) =>
-    group === lead.group ? Number.MAX_VALUE : Math.abs(contributions.values[group]!);
-  const ranked = groups.toSorted((left, right) => getRank(right) - getRank(left));
+    group === lead.group ? Number.MAX_VALUE : Math.abs(values[group]!) || 0;
+  const ranked = listAllRows(values.length)
+    .filter((group) => rowShares[group]! > 0)
+    .sort((left, right) => getRank(right) - getRank(left));
   const named = ranked.length > MAX_CONTRIBUTORS ? ranked.subarray(0, MAX_CONTRIBUTORS - 1) : ranked;
 
-  const codes = new Uint32Array(contributions.values.length).fill(named.length);
+  const codes = new Uint32Array(values.length).fill(named.length);
   named.forEach((group, index) => (codes[group] = index));
-  const target = { codes, groupCount: named.length + 1 };
-  const values = readPeriods(
-    explanation,
-    mapPeriods(aggregates, (aggregate) => aggregate.merge(target)),
-  );
-  const merged = mergeSums(contributions.values, target);
-  const rates = contributions.rateEffects && mergeSums(contributions.rateEffects, target);
+  const figures = describeGroups(explanation, totals, { codes, groupCount: named.length + 1 });
 
   const headers: Pick<Contributor, 'label' | 'otherCount'>[] = Array.from(named, (group) => ({
     label: decodeLabel(getColumn(table, field), group),
@@ -97,15 +107,25 @@ function listContributors(
     headers.push({ label: OTHER_LABEL, otherCount: ranked.length - named.length });
   return {
     field: { name: field.name, type: field.type },
-    contributors: headers.map((header, index) => ({
-      ...header,
-      previous: values.previous[index]!,
-      current: values.current[index]!,
-      contribution: method === 'none' ? null : roundDifference(merged[index]!, places),
-      ...(rates && { effects: splitEffects(merged[index]!, rates[index]!, places) }),
-    })),
-    ...(rates && { effects: splitEffects(fsum(merged), fsum(rates), places) }),
+    contributors: headers.map((header, index) => ({ ...header, ...figures[index]! })),
+    ...(method === 'mix-rate' &&
+      rateEffects && { effects: splitEffects(fsum(values), fsum(rateEffects), places) }),
   };
+}
+
+function describePair(explanation: Explanation, outer: Lead, inner: Lead): ChangeResult['pair'] {
+  const { table, selections } = explanation;
+  const innerColumn = getColumn(table, inner.field);
+  const innerCodes = groupByValue(innerColumn).codes;
+  const codes = groupByValue(getColumn(table, outer.field)).codes.map((code, row) =>
+    Number(code !== outer.group || innerCodes[row] !== inner.group),
+  );
+  const totals = mapPeriods(selections, (selection) =>
+    computeGroupTotals(explanation, selection, { codes, groupCount: 2 }),
+  );
+  const [figures] = describeGroups(explanation, totals, groupSeparately(2));
+  const { name, type } = inner.field;
+  return { field: { name, type }, label: decodeLabel(innerColumn, inner.group), ...figures! };
 }
 
 function chooseMethod({ metric }: ChangeQuery, totals: Periods<number | null>): Method {
@@ -122,19 +142,42 @@ function choosePlaces({ table, metric }: ChangeQuery, { previous, current }: Per
   return Math.max(0, SIGNIFICANT_DIGITS - Math.ceil(Math.log10(magnitude)));
 }
 
+function judgeChange(
+  explanation: Explanation,
+  { leads, isChangeUnusual }: ReturnType<typeof findLeads>,
+): Pick<ChangeResult, 'verdict' | 'cause' | 'pair'> {
+  const { previous, current } = explanation.selections;
+  const [lead] = leads;
+  if (!lead || previous.rows.length === 0 || current.rows.length === 0)
+    return { verdict: 'unknown', cause: null };
+  const inner = findPair(explanation, leads);
+  if (lead.isCause || inner) {
+    const label = decodeLabel(getColumn(explanation.table, lead.field), lead.group);
+    const cause = { field: lead.field.name, label };
+    return { verdict: 'cause', cause, ...(inner && { pair: describePair(explanation, lead, inner) }) };
+  }
+  if (isChangeUnusual === null) return { verdict: 'unknown', cause: null };
+  return { verdict: isChangeUnusual ? 'broad' : 'usual', cause: null };
+}
+
 /** Splits the change in the metric between two selections by each of `dimensions`, best explanation first. */
-export function explainChange(query: ChangeQuery, dimensions: readonly Field[]) {
-  const overall = readPeriods(query, aggregatePeriods(query, groupAll(query.table.rowCount)));
+export function explainChange(query: ChangeQuery, dimensions: readonly Field[]): ChangeExplanation {
+  const { table, metric, selections } = query;
+  const overall = readPeriods(
+    query,
+    mapPeriods(selections, (selection) => aggregateRows(table, selection, groupAll(table.rowCount), metric)),
+  );
   const totals = mapPeriods(overall, ([total = null]) => total);
   const explanation = { ...query, method: chooseMethod(query, totals), places: choosePlaces(query, totals) };
-  const breakdowns = dimensions
-    .map((field) => scoreDimension(explanation, field))
-    .filter(({ groups }) => groups.length > 1)
-    .sort((left, right) => right.lead.score - left.lead.score || left.groups.length - right.groups.length)
-    .slice(0, MAX_BREAKDOWNS)
-    .map((dimension) => listContributors(explanation, dimension));
   const { previous, current } = totals;
   const change =
     previous === null || current === null ? null : roundDifference(current - previous, explanation.places);
-  return { totals, change, method: explanation.method, breakdowns };
+  const findings = findLeads(query, dimensions);
+  return {
+    totals,
+    change,
+    method: explanation.method,
+    breakdowns: findings.leads.slice(0, MAX_BREAKDOWNS).map((lead) => listContributors(explanation, lead)),
+    ...(change === null ? { verdict: 'unknown', cause: null } : judgeChange(explanation, findings)),
+  };
 }

@@ -1,12 +1,15 @@
-import { getFieldRole, isNamedLikeIdentifier } from '@core/datasets/field-roles';
-import type { Field } from '@core/datasets/fields';
 import { MAX_GROUPS } from '@core/common/limits';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
+import { getFieldRole, isNamedLikeIdentifier, isNamedLikeQuantity } from '@core/datasets/field-roles';
+import type { Field } from '@core/datasets/fields';
 
+import type { Metric } from '../metrics/metric';
 import { profileField } from '../profile';
-import type { Table } from '../table';
+import { getColumn, hasType, type Table } from '../table';
 
 const MIN_ROWS_PER_VALUE = 5;
+/** A number with more values than this is more likely a quantity than the code of a store or an account. */
+const MAX_CODE_COUNT = 500;
 
 /** An order number repeats on each line of its order, so repeats alone do not make a category. */
 function isIdentifier(profile: FieldProfile): boolean {
@@ -18,7 +21,26 @@ function isIdentifier(profile: FieldProfile): boolean {
   );
 }
 
-/** The text fields among `fields` that can explain a change. An identifier fits any change and explains none. */
-export function pickExplanatoryFields(table: Table, fields: readonly Field[]): Field[] {
-  return fields.filter((field) => field.type === 'text' && !isIdentifier(profileField(table, field)));
+/** A flag of 0 and 1 is mostly an outcome, such as "on time", and would only restate the change. */
+function holdsCodes({ distinctCount, valueCount, min, max }: FieldProfile): boolean {
+  const hasFewValues = distinctCount <= Math.min(MAX_CODE_COUNT, valueCount / 2);
+  return hasFewValues && Number(min) >= 0 && Number(max) > 1;
+}
+
+/** The fields whose type and name let them explain a change in `metric`. Only these need to be loaded. */
+export function listCandidateFields(fields: readonly Field[], metric: Metric): Field[] {
+  const isMeasure = (field: Field) => metric.inputs.some(({ name }) => name === field.name);
+  return fields.filter(
+    (field) =>
+      field.type === 'text' || (field.type === 'number' && !isMeasure(field) && !isNamedLikeQuantity(field)),
+  );
+}
+
+/** The `candidates` that hold categories or number codes. An identifier fits any change and explains none. */
+export function pickExplanatoryFields(table: Table, candidates: readonly Field[]): Field[] {
+  return candidates.filter((field) =>
+    hasType(field, 'number')
+      ? getColumn(table, field).decimalPlaces === 0 && holdsCodes(profileField(table, field))
+      : !isIdentifier(profileField(table, field)),
+  );
 }

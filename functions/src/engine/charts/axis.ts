@@ -5,7 +5,7 @@ import type { Metric } from '../metrics/metric';
 import type { Grouping } from '../table';
 import type { ChartQuery } from './chart-query';
 
-export type GroupHeader = Pick<Group, 'label' | 'other' | 'partial' | 'bin'>;
+export type GroupHeader = Pick<Group, 'label' | 'other' | 'partial' | 'future' | 'bin'>;
 
 /** How the distinct values of a dimension merge into the groups that a chart shows. */
 export interface Axis {

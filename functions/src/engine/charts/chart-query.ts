@@ -19,7 +19,7 @@ export interface ChartQuery {
   /** The rows that pass `predicates`. */
   selection: Selection;
   groupings?: DimensionGroupings;
-  options: Pick<Query<'chart'>, 'comparison' | 'transform'> &
+  options: Pick<Query<'chart'>, 'comparison' | 'transform' | 'isMix'> &
     Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order: GroupOrder };
   pageIndex: number;
 }

@@ -1,22 +1,23 @@
-import type { Field } from '@core/datasets/fields';
 import { MAX_GROUPS } from '@core/common/limits';
-import type { Group, ChartResult } from '@core/queries/results';
+import type { Field } from '@core/datasets/fields';
+import type { ChartResult, Group } from '@core/queries/results';
 
-import { type Aggregate, aggregateRows, computeTotal } from '../aggregate';
-import { groupAll } from '../dictionary';
+import { type Aggregate, computeTotal } from '../aggregate';
+import { formatDayRange } from '../ranges';
 import { type Column, getColumn, hasType } from '../table';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
 import { createBinAxis } from './bin-axis';
 import { aggregateByValue, type ChartQuery } from './chart-query';
-import { compareGroups, comparePeriods, computeComparison } from './comparison';
-import { getDateScope, type DateField } from './date-scope';
+import { compareGroups, comparePeriods, computeComparison, getComparedRanges } from './comparison';
+import { type DateField, type DateScope, getDateScope } from './date-scope';
 import { createRankedAxis } from './ranked-axis';
 import { computeSeries, createSplitSource } from './split';
-import { getTimeAxis } from './time-axis';
+import { getTimeAxis, type TimeAxis } from './time-axis';
+import { computeTrend } from './trend';
 
 export type ChartData = Pick<
   ChartResult,
-  'groups' | 'total' | 'timeline' | 'comparison' | 'sparkline' | 'split'
+  'groups' | 'total' | 'timeline' | 'trend' | 'comparison' | 'sparkline' | 'history' | 'split'
 >;
 
 interface ChartFields {
@@ -26,17 +27,18 @@ interface ChartFields {
   dateField: DateField | null;
 }
 
-function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate): ChartData {
+export function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate): ChartData {
   const byGroup = byValue.merge(axis.groups);
   const total = computeTotal(byGroup);
   const values = readValues(byGroup, query.metric, axis.isContinuous);
   const shownValues = transformValues(query, { axis, cells: toSingleSeries(byValue), total }, values);
   const hasShares =
     query.metric.isAdditive && !query.options.transform && values.every((value) => (value ?? 0) >= 0);
-  const groups = axis.headers.map(({ label, other, partial, bin }, index) => {
+  const groups = axis.headers.map(({ label, other, partial, future, bin }, index) => {
     const group: Group = { label, value: shownValues[index]!, rowCount: byGroup.rowCounts[index]! };
     if (other) group.other = other;
     if (partial) group.partial = partial;
+    if (future) group.future = future;
     if (bin) group.bin = bin;
     if (hasShares && total && group.value !== null) group.share = group.value / total;
     return group;
@@ -44,65 +46,26 @@ function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate): Chart
   return { groups, total };
 }
 
-export function computeKpi(query: ChartQuery, dateField: DateField | null): ChartData {
-  const { table, selection, metric } = query;
-  const createData = (total: number | null): ChartData => ({
-    groups: [{ label: null, value: total, rowCount: selection.rows.length }],
-    total,
-  });
-  if (!dateField) {
-    return createData(computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), metric)));
-  }
-
-  const scope = getDateScope(query, dateField);
-  const byDay = aggregateByValue(query, scope.column);
-  const axis = getTimeAxis(query, scope, byDay.rowCounts);
-  const { groups, total } = computeGroups(query, axis, byDay);
-  const data = createData(total);
-  if (axis.timeline) {
-    const { grain, range } = axis.timeline;
-    data.sparkline = {
-      dateField: dateField.name,
-      grain,
-      range,
-      groups: groups.slice(0, axis.periods.length),
-    };
-  }
-  const comparison = computeComparison(query, scope);
-  if (comparison) data.comparison = comparison;
-  return data;
+function createCategoryAxis({ options }: ChartQuery, column: Column, byValue: Aggregate): Axis {
+  const { isBinned, order, topCount = MAX_GROUPS - 1 } = options;
+  return column.type === 'number' && isBinned
+    ? createBinAxis(column, byValue.rowCounts)
+    : createRankedAxis(column, byValue, { order, topCount });
 }
 
-function computePeriods(
-  query: ChartQuery,
-  dimension: DateField,
-  byDay: Aggregate,
-): { axis: Axis; data: ChartData } {
-  const scope = getDateScope(query, dimension);
-  const axis = getTimeAxis(query, scope, byDay.rowCounts);
-  const data = computeGroups(query, axis, byDay);
-  if (!axis.timeline) return { axis, data };
-
-  data.timeline = axis.timeline;
+/** Adds the timeline, each period's base and the trend. */
+function describePeriods(query: ChartQuery, scope: DateScope, axis: TimeAxis, data: ChartData): ChartData {
+  const { timeline } = axis;
+  if (!timeline) return data;
+  const trend = computeTrend(query, scope, { axis, total: data.total, seriesList: data.split?.series });
   const previous = comparePeriods(query, scope, axis);
-  if (previous) {
-    data.timeline = { ...axis.timeline, previousRange: previous.range };
-    previous.values.forEach((value, index) => (data.groups[index]!.previous = value));
-  }
-  return { axis, data };
-}
-
-function computeCategories(
-  query: ChartQuery,
-  column: Column,
-  byValue: Aggregate,
-): { axis: Axis; data: ChartData } {
-  const { isBinned, order, topCount = MAX_GROUPS - 1 } = query.options;
-  const axis =
-    column.type === 'number' && isBinned
-      ? createBinAxis(column, byValue.rowCounts)
-      : createRankedAxis(column, byValue, { order, topCount });
-  return { axis, data: computeGroups(query, axis, byValue) };
+  if (!previous) return { ...data, timeline, trend };
+  return {
+    ...data,
+    groups: data.groups.map((group, index) => ({ ...group, ...previous.bases[index] })),
+    timeline: { ...timeline, previousRange: formatDayRange(previous.range) },
+    trend,
+  };
 }
 
 /** The data of a query that has a dimension. */
@@ -113,15 +76,16 @@ export function computeChart(
   const column = getColumn(query.table, dimension);
   const splitSource = splitField && createSplitSource(query, column, getColumn(query.table, splitField));
   const byValue = splitSource?.aggregateItems(splitSource.byDimension) ?? aggregateByValue(query, column);
-  const { axis, data } = hasType(dimension, 'date')
-    ? computePeriods(query, dimension, byValue)
-    : computeCategories(query, column, byValue);
+  const axisScope = hasType(dimension, 'date') ? getDateScope(query, dimension) : null;
+  const timeAxis = axisScope && getTimeAxis(query, axisScope, byValue.rowCounts);
+  const axis = timeAxis ?? createCategoryAxis(query, column, byValue);
+  const data = computeGroups(query, axis, byValue);
 
   const scope = dateField && getDateScope(query, dateField);
-  const comparison = scope && computeComparison(query, scope);
-  if (comparison) data.comparison = comparison;
-  if (comparison && column.type !== 'date' && !query.options.transform) {
-    const compared = compareGroups(query, scope, comparison, { column, axis });
+  const ranges = scope && getComparedRanges(query, scope);
+  if (ranges) data.comparison = computeComparison(query, scope, ranges);
+  if (ranges && column.type !== 'date' && !query.options.transform) {
+    const compared = compareGroups(query, scope, ranges, { column, axis });
     data.groups = data.groups.map((group, index) => ({ ...group, ...compared[index] }));
   }
 
@@ -131,5 +95,5 @@ export function computeChart(
       series: computeSeries(query, splitSource, { axis, total: data.total }),
     };
   }
-  return data;
+  return timeAxis ? describePeriods(query, axisScope, timeAxis, data) : data;
 }

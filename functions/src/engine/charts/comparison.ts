@@ -1,86 +1,144 @@
-import type { DateRange } from '@core/time/calendar';
 import type { Comparison, Group } from '@core/queries/results';
 
-import type { Aggregate } from '../aggregate';
-import type { Predicate } from '../predicates';
-import { selectRows } from '../selection';
+import { groupCodesByRange } from '../dictionary';
+import { containsRange, formatDayRange, getEnclosingRange, type Range } from '../ranges';
 import type { Column } from '../table';
+import {
+  type ComparedRanges,
+  type ComparisonScope,
+  findComparedRanges,
+  findCounterparts,
+} from '../time/compared-ranges';
+import { isCovered } from '../time/date-profile';
+import { countExpectedDays } from '../time/expected-days';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
 import { aggregateByValue, type ChartQuery } from './chart-query';
-import { type ComparedRange, getComparedRanges, getPreviousPeriods } from './compared-ranges';
-import type { DateScope } from './date-scope';
+import {
+  aggregateDays,
+  type DateScope,
+  getAdmittedDays,
+  intersectAdmittedDays,
+  replaceDateFilters,
+} from './date-scope';
 import type { TimeAxis } from './time-axis';
 
-/** The same query with its filters on the date field replaced by one range. */
-function replaceDateFilters(query: ChartQuery, scope: DateScope, { from, to }: DateRange): ChartQuery {
-  const predicates: Predicate[] = [
-    ...query.predicates.filter(({ field }) => field.name !== scope.field.name),
-    { field: scope.field, op: 'between', values: [from, to], isExcluded: false },
-  ];
-  return { ...query, predicates, selection: selectRows(query.table, predicates, query.selection.scans) };
+function isBounded({ from, to }: Range): boolean {
+  return Number.isFinite(from) || Number.isFinite(to);
 }
 
-/** The metric by day, complete at least within `range`. */
-function aggregateDays(query: ChartQuery, scope: DateScope, range: ComparedRange): Aggregate {
-  return aggregateByValue(
-    range.isSelected ? query : replaceDateFilters(query, scope, range.dates),
-    scope.column,
+/** Null for picked days, which have no previous period, and if a range on another date would cut into it. */
+function getComparisonScope({ options, predicates }: ChartQuery, scope: DateScope): ComparisonScope | null {
+  const [filtered, ...otherRanges] = scope.filteredRanges;
+  const restrictsOtherDates = predicates.some(
+    (predicate) =>
+      predicate.field.type === 'date' &&
+      predicate.field.name !== scope.field.name &&
+      getAdmittedDays(predicate).some(isBounded),
+  );
+  if (options.comparison === 'none' || !filtered || otherRanges.length > 0 || restrictsOtherDates)
+    return null;
+  return { ...scope, filtered, isAgainstLastYear: options.comparison === 'previous-year' };
+}
+
+/** A comparison moves the date range, but never brings back days that a filter excludes. */
+function listUnexcludedDays({ predicates }: ChartQuery, scope: DateScope): Range[] {
+  return intersectAdmittedDays(
+    predicates.filter(({ isExcluded }) => isExcluded),
+    scope.field,
   );
 }
 
-function computeRangeValue(query: ChartQuery, scope: DateScope, range: ComparedRange): number | null {
-  return readValues(aggregateDays(query, scope, range).merge(range.days), query.metric, true)[0]!;
+/** Null if the query does not compare, or no earlier data does. */
+export function getComparedRanges(query: ChartQuery, scope: DateScope): ComparedRanges | null {
+  const comparisonScope = getComparisonScope(query, scope);
+  const ranges = comparisonScope && findComparedRanges(comparisonScope);
+  return ranges && containsRange(listUnexcludedDays(query, scope), ranges.previous) ? ranges : null;
 }
 
-/** Null if no earlier data compares. */
-export function computeComparison(query: ChartQuery, scope: DateScope): Comparison | null {
-  const ranges = getComparedRanges(query, scope);
-  if (!ranges) return null;
-  const computePeriod = (range: ComparedRange) => {
-    const { from, to } = range.dates;
-    return { from, to, value: computeRangeValue(query, scope, range) };
+export function computeComparison(query: ChartQuery, scope: DateScope, ranges: ComparedRanges): Comparison {
+  const describeRange = (range: Range) => {
+    const inRange = aggregateDays(query, scope, range).merge(groupCodesByRange(scope.column, [range]));
+    return { ...formatDayRange(range), value: readValues(inRange, query.metric, true)[0]! };
+  };
+  const { cadence } = scope.profile;
+  const dayCounts = {
+    current: countExpectedDays(cadence, ranges.current),
+    previous: countExpectedDays(cadence, ranges.previous),
   };
   return {
     dateField: scope.field.name,
-    basis: ranges.basis,
-    current: computePeriod(ranges.current),
-    previous: computePeriod(ranges.previous),
-    partial: ranges.partial,
+    basis: scope.filteredRanges[0]?.from === -Infinity ? 'latest-month' : 'filter',
+    current: describeRange(ranges.current),
+    previous: describeRange(ranges.previous),
+    partial: ranges.isPartial,
+    ...(query.metric.isAdditive && dayCounts.current !== dayCounts.previous && { dayCounts }),
   };
 }
 
-/** The groups of `axis` in both ranges of `comparison`. Groups that only the earlier range has join Other. */
+/** The groups of `axis` in both ranges. Groups that only the earlier range has join Other. */
 export function compareGroups(
   query: ChartQuery,
   scope: DateScope,
-  comparison: Comparison,
+  ranges: ComparedRanges,
   { column, axis }: { column: Column; axis: Axis },
 ): Pick<Group, 'current' | 'previous'>[] {
-  const [current = [], previous = []] = [comparison.current, comparison.previous].map((dates) => {
-    const byValue = aggregateByValue(replaceDateFilters(query, scope, dates), column);
+  const [current = [], previous = []] = [ranges.current, ranges.previous].map((range) => {
+    const byValue = aggregateByValue(replaceDateFilters(query, scope, range), column);
     return readValues(byValue.merge(axis.groups), query.metric, true);
   });
   return axis.headers.map((_header, index) => ({ current: current[index]!, previous: previous[index]! }));
 }
 
-/** The value of each period's earlier counterpart. Null if the data covers none of them. */
+type PeriodBase = Pick<Group, 'previous' | 'previousRange' | 'hasLongerBase'>;
+
+/** Each period's base, and the days that all of them cover. Null if the data covers none of them. */
 export function comparePeriods(
   query: ChartQuery,
   scope: DateScope,
   axis: TimeAxis,
-): { range: DateRange; values: (number | null)[] } | null {
-  const previous = getPreviousPeriods(query, scope, axis);
-  if (!previous) return null;
-  const { groups, runningGroups } = previous;
-  const byDay = aggregateDays(query, scope, previous.input);
-  const total = query.options.transform ? computeRangeValue(query, scope, previous.span) : null;
+): { range: Range; bases: PeriodBase[] } | null {
+  const { profile, column } = scope;
+  const { periods, timeline } = axis;
+  const { transform } = query.options;
+  const comparisonScope = getComparisonScope(query, scope);
+  const counterparts =
+    comparisonScope && timeline && findCounterparts(comparisonScope, periods, timeline.grain);
+  if (!counterparts) return null;
+
+  const unexcludedDays = listUnexcludedDays(query, scope);
+  const keepIfComparable = (range: Range | null) =>
+    range && isCovered(profile, range) && containsRange(unexcludedDays, range) ? range : null;
+  const ranges = counterparts.ranges.map(keepIfComparable);
+  const coveredRanges = ranges.filter((range) => range !== null);
+  if (coveredRanges.length === 0) return null;
+  const covered = getEnclosingRange(coveredRanges);
+  // Shares and running totals depend on the whole span, not only on the periods of this page.
+  const span = transform ? keepIfComparable(counterparts.span) : covered;
+  if (!span) return null;
+
+  const byDay = aggregateDays(query, scope, span);
+  const readRanges = (dayRanges: (Range | null)[]) =>
+    readValues(byDay.merge(groupCodesByRange(column, dayRanges)), query.metric, true);
+  const runningGroups = groupCodesByRange(
+    column,
+    ranges.map((range) => (range && range === coveredRanges[0] ? { ...range, from: span.from } : range)),
+  );
+  const total = transform ? readRanges([span])[0]! : null;
   const values = transformValues(
     query,
-    { axis: { ...axis, groups, runningGroups }, cells: toSingleSeries(byDay), total },
-    readValues(byDay.merge(groups), query.metric, true),
+    { axis: { ...axis, runningGroups }, cells: toSingleSeries(byDay), total },
+    readRanges(ranges),
   );
-  return {
-    range: previous.dates,
-    values: previous.isCompared.map((isCompared, index) => (isCompared ? values[index]! : null)),
-  };
+
+  const growsWithDays = query.metric.isAdditive && ['day', 'week'].includes(timeline.grain);
+  const bases = ranges.map((range, index): PeriodBase => {
+    if (!range) return { previous: null };
+    const base = { previous: values[index]!, previousRange: formatDayRange(range) };
+    const isLonger =
+      countExpectedDays(profile.cadence, range) > countExpectedDays(profile.cadence, periods[index]!);
+    return growsWithDays && isLonger && transform !== 'running-total'
+      ? { ...base, hasLongerBase: true }
+      : base;
+  });
+  return { range: covered, bases };
 }

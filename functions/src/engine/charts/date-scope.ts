@@ -3,27 +3,31 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Field } from '@core/datasets/fields';
 import type { RelativeRange } from '@core/time/relative-range';
 
-import { findCodeRange, FIRST_VALUE_CODE } from '../dictionary';
+import type { Aggregate } from '../aggregate';
+import { findCodeRange } from '../dictionary';
 import { getObjectId } from '../memoize';
 import { getOperandRanges, type Predicate } from '../predicates';
-import { complementDayRanges, intersectRanges, type Range, UNBOUNDED_RANGE } from '../ranges';
-import { shareScan } from '../selection';
+import {
+  complementDayRanges,
+  containsRange,
+  formatDayRange,
+  intersectRanges,
+  type Range,
+  UNBOUNDED_RANGE,
+} from '../ranges';
+import { selectRows, shareScan } from '../selection';
 import { type DateColumn, getColumn } from '../table';
-import type { ChartQuery } from './chart-query';
-import { findDateExtent } from './date-extent';
+import { findDateExtent } from '../time/date-extent';
+import { getDateProfile } from '../time/date-profile';
+import type { DayScope } from '../time/periods';
+import { aggregateByValue, type ChartQuery } from './chart-query';
 
 export type DateField = Field & { type: 'date' };
 
 /** What the data and the filters say about the days of one date field. */
-export interface DateScope {
+export interface DateScope extends DayScope {
   field: DateField;
   column: DateColumn;
-  /** The dataset's first and last day, without strays. Null if no row has a date. */
-  extent: Range | null;
-  /** The days that the filters admit. */
-  filteredRanges: Range[];
-  /** The filtered days that a chart covers. */
-  chartedRanges: Range[];
   /** Set if `filteredRanges` is exactly this relative range. */
   relative?: RelativeRange;
 }
@@ -33,8 +37,12 @@ export function getAdmittedDays(predicate: Predicate): Range[] {
   return predicate.isExcluded ? complementDayRanges(ranges) : ranges;
 }
 
-function clipToExtent(ranges: Range[], extent: Range | null): Range[] {
-  return extent ? intersectRanges(ranges, [extent]) : [];
+/** The days of `field` that all of `predicates` admit. */
+export function intersectAdmittedDays(predicates: readonly Predicate[], field: DateField): Range[] {
+  return predicates
+    .filter((predicate) => predicate.field.name === field.name)
+    .map(getAdmittedDays)
+    .reduce(intersectRanges, [UNBOUNDED_RANGE]);
 }
 
 function listDaysWithin(column: DateColumn, ranges: Range[]): Int32Array {
@@ -43,28 +51,47 @@ function listDaysWithin(column: DateColumn, ranges: Range[]): Int32Array {
   );
 }
 
-function createDateScope({ table, predicates, calendar }: ChartQuery, field: DateField): DateScope {
+function createDateScope({ table, predicates, calendar }: ChartQuery, field: DateField): DateScope | null {
   const column = getColumn(table, field);
-  const datePredicates = predicates.filter((predicate) => predicate.field.name === field.name);
-  const filteredRanges = datePredicates.map(getAdmittedDays).reduce(intersectRanges, [UNBOUNDED_RANGE]);
-  const extent = findDateExtent(column.days.subarray(FIRST_VALUE_CODE), calendar.today);
+  const profile = getDateProfile(column, calendar.today);
+  if (!profile) return null;
 
-  let chartedRanges = clipToExtent(filteredRanges, extent);
+  const filteredRanges = intersectAdmittedDays(predicates, field);
+  let chartedRanges = intersectRanges(filteredRanges, [profile.extent]);
   if (chartedRanges.length === 0) {
     // A filter that admits nothing but stray dates asks to see them.
     const strayExtent = findDateExtent(listDaysWithin(column, filteredRanges), calendar.today);
-    chartedRanges = clipToExtent(filteredRanges, strayExtent);
+    chartedRanges = strayExtent ? intersectRanges(filteredRanges, [strayExtent]) : [];
   }
 
-  const relative = datePredicates.find(
-    (predicate) => predicate.relative && isDeepStrictEqual(getOperandRanges(predicate), filteredRanges),
+  const relative = predicates.find(
+    (predicate) =>
+      predicate.relative &&
+      predicate.field.name === field.name &&
+      isDeepStrictEqual(getOperandRanges(predicate), filteredRanges),
   )?.relative;
-  return { field, column, extent, filteredRanges, chartedRanges, relative };
+  return { field, column, profile, calendar, filteredRanges, chartedRanges, relative };
 }
 
-/** Shared by the widgets of a call that have the same filters. */
-export function getDateScope(query: ChartQuery, field: DateField): DateScope {
+/** Null if no row has a date. Shared by the queries of a call that have the same filters. */
+export function getDateScope(query: ChartQuery, field: DateField): DateScope | null {
   const relativeRanges = query.predicates.map(({ relative }) => relative);
   const key = JSON.stringify(['date-scope', getObjectId(getColumn(query.table, field)), relativeRanges]);
-  return shareScan(query.selection, key, () => createDateScope(query, field));
+  return shareScan(query.selection, key, () => ({ scope: createDateScope(query, field) })).scope;
+}
+
+/** The same query with its filters on the date field replaced by one range. */
+export function replaceDateFilters(query: ChartQuery, scope: DateScope, range: Range): ChartQuery {
+  const { from, to } = formatDayRange(range);
+  const predicates: Predicate[] = [
+    ...query.predicates.filter(({ field }) => field.name !== scope.field.name),
+    { field: scope.field, op: 'between', values: [from, to], isExcluded: false },
+  ];
+  return { ...query, predicates, selection: selectRows(query.table, predicates, query.selection.scans) };
+}
+
+/** The metric by day, complete at least within `range`, whatever the date filters admit. */
+export function aggregateDays(query: ChartQuery, scope: DateScope, range: Range): Aggregate {
+  const isSelected = containsRange(scope.filteredRanges, range);
+  return aggregateByValue(isSelected ? query : replaceDateFilters(query, scope, range), scope.column);
 }

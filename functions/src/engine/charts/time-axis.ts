@@ -1,6 +1,6 @@
-import { formatIsoDate, type Grain, GRAINS } from '@core/time/calendar';
 import { MAX_GROUPS } from '@core/common/limits';
 import { OTHER_LABEL, type Timeline } from '@core/queries/results';
+import { type EpochDay, formatIsoDate, type Grain, GRAINS } from '@core/time/calendar';
 
 import { BLANK_CODE, groupCodesByRange } from '../dictionary';
 import { mergeCounts } from '../kernels/accumulate';
@@ -8,10 +8,12 @@ import { getObjectId } from '../memoize';
 import { formatDayRange, getEnclosingRange } from '../ranges';
 import { shareScan } from '../selection';
 import { clampPageIndex } from '../table-page';
+import { listDatedDays } from '../time/date-profile';
+import { DAYS_PER_WEEK } from '../time/expected-days';
+import { describePeriod, listPeriodStarts, type Period } from '../time/periods';
 import type { Axis, GroupHeader } from './axis';
 import type { ChartQuery } from './chart-query';
 import type { DateScope } from './date-scope';
-import { createPeriodSequence, type Period } from './periods';
 
 /** How many periods a span needs before the tile offers the grain. */
 const MIN_PERIOD_COUNTS: Record<Grain, number> = { day: 0, week: 0, month: 0, quarter: 5, year: 3 };
@@ -27,34 +29,58 @@ function hasUnchartedRows({ column, chartedRanges }: DateScope, rowCounts: Int32
   return mergeCounts(rowCounts, groupCodesByRange(column, chartedRanges))[chartedRanges.length]! > 0;
 }
 
-function selectPeriods(query: ChartQuery, scope: DateScope, rowCounts: Int32Array) {
-  const { calendar, options, pageIndex: requestedIndex } = query;
-  const getSequence = (grain: Grain) => createPeriodSequence(scope.chartedRanges, grain, calendar.weekStart);
-  const grain =
-    options.grain ?? GRAINS.find((candidate) => getSequence(candidate).length <= MAX_GROUPS) ?? 'year';
-  const grains = GRAINS.filter(
-    (candidate) => candidate === grain || getSequence(candidate).length >= MIN_PERIOD_COUNTS[candidate],
-  );
-  const sequence = getSequence(grain);
-  const groupCount = sequence.length + Number(hasUnchartedRows(scope, rowCounts));
-  const pageSize = groupCount > MAX_GROUPS ? MAX_GROUPS - 1 : MAX_GROUPS;
-  const pageIndex = clampPageIndex(requestedIndex, sequence.length, pageSize);
-  const end = sequence.length - pageIndex * pageSize;
-  const periods = sequence.slice(Math.max(0, end - pageSize), end);
-  return { periods, grain, grains, hasEarlierPage: end > pageSize };
+function listGrainsFrom(finestGrain: Grain): Grain[] {
+  return GRAINS.slice(GRAINS.indexOf(finestGrain));
 }
 
-function createPeriodHeader({ start, isPartial }: Period): GroupHeader {
+/** No grain is finer than the cadence, even if it is asked for. */
+function chooseGrains(scope: DateScope, datedDays: Int32Array, requestedGrain: Grain | undefined) {
+  const { interval, denseGrain } = scope.profile.cadence;
+  const hasPeriods = (grain: Grain, count: number) =>
+    listPeriodStarts(scope, datedDays, { grain, maxCount: count }).length === count;
+  const possibleGrains = listGrainsFrom(interval.unit);
+  const preferredGrain =
+    requestedGrain ??
+    listGrainsFrom(denseGrain).find((grain) => !hasPeriods(grain, MAX_GROUPS + 1)) ??
+    'year';
+  const grain = possibleGrains.includes(preferredGrain) ? preferredGrain : interval.unit;
+  const grains = possibleGrains.filter(
+    (other) => other === grain || hasPeriods(other, MIN_PERIOD_COUNTS[other]),
+  );
+  return { grain, grains };
+}
+
+function selectPeriods(query: ChartQuery, scope: DateScope, rowCounts: Int32Array) {
+  const datedDays = listDatedDays(scope.column, rowCounts);
+  const { grain, grains } = chooseGrains(scope, datedDays, query.options.grain);
+  const starts = listPeriodStarts(scope, datedDays, {
+    grain,
+    maxCount: (query.pageIndex + 1) * MAX_GROUPS + 1,
+  });
+  const groupCount = starts.length + Number(hasUnchartedRows(scope, rowCounts));
+  const pageSize = groupCount > MAX_GROUPS ? MAX_GROUPS - 1 : MAX_GROUPS;
+  const offset = pageSize * clampPageIndex(query.pageIndex, starts.length, pageSize);
+  const periods = starts
+    .slice(offset, offset + pageSize)
+    .reverse()
+    .map((start) => describePeriod(scope, start, grain));
+  return { periods, grain, grains, hasEarlierPage: starts.length > offset + pageSize };
+}
+
+function createPeriodHeader({ start, from, isComplete }: Period, today: EpochDay): GroupHeader {
   const label = formatIsoDate(start);
-  return isPartial ? { label, partial: true } : { label };
+  if (from > today) return { label, partial: true, future: true };
+  return isComplete ? { label } : { label, partial: true };
 }
 
 function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
-  const { column } = scope;
+  const { column, profile, calendar } = scope;
   const { periods, ...paging } = selectPeriods(query, scope, rowCounts);
-  const headers = periods.map(createPeriodHeader);
+  const headers = periods.map((period) => createPeriodHeader(period, calendar.today));
   const timeline: Timeline | null =
     periods.length > 0 ? { ...paging, range: formatDayRange(getEnclosingRange(periods)) } : null;
+  const { weekdayCount } = profile.cadence;
+  if (timeline && weekdayCount < DAYS_PER_WEEK) timeline.weekdayCount = weekdayCount;
 
   const { codes } = groupCodesByRange(column, periods);
   const otherDays = column.days.filter(
@@ -85,7 +111,7 @@ function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Arr
 
 /**
  * One page of periods in date order, then Other for the rows on all other days, then the blanks.
- * `rowCounts` holds the selected rows by day. Widgets that differ only in their measure share the axis.
+ * `rowCounts` holds the selected rows by day. Queries that differ only in their metric share the axis.
  */
 export function getTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
   const key = `time-axis:${getObjectId(scope)}:${query.options.grain}:${query.pageIndex}`;

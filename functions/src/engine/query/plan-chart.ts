@@ -3,9 +3,10 @@ import { DomainError } from '@core/errors/domain-error';
 import type { GroupOrder, Query } from '@core/queries/query';
 import type { ChartResult, FilteredResult } from '@core/queries/results';
 
-import { computeChart, computeKpi } from '../charts/chart';
+import { computeChart } from '../charts/chart';
 import type { ChartQuery } from '../charts/chart-query';
 import type { DateField } from '../charts/date-scope';
+import { computeKpi } from '../charts/kpi';
 import { compileMetric } from '../metrics/compile-metric';
 import { getDecimalPlaces } from '../metrics/metric';
 import { hasType, requireField } from '../table';
@@ -34,7 +35,7 @@ function resolveOrder({ order, dimensions: [axis] }: Query<'chart'>, dimension: 
 }
 
 export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<ChartResultData> {
-  const { dimensions, sparkline, comparison, transform, pageIndex } = query;
+  const { dimensions, sparkline, comparison, transform, isMix, pageIndex } = query;
   const { fields, calendar } = scope;
   const [dimension = null, splitField = null] = dimensions.map(({ field }) => requireField(fields, field));
   const metric = compileMetric(query.metrics[0], scope);
@@ -47,6 +48,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
     order: resolveOrder(query, dimension),
     comparison,
     transform,
+    isMix,
   };
   return {
     inputs: [dimension, splitField, dateField, ...metric.inputs].filter((field) => field !== null),

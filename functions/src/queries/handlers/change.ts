@@ -1,26 +1,22 @@
 import type { ChangeResult } from '@core/api/analysis';
 import type { ParsedQueryRequest } from '@core/api/queries';
-import { type DateRange, parseIsoDate } from '@core/time/calendar';
+import type { DateRange } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 import { findField } from '@core/datasets/fields';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
-import { explainChange } from '../../engine/change/explain-change';
-import { pickExplanatoryFields } from '../../engine/change/explanatory-fields';
+import { explainPeriods } from '../../engine/change/explain-periods';
+import { listCandidateFields } from '../../engine/change/explanatory-fields';
 import { compileMetric } from '../../engine/metrics/compile-metric';
 import { compileOwnFilters, type Predicate } from '../../engine/predicates';
+import { containsRange, parseDayRange } from '../../engine/ranges';
 import { selectRows } from '../../engine/selection';
+import { getColumn, hasType } from '../../engine/table';
 import { getAdmittedDays } from '../../engine/charts/date-scope';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import { planQuery, type QueryData } from '../../engine/query/plan-query';
 import { bindFilters } from '../execute-query';
 import type { QueryContext } from '../query-context';
-
-function admitsRange(predicate: Predicate, range: DateRange): boolean {
-  return getAdmittedDays(predicate).some(
-    ({ from, to }) => from <= parseIsoDate(range.from) && parseIsoDate(range.to) <= to,
-  );
-}
 
 export async function queryChange(
   request: ParsedQueryRequest<'change'>,
@@ -34,15 +30,16 @@ export async function queryChange(
   const openFields = await source.getOpenFields();
   const dateFieldName = request.dateField ?? resolveDateField(query, source)?.name ?? '';
   const dateField = findField(openFields, dateFieldName);
-  if (dateField?.type !== 'date') throw new DomainError('changeNeedsDateField');
+  if (!dateField || !hasType(dateField, 'date')) throw new DomainError('changeNeedsDateField');
 
   const { predicates, header } = await bindFilters(source, request.filters);
   const ownPredicates = compileOwnFilters(query.filters, source.fields, source.calendar);
   const widgetPlan = planQuery<'chart'>(query, source, predicates);
-  const textFields = openFields.filter(({ type }) => type === 'text');
+  const metric = compileMetric(query.metrics[0], source);
+  const candidateFields = listCandidateFields(openFields, metric);
   const table = await source.loadTable([
     ...widgetPlan.fieldNames,
-    ...[dateField, ...textFields].map(({ name }) => name),
+    ...[dateField, ...candidateFields].map(({ name }) => name),
   ]);
 
   const isDateRange = (predicate: Predicate) =>
@@ -55,7 +52,9 @@ export async function queryChange(
   const isRangeAllowed = (range: DateRange) => {
     if (
       source.canBuild ||
-      ownPredicates.filter(isDateRange).every((predicate) => admitsRange(predicate, range))
+      ownPredicates
+        .filter(isDateRange)
+        .every((predicate) => containsRange(getAdmittedDays(predicate), parseDayRange(range)))
     )
       return true;
     widgetData ??= widgetPlan.execute(table, context.scans);
@@ -64,31 +63,23 @@ export async function queryChange(
     return comparison.previous.from <= range.from && range.to <= comparison.previous.to;
   };
 
-  const selectPeriod = (range: DateRange) => {
-    if (!isRangeAllowed(range)) throw new DomainError('changeOutsideWidget');
-    const inRange: Predicate = {
-      field: dateField,
-      op: 'between',
-      values: [range.from, range.to],
-      isExcluded: false,
-    };
-    const otherPredicates = [...predicates, ...ownPredicates].filter((predicate) => !isDateRange(predicate));
-    return selectRows(table, [...otherPredicates, inRange], context.scans);
-  };
+  const ranges = { previous: request.previous, current: request.current };
+  if (!Object.values(ranges).every(isRangeAllowed)) throw new DomainError('changeOutsideWidget');
 
-  const selections = { previous: selectPeriod(request.previous), current: selectPeriod(request.current) };
-  const dimensions = pickExplanatoryFields(table, textFields);
-  const { totals, ...explanation } = explainChange(
-    { table, selections, metric: compileMetric(query.metrics[0], source) },
-    dimensions,
-  );
+  const otherPredicates = [...predicates, ...ownPredicates].filter((predicate) => !isDateRange(predicate));
+  const explanation = explainPeriods({
+    table,
+    metric,
+    calendar: source.calendar,
+    dateColumn: getColumn(table, dateField),
+    selection: selectRows(table, otherPredicates, context.scans),
+    ranges,
+    fields: candidateFields,
+  });
   return {
     ...header,
     ...explanation,
     definitionHash: getDefinitionHash(definition),
-    rowCount: selections.current.rows.length,
     dateField: dateField.name,
-    previous: { ...request.previous, value: totals.previous },
-    current: { ...request.current, value: totals.current },
   };
 }

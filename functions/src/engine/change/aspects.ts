@@ -1,0 +1,63 @@
+import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
+import { sum } from 'd3-array';
+
+import { getQuotientParts, type Metric } from '../metrics/metric';
+import {
+  computeAdditiveContributions,
+  computeQuotientContributions,
+  computeRowShares,
+  type Contributions,
+  type GroupTotals,
+  mapPeriods,
+  type Periods,
+  weighOwnChanges,
+} from './contributions';
+
+/** A quantity in which a group can stand out. */
+export interface Aspect {
+  getValues: (totals: GroupTotals) => Float64Array;
+  computeContributions: (totals: Periods<GroupTotals>) => Contributions;
+  /** Whether it grows with the number of rows, like a sum. More rows steady any other. */
+  isExtensive: boolean;
+  /** How far one unit in one row's measure moves its overall value. */
+  getRowEffect: (totals: GroupTotals) => number;
+}
+
+function createExtensiveAspect(getValues: Aspect['getValues'], rowEffect: number): Aspect {
+  return {
+    getValues,
+    computeContributions: (totals) => computeAdditiveContributions(mapPeriods(totals, getValues)),
+    isExtensive: true,
+    getRowEffect: () => rowEffect,
+  };
+}
+
+function createIntensiveAspect(getValues: Aspect['getValues']): Aspect {
+  return {
+    getValues,
+    computeContributions: (totals) =>
+      weighOwnChanges(mapPeriods(totals, getValues), computeRowShares(totals)),
+    isExtensive: false,
+    getRowEffect: ({ quotient, rowCounts }) => 1 / sum(quotient?.denominators ?? rowCounts),
+  };
+}
+
+const TOTAL = createExtensiveAspect(({ values }) => values, 1);
+const ROW_COUNT = createExtensiveAspect(({ rowCounts }) => rowCounts, 0);
+const OWN_VALUE = createIntensiveAspect(({ values }) => values);
+const VALUE_PER_ROW = createIntensiveAspect(({ values, rowCounts }) =>
+  values.map((value, group) => value / rowCounts[group]!),
+);
+const MIX_AND_RATE: Aspect = { ...OWN_VALUE, computeContributions: computeQuotientContributions };
+
+/**
+ * The first aspect is the metric itself. A sum's rows and its value per row are each steadier than the sum,
+ * so they reveal a lost customer or a price cut that the sum's noise hides.
+ */
+export function listAspects(metric: Metric): [Aspect, ...Aspect[]] {
+  if (metric.isAdditive) return [TOTAL, ROW_COUNT, VALUE_PER_ROW];
+  if (getQuotientParts(metric)) return [MIX_AND_RATE, OWN_VALUE];
+  const name = metric.expression.kind === 'input' ? metric.expression.input.name : null;
+  // A distinct count or a closing balance does not add up, but it grows with its group.
+  return name && (name === 'distinct' || AGGREGATION_TRAITS[name].isAdditive) ? [TOTAL] : [OWN_VALUE];
+}

@@ -1,0 +1,57 @@
+import type { ChangeResult } from '@core/api/analysis';
+import type { Field } from '@core/datasets/fields';
+import type { FilteredResult } from '@core/queries/results';
+import type { Calendar, DateRange } from '@core/time/calendar';
+
+import type { Metric } from '../metrics/metric';
+import { formatDayRange, parseDayRange, type Range } from '../ranges';
+import { filterRows, type Selection } from '../selection';
+import type { DateColumn, Table } from '../table';
+import { alignGivenRanges } from '../time/align-ranges';
+import { getDateProfile } from '../time/date-profile';
+import { mapPeriods, type Periods } from './contributions';
+import { explainChange } from './explain-change';
+import { pickExplanatoryFields } from './explanatory-fields';
+import { listReferenceRanges } from './reference-ranges';
+
+interface PeriodChangeQuery {
+  table: Table;
+  metric: Metric;
+  calendar: Calendar;
+  dateColumn: DateColumn;
+  /** The rows that pass every filter but the date ranges. */
+  selection: Selection;
+  ranges: Periods<DateRange>;
+  /** The fields that may explain the change. */
+  fields: readonly Field[];
+}
+
+type ChangeData = Omit<ChangeResult, keyof FilteredResult | 'dateField'> & { rowCount: number };
+
+/** Explains the change between two date ranges, after cutting them alike if the data ends inside one. */
+export function explainPeriods(query: PeriodChangeQuery): ChangeData {
+  const { table, metric, calendar, dateColumn } = query;
+  const selectRange = (range: Range) => {
+    const { from, to } = formatDayRange(range);
+    return filterRows(query.selection, dateColumn, { op: 'between', values: [from, to], isExcluded: false });
+  };
+  const profile = getDateProfile(dateColumn, calendar.today);
+  const requestedRanges = mapPeriods(query.ranges, parseDayRange);
+  const alignedRanges = profile && alignGivenRanges({ profile, calendar }, requestedRanges);
+  const ranges = alignedRanges ?? requestedRanges;
+  const selections = mapPeriods(ranges, selectRange);
+  const rowCount = selections.previous.rows.length + selections.current.rows.length;
+  const references = alignedRanges ? listReferenceRanges(profile, alignedRanges, rowCount) : [];
+
+  const { totals, ...explanation } = explainChange(
+    { table, metric, selections, references: references.map((chain) => chain.map(selectRange)) },
+    alignedRanges ? pickExplanatoryFields(table, query.fields) : [],
+  );
+  return {
+    ...explanation,
+    ...(!alignedRanges && { change: null, method: 'none', verdict: 'incomparable' }),
+    rowCount: selections.current.rows.length,
+    previous: { ...formatDayRange(ranges.previous), value: totals.previous },
+    current: { ...formatDayRange(ranges.current), value: totals.current },
+  };
+}

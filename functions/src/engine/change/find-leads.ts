@@ -1,0 +1,141 @@
+import type { Field } from '@core/datasets/fields';
+import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
+import { greatest, least, sum } from 'd3-array';
+
+import { groupByValue } from '../dictionary';
+import { getNumberColumn } from '../formulas/formula-columns';
+import { listAllRows } from '../kernels/filter-rows';
+import { scanExtremes } from '../scans';
+import { getCriticalScore } from '../statistics';
+import { getColumn, type Grouping } from '../table';
+import { listAspects } from './aspects';
+import { type ChangeQuery, computeGroupTotals, computeRowShares, mapPeriods } from './contributions';
+import { createScorer, type FieldEvidence, type GroupScore } from './score-groups';
+import { type FieldHistory, measureMovement, type Movement, poolEstimates } from './usual-movement';
+
+/** The group of one field that explains the change best. */
+export interface Lead extends Pick<FieldHistory, 'totals'> {
+  field: Field;
+  group: number;
+  /** The fraction of the change that would vanish if the group had moved like the others. */
+  explainedFraction: number;
+  /** Whether it moved more than chance explains, given how many groups were tried, and enough to matter. */
+  isCause: boolean;
+  /** Orders causes among themselves, and the other leads among themselves. */
+  rank: number;
+}
+
+/** Split among all tests. They overlap, so flat data gets a cause far less often than this. */
+const SIGNIFICANCE_LEVEL = 0.12;
+/** A cause that stands out in another aspect must still have moved the metric itself by this score. */
+const MIN_METRIC_SCORE = 1;
+const MIN_EXPLAINED_FRACTION = 0.2;
+const MIN_UNUSUAL_CHANGE_SCORE = 2.5;
+
+function measureLargestRows(query: ChangeQuery, grouping: Grouping, history: FieldHistory): Float64Array {
+  const { expression } = query.metric;
+  const term = expression.kind === 'input' ? expression.input : null;
+  const measure = term && AGGREGATION_TRAITS[term.name].precision !== 'integer' ? term.operands[0] : null;
+  if (!measure) return new Float64Array(grouping.groupCount);
+
+  const { previous, current } = mapPeriods(query.selections, (selection) => {
+    const { min, max } = scanExtremes(selection, grouping, getNumberColumn(query.table, measure));
+    return max.map((largest, group) => Math.max(largest, -min[group]!, 0) || 0);
+  });
+  const periods = [history.totals.previous, history.totals.current, ...history.references.flat()];
+  const rowTotals = periods.map(({ rowCounts }) => sum(rowCounts));
+  // With one row per store and day, say, the rows are a fixed grid and their values are all that can move.
+  const hasFixedRows = (group: number) =>
+    periods.every(
+      ({ rowCounts }, position) =>
+        rowCounts[group]! * rowTotals[0]! === periods[0]!.rowCounts[group]! * rowTotals[position]!,
+    );
+  return current.map((size, group) => (hasFixedRows(group) ? 0 : Math.abs(size - previous[group]!)));
+}
+
+/** Empty if fewer than two groups of `field` have rows. */
+function gatherEvidence(
+  query: ChangeQuery,
+  field: Field,
+): (FieldEvidence & { field: Field; groups: number[] })[] {
+  const grouping = groupByValue(getColumn(query.table, field));
+  const totals = mapPeriods(query.selections, (selection) => computeGroupTotals(query, selection, grouping));
+  const rowShares = computeRowShares(totals);
+  const groups = [...listAllRows(grouping.groupCount)].filter((group) => rowShares[group]! > 0);
+  if (groups.length < 2) return [];
+  const references = query.references.map((chain) =>
+    chain.map((selection) => computeGroupTotals(query, selection, grouping)),
+  );
+  const largestRowChanges = measureLargestRows(query, grouping, { totals, references });
+  return [{ field, groups, totals, references, largestRowChanges }];
+}
+
+/** It must stand out from the other groups, or explain the data far better than a move of all groups does. */
+function isSignificant({ own, excess, change }: GroupScore, criticalScore: number): boolean {
+  return own > criticalScore && (excess > criticalScore || own ** 2 - change ** 2 > criticalScore ** 2 / 1.5);
+}
+
+function getExplainedFraction({ excesses, contributions, change }: Movement, group: number): number {
+  const otherShare = 1 - contributions.expectedShares[group]!;
+  return (otherShare > 0 ? excesses[group]! / otherShare : contributions.values[group]!) / change || 0;
+}
+
+function compareLeads(left: Lead, right: Lead): number {
+  return (
+    Number(right.isCause) - Number(left.isCause) ||
+    right.rank - left.rank ||
+    right.explainedFraction - left.explainedFraction ||
+    0
+  );
+}
+
+/**
+ * The lead of each field that splits the rows, best first, and whether the overall change is unusual (null if
+ * there is nothing to judge it by). `searchCount` is the number of such searches that might have been made.
+ */
+export function findLeads(
+  query: ChangeQuery,
+  fields: readonly Field[],
+  searchCount = 1,
+): { leads: Lead[]; isChangeUnusual: boolean | null } {
+  const candidates = fields.flatMap((field) => gatherEvidence(query, field));
+  const aspects = listAspects(query.metric).map((aspect) => {
+    const movements = candidates.map((candidate) => measureMovement(candidate, aspect));
+    const pooled = poolEstimates(movements.map((movement) => movement.pooled));
+    const scorers = candidates.map((candidate, order) =>
+      createScorer(candidate, aspect, movements[order]!, pooled),
+    );
+    return { movements, scorers };
+  });
+  const changeScore = aspects[0]!.scorers[0]?.changeScore ?? null;
+  const isChangeUnusual = changeScore === null ? null : Math.abs(changeScore) > MIN_UNUSUAL_CHANGE_SCORE;
+
+  const leads = candidates.map(({ field, groups, totals }, order) => {
+    const testCount = searchCount * candidates.length * groups.length * aspects.length;
+    const criticalScore = getCriticalScore(SIGNIFICANCE_LEVEL / testCount);
+    // A field that only names the periods, such as a month, fits any change.
+    const spansPeriods = groups.some(
+      (group) => totals.previous.rowCounts[group]! * totals.current.rowCounts[group]! > 0,
+    );
+    const judgeGroup = (group: number): Lead => {
+      const scores = aspects.map(({ scorers }) => scorers[order]!.scoreGroup(group));
+      const { own, statistic } = greatest(scores, (score) => score.own)!;
+      const explainedFraction = getExplainedFraction(aspects[0]!.movements[order]!, group);
+      // Where the overall change is noise, its direction says nothing against a group that moved the other way.
+      const weight = Math.min(isChangeUnusual ? explainedFraction : Math.abs(explainedFraction), 1);
+      const isRelevant = spansPeriods && weight >= MIN_EXPLAINED_FRACTION;
+      const metricScore = scores[0]!.own;
+      const isCause =
+        isRelevant &&
+        metricScore > MIN_METRIC_SCORE &&
+        scores.some((score) => isSignificant(score, criticalScore));
+      const evidence = isCause
+        ? statistic ** 2 * (isChangeUnusual ? weight : 1)
+        : (own ** 2 + metricScore ** 2) / 2;
+      const rank = (isRelevant ? evidence : 0) - Math.log(groups.length);
+      return { field, totals, group, explainedFraction, isCause, rank };
+    };
+    return least(groups.map(judgeGroup), compareLeads)!;
+  });
+  return { leads: leads.sort(compareLeads), isChangeUnusual };
+}

@@ -1,0 +1,97 @@
+import { mean, sum } from 'd3-array';
+
+import { toNormalScore } from '../statistics';
+import type { Aspect } from './aspects';
+import {
+  createPeerEstimator,
+  type FieldHistory,
+  getExcessVarianceShare,
+  moderateEstimate,
+  type Movement,
+  type VarianceEstimate,
+} from './usual-movement';
+
+export interface FieldEvidence extends FieldHistory {
+  /** By group: how much its largest row differs between the periods. Zero where rows are not random. */
+  largestRowChanges: Float64Array;
+}
+
+/** Standard normal scores of one group in one aspect. */
+export interface GroupScore {
+  /** For the hypothesis that this group moved and the others did not. */
+  own: number;
+  /** For its excess over the other groups. */
+  excess: number;
+  /** For the overall change, positive if that goes the group's way. */
+  change: number;
+  /** `own` before allowing for the error of the variance. Unlike `own`, it still ranks overwhelming evidence. */
+  statistic: number;
+}
+
+/** Of the overall value, so that a trifle in otherwise exact data proves nothing. */
+const MIN_RELATIVE_NOISE = 0.0005;
+/** The part of a group's usual variance that its largest row makes up. */
+const LARGEST_ROW_SHARE = 0.25;
+
+function getMinVariance({ totals }: FieldHistory, aspect: Aspect): number {
+  const values = aspect.getValues(totals.previous).map(Math.abs);
+  return (MIN_RELATIVE_NOISE * (aspect.isExtensive ? sum(values) : (mean(values) ?? 0))) ** 2;
+}
+
+/** Scores the groups of a field and the overall change. `pooled` is the estimate of all fields together. */
+export function createScorer(
+  evidence: FieldEvidence,
+  aspect: Aspect,
+  movement: Movement,
+  pooled: VarianceEstimate,
+) {
+  const { contributions, change, excesses, observed } = movement;
+  const { degreesOfFreedom } = observed;
+  const minVariance = getMinVariance(evidence, aspect);
+  const fieldEstimate = moderateEstimate(movement.pooled, pooled);
+  const changeEstimate = moderateEstimate({ variance: observed.changeVariance, degreesOfFreedom }, pooled);
+  const estimateFromPeers = degreesOfFreedom === 0 ? createPeerEstimator(movement) : null;
+  const changeNoise = estimateFromPeers
+    ? Infinity
+    : Math.sqrt(Math.max(changeEstimate.variance, fieldEstimate.variance, minVariance));
+  const rowEffect = aspect.getRowEffect(evidence.totals.current);
+  const references = evidence.references.flat();
+
+  function estimateVariance(group: number, share: number): VarianceEstimate {
+    if (estimateFromPeers) return estimateFromPeers(group);
+    const own = { variance: observed.groupVariances[group]! / share, degreesOfFreedom };
+    // A group that often has no rows only looks steady.
+    const isRare = references.some(({ rowCounts }) => rowCounts[group] === 0);
+    return isRare && own.variance < fieldEstimate.variance
+      ? fieldEstimate
+      : moderateEstimate(own, fieldEstimate);
+  }
+
+  function scoreGroup(group: number): GroupScore {
+    const share = getExcessVarianceShare(movement, group);
+    const estimate = estimateVariance(group, share);
+    const variance = share * Math.max(estimate.variance, minVariance);
+    // One large order is chance, unless it dwarfs the usual movement of the whole.
+    const largestRow = Math.min(evidence.largestRowChanges[group]! * rowEffect, changeNoise);
+    const noise = Math.sqrt(variance + Math.max(0, largestRow ** 2 - LARGEST_ROW_SHARE * variance));
+
+    // A move of this group alone shows in its excess and in the overall change, which are independent.
+    const excess = Math.abs(excesses[group]!) / noise;
+    const overall = (Math.sign(excesses[group]!) * change) / changeNoise;
+    const overallWeight = noise / (1 - contributions.expectedShares[group]!) / changeNoise;
+    const explainedOverall = Math.min(overall, excess * overallWeight + 1);
+    const combined = (excess + overallWeight * explainedOverall) / Math.hypot(1, overallWeight);
+    const statistic = Math.max(combined || 0, 0);
+    const toScore = (value: number) => toNormalScore(value, estimate.degreesOfFreedom) || 0;
+    return { own: toScore(statistic), excess: toScore(excess), change: toScore(overall), statistic };
+  }
+
+  const changeStatistic = change / Math.sqrt(Math.max(changeEstimate.variance, minVariance));
+  return {
+    scoreGroup,
+    /** Null without reference periods. */
+    changeScore: estimateFromPeers
+      ? null
+      : toNormalScore(changeStatistic || 0, changeEstimate.degreesOfFreedom),
+  };
+}

@@ -1,0 +1,168 @@
+// A dozen periods estimate a variance poorly, so groups borrow from their field, and fields from each other.
+import { pairs, sum } from 'd3-array';
+
+import type { Aspect } from './aspects';
+import {
+  computeRowShares,
+  type Contributions,
+  type GroupTotals,
+  type Periods,
+  toShares,
+} from './contributions';
+
+/** One field's groups in the compared periods and in each reference period. */
+export interface FieldHistory {
+  totals: Periods<GroupTotals>;
+  references: GroupTotals[][];
+}
+
+export interface VarianceEstimate {
+  variance: number;
+  degreesOfFreedom: number;
+}
+
+/** One aspect of one field. Arrays are by group. */
+export interface Movement {
+  contributions: Contributions;
+  change: number;
+  /** The contribution less what it would have been had all groups changed alike. */
+  excesses: Float64Array;
+  /** The fraction of the overall variance that a group of this size and weight would have. */
+  varianceShares: Float64Array;
+  /** The variance of each excess between the reference periods, and of the overall change. */
+  observed: { groupVariances: Float64Array; changeVariance: number; degreesOfFreedom: number };
+  /** The overall variance that the groups' movements imply. */
+  pooled: VarianceEstimate;
+}
+
+/** Successive differences share a period, so each is worth less than one independent value. */
+const DEGREES_PER_DIFFERENCE = 2 / 3;
+/** Beyond this standard score, an estimate is too far from the pooled one to borrow from it. */
+const MAX_POOLING_SCORE = 2.6;
+/** Groups differ somewhat even where that cannot be shown, so a pooled estimate weighs no more than this. */
+const MAX_POOLED_WEIGHT = 40;
+
+function computeExcesses({ values, expectedShares }: Contributions): {
+  excesses: Float64Array;
+  change: number;
+} {
+  const change = sum(values);
+  return { change, excesses: values.map((value, group) => value - expectedShares[group]! * change) };
+}
+
+function countRows({ previous, current }: Periods<GroupTotals>): number {
+  return sum(previous.rowCounts) + sum(current.rowCounts);
+}
+
+function computeVarianceShares({ totals, references }: FieldHistory, aspect: Aspect): Float64Array {
+  const periods = [totals.previous, ...references.flat()];
+  const sumPeriods = (getValues: Aspect['getValues']) => {
+    const valuesByPeriod = periods.map(getValues);
+    return toShares(
+      valuesByPeriod[0]!.map((_value, group) => sum(valuesByPeriod, (values) => Math.abs(values[group]!))),
+    );
+  };
+  const usualRowShares = sumPeriods(({ rowCounts }) => rowCounts);
+  const usualShares = aspect.isExtensive ? sumPeriods(aspect.getValues) : usualRowShares;
+  // A rare group that happens to have more rows now has more noise now; so has one whose rows are large.
+  return toShares(
+    computeRowShares(totals).map((rowShare, group) => {
+      const rowSize = usualShares[group]! / usualRowShares[group]! || 1;
+      return (Math.max(rowShare, usualRowShares[group]!) + usualRowShares[group]!) * (1 + rowSize ** 2);
+    }),
+  );
+}
+
+/** The variance of a group's excess, as a fraction of the overall variance. */
+export function getExcessVarianceShare(
+  { contributions, varianceShares }: Pick<Movement, 'contributions' | 'varianceShares'>,
+  group: number,
+): number {
+  const share = contributions.expectedShares[group]!;
+  return (1 - share) ** 2 * varianceShares[group]! + share ** 2 * (1 - varianceShares[group]!);
+}
+
+/** When most groups rise, their noise rises with them, by more than the number of rows accounts for. */
+function getGrowthFactor({ previous, current }: Periods<GroupTotals>, aspect: Aspect): number {
+  const previousValues = aspect.getValues(previous);
+  const ratios = aspect
+    .getValues(current)
+    .map((value, group) => value / previousValues[group]!)
+    .filter(Number.isFinite)
+    .sort();
+  const typicalRatio = ratios[(ratios.length - 1) >> 1] ?? 1;
+  const rowRatio = aspect.isExtensive ? sum(current.rowCounts) / sum(previous.rowCounts) : 1;
+  return Math.max(1, Math.max(typicalRatio, 0) ** 2 / Math.max(rowRatio, 1));
+}
+
+/** Scaled to the size of the compared periods. */
+function observeVariances({ totals, references }: FieldHistory, aspect: Aspect): Movement['observed'] {
+  const steps = references
+    .flatMap((chain) => pairs(chain, (previous, current) => ({ previous, current })))
+    .filter(({ previous, current }) => sum(previous.rowCounts) > 0 && sum(current.rowCounts) > 0);
+  const rowRatios = steps.map((step) => countRows(step) / countRows(totals));
+  const groupVariances = new Float64Array(totals.current.values.length);
+  const growthFactor = getGrowthFactor(totals, aspect);
+  let changeVariance = 0;
+  steps.forEach((step, position) => {
+    const weight = aspect.isExtensive ? 1 / sum(rowRatios) : rowRatios[position]! / steps.length;
+    const { excesses, change } = computeExcesses(aspect.computeContributions(step));
+    excesses.forEach((excess, group) => (groupVariances[group]! += growthFactor * weight * excess ** 2 || 0));
+    changeVariance += weight * change ** 2 || 0;
+  });
+  return { groupVariances, changeVariance, degreesOfFreedom: DEGREES_PER_DIFFERENCE * steps.length };
+}
+
+export function measureMovement(history: FieldHistory, aspect: Aspect): Movement {
+  const contributions = aspect.computeContributions(history.totals);
+  const varianceShares = computeVarianceShares(history, aspect);
+  const observed = observeVariances(history, aspect);
+  const shares = varianceShares.map((_share, group) =>
+    getExcessVarianceShare({ contributions, varianceShares }, group),
+  );
+  const effectiveGroupCount = sum(shares) ** 2 / sum(shares, (share) => share ** 2) || 0;
+  const pooled = {
+    variance: sum(observed.groupVariances) / sum(shares) || 0,
+    degreesOfFreedom: observed.degreesOfFreedom * Math.max(1, effectiveGroupCount - 1),
+  };
+  return { contributions, ...computeExcesses(contributions), varianceShares, observed, pooled };
+}
+
+export function poolEstimates(estimates: readonly VarianceEstimate[]): VarianceEstimate {
+  const degreesOfFreedom = sum(estimates, (estimate) => estimate.degreesOfFreedom);
+  const variance =
+    sum(estimates, (estimate) => estimate.variance * estimate.degreesOfFreedom) / degreesOfFreedom;
+  return { variance, degreesOfFreedom };
+}
+
+/** Blends `own` with `pooled`, unless the two clearly differ (by the Wilson–Hilferty approximation). */
+export function moderateEstimate(own: VarianceEstimate, pooled: VarianceEstimate): VarianceEstimate {
+  const [ownSpread, pooledSpread] = [2 / (9 * own.degreesOfFreedom), 2 / (9 * pooled.degreesOfFreedom)];
+  const score =
+    (Math.cbrt(own.variance / pooled.variance) - 1 + ownSpread) / Math.sqrt(ownSpread + pooledSpread);
+  if (Math.abs(score) > MAX_POOLING_SCORE) return own;
+  const pooledWeight = Math.min(pooled.degreesOfFreedom, MAX_POOLED_WEIGHT);
+  const { variance } = poolEstimates([own, { ...pooled, degreesOfFreedom: pooledWeight }]);
+  return { variance, degreesOfFreedom: pooled.degreesOfFreedom };
+}
+
+/** Without reference periods: the overall variance that the other groups' changes imply, for each group. */
+export function createPeerEstimator({ contributions, change, varianceShares }: Movement) {
+  const { values, expectedShares } = contributions;
+  const getProduct = (left: Float64Array, right: Float64Array, group: number) =>
+    (left[group]! * right[group]!) / varianceShares[group]! || 0;
+  const createPeerSum = (left: Float64Array, right: Float64Array) => {
+    const total = sum(values, (_value, group) => getProduct(left, right, group));
+    return (group: number) => total - getProduct(left, right, group);
+  };
+  const sumValueSquares = createPeerSum(values, values);
+  const sumProducts = createPeerSum(values, expectedShares);
+  const sumShareSquares = createPeerSum(expectedShares, expectedShares);
+  const degreesOfFreedom = sum(varianceShares, (share) => Number(share > 0)) - 2;
+  return (group: number): VarianceEstimate => {
+    const peerChange = (change - values[group]!) / (1 - expectedShares[group]!);
+    const squaredError =
+      sumValueSquares(group) - 2 * peerChange * sumProducts(group) + peerChange ** 2 * sumShareSquares(group);
+    return { variance: degreesOfFreedom > 1 ? squaredError / degreesOfFreedom : Infinity, degreesOfFreedom };
+  };
+}

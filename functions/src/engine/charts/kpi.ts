@@ -1,0 +1,81 @@
+import type { Group, Sparkline } from '@core/queries/results';
+import { formatIsoDate } from '@core/time/calendar';
+
+import { aggregateRows, computeTotal } from '../aggregate';
+import { groupAll, groupCodesByRange } from '../dictionary';
+import { containsRange, formatDayRange, getEnclosingRange } from '../ranges';
+import { type ComparedRanges, listTrailingRanges } from '../time/compared-ranges';
+import { readValues } from './axis';
+import { type ChartData, computeGroups } from './chart';
+import { aggregateByValue, type ChartQuery } from './chart-query';
+import { computeComparison, getComparedRanges } from './comparison';
+import {
+  aggregateDays,
+  type DateField,
+  type DateScope,
+  getDateScope,
+  intersectAdmittedDays,
+} from './date-scope';
+import { getTimeAxis } from './time-axis';
+import { computeTrend } from './trend';
+
+/** Thirteen months reach back to the same month of last year. */
+const MAX_SPARKLINE_LENGTH = 13;
+const MIN_SPARKLINE_LENGTH = 2;
+
+/** The compared period as the last of several like it. Null if too few of those may be shown. */
+function computeTrailingSparkline(
+  query: ChartQuery,
+  scope: DateScope,
+  compared: ComparedRanges,
+): Sparkline | null {
+  // A reader could lift their own date range, but neither an exclusion nor the dates that the author fixed.
+  const fixedPredicates = query.predicates.filter(({ isOwn, isExcluded }) => isOwn ?? isExcluded);
+  const visibleDays = intersectAdmittedDays(fixedPredicates, scope.field);
+  const ranges = listTrailingRanges(scope, compared, MAX_SPARKLINE_LENGTH).filter((range) =>
+    containsRange(visibleDays, range),
+  );
+  if (ranges.length < MIN_SPARKLINE_LENGTH) return null;
+
+  const span = getEnclosingRange(ranges);
+  const byRange = aggregateDays(query, scope, span).merge(groupCodesByRange(scope.column, ranges));
+  const values = readValues(byRange, query.metric, true);
+  const groups = ranges.map(({ from }, index): Group => ({
+    label: formatIsoDate(from),
+    value: values[index]!,
+    rowCount: byRange.rowCounts[index]!,
+  }));
+  const grain = compared.periodShift.unit;
+  return { dateField: scope.field.name, grain, range: formatDayRange(span), groups, isTrailing: true };
+}
+
+/** The data of a query without dimensions. */
+export function computeKpi(query: ChartQuery, dateField: DateField | null): ChartData {
+  const { table, selection, metric } = query;
+  const createData = (total: number | null): ChartData => ({
+    groups: [{ label: null, value: total, rowCount: selection.rows.length }],
+    total,
+  });
+  const scope = dateField && getDateScope(query, dateField);
+  if (!scope)
+    return createData(computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), metric)));
+
+  const byDay = aggregateByValue(query, scope.column);
+  const axis = getTimeAxis(query, scope, byDay.rowCounts);
+  const { groups: allGroups, total } = computeGroups(query, axis, byDay);
+  const data = createData(total);
+  const compared = getComparedRanges(query, scope);
+  if (compared) data.comparison = computeComparison(query, scope, compared);
+
+  const { timeline } = axis;
+  if (!timeline) return data;
+  const periods = { dateField: scope.field.name, groups: allGroups.slice(0, axis.periods.length) };
+  data.history = { ...periods, timeline, trend: computeTrend(query, scope, { axis, total }) };
+  data.sparkline = (compared && computeTrailingSparkline(query, scope, compared)) ?? {
+    ...periods,
+    grain: timeline.grain,
+    range: timeline.range,
+    isTrailing: false,
+  };
+  return data;
+}

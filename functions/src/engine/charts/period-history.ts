@@ -1,0 +1,87 @@
+import type { Grain } from '@core/time/calendar';
+import { sum } from 'd3-array';
+
+import { groupCodesByRange } from '../dictionary';
+import { intersectRanges, type Range } from '../ranges';
+import type { Cadence } from '../time/cadence';
+import { listDatedDays } from '../time/date-profile';
+import {
+  countExpectedDays,
+  DAYS_PER_WEEK,
+  getMeanDayCount,
+  MEAN_DAYS_PER_PERIOD,
+} from '../time/expected-days';
+import { findGaps } from '../time/gaps';
+import { isAdmitted, listCoveredPeriods } from '../time/periods';
+import type { PeriodSeries } from '../trend/adjust-series';
+import { readValues } from './axis';
+import type { ChartQuery } from './chart-query';
+import { aggregateDays, type DateScope } from './date-scope';
+import type { TimeAxis } from './time-axis';
+
+/** The metric in every complete period up to the last one on a chart, also before the date filter. */
+export interface PeriodHistory {
+  periods: Range[];
+  /** Parallel to `periods`. */
+  series: PeriodSeries;
+  gaps: Range[];
+}
+
+/** Enough for a yearly season to show at least three times. */
+const MAX_PERIOD_COUNTS: Record<Grain, number> = {
+  day: 1_100,
+  week: 314,
+  month: 120,
+  quarter: 80,
+  year: 100,
+};
+/** A period that loses more of its expected days to a gap has no usable value. */
+export const MAX_GAP_SHARE = 0.1;
+
+function getCycleLengths({ interval, weekdayCount }: Cadence, grain: Grain) {
+  const dayCount = Math.max(MEAN_DAYS_PER_PERIOD[grain], getMeanDayCount(interval));
+  const yearLength = MEAN_DAYS_PER_PERIOD.year / dayCount;
+  return grain === 'day'
+    ? { weekLength: weekdayCount, yearLength: (yearLength * weekdayCount) / DAYS_PER_WEEK }
+    : { weekLength: 1, yearLength: Number(yearLength.toFixed(4)) };
+}
+
+/** Null if no period of `axis` is complete. */
+export function computePeriodHistory(
+  query: ChartQuery,
+  scope: DateScope,
+  axis: TimeAxis,
+): PeriodHistory | null {
+  const lastComplete = axis.periods.findLast(({ isComplete }) => isComplete);
+  if (!lastComplete || !axis.timeline) return null;
+  const { grain } = axis.timeline;
+  const { column, profile, calendar } = scope;
+  const { cadence } = profile;
+  const periods = listCoveredPeriods(scope, lastComplete.to, { grain, maxCount: MAX_PERIOD_COUNTS[grain] });
+  if (periods.length === 0) return null;
+
+  const span = { from: periods[0]!.from, to: Math.max(periods.at(-1)!.to, axis.periods.at(-1)!.to) };
+  const byDay = aggregateDays(query, scope, span);
+  const reachedSpan = {
+    from: Math.max(span.from, profile.extent.from),
+    to: Math.min(span.to, profile.lastDay, profile.coverage.to),
+  };
+  const gaps = findGaps(cadence, listDatedDays(column, byDay.rowCounts), reachedSpan, calendar);
+  const gapDayCounts = periods.map((period) =>
+    sum(intersectRanges(gaps, [period]), (part) => countExpectedDays(cadence, part)),
+  );
+  const dayCounts = periods.map((period, index) => countExpectedDays(cadence, period) - gapDayCounts[index]!);
+
+  const byPeriod = byDay.merge(groupCodesByRange(column, periods));
+  const periodValues = readValues(byPeriod, query.metric, true);
+  const filterStart = scope.filteredRanges[0]!.from;
+  const values = Float64Array.from(periods, (period, index) => {
+    const isLeftOut =
+      scope.filteredRanges.length > 1 && period.from >= filterStart && !isAdmitted(scope, period);
+    return isLeftOut || gapDayCounts[index]! > MAX_GAP_SHARE * dayCounts[index]!
+      ? NaN
+      : (periodValues[index] ?? NaN);
+  });
+  const sampleSizes = query.metric.isAdditive ? undefined : byPeriod.rowCounts;
+  return { periods, gaps, series: { values, dayCounts, sampleSizes, ...getCycleLengths(cadence, grain) } };
+}

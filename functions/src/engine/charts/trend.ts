@@ -1,0 +1,145 @@
+import type { Series } from '@core/queries/results';
+import { formatIsoDate, type IsoDate } from '@core/time/calendar';
+import type { Mover, Stretch, Trend, TrendDirection } from '@core/trend/trend';
+import { greatest, mean, sum } from 'd3-array';
+
+import { formatDayRange, getEnclosingRange, intersectRanges } from '../ranges';
+import { countExpectedDays } from '../time/expected-days';
+import { isAdmitted } from '../time/periods';
+import { analyzeSeries, type SeriesAnalysis } from '../trend/analyze-series';
+import { getLineValue } from '../trend/line-fit';
+import type { ChartQuery } from './chart-query';
+import type { DateScope } from './date-scope';
+import { computePeriodHistory, MAX_GAP_SHARE, type PeriodHistory } from './period-history';
+import type { TimeAxis } from './time-axis';
+
+interface ChartValues {
+  axis: TimeAxis;
+  total: number | null;
+  /** Of a split chart. */
+  seriesList?: readonly Series[];
+}
+
+const NO_TREND: Trend = { direction: null, unusual: [], usualValues: [], fitted: [], gaps: [] };
+
+function getDirection(slope: number): TrendDirection {
+  if (slope === 0) return 'flat';
+  return slope > 0 ? 'rising' : 'falling';
+}
+
+function getLabel({ periods }: PeriodHistory, index: number): IsoDate {
+  return formatIsoDate(periods[index]!.from);
+}
+
+/** `scale` turns the metric into the chart's values. */
+function describeStretch(history: PeriodHistory, analysis: SeriesAnalysis, scale: number): Stretch {
+  const { segments, onset, hasYearlySeason } = analysis;
+  const latest = segments.at(-1)!;
+  const stretch: Stretch = {
+    from: getLabel(history, onset?.index ?? latest.firstIndex),
+    slope: scale * latest.slope + 0,
+    isSeasonAdjusted: hasYearlySeason,
+  };
+  if (onset?.kind === 'turn') stretch.onset = { kind: 'turn', slopeBefore: scale * onset.slopeBefore + 0 };
+  if (onset?.kind === 'step') {
+    stretch.onset = {
+      kind: 'step',
+      levelBefore: scale * onset.levelBefore,
+      levelAfter: scale * onset.levelAfter,
+    };
+  }
+  return stretch;
+}
+
+/** The furthest that the fitted value has come from the end of any segment, or from the start. */
+function findLargestMove({ segments }: SeriesAnalysis) {
+  const valueAfter = getLineValue(segments.at(-1)!, segments.at(-1)!.lastIndex);
+  const origins = segments
+    .toReversed()
+    .flatMap((segment) =>
+      [segment.lastIndex, segment.firstIndex].map((index) => ({
+        index,
+        valueBefore: getLineValue(segment, index),
+      })),
+    );
+  return { ...greatest(origins, ({ valueBefore }) => Math.abs(valueAfter - valueBefore))!, valueAfter };
+}
+
+/** The series that moved most within the chart, by value or by share. Undefined if none moved clearly. */
+function findMover(query: ChartQuery, history: PeriodHistory, { axis, seriesList = [] }: ChartValues) {
+  const firstIndex = history.periods.findIndex(({ from }) => from >= axis.periods[0]!.start);
+  const groupIndexes = history.periods
+    .slice(firstIndex)
+    .map(({ from }) => axis.periods.findIndex(({ start, isComplete }) => isComplete && start === from));
+  const movers = seriesList.flatMap((series, seriesIndex): Mover[] => {
+    const values = Float64Array.from(groupIndexes, (group, offset) => {
+      const whole = query.options.isMix ? sum(seriesList, (other) => Math.abs(other.values[group] ?? 0)) : 1;
+      return Number.isNaN(history.series.values[firstIndex + offset])
+        ? NaN
+        : (series.values[group] ?? NaN) / whole;
+    });
+    const analysis = analyzeSeries(
+      {
+        ...history.series,
+        values,
+        dayCounts: history.series.dayCounts.slice(firstIndex),
+        sampleSizes: undefined,
+      },
+      { firstFilteredIndex: 0, firstShownIndex: 0 },
+    );
+    if (!analysis) return [];
+    const { index, ...move } = findLargestMove(analysis);
+    return move.valueAfter === move.valueBefore
+      ? []
+      : [{ seriesIndex, from: getLabel(history, firstIndex + index), ...move }];
+  });
+  return greatest(movers, ({ valueBefore, valueAfter }) => Math.abs(valueAfter - valueBefore));
+}
+
+/** What can be claimed of a chart of periods, judged by the whole history up to its last complete period. */
+export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): Trend {
+  const { axis, total } = chart;
+  const { transform } = query.options;
+  // A running total nearly always rises, and shares of a zero total do not exist.
+  if (transform === 'running-total' || (transform && !total)) return NO_TREND;
+  const history = computePeriodHistory(query, scope, axis);
+  if (!history) return NO_TREND;
+
+  const { periods, series } = history;
+  const minGapDayCount = MAX_GAP_SHARE * mean(series.dayCounts)!;
+  const gaps = intersectRanges(history.gaps, [getEnclosingRange(axis.periods)])
+    .filter((gap) => countExpectedDays(scope.profile.cadence, gap) > minGapDayCount)
+    .map(formatDayRange);
+  const firstFilteredIndex = periods.findIndex(
+    (period) => period.to >= scope.filteredRanges[0]!.from && isAdmitted(scope, period),
+  );
+  const firstShownIndex = Math.max(
+    firstFilteredIndex,
+    periods.findIndex(({ from }) => from >= axis.periods[0]!.start),
+  );
+  // Rows that have stopped leave no latest stretch to speak of.
+  const hasStopped = series.dayCounts.at(-1) === 0;
+  const analysis =
+    firstFilteredIndex >= 0 && !hasStopped && analyzeSeries(series, { firstFilteredIndex, firstShownIndex });
+  if (!analysis) return { ...NO_TREND, gaps };
+
+  const scale = transform && total ? 1 / total : 1;
+  const stretch = describeStretch(history, analysis, scale);
+  const fitted = axis.periods.map(({ start }) => {
+    const index = periods.findLastIndex(({ from }) => from === start);
+    const segment = analysis.segments.find(
+      ({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex,
+    );
+    return segment ? scale * getLineValue(segment, index) : null;
+  });
+  const mover = findMover(query, history, chart);
+  return {
+    direction: getDirection(stretch.slope),
+    unusual: analysis.unusualPoints.map(({ index }) => getLabel(history, index)),
+    usualValues: analysis.unusualPoints.map(({ usualValue }) => scale * usualValue),
+    stretch,
+    fitted,
+    gaps,
+    ...(mover && { mover }),
+  };
+}

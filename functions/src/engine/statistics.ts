@@ -1,0 +1,43 @@
+// Student's t, which simple-statistics lacks. The closed form is within 3% from 4 degrees of freedom.
+import { probit } from 'simple-statistics';
+
+const MIN_DEGREES_OF_FREEDOM = 2;
+
+function getShape(degreesOfFreedom: number): { degrees: number; scale: number } {
+  const degrees = Math.max(degreesOfFreedom, MIN_DEGREES_OF_FREEDOM);
+  return { degrees, scale: (degrees - 1.5) / (degrees - 1) ** 2 };
+}
+
+/** The standard score that normal noise exceeds, in either direction, with `probability`. */
+export function getCriticalScore(probability: number): number {
+  return -probit(probability / 2);
+}
+
+/** The t statistic that is as improbable as the standard normal `score`. */
+export function toStudentScore(score: number, degreesOfFreedom: number): number {
+  const { degrees, scale } = getShape(degreesOfFreedom);
+  return Math.sign(score) * Math.sqrt(degrees * Math.expm1(scale * score ** 2));
+}
+
+/** The inverse of `toStudentScore`. */
+export function toNormalScore(statistic: number, degreesOfFreedom: number): number {
+  const { degrees, scale } = getShape(degreesOfFreedom);
+  return Math.sign(statistic) * Math.sqrt(Math.log1p(statistic ** 2 / degrees) / scale);
+}
+
+/** The lag-1 autocorrelation about zero. NaN is skipped, and residuals below `minNoise` count as uncorrelated. */
+export function getAutocorrelation(residuals: ArrayLike<number>, minNoise = 0): number {
+  let lagProductSum = 0;
+  let squareSum = residuals.length * minNoise ** 2;
+  for (let i = 0; i < residuals.length; i++) {
+    squareSum += residuals[i]! ** 2 || 0;
+    if (i > 0) lagProductSum += residuals[i]! * residuals[i - 1]! || 0;
+  }
+  return lagProductSum / squareSum || 0;
+}
+
+/** How many points of noise with this lag-1 `autocorrelation` carry the evidence of one independent point. */
+export function getVarianceInflation(autocorrelation: number, maxAutocorrelation: number): number {
+  const clamped = Math.min(Math.max(autocorrelation, 0), maxAutocorrelation);
+  return (1 + clamped) / (1 - clamped);
+}

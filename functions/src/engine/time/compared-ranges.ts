@@ -1,0 +1,152 @@
+import type { Grain } from '@core/time/calendar';
+
+import { getEnclosingRange, type Range } from '../ranges';
+import {
+  type AlignedRanges,
+  alignWithEarlier,
+  cutToData,
+  type DateContext,
+  isWholeMonths,
+} from './align-ranges';
+import { isCovered } from './date-profile';
+import { countExpectedDays, DAYS_PER_WEEK, getLatestExpectedDay, type Interval } from './expected-days';
+import { inferShift, isInMonths, shiftBoundary, YEAR_SHIFT } from './period-shift';
+import { getWholePeriod, type Period } from './periods';
+
+export interface ComparisonScope extends DateContext {
+  /** The days that the date filters admit. Either end may be infinite. */
+  filtered: Range;
+  /** The length of `filtered`, if a relative filter states it. */
+  relative?: Interval;
+  isAgainstLastYear: boolean;
+}
+
+export interface ComparedRanges extends AlignedRanges {
+  /** Whether `current` is less than the period that it stands for. */
+  isPartial: boolean;
+  /** The distance from that period to the one before it. */
+  periodShift: Interval;
+}
+
+const MONTH_SHIFT: Interval = { unit: 'month', count: 1 };
+const WEEKS_PER_YEAR = 52;
+
+function alignPeriod(scope: ComparisonScope, period: Range, periodShift: Interval): ComparedRanges | null {
+  const ranges = alignWithEarlier(scope, period, scope.isAgainstLastYear ? YEAR_SHIFT : periodShift);
+  return ranges && { ...ranges, isPartial: ranges.current.to < period.to, periodShift };
+}
+
+/** For a filter with a start. The data may not cover the previous range. */
+function alignFilteredRange(scope: ComparisonScope): ComparedRanges | null {
+  const { filtered, relative, calendar } = scope;
+  const period = filtered.to === Infinity ? cutToData(scope, filtered) : filtered;
+  return alignPeriod(scope, period, relative ?? inferShift(period, calendar));
+}
+
+/** The latest complete month or unit of the cadence, then the unfinished one for data that is too young. */
+function listLatestRanges(scope: ComparisonScope): (ComparedRanges | null)[] {
+  const { profile, calendar, filtered } = scope;
+  const { cadence } = profile;
+  const shift = cadence.interval.unit === 'day' ? MONTH_SHIFT : cadence.interval;
+  const getPeriodUntil = (day: number) =>
+    getWholePeriod(getLatestExpectedDay(cadence, day), shift.unit, calendar);
+  const latest = getPeriodUntil(Math.min(profile.lastDay, filtered.to));
+  if (isCovered(profile, latest) && latest.to <= filtered.to) return [alignPeriod(scope, latest, shift)];
+  const unfinished = alignPeriod(scope, { ...latest, to: Math.min(latest.to, filtered.to) }, shift);
+  return [
+    alignPeriod(scope, getPeriodUntil(latest.from - 1), shift),
+    unfinished && { ...unfinished, isPartial: true },
+  ];
+}
+
+/** The filtered range, or else the latest complete period, and its base. Null unless the data covers both. */
+export function findComparedRanges(scope: ComparisonScope): ComparedRanges | null {
+  const candidates =
+    scope.filtered.from === -Infinity ? listLatestRanges(scope) : [alignFilteredRange(scope)];
+  const isComparable = (ranges: ComparedRanges | null) =>
+    ranges !== null && isCovered(scope.profile, ranges.current) && isCovered(scope.profile, ranges.previous);
+  return candidates.find(isComparable) ?? null;
+}
+
+/** Up to `maxCount` ranges like `current`, one per period and in date order, of which it is the last. */
+export function listTrailingRanges(
+  context: DateContext,
+  { current, periodShift }: ComparedRanges,
+  maxCount: number,
+): Range[] {
+  const ranges = [current];
+  for (let age = 1; age < maxCount; age++) {
+    const shift = { unit: periodShift.unit, count: age * periodShift.count };
+    const aligned = alignWithEarlier(context, current, shift, ranges[0]!.from);
+    if (!aligned || !isCovered(context.profile, aligned.previous)) break;
+    // February has no first 30 days.
+    if (aligned.current.to === current.to) ranges.unshift(aligned.previous);
+  }
+  return ranges;
+}
+
+export interface Counterparts {
+  /** For each period, the days that it stands against. Disjoint and ascending, but not checked against the data. */
+  ranges: (Range | null)[];
+  /** The counterpart of the whole filtered range, which `ranges` divide among all pages. Null without a start. */
+  span: Range | null;
+}
+
+function dropEmptyRange(range: Range): Range | null {
+  return range.from <= range.to ? range : null;
+}
+
+function divideFilteredRange(scope: ComparisonScope, periods: readonly Period[], grain: Grain) {
+  const aligned = alignFilteredRange(scope);
+  if (!aligned) return null;
+  const { cadence } = scope.profile;
+  const { current, previous } = aligned;
+  const shift = scope.isAgainstLastYear ? YEAR_SHIFT : aligned.periodShift;
+  const isByDate =
+    isInMonths(shift) &&
+    (isInMonths({ unit: grain }) ||
+      (grain === 'day' && cadence.weekdayCount === DAYS_PER_WEEK && isWholeMonths(current)));
+  const indexOffset = cadence.getIndex(current.from) - cadence.getIndex(previous.from);
+  const mapBoundary = (day: number) => {
+    const index = cadence.getIndex(day);
+    if (index <= cadence.getIndex(current.from)) return previous.from;
+    if (index >= cadence.getIndex(current.to + 1)) return previous.to + 1;
+    const boundary = isByDate
+      ? shiftBoundary(day, shift)
+      : getWholePeriod(cadence.getDay(index - indexOffset), cadence.interval.unit, scope.calendar).from;
+    return Math.min(boundary, previous.to + 1);
+  };
+  const ranges = periods.map(({ from, to }) =>
+    dropEmptyRange({ from: mapBoundary(from), to: mapBoundary(to + 1) - 1 }),
+  );
+  return { ranges, span: previous };
+}
+
+/** Without a date filter, days stand against the weeks before the page, and longer periods against last year. */
+function chooseUnfilteredShift(scope: ComparisonScope, page: Range, grain: Grain): Interval | null {
+  if (!scope.isAgainstLastYear && grain === 'year') return null;
+  if (!scope.isAgainstLastYear && grain === 'day') {
+    const dayCount = Math.min(page.to, scope.profile.lastDay) - page.from + 1;
+    return { unit: 'week', count: Math.ceil(dayCount / DAYS_PER_WEEK) };
+  }
+  const keepsWeekdays =
+    grain === 'week' || (grain === 'day' && scope.profile.cadence.weekdayCount < DAYS_PER_WEEK);
+  return keepsWeekdays ? { unit: 'week', count: WEEKS_PER_YEAR } : YEAR_SHIFT;
+}
+
+/** The base of each of a chart's `periods`. Under a date filter they add up to the base of its comparison. */
+export function findCounterparts(
+  scope: ComparisonScope,
+  periods: readonly Period[],
+  grain: Grain,
+): Counterparts | null {
+  if (scope.filtered.from !== -Infinity) return divideFilteredRange(scope, periods, grain);
+  const shift = chooseUnfilteredShift(scope, getEnclosingRange(periods), grain);
+  if (!shift) return null;
+  const ranges = periods.map(({ from, to, isComplete }) =>
+    isComplete
+      ? dropEmptyRange({ from: shiftBoundary(from, shift), to: shiftBoundary(to + 1, shift) - 1 })
+      : (alignWithEarlier(scope, { from, to }, shift)?.previous ?? null),
+  );
+  return { ranges, span: null };
+}

@@ -1,0 +1,95 @@
+import { addPeriods, type EpochDay } from '@core/time/calendar';
+import { bisectLeft, bisectRight, pairs } from 'd3-array';
+
+import { BLANK_CODE, groupByValue } from '../dictionary';
+import { accumulateRowCounts } from '../kernels/accumulate';
+import { listAllRows } from '../kernels/filter-rows';
+import { getOrEncode } from '../memoize';
+import type { Range } from '../ranges';
+import type { DateColumn } from '../table';
+import { type Cadence, CADENCE_SAMPLE_SIZE, detectCadence } from './cadence';
+import { findDateExtent } from './date-extent';
+import { countExpectedDays, isExpectedDay } from './expected-days';
+
+/** The rhythm and reach of one date field, whatever the filters. */
+export interface DateProfile {
+  /** The first and last date, without strays. */
+  extent: Range;
+  cadence: Cadence;
+  /** The last date up to today, or the day before `extent` if all dates are later. */
+  lastDay: EpochDay;
+  /** The days whose rows have all arrived. It holds neither today's rows nor later ones. */
+  coverage: Range;
+}
+
+/** A gap is usual if at least 5% of the gaps between dates are as long. */
+const USUAL_GAP_QUANTILE = 0.95;
+const MAX_HOLIDAY_LENGTH = 14;
+
+/** The days of `column` that have rows. `rowCounts` is by code. */
+export function listDatedDays(column: DateColumn, rowCounts: Int32Array): Int32Array {
+  return column.days.filter((_day, code) => code !== BLANK_CODE && rowCounts[code]! > 0);
+}
+
+/** The number of expected days in a row that ordinarily have no rows. */
+function getUsualGap(cadence: Cadence, days: readonly EpochDay[]): number {
+  const gaps = pairs(days, (earlier, later) =>
+    countExpectedDays(cadence, { from: earlier + 1, to: later - 1 }),
+  );
+  return Int32Array.from(gaps).sort()[Math.ceil(USUAL_GAP_QUANTILE * gaps.length) - 1] ?? 0;
+}
+
+/** The first expected day after (`direction` 1) or before (−1) the ascending `days` whose rows are missing. */
+function findFirstMissingDay(cadence: Cadence, days: readonly EpochDay[], direction: 1 | -1): EpochDay {
+  const nextIndex = direction === 1 ? cadence.getIndex(days.at(-1)! + 1) : cadence.getIndex(days[0]!) - 1;
+  const getNextDay = (offset: number) => cadence.getDay(nextIndex + direction * offset);
+  // A missing week or month is too much to take for a quiet spell.
+  if (cadence.interval.unit !== 'day') return getNextDay(0);
+
+  const isHoliday = (day: EpochDay) => {
+    const anniversary = addPeriods(day, 'year', -direction);
+    const position = bisectLeft(days, anniversary);
+    const isWithinData = position > 0 && position < days.length;
+    return isWithinData && days[position] !== anniversary && isExpectedDay(cadence, anniversary);
+  };
+  let holidayCount = 0;
+  while (holidayCount < MAX_HOLIDAY_LENGTH && isHoliday(getNextDay(holidayCount))) holidayCount++;
+  const sample = direction === 1 ? days.slice(-CADENCE_SAMPLE_SIZE) : days.slice(0, CADENCE_SAMPLE_SIZE);
+  return getNextDay(Math.max(holidayCount, getUsualGap(cadence, sample)));
+}
+
+/** `datedDays` are distinct and ascending. Null if there are none. */
+export function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile | null {
+  const extent = findDateExtent(datedDays, today);
+  if (!extent) return null;
+  const days = [...datedDays.subarray(bisectLeft(datedDays, extent.from), bisectRight(datedDays, extent.to))];
+  const pastDays = days.slice(0, bisectRight(days, today));
+  // Plans and due dates may follow another rhythm than the rows so far.
+  const cadence = detectCadence(pastDays.length > 2 ? pastDays : days);
+  const lastDay = pastDays.at(-1);
+  if (lastDay === undefined) {
+    return { extent, cadence, lastDay: extent.from - 1, coverage: { from: today, to: today - 1 } };
+  }
+
+  // A working week has ended by Saturday, whereas a month with one row on its 1st is still running.
+  const nextExpectedDay = cadence.interval.unit === 'day' ? cadence.getDay(cadence.getIndex(today)) : today;
+  const firstOpenDay = Math.min(nextExpectedDay, days[bisectLeft(days, today)] ?? Infinity);
+  const coverage = {
+    from: findFirstMissingDay(cadence, pastDays, -1) + 1,
+    to: Math.min(findFirstMissingDay(cadence, pastDays, 1), firstOpenDay) - 1,
+  };
+  return { extent, cadence, lastDay, coverage };
+}
+
+/** Reads only the rows of `column`, so a column that row rules have narrowed has the profile of those rows. */
+export function getDateProfile(column: DateColumn, today: EpochDay): DateProfile | null {
+  return getOrEncode(`date-profile:${today}`, [column], () => {
+    const rowCounts = accumulateRowCounts(listAllRows(column.codes.length), groupByValue(column));
+    return { profile: createDateProfile(listDatedDays(column, rowCounts), today) };
+  }).profile;
+}
+
+/** Whether all rows of `range` have arrived. A range wholly before or after the data never has. */
+export function isCovered({ coverage, extent, lastDay }: DateProfile, { from, to }: Range): boolean {
+  return coverage.from <= from && to <= coverage.to && extent.from <= to && from <= lastDay;
+}

@@ -1,0 +1,122 @@
+import { minIndex, pairs, sum } from 'd3-array';
+
+import { getAutocorrelation, getVarianceInflation, toStudentScore } from '../statistics';
+import {
+  type Breakpoint,
+  findBreakpoint,
+  type FitContext,
+  fitSingleLine,
+  MIN_SEGMENT_LENGTH,
+} from './breakpoint';
+import { createMomentReader, fitLine, getLineValue, type Line, type Point } from './line-fit';
+import { estimateLocalNoise, type NoiseLimits } from './noise';
+
+/** A run of periods that one line describes. */
+export interface Segment extends Line {
+  firstIndex: number;
+  lastIndex: number;
+  /** Whether it starts at another value than the previous segment ends at. */
+  startsWithJump: boolean;
+}
+
+const MAX_SPLIT_DEPTH = 5;
+const MAX_AUTOCORRELATION = 0.8;
+/** Few points estimate the autocorrelation poorly, so it is shrunk as if this many more had shown none. */
+const AUTOCORRELATION_PRIOR_WEIGHT = 15;
+/** A level, a slope and the breakpoint. */
+const PARAMETERS_PER_SEGMENT = 3;
+/** The standard score at which claims are decided. The noise is widened as Student's t widens this score. */
+const DECISION_SCORE = 2.8;
+
+/** Binary segmentation. */
+function proposePositions(context: FitContext, start: number, end: number, depth: number): number[] {
+  if (depth === MAX_SPLIT_DEPTH || end - start < 2 * MIN_SEGMENT_LENGTH) return [];
+  const { position, gain } = findBreakpoint(context, start, end);
+  if (gain <= 0) return [];
+  return [
+    ...proposePositions(context, start, position, depth + 1),
+    position,
+    ...proposePositions(context, position, end, depth + 1),
+  ];
+}
+
+/** The long-run variance about one line per segment: noise that runs in streaks is weaker evidence. */
+function estimateNoiseVariance(
+  { points, readMoments }: FitContext,
+  positions: readonly number[],
+  { minNoise, freeShare }: NoiseLimits,
+): number {
+  const residuals = new Float64Array(points.length);
+  for (const [start, end] of pairs([0, ...positions, points.length])) {
+    const line = fitLine(readMoments(start, end), true);
+    for (let position = start; position < end; position++) {
+      const { index, value, weight } = points[position]!;
+      residuals[position] = (value - getLineValue(line, index)) * Math.sqrt(weight);
+    }
+  }
+  const parameterCount = PARAMETERS_PER_SEGMENT * (positions.length + 1) - 1;
+  const degreesOfFreedom = Math.max(1, freeShare * (points.length - parameterCount));
+  const variance = sum(residuals, (residual) => residual ** 2) / degreesOfFreedom;
+  const autocorrelation = getAutocorrelation(residuals, minNoise);
+  // Each fitted parameter absorbs part of the autocorrelation.
+  const bias = ((1 + 3 * Math.max(autocorrelation, 0)) * parameterCount) / points.length;
+  const reliability = degreesOfFreedom / (degreesOfFreedom + AUTOCORRELATION_PRIOR_WEIGHT);
+  const inflation = getVarianceInflation(reliability * (autocorrelation + bias), MAX_AUTOCORRELATION);
+  const uncertainty = (toStudentScore(DECISION_SCORE, degreesOfFreedom) / DECISION_SCORE) ** 2;
+  return Math.max(variance * inflation * uncertainty, minNoise ** 2);
+}
+
+function toSegments(context: FitContext, breakpoints: readonly Breakpoint[]): Segment[] {
+  const { points, readMoments, noiseVariance } = context;
+  const lastLine = breakpoints.at(-1)?.right ?? fitSingleLine(readMoments(0, points.length), noiseVariance);
+  return [...breakpoints.map(({ left }) => left), lastLine].map((line, order) => ({
+    ...line,
+    firstIndex: points[breakpoints[order - 1]?.position ?? 0]!.index,
+    lastIndex: points[(breakpoints[order]?.position ?? points.length) - 1]!.index,
+    startsWithJump: breakpoints[order - 1]?.isJump ?? false,
+  }));
+}
+
+/**
+ * Describes at least two `points` by as few levels and lines as their noise allows. It proposes breakpoints
+ * generously, then moves each to its best position and drops the weakest until all pay their penalties.
+ */
+export function findSegments(points: readonly Point[], limits: NoiseLimits): Segment[] {
+  const context: FitContext = {
+    points,
+    readMoments: createMomentReader(points),
+    noiseVariance: estimateLocalNoise(points, limits) ** 2,
+  };
+  const positions = proposePositions(context, 0, points.length, 0);
+  const refit = (fitContext: FitContext, bounds: number[]) =>
+    bounds.map((_position, order) => {
+      const breakpoint = findBreakpoint(
+        fitContext,
+        bounds[order - 1] ?? 0,
+        bounds[order + 1] ?? points.length,
+      );
+      bounds[order] = breakpoint.position;
+      return breakpoint;
+    });
+  for (;;) {
+    refit(context, positions);
+    const strictContext = { ...context, noiseVariance: estimateNoiseVariance(context, positions, limits) };
+    const breakpoints = refit(strictContext, [...positions]);
+    if (!breakpoints.some(({ gain }) => gain <= 0)) return toSegments(strictContext, breakpoints);
+    const weakestOrder = minIndex(breakpoints, ({ gain }) => gain);
+    positions.splice(weakestOrder, 1);
+  }
+}
+
+/** The fitted value at `point`. Between two segments, the one that is nearer to its value applies. */
+export function getFittedValue(
+  segments: readonly Segment[],
+  { index, value }: Omit<Point, 'weight'>,
+): number {
+  const earlier = getLineValue(
+    segments.findLast(({ firstIndex }) => firstIndex <= index) ?? segments[0]!,
+    index,
+  );
+  const later = getLineValue(segments.find(({ lastIndex }) => lastIndex >= index) ?? segments.at(-1)!, index);
+  return Math.abs(later - value) < Math.abs(earlier - value) ? later : earlier;
+}
