@@ -1,7 +1,6 @@
 import {
   countImageParts,
   formatImageUrl,
-  getImagePartPath,
   getImagePartPaths,
   type ImagePart,
   MAX_IMAGE_PARTS,

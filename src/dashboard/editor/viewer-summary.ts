@@ -45,7 +45,9 @@ export function summarizeViewerAccess(
     );
   });
   const phrases = Array.from(widgetsByDimensions, ([dimensions, charts]) => {
-    const measures = formatList(charts.map(getMeasureName));
+    const measures = formatList(
+      charts.map((chart) => (chart.measure === null ? t('publishSheet.rowCount') : getMeasureName(chart))),
+    );
     return dimensions
       ? t('publishSheet.measuresBy', { measures, dimensions })
       : t('publishSheet.totalOnly', { measures });

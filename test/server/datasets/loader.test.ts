@@ -5,7 +5,6 @@ import { addMember } from '@dev/client/session';
 import { getLoaderKeysQuery } from '@server/datasets/loader/loader-keys';
 import { computeDigest } from '@server/platform/digest';
 import { getDatabase } from '@server/platform/firebase';
-import { getMemberRef } from '@server/platform/membership';
 import { createDataset } from '@test/support/content';
 import { serveHttpFunction, server } from '@test/support/server';
 import { describe, expect, test } from 'vitest';
