@@ -1,4 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { type Member, memberSchema, type Workspace, workspaceSchema } from '@core/workspaces/workspaces';
 
 import { useReportDataAge } from '@/contexts/data-age-context';
@@ -9,7 +10,7 @@ import { type LiveReadState, useLiveDocument, useLiveRead } from './use-live-rea
 import { useNow } from './use-now';
 
 const CACHE_LIFETIME_DAYS = 14;
-const CACHE_LIFETIME_MS = CACHE_LIFETIME_DAYS * 86_400_000;
+const CACHE_LIFETIME_MS = CACHE_LIFETIME_DAYS * MS_PER_DAY;
 const EXPIRY_ERROR = new DomainError('cacheExpired', { days: CACHE_LIFETIME_DAYS });
 
 const memberListSchema = memberSchema.array();

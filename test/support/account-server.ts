@@ -33,8 +33,11 @@ export function startAccountServer() {
         response.json({});
       })
       .options(`${CLIENT_API}/accounts\\:lookup`, (_request, response) => response.set(CORS_HEADERS).end())
-      .post(`${CLIENT_API}/accounts\\:lookup`, ({ body }, response) =>
-        response.set(CORS_HEADERS).json(findAccounts([readTokenUserId(body.idToken)])),
-      ),
+      .post(`${CLIENT_API}/accounts\\:lookup`, ({ body }, response) => {
+        const result = findAccounts([readTokenUserId(body.idToken)]);
+        response.set(CORS_HEADERS);
+        if (result.users.length > 0) response.json(result);
+        else response.status(400).json({ error: { code: 400, message: 'USER_NOT_FOUND' } });
+      }),
   );
 }

@@ -10,7 +10,7 @@ import { useLiveQuery } from '@/hooks/use-live-read';
 import { useWrite } from '@/hooks/use-write';
 import { createDocumentId } from '@/lib/firebase';
 import { showToast } from '@/lib/toast';
-import { type Bookmark, bookmarkSchema } from '@/schemas/bookmarks';
+import { bookmarkSchema } from '@/schemas/bookmarks';
 import { createBookmark, deleteBookmark, type NewBookmark, renameBookmark } from '@/services/bookmarks';
 import { EMPTY_VIEW } from '@/stores/view-state';
 import { useViewStore } from '@/stores/view-store';

@@ -4,12 +4,14 @@ import { Linking } from 'react-native';
 
 import { deviceCache } from '@/lib/cache/entries';
 import { getMemberScope } from '@/lib/cache/scopes';
+import { restartListeners } from '@/lib/listeners';
 import { RootNavigator } from '@/navigation/root-navigator';
 import * as liveSources from '@/services/live-sources';
 import * as sharedFiles from '@/services/shared-files';
 import { useSessionStore } from '@/stores/session-store';
 
-import { AppProviders, createMember, prepareApp, SESSION, WORKSPACE } from '../support/render';
+import { installFakeBackend } from '../support/fake-backend';
+import { AppProviders, createMember, prepareApp, SESSION, setOffline, WORKSPACE } from '../support/render';
 
 jest.useFakeTimers();
 jest.mock('expo-linking', () => ({ createURL: (path) => `tallgrass://${path}` }));
@@ -169,5 +171,16 @@ describe('a device that stays offline', () => {
     await act(() => deviceCache.getUsedBytes());
     expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(WORKSPACE.id))).toEqual([]);
     expect(removeSharedFiles).toHaveBeenCalled();
+  });
+
+  test('opens the portal again once the server confirms the membership', async () => {
+    await restartOfflineAfter(14);
+    await findHeading('Connect to continue');
+
+    installFakeBackend({ documents: { members: [createMember('admin')], workspaces: [WORKSPACE] } });
+    await setOffline(false);
+    await act(async () => restartListeners());
+
+    expect(await findHeading('No published dashboards')).toBeOnTheScreen();
   });
 });
