@@ -68,3 +68,9 @@ test('a batch answers each request with a result or an error', async () => {
     results: [{ groups: [{ value: 2 }] }, { error: { code: 'not-found' } }],
   });
 });
+
+test('a table has its rows and no groups, and nothing else of a chart', async () => {
+  const result = await admin.call('aggregate', { widget: { ...kpi, type: 'table' } });
+  expect(result).toMatchObject({ groups: [], table: { rows: [[10], [5]] } });
+  expect(['total', 'dimension', 'decimalPlaces'].filter((key) => key in result)).toEqual([]);
+});

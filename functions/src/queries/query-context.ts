@@ -19,7 +19,7 @@ interface WidgetTarget {
   widget?: WidgetDefinition;
 }
 
-export interface AuthorizedWidget {
+interface AuthorizedWidget {
   definition: WidgetDefinition;
   source: DataSource;
 }

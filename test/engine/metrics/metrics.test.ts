@@ -1,4 +1,7 @@
+import { aggregateRows } from '@server/engine/aggregate';
+import { createScanCache } from '@server/engine/memoize';
 import { compileMetric } from '@server/engine/metrics/compile-metric';
+import { selectRows } from '@server/engine/selection';
 import { describe, expect, it } from 'vitest';
 
 import { runChange } from '../change/run-change';
@@ -94,6 +97,14 @@ it.each([
   ['closing(count())', false],
 ])('%s is additive: %j', (formula, expected) => {
   expect(compileMetric(formula, createScope(ORDERS)).isAdditive).toBe(expected);
+});
+
+it('refuses a metric whose states would not fit the memory', () => {
+  const metric = compileMetric(Array(20).fill('count()').join('+'), createScope(ORDERS));
+  const grouping = { codes: new Uint32Array(ORDERS.rowCount), groupCount: 1_000_000 };
+  expect(() => aggregateRows(ORDERS, selectRows(ORDERS, [], createScanCache()), grouping, metric)).toThrow(
+    expect.objectContaining({ reason: 'metricHasTooManyGroups' }),
+  );
 });
 
 it('subtracts nothing where a total has no rows', () => {

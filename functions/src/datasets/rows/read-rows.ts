@@ -5,13 +5,15 @@ import { foldSearchText } from '@core/common/search-text';
 import type { DatasetField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { parseIsoDate } from '@core/time/calendar';
+import { range } from 'd3-array';
 import pMap from 'p-map';
 
-import { readCell } from '../../engine/dictionary';
+import { getColumn } from '../../engine/table';
+import { readRows } from '../../engine/table-page';
 import type { Caller } from '../../platform/callable';
 import { createResponseSizeCheck } from '../../platform/response-size';
+import { createTableProvider } from '../../queries/table-provider';
 import { requireModifiableDataset } from '../dataset-access';
-import { loadTable } from '../load-table';
 import { mayShareValues } from '../segments/column-statistics';
 import { createValueReader, listRowRange } from '../segments/column-values';
 import { locateRuns, type Run } from '../segments/manifest';
@@ -78,7 +80,7 @@ export async function findRows(
     const columns = matches.length > 0 ? await loadRunColumns(dataset, run, dataset.fields) : [];
     for (const row of matches.reverse()) {
       if (rows.length === ROWS_PER_PAGE) return { rows, hasMore: true };
-      rows.push({ position: firstPosition + row, cells: columns.map((column) => readCell(column, row)) });
+      rows.push({ position: firstPosition + row, cells: readRows(columns, [row])[0]! });
     }
   }
   return { rows, hasMore: false };
@@ -89,10 +91,9 @@ export async function getEditableRows({ datasetId }: ParsedInput<'getEditableRow
   if (dataset.rowCount > MAX_EDITABLE_ROWS) {
     throw new DomainError('datasetTooLargeToEdit', { maxRows: MAX_EDITABLE_ROWS });
   }
-  const columns = [...(await loadTable(dataset)).columns.values()];
-  const rows = Array.from({ length: dataset.rowCount }, (_, rowIndex) =>
-    columns.map((column) => readCell(column, rowIndex)),
-  );
+  const table = await createTableProvider(dataset).loadTable(dataset.fields.map(({ name }) => name));
+  const columns = dataset.fields.map((field) => getColumn(table, field));
+  const rows = readRows(columns, range(table.rowCount));
   const checkResponseSize = createResponseSizeCheck();
   checkResponseSize(rows);
   return { rows };

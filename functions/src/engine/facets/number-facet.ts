@@ -57,7 +57,7 @@ function encodeBins({ values }: NumberColumn, { start, binWidth, binCount }: His
   return { codes, groupCount: binCount + 1 };
 }
 
-/** The bins of a column on its own, which most requests use: one dataset, with all of its rows open. */
+/** The bins of a column on its own, which most requests use: one dataset, with all of its rows in scope. */
 const getDefaultBins = memoizeByColumn((column: NumberColumn) => {
   const scale = chooseHistogramScale(describeDomain({ column, domainRows: null }));
   return { scale, grouping: encodeBins(column, scale) };
