@@ -9,7 +9,10 @@ const YEAR_NAME = /(year|jahr|año)$|^año\s/i;
 /** Whether a field's numbers name things, as ids and years do. They take no thousands separator and form no ranges. */
 export function hasCodeValues(field: FieldProfile): boolean {
   if (field.type !== 'number' || field.decimalPlaces > 0) return false;
-  if (ENTITY_NAME.test(field.name) || (YEAR_NAME.test(field.name) && hasYearValues(field))) return true;
-  const role = getFieldRole(field);
-  return role === 'identifier' || role === 'calendarPart';
+  return ENTITY_NAME.test(field.name) || hasCalendarValues(field) || getFieldRole(field) === 'identifier';
+}
+
+/** Whether a field's numbers are years, months or hours, which are read in their own order. */
+export function hasCalendarValues(field: FieldProfile): boolean {
+  return getFieldRole(field) === 'calendarPart' || (YEAR_NAME.test(field.name) && hasYearValues(field));
 }

@@ -228,3 +228,18 @@ describe('a split', () => {
     expect(split.series[1]).toEqual({ label: 'b', values: [null, 100] });
   });
 });
+
+describe('more years than groups', () => {
+  const rows = Array.from({ length: 60 }, (_unused, index) => [1967 + index, 60 - index]);
+  const years = createTable({ year: 'number', amount: 'number' }, rows);
+
+  it('keeps the latest years of a line, not the largest', () => {
+    const { groups } = runWidget(years, { type: 'line', dimension: 'year' });
+    expect(groups.slice(-2).map(({ label }) => label)).toEqual(['2026', 'Other']);
+  });
+
+  it('keeps the largest years of a top N in label order', () => {
+    const { groups } = runWidget(years, { dimension: 'year', options: { sort: 'label', topCount: 2 } });
+    expect(groups.map(({ label }) => label)).toEqual(['1967', '1968', 'Other']);
+  });
+});

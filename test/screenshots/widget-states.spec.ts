@@ -48,6 +48,7 @@ test('losses and long values', async ({ page, team }) => {
     .getByRole('slider')
     .tap({ position: { x: 80, y: 80 } });
   await captureScreen(page, 'charts-long-series');
+  await getButton(page, 'Close').tap();
 
   await getButton(page, /bay 1: /).tap();
   await captureScreen(page, 'charts-loss-tooltip');

@@ -1,3 +1,4 @@
+import { hasYearValues } from '@core/datasets/field-roles';
 import type { Field } from '@core/datasets/fields';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
 
@@ -55,4 +56,8 @@ const profileColumn = memoizeByColumn((column: Column) =>
 
 export function profileField(table: Table, field: Field): FieldProfile {
   return { name: field.name, type: field.type, ...profileColumn(getColumn(table, field)) };
+}
+
+export function isYearColumn(column: Column): boolean {
+  return column.type === 'number' && hasYearValues({ name: '', type: 'number', ...profileColumn(column) });
 }

@@ -10,7 +10,7 @@ import { ChartText } from '@/components/ui/chart-text';
 import { fitText } from '@/utils/truncate-text';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
 
-const MAX_ITEM_WIDTH = 180;
+const MAX_ITEM_WIDTH = 168;
 const MAX_LABEL_WIDTH = MAX_ITEM_WIDTH - SWATCH_SIZE - spacing.xs;
 
 interface LegendItem extends SwatchStyle {

@@ -1,5 +1,5 @@
-import { getFieldRole, hasYearValues, inferMeasureOptions } from '@core/datasets/field-roles';
-import { hasCodeValues } from '@core/datasets/code-fields';
+import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
+import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
 import type { ProfileResult } from '@core/queries/results';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import {
@@ -27,8 +27,7 @@ export function getDimensionOptions(type: WidgetType, dimension: FieldProfile): 
   const isNumber = dimension.type === 'number';
   const hasManyGroups = dimension.distinctCount > MAX_DEFAULT_BAR_COUNT;
   if (isNumber && hasManyGroups && !hasCodeValues(dimension)) return { isBinned: true };
-  const isCalendarPart = getFieldRole(dimension) === 'calendarPart' || hasYearValues(dimension);
-  if (isCalendarPart || (isNumber && !hasManyGroups) || WIDGET_TRAITS[type].isSequential)
+  if (hasCalendarValues(dimension) || (isNumber && !hasManyGroups) || WIDGET_TRAITS[type].isSequential)
     return { sort: 'label' };
   return hasManyGroups ? { topCount: DEFAULT_TOP_COUNT } : {};
 }

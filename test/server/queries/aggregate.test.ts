@@ -71,6 +71,22 @@ describe('a widget request', () => {
     expect(groups.map(({ value }) => value)).toEqual([7.5, 7]);
   });
 
+  it.each([
+    ['Year', ['1990', '2026']],
+    ['Store ID', ['460', '101']],
+  ])('breaks down by each value of the number field %s, not by ranges', async (breakdownBy, expected) => {
+    const datasetId = await createDataset(team.analyst, team.workspaceId, {
+      fields: ['Year', 'Store ID', 'amount'].map((name) => ({ name, type: 'number' })),
+      rows: [
+        { Year: 1990, 'Store ID': 101, amount: 1 },
+        { Year: 2026, 'Store ID': 460, amount: 2 },
+      ],
+    });
+    const kpi = createWidgetDefinition(datasetId, { type: 'kpi', dimension: null });
+    const { groups } = await team.analyst.call('aggregate', { widget: kpi, breakdownBy });
+    expect(groups.map(({ label }) => label)).toEqual(expected);
+  });
+
   it('includes appended rows at once, under a higher version', async () => {
     const growing = createWidgetDefinition(await createDataset(team.analyst, team.workspaceId));
     const before = await team.analyst.call('aggregate', { widget: growing });

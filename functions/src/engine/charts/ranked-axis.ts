@@ -1,9 +1,11 @@
+import { MAX_GROUPS } from '@core/common/limits';
 import type { GroupOrder } from '@core/queries/query';
 import { OTHER_LABEL } from '@core/queries/results';
 
 import type { Aggregate } from '../aggregate';
 import { BLANK_CODE, decodeLabel } from '../dictionary';
 import { compareAlphabetically } from '../label-order';
+import { isYearColumn } from '../profile';
 import type { Column } from '../table';
 import type { Axis, GroupHeader } from './axis';
 
@@ -50,6 +52,14 @@ function findTopCodes(byValue: Aggregate, sign: number, limit: number, breakTie:
   return topCodes;
 }
 
+/** The last `limit` non-empty groups of a number column, from the highest value down. */
+function findHighestCodes({ rowCounts }: Aggregate, limit: number): number[] {
+  return [...rowCounts.keys()]
+    .filter((code) => rowCounts[code]! > 0)
+    .reverse()
+    .slice(0, limit);
+}
+
 /** Keeps `topCount` values by name and merges the rest into Other, unless the rest is a single value. */
 export function createRankedAxis(
   column: Column,
@@ -58,7 +68,11 @@ export function createRankedAxis(
 ): Axis {
   const breakTie = createLabelComparator(column, compareCodeUnits);
   const keepsSmallest = order.by === 'metric' && order.direction === 'asc';
-  const topCodes = findTopCodes(byValue, keepsSmallest ? -1 : 1, topCount + 2, breakTie);
+  // Like periods, too many years lose the earliest. Keeping the largest would leave holes in the series.
+  const keepsLatest = order.by === 'dimension' && topCount === MAX_GROUPS - 1 && isYearColumn(column);
+  const topCodes = keepsLatest
+    ? findHighestCodes(byValue, topCount + 2)
+    : findTopCodes(byValue, keepsSmallest ? -1 : 1, topCount + 2, breakTie);
   const hasOther = topCodes.length > topCount + 1;
   const namedCodes = hasOther ? topCodes.slice(0, topCount) : topCodes;
   if (order.by === 'dimension') {

@@ -1,11 +1,13 @@
 import type { ParsedQueryRequest } from '@core/api/queries';
 import { assertNever } from '@core/common/assert-never';
+import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
 import { type Field, getFieldKey } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
-import type { Query } from '@core/queries/query';
+import type { ChartDimension, Query } from '@core/queries/query';
 import type { WidgetResult } from '@core/queries/results';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
+import { profileField } from '../../engine/profile';
 import type { DataSource } from '../data-source';
 import { executeQuery } from '../execute-query';
 import type { QueryContext } from '../query-context';
@@ -19,6 +21,13 @@ async function requireOpenField(source: DataSource, fieldName: string): Promise<
   return field;
 }
 
+/** Quantities are grouped in ranges. Ids are ranked one by one, and years run in their own order. */
+async function createBreakdownDimension(field: Field, { loadTable }: DataSource): Promise<ChartDimension> {
+  if (field.type !== 'number') return { field: field.name };
+  const profile = profileField(await loadTable([field.name]), field);
+  return { field: field.name, isBinned: !hasCodeValues(profile), isSequential: hasCalendarValues(profile) };
+}
+
 /** The chart as the caller views it: at another grain or page, or its metric by another field. */
 async function applyChartView(
   query: Query<'chart'>,
@@ -26,9 +35,9 @@ async function applyChartView(
   source: DataSource,
 ): Promise<Query<'chart'>> {
   if (breakdownBy) {
-    const { name } = await requireOpenField(source, breakdownBy);
+    const field = await requireOpenField(source, breakdownBy);
     const { shape, datasetId, metrics, filters } = query;
-    const dimensions = [{ field: name, grain: grain ?? undefined, isBinned: true }];
+    const dimensions = [{ ...(await createBreakdownDimension(field, source)), grain: grain ?? undefined }];
     return { shape, datasetId, dimensions, metrics, filters, pageIndex, comparison: 'none' };
   }
   if (!grain) return { ...query, pageIndex };

@@ -1,12 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { Dataset } from '@core/datasets/datasets';
-import {
-  hasQuery,
-  type WidgetDefinition,
-  widgetDefinitionSchema,
-  type WidgetType,
-} from '@core/widgets/widgets';
+import { hasQuery, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import { useDatasetProfile } from '@/hooks/use-dataset-profile';
 import { useDatasets } from '@/hooks/use-datasets';
