@@ -123,7 +123,7 @@ function getNumberRole(field: FieldProfile): FieldRole {
 }
 
 export function getFieldRole(field: FieldProfile): FieldRole {
-  if (field.type === 'number') return getNumberRole(field);
+  if (field.type === 'number') return field.format?.style === 'percent' ? 'nonAdditive' : getNumberRole(field);
   if (field.type === 'date') return 'date';
   const hasRepeats = field.distinctCount < field.valueCount * MAX_CATEGORY_DISTINCT_RATIO;
   return hasRepeats ? 'category' : 'identifier';
@@ -142,7 +142,7 @@ export function isNamedLikeHeadlineMeasure(field: FieldProfile): boolean {
   return HEADLINE_WORDS.test(splitWords(field.name));
 }
 
-/** The format and good direction that a measure's name states. A currency is never assumed. */
+/** The format and good direction that a measure has, or that its name states. A currency is never assumed. */
 export function inferMeasureOptions(field: FieldProfile): Pick<WidgetOptions, 'format' | 'goodDirection'> {
   const words = splitWords(field.name);
   const [currency] =
@@ -152,6 +152,7 @@ export function inferMeasureOptions(field: FieldProfile): Pick<WidgetOptions, 'f
   return {
     ...(currency && { format: { style: 'currency', currency } }),
     ...(isFraction && { format: { style: 'percent' } }),
+    ...(field.format && { format: field.format }),
     ...(UNDESIRABLE_WORDS.test(words) && { goodDirection: 'down' }),
   };
 }

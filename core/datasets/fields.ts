@@ -9,7 +9,7 @@ export const fieldTypeSchema = z.enum(FIELD_TYPES);
 export type FieldType = z.infer<typeof fieldTypeSchema>;
 
 export const fieldNameSchema = createNameSchema(MAX_FIELD_NAME_LENGTH);
-export const fieldSchema = z.object({ name: fieldNameSchema, type: fieldTypeSchema });
+export const fieldSchema = z.object({ name: fieldNameSchema, type: fieldTypeSchema, format: valueFormatSchema.optional() });
 export type Field = z.infer<typeof fieldSchema>;
 
 /** A field of a saved dataset. */
@@ -19,7 +19,6 @@ export const datasetFieldSchema = fieldSchema.extend({
    * unique by `createFieldId`, so it is always a valid field name.
    */
   id: fieldNameSchema,
-  format: valueFormatSchema.optional(),
   /** Text values in display order. Unlisted values follow them. */
   valueOrder: z.array(z.string()).optional(),
 });

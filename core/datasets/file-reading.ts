@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ErrorParameters, ErrorReason } from '../errors/domain-error';
 import type { DateRange } from '../time/calendar';
-import type { CellValue, DatasetField } from './fields';
+import type { CellValue, Field } from './fields';
 import { overlapChoiceSchema } from './loads';
 
 /** The answers that settle each kind of ambiguity in a file. */
@@ -137,15 +137,13 @@ export interface TableLayout {
   leadingRows: RowExcerpt[];
 }
 
-export type FileField = Pick<DatasetField, 'name' | 'type' | 'format'>;
-
 export interface FilePreview {
   /** Empty unless the file is a workbook. */
   sheets: string[];
   sheet: string | null;
   /** Null while the encoding is not settled. */
   layout: TableLayout | null;
-  fields: FileField[];
+  fields: Field[];
   /** The first rows as they will be stored, in the order of `fields`. */
   sampleRows: CellValue[][];
   /** The last rows that `sampleRows` lacks. */

@@ -131,6 +131,8 @@ export interface ChartResult extends FilteredResult {
   total: number | null;
   /** Decimal places of the measure's column. */
   decimalPlaces: number;
+  /** The format of the measure's field, for a widget that sets none. */
+  format?: Field['format'];
   dimension: Field | null;
   timeline?: Timeline;
   /** Present with `timeline`. */

@@ -35,7 +35,7 @@ export function createWidgetPresenter(
 ) {
   const { transform, goodDirection = 'up' } = widget.options;
   const isShare = transform === 'share-of-total';
-  const format = isShare ? PERCENT_FORMAT : (widget.options.format ?? NUMBER_FORMAT);
+  const format = isShare ? PERCENT_FORMAT : (widget.options.format ?? result.format ?? NUMBER_FORMAT);
   const hasMeasurePrecision = AGGREGATION_TRAITS[widget.aggregation].precision === 'measure';
   const exactFormat: NumberFormat = hasMeasurePrecision
     ? { ...format, exactDecimals: result.decimalPlaces }

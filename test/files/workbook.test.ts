@@ -114,8 +114,8 @@ test('a hidden sheet is passed over', async () => {
   expect(await readRows(workbook, { qty: 'number' })).toEqual([[4]]);
 });
 
-test('a formula without a stored result is refused, not blanked', async () => {
-  const workbook = buildWorkbook({ Orders: [['net'], [1], [{ formula: 'A2*2' }]] });
+test.each(['', '0'])('an uncalculated formula that stores %j is refused', async (result) => {
+  const workbook = buildWorkbook({ Orders: [['net'], [1], [{ formula: 'A2*2', result }]] });
   await expect(readRows(workbook, { net: 'number' })).rejects.toThrow(
     'Row 3, column “net”: the formula has no stored result',
   );

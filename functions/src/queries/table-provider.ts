@@ -50,8 +50,8 @@ function resolveDependencies(dataset: StoredDataset, fieldNames: readonly string
 }
 
 /** Fields reach answers, and a dataset's own may list values. */
-function toPlainField({ name, type }: Field): Field {
-  return { name, type };
+function toPlainField({ name, type, format }: Field): Field {
+  return format ? { name, type, format } : { name, type };
 }
 
 export function createTableProvider(dataset: StoredDataset): TableProvider {

@@ -4,7 +4,7 @@ import { strToU8, zipSync } from 'fflate';
 function buildCellXml(cell, address) {
   if (typeof cell === 'string') return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
-  if (cell.formula) return `<c r="${address}"><f>${cell.formula}</f><v></v></c>`;
+  if (cell.formula) return `<c r="${address}"><f>${cell.formula}</f><v>${cell.result}</v></c>`;
   if (cell.error) return `<c r="${address}" t="e"><v>${cell.error}</v></c>`;
   return `<c r="${address}" s="1"><v>${cell.serialDate}</v></c>`;
 }
@@ -37,7 +37,7 @@ export function buildWorkbook(rowsBySheet, { date1904 = '0', activeTab = 0, hidd
     ],
     [
       'xl/workbook.xml',
-      `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relationship}"><workbookPr date1904="${date1904}"/><bookViews><workbookView activeTab="${activeTab}"/></bookViews><sheets>${sheetsXml.join('')}</sheets></workbook>`,
+      `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relationship}"><workbookPr date1904="${date1904}"/><bookViews><workbookView activeTab="${activeTab}"/></bookViews><sheets>${sheetsXml.join('')}</sheets><calcPr fullCalcOnLoad="1"/></workbook>`,
     ],
     ['xl/_rels/workbook.xml.rels', `<Relationships>${relationshipsXml.join('')}</Relationships>`],
     ['xl/styles.xml', '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>'],

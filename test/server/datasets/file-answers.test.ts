@@ -1,3 +1,4 @@
+import { createWidgetDefinition } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { beforeEach, expect, test } from 'vitest';
 
@@ -45,4 +46,9 @@ test('the next file is read with the answers that the first one got', async () =
 
 test('a field takes the format of its column', async () => {
   expect((await readDataset(datasetId)).fields[2].format).toEqual({ style: 'currency', currency: 'GBP' });
+});
+
+test.each([['sum', { style: 'currency', currency: 'GBP' }], ['count', undefined]])('the %s of that field has the format %j', async (aggregation, expected) => {
+  const widget = createWidgetDefinition(datasetId, { dimension: 'zone', measure: 'net', aggregation });
+  expect((await analyst.call('aggregate', { widget })).format).toEqual(expected);
 });

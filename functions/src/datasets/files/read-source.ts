@@ -1,5 +1,5 @@
-import { getFieldKey } from '@core/datasets/fields';
-import type { FileField } from '@core/datasets/file-reading';
+import { MAX_FIELD_NAME_LENGTH } from '@core/common/limits';
+import { type Field, getFieldKey } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { range } from 'd3-array';
 
@@ -30,7 +30,7 @@ import { type CollectedRows, resolveSummaryRows } from './totals/summary-rows';
 /** Provisional while the log has open questions. */
 export interface TableReading {
   /** With the formats that the file shows, for those that had none. */
-  fields: FileField[];
+  fields: Field[];
   rows: ParsedRows;
   /** By field name: the total that the file itself states. */
   fileTotals: Map<string, number | undefined>;
@@ -43,11 +43,8 @@ interface CollectedTable extends CollectedRows {
 
 function findSkippedNames({ names, titles }: Header, skipColumns: string[] = []): Set<string> {
   const keys = new Set(skipColumns.map(getFieldKey));
-  return new Set(
-    names.filter(
-      (name, index) => keys.has(getFieldKey(name)) || keys.has(getFieldKey(titles[index] || name)),
-    ),
-  );
+  const isCutTitle = (title = '') => title.length > MAX_FIELD_NAME_LENGTH && keys.has(getFieldKey(title));
+  return new Set(names.filter((name, index) => keys.has(getFieldKey(name)) || isCutTitle(titles[index])));
 }
 
 function listTargets(
@@ -133,7 +130,7 @@ function askAboutWideRows(
   return isEveryRowWide || choice === 'shorten' ? [] : rowIndexes;
 }
 
-function toFileField({ field: { name, type, format }, unit }: ReadColumn): FileField {
+function toFormattedField({ field: { name, type, format }, unit }: ReadColumn): Field {
   const shownFormat = format ?? (unit === undefined ? undefined : getUnitFormat(unit));
   return shownFormat ? { name, type, format: shownFormat } : { name, type };
 }
@@ -196,7 +193,7 @@ export async function readSource(
     .filter(({ columnIndex }) => columnIndex === -1)
     .map(({ field }) => fields.indexOf(field));
   return {
-    fields: columns.map(toFileField),
+    fields: columns.map(toFormattedField),
     rows: {
       rowCount,
       columns: columns.map(({ parsed }) => parsed),

@@ -1,4 +1,5 @@
-import type { Answer, FileField, FilePreview } from '@core/datasets/file-reading';
+import type { Field } from '@core/datasets/fields';
+import type { Answer, FilePreview } from '@core/datasets/file-reading';
 import { DomainError } from '@core/errors/domain-error';
 
 import { resolveLetterCase } from './columns/letter-case';
@@ -16,7 +17,7 @@ type LoadSettings = ReadSettings & Required<Pick<ReadSettings, 'fields'>>;
 
 export interface FileRows extends ParsedRows {
   /** The fields that were given, with the formats that the file shows. */
-  fields: readonly FileField[];
+  fields: readonly Field[];
   /** The answers that the dataset should remember. */
   answers: Answer[];
 }

@@ -1,4 +1,5 @@
 import type { Field } from '@core/datasets/fields';
+import type { ValueFormat } from '@core/datasets/value-format';
 import { type AggregateName, AGGREGATION_TRAITS } from '@core/queries/aggregations';
 
 import { AGGREGATE_FUNCTIONS } from '../aggregations/registry';
@@ -85,4 +86,11 @@ export function getDecimalPlaces(table: Table, metric: Metric): number {
   if (Number.isFinite(exactPlaces)) return exactPlaces;
   const [term] = listInputs(metric.expression);
   return term ? getMeasurePlaces(table, term) : 0;
+}
+
+/** The format of the field that the metric aggregates, if its values have that field's unit. */
+export function getMeasureFormat({ expression }: Metric): ValueFormat | undefined {
+  if (expression.kind !== 'input' || !AGGREGATION_TRAITS[expression.input.name].keepsUnit) return undefined;
+  const measure = expression.input.operands[0]?.expression;
+  return measure?.kind === 'input' ? measure.input.format : undefined;
 }

@@ -8,7 +8,7 @@ import type { ChartQuery } from '../charts/chart-query';
 import type { DateField } from '../charts/date-scope';
 import { computeKpi } from '../charts/kpi';
 import { compileMetric } from '../metrics/compile-metric';
-import { getDecimalPlaces } from '../metrics/metric';
+import { getDecimalPlaces, getMeasureFormat } from '../metrics/metric';
 import { hasType, requireField } from '../table';
 import type { QueryScope, ShapePlan } from './plan';
 
@@ -40,6 +40,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
   const [dimension = null, splitField = null] = dimensions.map(({ field }) => requireField(fields, field));
   const metric = compileMetric(query.metrics[0], scope);
   const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;
+  const format = getMeasureFormat(metric);
   const [axis] = dimensions;
   const options: ChartQuery['options'] = {
     grain: (axis ?? sparkline)?.grain,
@@ -58,7 +59,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
       const data = dimension
         ? computeChart(chartQuery, { dimension, splitField, dateField })
         : computeKpi(chartQuery, dateField);
-      return { dimension, decimalPlaces: getDecimalPlaces(table, metric), ...data };
+      return { dimension, decimalPlaces: getDecimalPlaces(table, metric), ...(format && { format }), ...data };
     },
   };
 }

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/i18n/use-formatters';
 import { truncateText } from '@/utils/truncate-text';
 import { type Field, findField } from '@core/datasets/fields';
-import type { FileField, FilePreview } from '@core/datasets/file-reading';
+import type { FilePreview } from '@core/datasets/file-reading';
 
 import { ExpandableRows } from '../expandable-rows';
 import { FieldTypeSelect } from '../field-type-select';
@@ -23,7 +23,7 @@ export function FileFieldsCard({ preview, fieldTypes, onChangeType }: FileFields
   const { t } = useTranslation('imports');
   const { formatCell, formatValue } = useFormatters();
 
-  function getExample({ name, type, format }: FileField, index: number): string {
+  function getExample({ name, type, format }: Field, index: number): string {
     const value = preview.sampleRows.map((row) => row[index]).find((cell) => cell !== null);
     if (format && typeof value === 'number') return formatValue(value, format);
     return truncateText(formatCell(value ?? null, type, name), MAX_EXAMPLE_LENGTH);

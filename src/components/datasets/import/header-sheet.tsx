@@ -24,7 +24,7 @@ export function HeaderSheet({ layout, onApply, ...control }: HeaderSheetProps) {
 
   function applyLocation() {
     control.onClose();
-    if (header !== layout.header || headerRow !== layout.headerRow) onApply({ headerRow, header });
+    onApply({ headerRow, header });
   }
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RowsResult } from '@core/queries/results';
 
+import { formatRows } from '@/components/table/format-rows';
 import { ChartText } from '@/components/ui/chart-text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
@@ -16,17 +17,17 @@ const LINE_COUNT = 3;
 export function TableThumbnail({ widget, result, accent }: ThumbnailProps<RowsResult>) {
   const { columns, rows } = result.table;
   const { t } = useTranslation('charts');
-  const { formatCell, formatCount } = useFormatters();
+  const formatters = useFormatters();
   const backgroundColor = useTheme().accents[accent].tint;
   const label = widget.title || t('measures.rows');
 
   return (
     <ThumbnailLayout
-      headline={{ label, valueText: formatCount(result.rowCount), change: null }}
+      headline={{ label, valueText: formatters.formatCount(result.rowCount), change: null }}
       rowCount={result.rowCount}
     >
       <View aria-hidden style={styles.lines}>
-        {rows.slice(0, LINE_COUNT).map((row, rowIndex) => (
+        {formatRows(columns, rows.slice(0, LINE_COUNT), formatters).map((texts, rowIndex) => (
           <ChartText
             key={rowIndex}
             variant="micro"
@@ -34,9 +35,7 @@ export function TableThumbnail({ widget, result, accent }: ThumbnailProps<RowsRe
             numberOfLines={1}
             style={[styles.line, { backgroundColor }]}
           >
-            {columns
-              .map((column, index) => formatCell(row[index] ?? null, column.type, column.name))
-              .join(' · ')}
+            {texts.join(' · ')}
           </ChartText>
         ))}
       </View>

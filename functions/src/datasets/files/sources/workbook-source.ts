@@ -32,8 +32,13 @@ const PARSING_OPTIONS: ParsingOptions = {
 const WINDOW_RECORD = { type: 0x3d, activeSheetOffset: 10 };
 const RECORD_HEADER_BYTES = 4;
 
-/** SheetJS parses an XLSX file's views, but leaves them out of its types. */
+/** SheetJS parses an XLSX file's views and calculation settings, but leaves them out of its types. */
 const workbookViewsSchema = z.object({ WBView: z.array(z.object({ activeTab: z.coerce.number() })) });
+const recalculationSchema = z.object({ CalcPr: z.object({ fullCalcOnLoad: z.enum(['1', 'true']) }) });
+
+function getRows(worksheet: WorkSheet): (SheetRow | undefined)[] {
+  return (worksheet['!data'] ?? []) as SheetRow[];
+}
 
 function hasContent(cell: CellObject | undefined): boolean {
   return cell !== undefined && (cell.t !== 'z' || cell.f !== undefined);
@@ -59,7 +64,7 @@ function fillMergedRows(
 }
 
 function toRowSource(sheet: string, worksheet: WorkSheet, serialEpochDay: EpochDay): RowSource {
-  const rows = (worksheet['!data'] ?? []) as (SheetRow | undefined)[];
+  const rows = getRows(worksheet);
   const convertCell = createCellConverter(serialEpochDay);
   const merges = (worksheet['!merges'] ?? []).toSorted((left, right) => left.s.c - right.s.c);
   fillMergedRows(rows, merges, (cell) => typeof convertCell(cell) === 'string' || isYear(String(cell.v)));
@@ -106,10 +111,20 @@ function listSources(workbook: WorkBook, activeIndex = 0): SourceList {
   return { sources, hiddenSources, activeSheet };
 }
 
+/** Some programs store zero as the result of every formula, and ask Excel to calculate when it opens the file. */
+function clearPlaceholderResults(workbook: WorkBook): void {
+  if (!recalculationSchema.safeParse(workbook.Workbook).success) return;
+  const formulaCells = Object.values(workbook.Sheets)
+    .flatMap(getRows)
+    .flatMap((row = []) => row.filter((cell): cell is CellObject => cell?.f !== undefined));
+  if (formulaCells.every((cell) => !cell.v)) for (const cell of formulaCells) cell.t = 'z';
+}
+
 function readXlsx(bytes: Buffer): SourceList {
   // Repacked, so that SheetJS sees only the parts whose size has been checked.
   const archive = zipSync(Object.fromEntries(unpackWorkbook(bytes)), { level: 0 });
   const workbook = read(Buffer.from(archive.buffer), { ...PARSING_OPTIONS });
+  clearPlaceholderResults(workbook);
   return listSources(workbook, workbookViewsSchema.safeParse(workbook.Workbook).data?.WBView[0]?.activeTab);
 }
 
