@@ -123,7 +123,8 @@ function getNumberRole(field: FieldProfile): FieldRole {
 }
 
 export function getFieldRole(field: FieldProfile): FieldRole {
-  if (field.type === 'number') return field.format?.style === 'percent' ? 'nonAdditive' : getNumberRole(field);
+  if (field.type === 'number')
+    return field.format?.style === 'percent' ? 'nonAdditive' : getNumberRole(field);
   if (field.type === 'date') return 'date';
   const hasRepeats = field.distinctCount < field.valueCount * MAX_CATEGORY_DISTINCT_RATIO;
   return hasRepeats ? 'category' : 'identifier';

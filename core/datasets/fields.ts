@@ -9,7 +9,11 @@ export const fieldTypeSchema = z.enum(FIELD_TYPES);
 export type FieldType = z.infer<typeof fieldTypeSchema>;
 
 export const fieldNameSchema = createNameSchema(MAX_FIELD_NAME_LENGTH);
-export const fieldSchema = z.object({ name: fieldNameSchema, type: fieldTypeSchema, format: valueFormatSchema.optional() });
+export const fieldSchema = z.object({
+  name: fieldNameSchema,
+  type: fieldTypeSchema,
+  format: valueFormatSchema.optional(),
+});
 export type Field = z.infer<typeof fieldSchema>;
 
 /** A field of a saved dataset. */

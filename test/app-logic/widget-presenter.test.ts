@@ -55,3 +55,10 @@ describe('a difference below the chosen decimals', () => {
     expect(presenter.formatMagnitude(-0.04)).toBe('0.04');
   });
 });
+
+it('uses the format of the field where the widget sets none', () => {
+  const widget = { title: '', measure: 'Amount', aggregation: 'sum', options: {} };
+  const result = { decimalPlaces: 0, format: DOLLARS };
+  const presenter = createWidgetPresenter(widget, result, (key) => key, createNumberFormatters('en'));
+  expect(presenter.formatExact(20)).toBe('$20');
+});

@@ -48,7 +48,10 @@ test('a field takes the format of its column', async () => {
   expect((await readDataset(datasetId)).fields[2].format).toEqual({ style: 'currency', currency: 'GBP' });
 });
 
-test.each([['sum', { style: 'currency', currency: 'GBP' }], ['count', undefined]])('the %s of that field has the format %j', async (aggregation, expected) => {
+test.each([
+  ['sum', { style: 'currency', currency: 'GBP' }],
+  ['count', undefined],
+])('the %s of that field has the format %j', async (aggregation, expected) => {
   const widget = createWidgetDefinition(datasetId, { dimension: 'zone', measure: 'net', aggregation });
   expect((await analyst.call('aggregate', { widget })).format).toEqual(expected);
 });

@@ -59,7 +59,12 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
       const data = dimension
         ? computeChart(chartQuery, { dimension, splitField, dateField })
         : computeKpi(chartQuery, dateField);
-      return { dimension, decimalPlaces: getDecimalPlaces(table, metric), ...(format && { format }), ...data };
+      return {
+        dimension,
+        decimalPlaces: getDecimalPlaces(table, metric),
+        ...(format && { format }),
+        ...data,
+      };
     },
   };
 }
