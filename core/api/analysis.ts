@@ -22,6 +22,8 @@ export const changeRequestShape = {
   dateField: fieldNameSchema.optional(),
   current: dateRangeSchema,
   previous: dateRangeSchema,
+  /** Cuts both ranges to the same number of expected days, even if the data covers them. */
+  cutsAlike: z.boolean().optional(),
 };
 
 /** Checks a formula and evaluates it on the first rows. `name` is given when editing a saved field. */

@@ -2,7 +2,7 @@ import type { CellValue } from '@core/datasets/fields';
 import type { Group } from '@core/queries/results';
 import { getChange } from '@core/trend/change';
 
-import { getRangeNames } from './details/range-names';
+import { getRangeName, getRangeNames } from './details/range-names';
 import { getPreviousLabel } from './details/value-details';
 import { getComparedValue } from './groups';
 import { getMeasureLabel } from './measure-label';
@@ -44,10 +44,15 @@ function listColumns(presenter: WidgetPresenter): ResultColumn[] {
     ) ?? []),
     createNumberColumn(t('details.share'), (group) => group.share, { ...PERCENT_FORMAT, decimals: 1 }),
     ...(rangeNames ? [createNumberColumn(rangeNames.current, (group) => group.current)] : []),
+    {
+      name: t('details.base'),
+      type: 'text',
+      getCell: ({ previousRange }) => previousRange && getRangeName(previousRange, result.today, formatters),
+    },
     createNumberColumn(rangeNames?.previous ?? getPreviousLabel(presenter), (group) => group.previous),
-    createNumberColumn(
-      t('details.change'),
-      (group) => getChange(getComparedValue(group), group.previous)?.difference,
+    // A partial period's value may hold today's and later rows, which its base leaves out.
+    createNumberColumn(t('details.change'), (group) =>
+      group.partial ? undefined : getChange(getComparedValue(group), group.previous)?.difference,
     ),
   ];
 }

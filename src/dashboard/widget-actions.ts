@@ -30,6 +30,8 @@ export interface ChangeSelection extends WidgetSnapshot<ChartResult> {
   dateField: string;
   current: DateRange;
   previous: DateRange;
+  /** Whether both ranges are still to be cut to the same number of days. */
+  cutsAlike: boolean;
 }
 
 /** The follow-up questions that a screen can answer. Tooltips and menus offer those that are provided. */

@@ -24,10 +24,11 @@ describe('getPeriodStep', () => {
     expect(findStep('month', '2026-02-01').previous).toEqual(createRange('2026-01-01', '2026-01-31'));
   });
 
-  it('cuts the month before like a partial month', () => {
+  it('has the server cut the month before like a partial month', () => {
     expect(findStep('month', '2026-03-01')).toEqual({
       current: createRange('2026-03-01', '2026-03-10'),
-      previous: createRange('2026-02-01', '2026-02-10'),
+      previous: createRange('2026-02-01', '2026-02-28'),
+      cutsAlike: true,
     });
   });
 

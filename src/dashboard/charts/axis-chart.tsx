@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getValues, toPoints } from '@core/trend/points';
@@ -10,12 +11,13 @@ import { ColumnSeries } from './column-series';
 import { GestureHint } from './gesture-hint';
 import { LineSeries } from './line-series';
 import { LineMark } from './marks';
-import { OutlierMarks } from './outlier-marks';
+import { PeriodBands } from './period-bands';
 import { Plot } from './plot';
 import type { PlotInteraction } from './plot-cursor';
-import type { PlotContent, PlotFrame } from './plot-layout';
+import type { PlotContent, PlotLayout } from './plot-layout';
+import { TrendMarks } from './trend-marks';
 import { TrendSentence } from './trend-sentence';
-import { summarizeTrend } from './trend-summary';
+import { isInGap, summarizeTrend } from './trend-summary';
 import { formatTicks } from './value-axis';
 import { describeGroup } from '../details/value-details';
 import { getAxisGroups } from '../groups';
@@ -47,22 +49,28 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
   const hasColumns = mark === 'bar';
   const { width, height } = useWindowDimensions();
   const groups = getAxisGroups(result);
-  const summary = summarizeTrend(presenter);
-  const outlierIndexes = summary?.analysis?.outlierIndexes ?? [];
+  const { timeline, trend } = result;
+  const summary = summarizeTrend(presenter, useTranslation('trends').t);
   const { seriesList, toggleSeries } = useChartSeries(presenter, accent, mark);
-  const drawnAnalysis = hasColumns ? null : (summary?.analysis ?? null);
-  const { guideLines, toggleGuideLine } = useGuideLines(presenter, drawnAnalysis, accent);
+  const { guideLines, toggleGuideLine } = useGuideLines(presenter, mark, accent);
 
   const seriesLayout = getSeriesLayout(widget);
   const segments = hasColumns
     ? groups.map((_group, index) => getBarSegments(seriesList, index, seriesLayout))
     : [];
-  const lines = hasColumns ? [] : seriesList.filter((series) => series.isVisible);
+  const lines = seriesList
+    .filter((series) => series.isVisible && !hasColumns)
+    .map((series) => ({
+      ...series,
+      values: groups.map((group, index) => (isInGap(group, trend) ? null : (series.values[index] ?? null))),
+    }));
   const visibleGuideLines = guideLines.filter((line) => line.isVisible);
 
   const content: PlotContent = {
     labels: groups.map((group) => presenter.formatGroupLabel(group, 'short')),
-    cycleLength: result.timeline ? LABEL_CYCLES[result.timeline.grain] : 1,
+    cycleLength: timeline
+      ? { ...LABEL_CYCLES, day: timeline.weekdayCount ?? LABEL_CYCLES.day }[timeline.grain]
+      : 1,
     labelAlignment: hasColumns && groups[0]?.bin ? 'start' : 'center',
     values: [
       ...segments.flat().map((segment) => segment.to),
@@ -82,21 +90,18 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
   const interaction: PlotInteraction = {
     groups,
     summary: summary ? `${title}. ${summary.text}` : title,
-    getDetails: (group) => {
-      const details = describeGroup(presenter, group, seriesList, getActions(group));
-      return outlierIndexes.includes(groups.indexOf(group))
-        ? { ...details, note: t('details.unusual') }
-        : details;
-    },
+    getDetails: (group) => describeGroup(presenter, group, seriesList, getActions(group)),
     lines,
     onLongPress: hasColumns ? onDrill : undefined,
   };
 
-  const outliers = toPoints(groups.map((group) => group.value)).filter(({ index }) =>
-    outlierIndexes.includes(index),
-  );
-  const renderMarks = (frame: PlotFrame) => (
+  const bandLabels = groups.map((group) => {
+    if (group.future) return t('details.upcoming');
+    return isInGap(group, trend) ? t('details.gap') : null;
+  });
+  const renderMarks = ({ frame, fontSize }: PlotLayout) => (
     <>
+      <PeriodBands frame={frame} fontSize={fontSize} labels={bandLabels} />
       {hasColumns && <ColumnSeries frame={frame} groups={groups} segments={segments} layout={seriesLayout} />}
       {visibleGuideLines.map((line) => (
         <LineMark key={line.key} frame={frame} values={line.values} stroke={line} />
@@ -104,7 +109,9 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
       {lines.map((series) => (
         <LineSeries key={series.key} frame={frame} groups={groups} series={series} />
       ))}
-      <OutlierMarks frame={frame} points={outliers} />
+      {trend && !result.split && (
+        <TrendMarks frame={frame} periods={groups} trend={trend} lineColor={lines[0]?.color} />
+      )}
     </>
   );
 

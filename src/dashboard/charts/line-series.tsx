@@ -16,12 +16,16 @@ interface LineSeriesProps {
   series: ChartSeries;
 }
 
-/** A solid line through whole periods. A partial period is a hollow point at the end of a dotted segment. */
+/**
+ * A solid line through whole periods. A partial period is a hollow point at the end of a dotted segment. Periods
+ * after today are joined only to each other.
+ */
 export function LineSeries({ frame, groups, series }: LineSeriesProps) {
   const { colors } = useTheme();
   const { color, symbol } = series;
   const values = series.values.slice(0, groups.length);
   const isPartial = (index: number) => groups[index]?.partial === true;
+  const isFuture = (index: number) => groups[index]?.future === true;
   const hasValue = (index: number) => typeof values[index] === 'number';
   // A line cannot show a value between two gaps.
   const hasPoint = (index: number) =>
@@ -36,14 +40,24 @@ export function LineSeries({ frame, groups, series }: LineSeriesProps) {
           stroke={{ color, width: LINE_WIDTH }}
         />
       )}
+      {isFuture(values.length - 2) && (
+        <LineMark
+          frame={frame}
+          values={values.map((value, index) => (isFuture(index) ? value : null))}
+          stroke={{ color, width: LINE_WIDTH, dash: PARTIAL_DASH }}
+        />
+      )}
       {groups.map(
         (group, partialIndex) =>
           group.partial &&
+          !group.future &&
           values.length > 1 && (
             <LineMark
               key={group.label}
               frame={frame}
-              values={values.map((value, index) => (Math.abs(index - partialIndex) <= 1 ? value : null))}
+              values={values.map((value, index) =>
+                Math.abs(index - partialIndex) <= 1 && !isFuture(index) ? value : null,
+              )}
               stroke={{ color, width: LINE_WIDTH, dash: PARTIAL_DASH }}
             />
           ),

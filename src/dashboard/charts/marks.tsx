@@ -1,5 +1,5 @@
 import { G, Path, type PathProps } from 'react-native-svg';
-import { Area, Bar, Curve, Point, VictoryArea, VictoryBar, VictoryLine } from 'victory-native';
+import { Bar, Curve, Point, VictoryBar, VictoryLine } from 'victory-native';
 
 import type { TimeSeries } from '@core/trend/points';
 
@@ -49,23 +49,6 @@ export function LineMark({ frame, values, stroke }: SeriesMarkProps & { stroke: 
       style={{
         data: { fill: 'none', stroke: stroke.color, strokeWidth: stroke.width, strokeDasharray: stroke.dash },
       }}
-    />
-  );
-}
-
-export function AreaMark({
-  frame,
-  values,
-  color,
-  opacity,
-}: SeriesMarkProps & { color: string; opacity: number }) {
-  return (
-    <VictoryArea
-      {...SHARED_PROPS}
-      {...frame}
-      data={toData(values).map((datum) => ({ ...datum, y0: frame.domain.y[0] }))}
-      dataComponent={<Area pathComponent={MARK_PATH} />}
-      style={{ data: { fill: color, fillOpacity: opacity, stroke: 'none' } }}
     />
   );
 }

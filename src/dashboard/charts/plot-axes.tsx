@@ -8,12 +8,16 @@ import { getY, type PlotLayout, TICK_LABEL_GAP } from './plot-layout';
 
 const TICK_LENGTH = 4;
 
+export function getPlotTextProps(fontSize: number, color: string) {
+  // A browser draws the SVG of a shared image without the page's fonts.
+  return { fontSize, fontFamily: `${fontFamily.regular}, sans-serif`, fill: color };
+}
+
 export function PlotAxes({ layout }: { layout: PlotLayout }) {
   const { colors } = useTheme();
   const { frame, fontSize, valueTicks, axisLabels } = layout;
   const baselineY = frame.height - frame.padding.bottom;
-  // A browser draws the SVG of a shared image without the page's fonts.
-  const textProps = { fontSize, fontFamily: `${fontFamily.regular}, sans-serif`, fill: colors.mutedText };
+  const textProps = getPlotTextProps(fontSize, colors.mutedText);
   return (
     <>
       {valueTicks.map(({ value, text }) => {

@@ -9,14 +9,14 @@ import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { PlotAxes } from './plot-axes';
 import { PlotCursor, type PlotInteraction } from './plot-cursor';
-import { createPlotLayout, type PlotContent, type PlotFrame } from './plot-layout';
+import { createPlotLayout, type PlotContent, type PlotLayout } from './plot-layout';
 
 interface PlotProps {
   content: PlotContent;
   interaction: PlotInteraction;
   /** The plot grows beyond this when its parent has room. */
   minHeight: number;
-  renderMarks: (frame: PlotFrame) => ReactNode;
+  renderMarks: (layout: PlotLayout) => ReactNode;
   /** The legend and captions. The selected point's actions cover them. */
   children: ReactNode;
 }
@@ -35,7 +35,7 @@ export function Plot({ content, interaction, minHeight, renderMarks, children }:
           <View aria-hidden style={styles.drawing}>
             <Svg width={width} height={height}>
               <PlotAxes layout={layout} />
-              {renderMarks(layout.frame)}
+              {renderMarks(layout)}
             </Svg>
           </View>
         )}

@@ -25,14 +25,22 @@ function formatRangeName(range: DateRange, hasYear: boolean, formatters: Formatt
     : `${formatters.formatPeriod(range.from, 'day')} – ${lastDate}`;
 }
 
+function needsYear({ from, to }: DateRange, today: string): boolean {
+  return to > today || parseIsoDate(today) - parseIsoDate(from) >= DAYS_PER_YEAR - 1;
+}
+
+/** "Dec 7–20", with the year unless it lies within the past twelve months. */
+export function getRangeName(range: DateRange, today: string, formatters: Formatters): string {
+  return formatRangeName(range, needsYear(range, today), formatters);
+}
+
 /** The shortest names that tell two compared ranges apart: "Jun 1–10" and "May 1–10". */
 export function getRangeNames(
   { current, previous }: { current: DateRange; previous: DateRange },
   today: string,
   formatters: Formatters,
 ): { current: string; previous: string } {
-  const hasYear =
-    current.to > today || parseIsoDate(today) - parseIsoDate(previous.from) >= DAYS_PER_YEAR - 1;
+  const hasYear = needsYear({ from: previous.from, to: current.to }, today);
   return {
     current: formatRangeName(current, hasYear, formatters),
     previous: formatRangeName(previous, hasYear, formatters),

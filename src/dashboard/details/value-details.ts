@@ -1,14 +1,16 @@
 import type { Icon } from '@tabler/icons-react-native';
 
 import type { Group } from '@core/queries/results';
+import { parseIsoDate } from '@core/time/calendar';
 
 import { type ChartSeries, getBarSegments, getSeriesLayout } from '../charts/chart-series';
 import type { SwatchStyle } from '../charts/swatch';
+import { isInGap } from '../charts/trend-summary';
 import { getComparedValue } from '../groups';
 import { getMeasureLabel } from '../measure-label';
 import type { ChangeDescription, WidgetPresenter } from '../widget-presenter';
 import { getPeriodStep } from './period-step';
-import { getRangeNames } from './range-names';
+import { getRangeName, getRangeNames } from './range-names';
 
 export interface ValueAction {
   label: string;
@@ -28,14 +30,33 @@ interface DetailRow {
 export interface ValueDetails {
   title: string;
   valueText: string;
-  /** A caution about the value: partial, or unusual. */
+  /** A caution about the value: unfinished, missing or unusual. */
   note?: string;
   rows: DetailRow[];
   actions: ValueAction[];
 }
 
-export function getPreviousLabel({ widget, t }: WidgetPresenter): string {
-  return t(widget.options.comparison === 'previous-year' ? 'legend.previousYear' : 'legend.previousPeriod');
+/** 52 weeks, up to a leap year. */
+const YEAR_SHIFT_DAYS = { min: 364, max: 366 };
+
+/** Names the base of a chart of periods: a year earlier, or else its dates. */
+export function getPreviousLabel({ result, formatters, t }: WidgetPresenter): string {
+  const { groups, timeline, today } = result;
+  const { label, previousRange } = groups.filter((group) => group.previousRange).at(-1) ?? {};
+  if (!label || !previousRange || !timeline?.previousRange) return '';
+  const shiftDays = parseIsoDate(label) - parseIsoDate(previousRange.from);
+  return shiftDays >= YEAR_SHIFT_DAYS.min && shiftDays <= YEAR_SHIFT_DAYS.max
+    ? t('legend.previousYear')
+    : getRangeName(timeline.previousRange, today, formatters);
+}
+
+function getPeriodNote({ result: { trend }, t }: WidgetPresenter, group: Group): string | undefined {
+  if (group.future) return t('details.future');
+  if (group.partial) return t('details.partial');
+  if (isInGap(group, trend)) return t('details.gap');
+  const usualValue = trend?.usualValues[trend.unusual.indexOf(group.label ?? '')];
+  if (usualValue === undefined || group.value === null) return undefined;
+  return t(group.value > usualValue ? 'details.unusuallyHigh' : 'details.unusuallyLow');
 }
 
 function getRangeRows(
@@ -65,8 +86,9 @@ function getPeriodRows(presenter: WidgetPresenter, group: Group): DetailRow[] {
       change,
     });
   }
-  if (typeof group.previous === 'number' && !result.split) {
-    rows.push({ label: getPreviousLabel(presenter), valueText: presenter.formatShort(group.previous) });
+  if (typeof group.previous === 'number' && group.previousRange && !result.split) {
+    const label = getRangeName(group.previousRange, result.today, presenter.formatters);
+    rows.push({ label, valueText: presenter.formatShort(group.previous) });
   }
   return rows;
 }
@@ -116,7 +138,7 @@ export function describeGroup(
   return {
     title: presenter.formatGroupLabel(group),
     valueText: presenter.formatExact(group.value),
-    note: group.partial && t('details.partial'),
+    note: getPeriodNote(presenter, group),
     rows: [
       ...(isPeriod ? getPeriodRows(presenter, group) : getCategoryRows(presenter, group)),
       ...getSeriesRows(presenter, group, seriesList),
@@ -131,7 +153,9 @@ export function describeTotal(presenter: WidgetPresenter, actions: ValueAction[]
   return {
     title: getMeasureLabel(widget, t),
     valueText: presenter.formatExact(total),
-    note: comparison?.partial ? t('kpi.partialNote') : undefined,
+    note: comparison?.partial
+      ? t('kpi.partialNote')
+      : comparison?.dayCounts && t('kpi.lengthNote', comparison.dayCounts),
     rows: [
       ...getRangeRows(presenter, comparison?.current.value ?? null, comparison?.previous.value),
       { label: t('measures.rows'), valueText: formatters.formatCount(rowCount) },

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
-import { getTrendValue, type TrendAnalysis } from '@core/trend/analyze-trend';
+import { getShownStretch } from '@core/trend/describe-trend';
 import { getMovingAverage, MOVING_AVERAGE_WINDOWS } from '@core/trend/moving-average';
 import { type TimeSeries, toPoints } from '@core/trend/points';
 
 import type { AccentName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
+import type { ChartMark } from '../charts/chart-props';
 import type { Stroke } from '../charts/marks';
-import { getWholePeriodValues } from '../charts/trend-summary';
+import { isInGap } from '../charts/trend-summary';
 import { getPreviousLabel } from '../details/value-details';
 import { getAxisGroups } from '../groups';
 import type { WidgetPresenter } from '../widget-presenter';
@@ -22,20 +23,20 @@ interface GuideLine extends Stroke {
 }
 
 /** The trend, moving average and prior period of a single series over time, with the legend's state. */
-export function useGuideLines(
-  presenter: WidgetPresenter,
-  analysis: TrendAnalysis | null,
-  accent: AccentName,
-) {
-  const { result, t } = presenter;
+export function useGuideLines(presenter: WidgetPresenter, mark: ChartMark, accent: AccentName) {
+  const { widget, result, t } = presenter;
+  const { timeline, trend, split } = result;
   const { colors, accents } = useTheme();
   const [visibility, setVisibility] = useState<Record<string, boolean>>({ trend: true, previous: true });
   const groups = getAxisGroups(result);
   const lines: Omit<GuideLine, 'isVisible'>[] = [];
 
-  if (analysis && result.timeline) {
-    const { grain } = result.timeline;
-    const windowLength = MOVING_AVERAGE_WINDOWS[grain];
+  if (timeline && trend && !split && mark === 'line' && widget.options.transform !== 'running-total') {
+    const { grain, weekdayCount } = timeline;
+    const windowLength = (grain === 'day' ? weekdayCount : undefined) ?? MOVING_AVERAGE_WINDOWS[grain];
+    const completeValues = groups.map((group) =>
+      group.partial || isInGap(group, trend) ? null : group.value,
+    );
     lines.push(
       {
         key: 'trend',
@@ -43,20 +44,22 @@ export function useGuideLines(
         color: accents[accent].base,
         width: 1.25,
         dash: '4 4',
-        values: groups.map((group, index) => (group.partial ? null : getTrendValue(analysis.pattern, index))),
+        values: getShownStretch({ trend, periods: groups }) ? trend.fitted : [],
       },
       {
         key: 'average',
         label: t(`legend.average.${grain}`, { windowLength }),
         color: colors.text,
         width: 1.5,
-        values: getMovingAverage(getWholePeriodValues(groups), windowLength),
+        values: getMovingAverage(completeValues, windowLength),
       },
     );
   }
-  if (result.timeline && !result.split) {
-    // The like-for-like part of a prior period would dip with the partial period that it matches.
-    const values = groups.map((group) => (group.partial ? null : (group.previous ?? null)));
+  if (timeline && !split) {
+    // The base of a partial period would read as a dip, and one with an extra day as a peak.
+    const values = groups.map((group) =>
+      group.partial || group.hasLongerBase ? null : (group.previous ?? null),
+    );
     lines.push({
       key: 'previous',
       label: getPreviousLabel(presenter),

@@ -58,6 +58,7 @@ function selectChange(snapshot: ChartSnapshot, group: Group | null): ChangeSelec
     dateField,
     current: { from: current.from, to: current.to },
     previous: { from: previous.from, to: previous.to },
+    cutsAlike: 'cutsAlike' in ranges && ranges.cutsAlike,
   };
 }
 

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChartResult, Comparison } from '@core/queries/results';
+import type { ChartResult } from '@core/queries/results';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 
 import { HeadlineValue } from '../charts/headline-value';
-import { ChangeLine } from '../details/change-line';
+import { ChangeLines } from '../details/change-lines';
+import { type ChangeStatement, stateChange } from '../details/change-statement';
 import { useWidgetPresenter } from '../hooks/use-widget-presenter';
 import { getMeasureLabel } from '../measure-label';
-import type { ChangeDescription } from '../widget-presenter';
 
 export const THUMBNAIL_HEIGHT = 84;
 export const THUMBNAIL_CHART_STYLE = { height: 76 };
@@ -20,21 +20,18 @@ export const THUMBNAIL_CHART_STYLE = { height: 76 };
 export interface Headline {
   label: string;
   valueText: string;
-  change: ChangeDescription | null;
-  /** The periods that `change` compares. */
-  comparison?: Comparison;
+  change: ChangeStatement | null;
 }
 
 /** The widget's total and its change. */
 export function useTotalHeadline(widget: WidgetDefinition, result: ChartResult): Headline {
   // A total is never a share, whatever the groups are.
   const untransformed = { ...widget, options: { ...widget.options, transform: undefined } };
-  const { t, formatShort, describeChange } = useWidgetPresenter(untransformed, result);
+  const presenter = useWidgetPresenter(untransformed, result);
   return {
-    label: widget.title || getMeasureLabel(widget, t),
-    valueText: formatShort(result.total),
-    change: describeChange(result.comparison?.current.value, result.comparison?.previous.value),
-    comparison: result.comparison,
+    label: widget.title || getMeasureLabel(widget, presenter.t),
+    valueText: presenter.formatShort(result.total),
+    change: stateChange(presenter),
   };
 }
 
@@ -47,7 +44,7 @@ interface ThumbnailLayoutProps {
 
 /** A widget at a glance: its headline value and change, beside a small chart. */
 export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayoutProps) {
-  const { label, valueText, change, comparison } = headline;
+  const { label, valueText, change } = headline;
   const { t } = useTranslation();
   return (
     <View style={styles.thumbnail}>
@@ -57,7 +54,7 @@ export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayou
         </ChartText>
         <HeadlineValue text={valueText} />
         {change ? (
-          <ChangeLine change={change} comparison={comparison} />
+          <ChangeLines statement={change} />
         ) : (
           <ChartText variant="small" tone="muted">
             {t('rowCount', { count: rowCount })}
@@ -71,6 +68,6 @@ export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayou
 
 const styles = StyleSheet.create({
   thumbnail: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: THUMBNAIL_HEIGHT },
-  headline: { flex: 5 },
-  chartSlot: { flex: 6 },
+  headline: { flex: 6 },
+  chartSlot: { flex: 5 },
 });

@@ -1,3 +1,5 @@
+import { trends } from '@core/trend/strings/de';
+
 import { analysis } from './de/analysis';
 import { charts } from './de/charts';
 import { common } from './de/common';
@@ -26,4 +28,5 @@ export const de = {
   settings,
   shell,
   teams,
+  trends,
 };

@@ -1,3 +1,5 @@
+import { trends } from '@core/trend/strings/en';
+
 import { analysis } from './en/analysis';
 import { charts } from './en/charts';
 import { common } from './en/common';
@@ -26,4 +28,5 @@ export const en = {
   settings,
   shell,
   teams,
+  trends,
 };

@@ -1,3 +1,5 @@
+import { trends } from '@core/trend/strings/es';
+
 import { analysis } from './es/analysis';
 import { charts } from './es/charts';
 import { common } from './es/common';
@@ -26,4 +28,5 @@ export const es = {
   settings,
   shell,
   teams,
+  trends,
 };

@@ -67,6 +67,16 @@ describe('line', () => {
     expect(await screen.findByText('Other, after Jan 11, 2026: 3,910')).toBeVisible();
   });
 
+  it('sets a row dated after today apart', async () => {
+    await renderDashboard([LINE], [...RISING_ROWS, ['2027-02-15', 50]]);
+    await layOutPlot();
+
+    selectPointFromEnd();
+
+    expect(screen.getByText('Dated after today')).toBeVisible();
+    expect(screen.getByTestId('period-band', { hidden: true })).toBeOnTheScreen();
+  });
+
   it('fits no trend to a running total', async () => {
     await renderDashboard([{ ...LINE, options: { transform: 'running-total' } }], RISING_ROWS);
 
@@ -196,10 +206,10 @@ describe('KPI', () => {
 
     expect(
       await screen.findByRole('button', {
-        name: /^Amount: 430, \+20%, latest month, Jun\W1\W+10 vs\WMay\W1\W+10 \(partial\)$/,
+        name: /^Amount: 430, Jun\W1\W+10: 120, \+20% vs\WMay\W1\W+10$/,
       }),
     ).toBeVisible();
-    expect(screen.getByText('latest month')).toBeVisible();
+    expect(screen.getByText('120')).toBeVisible();
   });
 
   it.each([

@@ -22,6 +22,7 @@ interface PeriodChangeQuery {
   /** The rows that pass every filter but the date ranges. */
   selection: Selection;
   ranges: Periods<DateRange>;
+  cutsAlike?: boolean;
   /** The fields that may explain the change. */
   fields: readonly Field[];
 }
@@ -37,7 +38,7 @@ export function explainPeriods(query: PeriodChangeQuery): ChangeData {
   };
   const profile = getDateProfile(dateColumn, calendar.today);
   const requestedRanges = mapPeriods(query.ranges, parseDayRange);
-  const alignedRanges = profile && alignGivenRanges({ profile, calendar }, requestedRanges);
+  const alignedRanges = profile && alignGivenRanges({ profile, calendar }, requestedRanges, query.cutsAlike);
   const ranges = alignedRanges ?? requestedRanges;
   const selections = mapPeriods(ranges, selectRange);
   const rowCount = selections.previous.rows.length + selections.current.rows.length;

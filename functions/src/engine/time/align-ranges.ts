@@ -79,10 +79,14 @@ export function alignWithEarlier(
 }
 
 /** Two given ranges as they are if the data covers both, and otherwise cut alike. Null if that is impossible. */
-export function alignGivenRanges(context: DateContext, ranges: AlignedRanges): AlignedRanges | null {
+export function alignGivenRanges(
+  context: DateContext,
+  ranges: AlignedRanges,
+  mustCut = false,
+): AlignedRanges | null {
   const areCovered = ({ current, previous }: AlignedRanges) =>
     isCovered(context.profile, current) && isCovered(context.profile, previous);
-  if (areCovered(ranges)) return ranges;
+  if (areCovered(ranges) && !mustCut) return ranges;
   const cutRanges = equalizeRanges(context, {
     current: cutToData(context, ranges.current),
     previous: cutToData(context, ranges.previous),

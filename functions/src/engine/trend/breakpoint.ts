@@ -68,14 +68,15 @@ export function findBreakpoint(context: FitContext, start: number, end: number):
   const levelCost = getSquaredError(readMoments(start, end), false) / noiseVariance;
   const slopeCost = getSquaredError(readMoments(start, end), true) / noiseVariance;
   let best: Breakpoint | undefined;
+  let bestCost = Infinity;
   for (let position = start + MIN_SEGMENT_LENGTH; position <= end - MIN_SEGMENT_LENGTH; position++) {
     const left = readMoments(start, position);
     const right = readMoments(position, end);
     const knot = points[position - 1]!.index;
     for (const { hasLeftSlope, hasRightSlope, joinPenalty, jumpPenalty, rivalPenalty } of SHAPES) {
       const squaredError = getSquaredError(left, hasLeftSlope) + getSquaredError(right, hasRightSlope);
-      const saving = Math.min(levelCost, slopeCost + rivalPenalty) - squaredError / noiseVariance;
-      if (best && saving - Math.min(joinPenalty, jumpPenalty) <= best.gain) continue;
+      const errorCost = squaredError / noiseVariance;
+      if (best && errorCost + Math.min(joinPenalty, jumpPenalty) >= bestCost) continue;
 
       const leftLine = fitLine(left, hasLeftSlope);
       const rightLine = fitLine(right, hasRightSlope);
@@ -83,17 +84,18 @@ export function findBreakpoint(context: FitContext, start: number, end: number):
       const leverage = leftLeverage + getLeverage(right, hasRightSlope, knot);
       const jump = getLineValue(rightLine, knot) - getLineValue(leftLine, knot);
       const joinCost = jump ** 2 / leverage / noiseVariance + joinPenalty;
-      const gain = saving - Math.min(joinCost, jumpPenalty);
-      if (best && gain <= best.gain) continue;
+      const cost = errorCost + Math.min(joinCost, jumpPenalty);
+      if (best && cost >= bestCost) continue;
 
       const isJump = joinCost > jumpPenalty;
       const knotValue = getLineValue(leftLine, knot) + (jump * leftLeverage) / leverage;
+      bestCost = cost;
       best = {
         position,
         left: isJump ? leftLine : fitLineThrough(left, hasLeftSlope, knot, knotValue),
         right: isJump ? rightLine : fitLineThrough(right, hasRightSlope, knot, knotValue),
         isJump,
-        gain,
+        gain: Math.min(levelCost, slopeCost + rivalPenalty) - cost,
       };
     }
   }

@@ -74,6 +74,7 @@ export async function queryChange(
     dateColumn: getColumn(table, dateField),
     selection: selectRows(table, otherPredicates, context.scans),
     ranges,
+    cutsAlike: request.cutsAlike,
     fields: candidateFields,
   });
   return {

@@ -1,11 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import type { ChangeResult, Contributor } from '@core/api/analysis';
+import type { Field } from '@core/datasets/fields';
 import { getChange } from '@core/trend/change';
 
 import { getRangeNames } from '@/dashboard/details/range-names';
 import { getMeasureLabel } from '@/dashboard/measure-label';
 import type { WidgetPresenter } from '@/dashboard/widget-presenter';
+
+import type { Focus } from './focus';
 
 /** A share closer than this to 0 or 1 would round to "0%" or "100%". */
 const SHARE_MARGIN = 0.01;
@@ -43,10 +46,25 @@ export function createChangePresenter(
     return (difference > 0 ? '+' : '−') + magnitude;
   }
 
-  function formatContributor({ label, otherCount }: Contributor): string {
-    return otherCount === undefined
-      ? measure.formatCategory({ label }, null)
-      : t('change.other', { groupCount: otherCount });
+  /** A bare number would not read as a name, so a code takes its field's: "Store 102". */
+  function formatContributor({ label, otherCount }: Contributor, field: Field): string {
+    if (otherCount !== undefined) return t('change.other', { groupCount: otherCount });
+    if (field.type === 'number' && label !== null) return t('change.code', { field: field.name, label });
+    return measure.formatCategory({ label }, null);
+  }
+
+  function formatFocus({ breakdown, contributor, pair }: Focus): string {
+    const name = formatContributor(contributor, breakdown.field);
+    return pair ? t('change.pair', { inner: formatContributor(pair, pair.field), outer: name }) : name;
+  }
+
+  /** Whether the change, or the part of it in `focus`, is out of the ordinary. Null where nothing is known of it. */
+  function describeVerdict(focus: Focus | undefined): string | null {
+    const { verdict } = result;
+    if (verdict === 'incomparable' || change === null) return null;
+    if (verdict === 'cause') return focus?.isLead ? t('change.verdict.cause') : null;
+    if (verdict === 'unknown') return focus?.isLead && method !== 'none' ? t('change.verdict.unknown') : null;
+    return t(`change.verdict.${change === 0 ? 'unchanged' : verdict}`);
   }
 
   /** The contribution or, for a measure that does not add up, the group's own change. */
@@ -54,17 +72,19 @@ export function createChangePresenter(
     return contribution ?? getChange(current, previous)?.difference ?? null;
   }
 
-  /** One sentence on the part that `contributor` had in the change, or on why none can be stated. */
-  function describeContribution(contributor: Contributor): string {
+  /** One sentence on the part that `focus` had in the change, or on why none can be stated. */
+  function describeContribution(focus: Focus): string {
     if (change === null) {
       return t('change.missingPeriod', {
         period: periodNames[result.current.value === null ? 'current' : 'previous'],
       });
     }
+    const contributor = focus.pair ?? focus.contributor;
     const { contribution } = contributor;
-    if (method === 'none' || contribution === null) return t('change.notAdditive', { measure: measureLabel });
+    const group = formatFocus(focus);
+    if (contribution === null)
+      return t('change.ownChange', { group, amount: formatDifference(getBarValue(contributor)) });
 
-    const group = formatContributor(contributor);
     const amount = formatDifference(contribution);
     if (contribution === 0) return t('change.noEffect', { group });
     if (change === 0) return t('change.cancelled', { group, amount });
@@ -83,6 +103,10 @@ export function createChangePresenter(
     caption: t('change.periods', { measure: measure.widget.title.trim() || measureLabel, ...periodNames }),
     formatDifference,
     formatContributor,
+    formatFocus,
+    describeVerdict,
+    methodNote:
+      method === 'none' && change !== null ? t('change.notAdditive', { measure: measureLabel }) : null,
     getBarValue,
     describeContribution,
   };

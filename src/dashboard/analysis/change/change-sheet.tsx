@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
+import type { ChangeResult } from '@core/api/analysis';
 import type { Filter } from '@core/queries/filters';
 
 import { Button } from '@/components/ui/button';
@@ -23,46 +23,20 @@ import type { RowScope } from '../rows/row-scope';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import { ChangeHeadline } from './change-headline';
 import { type ChangePresenter, createChangePresenter } from './change-presenter';
-import { ContributorBars, getContributorKey } from './contributor-bars';
-import { getChangeRowScope, getContributorFilters } from './contributor-filters';
+import { ContributorBars } from './contributor-bars';
+import { getChangeRowScope } from './contributor-filters';
+import { type Choice, findBreakdown, findFocus, type Focus, getFocusFilters } from './focus';
 import { MixAndRateSummary } from './mix-and-rate';
 
-/** What the user tapped. Names, not indexes, since new rows can reorder the result. */
-interface Choice {
-  fieldName?: string;
-  contributorKey?: string;
-}
-
-interface Focus {
-  breakdown: ChangeBreakdown;
-  contributor: Contributor;
-}
-
-/** Defaults to the best explanation. Undefined when no field splits the rows. */
-function findFocus({ breakdowns }: ChangeResult, { fieldName, contributorKey }: Choice): Focus | undefined {
-  const breakdown = breakdowns.find(({ field }) => field.name === fieldName) ?? breakdowns[0];
-  if (!breakdown) return undefined;
-  const { contributors } = breakdown;
-  const contributor =
-    contributors.find((candidate) => getContributorKey(candidate) === contributorKey) ?? contributors[0];
-  return contributor && { breakdown, contributor };
-}
-
-function ContributionSentence({
-  presenter,
-  contributor,
-}: {
-  presenter: ChangePresenter;
-  contributor: Contributor;
-}) {
-  const sentence = presenter.describeContribution(contributor);
-  const name = presenter.formatContributor(contributor);
+function Finding({ presenter, focus }: { presenter: ChangePresenter; focus: Focus | undefined }) {
+  const sentences = [focus && presenter.describeContribution(focus), presenter.describeVerdict(focus)];
+  const text = sentences.filter(Boolean).join(' ');
   // In each language, a sentence about a contribution starts with the contributor's name.
-  const subject = contributor.contribution === null ? '' : name;
+  const subject = focus && presenter.result.change !== null ? presenter.formatFocus(focus) : '';
   return (
     <Text aria-live="polite">
       <Text weight="semibold">{subject}</Text>
-      {sentence.slice(subject.length)}
+      {text.slice(subject.length)}
     </Text>
   );
 }
@@ -75,14 +49,14 @@ interface ExplanationProps {
 
 function Explanation({ presenter, choice, onChoiceChange }: ExplanationProps) {
   const { t } = useTranslation('analysis');
-  const focus = findFocus(presenter.result, choice);
-  if (!focus) return <Notice tone="neutral" message={t('change.noFields')} />;
+  const breakdown = findBreakdown(presenter.result, choice);
+  if (!breakdown) return <Notice tone="neutral" message={t('change.noFields')} />;
 
-  const { breakdown, contributor } = focus;
+  const focus = findFocus(presenter.result, choice);
   const fieldName = breakdown.field.name;
   return (
     <>
-      <ContributionSentence presenter={presenter} contributor={contributor} />
+      <Finding presenter={presenter} focus={focus ?? findFocus(presenter.result, {})} />
       <FieldPicker
         label={t('change.explainBy')}
         fields={presenter.result.breakdowns.map(({ field }) => field)}
@@ -92,9 +66,14 @@ function Explanation({ presenter, choice, onChoiceChange }: ExplanationProps) {
       <ContributorBars
         presenter={presenter}
         breakdown={breakdown}
-        selectedContributor={contributor}
+        selectedContributor={focus?.contributor}
         onSelect={(contributorKey) => onChoiceChange({ fieldName, contributorKey })}
       />
+      {presenter.methodNote && (
+        <Text variant="caption" tone="muted">
+          {presenter.methodNote}
+        </Text>
+      )}
       {breakdown.effects && (
         <MixAndRateSummary presenter={presenter} fieldName={fieldName} effects={breakdown.effects} />
       )}
@@ -110,20 +89,20 @@ interface ChangeSheetProps extends SheetControl {
 }
 
 export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: ChangeSheetProps) {
-  const { widget, filters, dateField, current, previous } = selection;
+  const { widget, filters, dateField, current, previous, cutsAlike } = selection;
   const { t } = useTranslation('analysis');
   const [choice, setChoice] = useState<Choice>({});
   const measure = useWidgetPresenter(getPlainMeasure(widget), selection.result);
   const query = useDatasetQuery(
-    { kind: 'change', widgetId: widget.id, filters, dateField, current, previous },
+    { kind: 'change', widgetId: widget.id, filters, dateField, current, previous, cutsAlike },
     { datasetIds: getDatasetIds(widget), definition: widget, isEnabled: control.isOpen },
   );
 
   function renderFooter(result: ChangeResult) {
     const focus = findFocus(result, choice);
     if (!focus && !onShowRows) return null;
-    const { periodNames, formatContributor } = createChangePresenter(result, measure, t);
-    const focusFilters = focus ? getContributorFilters(focus.breakdown, focus.contributor) : [];
+    const { periodNames, formatFocus } = createChangePresenter(result, measure, t);
+    const focusFilters = focus ? getFocusFilters(focus) : [];
     return (
       <ButtonRow>
         {onShowRows && (
@@ -135,7 +114,7 @@ export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: Chan
         )}
         {focus && (
           <Button
-            label={t('change.focus', { group: formatContributor(focus.contributor) })}
+            label={t('change.focus', { group: formatFocus(focus) })}
             onPress={() => onDrill(focusFilters)}
           />
         )}
@@ -162,6 +141,9 @@ export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: Chan
       <QueryBoundary query={query} skeleton={skeleton} style={styles.content}>
         {(result) => {
           const presenter = createChangePresenter(result, measure, t);
+          if (result.verdict === 'incomparable') {
+            return <Notice tone="neutral" message={t('change.incomparable', presenter.periodNames)} />;
+          }
           return (
             <>
               <ChangeHeadline presenter={presenter} />

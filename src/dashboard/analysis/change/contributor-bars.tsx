@@ -4,23 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import type { ChangeBreakdown, Contributor } from '@core/api/analysis';
 
 import { RankedBars } from '@/dashboard/charts/ranked-bars';
-import { getGroupKey } from '@/dashboard/groups';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import type { ChangePresenter } from './change-presenter';
-import { toGroup } from './contributor-filters';
+import { getContributorKey } from './focus';
 
 interface ContributorBarsProps {
   presenter: ChangePresenter;
   breakdown: ChangeBreakdown;
-  selectedContributor: Contributor;
+  selectedContributor: Contributor | undefined;
   /** Receives `getContributorKey` of the tapped contributor. */
   onSelect: (key: string) => void;
-}
-
-export function getContributorKey(contributor: Contributor): string {
-  return getGroupKey(toGroup(contributor));
 }
 
 export function ContributorBars({
@@ -43,7 +38,7 @@ export function ContributorBars({
     const end = value ?? 0;
     return {
       key,
-      label: presenter.formatContributor(contributor),
+      label: presenter.formatContributor(contributor, field),
       caption: t('change.fromTo', {
         previous: formatShort(contributor.previous, periodValues),
         current: formatShort(contributor.current, periodValues),
@@ -58,7 +53,7 @@ export function ContributorBars({
     <View role="radiogroup" aria-label={field.name} style={styles.bars}>
       <RankedBars
         bars={bars}
-        selectedKey={getContributorKey(selectedContributor)}
+        selectedKey={selectedContributor ? getContributorKey(selectedContributor) : ''}
         onPress={({ key }) => onSelect(key)}
       />
     </View>

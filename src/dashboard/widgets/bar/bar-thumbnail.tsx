@@ -4,6 +4,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { getNegativeColor } from '../../charts/negative-color';
 import { SparkColumns } from '../../charts/spark-columns';
+import { stateChange } from '../../details/change-statement';
 import { getAxisGroups, getComparedValue, isContinuous } from '../../groups';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import {
@@ -26,8 +27,11 @@ function getLeaderHeadline(presenter: WidgetPresenter): Headline | null {
   return {
     label: t(sign > 0 ? 'thumbnail.top' : 'thumbnail.lowest', { label: presenter.formatGroupLabel(leader) }),
     valueText: presenter.formatShort(leader.value),
-    change: presenter.describeChange(getComparedValue(leader), leader.previous),
-    comparison: result.comparison,
+    change: stateChange(presenter, {
+      headline: leader.value,
+      current: getComparedValue(leader),
+      previous: leader.previous ?? null,
+    }),
   };
 }
 

@@ -1,15 +1,16 @@
-import { useTheme } from '@/theme/use-theme';
-
 import { Sparkline } from '../../charts/sparkline';
 import { THUMBNAIL_CHART_STYLE, ThumbnailLayout, useTotalHeadline } from '../../portal/thumbnail-layout';
 import type { ThumbnailProps } from '../widget-module';
 
-export function KpiThumbnail({ widget, result, accent }: ThumbnailProps) {
+export function KpiThumbnail({ widget, result }: ThumbnailProps) {
   const headline = useTotalHeadline(widget, result);
-  const color = useTheme().accents[accent].base;
   return (
     <ThumbnailLayout headline={headline} rowCount={result.rowCount}>
-      <Sparkline groups={result.sparkline?.groups ?? []} color={color} style={THUMBNAIL_CHART_STYLE} />
+      <Sparkline
+        groups={result.sparkline?.groups ?? []}
+        endTone={result.sparkline?.isTrailing ? headline.change?.change.tone : undefined}
+        style={THUMBNAIL_CHART_STYLE}
+      />
     </ThumbnailLayout>
   );
 }

@@ -3,43 +3,42 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/theme/tokens';
-import { useTheme } from '@/theme/use-theme';
 
 import { HeadlineValue } from '@/dashboard/charts/headline-value';
 import { Sparkline } from '@/dashboard/charts/sparkline';
-import { ChangeLine } from '@/dashboard/details/change-line';
+import { ChangeLines } from '@/dashboard/details/change-lines';
+import { formatChangeStatement, stateChange } from '@/dashboard/details/change-statement';
 import { DetailsPopover } from '@/dashboard/details/details-popover';
 import { describeTotal } from '@/dashboard/details/value-details';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
-import { ComparedRanges, describeComparedRanges } from '@/dashboard/details/compared-ranges';
-import { getTargetProgress, KpiTarget } from './kpi-target';
+import { KpiTarget } from './kpi-target';
+import { getTargetProgress } from './target-progress';
 import type { SnapshotViewProps } from '../widget-module';
 
 const FULL_SCREEN_FONT_SIZE = 44;
 
 /** The number with its change and target. A tap opens its details and actions. */
-export function KpiValue({ snapshot, title, accent, display, controls }: SnapshotViewProps) {
+export function KpiValue({ snapshot, title, display, controls }: SnapshotViewProps) {
   const { widget, result } = snapshot;
-  const { comparison, sparkline, total } = result;
+  const { sparkline, total } = result;
   const presenter = useWidgetPresenter(widget, result);
-  const { t } = presenter;
   const getActions = useValueActions({ snapshot, controls });
   const isFullScreen = display !== 'tile';
-  const color = useTheme().accents[accent].base;
   const [isSelected, setIsSelected] = useState(false);
-  const change = presenter.describeChange(comparison?.current.value, comparison?.previous.value);
   const progress = getTargetProgress(presenter);
-  const valueText = isFullScreen
-    ? presenter.formatExact(total)
-    : (progress?.valueText ?? presenter.formatShort(total));
+  const statement = stateChange(presenter);
+  if (statement?.period && progress?.isForLatestPeriod) statement.period.valueText = progress.valueText;
+  const shortText =
+    progress && !progress.isForLatestPeriod ? progress.valueText : presenter.formatShort(total);
+  const valueText = isFullScreen ? presenter.formatExact(total) : shortText;
   const spokenParts = [
     `${title}: ${valueText}`,
-    change?.signedText,
-    change && comparison?.basis === 'latest-month' && t('kpi.latestMonth'),
-    change && describeComparedRanges(presenter),
+    statement && formatChangeStatement(statement),
     progress?.text,
   ];
+  // The target stands directly under the value that it is for.
+  const isTargetFirst = !!statement?.period && !progress?.isForLatestPeriod;
 
   return (
     <View style={!isFullScreen && styles.grow}>
@@ -50,16 +49,17 @@ export function KpiValue({ snapshot, title, accent, display, controls }: Snapsho
         style={styles.kpi}
       >
         <HeadlineValue text={valueText} maxFontSize={isFullScreen ? FULL_SCREEN_FONT_SIZE : undefined} />
-        {change && (
-          <>
-            <ChangeLine change={change} comparison={comparison} />
-            <ComparedRanges presenter={presenter} />
-          </>
-        )}
-        {progress && <KpiTarget progress={progress} />}
+        <View style={isTargetFirst && styles.targetFirst}>
+          {statement && <ChangeLines statement={statement} />}
+          {progress && <KpiTarget progress={progress} />}
+        </View>
         {sparkline && sparkline.groups.length > 1 && !isFullScreen && (
           <View style={styles.sparklineSlot}>
-            <Sparkline groups={sparkline.groups} color={color} style={styles.sparkline} />
+            <Sparkline
+              groups={sparkline.groups}
+              endTone={sparkline.isTrailing ? statement?.change.tone : undefined}
+              style={styles.sparkline}
+            />
           </View>
         )}
       </Touchable>
@@ -76,6 +76,7 @@ export function KpiValue({ snapshot, title, accent, display, controls }: Snapsho
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   kpi: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: spacing.md, paddingVertical: 10 },
+  targetFirst: { flexDirection: 'column-reverse', gap: spacing.xs },
   sparklineSlot: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 6 },
   sparkline: { height: 32 },
 });

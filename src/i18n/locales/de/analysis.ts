@@ -6,6 +6,16 @@ export const analysis = {
     other: 'Sonstige ({{groupCount, number}})',
     explainBy: 'Erklären nach',
     focus: 'Nur {{group}}',
+    pair: '{{inner}} in {{outer}}',
+    code: '{{field}} {{label}}',
+    verdict: {
+      cause: 'Das ist mehr als die übliche Schwankung.',
+      broad: 'Die Veränderung ist breit gestreut: Keine einzelne Gruppe fällt auf.',
+      usual: 'Die Veränderung liegt im üblichen Rahmen, und keine Gruppe fällt auf.',
+      unchanged: 'Insgesamt hat sich nichts verändert, und keine Gruppe fällt auf.',
+      unknown: 'Ob das ungewöhnlich ist, lässt sich mit so wenigen Daten nicht sagen.',
+    },
+    incomparable: 'Kein Vergleich: Die Daten decken {{current}} und {{previous}} nicht gleichermaßen ab.',
     rise: {
       part: '{{group}} macht {{share}} des Anstiegs aus.',
       nearlyNone: '{{group}} macht weniger als 1 % des Anstiegs aus.',
@@ -22,6 +32,7 @@ export const analysis = {
       exceeds: '{{group}} macht mehr als den ganzen Rückgang aus. Der Rest glich einen Teil aus.',
       against: '{{group}} wirkte dem Rückgang mit {{amount}} entgegen.',
     },
+    ownChange: '{{group}} hat sich um {{amount}} verändert.',
     noEffect: '{{group}} hatte keinen Einfluss auf den Gesamtwert.',
     cancelled: '{{group}} trug {{amount}} bei, was der Rest ausglich.',
     notAdditive:

@@ -6,6 +6,16 @@ export const analysis = {
     other: 'Other ({{groupCount, number}})',
     explainBy: 'Explain by',
     focus: 'Focus on {{group}}',
+    pair: '{{inner}} in {{outer}}',
+    code: '{{field}} {{label}}',
+    verdict: {
+      cause: 'That is more than it usually moves.',
+      broad: 'The change is broad: no single group stands out.',
+      usual: 'The change is within the usual range, and no group stands out.',
+      unchanged: 'Nothing changed overall, and no group stands out.',
+      unknown: 'There is too little data to tell whether that is unusual.',
+    },
+    incomparable: 'No comparison: the data does not cover {{current}} and {{previous}} alike.',
     rise: {
       part: '{{group}} accounts for {{share}} of the rise.',
       nearlyNone: '{{group}} accounts for less than 1% of the rise.',
@@ -22,6 +32,7 @@ export const analysis = {
       exceeds: '{{group}} took away more than the whole fall. The rest made up part of it.',
       against: '{{group}} worked against the fall, by {{amount}}.',
     },
+    ownChange: '{{group}} moved by {{amount}}.',
     noEffect: '{{group}} had no effect on the overall value.',
     cancelled: '{{group}} contributed {{amount}}, which the rest cancelled out.',
     notAdditive:

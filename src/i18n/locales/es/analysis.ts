@@ -6,6 +6,16 @@ export const analysis = {
     other: 'Otros ({{groupCount, number}})',
     explainBy: 'Explicar por',
     focus: 'Ver solo {{group}}',
+    pair: '{{inner}} en {{outer}}',
+    code: '{{field}} {{label}}',
+    verdict: {
+      cause: 'Es más de lo que suele variar.',
+      broad: 'El cambio es general: no destaca ningún grupo.',
+      usual: 'El cambio está dentro de lo habitual y no destaca ningún grupo.',
+      unchanged: 'En conjunto no cambió nada y no destaca ningún grupo.',
+      unknown: 'Hay pocos datos para saber si es inusual.',
+    },
+    incomparable: 'Sin comparación: los datos no cubren por igual {{current}} y {{previous}}.',
     rise: {
       part: '{{group}} supone el {{share}} de la subida.',
       nearlyNone: '{{group}} supone menos del 1 % de la subida.',
@@ -22,6 +32,7 @@ export const analysis = {
       exceeds: '{{group}} restó más que toda la bajada. El resto compensó una parte.',
       against: '{{group}} frenó la bajada, con {{amount}}.',
     },
+    ownChange: '{{group}} varió en {{amount}}.',
     noEffect: '{{group}} no influyó en el valor global.',
     cancelled: '{{group}} aportó {{amount}}, y el resto lo compensó.',
     notAdditive:

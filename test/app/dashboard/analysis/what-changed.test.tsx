@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { cross, range } from 'd3-array';
 
 import { DomainError } from '@core/errors/domain-error';
 import { SECOND_WEEK_KPI } from '@test/support/weekly-orders';
@@ -101,6 +102,32 @@ it('says that a median does not add up', async () => {
   await openWhatChanged({ aggregation: 'median' });
 
   expect(await screen.findByText(/^Median amount does not add up across groups/)).toBeOnTheScreen();
+});
+
+describe('with enough rows to judge the change', () => {
+  /** One row per day, region and product in both weeks. `getAmount` gives those of the second week. */
+  function createGridRows(getAmount) {
+    return cross(range(1, 15), ['North', 'South', 'West'], ['Tea', 'Jam']).map(([day, region, product]) => {
+      const date = `2026-06-${String(day).padStart(2, '0')}`;
+      return [null, date, region, product, day > 7 ? getAmount(region, product) : 100, 0];
+    });
+  }
+
+  it('singles out no group in a broad change', async () => {
+    await openWhatChanged({}, { rows: createGridRows(() => 50) });
+
+    expect(await screen.findByText('The change is broad: no single group stands out.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Focus on/ })).toBeNull();
+  });
+
+  it('drills into both parts of a pair', async () => {
+    const rows = createGridRows((region, product) => (region === 'South' && product === 'Tea' ? 10 : 100));
+    await openWhatChanged({}, { rows });
+
+    await pressButtons('Focus on Tea in South');
+
+    expect(await screen.findByRole('button', { name: /^Last week: 70,/ })).toBeOnTheScreen();
+  });
 });
 
 it('says when no field splits the rows', async () => {

@@ -1,0 +1,54 @@
+import type { ChangeDescription, WidgetPresenter } from '../widget-presenter';
+import { getRangeNames } from './range-names';
+
+/** A change under a headline value, with its base named. */
+export interface ChangeStatement {
+  /** The compared period with its own value, if the headline covers more than that period. */
+  period: { name: string; valueText: string } | null;
+  change: ChangeDescription;
+  /** "vs Nov 2026", or "Jun 1–10 vs May 1–10" where nothing else names the compared days. */
+  baseText: string;
+}
+
+/** A longer name would not fit one line of a half-width tile. */
+const MAX_UNBROKEN_LENGTH = 16;
+
+function preventLineBreaks(name: string): string {
+  return name.length <= MAX_UNBROKEN_LENGTH ? name.replaceAll(' ', '\u00a0').replace('–', '–\u2060') : name;
+}
+
+/** The names of the compared ranges, or null when the result has no comparison. */
+export function getComparedNames({ result: { comparison, today }, formatters }: WidgetPresenter) {
+  if (!comparison) return null;
+  const { current, previous } = getRangeNames(comparison, today, formatters);
+  return { current: preventLineBreaks(current), previous: preventLineBreaks(previous) };
+}
+
+/** `values` default to the total and its comparison. Null if there is no change to state. */
+export function stateChange(
+  presenter: WidgetPresenter,
+  values?: { headline: number | null; current: number | null; previous: number | null },
+): ChangeStatement | null {
+  const { result, t } = presenter;
+  const { comparison } = result;
+  const names = getComparedNames(presenter);
+  if (!comparison || !names) return null;
+  const { headline, current, previous } = values ?? {
+    headline: result.total,
+    current: comparison.current.value,
+    previous: comparison.previous.value,
+  };
+  const change = presenter.describeChange(current, previous);
+  if (!change) return null;
+  const hasOwnLine = comparison.basis === 'latest-month' || current !== headline;
+  return {
+    period: hasOwnLine ? { name: names.current, valueText: presenter.formatShort(current) } : null,
+    change,
+    baseText: t(comparison.partial && !hasOwnLine ? 'kpi.ranges' : 'kpi.base', names),
+  };
+}
+
+/** For a screen reader or a mail: "Dec 2026: 83.8k, −29% vs Nov 2026". */
+export function formatChangeStatement({ period, change, baseText }: ChangeStatement): string {
+  return `${period ? `${period.name}: ${period.valueText}, ` : ''}${change.signedText} ${baseText}`;
+}

@@ -1,0 +1,122 @@
+import { cross } from 'd3-array';
+import { describe, expect, it } from 'vitest';
+
+import {
+  createRows,
+  isFirstOfMonth,
+  isWorkingDay,
+  LAST_MONTH,
+  listDates,
+  runDatedWidget,
+  THIS_MONTH,
+  TODAY,
+} from '@test/engine/support/dated-rows';
+
+import { summarizeTrend } from '@/dashboard/charts/trend-summary';
+import { formatChangeStatement, stateChange } from '@/dashboard/details/change-statement';
+import { getPreviousLabel } from '@/dashboard/details/value-details';
+import { createWidgetPresenter } from '@/dashboard/widget-presenter';
+import { getTargetProgress } from '@/dashboard/widgets/kpi/target-progress';
+import { i18n } from '@/i18n/i18n';
+import { getFormatters } from '@/i18n/use-formatters';
+
+const DATES = listDates('2026-03-02', '2027-01-08');
+const TURNING_ROWS = createRows(DATES, (_date, index) => 4_000 - 10 * Math.abs(index - 241));
+const SPLIT_ROWS = cross(DATES, ['East', 'North', 'West'], (date, region) => [
+  date,
+  region === 'East' && date >= '2026-10-05' ? 50 : 100,
+  region,
+]);
+
+function createPresenter(rows, definition, { filters = [], language = 'en' } = {}) {
+  const widget = {
+    type: 'line',
+    dimension: 'day',
+    measure: 'amount',
+    aggregation: 'sum',
+    options: {},
+    ...definition,
+  };
+  const result = runDatedWidget(rows, widget, filters);
+  return createWidgetPresenter(widget, result, i18n.getFixedT(language, 'charts'), getFormatters(language));
+}
+
+function getSentence(rows, options, { type = 'line', language = 'en' } = {}) {
+  const presenter = createPresenter(rows, { type, options }, { language });
+  return summarizeTrend(presenter, i18n.getFixedT(language, 'trends')).text;
+}
+
+describe('a trend sentence', () => {
+  it.each([
+    ['en', 'Falling about 490 a week since Oct 26, after a rise.'],
+    ['de', 'Sinkt seit dem 26. Okt. um etwa 490 pro Woche, nach einem Anstieg.'],
+    ['es', 'Baja cerca de 490 por semana desde el 26 oct, tras una subida.'],
+  ])('leads with the latest stretch in %s', (language, expected) => {
+    expect(getSentence(TURNING_ROWS, { grain: 'week' }, { language })).toBe(expected);
+  });
+
+  it('names a step', () => {
+    const rows = createRows(DATES.filter(isWorkingDay), (date) => (date >= '2027-01-04' ? 400 : 1_000));
+    expect(getSentence(rows, { grain: 'day' })).toBe('Stepped down from about 1,000 to 400 on Jan 4.');
+  });
+
+  it('leaves out a step that lies before the chart', () => {
+    const rows = createRows(DATES, (date, index) => (date >= '2026-06-01' ? 400 : 1_000) + (index % 2));
+    expect(getSentence(rows, { grain: 'day' })).toBe('No clear trend.');
+  });
+
+  it('leads with a last period that fell', () => {
+    const dates = listDates('2026-01-01', '2026-12-01').filter(isFirstOfMonth);
+    const rows = createRows(dates, (date) => (date === '2026-12-01' ? 4_000 : 10_000));
+    expect(getSentence(rows, {})).toBe('Unusually low in Dec 2026: 4,000 against a usual 10,000.');
+  });
+
+  it('names a gap', () => {
+    const rows = createRows(
+      DATES.filter((date) => date < '2026-12-07' || date > '2026-12-20'),
+      1_000,
+    );
+    expect(getSentence(rows, { grain: 'day' })).toBe('No clear trend. No data for Dec 7–20.');
+  });
+
+  it('names the series of a split that moved most', () => {
+    expect(getSentence(SPLIT_ROWS, { grain: 'week', splitBy: 'region' })).toContain(
+      'East moved most, from about 700 to 350 since Sep 28.',
+    );
+  });
+
+  it('speaks of the mix in a 100% chart', () => {
+    const options = { grain: 'week', splitBy: 'region', seriesLayout: 'percent' };
+    expect(getSentence(SPLIT_ROWS, options, { type: 'bar' })).toBe(
+      'The share of East fell from about 33.3% to 20% since Sep 28.',
+    );
+  });
+});
+
+describe('four years of rows', () => {
+  const rows = createRows(listDates('2023-01-01', TODAY), 100);
+
+  it.each([
+    [[], 'A year earlier'],
+    [[LAST_MONTH], 'Nov 2026'],
+  ])('name the base of a line under %j', (filters, expected) => {
+    expect(getPreviousLabel(createPresenter(rows, {}, { filters }))).toBe(expected);
+  });
+
+  it.each([
+    ['no filter', [], 'Dec 2026: 3,100, +3.3% vs Nov 2026'],
+    ['last month', [LAST_MONTH], '+3.3% vs Nov 2026'],
+    ['this month', [THIS_MONTH], 'Jan 1–8: 800, No change vs Dec 1–8'],
+  ])('state the change of a KPI under %s', (_description, filters, expected) => {
+    const text = formatChangeStatement(stateChange(createPresenter(rows, { type: 'kpi' }, { filters })));
+    expect(text.replaceAll('\u00a0', ' ').replaceAll('\u2060', '')).toBe(expected);
+  });
+
+  it.each([
+    ['no filter', [], 'Below target 4,000'],
+    ['this month', [THIS_MONTH], '22% of target 4,000 so far'],
+  ])('judge a monthly target under %s', (_description, filters, expected) => {
+    const presenter = createPresenter(rows, { type: 'kpi', options: { target: 4_000 } }, { filters });
+    expect(getTargetProgress(presenter).text).toBe(expected);
+  });
+});
