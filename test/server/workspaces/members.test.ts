@@ -1,6 +1,7 @@
 import { getAdminApp, getDatabase } from '@server/platform/firebase';
+import { getMemberRef } from '@server/platform/membership';
 import { queryByUser, queryByWorkspace } from '@server/workspaces/member-documents';
-import { createDashboard } from '@test/support/content';
+import { createDashboard, createDataset } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { getAuth } from 'firebase-admin/auth';
 import { beforeEach, expect, test } from 'vitest';
@@ -111,4 +112,13 @@ test('an address that a member changed and did not verify is not listed', async 
   });
   const { emails } = await admin.call('listMemberEmails', { workspaceId });
   expect(emails).not.toHaveProperty(viewer.userId);
+});
+
+test('a promotion revokes a loader key that the old role could not use', async () => {
+  const datasetId = await createDataset(analyst, workspaceId);
+  await analyst.call('createLoaderKey', { datasetId });
+  await getMemberRef(workspaceId, analyst.userId).update({ role: 'viewer' });
+  await admin.call('setMemberRole', { workspaceId, userId: analyst.userId, role: 'analyst' });
+  const keys = getDatabase().collection('loaderKeys').where('datasetId', '==', datasetId);
+  expect(await readValues(keys, 'createdBy')).toEqual([]);
 });
