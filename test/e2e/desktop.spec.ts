@@ -1,4 +1,3 @@
-import { readLatestCode } from '@dev/client/sign-in';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { expect } from '@playwright/test';
 import { getButton, getSheet } from '@test/support/browser/controls';
@@ -6,21 +5,11 @@ import { createKpiDashboard } from '@test/support/browser/editor';
 import { getFilterBar } from '@test/support/browser/filters';
 import { test } from '@test/support/browser/fixtures';
 import { getCard } from '@test/support/browser/portal';
+import { openApp } from '@test/support/browser/sign-in';
 import { getTile } from '@test/support/browser/widgets';
 import { createDashboard, createDataset } from '@test/support/content';
 
 const PRESS_DURATION_MS = 800;
-
-async function openPortalWithMouse(page, { email }) {
-  await page.goto('/');
-  const [hostedPage] = await Promise.all([page.waitForEvent('popup'), getButton(page, 'Sign in').click()]);
-  await hostedPage.getByLabel('E-mail address').fill(email);
-  await getButton(hostedPage, 'Send code').click();
-  await hostedPage.getByLabel('Code').click();
-  await hostedPage.keyboard.type(await readLatestCode(email));
-  await getButton(hostedPage, 'Sign in').click();
-  await page.getByRole('button', { name: 'Sales Ops' }).click({ timeout: 60_000 });
-}
 
 async function dragWithMouse(locator, { position, x = 0, y = 0 }) {
   const page = locator.page();
@@ -46,7 +35,7 @@ test.describe('a desktop browser with a mouse', { tag: '@desktop' }, () => {
       aggregation: 'sum',
     };
     await createDashboard(analyst, workspaceId, { widgets: [{ ...widget, datasetId }] });
-    await openPortalWithMouse(page, analyst);
+    await openApp(page, analyst);
     await getCard(page, 'Sales').click();
 
     await test.step('the content is a centred column', async () => {
@@ -93,7 +82,7 @@ test.describe('a desktop browser with a mouse', { tag: '@desktop' }, () => {
 
   test('a dashboard is edited', async ({ page, team }) => {
     const dashboardId = await createKpiDashboard(team, ['A'], { isPublished: false });
-    await openPortalWithMouse(page, team.analyst);
+    await openApp(page, team.analyst);
     await page.getByText('No published dashboards').waitFor();
     await page.goto(`/editor?dashboardId=${dashboardId}`);
 

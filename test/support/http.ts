@@ -20,6 +20,7 @@ function createIdToken(userId: string, email: string) {
     user_id: userId,
     email,
     email_verified: true,
+    firebase: { sign_in_provider: 'password' },
     auth_time: nowSeconds,
     iat: nowSeconds,
     exp: nowSeconds + TOKEN_LIFETIME_SECONDS,
