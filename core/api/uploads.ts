@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_FIELDS_PER_DATASET, MEBIBYTE } from '../common/limits';
 import { idSchema } from '../common/primitives';
 import { fieldListSchema, fieldSchema } from '../datasets/fields';
-import { loadModeSchema } from '../datasets/loads';
+import { loadModeSchema, type LoadPreview } from '../datasets/loads';
 import { type FilePreview, type PastedCells, readOptionsSchema } from '../datasets/file-reading';
 import type { ContractTable } from './contract';
 import { datasetIdSchema, keySchema, loadResultSchema, newDatasetSchema } from './datasets';
@@ -12,6 +12,11 @@ import { datasetIdSchema, keySchema, loadResultSchema, newDatasetSchema } from '
 export const UPLOAD_PART_BYTES = 3 * 512 * 1024;
 
 const MAX_PASTED_LENGTH = 4 * MEBIBYTE;
+
+export interface ImportPreview extends FilePreview {
+  /** Null for a new dataset or a file without rows, and while a question is open. */
+  load: LoadPreview | null;
+}
 
 const uploadIdSchema = z.object({ uploadId: idSchema });
 
@@ -47,7 +52,7 @@ export const UPLOAD_CALLABLES = {
       datasetId: idSchema.nullish(),
       ...readRequestSchema.shape,
     }),
-    output: z.custom<FilePreview>(),
+    output: z.custom<ImportPreview>(),
   },
   /** Safe to repeat. After a refusal the upload remains, to be committed with other options. */
   commitUpload: {

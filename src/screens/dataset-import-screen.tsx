@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useDatasetLimits } from '@/hooks/use-dataset-limits';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -19,7 +20,7 @@ import { Screen } from '@/components/screen/screen';
 import { pickDataFile } from '@/services/data-files';
 import { FileUpload } from '@/services/file-upload';
 import type { Dataset } from '@core/datasets/datasets';
-import { MAX_FIELDS_PER_DATASET, MAX_FILE_BYTES, MAX_ROWS_PER_DATASET } from '@core/common/limits';
+import { MAX_FIELDS_PER_DATASET, MAX_FILE_BYTES } from '@core/common/limits';
 
 export function DatasetImportScreen({ route }: ScreenProps<'DatasetImport'>) {
   const datasetId = route.params?.datasetId;
@@ -37,9 +38,15 @@ function ImportFlow({ dataset }: { dataset?: Dataset }) {
   const { workspaceId } = useWorkspace();
   const isOffline = useIsOffline();
   const [upload, setUpload] = useState<FileUpload | null>(null);
-  const [mode, setMode] = useState<LoadModeState['mode']>('append');
+  const [mode, setMode] = useState<LoadModeState['mode']>(null);
+  const limits = useDatasetLimits();
   const pick = useWrite(pickDataFile, {
-    onSuccess: (file) => file && setUpload(new FileUpload(workspaceId, file)),
+    onSuccess: (file) => {
+      if (!file) return;
+      setUpload(new FileUpload(workspaceId, file));
+      // Adding repeated rows was agreed for the previous file only.
+      if (mode === 'append') setMode(null);
+    },
   });
 
   function resetImport() {
@@ -71,11 +78,12 @@ function ImportFlow({ dataset }: { dataset?: Dataset }) {
         <OfflineNotice />
       </EmptyState>
       <Text variant="small" tone="muted" align="center">
-        {t('limits', {
-          rows: MAX_ROWS_PER_DATASET,
-          fields: MAX_FIELDS_PER_DATASET,
-          size: formatBytes(MAX_FILE_BYTES),
-        })}
+        {limits &&
+          t('limits', {
+            rows: limits.maxRowCount,
+            fields: MAX_FIELDS_PER_DATASET,
+            size: formatBytes(MAX_FILE_BYTES),
+          })}
       </Text>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { expect } from '@playwright/test';
 import { getButton, selectOption } from '@test/support/browser/controls';
-import { chooseFile, createCsvFile, createWorkbookFile } from '@test/support/browser/datasets';
+import { chooseFile, chooseReplace, createCsvFile, createWorkbookFile } from '@test/support/browser/datasets';
 import { test } from '@test/support/browser/fixtures';
 import { openApp } from '@test/support/browser/sign-in';
 import { createDataset } from '@test/support/content';
@@ -99,7 +99,7 @@ test.describe('file import', { tag: '@datasets' }, () => {
     await openApp(page, team.analyst, { path: `/datasets/${datasetId}` });
     await getButton(page, 'Import a file').tap();
     await chooseFile(page, JULY_ORDERS);
-    await page.getByRole('radio', { name: 'Replace' }).tap();
+    await chooseReplace(page);
     await chooseFile(page, JULY_ORDERS, 'Change the file');
     await getButton(page, 'Replace with 2 rows').tap();
     await expect(page.getByText('Replaced with 2 rows')).toBeVisible();

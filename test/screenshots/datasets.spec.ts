@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { getButton } from '@test/support/browser/controls';
 import {
   chooseFile,
+  chooseReplace,
   createCsvFile,
   defineFields,
   openDatasetAction,
@@ -140,7 +141,7 @@ test('file import', { tag: '@datasets' }, async ({ page, team }) => {
 
   await getButton(page, 'Import a file').tap();
   await chooseFile(page, createCsvFile('May.csv', ['store,day,net amount,clerk', '007,2026-05-02,15.5,Ada']));
-  await page.getByRole('radio', { name: 'Replace' }).tap();
+  await chooseReplace(page);
   await captureScreen(page, 'datasets-import-replace');
 });
 

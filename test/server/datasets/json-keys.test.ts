@@ -2,8 +2,8 @@ import { createDataset, SMALL_ORDERS } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { beforeEach, expect, test } from 'vitest';
 
-/** Only the last row has the misspelt key, and no row has `amount` or `day`. */
-const rows = [{ region: 'East' }, { region: 'West', amuont: 3 }];
+/** Only the last row has the unknown key. */
+const rows = [SMALL_ORDERS.rows[0], { region: 'West', note: 3 }];
 
 let analyst;
 let workspaceId;
@@ -16,17 +16,17 @@ beforeEach(async () => {
 
 test.each(['createDataset', 'appendRows'])('%s names a key that is no field', async (name) => {
   const result = await analyst.call(name, { ...SMALL_ORDERS, workspaceId, datasetId, rows });
-  expect(result.skippedColumns).toEqual(['amuont']);
+  expect(result.skippedColumns).toEqual(['note']);
 });
 
 test('a repeated batch names the key again', async () => {
   const appendBatch = () => analyst.call('appendRows', { datasetId, batchId: 'june', rows });
   await appendBatch();
-  expect(await appendBatch()).toMatchObject({ duplicate: true, skippedColumns: ['amuont'] });
+  expect(await appendBatch()).toMatchObject({ duplicate: true, skippedColumns: ['note'] });
 });
 
 test('a field that no row has is stored as blanks', async () => {
-  await analyst.call('appendRows', { datasetId, rows });
+  await analyst.call('appendRows', { datasetId, rows: [{ region: 'East' }, { region: 'West' }] });
   expect((await analyst.call('getEditableRows', { datasetId })).rows).toEqual([
     ['East', null, null],
     ['West', null, null],

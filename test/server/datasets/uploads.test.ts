@@ -14,6 +14,7 @@ import {
   readAmounts,
   runScheduledPurge,
   setUpAmounts,
+  setUpDataset,
 } from './support';
 
 const CSV = 'amount\n1\n2\n';
@@ -50,7 +51,7 @@ async function setUpUpload(text = CSV) {
   return {
     ...fixture,
     uploadId,
-    chunksQuery: getDatabase().collection('uploadChunks').where('uploadId', '==', uploadId),
+    segmentsQuery: getDatabase().collection('uploadChunks').where('uploadId', '==', uploadId),
     commitUpload: (target, options?) =>
       analyst.call('commitUpload', { uploadId, target: { datasetId, ...target }, options }),
   };
@@ -154,9 +155,9 @@ test('cancelUpload stops a commit in progress', async () => {
 });
 
 test('cancelUpload deletes the file', async () => {
-  const { analyst, uploadId, chunksQuery } = await setUpUpload();
+  const { analyst, uploadId, segmentsQuery } = await setUpUpload();
   await analyst.call('cancelUpload', { uploadId });
-  expect(await countDocuments(chunksQuery)).toBe(0);
+  expect(await countDocuments(segmentsQuery)).toBe(0);
 });
 
 test('cancelUpload by another user leaves the upload intact', async () => {
@@ -166,11 +167,27 @@ test('cancelUpload by another user leaves the upload intact', async () => {
 });
 
 test('the scheduled function deletes an abandoned upload only after it expires', async () => {
-  const { workspaceId, chunksQuery } = await setUpUpload();
-  const queries = [chunksQuery, getDatabase().collection('uploads').where('workspaceId', '==', workspaceId)];
+  const { workspaceId, segmentsQuery } = await setUpUpload();
+  const queries = [
+    segmentsQuery,
+    getDatabase().collection('uploads').where('workspaceId', '==', workspaceId),
+  ];
   await runScheduledPurge();
   expect(await Promise.all(queries.map(countDocuments))).toEqual([1, 1]);
   await Promise.all(queries.map(expireDocuments));
   await runScheduledPurge();
   expect(await Promise.all(queries.map(countDocuments))).toEqual([0, 0]);
+});
+
+test('an update by a new key keeps the stored values of a field that the file lacks', async () => {
+  const { analyst, workspaceId, datasetId, readRows } = await setUpDataset([['A-1', 10, '2026-06-01']]);
+  await analyst.call('commitUpload', {
+    uploadId: await uploadFile(analyst, workspaceId, 'Order ID,Amount\nA-1,12\nA-2,5\n'),
+    target: { datasetId, mode: 'upsert', key: ['Order ID'] },
+    options: { missingFields: 'blank' },
+  });
+  expect(await readRows()).toEqual([
+    ['A-1', 12, '2026-06-01'],
+    ['A-2', 5, null],
+  ]);
 });

@@ -44,3 +44,8 @@ export async function openDatasetAction(page, action) {
   await getButton(page, 'More actions').tap();
   await getButton(page.getByRole('dialog'), action).tap();
 }
+
+export async function chooseReplace(page) {
+  await getButton(page, 'Existing rows: Append').tap();
+  await page.getByRole('radio', { name: /^Replace \d/ }).tap();
+}

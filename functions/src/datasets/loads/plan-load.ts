@@ -27,6 +27,8 @@ import { getRunEdit, REMOVED, type RowChange } from './row-change';
 export interface LoadInput {
   incoming: IncomingRows;
   contentDigest: string;
+  /** Computes the pairs once for each `dataset`, however many modes are planned. */
+  getPairs: (dataset: StoredDataset) => ReturnType<typeof pairRows>;
   overlap?: OverlapChoice;
 }
 
@@ -43,11 +45,17 @@ export function prepareInput(fields: readonly DatasetField[], rows: ParsedRows):
         .update(column.codes)
         .update(JSON.stringify(column.type === 'text' ? column.labels : [...column.days]));
   }
-  return { incoming: { ...rows, columns }, contentDigest: digest.digest('base64url') };
+  const incoming = { ...rows, columns };
+  const pairsByDataset = new WeakMap<StoredDataset, ReturnType<typeof pairRows>>();
+  function getPairs(dataset: StoredDataset) {
+    if (!pairsByDataset.has(dataset)) pairsByDataset.set(dataset, pairRows(dataset, incoming));
+    return pairsByDataset.get(dataset)!;
+  }
+  return { incoming, contentDigest: digest.digest('base64url'), getPairs };
 }
 
 /** Pairs rows by the dataset's key, or without one by all their values. */
-async function matchIdentities(dataset: StoredDataset, incoming: IncomingRows) {
+async function pairRows(dataset: StoredDataset, incoming: IncomingRows) {
   const matches = await matchRows(
     dataset,
     incoming,
@@ -61,12 +69,12 @@ function addRows(addedRows: Int32Array): RowChange {
   return { edits: new Map(), addedRows };
 }
 
-async function planAppend(dataset: StoredDataset, { incoming, contentDigest, overlap }: LoadInput) {
+async function planAppend(dataset: StoredDataset, { incoming, contentDigest, getPairs, overlap }: LoadInput) {
   const hasKey = dataset.key.length > 0;
   const allRows = listRowRange(0, incoming.rowCount);
   if (dataset.rowCount === 0 || (overlap === 'keep' && !hasKey)) return addRows(allRows);
 
-  const { isMatched, newRows } = await matchIdentities(dataset, incoming);
+  const { isMatched, newRows } = await getPairs(dataset);
   if (overlap === 'skip') return addRows(newRows);
   if (hasKey ? !isMatched.includes(1) : !(await isOverlap(dataset, incoming, isMatched, contentDigest))) {
     return addRows(allRows);
@@ -86,10 +94,10 @@ function planReplace(dataset: StoredDataset, { incoming, contentDigest }: LoadIn
 /** Replaces the stored rows that have an incoming row's key and other values, and adds the rest. */
 async function planMerge(
   dataset: StoredDataset,
-  incoming: IncomingRows,
+  { incoming, getPairs }: LoadInput,
   keptFieldIndexes: readonly number[],
 ) {
-  const { matches, newRows } = await matchIdentities(dataset, incoming);
+  const { matches, newRows } = await getPairs(dataset);
   const comparedFields = dataset.fields.filter(
     ({ id }, index) =>
       dataset.key.length > 0 && !dataset.key.includes(id) && !keptFieldIndexes.includes(index),
@@ -98,27 +106,24 @@ async function planMerge(
   return { matches, change: { edits, keptFieldIndexes, addedRows: newRows } };
 }
 
-/** How `incoming` relates to the stored rows, as a change that removes none of them. */
-export async function compareWithStoredRows(
-  dataset: StoredDataset,
-  incoming: IncomingRows,
-): Promise<RowChange> {
-  return (await planMerge(dataset, incoming, incoming.absentFieldIndexes ?? [])).change;
+/** How `input` relates to the stored rows, as a change that removes none of them. */
+export async function compareWithStoredRows(dataset: StoredDataset, input: LoadInput): Promise<RowChange> {
+  return (await planMerge(dataset, input, input.incoming.absentFieldIndexes ?? [])).change;
 }
 
-function planUpsert(dataset: StoredDataset, { incoming }: LoadInput): Promise<RowChange> {
+function planUpsert(dataset: StoredDataset, input: LoadInput): Promise<RowChange> {
   if (dataset.key.length === 0) throw new DomainError('keyRequired');
-  return compareWithStoredRows(dataset, incoming);
+  return compareWithStoredRows(dataset, input);
 }
 
 /** Stored rows that the file repeats stay where they are, so that few runs are rewritten. */
-async function planReplaceDates(dataset: StoredDataset, { incoming }: LoadInput): Promise<RowChange> {
+async function planReplaceDates(dataset: StoredDataset, input: LoadInput): Promise<RowChange> {
   const dateField = getStoredMainDate(dataset);
   if (!dateField) throw new DomainError('mainDateRequired');
-  const { min, max } = computeStatistics(selectColumns(dataset, incoming, [dateField])[0]!);
+  const { min, max } = computeStatistics(selectColumns(dataset, input.incoming, [dateField])[0]!);
   if (min === null || max === null) throw new DomainError('loadHasNoDates', { field: dateField.name });
 
-  const { matches, change } = await planMerge(dataset, incoming, []);
+  const { matches, change } = await planMerge(dataset, input, []);
   const statistics = await loadFieldStatistics(dataset, dateField);
   for (const [runIndex, run] of dataset.manifest.runs.entries()) {
     if (!mayShareValues({ min, max, blankCount: 0 }, statistics[runIndex]!)) continue;

@@ -56,7 +56,7 @@ export async function previewLoad(dataset: StoredDataset, rows: ParsedRows): Pro
   const keyed = await applyProposedKey(dataset, incoming);
   const plainAppend = await predictOutcome(dataset, input, 'append');
   return {
-    comparison: countChanges(keyed, incoming, await compareWithStoredRows(keyed, incoming)),
+    comparison: countChanges(keyed, incoming, await compareWithStoredRows(keyed, input)),
     keyFieldNames: getKeyFields(keyed).map((field) => field.name),
     isKeyProposed: keyed !== dataset,
     dateRange: findDateRange(dataset, incoming),

@@ -10,6 +10,7 @@ import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { requireModifiableDataset } from '../dataset-access';
 import { commitFile, getDatasetReadSettings } from '../loads/commit-file';
 import { openExistingTarget, openNewTarget, readTimeZone } from '../loads/load-target';
+import { previewLoad } from '../loads/preview-load';
 import type { StoredDataset } from '../stored-dataset';
 import {
   checkUploadSize,
@@ -73,7 +74,7 @@ export async function inspectUpload(input: ParsedInput<'inspectUpload'>, { userI
   if (dataset) checkSameWorkspace(upload, dataset);
   await consumeRateLimit(INSPECT_LIMIT, userId);
   const { inspectTable } = await import('../files/read-table');
-  const { preview } = await inspectTable(await readUploadBytes(upload), {
+  const { preview, rows } = await inspectTable(await readUploadBytes(upload), {
     contentType: upload.contentType,
     ...(dataset
       ? getDatasetReadSettings(dataset)
@@ -82,7 +83,7 @@ export async function inspectUpload(input: ParsedInput<'inspectUpload'>, { userI
     timeZone: await readTimeZone(upload.workspaceId),
     options: input.options,
   });
-  return preview;
+  return { ...preview, load: dataset && rows?.rowCount ? await previewLoad(dataset, rows) : null };
 }
 
 /** The upload outlives its commit, so that a caller who lost the response can repeat the call. */
@@ -98,7 +99,7 @@ export async function commitUpload(
   checkSameWorkspace(upload, loadTarget.dataset);
   const file = { bytes: await readUploadBytes(upload), contentType: upload.contentType, options };
   return commitFile(loadTarget, file, {
-    mode: target.mode === 'replace' ? 'replace' : 'append',
+    ...(target.mode === 'create' ? { mode: 'append' } : { mode: target.mode, key: target.key }),
     batchId: uploadId,
     source: 'import',
     sourceName: upload.fileName,

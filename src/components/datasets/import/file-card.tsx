@@ -1,5 +1,5 @@
 import IconFileSpreadsheet from '@tabler/icons-react-native/IconFileSpreadsheet';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccentIcon } from '@/components/ui/accent-icon';
@@ -25,7 +25,7 @@ export function FileCard({ file, action, children }: FileCardProps) {
         subtitle={formatBytes(file.byteCount)}
         action={action}
       />
-      <View style={styles.content}>{children}</View>
+      {Children.toArray(children).length > 0 && <View style={styles.content}>{children}</View>}
     </Card>
   );
 }

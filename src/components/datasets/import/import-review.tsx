@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
-import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
@@ -12,15 +11,19 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { Screen } from '@/components/screen/screen';
 import type { DataFile } from '@/services/data-files';
+import type { ImportPreview } from '@core/api/uploads';
 import type { Dataset } from '@core/datasets/datasets';
-import type { FilePreview } from '@core/datasets/file-reading';
+import type { LoadChoice } from '@core/datasets/loads';
 import { MAX_DATASET_NAME_LENGTH } from '@core/common/limits';
 
 import { nameFormSchema } from '../form/dataset-form-schema';
 import { DatasetNameField } from '../form/dataset-name-field';
-import { LoadModeControl } from '../load-mode-control';
+import { LoadChoiceCard } from '../loads/load-choice-card';
+import { findRefusal, getDefaultChoice, resolveChoice, toLoadRequest } from '../loads/load-choices';
+import { LoadComparison } from '../loads/load-comparison';
 import { FileCard } from './file-card';
 import { FileReading } from './file-reading';
+import { ImportButton } from './import-button';
 import { changeLocation } from './import-choices';
 import { ImportProgress } from './import-progress';
 import type { FilePreviewState } from './use-file-preview';
@@ -28,14 +31,15 @@ import { useImportCommit } from './use-import-commit';
 
 /** The load mode is kept above the review, so that it outlasts a change of file. */
 export interface LoadModeState {
-  mode: 'append' | 'replace';
-  onChangeMode: (mode: LoadModeState['mode']) => void;
+  /** Null stands for the default. */
+  mode: LoadChoice | null;
+  onChangeMode: (mode: LoadChoice | null) => void;
 }
 
 interface ImportReviewProps extends FilePreviewState, LoadModeState {
   file: DataFile;
   uploadId: string;
-  preview: FilePreview;
+  preview: ImportPreview;
   /** Undefined when the file becomes a new dataset. */
   dataset: Dataset | undefined;
   onChangeFile: () => void;
@@ -59,11 +63,19 @@ export function ImportReview(props: ImportReviewProps) {
     resolver: zodResolver(nameFormSchema),
     defaultValues: { name: suggestDatasetName(file.name) },
   });
-  const commit = useImportCommit(uploadId, props);
+  const commit = useImportCommit(uploadId, { ...props, onOutdated: props.retry });
+  const { load } = preview;
+  const choice = load ? resolveChoice(load, mode) : mode;
 
   function submitImport() {
     const options = { ...choices.options, sheet: preview.sheet ?? undefined };
-    if (dataset) return commit.startCommit({ options, target: { mode, datasetId: dataset.id } });
+    if (dataset) {
+      const { overlap, ...target } = toLoadRequest(load, choice ?? 'append');
+      return commit.startCommit({
+        options: { ...options, ...(overlap && { overlap }) },
+        target: { ...target, datasetId: dataset.id },
+      });
+    }
     void form.handleSubmit(({ name }) =>
       commit.startCommit({ options, target: { mode: 'create', name, fields: preview.fields } }),
     )();
@@ -80,7 +92,7 @@ export function ImportReview(props: ImportReviewProps) {
     );
   }
 
-  const error = props.error ?? commit.error;
+  const error = props.error ?? (load && choice && findRefusal(load, choice)) ?? commit.error;
   const questionCount = isPreviewCurrent ? preview.questions.length : 0;
   const footer = (
     <>
@@ -94,8 +106,9 @@ export function ImportReview(props: ImportReviewProps) {
       {props.error ? (
         <Button label={t('common:retry')} variant="outline" onPress={props.retry} />
       ) : (
-        <Button
-          label={t(`submit.${mode}`, { count: preview.rowCount })}
+        <ImportButton
+          preview={preview}
+          choice={choice}
           isBusy={!isPreviewCurrent}
           isDisabled={isOffline || questionCount > 0}
           onPress={submitImport}
@@ -123,9 +136,7 @@ export function ImportReview(props: ImportReviewProps) {
         }
       >
         {dataset ? (
-          <FormField label={t('target', { name: dataset.name })} isLabelHidden hint={t(`modeHint.${mode}`)}>
-            <LoadModeControl value={mode} onChange={props.onChangeMode} />
-          </FormField>
+          load && <LoadComparison preview={load} />
         ) : (
           <DatasetNameField control={form.control} name="name" />
         )}
@@ -138,6 +149,13 @@ export function ImportReview(props: ImportReviewProps) {
           />
         )}
       </FileCard>
+      {load && (
+        <LoadChoiceCard
+          preview={load}
+          value={choice}
+          onChange={(chosen) => props.onChangeMode(chosen === getDefaultChoice(load) ? null : chosen)}
+        />
+      )}
       {(choices.options.sheet ?? preview.sheet) === preview.sheet && (
         <FileReading preview={preview} choices={choices} isNewDataset={!dataset} onChange={setChoices} />
       )}

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { type FileUpload, inspectUpload } from '@/services/file-upload';
-import type { FilePreview } from '@core/datasets/file-reading';
+import type { ImportPreview } from '@core/api/uploads';
 
 import { NO_CHOICES } from './import-choices';
 
@@ -31,7 +31,7 @@ export function useFilePreview(upload: FileUpload, datasetId: string | undefined
   });
 
   // The last preview stays on screen while another loads or fails, so that the choice can be taken back.
-  const [preview, setPreview] = useState<FilePreview>();
+  const [preview, setPreview] = useState<ImportPreview>();
   if (inspection.data && inspection.data !== preview) setPreview(inspection.data);
 
   const currentStep = uploadId ? inspection : sending;

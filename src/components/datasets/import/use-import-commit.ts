@@ -9,17 +9,24 @@ import type { CallableInput } from '@core/api/callables';
 interface ImportCommitCallbacks {
   onImported: (datasetId: string) => void;
   onCancelled: () => void;
+  /** The dataset has changed since the file was reviewed. */
+  onOutdated: () => void;
 }
 
 /** A cancellation can come too late, so the commit's own outcome decides which callback runs. */
-export function useImportCommit(uploadId: string, { onImported, onCancelled }: ImportCommitCallbacks) {
+export function useImportCommit(
+  uploadId: string,
+  { onImported, onCancelled, onOutdated }: ImportCommitCallbacks,
+) {
   const { t } = useTranslation('imports');
   const isCancelRequestedRef = useRef(false);
   const cancel = useWrite(() => cancelUpload({ uploadId }));
   const commit = useWrite(commitUpload, {
     isErrorShownInline: true,
-    onSuccess: ({ duplicate, loadedRowCount }) =>
-      showToast(duplicate ? t('duplicate') : t('done', { count: loadedRowCount })),
+    onSuccess: ({ duplicate, loadedRowCount, unchangedRowCount }, { target }) => {
+      const count = target.mode === 'upsert' ? loadedRowCount - unchangedRowCount : loadedRowCount;
+      showToast(duplicate ? t('duplicate') : t('done', { count }));
+    },
   });
 
   function startCommit(input: Omit<CallableInput<'commitUpload'>, 'uploadId'>) {
@@ -28,6 +35,7 @@ export function useImportCommit(uploadId: string, { onImported, onCancelled }: I
       {
         onSuccess: ({ datasetId }) => onImported(datasetId),
         onError: ({ reason }) => {
+          if (reason === 'loadOverlaps') onOutdated();
           // Deleting the upload makes the commit miss either the upload or one of its parts.
           if (isCancelRequestedRef.current && ['uploadNotFound', 'uploadIncomplete'].includes(reason))
             onCancelled();
@@ -46,6 +54,7 @@ export function useImportCommit(uploadId: string, { onImported, onCancelled }: I
     cancelCommit,
     isPending: commit.isPending,
     isCancelling: cancel.isPending || cancel.isSuccess,
-    error: commit.error,
+    // The renewed review asks about an overlap in the user's words.
+    error: commit.error?.reason === 'loadOverlaps' ? null : commit.error,
   };
 }

@@ -1,4 +1,5 @@
 import type { LoadChoice, LoadMode, LoadPreview, OverlapChoice, RowCounts } from '@core/datasets/loads';
+import { DomainError } from '@core/errors/domain-error';
 
 function hasKey({ keyFieldNames, isKeyProposed }: LoadPreview): boolean {
   return keyFieldNames.length > 0 && !isKeyProposed;
@@ -8,6 +9,11 @@ function hasKey({ keyFieldNames, isKeyProposed }: LoadPreview): boolean {
 export function getOutcomeCounts({ outcomes }: LoadPreview, choice: LoadChoice): RowCounts | undefined {
   const outcome = outcomes[choice];
   return 'error' in outcome ? undefined : outcome;
+}
+
+export function findRefusal({ outcomes }: LoadPreview, choice: LoadChoice): DomainError | undefined {
+  const outcome = outcomes[choice];
+  return 'error' in outcome ? new DomainError(outcome.error.reason, outcome.error.parameters) : undefined;
 }
 
 /** The choices that apply to this dataset and file, the safest first. */
@@ -32,14 +38,20 @@ export function getDefaultChoice(preview: LoadPreview): LoadChoice | null {
   return preview.hasOverlap ? null : 'append';
 }
 
+/** `chosen` may date from another file, to which other choices applied. */
+export function resolveChoice(preview: LoadPreview, chosen: LoadChoice | null): LoadChoice | null {
+  if (chosen === null) return getDefaultChoice(preview);
+  return listLoadChoices(preview).includes(chosen) ? chosen : null;
+}
+
 /** What `commitUpload` needs to load a file as `choice`. */
 export function toLoadRequest(
-  preview: LoadPreview,
+  preview: LoadPreview | null,
   choice: LoadChoice,
 ): { mode: LoadMode; key?: string[]; overlap?: OverlapChoice } {
   if (choice === 'append-new') return { mode: 'append', overlap: 'skip' };
   // Without `overlap`, the server still refuses one that has arisen since the preview.
-  if (choice === 'append' && preview.hasOverlap) return { mode: choice, overlap: 'keep' };
-  if (choice === 'upsert' && preview.isKeyProposed) return { mode: choice, key: preview.keyFieldNames };
+  if (choice === 'append' && preview?.hasOverlap) return { mode: choice, overlap: 'keep' };
+  if (choice === 'upsert' && preview?.isKeyProposed) return { mode: choice, key: preview.keyFieldNames };
   return { mode: choice };
 }

@@ -120,11 +120,6 @@ export const datasets = {
     syncing:
       'Vorschau wird vorbereitet: {{synced, number}} von {{total, number}}. Diagramme nutzen bereits alle Zeilen.',
   },
-  mode: {
-    label: 'Vorhandene Zeilen',
-    append: 'Anhängen',
-    replace: 'Ersetzen',
-  },
   loader: {
     title: 'Automatisch laden',
     description: 'Ein geplanter Job hält diesen Datensatz mit einem Befehl und einem Schlüssel aktuell.',

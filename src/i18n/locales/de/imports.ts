@@ -15,12 +15,6 @@ export const imports = {
   failed: 'Die Datei wurde nicht importiert',
   cancelled: 'Import abgebrochen. Nichts wurde geändert.',
   sheet: 'Tabellenblatt',
-  target: 'In „{{name}}“ importieren',
-  modeHint: {
-    append: 'Die Zeilen der Datei kommen zu den bisherigen hinzu.',
-    replace:
-      'Alle bisherigen Zeilen werden entfernt. Bis zum nächsten Ladevorgang lässt sich das rückgängig machen.',
-  },
   fieldsDescription: 'Ändern Sie Typen, die nicht passen.',
   sampleDescription: 'So werden sie gespeichert.',
   openQuestions_one: 'Beantworten Sie {{count, number}} Frage, um fortzufahren',

@@ -117,11 +117,6 @@ export const datasets = {
     emptyMessage: 'Rows appear here once they are typed, imported or sent by the loader.',
     syncing: 'Preparing the preview: {{synced, number}} of {{total, number}}. Charts already use every row.',
   },
-  mode: {
-    label: 'Existing rows',
-    append: 'Append',
-    replace: 'Replace',
-  },
   loader: {
     title: 'Loader',
     description: 'A scheduled job can keep this dataset fresh with one command and a key.',

@@ -15,11 +15,6 @@ export const imports = {
   failed: 'The file was not imported',
   cancelled: 'Import cancelled. Nothing was changed.',
   sheet: 'Sheet',
-  target: 'Import into “{{name}}”',
-  modeHint: {
-    append: 'The file’s rows are added after the current ones.',
-    replace: 'All current rows are removed. You can undo this until the next load.',
-  },
   fieldsDescription: 'Change any type that looks wrong.',
   sampleDescription: 'As they will be stored.',
   openQuestions_one: 'Answer {{count, number}} question to continue',

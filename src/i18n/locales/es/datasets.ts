@@ -119,11 +119,6 @@ export const datasets = {
     syncing:
       'Preparando la vista previa: {{synced, number}} de {{total, number}}. Los gráficos ya usan todas las filas.',
   },
-  mode: {
-    label: 'Filas existentes',
-    append: 'Añadir',
-    replace: 'Sustituir',
-  },
   loader: {
     title: 'Cargador',
     description: 'Una tarea programada puede mantener este conjunto al día con un comando y una clave.',

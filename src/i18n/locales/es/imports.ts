@@ -15,11 +15,6 @@ export const imports = {
   failed: 'El archivo no se importó',
   cancelled: 'Importación cancelada. No se cambió nada.',
   sheet: 'Hoja',
-  target: 'Importar en «{{name}}»',
-  modeHint: {
-    append: 'Las filas del archivo se añaden tras las actuales.',
-    replace: 'Se quitan todas las filas actuales. Puedes deshacerlo hasta la próxima carga.',
-  },
   fieldsDescription: 'Cambia los tipos que no encajen.',
   sampleDescription: 'Tal como se guardarán.',
   openQuestions_one: 'Responde {{count, number}} pregunta para continuar',
