@@ -110,8 +110,8 @@ export interface FacetsResult extends SourceResult {
   fields: FilterableField[];
   /** In the order of `fields`. */
   facets: Facet[];
-  /** Rows that pass `filters` and `selections`, summed over the source's datasets. */
-  rowCount: number;
+  /** Rows that pass `filters` and `selections`, in the datasets that have all their fields. Null if none has. */
+  rowCount: number | null;
 }
 
 export interface ValuesResult extends SourceResult {

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { type DateRange } from '@core/time/calendar';
 import type { CellValue } from '@core/datasets/fields';
+import { type DateBounds, hasNoDays } from '@core/queries/date-filters';
 import type { Filter } from '@core/queries/filters';
 import type { RelativeRange } from '@core/time/relative-range';
 
@@ -48,6 +49,13 @@ export function createFilterDescriber(t: TFunction<['filters', 'common']>, forma
     return [...new Set([from, to])].map((bound) => describeValue(bound, filter)).join(' – ');
   }
 
+  /** "Jan 3 – Jan 9, 2027", "from Jan 3, 2027" */
+  function describeDateBounds({ from, to }: DateBounds): string {
+    if (hasNoDays({ from, to })) return t('description.noDays');
+    if (from !== null && to !== null) return formatters.formatDateRange({ from, to });
+    return describeRange({ field: '', type: 'date', op: 'between', values: [from, to] });
+  }
+
   function appendRemainder(values: string, count: number): string {
     return count > 0 ? t('description.more', { values, count }) : values;
   }
@@ -77,5 +85,5 @@ export function createFilterDescriber(t: TFunction<['filters', 'common']>, forma
     return appendRemainder(descriptions.join(' · '), filters.length - descriptions.length);
   }
 
-  return { describeValue, describeCondition, describeFilter, describeFilterList };
+  return { describeValue, describeDateBounds, describeCondition, describeFilter, describeFilterList };
 }

@@ -26,15 +26,16 @@ export function DatePresetList({ facet, presets, selection, onChange }: DatePres
 
   return presets.map((name) => {
     const count = areCountsKnown ? facet.presetCounts?.[name] : undefined;
+    const presetSelection = createRelativeSelection(facet, DATE_PRESETS[name]);
     return (
       <ListRow
         key={name}
         title={t(`dates.presets.${name}`)}
-        subtitle={getResolvedDates(DATE_PRESETS[name])}
+        subtitle={getResolvedDates(presetSelection)}
         value={count === undefined ? undefined : t('common:rowCount', { count })}
         isSelected={name === selectedPreset}
         onPress={() => {
-          onChange(createRelativeSelection(facet, DATE_PRESETS[name]));
+          onChange(presetSelection);
         }}
       />
     );

@@ -72,6 +72,7 @@ export function DateRangePage({ facet, selection, onChange }: SelectionProps & {
       )}
       {mode === 'lastPeriods' && relative && (
         <LastPeriods
+          field={facet}
           range={relative}
           onChange={(range) => {
             onChange(createRelativeSelection(facet, range));

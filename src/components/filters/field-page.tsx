@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { findFacet } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
@@ -11,10 +12,11 @@ import { Spinner } from '@/components/ui/spinner';
 import type { FacetQuery, FacetsState } from '@/hooks/use-facets';
 import { spacing } from '@/theme/tokens';
 
+import { DateOverlapNotices } from './date-overlap-notices';
 import { DateRangePage } from './date-range-page';
 import { NumberRange } from './number-range';
 import { ReadFailure } from './read-failure';
-import type { SelectionProps } from './selections';
+import { isFilterOnField, type SelectionProps } from './selections';
 import { ValueSearchPage } from './value-search-page';
 
 /** Stands in for the control of a field that is still loading, could not be read, or no longer exists. */
@@ -38,10 +40,21 @@ interface FieldPageProps extends SelectionProps {
   read: FacetsState;
   query: FacetQuery;
   isSearchFocused: boolean;
+  /** The draft's filters, of every scope. */
+  filters: readonly Filter[];
+  onRemove: (filter: Filter) => void;
 }
 
 /** The full control of one field. */
-export function FieldPage({ field, read, query, isSearchFocused, ...selectionProps }: FieldPageProps) {
+export function FieldPage({
+  field,
+  read,
+  query,
+  isSearchFocused,
+  filters,
+  onRemove,
+  ...selectionProps
+}: FieldPageProps) {
   const facet = findFacet(read.data?.facets ?? [], field);
   if (!facet) return <MissingFacet read={read} />;
   if (facet.type === 'text') {
@@ -50,14 +63,24 @@ export function FieldPage({ field, read, query, isSearchFocused, ...selectionPro
     );
   }
   return (
-    <SheetScrollView contentContainerStyle={styles.content}>
-      {facet.type === 'date' ? (
-        <DateRangePage facet={facet} {...selectionProps} />
-      ) : (
-        <NumberRange facet={facet} {...selectionProps} />
-      )}
-    </SheetScrollView>
+    <>
+      <SheetScrollView contentContainerStyle={styles.content}>
+        {facet.type === 'date' ? (
+          <DateRangePage facet={facet} {...selectionProps} />
+        ) : (
+          <NumberRange facet={facet} {...selectionProps} />
+        )}
+      </SheetScrollView>
+      <DateOverlapNotices
+        filters={filters.filter((filter) => isFilterOnField(filter, field))}
+        onRemove={onRemove}
+        style={styles.overlap}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, padding: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg },
+  overlap: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+});

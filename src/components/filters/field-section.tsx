@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Facet, MAX_FACET_VALUES } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
+import { isDateRangeFilter } from '@core/queries/date-filters';
 import type { Filter } from '@core/queries/filters';
 
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
@@ -16,6 +17,7 @@ import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { ChipGroup } from './chip-group';
+import { DateOverlapNotices } from './date-overlap-notices';
 import { DatePresetChips } from './date-preset-chips';
 import { FilterChips } from './filter-chips';
 import { NumberRange } from './number-range';
@@ -53,7 +55,9 @@ function SelectionSummary({ facet, selection, onChange }: ControlProps) {
   return (
     <PinnedFontScale>
       <Text variant="small" tone="muted" align="right" style={styles.summary}>
-        {selection.relative ? getResolvedDates(selection.relative) : describeCondition(selection)}
+        {selection.relative || isDateRangeFilter(selection)
+          ? getResolvedDates(selection)
+          : describeCondition(selection)}
       </Text>
     </PinnedFontScale>
   );
@@ -88,6 +92,7 @@ export const FieldSection = memo(function FieldSection({
   const onChange = (nextSelection?: Filter) => {
     onSelect(facet, nextSelection);
   };
+  const inheritedOnField = inherited.filter((filter) => isFilterOnField(filter, facet));
   const summary = <SelectionSummary facet={facet} selection={selection} onChange={onChange} />;
 
   return (
@@ -126,10 +131,7 @@ export const FieldSection = memo(function FieldSection({
         </Text>
       )}
       <ChipGroup>
-        <FilterChips
-          filters={inherited.filter((filter) => isFilterOnField(filter, facet))}
-          onRemove={onRemove}
-        />
+        <FilterChips filters={inheritedOnField} onRemove={onRemove} />
       </ChipGroup>
       <FieldControl
         facet={facet}
@@ -139,6 +141,13 @@ export const FieldSection = memo(function FieldSection({
           onOpenPage(facet);
         }}
       />
+      {selection && (
+        <DateOverlapNotices
+          filters={[...inheritedOnField, selection]}
+          onRemove={onRemove}
+          style={styles.overlap}
+        />
+      )}
     </View>
   );
 });
@@ -156,5 +165,6 @@ const styles = StyleSheet.create({
   summary: { flex: 1, minWidth: '35%', paddingVertical: spacing.sm },
   clear: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   note: { marginTop: -spacing.sm, marginBottom: spacing.xs },
+  overlap: { marginTop: spacing.xs },
   fullBleed: { marginHorizontal: -spacing.lg },
 });

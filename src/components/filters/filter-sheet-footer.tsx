@@ -10,7 +10,7 @@ import { spacing } from '@/theme/tokens';
 interface FilterSheetFooterProps {
   filterCount: number;
   clearableCount: number;
-  /** Undefined until the server has counted the draft. */
+  /** Undefined until the server has counted the draft, or if no dataset has all of its fields. */
   rowCount: number | undefined;
   /** The name of a field whose typed input cannot be applied. */
   invalidField: string | undefined;

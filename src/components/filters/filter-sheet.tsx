@@ -28,6 +28,7 @@ import { findSelection } from './selections';
 import type { SheetPage } from './sheet-page';
 import { CountsKnownContext } from './use-count-labels';
 import { useFilterDraft } from './use-filter-draft';
+import { InheritedFiltersContext } from './use-resolved-dates';
 
 /** A tap is counted at once; a drag or typing is counted again when it pauses for this long. */
 const COUNT_DELAY_MS = 150;
@@ -119,7 +120,7 @@ export function FilterSheet({
         <FilterSheetFooter
           filterCount={draft.filters.length}
           clearableCount={draft.clearableCount}
-          rowCount={isRowCountCurrent ? read.data?.rowCount : undefined}
+          rowCount={isRowCountCurrent ? (read.data?.rowCount ?? undefined) : undefined}
           invalidField={draft.invalidField}
           isAvailable={isAvailable}
           onClear={draft.clear}
@@ -132,43 +133,47 @@ export function FilterSheet({
       }
     >
       <CountsKnownContext value={read.isCurrent || read.status === 'loading'}>
-        {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
-        <SheetScrollView
-          aria-hidden={!isOverview}
+        <InheritedFiltersContext value={draft.inherited}>
+          {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
+          <SheetScrollView
+            aria-hidden={!isOverview}
 
-          contentContainerStyle={styles.overview}
-        >
-          <FieldOverview
-            read={read}
-            draft={draft}
-            onOpenField={searchInField}
-            onFindField={showFieldSearch}
-          />
-        </SheetScrollView>
-        {!isOverview && (
-          <View style={[StyleSheet.absoluteFill, styles.page]}>
-            {page?.name === 'field' ? (
-              <FieldPage
-                field={page.field}
-                read={read}
-                query={query}
-                isSearchFocused={page.isSearchFocused ?? false}
-                selection={findSelection(draft.selections, page.field)}
-                onChange={(selection) => {
-                  draft.select(page.field, selection);
-                }}
-              />
-            ) : (
-              <FieldSearchPage
-                fields={fields}
-                selections={draft.countedFilters.selections}
-                onPick={(field) => {
-                  onPageChange({ name: 'field', field });
-                }}
-              />
-            )}
-          </View>
-        )}
+            contentContainerStyle={styles.overview}
+          >
+            <FieldOverview
+              read={read}
+              draft={draft}
+              onOpenField={searchInField}
+              onFindField={showFieldSearch}
+            />
+          </SheetScrollView>
+          {!isOverview && (
+            <View style={[StyleSheet.absoluteFill, styles.page]}>
+              {page?.name === 'field' ? (
+                <FieldPage
+                  field={page.field}
+                  read={read}
+                  query={query}
+                  isSearchFocused={page.isSearchFocused ?? false}
+                  filters={draft.filters}
+                  onRemove={draft.remove}
+                  selection={findSelection(draft.selections, page.field)}
+                  onChange={(selection) => {
+                    draft.select(page.field, selection);
+                  }}
+                />
+              ) : (
+                <FieldSearchPage
+                  fields={fields}
+                  selections={draft.countedFilters.selections}
+                  onPick={(field) => {
+                    onPageChange({ name: 'field', field });
+                  }}
+                />
+              )}
+            </View>
+          )}
+        </InheritedFiltersContext>
       </CountsKnownContext>
     </Sheet>
   );

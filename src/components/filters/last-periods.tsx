@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Field } from '@core/datasets/fields';
 import { GRAINS } from '@core/time/calendar';
 import type { RelativeRange } from '@core/time/relative-range';
 
@@ -9,17 +10,19 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { spacing } from '@/theme/tokens';
 
 import { NumberInput } from './number-input';
+import { createRelativeSelection } from './selections';
 import { useResolvedDates } from './use-resolved-dates';
 
 interface LastPeriodsProps {
+  field: Field;
   range: RelativeRange;
   onChange: (range: RelativeRange) => void;
 }
 
 /** Edits "the last N days, weeks, months, quarters or years". */
-export function LastPeriods({ range, onChange }: LastPeriodsProps) {
+export function LastPeriods({ field, range, onChange }: LastPeriodsProps) {
   const { t } = useTranslation(['filters', 'common']);
-  const dates = useResolvedDates()(range);
+  const dates = useResolvedDates()(createRelativeSelection(field, range));
   return (
     <View style={styles.form}>
       <NumberInput

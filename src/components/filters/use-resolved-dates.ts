@@ -1,14 +1,26 @@
-import { type RelativeRange, relativeRangeSchema, resolveRelativeRange } from '@core/time/relative-range';
+import { createContext, use } from 'react';
+
+import { intersectDateBounds, listDateRangeFilters, resolveDateBounds } from '@core/queries/date-filters';
+import type { Filter } from '@core/queries/filters';
 
 import { useWorkspace } from '@/contexts/workspace-context';
-import { useFormatters } from '@/i18n/use-formatters';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
 
-/** Returns a function that words the dates for which a relative range stands today, if the range is valid. */
-export function useResolvedDates(): (range: RelativeRange) => string | undefined {
+import { isValidSelection } from './selections';
+
+/** The filters of other scopes, which narrow whatever is chosen in the sheet. */
+export const InheritedFiltersContext = createContext<readonly Filter[]>([]);
+
+/** Returns a function that words the days that a valid date range admits today, within the inherited ranges. */
+export function useResolvedDates(): (selection: Filter) => string | undefined {
   const { calendar } = useWorkspace();
-  const { formatDateRange } = useFormatters();
-  return (range) =>
-    relativeRangeSchema.safeParse(range).success
-      ? formatDateRange(resolveRelativeRange(range, calendar))
-      : undefined;
+  const { describeDateBounds } = useFilterDescriber();
+  const inherited = use(InheritedFiltersContext);
+  return (selection) => {
+    if (!isValidSelection(selection)) return undefined;
+    const filters = [selection, ...listDateRangeFilters(inherited, selection.field)];
+    return describeDateBounds(
+      intersectDateBounds(filters.map((filter) => resolveDateBounds(filter, calendar))),
+    );
+  };
 }

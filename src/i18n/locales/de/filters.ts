@@ -16,6 +16,7 @@ export const filters = {
     not: 'ohne {{condition}}',
     more: '{{values}} +{{count, number}}',
     nothing: 'nichts',
+    noDays: 'keine Tage',
     anyValue: 'beliebiger Wert',
     from: 'ab {{bound}}',
     upTo: 'bis {{bound}}',
@@ -76,6 +77,11 @@ export const filters = {
     },
     beforeFrom: 'Darf nicht vor „Von“ liegen',
     extent: 'Die Daten umfassen {{range}}',
+    overlap: {
+      some: 'Der globale Zeitraum „{{range}}“ lässt nur {{dates}} übrig.',
+      none: 'Der globale Zeitraum „{{range}}“ lässt keinen dieser Tage übrig.',
+      remove: 'Globalen Zeitraum entfernen',
+    },
     presets: {
       today: 'Heute',
       yesterday: 'Gestern',

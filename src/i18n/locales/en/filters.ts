@@ -15,6 +15,7 @@ export const filters = {
     not: 'not {{condition}}',
     more: '{{values}} +{{count, number}}',
     nothing: 'nothing',
+    noDays: 'no days',
     anyValue: 'any value',
     from: 'from {{bound}}',
     upTo: 'up to {{bound}}',
@@ -74,6 +75,11 @@ export const filters = {
     },
     beforeFrom: 'Must not be before “From”',
     extent: 'The data covers {{range}}',
+    overlap: {
+      some: 'The global range “{{range}}” leaves only {{dates}}.',
+      none: 'The global range “{{range}}” leaves none of these days.',
+      remove: 'Remove global range',
+    },
     presets: {
       today: 'Today',
       yesterday: 'Yesterday',

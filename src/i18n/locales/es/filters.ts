@@ -15,6 +15,7 @@ export const filters = {
     not: 'excepto {{condition}}',
     more: '{{values}} +{{count, number}}',
     nothing: 'nada',
+    noDays: 'ningún día',
     anyValue: 'cualquier valor',
     from: 'desde {{bound}}',
     upTo: 'hasta {{bound}}',
@@ -75,6 +76,11 @@ export const filters = {
     },
     beforeFrom: 'No puede ser anterior a «Desde»',
     extent: 'Los datos abarcan {{range}}',
+    overlap: {
+      some: 'El periodo global «{{range}}» solo deja {{dates}}.',
+      none: 'El periodo global «{{range}}» no deja ninguno de estos días.',
+      remove: 'Quitar periodo global',
+    },
     presets: {
       today: 'Hoy',
       yesterday: 'Ayer',
