@@ -4,10 +4,16 @@ import { grainSchema } from '../time/calendar';
 import type { SerializedError } from '../errors/domain-error';
 import { fieldNameSchema } from '../datasets/fields';
 import { filterListSchema } from '../queries/filters';
-import { MAX_REQUESTS_PER_CALL } from '../common/limits';
+import { MAX_DATASETS_PER_WORKSPACE, MAX_REQUESTS_PER_CALL } from '../common/limits';
 import { idSchema } from '../common/primitives';
 import { groupOrderSchema, MAX_DIMENSIONS, MAX_METRICS, rowSortSchema } from '../queries/query';
-import type { ProfileResult, RowsResult, SummaryResult, WidgetResult } from '../queries/results';
+import type {
+  ProfileResult,
+  RenamesResult,
+  RowsResult,
+  SummaryResult,
+  WidgetResult,
+} from '../queries/results';
 import { widgetDefinitionSchema } from '../widgets/widgets';
 import {
   changeRequestShape,
@@ -71,6 +77,13 @@ const summaryRequestSchema = z
 /** Statistics of each field of a dataset. Analysts and admins only. */
 const profileRequestSchema = z.object({ kind: z.literal('profile'), datasetId: idSchema });
 
+/** The current names of renamed fields, which the app needs to read stored references. For any member. */
+const renamesRequestSchema = z.object({
+  kind: z.literal('renames'),
+  workspaceId: idSchema,
+  datasetIds: z.array(idSchema).max(MAX_DATASETS_PER_WORKSPACE),
+});
+
 /** The server reads a request without `kind` as `widget`. */
 export const queryRequestSchema = z.discriminatedUnion('kind', [
   widgetRequestSchema,
@@ -81,6 +94,7 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   formulaRequestSchema,
   facetsRequestSchema,
   valuesRequestSchema,
+  renamesRequestSchema,
 ]);
 
 export const queryBatchSchema = z.object({
@@ -98,6 +112,7 @@ export interface QueryResults {
   formula: FormulaResult;
   facets: FacetsResult;
   values: ValuesResult;
+  renames: RenamesResult;
 }
 
 export type QueryKind = keyof QueryResults;

@@ -1,4 +1,5 @@
 export const MAX_ROWS_PER_DATASET = 200_000;
+export const MAX_DATASETS_PER_WORKSPACE = 500;
 export const MAX_FIELDS_PER_DATASET = 100;
 export const MAX_FIELD_NAME_LENGTH = 40;
 export const MAX_CELL_LENGTH = 1_000;

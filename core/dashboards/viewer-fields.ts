@@ -1,4 +1,4 @@
-import { type DatasetField, type Field, findFieldById } from '../datasets/fields';
+import { type Field, findField } from '../datasets/fields';
 import { listColumnNames } from '../widgets/types/table';
 import { hasDimension, showsRows, type WidgetDefinition } from '../widgets/widgets';
 
@@ -15,26 +15,30 @@ export interface FieldProfile extends Field {
 }
 
 /** The fields whose values `widget` displays: a table's columns, or a chart's groups and series. */
-export function listShownFields(widget: WidgetDefinition, fields: readonly DatasetField[]): DatasetField[] {
+export function listShownFields<T extends Field>(widget: WidgetDefinition, fields: readonly T[]): T[] {
   const { dimension, options } = widget;
-  const groupIds = hasDimension(widget) ? [dimension, options.splitBy] : [];
-  return (showsRows(widget) ? listColumnNames(widget) : groupIds).flatMap((id) =>
-    id ? (findFieldById(fields, id) ?? []) : [],
+  const groupNames = hasDimension(widget) ? [dimension, options.splitBy] : [];
+  return (showsRows(widget) ? listColumnNames(widget) : groupNames).flatMap((name) =>
+    name ? (findField(fields, name) ?? []) : [],
   );
 }
 
 /**
- * The ids of the fields to open when the author chooses none: what `widgets` show, dates, and the categories
+ * The names of the fields to open when the author chooses none: what `widgets` show, dates, and the categories
  * that single nobody out. An aggregated number is not among them, because its filter reveals single values.
  */
 export function proposeViewerFields(
-  fields: readonly DatasetField[],
+  fields: readonly Field[],
   widgets: readonly WidgetDefinition[],
   anonymousCategories: readonly string[],
 ): string[] {
   const shownFields = widgets.flatMap((widget) => listShownFields(widget, fields));
   const categoryNames = new Set(anonymousCategories);
   return fields
-    .filter((field) => shownFields.includes(field) || field.type === 'date' || categoryNames.has(field.name))
-    .map(({ id }) => id);
+    .filter(
+      (field) =>
+        shownFields.includes(field) ||
+        (!field.isHidden && (field.type === 'date' || categoryNames.has(field.name))),
+    )
+    .map(({ name }) => name);
 }

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { formatIsoDate, MS_PER_DAY } from '../time/calendar';
-import { type CellValue, type DatasetField, datasetFieldSchema, findFieldById } from './fields';
+import { type FieldRename, listRenames } from './field-references';
+import { type CellValue, type DatasetField, datasetFieldSchema, findField, findFieldById } from './fields';
 import { readOptionsSchema } from './file-reading';
+import { lookupSchema } from './lookups';
 import { MAX_DATASET_NAME_LENGTH, MAX_ROWS_PER_DATASET } from '../common/limits';
 import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
 
@@ -25,10 +27,13 @@ export const datasetSchema = z.object({
   ownerId: z.string(),
   /** The fields whose values are stored. */
   fields: z.array(storedFieldSchema.transform(addDefaultId)),
-  /** Computed from `formula` at query time, never stored as columns. */
+  /** Computed at query time, never stored as columns. `formula` refers to fields by id. */
   calculatedFields: z
     .array(storedFieldSchema.extend({ formula: z.string() }).transform(addDefaultId))
     .default([]),
+  lookups: z.array(lookupSchema).default([]),
+  /** Their ids are never given out again, so a new field inherits no reference to one of them. */
+  deletedFields: z.array(z.object({ id: z.string(), name: z.string() })).default([]),
   /** The ids of the stored fields whose values together identify a row. Empty if there is no key. */
   key: z.array(z.string()).max(MAX_KEY_FIELDS).default([]),
   /** Null until someone chooses. Read it with `getMainDateField`. */
@@ -50,10 +55,36 @@ export const datasetSchema = z.object({
 });
 export type Dataset = z.infer<typeof datasetSchema>;
 
-type DatasetFields = Pick<Dataset, 'fields' | 'calculatedFields'>;
+export type CalculatedField = Dataset['calculatedFields'][number];
 
-export function listDateFields({ fields, calculatedFields }: DatasetFields): DatasetField[] {
-  return [...fields, ...calculatedFields].filter(({ type }) => type === 'date');
+type DatasetFields = Pick<Dataset, 'fields' | 'calculatedFields' | 'lookups'>;
+
+/** Stored fields, then calculated ones, then looked-up ones. */
+export function listFields({ fields, calculatedFields, lookups }: DatasetFields): DatasetField[] {
+  return [...fields, ...calculatedFields, ...lookups.flatMap((lookup) => lookup.fields)];
+}
+
+/** What the formula of the calculated field `fieldName`, or of a new one, may use: no later calculated field. */
+export function listFormulaFields(dataset: DatasetFields, fieldName = ''): DatasetField[] {
+  const { calculatedFields } = dataset;
+  const field = findField(calculatedFields, fieldName);
+  return listFields({
+    ...dataset,
+    calculatedFields: calculatedFields.slice(0, field && calculatedFields.indexOf(field)),
+  });
+}
+
+/** All that a stored reference can name. Their names are unique, and so are their ids. */
+export function listReferenceTargets(dataset: Dataset): { id: string; name: string }[] {
+  return listFields(dataset);
+}
+
+export function listFieldRenames(dataset: Dataset): FieldRename[] {
+  return listRenames(listReferenceTargets(dataset), dataset.deletedFields);
+}
+
+export function listDateFields(dataset: DatasetFields): DatasetField[] {
+  return listFields(dataset).filter(({ type }) => type === 'date');
 }
 
 /** The field that periods apply to: the chosen date field, or else the first one. */
@@ -79,6 +110,10 @@ export const datasetVersionSchema = z.object({
   id: idSchema,
   workspaceId: idSchema,
   version: z.int(),
+  /** The version at which `listFieldRenames` last changed. 0 if it never did. */
+  namesVersion: z.int().default(0),
+  /** A change of these datasets also changes this one's answers. */
+  lookupDatasetIds: z.array(idSchema).default([]),
   updatedAt: timestampSchema,
 });
 

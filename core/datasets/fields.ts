@@ -14,7 +14,12 @@ export const fieldSchema = z.object({
   type: fieldTypeSchema,
   format: valueFormatSchema.optional(),
 });
-export type Field = z.infer<typeof fieldSchema>;
+export interface Field extends z.infer<typeof fieldSchema> {
+  /** Not offered in lists of fields. Whatever already uses it keeps working. */
+  isHidden?: boolean;
+  /** Its values come from another dataset, and repeat in every row that matches. */
+  isLookedUp?: boolean;
+}
 
 /** A field of a saved dataset. */
 export const datasetFieldSchema = fieldSchema.extend({
@@ -25,6 +30,11 @@ export const datasetFieldSchema = fieldSchema.extend({
   id: fieldNameSchema,
   /** Text values in display order. Unlisted values follow them. */
   valueOrder: z.array(z.string()).optional(),
+  isHidden: z.boolean().optional(),
+  /** Other names under which a file's column goes into this field: its former ones, and remembered ones. */
+  aliases: z.array(z.string()).optional(),
+  /** It was added after the dataset's first load, so earlier rows and later files may lack it. */
+  isOptional: z.boolean().optional(),
 });
 export type DatasetField = z.infer<typeof datasetFieldSchema>;
 
@@ -36,7 +46,7 @@ export function getFieldKey(name: string): string {
   return name.trim().normalize('NFC').toLowerCase();
 }
 
-export function findField<T extends Field>(fields: readonly T[], name: string): T | undefined {
+export function findField<T extends { name: string }>(fields: readonly T[], name: string): T | undefined {
   const key = getFieldKey(name);
   return fields.find((field) => getFieldKey(field.name) === key);
 }
@@ -47,14 +57,16 @@ export function findFieldById<T extends { id: string }>(fields: readonly T[], id
   return fields.find((field) => getFieldKey(field.id) === key);
 }
 
-/** `name`, with a numeric suffix if a renamed field already has it as its id. */
+/** `name` and `suffix`, with `name` shortened if they would otherwise be too long for a field name. */
+export function appendSuffix(name: string, suffix: string): string {
+  // Slicing may split a surrogate pair, whose first half is not valid text.
+  return name.slice(0, MAX_FIELD_NAME_LENGTH - suffix.length).replace(/[\uD800-\uDBFF]$/, '') + suffix;
+}
+
+/** `name`, with a numeric suffix if a renamed or deleted field has it as its id. */
 export function createFieldId(fields: readonly { id: string }[], name: string): string {
   let id = name;
-  for (let count = 2; findFieldById(fields, id); count++) {
-    const suffix = `~${count}`;
-    // Slicing may split a surrogate pair, whose first half is not valid text.
-    id = name.slice(0, MAX_FIELD_NAME_LENGTH - suffix.length).replace(/[\uD800-\uDBFF]$/, '') + suffix;
-  }
+  for (let count = 2; findFieldById(fields, id); count++) id = appendSuffix(name, `~${count}`);
   return id;
 }
 

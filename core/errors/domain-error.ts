@@ -5,6 +5,7 @@ import { CONNECTION_ERRORS } from './connection-errors';
 import { DASHBOARD_ERRORS } from './dashboard-errors';
 import { DATASET_ERRORS } from './dataset-errors';
 import type { ErrorCode } from './error-table';
+import { FIELD_ERRORS } from './field-errors';
 import { FILE_ERRORS } from './file-errors';
 import { FILTER_ERRORS } from './filter-errors';
 import { LOAD_ERRORS } from './load-errors';
@@ -18,6 +19,7 @@ const ERRORS = {
   ...CONNECTION_ERRORS,
   ...DASHBOARD_ERRORS,
   ...DATASET_ERRORS,
+  ...FIELD_ERRORS,
   ...FILE_ERRORS,
   ...FILTER_ERRORS,
   ...LOAD_ERRORS,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { fieldNameSchema, fieldTypeSchema } from '../datasets/fields';
+import { idSchema } from '../common/primitives';
 import { MAX_CELL_LENGTH, MAX_FILTERS_PER_REQUEST, MAX_VALUES_PER_FILTER } from '../common/limits';
 import { relativeRangeSchema } from '../time/relative-range';
 
@@ -9,6 +10,8 @@ const filterValueSchema = z.union([z.string().max(MAX_CELL_LENGTH), z.number(), 
 export const filterSchema = z
   .object({
     field: fieldNameSchema,
+    /** By dataset id: the id of the field to filter there, whatever `field` says. Empty for none. */
+    fieldIds: z.record(idSchema, fieldNameSchema.or(z.literal(''))).optional(),
     op: z.enum(['in', 'eq', 'between']),
     /** `in` and `eq`: null picks blanks. `between`: `[from, to]`, both included, null for an open end. */
     values: z

@@ -1,4 +1,5 @@
 import type { DateRange, Grain, IsoDate } from '../time/calendar';
+import type { FieldRename } from '../datasets/field-references';
 import type { CellValue, Field } from '../datasets/fields';
 import type { FieldProfile } from '../dashboards/viewer-fields';
 import type { Trend } from '../trend/trend';
@@ -85,6 +86,8 @@ export interface TablePage {
 export interface DatasetStamp {
   datasetId: string;
   datasetVersion: number;
+  /** By dataset id: the versions of the datasets that it looks up, if any. */
+  lookupVersions?: Record<string, number>;
   /** When the dataset last changed, in epoch milliseconds. */
   dataUpdatedAt: number;
 }
@@ -153,8 +156,12 @@ export interface RowsResult extends FilteredResult {
 
 export interface ProfileResult extends DatasetStamp {
   rowCount: number;
-  /** Stored fields, then calculated ones. */
+  /** Stored fields, then calculated ones, then looked-up ones. */
   fields: FieldProfile[];
   /** The names of the text fields that Publish proposes to open to viewers. */
   anonymousCategories: string[];
+}
+
+export interface RenamesResult {
+  datasets: (DatasetStamp & { renames: FieldRename[] })[];
 }

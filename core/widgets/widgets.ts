@@ -93,21 +93,3 @@ export function getDefinitionHash(definition: WidgetDefinition): string {
   // Parsing drops the document's own fields and fixes key order; JSON drops undefined options.
   return hash(JSON.stringify(widgetDefinitionSchema.parse(definition)));
 }
-
-/** The fields that a definition names, in no particular order and possibly repeated. */
-export function getWidgetFieldNames({
-  dimension,
-  measure,
-  localFilters,
-  options,
-}: WidgetDefinition): string[] {
-  return [
-    dimension,
-    measure,
-    options.denominator,
-    options.splitBy,
-    options.dateField,
-    ...(options.columns ?? []),
-    ...localFilters.map((filter) => filter.field),
-  ].filter((name) => typeof name === 'string');
-}

@@ -5,6 +5,8 @@ import { createContext } from 'react';
 export interface QuerySources {
   /** By dataset id. */
   datasetVersions: ReadonlyMap<string, number>;
+  /** By dataset id: the datasets that it looks up directly. */
+  lookupDatasetIds: ReadonlyMap<string, readonly string[]>;
   /** They decide which fields and rows a viewer's queries cover. */
   publishedDashboards: readonly Dashboard[];
 }

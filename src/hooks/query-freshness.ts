@@ -11,6 +11,14 @@ function isAuthorizedThrough(request: QueryRequest, dashboard: Dashboard): boole
   return 'dashboardId' in source ? source.dashboardId === dashboard.id : 'workspaceId' in source;
 }
 
+/** `datasetIds` with the datasets that they look up, directly or through others. */
+function addLookupDatasets(datasetIds: readonly string[], { lookupDatasetIds }: QuerySources): string[] {
+  const allIds = new Set(datasetIds);
+  // A set's iteration also visits the entries that are added during it.
+  allIds.forEach((id) => lookupDatasetIds.get(id)?.forEach((lookupId) => allIds.add(lookupId)));
+  return [...allIds];
+}
+
 /** A value that changes with the rows of `datasetIds` and with the dashboards that authorise `request`. */
 export function getSourceRevision(
   request: QueryRequest,
@@ -21,7 +29,9 @@ export function getSourceRevision(
     isAuthorizedThrough(request, dashboard),
   );
   return {
-    versions: datasetIds.map((datasetId) => sources.datasetVersions.get(datasetId)),
+    versions: addLookupDatasets(datasetIds, sources).map((datasetId) =>
+      sources.datasetVersions.get(datasetId),
+    ),
     // Saving or publishing a dashboard raises the latest time, and unpublishing one lowers the count.
     savedAt: max(dashboards, ({ updatedAt }) => updatedAt),
     dashboardCount: dashboards.length,
@@ -36,7 +46,9 @@ export function isResultOutdated(
   if (!result || !sources) return false;
   const { datasetVersions } = sources;
   const stamps = 'datasets' in result ? result.datasets : [result];
-  return stamps.some(
-    ({ datasetId, datasetVersion }) => datasetVersion < (datasetVersions.get(datasetId) ?? 0),
-  );
+  return stamps
+    .flatMap(({ datasetId, datasetVersion, lookupVersions }) =>
+      Object.entries({ [datasetId]: datasetVersion, ...lookupVersions }),
+    )
+    .some(([datasetId, version]) => version < (datasetVersions.get(datasetId) ?? 0));
 }

@@ -1,8 +1,10 @@
+import { createNameConverter } from '@core/dashboards/dashboard-fields';
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { canReadDashboard } from '@core/workspaces/permissions';
 import { type StoredWidget, storedWidgetSchema } from '@core/widgets/stored-widgets';
 import { useMemo } from 'react';
 
+import { useFieldRenames } from '@/contexts/field-renames-context';
 import { useWorkspace } from '@/contexts/workspace-context';
 
 import { type LiveReadState, useLiveDocument, useLiveQuery } from './use-live-read';
@@ -32,11 +34,16 @@ export function useDashboard(dashboardId: string | undefined): LiveReadState<Das
       : null,
   );
   const widgets = widgetsRead.data;
+  const renames = useFieldRenames();
   const content = useMemo(() => {
     if (!dashboard || !widgets) return undefined;
     const findWidget = (widgetId: string) => widgets.find((widget) => widget.id === widgetId) ?? [];
-    return { dashboard, widgets: dashboard.widgetIds.flatMap(findWidget) };
-  }, [dashboard, widgets]);
+    const { convertDashboard, convertWidget } = createNameConverter(renames);
+    return {
+      dashboard: convertDashboard(dashboard),
+      widgets: dashboard.widgetIds.flatMap(findWidget).map(convertWidget),
+    };
+  }, [dashboard, widgets, renames]);
 
   if (isUnavailable) return { ...dashboardRead, data: null };
   const read = dashboardRead.status === 'ready' ? widgetsRead : dashboardRead;

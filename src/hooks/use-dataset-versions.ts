@@ -2,6 +2,8 @@ import { datasetVersionSchema } from '@core/datasets/datasets';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
+import type { QuerySources } from '@/contexts/query-sources-context';
+
 import { useLiveQuery } from './use-live-read';
 
 /** However often rows arrive, mounted screens query at most once in this interval. */
@@ -18,12 +20,16 @@ export function useDatasetVersionDocuments(workspaceId: string | undefined) {
 /** The workspace's dataset versions by id, throttled. Undefined until they are first known. */
 export function useThrottledDatasetVersions(
   workspaceId: string | undefined,
-): ReadonlyMap<string, number> | undefined {
+): Pick<QuerySources, 'datasetVersions' | 'lookupDatasetIds'> | undefined {
   const { data, status } = useDatasetVersionDocuments(workspaceId);
   const isLoading = status === 'loading';
   const latest = useMemo(() => {
     if (isLoading) return undefined;
-    return { workspaceId, versions: new Map(data?.map(({ id, version }) => [id, version])) };
+    const versions = {
+      datasetVersions: new Map(data?.map(({ id, version }) => [id, version])),
+      lookupDatasetIds: new Map(data?.map(({ id, lookupDatasetIds }) => [id, lookupDatasetIds])),
+    };
+    return { workspaceId, versions };
   }, [workspaceId, isLoading, data]);
   const [throttled] = useDebounce(latest, REFETCH_INTERVAL_MS, {
     leading: true,

@@ -1,8 +1,10 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { Filter } from '@core/queries/filters';
+import { pinFilters, restoreFilters } from '@core/queries/pinned-filters';
 import { getMemberId } from '@core/workspaces/workspaces';
 
+import { useFieldRenames, usePortalDatasetIds } from '@/contexts/field-renames-context';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { globalFilterSchema } from '@/schemas/global-filter';
 import { changeGlobalFilter, useGlobalFilterChange } from '@/stores/global-filter-store';
@@ -35,9 +37,16 @@ export function useGlobalFilters(): GlobalFilters {
   const { workspaceId } = useWorkspace();
   const stored = useStoredGlobalFilters();
   const change = useGlobalFilterChange(workspaceId);
-  const setFilters = useCallback(
-    (filters: Filter[]) => changeGlobalFilter(workspaceId, filters),
-    [workspaceId],
+  const renames = useFieldRenames();
+  const datasetIds = usePortalDatasetIds();
+  const pinnedFilters = change?.filters ?? stored.filters;
+  const filters = useMemo(
+    () => restoreFilters(pinnedFilters, renames, datasetIds),
+    [pinnedFilters, renames, datasetIds],
   );
-  return { isReady: stored.isReady, filters: change?.filters ?? stored.filters, setFilters };
+  const setFilters = useCallback(
+    (nextFilters: Filter[]) => changeGlobalFilter(workspaceId, pinFilters(nextFilters, renames)),
+    [workspaceId, renames],
+  );
+  return { isReady: stored.isReady, filters, setFilters };
 }

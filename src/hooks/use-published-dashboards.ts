@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
+import { createNameConverter } from '@core/dashboards/dashboard-fields';
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 
+import { useFieldRenames } from '@/contexts/field-renames-context';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
 
 import { type LiveReadState, useLiveQuery } from './use-live-read';
@@ -14,9 +16,13 @@ export function usePublishedDashboards(): LiveReadState<Dashboard[]> {
       ? { collection: 'dashboards', where: { workspaceId, state: 'published' }, schema: dashboardSchema }
       : null,
   );
+  const renames = useFieldRenames();
   const dashboards = useMemo(
-    () => read.data?.slice().sort((first, second) => second.updatedAt - first.updatedAt),
-    [read.data],
+    () =>
+      read.data
+        ?.map(createNameConverter(renames).convertDashboard)
+        .sort((first, second) => second.updatedAt - first.updatedAt),
+    [read.data, renames],
   );
   return { ...read, data: dashboards };
 }

@@ -1,3 +1,4 @@
+import { createIdConverter } from '@core/dashboards/dashboard-fields';
 import { formatImageUrl, type ImagePart, parseImageUrl, splitImage } from '@core/dashboards/dashboard-images';
 import {
   assertNoConflict,
@@ -8,6 +9,7 @@ import {
   type StoredDashboard,
 } from '@core/dashboards/dashboard-writes';
 import { type Dashboard, dashboardSchema, type DashboardState } from '@core/dashboards/dashboards';
+import type { RenamesByDataset } from '@core/datasets/field-references';
 import { DomainError } from '@core/errors/domain-error';
 import { isSupported, storedWidgetSchema } from '@core/widgets/stored-widgets';
 import {
@@ -41,7 +43,8 @@ function hasUnknownProperty(snapshot: DocumentSnapshot): boolean {
 }
 
 /**
- * Bypasses the device cache: edits must be based on what the server holds. Widgets are in display order.
+ * Bypasses the device cache: edits must be based on what the server holds. Widgets are in display order,
+ * and refer to fields by id.
  * Throws `appOutdated` if the documents hold anything that a save by this release would drop.
  */
 export function fetchStoredDashboard(dashboardId: string): Promise<StoredDashboard> {
@@ -61,13 +64,26 @@ export function fetchStoredDashboard(dashboardId: string): Promise<StoredDashboa
   });
 }
 
-async function commitDocuments(request: SaveRequest, userId: string): Promise<StoredDashboard> {
+interface SaveContext {
+  userId: string;
+  renames: RenamesByDataset;
+}
+
+async function commitDocuments(
+  request: SaveRequest,
+  { userId, renames }: SaveContext,
+): Promise<StoredDashboard> {
   const { identity, stored, draft, state } = request;
-  const { dashboard, widgets, documents, deletedPaths } = planDashboardSave(request, serverTimestamp());
+  const { dashboard, widgets } = planDashboardSave(request, serverTimestamp());
   const baseRevision = stored?.dashboard.revision ?? 0;
 
   if (stored && identity.ownerId === userId) {
     const { firestore } = getFirebase();
+    const draftWithIds = createIdConverter(renames).convertDashboard(draft);
+    const { documents, deletedPaths } = planDashboardSave(
+      { ...request, draft: draftWithIds },
+      serverTimestamp(),
+    );
     await commitWrite(async (transaction) => {
       const snapshot = await transaction.get(getDocumentRef('dashboards', identity.id));
       assertNoConflict(parseDashboard(snapshot), baseRevision);
@@ -108,7 +124,7 @@ async function readNewImageParts({ draft, stored }: SaveRequest): Promise<ImageP
  */
 export async function saveDashboard(
   request: SaveRequest,
-  userId: string,
+  context: SaveContext,
   onCommit?: (stored: StoredDashboard) => void,
 ): Promise<StoredDashboard> {
   const { identity, draft } = request;
@@ -117,14 +133,14 @@ export async function saveDashboard(
   let { stored } = request;
   if (!stored && imageParts.length > 0) {
     // The server authorises an image through its dashboard, which therefore has to exist first.
-    stored = await commitDocuments({ identity, stored, draft: { ...draft, widgets: [] } }, userId);
+    stored = await commitDocuments({ identity, stored, draft: { ...draft, widgets: [] } }, context);
     onCommit?.(stored);
   }
   for (const part of imageParts) await uploadImagePart(identity.id, part);
 
   const saved = await commitDocuments(
     { ...request, stored, draft: relocateImages(draft, identity.id) },
-    userId,
+    context,
   );
   onCommit?.(saved);
   return saved;

@@ -68,3 +68,13 @@ export function addDrills(view: ViewState, filters: readonly Filter[]): ViewStat
     .filter((drill) => !signatures.has(getFilterSignature(drill.filter)));
   return { ...view, drills: [...view.drills, ...newDrills] };
 }
+
+/** `view` with its dashboard and drill filters passed through `mapFilters`, which must keep their order. */
+export function mapViewFilters(view: ViewState, mapFilters: (filters: Filter[]) => Filter[]): ViewState {
+  const drillFilters = mapFilters(view.drills.map(({ filter }) => filter));
+  return {
+    ...view,
+    dashboardFilters: mapFilters(view.dashboardFilters),
+    drills: view.drills.map((drill, index) => ({ ...drill, filter: drillFilters[index]! })),
+  };
+}

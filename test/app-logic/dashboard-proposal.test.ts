@@ -1,5 +1,5 @@
 import { proposeWidgets } from '@/dashboard/proposals/dashboard-proposal';
-import { getWidgetFieldNames } from '@core/widgets/widgets';
+import { getWidgetFieldNames } from '@core/widgets/widget-fields';
 import { describe, expect, it } from 'vitest';
 
 import { createProfile, ORDERS_PROFILE } from '@test/support/field-profiles';

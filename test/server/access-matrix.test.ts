@@ -144,6 +144,7 @@ const CASES = [
   ['aggregate', MEMBERS, { kind: 'facets' }, ON_WIDGET],
   ['aggregate', EDITORS, { kind: 'facets', isPublished: false }, ON_WIDGET],
   ['aggregate', MEMBERS, { kind: 'values', field: 'region' }, ON_WIDGET],
+  ['aggregate', MEMBERS, { kind: 'renames', datasetIds: [] }],
 ];
 
 /** `unverified` and `removed` are the owner, so that nothing else explains their refusal. */

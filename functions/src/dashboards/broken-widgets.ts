@@ -1,13 +1,16 @@
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
 import { dashboardSchema } from '@core/dashboards/dashboards';
+import { createNameMapper } from '@core/datasets/field-references';
 import type { Field, FieldType } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { getCalendar } from '@core/time/time-zone';
+import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { buildWidgetQuery, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { canReadDashboard } from '@core/workspaces/permissions';
 import { workspaceSchema } from '@core/workspaces/workspaces';
 
 import { requireModifiableDataset } from '../datasets/dataset-access';
+import { linkDataset } from '../datasets/lookups/linked-dataset';
 import type { QueryScope } from '../engine/query/plan';
 import { planQuery } from '../engine/query/plan-query';
 import { requireField } from '../engine/table';
@@ -50,7 +53,7 @@ export async function listBrokenWidgets(
     getDatabase().collection('widgets').where('datasetId', '==', datasetId).get(),
   ]);
 
-  const { fields, mainDate } = createTableProvider(dataset);
+  const { fields, renames, mainDate } = createTableProvider(await linkDataset(dataset));
   const scope = {
     fields,
     mainDate,
@@ -66,6 +69,7 @@ export async function listBrokenWidgets(
     .flatMap((dashboard) =>
       dashboard.widgetIds
         .flatMap((id) => definitions.get(id) ?? [])
+        .map((widget) => mapWidgetFields(widget, createNameMapper(renames)))
         .filter((widget) => isAnswerable(widget, scope) && !isAnswerable(widget, changedScope))
         .map((widget) => ({ dashboard, widget })),
     );

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
+import { createIdConverter } from '@core/dashboards/dashboard-fields';
 import { assertNoConflict, planDashboardSave, type SaveRequest } from '@core/dashboards/dashboard-writes';
 import type { Dashboard } from '@core/dashboards/dashboards';
+import { listFieldRenames } from '@core/datasets/datasets';
+import type { RenamesByDataset } from '@core/datasets/field-references';
 import { DomainError } from '@core/errors/domain-error';
 import { widgetSchema } from '@core/widgets/widgets';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import { findDataset } from '../datasets/stored-dataset';
 import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { requireMember } from '../platform/membership';
@@ -18,11 +22,22 @@ import { completeViewerFields } from './viewer-fields';
 type SaveInput = ParsedInput<'saveDashboard'>;
 type SaveOutput = CallableOutput<'saveDashboard'>;
 
+async function readRenames(workspaceId: string, widgets: SaveInput['widgets']): Promise<RenamesByDataset> {
+  const datasetIds = new Set(widgets.flatMap(({ datasetId }) => datasetId ?? []));
+  const datasets = await Promise.all(Array.from(datasetIds, findDataset));
+  return new Map(
+    datasets.flatMap((dataset) =>
+      dataset?.workspaceId === workspaceId ? [[dataset.id, listFieldRenames(dataset)]] : [],
+    ),
+  );
+}
+
 /** A stored list of viewer fields that `input` omits is kept, so that saving again never widens it. */
 async function createDraft(input: SaveInput, stored?: Dashboard): Promise<SaveRequest['draft']> {
   const { workspaceId } = stored ?? input;
-  const widgets = input.widgets.map((widget) => ({ ...widget, key: widget.key ?? randomUUID() }));
-  const viewerFields = { ...stored?.viewerFields, ...input.viewerFields };
+  const draft = createIdConverter(await readRenames(workspaceId, input.widgets)).convertDashboard(input);
+  const widgets = draft.widgets.map((widget) => ({ ...widget, key: widget.key ?? randomUUID() }));
+  const viewerFields = { ...stored?.viewerFields, ...draft.viewerFields };
   const isPublished = (input.state ?? stored?.state) === 'published';
   return {
     title: input.title,

@@ -3,9 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { proposeViewerFields } from '@core/dashboards/viewer-fields';
+import { createIdMapper, createNameMapper } from '@core/datasets/field-references';
+import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { FieldPath } from 'firebase-admin/firestore';
 
+import { linkDataset } from '../datasets/lookups/linked-dataset';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
 import { listAnonymousCategories } from '../engine/anonymous-categories';
 import { retryOnConflict } from '../platform/conditional-commit';
@@ -13,21 +16,18 @@ import { parseDocument } from '../platform/firebase';
 import { createTableProvider } from '../queries/table-provider';
 import { getDashboardCollection, getWidgetsQuery } from './dashboard-access';
 
+/** The ids of the proposed fields. `widgets` are as stored, with field ids. */
 async function computeProposal(
   dataset: StoredDataset,
   widgets: readonly WidgetDefinition[],
 ): Promise<string[]> {
-  const fields = [...dataset.fields, ...dataset.calculatedFields];
+  const { fields, renames, loadTable } = createTableProvider(await linkDataset(dataset));
   const fieldNames = fields.filter(({ type }) => type !== 'number').map(({ name }) => name);
-  const categories = listAnonymousCategories(
-    await createTableProvider(dataset).loadTable(fieldNames),
-    fields,
-  );
-  return proposeViewerFields(
-    fields,
-    widgets.filter(({ datasetId }) => datasetId === dataset.id),
-    categories,
-  );
+  const categories = listAnonymousCategories(await loadTable(fieldNames), fields);
+  const ownWidgets = widgets
+    .filter(({ datasetId }) => datasetId === dataset.id)
+    .map((widget) => mapWidgetFields(widget, createNameMapper(renames)));
+  return proposeViewerFields(fields, ownWidgets, categories).map(createIdMapper(renames));
 }
 
 /** The dashboard's valid widgets. */

@@ -1,3 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { listFieldRenames } from '@core/datasets/datasets';
+import { listLookupDatasetIds } from '@core/datasets/lookups';
 import { DomainError } from '@core/errors/domain-error';
 import { canModify } from '@core/workspaces/permissions';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
@@ -60,11 +64,22 @@ export function writeNextVersion(
   dataset: StoredDataset,
   changes: DatasetChanges,
 ): void {
-  const { id, ...next } = { ...applyDatasetChanges(dataset, changes), version: dataset.version + 1 };
+  const changed = applyDatasetChanges(dataset, changes);
+  const version = dataset.version + 1;
+  const namesVersion = isDeepStrictEqual(listFieldRenames(changed), listFieldRenames(dataset))
+    ? dataset.namesVersion
+    : version;
+  const { id, ...next } = { ...changed, version, namesVersion };
   const updatedAt = Timestamp.fromMillis(next.updatedAt);
   const archivedAt = next.archivedAt === null ? null : Timestamp.fromMillis(next.archivedAt);
   transaction.set(getDatasetRef(id), { ...next, updatedAt, archivedAt }, { mergeFields: Object.keys(next) });
-  transaction.set(getVersionRef(id), { workspaceId: next.workspaceId, version: next.version, updatedAt });
+  transaction.set(getVersionRef(id), {
+    workspaceId: next.workspaceId,
+    version,
+    namesVersion,
+    lookupDatasetIds: listLookupDatasetIds(next),
+    updatedAt,
+  });
 }
 
 /** In one transaction: authorises `userId`, applies the result of `getChanges` and raises the version. */

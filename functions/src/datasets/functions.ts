@@ -31,7 +31,7 @@ const WHOLE_DATASET_OPTIONS = { memory: '4GiB', concurrency: 1, timeoutSeconds: 
 /** For requests whose JSON body runs to megabytes. */
 const LARGE_REQUEST_OPTIONS = { memory: '2GiB', concurrency: 4, timeoutSeconds: 120 } as const;
 /** For requests that read stored runs, and so fill the instance's cache. */
-const STORED_ROWS_OPTIONS = { ...LARGE_REQUEST_OPTIONS, memory: '4GiB' } as const;
+export const STORED_ROWS_OPTIONS = { ...LARGE_REQUEST_OPTIONS, memory: '4GiB' } as const;
 
 export const datasetFunctions = {
   createDataset: defineCallable('createDataset', createDataset, LARGE_REQUEST_OPTIONS),

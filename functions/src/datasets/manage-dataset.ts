@@ -1,4 +1,5 @@
 import type { ParsedInput } from '@core/api/callables';
+import { listFields } from '@core/datasets/datasets';
 import { findField } from '@core/datasets/fields';
 import { MS_PER_DAY } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
@@ -15,6 +16,7 @@ import {
   writeNextVersion,
 } from './dataset-access';
 import { buildJob } from './jobs/job-documents';
+import { linkDataset } from './lookups/linked-dataset';
 import { getPurgeCutoff, isDueForPurge } from './purge-datasets';
 import { getDatasetRef } from './stored-dataset';
 
@@ -26,8 +28,8 @@ export function renameDataset({ datasetId, name }: ParsedInput<'renameDataset'>,
 }
 
 export function setMainDate({ datasetId, field: name }: ParsedInput<'setMainDate'>, { userId }: Caller) {
-  return changeDataset(datasetId, userId, ({ fields, calculatedFields }) => {
-    const field = findField([...fields, ...calculatedFields], name);
+  return changeDataset(datasetId, userId, async (dataset) => {
+    const field = findField(listFields((await linkDataset(dataset)).dataset), name);
     if (field?.type !== 'date') throw new DomainError('mainDateNotDate', { field: name });
     return { mainDateFieldId: field.id };
   });

@@ -1,9 +1,9 @@
-import { datasetSchema } from '@core/datasets/datasets';
+import { datasetSchema, listReferenceTargets } from '@core/datasets/datasets';
 import type { DatasetField, FieldType } from '@core/datasets/fields';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { getDatabase } from '../platform/firebase';
+import { getDatabase, parseDocument } from '../platform/firebase';
 import { EMPTY_MANIFEST, manifestSchema } from './segments/manifest';
 
 /** `datasets/{id}` with the properties that only the server uses. */
@@ -11,11 +11,15 @@ export const storedDatasetSchema = datasetSchema.extend({
   manifest: manifestSchema.default(EMPTY_MANIFEST),
   /** By column index: the id of the field that it holds, or null if that was deleted. Default: `fields`. */
   columnFieldIds: z.array(z.string().nullable()).nullable().default(null),
+  /** As in the version document. */
+  namesVersion: z.int().default(0),
   /** Format 1 kept its single undo step here. The next change of rows moves it to the undo stack. */
   undoManifest: manifestSchema.nullable().default(null),
 });
 export type StoredDataset = z.infer<typeof storedDatasetSchema>;
-export type DatasetChanges = Partial<Omit<StoredDataset, 'id' | 'version' | 'columnFieldIds'>>;
+export type DatasetChanges = Partial<
+  Omit<StoredDataset, 'id' | 'version' | 'namesVersion' | 'columnFieldIds' | 'deletedFields'>
+>;
 
 /** Names a column in every run of one dataset. */
 export interface ColumnAddress {
@@ -28,6 +32,12 @@ export const BATCH_COLUMN: ColumnAddress = { key: 'batch', type: 'text' };
 
 export function getDatasetRef(datasetId: string): DocumentReference {
   return getDatabase().collection('datasets').doc(datasetId);
+}
+
+/** Null if the dataset does not exist. It checks no access. */
+export async function findDataset(datasetId: string): Promise<StoredDataset | null> {
+  const snapshot = await getDatasetRef(datasetId).get();
+  return snapshot.exists ? parseDocument(storedDatasetSchema, snapshot) : null;
 }
 
 export function getLoadCollection(datasetId: string): CollectionReference {
@@ -47,10 +57,20 @@ export function listColumnAddresses(dataset: StoredDataset): ColumnAddress[] {
   return [...dataset.fields.map((field) => getColumnAddress(dataset, field)), BATCH_COLUMN];
 }
 
-/** An added field gets a column index that no run has, so it is blank even if a deleted field had its id. */
+function listDeletedFields(dataset: StoredDataset, next: StoredDataset): StoredDataset['deletedFields'] {
+  const keptIds = new Set(listReferenceTargets(next).map(({ id }) => id));
+  const deleted = listReferenceTargets(dataset).filter(({ id }) => !keptIds.has(id));
+  return [...dataset.deletedFields, ...deleted.map(({ id, name }) => ({ id, name }))];
+}
+
+/** An added field gets a column index that no run has, so it is blank. A removed one is recorded as deleted. */
 export function applyDatasetChanges(dataset: StoredDataset, changes: DatasetChanges): StoredDataset {
   const next = { ...dataset, ...changes };
   const fieldIds = next.fields.map((field) => field.id);
   const keptIds = listColumnFieldIds(dataset).map((id) => (id !== null && fieldIds.includes(id) ? id : null));
-  return { ...next, columnFieldIds: [...keptIds, ...fieldIds.filter((id) => !keptIds.includes(id))] };
+  return {
+    ...next,
+    deletedFields: listDeletedFields(dataset, next),
+    columnFieldIds: [...keptIds, ...fieldIds.filter((id) => !keptIds.includes(id))],
+  };
 }

@@ -9,6 +9,8 @@ export interface TextColumn {
   codes: Codes;
   /** By code. `labels[0]` is the empty string; the rest are distinct, in order of first occurrence. */
   labels: string[];
+  /** The field's own order of values. It may list values that `labels` lacks. */
+  valueOrder?: readonly string[];
 }
 
 export interface DateColumn {

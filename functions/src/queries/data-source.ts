@@ -1,13 +1,16 @@
 import type { Calendar } from '@core/time/calendar';
 import type { Dashboard } from '@core/dashboards/dashboards';
+import { listFields } from '@core/datasets/datasets';
+import { createNameMapper } from '@core/datasets/field-references';
 import { type Field, findFieldById, getFieldKey } from '@core/datasets/fields';
 import { hasPermission } from '@core/workspaces/permissions';
 import type { DatasetStamp } from '@core/queries/results';
+import { mapWidgetFields } from '@core/widgets/widget-fields';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import type { Member } from '@core/workspaces/workspaces';
 
 import { ensureViewerFields } from '../dashboards/viewer-fields';
-import type { StoredDataset } from '../datasets/stored-dataset';
+import { getLookupVersions, type LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { createTableProvider, type TableProvider } from './table-provider';
 
 /** A dataset as one caller may query it. Only a stored widget's own query may use all of its `fields`. */
@@ -23,11 +26,12 @@ export interface DataSource extends TableProvider {
 }
 
 interface DataSourceOptions {
-  dataset: StoredDataset;
+  linked: LinkedDataset;
   calendar: Calendar;
   member: Member;
   /** Null if the dataset is queried directly, which only analysts and admins may do. */
   dashboard: Dashboard | null;
+  /** As they are stored, with field ids. */
   readWidgets: DataSource['readWidgets'];
 }
 
@@ -37,8 +41,9 @@ function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
 }
 
 export function createDataSource(options: DataSourceOptions): DataSource {
-  const { dataset, calendar, member, dashboard, readWidgets } = options;
-  const provider = createTableProvider(dataset);
+  const { linked, calendar, member, dashboard, readWidgets } = options;
+  const { dataset } = linked;
+  const provider = createTableProvider(linked);
   const { fields } = provider;
   const canBuild = hasPermission(member.role, 'build');
 
@@ -46,7 +51,7 @@ export function createDataSource(options: DataSourceOptions): DataSource {
     if (!dashboard) return [];
     const fieldIds =
       dashboard.viewerFields[dataset.id] ?? (await ensureViewerFields(dashboard.id))[dataset.id] ?? [];
-    const datasetFields = [...dataset.fields, ...dataset.calculatedFields];
+    const datasetFields = listFields(dataset);
     return fieldIds.flatMap((id) => findFieldById(datasetFields, id)?.name ?? []);
   }
 
@@ -58,10 +63,16 @@ export function createDataSource(options: DataSourceOptions): DataSource {
 
   return {
     ...provider,
-    stamp: { datasetId: dataset.id, datasetVersion: dataset.version, dataUpdatedAt: dataset.updatedAt },
+    stamp: {
+      datasetId: dataset.id,
+      datasetVersion: dataset.version,
+      dataUpdatedAt: dataset.updatedAt,
+      ...(linked.sources.size > 0 && { lookupVersions: getLookupVersions(linked) }),
+    },
     calendar,
     canBuild,
     getOpenFields,
-    readWidgets,
+    readWidgets: async () =>
+      (await readWidgets()).map((widget) => mapWidgetFields(widget, createNameMapper(provider.renames))),
   };
 }

@@ -1,4 +1,5 @@
 import type { Filter } from '@core/queries/filters';
+import { resolveFilters } from '@core/queries/pinned-filters';
 import type { Query, QueryShape } from '@core/queries/query';
 import type { ResultHeader } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';
@@ -14,8 +15,16 @@ export async function bindFilters(
   source: DataSource,
   filters: readonly Filter[],
 ): Promise<{ predicates: Predicate[]; header: Omit<ResultHeader, 'rowCount'> }> {
-  const openFields = await source.getOpenFields(filters.map(({ field }) => field));
-  const { predicates, notApplied } = compileCallerFilters(filters, openFields, source.calendar);
+  const resolved = resolveFilters(filters, source.stamp.datasetId, source.renames);
+  const openFields = await source.getOpenFields(resolved.map(({ field }) => field));
+  const { predicates, notApplied: skippedNames } = compileCallerFilters(
+    resolved,
+    openFields,
+    source.calendar,
+  );
+  // In the caller's own words, which reveal no new name of a closed field.
+  const skippedFilters = filters.filter((_filter, index) => skippedNames.includes(resolved[index]!.field));
+  const notApplied = [...new Set(skippedFilters.map(({ field }) => field))];
   return { predicates, header: { ...source.stamp, today: formatIsoDate(source.calendar.today), notApplied } };
 }
 

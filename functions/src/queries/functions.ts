@@ -18,6 +18,7 @@ import { queryChange } from './handlers/change';
 import { queryFacets, queryValues } from './handlers/facets';
 import { queryFormula } from './handlers/formula';
 import { queryProfile } from './handlers/profile';
+import { queryRenames } from './handlers/renames';
 import { queryRows } from './handlers/rows';
 import { querySummary } from './handlers/summary';
 import { queryWidget } from './handlers/widget';
@@ -41,6 +42,7 @@ const HANDLERS: {
   formula: queryFormula,
   facets: queryFacets,
   values: queryValues,
+  renames: queryRenames,
 };
 
 /** Generic, so that the compiler can match the request with its handler. */

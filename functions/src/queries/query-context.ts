@@ -1,8 +1,10 @@
 import type { Dashboard } from '@core/dashboards/dashboards';
+import { createNameMapper } from '@core/datasets/field-references';
 import { DomainError } from '@core/errors/domain-error';
 import { parseInput } from '@core/common/parse-input';
 import { canReadDashboard, hasPermission } from '@core/workspaces/permissions';
 import { idSchema } from '@core/common/primitives';
+import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import type { Member } from '@core/workspaces/workspaces';
 import DataLoader from 'dataloader';
@@ -35,6 +37,8 @@ export interface QueryContext {
   authorizeDashboard: (dashboardId: string) => Promise<{ dashboard: Dashboard; sources: DataSource[] }>;
   /** For analysts and admins. */
   authorizeDataset: (datasetId: string) => Promise<DataSource>;
+  /** For any member: those that they may query. A viewer gets a source for each published dashboard with one. */
+  authorizeDatasets: (workspaceId: string, datasetIds: readonly string[]) => Promise<DataSource[]>;
   /** For any member. Returns the ids of the published dashboards. */
   authorizePortal: (workspaceId: string) => Promise<string[]>;
 }
@@ -63,7 +67,7 @@ export function createQueryContext(userId: string): QueryContext {
     const calendar = await documents.readCalendar(member.workspaceId);
     if (!calendar || dataset?.workspaceId !== member.workspaceId || dataset.archivedAt !== null) return null;
     return createDataSource({
-      dataset,
+      linked: await documents.linkDataset(dataset),
       calendar,
       member,
       dashboard,
@@ -108,6 +112,23 @@ export function createQueryContext(userId: string): QueryContext {
     return documents.listPublishedDashboardIds(workspaceId);
   }
 
+  async function authorizeDatasets(
+    workspaceId: string,
+    datasetIds: readonly string[],
+  ): Promise<DataSource[]> {
+    const member = await documents.readMember(workspaceId);
+    if (hasPermission(member.role, 'build')) {
+      const sources = await Promise.all(
+        datasetIds.map(async (id) => createSource(await documents.readDataset(id), member, null)),
+      );
+      return sources.filter((source) => source !== null);
+    }
+    const dashboards = await Promise.all((await authorizePortal(workspaceId)).map(authorizeDashboard));
+    return dashboards
+      .flatMap(({ sources }) => sources)
+      .filter(({ stamp }) => datasetIds.includes(stamp.datasetId));
+  }
+
   async function authorizeStoredWidget(widgetId: string): Promise<AuthorizedWidget> {
     const dashboardId = getDashboardIdOfWidget(widgetId);
     if (!dashboardId) throw new DomainError('widgetNotFound');
@@ -125,7 +146,11 @@ export function createQueryContext(userId: string): QueryContext {
     if (!datasetId) throw new DomainError('widgetHasNoDataset');
     const source = await createSource(await documents.readDataset(datasetId), member, dashboard);
     if (!source) throw new DomainError('dataSourceRemoved');
-    return { definition: parseInput(widgetDefinitionSchema, widget), source };
+    const definition = mapWidgetFields(
+      parseInput(widgetDefinitionSchema, widget),
+      createNameMapper(source.renames),
+    );
+    return { definition, source };
   }
 
   async function authorizeWidget({ widgetId, widget }: WidgetTarget): Promise<AuthorizedWidget> {
@@ -143,6 +168,7 @@ export function createQueryContext(userId: string): QueryContext {
     authorizeWidget,
     authorizeDashboard,
     authorizeDataset,
+    authorizeDatasets,
     authorizePortal,
   };
 }

@@ -8,6 +8,7 @@ import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 
 import { getDashboardCollection } from '../dashboards/dashboard-access';
+import { getLookupVersions, linkDataset, type LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
@@ -27,6 +28,8 @@ interface QueryDocuments {
   readDashboard: (dashboardId: string) => Promise<Dashboard | null>;
   listPublishedDashboardIds: (workspaceId: string) => Promise<string[]>;
   readDataset: (datasetId: string) => Promise<StoredDataset | null>;
+  /** `dataset` with those that it looks up. */
+  linkDataset: (dataset: StoredDataset) => Promise<LinkedDataset>;
   /** Not parsed, because owners write widgets directly and one may be invalid. */
   readWidget: (widgetId: string) => Promise<DocumentData | undefined>;
   /** Starts reading what `targetId` referred to in an earlier call. */
@@ -41,8 +44,11 @@ interface QueryDocuments {
  */
 const knownReferences = new LRUCache<string, References>({ max: 10_000 });
 
-function memoizeById<Value>(read: (id: string) => Promise<Value>): (id: string) => Promise<Value> {
-  const reads = new Map<string, Promise<Value>>();
+/** Likewise, by dataset id: the datasets that it looks up. */
+const knownLookups = new LRUCache<string, string[]>({ max: 10_000 });
+
+function memoizeById<Value, Id = string>(read: (id: Id) => Promise<Value>): (id: Id) => Promise<Value> {
+  const reads = new Map<Id, Promise<Value>>();
   return (id) => {
     const pendingRead = reads.get(id) ?? read(id);
     reads.set(id, pendingRead);
@@ -74,10 +80,13 @@ export function createQueryDocuments(userId: string): QueryDocuments {
   }
 
   // loadMany never rejects; a failed read surfaces where its document is used.
-  const prefetchWorkspace = memoizeById((id) =>
+  const prefetchWorkspace = memoizeById((id: string) =>
     loader.loadMany([getMemberRef(id, userId), getWorkspaceRef(id)]),
   );
-  const prefetchDataset = memoizeById((id) => loader.loadMany([getDatasetRef(id)]));
+  const prefetchDataset = memoizeById((id: string) =>
+    loader.loadMany([id, ...(knownLookups.get(id) ?? [])].map(getDatasetRef)),
+  );
+  const readDataset = memoizeById((id: string) => readDocument(storedDatasetSchema, getDatasetRef(id)));
 
   function prefetch({ workspaceId, datasetIds }: References): void {
     void prefetchWorkspace(workspaceId);
@@ -94,7 +103,12 @@ export function createQueryDocuments(userId: string): QueryDocuments {
     }),
     readDashboard: memoizeById((id) => readDocument(dashboardSchema, getDashboardCollection().doc(id))),
     listPublishedDashboardIds: memoizeById(listPublishedDashboardIds),
-    readDataset: memoizeById((id) => readDocument(storedDatasetSchema, getDatasetRef(id))),
+    readDataset,
+    linkDataset: memoizeById(async (dataset: StoredDataset) => {
+      const linked = await linkDataset(dataset, readDataset);
+      knownLookups.set(dataset.id, Object.keys(getLookupVersions(linked)));
+      return linked;
+    }),
     readWidget: async (id) => (await loader.load(database.collection('widgets').doc(id))).data(),
     prefetchReferences: (targetId) => {
       const references = knownReferences.get(targetId);

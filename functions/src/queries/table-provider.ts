@@ -1,25 +1,36 @@
-import { getMainDateField } from '@core/datasets/datasets';
-import type { Field } from '@core/datasets/fields';
+import { getMainDateField, listFieldRenames, listFields, listFormulaFields } from '@core/datasets/datasets';
+import { createNameMapper, type FieldRename } from '@core/datasets/field-references';
+import { type DatasetField, type Field, findFieldById } from '@core/datasets/fields';
+import type { Lookup, LookupField } from '@core/datasets/lookups';
 
-import { listUsableFields } from '../analysis/calculated-fields';
+import { compileCalculatedField } from '../datasets/fields/derived-fields';
 import { loadTable as loadStoredTable } from '../datasets/load-table';
-import type { StoredDataset } from '../datasets/stored-dataset';
-import { compileFormula, type Formula } from '../engine/formulas/compile-formula';
+import type { LinkedDataset } from '../datasets/lookups/linked-dataset';
+import { lookUpColumn } from '../datasets/lookups/lookup-columns';
 import { calculateColumn } from '../engine/formulas/formula-columns';
-import type { Table } from '../engine/table';
+import { applyValueOrder } from '../engine/value-order';
+import { type Column, getColumn, requireField, type Table } from '../engine/table';
 
 /**
  * The only way from a request to a dataset's values. It does not expose the dataset document, whose row count and
  * statistics describe all rows: whatever an answer says of the data, it must read from `loadTable`'s result.
  */
 export interface TableProvider {
-  /** Every stored and calculated field. */
+  /** Every stored, calculated and looked-up field. */
   fields: Field[];
+  /** Resolves stored references to `fields`. */
+  renames: FieldRename[];
   mainDate: Field | null;
   /** The fields that the formula of the calculated field `fieldName`, or of a new one, may use. */
   listFormulaFields: (fieldName?: string) => Field[];
   /** A table with at least the columns whose exact names are in `fieldNames`. */
   loadTable: (fieldNames: readonly string[]) => Promise<Table>;
+}
+
+/** How a calculated or looked-up column follows from other columns of its table. */
+interface Derivation {
+  inputs: Field[];
+  computeColumn: (table: Table) => Column;
 }
 
 /** Twelve columns of 200,000 rows: 19 MB if all hold numbers. */
@@ -35,40 +46,87 @@ function scheduleLoad(cellCount: number, load: () => Promise<Table>): Promise<Ta
   return table;
 }
 
-/** `fieldNames` with all that they are calculated from, and the formulas among them, each after its inputs. */
-function resolveDependencies(dataset: StoredDataset, fieldNames: readonly string[]) {
-  const names = new Set(fieldNames);
-  const formulas: [name: string, formula: Formula][] = [];
-  // A formula uses only the fields before it.
-  for (const { name, formula: text } of dataset.calculatedFields.toReversed()) {
-    if (!names.has(name)) continue;
-    const formula = compileFormula(text, listUsableFields(dataset, name));
-    for (const input of formula.inputs) names.add(input.name);
-    formulas.unshift([name, formula]);
+/** Reads the other dataset through its own provider, so a lookup gives no more than a query of that dataset. */
+async function prepareLookup(
+  { dataset, sources }: LinkedDataset,
+  lookup: Lookup,
+  field: LookupField,
+): Promise<Derivation> {
+  const source = createTableProvider(sources.get(lookup.datasetId)!);
+  const toName = createNameMapper(source.renames);
+  const keyField = requireField(source.fields, toName(lookup.keyFieldId));
+  const sourceField = requireField(source.fields, toName(field.sourceFieldId));
+  const sourceTable = await source.loadTable([keyField.name, sourceField.name]);
+  const matchField = findFieldById(listFields(dataset), lookup.matchFieldId)!;
+  return {
+    inputs: [matchField],
+    computeColumn: (table) =>
+      lookUpColumn(
+        getColumn(table, matchField),
+        getColumn(sourceTable, keyField),
+        getColumn(sourceTable, sourceField),
+      ),
+  };
+}
+
+/** Null for a stored field. */
+async function prepareDerivation(linked: LinkedDataset, fieldName: string): Promise<Derivation | null> {
+  const { dataset } = linked;
+  for (const lookup of dataset.lookups) {
+    const field = lookup.fields.find(({ name }) => name === fieldName);
+    if (field) return prepareLookup(linked, lookup, field);
   }
-  return { names: [...names], formulas };
+  const field = dataset.calculatedFields.find(({ name }) => name === fieldName);
+  if (!field) return null;
+  const formula = compileCalculatedField(dataset, field);
+  return { inputs: formula.inputs, computeColumn: (table) => calculateColumn(table, formula, fieldName) };
+}
+
+/** `fieldNames` with all that they are derived from, each after its inputs. */
+async function resolveDependencies(linked: LinkedDataset, fieldNames: readonly string[]) {
+  const derivations = new Map<string, Derivation | null>();
+  async function addField(name: string): Promise<void> {
+    if (derivations.has(name)) return;
+    const derivation = await prepareDerivation(linked, name);
+    for (const input of derivation?.inputs ?? []) await addField(input.name);
+    derivations.set(name, derivation);
+  }
+  for (const name of fieldNames) await addField(name);
+  return derivations;
 }
 
 /** Fields reach answers, and a dataset's own may list values. */
-function toPlainField({ name, type, format }: Field): Field {
-  return format ? { name, type, format } : { name, type };
+function toPlainField(field: DatasetField): Field {
+  const { name, type, format, isHidden } = field;
+  return {
+    name,
+    type,
+    ...(format && { format }),
+    ...(isHidden && { isHidden }),
+    ...('sourceFieldId' in field && { isLookedUp: true }),
+  };
 }
 
-export function createTableProvider(dataset: StoredDataset): TableProvider {
-  const fields = listUsableFields(dataset).map(toPlainField);
+export function createTableProvider(linked: LinkedDataset): TableProvider {
+  const { dataset } = linked;
+  const datasetFields = listFields(dataset);
+  const fields = datasetFields.map(toPlainField);
   const mainDate = getMainDateField(dataset);
   return {
     fields,
+    renames: listFieldRenames(dataset),
     mainDate: mainDate ? toPlainField(mainDate) : null,
-    listFormulaFields: (fieldName) => listUsableFields(dataset, fieldName).map(toPlainField),
+    listFormulaFields: (fieldName) => listFormulaFields(dataset, fieldName).map(toPlainField),
     async loadTable(fieldNames) {
-      const { names, formulas } = resolveDependencies(dataset, fieldNames);
-      return scheduleLoad(dataset.rowCount * names.length, async () => {
-        const stored = await loadStoredTable(dataset, names);
+      // Before `scheduleLoad`, in whose queue a looked-up table would wait for this one.
+      const derivations = await resolveDependencies(linked, fieldNames);
+      return scheduleLoad(dataset.rowCount * derivations.size, async () => {
+        const stored = await loadStoredTable(dataset, derivations.keys());
         const table = { rowCount: stored.rowCount, fields, columns: new Map(stored.columns) };
-        for (const [name, formula] of formulas)
-          table.columns.set(name, calculateColumn(table, formula, name));
-        return table;
+        for (const [name, derivation] of derivations) {
+          if (derivation) table.columns.set(name, derivation.computeColumn(table));
+        }
+        return applyValueOrder(table, datasetFields);
       });
     },
   };

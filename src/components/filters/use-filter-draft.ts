@@ -2,7 +2,9 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
+import { pinFilters } from '@core/queries/pinned-filters';
 
+import { useFieldRenames } from '@/contexts/field-renames-context';
 import { type FilterScope, getFilterScope, isGlobalFilter } from '@/utils/filter-scope';
 
 import { isEffective, isValidSelection, setSelection } from './selections';
@@ -22,14 +24,19 @@ export function useFilterDraft(filters: Filter[], scope: FilterScope) {
   const [editedDraft, setEditedDraft] = useState<typeof initialDraft>();
   const { selections, inherited } = editedDraft ?? initialDraft;
 
+  const renames = useFieldRenames();
+
   const select = useCallback(
     (field: Field, selection: Filter | undefined) => {
       setEditedDraft((draft = initialDraft) => ({
         ...draft,
-        selections: setSelection(draft.selections, field, selection && { ...selection, scope }),
+        selections: pinFilters(
+          setSelection(draft.selections, field, selection && { ...selection, scope }),
+          renames,
+        ),
       }));
     },
-    [initialDraft, scope],
+    [initialDraft, scope, renames],
   );
 
   const remove = useCallback(

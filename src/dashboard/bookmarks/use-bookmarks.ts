@@ -3,6 +3,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useThrottledCallback } from 'use-debounce';
 
+import { restoreFilters } from '@core/queries/pinned-filters';
+
+import { useFieldRenames, usePortalDatasetIds } from '@/contexts/field-renames-context';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
@@ -26,9 +29,19 @@ export function useBookmarks(dashboardId: string) {
   const { workspaceId, userId } = useWorkspace();
   const owner = { workspaceId, userId, dashboardId };
   const read = useLiveQuery({ collection: 'bookmarks', where: owner, schema: bookmarkSchema });
-  const widgetKeys = useDashboard(dashboardId).data?.widgets.map((widget) => widget.key) ?? [];
+  const content = useDashboard(dashboardId).data;
+  const widgetKeys = content?.widgets.map((widget) => widget.key) ?? [];
+  const renames = useFieldRenames();
+  const portalDatasetIds = usePortalDatasetIds();
+  const restoreView = <View extends SavedView>(saved: View): View => ({
+    ...saved,
+    filters: restoreFilters(saved.filters, renames, content?.dashboard.datasetIds ?? []),
+    ...(saved.globalFilters && {
+      globalFilters: restoreFilters(saved.globalFilters, renames, portalDatasetIds),
+    }),
+  });
   const view = useViewStore(({ views }) => views[dashboardId] ?? EMPTY_VIEW);
-  const currentView = toSavedView(view, useGlobalFilters().filters, widgetKeys);
+  const currentView = restoreView(toSavedView(view, useGlobalFilters().filters, widgetKeys));
   const isActive = (bookmark: SavedView) => isViewApplied(bookmark, currentView, widgetKeys);
   const storeBookmark = (bookmark: NewBookmark) => createBookmark(bookmark, read.data ?? []);
 
@@ -53,7 +66,7 @@ export function useBookmarks(dashboardId: string) {
   const deleteWithUndo = useThrottledCallback(deletion.mutate, DOUBLE_TAP_WINDOW_MS, { trailing: false });
 
   return {
-    read: { ...read, data: read.data && sort(read.data, ({ createdAt }) => -createdAt) },
+    read: { ...read, data: read.data && sort(read.data.map(restoreView), ({ createdAt }) => -createdAt) },
     currentView,
     isActive,
     addCurrentView,

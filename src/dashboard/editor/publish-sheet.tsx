@@ -51,7 +51,9 @@ export function PublishSheet({ isOpen, draft, isBusy, onConfirm, onClose }: Publ
         <ViewerFields
           key={access.dataset.id}
           access={access}
-          onChange={(fieldIds) => setViewerFields({ ...draft.viewerFields, [access.dataset.id]: fieldIds })}
+          onChange={(fieldNames) =>
+            setViewerFields({ ...draft.viewerFields, [access.dataset.id]: fieldNames })
+          }
         />
       ))}
       <ReadBoundary read={datasetsRead} isCompact>

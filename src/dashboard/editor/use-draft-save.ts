@@ -3,10 +3,10 @@ import { DomainError } from '@core/errors/domain-error';
 
 import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useDashboardStorage } from '@/hooks/use-dashboard-storage';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useWrite } from '@/hooks/use-write';
 import { toDomainError } from '@/lib/errors';
-import { fetchStoredDashboard, saveDashboard } from '@/services/dashboards';
 
 import { createDraft, hasEqualContent } from './draft';
 import type { DraftState } from './use-dashboard-draft';
@@ -23,11 +23,12 @@ function getConflictReason(error: DomainError | null): ConflictReason | undefine
 /** Saves the draft. A refusal keeps it: a conflict is returned for the author to settle, any other shows a toast. */
 export function useDraftSave({ dashboardId, stored, setStored, validateDraft }: DraftState) {
   const { workspaceId, userId } = useWorkspace();
+  const { fetchDashboard, saveDashboard } = useDashboardStorage();
   const getErrorMessage = useErrorMessage();
 
   /** A newer revision holds nobody's edits if it only published or unpublished, or is an unconfirmed save of this draft. */
   async function rebaseIfSafe({ draft }: SaveInput): Promise<boolean> {
-    const latest = await fetchStoredDashboard(dashboardId).catch((error: unknown) => {
+    const latest = await fetchDashboard(dashboardId).catch((error: unknown) => {
       if (toDomainError(error).reason === 'appOutdated') return null;
       throw error;
     });
@@ -49,7 +50,7 @@ export function useDraftSave({ dashboardId, stored, setStored, validateDraft }: 
     async (input: SaveInput) => {
       const identity = stored?.dashboard ?? { id: dashboardId, workspaceId, ownerId: userId };
       try {
-        await saveDashboard({ ...input, identity, stored }, userId, setStored);
+        await saveDashboard({ ...input, identity, stored }, setStored);
       } catch (error) {
         const isRebased = toDomainError(error).reason === 'dashboardConflict' && (await rebaseIfSafe(input));
         // No automatic retry: the dashboard may now be published, which the author has to see first.

@@ -1,4 +1,5 @@
 import { proposeViewerFields } from '@core/dashboards/viewer-fields';
+import { listFields } from '@core/datasets/datasets';
 
 import { useDatasetQueries } from '@/hooks/use-dataset-query';
 import { useDatasets } from '@/hooks/use-datasets';
@@ -16,20 +17,22 @@ export function useViewerAccess(draft: DraftState, isEnabled: boolean) {
 
   const entries = datasets.map((dataset, index) => {
     const profileRead = profileReads[index]!;
-    const fields = [...dataset.fields, ...dataset.calculatedFields];
+    const fields = listFields(dataset);
     const widgets = getWidgets(dataset.id);
-    const proposedIds =
+    const proposedNames =
       profileRead.data && proposeViewerFields(fields, widgets, profileRead.data.anonymousCategories);
     return {
       dataset,
       fields,
       widgets,
       profileRead,
-      proposedIds,
-      openIds: draft.viewerFields[dataset.id] ?? proposedIds,
+      proposedNames,
+      openNames: draft.viewerFields[dataset.id] ?? proposedNames,
     };
   });
-  const lists = entries.flatMap(({ dataset, openIds }) => (openIds ? [[dataset.id, openIds] as const] : []));
+  const lists = entries.flatMap(({ dataset, openNames }) =>
+    openNames ? [[dataset.id, openNames] as const] : [],
+  );
   const isComplete = datasetsRead.data !== undefined && lists.length === entries.length;
   return {
     datasetsRead,

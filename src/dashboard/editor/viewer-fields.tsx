@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getMainDateField } from '@core/datasets/datasets';
-import { findFieldById } from '@core/datasets/fields';
+import { findField } from '@core/datasets/fields';
 
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
@@ -20,26 +20,26 @@ import { summarizeViewerAccess } from './viewer-summary';
 
 interface ViewerFieldsProps {
   access: DatasetAccess;
-  onChange: (fieldIds: string[]) => void;
+  onChange: (fieldNames: string[]) => void;
 }
 
 /** The choice of one dataset's open fields, under a summary of what that choice reveals. */
 export function ViewerFields({ access, onChange }: ViewerFieldsProps) {
-  const { dataset, fields, widgets, profileRead, proposedIds, openIds } = access;
+  const { dataset, fields, widgets, profileRead, proposedNames, openNames } = access;
   const { t } = useTranslation('editor');
   const { t: translateChart } = useTranslation('charts');
   const styles = useStyles();
   const { colors } = useTheme();
-  if (!openIds)
+  if (!openNames)
     return (
       <ReadBoundary read={profileRead} isCompact>
         {() => null}
       </ReadBoundary>
     );
 
-  const openFields = openIds.flatMap((id) => findFieldById(fields, id) ?? []);
+  const openFields = openNames.flatMap((name) => findField(fields, name) ?? []);
   const phrases = summarizeViewerAccess(
-    { fields, openFields, widgets, mainDateId: getMainDateField(dataset)?.id },
+    { fields, openFields, widgets, mainDateName: getMainDateField(dataset)?.name },
     t,
     (widget) => getMeasureLabel(widget, translateChart),
   );
@@ -60,15 +60,15 @@ export function ViewerFields({ access, onChange }: ViewerFieldsProps) {
           fields={fields}
           selectedNames={openFields.map(({ name }) => name)}
           onChange={(names) =>
-            onChange(fields.filter(({ name }) => names.includes(name)).map(({ id }) => id))
+            onChange(fields.map(({ name }) => name).filter((name) => names.includes(name)))
           }
         />
-        {proposedIds && !isEqual(openIds, proposedIds) && (
+        {proposedNames && !isEqual(openNames, proposedNames) && (
           <Button
             label={t('publishSheet.reset')}
             variant="link"
             size="small"
-            onPress={() => onChange(proposedIds)}
+            onPress={() => onChange(proposedNames)}
             style={styles.reset}
           />
         )}

@@ -14,14 +14,14 @@ import {
 interface ViewerAccess {
   fields: readonly DatasetField[];
   openFields: readonly DatasetField[];
-  mainDateId: string | undefined;
+  mainDateName: string | undefined;
   /** The dashboard's widgets on this dataset. */
   widgets: readonly WidgetDefinition[];
 }
 
 /** What viewers can learn of one dataset, as phrases such as "Salary by Department". */
 export function summarizeViewerAccess(
-  { fields, openFields, mainDateId, widgets }: ViewerAccess,
+  { fields, openFields, mainDateName, widgets }: ViewerAccess,
   t: TFunction<'editor'>,
   getMeasureName: (widget: WidgetDefinition) => string,
 ): string[] {
@@ -37,10 +37,10 @@ export function summarizeViewerAccess(
     const shownFields = listShownFields(widget, fields);
     // A sparkline or a comparison shows periods even if their date field is closed.
     const showsPeriods = !hasDimension(widget) || getComparison(widget) !== 'none';
-    const dateId = showsPeriods ? (widget.options.dateField ?? mainDateId) : undefined;
+    const dateName = showsPeriods ? (widget.options.dateField ?? mainDateName) : undefined;
     return formatFields(
       fields.filter(
-        (field) => openFields.includes(field) || shownFields.includes(field) || field.id === dateId,
+        (field) => openFields.includes(field) || shownFields.includes(field) || field.name === dateName,
       ),
     );
   });

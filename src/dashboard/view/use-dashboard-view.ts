@@ -4,15 +4,18 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type Grain, GRAINS } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
+import { pinFilters, restoreFilters } from '@core/queries/pinned-filters';
 import { getGroupFilters } from '@/utils/group-filters';
 import { MAX_FILTERS_PER_REQUEST } from '@core/common/limits';
 import type { ChartResult, Group, Series } from '@core/queries/results';
 
+import { useFieldRenames } from '@/contexts/field-renames-context';
 import { showToast } from '@/lib/toast';
 import { getDashboardQueries } from '../widget-query';
 import {
   addDrills,
   EMPTY_VIEW,
+  mapViewFilters,
   setFilters,
   setGrains,
   toViewSnapshot,
@@ -41,13 +44,17 @@ function getFinerGrain({ timeline }: ChartResult, group: Group): Grain | undefin
 export function useDashboardView(dashboardId: string) {
   const { t } = useTranslation(['filters', 'common']);
   const { isReady, filters: globalFilters, setFilters: setGlobalFilters } = useGlobalFilters();
-  const widgets = useDashboard(dashboardId).data?.widgets;
+  const content = useDashboard(dashboardId).data;
+  const widgets = content?.widgets;
+  const datasetIds = content?.dashboard.datasetIds;
+  const renames = useFieldRenames();
   const guardView = useViewGuard();
-  const filters = useViewStore(
-    useShallow(({ views }) => [
-      ...globalFilters,
-      ...toViewSnapshot(views[dashboardId] ?? EMPTY_VIEW).filters,
-    ]),
+  const pinnedFilters = useViewStore(
+    useShallow(({ views }) => toViewSnapshot(views[dashboardId] ?? EMPTY_VIEW).filters),
+  );
+  const filters = useMemo(
+    () => [...globalFilters, ...restoreFilters(pinnedFilters, renames, datasetIds ?? [])],
+    [globalFilters, pinnedFilters, renames, datasetIds],
   );
   const grains = useViewStore(
     useShallow(({ views }) => toViewSnapshot(views[dashboardId] ?? EMPTY_VIEW).grains),
@@ -59,12 +66,13 @@ export function useDashboardView(dashboardId: string) {
     }
 
     function getCurrentView(): ViewState {
-      return useViewStore.getState().views[dashboardId] ?? EMPTY_VIEW;
+      const view = useViewStore.getState().views[dashboardId] ?? EMPTY_VIEW;
+      return mapViewFilters(view, (viewFilters) => restoreFilters(viewFilters, renames, datasetIds ?? []));
     }
 
     function withGlobalFilters(view: ViewState, nextGlobalFilters = globalFilters): ViewSnapshot {
       const snapshot = toViewSnapshot(view);
-      return { ...snapshot, filters: [...nextGlobalFilters, ...snapshot.filters] };
+      return { ...snapshot, filters: pinFilters([...nextGlobalFilters, ...snapshot.filters], renames) };
     }
 
     function splitByOwner(allFilters: Filter[]): [ViewState, Filter[]] {
@@ -80,7 +88,10 @@ export function useDashboardView(dashboardId: string) {
         return;
       }
       guardView(getQueries(snapshot), () => {
-        saveView(dashboardId, view);
+        saveView(
+          dashboardId,
+          mapViewFilters(view, (viewFilters) => pinFilters(viewFilters, renames)),
+        );
         if (getFilterListSignature(nextGlobalFilters) !== getFilterListSignature(globalFilters)) {
           setGlobalFilters(nextGlobalFilters);
           onGlobalChange?.();
@@ -129,7 +140,7 @@ export function useDashboardView(dashboardId: string) {
       getBookmarkQueries: (bookmark: SavedView) =>
         getQueries(withGlobalFilters(fromSavedView(bookmark), bookmark.globalFilters)),
     };
-  }, [dashboardId, widgets, globalFilters, setGlobalFilters, guardView, t]);
+  }, [dashboardId, widgets, datasetIds, renames, globalFilters, setGlobalFilters, guardView, t]);
 
   return useMemo(() => ({ isReady, filters, grains, ...actions }), [isReady, filters, grains, actions]);
 }

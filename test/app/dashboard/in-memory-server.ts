@@ -17,6 +17,7 @@ export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
     ...createScope(table, { today }),
     listFormulaFields: () => fields,
     stamp: { datasetId: 'orders', datasetVersion: 1, dataUpdatedAt },
+    renames: [],
     canBuild: true,
     getOpenFields: async (names) => fields.filter(({ name }) => names?.includes(name) ?? true),
     loadTable: async () => table,

@@ -15,6 +15,7 @@ export function createFacetDataset(table, { grants = [{}], widgets = [] } = {}) 
   return {
     calendar,
     stamp: {},
+    renames: [],
     widgets: widgets.map((widget) => widgetDefinitionSchema.parse(widget)),
     grants: grants.map(({ fieldNames, rowScope = [[]] }) => ({
       fields: table.fields.filter(({ name }) => fieldNames?.includes(name) ?? true),

@@ -1,4 +1,4 @@
-import { MAX_DATASETS_PER_WORKSPACE } from '@server/datasets/loads/size-limits';
+import { MAX_DATASETS_PER_WORKSPACE } from '@core/common/limits';
 import { getDatasetRef } from '@server/datasets/stored-dataset';
 import { getCapacity } from '@server/memory/capacity';
 import { getDatabase } from '@server/platform/firebase';

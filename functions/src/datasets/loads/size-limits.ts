@@ -1,4 +1,4 @@
-import { MEBIBYTE } from '@core/common/limits';
+import { MAX_DATASETS_PER_WORKSPACE, MEBIBYTE } from '@core/common/limits';
 import { DomainError } from '@core/errors/domain-error';
 import { AggregateField, type Query } from 'firebase-admin/firestore';
 
@@ -6,8 +6,6 @@ import { getCapacity, GIBIBYTE } from '../../memory/capacity';
 import { getDatabase } from '../../platform/firebase';
 import { countBytes, countRows, type Run } from '../segments/manifest';
 import type { StoredDataset } from '../stored-dataset';
-
-export const MAX_DATASETS_PER_WORKSPACE = 500;
 
 /** Deleted datasets count until they are purged. The queries lock nothing, so concurrent loads all pass. */
 function queryDatasets(workspaceId: string): Query {

@@ -14,6 +14,7 @@ import type { Caller } from '../../platform/callable';
 import { createResponseSizeCheck } from '../../platform/response-size';
 import { createTableProvider } from '../../queries/table-provider';
 import { requireModifiableDataset } from '../dataset-access';
+import { linkDataset } from '../lookups/linked-dataset';
 import { mayShareValues } from '../segments/column-statistics';
 import { createValueReader, listRowRange } from '../segments/column-values';
 import { locateRuns, type Run } from '../segments/manifest';
@@ -91,7 +92,9 @@ export async function getEditableRows({ datasetId }: ParsedInput<'getEditableRow
   if (dataset.rowCount > MAX_EDITABLE_ROWS) {
     throw new DomainError('datasetTooLargeToEdit', { maxRows: MAX_EDITABLE_ROWS });
   }
-  const table = await createTableProvider(dataset).loadTable(dataset.fields.map(({ name }) => name));
+  const table = await createTableProvider(await linkDataset(dataset)).loadTable(
+    dataset.fields.map(({ name }) => name),
+  );
   const columns = dataset.fields.map((field) => getColumn(table, field));
   const rows = readRows(columns, range(table.rowCount));
   const checkResponseSize = createResponseSizeCheck();

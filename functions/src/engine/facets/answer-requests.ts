@@ -5,7 +5,9 @@ import { type FacetsResult, findFacet, SUGGESTED_FIELD_COUNT, type ValuesResult 
 import type { ParsedQueryRequest } from '@core/api/queries';
 import type { Calendar } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
+import type { FieldRename } from '@core/datasets/field-references';
 import { type Field, getFieldKey } from '@core/datasets/fields';
+import { resolveFilters } from '@core/queries/pinned-filters';
 import type { DatasetStamp } from '@core/queries/results';
 
 import { computeFacet, filterByColumnType } from './compute-facet';
@@ -18,8 +20,19 @@ import type { Table } from '../table';
 
 export interface FacetDataset extends GrantedDataset {
   stamp: DatasetStamp;
+  renames: readonly FieldRename[];
   calendar: Calendar;
   loadTable: (fieldNames: readonly string[]) => Promise<Table>;
+}
+
+function resolveCountFilters(
+  { stamp, renames }: FacetDataset,
+  { filters, selections }: CountFilters,
+): CountFilters {
+  return {
+    filters: resolveFilters(filters, stamp.datasetId, renames),
+    selections: resolveFilters(selections, stamp.datasetId, renames),
+  };
 }
 
 async function loadFieldRows(
@@ -29,8 +42,9 @@ async function loadFieldRows(
   scans: ScanCache,
 ): Promise<FieldRows[]> {
   const parts = await Promise.all(
-    datasets.map(async ({ grants, calendar, loadTable }) => {
-      const plan = planFieldCount(grants, field, filters, calendar);
+    datasets.map(async (dataset) => {
+      const { grants, calendar, loadTable } = dataset;
+      const plan = planFieldCount(grants, field, resolveCountFilters(dataset, filters), calendar);
       return plan ? [selectFieldRows(await loadTable(getPlanFieldNames(plan)), plan, scans)] : [];
     }),
   );
@@ -43,8 +57,9 @@ async function countMatchingRows(
   scans: ScanCache,
 ): Promise<number> {
   const rowCounts = await Promise.all(
-    datasets.map(async ({ grants, calendar, loadTable }) => {
-      const plan = planRowCount(grants, filters, calendar);
+    datasets.map(async (dataset) => {
+      const { grants, calendar, loadTable } = dataset;
+      const plan = planRowCount(grants, resolveCountFilters(dataset, filters), calendar);
       return selectPlannedRows(await loadTable(getPlanFieldNames(plan)), plan, scans).rows.length;
     }),
   );

@@ -2,7 +2,8 @@ import { sort } from 'd3-array';
 
 import { type FilterableField, getFacetKey } from '@core/api/facets';
 import { type Field, type FieldType, getFieldKey } from '@core/datasets/fields';
-import { getWidgetFieldNames, type WidgetDefinition } from '@core/widgets/widgets';
+import { getWidgetFieldNames } from '@core/widgets/widget-fields';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import type { Grant } from './plan-count';
 

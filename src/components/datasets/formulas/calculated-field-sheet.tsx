@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { ANALYSIS_CALLABLES } from '@core/api/analysis';
-import type { Dataset } from '@core/datasets/datasets';
+import type { CalculatedField, Dataset } from '@core/datasets/datasets';
 import type { FieldType } from '@core/datasets/fields';
 import type { DomainError } from '@core/errors/domain-error';
 import { MAX_FIELD_NAME_LENGTH } from '@core/common/limits';
@@ -26,8 +26,6 @@ import type { SheetControl } from '@/hooks/use-sheet-state';
 import { FieldChangeDialog, type WidgetTitleProps } from '../field-change-dialog';
 import { getMistakeRange } from './formula-editing';
 import { FormulaEditor } from './formula-editor';
-
-export type CalculatedField = Dataset['calculatedFields'][number];
 
 const formSchema = ANALYSIS_CALLABLES.saveCalculatedField.input.pick({ name: true, formula: true });
 type FormValues = z.output<typeof formSchema>;

@@ -3,7 +3,8 @@ import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Dataset } from '@core/datasets/datasets';
+import { type CalculatedField, type Dataset, listFieldRenames, listFields } from '@core/datasets/datasets';
+import { createNameMapper, mapFormulaFields } from '@core/datasets/field-references';
 import { MAX_CALCULATED_FIELDS } from '@core/datasets/formulas';
 import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
@@ -21,7 +22,7 @@ import { iconSize } from '@/theme/tokens';
 
 import { useSheetState } from '@/hooks/use-sheet-state';
 import { FieldChangeDialog, type WidgetTitleProps } from '../field-change-dialog';
-import { type CalculatedField, CalculatedFieldSheet } from './calculated-field-sheet';
+import { CalculatedFieldSheet } from './calculated-field-sheet';
 
 interface CalculatedFieldsCardProps extends WidgetTitleProps {
   dataset: Dataset;
@@ -29,7 +30,12 @@ interface CalculatedFieldsCardProps extends WidgetTitleProps {
 }
 
 export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: CalculatedFieldsCardProps) {
-  const { id: datasetId, fields, calculatedFields } = dataset;
+  const datasetId = dataset.id;
+  const toName = createNameMapper(listFieldRenames(dataset));
+  const calculatedFields = dataset.calculatedFields.map((field) => ({
+    ...field,
+    formula: mapFormulaFields(field.formula, toName),
+  }));
   const { t } = useTranslation(['analysis', 'common']);
   const isOffline = useIsOffline();
   const sheet = useSheetState<CalculatedField | null>();
@@ -40,7 +46,7 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
   if (!isEditable && calculatedFields.length === 0) return null;
 
   const isFull =
-    calculatedFields.length >= Math.min(MAX_CALCULATED_FIELDS, MAX_FIELDS_PER_DATASET - fields.length);
+    calculatedFields.length >= MAX_CALCULATED_FIELDS || listFields(dataset).length >= MAX_FIELDS_PER_DATASET;
 
   const renderField = (field: CalculatedField) => (
     <ListRow

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
-import type { Dataset } from '@core/datasets/datasets';
+import { type Dataset, listFormulaFields } from '@core/datasets/datasets';
 import type { FieldType } from '@core/datasets/fields';
 
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -13,11 +13,10 @@ import { useFormulaPreview } from './use-formula-preview';
 
 const CHIP_ORDER: readonly FieldType[] = ['number', 'date', 'text'];
 
-/** The stored fields and the calculated ones before `fieldName`, numbers first. */
-function listChipFields({ fields, calculatedFields }: Dataset, fieldName: string | undefined) {
-  const index = calculatedFields.findIndex(({ name }) => name === fieldName);
-  const earlierFields = index < 0 ? calculatedFields : calculatedFields.slice(0, index);
-  return sort([...fields, ...earlierFields], ({ type }) => CHIP_ORDER.indexOf(type));
+/** The visible fields that the formula may use, numbers first. */
+function listChipFields(dataset: Dataset, fieldName: string | undefined) {
+  const fields = listFormulaFields(dataset, fieldName).filter(({ isHidden }) => !isHidden);
+  return sort(fields, ({ type }) => CHIP_ORDER.indexOf(type));
 }
 
 interface FormulaEditorProps {

@@ -1,3 +1,4 @@
+import { datasetSchema } from '@core/datasets/datasets';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DomainError } from '@core/errors/domain-error';
@@ -10,7 +11,17 @@ import { insertToken } from '@/components/datasets/formulas/formula-editing';
 import { createQueryHandler, pressButtons } from './support';
 
 const MARGIN = { name: 'Margin', type: 'number', formula: '[amount] - [cost]' };
-const DATASET = { id: 'orders', fields: WEEKLY_ORDERS.fields, calculatedFields: [MARGIN] };
+const DATASET = datasetSchema.parse({
+  id: 'orders',
+  workspaceId: 'workspace-1',
+  name: 'Orders',
+  ownerId: 'user-1',
+  fields: WEEKLY_ORDERS.fields,
+  calculatedFields: [MARGIN],
+  rowCount: WEEKLY_ORDERS.rowCount,
+  version: 1,
+  updatedAt: 0,
+});
 
 function renderCard({ isEditable = true, ...options } = {}) {
   return renderWithProviders(

@@ -1,0 +1,59 @@
+import { type FieldMapper, listReferences, mapFilterFields } from '../datasets/field-references';
+import type { WidgetDefinition, WidgetOptionKey, WidgetOptions } from './widgets';
+
+type OptionValues = Required<WidgetOptions>;
+type OptionMapper<Value> = (value: Value, mapField: FieldMapper) => Value;
+
+const mapName: OptionMapper<string> = (name, mapField) => mapField(name);
+
+/** Null for an option that names no field. */
+const OPTION_MAPPERS: { [Key in WidgetOptionKey]: OptionMapper<OptionValues[Key]> | null } = {
+  caption: null,
+  columns: (names, mapField) => names.map((name) => mapField(name)),
+  comparison: null,
+  dateField: mapName,
+  denominator: mapName,
+  format: null,
+  goodDirection: null,
+  grain: null,
+  isBinned: null,
+  rowSort: (rowSort, mapField) => ({ ...rowSort, field: mapField(rowSort.field) }),
+  seriesLayout: null,
+  sort: null,
+  splitBy: mapName,
+  target: null,
+  topCount: null,
+  transform: null,
+};
+
+/** Generic, so that the compiler can match the value with its mapper. */
+function mapOption<Key extends WidgetOptionKey>(
+  key: Key,
+  value: OptionValues[Key] | undefined,
+  mapField: FieldMapper,
+) {
+  const mapValue = OPTION_MAPPERS[key];
+  return mapValue && value !== undefined ? mapValue(value, mapField) : value;
+}
+
+/** `widget` with `mapField` applied to every reference to a field of its dataset. */
+export function mapWidgetFields<Widget extends WidgetDefinition>(
+  widget: Widget,
+  mapField: FieldMapper,
+): Widget {
+  const { dimension, measure, localFilters } = widget;
+  const options: WidgetOptions = widget.options;
+  const optionKeys = Object.keys(options) as WidgetOptionKey[];
+  return {
+    ...widget,
+    dimension: dimension && mapField(dimension),
+    measure: measure && mapField(measure),
+    localFilters: mapFilterFields(localFilters, mapField),
+    options: Object.fromEntries(optionKeys.map((key) => [key, mapOption(key, options[key], mapField)])),
+  };
+}
+
+/** The fields that a definition names, in no particular order and possibly repeated. */
+export function getWidgetFieldNames(definition: WidgetDefinition): string[] {
+  return listReferences(definition, mapWidgetFields);
+}
