@@ -105,6 +105,13 @@ describe('stacked tables', () => {
   });
 });
 
+test.each([
+  ['a heading of a section', 'day,site,kg\n2026-05-01,X,4\n\nJune,draft,\n2026-06-01,Y,7\n2026-06-02,Y,2'],
+  ['a word among numbers, where a blank line follows every row', 'site,kg\n\nX,4\n\nY,lost\n\nZ,7'],
+])('%s starts no second table', async (_kind, content) => {
+  expect(await listOptionsAsked(content)).toEqual(['invalidValues']);
+});
+
 test('the lines of a printed list are not rows', async () => {
   const preview = await previewFile(
     '-----------\n|bin|  kg |\n|---|-----|\n|A  | 4,5 |\n|B  | 1,5-|\n-----------',

@@ -22,6 +22,8 @@ const MIN_TYPED_SHARE = 0.6;
 const SAMPLE_CELL_COUNT = 2_000;
 /** Up to this many lone texts are taken for headings and footnotes. */
 const MAX_NOTE_COUNT = 50;
+/** Fewer than a month has days. */
+const MAX_SHORT_YEAR_COUNT = 25;
 /** A number is proposed as a date only if it falls in these years. */
 const LIKELY_DAYS = { from: toEpochDay(1950, 1, 1), to: toEpochDay(2070, 1, 1) };
 
@@ -51,7 +53,9 @@ function holdsOutlineCodes(name: string, texts: string[]): boolean {
 function holdsDaysWithoutYear(texts: string[]): boolean {
   if (!texts.every((text) => /^\p{L}+\W*\d\d?$/u.test(text))) return false;
   const dates = texts.map((text) => getDateParts(parseUtcDate(text).readings[0] ?? NaN));
-  return new Set(dates.map(({ year }) => year)).size > Math.max(3, new Set(texts).size / 3);
+  const yearCount = new Set(dates.map(({ year }) => year)).size;
+  if (dates.every(({ month }) => month === dates[0]?.month)) return yearCount > 1;
+  return yearCount > Math.min(MAX_SHORT_YEAR_COUNT, Math.max(3, new Set(texts).size / 3));
 }
 
 function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {

@@ -1,4 +1,4 @@
-import { classifyCell } from '../cells/cell-type';
+import { classifyCell, isValueType } from '../cells/cell-type';
 import {
   countFilledCells,
   formatRawCell,
@@ -42,6 +42,14 @@ function repeatsRow({ cells }: RawRow, headerRow: RawRow): boolean {
   );
 }
 
+/** A section's heading has a few labels, but a header names every number and date, except perhaps the first column. */
+function isHeaderOf(row: RawRow, dataRow: RawRow): boolean {
+  return (
+    namesValuesOf(row, dataRow) &&
+    dataRow.cells.every((cell, index) => index === 0 || isFilled(row.cells[index]) || !isValueType(classifyCell(cell)))
+  );
+}
+
 /**
  * Divides rows among tables. A table starts at names that are set apart from the rows above and stand above
  * values. A repeat of the header starts one only under a title of its own, since joined files and pages repeat it too.
@@ -50,6 +58,9 @@ class TableSplitter {
   readonly outlines: TableOutline[] = [];
   private isInSelectedTable = false;
   private previousRow: RawRow | undefined;
+  private lastRowNumber = -Infinity;
+  /** 2 in a file with a blank line after every row. */
+  private minRowStep = Infinity;
   /** Lone texts, which are titles if a header follows them and data otherwise. */
   private pendingTitles: { row: RawRow; text: string }[] = [];
   /** Names, which are a header if values follow them. */
@@ -63,6 +74,8 @@ class TableSplitter {
 
   addRow(row: RawRow): void {
     const { header } = this.table;
+    this.minRowStep = Math.min(this.minRowStep, row.rowNumber - this.lastRowNumber);
+    this.lastRowNumber = row.rowNumber;
     this.resolvePendingHeader(row);
     if (row.rowNumber === header.rowNumber) {
       this.startTable(row);
@@ -87,7 +100,7 @@ class TableSplitter {
   private canStartTable(row: RawRow): boolean {
     const { previousRow } = this;
     if (!previousRow) return this.outlines.length === 0;
-    const isSetApart = row.rowNumber > previousRow.rowNumber + 1;
+    const isSetApart = row.rowNumber > previousRow.rowNumber + this.minRowStep;
     return (
       isSetApart && countFilledCells(row) > 1 && (!this.isInSelectedTable || namesValuesOf(row, previousRow))
     );
@@ -97,7 +110,7 @@ class TableSplitter {
     const row = this.pendingHeader;
     if (!row) return;
     this.pendingHeader = undefined;
-    const isHeader = nextRow !== undefined && namesValuesOf(row, nextRow);
+    const isHeader = nextRow !== undefined && isHeaderOf(row, nextRow);
     if (!isHeader || (this.table.isJoined && this.isInSelectedTable)) this.addDataRow(row);
     if (isHeader) this.startTable(row);
   }

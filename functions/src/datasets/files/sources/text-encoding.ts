@@ -18,25 +18,25 @@ const OFFERED_ENCODINGS = [
   'big5',
   'shift_jis',
   'euc-kr',
-  'utf-8',
 ];
 const SAMPLE_BYTES = 8_192;
 const SAMPLE_CONTEXT_LENGTH = 20;
 const NON_ASCII = /[^\p{ASCII}]/u;
 
-/** Without `stream`, Node 20 and 22 decode windows-1252 as Latin-1, which loses the euro sign. */
-function decodeBytes(bytes: Buffer, encoding: string): string {
+/** Without `stream`, Node 20 decodes windows-1252 as Latin-1, which loses the euro sign. */
+function decodeBytes(bytes: Buffer, encoding: string, { fatal = true } = {}): string {
   try {
-    return new TextDecoder(encoding).decode(bytes, { stream: encoding !== 'utf-8' });
-  } catch {
-    throw new DomainError('invalidInput', { detail: `encoding: unknown label “${encoding}”` });
+    return new TextDecoder(encoding, { fatal }).decode(bytes, { stream: encoding !== 'utf-8' });
+  } catch (error) {
+    if (error instanceof RangeError) throw new DomainError('invalidInput', { detail: `encoding: unknown label “${encoding}”` });
+    throw new DomainError('fileMalformed', { format: encoding });
   }
 }
 
-/** The first line that differs between encodings; undefined if `text` is not lines of text at all. */
+/** The first line that differs between encodings; undefined if `text` is not valid lines of text. */
 function findSampleLine(text: string): string | undefined {
   const lines = text.split(/[\r\n]+/);
-  if (lines.length < 2 || lines.slice(0, 3).join('').includes('\0')) return undefined;
+  if (lines.length < 2 || text.includes('\uFFFD') || lines.slice(0, 3).join('').includes('\0')) return undefined;
   const line = lines.find((candidate) => NON_ASCII.test(candidate)) ?? lines[0] ?? '';
   const start = Math.max(0, line.search(NON_ASCII) - SAMPLE_CONTEXT_LENGTH);
   return quoteText(line.slice(start).replaceAll('\t', ' '));
@@ -47,7 +47,7 @@ function askForEncoding(bytes: Buffer, log: QuestionLog): string | undefined {
   const start = Math.max(0, firstIndex - SAMPLE_BYTES / 2);
   const sampleBytes = bytes.subarray(start, start + SAMPLE_BYTES);
   const offers = OFFERED_ENCODINGS.flatMap((encoding) => {
-    const sample = findSampleLine(decodeBytes(sampleBytes, encoding));
+    const sample = findSampleLine(decodeBytes(sampleBytes, encoding, { fatal: false }));
     return sample === undefined ? [] : [{ encoding, sample }];
   });
   if (offers.length === 0) throw new DomainError('fileMalformed', { format: 'CSV' });
