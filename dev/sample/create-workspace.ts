@@ -85,7 +85,11 @@ async function populateWorkspace(workspaceId: string, timeZone: string, { admin,
   const { datasetId } = await analyst.call('createDataset', {
     workspaceId,
     name: 'Orders',
-    fields: ORDER_FIELDS,
+    fields: ORDER_FIELDS.map((field) =>
+      ['Amount', 'Profit'].includes(field.name)
+        ? { ...field, format: { style: 'currency', currency: 'USD' } }
+        : field,
+    ),
   });
   const history = await loadOrders(analyst, datasetId, getToday(timeZone));
 

@@ -26,7 +26,9 @@ describe('the encoding', () => {
   });
 
   test('is refused if the bytes are not valid in it', async () => {
-    await expect(readFile(content, types, { options: { encoding: 'utf-8' } })).rejects.toThrow('not valid utf-8');
+    await expect(readFile(content, types, { options: { encoding: 'utf-8' } })).rejects.toThrow(
+      'not valid utf-8',
+    );
   });
 
   test('that a dataset remembers is not applied to a UTF-8 file', async () => {

@@ -17,6 +17,18 @@ describe('a totals row is found', () => {
     ['first', 'page,views|All pages,900|Home,650|Pricing,250', [2]],
     ['twice in a row', 'ad,state,spend|A,On,1.25|B,Off,3|Total: Search,--,4.25|Total: All,--,4.25', [4, 5]],
     ['with rounded rows', 'team,share|A,33.3|B,33.3|C,33.3|Total,100', [5]],
+    ['with a mean, under unknown words', 'a,b|w,1200|x,2700|y,3300|Kaikki,7200|Keskiarvo,2400', [5, 6]],
+    [
+      'dated at the end of its month',
+      'day,item,net|2026-01-03,a,5|2026-01-09,b,8|2026-01-31,Total,13|2026-02-03,a,4|2026-02-28,Total,4',
+      [4, 6],
+    ],
+    ['as a balance below a statement', 'day,text,net|2026-01-03,a,5|2026-01-09,b,8||,Balance,913', [5]],
+    [
+      'as a repeat of the total above',
+      'line,eur|Sales,700|Goods,300|Gross profit,400|Net income,400',
+      [4, 5],
+    ],
     ['as a mean', 'rep,deals|Ana,3|Bo,4|Cy,9|Average,5.33', [5]],
     ['with a count after it', 'rep,deals|Ana,3|Bo,4|Cy,9|Sum,16|Count,3', [5, 6]],
     ['labelled in a later column', 'site,item,kg|X,a,4|X,b,9|X,Subtotal,13|Y,a,2|Y,Subtotal,2', [4, 6]],

@@ -190,7 +190,8 @@ test('file review', { tag: '@datasets' }, async ({ page, team }) => {
   }
 });
 
-test('pasted cells', { tag: '@datasets' }, async ({ page, team }) => {
+test('pasted cells', { tag: '@datasets' }, async ({ page, context, team }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openApp(page, team.analyst, { path: '/datasets/new' });
   await page.evaluate(() => navigator.clipboard.writeText('Store\tNet\nLeeds\t40\nYork\t25\nTotal\t65\n'));
   await page.getByRole('button', { name: 'Paste from a spreadsheet' }).tap();

@@ -55,7 +55,7 @@ const profileColumn = memoizeByColumn((column: Column) =>
 );
 
 export function profileField(table: Table, field: Field): FieldProfile {
-  return { name: field.name, type: field.type, ...profileColumn(getColumn(table, field)) };
+  return { ...field, ...profileColumn(getColumn(table, field)) };
 }
 
 export function isYearColumn(column: Column): boolean {

@@ -10,14 +10,19 @@ import { FileFieldsCard } from './file-fields-card';
 import { changeFieldType, type ChoiceControl } from './import-choices';
 import { QuestionCards } from './question-cards';
 
+interface FileReadingProps extends Omit<ChoiceControl, 'guessedFields'> {
+  preview: FilePreview;
+  isNewDataset: boolean;
+}
+
 /** Beside the last rows, fewer of the first are enough. */
 const SHORT_SAMPLE_ROW_COUNT = 5;
 
 /** How the server reads the file, with the controls that change it. */
-export function FileReading({ preview, ...control }: ChoiceControl & { preview: FilePreview }) {
+export function FileReading({ preview, choices, isNewDataset, onChange }: FileReadingProps) {
   const { t } = useTranslation('imports');
-  const { choices, isNewDataset, onChange } = control;
   const { layout, fields, sampleRows, lastRows } = preview;
+  const control = { choices, onChange, guessedFields: isNewDataset ? fields : [] };
   const questionCards = <QuestionCards questions={preview.questions} {...control} />;
   if (!layout) return questionCards;
 

@@ -59,7 +59,7 @@ export function skipColumn(choices: ImportChoices, name: string): ImportChoices 
 /** The props through which a part of the review shows and changes how the file is read. */
 export interface ChoiceControl {
   choices: ImportChoices;
-  /** A new dataset's field types can still change. */
-  isNewDataset: boolean;
+  /** The fields whose type can still change: those of a new dataset. */
+  guessedFields: Field[];
   onChange: (choices: ImportChoices) => void;
 }

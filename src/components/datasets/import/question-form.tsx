@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/i18n/language-store';
 import { spacing } from '@/theme/tokens';
+import { findField } from '@core/datasets/fields';
 import type { FileQuestion } from '@core/datasets/file-reading';
 
 import { ExpandableRows } from '../expandable-rows';
@@ -27,7 +28,7 @@ interface QuestionFormProps extends ChoiceControl {
 const COLLAPSED_SAMPLE_COUNT = 4;
 
 /** A question's cause, the rows that it concerns, and its choices. */
-export function QuestionForm({ question, choices, isNewDataset, onChange }: QuestionFormProps) {
+export function QuestionForm({ question, choices, guessedFields, onChange }: QuestionFormProps) {
   const { t } = useTranslation('imports');
   const language = useLanguage();
   const { option, samples, parameters } = question;
@@ -83,13 +84,15 @@ export function QuestionForm({ question, choices, isNewDataset, onChange }: Ques
             />
           ))
         )}
-        {option === 'invalidValues' && isNewDataset && question.reason !== 'formulaUncalculated' && (
-          <Chip
-            role="radio"
-            label={t('makeText')}
-            onPress={() => onChange(changeFieldType(choices, { name: column, type: 'text' }))}
-          />
-        )}
+        {option === 'invalidValues' &&
+          findField(guessedFields, column) &&
+          question.reason !== 'formulaUncalculated' && (
+            <Chip
+              role="radio"
+              label={t('makeText')}
+              onPress={() => onChange(changeFieldType(choices, { name: column, type: 'text' }))}
+            />
+          )}
         {isAboutCells && (
           <Chip role="radio" label={t('skipColumn')} onPress={() => onChange(skipColumn(choices, column))} />
         )}

@@ -8,7 +8,7 @@ import { useWrite } from '@/hooks/use-write';
 import { showToast } from '@/lib/toast';
 import { readPastedCells } from '@/services/file-upload';
 import type { Field } from '@core/datasets/fields';
-import type { FileQuestion, PastedCells } from '@core/datasets/file-reading';
+import type { PastedCells } from '@core/datasets/file-reading';
 
 import { type ImportChoices, NO_CHOICES } from './import-choices';
 import { QuestionCards } from './question-cards';
@@ -25,7 +25,7 @@ interface Paste {
 export function usePastedCells(fields: Field[] | undefined, onRead: (cells: PastedCells) => void) {
   const { t } = useTranslation('imports');
   const { workspaceId } = useWorkspace();
-  const [openPaste, setOpenPaste] = useState<(Paste & { questions: FileQuestion[] }) | null>(null);
+  const [openPaste, setOpenPaste] = useState<(Paste & { cells: PastedCells }) | null>(null);
   const reading = useWrite(({ text, choices }: Paste) =>
     readPastedCells({ workspaceId, text, fields, ...choices }),
   );
@@ -35,7 +35,7 @@ export function usePastedCells(fields: Field[] | undefined, onRead: (cells: Past
     setOpenPaste((current) => current && { ...current, ...paste });
     reading.mutate(paste, {
       onSuccess: (cells) => {
-        setOpenPaste(cells.questions.length > 0 ? { ...paste, questions: cells.questions } : null);
+        setOpenPaste(cells.questions.length > 0 ? { ...paste, cells } : null);
         if (cells.questions.length === 0) onRead(cells);
       },
     });
@@ -57,9 +57,9 @@ export function usePastedCells(fields: Field[] | undefined, onRead: (cells: Past
     <Sheet isOpen={openPaste !== null} title={t('paste.title')} onClose={cancelPaste}>
       {openPaste && (
         <QuestionCards
-          questions={openPaste.questions}
+          questions={openPaste.cells.questions}
           choices={openPaste.choices}
-          isNewDataset={fields === undefined}
+          guessedFields={fields ? [] : openPaste.cells.fields}
           onChange={(choices) => readPaste({ text: openPaste.text, choices })}
         />
       )}

@@ -71,7 +71,11 @@ function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
   const minTypedCount = MIN_TYPED_SHARE * typedCells.length;
 
   const dateTexts = listTexts('date');
-  if (dateTexts.length >= minTypedCount)
+  // A short statement's closing lines can be as many as its dates.
+  const hasOnlyFooterTexts =
+    dateTexts.length >= Math.max(2, typedCells.length / 3) &&
+    typedCells.slice(0, dateTexts.length).every(({ type }) => type === 'date');
+  if (dateTexts.length >= minTypedCount || hasOnlyFooterTexts)
     return holdsDaysWithoutYear(dateTexts) || (suggestsCode(name) && !suggestsDate(name)) ? 'text' : 'date';
 
   const numberTexts = listTexts('number');

@@ -46,7 +46,9 @@ function repeatsRow({ cells }: RawRow, headerRow: RawRow): boolean {
 function isHeaderOf(row: RawRow, dataRow: RawRow): boolean {
   return (
     namesValuesOf(row, dataRow) &&
-    dataRow.cells.every((cell, index) => index === 0 || isFilled(row.cells[index]) || !isValueType(classifyCell(cell)))
+    dataRow.cells.every(
+      (cell, index) => index === 0 || isFilled(row.cells[index]) || !isValueType(classifyCell(cell)),
+    )
   );
 }
 

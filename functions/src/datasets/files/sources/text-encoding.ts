@@ -28,7 +28,8 @@ function decodeBytes(bytes: Buffer, encoding: string, { fatal = true } = {}): st
   try {
     return new TextDecoder(encoding, { fatal }).decode(bytes, { stream: encoding !== 'utf-8' });
   } catch (error) {
-    if (error instanceof RangeError) throw new DomainError('invalidInput', { detail: `encoding: unknown label “${encoding}”` });
+    if (error instanceof RangeError)
+      throw new DomainError('invalidInput', { detail: `encoding: unknown label “${encoding}”` });
     throw new DomainError('fileMalformed', { format: encoding });
   }
 }
@@ -36,7 +37,8 @@ function decodeBytes(bytes: Buffer, encoding: string, { fatal = true } = {}): st
 /** The first line that differs between encodings; undefined if `text` is not valid lines of text. */
 function findSampleLine(text: string): string | undefined {
   const lines = text.split(/[\r\n]+/);
-  if (lines.length < 2 || text.includes('\uFFFD') || lines.slice(0, 3).join('').includes('\0')) return undefined;
+  if (lines.length < 2 || text.includes('\uFFFD') || lines.slice(0, 3).join('').includes('\0'))
+    return undefined;
   const line = lines.find((candidate) => NON_ASCII.test(candidate)) ?? lines[0] ?? '';
   const start = Math.max(0, line.search(NON_ASCII) - SAMPLE_CONTEXT_LENGTH);
   return quoteText(line.slice(start).replaceAll('\t', ' '));

@@ -37,7 +37,7 @@ const workbookViewsSchema = z.object({ WBView: z.array(z.object({ activeTab: z.c
 const recalculationSchema = z.object({ CalcPr: z.object({ fullCalcOnLoad: z.enum(['1', 'true']) }) });
 
 function getRows(worksheet: WorkSheet): (SheetRow | undefined)[] {
-  return (worksheet['!data'] ?? []) as SheetRow[];
+  return worksheet['!data'] ?? [];
 }
 
 function hasContent(cell: CellObject | undefined): boolean {

@@ -34,7 +34,12 @@ function getRequiredEvidence({ rowIndexes }: TotalsInput): number {
 /** The position in `rowIndexes` from which on a total can be one of the whole table. */
 function findEdgeStart({ rowIndexes, marks }: TotalsInput): number {
   const lastUnmarked = rowIndexes.findLastIndex((rowIndex) => !marks[rowIndex]);
-  return Math.max(Math.min(lastUnmarked + 1, rowIndexes.length - 1), rowIndexes.length - MAX_EDGE_ROWS);
+  // A mean may follow the total, but among very few rows a second candidate is too likely to agree by chance.
+  const unmarkedCount = rowIndexes.length > 4 ? 2 : 1;
+  return Math.max(
+    Math.min(lastUnmarked + 1, rowIndexes.length - unmarkedCount),
+    rowIndexes.length - MAX_EDGE_ROWS,
+  );
 }
 
 function weighWord({ kind }: Total, mark: RowMark | undefined): number {
@@ -65,6 +70,8 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
       !rejectedFamilies.has(family) &&
       (missBalances.get(family) ?? 0) < MAX_FAMILY_MISS_COUNT;
 
+    const isRecurringLabel = hasTotalWord(mark) && (familySizes.get(family) ?? 0) > 1;
+
     function isProven(total: Total): boolean {
       if ((total.isRepeat || hasOwnDate) && !hasTotalWord(mark)) return false;
       const evidence = total.evidence + (hasOwnDate ? 0 : weighWord(total, mark));
@@ -80,9 +87,7 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
 
     const total = scanner.tryTotal(rowIndex, isInFamily || isEdge ? mark : undefined, isEdge, (candidate) => {
       if (isProven(candidate)) provenRowIndexes.add(rowIndex);
-      return (
-        provenRowIndexes.has(rowIndex) || (isInFamily && (!hasOwnDate || (hasTotalWord(mark) && family > 1)))
-      );
+      return provenRowIndexes.has(rowIndex) || (isInFamily && (!hasOwnDate || isRecurringLabel));
     });
     if (total)
       totals.set(rowIndex, { ...total, isGrand: isEdge && total.isCumulative && total.kind !== 'derived' });

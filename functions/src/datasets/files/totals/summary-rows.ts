@@ -61,7 +61,7 @@ function findUnprovenTotals(
   });
 }
 
-/** Below the last row of data: lone texts that are set apart, and remarks that stand in a number or date column. */
+/** Below the last row of data: lone texts, remarks in a number or date column, and undated balances, once set apart. */
 function findFootnotes(
   { columns, rowNumbers, loneTextRows }: CollectedRows,
   totalRowIndexes: Set<number>,
@@ -73,16 +73,24 @@ function findFootnotes(
   // A statement starts each row with its date, so a word there, without any amount, is no transaction.
   const hasAmounts = columns.some(({ parsed }) => parsed.type === 'number');
   const leadingDateColumn = hasAmounts && columns[0]?.parsed.type === 'date' ? columns[0] : undefined;
+  const days = leadingDateColumn?.parsed.values ?? [];
+  const isUndated = (rowIndex: number) => Number.isNaN(days[rowIndex]) && !Number.isNaN(days[0]);
+  // Some files have a blank line after every row.
+  const rowStep = rowNumbers.length > 2 ? (rowNumbers[1] ?? 0) - (rowNumbers[0] ?? 0) : 1;
   const isSetApart = (rowIndex: number) =>
     totalRowIndexes.has(rowIndex - 1) ||
     (countValues(rowIndex) === 0 && leadingDateColumn?.invalidTexts?.has(rowIndex) === true) ||
-    (rowNumbers[rowIndex] ?? 0) > (rowNumbers[rowIndex - 1] ?? Infinity) + 1 ||
+    (rowNumbers[rowIndex] ?? 0) > (rowNumbers[rowIndex - 1] ?? Infinity) + rowStep ||
     (loneTextRows.has(rowIndex) &&
       (loneTextRows.get(rowIndex)?.isUnseparated === true || isRemark(rowIndex)));
 
   const lastRowIndexes = range(Math.max(1, rowNumbers.length - MAX_FOOTER_ROWS), rowNumbers.length);
   const lastDataPosition = lastRowIndexes.findLastIndex(
-    (rowIndex) => !totalRowIndexes.has(rowIndex) && !loneTextRows.has(rowIndex) && !isRemark(rowIndex),
+    (rowIndex) =>
+      !totalRowIndexes.has(rowIndex) &&
+      !loneTextRows.has(rowIndex) &&
+      !isRemark(rowIndex) &&
+      !isUndated(rowIndex),
   );
   const footer = lastRowIndexes
     .slice(lastDataPosition + 1)
@@ -94,7 +102,7 @@ function findFootnotes(
 
 function getLabel({ parsed, invalidTexts }: ReadColumn, rowIndex: number): string {
   const text = (parsed.type === 'text' ? parsed.values[rowIndex] : invalidTexts?.get(rowIndex)) ?? '';
-  return /[\p{L}\p{N}]/u.test(text) ? text : '';
+  return /\p{L}/u.test(text) ? text : '';
 }
 
 function excerptSummaryRow(

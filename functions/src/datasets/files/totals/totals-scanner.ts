@@ -87,7 +87,7 @@ export class TotalsScanner {
     if (best) return best;
     return (
       (mark && this.matchRecentRows(rowIndex)) ??
-      (hasWord || this.closedBlock ? this.matchDerived(rowIndex) : undefined)
+      (hasWord || this.closedBlock ? this.matchDerived(rowIndex, hasWord) : undefined)
     );
   }
 
@@ -102,7 +102,7 @@ export class TotalsScanner {
     return undefined;
   }
 
-  private matchDerived(rowIndex: number) {
+  private matchDerived(rowIndex: number, hasWord: boolean) {
     const block = this.levels[0] ?? this.allRows;
     const match = block.matchRow(rowIndex, 'derived', (value, { values, first, sum, count }) => {
       const totals = this.totalRowIndexes.map((totalRowIndex) => values[totalRowIndex] ?? NaN);
@@ -110,6 +110,8 @@ export class TotalsScanner {
       const results = earlier.flatMap((total) => [total - latest, total + latest]);
       // Revenue, less the costs that are listed below it.
       if (count > 1) results.push(2 * first - sum);
+      // Net income, where nothing lies between it and operating income.
+      if (count === 0 && hasWord) results.push(latest);
       return results.map((result) => weighEquality(value, result)).find((evidence) => evidence !== undefined);
     });
     return match && { match, block };
