@@ -55,7 +55,7 @@ const questionOptionsSchema = z.object({
 export type QuestionOption = keyof typeof questionOptionsSchema.shape;
 
 export const MAX_SCOPE_SIZE = 50;
-export const MAX_ANSWER_COUNT = 200;
+const MAX_ANSWER_COUNT = 200;
 
 /** Settles only the questions whose `scope` it covers. */
 const answerSchema = z.object({

@@ -13,7 +13,7 @@ import { findColumnIndexes, getTitles, type Header, toUniqueNames } from './head
 /** `firstDay` if the title states the year; otherwise only the period's first `month`. */
 type Period = { grain: Grain } & ({ firstDay: EpochDay } | { month: number });
 
-export type PeriodColumn = Period & {
+type PeriodColumn = Period & {
   name: string;
   /** What the title says besides the period, such as "Budget" in "Budget Q1". */
   measure: string;
