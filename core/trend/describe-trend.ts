@@ -11,7 +11,7 @@ export interface Sentence {
   emphasis?: string;
 }
 
-export interface TrendSubject {
+interface TrendSubject {
   trend: Trend;
   grain: Grain;
   /** In date order. */
@@ -22,7 +22,7 @@ export interface TrendSubject {
   isMix?: boolean;
 }
 
-export interface TrendWording {
+interface TrendWording {
   t: TFunction<'trends'>;
   /** An actual value. */
   formatValue: (value: number | null) => string;

@@ -43,13 +43,13 @@ test('what changed, rows and breakdown', async ({ page, context, team }) => {
     ['Median order', 'change-median'],
   ]) {
     await runValueAction(getTile(page, title), new RegExp(`^${title}: `), 'What changed?');
-    await getButton(page, /^Focus on/).waitFor();
+    await getSheet(page, 'What changed?').getByRole('radio').first().waitFor();
     await captureSheet(page, name);
     await closeSheet(page, 'What changed?');
   }
 
   await runValueAction(getTile(page, 'Revenue'), /^Revenue: /, 'What changed?');
-  await getButton(page, /^Focus on/).waitFor();
+  await getSheet(page, 'What changed?').getByRole('radio').first().waitFor();
   await captureSheet(page, 'change');
   await getButton(getSheet(page, 'What changed?'), 'See rows').tap();
   await page.getByRole('table').waitFor();

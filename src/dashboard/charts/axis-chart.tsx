@@ -17,7 +17,7 @@ import type { PlotInteraction } from './plot-cursor';
 import type { PlotContent, PlotLayout } from './plot-layout';
 import { TrendMarks } from './trend-marks';
 import { TrendSentence } from './trend-sentence';
-import { isInGap, summarizeTrend } from './trend-summary';
+import { isInGap, overlapsGap, summarizeTrend } from './trend-summary';
 import { formatTicks } from './value-axis';
 import { describeGroup } from '../details/value-details';
 import { getAxisGroups } from '../groups';
@@ -97,7 +97,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
 
   const bandLabels = groups.map((group) => {
     if (group.future) return t('details.upcoming');
-    return isInGap(group, trend) ? t('details.gap') : null;
+    return overlapsGap(group, result) ? t('details.gap') : null;
   });
   const renderMarks = ({ frame, fontSize }: PlotLayout) => (
     <>

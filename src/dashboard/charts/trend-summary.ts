@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { Group } from '@core/queries/results';
-import { type IsoDate, parseIsoDate } from '@core/time/calendar';
+import type { ChartResult, Group } from '@core/queries/results';
+import { addPeriods, formatIsoDate, type IsoDate, parseIsoDate } from '@core/time/calendar';
 import { describeTrend, type Sentence } from '@core/trend/describe-trend';
 import type { Trend } from '@core/trend/trend';
 
@@ -18,6 +18,13 @@ export function isInGap({ label, rowCount }: Group, trend: Trend | undefined): b
   return (
     rowCount === 0 && label !== null && !!trend?.gaps.some(({ from, to }) => from <= label && label <= to)
   );
+}
+
+/** Whether a gap takes in any day of the period. */
+export function overlapsGap({ label, other }: Group, { trend, timeline }: ChartResult): boolean {
+  if (label === null || other || !timeline || !trend?.gaps.length) return false;
+  const nextStart = formatIsoDate(addPeriods(parseIsoDate(label), timeline.grain, 1));
+  return trend.gaps.some(({ from, to }) => label <= to && from < nextStart);
 }
 
 /** The sentences above a chart of periods. Null for any other chart. */

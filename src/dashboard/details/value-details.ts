@@ -5,7 +5,7 @@ import { parseIsoDate } from '@core/time/calendar';
 
 import { type ChartSeries, getBarSegments, getSeriesLayout } from '../charts/chart-series';
 import type { SwatchStyle } from '../charts/swatch';
-import { isInGap } from '../charts/trend-summary';
+import { isInGap, overlapsGap } from '../charts/trend-summary';
 import { getComparedValue } from '../groups';
 import { getMeasureLabel } from '../measure-label';
 import type { ChangeDescription, WidgetPresenter } from '../widget-presenter';
@@ -50,10 +50,11 @@ export function getPreviousLabel({ result, formatters, t }: WidgetPresenter): st
     : getRangeName(timeline.previousRange, today, formatters);
 }
 
-function getPeriodNote({ result: { trend }, t }: WidgetPresenter, group: Group): string | undefined {
+function getPeriodNote({ result, t }: WidgetPresenter, group: Group): string | undefined {
+  const { trend } = result;
   if (group.future) return t('details.future');
-  if (group.partial) return t('details.partial');
   if (isInGap(group, trend)) return t('details.gap');
+  if (group.partial || overlapsGap(group, result)) return t('details.partial');
   const usualValue = trend?.usualValues[trend.unusual.indexOf(group.label ?? '')];
   if (usualValue === undefined || group.value === null) return undefined;
   return t(group.value > usualValue ? 'details.unusuallyHigh' : 'details.unusuallyLow');

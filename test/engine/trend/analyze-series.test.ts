@@ -36,6 +36,10 @@ describe('the latest stretch', () => {
     expect(analyzeTrend([1, 2, null, 3], 'week')).toBeNull();
   });
 
+  it('is unknown for values whose squares overflow', () => {
+    expect(analyzeTrend([1e200, 2e200, 3e200, 5e200], 'week')).toBeNull();
+  });
+
   it('is level in a constant series', () => {
     expect(analyzeTrend([0, 0, 0, 0], 'week')).toMatchObject({ slope: 0, onset: null });
   });

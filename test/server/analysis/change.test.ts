@@ -96,7 +96,10 @@ test('dateField selects the field that the periods apply to', async () => {
       { name: 'delivered', type: 'date' },
       { name: 'amount', type: 'number' },
     ],
-    rows: [['2026-03-30', '2026-04-02', 5]],
+    rows: [
+      ['2026-03-01', '2026-03-02', 1],
+      ['2026-03-30', '2026-04-02', 6],
+    ],
   });
   const widget = createWidgetDefinition(deliveriesId, { type: 'kpi', dimension: null });
   const request = { kind: 'change', widget, dateField: 'delivered', previous: MARCH, current: APRIL };

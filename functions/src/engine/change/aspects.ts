@@ -21,6 +21,8 @@ export interface Aspect {
   isExtensive: boolean;
   /** How far one unit in one row's measure moves its overall value. */
   getRowEffect: (totals: GroupTotals) => number;
+  /** The lowest variance to assume for a group. */
+  minGroupVariance?: number;
 }
 
 function createExtensiveAspect(getValues: Aspect['getValues'], rowEffect: number): Aspect {
@@ -43,6 +45,8 @@ function createIntensiveAspect(getValues: Aspect['getValues']): Aspect {
 }
 
 const TOTAL = createExtensiveAspect(({ values }) => values, 1);
+/** A count that has been at its ceiling for weeks can still miss one value by chance. */
+const DISTINCT_COUNT: Aspect = { ...TOTAL, minGroupVariance: 1 };
 const ROW_COUNT = createExtensiveAspect(({ rowCounts }) => rowCounts, 0);
 const OWN_VALUE = createIntensiveAspect(({ values }) => values);
 const VALUE_PER_ROW = createIntensiveAspect(({ values, rowCounts }) =>
@@ -59,5 +63,6 @@ export function listAspects(metric: Metric): [Aspect, ...Aspect[]] {
   if (getQuotientParts(metric)) return [MIX_AND_RATE, OWN_VALUE];
   const name = metric.expression.kind === 'input' ? metric.expression.input.name : null;
   // A distinct count or a closing balance does not add up, but it grows with its group.
-  return name && (name === 'distinct' || AGGREGATION_TRAITS[name].isAdditive) ? [TOTAL] : [OWN_VALUE];
+  if (name === 'distinct') return [DISTINCT_COUNT];
+  return name && AGGREGATION_TRAITS[name].isAdditive ? [TOTAL] : [OWN_VALUE];
 }

@@ -25,7 +25,7 @@ import { findPair } from './find-pair';
 
 type Method = ChangeResult['method'];
 
-export interface ChangeExplanation extends Pick<
+interface ChangeExplanation extends Pick<
   ChangeResult,
   'change' | 'method' | 'breakdowns' | 'verdict' | 'cause' | 'pair'
 > {

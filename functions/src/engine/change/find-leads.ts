@@ -5,6 +5,7 @@ import { greatest, least, sum } from 'd3-array';
 import { groupByValue } from '../dictionary';
 import { getNumberColumn } from '../formulas/formula-columns';
 import { listAllRows } from '../kernels/filter-rows';
+import { getQuotientParts } from '../metrics/metric';
 import { scanExtremes } from '../scans';
 import { getCriticalScore } from '../statistics';
 import { getColumn, type Grouping } from '../table';
@@ -25,8 +26,10 @@ export interface Lead extends Pick<FieldHistory, 'totals'> {
   rank: number;
 }
 
-/** Split among all tests. They overlap, so flat data gets a cause far less often than this. */
-const SIGNIFICANCE_LEVEL = 0.12;
+/** Split among the fields, and within a field among its groups. */
+const SIGNIFICANCE_LEVEL = 0.04;
+/** A median, an extreme or a distinct count is far from normal, and needs a higher score unless the whole moved. */
+const NON_NORMAL_SCORE_FACTOR = 1.5;
 /** A cause that stands out in another aspect must still have moved the metric itself by this score. */
 const MIN_METRIC_SCORE = 1;
 const MIN_EXPLAINED_FRACTION = 0.2;
@@ -80,6 +83,12 @@ function getExplainedFraction({ excesses, contributions, change }: Movement, gro
   return (otherShare > 0 ? excesses[group]! / otherShare : contributions.values[group]!) / change || 0;
 }
 
+/** Ranks groups where nothing shows their usual movement: high for a small one that holds much of the change. */
+function getConcentration(movement: Movement, group: number): number {
+  const fraction = Math.min(Math.max(getExplainedFraction(movement, group), 0), 1);
+  return fraction ** 4 * (1 / movement.varianceShares[group]! - 1);
+}
+
 function compareLeads(left: Lead, right: Lead): number {
   return (
     Number(right.isCause) - Number(left.isCause) ||
@@ -109,10 +118,12 @@ export function findLeads(
   });
   const changeScore = aspects[0]!.scorers[0]?.changeScore ?? null;
   const isChangeUnusual = changeScore === null ? null : Math.abs(changeScore) > MIN_UNUSUAL_CHANGE_SCORE;
+  const isNearNormal = query.metric.isAdditive || getQuotientParts(query.metric) !== null;
+  const scoreFactor = isNearNormal || isChangeUnusual ? 1 : NON_NORMAL_SCORE_FACTOR;
 
   const leads = candidates.map(({ field, groups, totals }, order) => {
-    const testCount = searchCount * candidates.length * groups.length * aspects.length;
-    const criticalScore = getCriticalScore(SIGNIFICANCE_LEVEL / testCount);
+    const testCount = searchCount * candidates.length * groups.length;
+    const criticalScore = scoreFactor * getCriticalScore(SIGNIFICANCE_LEVEL / testCount);
     // A field that only names the periods, such as a month, fits any change.
     const spansPeriods = groups.some(
       (group) => totals.previous.rowCounts[group]! * totals.current.rowCounts[group]! > 0,
@@ -132,7 +143,10 @@ export function findLeads(
       const evidence = isCause
         ? statistic ** 2 * (isChangeUnusual ? weight : 1)
         : (own ** 2 + metricScore ** 2) / 2;
-      const rank = (isRelevant ? evidence : 0) - Math.log(groups.length);
+      const rank =
+        isChangeUnusual === null && !isCause
+          ? getConcentration(aspects[0]!.movements[order]!, group)
+          : (isRelevant ? evidence : 0) - Math.log(groups.length);
       return { field, totals, group, explainedFraction, isCause, rank };
     };
     return least(groups.map(judgeGroup), compareLeads)!;

@@ -70,7 +70,7 @@ export function createScorer(
   function scoreGroup(group: number): GroupScore {
     const share = getExcessVarianceShare(movement, group);
     const estimate = estimateVariance(group, share);
-    const variance = share * Math.max(estimate.variance, minVariance);
+    const variance = Math.max(share * estimate.variance, share * minVariance, aspect.minGroupVariance ?? 0);
     // One large order is chance, unless it dwarfs the usual movement of the whole.
     const largestRow = Math.min(evidence.largestRowChanges[group]! * rowEffect, changeNoise);
     const noise = Math.sqrt(variance + Math.max(0, largestRow ** 2 - LARGEST_ROW_SHARE * variance));

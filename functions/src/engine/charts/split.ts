@@ -11,7 +11,7 @@ import type { ChartQuery } from './chart-query';
 import { createRankedAxis } from './ranked-axis';
 
 /** What a split chart aggregates: the selected rows, or their states by pair of dimension and split value. */
-export interface SplitSource {
+interface SplitSource {
   splitColumn: Column;
   byDimension: Grouping;
   bySplit: Grouping;

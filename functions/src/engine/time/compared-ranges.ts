@@ -85,7 +85,7 @@ export function listTrailingRanges(
   return ranges;
 }
 
-export interface Counterparts {
+interface Counterparts {
   /** For each period, the days that it stands against. Disjoint and ascending, but not checked against the data. */
   ranges: (Range | null)[];
   /** The counterpart of the whole filtered range, which `ranges` divide among all pages. Null without a start. */

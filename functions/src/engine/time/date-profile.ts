@@ -59,7 +59,7 @@ function findFirstMissingDay(cadence: Cadence, days: readonly EpochDay[], direct
 }
 
 /** `datedDays` are distinct and ascending. Null if there are none. */
-export function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile | null {
+function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile | null {
   const extent = findDateExtent(datedDays, today);
   if (!extent) return null;
   const days = [...datedDays.subarray(bisectLeft(datedDays, extent.from), bisectRight(datedDays, extent.to))];

@@ -1,21 +1,21 @@
-import { median, range } from 'd3-array';
+import { max, median, range } from 'd3-array';
 
 import { type AdjustedSeries, adjustSeries, type PeriodSeries } from './adjust-series';
 import { findOnset, type Onset } from './latest-stretch';
-import { type Point, toPoints } from './line-fit';
+import { getLineValue, type Point, toPoints } from './line-fit';
 import { estimateNoiseScales } from './noise';
 import {
   dropSuspects,
   findExcursions,
   findOutliers,
   type FittedPoint,
-  getResidualNoise,
+  clampPoints,
   SHARED_FRACTION,
 } from './outliers';
 import { MIN_CYCLE_COUNT } from './seasons';
 import { findSegments, getFittedValue, type Segment } from './segments';
 
-export interface SeriesWindow {
+interface SeriesWindow {
   /** Earlier periods lie outside the date filter. They only show what is usual. */
   firstFilteredIndex: number;
   /** The first period on the chart, which ends with the series. */
@@ -33,11 +33,13 @@ export interface SeriesAnalysis {
 }
 
 const MIN_POINT_COUNT = 4;
+/** Sums of squares of values beyond this power of ten, or its inverse, do not fit a double. */
+const MAX_EXPONENT = 120;
 /** Seasons are read from the whole series, and the rest from this many periods. */
 const MAX_FITTED_PERIOD_COUNT = 366;
 const MAX_EXCURSION_LENGTHS = { days: 7, coarser: 4 };
-/** Ordinary points are clamped to this many standard deviations, so that skewed noise fakes no turn. */
-const MAX_ORDINARY_SCORE = 2.5;
+/** A season's swing may differ by this fraction from one year to the next. */
+const SEASON_VARIATION = 0.5;
 
 /** Gives each point its level from a fit that outliers cannot bend, and its weight. */
 function fitRobustly(points: readonly Point[], series: PeriodSeries, adjusted: AdjustedSeries) {
@@ -96,8 +98,22 @@ function recursYearly(
     });
 }
 
+/** A short slope against what the chart shows, which a weaker season would explain, is taken as a level. */
+function levelSeasonalSlope(segment: Segment, series: PeriodSeries, adjusted: AdjustedSeries): Segment {
+  const { firstIndex, lastIndex, slope } = segment;
+  const getSeasonEffect = (index: number) => series.values[index]! - adjusted.values[index]!;
+  const offsetFraction =
+    (slope * (firstIndex - lastIndex)) / (getSeasonEffect(lastIndex) - getSeasonEffect(firstIndex));
+  const isExplained =
+    lastIndex - firstIndex < series.yearLength / 2 && offsetFraction > 0 && offsetFraction < SEASON_VARIATION;
+  // By day, the effect of the weekday would hide that of the season.
+  if (!isExplained || series.weekLength > 1) return segment;
+  return { ...segment, slope: 0, intercept: getLineValue(segment, (firstIndex + lastIndex) / 2) };
+}
+
 /** What can be claimed of a series. Null if too few of its filtered periods have a value. */
 export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): SeriesAnalysis | null {
+  if (Math.abs(Math.log10(max(series.values, Math.abs) || 1)) > MAX_EXPONENT) return null;
   const adjusted = adjustSeries(series, window.firstShownIndex);
   const points = toPoints(adjusted.values, adjusted.values.length - MAX_FITTED_PERIOD_COUNT);
   const isFiltered = ({ index }: Point) => index >= window.firstFilteredIndex;
@@ -108,13 +124,10 @@ export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): Serie
   const outliers = findOutliers(fittedPoints, excursions, { ...adjusted, isInteger });
   const ordinaryPoints = fittedPoints.filter((point) => !outliers.includes(point));
 
-  const noise = getResidualNoise(ordinaryPoints, adjusted);
-  const trendPoints = ordinaryPoints.filter(isFiltered).map(({ index, value, weight, level }): Point => {
-    const limit = (MAX_ORDINARY_SCORE * noise) / Math.sqrt(weight);
-    return { index, value: Math.min(Math.max(value, level - limit), level + limit), weight };
-  });
+  const trendPoints = clampPoints(ordinaryPoints, adjusted).filter(isFiltered);
   if (trendPoints.length < MIN_POINT_COUNT - 1) return null;
   const segments = findSegments(trendPoints, adjusted);
+  if (adjusted.hasYearlySeason) segments.push(levelSeasonalSlope(segments.pop()!, series, adjusted));
 
   // Daily business data nearly always has a weekday pattern, which under two weeks cannot reveal.
   const canMark = series.values.length >= MIN_CYCLE_COUNT * series.weekLength;

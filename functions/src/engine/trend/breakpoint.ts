@@ -15,29 +15,18 @@ export const MIN_SEGMENT_LENGTH = 3;
 
 /** Noise gains this much from a slope in under 1% of series. */
 const SLOPE_PENALTY = 7;
-/**
- * The penalties of two lines that meet and of two with a jump between them. Each also pays for trying every
- * position. `rivalPenalty` is that of the single slope that they compete with: against it, a step claims
- * only another shape, not more movement.
- */
+/** The penalties of two lines that meet, and of two with a jump between them. Each pays for trying every position. */
 const SHAPES = [
-  { hasLeftSlope: false, hasRightSlope: false, joinPenalty: Infinity, jumpPenalty: 20, rivalPenalty: 18 },
-  { hasLeftSlope: false, hasRightSlope: true, joinPenalty: 14, jumpPenalty: 26, rivalPenalty: SLOPE_PENALTY },
-  {
-    hasLeftSlope: true,
-    hasRightSlope: false,
-    joinPenalty: 13.5,
-    jumpPenalty: 26,
-    rivalPenalty: SLOPE_PENALTY,
-  },
-  {
-    hasLeftSlope: true,
-    hasRightSlope: true,
-    joinPenalty: 17.5,
-    jumpPenalty: 33,
-    rivalPenalty: SLOPE_PENALTY,
-  },
+  { hasLeftSlope: false, hasRightSlope: false, joinPenalty: Infinity, jumpPenalty: 13.5 },
+  { hasLeftSlope: false, hasRightSlope: true, joinPenalty: 14, jumpPenalty: 25 },
+  { hasLeftSlope: true, hasRightSlope: false, joinPenalty: 14, jumpPenalty: 25 },
+  { hasLeftSlope: true, hasRightSlope: true, joinPenalty: 17, jumpPenalty: 33 },
 ];
+/**
+ * Added to a step's gain. Noise fakes a step more easily than a turn, so against a level it needs more
+ * evidence. Against a slope it claims only another shape, not more movement, and needs less.
+ */
+const STEP_ALLOWANCES = { againstLevel: -6, againstSlope: 4.5 };
 
 export interface FitContext {
   points: readonly Point[];
@@ -66,14 +55,19 @@ export function fitSingleLine(moments: Moments, noiseVariance: number): Line {
 export function findBreakpoint(context: FitContext, start: number, end: number): Breakpoint {
   const { points, readMoments, noiseVariance } = context;
   const levelCost = getSquaredError(readMoments(start, end), false) / noiseVariance;
-  const slopeCost = getSquaredError(readMoments(start, end), true) / noiseVariance;
+  const slopeCost = getSquaredError(readMoments(start, end), true) / noiseVariance + SLOPE_PENALTY;
+  const singleCost = Math.min(levelCost, slopeCost);
+  const stepRivalCost = Math.min(
+    levelCost + STEP_ALLOWANCES.againstLevel,
+    slopeCost + STEP_ALLOWANCES.againstSlope,
+  );
   let best: Breakpoint | undefined;
   let bestCost = Infinity;
   for (let position = start + MIN_SEGMENT_LENGTH; position <= end - MIN_SEGMENT_LENGTH; position++) {
     const left = readMoments(start, position);
     const right = readMoments(position, end);
     const knot = points[position - 1]!.index;
-    for (const { hasLeftSlope, hasRightSlope, joinPenalty, jumpPenalty, rivalPenalty } of SHAPES) {
+    for (const { hasLeftSlope, hasRightSlope, joinPenalty, jumpPenalty } of SHAPES) {
       const squaredError = getSquaredError(left, hasLeftSlope) + getSquaredError(right, hasRightSlope);
       const errorCost = squaredError / noiseVariance;
       if (best && errorCost + Math.min(joinPenalty, jumpPenalty) >= bestCost) continue;
@@ -95,7 +89,7 @@ export function findBreakpoint(context: FitContext, start: number, end: number):
         left: isJump ? leftLine : fitLineThrough(left, hasLeftSlope, knot, knotValue),
         right: isJump ? rightLine : fitLineThrough(right, hasRightSlope, knot, knotValue),
         isJump,
-        gain: Math.min(levelCost, slopeCost + rivalPenalty) - cost,
+        gain: (hasLeftSlope || hasRightSlope ? singleCost : stepRivalCost) - cost,
       };
     }
   }

@@ -29,7 +29,10 @@ export function findOnset(points: readonly Point[], segments: readonly Segment[]
   const position = points.findIndex(({ index }) => index === latest.firstIndex);
   const abruptFraction = (points[position]!.value - points[position - 1]!.value) / (levelAfter - levelBefore);
   const isBetweenLevels = previous.slope === 0 && latest.slope === 0;
-  if (isBetweenLevels || (latest.startsWithJump && abruptFraction >= MIN_ABRUPT_FRACTION)) {
+  // A gradual jump in the direction of either slope is only a steeper part of that slope.
+  const continuesSlope = [previous, latest].some(({ slope }) => slope * (levelAfter - levelBefore) > 0);
+  const isDistinct = abruptFraction >= MIN_ABRUPT_FRACTION || !continuesSlope;
+  if (isBetweenLevels || (latest.startsWithJump && isDistinct)) {
     return { kind: 'step', index: latest.firstIndex, levelBefore, levelAfter };
   }
   return { kind: 'turn', index: findTurnIndex(points, previous, latest), slopeBefore: previous.slope };

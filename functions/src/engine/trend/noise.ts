@@ -30,7 +30,7 @@ export function estimateLocalNoise(points: readonly Point[], { minNoise }: Noise
   return Math.max(spread / MEDIAN_NORMAL_DIFFERENCE, minNoise);
 }
 
-export interface NoiseSample {
+interface NoiseSample {
   residual: number;
   /** The fitted value, without the season. */
   level: number;

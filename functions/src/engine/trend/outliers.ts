@@ -1,4 +1,4 @@
-import { mean, sum } from 'd3-array';
+import { mean, median, sum } from 'd3-array';
 
 import { getCriticalScore, toStudentScore } from '../statistics';
 import { getLineValue, type Point } from './line-fit';
@@ -11,10 +11,14 @@ export interface FittedPoint extends Point {
 }
 
 const MIN_POINT_COUNT = 8;
-/** Normal noise passes it in 1% of charts of 50 periods. */
-const CRITICAL_SCORE = getCriticalScore(0.01 / 50);
+/** Normal noise passes it in 2% of charts of 50 periods. */
+const CRITICAL_SCORE = getCriticalScore(0.02 / 50);
 const SUSPECT_SCORE = 3;
+/** In a turbulent spell, an outlier must be `ratio` times the median deviation of the points within `radius`. */
+const LOCAL_NOISE = { radius: 7, ratio: 3.5 };
 const MIN_EXCURSION_SCORE = 3;
+/** `robust` is in median deviations, and its bounds are in standard deviations. */
+const CLAMP_SCORES = { robust: 5, min: 1.2, max: 2.5 };
 const MAX_OUTLIER_SHARE = 0.1;
 /** The standard deviation that rounding to whole numbers adds. */
 const ROUNDING_NOISE = Math.sqrt(1 / 12);
@@ -23,7 +27,7 @@ export const SHARED_FRACTION = 0.5;
 /** Where most values are zero, any activity would be extreme unless it has been seen this often. */
 const MIN_NONZERO_COUNT = 20;
 /** In heavy-tailed noise, the largest of 50 deviations is rarely this many times the next. More points lower it. */
-const TAIL_RATIO = { value: 3.5, pointCount: 50, exponent: 0.3 };
+const TAIL_RATIO = { value: 3, pointCount: 50, exponent: 0.3 };
 
 function getMedianOfThree(first: number, second: number, third: number): number {
   return Math.max(Math.min(first, second), Math.min(Math.max(first, second), third));
@@ -74,8 +78,23 @@ function getResidual({ value, level, weight }: FittedPoint): number {
   return (value - level) * Math.sqrt(weight);
 }
 
+function getMedianDeviation(points: readonly FittedPoint[]): number {
+  return median(points, (point) => Math.abs(getResidual(point))) ?? 0;
+}
+
+/** Moves far points towards their level, so that skewed noise fakes no turn or step. */
+export function clampPoints(points: readonly FittedPoint[], limits: NoiseLimits): Point[] {
+  const noise = getResidualNoise(points, limits);
+  const robustLimit = CLAMP_SCORES.robust * getMedianDeviation(points);
+  const limit = getMedianOfThree(CLAMP_SCORES.min * noise, robustLimit, CLAMP_SCORES.max * noise);
+  return points.map(({ index, value, weight, level }) => {
+    const maxDeviation = limit / Math.sqrt(weight);
+    return { index, weight, value: Math.min(Math.max(value, level - maxDeviation), level + maxDeviation) };
+  });
+}
+
 /** The standard deviation of the weighted residuals. */
-export function getResidualNoise(points: readonly FittedPoint[], limits: NoiseLimits): number {
+function getResidualNoise(points: readonly FittedPoint[], limits: NoiseLimits): number {
   const squaredError = sum(points, (point) => getResidual(point) ** 2);
   return Math.max(Math.sqrt(squaredError / getDegreesOfFreedom(points.length, limits)), limits.minNoise);
 }
@@ -141,9 +160,15 @@ export function findOutliers(
       ordinaryPoints.findLast((neighbor) => neighbor.index < index),
       ordinaryPoints.find((neighbor) => neighbor.index > index),
     ].every((neighbor) => !neighbor || (neighbor.value - neighbor.level) / (value - level) < SHARED_FRACTION);
+  const exceedsLocalNoise = (point: FittedPoint) => {
+    const neighbors = singlePoints.filter(
+      (other) => other !== point && Math.abs(other.index - point.index) <= LOCAL_NOISE.radius,
+    );
+    return Math.abs(getResidual(point)) > LOCAL_NOISE.ratio * getMedianDeviation(neighbors);
+  };
   const minExcursion = MIN_EXCURSION_SCORE * getResidualNoise(ordinaryPoints, limits);
   return [
-    ...[...extremePoints].filter(isIsolated),
+    ...[...extremePoints].filter(isIsolated).filter(exceedsLocalNoise),
     ...excursions.filter((run) => Math.abs(mean(run, getResidual)!) > minExcursion).flat(),
   ].sort((left, right) => left.index - right.index);
 }

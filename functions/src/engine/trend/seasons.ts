@@ -135,9 +135,11 @@ export function estimateSeason(
   // A peak of the season recurs in every cycle, so this limit keeps it and cuts only one-offs.
   const limit = quantile(deviations.map(Math.abs), 1 - 1 / cycleLength) ?? 0;
   const clamped = deviations.map((deviation) => Math.min(Math.max(deviation, -limit), limit));
+  const center = mean(clamped) ?? 0;
+  const centered = clamped.map((deviation) => deviation - center);
   const smooth = (series: Float64Array, radius: number) => computeWindowMeans(series, radius, 2 * radius + 1);
   const [best] = [...new Set([0, Math.round(SMOOTHING_RADIUS_SHARE * cycleLength)])]
-    .map((radius) => ({ radius, ...crossValidate(clamped, smooth(clamped, radius), phases) }))
+    .map((radius) => ({ radius, ...crossValidate(centered, smooth(centered, radius), phases) }))
     .filter(({ correlation, score }) => correlation > MIN_CORRELATION || score > MIN_SEASON_SCORE)
     .sort((left, right) => right.correlation - left.correlation);
   if (!best) return null;

@@ -20,7 +20,8 @@ export interface Segment extends Line {
 }
 
 const MAX_SPLIT_DEPTH = 5;
-const MAX_AUTOCORRELATION = 0.8;
+/** Longer streaks than this are movements that a reader sees, not noise. */
+const MAX_AUTOCORRELATION = 0.6;
 /** Few points estimate the autocorrelation poorly, so it is shrunk as if this many more had shown none. */
 const AUTOCORRELATION_PRIOR_WEIGHT = 15;
 /** A level, a slope and the breakpoint. */
@@ -108,7 +109,7 @@ export function findSegments(points: readonly Point[], limits: NoiseLimits): Seg
   }
 }
 
-/** The fitted value at `point`. Between two segments, the one that is nearer to its value applies. */
+/** The fitted value at `point`. Between two segments the nearer line applies, and after the last it may level off. */
 export function getFittedValue(
   segments: readonly Segment[],
   { index, value }: Omit<Point, 'weight'>,
@@ -117,6 +118,7 @@ export function getFittedValue(
     segments.findLast(({ firstIndex }) => firstIndex <= index) ?? segments[0]!,
     index,
   );
-  const later = getLineValue(segments.find(({ lastIndex }) => lastIndex >= index) ?? segments.at(-1)!, index);
+  const next = segments.find(({ lastIndex }) => lastIndex >= index) ?? segments.at(-1)!;
+  const later = getLineValue(next, Math.min(index, next.lastIndex));
   return Math.abs(later - value) < Math.abs(earlier - value) ? later : earlier;
 }
