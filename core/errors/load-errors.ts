@@ -7,6 +7,12 @@ export const LOAD_ERRORS = {
     de: 'Die Datei wiederholt Zeilen oder Tage, die der Datensatz schon enthält. Laden Sie sie mit overlap=skip ohne diese Zeilen, mit overlap=keep samt diesen Zeilen oder mit mode=upsert oder mode=replace-dates.',
     es: 'El archivo repite filas o días que el conjunto de datos ya tiene. Cárgalo con overlap=skip para omitir esas filas, con overlap=keep para añadirlas de nuevo, o con mode=upsert o mode=replace-dates.',
   },
+  loadHasCorrections: {
+    code: 'invalid-argument',
+    en: 'Some rows have the {{field}} of a stored row but other values, and would count twice. Update by key or replace these dates.',
+    de: 'Einige Zeilen gleichen in {{field}} einer vorhandenen Zeile, haben aber andere Werte und würden doppelt zählen. Aktualisieren Sie nach Schlüssel oder ersetzen Sie den Zeitraum.',
+    es: 'Algunas filas coinciden en {{field}} con una fila existente, pero tienen otros valores y contarían dos veces. Actualiza por clave o sustituye estas fechas.',
+  },
   keyRequired: {
     code: 'failed-precondition',
     en: 'Rows can be updated by key only once the dataset has a key',

@@ -182,6 +182,11 @@ describe('an append to a dataset without a key', () => {
     });
   });
 
+  test('is refused with overlap=skip if a corrected row would count twice', async () => {
+    const { load } = await setUpDataset([A1, A2]);
+    await expectRefusal(load([A1, CORRECTED_A2, A3], { overlap: 'skip' }), 'loadHasCorrections');
+  });
+
   test('is never an overlap through appendRows', async () => {
     const { call } = await setUpSales();
     expect((await call('appendRows', { rows: parseSales('N4@2 S5@2 E6@2') })).rowCount).toBe(9);

@@ -29,7 +29,7 @@ function isComparedWithLatest({ mode, source, batchId, overlap }: LoadRequest): 
 
 /** Stores parsed rows in one of the load modes. */
 export async function commitLoad(target: LoadTarget, request: LoadRequest): Promise<LoadResult> {
-  const { rows, mode, overlap, key, source, batchId } = request;
+  const { rows, mode, overlap, key } = request;
   // An export that failed upstream often yields a header alone, which must not empty the dataset.
   if (rows.rowCount === 0 && mode === 'replace') throw new DomainError('emptyReplacement');
 

@@ -8,7 +8,7 @@ import { sum } from 'd3-array';
 
 import { buildColumn } from '../../engine/build-column';
 import type { ParsedRows } from '../files/parsed-rows';
-import { checkIncomingKeys, describeKey } from '../rows/dataset-key';
+import { applyProposedKey, checkIncomingKeys, describeKey } from '../rows/dataset-key';
 import {
   findChangedRows,
   type IncomingRows,
@@ -69,13 +69,25 @@ function addRows(addedRows: Int32Array): RowChange {
   return { edits: new Map(), addedRows };
 }
 
-async function planAppend(dataset: StoredDataset, { incoming, contentDigest, getPairs, overlap }: LoadInput) {
+/** Without a key, a corrected row looks new, and skipping only the identical rows would count it twice. */
+async function checkNoCorrections(dataset: StoredDataset, { incoming, getPairs }: LoadInput): Promise<void> {
+  const keyed = await applyProposedKey(dataset, incoming);
+  if ((await getPairs(keyed)).newRows.length < (await getPairs(dataset)).newRows.length) {
+    throw new DomainError('loadHasCorrections', { field: getKeyFields(keyed)[0]!.name });
+  }
+}
+
+async function planAppend(dataset: StoredDataset, input: LoadInput) {
+  const { incoming, contentDigest, getPairs, overlap } = input;
   const hasKey = dataset.key.length > 0;
   const allRows = listRowRange(0, incoming.rowCount);
   if (dataset.rowCount === 0 || (overlap === 'keep' && !hasKey)) return addRows(allRows);
 
   const { isMatched, newRows } = await getPairs(dataset);
-  if (overlap === 'skip') return addRows(newRows);
+  if (overlap === 'skip') {
+    await checkNoCorrections(dataset, input);
+    return addRows(newRows);
+  }
   if (hasKey ? !isMatched.includes(1) : !(await isOverlap(dataset, incoming, isMatched, contentDigest))) {
     return addRows(allRows);
   }

@@ -22,7 +22,7 @@ const undoStepSchema = z.object({
   /** The key by which the rows of `manifest` are known to be unique. */
   key: z.array(z.string()),
 });
-export type UndoStep = z.infer<typeof undoStepSchema>;
+type UndoStep = z.infer<typeof undoStepSchema>;
 
 const undoStackSchema = z.object({ steps: z.array(undoStepSchema) });
 

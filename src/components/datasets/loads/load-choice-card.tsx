@@ -1,10 +1,13 @@
-import IconHelpCircle from '@tabler/icons-react-native/IconHelpCircle';
+import IconHelp from '@tabler/icons-react-native/IconHelp';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ListRow, ListRows } from '@/components/ui/list-row';
 import { Select } from '@/components/ui/select';
+import { Text } from '@/components/ui/text';
+import { TileFrame } from '@/components/ui/tile-frame';
+import { spacing } from '@/theme/tokens';
 import type { LoadChoice, LoadPreview } from '@core/datasets/loads';
 
 import { getDefaultChoice, getOutcomeCounts, listLoadChoices } from './load-choices';
@@ -46,12 +49,10 @@ export function LoadChoiceCard({ preview, value, onChange }: LoadChoiceCardProps
     );
   }
   return (
-    <Card
-      icon={IconHelpCircle}
-      title={t('review.overlapTitle')}
-      description={t('review.overlapMessage')}
-      isPadded={false}
-    >
+    <TileFrame accent="amber" icon={IconHelp} title={t('review.overlapTitle')} bodyStyle={styles.body}>
+      <Text variant="small" tone="muted" style={styles.cause}>
+        {t('review.overlapMessage')}
+      </Text>
       <View role="radiogroup" aria-label={t('review.overlapTitle')}>
         <ListRows>
           {options.map((option) => (
@@ -60,11 +61,17 @@ export function LoadChoiceCard({ preview, value, onChange }: LoadChoiceCardProps
               title={option.label}
               subtitle={option.description}
               isSelected={option.value === value}
+              hasChevron={option.value !== value}
               onPress={() => onChange(option.value)}
             />
           ))}
         </ListRows>
       </View>
-    </Card>
+    </TileFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: 0, paddingVertical: 0 },
+  cause: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -59,7 +59,7 @@ export function RowFinder({ dataset }: { dataset: Dataset }) {
       // A number alone does not say what it is.
       return cell === null
         ? []
-        : [type === 'number' ? `${name} ${formatCell(cell, type)}` : formatCell(cell, type)];
+        : [type === 'number' ? `${name} ${formatCell(cell, type, name)}` : formatCell(cell, type)];
     });
     return (
       <ListRow

@@ -101,7 +101,7 @@ export const loads = {
     unchangedRowCount: 'schon geladen',
     matchedByKey: 'Abgeglichen nach {{fields}}',
     matchedByValues: 'Abgeglichen nach allen Werten',
-    overlapTitle: 'Was soll mit der Überschneidung geschehen?',
+    overlapTitle: 'Wie soll geladen werden?',
     overlapMessage: 'Die Datei wiederholt Zeilen oder Tage, die schon geladen sind.',
     appendAll: 'Trotzdem alle Zeilen anhängen',
     countsTwice: 'Wiederholte Zeilen zählen doppelt.',

@@ -63,12 +63,12 @@ export const loads = {
   },
   mainDate: {
     label: 'Main date',
-    description: 'Periods on the portal and in dashboards apply to it.',
+    description: 'The date that periods apply to.',
   },
   find: {
     title: 'Find a row',
     placeholder: 'Text, number or date',
-    latest: 'The latest rows come first. Tap one to correct or delete it.',
+    latest: 'Latest first. Tap a row to correct or delete it.',
     noMatches: 'Try fewer words. Numbers and dates must match exactly.',
     more: 'Show earlier rows',
   },
@@ -100,7 +100,7 @@ export const loads = {
     unchangedRowCount: 'already loaded',
     matchedByKey: 'Matched by {{fields}}',
     matchedByValues: 'Matched by all values',
-    overlapTitle: 'What should happen to the overlap?',
+    overlapTitle: 'How should it load?',
     overlapMessage: 'The file repeats rows or days that are already loaded.',
     appendAll: 'Add all rows anyway',
     countsTwice: 'Repeated rows count twice.',

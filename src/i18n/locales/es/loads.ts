@@ -101,7 +101,7 @@ export const loads = {
     unchangedRowCount: 'ya cargadas',
     matchedByKey: 'Comparadas por {{fields}}',
     matchedByValues: 'Comparadas por todos los valores',
-    overlapTitle: '¿Qué hacemos con el solapamiento?',
+    overlapTitle: '¿Cómo se debe cargar?',
     overlapMessage: 'El archivo repite filas o días que ya están cargados.',
     appendAll: 'Añadir todas las filas igualmente',
     countsTwice: 'Las filas repetidas cuentan dos veces.',
