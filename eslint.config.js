@@ -66,6 +66,10 @@ function restrictPackages(regex, message) {
   return { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] };
 }
 
+const REACT_RULE_NAMES = expoConfig
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react'));
+
 module.exports = defineConfig([
   globalIgnores(['.cache', '**/.expo', '**/dist', '**/functions/lib', 'test-results']),
   expoConfig,
@@ -103,6 +107,8 @@ module.exports = defineConfig([
     extends: [typescriptConfigs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
+      // The compiler reports this.
+      '@typescript-eslint/no-redeclare': 'off',
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': [
         'error',
@@ -147,6 +153,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  // These rules are slow even on files without components.
+  {
+    ignores: ['src/**', 'test/app/**'],
+    rules: Object.fromEntries(REACT_RULE_NAMES.map((name) => [name, 'off'])),
   },
   { files: ['{core,src,functions/src}/**'], rules: { 'no-console': 'error' } },
   { files: ['**/*.{js,mjs,mts}'], languageOptions: { globals: globals.node } },
