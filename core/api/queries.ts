@@ -39,6 +39,8 @@ const pagingShape = {
   /** Table rows: 0 is the first 50. Periods: 0 is the latest, 1 the ones before them. */
   pageIndex: pageIndexSchema,
   rowSort: rowSortSchema.optional(),
+  /** For exports: as many rows from this one as fit an answer, in place of a page of rows. */
+  rowOffset: z.int().min(0).optional(),
 };
 
 /** What a widget shows. */
@@ -50,8 +52,13 @@ const widgetRequestSchema = widgetTargetSchema.extend({
   breakdownBy: fieldNameSchema.optional(),
 });
 
-/** The rows behind a widget's numbers, with every field. Analysts and admins only. */
-const rowsRequestSchema = widgetTargetSchema.extend({ ...pagingShape, kind: z.literal('rows') });
+/** The rows behind a widget's numbers, or those of `datasetId`, with every field. Analysts and admins only. */
+const rowsRequestSchema = widgetTargetSchema
+  .extend({ ...pagingShape, kind: z.literal('rows'), datasetId: idSchema.optional() })
+  .refine(
+    ({ datasetId, widgetId, widget }) => !datasetId || (!widgetId && !widget),
+    'datasetId excludes widgetId and widget',
+  );
 
 /** Any metrics by any dimensions. Analysts and admins only. */
 const summaryRequestSchema = z

@@ -77,6 +77,8 @@ interface ChartQuery extends QueryBase {
 /** Single rows, in pages. */
 interface RowsQuery extends QueryBase {
   shape: 'rows';
+  /** In place of a page: as many rows from this one as fit an answer. */
+  rowOffset?: number;
   columns: string[];
   /** Default: load order. */
   order?: RowSort;

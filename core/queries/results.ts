@@ -3,8 +3,11 @@ import type { FieldRename } from '../datasets/field-references';
 import type { CellValue, Field } from '../datasets/fields';
 import type { FieldProfile } from '../dashboards/viewer-fields';
 import type { Trend } from '../trend/trend';
+import type { Filter } from './filters';
 
 export const OTHER_LABEL = 'Other';
+/** An answer repeats this many values of a filter. */
+export const MAX_APPLIED_VALUES = 10;
 
 export interface Group {
   /** Null for blanks, `YYYY-MM-DD` for a period's first day, `Other` for the remainder. */
@@ -92,10 +95,22 @@ export interface DatasetStamp {
   dataUpdatedAt: number;
 }
 
+/** A filter as it was applied: under the field's exact name, and with a relative range's dates in `values`. */
+export interface AppliedFilter extends Filter {
+  /** The values beyond `MAX_APPLIED_VALUES`. */
+  omittedCount?: number;
+  /** It belongs to the widget or query, not to the caller. */
+  isOwn?: true;
+}
+
 /** What the answer to any query starts with. */
 export interface ResultHeader extends DatasetStamp {
   /** The workspace's date on which relative ranges were resolved. */
   today: IsoDate;
+  /** Every filter that selected the rows. */
+  applied: AppliedFilter[];
+  /** For a viewer: the fields that they may filter and break down by. Others may use all. */
+  openFields?: string[];
   /** Field names of the caller's filters that were skipped. */
   notApplied: string[];
   /** Rows that pass all filters. */
@@ -103,7 +118,7 @@ export interface ResultHeader extends DatasetStamp {
 }
 
 export interface FilteredResult extends ResultHeader {
-  /** `getDefinitionHash` of the widget that was answered. */
+  /** `getDefinitionHash` of the widget that was answered. Empty for the rows of a dataset. */
   definitionHash: string;
 }
 

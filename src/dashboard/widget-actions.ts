@@ -5,7 +5,9 @@ import type { Filter } from '@core/queries/filters';
 import type { ChartResult, Group, WidgetResult } from '@core/queries/results';
 import type { RowSort } from '@core/widgets/widgets';
 
+import type { LegendStore } from './charts/legend-state';
 import type { QueryableWidget } from './widget-query';
+import type { WidgetDisplay } from './widgets/widget-module';
 
 /** A widget as the user sees it. */
 export interface WidgetSnapshot<Result = WidgetResult> {
@@ -15,6 +17,12 @@ export interface WidgetSnapshot<Result = WidgetResult> {
   result: Result;
   /** The order that the viewer chose for a table, in place of the widget's own. */
   rowSort?: RowSort;
+  legend?: LegendStore;
+}
+
+/** A widget with the form in which it was on screen when the user chose Share. */
+export interface SharedView<Result = WidgetResult> extends WidgetSnapshot<Result> {
+  display: WidgetDisplay;
 }
 
 export interface GroupSelection extends WidgetSnapshot<ChartResult> {
@@ -39,7 +47,7 @@ export interface WidgetActions {
   explainChange?: (selection: ChangeSelection) => void;
   breakDown?: (selection: GroupSelection) => void;
   showRows?: (selection: RowSelection) => void;
-  share?: (snapshot: WidgetSnapshot) => void;
+  share?: (view: SharedView) => void;
 }
 
 /** Keep the value's identity stable: a new one redraws every chart. */

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Field } from '@core/datasets/fields';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import type { Group, ChartResult } from '@core/queries/results';
+import type { DateRange } from '@core/time/calendar';
 import { type Direction, getChange } from '@core/trend/change';
 import type { ValueFormat } from '@core/widgets/widgets';
 
@@ -51,6 +52,13 @@ export function createWidgetPresenter(
     return label;
   }
 
+  function formatOtherDates(chartedRange: DateRange, otherRange: DateRange): string {
+    const { from, to } = chartedRange;
+    if (otherRange.to < from) return t('other.before', { date: formatters.formatDate(from) });
+    if (otherRange.from > to) return t('other.after', { date: formatters.formatDate(to) });
+    return t('other.outside', { range: formatters.formatDateRange(chartedRange) });
+  }
+
   function formatGroupLabel(group: Group, length: 'short' | 'long' = 'long'): string {
     if (group.bin) {
       const formatEdge = (edge: number) => formatters.formatCell(edge, 'number', result.dimension?.name);
@@ -60,6 +68,9 @@ export function createWidgetPresenter(
     if (result.dimension?.type === 'date' && group.label === null) return t('noDate');
     if (result.timeline && group.label !== null && !group.other) {
       return formatters.formatPeriod(group.label, result.timeline.grain, length);
+    }
+    if (group.other && result.timeline?.otherRange) {
+      return formatOtherDates(result.timeline.range, result.timeline.otherRange);
     }
     return formatCategory(group, result.dimension);
   }

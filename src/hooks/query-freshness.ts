@@ -1,5 +1,6 @@
 import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
 import type { Dashboard } from '@core/dashboards/dashboards';
+import { getFieldKey } from '@core/datasets/fields';
 import { max } from 'd3-array';
 
 import type { QuerySources } from '@/contexts/query-sources-context';
@@ -51,4 +52,43 @@ export function isResultOutdated(
       Object.entries({ [datasetId]: datasetVersion, ...lookupVersions }),
     )
     .some(([datasetId, version]) => version < (datasetVersions.get(datasetId) ?? 0));
+}
+
+/** The keys of the fields whose being open decides the answer to `request`. Null if every field may. */
+function listDecidingFieldKeys(request: QueryRequest): string[] | null {
+  if (request.kind !== 'widget') return null;
+  const filters = request.filters ?? [];
+  // A pinned filter may apply to a field of another name.
+  if (filters.some(({ fieldIds }) => fieldIds)) return null;
+  return [...filters.map(({ field }) => field), request.breakdownBy, request.rowSort?.field]
+    .filter((name) => name !== undefined)
+    .map(getFieldKey);
+}
+
+/** By dataset, the keys of the fields that the dashboards behind `request` open. Null while a list is missing. */
+export function listViewerFields(
+  request: QueryRequest,
+  datasetIds: readonly string[],
+  publishedDashboards: readonly Dashboard[],
+): (string[] | null)[] {
+  const dashboards = publishedDashboards.filter((dashboard) => isAuthorizedThrough(request, dashboard));
+  return datasetIds.map((datasetId) => {
+    const lists = dashboards
+      .map(({ viewerFields }) => viewerFields[datasetId])
+      .filter((list) => list !== undefined);
+    return lists.length > 0 ? [...new Set(lists.flat().map(getFieldKey))].sort() : null;
+  });
+}
+
+/** Those of `listViewerFields` on which the answer depends. */
+export function listUsedViewerFields(
+  request: QueryRequest,
+  datasetIds: readonly string[],
+  publishedDashboards: readonly Dashboard[],
+) {
+  const usedKeys = listDecidingFieldKeys(request);
+  if (usedKeys?.length === 0) return [];
+  return listViewerFields(request, datasetIds, publishedDashboards).map(
+    (keys) => keys && keys.filter((key) => usedKeys?.includes(key) ?? true),
+  );
 }

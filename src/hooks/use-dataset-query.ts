@@ -1,7 +1,9 @@
 import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
 import type { Calendar } from '@core/time/calendar';
+import type { Dashboard } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
 import { getDefinitionHash, type WidgetDefinition } from '@core/widgets/widgets';
+import { hasPermission } from '@core/workspaces/permissions';
 import { hashKey } from '@tanstack/react-query';
 import { use, useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
@@ -12,7 +14,12 @@ import { useWorkspace } from '@/contexts/workspace-context';
 import { restoreEntry } from '@/lib/cache/entries';
 import { flushDatasetQueries, queryDataset } from '@/services/dataset-queries';
 
-import { getSourceRevision, isResultOutdated } from './query-freshness';
+import {
+  getSourceRevision,
+  isResultOutdated,
+  listUsedViewerFields,
+  listViewerFields,
+} from './query-freshness';
 import {
   type CachedRead,
   type CachedReadState,
@@ -36,6 +43,8 @@ export interface DatasetQuery<Kind extends QueryKind = QueryKind> extends Datase
 export interface DatasetQueryState<Result> extends CachedReadState<Result> {
   /** `data` answers the previous filters, grain or page, and is shown until the new answer arrives. */
   isStale: boolean;
+  /** An earlier answer may stay on screen only while this is unchanged. */
+  subject: string;
 }
 
 /** Every kind of result names the dataset versions that it answers. */
@@ -55,21 +64,44 @@ function getExpectedHash({ definition }: DatasetQueryOptions): string | null {
   return definitionHash;
 }
 
-// Neither dataset versions nor today's date are in the key, so an entry still opens offline after both moved on.
-function getCacheKey(query: DatasetQuery): unknown[] {
-  return ['aggregate', query.request, query.datasetIds, getExpectedHash(query)];
+interface Reader {
+  sources: QuerySources | undefined;
+  calendar: Calendar;
+  /** They open fields to a viewer. Null for other roles, and undefined until they are known. */
+  viewerDashboards: readonly Dashboard[] | null | undefined;
+}
+
+function useReader(): Reader {
+  const { calendar, role } = useWorkspace();
+  const sources = use(QuerySourcesContext);
+  return {
+    sources,
+    calendar,
+    viewerDashboards: hasPermission(role, 'build') ? null : sources?.publishedDashboards,
+  };
+}
+
+/**
+ * Neither dataset versions nor today's date are in the key, so an entry still opens offline after both moved on.
+ * The open fields that a viewer's answer uses are, so closing one puts the answer out of reach.
+ */
+function getCacheKey(query: DatasetQuery, viewerDashboards: Reader['viewerDashboards']): unknown[] {
+  const { request, datasetIds } = query;
+  const openFields = viewerDashboards ? listUsedViewerFields(request, datasetIds, viewerDashboards) : [];
+  return ['aggregate', request, datasetIds, getExpectedHash(query), openFields];
 }
 
 function toCachedRead<Kind extends QueryKind>(
   query: DatasetQuery<Kind>,
-  sources: QuerySources | undefined,
-  calendar: Calendar,
+  reader: Reader,
 ): CachedRead<QueryResults[Kind]> {
+  const { sources, calendar, viewerDashboards } = reader;
   const expectedHash = getExpectedHash(query);
   return {
-    key: getCacheKey(query),
+    key: getCacheKey(query, viewerDashboards),
     revision: [sources && getSourceRevision(query.request, query.datasetIds, sources), calendar],
-    isEnabled: query.isEnabled,
+    // A viewer's key is not known before the dashboards are.
+    isEnabled: viewerDashboards !== undefined && query.isEnabled,
     isPaused: sources === undefined,
     schema: storedResultSchema as z.ZodType<QueryResults[Kind]>,
     read: async () => {
@@ -86,17 +118,15 @@ function toCachedRead<Kind extends QueryKind>(
 export function useDatasetQueries<Kind extends QueryKind>(
   queries: DatasetQuery<Kind>[],
 ): CachedReadState<QueryResults[Kind]>[] {
-  const sources = use(QuerySourcesContext);
-  const { calendar } = useWorkspace();
-  const reads = useCachedReads(queries.map((query) => toCachedRead(query, sources, calendar)));
-  return reads.map((read) => ({ ...read, isOutdated: isResultOutdated(read.data, sources) }));
+  const reader = useReader();
+  const reads = useCachedReads(queries.map((query) => toCachedRead(query, reader)));
+  return reads.map((read) => ({ ...read, isOutdated: isResultOutdated(read.data, reader.sources) }));
 }
 
 /** Sends a screen's queries at once and in one call, however late the components that show them render. */
 export function usePrefetchedDatasetQueries(queries: DatasetQuery[]): void {
-  const sources = use(QuerySourcesContext);
-  const { calendar } = useWorkspace();
-  usePrefetchedReads(queries.map((query) => toCachedRead(query, sources, calendar)));
+  const reader = useReader();
+  usePrefetchedReads(queries.map((query) => toCachedRead(query, reader)));
   useEffect(() => flushDatasetQueries(), [queries]);
 }
 
@@ -105,9 +135,8 @@ export function useDatasetQuery<Kind extends QueryKind>(
   request: QueryRequest<Kind>,
   options: DatasetQueryOptions,
 ): DatasetQueryState<QueryResults[Kind]> {
-  const sources = use(QuerySourcesContext);
-  const { calendar } = useWorkspace();
-  const read = useCachedRead(toCachedRead<Kind>({ ...options, request }, sources, calendar));
+  const reader = useReader();
+  const read = useCachedRead(toCachedRead<Kind>({ ...options, request }, reader));
 
   // A result can stand in only for a request of the same subject; another widget's has another shape.
   const target = 'widgetId' in request ? request.widgetId : undefined;
@@ -117,6 +146,7 @@ export function useDatasetQuery<Kind extends QueryKind>(
     target,
     options.datasetIds,
     getExpectedHash(options),
+    reader.viewerDashboards && listViewerFields(request, options.datasetIds, reader.viewerDashboards),
   ]);
   const [previous, setPrevious] = useState({ subject, data: read.data, fetchedAt: read.fetchedAt });
   const isLoading = read.status === 'loading';
@@ -129,17 +159,18 @@ export function useDatasetQuery<Kind extends QueryKind>(
 
   const isStale = isLoading && previous.subject === subject && previous.data !== undefined;
   const { data, fetchedAt } = isStale ? previous : read;
-  return { ...read, data, fetchedAt, isStale, isOutdated: isResultOutdated(data, sources) };
+  return { ...read, data, fetchedAt, isStale, subject, isOutdated: isResultOutdated(data, reader.sources) };
 }
 
 /** Returns a function that tells whether the device can answer a query without the server. */
 export function useHasCachedResult(): (query: DatasetQuery) => Promise<boolean> {
   const scope = useCacheScope();
+  const { viewerDashboards } = useReader();
   return useCallback(
     async (query) => {
-      const address = { scope, key: hashKey(getCacheKey(query)) };
+      const address = { scope, key: hashKey(getCacheKey(query, viewerDashboards)) };
       return (await restoreEntry(address, storedResultSchema)) !== null;
     },
-    [scope],
+    [scope, viewerDashboards],
   );
 }

@@ -41,8 +41,9 @@ export function useFacets(
     },
     { datasetIds, isEnabled },
   );
-  const [lastResult, setLastResult] = useState(read.data);
-  if (read.data && read.data !== lastResult) setLastResult(read.data);
+  const [lastRead, setLastRead] = useState(read);
+  if (read.data && read.data !== lastRead.data) setLastRead(read);
+  const lastResult = lastRead.subject === read.subject ? lastRead.data : undefined;
 
   return {
     ...read,

@@ -73,6 +73,9 @@ export function createDateFormatters(locale: string, t: TFunction) {
     formatPeriod: (periodStart: IsoDate, grain: Grain, length: 'short' | 'long' = 'short') =>
       periodFormats[grain][length](periodStart),
 
+    /** An instant in the device's zone: "4 Jan 2027, 14:05". */
+    formatTimestamp: (epochMs: number): string => dateTimeFormat.format(epochMs),
+
     /** An instant in the device's zone: "14:05" today, otherwise "4 Jan 2027, 14:05". */
     formatTime: (epochMs: number, nowMs = Date.now()): string => {
       const isToday = getDeviceDay(epochMs) === getDeviceDay(nowMs);

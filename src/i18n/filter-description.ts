@@ -4,6 +4,7 @@ import { type DateRange } from '@core/time/calendar';
 import type { CellValue } from '@core/datasets/fields';
 import { type DateBounds, hasNoDays } from '@core/queries/date-filters';
 import type { Filter } from '@core/queries/filters';
+import type { AppliedFilter } from '@core/queries/results';
 import type { RelativeRange } from '@core/time/relative-range';
 
 import type { Formatters } from './use-formatters';
@@ -16,7 +17,11 @@ const MAX_NAMED_VALUES = 2;
 const MAX_NAMED_FILTERS = 3;
 const MAX_VALUE_LENGTH = 40;
 
-export function createFilterDescriber(t: TFunction<['filters', 'common']>, formatters: Formatters) {
+export function createFilterDescriber(
+  t: TFunction<['filters', 'common']>,
+  formatters: Formatters,
+  maxNamedValues = MAX_NAMED_VALUES,
+) {
   function describeRelativeRange(range: RelativeRange): string {
     const preset = findDatePreset(range);
     if (preset) return t(`dates.presets.${preset}`);
@@ -60,12 +65,15 @@ export function createFilterDescriber(t: TFunction<['filters', 'common']>, forma
     return count > 0 ? t('description.more', { values, count }) : values;
   }
 
-  function describeValueList(filter: Filter): string {
+  function describeValueList(filter: Filter & Pick<AppliedFilter, 'omittedCount'>): string {
     if (filter.values.length === 0) return t('description.nothing');
     const labels = filter.values
-      .slice(0, MAX_NAMED_VALUES)
+      .slice(0, maxNamedValues)
       .map((value) => truncateText(describeValue(value, filter), MAX_VALUE_LENGTH));
-    return appendRemainder(labels.join(', '), filter.values.length - labels.length);
+    return appendRemainder(
+      labels.join(', '),
+      filter.values.length + (filter.omittedCount ?? 0) - labels.length,
+    );
   }
 
   /** "North, South +2" */

@@ -1,6 +1,7 @@
 import type { QueryKind, QueryOutcome, QueryRequest, QueryResults } from '@core/api/queries';
 import { DomainError, isErrorReason } from '@core/errors/domain-error';
 import { MAX_REQUESTS_PER_CALL } from '@core/common/limits';
+import type { RowsResult } from '@core/queries/results';
 import { hashKey } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
 
@@ -8,6 +9,8 @@ import { callServer } from '@/lib/call-server';
 
 /** About one frame, which also covers the components that a list mounts in its second layout pass. */
 const BATCH_WINDOW_MS = 16;
+/** A chunk is a few megabytes, which a slow connection does not deliver within the usual timeout. */
+const ROW_CHUNK_TIMEOUT_MS = 60_000;
 
 type QueryResult = QueryResults[QueryKind];
 
@@ -52,4 +55,20 @@ export function queryDataset<Kind extends QueryKind>(
   request: QueryRequest<Kind>,
 ): Promise<QueryResults[Kind]> {
   return loader.load(request) as Promise<QueryResults[Kind]>;
+}
+
+/** The request of a table widget, or for the rows of a widget or dataset. */
+export type RowsRequest = QueryRequest<'widget' | 'rows'>;
+
+/** As many rows from `rowOffset` as fit one answer. It is never batched, so that no tile waits for it. */
+export async function fetchRowChunk(request: RowsRequest, rowOffset: number): Promise<RowsResult> {
+  const result = await callServer(
+    'aggregate',
+    { ...request, rowOffset },
+    { timeoutMs: ROW_CHUNK_TIMEOUT_MS },
+  );
+  if (!('table' in result && 'rowCount' in result)) {
+    throw new Error(`aggregate answered a "${request.kind}" request with rowOffset without rows`);
+  }
+  return result;
 }

@@ -4,20 +4,34 @@ import { Platform } from 'react-native';
 
 const FILE_TYPES = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  xlsx: {
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    UTI: 'org.openxmlformats.spreadsheetml.sheet',
+  },
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };
 /** At four bytes a character, a name stays within the 255 bytes that file systems allow. */
 const MAX_NAME_LENGTH = 60;
 const FALLBACK_NAME = 'Tallgrass';
 
-export interface SharedFile {
+interface FileDescription {
   title: string;
   extension: keyof typeof FILE_TYPES;
+}
+
+export interface SharedFile extends FileDescription {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+/** A file that is written in parts. */
+interface PendingFile {
+  append: (bytes: Uint8Array<ArrayBuffer>) => void;
+  /** Opens the system's share sheet; a browser downloads the file. */
+  share: () => void | Promise<void>;
+}
+
 /** Keeps only letters and digits, so that a title cannot name another directory. */
-function createFileName({ title, extension }: SharedFile): string {
+function createFileName({ title, extension }: FileDescription): string {
   const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [FALLBACK_NAME];
   return `${Array.from(words.join('-')).slice(0, MAX_NAME_LENGTH).join('')}.${extension}`;
 }
@@ -26,14 +40,18 @@ function getSharedDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
 }
 
-function downloadFile(sharedFile: SharedFile): void {
-  const link = document.createElement('a');
-  link.download = createFileName(sharedFile);
-  link.href = URL.createObjectURL(
-    new Blob([sharedFile.bytes], { type: FILE_TYPES[sharedFile.extension].mimeType }),
-  );
-  link.click();
-  URL.revokeObjectURL(link.href);
+function createDownload(description: FileDescription): PendingFile {
+  const parts: Blob[] = [];
+  return {
+    append: (bytes) => void parts.push(new Blob([bytes])),
+    share: () => {
+      const link = document.createElement('a');
+      link.download = createFileName(description);
+      link.href = URL.createObjectURL(new Blob(parts, { type: FILE_TYPES[description.extension].mimeType }));
+      link.click();
+      URL.revokeObjectURL(link.href);
+    },
+  };
 }
 
 /** Call it whenever a session ends. */
@@ -44,14 +62,23 @@ export function removeSharedFiles(): void {
 }
 
 /**
- * Opens the system's share sheet; a browser downloads the file. The receiving app may read the file after
- * the sheet has closed, so it is kept until the next share or the end of the session.
+ * Replaces the last shared file with an empty one. The receiving app may read a file after the share sheet has
+ * closed, so it is kept until the next one is created or the session ends.
  */
-export async function shareFile(sharedFile: SharedFile): Promise<void> {
-  if (Platform.OS === 'web') return downloadFile(sharedFile);
+export function createSharedFile(description: FileDescription): PendingFile {
+  if (Platform.OS === 'web') return createDownload(description);
   removeSharedFiles();
-  const file = new File(getSharedDirectory(), createFileName(sharedFile));
+  const file = new File(getSharedDirectory(), createFileName(description));
   file.create({ intermediates: true });
-  file.write(sharedFile.bytes);
-  await shareAsync(file.uri, { ...FILE_TYPES[sharedFile.extension], dialogTitle: sharedFile.title });
+  return {
+    append: (bytes) => file.write(bytes, { append: true }),
+    share: () =>
+      shareAsync(file.uri, { ...FILE_TYPES[description.extension], dialogTitle: description.title }),
+  };
+}
+
+export async function shareFile({ bytes, ...description }: SharedFile): Promise<void> {
+  const file = createSharedFile(description);
+  file.append(bytes);
+  await file.share();
 }

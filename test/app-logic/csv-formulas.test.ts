@@ -1,12 +1,34 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { createCsvFile } from '@/dashboard/share/csv';
+import { createCsvWriter } from '@/lib/spreadsheets/csv-writer';
+
+function formatCsv(columnNames, rows) {
+  const parts = [];
+  createCsvWriter(
+    columnNames.map((name) => ({ name })),
+    (bytes) => parts.push(bytes),
+  ).addRows(rows);
+  return Buffer.concat(parts).toString();
+}
 
 function formatRow(row) {
-  const { bytes } = createCsvFile('', { columns: [{ name: 'a' }, { name: 'b' }], rows: [row] });
-  return new TextDecoder().decode(bytes).replace('a,b\r\n', '');
+  return formatCsv(['a', 'b'], [row]).replace('\ufeffa,b\r\n', '');
 }
+
+test('the file is UTF-8 with exactly one byte-order mark', () => {
+  expect(formatCsv(['region'], [['Süd']])).toBe('\ufeffregion\r\nSüd');
+});
+
+test('text and headers are guarded against formulas, but numbers are not', () => {
+  expect(formatCsv(['+net'], [['=6*7'], ['@depot'], [-8.5]])).toBe(
+    `\ufeff"'+net"\r\n"'=6*7"\r\n"'@depot"\r\n-8.5`,
+  );
+});
+
+test.each(['=1\n2', ' =1', '\t1'])('%j is guarded', (text) => {
+  expect(formatRow([text])).toBe(`"'${text}"`);
+});
 
 test.each([
   ['x;=1+1;', "North,x;'=1+1;"],

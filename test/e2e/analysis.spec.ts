@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { closeSheet, downloadFile, openShareSheet, runValueAction } from '@test/support/browser/analysis';
-import { getButton, getSheet, selectOption } from '@test/support/browser/controls';
+import { getButton, getSheet, selectOption, waitForSheetToSettle } from '@test/support/browser/controls';
 import { startWidget } from '@test/support/browser/editor';
 import { applyFilters, openFilterSheet, pickValue } from '@test/support/browser/filters';
 import { test } from '@test/support/browser/fixtures';
@@ -130,7 +130,9 @@ test('the rows behind a bar obey the dashboard’s filters', TAGS, async ({ page
 
   await getButton(sheet, 'amount, sorted descending').tap();
   await expect(sheet.getByRole('table')).toContainText(/B-01.*A-01/);
-  const { bytes } = await downloadFile(getButton(sheet, 'Share CSV'));
+  await getButton(sheet, 'Share rows').tap();
+  await waitForSheetToSettle(page, 'Share rows');
+  const { bytes } = await downloadFile(getButton(page, 'Share CSV'));
 
   expect(bytes.toString().split('\r\n').slice(1)).toEqual([
     'B-01,2026-06-08,North,Tea,130,80',

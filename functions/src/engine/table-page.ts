@@ -15,7 +15,13 @@ interface PageQuery {
   columns: Field[];
   sort: { field: Field; direction: RowSort['direction'] } | null;
   pageIndex: number;
+  rowOffset?: number;
 }
+
+/** A chunk of an export ends at either limit. Escaped as JSON, a character takes at most six bytes. */
+const CHUNK_LIMITS = { rowCount: 50_000, characterCount: 2_000_000 };
+/** Separators and quotation marks of a text, and the typical length of any other cell. */
+const CELL_CHARACTERS = { textOverhead: 3, other: 8 };
 
 /** Returns the code at each rank of the sort order. Blanks come last in both directions. */
 function createCodeLookup(column: Column, direction: RowSort['direction']): (rank: number) => number {
@@ -27,12 +33,13 @@ function createCodeLookup(column: Column, direction: RowSort['direction']): (ran
     ascendingCodes[direction === 'asc' ? rank : ascendingCodes.length - 1 - rank] ?? BLANK_CODE;
 }
 
-/** Sorts only the rows whose values reach the page from `start`. Equal values stay in load order. */
+/** Sorts only the rows whose values reach the `pageSize` rows from `start`. Equal values stay in load order. */
 function findSortedPage(
   selection: Selection,
   column: Column,
   direction: RowSort['direction'],
   start: number,
+  pageSize: number,
 ): Int32Array {
   const byValue = groupByValue(column);
   const rowCounts = countRows(selection, byValue);
@@ -40,7 +47,7 @@ function findSortedPage(
   const mask = new Uint8Array(byValue.groupCount);
   const pageCodes: number[] = [];
   let skippedCount = 0;
-  for (let rank = 0, end = 0; rank < byValue.groupCount && end < start + ROWS_PER_PAGE; rank++) {
+  for (let rank = 0, end = 0; rank < byValue.groupCount && end < start + pageSize; rank++) {
     const code = getCodeAt(rank);
     end += rowCounts[code]!;
     if (end <= start) {
@@ -65,17 +72,43 @@ export function readRows(columns: readonly Column[], rows: Iterable<number>): Ce
   return Array.from(rows, (row) => columns.map((column) => readCell(column, row)));
 }
 
+function readRowChunk(columns: readonly Column[], rows: Int32Array): CellValue[][] {
+  const chunk: CellValue[][] = [];
+  let characterCount = 0;
+  for (const row of rows) {
+    if (characterCount >= CHUNK_LIMITS.characterCount) break;
+    const cells = columns.map((column) => readCell(column, row));
+    for (const cell of cells) {
+      characterCount +=
+        typeof cell === 'string' ? cell.length + CELL_CHARACTERS.textOverhead : CELL_CHARACTERS.other;
+    }
+    chunk.push(cells);
+  }
+  return chunk;
+}
+
 export function readTablePage(table: Table, selection: Selection, query: PageQuery): TablePage {
-  const { columns, sort } = query;
-  const pageIndex = clampPageIndex(query.pageIndex, selection.rows.length, ROWS_PER_PAGE);
-  const start = pageIndex * ROWS_PER_PAGE;
-  const rows = sort
-    ? findSortedPage(selection, getColumn(table, sort.field), sort.direction, start)
-    : selection.rows.subarray(start);
+  const { columns, sort, rowOffset } = query;
   const pageColumns = columns.map((field) => getColumn(table, field));
+
+  function listRows(start: number, count: number): Int32Array {
+    const rows = sort
+      ? findSortedPage(selection, getColumn(table, sort.field), sort.direction, start, count)
+      : selection.rows.subarray(start);
+    return rows.subarray(0, count);
+  }
+
+  if (rowOffset !== undefined) {
+    return {
+      columns,
+      rows: readRowChunk(pageColumns, listRows(rowOffset, CHUNK_LIMITS.rowCount)),
+      pageIndex: 0,
+    };
+  }
+  const pageIndex = clampPageIndex(query.pageIndex, selection.rows.length, ROWS_PER_PAGE);
   return {
     columns,
-    rows: readRows(pageColumns, rows.subarray(0, ROWS_PER_PAGE)),
+    rows: readRows(pageColumns, listRows(pageIndex * ROWS_PER_PAGE, ROWS_PER_PAGE)),
     pageIndex,
   };
 }

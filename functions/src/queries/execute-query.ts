@@ -4,6 +4,7 @@ import type { Query, QueryShape } from '@core/queries/query';
 import type { ResultHeader } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';
 
+import { listAppliedFilters } from '../engine/applied-filters';
 import { compileCallerFilters, type Predicate } from '../engine/predicates';
 import { planQuery, type QueryData } from '../engine/query/plan-query';
 import { getColumn } from '../engine/table';
@@ -14,9 +15,9 @@ import type { QueryContext } from './query-context';
 export async function bindFilters(
   source: DataSource,
   filters: readonly Filter[],
-): Promise<{ predicates: Predicate[]; header: Omit<ResultHeader, 'rowCount'> }> {
+): Promise<{ predicates: Predicate[]; header: Omit<ResultHeader, 'rowCount' | 'applied'> }> {
   const resolved = resolveFilters(filters, source.stamp.datasetId, source.renames);
-  const openFields = await source.getOpenFields(resolved.map(({ field }) => field));
+  const openFields = await source.getOpenFields();
   const { predicates, notApplied: skippedNames } = compileCallerFilters(
     resolved,
     openFields,
@@ -25,7 +26,13 @@ export async function bindFilters(
   // In the caller's own words, which reveal no new name of a closed field.
   const skippedFilters = filters.filter((_filter, index) => skippedNames.includes(resolved[index]!.field));
   const notApplied = [...new Set(skippedFilters.map(({ field }) => field))];
-  return { predicates, header: { ...source.stamp, today: formatIsoDate(source.calendar.today), notApplied } };
+  const header = {
+    ...source.stamp,
+    today: formatIsoDate(source.calendar.today),
+    notApplied,
+    ...(!source.canBuild && { openFields: openFields.map(({ name }) => name) }),
+  };
+  return { predicates, header };
 }
 
 /** Answers `query` under the caller's `filters`. `query` may use any field, so it must be authorised already. */
@@ -39,5 +46,9 @@ export async function executeQuery<Shape extends QueryShape>(
   const plan = planQuery(query, source, predicates);
   const table = await source.loadTable(plan.fieldNames);
   const groupings = plan.dimension && (await shareDimension(getColumn(table, plan.dimension)));
-  return { ...header, ...plan.execute(table, scans, groupings) };
+  return {
+    ...header,
+    applied: listAppliedFilters(plan.predicates),
+    ...plan.execute(table, scans, groupings),
+  };
 }

@@ -19,7 +19,7 @@ import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { formatRows, type TableColumn } from './format-rows';
 import { HeaderCell, type SortProps } from './header-cell';
-import { CELL_PADDING, getColumnWidths } from './table-layout';
+import { getColumnWidths, shrinkTextColumns } from './table-layout';
 import { TableRows } from './table-rows';
 
 interface DataTableProps extends SortProps {
@@ -27,7 +27,7 @@ interface DataTableProps extends SortProps {
   rows: readonly CellValue[][];
   /** One line per row, and as tall as its rows. Otherwise it fills its parent and scrolls. */
   isInline?: boolean;
-  /** For an image, which cannot scroll: leaves out the columns that do not fit whole. */
+  /** For an image, which cannot scroll: text wraps, so that all columns fit. */
   isStatic?: boolean;
 }
 
@@ -50,19 +50,16 @@ export function DataTable({
   const { width, layoutProps } = useLayoutSize();
   const tableWidth = width || windowWidth;
   const cellTexts = useMemo(() => formatRows(columns, rows, formatters), [columns, rows, formatters]);
-  const widths = useMemo(
-    () => getColumnWidths(columns, cellTexts, tableWidth, fontSize),
-    [columns, cellTexts, tableWidth, fontSize],
-  );
+  const widths = useMemo(() => {
+    const contentWidths = getColumnWidths(columns, cellTexts, tableWidth, fontSize);
+    return isStatic ? shrinkTextColumns(columns, contentWidths, tableWidth) : contentWidths;
+  }, [columns, cellTexts, tableWidth, fontSize, isStatic]);
 
   const columnEnds = cumsum(widths);
   const countNeededColumns = (offset: number) =>
     Math.ceil((bisectRight(columnEnds, offset + 2 * tableWidth) + 1) / COLUMN_BATCH_SIZE) * COLUMN_BATCH_SIZE;
   const [reachedColumnCount, setReachedColumnCount] = useState(0);
-  const mountedColumnCount = isStatic
-    ? bisectRight(columnEnds, tableWidth + CELL_PADDING)
-    : Math.max(reachedColumnCount, countNeededColumns(0));
-  const mountedColumns = columns.slice(0, mountedColumnCount);
+  const mountedColumns = columns.slice(0, Math.max(reachedColumnCount, countNeededColumns(0)));
   // The rows beyond the first screen mount in a background render.
   const mountedRowCount = useDeferredValue(
     Infinity,
@@ -103,7 +100,7 @@ export function DataTable({
           columns={mountedColumns}
           widths={widths}
           cellTexts={cellTexts.slice(0, mountedRowCount)}
-          maxLineCount={isInline ? 1 : 4}
+          maxLineCount={isInline && !isStatic ? 1 : 4}
           scrollX={scrollX}
         />
       </View>

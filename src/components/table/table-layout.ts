@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import type { Field } from '@core/datasets/fields';
 
 import { spacing } from '@/theme/tokens';
@@ -30,6 +32,31 @@ export function getColumnWidths(
       column.type === 'text' ? Math.min(cellWidth, maxWidth) : cellWidth,
     );
   });
-  const stretchFactor = Math.max(1, tableWidth / widths.reduce((total, width) => total + width, 0));
+  const stretchFactor = Math.max(1, tableWidth / sum(widths));
   return widths.map((width) => width * stretchFactor);
+}
+
+/** Column indexes in groups that fit `tableWidth`. Each starts with column 0, and has another if there is one. */
+export function splitIntoBands(widths: readonly number[], tableWidth: number): number[][] {
+  const bands = [[0]];
+  for (let index = 1; index < widths.length; index++) {
+    const band = bands.at(-1)!;
+    // Rounded, since stretched columns add up to `tableWidth` only approximately.
+    const isFitting = Math.round(sum([...band, index], (column) => widths[column]) - tableWidth) <= 0;
+    if (isFitting || band.length === 1) band.push(index);
+    else bands.push([0, index]);
+  }
+  return bands;
+}
+
+/** Narrows the text columns until all columns fit `tableWidth`. */
+export function shrinkTextColumns(
+  columns: readonly Field[],
+  widths: readonly number[],
+  tableWidth: number,
+): number[] {
+  const isText = (index: number) => columns[index]?.type === 'text';
+  const excess = Math.max(0, sum(widths) - tableWidth);
+  const textWidth = sum(widths, (width, index) => (isText(index) ? width : 0));
+  return widths.map((width, index) => (isText(index) ? width * Math.max(0, 1 - excess / textWidth) : width));
 }

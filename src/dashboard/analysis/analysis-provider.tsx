@@ -8,9 +8,9 @@ import { useWorkspace } from '@/contexts/workspace-context';
 import {
   type ChangeSelection,
   type GroupSelection,
+  type SharedView,
   type WidgetActions,
   WidgetActionsContext,
-  type WidgetSnapshot,
 } from '../widget-actions';
 
 import { BreakdownSheet } from './breakdown/breakdown-sheet';
@@ -32,7 +32,7 @@ export function AnalysisProvider({ dashboardId, onDrill, children }: AnalysisPro
   const change = useSheetState<ChangeSelection>();
   const breakdown = useSheetState<GroupSelection>();
   const rows = useSheetState<RowScope>();
-  const share = useSheetState<WidgetSnapshot>();
+  const share = useSheetState<SharedView>();
   const showRows = hasPermission(useWorkspace().role, 'build') ? rows.open : undefined;
 
   const actions = useMemo<WidgetActions>(
@@ -75,7 +75,7 @@ export function AnalysisProvider({ dashboardId, onDrill, children }: AnalysisPro
         />
       )}
       {rows.subject && <RowsSheet key={`rows-${rows.key}`} {...rows.control} scope={rows.subject} />}
-      {share.subject && <ShareSheet key={`share-${share.key}`} {...share.control} snapshot={share.subject} />}
+      {share.subject && <ShareSheet key={`share-${share.key}`} {...share.control} view={share.subject} />}
     </WidgetActionsContext>
   );
 }

@@ -44,15 +44,15 @@ interface AxisChartProps extends ChartProps {
 
 /** Lines or columns over a horizontal axis. */
 export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChartProps) {
-  const { presenter, accent, getActions, onDrill } = props;
+  const { presenter, accent, getActions, onDrill, legend } = props;
   const { widget, result, formatters, t } = presenter;
   const hasColumns = mark === 'bar';
   const { width, height } = useWindowDimensions();
   const groups = getAxisGroups(result);
   const { timeline, trend } = result;
   const summary = summarizeTrend(presenter, useTranslation('trends').t);
-  const { seriesList, toggleSeries } = useChartSeries(presenter, accent, mark);
-  const { guideLines, toggleGuideLine } = useGuideLines(presenter, mark, accent);
+  const { seriesList, toggleSeries } = useChartSeries(presenter, accent, mark, legend);
+  const { guideLines, toggleGuideLine } = useGuideLines(presenter, mark, accent, legend);
 
   const seriesLayout = getSeriesLayout(widget);
   const segments = hasColumns

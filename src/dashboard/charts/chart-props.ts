@@ -4,6 +4,7 @@ import type { AccentName } from '@/theme/themes';
 
 import type { ValueAction } from '../details/value-details';
 import type { WidgetPresenter } from '../widget-presenter';
+import type { LegendStore } from './legend-state';
 
 export type ChartMark = 'line' | 'bar';
 
@@ -14,4 +15,5 @@ export interface ChartProps {
   /** Null stands for the chart as a whole. */
   getActions: (group: Group | null) => ValueAction[];
   onDrill?: (group: Group) => void;
+  legend?: LegendStore;
 }

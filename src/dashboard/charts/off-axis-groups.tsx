@@ -11,17 +11,7 @@ import { DrillTarget } from './drill-target';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup } from '../details/value-details';
 import { getAxisGroups, getGroupKey } from '../groups';
-import type { WidgetPresenter } from '../widget-presenter';
 import type { ChartProps } from './chart-props';
-
-function getCaptionLabel(presenter: WidgetPresenter, group: Group): string {
-  const { result, formatters, t } = presenter;
-  const { range, otherRange } = result.timeline ?? {};
-  if (!group.other || !range || !otherRange) return presenter.formatGroupLabel(group);
-  if (otherRange.to < range.from) return t('other.before', { date: formatters.formatDate(range.from) });
-  if (otherRange.from > range.to) return t('other.after', { date: formatters.formatDate(range.to) });
-  return t('other.outside', { range: formatters.formatDateRange(range) });
-}
 
 /** Other and the blanks, which belong to the total but have no position on the axis. */
 export function OffAxisGroups({
@@ -43,7 +33,7 @@ export function OffAxisGroups({
             onLongPress={onDrill && (() => onDrill(group))}
           >
             <ChartText variant="caption" tone="muted" align="center">
-              {getCaptionLabel(presenter, group)}:{' '}
+              {presenter.formatGroupLabel(group)}:{' '}
               <ChartText variant="caption" weight="semibold">
                 {presenter.formatShort(group.value)}
               </ChartText>

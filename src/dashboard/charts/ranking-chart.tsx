@@ -48,6 +48,7 @@ export function RankingChart({
   accent,
   getActions,
   onDrill,
+  legend,
   showsAllBars,
 }: ChartProps & { showsAllBars: boolean }) {
   const { widget, result, t } = presenter;
@@ -55,7 +56,7 @@ export function RankingChart({
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const [selection] = useState(() => createStore<string | null>(() => null));
-  const { seriesList, toggleSeries } = useChartSeries(presenter, accent, 'bar');
+  const { seriesList, toggleSeries } = useChartSeries(presenter, accent, 'bar', legend);
   const seriesLayout = getSeriesLayout(widget);
 
   const { sort, topCount } = widget.options;

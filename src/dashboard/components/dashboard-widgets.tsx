@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
+import type { StoredWidget } from '@core/widgets/stored-widgets';
 
 import { AnalysisProvider } from '../analysis/analysis-provider';
 import { useDashboardView } from '../view/use-dashboard-view';
@@ -22,11 +22,7 @@ export function DashboardWidgets({ dashboardId, widgets }: { dashboardId: string
   const queries = useMemo(() => getDashboardQueries(widgets, view), [widgets, view]);
   return (
     <AnalysisProvider dashboardId={dashboardId} onDrill={view.addDrill}>
-      <WidgetStack
-        widgets={widgets}
-        view={view}
-        header={<DataAge widgets={widgets.filter(isSupported)} view={view} />}
-      />
+      <WidgetStack widgets={widgets} view={view} header={<DataAge queries={queries} />} />
       {/* Last, so that the call includes the request of a tile that the viewer has sorted. */}
       <QueryPrefetcher queries={queries} />
     </AnalysisProvider>

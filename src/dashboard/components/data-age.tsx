@@ -3,11 +3,10 @@ import { extent } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Widget } from '@core/widgets/widgets';
-
+import { ChartText } from '@/components/ui/chart-text';
 import { Touchable } from '@/components/ui/touchable';
-import type { DashboardView } from '../view/use-dashboard-view';
-import { useDatasetQueries } from '@/hooks/use-dataset-query';
+import { type DatasetQuery, useDatasetQueries } from '@/hooks/use-dataset-query';
+import { useFreshness } from '@/hooks/use-freshness';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useRefresh } from '@/hooks/use-refresh';
@@ -15,26 +14,23 @@ import { iconSize, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { useFormatters } from '@/i18n/use-formatters';
 
-import { ChartText } from '@/components/ui/chart-text';
-import { getDashboardQueries } from '../widget-query';
-
 /** When the rows behind the shown numbers last changed. A tap refreshes, for those who cannot pull. */
-export function DataAge({ widgets, view }: { widgets: Widget[]; view: DashboardView }) {
-  const { t } = useTranslation('charts');
+export function DataAge({ queries }: { queries: DatasetQuery<'widget'>[] }) {
+  const { t } = useTranslation(['charts', 'captions']);
   const { colors } = useTheme();
   const { formatRelativeTime } = useFormatters();
   const { isRefreshing, refresh } = useRefresh();
   const isOffline = useIsOffline();
   const now = useNow();
 
-  const widgetsByDataset = new Map(
-    widgets.flatMap((widget) => (widget.datasetId ? [[widget.datasetId, widget]] : [])),
-  );
-  const reads = useDatasetQueries(getDashboardQueries([...widgetsByDataset.values()], view));
+  const reads = useDatasetQueries(queries);
+  const freshnesses = reads.map(useFreshness());
   const [oldest, newest] = extent(reads, (read) => read.data?.dataUpdatedAt);
 
   function describeAge(): string | null {
-    if (isRefreshing || reads.some((read) => read.status === 'loading')) return t('dashboard.updating');
+    const isLoading = freshnesses.includes('renewing') || reads.some((read) => read.status === 'loading');
+    if (isRefreshing || isLoading) return t('dashboard.updating');
+    if (freshnesses.includes('outdated')) return t('captions:someOutdated');
     if (oldest === undefined) return null;
     const times = { oldest: formatRelativeTime(oldest, now), newest: formatRelativeTime(newest, now) };
     return t(times.oldest === times.newest ? 'dashboard.dataAge' : 'dashboard.dataAgeRange', times);

@@ -59,7 +59,7 @@ export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange
         {snapshot && (
           <View style={styles.actions}>
             <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
-            <WidgetMenu snapshot={snapshot} controls={controls} />
+            <WidgetMenu snapshot={snapshot} display={display} controls={controls} />
           </View>
         )}
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WidgetResult } from '@core/queries/results';
 
+import { ResultCaption } from '@/components/captions/result-caption';
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 
@@ -35,7 +36,7 @@ const ResultView = memo(function ResultView(props: Omit<ResultViewProps<WidgetRe
 
 /** A widget's result, or the state that stands in for it. */
 export function WidgetBody({ read, display, controls }: WidgetBodyProps) {
-  const { snapshot, isStale } = read;
+  const { snapshot, isStale, freshness } = read;
   if (!snapshot) {
     return (
       <View
@@ -51,11 +52,12 @@ export function WidgetBody({ read, display, controls }: WidgetBodyProps) {
 
   const { result } = snapshot;
   const timeline = result.rowCount > 0 && isChartResult(result) && result.timeline;
+  const isRenewing = freshness === 'renewing';
   const sizeStyle = display === 'table' ? styles.fill : styles.grow;
   return (
     <>
-      <View aria-busy={isStale} style={sizeStyle}>
-        <View style={[sizeStyle, isStale && styles.stale]}>
+      <View aria-busy={isStale || isRenewing} style={sizeStyle}>
+        <View style={[sizeStyle, isRenewing && styles.renewing, isStale && styles.stale]}>
           <ErrorBoundary fallback={<ErrorState isCompact />} resetKeys={[snapshot]}>
             <ResultView
               snapshot={snapshot}
@@ -68,6 +70,7 @@ export function WidgetBody({ read, display, controls }: WidgetBodyProps) {
         </View>
         {isStale && <Spinner style={StyleSheet.absoluteFill} />}
       </View>
+      <ResultCaption result={result} variant="tile" freshness={freshness} />
       {read.error && <RefreshFailure read={read} />}
       {timeline && controls && (
         <TimeControls read={read} timeline={timeline} onGrainChange={controls.setGrain} />
@@ -80,5 +83,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   // A table scrolls inside the space that it is given.
   fill: { flex: 1 },
+  renewing: { opacity: 0.5 },
   stale: { opacity: 0.35, pointerEvents: 'none' },
 });

@@ -36,7 +36,7 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
   const defaultHeaderAction = snapshot && !isHalfWidth && (
     <>
       {!isBadgeBelow && badge}
-      {isInteractive && <WidgetMenu snapshot={snapshot} controls={controls} />}
+      {isInteractive && <WidgetMenu snapshot={snapshot} display="tile" controls={controls} />}
     </>
   );
 

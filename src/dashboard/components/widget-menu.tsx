@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { useFilterDescription } from '@/hooks/use-filter-description';
+import { useResultDescription } from '@/hooks/use-result-description';
 
 import { type ActionTarget, useValueActions } from '../hooks/use-value-actions';
 import { useWidgetTitle } from '../hooks/use-widget-title';
 
 export const WidgetMenu = memo(function WidgetMenu(target: ActionTarget) {
-  const { widget } = target.snapshot;
+  const { widget, result } = target.snapshot;
   const { t } = useTranslation('charts');
   const [isOpen, setIsOpen] = useState(false);
   const title = useWidgetTitle()(widget);
-  const describeFilter = useFilterDescription();
+  const describeResult = useResultDescription();
   const actions = useValueActions(target)(null);
   if (actions.length === 0) return null;
 
@@ -25,7 +25,7 @@ export const WidgetMenu = memo(function WidgetMenu(target: ActionTarget) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={title}
-        subtitle={widget.localFilters.map((filter) => describeFilter(filter)).join(' · ')}
+        subtitle={isOpen && result.applied.length > 0 ? describeResult(result).filters : undefined}
         actions={actions.map((action) => ({
           ...action,
           description: action.isDisabled ? t('states.offline') : undefined,

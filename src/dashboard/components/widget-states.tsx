@@ -3,7 +3,7 @@ import IconDatabaseOff from '@tabler/icons-react-native/IconDatabaseOff';
 import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
 import IconTablePlus from '@tabler/icons-react-native/IconTablePlus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,7 +11,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useFilterDescription } from '@/hooks/use-filter-description';
+import { useResultDescription } from '@/hooks/use-result-description';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -48,13 +48,18 @@ export function MissingResult({ read: { status, error, retry } }: { read: Widget
   return <ErrorState isCompact title={getErrorMessage(error)} onRetry={retry} />;
 }
 
+interface RefreshFailureProps {
+  read: Pick<WidgetRead, 'error' | 'retry'>;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Shown under cached numbers that could not be renewed. */
-export function RefreshFailure({ read: { error, retry } }: { read: WidgetRead }) {
+export function RefreshFailure({ read: { error, retry }, style }: RefreshFailureProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return (
-    <View style={styles.failure}>
+    <View style={[styles.failure, style]}>
       <Text role="alert" variant="caption" weight="medium" tone="warning" style={styles.failureText}>
         {getErrorMessage(error)}
       </Text>
@@ -71,10 +76,9 @@ export function NoRows({
   onClearFilters?: () => void;
 }) {
   const { t } = useTranslation('charts');
-  const describeFilter = useFilterDescription();
+  const describeResult = useResultDescription();
   const viewFilters = snapshot.filters.filter((filter) => !snapshot.result.notApplied.includes(filter.field));
-  const appliedFilters = [...viewFilters, ...snapshot.widget.localFilters];
-  if (appliedFilters.length === 0) {
+  if (snapshot.result.applied.length === 0) {
     return (
       <EmptyState
         isCompact
@@ -92,7 +96,7 @@ export function NoRows({
       tone="neutral"
       icon={IconFilterOff}
       title={t('states.noRows')}
-      message={appliedFilters.map((filter) => describeFilter(filter)).join(' · ')}
+      message={describeResult(snapshot.result).filters}
     >
       {canClear && onClearFilters && (
         <Button variant="outline" size="small" label={t('states.clearFilters')} onPress={onClearFilters} />

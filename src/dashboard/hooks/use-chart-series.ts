@@ -1,10 +1,9 @@
-import { useState } from 'react';
-
 import type { AccentName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
 import type { ChartMark } from '../charts/chart-props';
 import type { ChartSeries } from '../charts/chart-series';
+import { type LegendStore, useLegendState } from '../charts/legend-state';
 import type { MarkSymbol } from '../charts/marks';
 import { getNegativeColor } from '../charts/negative-color';
 import { getGroupKey } from '../groups';
@@ -27,13 +26,14 @@ export function useChartSeries(
   presenter: WidgetPresenter,
   accent: AccentName,
   mark: ChartMark,
+  legend: LegendStore | undefined,
 ): {
   seriesList: ChartSeries[];
   toggleSeries: (key: string) => void;
 } {
   const { widget, result, t } = presenter;
   const theme = useTheme();
-  const [hiddenKeys, setHiddenKeys] = useState<string[]>([]);
+  const [{ hiddenSeriesKeys: hiddenKeys }, setLegendState] = useLegendState(legend);
   const colorIndexes = useSeriesColors(result, theme.series.length);
   const { split } = result;
   const keys = split?.series.map(getGroupKey) ?? [];
@@ -41,11 +41,11 @@ export function useChartSeries(
   const activeHiddenKeys = keys.every((key) => hiddenKeys.includes(key)) ? [] : hiddenKeys;
 
   function toggleSeries(key: string) {
-    setHiddenKeys(
-      activeHiddenKeys.includes(key)
+    setLegendState({
+      hiddenSeriesKeys: activeHiddenKeys.includes(key)
         ? activeHiddenKeys.filter((other) => other !== key)
         : [...activeHiddenKeys, key],
-    );
+    });
   }
 
   if (!split) {

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { getShownStretch } from '@core/trend/describe-trend';
 import { getMovingAverage, MOVING_AVERAGE_WINDOWS } from '@core/trend/moving-average';
 import { type TimeSeries, toPoints } from '@core/trend/points';
@@ -8,6 +6,7 @@ import type { AccentName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
 import type { ChartMark } from '../charts/chart-props';
+import { type LegendStore, useLegendState } from '../charts/legend-state';
 import type { Stroke } from '../charts/marks';
 import { isInGap } from '../charts/trend-summary';
 import { getPreviousLabel } from '../details/value-details';
@@ -23,11 +22,16 @@ interface GuideLine extends Stroke {
 }
 
 /** The trend, moving average and prior period of a single series over time, with the legend's state. */
-export function useGuideLines(presenter: WidgetPresenter, mark: ChartMark, accent: AccentName) {
+export function useGuideLines(
+  presenter: WidgetPresenter,
+  mark: ChartMark,
+  accent: AccentName,
+  legend: LegendStore | undefined,
+) {
   const { widget, result, t } = presenter;
   const { timeline, trend, split } = result;
   const { colors, accents } = useTheme();
-  const [visibility, setVisibility] = useState<Record<string, boolean>>({ trend: true, previous: true });
+  const [{ guideLineVisibility: visibility }, setLegendState] = useLegendState(legend);
   const groups = getAxisGroups(result);
   const lines: Omit<GuideLine, 'isVisible'>[] = [];
 
@@ -73,6 +77,7 @@ export function useGuideLines(presenter: WidgetPresenter, mark: ChartMark, accen
     guideLines: lines
       .filter((line) => toPoints(line.values).length > 1)
       .map((line): GuideLine => ({ ...line, isVisible: visibility[line.key] ?? false })),
-    toggleGuideLine: (key: string) => setVisibility({ ...visibility, [key]: !visibility[key] }),
+    toggleGuideLine: (key: string) =>
+      setLegendState({ guideLineVisibility: { ...visibility, [key]: !visibility[key] } }),
   };
 }

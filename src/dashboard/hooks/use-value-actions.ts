@@ -18,6 +18,7 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { getPeriodStep } from '../details/period-step';
 import type { ValueAction } from '../details/value-details';
 import { isChartResult } from '../groups';
+import { canFilterBy, canSelectGroups, hasBreakdownField } from '../open-fields';
 import {
   type ChangeSelection,
   type WidgetActions,
@@ -25,9 +26,11 @@ import {
   type WidgetControls,
   type WidgetSnapshot,
 } from '../widget-actions';
+import type { WidgetDisplay } from '../widgets/widget-module';
 
 export interface ActionTarget {
   snapshot: WidgetSnapshot;
+  display: WidgetDisplay;
   controls: WidgetControls | undefined;
   /** Lists Drill down first, where it names what a long press does. */
   drillsOnLongPress?: boolean;
@@ -51,7 +54,7 @@ function selectChange(snapshot: ChartSnapshot, group: Group | null): ChangeSelec
   const { comparison, dimension } = snapshot.result;
   const ranges = group ? getPeriodStep(snapshot.result, group) : comparison;
   const dateField = group ? dimension?.name : comparison?.dateField;
-  if (!ranges || !dateField) return null;
+  if (!ranges || !dateField || !canFilterBy(snapshot.result, dateField)) return null;
   const { current, previous } = ranges;
   return {
     ...snapshot,
@@ -79,6 +82,7 @@ function listChartActions(
     });
   }
   if ((group ?? snapshot.result).rowCount === 0) return actions;
+  if (group && !canSelectGroups(snapshot.result)) return actions;
 
   if (controls && group) {
     const drillAction = {
@@ -89,8 +93,9 @@ function listChartActions(
     if (drillsOnLongPress) actions.unshift(drillAction);
     else actions.push(drillAction);
   }
-  if (breakDown) {
-    const onPress = () => breakDown({ ...snapshot, group, groupFilters: selectGroupRows(snapshot, group) });
+  const groupFilters = selectGroupRows(snapshot, group);
+  if (breakDown && hasBreakdownField(snapshot.result, groupFilters)) {
+    const onPress = () => breakDown({ ...snapshot, group, groupFilters });
     actions.push({ label: t('actions.breakDown'), icon: IconArrowsSplit, isDisabled: isOffline, onPress });
   }
   return actions;
@@ -113,7 +118,7 @@ function listAnalysisActions(scope: ActionScope, group: Group | null) {
   return actions;
 }
 
-function listViewActions({ snapshot, controls, handlers: { share }, t }: ActionScope) {
+function listViewActions({ snapshot, display, controls, handlers: { share }, t }: ActionScope) {
   const actions: ValueAction[] = [];
   const openFullScreen = controls?.openFullScreen;
   if (openFullScreen) {
@@ -130,7 +135,13 @@ function listViewActions({ snapshot, controls, handlers: { share }, t }: ActionS
       onPress: () => openFullScreen('table'),
     });
   }
-  if (share) actions.push({ label: t('actions.share'), icon: IconShare, onPress: () => share(snapshot) });
+  if (share) {
+    actions.push({
+      label: t('actions.share'),
+      icon: IconShare,
+      onPress: () => share({ ...snapshot, display }),
+    });
+  }
   return actions;
 }
 

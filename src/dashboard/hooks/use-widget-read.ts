@@ -6,7 +6,9 @@ import type { WidgetResult } from '@core/queries/results';
 import { hasQuery, type RowSort } from '@core/widgets/widgets';
 
 import { type DatasetQueryState, useDatasetQuery } from '@/hooks/use-dataset-query';
+import { type Freshness, useFreshness } from '@/hooks/use-freshness';
 
+import { createLegendStore } from '../charts/legend-state';
 import type { WidgetSnapshot } from '../widget-actions';
 import { getWidgetQuery, type QueryableWidget } from '../widget-query';
 
@@ -16,6 +18,7 @@ export interface WidgetRead extends Pick<DatasetQueryState<WidgetResult>, 'statu
   grain: Grain | undefined;
   /** The result to draw. While it is stale, its filters are the earlier ones that it answers. */
   snapshot: WidgetSnapshot | undefined;
+  freshness: Freshness;
   /** Present after a failure. */
   retry: (() => void) | undefined;
   pageIndex: number;
@@ -44,13 +47,7 @@ export function useWidgetRead(
     setPageIndex(0);
   }
 
-  const {
-    data: result,
-    status,
-    error,
-    isStale,
-    ...query
-  } = useDatasetQuery<'widget'>(
+  const query = useDatasetQuery<'widget'>(
     {
       ...getWidgetQuery(widget, filters, grain),
       ...(pageIndex > 0 && { pageIndex }),
@@ -62,11 +59,14 @@ export function useWidgetRead(
       isEnabled: hasQuery(widget),
     },
   );
+  const { data: result, status, error, isStale } = query;
+  const freshness = useFreshness()(query);
+  const [legend] = useState(createLegendStore);
   const [settledFilters, setSettledFilters] = useState(filters);
   if (!isStale && settledFilters !== filters) setSettledFilters(filters);
   const snapshot = useMemo(
-    () => result && { widget, filters: settledFilters, result, rowSort },
-    [widget, settledFilters, result, rowSort],
+    () => result && { widget, filters: settledFilters, result, rowSort, legend },
+    [widget, settledFilters, result, rowSort, legend],
   );
   const retry = error ? query.retry : undefined;
 
@@ -78,12 +78,13 @@ export function useWidgetRead(
       status,
       error,
       isStale,
+      freshness,
       retry,
       pageIndex,
       setPageIndex,
       rowSort,
       setRowSort,
     }),
-    [widget, grain, snapshot, status, error, isStale, retry, pageIndex, rowSort],
+    [widget, grain, snapshot, status, error, isStale, freshness, retry, pageIndex, rowSort],
   );
 }

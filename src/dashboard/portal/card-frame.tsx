@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Dashboard } from '@core/dashboards/dashboards';
 
+import { UpdatedTime } from '@/components/captions/result-caption';
+import { ChartText } from '@/components/ui/chart-text';
 import { TileFrame } from '@/components/ui/tile-frame';
 import { Touchable } from '@/components/ui/touchable';
 import { getDashboardAppearance } from '../dashboard-appearance';
-import { useDatasetVersionDocuments } from '@/hooks/use-dataset-versions';
-import { useNow } from '@/hooks/use-now';
-import { useFormatters } from '@/i18n/use-formatters';
 import { useIsNarrowLayout } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
@@ -22,64 +20,73 @@ interface CardFrameProps {
   dashboard: Dashboard;
   /** A control that takes the chevron's place, or in a narrow layout a line under the footer. */
   action?: ReactNode;
+  /** The footer of a card that shows numbers. Default: when the dashboard was last saved. */
+  caption?: ReactNode;
+  /** Attached below the card. */
+  notice?: ReactNode;
 }
 
-/** When the dashboard, or the rows behind any of its widgets, last changed. */
-function useUpdatedAt({ workspaceId, datasetIds, updatedAt }: Dashboard): number {
-  const { data: versions = [] } = useDatasetVersionDocuments(workspaceId);
-  return Math.max(
-    updatedAt,
-    ...versions.filter(({ id }) => datasetIds.includes(id)).map((version) => version.updatedAt),
-  );
-}
-
-export function CardFrame({ dashboard, action, children }: PropsWithChildren<CardFrameProps>) {
-  const { t } = useTranslation('portal');
+export function CardFrame({
+  dashboard,
+  action,
+  caption,
+  notice,
+  children,
+}: PropsWithChildren<CardFrameProps>) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const time = useFormatters().formatRelativeTime(useUpdatedAt(dashboard), useNow());
   const [actionWidth, setActionWidth] = useState(0);
   const isActionBelow = useIsNarrowLayout() && Boolean(action);
   const isActionInHeader = Boolean(action) && !isActionBelow;
   const { icon, accent } = getDashboardAppearance(dashboard);
 
   return (
-    <View style={styles.grow}>
-      <Touchable
-        style={styles.grow}
-        onPress={() => navigation.navigate('Dashboard', { dashboardId: dashboard.id })}
-      >
-        <TileFrame
-          icon={icon}
-          accent={accent}
-          title={dashboard.title}
-          footer={t('updated', { time })}
-          style={[styles.grow, isActionBelow && styles.actionClearance]}
-          headerAction={
-            <View style={isActionInHeader ? { width: actionWidth + spacing.xs } : styles.chevron}>
-              {!isActionInHeader && <IconChevronRight size={iconSize.list} color={colors.mutedText} />}
-            </View>
-          }
+    <>
+      <View style={styles.grow}>
+        <Touchable
+          style={styles.grow}
+          onPress={() => navigation.navigate('Dashboard', { dashboardId: dashboard.id })}
         >
-          <View style={styles.thumbnail}>{children}</View>
-        </TileFrame>
-      </Touchable>
-      {/* Laid over the card, because a screen reader cannot reach a button inside another button. */}
-      {action ? (
-        <View
-          style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionInHeader]}
-          onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
-        >
-          {action}
-        </View>
-      ) : null}
-    </View>
+          <TileFrame
+            icon={icon}
+            accent={accent}
+            title={dashboard.title}
+            footer={
+              caption ?? (
+                <ChartText variant="caption" tone="muted" style={styles.savedTime}>
+                  <UpdatedTime epochMs={dashboard.updatedAt} />
+                </ChartText>
+              )
+            }
+            style={[styles.grow, isActionBelow && styles.actionClearance]}
+            headerAction={
+              <View style={isActionInHeader ? { width: actionWidth + spacing.xs } : styles.chevron}>
+                {!isActionInHeader && <IconChevronRight size={iconSize.list} color={colors.mutedText} />}
+              </View>
+            }
+          >
+            <View style={styles.thumbnail}>{children}</View>
+          </TileFrame>
+        </Touchable>
+        {/* Laid over the card, because a screen reader cannot reach a button inside another button. */}
+        {action ? (
+          <View
+            style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionInHeader]}
+            onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+          >
+            {action}
+          </View>
+        ) : null}
+      </View>
+      {notice}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   chevron: { paddingRight: spacing.sm },
+  savedTime: { paddingHorizontal: spacing.md, paddingVertical: 6 },
   thumbnail: { minHeight: THUMBNAIL_HEIGHT, justifyContent: 'center' },
   action: { position: 'absolute', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionInHeader: { top: 5, right: spacing.sm },

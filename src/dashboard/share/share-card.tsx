@@ -1,41 +1,27 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
+import { ResultCaption } from '@/components/captions/result-caption';
 import { TileFrame } from '@/components/ui/tile-frame';
 import { Wordmark } from '@/components/ui/wordmark';
-import { useWidgetTitle } from '../hooks/use-widget-title';
-import type { WidgetSnapshot } from '../widget-actions';
-import { getQueryModule } from '../widgets/widget-modules';
-import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { useFilterSummary } from '../analysis/use-filter-summary';
-
-/** Passed as "now", so that the stamp has its date even for today: the image is read on other days. */
-const UNIX_EPOCH_MS = 0;
+import { useWidgetTitle } from '../hooks/use-widget-title';
+import type { SharedView } from '../widget-actions';
+import { getQueryModule } from '../widgets/widget-modules';
 
 /** The image that is shared: the widget without its controls, stamped with its filters and data time. */
-export function ShareCard({ snapshot, ref }: { snapshot: WidgetSnapshot; ref: Ref<View> }) {
-  const { widget, filters, result } = snapshot;
-  const { icon, accent, SharedImage } = getQueryModule(widget);
+export function ShareCard({ view, ref }: { view: SharedView; ref: Ref<View> }) {
+  const { icon, accent, SharedImage } = getQueryModule(view.widget);
   const styles = useStyles();
-  const { t } = useTranslation('analysis');
-  const { formatTime } = useFormatters();
-  const title = useWidgetTitle()(widget);
-  const filterSummary = useFilterSummary(widget, filters, result.notApplied);
+  const title = useWidgetTitle()(view.widget);
+  const display = view.display === 'table' ? 'table-image' : 'image';
 
   const stamp = (
     <View style={styles.stamp}>
-      <Text variant="caption">{filterSummary}</Text>
-      <View style={styles.source}>
-        <Text variant="caption" tone="muted" style={styles.dataTime}>
-          {t('share.dataTime', { time: formatTime(result.dataUpdatedAt, UNIX_EPOCH_MS) })}
-        </Text>
-        <Wordmark size="small" />
-      </View>
+      <ResultCaption result={view.result} variant="full" style={styles.caption} />
+      <Wordmark size="small" />
     </View>
   );
 
@@ -49,7 +35,7 @@ export function ShareCard({ snapshot, ref }: { snapshot: WidgetSnapshot; ref: Re
         style={styles.frame}
         bodyStyle={styles.body}
       >
-        <SharedImage snapshot={snapshot} title={title} accent={accent} display="image" controls={undefined} />
+        <SharedImage snapshot={view} title={title} accent={accent} display={display} controls={undefined} />
       </TileFrame>
     </View>
   );
@@ -60,7 +46,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   canvas: { margin: -spacing.sm, padding: spacing.sm, backgroundColor: colors.card, pointerEvents: 'none' },
   frame: { boxShadow: 'none' },
   body: { paddingHorizontal: 0, paddingVertical: 0 },
-  stamp: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  dataTime: { flex: 1 },
+  stamp: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  caption: { flex: 1 },
 }));

@@ -1,4 +1,3 @@
-import IconFileSpreadsheet from '@tabler/icons-react-native/IconFileSpreadsheet';
 import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import IconShare from '@tabler/icons-react-native/IconShare';
@@ -7,24 +6,20 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { ExportButtons } from '@/components/export/export-buttons';
+import type { TableSource } from '@/components/export/use-table-export';
 import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
-import { useWidgetTitle } from '../hooks/use-widget-title';
-import type { WidgetSnapshot } from '../widget-actions';
-import type { ExportTable } from '../widgets/widget-module';
-import { getQueryModule } from '../widgets/widget-modules';
-import { useIsOffline } from '@/hooks/use-is-offline';
-import { useFormatters } from '@/i18n/use-formatters';
-import type { SharedFile } from '@/services/shared-files';
-
+import { useShare } from '@/hooks/use-share';
 import type { SheetControl } from '@/hooks/use-sheet-state';
-import { createCsvFile } from './csv';
+import { useFormatters } from '@/i18n/use-formatters';
+import { type SharedFile, shareFile } from '@/services/shared-files';
+
+import { useWidgetTitle } from '../hooks/use-widget-title';
+import type { SharedView } from '../widget-actions';
+import { getQueryModule } from '../widgets/widget-modules';
 import { ShareCard } from './share-card';
-import { MAX_EXPORTED_ROWS, useRowExport } from './use-row-export';
-import { useShare } from './use-share';
 
 async function captureImage(title: string, viewRef: RefObject<View | null>): Promise<SharedFile> {
   // The default result is a file outside the directory that sign-out clears.
@@ -36,73 +31,51 @@ async function captureImage(title: string, viewRef: RefObject<View | null>): Pro
   };
 }
 
-function ShareButtons({ snapshot, cardRef }: { snapshot: WidgetSnapshot; cardRef: RefObject<View | null> }) {
-  const { widget, result } = snapshot;
-  const { t } = useTranslation('analysis');
-  const isOffline = useIsOffline();
-  const title = useWidgetTitle()(widget);
+function ShareButtons({ view, cardRef }: { view: SharedView; cardRef: RefObject<View | null> }) {
+  const { widget, result } = view;
+  const { t } = useTranslation('sharing');
   const { t: translateChart } = useTranslation('charts');
+  const title = useWidgetTitle()(widget);
   const formatters = useFormatters();
-  const imageShare = useShare(() => captureImage(title, cardRef));
-  const resultExport = useShare((table: ExportTable) => createCsvFile(title, table));
-  const rowExport = useRowExport();
+  const imageShare = useShare(async () => shareFile(await captureImage(title, cardRef)));
   const { dataExport } = getQueryModule(widget);
-  const isPaged = dataExport.source === 'pages';
-
-  function shareCsv() {
-    if (dataExport.source === 'pages') rowExport.mutate({ title, request: dataExport.getRequest(snapshot) });
-    else resultExport.mutate(dataExport.getTable(snapshot, translateChart, formatters));
-  }
+  const source: TableSource =
+    dataExport.source === 'pages'
+      ? { kind: 'rows', request: dataExport.getRequest(view), rowCount: result.rowCount }
+      : { kind: 'result', result, getTable: () => dataExport.getTable(view, translateChart, formatters) };
 
   return (
-    <>
-      {isPaged && (isOffline || result.rowCount > MAX_EXPORTED_ROWS) && (
-        <Text variant="small" tone="muted" align="center">
-          {isOffline
-            ? t('share.tableOffline')
-            : t('share.rowLimit', { limit: MAX_EXPORTED_ROWS, rowCount: result.rowCount })}
-        </Text>
-      )}
-      <ButtonRow>
-        <Button
-          variant="outline"
-          icon={IconFileSpreadsheet}
-          label={t('share.csv')}
-          isBusy={resultExport.isPending || rowExport.isPending}
-          isDisabled={isPaged && isOffline}
-          onPress={shareCsv}
-        />
-        <Button
-          icon={IconPhoto}
-          label={t('share.image')}
-          isBusy={imageShare.isPending}
-          onPress={() => imageShare.mutate()}
-        />
-      </ButtonRow>
-    </>
+    <ExportButtons title={title} source={source}>
+      <Button
+        icon={IconPhoto}
+        label={t('image')}
+        isBusy={imageShare.isPending}
+        onPress={() => imageShare.mutate()}
+      />
+    </ExportButtons>
   );
 }
 
-export function ShareSheet({ snapshot, ...control }: SheetControl & { snapshot: WidgetSnapshot }) {
-  const { t } = useTranslation(['analysis', 'charts']);
+export function ShareSheet({ view, ...control }: SheetControl & { view: SharedView }) {
+  const { t } = useTranslation(['sharing', 'analysis', 'charts']);
   const cardRef = useRef<View>(null);
-  const hasRows = snapshot.result.rowCount > 0;
+  const hasRows = view.result.rowCount > 0;
   return (
     <Sheet
       {...control}
       icon={IconShare}
       title={t('charts:actions.share')}
-      footer={hasRows && <ShareButtons snapshot={snapshot} cardRef={cardRef} />}
+      footer={hasRows && <ShareButtons view={view} cardRef={cardRef} />}
     >
       {hasRows ? (
-        <ShareCard ref={cardRef} snapshot={snapshot} />
+        <ShareCard ref={cardRef} view={view} />
       ) : (
         <EmptyState
           isCompact
           tone="neutral"
           icon={IconFilterOff}
-          title={t('share.empty')}
-          message={t('rows.emptyHint')}
+          title={t('empty')}
+          message={t('analysis:rows.emptyHint')}
         />
       )}
     </Sheet>

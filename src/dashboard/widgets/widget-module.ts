@@ -4,21 +4,21 @@ import type { ComponentType } from 'react';
 import type { Control } from 'react-hook-form';
 
 import type { QueryRequest } from '@core/api/queries';
-import type { CellValue } from '@core/datasets/fields';
 import type { ChartResult, WidgetResult } from '@core/queries/results';
 import type { RowSort, WidgetDefinition, WidgetOptions } from '@core/widgets/widgets';
 
 import type { Formatters } from '@/i18n/use-formatters';
+import type { ExportTable } from '@/lib/spreadsheets/spreadsheet';
 import type { AccentName } from '@/theme/themes';
 
 import type { DefinitionControlsProps } from '../editor/controls/field-select';
 import type { DatasetProfile } from '../proposals/widget-defaults';
-import type { WidgetControls, WidgetSnapshot } from '../widget-actions';
+import type { SharedView, WidgetControls, WidgetSnapshot } from '../widget-actions';
 
 // A module's files get the title and the accent as props, because importing `WIDGET_MODULES` would be circular.
 
-/** `chart` and `table` are the two modes of the full-screen view; `image` is the picture that is shared. */
-export type WidgetDisplay = 'tile' | 'chart' | 'table' | 'image';
+/** `chart` and `table` are the two modes of the full-screen view; the other two are their shared pictures. */
+export type WidgetDisplay = 'tile' | 'chart' | 'table' | 'image' | 'table-image';
 
 export interface SnapshotViewProps<Result = ChartResult> {
   /** Its result has at least one row. */
@@ -74,20 +74,11 @@ interface FormSections<Props> {
   isComplete: (definition: WidgetDefinition) => boolean;
 }
 
-export interface ExportTable {
-  columns: readonly { name: string }[];
-  rows: readonly CellValue[][];
-}
-
 /** The content of a shared spreadsheet: the result on screen, or the rows on all pages of a request. */
 export type DataExport<Result> =
   | {
       source: 'result';
-      getTable: (
-        snapshot: WidgetSnapshot<Result>,
-        t: TFunction<'charts'>,
-        formatters: Formatters,
-      ) => ExportTable;
+      getTable: (view: SharedView<Result>, t: TFunction<'charts'>, formatters: Formatters) => ExportTable;
     }
   | { source: 'pages'; getRequest: (snapshot: WidgetSnapshot<Result>) => QueryRequest<'widget'> };
 
@@ -114,7 +105,7 @@ export interface QueryWidgetModule<Result = WidgetResult> extends BaseModule {
   /** Shown in the full-screen toolbar. */
   Summary?: ComponentType<{ result: Result }>;
   Thumbnail: ComponentType<ThumbnailProps<Result>>;
-  /** Draws the `image` display. */
+  /** Draws the `image` and `table-image` displays. */
   SharedImage: ComponentType<SnapshotViewProps<Result>>;
   dataExport: DataExport<Result>;
   form: FormSections<QueryFormProps> & {

@@ -1,3 +1,4 @@
+import { captions } from '@core/captions/strings/de';
 import { trends } from '@core/trend/strings/de';
 
 import { analysis } from './de/analysis';
@@ -11,11 +12,13 @@ import { imports } from './de/imports';
 import { loads } from './de/loads';
 import { portal } from './de/portal';
 import { settings } from './de/settings';
+import { sharing } from './de/sharing';
 import { shell } from './de/shell';
 import { teams } from './de/teams';
 
 export const de = {
   analysis,
+  captions,
   charts,
   common,
   datasets,
@@ -26,6 +29,7 @@ export const de = {
   loads,
   portal,
   settings,
+  sharing,
   shell,
   teams,
   trends,

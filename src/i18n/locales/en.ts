@@ -1,3 +1,4 @@
+import { captions } from '@core/captions/strings/en';
 import { trends } from '@core/trend/strings/en';
 
 import { analysis } from './en/analysis';
@@ -11,11 +12,13 @@ import { imports } from './en/imports';
 import { loads } from './en/loads';
 import { portal } from './en/portal';
 import { settings } from './en/settings';
+import { sharing } from './en/sharing';
 import { shell } from './en/shell';
 import { teams } from './en/teams';
 
 export const en = {
   analysis,
+  captions,
   charts,
   common,
   datasets,
@@ -26,6 +29,7 @@ export const en = {
   loads,
   portal,
   settings,
+  sharing,
   shell,
   teams,
   trends,

@@ -1,3 +1,4 @@
+import { captions } from '@core/captions/strings/es';
 import { trends } from '@core/trend/strings/es';
 
 import { analysis } from './es/analysis';
@@ -11,11 +12,13 @@ import { imports } from './es/imports';
 import { loads } from './es/loads';
 import { portal } from './es/portal';
 import { settings } from './es/settings';
+import { sharing } from './es/sharing';
 import { shell } from './es/shell';
 import { teams } from './es/teams';
 
 export const es = {
   analysis,
+  captions,
   charts,
   common,
   datasets,
@@ -26,6 +29,7 @@ export const es = {
   loads,
   portal,
   settings,
+  sharing,
   shell,
   teams,
   trends,

@@ -14,6 +14,15 @@ const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(dura
 
 const definition = widgetDefinitionSchema.parse({ type: 'kpi', datasetId: 'orders' });
 const options = { datasetIds: ['orders'], definition };
+const DASHBOARD = {
+  id: 'sales',
+  workspaceId: WORKSPACE.id,
+  title: 'Sales',
+  ownerId: 'grace',
+  state: 'published',
+  widgetIds: ['widget-1'],
+  updatedAt: 1,
+};
 
 function createRequest(region, widgetId = 'widget-1') {
   return { kind: 'widget', widgetId, filters: [{ field: 'region', op: 'eq', values: [region] }] };
@@ -263,20 +272,36 @@ test('one retry repeats every failed query', async () => {
 });
 
 test("a change of the dashboard's viewer fields repeats the query", async () => {
-  const dashboard = {
-    id: 'sales',
-    workspaceId: WORKSPACE.id,
-    title: 'Sales',
-    ownerId: 'grace',
-    state: 'published',
-    widgetIds: ['widget-1'],
-    updatedAt: 1,
-  };
   const answerQuery = jest.fn().mockResolvedValueOnce(createResult(15)).mockResolvedValue(createResult(22));
-  const { result, setDocuments } = await renderQuery({ answerQuery, documents: { dashboards: [dashboard] } });
+  const { result, setDocuments } = await renderQuery({ answerQuery, documents: { dashboards: [DASHBOARD] } });
   await waitFor(() => expect(result.current.data?.total).toBe(15));
 
-  await setDocuments('dashboards', [{ ...dashboard, viewerFields: { orders: [] }, updatedAt: 2 }]);
+  await setDocuments('dashboards', [{ ...DASHBOARD, viewerFields: { orders: [] }, updatedAt: 2 }]);
 
   await waitFor(() => expect(result.current.data.total).toBe(22));
 });
+
+test.each([
+  ['region', ['day'], 'offline'],
+  ['day', ['region'], 'ready'],
+])(
+  "once %s is closed, leaving %j, a viewer's cached result for North is %s",
+  async (_name, openFields, status) => {
+    const createDashboards = (orders) => [{ ...DASHBOARD, viewerFields: { orders } }];
+    const { result, setDocuments } = await renderQuery({
+      role: 'viewer',
+      answerQuery: () => createResult(15),
+      documents: { dashboards: createDashboards(['day', 'region']) },
+    });
+    await waitFor(() => expect(result.current.data?.total).toBe(15));
+    await setOffline(true);
+
+    await setDocuments('dashboards', createDashboards(openFields));
+    await advanceTime(100);
+
+    expect([result.current.status, result.current.data?.total]).toEqual([
+      status,
+      status === 'ready' ? 15 : undefined,
+    ]);
+  },
+);

@@ -45,11 +45,13 @@ export function installFakeBackend({ documents = {}, callables = {}, answerQuery
   });
 
   const handlers = {
-    aggregate: async ({ requests }) => ({
-      results: await Promise.all(
-        requests.map((request) => Promise.resolve(request).then(answerQuery).catch(serializeRefusal)),
-      ),
-    }),
+    aggregate: async (input) => {
+      if (!input.requests) return answerQuery(input);
+      const outcomes = input.requests.map((request) =>
+        Promise.resolve(request).then(answerQuery).catch(serializeRefusal),
+      );
+      return { results: await Promise.all(outcomes) };
+    },
     ...callables,
   };
   const callServer = jest

@@ -169,9 +169,26 @@ describe('several datasets', () => {
     expect(fields.map(({ type }) => type)).toEqual(['text', 'number']);
   });
 
-  it('count every row of a dataset that lacks the filtered field', async () => {
+  it('count no row of a dataset that lacks the filtered field', async () => {
     const { rowCount } = await runFacets([staff, offices], { selections: [filterIn('team', 'Legal')] });
-    expect(rowCount).toBe(1 + 3);
+    expect(rowCount).toBe(1);
+  });
+
+  it('give each value the count that choosing it leads to', async () => {
+    const selections = [filterIn('team', 'Sales')];
+    const { facets } = await runFacets([staff, offices], { selections });
+
+    expect(facets.site.values).toHaveLength(4);
+    for (const { value, count } of facets.site.values) {
+      const request = { selections: [...selections, filterIn('site', value)] };
+      expect((await runFacets([staff, offices], request)).rowCount, value).toBe(count);
+    }
+  });
+
+  it('have no row count if none has all the filtered fields', async () => {
+    const carriers = createColumnDataset('text', ['Kestrel'], 'carrier');
+    const selections = [filterIn('team', 'Legal'), filterIn('carrier', 'Kestrel')];
+    expect((await runFacets([staff, carriers], { selections })).rowCount).toBeNull();
   });
 });
 

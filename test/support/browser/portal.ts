@@ -16,7 +16,9 @@ export async function publishRegions({ analyst, workspaceId }: { analyst: Sessio
 }
 
 export function getCard(page: Page, title: string) {
-  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }), hasText: 'Updated' });
+  return page
+    .getByRole('button')
+    .filter({ has: page.getByText(title, { exact: true }), hasText: /Updated|Outdated/ });
 }
 
 export function getCardValue(page: Page, title: string, value: number) {

@@ -13,7 +13,13 @@ import type { DatasetStamp } from '@core/queries/results';
 import { computeFacet, filterByColumnType } from './compute-facet';
 import { type FieldRows, selectFieldRows, selectPlannedRows } from './field-rows';
 import { type GrantedDataset, listFilterableFields } from './list-fields';
-import { type CountFilters, getPlanFieldNames, planFieldCount, planRowCount } from './plan-count';
+import {
+  type CountFilters,
+  getPlanFieldNames,
+  listFullyFiltered,
+  planFieldCount,
+  planRowCount,
+} from './plan-count';
 import { searchValues } from './text-facet';
 import type { ScanCache } from '../memoize';
 import type { Table } from '../table';
@@ -41,27 +47,38 @@ async function loadFieldRows(
   filters: CountFilters,
   scans: ScanCache,
 ): Promise<FieldRows[]> {
-  const parts = await Promise.all(
-    datasets.map(async (dataset) => {
-      const { grants, calendar, loadTable } = dataset;
-      const plan = planFieldCount(grants, field, resolveCountFilters(dataset, filters), calendar);
-      return plan ? [selectFieldRows(await loadTable(getPlanFieldNames(plan)), plan, scans)] : [];
+  const plans = datasets.flatMap((dataset) => {
+    const { grants, calendar, loadTable } = dataset;
+    const plan = planFieldCount(grants, field, resolveCountFilters(dataset, filters), calendar);
+    return plan ? [{ ...plan, loadTable }] : [];
+  });
+  const countedPlans = listFullyFiltered(plans);
+  return Promise.all(
+    plans.map(async (plan) => {
+      // A dataset that ignores a filter still lists its values, but adds nothing to the counts of those that obey it.
+      const rowScope = countedPlans.length === 0 || countedPlans.includes(plan) ? plan.rowScope : [];
+      return selectFieldRows(await plan.loadTable(getPlanFieldNames(plan)), { ...plan, rowScope }, scans);
     }),
   );
-  return parts.flat();
 }
 
 async function countMatchingRows(
   datasets: readonly FacetDataset[],
   filters: CountFilters,
   scans: ScanCache,
-): Promise<number> {
+): Promise<number | null> {
+  const plans = listFullyFiltered(
+    datasets.map((dataset) => ({
+      ...planRowCount(dataset.grants, resolveCountFilters(dataset, filters), dataset.calendar),
+      loadTable: dataset.loadTable,
+    })),
+  );
+  if (plans.length === 0) return null;
   const rowCounts = await Promise.all(
-    datasets.map(async (dataset) => {
-      const { grants, calendar, loadTable } = dataset;
-      const plan = planRowCount(grants, resolveCountFilters(dataset, filters), calendar);
-      return selectPlannedRows(await loadTable(getPlanFieldNames(plan)), plan, scans).rows.length;
-    }),
+    plans.map(
+      async (plan) =>
+        selectPlannedRows(await plan.loadTable(getPlanFieldNames(plan)), plan, scans).rows.length,
+    ),
   );
   return sum(rowCounts);
 }

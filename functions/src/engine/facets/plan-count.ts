@@ -3,6 +3,7 @@ import { greatest } from 'd3-array';
 import { type FacetContext, findFacet } from '@core/api/facets';
 import type { Calendar } from '@core/time/calendar';
 import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import { compileCallerFilters, type Predicate } from '../predicates';
 
@@ -23,34 +24,43 @@ export interface RowPlan {
   predicates: Predicate[];
 }
 
-export interface FieldPlan extends RowPlan {
+interface CountPlan extends RowPlan {
+  /** The filters that `predicates` stand for, as indexes of `[...filters, ...selections]`. */
+  filterIndexes: number[];
+}
+
+export interface FieldPlan extends CountPlan {
   /** As this dataset spells it. */
   field: Field;
   /** The rows whose values may be listed, whatever the filters. */
   domain: RowScope;
 }
 
+/** Parallel to `filters`, with undefined for one that cannot apply. */
+function compileEach(filters: readonly Filter[], { fields }: Grant, calendar: Calendar) {
+  return filters.map((filter) => compileCallerFilters([filter], fields, calendar).predicates[0]);
+}
+
 /**
  * The portal has a grant per dashboard. A row counts only through a grant that opens every field involved:
  * otherwise one dashboard's names and another's salaries could be combined into a fact that neither shows.
  */
-function planRows(grants: readonly Grant[], compile: (grant: Grant) => Predicate[]): RowPlan {
-  const predicates = greatest(grants.map(compile), ({ length }) => length) ?? [];
+function planRows(grants: readonly Grant[], compile: (grant: Grant) => (Predicate | undefined)[]): CountPlan {
+  const compiled = greatest(grants.map(compile), (candidates) => candidates.filter(Boolean).length) ?? [];
+  const predicates = compiled.filter((predicate) => predicate !== undefined);
+  const filterIndexes = compiled.flatMap((predicate, index) => (predicate ? [index] : []));
   const sufficientGrants = grants.filter(({ fields }) =>
     predicates.every(({ field }) => findFacet(fields, field)),
   );
-  return { predicates, rowScope: sufficientGrants.flatMap((grant) => grant.rowScope) };
+  return { predicates, filterIndexes, rowScope: sufficientGrants.flatMap((grant) => grant.rowScope) };
 }
 
 export function planRowCount(
   grants: readonly Grant[],
   { filters, selections }: CountFilters,
   calendar: Calendar,
-): RowPlan {
-  return planRows(
-    grants,
-    ({ fields }) => compileCallerFilters([...filters, ...selections], fields, calendar).predicates,
-  );
+): CountPlan {
+  return planRows(grants, (grant) => compileEach([...filters, ...selections], grant, calendar));
 }
 
 /** Plans the counts of a field under every filter but its own selection. Null if no grant opens the field. */
@@ -63,13 +73,19 @@ export function planFieldCount(
   const openGrants = grants.filter(({ fields }) => findFacet(fields, requestedField));
   const field = findFacet(openGrants[0]?.fields ?? [], requestedField);
   if (!field) return null;
-  const rowPlan = planRows(openGrants, ({ fields }) => [
-    ...compileCallerFilters(filters, fields, calendar).predicates,
-    ...compileCallerFilters(selections, fields, calendar).predicates.filter(
-      (predicate) => predicate.field.name !== field.name,
+  const rowPlan = planRows(openGrants, (grant) => [
+    ...compileEach(filters, grant, calendar),
+    ...compileEach(selections, grant, calendar).map((predicate) =>
+      predicate?.field.name === field.name ? undefined : predicate,
     ),
   ]);
   return { ...rowPlan, field, domain: openGrants.flatMap((grant) => grant.rowScope) };
+}
+
+/** Those of `plans` that skip no filter which another of them applies. Possibly none. */
+export function listFullyFiltered<Plan extends CountPlan>(plans: readonly Plan[]): Plan[] {
+  const filterCount = new Set(plans.flatMap(({ filterIndexes }) => filterIndexes)).size;
+  return plans.filter(({ filterIndexes }) => filterIndexes.length === filterCount);
 }
 
 export function isUnrestricted(rowScope: RowScope): boolean {

@@ -23,6 +23,8 @@ export type QueryData<Shape extends QueryShape> = DataByShape[Shape] & { rowCoun
 
 /** A validated query. It names the columns that it needs before any of them is loaded. */
 interface QueryPlan<Shape extends QueryShape> extends Pick<ShapePlan<unknown>, 'dimension'> {
+  /** The caller's filters and the query's own. */
+  predicates: readonly Predicate[];
   fieldNames: string[];
   execute: (table: Table, scans: ScanCache, groupings?: DimensionGroupings) => QueryData<Shape>;
 }
@@ -46,13 +48,13 @@ function planSummary(query: Query<'summary'>, scope: QueryScope): ShapePlan<Summ
 }
 
 function planRows(query: Query<'rows'>, { fields }: QueryScope): ShapePlan<DataByShape['rows']> {
-  const { order, pageIndex } = query;
+  const { order, pageIndex, rowOffset } = query;
   const columns = [...new Set(query.columns.map((fieldName) => requireField(fields, fieldName)))];
   const sort = order ? { ...order, field: requireField(fields, order.field) } : null;
   return {
     inputs: sort ? [...columns, sort.field] : columns,
     compute: ({ table, selection }) => ({
-      table: readTablePage(table, selection, { columns, sort, pageIndex }),
+      table: readTablePage(table, selection, { columns, sort, pageIndex, rowOffset }),
     }),
   };
 }
@@ -77,6 +79,7 @@ export function planQuery<Shape extends QueryShape>(
   ].sort((left, right) => Number(left.field.type === 'date') - Number(right.field.type === 'date'));
   const usedFields = [...predicates.map(({ field }) => field), ...inputs];
   return {
+    predicates,
     fieldNames: [...new Set(usedFields.map(({ name }) => name))],
     dimension,
     execute: (table, scans, groupings) => {

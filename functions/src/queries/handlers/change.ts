@@ -5,6 +5,7 @@ import { DomainError } from '@core/errors/domain-error';
 import { findField } from '@core/datasets/fields';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
+import { listAppliedFilters } from '../../engine/applied-filters';
 import { explainPeriods } from '../../engine/change/explain-periods';
 import { listCandidateFields } from '../../engine/change/explanatory-fields';
 import { compileMetric } from '../../engine/metrics/compile-metric';
@@ -79,6 +80,7 @@ export async function queryChange(
   });
   return {
     ...header,
+    applied: listAppliedFilters(otherPredicates),
     ...explanation,
     definitionHash: getDefinitionHash(definition),
     dateField: dateField.name,

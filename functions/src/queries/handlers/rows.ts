@@ -8,19 +8,31 @@ import { getDefinitionHash } from '@core/widgets/widgets';
 import { executeQuery } from '../execute-query';
 import type { QueryContext } from '../query-context';
 
-export async function queryRows(
-  request: ParsedQueryRequest<'rows'>,
-  context: QueryContext,
-): Promise<RowsResult> {
+type RowsRequest = ParsedQueryRequest<'rows'>;
+
+async function authorizeRows(request: RowsRequest, context: QueryContext) {
+  const { datasetId } = request;
+  if (datasetId) {
+    return {
+      source: await context.authorizeDataset(datasetId),
+      base: { datasetId, filters: [] },
+      definitionHash: '',
+    };
+  }
   const { definition, source } = await context.authorizeWidget(request);
   if (!source.canBuild) throw new DomainError('roleNotAllowed');
+  return { source, base: buildQueryBase(definition), definitionHash: getDefinitionHash(definition) };
+}
+
+export async function queryRows(request: RowsRequest, context: QueryContext): Promise<RowsResult> {
+  const { source, base, definitionHash } = await authorizeRows(request, context);
   const query: Query<'rows'> = {
     shape: 'rows',
-    ...buildQueryBase(definition),
+    ...base,
     columns: source.fields.map(({ name }) => name),
     order: request.rowSort,
     pageIndex: request.pageIndex,
+    rowOffset: request.rowOffset,
   };
-  const result = await executeQuery(query, source, request.filters, context);
-  return { definitionHash: getDefinitionHash(definition), ...result };
+  return { definitionHash, ...(await executeQuery(query, source, request.filters, context)) };
 }

@@ -54,15 +54,15 @@ async function applyChartView(
 /** The rows as the caller views them: on another page or in another order. */
 async function applyRowsView(
   query: Query<'rows'>,
-  { rowSort, pageIndex }: WidgetRequest,
+  { rowSort, pageIndex, rowOffset }: WidgetRequest,
   source: DataSource,
 ): Promise<Query<'rows'>> {
-  if (!rowSort) return { ...query, pageIndex };
+  if (!rowSort) return { ...query, pageIndex, rowOffset };
   // The order of rows reveals the ranking of the sort field, so the caller must be able to see that field.
   const shownNames = query.order ? [...query.columns, query.order.field] : query.columns;
   const isShown = shownNames.map(getFieldKey).includes(getFieldKey(rowSort.field));
   if (!isShown) await requireOpenField(source, rowSort.field);
-  return { ...query, pageIndex, order: rowSort };
+  return { ...query, pageIndex, rowOffset, order: rowSort };
 }
 
 export async function queryWidget(request: WidgetRequest, context: QueryContext): Promise<WidgetResult> {

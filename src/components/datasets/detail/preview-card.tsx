@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import IconDownload from '@tabler/icons-react-native/IconDownload';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconTable from '@tabler/icons-react-native/IconTable';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RowExportButton } from '@/components/export/row-export-button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,11 +25,11 @@ import { ROWS_PER_PAGE } from '@core/common/limits';
 const MAX_INLINE_ROWS = 10;
 
 export function PreviewCard({ dataset, isEditable }: { dataset: Dataset; isEditable: boolean }) {
-  const { t } = useTranslation(['datasets', 'loads']);
+  const { t } = useTranslation(['datasets', 'loads', 'sharing']);
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const shownCount = countRowDocuments(dataset);
-  const findButton = isEditable && dataset.rowCount > 0 && (
+  const findButton = isEditable && (
     <IconButton
       icon={IconSearch}
       label={t('loads:find.title')}
@@ -41,7 +43,20 @@ export function PreviewCard({ dataset, isEditable }: { dataset: Dataset; isEdita
       description={
         shownCount < dataset.rowCount ? t('loads:preview.partial', { shown: shownCount }) : undefined
       }
-      headerAction={findButton}
+      headerAction={
+        dataset.rowCount > 0 && (
+          <View style={styles.actions}>
+            {findButton}
+            <RowExportButton
+              icon={IconDownload}
+              label={t('sharing:downloadDataset')}
+              fileTitle={dataset.name}
+              request={{ kind: 'rows', datasetId: dataset.id }}
+              rowCount={dataset.rowCount}
+            />
+          </View>
+        )
+      }
       isPadded={false}
     >
       {dataset.rowCount === 0 ? (
@@ -95,6 +110,7 @@ function PagedRows({ dataset }: { dataset: Dataset }) {
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
   progress: { gap: spacing.sm, padding: spacing.lg },
   failure: { margin: spacing.lg },
   table: { height: 380 },

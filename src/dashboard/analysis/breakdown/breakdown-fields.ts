@@ -1,8 +1,9 @@
 import { sort } from 'd3-array';
 
 import { type FacetsResult, findFacet, MAX_FACET_VALUES } from '@core/api/facets';
-import { type Field, type FieldType, getFieldKey } from '@core/datasets/fields';
+import { type Field, type FieldType } from '@core/datasets/fields';
 
+import { isFieldFixed } from '@/dashboard/open-fields';
 import type { GroupSelection } from '@/dashboard/widget-actions';
 
 const TYPE_ORDER: readonly FieldType[] = ['text', 'date', 'number'];
@@ -13,13 +14,8 @@ const TYPE_ORDER: readonly FieldType[] = ['text', 'date', 'number'];
  */
 export function listBreakdownFields(
   { fields, facets }: FacetsResult,
-  { widget, filters, group, groupFilters }: GroupSelection,
+  { widget, result, group, groupFilters }: GroupSelection,
 ): Field[] {
-  const fixedKeys = new Set(
-    [...widget.localFilters, ...filters, ...groupFilters]
-      .filter(({ op, values, exclude }) => op !== 'between' && values.length === 1 && !exclude)
-      .map(({ field }) => getFieldKey(field)),
-  );
   const getRank = ({ name, type }: Field) => {
     if (name !== widget.dimension) return TYPE_ORDER.indexOf(type);
     return group?.other ? -1 : TYPE_ORDER.length;
@@ -29,7 +25,7 @@ export function listBreakdownFields(
     return facet?.type === 'text' && facet.valueCount > 1 && facet.valueCount <= MAX_FACET_VALUES;
   };
   return sort(
-    fields.filter(({ name }) => !fixedKeys.has(getFieldKey(name))),
+    fields.filter(({ name }) => !isFieldFixed([...result.applied, ...groupFilters], name)),
     getRank,
     (field) => !isSmallCategory(field),
   );

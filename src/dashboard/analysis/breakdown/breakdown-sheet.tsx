@@ -4,21 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Field } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
 
+import { ResultCaption } from '@/components/captions/result-caption';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { getMeasureLabel } from '@/dashboard/measure-label';
 import { isChartResult } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useFreshness } from '@/hooks/use-freshness';
 import { ReadBoundary } from '@/components/screen/read-boundary';
-import { spacing } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
 
 import { getPlainMeasure, getDatasetIds } from '../derived-widgets';
 import { FieldPicker } from '../field-picker';
 import { BarsSkeleton, QueryBoundary } from '@/components/screen/query-boundary';
-import { useFilterSummary } from '../use-filter-summary';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import { BreakdownChart, type BreakdownTarget } from './breakdown-chart';
 import { listBreakdownFields } from './breakdown-fields';
@@ -33,12 +37,21 @@ function Breakdown({ fields, initialFieldName, ...target }: BreakdownProps) {
   const [fieldName, setFieldName] = useState(initialFieldName);
   const { t, formatExact } = useWidgetPresenter(getPlainMeasure(widget), result);
   const filters = [...target.selection.filters, ...groupFilters];
-  const filterSummary = useFilterSummary(widget, filters, result.notApplied);
   const query = useDatasetQuery(
     { kind: 'widget', widgetId: widget.id, filters, breakdownBy: fieldName },
     { datasetIds: getDatasetIds(widget), definition: widget },
   );
+  const freshness = useFreshness()(query);
+  const getErrorMessage = useErrorMessage();
   const measureLabel = getMeasureLabel(widget, t);
+
+  // The group's field was closed while the sheet was open, so the answer covers all groups.
+  const skippedFilter = groupFilters.find(({ field }) => query.data?.notApplied.includes(field));
+  if (skippedFilter) {
+    return (
+      <Notice message={getErrorMessage(new DomainError('fieldNotOpen', { field: skippedFilter.field }))} />
+    );
+  }
 
   return (
     <View style={styles.content}>
@@ -48,9 +61,9 @@ function Breakdown({ fields, initialFieldName, ...target }: BreakdownProps) {
             ? `${measureLabel}: ${formatExact(query.data.total)}`
             : measureLabel}
         </Text>
-        <Text variant="small" tone="muted">
-          {filterSummary}
-        </Text>
+        <View style={styles.caption}>
+          {query.data && <ResultCaption result={query.data} variant="full" freshness={freshness} />}
+        </View>
       </View>
       <FieldPicker
         label={t('actions.breakDown')}
@@ -104,7 +117,8 @@ export function BreakdownSheet({
 
 const styles = StyleSheet.create({
   // Room for six bars, so that the chips stay under the thumb from one small field to the next.
-  body: { minHeight: 410 },
+  body: { minHeight: 424 },
+  caption: { minHeight: 2 * typography.caption.lineHeight },
   content: { flexGrow: 1, gap: 6 },
   // Cancels the chart's own padding, so that its text lines up with the sheet's.
   chart: { flexGrow: 1, marginHorizontal: -spacing.md },

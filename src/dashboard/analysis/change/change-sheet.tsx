@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { ChangeResult } from '@core/api/analysis';
 import type { Filter } from '@core/queries/filters';
 
+import { ResultCaption } from '@/components/captions/result-caption';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Notice } from '@/components/ui/notice';
@@ -15,6 +16,7 @@ import { Text } from '@/components/ui/text';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
 import type { ChangeSelection } from '@/dashboard/widget-actions';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
+import { useFreshness } from '@/hooks/use-freshness';
 
 import { getPlainMeasure, getDatasetIds } from '../derived-widgets';
 import { FieldPicker } from '../field-picker';
@@ -97,6 +99,7 @@ export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: Chan
     { kind: 'change', widgetId: widget.id, filters, dateField, current, previous, cutsAlike },
     { datasetIds: getDatasetIds(widget), definition: widget, isEnabled: control.isOpen },
   );
+  const freshness = useFreshness()(query);
 
   function renderFooter(result: ChangeResult) {
     const focus = findFocus(result, choice);
@@ -147,6 +150,7 @@ export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: Chan
           return (
             <>
               <ChangeHeadline presenter={presenter} />
+              <ResultCaption result={result} variant="full" freshness={freshness} />
               <Explanation presenter={presenter} choice={choice} onChoiceChange={setChoice} />
             </>
           );

@@ -3,32 +3,31 @@ import IconListDetails from '@tabler/icons-react-native/IconListDetails';
 import IconShare from '@tabler/icons-react-native/IconShare';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { findField } from '@core/datasets/fields';
 import type { TablePage, ChartResult } from '@core/queries/results';
 import type { RowSort, WidgetDefinition } from '@core/widgets/widgets';
 
+import { ResultCaption } from '@/components/captions/result-caption';
+import { RowExportButton } from '@/components/export/row-export-button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { Pager } from '@/components/ui/pager';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { isChartResult } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
 import { getMeasureLabel } from '@/dashboard/measure-label';
 import { DataTable } from '@/components/table/data-table';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
+import { useFreshness } from '@/hooks/use-freshness';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { spacing, typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { getDatasetIds } from '../derived-widgets';
 import { QueryBoundary } from '@/components/screen/query-boundary';
-import { useRowExport } from '@/dashboard/share/use-row-export';
-import { useFilterSummary } from '../use-filter-summary';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import type { RowScope } from './row-scope';
 
@@ -67,7 +66,7 @@ function RowsTotal({ widget, result }: { widget: WidgetDefinition; result: Chart
 export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScope }) {
   const { widget, periods = [] } = scope;
   const styles = useStyles();
-  const { t } = useTranslation('analysis');
+  const { t } = useTranslation(['analysis', 'sharing']);
   const isOffline = useIsOffline();
   const [{ periodIndex, rowSort, pageIndex }, setView] = useState({
     periodIndex: periods.length - 1,
@@ -81,21 +80,19 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
   const request = { kind: 'rows' as const, widget, filters, rowSort };
   const query = useDatasetQuery<'rows'>({ ...request, pageIndex }, options);
   const total = useDatasetQuery({ kind: 'widget', widget, filters }, options);
-  const filterSummary = useFilterSummary(widget, filters, query.data?.notApplied);
-  const rowExport = useRowExport();
+  const freshness = useFreshness()(query);
   const table = useMemo(
     () => query.data && promoteMeasureColumn(query.data.table, widget.measure),
     [query.data, widget.measure],
   );
 
-  const exportButton = rowExport.isPending ? (
-    <Spinner />
-  ) : (
-    <IconButton
+  const exportButton = (
+    <RowExportButton
       icon={IconShare}
-      label={t('share.csv')}
-      isDisabled={isOffline || !query.data?.rowCount}
-      onPress={() => rowExport.mutate({ title: t('rows.title'), request })}
+      label={t('sharing:shareRows')}
+      fileTitle={t('rows.title')}
+      request={request}
+      rowCount={query.isStale ? 0 : (query.data?.rowCount ?? 0)}
     />
   );
 
@@ -122,9 +119,9 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
             <RowsTotal widget={widget} result={total.data} />
           )}
         </View>
-        <Text variant="small" tone="muted" numberOfLines={5} maxFontSizeMultiplier={1.4}>
-          {filterSummary}
-        </Text>
+        <ScrollView alwaysBounceVertical={false} style={styles.caption}>
+          {query.data && <ResultCaption result={query.data} variant="full" freshness={freshness} />}
+        </ScrollView>
       </View>
       <QueryBoundary query={query} style={styles.table}>
         {({ rowCount, table: page }) =>
@@ -170,6 +167,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   periods: { marginBottom: spacing.sm },
   total: { minHeight: typography.subheading.lineHeight },
+  // Many filters scroll, so that they leave room for the table.
+  caption: {
+    flexGrow: 0,
+    minHeight: 2 * typography.caption.lineHeight,
+    maxHeight: 7 * typography.caption.lineHeight,
+  },
   table: { flex: 1 },
   pager: { paddingHorizontal: spacing.xs, borderTopWidth: 1, borderColor: colors.rule },
 }));

@@ -2,11 +2,11 @@ import IconGauge from '@tabler/icons-react-native/IconGauge';
 
 import type { ChartResult } from '@core/queries/results';
 
-import { CHART_EXPORT } from '../../charts/chart-export';
 import { MEASURE_FORM } from '../../editor/controls/measure-form';
 import { getMeasureLabel } from '../../measure-label';
 import { defineQueryModule } from '../widget-module';
 import { createDefaultKpi } from './kpi-defaults';
+import { KPI_EXPORT } from './kpi-export';
 import { KpiOptions, TARGET_OPTION } from './kpi-form';
 import { KpiThumbnail } from './kpi-thumbnail';
 import { KpiView } from './kpi-view';
@@ -21,7 +21,7 @@ export const KPI_MODULE = defineQueryModule<ChartResult>({
   View: KpiView,
   Thumbnail: KpiThumbnail,
   SharedImage: KpiView,
-  dataExport: CHART_EXPORT,
+  dataExport: KPI_EXPORT,
   form: {
     ...MEASURE_FORM,
     Options: KpiOptions,

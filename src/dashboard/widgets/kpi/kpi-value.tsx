@@ -23,7 +23,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const { widget, result } = snapshot;
   const { sparkline, total } = result;
   const presenter = useWidgetPresenter(widget, result);
-  const getActions = useValueActions({ snapshot, controls });
+  const getActions = useValueActions({ snapshot, display, controls });
   const isFullScreen = display !== 'tile';
   const [isSelected, setIsSelected] = useState(false);
   const progress = getTargetProgress(presenter);

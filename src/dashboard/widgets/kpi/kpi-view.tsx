@@ -12,7 +12,8 @@ export function KpiView(props: SnapshotViewProps) {
   const history = useMemo(() => getKpiHistory(snapshot.result), [snapshot.result]);
   if (!hasValues(snapshot.result)) return <NoValues snapshot={snapshot} />;
 
-  const showsGroups = display === 'table' || (display !== 'tile' && history !== null);
+  const showsGroups =
+    display === 'table' || display === 'table-image' || (display !== 'tile' && history !== null);
   return (
     <>
       <KpiValue {...props} />

@@ -5,7 +5,7 @@ import type { QueryRequest } from '@core/api/queries';
 import { ROWS_PER_PAGE } from '@core/common/limits';
 import type { RowsResult } from '@core/queries/results';
 
-import { DataTable } from '@/components/table/data-table';
+import { TableImage } from '@/components/table/table-image';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
@@ -33,7 +33,11 @@ export function TableExcerpt({ snapshot }: SnapshotViewProps<RowsResult>) {
   const offset = page.pageIndex * ROWS_PER_PAGE;
   return (
     <>
-      <DataTable columns={page.columns} rows={rows} isInline isStatic />
+      <TableImage
+        columns={page.columns}
+        rows={rows}
+        sort={snapshot.rowSort ?? snapshot.widget.options.rowSort}
+      />
       <Text variant="caption" tone="muted" style={styles.rowRange}>
         {t('pager.range', {
           first: formatCount(offset + 1),

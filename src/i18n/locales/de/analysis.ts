@@ -1,5 +1,4 @@
 export const analysis = {
-  noFilters: 'Keine Filter',
   change: {
     periods: '{{measure}}, {{current}} gegenüber {{previous}}',
     fromTo: '{{previous}} auf {{current}}',
@@ -57,16 +56,6 @@ export const analysis = {
     empty: 'Keine passenden Zeilen',
     emptyHint: 'Entfernen Sie einen Filter des Dashboards, um mehr zu sehen.',
     emptyPeriodHint: 'Wechseln Sie zum anderen Zeitraum, um dessen Zeilen zu sehen.',
-  },
-  share: {
-    image: 'Bild teilen',
-    csv: 'CSV teilen',
-    dataTime: 'Datenstand: {{time}}',
-    empty: 'Nichts zu teilen',
-    failed: 'Die Datei konnte nicht geteilt werden. Versuchen Sie es erneut.',
-    rowLimit: 'Die CSV-Datei enthält die ersten {{limit, number}} von {{rowCount, number}} Zeilen.',
-    truncatedTitle: 'Erste {{limit}} von {{rowCount}} {{title}}',
-    tableOffline: 'Die CSV-Datei einer Tabelle braucht eine Verbindung.',
   },
   brokenWidgets: {
     checking: 'Widgets werden geprüft …',

@@ -6,6 +6,5 @@ export const portal = {
   search: 'Dashboards suchen',
   closeSearch: 'Suche schließen',
   noMatches: 'Kein Dashboard hat „{{searchText}}“ im Titel.',
-  updated: 'Aktualisiert: {{time}}',
   noWidgets: 'Noch keine Widgets',
 };

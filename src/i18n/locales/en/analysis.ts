@@ -1,5 +1,4 @@
 export const analysis = {
-  noFilters: 'No filters',
   change: {
     periods: '{{measure}}, {{current}} against {{previous}}',
     fromTo: '{{previous}} to {{current}}',
@@ -55,16 +54,6 @@ export const analysis = {
     empty: 'No rows match',
     emptyHint: 'Remove a filter from the dashboard to see more.',
     emptyPeriodHint: 'Switch to the other period to see its rows.',
-  },
-  share: {
-    image: 'Share image',
-    csv: 'Share CSV',
-    dataTime: 'Data as of {{time}}',
-    empty: 'Nothing to share',
-    failed: 'The file could not be shared. Try again.',
-    rowLimit: 'The CSV holds the first {{limit, number}} of {{rowCount, number}} rows.',
-    truncatedTitle: 'First {{limit}} of {{rowCount}} {{title}}',
-    tableOffline: 'A table’s CSV needs a connection.',
   },
   brokenWidgets: {
     checking: 'Checking which widgets use it…',

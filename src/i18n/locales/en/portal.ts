@@ -6,6 +6,5 @@ export const portal = {
   search: 'Search dashboards',
   closeSearch: 'Close search',
   noMatches: 'No dashboard has “{{searchText}}” in its title.',
-  updated: 'Updated {{time}}',
   noWidgets: 'No widgets yet',
 };

@@ -1,5 +1,4 @@
 export const analysis = {
-  noFilters: 'Sin filtros',
   change: {
     periods: '{{measure}}, {{current}} frente a {{previous}}',
     fromTo: '{{previous}} a {{current}}',
@@ -55,16 +54,6 @@ export const analysis = {
     empty: 'Ninguna fila coincide',
     emptyHint: 'Quita un filtro del panel para ver más.',
     emptyPeriodHint: 'Cambia al otro periodo para ver sus filas.',
-  },
-  share: {
-    image: 'Enviar imagen',
-    csv: 'Enviar CSV',
-    dataTime: 'Datos del {{time}}',
-    empty: 'Nada que compartir',
-    failed: 'No se pudo compartir el archivo. Inténtalo de nuevo.',
-    rowLimit: 'El CSV contiene las primeras {{limit, number}} de {{rowCount, number}} filas.',
-    truncatedTitle: 'Primeras {{limit}} de {{rowCount}} {{title}}',
-    tableOffline: 'El CSV de una tabla necesita conexión.',
   },
   brokenWidgets: {
     checking: 'Comprobando qué widgets lo usan…',

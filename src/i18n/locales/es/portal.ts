@@ -6,6 +6,5 @@ export const portal = {
   search: 'Buscar paneles',
   closeSearch: 'Cerrar búsqueda',
   noMatches: 'Ningún panel tiene «{{searchText}}» en su título.',
-  updated: 'Actualizado: {{time}}',
   noWidgets: 'Aún no hay widgets',
 };

@@ -1,0 +1,9 @@
+export const captions = {
+  noFilters: 'Keine Filter',
+  period: '{{field}}: {{dates}}',
+  notApplied: 'Nicht gefiltert nach {{fields}}',
+  dataTime: 'Datenstand: {{time}}',
+  updated: 'Aktualisiert: {{time}}',
+  outdated: 'Veraltet, Datenstand: {{time}}',
+  someOutdated: 'Einige Widgets zeigen veraltete Daten',
+};

@@ -1,0 +1,9 @@
+export const captions = {
+  noFilters: 'Sin filtros',
+  period: '{{field}}: {{dates}}',
+  notApplied: 'Sin filtrar por {{fields}}',
+  dataTime: 'Datos del {{time}}',
+  updated: 'Actualizado: {{time}}',
+  outdated: 'Datos desactualizados: {{time}}',
+  someOutdated: 'Algunos widgets muestran datos desactualizados',
+};

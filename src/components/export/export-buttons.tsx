@@ -1,0 +1,84 @@
+import IconFileSpreadsheet from '@tabler/icons-react-native/IconFileSpreadsheet';
+import IconFileText from '@tabler/icons-react-native/IconFileText';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { useIsOffline } from '@/hooks/use-is-offline';
+import { MAX_XLSX_ROWS } from '@/lib/spreadsheets/spreadsheet';
+import type { ExportProgress } from '@/services/table-export';
+import { spacing } from '@/theme/tokens';
+
+import { type TableSource, useTableExport } from './use-table-export';
+
+function ProgressRow({ writtenCount, rowCount, onCancel }: ExportProgress & { onCancel: () => void }) {
+  const { t } = useTranslation(['sharing', 'common']);
+  const text = t('progress', { writtenCount, rowCount });
+  return (
+    <View style={styles.progressRow}>
+      <View style={styles.progress}>
+        <Text variant="small" tone="muted" isTabular>
+          {text}
+        </Text>
+        <ProgressBar fraction={writtenCount / rowCount} label={text} />
+      </View>
+      <Button variant="outline" label={t('common:cancel')} onPress={onCancel} />
+    </View>
+  );
+}
+
+interface ExportButtonsProps {
+  title: string;
+  source: TableSource;
+  /** Other ways to share. They are hidden while rows are exported, since a new file replaces the last. */
+  children?: ReactNode;
+}
+
+/** For a sheet's footer: shares a table as CSV or Excel, and shows the progress of a long one. */
+export function ExportButtons({ title, source, children }: ExportButtonsProps) {
+  const { t } = useTranslation('sharing');
+  const { pendingFormat, progress, start, cancel } = useTableExport(title, source);
+  const isUnavailable = useIsOffline() && source.kind === 'rows';
+  const exceedsWorksheet = source.kind === 'rows' && source.rowCount > MAX_XLSX_ROWS;
+  if (pendingFormat && source.kind === 'rows') {
+    return <ProgressRow writtenCount={0} rowCount={source.rowCount} {...progress} onCancel={cancel} />;
+  }
+
+  return (
+    <>
+      {(isUnavailable || exceedsWorksheet) && (
+        <Text variant="small" tone="muted" align="center">
+          {isUnavailable ? t('rowsOffline') : t('tooManyForExcel', { limit: MAX_XLSX_ROWS })}
+        </Text>
+      )}
+      <ButtonRow>
+        <Button
+          variant="outline"
+          icon={IconFileText}
+          label={t('csv')}
+          isBusy={pendingFormat === 'csv'}
+          isDisabled={isUnavailable}
+          onPress={() => start('csv')}
+        />
+        <Button
+          variant={children ? 'outline' : 'solid'}
+          icon={IconFileSpreadsheet}
+          label={t('xlsx')}
+          isBusy={pendingFormat === 'xlsx'}
+          isDisabled={isUnavailable || exceedsWorksheet}
+          onPress={() => start('xlsx')}
+        />
+      </ButtonRow>
+      {children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  progress: { flex: 1, gap: 6 },
+});

@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Caption, type CaptionWording, describeResult } from '@core/captions/describe-result';
+import { MAX_APPLIED_VALUES, type ResultHeader } from '@core/queries/results';
+
+import { createFilterDescriber } from '@/i18n/filter-description';
+import { useFormatters } from '@/i18n/use-formatters';
+
+/** Returns `describeResult` in the user's language. */
+export function useResultDescription(): (result: ResultHeader) => Caption {
+  const { t } = useTranslation('captions');
+  const { t: translateFilters } = useTranslation(['filters', 'common']);
+  const formatters = useFormatters();
+  return useMemo(() => {
+    const describer = createFilterDescriber(translateFilters, formatters, MAX_APPLIED_VALUES);
+    const wording: CaptionWording = { t, ...describer, formatTimestamp: formatters.formatTimestamp };
+    return (result) => describeResult(result, wording);
+  }, [t, translateFilters, formatters]);
+}

@@ -1,0 +1,20 @@
+export const sharing = {
+  image: 'Bild teilen',
+  csv: 'CSV teilen',
+  xlsx: 'Excel teilen',
+  empty: 'Nichts zu teilen',
+  failed: 'Die Datei konnte nicht geteilt werden. Versuchen Sie es erneut.',
+  rowsOffline: 'Zum Teilen aller Zeilen ist eine Verbindung nötig.',
+  progress: '{{writtenCount, number}} von {{rowCount, number}} Zeilen',
+  tooManyForExcel: 'Ein Excel-Blatt fasst bis zu {{limit, number}} Zeilen. CSV fasst alle.',
+  dataChanging:
+    'Die Daten haben sich beim Schreiben der Datei laufend geändert. Versuchen Sie es nach dem Laden erneut.',
+  shareRows: 'Zeilen teilen',
+  downloadDataset: 'Alle Zeilen herunterladen',
+  allRows_one: 'Die Datei enthält {{count, number}} Zeile mit allen Feldern.',
+  allRows_other: 'Die Datei enthält alle {{count, number}} Zeilen mit allen Feldern.',
+  dataSheet: 'Daten',
+  aboutSheet: 'Info',
+  omittedColumns_one: '{{count}} Spalte nicht gezeigt: {{names}}',
+  omittedColumns_other: '{{count}} Spalten nicht gezeigt: {{names}}',
+};

@@ -1,0 +1,20 @@
+export const sharing = {
+  image: 'Enviar imagen',
+  csv: 'Enviar CSV',
+  xlsx: 'Enviar Excel',
+  empty: 'Nada que compartir',
+  failed: 'No se pudo compartir el archivo. Inténtalo de nuevo.',
+  rowsOffline: 'Para enviar todas las filas se necesita conexión.',
+  progress: '{{writtenCount, number}} de {{rowCount, number}} filas',
+  tooManyForExcel: 'Una hoja de Excel admite hasta {{limit, number}} filas. En CSV caben todas.',
+  dataChanging:
+    'Los datos no dejaron de cambiar mientras se creaba el archivo. Inténtalo de nuevo cuando termine la carga.',
+  shareRows: 'Enviar filas',
+  downloadDataset: 'Descargar todas las filas',
+  allRows_one: 'El archivo contiene {{count, number}} fila, con todos los campos.',
+  allRows_other: 'El archivo contiene las {{count, number}} filas, con todos los campos.',
+  dataSheet: 'Datos',
+  aboutSheet: 'Información',
+  omittedColumns_one: '{{count}} columna sin mostrar: {{names}}',
+  omittedColumns_other: '{{count}} columnas sin mostrar: {{names}}',
+};
