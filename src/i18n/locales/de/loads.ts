@@ -3,7 +3,7 @@ export const loads = {
     label: 'Vorhandene Zeilen',
     append: 'Anhängen',
     'append-new': 'Nur neue Zeilen anhängen',
-    upsert: 'Nach Schlüssel aktualisieren',
+    upsert: 'Per Schlüssel ändern',
     'replace-dates': 'Diesen Zeitraum ersetzen',
     replace: 'Ersetzen',
   },
