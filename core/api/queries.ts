@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { grainSchema } from '../time/calendar';
 import type { SerializedError } from '../errors/domain-error';
 import { fieldNameSchema } from '../datasets/fields';
 import { filterListSchema } from '../queries/filters';
@@ -14,6 +13,7 @@ import type {
   SummaryResult,
   WidgetResult,
 } from '../queries/results';
+import { timeGrainSchema } from '../time/date-time';
 import { widgetDefinitionSchema } from '../widgets/widgets';
 import {
   changeRequestShape,
@@ -47,7 +47,7 @@ const pagingShape = {
 const widgetRequestSchema = widgetTargetSchema.extend({
   ...pagingShape,
   kind: z.literal('widget'),
-  grain: grainSchema.nullish(),
+  grain: timeGrainSchema.nullish(),
   /** Groups the widget's metric by this field instead, without split, transform or comparison. */
   breakdownBy: fieldNameSchema.optional(),
 });
@@ -66,7 +66,7 @@ const summaryRequestSchema = z
     kind: z.literal('query'),
     datasetId: idSchema,
     dimensions: z
-      .array(z.object({ field: fieldNameSchema, grain: grainSchema.optional() }))
+      .array(z.object({ field: fieldNameSchema, grain: timeGrainSchema.optional() }))
       .max(MAX_DIMENSIONS, `A query has at most ${MAX_DIMENSIONS} dimensions`)
       .default([]),
     metrics: z.array(formulaSchema).max(MAX_METRICS, `A query has at most ${MAX_METRICS} metrics`),

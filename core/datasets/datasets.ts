@@ -2,11 +2,19 @@ import { z } from 'zod';
 
 import { formatIsoDate, MS_PER_DAY } from '../time/calendar';
 import { type FieldRename, listRenames } from './field-references';
-import { type CellValue, type DatasetField, datasetFieldSchema, findField, findFieldById } from './fields';
+import {
+  type CellValue,
+  type DatasetField,
+  datasetFieldSchema,
+  findField,
+  findFieldById,
+  isDateType,
+} from './fields';
 import { readOptionsSchema } from './file-reading';
 import { lookupSchema } from './lookups';
 import { MAX_DATASET_NAME_LENGTH, MAX_ROWS_PER_DATASET } from '../common/limits';
 import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
+import { formatIsoDateTime, MS_PER_SECOND } from '../time/date-time';
 
 export const datasetNameSchema = createNameSchema(MAX_DATASET_NAME_LENGTH);
 
@@ -84,7 +92,7 @@ export function listFieldRenames(dataset: Dataset): FieldRename[] {
 }
 
 export function listDateFields(dataset: DatasetFields): DatasetField[] {
-  return listFields(dataset).filter(({ type }) => type === 'date');
+  return listFields(dataset).filter(({ type }) => isDateType(type));
 }
 
 /** The field that periods apply to: the chosen date field, or else the first one. */
@@ -138,7 +146,7 @@ export const rowSchema = z.object({
   batchId: z.string(),
   /** Zero-based and without gaps, in load order. */
   position: z.int(),
-  /** By `getRowValueKey`. A date is the timestamp of its midnight in UTC. */
+  /** By `getRowValueKey`. A date or time is the timestamp that reads the same in UTC. */
   values: z.record(z.string(), z.union([z.string(), timestampSchema, z.null()])),
 });
 export type Row = z.infer<typeof rowSchema>;
@@ -151,6 +159,8 @@ export function getRowValueKey(fieldId: string): string {
 export function getRowCells(row: Row, fields: readonly DatasetField[]): CellValue[] {
   return fields.map(({ id, type }) => {
     const value = row.values[getRowValueKey(id)] ?? null;
-    return type === 'date' && typeof value === 'number' ? formatIsoDate(value / MS_PER_DAY) : value;
+    if (typeof value !== 'number') return value;
+    if (type === 'datetime') return formatIsoDateTime(value / MS_PER_SECOND);
+    return type === 'date' ? formatIsoDate(value / MS_PER_DAY) : value;
   });
 }

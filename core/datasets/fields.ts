@@ -4,9 +4,20 @@ import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '../common/limits'
 import { createNameSchema } from '../common/primitives';
 import { valueFormatSchema } from './value-format';
 
-export const FIELD_TYPES = ['text', 'number', 'date'] as const;
+export const FIELD_TYPES = ['text', 'number', 'date', 'datetime'] as const;
 export const fieldTypeSchema = z.enum(FIELD_TYPES);
 export type FieldType = z.infer<typeof fieldTypeSchema>;
+
+/** The types that queries know. There a `datetime` is a date that `hasTime`, so it works wherever a date does. */
+export type BaseType = Exclude<FieldType, 'datetime'>;
+
+export function getBaseType(type: FieldType): BaseType {
+  return type === 'datetime' ? 'date' : type;
+}
+
+export function isDateType(type: FieldType): boolean {
+  return getBaseType(type) === 'date';
+}
 
 export const fieldNameSchema = createNameSchema(MAX_FIELD_NAME_LENGTH);
 export const fieldSchema = z.object({
@@ -15,10 +26,16 @@ export const fieldSchema = z.object({
   format: valueFormatSchema.optional(),
 });
 export interface Field extends z.infer<typeof fieldSchema> {
+  /** In queries and their answers: the dataset defines this date as a `datetime`. */
+  hasTime?: boolean;
   /** Not offered in lists of fields. Whatever already uses it keeps working. */
   isHidden?: boolean;
   /** Its values come from another dataset, and repeat in every row that matches. */
   isLookedUp?: boolean;
+}
+
+export function toQueryType(type: FieldType): Pick<Field, 'type' | 'hasTime'> {
+  return type === 'datetime' ? { type: 'date', hasTime: true } : { type };
 }
 
 /** A field of a saved dataset. */
@@ -38,7 +55,7 @@ export const datasetFieldSchema = fieldSchema.extend({
 });
 export type DatasetField = z.infer<typeof datasetFieldSchema>;
 
-/** A cell as it travels between app and server: dates are `YYYY-MM-DD`, blanks are null. */
+/** A cell as it travels between app and server: an `IsoDate` or `IsoDateTime` is text, and blanks are null. */
 export type CellValue = string | number | null;
 
 /** Field names are equal regardless of letter case, padding and Unicode composition. */

@@ -1,5 +1,5 @@
 import { isNamedLikeIdentifier } from './field-roles';
-import type { Field } from './fields';
+import { type Field, isDateType } from './fields';
 
 /** In fewer rows, a field is too often unique by chance to count without an identifier's name. */
 const MIN_UNNAMED_ROW_COUNT = 10;
@@ -18,7 +18,7 @@ export function listKeyCandidates<T extends Field>(
   rowCount: number,
   countValues: (field: T) => ValueCounts | undefined,
 ): T[] {
-  const namedFields = fields.filter((field) => field.type !== 'date' && isNamedLikeIdentifier(field));
+  const namedFields = fields.filter((field) => !isDateType(field.type) && isNamedLikeIdentifier(field));
   const firstFields = fields
     .slice(0, 1)
     .filter(({ type }) => type === 'text' && rowCount >= MIN_UNNAMED_ROW_COUNT);

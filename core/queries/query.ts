@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { fieldNameSchema } from '../datasets/fields';
-import type { Grain } from '../time/calendar';
+import type { TimeGrain } from '../time/date-time';
 import type { Filter } from './filters';
 
 export const MAX_DIMENSIONS = 3;
@@ -26,7 +26,7 @@ export const transformSchema = z.enum(['running-total', 'share-of-total']);
 interface Dimension {
   field: string;
   /** For a date field. Default: days in a summary, automatic in a chart. */
-  grain?: Grain;
+  grain?: TimeGrain;
 }
 
 export interface ChartDimension extends Dimension {

@@ -2,6 +2,7 @@ import type { DateRange, Grain, IsoDate } from '../time/calendar';
 import type { FieldRename } from '../datasets/field-references';
 import type { CellValue, Field } from '../datasets/fields';
 import type { FieldProfile } from '../dashboards/viewer-fields';
+import type { TimeGrain } from '../time/date-time';
 import type { Trend } from '../trend/trend';
 import type { Filter } from './filters';
 
@@ -10,7 +11,7 @@ export const OTHER_LABEL = 'Other';
 export const MAX_APPLIED_VALUES = 10;
 
 export interface Group {
-  /** Null for blanks, `YYYY-MM-DD` for a period's first day, `Other` for the remainder. */
+  /** Null for blanks, a period's first day or an hour's first second, `Other` for the remainder. */
   label: string | null;
   value: number | null;
   /** Marks the remainder, which is distinct from a real value named Other. */
@@ -44,10 +45,10 @@ export interface Series {
 
 /** Describes `groups` when the dimension is a date: periods in date order, then Other, then blank. */
 export interface Timeline {
-  grain: Grain;
+  grain: TimeGrain;
   /** The grains that suit the filtered span, for the tile's switch. */
-  grains: Grain[];
-  /** The days that the returned periods cover. */
+  grains: TimeGrain[];
+  /** The days that the returned periods cover. By hour, this and `otherRange` are `IsoDateTime`s. */
   range: DateRange;
   /** The days that the groups' `previous` values cover. */
   previousRange?: DateRange;
@@ -153,7 +154,7 @@ export interface ChartResult extends FilteredResult {
   format?: Field['format'];
   dimension: Field | null;
   timeline?: Timeline;
-  /** Present with `timeline`. */
+  /** Present with `timeline`, except by hour. */
   trend?: Trend;
   /** Present when the widget compares and the dataset's dates reach back to the previous range. */
   comparison?: Comparison;

@@ -50,8 +50,9 @@ export function getDateParts(day: EpochDay): { year: number; month: number; dayO
   return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, dayOfMonth: date.getUTCDate() };
 }
 
+/** Ignores a time after the date. */
 export function parseIsoDate(isoDate: IsoDate): EpochDay {
-  return Date.parse(isoDate) / MS_PER_DAY;
+  return Date.parse(isoDate.replace(/[ T].*/, '')) / MS_PER_DAY;
 }
 
 export function formatIsoDate(day: EpochDay): IsoDate {

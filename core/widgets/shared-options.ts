@@ -4,7 +4,7 @@ import { MAX_GROUPS } from '../common/limits';
 import { fieldNameSchema } from '../datasets/fields';
 import { valueFormatSchema } from '../datasets/value-format';
 import { comparisonModeSchema, transformSchema } from '../queries/query';
-import { grainSchema } from '../time/calendar';
+import { timeGrainSchema } from '../time/date-time';
 
 /** The options from which the types that aggregate pick theirs, so that a name has one meaning in all types. */
 export const sharedOptionsSchema = z.object({
@@ -17,7 +17,7 @@ export const sharedOptionsSchema = z.object({
     .min(1)
     .max(MAX_GROUPS - 1),
   /** Default: automatic. */
-  grain: grainSchema,
+  grain: timeGrainSchema,
   /** Default: the type's `defaultComparison`. */
   comparison: comparisonModeSchema,
   /** The field that comparisons and sparklines use; default: a date dimension, else the first date field. */

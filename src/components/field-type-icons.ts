@@ -1,5 +1,6 @@
 import type { Icon } from '@tabler/icons-react-native';
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
+import IconCalendarTime from '@tabler/icons-react-native/IconCalendarTime';
 import IconHash from '@tabler/icons-react-native/IconHash';
 import IconTag from '@tabler/icons-react-native/IconTag';
 
@@ -9,4 +10,5 @@ export const FIELD_TYPE_ICONS: Record<FieldType, Icon> = {
   text: IconTag,
   number: IconHash,
   date: IconCalendar,
+  datetime: IconCalendarTime,
 };

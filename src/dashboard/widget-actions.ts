@@ -1,8 +1,9 @@
 import { createContext } from 'react';
 
-import type { DateRange, Grain } from '@core/time/calendar';
+import type { DateRange } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
 import type { ChartResult, Group, WidgetResult } from '@core/queries/results';
+import type { TimeGrain } from '@core/time/date-time';
 import type { RowSort } from '@core/widgets/widgets';
 
 import type { LegendStore } from './charts/legend-state';
@@ -55,7 +56,7 @@ export const WidgetActionsContext = createContext<WidgetActions>({});
 
 /** How a widget changes the dashboard view that it is part of. A preview has none. */
 export interface WidgetControls {
-  setGrain: (grain: Grain) => void;
+  setGrain: (grain: TimeGrain) => void;
   drillDown: (result: ChartResult, group: Group) => void;
   clearFilters: () => void;
   /** Absent on the full-screen view itself. */

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Field } from '@core/datasets/fields';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import type { Group, ChartResult } from '@core/queries/results';
-import type { DateRange } from '@core/time/calendar';
+import { type DateRange, parseIsoDate } from '@core/time/calendar';
 import { type Direction, getChange } from '@core/trend/change';
 import type { ValueFormat } from '@core/widgets/widgets';
 
@@ -67,7 +67,12 @@ export function createWidgetPresenter(
     }
     if (result.dimension?.type === 'date' && group.label === null) return t('noDate');
     if (result.timeline && group.label !== null && !group.other) {
-      return formatters.formatPeriod(group.label, result.timeline.grain, length);
+      const { grain, range } = result.timeline;
+      const needsDay =
+        grain === 'hour' && length === 'short' && parseIsoDate(range.from) !== parseIsoDate(range.to);
+      return needsDay
+        ? formatters.formatDayAndTime(group.label)
+        : formatters.formatPeriod(group.label, grain, length);
     }
     if (group.other && result.timeline?.otherRange) {
       return formatOtherDates(result.timeline.range, result.timeline.otherRange);

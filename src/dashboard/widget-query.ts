@@ -1,6 +1,6 @@
 import type { QueryRequest } from '@core/api/queries';
-import type { Grain } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
+import type { TimeGrain } from '@core/time/date-time';
 import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
@@ -14,7 +14,7 @@ export type QueryableWidget = WidgetDefinition & { id?: string };
 export function getWidgetQuery(
   widget: QueryableWidget,
   filters: Filter[],
-  grain?: Grain,
+  grain?: TimeGrain,
 ): QueryRequest<'widget'> {
   return {
     kind: 'widget',
@@ -28,7 +28,7 @@ export function getWidgetQuery(
 export function getWidgetDatasetQuery(
   widget: QueryableWidget,
   filters: Filter[],
-  grain?: Grain,
+  grain?: TimeGrain,
 ): DatasetQuery<'widget'> {
   return {
     request: getWidgetQuery(widget, filters, grain),

@@ -3,12 +3,18 @@ import type { TFunction } from 'i18next';
 import {
   type DateRange,
   getDateParts,
-  type Grain,
   type IsoDate,
   MS_PER_MINUTE,
   parseIsoDate,
   toEpochDay,
 } from '@core/time/calendar';
+import {
+  isIsoDateTime,
+  MS_PER_SECOND,
+  parseIsoDateTime,
+  SECONDS_PER_MINUTE,
+  type TimeGrain,
+} from '@core/time/date-time';
 
 const MINUTES_PER_HOUR = 60;
 
@@ -22,14 +28,21 @@ function getYear(isoDate: IsoDate): number {
 }
 
 export function createDateFormatters(locale: string, t: TFunction) {
-  /** A plain date is midnight UTC and is formatted in UTC, so the device's zone cannot shift it. */
+  /** A plain date or time is read as UTC and formatted in UTC, so the device's zone cannot shift it. */
   function createPlainDateFormat(options: Intl.DateTimeFormatOptions): (isoDate: IsoDate) => string {
     const dateFormat = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    return (isoDate) => dateFormat.format(Date.parse(isoDate));
+    return (isoDate) => dateFormat.format(parseIsoDateTime(isoDate) * MS_PER_SECOND);
   }
 
-  const formatDate = createPlainDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
-  const formatDayAndMonth = createPlainDateFormat({ day: 'numeric', month: 'short' });
+  const dayOptions = { day: 'numeric', month: 'short' } as const;
+  const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
+  const dateTimeOptions = { ...dayOptions, year: 'numeric', ...timeOptions } as const;
+  const formatDay = createPlainDateFormat({ ...dayOptions, year: 'numeric' });
+  const formatDayAndMonth = createPlainDateFormat(dayOptions);
+  const formatTimeOfDay = createPlainDateFormat(timeOptions);
+  const formatToMinute = createPlainDateFormat(dateTimeOptions);
+  const formatToSecond = createPlainDateFormat({ ...dateTimeOptions, second: '2-digit' });
+  const formatDate = (isoDate: IsoDate) => (isIsoDateTime(isoDate) ? formatToMinute : formatDay)(isoDate);
   const formatYear = (isoDate: IsoDate) => String(getYear(isoDate));
 
   function formatQuarter(isoDate: IsoDate): string {
@@ -37,7 +50,8 @@ export function createDateFormatters(locale: string, t: TFunction) {
     return t('period.quarter', { quarter: Math.ceil(month / 3), year });
   }
 
-  const periodFormats: Record<Grain, Record<'short' | 'long', (isoDate: IsoDate) => string>> = {
+  const periodFormats: Record<TimeGrain, Record<'short' | 'long', (isoDate: IsoDate) => string>> = {
+    hour: { short: formatTimeOfDay, long: createPlainDateFormat({ weekday: 'short', ...dateTimeOptions }) },
     day: {
       short: formatDayAndMonth,
       long: createPlainDateFormat({ weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' }),
@@ -51,26 +65,35 @@ export function createDateFormatters(locale: string, t: TFunction) {
     year: { short: formatYear, long: formatYear },
   };
 
-  const dayOptions = { day: 'numeric', month: 'short' } as const;
-  const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
   const dayFormat = new Intl.DateTimeFormat(locale, dayOptions);
   const dayAndYearFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
   const timeFormat = new Intl.DateTimeFormat(locale, timeOptions);
-  const dateTimeFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric', ...timeOptions });
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, dateTimeOptions);
 
   return {
-    /** "5 Oct 2026" */
+    /** "5 Oct 2026", or "5 Oct 2026, 14:05" if a time follows the date. */
     formatDate,
 
-    /** "5 Oct – 3 Nov 2026" */
+    /** As `formatDate`, with the seconds unless they are zero. */
+    formatExactDate: (isoDate: IsoDate): string =>
+      (parseIsoDateTime(isoDate) % SECONDS_PER_MINUTE === 0 ? formatDate : formatToSecond)(isoDate),
+
+    /** "5 Oct, 14:00" */
+    formatDayAndTime: createPlainDateFormat({ ...dayOptions, ...timeOptions }),
+
+    /** "5 Oct – 3 Nov 2026", "5 Oct 2026, 14:00 – 14:59" */
     formatDateRange: ({ from, to }: DateRange): string => {
       if (from === to) return formatDate(from);
+      if (isIsoDateTime(from)) {
+        const endsSameDay = isIsoDateTime(to) && parseIsoDate(from) === parseIsoDate(to);
+        return `${formatDate(from)} – ${(endsSameDay ? formatTimeOfDay : formatDate)(to)}`;
+      }
       const start = getYear(from) === getYear(to) ? formatDayAndMonth(from) : formatDate(from);
       return `${start} – ${formatDate(to)}`;
     },
 
-    /** `periodStart` is the period's first day. Short: "30 Nov". Long: "Week of 30 Nov 2026". */
-    formatPeriod: (periodStart: IsoDate, grain: Grain, length: 'short' | 'long' = 'short') =>
+    /** `periodStart` is the period's first day or second. Short: "30 Nov". Long: "Week of 30 Nov 2026". */
+    formatPeriod: (periodStart: IsoDate, grain: TimeGrain, length: 'short' | 'long' = 'short') =>
       periodFormats[grain][length](periodStart),
 
     /** An instant in the device's zone: "4 Jan 2027, 14:05". */

@@ -1,4 +1,4 @@
-import type { CellValue, FieldType } from '@core/datasets/fields';
+import { type CellValue, type FieldType, isDateType } from '@core/datasets/fields';
 import type { Language } from '@core/common/languages';
 import { areCodeValues } from '@/utils/code-values';
 import { createNumberFormatters, NO_VALUE } from './number-format';
@@ -20,7 +20,7 @@ function createFormatters(language: Language) {
       const isCode = fieldName !== undefined && areCodeValues(fieldName, [value]);
       return isCode ? numberFormatters.formatCode(value) : numberFormatters.formatNumber(value);
     }
-    return type === 'date' ? dateFormatters.formatDate(value) : value;
+    return isDateType(type) ? dateFormatters.formatExactDate(value) : value;
   }
 
   return { ...numberFormatters, ...dateFormatters, ...createDateInputFormat(locale), formatCell, locale };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { grainSchema } from '@core/time/calendar';
+import { timeGrainSchema } from '@core/time/date-time';
 import { filterListSchema } from '@core/queries/filters';
 import { MAX_BOOKMARK_NAME_LENGTH } from '@core/common/limits';
 import { createNameSchema, idSchema, timestampSchema } from '@core/common/primitives';
@@ -8,7 +8,7 @@ import { createNameSchema, idSchema, timestampSchema } from '@core/common/primit
 export const bookmarkNameSchema = createNameSchema(MAX_BOOKMARK_NAME_LENGTH);
 
 /** By widget key. */
-const grainsSchema = z.record(z.string(), grainSchema);
+const grainsSchema = z.record(z.string(), timeGrainSchema);
 
 /** `bookmarks/{dashboardId}_{userId}_{slot}`. Slots 0–49 let the rules cap the count without a counter. */
 export const bookmarkSchema = z.object({

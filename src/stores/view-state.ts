@@ -1,10 +1,10 @@
-import type { Grain } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
+import type { TimeGrain } from '@core/time/date-time';
 
 import { getFilterSignature } from '@/utils/filter-signature';
 
 /** By widget key. */
-export type Grains = Record<string, Grain>;
+export type Grains = Record<string, TimeGrain>;
 
 /** The filters and grains under which widgets are queried. */
 export interface ViewSnapshot {

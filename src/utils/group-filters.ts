@@ -2,6 +2,7 @@ import { addPeriods, formatIsoDate, type IsoDate, LAST_DAY, parseIsoDate } from 
 import type { CellValue, Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 import type { Group, Series, Timeline, ChartResult } from '@core/queries/results';
+import { formatIsoDateTime, isIsoDateTime, parseIsoDateTime, SECONDS_PER_HOUR } from '@core/time/date-time';
 
 type GroupedResult = Pick<ChartResult, 'dimension' | 'groups' | 'timeline' | 'split'>;
 type Category = Pick<Group, 'label' | 'other'>;
@@ -31,11 +32,15 @@ function createCategoryFilter(field: Field, category: Category, siblings: readon
   );
 }
 
-function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return formatIsoDate(parseIsoDate(date) + dayCount);
+/** The day, or for a time the second, before or after `bound`. */
+function getAdjacentBound(bound: IsoDate, step: -1 | 1): IsoDate {
+  return isIsoDateTime(bound)
+    ? formatIsoDateTime(parseIsoDateTime(bound) + step)
+    : formatIsoDate(parseIsoDate(bound) + step);
 }
 
 function getPeriodLastDate(start: IsoDate, { grain }: Timeline): IsoDate {
+  if (grain === 'hour') return formatIsoDateTime(parseIsoDateTime(start) + SECONDS_PER_HOUR - 1);
   return formatIsoDate(Math.min(addPeriods(parseIsoDate(start), grain, 1) - 1, LAST_DAY));
 }
 
@@ -45,10 +50,10 @@ function createOtherDatesFilters(
   hasBlanks: boolean,
 ): Filter[] {
   if (otherRange && otherRange.to < range.from) {
-    return [createDrillFilter(field, 'between', [null, addDays(range.from, -1)])];
+    return [createDrillFilter(field, 'between', [null, getAdjacentBound(range.from, -1)])];
   }
   if (otherRange && otherRange.from > range.to) {
-    return [createDrillFilter(field, 'between', [addDays(range.to, 1), null])];
+    return [createDrillFilter(field, 'between', [getAdjacentBound(range.to, 1), null])];
   }
   const outsideRange = invertFilter(createDrillFilter(field, 'between', [range.from, range.to]));
   return hasBlanks ? [outsideRange, invertFilter(createDrillFilter(field, 'in', [null]))] : [outsideRange];

@@ -17,3 +17,13 @@ test('keeps the placeholder date that exports use for none', () => {
 test('reads a percentage as a fraction', () => {
   expect(parseCell('8.2%', 'number')).toBe(0.082);
 });
+
+test.each([
+  ['1/9/2027 2:05 pm', '2027-01-09 14:05:00'],
+  ['2027-01-09 00:00:07', '2027-01-09 00:00:07'],
+  ['1/9/27', '2027-01-09 00:00:00'],
+  ['1/9/2027 24:00', undefined],
+  ['14:05', undefined],
+])('reads the time %s as %s', (text, expected) => {
+  expect(parseCell(text, 'datetime')).toBe(expected);
+});

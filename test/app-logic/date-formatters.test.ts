@@ -26,6 +26,7 @@ test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
 
 test.each([
   ['2026-10-05', '2026-10-05', '5 Oct 2026'],
+  ['2026-10-05 14:00:00', '2026-10-05 14:59:59', '5 Oct 2026, 14:00 – 14:59'],
   ['2026-10-05', '2026-11-03', '5 Oct – 3 Nov 2026'],
   ['2026-10-05', '2027-01-03', '5 Oct 2026 – 3 Jan 2027'],
 ])('the range from %s to %s reads %s', (from, to, expected) => {

@@ -1,6 +1,6 @@
 import type { ParsedInput } from '@core/api/callables';
 import { listFields } from '@core/datasets/datasets';
-import { findField } from '@core/datasets/fields';
+import { findField, isDateType } from '@core/datasets/fields';
 import { MS_PER_DAY } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 
@@ -30,7 +30,7 @@ export function renameDataset({ datasetId, name }: ParsedInput<'renameDataset'>,
 export function setMainDate({ datasetId, field: name }: ParsedInput<'setMainDate'>, { userId }: Caller) {
   return changeDataset(datasetId, userId, async (dataset) => {
     const field = findField(listFields((await linkDataset(dataset)).dataset), name);
-    if (field?.type !== 'date') throw new DomainError('mainDateNotDate', { field: name });
+    if (!field || !isDateType(field.type)) throw new DomainError('mainDateNotDate', { field: name });
     return { mainDateFieldId: field.id };
   });
 }

@@ -1,7 +1,11 @@
+import type { FieldType } from '@core/datasets/fields';
+import { type EpochSecond, getSecondOfDay, SECONDS_PER_DAY, toEpochSecond } from '@core/time/date-time';
+
 import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from './table';
 
-/** Text: the empty string is the blank. Numbers and dates (epoch days): NaN is the blank. */
-export type ParsedColumn = { type: 'text'; values: string[] } | { type: 'number' | 'date'; values: number[] };
+/** The blank is the empty string or NaN. Dates are epoch days, and a time of day is their fraction. */
+export type ParsedColumn =
+  { type: 'text'; values: string[] } | { type: Exclude<FieldType, 'text'>; values: number[] };
 
 /** 10^22 is the largest power of ten that a double holds exactly. */
 const MAX_EXACT_DECIMAL_PLACES = 22;
@@ -44,6 +48,11 @@ export function buildDateColumn(values: readonly number[]): DateColumn {
   return { type: 'date', codes, days: Int32Array.from([0, ...days]) };
 }
 
+export function buildDateTimeColumn(times: readonly EpochSecond[]): DateColumn {
+  const column = buildDateColumn(times.map((time) => Math.floor(time / SECONDS_PER_DAY)));
+  return { ...column, seconds: new Int32Array(times.map(getSecondOfDay)) };
+}
+
 function countDecimalPlaces(value: number): number {
   const [mantissa = '', exponent] = value.toExponential().split('e');
   const [, fraction = ''] = mantissa.split('.');
@@ -63,6 +72,14 @@ export function buildNumberColumn(values: readonly number[]): NumberColumn {
 }
 
 export function buildColumn(parsed: ParsedColumn): Column {
-  if (parsed.type === 'text') return buildTextColumn(parsed.values);
-  return parsed.type === 'date' ? buildDateColumn(parsed.values) : buildNumberColumn(parsed.values);
+  switch (parsed.type) {
+    case 'text':
+      return buildTextColumn(parsed.values);
+    case 'number':
+      return buildNumberColumn(parsed.values);
+    case 'date':
+      return buildDateColumn(parsed.values);
+    case 'datetime':
+      return buildDateTimeColumn(parsed.values.map(toEpochSecond));
+  }
 }

@@ -1,12 +1,14 @@
 import { assertNever } from '@core/common/assert-never';
 import { formatIsoDate } from '@core/time/calendar';
 import type { CellValue } from '@core/datasets/fields';
+import { formatIsoDateTime } from '@core/time/date-time';
 import { bisectLeft, bisectRight } from 'd3-array';
 
 import { listAllRows } from './kernels/filter-rows';
 import { memoizeByColumn } from './memoize';
 import type { Range } from './ranges';
 import type { Column, DateColumn, Grouping, NumberColumn, TextColumn } from './table';
+import { readTime } from './time-columns';
 
 export const BLANK_CODE = 0;
 export const FIRST_VALUE_CODE = 1;
@@ -75,8 +77,10 @@ export function decodeValue(column: Column, code: number): CellValue {
       return column.labels[code]!;
     case 'date':
       return formatIsoDate(column.days[code]!);
-    case 'number':
-      return getSortedValues(column)[code]!;
+    case 'number': {
+      const value = getSortedValues(column)[code]!;
+      return column.isTime ? formatIsoDateTime(value) : value;
+    }
     default:
       return assertNever(column);
   }
@@ -88,6 +92,9 @@ export function decodeLabel(column: Column, code: number): string | null {
 }
 
 export function readCell(column: Column, row: number): CellValue {
+  if (column.type === 'date' && column.seconds && column.codes[row] !== BLANK_CODE) {
+    return formatIsoDateTime(readTime(column, row));
+  }
   if (column.type !== 'number') return decodeValue(column, column.codes[row]!);
   const value = column.values[row]!;
   return Number.isNaN(value) ? null : value;

@@ -1,10 +1,11 @@
 import { type Calendar, isoDateSchema, parseIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
-import { type CellValue, type Field, type FieldType, findField } from '@core/datasets/fields';
+import { type CellValue, type Field, findField, getBaseType } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
+import { isIsoDateTime, parseIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
 import { type RelativeRange, resolveRelativeRange } from '@core/time/relative-range';
 
-import type { Range } from './ranges';
+import { type Range, uniteRanges } from './ranges';
 
 /** A filter that is bound to a field and has no relative part left. Blanks are null. */
 export interface Predicate {
@@ -22,11 +23,12 @@ function isIsoDate(value: CellValue): boolean {
   return isoDateSchema.safeParse(value).success;
 }
 
-function fitsType(filter: Filter, values: CellValue[], type: FieldType): boolean {
-  if (filter.type && filter.type !== type) return false;
+function fitsField(filter: Filter, values: CellValue[], { type, hasTime }: Field): boolean {
+  if (filter.type && getBaseType(filter.type) !== type) return false;
   if (filter.relative) return type === 'date';
   const operands = values.filter((value) => value !== null);
-  if (type === 'date') return operands.every(isIsoDate);
+  if (type === 'date')
+    return operands.every((value) => isIsoDate(value) || (hasTime && isIsoDateTime(value)));
   if (type === 'number') return operands.every((value) => typeof value === 'number');
   const isDateRange = !filter.type && filter.op === 'between' && operands.some(isIsoDate);
   return !isDateRange && operands.every((value) => typeof value === 'string');
@@ -44,7 +46,7 @@ function resolveValues(filter: Filter, calendar: Calendar): CellValue[] {
 function compileFilter(filter: Filter, fields: readonly Field[], calendar: Calendar): Predicate | null {
   const field = findField(fields, filter.field);
   const values = resolveValues(filter, calendar);
-  if (!field || !fitsType(filter, values, field.type)) return null;
+  if (!field || !fitsField(filter, values, field)) return null;
   const op = filter.op === 'between' ? 'between' : 'in';
   return { field, op, values, isExcluded: filter.exclude === true, relative: filter.relative };
 }
@@ -89,4 +91,22 @@ export function getOperandRanges({ op, values }: Pick<Predicate, 'op' | 'values'
     .filter((operand) => operand !== null)
     .sort((left, right) => left - right)
     .map((operand) => ({ from: operand, to: operand }));
+}
+
+/** Whether a predicate on a date field names a time, and so may admit part of a day. */
+export function hasTimeOperand({ values }: Pick<Predicate, 'values'>): boolean {
+  return values.some(isIsoDateTime);
+}
+
+function getSecondRange(operand: string): Range {
+  const from = parseIsoDateTime(operand);
+  return { from, to: isIsoDateTime(operand) ? from : from + SECONDS_PER_DAY - 1 };
+}
+
+/** As `getOperandRanges` for a date field, in epoch seconds. A date stands for all of its day. */
+export function getOperandTimeRanges({ op, values }: Pick<Predicate, 'op' | 'values'>): Range[] {
+  const operands = values.map((value) => (typeof value === 'string' ? getSecondRange(value) : null));
+  if (op === 'in') return uniteRanges(operands.filter((operand) => operand !== null));
+  const range = { from: operands[0]?.from ?? -Infinity, to: operands[1]?.to ?? Infinity };
+  return range.from <= range.to ? [range] : [];
 }

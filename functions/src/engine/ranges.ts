@@ -1,6 +1,6 @@
 import { type DateRange, formatIsoDate, parseIsoDate } from '@core/time/calendar';
 
-/** Numbers or epoch days. Both ends are included, and an open end is infinite. */
+/** Numbers, epoch days or epoch seconds. Both ends are included, and an open end is infinite. */
 export interface Range {
   from: number;
   to: number;
@@ -22,7 +22,18 @@ export function intersectRanges(left: readonly Range[], right: readonly Range[])
   return overlaps;
 }
 
-/** The days outside `ranges`, which are disjoint and in ascending order. */
+/** The values in any of `ranges`, as disjoint ranges in ascending order. */
+export function uniteRanges(ranges: readonly Range[]): Range[] {
+  const united: Range[] = [];
+  for (const { from, to } of ranges.toSorted((left, right) => left.from - right.from)) {
+    const last = united.at(-1);
+    if (last && from <= last.to) last.to = Math.max(last.to, to);
+    else united.push({ from, to });
+  }
+  return united;
+}
+
+/** The days, or seconds, outside `ranges`, which are disjoint and in ascending order. */
 export function complementDayRanges(ranges: readonly Range[]): Range[] {
   const starts = [-Infinity, ...ranges.map(({ to }) => to + 1)];
   return starts

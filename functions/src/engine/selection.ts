@@ -6,9 +6,10 @@ import { filterByMask, filterByRange, isAllRows, listAllRows } from './kernels/f
 import { findRowIndex } from './kernels/sorted-groups';
 import { sortRowsByCode } from './kernels/sort-rows';
 import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from './memoize';
-import { getOperandRanges, type Predicate } from './predicates';
+import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
-import { type Column, getColumn, type Table, type TextColumn } from './table';
+import { type Column, getColumn, type NumberColumn, type Table, type TextColumn } from './table';
+import { getTimeColumn } from './time-columns';
 
 /** The rows that pass some filters. Scans of a selection are shared through `scans`. */
 export interface Selection {
@@ -46,10 +47,10 @@ function markLabels(mask: Uint8Array, column: TextColumn, { op, values }: Condit
 }
 
 /** A 1 for each group of `groupByValue(column)` that passes `condition`. */
-function createMask(column: Column, condition: Condition): Uint8Array {
+function createMask(column: Column, condition: Condition, getRanges = getOperandRanges): Uint8Array {
   const mask = new Uint8Array(groupByValue(column).groupCount);
   if (column.type === 'text') markLabels(mask, column, condition);
-  else for (const range of getOperandRanges(condition)) mask.fill(1, ...findCodeRange(column, range));
+  else for (const range of getRanges(condition)) mask.fill(1, ...findCodeRange(column, range));
   mask[BLANK_CODE] = Number(condition.op === 'in' && condition.values.includes(null));
   return condition.isExcluded ? mask.map((bit) => bit ^ 1) : mask;
 }
@@ -62,8 +63,18 @@ const getInvertedIndex = memoizeByColumn((column: Column) => {
   return { sortedRows: sortRowsByCode(rows, byValue.codes, rowCounts), ends: cumsum(rowCounts) };
 });
 
+function findRowsByTime(rows: Int32Array, times: NumberColumn, condition: Condition): Int32Array {
+  if (condition.op === 'in') {
+    return filterByMask(rows, groupByValue(times).codes, createMask(times, condition, getOperandTimeRanges));
+  }
+  const [range = EMPTY_RANGE] = getOperandTimeRanges(condition);
+  return filterByRange(rows, times.values, range, condition.isExcluded);
+}
+
 export function findMatchingRows(rows: Int32Array, column: Column, condition: Condition): Int32Array {
   const { op, values, isExcluded } = condition;
+  if (column.type === 'date' && hasTimeOperand(condition))
+    return findRowsByTime(rows, getTimeColumn(column), condition);
   // One range, or the blanks alone, need no dictionary of the numbers.
   if (column.type === 'number' && (op === 'between' || values.length === 1)) {
     if (op === 'in' && values[0] === null)

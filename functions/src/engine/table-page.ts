@@ -10,6 +10,7 @@ import { sortLabelCodes } from './label-order';
 import { countRows } from './scans';
 import type { Selection } from './selection';
 import { type Column, getColumn, type Table } from './table';
+import { getExactColumn } from './time-columns';
 
 interface PageQuery {
   columns: Field[];
@@ -93,7 +94,7 @@ export function readTablePage(table: Table, selection: Selection, query: PageQue
 
   function listRows(start: number, count: number): Int32Array {
     const rows = sort
-      ? findSortedPage(selection, getColumn(table, sort.field), sort.direction, start, count)
+      ? findSortedPage(selection, getExactColumn(getColumn(table, sort.field)), sort.direction, start, count)
       : selection.rows.subarray(start);
     return rows.subarray(0, count);
   }

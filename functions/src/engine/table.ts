@@ -1,5 +1,5 @@
 import { DomainError } from '@core/errors/domain-error';
-import { type Field, type FieldType, findField } from '@core/datasets/fields';
+import { type Field, type FieldType, findField, getBaseType } from '@core/datasets/fields';
 
 /** One dictionary index per row. Index 0 is the blank. */
 export type Codes = Uint8Array | Uint16Array | Uint32Array;
@@ -18,6 +18,8 @@ export interface DateColumn {
   codes: Codes;
   /** Epoch days by code. `days[0]` is unused; the rest are distinct and ascending. */
   days: Int32Array;
+  /** Of a `datetime` field: by row, the seconds since midnight. 0 for a blank. */
+  seconds?: Int32Array;
 }
 
 export interface NumberColumn {
@@ -26,6 +28,8 @@ export interface NumberColumn {
   values: Float64Array;
   /** The most decimal places of any value; sums are rounded to them. */
   decimalPlaces: number;
+  /** The values are epoch seconds, and their groups are labelled as times. Never stored. */
+  isTime?: true;
 }
 
 /** Immutable, so derived data may be memoised on a column's identity. */
@@ -50,13 +54,23 @@ export interface Grouping {
   rollup?: { source: Grouping; target: Grouping };
 }
 
+type ColumnOf<Type extends FieldType> = Type extends 'datetime'
+  ? DateColumn
+  : Extract<Column, { type: Type }>;
+
 export function getColumn<Type extends FieldType>(
   table: Table,
   field: { name: string; type: Type },
-): Extract<Column, { type: Type }> {
+): ColumnOf<Type> {
   const column = table.columns.get(field.name);
-  if (column?.type !== field.type) throw new Error(`The table has no ${field.type} column "${field.name}"`);
-  return column as Extract<Column, { type: Type }>;
+  if (column?.type !== getBaseType(field.type))
+    throw new Error(`The table has no ${field.type} column "${field.name}"`);
+  return column as ColumnOf<Type>;
+}
+
+/** The type of the dataset field that holds `column`. */
+export function getColumnType(column: Column): FieldType {
+  return column.type === 'date' && column.seconds ? 'datetime' : column.type;
 }
 
 export function getRowCount(column: Column): number {

@@ -1,6 +1,6 @@
 import { getMainDateField, listFieldRenames, listFields, listFormulaFields } from '@core/datasets/datasets';
 import { createNameMapper, type FieldRename } from '@core/datasets/field-references';
-import { type DatasetField, type Field, findFieldById } from '@core/datasets/fields';
+import { type DatasetField, type Field, findFieldById, toQueryType } from '@core/datasets/fields';
 import type { Lookup, LookupField } from '@core/datasets/lookups';
 
 import { compileCalculatedField } from '../datasets/fields/derived-fields';
@@ -100,7 +100,7 @@ function toPlainField(field: DatasetField): Field {
   const { name, type, format, isHidden } = field;
   return {
     name,
-    type,
+    ...toQueryType(type),
     ...(format && { format }),
     ...(isHidden && { isHidden }),
     ...('sourceFieldId' in field && { isLookedUp: true }),

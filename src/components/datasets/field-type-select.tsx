@@ -6,7 +6,7 @@ import { FIELD_TYPES, type FieldType } from '@core/datasets/fields';
 
 /** The padding, border and chevron. */
 const BOX_WIDTH = 54;
-const LABEL_WIDTH = 64;
+const LABEL_WIDTH = 84;
 
 interface FieldTypeSelectProps {
   fieldName: string;

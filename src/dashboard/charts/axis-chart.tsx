@@ -27,7 +27,7 @@ import { PERCENT_FORMAT } from '../widget-presenter';
 import { OffAxisGroups } from './off-axis-groups';
 import type { ChartMark, ChartProps } from './chart-props';
 
-const LABEL_CYCLES = { day: 7, week: 1, month: 12, quarter: 4, year: 1 };
+const LABEL_CYCLES = { hour: 24, day: 7, week: 1, month: 12, quarter: 4, year: 1 };
 const PLOT_HEIGHTS = { phone: 176, tablet: 260 };
 /** The window's shorter side, so that a phone in landscape keeps the lower plot. */
 const MIN_TABLET_SIZE = 600;

@@ -22,7 +22,7 @@ export function isInGap({ label, rowCount }: Group, trend: Trend | undefined): b
 
 /** Whether a gap takes in any day of the period. */
 export function overlapsGap({ label, other }: Group, { trend, timeline }: ChartResult): boolean {
-  if (label === null || other || !timeline || !trend?.gaps.length) return false;
+  if (label === null || other || !timeline || timeline.grain === 'hour' || !trend?.gaps.length) return false;
   const nextStart = formatIsoDate(addPeriods(parseIsoDate(label), timeline.grain, 1));
   return trend.gaps.some(({ from, to }) => label <= to && from < nextStart);
 }
@@ -31,7 +31,7 @@ export function overlapsGap({ label, other }: Group, { trend, timeline }: ChartR
 export function summarizeTrend(presenter: WidgetPresenter, t: TFunction<'trends'>): Sentence | null {
   const { widget, result, format, formatters } = presenter;
   const { timeline, trend, split, today } = result;
-  if (!timeline || !trend) return null;
+  if (!timeline || timeline.grain === 'hour' || !trend) return null;
   const { grain } = timeline;
   const periods = getAxisGroups(result);
 

@@ -1,9 +1,8 @@
+import type { TimeGrain } from '@core/time/date-time';
 import { sum } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
-import type { Grain } from '@core/time/calendar';
 
 import { Chip } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
@@ -18,9 +17,9 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 const SEGMENT_INSETS = 17;
 
 interface GrainSwitchProps {
-  grains: readonly Grain[];
-  value: Grain;
-  onChange: (grain: Grain) => void;
+  grains: readonly TimeGrain[];
+  value: TimeGrain;
+  onChange: (grain: TimeGrain) => void;
 }
 
 /** One segment per grain, or a chip that opens a list where the segments would not fit. */
@@ -31,7 +30,7 @@ export function GrainSwitch({ grains, value, onChange }: GrainSwitchProps) {
   const [isListOpen, setIsListOpen] = useState(false);
 
   const label = t('time.grain');
-  const getGrainName = (grain: Grain) => t(`grain.${grain}`, { ns: 'common' });
+  const getGrainName = (grain: TimeGrain) => t(`grain.${grain}`, { ns: 'common' });
   const options = grains.map((grain) => ({ value: grain, label: getGrainName(grain) }));
   const segmentsWidth = sum(options, (option) =>
     Math.max(MIN_TOUCH_SIZE, estimateTextWidth(option.label, fontSize) + SEGMENT_INSETS),

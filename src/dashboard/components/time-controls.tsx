@@ -3,8 +3,8 @@ import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Grain } from '@core/time/calendar';
 import type { Timeline } from '@core/queries/results';
+import type { TimeGrain } from '@core/time/date-time';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -16,7 +16,7 @@ import { GrainSwitch } from './grain-switch';
 interface TimeControlsProps {
   read: WidgetRead;
   timeline: Timeline;
-  onGrainChange: (grain: Grain) => void;
+  onGrainChange: (grain: TimeGrain) => void;
 }
 
 /** The grain switch, between the arrows that page through a long history. */

@@ -14,11 +14,12 @@ const DAYS_PER_WEEK = 7;
 
 /**
  * What a period's change is measured against: the charted period before it, or for a day the same weekday if
- * that is charted. Null for a period that starts today or later.
+ * that is charted. Null for an hour, and for a period that starts today or later.
  */
 export function getPeriodStep({ timeline, groups, today }: ChartResult, group: Group): PeriodStep | null {
   if (!timeline || group.other || group.label === null || group.label >= today) return null;
   const { grain, range } = timeline;
+  if (grain === 'hour') return null;
   const start = parseIsoDate(group.label);
   const weekEarlier = formatIsoDate(start - DAYS_PER_WEEK);
   const previousGroup =

@@ -35,7 +35,14 @@ export function useGuideLines(
   const groups = getAxisGroups(result);
   const lines: Omit<GuideLine, 'isVisible'>[] = [];
 
-  if (timeline && trend && !split && mark === 'line' && widget.options.transform !== 'running-total') {
+  if (
+    timeline &&
+    timeline.grain !== 'hour' &&
+    trend &&
+    !split &&
+    mark === 'line' &&
+    widget.options.transform !== 'running-total'
+  ) {
     const { grain, weekdayCount } = timeline;
     const windowLength = (grain === 'day' ? weekdayCount : undefined) ?? MOVING_AVERAGE_WINDOWS[grain];
     const completeValues = groups.map((group) =>

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import type { Grain } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
 import type { WidgetResult } from '@core/queries/results';
+import type { TimeGrain } from '@core/time/date-time';
 import { hasQuery, type RowSort } from '@core/widgets/widgets';
 
 import { type DatasetQueryState, useDatasetQuery } from '@/hooks/use-dataset-query';
@@ -15,7 +15,7 @@ import { getWidgetQuery, type QueryableWidget } from '../widget-query';
 export interface WidgetRead extends Pick<DatasetQueryState<WidgetResult>, 'status' | 'error' | 'isStale'> {
   widget: QueryableWidget;
   /** The grain that the viewer chose, which a stale result does not have yet. */
-  grain: Grain | undefined;
+  grain: TimeGrain | undefined;
   /** The result to draw. While it is stale, its filters are the earlier ones that it answers. */
   snapshot: WidgetSnapshot | undefined;
   freshness: Freshness;
@@ -34,7 +34,7 @@ export type WidgetPage = Pick<WidgetRead, 'pageIndex' | 'rowSort'>;
 export function useWidgetRead(
   widget: QueryableWidget,
   filters: Filter[],
-  grain?: Grain,
+  grain?: TimeGrain,
   initialPage: Partial<WidgetPage> = {},
 ): WidgetRead {
   const [rowSort, setRowSort] = useState(initialPage.rowSort);

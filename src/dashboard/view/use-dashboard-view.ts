@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { type Grain, GRAINS } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
 import { pinFilters, restoreFilters } from '@core/queries/pinned-filters';
 import { getGroupFilters } from '@/utils/group-filters';
 import { MAX_FILTERS_PER_REQUEST } from '@core/common/limits';
 import type { ChartResult, Group, Series } from '@core/queries/results';
+import { TIME_GRAINS, type TimeGrain } from '@core/time/date-time';
 
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import { showToast } from '@/lib/toast';
@@ -32,9 +32,10 @@ import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useViewGuard } from '@/hooks/use-offline-availability';
 
-function getFinerGrain({ timeline }: ChartResult, group: Group): Grain | undefined {
-  const isPeriod = group.label !== null && !group.other;
-  return timeline && isPeriod ? GRAINS[GRAINS.indexOf(timeline.grain) - 1] : undefined;
+function getFinerGrain({ timeline }: ChartResult, group: Group): TimeGrain | undefined {
+  if (!timeline || group.label === null || group.other) return undefined;
+  const grain = TIME_GRAINS[TIME_GRAINS.indexOf(timeline.grain) - 1];
+  return grain === 'hour' && !timeline.grains.includes(grain) ? undefined : grain;
 }
 
 /**
@@ -100,7 +101,7 @@ export function useDashboardView(dashboardId: string) {
     }
 
     return {
-      setGrain: (widgetKey: string, grain: Grain) => {
+      setGrain: (widgetKey: string, grain: TimeGrain) => {
         showView(setGrains(getCurrentView(), { [widgetKey]: grain }));
       },
       /** Narrows the dashboard to `group`. A period also moves its widget to the next finer grain. */

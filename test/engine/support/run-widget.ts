@@ -1,5 +1,7 @@
+import { toQueryType } from '@core/datasets/fields';
 import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { filterListSchema } from '@core/queries/filters';
+import { parseIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
 import { buildWidgetQuery, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { buildColumn } from '@server/engine/build-column';
 import { createScanCache } from '@server/engine/memoize';
@@ -10,12 +12,13 @@ const CELL_PARSERS = {
   text: (cell) => cell ?? '',
   number: (cell) => cell ?? NaN,
   date: (cell) => (cell ? parseIsoDate(cell) : NaN),
+  datetime: (cell) => (cell ? parseIsoDateTime(cell) / SECONDS_PER_DAY : NaN),
 };
 
 /** `fieldTypes` maps field names to types; each row lists its cells in that order. */
 export function createTable(fieldTypes, rows) {
-  const fields = Object.entries(fieldTypes).map(([name, type]) => ({ name, type }));
-  const columns = fields.map(({ name, type }, index) => [
+  const fields = Object.entries(fieldTypes).map(([name, type]) => ({ name, ...toQueryType(type) }));
+  const columns = Object.entries(fieldTypes).map(([name, type], index) => [
     name,
     buildColumn({ type, values: rows.map((row) => CELL_PARSERS[type](row[index])) }),
   ]);

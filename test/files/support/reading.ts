@@ -1,4 +1,5 @@
 import { formatIsoDate } from '@core/time/calendar';
+import { formatIsoDateTime, toEpochSecond } from '@core/time/date-time';
 import { inspectTable, readTable } from '@server/datasets/files/read-table';
 
 /** `{region: 'text'}` becomes `[{name: 'region', type: 'text'}]`. */
@@ -9,6 +10,7 @@ export function toFields(typesByName) {
 export function toRows({ rowCount, columns }) {
   const toCell = (type, value) => {
     if (value === '' || Number.isNaN(value)) return null;
+    if (type === 'datetime') return formatIsoDateTime(toEpochSecond(value));
     return type === 'date' ? formatIsoDate(value) : value;
   };
   return Array.from({ length: rowCount }, (_value, rowIndex) =>

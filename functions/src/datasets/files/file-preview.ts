@@ -1,6 +1,7 @@
 import type { CellValue } from '@core/datasets/fields';
 import type { ColumnSum, FilePreview } from '@core/datasets/file-reading';
 import { formatIsoDate } from '@core/time/calendar';
+import { formatIsoDateTime, toEpochSecond } from '@core/time/date-time';
 import { extent, fsum, range } from 'd3-array';
 
 import type { ParsedColumn } from '../../engine/build-column';
@@ -18,6 +19,7 @@ const EXACT_DIGIT_COUNT = 15;
 function getCellValue(column: ParsedColumn, rowIndex: number): CellValue {
   const value = column.values[rowIndex] ?? '';
   if (value === '' || Number.isNaN(value)) return null;
+  if (column.type === 'datetime') return formatIsoDateTime(toEpochSecond(Number(value)));
   return column.type === 'date' ? formatIsoDate(Number(value)) : value;
 }
 

@@ -13,6 +13,8 @@ import type { RawCell } from './sources/row-source';
 interface JsonSettings {
   fields: readonly TargetField[];
   timeZone: string;
+  /** The rows were typed or edited in the app, so a zone in a `datetime` field's name must not convert them again. */
+  hasWorkspaceTimes?: boolean;
 }
 
 function toRawCell(value: unknown, rowNumber: number): RawCell {
@@ -49,7 +51,7 @@ function matchKeys(objects: object[], fields: readonly TargetField[]): Map<strin
 /** Reads `{fieldName: value}` objects. A missing key is blank; a key that is no field is skipped and reported. */
 export function readJsonRows(
   jsonRows: unknown,
-  { fields, timeZone }: JsonSettings,
+  { fields, timeZone, hasWorkspaceTimes }: JsonSettings,
   log: QuestionLog,
 ): { rows: ParsedRows; columns: ReadColumn[]; rowNumbers: number[] } {
   const objects = requireObjects(jsonRows);
@@ -60,7 +62,11 @@ export function readJsonRows(
   if (fieldIndexes.size > 0 && skippedColumns.length === fieldIndexes.size)
     throw createNoMatchingColumnsError(fields);
 
-  const targets = fields.map((field, columnIndex) => ({ field, columnIndex, title: field.name }));
+  const targets = fields.map((field, columnIndex) => ({
+    field,
+    columnIndex,
+    title: hasWorkspaceTimes && field.type === 'datetime' ? '' : field.name,
+  }));
   const collector = new RowCollector(targets, { impliesDecimalPoint: true }, timeZone);
   objects.forEach((object, rowIndex) => {
     const rowNumber = rowIndex + 1;

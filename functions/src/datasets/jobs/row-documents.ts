@@ -2,11 +2,13 @@ import { createHash } from 'node:crypto';
 
 import { MEBIBYTE } from '@core/common/limits';
 import { countRowDocuments, getRowValueKey } from '@core/datasets/datasets';
+import { MS_PER_SECOND } from '@core/time/date-time';
 import { type DocumentReference, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
 import { readCell } from '../../engine/dictionary';
 import type { Column } from '../../engine/table';
+import { readTime } from '../../engine/time-columns';
 import { computeDigest } from '../../platform/digest';
 import { getDatabase } from '../../platform/firebase';
 import { locateRuns } from '../segments/manifest';
@@ -44,7 +46,9 @@ function getRowRef(datasetId: string, position: number): DocumentReference {
 
 function readStoredValue(column: Column, row: number): RowContent['values'][string] {
   const value = readCell(column, row);
-  return column.type === 'date' && value !== null ? Timestamp.fromDate(new Date(value)) : value;
+  return column.type === 'date' && value !== null
+    ? Timestamp.fromMillis(readTime(column, row) * MS_PER_SECOND)
+    : value;
 }
 
 /** `columns` are those of `listColumnAddresses`. */

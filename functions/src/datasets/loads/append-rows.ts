@@ -19,7 +19,7 @@ function toRowObject(row: unknown, rowIndex: number, fields: readonly Field[]): 
 
 export function parseRowList({ dataset: { fields }, timeZone }: LoadTarget, rows: unknown[]): ParsedRows {
   const rowObjects = rows.map((row, rowIndex) => toRowObject(row, rowIndex, fields));
-  return parseJsonRows(rowObjects, { fields, timeZone });
+  return parseJsonRows(rowObjects, { fields, timeZone, hasWorkspaceTimes: rows.every(Array.isArray) });
 }
 
 /** These rows were chosen one by one and are no export, so only a key can make them an overlap. */

@@ -17,7 +17,7 @@ import {
   selectColumns,
 } from '../rows/match-rows';
 import { computeStatistics, mayShareValues } from '../segments/column-statistics';
-import { createValueReader, listRowRange } from '../segments/column-values';
+import { createDayReader, listRowRange } from '../segments/column-values';
 import { loadFieldStatistics, loadRunColumns } from '../segments/read-runs';
 import { NO_ROW } from '../segments/row-index';
 import type { StoredDataset } from '../stored-dataset';
@@ -44,6 +44,7 @@ export function prepareInput(fields: readonly DatasetField[], rows: ParsedRows):
       digest
         .update(column.codes)
         .update(JSON.stringify(column.type === 'text' ? column.labels : [...column.days]));
+    if (column.type === 'date' && column.seconds) digest.update(column.seconds);
   }
   const incoming = { ...rows, columns };
   const pairsByDataset = new WeakMap<StoredDataset, ReturnType<typeof pairRows>>();
@@ -139,7 +140,7 @@ async function planReplaceDates(dataset: StoredDataset, input: LoadInput): Promi
   const statistics = await loadFieldStatistics(dataset, dateField);
   for (const [runIndex, run] of dataset.manifest.runs.entries()) {
     if (!mayShareValues({ min, max, blankCount: 0 }, statistics[runIndex]!)) continue;
-    const readDay = createValueReader((await loadRunColumns(dataset, run, [dateField]))[0]!);
+    const readDay = createDayReader((await loadRunColumns(dataset, run, [dateField]))[0]!);
     const pairedRows = matches.get(run);
     for (let row = 0; row < run.rowCount; row++) {
       const day = readDay(row);

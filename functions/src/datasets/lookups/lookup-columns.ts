@@ -2,7 +2,7 @@ import type { CellValue } from '@core/datasets/fields';
 
 import { decodeValue, readCell } from '../../engine/dictionary';
 import { getOrEncode } from '../../engine/memoize';
-import { type Column, getRowCount } from '../../engine/table';
+import { type Column, getColumnType, getRowCount } from '../../engine/table';
 import { createBlankColumn, getDictionarySize, listRowRange, takeRows } from '../segments/column-values';
 import { concatenateColumns } from '../segments/concatenate-columns';
 import { NO_ROW } from '../segments/row-index';
@@ -30,8 +30,8 @@ export function matchKeys(matchColumn: Column, keyColumn: Column): Int32Array {
   return getOrEncode('matchKeys', [matchColumn, keyColumn], () => {
     const findRow = createRowFinder(keyColumn, matchColumn.type === 'number' || keyColumn.type === 'number');
     const keyRows = new Int32Array(getRowCount(matchColumn));
-    if (matchColumn.type === 'number') {
-      for (let row = 0; row < keyRows.length; row++) keyRows[row] = findRow(matchColumn.values[row]!);
+    if (matchColumn.type === 'number' || getColumnType(keyColumn) === 'datetime') {
+      for (let row = 0; row < keyRows.length; row++) keyRows[row] = findRow(readCell(matchColumn, row));
       return keyRows;
     }
     const rowsByCode = listRowRange(0, getDictionarySize(matchColumn)).map((code) =>
@@ -45,7 +45,7 @@ export function matchKeys(matchColumn: Column, keyColumn: Column): Int32Array {
 /** For each row of `matchColumn`: the value of `sourceColumn` in the row with that key, or the blank. */
 export function lookUpColumn(matchColumn: Column, keyColumn: Column, sourceColumn: Column): Column {
   return getOrEncode('lookUpColumn', [matchColumn, keyColumn, sourceColumn], () => {
-    const { type } = sourceColumn;
+    const type = getColumnType(sourceColumn);
     const blankRow = getRowCount(sourceColumn);
     return takeRows(
       concatenateColumns(type, [sourceColumn, createBlankColumn(type, 1)]),

@@ -5,8 +5,14 @@ import { getKeyFields } from '@core/datasets/datasets';
 import type { CellValue, FieldType } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { MS_PER_DAY } from '@core/time/calendar';
+import { parseIsoDateTime } from '@core/time/date-time';
 
-import { buildDateColumn, buildNumberColumn, buildTextColumn } from '../../engine/build-column';
+import {
+  buildDateColumn,
+  buildDateTimeColumn,
+  buildNumberColumn,
+  buildTextColumn,
+} from '../../engine/build-column';
 import { readCell } from '../../engine/dictionary';
 import type { Column } from '../../engine/table';
 import type { Caller } from '../../platform/callable';
@@ -34,6 +40,8 @@ function buildColumnFromCells(type: FieldType, cells: CellValue[]): Column {
       return buildTextColumn(cells.map((cell) => String(cell ?? '')));
     case 'date':
       return buildDateColumn(cells.map((cell) => Date.parse(String(cell)) / MS_PER_DAY));
+    case 'datetime':
+      return buildDateTimeColumn(cells.map((cell) => parseIsoDateTime(String(cell))));
     case 'number':
       return buildNumberColumn(cells.map((cell) => Number(cell ?? NaN)));
   }

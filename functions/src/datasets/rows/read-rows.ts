@@ -2,7 +2,7 @@ import type { ParsedInput } from '@core/api/callables';
 import type { FoundRow, SearchTerm } from '@core/api/rows';
 import { MAX_EDITABLE_ROWS, ROWS_PER_PAGE } from '@core/common/limits';
 import { foldSearchText } from '@core/common/search-text';
-import type { DatasetField } from '@core/datasets/fields';
+import { type DatasetField, isDateType } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { parseIsoDate } from '@core/time/calendar';
 import { range } from 'd3-array';
@@ -16,7 +16,7 @@ import { createTableProvider } from '../../queries/table-provider';
 import { requireModifiableDataset } from '../dataset-access';
 import { linkDataset } from '../lookups/linked-dataset';
 import { mayShareValues } from '../segments/column-statistics';
-import { createValueReader, listRowRange } from '../segments/column-values';
+import { createDayReader, listRowRange } from '../segments/column-values';
 import { locateRuns, type Run } from '../segments/manifest';
 import { loadRunColumn, loadRunColumns, loadRunStatistics } from '../segments/read-runs';
 import { COLUMN_CONCURRENCY } from '../segments/run-store';
@@ -30,7 +30,7 @@ async function markMatches(
   term: SearchTerm,
   isMatch: Uint8Array,
 ) {
-  const value = field.type === 'date' ? term.date && parseIsoDate(term.date) : term.number;
+  const value = isDateType(field.type) ? term.date && parseIsoDate(term.date) : term.number;
   if (field.type !== 'text') {
     if (typeof value !== 'number') return;
     if (
@@ -44,7 +44,7 @@ async function markMatches(
     const isMatchByCode = column.labels.map((label) => foldSearchText(label).includes(text));
     for (let row = 0; row < run.rowCount; row++) if (isMatchByCode[column.codes[row]!]) isMatch[row] = 1;
   } else {
-    const readValue = createValueReader(column);
+    const readValue = createDayReader(column);
     for (let row = 0; row < run.rowCount; row++) if (readValue(row) === value) isMatch[row] = 1;
   }
 }

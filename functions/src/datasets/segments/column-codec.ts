@@ -33,7 +33,12 @@ function getArrowTypes(column: Column): Record<string, DataType> {
     case 'text':
       return { type: utf8(), codes: getCodesType(column.codes), labels: list(utf8()) };
     case 'date':
-      return { type: utf8(), codes: getCodesType(column.codes), days: list(int32()) };
+      return {
+        type: utf8(),
+        codes: getCodesType(column.codes),
+        days: list(int32()),
+        ...(column.seconds && { seconds: list(int32()) }),
+      };
     case 'number':
       return { type: utf8(), values: list(float64()), decimalPlaces: int32() };
   }

@@ -1,7 +1,7 @@
 import { extent } from 'd3-array';
 import { z } from 'zod';
 
-import { type Column, getRowCount } from '../../engine/table';
+import { type Column, getColumnType, getRowCount } from '../../engine/table';
 import { estimateBytes } from '../../memory/estimate-bytes';
 import { createValueReader, getDictionarySize } from './column-values';
 import { RowIndex } from './row-index';
@@ -41,7 +41,9 @@ function findBounds(column: Column): readonly (string | number | undefined)[] {
 }
 
 function countDistinctValues(column: Column, blankCount: number): number {
-  if (column.type === 'number') return new RowIndex([column]).distinctCount - Math.sign(blankCount);
+  if (column.type === 'number' || getColumnType(column) === 'datetime') {
+    return new RowIndex([column]).distinctCount - Math.sign(blankCount);
+  }
   return getDictionarySize(column) - 1;
 }
 

@@ -1,9 +1,11 @@
 import type { FieldType } from '@core/datasets/fields';
+import { SECONDS_PER_DAY } from '@core/time/date-time';
 
 import { allocateCodes, buildNumberColumn, buildTextColumn } from '../../engine/build-column';
 import type { Codes, Column, DateColumn, TextColumn } from '../../engine/table';
+import { readTime } from '../../engine/time-columns';
 
-/** A cell as it is compared: text, a number, an epoch day, or null for the blank. */
+/** A cell as it is compared: text, a number, an epoch day with its time as a fraction, or null for the blank. */
 export type ValueReader = (row: number) => string | number | null;
 
 export function createValueReader(column: Column): ValueReader {
@@ -11,10 +13,15 @@ export function createValueReader(column: Column): ValueReader {
     case 'text':
       return (row) => column.labels[column.codes[row]!] || null;
     case 'date':
-      return (row) => (column.codes[row] === 0 ? null : column.days[column.codes[row]!]!);
+      return (row) => (column.codes[row] === 0 ? null : readTime(column, row) / SECONDS_PER_DAY);
     case 'number':
       return (row) => (Number.isNaN(column.values[row]) ? null : column.values[row]!);
   }
+}
+
+/** As `createValueReader`, but a date is read without its time. */
+export function createDayReader(column: Column): ValueReader {
+  return createValueReader(column.type === 'date' ? { ...column, seconds: undefined } : column);
 }
 
 export function getDictionarySize(column: TextColumn | DateColumn): number {
@@ -27,6 +34,13 @@ export function createBlankColumn(type: FieldType, rowCount: number): Column {
       return { type, codes: new Uint8Array(rowCount), labels: [''] };
     case 'date':
       return { type, codes: new Uint8Array(rowCount), days: Int32Array.of(0) };
+    case 'datetime':
+      return {
+        type: 'date',
+        codes: new Uint8Array(rowCount),
+        days: Int32Array.of(0),
+        seconds: new Int32Array(rowCount),
+      };
     case 'number':
       return { type, values: new Float64Array(rowCount).fill(NaN), decimalPlaces: 0 };
   }
@@ -78,12 +92,13 @@ export function takeRows(column: Column, rows: Int32Array): Column {
       };
     }
     case 'date': {
-      const { codes, days } = column;
+      const { codes, days, seconds } = column;
       const usedCodes = listUsedCodes(codes, days.length, rows).sort((left, right) => left - right);
       return {
         type: 'date',
         codes: renumberCodes(codes, days.length, rows, usedCodes),
         days: Int32Array.from(usedCodes, (code) => days[code]!),
+        ...(seconds && { seconds: rows.map((row) => seconds[row]!) }),
       };
     }
     case 'number': {
@@ -101,7 +116,7 @@ export function takeLeadingRows(column: TextColumn | DateColumn, rowCount: numbe
   for (let row = 0; row < rowCount; row++) isUsed[codes[row]!] = 1;
   const size = isUsed.lastIndexOf(1) + 1;
   if (isUsed.subarray(0, size).includes(0)) return takeRows(column, listRowRange(0, rowCount));
-  return column.type === 'text'
-    ? { type: 'text', codes, labels: column.labels.slice(0, size) }
-    : { type: 'date', codes, days: column.days.subarray(0, size) };
+  if (column.type === 'text') return { type: 'text', codes, labels: column.labels.slice(0, size) };
+  const seconds = column.seconds?.subarray(0, rowCount);
+  return { type: 'date', codes, days: column.days.subarray(0, size), ...(seconds && { seconds }) };
 }

@@ -52,6 +52,17 @@ function concatenateDates(parts: readonly DateColumn[]): DateColumn {
   return { type: 'date', days, codes: translateCodes(parts, translations, days.length) };
 }
 
+function concatenateDateTimes(parts: readonly DateColumn[]): DateColumn {
+  const column = concatenateDates(parts);
+  const seconds = new Int32Array(column.codes.length);
+  let rowOffset = 0;
+  for (const part of parts) {
+    seconds.set(part.seconds ?? [], rowOffset);
+    rowOffset += part.codes.length;
+  }
+  return { ...column, seconds };
+}
+
 function concatenateNumbers(parts: readonly NumberColumn[]): NumberColumn {
   const values = new Float64Array(parts.reduce((count, part) => count + part.values.length, 0));
   let rowOffset = 0;
@@ -69,6 +80,8 @@ export function concatenateColumns(type: FieldType, parts: readonly Column[]): C
       return concatenateText(parts.filter((part) => part.type === 'text'));
     case 'date':
       return concatenateDates(parts.filter((part) => part.type === 'date'));
+    case 'datetime':
+      return concatenateDateTimes(parts.filter((part) => part.type === 'date'));
     case 'number':
       return concatenateNumbers(parts.filter((part) => part.type === 'number'));
   }

@@ -2,7 +2,7 @@
 import type { DatasetField } from '@core/datasets/fields';
 import pMap from 'p-map';
 
-import type { Column } from '../../engine/table';
+import { type Column, getColumnType } from '../../engine/table';
 import { estimateBytes } from '../../memory/estimate-bytes';
 import { createSharedCache } from '../../memory/shared-cache';
 import { parseDocument } from '../../platform/firebase';
@@ -57,8 +57,10 @@ export async function readRunColumn(
   const bytes = await readSegments(getSegmentCollection(datasetId), `${run.id}_${key}`, segmentCount);
   if (!bytes) throw new Error(`Dataset ${datasetId} lacks a segment of run ${run.id}, column ${key}`);
   const column = await decodeColumn(bytes);
-  if (column.type !== type) {
-    throw new TypeError(`Column ${key} of run ${run.id} has the type ${column.type}, expected ${type}`);
+  if (getColumnType(column) !== type) {
+    throw new TypeError(
+      `Column ${key} of run ${run.id} has the type ${getColumnType(column)}, expected ${type}`,
+    );
   }
   return column;
 }

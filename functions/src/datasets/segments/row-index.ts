@@ -46,6 +46,8 @@ export function hashRows(columns: readonly Column[]): Int32Array {
       column.type === 'text' ? Int32Array.from(column.labels.map(hashText)) : column.days.map(hashNumber);
     for (let row = 0; row < hashes.length; row++)
       hashes[row] = mixHash(hashes[row]!, hashByCode[codes[row]!]!);
+    if (column.type === 'date')
+      column.seconds?.forEach((second, row) => (hashes[row] = mixHash(hashes[row]!, second)));
   }
   return hashes;
 }

@@ -7,6 +7,7 @@ import { listAllRows } from '../kernels/filter-rows';
 import { countRows, sortByValue } from '../scans';
 import type { Selection } from '../selection';
 import type { Grouping } from '../table';
+import { getExactColumn } from '../time-columns';
 import type { AggregateFunction } from './aggregate-function';
 import { scanCounts } from './states/counts';
 import { aggregateSortedRows, type GroupReducer } from './states/holistic';
@@ -44,7 +45,7 @@ export const DISTINCT: AggregateFunction = {
   signatures: { number: 'number', text: 'number', date: 'number' },
   example: 'distinct([customer])',
   aggregate({ table, selection, grouping }, measure) {
-    const column = getFormulaColumn(table, measure);
+    const column = getExactColumn(getFormulaColumn(table, measure));
     const byValue = groupByValue(column);
     if (hasFewPairs(byValue, grouping, selection.rows.length)) {
       return aggregateDistinctPairs(selection, grouping, byValue);

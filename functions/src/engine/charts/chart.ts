@@ -5,11 +5,13 @@ import type { ChartResult, Group } from '@core/queries/results';
 import { type Aggregate, computeTotal } from '../aggregate';
 import { formatDayRange } from '../ranges';
 import { type Column, getColumn, hasType } from '../table';
+import { getHourColumn } from '../time-columns';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
 import { createBinAxis } from './bin-axis';
 import { aggregateByValue, type ChartQuery } from './chart-query';
 import { compareGroups, comparePeriods, computeComparison, getComparedRanges } from './comparison';
 import { type DateField, type DateScope, getDateScope } from './date-scope';
+import { createHourAxis, hasHourGrain, listOfferedGrains } from './hour-axis';
 import { createRankedAxis } from './ranked-axis';
 import { computeSeries, createSplitSource } from './split';
 import { getTimeAxis, type TimeAxis } from './time-axis';
@@ -55,8 +57,8 @@ function createCategoryAxis({ options }: ChartQuery, column: Column, byValue: Ag
 
 /** Adds the timeline, each period's base and the trend. */
 function describePeriods(query: ChartQuery, scope: DateScope, axis: TimeAxis, data: ChartData): ChartData {
-  const { timeline } = axis;
-  if (!timeline) return data;
+  if (!axis.timeline) return data;
+  const timeline = { ...axis.timeline, grains: listOfferedGrains(scope, axis.timeline) };
   const trend = computeTrend(query, scope, { axis, total: data.total, seriesList: data.split?.series });
   const previous = comparePeriods(query, scope, axis);
   if (!previous) return { ...data, timeline, trend };
@@ -73,18 +75,21 @@ export function computeChart(
   query: ChartQuery,
   { dimension, splitField, dateField }: ChartFields,
 ): ChartData {
-  const column = getColumn(query.table, dimension);
+  const axisScope = hasType(dimension, 'date') ? getDateScope(query, dimension) : null;
+  const isByHour = axisScope !== null && query.options.grain === 'hour' && hasHourGrain(axisScope);
+  const column = isByHour ? getHourColumn(axisScope.column) : getColumn(query.table, dimension);
   const splitSource = splitField && createSplitSource(query, column, getColumn(query.table, splitField));
   const byValue = splitSource?.aggregateItems(splitSource.byDimension) ?? aggregateByValue(query, column);
-  const axisScope = hasType(dimension, 'date') ? getDateScope(query, dimension) : null;
-  const timeAxis = axisScope && getTimeAxis(query, axisScope, byValue.rowCounts);
-  const axis = timeAxis ?? createCategoryAxis(query, column, byValue);
+  const hourAxis = isByHour ? createHourAxis(query, axisScope, byValue.rowCounts) : null;
+  const timeAxis = axisScope && !isByHour ? getTimeAxis(query, axisScope, byValue.rowCounts) : null;
+  const axis = hourAxis ?? timeAxis ?? createCategoryAxis(query, column, byValue);
   const data = computeGroups(query, axis, byValue);
+  if (hourAxis?.timeline) data.timeline = hourAxis.timeline;
 
   const scope = dateField && getDateScope(query, dateField);
   const ranges = scope && getComparedRanges(query, scope);
   if (ranges) data.comparison = computeComparison(query, scope, ranges);
-  if (ranges && column.type !== 'date' && !query.options.transform) {
+  if (ranges && dimension.type !== 'date' && !query.options.transform) {
     const compared = compareGroups(query, scope, ranges, { column, axis });
     data.groups = data.groups.map((group, index) => ({ ...group, ...compared[index] }));
   }
@@ -95,5 +100,5 @@ export function computeChart(
       series: computeSeries(query, splitSource, { axis, total: data.total }),
     };
   }
-  return timeAxis ? describePeriods(query, axisScope, timeAxis, data) : data;
+  return axisScope && timeAxis ? describePeriods(query, axisScope, timeAxis, data) : data;
 }

@@ -26,8 +26,9 @@ function isBounded({ from, to }: Range): boolean {
   return Number.isFinite(from) || Number.isFinite(to);
 }
 
-/** Null for picked days, which have no previous period, and if a range on another date would cut into it. */
+/** Null for picked days or times, which have no previous period, and if a range on another date would cut into it. */
 function getComparisonScope({ options, predicates }: ChartQuery, scope: DateScope): ComparisonScope | null {
+  if (scope.wholeDayRanges) return null;
   const [filtered, ...otherRanges] = scope.filteredRanges;
   const restrictsOtherDates = predicates.some(
     (predicate) =>

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Field } from '@core/datasets/fields';
+import { SECONDS_PER_DAY } from '@core/time/date-time';
 import type { RelativeRange } from '@core/time/relative-range';
 
 import type { Aggregate } from '../aggregate';
 import { findCodeRange } from '../dictionary';
 import { getObjectId } from '../memoize';
-import { getOperandRanges, type Predicate } from '../predicates';
+import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from '../predicates';
 import {
   complementDayRanges,
   containsRange,
@@ -14,6 +15,7 @@ import {
   intersectRanges,
   type Range,
   UNBOUNDED_RANGE,
+  uniteRanges,
 } from '../ranges';
 import { selectRows, shareScan } from '../selection';
 import { type DateColumn, getColumn } from '../table';
@@ -32,7 +34,37 @@ export interface DateScope extends DayScope {
   relative?: RelativeRange;
 }
 
+function getAdmittedTimes(predicate: Predicate): Range[] {
+  const ranges = getOperandTimeRanges(predicate);
+  return predicate.isExcluded ? complementDayRanges(ranges) : ranges;
+}
+
+/** The epoch seconds of `field` that all of `predicates` admit. */
+export function intersectAdmittedTimes(predicates: readonly Predicate[], field: DateField): Range[] {
+  return predicates
+    .filter((predicate) => predicate.field.name === field.name)
+    .map(getAdmittedTimes)
+    .reduce(intersectRanges, [UNBOUNDED_RANGE]);
+}
+
+/** The days of `field` that `predicates` admit from midnight to midnight. */
+export function listWholeDays(predicates: readonly Predicate[], field: DateField): Range[] {
+  return intersectAdmittedTimes(predicates, field)
+    .map(({ from, to }) => ({
+      from: Math.ceil(from / SECONDS_PER_DAY),
+      to: Math.floor((to + 1) / SECONDS_PER_DAY) - 1,
+    }))
+    .filter(({ from, to }) => from <= to);
+}
+
+/** The days of which `predicate` admits any part. */
 export function getAdmittedDays(predicate: Predicate): Range[] {
+  if (hasTimeOperand(predicate)) {
+    const toDay = (second: number) => Math.floor(second / SECONDS_PER_DAY);
+    return uniteRanges(
+      getAdmittedTimes(predicate).map(({ from, to }) => ({ from: toDay(from), to: toDay(to) })),
+    );
+  }
   const ranges = getOperandRanges(predicate);
   return predicate.isExcluded ? complementDayRanges(ranges) : ranges;
 }
@@ -70,7 +102,11 @@ function createDateScope({ table, predicates, calendar }: ChartQuery, field: Dat
       predicate.field.name === field.name &&
       isDeepStrictEqual(getOperandRanges(predicate), filteredRanges),
   )?.relative;
-  return { field, column, profile, calendar, filteredRanges, chartedRanges, relative };
+  const hasTimeFilter = predicates.some(
+    (predicate) => predicate.field.name === field.name && hasTimeOperand(predicate),
+  );
+  const wholeDayRanges = hasTimeFilter ? listWholeDays(predicates, field) : undefined;
+  return { field, column, profile, calendar, filteredRanges, wholeDayRanges, chartedRanges, relative };
 }
 
 /** Null if no row has a date. Shared by the queries of a call that have the same filters. */

@@ -1,7 +1,7 @@
 import type { Facet } from '@core/api/facets';
 import { assertNever } from '@core/common/assert-never';
 import type { Calendar } from '@core/time/calendar';
-import { type Field, type FieldType, getFieldKey } from '@core/datasets/fields';
+import { type Field, type FieldType, getBaseType, getFieldKey } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 
 import type { Column } from '../table';
@@ -28,7 +28,8 @@ export function computeFacet(
   selections: readonly Filter[],
   calendar: Calendar,
 ): Facet {
-  const { name, type } = field;
+  const { name } = field;
+  const type = getBaseType(field.type);
   switch (type) {
     case 'text':
       return computeTextFacet(name, filterByColumnType(parts, type), getPickedLabels(field, selections));

@@ -1,4 +1,4 @@
-import { type Field, type FieldType, findField } from '@core/datasets/fields';
+import { type Field, type FieldType, findField, getBaseType } from '@core/datasets/fields';
 
 import { bindCall, bindLiteral, type Expression, listInputs } from './expression';
 import { createFormulaError, parseFormula, type SyntaxNode } from './syntax';
@@ -16,7 +16,7 @@ function bindNode(node: SyntaxNode, fields: readonly Field[]): Expression<Field>
   if (node.kind === 'call') return bindCall(node, (operand) => bindNode(operand, fields));
   const field = findField(fields, node.name);
   if (!field) throw createFormulaError('formulaUnknownField', node, { text: `[${node.name}]` });
-  return { kind: 'input', type: field.type, input: field };
+  return { kind: 'input', type: getBaseType(field.type), input: field };
 }
 
 /** Throws a `DomainError` that locates the first mistake. A condition as the whole formula gives 1 or 0. */

@@ -1,4 +1,5 @@
-import { type Calendar, getPeriodStart, type Grain } from '@core/time/calendar';
+import { type Calendar, getPeriodStart } from '@core/time/calendar';
+import type { TimeGrain } from '@core/time/date-time';
 
 import { buildDateColumn } from '../build-column';
 import { getPairs } from '../composite-groupings';
@@ -6,6 +7,7 @@ import { BLANK_CODE, groupAll, groupByValue, groupSeparately } from '../dictiona
 import { mergeGroupings } from '../kernels/regroup-rows';
 import { getOrEncode } from '../memoize';
 import type { Column, DateColumn, Grouping } from '../table';
+import { getHourColumn } from '../time-columns';
 
 /** The groups of one dimension within those of the dimensions before it. */
 export interface Level {
@@ -16,8 +18,9 @@ export interface Level {
   valueCodes: Uint32Array;
 }
 
-/** `column` with each date replaced by the first day of its period. */
-export function truncateDates(column: DateColumn, grain: Grain, calendar: Calendar): DateColumn {
+/** `column` with each date replaced by the start of its period. */
+export function truncateDates(column: DateColumn, grain: TimeGrain, calendar: Calendar): Column {
+  if (grain === 'hour') return column.seconds ? getHourColumn(column) : column;
   return getOrEncode(JSON.stringify(['periods', grain, calendar]), [column], () => {
     const periods = buildDateColumn(
       Array.from(column.days, (day, code) =>

@@ -11,6 +11,8 @@ export interface DayScope {
   calendar: Calendar;
   /** The days that the filters admit. */
   filteredRanges: Range[];
+  /** Present if a filter names a time: those of `filteredRanges` that it admits from midnight to midnight. */
+  wholeDayRanges?: Range[];
   /** The filtered days that a chart covers. */
   chartedRanges: Range[];
 }
@@ -27,8 +29,11 @@ export function getWholePeriod(day: EpochDay, grain: Grain, { weekStart }: Calen
 }
 
 /** Whether the filters admit every expected day of `range`. */
-export function isAdmitted({ profile: { cadence }, filteredRanges }: DayScope, range: Range): boolean {
-  const parts = intersectRanges(filteredRanges, [range]);
+export function isAdmitted(
+  { profile: { cadence }, filteredRanges, wholeDayRanges }: DayScope,
+  range: Range,
+): boolean {
+  const parts = intersectRanges(wholeDayRanges ?? filteredRanges, [range]);
   return sum(parts, (part) => countExpectedDays(cadence, part)) === countExpectedDays(cadence, range);
 }
 

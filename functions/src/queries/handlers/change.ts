@@ -13,7 +13,7 @@ import { compileOwnFilters, type Predicate } from '../../engine/predicates';
 import { containsRange, parseDayRange } from '../../engine/ranges';
 import { selectRows } from '../../engine/selection';
 import { getColumn, hasType } from '../../engine/table';
-import { getAdmittedDays } from '../../engine/charts/date-scope';
+import { getAdmittedDays, listWholeDays } from '../../engine/charts/date-scope';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import { planQuery, type QueryData } from '../../engine/query/plan-query';
 import { bindFilters } from '../execute-query';
@@ -51,13 +51,8 @@ export async function queryChange(
   let widgetData: QueryData<'chart'> | undefined;
   /** A viewer stays within the widget's own dates, or the earlier period that the widget itself compares. */
   const isRangeAllowed = (range: DateRange) => {
-    if (
-      source.canBuild ||
-      ownPredicates
-        .filter(isDateRange)
-        .every((predicate) => containsRange(getAdmittedDays(predicate), parseDayRange(range)))
-    )
-      return true;
+    const ownDays = listWholeDays(ownPredicates.filter(isDateRange), dateField);
+    if (source.canBuild || containsRange(ownDays, parseDayRange(range))) return true;
     widgetData ??= widgetPlan.execute(table, context.scans);
     const { comparison } = widgetData;
     if (comparison?.dateField !== dateField.name) return false;

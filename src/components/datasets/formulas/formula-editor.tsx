@@ -11,7 +11,7 @@ import { FormulaField } from './formula-field';
 import { FormulaPreview } from './formula-preview';
 import { useFormulaPreview } from './use-formula-preview';
 
-const CHIP_ORDER: readonly FieldType[] = ['number', 'date', 'text'];
+const CHIP_ORDER: readonly FieldType[] = ['number', 'date', 'datetime', 'text'];
 
 /** The visible fields that the formula may use, numbers first. */
 function listChipFields(dataset: Dataset, fieldName: string | undefined) {

@@ -9,11 +9,12 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SystemDatePicker } from '@/components/ui/system-date-picker';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { SIGNED_NUMBER_KEYBOARD } from '@/components/ui/text-input';
 import { spacing } from '@/theme/tokens';
-import type { Field } from '@core/datasets/fields';
+import { type Field, isDateType } from '@core/datasets/fields';
 import { MAX_CELL_LENGTH } from '@core/common/limits';
+import type { IsoDate } from '@core/time/calendar';
 
+import { CELL_KEYBOARDS } from './cell-keyboards';
 import { type CellAddress, getNextCell, setCellText } from './grid-rows';
 import type { RowGridState } from './use-row-grid';
 
@@ -27,7 +28,7 @@ interface CellEditorProps {
 /** The grid's only text input. It sits above the keyboard, which stays open from cell to cell. */
 export function CellEditor({ grid, cell, field, onPasteCells }: CellEditorProps) {
   const { t } = useTranslation(['datasets', 'common']);
-  const { parseDate, formatDateInput } = grid.formatters;
+  const { parseDateTime, formatDateInput } = grid.formatters;
   const example = grid.examples[field.type];
   const inputRef = useRef<TextInput>(null);
   // Half-typed text is not reported as an error.
@@ -36,6 +37,7 @@ export function CellEditor({ grid, cell, field, onPasteCells }: CellEditorProps)
 
   const text = grid.rows[cell.rowIndex]?.[cell.columnIndex] ?? '';
   const isInvalid = grid.parseCell(text, field.type) === undefined;
+  const [typedDate = null, typedTime] = parseDateTime(text)?.split(' ') ?? [];
   const label = t('grid.cell', { row: cell.rowIndex + 1, field: field.name });
   const error = t(`grid.error.${field.type}`, { example, limit: MAX_CELL_LENGTH });
 
@@ -51,6 +53,10 @@ export function CellEditor({ grid, cell, field, onPasteCells }: CellEditorProps)
     }
     setCellBeingTyped(cell);
     grid.setRows((rows) => setCellText(rows, cell, newText));
+  }
+
+  function pickDate(date: IsoDate) {
+    changeText(formatDateInput(field.type === 'datetime' && typedTime ? `${date} ${typedTime}` : date));
   }
 
   function moveToNextCell() {
@@ -81,7 +87,7 @@ export function CellEditor({ grid, cell, field, onPasteCells }: CellEditorProps)
           value={text}
           placeholder={example}
           error={isInvalid && cellBeingTyped !== cell ? error : undefined}
-          keyboardType={field.type === 'text' ? 'default' : SIGNED_NUMBER_KEYBOARD}
+          keyboardType={CELL_KEYBOARDS[field.type]}
           autoCorrect={false}
           autoComplete="off"
           enterKeyHint="next"
@@ -91,7 +97,7 @@ export function CellEditor({ grid, cell, field, onPasteCells }: CellEditorProps)
           onChangeText={changeText}
           onSubmitEditing={moveToNextCell}
           trailing={
-            field.type === 'date' &&
+            isDateType(field.type) &&
             Platform.OS !== 'web' && (
               <IconButton
                 icon={IconCalendar}
@@ -107,8 +113,8 @@ export function CellEditor({ grid, cell, field, onPasteCells }: CellEditorProps)
       <SystemDatePicker
         isOpen={isPickerOpen}
         title={label}
-        value={parseDate(text)}
-        onPick={(date) => changeText(formatDateInput(date))}
+        value={typedDate}
+        onPick={pickDate}
         onClose={() => setIsPickerOpen(false)}
       />
     </View>

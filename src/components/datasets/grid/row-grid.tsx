@@ -8,6 +8,7 @@ import { BLANK_ROW, type GridRow } from './grid-rows';
 import type { RowGridState } from './use-row-grid';
 
 const MIN_COLUMN_WIDTH = 112;
+const MIN_TIME_COLUMN_WIDTH = 176;
 const MIN_ROW_COUNT = 20;
 
 function getRowLayout(_rows: unknown, index: number) {
@@ -22,7 +23,10 @@ export function RowGrid({ grid }: { grid: RowGridState }) {
   const rowListRef = useRef<FlatList<GridRow>>(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, (width - ROW_NUMBER_WIDTH) / fields.length);
+  const minColumnWidth = fields.some(({ type }) => type === 'datetime')
+    ? MIN_TIME_COLUMN_WIDTH
+    : MIN_COLUMN_WIDTH;
+  const columnWidth = Math.max(minColumnWidth * fontScale, (width - ROW_NUMBER_WIDTH) / fields.length);
   const rowCount = Math.max(
     rows.length,
     MIN_ROW_COUNT,

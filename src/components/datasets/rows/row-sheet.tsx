@@ -13,7 +13,6 @@ import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/text-field';
-import { SIGNED_NUMBER_KEYBOARD } from '@/components/ui/text-input';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { SheetControl } from '@/hooks/use-sheet-state';
@@ -24,8 +23,9 @@ import { editRows } from '@/services/datasets';
 import type { FoundRow } from '@core/api/rows';
 import { MAX_CELL_LENGTH } from '@core/common/limits';
 import type { Dataset } from '@core/datasets/datasets';
-import type { CellValue, Field } from '@core/datasets/fields';
+import { type CellValue, type Field, isDateType } from '@core/datasets/fields';
 
+import { CELL_KEYBOARDS } from '../grid/cell-keyboards';
 import { createCellExamples, createCellParser } from '../grid/cell-parser';
 
 /** The form's texts, and a schema that turns them back into cells. An untouched cell keeps its exact value. */
@@ -34,7 +34,7 @@ function createRowForm(fields: readonly Field[], cells: readonly CellValue[], fo
   const initialTexts = fields.map(({ type }, index) => {
     const cell = cells[index] ?? null;
     if (typeof cell !== 'string') return formatters.formatNumberInput(cell);
-    return type === 'date' ? formatters.formatDateInput(cell) : cell;
+    return isDateType(type) ? formatters.formatDateInput(cell) : cell;
   });
   const schema = z.object({ texts: z.array(z.string()) }).transform(({ texts }, context) =>
     fields.map(({ type }, index) => {
@@ -121,7 +121,7 @@ export function RowSheet({ dataset, row: { position, cells: original }, isOpen, 
             control={control}
             name={`texts.${index}`}
             label={name}
-            keyboardType={type === 'text' ? 'default' : SIGNED_NUMBER_KEYBOARD}
+            keyboardType={CELL_KEYBOARDS[type]}
             autoCorrect={false}
             autoComplete="off"
             invalidMessage={t(`datasets:grid.error.${type}`, {

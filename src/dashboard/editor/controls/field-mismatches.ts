@@ -1,4 +1,4 @@
-import { type Field, type FieldType, findField } from '@core/datasets/fields';
+import { type BaseType, type Field, findField, getBaseType } from '@core/datasets/fields';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import { listColumnNames } from '@core/widgets/types/table';
 import {
@@ -14,13 +14,13 @@ export interface FieldReference {
   role: 'dimension' | 'measure' | 'denominator' | 'splitBy' | 'dateField' | 'column' | 'rowSort' | 'filter';
   name: string;
   /** Undefined if any type will do. */
-  type?: FieldType;
+  type?: BaseType;
 }
 
 function listFieldReferences(definition: WidgetDefinition): FieldReference[] {
   const { dimension, measure, aggregation, localFilters, options } = definition;
   const references: FieldReference[] = [];
-  const addReference = (role: FieldReference['role'], name: string | null | undefined, type?: FieldType) => {
+  const addReference = (role: FieldReference['role'], name: string | null | undefined, type?: BaseType) => {
     if (name) references.push({ role, name, type });
   };
 
@@ -32,7 +32,7 @@ function listFieldReferences(definition: WidgetDefinition): FieldReference[] {
   addReference('dateField', options.dateField, 'date');
   for (const name of showsRows(definition) ? listColumnNames(definition) : []) addReference('column', name);
   addReference('rowSort', options.rowSort?.field);
-  for (const { field, type } of localFilters) addReference('filter', field, type);
+  for (const { field, type } of localFilters) addReference('filter', field, type && getBaseType(type));
   return references;
 }
 

@@ -1,5 +1,7 @@
 import { GRAINS } from '@core/time/calendar';
 import { MAX_GROUPS } from '@core/common/limits';
+import { findField } from '@core/datasets/fields';
+import { TIME_GRAINS } from '@core/time/date-time';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/ui/field-row';
@@ -22,6 +24,8 @@ export function GroupingOptions({
 }: OptionControlsProps) {
   const { t } = useTranslation(['editor', 'common']);
   const { options } = definition;
+  const hasHours = findField(fields, definition.dimension ?? '')?.hasTime ?? options.grain === 'hour';
+  const grains = hasHours ? TIME_GRAINS : GRAINS;
   const topCounts = [...new Set(TOP_COUNTS.concat(options.topCount ?? []))].sort(
     (left, right) => left - right,
   );
@@ -64,7 +68,7 @@ export function GroupingOptions({
       {applicableOptions.has('grain') && (
         <Select
           label={t('options.grain')}
-          options={[undefined, ...GRAINS].map((value) => ({
+          options={[undefined, ...grains].map((value) => ({
             value,
             label: value ? t(`common:grain.${value}`) : t('options.automatic'),
           }))}

@@ -123,6 +123,7 @@ export const analysis = {
       text: '„{{name}}“ zum Textfeld machen?',
       number: '„{{name}}“ zum Zahlenfeld machen?',
       date: '„{{name}}“ zum Datumsfeld machen?',
+      datetime: '„{{name}}“ zum Feld mit Datum und Uhrzeit machen?',
     },
     retypeMessage: 'Die neue Formel liefert eine andere Art von Wert als die alte.',
     retype: 'Typ ändern',

@@ -120,6 +120,7 @@ export const analysis = {
       text: 'Make “{{name}}” a text field?',
       number: 'Make “{{name}}” a number field?',
       date: 'Make “{{name}}” a date field?',
+      datetime: 'Make “{{name}}” a date and time field?',
     },
     retypeMessage: 'The new formula gives another kind of value than the old one.',
     retype: 'Change type',

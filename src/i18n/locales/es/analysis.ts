@@ -120,6 +120,7 @@ export const analysis = {
       text: '¿Convertir «{{name}}» en campo de texto?',
       number: '¿Convertir «{{name}}» en campo numérico?',
       date: '¿Convertir «{{name}}» en campo de fecha?',
+      datetime: '¿Convertir «{{name}}» en campo de fecha y hora?',
     },
     retypeMessage: 'La fórmula nueva da otro tipo de valor que la anterior.',
     retype: 'Cambiar tipo',

@@ -6,12 +6,12 @@ import {
   MS_PER_MINUTE,
   toEpochDay,
 } from '@core/time/calendar';
-import { createZonedDayConverter } from '@core/time/time-zone';
+import { MS_PER_SECOND, SECONDS_PER_HOUR, SECONDS_PER_MINUTE, toEpochSecond } from '@core/time/date-time';
 import { LRUCache } from 'lru-cache';
 
 import { findMonthInAnyLanguage, parsePeriod, toDateWords, toExistingDay } from './period-text';
 import { INVALID_CELL, type ParsedCell, type Readings } from './readings';
-import { parseZone, type Zone, ZONE_INTERVAL_MS } from './zone-text';
+import { createOffsetReader, parseZone, type Zone } from './zone-text';
 
 /** Not 31 December, because Excel counts a 29 February 1900. */
 export const SERIAL_EPOCH_1900 = toEpochDay(1899, 12, 30);
@@ -19,10 +19,9 @@ export const SERIAL_EPOCH_1904 = toEpochDay(1904, 1, 1);
 
 const MAX_TEXT_LENGTH = 90;
 const MEMO_ENTRY_COUNT = 4_096;
-const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;
 
 const TIME_SUFFIX =
-  /(?:T|[,;]? +(?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::[0-6]\d(?:[.,]\d+)?)? ?(?:(?<meridiem>[ap])\.? ?m\b\.?)? ?(?<zone>[-+([a-z].*)?$/i;
+  /(?:T|[,;]? +(?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::(?<second>[0-6]\d)(?:[.,]\d+)?)? ?(?:(?<meridiem>[ap])\.? ?m\b\.?)? ?(?<zone>[-+([a-z].*)?$/i;
 const SERIAL_NUMBER = /^(\d{5})(?:[.,](\d+))?$/;
 const YEAR_FIRST =
   /^(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})[日.]?$|^(\d{4})(\d\d)(\d\d)$|^(\d{4})[-/](\d\d)$/;
@@ -35,6 +34,8 @@ interface DateColumnTraits {
   /** The zone of times that name none themselves. */
   headerZone?: Zone;
   serialEpochDay?: EpochDay;
+  /** Gives the time of day as the day's fraction. */
+  keepsTime?: boolean;
 }
 
 function matchGroups(pattern: RegExp, text: string): string[] | undefined {
@@ -63,9 +64,10 @@ function parsePlainDate(text: string): Readings {
   return [year ? toExistingDay(year, Number(month), Number(dayOfMonth)) : parseWordedDate(text)];
 }
 
-function getMinuteOfDay({ hour, minute, meridiem }: Partial<Record<string, string>>): number {
+function readSecondOfDay({ hour, minute, second = '0', meridiem }: Partial<Record<string, string>>): number {
   const hourOfDay = meridiem ? (Number(hour) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
-  return hourOfDay * 60 + Number(minute);
+  // A leap second stays within its minute.
+  return hourOfDay * SECONDS_PER_HOUR + Number(minute) * SECONDS_PER_MINUTE + Math.min(Number(second), 59);
 }
 
 /**
@@ -74,26 +76,28 @@ function getMinuteOfDay({ hour, minute, meridiem }: Partial<Record<string, strin
  */
 export function createDateParser(
   timeZone: string,
-  { headerZone, serialEpochDay = SERIAL_EPOCH_1900 }: DateColumnTraits = {},
+  { headerZone, serialEpochDay = SERIAL_EPOCH_1900, keepsTime = false }: DateColumnTraits = {},
 ): (text: string) => ParsedCell {
-  const toZonedDay = createZonedDayConverter(timeZone);
+  const getOffsetAt = createOffsetReader(timeZone);
   const plainDates = new LRUCache<string, Readings>({ max: MEMO_ENTRY_COUNT, memoMethod: parsePlainDate });
   const zones = new LRUCache<string, Zone | false>({
     max: 100,
     memoMethod: (text) => parseZone(text) ?? false,
   });
-  const zonedDays = new LRUCache<number, number>({
-    max: MEMO_ENTRY_COUNT,
-    memoMethod: (intervalIndex) => toZonedDay(intervalIndex * ZONE_INTERVAL_MS),
-  });
 
-  function convertDays(days: Readings, minuteOfDay: number, zone: Zone | undefined): ParsedCell {
-    if (!zone) return { readings: days };
+  function convertClock(wallClockMs: number, zone: Zone): number {
+    const epochMs = wallClockMs - zone(wallClockMs) * MS_PER_MINUTE;
+    return epochMs + getOffsetAt(epochMs) * MS_PER_MINUTE;
+  }
+
+  function convertDays(days: Readings, secondOfDay: number, zone: Zone | undefined): ParsedCell {
+    if (!zone && !keepsTime) return { readings: days };
     const readings = days.map((day) => {
+      const wallClockMs = day * MS_PER_DAY + secondOfDay * MS_PER_SECOND;
       // Placeholder dates at either end of the calendar must not leave the years 1–9999.
-      if (!(day > FIRST_DAY && day < LAST_DAY)) return day;
-      const wallClockMs = day * MS_PER_DAY + minuteOfDay * MS_PER_MINUTE;
-      return zonedDays.memo(Math.floor((wallClockMs - zone(wallClockMs) * MS_PER_MINUTE) / ZONE_INTERVAL_MS));
+      const isConverted = zone && day > FIRST_DAY && day < LAST_DAY;
+      const converted = (isConverted ? convertClock(wallClockMs, zone) : wallClockMs) / MS_PER_DAY;
+      return keepsTime ? converted : Math.floor(converted);
     });
     return { readings };
   }
@@ -104,13 +108,17 @@ export function createDateParser(
     const serial = SERIAL_NUMBER.exec(text);
     if (serial) {
       const [, days, fraction] = serial;
-      const minuteOfDay = Math.round(Number(`0.${fraction ?? ''}`) * MINUTES_PER_DAY * 60) / 60;
-      return convertDays([serialEpochDay + Number(days)], minuteOfDay, fraction ? headerZone : undefined);
+      const secondOfDay = toEpochSecond(Number(`0.${fraction ?? ''}`));
+      return convertDays(
+        [serialEpochDay + Number(days)],
+        secondOfDay,
+        fraction || keepsTime ? headerZone : undefined,
+      );
     }
     const time = text.includes(':') ? TIME_SUFFIX.exec(text) : null;
     const readings = plainDates.memo(text.slice(0, time?.index));
     if (!time?.groups) return { readings };
     const zone = time.groups.zone ? zones.memo(time.groups.zone) : headerZone;
-    return zone === false ? INVALID_CELL : convertDays(readings, getMinuteOfDay(time.groups), zone);
+    return zone === false ? INVALID_CELL : convertDays(readings, readSecondOfDay(time.groups), zone);
   };
 }

@@ -5,8 +5,8 @@ import { LRUCache } from 'lru-cache';
 /** Gives a zone's offset from UTC in minutes at a wall-clock time, which is passed as if it were UTC. */
 export type Zone = (wallClockMs: number) => number;
 
-/** Zone offsets are multiples of 15 minutes, so all instants of such an interval fall on one day. */
-export const ZONE_INTERVAL_MS = 15 * MS_PER_MINUTE;
+/** Clocks change on a quarter of an hour, so all instants of such an interval have one offset. */
+const ZONE_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 const OFFSET = /^(?:Z|UTC|GMT)? ?([+-])([01]?\d)(?::?([0-5]\d))?(?![\d:])/i;
 const ZONE_ID = /^[A-Z][a-z]+(\/[\w+-]+)+$/;
@@ -66,19 +66,22 @@ function parseOffset(text: string): number | undefined {
   return namedHours === undefined ? undefined : namedHours * 60;
 }
 
-function createNamedZone(timeZone: string): Zone {
+/** Returns a function that gives the offset of `timeZone` from UTC at an instant, in whole minutes. */
+export function createOffsetReader(timeZone: string): (epochMs: number) => number {
   const offsetFormat = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
-  const getOffsetAt = (epochMs: number) =>
-    parseOffset(offsetFormat.format(epochMs).replace(/^.*, /, '')) ?? 0;
   const offsets = new LRUCache<number, number>({
     max: 40_000,
-    // The second look-up corrects the first within hours of a clock change.
-    memoMethod: (intervalIndex) => {
-      const wallClockMs = intervalIndex * ZONE_INTERVAL_MS;
-      return getOffsetAt(wallClockMs - getOffsetAt(wallClockMs) * MS_PER_MINUTE);
-    },
+    memoMethod: (intervalIndex) =>
+      parseOffset(/[+-]\d\d:\d\d/.exec(offsetFormat.format(intervalIndex * ZONE_INTERVAL_MS))?.[0] ?? '') ??
+      0,
   });
-  return (wallClockMs) => offsets.memo(Math.floor(wallClockMs / ZONE_INTERVAL_MS));
+  return (epochMs) => offsets.memo(Math.floor(epochMs / ZONE_INTERVAL_MS));
+}
+
+function createNamedZone(timeZone: string): Zone {
+  const getOffsetAt = createOffsetReader(timeZone);
+  // The second look-up corrects the first within hours of a clock change.
+  return (wallClockMs) => getOffsetAt(wallClockMs - getOffsetAt(wallClockMs) * MS_PER_MINUTE);
 }
 
 /** Reads an offset, an abbreviation or an IANA name, in brackets or not. */

@@ -12,6 +12,7 @@ import type { ReadSettings, TargetField } from '../read-settings';
 import { formatRawCell, isFilled, type RawCell, UNCALCULATED_CELL } from '../sources/row-source';
 import { findTotalWord } from '../totals/total-words';
 import { OUTLINE_CODE, PERIOD_CODE } from './conventions';
+import { hasRealTimes } from './times-of-day';
 
 /** A leading zero, a phone number, or more digits than a number keeps exactly. */
 const IDENTIFIER = /^(0\d+|\+\d{10,}|\d{16,})$/;
@@ -58,6 +59,10 @@ function holdsDaysWithoutYear(texts: string[]): boolean {
   return yearCount > Math.min(MAX_SHORT_YEAR_COUNT, Math.max(3, new Set(texts).size / 3));
 }
 
+function chooseDateType(texts: string[]): FieldType {
+  return hasRealTimes(texts) ? 'datetime' : 'date';
+}
+
 function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
   const typedCells = cells
     .map((cell) => ({ cell, text: formatRawCell(cell), type: classifyCell(cell) }))
@@ -76,7 +81,9 @@ function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
     dateTexts.length >= Math.max(2, typedCells.length / 3) &&
     typedCells.slice(0, dateTexts.length).every(({ type }) => type === 'date');
   if (dateTexts.length >= minTypedCount || hasOnlyFooterTexts)
-    return holdsDaysWithoutYear(dateTexts) || (suggestsCode(name) && !suggestsDate(name)) ? 'text' : 'date';
+    return holdsDaysWithoutYear(dateTexts) || (suggestsCode(name) && !suggestsDate(name))
+      ? 'text'
+      : chooseDateType(dateTexts);
 
   const numberTexts = listTexts('number');
   const hasUnit = typedCells.some(({ cell }) => typeof cell === 'object');
@@ -85,7 +92,7 @@ function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
     !hasUnit &&
     holdsDatesAsNumbers(name, numberTexts)
   )
-    return 'date';
+    return chooseDateType([...numberTexts, ...dateTexts]);
   if (numberTexts.length >= minTypedCount)
     return hasIdentifier || holdsOutlineCodes(name, numberTexts) ? 'text' : 'number';
 

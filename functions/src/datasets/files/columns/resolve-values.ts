@@ -47,7 +47,7 @@ export function resolveValueColumn(reader: ValueColumnReader, context: ColumnCon
 
   return {
     field,
-    parsed: { type, values },
+    parsed: { type: field.type === 'datetime' ? field.type : type, values },
     // Statements put the currency sign on their first and last rows only.
     unit: percentCount > 0 && percentCount > count(values) / 2 ? PERCENT_UNIT : mainCurrency,
     invalidTexts: invalidCells.texts,

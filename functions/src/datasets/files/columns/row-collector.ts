@@ -29,7 +29,11 @@ function createReader({ field, title }: ColumnTarget, { serialEpochDay }: Source
   return new ValueColumnReader(
     field,
     'date',
-    createDateParser(timeZone, { headerZone: findHeaderZone(title), serialEpochDay }),
+    createDateParser(timeZone, {
+      headerZone: findHeaderZone(title),
+      serialEpochDay,
+      keepsTime: field.type === 'datetime',
+    }),
   );
 }
 

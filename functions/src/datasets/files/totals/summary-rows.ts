@@ -1,3 +1,4 @@
+import { getBaseType, isDateType } from '@core/datasets/fields';
 import type { RowExcerpt } from '@core/datasets/file-reading';
 import { range } from 'd3-array';
 
@@ -72,7 +73,8 @@ function findFootnotes(
     columns.some(({ invalidTexts }) => invalidTexts?.has(rowIndex)) && countValues(rowIndex) <= 1;
   // A statement starts each row with its date, so a word there, without any amount, is no transaction.
   const hasAmounts = columns.some(({ parsed }) => parsed.type === 'number');
-  const leadingDateColumn = hasAmounts && columns[0]?.parsed.type === 'date' ? columns[0] : undefined;
+  const leadingDateColumn =
+    hasAmounts && columns[0] && isDateType(columns[0].parsed.type) ? columns[0] : undefined;
   const days = leadingDateColumn?.parsed.values ?? [];
   const isUndated = (rowIndex: number) => Number.isNaN(days[rowIndex]) && !Number.isNaN(days[0]);
   // Some files have a blank line after every row.
@@ -127,11 +129,13 @@ function excerptSummaryRow(
 
 function prepareTotalsInput({ columns, rowNumbers }: CollectedRows): TotalsInput {
   const listValues = (type: 'number' | 'date') =>
-    columns.flatMap(({ parsed }) => (parsed.type === type ? [parsed.values] : []));
+    columns.flatMap(({ parsed }) =>
+      parsed.type !== 'text' && getBaseType(parsed.type) === type ? [parsed.values] : [],
+    );
   const numberColumns = listValues('number');
   return {
     numberColumns,
-    days: listValues('date')[0],
+    days: listValues('date')[0]?.map(Math.floor),
     marks: markRows(columns, rowNumbers.length),
     rowIndexes: range(rowNumbers.length).filter((rowIndex) =>
       numberColumns.some((values) => !Number.isNaN(values[rowIndex])),
