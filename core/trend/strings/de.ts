@@ -27,7 +27,7 @@ export const trends = {
   overall: 'Insgesamt: {{sentence}}',
   gap: 'Für {{range}} gibt es keine Daten.',
   gaps: 'Für {{range}} gibt es keine Daten, die letzte von {{gapCount}} Lücken.',
-  mover: '{{series}} hat sich {{since}} von etwa {{levels}} bewegt und damit am stärksten.',
+  mover: '{{series}} hat sich {{since}} am stärksten verändert (von etwa {{levels}}).',
   shareRose: 'Der Anteil von {{series}} ist {{since}} von etwa {{levels}} gestiegen.',
   shareFell: 'Der Anteil von {{series}} ist {{since}} von etwa {{levels}} gesunken.',
   steadyMix: 'Keine klare Verschiebung der Anteile.',

@@ -9,7 +9,7 @@ import {
   isWholeMonths,
 } from './align-ranges';
 import { isCovered } from './date-profile';
-import { countExpectedDays, DAYS_PER_WEEK, getLatestExpectedDay, type Interval } from './expected-days';
+import { DAYS_PER_WEEK, getLatestExpectedDay, type Interval } from './expected-days';
 import { inferShift, isInMonths, shiftBoundary, YEAR_SHIFT } from './period-shift';
 import { getWholePeriod, type Period } from './periods';
 

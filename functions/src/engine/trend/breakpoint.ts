@@ -18,9 +18,9 @@ const SLOPE_PENALTY = 7;
 /** The penalties of two lines that meet, and of two with a jump between them. Each pays for trying every position. */
 const SHAPES = [
   { hasLeftSlope: false, hasRightSlope: false, joinPenalty: Infinity, jumpPenalty: 13.5 },
-  { hasLeftSlope: false, hasRightSlope: true, joinPenalty: 14, jumpPenalty: 25 },
-  { hasLeftSlope: true, hasRightSlope: false, joinPenalty: 14, jumpPenalty: 25 },
-  { hasLeftSlope: true, hasRightSlope: true, joinPenalty: 17, jumpPenalty: 33 },
+  { hasLeftSlope: false, hasRightSlope: true, joinPenalty: 14.5, jumpPenalty: 25 },
+  { hasLeftSlope: true, hasRightSlope: false, joinPenalty: 14.5, jumpPenalty: 25 },
+  { hasLeftSlope: true, hasRightSlope: true, joinPenalty: 15.5, jumpPenalty: 33 },
 ];
 /**
  * Added to a step's gain. Noise fakes a step more easily than a turn, so against a level it needs more

@@ -120,7 +120,8 @@ export function estimateSeason(
   fittedLevels?: Float64Array,
 ): Season | null {
   const valueCount = count(values);
-  if (cycleLength < 2 || values.length < MIN_CYCLE_COUNT * cycleLength || valueCount <= cycleLength)
+  const nonzeroCount = count(values, (value) => value || NaN);
+  if (cycleLength < 2 || values.length < MIN_CYCLE_COUNT * cycleLength || nonzeroCount <= cycleLength)
     return null;
 
   const levels = fittedLevels ?? computeLevels(values, cycleLength);

@@ -23,11 +23,11 @@ const MAX_SPLIT_DEPTH = 5;
 /** Longer streaks than this are movements that a reader sees, not noise. */
 const MAX_AUTOCORRELATION = 0.6;
 /** Few points estimate the autocorrelation poorly, so it is shrunk as if this many more had shown none. */
-const AUTOCORRELATION_PRIOR_WEIGHT = 15;
+const AUTOCORRELATION_PRIOR_WEIGHT = 22;
 /** A level, a slope and the breakpoint. */
 const PARAMETERS_PER_SEGMENT = 3;
-/** The standard score at which claims are decided. The noise is widened as Student's t widens this score. */
-const DECISION_SCORE = 2.8;
+/** Few points estimate the noise poorly, so it is widened as much as Student's t widens this standard score. */
+const DECISION_SCORE = 2.3;
 
 /** Binary segmentation. */
 function proposePositions(context: FitContext, start: number, end: number, depth: number): number[] {
