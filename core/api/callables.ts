@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { ANALYSIS_CALLABLES } from './analysis';
 import { DASHBOARD_CALLABLES } from './dashboards';
 import { DATASET_CALLABLES } from './datasets';
+import { METRIC_CALLABLES } from './metrics';
 import { QUERY_CALLABLES } from './queries';
 import { ROW_CALLABLES } from './rows';
 import { SIGN_IN_CALLABLES } from './sign-in';
@@ -14,6 +15,7 @@ export const CALLABLES = {
   ...ANALYSIS_CALLABLES,
   ...DASHBOARD_CALLABLES,
   ...DATASET_CALLABLES,
+  ...METRIC_CALLABLES,
   ...QUERY_CALLABLES,
   ...ROW_CALLABLES,
   ...SIGN_IN_CALLABLES,

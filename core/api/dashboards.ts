@@ -38,7 +38,13 @@ export const DASHBOARD_CALLABLES = {
   saveImagePart: { input: z.object({ dashboardId: idSchema, part: imagePartSchema }), output: z.void() },
   /** The widgets that work now and would fail if the field `name` were deleted or, with `type`, got that type. */
   listBrokenWidgets: {
-    input: z.object({ datasetId: idSchema, name: fieldNameSchema, type: fieldTypeSchema.optional() }),
+    input: z.object({
+      datasetId: idSchema,
+      name: fieldNameSchema,
+      type: fieldTypeSchema.optional(),
+      /** `name` is that of a metric to delete. */
+      isMetric: z.boolean().default(false),
+    }),
     output: z.object({
       widgets: z.array(z.object({ dashboardTitle: z.string(), widget: storedDefinitionSchema })),
       /** Those on dashboards that the caller may not read. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { toReferenceTarget } from '../metrics/metric-references';
+import { namedMetricSchema } from '../metrics/metrics';
 import { formatIsoDate, MS_PER_DAY } from '../time/calendar';
 import { type FieldRename, listRenames } from './field-references';
 import {
@@ -40,6 +42,7 @@ export const datasetSchema = z.object({
     .array(storedFieldSchema.extend({ formula: z.string() }).transform(addDefaultId))
     .default([]),
   lookups: z.array(lookupSchema).default([]),
+  metrics: z.array(namedMetricSchema).default([]),
   /** Their ids are never given out again, so a new field inherits no reference to one of them. */
   deletedFields: z.array(z.object({ id: z.string(), name: z.string() })).default([]),
   /** The ids of the stored fields whose values together identify a row. Empty if there is no key. */
@@ -84,7 +87,7 @@ export function listFormulaFields(dataset: DatasetFields, fieldName = ''): Datas
 
 /** All that a stored reference can name. Their names are unique, and so are their ids. */
 export function listReferenceTargets(dataset: Dataset): { id: string; name: string }[] {
-  return listFields(dataset);
+  return [...listFields(dataset), ...dataset.metrics.map(toReferenceTarget)];
 }
 
 export function listFieldRenames(dataset: Dataset): FieldRename[] {

@@ -53,7 +53,7 @@ export function createIdMapper(renames: readonly FieldRename[] = []): FieldMappe
 }
 
 /** A text literal, in which brackets mean nothing, or else a field reference. */
-const FORMULA_TOKENS = /["“”„«][^"“”»]*["“”»]|['‘’‚][^'‘’]*['‘’]|\[((?:[^\]]|\]\])*)\]/g;
+export const FORMULA_TOKENS = /["“”„«][^"“”»]*["“”»]|['‘’‚][^'‘’]*['‘’]|\[((?:[^\]]|\]\])*)\]/g;
 
 export function mapFormulaFields(formula: string, mapField: FieldMapper): string {
   return formula.replace(FORMULA_TOKENS, (token, reference: string | undefined) =>

@@ -36,6 +36,7 @@ const UNIT_WORDS = createWordPattern(`
 const UNDESIRABLE_WORDS = createWordPattern(`
   costs? expenses? delays? refunds? errors? defects? churn complaints? deaths
   \\w*kosten verspatung fehler cost[eo]s? gastos? retrasos? errores`);
+const COST_CENTER_WORDS = createWordPattern('center centre centro');
 const PERSON_WORDS = createWordPattern(`
   employees? emp staff workers? \\w*person people customers? clients? patients? students? pupils? members? users?
   owners? managers? supervisors? reps? representative salesman agents? assignee authors? contacts? drivers? doctors?
@@ -103,6 +104,20 @@ export function isNamedLikeQuantity({ name }: { name: string }): boolean {
     CALENDAR_PART_NAME.test(words) ||
     (!IDENTIFIER_WORDS.test(words) && patterns.some((pattern) => pattern.test(words)))
   );
+}
+
+/** Whether a number's name says that it adds up, as revenue or a quantity does. */
+export function isNamedLikeAmount({ name }: { name: string }): boolean {
+  const words = splitWords(name);
+  return (
+    !IDENTIFIER_WORDS.test(words) &&
+    !COST_CENTER_WORDS.test(words) &&
+    (HEADLINE_WORDS.test(words) || ADDITIVE_WORDS.test(words))
+  );
+}
+
+export function isNamedLikeUndesirable({ name }: { name: string }): boolean {
+  return UNDESIRABLE_WORDS.test(splitWords(name));
 }
 
 export function hasYearValues(field: FieldProfile): boolean {

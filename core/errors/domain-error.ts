@@ -9,6 +9,7 @@ import { FIELD_ERRORS } from './field-errors';
 import { FILE_ERRORS } from './file-errors';
 import { FILTER_ERRORS } from './filter-errors';
 import { LOAD_ERRORS } from './load-errors';
+import { METRIC_ERRORS } from './metric-errors';
 import { QUERY_ERRORS } from './query-errors';
 import { SIGN_IN_ERRORS } from './sign-in-errors';
 import { WORKSPACE_ERRORS } from './workspace-errors';
@@ -23,6 +24,7 @@ const ERRORS = {
   ...FILE_ERRORS,
   ...FILTER_ERRORS,
   ...LOAD_ERRORS,
+  ...METRIC_ERRORS,
   ...QUERY_ERRORS,
   ...SIGN_IN_ERRORS,
   ...WORKSPACE_ERRORS,

@@ -25,6 +25,13 @@ export const AGGREGATION_TRAITS = {
 } satisfies Record<string, AggregationTraits>;
 export type AggregateName = keyof typeof AGGREGATION_TRAITS;
 
-export function isAdditive({ aggregation }: { aggregation: Aggregation }): boolean {
-  return AGGREGATION_TRAITS[aggregation].isAdditive;
+/** A widget with a named metric counts as additive unless `namedMetric` says otherwise. */
+export function isAdditive({
+  aggregation,
+  namedMetric,
+}: {
+  aggregation: Aggregation;
+  namedMetric?: { isAdditive: boolean };
+}): boolean {
+  return (namedMetric ?? AGGREGATION_TRAITS[aggregation]).isAdditive;
 }

@@ -82,6 +82,8 @@ interface RowsQuery extends QueryBase {
   columns: string[];
   /** Default: load order. */
   order?: RowSort;
+  /** A metric formula. Only the rows that it reads are listed. */
+  metric?: string;
 }
 
 interface QueriesByShape {

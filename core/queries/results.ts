@@ -1,3 +1,5 @@
+import type { MetricDescription } from '../metrics/metrics';
+import type { ChartTarget, GroupTarget, TargetNotes } from '../metrics/targets';
 import type { DateRange, Grain, IsoDate } from '../time/calendar';
 import type { FieldRename } from '../datasets/field-references';
 import type { CellValue, Field } from '../datasets/fields';
@@ -33,6 +35,8 @@ export interface Group {
   hasLongerBase?: true;
   /** The group in `comparison.current`, which `previous` stands against. Periods compare `value` instead. */
   current?: number | null;
+  /** Present if the metric has a target for this group. */
+  target?: GroupTarget;
 }
 
 /** One value of `options.splitBy`. */
@@ -90,7 +94,7 @@ export interface TablePage {
 export interface DatasetStamp {
   datasetId: string;
   datasetVersion: number;
-  /** By dataset id: the versions of the datasets that it looks up, if any. */
+  /** By dataset id: the versions of the datasets that it looks up or reads a budget from, if any. */
   lookupVersions?: Record<string, number>;
   /** When the dataset last changed, in epoch milliseconds. */
   dataUpdatedAt: number;
@@ -131,12 +135,16 @@ export interface SummaryRow {
 }
 
 export interface SummaryResult extends ResultHeader {
-  /** One page of the groups that have rows. Without dimensions there is always one group. */
+  /** One page of the groups that have rows or a target. Without dimensions there is always one group. */
   rows: SummaryRow[];
   /** If requested: the outer groups that `rows` belong to, those of the first dimension first. */
   subtotals?: SummaryRow[];
   /** Each metric over all rows that pass the filters. */
   totals: (number | null)[];
+  /** Parallel to the query's metrics. */
+  metrics: MetricDescription[];
+  /** Present if a metric reads a budget or a target per period. */
+  targetNotes?: TargetNotes;
   /** On all pages. */
   groupCount: number;
   pageIndex: number;
@@ -150,7 +158,11 @@ export interface ChartResult extends FilteredResult {
   total: number | null;
   /** Decimal places of the measure's column. */
   decimalPlaces: number;
-  /** The format of the measure's field, for a widget that sets none. */
+  /** Present for a named metric. */
+  metric?: MetricDescription;
+  /** Present if that metric has a target, even one that does not apply here. */
+  target?: ChartTarget;
+  /** The format of the named metric or of the measure's field, for a widget that sets none. */
   format?: Field['format'];
   dimension: Field | null;
   timeline?: Timeline;

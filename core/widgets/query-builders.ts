@@ -1,5 +1,5 @@
-import { formatFieldReference } from '../datasets/formulas';
 import { DomainError } from '../errors/domain-error';
+import { formatMeasure, getWidgetMeasure } from '../metrics/measures';
 import type { Aggregation } from '../queries/aggregations';
 import type { Filter } from '../queries/filters';
 import type { GroupOrder, Query } from '../queries/query';
@@ -30,17 +30,6 @@ export function buildQueryBase({ datasetId, localFilters }: DataDefinition) {
   return { datasetId, filters: localFilters, pageIndex: 0 };
 }
 
-/** The metric formula of a widget's measure and aggregation, such as `sum([amount])`. */
-function buildMetricFormula({ aggregation, measure, options }: ChartDefinition): string {
-  if (!measure && aggregation !== 'count') throw new DomainError('measureMissing');
-  const fieldNames = measure ? [measure] : [];
-  if (aggregation === 'ratio') {
-    if (!options.denominator) throw new DomainError('denominatorMissing');
-    fieldNames.push(options.denominator);
-  }
-  return `${aggregation}(${fieldNames.map(formatFieldReference).join(', ')})`;
-}
-
 /** The widget's metric with its comparison, order and transform. */
 export function buildChartQuery(
   definition: ChartDefinition,
@@ -51,7 +40,7 @@ export function buildChartQuery(
   return {
     shape: 'chart',
     dimensions,
-    metrics: [buildMetricFormula(definition)],
+    metrics: [formatMeasure(getWidgetMeasure(definition))],
     order: sort && GROUP_ORDERS[sort],
     comparison,
     dateField,

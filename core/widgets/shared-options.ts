@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_GROUPS } from '../common/limits';
 import { fieldNameSchema } from '../datasets/fields';
 import { valueFormatSchema } from '../datasets/value-format';
+import { goodDirectionSchema } from '../metrics/metrics';
 import { comparisonModeSchema, transformSchema } from '../queries/query';
 import { timeGrainSchema } from '../time/date-time';
 
@@ -24,11 +25,13 @@ export const sharedOptionsSchema = z.object({
   dateField: fieldNameSchema,
   target: z.number(),
   /** Default `up`. */
-  goodDirection: z.enum(['up', 'down']),
+  goodDirection: goodDirectionSchema,
   denominator: fieldNameSchema,
   transform: transformSchema,
   /** Groups a number dimension in round bins, not by distinct value. */
   isBinned: z.boolean(),
   splitBy: fieldNameSchema,
+  /** A named metric of the dataset, in place of `measure` and `aggregation`. */
+  metric: fieldNameSchema,
 });
 export type SharedOptions = z.infer<typeof sharedOptionsSchema>;

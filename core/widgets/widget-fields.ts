@@ -1,4 +1,5 @@
 import { type FieldMapper, listReferences, mapFilterFields } from '../datasets/field-references';
+import { mapMetricReference } from '../metrics/metric-references';
 import type { WidgetDefinition, WidgetOptionKey, WidgetOptions } from './widgets';
 
 type OptionValues = Required<WidgetOptions>;
@@ -17,6 +18,7 @@ const OPTION_MAPPERS: { [Key in WidgetOptionKey]: OptionMapper<OptionValues[Key]
   goodDirection: null,
   grain: null,
   isBinned: null,
+  metric: mapMetricReference,
   rowSort: (rowSort, mapField) => ({ ...rowSort, field: mapField(rowSort.field) }),
   seriesLayout: null,
   sort: null,

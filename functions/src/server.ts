@@ -6,6 +6,7 @@ import type { CallableOptions } from 'firebase-functions/v2/https';
 import { analysisFunctions } from './analysis/functions';
 import { createDashboardFunctions } from './dashboards/functions';
 import { datasetFunctions } from './datasets/functions';
+import { metricFunctions } from './metrics/functions';
 import { AGGREGATE_OPTIONS, createQueryFunctions } from './queries/functions';
 import { createSignInFunctions, type SignInDependencies } from './sign-in/functions';
 import { createWorkspaceFunctions, type WorkspaceDependencies } from './workspaces/functions';
@@ -25,5 +26,6 @@ export function createServer(dependencies: ServerDependencies) {
     ...createDashboardFunctions(queryOptions),
     ...createQueryFunctions(queryOptions),
     ...analysisFunctions,
+    ...metricFunctions,
   };
 }

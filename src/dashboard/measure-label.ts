@@ -1,23 +1,35 @@
 import type { TFunction } from 'i18next';
 
+import { getWidgetMeasure } from '@core/metrics/measures';
+import type { MetricDescription } from '@core/metrics/metrics';
 import type { WidgetDefinition, WidgetOptions } from '@core/widgets/widgets';
+
+import { describeMeasure } from '@/i18n/measure-description';
 
 /** What a result's numbers are and how they are written. A widget has one, and so has a breakdown or a change. */
 export interface MeasureDefinition extends Pick<WidgetDefinition, 'title' | 'measure' | 'aggregation'> {
   options: WidgetOptions;
+  /** What is known of `options.metric`. */
+  namedMetric?: MetricDescription;
 }
 
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+export function getMeasureLabel(definition: MeasureDefinition, t: TFunction<'charts'>): string {
+  return describeMeasure(getWidgetMeasure(definition), t);
 }
 
-/** "Amount", "Average amount", "Rows". */
-export function getMeasureLabel(
-  { measure, aggregation, options }: MeasureDefinition,
-  t: TFunction<'charts'>,
-): string {
-  if (measure === null) return t('measures.rows');
-  return capitalize(t(`measures.${aggregation}`, { measure, denominator: options.denominator ?? '' }));
+/** Whether it counts rows, so that a row count beside it would say the same. */
+export function isRowCount({ measure, options }: MeasureDefinition): boolean {
+  return measure === null && options.metric === undefined;
+}
+
+/** `definition` with what its result says of its named metric. */
+export function addMetricDescription(
+  definition: MeasureDefinition,
+  namedMetric: MetricDescription | undefined,
+): MeasureDefinition {
+  if (!namedMetric) return definition;
+  const { goodDirection = namedMetric.goodDirection } = definition.options;
+  return { ...definition, namedMetric, options: { ...definition.options, goodDirection } };
 }
 
 /** "Amount by Region". */

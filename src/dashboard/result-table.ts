@@ -6,6 +6,7 @@ import { getRangeName, getRangeNames } from './details/range-names';
 import { getPreviousLabel } from './details/value-details';
 import { getComparedValue } from './groups';
 import { getMeasureLabel } from './measure-label';
+import { getGroupActual, getTargetNoun } from './targets/target-wording';
 import { PERCENT_FORMAT, type WidgetPresenter } from './widget-presenter';
 import type { TableColumn } from '@/components/table/format-rows';
 
@@ -32,6 +33,9 @@ function listColumns(presenter: WidgetPresenter): ResultColumn[] {
   };
   const rangeNames =
     comparison && !result.timeline ? getRangeNames(comparison, result.today, formatters) : null;
+  const targetRangeName = result.target?.range
+    ? getRangeName(result.target.range, result.today, formatters)
+    : '';
 
   return [
     ...(dimension ? [{ name: dimension.name, type: 'text' as const, getCell: getLabel }] : []),
@@ -42,6 +46,12 @@ function listColumns(presenter: WidgetPresenter): ResultColumn[] {
         (_group, index) => series.values[index],
       ),
     ) ?? []),
+    createNumberColumn(targetRangeName, (group) => group.target?.actual),
+    createNumberColumn(getTargetNoun(presenter), (group) => group.target?.value),
+    createNumberColumn(
+      t('gap', { ns: 'metrics' }),
+      (group) => getChange(getGroupActual(presenter, group), group.target?.value)?.difference,
+    ),
     createNumberColumn(t('details.share'), (group) => group.share, { ...PERCENT_FORMAT, decimals: 1 }),
     ...(rangeNames ? [createNumberColumn(rangeNames.current, (group) => group.current)] : []),
     {

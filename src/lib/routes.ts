@@ -21,7 +21,7 @@ export type RouteParams = {
   };
   ImageViewer: { imageUrl: string; title: string; caption?: string };
   Dashboards: undefined;
-  Editor: { dashboardId?: string; datasetId?: string; action?: 'publish' } | undefined;
+  Editor: { dashboardId?: string; datasetId?: string; budgetMetric?: string; action?: 'publish' } | undefined;
   Datasets: undefined;
   Dataset: { datasetId: string };
   DatasetCreate: undefined;

@@ -11,6 +11,7 @@ import { LoaderCard } from '@/components/datasets/detail/loader-card';
 import { PreviewCard } from '@/components/datasets/detail/preview-card';
 import { SizeNotice } from '@/components/datasets/detail/size-notice';
 import { SummaryCard } from '@/components/datasets/detail/summary-card';
+import { MetricsCard } from '@/components/metrics/metrics-card';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -52,6 +53,14 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
           >
             <SummaryCard dataset={dataset} isEditable={isEditable} />
             <SizeNotice dataset={dataset} />
+            <MetricsCard
+              dataset={dataset}
+              isEditable={isEditable}
+              getWidgetTitle={getWidgetTitle}
+              onBudgetLinked={(link) =>
+                navigation.navigate('Editor', { datasetId: link.datasetId, budgetMetric: link.metric })
+              }
+            />
             <FieldsCard dataset={dataset} />
             <KeyCard dataset={dataset} isEditable={isEditable} />
             <CalculatedFieldsCard dataset={dataset} isEditable={isEditable} getWidgetTitle={getWidgetTitle} />

@@ -38,7 +38,7 @@ function StoredDashboardEditor({
 }
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>) {
-  const { dashboardId, datasetId, action } = route.params ?? {};
+  const { dashboardId, datasetId, budgetMetric, action } = route.params ?? {};
   return dashboardId ? (
     <StoredDashboardEditor
       key={dashboardId}
@@ -46,6 +46,6 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
       isPublishRequested={action === 'publish'}
     />
   ) : (
-    <DashboardEditor stored={null} datasetId={datasetId} />
+    <DashboardEditor stored={null} datasetId={datasetId} budgetMetric={budgetMetric} />
   );
 }

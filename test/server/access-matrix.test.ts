@@ -23,6 +23,7 @@ const UNRESTRICTED_CALLABLES = [
 ];
 const REFUSAL_CODES = ['unauthenticated', 'permission-denied', 'not-found'];
 const CSV = 'region,amount,day\nEast,1,2026-06-04';
+const ROW_COUNT_METRIC = { name: 'Orders', formula: 'count()' };
 const JUNE = { from: '2026-06-01', to: '2026-06-30' };
 
 const users = {};
@@ -77,6 +78,7 @@ async function addUpload({ workspaceId }) {
 
 const addLoaderKey = (input) => users.owner.call('createLoaderKey', input);
 const archiveDataset = (input) => users.owner.call('archiveDataset', input);
+const addMetric = ({ datasetId }) => users.owner.call('saveMetric', { datasetId, ...ROW_COUNT_METRIC });
 const addUnsavedWidget = ({ datasetId }) => ({ widget: createWidgetDefinition(datasetId) });
 const addTargetMember = () => ({ userId: users.target.userId });
 const ON_WIDGET = [addDataset, addDashboard];
@@ -104,6 +106,8 @@ const CASES = [
   ['renameDataset', EDITORS, { name: 'Sales' }, [addDataset]],
   ['getDatasetUsage', EDITORS, {}, [addDataset]],
   ['listBrokenWidgets', EDITORS, { name: 'amount' }, [addDataset]],
+  ['saveMetric', EDITORS, ROW_COUNT_METRIC, [addDataset]],
+  ['removeMetric', EDITORS, ROW_COUNT_METRIC, [addDataset, addMetric]],
   ['archiveDataset', EDITORS, {}, [addDataset]],
   ['restoreDataset', EDITORS, {}, [addDataset, archiveDataset]],
   ['createLoaderKey', EDITORS, {}, [addDataset]],

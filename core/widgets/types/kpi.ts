@@ -15,6 +15,7 @@ export const kpiSchema = createDefinitionSchema(
     target: true,
     goodDirection: true,
     denominator: true,
+    metric: true,
   }),
 );
 

@@ -1,7 +1,7 @@
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
 import { dashboardSchema } from '@core/dashboards/dashboards';
 import { createNameMapper } from '@core/datasets/field-references';
-import type { Field, FieldType } from '@core/datasets/fields';
+import { type Field, type FieldType, findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { getCalendar } from '@core/time/time-zone';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
@@ -41,7 +41,7 @@ function changeField(scope: QueryScope, name: string, type: FieldType | undefine
 }
 
 export async function listBrokenWidgets(
-  { datasetId, name, type }: ParsedInput<'listBrokenWidgets'>,
+  { datasetId, name, type, isMetric }: ParsedInput<'listBrokenWidgets'>,
   { userId }: Caller,
 ): Promise<CallableOutput<'listBrokenWidgets'>> {
   const dataset = await requireModifiableDataset(datasetId, userId);
@@ -53,13 +53,16 @@ export async function listBrokenWidgets(
     getDatabase().collection('widgets').where('datasetId', '==', datasetId).get(),
   ]);
 
-  const { fields, renames, mainDate } = createTableProvider(await linkDataset(dataset));
+  const { fields, renames, mainDate, metrics } = createTableProvider(await linkDataset(dataset));
   const scope = {
     fields,
     mainDate,
+    metrics,
     calendar: getCalendar(parseDocument(workspaceSchema, workspace), Date.now()),
   };
-  const changedScope = changeField(scope, name, type);
+  const changedScope = isMetric
+    ? { ...scope, metrics: metrics.filter((metric) => metric !== findField(metrics, name)) }
+    : changeField(scope, name, type);
   const definitions = new Map(
     widgets.docs.map((doc) => [doc.id, widgetDefinitionSchema.safeParse(doc.data()).data]),
   );

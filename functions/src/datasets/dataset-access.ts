@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { listFieldRenames } from '@core/datasets/datasets';
 import { listLookupDatasetIds } from '@core/datasets/lookups';
 import { DomainError } from '@core/errors/domain-error';
+import { listBudgetDatasetIds } from '@core/metrics/dataset-metrics';
 import { canModify } from '@core/workspaces/permissions';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
@@ -77,7 +78,7 @@ export function writeNextVersion(
     workspaceId: next.workspaceId,
     version,
     namesVersion,
-    lookupDatasetIds: listLookupDatasetIds(next),
+    lookupDatasetIds: [...listLookupDatasetIds(next), ...listBudgetDatasetIds(next)],
     updatedAt,
   });
 }

@@ -1,15 +1,18 @@
 import { DomainError } from '@core/errors/domain-error';
 
+import { buildNumberColumn } from './build-column';
 import { groupAll } from './dictionary';
 import { type Expression, evaluateExpression, listInputs, mapInputs } from './formulas/expression';
 import { removeResidue } from './formulas/operations';
-import { createVector } from './formulas/vectors';
+import { createVector, type Vector } from './formulas/vectors';
 import { mergeCounts } from './kernels/accumulate';
 import type { Metric } from './metrics/metric';
 import { aggregateTerm, getTermPlaces } from './metrics/terms';
 import { countRows } from './scans';
 import type { Selection } from './selection';
 import type { Grouping, Table } from './table';
+import { aggregateTarget } from './targets/aggregate-target';
+import { getOwnRows } from './targets/extended-table';
 
 /** Of one metric: its terms times its groups. A state takes 4 to about 30 bytes. */
 const MAX_STATE_COUNT = 10_000_000;
@@ -27,7 +30,13 @@ export interface Aggregate {
 
 interface TermState {
   aggregate: Aggregate;
-  decimalPlaces: number;
+  /** Null for a target, whose decimal places depend on whether a group holds part of a period. */
+  decimalPlaces: number | null;
+}
+
+function readTerm({ aggregate, decimalPlaces }: TermState): Vector {
+  const values = aggregate.computeValues();
+  return createVector(values, decimalPlaces ?? buildNumberColumn([...values]).decimalPlaces);
 }
 
 /** Merges the terms one by one, and evaluates the formula only on their merged values. */
@@ -36,11 +45,7 @@ function combineTerms(expression: Expression<TermState>, rowCounts: Int32Array):
     rowCounts,
     terms: listInputs(expression).map(({ aggregate }) => aggregate),
     computeValues() {
-      const values = removeResidue(
-        evaluateExpression(expression, ({ aggregate, decimalPlaces }) =>
-          createVector(aggregate.computeValues(), decimalPlaces),
-        ),
-      );
+      const values = removeResidue(evaluateExpression(expression, readTerm));
       // A formula without terms gives one constant.
       return values.length === 1 ? new Float64Array(rowCounts.length).fill(values[0]!) : values;
     },
@@ -60,17 +65,20 @@ export function aggregateRows(
   { expression }: Metric,
 ): Aggregate {
   const rows = { table, selection, grouping };
-  if (expression.kind === 'input' && expression.input.restrictions.length === 0) {
-    return aggregateTerm(rows, expression.input);
+  const ownRows = getOwnRows(rows);
+  const soleTerm = expression.kind === 'input' ? expression.input : null;
+  if (soleTerm && soleTerm.name !== 'target' && soleTerm.restrictions.length === 0) {
+    return aggregateTerm(ownRows, soleTerm);
   }
   if (listInputs(expression).length * grouping.groupCount > MAX_STATE_COUNT) {
     throw new DomainError('metricHasTooManyGroups');
   }
-  const states = mapInputs(expression, (term) => ({
-    aggregate: aggregateTerm(rows, term),
-    decimalPlaces: getTermPlaces(table, term),
-  }));
-  return combineTerms(states, countRows(selection, grouping));
+  const states = mapInputs(expression, (term): TermState =>
+    term.name === 'target'
+      ? { aggregate: aggregateTarget(rows, term), decimalPlaces: null }
+      : { aggregate: aggregateTerm(ownRows, term), decimalPlaces: getTermPlaces(ownRows.table, term) },
+  );
+  return combineTerms(states, countRows(selection, ownRows.grouping));
 }
 
 /** Whether the metric reads no row of `group`: it has none, or none meets the metric's conditions. */

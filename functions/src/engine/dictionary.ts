@@ -44,14 +44,19 @@ function isAscending(codes: Uint32Array): boolean {
   return true;
 }
 
-const groupByCode = memoizeByColumn((column: TextColumn | DateColumn): Grouping => {
-  const codes = new Uint32Array(column.codes);
-  const groupCount = column.type === 'text' ? column.labels.length : column.days.length;
+export function createGrouping(codes: Uint32Array, groupCount: number): Grouping {
   if (groupCount * MIN_ROWS_PER_SORTED_GROUP > codes.length || !isAscending(codes))
     return { codes, groupCount };
   const groupEnds = new Int32Array(groupCount).map((_zero, code) => bisectRight(codes, code));
   return { codes, groupCount, groupEnds };
-});
+}
+
+const groupByCode = memoizeByColumn((column: TextColumn | DateColumn) =>
+  createGrouping(
+    new Uint32Array(column.codes),
+    column.type === 'text' ? column.labels.length : column.days.length,
+  ),
+);
 
 export const getCodesByLabel = memoizeByColumn(
   ({ labels }: TextColumn) => new Map(labels.map((label, code) => [label, code])),

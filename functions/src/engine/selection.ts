@@ -8,8 +8,9 @@ import { sortRowsByCode } from './kernels/sort-rows';
 import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from './memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
-import { type Column, getColumn, type NumberColumn, type Table, type TextColumn } from './table';
+import { type Column, getColumn, getRowCount, type NumberColumn, type Table, type TextColumn } from './table';
 import { getTimeColumn } from './time-columns';
+import { getOwnColumn, getOwnTable } from './targets/extended-table';
 
 /** The rows that pass some filters. Scans of a selection are shared through `scans`. */
 export interface Selection {
@@ -115,13 +116,18 @@ export function narrowSelection(
 }
 
 export function filterRows(selection: Selection, column: Column, condition: Condition): Selection {
-  const key = JSON.stringify([getObjectId(column), condition.op, condition.isExcluded, condition.values]);
-  return narrowSelection(selection, key, (rows) => findMatchingRows(rows, column, condition));
+  // Own rows are filtered on the own column, so that queries with and without targets share the pass.
+  const ownColumn = getOwnColumn(column);
+  const key = JSON.stringify([getObjectId(ownColumn), condition.op, condition.isExcluded, condition.values]);
+  return narrowSelection(selection, key, (rows) =>
+    findMatchingRows(rows, (rows.at(-1) ?? 0) < getRowCount(ownColumn) ? ownColumn : column, condition),
+  );
 }
 
 /** Applies `predicates` in order. Lists with a common prefix share its passes, so put common ones first. */
 export function selectRows(table: Table, predicates: readonly Predicate[], scans: ScanCache): Selection {
-  const rows = getOrCompute(scans, `all:${table.rowCount}`, () => listAllRows(table.rowCount));
+  const { rowCount } = getOwnTable(table);
+  const rows = getOrCompute(scans, `all:${rowCount}`, () => listAllRows(rowCount));
   return predicates.reduce(
     (selection, predicate) => filterRows(selection, getColumn(table, predicate.field), predicate),
     createSelection(rows, scans),

@@ -1,6 +1,8 @@
 import { DomainError } from '@core/errors/domain-error';
 import { type Field, type FieldType, findField, getBaseType } from '@core/datasets/fields';
 
+import type { TableExtension } from './targets/extended-table';
+
 /** One dictionary index per row. Index 0 is the blank. */
 export type Codes = Uint8Array | Uint16Array | Uint32Array;
 
@@ -41,6 +43,8 @@ export interface Table {
   fields: readonly Field[];
   /** By the field's exact name. */
   columns: ReadonlyMap<string, Column>;
+  /** Set if the rows of budgets follow the dataset's own. */
+  extension?: TableExtension;
 }
 
 /** Assigns each row, or each group of a finer grouping, to a group below `groupCount`. */

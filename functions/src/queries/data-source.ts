@@ -23,6 +23,8 @@ export interface DataSource extends TableProvider {
   getOpenFields: (fieldNames?: readonly string[]) => Promise<Field[]>;
   /** The widgets on this dataset of the dashboard through which the caller reached it. */
   readWidgets: () => Promise<WidgetDefinition[]>;
+  /** The dataset that a target of its metrics names, as the same caller may query it. Null if it is gone. */
+  openBudget: (datasetId: string) => Promise<DataSource | null>;
 }
 
 interface DataSourceOptions {
@@ -33,6 +35,7 @@ interface DataSourceOptions {
   dashboard: Dashboard | null;
   /** As they are stored, with field ids. */
   readWidgets: DataSource['readWidgets'];
+  openBudget: DataSource['openBudget'];
 }
 
 function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
@@ -41,7 +44,7 @@ function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
 }
 
 export function createDataSource(options: DataSourceOptions): DataSource {
-  const { linked, calendar, member, dashboard, readWidgets } = options;
+  const { linked, calendar, member, dashboard, readWidgets, openBudget } = options;
   const { dataset } = linked;
   const provider = createTableProvider(linked);
   const { fields } = provider;
@@ -72,6 +75,7 @@ export function createDataSource(options: DataSourceOptions): DataSource {
     calendar,
     canBuild,
     getOpenFields,
+    openBudget,
     readWidgets: async () =>
       (await readWidgets()).map((widget) => mapWidgetFields(widget, createNameMapper(provider.renames))),
   };

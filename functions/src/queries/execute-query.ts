@@ -9,6 +9,7 @@ import { compileCallerFilters, type Predicate } from '../engine/predicates';
 import { planQuery, type QueryData } from '../engine/query/plan-query';
 import { getColumn } from '../engine/table';
 import type { DataSource } from './data-source';
+import { loadBudgets } from './load-budgets';
 import type { QueryContext } from './query-context';
 
 /** Binds the caller's filters to the fields open to them, and describes the answer that they will get. */
@@ -44,11 +45,15 @@ export async function executeQuery<Shape extends QueryShape>(
 ): Promise<Omit<ResultHeader, 'rowCount'> & QueryData<Shape>> {
   const { predicates, header } = await bindFilters(source, filters);
   const plan = planQuery(query, source, predicates);
-  const table = await source.loadTable(plan.fieldNames);
+  const [table, { budgets, stamp }] = await Promise.all([
+    source.loadTable(plan.fieldNames),
+    loadBudgets(source, plan.alignment),
+  ]);
   const groupings = plan.dimension && (await shareDimension(getColumn(table, plan.dimension)));
   return {
     ...header,
+    ...stamp,
     applied: listAppliedFilters(plan.predicates),
-    ...plan.execute(table, scans, groupings),
+    ...plan.execute(table, scans, groupings, budgets),
   };
 }

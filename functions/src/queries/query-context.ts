@@ -63,7 +63,11 @@ export function createQueryContext(userId: string): QueryContext {
   }
 
   /** Null for a dataset that is missing, archived or in another workspace; the caller cannot tell which. */
-  async function createSource(dataset: StoredDataset | null, member: Member, dashboard: Dashboard | null) {
+  async function createSource(
+    dataset: StoredDataset | null,
+    member: Member,
+    dashboard: Dashboard | null,
+  ): Promise<DataSource | null> {
     const calendar = await documents.readCalendar(member.workspaceId);
     if (!calendar || dataset?.workspaceId !== member.workspaceId || dataset.archivedAt !== null) return null;
     return createDataSource({
@@ -72,6 +76,7 @@ export function createQueryContext(userId: string): QueryContext {
       member,
       dashboard,
       readWidgets: () => readWidgets(dashboard, dataset.id),
+      openBudget: async (id) => createSource(await documents.readDataset(id), member, null),
     });
   }
 

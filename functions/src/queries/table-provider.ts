@@ -2,6 +2,8 @@ import { getMainDateField, listFieldRenames, listFields, listFormulaFields } fro
 import { createNameMapper, type FieldRename } from '@core/datasets/field-references';
 import { type DatasetField, type Field, findFieldById, toQueryType } from '@core/datasets/fields';
 import type { Lookup, LookupField } from '@core/datasets/lookups';
+import { listMetrics } from '@core/metrics/dataset-metrics';
+import type { NamedMetric } from '@core/metrics/metrics';
 
 import { compileCalculatedField } from '../datasets/fields/derived-fields';
 import { loadTable as loadStoredTable } from '../datasets/load-table';
@@ -21,6 +23,8 @@ export interface TableProvider {
   /** Resolves stored references to `fields`. */
   renames: FieldRename[];
   mainDate: Field | null;
+  /** Their formulas use current names. */
+  metrics: NamedMetric[];
   /** The fields that the formula of the calculated field `fieldName`, or of a new one, may use. */
   listFormulaFields: (fieldName?: string) => Field[];
   /** A table with at least the columns whose exact names are in `fieldNames`. */
@@ -112,9 +116,11 @@ export function createTableProvider(linked: LinkedDataset): TableProvider {
   const datasetFields = listFields(dataset);
   const fields = datasetFields.map(toPlainField);
   const mainDate = getMainDateField(dataset);
+  const renames = listFieldRenames(dataset);
   return {
     fields,
-    renames: listFieldRenames(dataset),
+    renames,
+    metrics: listMetrics(dataset, renames),
     mainDate: mainDate ? toPlainField(mainDate) : null,
     listFormulaFields: (fieldName) => listFormulaFields(dataset, fieldName).map(toPlainField),
     async loadTable(fieldNames) {

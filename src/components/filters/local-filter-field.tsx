@@ -5,28 +5,27 @@ import { useTranslation } from 'react-i18next';
 import type { Filter } from '@core/queries/filters';
 
 import { Chip } from '@/components/ui/chip';
-import { FormField } from '@/components/ui/form-field';
+import { FormField, type FormFieldProps } from '@/components/ui/form-field';
 
 import { ChipGroup } from './chip-group';
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
 import { getFilterPage, type SheetPage } from './sheet-page';
 
-interface LocalFilterFieldProps {
+interface LocalFilterFieldProps extends Partial<FormFieldProps> {
   datasetId: string;
   value: Filter[];
   onChange: (filters: Filter[]) => void;
-  error?: string;
 }
 
-/** The form field for a widget's own filters. */
-export function LocalFilterField({ datasetId, value, onChange, error }: LocalFilterFieldProps) {
+/** The form field for the own filters of a widget or a metric. */
+export function LocalFilterField({ datasetId, value, onChange, ...fieldProps }: LocalFilterFieldProps) {
   const { t } = useTranslation('filters');
   const [page, setPage] = useState<SheetPage | null>(null);
   const filters = useMemo(() => value.map((filter): Filter => ({ ...filter, scope: 'local' })), [value]);
 
   return (
-    <FormField label={t('local.label')} hint={t('local.hint')} error={error}>
+    <FormField label={t('local.label')} hint={t('local.hint')} {...fieldProps}>
       <ChipGroup>
         <FilterChips
           filters={filters}

@@ -10,13 +10,13 @@ import type { MeasureDefinition } from '../measure-label';
 /** The widget's measure without grouping, transform or comparison. For a widget of rows, their count. */
 export function getPlainMeasure(widget: WidgetDefinition): MeasureDefinition {
   if (!showsMeasure(widget)) return { title: '', measure: null, aggregation: 'count', options: {} };
-  const { format, denominator, goodDirection } = widget.options;
+  const { metric, format, denominator, goodDirection } = widget.options;
   return {
     // The title of a chart also names its dimension.
     title: hasDimension(widget) ? '' : widget.title,
     measure: widget.measure,
     aggregation: widget.aggregation,
-    options: { format, denominator, goodDirection, comparison: 'none' },
+    options: { metric, format, denominator, goodDirection, comparison: 'none' },
   };
 }
 

@@ -8,6 +8,7 @@ const LANE_THICKNESS = 7;
 
 interface BarTrackProps {
   segments: readonly BarSegment[];
+  target?: number;
   /** Includes zero. A bar that runs past it is cut off and gets a break mark. */
   domain: [number, number];
   thickness: number;
@@ -15,7 +16,7 @@ interface BarTrackProps {
   isGrouped: boolean;
 }
 
-export function BarTrack({ segments, domain: [min, max], thickness, isGrouped }: BarTrackProps) {
+export function BarTrack({ segments, target, domain: [min, max], thickness, isGrouped }: BarTrackProps) {
   const styles = useStyles();
   const toPercent = (value: number) => (100 * (value - min)) / (max - min);
   const overflowFactor = Math.max(1, ...segments.map(({ to }) => (to === 0 ? 0 : to / (to < 0 ? min : max))));
@@ -47,6 +48,9 @@ export function BarTrack({ segments, domain: [min, max], thickness, isGrouped }:
       {(min < 0 || segments.every(({ to }) => to === 0)) && (
         <View style={[styles.zeroLine, { left: `${toPercent(0)}%` }]} />
       )}
+      {target !== undefined && overflowFactor === 1 && min <= target && target <= max && (
+        <View testID="bar-target" style={[styles.target, { left: `${toPercent(target)}%` }]} />
+      )}
     </View>
   );
 }
@@ -60,6 +64,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: '100%',
     backgroundColor: colors.card,
     transform: [{ rotate: '20deg' }, { scaleY: 1.3 }],
+  },
+  target: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 2,
+    marginLeft: -1,
+    backgroundColor: colors.text,
   },
   zeroLine: { position: 'absolute', top: -3, bottom: -3, width: 1, backgroundColor: colors.borderStrong },
 }));

@@ -14,7 +14,7 @@ export function hasValues({ total, groups }: ChartResult): boolean {
 
 export function NoValues({ snapshot: { widget, result } }: { snapshot: WidgetSnapshot<ChartResult> }) {
   const { t } = useTranslation('charts');
-  const message =
+  const plainMessage =
     widget.aggregation === 'ratio'
       ? t('states.noRatioHint', { measure: widget.measure, denominator: widget.options.denominator })
       : t('states.noValuesHint', { measure: widget.measure, count: result.rowCount });
@@ -24,7 +24,9 @@ export function NoValues({ snapshot: { widget, result } }: { snapshot: WidgetSna
       tone="neutral"
       icon={IconCircleOff}
       title={t('states.noValues')}
-      message={message}
+      message={
+        widget.options.metric ? t('noValue', { ns: 'metrics', name: widget.options.metric }) : plainMessage
+      }
     />
   );
 }

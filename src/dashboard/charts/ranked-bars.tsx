@@ -25,6 +25,10 @@ export interface RankedBar {
   change?: ChangeDescription | null;
   /** A plain bar has one segment, from zero to its value. */
   segments: BarSegment[];
+  /** Drawn as a tick across the bar. */
+  target?: number;
+  /** A quiet line under the bar, such as "94% of budget". */
+  targetText?: string;
   /** Drawn under a rule and left out of the scale, so that a large remainder cannot flatten the rest. */
   isRemainder?: boolean;
   /** Mutes the label, which sets the blanks apart from a value that reads the same. */
@@ -54,7 +58,7 @@ const MAX_LABEL_LENGTH = 64;
 
 function getDomain(bars: readonly RankedBar[]): [number, number] {
   const getEnds = (scaledBars: readonly RankedBar[]) =>
-    scaledBars.flatMap((bar) => bar.segments.map(({ to }) => to));
+    scaledBars.flatMap((bar) => [...bar.segments.map(({ to }) => to), bar.target ?? 0]);
   const namedEnds = getEnds(bars.filter((bar) => !bar.isRemainder));
   // A remainder sets the scale only on a side of zero that no other bar uses.
   const min = Math.min(0, ...namedEnds) || Math.min(0, ...getEnds(bars));
@@ -63,8 +67,8 @@ function getDomain(bars: readonly RankedBar[]): [number, number] {
 }
 
 /** The row's text in reading order, which is what voice control matches. */
-function describeBar({ label, caption, valueText, detailText, change }: RankedBar): string {
-  return `${label}: ${[caption, valueText, detailText, change?.signedText].filter(Boolean).join(', ')}`;
+function describeBar({ label, caption, valueText, detailText, change, targetText }: RankedBar): string {
+  return `${label}: ${[caption, valueText, detailText, change?.signedText, targetText].filter(Boolean).join(', ')}`;
 }
 
 /** Horizontal bars from a common zero, one pressable row each. Rows have their own side padding. */
@@ -93,6 +97,7 @@ export function RankedBars<Bar extends RankedBar>({
   const changeWidth = measureColumn((bar) => bar.change?.text);
   const isInline =
     changeWidth === 0 &&
+    !bars.some((bar) => bar.targetText) &&
     labelWidth + valueWidth + detailWidth <= Math.min(windowWidth * MAX_TEXT_WIDTH_FRACTION, MAX_TEXT_WIDTH);
   const hasLabelLine = valueWidth + detailWidth + changeWidth > windowWidth * MAX_NUMBERS_WIDTH_FRACTION;
   const getColumnStyle = (minWidth: number) => !hasLabelLine && { minWidth };
@@ -102,6 +107,7 @@ export function RankedBars<Bar extends RankedBar>({
     const track = (
       <BarTrack
         segments={bar.segments}
+        target={bar.target}
         domain={domain}
         thickness={isInline ? 20 : 10}
         isGrouped={isGrouped}
@@ -157,6 +163,11 @@ export function RankedBars<Bar extends RankedBar>({
             )}
           </View>
           {!isInline && track}
+          {bar.targetText ? (
+            <ChartText variant="micro" weight="regular" tone="muted">
+              {bar.targetText}
+            </ChartText>
+          ) : null}
         </DrillTarget>
         {renderOverlay?.(bar)}
       </View>

@@ -30,6 +30,8 @@ export function getPeriodStep({ timeline, groups, today }: ChartResult, group: G
 
   const from = Math.max(start, parseIsoDate(range.from));
   const to = Math.min(addPeriods(start, grain, 1) - 1, parseIsoDate(range.to));
+  // A period beyond the data is charted only for its target.
+  if (from > to) return null;
   const previousEnd = addPeriods(previousStart, grain, 1) - 1;
   return {
     current: { from: formatIsoDate(from), to: formatIsoDate(to) },

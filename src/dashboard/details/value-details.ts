@@ -7,7 +7,8 @@ import { type ChartSeries, getBarSegments, getSeriesLayout } from '../charts/cha
 import type { SwatchStyle } from '../charts/swatch';
 import { isInGap, overlapsGap } from '../charts/trend-summary';
 import { getComparedValue } from '../groups';
-import { getMeasureLabel } from '../measure-label';
+import { getMeasureLabel, isRowCount } from '../measure-label';
+import { getGroupActual, listTargetRows } from '../targets/target-wording';
 import type { ChangeDescription, WidgetPresenter } from '../widget-presenter';
 import { getPeriodStep } from './period-step';
 import { getRangeName, getRangeNames } from './range-names';
@@ -101,7 +102,7 @@ function getCategoryRows(presenter: WidgetPresenter, group: Group): DetailRow[] 
     ...(group.share === undefined
       ? []
       : [{ label: t('details.share'), valueText: formatters.formatPercent(group.share) }]),
-    ...(presenter.widget.measure === null
+    ...(isRowCount(presenter.widget)
       ? []
       : [{ label: t('measures.rows'), valueText: formatters.formatCount(group.rowCount) }]),
   ];
@@ -141,6 +142,7 @@ export function describeGroup(
     valueText: presenter.formatExact(group.value),
     note: getPeriodNote(presenter, group),
     rows: [
+      ...listTargetRows(presenter, getGroupActual(presenter, group), group.target),
       ...(isPeriod ? getPeriodRows(presenter, group) : getCategoryRows(presenter, group)),
       ...getSeriesRows(presenter, group, seriesList),
     ],
@@ -150,7 +152,7 @@ export function describeGroup(
 
 export function describeTotal(presenter: WidgetPresenter, actions: ValueAction[]): ValueDetails {
   const { widget, result, formatters, t } = presenter;
-  const { comparison, total, rowCount } = result;
+  const { comparison, target, total, rowCount } = result;
   return {
     title: getMeasureLabel(widget, t),
     valueText: presenter.formatExact(total),
@@ -159,6 +161,12 @@ export function describeTotal(presenter: WidgetPresenter, actions: ValueAction[]
       : comparison?.dayCounts && t('kpi.lengthNote', comparison.dayCounts),
     rows: [
       ...getRangeRows(presenter, comparison?.current.value ?? null, comparison?.previous.value),
+      ...listTargetRows(
+        presenter,
+        target?.actual ?? null,
+        target,
+        target?.hasUncoveredRows ? target.range : undefined,
+      ),
       { label: t('measures.rows'), valueText: formatters.formatCount(rowCount) },
     ],
     actions,

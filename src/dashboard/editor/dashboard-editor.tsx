@@ -31,6 +31,8 @@ interface DashboardEditorProps {
   stored: StoredDashboard | null;
   /** A new dashboard starts from the proposal for this dataset. */
   datasetId?: string;
+  /** It starts with this metric of that dataset against its budget instead. */
+  budgetMetric?: string;
   isPublishRequested?: boolean;
 }
 
@@ -40,14 +42,19 @@ interface WidgetSheetState {
   widget: DraftWidget | null;
 }
 
-export function DashboardEditor({ stored, datasetId, isPublishRequested = false }: DashboardEditorProps) {
+export function DashboardEditor({
+  stored,
+  datasetId,
+  budgetMetric,
+  isPublishRequested = false,
+}: DashboardEditorProps) {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const draft = useDashboardDraft(stored);
   const { widgets, setWidgets } = draft;
   const save = useDraftSave(draft);
   const { discardDialog, releaseGuard } = useDiscardGuard(draft.hasChanges);
-  const [proposalDatasetId, setProposalDatasetId] = useState(datasetId ?? null);
+  const [proposal, setProposal] = useState({ datasetId: datasetId ?? null, budgetMetric });
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [menuWidget, setMenuWidget] = useState<DraftWidget | null>(null);
   const [sheet, setSheet] = useState<WidgetSheetState>({ isOpen: false, openCount: 0, widget: null });
@@ -116,7 +123,11 @@ export function DashboardEditor({ stored, datasetId, isPublishRequested = false 
           enterKeyHint="done"
         />
         {widgets.length === 0 ? (
-          <StartOptions draft={draft} datasetId={proposalDatasetId} onDatasetChange={setProposalDatasetId} />
+          <StartOptions
+            draft={draft}
+            {...proposal}
+            onDatasetChange={(id) => setProposal({ datasetId: id, budgetMetric: undefined })}
+          />
         ) : (
           <SortableWidgets
             widgets={widgets}

@@ -11,13 +11,14 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useDatasetProfile } from '@/hooks/use-dataset-profile';
-import { useDataset } from '@/hooks/use-datasets';
+import { useDatasets } from '@/hooks/use-datasets';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { createDocumentId } from '@/lib/firebase';
 import { radius } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
+import { proposeBudgetWidgets } from '../targets/budget-proposal';
 import type { DraftState } from './use-dashboard-draft';
 import { useDatasetOptions } from './use-dataset-options';
 
@@ -25,29 +26,39 @@ interface StartOptionsProps {
   draft: DraftState;
   /** The dataset whose proposal fills the draft as soon as its profile arrives. It is then reset to null. */
   datasetId: string | null;
+  /** A metric of that dataset. The proposal then holds it against its budget. */
+  budgetMetric?: string;
   onDatasetChange: (datasetId: string | null) => void;
 }
 
 /** What the editor shows while it has no widgets. */
-export function StartOptions({ draft, datasetId, onDatasetChange }: StartOptionsProps) {
-  const { t } = useTranslation('editor');
+export function StartOptions({ draft, datasetId, budgetMetric, onDatasetChange }: StartOptionsProps) {
+  const { t } = useTranslation(['editor', 'metrics']);
   const styles = useStyles();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
   const datasetOptions = useDatasetOptions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const dataset = useDataset(datasetId).data;
+  const datasets = useDatasets().data;
+  const dataset = datasets?.find(({ id }) => id === datasetId);
   const profileRead = useDatasetProfile(datasetId);
   // The device's copy of a profile may predate the dataset's rows.
   const profile = profileRead.isFetching ? undefined : profileRead.data;
 
   const applyProposal = useEffectEvent(() => {
     if (!dataset || !profile) return;
-    draft.setWidgets(
-      proposeWidgets(profile).map((definition) => ({ ...definition, key: createDocumentId() })),
+    const widgets = budgetMetric
+      ? proposeBudgetWidgets(dataset, budgetMetric, datasets ?? [])
+      : proposeWidgets(profile);
+    // The listener has not delivered the metric's new budget yet.
+    if (!widgets) return;
+    draft.setWidgets(widgets.map((definition) => ({ ...definition, key: createDocumentId() })));
+    draft.suggestTitle(
+      budgetMetric
+        ? t('metrics:budget.dashboardTitle', { metric: budgetMetric })
+        : t('proposalTitle', { dataset: dataset.name }),
     );
-    draft.suggestTitle(t('proposalTitle', { dataset: dataset.name }));
     onDatasetChange(null);
   });
   useEffect(() => applyProposal(), [dataset, profile]);

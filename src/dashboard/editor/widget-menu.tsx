@@ -1,5 +1,6 @@
 import type { DraftWidget } from '@core/dashboards/dashboard-writes';
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
+import { listOptionKeys } from '@core/widgets/widgets';
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import IconCopy from '@tabler/icons-react-native/IconCopy';
@@ -7,12 +8,15 @@ import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useTranslation } from 'react-i18next';
 
+import { METRIC_ICON } from '@/components/metrics/measure-select';
+import { useMetricCreation } from '@/components/metrics/use-metric-creation';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { showToast } from '@/lib/toast';
 import { createDocumentId } from '@/lib/firebase';
 
 import { useWidgetTitle } from '../hooks/use-widget-title';
-import { insertWidget, moveWidget, removeWidget } from './draft';
+import { changeToMetric, createMetricSeed } from './controls/measure-edits';
+import { insertWidget, moveWidget, removeWidget, upsertWidget } from './draft';
 import type { DraftState } from './use-dashboard-draft';
 
 interface WidgetMenuProps {
@@ -29,8 +33,9 @@ export function WidgetMenu({
   onEdit,
   onClose,
 }: WidgetMenuProps) {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation(['editor', 'common', 'metrics']);
   const getWidgetTitle = useWidgetTitle();
+  const { canCreateMetric, createMetric, metricSheet } = useMetricCreation();
   const isFull = widgets.length >= MAX_WIDGETS_PER_DASHBOARD;
 
   function removeWithUndo(widget: DraftWidget, index: number) {
@@ -44,6 +49,23 @@ export function WidgetMenu({
     });
   }
 
+  function listMetricActions(widget: DraftWidget): SheetAction[] {
+    if (!listOptionKeys(widget.type).includes('metric') || widget.options.metric) return [];
+    const { datasetId, key } = widget;
+    const isDisabled = !canCreateMetric(datasetId);
+    const onSaved = (name: string) =>
+      setWidgets((current) => upsertWidget(current, { ...changeToMetric(widget, name), key }));
+    return [
+      {
+        label: t('metrics:saveAs'),
+        icon: METRIC_ICON,
+        isDisabled,
+        description: isDisabled ? t('metrics:ownerOnly') : undefined,
+        onPress: () => createMetric({ datasetId, seed: createMetricSeed(widget), onSaved }),
+      },
+    ];
+  }
+
   function getActions(widget: DraftWidget): SheetAction[] {
     const index = widgets.findIndex(({ key }) => key === widget.key);
     return [
@@ -55,6 +77,7 @@ export function WidgetMenu({
         description: isFull ? t('widgetLimit', { limit: MAX_WIDGETS_PER_DASHBOARD }) : undefined,
         onPress: () => setWidgets(insertWidget(widgets, { ...widget, key: createDocumentId() }, index + 1)),
       },
+      ...listMetricActions(widget),
       {
         label: t('moveUp'),
         icon: IconArrowUp,
@@ -77,11 +100,14 @@ export function WidgetMenu({
   }
 
   return (
-    <ActionSheet
-      isOpen={selectedWidget !== null}
-      title={selectedWidget ? getWidgetTitle(selectedWidget) : ''}
-      actions={selectedWidget ? getActions(selectedWidget) : []}
-      onClose={onClose}
-    />
+    <>
+      <ActionSheet
+        isOpen={selectedWidget !== null}
+        title={selectedWidget ? getWidgetTitle(selectedWidget) : ''}
+        actions={selectedWidget ? getActions(selectedWidget) : []}
+        onClose={onClose}
+      />
+      {metricSheet}
+    </>
   );
 }

@@ -10,6 +10,7 @@ import { filters } from './de/filters';
 import { images } from './de/images';
 import { imports } from './de/imports';
 import { loads } from './de/loads';
+import { metrics } from './de/metrics';
 import { portal } from './de/portal';
 import { settings } from './de/settings';
 import { sharing } from './de/sharing';
@@ -27,6 +28,7 @@ export const de = {
   images,
   imports,
   loads,
+  metrics,
   portal,
   settings,
   sharing,

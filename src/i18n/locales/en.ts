@@ -10,6 +10,7 @@ import { filters } from './en/filters';
 import { images } from './en/images';
 import { imports } from './en/imports';
 import { loads } from './en/loads';
+import { metrics } from './en/metrics';
 import { portal } from './en/portal';
 import { settings } from './en/settings';
 import { sharing } from './en/sharing';
@@ -27,6 +28,7 @@ export const en = {
   images,
   imports,
   loads,
+  metrics,
   portal,
   settings,
   sharing,

@@ -10,6 +10,7 @@ import { filters } from './es/filters';
 import { images } from './es/images';
 import { imports } from './es/imports';
 import { loads } from './es/loads';
+import { metrics } from './es/metrics';
 import { portal } from './es/portal';
 import { settings } from './es/settings';
 import { sharing } from './es/sharing';
@@ -27,6 +28,7 @@ export const es = {
   images,
   imports,
   loads,
+  metrics,
   portal,
   settings,
   sharing,

@@ -66,7 +66,7 @@ it.each([
 
 it.each([
   ['[price] * 2', 'formulaNeedsAggregate', 0, 7],
-  ['[Revenue]', 'formulaUnknownField', 0, 9],
+  ['[Revenue]', 'formulaUnknownMetric', 0, 9],
   ['sum([cost])', 'fieldNotFound', 4, 10],
   ['sum([cost] * 2)', 'formulaUnknownField', 4, 10],
   ['sum([region])', 'measureNotNumeric', 4, 12],

@@ -1,4 +1,5 @@
 import { toQueryType } from '@core/datasets/fields';
+import { namedMetricSchema } from '@core/metrics/metrics';
 import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { filterListSchema } from '@core/queries/filters';
 import { parseIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
@@ -7,6 +8,7 @@ import { buildColumn } from '@server/engine/build-column';
 import { createScanCache } from '@server/engine/memoize';
 import { compileCallerFilters } from '@server/engine/predicates';
 import { planQuery } from '@server/engine/query/plan-query';
+import { compileBudget, getTargetKey } from '@server/engine/targets/budget';
 
 const CELL_PARSERS = {
   text: (cell) => cell ?? '',
@@ -25,9 +27,26 @@ export function createTable(fieldTypes, rows) {
   return { rowCount: rows.length, fields, columns: new Map(columns) };
 }
 
-export function createScope({ fields }, { today = '2026-12-31', weekStart = 'monday' } = {}) {
+export function createScope({ fields }, { today = '2026-12-31', weekStart = 'monday', metrics = [] } = {}) {
   const mainDate = fields.find(({ type }) => type === 'date') ?? null;
-  return { fields, mainDate, calendar: { today: parseIsoDate(today), weekStart } };
+  const namedMetrics = metrics.map((metric) =>
+    namedMetricSchema.parse({ id: metric.name, isAdditive: false, ...metric }),
+  );
+  return { fields, mainDate, metrics: namedMetrics, calendar: { today: parseIsoDate(today), weekStart } };
+}
+
+/** `tables` holds each budget's table by dataset id. */
+function createBudgets({ targets }, tables = {}) {
+  const budgets = targets
+    .filter(({ datasetId }) => datasetId in tables)
+    .map((target) => {
+      const table = tables[target.datasetId];
+      return [
+        getTargetKey(target),
+        { ...compileBudget(target.formula, createScope(table)), table, period: target.period },
+      ];
+    });
+  return new Map(budgets);
 }
 
 /** Runs `query` as the `aggregate` function does: on only the columns that its plan names. */
@@ -41,7 +60,10 @@ function runQuery(table, query, request = {}) {
   );
   const plan = planQuery({ ...query, pageIndex }, scope, predicates);
   const columns = new Map(plan.fieldNames.map((name) => [name, table.columns.get(name)]));
-  return { ...plan.execute({ ...table, columns }, scans, groupings), notApplied };
+  return {
+    ...plan.execute({ ...table, columns }, scans, groupings, createBudgets(plan.alignment, request.budgets)),
+    notApplied,
+  };
 }
 
 /** The query of `widget`, by default a bar of the sum of `amount`. A `formula` replaces its metric. */
@@ -63,6 +85,10 @@ export function runSummary(table, { dimensions = [], ...query }, request = {}) {
     { shape: 'summary', filters: [], dimensions: dimensions.map(toDimension), ...query },
     request,
   );
+}
+
+export function runRows(table, query, request = {}) {
+  return runQuery(table, { shape: 'rows', filters: [], ...query }, request);
 }
 
 export function listPairs({ groups }) {

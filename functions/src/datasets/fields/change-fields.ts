@@ -6,6 +6,7 @@ import { DomainError } from '@core/errors/domain-error';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { ensureViewerFieldsOfDataset } from '../../dashboards/viewer-fields';
+import { checkMetrics } from '../../metrics/check-metrics';
 import { changeDataset, requireModifiableDataset } from '../dataset-access';
 import { linkDataset } from '../lookups/linked-dataset';
 import { applyDatasetChanges, type DatasetChanges, type StoredDataset } from '../stored-dataset';
@@ -46,7 +47,7 @@ export function listDerivedFields(dataset: Dataset, field: DatasetField): Datase
   return [...derivedFields];
 }
 
-/** Throws if `changes` exceed the limit on fields, form a cycle, or break a derived field that works now. */
+/** Throws if `changes` exceed the limit on fields, form a cycle, or break a derived field or a metric that works now. */
 export function checkFieldChanges(dataset: StoredDataset, changes: DatasetChanges): void {
   const next = applyDatasetChanges(dataset, changes);
   const fields = listFields(next);
@@ -65,6 +66,7 @@ export function checkFieldChanges(dataset: StoredDataset, changes: DatasetChange
       field: brokenField.name,
     });
   }
+  checkMetrics(dataset, next);
 }
 
 /** `dataset` with the types that the sources of its looked-up fields have now. */

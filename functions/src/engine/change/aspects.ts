@@ -1,7 +1,6 @@
-import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import { sum } from 'd3-array';
 
-import { getQuotientParts, type Metric } from '../metrics/metric';
+import { getQuotientParts, isExtensiveExpression, type Metric } from '../metrics/metric';
 import {
   computeAdditiveContributions,
   computeQuotientContributions,
@@ -61,8 +60,7 @@ const MIX_AND_RATE: Aspect = { ...OWN_VALUE, computeContributions: computeQuotie
 export function listAspects(metric: Metric): [Aspect, ...Aspect[]] {
   if (metric.isAdditive) return [TOTAL, ROW_COUNT, VALUE_PER_ROW];
   if (getQuotientParts(metric)) return [MIX_AND_RATE, OWN_VALUE];
-  const name = metric.expression.kind === 'input' ? metric.expression.input.name : null;
-  // A distinct count or a closing balance does not add up, but it grows with its group.
-  if (name === 'distinct') return [DISTINCT_COUNT];
-  return name && AGGREGATION_TRAITS[name].isAdditive ? [TOTAL] : [OWN_VALUE];
+  if (metric.expression.kind === 'input' && metric.expression.input.name === 'distinct')
+    return [DISTINCT_COUNT];
+  return isExtensiveExpression(metric.expression) ? [TOTAL] : [OWN_VALUE];
 }

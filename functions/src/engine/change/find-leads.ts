@@ -6,6 +6,7 @@ import { groupByValue } from '../dictionary';
 import { getNumberColumn } from '../formulas/formula-columns';
 import { listAllRows } from '../kernels/filter-rows';
 import { getQuotientParts } from '../metrics/metric';
+import { listRowTerms } from '../metrics/metric';
 import { scanExtremes } from '../scans';
 import { getCriticalScore } from '../statistics';
 import { getColumn, type Grouping } from '../table';
@@ -37,7 +38,7 @@ const MIN_UNUSUAL_CHANGE_SCORE = 2.5;
 
 function measureLargestRows(query: ChangeQuery, grouping: Grouping, history: FieldHistory): Float64Array {
   const { expression } = query.metric;
-  const term = expression.kind === 'input' ? expression.input : null;
+  const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
   const measure = term && AGGREGATION_TRAITS[term.name].precision !== 'integer' ? term.operands[0] : null;
   if (!measure) return new Float64Array(grouping.groupCount);
 

@@ -1,3 +1,4 @@
+import type { TargetKind } from '@core/metrics/targets';
 import type { ChartDimension, GroupOrder, Query } from '@core/queries/query';
 import type { Calendar } from '@core/time/calendar';
 
@@ -14,6 +15,8 @@ export interface ChartQuery {
   table: Table;
   calendar: Calendar;
   metric: Metric;
+  /** The target of `metric`, if it has one. */
+  target?: { kind: TargetKind; metric: Metric };
   /** The caller's filters and the query's own. */
   predicates: readonly Predicate[];
   /** The rows that pass `predicates`. */

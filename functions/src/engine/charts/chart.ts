@@ -3,9 +3,12 @@ import type { Field } from '@core/datasets/fields';
 import type { ChartResult, Group } from '@core/queries/results';
 
 import { type Aggregate, computeTotal } from '../aggregate';
+import { groupByValue } from '../dictionary';
 import { formatDayRange } from '../ranges';
 import { type Column, getColumn, hasType } from '../table';
 import { getHourColumn } from '../time-columns';
+import { addChartTargets } from '../targets/chart-targets';
+import { countShownRows } from '../targets/target-notes';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
 import { createBinAxis } from './bin-axis';
 import { aggregateByValue, type ChartQuery } from './chart-query';
@@ -19,7 +22,7 @@ import { computeTrend } from './trend';
 
 export type ChartData = Pick<
   ChartResult,
-  'groups' | 'total' | 'timeline' | 'trend' | 'comparison' | 'sparkline' | 'history' | 'split'
+  'groups' | 'total' | 'timeline' | 'trend' | 'comparison' | 'sparkline' | 'history' | 'split' | 'target'
 >;
 
 interface ChartFields {
@@ -48,11 +51,14 @@ export function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate)
   return { groups, total };
 }
 
-function createCategoryAxis({ options }: ChartQuery, column: Column, byValue: Aggregate): Axis {
-  const { isBinned, order, topCount = MAX_GROUPS - 1 } = options;
+function createCategoryAxis(query: ChartQuery, column: Column, byValue: Aggregate): Axis {
+  const { isBinned, order, topCount = MAX_GROUPS - 1 } = query.options;
+  const rowCounts = query.table.extension
+    ? countShownRows({ ...query, grouping: groupByValue(column) })
+    : byValue.rowCounts;
   return column.type === 'number' && isBinned
-    ? createBinAxis(column, byValue.rowCounts)
-    : createRankedAxis(column, byValue, { order, topCount });
+    ? createBinAxis(column, rowCounts)
+    : createRankedAxis(column, { ...byValue, rowCounts }, { order, topCount });
 }
 
 /** Adds the timeline, each period's base and the trend. */
@@ -100,5 +106,6 @@ export function computeChart(
       series: computeSeries(query, splitSource, { axis, total: data.total }),
     };
   }
-  return axisScope && timeAxis ? describePeriods(query, axisScope, timeAxis, data) : data;
+  const described = axisScope && timeAxis ? describePeriods(query, axisScope, timeAxis, data) : data;
+  return addChartTargets(query, { column, axis }, described);
 }

@@ -1,4 +1,6 @@
 import { type Field, findField } from '@core/datasets/fields';
+import type { NamedMetric } from '@core/metrics/metrics';
+import { isBudgetTarget, type MetricTarget } from '@core/metrics/targets';
 import type { AggregateName } from '@core/queries/aggregations';
 
 import { AGGREGATE_FUNCTIONS, isAggregateName } from '../aggregations/registry';
@@ -14,7 +16,15 @@ import {
 import { combineValues } from '../formulas/kernels';
 import { type CallNode, createFormulaError, parseFormula, type SyntaxNode } from '../formulas/syntax';
 import { createVector, type Vector } from '../formulas/vectors';
-import { createMetric, isAdditiveExpression, type Metric } from './metric';
+import {
+  createMetric,
+  hasTargetTerm,
+  isAdditiveExpression,
+  isExtensiveExpression,
+  listRowTerms,
+  type Metric,
+} from './metric';
+import { type BindingScope, expandMetric, resolveMetric } from './named-metrics';
 import type { Restriction, Term } from './terms';
 
 /** What the names in a metric can refer to. */
@@ -22,6 +32,7 @@ export interface MetricScope {
   fields: readonly Field[];
   /** The date that `closing` goes by. */
   mainDate: Field | null;
+  metrics: readonly NamedMetric[];
 }
 
 const MAX_TERMS_PER_METRIC = 20;
@@ -30,6 +41,7 @@ const MAX_TERMS_PER_METRIC = 20;
 const METRIC_FUNCTIONS = new Map([
   ['where', bindWhere],
   ['closing', bindClosing],
+  ['target', bindTarget],
 ]);
 const GROUP_FUNCTION_NAMES = [...Object.keys(AGGREGATE_FUNCTIONS), ...METRIC_FUNCTIONS.keys()];
 
@@ -64,12 +76,25 @@ function requireNumberFields(node: CallNode, { fields }: MetricScope): void {
   }
 }
 
+/** A looked-up value repeats in every matching row, which only counts and extremes can ignore. */
+function refuseRepeatedValues(node: CallNode, name: AggregateName, operands: readonly Formula[]): void {
+  if (['count', 'distinct', 'min', 'max'].includes(name)) return;
+  operands.forEach(({ expression }, index) => {
+    if (expression.kind === 'input' && expression.input.isLookedUp) {
+      throw createFormulaError('lookupNotAggregable', node.operands[index]!, {
+        field: expression.input.name,
+      });
+    }
+  });
+}
+
 function bindAggregate(node: CallNode, name: AggregateName, scope: MetricScope): Expression<Term> {
   const { signatures, acceptsOperands, example } = AGGREGATE_FUNCTIONS[name];
   const operands = node.operands.map((operand) => bindRowOperand(operand, scope));
   const type = signatures[operands.map(({ expression }) => expression.type).join()];
   if (!type && !signatures.text) requireNumberFields(node, scope);
   if (!type || acceptsOperands?.(...operands) === false) throw createOperandError(node, example);
+  refuseRepeatedValues(node, name, operands);
   return { kind: 'input', type, input: { name, operands, restrictions: [] } };
 }
 
@@ -77,7 +102,7 @@ function restrictTerms(expression: Expression<Term>, restriction: Restriction): 
   return mapInputs(expression, (term) => ({ ...term, restrictions: [restriction, ...term.restrictions] }));
 }
 
-function bindWhere(node: CallNode, scope: MetricScope): Expression<Term> {
+function bindWhere(node: CallNode, scope: BindingScope): Expression<Term> {
   const example = 'where(sum([amount]), [region] = "North")';
   const [metricNode, conditionNode, extraNode] = node.operands;
   if (!metricNode || !conditionNode || extraNode) throw createOperandError(node, example);
@@ -87,13 +112,30 @@ function bindWhere(node: CallNode, scope: MetricScope): Expression<Term> {
   return restrictTerms(expression, { kind: 'where', condition });
 }
 
-function bindClosing(node: CallNode, scope: MetricScope): Expression<Term> {
+function bindClosing(node: CallNode, scope: BindingScope): Expression<Term> {
+  const example = 'closing(sum([stock]))';
   const [metricNode, extraNode] = node.operands;
-  if (!metricNode || extraNode) throw createOperandError(node, 'closing(sum([stock]))');
+  if (!metricNode || extraNode) throw createOperandError(node, example);
   if (!scope.mainDate) throw createFormulaError('formulaNeedsDateField', node);
   const expression = bindNode(metricNode, scope);
-  const measures = listInputs(expression).map(({ operands }) => operands[0] ?? null);
+  if (hasTargetTerm(expression)) throw createOperandError(node, example);
+  const measures = listRowTerms(expression).map(({ operands }) => operands[0] ?? null);
   return restrictTerms(expression, { kind: 'closing', dateField: scope.mainDate, measures });
+}
+
+/** A rate's level holds for every group. Any other target is aggregated, and exists only for its own fields. */
+export function createTargetExpression(target: MetricTarget, metric: Expression<Term>): Expression<Term> {
+  if (!isBudgetTarget(target) && !target.period && !isExtensiveExpression(metric))
+    return bindLiteral(target.value);
+  return { kind: 'input', type: 'number', input: { name: 'target', target, restrictions: [] } };
+}
+
+function bindTarget(node: CallNode, scope: BindingScope): Expression<Term> {
+  const [metricNode, extraNode] = node.operands;
+  if (metricNode?.kind !== 'field' || extraNode) throw createOperandError(node, 'target([Revenue])');
+  const { target } = resolveMetric(metricNode, scope);
+  // Blank, so that whatever shows a target keeps working when it is taken away.
+  return target ? createTargetExpression(target, bindNode(metricNode, scope)) : bindLiteral(NaN);
 }
 
 function fillBlanks({ values, decimalPlaces }: Vector, other: Vector): Vector {
@@ -105,34 +147,45 @@ function fillBlanks({ values, decimalPlaces }: Vector, other: Vector): Vector {
 
 /**
  * Between two totals, a blank one counts as 0: sales less refunds is the sales where nothing was refunded.
- * Otherwise the groups of an additive metric would not add up to its total.
+ * Otherwise the groups of an additive metric would not add up to its total. A blank total also counts as 0
+ * beside a target, whereas a blank target stays blank.
  */
 function skipBlankTotals(call: Call<Term>): Call<Term> {
-  if (!['+', '-'].includes(call.name) || !call.operands.every(isAdditiveExpression)) return call;
+  const addsTotals = ['+', '-'].includes(call.name) && call.operands.every(isAdditiveExpression);
+  if (call.operands.length !== 2 || !(addsTotals || call.operands.some(hasTargetTerm))) return call;
+  const [isLeftTotal, isRightTotal] = call.operands.map(isAdditiveExpression);
   const evaluate = (left: Vector, right: Vector, third: Vector) =>
-    call.operation.evaluate(fillBlanks(left, right), fillBlanks(right, left), third);
+    call.operation.evaluate(
+      isLeftTotal ? fillBlanks(left, right) : left,
+      isRightTotal ? fillBlanks(right, left) : right,
+      third,
+    );
   return { ...call, operation: { ...call.operation, evaluate } };
 }
 
-/** A name outside any aggregate. A field has no single value for a group of rows. */
-function bindReference(node: SyntaxNode & { name: string }, { fields }: MetricScope): Expression<Term> {
-  const reason = findField(fields, node.name) ? 'formulaNeedsAggregate' : 'formulaUnknownField';
-  throw createFormulaError(reason, node, { text: `[${node.name}]` });
-}
-
-function bindNode(node: SyntaxNode, scope: MetricScope): Expression<Term> {
+function bindNode(node: SyntaxNode, scope: BindingScope): Expression<Term> {
   if (node.kind === 'literal') return bindLiteral(node.value);
-  if (node.kind === 'field') return bindReference(node, scope);
+  if (node.kind === 'field') return expandMetric(resolveMetric(node, scope), node, scope, bindNode);
   if (isAggregateName(node.name)) return bindAggregate(node, node.name, scope);
   const bindFunction = METRIC_FUNCTIONS.get(node.name);
   if (bindFunction) return bindFunction(node, scope);
   return skipBlankTotals(bindCall(node, (operand) => bindNode(operand, scope), GROUP_FUNCTION_NAMES));
 }
 
-/** Throws a `DomainError` that locates the first mistake. A condition as the whole metric gives 1 or 0. */
-export function compileMetric(text: string, scope: MetricScope): Metric {
+/**
+ * Throws a `DomainError` that locates the first mistake. A condition as the whole metric gives 1 or 0.
+ * `owner` is the named metric whose formula `text` is.
+ */
+export function compileMetric(text: string, scope: MetricScope, owner?: NamedMetric): Metric {
   const node = parseFormula(text);
-  const expression = bindNode(node, scope);
+  const { fields, mainDate, metrics } = scope;
+  const expression = bindNode(node, {
+    fields,
+    mainDate,
+    metrics,
+    path: owner ? [owner] : [],
+    expansions: { count: owner ? 1 : 0 },
+  });
   const wholeFormula = { start: 0, end: text.length };
   if (expression.type !== 'number' && expression.type !== 'condition') {
     if (node.kind === 'call') requireNumberFields(node, scope);
@@ -141,5 +194,8 @@ export function compileMetric(text: string, scope: MetricScope): Metric {
   if (listInputs(expression).length > MAX_TERMS_PER_METRIC) {
     throw createFormulaError('formulaTooManyAggregates', wholeFormula, { limit: MAX_TERMS_PER_METRIC });
   }
-  return createMetric(expression);
+  return {
+    ...createMetric(expression),
+    named: node.kind === 'field' ? resolveMetric(node, scope) : undefined,
+  };
 }

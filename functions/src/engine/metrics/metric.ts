@@ -1,5 +1,6 @@
 import type { Field } from '@core/datasets/fields';
 import type { ValueFormat } from '@core/datasets/value-format';
+import { describeNamedMetric, type MetricDescription, type NamedMetric } from '@core/metrics/metrics';
 import { type AggregateName, AGGREGATION_TRAITS } from '@core/queries/aggregations';
 
 import { AGGREGATE_FUNCTIONS } from '../aggregations/registry';
@@ -7,7 +8,8 @@ import type { Formula } from '../formulas/compile-formula';
 import { evaluateExpression, type Expression, listInputs } from '../formulas/expression';
 import { createVector } from '../formulas/vectors';
 import type { Table } from '../table';
-import { getMeasurePlaces, getTermPlaces, listTermFields, type Term } from './terms';
+import { getOwnTable } from '../targets/extended-table';
+import { getMeasurePlaces, getTermPlaces, listTermFields, type RowTerm, type Term } from './terms';
 
 /** A formula with one number per group of rows. */
 export interface Metric {
@@ -16,6 +18,8 @@ export interface Metric {
   inputs: Field[];
   /** Whether the values of disjoint groups add up to the value of their union. */
   isAdditive: boolean;
+  /** Set if the formula is nothing but a reference to this metric. */
+  named?: NamedMetric;
 }
 
 const NO_VALUES = new Float64Array(0);
@@ -24,13 +28,28 @@ function isConstant(expression: Expression<Term>): boolean {
   return listInputs(expression).length === 0;
 }
 
+/** The terms that read the dataset's own rows, from left to right. */
+export function listRowTerms(expression: Expression<Term>): RowTerm[] {
+  return listInputs(expression).filter((term) => term.name !== 'target');
+}
+
+export function hasTargetTerm(expression: Expression<Term>): boolean {
+  return listInputs(expression).some(({ name }) => name === 'target');
+}
+
+/** A target is not: groups may have none although their total has one. */
+export function isAdditiveTerm({ name, restrictions }: Term): boolean {
+  return (
+    name !== 'target' &&
+    AGGREGATION_TRAITS[name].isAdditive &&
+    restrictions.every(({ kind }) => kind === 'where')
+  );
+}
+
 /** Sums and counts are additive, and so are their sums, differences and constant multiples. */
 export function isAdditiveExpression(expression: Expression<Term>): boolean {
   if (expression.kind === 'literal') return false;
-  if (expression.kind === 'input') {
-    const { name, restrictions } = expression.input;
-    return AGGREGATION_TRAITS[name].isAdditive && restrictions.every(({ kind }) => kind === 'where');
-  }
+  if (expression.kind === 'input') return isAdditiveTerm(expression.input);
   const [left, right] = expression.operands;
   if (!left || !right) return false;
   const isLeftAdditive = isAdditiveExpression(left);
@@ -49,6 +68,12 @@ export function isAdditiveExpression(expression: Expression<Term>): boolean {
   }
 }
 
+/** Whether it grows with its group. A distinct count or a closing balance does, although it does not add up. */
+export function isExtensiveExpression(expression: Expression<Term>): boolean {
+  const name = expression.kind === 'input' ? expression.input.name : null;
+  return isAdditiveExpression(expression) || name === 'distinct' || name === 'sum' || name === 'count';
+}
+
 export function createMetric(expression: Expression<Term>): Metric {
   return {
     expression,
@@ -61,6 +86,7 @@ function listQuotientOperands(expression: Expression<Term>): Expression<Term>[] 
   if (expression.kind === 'literal') return [];
   if (expression.kind === 'call') return expression.name === '/' ? expression.operands : [];
   const term = expression.input;
+  if (term.name === 'target') return [];
   const toExpression = ([name, measure]: [AggregateName, Formula]) => ({
     ...expression,
     input: { ...term, name, operands: [measure] },
@@ -76,21 +102,30 @@ export function getQuotientParts({ expression }: Metric): [Metric, Metric] | nul
 
 /** The most decimal places that the metric's values can have. Infinite for an average or any other quotient. */
 export function getExactPlaces(table: Table, { expression }: Metric): number {
-  return evaluateExpression(expression, (term) => createVector(NO_VALUES, getTermPlaces(table, term)))
-    .decimalPlaces;
+  const getPlaces = (term: Term) =>
+    term.name === 'target' ? Infinity : getTermPlaces(getOwnTable(table), term);
+  return evaluateExpression(expression, (term) => createVector(NO_VALUES, getPlaces(term))).decimalPlaces;
 }
 
 /** The decimal places to report: the exact ones, or else those of the metric's first measure. */
 export function getDecimalPlaces(table: Table, metric: Metric): number {
   const exactPlaces = getExactPlaces(table, metric);
   if (Number.isFinite(exactPlaces)) return exactPlaces;
-  const [term] = listInputs(metric.expression);
-  return term ? getMeasurePlaces(table, term) : 0;
+  const [term] = listRowTerms(metric.expression);
+  return term ? getMeasurePlaces(getOwnTable(table), term) : 0;
 }
 
 /** The format of the field that the metric aggregates, if its values have that field's unit. */
-export function getMeasureFormat({ expression }: Metric): ValueFormat | undefined {
-  if (expression.kind !== 'input' || !AGGREGATION_TRAITS[expression.input.name].keepsUnit) return undefined;
-  const measure = expression.input.operands[0]?.expression;
+function getMeasureFormat({ expression }: Metric): ValueFormat | undefined {
+  const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
+  if (!term || !AGGREGATION_TRAITS[term.name].keepsUnit) return undefined;
+  const measure = term.operands[0]?.expression;
   return measure?.kind === 'input' ? measure.input.format : undefined;
+}
+
+export function describeMetric(metric: Metric): MetricDescription {
+  const { named, isAdditive } = metric;
+  const format = getMeasureFormat(metric);
+  const description = named ? describeNamedMetric(named) : { name: null, goodDirection: 'up' as const };
+  return { ...(format && { format }), ...description, isAdditive };
 }

@@ -1,4 +1,5 @@
 import type { Field } from '@core/datasets/fields';
+import type { MetricTarget } from '@core/metrics/targets';
 import { type AggregateName, AGGREGATION_TRAITS } from '@core/queries/aggregations';
 
 import type { Aggregate } from '../aggregate';
@@ -6,7 +7,7 @@ import type { GroupedRows } from '../aggregations/aggregate-function';
 import { AGGREGATE_FUNCTIONS } from '../aggregations/registry';
 import type { Formula } from '../formulas/compile-formula';
 import { getNumberColumn } from '../formulas/formula-columns';
-import { filterRows } from '../selection';
+import { filterRows, type Selection } from '../selection';
 import type { Table } from '../table';
 import { aggregateClosing, type Closing } from './closing';
 
@@ -14,7 +15,7 @@ import { aggregateClosing, type Closing } from './closing';
 export type Restriction = { kind: 'where'; condition: Formula } | Closing;
 
 /** One aggregate in a metric, such as `sum([amount])`, with the `where` and `closing` calls around it. */
-export interface Term {
+export interface RowTerm {
   name: AggregateName;
   /** The first, if there is one, is the measure. */
   operands: Formula[];
@@ -22,10 +23,19 @@ export interface Term {
   restrictions: Restriction[];
 }
 
-export function listTermFields({ operands, restrictions }: Term): Field[] {
-  const fields: Field[] = [];
-  for (const operand of operands) fields.push(...operand.inputs);
-  for (const restriction of restrictions) {
+/** A `target` call that is aggregated from a budget, with the `where` calls around it. */
+export interface TargetTerm {
+  name: 'target';
+  target: MetricTarget;
+  restrictions: Restriction[];
+}
+
+export type Term = RowTerm | TargetTerm;
+
+/** The fields of the term's own dataset that it reads. */
+export function listTermFields(term: Term): Field[] {
+  const fields = term.name === 'target' ? [] : term.operands.flatMap(({ inputs }) => inputs);
+  for (const restriction of term.restrictions) {
     if (restriction.kind === 'where') fields.push(...restriction.condition.inputs);
     else fields.push(restriction.dateField);
   }
@@ -33,17 +43,25 @@ export function listTermFields({ operands, restrictions }: Term): Field[] {
 }
 
 /** The decimal places of the values that a term aggregates; 0 if it only counts them. */
-export function getMeasurePlaces(table: Table, { name, operands: [measure] }: Term): number {
+export function getMeasurePlaces(table: Table, { name, operands: [measure] }: RowTerm): number {
   if (!measure || AGGREGATION_TRAITS[name].precision === 'integer') return 0;
   return getNumberColumn(table, measure).decimalPlaces;
 }
 
 /** The most decimal places that a term's value can have, which may be infinite. */
-export function getTermPlaces(table: Table, term: Term): number {
+export function getTermPlaces(table: Table, term: RowTerm): number {
   return AGGREGATION_TRAITS[term.name].precision === 'unbounded' ? Infinity : getMeasurePlaces(table, term);
 }
 
-export function aggregateTerm(rows: GroupedRows, term: Term): Aggregate {
+export function applyCondition(table: Table, selection: Selection, condition: Formula): Selection {
+  return filterRows(selection, getNumberColumn(table, condition), {
+    op: 'in',
+    values: [1],
+    isExcluded: false,
+  });
+}
+
+export function aggregateTerm(rows: GroupedRows, term: RowTerm): Aggregate {
   const [restriction] = term.restrictions;
   if (!restriction) return AGGREGATE_FUNCTIONS[term.name].aggregate(rows, ...term.operands);
 
@@ -51,7 +69,6 @@ export function aggregateTerm(rows: GroupedRows, term: Term): Aggregate {
   if (restriction.kind === 'closing') {
     return aggregateClosing(rows, restriction, (grouping) => aggregateTerm({ ...rows, grouping }, innerTerm));
   }
-  const outcomes = getNumberColumn(rows.table, restriction.condition);
-  const selection = filterRows(rows.selection, outcomes, { op: 'in', values: [1], isExcluded: false });
+  const selection = applyCondition(rows.table, rows.selection, restriction.condition);
   return aggregateTerm({ ...rows, selection }, innerTerm);
 }

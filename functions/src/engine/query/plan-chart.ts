@@ -1,5 +1,6 @@
 import { type Field, findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
+import { getTargetKind } from '@core/metrics/targets';
 import type { GroupOrder, Query } from '@core/queries/query';
 import type { ChartResult, FilteredResult } from '@core/queries/results';
 
@@ -7,9 +8,11 @@ import { computeChart } from '../charts/chart';
 import type { ChartQuery } from '../charts/chart-query';
 import type { DateField } from '../charts/date-scope';
 import { computeKpi } from '../charts/kpi';
-import { compileMetric } from '../metrics/compile-metric';
-import { getDecimalPlaces, getMeasureFormat } from '../metrics/metric';
+import { compileMetric, createTargetExpression } from '../metrics/compile-metric';
+import { createMetric, describeMetric, getDecimalPlaces, type Metric } from '../metrics/metric';
 import { hasType, requireField } from '../table';
+import { addKpiTargets } from '../targets/chart-targets';
+import { createTargetUse } from '../targets/target-use';
 import type { QueryScope, ShapePlan } from './plan';
 
 export type ChartResultData = Omit<ChartResult, keyof FilteredResult>;
@@ -34,13 +37,23 @@ function resolveOrder({ order, dimensions: [axis] }: Query<'chart'>, dimension: 
     : { by: 'metric', index: 0, direction: 'desc' };
 }
 
+function bindChartTarget({ named, expression }: Metric): ChartQuery['target'] {
+  if (!named?.target) return undefined;
+  return {
+    kind: getTargetKind(named.target),
+    metric: createMetric(createTargetExpression(named.target, expression)),
+  };
+}
+
 export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<ChartResultData> {
   const { dimensions, sparkline, comparison, transform, isMix, pageIndex } = query;
   const { fields, calendar } = scope;
   const [dimension = null, splitField = null] = dimensions.map(({ field }) => requireField(fields, field));
   const metric = compileMetric(query.metrics[0], scope);
   const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;
-  const format = getMeasureFormat(metric);
+  const description = describeMetric(metric);
+  const { format } = description;
+  const target = transform === 'share-of-total' ? undefined : bindChartTarget(metric);
   const [axis] = dimensions;
   const options: ChartQuery['options'] = {
     grain: (axis ?? sparkline)?.grain,
@@ -49,20 +62,36 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
     order: resolveOrder(query, dimension),
     comparison,
     transform,
-    isMix,
+    isMix: isMix && metric.isAdditive,
   };
   return {
     inputs: [dimension, splitField, dateField, ...metric.inputs].filter((field) => field !== null),
     dimension: dimension && !splitField ? dimension : undefined,
+    targetUse: createTargetUse(target ? [metric, target.metric] : [metric], {
+      dimensions: [dimension, splitField].filter((field) => field !== null),
+      otherFields: dateField ? [dateField] : [],
+      mergesValues: true,
+    }),
     compute: ({ table, predicates, selection, groupings }) => {
-      const chartQuery = { table, calendar, metric, predicates, selection, groupings, options, pageIndex };
+      const chartQuery = {
+        table,
+        calendar,
+        metric,
+        target,
+        predicates,
+        selection,
+        groupings,
+        options,
+        pageIndex,
+      };
       const data = dimension
         ? computeChart(chartQuery, { dimension, splitField, dateField })
-        : computeKpi(chartQuery, dateField);
+        : addKpiTargets(chartQuery, computeKpi(chartQuery, dateField));
       return {
         dimension,
         decimalPlaces: getDecimalPlaces(table, metric),
         ...(format && { format }),
+        ...(metric.named && { metric: description }),
         ...data,
       };
     },

@@ -6,6 +6,7 @@ import type { MetricScope } from '../metrics/compile-metric';
 import type { Predicate } from '../predicates';
 import type { Selection } from '../selection';
 import type { Table } from '../table';
+import type { TargetUse } from '../targets/align-targets';
 
 /** What a query is validated against. It says nothing of the rows. */
 export interface QueryScope extends MetricScope {
@@ -27,5 +28,7 @@ export interface ShapePlan<Data> {
   inputs: Field[];
   /** The field that it groups rows by, if it can share that scan through `groupDimensions`. */
   dimension?: Field;
+  /** From `createTargetUse`. `compute` then gets a table that is extended by the rows of those targets. */
+  targetUse?: TargetUse;
   compute: (filteredTable: FilteredTable) => Data;
 }

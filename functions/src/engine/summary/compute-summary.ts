@@ -6,11 +6,11 @@ import { aggregateRows, computeTotal, toResultValue } from '../aggregate';
 import { decodeLabel } from '../dictionary';
 import { listAllRows } from '../kernels/filter-rows';
 import { sortRange } from '../kernels/sort-range';
-import type { Metric } from '../metrics/metric';
-import { countRows } from '../scans';
+import { describeMetric, type Metric } from '../metrics/metric';
 import type { Selection } from '../selection';
 import type { Column, Table } from '../table';
 import { clampPageIndex } from '../table-page';
+import { countShownRows, describeTargets } from '../targets/target-notes';
 import { createGroupComparator } from './group-order';
 import { type Level, nestColumns } from './levels';
 
@@ -39,13 +39,22 @@ export function computeSummary(table: Table, selection: Selection, input: Summar
   const { columns, metrics, order, includeSubtotals } = input;
   const { byRow, levels } = nestColumns(columns, table.rowCount);
   const aggregateMetric = (metric: Metric) => aggregateRows(table, selection, byRow, metric);
+  const targetNotes = describeTargets({ table, selection, grouping: byRow });
+  const descriptions = { metrics: metrics.map(describeMetric), ...(targetNotes && { targetNotes }) };
   if (levels.length === 0) {
     const totals = metrics.map((metric) => computeTotal(aggregateMetric(metric)));
     const rows = [{ labels: [], values: totals }];
-    return { rows, ...(includeSubtotals && { subtotals: [] }), totals, groupCount: 1, pageIndex: 0 };
+    return {
+      rows,
+      ...(includeSubtotals && { subtotals: [] }),
+      totals,
+      groupCount: 1,
+      pageIndex: 0,
+      ...descriptions,
+    };
   }
 
-  const rowCounts = countRows(selection, byRow);
+  const rowCounts = countShownRows({ table, selection, grouping: byRow });
   const groups = listAllRows(byRow.groupCount).filter((group) => rowCounts[group]! > 0);
   const sortMetric = metrics[order?.by === 'metric' ? order.index : 0];
   const sortAggregate = sortMetric && aggregateMetric(sortMetric);
@@ -75,5 +84,6 @@ export function computeSummary(table: Table, selection: Selection, input: Summar
     totals,
     groupCount: groups.length,
     pageIndex,
+    ...descriptions,
   };
 }

@@ -7,6 +7,7 @@ import { listAllRows } from '../kernels/filter-rows';
 import { getOrEncode } from '../memoize';
 import type { Range } from '../ranges';
 import type { DateColumn } from '../table';
+import { getOwnColumn } from '../targets/extended-table';
 import { type Cadence, CADENCE_SAMPLE_SIZE, detectCadence } from './cadence';
 import { findDateExtent } from './date-extent';
 import { countExpectedDays, isExpectedDay } from './expected-days';
@@ -83,9 +84,10 @@ function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile 
 
 /** Reads only the rows of `column`, so a column that row rules have narrowed has the profile of those rows. */
 export function getDateProfile(column: DateColumn, today: EpochDay): DateProfile | null {
-  return getOrEncode(`date-profile:${today}`, [column], () => {
-    const rowCounts = accumulateRowCounts(listAllRows(column.codes.length), groupByValue(column));
-    return { profile: createDateProfile(listDatedDays(column, rowCounts), today) };
+  const ownColumn = getOwnColumn(column);
+  return getOrEncode(`date-profile:${today}`, [ownColumn], () => {
+    const rowCounts = accumulateRowCounts(listAllRows(ownColumn.codes.length), groupByValue(ownColumn));
+    return { profile: createDateProfile(listDatedDays(ownColumn, rowCounts), today) };
   }).profile;
 }
 

@@ -16,6 +16,7 @@ import { getColumn, hasType } from '../../engine/table';
 import { getAdmittedDays, listWholeDays } from '../../engine/charts/date-scope';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import { planQuery, type QueryData } from '../../engine/query/plan-query';
+import { alignChangeTargets } from '../change-targets';
 import { bindFilters } from '../execute-query';
 import type { QueryContext } from '../query-context';
 
@@ -63,18 +64,20 @@ export async function queryChange(
   if (!Object.values(ranges).every(isRangeAllowed)) throw new DomainError('changeOutsideWidget');
 
   const otherPredicates = [...predicates, ...ownPredicates].filter((predicate) => !isDateRange(predicate));
+  const aligned = await alignChangeTargets(source, { table, metric, dateField, predicates: otherPredicates, fields: candidateFields });
   const explanation = explainPeriods({
-    table,
+    table: aligned.table,
     metric,
     calendar: source.calendar,
-    dateColumn: getColumn(table, dateField),
+    dateColumn: getColumn(aligned.table, dateField),
     selection: selectRows(table, otherPredicates, context.scans),
     ranges,
     cutsAlike: request.cutsAlike,
-    fields: candidateFields,
+    fields: aligned.fields,
   });
   return {
     ...header,
+    ...aligned.stamp,
     applied: listAppliedFilters(otherPredicates),
     ...explanation,
     definitionHash: getDefinitionHash(definition),

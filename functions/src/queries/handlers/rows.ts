@@ -1,5 +1,6 @@
 import type { ParsedQueryRequest } from '@core/api/queries';
 import { DomainError } from '@core/errors/domain-error';
+import { formatMeasure } from '@core/metrics/measures';
 import type { Query } from '@core/queries/query';
 import type { RowsResult } from '@core/queries/results';
 import { buildQueryBase } from '@core/widgets/query-builders';
@@ -21,7 +22,8 @@ async function authorizeRows(request: RowsRequest, context: QueryContext) {
   }
   const { definition, source } = await context.authorizeWidget(request);
   if (!source.canBuild) throw new DomainError('roleNotAllowed');
-  return { source, base: buildQueryBase(definition), definitionHash: getDefinitionHash(definition) };
+  const { metric } = definition.options;
+  return { source, base: { ...buildQueryBase(definition), metric: metric && formatMeasure({ metric }) }, definitionHash: getDefinitionHash(definition) };
 }
 
 export async function queryRows(request: RowsRequest, context: QueryContext): Promise<RowsResult> {

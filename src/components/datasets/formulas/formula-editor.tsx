@@ -1,14 +1,11 @@
 import { sort } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 
 import { type Dataset, listFormulaFields } from '@core/datasets/datasets';
 import type { FieldType } from '@core/datasets/fields';
 
-import { useErrorMessage } from '@/hooks/use-error-message';
-
-import { getMistakeRange } from './formula-editing';
 import { FormulaField } from './formula-field';
 import { FormulaPreview } from './formula-preview';
+import { useFormulaMessages } from './use-formula-messages';
 import { useFormulaPreview } from './use-formula-preview';
 
 const CHIP_ORDER: readonly FieldType[] = ['number', 'date', 'datetime', 'text'];
@@ -30,16 +27,14 @@ interface FormulaEditorProps {
 }
 
 export function FormulaEditor({ dataset, fieldName, value, onChange, isSubmitted }: FormulaEditorProps) {
-  const { t } = useTranslation('analysis');
-  const getErrorMessage = useErrorMessage();
-  const { query, mistake } = useFormulaPreview(dataset.id, fieldName, value);
-  const isUnfinished = mistake?.reason === 'formulaIncomplete' && !isSubmitted;
-
-  function describeMistake() {
-    if (isSubmitted && value.trim() === '') return { message: t('formulas.required'), range: null };
-    if (!mistake || isUnfinished) return undefined;
-    return { message: getErrorMessage(mistake), range: getMistakeRange(mistake) };
-  }
+  const datasetId = dataset.id;
+  const { query, mistake } = useFormulaPreview<'formula'>(datasetId, value, (formula) => ({
+    kind: 'formula',
+    datasetId,
+    name: fieldName,
+    formula,
+  }));
+  const messages = useFormulaMessages(value, mistake, isSubmitted);
 
   return (
     <>
@@ -47,8 +42,7 @@ export function FormulaEditor({ dataset, fieldName, value, onChange, isSubmitted
         value={value}
         onChange={onChange}
         fields={listChipFields(dataset, fieldName)}
-        hint={t(isUnfinished ? 'formulas.unfinished' : 'formulas.hint')}
-        mistake={describeMistake()}
+        {...messages}
       />
       <FormulaPreview query={query} />
     </>

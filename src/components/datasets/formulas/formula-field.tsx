@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,11 +33,22 @@ interface FormulaFieldProps {
   /** The fields that the formula may use. */
   fields: readonly Field[];
   hint: string | undefined;
+  placeholder?: string;
+  /** Further chips, above those of the fields. */
+  renderLeadingChips?: (onInsert: (token: string) => void) => ReactNode;
   mistake: { message: string; range: TextRange | null } | undefined;
 }
 
 /** The formula input, with chips that insert at its cursor. */
-export function FormulaField({ value, onChange, fields, hint, mistake }: FormulaFieldProps) {
+export function FormulaField({
+  value,
+  onChange,
+  fields,
+  hint,
+  mistake,
+  placeholder,
+  renderLeadingChips,
+}: FormulaFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation('analysis');
   const selectionRef = useRef<TextRange>({ start: value.length, end: value.length });
@@ -55,7 +66,7 @@ export function FormulaField({ value, onChange, fields, hint, mistake }: Formula
     <View style={styles.field}>
       <TextField
         label={t('formulas.formula')}
-        placeholder={t('formulas.placeholder')}
+        placeholder={placeholder ?? t('formulas.placeholder')}
         hint={hint}
         error={
           value.length > MAX_FORMULA_LENGTH
@@ -78,6 +89,7 @@ export function FormulaField({ value, onChange, fields, hint, mistake }: Formula
         }}
       />
       {mistake?.range && <MistakeMarker formula={value} range={mistake.range} />}
+      {renderLeadingChips?.(insertAtCursor)}
       <FormulaChips fields={fields} onInsert={insertAtCursor} />
     </View>
   );

@@ -1,5 +1,6 @@
 import { isEqual } from 'ohash';
 
+import type { NamedMetric } from '@core/metrics/metrics';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import { rankFields } from '@/dashboard/proposals/field-ranking';
 import { inferMeasureOptions } from '@core/datasets/field-roles';
@@ -51,7 +52,11 @@ export function getAggregationChoices(definition: WidgetDefinition, fields: Fiel
 }
 
 /** The options that have an effect on `definition`. The form shows no others. */
-export function getApplicableOptions(definition: WidgetDefinition, fields: Fields): Set<WidgetOptionKey> {
+export function getApplicableOptions(
+  definition: WidgetDefinition,
+  fields: Fields,
+  namedMetric?: NamedMetric,
+): Set<WidgetOptionKey> {
   const { type, aggregation, options } = definition;
   const optionKeys = listOptionKeys(type);
   const dimensionType = findOptionalField(fields, definition.dimension)?.type;
@@ -65,11 +70,12 @@ export function getApplicableOptions(definition: WidgetDefinition, fields: Field
     isBinned: dimensionType === 'number',
     comparison: dateFieldCount > 0,
     dateField: dateFieldCount > 1 && dimensionType !== 'date' && (isCompared || !hasDimension(definition)),
-    goodDirection: isCompared || optionKeys.includes('target'),
+    format: !options.metric,
+    goodDirection: !options.metric && (isCompared || optionKeys.includes('target')),
     denominator: aggregation === 'ratio',
-    transform: isAdditive(definition),
+    transform: isAdditive({ aggregation, namedMetric }),
     splitBy: options.splitBy !== undefined || getSplitChoices(definition, fields).length > 0,
-    seriesLayout: options.splitBy !== undefined,
+    seriesLayout: options.splitBy !== undefined && namedMetric?.isAdditive !== false,
   };
   return new Set(optionKeys.filter((key) => conditions[key] ?? true));
 }

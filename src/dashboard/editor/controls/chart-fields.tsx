@@ -1,12 +1,19 @@
+import { findField } from '@core/datasets/fields';
+import { getWidgetMeasure } from '@core/metrics/measures';
 import { type Aggregation, WIDGET_TRAITS } from '@core/widgets/widgets';
 import { useTranslation } from 'react-i18next';
 
+import { MeasureSelect } from '@/components/metrics/measure-select';
+import { useMetricCreation } from '@/components/metrics/use-metric-creation';
 import { FieldRow } from '@/components/ui/field-row';
 import { FormField } from '@/components/ui/form-field';
+import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useDataset } from '@/hooks/use-datasets';
 
 import { type DefinitionControlsProps, FieldSelect } from './field-select';
-import { changeAggregation, changeDimension, changeMeasure, getAggregationChoices } from './chart-edits';
+import { changeAggregation, changeDimension, getAggregationChoices } from './chart-edits';
+import { changeToMetric, createMetricSeed, selectMeasure } from './measure-edits';
 
 export const BASIC_AGGREGATIONS: readonly Aggregation[] = ['sum', 'count', 'avg', 'min', 'max'];
 
@@ -48,13 +55,22 @@ export function AggregationControl({
 /** Dimension, measure and aggregation. */
 export function ChartFields(props: DefinitionControlsProps) {
   const { definition, fields, onChange } = props;
-  const { t } = useTranslation('editor');
+  const { datasetId } = definition;
+  const { metric } = definition.options;
+  const { t } = useTranslation(['editor', 'metrics']);
+  const dataset = useDataset(datasetId).data;
+  const metrics = dataset?.metrics ?? [];
+  const { canCreateMetric, createMetric, metricSheet } = useMetricCreation();
   const dimensions = WIDGET_TRAITS[definition.type].dimensionTypes.flatMap((type) =>
     fields.filter((field) => field.type === type),
   );
-  const numberFields = fields.filter((field) => field.type === 'number');
-  const otherFields = fields.filter((field) => field.type !== 'number');
   const canSum = getAggregationChoices(definition, fields).includes('sum');
+  const defineMetric = () =>
+    createMetric({
+      datasetId,
+      seed: createMetricSeed(definition),
+      onSaved: (name) => onChange(changeToMetric(definition, name)),
+    });
 
   return (
     <>
@@ -67,20 +83,31 @@ export function ChartFields(props: DefinitionControlsProps) {
             onChange={(name) => onChange(changeDimension(definition, name, fields))}
           />
         )}
-        <FieldSelect
+        <MeasureSelect
           label={t('form.measure')}
-          fields={[...numberFields, ...otherFields]}
-          noneLabel={t('form.rowCount')}
-          value={definition.measure}
-          onChange={(name) => onChange(changeMeasure(definition, name, fields))}
+          fields={fields}
+          metrics={metrics}
+          value={getWidgetMeasure(definition)}
+          onChange={(measure) => onChange(selectMeasure(definition, measure, { fields, metrics }))}
+          onCreateMetric={canCreateMetric(datasetId) ? defineMetric : undefined}
         />
       </FieldRow>
-      <AggregationControl
-        {...props}
-        label={t('form.aggregation')}
-        aggregations={BASIC_AGGREGATIONS}
-        hint={canSum ? undefined : t('form.numberMeasureHint')}
-      />
+      {metric === undefined && (
+        <AggregationControl
+          {...props}
+          label={t('form.aggregation')}
+          aggregations={BASIC_AGGREGATIONS}
+          hint={canSum ? undefined : t('form.numberMeasureHint')}
+        />
+      )}
+      {metric !== undefined &&
+        dataset &&
+        (findField(metrics, metric) ? (
+          <Notice message={t('metrics:widgetHint')} />
+        ) : (
+          <Notice tone="warning" message={t('metrics:missing', { name: metric })} />
+        ))}
+      {metricSheet}
     </>
   );
 }

@@ -1,23 +1,30 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findField } from '@core/datasets/fields';
 import { AGGREGATIONS } from '@core/widgets/widgets';
+
+import { FormatFields } from '@/components/format-fields';
+import { useDataset } from '@/hooks/use-datasets';
 
 import { changeOptions, getApplicableOptions, getDenominatorChoices, hasChartFields } from './chart-edits';
 import { AggregationControl, BASIC_AGGREGATIONS, ChartFields } from './chart-fields';
 import { ComparisonOptions } from './comparison-options';
 import { type DefinitionControlsProps, FieldSelect } from './field-select';
-import { FormatOptions } from './format-options';
 import { GroupingOptions } from './grouping-options';
 import type { OptionControlsProps } from './option-controls';
 
 const EXTRA_AGGREGATIONS = AGGREGATIONS.filter((aggregation) => !BASIC_AGGREGATIONS.includes(aggregation));
 
-/** The controls of the shared options that apply to `definition`. `children` follow the format. */
+/** The controls of the shared options that apply to `definition`. `children` follow the format of a plain measure. */
 export function MeasureOptions({ children, ...props }: PropsWithChildren<DefinitionControlsProps>) {
   const { definition, fields, onChange } = props;
   const { t } = useTranslation('editor');
-  const applicableOptions = getApplicableOptions(definition, fields);
+  const namedMetric = findField(
+    useDataset(definition.datasetId).data?.metrics ?? [],
+    definition.options.metric ?? '',
+  );
+  const applicableOptions = getApplicableOptions(definition, fields, namedMetric);
   const optionProps: OptionControlsProps = {
     definition,
     fields,
@@ -27,11 +34,13 @@ export function MeasureOptions({ children, ...props }: PropsWithChildren<Definit
 
   return (
     <>
-      <AggregationControl
-        {...props}
-        label={t('options.extraAggregations')}
-        aggregations={EXTRA_AGGREGATIONS}
-      />
+      {definition.options.metric === undefined && (
+        <AggregationControl
+          {...props}
+          label={t('options.extraAggregations')}
+          aggregations={EXTRA_AGGREGATIONS}
+        />
+      )}
       {applicableOptions.has('denominator') && (
         <FieldSelect
           label={t('options.denominator')}
@@ -41,8 +50,13 @@ export function MeasureOptions({ children, ...props }: PropsWithChildren<Definit
         />
       )}
       <GroupingOptions {...optionProps} />
-      <FormatOptions {...optionProps} />
-      {children}
+      {applicableOptions.has('format') && (
+        <FormatFields
+          value={definition.options.format}
+          onChange={(format) => optionProps.onOptionsChange({ format })}
+        />
+      )}
+      {definition.options.metric === undefined && children}
       <ComparisonOptions {...optionProps} />
     </>
   );

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { Dataset } from '@core/datasets/datasets';
+import { findField } from '@core/datasets/fields';
 import { hasQuery, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import { useDatasetProfile } from '@/hooks/use-dataset-profile';
@@ -55,6 +56,9 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
   function canSubmit(): boolean {
     if (!definition || !widgetModule.form.isComplete(definition)) return false;
     if (widgetModule.kind === 'static') return true;
+    const { metric } = definition.options;
+    if (metric && !findField(datasets.find(({ id }) => id === datasetId)?.metrics ?? [], metric))
+      return false;
     return profile !== undefined && listFieldMismatches(definition, profile.fields).length === 0;
   }
 

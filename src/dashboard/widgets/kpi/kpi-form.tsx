@@ -4,6 +4,7 @@ import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import { FormTextField } from '@/components/ui/text-field';
 import { SIGNED_NUMBER_KEYBOARD } from '@/components/ui/text-input';
+import { convertTypedValue } from '@/utils/typed-value';
 
 import { MeasureOptions } from '../../editor/controls/measure-form';
 import type { QueryFormProps, TextOption } from '../widget-module';
@@ -12,22 +13,19 @@ function isPercentage({ options }: WidgetDefinition): boolean {
   return options.format?.style === 'percent';
 }
 
-/** The target of a percentage is typed as 95 and stored as 0.95. */
-function convertTarget(target: number, definition: WidgetDefinition, unit: 'stored' | 'typed'): number {
-  if (!isPercentage(definition)) return target;
-  // Rounding removes the float residue of the multiplication.
-  return Number((unit === 'typed' ? target * 100 : target / 100).toPrecision(15));
-}
-
 export const TARGET_OPTION: TextOption = {
   formatText(definition, { formatNumberInput }) {
     const { target } = definition.options;
-    return target === undefined ? '' : formatNumberInput(convertTarget(target, definition, 'typed'));
+    return target === undefined
+      ? ''
+      : formatNumberInput(convertTypedValue(target, definition.options.format, 'typed'));
   },
   parseText(text, definition, { parseNumber }) {
     if (text.trim() === '') return { target: undefined };
     const target = parseNumber(text);
-    return target === null ? null : { target: convertTarget(target, definition, 'stored') };
+    return target === null
+      ? null
+      : { target: convertTypedValue(target, definition.options.format, 'stored') };
   },
 };
 

@@ -8,21 +8,38 @@ import type { TargetProgress } from './target-progress';
 
 const STATUS_TONES = { met: 'brand', missed: 'warning', open: 'muted' } as const;
 
-/** A bullet bar: the fill is the value, the tick is the target. */
-export function KpiTarget({ progress: { value, target, status, text } }: { progress: TargetProgress }) {
+/** A bullet bar: the fill is the value, the tick is the target, and a thin one is the part that is due by now. */
+export function KpiTarget({ progress }: { progress: TargetProgress }) {
+  const { value, target, status, text, notes = [], ownPeriodName, paceTarget } = progress;
   const styles = useStyles();
   const scaleEnd = Math.max(value, target);
   return (
     <View style={styles.target}>
+      {ownPeriodName && (
+        <ChartText variant="caption" tone="muted">
+          {ownPeriodName}{' '}
+          <ChartText variant="small" weight="semibold">
+            {progress.valueText}
+          </ChartText>
+        </ChartText>
+      )}
       {value >= 0 && target > 0 && (
         <View style={styles.track}>
           <View style={[styles.fill, styles[status], { width: `${(100 * value) / scaleEnd}%` }]} />
           <View style={[styles.tick, { left: `${(100 * target) / scaleEnd}%` }]} />
+          {paceTarget !== undefined && (
+            <View style={[styles.tick, styles.paceTick, { left: `${(100 * paceTarget) / scaleEnd}%` }]} />
+          )}
         </View>
       )}
       <ChartText variant="micro" tone={STATUS_TONES[status]}>
         {text}
       </ChartText>
+      {notes.map((note) => (
+        <ChartText key={note} variant="micro" weight="regular" tone="muted" style={styles.note}>
+          {note}
+        </ChartText>
+      ))}
     </View>
   );
 }
@@ -35,4 +52,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   open: { backgroundColor: colors.chartMuted },
   met: { backgroundColor: colors.success },
   tick: { position: 'absolute', top: -3, bottom: -3, width: 2, marginLeft: -2, backgroundColor: colors.text },
+  paceTick: { width: 1, marginLeft: -1 },
+  note: { marginTop: -spacing.xs },
 }));

@@ -1,6 +1,8 @@
 import { isAdditive } from '@core/queries/aggregations';
 
+import { isTargetMet } from '../../targets/target-wording';
 import type { WidgetPresenter } from '../../widget-presenter';
+import { getMetricProgress } from './metric-progress';
 
 export interface TargetProgress {
   value: number;
@@ -12,16 +14,23 @@ export interface TargetProgress {
   /** `value` with enough digits to differ from the target in `text`. */
   valueText: string;
   text: string;
+  /** Quiet lines under `text`. */
+  notes?: string[];
+  /** Names the days of `value` if they are neither the total's nor the latest period's. */
+  ownPeriodName?: string;
+  /** The part of the target that is due by now. */
+  paceTarget?: number;
 }
 
 /** The target is for the period that the change describes. Without a comparison it is for the total. */
 export function getTargetProgress(presenter: WidgetPresenter): TargetProgress | null {
   const { widget, result, formatters, t } = presenter;
   const { comparison } = result;
-  const { target, goodDirection = 'up' } = widget.options;
+  const { target } = widget.options;
   const isForLatestPeriod = comparison?.basis === 'latest-month' && comparison.previous.value !== null;
   const value = isForLatestPeriod ? comparison.current.value : result.total;
-  if (target === undefined || value === null) return null;
+  if (target === undefined) return getMetricProgress(presenter);
+  if (value === null) return null;
 
   const [valueText, targetText] = presenter.formatApart(value, target);
   const progress = { value, target, isForLatestPeriod, valueText };
@@ -29,7 +38,7 @@ export function getTargetProgress(presenter: WidgetPresenter): TargetProgress | 
     const share = formatters.formatPercent(Math.floor((100 * value) / target) / 100, 0);
     return { ...progress, status: 'open', text: t('kpi.targetSoFar', { share, target: targetText }) };
   }
-  const isMet = goodDirection === 'up' ? value >= target : value <= target;
+  const isMet = isTargetMet(presenter, value, target);
   const missedKey = value < target ? 'kpi.belowTarget' : 'kpi.aboveTarget';
   return {
     ...progress,

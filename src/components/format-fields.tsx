@@ -1,4 +1,4 @@
-import type { ValueFormat } from '@core/widgets/widgets';
+import type { ValueFormat } from '@core/datasets/value-format';
 import { useLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +6,6 @@ import { FieldRow } from '@/components/ui/field-row';
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 import { useFormatters } from '@/i18n/use-formatters';
-
-import type { OptionControlsProps } from './option-controls';
 
 const FORMAT_STYLES = ['number', 'currency', 'percent'] as const;
 const DECIMAL_COUNTS = [0, 1, 2, 3, 4];
@@ -17,14 +15,18 @@ const COMMON_CURRENCIES =
     ' ',
   );
 
-export function FormatOptions({ definition, onOptionsChange }: OptionControlsProps) {
+interface FormatFieldsProps {
+  value: ValueFormat | undefined;
+  onChange: (format: ValueFormat) => void;
+}
+
+/** Style, currency and decimal places. */
+export function FormatFields({ value: format = { style: 'number' }, onChange }: FormatFieldsProps) {
   const { t } = useTranslation('editor');
   const { formatValue } = useFormatters();
   const localCurrency = useLocales()[0].currencyCode ?? 'USD';
-  const format: ValueFormat = definition.options.format ?? { style: 'number' };
   const currency = format.currency ?? localCurrency;
-  const changeFormat = (changes: Partial<ValueFormat>) =>
-    onOptionsChange({ format: { ...format, ...changes } });
+  const changeFormat = (changes: Partial<ValueFormat>) => onChange({ ...format, ...changes });
 
   return (
     <>

@@ -1,0 +1,97 @@
+import type { ChartTarget } from '@core/metrics/targets';
+import type { Comparison } from '@core/queries/results';
+
+import { aggregateRows, computeTotal } from '../aggregate';
+import { readValues } from '../charts/axis';
+import type { ChartQuery } from '../charts/chart-query';
+import { groupAll } from '../dictionary';
+import { containsRange, formatDayRange, parseDayRange, type Range } from '../ranges';
+import { filterRows } from '../selection';
+import type { DateColumn } from '../table';
+import { type DateProfile, getDateProfile } from '../time/date-profile';
+import { countExpectedDays, DAYS_PER_WEEK } from '../time/expected-days';
+import { getWholePeriod } from '../time/periods';
+import { describeTargets, findProratedGroups, hasRowsOutside } from './target-notes';
+
+/** A chart query whose metric has a target. */
+export type TargetQuery = ChartQuery & Required<Pick<ChartQuery, 'target'>>;
+
+const LEVEL_NOTES = { missingFields: [], isUnavailable: false, isProrated: false, hasUncoveredRows: false };
+
+export function narrowToDays(query: TargetQuery, column: DateColumn, range: Range): TargetQuery {
+  const { from, to } = formatDayRange(range);
+  const selection = filterRows(query.selection, column, {
+    op: 'between',
+    values: [from, to],
+    isExcluded: false,
+  });
+  return { ...query, selection };
+}
+
+function computeTotals({ table, selection, metric, target }: TargetQuery) {
+  const grouping = groupAll(table.rowCount);
+  return {
+    actual: readValues(aggregateRows(table, selection, grouping, metric), metric, true)[0]!,
+    value: computeTotal(aggregateRows(table, selection, grouping, target.metric)),
+    isProrated: findProratedGroups({ table, selection, grouping }).size > 0,
+  };
+}
+
+/** The metric and its target on the complete days of `range`. Undefined before the first expected one. */
+function computePace(query: TargetQuery, column: DateColumn, profile: DateProfile, range: Range) {
+  const { cadence, coverage } = profile;
+  const elapsed = { from: range.from, to: coverage.to };
+  if (countExpectedDays(cadence, elapsed) === 0) return undefined;
+  const { actual, value, isProrated } = computeTotals(narrowToDays(query, column, elapsed));
+  if (actual === null || value === null) return undefined;
+  if (!isProrated || cadence.weekdayCount === DAYS_PER_WEEK) return { actual, value };
+
+  // Nothing is sold at the weekend, so the running month's target is due by its working days.
+  const month = getWholePeriod(elapsed.to, 'month', query.calendar);
+  const running = { from: Math.max(month.from, range.from), to: Math.min(month.to, range.to) };
+  const computeTarget = (days: Range) => computeTotals(narrowToDays(query, column, days)).value ?? 0;
+  const remainingDayCount = countExpectedDays(cadence, { from: elapsed.to + 1, to: running.to });
+  const remainingShare = remainingDayCount / Math.max(1, countExpectedDays(cadence, running));
+  return {
+    actual,
+    value: computeTarget({ ...range, to: running.to }) - remainingShare * computeTarget(running),
+  };
+}
+
+/**
+ * The metric against its target, on the filtered days that the target covers. A KPI without a date filter passes
+ * the `latestPeriod` that it compares, and its target is then that period's.
+ */
+export function computeTotalTarget(query: TargetQuery, latestPeriod?: Comparison): ChartTarget {
+  const { table, selection, metric, calendar, target } = query;
+  const notes = describeTargets({ table, selection, grouping: groupAll(table.rowCount) });
+  const total = { kind: target.kind, ...(notes ?? LEVEL_NOTES), isUnfinished: false };
+  if (!notes && latestPeriod) {
+    const { value: actual, ...range } = latestPeriod.current;
+    return { ...total, ...computeTotals(query), actual, range, hasUncoveredRows: true };
+  }
+  const dates = table.extension?.dates;
+  if (!dates || !notes?.range) return { ...total, ...computeTotals(query) };
+
+  const { column, coveredDays } = dates;
+  const latestDays =
+    latestPeriod &&
+    table.columns.get(latestPeriod.dateField) === column &&
+    parseDayRange(latestPeriod.current);
+  const range =
+    latestDays && containsRange(coveredDays, latestDays) ? latestDays : parseDayRange(notes.range);
+  const hasUncoveredRows = hasRowsOutside(selection, column, [range]);
+  const profile = getDateProfile(column, calendar.today);
+  const isUnfinished = metric.isAdditive && range.to > (profile?.coverage.to ?? -Infinity);
+  const pace =
+    isUnfinished && profile && target.kind !== 'level' && computePace(query, column, profile, range);
+  return {
+    ...total,
+    // Narrowing would drop undated rows, which the total beside this target includes.
+    ...computeTotals(hasUncoveredRows || range === latestDays ? narrowToDays(query, column, range) : query),
+    range: formatDayRange(range),
+    hasUncoveredRows,
+    isUnfinished,
+    ...(pace && { pace }),
+  };
+}

@@ -1,0 +1,30 @@
+import { type Dataset, getMainDateField } from '@core/datasets/datasets';
+import { findField } from '@core/datasets/fields';
+import { isBudgetTarget } from '@core/metrics/targets';
+import { type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
+
+import { listMatchedFields } from '@/components/metrics/budget-match';
+
+const MAX_BREAKDOWN_COUNT = 2;
+
+/** A metric against its budget: in total, by month, and by the fields that the budget has. Null without a budget. */
+export function proposeBudgetWidgets(
+  actuals: Dataset,
+  metric: string,
+  datasets: readonly Dataset[],
+): WidgetDefinition[] | null {
+  const target = findField(actuals.metrics, metric)?.target ?? null;
+  const budget = isBudgetTarget(target) ? datasets.find(({ id }) => id === target.datasetId) : undefined;
+  if (!budget) return null;
+  const matchedFields = listMatchedFields(actuals, budget);
+  const date = matchedFields.find(({ name }) => name === getMainDateField(actuals)?.name);
+  const categories = matchedFields.filter(({ type }) => type !== 'date').slice(0, MAX_BREAKDOWN_COUNT);
+  const base = { datasetId: actuals.id, options: { metric, comparison: 'none' } };
+  return [
+    { ...base, type: 'kpi', options: { metric } },
+    ...(date
+      ? [{ ...base, type: 'bar', dimension: date.name, options: { ...base.options, grain: 'month' } }]
+      : []),
+    ...categories.map(({ name }) => ({ ...base, type: 'bar', dimension: name })),
+  ].map((definition) => widgetDefinitionSchema.parse(definition));
+}

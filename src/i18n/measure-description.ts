@@ -1,0 +1,15 @@
+import type { TFunction } from 'i18next';
+
+import { isPlainMeasure, type Measure } from '@core/metrics/measures';
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** A metric's name, or "Amount", "Average amount", "Rows". */
+export function describeMeasure(measure: Measure, t: TFunction<'charts'>): string {
+  if (!isPlainMeasure(measure)) return measure.metric;
+  const { field, aggregation, denominator = '' } = measure;
+  if (field === null) return t('measures.rows');
+  return capitalize(t(`measures.${aggregation}`, { measure: field, denominator }));
+}

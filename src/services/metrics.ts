@@ -1,0 +1,4 @@
+import { bindCallable } from './bind-callable';
+
+export const saveMetric = bindCallable('saveMetric');
+export const removeMetric = bindCallable('removeMetric');
