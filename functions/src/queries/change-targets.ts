@@ -24,9 +24,13 @@ export async function alignChangeTargets(source: DataSource, inputs: ChangeInput
   const { table, metric, dateField, predicates } = inputs;
   const { mainDate, calendar } = source;
   const scope = { mainDate, calendar, predicates };
-  const createUse = (otherFields: Field[]) => createTargetUse([metric], { dimensions: [dateField], otherFields, mergesValues: true });
+  const createUse = (otherFields: Field[]) =>
+    createTargetUse([metric], { dimensions: [dateField], otherFields, mergesValues: true });
   const { targets } = createUse([]);
-  const { budgets, stamp } = await loadBudgets(source, { targets, fields: listAlignedFields(createUse(inputs.fields), scope) });
+  const { budgets, stamp } = await loadBudgets(source, {
+    targets,
+    fields: listAlignedFields(createUse(inputs.fields), scope),
+  });
   const fields = inputs.fields.filter((field) =>
     targets.every((target) => {
       const budget = budgets.get(getTargetKey(target));

@@ -64,7 +64,13 @@ export async function queryChange(
   if (!Object.values(ranges).every(isRangeAllowed)) throw new DomainError('changeOutsideWidget');
 
   const otherPredicates = [...predicates, ...ownPredicates].filter((predicate) => !isDateRange(predicate));
-  const aligned = await alignChangeTargets(source, { table, metric, dateField, predicates: otherPredicates, fields: candidateFields });
+  const aligned = await alignChangeTargets(source, {
+    table,
+    metric,
+    dateField,
+    predicates: otherPredicates,
+    fields: candidateFields,
+  });
   const explanation = explainPeriods({
     table: aligned.table,
     metric,

@@ -23,7 +23,11 @@ async function authorizeRows(request: RowsRequest, context: QueryContext) {
   const { definition, source } = await context.authorizeWidget(request);
   if (!source.canBuild) throw new DomainError('roleNotAllowed');
   const { metric } = definition.options;
-  return { source, base: { ...buildQueryBase(definition), metric: metric && formatMeasure({ metric }) }, definitionHash: getDefinitionHash(definition) };
+  return {
+    source,
+    base: { ...buildQueryBase(definition), metric: metric && formatMeasure({ metric }) },
+    definitionHash: getDefinitionHash(definition),
+  };
 }
 
 export async function queryRows(request: RowsRequest, context: QueryContext): Promise<RowsResult> {
