@@ -10,7 +10,7 @@ import type { ValueFormat } from '@core/widgets/widgets';
 import type { NumberFormat } from '@/i18n/number-format';
 import type { Formatters } from '@/i18n/use-formatters';
 
-import type { MeasureDefinition } from './measure-label';
+import { addMetricDescription, type MeasureDefinition } from './measure-label';
 
 export interface ChangeDescription {
   direction: Direction;
@@ -29,15 +29,17 @@ const FINER_PRECISIONS = { digitCounts: [4, 5], decimals: [0, 1, 2, 3, 4, 5, 6] 
 
 /** Words and formats the labels, values and changes of one result, so that every view of it agrees. */
 export function createWidgetPresenter(
-  widget: MeasureDefinition,
+  definition: MeasureDefinition,
   result: ChartResult,
   t: TFunction<'charts'>,
   formatters: Formatters,
 ) {
+  const widget = addMetricDescription(definition, result.metric);
   const { transform, goodDirection = 'up' } = widget.options;
   const isShare = transform === 'share-of-total';
   const format = isShare ? PERCENT_FORMAT : (widget.options.format ?? result.format ?? NUMBER_FORMAT);
-  const hasMeasurePrecision = AGGREGATION_TRAITS[widget.aggregation].precision === 'measure';
+  const hasMeasurePrecision =
+    result.metric?.isAdditive ?? AGGREGATION_TRAITS[widget.aggregation].precision === 'measure';
   const exactFormat: NumberFormat = hasMeasurePrecision
     ? { ...format, exactDecimals: result.decimalPlaces }
     : format;

@@ -5,6 +5,8 @@ import { getValues, toPoints } from '@core/trend/points';
 
 import { spacing } from '@/theme/tokens';
 
+import { TargetCaption } from '../targets/target-caption';
+import { TargetMarks, useTargetLines } from '../targets/target-marks';
 import { ChartLegend } from './chart-legend';
 import { getBarSegments, getSeriesLayout } from './chart-series';
 import { ColumnSeries } from './column-series';
@@ -53,6 +55,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
   const summary = summarizeTrend(presenter, useTranslation('trends').t);
   const { seriesList, toggleSeries } = useChartSeries(presenter, accent, mark, legend);
   const { guideLines, toggleGuideLine } = useGuideLines(presenter, mark, accent, legend);
+  const { targetLines, toggleTarget } = useTargetLines(presenter, mark);
 
   const seriesLayout = getSeriesLayout(widget);
   const segments = hasColumns
@@ -65,6 +68,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
       values: groups.map((group, index) => (isInGap(group, trend) ? null : (series.values[index] ?? null))),
     }));
   const visibleGuideLines = guideLines.filter((line) => line.isVisible);
+  const visibleTargetLines = targetLines.filter((line) => line.isVisible);
 
   const content: PlotContent = {
     labels: groups.map((group) => presenter.formatGroupLabel(group, 'short')),
@@ -74,7 +78,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
     labelAlignment: hasColumns && groups[0]?.bin ? 'start' : 'center',
     values: [
       ...segments.flat().map((segment) => segment.to),
-      ...[...lines, ...visibleGuideLines].flatMap(({ values }) =>
+      ...[...lines, ...visibleGuideLines, ...visibleTargetLines].flatMap(({ values }) =>
         getValues(toPoints(values.slice(0, groups.length))),
       ),
     ],
@@ -106,6 +110,9 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
       {visibleGuideLines.map((line) => (
         <LineMark key={line.key} frame={frame} values={line.values} stroke={line} />
       ))}
+      {visibleTargetLines.map((line) => (
+        <TargetMarks key={line.key} frame={frame} line={line} />
+      ))}
       {lines.map((series) => (
         <LineSeries key={series.key} frame={frame} groups={groups} series={series} />
       ))}
@@ -116,9 +123,11 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
   );
 
   function renderLegend() {
-    if (result.split) return <ChartLegend items={seriesList} onToggle={toggleSeries} />;
     const legendLines = isStatic ? visibleGuideLines : guideLines;
-    if (legendLines.length > 0) return <ChartLegend items={legendLines} onToggle={toggleGuideLine} />;
+    const items = result.split ? [...seriesList, ...targetLines] : [...targetLines, ...legendLines];
+    const toggleOther = result.split ? toggleSeries : toggleGuideLine;
+    const toggleItem = (key: string) => (key === targetLines[0]?.key ? toggleTarget() : toggleOther(key));
+    if (items.length > 0) return <ChartLegend items={items} onToggle={toggleItem} />;
     const hasCaptions = groups.length < result.groups.length;
     return !hasCaptions && onDrill && <GestureHint gesture={hasColumns ? 'drill' : 'scrub'} />;
   }
@@ -138,6 +147,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
         {renderLegend()}
         <OffAxisGroups {...props} seriesList={seriesList} />
       </Plot>
+      <TargetCaption presenter={presenter} />
     </View>
   );
 }

@@ -10,6 +10,8 @@ import { Button } from '@/components/ui/button';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
+import { TargetCaption } from '../targets/target-caption';
+import { describeBarTarget } from '../targets/target-wording';
 import { ChartLegend } from './chart-legend';
 import { getBarSegments, getSeriesLayout } from './chart-series';
 import { GestureHint } from './gesture-hint';
@@ -82,6 +84,7 @@ export function RankingChart({
         isRemainder && !result.split
           ? segments.map((segment) => ({ ...segment, color: colors.chartMuted }))
           : segments,
+      ...describeBarTarget(presenter, group),
       isRemainder,
       isBlank: group.label === null,
     };
@@ -110,6 +113,7 @@ export function RankingChart({
           </View>
         )}
       </View>
+      <TargetCaption presenter={presenter} />
       {(isCollapsible || onDrill) && (
         <View style={[styles.footer, isCollapsible && styles.splitFooter]}>
           {onDrill && <GestureHint gesture="drill" />}

@@ -135,8 +135,7 @@ export function describeGroup(
   seriesList: readonly ChartSeries[],
   actions: ValueAction[],
 ): ValueDetails {
-  const { result, t } = presenter;
-  const isPeriod = getPeriodStep(result, group) !== null;
+  const isPeriod = presenter.result.timeline && !group.other && group.label !== null;
   return {
     title: presenter.formatGroupLabel(group),
     valueText: presenter.formatExact(group.value),

@@ -28,7 +28,7 @@ export interface Lead extends Pick<FieldHistory, 'totals'> {
 }
 
 /** Split among the fields, and within a field among its groups. */
-const SIGNIFICANCE_LEVEL = 0.04;
+const SIGNIFICANCE_LEVEL = 0.02;
 /** A median, an extreme or a distinct count is far from normal, and needs a higher score unless the whole moved. */
 const NON_NORMAL_SCORE_FACTOR = 1.5;
 /** A cause that stands out in another aspect must still have moved the metric itself by this score. */

@@ -71,6 +71,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
       dimensions: [dimension, splitField].filter((field) => field !== null),
       otherFields: dateField ? [dateField] : [],
       mergesValues: true,
+      isByHour: options.grain === 'hour' && dimension?.hasTime,
     }),
     compute: ({ table, predicates, selection, groupings }) => {
       const chartQuery = {

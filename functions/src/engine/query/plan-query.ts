@@ -55,6 +55,7 @@ function planSummary(query: Query<'summary'>, scope: QueryScope): ShapePlan<Summ
     targetUse: createTargetUse(metrics, {
       ...NO_TARGET_USE,
       dimensions: dimensions.map(({ field }) => field),
+      isByHour: dimensions.some(({ field, grain }) => grain === 'hour' && field.hasTime),
     }),
     compute: ({ table, selection }) => {
       const columns = dimensions.map(({ field, grain }) => {

@@ -9,9 +9,9 @@ import { concatenateColumns } from '../../datasets/segments/concatenate-columns'
 import { buildColumn, type ParsedColumn } from '../build-column';
 import { intersectAdmittedDays } from '../charts/date-scope';
 import { getOrEncode } from '../memoize';
-import type { Predicate } from '../predicates';
+import { hasTimeOperand, type Predicate } from '../predicates';
 import { intersectRanges, type Range } from '../ranges';
-import { type Column, type DateColumn, getColumn, hasType, type Table } from '../table';
+import { type Column, type DateColumn, getColumn, getColumnType, hasType, type Table } from '../table';
 import { getDateProfile } from '../time/date-profile';
 import { type Budget, type Budgets, getTargetKey } from './budget';
 import { type AlignedBudget, recordOwnColumn } from './extended-table';
@@ -29,6 +29,8 @@ export interface TargetUse {
    * Otherwise it still gives the total, and the subtotals above that dimension.
    */
   mergesValues: boolean;
+  /** It groups by hour. A budget has no time of day, so it is then left out, as under a filter on a time. */
+  isByHour?: boolean;
 }
 
 interface AlignmentScope {
@@ -73,7 +75,7 @@ function extendColumn(own: Column, field: Field, budgets: AlignedBudget[], mainD
         createSpreadColumn(aligned, field, mainDate) ??
         takeRows(buildColumn(UNMATCHED_VALUES[own.type]), new Int32Array(aligned.cells.length)),
     );
-    const column = { ...own, ...concatenateColumns(own.type, [own, ...parts]) };
+    const column = { ...own, ...concatenateColumns(getColumnType(own), [own, ...parts]) };
     recordOwnColumn(column, own);
     return column;
   });
@@ -89,6 +91,9 @@ export function alignTargets(table: Table, budgets: Budgets, use: TargetUse, sco
   const filteredDays = dateField ? intersectAdmittedDays(predicates, dateField) : [];
   const filterNames = predicates.map(({ field }) => field.name);
   const dimensionNames = use.dimensions.map(({ name }) => name);
+  const readsTimes =
+    use.isByHour === true ||
+    predicates.some((predicate) => predicate.field.hasTime && hasTimeOperand(predicate));
 
   function alignBudget(budget: Budget, offset: number): AlignedBudget {
     const findMatch = (field: Field) => findBudgetField(budget, field, mainDate);
@@ -103,7 +108,7 @@ export function alignTargets(table: Table, budgets: Budgets, use: TargetUse, sco
     const lackedFieldNames = fields.filter((field) => !findMatch(field)).map(({ name }) => name);
     const hasAll = (names: string[]) => !names.some((name) => lackedFieldNames.includes(name));
     const hasAllDimensions = hasAll(dimensionNames);
-    const applies = hasAll(filterNames) && (hasAllDimensions || !use.mergesValues);
+    const applies = !readsTimes && hasAll(filterNames) && (hasAllDimensions || !use.mergesValues);
     const rows = listRowRange(offset, applies ? offset + spread.cells.length : offset);
     return { ...spread, budget, offset, rows, lackedFieldNames, hasAllDimensions };
   }

@@ -1,6 +1,7 @@
 import { MAX_GROUPS } from '@core/common/limits';
 import type { Group } from '@core/queries/results';
 import { formatIsoDate, type Grain, parseIsoDate } from '@core/time/calendar';
+import type { TimeGrain } from '@core/time/date-time';
 
 import { aggregateRows, toResultValue } from '../aggregate';
 import type { ChartData } from '../charts/chart';
@@ -36,8 +37,9 @@ export function addPeriodTargets(
   query: TargetQuery,
   column: DateColumn,
   groups: Group[],
-  grain: Grain,
+  grain: TimeGrain,
 ): Group[] {
+  if (grain === 'hour') return groups;
   const { table, selection, target, options } = query;
   const periods = listPeriods(query, groups, grain);
   const byDay = groupByValue(column);
@@ -81,7 +83,7 @@ function listTargetPeriods({ calendar }: TargetQuery, coveredDays: Range[], grai
 export function addPeriodsWithoutRows(query: TargetQuery, column: DateColumn, data: ChartData): ChartData {
   const { timeline, trend, split } = data;
   const dates = query.table.extension?.dates;
-  if (!timeline || dates?.column !== column || query.pageIndex > 0) return data;
+  if (!timeline || timeline.grain === 'hour' || dates?.column !== column || query.pageIndex > 0) return data;
   const charted = listPeriods(query, data.groups, timeline.grain);
   const chartedDays = getEnclosingRange(charted);
   const periods = listTargetPeriods(query, dates.coveredDays, timeline.grain);

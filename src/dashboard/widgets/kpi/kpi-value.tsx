@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChartText } from '@/components/ui/chart-text';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/theme/tokens';
 
@@ -12,6 +13,7 @@ import { DetailsPopover } from '@/dashboard/details/details-popover';
 import { describeTotal } from '@/dashboard/details/value-details';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
+import { describeMissingTarget } from '../../targets/target-wording';
 import { KpiTarget } from './kpi-target';
 import { getTargetProgress } from './target-progress';
 import type { SnapshotViewProps } from '../widget-module';
@@ -27,18 +29,24 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const isFullScreen = display !== 'tile';
   const [isSelected, setIsSelected] = useState(false);
   const progress = getTargetProgress(presenter);
+  const missingTargetText = progress ? null : describeMissingTarget(presenter);
   const statement = stateChange(presenter);
   if (statement?.period && progress?.isForLatestPeriod) statement.period.valueText = progress.valueText;
   const shortText =
-    progress && !progress.isForLatestPeriod ? progress.valueText : presenter.formatShort(total);
+    progress && !progress.isForLatestPeriod && !progress.ownPeriodName
+      ? progress.valueText
+      : presenter.formatShort(total);
   const valueText = isFullScreen ? presenter.formatExact(total) : shortText;
   const spokenParts = [
     `${title}: ${valueText}`,
     statement && formatChangeStatement(statement),
+    progress?.ownPeriodName && `${progress.ownPeriodName}: ${progress.valueText}`,
     progress?.text,
+    ...(progress?.notes ?? []),
+    missingTargetText,
   ];
   // The target stands directly under the value that it is for.
-  const isTargetFirst = !!statement?.period && !progress?.isForLatestPeriod;
+  const isTargetFirst = !!statement?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
 
   return (
     <View style={!isFullScreen && styles.grow}>
@@ -53,6 +61,11 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
           {statement && <ChangeLines statement={statement} />}
           {progress && <KpiTarget progress={progress} />}
         </View>
+        {missingTargetText && (
+          <ChartText variant="micro" weight="regular" tone="muted" style={styles.missingTarget}>
+            {missingTargetText}
+          </ChartText>
+        )}
         {sparkline && sparkline.groups.length > 1 && !isFullScreen && (
           <View style={styles.sparklineSlot}>
             <Sparkline
@@ -77,6 +90,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   kpi: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: spacing.md, paddingVertical: 10 },
   targetFirst: { flexDirection: 'column-reverse', gap: spacing.xs },
+  missingTarget: { marginTop: spacing.sm },
   sparklineSlot: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 6 },
   sparkline: { height: 32 },
 });
