@@ -162,6 +162,8 @@ export interface ChartResult extends FilteredResult {
   metric?: MetricDescription;
   /** Present if that metric has a target, even one that does not apply here. */
   target?: ChartTarget;
+  /** Present instead if the metric's formula reads a budget or a target per period, as a variance does. */
+  targetNotes?: TargetNotes;
   /** The format of the named metric or of the measure's field, for a widget that sets none. */
   format?: Field['format'];
   dimension: Field | null;

@@ -1,10 +1,11 @@
 import IconCircleOff from '@tabler/icons-react-native/IconCircleOff';
-import { useTranslation } from 'react-i18next';
 
 import type { ChartResult } from '@core/queries/results';
 
 import { EmptyState } from '@/components/ui/empty-state';
 
+import { useWidgetPresenter } from '../hooks/use-widget-presenter';
+import { describeMissingTarget } from '../targets/target-wording';
 import type { WidgetSnapshot } from '../widget-actions';
 
 /** False when the measure is blank in every row. */
@@ -13,7 +14,11 @@ export function hasValues({ total, groups }: ChartResult): boolean {
 }
 
 export function NoValues({ snapshot: { widget, result } }: { snapshot: WidgetSnapshot<ChartResult> }) {
-  const { t } = useTranslation('charts');
+  const presenter = useWidgetPresenter(widget, result);
+  const { t } = presenter;
+  const metricMessage =
+    (result.targetNotes && describeMissingTarget(presenter)) ??
+    t('noValue', { ns: 'metrics', name: widget.options.metric });
   const plainMessage =
     widget.aggregation === 'ratio'
       ? t('states.noRatioHint', { measure: widget.measure, denominator: widget.options.denominator })
@@ -24,9 +29,7 @@ export function NoValues({ snapshot: { widget, result } }: { snapshot: WidgetSna
       tone="neutral"
       icon={IconCircleOff}
       title={t('states.noValues')}
-      message={
-        widget.options.metric ? t('noValue', { ns: 'metrics', name: widget.options.metric }) : plainMessage
-      }
+      message={widget.options.metric ? metricMessage : plainMessage}
     />
   );
 }

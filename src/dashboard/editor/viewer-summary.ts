@@ -11,6 +11,8 @@ import {
   type WidgetDefinition,
 } from '@core/widgets/widgets';
 
+import { isRowCount } from '../measure-label';
+
 interface ViewerAccess {
   fields: readonly DatasetField[];
   openFields: readonly DatasetField[];
@@ -46,7 +48,7 @@ export function summarizeViewerAccess(
   });
   const phrases = Array.from(widgetsByDimensions, ([dimensions, charts]) => {
     const measures = formatList(
-      charts.map((chart) => (chart.measure === null ? t('publishSheet.rowCount') : getMeasureName(chart))),
+      charts.map((chart) => (isRowCount(chart) ? t('publishSheet.rowCount') : getMeasureName(chart))),
     );
     return dimensions
       ? t('publishSheet.measuresBy', { measures, dimensions })

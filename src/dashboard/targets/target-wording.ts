@@ -32,7 +32,7 @@ export function formatGap(presenter: WidgetPresenter, actual: number, target: nu
 }
 
 /** "94% of budget". Null for a rate, and unless both values are positive. A miss never rounds up to 100%. */
-export function describeShare(presenter: WidgetPresenter, actual: number, target: number): string | null {
+function describeShare(presenter: WidgetPresenter, actual: number, target: number): string | null {
   if (presenter.format.style === 'percent' || actual < 0 || target <= 0) return null;
   const percentage = Number(((100 * actual) / target).toPrecision(SIGNIFICANT_DIGITS));
   const share = presenter.formatters.formatPercent(
@@ -54,6 +54,18 @@ export function describeProgress(presenter: WidgetPresenter, actual: number, tar
   });
 }
 
+/** For an unfinished sum below its target: "24% of budget, $470k to go". */
+export function describeRemainder(presenter: WidgetPresenter, actual: number, target: number): string {
+  const { goodDirection = 'up' } = presenter.widget.options;
+  const amount = presenter.formatMagnitude(target - actual, [target]);
+  return [
+    describeShare(presenter, actual, target),
+    presenter.t(`remaining.${goodDirection}`, { ns: 'metrics', amount }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 /** The value that a group's target stands against. A sum without rows is 0. */
 export function getGroupActual({ result }: WidgetPresenter, { value, target }: Group): number | null {
   if (target?.actual !== undefined) return target.actual;
@@ -63,8 +75,9 @@ export function getGroupActual({ result }: WidgetPresenter, { value, target }: G
 /** Why the metric's target does not apply to this result. Null if it does, or the metric has none. */
 export function describeMissingTarget(presenter: WidgetPresenter): string | null {
   const { result, t } = presenter;
-  if (result.target?.value !== null) return null;
-  const { isUnavailable, missingFields } = result.target;
+  const notes = result.target ?? result.targetNotes;
+  if (!notes || (result.target ? result.target.value : result.total) !== null) return null;
+  const { isUnavailable, missingFields } = notes;
   if (isUnavailable) return t('notes.unavailable', { ns: 'metrics' });
   return missingFields.length > 0
     ? t(`notes.missing.${getNounKey(presenter)}`, { ns: 'metrics', fields: missingFields.join(', ') })
@@ -74,8 +87,10 @@ export function describeMissingTarget(presenter: WidgetPresenter): string | null
 /** What a chart must say of its targets: why there are none, which days they cover, or that they are shares. */
 export function getTargetCaption(presenter: WidgetPresenter): string | null {
   const { result, formatters, t } = presenter;
-  const { target, timeline, groups, today } = result;
-  if (typeof target?.value !== 'number') return describeMissingTarget(presenter);
+  const { timeline, groups, today } = result;
+  const target = result.target ?? result.targetNotes;
+  const missingText = describeMissingTarget(presenter);
+  if (!target || missingText) return missingText;
   const noun = getTargetNoun(presenter);
   const proration = t('notes.prorated', { ns: 'metrics' });
   if (timeline) return groups.some((group) => group.target?.isProrated) ? `${noun} · ${proration}` : null;
@@ -96,12 +111,14 @@ export function describeBarTarget(
   if (!group.target) return {};
   const { value } = group.target;
   const actual = getGroupActual(presenter, group);
-  const { split } = presenter.result;
+  const { split, target } = presenter.result;
+  const describeStanding =
+    target?.isUnfinished && actual !== null && actual < value ? describeRemainder : describeProgress;
   const isComparable =
     group.target.actual === undefined && (!split || getSeriesLayout(presenter.widget) === 'stacked');
   return {
     target: isComparable ? value : undefined,
-    targetText: actual === null ? undefined : describeProgress(presenter, actual, value),
+    targetText: actual === null ? undefined : describeStanding(presenter, actual, value),
   };
 }
 

@@ -61,6 +61,17 @@ describe('a KPI', () => {
     });
   });
 
+  it('holds a closing balance against the budget of the month that the data has reached', () => {
+    const metric = {
+      formula: 'closing(sum([amount]))',
+      target: { datasetId: 'budget', formula: 'closing(sum([Amount]))' },
+    };
+    expect(getTarget({ metric, filters: [filterBetween('day', '2026-01-01', '2026-12-31')] })).toMatchObject({
+      actual: 15,
+      value: 620,
+    });
+  });
+
   it('holds the latest month against a level', () => {
     expect(getTarget({ metric: { formula: 'avg([amount])', target: { value: 8 } } })).toMatchObject({
       kind: 'level',

@@ -113,6 +113,16 @@ describe('a budget', () => {
     expect(listRows(summarize({ dimensions: ['day'] }, { table, filters }))).toEqual([['2026-02-01', 392]]);
   });
 
+  it.each([
+    ['day', 14],
+    ['hour', null],
+  ])('gives a time of day by %s the target %s', (grain, expected) => {
+    const table = createTable({ day: 'datetime', amount: 'number' }, [['2026-02-01 00:30:00', 1]]);
+    expect(
+      summarize({ dimensions: [{ field: 'day', grain }] }, { table, filters: [FEBRUARY] }).rows[0].values,
+    ).toEqual([expected]);
+  });
+
   it('does not prorate an average, and reads each row once', () => {
     const metric = { target: { datasetId: 'budget', formula: 'avg([Amount])' } };
     expect(computeTarget({ metric, filters: [filterBetween('day', '2026-01-30', '2026-02-20')] })).toBe(234);

@@ -22,7 +22,16 @@ import { computeTrend } from './trend';
 
 export type ChartData = Pick<
   ChartResult,
-  'groups' | 'total' | 'timeline' | 'trend' | 'comparison' | 'sparkline' | 'history' | 'split' | 'target'
+  | 'groups'
+  | 'total'
+  | 'timeline'
+  | 'trend'
+  | 'comparison'
+  | 'sparkline'
+  | 'history'
+  | 'split'
+  | 'target'
+  | 'targetNotes'
 >;
 
 interface ChartFields {

@@ -4,10 +4,12 @@ import type { Group } from '@core/queries/results';
 import { type Axis, readValues } from '../charts/axis';
 import type { ChartData } from '../charts/chart';
 import { aggregateByValue, type ChartQuery } from '../charts/chart-query';
+import { groupAll } from '../dictionary';
 import { parseDayRange } from '../ranges';
 import { type Column, getColumn } from '../table';
 import { addPeriodsWithoutRows, addPeriodTargets } from './period-targets';
-import { computeTotalTarget, narrowToDays, type TargetQuery } from './total-target';
+import { describeTargets } from './target-notes';
+import { computeTotalTarget, narrowToDays, needsNarrowing, type TargetQuery } from './total-target';
 
 interface ChartAxis {
   column: Column;
@@ -18,6 +20,11 @@ function hasTarget(query: ChartQuery): query is TargetQuery {
   return query.target !== undefined;
 }
 
+function addTargetNotes({ table, selection }: ChartQuery, data: ChartData): ChartData {
+  const targetNotes = describeTargets({ table, selection, grouping: groupAll(table.rowCount) });
+  return targetNotes ? { ...data, targetNotes } : data;
+}
+
 function addCategoryTargets(
   query: TargetQuery,
   { column, axis }: ChartAxis,
@@ -26,12 +33,14 @@ function addCategoryTargets(
 ) {
   const readGroups = (groupQuery: ChartQuery) =>
     readValues(aggregateByValue(groupQuery, column).merge(axis.groups), groupQuery.metric, true);
-  const values = readGroups({ ...query, metric: query.target.metric });
   const dates = query.table.extension?.dates;
-  const actuals =
-    dates && total.range && total.hasUncoveredRows
-      ? readGroups(narrowToDays(query, dates.column, parseDayRange(total.range)))
-      : null;
+  const { range, hasUncoveredRows } = total;
+  const compared =
+    dates && range && needsNarrowing(query, hasUncoveredRows)
+      ? narrowToDays(query, dates.column, parseDayRange(range))
+      : query;
+  const values = readGroups({ ...compared, metric: query.target.metric });
+  const actuals = hasUncoveredRows ? readGroups(compared) : null;
   return groups.map((group, index): Group => {
     const value = values[index] ?? null;
     return value === null
@@ -42,7 +51,7 @@ function addCategoryTargets(
 
 /** `data` with the target of its total and of each group, if the query's metric has one. */
 export function addChartTargets(query: ChartQuery, chartAxis: ChartAxis, data: ChartData): ChartData {
-  if (!hasTarget(query)) return data;
+  if (!hasTarget(query)) return addTargetNotes(query, data);
   const { column } = chartAxis;
   const target = computeTotalTarget(query);
   if (column.type !== 'date') {
@@ -55,7 +64,7 @@ export function addChartTargets(query: ChartQuery, chartAxis: ChartAxis, data: C
 
 /** A KPI's `data` with its target and those of its history, if the query's metric has one. */
 export function addKpiTargets(query: ChartQuery, data: ChartData): ChartData {
-  if (!hasTarget(query)) return data;
+  if (!hasTarget(query)) return addTargetNotes(query, data);
   const { comparison, history } = data;
   const target = computeTotalTarget(query, comparison?.basis === 'latest-month' ? comparison : undefined);
   if (!history) return { ...data, target };

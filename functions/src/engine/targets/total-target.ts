@@ -28,6 +28,19 @@ export function narrowToDays(query: TargetQuery, column: DateColumn, range: Rang
   return { ...query, selection };
 }
 
+/** Narrowing drops undated rows, which the total beside a sum's target includes, so it is avoided if possible. */
+export function needsNarrowing({ metric }: TargetQuery, hasUncoveredRows: boolean): boolean {
+  return hasUncoveredRows || !metric.isAdditive;
+}
+
+/** June's headcount stands against June's budget, not December's. A sum has the whole range to reach its target. */
+function cutToComparedDays({ metric }: TargetQuery, range: Range, profile: DateProfile | null): Range {
+  const hasEndedEarly = profile && range.from <= profile.lastDay && profile.coverage.to < range.to;
+  return !metric.isAdditive && hasEndedEarly
+    ? { from: range.from, to: Math.min(range.to, profile.lastDay) }
+    : range;
+}
+
 function computeTotals({ table, selection, metric, target }: TargetQuery) {
   const grouping = groupAll(table.rowCount);
   return {
@@ -74,21 +87,26 @@ export function computeTotalTarget(query: TargetQuery, latestPeriod?: Comparison
   if (!dates || !notes?.range) return { ...total, ...computeTotals(query) };
 
   const { column, coveredDays } = dates;
+  const profile = getDateProfile(column, calendar.today);
   const latestDays =
     latestPeriod &&
     table.columns.get(latestPeriod.dateField) === column &&
     parseDayRange(latestPeriod.current);
   const range =
-    latestDays && containsRange(coveredDays, latestDays) ? latestDays : parseDayRange(notes.range);
+    latestDays && containsRange(coveredDays, latestDays)
+      ? latestDays
+      : cutToComparedDays(query, parseDayRange(notes.range), profile);
   const hasUncoveredRows = hasRowsOutside(selection, column, [range]);
-  const profile = getDateProfile(column, calendar.today);
   const isUnfinished = metric.isAdditive && range.to > (profile?.coverage.to ?? -Infinity);
   const pace =
     isUnfinished && profile && target.kind !== 'level' && computePace(query, column, profile, range);
   return {
     ...total,
-    // Narrowing would drop undated rows, which the total beside this target includes.
-    ...computeTotals(hasUncoveredRows || range === latestDays ? narrowToDays(query, column, range) : query),
+    ...computeTotals(
+      needsNarrowing(query, hasUncoveredRows) || range === latestDays
+        ? narrowToDays(query, column, range)
+        : query,
+    ),
     range: formatDayRange(range),
     hasUncoveredRows,
     isUnfinished,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { findField } from '@core/datasets/fields';
+import type { PlainMeasure } from '@core/metrics/measures';
 import type { TablePage, ChartResult } from '@core/queries/results';
 import type { RowSort, WidgetDefinition } from '@core/widgets/widgets';
 
@@ -18,7 +19,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { isChartResult } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
-import { getMeasureLabel } from '@/dashboard/measure-label';
+import { getMeasureLabel, isRowCount } from '@/dashboard/measure-label';
 import { DataTable } from '@/components/table/data-table';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useFreshness } from '@/hooks/use-freshness';
@@ -30,10 +31,17 @@ import { getDatasetIds } from '../derived-widgets';
 import { QueryBoundary } from '@/components/screen/query-boundary';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import type { RowScope } from './row-scope';
+import { useLeadingMeasure } from './use-leading-measure';
+
+interface RowsView {
+  periodIndex: number;
+  rowSort?: RowSort;
+  pageIndex: number;
+}
 
 /** The rows that weigh most on the number come first. */
-function getInitialSort({ measure, aggregation }: WidgetDefinition): RowSort | undefined {
-  return measure === null ? undefined : { field: measure, direction: aggregation === 'min' ? 'asc' : 'desc' };
+function getInitialSort({ field, aggregation }: PlainMeasure): RowSort | undefined {
+  return field === null ? undefined : { field, direction: aggregation === 'min' ? 'asc' : 'desc' };
 }
 
 /** Moves the column `measure` beside the pinned first column, where a phone shows it without scrolling. */
@@ -50,10 +58,17 @@ function promoteMeasureColumn({ columns, rows }: TablePage, measure: string | nu
   return { columns: reorderCells(columns), rows: rows.map(reorderCells) };
 }
 
-function RowsTotal({ widget, result }: { widget: WidgetDefinition; result: ChartResult }) {
+interface RowsTotalProps {
+  widget: WidgetDefinition;
+  result: ChartResult;
+  /** Of the listed rows. A metric with a condition reads fewer than `result` counts. */
+  rowCount: number;
+}
+
+function RowsTotal({ widget, result, rowCount }: RowsTotalProps) {
   const { t, formatExact } = useWidgetPresenter(widget, result);
-  const rowCountText = t('rowCount', { ns: 'common', count: result.rowCount });
-  const hasValue = widget.measure !== null && result.rowCount > 0;
+  const rowCountText = t('rowCount', { ns: 'common', count: rowCount });
+  const hasValue = !isRowCount(widget) && rowCount > 0;
   return (
     <Text variant="subheading">
       {hasValue
@@ -68,9 +83,9 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
   const styles = useStyles();
   const { t } = useTranslation(['analysis', 'sharing']);
   const isOffline = useIsOffline();
-  const [{ periodIndex, rowSort, pageIndex }, setView] = useState({
+  const measure = useLeadingMeasure(widget);
+  const [{ periodIndex, rowSort = getInitialSort(measure), pageIndex }, setView] = useState<RowsView>({
     periodIndex: periods.length - 1,
-    rowSort: getInitialSort(widget),
     pageIndex: 0,
   });
   const period = periods[periodIndex];
@@ -82,8 +97,8 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
   const total = useDatasetQuery({ kind: 'widget', widget, filters }, options);
   const freshness = useFreshness()(query);
   const table = useMemo(
-    () => query.data && promoteMeasureColumn(query.data.table, widget.measure),
-    [query.data, widget.measure],
+    () => query.data && promoteMeasureColumn(query.data.table, measure.field),
+    [query.data, measure.field],
   );
 
   const exportButton = (
@@ -115,8 +130,8 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
           />
         )}
         <View style={styles.total}>
-          {total.data && !total.isStale && isChartResult(total.data) && (
-            <RowsTotal widget={widget} result={total.data} />
+          {query.data && !query.isStale && total.data && !total.isStale && isChartResult(total.data) && (
+            <RowsTotal widget={widget} result={total.data} rowCount={query.data.rowCount} />
           )}
         </View>
         <ScrollView alwaysBounceVertical={false} style={styles.caption}>

@@ -36,7 +36,8 @@ function getLeaderHeadline(presenter: WidgetPresenter): Headline | null {
 }
 
 export function BarThumbnail({ widget, result, accent }: ThumbnailProps) {
-  const leaderHeadline = getLeaderHeadline(useWidgetPresenter(widget, result));
+  const presenter = useWidgetPresenter(widget, result);
+  const leaderHeadline = getLeaderHeadline(presenter);
   const totalHeadline = useTotalHeadline(widget, result);
   const theme = useTheme();
   return (
@@ -45,7 +46,7 @@ export function BarThumbnail({ widget, result, accent }: ThumbnailProps) {
         groups={getAxisGroups(result)}
         isRanking={!isContinuous(result)}
         color={theme.accents[accent].base}
-        negativeColor={getNegativeColor(widget, theme)}
+        negativeColor={getNegativeColor(presenter.widget, theme)}
         style={THUMBNAIL_CHART_STYLE}
       />
     </ThumbnailLayout>

@@ -13,7 +13,7 @@ import { DetailsPopover } from '@/dashboard/details/details-popover';
 import { describeTotal } from '@/dashboard/details/value-details';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
-import { describeMissingTarget } from '../../targets/target-wording';
+import { getTargetCaption } from '../../targets/target-wording';
 import { KpiTarget } from './kpi-target';
 import { getTargetProgress } from './target-progress';
 import type { SnapshotViewProps } from '../widget-module';
@@ -29,7 +29,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const isFullScreen = display !== 'tile';
   const [isSelected, setIsSelected] = useState(false);
   const progress = getTargetProgress(presenter);
-  const missingTargetText = progress ? null : describeMissingTarget(presenter);
+  const targetCaption = progress ? null : getTargetCaption(presenter);
   const statement = stateChange(presenter);
   if (statement?.period && progress?.isForLatestPeriod) statement.period.valueText = progress.valueText;
   const shortText =
@@ -43,7 +43,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
     progress?.ownPeriodName && `${progress.ownPeriodName}: ${progress.valueText}`,
     progress?.text,
     ...(progress?.notes ?? []),
-    missingTargetText,
+    targetCaption,
   ];
   // The target stands directly under the value that it is for.
   const isTargetFirst = !!statement?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
@@ -61,9 +61,9 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
           {statement && <ChangeLines statement={statement} />}
           {progress && <KpiTarget progress={progress} />}
         </View>
-        {missingTargetText && (
-          <ChartText variant="micro" weight="regular" tone="muted" style={styles.missingTarget}>
-            {missingTargetText}
+        {targetCaption && (
+          <ChartText variant="micro" weight="regular" tone="muted" style={styles.targetCaption}>
+            {targetCaption}
           </ChartText>
         )}
         {sparkline && sparkline.groups.length > 1 && !isFullScreen && (
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   kpi: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: spacing.md, paddingVertical: 10 },
   targetFirst: { flexDirection: 'column-reverse', gap: spacing.xs },
-  missingTarget: { marginTop: spacing.sm },
+  targetCaption: { marginTop: spacing.sm },
   sparklineSlot: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 6 },
   sparkline: { height: 32 },
 });

@@ -1,7 +1,7 @@
 import type { ChartTarget } from '@core/metrics/targets';
 
 import { getRangeName } from '../../details/range-names';
-import { describeProgress, describeShare, isTargetMet } from '../../targets/target-wording';
+import { describeProgress, describeRemainder, isTargetMet } from '../../targets/target-wording';
 import type { WidgetPresenter } from '../../widget-presenter';
 import type { TargetProgress } from './target-progress';
 
@@ -14,11 +14,7 @@ function describeUnfinished(
 ): Pick<TargetProgress, 'status' | 'text' | 'notes' | 'paceTarget'> {
   const { widget, t, formatMagnitude } = presenter;
   const { goodDirection = 'up' } = widget.options;
-  const remaining = t(`remaining.${goodDirection}`, {
-    ns: 'metrics',
-    amount: formatMagnitude(target - actual),
-  });
-  const standing = [describeShare(presenter, actual, target), remaining].filter(Boolean).join(', ');
+  const standing = describeRemainder(presenter, actual, target);
   if (!pace) return { status: 'open', text: standing, notes: [] };
   const isOnPace = isTargetMet(presenter, pace.actual, pace.value);
   const missKey = goodDirection === 'up' ? 'pace.behind' : 'pace.over';

@@ -1,0 +1,90 @@
+import { widgetDefinitionSchema } from '@core/widgets/widgets';
+import { filterBetween, filterIn, runWidget } from '@test/engine/support/run-widget';
+import { createRequest, SALES } from '@test/engine/targets/support';
+import { describe, expect, it } from 'vitest';
+
+import { describeBarTarget, describeProgress, getTargetCaption } from '@/dashboard/targets/target-wording';
+import { createWidgetPresenter } from '@/dashboard/widget-presenter';
+import { getTargetProgress } from '@/dashboard/widgets/kpi/target-progress';
+import { i18n } from '@/i18n/i18n';
+import { getFormatters } from '@/i18n/use-formatters';
+
+const FEBRUARY = filterBetween('day', '2026-02-01', '2026-02-28');
+const MARCH = filterBetween('day', '2026-03-01', '2026-03-31');
+const BY_REGION = { type: 'bar', dimension: 'region' };
+
+function present(options, widget = { type: 'kpi' }) {
+  const definition = { ...widget, options: { metric: 'Revenue' } };
+  const request = createRequest(options);
+  const result = { ...runWidget(SALES, definition, request), today: request.today };
+  return createWidgetPresenter(
+    widgetDefinitionSchema.parse(definition),
+    result,
+    i18n.getFixedT('en', 'charts'),
+  );
+}
+
+describe('a KPI', () => {
+  it.each([
+    ['a met budget', { filters: [FEBRUARY] }, { status: 'met', text: '107% of budget, +28' }],
+    ['an overspent budget', { filters: [FEBRUARY], metric: { goodDirection: 'down' } }, { status: 'missed' }],
+    ['the latest month', {}, { isForLatestPeriod: true, value: 420 }],
+    [
+      'a slow month',
+      { filters: [MARCH] },
+      { status: 'missed', text: '50 behind pace', notes: ['24% of budget, 470 to go'] },
+    ],
+    [
+      'a month on pace',
+      { filters: [MARCH], metric: { target: { value: 310, period: 'month' } } },
+      { status: 'met', text: 'On pace' },
+    ],
+    [
+      'part of a month',
+      { filters: [filterBetween('day', '2026-02-01', '2026-02-07')] },
+      { notes: ['Part of a period, shared by days'] },
+    ],
+    [
+      'a rate',
+      { metric: { formula: 'avg([amount]) / 10', format: { style: 'percent' }, target: { value: 0.8 } } },
+      { status: 'missed', text: '−5 points vs target 80%' },
+    ],
+  ])('words %s', (_name, options, expected) => {
+    expect(getTargetProgress(present(options))).toMatchObject(expected);
+  });
+
+  it('never rounds a miss up to 100%', () => {
+    expect(describeProgress(present({}), 999, 1000)).toBe('99% of budget, −1');
+  });
+});
+
+describe('a bar', () => {
+  function describeBars(options) {
+    const presenter = present(options, BY_REGION);
+    return presenter.result.groups.map((group) => describeBarTarget(presenter, group));
+  }
+
+  it('has a tick and a caption if its group has a budget', () => {
+    expect(describeBars({ filters: [FEBRUARY] })).toEqual([
+      { target: 336, targetText: '83% of budget, −56' },
+      {},
+      { target: 56, targetText: '0% of budget, −56' },
+    ]);
+  });
+
+  it('states no shortfall while its month runs', () => {
+    expect(describeBars({ filters: [MARCH] })[0].targetText).toBe('16% of budget, 520 to go');
+  });
+});
+
+it.each([
+  [{ filters: [filterIn('product', 'Tent')] }, BY_REGION, 'No budget by product'],
+  [{ budgets: {} }, BY_REGION, 'The budget is not available'],
+  [
+    { filters: [filterBetween('day', '2026-02-01', '2026-02-07')] },
+    { ...BY_REGION, formula: '[Revenue] - target([Revenue])' },
+    'Target: Feb 1–7 · Part of a period, shared by days',
+  ],
+])('a chart explains its targets: %#', (options, widget, expected) => {
+  expect(getTargetCaption(present(options, widget))).toBe(expected);
+});
