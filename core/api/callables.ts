@@ -4,6 +4,7 @@ import { ANALYSIS_CALLABLES } from './analysis';
 import { DASHBOARD_CALLABLES } from './dashboards';
 import { DATASET_CALLABLES } from './datasets';
 import { METRIC_CALLABLES } from './metrics';
+import { FIELD_CALLABLES } from './fields';
 import { QUERY_CALLABLES } from './queries';
 import { ROW_CALLABLES } from './rows';
 import { SIGN_IN_CALLABLES } from './sign-in';
@@ -16,6 +17,7 @@ export const CALLABLES = {
   ...DASHBOARD_CALLABLES,
   ...DATASET_CALLABLES,
   ...METRIC_CALLABLES,
+  ...FIELD_CALLABLES,
   ...QUERY_CALLABLES,
   ...ROW_CALLABLES,
   ...SIGN_IN_CALLABLES,

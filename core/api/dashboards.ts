@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { imagePartSchema } from '../dashboards/dashboard-images';
 import { dashboardDraftSchema } from '../dashboards/dashboard-writes';
 import { dashboardStateSchema } from '../dashboards/dashboards';
-import { MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
+import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { idSchema } from '../common/primitives';
 import { fieldNameSchema, fieldTypeSchema } from '../datasets/fields';
 import { storedDefinitionSchema } from '../widgets/stored-widgets';
@@ -42,6 +42,8 @@ export const DASHBOARD_CALLABLES = {
       datasetId: idSchema,
       name: fieldNameSchema,
       type: fieldTypeSchema.optional(),
+      /** Further fields that change in the same way. */
+      otherNames: z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET).default([]),
       /** `name` is that of a metric to delete. */
       isMetric: z.boolean().default(false),
     }),

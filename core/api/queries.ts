@@ -24,6 +24,7 @@ import {
 } from './analysis';
 import type { ContractTable } from './contract';
 import { facetsRequestSchema, type FacetsResult, valuesRequestSchema, type ValuesResult } from './facets';
+import { lookupRequestSchema, type LookupResult } from './fields';
 
 const callerFiltersSchema = filterListSchema.nullish().transform((filters) => filters ?? []);
 const pageIndexSchema = z.int().min(0).default(0);
@@ -102,6 +103,7 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   facetsRequestSchema,
   valuesRequestSchema,
   renamesRequestSchema,
+  lookupRequestSchema,
 ]);
 
 export const queryBatchSchema = z.object({
@@ -120,6 +122,7 @@ export interface QueryResults {
   facets: FacetsResult;
   values: ValuesResult;
   renames: RenamesResult;
+  lookup: LookupResult;
 }
 
 export type QueryKind = keyof QueryResults;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_FIELDS_PER_DATASET, MEBIBYTE } from '../common/limits';
 import { idSchema } from '../common/primitives';
+import { type ColumnChoice, columnChoiceListSchema } from '../datasets/column-choices';
 import { fieldListSchema, fieldSchema } from '../datasets/fields';
 import { loadModeSchema, type LoadPreview } from '../datasets/loads';
 import { type FilePreview, type PastedCells, readOptionsSchema } from '../datasets/file-reading';
@@ -16,6 +17,8 @@ const MAX_PASTED_LENGTH = 4 * MEBIBYTE;
 export interface ImportPreview extends FilePreview {
   /** Null for a new dataset or a file without rows, and while a question is open. */
   load: LoadPreview | null;
+  /** The choices under which the file was read, given or proposed. */
+  columnChoices: ColumnChoice[];
 }
 
 const uploadIdSchema = z.object({ uploadId: idSchema });
@@ -50,6 +53,8 @@ export const UPLOAD_CALLABLES = {
   inspectUpload: {
     input: uploadIdSchema.extend({
       datasetId: idSchema.nullish(),
+      /** If given, even empty, the server proposes a choice for each further column without a field. */
+      columnChoices: columnChoiceListSchema.nullish(),
       ...readRequestSchema.shape,
     }),
     output: z.custom<ImportPreview>(),
@@ -63,6 +68,7 @@ export const UPLOAD_CALLABLES = {
           mode: loadModeSchema,
           /** Becomes the dataset's key with this load. */
           key: keySchema.nullish(),
+          columnChoices: columnChoiceListSchema.default([]),
         }),
       ]),
       options: readOptionsSchema.default({}),

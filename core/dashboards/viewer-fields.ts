@@ -12,6 +12,8 @@ export interface FieldProfile extends Field {
   max: number | string | null;
   /** 0 unless the field holds numbers. */
   decimalPlaces: number;
+  /** Its values have an order of their own, which charts follow by default. */
+  hasValueOrder?: boolean;
 }
 
 /** The fields whose values `widget` displays: a table's columns, or a chart's groups and series. */

@@ -50,8 +50,8 @@ export const datasetFieldSchema = fieldSchema.extend({
   isHidden: z.boolean().optional(),
   /** Other names under which a file's column goes into this field: its former ones, and remembered ones. */
   aliases: z.array(z.string()).optional(),
-  /** It was added after the dataset's first load, so earlier rows and later files may lack it. */
-  isOptional: z.boolean().optional(),
+  /** Present if it was added to a dataset that had rows. Those lack it, and so may later files. */
+  addedAtVersion: z.int().optional(),
 });
 export type DatasetField = z.infer<typeof datasetFieldSchema>;
 
@@ -93,7 +93,7 @@ function hasUniqueNames(fields: readonly Field[]): boolean {
 
 /** The fields of a new dataset. */
 export const fieldListSchema = z
-  .array(datasetFieldSchema.omit({ id: true }))
+  .array(fieldSchema)
   .min(1)
   .max(MAX_FIELDS_PER_DATASET, `A dataset has at most ${MAX_FIELDS_PER_DATASET} fields`)
   .refine(hasUniqueNames, 'Field names must be unique, ignoring letter case');

@@ -25,6 +25,11 @@ export const AGGREGATION_TRAITS = {
 } satisfies Record<string, AggregationTraits>;
 export type AggregateName = keyof typeof AGGREGATION_TRAITS;
 
+/** A looked-up value repeats in every matching row, which only counts and extremes can ignore. */
+export function acceptsLookedUpField(name: AggregateName): boolean {
+  return ['count', 'distinct', 'min', 'max'].includes(name);
+}
+
 /** A widget with a named metric counts as additive unless `namedMetric` says otherwise. */
 export function isAdditive({
   aggregation,

@@ -12,7 +12,8 @@ import { addMember, type Session } from '../client/session';
 import type { HttpSession } from '../client/sign-in';
 import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../stack/addresses';
 import { PORTS } from '../stack/environment';
-import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD } from './dashboards';
+import { addProductLookup } from './catalog';
+import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from './dashboards';
 import { getToday, loadOrders } from './order-history';
 import { ORDER_FIELDS } from './orders';
 import { generateStock, STOCK_FIELDS } from './stock';
@@ -92,10 +93,11 @@ async function populateWorkspace(workspaceId: string, timeZone: string, { admin,
     ),
   });
   const history = await loadOrders(analyst, datasetId, getToday(timeZone));
+  await addProductLookup(analyst, workspaceId, datasetId);
 
   // The portal lists the latest change first.
   await publishStockDashboard(analyst, workspaceId);
-  for (const dashboard of ORDER_DASHBOARDS.toReversed()) {
+  for (const dashboard of [...ORDER_DASHBOARDS, SUPPLIER_DASHBOARD].toReversed()) {
     await analyst.call('saveDashboard', {
       ...bindDataset(dashboard, datasetId),
       workspaceId,

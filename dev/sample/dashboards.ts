@@ -100,6 +100,16 @@ export const ORDER_DASHBOARDS: SampleDashboard[] = [
   },
 ];
 
+/** On the orders, with the fields that they look up in Products. */
+export const SUPPLIER_DASHBOARD: SampleDashboard = {
+  title: 'Suppliers',
+  widgets: [
+    { ...REVENUE, type: 'bar', title: 'Revenue by supplier', dimension: 'Supplier' },
+    { ...REVENUE, type: 'bar', title: 'Revenue by price range', dimension: 'Price range' },
+    { ...MARGIN, type: 'bar', title: 'Margin by supplier', dimension: 'Supplier' },
+  ],
+};
+
 export const STOCK_DASHBOARD: SampleDashboard = {
   title: 'Stock on hand',
   widgets: [

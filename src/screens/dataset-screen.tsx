@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CalculatedFieldsCard } from '@/components/datasets/formulas/calculated-fields-card';
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { DatasetMenu } from '@/components/datasets/detail/dataset-menu';
-import { FieldsCard } from '@/components/datasets/detail/fields-card';
+import { FieldsCard } from '@/components/datasets/fields/fields-card';
 import { KeyCard } from '@/components/datasets/detail/key-card';
 import { LoadHistoryCard } from '@/components/datasets/detail/load-history-card';
 import { LoaderCard } from '@/components/datasets/detail/loader-card';
@@ -12,6 +12,7 @@ import { PreviewCard } from '@/components/datasets/detail/preview-card';
 import { SizeNotice } from '@/components/datasets/detail/size-notice';
 import { SummaryCard } from '@/components/datasets/detail/summary-card';
 import { MetricsCard } from '@/components/metrics/metrics-card';
+import { LookupsCard } from '@/components/datasets/lookups/lookups-card';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -61,9 +62,10 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
                 navigation.navigate('Editor', { datasetId: link.datasetId, budgetMetric: link.metric })
               }
             />
-            <FieldsCard dataset={dataset} />
+            <FieldsCard dataset={dataset} isEditable={isEditable} getWidgetTitle={getWidgetTitle} />
             <KeyCard dataset={dataset} isEditable={isEditable} />
             <CalculatedFieldsCard dataset={dataset} isEditable={isEditable} getWidgetTitle={getWidgetTitle} />
+            <LookupsCard dataset={dataset} isEditable={isEditable} getWidgetTitle={getWidgetTitle} />
             <PreviewCard dataset={dataset} isEditable={isEditable} />
             <LoadHistoryCard dataset={dataset} isEditable={isEditable} />
             {isEditable && <LoaderCard dataset={dataset} />}

@@ -4,7 +4,6 @@ import { bindCallable } from './bind-callable';
 import { queryDataset } from './dataset-queries';
 
 export const saveCalculatedField = bindCallable('saveCalculatedField');
-export const removeCalculatedField = bindCallable('removeCalculatedField');
 export const listBrokenWidgets = bindCallable('listBrokenWidgets');
 
 /** The type that the calculated field `name` would have with `formula`. */

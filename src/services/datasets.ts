@@ -11,7 +11,7 @@ import { bindCallable } from './bind-callable';
 /** The server's own limit for reading and storing a load. */
 export const LOAD_TIMEOUT_MS = 540_000;
 /** For calls that may have to read a whole dataset. */
-const WHOLE_DATASET = { timeoutMs: 120_000 };
+export const WHOLE_DATASET = { timeoutMs: 120_000 };
 
 export const createDataset = bindCallable('createDataset');
 export const renameDataset = bindCallable('renameDataset');

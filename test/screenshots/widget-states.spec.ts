@@ -93,7 +93,8 @@ test('a calculated field that widgets need', async ({ page, team: { analyst, wor
   await createDashboard(analyst, workspaceId, { widgets });
   await openApp(page, analyst, { path: `/datasets/${datasetId}` });
 
-  await getButton(page, 'Delete Gross').tap();
+  await getButton(page, 'Settings of Gross').tap();
+  await getButton(page, 'Delete').tap();
   await page.getByText('Gross by region').waitFor();
   await captureScreen(page, 'formula-delete');
   await getButton(page, 'Cancel').tap();

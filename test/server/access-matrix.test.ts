@@ -76,6 +76,17 @@ async function addUpload({ workspaceId }) {
   return part;
 }
 
+async function addLookupSource({ workspaceId }) {
+  const lookupDatasetId = await createDataset(users.owner, workspaceId);
+  return { lookupDatasetId, field: 'day', lookupField: 'day', fields: ['region'] };
+}
+
+async function addLookup(input) {
+  await users.owner.call('saveLookup', input);
+  const dataset = await getDatabase().doc(`datasets/${input.datasetId}`).get();
+  return { lookupId: dataset.get('lookups')[0].id };
+}
+
 const addLoaderKey = (input) => users.owner.call('createLoaderKey', input);
 const archiveDataset = (input) => users.owner.call('archiveDataset', input);
 const addMetric = ({ datasetId }) => users.owner.call('saveMetric', { datasetId, ...ROW_COUNT_METRIC });
@@ -100,6 +111,11 @@ const CASES = [
   ['editRows', EDITORS, { corrections: [], addedRows: [['East', 1, null]] }, [addDataset]],
   ['setDatasetKey', EDITORS, { fields: ['day'] }, [addDataset]],
   ['setMainDate', EDITORS, { field: 'day' }, [addDataset]],
+  ['saveField', EDITORS, { name: 'rep' }, [addDataset]],
+  ['previewFieldType', EDITORS, { name: 'amount', type: 'text' }, [addDataset]],
+  ['deleteField', EDITORS, { name: 'amount' }, [addDataset]],
+  ['saveLookup', EDITORS, {}, [addDataset, addLookupSource]],
+  ['removeLookup', EDITORS, {}, [addDataset, addLookupSource, addLookup]],
   ['getDatasetLimits', BUILDERS, {}],
   ['deleteArchivedDataset', EDITORS, {}, [addDataset, archiveDataset]],
   ['undoLoad', EDITORS, {}, [addDataset]],
@@ -148,6 +164,7 @@ const CASES = [
   ['aggregate', MEMBERS, { kind: 'facets' }, ON_WIDGET],
   ['aggregate', EDITORS, { kind: 'facets', isPublished: false }, ON_WIDGET],
   ['aggregate', MEMBERS, { kind: 'values', field: 'region' }, ON_WIDGET],
+  ['aggregate', BUILDERS, { kind: 'lookup' }, [addDataset, addLookupSource]],
   ['aggregate', MEMBERS, { kind: 'renames', datasetIds: [] }],
 ];
 

@@ -1,4 +1,5 @@
-import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD } from '@dev/sample/dashboards';
+import { addProductLookup } from '@dev/sample/catalog';
+import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from '@dev/sample/dashboards';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { generateStock, STOCK_FIELDS } from '@dev/sample/stock';
 import { createDashboard, createDataset } from '@test/support/content';
@@ -10,10 +11,12 @@ const STOCK = { fields: STOCK_FIELDS, rows: generateStock() };
 
 test.each([
   ...ORDER_DASHBOARDS.map((dashboard) => ({ dashboard, dataset: ORDERS })),
+  { dashboard: SUPPLIER_DASHBOARD, dataset: ORDERS, addLookup: addProductLookup },
   { dashboard: STOCK_DASHBOARD, dataset: STOCK },
-])('every widget of the sample dashboard $dashboard.title has a result', async ({ dashboard, dataset }) => {
+])('every widget of the sample dashboard $dashboard.title has a result', async ({ dashboard, dataset, addLookup }) => {
   const { workspaceId, analyst, viewer } = await createTeam();
   const datasetId = await createDataset(analyst, workspaceId, dataset);
+  await addLookup?.(analyst, workspaceId, datasetId);
   const { widgetIds } = await createDashboard(analyst, workspaceId, bindDataset(dashboard, datasetId));
 
   const { results } = await viewer.call('aggregate', {

@@ -1,7 +1,7 @@
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
 import { dashboardSchema } from '@core/dashboards/dashboards';
 import { createNameMapper } from '@core/datasets/field-references';
-import { type Field, type FieldType, findField } from '@core/datasets/fields';
+import { type Field, type FieldType, findField, toQueryType } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { getCalendar } from '@core/time/time-zone';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
@@ -10,10 +10,10 @@ import { canReadDashboard } from '@core/workspaces/permissions';
 import { workspaceSchema } from '@core/workspaces/workspaces';
 
 import { requireModifiableDataset } from '../datasets/dataset-access';
+import { requireDatasetField } from '../datasets/fields/change-fields';
 import { linkDataset } from '../datasets/lookups/linked-dataset';
 import type { QueryScope } from '../engine/query/plan';
 import { planQuery } from '../engine/query/plan-query';
-import { requireField } from '../engine/table';
 import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { getWorkspaceRef, requireMember } from '../platform/membership';
@@ -32,19 +32,21 @@ function isAnswerable(widget: WidgetDefinition, scope: QueryScope): boolean {
 
 /** `scope` with the field `name` changed to `type`, or without that field if `type` is undefined. */
 function changeField(scope: QueryScope, name: string, type: FieldType | undefined): QueryScope {
-  const changedName = requireField(scope.fields, name).name;
+  // A looked-up field whose source is gone is no longer among them.
+  const changedName = findField(scope.fields, name)?.name;
   const fields = scope.fields.flatMap((field): Field[] => {
     if (field.name !== changedName) return [field];
-    return type ? [{ ...field, type }] : [];
+    return type ? [{ ...field, hasTime: false, ...toQueryType(type) }] : [];
   });
   return { ...scope, fields, mainDate: scope.mainDate?.name === changedName ? null : scope.mainDate };
 }
 
 export async function listBrokenWidgets(
-  { datasetId, name, type, isMetric }: ParsedInput<'listBrokenWidgets'>,
+  { datasetId, name, otherNames, type, isMetric }: ParsedInput<'listBrokenWidgets'>,
   { userId }: Caller,
 ): Promise<CallableOutput<'listBrokenWidgets'>> {
   const dataset = await requireModifiableDataset(datasetId, userId);
+  if (!isMetric) requireDatasetField(dataset, name);
   const { workspaceId } = dataset;
   const [member, workspace, dashboards, widgets] = await Promise.all([
     requireMember(workspaceId, userId, 'build'),
@@ -62,7 +64,7 @@ export async function listBrokenWidgets(
   };
   const changedScope = isMetric
     ? { ...scope, metrics: metrics.filter((metric) => metric !== findField(metrics, name)) }
-    : changeField(scope, name, type);
+    : [name, ...otherNames].reduce((changed: QueryScope, fieldName) => changeField(changed, fieldName, type), scope);
   const definitions = new Map(
     widgets.docs.map((doc) => [doc.id, widgetDefinitionSchema.safeParse(doc.data()).data]),
   );

@@ -3,11 +3,14 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { defineCallable } from '../platform/callable';
+import { previewFieldType } from './fields/retype-field';
+import { deleteField, saveField } from './fields/save-field';
 import { renewExpiredJobs, runDatasetJob } from './jobs/run-job';
 import { handleLoadRequest } from './loader/load-request';
 import { createLoaderKey, listLoaderKeys, revokeLoaderKey } from './loader/loader-keys';
 import { appendRows, createDataset } from './loads/append-rows';
 import { undoLoad } from './loads/undo-load';
+import { removeLookup, saveLookup } from './lookups/save-lookup';
 import {
   archiveDataset,
   deleteArchivedDataset,
@@ -41,6 +44,12 @@ export const datasetFunctions = {
   editRows: defineCallable('editRows', editRows, STORED_ROWS_OPTIONS),
   undoLoad: defineCallable('undoLoad', undoLoad, WHOLE_DATASET_OPTIONS),
   setDatasetKey: defineCallable('setDatasetKey', setDatasetKey, WHOLE_DATASET_OPTIONS),
+
+  saveField: defineCallable('saveField', saveField, WHOLE_DATASET_OPTIONS),
+  previewFieldType: defineCallable('previewFieldType', previewFieldType, WHOLE_DATASET_OPTIONS),
+  deleteField: defineCallable('deleteField', deleteField, STORED_ROWS_OPTIONS),
+  saveLookup: defineCallable('saveLookup', saveLookup, WHOLE_DATASET_OPTIONS),
+  removeLookup: defineCallable('removeLookup', removeLookup, STORED_ROWS_OPTIONS),
 
   renameDataset: defineCallable('renameDataset', renameDataset),
   setMainDate: defineCallable('setMainDate', setMainDate),

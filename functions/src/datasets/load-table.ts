@@ -9,7 +9,7 @@ import { concatenateColumns } from './segments/concatenate-columns';
 import { countRows, locateRuns, type Manifest } from './segments/manifest';
 import { loadRunColumn, loadRunStatistics } from './segments/read-runs';
 import { COLUMN_CONCURRENCY, RUN_CONCURRENCY } from './segments/run-store';
-import { getColumnAddress, type StoredDataset } from './stored-dataset';
+import { getColumnAddress, getColumnCacheKey, type StoredDataset } from './stored-dataset';
 
 interface JoinedColumn {
   manifest: Manifest;
@@ -71,7 +71,7 @@ export async function loadColumn(dataset: StoredDataset, field: DatasetField): P
   const address = getColumnAddress(dataset, field);
   if (manifest.runs.length === 1) return loadRunColumn(dataset.id, manifest.runs[0]!, address);
 
-  const cacheKey = [dataset.id, address.key, address.type].join('/');
+  const cacheKey = [dataset.id, getColumnCacheKey(address)].join('/');
   const previous = joinedColumns.get(cacheKey);
   if (previous && hasSameRows(previous.manifest, manifest)) return previous.column;
   const sharedRowCount = previous ? countSharedRows(previous.manifest, manifest) : 0;

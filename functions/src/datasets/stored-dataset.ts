@@ -1,16 +1,29 @@
+import { notationSchema } from '@core/api/fields';
 import { datasetSchema, listReferenceTargets } from '@core/datasets/datasets';
-import type { DatasetField, FieldType } from '@core/datasets/fields';
+import { type DatasetField, type FieldType, fieldTypeSchema } from '@core/datasets/fields';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { EMPTY_MANIFEST, manifestSchema } from './segments/manifest';
 
+const conversionSettingsSchema = z.object({ notation: notationSchema, timeZone: z.string() });
+export type ConversionSettings = z.infer<typeof conversionSettingsSchema>;
+
 /** `datasets/{id}` with the properties that only the server uses. */
 export const storedDatasetSchema = datasetSchema.extend({
   manifest: manifestSchema.default(EMPTY_MANIFEST),
   /** By column index: the id of the field that it holds, or null if that was deleted. Default: `fields`. */
   columnFieldIds: z.array(z.string().nullable()).nullable().default(null),
+  /** By column key: the column that the field had before its type changed. */
+  columnConversions: z
+    .record(
+      z.string(),
+      conversionSettingsSchema.extend({ sourceKey: z.string(), sourceType: fieldTypeSchema }),
+    )
+    .default({}),
+  /** Columns of earlier files that were left out on purpose, and are not proposed as fields again. */
+  ignoredColumns: z.array(z.string()).default([]),
   /** As in the version document. */
   namesVersion: z.int().default(0),
   /** Format 1 kept its single undo step here. The next change of rows moves it to the undo stack. */
@@ -25,6 +38,8 @@ export type DatasetChanges = Partial<
 export interface ColumnAddress {
   key: string;
   type: FieldType;
+  /** A run that lacks the column derives it from `source`. */
+  conversion?: ConversionSettings & { source: ColumnAddress };
 }
 
 /** Holds the batch id of the load that each row came from. */
@@ -48,8 +63,20 @@ function listColumnFieldIds({ columnFieldIds, fields }: StoredDataset): (string 
   return columnFieldIds ?? fields.map((field) => field.id);
 }
 
+function createAddress(dataset: StoredDataset, key: string, type: FieldType): ColumnAddress {
+  const conversion = dataset.columnConversions[key];
+  if (!conversion) return { key, type };
+  const { sourceKey, sourceType, ...settings } = conversion;
+  return { key, type, conversion: { ...settings, source: createAddress(dataset, sourceKey, sourceType) } };
+}
+
+/** Also tells apart the conversions that were tried for one key and never committed. */
+export function getColumnCacheKey(address: ColumnAddress): string {
+  return JSON.stringify(address);
+}
+
 export function getColumnAddress(dataset: StoredDataset, { id, type }: DatasetField): ColumnAddress {
-  return { key: String(listColumnFieldIds(dataset).indexOf(id)), type };
+  return createAddress(dataset, String(listColumnFieldIds(dataset).indexOf(id)), type);
 }
 
 /** The columns of whole rows: each field's, in field order, and then `BATCH_COLUMN`. */
@@ -63,11 +90,15 @@ function listDeletedFields(dataset: StoredDataset, next: StoredDataset): StoredD
   return [...dataset.deletedFields, ...deleted.map(({ id, name }) => ({ id, name }))];
 }
 
-/** An added field gets a column index that no run has, so it is blank. A removed one is recorded as deleted. */
+/** An added or retyped field gets a column index that no run has. A removed one is recorded as deleted. */
 export function applyDatasetChanges(dataset: StoredDataset, changes: DatasetChanges): StoredDataset {
   const next = { ...dataset, ...changes };
   const fieldIds = next.fields.map((field) => field.id);
-  const keptIds = listColumnFieldIds(dataset).map((id) => (id !== null && fieldIds.includes(id) ? id : null));
+  const getType = ({ fields }: StoredDataset, id: string | null) =>
+    fields.find((field) => field.id === id)?.type;
+  const keptIds = listColumnFieldIds(dataset).map((id) =>
+    getType(next, id) === getType(dataset, id) ? id : null,
+  );
   return {
     ...next,
     deletedFields: listDeletedFields(dataset, next),

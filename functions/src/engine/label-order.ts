@@ -3,6 +3,7 @@ import { range } from 'd3-array';
 import { FIRST_VALUE_CODE } from './dictionary';
 import { memoizeByColumn } from './memoize';
 import type { TextColumn } from './table';
+import { createPositionComparator, getValuePositions } from './value-order';
 
 const DIGIT_RUNS = /\d+/g;
 const PADDED_DIGIT_COUNT = 12;
@@ -20,17 +21,25 @@ function createApproximateKey(label: string): string {
     .replace(DIGIT_RUNS, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
 }
 
-/** The codes of a column's labels in alphabetical order, without the blank. */
-export const sortLabelCodes = memoizeByColumn(({ labels }: TextColumn) => {
+/** By the column's order of values, and otherwise alphabetically. */
+export function createTextComparator(column: TextColumn): (left: string, right: string) => number {
+  const comparePositions = createPositionComparator(getValuePositions(column));
+  return (left, right) => comparePositions(left, right) || compareAlphabetically(left, right);
+}
+
+/** The codes of a column's labels in the order of `createTextComparator`, without the blank. */
+export const sortLabelCodes = memoizeByColumn((column: TextColumn) => {
+  const { labels } = column;
+  const compareText = createTextComparator(column);
   const keys = labels.map(createApproximateKey);
   // The collator is slow, and a merge sort calls it far less often on nearly sorted input.
   const codes = range(FIRST_VALUE_CODE, labels.length)
     .sort((left, right) => (keys[left]! < keys[right]! ? -1 : Number(keys[left] !== keys[right])))
-    .sort((left, right) => compareAlphabetically(labels[left]!, labels[right]!) || left - right);
+    .sort((left, right) => compareText(labels[left]!, labels[right]!) || left - right);
   return new Int32Array(codes);
 });
 
-/** The alphabetical rank of each label, by code. */
+/** The rank of each label in `sortLabelCodes`, by code. */
 export const getLabelRanks = memoizeByColumn((column: TextColumn) => {
   const ranks = new Int32Array(column.labels.length);
   sortLabelCodes(column).forEach((code, rank) => (ranks[code] = rank));

@@ -14,6 +14,7 @@ import {
   type Table,
   type TextColumn,
 } from './table';
+import { hasValueOrder } from './value-order';
 
 type ColumnProfile = Omit<FieldProfile, keyof Field>;
 
@@ -55,7 +56,8 @@ const profileColumn = memoizeByColumn((column: Column) =>
 );
 
 export function profileField(table: Table, field: Field): FieldProfile {
-  return { ...field, ...profileColumn(getColumn(table, field)) };
+  const column = getColumn(table, field);
+  return { ...field, ...profileColumn(column), ...(hasValueOrder(column) && { hasValueOrder: true }) };
 }
 
 export function isYearColumn(column: Column): boolean {

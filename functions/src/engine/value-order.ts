@@ -1,6 +1,9 @@
 import type { DatasetField } from '@core/datasets/fields';
+import { findCalendarOrder } from '@core/datasets/value-order';
 
-import type { Table, TextColumn } from './table';
+import { FIRST_VALUE_CODE } from './dictionary';
+import { memoizeByColumn } from './memoize';
+import type { Column, Table, TextColumn } from './table';
 
 /** Encodings are cached by a column's identity, so a column keeps its ordered copy until the order changes. */
 const orderedColumns = new WeakMap<TextColumn, TextColumn>();
@@ -21,4 +24,22 @@ export function applyValueOrder(table: Table, fields: readonly DatasetField[]): 
     if (valueOrder && column?.type === 'text') columns.set(name, getOrderedColumn(column, valueOrder));
   }
   return { ...table, columns };
+}
+
+/** By label: its position in the field's own order, or else in the calendar. Empty if the values have no order. */
+export const getValuePositions = memoizeByColumn(({ labels, valueOrder }: TextColumn) => {
+  const order = valueOrder ?? findCalendarOrder(labels.slice(FIRST_VALUE_CODE)) ?? [];
+  return new Map(order.map((label, position) => [label, position]));
+});
+
+export function hasValueOrder(column: Column): boolean {
+  return column.type === 'text' && getValuePositions(column).size > 0;
+}
+
+/** Orders labels by `positions`. Those that it lacks come last, and are equal. */
+export function createPositionComparator(
+  positions: ReadonlyMap<string, number>,
+): (left: string, right: string) => number {
+  if (positions.size === 0) return () => 0;
+  return (left, right) => (positions.get(left) ?? positions.size) - (positions.get(right) ?? positions.size);
 }

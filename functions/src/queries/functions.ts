@@ -17,6 +17,7 @@ import { createResponseSizeCheck } from '../platform/response-size';
 import { queryChange } from './handlers/change';
 import { queryFacets, queryValues } from './handlers/facets';
 import { queryFormula } from './handlers/formula';
+import { queryLookup } from './handlers/lookup';
 import { queryProfile } from './handlers/profile';
 import { queryRenames } from './handlers/renames';
 import { queryRows } from './handlers/rows';
@@ -43,6 +44,7 @@ const HANDLERS: {
   facets: queryFacets,
   values: queryValues,
   renames: queryRenames,
+  lookup: queryLookup,
 };
 
 /** Generic, so that the compiler can match the request with its handler. */

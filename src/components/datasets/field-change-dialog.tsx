@@ -1,4 +1,5 @@
 import { flatGroup } from 'd3-array';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,12 +20,21 @@ interface FieldChangeDialogProps extends WidgetTitleProps {
   message: string;
   confirmLabel: string;
   isBusy: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Drawn above the widgets. */
+  children?: ReactNode;
 }
 
 /** Asks before a field is deleted or changes its type, and names the widgets that this breaks. */
-export function FieldChangeDialog({ change, getWidgetTitle, ...dialogProps }: FieldChangeDialogProps) {
+export function FieldChangeDialog({
+  change,
+  getWidgetTitle,
+  isConfirmDisabled,
+  children,
+  ...dialogProps
+}: FieldChangeDialogProps) {
   const { t } = useTranslation('analysis');
   const { data, isPending } = useBrokenWidgets(change);
   const { widgets = [], hiddenCount = 0 } = data ?? {};
@@ -38,7 +48,8 @@ export function FieldChangeDialog({ change, getWidgetTitle, ...dialogProps }: Fi
   }
 
   return (
-    <ConfirmDialog {...dialogProps} isOpen isDestructive isConfirmDisabled={isPending}>
+    <ConfirmDialog {...dialogProps} isOpen isDestructive isConfirmDisabled={isPending || isConfirmDisabled}>
+      {children}
       {renderSummary()}
       {flatGroup(widgets, ({ dashboardTitle }) => dashboardTitle).map(([dashboardTitle, entries]) => (
         <View key={dashboardTitle} accessible>

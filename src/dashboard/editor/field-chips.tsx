@@ -15,7 +15,7 @@ interface FieldChipsProps {
 export function FieldChips({ fields, selectedNames, onChange }: FieldChipsProps) {
   return (
     <ChipGroup>
-      {fields.map(({ name, type }) => {
+      {fields.filter(({ name, isHidden }) => !isHidden || selectedNames.includes(name)).map(({ name, type }) => {
         const isSelected = selectedNames.includes(name);
         const otherNames = selectedNames.filter((selectedName) => selectedName !== name);
         return (

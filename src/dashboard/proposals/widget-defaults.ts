@@ -18,12 +18,13 @@ const DEFAULT_TOP_COUNT = 10;
 
 export function getDefaultAggregation(measure: FieldProfile | undefined): WidgetDefinition['aggregation'] {
   if (measure?.type !== 'number') return 'count';
+  if (measure.isLookedUp) return 'max';
   return getFieldRole(measure) === 'additive' ? 'sum' : 'avg';
 }
 
 /** The options that keep a chart over `dimension` readable. */
 export function getDimensionOptions(type: WidgetType, dimension: FieldProfile): WidgetOptions {
-  if (dimension.type === 'date') return {};
+  if (dimension.type === 'date' || dimension.hasValueOrder) return {};
   const isNumber = dimension.type === 'number';
   const hasManyGroups = dimension.distinctCount > MAX_DEFAULT_BAR_COUNT;
   if (isNumber && hasManyGroups && !hasCodeValues(dimension)) return { isBinned: true };

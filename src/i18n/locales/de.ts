@@ -6,6 +6,7 @@ import { charts } from './de/charts';
 import { common } from './de/common';
 import { datasets } from './de/datasets';
 import { editor } from './de/editor';
+import { fields } from './de/fields';
 import { filters } from './de/filters';
 import { images } from './de/images';
 import { imports } from './de/imports';
@@ -24,6 +25,7 @@ export const de = {
   common,
   datasets,
   editor,
+  fields,
   filters,
   images,
   imports,

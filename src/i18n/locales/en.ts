@@ -6,6 +6,7 @@ import { charts } from './en/charts';
 import { common } from './en/common';
 import { datasets } from './en/datasets';
 import { editor } from './en/editor';
+import { fields } from './en/fields';
 import { filters } from './en/filters';
 import { images } from './en/images';
 import { imports } from './en/imports';
@@ -24,6 +25,7 @@ export const en = {
   common,
   datasets,
   editor,
+  fields,
   filters,
   images,
   imports,

@@ -6,6 +6,7 @@ import { charts } from './es/charts';
 import { common } from './es/common';
 import { datasets } from './es/datasets';
 import { editor } from './es/editor';
+import { fields } from './es/fields';
 import { filters } from './es/filters';
 import { images } from './es/images';
 import { imports } from './es/imports';
@@ -24,6 +25,7 @@ export const es = {
   common,
   datasets,
   editor,
+  fields,
   filters,
   images,
   imports,

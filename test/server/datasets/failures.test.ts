@@ -105,12 +105,27 @@ describe.each([
 test.each([
   ['an undo', ({ undoLatestLoad }) => undoLatestLoad()],
   ['setting a key', ({ call }) => call('setDatasetKey', { fields: ['Order ID'] })],
+  ['adding a field', ({ call }) => call('saveField', { name: 'Rep' })],
+  ['a rename', ({ call }) => call('saveField', { name: 'Amount', newName: 'Net' })],
+  ['a change of type', ({ call }) => call('saveField', { name: 'Amount', type: 'text' })],
+  ['deleting a field', ({ call }) => call('deleteField', { name: 'Amount' })],
 ])('%s that fails at its commit changes nothing', async (_label, sendChange) => {
   const fixture = await setUpDataset([STORED_ROW]);
   const original = await readRowState(fixture.datasetId);
   vi.spyOn(Transaction.prototype, 'set').mockImplementationOnce(throwFailure);
   await expect(sendChange(fixture)).rejects.toThrow('Injected failure');
   expect(await readRowState(fixture.datasetId)).toEqual(original);
+});
+
+test('a rewrite that fails after a change of type loses nothing, and is completed by the next job', async () => {
+  const { call, datasetId, readRows } = await setUpDataset([STORED_ROW]);
+  await call('saveField', { name: 'Amount', type: 'text' });
+  interceptSegmentWrite(throwFailure, { skipCount: 1 });
+  await expect(runJobs(datasetId)).rejects.toThrow('Injected failure');
+  expect(await readRows()).toEqual([['A-1', '10', '2026-06-01']]);
+  await runJobs(datasetId);
+  await collectGarbage(datasetId);
+  expect(await readRows()).toEqual([['A-1', '10', '2026-06-01']]);
 });
 
 test('a load that fails on lock contention is reported as retryable', async () => {

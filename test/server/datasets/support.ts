@@ -34,7 +34,7 @@ export async function readAmounts(datasetId) {
 }
 
 /** Loads `rows` as the loader does once it has parsed its file. */
-async function loadRows({ userId }, datasetId, rows, request = {}) {
+export async function loadRows({ userId }, datasetId, rows, request = {}) {
   const target = await openExistingTarget(datasetId, userId);
   return commitLoad(target, {
     mode: 'append',

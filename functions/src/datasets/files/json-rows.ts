@@ -1,5 +1,5 @@
 import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
-import { getFieldKey } from '@core/datasets/fields';
+import { findField, getFieldKey } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 
 import { askAboutCells, checkRowCount, type ReadColumn } from './columns/read-column';
@@ -97,7 +97,12 @@ export function readJsonRows(
 /** For callables that take rows and no options, whose refusal is therefore the cause alone. */
 export function parseJsonRows(jsonRows: unknown, settings: JsonSettings): ParsedRows {
   const log = new QuestionLog({});
-  const { rows } = readJsonRows(jsonRows, settings, log);
+  // Unlike a file, a call means the field that has a name now.
+  const fields = settings.fields.map((field) => ({
+    ...field,
+    aliases: field.aliases?.filter((alias) => !findField(settings.fields, alias)),
+  }));
+  const { rows } = readJsonRows(jsonRows, { ...settings, fields }, log);
   const [question] = log.openQuestions;
   if (question) throw new DomainError(question.reason, question.parameters);
   return rows;

@@ -1,8 +1,8 @@
-import type { Field } from '@core/datasets/fields';
+import type { DatasetField, Field } from '@core/datasets/fields';
 import type { Answer, ReadOptions } from '@core/datasets/file-reading';
 
 /** A field of a new dataset has no `id` yet; its name will become its id. */
-export type TargetField = Field & { id?: string };
+export type TargetField = Field & Partial<Pick<DatasetField, 'id' | 'aliases' | 'addedAtVersion'>>;
 
 export interface ReadSettings {
   /** Guessed from the file when undefined. */

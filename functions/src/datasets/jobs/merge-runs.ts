@@ -27,10 +27,10 @@ function collectMergeableRuns(runs: readonly Run[]): Run[] {
   return selected;
 }
 
-/** A run of format 1, or else small neighbours. Empty if nothing needs rewriting. */
+/** A run that is outdated or of format 1, or else small neighbours. Empty if nothing needs rewriting. */
 export function selectRunsToMerge(runs: readonly Run[]): Run[] {
-  const format1Run = runs.find((run) => run.format1);
-  if (format1Run) return [format1Run];
+  const outdatedRun = runs.find((run) => run.format1 ?? run.isOutdated);
+  if (outdatedRun) return [outdatedRun];
   for (let end = runs.length; end >= MIN_MERGED_RUNS; end--) {
     const selected = collectMergeableRuns(runs.slice(0, end));
     if (selected.length >= MIN_MERGED_RUNS) return selected;

@@ -1,4 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { LoadResult } from '@core/api/datasets';
+import { listFields } from '@core/datasets/datasets';
 import type { Load, RowCounts } from '@core/datasets/loads';
 import { DomainError } from '@core/errors/domain-error';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
@@ -73,6 +76,12 @@ async function checkLoad(
   if (isSameBatch) return { ...state, isDuplicate: true };
   if (batch.exists || target.isNew) throw new DomainError('batchIdReused', { batchId: load.batchId });
   if (getColumnSignature(state.dataset) !== getColumnSignature(target.dataset))
+    throw new DomainError('datasetChanged');
+  // The load's list of fields would undo any change that was made to them meanwhile.
+  if (
+    load.datasetChanges?.fields &&
+    !isDeepStrictEqual(listFields(state.dataset), listFields(target.dataset))
+  )
     throw new DomainError('datasetChanged');
   const isLatest = load.contentDigest === state.dataset.manifest.latestDigest;
   return { ...state, isDuplicate: load.isComparedWithLatest === true && isLatest };

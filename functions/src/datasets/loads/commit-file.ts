@@ -1,9 +1,11 @@
 import type { LoadResult } from '@core/api/datasets';
+import { type ColumnChoice, MAX_COLUMN_CHOICES } from '@core/datasets/column-choices';
 import { mergeAnswers, type ReadOptions } from '@core/datasets/file-reading';
 
+import { planColumnChoices } from '../fields/column-choices';
 import type { FileRows } from '../files/read-table';
 import { loadTable } from '../load-table';
-import type { DatasetChanges, StoredDataset } from '../stored-dataset';
+import { applyDatasetChanges, type DatasetChanges, type StoredDataset } from '../stored-dataset';
 import { commitLoad, type LoadRequest } from './commit-load';
 import type { LoadTarget } from './load-target';
 
@@ -41,11 +43,16 @@ function getDatasetChanges(dataset: StoredDataset, { answers, fields }: FileRows
 export async function commitFile(
   target: LoadTarget,
   { bytes, contentType, options }: { bytes: Buffer; contentType: string; options: ReadOptions },
-  request: Omit<LoadRequest, 'rows' | 'datasetChanges'>,
+  {
+    columnChoices = [],
+    ...request
+  }: Omit<LoadRequest, 'rows' | 'datasetChanges'> & { columnChoices?: ColumnChoice[] },
 ): Promise<LoadResult> {
   // Imported on use, which keeps the file parsers out of every other function's cold start.
   const { readTable } = await import('../files/read-table');
-  const { dataset, timeZone, isNew } = target;
+  const { timeZone, isNew } = target;
+  const columnChanges = planColumnChoices(target.dataset, columnChoices);
+  const dataset = applyDatasetChanges(target.dataset, columnChanges);
   const rows = await readTable(bytes, {
     ...getDatasetReadSettings(dataset),
     contentType,
@@ -57,6 +64,10 @@ export async function commitFile(
     ...request,
     rows,
     overlap: options.overlap,
-    datasetChanges: getDatasetChanges(dataset, rows),
+    datasetChanges: {
+      ...columnChanges,
+      ...getDatasetChanges(dataset, rows),
+      ...(isNew && { ignoredColumns: rows.skippedColumns.slice(0, MAX_COLUMN_CHOICES) }),
+    },
   });
 }

@@ -9,6 +9,7 @@ import { sum } from 'd3-array';
 import { buildColumn } from '../../engine/build-column';
 import type { ParsedRows } from '../files/parsed-rows';
 import { applyProposedKey, checkIncomingKeys, describeKey } from '../rows/dataset-key';
+import { matchByValues } from '../rows/match-by-values';
 import {
   findChangedRows,
   type IncomingRows,
@@ -35,10 +36,12 @@ export interface LoadInput {
 /** Encodes `rows` and digests their values, so that two spellings of the same rows are the same content. */
 export function prepareInput(fields: readonly DatasetField[], rows: ParsedRows): LoadInput {
   const columns = rows.columns.map(buildColumn);
+  // A file keeps its digest when the dataset gains a field that the file lacks.
+  const isDigested = (_item: unknown, index: number) => fields[index]?.addedAtVersion === undefined || !rows.absentFieldIndexes?.includes(index);
   const digest = createHash('sha256').update(
-    JSON.stringify(fields.map(({ id, type }) => ({ name: id, type }))),
+    JSON.stringify(fields.filter(isDigested).map(({ id, type }) => ({ name: id, type }))),
   );
-  for (const column of columns) {
+  for (const column of columns.filter(isDigested)) {
     if (column.type === 'number') digest.update(column.values);
     else
       digest
@@ -57,11 +60,7 @@ export function prepareInput(fields: readonly DatasetField[], rows: ParsedRows):
 
 /** Pairs rows by the dataset's key, or without one by all their values. */
 async function pairRows(dataset: StoredDataset, incoming: IncomingRows) {
-  const matches = await matchRows(
-    dataset,
-    incoming,
-    dataset.key.length > 0 ? getKeyFields(dataset) : dataset.fields,
-  );
+  const matches = await (dataset.key.length > 0 ? matchRows(dataset, incoming, getKeyFields(dataset)) : matchByValues(dataset, incoming));
   const isMatched = markMatchedRows(matches, incoming.rowCount);
   return { matches, isMatched, newRows: listRowRange(0, incoming.rowCount).filter((row) => !isMatched[row]) };
 }
@@ -111,10 +110,8 @@ async function planMerge(
   keptFieldIndexes: readonly number[],
 ) {
   const { matches, newRows } = await getPairs(dataset);
-  const comparedFields = dataset.fields.filter(
-    ({ id }, index) =>
-      dataset.key.length > 0 && !dataset.key.includes(id) && !keptFieldIndexes.includes(index),
-  );
+  const canDiffer = ({ id, addedAtVersion }: DatasetField) => (dataset.key.length > 0 ? !dataset.key.includes(id) : addedAtVersion !== undefined);
+  const comparedFields = dataset.fields.filter((field, index) => canDiffer(field) && !keptFieldIndexes.includes(index));
   const edits = await findChangedRows(dataset, incoming, matches, comparedFields);
   return { matches, change: { edits, keptFieldIndexes, addedRows: newRows } };
 }

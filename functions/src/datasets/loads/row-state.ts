@@ -134,7 +134,7 @@ export async function writeRowState(
     undoManifest: null,
     undoableLoadId: undoSteps[0]?.loadId ?? null,
     undoableLoadCount: undoSteps.length,
-    updatedAt: Date.now(),
+    updatedAt: next.datasetChanges?.updatedAt ?? Date.now(),
   });
   transaction.set(getUndoStackRef(dataset.id), { steps: undoSteps });
   writeRunReferences(transaction, state, { manifest, undoSteps });

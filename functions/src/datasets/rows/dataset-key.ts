@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { ParsedInput } from '@core/api/callables';
 import { getKeyFields } from '@core/datasets/datasets';
 import { type DatasetField, findField } from '@core/datasets/fields';
@@ -11,6 +13,7 @@ import { retryOnConflict } from '../../platform/conditional-commit';
 import { requireModifiableDataset } from '../dataset-access';
 import { loadColumn } from '../load-table';
 import { commitAsUser, readRowState, writeIfUnchanged } from '../loads/row-state';
+import { readDependentDatasets } from '../lookups/lookup-graph';
 import { computeStatistics } from '../segments/column-statistics';
 import { createValueReader } from '../segments/column-values';
 import { NO_ROW, RowIndex } from '../segments/row-index';
@@ -102,6 +105,13 @@ export async function setDatasetKey({ datasetId, fields }: ParsedInput<'setDatas
     const key = resolveKey(dataset, fields);
     const error = isKeyImplied(key, dataset.key) ? null : await findStoredKeyError({ ...dataset, key });
     if (error) throw error;
-    await commitAsUser(state, userId, (transaction) => writeIfUnchanged(transaction, state, { key }));
+    await commitAsUser(state, userId, async (transaction) => {
+      const dependent = (await readDependentDatasets(transaction, datasetId)).find(
+        ({ archivedAt, lookups }) =>
+          archivedAt === null && lookups.some((lookup) => lookup.datasetId === datasetId && !isDeepStrictEqual(key, [lookup.keyFieldId])),
+      );
+      if (dependent) throw new DomainError('keyInLookup', { dataset: dependent.name });
+      writeIfUnchanged(transaction, state, { key });
+    });
   });
 }

@@ -9,7 +9,7 @@ import type { Run } from '../segments/manifest';
 import { loadFieldStatistics, loadRunColumns } from '../segments/read-runs';
 import { areRowsEqual, hashRows, NO_ROW, RowIndex } from '../segments/row-index';
 import { RUN_CONCURRENCY } from '../segments/run-store';
-import { getColumnAddress, type StoredDataset } from '../stored-dataset';
+import { getColumnAddress, getColumnCacheKey, type StoredDataset } from '../stored-dataset';
 
 /** Rows that are not stored yet. */
 export interface IncomingRows {
@@ -64,17 +64,20 @@ function loadRunHashes(
   run: Run,
   fields: readonly DatasetField[],
 ): Promise<Int32Array> {
-  const cacheKey = [dataset.id, run.id, ...fields.map((field) => getColumnAddress(dataset, field).key)].join(
-    '/',
-  );
+  const cacheKey = [
+    dataset.id,
+    run.id,
+    ...fields.map((field) => getColumnCacheKey(getColumnAddress(dataset, field))),
+  ].join('/');
   return hashCache.getOrLoad(cacheKey, async () => hashRows(await loadRunColumns(dataset, run, fields)));
 }
 
-/** Pairs incoming and stored rows that are equal in `fields`, one to one and in order. */
+/** Pairs incoming and stored rows that are equal in `fields`, one to one and in order, except stored rows of `taken`. */
 export async function matchRows(
   dataset: StoredDataset,
   incoming: IncomingRows,
   fields: readonly DatasetField[],
+  taken?: RowMatches,
 ): Promise<RowMatches> {
   const columns = selectColumns(dataset, incoming, fields);
   const runs = await findCandidateRuns(dataset, fields, columns);
@@ -91,7 +94,9 @@ export async function matchRows(
     const hashes = hashesByRun[runIndex]!;
     if (!hashes.some((hash) => index.hasHash(hash))) continue;
     const readers = (await loadRunColumns(dataset, run, fields)).map(createValueReader);
+    const takenRows = taken?.get(run);
     const pairedRows = hashes.map((hash, storedRow) => {
+      if (takenRows && takenRows[storedRow] !== NO_ROW) return NO_ROW;
       const firstRow = index.findFirstRow(hash, readers, storedRow);
       const row = firstRow === NO_ROW ? NO_ROW : unpairedRows[firstRow]!;
       if (row !== NO_ROW) unpairedRows[firstRow] = index.nextEqualRows[row]!;

@@ -13,6 +13,8 @@ const runSchema = z.object({
   id: z.string(),
   rowCount: z.int(),
   byteCount: z.int(),
+  /** It may hold the values of a field that has since been deleted or given another type. */
+  isOutdated: z.boolean().optional(),
   /** Present if format 1 wrote the run, which then has no bounds and no document of its own. */
   format1: z
     .object({ segmentCounts: z.array(z.int()), lineageId: z.string().nullable(), firstPosition: z.int() })

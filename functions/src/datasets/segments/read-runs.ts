@@ -6,7 +6,14 @@ import { type Column, getColumnType } from '../../engine/table';
 import { estimateBytes } from '../../memory/estimate-bytes';
 import { createSharedCache } from '../../memory/shared-cache';
 import { parseDocument } from '../../platform/firebase';
-import { BATCH_COLUMN, type ColumnAddress, getColumnAddress, type StoredDataset } from '../stored-dataset';
+import { convertColumn } from '../fields/convert-column';
+import {
+  BATCH_COLUMN,
+  type ColumnAddress,
+  getColumnAddress,
+  getColumnCacheKey,
+  type StoredDataset,
+} from '../stored-dataset';
 import { decodeColumn } from './column-codec';
 import { type ColumnStatistics, computeStatistics } from './column-statistics';
 import { createBlankColumn } from './column-values';
@@ -37,21 +44,24 @@ function loadRunDocument(datasetId: string, run: Run): Promise<RunDocument> {
   );
 }
 
-function getCacheKey(datasetId: string, run: Run, { key, type }: ColumnAddress): string {
-  return [datasetId, run.id, key, type].join('/');
+function getCacheKey(datasetId: string, run: Run, address: ColumnAddress): string {
+  return [datasetId, run.id, getColumnCacheKey(address)].join('/');
 }
 
-/** Bypasses the column cache. A column that the run lacks is blank. */
+/** Bypasses the column cache. A column that the run lacks is converted from an earlier one, or blank. */
 export async function readRunColumn(
   datasetId: string,
   run: Run,
-  { key, type }: ColumnAddress,
+  { key, type, conversion }: ColumnAddress,
 ): Promise<Column> {
   if (run.format1 && key === BATCH_COLUMN.key)
     return readFormat1BatchIds(datasetId, run.rowCount, run.format1);
   const segmentCount = run.format1
     ? run.format1.segmentCounts[Number(key)]
     : (await loadRunDocument(datasetId, run)).columns[key]?.segmentCount;
+  if (!segmentCount && conversion) {
+    return convertColumn(await readRunColumn(datasetId, run, conversion.source), type, conversion);
+  }
   if (!segmentCount) return createBlankColumn(type, run.rowCount);
 
   const bytes = await readSegments(getSegmentCollection(datasetId), `${run.id}_${key}`, segmentCount);

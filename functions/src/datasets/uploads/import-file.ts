@@ -8,9 +8,8 @@ import type { Caller } from '../../platform/callable';
 import { requireMember } from '../../platform/membership';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { requireModifiableDataset } from '../dataset-access';
-import { commitFile, getDatasetReadSettings } from '../loads/commit-file';
+import { commitFile } from '../loads/commit-file';
 import { openExistingTarget, openNewTarget, readTimeZone } from '../loads/load-target';
-import { previewLoad } from '../loads/preview-load';
 import type { StoredDataset } from '../stored-dataset';
 import {
   checkUploadSize,
@@ -73,17 +72,24 @@ export async function inspectUpload(input: ParsedInput<'inspectUpload'>, { userI
   const dataset = input.datasetId ? await requireModifiableDataset(input.datasetId, userId) : null;
   if (dataset) checkSameWorkspace(upload, dataset);
   await consumeRateLimit(INSPECT_LIMIT, userId);
-  const { inspectTable } = await import('../files/read-table');
-  const { preview, rows } = await inspectTable(await readUploadBytes(upload), {
+  const bytes = await readUploadBytes(upload);
+  const settings = {
     contentType: upload.contentType,
-    ...(dataset
-      ? getDatasetReadSettings(dataset)
-      : { fields: input.fields ?? undefined, isNewDataset: true }),
     fieldTypes: input.fieldTypes,
     timeZone: await readTimeZone(upload.workspaceId),
     options: input.options,
+  };
+  if (dataset) {
+    const { inspectForDataset } = await import('./inspect-for-dataset');
+    return inspectForDataset(bytes, dataset, settings, input.columnChoices);
+  }
+  const { inspectTable } = await import('../files/read-table');
+  const { preview } = await inspectTable(bytes, {
+    ...settings,
+    fields: input.fields ?? undefined,
+    isNewDataset: true,
   });
-  return { ...preview, load: dataset && rows?.rowCount ? await previewLoad(dataset, rows) : null };
+  return { ...preview, columnChoices: [], load: null };
 }
 
 /** The upload outlives its commit, so that a caller who lost the response can repeat the call. */
@@ -99,7 +105,9 @@ export async function commitUpload(
   checkSameWorkspace(upload, loadTarget.dataset);
   const file = { bytes: await readUploadBytes(upload), contentType: upload.contentType, options };
   return commitFile(loadTarget, file, {
-    ...(target.mode === 'create' ? { mode: 'append' } : { mode: target.mode, key: target.key }),
+    ...(target.mode === 'create'
+      ? { mode: 'append' }
+      : { mode: target.mode, key: target.key, columnChoices: target.columnChoices }),
     batchId: uploadId,
     source: 'import',
     sourceName: upload.fileName,

@@ -30,10 +30,13 @@ function holdsCodes({ distinctCount, valueCount, min, max }: FieldProfile): bool
 /** The fields whose type and name let them explain a change in `metric`. Only these need to be loaded. */
 export function listCandidateFields(fields: readonly Field[], metric: Metric): Field[] {
   const isMeasure = (field: Field) => metric.inputs.some(({ name }) => name === field.name);
-  return fields.filter(
-    (field) =>
-      field.type === 'text' || (field.type === 'number' && !isMeasure(field) && !isNamedLikeQuantity(field)),
-  );
+  return fields
+    .filter(({ isHidden }) => !isHidden)
+    .filter(
+      (field) =>
+        field.type === 'text' ||
+        (field.type === 'number' && !isMeasure(field) && !isNamedLikeQuantity(field)),
+    );
 }
 
 /** The `candidates` that hold categories or number codes. An identifier fits any change and explains none. */

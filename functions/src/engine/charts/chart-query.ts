@@ -23,7 +23,7 @@ export interface ChartQuery {
   selection: Selection;
   groupings?: DimensionGroupings;
   options: Pick<Query<'chart'>, 'comparison' | 'transform' | 'isMix'> &
-    Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order: GroupOrder };
+    Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order?: GroupOrder };
   pageIndex: number;
 }
 

@@ -4,9 +4,10 @@ import { OTHER_LABEL } from '@core/queries/results';
 
 import type { Aggregate } from '../aggregate';
 import { BLANK_CODE, decodeLabel } from '../dictionary';
-import { compareAlphabetically } from '../label-order';
+import { compareAlphabetically, createTextComparator } from '../label-order';
 import { isYearColumn } from '../profile';
 import type { Column } from '../table';
+import { hasValueOrder } from '../value-order';
 import type { Axis, GroupHeader } from './axis';
 
 type CodeComparator = (left: number, right: number) => number;
@@ -60,11 +61,18 @@ function findHighestCodes({ rowCounts }: Aggregate, limit: number): number[] {
     .slice(0, limit);
 }
 
-/** Keeps `topCount` values by name and merges the rest into Other, unless the rest is a single value. */
+function getDefaultOrder(column: Column): Omit<GroupOrder, 'index'> {
+  return hasValueOrder(column) ? { by: 'dimension', direction: 'asc' } : { by: 'metric', direction: 'desc' };
+}
+
+/**
+ * Keeps `topCount` values by name and merges the rest into Other, unless the rest is a single value.
+ * Without `order`, they run in their own order if they have one, and otherwise from the largest.
+ */
 export function createRankedAxis(
   column: Column,
   byValue: Aggregate,
-  { order, topCount }: { order: Omit<GroupOrder, 'index'>; topCount: number },
+  { order = getDefaultOrder(column), topCount }: { order?: Omit<GroupOrder, 'index'>; topCount: number },
 ): Axis {
   const breakTie = createLabelComparator(column, compareCodeUnits);
   const keepsSmallest = order.by === 'metric' && order.direction === 'asc';
@@ -76,7 +84,12 @@ export function createRankedAxis(
   const hasOther = topCodes.length > topCount + 1;
   const namedCodes = hasOther ? topCodes.slice(0, topCount) : topCodes;
   if (order.by === 'dimension') {
-    namedCodes.sort(createLabelComparator(column, compareAlphabetically));
+    namedCodes.sort(
+      createLabelComparator(
+        column,
+        column.type === 'text' ? createTextComparator(column) : compareAlphabetically,
+      ),
+    );
     if (order.direction === 'desc') namedCodes.reverse();
   }
 

@@ -42,7 +42,6 @@ export function computeSeries(
   { axis, total }: { axis: Axis; total: number | null },
 ): Series[] {
   const seriesAxis = createRankedAxis(splitColumn, aggregateItems(bySplit), {
-    order: { by: 'metric', direction: 'desc' },
     topCount: MAX_SERIES - 1,
   });
   const seriesCount = seriesAxis.headers.length;

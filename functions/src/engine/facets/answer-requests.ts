@@ -101,7 +101,7 @@ export async function answerFacetsRequest(
   const calendar = datasets[0]?.calendar;
   if (!calendar) return { datasets: [], fields: [], facets: [], rowCount: 0 };
 
-  const fields = listFilterableFields(datasets);
+  const fields = listFilterableFields(datasets, request.selections);
   const [rowCount, facets] = await Promise.all([
     countMatchingRows(datasets, request, scans),
     pMap(

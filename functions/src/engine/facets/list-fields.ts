@@ -2,6 +2,7 @@ import { sort } from 'd3-array';
 
 import { type FilterableField, getFacetKey } from '@core/api/facets';
 import { type Field, type FieldType, getFieldKey } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 import { getWidgetFieldNames } from '@core/widgets/widget-fields';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
@@ -36,10 +37,18 @@ function getChartedFieldNames(dataset: GrantedDataset) {
   ];
 }
 
-/** Charted fields, then those that widgets use otherwise, then the rest. Within each: dates, text, numbers. */
-export function listFilterableFields(datasets: readonly GrantedDataset[]): FilterableField[] {
+/**
+ * Charted fields, then those that widgets use otherwise, then the rest. Within each: dates, text, numbers.
+ * A hidden field is listed only while one of `selections` is on it.
+ */
+export function listFilterableFields(
+  datasets: readonly GrantedDataset[],
+  selections: readonly Filter[],
+): FilterableField[] {
+  const selectedKeys = toFieldKeys(selections.map(({ field }) => field));
   const fields = new Map<string, FilterableField>();
-  for (const [key, { name, type }] of datasets.flatMap((dataset) => [...getOpenFields(dataset)])) {
+  for (const [key, { name, type, isHidden }] of datasets.flatMap((dataset) => [...getOpenFields(dataset)])) {
+    if (isHidden && !selectedKeys.has(getFieldKey(name))) continue;
     const field = fields.get(key) ?? { name, type, datasetCount: 0 };
     fields.set(key, { ...field, datasetCount: field.datasetCount + 1 });
   }

@@ -14,6 +14,7 @@ import { listAllRows } from '../kernels/filter-rows';
 import { sortRange } from '../kernels/sort-range';
 import { countRows } from '../scans';
 import type { TextColumn } from '../table';
+import { createPositionComparator, getValuePositions } from '../value-order';
 import { countDomain, type FieldRows } from './field-rows';
 import { searchLabels } from './label-search';
 
@@ -63,15 +64,20 @@ function tallyValues(parts: readonly TextRows[], search: string): Tally {
   return tallies.length === 1 ? tallies[0]! : mergeTallies(tallies);
 }
 
-/** The entries from rank `start` up to `end`, by descending score and then by label. */
+/** The entries from rank `start` up to `end`: in the field's own order, by descending score, and by label. */
 function rankValues(
+  parts: readonly TextRows[],
   { codes, labels, counts }: Tally,
   scores: Int32Array,
   start: number,
   end: number,
 ): ValueCount[] {
+  const positions = parts.map(({ column }) => getValuePositions(column)).find(({ size }) => size > 0);
+  const comparePositions = createPositionComparator(positions ?? new Map());
   const compare = (left: number, right: number) =>
-    scores[right]! - scores[left]! || (labels[left]! < labels[right]! ? -1 : Number(left !== right));
+    comparePositions(labels[left]!, labels[right]!) ||
+    scores[right]! - scores[left]! ||
+    (labels[left]! < labels[right]! ? -1 : Number(left !== right));
   return Array.from(sortRange(codes, compare, start, end), (code) => ({
     value: labels[code] === '' ? null : labels[code]!,
     count: counts[code]!,
@@ -100,7 +106,7 @@ export function computeTextFacet(
     type: 'text',
     name,
     valueCount,
-    values: rankValues(tally, scores, 0, MAX_FACET_VALUES),
+    values: rankValues(parts, tally, scores, 0, MAX_FACET_VALUES),
     pinnedValues: [...pickedValues, ...(hasBlanks ? [null] : [])].map((value) => countValue(parts, value)),
   };
 }
@@ -114,6 +120,6 @@ export function searchValues(
   const start = pageIndex * VALUES_PER_PAGE;
   return {
     matchCount: tally.codes.length,
-    values: rankValues(tally, tally.counts, start, start + VALUES_PER_PAGE),
+    values: rankValues(parts, tally, tally.counts, start, start + VALUES_PER_PAGE),
   };
 }

@@ -1,7 +1,7 @@
 import { type Field, findField } from '@core/datasets/fields';
 import type { NamedMetric } from '@core/metrics/metrics';
 import { isBudgetTarget, type MetricTarget } from '@core/metrics/targets';
-import type { AggregateName } from '@core/queries/aggregations';
+import { acceptsLookedUpField, type AggregateName } from '@core/queries/aggregations';
 
 import { AGGREGATE_FUNCTIONS, isAggregateName } from '../aggregations/registry';
 import { bindFormula, type Formula } from '../formulas/compile-formula';
@@ -76,9 +76,8 @@ function requireNumberFields(node: CallNode, { fields }: MetricScope): void {
   }
 }
 
-/** A looked-up value repeats in every matching row, which only counts and extremes can ignore. */
 function refuseRepeatedValues(node: CallNode, name: AggregateName, operands: readonly Formula[]): void {
-  if (['count', 'distinct', 'min', 'max'].includes(name)) return;
+  if (acceptsLookedUpField(name)) return;
   operands.forEach(({ expression }, index) => {
     if (expression.kind === 'input' && expression.input.isLookedUp) {
       throw createFormulaError('lookupNotAggregable', node.operands[index]!, {

@@ -30,11 +30,11 @@ export function resolveDateField(query: Query<'chart'>, { fields, mainDate }: Qu
   return mainDate && hasType(mainDate, 'date') ? mainDate : null;
 }
 
-function resolveOrder({ order, dimensions: [axis] }: Query<'chart'>, dimension: Field | null): GroupOrder {
+function resolveOrder({ order, dimensions: [axis] }: Query<'chart'>, dimension: Field | null): GroupOrder | undefined {
   if (order) return order;
   return axis?.isSequential && dimension?.type === 'number'
     ? { by: 'dimension', index: 0, direction: 'asc' }
-    : { by: 'metric', index: 0, direction: 'desc' };
+    : undefined;
 }
 
 function bindChartTarget({ named, expression }: Metric): ChartQuery['target'] {

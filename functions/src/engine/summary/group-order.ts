@@ -5,6 +5,7 @@ import { BLANK_CODE } from '../dictionary';
 import type { Comparator } from '../kernels/sort-range';
 import { getLabelRanks } from '../label-order';
 import { isChronological } from '../time-columns';
+import { hasValueOrder } from '../value-order';
 import type { Level } from './levels';
 
 const SIGNS = { asc: 1, desc: -1 };
@@ -41,7 +42,8 @@ export function createGroupComparator(
   const comparators = levels.map((level, index) => {
     if (order?.by === 'dimension' && order.index === index) return compareByLabel(level, order.direction);
     if (sortAggregate && order?.by === 'metric') return compareByValue(level, sortAggregate, order.direction);
-    if (sortAggregate && !isChronological(level.column)) return compareByValue(level, sortAggregate, 'desc');
+    if (sortAggregate && !isChronological(level.column) && !hasValueOrder(level.column))
+      return compareByValue(level, sortAggregate, 'desc');
     return compareByLabel(level, 'asc');
   });
   return (left, right) => {

@@ -35,7 +35,8 @@ export async function queryRows(request: RowsRequest, context: QueryContext): Pr
   const query: Query<'rows'> = {
     shape: 'rows',
     ...base,
-    columns: source.fields.map(({ name }) => name),
+    // A whole dataset is downloaded with its hidden fields.
+    columns: source.fields.filter(({ isHidden }) => !isHidden || request.datasetId !== undefined).map(({ name }) => name),
     order: request.rowSort,
     pageIndex: request.pageIndex,
     rowOffset: request.rowOffset,

@@ -5,17 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/lib/toast';
+import { useDatasets } from '@/hooks/use-datasets';
 import { useRestoreDataset } from '@/hooks/use-restore-dataset';
 import { useWrite } from '@/hooks/use-write';
 import { archiveDataset, getDatasetUsage } from '@/services/datasets';
 import type { Dataset } from '@core/datasets/datasets';
+import { listDependentDatasets } from '@core/datasets/field-dependencies';
 import { ARCHIVE_RETENTION_DAYS } from '@core/common/limits';
 
 export function DeleteDatasetDialog({ dataset, onClose }: { dataset: Dataset; onClose: () => void }) {
   const { id: datasetId, name } = dataset;
-  const { t } = useTranslation(['datasets', 'common']);
+  const { t } = useTranslation(['datasets', 'fields', 'common']);
   const navigation = useNavigation();
   const restore = useRestoreDataset(dataset);
+  const dependentNames = listDependentDatasets(useDatasets().data ?? [], datasetId).map(
+    (other) => other.name,
+  );
   const usage = useQuery({
     queryKey: ['dataset-usage', datasetId],
     queryFn: () => getDatasetUsage({ datasetId }),
@@ -52,6 +57,12 @@ export function DeleteDatasetDialog({ dataset, onClose }: { dataset: Dataset; on
         tone={usage.isPending || usage.data?.widgetCount === 0 ? 'neutral' : 'warning'}
         message={describeUsage()}
       />
+      {dependentNames.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('fields:lookups.dependents', { names: dependentNames.join(', ') })}
+        />
+      )}
     </ConfirmDialog>
   );
 }

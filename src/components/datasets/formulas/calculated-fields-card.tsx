@@ -1,6 +1,5 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import IconTrash from '@tabler/icons-react-native/IconTrash';
-import { useState } from 'react';
+import IconSettings from '@tabler/icons-react-native/IconSettings';
 import { useTranslation } from 'react-i18next';
 
 import { type CalculatedField, type Dataset, listFieldRenames, listFields } from '@core/datasets/datasets';
@@ -14,14 +13,12 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, ListRows } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/lib/toast';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useWrite } from '@/hooks/use-write';
-import { removeCalculatedField } from '@/services/calculated-fields';
 import { iconSize } from '@/theme/tokens';
 
 import { useSheetState } from '@/hooks/use-sheet-state';
-import { FieldChangeDialog, type WidgetTitleProps } from '../field-change-dialog';
+import type { WidgetTitleProps } from '../field-change-dialog';
+import { FieldSheet } from '../fields/field-sheet';
 import { CalculatedFieldSheet } from './calculated-field-sheet';
 
 interface CalculatedFieldsCardProps extends WidgetTitleProps {
@@ -36,13 +33,10 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
     ...field,
     formula: mapFormulaFields(field.formula, toName),
   }));
-  const { t } = useTranslation(['analysis', 'common']);
+  const { t } = useTranslation(['analysis', 'fields']);
   const isOffline = useIsOffline();
   const sheet = useSheetState<CalculatedField | null>();
-  const [nameToDelete, setNameToDelete] = useState<string | null>(null);
-  const removal = useWrite((name: string) => removeCalculatedField({ datasetId, name }), {
-    onSuccess: (_result, name) => showToast(t('formulas.deleted', { name })),
-  });
+  const settingsSheet = useSheetState<CalculatedField>();
   if (!isEditable && calculatedFields.length === 0) return null;
 
   const isFull =
@@ -58,11 +52,11 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
       action={
         isEditable && (
           <IconButton
-            icon={IconTrash}
+            icon={IconSettings}
             size={iconSize.list}
-            label={t('formulas.delete', { name: field.name })}
+            label={t('fields:settingsOf', { name: field.name })}
             isDisabled={isOffline}
-            onPress={() => setNameToDelete(field.name)}
+            onPress={() => settingsSheet.open(field)}
           />
         )
       }
@@ -95,16 +89,13 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
           getWidgetTitle={getWidgetTitle}
         />
       )}
-      {nameToDelete !== null && (
-        <FieldChangeDialog
-          change={{ datasetId, name: nameToDelete }}
+      {settingsSheet.subject && (
+        <FieldSheet
+          key={`settings-${settingsSheet.key}`}
+          {...settingsSheet.control}
+          dataset={dataset}
+          field={settingsSheet.subject}
           getWidgetTitle={getWidgetTitle}
-          title={t('formulas.deleteTitle', { name: nameToDelete })}
-          message={t('formulas.deleteMessage')}
-          confirmLabel={t('common:delete')}
-          isBusy={removal.isPending}
-          onConfirm={() => removal.mutate(nameToDelete, { onSettled: () => setNameToDelete(null) })}
-          onCancel={() => setNameToDelete(null)}
         />
       )}
     </Card>

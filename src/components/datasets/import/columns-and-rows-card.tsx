@@ -16,17 +16,21 @@ import { Card } from '@/components/ui/card';
 import { ListRows } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useSheetState } from '@/hooks/use-sheet-state';
-import type { FilePreview, QuestionOption, SettledQuestion, TableLayout } from '@core/datasets/file-reading';
+import type { ImportPreview } from '@core/api/uploads';
+import type { ColumnChoice } from '@core/datasets/column-choices';
+import { getFieldKey } from '@core/datasets/fields';
+import type { QuestionOption, SettledQuestion, TableLayout } from '@core/datasets/file-reading';
 
+import { ColumnChoiceRow } from './column-choice-row';
 import { ColumnsSheet } from './columns-sheet';
 import { HeaderSheet } from './header-sheet';
-import { changeLocation, changeOptions, type ChoiceControl } from './import-choices';
+import { changeColumnChoice, changeLocation, changeOptions, type ChoiceControl } from './import-choices';
 import { QuestionForm } from './question-form';
 import { describeCases, describeOutcome, getQuestionKey, listTexts } from './question-wording';
 import { ReadingRow } from './reading-row';
 
 interface ColumnsAndRowsCardProps extends ChoiceControl {
-  preview: FilePreview;
+  preview: ImportPreview;
   layout: TableLayout;
 }
 
@@ -54,6 +58,21 @@ function dropKeptRows(question: SettledQuestion, keepRows: number[] = []): Settl
   if (question.option !== 'totalsRow' || question.choice === 'keep') return question;
   const rows = question.rows.filter(({ row }) => !keepRows.includes(row));
   return { ...question, rows, count: question.count - question.rows.length + rows.length };
+}
+
+/** The dataset's fields that the column of `choice` could go into, because no other column does. */
+function listFreeFieldNames(
+  { fields, columnChoices }: ImportPreview,
+  layout: TableLayout,
+  choice: ColumnChoice,
+): string[] {
+  const filledNames = layout.columns.flatMap((name) => {
+    const other = columnChoices.find(({ column }) => column.name === name);
+    if (!other || other.action === 'add') return name;
+    return other !== choice && other.action === 'map' ? other.field : [];
+  });
+  const filledKeys = new Set(filledNames.map(getFieldKey));
+  return fields.map(({ name }) => name).filter((name) => !filledKeys.has(getFieldKey(name)));
 }
 
 /** Says where the table is and what is left out or changed. Each statement opens the control behind it. */
@@ -86,6 +105,14 @@ export function ColumnsAndRowsCard({ preview, layout, ...control }: ColumnsAndRo
   return (
     <Card title={t('columnsAndRows')} isPadded={false}>
       <ListRows>
+        {preview.columnChoices.map((choice) => (
+          <ColumnChoiceRow
+            key={`column-${choice.column.name}`}
+            choice={choice}
+            freeFieldNames={listFreeFieldNames(preview, layout, choice)}
+            onChange={(nextChoice) => onChange(changeColumnChoice(choices, nextChoice))}
+          />
+        ))}
         <ReadingRow
           icon={IconTableRow}
           title={t(`outcome.header.${layout.header}`, {

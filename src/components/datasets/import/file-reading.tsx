@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DataTable } from '@/components/table/data-table';
 import { Card } from '@/components/ui/card';
-import type { FilePreview } from '@core/datasets/file-reading';
+import type { ImportPreview } from '@core/api/uploads';
 
 import { ColumnsAndRowsCard } from './columns-and-rows-card';
 import { FileCheckCard } from './file-check-card';
@@ -11,7 +11,7 @@ import { changeFieldType, type ChoiceControl } from './import-choices';
 import { QuestionCards } from './question-cards';
 
 interface FileReadingProps extends Omit<ChoiceControl, 'guessedFields'> {
-  preview: FilePreview;
+  preview: ImportPreview;
   isNewDataset: boolean;
 }
 

@@ -1,3 +1,4 @@
+import type { ColumnChoice } from '@core/datasets/column-choices';
 import type { Field } from '@core/datasets/fields';
 import {
   type FileQuestion,
@@ -10,9 +11,10 @@ import {
 export interface ImportChoices {
   options: ReadOptions;
   fieldTypes: Field[];
+  columnChoices: ColumnChoice[];
 }
 
-export const NO_CHOICES: ImportChoices = { options: {}, fieldTypes: [] };
+export const NO_CHOICES: ImportChoices = { options: {}, fieldTypes: [], columnChoices: [] };
 
 /** The options that say where the table is, each within the one before it. */
 const LOCATION_OPTIONS = ['encoding', 'sheet', 'headerRow', 'header'] as const;
@@ -50,6 +52,11 @@ export function answerQuestion(
 
 export function changeFieldType(choices: ImportChoices, field: Field): ImportChoices {
   return { ...choices, fieldTypes: [...choices.fieldTypes.filter(({ name }) => name !== field.name), field] };
+}
+
+export function changeColumnChoice(choices: ImportChoices, choice: ColumnChoice): ImportChoices {
+  const otherChoices = choices.columnChoices.filter(({ column }) => column.name !== choice.column.name);
+  return { ...choices, columnChoices: [...otherChoices, choice] };
 }
 
 export function skipColumn(choices: ImportChoices, name: string): ImportChoices {

@@ -73,7 +73,7 @@ export function ImportReview(props: ImportReviewProps) {
       const { overlap, ...target } = toLoadRequest(load, choice ?? 'append');
       return commit.startCommit({
         options: { ...options, ...(overlap && { overlap }) },
-        target: { ...target, datasetId: dataset.id },
+        target: { ...target, datasetId: dataset.id, columnChoices: preview.columnChoices },
       });
     }
     void form.handleSubmit(({ name }) =>

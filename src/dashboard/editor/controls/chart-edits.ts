@@ -1,7 +1,7 @@
 import { isEqual } from 'ohash';
 
 import type { NamedMetric } from '@core/metrics/metrics';
-import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
+import { acceptsLookedUpField, AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import { rankFields } from '@/dashboard/proposals/field-ranking';
 import { inferMeasureOptions } from '@core/datasets/field-roles';
 import { findField } from '@core/datasets/fields';
@@ -36,7 +36,7 @@ export function getDateFields(fields: Fields): FieldProfile[] {
 }
 
 export function getDenominatorChoices({ measure }: WidgetDefinition, fields: Fields): FieldProfile[] {
-  return fields.filter((field) => field.type === 'number' && field.name !== measure);
+  return fields.filter((field) => field.type === 'number' && !field.isLookedUp && field.name !== measure);
 }
 
 export function getSplitChoices({ dimension }: WidgetDefinition, fields: Fields): FieldProfile[] {
@@ -47,6 +47,7 @@ export function getAggregationChoices(definition: WidgetDefinition, fields: Fiel
   const measure = findOptionalField(fields, definition.measure);
   if (!measure) return ['count'];
   if (measure.type !== 'number') return ['count', 'distinct'];
+  if (measure.isLookedUp) return AGGREGATIONS.filter(acceptsLookedUpField);
   const hasDenominator = getDenominatorChoices(definition, fields).length > 0;
   return AGGREGATIONS.filter((aggregation) => aggregation !== 'ratio' || hasDenominator);
 }

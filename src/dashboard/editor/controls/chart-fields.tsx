@@ -57,14 +57,15 @@ export function ChartFields(props: DefinitionControlsProps) {
   const { definition, fields, onChange } = props;
   const { datasetId } = definition;
   const { metric } = definition.options;
-  const { t } = useTranslation(['editor', 'metrics']);
+  const { t } = useTranslation(['editor', 'fields', 'metrics']);
   const dataset = useDataset(datasetId).data;
   const metrics = dataset?.metrics ?? [];
   const { canCreateMetric, createMetric, metricSheet } = useMetricCreation();
   const dimensions = WIDGET_TRAITS[definition.type].dimensionTypes.flatMap((type) =>
     fields.filter((field) => field.type === type),
   );
-  const canSum = getAggregationChoices(definition, fields).includes('sum');
+  const aggregationChoices = getAggregationChoices(definition, fields);
+  const sumHint = t(aggregationChoices.includes('max') ? 'fields:lookups.numberHint' : 'form.numberMeasureHint');
   const defineMetric = () =>
     createMetric({
       datasetId,
@@ -97,7 +98,7 @@ export function ChartFields(props: DefinitionControlsProps) {
           {...props}
           label={t('form.aggregation')}
           aggregations={BASIC_AGGREGATIONS}
-          hint={canSum ? undefined : t('form.numberMeasureHint')}
+          hint={aggregationChoices.includes('sum') ? undefined : sumHint}
         />
       )}
       {metric !== undefined &&

@@ -24,11 +24,11 @@ interface FieldSelectProps extends FormFieldProps {
 }
 
 export function FieldSelect({ fields, value, noneLabel, onChange, ...fieldProps }: FieldSelectProps) {
+  const selectedName = value ? findField(fields, value)?.name : null;
   const options: Option<string | null>[] = [
     ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
-    ...fields.map(({ name, type }) => ({ value: name, label: name, icon: FIELD_TYPE_ICONS[type] })),
+    ...fields.filter(({ name, isHidden }) => !isHidden || name === selectedName).map(({ name, type }) => ({ value: name, label: name, icon: FIELD_TYPE_ICONS[type] })),
   ];
-  const selectedName = value ? findField(fields, value)?.name : null;
   return (
     <Select
       {...fieldProps}

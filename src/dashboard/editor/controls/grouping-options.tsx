@@ -22,10 +22,11 @@ export function GroupingOptions({
   applicableOptions,
   onOptionsChange,
 }: OptionControlsProps) {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation(['editor', 'fields', 'common']);
   const { options } = definition;
   const hasHours = findField(fields, definition.dimension ?? '')?.hasTime ?? options.grain === 'hour';
   const grains = hasHours ? TIME_GRAINS : GRAINS;
+  const hasValueOrder = findField(fields, definition.dimension ?? '')?.hasValueOrder;
   const topCounts = [...new Set(TOP_COUNTS.concat(options.topCount ?? []))].sort(
     (left, right) => left - right,
   );
@@ -88,8 +89,8 @@ export function GroupingOptions({
         <FieldRow>
           <Select
             label={t('options.sort')}
-            options={SORT_ORDERS.map((value) => ({ value, label: t(`sortOrders.${value}`) }))}
-            value={options.sort ?? 'largest'}
+            options={SORT_ORDERS.map((value) => ({ value, label: hasValueOrder && value === 'label' ? t('fields:order.sortOption') : t(`sortOrders.${value}`) }))}
+            value={options.sort ?? (hasValueOrder ? 'label' : 'largest')}
             onChange={(sort) => onOptionsChange({ sort })}
           />
           {applicableOptions.has('topCount') && (

@@ -116,7 +116,6 @@ export const analysis = {
     noRows: 'Die Formel funktioniert. Der Datensatz hat noch keine Zeilen für eine Vorschau.',
     result: 'Ergebnis',
     saved: '„{{name}}“ gespeichert',
-    delete: '{{name}} löschen',
     deleteTitle: '„{{name}}“ löschen?',
     deleteMessage: 'Ihre Zeilen bleiben unverändert.',
     retypeTitle: {

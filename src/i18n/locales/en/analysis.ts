@@ -113,7 +113,6 @@ export const analysis = {
     noRows: 'The formula works. The dataset has no rows to show it on yet.',
     result: 'Result',
     saved: '“{{name}}” saved',
-    delete: 'Delete {{name}}',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Your rows are not changed.',
     retypeTitle: {

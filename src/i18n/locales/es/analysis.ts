@@ -113,7 +113,6 @@ export const analysis = {
     noRows: 'La fórmula funciona. El conjunto de datos aún no tiene filas que mostrar.',
     result: 'Resultado',
     saved: 'Se guardó «{{name}}»',
-    delete: 'Eliminar {{name}}',
     deleteTitle: '¿Eliminar «{{name}}»?',
     deleteMessage: 'Tus filas no cambian.',
     retypeTitle: {

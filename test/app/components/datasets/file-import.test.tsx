@@ -30,6 +30,7 @@ const PREVIEW = {
   settledQuestions: [],
   rowCount: 3,
   skippedColumns: [],
+  columnChoices: [],
   questions: [],
 };
 const INVALID_NUMBER = {

@@ -135,7 +135,7 @@ describe('a change that breaks widgets', () => {
   it('names them before a deletion', async () => {
     await renderCard({ callables: { listBrokenWidgets } });
 
-    await pressButtons('Delete Margin');
+    await pressButtons('Settings of Margin', 'Delete');
 
     expect(await screen.findByText('Total margin')).toBeOnTheScreen();
   });

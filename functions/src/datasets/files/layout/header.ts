@@ -1,7 +1,8 @@
 import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
-import { getFieldKey } from '@core/datasets/fields';
+import { findField, getFieldKey } from '@core/datasets/fields';
 import type { TableLayout } from '@core/datasets/file-reading';
 import { DomainError } from '@core/errors/domain-error';
+import { greatest } from 'd3-array';
 
 import type { QuestionLog } from '../questions';
 import type { TargetField } from '../read-settings';
@@ -89,19 +90,45 @@ export function buildHeader(
   return { kind, rowNumber: firstRow.rowNumber, rows, titles, names: toUniqueNames(titles) };
 }
 
-/** For each field, the index of its name in `names`, or -1. A renamed field also answers to its first name. */
-export function findColumnIndexes(names: string[], fields: readonly TargetField[]): number[] {
-  const keys = names.map(getFieldKey);
-  const indexesByName = fields.map((field) => keys.indexOf(getFieldKey(field.name)));
-  return fields.map(({ id }, fieldIndex) => {
-    const indexByName = indexesByName[fieldIndex] ?? -1;
-    if (indexByName !== -1 || id === undefined) return indexByName;
-    const indexById = keys.indexOf(getFieldKey(id));
-    return indexesByName.includes(indexById) ? -1 : indexById;
-  });
+/** In each round, a field without a column takes the first free one of the names that the round lists for it. */
+function assignColumns(
+  keys: string[],
+  fields: readonly TargetField[],
+  rounds: ((field: TargetField) => string[])[],
+): number[] {
+  const indexes = fields.map(() => -1);
+  for (const listNames of rounds) {
+    fields.forEach((field, fieldIndex) => {
+      if (indexes[fieldIndex] !== -1) return;
+      const candidates = listNames(field).map((name) => keys.indexOf(getFieldKey(name)));
+      indexes[fieldIndex] = candidates.find((index) => !indexes.includes(index)) ?? -1;
+    });
+  }
+  return indexes;
 }
 
-export function askAboutMissingFields(fields: readonly TargetField[], log: QuestionLog): void {
+/**
+ * For each field, the index in `names` of its name or else of an alias, or -1. A name that has passed from one
+ * field to another stays with the first, unless the file matches more fields by their current names.
+ */
+export function findColumnIndexes(names: string[], fields: readonly TargetField[]): number[] {
+  const keys = names.map(getFieldKey);
+  const listAliases = ({ aliases = [] }: TargetField) => aliases;
+  const listPassedNames = (field: TargetField) =>
+    listAliases(field).filter((alias) => findField(fields, alias));
+  const rounds = [({ name }: TargetField) => [name], listAliases];
+  const byCurrentNames = assignColumns(keys, fields, rounds);
+  if (!fields.some((field) => listPassedNames(field).length > 0)) return byCurrentNames;
+  const byFormerNames = assignColumns(keys, fields, [listPassedNames, ...rounds]);
+  return greatest(
+    [byFormerNames, byCurrentNames],
+    (indexes) => indexes.filter((index) => index !== -1).length,
+  )!;
+}
+
+/** A field that was added later is not asked about, so that adding one stops no scheduled load. */
+export function askAboutMissingFields(absentFields: readonly TargetField[], log: QuestionLog): void {
+  const fields = absentFields.filter(({ addedAtVersion }) => addedAtVersion === undefined);
   if (fields.length === 0) return;
   log.askQuestion({
     option: 'missingFields',
