@@ -13,16 +13,19 @@ test.each([
   ...ORDER_DASHBOARDS.map((dashboard) => ({ dashboard, dataset: ORDERS })),
   { dashboard: SUPPLIER_DASHBOARD, dataset: ORDERS, addLookup: addProductLookup },
   { dashboard: STOCK_DASHBOARD, dataset: STOCK },
-])('every widget of the sample dashboard $dashboard.title has a result', async ({ dashboard, dataset, addLookup }) => {
-  const { workspaceId, analyst, viewer } = await createTeam();
-  const datasetId = await createDataset(analyst, workspaceId, dataset);
-  await addLookup?.(analyst, workspaceId, datasetId);
-  const { widgetIds } = await createDashboard(analyst, workspaceId, bindDataset(dashboard, datasetId));
+])(
+  'every widget of the sample dashboard $dashboard.title has a result',
+  async ({ dashboard, dataset, addLookup }) => {
+    const { workspaceId, analyst, viewer } = await createTeam();
+    const datasetId = await createDataset(analyst, workspaceId, dataset);
+    await addLookup?.(analyst, workspaceId, datasetId);
+    const { widgetIds } = await createDashboard(analyst, workspaceId, bindDataset(dashboard, datasetId));
 
-  const { results } = await viewer.call('aggregate', {
-    requests: widgetIds.map((widgetId) => ({ widgetId })),
-  });
+    const { results } = await viewer.call('aggregate', {
+      requests: widgetIds.map((widgetId) => ({ widgetId })),
+    });
 
-  expect(results).toHaveLength(dashboard.widgets.length);
-  expect(results.filter((result) => 'error' in result)).toEqual([]);
-});
+    expect(results).toHaveLength(dashboard.widgets.length);
+    expect(results.filter((result) => 'error' in result)).toEqual([]);
+  },
+);

@@ -64,7 +64,10 @@ export async function listBrokenWidgets(
   };
   const changedScope = isMetric
     ? { ...scope, metrics: metrics.filter((metric) => metric !== findField(metrics, name)) }
-    : [name, ...otherNames].reduce((changed: QueryScope, fieldName) => changeField(changed, fieldName, type), scope);
+    : [name, ...otherNames].reduce(
+        (changed: QueryScope, fieldName) => changeField(changed, fieldName, type),
+        scope,
+      );
   const definitions = new Map(
     widgets.docs.map((doc) => [doc.id, widgetDefinitionSchema.safeParse(doc.data()).data]),
   );

@@ -15,20 +15,22 @@ interface FieldChipsProps {
 export function FieldChips({ fields, selectedNames, onChange }: FieldChipsProps) {
   return (
     <ChipGroup>
-      {fields.filter(({ name, isHidden }) => !isHidden || selectedNames.includes(name)).map(({ name, type }) => {
-        const isSelected = selectedNames.includes(name);
-        const otherNames = selectedNames.filter((selectedName) => selectedName !== name);
-        return (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={name}
-            icon={isSelected ? IconCheck : FIELD_TYPE_ICONS[type]}
-            isSelected={isSelected}
-            onPress={() => onChange(isSelected ? otherNames : [...otherNames, name])}
-          />
-        );
-      })}
+      {fields
+        .filter(({ name, isHidden }) => !isHidden || selectedNames.includes(name))
+        .map(({ name, type }) => {
+          const isSelected = selectedNames.includes(name);
+          const otherNames = selectedNames.filter((selectedName) => selectedName !== name);
+          return (
+            <Chip
+              key={name}
+              role="checkbox"
+              label={name}
+              icon={isSelected ? IconCheck : FIELD_TYPE_ICONS[type]}
+              isSelected={isSelected}
+              onPress={() => onChange(isSelected ? otherNames : [...otherNames, name])}
+            />
+          );
+        })}
     </ChipGroup>
   );
 }

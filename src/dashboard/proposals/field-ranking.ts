@@ -46,9 +46,15 @@ function scoreCategory(field: FieldProfile): number {
 
 export function rankFields(fields: readonly FieldProfile[]): RankedFields {
   const selectFields = (minDistinctCount: number, ...roles: FieldRole[]) =>
-    fields.filter((field) => !field.isHidden && field.distinctCount >= minDistinctCount && roles.includes(getFieldRole(field)));
+    fields.filter(
+      (field) =>
+        !field.isHidden && field.distinctCount >= minDistinctCount && roles.includes(getFieldRole(field)),
+    );
   return {
-    measures: sortByScore(selectFields(1, 'additive', 'nonAdditive').filter(({ isLookedUp }) => !isLookedUp), scoreMeasure),
+    measures: sortByScore(
+      selectFields(1, 'additive', 'nonAdditive').filter(({ isLookedUp }) => !isLookedUp),
+      scoreMeasure,
+    ),
     timeAxes: sortByScore(selectFields(2, 'date', 'calendarPart'), scoreTimeAxis),
     categories: sortByScore(selectFields(2, 'category'), scoreCategory),
   };

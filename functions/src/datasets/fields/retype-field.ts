@@ -27,7 +27,10 @@ async function previewStoredField(
 ) {
   if (!dataset.fields.includes(field)) throw new DomainError('fieldTypeDerived', { field: field.name });
   const timeZone = await readTimeZone(dataset.workspaceId);
-  return { timeZone, preview: previewRetype(getExactColumn(await loadColumn(dataset, field)), type, timeZone, notation) };
+  return {
+    timeZone,
+    preview: previewRetype(getExactColumn(await loadColumn(dataset, field)), type, timeZone, notation),
+  };
 }
 
 export async function previewFieldType(

@@ -37,7 +37,8 @@ export interface LoadInput {
 export function prepareInput(fields: readonly DatasetField[], rows: ParsedRows): LoadInput {
   const columns = rows.columns.map(buildColumn);
   // A file keeps its digest when the dataset gains a field that the file lacks.
-  const isDigested = (_item: unknown, index: number) => fields[index]?.addedAtVersion === undefined || !rows.absentFieldIndexes?.includes(index);
+  const isDigested = (_item: unknown, index: number) =>
+    fields[index]?.addedAtVersion === undefined || !rows.absentFieldIndexes?.includes(index);
   const digest = createHash('sha256').update(
     JSON.stringify(fields.filter(isDigested).map(({ id, type }) => ({ name: id, type }))),
   );
@@ -60,7 +61,9 @@ export function prepareInput(fields: readonly DatasetField[], rows: ParsedRows):
 
 /** Pairs rows by the dataset's key, or without one by all their values. */
 async function pairRows(dataset: StoredDataset, incoming: IncomingRows) {
-  const matches = await (dataset.key.length > 0 ? matchRows(dataset, incoming, getKeyFields(dataset)) : matchByValues(dataset, incoming));
+  const matches = await (dataset.key.length > 0
+    ? matchRows(dataset, incoming, getKeyFields(dataset))
+    : matchByValues(dataset, incoming));
   const isMatched = markMatchedRows(matches, incoming.rowCount);
   return { matches, isMatched, newRows: listRowRange(0, incoming.rowCount).filter((row) => !isMatched[row]) };
 }
@@ -110,8 +113,11 @@ async function planMerge(
   keptFieldIndexes: readonly number[],
 ) {
   const { matches, newRows } = await getPairs(dataset);
-  const canDiffer = ({ id, addedAtVersion }: DatasetField) => (dataset.key.length > 0 ? !dataset.key.includes(id) : addedAtVersion !== undefined);
-  const comparedFields = dataset.fields.filter((field, index) => canDiffer(field) && !keptFieldIndexes.includes(index));
+  const canDiffer = ({ id, addedAtVersion }: DatasetField) =>
+    dataset.key.length > 0 ? !dataset.key.includes(id) : addedAtVersion !== undefined;
+  const comparedFields = dataset.fields.filter(
+    (field, index) => canDiffer(field) && !keptFieldIndexes.includes(index),
+  );
   const edits = await findChangedRows(dataset, incoming, matches, comparedFields);
   return { matches, change: { edits, keptFieldIndexes, addedRows: newRows } };
 }

@@ -108,7 +108,10 @@ export async function setDatasetKey({ datasetId, fields }: ParsedInput<'setDatas
     await commitAsUser(state, userId, async (transaction) => {
       const dependent = (await readDependentDatasets(transaction, datasetId)).find(
         ({ archivedAt, lookups }) =>
-          archivedAt === null && lookups.some((lookup) => lookup.datasetId === datasetId && !isDeepStrictEqual(key, [lookup.keyFieldId])),
+          archivedAt === null &&
+          lookups.some(
+            (lookup) => lookup.datasetId === datasetId && !isDeepStrictEqual(key, [lookup.keyFieldId]),
+          ),
       );
       if (dependent) throw new DomainError('keyInLookup', { dataset: dependent.name });
       writeIfUnchanged(transaction, state, { key });

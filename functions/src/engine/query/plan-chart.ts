@@ -30,7 +30,10 @@ export function resolveDateField(query: Query<'chart'>, { fields, mainDate }: Qu
   return mainDate && hasType(mainDate, 'date') ? mainDate : null;
 }
 
-function resolveOrder({ order, dimensions: [axis] }: Query<'chart'>, dimension: Field | null): GroupOrder | undefined {
+function resolveOrder(
+  { order, dimensions: [axis] }: Query<'chart'>,
+  dimension: Field | null,
+): GroupOrder | undefined {
   if (order) return order;
   return axis?.isSequential && dimension?.type === 'number'
     ? { by: 'dimension', index: 0, direction: 'asc' }

@@ -36,7 +36,9 @@ export async function queryRows(request: RowsRequest, context: QueryContext): Pr
     shape: 'rows',
     ...base,
     // A whole dataset is downloaded with its hidden fields.
-    columns: source.fields.filter(({ isHidden }) => !isHidden || request.datasetId !== undefined).map(({ name }) => name),
+    columns: source.fields
+      .filter(({ isHidden }) => !isHidden || request.datasetId !== undefined)
+      .map(({ name }) => name),
     order: request.rowSort,
     pageIndex: request.pageIndex,
     rowOffset: request.rowOffset,

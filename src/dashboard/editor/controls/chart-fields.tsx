@@ -65,7 +65,9 @@ export function ChartFields(props: DefinitionControlsProps) {
     fields.filter((field) => field.type === type),
   );
   const aggregationChoices = getAggregationChoices(definition, fields);
-  const sumHint = t(aggregationChoices.includes('max') ? 'fields:lookups.numberHint' : 'form.numberMeasureHint');
+  const sumHint = t(
+    aggregationChoices.includes('max') ? 'fields:lookups.numberHint' : 'form.numberMeasureHint',
+  );
   const defineMetric = () =>
     createMetric({
       datasetId,

@@ -27,7 +27,9 @@ export function FieldSelect({ fields, value, noneLabel, onChange, ...fieldProps 
   const selectedName = value ? findField(fields, value)?.name : null;
   const options: Option<string | null>[] = [
     ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
-    ...fields.filter(({ name, isHidden }) => !isHidden || name === selectedName).map(({ name, type }) => ({ value: name, label: name, icon: FIELD_TYPE_ICONS[type] })),
+    ...fields
+      .filter(({ name, isHidden }) => !isHidden || name === selectedName)
+      .map(({ name, type }) => ({ value: name, label: name, icon: FIELD_TYPE_ICONS[type] })),
   ];
   return (
     <Select

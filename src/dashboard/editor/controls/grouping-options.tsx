@@ -89,7 +89,11 @@ export function GroupingOptions({
         <FieldRow>
           <Select
             label={t('options.sort')}
-            options={SORT_ORDERS.map((value) => ({ value, label: hasValueOrder && value === 'label' ? t('fields:order.sortOption') : t(`sortOrders.${value}`) }))}
+            options={SORT_ORDERS.map((value) => ({
+              value,
+              label:
+                hasValueOrder && value === 'label' ? t('fields:order.sortOption') : t(`sortOrders.${value}`),
+            }))}
             value={options.sort ?? (hasValueOrder ? 'label' : 'largest')}
             onChange={(sort) => onOptionsChange({ sort })}
           />
