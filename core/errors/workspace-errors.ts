@@ -39,8 +39,8 @@ export const WORKSPACE_ERRORS = {
   },
   timeZoneFixed: {
     code: 'failed-precondition',
-    en: 'The time zone cannot change once the workspace has rows',
-    de: 'Die Zeitzone lässt sich nicht mehr ändern, sobald der Arbeitsbereich Zeilen enthält',
-    es: 'La zona horaria no se puede cambiar cuando el espacio de trabajo ya tiene filas',
+    en: 'The time zone cannot change once the workspace has rows, even in a recently deleted dataset',
+    de: 'Die Zeitzone lässt sich nicht mehr ändern, sobald der Arbeitsbereich Zeilen enthält, auch in einem kürzlich gelöschten Datensatz',
+    es: 'La zona horaria no se puede cambiar cuando el espacio de trabajo ya tiene filas, aunque sea en un conjunto de datos eliminado recientemente',
   },
 } satisfies ErrorTable;

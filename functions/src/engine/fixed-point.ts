@@ -8,6 +8,7 @@ import type { Grouping, NumberColumn } from './table';
 /** A limb fits 32 bits, and a double holds the sum of nine million limbs exactly. */
 const LIMB_DIGITS = 9;
 const LIMB_BASE = 1e9;
+const BIG_LIMB_BASE = BigInt(LIMB_BASE);
 const MAX_LIMB_SUM_DIGITS = 16;
 /** More significant digits than a double holds. */
 const QUOTIENT_DIGITS = 24;
@@ -109,7 +110,7 @@ export function mergeFixedPoint({ limbs, places }: FixedPoint, target: Grouping)
 }
 
 function joinLimbs({ limbs }: FixedPoint, index: number): bigint {
-  return limbs.reduceRight((units, limb) => units * BigInt(LIMB_BASE) + BigInt(limb[index]!), 0n);
+  return limbs.reduceRight((units, limb) => units * BIG_LIMB_BASE + BigInt(limb[index]!), 0n);
 }
 
 /** The nearest doubles. */

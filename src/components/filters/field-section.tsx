@@ -119,7 +119,7 @@ export const FieldSection = memo(function FieldSection({
           {selection ? (
             summary
           ) : (
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" style={styles.placeholder}>
               {t('description.anyValue')}
             </Text>
           )}
@@ -163,6 +163,7 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1, marginRight: 'auto', paddingVertical: spacing.sm },
   summary: { flex: 1, minWidth: '35%', paddingVertical: spacing.sm },
+  placeholder: { flex: 1 },
   clear: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   note: { marginTop: -spacing.sm, marginBottom: spacing.xs },
   overlap: { marginTop: spacing.xs },

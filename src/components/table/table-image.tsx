@@ -15,8 +15,8 @@ import { DataTable } from './data-table';
 import { formatRows, type TableColumn } from './format-rows';
 import { getColumnWidths, splitIntoBands } from './table-layout';
 
-/** A taller image is unreadable in a chat. */
-const MAX_BAND_COUNT = 4;
+/** Of all bands together, headers included. A taller image is unreadable in a chat. */
+const MAX_LINE_COUNT = 55;
 
 interface TableImageProps {
   columns: readonly TableColumn[];
@@ -34,7 +34,8 @@ export function TableImage({ columns, rows, sort }: TableImageProps) {
   const { width, layoutProps } = useLayoutSize();
   const tableWidth = width || windowWidth;
   const widths = getColumnWidths(columns, formatRows(columns, rows, formatters), tableWidth, fontSize);
-  const bands = splitIntoBands(widths, tableWidth).slice(0, MAX_BAND_COUNT);
+  const maxBandCount = Math.max(1, Math.floor(MAX_LINE_COUNT / (rows.length + 1)));
+  const bands = splitIntoBands(widths, tableWidth).slice(0, maxBandCount);
   const omittedColumns = columns.slice(Math.max(...bands.flat()) + 1);
 
   return (

@@ -22,7 +22,8 @@ beforeAll(async () => {
   ];
   datasetId = await createDataset(team.analyst, team.workspaceId, { fields, rows: ROWS });
   const widgets = [{ type: 'table', datasetId, options: { columns: ['index'] } }];
-  [widgetId] = (await createDashboard(team.analyst, team.workspaceId, { widgets })).widgetIds;
+  const viewerFields = { [datasetId]: ['index'] };
+  [widgetId] = (await createDashboard(team.analyst, team.workspaceId, { widgets, viewerFields })).widgetIds;
 });
 
 async function readChunks(user, request) {
