@@ -14,7 +14,8 @@ import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../stack/addresses';
 import { PORTS } from '../stack/environment';
 import { addProductLookup } from './catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from './dashboards';
-import { getToday, loadOrders } from './order-history';
+import { createOrderMetrics } from './metrics';
+import { getToday, INITIAL_ROW_COUNT, loadOrders } from './order-history';
 import { ORDER_FIELDS } from './orders';
 import { generateStock, STOCK_FIELDS } from './stock';
 
@@ -94,6 +95,7 @@ async function populateWorkspace(workspaceId: string, timeZone: string, { admin,
   });
   const history = await loadOrders(analyst, datasetId, getToday(timeZone));
   await addProductLookup(analyst, workspaceId, datasetId);
+  await createOrderMetrics(analyst, { workspaceId, datasetId }, { ...history, rowCount: INITIAL_ROW_COUNT });
 
   // The portal lists the latest change first.
   await publishStockDashboard(analyst, workspaceId);

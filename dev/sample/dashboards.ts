@@ -9,15 +9,11 @@ interface SampleDashboard {
 }
 
 const DOLLARS: ValueFormat = { style: 'currency', currency: 'USD', decimals: 0 };
-const PERCENT: ValueFormat = { style: 'percent', decimals: 1 };
 
 const REVENUE = { measure: 'Amount', aggregation: 'sum', options: { format: DOLLARS } } as const;
-const MARGIN = {
-  measure: 'Profit',
-  aggregation: 'ratio',
-  options: { denominator: 'Amount', format: PERCENT },
-} as const;
-const ON_TIME_RATE = { measure: 'On time', aggregation: 'avg', options: { format: PERCENT } } as const;
+const REVENUE_WITH_BUDGET = { options: { metric: 'Revenue' } };
+const MARGIN = { options: { metric: 'Margin' } };
+const ON_TIME_RATE = { options: { metric: 'On time' } };
 const DELIVERY_DAYS = {
   measure: 'Delivery days',
   aggregation: 'avg',
@@ -32,10 +28,10 @@ export const ORDER_DASHBOARDS: SampleDashboard[] = [
   {
     title: 'Revenue overview',
     widgets: [
-      { ...REVENUE, type: 'kpi', title: 'Revenue' },
-      { ...REVENUE, type: 'kpi', title: 'Average order', aggregation: 'avg' },
-      { ...REVENUE, type: 'line', title: 'Revenue trend', dimension: 'Order date' },
-      { ...REVENUE, type: 'bar', title: 'Revenue by region', dimension: 'Region' },
+      { ...REVENUE_WITH_BUDGET, type: 'kpi', title: 'Revenue' },
+      { type: 'kpi', options: { metric: 'Average order' } },
+      { ...REVENUE_WITH_BUDGET, type: 'line', title: 'Revenue trend', dimension: 'Order date' },
+      { ...REVENUE_WITH_BUDGET, type: 'bar', title: 'Revenue by region', dimension: 'Region' },
       {
         ...REVENUE,
         type: 'line',

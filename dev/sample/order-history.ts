@@ -8,7 +8,7 @@ import { loadCsv } from '../client/http';
 import type { Session } from '../client/session';
 import { generateOrders } from './orders';
 
-const INITIAL_ROW_COUNT = 180_000;
+export const INITIAL_ROW_COUNT = 180_000;
 
 /** The first load ended on `lastDate`; later loads extended it to `extendToDate`. */
 export const orderHistorySchema = z.object({ lastDate: isoDateSchema, extendToDate: isoDateSchema });

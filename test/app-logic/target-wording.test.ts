@@ -21,6 +21,7 @@ function present(options, widget = { type: 'kpi' }) {
     widgetDefinitionSchema.parse(definition),
     result,
     i18n.getFixedT('en', 'charts'),
+    getFormatters('en'),
   );
 }
 
@@ -32,7 +33,7 @@ describe('a KPI', () => {
     [
       'a slow month',
       { filters: [MARCH] },
-      { status: 'missed', text: '50 behind pace', notes: ['24% of budget, 470 to go'] },
+      { status: 'missed', text: '50 behind pace', notes: ['24% of budget, 470\u00a0to\u00a0go'] },
     ],
     [
       'a month on pace',
@@ -73,7 +74,7 @@ describe('a bar', () => {
   });
 
   it('states no shortfall while its month runs', () => {
-    expect(describeBars({ filters: [MARCH] })[0].targetText).toBe('16% of budget, 520 to go');
+    expect(describeBars({ filters: [MARCH] })[0].targetText).toBe('16% of budget, 520\u00a0to\u00a0go');
   });
 });
 

@@ -1,12 +1,14 @@
 import { addProductLookup } from '@dev/sample/catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from '@dev/sample/dashboards';
+import { createOrderMetrics } from '@dev/sample/metrics';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { generateStock, STOCK_FIELDS } from '@dev/sample/stock';
 import { createDashboard, createDataset } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { expect, test } from 'vitest';
 
-const ORDERS = { fields: ORDER_FIELDS, rows: generateOrders({ rowCount: 500 }) };
+const HISTORY = { rowCount: 500, lastDate: '2026-12-31' };
+const ORDERS = { fields: ORDER_FIELDS, rows: generateOrders(HISTORY) };
 const STOCK = { fields: STOCK_FIELDS, rows: generateStock() };
 
 test.each([
@@ -18,6 +20,7 @@ test.each([
   async ({ dashboard, dataset, addLookup }) => {
     const { workspaceId, analyst, viewer } = await createTeam();
     const datasetId = await createDataset(analyst, workspaceId, dataset);
+    if (dataset === ORDERS) await createOrderMetrics(analyst, { workspaceId, datasetId }, HISTORY);
     await addLookup?.(analyst, workspaceId, datasetId);
     const { widgetIds } = await createDashboard(analyst, workspaceId, bindDataset(dashboard, datasetId));
 

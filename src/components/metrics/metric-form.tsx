@@ -1,4 +1,4 @@
-import { type Control, useController, useFormState } from 'react-hook-form';
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_FIELD_NAME_LENGTH } from '@core/common/limits';
@@ -20,6 +20,20 @@ interface MetricFormProps {
   /** The name of the saved metric being edited. */
   savedName: string | undefined;
   control: Control<MetricDraft>;
+}
+
+/** The draft's value. It stands in the sheet's footer, so that it stays in view while a formula is typed. */
+export function DraftValue({ dataset, control }: Omit<MetricFormProps, 'savedName'>) {
+  const { t } = useTranslation('metrics');
+  const [definition, format] = useWatch({ control, name: ['definition', 'format'] });
+  const { query } = useMetricPreview(dataset.id, formatDefinition(definition));
+  return (
+    <LiveValue
+      label={t('liveValue')}
+      query={query}
+      format={getDraftFormat({ format, definition }, dataset)}
+    />
+  );
 }
 
 export function MetricForm({ dataset, savedName, control }: MetricFormProps) {
@@ -65,7 +79,6 @@ export function MetricForm({ dataset, savedName, control }: MetricFormProps) {
         isSubmitted={isSubmitted}
         offersClosing
       />
-      <LiveValue label={t('liveValue')} query={query} format={format} />
       <FormatFields value={format ?? undefined} onChange={chosenFormat.onChange} />
       <SegmentedField
         label={t('editor:options.goodDirection')}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Dataset } from '@core/datasets/datasets';
 import type { DomainError } from '@core/errors/domain-error';
@@ -18,6 +19,7 @@ import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
 import { showToast } from '@/lib/toast';
 import { saveMetric } from '@/services/metrics';
+import { spacing } from '@/theme/tokens';
 
 import { METRIC_ICON } from './measure-select';
 import { formatDefinition, isWritable, type MetricDefinition } from './metric-definition';
@@ -28,7 +30,7 @@ import {
   parseTargetDraft,
   suggestName,
 } from './metric-draft';
-import { MetricForm } from './metric-form';
+import { DraftValue, MetricForm } from './metric-form';
 
 /** What the form starts with. It has an `id` if it is a saved metric. */
 export type MetricSeed = Partial<Omit<NamedMetric, 'formula'>> & { definition: MetricDefinition };
@@ -103,12 +105,18 @@ export function MetricSheet({ dataset, seed, onSaved, isOpen, onClose }: MetricS
   const footer = (
     <>
       <OfflineNotice />
-      <Button
-        label={t('common:save')}
-        isBusy={save.isPending}
-        isDisabled={isOffline}
-        onPress={() => void handleSubmit(submitDraft)()}
-      />
+      <View style={styles.footer}>
+        <View style={styles.value}>
+          <DraftValue dataset={dataset} control={control} />
+        </View>
+        <Button
+          label={t('common:save')}
+          isBusy={save.isPending}
+          isDisabled={isOffline}
+          onPress={() => void handleSubmit(submitDraft)()}
+          style={styles.save}
+        />
+      </View>
     </>
   );
 
@@ -133,3 +141,9 @@ export function MetricSheet({ dataset, seed, onSaved, isOpen, onClose }: MetricS
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  value: { flex: 1 },
+  save: { minWidth: '33%' },
+});

@@ -5,10 +5,17 @@ import { queryFormula } from '@server/queries/handlers/formula';
 import { groupDimensions } from '@server/engine/composite-groupings';
 import { createScanCache } from '@server/engine/memoize';
 import { queryRows } from '@server/queries/handlers/rows';
+import { querySummary } from '@server/queries/handlers/summary';
 import { queryWidget } from '@server/queries/handlers/widget';
 import { createScope } from '@test/engine/support/run-widget';
 
-const HANDLERS = { widget: queryWidget, rows: queryRows, change: queryChange, formula: queryFormula };
+const HANDLERS = {
+  widget: queryWidget,
+  rows: queryRows,
+  change: queryChange,
+  formula: queryFormula,
+  query: querySummary,
+};
 
 /** Returns a function that answers one request with the server's own handlers, over `table` as dataset `orders`. */
 export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
