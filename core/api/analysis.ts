@@ -4,6 +4,7 @@ import { type DateRange, isoDateSchema } from '../time/calendar';
 import { type Field, fieldNameSchema, type FieldType } from '../datasets/fields';
 import { MAX_FORMULA_LENGTH } from '../datasets/formulas';
 import { idSchema } from '../common/primitives';
+import { valueGroupsSchema } from '../datasets/value-groups';
 import type { DatasetStamp, FilteredResult, TablePage } from '../queries/results';
 import type { ContractTable } from './contract';
 
@@ -93,6 +94,8 @@ export const ANALYSIS_CALLABLES = {
       datasetId: idSchema,
       name: fieldNameSchema,
       formula: formulaSchema,
+      /** Renames the values of a text formula. */
+      valueGroups: valueGroupsSchema.nullish(),
       isNew: z.boolean().default(true),
     }),
     output: z.void(),

@@ -17,6 +17,7 @@ import { lookupSchema } from './lookups';
 import { MAX_DATASET_NAME_LENGTH, MAX_ROWS_PER_DATASET } from '../common/limits';
 import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
 import { formatIsoDateTime, MS_PER_SECOND } from '../time/date-time';
+import { valueGroupsSchema } from './value-groups';
 
 export const datasetNameSchema = createNameSchema(MAX_DATASET_NAME_LENGTH);
 
@@ -39,7 +40,11 @@ export const datasetSchema = z.object({
   fields: z.array(storedFieldSchema.transform(addDefaultId)),
   /** Computed at query time, never stored as columns. `formula` refers to fields by id. */
   calculatedFields: z
-    .array(storedFieldSchema.extend({ formula: z.string() }).transform(addDefaultId))
+    .array(
+      storedFieldSchema
+        .extend({ formula: z.string(), valueGroups: valueGroupsSchema.nullish() })
+        .transform(addDefaultId),
+    )
     .default([]),
   lookups: z.array(lookupSchema).default([]),
   metrics: z.array(namedMetricSchema).default([]),

@@ -44,6 +44,18 @@ export const ANALYSIS_ERRORS = {
     de: 'Eine Formel darf höchstens {{limit}} Ebenen tief verschachtelt sein.',
     es: 'Una fórmula admite como máximo {{limit}} niveles de anidación.',
   },
+  calculatedTextTooLarge: {
+    code: 'invalid-argument',
+    en: 'The formula produces too much text on these rows. Shorten the text first, with left().',
+    de: 'Die Formel erzeugt mit diesen Zeilen zu viel Text. Kürzen Sie den Text zuerst mit left().',
+    es: 'La fórmula genera demasiado texto con estas filas. Acorta primero el texto con left().',
+  },
+  queryTooLarge: {
+    code: 'invalid-argument',
+    en: 'These fields hold too much text to use together. Filter or group by fewer long text fields.',
+    de: 'Diese Felder enthalten zusammen zu viel Text. Filtern oder gruppieren Sie nach weniger langen Textfeldern.',
+    es: 'Estos campos contienen demasiado texto para usarlos juntos. Filtra o agrupa por menos campos de texto largo.',
+  },
   fieldNameTaken: {
     code: 'already-exists',
     en: 'The dataset already has a field “{{field}}”.',

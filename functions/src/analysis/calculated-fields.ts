@@ -25,10 +25,16 @@ function requireCalculatedField({ calculatedFields }: Dataset, name: string): Ca
 
 function toStoredFormula(
   dataset: Dataset,
-  { name, formula }: SaveInput,
-): Pick<CalculatedField, 'formula' | 'type'> {
+  { name, formula, valueGroups }: SaveInput,
+): Pick<CalculatedField, 'formula' | 'type' | 'valueGroups'> {
   const { type } = compileFormula(formula, listFormulaFields(dataset, name));
-  return { type, formula: mapFormulaFields(formula, createIdMapper(listFieldRenames(dataset))) };
+  if (valueGroups && type !== 'text') {
+    throw new DomainError('invalidInput', {
+      detail: `valueGroups: expected a text formula, received a ${type} one`,
+    });
+  }
+  const storedFormula = mapFormulaFields(formula, createIdMapper(listFieldRenames(dataset)));
+  return { type, formula: storedFormula, ...(valueGroups && { valueGroups }) };
 }
 
 function addCalculatedField(dataset: Dataset, input: SaveInput): CalculatedField[] {
@@ -50,7 +56,7 @@ export function applyFieldSave(dataset: Dataset, input: SaveInput): CalculatedFi
   if (input.isNew) return addCalculatedField(dataset, input);
   const edited = requireCalculatedField(dataset, input.name);
   return dataset.calculatedFields.map((field) =>
-    field === edited ? { ...field, ...toStoredFormula(dataset, input) } : field,
+    field === edited ? { ...field, valueGroups: null, ...toStoredFormula(dataset, input) } : field,
   );
 }
 

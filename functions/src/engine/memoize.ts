@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { estimateBytes } from '../memory/estimate-bytes';
 import { createSharedCache } from '../memory/shared-cache';
+import type { Steps } from './steps';
 import type { Column } from './table';
 
 const MAX_SCAN_CACHE_BYTES = 12 * MEBIBYTE;
@@ -59,6 +60,61 @@ export function getOrEncode<Encoding extends object>(
     for (const input of inputs) encodedInputs.register(input, key);
     return encode();
   }) as Encoding;
+}
+
+/** By key: runs one step of an unfinished encoding. Once that has ended, it repeats its result or error. */
+const pendingEncodings = new Map<string, () => object | undefined>();
+
+function startEncoding(key: string, steps: Steps<object>): () => object | undefined {
+  let outcome: { encoding: object } | { error: unknown } | undefined;
+  function runStep() {
+    if (!outcome) {
+      try {
+        const step = steps.next();
+        if (!step.done) return undefined;
+        outcome = { encoding: step.value };
+      } catch (error) {
+        outcome = { error };
+      }
+      pendingEncodings.delete(key);
+    }
+    if ('error' in outcome) throw outcome.error;
+    return outcome.encoding;
+  }
+  pendingEncodings.set(key, runStep);
+  return runStep;
+}
+
+/** As `getOrEncode`, in steps. Requests that need the same unfinished encoding advance it together. */
+export function* getOrEncodeInSteps<Encoding extends object>(
+  name: string,
+  inputs: object[],
+  encode: () => Steps<Encoding>,
+): Steps<Encoding> {
+  const key = getEncodingKey(name, inputs.map(getObjectId));
+  const cached = encodings.get(key);
+  if (cached) return cached as Encoding;
+  const runStep = pendingEncodings.get(key) ?? startEncoding(key, encode());
+  let encoding = runStep();
+  for (; !encoding; encoding = runStep()) yield;
+  return getOrEncode(name, inputs, () => encoding as Encoding);
+}
+
+/** Something whose encodings are useless once it has another version, such as a calculated field. */
+export interface EncodingOwner {
+  id: string;
+  version: string;
+}
+
+const ownedKeys = createSharedCache<{ version: string; keys: string[] }>();
+
+/** Records that an encoding belongs to `owner`, and evicts those of its other versions. */
+export function assignEncoding(name: string, inputs: object[], { id, version }: EncodingOwner): void {
+  const key = getEncodingKey(name, inputs.map(getObjectId));
+  const owned = ownedKeys.get(id);
+  const otherKeys = owned?.keys.filter((ownedKey) => ownedKey !== key) ?? [];
+  if (owned?.version !== version) otherKeys.splice(0).forEach(encodings.delete);
+  ownedKeys.set(id, { version, keys: [...otherKeys, key] });
 }
 
 /** By column: the previous version of it, and how many leading rows the two have in common. */

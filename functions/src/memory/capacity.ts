@@ -15,6 +15,8 @@ export interface Capacity {
   maxWorkspaceBytes: number;
   /** The budget that all caches of one instance share. */
   cacheBytes: number;
+  /** The memory that the columns which one query filters, groups, sorts or aggregates may take. */
+  maxQueryBytes: number;
 }
 
 export const GIBIBYTE = 1024 * MEBIBYTE;
@@ -22,11 +24,13 @@ const STANDARD_LIMITS = {
   maxDatasetBytes: GIBIBYTE / 2,
   maxWorkspaceBytes: 10 * GIBIBYTE,
   cacheBytes: 384 * MEBIBYTE,
+  maxQueryBytes: 400 * MEBIBYTE,
 };
 const RAISED_LIMITS = {
   maxDatasetBytes: 2 * GIBIBYTE,
   maxWorkspaceBytes: 40 * GIBIBYTE,
   cacheBytes: 1.5 * GIBIBYTE,
+  maxQueryBytes: 1.5 * GIBIBYTE,
 };
 
 /** Reads the environment on each call, because the CLI loads this code without settings to discover it. */

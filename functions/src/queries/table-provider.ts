@@ -5,13 +5,14 @@ import type { Lookup, LookupField } from '@core/datasets/lookups';
 import { listMetrics } from '@core/metrics/dataset-metrics';
 import type { NamedMetric } from '@core/metrics/metrics';
 
-import { compileCalculatedField } from '../datasets/fields/derived-fields';
 import { loadTable as loadStoredTable } from '../datasets/load-table';
 import type { LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { lookUpColumn } from '../datasets/lookups/lookup-columns';
-import { calculateColumn } from '../engine/formulas/formula-columns';
+import { computeInSteps, type Steps } from '../engine/steps';
 import { applyValueOrder } from '../engine/value-order';
 import { type Column, getColumn, requireField, type Table } from '../engine/table';
+import { runInTimeSlices } from '../platform/time-slices';
+import { prepareCalculation } from './calculated-columns';
 
 /**
  * The only way from a request to a dataset's values. It does not expose the dataset document, whose row count and
@@ -34,7 +35,7 @@ export interface TableProvider {
 /** How a calculated or looked-up column follows from other columns of its table. */
 interface Derivation {
   inputs: Field[];
-  computeColumn: (table: Table) => Column;
+  computeColumn: (table: Table) => Column | Steps<Column>;
 }
 
 /** Twelve columns of 200,000 rows: 19 MB if all hold numbers. */
@@ -81,9 +82,7 @@ async function prepareDerivation(linked: LinkedDataset, fieldName: string): Prom
     if (field) return prepareLookup(linked, lookup, field);
   }
   const field = dataset.calculatedFields.find(({ name }) => name === fieldName);
-  if (!field) return null;
-  const formula = compileCalculatedField(dataset, field);
-  return { inputs: formula.inputs, computeColumn: (table) => calculateColumn(table, formula, fieldName) };
+  return field ? prepareCalculation(linked, field) : null;
 }
 
 /** `fieldNames` with all that they are derived from, each after its inputs. */
@@ -130,7 +129,11 @@ export function createTableProvider(linked: LinkedDataset): TableProvider {
         const stored = await loadStoredTable(dataset, derivations.keys());
         const table = { rowCount: stored.rowCount, fields, columns: new Map(stored.columns) };
         for (const [name, derivation] of derivations) {
-          if (derivation) table.columns.set(name, derivation.computeColumn(table));
+          if (derivation)
+            table.columns.set(
+              name,
+              await runInTimeSlices(computeInSteps(() => derivation.computeColumn(table))),
+            );
         }
         return applyValueOrder(table, datasetFields);
       });

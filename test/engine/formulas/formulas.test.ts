@@ -1,10 +1,8 @@
 import { formatFieldReference } from '@core/datasets/formulas';
-import { readCell } from '@server/engine/dictionary';
-import { compileFormula } from '@server/engine/formulas/compile-formula';
-import { evaluateFormula } from '@server/engine/formulas/evaluate-formula';
 import { expect, test } from 'vitest';
 
 import { createTable, runWidget } from '../support/run-widget';
+import { listCells, runFormula } from './run-formula';
 
 const ORDERS = createTable(
   { price: 'number', quantity: 'number', cost: 'number', region: 'text', ordered: 'date', delivered: 'date' },
@@ -15,8 +13,7 @@ const ORDERS = createTable(
 );
 
 function calculate(formula, table = ORDERS) {
-  const column = evaluateFormula(compileFormula(formula, table.fields), table);
-  return Array.from({ length: table.rowCount }, (_value, row) => readCell(column, row));
+  return listCells(formula, table);
 }
 
 test.each([
@@ -47,6 +44,11 @@ test.each([
   ['round(1.005, 2)', [1.01, 1.01]],
   ['round(-2.5)', [-3, -3]],
   ['round(1250, -2)', [1300, 1300]],
+  ['round(2.675 * [quantity] / 3, 2)', [2.68, 0]],
+  ['round(1.00499999999999, 2)', [1, 1]],
+  ['round(999999999999999)', [999999999999999, 999999999999999]],
+  ['round([price], [cost])', [1, null]],
+  ['round([price], -400)', [0, 0]],
   ['abs(1 - [quantity])', [2, 1]],
 ])('%s gives %j', (formula, expected) => {
   expect(calculate(formula)).toEqual(expected);
@@ -89,11 +91,11 @@ test('a dataset without rows gives an empty column', () => {
 
 test('three thirds sum to one', () => {
   const table = createTable({ amount: 'number' }, [[1], [1], [1]]);
-  const thirds = evaluateFormula(compileFormula('[amount] / 3', table.fields), table);
+  const thirds = runFormula('[amount] / 3', table);
   expect(runWidget({ ...table, columns: new Map([['amount', thirds]]) }, { type: 'kpi' }).total).toBe(1);
 });
 
 test('a product has no more decimal places than a double', () => {
   const table = createTable({ rate: 'number' }, [[1e-200], [1]]);
-  expect(evaluateFormula(compileFormula('[rate] * [rate]', table.fields), table).decimalPlaces).toBe(324);
+  expect(runFormula('[rate] * [rate]', table).decimalPlaces).toBe(324);
 });

@@ -10,13 +10,20 @@ import { createNameMapper, mapFormulaFields } from '@core/datasets/field-referen
 import { type DatasetField, findFieldById } from '@core/datasets/fields';
 import type { Lookup } from '@core/datasets/lookups';
 import { DomainError } from '@core/errors/domain-error';
+import type { EpochDay } from '@core/time/calendar';
 
 import { compileFormula, type Formula } from '../../engine/formulas/compile-formula';
+import { applyValueGroups } from '../../engine/formulas/value-groups';
 import { applyDatasetChanges, type StoredDataset } from '../stored-dataset';
 
-export function compileCalculatedField(dataset: Dataset, { name, formula }: CalculatedField): Formula {
+export function compileCalculatedField(
+  dataset: Dataset,
+  { name, formula, valueGroups }: CalculatedField,
+  today?: EpochDay,
+): Formula {
   const toName = createNameMapper(listFieldRenames(dataset));
-  return compileFormula(mapFormulaFields(formula, toName), listFormulaFields(dataset, name));
+  const compiled = compileFormula(mapFormulaFields(formula, toName), listFormulaFields(dataset, name), today);
+  return valueGroups ? applyValueGroups(compiled, valueGroups) : compiled;
 }
 
 function isIntact(dataset: Dataset, field: CalculatedField): boolean {

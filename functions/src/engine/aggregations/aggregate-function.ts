@@ -2,7 +2,7 @@ import type { AggregateName } from '@core/queries/aggregations';
 
 import type { Aggregate } from '../aggregate';
 import type { Formula } from '../formulas/compile-formula';
-import type { Operation } from '../formulas/operations';
+import type { Operation } from '../formulas/vectors';
 import type { Selection } from '../selection';
 import type { Grouping, Table } from '../table';
 

@@ -5,7 +5,7 @@ import { scanCounts } from './states/counts';
 
 /** Counts rows or, given an operand, its non-blank values. */
 export const COUNT: AggregateFunction = {
-  signatures: { '': 'number', number: 'number', text: 'number', date: 'number' },
+  signatures: { '': 'number', number: 'number', text: 'number', date: 'number', datetime: 'number' },
   example: 'where(count(), [amount] > 100)',
   aggregate({ table, selection, grouping }, ...[measure]) {
     const column = measure ? getFormulaColumn(table, measure) : null;

@@ -42,7 +42,7 @@ function aggregateDistinctPairs(selection: Selection, grouping: Grouping, byValu
 
 /** Counts the different non-blank values. */
 export const DISTINCT: AggregateFunction = {
-  signatures: { number: 'number', text: 'number', date: 'number' },
+  signatures: { number: 'number', text: 'number', date: 'number', datetime: 'number' },
   example: 'distinct([customer])',
   aggregate({ table, selection, grouping }, measure) {
     const column = getExactColumn(getFormulaColumn(table, measure));

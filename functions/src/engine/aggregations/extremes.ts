@@ -7,7 +7,7 @@ import { scanCounts } from './states/counts';
 
 function defineExtreme(extreme: keyof Extremes): AggregateFunction {
   return {
-    signatures: { number: 'number', date: 'date' },
+    signatures: { number: 'number', date: 'date', datetime: 'datetime' },
     example: `${extreme}([amount])`,
     aggregate({ table, selection, grouping }, measure) {
       const column = getNumberColumn(table, measure);

@@ -1,6 +1,7 @@
-import type { Field } from '@core/datasets/fields';
+import { type Field, isDateType } from '@core/datasets/fields';
 
-import { getOrEncode } from '../memoize';
+import { assignEncoding, type EncodingOwner, getOrEncodeInSteps } from '../memoize';
+import { runSteps, type Steps } from '../steps';
 import { type Column, getColumn, type NumberColumn, type Table } from '../table';
 import type { Formula } from './compile-formula';
 import { evaluateFormula } from './evaluate-formula';
@@ -13,28 +14,30 @@ function getExpressionKey(expression: Expression<Field>): string {
 }
 
 /**
- * Evaluates `formula` once for each version of its input columns. Scans are shared by a column's identity, so
- * `fieldName` keeps apart the columns of calculated fields that have equal formulas.
+ * Evaluates `formula` once for each version of its input columns. `field` is the calculated field whose formula it
+ * is: scans are shared by a column's identity, so fields with equal formulas get separate columns.
  */
-export function calculateColumn(table: Table, formula: Formula, fieldName = ''): Column {
+export function calculateColumn(table: Table, formula: Formula, field?: EncodingOwner): Steps<Column> {
   const key =
-    JSON.stringify([fieldName, formula.type, table.rowCount]) + getExpressionKey(formula.expression);
-  const inputs = formula.inputs.map((field) => getColumn(table, field));
-  return getOrEncode(key, inputs, () => evaluateFormula(formula, table));
+    JSON.stringify([field?.id, formula.type, table.rowCount]) + getExpressionKey(formula.expression);
+  const inputs = formula.inputs.map((input) => getColumn(table, input));
+  if (field) assignEncoding(key, inputs, field);
+  return getOrEncodeInSteps(key, inputs, () => evaluateFormula(formula, table));
 }
 
 /** The values of `formula`: a field's own column, or a calculated one. */
 export function getFormulaColumn(table: Table, formula: Formula): Column {
   const { expression } = formula;
-  return expression.kind === 'input' ? getColumn(table, expression.input) : calculateColumn(table, formula);
+  return expression.kind === 'input'
+    ? getColumn(table, expression.input)
+    : runSteps(calculateColumn(table, formula));
 }
 
-/** As `getFormulaColumn`, with dates as epoch days. `formula` must not give text. */
+/** As `getFormulaColumn`, with dates as epoch days and times as epoch seconds. `formula` must not give text. */
 export function getNumberColumn(table: Table, formula: Formula): NumberColumn {
-  const column =
-    formula.type === 'date'
-      ? calculateColumn(table, { ...formula, type: 'number' })
-      : getFormulaColumn(table, formula);
+  const column = isDateType(formula.type)
+    ? runSteps(calculateColumn(table, { ...formula, type: 'number' }))
+    : getFormulaColumn(table, formula);
   if (column.type !== 'number')
     throw new Error(`Expected a number or date formula, but its type is ${formula.type}`);
   return column;

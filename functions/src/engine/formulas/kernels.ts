@@ -1,7 +1,14 @@
-import { roundToPlaces } from '../decimals';
+import { POWERS_OF_TEN, roundToPlaces } from '../decimals';
 import { allocateResult, getIndexMask } from './vectors';
 
 // Each loop is written out: a callback per row would be several times slower.
+
+/** The relative error that a few operations on doubles leave. */
+const RESIDUE_TOLERANCE = 4 * Number.EPSILON;
+/** In units of the last place kept, so that the tolerance of a large value moves no digit that it has. */
+const MAX_ROUNDING_TOLERANCE = 0.01;
+/** A double of this size has no fraction. */
+const MIN_WHOLE_DOUBLE = 2 ** 52;
 
 /** `sign` is 1 to add and −1 to subtract. Rounding removes float residue, so 0.1 + 0.2 equals 0.3. */
 export function addValues(left: Float64Array, right: Float64Array, sign: number, places: number) {
@@ -18,6 +25,44 @@ export function multiplyValues(left: Float64Array, right: Float64Array, places: 
   const [leftMask, rightMask] = [getIndexMask(left), getIndexMask(right)];
   for (let i = 0; i < result.length; i++) {
     result[i] = roundToPlaces(left[i & leftMask]! * right[i & rightMask]!, places);
+  }
+  return result;
+}
+
+export function divideValues(left: Float64Array, right: Float64Array) {
+  const result = allocateResult(left, right);
+  const [leftMask, rightMask] = [getIndexMask(left), getIndexMask(right)];
+  for (let i = 0; i < result.length; i++) {
+    const divisor = right[i & rightMask]!;
+    result[i] = divisor === 0 ? NaN : left[i & leftMask]! / divisor;
+  }
+  return result;
+}
+
+/** Rounds those of `values` to `places` that differ from the result only by float residue. */
+export function roundResidue(values: Float64Array, places: number) {
+  const result = allocateResult(values);
+  for (let i = 0; i < result.length; i++) {
+    const value = values[i]!;
+    const rounded = roundToPlaces(value, places);
+    result[i] =
+      Math.abs(rounded - value) <= RESIDUE_TOLERANCE * Math.max(1, Math.abs(value)) ? rounded : value;
+  }
+  return result;
+}
+
+/** Halves round away from zero, as in a spreadsheet: 1.005, which is stored as 1.00499…, becomes 1.01. */
+export function roundValues(values: Float64Array, wholePlaces: Float64Array) {
+  const result = allocateResult(values, wholePlaces);
+  const [valueMask, placesMask] = [getIndexMask(values), getIndexMask(wholePlaces)];
+  for (let i = 0; i < result.length; i++) {
+    const value = values[i & valueMask]!;
+    const places = wholePlaces[i & placesMask]!;
+    const scale = POWERS_OF_TEN[Math.abs(places)] ?? 10 ** Math.abs(places);
+    const scaled = places < 0 ? Math.abs(value) / scale : Math.abs(value) * scale;
+    const units = Math.floor(scaled + Math.min(scaled * RESIDUE_TOLERANCE, MAX_ROUNDING_TOLERANCE) + 0.5);
+    result[i] =
+      scaled >= MIN_WHOLE_DOUBLE ? value : Math.sign(value) * (places < 0 ? units * scale : units / scale);
   }
   return result;
 }

@@ -1,20 +1,23 @@
-import { roundToPlaces } from '../decimals';
-import { addValues, chooseValues, combineValues, compareValues, multiplyValues } from './kernels';
-import { createVector, type ValueType, type Vector } from './vectors';
-
-export interface Operation {
-  /** The result type by comma-joined operand types. */
-  signatures: Partial<Record<string, ValueType>>;
-  /** Shown when no signature fits. */
-  example: string;
-  evaluate: (first: Vector, second: Vector, third: Vector) => Vector;
-}
+import { DATE_FUNCTIONS, TIME_OPERATORS } from './date-functions';
+import {
+  addValues,
+  chooseValues,
+  combineValues,
+  compareValues,
+  divideValues,
+  multiplyValues,
+  roundResidue,
+  roundValues,
+} from './kernels';
+import { compareTexts, TEXT_CONVERSIONS, TEXT_FUNCTIONS } from './text-functions';
+import { createVector, type Operation, type Vector } from './vectors';
 
 /** A quotient has no last decimal place; it and the sums over it are exact to this one. */
 export const QUOTIENT_PLACES = 10;
 /** The smallest double is 5e-324. */
 const MAX_DOUBLE_PLACES = 324;
-const RESIDUE_TOLERANCE = 4 * Number.EPSILON;
+/** The largest double is 1.8e308. */
+const MIN_ROUNDING_PLACES = -308;
 
 function addVectors(left: Vector, right: Vector, sign: number): Vector {
   const places = Math.max(left.decimalPlaces, right.decimalPlaces);
@@ -33,44 +36,20 @@ function multiplyVectors(left: Vector, right: Vector): Vector {
 }
 
 function divideVectors(left: Vector, right: Vector): Vector {
-  const values = combineValues(left.values, right.values, (dividend, divisor) =>
-    divisor === 0 ? NaN : dividend / divisor,
-  );
-  return createVector(values, Infinity);
+  return createVector(divideValues(left.values, right.values), Infinity);
 }
 
 /** Makes 0.3 / 0.1 exactly 3 and leaves 1 / 3 as it is. Results without a division are already exact. */
 export function removeResidue({ values, decimalPlaces }: Vector): Float64Array {
-  if (decimalPlaces !== Infinity) return values;
-  return values.map((value) => {
-    const rounded = roundToPlaces(value, QUOTIENT_PLACES);
-    return Math.abs(rounded - value) <= RESIDUE_TOLERANCE * Math.max(1, Math.abs(value)) ? rounded : value;
-  });
-}
-
-/** Halves round away from zero, as in a spreadsheet: 1.005 becomes 1.01. */
-function roundHalfUp(value: number, places: number): number {
-  const scaled = Number((Math.abs(value) * 10 ** places).toPrecision(15));
-  return (
-    Math.sign(value) *
-    (scaled < Number.MAX_SAFE_INTEGER ? Number(`${Math.round(scaled)}e${-places}`) : Math.abs(value))
-  );
+  return decimalPlaces === Infinity ? roundResidue(values, QUOTIENT_PLACES) : values;
 }
 
 function roundVector(vector: Vector, places = createVector(Float64Array.of(0))): Vector {
-  const wholePlaces = places.values.map((count) => Math.min(Math.trunc(count), QUOTIENT_PLACES));
+  const wholePlaces = places.values.map((count) =>
+    Math.max(MIN_ROUNDING_PLACES, Math.min(Math.trunc(count), QUOTIENT_PLACES)),
+  );
   const decimalPlaces = wholePlaces.reduce((most, count) => (count > most ? count : most), 0);
-  return createVector(combineValues(vector.values, wholePlaces, roundHalfUp), decimalPlaces);
-}
-
-/** Numbers texts so that those equal regardless of letter case get the same number. A blank equals "". */
-function encodeTexts({ values, labels }: Vector, codesByText: Map<string, number>): Float64Array {
-  const codes = labels.map((label) => {
-    const text = label.toLowerCase();
-    if (!codesByText.has(text)) codesByText.set(text, codesByText.size);
-    return codesByText.get(text)!;
-  });
-  return values.map((index) => codes[index]!);
+  return createVector(roundValues(vector.values, wholePlaces), decimalPlaces);
 }
 
 function createComparison(outcomes: readonly [number, number, number], example: string): Operation {
@@ -79,15 +58,14 @@ function createComparison(outcomes: readonly [number, number, number], example: 
     signatures: {
       'number,number': 'condition',
       'date,date': 'condition',
+      'datetime,datetime': 'condition',
       ...(isEquality && { 'text,text': 'condition' }),
     },
     example,
-    evaluate: (left, right) => {
-      const codesByText = new Map<string, number>();
-      const toNumbers = (vector: Vector) =>
-        vector.labels.length > 0 ? encodeTexts(vector, codesByText) : removeResidue(vector);
-      return createVector(compareValues(toNumbers(left), toNumbers(right), outcomes));
-    },
+    evaluate: (left, right) =>
+      left.labels.length > 0
+        ? compareTexts(left, right, outcomes[1] === 1)
+        : createVector(compareValues(removeResidue(left), removeResidue(right), outcomes)),
   };
 }
 
@@ -140,12 +118,13 @@ const OPERATORS: Record<string, Operation> = {
   or: createConnective(1, '[amount] > 100 or [region] = "North"'),
 };
 
-export const FUNCTIONS: Record<string, Operation> = {
+const FUNCTIONS: Record<string, Operation> = {
   if: {
     signatures: {
       'condition,number,number': 'number',
       'condition,text,text': 'text',
       'condition,date,date': 'date',
+      'condition,datetime,datetime': 'datetime',
     },
     example: 'if([amount] > 100, "Large", "Small")',
     evaluate: chooseVector,
@@ -166,11 +145,13 @@ export const FUNCTIONS: Record<string, Operation> = {
     evaluate: ({ values, decimalPlaces }) => createVector(values.map(Math.abs), decimalPlaces),
   },
   isblank: {
-    signatures: { number: 'condition', text: 'condition', date: 'condition' },
+    signatures: { number: 'condition', text: 'condition', date: 'condition', datetime: 'condition' },
     example: 'if(isblank([cost]), 0, [cost])',
     evaluate: ({ values, labels }) =>
       createVector(
-        values.map((value) => Number(Number.isNaN(value) || (labels.length > 0 && labels[value] === ''))),
+        values.map((value) =>
+          Number(Number.isNaN(value) || (labels.length > 0 && labels[value]!.trim() === '')),
+        ),
       ),
   },
   not: {
@@ -178,6 +159,17 @@ export const FUNCTIONS: Record<string, Operation> = {
     example: 'not(isblank([cost]))',
     evaluate: ({ values }) => createVector(values.map((value) => 1 - value)),
   },
+  ...DATE_FUNCTIONS,
+  ...TEXT_FUNCTIONS,
 };
 
-export const OPERATIONS = new Map(Object.entries({ ...OPERATORS, ...FUNCTIONS }));
+export const FUNCTION_NAMES = [...Object.keys(FUNCTIONS), 'text'];
+
+/** By name: the operations among which the types of the operands choose. */
+export const OPERATIONS = new Map<string, Operation[]>([
+  ...Object.entries({ ...OPERATORS, ...FUNCTIONS }).map(([name, operation]): [string, Operation[]] => [
+    name,
+    [operation].concat(TIME_OPERATORS.get(name) ?? []),
+  ]),
+  ['text', TEXT_CONVERSIONS],
+]);

@@ -54,12 +54,14 @@ const OPERATOR_LEVELS = [
   ['or', 'Or', 'OR'],
   ['and', 'And', 'AND'],
   ['=', '==', '<>', '!=', '<', '<=', '>', '>='],
+  ['&'],
   ['+', '-'],
   ['*', '/'],
 ];
 const OPERATOR_ALIASES = new Map([
   ['==', '='],
   ['!=', '<>'],
+  ['&', 'concat'],
 ]);
 jsep.removeAllBinaryOps();
 OPERATOR_LEVELS.forEach((operators, level) => {
@@ -149,4 +151,11 @@ const syntaxTrees = createSharedCache<SyntaxNode>();
 /** Every widget of every call has a formula, so the trees are shared. Never modify one. */
 export function parseFormula(formula: string): SyntaxNode {
   return syntaxTrees.getOrCompute(formula, () => buildSyntaxTree(formula));
+}
+
+export function containsCall(node: SyntaxNode, names: readonly string[]): boolean {
+  return (
+    node.kind === 'call' &&
+    (names.includes(node.name) || node.operands.some((operand) => containsCall(operand, names)))
+  );
 }

@@ -2,12 +2,14 @@ import { type Field, findField } from '@core/datasets/fields';
 import type { NamedMetric } from '@core/metrics/metrics';
 import { isBudgetTarget, type MetricTarget } from '@core/metrics/targets';
 import { acceptsLookedUpField, type AggregateName } from '@core/queries/aggregations';
+import type { Calendar } from '@core/time/calendar';
 
 import { AGGREGATE_FUNCTIONS, isAggregateName } from '../aggregations/registry';
 import { bindFormula, type Formula } from '../formulas/compile-formula';
 import {
   bindCall,
   bindLiteral,
+  bindToday,
   type Call,
   type Expression,
   listInputs,
@@ -33,6 +35,8 @@ export interface MetricScope {
   /** The date that `closing` goes by. */
   mainDate: Field | null;
   metrics: readonly NamedMetric[];
+  /** For `today()`. It may be absent if a metric is only checked. */
+  calendar?: Calendar;
 }
 
 const MAX_TERMS_PER_METRIC = 20;
@@ -57,13 +61,13 @@ function refuseAggregates(node: SyntaxNode): void {
   node.operands.forEach(refuseAggregates);
 }
 
-function bindRowOperand(node: SyntaxNode, { fields }: MetricScope): Formula {
+function bindRowOperand(node: SyntaxNode, { fields, calendar }: MetricScope): Formula {
   // A lone field may be a widget's measure, whose author has seen no formula.
   if (node.kind === 'field' && !findField(fields, node.name)) {
     throw createFormulaError('fieldNotFound', node, { field: node.name });
   }
   refuseAggregates(node);
-  return bindFormula(node, fields);
+  return bindFormula(node, fields, calendar?.today);
 }
 
 /** Throws if an operand of `node` is a lone field that does not hold numbers. */
@@ -165,6 +169,7 @@ function skipBlankTotals(call: Call<Term>): Call<Term> {
 function bindNode(node: SyntaxNode, scope: BindingScope): Expression<Term> {
   if (node.kind === 'literal') return bindLiteral(node.value);
   if (node.kind === 'field') return expandMetric(resolveMetric(node, scope), node, scope, bindNode);
+  if (node.name === 'today') return bindToday(node, scope.calendar?.today);
   if (isAggregateName(node.name)) return bindAggregate(node, node.name, scope);
   const bindFunction = METRIC_FUNCTIONS.get(node.name);
   if (bindFunction) return bindFunction(node, scope);
@@ -177,11 +182,12 @@ function bindNode(node: SyntaxNode, scope: BindingScope): Expression<Term> {
  */
 export function compileMetric(text: string, scope: MetricScope, owner?: NamedMetric): Metric {
   const node = parseFormula(text);
-  const { fields, mainDate, metrics } = scope;
+  const { fields, mainDate, metrics, calendar } = scope;
   const expression = bindNode(node, {
     fields,
     mainDate,
     metrics,
+    calendar,
     path: owner ? [owner] : [],
     expansions: { count: owner ? 1 : 0 },
   });
