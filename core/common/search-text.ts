@@ -14,12 +14,21 @@ const BASE_LETTERS: Record<string, string> = {
 };
 const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
+export function isAscii(text: string): boolean {
+  return !NON_ASCII.test(text);
+}
+
 /** Removes letter case and accents, so that "sao" finds "São Paulo". */
 export function foldSearchText(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  if (isAscii(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
     .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter] ?? letter);
+}
+
+/** Removes letter case only. In capitals "ß" equals "ss", and a final sigma any other. */
+export function foldLetterCase(text: string): string {
+  return text.toUpperCase().replaceAll('İ', 'I').replaceAll('ẞ', 'SS');
 }

@@ -7,7 +7,8 @@ import {
   type RenamesByDataset,
 } from '../datasets/field-references';
 import { findField, findFieldById } from '../datasets/fields';
-import type { Filter } from './filters';
+import type { Filter, MetricDefinition, MetricReference } from './filters';
+import { getMetricKey, mapFilterMetric, mapMetricDefinition } from './metric-filters';
 
 const NO_FIELD = '';
 
@@ -26,14 +27,43 @@ function addPins(
     : { ...filter, fieldIds: { ...Object.fromEntries(pins), ...filter.fieldIds } };
 }
 
+function getMetricIds(metric: MetricReference, renames: readonly FieldRename[] = []): MetricDefinition {
+  return metric.ids ?? mapMetricDefinition(metric, createIdMapper(renames));
+}
+
+function pinMetric(metric: MetricReference, renames: RenamesByDataset): MetricReference {
+  if (metric.ids || !metric.datasetId) return metric;
+  const ids = getMetricIds(metric, renames.get(metric.datasetId));
+  return getMetricKey(ids) === getMetricKey(metric) ? metric : { ...metric, ids };
+}
+
+function restoreMetric(stored: MetricReference, renames: RenamesByDataset): MetricReference {
+  if (!stored.datasetId) return stored;
+  const ids = getMetricIds(stored);
+  const current = mapMetricDefinition(ids, createNameMapper(renames.get(stored.datasetId)));
+  return getMetricKey(current) === getMetricKey(stored) ? stored : { ...stored, ...current, ids };
+}
+
+/** The definition of `metric` under the current names in its dataset. */
+export function resolveMetricNames(
+  metric: MetricReference,
+  renames: readonly FieldRename[],
+): MetricDefinition {
+  return mapMetricDefinition(getMetricIds(metric, renames), createNameMapper(renames));
+}
+
 /** Before filters are stored: ties each to the fields that have its name now. */
 export function pinFilters(filters: readonly Filter[], renames: RenamesByDataset): Filter[] {
   return filters.map((filter) =>
-    addPins(filter, renames.keys(), (datasetId) => {
-      const ofDataset = renames.get(datasetId) ?? [];
-      const isFormerName = findFieldById(ofDataset, filter.field) !== undefined;
-      return findField(ofDataset, filter.field)?.id ?? (isFormerName ? NO_FIELD : undefined);
-    }),
+    addPins(
+      mapFilterMetric(filter, (metric) => pinMetric(metric, renames)),
+      renames.keys(),
+      (datasetId) => {
+        const ofDataset = renames.get(datasetId) ?? [];
+        const isFormerName = findFieldById(ofDataset, filter.field) !== undefined;
+        return findField(ofDataset, filter.field)?.id ?? (isFormerName ? NO_FIELD : undefined);
+      },
+    ),
   );
 }
 
@@ -59,7 +89,7 @@ export function restoreFilters(
 ): Filter[] {
   return filters.map((stored) => {
     const filter = addPins(
-      stored,
+      mapFilterMetric(stored, (metric) => restoreMetric(metric, renames)),
       renames.keys(),
       (id) => findFieldById(renames.get(id) ?? [], stored.field)?.id,
     );

@@ -1,5 +1,6 @@
-import { type FieldMapper, listReferences, mapFilterFields } from '../datasets/field-references';
+import { type FieldMapper, listReferences } from '../datasets/field-references';
 import { mapMetricReference } from '../metrics/metric-references';
+import { mapOwnFilters } from '../queries/metric-filters';
 import type { WidgetDefinition, WidgetOptionKey, WidgetOptions } from './widgets';
 
 type OptionValues = Required<WidgetOptions>;
@@ -50,7 +51,7 @@ export function mapWidgetFields<Widget extends WidgetDefinition>(
     ...widget,
     dimension: dimension && mapField(dimension),
     measure: measure && mapField(measure),
-    localFilters: mapFilterFields(localFilters, mapField),
+    localFilters: mapOwnFilters(localFilters, mapField),
     options: Object.fromEntries(optionKeys.map((key) => [key, mapOption(key, options[key], mapField)])),
   };
 }

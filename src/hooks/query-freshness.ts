@@ -20,6 +20,12 @@ function addLookupDatasets(datasetIds: readonly string[], { lookupDatasetIds }: 
   return [...allIds];
 }
 
+/** The datasets in which the request's metric filters pick their values. */
+function listMetricDatasetIds(request: QueryRequest): string[] {
+  const filters = 'filters' in request ? request.filters : undefined;
+  return filters?.flatMap(({ condition }) => condition?.metric.datasetId ?? []) ?? [];
+}
+
 /** A value that changes with the rows of `datasetIds` and with the dashboards that authorise `request`. */
 export function getSourceRevision(
   request: QueryRequest,
@@ -30,7 +36,7 @@ export function getSourceRevision(
     isAuthorizedThrough(request, dashboard),
   );
   return {
-    versions: addLookupDatasets(datasetIds, sources).map((datasetId) =>
+    versions: addLookupDatasets([...datasetIds, ...listMetricDatasetIds(request)], sources).map((datasetId) =>
       sources.datasetVersions.get(datasetId),
     ),
     // Saving or publishing a dashboard raises the latest time, and unpublishing one lowers the count.
@@ -58,8 +64,8 @@ export function isResultOutdated(
 function listDecidingFieldKeys(request: QueryRequest): string[] | null {
   if (request.kind !== 'widget') return null;
   const filters = request.filters ?? [];
-  // A pinned filter may apply to a field of another name.
-  if (filters.some(({ fieldIds }) => fieldIds)) return null;
+  // A pinned filter may apply to a field of another name, and a metric filter may read the main date.
+  if (filters.some(({ fieldIds, condition }) => fieldIds ?? condition)) return null;
   return [...filters.map(({ field }) => field), request.breakdownBy, request.rowSort?.field]
     .filter((name) => name !== undefined)
     .map(getFieldKey);

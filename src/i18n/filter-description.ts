@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 
+import { removeFloatResidue } from '@core/common/float-residue';
 import { type DateRange } from '@core/time/calendar';
 import type { CellValue } from '@core/datasets/fields';
 import { type DateBounds, hasNoDays } from '@core/queries/date-filters';
-import type { Filter } from '@core/queries/filters';
+import type { Filter, MetricCondition, MetricDefinition } from '@core/queries/filters';
 import type { AppliedFilter } from '@core/queries/results';
 import type { RelativeRange } from '@core/time/relative-range';
 
@@ -12,6 +13,8 @@ import { truncateText } from '@/utils/truncate-text';
 import { findWholePeriodGrain } from '@/utils/whole-period';
 
 import { findDatePreset } from './date-preset-names';
+import { describeMeasure } from './measure-description';
+import { MAX_TYPED_DECIMALS } from './number-format';
 
 const MAX_NAMED_VALUES = 2;
 const MAX_NAMED_FILTERS = 3;
@@ -76,9 +79,37 @@ export function createFilterDescriber(
     );
   }
 
+  function appendMetricFilters(subject: string, { filters = [] }: MetricDefinition): string {
+    if (filters.length === 0) return subject;
+    return t('description.narrowed', { subject, filters: describeFilterList(filters) });
+  }
+
+  /** "Revenue", "Amount (Stage: Won)" */
+  function describeMetric(metric: MetricDefinition): string {
+    return appendMetricFilters(describeMeasure(metric.measure, t), metric);
+  }
+
+  /** "top 20 by Revenue" */
+  function describeMetricCondition({ kind, value, metric }: MetricCondition): string {
+    if (kind === 'inactive') return appendMetricFilters(t('description.inactive', { count: value }), metric);
+    const { format = { style: 'number' } } = metric;
+    // A threshold is shown as it was typed, however the metric is rounded.
+    const typedValue = removeFloatResidue(format.style === 'percent' ? value * 100 : value);
+    const decimals = Math.min(String(typedValue).split('.')[1]?.length ?? 0, MAX_TYPED_DECIMALS);
+    const threshold = formatters.formatValue(value, { ...format, decimals });
+    return t(`description.${kind}`, { count: value, threshold, metric: describeMetric(metric) });
+  }
+
+  function describeOperands(filter: Filter): string {
+    if (filter.condition) return describeMetricCondition(filter.condition);
+    return filter.op === 'between' ? describeRange(filter) : describeValueList(filter);
+  }
+
   /** "North, South +2" */
   function describeCondition(filter: Filter): string {
-    const condition = filter.op === 'between' ? describeRange(filter) : describeValueList(filter);
+    const condition = describeOperands(filter);
+    if (filter.op === 'contains')
+      return t(filter.exclude ? 'description.notContains' : 'description.contains', { text: condition });
     return filter.exclude ? t('description.not', { condition }) : condition;
   }
 
@@ -93,5 +124,12 @@ export function createFilterDescriber(
     return appendRemainder(descriptions.join(' · '), filters.length - descriptions.length);
   }
 
-  return { describeValue, describeDateBounds, describeCondition, describeFilter, describeFilterList };
+  return {
+    describeValue,
+    describeDateBounds,
+    describeMetric,
+    describeCondition,
+    describeFilter,
+    describeFilterList,
+  };
 }

@@ -7,9 +7,9 @@ function capitalize(text: string): string {
 }
 
 /** A metric's name, or "Amount", "Average amount", "Rows". */
-export function describeMeasure(measure: Measure, t: TFunction<'charts'>): string {
+export function describeMeasure(measure: Measure, t: TFunction<'charts' | 'filters'>): string {
   if (!isPlainMeasure(measure)) return measure.metric;
   const { field, aggregation, denominator = '' } = measure;
-  if (field === null) return t('measures.rows');
-  return capitalize(t(`measures.${aggregation}`, { measure: field, denominator }));
+  if (field === null) return t('measures.rows', { ns: 'charts' });
+  return capitalize(t(`measures.${aggregation}`, { ns: 'charts', measure: field, denominator }));
 }

@@ -3,6 +3,7 @@ import { dashboardSchema } from '@core/dashboards/dashboards';
 import { createNameMapper } from '@core/datasets/field-references';
 import { type Field, type FieldType, findField, toQueryType } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
+import { isMetricFilter, isRowFilter } from '@core/queries/filters';
 import { getCalendar } from '@core/time/time-zone';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { buildWidgetQuery, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
@@ -12,6 +13,7 @@ import { workspaceSchema } from '@core/workspaces/workspaces';
 import { requireModifiableDataset } from '../datasets/dataset-access';
 import { requireDatasetField } from '../datasets/fields/change-fields';
 import { linkDataset } from '../datasets/lookups/linked-dataset';
+import { compileOwnTest } from '../engine/metric-filters/bind-filters';
 import type { QueryScope } from '../engine/query/plan';
 import { planQuery } from '../engine/query/plan-query';
 import type { Caller } from '../platform/callable';
@@ -22,7 +24,9 @@ import { getDashboardCollection } from './dashboard-access';
 
 function isAnswerable(widget: WidgetDefinition, scope: QueryScope): boolean {
   try {
-    planQuery(buildWidgetQuery(widget), scope, []);
+    const query = buildWidgetQuery(widget);
+    planQuery({ ...query, filters: query.filters.filter(isRowFilter) }, scope, []);
+    for (const filter of query.filters.filter(isMetricFilter)) compileOwnTest(filter, scope);
     return true;
   } catch (error) {
     if (error instanceof DomainError) return false;

@@ -1,7 +1,7 @@
 import { type Calendar, isoDateSchema, parseIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 import { type CellValue, type Field, findField, getBaseType } from '@core/datasets/fields';
-import type { Filter } from '@core/queries/filters';
+import type { Filter, MetricCondition } from '@core/queries/filters';
 import { isIsoDateTime, parseIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
 import { type RelativeRange, resolveRelativeRange } from '@core/time/relative-range';
 
@@ -10,11 +10,13 @@ import { type Range, uniteRanges } from './ranges';
 /** A filter that is bound to a field and has no relative part left. Blanks are null. */
 export interface Predicate {
   field: Field;
-  op: 'in' | 'between';
+  op: 'in' | 'between' | 'contains';
   values: CellValue[];
   isExcluded: boolean;
   /** What `values` were resolved from, which decides the period that precedes them. */
   relative?: RelativeRange;
+  /** Of a metric filter: what `values` were found to meet. They may be any number. */
+  condition?: MetricCondition;
   /** Set on a query's own filters, which a caller cannot lift. */
   isOwn?: true;
 }
@@ -26,6 +28,7 @@ function isIsoDate(value: CellValue): boolean {
 function fitsField(filter: Filter, values: CellValue[], { type, hasTime }: Field): boolean {
   if (filter.type && getBaseType(filter.type) !== type) return false;
   if (filter.relative) return type === 'date';
+  if (filter.op === 'contains') return type === 'text';
   const operands = values.filter((value) => value !== null);
   if (type === 'date')
     return operands.every((value) => isIsoDate(value) || (hasTime && isIsoDateTime(value)));
@@ -42,12 +45,16 @@ function resolveValues(filter: Filter, calendar: Calendar): CellValue[] {
   return filter.values.map((value) => (typeof value === 'string' ? value.normalize('NFC') || null : value));
 }
 
-/** Returns null unless `fields` has a field of the filter's name and type. */
-function compileFilter(filter: Filter, fields: readonly Field[], calendar: Calendar): Predicate | null {
+/** Null unless `fields` has a field of the filter's name and type, and for a metric filter, which needs rows. */
+export function compileFilter(
+  filter: Filter,
+  fields: readonly Field[],
+  calendar: Calendar,
+): Predicate | null {
   const field = findField(fields, filter.field);
   const values = resolveValues(filter, calendar);
-  if (!field || !fitsField(filter, values, field)) return null;
-  const op = filter.op === 'between' ? 'between' : 'in';
+  if (!field || filter.op === 'metric' || !fitsField(filter, values, field)) return null;
+  const op = filter.op === 'eq' ? 'in' : filter.op;
   return { field, op, values, isExcluded: filter.exclude === true, relative: filter.relative };
 }
 

@@ -1,3 +1,4 @@
+import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
 import { cumsum } from 'd3-array';
 
 import { BLANK_CODE, findCodeRange, getCodesByLabel, groupByValue } from './dictionary';
@@ -5,6 +6,7 @@ import { accumulateRowCounts } from './kernels/accumulate';
 import { filterByMask, filterByRange, isAllRows, listAllRows } from './kernels/filter-rows';
 import { findRowIndex } from './kernels/sorted-groups';
 import { sortRowsByCode } from './kernels/sort-rows';
+import { findLabelsContaining } from './label-search';
 import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from './memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
@@ -40,6 +42,10 @@ function markLabels(mask: Uint8Array, column: TextColumn, { op, values }: Condit
     });
     return;
   }
+  if (op === 'contains') {
+    for (const text of values) for (const code of findLabelsContaining(column, String(text))) mask[code] = 1;
+    return;
+  }
   const codesByLabel = getCodesByLabel(column);
   for (const value of values) {
     const code = typeof value === 'string' ? codesByLabel.get(value) : undefined;
@@ -48,7 +54,7 @@ function markLabels(mask: Uint8Array, column: TextColumn, { op, values }: Condit
 }
 
 /** A 1 for each group of `groupByValue(column)` that passes `condition`. */
-function createMask(column: Column, condition: Condition, getRanges = getOperandRanges): Uint8Array {
+export function createMask(column: Column, condition: Condition, getRanges = getOperandRanges): Uint8Array {
   const mask = new Uint8Array(groupByValue(column).groupCount);
   if (column.type === 'text') markLabels(mask, column, condition);
   else for (const range of getRanges(condition)) mask.fill(1, ...findCodeRange(column, range));
@@ -118,7 +124,10 @@ export function narrowSelection(
 export function filterRows(selection: Selection, column: Column, condition: Condition): Selection {
   // Own rows are filtered on the own column, so that queries with and without targets share the pass.
   const ownColumn = getOwnColumn(column);
-  const key = JSON.stringify([getObjectId(ownColumn), condition.op, condition.isExcluded, condition.values]);
+  const { op, isExcluded, values } = condition;
+  // Only a metric filter has more values, and the queries of a call share its list.
+  const valuesKey = values.length > MAX_VALUES_PER_FILTER ? getObjectId(values) : values;
+  const key = JSON.stringify([getObjectId(ownColumn), op, isExcluded, valuesKey]);
   return narrowSelection(selection, key, (rows) =>
     findMatchingRows(rows, (rows.at(-1) ?? 0) < getRowCount(ownColumn) ? ownColumn : column, condition),
   );

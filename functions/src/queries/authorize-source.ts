@@ -1,6 +1,7 @@
 import { group } from 'd3-array';
 
 import type { FacetSource } from '@core/api/facets';
+import { isRowFilter } from '@core/queries/filters';
 import { hasQuery, type WidgetDefinition } from '@core/widgets/widgets';
 
 import type { FacetDataset } from '../engine/facets/answer-requests';
@@ -9,10 +10,13 @@ import { compileCallerFilters } from '../engine/predicates';
 import type { DataSource } from './data-source';
 import type { QueryContext } from './query-context';
 
-/** A widget whose own filter cannot apply shows an error, so it grants no rows. */
+/**
+ * A widget whose own filter cannot apply shows an error, so it grants no rows. A metric filter withholds none,
+ * since the reader's filters decide what passes it.
+ */
 function getRowScope(widgets: readonly WidgetDefinition[], { fields, calendar }: DataSource): RowScope {
   return widgets
-    .map(({ localFilters }) => compileCallerFilters(localFilters, fields, calendar))
+    .map(({ localFilters }) => compileCallerFilters(localFilters.filter(isRowFilter), fields, calendar))
     .filter(({ notApplied }) => notApplied.length === 0)
     .map(({ predicates }) => predicates);
 }

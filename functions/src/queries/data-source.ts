@@ -25,6 +25,8 @@ export interface DataSource extends TableProvider {
   readWidgets: () => Promise<WidgetDefinition[]>;
   /** The dataset that a target of its metrics names, as the same caller may query it. Null if it is gone. */
   openBudget: (datasetId: string) => Promise<DataSource | null>;
+  /** Another dataset, reached through the same dashboard. Null if it is gone. */
+  openSibling: (datasetId: string) => Promise<DataSource | null>;
 }
 
 interface DataSourceOptions {
@@ -36,6 +38,7 @@ interface DataSourceOptions {
   /** As they are stored, with field ids. */
   readWidgets: DataSource['readWidgets'];
   openBudget: DataSource['openBudget'];
+  openSibling: DataSource['openSibling'];
 }
 
 function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
@@ -44,7 +47,7 @@ function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
 }
 
 export function createDataSource(options: DataSourceOptions): DataSource {
-  const { linked, calendar, member, dashboard, readWidgets, openBudget } = options;
+  const { linked, calendar, member, dashboard, readWidgets, openBudget, openSibling } = options;
   const { dataset } = linked;
   const provider = createTableProvider(linked);
   const { fields } = provider;
@@ -76,6 +79,7 @@ export function createDataSource(options: DataSourceOptions): DataSource {
     canBuild,
     getOpenFields,
     openBudget,
+    openSibling,
     readWidgets: async () =>
       (await readWidgets()).map((widget) => mapWidgetFields(widget, createNameMapper(provider.renames))),
   };

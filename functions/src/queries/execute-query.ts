@@ -1,31 +1,39 @@
-import type { Filter } from '@core/queries/filters';
-import { resolveFilters } from '@core/queries/pinned-filters';
+import { type Filter, isRowFilter } from '@core/queries/filters';
 import type { Query, QueryShape } from '@core/queries/query';
 import type { ResultHeader } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';
 
 import { listAppliedFilters } from '../engine/applied-filters';
-import { compileCallerFilters, type Predicate } from '../engine/predicates';
+import type { ScanCache } from '../engine/memoize';
+import { bindCallerFilters, bindOwnMetricFilters } from '../engine/metric-filters/bind-filters';
+import type { Predicate } from '../engine/predicates';
 import { planQuery, type QueryData } from '../engine/query/plan-query';
 import { getColumn } from '../engine/table';
 import type { DataSource } from './data-source';
 import { loadBudgets } from './load-budgets';
 import type { QueryContext } from './query-context';
 
-/** Binds the caller's filters to the fields open to them, and describes the answer that they will get. */
-export async function bindFilters(
+/**
+ * Binds the caller's `filters` to the fields open to them, and describes the answer that they will get. The query's
+ * own metric filters move into `predicates` too, since they must read rows before the query can be planned.
+ */
+export async function bindFilters<OwnQuery extends Pick<Query, 'filters'>>(
+  query: OwnQuery,
   source: DataSource,
   filters: readonly Filter[],
-): Promise<{ predicates: Predicate[]; header: Omit<ResultHeader, 'rowCount' | 'applied'> }> {
-  const resolved = resolveFilters(filters, source.stamp.datasetId, source.renames);
-  const openFields = await source.getOpenFields();
-  const { predicates, notApplied: skippedNames } = compileCallerFilters(
-    resolved,
-    openFields,
-    source.calendar,
-  );
+  scans: ScanCache,
+): Promise<{
+  boundQuery: OwnQuery;
+  predicates: Predicate[];
+  header: Omit<ResultHeader, 'rowCount' | 'applied'>;
+}> {
+  const [openFields, callerPredicates, ownPredicates] = await Promise.all([
+    source.getOpenFields(),
+    bindCallerFilters(filters, source, scans),
+    bindOwnMetricFilters(query.filters, filters, source, scans),
+  ]);
   // In the caller's own words, which reveal no new name of a closed field.
-  const skippedFilters = filters.filter((_filter, index) => skippedNames.includes(resolved[index]!.field));
+  const skippedFilters = filters.filter((_filter, index) => !callerPredicates[index]);
   const notApplied = [...new Set(skippedFilters.map(({ field }) => field))];
   const header = {
     ...source.stamp,
@@ -33,7 +41,11 @@ export async function bindFilters(
     notApplied,
     ...(!source.canBuild && { openFields: openFields.map(({ name }) => name) }),
   };
-  return { predicates, header };
+  return {
+    boundQuery: { ...query, filters: query.filters.filter(isRowFilter) },
+    predicates: [...callerPredicates.filter((predicate) => predicate !== null), ...ownPredicates],
+    header,
+  };
 }
 
 /** Answers `query` under the caller's `filters`. `query` may use any field, so it must be authorised already. */
@@ -43,8 +55,8 @@ export async function executeQuery<Shape extends QueryShape>(
   filters: readonly Filter[],
   { scans, shareDimension }: QueryContext,
 ): Promise<Omit<ResultHeader, 'rowCount'> & QueryData<Shape>> {
-  const { predicates, header } = await bindFilters(source, filters);
-  const plan = planQuery(query, source, predicates);
+  const { boundQuery, predicates, header } = await bindFilters(query, source, filters, scans);
+  const plan = planQuery(boundQuery, source, predicates);
   const [table, { budgets, stamp }] = await Promise.all([
     source.loadTable(plan.fieldNames),
     loadBudgets(source, plan.alignment),

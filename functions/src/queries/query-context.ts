@@ -77,6 +77,7 @@ export function createQueryContext(userId: string): QueryContext {
       dashboard,
       readWidgets: () => readWidgets(dashboard, dataset.id),
       openBudget: async (id) => createSource(await documents.readDataset(id), member, null),
+      openSibling: async (id) => createSource(await documents.readDataset(id), member, dashboard),
     });
   }
 

@@ -3,6 +3,10 @@ import { DuckDBInstance } from '@duckdb/node-api';
 const quoteLiteral = (value) => `'${String(value).replaceAll("'", "''")}'`;
 
 function toCondition({ field, op, values, exclude }) {
+  if (op === 'contains') {
+    const matches = values.map((text) => `contains(lower(${field}), lower(${quoteLiteral(text)}))`);
+    return `(${matches.join(' OR ')}) IS ${exclude ? 'NOT TRUE' : 'TRUE'}`;
+  }
   const [from, to] = values;
   const condition =
     op === 'between'

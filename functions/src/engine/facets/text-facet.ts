@@ -16,7 +16,7 @@ import { countRows } from '../scans';
 import type { TextColumn } from '../table';
 import { createPositionComparator, getValuePositions } from '../value-order';
 import { countDomain, type FieldRows } from './field-rows';
-import { searchLabels } from './label-search';
+import { searchLabels } from '../label-search';
 
 type TextRows = FieldRows<TextColumn>;
 
@@ -35,7 +35,7 @@ function tallyPart(part: TextRows, foldedSearch: string): Tally {
   const domain = countDomain(part);
   const isInDomain = (code: number) => domain.counts[code]! > 0;
   return {
-    codes: foldedSearch === '' ? domain.codes : searchLabels(column, foldedSearch, isInDomain),
+    codes: foldedSearch === '' ? domain.codes : searchLabels(column, foldedSearch).filter(isInDomain),
     labels: column.labels,
     counts: countRows(selection, groupByValue(column)),
     domainCounts: domain.counts,

@@ -34,9 +34,9 @@ export async function queryChange(
   const dateField = findField(openFields, dateFieldName);
   if (!dateField || !hasType(dateField, 'date')) throw new DomainError('changeNeedsDateField');
 
-  const { predicates, header } = await bindFilters(source, request.filters);
-  const ownPredicates = compileOwnFilters(query.filters, source.fields, source.calendar);
-  const widgetPlan = planQuery<'chart'>(query, source, predicates);
+  const { boundQuery, predicates, header } = await bindFilters(query, source, request.filters, context.scans);
+  const ownPredicates = compileOwnFilters(boundQuery.filters, source.fields, source.calendar);
+  const widgetPlan = planQuery<'chart'>(boundQuery, source, predicates);
   const metric = compileMetric(query.metrics[0], source);
   const candidateFields = listCandidateFields(openFields, metric);
   const table = await source.loadTable([

@@ -1,6 +1,7 @@
 import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
 import { getFieldKey } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
+import { mapFilterMetric } from '@core/queries/metric-filters';
 import { getGroupFilters } from '@/utils/group-filters';
 import type { Group } from '@core/queries/results';
 
@@ -22,6 +23,19 @@ export function getContributorFilters(
   return getGroupFilters({ dimension: field, groups: contributors.map(toGroup) }, toGroup(contributor));
 }
 
+/** Makes the metric filters among `filters` pick the values that they picked while `dateRanges` applied. */
+function narrowMetricFilters(filters: readonly Filter[], dateRanges: readonly Filter[]): Filter[] {
+  return filters.map((filter) =>
+    filter.condition?.kind === 'inactive'
+      ? filter
+      : mapFilterMetric(filter, (metric) => ({
+          ...metric,
+          ids: undefined,
+          filters: [...(metric.filters ?? []), ...dateRanges],
+        })),
+  );
+}
+
 /**
  * The rows behind a change. As on the server, each period replaces the date ranges of the view and of the
  * widget itself, which would otherwise hide the earlier period.
@@ -34,9 +48,12 @@ export function getChangeRowScope(
 ): RowScope {
   const isRetained = ({ field, op, exclude }: Filter) =>
     op !== 'between' || exclude === true || getFieldKey(field) !== getFieldKey(change.dateField);
+  const viewRanges = filters.filter((filter) => !isRetained(filter) && filter.scope !== 'drill');
+  const ownRanges = [...viewRanges, ...widget.localFilters.filter((filter) => !isRetained(filter))];
+  const localFilters = narrowMetricFilters(widget.localFilters.filter(isRetained), ownRanges);
   return {
-    widget: createTotalWidget({ ...widget, localFilters: widget.localFilters.filter(isRetained) }),
-    filters: [...filters.filter(isRetained), ...contributorFilters],
+    widget: createTotalWidget({ ...widget, localFilters }),
+    filters: [...narrowMetricFilters(filters.filter(isRetained), viewRanges), ...contributorFilters],
     periods: PERIODS.map((period) => ({
       name: periodNames[period],
       filter: {

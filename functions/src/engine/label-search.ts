@@ -1,0 +1,47 @@
+import { foldLetterCase, foldSearchText, isAscii } from '@core/common/search-text';
+
+import { memoizeByColumn } from './memoize';
+import type { TextColumn } from './table';
+
+/** All labels as one string, which a single native search scans far faster than 100,000 short ones. */
+interface SearchIndex {
+  text: string;
+  endOffsets: Int32Array;
+}
+
+function joinLabels(labels: readonly string[]): SearchIndex {
+  const endOffsets = new Int32Array(labels.length);
+  let offset = 0;
+  for (let code = 0; code < labels.length; code++) endOffsets[code] = offset += labels[code]!.length;
+  return { text: labels.join(''), endOffsets };
+}
+
+function findOccurrences({ text, endOffsets }: SearchIndex, search: string): Int32Array {
+  const codes = new Int32Array(endOffsets.length);
+  let matchCount = 0;
+  let code = 0;
+  let offset = text.indexOf(search);
+  // An empty search also occurs at the end of the text.
+  while (offset >= 0 && offset < text.length) {
+    while (endOffsets[code]! <= offset) code++;
+    // An occurrence that runs on into the next label is no match.
+    if (offset + search.length <= endOffsets[code]!) codes[matchCount++] = code;
+    offset = text.indexOf(search, endOffsets[code]);
+  }
+  return codes.subarray(0, matchCount);
+}
+
+/** The function that it returns gives the codes, ascending, whose labels contain `search` once both are folded. */
+function createLabelSearch(foldText: (text: string) => string) {
+  const getIndex = memoizeByColumn(({ labels }: TextColumn): SearchIndex => {
+    const { text, endOffsets } = joinLabels(labels);
+    // Folding keeps the length of ASCII text, so one call serves all labels.
+    return isAscii(text) ? { text: foldText(text), endOffsets } : joinLabels(labels.map(foldText));
+  });
+  return (column: TextColumn, search: string) => findOccurrences(getIndex(column), foldText(search));
+}
+
+/** Regardless of letter case and accents. */
+export const searchLabels = createLabelSearch(foldSearchText);
+/** Regardless of letter case. */
+export const findLabelsContaining = createLabelSearch(foldLetterCase);

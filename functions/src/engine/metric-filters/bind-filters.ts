@@ -1,0 +1,148 @@
+// A metric filter picks values among the rows that the row filters leave, drill-downs aside, and then acts as an
+// `in` filter on those values. Metric filters do not see each other.
+import { type Field, findField } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
+import { type Filter, isMetricFilter, isRowFilter, type MetricFilter } from '@core/queries/filters';
+import { resolveFilters } from '@core/queries/pinned-filters';
+
+import type { ScanCache } from '../memoize';
+import { compileFilter, compileOwnFilters, type Predicate } from '../predicates';
+import type { QueryScope } from '../query/plan';
+import { selectRows } from '../selection';
+import {
+  authorizeMetric,
+  bindMetric,
+  type BoundMetric,
+  type FilterSource,
+  listMetricFieldNames,
+} from './bound-metric';
+import { findMatchingValues, type ValueTest } from './match-values';
+
+type BoundTest = ValueTest & BoundMetric;
+
+function findGroupedField({ field: name, type }: Filter, fields: readonly Field[]): Field | undefined {
+  const field = findField(fields, name);
+  return field && field.type !== 'date' && (type ?? field.type) === field.type ? field : undefined;
+}
+
+/** Null unless the filter's field, and for `inactive` the main date, are among `fields`. */
+function compileTest(
+  filter: MetricFilter,
+  bound: BoundMetric | null,
+  fields: readonly Field[],
+  { mainDate, calendar }: QueryScope,
+): BoundTest | null {
+  const field = findGroupedField(filter, fields);
+  if (!field || !bound) return null;
+  const condition = { ...filter.condition, metric: bound.reference };
+  if (condition.kind !== 'inactive') return { ...bound, field, condition, recentDays: null };
+  const relative = { unit: 'day', count: condition.value, end: 'today' } as const;
+  const recentDays =
+    mainDate &&
+    compileFilter({ field: mainDate.name, op: 'between', values: [], relative }, fields, calendar);
+  return recentDays && { ...bound, field, condition, recentDays };
+}
+
+/** Throws if a query's own metric filter cannot apply: skipping it would show a different number. */
+export function compileOwnTest(filter: MetricFilter, scope: QueryScope): BoundTest {
+  const test = compileTest(filter, bindMetric(filter.condition.metric, scope), scope.fields, scope);
+  if (!test) throw new DomainError('localFilterNotApplicable', { field: filter.field });
+  return test;
+}
+
+async function runTest(
+  test: BoundTest,
+  source: FilterSource,
+  rowPredicates: readonly Predicate[],
+  scans: ScanCache,
+): Promise<Omit<Predicate, 'isExcluded'>> {
+  const { field, condition, recentDays } = test;
+  // A date filter would hide the recent rows, and so make every value inactive.
+  const predicates = rowPredicates.filter((predicate) => !recentDays || predicate.field.type !== 'date');
+  const table = await source.loadTable([
+    ...[test, ...predicates, ...(recentDays ? [recentDays] : [])].map((reader) => reader.field.name),
+    ...listMetricFieldNames(test),
+  ]);
+  const selection = selectRows(table, [...predicates, ...test.predicates], scans);
+  return { field, op: 'in', values: findMatchingValues(table, selection, test), condition };
+}
+
+function resolveNames(filters: readonly Filter[], { stamp, renames }: FilterSource): Filter[] {
+  return resolveFilters(filters, stamp.datasetId, renames);
+}
+
+/** Parallel to `filters`, with null for a metric filter and for one that cannot apply. */
+async function bindRowFilters(filters: readonly Filter[], source: FilterSource) {
+  const openFields = await source.getOpenFields();
+  return resolveNames(filters, source).map((filter) => compileFilter(filter, openFields, source.calendar));
+}
+
+/** Those of a caller's `filters` that come before a metric filter. */
+async function bindEarlierFilters(filters: readonly Filter[], source: FilterSource): Promise<Predicate[]> {
+  const earlierFilters = filters.filter(({ scope }) => scope !== 'drill');
+  return (await bindRowFilters(earlierFilters, source)).filter((predicate) => predicate !== null);
+}
+
+/** The dataset of a filter's metric. Null if it is gone. */
+async function openMetricSource(
+  { condition }: MetricFilter,
+  source: FilterSource,
+): Promise<FilterSource | null> {
+  const { datasetId = source.stamp.datasetId } = condition.metric;
+  return datasetId === source.stamp.datasetId ? source : source.openSibling(datasetId);
+}
+
+/** The values are picked in the metric's dataset, so the widgets of all datasets get the same ones. */
+async function bindMetricFilter(
+  filter: MetricFilter,
+  filters: readonly Filter[],
+  source: FilterSource,
+  scans: ScanCache,
+): Promise<Predicate | null> {
+  const resolveIn = (dataset: FilterSource) => ({
+    ...filter,
+    field: resolveNames([filter], dataset)[0]!.field,
+  });
+  const field = findGroupedField(resolveIn(source), await source.getOpenFields());
+  const metricSource = field && (await openMetricSource(filter, source));
+  if (!field || !metricSource) return null;
+
+  const bound = await authorizeMetric(filter.condition.metric, metricSource);
+  const test = compileTest(resolveIn(metricSource), bound, await metricSource.getOpenFields(), metricSource);
+  if (test?.field.type !== field.type) return null;
+  const matches = await runTest(test, metricSource, await bindEarlierFilters(filters, metricSource), scans);
+  return { ...matches, field, isExcluded: filter.exclude === true };
+}
+
+/** Binds a caller's `filters` to what is open to them. Parallel to `filters`, with null for one that is skipped. */
+export async function bindCallerFilters(
+  filters: readonly Filter[],
+  source: FilterSource,
+  scans: ScanCache,
+): Promise<(Predicate | null)[]> {
+  const predicates = await bindRowFilters(filters, source);
+  for (const [index, filter] of filters.entries()) {
+    if (isMetricFilter(filter)) predicates[index] = await bindMetricFilter(filter, filters, source, scans);
+  }
+  return predicates;
+}
+
+/** Binds the metric filters among a query's `ownFilters`. They also come after its other own filters. */
+export async function bindOwnMetricFilters(
+  ownFilters: readonly Filter[],
+  callerFilters: readonly Filter[],
+  source: FilterSource,
+  scans: ScanCache,
+): Promise<Predicate[]> {
+  const ownRowFilters = ownFilters.filter(isRowFilter);
+  return Promise.all(
+    ownFilters.filter(isMetricFilter).map(async (filter): Promise<Predicate> => {
+      const earlierPredicates = [
+        ...(await bindEarlierFilters(callerFilters, source)),
+        ...compileOwnFilters(ownRowFilters, source.fields, source.calendar),
+      ];
+      const matches = await runTest(compileOwnTest(filter, source), source, earlierPredicates, scans);
+      return { ...matches, isExcluded: filter.exclude === true, isOwn: true };
+    }),
+  );
+}
