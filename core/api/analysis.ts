@@ -94,7 +94,7 @@ export const ANALYSIS_CALLABLES = {
       datasetId: idSchema,
       name: fieldNameSchema,
       formula: formulaSchema,
-      /** Renames the values of a text formula. */
+      /** Renames the values of `formula`, which must be one text field. */
       valueGroups: valueGroupsSchema.nullish(),
       isNew: z.boolean().default(true),
     }),

@@ -18,6 +18,7 @@ import { createOrderMetrics } from './metrics';
 import { getToday, INITIAL_ROW_COUNT, loadOrders } from './order-history';
 import { ORDER_FIELDS } from './orders';
 import { generateStock, STOCK_FIELDS } from './stock';
+import { publishSupportCalls } from './support-calls';
 
 type Members = Record<Role, HttpSession>;
 
@@ -98,6 +99,7 @@ async function populateWorkspace(workspaceId: string, timeZone: string, { admin,
   await createOrderMetrics(analyst, { workspaceId, datasetId }, { ...history, rowCount: INITIAL_ROW_COUNT });
 
   // The portal lists the latest change first.
+  await publishSupportCalls(analyst, workspaceId, getToday(timeZone));
   await publishStockDashboard(analyst, workspaceId);
   for (const dashboard of [...ORDER_DASHBOARDS, SUPPLIER_DASHBOARD].toReversed()) {
     await analyst.call('saveDashboard', {

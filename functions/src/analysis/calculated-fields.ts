@@ -27,10 +27,10 @@ function toStoredFormula(
   dataset: Dataset,
   { name, formula, valueGroups }: SaveInput,
 ): Pick<CalculatedField, 'formula' | 'type' | 'valueGroups'> {
-  const { type } = compileFormula(formula, listFormulaFields(dataset, name));
-  if (valueGroups && type !== 'text') {
+  const { type, expression } = compileFormula(formula, listFormulaFields(dataset, name));
+  if (valueGroups && (type !== 'text' || expression.kind !== 'input')) {
     throw new DomainError('invalidInput', {
-      detail: `valueGroups: expected a text formula, received a ${type} one`,
+      detail: 'valueGroups: the formula must be one text field',
     });
   }
   const storedFormula = mapFormulaFields(formula, createIdMapper(listFieldRenames(dataset)));

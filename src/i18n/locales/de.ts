@@ -8,6 +8,7 @@ import { datasets } from './de/datasets';
 import { editor } from './de/editor';
 import { fields } from './de/fields';
 import { filters } from './de/filters';
+import { formulas } from './de/formulas';
 import { images } from './de/images';
 import { imports } from './de/imports';
 import { loads } from './de/loads';
@@ -27,6 +28,7 @@ export const de = {
   editor,
   fields,
   filters,
+  formulas,
   images,
   imports,
   loads,

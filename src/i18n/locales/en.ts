@@ -8,6 +8,7 @@ import { datasets } from './en/datasets';
 import { editor } from './en/editor';
 import { fields } from './en/fields';
 import { filters } from './en/filters';
+import { formulas } from './en/formulas';
 import { images } from './en/images';
 import { imports } from './en/imports';
 import { loads } from './en/loads';
@@ -27,6 +28,7 @@ export const en = {
   editor,
   fields,
   filters,
+  formulas,
   images,
   imports,
   loads,

@@ -8,6 +8,7 @@ import { datasets } from './es/datasets';
 import { editor } from './es/editor';
 import { fields } from './es/fields';
 import { filters } from './es/filters';
+import { formulas } from './es/formulas';
 import { images } from './es/images';
 import { imports } from './es/imports';
 import { loads } from './es/loads';
@@ -27,6 +28,7 @@ export const es = {
   editor,
   fields,
   filters,
+  formulas,
   images,
   imports,
   loads,

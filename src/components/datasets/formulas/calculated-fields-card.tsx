@@ -1,9 +1,10 @@
+import IconCategory from '@tabler/icons-react-native/IconCategory';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 import { useTranslation } from 'react-i18next';
 
 import { type CalculatedField, type Dataset, listFieldRenames, listFields } from '@core/datasets/datasets';
-import { createNameMapper, mapFormulaFields } from '@core/datasets/field-references';
+import { createNameMapper, listReferences, mapFormulaFields } from '@core/datasets/field-references';
 import { MAX_CALCULATED_FIELDS } from '@core/datasets/formulas';
 import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
@@ -20,6 +21,7 @@ import { useSheetState } from '@/hooks/use-sheet-state';
 import type { WidgetTitleProps } from '../field-change-dialog';
 import { FieldSheet } from '../fields/field-sheet';
 import { CalculatedFieldSheet } from './calculated-field-sheet';
+import { GroupedFieldSheet } from './grouped-field-sheet';
 
 interface CalculatedFieldsCardProps extends WidgetTitleProps {
   dataset: Dataset;
@@ -33,22 +35,36 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
     ...field,
     formula: mapFormulaFields(field.formula, toName),
   }));
-  const { t } = useTranslation(['analysis', 'fields']);
+  const { t } = useTranslation(['analysis', 'formulas', 'fields']);
   const isOffline = useIsOffline();
   const sheet = useSheetState<CalculatedField | null>();
+  const groupingSheet = useSheetState<CalculatedField | null>();
   const settingsSheet = useSheetState<CalculatedField>();
   if (!isEditable && calculatedFields.length === 0) return null;
 
   const isFull =
     calculatedFields.length >= MAX_CALCULATED_FIELDS || listFields(dataset).length >= MAX_FIELDS_PER_DATASET;
 
+  const hasTextField = listFields(dataset).some(({ type, isHidden }) => type === 'text' && !isHidden);
+
+  function describeField({ formula, valueGroups }: CalculatedField): string {
+    if (!valueGroups) return formula;
+    const groups = valueGroups.groups.map(({ name }) => name).concat(valueGroups.otherName ?? []);
+    return t('formulas:groups.summary', {
+      field: listReferences(formula, mapFormulaFields).join(),
+      groups: groups.join(', '),
+    });
+  }
+
   const renderField = (field: CalculatedField) => (
     <ListRow
       key={field.name}
       icon={FIELD_TYPE_ICONS[field.type]}
       title={field.name}
-      subtitle={field.formula}
-      onPress={isEditable && !isOffline ? () => sheet.open(field) : undefined}
+      subtitle={describeField(field)}
+      onPress={
+        isEditable && !isOffline ? () => (field.valueGroups ? groupingSheet : sheet).open(field) : undefined
+      }
       action={
         isEditable && (
           <IconButton
@@ -72,13 +88,24 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
             {t('formulas.full', { limit: MAX_CALCULATED_FIELDS, fieldLimit: MAX_FIELDS_PER_DATASET })}
           </Text>
         ) : (
-          <Button
-            variant="outline"
-            icon={IconPlus}
-            label={t('formulas.add')}
-            isDisabled={isOffline}
-            onPress={() => sheet.open(null)}
-          />
+          <>
+            <Button
+              variant="outline"
+              icon={IconPlus}
+              label={t('formulas.add')}
+              isDisabled={isOffline}
+              onPress={() => sheet.open(null)}
+            />
+            {hasTextField && (
+              <Button
+                variant="outline"
+                icon={IconCategory}
+                label={t('formulas:groups.open')}
+                isDisabled={isOffline}
+                onPress={() => groupingSheet.open(null)}
+              />
+            )}
+          </>
         ))}
       {sheet.subject !== undefined && (
         <CalculatedFieldSheet
@@ -96,6 +123,14 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
           dataset={dataset}
           field={settingsSheet.subject}
           getWidgetTitle={getWidgetTitle}
+        />
+      )}
+      {groupingSheet.subject !== undefined && (
+        <GroupedFieldSheet
+          key={`grouping-${groupingSheet.key}`}
+          {...groupingSheet.control}
+          dataset={dataset}
+          field={groupingSheet.subject}
         />
       )}
     </Card>

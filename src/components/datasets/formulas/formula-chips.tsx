@@ -14,6 +14,7 @@ import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { ChipRow } from '@/components/ui/chip-row';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 
 const OPERATORS = [
   { name: 'add', token: '+' },
@@ -31,16 +32,54 @@ const OPERATORS = [
   { name: 'greaterOrEqual', token: '>=', symbol: '≥' },
 ] as const;
 
-const KEYWORDS = [
-  { name: 'if', token: 'if(' },
-  { name: 'days', token: 'days(' },
-  { name: 'round', token: 'round(' },
-  { name: 'abs', token: 'abs(' },
-  { name: 'isblank', token: 'isblank(' },
-  { name: 'not', token: 'not(' },
-  { name: 'and', token: 'and' },
-  { name: 'or', token: 'or' },
-] as const;
+const KEYWORDS = {
+  basic: ['if', 'days', 'round', 'abs', 'isblank', 'not', 'and', 'or'],
+  dates: [
+    'year',
+    'month',
+    'weekday',
+    'hour',
+    'today',
+    'first',
+    'last',
+    'weekdayname',
+    'monthname',
+    'months',
+    'hours',
+    'startofmonth',
+    'startofquarter',
+    'startofyear',
+    'quarter',
+    'day',
+    'minute',
+    'date',
+  ],
+  text: [
+    'concat',
+    'contains',
+    'left',
+    'right',
+    'mid',
+    'split',
+    'replace',
+    'upper',
+    'lower',
+    'trim',
+    'len',
+    'startswith',
+    'endswith',
+    'text',
+  ],
+} as const;
+type Topic = keyof typeof KEYWORDS;
+type Keyword = (typeof KEYWORDS)[Topic][number];
+
+const TOPICS: readonly Topic[] = ['basic', 'dates', 'text'];
+
+function getKeywordToken(keyword: Keyword): string {
+  if (keyword === 'and' || keyword === 'or') return keyword;
+  return keyword === 'today' ? 'today()' : `${keyword}(`;
+}
 
 interface FormulaChipsProps {
   fields: readonly Field[];
@@ -49,8 +88,9 @@ interface FormulaChipsProps {
 
 export function FormulaChips({ fields, onInsert }: FormulaChipsProps) {
   const styles = useStyles();
-  const { t } = useTranslation('analysis');
-  const [lastKeyword, setLastKeyword] = useState<(typeof KEYWORDS)[number]['name']>();
+  const { t } = useTranslation(['analysis', 'formulas']);
+  const [lastKeyword, setLastKeyword] = useState<Keyword>();
+  const [topic, setTopic] = useState<Topic>('basic');
   return (
     <View>
       <ChipRow role="group" label={t('formulas.fields')}>
@@ -81,21 +121,28 @@ export function FormulaChips({ fields, onInsert }: FormulaChipsProps) {
           </Touchable>
         ))}
       </ChipRow>
-      <ChipRow role="group" label={t('formulas.functions')}>
-        {KEYWORDS.map(({ name, token }) => (
+      <SegmentedControl
+        size="compact"
+        label={t('formulas:topicsLabel')}
+        options={TOPICS.map((value) => ({ value, label: t(`formulas:topics.${value}`) }))}
+        value={topic}
+        onChange={setTopic}
+      />
+      <ChipRow key={topic} role="group" label={t('formulas.functions')}>
+        {KEYWORDS[topic].map((name) => (
           <Chip
             key={name}
-            label={token === name ? name : `${name}( )`}
+            label={getKeywordToken(name) === name ? name : `${name}( )`}
             onPress={() => {
               setLastKeyword(name);
-              onInsert(token);
+              onInsert(getKeywordToken(name));
             }}
           />
         ))}
       </ChipRow>
       {lastKeyword && (
         <Text variant="caption" tone="muted" aria-live="polite">
-          {t(`formulas.usage.${lastKeyword}`)}
+          {t(`formulas:usage.${lastKeyword}`)}
         </Text>
       )}
     </View>
