@@ -34,14 +34,37 @@ service cloud.firestore {
       return hasRole(workspaceId, ['admin']);
     }
 
+    // Until a workspace's first group or row rule nothing is limited, and documents may lack `audience` and
+    // `rowRules`. The server adds both when it sets this flag, after which a list has to filter by them.
+    function hasAccessLimits(workspaceId) {
+      return get(/databases/$(database)/documents/workspaces/$(workspaceId)).data.get('hasAccessLimits', false);
+    }
+
     function ownsDashboard(dashboard) {
       return canBuild(dashboard.workspaceId) && dashboard.ownerId == request.auth.uid;
     }
 
+    function isOwnerOrAdmin(data) {
+      return canAdminister(data.workspaceId) || (canBuild(data.workspaceId) && data.ownerId == request.auth.uid);
+    }
+
+    function isInAudience(workspaceId, audience) {
+      return audience.hasAny(['everyone'].concat(get(getMemberPath(workspaceId)).data.get('groupIds', [])));
+    }
+
+    // For one document only: in a list, a default would also stand in for a property that the query leaves open.
     function canReadDashboard(dashboard) {
-      return canAdminister(dashboard.workspaceId)
-        || (canView(dashboard.workspaceId) && dashboard.state == 'published')
-        || ownsDashboard(dashboard);
+      return (canView(dashboard.workspaceId)
+          && dashboard.state == 'published'
+          && isInAudience(dashboard.workspaceId, dashboard.get('audience', ['everyone'])))
+        || isOwnerOrAdmin(dashboard);
+    }
+
+    function canListDashboards(dashboard) {
+      return (canView(dashboard.workspaceId)
+          && dashboard.state == 'published'
+          && (!hasAccessLimits(dashboard.workspaceId) || isInAudience(dashboard.workspaceId, dashboard.audience)))
+        || isOwnerOrAdmin(dashboard);
     }
 
     function isOwnedByMember(data) {
@@ -98,12 +121,27 @@ service cloud.firestore {
       allow read: if canAdminister(resource.data.workspaceId);
     }
 
+    match /groups/{groupId} {
+      allow read: if canBuild(resource.data.workspaceId);
+    }
+
+    // These documents describe all rows, so under row rules other analysts get their part from the server.
     match /datasets/{datasetId} {
-      function canReadDataset() {
-        return isVerified() && canBuild(get(/databases/$(database)/documents/datasets/$(datasetId)).data.workspaceId);
+      function isReadableDataset(dataset) {
+        return (canBuild(dataset.workspaceId) && dataset.get('rowRules', null) == null) || isOwnerOrAdmin(dataset);
       }
 
-      allow read: if canBuild(resource.data.workspaceId);
+      function canReadDataset() {
+        return isVerified() && isReadableDataset(get(/databases/$(database)/documents/datasets/$(datasetId)).data);
+      }
+
+      function canListDatasets(dataset) {
+        return (canBuild(dataset.workspaceId) && (!hasAccessLimits(dataset.workspaceId) || dataset.rowRules == null))
+          || isOwnerOrAdmin(dataset);
+      }
+
+      allow get: if isReadableDataset(resource.data);
+      allow list: if canListDatasets(resource.data);
 
       match /rows/{rowId} {
         allow get: if canReadDataset();
@@ -126,12 +164,13 @@ service cloud.firestore {
     match /dashboards/{dashboardId} {
       function isValidDashboard(data) {
         return data.keys().hasOnly([
-            'workspaceId', 'title', 'ownerId', 'state', 'widgetIds', 'datasetIds', 'leadWidget',
+            'workspaceId', 'title', 'ownerId', 'state', 'audience', 'widgetIds', 'datasetIds', 'leadWidget',
             'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt', 'archivedAt'
           ])
           && isText(data.title, 1, 80)
           && data.title.trim() != ''
           && data.state in ['draft', 'published', 'archived']
+          && isIdList(data.get('audience', []), 500)
           && isIdList(data.widgetIds, 20)
           && isIdList(data.get('datasetIds', []), 20)
           && (data.get('leadWidget', null) == null || hasWidgetType(data.leadWidget))
@@ -149,11 +188,13 @@ service cloud.firestore {
           && request.time < resource.data.archivedAt + duration.value(30, 'd');
       }
 
-      allow get: if isMissing();
-      allow read: if canReadDashboard(resource.data);
+      allow get: if isMissing() || canReadDashboard(resource.data);
+      allow list: if canListDashboards(resource.data);
       // The server creates a dashboard, within the workspace's quota. Its owner writes it from then on.
       allow update: if ownsDashboard(resource.data)
         && !getChangedKeys().hasAny(['workspaceId', 'ownerId'])
+        // A save by an app that knows no audience must not open the dashboard to everyone.
+        && ('audience' in request.resource.data || !('audience' in resource.data))
         && request.resource.data.revision == resource.data.get('revision', 0) + 1
         && (resource.data.state != 'archived' || isTimelyRestore())
         && isValidDashboard(request.resource.data);
@@ -211,7 +252,8 @@ service cloud.firestore {
       }
 
       allow get: if isMissing() && request.auth.uid in bookmarkId.split('_');
-      allow read, delete: if isOwnedByMember(resource.data);
+      allow read: if isOwnedByMember(resource.data) && isOnReadableDashboard(resource.data);
+      allow delete: if isOwnedByMember(resource.data);
       allow create: if isOwnedByMember(request.resource.data)
         && isValidBookmark(request.resource.data)
         && isOnReadableDashboard(request.resource.data);

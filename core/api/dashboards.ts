@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EVERYONE, groupIdListSchema } from '../access/groups';
 import { imagePartSchema } from '../dashboards/dashboard-images';
 import { dashboardDraftSchema } from '../dashboards/dashboard-writes';
 import { dashboardStateSchema } from '../dashboards/dashboards';
@@ -28,6 +29,10 @@ export const DASHBOARD_CALLABLES = {
         .array(widgetDefinitionSchema.and(z.object({ key: idSchema.optional() })))
         .max(MAX_WIDGETS_PER_DASHBOARD, `A dashboard has at most ${MAX_WIDGETS_PER_DASHBOARD} widgets`),
       state: dashboardStateSchema.exclude(['archived']).optional(),
+      /** Group ids, or none for everyone. Default: the stored audience. The Firebase SDK sends undefined as null. */
+      audience: groupIdListSchema
+        .nullish()
+        .transform((groupIds) => (groupIds?.length === 0 ? [EVERYONE] : (groupIds ?? undefined))),
     }),
     output: z.object({ dashboardId: idSchema, widgetIds: z.array(idSchema), revision: z.int() }),
   },

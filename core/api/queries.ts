@@ -15,6 +15,7 @@ import type {
 } from '../queries/results';
 import { timeGrainSchema } from '../time/date-time';
 import { widgetDefinitionSchema } from '../widgets/widgets';
+import type { DatasetsResult, RestrictionsResult } from './access';
 import {
   changeRequestShape,
   type ChangeResult,
@@ -92,6 +93,15 @@ const renamesRequestSchema = z.object({
   datasetIds: z.array(idSchema).max(MAX_DATASETS_PER_WORKSPACE),
 });
 
+/** What row rules hide from the caller. For any member. */
+const restrictionsRequestSchema = renamesRequestSchema.extend({ kind: z.literal('restrictions') });
+
+/** Stands in for dataset documents that row rules close to the caller. Analysts and admins only. */
+const datasetsRequestSchema = renamesRequestSchema.extend({ kind: z.literal('datasets') });
+
+/** Any request may name a member in `viewAs`. It then gets no more than that member would. Analysts and admins only. */
+export const viewAsSchema = z.object({ viewAs: idSchema.nullish() });
+
 /** The server reads a request without `kind` as `widget`. */
 export const queryRequestSchema = z.discriminatedUnion('kind', [
   widgetRequestSchema,
@@ -104,6 +114,8 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   valuesRequestSchema,
   renamesRequestSchema,
   lookupRequestSchema,
+  restrictionsRequestSchema,
+  datasetsRequestSchema,
 ]);
 
 export const queryBatchSchema = z.object({
@@ -123,6 +135,8 @@ export interface QueryResults {
   values: ValuesResult;
   renames: RenamesResult;
   lookup: LookupResult;
+  restrictions: RestrictionsResult;
+  datasets: DatasetsResult;
 }
 
 export type QueryKind = keyof QueryResults;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { groupIdListSchema } from '../access/groups';
 import { weekStartSchema } from '../time/calendar';
 import { getUseLimit } from '../workspaces/invites';
 import { roleSchema } from '../workspaces/permissions';
@@ -36,6 +37,7 @@ export const WORKSPACE_CALLABLES = {
         role: roleSchema,
         /** Default: any number for a viewer code, and 1 for the others. */
         maxUses: z.int().min(1).nullish(),
+        groupIds: groupIdListSchema.nullish(),
       })
       .refine(
         (input) => !input.maxUses || input.maxUses === getUseLimit(input),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EVERYONE, groupIdListSchema } from '../access/groups';
 import { MS_PER_DAY } from '../time/calendar';
 import { getImagePartPaths, parseImageUrl } from './dashboard-images';
 import { type Dashboard, type DashboardState, viewerFieldListSchema } from './dashboards';
@@ -16,6 +17,8 @@ export type DraftWidget = z.infer<typeof draftWidgetSchema>;
 export const dashboardDraftSchema = z.object({
   title: createNameSchema(MAX_TITLE_LENGTH),
   viewerFields: z.record(idSchema, viewerFieldListSchema).default({}),
+  /** Default: the stored audience, or everyone for the first save. */
+  audience: groupIdListSchema.optional(),
   widgets: z
     .array(draftWidgetSchema)
     .refine(
@@ -90,6 +93,7 @@ export function planDashboardSave<Timestamp>(request: SaveRequest, timestamp: Ti
     ownerId: identity.ownerId,
     title: draft.title,
     state: request.state ?? stored?.dashboard.state ?? 'draft',
+    audience: draft.audience ?? stored?.dashboard.audience ?? [EVERYONE],
     widgetIds: widgets.map(({ id }) => id),
     datasetIds,
     leadWidget,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EVERYONE } from '../access/groups';
 import { fieldNameSchema } from '../datasets/fields';
 import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { idSchema, timestampSchema } from '../common/primitives';
@@ -20,6 +21,8 @@ export const dashboardSchema = z.object({
   title: z.string(),
   ownerId: z.string(),
   state: dashboardStateSchema,
+  /** The groups that see it once it is published. */
+  audience: z.array(z.string().catch('')).default([EVERYONE]),
   /** In display order. */
   widgetIds: z.array(idSchema).max(MAX_WIDGETS_PER_DASHBOARD).catch([]),
   datasetIds: z.array(idSchema).catch([]),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { rowRuleSchema } from '../access/row-rules';
 import { toReferenceTarget } from '../metrics/metric-references';
 import { namedMetricSchema } from '../metrics/metrics';
 import { formatIsoDate, MS_PER_DAY } from '../time/calendar';
@@ -56,6 +57,8 @@ export const datasetSchema = z.object({
   mainDateFieldId: z.string().nullable().default(null),
   /** The answers given for earlier files, which apply to the next one unless it overrides them. */
   readOptions: readOptionsSchema.default({}),
+  /** Null if every member sees every row. */
+  rowRules: z.array(rowRuleSchema).nullable().default(null),
   rowCount: z.int(),
   /** The size of the rows, as the limits count it. */
   byteCount: z.int().default(0),
@@ -130,6 +133,7 @@ export const datasetVersionSchema = z.object({
   namesVersion: z.int().default(0),
   /** A change of these datasets also changes this one's answers. */
   lookupDatasetIds: z.array(idSchema).default([]),
+  hasRowRules: z.boolean().default(false),
   updatedAt: timestampSchema,
 });
 

@@ -1,4 +1,5 @@
 import type { Language } from '../common/languages';
+import { ACCESS_ERRORS } from './access-errors';
 import { ANALYSIS_ERRORS } from './analysis-errors';
 import { COMMON_ERRORS } from './common-errors';
 import { CONNECTION_ERRORS } from './connection-errors';
@@ -15,6 +16,7 @@ import { SIGN_IN_ERRORS } from './sign-in-errors';
 import { WORKSPACE_ERRORS } from './workspace-errors';
 
 const ERRORS = {
+  ...ACCESS_ERRORS,
   ...ANALYSIS_ERRORS,
   ...COMMON_ERRORS,
   ...CONNECTION_ERRORS,

@@ -9,9 +9,9 @@ export const QUERY_ERRORS = {
   },
   dashboardNotReadable: {
     code: 'permission-denied',
-    en: 'This dashboard is not published',
-    de: 'Dieses Dashboard ist nicht veröffentlicht',
-    es: 'Este panel no está publicado',
+    en: 'This dashboard is not published to you',
+    de: 'Dieses Dashboard ist nicht für Sie veröffentlicht',
+    es: 'Este panel no está publicado para ti',
   },
   widgetHasNoDataset: {
     code: 'invalid-argument',

@@ -12,6 +12,8 @@ export const inviteSchema = z.object({
   code: z.string(),
   workspaceId: idSchema,
   role: roleSchema,
+  /** The groups that its holder joins. */
+  groupIds: z.array(idSchema).default([]),
   createdAt: timestampSchema.default(0),
   expiresAt: timestampSchema,
   usedCount: z.int(),

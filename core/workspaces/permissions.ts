@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { isInGroup } from '../access/groups';
+
 export const ROLES = ['viewer', 'analyst', 'admin'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
@@ -10,7 +12,7 @@ const ROLES_BY_PERMISSION = {
   view: ['viewer', 'analyst', 'admin'],
   /** Read datasets and rows; create dashboards and datasets. */
   build: ['analyst', 'admin'],
-  /** Manage members, invites and the workspace; change anyone's dashboards and datasets. */
+  /** Manage members, groups, invites and the workspace; change anyone's dashboards and datasets. */
   administer: ['admin'],
 } satisfies Record<string, Role[]>;
 export type Permission = keyof typeof ROLES_BY_PERMISSION;
@@ -18,6 +20,10 @@ export type Permission = keyof typeof ROLES_BY_PERMISSION;
 interface Actor {
   userId: string;
   role: Role;
+}
+
+export interface Reader extends Actor {
+  groupIds: readonly string[];
 }
 
 export function hasPermission(role: Role, permission: Permission): boolean {
@@ -34,6 +40,10 @@ export function canModify(actor: Actor, { ownerId }: { ownerId: string }): boole
   return hasPermission(actor.role, actor.userId === ownerId ? 'build' : 'administer');
 }
 
-export function canReadDashboard(actor: Actor, dashboard: { ownerId: string; state: string }): boolean {
-  return dashboard.state === 'published' || canModify(actor, dashboard);
+export function canReadDashboard(
+  reader: Reader,
+  dashboard: { ownerId: string; state: string; audience: readonly string[] },
+): boolean {
+  const isInAudience = dashboard.audience.some((groupId) => isInGroup(reader, groupId));
+  return (dashboard.state === 'published' && isInAudience) || canModify(reader, dashboard);
 }

@@ -20,6 +20,8 @@ export const workspaceSchema = z.object({
   createdAt: timestampSchema,
   timeZone: z.string(),
   weekStart: weekStartSchema,
+  /** It has had a group or a row rule, so a list of its dashboards or datasets must filter by access. */
+  hasAccessLimits: z.boolean().default(false),
 });
 export type Workspace = z.infer<typeof workspaceSchema>;
 
@@ -29,6 +31,9 @@ export const memberSchema = z.object({
   userId: z.string(),
   displayName: z.string(),
   role: roleSchema,
+  groupIds: z.array(idSchema).default([]),
+  /** Rises when the member's groups or row rules change. Devices drop what they cached before. */
+  accessVersion: z.int().default(0),
   joinedAt: timestampSchema,
 });
 export type Member = z.infer<typeof memberSchema>;

@@ -3,6 +3,7 @@ import './platform/global-options';
 
 import type { CallableOptions } from 'firebase-functions/v2/https';
 
+import { accessFunctions } from './access/functions';
 import { analysisFunctions } from './analysis/functions';
 import { createDashboardFunctions } from './dashboards/functions';
 import { datasetFunctions } from './datasets/functions';
@@ -22,6 +23,7 @@ export function createServer(dependencies: ServerDependencies) {
   return {
     ...createSignInFunctions(dependencies),
     ...createWorkspaceFunctions(dependencies),
+    ...accessFunctions,
     ...datasetFunctions,
     ...createDashboardFunctions(queryOptions),
     ...createQueryFunctions(queryOptions),

@@ -25,7 +25,7 @@ export function useDashboard(dashboardId: string | undefined): LiveReadState<Das
   const isAvailable = (candidate: Dashboard | null) =>
     candidate?.workspaceId === actor.workspaceId &&
     candidate.state !== 'archived' &&
-    canReadDashboard(actor, candidate);
+    canReadDashboard(actor.member, candidate);
   const isUnavailable = dashboard !== undefined && !isAvailable(dashboard);
 
   const widgetsRead = useLiveQuery(

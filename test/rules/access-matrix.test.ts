@@ -59,6 +59,7 @@ const CASES = [
     allowed: { get: ['viewer', 'admin'], list: ['admin'] },
   },
   { path: 'invites/CODE', allowed: { get: ['admin'], list: ['admin'] } },
+  { path: 'groups/g', allowed: { get: BUILDERS, list: BUILDERS } },
   { path: 'datasets/second', allowed: { get: BUILDERS, list: BUILDERS } },
   { path: 'datasets/d/rows/r', allowed: { get: BUILDERS, list: BUILDERS } },
   { path: 'datasets/d/loads/l', allowed: { get: BUILDERS, list: BUILDERS } },
@@ -92,7 +93,7 @@ const CASES = [
   {
     path: 'bookmarks/published_owner_0',
     data: createBookmark(),
-    listFilter: { workspaceId: 'w', userId: 'owner' },
+    listFilter: { workspaceId: 'w', userId: 'owner', dashboardId: 'published' },
     allowed: { get: OWNER, list: OWNER, ...OWNER_WRITES },
   },
   {

@@ -59,11 +59,12 @@ async function addDataset({ workspaceId }) {
   return { datasetId, loadId: dataset.get('undoableLoadId') };
 }
 
-async function addDashboard({ workspaceId, datasetId, isPublished = true }) {
+async function addDashboard({ workspaceId, datasetId, groupId, isPublished = true }) {
   const widgets = datasetId ? [createWidgetDefinition(datasetId)] : [];
   const { dashboardId, widgetIds, revision } = await createDashboard(users.owner, workspaceId, {
     widgets,
     isPublished,
+    audience: groupId && [groupId],
   });
   return { dashboardId, widgetId: widgetIds[0], baseRevision: revision, source: { dashboardId } };
 }
@@ -92,6 +93,8 @@ const archiveDataset = (input) => users.owner.call('archiveDataset', input);
 const addMetric = ({ datasetId }) => users.owner.call('saveMetric', { datasetId, ...ROW_COUNT_METRIC });
 const addUnsavedWidget = ({ datasetId }) => ({ widget: createWidgetDefinition(datasetId) });
 const addTargetMember = () => ({ userId: users.target.userId });
+const addGroup = ({ workspaceId }) => users.admin.call('saveGroup', { workspaceId, name: 'East', userIds: [users.viewer.userId] });
+const omitDataset = () => ({ datasetId: undefined });
 const ON_WIDGET = [addDataset, addDashboard];
 
 /** Callable, allowed actors, fixed input, set-up steps. */
@@ -103,6 +106,12 @@ const CASES = [
   ['listMemberEmails', ADMIN, {}],
   ['setMemberRole', ADMIN, { role: 'admin' }, [addTargetMember]],
   ['removeMember', ADMIN, {}, [addTargetMember]],
+  ['saveGroup', ADMIN, { name: 'East', userIds: [] }],
+  ['saveGroup', ADMIN, { name: 'West', userIds: [] }, [addGroup]],
+  ['deleteGroup', ADMIN, {}, [addGroup]],
+  ['setMemberGroups', ADMIN, { groupIds: [] }, [addTargetMember]],
+  ['setDatasetAccess', EDITORS, { rules: [] }, [addDataset]],
+  ['listDatasetMembers', EDITORS, {}, [addDataset]],
 
   ['createDataset', BUILDERS, SMALL_ORDERS],
   ['appendRows', EDITORS, { rows: [{ amount: 1 }] }, [addDataset]],
@@ -156,7 +165,8 @@ const CASES = [
   ['aggregate', MEMBERS, { kind: 'widget' }, ON_WIDGET],
   ['aggregate', EDITORS, { kind: 'widget', isPublished: false }, ON_WIDGET],
   ['aggregate', BUILDERS, {}, [addDataset, addUnsavedWidget]],
-  ['aggregate', BUILDERS, { kind: 'rows' }, ON_WIDGET],
+  ['aggregate', BUILDERS, { kind: 'rows' }, [addDataset]],
+  ['aggregate', BUILDERS, { kind: 'rows' }, [...ON_WIDGET, omitDataset]],
   ['aggregate', BUILDERS, { kind: 'query', metrics: ['count()'] }, [addDataset]],
   ['aggregate', BUILDERS, { kind: 'profile' }, [addDataset]],
   ['aggregate', BUILDERS, { kind: 'formula', formula: '[amount]' }, [addDataset]],
@@ -166,6 +176,10 @@ const CASES = [
   ['aggregate', MEMBERS, { kind: 'values', field: 'region' }, ON_WIDGET],
   ['aggregate', BUILDERS, { kind: 'lookup' }, [addDataset, addLookupSource]],
   ['aggregate', MEMBERS, { kind: 'renames', datasetIds: [] }],
+  ['aggregate', MEMBERS, { kind: 'restrictions', datasetIds: [] }],
+  ['aggregate', BUILDERS, { kind: 'widget' }, [...ON_WIDGET, () => ({ viewAs: users.target.userId })]],
+  ...[{ kind: 'widget' }, { kind: 'change', current: JUNE, previous: JUNE }, { kind: 'facets' }, { kind: 'values', field: 'region' }].map((request) => ['aggregate', ['viewer', ...EDITORS], request, [addGroup, ...ON_WIDGET]]),
+  ['aggregate', EDITORS, { kind: 'rows' }, [addGroup, ...ON_WIDGET, omitDataset]],
 ];
 
 /** `unverified` and `removed` are the owner, so that nothing else explains their refusal. */

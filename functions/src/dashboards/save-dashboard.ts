@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { EVERYONE } from '@core/access/groups';
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
 import { createIdConverter } from '@core/dashboards/dashboard-fields';
 import { assertNoConflict, planDashboardSave, type SaveRequest } from '@core/dashboards/dashboard-writes';
@@ -11,6 +12,7 @@ import { widgetSchema } from '@core/widgets/widgets';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { findDataset } from '../datasets/stored-dataset';
+import { requireGroups } from '../groups/group-documents';
 import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { requireMember } from '../platform/membership';
@@ -33,7 +35,11 @@ async function readRenames(workspaceId: string, widgets: SaveInput['widgets']): 
 }
 
 /** A stored list of viewer fields that `input` omits is kept, so that saving again never widens it. */
-async function createDraft(input: SaveInput, stored?: Dashboard): Promise<SaveRequest['draft']> {
+async function createDraft(
+  input: SaveInput,
+  ownerId: string,
+  stored?: Dashboard,
+): Promise<SaveRequest['draft']> {
   const { workspaceId } = stored ?? input;
   const draft = createIdConverter(await readRenames(workspaceId, input.widgets)).convertDashboard(input);
   const widgets = draft.widgets.map((widget) => ({ ...widget, key: widget.key ?? randomUUID() }));
@@ -41,14 +47,21 @@ async function createDraft(input: SaveInput, stored?: Dashboard): Promise<SaveRe
   const isPublished = (input.state ?? stored?.state) === 'published';
   return {
     title: input.title,
+    audience: input.audience,
     widgets,
     viewerFields: isPublished
-      ? await completeViewerFields({ workspaceId, viewerFields }, widgets)
+      ? await completeViewerFields({ workspaceId, ownerId, viewerFields }, widgets)
       : viewerFields,
   };
 }
 
-function writeDocuments(transaction: Transaction, request: SaveRequest): SaveOutput {
+async function writeDocuments(transaction: Transaction, request: SaveRequest): Promise<SaveOutput> {
+  const { identity, stored, draft } = request;
+  const addedGroupIds = draft.audience?.filter(
+    (id) => id !== EVERYONE && !stored?.dashboard.audience.includes(id),
+  );
+  await requireGroups(transaction, identity.workspaceId, addedGroupIds ?? []);
+
   const { dashboard, documents, deletedPaths } = planDashboardSave(request, FieldValue.serverTimestamp());
   for (const { path, data } of documents) transaction.set(getDatabase().doc(path), data);
   for (const path of deletedPaths) transaction.delete(getDatabase().doc(path));
@@ -58,7 +71,7 @@ function writeDocuments(transaction: Transaction, request: SaveRequest): SaveOut
 async function createDashboard(input: SaveInput, { userId }: Caller): Promise<SaveOutput> {
   const { workspaceId, state, newDashboardId: id = getDashboardCollection().doc().id } = input;
   await requireMember(workspaceId, userId, 'build');
-  const draft = await createDraft(input);
+  const draft = await createDraft(input, userId);
 
   return commitWithinQuota(getDashboardQuota(workspaceId), async (transaction) => {
     await requireMember(workspaceId, userId, 'build', transaction);
@@ -75,7 +88,8 @@ async function createDashboard(input: SaveInput, { userId }: Caller): Promise<Sa
 
 async function updateDashboard(dashboardId: string, input: SaveInput, caller: Caller): Promise<SaveOutput> {
   const { baseRevision, state } = input;
-  const draft = await createDraft(input, await requireModifiableDashboard(dashboardId, caller));
+  const stored = await requireModifiableDashboard(dashboardId, caller);
+  const draft = await createDraft(input, stored.ownerId, stored);
 
   return getDatabase().runTransaction(async (transaction) => {
     const dashboard = await requireModifiableDashboard(dashboardId, caller, transaction);

@@ -8,20 +8,35 @@ import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { FieldPath } from 'firebase-admin/firestore';
 
+import { createRowAccess, OPEN_ROWS, type RowAccess } from '../access/row-access';
 import { linkDataset } from '../datasets/lookups/linked-dataset';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
 import { listAnonymousCategories } from '../engine/anonymous-categories';
 import { retryOnConflict } from '../platform/conditional-commit';
 import { parseDocument } from '../platform/firebase';
+import { getMemberRef } from '../platform/membership';
+import { createQueryDocuments } from '../queries/query-documents';
 import { createTableProvider } from '../queries/table-provider';
 import { getDashboardCollection, getWidgetsQuery } from './dashboard-access';
+
+/** An owner reads the proposal, which therefore must not depend on rows that are hidden from them. */
+async function readOwnerAccess(workspaceId: string, ownerId: string): Promise<RowAccess> {
+  if (!(await getMemberRef(workspaceId, ownerId).get()).exists) return OPEN_ROWS;
+  const documents = createQueryDocuments({ userId: ownerId });
+  const [readers, calendar] = await Promise.all([
+    documents.readReaders(workspaceId),
+    documents.readCalendar(workspaceId),
+  ]);
+  return calendar ? createRowAccess(readers, calendar) : OPEN_ROWS;
+}
 
 /** The ids of the proposed fields. `widgets` are as stored, with field ids. */
 async function computeProposal(
   dataset: StoredDataset,
   widgets: readonly WidgetDefinition[],
+  access: RowAccess,
 ): Promise<string[]> {
-  const { fields, renames, loadTable } = createTableProvider(await linkDataset(dataset));
+  const { fields, renames, loadTable } = createTableProvider(await linkDataset(dataset), access);
   const fieldNames = fields.filter(({ type }) => type !== 'number').map(({ name }) => name);
   const categories = listAnonymousCategories(await loadTable(fieldNames), fields);
   const ownWidgets = widgets
@@ -40,7 +55,7 @@ async function readWidgetDefinitions({ id, widgetIds }: Dashboard): Promise<Widg
 
 /** `viewerFields`, plus the proposal for each of the workspace's datasets that `widgets` use and it lacks. */
 export async function completeViewerFields(
-  { workspaceId, viewerFields }: Pick<Dashboard, 'workspaceId' | 'viewerFields'>,
+  { workspaceId, ownerId, viewerFields }: Pick<Dashboard, 'workspaceId' | 'ownerId' | 'viewerFields'>,
   widgets: readonly WidgetDefinition[],
 ): Promise<Dashboard['viewerFields']> {
   const completed = { ...viewerFields };
@@ -48,7 +63,12 @@ export async function completeViewerFields(
     if (completed[datasetId]) continue;
     const snapshot = await getDatasetRef(datasetId).get();
     if (snapshot.get('workspaceId') !== workspaceId) continue;
-    completed[datasetId] = await computeProposal(parseDocument(storedDatasetSchema, snapshot), widgets);
+    const access = await readOwnerAccess(workspaceId, ownerId);
+    completed[datasetId] = await computeProposal(
+      parseDocument(storedDatasetSchema, snapshot),
+      widgets,
+      access,
+    );
   }
   return completed;
 }

@@ -7,6 +7,7 @@ import { listBudgetDatasetIds } from '@core/metrics/dataset-metrics';
 import { canModify } from '@core/workspaces/permissions';
 import { type DocumentReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
+import { suspendRetypedRules } from '../access/suspend-rules';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { requireMember } from '../platform/membership';
 import {
@@ -70,7 +71,7 @@ export function writeNextVersion(
   const namesVersion = isDeepStrictEqual(listFieldRenames(changed), listFieldRenames(dataset))
     ? dataset.namesVersion
     : version;
-  const { id, ...next } = { ...changed, version, namesVersion };
+  const { id, ...next } = { ...changed, version, namesVersion, rowRules: suspendRetypedRules(dataset, changed) };
   const updatedAt = Timestamp.fromMillis(next.updatedAt);
   const archivedAt = next.archivedAt === null ? null : Timestamp.fromMillis(next.archivedAt);
   transaction.set(getDatasetRef(id), { ...next, updatedAt, archivedAt }, { mergeFields: Object.keys(next) });
@@ -79,6 +80,7 @@ export function writeNextVersion(
     version,
     namesVersion,
     lookupDatasetIds: [...listLookupDatasetIds(next), ...listBudgetDatasetIds(next)],
+    hasRowRules: next.rowRules !== null,
     updatedAt,
   });
 }

@@ -1,16 +1,19 @@
+import { findLimitingRules } from '@core/access/row-rules';
 import type { Calendar } from '@core/time/calendar';
 import type { Dashboard } from '@core/dashboards/dashboards';
-import { listFields } from '@core/datasets/datasets';
+import { type Dataset, listFields } from '@core/datasets/datasets';
 import { createNameMapper } from '@core/datasets/field-references';
 import { type Field, findFieldById, getFieldKey } from '@core/datasets/fields';
 import { hasPermission } from '@core/workspaces/permissions';
 import type { DatasetStamp } from '@core/queries/results';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
 import type { WidgetDefinition } from '@core/widgets/widgets';
-import type { Member } from '@core/workspaces/workspaces';
 
+import { describeRestrictedDataset } from '../access/describe-dataset';
+import { createRowAccess } from '../access/row-access';
 import { ensureViewerFields } from '../dashboards/viewer-fields';
 import { getLookupVersions, type LinkedDataset } from '../datasets/lookups/linked-dataset';
+import type { QueryReaders } from './query-documents';
 import { createTableProvider, type TableProvider } from './table-provider';
 
 /** A dataset as one caller may query it. Only a stored widget's own query may use all of its `fields`. */
@@ -19,6 +22,8 @@ export interface DataSource extends TableProvider {
   calendar: Calendar;
   /** Whether the caller is an analyst or admin. */
   canBuild: boolean;
+  /** The dataset's definition with the caller's own row count. Null for a viewer, and if no rule admits the caller. */
+  describeDataset: () => Promise<Dataset | null>;
   /** The fields that the caller may filter, list and break down by: all, or those among `fieldNames`. */
   getOpenFields: (fieldNames?: readonly string[]) => Promise<Field[]>;
   /** The widgets on this dataset of the dashboard through which the caller reached it. */
@@ -32,7 +37,7 @@ export interface DataSource extends TableProvider {
 interface DataSourceOptions {
   linked: LinkedDataset;
   calendar: Calendar;
-  member: Member;
+  readers: QueryReaders;
   /** Null if the dataset is queried directly, which only analysts and admins may do. */
   dashboard: Dashboard | null;
   /** As they are stored, with field ids. */
@@ -47,11 +52,16 @@ function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
 }
 
 export function createDataSource(options: DataSourceOptions): DataSource {
-  const { linked, calendar, member, dashboard, readWidgets, openBudget, openSibling } = options;
+  const { linked, calendar, readers, dashboard, readWidgets, openBudget, openSibling } = options;
   const { dataset } = linked;
-  const provider = createTableProvider(linked);
+  const provider = createTableProvider(linked, createRowAccess(readers, calendar));
   const { fields } = provider;
-  const canBuild = hasPermission(member.role, 'build');
+  const canBuild = hasPermission(readers[0].role, 'build');
+
+  async function describeDataset(): Promise<Dataset | null> {
+    if (!canBuild || readers.some((reader) => findLimitingRules(reader, dataset)?.length === 0)) return null;
+    return describeRestrictedDataset(dataset, (await provider.loadTable([])).rowCount);
+  }
 
   async function listViewerFieldNames(): Promise<string[]> {
     if (!dashboard) return [];
@@ -77,6 +87,7 @@ export function createDataSource(options: DataSourceOptions): DataSource {
     },
     calendar,
     canBuild,
+    describeDataset,
     getOpenFields,
     openBudget,
     openSibling,

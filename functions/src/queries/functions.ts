@@ -5,15 +5,17 @@ import {
   type QueryOutcome,
   queryRequestSchema,
   type QueryResults,
+  viewAsSchema,
 } from '@core/api/queries';
 import { parseInput } from '@core/common/parse-input';
 import type { CallableOptions } from 'firebase-functions/v2/https';
 
 import { requireAccount } from '../platform/accounts';
-import { defineCallable } from '../platform/callable';
+import { type Caller, defineCallable } from '../platform/callable';
 import { toDomainError } from '../platform/errors';
 import { consumeInstanceRateLimit, type RateLimit } from '../platform/rate-limit';
 import { createResponseSizeCheck } from '../platform/response-size';
+import { queryDatasets, queryRestrictions } from './handlers/access';
 import { queryChange } from './handlers/change';
 import { queryFacets, queryValues } from './handlers/facets';
 import { queryFormula } from './handlers/formula';
@@ -45,6 +47,8 @@ const HANDLERS: {
   values: queryValues,
   renames: queryRenames,
   lookup: queryLookup,
+  restrictions: queryRestrictions,
+  datasets: queryDatasets,
 };
 
 /** Generic, so that the compiler can match the request with its handler. */
@@ -61,20 +65,35 @@ function omitNullProperties(input: object): object {
   return JSON.parse(JSON.stringify(input, (_key, value: unknown) => value ?? undefined)) as object;
 }
 
-async function answerRequest(input: unknown, context: QueryContext) {
+/** Returns the call's context for a request's `viewAs`. */
+type ContextResolver = (viewAs?: string) => QueryContext;
+
+function createContextResolver(caller: Caller): ContextResolver {
+  const contexts = new Map<string | undefined, QueryContext>();
+  return (viewAs) => {
+    const context =
+      contexts.get(viewAs) ??
+      (viewAs ? createQueryContext({ userId: viewAs }, caller) : createQueryContext(caller));
+    contexts.set(viewAs, context);
+    return context;
+  };
+}
+
+async function answerRequest(input: unknown, getContext: ContextResolver) {
   const request = parseInput(
     queryRequestSchema,
     typeof input === 'object' && input ? { kind: 'widget', ...omitNullProperties(input) } : input,
   );
-  return dispatchRequest(request.kind, request, context);
+  const { viewAs } = parseInput(viewAsSchema, input);
+  return dispatchRequest(request.kind, request, getContext(viewAs ?? undefined));
 }
 
-function answerBatch(requests: unknown[], context: QueryContext): Promise<QueryOutcome[]> {
+function answerBatch(requests: unknown[], getContext: ContextResolver): Promise<QueryOutcome[]> {
   const checkResponseSize = createResponseSizeCheck();
   return Promise.all(
     requests.map(async (request) => {
       try {
-        const result = await answerRequest(request, context);
+        const result = await answerRequest(request, getContext);
         if ('table' in result) checkResponseSize(result.table.rows);
         if ('rows' in result)
           checkResponseSize([...result.rows, ...(result.subtotals ?? [])].map(({ labels }) => labels));
@@ -90,14 +109,14 @@ function answerBatch(requests: unknown[], context: QueryContext): Promise<QueryO
 export function createQueryFunctions(options: CallableOptions = AGGREGATE_OPTIONS) {
   const aggregate = defineCallable(
     'aggregate',
-    async (input, { userId }) => {
-      consumeInstanceRateLimit(QUERY_LIMIT, userId);
-      const context = createQueryContext(userId);
-      if (!('requests' in input)) return answerRequest(input, context);
+    async (input, caller) => {
+      consumeInstanceRateLimit(QUERY_LIMIT, caller.userId);
+      const getContext = createContextResolver(caller);
+      if (!('requests' in input)) return answerRequest(input, getContext);
       const { requests } = parseInput(queryBatchSchema, input);
-      const results = await answerBatch(requests, context);
+      const results = await answerBatch(requests, getContext);
       if (results.some((result) => 'error' in result && result.error.reason === 'notMember'))
-        await requireAccount(userId);
+        await requireAccount(caller.userId);
       return { results };
     },
     options,

@@ -6,15 +6,15 @@ import { canReadDashboard, hasPermission } from '@core/workspaces/permissions';
 import { idSchema } from '@core/common/primitives';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
-import type { Member } from '@core/workspaces/workspaces';
 import DataLoader from 'dataloader';
 
 import type { StoredDataset } from '../datasets/stored-dataset';
 import { type DimensionGroupings, groupDimensions } from '../engine/composite-groupings';
 import { createScanCache, type ScanCache } from '../engine/memoize';
 import type { Column } from '../engine/table';
+import type { Caller } from '../platform/callable';
 import { createDataSource, type DataSource } from './data-source';
-import { createQueryDocuments } from './query-documents';
+import { createQueryDocuments, type QueryReaders, type QueryUser } from './query-documents';
 
 interface WidgetTarget {
   widgetId?: string;
@@ -39,13 +39,20 @@ export interface QueryContext {
   authorizeDataset: (datasetId: string) => Promise<DataSource>;
   /** For any member: those that they may query. A viewer gets a source for each published dashboard with one. */
   authorizeDatasets: (workspaceId: string, datasetIds: readonly string[]) => Promise<DataSource[]>;
-  /** For any member. Returns the ids of the published dashboards. */
+  /** For any member. Returns the ids of the published dashboards that they may read. */
   authorizePortal: (workspaceId: string) => Promise<string[]>;
 }
 
-/** Decides what `userId` may query. A context serves one call, so every decision rests on fresh reads. */
-export function createQueryContext(userId: string): QueryContext {
-  const documents = createQueryDocuments(userId);
+function canAllRead(readers: QueryReaders, dashboard: Dashboard): boolean {
+  return readers.every((reader) => canReadDashboard(reader, dashboard));
+}
+
+/**
+ * Decides what `user`, who need not be signed in, may query. With `inspector`, who views as them, it is limited to
+ * what both may see. A context serves one call, so every decision rests on fresh reads.
+ */
+export function createQueryContext(user: QueryUser, inspector?: Caller): QueryContext {
+  const documents = createQueryDocuments(user, inspector);
   const dimensionLoader = new DataLoader(
     (columns: readonly Column[]) => {
       const groupings = groupDimensions(columns);
@@ -65,26 +72,27 @@ export function createQueryContext(userId: string): QueryContext {
   /** Null for a dataset that is missing, archived or in another workspace; the caller cannot tell which. */
   async function createSource(
     dataset: StoredDataset | null,
-    member: Member,
+    readers: QueryReaders,
     dashboard: Dashboard | null,
   ): Promise<DataSource | null> {
-    const calendar = await documents.readCalendar(member.workspaceId);
-    if (!calendar || dataset?.workspaceId !== member.workspaceId || dataset.archivedAt !== null) return null;
+    const [{ workspaceId }] = readers;
+    const calendar = await documents.readCalendar(workspaceId);
+    if (!calendar || dataset?.workspaceId !== workspaceId || dataset.archivedAt !== null) return null;
     return createDataSource({
       linked: await documents.linkDataset(dataset),
       calendar,
-      member,
+      readers,
       dashboard,
       readWidgets: () => readWidgets(dashboard, dataset.id),
-      openBudget: async (id) => createSource(await documents.readDataset(id), member, null),
-      openSibling: async (id) => createSource(await documents.readDataset(id), member, dashboard),
+      openBudget: async (id) => createSource(await documents.readDataset(id), readers, null),
+      openSibling: async (id) => createSource(await documents.readDataset(id), readers, dashboard),
     });
   }
 
-  async function requireReader(dashboard: Dashboard): Promise<Member> {
-    const member = await documents.readMember(dashboard.workspaceId);
-    if (!canReadDashboard(member, dashboard)) throw new DomainError('dashboardNotReadable');
-    return member;
+  async function requireReaders(dashboard: Dashboard): Promise<QueryReaders> {
+    const readers = await documents.readReaders(dashboard.workspaceId);
+    if (!canAllRead(readers, dashboard)) throw new DomainError('dashboardNotReadable');
+    return readers;
   }
 
   async function authorizeDataset(datasetId: string): Promise<DataSource> {
@@ -93,9 +101,9 @@ export function createQueryContext(userId: string): QueryContext {
     if (!dataset) throw new DomainError('dataSourceRemoved');
     documents.followReferences(datasetId, { workspaceId: dataset.workspaceId, datasetIds: [] });
 
-    const member = await documents.readMember(dataset.workspaceId);
-    if (!hasPermission(member.role, 'build')) throw new DomainError('roleNotAllowed');
-    const source = await createSource(dataset, member, null);
+    const readers = await documents.readReaders(dataset.workspaceId);
+    if (!hasPermission(readers[0].role, 'build')) throw new DomainError('roleNotAllowed');
+    const source = await createSource(dataset, readers, null);
     if (!source) throw new DomainError('dataSourceRemoved');
     return source;
   }
@@ -107,25 +115,29 @@ export function createQueryContext(userId: string): QueryContext {
     const datasetIds = [...new Set(dashboard.datasetIds)];
     documents.followReferences(dashboardId, { workspaceId: dashboard.workspaceId, datasetIds });
 
-    const member = await requireReader(dashboard);
+    const readers = await requireReaders(dashboard);
     const datasets = await Promise.all(datasetIds.map(documents.readDataset));
-    const sources = await Promise.all(datasets.map((dataset) => createSource(dataset, member, dashboard)));
+    const sources = await Promise.all(datasets.map((dataset) => createSource(dataset, readers, dashboard)));
     return { dashboard, sources: sources.filter((source) => source !== null) };
   }
 
   async function authorizePortal(workspaceId: string): Promise<string[]> {
-    await documents.readMember(workspaceId);
-    return documents.listPublishedDashboardIds(workspaceId);
+    const readers = await documents.readReaders(workspaceId);
+    const dashboardIds = await documents.listPublishedDashboardIds(workspaceId);
+    const dashboards = await Promise.all(dashboardIds.map(documents.readDashboard));
+    return dashboards.flatMap((dashboard) =>
+      dashboard && canAllRead(readers, dashboard) ? dashboard.id : [],
+    );
   }
 
   async function authorizeDatasets(
     workspaceId: string,
     datasetIds: readonly string[],
   ): Promise<DataSource[]> {
-    const member = await documents.readMember(workspaceId);
-    if (hasPermission(member.role, 'build')) {
+    const readers = await documents.readReaders(workspaceId);
+    if (hasPermission(readers[0].role, 'build')) {
       const sources = await Promise.all(
-        datasetIds.map(async (id) => createSource(await documents.readDataset(id), member, null)),
+        datasetIds.map(async (id) => createSource(await documents.readDataset(id), readers, null)),
       );
       return sources.filter((source) => source !== null);
     }
@@ -148,9 +160,9 @@ export function createQueryContext(userId: string): QueryContext {
     const { workspaceId } = dashboard;
     documents.followReferences(widgetId, { workspaceId, datasetIds: datasetId ? [datasetId] : [] });
 
-    const member = await requireReader(dashboard);
+    const readers = await requireReaders(dashboard);
     if (!datasetId) throw new DomainError('widgetHasNoDataset');
-    const source = await createSource(await documents.readDataset(datasetId), member, dashboard);
+    const source = await createSource(await documents.readDataset(datasetId), readers, dashboard);
     if (!source) throw new DomainError('dataSourceRemoved');
     const definition = mapWidgetFields(
       parseInput(widgetDefinitionSchema, widget),

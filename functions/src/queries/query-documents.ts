@@ -1,5 +1,6 @@
 import type { Calendar } from '@core/time/calendar';
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
+import { DomainError } from '@core/errors/domain-error';
 import { getCalendar } from '@core/time/time-zone';
 import { type Member, workspaceSchema } from '@core/workspaces/workspaces';
 import DataLoader from 'dataloader';
@@ -7,12 +8,21 @@ import type { DocumentData, DocumentReference, DocumentSnapshot } from 'firebase
 import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 
+import type { RowReader } from '../access/row-access';
 import { getDashboardCollection } from '../dashboards/dashboard-access';
 import { getLookupVersions, linkDataset, type LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
+import { readVerifiedEmails } from '../platform/accounts';
+import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
 import { limitReadDuration } from '../platform/read-timeout';
+
+/** Whom a query is answered for. Without `email`, their verified address is looked up. */
+export type QueryUser = Pick<Caller, 'userId'> & Partial<Caller>;
+
+/** The member whom a query is answered for, then whoever views as them. It shows only what each of them may see. */
+export type QueryReaders = [Member & RowReader, ...RowReader[]];
 
 /** The documents that a widget, dashboard or dataset refers to. */
 interface References {
@@ -22,8 +32,8 @@ interface References {
 
 /** The reads of one call. Each document is read once, and concurrent reads share one round trip. */
 interface QueryDocuments {
-  /** Throws unless the caller is a member. */
-  readMember: (workspaceId: string) => Promise<Member>;
+  /** Throws unless all of them are members. */
+  readReaders: (workspaceId: string) => Promise<QueryReaders>;
   readCalendar: (workspaceId: string) => Promise<Calendar | null>;
   readDashboard: (dashboardId: string) => Promise<Dashboard | null>;
   listPublishedDashboardIds: (workspaceId: string) => Promise<string[]>;
@@ -56,7 +66,7 @@ function memoizeById<Value, Id = string>(read: (id: Id) => Promise<Value>): (id:
   };
 }
 
-export function createQueryDocuments(userId: string): QueryDocuments {
+export function createQueryDocuments({ userId, email }: QueryUser, inspector?: Caller): QueryDocuments {
   const database = getDatabase();
   const loader = new DataLoader<DocumentReference, DocumentSnapshot, string>(
     (refs) => limitReadDuration(database.getAll(...refs)),
@@ -66,6 +76,19 @@ export function createQueryDocuments(userId: string): QueryDocuments {
   async function readDocument<Schema extends z.ZodType>(schema: Schema, ref: DocumentReference) {
     const snapshot = await loader.load(ref);
     return snapshot.exists ? parseDocument(schema, snapshot) : null;
+  }
+
+  async function readReaders(workspaceId: string): Promise<QueryReaders> {
+    const inspectors: RowReader[] = [];
+    // First, so that only analysts and admins learn who is a member.
+    if (inspector) {
+      const member = authorizeMember(await loader.load(getMemberRef(workspaceId, inspector.userId)), 'build');
+      inspectors.push({ ...member, email: inspector.email });
+    }
+    const snapshot = await loader.load(getMemberRef(workspaceId, userId));
+    if (inspector && !snapshot.exists) throw new DomainError('memberNotFound');
+    const member = authorizeMember(snapshot, 'view');
+    return [{ ...member, email: email ?? (await readVerifiedEmails([userId]))[userId] }, ...inspectors];
   }
 
   async function listPublishedDashboardIds(workspaceId: string): Promise<string[]> {
@@ -94,9 +117,7 @@ export function createQueryDocuments(userId: string): QueryDocuments {
   }
 
   return {
-    readMember: memoizeById(async (workspaceId) =>
-      authorizeMember(await loader.load(getMemberRef(workspaceId, userId)), 'view'),
-    ),
+    readReaders: memoizeById(readReaders),
     readCalendar: memoizeById(async (workspaceId) => {
       const workspace = await readDocument(workspaceSchema, getWorkspaceRef(workspaceId));
       return workspace && getCalendar(workspace, Date.now());

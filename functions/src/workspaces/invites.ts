@@ -16,6 +16,7 @@ import { isHigherRole } from '@core/workspaces/permissions';
 import { memberSchema } from '@core/workspaces/workspaces';
 import { type DocumentReference, FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { getGroupCollection, requireGroups } from '../groups/group-documents';
 import type { Caller } from '../platform/callable';
 import { retryOnConflict } from '../platform/conditional-commit';
 import { getDatabase, parseDocument } from '../platform/firebase';
@@ -52,7 +53,7 @@ function getInviteQuota(workspaceId: string): Quota {
 }
 
 export async function createInvite(
-  { workspaceId, role, maxUses }: ParsedInput<'createInvite'>,
+  { workspaceId, role, maxUses, groupIds }: ParsedInput<'createInvite'>,
   caller: Caller,
 ) {
   await requireMember(workspaceId, caller.userId, 'administer');
@@ -60,11 +61,13 @@ export async function createInvite(
   await commitWithinQuota(getInviteQuota(workspaceId), async (transaction) => {
     // Checked again, so that an admin who is being demoted cannot add an invite after the revocation.
     await requireMember(workspaceId, caller.userId, 'administer', transaction);
+    await requireGroups(transaction, workspaceId, groupIds ?? []);
     const nowMs = Date.now();
     transaction.create(getInviteRef(code), {
       code,
       workspaceId,
       role,
+      groupIds: groupIds ?? [],
       createdAt: Timestamp.fromMillis(nowMs),
       expiresAt: Timestamp.fromMillis(nowMs + INVITE_VALIDITY_MS),
       usedCount: 0,
@@ -87,7 +90,7 @@ async function joinWorkspace(code: string, caller: Caller): Promise<CallableOutp
   const nowMs = Date.now();
   if (!invite || invite.expiresAt <= nowMs) throw new DomainError('inviteNotValid');
 
-  const { workspaceId } = invite;
+  const { workspaceId, groupIds } = invite;
   const memberSnapshot = await getMemberRef(workspaceId, caller.userId).get();
   if (memberSnapshot.exists) {
     const { role } = parseDocument(memberSchema, memberSnapshot);
@@ -102,11 +105,17 @@ async function joinWorkspace(code: string, caller: Caller): Promise<CallableOutp
   // A code without a limit only has to be unrevoked, so its redemptions never conflict.
   const precondition =
     getUseLimit(invite) === null ? { exists: true } : { lastUpdateTime: inviteSnapshot.updateTime };
-  await getDatabase()
+  const batch = getDatabase()
     .batch()
-    .create(memberSnapshot.ref, await buildMemberDocument(workspaceId, caller, invite.role))
-    .update(inviteSnapshot.ref, { usedCount: FieldValue.increment(1) }, precondition)
-    .commit();
+    .create(memberSnapshot.ref, {
+      ...(await buildMemberDocument(workspaceId, caller, invite.role)),
+      groupIds,
+    })
+    .update(inviteSnapshot.ref, { usedCount: FieldValue.increment(1) }, precondition);
+  // An update fails if its group has just been deleted. The retry then reads the invite without that group.
+  for (const groupId of groupIds)
+    batch.update(getGroupCollection().doc(groupId), { updatedAt: FieldValue.serverTimestamp() });
+  await batch.commit();
   return { workspaceId };
 }
 

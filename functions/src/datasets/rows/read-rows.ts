@@ -8,6 +8,7 @@ import { parseIsoDate } from '@core/time/calendar';
 import { range } from 'd3-array';
 import pMap from 'p-map';
 
+import { ALL_ROWS } from '../../access/row-access';
 import { getColumn } from '../../engine/table';
 import { readRows } from '../../engine/table-page';
 import type { Caller } from '../../platform/callable';
@@ -92,7 +93,7 @@ export async function getEditableRows({ datasetId }: ParsedInput<'getEditableRow
   if (dataset.rowCount > MAX_EDITABLE_ROWS) {
     throw new DomainError('datasetTooLargeToEdit', { maxRows: MAX_EDITABLE_ROWS });
   }
-  const table = await createTableProvider(await linkDataset(dataset)).loadTable(
+  const table = await createTableProvider(await linkDataset(dataset), ALL_ROWS).loadTable(
     dataset.fields.map(({ name }) => name),
   );
   const columns = dataset.fields.map((field) => getColumn(table, field));
