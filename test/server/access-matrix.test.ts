@@ -93,7 +93,8 @@ const archiveDataset = (input) => users.owner.call('archiveDataset', input);
 const addMetric = ({ datasetId }) => users.owner.call('saveMetric', { datasetId, ...ROW_COUNT_METRIC });
 const addUnsavedWidget = ({ datasetId }) => ({ widget: createWidgetDefinition(datasetId) });
 const addTargetMember = () => ({ userId: users.target.userId });
-const addGroup = ({ workspaceId }) => users.admin.call('saveGroup', { workspaceId, name: 'East', userIds: [users.viewer.userId] });
+const addGroup = ({ workspaceId }) =>
+  users.admin.call('saveGroup', { workspaceId, name: 'East', userIds: [users.viewer.userId] });
 const omitDataset = () => ({ datasetId: undefined });
 const ON_WIDGET = [addDataset, addDashboard];
 
@@ -178,7 +179,12 @@ const CASES = [
   ['aggregate', MEMBERS, { kind: 'renames', datasetIds: [] }],
   ['aggregate', MEMBERS, { kind: 'restrictions', datasetIds: [] }],
   ['aggregate', BUILDERS, { kind: 'widget' }, [...ON_WIDGET, () => ({ viewAs: users.target.userId })]],
-  ...[{ kind: 'widget' }, { kind: 'change', current: JUNE, previous: JUNE }, { kind: 'facets' }, { kind: 'values', field: 'region' }].map((request) => ['aggregate', ['viewer', ...EDITORS], request, [addGroup, ...ON_WIDGET]]),
+  ...[
+    { kind: 'widget' },
+    { kind: 'change', current: JUNE, previous: JUNE },
+    { kind: 'facets' },
+    { kind: 'values', field: 'region' },
+  ].map((request) => ['aggregate', ['viewer', ...EDITORS], request, [addGroup, ...ON_WIDGET]]),
   ['aggregate', EDITORS, { kind: 'rows' }, [addGroup, ...ON_WIDGET, omitDataset]],
 ];
 

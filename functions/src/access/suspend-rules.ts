@@ -11,9 +11,13 @@ export function suspendRetypedRules(previous: Dataset, next: Dataset): RowRule[]
   if (!next.rowRules) return null;
   const previousFields = listFields(previous);
   const changedFields = listFields(next)
-    .filter(({ id, type }) => getBaseType(type) !== getBaseType(findFieldById(previousFields, id)?.type ?? type))
+    .filter(
+      ({ id, type }) => getBaseType(type) !== getBaseType(findFieldById(previousFields, id)?.type ?? type),
+    )
     .flatMap((field) => [field, ...listDerivedFields(next, field)]);
   return next.rowRules.map((rule) =>
-    rule.filters.some(({ field }) => findFieldById(changedFields, field)) ? { ...rule, isSuspended: true } : rule,
+    rule.filters.some(({ field }) => findFieldById(changedFields, field))
+      ? { ...rule, isSuspended: true }
+      : rule,
   );
 }

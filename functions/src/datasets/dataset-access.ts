@@ -71,7 +71,12 @@ export function writeNextVersion(
   const namesVersion = isDeepStrictEqual(listFieldRenames(changed), listFieldRenames(dataset))
     ? dataset.namesVersion
     : version;
-  const { id, ...next } = { ...changed, version, namesVersion, rowRules: suspendRetypedRules(dataset, changed) };
+  const { id, ...next } = {
+    ...changed,
+    version,
+    namesVersion,
+    rowRules: suspendRetypedRules(dataset, changed),
+  };
   const updatedAt = Timestamp.fromMillis(next.updatedAt);
   const archivedAt = next.archivedAt === null ? null : Timestamp.fromMillis(next.archivedAt);
   transaction.set(getDatasetRef(id), { ...next, updatedAt, archivedAt }, { mergeFields: Object.keys(next) });

@@ -29,9 +29,20 @@ const IGNORED_KEYS = [
   'definitionHash',
 ];
 
-const SEGMENT_FIELDS = [{ name: 'segment', type: 'text' }, { name: 'tier', type: 'text' }, { name: 'weight', type: 'number' }];
-const VISIBLE_SEGMENTS = [['b', 'Silver', 2], ['c', 'Gold', 3], ['e', 'Gold', 5]];
-const HIDDEN_SEGMENTS = [['a', 'Secret', 0.125], ['d', 'Secret', 900]];
+const SEGMENT_FIELDS = [
+  { name: 'segment', type: 'text' },
+  { name: 'tier', type: 'text' },
+  { name: 'weight', type: 'number' },
+];
+const VISIBLE_SEGMENTS = [
+  ['b', 'Silver', 2],
+  ['c', 'Gold', 3],
+  ['e', 'Gold', 5],
+];
+const HIDDEN_SEGMENTS = [
+  ['a', 'Secret', 0.125],
+  ['d', 'Secret', 900],
+];
 
 let team;
 let groupIds;
@@ -88,7 +99,8 @@ async function createSegments(isRestricted) {
   const rows = isRestricted ? [...HIDDEN_SEGMENTS, ...VISIBLE_SEGMENTS] : VISIBLE_SEGMENTS;
   const datasetId = await createDataset(team.owner, team.workspaceId, { fields: SEGMENT_FIELDS, rows });
   const filters = [{ field: 'tier', op: 'in', values: ['Silver', 'Gold'] }];
-  if (isRestricted) await team.owner.call('setDatasetAccess', { datasetId, rules: [{ groupId: team.groupId, filters }] });
+  if (isRestricted)
+    await team.owner.call('setDatasetAccess', { datasetId, rules: [{ groupId: team.groupId, filters }] });
   return datasetId;
 }
 
@@ -101,7 +113,13 @@ async function publishDataset(rows, rules, widgets) {
   for (const [name, formula] of Object.entries(CALCULATED_FIELDS))
     await owner.call('saveCalculatedField', { datasetId, name, formula });
   const segmentsId = rules ? segmentsIds.restricted : segmentsIds.open;
-  await owner.call('saveLookup', { datasetId, field: 'segment', lookupDatasetId: segmentsId, lookupField: 'segment', fields: LOOKUP_FIELD_NAMES });
+  await owner.call('saveLookup', {
+    datasetId,
+    field: 'segment',
+    lookupDatasetId: segmentsId,
+    lookupField: 'segment',
+    fields: LOOKUP_FIELD_NAMES,
+  });
   const target = { datasetId: budgetId, formula: 'sum([amount])' };
   await owner.call('saveMetric', { datasetId, name: 'Total', formula: 'sum([size])', target });
   for (const id of datasetIds) await owner.call('setDatasetAccess', { datasetId: id, rules });

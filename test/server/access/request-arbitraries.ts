@@ -64,7 +64,12 @@ export const REQUESTS = {
     formula: constantFrom('[amount] / [size]', '[category]', 'days("2024-01-01", [day])'),
   },
   facets: { source, filters, selections: filters, includeSuggested: constant(true) },
-  values: { source, filters, field: constantFrom('category', 'band', 'tier'), search: constantFrom('', 'no', '1') },
+  values: {
+    source,
+    filters,
+    field: constantFrom('category', 'band', 'tier'),
+    search: constantFrom('', 'no', '1'),
+  },
   renames: inWorkspace,
   lookup: { datasetId, lookupDatasetId: constantFrom('$segments', '$budget'), field: optional(anyField) },
   datasets: inWorkspace,
