@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../common/primitives';
-import { type Filter, filterListSchema } from '../queries/filters';
+import { type Filter, rowFilterListSchema } from '../queries/filters';
 import { canModify, type Reader } from '../workspaces/permissions';
 import { isInGroup } from './groups';
 
@@ -12,7 +12,7 @@ export const OWN_EMAIL = '{{email}}';
 export const rowRuleSchema = z.object({
   groupId: idSchema,
   /** When stored, each has its field's id and the type that the field had. */
-  filters: filterListSchema,
+  filters: rowFilterListSchema,
   /** A field of `filters` has been retyped. The rule shows no row until it is saved again. */
   isSuspended: z.boolean().optional(),
 });

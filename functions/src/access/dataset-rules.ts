@@ -15,7 +15,7 @@ import { memberSchema, workspaceSchema } from '@core/workspaces/workspaces';
 import { changeDataset, requireModifiableDataset } from '../datasets/dataset-access';
 import { linkDataset } from '../datasets/lookups/linked-dataset';
 import type { StoredDataset } from '../datasets/stored-dataset';
-import { compileCallerFilters } from '../engine/predicates';
+import { compileFilter } from '../engine/predicates';
 import { requireGroups, writeAccessChange } from '../groups/group-documents';
 import type { Caller } from '../platform/callable';
 import { parseDocument } from '../platform/firebase';
@@ -30,8 +30,8 @@ const MAX_RULE_BYTES = MEBIBYTE / 4;
 /** With its field's id and type, so that it follows a rename but stops applying after a deletion or retype. */
 function toStoredFilter(filter: Filter, { fields, renames }: TableProvider, calendar: Calendar): Filter {
   const { op, values, relative, exclude } = filter;
-  const [predicate] = compileCallerFilters([filter], fields, calendar).predicates;
-  if (!predicate || (op === 'between' && usesOwnEmail(filter))) {
+  const predicate = compileFilter(filter, fields, calendar);
+  if (!predicate || (usesOwnEmail(filter) && predicate.op !== 'in')) {
     throw new DomainError('ruleNotApplicable', { field: filter.field });
   }
   const { name, type } = predicate.field;

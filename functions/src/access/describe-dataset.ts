@@ -1,10 +1,11 @@
-import type { Dataset } from '@core/datasets/datasets';
+import type { CalculatedField, Dataset } from '@core/datasets/datasets';
 import type { DatasetField } from '@core/datasets/fields';
 
-/** An order of values may list values of hidden rows. */
-function omitValueOrder<T extends DatasetField>(field: T): T {
+/** An order or grouping of values may list values of hidden rows. */
+function omitValueLists<T extends DatasetField & Pick<CalculatedField, 'valueGroups'>>(field: T): T {
   const copy = { ...field };
   delete copy.valueOrder;
+  delete copy.valueGroups;
   return copy;
 }
 
@@ -18,9 +19,9 @@ export function describeRestrictedDataset(dataset: Dataset, rowCount: number): D
     workspaceId: dataset.workspaceId,
     name: dataset.name,
     ownerId: dataset.ownerId,
-    fields: dataset.fields.map(omitValueOrder),
-    calculatedFields: dataset.calculatedFields.map(omitValueOrder),
-    lookups: dataset.lookups.map((lookup) => ({ ...lookup, fields: lookup.fields.map(omitValueOrder) })),
+    fields: dataset.fields.map(omitValueLists),
+    calculatedFields: dataset.calculatedFields.map(omitValueLists),
+    lookups: dataset.lookups.map((lookup) => ({ ...lookup, fields: lookup.fields.map(omitValueLists) })),
     metrics: dataset.metrics,
     deletedFields: dataset.deletedFields,
     key: dataset.key,

@@ -153,7 +153,11 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
       const { rowCount, columns } = rows ? compactTable(stored, rows) : stored;
       const table = { rowCount, fields, columns: new Map(columns) };
       for (const [name, derivation] of derivations) {
-        if (derivation) table.columns.set(name, await runInTimeSlices(computeInSteps(() => derivation.computeColumn(table))));
+        if (derivation)
+          table.columns.set(
+            name,
+            await runInTimeSlices(computeInSteps(() => derivation.computeColumn(table))),
+          );
       }
       return table;
     });
