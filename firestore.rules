@@ -165,7 +165,7 @@ service cloud.firestore {
       function isValidDashboard(data) {
         return data.keys().hasOnly([
             'workspaceId', 'title', 'ownerId', 'state', 'audience', 'widgetIds', 'datasetIds', 'leadWidget',
-            'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt', 'archivedAt'
+            'defaultView', 'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt', 'archivedAt'
           ])
           && isText(data.title, 1, 80)
           && data.title.trim() != ''
@@ -174,6 +174,7 @@ service cloud.firestore {
           && isIdList(data.widgetIds, 20)
           && isIdList(data.get('datasetIds', []), 20)
           && (data.get('leadWidget', null) == null || hasWidgetType(data.leadWidget))
+          && data.get('defaultView', {}) is map
           && isOptionalText(data.get('thumbnailUrl', null), 500)
           && data.get('viewerFields', {}) is map
           && data.get('revision', 0) is int
@@ -234,7 +235,7 @@ service cloud.firestore {
       function isValidBookmark(data) {
         return data.keys().hasOnly([
             'workspaceId', 'dashboardId', 'userId', 'key', 'name', 'globalFilters', 'filters', 'grains',
-            'drillGrains', 'createdAt'
+            'drillGrains', 'comparison', 'createdAt'
           ])
           && isSlotId(bookmarkId, data.dashboardId + '_' + request.auth.uid + '_', '[1-4]?[0-9]')
           && isText(data.key, 1, 64)
@@ -243,6 +244,7 @@ service cloud.firestore {
           && isList(data.filters, 50)
           && data.get('grains', {}) is map
           && isList(data.get('drillGrains', []), 50)
+          && (data.get('comparison', {}) is map || isText(data.comparison, 1, 40))
           && data.createdAt is timestamp;
       }
 

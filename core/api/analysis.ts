@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type DateRange, isoDateSchema } from '../time/calendar';
+import { type DateRange, dateRangeSchema } from '../time/calendar';
 import { type Field, fieldNameSchema, type FieldType } from '../datasets/fields';
 import { MAX_FORMULA_LENGTH } from '../datasets/formulas';
 import { idSchema } from '../common/primitives';
@@ -11,10 +11,6 @@ import type { ContractTable } from './contract';
 export const formulaSchema = z
   .string()
   .max(MAX_FORMULA_LENGTH, `A formula has at most ${MAX_FORMULA_LENGTH} characters`);
-
-const dateRangeSchema = z
-  .object({ from: isoDateSchema, to: isoDateSchema })
-  .refine(({ from, to }) => from <= to, '"from" must not be after "to"');
 
 /** With a widget target: compares two ranges of a date field, in place of the date filters on it. */
 export const changeRequestShape = {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { SerializedError } from '../errors/domain-error';
 import { fieldNameSchema } from '../datasets/fields';
+import { comparisonChoiceSchema } from '../queries/comparisons';
 import { filterListSchema } from '../queries/filters';
 import { MAX_DATASETS_PER_WORKSPACE, MAX_REQUESTS_PER_CALL } from '../common/limits';
 import { idSchema } from '../common/primitives';
@@ -50,6 +51,8 @@ const widgetRequestSchema = widgetTargetSchema.extend({
   ...pagingShape,
   kind: z.literal('widget'),
   grain: timeGrainSchema.nullish(),
+  /** In place of the comparison of a KPI, line or bar. */
+  comparison: comparisonChoiceSchema.optional(),
   /** Groups the widget's metric by this field instead, without split, transform or comparison. */
   breakdownBy: fieldNameSchema.optional(),
 });

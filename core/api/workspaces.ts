@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { groupIdListSchema } from '../access/groups';
-import { weekStartSchema } from '../time/calendar';
+import { monthSchema, weekStartSchema } from '../time/calendar';
 import { getUseLimit } from '../workspaces/invites';
 import { roleSchema } from '../workspaces/permissions';
 import { idSchema } from '../common/primitives';
@@ -27,6 +27,7 @@ export const WORKSPACE_CALLABLES = {
       name: workspaceNameSchema.optional(),
       timeZone: timeZoneSchema.optional(),
       weekStart: weekStartSchema.optional(),
+      fiscalYearStartMonth: monthSchema.optional(),
     }),
     output: z.void(),
   },

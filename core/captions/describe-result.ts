@@ -8,6 +8,7 @@ import {
   listDateRangeFilters,
   readDateBounds,
 } from '../queries/date-filters';
+import { PERIOD_FIELD } from '../queries/period-filters';
 import type { AppliedFilter, ResultHeader } from '../queries/results';
 
 export interface Caption {
@@ -60,10 +61,11 @@ export function describeResult(
   }));
   const namedPeriods = periods.map((period) => t('period', period));
   const conditions = applied.filter((filter) => !isDateRangeFilter(filter)).map(describeFilter);
+  const skippedNames = notApplied.map((name) => (name === PERIOD_FIELD.name ? t('periodName') : name));
   return {
     filters: [...namedPeriods, ...new Set(conditions)].join(SEPARATOR) || t('noFilters'),
     period: periods.length > 1 ? namedPeriods.join(SEPARATOR) : (periods[0]?.dates ?? null),
-    notApplied: notApplied.length > 0 ? t('notApplied', { fields: notApplied.join(', ') }) : null,
+    notApplied: notApplied.length > 0 ? t('notApplied', { fields: skippedNames.join(', ') }) : null,
     dataTime: t('dataTime', { time: formatTimestamp(dataUpdatedAt) }),
   };
 }

@@ -4,6 +4,7 @@ import { EVERYONE, groupIdListSchema } from '../access/groups';
 import { MS_PER_DAY } from '../time/calendar';
 import { getImagePartPaths, parseImageUrl } from './dashboard-images';
 import { type Dashboard, type DashboardState, viewerFieldListSchema } from './dashboards';
+import { defaultViewSchema, EMPTY_DEFAULT_VIEW } from './default-view';
 import { DomainError } from '../errors/domain-error';
 import { ARCHIVE_RETENTION_DAYS, MAX_TITLE_LENGTH, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { parseInput } from '../common/parse-input';
@@ -25,6 +26,8 @@ export const dashboardDraftSchema = z.object({
       (widgets) => new Set(widgets.map(({ key }) => key)).size === widgets.length,
       'Widget keys must be unique',
     ),
+  /** Default: the stored one. */
+  defaultView: defaultViewSchema.optional(),
 });
 export type DashboardDraft = z.infer<typeof dashboardDraftSchema>;
 
@@ -97,6 +100,7 @@ export function planDashboardSave<Timestamp>(request: SaveRequest, timestamp: Ti
     widgetIds: widgets.map(({ id }) => id),
     datasetIds,
     leadWidget,
+    defaultView: draft.defaultView ?? stored?.dashboard.defaultView ?? EMPTY_DEFAULT_VIEW,
     thumbnailUrl: leadWidget?.imageUrl ?? null,
     viewerFields: Object.fromEntries(
       Object.entries(draft.viewerFields).filter(([datasetId]) => datasetIds.includes(datasetId)),

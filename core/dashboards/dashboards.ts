@@ -5,6 +5,7 @@ import { fieldNameSchema } from '../datasets/fields';
 import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { idSchema, timestampSchema } from '../common/primitives';
 import { storedDefinitionSchema } from '../widgets/stored-widgets';
+import { defaultViewSchema, EMPTY_DEFAULT_VIEW } from './default-view';
 
 export const viewerFieldListSchema = z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET);
 
@@ -28,6 +29,7 @@ export const dashboardSchema = z.object({
   datasetIds: z.array(idSchema).catch([]),
   /** A copy of the first widget, so that the portal draws its cards without reading widget documents. */
   leadWidget: storedDefinitionSchema.nullable().catch(null),
+  defaultView: defaultViewSchema.catch(EMPTY_DEFAULT_VIEW),
   thumbnailUrl: z.string().nullable().default(null),
   /** By dataset id: the ids of the fields that viewers may filter, list and break down by. */
   viewerFields: z.record(z.string(), viewerFieldListSchema.catch([])).default({}),

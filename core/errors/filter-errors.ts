@@ -7,6 +7,12 @@ export const FILTER_ERRORS = {
     de: 'Es gibt kein Textfeld „{{field}}“, nach dem Sie filtern können',
     es: 'No hay ningún campo de texto «{{field}}» por el que puedas filtrar',
   },
+  windowNeedsDate: {
+    code: 'invalid-argument',
+    en: 'This widget covers a range of dates, but its dataset has no date field',
+    de: 'Dieses Widget umfasst einen Zeitraum, aber sein Datensatz hat kein Datumsfeld',
+    es: 'Este widget abarca un intervalo de fechas, pero su conjunto de datos no tiene ningún campo de fecha',
+  },
   tooManyBookmarks: {
     code: 'resource-exhausted',
     en: 'You have {{limit}} bookmarks on this dashboard, which is the limit. Delete one first.',

@@ -36,6 +36,10 @@ export function intersectDateBounds(ranges: readonly DateBounds[]): DateBounds {
   return { from: starts.at(-1) ?? null, to: ends[0] ?? null };
 }
 
+export function areBoundsEqual(left: DateBounds, right: DateBounds): boolean {
+  return left.from === right.from && left.to === right.to;
+}
+
 export function hasNoDays({ from, to }: DateBounds): boolean {
   return from !== null && to !== null && from > to;
 }
@@ -57,6 +61,6 @@ export function listDateOverlaps(filters: readonly Filter[], calendar: Calendar)
       const chosen = intersectDateBounds(chosenFilters.map((filter) => resolveDateBounds(filter, calendar)));
       if (chosenFilters.length === 0 || hasNoDays(chosen)) return [];
       const bounds = intersectDateBounds([chosen, resolveDateBounds(globalFilter, calendar)]);
-      return bounds.from === chosen.from && bounds.to === chosen.to ? [] : [{ globalFilter, bounds }];
+      return areBoundsEqual(bounds, chosen) ? [] : [{ globalFilter, bounds }];
     });
 }

@@ -5,6 +5,7 @@ import { idSchema } from '../common/primitives';
 import { MAX_CELL_LENGTH, MAX_FILTERS_PER_REQUEST, MAX_VALUES_PER_FILTER } from '../common/limits';
 import { valueFormatSchema } from '../datasets/value-format';
 import { measureSchema } from '../metrics/measures';
+import { intervalSchema } from '../time/calendar';
 import { relativeRangeSchema } from '../time/relative-range';
 
 /** Each costs as much as a widget. */
@@ -41,6 +42,8 @@ const baseFilterSchema = z
     type: fieldTypeSchema.optional(),
     /** Replaces `values` of a `between` on dates; resolved on the workspace's calendar at query time. */
     relative: relativeRangeSchema.optional(),
+    /** For fixed dates: the distance to the previous period. Default: inferred from the dates. */
+    step: intervalSchema.optional(),
     /** Keeps exactly the rows that the filter would otherwise drop, blanks included. */
     exclude: z.boolean().optional(),
     /** Defaults to global. */

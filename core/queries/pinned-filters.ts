@@ -6,9 +6,10 @@ import {
   type FieldRename,
   type RenamesByDataset,
 } from '../datasets/field-references';
-import { findField, findFieldById } from '../datasets/fields';
+import { type Field, findField, findFieldById } from '../datasets/fields';
 import type { Filter, MetricDefinition, MetricReference } from './filters';
 import { getMetricKey, mapFilterMetric, mapMetricDefinition } from './metric-filters';
+import { isPeriodFilter } from './period-filters';
 
 const NO_FIELD = '';
 
@@ -102,16 +103,18 @@ export function restoreFilters(
 
 /**
  * `filters` under the names that their fields have in one dataset. An unpinned filter may also use the name that
- * a field was created with, as long as no other field has it.
+ * a field was created with, as long as no other field has it. A period applies to `mainDate`, and loses its scope:
+ * unlike a drill by a field's name, a drill into a period moves the reporting period.
  */
 export function resolveFilters(
   filters: readonly Filter[],
   datasetId: string,
   renames: readonly FieldRename[],
+  mainDate: Field | null,
 ): Filter[] {
   const [toName, toId] = [createNameMapper(renames), createIdMapper(renames)];
-  return filters.map((filter) => ({
-    ...filter,
-    field: toName(filter.fieldIds?.[datasetId] ?? toId(filter.field)),
-  }));
+  return filters.map((filter) => {
+    if (mainDate && isPeriodFilter(filter)) return { ...filter, field: mainDate.name, scope: undefined };
+    return { ...filter, field: toName(filter.fieldIds?.[datasetId] ?? toId(filter.field)) };
+  });
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { fieldNameSchema } from '../datasets/fields';
+import type { Interval } from '../time/calendar';
 import type { TimeGrain } from '../time/date-time';
+import type { ComparisonBase } from './comparisons';
 import type { Filter } from './filters';
 
 export const MAX_DIMENSIONS = 3;
@@ -20,7 +22,6 @@ export const groupOrderSchema = z.object({
 });
 export type GroupOrder = z.infer<typeof groupOrderSchema>;
 
-export const comparisonModeSchema = z.enum(['none', 'previous-period', 'previous-year']);
 export const transformSchema = z.enum(['running-total', 'share-of-total']);
 
 interface Dimension {
@@ -42,6 +43,8 @@ interface QueryBase {
   datasetId: string;
   /** The query's own filters, all of which must apply. A caller's filters narrow them further. */
   filters: Filter[];
+  /** In place of the reporting period: this many periods, the last of which ends with it. */
+  window?: Interval;
   pageIndex: number;
 }
 
@@ -64,7 +67,10 @@ interface ChartQuery extends QueryBase {
   metrics: [string];
   /** Default: by the metric, descending. */
   order?: GroupOrder;
-  comparison: z.infer<typeof comparisonModeSchema>;
+  comparison: ComparisonBase | 'none';
+  /** Without dimensions: also compares with the year before. */
+  addsPreviousYear?: boolean;
+  omitsTarget?: boolean;
   /** The field that comparisons and the sparkline use. Default: a date on the axis, else the main date. */
   dateField?: string;
   transform?: z.infer<typeof transformSchema>;

@@ -1,11 +1,12 @@
 import type { MetricDescription } from '../metrics/metrics';
 import type { ChartTarget, GroupTarget, TargetNotes } from '../metrics/targets';
-import type { DateRange, Grain, IsoDate } from '../time/calendar';
+import type { DateRange, Grain, Interval, IsoDate } from '../time/calendar';
 import type { FieldRename } from '../datasets/field-references';
 import type { CellValue, Field } from '../datasets/fields';
 import type { FieldProfile } from '../dashboards/viewer-fields';
 import type { TimeGrain } from '../time/date-time';
 import type { Trend } from '../trend/trend';
+import type { ComparisonChoice } from './comparisons';
 import type { Filter } from './filters';
 
 export const OTHER_LABEL = 'Other';
@@ -106,6 +107,8 @@ export interface AppliedFilter extends Filter {
   omittedCount?: number;
   /** It belongs to the widget or query, not to the caller. */
   isOwn?: true;
+  /** The range is this window of the query, which replaced the reporting period. */
+  window?: Interval;
 }
 
 /** What the answer to any query starts with. */
@@ -116,6 +119,8 @@ export interface ResultHeader extends DatasetStamp {
   applied: AppliedFilter[];
   /** For a viewer: the fields that they may filter and break down by. Others may use all. */
   openFields?: string[];
+  /** The main date, to which a period applies. Absent if there is none that the caller may filter by. */
+  periodField?: string;
   /** Field names of the caller's filters that were skipped. */
   notApplied: string[];
   /** Rows that pass all filters. */
@@ -172,6 +177,10 @@ export interface ChartResult extends FilteredResult {
   trend?: Trend;
   /** Present when the widget compares and the dataset's dates reach back to the previous range. */
   comparison?: Comparison;
+  /** For `addsPreviousYear`, unless `comparison` has the same base. */
+  yearComparison?: Comparison;
+  /** The request's `comparison`, if it replaced the widget's own. */
+  comparisonChoice?: ComparisonChoice;
   sparkline?: Sparkline;
   /** A KPI's value in each period within its filters. */
   history?: { dateField: string; groups: Group[]; timeline: Timeline; trend: Trend };

@@ -21,17 +21,37 @@ export const WEEK_STARTS = ['monday', 'saturday', 'sunday'] as const;
 export const weekStartSchema = z.enum(WEEK_STARTS);
 export type WeekStart = z.infer<typeof weekStartSchema>;
 
-/** The workspace's calendar. Callers pass it in; nothing here reads the device's clock or zone. */
-export interface Calendar {
-  today: EpochDay;
+/** A length of calendar time. */
+export const intervalSchema = z.object({ unit: grainSchema, count: z.int().min(1).max(999) });
+export type Interval = z.infer<typeof intervalSchema>;
+
+export const JANUARY = 1;
+export const MONTHS_PER_YEAR = 12;
+export const monthSchema = z.int().min(JANUARY).max(MONTHS_PER_YEAR);
+
+/** Where weeks, quarters and years begin. */
+export interface CalendarRules {
   weekStart: WeekStart;
+  /** 1–12; default January. */
+  fiscalYearStartMonth?: number;
+}
+
+export const ISO_CALENDAR: CalendarRules = { weekStart: 'monday' };
+
+/** The workspace's calendar. Callers pass it in; nothing here reads the device's clock or zone. */
+export interface Calendar extends CalendarRules {
+  today: EpochDay;
 }
 
 export const isoDateSchema = z.iso.date();
 
+export const dateRangeSchema = z
+  .object({ from: isoDateSchema, to: isoDateSchema })
+  .refine(({ from, to }) => from <= to, '"from" must not be after "to"');
+
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
-const MONTHS_PER_GRAIN = { month: 1, quarter: 3, year: 12 } as const;
+const MONTHS_PER_GRAIN = { month: 1, quarter: 3, year: MONTHS_PER_YEAR } as const;
 /** 1970-01-01 was a Thursday: its zero-based index within the week, for each week start. */
 const EPOCH_WEEKDAY_INDEX = { monday: 3, sunday: 4, saturday: 5 } as const;
 
@@ -59,14 +79,26 @@ export function formatIsoDate(day: EpochDay): IsoDate {
   return new Date(day * MS_PER_DAY).toISOString().slice(0, -'T00:00:00.000Z'.length);
 }
 
-export function getPeriodStart(day: EpochDay, grain: Grain, weekStart: WeekStart): EpochDay {
+export function isMonthStart(day: EpochDay): boolean {
+  return getDateParts(day).dayOfMonth === 1;
+}
+
+/** Months since January of the year 0. */
+export function getMonthNumber(day: EpochDay): number {
+  const { year, month } = getDateParts(day);
+  return year * MONTHS_PER_YEAR + month - 1;
+}
+
+export function getPeriodStart(day: EpochDay, grain: Grain, rules: CalendarRules): EpochDay {
+  const { weekStart, fiscalYearStartMonth = JANUARY } = rules;
   if (grain === 'day') return day;
   if (grain === 'week') {
     const weekdayIndex = EPOCH_WEEKDAY_INDEX[weekStart];
     return Math.floor((day + weekdayIndex) / 7) * 7 - weekdayIndex;
   }
   const { year, month } = getDateParts(day);
-  return toEpochDay(year, month - ((month - 1) % MONTHS_PER_GRAIN[grain]), 1);
+  const elapsedMonths = (month + MONTHS_PER_YEAR - fiscalYearStartMonth) % MONTHS_PER_GRAIN[grain];
+  return toEpochDay(year, month - elapsedMonths, 1);
 }
 
 /** A day of the month that the target month lacks becomes that month's last day. */
@@ -78,6 +110,15 @@ export function addPeriods(day: EpochDay, grain: Grain, periodCount: number): Ep
   return Math.min(toEpochDay(year, targetMonth, dayOfMonth), toEpochDay(year, targetMonth + 1, 0));
 }
 
-export function getPeriodEnd(day: EpochDay, grain: Grain, weekStart: WeekStart): EpochDay {
-  return addPeriods(getPeriodStart(day, grain, weekStart), grain, 1) - 1;
+export function getPeriodEnd(day: EpochDay, grain: Grain, rules: CalendarRules): EpochDay {
+  return addPeriods(getPeriodStart(day, grain, rules), grain, 1) - 1;
+}
+
+/** A range from the 1st moves by whole months, unless it is one day or whole weeks; any other by its length. */
+export function inferShift({ from, to }: { from: EpochDay; to: EpochDay }, rules: CalendarRules): Interval {
+  const dayCount = to - from + 1;
+  const isWholeWeeks = dayCount % 7 === 0 && getPeriodStart(from, 'week', rules) === from;
+  const isMonthly = isMonthStart(from) && (isMonthStart(to + 1) || (dayCount > 1 && !isWholeWeeks));
+  if (!isMonthly) return { unit: 'day', count: dayCount };
+  return { unit: 'month', count: getMonthNumber(to) - getMonthNumber(from) + 1 };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Calendar, type EpochDay, toEpochDay, type WeekStart } from './calendar';
+import { type Calendar, type CalendarRules, type EpochDay, toEpochDay } from './calendar';
 
 function createZonedFormat(timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: 'numeric', day: 'numeric' });
@@ -33,10 +33,10 @@ export function createZonedDayConverter(timeZone: string): (epochMs: number) => 
 const dayConverters = new Map<string, (epochMs: number) => EpochDay>();
 
 export function getCalendar(
-  { timeZone, weekStart }: { timeZone: string; weekStart: WeekStart },
+  { timeZone, weekStart, fiscalYearStartMonth }: CalendarRules & { timeZone: string },
   nowMs: number,
 ): Calendar {
   const toZonedDay = dayConverters.get(timeZone) ?? createZonedDayConverter(timeZone);
   dayConverters.set(timeZone, toZonedDay);
-  return { today: toZonedDay(nowMs), weekStart };
+  return { today: toZonedDay(nowMs), weekStart, fiscalYearStartMonth };
 }

@@ -9,6 +9,7 @@ import type { WidgetTraits } from './type-contract';
 interface DataDefinition {
   datasetId: string | null;
   localFilters: Filter[];
+  options: Partial<Pick<SharedOptions, 'window'>>;
 }
 
 interface ChartDefinition extends DataDefinition {
@@ -25,9 +26,9 @@ const GROUP_ORDERS: Record<SharedOptions['sort'], GroupOrder> = {
 };
 
 /** What the queries of all widget types have in common. */
-export function buildQueryBase({ datasetId, localFilters }: DataDefinition) {
+export function buildQueryBase({ datasetId, localFilters, options }: DataDefinition) {
   if (!datasetId) throw new DomainError('widgetHasNoDataset');
-  return { datasetId, filters: localFilters, pageIndex: 0 };
+  return { datasetId, filters: localFilters, window: options.window, pageIndex: 0 };
 }
 
 /** The widget's metric with its comparison, order and transform. */

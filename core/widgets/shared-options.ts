@@ -4,7 +4,9 @@ import { MAX_GROUPS } from '../common/limits';
 import { fieldNameSchema } from '../datasets/fields';
 import { valueFormatSchema } from '../datasets/value-format';
 import { goodDirectionSchema } from '../metrics/metrics';
-import { comparisonModeSchema, transformSchema } from '../queries/query';
+import { comparisonModeSchema } from '../queries/comparisons';
+import { transformSchema } from '../queries/query';
+import { intervalSchema } from '../time/calendar';
 import { timeGrainSchema } from '../time/date-time';
 
 /** The options from which the types that aggregate pick theirs, so that a name has one meaning in all types. */
@@ -33,5 +35,7 @@ export const sharedOptionsSchema = z.object({
   splitBy: fieldNameSchema,
   /** A named metric of the dataset, in place of `measure` and `aggregation`. */
   metric: fieldNameSchema,
+  /** The periods that it covers, ending with the reporting period: `{year, 1}` is the year to date. */
+  window: intervalSchema,
 });
 export type SharedOptions = z.infer<typeof sharedOptionsSchema>;

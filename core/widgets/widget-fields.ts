@@ -10,6 +10,7 @@ const mapName: OptionMapper<string> = (name, mapField) => mapField(name);
 
 /** Null for an option that names no field. */
 const OPTION_MAPPERS: { [Key in WidgetOptionKey]: OptionMapper<OptionValues[Key]> | null } = {
+  addsPreviousYear: null,
   caption: null,
   columns: (names, mapField) => names.map((name) => mapField(name)),
   comparison: null,
@@ -27,6 +28,7 @@ const OPTION_MAPPERS: { [Key in WidgetOptionKey]: OptionMapper<OptionValues[Key]
   target: null,
   topCount: null,
   transform: null,
+  window: null,
 };
 
 /** Generic, so that the compiler can match the value with its mapper. */

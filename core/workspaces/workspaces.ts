@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { weekStartSchema } from '../time/calendar';
+import { JANUARY, monthSchema, weekStartSchema } from '../time/calendar';
 import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_WORKSPACE_NAME_LENGTH,
@@ -22,6 +22,7 @@ export const workspaceSchema = z.object({
   weekStart: weekStartSchema,
   /** It has had a group or a row rule, so a list of its dashboards or datasets must filter by access. */
   hasAccessLimits: z.boolean().default(false),
+  fiscalYearStartMonth: monthSchema.default(JANUARY),
 });
 export type Workspace = z.infer<typeof workspaceSchema>;
 

@@ -2,6 +2,7 @@ import {
   type EpochDay,
   formatIsoDate,
   getPeriodStart,
+  ISO_CALENDAR,
   type IsoDate,
   parseIsoDate,
 } from '@core/time/calendar';
@@ -113,7 +114,8 @@ const pickDeliveryDays = createWeightedPicker([
 /** One calendar week of extra online Outdoor orders: a spike whose cause can be found. */
 function isCampaignDay(day: EpochDay, lastDay: EpochDay): boolean {
   return (
-    getPeriodStart(day, 'week', 'monday') === getPeriodStart(lastDay - CAMPAIGN_DAYS_AGO, 'week', 'monday')
+    getPeriodStart(day, 'week', ISO_CALENDAR) ===
+    getPeriodStart(lastDay - CAMPAIGN_DAYS_AGO, 'week', ISO_CALENDAR)
   );
 }
 
@@ -121,7 +123,7 @@ function getDemand(day: EpochDay, lastDay: EpochDay): number {
   const growth = YEARLY_GROWTH ** ((day - lastDay) / DAYS_PER_YEAR);
   // Two peaks a year, in late June and late December.
   const season = 1 + 0.08 * Math.cos((4 * Math.PI * (day + 7)) / 365.25);
-  const weekday = WEEKDAY_FACTORS[day - getPeriodStart(day, 'week', 'monday')] ?? 1;
+  const weekday = WEEKDAY_FACTORS[day - getPeriodStart(day, 'week', ISO_CALENDAR)] ?? 1;
   return growth * season * weekday * (isCampaignDay(day, lastDay) ? CAMPAIGN_FACTOR : 1);
 }
 

@@ -33,13 +33,14 @@ export function useSelectedWorkspace(): ReadState<ActiveWorkspace | null> {
   const activeWorkspace = useMemo(() => {
     if (!member || !workspace || typeof today !== 'number') return undefined;
     const { workspaceId, userId, role } = member;
+    const { weekStart, fiscalYearStartMonth } = workspace;
     return {
       workspace,
       workspaceId,
       member,
       userId,
       role,
-      calendar: { today, weekStart: workspace.weekStart },
+      calendar: { today, weekStart, fiscalYearStartMonth },
     };
   }, [member, workspace, today]);
 

@@ -1,9 +1,17 @@
 import type { TFunction } from 'i18next';
 
 import {
+  addPeriods,
   type DateRange,
+  formatIsoDate,
   getDateParts,
+  getMonthNumber,
+  getPeriodEnd,
+  getPeriodStart,
+  isMonthStart,
+  ISO_CALENDAR,
   type IsoDate,
+  JANUARY,
   MS_PER_MINUTE,
   parseIsoDate,
   toEpochDay,
@@ -17,6 +25,10 @@ import {
 } from '@core/time/date-time';
 
 const MINUTES_PER_HOUR = 60;
+/** Periods that have a name of their own, such as "March 2026". None depends on the week start. */
+const NAMED_GRAINS = ['month', 'quarter', 'year'] as const;
+
+type NameLength = 'short' | 'long';
 
 export function getDeviceDay(epochMs: number): number {
   const date = new Date(epochMs);
@@ -27,7 +39,9 @@ function getYear(isoDate: IsoDate): number {
   return getDateParts(parseIsoDate(isoDate)).year;
 }
 
-export function createDateFormatters(locale: string, t: TFunction) {
+export function createDateFormatters(locale: string, t: TFunction, fiscalYearStartMonth = JANUARY) {
+  const rules = { ...ISO_CALENDAR, fiscalYearStartMonth };
+
   /** A plain date or time is read as UTC and formatted in UTC, so the device's zone cannot shift it. */
   function createPlainDateFormat(options: Intl.DateTimeFormatOptions): (isoDate: IsoDate) => string {
     const dateFormat = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
@@ -43,14 +57,39 @@ export function createDateFormatters(locale: string, t: TFunction) {
   const formatToMinute = createPlainDateFormat(dateTimeOptions);
   const formatToSecond = createPlainDateFormat({ ...dateTimeOptions, second: '2-digit' });
   const formatDate = (isoDate: IsoDate) => (isIsoDateTime(isoDate) ? formatToMinute : formatDay)(isoDate);
-  const formatYear = (isoDate: IsoDate) => String(getYear(isoDate));
+  const formatShortMonth = createPlainDateFormat({ month: 'short' });
+  const formatLongMonth = createPlainDateFormat({ month: 'long' });
+  const formatMonthAndYear = createPlainDateFormat({ month: 'short', year: 'numeric' });
 
-  function formatQuarter(isoDate: IsoDate): string {
-    const { year, month } = getDateParts(parseIsoDate(isoDate));
-    return t('period.quarter', { quarter: Math.ceil(month / 3), year });
+  function formatMonthRange({ from, to }: DateRange): string {
+    const formatStart = getYear(from) === getYear(to) ? formatShortMonth : formatMonthAndYear;
+    return `${formatStart(from)} – ${formatMonthAndYear(to)}`;
   }
 
-  const periodFormats: Record<TimeGrain, Record<'short' | 'long', (isoDate: IsoDate) => string>> = {
+  /** A fiscal year carries both of its calendar years, since companies disagree on which one names it. */
+  function formatYear(isoDate: IsoDate): string {
+    const { year } = getDateParts(getPeriodStart(parseIsoDate(isoDate), 'year', rules));
+    if (fiscalYearStartMonth === JANUARY) return String(year);
+    return t('period.fiscalYear', { first: year, last: String(year + 1).slice(-2) });
+  }
+
+  function formatQuarter(isoDate: IsoDate): string {
+    const day = parseIsoDate(isoDate);
+    const elapsedMonths = getMonthNumber(day) - getMonthNumber(getPeriodStart(day, 'year', rules));
+    return t('period.quarter', { quarter: Math.floor(elapsedMonths / 3) + 1, year: formatYear(isoDate) });
+  }
+
+  /** A cached period from before a change of the fiscal year is named by its months. */
+  function createFiscalFormats(grain: 'quarter' | 'year', formatName: (isoDate: IsoDate) => string) {
+    function formatFiscalPeriod(from: IsoDate): string {
+      const start = parseIsoDate(from);
+      if (getPeriodStart(start, grain, rules) === start) return formatName(from);
+      return formatMonthRange({ from, to: formatIsoDate(addPeriods(start, grain, 1) - 1) });
+    }
+    return { short: formatFiscalPeriod, long: formatFiscalPeriod };
+  }
+
+  const periodFormats: Record<TimeGrain, Record<NameLength, (isoDate: IsoDate) => string>> = {
     hour: { short: formatTimeOfDay, long: createPlainDateFormat({ weekday: 'short', ...dateTimeOptions }) },
     day: {
       short: formatDayAndMonth,
@@ -58,11 +97,11 @@ export function createDateFormatters(locale: string, t: TFunction) {
     },
     week: { short: formatDayAndMonth, long: (isoDate) => t('period.week', { date: formatDate(isoDate) }) },
     month: {
-      short: createPlainDateFormat({ month: 'short', year: 'numeric' }),
+      short: formatMonthAndYear,
       long: createPlainDateFormat({ month: 'long', year: 'numeric' }),
     },
-    quarter: { short: formatQuarter, long: formatQuarter },
-    year: { short: formatYear, long: formatYear },
+    quarter: createFiscalFormats('quarter', formatQuarter),
+    year: createFiscalFormats('year', formatYear),
   };
 
   const dayFormat = new Intl.DateTimeFormat(locale, dayOptions);
@@ -93,8 +132,22 @@ export function createDateFormatters(locale: string, t: TFunction) {
     },
 
     /** `periodStart` is the period's first day or second. Short: "30 Nov". Long: "Week of 30 Nov 2026". */
-    formatPeriod: (periodStart: IsoDate, grain: TimeGrain, length: 'short' | 'long' = 'short') =>
+    formatPeriod: (periodStart: IsoDate, grain: TimeGrain, length: NameLength = 'short') =>
       periodFormats[grain][length](periodStart),
+
+    /** "Mar 2026", "Q1 2026", "Apr – Dec 2026". Undefined unless `range` consists of whole months. */
+    formatWholeMonths: (range: DateRange, length: NameLength = 'short'): string | undefined => {
+      const [from, to] = [parseIsoDate(range.from), parseIsoDate(range.to)];
+      if (from > to || !isMonthStart(from) || !isMonthStart(to + 1)) return undefined;
+      const grain = NAMED_GRAINS.find(
+        (candidate) =>
+          getPeriodStart(from, candidate, rules) === from && getPeriodEnd(from, candidate, rules) === to,
+      );
+      return grain ? periodFormats[grain][length](range.from) : formatMonthRange(range);
+    },
+
+    /** `month` is 1–12. */
+    formatMonthName: (month: number): string => formatLongMonth(formatIsoDate(toEpochDay(1970, month, 1))),
 
     /** An instant in the device's zone: "4 Jan 2027, 14:05". */
     formatTimestamp: (epochMs: number): string => dateTimeFormat.format(epochMs),

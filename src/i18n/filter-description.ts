@@ -5,12 +5,12 @@ import { type DateRange } from '@core/time/calendar';
 import type { CellValue } from '@core/datasets/fields';
 import { type DateBounds, hasNoDays } from '@core/queries/date-filters';
 import type { Filter, MetricCondition, MetricDefinition } from '@core/queries/filters';
+import { PERIOD_FIELD } from '@core/queries/period-filters';
 import type { AppliedFilter } from '@core/queries/results';
 import type { RelativeRange } from '@core/time/relative-range';
 
 import type { Formatters } from './use-formatters';
 import { truncateText } from '@/utils/truncate-text';
-import { findWholePeriodGrain } from '@/utils/whole-period';
 
 import { findDatePreset } from './date-preset-names';
 import { describeMeasure } from './measure-description';
@@ -36,8 +36,7 @@ export function createFilterDescriber(
   }
 
   function describeDateRange(range: DateRange): string {
-    const grain = findWholePeriodGrain(range);
-    return grain ? formatters.formatPeriod(range.from, grain, 'long') : formatters.formatDateRange(range);
+    return formatters.formatWholeMonths(range, 'long') ?? formatters.formatDateRange(range);
   }
 
   function describeValue(value: CellValue, { type = 'text', field }: Partial<Filter> = {}): string {
@@ -113,9 +112,16 @@ export function createFilterDescriber(
     return filter.exclude ? t('description.not', { condition }) : condition;
   }
 
+  function describeField(name: string): string {
+    return name === PERIOD_FIELD.name ? t('common:period.name') : name;
+  }
+
   /** "Region: North, South +2" */
   function describeFilter(filter: Filter): string {
-    return t('description.field', { field: filter.field, condition: describeCondition(filter) });
+    return t('description.field', {
+      field: describeField(filter.field),
+      condition: describeCondition(filter),
+    });
   }
 
   function describeFilterList(filters: readonly Filter[]): string {
@@ -125,6 +131,7 @@ export function createFilterDescriber(
   }
 
   return {
+    describeField,
     describeValue,
     describeDateBounds,
     describeMetric,

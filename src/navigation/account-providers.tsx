@@ -1,5 +1,7 @@
 import type { PropsWithChildren } from 'react';
 
+import { JANUARY } from '@core/time/calendar';
+
 import { CacheScopeContext } from '@/contexts/cache-scope-context';
 import { SessionContext } from '@/contexts/session-context';
 import { WorkspaceContext } from '@/contexts/workspace-context';
@@ -7,6 +9,7 @@ import { useAccessMonitor } from '@/hooks/use-access-monitor';
 import { useConnectionMonitor } from '@/hooks/use-connection-monitor';
 import { useMemberships } from '@/hooks/use-memberships';
 import { useSelectedWorkspace } from '@/hooks/use-selected-workspace';
+import { FiscalYearContext } from '@/i18n/fiscal-year-context';
 import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
 import type { Session } from '@/stores/session-store';
 
@@ -28,7 +31,9 @@ export function AccountProviders({ session, children }: PropsWithChildren<{ sess
     <SessionContext value={session}>
       <WorkspaceContext value={activeWorkspace}>
         <CacheScopeContext value={cacheScope}>
-          <QuerySourcesProvider>{children}</QuerySourcesProvider>
+          <FiscalYearContext value={activeWorkspace?.calendar.fiscalYearStartMonth ?? JANUARY}>
+            <QuerySourcesProvider>{children}</QuerySourcesProvider>
+          </FiscalYearContext>
           {activeWorkspace && <GlobalFilterSync key={activeWorkspace.workspaceId} />}
         </CacheScopeContext>
       </WorkspaceContext>

@@ -39,7 +39,6 @@ test.each([
   ['month', 'short', 'Oct 2026'],
   ['month', 'long', 'October 2026'],
   ['quarter', 'short', 'Q4 2026'],
-  ['year', 'long', '2026'],
 ])('a %s has the %s label %s', (grain, length, expected) => {
   expect(formatPeriod('2026-10-01', grain, length)).toBe(expected);
 });
@@ -82,4 +81,24 @@ describe('parseDate', () => {
 
     expect(parseDate(formatDateInput('2026-03-04'))).toBe('2026-03-04');
   });
+});
+
+test.each([
+  ['2026-04-01', '2026-06-30', 'Q1 FY 2026/27'],
+  ['2027-01-01', '2027-03-31', 'Q4 FY 2026/27'],
+  ['2026-04-01', '2027-03-31', 'FY 2026/27'],
+  ['2026-01-01', '2026-12-31', 'Jan – Dec 2026'],
+  ['2025-12-01', '2026-12-31', 'Dec 2025 – Dec 2026'],
+])('in a fiscal year from April, %s to %s reads %s', (from, to, expected) => {
+  expect(createDateFormatters('en-GB', i18n.t, 4).formatWholeMonths({ from, to })).toBe(expected);
+});
+
+test('a quarter of an earlier fiscal calendar is named by its months', () => {
+  expect(createDateFormatters('en-GB', i18n.t, 2).formatPeriod('2026-01-01', 'quarter')).toBe(
+    'Jan – Mar 2026',
+  );
+});
+
+test('a calendar year is named by its number', () => {
+  expect(formatPeriod('2026-01-01', 'year')).toBe('2026');
 });

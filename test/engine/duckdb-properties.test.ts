@@ -123,7 +123,7 @@ describe('against DuckDB', TEST_OPTIONS, () => {
       const periods = groups.filter(({ label, other }) => label !== null && !other).map(summarizeGroup);
       const pageFilters = timeline ? [filterBetween('day', timeline.range.from, timeline.range.to)] : [];
       const expected = await oracle.queryRows(`
-        SELECT ${toPeriodSql(timeline?.grain ?? 'day', request.weekStart)}::VARCHAR AS label,
+        SELECT ${toPeriodSql(timeline?.grain ?? 'day', request)}::VARCHAR AS label,
           ${toMeasureSql(widget)} AS value, count(*)::INT AS rowCount
         FROM facts WHERE ${where} AND day IS NOT NULL AND ${toConditionSql(pageFilters)}
         GROUP BY label ORDER BY label`);

@@ -1,6 +1,7 @@
 export const captions = {
   noFilters: 'Keine Filter',
   period: '{{field}}: {{dates}}',
+  periodName: 'Zeitraum',
   notApplied: 'Nicht gefiltert nach {{fields}}',
   dataTime: 'Datenstand: {{time}}',
   updated: 'Aktualisiert: {{time}}',

@@ -1,6 +1,7 @@
 export const captions = {
   noFilters: 'No filters',
   period: '{{field}}: {{dates}}',
+  periodName: 'period',
   notApplied: 'Not filtered by {{fields}}',
   dataTime: 'Data as of {{time}}',
   updated: 'Updated {{time}}',

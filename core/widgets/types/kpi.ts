@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Query } from '../../queries/query';
 import { buildChartQuery } from '../query-builders';
@@ -7,16 +7,22 @@ import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
 
 export const kpiSchema = createDefinitionSchema(
   'kpi',
-  sharedOptionsSchema.pick({
-    format: true,
-    grain: true,
-    comparison: true,
-    dateField: true,
-    target: true,
-    goodDirection: true,
-    denominator: true,
-    metric: true,
-  }),
+  sharedOptionsSchema
+    .pick({
+      format: true,
+      grain: true,
+      comparison: true,
+      dateField: true,
+      target: true,
+      goodDirection: true,
+      denominator: true,
+      metric: true,
+      window: true,
+    })
+    .extend({
+      /** Shows the change from the year before under that of `comparison`. */
+      addsPreviousYear: z.boolean(),
+    }),
 );
 
 export const KPI_TRAITS: WidgetTraits = {
@@ -27,6 +33,7 @@ export const KPI_TRAITS: WidgetTraits = {
 };
 
 export function buildKpiQuery(definition: z.output<typeof kpiSchema>): Query<'chart'> {
-  const sparkline = { field: definition.dimension ?? undefined, grain: definition.options.grain };
-  return buildChartQuery(definition, KPI_TRAITS, { dimensions: [], sparkline });
+  const { grain, addsPreviousYear } = definition.options;
+  const sparkline = { field: definition.dimension ?? undefined, grain };
+  return { ...buildChartQuery(definition, KPI_TRAITS, { dimensions: [], sparkline }), addsPreviousYear };
 }

@@ -5,6 +5,7 @@ import { fieldNameSchema } from '../../datasets/fields';
 import { DomainError } from '../../errors/domain-error';
 import { type Query, rowSortSchema } from '../../queries/query';
 import { buildQueryBase } from '../query-builders';
+import { sharedOptionsSchema } from '../shared-options';
 import { createDefinitionSchema, type WidgetTraits } from '../type-contract';
 
 export const tableSchema = createDefinitionSchema(
@@ -13,6 +14,7 @@ export const tableSchema = createDefinitionSchema(
     /** Default: `dimension` and `measure`. */
     columns: z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET),
     rowSort: rowSortSchema,
+    window: sharedOptionsSchema.shape.window,
   }),
 );
 

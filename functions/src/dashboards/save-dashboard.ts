@@ -49,6 +49,7 @@ async function createDraft(
     title: input.title,
     audience: input.audience,
     widgets,
+    defaultView: draft.defaultView,
     viewerFields: isPublished
       ? await completeViewerFields({ workspaceId, ownerId, viewerFields }, widgets)
       : viewerFields,

@@ -17,7 +17,7 @@ function describeOperands({ op, values, condition }: Predicate): Omit<AppliedFil
 /** What an answer reports of the `predicates` that selected its rows. The query's own come first. */
 export function listAppliedFilters(predicates: readonly Predicate[]): AppliedFilter[] {
   return sort(predicates, ({ isOwn }) => !isOwn).map((predicate) => {
-    const { field, isExcluded, relative, isOwn } = predicate;
+    const { field, isExcluded, relative, isOwn, window } = predicate;
     return {
       field: field.name,
       type: field.type,
@@ -25,6 +25,7 @@ export function listAppliedFilters(predicates: readonly Predicate[]): AppliedFil
       ...(isExcluded && { exclude: true }),
       ...(relative && { relative }),
       ...(isOwn && { isOwn }),
+      ...(window && { window }),
     };
   });
 }

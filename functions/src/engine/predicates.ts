@@ -1,4 +1,4 @@
-import { type Calendar, isoDateSchema, parseIsoDate } from '@core/time/calendar';
+import { type Calendar, type Interval, isoDateSchema, parseIsoDate } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 import { type CellValue, type Field, findField, getBaseType } from '@core/datasets/fields';
 import type { Filter, MetricCondition } from '@core/queries/filters';
@@ -19,6 +19,12 @@ export interface Predicate {
   condition?: MetricCondition;
   /** Set on a query's own filters, which a caller cannot lift. */
   isOwn?: true;
+  /** The distance to the previous period, if `values` are fixed dates that come with one. */
+  step?: Interval;
+  /** It selects a group of a result, and so narrows a window instead of moving it. */
+  isDrill?: boolean;
+  /** Set on the range that `applyWindow` puts in place of the reporting period. */
+  window?: Interval;
 }
 
 function isIsoDate(value: CellValue): boolean {
@@ -55,7 +61,8 @@ export function compileFilter(
   const values = resolveValues(filter, calendar);
   if (!field || filter.op === 'metric' || !fitsField(filter, values, field)) return null;
   const op = filter.op === 'eq' ? 'in' : filter.op;
-  return { field, op, values, isExcluded: filter.exclude === true, relative: filter.relative };
+  const { exclude, relative, step, scope } = filter;
+  return { field, op, values, isExcluded: exclude === true, relative, step, isDrill: scope === 'drill' };
 }
 
 /** A caller's filter that cannot apply is skipped, and its field is named in `notApplied`. */

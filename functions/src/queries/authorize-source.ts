@@ -28,7 +28,8 @@ async function authorizeDashboard(dashboardId: string, context: QueryContext): P
       const [allWidgets, fields] = await Promise.all([source.readWidgets(), source.getOpenFields()]);
       const widgets = allWidgets.filter(hasQuery);
       const rowScope = getRowScope(widgets, source);
-      return rowScope.length === 0 ? [] : [{ ...source, widgets, grants: [{ fields, rowScope }] }];
+      const grant = { fields, defaultFilters: source.defaultFilters, rowScope };
+      return rowScope.length === 0 ? [] : [{ ...source, widgets, grants: [grant] }];
     }),
   );
   return datasets.flat();

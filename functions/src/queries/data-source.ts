@@ -3,8 +3,9 @@ import type { Calendar } from '@core/time/calendar';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { type Dataset, listFields } from '@core/datasets/datasets';
 import { createNameMapper } from '@core/datasets/field-references';
-import { type Field, findFieldById, getFieldKey } from '@core/datasets/fields';
+import { type Field, findField, findFieldById, getFieldKey } from '@core/datasets/fields';
 import { hasPermission } from '@core/workspaces/permissions';
+import { resolveFilters, restoreFilters } from '@core/queries/pinned-filters';
 import type { DatasetStamp } from '@core/queries/results';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
 import type { WidgetDefinition } from '@core/widgets/widgets';
@@ -14,10 +15,11 @@ import { createRowAccess } from '../access/row-access';
 import { ensureViewerFields } from '../dashboards/viewer-fields';
 import { getLookupVersions, type LinkedDataset } from '../datasets/lookups/linked-dataset';
 import type { QueryReaders } from './query-documents';
+import type { FilterGrant } from '../engine/granted-filters';
 import { createTableProvider, type TableProvider } from './table-provider';
 
 /** A dataset as one caller may query it. Only a stored widget's own query may use all of its `fields`. */
-export interface DataSource extends TableProvider {
+export interface DataSource extends TableProvider, Required<Pick<FilterGrant, 'defaultFilters'>> {
   stamp: DatasetStamp;
   calendar: Calendar;
   /** Whether the caller is an analyst or admin. */
@@ -49,6 +51,19 @@ interface DataSourceOptions {
 function pickFields(fields: Field[], fieldNames: readonly string[]): Field[] {
   const keys = new Set(fieldNames.map(getFieldKey));
   return keys.size === 0 ? [] : fields.filter(({ name }) => keys.has(getFieldKey(name)));
+}
+
+/** The dashboard's default filters that name a field of this dataset. */
+function bindDefaultFilters(
+  { defaultView }: Dashboard,
+  datasetId: string,
+  { fields, renames, mainDate }: TableProvider,
+): DataSource['defaultFilters'] {
+  const filters = restoreFilters(defaultView.filters, new Map([[datasetId, renames]]), [datasetId]);
+  return resolveFilters(filters, datasetId, renames, mainDate).flatMap((filter) => {
+    const field = findField(fields, filter.field);
+    return field ? [{ filter, field }] : [];
+  });
 }
 
 export function createDataSource(options: DataSourceOptions): DataSource {
@@ -89,6 +104,7 @@ export function createDataSource(options: DataSourceOptions): DataSource {
     canBuild,
     describeDataset,
     getOpenFields,
+    defaultFilters: dashboard ? bindDefaultFilters(dashboard, dataset.id, provider) : [],
     openBudget,
     openSibling,
     readWidgets: async () =>

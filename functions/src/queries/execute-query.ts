@@ -1,3 +1,4 @@
+import { findField } from '@core/datasets/fields';
 import { type Filter, isRowFilter } from '@core/queries/filters';
 import type { Query, QueryShape } from '@core/queries/query';
 import type { ResultHeader } from '@core/queries/results';
@@ -17,7 +18,7 @@ import type { QueryContext } from './query-context';
  * Binds the caller's `filters` to the fields open to them, and describes the answer that they will get. The query's
  * own metric filters move into `predicates` too, since they must read rows before the query can be planned.
  */
-export async function bindFilters<OwnQuery extends Pick<Query, 'filters'>>(
+export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'window'>>(
   query: OwnQuery,
   source: DataSource,
   filters: readonly Filter[],
@@ -30,15 +31,17 @@ export async function bindFilters<OwnQuery extends Pick<Query, 'filters'>>(
   const [openFields, callerPredicates, ownPredicates] = await Promise.all([
     source.getOpenFields(),
     bindCallerFilters(filters, source, scans),
-    bindOwnMetricFilters(query.filters, filters, source, scans),
+    bindOwnMetricFilters(query, filters, source, scans),
   ]);
   // In the caller's own words, which reveal no new name of a closed field.
   const skippedFilters = filters.filter((_filter, index) => !callerPredicates[index]);
   const notApplied = [...new Set(skippedFilters.map(({ field }) => field))];
+  const { stamp, calendar, mainDate } = source;
   const header = {
-    ...source.stamp,
-    today: formatIsoDate(source.calendar.today),
+    ...stamp,
+    today: formatIsoDate(calendar.today),
     notApplied,
+    ...(mainDate && findField(openFields, mainDate.name) && { periodField: mainDate.name }),
     ...(!source.canBuild && { openFields: openFields.map(({ name }) => name) }),
   };
   return {

@@ -18,11 +18,16 @@ export async function updateWorkspace(input: ParsedInput<'updateWorkspace'>, cal
   await getDatabase().runTransaction(async (transaction) => {
     await requireMember(workspaceId, caller.userId, 'administer', transaction);
     const workspace = parseDocument(workspaceSchema, await transaction.get(getWorkspaceRef(workspaceId)));
-    const { name = workspace.name, timeZone = workspace.timeZone, weekStart = workspace.weekStart } = input;
+    const {
+      name = workspace.name,
+      timeZone = workspace.timeZone,
+      weekStart = workspace.weekStart,
+      fiscalYearStartMonth = workspace.fiscalYearStartMonth,
+    } = input;
     // Times were converted to days at load, so a new zone would mix two calendars in one dataset.
     if (timeZone !== workspace.timeZone && (await hasRows(transaction, workspaceId))) {
       throw new DomainError('timeZoneFixed');
     }
-    transaction.update(getWorkspaceRef(workspaceId), { name, timeZone, weekStart });
+    transaction.update(getWorkspaceRef(workspaceId), { name, timeZone, weekStart, fiscalYearStartMonth });
   });
 }

@@ -1,7 +1,8 @@
 import { WORKSPACE_CALLABLES } from '@core/api/workspaces';
-import { WEEK_STARTS } from '@core/time/calendar';
+import { JANUARY, MONTHS_PER_YEAR, WEEK_STARTS } from '@core/time/calendar';
 import { MAX_WORKSPACE_NAME_LENGTH, MIN_WORKSPACE_NAME_LENGTH } from '@core/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { range } from 'd3-array';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useSettingsForm } from '@/hooks/use-settings-form';
 import { useLanguage } from '@/i18n/language-store';
+import { useFormatters } from '@/i18n/use-formatters';
 import { updateWorkspace } from '@/services/workspaces';
 
 import { listTimeZoneOptions } from './time-zone-options';
@@ -25,21 +27,25 @@ import { listTimeZoneOptions } from './time-zone-options';
 // The server validates the zone: an older phone does not know every zone name.
 const formSchema = WORKSPACE_CALLABLES.updateWorkspace.input.required().extend({ timeZone: z.string() });
 
+const MONTHS = range(JANUARY, MONTHS_PER_YEAR + 1);
+
 export function WorkspaceForm() {
   const { t } = useTranslation(['teams', 'shell', 'common']);
   const { workspace, workspaceId } = useWorkspace();
-  const { name, weekStart, timeZone } = workspace;
+  const { name, weekStart, fiscalYearStartMonth, timeZone } = workspace;
+  const { formatMonthName } = useFormatters();
   const isOffline = useIsOffline();
   const hasRows = useDatasets().data?.some(({ rowCount }) => rowCount > 0);
   const { control, hasChanges, isSaving, submitForm } = useSettingsForm({
     resolver: zodResolver(formSchema),
-    storedValues: { workspaceId, name, weekStart, timeZone },
+    storedValues: { workspaceId, name, weekStart, fiscalYearStartMonth, timeZone },
     saveValues: updateWorkspace,
     savedMessage: t('workspace.saved'),
   });
   const language = useLanguage();
   const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone, language), [timeZone, language]);
   const weekStartField = useController({ control, name: 'weekStart' }).field;
+  const fiscalYearField = useController({ control, name: 'fiscalYearStartMonth' }).field;
   const timeZoneField = useController({ control, name: 'timeZone' }).field;
   const { discardDialog } = useDiscardGuard(hasChanges);
 
@@ -61,6 +67,13 @@ export function WorkspaceForm() {
         options={WEEK_STARTS.map((value) => ({ value, label: t(`workspace.weekdays.${value}`) }))}
         value={weekStartField.value}
         onChange={weekStartField.onChange}
+      />
+      <Select
+        label={t('workspace.fiscalYear')}
+        hint={t('workspace.fiscalYearHint')}
+        options={MONTHS.map((value) => ({ value, label: formatMonthName(value) }))}
+        value={fiscalYearField.value}
+        onChange={fiscalYearField.onChange}
       />
       <Select
         label={t('shell:workspaces.timeZone')}

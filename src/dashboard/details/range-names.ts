@@ -1,20 +1,19 @@
-import { type DateRange, getDateParts, getPeriodEnd, parseIsoDate } from '@core/time/calendar';
+import { type DateRange, getDateParts, getPeriodEnd, ISO_CALENDAR, parseIsoDate } from '@core/time/calendar';
 
 import type { Formatters } from '@/i18n/use-formatters';
-import { findWholePeriodGrain } from '@/utils/whole-period';
 
 const DAYS_PER_YEAR = 365;
 
 function formatRangeName(range: DateRange, hasYear: boolean, formatters: Formatters): string {
   const from = parseIsoDate(range.from);
   const to = parseIsoDate(range.to);
-  const wholeGrain = findWholePeriodGrain(range);
-  if (wholeGrain) return formatters.formatPeriod(range.from, wholeGrain);
+  const monthsName = formatters.formatWholeMonths(range);
+  if (monthsName) return monthsName;
 
   const lastDate = hasYear ? formatters.formatDate(range.to) : formatters.formatPeriod(range.to, 'day');
   if (from === to) return lastDate;
   // Hermes has no formatRange. In each of our languages, a date's first number is its day.
-  if (to <= getPeriodEnd(from, 'month', 'monday')) {
+  if (to <= getPeriodEnd(from, 'month', ISO_CALENDAR)) {
     return lastDate.replace(
       /\d+(\.?)/,
       (lastDay, ordinalMark: string) => `${getDateParts(from).dayOfMonth}${ordinalMark}–${lastDay}`,

@@ -13,6 +13,7 @@ import { images } from './de/images';
 import { imports } from './de/imports';
 import { loads } from './de/loads';
 import { metrics } from './de/metrics';
+import { period } from './de/period';
 import { portal } from './de/portal';
 import { settings } from './de/settings';
 import { sharing } from './de/sharing';
@@ -33,6 +34,7 @@ export const de = {
   imports,
   loads,
   metrics,
+  period,
   portal,
   settings,
   sharing,

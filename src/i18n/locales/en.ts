@@ -13,6 +13,7 @@ import { images } from './en/images';
 import { imports } from './en/imports';
 import { loads } from './en/loads';
 import { metrics } from './en/metrics';
+import { period } from './en/period';
 import { portal } from './en/portal';
 import { settings } from './en/settings';
 import { sharing } from './en/sharing';
@@ -33,6 +34,7 @@ export const en = {
   imports,
   loads,
   metrics,
+  period,
   portal,
   settings,
   sharing,

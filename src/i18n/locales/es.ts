@@ -13,6 +13,7 @@ import { images } from './es/images';
 import { imports } from './es/imports';
 import { loads } from './es/loads';
 import { metrics } from './es/metrics';
+import { period } from './es/period';
 import { portal } from './es/portal';
 import { settings } from './es/settings';
 import { sharing } from './es/sharing';
@@ -33,6 +34,7 @@ export const es = {
   imports,
   loads,
   metrics,
+  period,
   portal,
   settings,
   sharing,

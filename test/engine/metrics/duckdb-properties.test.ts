@@ -49,9 +49,9 @@ function matchValue(expected) {
 }
 
 /** The values of `metrics` in each group, by the group's labels as JSON. */
-async function queryGroups(dimensions, metrics, { filters, weekStart }) {
+async function queryGroups(dimensions, metrics, { filters, ...calendar }) {
   const keys = dimensions.map(({ field, grain }) =>
-    field === 'day' && grain ? `${toPeriodSql(grain, weekStart)}::VARCHAR` : `${field}::VARCHAR`,
+    field === 'day' && grain ? `${toPeriodSql(grain, calendar)}::VARCHAR` : `${field}::VARCHAR`,
   );
   const values = metrics.map(({ toSql }) => toSql('(FROM selected WHERE key = groups.key)'));
   const groups = await oracle.queryRows(`

@@ -122,6 +122,7 @@ export const dateRanges = fc.tuple(createDays(70), createDays(70)).map((days) =>
 export const requests = fc.record({
   filters: sparseFilterLists,
   weekStart: fc.constantFrom(...WEEK_STARTS),
+  fiscalYearStartMonth: fc.integer({ min: 1, max: 12 }),
   pageIndex: fc.constantFrom(0, 0, 1, 2),
 });
 

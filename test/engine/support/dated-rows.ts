@@ -1,4 +1,4 @@
-import { formatIsoDate, getPeriodEnd, parseIsoDate } from '@core/time/calendar';
+import { formatIsoDate, getPeriodEnd, ISO_CALENDAR, parseIsoDate } from '@core/time/calendar';
 import { range } from 'd3-array';
 
 import { createTable, filterRelative, runWidget } from './run-widget';
@@ -18,7 +18,7 @@ export const isWorkingDay = (date) => new Date(date).getUTCDay() % 6 !== 0;
 export const isFirstOfMonth = (date) => date.endsWith('-01');
 
 export function isLastWorkingDay(date) {
-  const monthEnd = formatIsoDate(getPeriodEnd(parseIsoDate(date), 'month', 'monday'));
+  const monthEnd = formatIsoDate(getPeriodEnd(parseIsoDate(date), 'month', ISO_CALENDAR));
   return listDates(date, monthEnd).findLast(isWorkingDay) === date;
 }
 

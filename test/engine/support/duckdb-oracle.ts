@@ -47,7 +47,11 @@ export function toMeasureSql({ aggregation, measure, options }, condition = 'tru
   return `${dividend} / nullif(${divisor}, 0)`;
 }
 
-export function toPeriodSql(grain, weekStart) {
+export function toPeriodSql(grain, { weekStart, fiscalYearStartMonth = 1 }) {
+  if (grain === 'quarter' || grain === 'year') {
+    const months = `INTERVAL ${fiscalYearStartMonth - 1} MONTH`;
+    return `(date_trunc('${grain}', day - ${months}) + ${months})::DATE`;
+  }
   const offset = grain === 'week' ? { monday: 0, sunday: 1, saturday: 2 }[weekStart] : 0;
   return `(date_trunc('${grain}', day + ${offset})::DATE - ${offset})`;
 }

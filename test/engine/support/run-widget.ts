@@ -27,12 +27,20 @@ export function createTable(fieldTypes, rows) {
   return { rowCount: rows.length, fields, columns: new Map(columns) };
 }
 
-export function createScope({ fields }, { today = '2026-12-31', weekStart = 'monday', metrics = [] } = {}) {
+export function createScope(
+  { fields },
+  { today = '2026-12-31', weekStart = 'monday', fiscalYearStartMonth, metrics = [] } = {},
+) {
   const mainDate = fields.find(({ type }) => type === 'date') ?? null;
   const namedMetrics = metrics.map((metric) =>
     namedMetricSchema.parse({ id: metric.name, isAdditive: false, ...metric }),
   );
-  return { fields, mainDate, metrics: namedMetrics, calendar: { today: parseIsoDate(today), weekStart } };
+  return {
+    fields,
+    mainDate,
+    metrics: namedMetrics,
+    calendar: { today: parseIsoDate(today), weekStart, fiscalYearStartMonth },
+  };
 }
 
 /** `tables` holds each budget's table by dataset id. */
@@ -50,7 +58,7 @@ function createBudgets({ targets }, tables = {}) {
 }
 
 /** Runs `query` as the `aggregate` function does: on only the columns that its plan names. */
-function runQuery(table, query, request = {}) {
+export function runQuery(table, query, request = {}) {
   const { filters = [], pageIndex = 0, scans = createScanCache(), groupings } = request;
   const scope = createScope(table, request);
   const { predicates, notApplied } = compileCallerFilters(

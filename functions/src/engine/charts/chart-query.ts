@@ -22,7 +22,7 @@ export interface ChartQuery {
   /** The rows that pass `predicates`. */
   selection: Selection;
   groupings?: DimensionGroupings;
-  options: Pick<Query<'chart'>, 'comparison' | 'transform' | 'isMix'> &
+  options: Pick<Query<'chart'>, 'comparison' | 'addsPreviousYear' | 'transform' | 'isMix'> &
     Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order?: GroupOrder };
   pageIndex: number;
 }

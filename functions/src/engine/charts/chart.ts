@@ -27,6 +27,7 @@ export type ChartData = Pick<
   | 'timeline'
   | 'trend'
   | 'comparison'
+  | 'yearComparison'
   | 'sparkline'
   | 'history'
   | 'split'

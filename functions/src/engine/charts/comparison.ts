@@ -38,7 +38,7 @@ function getComparisonScope({ options, predicates }: ChartQuery, scope: DateScop
   );
   if (options.comparison === 'none' || !filtered || otherRanges.length > 0 || restrictsOtherDates)
     return null;
-  return { ...scope, filtered, isAgainstLastYear: options.comparison === 'previous-year' };
+  return { ...scope, filtered, base: options.comparison };
 }
 
 /** A comparison moves the date range, but never brings back days that a filter excludes. */

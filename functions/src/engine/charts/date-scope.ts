@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Field } from '@core/datasets/fields';
+import type { Interval } from '@core/time/calendar';
 import { SECONDS_PER_DAY } from '@core/time/date-time';
-import type { RelativeRange } from '@core/time/relative-range';
 
 import type { Aggregate } from '../aggregate';
 import { findCodeRange } from '../dictionary';
@@ -30,8 +30,16 @@ export type DateField = Field & { type: 'date' };
 export interface DateScope extends DayScope {
   field: DateField;
   column: DateColumn;
-  /** Set if `filteredRanges` is exactly this relative range. */
-  relative?: RelativeRange;
+  /** The distance to the previous period, if `filteredRanges` is exactly a range that states it. */
+  step?: Interval;
+}
+
+/** Parallel to `predicates`. Under the query's own dates a caller's `step` is ignored: it could reach any day. */
+function listSteps(predicates: readonly Predicate[], field: DateField): (Interval | undefined)[] {
+  const hasOwnDates = predicates.some((predicate) => predicate.isOwn && predicate.field.name === field.name);
+  return predicates.map(
+    ({ relative, window, step }) => relative ?? window ?? (hasOwnDates ? undefined : step),
+  );
 }
 
 function getAdmittedTimes(predicate: Predicate): Range[] {
@@ -96,23 +104,23 @@ function createDateScope({ table, predicates, calendar }: ChartQuery, field: Dat
     chartedRanges = strayExtent ? intersectRanges(filteredRanges, [strayExtent]) : [];
   }
 
-  const relative = predicates.find(
-    (predicate) =>
-      predicate.relative &&
-      predicate.field.name === field.name &&
-      isDeepStrictEqual(getOperandRanges(predicate), filteredRanges),
-  )?.relative;
+  const step = listSteps(predicates, field).find(
+    (candidate, index) =>
+      candidate &&
+      predicates[index]!.field.name === field.name &&
+      isDeepStrictEqual(getOperandRanges(predicates[index]!), filteredRanges),
+  );
   const hasTimeFilter = predicates.some(
     (predicate) => predicate.field.name === field.name && hasTimeOperand(predicate),
   );
   const wholeDayRanges = hasTimeFilter ? listWholeDays(predicates, field) : undefined;
-  return { field, column, profile, calendar, filteredRanges, wholeDayRanges, chartedRanges, relative };
+  return { field, column, profile, calendar, filteredRanges, wholeDayRanges, chartedRanges, step };
 }
 
 /** Null if no row has a date. Shared by the queries of a call that have the same filters. */
 export function getDateScope(query: ChartQuery, field: DateField): DateScope | null {
-  const relativeRanges = query.predicates.map(({ relative }) => relative);
-  const key = JSON.stringify(['date-scope', getObjectId(getColumn(query.table, field)), relativeRanges]);
+  const steps = listSteps(query.predicates, field);
+  const key = JSON.stringify(['date-scope', getObjectId(getColumn(query.table, field)), steps]);
   return shareScan(query.selection, key, () => ({ scope: createDateScope(query, field) })).scope;
 }
 

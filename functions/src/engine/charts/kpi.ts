@@ -1,4 +1,4 @@
-import type { Group, Sparkline } from '@core/queries/results';
+import type { Comparison, Group, Sparkline } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';
 
 import { aggregateRows, computeTotal } from '../aggregate';
@@ -49,6 +49,20 @@ function computeTrailingSparkline(
   return { dateField: scope.field.name, grain, range: formatDayRange(span), groups, isTrailing: true };
 }
 
+/** Undefined if the year before has no data, or is the base of `compared` already. */
+function computeYearComparison(
+  query: ChartQuery,
+  scope: DateScope,
+  compared: ComparedRanges | null,
+): Comparison | undefined {
+  const ranges = getComparedRanges(
+    { ...query, options: { ...query.options, comparison: 'previous-year' } },
+    scope,
+  );
+  if (!ranges || ranges.previous.from === compared?.previous.from) return undefined;
+  return computeComparison(query, scope, ranges);
+}
+
 /** The data of a query without dimensions. */
 export function computeKpi(query: ChartQuery, dateField: DateField | null): ChartData {
   const { table, selection, metric } = query;
@@ -66,6 +80,8 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
   const data = createData(total);
   const compared = getComparedRanges(query, scope);
   if (compared) data.comparison = computeComparison(query, scope, compared);
+  const yearComparison = query.options.addsPreviousYear && computeYearComparison(query, scope, compared);
+  if (yearComparison) data.yearComparison = yearComparison;
 
   const { timeline } = axis;
   if (!timeline) return data;

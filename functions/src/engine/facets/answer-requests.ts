@@ -27,17 +27,18 @@ import type { Table } from '../table';
 export interface FacetDataset extends GrantedDataset {
   stamp: DatasetStamp;
   renames: readonly FieldRename[];
+  mainDate: Field | null;
   calendar: Calendar;
   loadTable: (fieldNames: readonly string[]) => Promise<Table>;
 }
 
 function resolveCountFilters(
-  { stamp, renames }: FacetDataset,
+  { stamp, renames, mainDate }: FacetDataset,
   { filters, selections }: CountFilters,
 ): CountFilters {
   return {
-    filters: resolveFilters(filters, stamp.datasetId, renames),
-    selections: resolveFilters(selections, stamp.datasetId, renames),
+    filters: resolveFilters(filters, stamp.datasetId, renames, mainDate),
+    selections: resolveFilters(selections, stamp.datasetId, renames, mainDate),
   };
 }
 

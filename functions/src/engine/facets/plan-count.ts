@@ -5,14 +5,14 @@ import type { Calendar } from '@core/time/calendar';
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 
-import { compileCallerFilters, type Predicate } from '../predicates';
+import { compileGrantedFilter, type FilterGrant } from '../granted-filters';
+import type { Predicate } from '../predicates';
 
 /** A row is in scope if it passes every predicate of at least one list. `[[]]` is all rows. */
 export type RowScope = readonly (readonly Predicate[])[];
 
 /** What one dashboard opens of one dataset: some fields, on the rows that its widgets' own filters leave. */
-export interface Grant {
-  fields: readonly Field[];
+export interface Grant extends FilterGrant {
   rowScope: RowScope;
 }
 
@@ -37,8 +37,8 @@ export interface FieldPlan extends CountPlan {
 }
 
 /** Parallel to `filters`, with undefined for one that cannot apply. */
-function compileEach(filters: readonly Filter[], { fields }: Grant, calendar: Calendar) {
-  return filters.map((filter) => compileCallerFilters([filter], fields, calendar).predicates[0]);
+function compileEach(filters: readonly Filter[], grant: Grant, calendar: Calendar) {
+  return filters.map((filter) => compileGrantedFilter(filter, grant, calendar));
 }
 
 /**
@@ -49,9 +49,10 @@ function planRows(grants: readonly Grant[], compile: (grant: Grant) => (Predicat
   const compiled = greatest(grants.map(compile), (candidates) => candidates.filter(Boolean).length) ?? [];
   const predicates = compiled.filter((predicate) => predicate !== undefined);
   const filterIndexes = compiled.flatMap((predicate, index) => (predicate ? [index] : []));
-  const sufficientGrants = grants.filter(({ fields }) =>
-    predicates.every(({ field }) => findFacet(fields, field)),
-  );
+  const sufficientGrants = grants.filter((grant) => {
+    const candidates = compile(grant);
+    return filterIndexes.every((index) => candidates[index]);
+  });
   return { predicates, filterIndexes, rowScope: sufficientGrants.flatMap((grant) => grant.rowScope) };
 }
 

@@ -4,9 +4,12 @@ import { type Field, findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { type Filter, isMetricFilter, isRowFilter, type MetricFilter } from '@core/queries/filters';
 import { resolveFilters } from '@core/queries/pinned-filters';
+import type { Query } from '@core/queries/query';
 
+import { listGrantedFields } from '../granted-filters';
 import type { ScanCache } from '../memoize';
 import { compileFilter, compileOwnFilters, type Predicate } from '../predicates';
+import { applyWindow } from '../query/apply-window';
 import type { QueryScope } from '../query/plan';
 import { selectRows } from '../selection';
 import {
@@ -67,14 +70,19 @@ async function runTest(
   return { field, op: 'in', values: findMatchingValues(table, selection, test), condition };
 }
 
-function resolveNames(filters: readonly Filter[], { stamp, renames }: FilterSource): Filter[] {
-  return resolveFilters(filters, stamp.datasetId, renames);
+function resolveNames(filters: readonly Filter[], { stamp, renames, mainDate }: FilterSource): Filter[] {
+  return resolveFilters(filters, stamp.datasetId, renames, mainDate);
+}
+
+async function getGrantedFields(filter: Filter, source: FilterSource): Promise<readonly Field[]> {
+  const { defaultFilters } = source;
+  return listGrantedFields(resolveNames([filter], source)[0]!, { fields: await source.getOpenFields(), defaultFilters });
 }
 
 /** Parallel to `filters`, with null for a metric filter and for one that cannot apply. */
 async function bindRowFilters(filters: readonly Filter[], source: FilterSource) {
-  const openFields = await source.getOpenFields();
-  return resolveNames(filters, source).map((filter) => compileFilter(filter, openFields, source.calendar));
+  const grant = { fields: await source.getOpenFields(), defaultFilters: source.defaultFilters };
+  return resolveNames(filters, source).map((filter) => compileFilter(filter, listGrantedFields(filter, grant), source.calendar));
 }
 
 /** Those of a caller's `filters` that come before a metric filter. */
@@ -103,12 +111,12 @@ async function bindMetricFilter(
     ...filter,
     field: resolveNames([filter], dataset)[0]!.field,
   });
-  const field = findGroupedField(resolveIn(source), await source.getOpenFields());
+  const field = findGroupedField(resolveIn(source), await getGrantedFields(filter, source));
   const metricSource = field && (await openMetricSource(filter, source));
   if (!field || !metricSource) return null;
 
   const bound = await authorizeMetric(filter.condition.metric, metricSource);
-  const test = compileTest(resolveIn(metricSource), bound, await metricSource.getOpenFields(), metricSource);
+  const test = compileTest(resolveIn(metricSource), bound, await getGrantedFields(filter, metricSource), metricSource);
   if (test?.field.type !== field.type) return null;
   const matches = await runTest(test, metricSource, await bindEarlierFilters(filters, metricSource), scans);
   return { ...matches, field, isExcluded: filter.exclude === true };
@@ -127,9 +135,9 @@ export async function bindCallerFilters(
   return predicates;
 }
 
-/** Binds the metric filters among a query's `ownFilters`. They also come after its other own filters. */
+/** Binds the metric filters among a query's own. They also come after its other own filters and its window. */
 export async function bindOwnMetricFilters(
-  ownFilters: readonly Filter[],
+  { filters: ownFilters, window }: Pick<Query, 'filters' | 'window'>,
   callerFilters: readonly Filter[],
   source: FilterSource,
   scans: ScanCache,
@@ -138,7 +146,7 @@ export async function bindOwnMetricFilters(
   return Promise.all(
     ownFilters.filter(isMetricFilter).map(async (filter): Promise<Predicate> => {
       const earlierPredicates = [
-        ...(await bindEarlierFilters(callerFilters, source)),
+        ...applyWindow(await bindEarlierFilters(callerFilters, source), window, source),
         ...compileOwnFilters(ownRowFilters, source.fields, source.calendar),
       ];
       const matches = await runTest(compileOwnTest(filter, source), source, earlierPredicates, scans);

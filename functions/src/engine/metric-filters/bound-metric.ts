@@ -9,6 +9,7 @@ import type { DatasetStamp } from '@core/queries/results';
 import { listWidgetMetrics } from '@core/widgets/widget-metrics';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
+import type { FilterGrant } from '../granted-filters';
 import { compileMetric } from '../metrics/compile-metric';
 import { describeMetric, hasTargetTerm, type Metric } from '../metrics/metric';
 import { compileOwnFilters, type Predicate } from '../predicates';
@@ -16,7 +17,7 @@ import type { QueryScope } from '../query/plan';
 import type { Table } from '../table';
 
 /** What binding a caller's filters needs of a dataset. */
-export interface FilterSource extends QueryScope {
+export interface FilterSource extends QueryScope, Pick<FilterGrant, 'defaultFilters'> {
   stamp: DatasetStamp;
   renames: readonly FieldRename[];
   canBuild: boolean;

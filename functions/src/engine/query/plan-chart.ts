@@ -56,7 +56,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
   const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;
   const description = describeMetric(metric);
   const { format } = description;
-  const target = transform === 'share-of-total' ? undefined : bindChartTarget(metric);
+  const target = transform === 'share-of-total' || query.omitsTarget ? undefined : bindChartTarget(metric);
   const [axis] = dimensions;
   const options: ChartQuery['options'] = {
     grain: (axis ?? sparkline)?.grain,
@@ -64,6 +64,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
     topCount: axis?.topCount,
     order: resolveOrder(query, dimension),
     comparison,
+    addsPreviousYear: query.addsPreviousYear,
     transform,
     isMix: isMix && metric.isAdditive,
   };

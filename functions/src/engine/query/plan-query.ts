@@ -16,6 +16,7 @@ import { readTablePage } from '../table-page';
 import { alignTargets, listAlignedFields, type TargetUse } from '../targets/align-targets';
 import type { Budgets } from '../targets/budget';
 import { createTargetUse } from '../targets/target-use';
+import { applyWindow } from './apply-window';
 import type { QueryScope, ShapePlan } from './plan';
 import { type ChartResultData, planChart } from './plan-chart';
 
@@ -100,7 +101,7 @@ export function planQuery<Shape extends QueryShape>(
   // Filters intersect, so their order is free: the caller's come first because all queries of a call share
   // them, and dates last because a comparison needs the selection without them.
   const predicates = [
-    ...callerPredicates,
+    ...applyWindow(callerPredicates, query.window, scope),
     ...compileOwnFilters(query.filters, scope.fields, scope.calendar),
   ].sort((left, right) => Number(left.field.type === 'date') - Number(right.field.type === 'date'));
   const alignmentScope = { mainDate: scope.mainDate, calendar: scope.calendar, predicates };

@@ -24,7 +24,7 @@ export function truncateDates(column: DateColumn, grain: TimeGrain, calendar: Ca
   return getOrEncode(JSON.stringify(['periods', grain, calendar]), [column], () => {
     const periods = buildDateColumn(
       Array.from(column.days, (day, code) =>
-        code === BLANK_CODE ? NaN : getPeriodStart(day, grain, calendar.weekStart),
+        code === BLANK_CODE ? NaN : getPeriodStart(day, grain, calendar),
       ),
     );
     const toPeriod = { codes: new Uint32Array(periods.codes), groupCount: periods.days.length };

@@ -1,11 +1,17 @@
-import { addPeriods, type Calendar, type EpochDay, type Grain } from '@core/time/calendar';
+import {
+  addPeriods,
+  type Calendar,
+  type EpochDay,
+  type Grain,
+  type Interval,
+  isMonthStart,
+} from '@core/time/calendar';
 
 import { FIRST_VALUE_CODE } from '../dictionary';
 import type { Range } from '../ranges';
 import type { DateColumn } from '../table';
 import { detectCadence } from '../time/cadence';
-import { getLatestExpectedDay, type Interval } from '../time/expected-days';
-import { isMonthStart } from '../time/period-shift';
+import { getLatestExpectedDay } from '../time/expected-days';
 import { getWholePeriod } from '../time/periods';
 
 /** Fewer dates may all fall on the first of a month by chance. */

@@ -1,10 +1,10 @@
 // Which days stand against which. Complete months compare whole; all else compares equal numbers of expected days.
-import type { EpochDay } from '@core/time/calendar';
+import { type EpochDay, type Interval, isMonthStart } from '@core/time/calendar';
 
 import type { Range } from '../ranges';
 import { isCovered } from './date-profile';
-import { countExpectedDays, type Interval } from './expected-days';
-import { isInMonths, isMonthStart, shiftDay } from './period-shift';
+import { countExpectedDays } from './expected-days';
+import { isInMonths, shiftDay } from './period-shift';
 import { type DayScope, getWholePeriod } from './periods';
 
 export type DateContext = Pick<DayScope, 'profile' | 'calendar'>;

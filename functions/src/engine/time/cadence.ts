@@ -1,4 +1,13 @@
-import { addPeriods, type EpochDay, getDateParts, type Grain, GRAINS } from '@core/time/calendar';
+import {
+  addPeriods,
+  type EpochDay,
+  getDateParts,
+  getMonthNumber,
+  type Grain,
+  GRAINS,
+  type Interval,
+  isMonthStart,
+} from '@core/time/calendar';
 import { mean, medianIndex, pairs, range, sum } from 'd3-array';
 
 import {
@@ -9,10 +18,8 @@ import {
   expectWeekdays,
   getMeanDayCount,
   getWeekday,
-  type Interval,
   MEAN_DAYS_PER_PERIOD,
 } from './expected-days';
-import { getMonthNumber, isMonthStart } from './period-shift';
 
 /** The rhythm in which a date field has rows. Irregular dates are expected on any day. */
 export interface Cadence extends ExpectedDays {

@@ -1,24 +1,27 @@
-import type { Grain } from '@core/time/calendar';
+import type { ComparisonBase } from '@core/queries/comparisons';
+import { type Grain, inferShift, type Interval } from '@core/time/calendar';
 
-import { getEnclosingRange, type Range } from '../ranges';
+import { getEnclosingRange, parseDayRange, type Range } from '../ranges';
 import {
   type AlignedRanges,
+  alignGivenRanges,
   alignWithEarlier,
   cutToData,
   type DateContext,
   isWholeMonths,
 } from './align-ranges';
 import { isCovered } from './date-profile';
-import { DAYS_PER_WEEK, getLatestExpectedDay, type Interval } from './expected-days';
-import { inferShift, isInMonths, shiftBoundary, YEAR_SHIFT } from './period-shift';
+import { DAYS_PER_WEEK, getLatestExpectedDay } from './expected-days';
+import { divideGivenRanges } from './given-ranges';
+import { isInMonths, shiftBoundary, YEAR_SHIFT } from './period-shift';
 import { getWholePeriod, type Period } from './periods';
 
 export interface ComparisonScope extends DateContext {
   /** The days that the date filters admit. Either end may be infinite. */
   filtered: Range;
-  /** The length of `filtered`, if a relative filter states it. */
-  relative?: Interval;
-  isAgainstLastYear: boolean;
+  /** The distance from `filtered` to the period before it, if a filter states it. */
+  step?: Interval;
+  base: ComparisonBase;
 }
 
 export interface ComparedRanges extends AlignedRanges {
@@ -29,18 +32,39 @@ export interface ComparedRanges extends AlignedRanges {
 }
 
 const MONTH_SHIFT: Interval = { unit: 'month', count: 1 };
-const WEEKS_PER_YEAR = 52;
+const WEEKDAY_YEAR_SHIFT: Interval = { unit: 'week', count: 52 };
+
+/** Rows that stand for a whole month have no weekday to match. */
+function matchesWeekdays({ base, profile }: ComparisonScope): boolean {
+  return base === 'previous-year-weekdays' && !isInMonths(profile.cadence.interval);
+}
+
+function alignWithBase(scope: ComparisonScope, period: Range, periodShift: Interval): AlignedRanges | null {
+  const { base } = scope;
+  if (typeof base === 'object')
+    return alignGivenRanges(scope, { current: period, previous: parseDayRange(base) });
+  if (matchesWeekdays(scope)) {
+    // A whole year overlaps its base by a day or two, which keeps every weekday in step.
+    return alignWithEarlier(
+      scope,
+      period,
+      WEEKDAY_YEAR_SHIFT,
+      shiftBoundary(period.to + 1, WEEKDAY_YEAR_SHIFT),
+    );
+  }
+  return alignWithEarlier(scope, period, base === 'previous-period' ? periodShift : YEAR_SHIFT);
+}
 
 function alignPeriod(scope: ComparisonScope, period: Range, periodShift: Interval): ComparedRanges | null {
-  const ranges = alignWithEarlier(scope, period, scope.isAgainstLastYear ? YEAR_SHIFT : periodShift);
+  const ranges = alignWithBase(scope, period, periodShift);
   return ranges && { ...ranges, isPartial: ranges.current.to < period.to, periodShift };
 }
 
 /** For a filter with a start. The data may not cover the previous range. */
 function alignFilteredRange(scope: ComparisonScope): ComparedRanges | null {
-  const { filtered, relative, calendar } = scope;
+  const { filtered, step, calendar } = scope;
   const period = filtered.to === Infinity ? cutToData(scope, filtered) : filtered;
-  return alignPeriod(scope, period, relative ?? inferShift(period, calendar));
+  return alignPeriod(scope, period, step ?? inferShift(period, calendar));
 }
 
 /** The latest complete month or unit of the cadence, then the unfinished one for data that is too young. */
@@ -99,10 +123,14 @@ function dropEmptyRange(range: Range): Range | null {
 function divideFilteredRange(scope: ComparisonScope, periods: readonly Period[], grain: Grain) {
   const aligned = alignFilteredRange(scope);
   if (!aligned) return null;
+  if (typeof scope.base === 'object') {
+    return { ranges: divideGivenRanges(scope, aligned, periods, grain), span: aligned.previous };
+  }
   const { cadence } = scope.profile;
   const { current, previous } = aligned;
-  const shift = scope.isAgainstLastYear ? YEAR_SHIFT : aligned.periodShift;
+  const shift = scope.base === 'previous-period' ? aligned.periodShift : YEAR_SHIFT;
   const isByDate =
+    !matchesWeekdays(scope) &&
     isInMonths(shift) &&
     (isInMonths({ unit: grain }) ||
       (grain === 'day' && cadence.weekdayCount === DAYS_PER_WEEK && isWholeMonths(current)));
@@ -124,14 +152,17 @@ function divideFilteredRange(scope: ComparisonScope, periods: readonly Period[],
 
 /** Without a date filter, days stand against the weeks before the page, and longer periods against last year. */
 function chooseUnfilteredShift(scope: ComparisonScope, page: Range, grain: Grain): Interval | null {
-  if (!scope.isAgainstLastYear && grain === 'year') return null;
-  if (!scope.isAgainstLastYear && grain === 'day') {
+  if (typeof scope.base === 'object') return null;
+  if (scope.base === 'previous-period' && grain === 'year') return null;
+  if (scope.base === 'previous-period' && grain === 'day') {
     const dayCount = Math.min(page.to, scope.profile.lastDay) - page.from + 1;
     return { unit: 'week', count: Math.ceil(dayCount / DAYS_PER_WEEK) };
   }
   const keepsWeekdays =
-    grain === 'week' || (grain === 'day' && scope.profile.cadence.weekdayCount < DAYS_PER_WEEK);
-  return keepsWeekdays ? { unit: 'week', count: WEEKS_PER_YEAR } : YEAR_SHIFT;
+    matchesWeekdays(scope) ||
+    grain === 'week' ||
+    (grain === 'day' && scope.profile.cadence.weekdayCount < DAYS_PER_WEEK);
+  return keepsWeekdays ? WEEKDAY_YEAR_SHIFT : YEAR_SHIFT;
 }
 
 /** The base of each of a chart's `periods`. Under a date filter they add up to the base of its comparison. */

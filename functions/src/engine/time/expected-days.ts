@@ -1,4 +1,4 @@
-import { addPeriods, type EpochDay, type Grain } from '@core/time/calendar';
+import { addPeriods, type EpochDay, type Grain, type Interval } from '@core/time/calendar';
 import { bisectLeft } from 'd3-array';
 
 import type { Range } from '../ranges';
@@ -12,12 +12,6 @@ export const MEAN_DAYS_PER_PERIOD: Record<Grain, number> = {
   quarter: 91.310625,
   year: 365.2425,
 };
-
-/** A length of calendar time. */
-export interface Interval {
-  unit: Grain;
-  count: number;
-}
 
 /** Numbers the days on which a cadence expects rows. The sequence has no first and no last day. */
 export interface ExpectedDays {

@@ -24,8 +24,8 @@ export interface Period extends Range {
   isComplete: boolean;
 }
 
-export function getWholePeriod(day: EpochDay, grain: Grain, { weekStart }: Calendar): Range {
-  return { from: getPeriodStart(day, grain, weekStart), to: getPeriodEnd(day, grain, weekStart) };
+export function getWholePeriod(day: EpochDay, grain: Grain, calendar: Calendar): Range {
+  return { from: getPeriodStart(day, grain, calendar), to: getPeriodEnd(day, grain, calendar) };
 }
 
 /** Whether the filters admit every expected day of `range`. */
@@ -63,7 +63,7 @@ export function listPeriodStarts(
         getLatestExpectedDay(profile.cadence, Math.min(limit, profile.lastDay)),
       );
       if (day < range.from) break;
-      starts.push(getPeriodStart(day, grain, calendar.weekStart));
+      starts.push(getPeriodStart(day, grain, calendar));
     }
   }
   return starts;

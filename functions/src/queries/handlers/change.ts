@@ -63,7 +63,7 @@ export async function queryChange(
   const ranges = { previous: request.previous, current: request.current };
   if (!Object.values(ranges).every(isRangeAllowed)) throw new DomainError('changeOutsideWidget');
 
-  const otherPredicates = [...predicates, ...ownPredicates].filter((predicate) => !isDateRange(predicate));
+  const otherPredicates = widgetPlan.predicates.filter((predicate) => !isDateRange(predicate));
   const aligned = await alignChangeTargets(source, {
     table,
     metric,

@@ -8,17 +8,22 @@ import { group } from 'd3-array';
 import type { DataSource } from '../data-source';
 import type { QueryContext } from '../query-context';
 
-/** A viewer learns the names of the open fields, and of those that the dashboard's widgets refer to. */
+/** A viewer learns the names of the open fields, and of those that the dashboard's widgets and defaults refer to. */
 async function listKnownRenames({
   renames,
   canBuild,
+  defaultFilters,
   getOpenFields,
   readWidgets,
 }: DataSource): Promise<FieldRename[]> {
   if (canBuild) return renames;
   const [openFields, widgets] = await Promise.all([getOpenFields(), readWidgets()]);
   const knownKeys = new Set(
-    [...openFields.map(({ name }) => name), ...widgets.flatMap(getWidgetFieldNames)].map(getFieldKey),
+    [
+      ...openFields.map(({ name }) => name),
+      ...defaultFilters.map(({ field }) => field.name),
+      ...widgets.flatMap(getWidgetFieldNames),
+    ].map(getFieldKey),
   );
   return renames.filter(({ name }) => knownKeys.has(getFieldKey(name)));
 }

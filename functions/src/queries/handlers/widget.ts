@@ -11,6 +11,7 @@ import { profileField } from '../../engine/profile';
 import type { DataSource } from '../data-source';
 import { executeQuery } from '../execute-query';
 import type { QueryContext } from '../query-context';
+import { applyComparisonChoice, canChooseComparison } from './comparison-choice';
 
 type WidgetRequest = ParsedQueryRequest<'widget'>;
 
@@ -36,9 +37,9 @@ async function applyChartView(
 ): Promise<Query<'chart'>> {
   if (breakdownBy) {
     const field = await requireOpenField(source, breakdownBy);
-    const { shape, datasetId, metrics, filters } = query;
+    const { shape, datasetId, metrics, filters, window } = query;
     const dimensions = [{ ...(await createBreakdownDimension(field, source)), grain: grain ?? undefined }];
-    return { shape, datasetId, dimensions, metrics, filters, pageIndex, comparison: 'none' };
+    return { shape, datasetId, dimensions, metrics, filters, window, pageIndex, comparison: 'none' };
   }
   if (!grain) return { ...query, pageIndex };
   return {
@@ -74,8 +75,15 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
   }
   switch (query.shape) {
     case 'chart': {
-      const view = await applyChartView(query, request, source);
-      return { definitionHash, ...(await executeQuery(view, source, request.filters, context)) };
+      const { comparison: choice } = request;
+      const isChosen = choice !== undefined && (await canChooseComparison(query, choice, source));
+      const view = await applyChartView(
+        isChosen ? applyComparisonChoice(query, choice) : query,
+        request,
+        source,
+      );
+      const result = await executeQuery(view, source, request.filters, context);
+      return { definitionHash, ...(isChosen && { comparisonChoice: choice }), ...result };
     }
     case 'rows': {
       const view = await applyRowsView(query, request, source);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { comparisonModeSchema } from '@core/queries/comparisons';
 import { getComparison } from '@core/widgets/widgets';
 
-import { FieldRow } from '@/components/ui/field-row';
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 
@@ -10,7 +10,6 @@ import { FieldSelect } from './field-select';
 import type { OptionControlsProps } from './option-controls';
 import { getDateFields } from './chart-edits';
 
-const COMPARISONS = ['none', 'previous-period', 'previous-year'] as const;
 const GOOD_DIRECTIONS = ['up', 'down'] as const;
 
 export function ComparisonOptions({
@@ -19,17 +18,25 @@ export function ComparisonOptions({
   applicableOptions,
   onOptionsChange,
 }: OptionControlsProps) {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'period']);
+  const modes = comparisonModeSchema.options;
+  const choices = applicableOptions.has('addsPreviousYear') ? [...modes, 'both' as const] : modes;
   const dateFields = getDateFields(fields);
   return (
     <>
       {applicableOptions.has('comparison') && (
-        <FieldRow>
+        <>
           <Select
             label={t('options.comparison')}
-            options={COMPARISONS.map((value) => ({ value, label: t(`comparisons.${value}`) }))}
-            value={getComparison(definition)}
-            onChange={(comparison) => onOptionsChange({ comparison })}
+            options={choices.map((value) => ({ value, label: t(`period:comparison.choices.${value}`) }))}
+            value={definition.options.addsPreviousYear ? 'both' : getComparison(definition)}
+            onChange={(choice) =>
+              onOptionsChange(
+                choice === 'both'
+                  ? { comparison: 'previous-period', addsPreviousYear: true }
+                  : { comparison: choice, addsPreviousYear: undefined },
+              )
+            }
           />
           {applicableOptions.has('dateField') && (
             <FieldSelect
@@ -39,7 +46,7 @@ export function ComparisonOptions({
               onChange={(name) => onOptionsChange({ dateField: name ?? undefined })}
             />
           )}
-        </FieldRow>
+        </>
       )}
       {applicableOptions.has('goodDirection') && (
         <SegmentedField

@@ -13,6 +13,7 @@ import { getQueryModule, WIDGET_MODULES } from '@/dashboard/widgets/widget-modul
 import { useDatasetOptions } from '../use-dataset-options';
 import { BASIC_AGGREGATIONS } from '../controls/chart-fields';
 import type { DefinitionControlsProps } from '../controls/field-select';
+import { WindowOptions } from '../controls/window-options';
 import { MismatchList } from './mismatch-list';
 import { MoreOptions } from './more-options';
 import { TitleField } from './title-field';
@@ -48,6 +49,7 @@ function DefinitionFields({
           hasError={form.hasInvalidText}
         >
           <Options {...props} control={form.control} />
+          <WindowOptions {...props} />
         </MoreOptions>
       )}
     </>

@@ -39,7 +39,12 @@ export const common = {
   rowCount_one: '{{count, number}} Zeile',
   rowCount_other: '{{count, number}} Zeilen',
   pager: { range: '{{first}}–{{last}} von {{total}}', previous: 'Vorherige Seite', next: 'Nächste Seite' },
-  period: { week: 'Woche vom {{date}}', quarter: 'Q{{quarter}} {{year}}' },
+  period: {
+    name: 'Zeitraum',
+    week: 'Woche vom {{date}}',
+    quarter: 'Q{{quarter}} {{year}}',
+    fiscalYear: 'GJ {{first}}/{{last}}',
+  },
   time: {
     justNow: 'gerade eben',
     minutesAgo: 'vor {{minutes}} Min.',

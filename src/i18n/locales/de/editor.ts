@@ -142,11 +142,6 @@ export const editor = {
     currency: 'Währung',
     percent: 'Prozent',
   },
-  comparisons: {
-    none: 'Nichts',
-    'previous-period': 'Vorperiode',
-    'previous-year': 'Vorjahr',
-  },
   goodDirections: {
     up: 'Ein Anstieg',
     down: 'Ein Rückgang',

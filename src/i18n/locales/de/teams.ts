@@ -75,6 +75,8 @@ export const teams = {
       saturday: 'Samstag',
       sunday: 'Sonntag',
     },
+    fiscalYear: 'Beginn des Geschäftsjahres',
+    fiscalYearHint: 'Quartale, Jahre und „Seit Jahresbeginn“ zählen ab diesem Monat.',
     timeZoneHint: 'Bestimmt, wann ein Tag endet. Sie steht fest, sobald ein Datensatz Zeilen enthält.',
     adminsOnly: 'Nur Admins können diese Einstellungen ändern.',
     saved: 'Arbeitsbereich gespeichert',

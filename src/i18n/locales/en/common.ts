@@ -39,7 +39,12 @@ export const common = {
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
   pager: { range: '{{first}}–{{last}} of {{total}}', previous: 'Previous page', next: 'Next page' },
-  period: { week: 'Week of {{date}}', quarter: 'Q{{quarter}} {{year}}' },
+  period: {
+    name: 'Period',
+    week: 'Week of {{date}}',
+    quarter: 'Q{{quarter}} {{year}}',
+    fiscalYear: 'FY {{first}}/{{last}}',
+  },
   time: {
     justNow: 'just now',
     minutesAgo: '{{minutes}} min ago',

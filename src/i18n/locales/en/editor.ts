@@ -92,7 +92,7 @@ export const editor = {
     noSplit: 'No split',
     seriesLayout: 'Bars',
     transform: 'Show values as',
-    grain: 'Period',
+    grain: 'Group by',
     automatic: 'Automatic',
     isBinned: 'Group in ranges',
     isBinnedHint: 'Such as 0–50 and 50–100, not value by value',
@@ -139,11 +139,6 @@ export const editor = {
     number: 'Number',
     currency: 'Currency',
     percent: 'Percent',
-  },
-  comparisons: {
-    none: 'Nothing',
-    'previous-period': 'Prior period',
-    'previous-year': 'Prior year',
   },
   goodDirections: {
     up: 'A rise',

@@ -74,6 +74,8 @@ export const teams = {
       saturday: 'Saturday',
       sunday: 'Sunday',
     },
+    fiscalYear: 'Fiscal year starts in',
+    fiscalYearHint: 'Quarters, years and year to date count from this month.',
     timeZoneHint: 'Decides when a day ends. It is fixed once a dataset has rows.',
     adminsOnly: 'Only admins can change these settings.',
     saved: 'Workspace saved',

@@ -39,7 +39,12 @@ export const common = {
   rowCount_one: '{{count, number}} fila',
   rowCount_other: '{{count, number}} filas',
   pager: { range: '{{first}}–{{last}} de {{total}}', previous: 'Página anterior', next: 'Página siguiente' },
-  period: { week: 'Semana del {{date}}', quarter: 'T{{quarter}} {{year}}' },
+  period: {
+    name: 'Periodo',
+    week: 'Semana del {{date}}',
+    quarter: 'T{{quarter}} {{year}}',
+    fiscalYear: 'Ej. {{first}}/{{last}}',
+  },
   time: {
     justNow: 'ahora mismo',
     minutesAgo: 'hace {{minutes}} min',

@@ -94,7 +94,7 @@ export const editor = {
     noSplit: 'Sin dividir',
     seriesLayout: 'Barras',
     transform: 'Mostrar valores como',
-    grain: 'Periodo',
+    grain: 'Agrupar por',
     automatic: 'Automático',
     isBinned: 'Agrupar en intervalos',
     isBinnedHint: 'Como 0–50 y 50–100, no valor por valor',
@@ -141,11 +141,6 @@ export const editor = {
     number: 'Número',
     currency: 'Moneda',
     percent: 'Porcentaje',
-  },
-  comparisons: {
-    none: 'Nada',
-    'previous-period': 'Periodo anterior',
-    'previous-year': 'Año anterior',
   },
   goodDirections: {
     up: 'Que suba',

@@ -75,6 +75,8 @@ export const teams = {
       saturday: 'Sábado',
       sunday: 'Domingo',
     },
+    fiscalYear: 'El ejercicio empieza en',
+    fiscalYearHint: 'Los trimestres, los años y el acumulado anual cuentan desde este mes.',
     timeZoneHint: 'Decide cuándo termina el día. Queda fija en cuanto un conjunto de datos tiene filas.',
     adminsOnly: 'Solo los administradores pueden cambiar estos ajustes.',
     saved: 'Espacio de trabajo guardado',

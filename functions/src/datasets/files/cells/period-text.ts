@@ -1,5 +1,12 @@
 import { LANGUAGES } from '@core/common/languages';
-import { type EpochDay, getDateParts, getPeriodStart, type Grain, toEpochDay } from '@core/time/calendar';
+import {
+  type EpochDay,
+  getDateParts,
+  getPeriodStart,
+  type Grain,
+  ISO_CALENDAR,
+  toEpochDay,
+} from '@core/time/calendar';
 
 /** As in POSIX strptime: 69–99 are 1969–1999 and 00–68 are 2000–2068. */
 const CENTURY_PIVOT = 69;
@@ -78,7 +85,7 @@ export function toExistingDay(yearText: string, month: number, dayOfMonth: numbe
 
 /** In ISO 8601, week 1 holds 4 January, and a week belongs to the year of its Thursday. */
 function getIsoWeekStart(year: number, week: number): number {
-  const monday = getPeriodStart(toEpochDay(year, 1, 4), 'week', 'monday') + 7 * (week - 1);
+  const monday = getPeriodStart(toEpochDay(year, 1, 4), 'week', ISO_CALENDAR) + 7 * (week - 1);
   return getDateParts(monday + 3).year === year ? monday : NaN;
 }
 

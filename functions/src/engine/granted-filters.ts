@@ -1,0 +1,39 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { type Field, findField } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
+import type { Calendar } from '@core/time/calendar';
+
+import { compileFilter, type Predicate } from './predicates';
+
+/** What a caller may filter one dataset by. */
+export interface FilterGrant {
+  /** With any values. */
+  fields: readonly Field[];
+  /** A dashboard's default filters. Each applies exactly as it is stored, even if its field is closed. */
+  defaultFilters?: readonly { filter: Filter; field: Field }[];
+}
+
+/** All that decides which values of its field a filter admits. */
+function getCondition(filter: Filter) {
+  return { ...filter, field: undefined, fieldIds: undefined, scope: undefined };
+}
+
+/** The fields to which `filter` may be bound. */
+export function listGrantedFields(filter: Filter, { fields, defaultFilters = [] }: FilterGrant): readonly Field[] {
+  const match = defaultFilters.find(
+    (granted) =>
+      findField([granted.field], filter.field) &&
+      isDeepStrictEqual(getCondition(granted.filter), getCondition(filter)),
+  );
+  return match ? [...fields, match.field] : fields;
+}
+
+/** Undefined if `filter` cannot apply, or `grant` does not allow it. */
+export function compileGrantedFilter(
+  filter: Filter,
+  grant: FilterGrant,
+  calendar: Calendar,
+): Predicate | undefined {
+  return compileFilter(filter, listGrantedFields(filter, grant), calendar) ?? undefined;
+}
