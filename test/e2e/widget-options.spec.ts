@@ -52,7 +52,7 @@ test('the options under "More" are saved with their widgets', { tag: '@editor' }
   });
   await addWidget('Line', async () => {
     await tapControl('radio', 'Currency');
-    await selectOptions({ Currency: 'EUR', 'Show values as': 'Running total', Period: 'Day' });
+    await selectOptions({ Currency: 'EUR', 'Show values as': 'Running total', 'Group by': 'Day' });
   });
   await addWidget('KPI', async () => {
     await tapControl('radio', 'Ratio');
@@ -60,7 +60,7 @@ test('the options under "More" are saved with their widgets', { tag: '@editor' }
     await tapControl('radio', 'A fall');
     await page.getByRole('textbox', { name: 'Target in percent' }).fill('400');
     await selectOptions({ 'Divided by the sum of': 'cost', 'Decimal places': '2' });
-    await selectOptions({ 'Compare with': 'Prior year', 'Date field': 'shipped' });
+    await selectOptions({ 'Compare with': 'Last year', 'Date field': 'shipped' });
   });
   await addWidget('Table', async () => {
     await tapControl('checkbox', 'channel');
