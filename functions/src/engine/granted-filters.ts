@@ -20,7 +20,10 @@ function getCondition(filter: Filter) {
 }
 
 /** The fields to which `filter` may be bound. */
-export function listGrantedFields(filter: Filter, { fields, defaultFilters = [] }: FilterGrant): readonly Field[] {
+export function listGrantedFields(
+  filter: Filter,
+  { fields, defaultFilters = [] }: FilterGrant,
+): readonly Field[] {
   const match = defaultFilters.find(
     (granted) =>
       findField([granted.field], filter.field) &&

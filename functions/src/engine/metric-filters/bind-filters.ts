@@ -76,13 +76,18 @@ function resolveNames(filters: readonly Filter[], { stamp, renames, mainDate }: 
 
 async function getGrantedFields(filter: Filter, source: FilterSource): Promise<readonly Field[]> {
   const { defaultFilters } = source;
-  return listGrantedFields(resolveNames([filter], source)[0]!, { fields: await source.getOpenFields(), defaultFilters });
+  return listGrantedFields(resolveNames([filter], source)[0]!, {
+    fields: await source.getOpenFields(),
+    defaultFilters,
+  });
 }
 
 /** Parallel to `filters`, with null for a metric filter and for one that cannot apply. */
 async function bindRowFilters(filters: readonly Filter[], source: FilterSource) {
   const grant = { fields: await source.getOpenFields(), defaultFilters: source.defaultFilters };
-  return resolveNames(filters, source).map((filter) => compileFilter(filter, listGrantedFields(filter, grant), source.calendar));
+  return resolveNames(filters, source).map((filter) =>
+    compileFilter(filter, listGrantedFields(filter, grant), source.calendar),
+  );
 }
 
 /** Those of a caller's `filters` that come before a metric filter. */
@@ -116,7 +121,12 @@ async function bindMetricFilter(
   if (!field || !metricSource) return null;
 
   const bound = await authorizeMetric(filter.condition.metric, metricSource);
-  const test = compileTest(resolveIn(metricSource), bound, await getGrantedFields(filter, metricSource), metricSource);
+  const test = compileTest(
+    resolveIn(metricSource),
+    bound,
+    await getGrantedFields(filter, metricSource),
+    metricSource,
+  );
   if (test?.field.type !== field.type) return null;
   const matches = await runTest(test, metricSource, await bindEarlierFilters(filters, metricSource), scans);
   return { ...matches, field, isExcluded: filter.exclude === true };
