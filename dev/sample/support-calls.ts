@@ -1,5 +1,5 @@
 import type { Field } from '@core/datasets/fields';
-import { getPeriodStart, type IsoDate, parseIsoDate } from '@core/time/calendar';
+import { getPeriodStart, ISO_CALENDAR, type IsoDate, parseIsoDate } from '@core/time/calendar';
 import { formatIsoDateTime, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '@core/time/date-time';
 import { range } from 'd3-array';
 import { randomLcg, randomPoisson } from 'd3-random';
@@ -36,7 +36,7 @@ function generateCalls(today: IsoDate) {
     2 + Math.floor(random() * 12),
   ];
   return range(parseIsoDate(today) - HISTORY_DAYS, parseIsoDate(today)).flatMap((day) => {
-    const weekdayFactor = WEEKDAY_FACTORS[day - getPeriodStart(day, 'week', 'monday')]!;
+    const weekdayFactor = WEEKDAY_FACTORS[day - getPeriodStart(day, 'week', ISO_CALENDAR)]!;
     return CALLS_PER_HOUR.flatMap((callCount, index) => {
       const hourStart = day * SECONDS_PER_DAY + (OPENING_HOUR + index) * SECONDS_PER_HOUR;
       return range(createCounter(callCount * weekdayFactor)()).map(() => createCall(hourStart));

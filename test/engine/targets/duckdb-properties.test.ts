@@ -66,9 +66,9 @@ async function loadBudget(rows) {
 }
 
 /** `[actual, target]` for each group, by its labels as JSON. */
-async function queryAlignedGroups(dimensions, sql, { filters, weekStart }) {
+async function queryAlignedGroups(dimensions, sql, { filters, ...calendar }) {
   const keys = dimensions.map(
-    ({ field, grain }) => `${field === 'day' && grain ? toPeriodSql(grain, weekStart) : field}::VARCHAR`,
+    ({ field, grain }) => `${field === 'day' && grain ? toPeriodSql(grain, calendar) : field}::VARCHAR`,
   );
   const key = `to_json([${keys.join()}]::VARCHAR[])::VARCHAR AS key`;
   const isAligned = [...dimensions, ...filters].every(({ field }) => ALIGNED_FIELDS.includes(field));

@@ -2,7 +2,9 @@ import { LANGUAGES } from '@core/common/languages';
 import {
   type EpochDay,
   getDateParts,
+  getMonthNumber,
   getPeriodStart,
+  ISO_CALENDAR,
   type Grain,
   MS_PER_DAY,
   toEpochDay,
@@ -17,7 +19,6 @@ import {
 } from '@core/time/date-time';
 import { range } from 'd3-array';
 
-import { getMonthNumber } from '../time/period-shift';
 import { addValues, divideValues } from './kernels';
 import { computeTexts, readNumber, readText } from './map-rows';
 import { createVector, type Operation, type ValueType, type Vector } from './vectors';
@@ -54,7 +55,7 @@ function getMonth(day: EpochDay): number {
 
 /** 1 for Monday to 7 for Sunday in every workspace, so that a formula keeps its meaning if the week start changes. */
 function getIsoWeekday(day: EpochDay): number {
-  return day - getPeriodStart(day, 'week', 'monday') + 1;
+  return day - getPeriodStart(day, 'week', ISO_CALENDAR) + 1;
 }
 
 function defineDayFunction(name: string, type: ValueType, convert: (day: EpochDay) => number): Operation {
@@ -66,7 +67,7 @@ function defineDayFunction(name: string, type: ValueType, convert: (day: EpochDa
 }
 
 function definePeriodStart(grain: Exclude<Grain, 'day' | 'week'>): Operation {
-  return defineDayFunction(`startof${grain}`, 'date', (day) => getPeriodStart(day, grain, 'monday'));
+  return defineDayFunction(`startof${grain}`, 'date', (day) => getPeriodStart(day, grain, ISO_CALENDAR));
 }
 
 function defineTimeFunction(
