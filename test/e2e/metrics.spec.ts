@@ -48,7 +48,6 @@ test.describe('metrics', { tag: '@metrics' }, () => {
     await expect(getButton(getTile(page, 'Amount by region'), /^West: .*0% of budget/)).toBeVisible();
     await expect(getTile(page, 'Amount by day').getByTestId('target-marks')).toBeAttached();
     expect(tapCount).toBeLessThanOrEqual(MAX_BUDGET_TAP_COUNT);
-    console.log('TAPS', tapCount);
   });
 
   test('a measure saved as a metric follows that metric on a viewer’s open dashboard', async ({
