@@ -41,6 +41,7 @@ describe.each(
   [
     { field: 'region', type: 'text', op: 'in', values: ['North', '5" pipe'] },
     { field: 'region', type: 'text', op: 'in', values: [null, 'North'] },
+    { field: 'region', type: 'text', op: 'contains', values: ['NOR', 'pi'] },
     { field: 'amount', type: 'number', op: 'between', values: [-5, 7] },
     { field: 'amount', type: 'number', op: 'in', values: [7, null] },
     { field: 'day', type: 'date', op: 'between', values: [null, '2026-06-02'] },

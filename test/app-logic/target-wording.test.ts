@@ -48,7 +48,7 @@ describe('a KPI', () => {
     [
       'a rate',
       { metric: { formula: 'avg([amount]) / 10', format: { style: 'percent' }, target: { value: 0.8 } } },
-      { status: 'missed', text: '−5 points vs target 80%' },
+      { status: 'missed', text: '−5 points vs\u00a0target\u00a080%' },
     ],
   ])('words %s', (_name, options, expected) => {
     expect(getTargetProgress(present(options))).toMatchObject(expected);

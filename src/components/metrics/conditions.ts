@@ -7,7 +7,7 @@ import type { Filter } from '@core/queries/filters';
 
 export const REFERENCE_PATTERN = String.raw`\[((?:[^\]]|\]\])*)\]`;
 const CLAUSE = new RegExp(
-  String.raw`(not\(+)?(?:isblank\(${REFERENCE_PATTERN}\)|${REFERENCE_PATTERN} (=|>=|<=) ("[^"]*"|'[^']*'|-?[\d.]+))`,
+  String.raw`(not\(+)?(?:isblank\(${REFERENCE_PATTERN}\)|(?:contains\()?${REFERENCE_PATTERN} ?(,|=|>=|<=) ("[^"]*"|'[^']*'|-?[\d.]+))`,
   'g',
 );
 const DOUBLE_QUOTES = /["“”»]/;
@@ -21,7 +21,7 @@ export function parseReference(escapedName: string): string {
 export function isExpressible({ op, relative, values }: Filter): boolean {
   const isQuotable = (value: CellValue) =>
     !DOUBLE_QUOTES.test(String(value)) || !SINGLE_QUOTES.test(String(value));
-  return ['in', 'eq', 'between'].includes(op) && !relative && values.every(isQuotable);
+  return ['in', 'eq', 'between', 'contains'].includes(op) && !relative && values.every(isQuotable);
 }
 
 function formatLiteral(value: string | number): string {
@@ -38,6 +38,7 @@ function formatFilter({ field, type, op, values, exclude }: Filter): string {
   const blankClause = `isblank(${reference})`;
   const operators = op === 'between' ? ['>=', '<='] : [];
   const clauses = values.flatMap((value, index) => {
+    if (value !== null && op === 'contains') return `contains(${reference}, ${formatLiteral(value)})`;
     if (value !== null) return `${reference} ${operators[index] ?? '='} ${formatLiteral(value)}`;
     return op === 'between' ? [] : blankClause;
   });
@@ -72,11 +73,12 @@ export function parseCondition(condition: string, fields: readonly Field[]): Fil
     ([field, ofField]): Filter => {
       const findBound = (operator: string) =>
         ofField.find((clause) => clause.operator === operator)?.value ?? null;
-      const isRange = ofField.some(({ operator }) => operator !== '=');
+      const isRange = ofField.some(({ operator }) => ['>=', '<='].includes(operator));
+      const listOp = ofField[0]?.operator === ',' ? 'contains' : 'in';
       return {
         field,
         type: findField(fields, field)?.type,
-        op: isRange ? 'between' : 'in',
+        op: isRange ? 'between' : listOp,
         values: isRange ? [findBound('>='), findBound('<=')] : ofField.map(({ value }) => value),
         ...(ofField[0]?.isNegated && { exclude: true }),
       };

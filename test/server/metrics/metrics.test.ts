@@ -147,7 +147,7 @@ describe('a viewer', () => {
 it('lists only the rows that a metric reads', async () => {
   await saveRevenue({ formula: 'where(sum([amount]), [region] = "South")' });
   const widget = { type: 'kpi', datasetId, options: { metric: 'Revenue' } };
-  expect((await call('aggregate', { kind: 'rows', widget })).rowCount).toBe(1);
+  expect((await team.analyst.call('aggregate', { kind: 'rows', widget })).rowCount).toBe(1);
 });
 
 describe('a budget', () => {

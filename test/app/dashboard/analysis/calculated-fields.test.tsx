@@ -18,7 +18,7 @@ const DATASET = datasetSchema.parse({
   ownerId: 'user-1',
   fields: WEEKLY_ORDERS.fields,
   calculatedFields: [MARGIN],
-  rowCount: WEEKLY_ORDERS.rowCount,
+  rowCount: WEEKLY_ORDERS.rows.length,
   version: 1,
   updatedAt: 0,
 });
