@@ -6,8 +6,8 @@ import { DomainError } from '../errors/domain-error';
 import { type Aggregation, AGGREGATIONS } from '../queries/aggregations';
 
 const plainMeasureSchema = z.object({
-  /** Null counts rows. */
-  field: fieldNameSchema.nullable(),
+  /** Null counts rows. It is the default, because `aggregate` drops a request's null properties. */
+  field: fieldNameSchema.nullable().default(null),
   aggregation: z.enum(AGGREGATIONS),
   /** For `ratio`. */
   denominator: fieldNameSchema.optional(),

@@ -4,11 +4,6 @@ export function isChartResult(result: FilteredResult): result is ChartResult {
   return 'dimension' in result && !('table' in result);
 }
 
-/** Distinct for the remainder, the blanks and any text that reads like either. */
-export function getGroupKey({ label, other }: Pick<Group, 'label' | 'other'>): string {
-  return other ? 'other' : JSON.stringify(label);
-}
-
 /** The leading groups that have a position on an axis. Other has none, nor has a blank date or number. */
 export function getAxisGroups({ groups, dimension }: ChartResult): Group[] {
   return groups.filter((group) => !group.other && (group.label !== null || dimension?.type === 'text'));

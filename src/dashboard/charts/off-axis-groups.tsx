@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Group } from '@core/queries/results';
+import { getGroupKey } from '@core/queries/group-key';
 
 import { spacing } from '@/theme/tokens';
 
@@ -10,7 +10,7 @@ import { ChartText } from '@/components/ui/chart-text';
 import { DrillTarget } from './drill-target';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup } from '../details/value-details';
-import { getAxisGroups, getGroupKey } from '../groups';
+import { getAxisGroups } from '../groups';
 import type { ChartProps } from './chart-props';
 
 /** Other and the blanks, which belong to the total but have no position on the axis. */

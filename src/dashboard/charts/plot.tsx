@@ -4,12 +4,12 @@ import Svg from 'react-native-svg';
 
 import { MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens';
 
-import { getGroupKey } from '../groups';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { PlotAxes } from './plot-axes';
 import { PlotCursor, type PlotInteraction } from './plot-cursor';
 import { createPlotLayout, type PlotContent, type PlotLayout } from './plot-layout';
+import { getGroupKey } from '@core/queries/group-key';
 
 interface PlotProps {
   content: PlotContent;

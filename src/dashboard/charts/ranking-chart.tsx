@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { getGroupKey } from '@core/queries/group-key';
 import type { Group } from '@core/queries/results';
 
 import { Button } from '@/components/ui/button';
@@ -18,7 +19,7 @@ import { GestureHint } from './gesture-hint';
 import { type RankedBar, RankedBars } from './ranked-bars';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup, type ValueDetails } from '../details/value-details';
-import { getComparedValue, getGroupKey } from '../groups';
+import { getComparedValue } from '../groups';
 import { useChartSeries } from '../hooks/use-chart-series';
 import type { WidgetPresenter } from '../widget-presenter';
 import { ComparedRanges } from '../details/compared-ranges';

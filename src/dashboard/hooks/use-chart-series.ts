@@ -6,10 +6,10 @@ import type { ChartSeries } from '../charts/chart-series';
 import { type LegendStore, useLegendState } from '../charts/legend-state';
 import type { MarkSymbol } from '../charts/marks';
 import { getNegativeColor } from '../charts/negative-color';
-import { getGroupKey } from '../groups';
 import type { WidgetPresenter } from '../widget-presenter';
 import { getMeasureLabel } from '../measure-label';
 import { useSeriesColors } from './use-series-colors';
+import { getGroupKey } from '@core/queries/group-key';
 
 const LINE_SYMBOLS: MarkSymbol[] = [
   'circle',

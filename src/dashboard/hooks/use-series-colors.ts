@@ -1,11 +1,10 @@
 import { useEffect, useMemo } from 'react';
 
+import { getGroupKey } from '@core/queries/group-key';
 import type { ChartResult } from '@core/queries/results';
 
 import { rememberSeriesColors, useSeriesColorStore } from '@/stores/series-color-store';
 import { assignColorIndexes, type ColorIndexes } from '@/utils/series-colors';
-
-import { getGroupKey } from '../groups';
 
 const NO_COLORS: ColorIndexes = new Map();
 

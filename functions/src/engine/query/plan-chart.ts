@@ -40,7 +40,7 @@ function resolveOrder(
     : undefined;
 }
 
-function bindChartTarget({ named, expression }: Metric): ChartQuery['target'] {
+export function bindChartTarget({ named, expression }: Metric): ChartQuery['target'] {
   if (!named?.target) return undefined;
   return {
     kind: getTargetKind(named.target),

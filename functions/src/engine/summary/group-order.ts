@@ -4,14 +4,25 @@ import type { Aggregate } from '../aggregate';
 import { BLANK_CODE } from '../dictionary';
 import type { Comparator } from '../kernels/sort-range';
 import { getLabelRanks } from '../label-order';
+import type { Column } from '../table';
 import { isChronological } from '../time-columns';
 import { hasValueOrder } from '../value-order';
 import type { Level } from './levels';
 
 const SIGNS = { asc: 1, desc: -1 };
 
+type LabelledGroups = Pick<Level, 'column' | 'valueCodes'>;
+
+/** Whether the groups of `column` are by default in the order of their labels, not of their values. */
+export function hasOwnOrder(column: Column): boolean {
+  return isChronological(column) || hasValueOrder(column);
+}
+
 /** Blanks come last in both directions. */
-function compareByLabel({ column, valueCodes }: Level, direction: GroupOrder['direction']): Comparator {
+export function compareByLabel(
+  { column, valueCodes }: LabelledGroups,
+  direction: GroupOrder['direction'],
+): Comparator {
   // The codes of dates and numbers are in order already.
   const ranks = column.type === 'text' ? getLabelRanks(column) : null;
   const getScore = (code: number) =>
@@ -20,11 +31,12 @@ function compareByLabel({ column, valueCodes }: Level, direction: GroupOrder['di
 }
 
 /** Groups without a value come last in both directions. Labels break ties. */
-function compareByValue(level: Level, aggregate: Aggregate, direction: GroupOrder['direction']): Comparator {
-  const scores = aggregate
-    .merge(level.groups)
-    .computeValues()
-    .map((value) => (Number.isNaN(value) ? Infinity : SIGNS[direction] * value));
+export function compareByValue(
+  level: LabelledGroups,
+  values: Float64Array,
+  direction: GroupOrder['direction'],
+): Comparator {
+  const scores = values.map((value) => (Number.isNaN(value) ? Infinity : SIGNS[direction] * value));
   const breakTie = compareByLabel(level, 'asc');
   return (left, right) =>
     scores[left] === scores[right] ? breakTie(left, right) : scores[left]! - scores[right]!;
@@ -41,10 +53,10 @@ export function createGroupComparator(
 ): Comparator {
   const comparators = levels.map((level, index) => {
     if (order?.by === 'dimension' && order.index === index) return compareByLabel(level, order.direction);
-    if (sortAggregate && order?.by === 'metric') return compareByValue(level, sortAggregate, order.direction);
-    if (sortAggregate && !isChronological(level.column) && !hasValueOrder(level.column))
-      return compareByValue(level, sortAggregate, 'desc');
-    return compareByLabel(level, 'asc');
+    if (!sortAggregate || (order?.by !== 'metric' && hasOwnOrder(level.column)))
+      return compareByLabel(level, 'asc');
+    const values = sortAggregate.merge(level.groups).computeValues();
+    return compareByValue(level, values, order?.by === 'metric' ? order.direction : 'desc');
   });
   return (left, right) => {
     for (let index = 0; index < levels.length; index++) {

@@ -50,21 +50,43 @@ function computeTotals({ table, selection, metric, target }: TargetQuery) {
   };
 }
 
-/** The metric and its target on the complete days of `range`. Undefined before the first expected one. */
-function computePace(query: TargetQuery, column: DateColumn, profile: DateProfile, range: Range) {
+interface PacePlan {
+  /** The complete days. */
+  elapsed: Range;
+  /** Set if the last month's target is due by its working days. `remainingShare` of them lie after `elapsed`. */
+  runningMonth?: { days: Range; remainingShare: number };
+}
+
+/** How much of the unfinished `range` is due. Null before its first expected day is complete. */
+export function planPace(query: TargetQuery, column: DateColumn, range: Range): PacePlan | null {
+  const profile = getDateProfile(column, query.calendar.today);
+  if (!profile) return null;
   const { cadence, coverage } = profile;
   const elapsed = { from: range.from, to: coverage.to };
-  if (countExpectedDays(cadence, elapsed) === 0) return undefined;
-  const { actual, value, isProrated } = computeTotals(narrowToDays(query, column, elapsed));
-  if (actual === null || value === null) return undefined;
-  if (!isProrated || cadence.weekdayCount === DAYS_PER_WEEK) return { actual, value };
+  if (countExpectedDays(cadence, elapsed) === 0) return null;
+  const elapsedRows = { ...narrowToDays(query, column, elapsed), grouping: groupAll(query.table.rowCount) };
+  if (cadence.weekdayCount === DAYS_PER_WEEK || findProratedGroups(elapsedRows).size === 0)
+    return { elapsed };
 
   // Nothing is sold at the weekend, so the running month's target is due by its working days.
   const month = getWholePeriod(elapsed.to, 'month', query.calendar);
-  const running = { from: Math.max(month.from, range.from), to: Math.min(month.to, range.to) };
+  const days = { from: Math.max(month.from, range.from), to: Math.min(month.to, range.to) };
+  const remainingDayCount = countExpectedDays(cadence, { from: elapsed.to + 1, to: days.to });
+  return {
+    elapsed,
+    runningMonth: { days, remainingShare: remainingDayCount / Math.max(1, countExpectedDays(cadence, days)) },
+  };
+}
+
+/** The metric and its target on the complete days of `range`. Undefined before the first expected one. */
+function computePace(query: TargetQuery, column: DateColumn, range: Range) {
+  const plan = planPace(query, column, range);
+  if (!plan) return undefined;
+  const { actual, value } = computeTotals(narrowToDays(query, column, plan.elapsed));
+  if (actual === null || value === null) return undefined;
+  if (!plan.runningMonth) return { actual, value };
+  const { days: running, remainingShare } = plan.runningMonth;
   const computeTarget = (days: Range) => computeTotals(narrowToDays(query, column, days)).value ?? 0;
-  const remainingDayCount = countExpectedDays(cadence, { from: elapsed.to + 1, to: running.to });
-  const remainingShare = remainingDayCount / Math.max(1, countExpectedDays(cadence, running));
   return {
     actual,
     value: computeTarget({ ...range, to: running.to }) - remainingShare * computeTarget(running),
@@ -98,8 +120,7 @@ export function computeTotalTarget(query: TargetQuery, latestPeriod?: Comparison
       : cutToComparedDays(query, parseDayRange(notes.range), profile);
   const hasUncoveredRows = hasRowsOutside(selection, column, [range]);
   const isUnfinished = metric.isAdditive && range.to > (profile?.coverage.to ?? -Infinity);
-  const pace =
-    isUnfinished && profile && target.kind !== 'level' && computePace(query, column, profile, range);
+  const pace = isUnfinished && target.kind !== 'level' && computePace(query, column, range);
   return {
     ...total,
     ...computeTotals(

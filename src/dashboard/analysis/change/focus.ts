@@ -1,7 +1,6 @@
 import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
 import type { Filter } from '@core/queries/filters';
-
-import { getGroupKey } from '@/dashboard/groups';
+import { getGroupKey } from '@core/queries/group-key';
 
 import { getContributorFilters, toGroup } from './contributor-filters';
 
