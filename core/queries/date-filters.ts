@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+
 import { getFieldKey } from '../datasets/fields';
 import type { Calendar, IsoDate } from '../time/calendar';
 import { resolveRelativeRange } from '../time/relative-range';
@@ -30,10 +32,15 @@ export function resolveDateBounds(filter: Filter, calendar: Calendar): DateBound
   return filter.relative ? resolveRelativeRange(filter.relative, calendar) : readDateBounds(filter);
 }
 
+/** A bound may have a time of day. As an end, a plain date comes after every time of that day. */
+function toComparableEnd(to: IsoDate): string {
+  return to.includes(' ') ? to : `${to} 24`;
+}
+
 export function intersectDateBounds(ranges: readonly DateBounds[]): DateBounds {
   const starts = ranges.flatMap(({ from }) => from ?? []).sort();
-  const ends = ranges.flatMap(({ to }) => to ?? []).sort();
-  return { from: starts.at(-1) ?? null, to: ends[0] ?? null };
+  const ends = ranges.flatMap(({ to }) => to ?? []);
+  return { from: starts.at(-1) ?? null, to: least(ends, toComparableEnd) ?? null };
 }
 
 export function areBoundsEqual(left: DateBounds, right: DateBounds): boolean {
@@ -41,7 +48,7 @@ export function areBoundsEqual(left: DateBounds, right: DateBounds): boolean {
 }
 
 export function hasNoDays({ from, to }: DateBounds): boolean {
-  return from !== null && to !== null && from > to;
+  return from !== null && to !== null && from > toComparableEnd(to);
 }
 
 /** A global date range that cuts days off the ranges chosen in a dashboard. */

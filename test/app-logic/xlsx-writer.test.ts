@@ -45,6 +45,14 @@ it("writes a date as a serial number in the reader's date format", () => {
   expect(roundTripCell({ type: 'date' }, '2026-06-01')).toMatchObject({ t: 'n', v: 46_174, w: '6/1/26' });
 });
 
+it('keeps the time of day', () => {
+  expect(roundTripCell({ type: 'date' }, '2026-06-01 18:00:00')).toMatchObject({
+    t: 'n',
+    v: 46_174.75,
+    w: '6/1/26 18:00',
+  });
+});
+
 it.each(['1899-12-31', 'Other, before Nov 22, 2026'])('keeps %j in a date column as text', (text) => {
   expect(roundTripCell({ type: 'date' }, text)).toMatchObject({ t: 's', v: text });
 });

@@ -34,6 +34,10 @@ describe('under the global Last 13 weeks', () => {
   it.each([
     ['no other range', []],
     ['a range inside it', [createRange('local', DATE_PRESETS.lastMonth)]],
+    [
+      'an hour of its last day',
+      [{ ...createRange('drill'), values: ['2027-01-03 14:00:00', '2027-01-03 14:59:59'] }],
+    ],
     ['a range on another field', [createRange('local', DATE_PRESETS.today, 'shipped')]],
   ])('%s is no overlap', (_name, filters) => {
     expect(listOverlaps(...filters)).toEqual([]);

@@ -24,6 +24,7 @@ test('outdated numbers', async ({ page, context, team }) => {
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'captions-card-outdated');
 
+  await page.unroute('**/aggregate');
   await goOffline(context);
   await getCard(page, 'Regions').tap();
   await page.getByText('Some widgets show outdated data').waitFor();

@@ -23,7 +23,7 @@ interface DateOverlapNoticesProps {
 /** Names the days that remain where a global date range cuts the dashboard's own, and offers to remove it. */
 export function DateOverlapNotices({ filters, onRemove, style }: DateOverlapNoticesProps) {
   const styles = useStyles();
-  const { t } = useTranslation('filters');
+  const { t } = useTranslation(['filters', 'common']);
   const { calendar } = useWorkspace();
   const { describeCondition, describeDateBounds } = useFilterDescriber();
 
@@ -39,7 +39,8 @@ export function DateOverlapNotices({ filters, onRemove, style }: DateOverlapNoti
         <Button
           variant="link"
           size="small"
-          label={t('dates.overlap.remove')}
+          label={t('common:remove')}
+          accessibilityLabel={t('dates.overlap.remove')}
           onPress={() => onRemove(globalFilter)}
         />
       </View>

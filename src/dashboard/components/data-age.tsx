@@ -1,7 +1,7 @@
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { extent } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { Touchable } from '@/components/ui/touchable';
@@ -10,7 +10,7 @@ import { useFreshness } from '@/hooks/use-freshness';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useRefresh } from '@/hooks/use-refresh';
-import { iconSize, spacing } from '@/theme/tokens';
+import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { useFormatters } from '@/i18n/use-formatters';
 
@@ -38,17 +38,17 @@ export function DataAge({ queries }: { queries: DatasetQuery<'widget'>[] }) {
 
   const text = describeAge();
   if (text === null) return null;
+  const label = (
+    <ChartText variant="caption" tone="muted" style={styles.text}>
+      {text}
+    </ChartText>
+  );
+  // As a disabled button, the text would be too faint to read.
+  if (isOffline) return <View style={styles.age}>{label}</View>;
   return (
-    <Touchable
-      accessibilityHint={t('dashboard.refresh')}
-      isDisabled={isOffline}
-      onPress={refresh}
-      style={styles.age}
-    >
+    <Touchable accessibilityHint={t('dashboard.refresh')} onPress={refresh} style={styles.age}>
       <IconRefresh size={iconSize.badge} color={colors.mutedText} />
-      <ChartText variant="caption" tone="muted" style={styles.text}>
-        {text}
-      </ChartText>
+      {label}
     </Touchable>
   );
 }
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'center',
     gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
   },
   text: { flexShrink: 1 },
 });

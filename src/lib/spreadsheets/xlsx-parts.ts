@@ -28,13 +28,14 @@ const WORKBOOK_PARTS: Part[] = [
 ];
 
 /** Indexes of the cell styles. `firstColumn` and those after it hold the number format of each column. */
-export const STYLE_INDEXES = { text: 1, header: 2, date: 3, firstColumn: 4 };
-/** General, text, bold text, and the short date of the reader's locale. */
+export const STYLE_INDEXES = { text: 1, header: 2, date: 3, dateTime: 4, firstColumn: 5 };
+/** General, text, bold text, and the date and the date with time of the reader's locale. */
 const FIXED_STYLES = [
   { formatId: 0, fontId: 0 },
   { formatId: 49, fontId: 0 },
   { formatId: 49, fontId: 1 },
   { formatId: 14, fontId: 0 },
+  { formatId: 22, fontId: 0 },
 ];
 
 /** Characters that XML forbids or rewrites, and the start of text that Excel would read as their escape. */

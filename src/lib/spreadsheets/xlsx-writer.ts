@@ -1,9 +1,9 @@
-// The spreadsheet libraries that run on Hermes build a whole workbook in memory, which 200,000 rows overrun.
+// Streams a workbook. SheetJS and write-excel-file hold every cell in memory, which a phone cannot afford.
 import { max, range } from 'd3-array';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { CellValue } from '@core/datasets/fields';
-import { parseIsoDate } from '@core/time/calendar';
+import { parseIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
 
 import { areCodeValues } from '@/utils/code-values';
 
@@ -16,7 +16,7 @@ import {
 } from './spreadsheet';
 import { createFixedParts, escapeText, PART_PATHS, startPart, STYLE_INDEXES } from './xlsx-parts';
 
-const ISO_DATE = /^\d{4}-\d{2}-\d{2}$/;
+const DATE_CELL = /^\d{4}-\d{2}-\d{2}( \d{2}:\d{2}:\d{2})?$/;
 /** Excel counts a 29 February 1900 and has no earlier year, so dates before this one stay text. */
 const FIRST_SERIAL_DATE = '1900-03-01';
 const SERIAL_OF_UNIX_EPOCH = 25_569;
@@ -79,10 +79,11 @@ function createRowFormatter(columns: readonly ExportColumn[], stringIndexes: Map
     if (
       !isHeader &&
       columns[columnIndex]?.type === 'date' &&
-      ISO_DATE.test(cell) &&
+      DATE_CELL.test(cell) &&
       cell >= FIRST_SERIAL_DATE
     ) {
-      return `${start} s="${STYLE_INDEXES.date}"><v>${parseIsoDate(cell) + SERIAL_OF_UNIX_EPOCH}</v></c>`;
+      const serial = parseIsoDateTime(cell) / SECONDS_PER_DAY + SERIAL_OF_UNIX_EPOCH;
+      return `${start} s="${STYLE_INDEXES[cell.includes(' ') ? 'dateTime' : 'date']}"><v>${serial}</v></c>`;
     }
     const stringIndex = stringIndexes.get(cell) ?? stringIndexes.size;
     stringIndexes.set(cell, stringIndex);

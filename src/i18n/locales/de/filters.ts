@@ -136,7 +136,7 @@ export const filters = {
     add: 'Filter hinzufügen',
   },
   notApplied: {
-    badge: 'Filter nicht angewendet',
+    badge: 'Filter greift nicht',
     missingField: 'Die Daten dieses Widgets haben kein passendes Feld „{{field}}“.',
     closedField: 'Die Daten dieses Widgets haben kein Feld „{{field}}“, nach dem Sie filtern können.',
   },
