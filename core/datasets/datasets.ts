@@ -171,7 +171,8 @@ export function getRowValueKey(fieldId: string): string {
 export function getRowCells(row: Row, fields: readonly DatasetField[]): CellValue[] {
   return fields.map(({ id, type }) => {
     const value = row.values[getRowValueKey(id)] ?? null;
-    if (typeof value !== 'number') return value;
+    // Just after a change of type, a document may still hold the text.
+    if (typeof value !== 'number') return type === 'text' ? value : null;
     if (type === 'datetime') return formatIsoDateTime(value / MS_PER_SECOND);
     return type === 'date' ? formatIsoDate(value / MS_PER_DAY) : value;
   });

@@ -32,6 +32,7 @@ export interface Field extends z.infer<typeof fieldSchema> {
   isHidden?: boolean;
   /** Its values come from another dataset, and repeat in every row that matches. */
   isLookedUp?: boolean;
+  aliases?: string[];
 }
 
 export function toQueryType(type: FieldType): Pick<Field, 'type' | 'hasTime'> {
@@ -66,6 +67,18 @@ export function getFieldKey(name: string): string {
 export function findField<T extends { name: string }>(fields: readonly T[], name: string): T | undefined {
   const key = getFieldKey(name);
   return fields.find((field) => getFieldKey(field.name) === key);
+}
+
+/** As `findField`, but failing that by any name that `field` and one of `fields` have both had. */
+export function findFieldOrAlias<T extends Field>(
+  fields: readonly T[],
+  field: Pick<Field, 'name' | 'aliases'>,
+): T | undefined {
+  const listKeys = ({ name, aliases = [] }: typeof field) => [name, ...aliases].map(getFieldKey);
+  return (
+    findField(fields, field.name) ??
+    fields.find((other) => listKeys(other).some((key) => listKeys(field).includes(key)))
+  );
 }
 
 /** Resolves a stored reference. Ids are compared as names are. */

@@ -1,5 +1,5 @@
 import { isNamedLikeAmount } from '../datasets/field-roles';
-import { type Field, findField } from '../datasets/fields';
+import { type Field, findFieldOrAlias } from '../datasets/fields';
 
 export interface BudgetFields {
   fields: readonly Field[];
@@ -13,9 +13,9 @@ function holdsAmounts({ measureNames }: BudgetFields, field: Field): boolean {
   return field.type === 'number' && (measureNames.includes(field.name) || isNamedLikeAmount(field));
 }
 
-/** The budget's counterpart of the actuals' `field`: main date for main date, or else by name and type. */
+/** The budget's counterpart of the actuals' `field`: main date for main date, or else by a present or former name. */
 export function findBudgetField(budget: BudgetFields, field: Field, mainDate: Field | null): Field | null {
   if (field.name === mainDate?.name) return budget.mainDate;
-  const match = findField(budget.fields, field.name);
+  const match = findFieldOrAlias(budget.fields, field);
   return match?.type === field.type && !holdsAmounts(budget, match) ? match : null;
 }

@@ -24,7 +24,8 @@ export function useRowPreview(dataset: Dataset) {
   const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
 
   const page = useCachedRead({
-    key: ['dataset-rows', dataset.id, pageIndex],
+    // Cells that were read for other fields must not be shown under these.
+    key: ['dataset-rows', dataset.id, dataset.fields.map(({ id, type }) => [id, type]), pageIndex],
     // A replacement can end at the same row count, so every change of the progress document counts.
     revision: [dataset.version, progress.fetchedAt],
     read: () => readRowPage(dataset, pageIndex, syncedRowCount),

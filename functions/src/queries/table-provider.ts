@@ -112,12 +112,13 @@ async function resolveDependencies(linked: LinkedDataset, fieldNames: readonly s
 
 /** Fields reach answers, and a dataset's own may list values. */
 function toPlainField(field: DatasetField): Field {
-  const { name, type, format, isHidden } = field;
+  const { name, type, format, isHidden, aliases = [] } = field;
   return {
     name,
     ...toQueryType(type),
     ...(format && { format }),
     ...(isHidden && { isHidden }),
+    ...(aliases.length > 0 && { aliases }),
     ...('sourceFieldId' in field && { isLookedUp: true }),
   };
 }

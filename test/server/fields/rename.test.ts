@@ -1,4 +1,5 @@
 import { filterIn } from '@test/engine/support/run-widget';
+import { createDataset } from '@test/support/content';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { expectRefusal } from '../datasets/support';
@@ -142,4 +143,30 @@ describe('a new field with a deleted field’s name', () => {
     await replaceRegion();
     expect((await queryWidget([filterIn('region', 'Secret')])).notApplied).toEqual(['region']);
   });
+});
+
+test('a budget stays aligned when its field and the actuals’ are both renamed', async () => {
+  const budgetId = await createDataset(orders.analyst, orders.workspaceId);
+  const formula = 'sum([amount])';
+  await orders.call('saveMetric', { name: 'Total', formula, target: { datasetId: budgetId, formula } });
+  await renameField('region', 'area');
+  await orders.saveField('region', { datasetId: budgetId, newName: 'zone' });
+  await orders.saveField('amount', { datasetId: budgetId, newName: 'plan' });
+  expect(await orders.queryGroups(['area'], 'target([Total])')).toEqual([
+    ['North', 15],
+    ['South', 7],
+  ]);
+});
+
+test('a file with a column for each month loads after its fields are renamed and another is added', async () => {
+  const fields = [
+    { name: 'Region', type: 'text' },
+    { name: 'Month', type: 'date' },
+    { name: 'Value', type: 'number' },
+  ];
+  const budget = await setUpOrders([], { fields });
+  await budget.saveField('Value', { newName: 'Budget' });
+  await budget.saveField('Forecast', { type: 'number' });
+  await budget.postCsv(['Region,Jan 2026,Feb 2026', 'North,5,6'], '&periodColumns=rows&missingFields=blank');
+  expect(await budget.queryGroups([], 'sum([Budget])')).toEqual([[11]]);
 });

@@ -1,3 +1,4 @@
+import { getRowCells } from '@core/datasets/datasets';
 import { getDatasetRef } from '@server/datasets/stored-dataset';
 import { filterIn } from '@test/engine/support/run-widget';
 import { range } from 'd3-array';
@@ -195,4 +196,8 @@ test('a widget follows each change of the order of values', async () => {
     await saveField('region', { valueOrder });
     expect(Object.keys(getGroups(await queryWidget()))).toEqual(valueOrder);
   }
+});
+
+test('a row document that still holds text gives no date', () => {
+  expect(getRowCells({ values: { due: 'on request' } }, [{ id: 'due', type: 'date' }])).toEqual([null]);
 });

@@ -6,6 +6,7 @@ import { cross, min, range, sum } from 'd3-array';
 import { decodeValue, FIRST_VALUE_CODE, readCell } from '../../engine/dictionary';
 import type { Column } from '../../engine/table';
 import { countRowsByValue, listFrequentValues } from '../../engine/value-counts';
+import { runInTimeSlice } from '../../platform/time-slices';
 import { convertDistinctValues } from './convert-column';
 
 const SAMPLE_COUNT = 3;
@@ -45,25 +46,28 @@ function findMergedCodes(codes: readonly number[], { values }: Reading): [number
 }
 
 /** Reads `column` as `type` in `notation`, or else in every notation that converts the most rows. */
-export function previewRetype(
+export async function previewRetype(
   column: Column,
   type: FieldType,
   timeZone: string,
   notation: Notation = {},
-): RetypePreview {
+): Promise<RetypePreview> {
   const rowCounts = countRowsByValue(column);
   const codes = range(FIRST_VALUE_CODE, rowCounts.length).filter((code) => rowCounts[code]! > 0);
   const countRows = (someCodes: readonly number[]) => sum(someCodes, (code) => rowCounts[code]);
   const listInvalidCodes = ({ values }: Reading) => codes.filter((code) => values[code] === null);
 
-  const candidates = listNotations(column, type, notation).map((candidate) => {
+  function readValues(candidate: Notation) {
     const converted = convertDistinctValues(column, type, { notation: candidate, timeZone });
     const reading = {
       notation: candidate,
       values: Array.from(rowCounts, (_count, code) => readCell(converted, code)),
     };
     return { ...reading, invalidRowCount: countRows(listInvalidCodes(reading)) };
-  });
+  }
+  const candidates = await Promise.all(
+    listNotations(column, type, notation).map((candidate) => runInTimeSlice(() => readValues(candidate))),
+  );
   const invalidRowCount = min(candidates, (candidate) => candidate.invalidRowCount) ?? 0;
   const findDifference = (left: Reading, right: Reading) =>
     codes.find((code) => left.values[code] !== right.values[code]);

@@ -29,7 +29,7 @@ async function previewStoredField(
   const timeZone = await readTimeZone(dataset.workspaceId);
   return {
     timeZone,
-    preview: previewRetype(getExactColumn(await loadColumn(dataset, field)), type, timeZone, notation),
+    preview: await previewRetype(getExactColumn(await loadColumn(dataset, field)), type, timeZone, notation),
   };
 }
 

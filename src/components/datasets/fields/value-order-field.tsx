@@ -42,7 +42,6 @@ function ValueOrderList({ datasetId, fieldName, value: order, onChange }: ValueO
         key={value}
         title={value}
         value={t('common:rowCount', { count: rowCount })}
-        accessibilityLabel={isOrdered ? t('order.position', { value, position }) : value}
         leading={
           <View style={[styles.disc, isOrdered && styles.filledDisc]}>
             {isOrdered && (

@@ -18,7 +18,6 @@ export const fields = {
     automatic: 'Automatisch: nach Größe, Monate und Wochentage nach dem Kalender',
     instruction:
       'Tippen Sie die Werte in der Reihenfolge an, die Diagramme und Filter verwenden sollen. Die übrigen folgen danach.',
-    position: '{{value}}, Position {{position}}',
     empty: 'Dieses Feld hat noch keine Werte.',
     sortOption: 'Der Reihe nach',
   },

@@ -16,7 +16,6 @@ export const fields = {
     title: 'Order of values',
     automatic: 'Automatic: by size, or by the calendar for months and weekdays',
     instruction: 'Tap the values in the order that charts and filters should use. The rest follow them.',
-    position: '{{value}}, position {{position}}',
     empty: 'This field has no values yet.',
     sortOption: 'In their order',
   },

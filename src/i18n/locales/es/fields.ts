@@ -17,7 +17,6 @@ export const fields = {
     automatic: 'Automático: por tamaño, o por calendario si son meses o días de la semana',
     instruction:
       'Toca los valores en el orden que deben usar los gráficos y los filtros. Los demás van después.',
-    position: '{{value}}, posición {{position}}',
     empty: 'Este campo aún no tiene valores.',
     sortOption: 'En su orden',
   },

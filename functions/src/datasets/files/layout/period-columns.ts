@@ -1,4 +1,4 @@
-import { findField } from '@core/datasets/fields';
+import { findFieldOrAlias } from '@core/datasets/fields';
 import { type EpochDay, getDateParts, type Grain, toEpochDay } from '@core/time/calendar';
 import { greatest, groups, min, pairs } from 'd3-array';
 
@@ -169,10 +169,13 @@ export function planPeriodRows(
   const numberFields = freeFields.filter(({ type }) => type === 'number');
   if (!dateField || numberFields.length === 0) return undefined;
 
+  const originalFields = numberFields.filter(({ addedAtVersion }) => addedAtVersion === undefined);
   const measures = groups(findPeriodColumns(freeNames), ({ measure }) => measure);
   const columns = measures.flatMap(([measure, group]) => {
-    const isOnlyPair = measures.length === 1 && numberFields.length === 1;
-    const valueField = isOnlyPair ? numberFields[0] : findField(numberFields, measure || 'Value');
+    const isOnlyPair = measures.length === 1 && (numberFields.length === 1 || originalFields.length === 1);
+    const valueField = isOnlyPair
+      ? numberFields[0]
+      : findFieldOrAlias(numberFields, { name: measure || 'Value' });
     const months = group.map((column) => ('month' in column ? column.month : 0));
     const countYearChanges = (index: number) =>
       pairs(months.slice(0, index + 1)).filter(([left, right]) => left - right > 6).length;
