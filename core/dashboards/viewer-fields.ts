@@ -7,6 +7,8 @@ export interface FieldProfile extends Field {
   /** Non-blank cells. */
   valueCount: number;
   distinctCount: number;
+  /** Many long texts, such as comments. They are not compared, so `distinctCount` is `valueCount`. */
+  isFreeText?: true;
   /** Numbers and ISO dates only. */
   min: number | string | null;
   max: number | string | null;

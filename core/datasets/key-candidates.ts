@@ -7,6 +7,8 @@ const MIN_UNNAMED_ROW_COUNT = 10;
 interface ValueCounts {
   distinctCount: number;
   decimalPlaces: number;
+  /** `distinctCount` is then only an upper bound. */
+  isFreeText?: boolean;
 }
 
 /**
@@ -24,6 +26,8 @@ export function listKeyCandidates<T extends Field>(
     .filter(({ type }) => type === 'text' && rowCount >= MIN_UNNAMED_ROW_COUNT);
   return [...new Set([...namedFields, ...firstFields])].filter((field) => {
     const counts = countValues(field);
-    return rowCount > 0 && counts?.distinctCount === rowCount && counts.decimalPlaces === 0;
+    return (
+      rowCount > 0 && counts?.distinctCount === rowCount && counts.decimalPlaces === 0 && !counts.isFreeText
+    );
   });
 }

@@ -11,10 +11,10 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { createRowAccess, OPEN_ROWS, type RowAccess } from '../access/row-access';
 import { linkDataset } from '../datasets/lookups/linked-dataset';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
-import { listAnonymousCategories } from '../engine/anonymous-categories';
 import { retryOnConflict } from '../platform/conditional-commit';
 import { parseDocument } from '../platform/firebase';
 import { getMemberRef } from '../platform/membership';
+import { loadAnonymousCategories, loadProfiles } from '../queries/load-profiles';
 import { createQueryDocuments } from '../queries/query-documents';
 import { createTableProvider } from '../queries/table-provider';
 import { getDashboardCollection, getWidgetsQuery } from './dashboard-access';
@@ -36,9 +36,13 @@ async function computeProposal(
   widgets: readonly WidgetDefinition[],
   access: RowAccess,
 ): Promise<string[]> {
-  const { fields, renames, loadTable } = createTableProvider(await linkDataset(dataset), access);
-  const fieldNames = fields.filter(({ type }) => type !== 'number').map(({ name }) => name);
-  const categories = listAnonymousCategories(await loadTable(fieldNames), fields);
+  const provider = createTableProvider(await linkDataset(dataset), access);
+  const { fields, renames } = provider;
+  const textProfiles = await loadProfiles(
+    provider,
+    fields.filter(({ type }) => type === 'text'),
+  );
+  const categories = await loadAnonymousCategories(provider, textProfiles);
   const ownWidgets = widgets
     .filter(({ datasetId }) => datasetId === dataset.id)
     .map((widget) => mapWidgetFields(widget, createNameMapper(renames)));

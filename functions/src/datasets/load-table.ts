@@ -4,6 +4,7 @@ import pMap from 'p-map';
 import { recordPredecessor } from '../engine/memoize';
 import type { Column, Table } from '../engine/table';
 import { createSharedCache } from '../memory/shared-cache';
+import { runInTimeSlice } from '../platform/time-slices';
 import { listRowRange, takeLeadingRows, takeRows } from './segments/column-values';
 import { concatenateColumns } from './segments/concatenate-columns';
 import { countRows, locateRuns, type Manifest } from './segments/manifest';
@@ -78,13 +79,15 @@ export async function loadColumn(dataset: StoredDataset, field: DatasetField): P
   const parts = await loadTrailingRows(dataset, field, sharedRowCount);
   if (previous) parts.unshift(await reuseLeadingRows(dataset, field, previous, sharedRowCount));
 
-  // A concurrent call may have joined this version meanwhile, and encodings are cached by column identity.
-  const latest = joinedColumns.get(cacheKey);
-  if (latest && hasSameRows(latest.manifest, manifest)) return latest.column;
-  const column = concatenateColumns(field.type, parts);
-  if (previous && sharedRowCount > 0) recordPredecessor(column, previous.column, sharedRowCount);
-  joinedColumns.set(cacheKey, { manifest, column });
-  return column;
+  return runInTimeSlice(() => {
+    // A concurrent call may have joined this version meanwhile, and encodings are cached by column identity.
+    const latest = joinedColumns.get(cacheKey);
+    if (latest && hasSameRows(latest.manifest, manifest)) return latest.column;
+    const column = concatenateColumns(field.type, parts);
+    if (previous && sharedRowCount > 0) recordPredecessor(column, previous.column, sharedRowCount);
+    joinedColumns.set(cacheKey, { manifest, column });
+    return column;
+  });
 }
 
 /** Loads the stored fields whose exact names are in `fieldNames`, at the version that `dataset` describes. */

@@ -14,6 +14,7 @@ import {
   type Table,
   type TextColumn,
 } from './table';
+import { getTimeColumn } from './time-columns';
 import { hasValueOrder } from './value-order';
 
 type ColumnProfile = Omit<FieldProfile, keyof Field>;
@@ -44,7 +45,8 @@ function profileDictionary(column: TextColumn | DateColumn): ColumnProfile {
   return {
     blankCount,
     valueCount: column.codes.length - blankCount,
-    distinctCount: usedCodes.length,
+    distinctCount:
+      isDate && column.seconds ? profileNumbers(getTimeColumn(column)).distinctCount : usedCodes.length,
     min: isDate ? decodeValue(column, usedCodes[0] ?? BLANK_CODE) : null,
     max: isDate ? decodeValue(column, usedCodes.at(-1) ?? BLANK_CODE) : null,
     decimalPlaces: 0,

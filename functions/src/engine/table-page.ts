@@ -73,21 +73,29 @@ export function readRows(columns: readonly Column[], rows: Iterable<number>): Ce
   return Array.from(rows, (row) => columns.map((column) => readCell(column, row)));
 }
 
-function readRowChunk(columns: readonly Column[], rows: Int32Array): CellValue[][] {
-  const chunk: CellValue[][] = [];
+/** Returns a function that takes the rows of a chunk in turn, and tells whether the chunk is then full. */
+export function createChunkSizeCheck(): (cells: readonly CellValue[]) => boolean {
   let characterCount = 0;
-  for (const row of rows) {
-    if (characterCount >= CHUNK_LIMITS.characterCount) break;
-    const cells = columns.map((column) => readCell(column, row));
+  return (cells) => {
     for (const cell of cells) {
       characterCount +=
         typeof cell === 'string' ? cell.length + CELL_CHARACTERS.textOverhead : CELL_CHARACTERS.other;
     }
-    chunk.push(cells);
+    return characterCount >= CHUNK_LIMITS.characterCount;
+  };
+}
+
+function readRowChunk(columns: readonly Column[], rows: Int32Array): CellValue[][] {
+  const chunk: CellValue[][] = [];
+  const isFullAfter = createChunkSizeCheck();
+  for (const row of rows) {
+    chunk.push(columns.map((column) => readCell(column, row)));
+    if (isFullAfter(chunk.at(-1)!)) break;
   }
   return chunk;
 }
 
+/** Without `query.columns`, each row holds only its index in `table`. */
 export function readTablePage(table: Table, selection: Selection, query: PageQuery): TablePage {
   const { columns, sort, rowOffset } = query;
   const pageColumns = columns.map((field) => getColumn(table, field));
@@ -99,17 +107,11 @@ export function readTablePage(table: Table, selection: Selection, query: PageQue
     return rows.subarray(0, count);
   }
 
-  if (rowOffset !== undefined) {
-    return {
-      columns,
-      rows: readRowChunk(pageColumns, listRows(rowOffset, CHUNK_LIMITS.rowCount)),
-      pageIndex: 0,
-    };
-  }
-  const pageIndex = clampPageIndex(query.pageIndex, selection.rows.length, ROWS_PER_PAGE);
-  return {
-    columns,
-    rows: readRows(pageColumns, listRows(pageIndex * ROWS_PER_PAGE, ROWS_PER_PAGE)),
-    pageIndex,
-  };
+  const isChunk = rowOffset !== undefined;
+  const pageIndex = isChunk ? 0 : clampPageIndex(query.pageIndex, selection.rows.length, ROWS_PER_PAGE);
+  const rows = isChunk
+    ? listRows(rowOffset, CHUNK_LIMITS.rowCount)
+    : listRows(pageIndex * ROWS_PER_PAGE, ROWS_PER_PAGE);
+  if (columns.length === 0) return { columns, rows: Array.from(rows, (row) => [row]), pageIndex };
+  return { columns, rows: (isChunk ? readRowChunk : readRows)(pageColumns, rows), pageIndex };
 }

@@ -5,13 +5,13 @@ import { getCalendar } from '@core/time/time-zone';
 import { type Member, workspaceSchema } from '@core/workspaces/workspaces';
 import DataLoader from 'dataloader';
 import type { DocumentData, DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
-import { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 
 import type { RowReader } from '../access/row-access';
 import { getDashboardCollection } from '../dashboards/dashboard-access';
 import { getLookupVersions, linkDataset, type LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datasets/stored-dataset';
+import { createSharedCache } from '../memory/shared-cache';
 import { readVerifiedEmails } from '../platform/accounts';
 import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
@@ -52,10 +52,10 @@ interface QueryDocuments {
  * Lets a call read a document and those that it refers to in one round trip instead of two.
  * It holds only ids and decides nothing: a stale entry costs a few unused reads.
  */
-const knownReferences = new LRUCache<string, References>({ max: 10_000 });
+const knownReferences = createSharedCache<References>();
 
 /** Likewise, by dataset id: the datasets that it looks up. */
-const knownLookups = new LRUCache<string, string[]>({ max: 10_000 });
+const knownLookups = createSharedCache<string[]>();
 
 function memoizeById<Value, Id = string>(read: (id: Id) => Promise<Value>): (id: Id) => Promise<Value> {
   const reads = new Map<Id, Promise<Value>>();

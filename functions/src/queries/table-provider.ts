@@ -1,10 +1,19 @@
 import { hidesRows, type Restriction } from '@core/access/row-rules';
 import { getMainDateField, listFieldRenames, listFields, listFormulaFields } from '@core/datasets/datasets';
 import { createNameMapper, type FieldRename } from '@core/datasets/field-references';
-import { type DatasetField, type Field, findFieldById, toQueryType } from '@core/datasets/fields';
+import {
+  type CellValue,
+  type DatasetField,
+  type Field,
+  findField,
+  findFieldById,
+  toQueryType,
+} from '@core/datasets/fields';
 import type { Lookup, LookupField } from '@core/datasets/lookups';
+import { DomainError } from '@core/errors/domain-error';
 import { listMetrics } from '@core/metrics/dataset-metrics';
 import type { NamedMetric } from '@core/metrics/metrics';
+import { sum } from 'd3-array';
 
 import { OPEN_ROWS, type RowAccess } from '../access/row-access';
 import { findVisibleRows } from '../access/visible-rows';
@@ -12,11 +21,18 @@ import { loadTable as loadStoredTable } from '../datasets/load-table';
 import type { LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { lookUpColumn } from '../datasets/lookups/lookup-columns';
 import { takeRows } from '../datasets/segments/column-values';
-import { getObjectId, getOrEncode } from '../engine/memoize';
+import { loadFieldTotals, readStoredCells } from '../datasets/segments/read-field';
+import type { StoredDataset } from '../datasets/stored-dataset';
+import { type CellCounts, isFreeText, measureText } from '../engine/free-text';
+import { getObjectId, getOrEncode, memoizeByColumn } from '../engine/memoize';
 import { computeInSteps, type Steps } from '../engine/steps';
 import { applyValueOrder } from '../engine/value-order';
-import { type Column, getColumn, requireField, type Table } from '../engine/table';
-import { runInTimeSlices } from '../platform/time-slices';
+import { type Column, getColumn, hasType, requireField, type Table } from '../engine/table';
+import { readRows } from '../engine/table-page';
+import { getCapacity } from '../memory/capacity';
+import { estimateBytes } from '../memory/estimate-bytes';
+import { reserveMemory } from '../memory/reserve-memory';
+import { runInTimeSlice, runInTimeSlices } from '../platform/time-slices';
 import { prepareCalculation } from './calculated-columns';
 
 /**
@@ -37,7 +53,24 @@ export interface TableProvider {
   getRestriction: () => Restriction;
   /** The caller's rows, with at least the columns whose exact names are in `fieldNames`. */
   loadTable: (fieldNames: readonly string[]) => Promise<Table>;
+  /**
+   * As `loadTable`, but the table counts against the instance's memory until `consume` settles, so use it for work in
+   * time slices. `consume` must not load another table. `aggregateCount` is the most aggregates that it holds at once.
+   */
+  withTable: <Result>(
+    fieldNames: readonly string[],
+    consume: TableConsumer<Result>,
+    aggregateCount?: number,
+  ) => Promise<Result>;
+  /** The memory that these columns take if all rows are loaded. Never part of an answer. */
+  estimateBytes: (fieldNames: readonly string[]) => Promise<number>;
+  /** Null unless `field` holds free text in the caller's rows. It loads no column if statistics can tell. */
+  findFreeText: (field: Field) => Promise<CellCounts | null>;
+  /** The cells of `field` in `rows` of the caller's table. It does not load a stored column whole. */
+  readCells: (field: Field, rows: Int32Array) => Promise<CellValue[]>;
 }
+
+type TableConsumer<Result> = (table: Table) => Result | Promise<Result>;
 
 /** How a calculated or looked-up column follows from other columns of its table. */
 interface Derivation {
@@ -45,17 +78,35 @@ interface Derivation {
   computeColumn: (table: Table) => Column | Steps<Column>;
 }
 
-/** Twelve columns of 200,000 rows: 19 MB if all hold numbers. */
-const MAX_CONCURRENT_CELL_COUNT = 2_400_000;
+/** A number or a code, with one encoding of it. */
+const BYTES_PER_CELL = 12;
+/** Of one aggregate, if every row is a group of its own. */
+const STATE_BYTES_PER_ROW = 16;
 
-let latestLargeLoad: Promise<unknown> = Promise.resolve();
+const measureColumn = memoizeByColumn((column: Column) => ({ byteCount: estimateBytes(column) }));
 
-/** A table holds its columns even once the cache has evicted them, so large ones load one at a time. */
-function scheduleLoad(cellCount: number, load: () => Promise<Table>): Promise<Table> {
-  if (cellCount <= MAX_CONCURRENT_CELL_COUNT) return load();
-  const table = latestLargeLoad.then(load);
-  latestLargeLoad = Promise.allSettled([table]).then(() => undefined);
-  return table;
+/** The memory that the columns of the distinct `fieldNames` take. It leaves out the labels of derived text. */
+async function estimateTableBytes(dataset: StoredDataset, fieldNames: readonly string[]): Promise<number> {
+  const textFields = dataset.fields.filter(({ name, type }) => type === 'text' && fieldNames.includes(name));
+  const totals = await Promise.all(textFields.map((field) => loadFieldTotals(dataset, field)));
+  return (
+    fieldNames.length * dataset.rowCount * BYTES_PER_CELL + sum(totals, ({ decodedBytes }) => decodedBytes)
+  );
+}
+
+function checkTableBytes(byteCount: number): void {
+  if (byteCount > getCapacity().maxQueryBytes) throw new DomainError('queryTooLarge');
+}
+
+/** `findFreeText` for all rows of a stored field. Undefined if the runs' statistics cannot tell. */
+async function findStoredFreeText(
+  dataset: StoredDataset,
+  field: DatasetField,
+): Promise<CellCounts | null | undefined> {
+  const { blankCount, textLength, distinctCounts } = await loadFieldTotals(dataset, field);
+  const counts = { blankCount, valueCount: dataset.rowCount - blankCount };
+  if (isFreeText({ ...counts, textLength, distinctCount: distinctCounts.min })) return counts;
+  return isFreeText({ ...counts, textLength, distinctCount: distinctCounts.max }) ? undefined : null;
 }
 
 /** Reads the other dataset through its own provider, so a lookup gives no more than a query of that dataset. */
@@ -146,22 +197,58 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
   const limits = access(linked, fields);
 
   /** Derives columns after dropping the rows outside `rows`, so that those leave no trace in them. */
-  async function loadRows(fieldNames: readonly string[], rows?: Int32Array): Promise<Table> {
-    // Before `scheduleLoad`, in whose queue a looked-up table would wait for this one.
+  async function withRows<Result>(
+    fieldNames: readonly string[],
+    consume: TableConsumer<Result>,
+    { rows, aggregateCount = 0 }: { rows?: Int32Array; aggregateCount?: number } = {},
+  ): Promise<Result> {
+    // Before `reserveMemory`, within which a looked-up table would wait for this one.
     const derivations = await resolveDependencies(linked, fieldNames, access);
-    return scheduleLoad(dataset.rowCount * derivations.size, async () => {
+    let byteCount = await estimateTableBytes(dataset, [...derivations.keys()]);
+    checkTableBytes(byteCount);
+    const stateBytes = Math.max(0, aggregateCount - 1) * dataset.rowCount * STATE_BYTES_PER_ROW;
+    return reserveMemory(byteCount + stateBytes, async () => {
       const stored = await loadStoredTable(dataset, derivations.keys());
-      const { rowCount, columns } = rows ? compactTable(stored, rows) : stored;
+      const { rowCount, columns } = rows ? await runInTimeSlice(() => compactTable(stored, rows)) : stored;
       const table = { rowCount, fields, columns: new Map(columns) };
       for (const [name, derivation] of derivations) {
-        if (derivation)
-          table.columns.set(
-            name,
-            await runInTimeSlices(computeInSteps(() => derivation.computeColumn(table))),
-          );
+        if (!derivation) continue;
+        const column = await runInTimeSlices(computeInSteps(() => derivation.computeColumn(table)));
+        if (column.type === 'text') checkTableBytes((byteCount += measureColumn(column).byteCount));
+        table.columns.set(name, column);
       }
-      return table;
+      return consume(table);
     });
+  }
+
+  /** Undefined for all rows. */
+  async function listVisibleRows(): Promise<Int32Array | undefined> {
+    if (limits.length === 0) return undefined;
+    return findVisibleRows(limits, (fieldNames) => withRows(fieldNames, (table) => table));
+  }
+
+  const withTable: TableProvider['withTable'] = async (fieldNames, consume, aggregateCount) =>
+    withRows(fieldNames, (table) => consume(applyValueOrder(table, datasetFields)), {
+      rows: await listVisibleRows(),
+      aggregateCount,
+    });
+
+  async function findFreeText(field: Field): Promise<CellCounts | null> {
+    if (!hasType(field, 'text')) return null;
+    const stored = limits.length === 0 ? findField(dataset.fields, field.name) : undefined;
+    const counts = stored && (await findStoredFreeText(dataset, stored));
+    if (counts !== undefined) return counts;
+    const measures = await withTable([field.name], (table) =>
+      runInTimeSlice(() => measureText(getColumn(table, field))),
+    );
+    return isFreeText(measures) ? { blankCount: measures.blankCount, valueCount: measures.valueCount } : null;
+  }
+
+  async function readCells(field: Field, rows: Int32Array): Promise<CellValue[]> {
+    const stored = findField(dataset.fields, field.name);
+    if (!stored) return withTable([field.name], (table) => readRows([getColumn(table, field)], rows).flat());
+    const visibleRows = await listVisibleRows();
+    return readStoredCells(dataset, stored, visibleRows ? rows.map((row) => visibleRows[row]!) : rows);
   }
 
   return {
@@ -177,9 +264,10 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
         hidesRows(createTableProvider(source, access).getRestriction()),
       ),
     }),
-    async loadTable(fieldNames) {
-      const rows = limits.length > 0 ? await findVisibleRows(limits, loadRows) : undefined;
-      return applyValueOrder(await loadRows(fieldNames, rows), datasetFields);
-    },
+    loadTable: (fieldNames) => withTable(fieldNames, (table) => table),
+    withTable,
+    estimateBytes: (fieldNames) => estimateTableBytes(dataset, fieldNames),
+    findFreeText,
+    readCells,
   };
 }

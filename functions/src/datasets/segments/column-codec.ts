@@ -54,5 +54,7 @@ export function encodeColumn(column: Column): Promise<Buffer> {
 
 /** zlib verifies its checksum, so damaged bytes reject instead of giving wrong values. */
 export async function decodeColumn(bytes: Buffer): Promise<Column> {
-  return tableFromIPC(await inflateAsync(bytes, ZLIB_OPTIONS)).at(0) as Column;
+  const column = tableFromIPC(await inflateAsync(bytes, ZLIB_OPTIONS)).at(0) as Column;
+  // As a view, the codes would keep the labels' bytes alive beside the decoded labels.
+  return column.type === 'text' ? { ...column, codes: column.codes.slice() } : column;
 }

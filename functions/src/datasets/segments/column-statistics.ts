@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { extent, sum } from 'd3-array';
 import { z } from 'zod';
 
 import { type Column, getColumnType, getRowCount } from '../../engine/table';
@@ -21,6 +21,8 @@ export const columnStatisticsSchema = z.object({
   decimalPlaces: z.int(),
   /** The approximate memory that the column takes once it is loaded. */
   decodedBytes: z.int(),
+  /** The characters of all cells together. 0 unless the column holds text. */
+  textLength: z.int().default(0),
 });
 export type ColumnStatistics = z.infer<typeof columnStatisticsSchema>;
 
@@ -59,6 +61,7 @@ export function computeStatistics(column: Column): ColumnStatistics {
     max,
     decimalPlaces: column.type === 'number' ? column.decimalPlaces : 0,
     decodedBytes: estimateBytes(column),
+    textLength: column.type === 'text' ? sum(column.codes, (code) => column.labels[code]!.length) : 0,
   };
 }
 

@@ -1,5 +1,7 @@
 // Runs are immutable, so nothing that is cached here goes stale.
+import { MEBIBYTE } from '@core/common/limits';
 import type { DatasetField } from '@core/datasets/fields';
+import { Semaphore } from 'async-mutex';
 import pMap from 'p-map';
 
 import { type Column, getColumnType } from '../../engine/table';
@@ -26,13 +28,19 @@ import {
   type RunDocument,
   runDocumentSchema,
 } from './run-store';
-import { readSegments } from './segment-documents';
+import { readSegments, SEGMENT_BYTES } from './segment-documents';
 
 /** A decoded array is a view that keeps the whole decompressed stream alive. */
 function countRetainedBytes(column: Column): number {
   const view = column.type === 'number' ? column.values : column.codes;
   return estimateBytes(column) - view.byteLength + view.buffer.byteLength;
 }
+
+/** Until it is decoded, a column takes several times its size. */
+const MAX_DECODING_MEBIBYTES = 64;
+/** Format 1 did not record a column's size, which is about this many times that of its segments. */
+const FORMAT_1_EXPANSION = 8;
+const decodingSemaphore = new Semaphore(MAX_DECODING_MEBIBYTES);
 
 const documentCache = createSharedCache<RunDocument>();
 const columnCache = createSharedCache(countRetainedBytes);
@@ -56,17 +64,20 @@ export async function readRunColumn(
 ): Promise<Column> {
   if (run.format1 && key === BATCH_COLUMN.key)
     return readFormat1BatchIds(datasetId, run.rowCount, run.format1);
-  const segmentCount = run.format1
-    ? run.format1.segmentCounts[Number(key)]
-    : (await loadRunDocument(datasetId, run)).columns[key]?.segmentCount;
+  const stored = run.format1 ? undefined : (await loadRunDocument(datasetId, run)).columns[key];
+  const segmentCount = run.format1 ? run.format1.segmentCounts[Number(key)] : stored?.segmentCount;
   if (!segmentCount && conversion) {
     return convertColumn(await readRunColumn(datasetId, run, conversion.source), type, conversion);
   }
   if (!segmentCount) return createBlankColumn(type, run.rowCount);
 
-  const bytes = await readSegments(getSegmentCollection(datasetId), `${run.id}_${key}`, segmentCount);
-  if (!bytes) throw new Error(`Dataset ${datasetId} lacks a segment of run ${run.id}, column ${key}`);
-  const column = await decodeColumn(bytes);
+  const decodedBytes = stored?.decodedBytes ?? segmentCount * SEGMENT_BYTES * FORMAT_1_EXPANSION;
+  const weight = Math.min(Math.ceil(decodedBytes / MEBIBYTE) || 1, MAX_DECODING_MEBIBYTES);
+  const column = await decodingSemaphore.runExclusive(async () => {
+    const bytes = await readSegments(getSegmentCollection(datasetId), `${run.id}_${key}`, segmentCount);
+    if (!bytes) throw new Error(`Dataset ${datasetId} lacks a segment of run ${run.id}, column ${key}`);
+    return decodeColumn(bytes);
+  }, weight);
   if (getColumnType(column) !== type) {
     throw new TypeError(
       `Column ${key} of run ${run.id} has the type ${getColumnType(column)}, expected ${type}`,

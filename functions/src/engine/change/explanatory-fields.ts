@@ -5,7 +5,7 @@ import type { Field } from '@core/datasets/fields';
 
 import type { Metric } from '../metrics/metric';
 import { profileField } from '../profile';
-import { getColumn, hasType, type Table } from '../table';
+import type { Table } from '../table';
 
 const MIN_ROWS_PER_VALUE = 5;
 /** A number with more values than this is more likely a quantity than the code of a store or an account. */
@@ -39,11 +39,13 @@ export function listCandidateFields(fields: readonly Field[], metric: Metric): F
     );
 }
 
-/** The `candidates` that hold categories or number codes. An identifier fits any change and explains none. */
+/** Whether a field holds categories or number codes. An identifier fits any change and explains none. */
+export function isExplanatory(profile: FieldProfile): boolean {
+  return profile.type === 'number'
+    ? profile.decimalPlaces === 0 && holdsCodes(profile)
+    : !isIdentifier(profile);
+}
+
 export function pickExplanatoryFields(table: Table, candidates: readonly Field[]): Field[] {
-  return candidates.filter((field) =>
-    hasType(field, 'number')
-      ? getColumn(table, field).decimalPlaces === 0 && holdsCodes(profileField(table, field))
-      : !isIdentifier(profileField(table, field)),
-  );
+  return candidates.filter((field) => isExplanatory(profileField(table, field)));
 }

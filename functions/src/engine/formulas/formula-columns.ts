@@ -1,11 +1,12 @@
-import { type Field, isDateType } from '@core/datasets/fields';
+import type { Field } from '@core/datasets/fields';
 
-import { assignEncoding, type EncodingOwner, getOrEncodeInSteps } from '../memoize';
+import { assignEncoding, type EncodingOwner, getOrEncodeInSteps, memoizeByColumn } from '../memoize';
 import { runSteps, type Steps } from '../steps';
-import { type Column, getColumn, type NumberColumn, type Table } from '../table';
+import { type Column, type DateColumn, getColumn, type NumberColumn, type Table } from '../table';
 import type { Formula } from './compile-formula';
 import { evaluateFormula } from './evaluate-formula';
 import type { Expression } from './expression';
+import { toVector } from './vectors';
 
 function getExpressionKey(expression: Expression<Field>): string {
   if (expression.kind === 'literal') return JSON.stringify([expression.type, expression.value]);
@@ -33,12 +34,15 @@ export function getFormulaColumn(table: Table, formula: Formula): Column {
     : runSteps(calculateColumn(table, formula));
 }
 
+const convertDates = memoizeByColumn((column: DateColumn): NumberColumn => ({
+  type: 'number',
+  values: toVector(column).values,
+  decimalPlaces: 0,
+}));
+
 /** As `getFormulaColumn`, with dates as epoch days and times as epoch seconds. `formula` must not give text. */
 export function getNumberColumn(table: Table, formula: Formula): NumberColumn {
-  const column = isDateType(formula.type)
-    ? runSteps(calculateColumn(table, { ...formula, type: 'number' }))
-    : getFormulaColumn(table, formula);
-  if (column.type !== 'number')
-    throw new Error(`Expected a number or date formula, but its type is ${formula.type}`);
-  return column;
+  const column = getFormulaColumn(table, formula);
+  if (column.type === 'text') throw new Error('Expected a number or date formula, but its type is text');
+  return column.type === 'date' ? convertDates(column) : column;
 }

@@ -77,6 +77,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
       mergesValues: true,
       isByHour: options.grain === 'hour' && dimension?.hasTime,
     }),
+    metrics: [metric],
     compute: ({ table, predicates, selection, groupings }) => {
       const chartQuery = {
         table,

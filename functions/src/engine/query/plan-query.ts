@@ -6,9 +6,11 @@ import type { TablePage } from '@core/queries/results';
 import type { DimensionGroupings } from '../composite-groupings';
 import type { ScanCache } from '../memoize';
 import { compileMetric } from '../metrics/compile-metric';
+import { listRowTerms } from '../metrics/metric';
 import { selectMetricRows } from '../metrics/metric-rows';
 import { compileOwnFilters, type Predicate } from '../predicates';
-import { selectRows } from '../selection';
+import { filterRows, selectRows } from '../selection';
+import { computeInSteps, runSteps, type Steps } from '../steps';
 import { computeSummary, type SummaryData } from '../summary/compute-summary';
 import { truncateDates } from '../summary/levels';
 import { getColumn, requireField, type Table } from '../table';
@@ -19,6 +21,7 @@ import { createTargetUse } from '../targets/target-use';
 import { applyWindow } from './apply-window';
 import type { QueryScope, ShapePlan } from './plan';
 import { type ChartResultData, planChart } from './plan-chart';
+import { prepareEncodings } from './prepare-encodings';
 
 interface DataByShape {
   summary: SummaryData;
@@ -28,6 +31,8 @@ interface DataByShape {
 
 export type QueryData<Shape extends QueryShape> = DataByShape[Shape] & { rowCount: number };
 
+type PlanInputs = [table: Table, scans: ScanCache, groupings?: DimensionGroupings, budgets?: Budgets];
+
 /** A validated query. It names the columns that it needs before any of them is loaded. */
 interface QueryPlan<Shape extends QueryShape> extends Pick<ShapePlan<unknown>, 'dimension'> {
   /** The caller's filters and the query's own. */
@@ -35,12 +40,10 @@ interface QueryPlan<Shape extends QueryShape> extends Pick<ShapePlan<unknown>, '
   fieldNames: string[];
   /** The targets that it reads, and the fields by which their budgets are aligned. */
   alignment: { targets: MetricTarget[]; fields: Field[] };
-  execute: (
-    table: Table,
-    scans: ScanCache,
-    groupings?: DimensionGroupings,
-    budgets?: Budgets,
-  ) => QueryData<Shape>;
+  /** The most aggregates that one of its metrics holds at once. */
+  termCount: number;
+  execute: (...inputs: PlanInputs) => QueryData<Shape>;
+  executeInSteps: (...inputs: PlanInputs) => Steps<QueryData<Shape>>;
 }
 
 const NO_TARGET_USE: TargetUse = { targets: [], dimensions: [], otherFields: [], mergesValues: false };
@@ -58,6 +61,8 @@ function planSummary(query: Query<'summary'>, scope: QueryScope): ShapePlan<Summ
       dimensions: dimensions.map(({ field }) => field),
       isByHour: dimensions.some(({ field, grain }) => grain === 'hour' && field.hasTime),
     }),
+    metrics,
+    sortedFields: dimensions.map(({ field }) => field),
     compute: ({ table, selection }) => {
       const columns = dimensions.map(({ field, grain }) => {
         const column = getColumn(table, field);
@@ -76,6 +81,7 @@ function planRows(query: Query<'rows'>, scope: QueryScope): ShapePlan<DataByShap
   const metric = query.metric === undefined ? null : compileMetric(query.metric, scope);
   return {
     inputs: [...columns, ...(sort ? [sort.field] : []), ...(metric?.inputs ?? [])],
+    sortedFields: sort ? [sort.field] : [],
     compute: ({ table, selection }) => {
       const shown = metric ? selectMetricRows(table, selection, metric) : selection;
       return {
@@ -97,7 +103,8 @@ export function planQuery<Shape extends QueryShape>(
   callerPredicates: readonly Predicate[],
 ): QueryPlan<Shape> {
   const shape: Shape = query.shape;
-  const { inputs, dimension, targetUse = NO_TARGET_USE, compute } = PLANNERS[shape](query, scope);
+  const shapePlan = PLANNERS[shape](query, scope);
+  const { inputs, dimension, metrics = [], targetUse = NO_TARGET_USE, compute } = shapePlan;
   // Filters intersect, so their order is free: the caller's come first because all queries of a call share
   // them, and dates last because a comparison needs the selection without them.
   const predicates = [
@@ -107,15 +114,28 @@ export function planQuery<Shape extends QueryShape>(
   const alignmentScope = { mainDate: scope.mainDate, calendar: scope.calendar, predicates };
   const alignment = { targets: targetUse.targets, fields: listAlignedFields(targetUse, alignmentScope) };
   const usedFields = [...predicates.map(({ field }) => field), ...inputs, ...alignment.fields];
+
+  function* executeInSteps(
+    ...[ownTable, scans, groupings, budgets = new Map()]: PlanInputs
+  ): Steps<QueryData<Shape>> {
+    const table = alignTargets(ownTable, budgets, targetUse, alignmentScope);
+    yield* prepareEncodings(table, shapePlan);
+    let selection = selectRows(table, [], scans);
+    for (const predicate of predicates) {
+      selection = filterRows(selection, getColumn(table, predicate.field), predicate);
+      yield;
+    }
+    const data = yield* computeInSteps(() => compute({ table, predicates, selection, groupings }));
+    return { rowCount: selection.rows.length, ...data };
+  }
+
   return {
     predicates,
     fieldNames: [...new Set(usedFields.map(({ name }) => name))],
     dimension,
     alignment,
-    execute: (ownTable, scans, groupings, budgets = new Map()) => {
-      const table = alignTargets(ownTable, budgets, targetUse, alignmentScope);
-      const selection = selectRows(table, predicates, scans);
-      return { rowCount: selection.rows.length, ...compute({ table, predicates, selection, groupings }) };
-    },
+    termCount: Math.max(0, ...metrics.map(({ expression }) => listRowTerms(expression).length)),
+    execute: (...planInputs) => runSteps(executeInSteps(...planInputs)),
+    executeInSteps,
   };
 }

@@ -3,8 +3,10 @@ import type { Calendar } from '@core/time/calendar';
 
 import type { DimensionGroupings } from '../composite-groupings';
 import type { MetricScope } from '../metrics/compile-metric';
+import type { Metric } from '../metrics/metric';
 import type { Predicate } from '../predicates';
 import type { Selection } from '../selection';
+import type { Steps } from '../steps';
 import type { Table } from '../table';
 import type { TargetUse } from '../targets/align-targets';
 
@@ -30,5 +32,8 @@ export interface ShapePlan<Data> {
   dimension?: Field;
   /** From `createTargetUse`. `compute` then gets a table that is extended by the rows of those targets. */
   targetUse?: TargetUse;
-  compute: (filteredTable: FilteredTable) => Data;
+  /** For `prepareEncodings`: the metrics that `compute` evaluates, and the fields whose labels it sorts. */
+  metrics?: Metric[];
+  sortedFields?: Field[];
+  compute: (filteredTable: FilteredTable) => Data | Steps<Data>;
 }

@@ -8,6 +8,7 @@ import { listAllRows } from '../kernels/filter-rows';
 import { sortRange } from '../kernels/sort-range';
 import { describeMetric, type Metric } from '../metrics/metric';
 import type { Selection } from '../selection';
+import type { Steps } from '../steps';
 import type { Column, Table } from '../table';
 import { clampPageIndex } from '../table-page';
 import { countShownRows, describeTargets } from '../targets/target-notes';
@@ -35,14 +36,18 @@ function createLevelRows(levels: Level[], index: number, pageGroups: Int32Array)
 }
 
 /** One page of all groups that have rows. Totals and subtotals cover the groups of every page. */
-export function computeSummary(table: Table, selection: Selection, input: SummaryInput): SummaryData {
+export function* computeSummary(table: Table, selection: Selection, input: SummaryInput): Steps<SummaryData> {
   const { columns, metrics, order, includeSubtotals } = input;
   const { byRow, levels } = nestColumns(columns, table.rowCount);
   const aggregateMetric = (metric: Metric) => aggregateRows(table, selection, byRow, metric);
   const targetNotes = describeTargets({ table, selection, grouping: byRow });
   const descriptions = { metrics: metrics.map(describeMetric), ...(targetNotes && { targetNotes }) };
+  const totals: SummaryData['totals'] = [];
   if (levels.length === 0) {
-    const totals = metrics.map((metric) => computeTotal(aggregateMetric(metric)));
+    for (const metric of metrics) {
+      yield;
+      totals.push(computeTotal(aggregateMetric(metric)));
+    }
     const rows = [{ labels: [], values: totals }];
     return {
       rows,
@@ -58,6 +63,7 @@ export function computeSummary(table: Table, selection: Selection, input: Summar
   const groups = listAllRows(byRow.groupCount).filter((group) => rowCounts[group]! > 0);
   const sortMetric = metrics[order?.by === 'metric' ? order.index : 0];
   const sortAggregate = sortMetric && aggregateMetric(sortMetric);
+  yield;
   const compareGroups = createGroupComparator(levels, order, sortAggregate);
   const pageIndex = clampPageIndex(input.pageIndex, groups.length, ROWS_PER_PAGE);
   const start = pageIndex * ROWS_PER_PAGE;
@@ -66,12 +72,13 @@ export function computeSummary(table: Table, selection: Selection, input: Summar
   const shownLevels = levels
     .map((level, index) => ({ level, rows: createLevelRows(levels, index, pageGroups) }))
     .slice(includeSubtotals ? 0 : -1);
-  const totals: SummaryData['totals'] = [];
   // One metric at a time, so that the states of the others can be freed.
   for (const metric of metrics) {
+    yield;
     const aggregate = (metric === sortMetric && sortAggregate) || aggregateMetric(metric);
     totals.push(computeTotal(aggregate));
     for (const { level, rows } of shownLevels) {
+      yield;
       const values = aggregate.merge(level.groups).computeValues();
       for (const [group, row] of rows) row.values.push(toResultValue(values[group]!));
     }

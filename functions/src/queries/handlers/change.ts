@@ -7,17 +7,19 @@ import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
 import { listAppliedFilters } from '../../engine/applied-filters';
 import { explainPeriods } from '../../engine/change/explain-periods';
-import { listCandidateFields } from '../../engine/change/explanatory-fields';
+import { isExplanatory, listCandidateFields } from '../../engine/change/explanatory-fields';
 import { compileMetric } from '../../engine/metrics/compile-metric';
 import { compileOwnFilters, type Predicate } from '../../engine/predicates';
 import { containsRange, parseDayRange } from '../../engine/ranges';
 import { selectRows } from '../../engine/selection';
-import { getColumn, hasType } from '../../engine/table';
+import { getColumn, hasType, requireField } from '../../engine/table';
 import { getAdmittedDays, listWholeDays } from '../../engine/charts/date-scope';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import { planQuery, type QueryData } from '../../engine/query/plan-query';
+import { runInTimeSlice } from '../../platform/time-slices';
 import { alignChangeTargets } from '../change-targets';
 import { bindFilters } from '../execute-query';
+import { loadProfiles } from '../load-profiles';
 import type { QueryContext } from '../query-context';
 
 export async function queryChange(
@@ -38,7 +40,9 @@ export async function queryChange(
   const ownPredicates = compileOwnFilters(boundQuery.filters, source.fields, source.calendar);
   const widgetPlan = planQuery<'chart'>(boundQuery, source, predicates);
   const metric = compileMetric(query.metrics[0], source);
-  const candidateFields = listCandidateFields(openFields, metric);
+  const candidateFields = (await loadProfiles(source, listCandidateFields(openFields, metric)))
+    .filter(isExplanatory)
+    .map(({ name }) => requireField(openFields, name));
   const table = await source.loadTable([
     ...widgetPlan.fieldNames,
     ...[dateField, ...candidateFields].map(({ name }) => name),
@@ -71,16 +75,18 @@ export async function queryChange(
     predicates: otherPredicates,
     fields: candidateFields,
   });
-  const explanation = explainPeriods({
-    table: aligned.table,
-    metric,
-    calendar: source.calendar,
-    dateColumn: getColumn(aligned.table, dateField),
-    selection: selectRows(table, otherPredicates, context.scans),
-    ranges,
-    cutsAlike: request.cutsAlike,
-    fields: aligned.fields,
-  });
+  const explanation = await runInTimeSlice(() =>
+    explainPeriods({
+      table: aligned.table,
+      metric,
+      calendar: source.calendar,
+      dateColumn: getColumn(aligned.table, dateField),
+      selection: selectRows(table, otherPredicates, context.scans),
+      ranges,
+      cutsAlike: request.cutsAlike,
+      fields: aligned.fields,
+    }),
+  );
   return {
     ...header,
     ...aligned.stamp,

@@ -1,20 +1,19 @@
 import type { ParsedQueryRequest } from '@core/api/queries';
 import type { ProfileResult } from '@core/queries/results';
 
-import { listAnonymousCategories } from '../../engine/anonymous-categories';
-import { profileField } from '../../engine/profile';
+import { loadAnonymousCategories, loadProfiles } from '../load-profiles';
 import type { QueryContext } from '../query-context';
 
 export async function queryProfile(
   { datasetId }: ParsedQueryRequest<'profile'>,
   context: QueryContext,
 ): Promise<ProfileResult> {
-  const { stamp, fields, loadTable } = await context.authorizeDataset(datasetId);
-  const table = await loadTable(fields.map(({ name }) => name));
+  const source = await context.authorizeDataset(datasetId);
+  const fields = await loadProfiles(source, source.fields);
   return {
-    ...stamp,
-    rowCount: table.rowCount,
-    fields: fields.map((field) => profileField(table, field)),
-    anonymousCategories: listAnonymousCategories(table, fields),
+    ...source.stamp,
+    rowCount: (await source.loadTable([])).rowCount,
+    fields,
+    anonymousCategories: await loadAnonymousCategories(source, fields),
   };
 }

@@ -6,7 +6,7 @@ import type { RowsResult } from '@core/queries/results';
 import { buildQueryBase } from '@core/widgets/query-builders';
 import { getDefinitionHash } from '@core/widgets/widgets';
 
-import { executeQuery } from '../execute-query';
+import { executeRowsQuery } from '../execute-rows-query';
 import type { QueryContext } from '../query-context';
 
 type RowsRequest = ParsedQueryRequest<'rows'>;
@@ -43,5 +43,5 @@ export async function queryRows(request: RowsRequest, context: QueryContext): Pr
     pageIndex: request.pageIndex,
     rowOffset: request.rowOffset,
   };
-  return { definitionHash, ...(await executeQuery(query, source, request.filters, context)) };
+  return { definitionHash, ...(await executeRowsQuery(query, source, request.filters, context)) };
 }

@@ -10,6 +10,7 @@ import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 import { profileField } from '../../engine/profile';
 import type { DataSource } from '../data-source';
 import { executeQuery } from '../execute-query';
+import { executeRowsQuery } from '../execute-rows-query';
 import type { QueryContext } from '../query-context';
 import { applyComparisonChoice, canChooseComparison } from './comparison-choice';
 
@@ -87,7 +88,7 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
     }
     case 'rows': {
       const view = await applyRowsView(query, request, source);
-      const result = await executeQuery(view, source, request.filters, context);
+      const result = await executeRowsQuery(view, source, request.filters, context);
       // The public interface gives every widget a list of groups, which is empty for a table.
       return { definitionHash, groups: [], ...result };
     }

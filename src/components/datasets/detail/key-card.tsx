@@ -63,7 +63,7 @@ export function KeyCard({ dataset, isEditable }: { dataset: Dataset; isEditable:
           dataset={dataset}
           initialNames={keySheet.subject}
           uniqueNames={profiles
-            .filter(({ distinctCount }) => distinctCount === dataset.rowCount)
+            .filter(({ distinctCount, isFreeText }) => !isFreeText && distinctCount === dataset.rowCount)
             .map(({ name }) => name)}
         />
       )}

@@ -37,9 +37,18 @@ export function FieldsCard({ dataset, isEditable, getWidgetTitle }: FieldsCardPr
   const hasFailed = read.status === 'error' || read.status === 'timeout';
   const canChange = isEditable && !isOffline;
 
-  function describeProfile({ name, type, min, max, distinctCount, blankCount }: FieldProfile): string {
+  function describeProfile({
+    name,
+    type,
+    min,
+    max,
+    distinctCount,
+    blankCount,
+    isFreeText,
+  }: FieldProfile): string {
     const blanksText = blankCount > 0 ? t('profile.blanks', { count: blankCount }) : t('profile.noBlanks');
-    const countsText = `${t('profile.distinct', { count: distinctCount })} · ${blanksText}`;
+    const valuesText = isFreeText ? t('profile.freeText') : t('profile.distinct', { count: distinctCount });
+    const countsText = `${valuesText} · ${blanksText}`;
     if (min === null) return countsText;
     const rangeText =
       min === max

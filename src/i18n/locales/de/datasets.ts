@@ -111,6 +111,7 @@ export const datasets = {
     distinct_other: '{{count, number}} verschiedene',
     blanks_one: '{{count, number}} leer',
     blanks_other: '{{count, number}} leer',
+    freeText: 'Lange Texte',
     noBlanks: 'keine leer',
     unavailable: 'Die Übersicht der Werte ließ sich nicht laden.',
   },

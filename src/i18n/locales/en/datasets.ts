@@ -110,6 +110,7 @@ export const datasets = {
     distinct_other: '{{count, number}} distinct',
     blanks_one: '{{count, number}} blank',
     blanks_other: '{{count, number}} blanks',
+    freeText: 'Long texts',
     noBlanks: 'no blanks',
     unavailable: 'The summary of values could not be loaded.',
   },

@@ -111,6 +111,7 @@ export const datasets = {
     distinct_other: '{{count, number}} distintos',
     blanks_one: '{{count, number}} vacío',
     blanks_other: '{{count, number}} vacíos',
+    freeText: 'Textos largos',
     noBlanks: 'sin vacíos',
     unavailable: 'No se pudo cargar el resumen de valores.',
   },

@@ -1,0 +1,50 @@
+// What the runs tell of a stored field without its whole column in memory. It describes all rows of the dataset.
+import type { CellValue, DatasetField } from '@core/datasets/fields';
+import { max, sum } from 'd3-array';
+
+import { readCell } from '../../engine/dictionary';
+import { createSharedCache } from '../../memory/shared-cache';
+import { getColumnAddress, type StoredDataset } from '../stored-dataset';
+import { locateRuns } from './manifest';
+import { loadFieldStatistics, loadRunColumn } from './read-runs';
+
+interface FieldTotals {
+  blankCount: number;
+  textLength: number;
+  decodedBytes: number;
+  /** Runs count their distinct values separately, so the field's count is only known to be within these. */
+  distinctCounts: { min: number; max: number };
+}
+
+const totalsCache = createSharedCache<FieldTotals>();
+
+export function loadFieldTotals(dataset: StoredDataset, field: DatasetField): Promise<FieldTotals> {
+  return totalsCache.getOrLoad([dataset.id, dataset.version, field.id].join('/'), async () => {
+    const runs = await loadFieldStatistics(dataset, field);
+    const distinctCounts = runs.map(({ distinctCount }) => distinctCount);
+    return {
+      blankCount: sum(runs, ({ blankCount }) => blankCount),
+      textLength: sum(runs, ({ textLength }) => textLength),
+      decodedBytes: sum(runs, ({ decodedBytes }) => decodedBytes),
+      distinctCounts: { min: max(distinctCounts) ?? 0, max: sum(distinctCounts) },
+    };
+  });
+}
+
+/** The cells at `positions`, in that order. It loads only the runs that hold them, one at a time. */
+export async function readStoredCells(
+  dataset: StoredDataset,
+  field: DatasetField,
+  positions: Int32Array,
+): Promise<CellValue[]> {
+  const cells = new Array<CellValue>(positions.length);
+  for (const { run, firstPosition, endPosition } of locateRuns(dataset.manifest.runs)) {
+    const isInRun = (position: number) => position >= firstPosition && position < endPosition;
+    if (!positions.some(isInRun)) continue;
+    const column = await loadRunColumn(dataset.id, run, getColumnAddress(dataset, field));
+    positions.forEach((position, index) => {
+      if (isInRun(position)) cells[index] = readCell(column, position - firstPosition);
+    });
+  }
+  return cells;
+}

@@ -1,0 +1,37 @@
+import { groupByValue } from '../dictionary';
+import { calculateColumn, getFormulaColumn } from '../formulas/formula-columns';
+import { sortLabelCodesInSteps } from '../label-order';
+import { listRowTerms } from '../metrics/metric';
+import type { RowTerm } from '../metrics/terms';
+import type { Steps } from '../steps';
+import { getColumn, hasType, type Table } from '../table';
+import { getOwnTable } from '../targets/extended-table';
+import type { ShapePlan } from './plan';
+
+/** These sort their measure's values. */
+const HOLISTIC_AGGREGATES: readonly RowTerm['name'][] = ['median', 'percentile', 'distinct'];
+
+function* prepareTerm(table: Table, { name, operands, restrictions }: RowTerm): Steps<void> {
+  const conditions = restrictions.flatMap((restriction) =>
+    restriction.kind === 'where' ? restriction.condition : [],
+  );
+  for (const formula of [...operands, ...conditions]) {
+    if (formula.expression.kind === 'call') yield* calculateColumn(table, formula);
+  }
+  if (operands[0] && HOLISTIC_AGGREGATES.includes(name)) {
+    groupByValue(getFormulaColumn(table, operands[0]));
+    yield;
+  }
+}
+
+/** Builds the slow encodings that a plan reads in steps, so that its `compute` finds them in the cache. */
+export function* prepareEncodings(
+  table: Table,
+  { metrics = [], sortedFields = [] }: ShapePlan<unknown>,
+): Steps<void> {
+  for (const term of metrics.flatMap(({ expression }) => listRowTerms(expression))) {
+    yield* prepareTerm(getOwnTable(table), term);
+  }
+  for (const field of sortedFields)
+    if (hasType(field, 'text')) yield* sortLabelCodesInSteps(getColumn(table, field));
+}
