@@ -13,7 +13,7 @@ import {
   parseIsoDate,
 } from '../time/calendar';
 import { type RelativeRange, resolveRelativeRange } from '../time/relative-range';
-import { areBoundsEqual, type DateBounds, resolveDateBounds } from './date-filters';
+import { areBoundsEqual, type DateBounds, listDateRangeFilters, resolveDateBounds } from './date-filters';
 import type { Filter } from './filters';
 
 /** Stands for the main date in a caller's filter. */
@@ -23,6 +23,13 @@ export type StepDirection = -1 | 1;
 
 export function isPeriodFilter({ field, type = 'date', op, exclude }: Filter): boolean {
   return field === PERIOD_FIELD.name && type === 'date' && op === 'between' && !exclude;
+}
+
+/** A period, or a date range that names one of `mainDateNames`, as those of release 1 do. */
+export function isMainDateRange(filter: Filter, mainDateNames: readonly string[]): boolean {
+  return (
+    isPeriodFilter(filter) || mainDateNames.some((name) => listDateRangeFilters([filter], name).length > 0)
+  );
 }
 
 export function createPeriodFilter(range: RelativeRange | DateBounds): Filter {

@@ -1,8 +1,9 @@
 import type { QueryRequest } from '@core/api/queries';
+import type { ComparisonChoice } from '@core/queries/comparisons';
 import type { Filter } from '@core/queries/filters';
 import type { TimeGrain } from '@core/time/date-time';
 import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
-import type { WidgetDefinition } from '@core/widgets/widgets';
+import { listOptionKeys, type WidgetDefinition } from '@core/widgets/widgets';
 
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import type { ViewSnapshot } from '@/stores/view-state';
@@ -10,17 +11,31 @@ import type { ViewSnapshot } from '@/stores/view-state';
 /** A stored widget has an `id`. One without is an unsaved definition. */
 export type QueryableWidget = WidgetDefinition & { id?: string };
 
+/** What a reader chose for a widget in place of its own options. */
+export interface ReaderOptions {
+  grain?: TimeGrain;
+  comparison?: ComparisonChoice;
+}
+
+export function getReaderOptions(
+  { key }: { key: string },
+  { grains, comparison }: ViewSnapshot,
+): ReaderOptions {
+  return { grain: grains[key], comparison };
+}
+
 /** The request for a widget's first page. */
 export function getWidgetQuery(
   widget: QueryableWidget,
   filters: Filter[],
-  grain?: TimeGrain,
+  { grain, comparison }: ReaderOptions = {},
 ): QueryRequest<'widget'> {
   return {
     kind: 'widget',
     ...(widget.id ? { widgetId: widget.id } : { widget }),
     filters,
     ...(grain && { grain }),
+    ...(comparison && listOptionKeys(widget.type).includes('comparison') && { comparison }),
   };
 }
 
@@ -28,22 +43,22 @@ export function getWidgetQuery(
 export function getWidgetDatasetQuery(
   widget: QueryableWidget,
   filters: Filter[],
-  grain?: TimeGrain,
+  options?: ReaderOptions,
 ): DatasetQuery<'widget'> {
   return {
-    request: getWidgetQuery(widget, filters, grain),
+    request: getWidgetQuery(widget, filters, options),
     datasetIds: widget.datasetId ? [widget.datasetId] : [],
     definition: widget,
   };
 }
 
-/** The queries of all widgets that have a dataset. `grains` is by widget key. */
+/** The queries of all widgets that have a dataset. */
 export function getDashboardQueries(
   widgets: readonly StoredWidget[],
-  { filters, grains }: ViewSnapshot,
+  view: ViewSnapshot,
 ): DatasetQuery<'widget'>[] {
   return widgets
     .filter(isSupported)
     .filter((widget) => widget.datasetId !== null)
-    .map((widget) => getWidgetDatasetQuery(widget, filters, grains[widget.key]));
+    .map((widget) => getWidgetDatasetQuery(widget, view.filters, getReaderOptions(widget, view)));
 }

@@ -127,7 +127,9 @@ export function useDatasetQueries<Kind extends QueryKind>(
 export function usePrefetchedDatasetQueries(queries: DatasetQuery[]): void {
   const reader = useReader();
   usePrefetchedReads(queries.map((query) => toCachedRead(query, reader)));
-  useEffect(() => flushDatasetQueries(), [queries]);
+  useEffect(() => {
+    if (queries.length > 0) flushDatasetQueries();
+  }, [queries]);
 }
 
 /** Runs a request of the `aggregate` function, with the device cache behind it, and keeps the result current. */

@@ -6,6 +6,7 @@ export const COMMON_DATE_PRESETS: readonly DatePresetName[] = [
   'last7Days',
   'last30Days',
   'last90Days',
+  'lastWeek',
   'thisMonth',
   'lastMonth',
   'yearToDate',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { timeGrainSchema } from '@core/time/date-time';
+import { comparisonChoiceSchema } from '@core/queries/comparisons';
 import { filterListSchema } from '@core/queries/filters';
 import { MAX_BOOKMARK_NAME_LENGTH } from '@core/common/limits';
 import { createNameSchema, idSchema, timestampSchema } from '@core/common/primitives';
@@ -8,7 +9,7 @@ import { createNameSchema, idSchema, timestampSchema } from '@core/common/primit
 export const bookmarkNameSchema = createNameSchema(MAX_BOOKMARK_NAME_LENGTH);
 
 /** By widget key. */
-const grainsSchema = z.record(z.string(), timeGrainSchema);
+export const grainsSchema = z.record(z.string(), timeGrainSchema);
 
 /** `bookmarks/{dashboardId}_{userId}_{slot}`. Slots 0–49 let the rules cap the count without a counter. */
 export const bookmarkSchema = z.object({
@@ -27,6 +28,7 @@ export const bookmarkSchema = z.object({
   grains: grainsSchema.default({}),
   /** The grains that each drill set. Absent on bookmarks from before version 2, whose `grains` include them. */
   drillGrains: z.array(grainsSchema).optional(),
+  comparison: comparisonChoiceSchema.optional(),
   createdAt: timestampSchema,
 });
 export type Bookmark = z.infer<typeof bookmarkSchema>;

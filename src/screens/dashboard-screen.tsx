@@ -30,7 +30,7 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
     <Screen
       title={dashboard?.title ?? t('dashboard.title')}
       isScrollable={false}
-      toolbar={dashboard && <DashboardFilterBar dashboardId={dashboardId} />}
+      toolbar={read.data && <DashboardFilterBar content={read.data} />}
       headerAction={
         canEdit && (
           <IconButton

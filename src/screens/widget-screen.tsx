@@ -36,7 +36,7 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
     <Screen
       title={widget ? getWidgetTitle(widget) : t('dashboard.title')}
       isScrollable={false}
-      toolbar={widget && <DashboardFilterBar dashboardId={dashboardId} />}
+      toolbar={read.data && widget && <DashboardFilterBar content={read.data} widgetKey={widgetKey} />}
     >
       <DashboardBoundary read={read} isViewReady={view.isReady}>
         {() =>

@@ -5,6 +5,7 @@ import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
 import { getFirebase } from '@/lib/firebase';
 import { restartListeners } from '@/lib/listeners';
 import { retainGlobalFilterChanges } from '@/stores/global-filter-store';
+import { retainViews } from '@/stores/view-store';
 
 import { removeSharedFiles } from './shared-files';
 
@@ -26,7 +27,9 @@ export function checkAccess(): void {
 
 /** Removes from the device whatever was read under a membership or role that is not in `members`. */
 export async function retainWorkspaceData(userId: string, members: readonly Member[]): Promise<void> {
-  retainGlobalFilterChanges(members.map(({ workspaceId }) => workspaceId));
+  const workspaceIds = members.map(({ workspaceId }) => workspaceId);
+  retainGlobalFilterChanges(workspaceIds);
+  retainViews(workspaceIds);
   const scopes = new Set([getAccountScope(userId), ...members.map(getMemberScope)]);
   const removedCount = await retainCacheScopes((scope) => scopes.has(scope));
   if (removedCount > 0) removeSharedFiles();

@@ -6,6 +6,7 @@ import { getFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
 import { useGlobalFilterStore } from '@/stores/global-filter-store';
 import { type Session, useSessionStore } from '@/stores/session-store';
+import { useViewStore } from '@/stores/view-store';
 
 import { removeSharedFiles } from './shared-files';
 
@@ -24,6 +25,7 @@ function applySession(session: Session | null): void {
 export async function watchSession(): Promise<void> {
   // First, because screens are drawn as soon as the session is known.
   await useGlobalFilterStore.persist.rehydrate();
+  await useViewStore.persist.rehydrate();
   await useSessionStore.persist.rehydrate();
   const { auth } = getFirebase();
   await auth.authStateReady();

@@ -1,3 +1,4 @@
+import type { ComparisonChoice } from '@core/queries/comparisons';
 import type { Filter } from '@core/queries/filters';
 import type { TimeGrain } from '@core/time/date-time';
 
@@ -6,10 +7,11 @@ import { getFilterSignature } from '@/utils/filter-signature';
 /** By widget key. */
 export type Grains = Record<string, TimeGrain>;
 
-/** The filters and grains under which widgets are queried. */
+/** The filters, grains and comparison under which widgets are queried. */
 export interface ViewSnapshot {
   filters: Filter[];
   grains: Grains;
+  comparison?: ComparisonChoice;
 }
 
 interface Drill {
@@ -20,18 +22,21 @@ interface Drill {
 
 /** One user's exploration of one dashboard. The global filter is not part of it. */
 export interface ViewState {
-  /** Set in the dashboard's filter sheet. Their stored scope is `local`. */
+  /** The dashboard's period and the filters of its sheet. Their stored scope is `local`. */
   dashboardFilters: Filter[];
   drills: Drill[];
   grains: Grains;
+  /** Default: each widget's own. */
+  comparison?: ComparisonChoice;
 }
 
 export const EMPTY_VIEW: ViewState = { dashboardFilters: [], drills: [], grains: {} };
 
-export function toViewSnapshot({ dashboardFilters, drills, grains }: ViewState): ViewSnapshot {
+export function toViewSnapshot({ dashboardFilters, drills, grains, comparison }: ViewState): ViewSnapshot {
   return {
     filters: [...dashboardFilters, ...drills.map((drill) => drill.filter)],
     grains: drills.reduce((merged, drill) => ({ ...merged, ...drill.grains }), grains),
+    comparison,
   };
 }
 
@@ -39,7 +44,7 @@ export function toViewSnapshot({ dashboardFilters, drills, grains }: ViewState):
 export function setFilters(view: ViewState, filters: readonly Filter[]): ViewState {
   const currentDrills = new Map(view.drills.map((drill) => [getFilterSignature(drill.filter), drill]));
   return {
-    grains: view.grains,
+    ...view,
     dashboardFilters: filters
       .filter((filter) => filter.scope !== 'drill')
       .map((filter) => ({ ...filter, scope: 'local' })),
@@ -70,7 +75,10 @@ export function addDrills(view: ViewState, filters: readonly Filter[]): ViewStat
 }
 
 /** `view` with its dashboard and drill filters passed through `mapFilters`, which must keep their order. */
-export function mapViewFilters(view: ViewState, mapFilters: (filters: Filter[]) => Filter[]): ViewState {
+export function mapViewFilters<View extends ViewState>(
+  view: View,
+  mapFilters: (filters: Filter[]) => Filter[],
+): View {
   const drillFilters = mapFilters(view.drills.map(({ filter }) => filter));
   return {
     ...view,

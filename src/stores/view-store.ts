@@ -1,19 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { type ReaderView, type StoredViews, storedViewsSchema } from '@/schemas/reader-view';
 
 import { useSessionStore } from './session-store';
-import type { ViewState } from './view-state';
 
-interface ViewStore {
-  /** By dashboard id. Views last for the session, so a dashboard reopens as it was left. */
-  views: Record<string, ViewState>;
+// Persisted, so that a dashboard reopens as it was left, also after a restart.
+export const useViewStore = create<StoredViews>()(
+  persist((): StoredViews => ({ views: {} }), {
+    name: 'dashboard-views',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    merge: (stored, current) => storedViewsSchema.safeParse(stored).data ?? current,
+    skipHydration: true,
+  }),
+);
+
+export function saveView(workspaceId: string, dashboardId: string, view: ReaderView): void {
+  useViewStore.setState(({ views }) => ({ views: { ...views, [dashboardId]: { ...view, workspaceId } } }));
 }
 
-export const useViewStore = create<ViewStore>()(() => ({ views: {} }));
-
-export function saveView(dashboardId: string, view: ViewState): void {
-  useViewStore.setState(({ views }) => ({ views: { ...views, [dashboardId]: view } }));
+/** A filter holds values of the data, so it leaves the device together with the membership. */
+export function retainViews(workspaceIds: readonly string[]): void {
+  useViewStore.setState(({ views }) => ({
+    views: Object.fromEntries(
+      Object.entries(views).filter(([, view]) => workspaceIds.includes(view.workspaceId)),
+    ),
+  }));
 }
 
 useSessionStore.subscribe((current, previous) => {
-  if (current.session?.userId !== previous.session?.userId) useViewStore.setState({ views: {} });
+  if (previous.session && current.session?.userId !== previous.session.userId) retainViews([]);
 });

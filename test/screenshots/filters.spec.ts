@@ -102,8 +102,7 @@ test('global filter', async ({ page, team }) => {
   });
   await openApp(page, team.viewer);
 
-  await page.getByRole('button', { name: /^Date range/ }).tap();
-  await page.getByRole('radio', { name: 'Order date' }).tap();
+  await page.getByRole('button', { name: /^Period: / }).tap();
   await captureScreen(page, 'filters-global-dates');
   await page.getByRole('radio', { name: /^Last 90 days/ }).tap();
 

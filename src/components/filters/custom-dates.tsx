@@ -12,7 +12,11 @@ import { spacing } from '@/theme/tokens';
 import { createRangeSelection, getRangeBounds, isReversedRange, type SelectionProps } from './selections';
 
 /** A first and a last day, either of which may stay open. */
-export function CustomDates({ facet, selection, onChange }: SelectionProps & { facet: DateFacet }) {
+export function CustomDates({
+  facet,
+  selection,
+  onChange,
+}: SelectionProps & { facet: Pick<DateFacet, 'name' | 'type' | 'extent'> }) {
   const { t } = useTranslation('filters');
   const { formatDateRange } = useFormatters();
   const [from = null, to = null] = getRangeBounds(selection).map((bound) =>

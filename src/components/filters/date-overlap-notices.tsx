@@ -3,6 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { hasNoDays, listDateOverlaps } from '@core/queries/date-filters';
 import type { Filter } from '@core/queries/filters';
+import { isMainDateRange, PERIOD_FIELD } from '@core/queries/period-filters';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -16,18 +17,29 @@ import { isValidSelection } from './selections';
 interface DateOverlapNoticesProps {
   /** Of every scope. */
   filters: readonly Filter[];
+  /** A range on one of these overlaps a period too. */
+  mainDateNames?: readonly string[];
   onRemove: (globalFilter: Filter) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Names the days that remain where a global date range cuts the dashboard's own, and offers to remove it. */
-export function DateOverlapNotices({ filters, onRemove, style }: DateOverlapNoticesProps) {
+export function DateOverlapNotices({
+  filters,
+  mainDateNames = [],
+  onRemove,
+  style,
+}: DateOverlapNoticesProps) {
   const styles = useStyles();
   const { t } = useTranslation(['filters', 'common']);
   const { calendar } = useWorkspace();
   const { describeCondition, describeDateBounds } = useFilterDescriber();
 
-  return listDateOverlaps(filters.filter(isValidSelection), calendar).map(
+  const unifiedFilters = filters.map((filter) =>
+    isMainDateRange(filter, mainDateNames) ? { ...filter, field: PERIOD_FIELD.name } : filter,
+  );
+
+  return listDateOverlaps(unifiedFilters.filter(isValidSelection), calendar).map(
     ({ globalFilter, bounds }, index) => (
       <View key={index} style={[styles.notice, style]}>
         <Text role="status" variant="caption" weight="medium" tone="warning" style={styles.message}>
@@ -41,7 +53,7 @@ export function DateOverlapNotices({ filters, onRemove, style }: DateOverlapNoti
           size="small"
           label={t('common:remove')}
           accessibilityLabel={t('dates.overlap.remove')}
-          onPress={() => onRemove(globalFilter)}
+          onPress={() => onRemove(filters[unifiedFilters.indexOf(globalFilter)]!)}
         />
       </View>
     ),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DateFacet } from '@core/api/facets';
 import { DATE_PRESET_NAMES } from '@core/time/date-presets';
 import type { Filter } from '@core/queries/filters';
-import { type RelativeRange, resolveRelativeRange } from '@core/time/relative-range';
+import { resolveRelativeRange } from '@core/time/relative-range';
 
 import { ListRows } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -13,7 +13,7 @@ import { useWorkspace } from '@/contexts/workspace-context';
 import { CustomDates } from './custom-dates';
 import { DatePresetList } from './date-preset-list';
 import { findDatePreset } from '@/i18n/date-preset-names';
-import { LastPeriods } from './last-periods';
+import { DEFAULT_LAST_PERIODS, LastPeriods } from './last-periods';
 import {
   createRangeSelection,
   createRelativeSelection,
@@ -22,7 +22,6 @@ import {
 } from './selections';
 
 const MODES = ['preset', 'lastPeriods', 'custom'] as const;
-const DEFAULT_LAST_PERIODS: RelativeRange = { unit: 'month', count: 3, end: 'previous-period' };
 
 type Mode = (typeof MODES)[number];
 

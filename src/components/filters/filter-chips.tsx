@@ -2,8 +2,8 @@ import IconCornerDownRight from '@tabler/icons-react-native/IconCornerDownRight'
 import IconWorld from '@tabler/icons-react-native/IconWorld';
 import { useTranslation } from 'react-i18next';
 
-import { getFieldKey } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
+import { isPeriodFilter } from '@core/queries/period-filters';
 
 import { Chip } from '@/components/ui/chip';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
@@ -21,15 +21,13 @@ interface FilterChipsProps {
 export function FilterChips({ filters, onPress, onRemove }: FilterChipsProps) {
   const { t } = useTranslation('filters');
   const { describeCondition, describeFilter } = useFilterDescriber();
-  const dateFilters = filters.filter((filter) => filter.type === 'date');
-  const hasOneDateField = new Set(dateFilters.map((filter) => getFieldKey(filter.field))).size === 1;
 
   return filters.map((filter, index) => (
     <Chip
       key={index}
       isSelected
       icon={SCOPE_ICONS[getFilterScope(filter)]}
-      label={filter.relative && hasOneDateField ? describeCondition(filter) : describeFilter(filter)}
+      label={isPeriodFilter(filter) ? describeCondition(filter) : describeFilter(filter)}
       accessibilityLabel={t(`chip.${getFilterScope(filter)}`, { filter: describeFilter(filter) })}
       onPress={
         onPress &&

@@ -51,12 +51,20 @@ function ValueMenu({ field, query, selection, onChange, onSearch }: ValueMenuPro
 interface GlobalValueChipProps extends ValueMenuProps {
   isOpen: boolean;
   onOpenChange: (isOpen: boolean) => void;
+  /** The chip stays without a selection, so it has nothing to remove then. */
+  isPinned?: boolean;
 }
 
-/** A text field of the portal's global filter. Each tick in its pop-up applies at once. */
-export function GlobalValueChip({ isOpen, onOpenChange, ...menuProps }: GlobalValueChipProps) {
+/** A text field of the global filter, or pinned to a dashboard. Each tick in its pop-up applies at once. */
+export function GlobalValueChip({
+  isOpen,
+  onOpenChange,
+  isPinned = false,
+  ...menuProps
+}: GlobalValueChipProps) {
   const describeFilter = useFilterDescription();
   const { field, selection, onChange } = menuProps;
+  const isRemovable = selection !== undefined || !isPinned;
   return (
     <Popover
       width={300}
@@ -72,9 +80,8 @@ export function GlobalValueChip({ isOpen, onOpenChange, ...menuProps }: GlobalVa
           onPress={() => {
             onOpenChange(true);
           }}
-          onRemove={() => {
-            onChange(undefined);
-          }}
+          hasChevron={!isRemovable}
+          onRemove={isRemovable ? () => onChange(undefined) : undefined}
         />
       }
     >

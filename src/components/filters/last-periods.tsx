@@ -13,6 +13,8 @@ import { NumberInput } from './number-input';
 import { createRelativeSelection } from './selections';
 import { useResolvedDates } from './use-resolved-dates';
 
+export const DEFAULT_LAST_PERIODS: RelativeRange = { unit: 'month', count: 3, end: 'previous-period' };
+
 interface LastPeriodsProps {
   field: Field;
   range: RelativeRange;

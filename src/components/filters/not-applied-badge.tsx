@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getFieldKey } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
+import { PERIOD_FIELD } from '@core/queries/period-filters';
 import { hasPermission } from '@core/workspaces/permissions';
 
 import { Badge } from '@/components/ui/badge';
@@ -21,7 +22,7 @@ interface NotAppliedBadgeProps {
 }
 
 function SkippedFilters({ notApplied, filters }: NotAppliedBadgeProps) {
-  const { t } = useTranslation('filters');
+  const { t } = useTranslation(['filters', 'period']);
   const describeFilter = useFilterDescription();
   // A viewer is not told whether a field is absent or only closed to viewers.
   const reason = hasPermission(useWorkspace().role, 'build') ? 'missingField' : 'closedField';
@@ -36,7 +37,7 @@ function SkippedFilters({ notApplied, filters }: NotAppliedBadgeProps) {
           </Text>
         ))}
       <Text variant="small" tone="muted">
-        {t(`notApplied.${reason}`, { field })}
+        {field === PERIOD_FIELD.name ? t('period:notApplied') : t(`notApplied.${reason}`, { field })}
       </Text>
     </View>
   ));

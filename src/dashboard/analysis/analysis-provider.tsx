@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
 import type { Filter } from '@core/queries/filters';
+import type { ResultHeader } from '@core/queries/results';
 import { hasPermission } from '@core/workspaces/permissions';
 
 import { playHaptic } from '@/lib/haptics';
@@ -22,8 +23,8 @@ import { useSheetState } from '@/hooks/use-sheet-state';
 
 interface AnalysisProviderProps {
   dashboardId: string;
-  /** Adds drill filters to the dashboard view. */
-  onDrill: (filters: Filter[]) => void;
+  /** Adds drill filters to the dashboard view. They select a part of `result`. */
+  onDrill: (filters: Filter[], result: ResultHeader) => void;
   children: ReactNode;
 }
 
@@ -45,12 +46,12 @@ export function AnalysisProvider({ dashboardId, onDrill, children }: AnalysisPro
     [change.open, breakdown.open, showRows, share.open],
   );
 
-  function drillDown(filters: Filter[]) {
+  const createDrillHandler = (result: ResultHeader) => (filters: Filter[]) => {
     playHaptic('medium');
     change.control.onClose();
     breakdown.control.onClose();
-    onDrill(filters);
-  }
+    onDrill(filters, result);
+  };
 
   return (
     <WidgetActionsContext value={actions}>
@@ -60,7 +61,7 @@ export function AnalysisProvider({ dashboardId, onDrill, children }: AnalysisPro
           key={`change-${change.key}`}
           {...change.control}
           selection={change.subject}
-          onDrill={drillDown}
+          onDrill={createDrillHandler(change.subject.result)}
           onShowRows={showRows}
         />
       )}
@@ -70,7 +71,7 @@ export function AnalysisProvider({ dashboardId, onDrill, children }: AnalysisPro
           {...breakdown.control}
           dashboardId={dashboardId}
           selection={breakdown.subject}
-          onDrill={drillDown}
+          onDrill={createDrillHandler(breakdown.subject.result)}
           onShowRows={showRows}
         />
       )}

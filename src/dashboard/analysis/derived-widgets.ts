@@ -20,10 +20,12 @@ export function getPlainMeasure(widget: WidgetDefinition): MeasureDefinition {
   };
 }
 
-/** An unsaved KPI of the widget's plain measure under its own filters. */
+/** An unsaved KPI of the widget's plain measure under its own filters and window. */
 export function createTotalWidget(widget: WidgetDefinition): WidgetDefinition {
   const { datasetId, localFilters } = widget;
-  return widgetDefinitionSchema.parse({ ...getPlainMeasure(widget), type: 'kpi', datasetId, localFilters });
+  const measure = getPlainMeasure(widget);
+  const options = { ...measure.options, window: widget.options.window };
+  return widgetDefinitionSchema.parse({ ...measure, type: 'kpi', datasetId, localFilters, options });
 }
 
 export function getDatasetIds({ datasetId }: WidgetDefinition): string[] {

@@ -10,13 +10,12 @@ import type { Bookmark } from '@/schemas/bookmarks';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
-import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useIsViewAvailable } from '@/hooks/use-offline-availability';
 import { iconSize } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-import { listSavedFilters } from './saved-view';
+import { useViewDescription } from './use-view-description';
 
 interface BookmarkRowProps {
   bookmark: Bookmark;
@@ -31,7 +30,7 @@ interface BookmarkRowProps {
 export function BookmarkRow({ bookmark, isActive, queries, onApply, onRename, onDelete }: BookmarkRowProps) {
   const { t } = useTranslation('filters');
   const { colors } = useTheme();
-  const { describeFilterList } = useFilterDescriber();
+  const describeView = useViewDescription();
   const isAvailable = useIsViewAvailable(queries);
   const actionProps = { color: colors.mutedText, isDisabled: useIsOffline() };
   const { name } = bookmark;
@@ -39,9 +38,7 @@ export function BookmarkRow({ bookmark, isActive, queries, onApply, onRename, on
   return (
     <ListRow
       title={name}
-      subtitle={
-        isAvailable ? describeFilterList(listSavedFilters(bookmark)) : t('bookmarks.unavailableOffline')
-      }
+      subtitle={isAvailable ? describeView(bookmark) : t('bookmarks.unavailableOffline')}
       icon={isActive ? undefined : IconBookmark}
       leading={isActive && <IconBookmarkFilled size={iconSize.list} color={colors.brandText} />}
       isSelected={isActive}

@@ -14,13 +14,12 @@ import { Sheet } from '@/components/ui/sheet';
 import type { Bookmarks } from './use-bookmarks';
 import type { DashboardView } from '../view/use-dashboard-view';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 
 import { BookmarkNameForm } from './bookmark-name-form';
 import { BookmarkRow } from './bookmark-row';
-import { listSavedFilters } from './saved-view';
+import { useViewDescription } from './use-view-description';
 
 interface BookmarkSheetProps {
   isOpen: boolean;
@@ -32,7 +31,7 @@ interface BookmarkSheetProps {
 /** Lists, applies and edits the user's bookmarks over the dashboard that they belong to. */
 export function BookmarkSheet({ isOpen, onClose, bookmarks, view }: BookmarkSheetProps) {
   const { t } = useTranslation(['filters', 'common']);
-  const { describeFilterList } = useFilterDescriber();
+  const describeView = useViewDescription();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const [renamedBookmark, setRenamedBookmark] = useState<Bookmark | null>(null);
@@ -44,7 +43,7 @@ export function BookmarkSheet({ isOpen, onClose, bookmarks, view }: BookmarkShee
     if (isOffline) return t('bookmarks.offline');
     if (isFull)
       return getErrorMessage(new DomainError('tooManyBookmarks', { limit: MAX_BOOKMARKS_PER_DASHBOARD }));
-    return describeFilterList(listSavedFilters(bookmarks.currentView));
+    return describeView(bookmarks.currentView);
   }
 
   function stopRenaming() {

@@ -1,3 +1,5 @@
+import { isEqual } from 'ohash';
+
 import type { Filter } from '@core/queries/filters';
 
 import type { Bookmark } from '@/schemas/bookmarks';
@@ -12,7 +14,7 @@ import {
 import { getFilterListSignature } from '@/utils/filter-signature';
 
 /** A view in the form in which a bookmark stores it. */
-export type SavedView = Pick<Bookmark, 'globalFilters' | 'filters' | 'grains' | 'drillGrains'>;
+export type SavedView = Pick<Bookmark, 'globalFilters' | 'filters' | 'grains' | 'drillGrains' | 'comparison'>;
 
 /** Leaves out the grains of widgets that are not in `widgetKeys`. */
 export function toSavedView(
@@ -27,11 +29,12 @@ export function toSavedView(
     filters: toViewSnapshot(view).filters,
     grains: pickGrains(view.grains),
     drillGrains: view.drills.map(({ grains }) => pickGrains(grains)),
+    ...(view.comparison && { comparison: view.comparison }),
   };
 }
 
-export function fromSavedView({ filters, grains, drillGrains }: SavedView): ViewState {
-  const view = setFilters(EMPTY_VIEW, filters);
+export function fromSavedView({ filters, grains, drillGrains, comparison }: SavedView): ViewState {
+  const view = setFilters({ ...EMPTY_VIEW, comparison }, filters);
   if (!drillGrains) return setGrains(view, grains);
   const drills = view.drills.map(({ filter }, index) => ({ filter, grains: drillGrains[index] ?? {} }));
   return { ...view, grains, drills };
@@ -41,7 +44,7 @@ export function listSavedFilters({ globalFilters = [], filters }: SavedView): Fi
   return [...globalFilters, ...filters];
 }
 
-/** Whether applying `saved` would leave the filters of `current`, and its grains of `widgetKeys`, unchanged. */
+/** Whether applying `saved` would leave the filters and comparison of `current`, and its grains of `widgetKeys`, unchanged. */
 export function isViewApplied(saved: SavedView, current: SavedView, widgetKeys: readonly string[]): boolean {
   const savedFilters = listSavedFilters({
     ...saved,
@@ -51,6 +54,7 @@ export function isViewApplied(saved: SavedView, current: SavedView, widgetKeys: 
   const currentGrains = toViewSnapshot(fromSavedView(current)).grains;
   return (
     getFilterListSignature(savedFilters) === getFilterListSignature(listSavedFilters(current)) &&
+    isEqual(saved.comparison, current.comparison) &&
     widgetKeys.every((key) => savedGrains[key] === currentGrains[key])
   );
 }

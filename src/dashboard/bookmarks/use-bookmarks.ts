@@ -15,9 +15,8 @@ import { createDocumentId } from '@/lib/firebase';
 import { showToast } from '@/lib/toast';
 import { bookmarkSchema } from '@/schemas/bookmarks';
 import { createBookmark, deleteBookmark, type NewBookmark, renameBookmark } from '@/services/bookmarks';
-import { EMPTY_VIEW } from '@/stores/view-state';
-import { useViewStore } from '@/stores/view-store';
 
+import { useDashboardView } from '../view/use-dashboard-view';
 import { isViewApplied, type SavedView, toSavedView } from './saved-view';
 
 /** A deletion moves another row's button under the finger, where the second tap of a double tap would hit it. */
@@ -40,8 +39,11 @@ export function useBookmarks(dashboardId: string) {
       globalFilters: restoreFilters(saved.globalFilters, renames, portalDatasetIds),
     }),
   });
-  const view = useViewStore(({ views }) => views[dashboardId] ?? EMPTY_VIEW);
-  const currentView = restoreView(toSavedView(view, useGlobalFilters().filters, widgetKeys));
+  const currentView = toSavedView(
+    useDashboardView(dashboardId).state,
+    useGlobalFilters().filters,
+    widgetKeys,
+  );
   const isActive = (bookmark: SavedView) => isViewApplied(bookmark, currentView, widgetKeys);
   const storeBookmark = (bookmark: NewBookmark) => createBookmark(bookmark, read.data ?? []);
 

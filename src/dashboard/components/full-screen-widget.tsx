@@ -13,6 +13,7 @@ import { createThemedStyles } from '@/theme/use-theme';
 
 import { useWidgetControls } from '../hooks/use-widget-controls';
 import { useWidgetRead, type WidgetPage } from '../hooks/use-widget-read';
+import { getReaderOptions } from '../widget-query';
 import { getQueryModule } from '../widgets/widget-modules';
 import { WidgetBody } from './widget-body';
 import { WidgetMenu } from './widget-menu';
@@ -29,7 +30,7 @@ interface FullScreenWidgetProps {
 export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange }: FullScreenWidgetProps) {
   const styles = useStyles();
   const { t } = useTranslation('charts');
-  const read = useWidgetRead(widget, view.filters, view.grains[widget.key], initialPage);
+  const read = useWidgetRead(widget, view.filters, getReaderOptions(widget, view), initialPage);
   const controls = useWidgetControls(view, widget.key);
   const { snapshot } = read;
   const { icon, isTabular, Summary } = getQueryModule(widget);

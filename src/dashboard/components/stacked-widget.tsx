@@ -10,6 +10,7 @@ import type { DashboardView } from '../view/use-dashboard-view';
 import { useWidgetControls } from '../hooks/use-widget-controls';
 import { useWidgetRead, type WidgetRead } from '../hooks/use-widget-read';
 import type { WidgetControls } from '../widget-actions';
+import { getReaderOptions } from '../widget-query';
 import { WIDGET_MODULES } from '../widgets/widget-modules';
 import { Delayed } from './delayed';
 import { UNSUPPORTED_BODY_HEIGHT } from './unsupported-tile';
@@ -48,7 +49,7 @@ function DelayedCard({ read, controls }: { read: WidgetRead; controls: WidgetCon
 
 export function StackedWidget({ widget, view }: { widget: Widget; view: DashboardView }) {
   const navigation = useNavigation();
-  const read = useWidgetRead(widget, view.filters, view.grains[widget.key]);
+  const read = useWidgetRead(widget, view.filters, getReaderOptions(widget, view));
   const viewControls = useWidgetControls(view, widget.key);
   const { dashboardId, key: widgetKey } = widget;
   const { pageIndex, rowSort } = read;

@@ -16,6 +16,7 @@ import type { ResultViewProps, WidgetDisplay } from '../widgets/widget-module';
 import { getQueryModule, WIDGET_MODULES } from '../widgets/widget-modules';
 import { TimeControls } from './time-controls';
 import { MissingResult, NoRows, RefreshFailure } from './widget-states';
+import { WindowCaption } from './window-caption';
 
 interface WidgetBodyProps {
   read: WidgetRead;
@@ -31,7 +32,12 @@ const ResultView = memo(function ResultView(props: Omit<ResultViewProps<WidgetRe
     return <NoRows snapshot={snapshot} onClearFilters={controls?.clearFilters} />;
   }
   const widgetModule = getQueryModule(snapshot.widget);
-  return <widgetModule.View {...props} title={title} accent={widgetModule.accent} />;
+  return (
+    <>
+      {!widgetModule.namesWindow && <WindowCaption result={snapshot.result} />}
+      <widgetModule.View {...props} title={title} accent={widgetModule.accent} />
+    </>
+  );
 });
 
 /** A widget's result, or the state that stands in for it. */

@@ -1,3 +1,5 @@
+import { isEqual } from 'ohash';
+
 import type { ChangeDescription, WidgetPresenter } from '../widget-presenter';
 import { getRangeNames } from './range-names';
 
@@ -32,7 +34,7 @@ export function stateChange(
   const { result, t } = presenter;
   const { comparison } = result;
   const names = getComparedNames(presenter);
-  if (!comparison || !names) return null;
+  if (!comparison || !names || result.comparisonChoice === 'target') return null;
   const { headline, current, previous } = values ?? {
     headline: result.total,
     current: comparison.current.value,
@@ -46,6 +48,18 @@ export function stateChange(
     change,
     baseText: t(comparison.partial && !hasOwnLine ? 'kpi.ranges' : 'kpi.base', names),
   };
+}
+
+/** The change from the year before, which stands under that of `stateChange` and does not repeat its days. */
+export function stateYearChange(presenter: WidgetPresenter): ChangeStatement | null {
+  const { result, t } = presenter;
+  const { comparison, yearComparison } = result;
+  const yearPresenter = { ...presenter, result: { ...result, comparison: yearComparison } };
+  const statement = stateChange(yearPresenter);
+  const names = getComparedNames(yearPresenter);
+  if (!statement || !names || !stateChange(presenter)) return statement;
+  const hasSameDays = isEqual(comparison?.current, yearComparison?.current);
+  return { ...statement, period: null, baseText: t(hasSameDays ? 'kpi.base' : 'kpi.ranges', names) };
 }
 
 /** For a screen reader or a mail: "Dec 2026: 83.8k, −29% vs Nov 2026". */

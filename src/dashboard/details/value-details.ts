@@ -151,7 +151,7 @@ export function describeGroup(
 
 export function describeTotal(presenter: WidgetPresenter, actions: ValueAction[]): ValueDetails {
   const { widget, result, formatters, t } = presenter;
-  const { comparison, target, total, rowCount } = result;
+  const { comparison, yearComparison, target, total, rowCount } = result;
   return {
     title: getMeasureLabel(widget, t),
     valueText: presenter.formatExact(total),
@@ -160,6 +160,14 @@ export function describeTotal(presenter: WidgetPresenter, actions: ValueAction[]
       : comparison?.dayCounts && t('kpi.lengthNote', comparison.dayCounts),
     rows: [
       ...getRangeRows(presenter, comparison?.current.value ?? null, comparison?.previous.value),
+      ...(yearComparison
+        ? [
+            {
+              label: getRangeName(yearComparison.previous, result.today, formatters),
+              valueText: presenter.formatExact(yearComparison.previous.value),
+            },
+          ]
+        : []),
       ...listTargetRows(
         presenter,
         target?.actual ?? null,

@@ -13,6 +13,7 @@ import { createDocumentId } from '@/lib/firebase';
 import { Screen } from '@/components/screen/screen';
 import { spacing } from '@/theme/tokens';
 
+import { DefaultViewField } from './default-view-field';
 import { upsertWidget } from './draft';
 import { EditorFooter } from './editor-footer';
 import { EditorToolbar } from './editor-toolbar';
@@ -52,6 +53,7 @@ export function DashboardEditor({
   const navigation = useNavigation();
   const draft = useDashboardDraft(stored);
   const { widgets, setWidgets } = draft;
+  const datasetIds = [...new Set(widgets.flatMap((widget) => widget.datasetId ?? []))];
   const save = useDraftSave(draft);
   const { discardDialog, releaseGuard } = useDiscardGuard(draft.hasChanges);
   const [proposal, setProposal] = useState({ datasetId: datasetId ?? null, budgetMetric });
@@ -122,6 +124,13 @@ export function DashboardEditor({
           readOnly={save.isSaving}
           enterKeyHint="done"
         />
+        {datasetIds.length > 0 && (
+          <DefaultViewField
+            datasetIds={datasetIds}
+            value={draft.defaultView}
+            onChange={draft.setDefaultView}
+          />
+        )}
         {widgets.length === 0 ? (
           <StartOptions
             draft={draft}
@@ -131,6 +140,7 @@ export function DashboardEditor({
         ) : (
           <SortableWidgets
             widgets={widgets}
+            filters={draft.defaultView.filters}
             scrollRef={scrollRef}
             isCollapsed={isCollapsed}
             onReorder={setWidgets}
@@ -151,6 +161,7 @@ export function DashboardEditor({
         dashboardId={draft.dashboardId}
         widget={sheet.widget}
         usedDatasetId={widgets.flatMap((widget) => widget.datasetId ?? []).at(-1)}
+        defaultFilters={draft.defaultView.filters}
         onSubmit={submitWidget}
         onClose={closeSheet}
       />

@@ -4,16 +4,20 @@ import {
   draftWidgetSchema,
   type StoredDashboard,
 } from '@core/dashboards/dashboard-writes';
+import { type DefaultView, EMPTY_DEFAULT_VIEW } from '@core/dashboards/default-view';
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
 import { getDefinitionHash } from '@core/widgets/widgets';
 import { isEqual } from 'ohash';
 
+import { getFilterListSignature } from '@/utils/filter-signature';
+
 type DraftContent = Omit<DashboardDraft, 'title'>;
 
-export function createDraft(stored: StoredDashboard | null): DashboardDraft {
+export function createDraft(stored: StoredDashboard | null): DashboardDraft & { defaultView: DefaultView } {
   return {
     title: stored?.dashboard.title ?? '',
     viewerFields: stored?.dashboard.viewerFields ?? {},
+    defaultView: stored?.dashboard.defaultView ?? EMPTY_DEFAULT_VIEW,
     widgets:
       stored?.widgets.map((widget) => draftWidgetSchema.parse({ ...widget, key: widget.key || widget.id })) ??
       [],
@@ -28,7 +32,14 @@ export function hasEqualContent(left: DraftContent, right: DraftContent): boolea
       getDefinitionHash(widget),
       widget.datasetId && viewerFields[widget.datasetId],
     ]);
-  return isEqual(getSignature(left), getSignature(right));
+  const getViewSignature = ({ defaultView = EMPTY_DEFAULT_VIEW }: DraftContent) => [
+    getFilterListSignature(defaultView.filters),
+    defaultView.pinnedFields,
+  ];
+  return (
+    isEqual(getSignature(left), getSignature(right)) &&
+    isEqual(getViewSignature(left), getViewSignature(right))
+  );
 }
 
 /** Returns `widgets` itself if the dashboard is full or already holds the widget. */

@@ -1,4 +1,5 @@
 import type { DraftWidget } from '@core/dashboards/dashboard-writes';
+import type { Filter } from '@core/queries/filters';
 import IconDots from '@tabler/icons-react-native/IconDots';
 import IconGripVertical from '@tabler/icons-react-native/IconGripVertical';
 import { memo, useCallback } from 'react';
@@ -20,13 +21,21 @@ import { useWidgetTitle } from '../hooks/use-widget-title';
 import { WIDGET_MODULES } from '../widgets/widget-modules';
 
 interface TileOptions {
+  /** Those of the default view. */
+  filters: Filter[];
   /** Shows only the headers, so that a long dashboard fits on the screen while it is rearranged. */
   isCollapsed: boolean;
   onEdit: (widget: DraftWidget) => void;
   onOpenMenu: (widget: DraftWidget) => void;
 }
 
-function EditableTile({ widget, isCollapsed, onEdit, onOpenMenu }: TileOptions & { widget: DraftWidget }) {
+function EditableTile({
+  widget,
+  filters,
+  isCollapsed,
+  onEdit,
+  onOpenMenu,
+}: TileOptions & { widget: DraftWidget }) {
   const { t } = useTranslation('editor');
   const { colors } = useTheme();
   const title = useWidgetTitle()(widget);
@@ -55,7 +64,7 @@ function EditableTile({ widget, isCollapsed, onEdit, onOpenMenu }: TileOptions &
           bodyStyle={styles.hidden}
         />
       ) : (
-        <WidgetTile definition={widget} isInteractive={false} headerAction={actions} />
+        <WidgetTile definition={widget} filters={filters} isInteractive={false} headerAction={actions} />
       )}
     </Touchable>
   );
@@ -71,6 +80,7 @@ interface SortableWidgetsProps extends TileOptions {
 /** Memoised, so that typing the title does not redraw the charts. */
 export const SortableWidgets = memo(function SortableWidgets({
   widgets,
+  filters,
   scrollRef,
   isCollapsed,
   onReorder,
@@ -79,9 +89,15 @@ export const SortableWidgets = memo(function SortableWidgets({
 }: SortableWidgetsProps) {
   const renderWidget = useCallback(
     ({ item }: { item: DraftWidget }) => (
-      <EditableTile widget={item} isCollapsed={isCollapsed} onEdit={onEdit} onOpenMenu={onOpenMenu} />
+      <EditableTile
+        widget={item}
+        filters={filters}
+        isCollapsed={isCollapsed}
+        onEdit={onEdit}
+        onOpenMenu={onOpenMenu}
+      />
     ),
-    [isCollapsed, onEdit, onOpenMenu],
+    [filters, isCollapsed, onEdit, onOpenMenu],
   );
   return (
     <Sortable.Grid

@@ -20,6 +20,7 @@ export function useDashboardDraft(initial: StoredDashboard | null) {
   const [stored, setStored] = useState(initial);
   const savedDraft = useMemo(() => createDraft(stored), [stored]);
   const [widgets, setWidgets] = useState(savedDraft.widgets);
+  const [defaultView, setDefaultView] = useState(savedDraft.defaultView);
   const [editedViewerFields, setViewerFields] = useState(savedDraft.viewerFields);
   // Publishing stores a list for each dataset whose list the author did not edit.
   const viewerFields = useMemo(
@@ -29,15 +30,15 @@ export function useDashboardDraft(initial: StoredDashboard | null) {
   const titleForm = useForm({ resolver: titleResolver, defaultValues: { title: savedDraft.title } });
   const title = useWatch({ control: titleForm.control, name: 'title' });
   const isContentSaved = useMemo(
-    () => hasEqualContent({ widgets, viewerFields }, savedDraft),
-    [widgets, viewerFields, savedDraft],
+    () => hasEqualContent({ widgets, viewerFields, defaultView }, savedDraft),
+    [widgets, viewerFields, defaultView, savedDraft],
   );
 
   useEffect(() => () => releaseStagedImages(dashboardId), [dashboardId]);
 
   /** Calls `onValid` with the draft, or else shows the title's error and focuses it. */
   function validateDraft(onValid: (draft: DashboardDraft) => void) {
-    void titleForm.handleSubmit((values) => onValid({ ...values, widgets, viewerFields }))();
+    void titleForm.handleSubmit((values) => onValid({ ...values, widgets, viewerFields, defaultView }))();
   }
 
   function resetDraft(latest: StoredDashboard) {
@@ -45,6 +46,7 @@ export function useDashboardDraft(initial: StoredDashboard | null) {
     setStored(latest);
     setWidgets(draft.widgets);
     setViewerFields(draft.viewerFields);
+    setDefaultView(draft.defaultView);
     titleForm.reset({ title: draft.title });
   }
 
@@ -58,12 +60,14 @@ export function useDashboardDraft(initial: StoredDashboard | null) {
     stored,
     widgets,
     viewerFields,
+    defaultView,
     titleControl: titleForm.control,
     isPublished: stored?.dashboard.state === 'published',
     hasChanges: !isContentSaved || title.trim().normalize('NFC') !== savedDraft.title,
     setStored,
     setWidgets,
     setViewerFields,
+    setDefaultView,
     suggestTitle,
     validateDraft,
     resetDraft,

@@ -10,7 +10,7 @@ import { type Freshness, useFreshness } from '@/hooks/use-freshness';
 
 import { createLegendStore } from '../charts/legend-state';
 import type { WidgetSnapshot } from '../widget-actions';
-import { getWidgetQuery, type QueryableWidget } from '../widget-query';
+import { getWidgetQuery, type QueryableWidget, type ReaderOptions } from '../widget-query';
 
 export interface WidgetRead extends Pick<DatasetQueryState<WidgetResult>, 'status' | 'error' | 'isStale'> {
   widget: QueryableWidget;
@@ -34,7 +34,7 @@ export type WidgetPage = Pick<WidgetRead, 'pageIndex' | 'rowSort'>;
 export function useWidgetRead(
   widget: QueryableWidget,
   filters: Filter[],
-  grain?: TimeGrain,
+  { grain, comparison }: ReaderOptions = {},
   initialPage: Partial<WidgetPage> = {},
 ): WidgetRead {
   const [rowSort, setRowSort] = useState(initialPage.rowSort);
@@ -49,7 +49,7 @@ export function useWidgetRead(
 
   const query = useDatasetQuery<'widget'>(
     {
-      ...getWidgetQuery(widget, filters, grain),
+      ...getWidgetQuery(widget, filters, { grain, comparison }),
       ...(pageIndex > 0 && { pageIndex }),
       ...(rowSort && { rowSort }),
     },

@@ -3,16 +3,21 @@ import type { Filter } from '@core/queries/filters';
 import { isSupported } from '@core/widgets/stored-widgets';
 import { hasQuery } from '@core/widgets/widgets';
 
+import { listDefaultFilters } from '../view/view-defaults';
 import { getWidgetDatasetQuery } from '../widget-query';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 
-/** The query behind a card's thumbnail, shared with the dashboard's first tile. Null if that needs no data. */
-export function getCardQuery(
-  { leadWidget, widgetIds }: Dashboard,
-  filters: Filter[],
-): DatasetQuery<'widget'> | null {
+/**
+ * The query behind a card's thumbnail: the first widget in the default view, under `globalFilters`. The dashboard's
+ * first tile shares it. Null if that needs no data.
+ */
+export function getCardQuery(dashboard: Dashboard, globalFilters: Filter[]): DatasetQuery<'widget'> | null {
+  const { leadWidget, widgetIds } = dashboard;
   const [id] = widgetIds;
   if (!id || !leadWidget || !isSupported(leadWidget)) return null;
   if (!hasQuery(leadWidget) || !leadWidget.datasetId) return null;
-  return getWidgetDatasetQuery({ ...leadWidget, id }, filters);
+  return getWidgetDatasetQuery({ ...leadWidget, id }, [
+    ...globalFilters,
+    ...listDefaultFilters(dashboard, globalFilters),
+  ]);
 }

@@ -6,6 +6,7 @@ import { isSupported } from '@core/widgets/stored-widgets';
 import { Text } from '@/components/ui/text';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 
+import { listDefaultFilters } from '../view/view-defaults';
 import { WIDGET_MODULES } from '../widgets/widget-modules';
 import { CardFrame } from './card-frame';
 import { getCardQuery } from './card-query';
@@ -46,7 +47,7 @@ export function DashboardCard({ dashboard }: { dashboard: Dashboard }) {
     <ChartCard
       dashboard={dashboard}
       leadWidget={leadWidget}
-      filters={filters}
+      filters={[...filters, ...listDefaultFilters(dashboard, filters)]}
       query={{ ...query, isEnabled: isReady }}
     />
   );

@@ -1,3 +1,4 @@
+import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
+import { isPeriodFilter } from '@core/queries/period-filters';
 
 import { getCardQuery } from './card-query';
 import { Chip } from '@/components/ui/chip';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useViewGuard } from '@/hooks/use-offline-availability';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
@@ -17,21 +20,23 @@ import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { ChipScroller } from '@/components/filters/chip-scroller';
 import { FilterChips } from '@/components/filters/filter-chips';
 import { FilterSheet } from '@/components/filters/filter-sheet';
-import { GlobalDateChip } from '@/components/filters/global-date-chip';
 import { GlobalValueChip } from '@/components/filters/global-value-chip';
+import { PeriodSheet } from '@/components/filters/period-sheet';
 import { findSelection, isEffective, setSelection } from '@/components/filters/selections';
 import { getFilterPage, type SheetPage } from '@/components/filters/sheet-page';
 
 const BAR_PADDING = 6;
 
-/** The portal's date range and dimension chips, which apply to every dashboard that has their fields. */
+/** The portal's period and dimension chips, which apply to every dashboard that has their fields. */
 export function GlobalFilterBar({ dashboards }: { dashboards: readonly Dashboard[] }) {
-  const { t } = useTranslation('filters');
+  const { t } = useTranslation(['filters', 'period']);
+  const { describeCondition } = useFilterDescriber();
   const { workspaceId } = useWorkspace();
   const { isReady, filters, setFilters } = useGlobalFilters();
   const guardView = useViewGuard();
   const [page, setPage] = useState<SheetPage | null>(null);
   const [openFieldName, setOpenFieldName] = useState<string | null>(null);
+  const [isPeriodOpen, setIsPeriodOpen] = useState(false);
   if (!isReady) return <View style={styles.bar} />;
 
   const target = {
@@ -39,7 +44,8 @@ export function GlobalFilterBar({ dashboards }: { dashboards: readonly Dashboard
     datasetIds: [...new Set(dashboards.flatMap((dashboard) => dashboard.datasetIds))],
   };
   const query = { ...target, filters: [], selections: filters };
-  const dateRange = filters.find((filter) => filter.type === 'date');
+  const period = filters.find(isPeriodFilter);
+  const hasDefaultPeriods = dashboards.some(({ defaultView }) => defaultView.filters.some(isPeriodFilter));
   // A chip outlasts its last value while its pop-up is open, so that another value can be picked.
   const textFieldNames = new Set(filters.filter(({ type }) => type === 'text').map(({ field }) => field));
   if (openFieldName !== null) textFieldNames.add(openFieldName);
@@ -70,15 +76,15 @@ export function GlobalFilterBar({ dashboards }: { dashboards: readonly Dashboard
   return (
     <View role="toolbar" aria-label={t('global.title')} style={styles.bar}>
       <ChipScroller>
-        <GlobalDateChip
-          query={query}
-          selection={dateRange}
-          onChange={(selection) => {
-            replaceFilter(dateRange, selection);
-          }}
-          onOpenSheet={(field) => {
-            setPage({ name: 'field', field });
-          }}
+        <Chip
+          hasChevron
+          icon={IconCalendar}
+          label={period ? describeCondition(period) : t('period:title')}
+          accessibilityLabel={t('period:label', {
+            period: period ? describeCondition(period) : t('period:portalNone'),
+          })}
+          isSelected={period !== undefined}
+          onPress={() => setIsPeriodOpen(true)}
         />
         {[...textFieldNames].sort().map((name) => {
           const field: Field = { name, type: 'text' };
@@ -104,7 +110,7 @@ export function GlobalFilterBar({ dashboards }: { dashboards: readonly Dashboard
           );
         })}
         <FilterChips
-          filters={filters.filter((filter) => filter !== dateRange && filter.type !== 'text')}
+          filters={filters.filter((filter) => filter !== period && filter.type !== 'text')}
           onPress={(filter) => {
             setPage(getFilterPage(filter));
           }}
@@ -119,6 +125,15 @@ export function GlobalFilterBar({ dashboards }: { dashboards: readonly Dashboard
           }}
         />
       </ChipScroller>
+      <PeriodSheet
+        isOpen={isPeriodOpen}
+        onClose={() => setIsPeriodOpen(false)}
+        query={query}
+        notice={hasDefaultPeriods ? t('period:portalNotice') : undefined}
+        emptyLabel={t('period:portalNone')}
+        selection={period}
+        onChange={(selection) => replaceFilter(period, selection)}
+      />
       <FilterSheet
         {...target}
         page={page}

@@ -1,85 +1,163 @@
 import IconFilter from '@tabler/icons-react-native/IconFilter';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Filter } from '@core/queries/filters';
-
-import { BookmarkButton } from '../bookmarks/bookmark-button';
-import { Chip } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
-import { useDashboard } from '@/hooks/use-dashboard';
-import { useDashboardView } from './use-dashboard-view';
-import { spacing } from '@/theme/tokens';
-import { isGlobalFilter } from '@/utils/filter-scope';
+import { isPeriodFilter } from '@core/queries/period-filters';
+import { hasPermission } from '@core/workspaces/permissions';
 
 import { ChipScroller } from '@/components/filters/chip-scroller';
 import { DateOverlapNotices } from '@/components/filters/date-overlap-notices';
 import { FilterChips } from '@/components/filters/filter-chips';
 import { FilterSheet } from '@/components/filters/filter-sheet';
+import { findSelection } from '@/components/filters/selections';
 import { getFilterPage, type SheetPage } from '@/components/filters/sheet-page';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useWorkspace } from '@/contexts/workspace-context';
+import type { DashboardContent } from '@/hooks/use-dashboard';
+import { spacing } from '@/theme/tokens';
 
-/** Everything that narrows a dashboard's numbers, with the buttons for its filter sheet and bookmarks. */
-export function DashboardFilterBar({ dashboardId }: { dashboardId: string }) {
+import { BookmarkButton } from '../bookmarks/bookmark-button';
+import { ComparisonChip } from './comparison-chip';
+import { findChosenPeriod } from './period-changes';
+import { PeriodStepper } from './period-stepper';
+import { PinnedChips } from './pinned-chips';
+import { ResetButton } from './reset-button';
+import { useDashboardView } from './use-dashboard-view';
+import { usePeriodData } from './use-period-data';
+import { isOpenToViewers } from './view-defaults';
+
+/** From this window width, divided by the text scale, the period and the chips share a row. */
+const MIN_SINGLE_ROW_WIDTH = 660;
+
+interface DashboardFilterBarProps {
+  content: DashboardContent;
+  /** The one widget that the screen shows. Default: all. */
+  widgetKey?: string;
+}
+
+/** A dashboard's period, filters and comparison, with the buttons for its filter sheet and bookmarks. */
+export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarProps) {
   const { t } = useTranslation('filters');
+  const { dashboard } = content;
+  const { id: dashboardId, datasetIds } = dashboard;
   const view = useDashboardView(dashboardId);
-  const datasetIds = useDashboard(dashboardId).data?.dashboard.datasetIds ?? [];
+  const canBuild = hasPermission(useWorkspace().role, 'build');
+  const { width, fontScale } = useWindowDimensions();
   const [page, setPage] = useState<SheetPage | null>(null);
+  const shownWidgets = useMemo(
+    () => content.widgets.filter(({ key }) => key === (widgetKey ?? key)),
+    [content, widgetKey],
+  );
+  const { hasDates, mainDateNames } = usePeriodData(shownWidgets, view);
+
   const { filters } = view;
+  const target = { source: { dashboardId }, datasetIds };
+  const canFilterBy = (fieldName: string) => canBuild || isOpenToViewers(dashboard, fieldName);
+  const pinnedFields = dashboard.defaultView.pinnedFields.filter(({ name }) => canFilterBy(name));
+  const selections = filters.filter(({ scope }) => scope === 'local');
+  const filtersWithControl = [
+    findChosenPeriod(filters),
+    ...pinnedFields.map((field) => findSelection(selections, field)),
+  ];
+  const hasStepper = hasDates || filters.some(isPeriodFilter);
+  const hasTwoRows = hasStepper && width / fontScale < MIN_SINGLE_ROW_WIDTH;
 
   function removeFilter(removed: Filter) {
     view.replaceFilters(filters.filter((filter) => filter !== removed));
   }
 
+  function editFilter(filter: Filter) {
+    setPage(
+      filter.scope === 'local' && canFilterBy(filter.field) ? getFilterPage(filter) : { name: 'overview' },
+    );
+  }
+
+  const chips = (
+    <>
+      <ChipScroller isPinnedToEnd={filters.at(-1)?.scope === 'drill'}>
+        {!hasStepper && filters.length + pinnedFields.length === 0 && (
+          <Text variant="small" tone="muted">
+            {t('none')}
+          </Text>
+        )}
+        <PinnedChips
+          fields={pinnedFields}
+          target={target}
+          filters={filters}
+          onChange={view.replaceFilters}
+          onOpenPage={setPage}
+        />
+        <FilterChips
+          filters={filters.filter((filter) => !filtersWithControl.includes(filter))}
+          onPress={editFilter}
+          onRemove={removeFilter}
+        />
+        {(hasDates || view.comparison !== undefined) && (
+          <ComparisonChip choice={view.comparison} onChange={view.setComparison} />
+        )}
+      </ChipScroller>
+      <ResetButton view={view} content={content} />
+    </>
+  );
+
   return (
     <>
-      <View role="toolbar" aria-label={t('title')} style={styles.bar}>
-        <ChipScroller isPinnedToEnd={filters.at(-1)?.scope === 'drill'}>
-          {view.isReady && filters.length === 0 && (
-            <Text variant="small" tone="muted">
-              {t('none')}
-            </Text>
+      <View
+        role="toolbar"
+        aria-label={t('title')}
+        style={[styles.bar, hasTwoRows && styles.tallBar, !view.isReady && styles.pending]}
+      >
+        <View style={styles.row}>
+          {hasStepper && (
+            <PeriodStepper
+              view={view}
+              mainDateNames={mainDateNames}
+              target={target}
+              style={hasTwoRows ? styles.wideStepper : styles.stepper}
+            />
           )}
-          <FilterChips
-            filters={filters}
-            onPress={(filter) => {
-              setPage(filter.scope === 'local' ? getFilterPage(filter) : { name: 'overview' });
-            }}
-            onRemove={removeFilter}
+          {!hasTwoRows && chips}
+          <IconButton
+            variant="outline"
+            icon={IconFilter}
+            label={t('title')}
+            count={filters.filter((filter) => filter !== findChosenPeriod(filters)).length}
+            isDisabled={!view.isReady}
+            onPress={() => setPage({ name: 'overview' })}
           />
-          {filters.filter((filter) => !isGlobalFilter(filter)).length > 1 && (
-            <Chip label={t('clearFilters')} onPress={view.clearFilters} />
-          )}
-        </ChipScroller>
-        <IconButton
-          variant="outline"
-          icon={IconFilter}
-          label={t('title')}
-          count={filters.length}
-          isDisabled={!view.isReady}
-          onPress={() => {
-            setPage({ name: 'overview' });
-          }}
-        />
-        <BookmarkButton dashboardId={dashboardId} view={view} />
+          <BookmarkButton dashboardId={dashboardId} view={view} />
+        </View>
+        {hasTwoRows && <View style={styles.row}>{chips}</View>}
         <FilterSheet
+          {...target}
           page={page}
           onPageChange={setPage}
-          source={{ dashboardId }}
-          datasetIds={datasetIds}
           filters={filters}
           scope="local"
           onApply={view.replaceFilters}
           getQueries={view.getFilterQueries}
         />
       </View>
-      <DateOverlapNotices filters={filters} onRemove={removeFilter} style={styles.overlap} />
+      <DateOverlapNotices
+        filters={filters}
+        mainDateNames={mainDateNames}
+        onRemove={removeFilter}
+        style={styles.overlap}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 6, paddingRight: 14 },
+  bar: { paddingVertical: 6, paddingRight: 14 },
+  tallBar: { paddingBottom: 0 },
+  // Until the global filter is known, the period may be another, and a change would overwrite that filter.
+  pending: { opacity: 0.5, pointerEvents: 'none' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stepper: { width: 260, marginLeft: spacing.lg },
+  wideStepper: { flex: 1, marginLeft: spacing.lg, marginRight: spacing.xxs },
   overlap: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
 });

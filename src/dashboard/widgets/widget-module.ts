@@ -91,6 +91,8 @@ interface BaseModule {
   typicalHeight: number;
   /** Shares a row with a neighbour that has this too. Its header has no room for the menu, so its view offers it. */
   isHalfWidth?: boolean;
+  /** Its view names the dates of `options.window`, so the tile does not. */
+  namesWindow?: boolean;
   /** The title of a widget that has none. Default: the type's name. */
   getDefaultTitle?: (definition: WidgetDefinition, t: TFunction<'charts'>) => string;
 }

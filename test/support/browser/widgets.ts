@@ -2,11 +2,16 @@ import { createDashboard, createDataset, createWidgetDefinition } from '../conte
 import { openApp } from './sign-in';
 
 /** Publishes `widgets` (overrides of `createWidgetDefinition`) over a new dataset, and opens them as `user`. */
-export async function openDashboard(page, team, { dataset, widgets = [{}], user = team.viewer } = {}) {
+export async function openDashboard(
+  page,
+  team,
+  { dataset, widgets = [{}], user = team.viewer, defaultView } = {},
+) {
   const datasetId = await createDataset(team.analyst, team.workspaceId, dataset);
   const { dashboardId } = await createDashboard(team.analyst, team.workspaceId, {
     title: 'Revenue overview',
     widgets: widgets.map((widget) => createWidgetDefinition(datasetId, widget)),
+    defaultView: defaultView?.(datasetId),
   });
   await openApp(page, user, { path: `/dashboards/${dashboardId}` });
   return { datasetId, dashboardId };

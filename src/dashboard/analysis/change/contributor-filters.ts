@@ -3,7 +3,9 @@ import { getFieldKey } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 import { mapFilterMetric } from '@core/queries/metric-filters';
 import { getGroupFilters } from '@/utils/group-filters';
+import { isPeriodFilter } from '@core/queries/period-filters';
 import type { Group } from '@core/queries/results';
+import { mergeOptions } from '@core/widgets/widgets';
 
 import type { WidgetSnapshot } from '@/dashboard/widget-actions';
 
@@ -42,18 +44,21 @@ function narrowMetricFilters(filters: readonly Filter[], dateRanges: readonly Fi
  */
 export function getChangeRowScope(
   { widget, filters }: Pick<WidgetSnapshot, 'widget' | 'filters'>,
-  change: Pick<ChangeResult, 'dateField' | 'previous' | 'current'>,
+  change: Pick<ChangeResult, 'dateField' | 'periodField' | 'previous' | 'current'>,
   periodNames: Record<(typeof PERIODS)[number], string>,
   contributorFilters: readonly Filter[],
 ): RowScope {
   const isRetained = ({ field, op, exclude }: Filter) =>
     op !== 'between' || exclude === true || getFieldKey(field) !== getFieldKey(change.dateField);
-  const viewRanges = filters.filter((filter) => !isRetained(filter) && filter.scope !== 'drill');
+  const isOnMainDate = change.dateField === change.periodField;
+  const undatedWidget = isOnMainDate ? mergeOptions(widget, { window: undefined }) : widget;
+  const viewFilters = filters.map((filter) => (isOnMainDate && isPeriodFilter(filter) ? { ...filter, field: change.dateField } : filter));
+  const viewRanges = viewFilters.filter((filter) => !isRetained(filter) && filter.scope !== 'drill');
   const ownRanges = [...viewRanges, ...widget.localFilters.filter((filter) => !isRetained(filter))];
   const localFilters = narrowMetricFilters(widget.localFilters.filter(isRetained), ownRanges);
   return {
-    widget: createTotalWidget({ ...widget, localFilters }),
-    filters: [...narrowMetricFilters(filters.filter(isRetained), viewRanges), ...contributorFilters],
+    widget: createTotalWidget({ ...undatedWidget, localFilters }),
+    filters: [...narrowMetricFilters(viewFilters.filter(isRetained), viewRanges), ...contributorFilters],
     periods: PERIODS.map((period) => ({
       name: periodNames[period],
       filter: {

@@ -1,3 +1,4 @@
+import type { Filter } from '@core/queries/filters';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -13,8 +14,14 @@ import { WidgetTile } from '../../components/widget-tile';
 const MIN_WINDOW_HEIGHT_TO_PIN = 780;
 const MAX_PINNED_HEIGHT_RATIO = 0.4;
 
+interface PreviewProps {
+  definition: WidgetDefinition;
+  filters: Filter[];
+  maxHeight: number;
+}
+
 /** Never shrinks, so that the form does not move under the finger each time the preview reloads. */
-function Preview({ definition, maxHeight }: { definition: WidgetDefinition; maxHeight: number }) {
+function Preview({ definition, filters, maxHeight }: PreviewProps) {
   const styles = useStyles();
   const [tallestHeight, setTallestHeight] = useState(0);
   return (
@@ -24,18 +31,19 @@ function Preview({ definition, maxHeight }: { definition: WidgetDefinition; maxH
       }
       style={[styles.preview, { minHeight: Math.min(tallestHeight, maxHeight) }]}
     >
-      <WidgetTile definition={definition} isInteractive={false} />
+      <WidgetTile definition={definition} filters={filters} isInteractive={false} />
     </View>
   );
 }
 
 interface PreviewLayoutProps {
   preview: WidgetDefinition | null;
+  filters: Filter[];
   children: ReactNode;
 }
 
 /** A scrolling form under a live preview, which stays in view while there is room for both. */
-export function PreviewLayout({ preview, children }: PreviewLayoutProps) {
+export function PreviewLayout({ preview, filters, children }: PreviewLayoutProps) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -45,6 +53,7 @@ export function PreviewLayout({ preview, children }: PreviewLayoutProps) {
     <Preview
       key={`${preview.type}:${preview.dimension}`}
       definition={preview}
+      filters={filters}
       maxHeight={maxHeight - 2 * spacing.sm}
     />
   );

@@ -1,3 +1,4 @@
+import type { Filter } from '@core/queries/filters';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import { useNavigation } from '@react-navigation/native';
 import IconLayoutGridAdd from '@tabler/icons-react-native/IconLayoutGridAdd';
@@ -23,6 +24,8 @@ interface WidgetSheetProps {
   widget: WidgetDefinition | null;
   /** A dataset that the dashboard already uses. A new widget starts from it. */
   usedDatasetId?: string;
+  /** The preview is drawn under them. */
+  defaultFilters: Filter[];
   onSubmit: (definition: WidgetDefinition) => void;
   onClose: () => void;
 }
@@ -32,6 +35,7 @@ export function WidgetSheet({
   dashboardId,
   widget,
   usedDatasetId,
+  defaultFilters,
   onSubmit,
   onClose,
 }: WidgetSheetProps) {
@@ -81,7 +85,7 @@ export function WidgetSheet({
             }}
           />
         ) : (
-          <PreviewLayout preview={form.canSubmit ? form.preview : null}>
+          <PreviewLayout preview={form.canSubmit ? form.preview : null} filters={defaultFilters}>
             {form.widgetModule.kind === 'static' ? (
               <StaticFields form={form} sections={form.widgetModule.form} dashboardId={dashboardId} />
             ) : (

@@ -17,6 +17,7 @@ export const KPI_MODULE = defineQueryModule<ChartResult>({
   sketch: { fill: 'M2 2H46V20H2ZM20 29H70V35H20Z', stroke: 'M3 37L13 27M6 27H13V34' },
   typicalHeight: 126,
   isHalfWidth: true,
+  namesWindow: true,
   getDefaultTitle: getMeasureLabel,
   View: KpiView,
   Thumbnail: KpiThumbnail,

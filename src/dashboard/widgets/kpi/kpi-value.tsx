@@ -8,9 +8,10 @@ import { spacing } from '@/theme/tokens';
 import { HeadlineValue } from '@/dashboard/charts/headline-value';
 import { Sparkline } from '@/dashboard/charts/sparkline';
 import { ChangeLines } from '@/dashboard/details/change-lines';
-import { formatChangeStatement, stateChange } from '@/dashboard/details/change-statement';
+import { formatChangeStatement, stateChange, stateYearChange } from '@/dashboard/details/change-statement';
 import { DetailsPopover } from '@/dashboard/details/details-popover';
 import { describeTotal } from '@/dashboard/details/value-details';
+import { getWindowName } from '@/dashboard/details/window-name';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import { getTargetCaption } from '../../targets/target-wording';
@@ -30,7 +31,9 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const [isSelected, setIsSelected] = useState(false);
   const progress = getTargetProgress(presenter);
   const targetCaption = progress ? null : getTargetCaption(presenter);
+  const windowName = getWindowName(result, presenter.formatters);
   const statement = stateChange(presenter);
+  const yearStatement = stateYearChange(presenter);
   if (statement?.period && progress?.isForLatestPeriod) statement.period.valueText = progress.valueText;
   const shortText =
     progress && !progress.isForLatestPeriod && !progress.ownPeriodName
@@ -39,7 +42,9 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const valueText = isFullScreen ? presenter.formatExact(total) : shortText;
   const spokenParts = [
     `${title}: ${valueText}`,
+    windowName,
     statement && formatChangeStatement(statement),
+    yearStatement && formatChangeStatement(yearStatement),
     progress?.ownPeriodName && `${progress.ownPeriodName}: ${progress.valueText}`,
     progress?.text,
     ...(progress?.notes ?? []),
@@ -57,8 +62,16 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
         style={styles.kpi}
       >
         <HeadlineValue text={valueText} maxFontSize={isFullScreen ? FULL_SCREEN_FONT_SIZE : undefined} />
+        {windowName && (
+          <ChartText variant="caption" tone="muted">
+            {windowName}
+          </ChartText>
+        )}
         <View style={isTargetFirst && styles.targetFirst}>
-          {statement && <ChangeLines statement={statement} />}
+          <View>
+            {statement && <ChangeLines statement={statement} />}
+            {yearStatement && <ChangeLines statement={yearStatement} />}
+          </View>
           {progress && <KpiTarget progress={progress} />}
         </View>
         {targetCaption && (

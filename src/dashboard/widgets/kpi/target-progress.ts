@@ -1,5 +1,7 @@
 import { isAdditive } from '@core/queries/aggregations';
+import { isDateRangeFilter } from '@core/queries/date-filters';
 
+import { getRangeName } from '../../details/range-names';
 import { isTargetMet } from '../../targets/target-wording';
 import type { WidgetPresenter } from '../../widget-presenter';
 import { getMetricProgress } from './metric-progress';
@@ -22,15 +24,26 @@ export interface TargetProgress {
   paceTarget?: number;
 }
 
-/** The target is for the period that the change describes. Without a comparison it is for the total. */
-export function getTargetProgress(presenter: WidgetPresenter): TargetProgress | null {
+/** The target is for the period that the change describes. If the author compares nothing, it is for the total. */
+function computeProgress(presenter: WidgetPresenter): TargetProgress | null {
   const { widget, result, formatters, t } = presenter;
   const { comparison } = result;
   const { target } = widget.options;
-  const isForLatestPeriod = comparison?.basis === 'latest-month' && comparison.previous.value !== null;
+  const isForLatestPeriod =
+    widget.options.comparison !== 'none' &&
+    comparison?.basis === 'latest-month' &&
+    comparison.previous.value !== null;
   const value = isForLatestPeriod ? comparison.current.value : result.total;
   if (target === undefined) return getMetricProgress(presenter);
-  if (value === null) return null;
+  // The reader's base has no data, so the latest period is unknown, and its target must not judge the total.
+  const lacksLatestPeriod =
+    result.comparisonChoice !== undefined &&
+    result.comparisonChoice !== 'target' &&
+    widget.options.comparison !== 'none' &&
+    result.history !== undefined &&
+    !comparison &&
+    !result.applied.some(isDateRangeFilter);
+  if (value === null || lacksLatestPeriod) return null;
 
   const [valueText, targetText] = presenter.formatApart(value, target);
   const progress = { value, target, isForLatestPeriod, valueText };
@@ -45,4 +58,13 @@ export function getTargetProgress(presenter: WidgetPresenter): TargetProgress | 
     status: isMet ? 'met' : 'missed',
     text: t(isMet ? 'kpi.targetMet' : missedKey, { target: targetText }),
   };
+}
+
+/** The progress as the reader's comparison shows it: not at all, or without the change that names its period. */
+export function getTargetProgress(presenter: WidgetPresenter): TargetProgress | null {
+  const { comparison, comparisonChoice, today } = presenter.result;
+  const progress = comparisonChoice === 'none' ? null : computeProgress(presenter);
+  if (comparisonChoice !== 'target' || !comparison || !progress?.isForLatestPeriod) return progress;
+  const ownPeriodName = getRangeName(comparison.current, today, presenter.formatters);
+  return { ...progress, isForLatestPeriod: false, ownPeriodName };
 }

@@ -125,10 +125,8 @@ export const filters = {
   global: {
     title: 'Globaler Filter',
     allDates: 'Gesamter Zeitraum',
-    dateField: 'Datumsfeld',
     add: 'Filter',
     addLabel: 'Globalen Filter hinzufügen',
-    noDateFields: 'Kein veröffentlichtes Dashboard hat ein Datum zum Filtern',
   },
   local: {
     label: 'Lokaler Filter',

@@ -6,7 +6,6 @@ export const period = {
   globalLabel: 'Zeitraum: {{period}}, aus dem Portal',
   globalNotice: 'Dies ist der Zeitraum des Portals. Eine Änderung gilt für alle Dashboards.',
   portalNotice: 'Ist hier kein Zeitraum gewählt, öffnet jedes Dashboard mit seinem Standard.',
-  portalUnset: 'Zeitraum',
   portalNone: 'Kein Zeitraum',
   notApplied: 'Die Daten dieses Widgets haben kein Datum, nach dem Sie filtern können.',
   view: {
@@ -22,7 +21,6 @@ export const period = {
   comparison: {
     title: 'Vergleichen mit',
     chip: 'Vergleich',
-    label: 'Vergleichen mit: {{choice}}',
     against: 'ggü. {{range}}',
     choices: {
       default: 'Standard',

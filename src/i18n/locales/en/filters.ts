@@ -123,10 +123,8 @@ export const filters = {
   global: {
     title: 'Global filter',
     allDates: 'All dates',
-    dateField: 'Date field',
     add: 'Filter',
     addLabel: 'Add global filter',
-    noDateFields: 'No published dashboard has a date to filter by',
   },
   local: {
     label: 'Local filter',

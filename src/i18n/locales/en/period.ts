@@ -6,7 +6,6 @@ export const period = {
   globalLabel: 'Period: {{period}}, from the portal',
   globalNotice: 'This is the portal’s period. A change applies to every dashboard.',
   portalNotice: 'Without a period here, each dashboard opens on its own default.',
-  portalUnset: 'Period',
   portalNone: 'No period',
   notApplied: 'The data behind this widget has no date that you can filter by.',
   view: {
@@ -22,7 +21,6 @@ export const period = {
   comparison: {
     title: 'Compare with',
     chip: 'Compare',
-    label: 'Compare with: {{choice}}',
     against: 'vs {{range}}',
     choices: {
       default: 'Default',

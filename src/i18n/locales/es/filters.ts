@@ -124,10 +124,8 @@ export const filters = {
   global: {
     title: 'Filtro global',
     allDates: 'Todas las fechas',
-    dateField: 'Campo de fecha',
     add: 'Filtro',
     addLabel: 'Añadir filtro global',
-    noDateFields: 'Ningún panel publicado tiene una fecha por la que filtrar',
   },
   local: {
     label: 'Filtro local',

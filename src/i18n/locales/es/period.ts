@@ -6,7 +6,6 @@ export const period = {
   globalLabel: 'Periodo: {{period}}, del portal',
   globalNotice: 'Este es el periodo del portal. Un cambio se aplica a todos los paneles.',
   portalNotice: 'Si aquí no hay periodo, cada panel se abre con el suyo predeterminado.',
-  portalUnset: 'Periodo',
   portalNone: 'Sin periodo',
   notApplied: 'Los datos de este widget no tienen ninguna fecha por la que puedas filtrar.',
   view: {
@@ -22,7 +21,6 @@ export const period = {
   comparison: {
     title: 'Comparar con',
     chip: 'Comparar',
-    label: 'Comparar con: {{choice}}',
     against: 'frente a {{range}}',
     choices: {
       default: 'Predeterminado',

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { areBoundsEqual } from '@core/queries/date-filters';
+
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useWorkspace } from '@/contexts/workspace-context';
+import type { DashboardContent } from '@/hooks/use-dashboard';
+import { radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/use-theme';
+
+import { getReportingPeriod } from './period-changes';
+import type { DashboardView } from './use-dashboard-view';
+import { differsFromDefault } from './view-defaults';
+
+/** Says that the view is not the author's, and returns to it. Absent while it is. */
+export function ResetButton({ view, content }: { view: DashboardView; content: DashboardContent }) {
+  const { t } = useTranslation('period');
+  const styles = useStyles();
+  const { calendar } = useWorkspace();
+  const isOwnView = differsFromDefault(
+    view.state,
+    view.defaultFilters,
+    content.widgets.map(({ key }) => key),
+  );
+  const defaultPeriod = getReportingPeriod(content.dashboard.defaultView.filters, calendar);
+  const period = getReportingPeriod(view.filters, calendar);
+  const isPeriodReplaced = defaultPeriod !== null && !(period && areBoundsEqual(period, defaultPeriod));
+  if (!isOwnView && !isPeriodReplaced) return null;
+
+  return (
+    <Touchable
+      aria-label={t(isOwnView ? 'view.resetLabel' : 'view.useDefaultLabel')}
+      onPress={isOwnView ? view.reset : view.restoreDefaultPeriod}
+      style={styles.button}
+    >
+      <View style={styles.status}>
+        <View style={styles.dot} />
+        <Text variant="micro" tone="muted">
+          {t(isOwnView ? 'view.own' : 'view.portal')}
+        </Text>
+      </View>
+      <Text variant="small" weight="semibold" tone="brand">
+        {t(isOwnView ? 'view.reset' : 'view.useDefault')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: { alignItems: 'flex-end', paddingHorizontal: spacing.xxs },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.warning },
+}));
