@@ -52,7 +52,9 @@ export function getChangeRowScope(
     op !== 'between' || exclude === true || getFieldKey(field) !== getFieldKey(change.dateField);
   const isOnMainDate = change.dateField === change.periodField;
   const undatedWidget = isOnMainDate ? mergeOptions(widget, { window: undefined }) : widget;
-  const viewFilters = filters.map((filter) => (isOnMainDate && isPeriodFilter(filter) ? { ...filter, field: change.dateField } : filter));
+  const viewFilters = filters.map((filter) =>
+    isOnMainDate && isPeriodFilter(filter) ? { ...filter, field: change.dateField } : filter,
+  );
   const viewRanges = viewFilters.filter((filter) => !isRetained(filter) && filter.scope !== 'drill');
   const ownRanges = [...viewRanges, ...widget.localFilters.filter((filter) => !isRetained(filter))];
   const localFilters = narrowMetricFilters(widget.localFilters.filter(isRetained), ownRanges);
