@@ -22,3 +22,10 @@ export type MemberGroup = z.infer<typeof memberGroupSchema>;
 export function isInGroup({ groupIds }: { groupIds: readonly string[] }, groupId: string): boolean {
   return groupId === EVERYONE || groupIds.includes(groupId);
 }
+
+export function countGroupMembers(
+  members: readonly { groupIds: readonly string[] }[],
+  groupId: string,
+): number {
+  return members.filter((member) => isInGroup(member, groupId)).length;
+}

@@ -24,12 +24,13 @@ interface RuledDataset {
 }
 
 /** What row rules hide from a member in the answers on one dataset. */
-export interface Restriction {
+export const restrictionSchema = z.object({
   /** A row is visible if it passes all filters of one list. Null if every row is. */
-  filterLists: Filter[][] | null;
+  filterLists: z.array(rowFilterListSchema).nullable(),
   /** Rows are hidden in a dataset that it looks up or uses as a budget. */
-  hasRestrictedSource: boolean;
-}
+  hasRestrictedSource: z.boolean(),
+});
+export type Restriction = z.infer<typeof restrictionSchema>;
 
 export function hidesRows({ filterLists, hasRestrictedSource }: Restriction): boolean {
   return filterLists !== null || hasRestrictedSource;

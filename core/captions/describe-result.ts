@@ -1,6 +1,5 @@
-// Words what a result covers. It reads nothing but the result, so a screen, a file and a mail say the same.
-import type { TFunction } from 'i18next';
-
+// Words what a result covers. It never reads the request, so a screen, a file and a mail say the same.
+import type { Restriction } from '../access/row-rules';
 import {
   type DateBounds,
   intersectDateBounds,
@@ -10,9 +9,12 @@ import {
 } from '../queries/date-filters';
 import { PERIOD_FIELD } from '../queries/period-filters';
 import type { AppliedFilter, ResultHeader } from '../queries/results';
+import { describeRestriction, type RestrictionWording } from './describe-restriction';
 
 export interface Caption {
-  /** Every filter that applied, date ranges first: "Order date: Jan 3, 2027 · Region: East". */
+  /** The reader's row rules: "East only". */
+  restriction: string | null;
+  /** `restriction`, then every filter that applied, date ranges first: "Order date: Jan 3, 2027 · Region: East". */
   filters: string;
   /** The days that the filters admit: "Jan 3, 2027". Fields are named if there are several. */
   period: string | null;
@@ -21,9 +23,9 @@ export interface Caption {
   dataTime: string;
 }
 
-export interface CaptionWording {
-  t: TFunction<'captions'>;
-  describeFilter: (filter: AppliedFilter) => string;
+export interface CaptionWording extends RestrictionWording {
+  /** The reader's, by dataset id. No result holds them: it equals that of a dataset of only their rows. */
+  restrictions: ReadonlyMap<string, Restriction>;
   describeDateBounds: (bounds: DateBounds) => string;
   /** With its date, since a file is read on other days. */
   formatTimestamp: (epochMs: number) => string;
@@ -52,9 +54,11 @@ export function isOwnPeriodCut({ applied }: ResultHeader): boolean {
 }
 
 export function describeResult(
-  { applied, notApplied, dataUpdatedAt }: ResultHeader,
-  { t, describeFilter, describeDateBounds, formatTimestamp }: CaptionWording,
+  { datasetId, applied, notApplied, dataUpdatedAt }: ResultHeader,
+  wording: CaptionWording,
 ): Caption {
+  const { t, describeFilter, describeDateBounds, formatTimestamp } = wording;
+  const restriction = describeRestriction(wording.restrictions.get(datasetId), wording);
   const periods = listPeriods(applied).map(({ field, bounds }) => ({
     field,
     dates: describeDateBounds(bounds),
@@ -63,7 +67,10 @@ export function describeResult(
   const conditions = applied.filter((filter) => !isDateRangeFilter(filter)).map(describeFilter);
   const skippedNames = notApplied.map((name) => (name === PERIOD_FIELD.name ? t('periodName') : name));
   return {
-    filters: [...namedPeriods, ...new Set(conditions)].join(SEPARATOR) || t('noFilters'),
+    restriction,
+    filters:
+      [...(restriction ? [restriction] : []), ...namedPeriods, ...new Set(conditions)].join(SEPARATOR) ||
+      t('noFilters'),
     period: periods.length > 1 ? namedPeriods.join(SEPARATOR) : (periods[0]?.dates ?? null),
     notApplied: notApplied.length > 0 ? t('notApplied', { fields: skippedNames.join(', ') }) : null,
     dataTime: t('dataTime', { time: formatTimestamp(dataUpdatedAt) }),

@@ -6,7 +6,7 @@ import {
   MAX_WORKSPACE_NAME_LENGTH,
   MIN_WORKSPACE_NAME_LENGTH,
 } from '../common/limits';
-import { roleSchema } from './permissions';
+import { hasPermission, roleSchema } from './permissions';
 import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
 
 export const workspaceNameSchema = createNameSchema(MAX_WORKSPACE_NAME_LENGTH, MIN_WORKSPACE_NAME_LENGTH);
@@ -20,7 +20,7 @@ export const workspaceSchema = z.object({
   createdAt: timestampSchema,
   timeZone: z.string(),
   weekStart: weekStartSchema,
-  /** It has had a group or a row rule, so a list of its dashboards or datasets must filter by access. */
+  /** It has had a group or a row rule. */
   hasAccessLimits: z.boolean().default(false),
   fiscalYearStartMonth: monthSchema.default(JANUARY),
 });
@@ -38,6 +38,11 @@ export const memberSchema = z.object({
   joinedAt: timestampSchema,
 });
 export type Member = z.infer<typeof memberSchema>;
+
+/** Whether firestore.rules refuses the member a list of dashboards or datasets that does not filter by access. */
+export function mustFilterByAccess(workspace: Workspace, member: Member): boolean {
+  return workspace.hasAccessLimits && !hasPermission(member.role, 'administer');
+}
 
 export function getMemberId(workspaceId: string, userId: string): string {
   return `${workspaceId}_${userId}`;

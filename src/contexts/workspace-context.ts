@@ -1,3 +1,4 @@
+import type { MemberSummary } from '@core/api/access';
 import type { Calendar } from '@core/time/calendar';
 import type { Role } from '@core/workspaces/permissions';
 import type { Member, Workspace } from '@core/workspaces/workspaces';
@@ -7,6 +8,9 @@ export interface ActiveWorkspace {
   workspace: Workspace;
   workspaceId: string;
   member: Member;
+  /** The member whose portal is shown in place of the user's own. */
+  viewedMember: MemberSummary | null;
+  /** `viewer` while there is a `viewedMember`, so that nothing is edited in their view. */
   role: Role;
   userId: string;
   calendar: Calendar;

@@ -3,6 +3,7 @@ import { useThrottledCallback } from 'use-debounce';
 
 import { subscribeToAccessChecks } from '@/lib/access-checks';
 import { checkAccess, retainWorkspaceData, verifyAccount } from '@/services/access';
+import { useViewAsStore } from '@/stores/view-as-store';
 
 import type { MembershipsState } from './use-memberships';
 import { useNow } from './use-now';
@@ -34,7 +35,8 @@ export function useAccessMonitor(userId: string | undefined, memberships: Member
     return () => clearInterval(timer);
   }, [hasNoMembership]);
 
+  const viewedUserId = useViewAsStore(({ viewedMember }) => viewedMember?.userId);
   useEffect(() => {
-    if (userId && (members || isExpired)) void retainWorkspaceData(userId, members ?? []);
-  }, [userId, members, isExpired]);
+    if (userId && (members || isExpired)) void retainWorkspaceData(userId, members ?? [], viewedUserId);
+  }, [userId, members, isExpired, viewedUserId]);
 }

@@ -7,8 +7,7 @@ import type { ReadState } from '@/lib/read-state';
 
 import { useLiveQuery } from './use-live-read';
 import { useNow } from './use-now';
-
-const SOURCE = { collection: 'dashboards', schema: dashboardSchema };
+import { usePublishedDashboards } from './use-published-dashboards';
 
 /** The dashboards that the user can open or restore, latest first: all for an admin, else own and published ones. */
 export function useDashboardList(): ReadState<Dashboard[]> {
@@ -16,15 +15,14 @@ export function useDashboardList(): ReadState<Dashboard[]> {
   const nowMs = useNow();
   const isAdmin = hasPermission(role, 'administer');
   const modifiableRead = useLiveQuery({
-    ...SOURCE,
+    collection: 'dashboards',
+    schema: dashboardSchema,
     where: isAdmin ? { workspaceId } : { workspaceId, ownerId: userId },
   });
-  const publishedRead = useLiveQuery(
-    isAdmin ? null : { ...SOURCE, where: { workspaceId, state: 'published' } },
-  );
+  const { data: publishedDashboards = [] } = usePublishedDashboards();
 
   const dashboards = modifiableRead.data
-    ?.concat(publishedRead.data?.filter(({ ownerId }) => ownerId !== userId) ?? [])
+    ?.concat(isAdmin ? [] : publishedDashboards.filter(({ ownerId }) => ownerId !== userId))
     .filter(({ archivedAt }) => archivedAt === null || countDaysUntilPurge(archivedAt, nowMs) > 0)
     .sort((left, right) => right.updatedAt - left.updatedAt);
   return { ...modifiableRead, data: dashboards };

@@ -25,7 +25,7 @@ export function useDashboard(dashboardId: string | undefined): LiveReadState<Das
   const isAvailable = (candidate: Dashboard | null) =>
     candidate?.workspaceId === actor.workspaceId &&
     candidate.state !== 'archived' &&
-    canReadDashboard(actor.member, candidate);
+    canReadDashboard(actor.viewedMember ?? actor.member, candidate);
   const isUnavailable = dashboard !== undefined && !isAvailable(dashboard);
 
   const widgetsRead = useLiveQuery(

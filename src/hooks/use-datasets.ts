@@ -1,22 +1,56 @@
 import { type Dataset, datasetSchema } from '@core/datasets/datasets';
 import { hasPermission } from '@core/workspaces/permissions';
+import { mustFilterByAccess } from '@core/workspaces/workspaces';
 import { useMemo } from 'react';
 
 import { useWorkspace } from '@/contexts/workspace-context';
+import type { Constraints } from '@/services/live-sources';
 
+import { useDatasetQuery } from './use-dataset-query';
+import { useDatasetVersionDocuments } from './use-dataset-versions';
 import { type LiveReadState, useLiveQuery } from './use-live-read';
 
-/** All datasets of the workspace, archived ones too, by name. Empty for a viewer, who may not read them. */
+/** The datasets with row rules that are not among `documents`, as the server describes them to the analyst. */
+function useRestrictedDatasets(documents: readonly Dataset[] | undefined) {
+  const { workspaceId } = useWorkspace();
+  const { data: versions = [] } = useDatasetVersionDocuments(documents && workspaceId);
+  const datasetIds = versions
+    .filter(({ id, hasRowRules }) => hasRowRules && !documents?.some((dataset) => dataset.id === id))
+    .map(({ id }) => id);
+  const isEnabled = datasetIds.length > 0;
+  const read = useDatasetQuery<'datasets'>(
+    { kind: 'datasets', workspaceId, datasetIds },
+    { datasetIds, isEnabled },
+  );
+  return isEnabled ? read : null;
+}
+
+/** The datasets that the user may read, archived ones too, by name. Empty for a viewer. */
 export function useAllDatasets(): LiveReadState<Dataset[]> {
-  const { workspaceId, role } = useWorkspace();
+  const { workspace, workspaceId, member, userId, role } = useWorkspace();
   const canRead = hasPermission(role, 'build');
+  const isFiltered = mustFilterByAccess(workspace, member);
+  const anyOf: Constraints[] | undefined = isFiltered ? [{ rowRules: null }, { ownerId: userId }] : undefined;
   const read = useLiveQuery(
-    canRead ? { collection: 'datasets', where: { workspaceId }, schema: datasetSchema } : null,
+    canRead ? { collection: 'datasets', where: { workspaceId }, anyOf, schema: datasetSchema } : null,
   );
+  const restrictedRead = useRestrictedDatasets(isFiltered ? read.data : undefined);
+  const restricted = restrictedRead?.data?.datasets;
   const datasets = useMemo(
-    () => (canRead ? read.data?.slice().sort((first, second) => first.name.localeCompare(second.name)) : []),
-    [canRead, read.data],
+    () =>
+      canRead
+        ? read.data
+            ?.concat(restricted?.map(({ dataset }) => dataset) ?? [])
+            .sort((first, second) => first.name.localeCompare(second.name))
+        : [],
+    [canRead, read.data, restricted],
   );
+
+  if (restrictedRead && !restricted) {
+    // After a failure, the other datasets can still be used.
+    const { status, error } = restrictedRead;
+    return { ...read, status, error, data: status === 'loading' ? undefined : datasets };
+  }
   return { ...read, data: datasets, status: canRead ? read.status : 'ready' };
 }
 

@@ -6,10 +6,10 @@ import type { Filter } from '@core/queries/filters';
 import { createFilterDescriber } from '@/i18n/filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
 
-export function useFilterDescriber() {
+export function useFilterDescriber(maxNamedValues?: number) {
   const { t } = useTranslation(['filters', 'common']);
   const formatters = useFormatters();
-  return useMemo(() => createFilterDescriber(t, formatters), [t, formatters]);
+  return useMemo(() => createFilterDescriber(t, formatters, maxNamedValues), [t, formatters, maxNamedValues]);
 }
 
 /** Returns a function that words a filter in the user's language, as in "Region: North". */

@@ -29,7 +29,9 @@ export function useLiveRead<Data>(
 ): LiveReadState<Data> {
   const defaultScope = useCacheScope();
   const scope = source?.scope ?? defaultScope;
-  const key = hashKey(source ? [source.collection, 'id' in source ? source.id : source.where] : []);
+  const key = hashKey(
+    source ? [source.collection, 'id' in source ? source.id : [source.where, source.anyOf]] : [],
+  );
   const address = useMemo(() => ({ scope, key }), [scope, key]);
 
   const startListening = useEffectEvent(() => {

@@ -3,7 +3,7 @@ import { MS_PER_DAY } from '@core/time/calendar';
 import { type Member, memberSchema, type Workspace, workspaceSchema } from '@core/workspaces/workspaces';
 
 import { useReportDataAge } from '@/contexts/data-age-context';
-import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
+import { getAccountScope, getRoleScope } from '@/lib/cache/scopes';
 
 import { useIsOffline } from './use-is-offline';
 import { type LiveReadState, useLiveDocument, useLiveRead } from './use-live-read';
@@ -47,7 +47,7 @@ export function useMemberWorkspace(member: Member | undefined): LiveReadState<Wo
           collection: 'workspaces',
           id: member.workspaceId,
           schema: workspaceSchema,
-          scope: getMemberScope(member),
+          scope: getRoleScope(member),
         }
       : null,
   );

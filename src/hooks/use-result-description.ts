@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Caption, type CaptionWording, describeResult } from '@core/captions/describe-result';
 import { MAX_APPLIED_VALUES, type ResultHeader } from '@core/queries/results';
 
+import { useRestrictions } from '@/contexts/restrictions-context';
 import { createFilterDescriber } from '@/i18n/filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
 
@@ -12,9 +13,15 @@ export function useResultDescription(): (result: ResultHeader) => Caption {
   const { t } = useTranslation('captions');
   const { t: translateFilters } = useTranslation(['filters', 'common']);
   const formatters = useFormatters();
+  const restrictions = useRestrictions();
   return useMemo(() => {
     const describer = createFilterDescriber(translateFilters, formatters, MAX_APPLIED_VALUES);
-    const wording: CaptionWording = { t, ...describer, formatTimestamp: formatters.formatTimestamp };
+    const wording: CaptionWording = {
+      t,
+      ...describer,
+      restrictions,
+      formatTimestamp: formatters.formatTimestamp,
+    };
     return (result) => describeResult(result, wording);
-  }, [t, translateFilters, formatters]);
+  }, [t, translateFilters, formatters, restrictions]);
 }

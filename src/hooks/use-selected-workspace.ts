@@ -7,6 +7,7 @@ import type { ActiveWorkspace } from '@/contexts/workspace-context';
 import { getDeviceDay } from '@/i18n/date-formatters';
 import type { ReadState } from '@/lib/read-state';
 import { useSessionStore } from '@/stores/session-store';
+import { useViewAsStore } from '@/stores/view-as-store';
 
 import { useMemberships, useMemberWorkspace } from './use-memberships';
 import { useNow } from './use-now';
@@ -28,9 +29,10 @@ export function useSelectedWorkspace(): ReadState<ActiveWorkspace | null> {
   const workspaceRead = useMemberWorkspace(member);
   const workspace = workspaceRead.data;
 
+  const viewedMember = useViewAsStore((state) => state.viewedMember);
   const now = useNow();
   const today = useMemo(() => workspace && getToday(workspace, now), [workspace, now]);
-  const activeWorkspace = useMemo(() => {
+  const activeWorkspace = useMemo((): ActiveWorkspace | undefined => {
     if (!member || !workspace || typeof today !== 'number') return undefined;
     const { workspaceId, userId, role } = member;
     const { weekStart, fiscalYearStartMonth } = workspace;
@@ -39,10 +41,11 @@ export function useSelectedWorkspace(): ReadState<ActiveWorkspace | null> {
       workspaceId,
       member,
       userId,
-      role,
+      viewedMember,
+      role: viewedMember ? 'viewer' : role,
       calendar: { today, weekStart, fiscalYearStartMonth },
     };
-  }, [member, workspace, today]);
+  }, [member, viewedMember, workspace, today]);
 
   // A workspace that was just created or joined is selected before its membership arrives.
   const isMembershipPending =

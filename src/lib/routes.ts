@@ -24,6 +24,7 @@ export type RouteParams = {
   Editor: { dashboardId?: string; datasetId?: string; budgetMetric?: string; action?: 'publish' } | undefined;
   Datasets: undefined;
   Dataset: { datasetId: string };
+  DatasetAccess: { datasetId: string };
   DatasetCreate: undefined;
   DatasetRows: { datasetId: string; mode: 'add' | 'edit' | 'find' };
   DatasetImport: { datasetId?: string } | undefined;
@@ -50,6 +51,7 @@ export const ROUTE_PERMISSIONS: Record<RouteName, Permission | null> = {
   Editor: 'build',
   Datasets: 'build',
   Dataset: 'build',
+  DatasetAccess: 'build',
   DatasetCreate: 'build',
   DatasetRows: 'build',
   DatasetImport: 'build',

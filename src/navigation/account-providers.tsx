@@ -21,7 +21,7 @@ export function AccountProviders({ session, children }: PropsWithChildren<{ sess
   const memberships = useMemberships(session?.userId);
   const activeWorkspace = useSelectedWorkspace().data ?? null;
   const cacheScope = activeWorkspace
-    ? getMemberScope(activeWorkspace.member)
+    ? getMemberScope(activeWorkspace.member, activeWorkspace.viewedMember?.userId)
     : getAccountScope(session?.userId ?? '');
 
   useConnectionMonitor(session && memberships.phase);

@@ -29,6 +29,7 @@ export function createLinking(): LinkingOptions<RouteParams> {
         DatasetCreate: 'datasets/new',
         DatasetImport: 'datasets/import',
         Dataset: 'datasets/:datasetId',
+        DatasetAccess: 'datasets/:datasetId/access',
         DatasetRows: 'datasets/:datasetId/rows/:mode',
         Members: 'members',
         WorkspaceSettings: 'workspace',

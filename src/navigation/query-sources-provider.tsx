@@ -2,10 +2,13 @@ import { type PropsWithChildren, useEffect, useMemo } from 'react';
 
 import { FieldRenamesContext, NO_RENAMES } from '@/contexts/field-renames-context';
 import { QuerySourcesContext } from '@/contexts/query-sources-context';
+import { RestrictionsContext } from '@/contexts/restrictions-context';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
 import { useThrottledDatasetVersions } from '@/hooks/use-dataset-versions';
 import { usePublishedDashboards } from '@/hooks/use-published-dashboards';
+import { useWithdrawnDashboardCleanup } from '@/hooks/use-withdrawn-dashboards';
 import { useWorkspaceRenames } from '@/hooks/use-workspace-renames';
+import { useWorkspaceRestrictions } from '@/hooks/use-workspace-restrictions';
 import { restartListeners } from '@/lib/listeners';
 
 export function QuerySourcesProvider({ children }: PropsWithChildren) {
@@ -13,6 +16,8 @@ export function QuerySourcesProvider({ children }: PropsWithChildren) {
   const versions = useThrottledDatasetVersions(workspaceId);
   const renames = useWorkspaceRenames(workspaceId);
   const { data: dashboards, status } = usePublishedDashboards();
+  const restrictions = useWorkspaceRestrictions();
+  useWithdrawnDashboardCleanup(dashboards);
   const isLoading = status === 'loading' || !renames;
   const sources = useMemo(
     () => (versions && !isLoading ? { ...versions, publishedDashboards: dashboards ?? [] } : undefined),
@@ -31,7 +36,9 @@ export function QuerySourcesProvider({ children }: PropsWithChildren) {
 
   return (
     <QuerySourcesContext value={sources}>
-      <FieldRenamesContext value={fieldRenames}>{children}</FieldRenamesContext>
+      <FieldRenamesContext value={fieldRenames}>
+        <RestrictionsContext value={restrictions}>{children}</RestrictionsContext>
+      </FieldRenamesContext>
     </QuerySourcesContext>
   );
 }

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AccountScreen } from '@/screens/account-screen';
 import { DashboardScreen } from '@/screens/dashboard-screen';
 import { DashboardsScreen } from '@/screens/dashboards-screen';
+import { DatasetAccessScreen } from '@/screens/dataset-access-screen';
 import { DatasetCreateScreen } from '@/screens/dataset-create-screen';
 import { DatasetImportScreen } from '@/screens/dataset-import-screen';
 import { DatasetRowsScreen } from '@/screens/dataset-rows-screen';
@@ -56,6 +57,7 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Datasets" component={DatasetsScreen} />
           <Stack.Screen name="Dataset" component={DatasetScreen} />
+          <Stack.Screen name="DatasetAccess" component={DatasetAccessScreen} />
           <Stack.Screen name="DatasetCreate" component={DatasetCreateScreen} />
           <Stack.Screen name="DatasetRows" component={DatasetRowsScreen} />
           <Stack.Screen name="DatasetImport" component={DatasetImportScreen} />

@@ -8,6 +8,7 @@ import { hasPermission, type Permission } from '@core/workspaces/permissions';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { showToast } from '@/lib/toast';
+import { useCacheScope } from '@/contexts/cache-scope-context';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
 import { useSelectedWorkspace } from '@/hooks/use-selected-workspace';
 import { selectWorkspace, useSessionStore } from '@/stores/session-store';
@@ -61,9 +62,12 @@ function RoleRefusal() {
 /** Draws a screen only for a member with `permission`, and mounts it afresh in each workspace. */
 export function WorkspaceGuard({ permission, children }: PropsWithChildren<{ permission: Permission }>) {
   const activeWorkspace = useOptionalWorkspace();
+  const cacheScope = useCacheScope();
   if (!activeWorkspace) return <MissingWorkspace />;
   if (!hasPermission(activeWorkspace.role, permission)) return <RoleRefusal />;
-  // A screen that viewers share may hold a sheet of rows, which has to close when the member becomes a viewer.
-  const canBuild = hasPermission(activeWorkspace.role, 'build');
-  return <Fragment key={`${activeWorkspace.workspaceId}/${canBuild}`}>{children}</Fragment>;
+  // A screen that viewers share may hold a sheet of rows, which has to close when the member's access changes.
+  // The other screens may hold unsaved work.
+  return (
+    <Fragment key={permission === 'view' ? cacheScope : activeWorkspace.workspaceId}>{children}</Fragment>
+  );
 }

@@ -1,6 +1,7 @@
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import { useTranslation } from 'react-i18next';
 
+import { AccessCard } from '@/components/access/access-card';
 import { CalculatedFieldsCard } from '@/components/datasets/formulas/calculated-fields-card';
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { DatasetMenu } from '@/components/datasets/detail/dataset-menu';
@@ -20,6 +21,7 @@ import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
+import { isExemptFromRules } from '@core/access/row-rules';
 import { canModify } from '@core/workspaces/permissions';
 
 export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
@@ -54,6 +56,7 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
           >
             <SummaryCard dataset={dataset} isEditable={isEditable} />
             <SizeNotice dataset={dataset} />
+            <AccessCard dataset={dataset} isEditable={isEditable} />
             <MetricsCard
               dataset={dataset}
               isEditable={isEditable}
@@ -67,7 +70,9 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
             <CalculatedFieldsCard dataset={dataset} isEditable={isEditable} getWidgetTitle={getWidgetTitle} />
             <LookupsCard dataset={dataset} isEditable={isEditable} getWidgetTitle={getWidgetTitle} />
             <PreviewCard dataset={dataset} isEditable={isEditable} />
-            <LoadHistoryCard dataset={dataset} isEditable={isEditable} />
+            {isExemptFromRules(actor, dataset) && (
+              <LoadHistoryCard dataset={dataset} isEditable={isEditable} />
+            )}
             {isEditable && <LoaderCard dataset={dataset} />}
           </Screen>
         );

@@ -1,6 +1,7 @@
 import IconUserPlus from '@tabler/icons-react-native/IconUserPlus';
 import { useTranslation } from 'react-i18next';
 
+import { GroupsCard } from '@/components/groups/groups-card';
 import { CreateInviteSheet } from '@/components/members/create-invite-sheet';
 import { InviteList } from '@/components/members/invite-list';
 import { InviteSheet } from '@/components/members/invite-sheet';
@@ -46,6 +47,7 @@ export function MembersScreen() {
           <>
             <OfflineNotice />
             <MemberList members={members} />
+            <GroupsCard members={members} />
             {invites && <InviteList invites={invites} onSelect={showInvite} />}
           </>
         )}

@@ -1,7 +1,7 @@
 import type { Member } from '@core/workspaces/workspaces';
 
-import { retainCacheScopes } from '@/lib/cache/entries';
-import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
+import { removeEntries, retainCacheScopes } from '@/lib/cache/entries';
+import { getAccountScope, getMemberScope, getRoleScope } from '@/lib/cache/scopes';
 import { getFirebase } from '@/lib/firebase';
 import { restartListeners } from '@/lib/listeners';
 import { retainGlobalFilterChanges } from '@/stores/global-filter-store';
@@ -25,12 +25,33 @@ export function checkAccess(): void {
   void verifyAccount();
 }
 
-/** Removes from the device whatever was read under a membership or role that is not in `members`. */
-export async function retainWorkspaceData(userId: string, members: readonly Member[]): Promise<void> {
+/** Removes from the device whatever was read under a membership, role or access that `members` no longer have. */
+export async function retainWorkspaceData(
+  userId: string,
+  members: readonly Member[],
+  viewedUserId?: string,
+): Promise<void> {
   const workspaceIds = members.map(({ workspaceId }) => workspaceId);
   retainGlobalFilterChanges(workspaceIds);
   retainViews(workspaceIds);
-  const scopes = new Set([getAccountScope(userId), ...members.map(getMemberScope)]);
+  const scopes = new Set([
+    getAccountScope(userId),
+    ...members.flatMap((member) => [
+      getRoleScope(member),
+      getMemberScope(member),
+      getMemberScope(member, viewedUserId),
+    ]),
+  ]);
   const removedCount = await retainCacheScopes((scope) => scopes.has(scope));
   if (removedCount > 0) removeSharedFiles();
+}
+
+/** In the cache key of the portal's value lists, which draw on every dashboard. */
+const PORTAL_SOURCE_KEY_PART = '"source":{"workspaceId"';
+
+/** The keys of a dashboard's documents, answers and images all contain its id. */
+export function removeDashboardData(scope: string, dashboardIds: readonly string[]): Promise<void> {
+  return removeEntries(scope, (key) =>
+    [...dashboardIds, PORTAL_SOURCE_KEY_PART].some((part) => key.includes(part)),
+  );
 }

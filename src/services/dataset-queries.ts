@@ -6,6 +6,7 @@ import { hashKey } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
 
 import { callServer } from '@/lib/call-server';
+import { useViewAsStore } from '@/stores/view-as-store';
 
 /** About one frame, which also covers the components that a list mounts in its second layout pass. */
 const BATCH_WINDOW_MS = 16;
@@ -50,11 +51,16 @@ const loader = new DataLoader<QueryRequest, QueryResult, string>(
   },
 );
 
+function addViewedMember<Request extends QueryRequest>(request: Request): Request {
+  const { viewedMember } = useViewAsStore.getState();
+  return viewedMember ? { ...request, viewAs: viewedMember.userId } : request;
+}
+
 /** Requests that are made together are sent as one `aggregate` call, and succeed or fail one by one. */
 export function queryDataset<Kind extends QueryKind>(
   request: QueryRequest<Kind>,
 ): Promise<QueryResults[Kind]> {
-  return loader.load(request) as Promise<QueryResults[Kind]>;
+  return loader.load(addViewedMember(request)) as Promise<QueryResults[Kind]>;
 }
 
 /** The request of a table widget, or for the rows of a widget or dataset. */
@@ -64,7 +70,7 @@ export type RowsRequest = QueryRequest<'widget' | 'rows'>;
 export async function fetchRowChunk(request: RowsRequest, rowOffset: number): Promise<RowsResult> {
   const result = await callServer(
     'aggregate',
-    { ...request, rowOffset },
+    { ...addViewedMember(request), rowOffset },
     { timeoutMs: ROW_CHUNK_TIMEOUT_MS },
   );
   if (!('table' in result && 'rowCount' in result)) {

@@ -1,4 +1,12 @@
-import { collection, type DocumentSnapshot, onSnapshot, query, where } from 'firebase/firestore';
+import { sort } from 'd3-array';
+import {
+  collection,
+  type DocumentSnapshot,
+  onSnapshot,
+  query,
+  type QuerySnapshot,
+  where,
+} from 'firebase/firestore';
 import type { z } from 'zod';
 
 import { getDocumentRef, getFirebase } from '@/lib/firebase';
@@ -11,9 +19,13 @@ export interface DocumentSource<Data> {
   schema: z.ZodType<Data>;
 }
 
+/** By field: the value that it equals, or for a list the values of which it holds at least one. */
+export type Constraints = Record<string, string | number | boolean | null | string[]>;
+
 export interface QuerySource<Data> extends Omit<DocumentSource<Data>, 'id'> {
-  /** Equality constraints, which need no composite index. */
-  where: Record<string, string | number | boolean | null>;
+  where: Constraints;
+  /** A document must also meet one of these. */
+  anyOf?: Constraints[];
 }
 
 // Offline, Firestore answers from its memory cache, which is empty after a restart. Such a snapshot has
@@ -30,10 +42,54 @@ function parseDocuments<Data>(snapshots: DocumentSnapshot[], schema: z.ZodType<D
   });
 }
 
+function createQuery(collectionPath: string, constraints: Constraints) {
+  const filters = Object.entries(constraints).map(([field, value]) =>
+    where(field, Array.isArray(value) ? 'array-contains-any' : '==', value),
+  );
+  return query(collection(getFirebase().firestore, collectionPath), ...filters);
+}
+
+/** One listener for each alternative, because a single query holds too few. Reports the union of their documents. */
+function listenToQueries<Data>(source: QuerySource<Data>, observer: SourceObserver): () => void {
+  const alternatives = source.anyOf ?? [{}];
+  const confirmedLists = new Map<Constraints, DocumentSnapshot[]>();
+
+  function handleSnapshot(alternative: Constraints, { docs, metadata }: QuerySnapshot): void {
+    if (metadata.fromCache) {
+      confirmedLists.delete(alternative);
+      return observer.onUnsynced();
+    }
+    confirmedLists.set(alternative, docs);
+    if (confirmedLists.size < alternatives.length) return;
+    const snapshotsById = new Map(
+      [...confirmedLists.values()].flat().map((snapshot) => [snapshot.id, snapshot]),
+    );
+    observer.onServerData(
+      parseDocuments(
+        sort(snapshotsById.values(), ({ id }) => id),
+        source.schema,
+      ),
+    );
+  }
+
+  const unsubscribes = alternatives.map((alternative) =>
+    onSnapshot(createQuery(source.collection, { ...source.where, ...alternative }), LISTEN_OPTIONS, {
+      next: (snapshot) => handleSnapshot(alternative, snapshot),
+      error: (error) => {
+        stopListening();
+        observer.onError(error);
+      },
+    }),
+  );
+  const stopListening = () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+  return stopListening;
+}
+
 export function listenToSource<Data>(
   source: DocumentSource<Data> | QuerySource<Data>,
-  { onServerData, onUnsynced, onError }: SourceObserver,
+  observer: SourceObserver,
 ): () => void {
+  const { onServerData, onUnsynced, onError } = observer;
   if ('id' in source) {
     return onSnapshot(getDocumentRef(source.collection, source.id), LISTEN_OPTIONS, {
       next: (snapshot) =>
@@ -43,16 +99,5 @@ export function listenToSource<Data>(
       error: onError,
     });
   }
-  const constraints = Object.entries(source.where).map(([field, value]) => where(field, '==', value));
-  return onSnapshot(
-    query(collection(getFirebase().firestore, source.collection), ...constraints),
-    LISTEN_OPTIONS,
-    {
-      next: (snapshot) =>
-        snapshot.metadata.fromCache
-          ? onUnsynced()
-          : onServerData(parseDocuments(snapshot.docs, source.schema)),
-      error: onError,
-    },
-  );
+  return listenToQueries(source, observer);
 }

@@ -9,3 +9,16 @@ export function filterBySearch<Item>(
   const searchTerm = foldSearchText(searchText.trim());
   return items.filter((item) => foldSearchText(getText(item)).includes(searchTerm));
 }
+
+/** The members whose name or address contains `searchText`, by name. `emails` is by user id. */
+export function searchMembers<Item extends { userId: string; displayName: string }>(
+  members: readonly Item[],
+  searchText: string,
+  emails: Record<string, string> = {},
+): Item[] {
+  return filterBySearch(
+    members,
+    searchText,
+    ({ userId, displayName }) => `${displayName} ${emails[userId] ?? ''}`,
+  ).sort((first, second) => first.displayName.localeCompare(second.displayName));
+}

@@ -24,10 +24,10 @@ const calendar = { today: parseIsoDate('2027-01-09'), weekStart: 'monday' };
 function createResult(filters, ownFilters = []) {
   const { predicates, notApplied } = compileCallerFilters(filters, FIELDS, calendar);
   const applied = listAppliedFilters([...predicates, ...compileOwnFilters(ownFilters, FIELDS, calendar)]);
-  return { applied, notApplied, dataUpdatedAt: 5 };
+  return { datasetId: 'orders', applied, notApplied, dataUpdatedAt: 5 };
 }
 
-function createCaption(filters, ownFilters) {
+function createCaption(filters, ownFilters, restriction) {
   return describeResult(createResult(filters, ownFilters), {
     t: i18n.getFixedT('en', 'captions'),
     ...createFilterDescriber(
@@ -35,6 +35,7 @@ function createCaption(filters, ownFilters) {
       getFormatters('en'),
       MAX_APPLIED_VALUES,
     ),
+    restrictions: new Map([['orders', restriction]]),
     formatTimestamp: (epochMs) => `${epochMs} ms`,
   });
 }
@@ -85,4 +86,18 @@ it.each([
   [false, filterRelative('day', DATE_PRESETS.last30Days)],
 ])("isOwnPeriodCut is %s for a widget's Last 7 days under %j", (expected, filter) => {
   expect(isOwnPeriodCut(createResult([filter], [LAST_7_DAYS]))).toBe(expected);
+});
+
+const EAST = { field: 'Region', type: 'text', op: 'in', values: ['East'] };
+
+it.each([
+  ['East only', [[EAST]]],
+  ['East, West only', [[EAST], [{ ...EAST, values: ['West'] }], [EAST]]],
+  ['Own rows + East only', [[{ ...EAST, field: 'Owner', values: ['{{email}}'] }, EAST]]],
+  ['Region: not East only', [[{ ...EAST, exclude: true }]]],
+  ['No rows shared', []],
+  ['Some data hidden', null],
+])('marks a restricted reader’s result with "%s"', (expected, filterLists) => {
+  const caption = createCaption([filterIn('Region', 'East')], [], { filterLists, hasRestrictedSource: true });
+  expect(caption).toMatchObject({ restriction: expected, filters: `${expected} · Region: East` });
 });

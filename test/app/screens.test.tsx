@@ -79,6 +79,7 @@ const SCREENS = [
   ['Editor', 'editor?dashboardId=sales', '17,400'],
   ['Datasets', 'datasets', /120 rows/],
   ['Dataset', 'datasets/orders', 'North'],
+  ['DatasetAccess', 'datasets/orders/access', 'Grace'],
   ['DatasetCreate', 'datasets/new', 'Add field'],
   ['DatasetRows', 'datasets/orders/rows/edit', '120 rows'],
   ['DatasetImport', 'datasets/import', /200,000 rows/],
@@ -116,6 +117,7 @@ async function renderScreen(routeName, path) {
     documents: DOCUMENTS,
     answerQuery,
     callables: {
+      listDatasetMembers: () => ({ members: DOCUMENTS.members }),
       listLoaderKeys: () => ({ keys: [] }),
       getEditableRows: () => ({ version: ORDERS.version, rows: STORED_ROWS }),
     },

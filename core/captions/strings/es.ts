@@ -3,6 +3,12 @@ export const captions = {
   period: '{{field}}: {{dates}}',
   periodName: 'periodo',
   notApplied: 'Sin filtrar por {{fields}}',
+  restriction: {
+    only: 'Solo {{rows}}',
+    ownRows: 'filas propias',
+    noRows: 'Sin filas compartidas',
+    partial: 'Hay datos ocultos',
+  },
   dataTime: 'Datos del {{time}}',
   updated: 'Actualizado: {{time}}',
   outdated: 'Datos desactualizados: {{time}}',

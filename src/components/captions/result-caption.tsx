@@ -36,6 +36,7 @@ function CaptionParts({ result, variant, freshness, style }: ResultCaptionProps)
   const caption = useResultDescription()(result);
   const isOutdated = freshness === 'outdated';
   const warning = isOutdated && t('outdated', { time: formatTime(result.dataUpdatedAt) });
+  const coverage = [caption.restriction, caption.period].filter(Boolean).join(' · ');
   const tone = isOutdated ? 'warning' : 'muted';
 
   if (variant === 'full') {
@@ -65,9 +66,9 @@ function CaptionParts({ result, variant, freshness, style }: ResultCaptionProps)
           {warning || <UpdatedTime epochMs={result.dataUpdatedAt} />}
         </ChartText>
       )}
-      {caption.period && (
+      {coverage !== '' && (
         <ChartText variant="caption" tone={tone} style={styles.part}>
-          {caption.period}
+          {coverage}
         </ChartText>
       )}
     </View>

@@ -7,7 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useDataset } from '@/hooks/use-datasets';
 import { useLiveDocument } from '@/hooks/use-live-read';
+import { getRoleScope } from '@/lib/cache/scopes';
+import type { ReadState } from '@/lib/read-state';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Screen } from '@/components/screen/screen';
 import { type Dataset, datasetSchema } from '@core/datasets/datasets';
@@ -20,13 +23,27 @@ interface DatasetBoundaryProps {
   children: (dataset: Dataset) => ReactNode;
 }
 
+function useDatasetRead(datasetId: string, scope: string | undefined): ReadState<Dataset | null> {
+  // The list's listener may not have received a dataset that was created a moment ago.
+  const documentRead = useLiveDocument({
+    collection: 'datasets',
+    id: datasetId,
+    schema: datasetSchema,
+    scope,
+  });
+  const listRead = useDataset(datasetId);
+  if (documentRead.data !== null) return documentRead;
+  // Row rules close the document. The list holds the analyst's part of the dataset, unless reading that failed.
+  return listRead.data || listRead.status === 'ready' ? listRead : { ...listRead, data: undefined };
+}
+
 /** Draws a screen about one dataset, or a screen that says why the dataset cannot be opened. */
 export function DatasetBoundary({ datasetId, requiresOwner, children }: DatasetBoundaryProps) {
   const { t } = useTranslation('datasets');
   const navigation = useNavigation();
   const actor = useWorkspace();
-  // The list's listener may not have received a dataset that was created a moment ago.
-  const read = useLiveDocument({ collection: 'datasets', id: datasetId, schema: datasetSchema });
+  // An owner's access does not depend on groups, whose change would otherwise discard unsaved input.
+  const read = useDatasetRead(datasetId, requiresOwner ? getRoleScope(actor.member) : undefined);
   const dataset =
     read.data?.workspaceId === actor.workspaceId && read.data.archivedAt === null ? read.data : null;
 

@@ -33,9 +33,10 @@ export function useTableExport(title: string, source: TableSource) {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function describeFile(header: ResultHeader) {
-    const { filters, period, notApplied, dataTime } = describeResult(header);
+    const { restriction, filters, period, notApplied, dataTime } = describeResult(header);
     return {
-      title: period ? `${title} ${period}` : title,
+      // A CSV file has no notes, and a long name loses its end.
+      title: [restriction, title, period].filter(Boolean).join(' '),
       dataSheetName: t('dataSheet'),
       notesSheetName: t('aboutSheet'),
       notes: [title, filters, notApplied, dataTime].filter((note) => note !== null),

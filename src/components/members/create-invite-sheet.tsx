@@ -4,11 +4,13 @@ import IconUserPlus from '@tabler/icons-react-native/IconUserPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GroupChips } from '@/components/groups/group-chips';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useGroups } from '@/hooks/use-groups';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { createInvite } from '@/services/workspaces';
@@ -26,14 +28,16 @@ interface CreateInviteSheetProps {
 
 /** Give it a new `key` for each opening, so that it starts on the narrowest invite. */
 export function CreateInviteSheet({ isOpen, onClose, onCreated }: CreateInviteSheetProps) {
-  const { t } = useTranslation('teams');
+  const { t } = useTranslation(['teams', 'access']);
   const { workspaceId } = useWorkspace();
   const [role, setRole] = useState<Role>('viewer');
   const [viewerRecipient, setViewerRecipient] = useState<Recipient>('person');
   const recipient = role === 'viewer' ? viewerRecipient : 'person';
+  const { data: groups = [] } = useGroups();
+  const [groupIds, setGroupIds] = useState<string[]>([]);
   const isOffline = useIsOffline();
   const creation = useWrite(
-    () => createInvite({ workspaceId, role, maxUses: recipient === 'team' ? null : 1 }),
+    () => createInvite({ workspaceId, role, groupIds, maxUses: recipient === 'team' ? null : 1 }),
     {
       onSuccess: ({ code }) => onCreated(code),
     },
@@ -68,6 +72,7 @@ export function CreateInviteSheet({ isOpen, onClose, onCreated }: CreateInviteSh
         value={recipient}
         onChange={setViewerRecipient}
       />
+      <GroupChips label={t('access:groups.invite')} groups={groups} value={groupIds} onChange={setGroupIds} />
       <OfflineNotice />
     </Sheet>
   );

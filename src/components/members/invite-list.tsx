@@ -6,10 +6,12 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { ListRow, ListRows } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { useGroupNames } from '@/hooks/use-groups';
 import { useNow } from '@/hooks/use-now';
 
 export function InviteList({ invites, onSelect }: { invites: Invite[]; onSelect: (code: string) => void }) {
   const { t } = useTranslation(['teams', 'common']);
+  const listGroupNames = useGroupNames();
   const nowMs = useNow();
   const openInvites = invites
     .filter((invite) => isInviteOpen(invite, nowMs))
@@ -34,7 +36,7 @@ export function InviteList({ invites, onSelect }: { invites: Invite[]; onSelect:
             <ListRow
               key={invite.code}
               title={formatInviteCode(invite.code)}
-              subtitle={describeUses(invite)}
+              subtitle={[describeUses(invite), listGroupNames(invite.groupIds)].filter(Boolean).join(' · ')}
               trailing={<Badge label={t(`common:role.${invite.role}`)} />}
               hasChevron
               onPress={() => onSelect(invite.code)}

@@ -13,6 +13,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useGroupNames } from '@/hooks/use-groups';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -35,6 +36,7 @@ export function InviteSheet({ invite, isOpen, onClose }: InviteSheetProps) {
   const { formatTime } = useFormatters();
   const { workspace, workspaceId } = useWorkspace();
   const isOffline = useIsOffline();
+  const groupNames = useGroupNames()(invite.groupIds);
   const code = formatInviteCode(invite.code);
   const revocation = useWrite(() => revokeInvite({ workspaceId, code: invite.code }), {
     onSuccess: () => showToast(t('invites.revoked')),
@@ -64,7 +66,7 @@ export function InviteSheet({ invite, isOpen, onClose }: InviteSheetProps) {
       onClose={onClose}
       icon={IconTicket}
       title={t('invites.codeTitle')}
-      subtitle={t(`common:role.${invite.role}`)}
+      subtitle={[t(`common:role.${invite.role}`), groupNames].filter(Boolean).join(' · ')}
       footer={
         <ButtonRow>
           <Button

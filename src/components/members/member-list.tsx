@@ -10,8 +10,9 @@ import { ListRow, ListRows } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { InitialDisc } from '@/components/workspaces/initial-disc';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useGroupNames } from '@/hooks/use-groups';
 import { useMemberEmails } from '@/hooks/use-member-emails';
-import { filterBySearch } from '@/utils/search';
+import { searchMembers } from '@/utils/search';
 
 import { MemberSheet } from './member-sheet';
 
@@ -22,6 +23,7 @@ export function MemberList({ members }: { members: Member[] }) {
   const { t } = useTranslation(['teams', 'common']);
   const emailsRead = useMemberEmails(members);
   const emails = emailsRead.data?.emails ?? {};
+  const listGroupNames = useGroupNames();
   const { userId } = useWorkspace();
   const [search, setSearch] = useState('');
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
@@ -29,11 +31,7 @@ export function MemberList({ members }: { members: Member[] }) {
   const [sheet, setSheet] = useState<{ member: Member; isOpen: boolean } | null>(null);
 
   const adminCount = members.filter(({ role }) => role === 'admin').length;
-  const matches = filterBySearch(
-    members,
-    search,
-    (member) => `${member.displayName} ${emails[member.userId] ?? ''}`,
-  ).sort((first, second) => first.displayName.localeCompare(second.displayName));
+  const matches = searchMembers(members, search, emails);
 
   return (
     <>
@@ -59,7 +57,7 @@ export function MemberList({ members }: { members: Member[] }) {
                   ? t('members.ownName', { name: member.displayName })
                   : member.displayName
               }
-              subtitle={emails[member.userId]}
+              subtitle={[emails[member.userId], listGroupNames(member.groupIds)].filter(Boolean).join('\n')}
               trailing={
                 <Badge
                   label={t(`common:role.${member.role}`)}

@@ -1,10 +1,12 @@
 import type { Role } from '@core/workspaces/permissions';
 import type { Member } from '@core/workspaces/workspaces';
+import IconEye from '@tabler/icons-react-native/IconEye';
 import IconUser from '@tabler/icons-react-native/IconUser';
 import IconUserMinus from '@tabler/icons-react-native/IconUserMinus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GroupChips } from '@/components/groups/group-chips';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -16,8 +18,11 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { useGroups } from '@/hooks/use-groups';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { useViewAs } from '@/hooks/use-view-as';
 import { useWrite } from '@/hooks/use-write';
+import { setMemberGroups } from '@/services/groups';
 import { removeMember, setMemberRole } from '@/services/workspaces';
 
 import { RoleOptions } from './role-options';
@@ -31,17 +36,22 @@ interface MemberSheetProps {
 }
 
 export function MemberSheet({ member, email, isOnlyAdmin, isOpen, onClose }: MemberSheetProps) {
-  const { t } = useTranslation(['teams', 'common']);
+  const { t } = useTranslation(['teams', 'access', 'common']);
   const { workspaceId, userId, displayName } = member;
   const isSelf = useWorkspace().userId === userId;
   const { formatRelativeTime } = useFormatters();
   const isOffline = useIsOffline();
   const [chosenRole, setChosenRole] = useState<Role | null>(null);
+  const { data: groups = [] } = useGroups();
+  const [chosenGroupIds, setChosenGroupIds] = useState<string[] | null>(null);
+  const { startViewAs } = useViewAs();
   const [isConfirming, setIsConfirming] = useState(false);
   const role = chosenRole ?? member.role;
+  const isDirty = role !== member.role || chosenGroupIds !== null;
 
   function closeSheet() {
     setChosenRole(null);
+    setChosenGroupIds(null);
     setIsConfirming(false);
     onClose();
   }
@@ -51,8 +61,15 @@ export function MemberSheet({ member, email, isOnlyAdmin, isOpen, onClose }: Mem
     showToast(message);
   }
 
-  const roleChange = useWrite(() => setMemberRole({ workspaceId, userId, role }), {
-    onSuccess: () => finishWith(t('members.roleChanged')),
+  async function saveChanges() {
+    // The role comes last, because admins who demote themselves cannot set groups afterwards.
+    if (chosenGroupIds) await setMemberGroups({ workspaceId, userId, groupIds: chosenGroupIds });
+    if (role !== member.role) await setMemberRole({ workspaceId, userId, role });
+  }
+
+  const save = useWrite(saveChanges, {
+    onSuccess: () =>
+      finishWith(t(role === member.role ? 'access:groups.memberSaved' : 'members.roleChanged')),
   });
   const removal = useWrite(() => removeMember({ workspaceId, userId }), {
     onSuccess: () => finishWith(t('members.removed')),
@@ -71,9 +88,9 @@ export function MemberSheet({ member, email, isOnlyAdmin, isOpen, onClose }: Mem
             <Button label={t('common:cancel')} variant="outline" onPress={closeSheet} />
             <Button
               label={t('common:save')}
-              isDisabled={isOffline || role === member.role}
-              isBusy={roleChange.isPending}
-              onPress={() => roleChange.mutate()}
+              isDisabled={isOffline || !isDirty}
+              isBusy={save.isPending}
+              onPress={() => save.mutate()}
             />
           </ButtonRow>
         }
@@ -90,7 +107,22 @@ export function MemberSheet({ member, email, isOnlyAdmin, isOpen, onClose }: Mem
         {member.role === 'admin' && role !== 'admin' && (
           <Notice tone="warning" message={t('members.revokesInvites')} />
         )}
+        <GroupChips
+          label={t('access:groups.title')}
+          groups={groups}
+          value={chosenGroupIds ?? member.groupIds}
+          onChange={setChosenGroupIds}
+        />
         <OfflineNotice />
+        {!isSelf && (
+          <Button
+            label={t('access:viewAs.button')}
+            icon={IconEye}
+            variant="outline"
+            isDisabled={isOffline || isDirty}
+            onPress={() => startViewAs(member)}
+          />
+        )}
         {!isSelf && (
           <Button
             label={t('members.remove')}

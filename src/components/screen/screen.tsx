@@ -10,6 +10,7 @@ import { createThemedStyles } from '@/theme/use-theme';
 import { Header } from './header';
 import { OfflineBanner } from './offline-banner';
 import { PullToRefresh } from './pull-to-refresh';
+import { ViewAsBanner } from './view-as-banner';
 
 const MAX_WIDTHS = { form: MAX_FORM_WIDTH, content: 960 };
 
@@ -58,6 +59,7 @@ export function Screen({
       style={styles.screen}
     >
       <Header title={title} action={headerAction} />
+      <ViewAsBanner />
       {isOffline && <OfflineBanner />}
       <View style={[styles.fill, sideInsets]}>
         {toolbar ? (

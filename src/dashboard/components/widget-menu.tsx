@@ -17,6 +17,7 @@ export const WidgetMenu = memo(function WidgetMenu(target: ActionTarget) {
   const describeResult = useResultDescription();
   const actions = useValueActions(target)(null);
   if (actions.length === 0) return null;
+  const caption = isOpen ? describeResult(result) : undefined;
 
   return (
     <>
@@ -25,7 +26,7 @@ export const WidgetMenu = memo(function WidgetMenu(target: ActionTarget) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={title}
-        subtitle={isOpen && result.applied.length > 0 ? describeResult(result).filters : undefined}
+        subtitle={caption?.restriction || result.applied.length > 0 ? caption?.filters : undefined}
         actions={actions.map((action) => ({
           ...action,
           description: action.isDisabled ? t('states.offline') : undefined,

@@ -110,10 +110,10 @@ export function EditorFooter({ draft, save, isPublishRequested, onFinish }: Edit
         isOpen={isSheetOpen}
         draft={draft}
         isBusy={isSaving}
-        onConfirm={(viewerFields) =>
+        onConfirm={(access) =>
           isPublished
-            ? saveDraft(undefined, handleSaved, { viewerFields })
-            : saveDraft('published', handlePublished, { viewerFields })
+            ? saveDraft(undefined, handleSaved, access)
+            : saveDraft('published', handlePublished, access)
         }
         onClose={() => setIsSheetOpen(false)}
       />

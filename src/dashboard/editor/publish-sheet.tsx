@@ -1,13 +1,19 @@
 import IconWorldUpload from '@tabler/icons-react-native/IconWorldUpload';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { EVERYONE } from '@core/access/groups';
+import type { DashboardDraft } from '@core/dashboards/dashboard-writes';
 
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useAudienceDescription, useGroups } from '@/hooks/use-groups';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
+import { AudienceField } from './audience-field';
 import type { DraftState } from './use-dashboard-draft';
 import { useViewerAccess } from './use-viewer-access';
 import { ViewerFields } from './viewer-fields';
@@ -16,8 +22,8 @@ interface PublishSheetProps {
   isOpen: boolean;
   draft: DraftState;
   isBusy: boolean;
-  /** Receives exactly the lists that the sheet shows. */
-  onConfirm: (viewerFields: DraftState['viewerFields']) => void;
+  /** Receives exactly what the sheet shows. */
+  onConfirm: (access: Pick<DashboardDraft, 'viewerFields' | 'audience'>) => void;
   onClose: () => void;
 }
 
@@ -27,26 +33,38 @@ export function PublishSheet({ isOpen, draft, isBusy, onConfirm, onClose }: Publ
   const { t } = useTranslation(['editor', 'common']);
   const isOffline = useIsOffline();
   const { datasetsRead, entries, viewerFields } = useViewerAccess(draft, isOpen);
+  const groupsRead = useGroups();
+  const [chosenAudience, setChosenAudience] = useState<string[]>();
+  const audience = chosenAudience ?? draft.stored?.dashboard.audience ?? [EVERYONE];
+  const audienceText = useAudienceDescription()(audience);
+
+  function closeSheet() {
+    setChosenAudience(undefined);
+    onClose();
+  }
 
   return (
     <Sheet
       isOpen={isOpen}
       title={t(isPublished ? 'viewerAccess' : 'publishSheet.title')}
-      subtitle={t('publishSheet.audience')}
+      subtitle={audienceText ?? t('publishSheet.audience')}
       icon={IconWorldUpload}
       footer={
         <ButtonRow>
-          <Button label={t('common:back')} variant="outline" isDisabled={isBusy} onPress={onClose} />
+          <Button label={t('common:back')} variant="outline" isDisabled={isBusy} onPress={closeSheet} />
           <Button
             label={t(isPublished ? 'common:save' : 'publish')}
             isBusy={isBusy}
-            isDisabled={isOffline || !viewerFields}
-            onPress={() => viewerFields && onConfirm(viewerFields)}
+            isDisabled={isOffline || !viewerFields || audience.length === 0}
+            onPress={() => viewerFields && onConfirm({ viewerFields, audience })}
           />
         </ButtonRow>
       }
-      onClose={onClose}
+      onClose={closeSheet}
     >
+      <ReadBoundary read={groupsRead} isCompact>
+        {(groups) => <AudienceField groups={groups} value={audience} onChange={setChosenAudience} />}
+      </ReadBoundary>
       {entries.map((access) => (
         <ViewerFields
           key={access.dataset.id}

@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/toast';
 import { Touchable } from '@/components/ui/touchable';
+import { useAudienceDescription } from '@/hooks/use-groups';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -65,6 +66,7 @@ export function DashboardRow({ dashboard, ownerName, onOpenMenu }: DashboardRowP
   const { t } = useTranslation('editor');
   const { formatRelativeTime } = useFormatters();
   const navigation = useNavigation();
+  const audienceText = useAudienceDescription()(dashboard.audience);
   return (
     <Card isPadded={false}>
       <View style={styles.row}>
@@ -84,6 +86,11 @@ export function DashboardRow({ dashboard, ownerName, onOpenMenu }: DashboardRowP
                 {t('list.details', { count: widgetIds.length, time: formatRelativeTime(updatedAt) })}
               </Text>
             </View>
+            {state === 'published' && audienceText !== null && (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {audienceText}
+              </Text>
+            )}
             {ownerName ? (
               <Text variant="caption" tone="muted" numberOfLines={1}>
                 {t('list.owner', { name: ownerName })}

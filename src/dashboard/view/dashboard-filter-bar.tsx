@@ -7,6 +7,7 @@ import type { Filter } from '@core/queries/filters';
 import { isPeriodFilter } from '@core/queries/period-filters';
 import { hasPermission } from '@core/workspaces/permissions';
 
+import { RestrictionMark } from '@/components/access/restriction-mark';
 import { ChipScroller } from '@/components/filters/chip-scroller';
 import { DateOverlapNotices } from '@/components/filters/date-overlap-notices';
 import { FilterChips } from '@/components/filters/filter-chips';
@@ -78,6 +79,7 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
   const chips = (
     <>
       <ChipScroller isPinnedToEnd={filters.at(-1)?.scope === 'drill'}>
+        <RestrictionMark datasetIds={target.datasetIds} />
         {!hasStepper && filters.length + pinnedFields.length === 0 && (
           <Text variant="small" tone="muted">
             {t('none')}

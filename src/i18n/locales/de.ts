@@ -1,6 +1,7 @@
 import { captions } from '@core/captions/strings/de';
 import { trends } from '@core/trend/strings/de';
 
+import { access } from './de/access';
 import { analysis } from './de/analysis';
 import { charts } from './de/charts';
 import { common } from './de/common';
@@ -21,6 +22,7 @@ import { shell } from './de/shell';
 import { teams } from './de/teams';
 
 export const de = {
+  access,
   analysis,
   captions,
   charts,

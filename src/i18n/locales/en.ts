@@ -1,6 +1,7 @@
 import { captions } from '@core/captions/strings/en';
 import { trends } from '@core/trend/strings/en';
 
+import { access } from './en/access';
 import { analysis } from './en/analysis';
 import { charts } from './en/charts';
 import { common } from './en/common';
@@ -21,6 +22,7 @@ import { shell } from './en/shell';
 import { teams } from './en/teams';
 
 export const en = {
+  access,
   analysis,
   captions,
   charts,

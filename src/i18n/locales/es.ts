@@ -1,6 +1,7 @@
 import { captions } from '@core/captions/strings/es';
 import { trends } from '@core/trend/strings/es';
 
+import { access } from './es/access';
 import { analysis } from './es/analysis';
 import { charts } from './es/charts';
 import { common } from './es/common';
@@ -21,6 +22,7 @@ import { shell } from './es/shell';
 import { teams } from './es/teams';
 
 export const es = {
+  access,
   analysis,
   captions,
   charts,

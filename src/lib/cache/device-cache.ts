@@ -27,6 +27,8 @@ export interface CacheEntry<Data> {
 }
 
 const storedEntrySchema = z.object({
+  /** The storage key holds only its hash. */
+  key: z.string().optional(),
   data: z.unknown(),
   fetchedAt: z.number(),
   revision: z.string().optional(),
@@ -44,6 +46,10 @@ function parseStoredJson<Value>(schema: z.ZodType<Value>, text: string | null): 
 
 function getStorageKey({ scope, key }: CacheAddress): string {
   return `${CURRENT_ENTRY_PREFIX}${scope}:${hash(key)}`;
+}
+
+function getScope(storageKey: string): string {
+  return storageKey.slice(CURRENT_ENTRY_PREFIX.length, storageKey.lastIndexOf(':'));
 }
 
 function getEntrySize(storageKey: string, text: string, fileBytes: number): EntrySize {
@@ -108,14 +114,24 @@ export class DeviceCache {
     return this.enqueueChange(() => this.removeKeys([getStorageKey(address)]));
   }
 
+  /** Reads every entry of `scope`, so it is for rare events. */
+  removeMatching(scope: string, isKeyRemoved: (key: string) => boolean): Promise<void> {
+    return this.enqueueChange(async () => {
+      const storageKeys = [...this.index.keys()].filter((storageKey) => getScope(storageKey) === scope);
+      for (const storageKey of storageKeys) {
+        const entry = parseStoredJson(storedEntrySchema, await this.storage.getItem(storageKey));
+        if (isKeyRemoved(entry?.key ?? '')) await this.removeKeys([storageKey]);
+      }
+    });
+  }
+
   /**
    * Removes the entries of every other scope, and ignores later writes to them, such as a late answer.
    * Resolves to the number of removed entries.
    */
   async retainScopes(isScopeRetained: (scope: string) => boolean): Promise<number> {
     this.isScopeRetained = isScopeRetained;
-    const isRevoked = (storageKey: string) =>
-      !isScopeRetained(storageKey.slice(CURRENT_ENTRY_PREFIX.length, storageKey.lastIndexOf(':')));
+    const isRevoked = (storageKey: string) => !isScopeRetained(getScope(storageKey));
     let revokedKeys: string[] = [];
     await this.enqueueChange(() => {
       revokedKeys = [...this.index.keys()].filter(isRevoked);
@@ -157,7 +173,7 @@ export class DeviceCache {
   private async storeEntry(address: CacheAddress, entry: StoredEntry, fileBase64?: string): Promise<void> {
     if (!this.isScopeRetained(address.scope)) return;
     const storageKey = getStorageKey(address);
-    const text = JSON.stringify(entry);
+    const text = JSON.stringify({ ...entry, key: address.key });
     const size = getEntrySize(storageKey, text, entry.fileBytes);
     if (size.textBytes > MAX_ENTRY_TEXT_BYTES || size.textBytes + size.fileBytes > this.limitBytes) {
       return this.removeKeys([storageKey]);

@@ -41,6 +41,17 @@ export function removeEntry(address: CacheAddress): void {
   void deviceCache.remove(address);
 }
 
+/** A mounted read keeps its entry in memory until the server answers or refuses it again. */
+export function removeEntries(scope: string, isKeyRemoved: (key: string) => boolean): Promise<void> {
+  queryClient.removeQueries({
+    predicate: (query) =>
+      query.queryKey[1] === scope &&
+      query.getObserversCount() === 0 &&
+      isKeyRemoved(String(query.queryKey[2])),
+  });
+  return deviceCache.removeMatching(scope, isKeyRemoved);
+}
+
 /** Removes the data of every other scope from memory and the device. Resolves to the number of entries. */
 export function retainCacheScopes(isScopeRetained: (scope: string) => boolean): Promise<number> {
   queryClient.removeQueries({

@@ -6,6 +6,11 @@ export function getAccountScope(userId: string): string {
 }
 
 /** Includes the role, so that a demoted member keeps nothing that was read under the former one. */
-export function getMemberScope({ userId, workspaceId, role }: Member): string {
+export function getRoleScope({ userId, workspaceId, role }: Member): string {
   return `${getAccountScope(userId)}${workspaceId}/${role}`;
+}
+
+/** For whatever groups and row rules can change. What is read while viewing as another member is kept apart. */
+export function getMemberScope(member: Member, viewedUserId = ''): string {
+  return `${getRoleScope(member)}/${member.accessVersion}/${viewedUserId}`;
 }

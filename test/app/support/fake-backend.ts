@@ -5,9 +5,17 @@ import { DomainError } from '@core/errors/domain-error';
 import * as callServerModule from '@/lib/call-server';
 import * as liveSources from '@/services/live-sources';
 
+function meetsConstraints(document, constraints) {
+  return Object.entries(constraints).every(([field, value]) =>
+    Array.isArray(value) ? value.some((item) => document[field]?.includes(item)) : document[field] === value,
+  );
+}
+
 function matchesSource(document, source) {
-  const constraints = 'id' in source ? { id: source.id } : source.where;
-  return Object.entries(constraints).every(([field, value]) => document[field] === value);
+  if ('id' in source) return document.id === source.id;
+  return (source.anyOf ?? [{}]).some((alternative) =>
+    meetsConstraints(document, { ...source.where, ...alternative }),
+  );
 }
 
 function refuseQuery() {

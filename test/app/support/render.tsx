@@ -31,7 +31,15 @@ export const WORKSPACE = {
 };
 
 export function createMember(role, workspaceId = WORKSPACE.id) {
-  return { workspaceId, userId: SESSION.userId, displayName: 'Ada', role, joinedAt: 0 };
+  return {
+    workspaceId,
+    userId: SESSION.userId,
+    displayName: 'Ada',
+    role,
+    groupIds: [],
+    accessVersion: 0,
+    joinedAt: 0,
+  };
 }
 
 const Stack = createNativeStackNavigator();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import IconDownload from '@tabler/icons-react-native/IconDownload';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconTable from '@tabler/icons-react-native/IconTable';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,10 +16,14 @@ import { Pager } from '@/components/ui/pager';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { DataTable } from '@/components/table/data-table';
+import { useWorkspace } from '@/contexts/workspace-context';
+import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useRowPreview } from '@/hooks/use-row-preview';
+import { QueryBoundary } from '@/components/screen/query-boundary';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { spacing } from '@/theme/tokens';
+import { isExemptFromRules } from '@core/access/row-rules';
 import { countRowDocuments, type Dataset } from '@core/datasets/datasets';
 import { ROWS_PER_PAGE } from '@core/common/limits';
 
@@ -28,7 +33,9 @@ export function PreviewCard({ dataset, isEditable }: { dataset: Dataset; isEdita
   const { t } = useTranslation(['datasets', 'loads', 'sharing']);
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const shownCount = countRowDocuments(dataset);
+  const canReadDocuments = isExemptFromRules(useWorkspace(), dataset);
+  const Rows = canReadDocuments ? PagedRows : RestrictedRows;
+  const shownCount = canReadDocuments ? countRowDocuments(dataset) : dataset.rowCount;
   const findButton = isEditable && (
     <IconButton
       icon={IconSearch}
@@ -67,9 +74,30 @@ export function PreviewCard({ dataset, isEditable }: { dataset: Dataset; isEdita
           message={t('preview.emptyMessage')}
         />
       ) : (
-        <PagedRows dataset={dataset} />
+        <Rows dataset={dataset} />
       )}
     </Card>
+  );
+}
+
+/** Row rules close the row documents, so the server pages the analyst's rows. */
+function RestrictedRows({ dataset: { id, rowCount } }: { dataset: Dataset }) {
+  const [pageIndex, setPageIndex] = useState(0);
+  const query = useDatasetQuery<'rows'>({ kind: 'rows', datasetId: id, pageIndex }, { datasetIds: [id] });
+  const isInline = rowCount <= MAX_INLINE_ROWS;
+  return (
+    <ListRows>
+      <QueryBoundary query={query} style={!isInline && styles.table}>
+        {({ table }) => <DataTable columns={table.columns} rows={table.rows} isInline={isInline} />}
+      </QueryBoundary>
+      {rowCount > ROWS_PER_PAGE && (
+        <Pager
+          pageIndex={query.data?.table.pageIndex ?? pageIndex}
+          rowCount={rowCount}
+          onPageChange={setPageIndex}
+        />
+      )}
+    </ListRows>
   );
 }
 

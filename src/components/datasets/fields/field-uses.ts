@@ -7,7 +7,7 @@ import { isBudgetTarget } from '@core/metrics/targets';
 
 /** Something other than a widget that relies on a field. */
 export interface FieldUse {
-  kind: 'key' | 'formula' | 'lookup' | 'metric' | 'mainDate' | 'otherLookup' | 'budget';
+  kind: 'key' | 'formula' | 'lookup' | 'metric' | 'mainDate' | 'rowRule' | 'otherLookup' | 'budget';
   names: string[];
   /** The server refuses to delete the field while this use lasts. */
   isBlocking: boolean;
@@ -33,6 +33,9 @@ export function listFieldUses(
     .filter(
       ({ target }) => isBudgetTarget(target) && target.datasetId === dataset.id && usesField(target.formula),
     );
+  const isInRowRule = dataset.rowRules?.some(({ filters }) =>
+    filters.some((filter) => findFieldById([field, ...derivedFields], filter.field)),
+  );
 
   const createUse = (kind: FieldUse['kind'], users: readonly { name: string }[], isBlocking: boolean) =>
     users.length > 0 ? [{ kind, names: users.map(({ name }) => name), isBlocking }] : [];
@@ -54,6 +57,7 @@ export function listFieldUses(
       true,
     ),
     ...createUse('mainDate', getMainDateField(dataset)?.id === field.id ? [dataset] : [], false),
+    ...createUse('rowRule', isInRowRule ? [dataset] : [], false),
     ...createUse('otherLookup', lookingUpDatasets, false),
     ...createUse('budget', budgetedMetrics, false),
   ];

@@ -146,7 +146,7 @@ export const charts = {
     emptyViewerHint: 'Widgets erscheinen hier, sobald der Eigentümer sie hinzufügt.',
     unavailable: 'Dashboard nicht verfügbar',
     unavailableHint:
-      'Es wurde zurückgezogen oder gelöscht. Fragen Sie den Eigentümer oder einen Admin danach.',
+      'Es wurde gelöscht oder ist nicht für Sie veröffentlicht. Fragen Sie den Eigentümer oder einen Admin danach.',
     toPortal: 'Zum Portal',
   },
   fullScreen: {

@@ -27,6 +27,7 @@ export const fields = {
     lookup: 'Zum Nachschlagen von',
     metric: 'In Kennzahlen',
     mainDate: 'Hauptdatum von',
+    rowRule: 'Mitglieder verlieren ihre Zeilen. Verwendet in den Zugriffsregeln von',
     otherLookup: 'Nachgeschlagen von',
     budget: 'Budget für',
   },

@@ -42,7 +42,7 @@ export const shell = {
   link: {
     unavailableTitle: 'Dieser Link lässt sich nicht öffnen',
     unavailableMessage:
-      'Das Dashboard ist nicht veröffentlicht oder Sie sind kein Mitglied seines Arbeitsbereichs. Fragen Sie die Person, die den Link gesendet hat.',
+      'Das Dashboard ist nicht für Sie veröffentlicht oder Sie sind kein Mitglied seines Arbeitsbereichs. Fragen Sie die Person, die den Link gesendet hat.',
     openWorkspaces: 'Zu Ihren Arbeitsbereichen',
   },
   workspaces: {

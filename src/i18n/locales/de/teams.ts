@@ -32,7 +32,7 @@ export const teams = {
     recipientHints: {
       person: 'Der Code gilt einmal.',
       team: 'Wer den Code erhält, kann {{days}} Tage lang beitreten.',
-      fixed: 'Diese Rolle sieht alle Zeilen, daher gilt ihr Code nur einmal.',
+      fixed: 'Diese Rolle liest Datensätze, daher gilt ihr Code nur einmal.',
     },
     generate: 'Einladungscode erstellen',
     codeTitle: 'Einladungscode',
@@ -96,7 +96,7 @@ export const teams = {
     title: 'Konto',
     email: 'E-Mail-Adresse',
     displayName: 'Anzeigename',
-    displayNameHint: 'Admins Ihrer Arbeitsbereiche sehen diesen Namen und Ihre E-Mail-Adresse.',
+    displayNameHint: 'Analysten und Admins sehen diesen Namen, Admins auch Ihre E-Mail-Adresse.',
     displayNameInvalid: 'Verwenden Sie 1–{{max}} Zeichen',
     saved: 'Name gespeichert',
     delete: 'Konto löschen',

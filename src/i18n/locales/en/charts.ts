@@ -145,7 +145,7 @@ export const charts = {
     emptyEditorHint: 'Tap the pencil to add a chart, KPI, table or image.',
     emptyViewerHint: 'Widgets appear here as soon as the owner adds them.',
     unavailable: 'Dashboard not available',
-    unavailableHint: 'It was unpublished or deleted. Ask its owner or an admin if you still need it.',
+    unavailableHint: 'It was deleted, or is not published to you. Ask its owner or an admin if you need it.',
     toPortal: 'Go to the portal',
   },
   fullScreen: {

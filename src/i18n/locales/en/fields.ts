@@ -25,6 +25,7 @@ export const fields = {
     lookup: 'Used to look up',
     metric: 'Used by metrics',
     mainDate: 'Main date of',
+    rowRule: 'Members lose their rows. Used by the access rules of',
     otherLookup: 'Looked up by',
     budget: 'Budget for',
   },

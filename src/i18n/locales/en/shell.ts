@@ -41,7 +41,7 @@ export const shell = {
   link: {
     unavailableTitle: 'This link does not open',
     unavailableMessage:
-      'The dashboard is not published, or you are not a member of its workspace. Ask the person who sent it.',
+      'The dashboard is not published to you, or you are not a member of its workspace. Ask the person who sent it.',
     openWorkspaces: 'Go to your workspaces',
   },
   workspaces: {

@@ -31,7 +31,7 @@ export const teams = {
     recipientHints: {
       person: 'The code works once.',
       team: 'Anyone who gets the code can join, for {{days}} days.',
-      fixed: 'This role sees every row, so its code works once.',
+      fixed: 'This role reads datasets, so its code works once.',
     },
     generate: 'Generate invite code',
     codeTitle: 'Invite code',
@@ -94,7 +94,7 @@ export const teams = {
     title: 'Account',
     email: 'E-mail address',
     displayName: 'Display name',
-    displayNameHint: 'Admins of your workspaces see this name and your e-mail address.',
+    displayNameHint: 'Analysts and admins see this name. Admins also see your e-mail address.',
     displayNameInvalid: 'Use 1–{{max}} characters',
     saved: 'Name saved',
     delete: 'Delete account',

@@ -146,7 +146,7 @@ export const charts = {
     emptyViewerHint: 'Los widgets aparecerán aquí cuando el propietario los añada.',
     unavailable: 'Panel no disponible',
     unavailableHint:
-      'Se ha retirado o eliminado. Si aún lo necesitas, pídeselo a su propietario o a un administrador.',
+      'Se ha eliminado o no está publicado para ti. Si lo necesitas, pídeselo a su propietario o a un administrador.',
     toPortal: 'Ir al portal',
   },
   fullScreen: {

@@ -26,6 +26,7 @@ export const fields = {
     lookup: 'Sirve para vincular',
     metric: 'En métricas',
     mainDate: 'Fecha principal de',
+    rowRule: 'Hay miembros que perderán sus filas. Lo usan las reglas de acceso de',
     otherLookup: 'Vinculado desde',
     budget: 'Presupuesto de',
   },

@@ -41,7 +41,7 @@ export const shell = {
   link: {
     unavailableTitle: 'Este enlace no se puede abrir',
     unavailableMessage:
-      'El panel no está publicado o no eres miembro de su espacio de trabajo. Pregunta a quien te lo envió.',
+      'El panel no está publicado para ti o no eres miembro de su espacio de trabajo. Pregunta a quien te lo envió.',
     openWorkspaces: 'Ir a tus espacios de trabajo',
   },
   workspaces: {

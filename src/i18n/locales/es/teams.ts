@@ -32,7 +32,7 @@ export const teams = {
     recipientHints: {
       person: 'El código sirve una sola vez.',
       team: 'Quien tenga el código puede unirse durante {{days}} días.',
-      fixed: 'Este rol ve todas las filas, así que su código sirve una sola vez.',
+      fixed: 'Este rol lee conjuntos de datos, así que su código sirve una sola vez.',
     },
     generate: 'Generar código de invitación',
     codeTitle: 'Código de invitación',
@@ -95,7 +95,8 @@ export const teams = {
     title: 'Cuenta',
     email: 'Dirección de correo',
     displayName: 'Nombre visible',
-    displayNameHint: 'Los administradores de tus espacios ven este nombre y tu correo.',
+    displayNameHint:
+      'Analistas y administradores ven este nombre. Los administradores también ven tu correo.',
     displayNameInvalid: 'Usa entre 1 y {{max}} caracteres',
     saved: 'Nombre guardado',
     delete: 'Eliminar cuenta',
