@@ -12,6 +12,7 @@ import { addMember, type Session } from '../client/session';
 import type { HttpSession } from '../client/sign-in';
 import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../stack/addresses';
 import { PORTS } from '../stack/environment';
+import { limitByRegion } from './access';
 import { addProductLookup } from './catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from './dashboards';
 import { createOrderMetrics } from './metrics';
@@ -20,7 +21,7 @@ import { ORDER_FIELDS } from './orders';
 import { generateStock, STOCK_FIELDS } from './stock';
 import { publishSupportCalls } from './support-calls';
 
-type Members = Record<Role, HttpSession>;
+type Members = Record<Role | 'eastManager', HttpSession>;
 
 const LAST_13_WEEKS: Filter = {
   field: 'Order date',
@@ -77,13 +78,16 @@ async function saveGlobalFilter({ userId, idToken }: HttpSession, workspaceId: s
   await deleteApp(app);
 }
 
-async function populateWorkspace(workspaceId: string, timeZone: string, { admin, analyst, viewer }: Members) {
+async function populateWorkspace(workspaceId: string, timeZone: string, members: Members) {
+  const { admin, analyst, viewer, eastManager } = members;
   await addMember(admin, workspaceId, analyst, 'analyst');
   await addMember(admin, workspaceId, viewer, 'viewer');
+  await addMember(admin, workspaceId, eastManager, 'viewer');
   await admin.call('setDisplayName', { displayName: 'Ada Okafor' });
   await analyst.call('setDisplayName', { displayName: 'Noor Lindqvist' });
   await viewer.call('setDisplayName', { displayName: 'Victor Reyes' });
-  for (const member of [admin, analyst, viewer]) await saveGlobalFilter(member, workspaceId);
+  await eastManager.call('setDisplayName', { displayName: 'Erin Castillo' });
+  for (const member of Object.values(members)) await saveGlobalFilter(member, workspaceId);
 
   const { datasetId } = await analyst.call('createDataset', {
     workspaceId,
@@ -96,7 +100,17 @@ async function populateWorkspace(workspaceId: string, timeZone: string, { admin,
   });
   const history = await loadOrders(analyst, datasetId, getToday(timeZone));
   await addProductLookup(analyst, workspaceId, datasetId);
-  await createOrderMetrics(analyst, { workspaceId, datasetId }, { ...history, rowCount: INITIAL_ROW_COUNT });
+  const budgetId = await createOrderMetrics(
+    analyst,
+    { workspaceId, datasetId },
+    { ...history, rowCount: INITIAL_ROW_COUNT },
+  );
+  const headOfficeId = await limitByRegion(admin, {
+    workspaceId,
+    datasetIds: [datasetId, budgetId],
+    headOffice: [admin, analyst, viewer],
+    eastManager,
+  });
 
   // The portal lists the latest change first.
   await publishSupportCalls(analyst, workspaceId, getToday(timeZone));
@@ -106,6 +120,7 @@ async function populateWorkspace(workspaceId: string, timeZone: string, { admin,
       ...bindDataset(dashboard, datasetId),
       workspaceId,
       state: 'published',
+      audience: dashboard === SUPPLIER_DASHBOARD ? [headOfficeId] : [],
     });
   }
   return { workspaceId, datasetId, timeZone, history };

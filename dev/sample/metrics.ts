@@ -54,12 +54,12 @@ function listOrderMetrics(budgetId: string): Omit<CallableInput<'saveMetric'>, '
   ];
 }
 
-/** Creates the Budget dataset and the metrics of the orders in `datasetId`. */
+/** Creates the metrics of the orders in `datasetId`, and the Budget dataset, whose id it returns. */
 export async function createOrderMetrics(
   owner: Session,
   { workspaceId, datasetId }: { workspaceId: string; datasetId: string },
   history: OrderHistorySize,
-): Promise<void> {
+): Promise<string> {
   const budget = await owner.call('createDataset', {
     workspaceId,
     name: 'Budget',
@@ -72,4 +72,5 @@ export async function createOrderMetrics(
   });
   for (const metric of listOrderMetrics(budget.datasetId))
     await owner.call('saveMetric', { ...metric, datasetId });
+  return budget.datasetId;
 }

@@ -9,6 +9,7 @@ export const SAMPLE_EMAILS = {
   admin: 'admin@tallgrass.example',
   analyst: 'analyst@tallgrass.example',
   viewer: 'viewer@tallgrass.example',
+  eastManager: 'east@tallgrass.example',
 };
 
 const sampleStateSchema = z.object({
@@ -27,7 +28,8 @@ export async function prepareSample(): Promise<void> {
     const admin = await signInOverHttp(SAMPLE_EMAILS.admin);
     const analyst = await signInOverHttp(SAMPLE_EMAILS.analyst);
     const viewer = await signInOverHttp(SAMPLE_EMAILS.viewer);
-    await stateRef.set(await createSampleWorkspace({ admin, analyst, viewer }));
+    const eastManager = await signInOverHttp(SAMPLE_EMAILS.eastManager);
+    await stateRef.set(await createSampleWorkspace({ admin, analyst, viewer, eastManager }));
     return;
   }
 
