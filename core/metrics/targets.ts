@@ -54,6 +54,8 @@ export interface ChartTarget extends TargetNotes {
   value: number | null;
   /** The metric within `range`, which `value` stands against. */
   actual: number | null;
+  /** `range` leaves out filtered days that have a target, such as the months before the data. */
+  isCut: boolean;
   /** The data does not yet reach the end of `range`. */
   isUnfinished: boolean;
   /** For an unfinished sum: the metric and its target on the days that are complete. */

@@ -44,7 +44,7 @@ test.describe('metrics', { tag: '@metrics' }, () => {
     await getButton(page.getByRole('dialog'), 'Publish').tap();
 
     await expect(page).toHaveURL(/\/dashboards\/\w/);
-    await expect(getButton(getTile(page, 'Amount by region'), /^North: 15.*75% of budget/)).toBeVisible();
+    await expect(getButton(getTile(page, 'Amount by region'), /^North: 15.*94% of budget/)).toBeVisible();
     await expect(getButton(getTile(page, 'Amount by region'), /^West: .*0% of budget/)).toBeVisible();
     await expect(getTile(page, 'Amount by day').getByTestId('target-marks')).toBeAttached();
     expect(tapCount).toBeLessThanOrEqual(MAX_BUDGET_TAP_COUNT);

@@ -61,6 +61,12 @@ describe('a KPI', () => {
     });
   });
 
+  it('does not count the months before the data as a shortfall', () => {
+    const table = createTable({ day: 'date', amount: 'number' }, createDailyRows('2026-02-03', 26, 10));
+    const filters = [filterBetween('day', '2026-01-01', '2026-02-28')];
+    expect(getTarget({ table, filters })).toMatchObject({ actual: 260, value: 392, isCut: true });
+  });
+
   it('holds a closing balance against the budget of the month that the data has reached', () => {
     const metric = {
       formula: 'closing(sum([amount]))',

@@ -6,7 +6,7 @@ import { anyMetric } from '../metrics/metric-arbitraries';
 import { createDatasetArbitrary, loadInParts, OPTIONS, requests } from '../support/arbitraries';
 import { createOracle, toConditionSql, toPeriodSql } from '../support/duckdb-oracle';
 import { RUN_OPTIONS, TEST_OPTIONS } from '../support/property-options';
-import { createTable, runSummary, runWidget } from '../support/run-widget';
+import { createTable, filterBetween, runSummary, runWidget } from '../support/run-widget';
 
 const QUERIES_PER_DATASET = 4;
 const BUDGET_FIELD_TYPES = { month: 'date', category: 'text', amount: 'number' };
@@ -170,7 +170,9 @@ describe('against DuckDB', TEST_OPTIONS, () => {
     });
     return checkBudgets(dimensions, async (table, { field, grain }, sql, request) => {
       const result = runWidget(table, { dimension: field, options: { metric: 'Sales', grain } }, request);
-      const expected = await queryAlignedGroups([{ field, grain }], sql, request);
+      const { isCut, range: days } = result.target;
+      const cutFilters = isCut && field !== 'day' ? [filterBetween('day', days.from, days.to)] : [];
+      const expected = await queryAlignedGroups([{ field, grain }], sql, { ...request, filters: [...request.filters, ...cutFilters] });
       // A coarser grain may hold rows from before the budget, and its period then has no target.
       if (field === 'day' && result.timeline?.grain !== grain) return;
       for (const { label, target } of result.groups.filter((group) => !group.other && group.label !== null)) {

@@ -9,7 +9,7 @@ import { parseDayRange } from '../ranges';
 import { type Column, getColumn } from '../table';
 import { addPeriodsWithoutRows, addPeriodTargets } from './period-targets';
 import { describeTargets } from './target-notes';
-import { computeTotalTarget, narrowToDays, needsNarrowing, type TargetQuery } from './total-target';
+import { computeTotalTarget, narrowToDays, type TargetQuery } from './total-target';
 
 interface ChartAxis {
   column: Column;
@@ -34,9 +34,9 @@ function addCategoryTargets(
   const readGroups = (groupQuery: ChartQuery) =>
     readValues(aggregateByValue(groupQuery, column).merge(axis.groups), groupQuery.metric, true);
   const dates = query.table.extension?.dates;
-  const { range, hasUncoveredRows } = total;
+  const { range, hasUncoveredRows, isCut } = total;
   const compared =
-    dates && range && needsNarrowing(query, hasUncoveredRows)
+    dates && range && (hasUncoveredRows || isCut)
       ? narrowToDays(query, dates.column, parseDayRange(range))
       : query;
   const values = readGroups({ ...compared, metric: query.target.metric });

@@ -28,17 +28,15 @@ export function narrowToDays(query: TargetQuery, column: DateColumn, range: Rang
   return { ...query, selection };
 }
 
-/** Narrowing drops undated rows, which the total beside a sum's target includes, so it is avoided if possible. */
-export function needsNarrowing({ metric }: TargetQuery, hasUncoveredRows: boolean): boolean {
-  return hasUncoveredRows || !metric.isAdditive;
-}
-
-/** June's headcount stands against June's budget, not December's. A sum has the whole range to reach its target. */
-function cutToComparedDays({ metric }: TargetQuery, range: Range, profile: DateProfile | null): Range {
-  const hasEndedEarly = profile && range.from <= profile.lastDay && profile.coverage.to < range.to;
-  return !metric.isAdditive && hasEndedEarly
-    ? { from: range.from, to: Math.min(range.to, profile.lastDay) }
-    : range;
+/**
+ * Months before the data are no shortfall. A sum has until the end of `range` to reach its target, whereas June's
+ * headcount stands against June's budget and not December's.
+ */
+function cutToComparedDays({ metric, calendar }: TargetQuery, range: Range, profile: DateProfile | null): Range {
+  if (!profile || range.to < profile.extent.from || profile.lastDay < range.from) return range;
+  const hasEndedEarly = !metric.isAdditive && profile.coverage.to < range.to;
+  const from = Math.max(range.from, getWholePeriod(profile.extent.from, 'month', calendar).from);
+  return { from, to: hasEndedEarly ? Math.max(from, Math.min(range.to, profile.lastDay)) : range.to };
 }
 
 function computeTotals({ table, selection, metric, target }: TargetQuery) {
@@ -100,7 +98,7 @@ function computePace(query: TargetQuery, column: DateColumn, range: Range) {
 export function computeTotalTarget(query: TargetQuery, latestPeriod?: Comparison): ChartTarget {
   const { table, selection, metric, calendar, target } = query;
   const notes = describeTargets({ table, selection, grouping: groupAll(table.rowCount) });
-  const total = { kind: target.kind, ...(notes ?? LEVEL_NOTES), isUnfinished: false };
+  const total = { kind: target.kind, ...(notes ?? LEVEL_NOTES), isCut: false, isUnfinished: false };
   if (!notes && latestPeriod) {
     const { value: actual, ...range } = latestPeriod.current;
     return { ...total, ...computeTotals(query), actual, range, hasUncoveredRows: true };
@@ -119,17 +117,20 @@ export function computeTotalTarget(query: TargetQuery, latestPeriod?: Comparison
       ? latestDays
       : cutToComparedDays(query, parseDayRange(notes.range), profile);
   const hasUncoveredRows = hasRowsOutside(selection, column, [range]);
+  const isCut = !containsRange([range], parseDayRange(notes.range));
   const isUnfinished = metric.isAdditive && range.to > (profile?.coverage.to ?? -Infinity);
   const pace = isUnfinished && target.kind !== 'level' && computePace(query, column, range);
   return {
     ...total,
+    // Narrowing drops undated rows, which the total beside this target includes, so it is avoided if possible.
     ...computeTotals(
-      needsNarrowing(query, hasUncoveredRows) || range === latestDays
+      hasUncoveredRows || isCut
         ? narrowToDays(query, column, range)
         : query,
     ),
     range: formatDayRange(range),
     hasUncoveredRows,
+    isCut,
     isUnfinished,
     ...(pace && { pace }),
   };

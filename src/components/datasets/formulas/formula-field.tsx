@@ -1,10 +1,12 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Field } from '@core/datasets/fields';
 import { MAX_FORMULA_LENGTH } from '@core/datasets/formulas';
+import type { NamedMetric } from '@core/metrics/metrics';
 
+import { MetricChips } from '@/components/metrics/metric-chips';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { radius, spacing } from '@/theme/tokens';
@@ -34,8 +36,8 @@ interface FormulaFieldProps {
   fields: readonly Field[];
   hint: string | undefined;
   placeholder?: string;
-  /** Further chips, above those of the fields. */
-  renderLeadingChips?: (onInsert: (token: string) => void) => ReactNode;
+  /** For the formula of a metric: the other metrics that it may use. */
+  metrics?: readonly NamedMetric[];
   mistake: { message: string; range: TextRange | null } | undefined;
 }
 
@@ -47,7 +49,7 @@ export function FormulaField({
   hint,
   mistake,
   placeholder,
-  renderLeadingChips,
+  metrics,
 }: FormulaFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation('analysis');
@@ -89,7 +91,7 @@ export function FormulaField({
         }}
       />
       {mistake?.range && <MistakeMarker formula={value} range={mistake.range} />}
-      {renderLeadingChips?.(insertAtCursor)}
+      {metrics && <MetricChips metrics={metrics} onInsert={insertAtCursor} />}
       <FormulaChips fields={fields} onInsert={insertAtCursor} />
     </View>
   );
