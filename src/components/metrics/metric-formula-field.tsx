@@ -7,7 +7,6 @@ import type { NamedMetric } from '@core/metrics/metrics';
 import { FormulaField } from '@/components/datasets/formulas/formula-field';
 import { useFormulaMessages } from '@/components/datasets/formulas/use-formula-messages';
 
-
 interface MetricFormulaFieldProps {
   dataset: Dataset;
   /** The metrics that the formula may use. */

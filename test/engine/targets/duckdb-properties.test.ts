@@ -172,7 +172,10 @@ describe('against DuckDB', TEST_OPTIONS, () => {
       const result = runWidget(table, { dimension: field, options: { metric: 'Sales', grain } }, request);
       const { isCut, range: days } = result.target;
       const cutFilters = isCut && field !== 'day' ? [filterBetween('day', days.from, days.to)] : [];
-      const expected = await queryAlignedGroups([{ field, grain }], sql, { ...request, filters: [...request.filters, ...cutFilters] });
+      const expected = await queryAlignedGroups([{ field, grain }], sql, {
+        ...request,
+        filters: [...request.filters, ...cutFilters],
+      });
       // A coarser grain may hold rows from before the budget, and its period then has no target.
       if (field === 'day' && result.timeline?.grain !== grain) return;
       for (const { label, target } of result.groups.filter((group) => !group.other && group.label !== null)) {

@@ -32,7 +32,11 @@ export function narrowToDays(query: TargetQuery, column: DateColumn, range: Rang
  * Months before the data are no shortfall. A sum has until the end of `range` to reach its target, whereas June's
  * headcount stands against June's budget and not December's.
  */
-function cutToComparedDays({ metric, calendar }: TargetQuery, range: Range, profile: DateProfile | null): Range {
+function cutToComparedDays(
+  { metric, calendar }: TargetQuery,
+  range: Range,
+  profile: DateProfile | null,
+): Range {
   if (!profile || range.to < profile.extent.from || profile.lastDay < range.from) return range;
   const hasEndedEarly = !metric.isAdditive && profile.coverage.to < range.to;
   const from = Math.max(range.from, getWholePeriod(profile.extent.from, 'month', calendar).from);
@@ -123,11 +127,7 @@ export function computeTotalTarget(query: TargetQuery, latestPeriod?: Comparison
   return {
     ...total,
     // Narrowing drops undated rows, which the total beside this target includes, so it is avoided if possible.
-    ...computeTotals(
-      hasUncoveredRows || isCut
-        ? narrowToDays(query, column, range)
-        : query,
-    ),
+    ...computeTotals(hasUncoveredRows || isCut ? narrowToDays(query, column, range) : query),
     range: formatDayRange(range),
     hasUncoveredRows,
     isCut,

@@ -34,7 +34,16 @@ export function getMetricProgress(presenter: WidgetPresenter): TargetProgress | 
   const { result, formatters, t, formatShort } = presenter;
   const { comparison, today } = result;
   if (!result.target) return null;
-  const { actual, value: target, range, hasUncoveredRows, isCut, isUnfinished, isProrated, pace } = result.target;
+  const {
+    actual,
+    value: target,
+    range,
+    hasUncoveredRows,
+    isCut,
+    isUnfinished,
+    isProrated,
+    pace,
+  } = result.target;
   if (actual === null || target === null) return null;
 
   const { notes = [], ...verdict } =
@@ -57,7 +66,9 @@ export function getMetricProgress(presenter: WidgetPresenter): TargetProgress | 
     valueText,
     isForLatestPeriod,
     ownPeriodName:
-      range && (hasUncoveredRows || isCut) && !isForLatestPeriod ? getRangeName(range, today, formatters) : undefined,
+      range && (hasUncoveredRows || isCut) && !isForLatestPeriod
+        ? getRangeName(range, today, formatters)
+        : undefined,
     notes: isProrated ? [...notes, t('notes.prorated', { ns: 'metrics' })] : notes,
   };
 }
