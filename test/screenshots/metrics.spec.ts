@@ -3,6 +3,7 @@ import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { expect } from '@playwright/test';
 import { closeSheet } from '@test/support/browser/analysis';
 import { getButton } from '@test/support/browser/controls';
+import { runMenuAction } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
 import { captureScreen } from '@test/support/browser/screenshots';
 import { openApp } from '@test/support/browser/sign-in';
@@ -93,4 +94,18 @@ test('the Metrics card and its forms', { tag: '@metrics' }, async ({ page, team 
   await page.getByRole('button', { name: /^Budget/ }).tap();
   await getButton(page, 'Use as budget').tap();
   await captureForm(page, 'use-as-budget');
+});
+
+test('a metric in the widget form', { tag: '@metrics' }, async ({ page, team }) => {
+  const widgets = [
+    { type: 'bar', datasetId: await createOrders(team), dimension: 'Region', options: { metric: 'Margin' } },
+  ];
+  const { dashboardId } = await createDashboard(team.analyst, team.workspaceId, { widgets });
+  await openApp(page, team.analyst, { path: `/dashboards/${dashboardId}` });
+  await getButton(page, /^Edit/).tap();
+  await runMenuAction(page, 'Margin by Region', 'Edit');
+  await getButton(page, 'Measure: Margin').waitFor();
+  await captureScreen(page, 'metrics-widget-form');
+  await getButton(page, 'Measure: Margin').tap();
+  await captureScreen(page, 'metrics-measure-choice');
 });

@@ -22,7 +22,7 @@ export function isTargetMet({ widget }: WidgetPresenter, actual: number, target:
 }
 
 /** With its sign: "−$80k", "+2.1 points". */
-export function formatGap(presenter: WidgetPresenter, actual: number, target: number): string {
+function formatGap(presenter: WidgetPresenter, actual: number, target: number): string {
   const gap = actual - target;
   const size =
     presenter.format.style === 'percent'
