@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { SerializedError } from '../errors/domain-error';
 import { fieldNameSchema } from '../datasets/fields';
 import { comparisonChoiceSchema } from '../queries/comparisons';
+import { crosstabOrderSchema } from '../queries/crosstab';
 import { filterListSchema } from '../queries/filters';
 import { MAX_DATASETS_PER_WORKSPACE, MAX_REQUESTS_PER_CALL } from '../common/limits';
 import { idSchema } from '../common/primitives';
@@ -55,6 +56,10 @@ const widgetRequestSchema = widgetTargetSchema.extend({
   comparison: comparisonChoiceSchema.optional(),
   /** Groups the widget's metric by this field instead, without split, transform or comparison. */
   breakdownBy: fieldNameSchema.optional(),
+  /** The order of a summary table or pivot, in place of its own. */
+  groupSort: crosstabOrderSchema.optional(),
+  /** Pages through the inner groups of the outer group with this `getGroupKey`. */
+  parentKey: z.string().optional(),
 });
 
 /** The rows behind a widget's numbers, or those of `datasetId`, with every field. Analysts and admins only. */

@@ -16,6 +16,8 @@ export interface WidgetSnapshot<Result = WidgetResult> {
   /** The filters of the request that gave `result`. */
   filters: Filter[];
   result: Result;
+  /** The grain that the viewer chose, in place of the widget's own. */
+  grain?: TimeGrain;
   /** The order that the viewer chose for a table, in place of the widget's own. */
   rowSort?: RowSort;
   legend?: LegendStore;
@@ -26,9 +28,9 @@ export interface SharedView<Result = WidgetResult> extends WidgetSnapshot<Result
   display: WidgetDisplay;
 }
 
-export interface GroupSelection extends WidgetSnapshot<ChartResult> {
+export interface GroupSelection extends WidgetSnapshot {
   /** Null for the widget as a whole. */
-  group: Group | null;
+  group: Pick<Group, 'label' | 'other'> | null;
   /** Added to `filters`, these select exactly the rows behind the group's value. */
   groupFilters: Filter[];
 }
@@ -58,6 +60,8 @@ export const WidgetActionsContext = createContext<WidgetActions>({});
 export interface WidgetControls {
   setGrain: (grain: TimeGrain) => void;
   drillDown: (result: ChartResult, group: Group) => void;
+  /** Narrows the view to a part of `result`, and moves the widget to `grain`. */
+  addDrill: (filters: Filter[], result: WidgetResult, grain?: TimeGrain) => void;
   clearFilters: () => void;
   /** Absent on the full-screen view itself. */
   openFullScreen?: (mode: 'chart' | 'table') => void;

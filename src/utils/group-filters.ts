@@ -1,3 +1,4 @@
+import type { ResultDimension } from '@core/queries/crosstab';
 import { addPeriods, formatIsoDate, type IsoDate, LAST_DAY, parseIsoDate } from '@core/time/calendar';
 import type { CellValue, Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
@@ -39,7 +40,7 @@ function getAdjacentBound(bound: IsoDate, step: -1 | 1): IsoDate {
     : formatIsoDate(parseIsoDate(bound) + step);
 }
 
-function getPeriodLastDate(start: IsoDate, { grain }: Timeline): IsoDate {
+function getPeriodLastDate(start: IsoDate, { grain }: Pick<Timeline, 'grain'>): IsoDate {
   if (grain === 'hour') return formatIsoDateTime(parseIsoDateTime(start) + SECONDS_PER_HOUR - 1);
   return formatIsoDate(Math.min(addPeriods(parseIsoDate(start), grain, 1) - 1, LAST_DAY));
 }
@@ -86,6 +87,21 @@ function createCumulativeFilters(result: GroupedResult, group: Group): Filter[] 
 
 function createSeriesFilters({ split }: GroupedResult, series?: Series): Filter[] {
   return split && series ? [createCategoryFilter(split.field, series, split.series)] : [];
+}
+
+/** The drill filter for one group of a crosstab's dimension. Among periods, Other holds all before the first. */
+export function createLabelFilter(
+  dimension: ResultDimension,
+  category: Category,
+  siblings: readonly Category[],
+): Filter {
+  const { grain } = dimension;
+  const start = category.other ? siblings.find(({ other }) => !other)?.label : category.label;
+  if (!grain || !start) return createCategoryFilter(dimension, category, siblings);
+  const bounds = category.other
+    ? [null, getAdjacentBound(start, -1)]
+    : [start, getPeriodLastDate(start, { grain })];
+  return createDrillFilter(dimension, 'between', bounds);
 }
 
 /**

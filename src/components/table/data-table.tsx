@@ -1,13 +1,6 @@
 import { bisectRight, cumsum } from 'd3-array';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import {
-  Animated,
-  type NativeScrollEvent,
-  Platform,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { CellValue } from '@core/datasets/fields';
 
@@ -21,6 +14,7 @@ import { formatRows, type TableColumn } from './format-rows';
 import { HeaderCell, type SortProps } from './header-cell';
 import { getColumnWidths, shrinkTextColumns } from './table-layout';
 import { TableRows } from './table-rows';
+import { usePinnedScroll } from './use-pinned-scroll';
 
 interface DataTableProps extends SortProps {
   columns: readonly TableColumn[];
@@ -66,42 +60,26 @@ export function DataTable({
     isInline ? Infinity : Math.ceil(windowHeight / MIN_ROW_HEIGHT),
   );
 
-  const [scrollX] = useState(() => new Animated.Value(0));
-  const onScroll = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-    useNativeDriver: Platform.OS !== 'web',
-    listener: ({ nativeEvent }) => {
-      const neededCount = countNeededColumns(nativeEvent.contentOffset.x);
+  const { bodyProps, verticalScrollRef, pinnedStyle, followingStyle } = usePinnedScroll(
+    cellTexts[0]?.join(),
+    (offset) => {
+      const neededCount = countNeededColumns(offset);
       if (neededCount > reachedColumnCount) setReachedColumnCount(neededCount);
     },
-  });
-
-  const verticalScrollRef = useRef<ScrollView>(null);
-  const firstRowText = cellTexts[0]?.join();
-  // Another page or order starts at its top; a refresh of the same rows keeps the position.
-  useEffect(() => {
-    verticalScrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [firstRowText]);
+  );
 
   const [firstHeader, ...otherHeaders] = mountedColumns.map((column, index) => (
     <HeaderCell key={index} column={column} width={widths[index]} {...sortProps} />
   ));
   const body = (
-    <Animated.ScrollView
-      role="rowgroup"
-      tabIndex={0}
-      horizontal
-      bounces={false}
-      overScrollMode="never"
-      scrollEventThrottle={1}
-      onScroll={onScroll}
-    >
+    <Animated.ScrollView {...bodyProps}>
       <View style={{ width: columnEnds.at(-1) }}>
         <TableRows
           columns={mountedColumns}
           widths={widths}
           cellTexts={cellTexts.slice(0, mountedRowCount)}
           maxLineCount={isInline && !isStatic ? 1 : 4}
-          scrollX={scrollX}
+          pinnedStyle={pinnedStyle}
         />
       </View>
     </Animated.ScrollView>
@@ -111,11 +89,7 @@ export function DataTable({
     <View role="table" {...layoutProps} style={!isInline && styles.fill}>
       <View role="row" style={styles.header}>
         <View style={styles.pinnedHeader}>{firstHeader}</View>
-        <Animated.View
-          style={[styles.headerCells, { transform: [{ translateX: Animated.multiply(scrollX, -1) }] }]}
-        >
-          {otherHeaders}
-        </Animated.View>
+        <Animated.View style={[styles.headerCells, followingStyle]}>{otherHeaders}</Animated.View>
       </View>
       {isInline ? (
         body

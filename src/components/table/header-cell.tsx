@@ -1,7 +1,7 @@
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type Field, getFieldKey } from '@core/datasets/fields';
 import type { RowSort } from '@core/widgets/widgets';
@@ -21,23 +21,37 @@ export interface SortProps {
 
 const SORT_ICONS = { asc: IconArrowUp, desc: IconArrowDown };
 
-/** The first tap puts the largest, the latest or "A" on top; the next reverses it. */
-function getNextDirection(column: Field, direction: RowSort['direction'] | undefined): RowSort['direction'] {
-  if (direction) return direction === 'asc' ? 'desc' : 'asc';
-  return column.type === 'text' ? 'asc' : 'desc';
+type SortDirection = RowSort['direction'];
+
+interface SortableHeaderProps {
+  title: string;
+  spokenTitle?: string;
+  /** Set if the table is ordered by this column. */
+  direction: SortDirection | undefined;
+  /** What the first tap orders by; the next reverses it. */
+  firstDirection: SortDirection;
+  /** Without it, the header is plain text. */
+  onDirectionChange?: (direction: SortDirection) => void;
+  isNumeric?: boolean;
+  width?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function HeaderCell({
-  column,
-  width,
-  sort,
-  onSortChange,
-}: SortProps & { column: Field; width?: number }) {
+export function SortableHeader(props: SortableHeaderProps) {
+  const {
+    title,
+    spokenTitle = title,
+    direction,
+    firstDirection,
+    onDirectionChange,
+    isNumeric,
+    width,
+  } = props;
   const { t } = useTranslation('charts');
   const { colors } = useTheme();
-  const direction = sort && getFieldKey(sort.field) === getFieldKey(column.name) ? sort.direction : undefined;
+  const reversedDirection = direction === 'asc' ? 'desc' : 'asc';
   const SortIcon = direction && SORT_ICONS[direction];
-  const style = [styles.content, column.type === 'number' && styles.numberContent];
+  const style = [styles.content, isNumeric && styles.numberContent, props.style];
   const content = (
     <>
       <ChartText
@@ -47,7 +61,7 @@ export function HeaderCell({
         numberOfLines={2}
         style={styles.name}
       >
-        {column.name}
+        {title}
       </ChartText>
       {SortIcon && <SortIcon size={14} color={colors.brandText} />}
     </>
@@ -55,11 +69,11 @@ export function HeaderCell({
 
   return (
     <View role="columnheader" style={{ width }}>
-      {onSortChange ? (
+      {onDirectionChange ? (
         <Touchable
-          aria-label={t(`table.sort.${direction ?? 'none'}`, { column: column.name })}
+          aria-label={t(`table.sort.${direction ?? 'none'}`, { column: spokenTitle })}
           feedback="highlight"
-          onPress={() => onSortChange({ field: column.name, direction: getNextDirection(column, direction) })}
+          onPress={() => onDirectionChange(direction ? reversedDirection : firstDirection)}
           style={style}
         >
           {content}
@@ -68,6 +82,25 @@ export function HeaderCell({
         <View style={style}>{content}</View>
       )}
     </View>
+  );
+}
+
+/** The first tap puts the largest, the latest or "A" on top. */
+export function HeaderCell({
+  column,
+  width,
+  sort,
+  onSortChange,
+}: SortProps & { column: Field; width?: number }) {
+  return (
+    <SortableHeader
+      title={column.name}
+      direction={sort && getFieldKey(sort.field) === getFieldKey(column.name) ? sort.direction : undefined}
+      firstDirection={column.type === 'text' ? 'asc' : 'desc'}
+      onDirectionChange={onSortChange && ((direction) => onSortChange({ field: column.name, direction }))}
+      isNumeric={column.type === 'number'}
+      width={width}
+    />
   );
 }
 

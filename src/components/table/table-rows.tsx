@@ -1,4 +1,4 @@
-import { Animated, Platform, Text, View } from 'react-native';
+import { Animated, Text, View } from 'react-native';
 
 import type { Field } from '@core/datasets/fields';
 
@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/theme/use-theme';
 
 import { MAX_CHART_FONT_SCALE } from '@/hooks/use-chart-font-scale';
 import { CELL_PADDING } from './table-layout';
+import type { PinnedScroll } from './use-pinned-scroll';
 
 interface TableRowsProps {
   /** The columns to mount, from the first. */
@@ -14,13 +15,11 @@ interface TableRowsProps {
   widths: readonly number[];
   cellTexts: readonly string[][];
   maxLineCount: number;
-  scrollX: Animated.Value;
+  pinnedStyle: PinnedScroll['pinnedStyle'];
 }
 
-export function TableRows({ columns, widths, cellTexts, maxLineCount, scrollX }: TableRowsProps) {
+export function TableRows({ columns, widths, cellTexts, maxLineCount, pinnedStyle }: TableRowsProps) {
   const styles = useStyles();
-  // A browser has no native animation driver, so a translated cell would trail the scroll there.
-  const pinnedStyle = Platform.OS === 'web' ? styles.sticky : { transform: [{ translateX: scrollX }] };
 
   return cellTexts.map((texts, rowIndex) => {
     const fillStyle = rowIndex % 2 === 0 ? styles.evenRow : styles.oddRow;
@@ -55,7 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   evenRow: { backgroundColor: colors.card },
   oddRow: { backgroundColor: colors.surface },
   pinned: { zIndex: 1, marginRight: -1, borderRightWidth: 1, borderColor: colors.rule },
-  sticky: Platform.select({ web: { position: 'sticky', left: 0 }, default: {} }),
   cell: {
     ...typography.small,
     alignSelf: 'flex-start',

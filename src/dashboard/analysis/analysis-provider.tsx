@@ -22,7 +22,8 @@ import { ShareSheet } from '../share/share-sheet';
 import { useSheetState } from '@/hooks/use-sheet-state';
 
 interface AnalysisProviderProps {
-  dashboardId: string;
+  /** Absent for unsaved widgets. */
+  dashboardId?: string;
   /** Adds drill filters to the dashboard view. They select a part of `result`. */
   onDrill: (filters: Filter[], result: ResultHeader) => void;
   children: ReactNode;

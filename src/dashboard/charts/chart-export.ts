@@ -18,7 +18,7 @@ function getLabelCell(presenter: WidgetPresenter, group: Group): CellValue {
   return presenter.result.dimension?.type === 'number' ? Number(group.label) : group.label;
 }
 
-function removeCellResidue(cell: CellValue): CellValue {
+export function removeCellResidue(cell: CellValue): CellValue {
   return typeof cell === 'number' && !Number.isInteger(cell) ? removeFloatResidue(cell) : cell;
 }
 

@@ -71,6 +71,7 @@ export function WidgetBody({ read, display, controls }: WidgetBodyProps) {
               controls={controls}
               onPageChange={read.setPageIndex}
               onRowSortChange={read.setRowSort}
+              onGroupSortChange={read.setGroupSort}
             />
           </ErrorBoundary>
         </View>

@@ -1,23 +1,36 @@
 import { useMemo } from 'react';
 
-import { playHaptic } from '@/lib/haptics';
-import type { DashboardView } from '../view/use-dashboard-view';
+import type { ChartResult, Group } from '@core/queries/results';
+import { TIME_GRAINS, type TimeGrain } from '@core/time/date-time';
 
+import { playHaptic } from '@/lib/haptics';
+import { getGroupFilters } from '@/utils/group-filters';
+
+import type { DashboardView } from '../view/use-dashboard-view';
 import type { WidgetControls } from '../widget-actions';
 
+function getFinerGrain({ timeline }: ChartResult, group: Group): TimeGrain | undefined {
+  if (!timeline || group.label === null || group.other) return undefined;
+  const grain = TIME_GRAINS[TIME_GRAINS.indexOf(timeline.grain) - 1];
+  return grain === 'hour' && !timeline.grains.includes(grain) ? undefined : grain;
+}
+
 export function useWidgetControls(
-  { setGrain, drillDown, clearFilters }: DashboardView,
+  { setGrain, addDrill, clearFilters }: Pick<DashboardView, 'setGrain' | 'addDrill' | 'clearFilters'>,
   widgetKey: string,
 ): WidgetControls {
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    const addWidgetDrill: WidgetControls['addDrill'] = (filters, result, grain) => {
+      playHaptic('medium');
+      addDrill(filters, result, grain && { [widgetKey]: grain });
+    };
+    return {
       setGrain: (grain) => setGrain(widgetKey, grain),
-      drillDown: (result, group) => {
-        playHaptic('medium');
-        drillDown(widgetKey, result, group);
-      },
+      // A period also moves its widget to the next finer grain.
+      drillDown: (result, group) =>
+        addWidgetDrill(getGroupFilters(result, group), result, getFinerGrain(result, group)),
+      addDrill: addWidgetDrill,
       clearFilters,
-    }),
-    [setGrain, drillDown, clearFilters, widgetKey],
-  );
+    };
+  }, [setGrain, addDrill, clearFilters, widgetKey]);
 }

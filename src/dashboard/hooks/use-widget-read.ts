@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import type { CrosstabOrder } from '@core/queries/crosstab';
 import type { Filter } from '@core/queries/filters';
 import type { WidgetResult } from '@core/queries/results';
 import type { TimeGrain } from '@core/time/date-time';
@@ -26,9 +27,12 @@ export interface WidgetRead extends Pick<DatasetQueryState<WidgetResult>, 'statu
   /** The order that the viewer chose, in place of the widget's own. */
   rowSort: RowSort | undefined;
   setRowSort: (rowSort: RowSort) => void;
+  /** As `rowSort`, for a summary table or pivot. */
+  groupSort: CrosstabOrder | undefined;
+  setGroupSort: (groupSort: CrosstabOrder) => void;
 }
 
-export type WidgetPage = Pick<WidgetRead, 'pageIndex' | 'rowSort'>;
+export type WidgetPage = Pick<WidgetRead, 'pageIndex' | 'rowSort' | 'groupSort'>;
 
 /** Queries a widget and holds its page and sort. The returned object changes only when its content does. */
 export function useWidgetRead(
@@ -38,7 +42,11 @@ export function useWidgetRead(
   initialPage: Partial<WidgetPage> = {},
 ): WidgetRead {
   const [rowSort, setRowSort] = useState(initialPage.rowSort);
-  const viewKey = useMemo(() => JSON.stringify([filters, grain, rowSort]), [filters, grain, rowSort]);
+  const [groupSort, setGroupSort] = useState(initialPage.groupSort);
+  const viewKey = useMemo(
+    () => JSON.stringify([filters, grain, rowSort, groupSort]),
+    [filters, grain, rowSort, groupSort],
+  );
   const [pageIndex, setPageIndex] = useState(initialPage.pageIndex ?? 0);
   const [pagedViewKey, setPagedViewKey] = useState(viewKey);
   // Other filters, another grain or another order start again at the first page.
@@ -52,6 +60,7 @@ export function useWidgetRead(
       ...getWidgetQuery(widget, filters, { grain, comparison }),
       ...(pageIndex > 0 && { pageIndex }),
       ...(rowSort && { rowSort }),
+      ...(groupSort && { groupSort }),
     },
     {
       datasetIds: widget.datasetId ? [widget.datasetId] : [],
@@ -65,8 +74,8 @@ export function useWidgetRead(
   const [settledFilters, setSettledFilters] = useState(filters);
   if (!isStale && settledFilters !== filters) setSettledFilters(filters);
   const snapshot = useMemo(
-    () => result && { widget, filters: settledFilters, result, rowSort, legend },
-    [widget, settledFilters, result, rowSort, legend],
+    () => result && { widget, filters: settledFilters, result, grain, rowSort, legend },
+    [widget, settledFilters, result, grain, rowSort, legend],
   );
   const retry = error ? query.retry : undefined;
 
@@ -84,7 +93,9 @@ export function useWidgetRead(
       setPageIndex,
       rowSort,
       setRowSort,
+      groupSort,
+      setGroupSort,
     }),
-    [widget, grain, snapshot, status, error, isStale, freshness, retry, pageIndex, rowSort],
+    [widget, grain, snapshot, status, error, isStale, freshness, retry, pageIndex, rowSort, groupSort],
   );
 }

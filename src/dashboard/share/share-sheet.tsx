@@ -1,6 +1,7 @@
 import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import IconShare from '@tabler/icons-react-native/IconShare';
+import type { TFunction } from 'i18next';
 import { type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
@@ -13,7 +14,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
 import { useShare } from '@/hooks/use-share';
 import type { SheetControl } from '@/hooks/use-sheet-state';
-import { useFormatters } from '@/i18n/use-formatters';
+import { type Formatters, useFormatters } from '@/i18n/use-formatters';
 import { type SharedFile, shareFile } from '@/services/shared-files';
 
 import { useWidgetTitle } from '../hooks/use-widget-title';
@@ -31,21 +32,28 @@ async function captureImage(title: string, viewRef: RefObject<View | null>): Pro
   };
 }
 
-function ShareButtons({ view, cardRef }: { view: SharedView; cardRef: RefObject<View | null> }) {
+function getTableSource(view: SharedView, t: TFunction<'charts'>, formatters: Formatters): TableSource {
   const { widget, result } = view;
+  const { dataExport } = getQueryModule(widget);
+  switch (dataExport.source) {
+    case 'pages':
+      return { kind: 'rows', request: dataExport.getRequest(view), rowCount: result.rowCount };
+    case 'result':
+      return { kind: 'result', result, getTable: () => dataExport.getTable(view, t, formatters) };
+    case 'custom':
+      return dataExport.getSource(view, t, formatters);
+  }
+}
+
+function ShareButtons({ view, cardRef }: { view: SharedView; cardRef: RefObject<View | null> }) {
   const { t } = useTranslation('sharing');
   const { t: translateChart } = useTranslation('charts');
-  const title = useWidgetTitle()(widget);
+  const title = useWidgetTitle()(view.widget);
   const formatters = useFormatters();
   const imageShare = useShare(async () => shareFile(await captureImage(title, cardRef)));
-  const { dataExport } = getQueryModule(widget);
-  const source: TableSource =
-    dataExport.source === 'pages'
-      ? { kind: 'rows', request: dataExport.getRequest(view), rowCount: result.rowCount }
-      : { kind: 'result', result, getTable: () => dataExport.getTable(view, translateChart, formatters) };
 
   return (
-    <ExportButtons title={title} source={source}>
+    <ExportButtons title={title} source={getTableSource(view, translateChart, formatters)}>
       <Button
         icon={IconPhoto}
         label={t('image')}

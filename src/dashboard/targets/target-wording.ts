@@ -1,4 +1,4 @@
-import type { Group } from '@core/queries/results';
+import type { ChartResult, Group } from '@core/queries/results';
 import type { DateRange } from '@core/time/calendar';
 
 import { getSeriesLayout } from '../charts/chart-series';
@@ -8,12 +8,16 @@ import type { WidgetPresenter } from '../widget-presenter';
 /** Removes the float residue of a quotient, so that an exact 100% is not taken for a miss. */
 const SIGNIFICANT_DIGITS = 12;
 
-function getNounKey({ result }: WidgetPresenter): 'budget' | 'target' {
+interface TargetSubject extends Pick<WidgetPresenter, 't'> {
+  result: Partial<Pick<ChartResult, 'target' | 'targetNotes' | 'total'>>;
+}
+
+function getNounKey({ result }: TargetSubject): 'budget' | 'target' {
   return result.target?.kind === 'budget' ? 'budget' : 'target';
 }
 
 /** "Budget" or "Target". */
-export function getTargetNoun(presenter: WidgetPresenter): string {
+export function getTargetNoun(presenter: TargetSubject): string {
   return presenter.t(`nouns.${getNounKey(presenter)}`, { ns: 'metrics' });
 }
 
@@ -73,7 +77,7 @@ export function getGroupActual({ result }: WidgetPresenter, { value, target }: G
 }
 
 /** Why the metric's target does not apply to this result. Null if it does, or the metric has none. */
-export function describeMissingTarget(presenter: WidgetPresenter): string | null {
+export function describeMissingTarget(presenter: TargetSubject): string | null {
   const { result, t } = presenter;
   const notes = result.target ?? result.targetNotes;
   if (!notes || (result.target ? result.target.value : result.total) !== null) return null;

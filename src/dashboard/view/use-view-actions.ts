@@ -6,8 +6,8 @@ import type { ComparisonChoice } from '@core/queries/comparisons';
 import type { Filter } from '@core/queries/filters';
 import { isPeriodFilter, type StepDirection } from '@core/queries/period-filters';
 import { pinFilters, restoreFilters } from '@core/queries/pinned-filters';
-import type { ChartResult, Group, ResultHeader, Series } from '@core/queries/results';
-import { TIME_GRAINS, type TimeGrain } from '@core/time/date-time';
+import type { ResultHeader } from '@core/queries/results';
+import type { TimeGrain } from '@core/time/date-time';
 
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -28,7 +28,6 @@ import {
 import { saveView, useViewStore } from '@/stores/view-store';
 import { isGlobalFilter } from '@/utils/filter-scope';
 import { getFilterListSignature } from '@/utils/filter-signature';
-import { getGroupFilters } from '@/utils/group-filters';
 
 import { fromSavedView, type SavedView } from '../bookmarks/saved-view';
 import { getDashboardQueries } from '../widget-query';
@@ -45,12 +44,6 @@ import {
 interface FullView {
   view: ViewState;
   globalFilters: Filter[];
-}
-
-function getFinerGrain({ timeline }: ChartResult, group: Group): TimeGrain | undefined {
-  if (!timeline || group.label === null || group.other) return undefined;
-  const grain = TIME_GRAINS[TIME_GRAINS.indexOf(timeline.grain) - 1];
-  return grain === 'hour' && !timeline.grains.includes(grain) ? undefined : grain;
 }
 
 function listFilters({ view, globalFilters }: FullView): Filter[] {
@@ -168,21 +161,10 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
       /** Undefined returns to each widget's own. */
       setComparison: (comparison: ComparisonChoice | undefined) =>
         changeView((view) => ({ ...view, comparison })),
-      /** Narrows the dashboard to `group`. A period also moves its widget to the next finer grain. */
-      drillDown: (widgetKey: string, result: ChartResult, group: Group, series?: Series) => {
-        const grain = getFinerGrain(result, group);
-        showView(
-          withDrills(
-            getCurrent(),
-            getGroupFilters(result, group, series),
-            result,
-            grain && { [widgetKey]: grain },
-          ),
-        );
+      /** Narrows the dashboard to a part of `result`. `grains` are by widget key. */
+      addDrill: (drillFilters: Filter[], result: ResultHeader, grains?: ViewState['grains']) => {
+        showView(withDrills(getCurrent(), drillFilters, result, grains));
       },
-      /** `drillFilters` select a part of `result`. */
-      addDrill: (drillFilters: Filter[], result: ResultHeader) =>
-        showView(withDrills(getCurrent(), drillFilters, result)),
       /** Removes the dashboard and drill filters. */
       clearFilters: () => changeView((view) => setFilters(view, [])),
       /** Replaces the filters of all three scopes. */

@@ -4,9 +4,11 @@ import type { ComponentType } from 'react';
 import type { Control } from 'react-hook-form';
 
 import type { QueryRequest } from '@core/api/queries';
+import type { CrosstabOrder } from '@core/queries/crosstab';
 import type { ChartResult, WidgetResult } from '@core/queries/results';
 import type { RowSort, WidgetDefinition, WidgetOptions } from '@core/widgets/widgets';
 
+import type { TableSource } from '@/components/export/use-table-export';
 import type { Formatters } from '@/i18n/use-formatters';
 import type { ExportTable } from '@/lib/spreadsheets/spreadsheet';
 import type { AccentName } from '@/theme/themes';
@@ -32,6 +34,7 @@ export interface SnapshotViewProps<Result = ChartResult> {
 export interface ResultViewProps<Result> extends SnapshotViewProps<Result> {
   onPageChange: (pageIndex: number) => void;
   onRowSortChange: (rowSort: RowSort) => void;
+  onGroupSortChange: (groupSort: CrosstabOrder) => void;
 }
 
 export interface ThumbnailProps<Result = ChartResult> {
@@ -74,13 +77,17 @@ interface FormSections<Props> {
   isComplete: (definition: WidgetDefinition) => boolean;
 }
 
-/** The content of a shared spreadsheet: the result on screen, or the rows on all pages of a request. */
+/** The content of a shared spreadsheet: the result on screen, the rows on all pages of a request, or the type's choice. */
 export type DataExport<Result> =
   | {
       source: 'result';
       getTable: (view: SharedView<Result>, t: TFunction<'charts'>, formatters: Formatters) => ExportTable;
     }
-  | { source: 'pages'; getRequest: (snapshot: WidgetSnapshot<Result>) => QueryRequest<'widget'> };
+  | { source: 'pages'; getRequest: (snapshot: WidgetSnapshot<Result>) => QueryRequest<'widget'> }
+  | {
+      source: 'custom';
+      getSource: (view: SharedView<Result>, t: TFunction<'charts'>, formatters: Formatters) => TableSource;
+    };
 
 interface BaseModule {
   icon: Icon;

@@ -4,6 +4,7 @@ import { DomainError } from '@core/errors/domain-error';
 
 import { useFilterDraft } from '@/components/filters/use-filter-draft';
 import { useBookmarks } from '@/dashboard/bookmarks/use-bookmarks';
+import { useWidgetControls } from '@/dashboard/hooks/use-widget-controls';
 import { useDashboardView } from '@/dashboard/view/use-dashboard-view';
 import * as toast from '@/lib/toast';
 import * as bookmarkService from '@/services/bookmarks';
@@ -50,7 +51,8 @@ it('drills into a month at the grain of weeks', async () => {
   const { result } = await renderView();
   const march = { label: '2026-03-01', value: 1 };
   const chart = { dimension: { name: 'day', type: 'date' }, groups: [march], timeline: { grain: 'month' } };
-  act(() => result.current.drillDown('trend', chart, march));
+  const controls = renderHook(() => useWidgetControls(result.current, 'trend')).result.current;
+  act(() => controls.drillDown(chart, march));
   expect(result.current).toMatchObject({
     filters: [GLOBAL, { field: 'day', values: ['2026-03-01', '2026-03-31'] }],
     grains: { trend: 'week' },

@@ -13,10 +13,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { getMeasureLabel } from '@/dashboard/measure-label';
 import { isChartResult } from '@/dashboard/groups';
-import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
+import { createWidgetPresenter } from '@/dashboard/widget-presenter';
+import { getWidgetQuery } from '@/dashboard/widget-query';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFreshness } from '@/hooks/use-freshness';
+import { useFormatters } from '@/i18n/use-formatters';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { spacing, typography } from '@/theme/tokens';
 
@@ -33,17 +35,19 @@ interface BreakdownProps extends BreakdownTarget {
 }
 
 function Breakdown({ fields, initialFieldName, ...target }: BreakdownProps) {
-  const { widget, result, groupFilters } = target.selection;
+  const { widget, groupFilters } = target.selection;
   const [fieldName, setFieldName] = useState(initialFieldName);
-  const { t, formatExact } = useWidgetPresenter(getPlainMeasure(widget), result);
+  const { t } = useTranslation('charts');
+  const formatters = useFormatters();
   const filters = [...target.selection.filters, ...groupFilters];
   const query = useDatasetQuery(
-    { kind: 'widget', widgetId: widget.id, filters, breakdownBy: fieldName },
+    { ...getWidgetQuery(widget, filters), breakdownBy: fieldName },
     { datasetIds: getDatasetIds(widget), definition: widget },
   );
   const freshness = useFreshness()(query);
   const getErrorMessage = useErrorMessage();
-  const measureLabel = getMeasureLabel(widget, t);
+  const measure = getPlainMeasure(widget);
+  const measureLabel = getMeasureLabel(measure, t);
 
   // The group's field was closed while the sheet was open, so the answer covers all groups.
   const skippedFilter = groupFilters.find(({ field }) => query.data?.notApplied.includes(field));
@@ -58,7 +62,7 @@ function Breakdown({ fields, initialFieldName, ...target }: BreakdownProps) {
       <View>
         <Text variant="subheading">
           {query.data && isChartResult(query.data)
-            ? `${measureLabel}: ${formatExact(query.data.total)}`
+            ? `${measureLabel}: ${createWidgetPresenter(measure, query.data, t, formatters).formatExact(query.data.total)}`
             : measureLabel}
         </Text>
         <View style={styles.caption}>
@@ -83,11 +87,16 @@ export function BreakdownSheet({
   isOpen,
   onClose,
   ...target
-}: SheetControl & BreakdownTarget & { dashboardId: string }) {
+}: SheetControl & BreakdownTarget & { dashboardId?: string }) {
   const { t } = useTranslation(['analysis', 'charts']);
   const datasetIds = getDatasetIds(target.selection.widget);
+  const [datasetId = ''] = datasetIds;
   const openFields = useDatasetQuery(
-    { kind: 'facets', source: { dashboardId, datasetId: datasetIds[0] }, includeSuggested: true },
+    {
+      kind: 'facets',
+      source: dashboardId ? { dashboardId, datasetId } : { datasetId },
+      includeSuggested: true,
+    },
     { datasetIds, isEnabled: isOpen },
   );
 

@@ -96,7 +96,15 @@ export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: Chan
   const [choice, setChoice] = useState<Choice>({});
   const measure = useWidgetPresenter(getPlainMeasure(widget), selection.result);
   const query = useDatasetQuery(
-    { kind: 'change', widgetId: widget.id, filters, dateField, current, previous, cutsAlike },
+    {
+      kind: 'change',
+      ...(widget.id ? { widgetId: widget.id } : { widget }),
+      filters,
+      dateField,
+      current,
+      previous,
+      cutsAlike,
+    },
     { datasetIds: getDatasetIds(widget), definition: widget, isEnabled: control.isOpen },
   );
   const freshness = useFreshness()(query);

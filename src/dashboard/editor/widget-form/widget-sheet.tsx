@@ -19,7 +19,8 @@ import { WidgetGallery } from './widget-gallery';
 
 interface WidgetSheetProps {
   isOpen: boolean;
-  dashboardId: string;
+  /** Where an image is staged. A widget that has a query can be edited without one. */
+  dashboardId?: string;
   /** The widget to edit, or null to add one. It is read once: give each opening its own `key`. */
   widget: WidgetDefinition | null;
   /** A dataset that the dashboard already uses. A new widget starts from it. */
@@ -87,7 +88,9 @@ export function WidgetSheet({
         ) : (
           <PreviewLayout preview={form.canSubmit ? form.preview : null} filters={defaultFilters}>
             {form.widgetModule.kind === 'static' ? (
-              <StaticFields form={form} sections={form.widgetModule.form} dashboardId={dashboardId} />
+              dashboardId && (
+                <StaticFields form={form} sections={form.widgetModule.form} dashboardId={dashboardId} />
+              )
             ) : (
               <DataFields form={form} onOpenDatasets={openDatasets} />
             )}
