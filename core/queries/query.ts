@@ -4,6 +4,7 @@ import { fieldNameSchema } from '../datasets/fields';
 import type { Interval } from '../time/calendar';
 import type { TimeGrain } from '../time/date-time';
 import type { ComparisonBase } from './comparisons';
+import type { CrosstabQuery } from './crosstab';
 import type { Filter } from './filters';
 
 export const MAX_DIMENSIONS = 3;
@@ -96,6 +97,7 @@ interface QueriesByShape {
   summary: SummaryQuery;
   chart: ChartQuery;
   rows: RowsQuery;
+  crosstab: QueryBase & CrosstabQuery;
 }
 
 export type QueryShape = keyof QueriesByShape;

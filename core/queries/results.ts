@@ -7,6 +7,7 @@ import type { FieldProfile } from '../dashboards/viewer-fields';
 import type { TimeGrain } from '../time/date-time';
 import type { Trend } from '../trend/trend';
 import type { ComparisonChoice } from './comparisons';
+import type { CrosstabResult } from './crosstab';
 import type { Filter } from './filters';
 
 export const OTHER_LABEL = 'Other';
@@ -187,7 +188,7 @@ export interface ChartResult extends FilteredResult {
   split?: { field: Field; series: Series[] };
 }
 
-export type WidgetResult = ChartResult | RowsResult;
+export type WidgetResult = ChartResult | RowsResult | CrosstabResult;
 
 export interface RowsResult extends FilteredResult {
   table: TablePage;

@@ -29,7 +29,7 @@ export const WIDGET_TRAITS: Record<WidgetType, WidgetTraits> = {
   image: IMAGE_TRAITS,
 };
 
-type WidgetQuery = Query<'chart'> | Query<'rows'>;
+type WidgetQuery = Query<'chart'> | Query<'rows'> | Query<'crosstab'>;
 type DefinitionOf<Type extends WidgetType> = z.output<typeof widgetUnionSchema> & { type: Type };
 
 /** Null for a type that reads no dataset. */

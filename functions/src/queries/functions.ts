@@ -95,8 +95,8 @@ function answerBatch(requests: unknown[], getContext: ContextResolver): Promise<
       try {
         const result = await answerRequest(request, getContext);
         if ('table' in result) checkResponseSize(result.table.rows);
-        if ('rows' in result)
-          checkResponseSize([...result.rows, ...(result.subtotals ?? [])].map(({ labels }) => labels));
+        if ('rows' in result) checkResponseSize(result.rows);
+        if ('subtotals' in result) checkResponseSize(result.subtotals ?? []);
         return result;
       } catch (error) {
         return { error: toDomainError(error).serialize() };

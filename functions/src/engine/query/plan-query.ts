@@ -4,6 +4,7 @@ import type { Query, QueryShape } from '@core/queries/query';
 import type { TablePage } from '@core/queries/results';
 
 import type { DimensionGroupings } from '../composite-groupings';
+import type { CrosstabData } from '../crosstab/compute-crosstab';
 import type { ScanCache } from '../memoize';
 import { compileMetric } from '../metrics/compile-metric';
 import { listRowTerms } from '../metrics/metric';
@@ -21,12 +22,14 @@ import { createTargetUse } from '../targets/target-use';
 import { applyWindow } from './apply-window';
 import type { QueryScope, ShapePlan } from './plan';
 import { type ChartResultData, planChart } from './plan-chart';
+import { planCrosstab } from './plan-crosstab';
 import { prepareEncodings } from './prepare-encodings';
 
 interface DataByShape {
   summary: SummaryData;
   chart: ChartResultData;
   rows: { table: TablePage };
+  crosstab: CrosstabData;
 }
 
 export type QueryData<Shape extends QueryShape> = DataByShape[Shape] & { rowCount: number };
@@ -94,7 +97,7 @@ function planRows(query: Query<'rows'>, scope: QueryScope): ShapePlan<DataByShap
 
 const PLANNERS: {
   [Shape in QueryShape]: (query: Query<Shape>, scope: QueryScope) => ShapePlan<DataByShape[Shape]>;
-} = { summary: planSummary, chart: planChart, rows: planRows };
+} = { summary: planSummary, chart: planChart, rows: planRows, crosstab: planCrosstab };
 
 /** Validates `query` against the dataset's fields; throws a `DomainError` that names what is wrong. */
 export function planQuery<Shape extends QueryShape>(

@@ -1,25 +1,34 @@
-import { findField } from '@core/datasets/fields';
+import { type Field, findField } from '@core/datasets/fields';
 import type { ComparisonChoice } from '@core/queries/comparisons';
+import { type CrosstabColumn, isChangeCalculation, isTargetCalculation } from '@core/queries/crosstab';
 import type { Query } from '@core/queries/query';
 
 import { resolveDateField } from '../../engine/query/plan-chart';
 import type { DataSource } from '../data-source';
+
+type ComparingQuery = Query<'chart'> | Query<'crosstab'>;
+
+/** Periods are compared along their dimension, which may be another date than the one that the total compares. */
+function listComparedFields(query: ComparingQuery, source: DataSource): Field[] {
+  const totalField = query.shape === 'chart' ? resolveDateField(query, source) : source.mainDate;
+  const dimensions =
+    query.shape === 'chart' ? query.dimensions.slice(0, 1) : query.dimensions.concat(query.pivot ?? []);
+  return [totalField, ...dimensions.map(({ field }) => findField(source.fields, field))].flatMap((field) =>
+    field?.type === 'date' ? [field] : [],
+  );
+}
 
 /**
  * Choosing a base amounts to filtering by the date field without the widget's own filters on it. A viewer may do
  * that only if the field is open and the widget has no such filter.
  */
 export async function canChooseComparison(
-  query: Query<'chart'>,
+  query: ComparingQuery,
   choice: ComparisonChoice,
   source: DataSource,
 ): Promise<boolean> {
   if (source.canBuild || choice === 'target' || choice === 'none') return true;
-  // A chart's periods are compared along its axis, which may be another date than the one its total compares.
-  const axisField = findField(source.fields, query.dimensions[0]?.field ?? '');
-  const dateFields = [resolveDateField(query, source), axisField].flatMap((field) =>
-    field?.type === 'date' ? [field] : [],
-  );
+  const dateFields = listComparedFields(query, source);
   const openFields = await source.getOpenFields();
   return (
     dateFields.every(({ name }) => findField(openFields, name)) &&
@@ -32,4 +41,29 @@ export function applyComparisonChoice(query: Query<'chart'>, choice: ComparisonC
   if (choice !== 'target') return { ...singleQuery, comparison: choice, omitsTarget: choice === 'none' };
   // A single value keeps its comparison, which decides the period that its target is for.
   return query.dimensions.length === 0 ? singleQuery : { ...singleQuery, comparison: 'none' };
+}
+
+/** As in a KPI, a metric keeps at most one change. A metric that is left without columns shows its value. */
+export function applyCrosstabChoice(query: Query<'crosstab'>, choice: ComparisonChoice): Query<'crosstab'> {
+  const base = choice === 'none' || choice === 'target' ? undefined : choice;
+  const columns = query.metrics.flatMap((_formula, metricIndex): CrosstabColumn[] => {
+    const ownColumns = query.columns.filter((column) => column.metricIndex === metricIndex);
+    const change = base && ownColumns.find(({ calculation }) => isChangeCalculation(calculation));
+    const keptColumns = ownColumns
+      .filter((column) => column === change || !isChangeCalculation(column.calculation))
+      .filter(({ calculation }) => choice !== 'none' || !isTargetCalculation(calculation));
+    return keptColumns.length > 0 ? keptColumns : [{ metricIndex, calculation: 'value' }];
+  });
+  let { order } = query;
+  if (order?.columnIndex !== undefined) {
+    const columnIndex = columns.indexOf(query.columns[order.columnIndex]!);
+    order = columnIndex < 0 ? undefined : { ...order, columnIndex };
+  }
+  return {
+    ...query,
+    order,
+    columns: columns.map((column) =>
+      isChangeCalculation(column.calculation) ? { ...column, base } : column,
+    ),
+  };
 }

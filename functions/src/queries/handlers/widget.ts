@@ -3,8 +3,10 @@ import { assertNever } from '@core/common/assert-never';
 import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
 import { type Field, getFieldKey } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
+import type { CrosstabDimension } from '@core/queries/crosstab';
 import type { ChartDimension, Query } from '@core/queries/query';
 import type { WidgetResult } from '@core/queries/results';
+import { grainSchema } from '@core/time/calendar';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
 import { profileField } from '../../engine/profile';
@@ -12,7 +14,7 @@ import type { DataSource } from '../data-source';
 import { executeQuery } from '../execute-query';
 import { executeRowsQuery } from '../execute-rows-query';
 import type { QueryContext } from '../query-context';
-import { applyComparisonChoice, canChooseComparison } from './comparison-choice';
+import { applyComparisonChoice, applyCrosstabChoice, canChooseComparison } from './comparison-choice';
 
 type WidgetRequest = ParsedQueryRequest<'widget'>;
 
@@ -30,18 +32,33 @@ async function createBreakdownDimension(field: Field, { loadTable }: DataSource)
   return { field: field.name, isBinned: !hasCodeValues(profile), isSequential: hasCalendarValues(profile) };
 }
 
-/** The chart as the caller views it: at another grain or page, or its metric by another field. */
-async function applyChartView(
-  query: Query<'chart'>,
-  { grain, pageIndex, breakdownBy }: WidgetRequest,
+/** A chart of the query's first metric by the field `fieldName`. */
+async function buildBreakdownQuery(
+  query: ReturnType<typeof buildWidgetQuery>,
+  fieldName: string,
+  { grain, pageIndex }: WidgetRequest,
   source: DataSource,
 ): Promise<Query<'chart'>> {
-  if (breakdownBy) {
-    const field = await requireOpenField(source, breakdownBy);
-    const { shape, datasetId, metrics, filters, window } = query;
-    const dimensions = [{ ...(await createBreakdownDimension(field, source)), grain: grain ?? undefined }];
-    return { shape, datasetId, dimensions, metrics, filters, window, pageIndex, comparison: 'none' };
-  }
+  const [metric] = 'metrics' in query ? query.metrics : [];
+  if (!metric)
+    throw new DomainError('invalidInput', { detail: 'breakdownBy requires a widget that shows a metric' });
+  const field = await requireOpenField(source, fieldName);
+  const dimensions = [{ ...(await createBreakdownDimension(field, source)), grain: grain ?? undefined }];
+  const { datasetId, filters, window } = query;
+  return {
+    shape: 'chart',
+    datasetId,
+    dimensions,
+    metrics: [metric],
+    filters,
+    window,
+    pageIndex,
+    comparison: 'none',
+  };
+}
+
+/** The chart as the caller views it: at another grain or page. */
+function applyChartView(query: Query<'chart'>, { grain, pageIndex }: WidgetRequest): Query<'chart'> {
   if (!grain) return { ...query, pageIndex };
   return {
     ...query,
@@ -67,30 +84,50 @@ async function applyRowsView(
   return { ...query, pageIndex, rowOffset, order: rowSort };
 }
 
+/** The crosstab as the caller views it. Any order is allowed, because it shows every number that can order it. */
+function applyCrosstabView(query: Query<'crosstab'>, request: WidgetRequest): Query<'crosstab'> {
+  const { groupSort: order = query.order, pageIndex, parentKey, rowOffset } = request;
+  const grain = grainSchema.safeParse(request.grain).data;
+  const applyGrain = <Dimension extends CrosstabDimension>(dimension: Dimension) =>
+    grain ? { ...dimension, grain } : dimension;
+  const pivot = query.pivot && applyGrain(query.pivot);
+  return {
+    ...query,
+    dimensions: query.dimensions.map(applyGrain),
+    pivot,
+    order,
+    pageIndex,
+    parentKey,
+    rowOffset,
+  };
+}
+
 export async function queryWidget(request: WidgetRequest, context: QueryContext): Promise<WidgetResult> {
   const { definition, source } = await context.authorizeWidget(request);
   const query = buildWidgetQuery(definition);
   const definitionHash = getDefinitionHash(definition);
-  if (request.breakdownBy && query.shape !== 'chart') {
-    throw new DomainError('invalidInput', { detail: 'breakdownBy requires a widget that shows a metric' });
+  if (request.breakdownBy) {
+    const breakdown = await buildBreakdownQuery(query, request.breakdownBy, request, source);
+    return { definitionHash, ...(await executeQuery(breakdown, source, request.filters, context)) };
   }
+  const { comparison: choice } = request;
+  const isChosen =
+    choice !== undefined && query.shape !== 'rows' && (await canChooseComparison(query, choice, source));
+  const header = { definitionHash, ...(isChosen && { comparisonChoice: choice }) };
   switch (query.shape) {
     case 'chart': {
-      const { comparison: choice } = request;
-      const isChosen = choice !== undefined && (await canChooseComparison(query, choice, source));
-      const view = await applyChartView(
-        isChosen ? applyComparisonChoice(query, choice) : query,
-        request,
-        source,
-      );
-      const result = await executeQuery(view, source, request.filters, context);
-      return { definitionHash, ...(isChosen && { comparisonChoice: choice }), ...result };
+      const view = applyChartView(isChosen ? applyComparisonChoice(query, choice) : query, request);
+      return { ...header, ...(await executeQuery(view, source, request.filters, context)) };
     }
     case 'rows': {
       const view = await applyRowsView(query, request, source);
       const result = await executeRowsQuery(view, source, request.filters, context);
       // The public interface gives every widget a list of groups, which is empty for a table.
       return { definitionHash, groups: [], ...result };
+    }
+    case 'crosstab': {
+      const view = applyCrosstabView(isChosen ? applyCrosstabChoice(query, choice) : query, request);
+      return { ...header, ...(await executeQuery(view, source, request.filters, context)) };
     }
     default:
       return assertNever(query);
