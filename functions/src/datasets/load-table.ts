@@ -4,9 +4,9 @@ import pMap from 'p-map';
 import { recordPredecessor } from '../engine/memoize';
 import type { Column, Table } from '../engine/table';
 import { createSharedCache } from '../memory/shared-cache';
-import { runInTimeSlice } from '../platform/time-slices';
+import { runInTimeSlices } from '../platform/time-slices';
 import { listRowRange, takeLeadingRows, takeRows } from './segments/column-values';
-import { concatenateColumns } from './segments/concatenate-columns';
+import { concatenateInSteps } from './segments/concatenate-columns';
 import { countRows, locateRuns, type Manifest } from './segments/manifest';
 import { loadRunColumn, loadRunStatistics } from './segments/read-runs';
 import { COLUMN_CONCURRENCY, RUN_CONCURRENCY } from './segments/run-store';
@@ -19,6 +19,8 @@ interface JoinedColumn {
 
 /** Holds one version of each column, from which the next is built without joining its earlier runs again. */
 const joinedColumns = createSharedCache<JoinedColumn>();
+/** Concurrent calls for the same rows share one join, because encodings are cached by column identity. */
+const pendingJoins = new Map<string, Promise<Column>>();
 
 /** How many leading rows two versions of a dataset are known to have in common. */
 function countSharedRows(previous: Manifest, next: Manifest): number {
@@ -66,28 +68,34 @@ function loadTrailingRows(
   );
 }
 
-/** All rows of the stored `field`, at the version that `dataset` describes. */
-export async function loadColumn(dataset: StoredDataset, field: DatasetField): Promise<Column> {
+async function joinRuns(dataset: StoredDataset, field: DatasetField, cacheKey: string): Promise<Column> {
   const { manifest } = dataset;
-  const address = getColumnAddress(dataset, field);
-  if (manifest.runs.length === 1) return loadRunColumn(dataset.id, manifest.runs[0]!, address);
-
-  const cacheKey = [dataset.id, getColumnCacheKey(address)].join('/');
   const previous = joinedColumns.get(cacheKey);
   if (previous && hasSameRows(previous.manifest, manifest)) return previous.column;
   const sharedRowCount = previous ? countSharedRows(previous.manifest, manifest) : 0;
   const parts = await loadTrailingRows(dataset, field, sharedRowCount);
   if (previous) parts.unshift(await reuseLeadingRows(dataset, field, previous, sharedRowCount));
 
-  return runInTimeSlice(() => {
-    // A concurrent call may have joined this version meanwhile, and encodings are cached by column identity.
-    const latest = joinedColumns.get(cacheKey);
-    if (latest && hasSameRows(latest.manifest, manifest)) return latest.column;
-    const column = concatenateColumns(field.type, parts);
-    if (previous && sharedRowCount > 0) recordPredecessor(column, previous.column, sharedRowCount);
-    joinedColumns.set(cacheKey, { manifest, column });
-    return column;
-  });
+  const column = await runInTimeSlices(concatenateInSteps(field.type, parts));
+  if (previous && sharedRowCount > 0) recordPredecessor(column, previous.column, sharedRowCount);
+  joinedColumns.set(cacheKey, { manifest, column });
+  return column;
+}
+
+/** All rows of the stored `field`, at the version that `dataset` describes. */
+export async function loadColumn(dataset: StoredDataset, field: DatasetField): Promise<Column> {
+  const { runs, lineageId } = dataset.manifest;
+  const address = getColumnAddress(dataset, field);
+  if (runs.length === 1) return loadRunColumn(dataset.id, runs[0]!, address);
+
+  const cacheKey = [dataset.id, getColumnCacheKey(address)].join('/');
+  const joinKey = [cacheKey, lineageId, countRows(runs)].join('/');
+  let join = pendingJoins.get(joinKey);
+  if (!join) {
+    join = joinRuns(dataset, field, cacheKey).finally(() => pendingJoins.delete(joinKey));
+    pendingJoins.set(joinKey, join);
+  }
+  return join;
 }
 
 /** Loads the stored fields whose exact names are in `fieldNames`, at the version that `dataset` describes. */

@@ -2,6 +2,7 @@ import type { FieldType } from '@core/datasets/fields';
 
 import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from '../../engine/table';
 import { allocateCodes, buildDateColumn, buildTextColumn } from '../../engine/build-column';
+import { runSteps, type Steps } from '../../engine/steps';
 import { getDictionarySize, listRowRange } from './column-values';
 
 /** `translations` has, for each of `parts`, the new code of each of its codes. */
@@ -26,9 +27,12 @@ function translateCodes(
 }
 
 /** The first part may have millions of labels, so only those of the later parts are put in a map. */
-function concatenateText([first = buildTextColumn([]), ...later]: readonly TextColumn[]): TextColumn {
+function* concatenateText([first = buildTextColumn([]), ...later]: readonly TextColumn[]): Steps<TextColumn> {
   const codeByLabel = new Map<string, number | null>();
-  for (const part of later) for (const label of part.labels) codeByLabel.set(label, null);
+  for (const part of later) {
+    for (const label of part.labels) codeByLabel.set(label, null);
+    yield;
+  }
   first.labels.forEach((label, code) => {
     if (codeByLabel.has(label)) codeByLabel.set(label, code);
   });
@@ -74,10 +78,10 @@ function concatenateNumbers(parts: readonly NumberColumn[]): NumberColumn {
 }
 
 /** Joins the parts of one field into the column that a single load of all their rows would give. */
-export function concatenateColumns(type: FieldType, parts: readonly Column[]): Column {
+export function* concatenateInSteps(type: FieldType, parts: readonly Column[]): Steps<Column> {
   switch (type) {
     case 'text':
-      return concatenateText(parts.filter((part) => part.type === 'text'));
+      return yield* concatenateText(parts.filter((part) => part.type === 'text'));
     case 'date':
       return concatenateDates(parts.filter((part) => part.type === 'date'));
     case 'datetime':
@@ -85,4 +89,8 @@ export function concatenateColumns(type: FieldType, parts: readonly Column[]): C
     case 'number':
       return concatenateNumbers(parts.filter((part) => part.type === 'number'));
   }
+}
+
+export function concatenateColumns(type: FieldType, parts: readonly Column[]): Column {
+  return runSteps(concatenateInSteps(type, parts));
 }

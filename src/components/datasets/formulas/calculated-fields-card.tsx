@@ -29,7 +29,6 @@ interface CalculatedFieldsCardProps extends WidgetTitleProps {
 }
 
 export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: CalculatedFieldsCardProps) {
-  const datasetId = dataset.id;
   const toName = createNameMapper(listFieldRenames(dataset));
   const calculatedFields = dataset.calculatedFields.map((field) => ({
     ...field,
