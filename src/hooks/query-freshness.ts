@@ -1,6 +1,7 @@
 import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { getFieldKey } from '@core/datasets/fields';
+import { isPeriodFilter } from '@core/queries/period-filters';
 import { max } from 'd3-array';
 
 import type { QuerySources } from '@/contexts/query-sources-context';
@@ -64,8 +65,8 @@ export function isResultOutdated(
 function listDecidingFieldKeys(request: QueryRequest): string[] | null {
   if (request.kind !== 'widget') return null;
   const filters = request.filters ?? [];
-  // A pinned filter may apply to a field of another name, and a metric filter may read the main date.
-  if (filters.some(({ fieldIds, condition }) => fieldIds ?? condition)) return null;
+  // A pinned filter may apply to a field of another name, and a period or metric filter to the main date.
+  if (filters.some((filter) => filter.fieldIds ?? filter.condition ?? isPeriodFilter(filter))) return null;
   return [...filters.map(({ field }) => field), request.breakdownBy, request.rowSort?.field]
     .filter((name) => name !== undefined)
     .map(getFieldKey);
