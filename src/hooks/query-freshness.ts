@@ -1,7 +1,7 @@
 import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { getFieldKey } from '@core/datasets/fields';
-import { isPeriodFilter } from '@core/queries/period-filters';
+import { PERIOD_FIELD } from '@core/queries/period-filters';
 import { max } from 'd3-array';
 
 import type { QuerySources } from '@/contexts/query-sources-context';
@@ -66,7 +66,8 @@ function listDecidingFieldKeys(request: QueryRequest): string[] | null {
   if (request.kind !== 'widget') return null;
   const filters = request.filters ?? [];
   // A pinned filter may apply to a field of another name, and a period or metric filter to the main date.
-  if (filters.some((filter) => filter.fieldIds ?? filter.condition ?? isPeriodFilter(filter))) return null;
+  if (filters.some(({ field, fieldIds, condition }) => fieldIds ?? condition ?? field === PERIOD_FIELD.name))
+    return null;
   return [...filters.map(({ field }) => field), request.breakdownBy, request.rowSort?.field]
     .filter((name) => name !== undefined)
     .map(getFieldKey);
