@@ -46,7 +46,7 @@ function listOrderMetrics(budgetId: string): Omit<CallableInput<'saveMetric'>, '
       target: { datasetId: budgetId, formula: 'sum([Amount])' },
     },
     { name: 'Profit', formula: 'sum([Profit])', format: DOLLARS },
-    { name: 'Margin', formula: '[Profit] / [Revenue]', format: PERCENT, target: { value: 0.33 } },
+    { name: 'Margin', formula: '[Profit] / [Revenue]', format: PERCENT, target: { value: 0.36 } },
     { name: 'Orders', formula: 'count()' },
     { name: 'Average order', formula: '[Revenue] / [Orders]', format: DOLLARS },
     { name: 'Online share', formula: 'where([Revenue], [Channel] = "Online") / [Revenue]', format: PERCENT },
