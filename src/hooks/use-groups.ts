@@ -4,13 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { EVERYONE, type MemberGroup, memberGroupSchema } from '@core/access/groups';
 
 import { useWorkspace } from '@/contexts/workspace-context';
+import { getRoleScope } from '@/lib/cache/scopes';
 
 import { type LiveReadState, useLiveQuery } from './use-live-read';
 
 /** The workspace's groups, by name. Analysts and admins only. */
 export function useGroups(): LiveReadState<MemberGroup[]> {
-  const { workspaceId } = useWorkspace();
-  const read = useLiveQuery({ collection: 'groups', where: { workspaceId }, schema: memberGroupSchema });
+  const { workspaceId, member } = useWorkspace();
+  const read = useLiveQuery({
+    collection: 'groups',
+    where: { workspaceId },
+    schema: memberGroupSchema,
+    scope: getRoleScope(member),
+  });
   const groups = useMemo(
     () => read.data?.slice().sort((first, second) => first.name.localeCompare(second.name)),
     [read.data],

@@ -27,7 +27,7 @@ export function RestrictionMark({ datasetIds }: { datasetIds: readonly string[] 
   ];
   return (
     <>
-      <Chip icon={IconLock} label={label} isDimmed onPress={() => setIsOpen(true)} />
+      <Chip icon={IconLock} label={label} isFilled onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} icon={IconLock} title={t('mark.title')}>
         <Text>{t('mark.explanation')}</Text>
         {rules.length > 0 && (

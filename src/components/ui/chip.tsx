@@ -24,6 +24,8 @@ interface ChipProps {
   isSelected?: boolean;
   /** Looks unavailable but can still be pressed. */
   isDimmed?: boolean;
+  /** States something that the user cannot change. */
+  isFilled?: boolean;
   isDisabled?: boolean;
   hasChevron?: boolean;
   onPress?: () => void;
@@ -40,6 +42,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   isDimmed,
+  isFilled,
   isDisabled,
   hasChevron,
   onPress,
@@ -80,6 +83,7 @@ export function Chip({
         style={[
           styles.pill,
           isDimmed && styles.dimmed,
+          isFilled && styles.filled,
           isSelected && styles.selected,
           isDisabled && styles.disabled,
         ]}
@@ -131,6 +135,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brandTint },
   dimmed: { borderStyle: 'dashed', backgroundColor: colors.transparent },
+  filled: { backgroundColor: colors.fill },
   disabled: { opacity: 0.5 },
   content: {
     flexDirection: 'row',

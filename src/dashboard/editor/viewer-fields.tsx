@@ -1,4 +1,5 @@
 import IconEye from '@tabler/icons-react-native/IconEye';
+import IconLock from '@tabler/icons-react-native/IconLock';
 import { isEqual } from 'ohash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,6 +29,7 @@ export function ViewerFields({ access, onChange }: ViewerFieldsProps) {
   const { dataset, fields, widgets, profileRead, proposedNames, openNames } = access;
   const { t } = useTranslation('editor');
   const { t: translateChart } = useTranslation('charts');
+  const { t: translateAccess } = useTranslation('access');
   const styles = useStyles();
   const { colors } = useTheme();
   if (!openNames)
@@ -54,6 +56,12 @@ export function ViewerFields({ access, onChange }: ViewerFieldsProps) {
             <Text style={styles.phraseText}>{phrase}</Text>
           </View>
         ))}
+        {dataset.rowRules && (
+          <View style={styles.phrase}>
+            <IconLock size={iconSize.list} color={colors.brandText} />
+            <Text style={styles.phraseText}>{translateAccess('audience.limitedRows')}</Text>
+          </View>
+        )}
       </View>
       <FormField label={t('publishSheet.fieldsOf', { dataset: dataset.name })}>
         <FieldChips

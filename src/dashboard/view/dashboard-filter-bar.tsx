@@ -79,7 +79,7 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
   const chips = (
     <>
       <ChipScroller isPinnedToEnd={filters.at(-1)?.scope === 'drill'}>
-        <RestrictionMark datasetIds={target.datasetIds} />
+        <RestrictionMark datasetIds={datasetIds} />
         {!hasStepper && filters.length + pinnedFields.length === 0 && (
           <Text variant="small" tone="muted">
             {t('none')}

@@ -1,5 +1,6 @@
 import { OWN_EMAIL } from '@core/access/row-rules';
 import { queryRequestSchema } from '@core/api/queries';
+import { hasQuery, WIDGET_TYPES } from '@core/widgets/widgets';
 import { createDatasetArbitrary, FIELD_NAMES, FIELD_TYPES, requests } from '@test/engine/support/arbitraries';
 import { RUN_OPTIONS, TEST_OPTIONS } from '@test/engine/support/property-options';
 import { readDataset } from '@test/server/datasets/support';
@@ -15,6 +16,7 @@ import {
   REQUESTS,
   RULE_REQUESTS,
   widgetLists,
+  WIDGETS,
 } from './request-arbitraries';
 import { setUpGroup } from './support';
 
@@ -217,4 +219,9 @@ test(
 test('request-arbitraries.ts lists every kind of request', () => {
   const kinds = queryRequestSchema.options.map(({ shape }) => shape.kind.value);
   expect(Object.keys({ ...REQUESTS, ...RULE_REQUESTS }).sort()).toEqual(kinds.sort());
+});
+
+test('request-arbitraries.ts lists every type of widget that runs a query', () => {
+  const types = WIDGET_TYPES.filter((type) => hasQuery({ type }));
+  expect(Object.keys(WIDGETS).sort()).toEqual(types.sort());
 });

@@ -1,4 +1,5 @@
 // Random requests of every kind. The property test replaces each `$name` by the id of what it has created.
+import { createPeriodFilter } from '@core/queries/period-filters';
 import { anyMetric } from '@test/engine/metrics/metric-arbitraries';
 import {
   createWidgetArbitrary,
@@ -13,6 +14,7 @@ import fc from 'fast-check';
 export const CALCULATED_FIELDS = {
   product: '[amount] * [size]',
   band: 'if([size] > 1, [category], "small")',
+  cohort: 'first([day], [category])',
 };
 export const LOOKUP_FIELD_NAMES = ['tier', 'weight'];
 export const ALL_FIELD_NAMES = [...FIELD_NAMES, ...Object.keys(CALCULATED_FIELDS), ...LOOKUP_FIELD_NAMES];
@@ -21,9 +23,18 @@ const { constant, constantFrom, record } = fc;
 const optional = (arbitrary) => fc.option(arbitrary, { freq: 2, nil: undefined });
 
 const datasetId = constant('$dataset');
-const widgetId = constantFrom('$widget0', '$widget1', '$widget2', '$widget3');
 const anyField = constantFrom(...ALL_FIELD_NAMES);
-const filters = requests.map((request) => request.filters);
+const TOP_CATEGORIES = {
+  field: 'category',
+  op: 'metric',
+  values: [],
+  condition: { kind: 'top', value: 2, metric: { measure: { metric: 'Total' } } },
+};
+const filters = fc.oneof(
+  { weight: 3, arbitrary: requests.map((request) => request.filters) },
+  dateRanges.map(([from, to]) => [createPeriodFilter({ from, to })]),
+  constantFrom([TOP_CATEGORIES], [{ field: 'category', op: 'contains', values: ['or'] }]),
+);
 const pageIndex = constantFrom(0, 0, 1);
 const rowSort = optional(record({ field: anyField, direction: constantFrom('asc', 'desc') }));
 const dateRange = dateRanges.map(([from, to]) => ({ from, to }));
@@ -42,21 +53,32 @@ const metrics = fc.array(
 );
 const inWorkspace = { workspaceId: constant('$workspace'), datasetIds: constant(['$dataset']) };
 
-const chartOptions = { ...OPTIONS, metric: optional(constant('Total')) };
+const chartOptions = {
+  ...OPTIONS,
+  metric: optional(constant('Total')),
+  window: constantFrom(undefined, undefined, { unit: 'month', count: 3 }),
+};
 
-/** The dashboard's widgets. Add new types here, and their index to `widgetId`. */
+/** By type: the arbitraries of a widget's properties, and of its options. The dashboard has one of each. */
+export const WIDGETS = {
+  kpi: [{}, chartOptions],
+  line: [{ dimension: constant('day') }, chartOptions],
+  bar: [{ dimension: anyField }, chartOptions],
+  table: [{ dimension: fieldNames }, { rowSort }],
+};
+
 export const widgetLists = fc.tuple(
-  createWidgetArbitrary({ type: constant('kpi'), datasetId }, chartOptions),
-  createWidgetArbitrary({ type: constant('line'), datasetId, dimension: constant('day') }, chartOptions),
-  createWidgetArbitrary({ type: constant('bar'), datasetId, dimension: anyField }, chartOptions),
-  createWidgetArbitrary({ type: constant('table'), datasetId, dimension: fieldNames }, { rowSort }),
+  ...Object.entries(WIDGETS).map(([type, [properties, options]]) =>
+    createWidgetArbitrary({ type: constant(type), datasetId, ...properties }, options),
+  ),
 );
+const widgetId = constantFrom(...Object.keys(WIDGETS).map((_type, index) => `$widget${index}`));
 
 /** By kind: the arbitraries of a request's properties. */
 export const REQUESTS = {
   widget: { widgetId, filters, pageIndex, grain: OPTIONS.grain, breakdownBy: optional(optional(anyField)) },
   query: { datasetId, dimensions, metrics, filters, pageIndex, includeSubtotals: fc.boolean() },
-  rows: { widgetId, filters, pageIndex, rowSort },
+  rows: { widgetId, filters, pageIndex, rowSort, rowOffset: optional(fc.nat(3)) },
   profile: { datasetId },
   change: { widgetId, filters, current: dateRange, previous: dateRange },
   formula: {

@@ -20,6 +20,7 @@ export const access = {
   audience: {
     question: 'Für alle oder für diese Gruppen?',
     hint: 'Eigentümer und Admins sehen es immer. Beschränken Sie den Datensatz, um die Zeilen auch vor Analysten zu verbergen.',
+    limitedRows: 'Davon sehen alle nur die Zeilen ihrer Gruppen',
     visibleTo: 'Sichtbar für {{groups}}',
     nobody: 'Nur für Eigentümer und Admins sichtbar',
   },

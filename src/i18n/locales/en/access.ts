@@ -19,6 +19,7 @@ export const access = {
   audience: {
     question: 'Everyone, or these groups?',
     hint: 'Its owner and admins always see it. To hide its rows from analysts too, limit the dataset.',
+    limitedRows: 'Of this, each sees only their groups’ rows',
     visibleTo: 'Visible to {{groups}}',
     nobody: 'Visible only to its owner and admins',
   },
@@ -59,9 +60,9 @@ export const access = {
   },
   shortcuts: {
     perValue: 'One group per value',
-    perValueHint: 'For example, each region sees its own rows',
+    perValueHint: 'Each region, say, sees its own rows',
     ownRows: 'Each person’s own rows',
-    ownRowsHint: 'Members see the rows that hold their e-mail address',
+    ownRowsHint: 'Rows with the member’s e-mail address',
   },
   perValue: {
     title: 'One group per {{field}}',

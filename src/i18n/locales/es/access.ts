@@ -19,6 +19,7 @@ export const access = {
   audience: {
     question: '¿Para todos o para estos grupos?',
     hint: 'Su propietario y los administradores siempre lo ven. Para ocultar sus filas también a los analistas, limita el conjunto de datos.',
+    limitedRows: 'De esto, cada uno ve solo las filas de sus grupos',
     visibleTo: 'Visible para {{groups}}',
     nobody: 'Solo para su propietario y los administradores',
   },
