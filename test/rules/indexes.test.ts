@@ -78,3 +78,15 @@ test.each(['invites', 'quotaVersions', 'rateLimits', 'removals', 'signInCodes', 
     });
   },
 );
+
+test("the portal's query by audience, which the scan cannot see, has a composite index", () => {
+  expect(indexes).toContainEqual({
+    collectionGroup: 'dashboards',
+    queryScope: 'COLLECTION',
+    fields: [
+      { fieldPath: 'workspaceId', order: 'ASCENDING' },
+      { fieldPath: 'state', order: 'ASCENDING' },
+      { fieldPath: 'audience', arrayConfig: 'CONTAINS' },
+    ],
+  });
+});
