@@ -4,7 +4,6 @@ import { queryChange } from '@server/queries/handlers/change';
 import { queryFormula } from '@server/queries/handlers/formula';
 import { groupDimensions } from '@server/engine/composite-groupings';
 import { createScanCache } from '@server/engine/memoize';
-import { readRows } from '@server/engine/table-page';
 import { queryRows } from '@server/queries/handlers/rows';
 import { querySummary } from '@server/queries/handlers/summary';
 import { queryWidget } from '@server/queries/handlers/widget';
@@ -30,7 +29,7 @@ export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
     getOpenFields: async (names) => fields.filter(({ name }) => names?.includes(name) ?? true),
     loadTable: async () => table,
     withTable: async (_fieldNames, consumeTable) => consumeTable(table),
-    readCells: async ({ name }, rows) => readRows([table.columns.get(name)], rows).flat(),
+    estimateBytes: async () => 0,
   };
 
   return (request) => {
