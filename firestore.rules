@@ -210,9 +210,15 @@ service cloud.firestore {
 
     // The server checks that a widget's dataset is in the same workspace: a batch allows too few look-ups.
     match /widgets/{widgetId} {
+      // The server keeps a published dashboard's widgets by its revision, so they change only together with it.
+      function canChangeWidgets(dashboardId) {
+        let dashboard = getAfter(getDashboardPath(dashboardId)).data;
+        return ownsDashboard(dashboard) && (dashboard.state != 'published' || dashboard.updatedAt == request.time);
+      }
+
       function isWritableWidget(data) {
         return isVerified()
-          && ownsDashboard(getAfter(getDashboardPath(data.dashboardId)).data)
+          && canChangeWidgets(data.dashboardId)
           && isSlotId(widgetId, data.dashboardId + '_', '1?[0-9]')
           && data.keys().hasOnly([
             'dashboardId', 'key', 'order', 'type', 'title', 'datasetId', 'dimension', 'measure',
@@ -228,7 +234,7 @@ service cloud.firestore {
       allow read: if isVerified() && canReadDashboard(get(getDashboardPath(resource.data.dashboardId)).data);
       allow create: if isWritableWidget(request.resource.data);
       allow update: if isWritableWidget(request.resource.data) && !getChangedKeys().hasAny(['dashboardId']);
-      allow delete: if isVerified() && ownsDashboard(get(getDashboardPath(resource.data.dashboardId)).data);
+      allow delete: if isVerified() && canChangeWidgets(resource.data.dashboardId);
     }
 
     match /bookmarks/{bookmarkId} {

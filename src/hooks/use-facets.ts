@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { FacetContext, FacetSource, FacetsResult } from '@core/api/facets';
+import type { FacetContext, FacetSource, FacetsResult, TimelineZoom } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
 
 import type { ReadState } from '@/lib/read-state';
@@ -19,6 +19,8 @@ export type FacetQuery = FilterTarget & FacetContext;
 interface FacetOptions {
   fields: Field[];
   includeSuggested?: boolean;
+  includePeriod?: boolean;
+  zoom?: TimelineZoom;
   isEnabled?: boolean;
 }
 
@@ -30,14 +32,14 @@ export interface FacetsState extends ReadState<FacetsResult> {
 /** Keeps the last result while the next one is loading or out of reach, so that controls stay in place. */
 export function useFacets(
   { datasetIds, ...context }: FacetQuery,
-  { fields, includeSuggested = false, isEnabled = true }: FacetOptions,
+  { fields, isEnabled = true, ...options }: FacetOptions,
 ): FacetsState {
   const read = useDatasetQuery(
     {
       kind: 'facets',
       ...context,
       fields: fields.map(({ name, type }) => ({ name, type })),
-      includeSuggested,
+      ...options,
     },
     { datasetIds, isEnabled },
   );

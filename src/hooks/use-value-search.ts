@@ -14,14 +14,20 @@ function removeDuplicates(values: ValueCount[]): ValueCount[] {
   return [...new Map(values.map((entry) => [entry.value, entry])).values()];
 }
 
-/** The values of the text field `field` that contain `searchText`, loaded page by page. */
-export function useValueSearch({ datasetIds, ...context }: FacetQuery, field: string, searchText: string) {
+type ValueCriteria = Pick<QueryRequest<'values'>, 'field' | 'type' | 'onlySelected' | 'entries'>;
+
+/** The values that meet `criteria` and contain `searchText`, loaded page by page. */
+export function useValueSearch(
+  { datasetIds, ...context }: FacetQuery,
+  criteria: ValueCriteria,
+  searchText = '',
+) {
   const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   const [paging, setPaging] = useState({ search, pageCount: 1 });
   const pageCount = paging.search === search ? paging.pageCount : 1;
 
   function createRequest(pageIndex: number): QueryRequest<'values'> {
-    return { kind: 'values', ...context, field, search, pageIndex };
+    return { kind: 'values', ...context, ...criteria, search, pageIndex };
   }
 
   const firstPage = useDatasetQuery(createRequest(0), { datasetIds });
@@ -30,12 +36,14 @@ export function useValueSearch({ datasetIds, ...context }: FacetQuery, field: st
   );
   const lastPage = laterPages.at(-1) ?? firstPage;
   const matchCount = firstPage.data?.matchCount ?? 0;
-  const hasMore = pageCount * VALUES_PER_PAGE < matchCount;
+  const hasMore = !criteria.entries && pageCount * VALUES_PER_PAGE < matchCount;
 
   return {
     search,
     values: removeDuplicates([firstPage, ...laterPages].flatMap((page) => page.data?.values ?? [])),
     matchCount,
+    notFound: firstPage.data?.notFound,
+    metric: firstPage.data?.metric,
     /** False while `values` answers an earlier search. */
     isCurrent: search === searchText.trim() && firstPage.status === 'ready',
     /** The read of the page that was requested last. */
@@ -49,3 +57,5 @@ export function useValueSearch({ datasetIds, ...context }: FacetQuery, field: st
     },
   };
 }
+
+export type ValueSearch = ReturnType<typeof useValueSearch>;

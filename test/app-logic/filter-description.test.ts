@@ -13,7 +13,16 @@ function describeCondition(filter, language = 'en') {
   });
 }
 
+const REVENUE = { measure: { metric: 'Revenue' }, format: { style: 'currency', decimals: 0 } };
+const MARGIN = { measure: { metric: 'Margin' }, format: { style: 'percent' } };
+const WON = { ...REVENUE, filters: [{ field: 'Stage', op: 'in', values: ['Won'] }] };
+
 it.each([
+  [{ op: 'contains', values: ['tent'], exclude: true }, 'does not contain “tent”'],
+  [{ condition: { kind: 'top', value: 20, metric: WON } }, 'top 20 by Revenue (Stage: Won)'],
+  [{ condition: { kind: 'above', value: 9_999.5, metric: REVENUE } }, 'Revenue over $9,999.5'],
+  [{ condition: { kind: 'below', value: 0.07, metric: MARGIN } }, 'Margin under 7%'],
+  [{ condition: { kind: 'inactive', value: 90, metric: REVENUE } }, 'no rows in the last 90 days'],
   [{ op: 'in', values: ['North', null, 'South', 'West'] }, 'North, (Blank) +2'],
   [{ op: 'in', values: ['North'], exclude: true }, 'not North'],
   [{ op: 'in', values: ['{{count}}', '$t(title)', 'x'], exclude: true }, 'not {{count}}, $t(title) +1'],

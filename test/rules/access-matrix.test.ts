@@ -81,7 +81,7 @@ const CASES = [
       data: createWidget(state),
       changes: { order: 1 },
       listFilter: { dashboardId: state },
-      allowed: { get: readers, list: readers, ...OWNER_WRITES },
+      allowed: { get: readers, list: readers, ...(state !== 'published' && OWNER_WRITES) },
     },
     {
       path: `dashboards/${state}/images/i_0`,

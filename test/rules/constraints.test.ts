@@ -62,18 +62,22 @@ describe('a dashboard update by its owner', () => {
   });
 });
 
-test('a dashboard and its 20 widgets are written in one batch', async () => {
-  const saveDashboard = (database) => {
-    const batch = writeBatch(database).set(
-      doc(database, 'dashboards/draft'),
-      createDashboard({ revision: 2 }),
-    );
-    for (let slot = 0; slot < 20; slot++)
-      batch.set(doc(database, `widgets/draft_${slot}`), createWidget('draft'));
-    return batch.commit();
-  };
-  expect(await isAllowed('owner', saveDashboard)).toBe(true);
-});
+test.each(['draft', 'published'])(
+  'a %s dashboard and its 20 widgets are written in one batch',
+  async (state) => {
+    await writeDocuments({ [`widgets/${state}_0`]: createWidget(state) });
+    const saveDashboard = (database) => {
+      const batch = writeBatch(database).set(
+        doc(database, `dashboards/${state}`),
+        createDashboard({ state, revision: 2 }),
+      );
+      for (let slot = 1; slot < 20; slot++)
+        batch.set(doc(database, `widgets/${state}_${slot}`), createWidget(state));
+      return batch.delete(doc(database, `widgets/${state}_0`)).commit();
+    };
+    expect(await isAllowed('owner', saveDashboard)).toBe(true);
+  },
+);
 
 test('a viewer writes the 50th bookmark', async () => {
   expect(

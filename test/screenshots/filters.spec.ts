@@ -6,17 +6,24 @@ import { applyFilters, getFilterBar, openFilterSheet, pickValue } from '@test/su
 import { test } from '@test/support/browser/fixtures';
 import { captureScreen } from '@test/support/browser/screenshots';
 import { openApp } from '@test/support/browser/sign-in';
+import { drag } from '@test/support/browser/touch';
 import { createDashboard, createDataset } from '@test/support/content';
 
 async function createRevenueDashboard({ analyst, workspaceId }) {
   const rows = generateOrders({ rowCount: 2_000, lastDate: new Date().toISOString().slice(0, 10) });
   const datasetId = await createDataset(analyst, workspaceId, { fields: ORDER_FIELDS, rows });
-  const revenue = { datasetId, measure: 'Amount', aggregation: 'sum' };
+  const revenue = {
+    datasetId,
+    measure: 'Amount',
+    aggregation: 'sum',
+    options: { format: { style: 'currency', currency: 'USD' } },
+  };
   const { dashboardId } = await createDashboard(analyst, workspaceId, {
     title: 'Revenue overview',
     widgets: [
       { ...revenue, type: 'line', dimension: 'Order date' },
       { ...revenue, type: 'bar', dimension: 'Channel' },
+      { ...revenue, type: 'kpi', measure: 'Profit' },
       { ...revenue, type: 'table', options: { columns: ['Product', 'Amount'] } },
     ],
   });
@@ -63,6 +70,52 @@ test('filter sheet', async ({ page, team }) => {
 
   await sheet.getByRole('button', { name: 'Find a field' }).tap();
   await captureSheet(page, 'field-search');
+});
+
+test('answers in the filter sheet', async ({ page, team }) => {
+  await openApp(page, team.viewer, { path: await createRevenueDashboard(team) });
+  const sheet = getSheet(page);
+  const chooseOption = (name) => sheet.getByRole('radio', { name, exact: true }).tap();
+  await openFilterSheet(page);
+  await pickValue(page, 'Online');
+  await drag(sheet.getByRole('img', { name: /^Amount by/ }), { x: 90, position: { x: 0.6, y: 0.5 } });
+  await captureSheet(page, 'timeline');
+  await sheet.getByRole('button', { name: /^Zoom in/ }).tap();
+  await expect(sheet.getByRole('img', { name: /^Amount by (week|day)/ })).toBeVisible();
+  await captureSheet(page, 'timeline-zoomed');
+
+  await sheet.getByRole('button', { name: 'Product: all ways to filter' }).tap();
+  await chooseOption('Contains');
+  await sheet.getByRole('textbox', { name: 'Product contains' }).fill('TENT');
+  await expect(sheet.getByRole('listitem').last()).toContainText(/tent/i);
+  await captureSheet(page, 'contains');
+  const labels = await sheet
+    .getByRole('listitem')
+    .evaluateAll((rows) => rows.map((row) => row.firstChild.textContent));
+
+  await chooseOption('List');
+  await captureSheet(page, 'list-empty');
+  await sheet
+    .getByRole('textbox', { name: 'List of Product' })
+    .fill([...labels, 'Canoe 4', 'Sled'].join('\n').toLowerCase());
+  await expect(sheet.getByText('Not found (2): canoe 4, sled')).toBeVisible();
+  await captureSheet(page, 'list');
+
+  await chooseOption('By metric');
+  await expect(sheet.getByText('Keeps 10 values')).toBeVisible();
+  await captureSheet(page, 'metric-top');
+  await chooseOption('No recent rows');
+  await expect(sheet.getByText(/^Keeps/)).toBeVisible();
+  await captureSheet(page, 'metric-inactive');
+  await chooseOption('Top');
+  await applyFilters(page);
+
+  await openFilterSheet(page);
+  await expect(sheet.getByRole('group', { name: 'Recent filters' })).toBeVisible();
+  await captureSheet(page, 'recent');
+  await sheet.getByRole('group', { name: 'Product', exact: true }).scrollIntoViewIfNeeded();
+  await sheet.getByRole('button', { name: /^Shown beside each value/ }).tap();
+  await captureScreen(page, 'filters-metric-choice');
 });
 
 test('bookmarks', async ({ page, team, context }) => {

@@ -1,6 +1,8 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { Query } from 'firebase-admin/firestore';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { getDashboardCollection } from '@server/dashboards/dashboard-access';
+import { getDatabase } from '@server/platform/firebase';
 import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
 import { createTeam, createUser } from '@test/support/server';
 
@@ -57,8 +59,8 @@ describe('a dashboard', () => {
   it('opens every field to an analyst', async () => {
     expect(listFieldNames(await readFacets(team.analyst, published))).toEqual([
       'region',
-      'amount',
       'person',
+      'amount',
       'salary',
     ]);
   });
@@ -98,6 +100,29 @@ describe('a dashboard', () => {
       viewerFields: { [team.datasetId]: ['person'] },
     });
     expect(await readValues(team.viewer, source, 'person')).toEqual(['Ada', 'Ben']);
+  });
+
+  it("previews a widget's metric for a viewer, and no other", async () => {
+    const salary = { measure: { field: 'salary', aggregation: 'sum' } };
+    const { total } = await team.viewer.call('aggregate', { widgetId: `${published.dashboardId}_0` });
+    expect((await readFacets(team.viewer, published, { metric: 'lead' })).metric.total).toBe(total);
+    expect((await readFacets(team.viewer, published, { metric: salary })).metric).toBeUndefined();
+  });
+
+  it("applies a viewer's metric filter across its datasets, but takes no metric from another dashboard", async () => {
+    const datasetId = await createDataset(team.analyst, team.workspaceId);
+    const { dashboardId } = await team.addDashboard({ widgets: [{}, { datasetId }] });
+    const metric = { datasetId, measure: { field: 'amount', aggregation: 'sum' } };
+    const filters = [
+      { field: 'region', op: 'metric', values: [], condition: { kind: 'bottom', value: 1, metric } },
+    ];
+    const queryFirstWidget = (id) => team.viewer.call('aggregate', { widgetId: `${id}_0`, filters });
+
+    expect(await queryFirstWidget(dashboardId)).toMatchObject({
+      groups: [{ label: 'South' }],
+      notApplied: [],
+    });
+    expect((await queryFirstWidget(published.dashboardId)).notApplied).toEqual(['region']);
   });
 
   it('is closed to a viewer while it is a draft', async () => {
@@ -140,11 +165,58 @@ describe('the portal', () => {
     expect(await readValues(viewer, { workspaceId }, 'region')).toEqual(['North']);
   });
 
+  it('reads the datasets for a second request, and no dashboard or widget', async () => {
+    const { viewer, workspaceId, addDashboard } = await createPayrollTeam();
+    for (const region of ['North', 'South']) await addDashboard({ widgets: [limitTo(region)] });
+    await readFacets(viewer, { workspaceId });
+    const getAll = vi.spyOn(getDatabase(), 'getAll');
+    const runQuery = vi.spyOn(Query.prototype, 'get');
+    onTestFinished(() => vi.restoreAllMocks());
+
+    await readFacets(viewer, { workspaceId });
+
+    expect(
+      getAll.mock.calls
+        .flat()
+        .map((ref) => ref.parent.id)
+        .sort(),
+    ).toEqual(['datasets', 'members', 'workspaces']);
+    expect(runQuery.mock.settledResults.map(({ value }) => value.size)).toEqual([1]);
+  });
+
+  it.each([
+    ['unpublished', () => ({ state: 'draft' })],
+    ['saved with the field closed', (datasetId) => ({ viewerFields: { [datasetId]: [] } })],
+    ['saved for another audience', (_datasetId, groupId) => ({ audience: [groupId] })],
+    [
+      'saved with a narrower widget',
+      (datasetId) => ({ widgets: [createWidgetDefinition(datasetId, limitTo('North'))] }),
+    ],
+  ])('at once stops listing the values of a dashboard that is %s', async (_change, getChanges) => {
+    const { admin, analyst, viewer, workspaceId, datasetId, addDashboard } = await createPayrollTeam();
+    const { groupId } = await admin.call('saveGroup', { workspaceId, name: 'Board', userIds: [] });
+    await addDashboard({ widgets: [limitTo('North')] });
+    const { dashboardId } = await addDashboard({ widgets: [limitTo('South')] });
+    expect(await readValues(viewer, { workspaceId }, 'region')).toEqual(['North', 'South']);
+
+    await analyst.call('saveDashboard', {
+      workspaceId,
+      dashboardId,
+      baseRevision: 1,
+      title: 'Payroll',
+      widgets: [createWidgetDefinition(datasetId, limitTo('South'))],
+      ...getChanges(datasetId, groupId),
+    });
+
+    expect(await readValues(viewer, { workspaceId }, 'region')).toEqual(['North']);
+  });
+
   it('has no fields while nothing is published', async () => {
     const { viewer, workspaceId } = await createPayrollTeam();
     expect(await readFacets(viewer, { workspaceId })).toEqual({
       datasets: [],
       fields: [],
+      suggestedCount: 0,
       facets: [],
       rowCount: 0,
     });

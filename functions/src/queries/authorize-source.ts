@@ -1,11 +1,14 @@
 import { group } from 'd3-array';
 
 import type { FacetSource } from '@core/api/facets';
+import type { Dashboard } from '@core/dashboards/dashboards';
+import { createNameMapper } from '@core/datasets/field-references';
 import { isRowFilter } from '@core/queries/filters';
+import { isSupported } from '@core/widgets/stored-widgets';
+import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { hasQuery, type WidgetDefinition } from '@core/widgets/widgets';
 
-import type { FacetDataset } from '../engine/facets/answer-requests';
-import type { RowScope } from '../engine/facets/plan-count';
+import type { FacetDataset, RowScope } from '../engine/facets/facet-dataset';
 import { compileCallerFilters } from '../engine/predicates';
 import type { DataSource } from './data-source';
 import type { QueryContext } from './query-context';
@@ -21,15 +24,34 @@ function getRowScope(widgets: readonly WidgetDefinition[], { fields, calendar }:
     .map(({ predicates }) => predicates);
 }
 
-async function authorizeDashboard(dashboardId: string, context: QueryContext): Promise<FacetDataset[]> {
-  const { sources } = await context.authorizeDashboard(dashboardId);
+type WidgetReader = (source: DataSource, dashboard: Dashboard) => Promise<WidgetDefinition[]>;
+
+/** A card without filters of its own grants every row, so the dashboard's other widgets need not be read. */
+const readPortalWidgets: WidgetReader = async ({ stamp, renames, readWidgets }, { leadWidget }) =>
+  leadWidget &&
+  isSupported(leadWidget) &&
+  hasQuery(leadWidget) &&
+  leadWidget.datasetId === stamp.datasetId &&
+  leadWidget.localFilters.length === 0
+    ? [mapWidgetFields(leadWidget, createNameMapper(renames))]
+    : readWidgets();
+
+async function authorizeDashboard(
+  dashboardId: string,
+  context: QueryContext,
+  readWidgets: WidgetReader = (source) => source.readWidgets(),
+): Promise<FacetDataset[]> {
+  const { dashboard, sources } = await context.authorizeDashboard(dashboardId);
   const datasets = await Promise.all(
-    sources.map(async (source) => {
-      const [allWidgets, fields] = await Promise.all([source.readWidgets(), source.getOpenFields()]);
+    sources.map(async (dataSource) => {
+      const [allWidgets, fields] = await Promise.all([
+        readWidgets(dataSource, dashboard),
+        dataSource.getOpenFields(),
+      ]);
       const widgets = allWidgets.filter(hasQuery);
-      const rowScope = getRowScope(widgets, source);
-      const grant = { fields, defaultFilters: source.defaultFilters, rowScope };
-      return rowScope.length === 0 ? [] : [{ ...source, widgets, grants: [grant] }];
+      const rowScope = getRowScope(widgets, dataSource);
+      const source = { ...dataSource, getOpenFields: () => Promise.resolve(fields) };
+      return rowScope.length === 0 ? [] : [{ ...source, widgets, grants: [{ source, fields, rowScope }] }];
     }),
   );
   return datasets.flat();
@@ -37,7 +59,9 @@ async function authorizeDashboard(dashboardId: string, context: QueryContext): P
 
 async function authorizePortal(workspaceId: string, context: QueryContext): Promise<FacetDataset[]> {
   const dashboardIds = await context.authorizePortal(workspaceId);
-  const uses = (await Promise.all(dashboardIds.map((id) => authorizeDashboard(id, context)))).flat();
+  const uses = (
+    await Promise.all(dashboardIds.map((id) => authorizeDashboard(id, context, readPortalWidgets)))
+  ).flat();
   return Array.from(group(uses, ({ stamp }) => stamp.datasetId).values(), (datasetUses) => ({
     ...datasetUses[0]!,
     grants: datasetUses.flatMap(({ grants }) => grants),
@@ -54,6 +78,10 @@ export async function authorizeSource(source: FacetSource, context: QueryContext
   if ('workspaceId' in source) return authorizePortal(source.workspaceId, context);
   const dataSource = await context.authorizeDataset(source.datasetId);
   return [
-    { ...dataSource, widgets: [], grants: [{ fields: await dataSource.getOpenFields(), rowScope: [[]] }] },
+    {
+      ...dataSource,
+      widgets: [],
+      grants: [{ source: dataSource, fields: await dataSource.getOpenFields(), rowScope: [[]] }],
+    },
   ];
 }

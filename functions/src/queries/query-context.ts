@@ -62,11 +62,8 @@ export function createQueryContext(user: QueryUser, inspector?: Caller): QueryCo
   );
 
   async function readWidgets(dashboard: Dashboard | null, datasetId: string): Promise<WidgetDefinition[]> {
-    const widgetIds = dashboard?.widgetIds.filter((id) => getDashboardIdOfWidget(id) === dashboard.id) ?? [];
-    const widgets = await Promise.all(widgetIds.map(documents.readWidget));
-    return widgets
-      .flatMap((widget) => widgetDefinitionSchema.safeParse(widget).data ?? [])
-      .filter((definition) => definition.datasetId === datasetId);
+    const widgets = dashboard ? await documents.readWidgets(dashboard) : [];
+    return widgets.filter((definition) => definition.datasetId === datasetId);
   }
 
   /** Null for a dataset that is missing, archived or in another workspace; the caller cannot tell which. */

@@ -2,6 +2,7 @@ import type { Calendar } from '@core/time/calendar';
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
 import { getCalendar } from '@core/time/time-zone';
+import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { type Member, workspaceSchema } from '@core/workspaces/workspaces';
 import DataLoader from 'dataloader';
 import type { DocumentData, DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
@@ -17,6 +18,7 @@ import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
 import { limitReadDuration } from '../platform/read-timeout';
+import { loadPublishedWidgets, readPublishedDashboards } from './published-dashboards';
 
 /** Whom a query is answered for. Without `email`, their verified address is looked up. */
 export type QueryUser = Pick<Caller, 'userId'> & Partial<Caller>;
@@ -42,6 +44,8 @@ interface QueryDocuments {
   linkDataset: (dataset: StoredDataset) => Promise<LinkedDataset>;
   /** Not parsed, because owners write widgets directly and one may be invalid. */
   readWidget: (widgetId: string) => Promise<DocumentData | undefined>;
+  /** The valid ones, as they are stored. */
+  readWidgets: (dashboard: Dashboard) => Promise<WidgetDefinition[]>;
   /** Starts reading what `targetId` referred to in an earlier call. */
   prefetchReferences: (targetId: string) => void;
   /** Starts reading `references`, and records them for `prefetchReferences`. */
@@ -91,15 +95,26 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
     return [{ ...member, email: email ?? (await readVerifiedEmails([userId]))[userId] }, ...inspectors];
   }
 
+  const listedDashboards = new Map<string, Dashboard>();
+
   async function listPublishedDashboardIds(workspaceId: string): Promise<string[]> {
-    const { docs } = await limitReadDuration(
-      getDashboardCollection()
-        .where('workspaceId', '==', workspaceId)
-        .where('state', '==', 'published')
-        .get(),
-    );
-    for (const snapshot of docs) loader.prime(snapshot.ref, snapshot);
-    return docs.map(({ id }) => id);
+    const dashboards = await readPublishedDashboards(workspaceId);
+    for (const dashboard of dashboards) {
+      // The server adds a missing list without raising the revision, so such a dashboard is read anew.
+      if (dashboard.datasetIds.every((id) => dashboard.viewerFields[id]))
+        listedDashboards.set(dashboard.id, dashboard);
+    }
+    return dashboards.map(({ id }) => id);
+  }
+
+  async function readWidget(widgetId: string) {
+    return (await loader.load(database.collection('widgets').doc(widgetId))).data();
+  }
+
+  async function readValidWidgets({ id, widgetIds }: Dashboard): Promise<WidgetDefinition[]> {
+    const ownIds = widgetIds.filter((widgetId) => getDashboardIdOfWidget(widgetId) === id);
+    const widgets = await Promise.all(ownIds.map(readWidget));
+    return widgets.flatMap((widget) => widgetDefinitionSchema.safeParse(widget).data ?? []);
   }
 
   // loadMany never rejects; a failed read surfaces where its document is used.
@@ -122,7 +137,10 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
       const workspace = await readDocument(workspaceSchema, getWorkspaceRef(workspaceId));
       return workspace && getCalendar(workspace, Date.now());
     }),
-    readDashboard: memoizeById((id) => readDocument(dashboardSchema, getDashboardCollection().doc(id))),
+    readDashboard: memoizeById(
+      async (id) =>
+        listedDashboards.get(id) ?? readDocument(dashboardSchema, getDashboardCollection().doc(id)),
+    ),
     listPublishedDashboardIds: memoizeById(listPublishedDashboardIds),
     readDataset,
     linkDataset: memoizeById(async (dataset: StoredDataset) => {
@@ -130,7 +148,12 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
       knownLookups.set(dataset.id, Object.keys(getLookupVersions(linked)));
       return linked;
     }),
-    readWidget: async (id) => (await loader.load(database.collection('widgets').doc(id))).data(),
+    readWidget,
+    readWidgets: memoizeById((dashboard: Dashboard) =>
+      listedDashboards.has(dashboard.id)
+        ? loadPublishedWidgets(dashboard, () => readValidWidgets(dashboard))
+        : readValidWidgets(dashboard),
+    ),
     prefetchReferences: (targetId) => {
       const references = knownReferences.get(targetId);
       if (references) prefetch(references);

@@ -51,8 +51,9 @@ export function GroupPerValueSheet({ datasetId, groups, onAdd, isOpen, onClose }
 
   const entries = (valuesRead?.data?.values ?? [])
     .flatMap(({ value, count }) => {
-      const name = truncateText(value?.trim() ?? '', MAX_GROUP_NAME_LENGTH);
-      return value && name ? { value, name, rowCount: count, group: findField(groups, name) } : [];
+      if (typeof value !== 'string') return [];
+      const name = truncateText(value.trim(), MAX_GROUP_NAME_LENGTH);
+      return name ? { value, name, rowCount: count, group: findField(groups, name) } : [];
     })
     .sort((first, second) => first.name.localeCompare(second.name));
   const usableEntries = entries.filter(({ group }) => group !== undefined || canCreateGroups);

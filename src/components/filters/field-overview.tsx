@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { getFacetKey } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
+import type { Filter } from '@core/queries/filters';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import type { FacetsState } from '@/hooks/use-facets';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -16,6 +18,7 @@ import { ChipGroup } from './chip-group';
 import { FieldSection } from './field-section';
 import { FilterChips } from './filter-chips';
 import { ReadFailure } from './read-failure';
+import { RecentFilters } from './recent-filters';
 import { findSelection, isFilterOnField } from './selections';
 import type { FilterDraft } from './use-filter-draft';
 
@@ -46,17 +49,17 @@ function OverviewSkeleton() {
 interface FieldOverviewProps {
   read: FacetsState;
   draft: FilterDraft;
-  onOpenField: (field: Field) => void;
+  recentFilters: readonly Filter[];
+  onOpenField: (field: Field, isSearchFocused: boolean) => void;
   onFindField: () => void;
 }
 
 /** The first page of the filter sheet: a section for each suggested or filtered field. */
-export function FieldOverview({ read, draft, onOpenField, onFindField }: FieldOverviewProps) {
-  const { t } = useTranslation('filters');
+export function FieldOverview({ read, draft, recentFilters, onOpenField, onFindField }: FieldOverviewProps) {
+  const { t } = useTranslation(['filters', 'sheet']);
   if (!read.data && !read.error) return <OverviewSkeleton />;
 
   const { facets = [], fields = [], datasets = [] } = read.data ?? {};
-  const partialKeys = fields.filter((field) => field.datasetCount < datasets.length).map(getFacetKey);
   const hiddenFieldCount = fields.length - facets.length;
   // A filter outlives its field, and must stay removable without a section.
   const filtersWithoutSection = [
@@ -68,6 +71,12 @@ export function FieldOverview({ read, draft, onOpenField, onFindField }: FieldOv
 
   return (
     <>
+      {fields.some(({ datasetCount }) => datasetCount < datasets.length) && (
+        <Text variant="caption" tone="muted" style={styles.note}>
+          {t('sheet:partialFields')}
+        </Text>
+      )}
+      {read.data && <RecentFilters filters={recentFilters} result={read.data} draft={draft} />}
       {filtersWithoutSection.length > 0 && (
         <ChipGroup>
           <FilterChips filters={filtersWithoutSection} onRemove={draft.remove} />
@@ -88,7 +97,6 @@ export function FieldOverview({ read, draft, onOpenField, onFindField }: FieldOv
           facet={facet}
           selection={findSelection(draft.selections, facet)}
           inherited={draft.inherited}
-          isPartial={partialKeys.includes(getFacetKey(facet))}
           onSelect={draft.select}
           onRemove={draft.remove}
           onOpenPage={onOpenField}
@@ -110,5 +118,6 @@ export function FieldOverview({ read, draft, onOpenField, onFindField }: FieldOv
 const styles = StyleSheet.create({
   skeletonSection: { gap: spacing.lg, paddingVertical: spacing.md },
   skeletonChip: { borderRadius: radius.pill },
+  note: { marginTop: spacing.sm },
   moreFields: { marginTop: spacing.md },
 });

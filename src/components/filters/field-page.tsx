@@ -1,10 +1,12 @@
 import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
+import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { findFacet } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
+import { isSameMetric } from '@core/queries/metric-filters';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
@@ -14,10 +16,11 @@ import { spacing } from '@/theme/tokens';
 
 import { DateOverlapNotices } from './date-overlap-notices';
 import { DateRangePage } from './date-range-page';
-import { NumberRange } from './number-range';
+import { DateTimeline } from './date-timeline';
+import { FieldModes } from './field-modes';
+import { listFieldMetrics } from './metric-selections';
 import { ReadFailure } from './read-failure';
 import { isFilterOnField, type SelectionProps } from './selections';
-import { ValueSearchPage } from './value-search-page';
 
 /** Stands in for the control of a field that is still loading, could not be read, or no longer exists. */
 export function MissingFacet({ read }: { read: FacetsState }) {
@@ -57,19 +60,27 @@ export function FieldPage({
 }: FieldPageProps) {
   const facet = findFacet(read.data?.facets ?? [], field);
   if (!facet) return <MissingFacet read={read} />;
-  if (facet.type === 'text') {
+  if (facet.type !== 'date') {
+    const { fields = [], metrics = [], metric: shownMetric } = read.data ?? {};
+    const fieldMetrics = sort(
+      listFieldMetrics(metrics, findFacet(fields, field)),
+      ({ reference }) => !(shownMetric && isSameMetric(reference, shownMetric.reference)),
+    );
     return (
-      <ValueSearchPage facet={facet} query={query} isSearchFocused={isSearchFocused} {...selectionProps} />
+      <FieldModes
+        facet={facet}
+        query={query}
+        metrics={fieldMetrics}
+        isSearchFocused={isSearchFocused}
+        {...selectionProps}
+      />
     );
   }
   return (
     <>
       <SheetScrollView contentContainerStyle={styles.content}>
-        {facet.type === 'date' ? (
-          <DateRangePage facet={facet} {...selectionProps} />
-        ) : (
-          <NumberRange facet={facet} {...selectionProps} />
-        )}
+        <DateTimeline facet={facet} {...selectionProps} />
+        <DateRangePage facet={facet} {...selectionProps} />
       </SheetScrollView>
       <DateOverlapNotices
         filters={filters.filter((filter) => isFilterOnField(filter, field))}

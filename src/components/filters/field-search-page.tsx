@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import IconSearchOff from '@tabler/icons-react-native/IconSearchOff';
+import { sort } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getFacetKey } from '@core/api/facets';
+import { foldSearchText } from '@core/common/search-text';
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 
@@ -22,27 +24,22 @@ import { findSelection } from './selections';
 interface FieldSearchPageProps {
   fields: readonly Field[];
   selections: readonly Filter[];
+  isSortedByName: boolean;
   onPick: (field: Field) => void;
 }
 
 /** Every filterable field, searched by name. */
-export function FieldSearchPage({ fields, selections, onPick }: FieldSearchPageProps) {
+export function FieldSearchPage({ fields, selections, isSortedByName, onPick }: FieldSearchPageProps) {
   const { t } = useTranslation(['filters', 'common']);
-  const { describeCondition } = useFilterDescriber();
+  const { describeField, describeCondition } = useFilterDescriber();
   const [searchText, setSearchText] = useState('');
+  const getName = ({ name }: Field) => describeField(name);
+  const orderedFields = isSortedByName ? sort(fields, (field) => foldSearchText(getName(field))) : fields;
 
   return (
     <>
-      <PinnedFontScale>
-        <SearchField
-          placeholder={t('fields.search', { count: fields.length })}
-          value={searchText}
-          onChangeText={setSearchText}
-          style={styles.search}
-        />
-      </PinnedFontScale>
       <FlashList
-        data={filterBySearch(fields, searchText, ({ name }) => name)}
+        data={filterBySearch(orderedFields, searchText, getName)}
         keyExtractor={getFacetKey}
         renderItem={({ item: field }) => {
           const selection = findSelection(selections, field);
@@ -50,7 +47,7 @@ export function FieldSearchPage({ fields, selections, onPick }: FieldSearchPageP
             <ListRow
               hasChevron
               icon={FIELD_TYPE_ICONS[field.type]}
-              title={field.name}
+              title={getName(field)}
               value={selection && describeCondition(selection)}
               onPress={() => {
                 onPick(field);
@@ -64,6 +61,14 @@ export function FieldSearchPage({ fields, selections, onPick }: FieldSearchPageP
           <EmptyState isCompact icon={IconSearchOff} tone="neutral" title={t('common:noMatches')} />
         }
       />
+      <PinnedFontScale>
+        <SearchField
+          placeholder={t('fields.search', { count: fields.length })}
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.search}
+        />
+      </PinnedFontScale>
     </>
   );
 }

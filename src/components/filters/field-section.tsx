@@ -1,3 +1,4 @@
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconX from '@tabler/icons-react-native/IconX';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import type { Filter } from '@core/queries/filters';
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { PinnedFontScale, useIsNarrowLayout } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
@@ -19,9 +21,11 @@ import { useTheme } from '@/theme/use-theme';
 import { ChipGroup } from './chip-group';
 import { DateOverlapNotices } from './date-overlap-notices';
 import { DatePresetChips } from './date-preset-chips';
+import { DateTimeline } from './date-timeline';
 import { FilterChips } from './filter-chips';
 import { NumberRange } from './number-range';
-import { isFilterOnField, isValidSelection, type SelectionProps } from './selections';
+import { SelectionRow } from './selection-row';
+import { hasInlineControl, isFilterOnField, isValidSelection, type SelectionProps } from './selections';
 import { TopValues } from './top-values';
 import { useResolvedDates } from './use-resolved-dates';
 import { ValueChips } from './value-chips';
@@ -33,15 +37,35 @@ interface ControlProps extends SelectionProps {
   facet: Facet;
 }
 
-function FieldControl({ facet, onOpenPage, ...props }: ControlProps & { onOpenPage: () => void }) {
+function FieldControl({ facet, onOpenPage, ...props }: ControlProps & Pick<FieldSectionProps, 'onOpenPage'>) {
   const { t } = useTranslation('filters');
-  if (facet.type === 'date') return <DatePresetChips facet={facet} onShowAll={onOpenPage} {...props} />;
+  const openPage = () => onOpenPage(facet, false);
+  if (props.selection && !hasInlineControl(facet, props.selection)) {
+    return (
+      <View style={styles.fullBleed}>
+        <SelectionRow selection={props.selection} onPress={openPage} />
+      </View>
+    );
+  }
+  if (facet.type === 'date') {
+    return (
+      <>
+        <DateTimeline facet={facet} {...props} />
+        <DatePresetChips facet={facet} onShowAll={openPage} {...props} />
+      </>
+    );
+  }
   if (facet.type === 'number') return <NumberRange facet={facet} {...props} />;
   if (facet.valueCount === 0) return <Text tone="muted">{t('fields.allBlank')}</Text>;
   if (facet.valueCount <= MAX_FACET_VALUES) return <ValueChips facet={facet} {...props} />;
   return (
     <View style={styles.fullBleed}>
-      <TopValues facet={facet} rowCount={TOP_VALUE_COUNT} onSearch={onOpenPage} {...props} />
+      <TopValues
+        facet={facet}
+        rowCount={TOP_VALUE_COUNT}
+        onSearch={() => onOpenPage(facet, true)}
+        {...props}
+      />
     </View>
   );
 }
@@ -68,25 +92,23 @@ interface FieldSectionProps {
   selection: Filter | undefined;
   /** The filters of other scopes. Those on this field are shown, since they explain its counts. */
   inherited: readonly Filter[];
-  /** Some of the datasets in view lack the field. */
-  isPartial: boolean;
   onSelect: (field: Field, selection: Filter | undefined) => void;
   onRemove: (filter: Filter) => void;
-  onOpenPage: (field: Field) => void;
+  onOpenPage: (field: Field, isSearchFocused: boolean) => void;
 }
 
-/** One field of the filter sheet. Memoised, so that a slider drag redraws only its own section. */
+/** One field of the filter sheet. Memoised, so that a tap redraws only its own section. */
 export const FieldSection = memo(function FieldSection({
   facet,
   selection,
   inherited,
-  isPartial,
   onSelect,
   onRemove,
   onOpenPage,
 }: FieldSectionProps) {
-  const { t } = useTranslation(['filters', 'common']);
+  const { t } = useTranslation(['filters', 'common', 'sheet']);
   const { colors } = useTheme();
+  const name = useFilterDescriber().describeField(facet.name);
   const isNarrowLayout = useIsNarrowLayout();
   const TypeIcon = FIELD_TYPE_ICONS[facet.type];
   const onChange = (nextSelection?: Filter) => {
@@ -96,19 +118,26 @@ export const FieldSection = memo(function FieldSection({
   const summary = <SelectionSummary facet={facet} selection={selection} onChange={onChange} />;
 
   return (
-    <View role="group" aria-label={facet.name}>
+    <View role="group" aria-label={name}>
       <View style={styles.header}>
-        <TypeIcon size={18} color={colors.text} />
-        <Text role="heading" weight="semibold" numberOfLines={2} style={styles.name}>
-          {facet.name}
-        </Text>
+        <Touchable
+          aria-label={t('sheet:openField', { field: name })}
+          onPress={() => onOpenPage(facet, false)}
+          style={styles.title}
+        >
+          <TypeIcon size={18} color={colors.text} />
+          <Text role="heading" weight="semibold" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <IconChevronRight size={iconSize.button} color={colors.mutedText} />
+        </Touchable>
         {!isNarrowLayout && summary}
         {selection && (
           <IconButton
             icon={IconX}
             size={iconSize.button}
             color={colors.mutedText}
-            label={t('common:clearField', { label: facet.name })}
+            label={t('common:clearField', { label: name })}
             onPress={onChange}
             style={styles.clear}
           />
@@ -125,22 +154,10 @@ export const FieldSection = memo(function FieldSection({
           )}
         </View>
       )}
-      {isPartial && (
-        <Text variant="caption" tone="muted" style={styles.note}>
-          {t('fields.partial')}
-        </Text>
-      )}
       <ChipGroup>
         <FilterChips filters={inheritedOnField} onRemove={onRemove} />
       </ChipGroup>
-      <FieldControl
-        facet={facet}
-        selection={selection}
-        onChange={onChange}
-        onOpenPage={() => {
-          onOpenPage(facet);
-        }}
-      />
+      <FieldControl facet={facet} selection={selection} onChange={onChange} onOpenPage={onOpenPage} />
       {selection && (
         <DateOverlapNotices
           filters={[...inheritedOnField, selection]}
@@ -161,11 +178,11 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     minHeight: MIN_TOUCH_SIZE,
   },
-  name: { flexShrink: 1, marginRight: 'auto', paddingVertical: spacing.sm },
+  title: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm, marginRight: 'auto' },
+  name: { flexShrink: 1, marginRight: -spacing.xs, paddingVertical: spacing.sm },
   summary: { flex: 1, minWidth: '35%', paddingVertical: spacing.sm },
   placeholder: { flex: 1 },
   clear: { marginLeft: -spacing.sm, marginRight: -spacing.md },
-  note: { marginTop: -spacing.sm, marginBottom: spacing.xs },
   overlap: { marginTop: spacing.xs },
   fullBleed: { marginHorizontal: -spacing.lg },
 });

@@ -1,39 +1,40 @@
 import IconFilter from '@tabler/icons-react-native/IconFilter';
-import IconSearch from '@tabler/icons-react-native/IconSearch';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
-import { findFacet, SUGGESTED_FIELD_COUNT } from '@core/api/facets';
+import { findFacet, type TimelineZoom } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 
 import { playHaptic } from '@/lib/haptics';
-import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import { type FilterTarget, useFacets } from '@/hooks/use-facets';
+import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsViewAvailable } from '@/hooks/use-offline-availability';
+import { useRecentFilters } from '@/hooks/use-recent-filters';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 import type { FilterScope } from '@/utils/filter-scope';
 
+import { TimelineZoomContext } from './date-timeline';
 import { FieldOverview } from './field-overview';
 import { FieldPage } from './field-page';
 import { FieldSearchPage } from './field-search-page';
 import { FilterSheetFooter } from './filter-sheet-footer';
 import { findSelection } from './selections';
 import type { SheetPage } from './sheet-page';
+import { type FigureSettings, SheetToolbar } from './sheet-toolbar';
 import { CountsKnownContext } from './use-count-labels';
+import { FacetMetricContext } from './use-figure-labels';
 import { useFilterDraft } from './use-filter-draft';
 import { InheritedFiltersContext } from './use-resolved-dates';
 
 /** A tap is counted at once; a drag or typing is counted again when it pauses for this long. */
 const COUNT_DELAY_MS = 150;
-/** With fewer fields, scrolling is quicker than searching. */
-const MIN_SEARCHABLE_FIELDS = 6;
 
 interface FilterSheetProps extends FilterTarget {
   /** Null closes the sheet. */
@@ -46,9 +47,11 @@ interface FilterSheetProps extends FilterTarget {
   onApply: (filters: Filter[]) => void;
   /** The queries that applying `filters` leads to. Offline, Apply needs their results on the device. */
   getQueries?: (filters: Filter[]) => DatasetQuery[];
+  /** Offers filters by the metrics of a dataset. A dashboard's sheet always offers those of its widgets. */
+  allowsMetricFilters?: boolean;
 }
 
-/** Edits a draft of `filters` beside live counts. Closing the sheet drops the draft. */
+/** Edits a draft of `filters` beside live figures. Closing the sheet drops the draft. */
 export function FilterSheet({
   page,
   onPageChange,
@@ -58,29 +61,43 @@ export function FilterSheet({
   scope,
   onApply,
   getQueries,
+  allowsMetricFilters = false,
 }: FilterSheetProps) {
   const { t } = useTranslation('filters');
   const styles = useStyles();
+  const { describeField } = useFilterDescriber();
   const isOpen = page !== null;
   const draft = useFilterDraft(filters, scope);
   const isAvailable = useIsViewAvailable(isOpen && getQueries ? getQueries(draft.filters) : []);
 
   const [debouncedFilters] = useDebounce(draft.countedFilters, COUNT_DELAY_MS, { leading: true });
-  const query = { source, datasetIds, ...debouncedFilters };
+  const [settings, setSettings] = useState<FigureSettings>({
+    metric: 'dashboardId' in source ? 'lead' : allowsMetricFilters ? 'rows' : undefined,
+  });
+  const query = { source, datasetIds, ...debouncedFilters, ...settings };
+  const [zoom, setZoom] = useState<TimelineZoom>();
+  const zoomState = useMemo(() => ({ zoom, setZoom }), [zoom]);
+  const { recentFilters, addRecentFilters } = useRecentFilters(isOpen);
   // A field beyond the suggested ones keeps its section until the sheet closes, also when it is cleared.
   const [addedFields, setAddedFields] = useState<Field[]>([]);
-  const read = useFacets(query, { fields: addedFields, includeSuggested: true, isEnabled: isOpen });
+  const read = useFacets(query, {
+    fields: addedFields,
+    includeSuggested: true,
+    includePeriod: !('datasetId' in source),
+    zoom,
+    isEnabled: isOpen,
+  });
   const fields = read.data?.fields ?? [];
   const pageField = page?.name === 'field' ? page.field : undefined;
   const newFields = fields
-    .slice(SUGGESTED_FIELD_COUNT)
+    .slice(read.data?.suggestedCount)
     .filter((field) => findSelection(draft.selections, field) ?? (pageField && findFacet([pageField], field)))
     .filter((field) => !findFacet(addedFields, field));
   if (isOpen && newFields.length > 0) setAddedFields([...addedFields, ...newFields]);
 
-  const searchInField = useCallback(
-    (field: Field) => {
-      onPageChange({ name: 'field', field, isSearchFocused: true });
+  const openField = useCallback(
+    (field: Field, isSearchFocused = false) => {
+      onPageChange({ name: 'field', field, isSearchFocused });
     },
     [onPageChange],
   );
@@ -98,81 +115,85 @@ export function FilterSheet({
     onPageChange(null);
     draft.reset();
     setAddedFields([]);
+    setZoom(undefined);
+  }
+
+  function applyDraft() {
+    playHaptic('light');
+    addRecentFilters(draft.countedFilters.selections.filter((selection) => !filters.includes(selection)));
+    onApply(draft.filters);
+    close();
   }
 
   const isOverview = page?.name === 'overview';
-  const isRowCountCurrent = read.isCurrent && debouncedFilters === draft.countedFilters;
+  const isPreviewCurrent = read.isCurrent && debouncedFilters === draft.countedFilters;
   return (
     <Sheet
       isOpen={isOpen}
       isScrollable={false}
       icon={IconFilter}
-      title={pageField?.name ?? t(isOverview ? 'title' : 'fields.find')}
+      title={pageField ? describeField(pageField.name) : t(isOverview ? 'title' : 'fields.find')}
       onClose={close}
       onBack={isOverview ? undefined : showOverview}
-      headerAction={
-        isOverview &&
-        fields.length >= MIN_SEARCHABLE_FIELDS && (
-          <IconButton icon={IconSearch} label={t('fields.find')} onPress={showFieldSearch} />
-        )
-      }
       footer={
-        <FilterSheetFooter
-          filterCount={draft.filters.length}
-          clearableCount={draft.clearableCount}
-          rowCount={isRowCountCurrent ? (read.data?.rowCount ?? undefined) : undefined}
-          invalidField={draft.invalidField}
-          isAvailable={isAvailable}
-          onClear={draft.clear}
-          onApply={() => {
-            playHaptic('light');
-            onApply(draft.filters);
-            close();
-          }}
-        />
+        <>
+          <SheetToolbar
+            result={read.data}
+            settings={settings}
+            onSettingsChange={setSettings}
+            onShowOverview={isOverview ? undefined : showOverview}
+            onFindField={showFieldSearch}
+          />
+          <FilterSheetFooter
+            draft={draft}
+            preview={isPreviewCurrent ? read.data : undefined}
+            isAvailable={isAvailable}
+            onApply={applyDraft}
+          />
+        </>
       }
     >
       <CountsKnownContext value={read.isCurrent || read.status === 'loading'}>
         <InheritedFiltersContext value={draft.inherited}>
-          {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
-          <SheetScrollView
-            aria-hidden={!isOverview}
-
-            contentContainerStyle={styles.overview}
-          >
-            <FieldOverview
-              read={read}
-              draft={draft}
-              onOpenField={searchInField}
-              onFindField={showFieldSearch}
-            />
-          </SheetScrollView>
-          {!isOverview && (
-            <View style={[StyleSheet.absoluteFill, styles.page]}>
-              {page?.name === 'field' ? (
-                <FieldPage
-                  field={page.field}
+          <FacetMetricContext value={read.data?.metric}>
+            <TimelineZoomContext value={zoomState}>
+              {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
+              <SheetScrollView aria-hidden={!isOverview} contentContainerStyle={styles.overview}>
+                <FieldOverview
                   read={read}
-                  query={query}
-                  isSearchFocused={page.isSearchFocused ?? false}
-                  filters={draft.filters}
-                  onRemove={draft.remove}
-                  selection={findSelection(draft.selections, page.field)}
-                  onChange={(selection) => {
-                    draft.select(page.field, selection);
-                  }}
+                  draft={draft}
+                  recentFilters={recentFilters}
+                  onOpenField={openField}
+                  onFindField={showFieldSearch}
                 />
-              ) : (
-                <FieldSearchPage
-                  fields={fields}
-                  selections={draft.countedFilters.selections}
-                  onPick={(field) => {
-                    onPageChange({ name: 'field', field });
-                  }}
-                />
+              </SheetScrollView>
+              {!isOverview && (
+                <View style={[StyleSheet.absoluteFill, styles.page]}>
+                  {page?.name === 'field' ? (
+                    <FieldPage
+                      field={page.field}
+                      read={read}
+                      query={query}
+                      isSearchFocused={page.isSearchFocused ?? false}
+                      filters={draft.filters}
+                      onRemove={draft.remove}
+                      selection={findSelection(draft.selections, page.field)}
+                      onChange={(selection) => {
+                        draft.select(page.field, selection);
+                      }}
+                    />
+                  ) : (
+                    <FieldSearchPage
+                      fields={fields}
+                      selections={draft.countedFilters.selections}
+                      isSortedByName={settings.order === 'name'}
+                      onPick={openField}
+                    />
+                  )}
+                </View>
               )}
-            </View>
-          )}
+            </TimelineZoomContext>
+          </FacetMetricContext>
         </InheritedFiltersContext>
       </CountsKnownContext>
     </Sheet>
@@ -186,5 +207,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  page: { backgroundColor: colors.card },
+  // The header's height is fractional, which would leave a sliver of the overview in view.
+  page: { top: -StyleSheet.hairlineWidth, backgroundColor: colors.card },
 }));

@@ -16,10 +16,17 @@ interface LocalFilterFieldProps extends Partial<FormFieldProps> {
   datasetId: string;
   value: Filter[];
   onChange: (filters: Filter[]) => void;
+  allowsMetricFilters?: boolean;
 }
 
 /** The form field for the own filters of a widget or a metric. */
-export function LocalFilterField({ datasetId, value, onChange, ...fieldProps }: LocalFilterFieldProps) {
+export function LocalFilterField({
+  datasetId,
+  value,
+  onChange,
+  allowsMetricFilters,
+  ...fieldProps
+}: LocalFilterFieldProps) {
   const { t } = useTranslation('filters');
   const [page, setPage] = useState<SheetPage | null>(null);
   const filters = useMemo(() => value.map((filter): Filter => ({ ...filter, scope: 'local' })), [value]);
@@ -53,6 +60,7 @@ export function LocalFilterField({ datasetId, value, onChange, ...fieldProps }: 
         filters={filters}
         scope="local"
         onApply={onChange}
+        allowsMetricFilters={allowsMetricFilters}
       />
     </FormField>
   );

@@ -1,6 +1,8 @@
 import Slider from '@react-native-community/slider';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 
 import type { NumberFacet } from '@core/api/facets';
 
@@ -20,6 +22,8 @@ const RANGE_ENDS = ['from', 'to'] as const;
 const END_LABEL_WIDTH = 44;
 /** Part of a step. The slider rejects equal limits, as when the other thumb is at the end of the track. */
 const LIMIT_MARGIN = 0.25;
+/** A drag reaches the draft when it ends, or pauses for this long. */
+const DRAG_PAUSE_MS = 250;
 
 type RangeEnd = (typeof RANGE_ENDS)[number];
 type Bounds = Record<RangeEnd, number | null>;
@@ -30,10 +34,11 @@ interface BoundSliderProps {
   scale: SliderScale;
   bounds: Bounds;
   onChange: (bound: number | null) => void;
+  onRelease: () => void;
 }
 
 /** A thumb at its own end of the track leaves that bound open, so outliers and new extremes stay in. */
-function BoundSlider({ end, label, scale, bounds, onChange }: BoundSliderProps) {
+function BoundSlider({ end, label, scale, bounds, onChange, onRelease }: BoundSliderProps) {
   const { t } = useTranslation('filters');
   const { formatNumber } = useFormatters();
   const { colors } = useTheme();
@@ -71,6 +76,7 @@ function BoundSlider({ end, label, scale, bounds, onChange }: BoundSliderProps) 
           if (position === getPosition(end)) return;
           onChange(position === openPositions[end] ? null : scale.getValue(position));
         }}
+        onSlidingComplete={onRelease}
         thumbTintColor={colors.brand}
         minimumTrackTintColor={end === 'from' ? colors.fill : colors.brand}
         maximumTrackTintColor={end === 'from' ? colors.brand : colors.fill}
@@ -85,13 +91,20 @@ export function NumberRange({ facet, selection, onChange }: SelectionProps & { f
   const { t } = useTranslation('filters');
   const { formatCell } = useFormatters();
   const { histogram, name: field } = facet;
+  // Each step of a drag redraws only this control. A change of the draft redraws the whole sheet.
+  const [draggedBounds, setDraggedBounds] = useState<Bounds>();
+  const commitBounds = useDebouncedCallback((bounds: Bounds) => {
+    setDraggedBounds(undefined);
+    onChange(createRangeSelection(facet, bounds.from, bounds.to));
+  }, DRAG_PAUSE_MS);
   if (!histogram) return <Text tone="muted">{t('fields.allBlank')}</Text>;
 
   const scale = createSliderScale(histogram, facet.decimalPlaces);
-  const [from = null, to = null] = getRangeBounds(selection).map((bound) =>
+  const [selectedFrom = null, selectedTo = null] = getRangeBounds(selection).map((bound) =>
     bound === null ? null : Number(bound),
   );
-  const bounds = { from, to };
+  const bounds = draggedBounds ?? { from: selectedFrom, to: selectedTo };
+  const { from, to } = bounds;
   const extent = {
     from: formatCell(histogram.min, 'number', field),
     to: formatCell(histogram.max, 'number', field),
@@ -107,7 +120,9 @@ export function NumberRange({ facet, selection, onChange }: SelectionProps & { f
     const otherBound = end === 'from' ? to : from;
     const isPastOther =
       bound !== null && otherBound !== null && (end === 'from' ? bound > otherBound : bound < otherBound);
-    setBound(end, isPastOther ? otherBound : bound);
+    const nextBounds = { ...bounds, [end]: isPastOther ? otherBound : bound };
+    setDraggedBounds(nextBounds);
+    commitBounds(nextBounds);
   }
 
   function getError(end: RangeEnd): string | undefined {
@@ -136,6 +151,7 @@ export function NumberRange({ facet, selection, onChange }: SelectionProps & { f
               onChange={(bound) => {
                 setSliderBound(end, bound);
               }}
+              onRelease={commitBounds.flush}
             />
           ))}
         </>

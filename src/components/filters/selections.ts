@@ -22,6 +22,11 @@ export function findSelection(selections: readonly Filter[], field: Field): Filt
   return selections.find((filter) => isFilterOnField(filter, field));
 }
 
+/** `query` without the selection of `field`. That changes none of the field's figures, and spares a request per tap. */
+export function omitSelection<Query extends { selections: Filter[] }>(query: Query, field: Field): Query {
+  return { ...query, selections: query.selections.filter((filter) => !isFilterOnField(filter, field)) };
+}
+
 /**
  * Replaces, adds or, when `selection` is undefined, removes the selection of `field`. Selections and their
  * values are sorted, so that the same choices made in another order find the same cached results.
@@ -37,9 +42,18 @@ export function setSelection(
   );
 }
 
+export function isValueList({ op }: Filter): boolean {
+  return op === 'in' || op === 'eq';
+}
+
+/** Whether the controls on the overview can show `selection`: the values of a text, or the range of a number. */
+export function hasInlineControl(field: Field, selection: Filter): boolean {
+  return field.type === 'text' ? isValueList(selection) : field.type === 'date' || selection.op === 'between';
+}
+
 /** False for "Exclude" before any value is picked, which a draft holds but never applies. */
 export function isEffective(filter: Filter): boolean {
-  return filter.op === 'between' || filter.values.length > 0 || !filter.exclude;
+  return !isValueList(filter) || filter.values.length > 0 || !filter.exclude;
 }
 
 export function isReversedRange({ op, values: [from = null, to = null] }: Filter): boolean {
@@ -67,7 +81,12 @@ export function createValueSelection(
 }
 
 export function getPickedValues(selection: Filter | undefined): CellValue[] {
-  return selection && selection.op !== 'between' ? selection.values : [];
+  return selection && isValueList(selection) ? selection.values : [];
+}
+
+/** Firestore rejects an undefined property, and a false one would change the cache key. */
+export function setExclusion({ exclude: _exclude, ...selection }: Filter, isExcluding = false): Filter {
+  return isExcluding ? { ...selection, exclude: true } : selection;
 }
 
 export function toggleValue(

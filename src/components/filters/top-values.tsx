@@ -10,25 +10,28 @@ import { Touchable } from '@/components/ui/touchable';
 import { iconSize, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-import { getPickedValues, type SelectionProps } from './selections';
+import { SelectionRow } from './selection-row';
+import { getPickedValues, isValueList, type SelectionProps } from './selections';
 import { ValueRow } from './value-row';
-import { getMaxCount, pinValues } from './value-rows';
+import { getMaxMagnitude, pinValues } from './value-rows';
 
 /** The search page lists the rest. */
 const MAX_PINNED_ROWS = 8;
 
 interface TopValuesProps extends SelectionProps {
   facet: TextFacet;
-  /** How many of the most frequent values are listed below the picked ones. */
+  /** How many of the first values are listed below the picked ones. */
   rowCount: number;
   onSearch: () => void;
 }
 
-/** The picked and the most frequent values of a field, and the way to its search page. */
+/** The picked and the first values of a field, and the way to its search page. */
 export function TopValues({ facet, rowCount, selection, onChange, onSearch }: TopValuesProps) {
   const { t } = useTranslation('filters');
   const { colors } = useTheme();
   const inputStyles = useInputBoxStyles();
+  if (selection && !isValueList(selection)) return <SelectionRow selection={selection} onPress={onSearch} />;
+
   const topValues = facet.values.slice(0, rowCount);
   // A listed value stays where it is when picked, so that no row moves under the finger.
   const pinnedValues = getPickedValues(selection)
@@ -49,9 +52,9 @@ export function TopValues({ facet, rowCount, selection, onChange, onSearch }: To
       {rows.map((row) => (
         <ValueRow
           key={JSON.stringify(row.value)}
-          {...row}
+          row={row}
           field={facet}
-          maxCount={getMaxCount(rows)}
+          maxMagnitude={getMaxMagnitude(rows)}
           selection={selection}
           onChange={onChange}
         />

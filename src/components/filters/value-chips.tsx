@@ -9,16 +9,19 @@ import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { truncateText } from '@/utils/truncate-text';
 
 import { ChipGroup } from './chip-group';
+import { FigureBar } from './figure-bar';
 import { getPickedValues, type SelectionProps, toggleValue } from './selections';
-import { useCountLabels } from './use-count-labels';
+import { useFigureLabels } from './use-figure-labels';
+import { getMaxMagnitude, getShownNumber } from './value-rows';
 
 /** About two lines. */
 const MAX_LABEL_LENGTH = 52;
+const BAR_WIDTH = 20;
 
-/** Every value of a field that has few, each with its row count. */
+/** Every value of a field that has few, each with its figure. */
 export function ValueChips({ facet, selection, onChange }: SelectionProps & { facet: TextFacet }) {
   const { describeValue } = useFilterDescriber();
-  const getCountLabels = useCountLabels();
+  const getFigureLabels = useFigureLabels();
   const pickedValues = getPickedValues(selection);
   const pickedIcon = selection?.exclude ? IconMinus : IconCheck;
   // A picked value may have left the data since, and still needs a chip to unpick it.
@@ -29,16 +32,26 @@ export function ValueChips({ facet, selection, onChange }: SelectionProps & { fa
 
   return (
     <ChipGroup>
-      {chips.map(({ value, count }) => {
+      {chips.map(({ value, ...figures }) => {
         const label = describeValue(value);
-        const { countText, accessibilityLabel, hasNoRows } = getCountLabels(label, count);
+        const { figureText, accessibilityLabel, hasNoRows } = getFigureLabels(label, figures);
         const isPicked = pickedValues.includes(value);
         return (
           <Chip
             key={JSON.stringify(value)}
             role="checkbox"
             label={truncateText(label, MAX_LABEL_LENGTH)}
-            detail={countText}
+            detail={figureText}
+            trailing={
+              figureText !== undefined && (
+                <FigureBar
+                  value={getShownNumber(figures)}
+                  maxMagnitude={getMaxMagnitude(chips)}
+                  width={BAR_WIDTH}
+                  isPicked={isPicked}
+                />
+              )
+            }
             accessibilityLabel={accessibilityLabel}
             icon={isPicked ? pickedIcon : undefined}
             isSelected={isPicked}

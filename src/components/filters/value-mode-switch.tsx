@@ -4,7 +4,13 @@ import type { Field } from '@core/datasets/fields';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 
-import { createValueSelection, getPickedValues, type SelectionProps } from './selections';
+import {
+  createValueSelection,
+  getPickedValues,
+  isValueList,
+  type SelectionProps,
+  setExclusion,
+} from './selections';
 
 /** Chooses whether the picked values of `field` are kept or dropped. */
 export function ValueModeSwitch({ field, selection, onChange }: SelectionProps & { field: Field }) {
@@ -19,7 +25,11 @@ export function ValueModeSwitch({ field, selection, onChange }: SelectionProps &
       ]}
       value={selection?.exclude ?? false}
       onChange={(isExcluding) => {
-        onChange(createValueSelection(field, getPickedValues(selection), isExcluding));
+        onChange(
+          selection && !isValueList(selection)
+            ? setExclusion(selection, isExcluding)
+            : createValueSelection(field, getPickedValues(selection), isExcluding),
+        );
       }}
     />
   );

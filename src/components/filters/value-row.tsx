@@ -1,69 +1,80 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { CellValue, Field } from '@core/datasets/fields';
+import type { Field } from '@core/datasets/fields';
 
 import { Checkbox } from '@/components/ui/checkbox';
 import { Text } from '@/components/ui/text';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsNarrowLayout } from '@/theme/font-scale';
-import { radius, spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/use-theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { truncateText } from '@/utils/truncate-text';
 
+import { FigureBar } from './figure-bar';
 import { getPickedValues, type SelectionProps, toggleValue } from './selections';
-import { useCountLabels } from './use-count-labels';
+import { useFigureLabels } from './use-figure-labels';
+import { getShownNumber, type ValueRowData } from './value-rows';
 
 /** About three lines. */
 const MAX_LABEL_LENGTH = 80;
 
-interface ValueRowProps extends SelectionProps {
+interface ValueRowProps extends Partial<SelectionProps> {
   field: Field;
-  value: CellValue;
-  count: number | undefined;
-  /** The count that fills the bar. */
-  maxCount: number;
+  row: ValueRowData;
+  /** The magnitude that fills the bar. */
+  maxMagnitude: number;
 }
 
-/** A checkbox for one value, with its row count as a number and, if there is room, a bar. */
-export function ValueRow({ field, value, count, maxCount, selection, onChange }: ValueRowProps) {
-  const styles = useStyles();
+/** One value with its figure as a number and a bar. With `onChange` it is a checkbox. */
+export function ValueRow({ field, row, maxMagnitude, selection, onChange }: ValueRowProps) {
   const isNarrowLayout = useIsNarrowLayout();
-  const label = useFilterDescriber().describeValue(value);
-  const { countText, accessibilityLabel } = useCountLabels()(label, count);
-  const isPicked = getPickedValues(selection).includes(value);
-  const percent = count ? Math.max(4, (100 * count) / maxCount) : 0;
+  const label = useFilterDescriber().describeValue(row.value, { type: field.type, field: field.name });
+  const { figureText, accessibilityLabel } = useFigureLabels()(label, row);
+  const isPicked = getPickedValues(selection).includes(row.value);
+  const figure = figureText !== undefined && (
+    <>
+      <FigureBar
+        value={getShownNumber(row)}
+        maxMagnitude={maxMagnitude}
+        width={isNarrowLayout ? '10%' : '16%'}
+        isPicked={isPicked || !onChange}
+      />
+      <Text variant="small" tone="muted" align="right" isTabular style={styles.figure}>
+        {figureText}
+      </Text>
+    </>
+  );
 
+  if (!onChange) {
+    return (
+      <View accessible role="listitem" aria-label={accessibilityLabel} style={[styles.row, styles.readOnly]}>
+        <Text style={styles.label}>{truncateText(label, MAX_LABEL_LENGTH)}</Text>
+        {figure}
+      </View>
+    );
+  }
   return (
     <Checkbox
       label={truncateText(label, MAX_LABEL_LENGTH)}
       accessibilityLabel={accessibilityLabel}
       isChecked={isPicked}
       onChange={() => {
-        onChange(toggleValue(field, selection, value));
+        onChange(toggleValue(field, selection, row.value));
       }}
       style={styles.row}
-      trailing={
-        countText !== undefined && (
-          <>
-            {!isNarrowLayout && (
-              <View style={styles.track}>
-                <View style={[styles.bar, isPicked && styles.pickedBar, { width: `${percent}%` }]} />
-              </View>
-            )}
-            <Text variant="small" tone="muted" align="right" isTabular style={styles.count}>
-              {countText}
-            </Text>
-          </>
-        )
-      }
+      trailing={figure}
     />
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg },
-  track: { width: '16%', height: 5, borderRadius: radius.pill, backgroundColor: colors.fill },
-  bar: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.chartMuted },
-  pickedBar: { backgroundColor: colors.success },
-  count: { minWidth: 44 },
-}));
+  readOnly: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE - spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  label: { flex: 1 },
+  figure: { minWidth: 56 },
+});

@@ -20,6 +20,8 @@ const LABEL_COLOR_BY_VARIANT = {
 
 interface ButtonProps {
   label: string;
+  /** A smaller second line. */
+  detail?: string;
   onPress: () => void;
   variant?: keyof typeof LABEL_COLOR_BY_VARIANT;
   size?: 'small' | 'regular';
@@ -33,13 +35,14 @@ interface ButtonProps {
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'solid',
   size = 'regular',
   icon: ButtonIcon,
   isBusy = false,
   isDisabled = false,
-  accessibilityLabel = label,
+  accessibilityLabel = detail ? undefined : label,
   style,
 }: ButtonProps) {
   const styles = useStyles();
@@ -55,14 +58,21 @@ export function Button({
       <View style={[styles.shape, styles[size], styles[variant]]}>
         {isBusy && <BusyIndicator aria-hidden color={color} style={styles.spinner} />}
         {!isBusy && ButtonIcon && <ButtonIcon size={iconSize.button} color={color} />}
-        <Text
-          variant={size === 'small' ? 'small' : 'label'}
-          weight="semibold"
-          align="center"
-          style={[styles.label, { color }]}
-        >
-          {label}
-        </Text>
+        <View style={styles.texts}>
+          <Text
+            variant={size === 'small' ? 'small' : 'label'}
+            weight="semibold"
+            align="center"
+            style={{ color }}
+          >
+            {label}
+          </Text>
+          {detail ? (
+            <Text variant="caption" align="center" numberOfLines={2} style={{ color }}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
       </View>
     </Touchable>
   );
@@ -87,6 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.fill },
   ghost: {},
   link: { paddingHorizontal: spacing.xs },
-  label: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
   spinner: { width: iconSize.button, height: iconSize.button },
 }));

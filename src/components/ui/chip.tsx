@@ -1,6 +1,7 @@
 import type { Icon } from '@tabler/icons-react-native';
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconX from '@tabler/icons-react-native/IconX';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,6 +20,8 @@ interface ChipProps {
   icon?: Icon;
   /** Quiet text after the label, such as a row count. */
   detail?: string;
+  /** Drawn after `detail`. */
+  trailing?: ReactNode;
   /** `checkbox` and `radio` announce `isSelected`. */
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
@@ -39,6 +42,7 @@ export function Chip({
   label,
   icon: ChipIcon,
   detail,
+  trailing,
   role = 'button',
   isSelected = false,
   isDimmed,
@@ -73,6 +77,7 @@ export function Chip({
           {detail}
         </Text>
       ) : null}
+      {trailing}
       {hasChevron && <IconChevronDown size={CHIP_ICON_SIZE} color={color} />}
     </>
   );

@@ -18,6 +18,7 @@ import { period } from './de/period';
 import { portal } from './de/portal';
 import { settings } from './de/settings';
 import { sharing } from './de/sharing';
+import { sheet } from './de/sheet';
 import { shell } from './de/shell';
 import { teams } from './de/teams';
 
@@ -40,6 +41,7 @@ export const de = {
   portal,
   settings,
   sharing,
+  sheet,
   shell,
   teams,
   trends,

@@ -18,6 +18,7 @@ import { period } from './en/period';
 import { portal } from './en/portal';
 import { settings } from './en/settings';
 import { sharing } from './en/sharing';
+import { sheet } from './en/sheet';
 import { shell } from './en/shell';
 import { teams } from './en/teams';
 
@@ -40,6 +41,7 @@ export const en = {
   portal,
   settings,
   sharing,
+  sheet,
   shell,
   teams,
   trends,

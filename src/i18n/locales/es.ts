@@ -18,6 +18,7 @@ import { period } from './es/period';
 import { portal } from './es/portal';
 import { settings } from './es/settings';
 import { sharing } from './es/sharing';
+import { sheet } from './es/sheet';
 import { shell } from './es/shell';
 import { teams } from './es/teams';
 
@@ -40,6 +41,7 @@ export const es = {
   portal,
   settings,
   sharing,
+  sheet,
   shell,
   teams,
   trends,

@@ -30,8 +30,8 @@ describe('counts', () => {
   it('follow the selections of other fields, and keep values that have no rows left', async () => {
     const { facets } = await runFacets([staff], { selections: [filterIn('team', 'Legal')] });
     expect(listCounts(facets.site)).toEqual([
-      ['North', 0],
       ['South', 1],
+      ['North', 0],
       ['West', 0],
     ]);
   });
@@ -49,9 +49,9 @@ describe('counts', () => {
   it('follow an inherited filter on the same field', async () => {
     const { facets } = await runFacets([staff], { filters: [filterIn('team', 'Legal')] });
     expect(listCounts(facets.team)).toEqual([
-      ['Sales', 0],
-      ['Board', 0],
       ['Legal', 1],
+      ['Board', 0],
+      ['Sales', 0],
     ]);
   });
 
@@ -130,13 +130,33 @@ describe('histogram', () => {
 });
 
 describe('field list', () => {
-  it('starts with the fields that widgets chart, then those that they use otherwise', async () => {
+  it('starts with the fields that widgets group by, then those that they use otherwise, and has numbers last', async () => {
     const widgets = [
-      { type: 'bar', dimension: 'site', measure: 'salary' },
+      { type: 'bar', dimension: 'site', measure: 'salary', aggregation: 'sum' },
       { type: 'table', options: { columns: ['team'] } },
     ];
     const { fields } = await runFacets([createFacetDataset(STAFF, { widgets })]);
-    expect(fields.map(({ name }) => name)).toEqual(['hired', 'site', 'salary', 'team', 'name']);
+    expect(fields.map(({ name }) => name)).toEqual(['hired', 'site', 'team', 'name', 'salary']);
+  });
+
+  it('ends with identifiers, whether their name or their values reveal them', async () => {
+    const table = createTable(
+      { 'order id': 'number', note: 'text', status: 'text', weight: 'number' },
+      range(20).map((index) => [index, `note ${index}`, 'open', 1]),
+    );
+    const { fields } = await runFacets([createFacetDataset(table)]);
+    expect(fields.map(({ name }) => name)).toEqual(['status', 'weight', 'order id', 'note']);
+  });
+
+  it('lists free text last and does not count it unasked', async () => {
+    const { fields, facets } = await runFacets([createFacetDataset(STAFF, { freeTextNames: ['name'] })]);
+    expect(fields.at(-1).name).toBe('name');
+    expect(facets.name).toBeUndefined();
+  });
+
+  it('suggests no number that fifty datasets share', async () => {
+    const { facets } = await runFacets(range(50).map(() => staff));
+    expect(Object.keys(facets)).toEqual(['hired', 'name', 'team', 'site']);
   });
 
   it('counts the first ten fields, the selected ones and the requested ones', async () => {
@@ -258,5 +278,78 @@ describe('value search', () => {
     await expect(runValues([dataset], { field: 'name' })).rejects.toMatchObject({
       reason: 'fieldNotFilterable',
     });
+  });
+});
+
+describe('a list of entries', () => {
+  const codes = createColumnDataset('text', ['A-1', 'a-1', 'B-2', 'C-3']);
+
+  it('matches exactly, or else in any letter case, and names the rest', async () => {
+    const result = await runValues([codes], { field: 'field', entries: ['a-1', 'b-2', 'Z-9', 'C'] });
+    expect(result).toMatchObject({ values: [{ value: 'B-2' }, { value: 'a-1' }], notFound: ['Z-9', 'C'] });
+  });
+
+  it('matches numbers despite leading zeros', async () => {
+    const request = { field: 'field', type: 'number', entries: ['007', '8', 'seven'] };
+    expect(await runValues([createColumnDataset('number', [7, 7, 9, null])], request)).toMatchObject({
+      values: [{ value: 7, count: 2 }],
+      notFound: ['8', 'seven'],
+    });
+  });
+
+  it("does not confirm a value outside the widgets' own filters", async () => {
+    const sales = createFacetDataset(STAFF, { grants: [{ rowScope: [[filterIn('team', 'Sales')]] }] });
+    expect((await runValues([sales], { field: 'name', entries: ['Ada', 'Ed'] })).notFound).toEqual(['Ed']);
+  });
+});
+
+describe('the timeline', () => {
+  const getTimeline = async (days, request) => (await getFacet('date', days, request)).timeline;
+  const listDays = (dayCount) => createDailyRows('2020-01-01', dayCount).map(([day]) => day);
+
+  it.each([
+    [60, 'day'],
+    [400, 'week'],
+    [1_500, 'month'],
+  ])('shows %i days by %s', async (dayCount, grain) => {
+    expect((await getTimeline(listDays(dayCount))).grain).toBe(grain);
+  });
+
+  it('is no finer than monthly rows', async () => {
+    const months = range(1, 7).map((month) => `2023-0${month}-01`);
+    expect(await getTimeline(months)).toMatchObject({ grain: 'month', canZoom: false });
+  });
+
+  it('leaves out a stray date', async () => {
+    expect((await getTimeline([...listDays(30), '9999-12-31'])).periods).toHaveLength(30);
+  });
+
+  it('keeps its span under its own selection', async () => {
+    const selections = [filterBetween('field', '2020-01-05', '2020-01-06')];
+    expect((await getTimeline(listDays(30), { selections })).periods).toHaveLength(30);
+  });
+
+  it('zooms in on a month', async () => {
+    const zoom = { field: 'field', from: '2020-02-01', to: '2020-02-29' };
+    expect((await getTimeline(listDays(1_500), { zoom })).periods).toHaveLength(29);
+  });
+});
+
+describe('the period', () => {
+  const visits = createColumnDataset('date', ['2024-03-04', '2023-01-01'], 'visited');
+
+  it('is suggested in place of the main dates, and counts them together', async () => {
+    const { facets } = await runFacets([staff, visits], { includePeriod: true });
+    expect(Object.keys(facets)).toEqual(['@period', 'name', 'team', 'site', 'salary']);
+    expect(facets['@period'].presetCounts.thisMonth).toBe(3);
+  });
+
+  it('ignores its own selection, but not one that names a main date', async () => {
+    const selections = [
+      filterBetween('@period', '2001-01-01', '2001-12-31'),
+      filterIn('hired', '2024-03-05'),
+    ];
+    const { facets } = await runFacets([staff], { includePeriod: true, selections });
+    expect(facets['@period'].presetCounts.thisMonth).toBe(1);
   });
 });

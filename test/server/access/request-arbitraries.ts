@@ -67,6 +67,15 @@ export const WIDGETS = {
   table: [{ dimension: fieldNames }, { rowSort }],
 };
 
+const sheetMetric = optional(constant('lead'));
+const metricFilter = constantFrom('top', 'bottom', 'above', 'inactive').map((kind) => ({
+  field: 'category',
+  op: 'metric',
+  values: [],
+  condition: { kind, value: 2, metric: { measure: { metric: 'Total' } } },
+}));
+const selections = fc.tuple(filters, fc.array(metricFilter, { maxLength: 1 })).map((lists) => lists.flat());
+
 export const widgetLists = fc.tuple(
   ...Object.entries(WIDGETS).map(([type, [properties, options]]) =>
     createWidgetArbitrary({ type: constant(type), datasetId, ...properties }, options),
@@ -77,20 +86,31 @@ const widgetId = constantFrom(...Object.keys(WIDGETS).map((_type, index) => `$wi
 /** By kind: the arbitraries of a request's properties. */
 export const REQUESTS = {
   widget: { widgetId, filters, pageIndex, grain: OPTIONS.grain, breakdownBy: optional(optional(anyField)) },
-  query: { datasetId, dimensions, metrics, filters, pageIndex, includeSubtotals: fc.boolean() },
   rows: { widgetId, filters, pageIndex, rowSort, rowOffset: optional(fc.nat(3)) },
+  query: { datasetId, dimensions, metrics, filters: selections, pageIndex, includeSubtotals: fc.boolean() },
   profile: { datasetId },
   change: { widgetId, filters, current: dateRange, previous: dateRange },
   formula: {
     datasetId,
     formula: constantFrom('[amount] / [size]', '[category]', 'days("2024-01-01", [day])'),
   },
-  facets: { source, filters, selections: filters, includeSuggested: constant(true) },
+  facets: {
+    source,
+    filters,
+    selections,
+    metric: sheetMetric,
+    includeSuggested: constant(true),
+    includePeriod: fc.boolean(),
+  },
   values: {
     source,
     filters,
     field: constantFrom('category', 'band', 'tier'),
     search: constantFrom('', 'no', '1'),
+    selections,
+    metric: sheetMetric,
+    onlySelected: fc.boolean(),
+    entries: optional(constant(['NORTH', 'Other', 'small'])),
   },
   renames: inWorkspace,
   lookup: { datasetId, lookupDatasetId: constantFrom('$segments', '$budget'), field: optional(anyField) },

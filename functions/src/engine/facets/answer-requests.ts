@@ -1,135 +1,208 @@
-import { sum } from 'd3-array';
+import { sort, sum } from 'd3-array';
 import pMap from 'p-map';
 
-import { type FacetsResult, findFacet, SUGGESTED_FIELD_COUNT, type ValuesResult } from '@core/api/facets';
-import type { ParsedQueryRequest } from '@core/api/queries';
-import type { Calendar } from '@core/time/calendar';
-import { DomainError } from '@core/errors/domain-error';
-import type { FieldRename } from '@core/datasets/field-references';
-import { type Field, getFieldKey } from '@core/datasets/fields';
-import { resolveFilters } from '@core/queries/pinned-filters';
-import type { DatasetStamp } from '@core/queries/results';
-
-import { computeFacet, filterByColumnType } from './compute-facet';
-import { type FieldRows, selectFieldRows, selectPlannedRows } from './field-rows';
-import { type GrantedDataset, listFilterableFields } from './list-fields';
 import {
-  type CountFilters,
-  getPlanFieldNames,
-  listFullyFiltered,
-  planFieldCount,
-  planRowCount,
-} from './plan-count';
-import { searchValues } from './text-facet';
+  type FacetContext,
+  type FacetsResult,
+  findFacet,
+  getFacetKey,
+  type MetricPreview,
+  type ValuesResult,
+} from '@core/api/facets';
+import type { ParsedQueryRequest } from '@core/api/queries';
+import { DomainError } from '@core/errors/domain-error';
+import { type Field, getFieldKey } from '@core/datasets/fields';
+
+import { aggregateRows, computeTotal } from '../aggregate';
+import { groupAll } from '../dictionary';
 import type { ScanCache } from '../memoize';
-import type { Table } from '../table';
+import { listMetricFieldNames } from '../metric-filters/bound-metric';
+import { getColumn } from '../table';
+import { computeFacet, filterByColumnType } from './compute-facet';
+import { type FacetDataset, isUnrestricted } from './facet-dataset';
+import {
+  type DatasetMetric,
+  describeChoice,
+  describeFacetMetric,
+  findRequestedMetric,
+  listSourceMetrics,
+} from './facet-metrics';
+import type { FieldRows } from './field-rows';
+import { listFilterableFields } from './list-fields';
+import { listValues } from './list-values';
+import { type CountPlanner, createCountPlanner, getPlanFieldNames, listFullyFiltered } from './plan-count';
+import { applyPredicates, selectScopedRows } from './row-selector';
 
-export interface FacetDataset extends GrantedDataset {
-  stamp: DatasetStamp;
-  renames: readonly FieldRename[];
-  mainDate: Field | null;
-  calendar: Calendar;
-  loadTable: (fieldNames: readonly string[]) => Promise<Table>;
+/** The counted columns that a request holds in memory at once, unless more datasets than this share a field. */
+const MAX_HELD_COLUMNS = 20;
+const NO_ROWS = new Int32Array(0);
+
+interface FacetRuntime {
+  scans: ScanCache;
+  /** Runs a scan when other calls have had their turn. */
+  runInTimeSlice: <Result>(task: () => Result) => Promise<Result>;
 }
 
-function resolveCountFilters(
-  { stamp, renames, mainDate }: FacetDataset,
-  { filters, selections }: CountFilters,
-): CountFilters {
-  return {
-    filters: resolveFilters(filters, stamp.datasetId, renames, mainDate),
-    selections: resolveFilters(selections, stamp.datasetId, renames, mainDate),
-  };
+interface PlannedRequest extends FacetRuntime {
+  planners: CountPlanner[];
+  metric: DatasetMetric | null;
 }
 
-async function loadFieldRows(
+async function planRequest(
+  request: FacetContext,
   datasets: readonly FacetDataset[],
-  field: Field,
-  filters: CountFilters,
-  scans: ScanCache,
-): Promise<FieldRows[]> {
-  const plans = datasets.flatMap((dataset) => {
-    const { grants, calendar, loadTable } = dataset;
-    const plan = planFieldCount(grants, field, resolveCountFilters(dataset, filters), calendar);
-    return plan ? [{ ...plan, loadTable }] : [];
+  runtime: FacetRuntime,
+): Promise<PlannedRequest> {
+  const [planners, metric] = await Promise.all([
+    Promise.all(datasets.map((dataset) => createCountPlanner(dataset, request, runtime.scans))),
+    findRequestedMetric(request, datasets),
+  ]);
+  return { ...runtime, planners, metric };
+}
+
+function loadFieldRows(field: Field, planned: PlannedRequest): Promise<FieldRows[]> {
+  const { planners, scans, runInTimeSlice } = planned;
+  const key = getFacetKey(field);
+  const plans = planners.flatMap(({ dataset, planFieldCount }) => {
+    const plan = planFieldCount(field);
+    return plan ? [{ ...plan, dataset }] : [];
   });
   const countedPlans = listFullyFiltered(plans);
   return Promise.all(
-    plans.map(async (plan) => {
+    plans.map(async (plan): Promise<FieldRows> => {
+      const metric = planned.metric?.dataset === plan.dataset ? planned.metric : undefined;
+      const table = await plan.dataset.loadTable([
+        ...getPlanFieldNames(plan),
+        ...(metric ? listMetricFieldNames(metric) : []),
+      ]);
+      const selection = await runInTimeSlice(() => plan.selectRows(table, key));
       // A dataset that ignores a filter still lists its values, but adds nothing to the counts of those that obey it.
-      const rowScope = countedPlans.length === 0 || countedPlans.includes(plan) ? plan.rowScope : [];
-      return selectFieldRows(await plan.loadTable(getPlanFieldNames(plan)), { ...plan, rowScope }, scans);
+      const isCounted = countedPlans.length === 0 || countedPlans.includes(plan);
+      return {
+        column: getColumn(table, plan.field),
+        selection: isCounted ? selection : selection.selectAmong(NO_ROWS),
+        domainRows: isUnrestricted(plan.domain)
+          ? null
+          : selectScopedRows(table, { rowScope: plan.domain, predicates: [] }, scans).rows,
+        inherited: plan.predicates.filter((predicate) => predicate.field.name === plan.field.name),
+        selected: plan.selections.get(key) ?? [],
+        aggregateMetric:
+          metric &&
+          ((grouping) =>
+            aggregateRows(
+              table,
+              applyPredicates(table, selection, metric.predicates),
+              grouping,
+              metric.metric,
+            )),
+      };
     }),
   );
 }
 
-async function countMatchingRows(
-  datasets: readonly FacetDataset[],
-  filters: CountFilters,
-  scans: ScanCache,
-): Promise<number | null> {
+async function countMatchingRows({ planners, runInTimeSlice }: PlannedRequest): Promise<number | null> {
   const plans = listFullyFiltered(
-    datasets.map((dataset) => ({
-      ...planRowCount(dataset.grants, resolveCountFilters(dataset, filters), dataset.calendar),
-      loadTable: dataset.loadTable,
-    })),
+    planners.map(({ dataset, planRowCount }) => ({ ...planRowCount(), dataset })),
   );
   if (plans.length === 0) return null;
   const rowCounts = await Promise.all(
-    plans.map(
-      async (plan) =>
-        selectPlannedRows(await plan.loadTable(getPlanFieldNames(plan)), plan, scans).rows.length,
-    ),
+    plans.map(async (plan) => {
+      const table = await plan.dataset.loadTable(getPlanFieldNames(plan));
+      return runInTimeSlice(() => plan.selectRows(table).rows.length);
+    }),
   );
   return sum(rowCounts);
 }
 
-function pickCountedFields(fields: readonly Field[], request: ParsedQueryRequest<'facets'>): Field[] {
-  const selectedKeys = new Set(request.selections.map(({ field }) => getFieldKey(field)));
-  const isSuggested = (field: Field, index: number) =>
-    index < SUGGESTED_FIELD_COUNT || selectedKeys.has(getFieldKey(field.name));
-  return fields.filter(
-    (field, index) =>
-      (request.includeSuggested && isSuggested(field, index)) || findFacet(request.fields, field),
+async function previewMetric(
+  { filters, selections }: FacetContext,
+  { planners, metric, runInTimeSlice }: PlannedRequest,
+): Promise<MetricPreview | null> {
+  if (!metric) return null;
+  const plan = planners.find(({ dataset }) => dataset === metric.dataset)!.planRowCount();
+  const table = await metric.dataset.loadTable([...getPlanFieldNames(plan), ...listMetricFieldNames(metric)]);
+  const skippedFilters = [...filters, ...selections].filter(
+    (_filter, index) => !plan.filterIndexes.includes(index),
   );
+  return runInTimeSlice(() => {
+    const selection = applyPredicates(table, plan.selectRows(table), metric.predicates);
+    return {
+      ...describeFacetMetric(metric),
+      total: computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), metric.metric)),
+      rowCount: selection.rows.length,
+      notApplied: [...new Set(skippedFilters.map(({ field }) => field))],
+    };
+  });
 }
 
 export async function answerFacetsRequest(
   request: ParsedQueryRequest<'facets'>,
   datasets: readonly FacetDataset[],
-  scans: ScanCache,
+  runtime: FacetRuntime,
 ): Promise<FacetsResult> {
   const calendar = datasets[0]?.calendar;
-  if (!calendar) return { datasets: [], fields: [], facets: [], rowCount: 0 };
+  if (!calendar) return { datasets: [], fields: [], suggestedCount: 0, facets: [], rowCount: 0 };
 
-  const fields = listFilterableFields(datasets, request.selections);
-  const [rowCount, facets] = await Promise.all([
-    countMatchingRows(datasets, request, scans),
+  const [planned, { suggestedFields, otherFields, isCharted }] = await Promise.all([
+    planRequest(request, datasets, runtime),
+    listFilterableFields(datasets, request),
+  ]);
+  const selectedKeys = new Set(request.selections.map(({ field }) => getFieldKey(field)));
+  const requestedFields = otherFields.filter(
+    (field) =>
+      (request.includeSuggested && selectedKeys.has(getFieldKey(field.name))) ||
+      findFacet(request.fields, field),
+  );
+  const [rowCount, metric, facets] = await Promise.all([
+    countMatchingRows(planned),
+    previewMetric(request, planned),
     pMap(
-      pickCountedFields(fields, request),
-      async (field) =>
-        computeFacet(
-          field,
-          await loadFieldRows(datasets, field, request, scans),
-          request.selections,
-          calendar,
-        ),
-      // Bounds the columns that one request holds in memory.
-      { concurrency: SUGGESTED_FIELD_COUNT },
+      [...suggestedFields, ...requestedFields],
+      async (field) => {
+        const parts = await loadFieldRows(field, planned);
+        return runtime.runInTimeSlice(() => computeFacet(field, parts, request, calendar));
+      },
+      { concurrency: Math.ceil(MAX_HELD_COLUMNS / datasets.length) },
     ),
   ]);
-  return { datasets: datasets.map(({ stamp }) => stamp), fields, facets, rowCount };
+
+  // Only its values reveal an identifier that is not named like one.
+  const identifiers = facets.filter(
+    (facet) => facet.type === 'text' && facet.isIdentifier && !isCharted(facet),
+  );
+  const fields = [
+    ...sort(suggestedFields, (field) => findFacet(identifiers, field) !== undefined),
+    ...otherFields,
+  ];
+  return {
+    datasets: datasets.map(({ stamp }) => stamp),
+    fields,
+    suggestedCount: suggestedFields.length,
+    facets: fields.flatMap((field) => findFacet(facets, field) ?? []),
+    rowCount,
+    ...(request.metric && { metrics: listSourceMetrics(request, datasets).map(describeChoice) }),
+    ...(metric && { metric }),
+  };
 }
 
 export async function answerValuesRequest(
   request: ParsedQueryRequest<'values'>,
   datasets: readonly FacetDataset[],
-  scans: ScanCache,
+  runtime: FacetRuntime,
 ): Promise<ValuesResult> {
-  const parts = await loadFieldRows(datasets, { name: request.field, type: 'text' }, request, scans);
-  if (parts.length === 0) throw new DomainError('fieldNotFilterable', { field: request.field });
+  const { field: name, type } = request;
+  const planned = await planRequest(request, datasets, runtime);
+  const parts = await loadFieldRows({ name, type }, planned);
+  if (parts.length === 0) throw new DomainError('fieldNotFilterable', { field: name });
+  const { values, ...totals } = await runtime.runInTimeSlice(() =>
+    listValues(filterByColumnType(parts, type), request),
+  );
   return {
     datasets: datasets.map(({ stamp }) => stamp),
-    ...searchValues(filterByColumnType(parts, 'text'), request.search, request.pageIndex),
+    values: values.map((entry) =>
+      type === 'number' && entry.value !== null ? { ...entry, value: Number(entry.value) } : entry,
+    ),
+    ...totals,
+    ...(planned.metric && { metric: describeFacetMetric(planned.metric) }),
   };
 }

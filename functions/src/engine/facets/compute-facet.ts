@@ -1,9 +1,10 @@
 import type { Facet } from '@core/api/facets';
+import type { ParsedQueryRequest } from '@core/api/queries';
 import { assertNever } from '@core/common/assert-never';
 import type { Calendar } from '@core/time/calendar';
-import { type Field, type FieldType, getBaseType, getFieldKey } from '@core/datasets/fields';
-import type { Filter } from '@core/queries/filters';
+import { type Field, type FieldType, findField, getBaseType } from '@core/datasets/fields';
 
+import { parseDayRange, UNBOUNDED_RANGE } from '../ranges';
 import type { Column } from '../table';
 import { computeDateFacet } from './date-facet';
 import type { FieldRows } from './field-rows';
@@ -16,27 +17,24 @@ export function filterByColumnType<Type extends FieldType>(parts: readonly Field
   );
 }
 
-function getPickedLabels(field: Field, selections: readonly Filter[]): string[] {
-  const selection = selections.find((filter) => getFieldKey(filter.field) === getFieldKey(field.name));
-  return selection?.values.filter((value) => typeof value === 'string') ?? [];
-}
-
-/** The counts of `field`, summed over `parts`: one for each dataset that has the field, and at least one. */
+/** The figures of `field` over `parts`: one for each dataset that has the field, and at least one. */
 export function computeFacet(
   field: Field,
   parts: readonly FieldRows[],
-  selections: readonly Filter[],
+  { order, zoom }: ParsedQueryRequest<'facets'>,
   calendar: Calendar,
 ): Facet {
   const { name } = field;
   const type = getBaseType(field.type);
   switch (type) {
     case 'text':
-      return computeTextFacet(name, filterByColumnType(parts, type), getPickedLabels(field, selections));
+      return computeTextFacet(name, filterByColumnType(parts, type), order);
     case 'number':
       return computeNumberFacet(name, filterByColumnType(parts, type));
-    case 'date':
-      return computeDateFacet(name, filterByColumnType(parts, type), calendar);
+    case 'date': {
+      const window = zoom && findField([field], zoom.field) ? parseDayRange(zoom) : UNBOUNDED_RANGE;
+      return computeDateFacet(name, filterByColumnType(parts, type), window, calendar);
+    }
     default:
       return assertNever(type);
   }

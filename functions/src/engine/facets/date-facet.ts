@@ -1,14 +1,15 @@
-import { extent, sum } from 'd3-array';
+import { extent } from 'd3-array';
 
 import type { DateFacet } from '@core/api/facets';
-import { type Calendar, formatIsoDate, parseIsoDate } from '@core/time/calendar';
+import { type Calendar, formatIsoDate } from '@core/time/calendar';
 import { DATE_PRESETS } from '@core/time/date-presets';
-import { type RelativeRange, resolveRelativeRange } from '@core/time/relative-range';
+import { resolveRelativeRange } from '@core/time/relative-range';
 
-import { BLANK_CODE, findCodeRange, groupByValue } from '../dictionary';
-import { countRows } from '../scans';
+import { BLANK_CODE } from '../dictionary';
+import { parseDayRange, type Range } from '../ranges';
 import type { DateColumn } from '../table';
-import { countDomain, type FieldRows } from './field-rows';
+import { countDomain, countSelectedRows, type FieldRows } from './field-rows';
+import { computeTimeline, type CountedDates, countRange } from './timeline';
 
 type DateRows = FieldRows<DateColumn>;
 
@@ -18,24 +19,31 @@ function findFirstAndLastDay(part: DateRows): number[] {
   return [...dateCodes.subarray(0, 1), ...dateCodes.subarray(-1)].map((code) => part.column.days[code]!);
 }
 
-export function computeDateFacet(name: string, parts: readonly DateRows[], calendar: Calendar): DateFacet {
-  const dayCounts = parts.map(({ column, selection }) => ({
-    column,
-    counts: countRows(selection, groupByValue(column)),
-  }));
+function countDates(part: DateRows): CountedDates {
+  const cumulativeCounts = new Float64Array(countSelectedRows(part));
+  for (let code = 1; code < cumulativeCounts.length; code++)
+    cumulativeCounts[code]! += cumulativeCounts[code - 1]!;
+  return { ...part, cumulativeCounts };
+}
 
-  function countRange(relativeRange: RelativeRange): number {
-    const { from, to } = resolveRelativeRange(relativeRange, calendar);
-    const range = { from: parseIsoDate(from), to: parseIsoDate(to) };
-    return sum(dayCounts, ({ column, counts }) => sum(counts.subarray(...findCodeRange(column, range))));
-  }
-
+/** `window` limits only the timeline. */
+export function computeDateFacet(
+  name: string,
+  parts: readonly DateRows[],
+  window: Range,
+  calendar: Calendar,
+): DateFacet {
+  const countedParts = parts.map(countDates);
   const [firstDay, lastDay] = extent(parts.flatMap(findFirstAndLastDay));
-  const presetCounts = Object.entries(DATE_PRESETS).map(([preset, range]) => [preset, countRange(range)]);
+  const presetCounts = Object.entries(DATE_PRESETS).map(([preset, range]) => [
+    preset,
+    countRange(countedParts, parseDayRange(resolveRelativeRange(range, calendar))),
+  ]);
   return {
     type: 'date',
     name,
     extent: firstDay === undefined ? null : { from: formatIsoDate(firstDay), to: formatIsoDate(lastDay) },
     presetCounts: Object.fromEntries(presetCounts) as DateFacet['presetCounts'],
+    timeline: computeTimeline(countedParts, window, calendar),
   };
 }

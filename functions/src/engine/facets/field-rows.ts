@@ -1,10 +1,9 @@
-import { groupByValue } from '../dictionary';
-import { accumulateRowCounts } from '../kernels/accumulate';
-import { filterByMask, listAllRows } from '../kernels/filter-rows';
-import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from '../memoize';
-import { narrowSelection, type Selection, selectRows } from '../selection';
-import { type Column, type DateColumn, getColumn, getRowCount, type Table, type TextColumn } from '../table';
-import { type FieldPlan, isUnrestricted, type RowPlan } from './plan-count';
+import type { Aggregate } from '../aggregate';
+import { listAllRows } from '../kernels/filter-rows';
+import { memoizeByColumn } from '../memoize';
+import type { Predicate } from '../predicates';
+import type { Selection } from '../selection';
+import { type Column, type DateColumn, getRowCount, type Grouping, type TextColumn } from '../table';
 
 /** One dataset's part of a filterable field. */
 export interface FieldRows<FieldColumn extends Column = Column> {
@@ -13,53 +12,52 @@ export interface FieldRows<FieldColumn extends Column = Column> {
   selection: Selection;
   /** The rows whose values may be listed; null for all rows. */
   domainRows: Int32Array | null;
-}
-
-/** Keeps the code 1 of a column of flags. */
-const FLAG_MASK = Uint8Array.of(0, 1);
-
-export function selectPlannedRows(
-  table: Table,
-  { rowScope, predicates }: RowPlan,
-  scans: ScanCache,
-): Selection {
-  const selection = selectRows(table, predicates, scans);
-  if (isUnrestricted(rowScope)) return selection;
-
-  const rowLists = [
-    ...new Set(rowScope.map((scopePredicates) => selectRows(table, scopePredicates, scans).rows)),
-  ];
-  const key = `union:${table.rowCount}:${rowLists.map(getObjectId).join()}`;
-  const flags = getOrCompute(scans, key, () => {
-    const isInScope = new Uint32Array(table.rowCount);
-    for (const rows of rowLists) for (let i = 0; i < rows.length; i++) isInScope[rows[i]!] = 1;
-    return isInScope;
-  });
-  return narrowSelection(selection, key, (rows) => filterByMask(rows, flags, FLAG_MASK));
-}
-
-export function selectFieldRows(table: Table, plan: FieldPlan, scans: ScanCache): FieldRows {
-  return {
-    column: getColumn(table, plan.field),
-    selection: selectPlannedRows(table, plan, scans),
-    domainRows: isUnrestricted(plan.domain)
-      ? null
-      : selectPlannedRows(table, { rowScope: plan.domain, predicates: [] }, scans).rows,
-  };
+  /** The request's `filters` on this field. */
+  inherited: readonly Predicate[];
+  /** The field's own selection, which `selection` ignores. */
+  selected: readonly Predicate[];
+  /** Present in the part of the metric's dataset. */
+  aggregateMetric?: (grouping: Grouping) => Aggregate;
 }
 
 /** Applies `summarize` to a field's domain. The summary of all rows depends on no query, so it is kept. */
 export function createDomainSummary<FieldColumn extends Column, Summary extends object>(
   summarize: (column: FieldColumn, rows: Int32Array) => Summary,
-): (domain: Omit<FieldRows<FieldColumn>, 'selection'>) => Summary {
+): (domain: Pick<FieldRows<FieldColumn>, 'column' | 'domainRows'>) => Summary {
   const summarizeAllRows = memoizeByColumn((column: FieldColumn) =>
     summarize(column, listAllRows(getRowCount(column))),
   );
   return ({ column, domainRows }) => (domainRows ? summarize(column, domainRows) : summarizeAllRows(column));
 }
 
+/** Reads the codes as they are stored. The kernels' four-byte copies of a whole portal's fields would not fit the cache. */
+function countCodes(column: TextColumn | DateColumn, rows: Int32Array): Int32Array {
+  const { codes } = column;
+  const counts = new Int32Array(column.type === 'text' ? column.labels.length : column.days.length);
+  for (let i = 0; i < rows.length; i++) counts[codes[rows[i]!]!]!++;
+  return counts;
+}
+
+/** Those of `codes` whose entry in `counts` is not 0. */
+export function filterCounted(codes: Int32Array, counts: Int32Array | Uint8Array): Int32Array {
+  const countedCodes = new Int32Array(codes.length);
+  let length = 0;
+  for (let i = 0; i < codes.length; i++) if (counts[codes[i]!] !== 0) countedCodes[length++] = codes[i]!;
+  return countedCodes.subarray(0, length);
+}
+
 /** The row count of each code in a field's domain, and the codes that occur there, ascending. */
 export const countDomain = createDomainSummary((column: TextColumn | DateColumn, rows) => {
-  const counts = accumulateRowCounts(rows, groupByValue(column));
-  return { counts, codes: listAllRows(counts.length).filter((code) => counts[code]! > 0) };
+  const counts = countCodes(column, rows);
+  return { counts, codes: filterCounted(listAllRows(counts.length), counts) };
 });
+
+/** By code: how many of the rows to count have it. */
+export function countSelectedRows({
+  column,
+  selection: { rows },
+}: FieldRows<TextColumn | DateColumn>): Int32Array {
+  return rows.length === column.codes.length
+    ? countDomain({ column, domainRows: null }).counts
+    : countCodes(column, rows);
+}

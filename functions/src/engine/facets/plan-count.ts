@@ -1,32 +1,26 @@
-import { greatest } from 'd3-array';
+import { greatest, rollup } from 'd3-array';
 
-import { type FacetContext, findFacet } from '@core/api/facets';
-import type { Calendar } from '@core/time/calendar';
+import { type FacetContext, getFacetKey } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
-import type { Filter } from '@core/queries/filters';
+import { isPeriodFilter, PERIOD_FIELD } from '@core/queries/period-filters';
 
-import { compileGrantedFilter, type FilterGrant } from '../granted-filters';
+import type { ScanCache } from '../memoize';
+import { bindCallerFilters } from '../metric-filters/bind-filters';
 import type { Predicate } from '../predicates';
-
-/** A row is in scope if it passes every predicate of at least one list. `[[]]` is all rows. */
-export type RowScope = readonly (readonly Predicate[])[];
-
-/** What one dashboard opens of one dataset: some fields, on the rows that its widgets' own filters leave. */
-export interface Grant extends FilterGrant {
-  rowScope: RowScope;
-}
-
-export type CountFilters = Pick<FacetContext, 'filters' | 'selections'>;
+import {
+  type FacetDataset,
+  type Grant,
+  indexOpenFields,
+  isUnrestricted,
+  type RowScope,
+} from './facet-dataset';
+import { createRowSelector, type RowFilters, type RowSelector } from './row-selector';
 
 /** The rows of one dataset that are counted. */
-export interface RowPlan {
-  rowScope: RowScope;
-  predicates: Predicate[];
-}
-
-interface CountPlan extends RowPlan {
-  /** The filters that `predicates` stand for, as indexes of `[...filters, ...selections]`. */
+export interface CountPlan extends RowFilters {
+  /** The filters that apply, as indexes of `[...filters, ...selections]`. */
   filterIndexes: number[];
+  selectRows: RowSelector;
 }
 
 export interface FieldPlan extends CountPlan {
@@ -36,51 +30,75 @@ export interface FieldPlan extends CountPlan {
   domain: RowScope;
 }
 
-/** Parallel to `filters`, with undefined for one that cannot apply. */
-function compileEach(filters: readonly Filter[], grant: Grant, calendar: Calendar) {
-  return filters.map((filter) => compileGrantedFilter(filter, grant, calendar));
+export interface CountPlanner {
+  dataset: FacetDataset;
+  planRowCount: () => CountPlan;
+  /** Null if no grant opens the field. */
+  planFieldCount: (field: Field) => FieldPlan | null;
 }
 
-/**
- * The portal has a grant per dashboard. A row counts only through a grant that opens every field involved:
- * otherwise one dashboard's names and another's salaries could be combined into a fact that neither shows.
- */
-function planRows(grants: readonly Grant[], compile: (grant: Grant) => (Predicate | undefined)[]): CountPlan {
-  const compiled = greatest(grants.map(compile), (candidates) => candidates.filter(Boolean).length) ?? [];
-  const predicates = compiled.filter((predicate) => predicate !== undefined);
-  const filterIndexes = compiled.flatMap((predicate, index) => (predicate ? [index] : []));
-  const sufficientGrants = grants.filter((grant) => {
-    const candidates = compile(grant);
-    return filterIndexes.every((index) => candidates[index]);
-  });
-  return { predicates, filterIndexes, rowScope: sufficientGrants.flatMap((grant) => grant.rowScope) };
+interface BoundGrant extends Grant {
+  index: number;
+  /** Parallel to `[...filters, ...selections]`, with null for one that the grant does not allow. */
+  predicates: (Predicate | null)[];
 }
 
-export function planRowCount(
-  grants: readonly Grant[],
-  { filters, selections }: CountFilters,
-  calendar: Calendar,
-): CountPlan {
-  return planRows(grants, (grant) => compileEach([...filters, ...selections], grant, calendar));
-}
+/** Binds a request's filters to each grant of `dataset`, once for all of its fields. */
+export async function createCountPlanner(
+  dataset: FacetDataset,
+  { filters, selections }: Pick<FacetContext, 'filters' | 'selections'>,
+  scans: ScanCache,
+): Promise<CountPlanner> {
+  const allFilters = [...filters, ...selections];
+  const openFields = indexOpenFields(dataset);
+  const plans = new Map<string, CountPlan>();
+  const boundGrants = await Promise.all(
+    dataset.grants.map(async (grant, index): Promise<BoundGrant> => ({
+      ...grant,
+      index,
+      predicates: await bindCallerFilters(allFilters, grant.source, scans),
+    })),
+  );
 
-/** Plans the counts of a field under every filter but its own selection. Null if no grant opens the field. */
-export function planFieldCount(
-  grants: readonly Grant[],
-  requestedField: Field,
-  { filters, selections }: CountFilters,
-  calendar: Calendar,
-): FieldPlan | null {
-  const openGrants = grants.filter(({ fields }) => findFacet(fields, requestedField));
-  const field = findFacet(openGrants[0]?.fields ?? [], requestedField);
-  if (!field) return null;
-  const rowPlan = planRows(openGrants, (grant) => [
-    ...compileEach(filters, grant, calendar),
-    ...compileEach(selections, grant, calendar).map((predicate) =>
-      predicate?.field.name === field.name ? undefined : predicate,
-    ),
-  ]);
-  return { ...rowPlan, field, domain: openGrants.flatMap((grant) => grant.rowScope) };
+  function createPlan(grants: readonly BoundGrant[], filterIndexes: number[]): CountPlan {
+    const getPredicate = (index: number) => grants[0]!.predicates[index]!;
+    const rowFilters = {
+      rowScope: grants.flatMap(({ rowScope }) => rowScope),
+      predicates: filterIndexes.filter((index) => index < filters.length).map(getPredicate),
+      selections: rollup(
+        filterIndexes.filter((index) => index >= filters.length),
+        (indexes) => indexes.map(getPredicate),
+        (index) => getFacetKey(isPeriodFilter(allFilters[index]!) ? PERIOD_FIELD : getPredicate(index).field),
+      ),
+    };
+    return { ...rowFilters, filterIndexes, selectRows: createRowSelector(rowFilters, scans) };
+  }
+
+  /**
+   * The portal has a grant per dashboard. A row counts only through a grant that opens every field involved:
+   * otherwise one dashboard's names and another's salaries could be combined into a fact that neither shows.
+   */
+  function planRows(grants: readonly BoundGrant[]): CountPlan {
+    const widestGrant = greatest(grants, ({ predicates }) => predicates.filter(Boolean).length);
+    const filterIndexes =
+      widestGrant?.predicates.flatMap((predicate, index) => (predicate ? index : [])) ?? [];
+    const sufficientGrants = grants.filter(({ predicates }) =>
+      filterIndexes.every((index) => predicates[index]),
+    );
+    const key = JSON.stringify([filterIndexes, sufficientGrants.map(({ index }) => index)]);
+    const plan = plans.get(key) ?? createPlan(sufficientGrants, filterIndexes);
+    plans.set(key, plan);
+    return plan;
+  }
+
+  function planFieldCount(requestedField: Field): FieldPlan | null {
+    const field = openFields.get(getFacetKey(requestedField));
+    if (!field) return null;
+    const openGrants = boundGrants.filter(({ fields }) => fields.some(({ name }) => name === field.name));
+    return { ...planRows(openGrants), field, domain: openGrants.flatMap(({ rowScope }) => rowScope) };
+  }
+
+  return { dataset, planRowCount: () => planRows(boundGrants), planFieldCount };
 }
 
 /** Those of `plans` that skip no filter which another of them applies. Possibly none. */
@@ -89,14 +107,10 @@ export function listFullyFiltered<Plan extends CountPlan>(plans: readonly Plan[]
   return plans.filter(({ filterIndexes }) => filterIndexes.length === filterCount);
 }
 
-export function isUnrestricted(rowScope: RowScope): boolean {
-  return rowScope.some((predicates) => predicates.length === 0);
-}
-
 /** The columns that carrying out `plan` reads. */
-export function getPlanFieldNames(plan: RowPlan | FieldPlan): string[] {
+export function getPlanFieldNames(plan: CountPlan | FieldPlan): string[] {
   const rowScopes = 'field' in plan ? [plan.rowScope, plan.domain] : [plan.rowScope];
   const scopePredicates = rowScopes.filter((rowScope) => !isUnrestricted(rowScope)).flat(2);
-  const readers = [...plan.predicates, ...scopePredicates, ...('field' in plan ? [plan] : [])];
-  return [...new Set(readers.map(({ field }) => field.name))];
+  const predicates = [plan.predicates, ...plan.selections.values(), scopePredicates].flat();
+  return [...new Set([...predicates, ...('field' in plan ? [plan] : [])].map(({ field }) => field.name))];
 }

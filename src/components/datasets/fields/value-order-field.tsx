@@ -63,7 +63,7 @@ function ValueOrderList({ datasetId, fieldName, value: order, onChange }: ValueO
     <QueryBoundary query={query}>
       {({ values, matchCount }) => {
         const rowCounts = new Map(initialOrder.map((value) => [value, 0]));
-        for (const { value, count } of values) if (value !== null) rowCounts.set(value, count);
+        for (const { value, count } of values) if (typeof value === 'string') rowCounts.set(value, count);
         return (
           <>
             <ListRows isFullBleed>

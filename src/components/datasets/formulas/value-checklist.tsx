@@ -41,12 +41,12 @@ export function ValueChecklist({
   const [pinnedValues] = useState(pickedValues);
   const { search, values, isCurrent, isTruncated, lastPage, loadNextPage } = useValueSearch(
     { source: { datasetId }, datasetIds: [datasetId], filters: [], selections: [] },
-    fieldName,
+    { field: fieldName },
     searchText,
   );
   const rowCounts = new Map(values.map(({ value, count }) => [value, count]));
   const listedValues = [...new Set([...(search === '' ? pinnedValues : []), ...rowCounts.keys()])].filter(
-    (value) => value !== null,
+    (value) => typeof value === 'string',
   );
 
   function renderValue({ item: value }: { item: string }) {

@@ -37,6 +37,7 @@ function DefinitionFields({
       />
       {Fields && <Fields {...props} control={form.control} />}
       <LocalFilterField
+        allowsMetricFilters
         datasetId={datasetId}
         value={definition.localFilters}
         onChange={(localFilters) => onChange({ ...definition, localFilters })}

@@ -37,7 +37,6 @@ export const filters = {
     more_other: '{{count, number}} weitere Felder',
     search_one: 'Suche in {{count, number}} Feld',
     search_other: 'Suche in {{count, number}} Feldern',
-    partial: 'Gilt nur für Widgets, deren Daten dieses Feld haben.',
     emptyTitle: 'Nichts zu filtern',
     emptyMessage:
       'Filter erscheinen hier, sobald ein Diagramm, eine Kennzahl oder eine Tabelle ein Feld dafür anbietet.',

@@ -36,7 +36,6 @@ export const filters = {
     more_other: '{{count, number}} more fields',
     search_one: 'Search {{count, number}} field',
     search_other: 'Search {{count, number}} fields',
-    partial: 'Applies only to widgets whose data has this field.',
     emptyTitle: 'Nothing to filter by',
     emptyMessage: 'Filters appear here once a chart, KPI or table offers a field to filter by.',
     missingTitle: 'This field is no longer available',

@@ -36,7 +36,6 @@ export const filters = {
     more_other: '{{count, number}} campos más',
     search_one: 'Buscar en {{count, number}} campo',
     search_other: 'Buscar en {{count, number}} campos',
-    partial: 'Solo se aplica a los widgets cuyos datos tienen este campo.',
     emptyTitle: 'No hay nada que filtrar',
     emptyMessage:
       'Los filtros aparecen aquí cuando un gráfico, un KPI o una tabla ofrece un campo por el que filtrar.',

@@ -19,10 +19,31 @@ const FIELDS = FACETS.map(({ name, type }) => ({ name, type, datasetCount: 1 }))
 
 jest.useFakeTimers();
 
+function answerQuery({ kind, entries = ['north'] }) {
+  if (kind === 'facets')
+    return { datasets: [{}], fields: FIELDS, suggestedCount: 3, facets: FACETS, rowCount: 3 };
+  const values = entries.includes('north') ? FACETS[1].values : [];
+  return {
+    datasets: [{}],
+    values,
+    matchCount: values.length,
+    notFound: entries.filter((entry) => entry !== 'north'),
+  };
+}
+
+function chooseMode(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+}
+
+function openRegionPage(mode) {
+  fireEvent.press(screen.getByRole('button', { name: 'region: all ways to filter' }));
+  chooseMode(mode);
+}
+
 async function openSheet(filters = []) {
   const onChange = jest.fn();
   await renderWithProviders(<LocalFilterField datasetId="orders" value={filters} onChange={onChange} />, {
-    answerQuery: () => ({ datasets: [{}], fields: FIELDS, facets: FACETS, rowCount: 3 }),
+    answerQuery,
   });
   fireEvent.press(screen.getByRole('button', { name: 'Add filter' }));
   await screen.findByText('Apply · 3 rows');
@@ -34,8 +55,10 @@ async function pressApply() {
 }
 
 // Each bound has a slider and, after it, a text input with the same label.
-const moveSlider = (label, position) =>
+function moveSlider(label, position) {
   fireEvent(screen.getAllByLabelText(label)[0], 'valueChange', position);
+  fireEvent(screen.getAllByLabelText(label)[0], 'slidingComplete', position);
+}
 const typeBound = (label, text) => fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
 
 it('keeps edits in a draft until Apply, and relative dates relative', async () => {
@@ -105,6 +128,47 @@ it('lets the filter of a removed field be removed', async () => {
   fireEvent.press(screen.getAllByRole('button', { name: 'Remove colour: Red' }).at(-1));
   await pressApply();
   expect(onChange).toHaveBeenCalledWith([]);
+});
+
+it('applies a pasted list as the data spells it, and names what the data lacks', async () => {
+  const onChange = await openSheet();
+  openRegionPage('List');
+  fireEvent.changeText(screen.getByLabelText('List of region'), 'north\r\nAtlantis\r\n');
+
+  expect(await screen.findByText('Not found (1): Atlantis')).toBeOnTheScreen();
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([{ op: 'in', values: ['North'] }]);
+});
+
+it('still filters by a pasted list of which nothing is found', async () => {
+  const onChange = await openSheet();
+  openRegionPage('List');
+  fireEvent.changeText(screen.getByLabelText('List of region'), 'Atlantis');
+  await screen.findByText('0 of 1 found');
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([{ values: ['Atlantis'] }]);
+});
+
+it('keeps an excluded text through a look at another mode', async () => {
+  const onChange = await openSheet();
+  openRegionPage('Contains');
+  fireEvent.changeText(screen.getByLabelText('region contains'), 'th');
+  chooseMode('Exclude');
+  chooseMode('Values');
+  chooseMode('Contains');
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([{ op: 'contains', values: ['th'], exclude: true }]);
+});
+
+it('offers an applied filter again, one tap away', async () => {
+  const onChange = await openSheet();
+  typeBound('amount from', '123');
+  await pressApply();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add filter' }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Recent: amount: from 123' }));
+  await pressApply();
+  expect(onChange.mock.calls[1]).toEqual(onChange.mock.calls[0]);
 });
 
 if (Platform.OS === 'android') {

@@ -1,0 +1,126 @@
+import { sum } from 'd3-array';
+
+import type { ValueCount, ValueOrder } from '@core/api/facets';
+
+import { toResultValue } from '../aggregate';
+import { BLANK_CODE, getSortedValues, groupByValue } from '../dictionary';
+import { listAllRows } from '../kernels/filter-rows';
+import { type Comparator, sortRange } from '../kernels/sort-range';
+import { compareAlphabetically } from '../label-order';
+import { memoizeByColumn } from '../memoize';
+import type { NumberColumn, TextColumn } from '../table';
+import { createPositionComparator, getValuePositions } from '../value-order';
+import { countSelectedRows, type FieldRows } from './field-rows';
+
+export type ValueRows = FieldRows<TextColumn | NumberColumn>;
+
+/** Figures by label. The empty label is the blank. */
+export interface Tally {
+  /** The entries to list, as indexes of the other arrays. */
+  codes: Int32Array;
+  labels: readonly string[];
+  counts: Int32Array;
+  /** NaN where the metric has no value. */
+  metricValues?: Float64Array;
+  /** By label: the field's own order of values. Empty if it has none. */
+  positions: ReadonlyMap<string, number>;
+}
+
+const labelNumbers = memoizeByColumn((column: NumberColumn): TextColumn => ({
+  type: 'text',
+  codes: groupByValue(column).codes,
+  labels: Array.from(getSortedValues(column), (value, code) => (code === BLANK_CODE ? '' : String(value))),
+}));
+
+/** Numbers are listed as the labels of their digits, under the codes of `groupByValue`. */
+export function toTextColumn(column: TextColumn | NumberColumn): TextColumn {
+  return column.type === 'text' ? column : labelNumbers(column);
+}
+
+function tallyPart(part: ValueRows, codes: Int32Array): Tally {
+  const column = toTextColumn(part.column);
+  return {
+    codes,
+    labels: column.labels,
+    counts: countSelectedRows({ ...part, column }),
+    metricValues: part.aggregateMetric?.(groupByValue(part.column)).computeValues(),
+    positions: getValuePositions(column),
+  };
+}
+
+function mergeTallies(tallies: readonly Tally[]): Tally {
+  const capacity = sum(tallies, ({ codes }) => codes.length);
+  const counts = new Int32Array(capacity);
+  const hasMetric = tallies.some((tally) => tally.metricValues);
+  const metricValues = hasMetric ? new Float64Array(capacity).fill(NaN) : undefined;
+  const mergedCodes = new Map<string, number>();
+  for (const tally of tallies) {
+    for (const code of tally.codes) {
+      const label = tally.labels[code]!;
+      if (!mergedCodes.has(label)) mergedCodes.set(label, mergedCodes.size);
+      const mergedCode = mergedCodes.get(label)!;
+      counts[mergedCode]! += tally.counts[code]!;
+      if (metricValues && tally.metricValues) metricValues[mergedCode] = tally.metricValues[code]!;
+    }
+  }
+  const { positions } = tallies.find((tally) => tally.positions.size > 0) ?? tallies[0]!;
+  return {
+    codes: listAllRows(mergedCodes.size),
+    labels: [...mergedCodes.keys()],
+    counts,
+    metricValues,
+    positions,
+  };
+}
+
+/** The figures, over all `parts`, of the values that `listCodes` gives for each. */
+export function tallyValues<Part extends ValueRows>(
+  parts: readonly Part[],
+  listCodes: (part: Part, index: number) => Int32Array,
+): Tally {
+  const tallies = parts.map((part, index) => tallyPart(part, listCodes(part, index)));
+  return tallies.length === 1 ? tallies[0]! : mergeTallies(tallies);
+}
+
+/** Values without a metric come last in either direction. Equal ones go by label. */
+function createFigureComparator({ labels, counts, metricValues }: Tally, direction: 1 | -1): Comparator {
+  const compareLabels: Comparator = (left, right) =>
+    labels[left]! < labels[right]! ? -1 : Number(left !== right);
+  if (!metricValues)
+    return (left, right) => direction * (counts[right]! - counts[left]!) || compareLabels(left, right);
+  return (left, right) =>
+    Number(Number.isNaN(metricValues[left])) - Number(Number.isNaN(metricValues[right])) ||
+    direction * (metricValues[right]! - metricValues[left]!) ||
+    compareLabels(left, right);
+}
+
+function createComparator(tally: Tally, order: ValueOrder | undefined): Comparator {
+  const { labels, positions } = tally;
+  const compareFigures = createFigureComparator(tally, order === 'smallest' ? -1 : 1);
+  if (order !== 'name' && (order || positions.size === 0)) return compareFigures;
+  const comparePositions = createPositionComparator(positions);
+  return (left, right) =>
+    comparePositions(labels[left]!, labels[right]!) ||
+    (order ? compareAlphabetically(labels[left]!, labels[right]!) : 0) ||
+    compareFigures(left, right);
+}
+
+export function readEntry({ labels, counts, metricValues }: Tally, code: number): ValueCount {
+  return {
+    value: labels[code] === '' ? null : labels[code]!,
+    count: counts[code]!,
+    ...(metricValues && { metricValue: toResultValue(metricValues[code]!) }),
+  };
+}
+
+/** The entries from rank `start` up to `end`. */
+export function rankValues(
+  tally: Tally,
+  order: ValueOrder | undefined,
+  start: number,
+  end: number,
+): ValueCount[] {
+  return Array.from(sortRange(tally.codes, createComparator(tally, order), start, end), (code) =>
+    readEntry(tally, code),
+  );
+}
