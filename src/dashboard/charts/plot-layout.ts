@@ -1,9 +1,19 @@
 import { pairs, range } from 'd3-array';
 
+import type { Size } from '@/lib/size';
 import { truncateText } from '@/utils/truncate-text';
 
 import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 import { createValueAxis } from './value-axis';
+
+export interface CanvasSize extends Size {
+  fontSize: number;
+}
+
+export interface Position {
+  x: number;
+  y: number;
+}
 
 /** The props that place a Victory mark. Point `index` sits at x = `index`. */
 export interface PlotFrame {
@@ -66,9 +76,9 @@ export function findNearestIndex(frame: PlotFrame, x: number): number {
 }
 
 /** Every nth label, for the smallest n at which none touch.  */
-function placeAxisLabels(
+export function placeAxisLabels(
   frame: PlotFrame,
-  { labels, cycleLength, labelAlignment }: PlotContent,
+  { labels, cycleLength, labelAlignment }: Pick<PlotContent, 'labels' | 'cycleLength' | 'labelAlignment'>,
   fontSize: number,
 ): AxisLabel[] {
   const candidates = labels.map((label, index) => {
@@ -93,10 +103,7 @@ function placeAxisLabels(
   return [];
 }
 
-export function createPlotLayout(
-  content: PlotContent,
-  { width, height, fontSize }: { width: number; height: number; fontSize: number },
-): PlotLayout {
+export function createPlotLayout(content: PlotContent, { width, height, fontSize }: CanvasSize): PlotLayout {
   const top = fontSize;
   const bottom = fontSize * 2.25;
   const intervalCount = Math.floor((height - top - bottom) / (fontSize * MIN_TICK_SPACING_EM));

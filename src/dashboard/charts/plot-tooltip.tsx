@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import type { Size } from '@/lib/size';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
@@ -13,7 +14,6 @@ import { DetailsSummary } from '../details/details-summary';
 import type { ValueDetails } from '../details/value-details';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { ChartText } from '@/components/ui/chart-text';
-import type { PlotFrame } from './plot-layout';
 import { type Cursor, getTooltipPosition } from './tooltip-position';
 
 const TOOLTIP_WIDTHS = { single: 168, split: 196 };
@@ -26,7 +26,7 @@ const ACTION_BAR_WIDTH = 240;
 interface PlotTooltipProps {
   details: ValueDetails;
   cursor: Cursor;
-  frame: PlotFrame;
+  frame: Size;
   /** False during a scrub, when buttons would only cover the data and slow every step. */
   hasActions: boolean;
   onClose: () => void;

@@ -12,6 +12,8 @@ export interface Cursor {
   x: number;
   /** The vertical positions of the points that it marks. */
   pointYs: number[];
+  /** Keeps the tooltip level with the first point, for a canvas that may be taller than the screen. */
+  isAnchored?: boolean;
 }
 
 /** Below the points if the plot has room there, or else above them. 0 if neither fits. */
@@ -23,9 +25,15 @@ function findTopClearOfPoints(pointYs: number[], tooltip: Size, plot: Size, maxT
   return topIfAbove >= -maxTopOverhang ? topIfAbove : 0;
 }
 
+function findAnchoredTop(y: number, tooltip: Size, plot: Size, coversCursor: boolean): number {
+  const clearTop = y > plot.height / 2 ? y - POINT_GAP - tooltip.height : y + POINT_GAP;
+  const preferredTop = coversCursor ? clearTop : y - tooltip.height / 2;
+  return Math.min(Math.max(preferredTop, 0), plot.height - tooltip.height);
+}
+
 /** Beside the cursor at the top of the plot. In a plot that is too narrow for that, it moves off the points. */
 export function getTooltipPosition(
-  { x, pointYs }: Cursor,
+  { x, pointYs, isAnchored }: Cursor,
   tooltip: Size,
   plot: Size,
   maxTopOverhang: number,
@@ -34,5 +42,6 @@ export function getTooltipPosition(
   const maxLeft = plot.width - tooltip.width + MAX_SIDE_OVERHANG;
   const left = Math.min(Math.max(preferredLeft, -MAX_SIDE_OVERHANG), maxLeft);
   const coversCursor = Math.max(left - x, x - left - tooltip.width) < MIN_CURSOR_DISTANCE;
+  if (isAnchored) return { left, top: findAnchoredTop(pointYs[0] ?? 0, tooltip, plot, coversCursor) };
   return { left, top: coversCursor ? findTopClearOfPoints(pointYs, tooltip, plot, maxTopOverhang) : 0 };
 }
