@@ -1,4 +1,5 @@
 import { foldLetterCase, foldSearchText, isAscii } from '@core/common/search-text';
+import { range, sum } from 'd3-array';
 
 import { memoizeByColumn } from './memoize';
 import type { TextColumn } from './table';
@@ -8,6 +9,13 @@ interface SearchIndex {
   text: string;
   endOffsets: Int32Array;
 }
+
+/** Building an index copies the labels up to three times, so a column with more text is searched label by label. */
+const MAX_INDEXED_CHARACTERS = 16_000_000;
+
+const measureLabels = memoizeByColumn(({ labels }: TextColumn) => ({
+  characterCount: sum(labels, (label) => label.length),
+}));
 
 function joinLabels(labels: readonly string[]): SearchIndex {
   const endOffsets = new Int32Array(labels.length);
@@ -38,7 +46,15 @@ function createLabelSearch(foldText: (text: string) => string) {
     // Folding keeps the length of ASCII text, so one call serves all labels.
     return isAscii(text) ? { text: foldText(text), endOffsets } : joinLabels(labels.map(foldText));
   });
-  return (column: TextColumn, search: string) => findOccurrences(getIndex(column), foldText(search));
+  return (column: TextColumn, search: string): Int32Array => {
+    const foldedSearch = foldText(search);
+    if (measureLabels(column).characterCount <= MAX_INDEXED_CHARACTERS)
+      return findOccurrences(getIndex(column), foldedSearch);
+    const { labels } = column;
+    return Int32Array.from(
+      range(labels.length).filter((code) => labels[code] && foldText(labels[code]).includes(foldedSearch)),
+    );
+  };
 }
 
 /** Regardless of letter case and accents. */
