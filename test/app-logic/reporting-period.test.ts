@@ -142,8 +142,8 @@ describe('a KPI', () => {
   it('names both of its bases', () => {
     const presenter = presentKpi([LAST_MONTH_BY_NAME], { addsPreviousYear: true });
     expect([stateChange(presenter), stateYearChange(presenter)].map(formatChangeStatement)).toEqual([
-      '+3.3% vs Nov\u00a02026',
-      '+100% vs Dec\u00a02025',
+      '+3.3% vs\u00a0Nov\u00a02026',
+      '+100% vs\u00a0Dec\u00a02025',
     ]);
   });
 
