@@ -70,10 +70,10 @@ test('a bookmark keeps a pinned filter and the reader’s comparison', TAGS, asy
   await page.keyboard.press('Escape');
 
   await getResetButton(page).tap();
-  await expect(getTile(page, 'Month')).toContainText(/vs May\s2020/);
+  await expect(getTile(page, 'Month')).toContainText(/vs\sMay\s2020/);
   await getButton(page, 'Bookmarks').tap();
   await page.getByRole('radio', { name: /^North/ }).tap();
-  await expect(getBar(page, 'Month', 6)).toContainText(/vs Jun\s2019/);
+  await expect(getBar(page, 'Month', 6)).toContainText(/vs\sJun\s2019/);
 });
 
 test('an author sets the default view', TAGS, async ({ page, team }) => {
