@@ -2,16 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { formatImageUrl, splitImage } from '@core/dashboards/dashboard-images';
-import type { Filter } from '@core/queries/filters';
+import { createPeriodFilter } from '@core/queries/period-filters';
 import type { Role } from '@core/workspaces/permissions';
-import { getMemberId } from '@core/workspaces/workspaces';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, doc, getFirestore, setDoc } from 'firebase/firestore/lite';
 
 import { addMember, type Session } from '../client/session';
-import type { HttpSession } from '../client/sign-in';
-import { FIREBASE_OPTIONS, LOOPBACK_HOST } from '../stack/addresses';
-import { PORTS } from '../stack/environment';
 import { limitByRegion } from './access';
 import { addProductLookup } from './catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from './dashboards';
@@ -21,15 +15,10 @@ import { ORDER_FIELDS } from './orders';
 import { generateStock, STOCK_FIELDS } from './stock';
 import { publishSupportCalls } from './support-calls';
 
-type Members = Record<Role | 'eastManager', HttpSession>;
+type Members = Record<Role | 'eastManager', Session>;
 
-const LAST_13_WEEKS: Filter = {
-  field: 'Order date',
-  type: 'date',
-  op: 'between',
-  values: [],
-  relative: { unit: 'week', count: 13, end: 'previous-period' },
-};
+const LAST_13_WEEKS = createPeriodFilter({ unit: 'week', count: 13, end: 'previous-period' });
+const APRIL = 4;
 
 /** An image is stored under its dashboard, so the dashboard is saved once before and once after it. */
 async function publishStockDashboard(owner: Session, workspaceId: string): Promise<void> {
@@ -65,19 +54,6 @@ async function publishStockDashboard(owner: Session, workspaceId: string): Promi
   });
 }
 
-/** Writes with the user's own token, so the security rules apply as they do in the app. */
-async function saveGlobalFilter({ userId, idToken }: HttpSession, workspaceId: string): Promise<void> {
-  const app = initializeApp(FIREBASE_OPTIONS, userId);
-  const firestore = getFirestore(app);
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore, { mockUserToken: idToken });
-  await setDoc(doc(firestore, 'globalFilters', getMemberId(workspaceId, userId)), {
-    workspaceId,
-    userId,
-    filters: [LAST_13_WEEKS],
-  });
-  await deleteApp(app);
-}
-
 async function populateWorkspace(workspaceId: string, timeZone: string, members: Members) {
   const { admin, analyst, viewer, eastManager } = members;
   await addMember(admin, workspaceId, analyst, 'analyst');
@@ -87,7 +63,7 @@ async function populateWorkspace(workspaceId: string, timeZone: string, members:
   await analyst.call('setDisplayName', { displayName: 'Noor Lindqvist' });
   await viewer.call('setDisplayName', { displayName: 'Victor Reyes' });
   await eastManager.call('setDisplayName', { displayName: 'Erin Castillo' });
-  for (const member of Object.values(members)) await saveGlobalFilter(member, workspaceId);
+  await admin.call('updateWorkspace', { workspaceId, fiscalYearStartMonth: APRIL });
 
   const { datasetId } = await analyst.call('createDataset', {
     workspaceId,
@@ -115,8 +91,10 @@ async function populateWorkspace(workspaceId: string, timeZone: string, members:
   // The portal lists the latest change first.
   await publishSupportCalls(analyst, workspaceId, getToday(timeZone));
   await publishStockDashboard(analyst, workspaceId);
+  const pinnedFields = ['Region', 'Channel'].map((name) => ({ datasetId, name, type: 'text' as const }));
   for (const dashboard of [...ORDER_DASHBOARDS, SUPPLIER_DASHBOARD].toReversed()) {
     await analyst.call('saveDashboard', {
+      defaultView: { filters: [LAST_13_WEEKS], pinnedFields },
       ...bindDataset(dashboard, datasetId),
       workspaceId,
       state: 'published',

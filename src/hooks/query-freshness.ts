@@ -63,7 +63,7 @@ export function isResultOutdated(
 
 /** The keys of the fields whose being open decides the answer to `request`. Null if every field may. */
 function listDecidingFieldKeys(request: QueryRequest): string[] | null {
-  if (request.kind !== 'widget') return null;
+  if (request.kind !== 'widget' || request.comparison) return null;
   const filters = request.filters ?? [];
   // A pinned filter may apply to a field of another name, and a period or metric filter to the main date.
   if (filters.some(({ field, fieldIds, condition }) => fieldIds ?? condition ?? field === PERIOD_FIELD.name))

@@ -17,8 +17,8 @@ const readerViewSchema = z.object({
 });
 export type ReaderView = z.infer<typeof readerViewSchema>;
 
-/** What the device keeps. `views` is by dashboard id. */
+/** What the device keeps. `views` is by `getViewKey`. */
 export const storedViewsSchema = z.object({
-  views: z.record(idSchema, readerViewSchema.extend({ workspaceId: idSchema })),
+  views: z.record(z.string(), readerViewSchema.extend({ workspaceId: idSchema })),
 });
 export type StoredViews = z.infer<typeof storedViewsSchema>;

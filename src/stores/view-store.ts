@@ -17,8 +17,13 @@ export const useViewStore = create<StoredViews>()(
   }),
 );
 
-export function saveView(workspaceId: string, dashboardId: string, view: ReaderView): void {
-  useViewStore.setState(({ views }) => ({ views: { ...views, [dashboardId]: { ...view, workspaceId } } }));
+/** Viewing as another member neither starts from the user's own view nor changes it. */
+export function getViewKey(dashboardId: string, viewedMember: { userId: string } | null): string {
+  return viewedMember ? `${dashboardId}/${viewedMember.userId}` : dashboardId;
+}
+
+export function saveView(workspaceId: string, viewKey: string, view: ReaderView): void {
+  useViewStore.setState(({ views }) => ({ views: { ...views, [viewKey]: { ...view, workspaceId } } }));
 }
 
 /** A filter holds values of the data, so it leaves the device together with the membership. */

@@ -62,7 +62,7 @@ test('a reader’s period and comparison', async ({ page, team }) => {
 
   await getButton(page, 'Compare').tap();
   await captureScreen(page, 'period-comparison');
-  await page.getByRole('radio', { name: /^Last year, same weekdays/ }).tap();
+  await page.getByRole('radio', { name: /^Same weekdays/ }).tap();
   await getSheet(page).waitFor({ state: 'hidden' });
   await getButton(page, 'Region').tap();
   await pickValue(page, 'East');

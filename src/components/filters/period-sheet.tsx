@@ -57,7 +57,7 @@ export function PeriodSheet({
   const { describeCondition } = useFilterDescriber();
   const { formatDateRange } = useFormatters();
   const [draft, setDraft] = useState<PeriodDraft | null>(null);
-  const read = useFacets(query, { fields: [PERIOD_FIELD], isEnabled: isOpen });
+  const read = useFacets(query, { fields: [PERIOD_FIELD], includePeriod: true, isEnabled: isOpen });
   const facet = findFacet(read.isCurrent ? (read.data?.facets ?? []) : [], PERIOD_FIELD);
   const { presetCounts, extent } = facet?.type === 'date' ? facet : { presetCounts: null, extent: null };
   const preset = findDatePreset(selection?.relative);

@@ -57,7 +57,9 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
   const { filters } = view;
   const target = { source: { dashboardId }, datasetIds };
   const canFilterBy = (fieldName: string) => canBuild || isOpenToViewers(dashboard, fieldName);
-  const pinnedFields = dashboard.defaultView.pinnedFields.filter(({ name }) => canFilterBy(name));
+  const pinnedFields = dashboard.defaultView.pinnedFields.filter(
+    ({ datasetId, name }) => datasetIds.includes(datasetId) && canFilterBy(name),
+  );
   const selections = filters.filter(({ scope }) => scope === 'local');
   const filtersWithControl = [
     findChosenPeriod(filters),

@@ -4,10 +4,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { restoreFilters } from '@core/queries/pinned-filters';
 
 import { useFieldRenames } from '@/contexts/field-renames-context';
+import { useWorkspace } from '@/contexts/workspace-context';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { mapViewFilters, toViewSnapshot } from '@/stores/view-state';
-import { useViewStore } from '@/stores/view-store';
+import { getViewKey, useViewStore } from '@/stores/view-store';
 
 import { useViewActions } from './use-view-actions';
 import { addDefaults, listDefaultFilters } from './view-defaults';
@@ -27,7 +28,8 @@ export function useDashboardView(dashboardId: string) {
     [dashboard, globalFilters],
   );
 
-  const stored = useViewStore(({ views }) => views[dashboardId]);
+  const viewKey = getViewKey(dashboardId, useWorkspace().viewedMember);
+  const stored = useViewStore(({ views }) => views[viewKey]);
   const state = useMemo(
     () =>
       mapViewFilters(addDefaults(stored, defaultFilters), (pinned) =>
@@ -37,7 +39,7 @@ export function useDashboardView(dashboardId: string) {
   );
   // Selected apart from `state`, so that one widget's new grain does not redraw all others.
   const pinnedFilters = useViewStore(
-    useShallow(({ views }) => toViewSnapshot(addDefaults(views[dashboardId], defaultFilters)).filters),
+    useShallow(({ views }) => toViewSnapshot(addDefaults(views[viewKey], defaultFilters)).filters),
   );
   const filters = useMemo(
     () => [...globalFilters, ...restoreFilters(pinnedFilters, renames, dashboard?.datasetIds ?? [])],

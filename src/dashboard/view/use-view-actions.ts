@@ -25,7 +25,7 @@ import {
   type ViewSnapshot,
   type ViewState,
 } from '@/stores/view-state';
-import { saveView, useViewStore } from '@/stores/view-store';
+import { getViewKey, saveView, useViewStore } from '@/stores/view-store';
 import { isGlobalFilter } from '@/utils/filter-scope';
 import { getFilterListSignature } from '@/utils/filter-signature';
 
@@ -80,14 +80,15 @@ function withDrills(
 /** The actions read the view when they run, so that they keep their identity while it changes. */
 export function useViewActions(dashboardId: string, content: DashboardContent | null | undefined) {
   const { t } = useTranslation(['filters', 'period', 'common']);
-  const { workspaceId, calendar } = useWorkspace();
+  const { workspaceId, calendar, viewedMember } = useWorkspace();
+  const viewKey = getViewKey(dashboardId, viewedMember);
   const { filters: globalFilters, setFilters: setGlobalFilters } = useGlobalFilters();
   const renames = useFieldRenames();
   const guardView = useViewGuard();
 
   return useMemo(() => {
     const { dashboard, widgets = [] } = content ?? {};
-    const getStoredView = () => useViewStore.getState().views[dashboardId];
+    const getStoredView = () => useViewStore.getState().views[viewKey];
 
     function restoreView(stored: ReaderView | undefined, nextGlobalFilters = globalFilters): FullView {
       const view = addDefaults(stored, listDefaultFilters(dashboard, nextGlobalFilters));
@@ -127,7 +128,7 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
         return;
       }
       function storeView(view: FullView): void {
-        saveView(workspaceId, dashboardId, toStoredView(view));
+        saveView(workspaceId, viewKey, toStoredView(view));
         if (changesGlobalFilter(next)) setGlobalFilters(view.globalFilters);
       }
       guardView(getQueries(next), () => {
@@ -200,5 +201,5 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
       /** The queries that the widgets would send after `applyBookmark(bookmark)`. */
       getBookmarkQueries: (bookmark: SavedView) => getQueries(getBookmarkView(bookmark)),
     };
-  }, [workspaceId, dashboardId, content, calendar, renames, globalFilters, setGlobalFilters, guardView, t]);
+  }, [workspaceId, viewKey, content, calendar, renames, globalFilters, setGlobalFilters, guardView, t]);
 }

@@ -10,6 +10,7 @@ import * as toast from '@/lib/toast';
 import * as bookmarkService from '@/services/bookmarks';
 import * as globalFilterService from '@/services/global-filters';
 import { useSessionStore } from '@/stores/session-store';
+import { useViewAsStore } from '@/stores/view-as-store';
 
 import { renderHookWithProviders, SESSION, setOffline, WORKSPACE } from '../support/render';
 
@@ -68,10 +69,18 @@ it('leaves the global filter alone when a bookmark from version 1 is applied', a
 
 it('forgets the view at sign-out', async () => {
   const firstSession = await renderView();
-  act(() => firstSession.result.current.addDrill([DRILL]));
+  act(() => firstSession.result.current.addDrill([DRILL], {}));
   firstSession.unmount();
   useSessionStore.setState({ session: null });
   expect((await renderView()).result.current.filters).toEqual([GLOBAL]);
+});
+
+it('starts from the default while viewing as another member', async () => {
+  const { result } = await renderView();
+  act(() => result.current.replaceFilters([GLOBAL, LOCAL]));
+  const viewedMember = { userId: 'user-2', role: 'viewer', groupIds: [] };
+  await act(async () => useViewAsStore.setState({ viewedMember }));
+  expect(result.current.filters).not.toContainEqual(LOCAL);
 });
 
 describe('a change of the global filter', () => {

@@ -2,7 +2,6 @@ export const filters = {
   title: 'Filter',
   none: 'Keine Filter',
   clearWithCount: 'Leeren ({{count, number}})',
-  clearFilters: 'Filter entfernen',
   apply_one: 'Anwenden · {{count, number}} Zeile',
   apply_other: 'Anwenden · {{count, number}} Zeilen',
   checkField: '„{{field}}“ prüfen',

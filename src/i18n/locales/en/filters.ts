@@ -2,7 +2,6 @@ export const filters = {
   title: 'Filters',
   none: 'No filters',
   clearWithCount: 'Clear ({{count, number}})',
-  clearFilters: 'Clear filters',
   apply_one: 'Apply · {{count, number}} row',
   apply_other: 'Apply · {{count, number}} rows',
   checkField: 'Check “{{field}}”',

@@ -26,7 +26,7 @@ export const period = {
       default: 'Default',
       'previous-period': 'Previous period',
       'previous-year': 'Last year',
-      'previous-year-weekdays': 'Last year, same weekdays',
+      'previous-year-weekdays': 'Same weekdays last year',
       both: 'Previous period and last year',
       range: 'Other dates',
       target: 'Target',

@@ -2,7 +2,6 @@ export const filters = {
   title: 'Filtros',
   none: 'Sin filtros',
   clearWithCount: 'Borrar ({{count, number}})',
-  clearFilters: 'Borrar filtros',
   apply_one: 'Aplicar · {{count, number}} fila',
   apply_other: 'Aplicar · {{count, number}} filas',
   checkField: 'Revisa «{{field}}»',
