@@ -101,7 +101,7 @@ service cloud.firestore {
     }
 
     function hasWidgetType(widget) {
-      return widget.type in ['line', 'bar', 'kpi', 'table', 'image'];
+      return widget.type in ['line', 'bar', 'kpi', 'summary', 'pivot', 'table', 'image'];
     }
 
     function getChangedKeys() {

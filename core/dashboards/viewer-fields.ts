@@ -1,6 +1,6 @@
 import { type Field, findField } from '../datasets/fields';
 import { listColumnNames } from '../widgets/types/table';
-import { hasDimension, showsRows, type WidgetDefinition } from '../widgets/widgets';
+import { listDimensionNames, showsRows, type WidgetDefinition } from '../widgets/widgets';
 
 export interface FieldProfile extends Field {
   blankCount: number;
@@ -18,13 +18,10 @@ export interface FieldProfile extends Field {
   hasValueOrder?: boolean;
 }
 
-/** The fields whose values `widget` displays: a table's columns, or a chart's groups and series. */
+/** The fields whose values `widget` displays: a table's columns, or the fields that it groups by. */
 export function listShownFields<T extends Field>(widget: WidgetDefinition, fields: readonly T[]): T[] {
-  const { dimension, options } = widget;
-  const groupNames = hasDimension(widget) ? [dimension, options.splitBy] : [];
-  return (showsRows(widget) ? listColumnNames(widget) : groupNames).flatMap((name) =>
-    name ? (findField(fields, name) ?? []) : [],
-  );
+  const names = showsRows(widget) ? listColumnNames(widget) : listDimensionNames(widget);
+  return names.flatMap((name) => findField(fields, name) ?? []);
 }
 
 /**

@@ -15,7 +15,7 @@ function createWordPattern(alternatives: string): RegExp {
 
 const IDENTIFIER_WORDS = createWordPattern(`
   ids? (?!\\w*(paid|bid|acid|fluid|liquid|solid|hybrid|grid|valid|caid))\\w+id key \\w*codes? codigo ref serial
-  (no|nr|num|number|numero)$ \\w*nummer \\w+nr zip postal plz cp fips sku ean upc isbn iban
+  (no|nr|num|number|numero)$ \\w+number \\w*nummer \\w+nr zip postal plz cp fips sku ean upc isbn iban
   \\w*phone telefono? fax lat latitude? lon lng longitude? breitengrad langengrad timestamp`);
 const CALENDAR_PART_NAME =
   /^((fiscal|calendar|order|model|birth) )?(year|quarter|month|week|weekday|day|hour|jahr|quartal|monat|woche|kw|tag|stunde|ano|trimestre|mes|semana|dia|hora)( (no|nr|number|of \w+))?$/;
@@ -28,9 +28,13 @@ const HEADLINE_WORDS = createWordPattern(`
   total revenues? sales amounts? turnover gross profits? receipts \\w*umsatz \\w*betrag erlos \\w*gewinn
   ingresos? ventas? importe monto beneficios?`);
 const ADDITIVE_WORDS = createWordPattern(`
-  subtotal sum costs? spend expenses? budget tax fees? paid refunds? quantity qty units count number volume
+  subtotal sum costs? spend expenses? budget tax fees? paid refunds? quantity\\w* qty units count number volume
   orders items visits clicks views sessions tickets people population stock hand hours
+  income payments? impressions conversions sold spent fares? tips? freight
   \\w*summe \\w*kosten \\w*menge anzahl stuck \\w*bestand stunden cantidad unidades cost[eo]s? gastos? horas`);
+/** A plain "value" may be any reading, and a plain "price" is that of one unit. */
+const QUALIFIED_AMOUNT =
+  /(^| )(total|ext|extended|line|order|invoice|deal|close|contract|opportunity|pipeline|stock|inventory) ?value( |$)|(^| )(total|ext|extended) ?price( |$)|^gesamtpreis/;
 const UNIT_WORDS = createWordPattern(`
   days minutes seconds duration distance weight discount tage minuten dauer gewicht rabatt dias minutos peso descuento`);
 const UNDESIRABLE_WORDS = createWordPattern(`
@@ -61,7 +65,7 @@ const MAX_CATEGORY_DISTINCT_RATIO = 0.8;
 const CATEGORY_CODE = { maxValue: 9, minRowsPerValue: 10 };
 
 /** `OrderID` and `order_id` both become `order id`. */
-function splitWords(name: string): string {
+export function splitWords(name: string): string {
   return name
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -129,8 +133,14 @@ function getNumberRole(field: FieldProfile): FieldRole {
   const words = splitWords(field.name);
   if (CALENDAR_PART_NAME.test(words)) return 'calendarPart';
   if (IDENTIFIER_WORDS.test(words)) return 'identifier';
-  if (RATE_WORDS.test(words) || NON_ADDITIVE_WORDS.test(words)) return 'nonAdditive';
-  if (HEADLINE_WORDS.test(words) || ADDITIVE_WORDS.test(words)) return 'additive';
+  const plainWords = words.replace(QUALIFIED_AMOUNT, ' amount ');
+  if (RATE_WORDS.test(plainWords) || NON_ADDITIVE_WORDS.test(plainWords)) return 'nonAdditive';
+  if (
+    HEADLINE_WORDS.test(plainWords) ||
+    ADDITIVE_WORDS.test(plainWords) ||
+    field.format?.style === 'currency'
+  )
+    return 'additive';
   if (hasYearValues(field)) return 'calendarPart';
   if (hasCategoryCodes(field)) return 'category';
   // An average is meaningful for any quantity and a sum is not, so an unknown name is never summed.

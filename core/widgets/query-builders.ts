@@ -6,7 +6,7 @@ import type { GroupOrder, Query } from '../queries/query';
 import type { SharedOptions } from './shared-options';
 import type { WidgetTraits } from './type-contract';
 
-interface DataDefinition {
+export interface DataDefinition {
   datasetId: string | null;
   localFilters: Filter[];
   options: Partial<Pick<SharedOptions, 'window'>>;

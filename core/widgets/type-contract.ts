@@ -9,8 +9,8 @@ import type { SharedOptions } from './shared-options';
 
 /** What code outside a type's own files may know about it. Such code never compares `type` with a literal. */
 export interface WidgetTraits {
-  /** What it shows: aggregates of `measure`, single rows of its dataset, or nothing from a dataset. */
-  content: 'measure' | 'rows' | 'static';
+  /** What it shows: aggregates of `measure` or of `options.measures`, single rows, or nothing from a dataset. */
+  content: 'measure' | 'measures' | 'rows' | 'static';
   /** The field types that `dimension` may have, best first. Empty if the type ignores `dimension`. */
   dimensionTypes: readonly FieldType[];
   /** It connects neighbouring groups, so they are ordered by label and not by value. */

@@ -1,5 +1,5 @@
 import { type FieldMapper, listReferences } from '../datasets/field-references';
-import { mapMetricReference } from '../metrics/metric-references';
+import { mapMeasure, mapMetricReference } from '../metrics/metric-references';
 import { mapOwnFilters } from '../queries/metric-filters';
 import type { WidgetDefinition, WidgetOptionKey, WidgetOptions } from './widgets';
 
@@ -8,10 +8,15 @@ type OptionMapper<Value> = (value: Value, mapField: FieldMapper) => Value;
 
 const mapName: OptionMapper<string> = (name, mapField) => mapField(name);
 
+function mapFieldProperty<Value extends { field: string }>(value: Value, mapField: FieldMapper): Value {
+  return { ...value, field: mapField(value.field) };
+}
+
 /** Null for an option that names no field. */
 const OPTION_MAPPERS: { [Key in WidgetOptionKey]: OptionMapper<OptionValues[Key]> | null } = {
   addsPreviousYear: null,
   caption: null,
+  columnDimension: mapFieldProperty,
   columns: (names, mapField) => names.map((name) => mapField(name)),
   comparison: null,
   dateField: mapName,
@@ -19,9 +24,14 @@ const OPTION_MAPPERS: { [Key in WidgetOptionKey]: OptionMapper<OptionValues[Key]
   format: null,
   goodDirection: null,
   grain: null,
+  groupSort: null,
+  innerDimension: mapFieldProperty,
   isBinned: null,
+  isShaded: null,
+  measures: (entries, mapField) =>
+    entries.map((entry) => ({ ...entry, measure: mapMeasure(entry.measure, mapField) })),
   metric: mapMetricReference,
-  rowSort: (rowSort, mapField) => ({ ...rowSort, field: mapField(rowSort.field) }),
+  rowSort: mapFieldProperty,
   seriesLayout: null,
   sort: null,
   splitBy: mapName,

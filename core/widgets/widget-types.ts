@@ -2,11 +2,14 @@ import { z } from 'zod';
 
 import { DomainError } from '../errors/domain-error';
 import type { Query } from '../queries/query';
+import { buildCrosstabQuery } from './crosstab-options';
 import type { WidgetTraits } from './type-contract';
 import { BAR_TRAITS, barSchema, buildBarQuery } from './types/bar';
 import { IMAGE_TRAITS, imageSchema } from './types/image';
 import { buildKpiQuery, KPI_TRAITS, kpiSchema } from './types/kpi';
 import { buildLineQuery, LINE_TRAITS, lineSchema } from './types/line';
+import { buildPivotQuery, pivotSchema } from './types/pivot';
+import { SUMMARY_TRAITS, summarySchema } from './types/summary';
 import { buildTableQuery, TABLE_TRAITS, tableSchema } from './types/table';
 
 /** In the gallery's order. `firestore.rules` lists the same types. */
@@ -14,6 +17,8 @@ export const widgetUnionSchema = z.discriminatedUnion('type', [
   lineSchema,
   barSchema,
   kpiSchema,
+  summarySchema,
+  pivotSchema,
   tableSchema,
   imageSchema,
 ]);
@@ -25,6 +30,8 @@ export const WIDGET_TRAITS: Record<WidgetType, WidgetTraits> = {
   line: LINE_TRAITS,
   bar: BAR_TRAITS,
   kpi: KPI_TRAITS,
+  summary: SUMMARY_TRAITS,
+  pivot: SUMMARY_TRAITS,
   table: TABLE_TRAITS,
   image: IMAGE_TRAITS,
 };
@@ -37,6 +44,8 @@ const QUERY_BUILDERS: { [Type in WidgetType]: ((definition: DefinitionOf<Type>) 
   line: buildLineQuery,
   bar: buildBarQuery,
   kpi: buildKpiQuery,
+  summary: buildCrosstabQuery,
+  pivot: buildPivotQuery,
   table: buildTableQuery,
   image: null,
 };

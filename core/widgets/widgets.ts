@@ -25,7 +25,9 @@ type WithAllOptionKeys<Member extends UnionMember> = Member extends unknown
 
 export type WidgetDefinition = WithAllOptionKeys<UnionMember>;
 
-type DefinitionInput = Omit<z.input<typeof widgetUnionSchema>, 'options'> & { options?: WidgetOptions };
+type DefinitionInput = Omit<z.input<typeof widgetUnionSchema>, 'options'> & {
+  options?: WidgetOptions | z.input<typeof widgetUnionSchema>['options'];
+};
 
 /** Parsing drops the options that the definition's type does not have. */
 export const widgetDefinitionSchema: z.ZodType<WidgetDefinition, DefinitionInput> = widgetUnionSchema;
@@ -59,6 +61,15 @@ export function showsRows({ type }: { type: WidgetType }): boolean {
 
 export function hasDimension({ type }: { type: WidgetType }): boolean {
   return WIDGET_TRAITS[type].dimensionTypes.length > 0;
+}
+
+/** The fields by which the widget groups rows. */
+export function listDimensionNames(definition: WidgetDefinition): string[] {
+  if (!hasDimension(definition)) return [];
+  const { splitBy, innerDimension, columnDimension } = definition.options;
+  return [definition.dimension, splitBy, innerDimension?.field, columnDimension?.field].flatMap(
+    (name) => name ?? [],
+  );
 }
 
 export function listOptionKeys(type: WidgetType): WidgetOptionKey[] {

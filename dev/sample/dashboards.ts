@@ -1,3 +1,5 @@
+import type { Filter } from '@core/queries/filters';
+import { createPeriodFilter } from '@core/queries/period-filters';
 import type { ValueFormat } from '@core/widgets/widgets';
 
 import type { WidgetInput } from '../client/session';
@@ -6,6 +8,7 @@ interface SampleDashboard {
   title: string;
   /** Without `datasetId`, which is known only after the load. */
   widgets: WidgetInput[];
+  defaultView?: { filters: Filter[] };
 }
 
 const DOLLARS: ValueFormat = { style: 'currency', currency: 'USD', decimals: 0 };
@@ -21,6 +24,63 @@ const DELIVERY_DAYS = {
 } as const;
 const SHIPPED_ONLY: Partial<WidgetInput> = {
   localFilters: [{ field: 'Carrier', type: 'text', op: 'in', values: [null], exclude: true }],
+};
+
+const LAST_TWELVE_MONTHS = { unit: 'month', count: 12 } as const;
+const MONTH_COLUMNS = {
+  columnDimension: { field: 'Order date', grain: 'month' },
+  window: LAST_TWELVE_MONTHS,
+  isShaded: true,
+} as const;
+
+export const MONTHLY_REVIEW: SampleDashboard = {
+  title: 'Monthly review',
+  defaultView: { filters: [createPeriodFilter({ unit: 'month', count: 1, end: 'previous-period' })] },
+  widgets: [
+    { type: 'kpi', title: 'Revenue', options: { metric: 'Revenue', addsPreviousYear: true } },
+    {
+      type: 'kpi',
+      title: 'Year to date',
+      options: { metric: 'Revenue', comparison: 'previous-year', window: { unit: 'year', count: 1 } },
+    },
+    {
+      type: 'summary',
+      title: 'By region',
+      dimension: 'Region',
+      options: {
+        innerDimension: { field: 'Channel' },
+        measures: [
+          { measure: { metric: 'Revenue' }, calculations: ['value', 'variance'] },
+          { measure: { metric: 'Margin' } },
+        ],
+      },
+    },
+    {
+      type: 'bar',
+      title: 'Revenue and budget',
+      dimension: 'Order date',
+      options: { metric: 'Revenue', grain: 'month', comparison: 'none', window: LAST_TWELVE_MONTHS },
+    },
+    {
+      type: 'pivot',
+      title: 'Revenue by category',
+      dimension: 'Category',
+      options: {
+        ...MONTH_COLUMNS,
+        innerDimension: { field: 'Product' },
+        measures: [{ measure: { metric: 'Revenue' } }],
+      },
+    },
+    {
+      type: 'pivot',
+      title: 'Against budget',
+      dimension: 'Region',
+      options: {
+        ...MONTH_COLUMNS,
+        measures: [{ measure: { metric: 'Revenue' }, calculations: ['variance'] }],
+      },
+    },
+  ],
 };
 
 /** In portal order. */
@@ -49,6 +109,7 @@ export const ORDER_DASHBOARDS: SampleDashboard[] = [
       },
     ],
   },
+  MONTHLY_REVIEW,
   {
     title: 'Product mix',
     widgets: [
@@ -132,6 +193,6 @@ export const STOCK_DASHBOARD: SampleDashboard = {
   ],
 };
 
-export function bindDataset({ title, widgets }: SampleDashboard, datasetId: string): SampleDashboard {
-  return { title, widgets: widgets.map((widget) => ({ ...widget, datasetId })) };
+export function bindDataset({ widgets, ...dashboard }: SampleDashboard, datasetId: string): SampleDashboard {
+  return { ...dashboard, widgets: widgets.map((widget) => ({ ...widget, datasetId })) };
 }

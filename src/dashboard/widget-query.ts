@@ -3,7 +3,8 @@ import type { ComparisonChoice } from '@core/queries/comparisons';
 import type { Filter } from '@core/queries/filters';
 import type { TimeGrain } from '@core/time/date-time';
 import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
-import { listOptionKeys, type WidgetDefinition } from '@core/widgets/widgets';
+import { followsComparisonChoice } from '@core/widgets/widget-measures';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import type { ViewSnapshot } from '@/stores/view-state';
@@ -35,7 +36,7 @@ export function getWidgetQuery(
     ...(widget.id ? { widgetId: widget.id } : { widget }),
     filters,
     ...(grain && { grain }),
-    ...(comparison && listOptionKeys(widget.type).includes('comparison') && { comparison }),
+    ...(comparison && followsComparisonChoice(widget) && { comparison }),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { WidgetDefinition } from '@core/widgets/widgets';
 import type { Permission } from '@core/workspaces/permissions';
 
 export type RouteParams = {
@@ -17,17 +18,29 @@ export type RouteParams = {
     mode?: 'chart' | 'table';
     pageIndex?: string;
     sortField?: string;
+    sortColumn?: string;
+    sortHeader?: string;
     sortDirection?: string;
   };
   ImageViewer: { imageUrl: string; title: string; caption?: string };
   Dashboards: undefined;
-  Editor: { dashboardId?: string; datasetId?: string; budgetMetric?: string; action?: 'publish' } | undefined;
+  Editor:
+    | {
+        dashboardId?: string;
+        datasetId?: string;
+        budgetMetric?: string;
+        action?: 'publish';
+        addedWidget?: WidgetDefinition;
+      }
+    | undefined;
+  Explore: { datasetId?: string } | undefined;
   Datasets: undefined;
   Dataset: { datasetId: string };
   DatasetAccess: { datasetId: string };
   DatasetCreate: undefined;
   DatasetRows: { datasetId: string; mode: 'add' | 'edit' | 'find' };
-  DatasetImport: { datasetId?: string } | undefined;
+  /** With `next`, the editor that opened it gets the new dataset's proposal. */
+  DatasetImport: { datasetId?: string; next?: 'editor' } | undefined;
   Members: undefined;
   WorkspaceSettings: undefined;
 };
@@ -49,6 +62,7 @@ export const ROUTE_PERMISSIONS: Record<RouteName, Permission | null> = {
   WorkspaceSettings: 'view',
   Dashboards: 'build',
   Editor: 'build',
+  Explore: 'build',
   Datasets: 'build',
   Dataset: 'build',
   DatasetAccess: 'build',

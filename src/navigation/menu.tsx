@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconBuilding from '@tabler/icons-react-native/IconBuilding';
+import IconCompass from '@tabler/icons-react-native/IconCompass';
 import IconDatabase from '@tabler/icons-react-native/IconDatabase';
 import IconHome from '@tabler/icons-react-native/IconHome';
 import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
@@ -29,6 +30,7 @@ const MENU_ICONS = {
   Portal: IconHome,
   Dashboards: IconLayoutDashboard,
   Datasets: IconDatabase,
+  Explore: IconCompass,
   Editor: IconPlus,
   Members: IconUsers,
   WorkspaceSettings: IconBuilding,
@@ -38,7 +40,7 @@ const MENU_ICONS = {
 type MenuRouteName = keyof typeof MENU_ICONS;
 
 const MENU_SECTIONS: MenuRouteName[][] = [
-  ['Portal', 'Dashboards', 'Datasets', 'Editor'],
+  ['Portal', 'Dashboards', 'Datasets', 'Explore', 'Editor'],
   ['Members', 'WorkspaceSettings', 'WorkspacePicker'],
   ['Settings'],
 ];

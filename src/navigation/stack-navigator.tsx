@@ -11,6 +11,7 @@ import { DatasetRowsScreen } from '@/screens/dataset-rows-screen';
 import { DatasetScreen } from '@/screens/dataset-screen';
 import { DatasetsScreen } from '@/screens/datasets-screen';
 import { EditorScreen } from '@/screens/editor-screen';
+import { ExploreScreen } from '@/screens/explore-screen';
 import { ImageViewerScreen } from '@/screens/image-viewer-screen';
 import { JoinWorkspaceScreen } from '@/screens/join-workspace-screen';
 import { MembersScreen } from '@/screens/members-screen';
@@ -55,6 +56,7 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           <Stack.Screen name="ImageViewer" component={ImageViewerScreen} options={IMAGE_VIEWER_OPTIONS} />
           <Stack.Screen name="Dashboards" component={DashboardsScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="Explore" component={ExploreScreen} />
           <Stack.Screen name="Datasets" component={DatasetsScreen} />
           <Stack.Screen name="Dataset" component={DatasetScreen} />
           <Stack.Screen name="DatasetAccess" component={DatasetAccessScreen} />

@@ -1,5 +1,5 @@
 import IconFileSpreadsheet from '@tabler/icons-react-native/IconFileSpreadsheet';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
@@ -19,12 +19,13 @@ import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 import { pickDataFile } from '@/services/data-files';
 import { FileUpload } from '@/services/file-upload';
+import { usePickedFileStore } from '@/stores/picked-file-store';
 import type { Dataset } from '@core/datasets/datasets';
 import { MAX_FIELDS_PER_DATASET, MAX_FILE_BYTES } from '@core/common/limits';
 
 export function DatasetImportScreen({ route }: ScreenProps<'DatasetImport'>) {
   const datasetId = route.params?.datasetId;
-  if (datasetId === undefined) return <ImportFlow />;
+  if (datasetId === undefined) return <ImportFlow returnsToEditor={route.params?.next === 'editor'} />;
   return (
     <DatasetBoundary datasetId={datasetId} requiresOwner>
       {(dataset) => <ImportFlow dataset={dataset} />}
@@ -32,12 +33,16 @@ export function DatasetImportScreen({ route }: ScreenProps<'DatasetImport'>) {
   );
 }
 
-function ImportFlow({ dataset }: { dataset?: Dataset }) {
+function ImportFlow({ dataset, returnsToEditor }: { dataset?: Dataset; returnsToEditor?: boolean }) {
   const { t } = useTranslation('imports');
   const { formatBytes } = useFormatters();
   const { workspaceId } = useWorkspace();
   const isOffline = useIsOffline();
-  const [upload, setUpload] = useState<FileUpload | null>(null);
+  const [upload, setUpload] = useState(() => {
+    const { file } = usePickedFileStore.getState();
+    return file && new FileUpload(workspaceId, file);
+  });
+  useEffect(() => usePickedFileStore.setState({ file: null }), []);
   const [mode, setMode] = useState<LoadModeState['mode']>(null);
   const limits = useDatasetLimits();
   const pick = useWrite(pickDataFile, {
@@ -60,6 +65,7 @@ function ImportFlow({ dataset }: { dataset?: Dataset }) {
         key={upload.key}
         upload={upload}
         dataset={dataset}
+        returnsToEditor={returnsToEditor}
         mode={mode}
         onChangeMode={setMode}
         onChangeFile={pick.mutate}

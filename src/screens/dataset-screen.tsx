@@ -1,4 +1,5 @@
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';
+import IconCompass from '@tabler/icons-react-native/IconCompass';
 import { useTranslation } from 'react-i18next';
 
 import { AccessCard } from '@/components/access/access-card';
@@ -16,6 +17,7 @@ import { MetricsCard } from '@/components/metrics/metrics-card';
 import { LookupsCard } from '@/components/datasets/lookups/lookups-card';
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
 import { useIsOffline } from '@/hooks/use-is-offline';
@@ -26,7 +28,7 @@ import { canModify } from '@core/workspaces/permissions';
 
 export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
   const { datasetId } = route.params;
-  const { t } = useTranslation('datasets');
+  const { t } = useTranslation(['datasets', 'explore']);
   const actor = useWorkspace();
   const isOffline = useIsOffline();
   const getWidgetTitle = useWidgetTitle();
@@ -34,12 +36,21 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
   const footer = (
     <>
       <OfflineNotice />
-      <Button
-        label={t('detail.buildDashboard')}
-        icon={IconChartBar}
-        isDisabled={isOffline}
-        onPress={() => navigation.navigate('Editor', { datasetId })}
-      />
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t('explore:title')}
+          icon={IconCompass}
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('Explore', { datasetId })}
+        />
+        <Button
+          label={t('detail.buildDashboard')}
+          icon={IconChartBar}
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('Editor', { datasetId })}
+        />
+      </ButtonRow>
     </>
   );
 

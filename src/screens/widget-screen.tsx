@@ -2,6 +2,7 @@ import IconChartBarOff from '@tabler/icons-react-native/IconChartBarOff';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { crosstabOrderSchema } from '@core/queries/crosstab';
 import { isSupported } from '@core/widgets/stored-widgets';
 import { rowSortSchema } from '@core/queries/query';
 import { hasQuery } from '@core/widgets/widgets';
@@ -12,16 +13,32 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { DashboardBoundary } from '@/dashboard/components/dashboard-boundary';
 import { FullScreenWidget } from '@/dashboard/components/full-screen-widget';
+import type { WidgetPage } from '@/dashboard/hooks/use-widget-read';
 import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useDashboardView } from '@/dashboard/view/use-dashboard-view';
-import type { ScreenProps } from '@/lib/routes';
+import type { RouteParams, ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 
-const pageIndexSchema = z.coerce.number().int().min(0);
+const indexSchema = z.coerce.number().int().min(0);
+
+function parsePage({
+  pageIndex,
+  sortField,
+  sortColumn,
+  sortHeader,
+  sortDirection: direction,
+}: RouteParams['Widget']): Partial<WidgetPage> {
+  const groupSort = { columnIndex: indexSchema.safeParse(sortColumn).data, headerKey: sortHeader, direction };
+  return {
+    pageIndex: indexSchema.safeParse(pageIndex).data,
+    rowSort: rowSortSchema.safeParse({ field: sortField, direction }).data,
+    groupSort: sortField ? undefined : crosstabOrderSchema.safeParse(groupSort).data,
+  };
+}
 
 export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
-  const { dashboardId, widgetKey, mode, pageIndex, sortField, sortDirection } = route.params;
+  const { dashboardId, widgetKey, mode } = route.params;
   const { t } = useTranslation('charts');
   const getWidgetTitle = useWidgetTitle();
   const read = useDashboard(dashboardId);
@@ -45,10 +62,7 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
               <FullScreenWidget
                 widget={widget}
                 view={view}
-                initialPage={{
-                  pageIndex: pageIndexSchema.safeParse(pageIndex).data,
-                  rowSort: rowSortSchema.safeParse({ field: sortField, direction: sortDirection }).data,
-                }}
+                initialPage={parsePage(route.params)}
                 mode={mode === 'table' ? 'table' : 'chart'}
                 onModeChange={(nextMode) => navigation.setParams({ mode: nextMode })}
               />

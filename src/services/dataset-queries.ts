@@ -1,6 +1,7 @@
 import type { QueryKind, QueryOutcome, QueryRequest, QueryResults } from '@core/api/queries';
 import { DomainError, isErrorReason } from '@core/errors/domain-error';
 import { MAX_REQUESTS_PER_CALL } from '@core/common/limits';
+import { type CrosstabResult, isCrosstabResult } from '@core/queries/crosstab';
 import type { RowsResult } from '@core/queries/results';
 import { hashKey } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
@@ -67,14 +68,23 @@ export function queryDataset<Kind extends QueryKind>(
 export type RowsRequest = QueryRequest<'widget' | 'rows'>;
 
 /** As many rows from `rowOffset` as fit one answer. It is never batched, so that no tile waits for it. */
+function fetchChunk(request: RowsRequest, rowOffset: number) {
+  return callServer('aggregate', { ...request, rowOffset }, { timeoutMs: ROW_CHUNK_TIMEOUT_MS });
+}
+
 export async function fetchRowChunk(request: RowsRequest, rowOffset: number): Promise<RowsResult> {
-  const result = await callServer(
-    'aggregate',
-    { ...addViewedMember(request), rowOffset },
-    { timeoutMs: ROW_CHUNK_TIMEOUT_MS },
-  );
+  const result = await fetchChunk(request, rowOffset);
   if (!('table' in result && 'rowCount' in result)) {
     throw new Error(`aggregate answered a "${request.kind}" request with rowOffset without rows`);
   }
+  return result;
+}
+
+export async function fetchCrosstabChunk(
+  request: QueryRequest<'widget'>,
+  rowOffset: number,
+): Promise<CrosstabResult> {
+  const result = await fetchChunk(request, rowOffset);
+  if (!isCrosstabResult(result)) throw new Error('aggregate answered a crosstab request with another result');
   return result;
 }

@@ -77,6 +77,7 @@ const SCREENS = [
   ['WorkspaceSettings', 'workspace', 'UTC'],
   ['Dashboards', 'dashboards', /6 widgets/],
   ['Editor', 'editor?dashboardId=sales', '17,400'],
+  ['Explore', 'explore', '17,400'],
   ['Datasets', 'datasets', /120 rows/],
   ['Dataset', 'datasets/orders', 'North'],
   ['DatasetAccess', 'datasets/orders/access', 'Grace'],
@@ -91,7 +92,11 @@ const answerWidgetQuery = createQueryHandler(SALES.widgets, ROWS);
 
 function answerQuery(request) {
   if (request.kind === 'widget') return answerWidgetQuery(request);
-  return { datasetVersion: 1, fields: ORDERS.fields.map(({ name, type }) => createProfile(name, type)) };
+  return {
+    datasetId: ORDERS.id,
+    datasetVersion: 1,
+    fields: ORDERS.fields.map(({ name, type }) => createProfile(name, type)),
+  };
 }
 
 /** Each round lets one dependent step finish: the link, the listeners, the queries, the deferred tiles. */

@@ -42,9 +42,9 @@ interface ExportButtonsProps {
 export function ExportButtons({ title, source, children }: ExportButtonsProps) {
   const { t } = useTranslation('sharing');
   const { pendingFormat, progress, start, cancel } = useTableExport(title, source);
-  const isUnavailable = useIsOffline() && source.kind === 'rows';
-  const exceedsWorksheet = source.kind === 'rows' && source.rowCount > MAX_XLSX_ROWS;
-  if (pendingFormat && source.kind === 'rows') {
+  const isUnavailable = useIsOffline() && source.kind !== 'result';
+  const exceedsWorksheet = source.kind !== 'result' && source.rowCount > MAX_XLSX_ROWS;
+  if (pendingFormat && source.kind !== 'result') {
     return <ProgressRow writtenCount={0} rowCount={source.rowCount} {...progress} onCancel={cancel} />;
   }
 

@@ -10,12 +10,14 @@ import { showToast } from '@/lib/toast';
 import { fetchRowChunk, type RowsRequest } from '@/services/dataset-queries';
 import { type ExportProgress, shareTable, type TableChunk } from '@/services/table-export';
 
-/** A table made from a result on the device, or all rows that a request selects. */
+/** A table made from a result on the device, all rows that a request selects, or rows read in chunks. */
 export type TableSource =
   | { kind: 'result'; result: ResultHeader; getTable: () => ExportTable }
-  | { kind: 'rows'; request: RowsRequest; rowCount: number };
+  | { kind: 'rows'; request: RowsRequest; rowCount: number }
+  | { kind: 'chunks'; readChunk: (rowOffset: number) => Promise<TableChunk>; rowCount: number };
 
 async function readChunk(source: TableSource, rowOffset: number): Promise<TableChunk> {
+  if (source.kind === 'chunks') return source.readChunk(rowOffset);
   if (source.kind === 'result') {
     const table = source.getTable();
     return { ...table, header: source.result, rowCount: table.rows.length };

@@ -1,22 +1,18 @@
-import {
-  hasDimension,
-  showsMeasure,
-  type WidgetDefinition,
-  widgetDefinitionSchema,
-} from '@core/widgets/widgets';
+import { listWidgetMeasures, toMeasureProperties } from '@core/widgets/widget-measures';
+import { hasDimension, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import type { MeasureDefinition } from '../measure-label';
 
-/** The widget's measure without grouping, transform or comparison. For a widget of rows, their count. */
+/** The widget's first measure without grouping, transform or comparison. For a widget of rows, their count. */
 export function getPlainMeasure(widget: WidgetDefinition): MeasureDefinition {
-  if (!showsMeasure(widget)) return { title: '', measure: null, aggregation: 'count', options: {} };
-  const { metric, format, denominator, goodDirection } = widget.options;
+  const [entry] = listWidgetMeasures(widget);
+  if (!entry) return { title: '', measure: null, aggregation: 'count', options: {} };
+  const { options, ...properties } = toMeasureProperties(entry);
   return {
     // The title of a chart also names its dimension.
     title: hasDimension(widget) ? '' : widget.title,
-    measure: widget.measure,
-    aggregation: widget.aggregation,
-    options: { metric, format, denominator, goodDirection, comparison: 'none' },
+    ...properties,
+    options: { ...options, comparison: 'none' },
   };
 }
 

@@ -52,7 +52,7 @@ export function StackedWidget({ widget, view }: { widget: Widget; view: Dashboar
   const read = useWidgetRead(widget, view.filters, getReaderOptions(widget, view));
   const viewControls = useWidgetControls(view, widget.key);
   const { dashboardId, key: widgetKey } = widget;
-  const { pageIndex, rowSort } = read;
+  const { pageIndex, rowSort, groupSort } = read;
   const controls = useMemo(
     (): WidgetControls => ({
       ...viewControls,
@@ -63,9 +63,14 @@ export function StackedWidget({ widget, view }: { widget: Widget; view: Dashboar
           mode,
           ...(pageIndex > 0 && { pageIndex: String(pageIndex) }),
           ...(rowSort && { sortField: rowSort.field, sortDirection: rowSort.direction }),
+          ...(groupSort && {
+            sortColumn: groupSort.columnIndex?.toString(),
+            sortHeader: groupSort.headerKey,
+            sortDirection: groupSort.direction,
+          }),
         }),
     }),
-    [viewControls, navigation, dashboardId, widgetKey, pageIndex, rowSort],
+    [viewControls, navigation, dashboardId, widgetKey, pageIndex, rowSort, groupSort],
   );
   return <DelayedCard read={read} controls={controls} />;
 }

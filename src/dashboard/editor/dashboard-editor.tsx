@@ -2,7 +2,7 @@ import type { DraftWidget, StoredDashboard } from '@core/dashboards/dashboard-wr
 import { MAX_TITLE_LENGTH } from '@core/common/limits';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
@@ -13,12 +13,12 @@ import { createDocumentId } from '@/lib/firebase';
 import { Screen } from '@/components/screen/screen';
 import { spacing } from '@/theme/tokens';
 
+import { DashboardStart, type ProposalRequest } from './dashboard-start';
 import { DefaultViewField } from './default-view-field';
 import { upsertWidget } from './draft';
 import { EditorFooter } from './editor-footer';
 import { EditorToolbar } from './editor-toolbar';
 import { SortableWidgets } from './sortable-widgets';
-import { StartOptions } from './start-options';
 import { useDashboardDraft } from './use-dashboard-draft';
 import { useDraftSave } from './use-draft-save';
 import { WidgetSheet } from './widget-form/widget-sheet';
@@ -27,14 +27,15 @@ import { WidgetMenu } from './widget-menu';
 /** An added tile grows in steps as it is measured and loaded. The list scrolls along for this long. */
 const FOLLOW_DURATION_MS = 1_500;
 
-interface DashboardEditorProps {
+export interface EditorRequest extends ProposalRequest {
+  /** Appended to the draft when the editor opens. */
+  addedWidget?: WidgetDefinition;
+  isPublishRequested?: boolean;
+}
+
+interface DashboardEditorProps extends EditorRequest {
   /** Null for a new dashboard. */
   stored: StoredDashboard | null;
-  /** A new dashboard starts from the proposal for this dataset. */
-  datasetId?: string;
-  /** It starts with this metric of that dataset against its budget instead. */
-  budgetMetric?: string;
-  isPublishRequested?: boolean;
 }
 
 interface WidgetSheetState {
@@ -47,22 +48,25 @@ export function DashboardEditor({
   stored,
   datasetId,
   budgetMetric,
+  addedWidget,
   isPublishRequested = false,
 }: DashboardEditorProps) {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
-  const draft = useDashboardDraft(stored);
+  const draft = useDashboardDraft(stored, addedWidget);
   const { widgets, setWidgets } = draft;
   const datasetIds = [...new Set(widgets.flatMap((widget) => widget.datasetId ?? []))];
   const save = useDraftSave(draft);
   const { discardDialog, releaseGuard } = useDiscardGuard(draft.hasChanges);
-  const [proposal, setProposal] = useState({ datasetId: datasetId ?? null, budgetMetric });
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [menuWidget, setMenuWidget] = useState<DraftWidget | null>(null);
   const [sheet, setSheet] = useState<WidgetSheetState>({ isOpen: false, openCount: 0, widget: null });
   const isMotionReduced = useReducedMotion();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const followUntilMsRef = useRef(0);
+  useEffect(() => {
+    if (addedWidget) followUntilMsRef.current = Date.now() + FOLLOW_DURATION_MS;
+  }, [addedWidget]);
 
   const openSheet = useCallback((widget: DraftWidget | null) => {
     setSheet(({ openCount }) => ({ isOpen: true, openCount: openCount + 1, widget }));
@@ -124,6 +128,7 @@ export function DashboardEditor({
           readOnly={save.isSaving}
           enterKeyHint="done"
         />
+        <DashboardStart key={datasetId} draft={draft} datasetId={datasetId} budgetMetric={budgetMetric} />
         {datasetIds.length > 0 && (
           <DefaultViewField
             datasetIds={datasetIds}
@@ -131,13 +136,7 @@ export function DashboardEditor({
             onChange={draft.setDefaultView}
           />
         )}
-        {widgets.length === 0 ? (
-          <StartOptions
-            draft={draft}
-            {...proposal}
-            onDatasetChange={(id) => setProposal({ datasetId: id, budgetMetric: undefined })}
-          />
-        ) : (
+        {widgets.length > 0 && (
           <SortableWidgets
             widgets={widgets}
             filters={draft.defaultView.filters}

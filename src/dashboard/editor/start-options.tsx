@@ -1,8 +1,8 @@
-import { proposeWidgets } from '../proposals/dashboard-proposal';
 import { useNavigation } from '@react-navigation/native';
+import IconFileImport from '@tabler/icons-react-native/IconFileImport';
 import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import IconWand from '@tabler/icons-react-native/IconWand';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,61 +10,42 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { OptionSheet } from '@/components/ui/option-sheet';
-import { useDatasetProfile } from '@/hooks/use-dataset-profile';
-import { useDatasets } from '@/hooks/use-datasets';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { createDocumentId } from '@/lib/firebase';
+import { useWrite } from '@/hooks/use-write';
+import { pickDataFile } from '@/services/data-files';
+import { usePickedFileStore } from '@/stores/picked-file-store';
 import { radius } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { proposeBudgetWidgets } from '../targets/budget-proposal';
-import type { DraftState } from './use-dashboard-draft';
 import { useDatasetOptions } from './use-dataset-options';
 
 interface StartOptionsProps {
-  draft: DraftState;
-  /** The dataset whose proposal fills the draft as soon as its profile arrives. It is then reset to null. */
-  datasetId: string | null;
-  /** A metric of that dataset. The proposal then holds it against its budget. */
-  budgetMetric?: string;
-  onDatasetChange: (datasetId: string | null) => void;
+  isProposing: boolean;
+  /** Why the proposal for the selected dataset failed. */
+  error: Error | null;
+  onRetry: () => void;
+  onSelectDataset: (datasetId: string) => void;
 }
 
 /** What the editor shows while it has no widgets. */
-export function StartOptions({ draft, datasetId, budgetMetric, onDatasetChange }: StartOptionsProps) {
-  const { t } = useTranslation(['editor', 'metrics']);
+export function StartOptions({ isProposing, error, onRetry, onSelectDataset }: StartOptionsProps) {
+  const { t } = useTranslation(['editor', 'proposals']);
   const styles = useStyles();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
   const datasetOptions = useDatasetOptions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const datasets = useDatasets().data;
-  const dataset = datasets?.find(({ id }) => id === datasetId);
-  const profileRead = useDatasetProfile(datasetId);
-  // The device's copy of a profile may predate the dataset's rows.
-  const profile = profileRead.isFetching ? undefined : profileRead.data;
-
-  const applyProposal = useEffectEvent(() => {
-    if (!dataset || !profile) return;
-    const widgets = budgetMetric
-      ? proposeBudgetWidgets(dataset, budgetMetric, datasets ?? [])
-      : proposeWidgets(profile);
-    // The listener has not delivered the metric's new budget yet.
-    if (!widgets) return;
-    draft.setWidgets(widgets.map((definition) => ({ ...definition, key: createDocumentId() })));
-    draft.suggestTitle(
-      budgetMetric
-        ? t('metrics:budget.dashboardTitle', { metric: budgetMetric })
-        : t('proposalTitle', { dataset: dataset.name }),
-    );
-    onDatasetChange(null);
+  const filePick = useWrite(pickDataFile, {
+    onSuccess: (file) => {
+      if (!file) return;
+      usePickedFileStore.setState({ file });
+      navigation.navigate('DatasetImport', { next: 'editor' });
+    },
   });
-  useEffect(() => applyProposal(), [dataset, profile]);
 
   const hasNoDatasets = datasetOptions?.length === 0;
-  const isProposing = datasetId !== null && !profileRead.error;
   return (
     <View style={styles.frame}>
       <EmptyState
@@ -72,9 +53,7 @@ export function StartOptions({ draft, datasetId, budgetMetric, onDatasetChange }
         title={t('start.title')}
         message={t(hasNoDatasets ? 'noDatasets.message' : 'start.message')}
       >
-        {hasNoDatasets ? (
-          <Button label={t('noDatasets.action')} onPress={() => navigation.navigate('Datasets')} />
-        ) : (
+        {!hasNoDatasets && (
           <Button
             label={t('start.fromDataset')}
             icon={IconWand}
@@ -83,16 +62,29 @@ export function StartOptions({ draft, datasetId, budgetMetric, onDatasetChange }
             onPress={() => setIsPickerOpen(true)}
           />
         )}
+        <Button
+          variant={hasNoDatasets ? 'solid' : 'outline'}
+          label={t('proposals:fromFile')}
+          icon={IconFileImport}
+          isBusy={filePick.isPending}
+          isDisabled={isOffline || isProposing}
+          onPress={filePick.mutate}
+        />
+        {hasNoDatasets && (
+          <Button
+            variant="outline"
+            label={t('noDatasets.action')}
+            onPress={() => navigation.navigate('Datasets')}
+          />
+        )}
       </EmptyState>
-      {datasetId !== null && profileRead.error && (
-        <ErrorState isCompact title={getErrorMessage(profileRead.error)} onRetry={profileRead.retry} />
-      )}
+      {error && <ErrorState isCompact title={getErrorMessage(error)} onRetry={onRetry} />}
       <OptionSheet
         isOpen={isPickerOpen}
         title={t('start.fromDataset')}
         options={datasetOptions ?? []}
         value={null}
-        onChange={onDatasetChange}
+        onChange={onSelectDataset}
         onClose={() => setIsPickerOpen(false)}
       />
     </View>

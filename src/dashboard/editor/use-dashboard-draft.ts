@@ -3,6 +3,7 @@ import {
   dashboardDraftSchema,
   type StoredDashboard,
 } from '@core/dashboards/dashboard-writes';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -10,16 +11,20 @@ import { useForm, useWatch } from 'react-hook-form';
 import { createDocumentId } from '@/lib/firebase';
 import { releaseStagedImages } from '@/services/images';
 
-import { createDraft, hasEqualContent } from './draft';
+import { createDraft, hasEqualContent, upsertWidget } from './draft';
 
 const titleResolver = zodResolver(dashboardDraftSchema.pick({ title: true }));
 
 /** The editor's working copy, and the stored revision on which it is based. `initial` is null for a new dashboard. */
-export function useDashboardDraft(initial: StoredDashboard | null) {
+export function useDashboardDraft(initial: StoredDashboard | null, addedWidget?: WidgetDefinition) {
   const [dashboardId] = useState(() => initial?.dashboard.id ?? createDocumentId());
   const [stored, setStored] = useState(initial);
   const savedDraft = useMemo(() => createDraft(stored), [stored]);
-  const [widgets, setWidgets] = useState(savedDraft.widgets);
+  const [widgets, setWidgets] = useState(() =>
+    addedWidget
+      ? upsertWidget(savedDraft.widgets, { ...addedWidget, key: createDocumentId() })
+      : savedDraft.widgets,
+  );
   const [defaultView, setDefaultView] = useState(savedDraft.defaultView);
   const [editedViewerFields, setViewerFields] = useState(savedDraft.viewerFields);
   // Publishing stores a list for each dataset whose list the author did not edit.

@@ -11,10 +11,10 @@ import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Text } from '@/components/ui/text';
+import { describeMeasure } from '@/i18n/measure-description';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
-import { getMeasureLabel } from '../measure-label';
 import { FieldChips } from './field-chips';
 import type { DatasetAccess } from './use-viewer-access';
 import { summarizeViewerAccess } from './viewer-summary';
@@ -43,7 +43,7 @@ export function ViewerFields({ access, onChange }: ViewerFieldsProps) {
   const phrases = summarizeViewerAccess(
     { fields, openFields, widgets, mainDateName: getMainDateField(dataset)?.name },
     t,
-    (widget) => getMeasureLabel(widget, translateChart),
+    (measure) => describeMeasure(measure, translateChart),
   );
 
   return (

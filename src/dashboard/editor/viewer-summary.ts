@@ -3,15 +3,10 @@ import type { TFunction } from 'i18next';
 
 import { listShownFields } from '@core/dashboards/viewer-fields';
 import type { DatasetField } from '@core/datasets/fields';
-import {
-  getComparison,
-  hasDimension,
-  showsMeasure,
-  showsRows,
-  type WidgetDefinition,
-} from '@core/widgets/widgets';
-
-import { isRowCount } from '../measure-label';
+import { isPlainMeasure, type Measure } from '@core/metrics/measures';
+import { isChangeCalculation } from '@core/queries/crosstab';
+import { listWidgetMeasures } from '@core/widgets/widget-measures';
+import { getComparison, hasDimension, showsRows, type WidgetDefinition } from '@core/widgets/widgets';
 
 interface ViewerAccess {
   fields: readonly DatasetField[];
@@ -25,7 +20,7 @@ interface ViewerAccess {
 export function summarizeViewerAccess(
   { fields, openFields, mainDateName, widgets }: ViewerAccess,
   t: TFunction<'editor'>,
-  getMeasureName: (widget: WidgetDefinition) => string,
+  getMeasureName: (measure: Measure) => string,
 ): string[] {
   // Hermes has no Intl.ListFormat.
   function formatList(items: readonly string[]): string {
@@ -35,10 +30,14 @@ export function summarizeViewerAccess(
   }
   const formatFields = (items: readonly DatasetField[]) => formatList(items.map(({ name }) => name));
 
-  const widgetsByDimensions = group(widgets.filter(showsMeasure), (widget) => {
+  const aggregatingWidgets = widgets.filter((widget) => listWidgetMeasures(widget).length > 0);
+  const widgetsByDimensions = group(aggregatingWidgets, (widget) => {
     const shownFields = listShownFields(widget, fields);
     // A sparkline or a comparison shows periods even if their date field is closed.
-    const showsPeriods = !hasDimension(widget) || getComparison(widget) !== 'none';
+    const hasChangeColumn = listWidgetMeasures(widget).some(({ calculations = [] }) =>
+      calculations.some(isChangeCalculation),
+    );
+    const showsPeriods = !hasDimension(widget) || getComparison(widget) !== 'none' || hasChangeColumn;
     const dateName = showsPeriods ? (widget.options.dateField ?? mainDateName) : undefined;
     return formatFields(
       fields.filter(
@@ -48,7 +47,13 @@ export function summarizeViewerAccess(
   });
   const phrases = Array.from(widgetsByDimensions, ([dimensions, charts]) => {
     const measures = formatList(
-      charts.map((chart) => (isRowCount(chart) ? t('publishSheet.rowCount') : getMeasureName(chart))),
+      charts
+        .flatMap(listWidgetMeasures)
+        .map(({ measure }) =>
+          isPlainMeasure(measure) && measure.field === null
+            ? t('publishSheet.rowCount')
+            : getMeasureName(measure),
+        ),
     );
     return dimensions
       ? t('publishSheet.measuresBy', { measures, dimensions })

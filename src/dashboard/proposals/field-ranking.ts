@@ -1,3 +1,4 @@
+import { hasCodeValues } from '@core/datasets/code-fields';
 import {
   type FieldRole,
   getFieldRole,
@@ -6,6 +7,8 @@ import {
   isNamedLikeHeadlineMeasure,
 } from '@core/datasets/field-roles';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
+
+import { findRevenueField } from './field-meanings';
 
 /** A bar chart reads best with about this many bars. */
 const IDEAL_GROUP_COUNT = 6;
@@ -44,16 +47,24 @@ function scoreCategory(field: FieldProfile): number {
   return -distance - (isNamedLikeIdentifier(field) ? 2 : 0);
 }
 
+/** A number called "Store" holds the store's number. */
+function getRankedRole(field: FieldProfile): FieldRole {
+  const role = getFieldRole(field);
+  if (role !== 'nonAdditive' || !hasCodeValues(field)) return role;
+  return getFieldRole({ ...field, type: 'text' });
+}
+
 export function rankFields(fields: readonly FieldProfile[]): RankedFields {
   const selectFields = (minDistinctCount: number, ...roles: FieldRole[]) =>
     fields.filter(
       (field) =>
-        !field.isHidden && field.distinctCount >= minDistinctCount && roles.includes(getFieldRole(field)),
+        !field.isHidden && field.distinctCount >= minDistinctCount && roles.includes(getRankedRole(field)),
     );
+  const revenueField = findRevenueField(fields);
   return {
     measures: sortByScore(
       selectFields(1, 'additive', 'nonAdditive').filter(({ isLookedUp }) => !isLookedUp),
-      scoreMeasure,
+      (field) => scoreMeasure(field) + Number(field === revenueField),
     ),
     timeAxes: sortByScore(selectFields(2, 'date', 'calendarPart'), scoreTimeAxis),
     categories: sortByScore(selectFields(2, 'category'), scoreCategory),

@@ -13,7 +13,7 @@ import {
 export type DatasetProfile = Pick<ProfileResult, 'datasetId' | 'fields'>;
 
 /** More bars than this do not fit a phone's screen. */
-const MAX_DEFAULT_BAR_COUNT = 12;
+export const MAX_DEFAULT_BAR_COUNT = 12;
 const DEFAULT_TOP_COUNT = 10;
 
 export function getDefaultAggregation(measure: FieldProfile | undefined): WidgetDefinition['aggregation'] {

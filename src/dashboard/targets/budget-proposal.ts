@@ -7,7 +7,7 @@ import { listMatchedFields } from '@/components/metrics/budget-match';
 
 const MAX_BREAKDOWN_COUNT = 2;
 
-/** A metric against its budget: in total, by month, and by the fields that the budget has. Null without a budget. */
+/** A metric against its budget: in total, by month, by the budget's fields, and by both. Null without a budget. */
 export function proposeBudgetWidgets(
   actuals: Dataset,
   metric: string,
@@ -26,5 +26,19 @@ export function proposeBudgetWidgets(
       ? [{ ...base, type: 'bar', dimension: date.name, options: { ...base.options, grain: 'month' } }]
       : []),
     ...categories.map(({ name }) => ({ ...base, type: 'bar', dimension: name })),
+    ...(date && categories[0]
+      ? [
+          {
+            ...base,
+            type: 'pivot',
+            dimension: categories[0].name,
+            options: {
+              measures: [{ measure: { metric }, calculations: ['variance'] }],
+              columnDimension: { field: date.name, grain: 'month' },
+              isShaded: true,
+            },
+          },
+        ]
+      : []),
   ].map((definition) => widgetDefinitionSchema.parse(definition));
 }

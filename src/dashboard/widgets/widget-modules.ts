@@ -4,6 +4,8 @@ import { BAR_MODULE } from './bar/bar-module';
 import { IMAGE_MODULE } from './image/image-module';
 import { KPI_MODULE } from './kpi/kpi-module';
 import { LINE_MODULE } from './line/line-module';
+import { PIVOT_MODULE } from './pivot/pivot-module';
+import { SUMMARY_MODULE } from './summary/summary-module';
 import { TABLE_MODULE } from './table/table-module';
 import type { QueryWidgetModule, WidgetModule } from './widget-module';
 
@@ -12,6 +14,8 @@ export const WIDGET_MODULES: Record<WidgetType, WidgetModule> = {
   line: LINE_MODULE,
   bar: BAR_MODULE,
   kpi: KPI_MODULE,
+  summary: SUMMARY_MODULE,
+  pivot: PIVOT_MODULE,
   table: TABLE_MODULE,
   image: IMAGE_MODULE,
 };

@@ -5,8 +5,10 @@ import { access } from './de/access';
 import { analysis } from './de/analysis';
 import { charts } from './de/charts';
 import { common } from './de/common';
+import { crosstabs } from './de/crosstabs';
 import { datasets } from './de/datasets';
 import { editor } from './de/editor';
+import { explore } from './de/explore';
 import { fields } from './de/fields';
 import { filters } from './de/filters';
 import { formulas } from './de/formulas';
@@ -16,6 +18,7 @@ import { loads } from './de/loads';
 import { metrics } from './de/metrics';
 import { period } from './de/period';
 import { portal } from './de/portal';
+import { proposals } from './de/proposals';
 import { settings } from './de/settings';
 import { sharing } from './de/sharing';
 import { sheet } from './de/sheet';
@@ -28,6 +31,7 @@ export const de = {
   captions,
   charts,
   common,
+  crosstabs,
   datasets,
   editor,
   fields,
@@ -38,7 +42,9 @@ export const de = {
   loads,
   metrics,
   period,
+  explore,
   portal,
+  proposals,
   settings,
   sharing,
   sheet,

@@ -5,8 +5,10 @@ import { access } from './en/access';
 import { analysis } from './en/analysis';
 import { charts } from './en/charts';
 import { common } from './en/common';
+import { crosstabs } from './en/crosstabs';
 import { datasets } from './en/datasets';
 import { editor } from './en/editor';
+import { explore } from './en/explore';
 import { fields } from './en/fields';
 import { filters } from './en/filters';
 import { formulas } from './en/formulas';
@@ -16,6 +18,7 @@ import { loads } from './en/loads';
 import { metrics } from './en/metrics';
 import { period } from './en/period';
 import { portal } from './en/portal';
+import { proposals } from './en/proposals';
 import { settings } from './en/settings';
 import { sharing } from './en/sharing';
 import { sheet } from './en/sheet';
@@ -28,6 +31,7 @@ export const en = {
   captions,
   charts,
   common,
+  crosstabs,
   datasets,
   editor,
   fields,
@@ -38,7 +42,9 @@ export const en = {
   loads,
   metrics,
   period,
+  explore,
   portal,
+  proposals,
   settings,
   sharing,
   sheet,

@@ -5,8 +5,10 @@ import { access } from './es/access';
 import { analysis } from './es/analysis';
 import { charts } from './es/charts';
 import { common } from './es/common';
+import { crosstabs } from './es/crosstabs';
 import { datasets } from './es/datasets';
 import { editor } from './es/editor';
+import { explore } from './es/explore';
 import { fields } from './es/fields';
 import { filters } from './es/filters';
 import { formulas } from './es/formulas';
@@ -16,6 +18,7 @@ import { loads } from './es/loads';
 import { metrics } from './es/metrics';
 import { period } from './es/period';
 import { portal } from './es/portal';
+import { proposals } from './es/proposals';
 import { settings } from './es/settings';
 import { sharing } from './es/sharing';
 import { sheet } from './es/sheet';
@@ -28,6 +31,7 @@ export const es = {
   captions,
   charts,
   common,
+  crosstabs,
   datasets,
   editor,
   fields,
@@ -38,7 +42,9 @@ export const es = {
   loads,
   metrics,
   period,
+  explore,
   portal,
+  proposals,
   settings,
   sharing,
   sheet,

@@ -56,7 +56,16 @@ test.each([
   ['viewer', ['Portal', 'Workspace', 'Switch workspace', 'Settings']],
   [
     'analyst',
-    ['Portal', 'Dashboards', 'Datasets', 'Create dashboard', 'Workspace', 'Switch workspace', 'Settings'],
+    [
+      'Portal',
+      'Dashboards',
+      'Datasets',
+      'Explore',
+      'Create dashboard',
+      'Workspace',
+      'Switch workspace',
+      'Settings',
+    ],
   ],
   [
     'admin',
@@ -64,6 +73,7 @@ test.each([
       'Portal',
       'Dashboards',
       'Datasets',
+      'Explore',
       'Create dashboard',
       'Members',
       'Workspace',

@@ -1,5 +1,6 @@
 // Random requests of every kind. The property test replaces each `$name` by the id of what it has created.
 import { createPeriodFilter } from '@core/queries/period-filters';
+import { CALCULATIONS } from '@core/queries/crosstab';
 import { anyMetric } from '@test/engine/metrics/metric-arbitraries';
 import {
   createWidgetArbitrary,
@@ -59,11 +60,18 @@ const chartOptions = {
   window: constantFrom(undefined, undefined, { unit: 'month', count: 3 }),
 };
 
+const crosstabOptions = {
+  measures: constant([{ measure: { metric: 'Total' }, calculations: [...CALCULATIONS] }]),
+  innerDimension: optional(record({ field: anyField })),
+};
+
 /** By type: the arbitraries of a widget's properties, and of its options. The dashboard has one of each. */
 export const WIDGETS = {
   kpi: [{}, chartOptions],
   line: [{ dimension: constant('day') }, chartOptions],
   bar: [{ dimension: anyField }, chartOptions],
+  summary: [{ dimension: anyField }, crosstabOptions],
+  pivot: [{ dimension: anyField }, { ...crosstabOptions, columnDimension: record({ field: anyField }) }],
   table: [{ dimension: fieldNames }, { rowSort }],
 };
 

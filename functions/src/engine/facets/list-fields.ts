@@ -37,7 +37,13 @@ function toFieldKeys(names: readonly (string | null | undefined)[]): Set<string>
 function getChartedFieldNames({ mainDate, widgets }: FacetDataset) {
   return [
     mainDate?.name,
-    ...widgets.flatMap(({ dimension, options }) => [dimension, options.splitBy, options.dateField]),
+    ...widgets.flatMap(({ dimension, options }) => [
+      dimension,
+      options.splitBy,
+      options.innerDimension?.field,
+      options.columnDimension?.field,
+      options.dateField,
+    ]),
   ];
 }
 

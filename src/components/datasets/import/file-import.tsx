@@ -19,12 +19,21 @@ interface FileImportProps extends LoadModeState {
   upload: FileUpload;
   /** Undefined when the file becomes a new dataset. */
   dataset: Dataset | undefined;
+  /** The editor that opened the import gets the new dataset. Otherwise the dataset's screen opens. */
+  returnsToEditor?: boolean;
   onChangeFile: () => void;
   onCancelled: () => void;
 }
 
 /** Takes one picked file through upload, review and commit. */
-export function FileImport({ upload, dataset, onChangeFile, onCancelled, ...modeState }: FileImportProps) {
+export function FileImport({
+  upload,
+  dataset,
+  returnsToEditor,
+  onChangeFile,
+  onCancelled,
+  ...modeState
+}: FileImportProps) {
   const { t } = useTranslation(['imports', 'common']);
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
@@ -34,9 +43,12 @@ export function FileImport({ upload, dataset, onChangeFile, onCancelled, ...mode
 
   function openDataset(datasetId: string) {
     releaseGuard();
-    navigation.dispatch(
-      dataset ? StackActions.popTo('Dataset', { datasetId }) : StackActions.replace('Dataset', { datasetId }),
-    );
+    if (returnsToEditor)
+      navigation.dispatch(
+        StackActions.popTo('Editor', { datasetId, budgetMetric: undefined }, { merge: true }),
+      );
+    else if (dataset) navigation.dispatch(StackActions.popTo('Dataset', { datasetId }));
+    else navigation.dispatch(StackActions.replace('Dataset', { datasetId }));
   }
 
   function renderStep() {

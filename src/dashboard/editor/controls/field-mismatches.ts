@@ -1,33 +1,50 @@
 import { type BaseType, type Field, findField, getBaseType } from '@core/datasets/fields';
+import { isPlainMeasure } from '@core/metrics/measures';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import { listColumnNames } from '@core/widgets/types/table';
-import {
-  hasDimension,
-  mergeOptions,
-  showsMeasure,
-  showsRows,
-  type WidgetDefinition,
-} from '@core/widgets/widgets';
+import { listWidgetMeasures } from '@core/widgets/widget-measures';
+import { hasDimension, mergeOptions, showsRows, type WidgetDefinition } from '@core/widgets/widgets';
 
 /** One use of a field by a definition. */
 export interface FieldReference {
-  role: 'dimension' | 'measure' | 'denominator' | 'splitBy' | 'dateField' | 'column' | 'rowSort' | 'filter';
+  role:
+    | 'dimension'
+    | 'measure'
+    | 'denominator'
+    | 'splitBy'
+    | 'innerDimension'
+    | 'columnDimension'
+    | 'dateField'
+    | 'column'
+    | 'rowSort'
+    | 'filter';
   name: string;
   /** Undefined if any type will do. */
   type?: BaseType;
 }
 
 function listFieldReferences(definition: WidgetDefinition): FieldReference[] {
-  const { dimension, measure, aggregation, localFilters, options } = definition;
+  const { dimension, localFilters, options } = definition;
   const references: FieldReference[] = [];
   const addReference = (role: FieldReference['role'], name: string | null | undefined, type?: BaseType) => {
-    if (name) references.push({ role, name, type });
+    const isListed = references.some((other) => other.role === role && other.name === name);
+    if (name && !isListed) references.push({ role, name, type });
   };
 
-  const isCount = AGGREGATION_TRAITS[aggregation].precision === 'integer';
   if (hasDimension(definition)) addReference('dimension', dimension);
-  if (showsMeasure(definition)) addReference('measure', measure, isCount ? undefined : 'number');
-  if (aggregation === 'ratio') addReference('denominator', options.denominator, 'number');
+  const plainMeasures = listWidgetMeasures(definition)
+    .map(({ measure }) => measure)
+    .filter(isPlainMeasure);
+  for (const { field, aggregation, denominator } of plainMeasures) {
+    addReference(
+      'measure',
+      field,
+      AGGREGATION_TRAITS[aggregation].precision === 'integer' ? undefined : 'number',
+    );
+    if (aggregation === 'ratio') addReference('denominator', denominator, 'number');
+  }
+  addReference('innerDimension', options.innerDimension?.field);
+  addReference('columnDimension', options.columnDimension?.field);
   addReference('splitBy', options.splitBy);
   addReference('dateField', options.dateField, 'date');
   for (const name of showsRows(definition) ? listColumnNames(definition) : []) addReference('column', name);
@@ -54,10 +71,12 @@ export function removeReference(
 ): WidgetDefinition | null {
   switch (role) {
     case 'dimension':
+    case 'columnDimension':
     case 'measure':
     case 'denominator':
       return null;
     case 'splitBy':
+    case 'innerDimension':
     case 'dateField':
     case 'rowSort':
       return mergeOptions(definition, { [role]: undefined });

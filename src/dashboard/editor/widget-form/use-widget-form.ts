@@ -2,6 +2,8 @@ import { useMemo, useState } from 'react';
 
 import type { Dataset } from '@core/datasets/datasets';
 import { findField } from '@core/datasets/fields';
+import { isPlainMeasure } from '@core/metrics/measures';
+import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import { hasQuery, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import { useDatasetProfile } from '@/hooks/use-dataset-profile';
@@ -56,10 +58,13 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
   function canSubmit(): boolean {
     if (!definition || !widgetModule.form.isComplete(definition)) return false;
     if (widgetModule.kind === 'static') return true;
-    const { metric } = definition.options;
-    if (metric && !findField(datasets.find(({ id }) => id === datasetId)?.metrics ?? [], metric))
-      return false;
-    return profile !== undefined && listFieldMismatches(definition, profile.fields).length === 0;
+    const metrics = datasets.find(({ id }) => id === datasetId)?.metrics ?? [];
+    const hasMetrics = listWidgetMeasures(definition).every(
+      ({ measure }) => isPlainMeasure(measure) || findField(metrics, measure.metric),
+    );
+    return (
+      hasMetrics && profile !== undefined && listFieldMismatches(definition, profile.fields).length === 0
+    );
   }
 
   const isEdited = [editedQuery, editedStatic].some((edited) => edited !== null && edited !== initial);

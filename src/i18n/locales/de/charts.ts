@@ -15,6 +15,16 @@ export const charts = {
       description: 'Eine Zahl und ihre Veränderung',
       options: 'Median, Verhältnis, Format, Ziel, Vergleich',
     },
+    summary: {
+      name: 'Summentabelle',
+      description: 'Messgrößen nach Gruppe, mit Summen und Veränderungen',
+      options: 'Sortierung',
+    },
+    pivot: {
+      name: 'Pivot',
+      description: 'Zeilen und Spalten, mit beiden Summen',
+      options: 'Sortierung und Einfärbung',
+    },
     table: {
       name: 'Tabelle',
       description: 'Zeilen mit Spalten Ihrer Wahl',

@@ -63,6 +63,8 @@ export const editor = {
       measure: 'Kennzahl: {{name}}',
       denominator: 'Geteilt durch: {{name}}',
       splitBy: 'Aufgeteilt nach: {{name}}',
+      innerDimension: 'Dann nach: {{name}}',
+      columnDimension: 'Spalten: {{name}}',
       dateField: 'Datumsfeld: {{name}}',
       column: 'Spalte: {{name}}',
       rowSort: 'Sortiert nach: {{name}}',

@@ -16,6 +16,7 @@ export const shell = {
       Portal: 'Portal',
       Dashboards: 'Dashboards',
       Datasets: 'Datensätze',
+      Explore: 'Erkunden',
       Editor: 'Dashboard erstellen',
       Members: 'Mitglieder',
       WorkspaceSettings: 'Arbeitsbereich',

@@ -15,6 +15,16 @@ export const charts = {
       description: 'One number and its change',
       options: 'Median, ratio, format, target, comparison',
     },
+    summary: {
+      name: 'Summary table',
+      description: 'Measures by group, with totals and changes',
+      options: 'Row order',
+    },
+    pivot: {
+      name: 'Pivot',
+      description: 'Rows by columns, with both totals',
+      options: 'Row order and shading',
+    },
     table: {
       name: 'Table',
       description: 'Rows with the columns you choose',

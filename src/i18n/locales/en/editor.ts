@@ -61,6 +61,8 @@ export const editor = {
       measure: 'Measure: {{name}}',
       denominator: 'Divided by: {{name}}',
       splitBy: 'Split by: {{name}}',
+      innerDimension: 'Then by: {{name}}',
+      columnDimension: 'Columns: {{name}}',
       dateField: 'Date field: {{name}}',
       column: 'Column: {{name}}',
       rowSort: 'Sorted by: {{name}}',

@@ -16,6 +16,7 @@ export const shell = {
       Portal: 'Portal',
       Dashboards: 'Dashboards',
       Datasets: 'Datasets',
+      Explore: 'Explore',
       Editor: 'Create dashboard',
       Members: 'Members',
       WorkspaceSettings: 'Workspace',

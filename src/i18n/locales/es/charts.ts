@@ -15,6 +15,16 @@ export const charts = {
       description: 'Una cifra y su variación',
       options: 'Mediana, razón, formato, objetivo, comparación',
     },
+    summary: {
+      name: 'Tabla resumen',
+      description: 'Medidas por grupo, con totales y variaciones',
+      options: 'Orden de las filas',
+    },
+    pivot: {
+      name: 'Tabla dinámica',
+      description: 'Filas por columnas, con ambos totales',
+      options: 'Orden de las filas y sombreado',
+    },
     table: {
       name: 'Tabla',
       description: 'Filas con las columnas que elijas',

@@ -63,6 +63,8 @@ export const editor = {
       measure: 'Medida: {{name}}',
       denominator: 'Dividido por: {{name}}',
       splitBy: 'Separado por: {{name}}',
+      innerDimension: 'Luego por: {{name}}',
+      columnDimension: 'Columnas: {{name}}',
       dateField: 'Campo de fecha: {{name}}',
       column: 'Columna: {{name}}',
       rowSort: 'Ordenado por: {{name}}',

@@ -16,6 +16,7 @@ export const shell = {
       Portal: 'Portal',
       Dashboards: 'Paneles',
       Datasets: 'Conjuntos de datos',
+      Explore: 'Explorar',
       Editor: 'Crear panel',
       Members: 'Miembros',
       WorkspaceSettings: 'Espacio de trabajo',

@@ -1,0 +1,141 @@
+import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CrosstabRow } from '@core/queries/crosstab';
+
+import { ChartText } from '@/components/ui/chart-text';
+import { spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
+
+import { DrillTarget } from '../../charts/drill-target';
+import { DetailsPopover } from '../../details/details-popover';
+import { describeCell, getCellName } from '../cell-details';
+import type { Block, CrosstabPresenter } from '../crosstab-presenter';
+import type { Shader } from '../shading';
+import type { CellActions } from '../use-cell-actions';
+import type { RowLine } from '../use-table-lines';
+import { CELL_PADDING, type GridLayout, LABEL_INDENT } from './grid-layout';
+
+export interface CellProps {
+  presenter: CrosstabPresenter;
+  layout: GridLayout;
+  actions: CellActions;
+  line: RowLine;
+}
+
+interface CellTooltipProps extends Pick<CellProps, 'presenter' | 'actions'> {
+  row: CrosstabRow;
+  block: Block;
+  onClose: () => void;
+}
+
+function CellTooltip({ presenter, actions, row, block, onClose }: CellTooltipProps) {
+  return (
+    <DetailsPopover
+      details={describeCell(presenter, row, block, actions.listActions(row, block))}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The total, and a subtotal while its inner groups are shown. */
+function getWeight({ row, disclosure }: RowLine) {
+  return row.labels.length === 0 || disclosure?.isExpanded ? 'semibold' : undefined;
+}
+
+/** Expands an outer group, or else opens the row's tooltip. */
+export const LabelCell = memo(function LabelCell({ layout, line, ...props }: CellProps) {
+  const { presenter, actions } = props;
+  const { row, disclosure } = line;
+  const { colors } = useTheme();
+  const [isSelected, setIsSelected] = useState(false);
+  const block = presenter.blocks.at(-1)!;
+  const Chevron = disclosure?.isExpanded ? IconChevronDown : IconChevronRight;
+  const isIndented = !disclosure && row.labels.length > 0 && presenter.result.dimensions.length > 1;
+
+  return (
+    <View role="rowheader" style={[styles.cell, { width: layout.labelWidth }]}>
+      <DrillTarget
+        aria-label={presenter.listRowNames(row).join(', ')}
+        aria-expanded={disclosure?.isExpanded}
+        feedback="highlight"
+        onPress={disclosure?.onToggle ?? (() => setIsSelected(true))}
+        onLongPress={actions.getDrill(row, block)}
+        style={[styles.target, styles.label, isIndented && styles.indented]}
+      >
+        {disclosure && <Chevron size={LABEL_INDENT} color={colors.mutedText} style={styles.chevron} />}
+        <ChartText
+          variant="small"
+          weight={getWeight(line)}
+          tone={row.labels.at(-1) === null ? 'muted' : 'default'}
+          numberOfLines={2}
+          style={styles.labelText}
+        >
+          {presenter.listRowNames(row, 'short').at(-1)}
+        </ChartText>
+      </DrillTarget>
+      {isSelected && <CellTooltip {...props} row={row} block={block} onClose={() => setIsSelected(false)} />}
+    </View>
+  );
+});
+
+/** The numbers of one row under one block, which share a tooltip. */
+export const BlockCell = memo(function BlockCell({
+  layout,
+  line,
+  block,
+  shader,
+  ...props
+}: CellProps & { block: Block; shader?: Shader }) {
+  const { presenter, actions } = props;
+  const { row } = line;
+  const [isSelected, setIsSelected] = useState(false);
+  const cellName = getCellName(presenter, row, block);
+  const onDrill = actions.getDrill(row, block);
+  const backgroundColor = shader?.(row, block);
+
+  return (
+    <View style={[styles.cell, { backgroundColor }]}>
+      {presenter.columns.map(({ index, name, formatCell }) => {
+        const { text, tone } = formatCell(block.getCell(row), layout.isExact);
+        return (
+          <View key={index} role="cell" style={[styles.cell, { width: layout.columnWidths[index] }]}>
+            <DrillTarget
+              aria-label={`${cellName}: ${name} ${text}`}
+              feedback="highlight"
+              onPress={() => setIsSelected(true)}
+              onLongPress={onDrill}
+              style={styles.target}
+            >
+              <ChartText
+                variant="small"
+                weight={getWeight(line)}
+                // Green or red text would lack contrast on a tint.
+                tone={backgroundColor ? 'default' : tone}
+                align="right"
+                isTabular
+                numberOfLines={1}
+                style={styles.number}
+              >
+                {text}
+              </ChartText>
+            </DrillTarget>
+          </View>
+        );
+      })}
+      {isSelected && <CellTooltip {...props} row={row} block={block} onClose={() => setIsSelected(false)} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flexDirection: 'row' },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
+  label: { paddingLeft: CELL_PADDING, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  indented: { paddingLeft: CELL_PADDING + LABEL_INDENT },
+  chevron: { marginLeft: -spacing.xs, marginRight: spacing.xs },
+  labelText: { flex: 1 },
+  number: { flex: 1, paddingRight: CELL_PADDING },
+});

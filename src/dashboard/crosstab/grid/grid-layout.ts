@@ -1,0 +1,147 @@
+import { cumsum, range, sum } from 'd3-array';
+
+import type { CrosstabRow } from '@core/queries/crosstab';
+
+import { spacing, typography } from '@/theme/tokens';
+import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
+
+import type { ColumnPresenter } from '../column-presenter';
+import type { CrosstabPresenter } from '../crosstab-presenter';
+
+export const CELL_PADDING = spacing.md;
+/** The space before a label for its disclosure arrow, and the indent of an inner group. */
+export const LABEL_INDENT = 16;
+const SORT_ICON_WIDTH = 16;
+const MIN_COLUMN_WIDTH = 52;
+const MAX_TITLE_WIDTH = 130;
+const LABEL_LIMITS = { minWidth: 92, maxFraction: 0.42 };
+/** Labels are cut shorter if that brings this many columns into view. */
+const MIN_VISIBLE_COLUMN_COUNT = 3;
+/** Formatting is slow on Hermes, so a large pivot is measured on about this many cells of each column. */
+const MEASURED_CELL_COUNT = 150;
+
+export interface GridLayout {
+  tableWidth: number;
+  labelWidth: number;
+  /** Of one block's columns. All blocks are alike. */
+  columnWidths: number[];
+  blockWidth: number;
+  isScrollable: boolean;
+  /** The latest periods and the total are in view first. */
+  startsAtEnd: boolean;
+  /** Numbers are written in full. */
+  isExact: boolean;
+}
+
+interface LayoutOptions {
+  tableWidth: number;
+  fontScale: number;
+  isExact: boolean;
+}
+
+/** A column's own title suffices if it is plain which metric it belongs to. */
+export function getColumnHeading({ columns, result }: CrosstabPresenter, column: ColumnPresenter): string {
+  const siblings = columns.filter(({ metricIndex }) => metricIndex === column.metricIndex);
+  const isOnlyCompared = columns.every((other) => other.calculation === 'value' || siblings.includes(other));
+  return result.metrics.length === 1 || (isOnlyCompared && siblings[0]?.calculation === 'value')
+    ? column.title
+    : column.name;
+}
+
+/** The narrowest width at which `text` takes two lines at most. */
+function estimateWrappedWidth(text: string, fontSize: number): number {
+  const words = text.split(' ');
+  return Math.min(
+    ...range(words.length).map((index) =>
+      estimateMaxTextWidth([words.slice(0, index).join(' '), words.slice(index).join(' ')], fontSize),
+    ),
+  );
+}
+
+/** For each column, its width with the heading on two lines and on one. */
+function measureColumns(
+  presenter: CrosstabPresenter,
+  rows: readonly CrosstabRow[],
+  { fontScale, isExact }: LayoutOptions,
+) {
+  const { result, blocks, columns } = presenter;
+  const cells = rows.flatMap((row) => blocks.map(({ getCell }) => getCell(row)));
+  const stride = Math.ceil(cells.length / MEASURED_CELL_COUNT);
+  const measuredCells = [result.total, ...cells.filter((_cell, index) => index % stride === 0)];
+  const headingSize = typography.caption.fontSize * fontScale;
+  const blockNameWidth = Math.max(
+    ...blocks.map(({ shortName }) =>
+      result.pivot?.dimension.grain
+        ? estimateTextWidth(shortName, headingSize)
+        : estimateWrappedWidth(shortName, headingSize),
+    ),
+  );
+
+  return columns.map((column) => {
+    const texts = measuredCells.map((cell) => column.formatCell(cell, isExact).text);
+    const textWidth = estimateMaxTextWidth(texts, typography.small.fontSize * fontScale) + spacing.xs;
+    const heading = result.pivot && columns.length === 1 ? '' : getColumnHeading(presenter, column);
+    const getWidth = (headingWidth: number) => {
+      const titleWidth = Math.max(headingWidth + SORT_ICON_WIDTH, blockNameWidth / columns.length);
+      return Math.max(
+        MIN_COLUMN_WIDTH,
+        CELL_PADDING + Math.max(textWidth, Math.min(titleWidth, MAX_TITLE_WIDTH)),
+      );
+    };
+    return {
+      wrapped: getWidth(estimateWrappedWidth(heading, headingSize)),
+      unwrapped: getWidth(estimateTextWidth(heading, headingSize)),
+    };
+  });
+}
+
+function measureLabels(
+  { result, listRowNames }: CrosstabPresenter,
+  rows: readonly CrosstabRow[],
+  fontScale: number,
+): number {
+  const fontSize = typography.small.fontSize * fontScale;
+  const labels = [...rows, result.total].map((row) => listRowNames(row, 'short').at(-1) ?? '');
+  const labelWidth =
+    estimateMaxTextWidth(labels, fontSize) + (result.dimensions.length > 1 ? LABEL_INDENT : 0);
+  const headingWidth = estimateWrappedWidth(result.dimensions[0]?.name ?? '', fontSize) + SORT_ICON_WIDTH;
+  return Math.max(labelWidth, headingWidth) + CELL_PADDING + spacing.sm;
+}
+
+/** Widths at which the columns in view are whole: a number that is cut off would read as another number. */
+export function layOutGrid(
+  presenter: CrosstabPresenter,
+  rows: readonly CrosstabRow[],
+  options: LayoutOptions,
+): GridLayout {
+  const { tableWidth, fontScale, isExact } = options;
+  const { blocks, result } = presenter;
+  const fullLabelWidth = measureLabels(presenter, rows, fontScale);
+  const usualLabelWidth = Math.min(fullLabelWidth, LABEL_LIMITS.maxFraction * tableWidth);
+  const measured = measureColumns(presenter, rows, options);
+  const fitsUnwrapped =
+    usualLabelWidth + blocks.length * sum(measured, ({ unwrapped }) => unwrapped) <= tableWidth;
+  const widths = measured.map(({ wrapped, unwrapped }) => (fitsUnwrapped ? unwrapped : wrapped));
+
+  const startsAtEnd = result.pivot?.dimension.grain !== undefined;
+  const allWidths = blocks.flatMap(() => widths);
+  const ends = [...cumsum(startsAtEnd ? allWidths.reverse() : allWidths)];
+  const countFitting = (labelWidth: number) => ends.filter((end) => labelWidth + end <= tableWidth).length;
+  const tightCount = countFitting(Math.min(fullLabelWidth, LABEL_LIMITS.minWidth));
+  const isScrollable = tightCount < ends.length;
+  const visibleCount = isScrollable
+    ? Math.max(1, countFitting(usualLabelWidth), Math.min(tightCount, MIN_VISIBLE_COLUMN_COUNT))
+    : ends.length;
+  const visibleWidth = ends[visibleCount - 1]!;
+  const labelWidth = Math.max(MIN_COLUMN_WIDTH, Math.min(fullLabelWidth, tableWidth - visibleWidth));
+  const columnWidths = widths.map((width) => width * Math.max(1, (tableWidth - labelWidth) / visibleWidth));
+  return {
+    tableWidth,
+    labelWidth,
+    columnWidths,
+    blockWidth: sum(columnWidths),
+    isScrollable,
+    startsAtEnd,
+    isExact,
+  };
+}

@@ -1,0 +1,51 @@
+// What a field stands for in a business, as far as its name tells, in English, German and Spanish.
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
+import { getFieldRole, splitWords } from '@core/datasets/field-roles';
+
+const IDENTIFIER_SUFFIX = ' ?(id|no|nr|num|number|nummer|code|ref|key)';
+const IDENTIFIER_PREFIX = '((id|no|n|num|numero|codigo)( de)? )?';
+
+/** Each matches a whole name, apart from a currency at its end. */
+const NAME_PATTERNS = {
+  revenue: `((net|total|line|order|invoice|daily|weekly|monthly) ?)*(revenues?|sales?|turnover)( ?(amount|value|total))?|(netto|gesamt)?(umsatz|erlos)|ventas?|ingresos?`,
+  amount: `((net|total|grand|line|order|invoice|purchase|deal|close|contract|transaction) ?)*(total|amount)|(total|ext|extended|line|order|deal|close|contract) ?(price|value|spent)|(netto|gesamt|rechnungs)?betrag|gesamtpreis|(importe|monto)( total| neto)?`,
+  price: `((unit|item|product|sales?|selling|net) ?)?price( ?(each|per unit))?|(einzel|stuck|verkaufs|netto)?preis|precio( unitario| de venta)?`,
+  quantity: `((order|transaction|sales?) ?)?(quantity|qty)( ?(ordered|sold))?|(units|items)( ?sold)?|\\w*menge|stuck(zahl)?|anzahl|cantidad|unidades( vendidas)?`,
+  discount: `discount( (rate|percent|pct))?|rabatt(satz)?|descuento`,
+  profit: `((gross|net|total) ?)?profits?|gross (margin|income)|\\w*gewinn|deckungsbeitrag|beneficios?|ganancias?`,
+  cost: `(total ?)?costs?|cogs|cost of (goods( sold)?|sales)|(gesamt)?kosten|wareneinsatz|cost[eo]s?( total)?`,
+  unitCost: `unit ?cost|cost ?(price|per unit)|stuckkosten|einkaufspreis|cost[eo] unitario`,
+  order: `(sales ?)?(order|invoice|transaction|receipt)(${IDENTIFIER_SUFFIX})?|(auftrags?|bestell(ung)?|rechnungs?|beleg)(${IDENTIFIER_SUFFIX})?|${IDENTIFIER_PREFIX}(pedido|orden|factura)`,
+  customer: `(customer|client|cust|kunden?)(${IDENTIFIER_SUFFIX}| ?name)?|${IDENTIFIER_PREFIX}cliente`,
+  expense: `.*(expense|ausgabe|spesen|gasto).*`,
+  /** What a business review is commonly broken down by. */
+  segment: `.*(region|category|segment|channel|department|stage|store|branch|product( ?line| type)?|country|campaign|kategorie|kanal|abteilung|filiale|produkt|categoria|canal|departamento|tienda|producto|pais)( name)?`,
+  /** The date of a person or thing that lasts, not that of an event. */
+  origin: `.*(birth|dob|hire|join|sign ?up|release|founded|geburt|eintritt|nacimiento|contratacion).*`,
+};
+type FieldMeaning = keyof typeof NAME_PATTERNS;
+
+export function hasMeaning({ name }: { name: string }, meaning: FieldMeaning): boolean {
+  return new RegExp(`^(${NAME_PATTERNS[meaning]})(( in)? (usd|eur|gbp))?$`).test(splitWords(name));
+}
+
+export function findFieldMeaning(
+  fields: readonly FieldProfile[],
+  meaning: FieldMeaning,
+): FieldProfile | undefined {
+  return fields.find((field) => !field.isHidden && field.valueCount > 0 && hasMeaning(field, meaning));
+}
+
+/** The field that holds each row's revenue. One that is named so goes before a plain "Total" or "Amount". */
+export function findRevenueField(fields: readonly FieldProfile[]): FieldProfile | undefined {
+  const amounts = fields.filter((field) => !field.isLookedUp && getFieldRole(field) === 'additive');
+  return findFieldMeaning(amounts, 'revenue') ?? findFieldMeaning(amounts, 'amount');
+}
+
+/** A plain "Cost" is that of one unit if it has no more different values than the price. */
+export function findUnitCostField(fields: readonly FieldProfile[]): FieldProfile | undefined {
+  const [cost, price] = [findFieldMeaning(fields, 'cost'), findFieldMeaning(fields, 'price')];
+  const isPerUnit =
+    cost && price && cost.distinctCount <= price.distinctCount && cost.distinctCount < cost.valueCount / 2;
+  return findFieldMeaning(fields, 'unitCost') ?? (isPerUnit ? cost : undefined);
+}

@@ -1,0 +1,130 @@
+import type { TFunction } from 'i18next';
+
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
+import { inferMeasureOptions } from '@core/datasets/field-roles';
+import { findField } from '@core/datasets/fields';
+import { formatFieldReference } from '@core/datasets/formulas';
+import type { ValueFormat } from '@core/datasets/value-format';
+import type { NamedMetric } from '@core/metrics/metrics';
+
+import { findFieldMeaning, findRevenueField, findUnitCostField, hasMeaning } from './field-meanings';
+
+export type MetricOutline = Pick<NamedMetric, 'name' | 'formula' | 'format' | 'isAdditive'>;
+
+export interface MetricSuggestion extends MetricOutline {
+  /** The formula in words. */
+  description: string;
+}
+
+type Fields = readonly FieldProfile[];
+type Total = Pick<MetricSuggestion, 'formula' | 'description' | 'format'>;
+
+const MARGIN_FORMAT: ValueFormat = { style: 'percent', decimals: 1 };
+
+function isFraction({ min, max }: FieldProfile): boolean {
+  return Number(min) >= -1 && Number(max) < 1;
+}
+
+/** The sum of the product of `factors`, less the fraction `discount`. */
+function createTotal(factors: [FieldProfile, ...FieldProfile[]], discount?: FieldProfile): Total {
+  const references = factors.map(({ name }) => formatFieldReference(name));
+  const names = factors.map(({ name }) => name);
+  if (discount) {
+    const reference = formatFieldReference(discount.name);
+    // A blank would blank the row's whole product.
+    references.push(
+      `(1 - ${discount.blankCount > 0 ? `if(isblank(${reference}), 0, ${reference})` : reference})`,
+    );
+    names.push(`(1 − ${discount.name})`);
+  }
+  return {
+    formula: `sum(${references.join(' * ')})`,
+    description: names.join(' × '),
+    format: inferMeasureOptions(factors[0]).format ?? null,
+  };
+}
+
+function findCalculatedRevenue(numbers: Fields): Total | undefined {
+  const [price, quantity, discount] = (['price', 'quantity', 'discount'] as const).map((meaning) =>
+    findFieldMeaning(numbers, meaning),
+  );
+  return (
+    price &&
+    quantity &&
+    createTotal([price, quantity], discount && isFraction(discount) ? discount : undefined)
+  );
+}
+
+function findProfit(numbers: Fields, revenue: Total): Omit<Total, 'format'> | undefined {
+  const amounts = numbers.filter((field) => !field.isLookedUp && !isFraction(field));
+  const profit = findFieldMeaning(amounts, 'profit');
+  if (profit) return createTotal([profit]);
+  const [unitCost, quantity] = [findUnitCostField(numbers), findFieldMeaning(numbers, 'quantity')];
+  // Where revenue is price times quantity, a plain "Cost" may be that of one unit or of all.
+  const costField = findRevenueField(numbers) && findFieldMeaning(amounts, 'cost');
+  const cost =
+    unitCost && quantity ? createTotal([unitCost, quantity]) : costField && createTotal([costField]);
+  return (
+    cost && {
+      formula: `(${revenue.formula} - ${cost.formula})`,
+      description: `(${revenue.description} − ${cost.description})`,
+    }
+  );
+}
+
+/** The metrics of a sales review that `fields` allow and `metrics` lack. None refers to another, so any can be left out. */
+export function suggestMetrics(
+  fields: Fields,
+  metrics: readonly MetricOutline[],
+  t: TFunction<'proposals'>,
+): MetricSuggestion[] {
+  const numbers = fields.filter(({ type }) => type === 'number');
+  const identifiers = fields.filter(({ type, decimalPlaces }) => type !== 'date' && decimalPlaces === 0);
+  const countValues = ({ name }: FieldProfile): Total => ({
+    formula: `distinct(${formatFieldReference(name)})`,
+    description: t('distinct', { field: name }),
+    format: null,
+  });
+  const divideTotals = (
+    dividend: Omit<Total, 'format'>,
+    divisor: Omit<Total, 'format'>,
+    format: Total['format'],
+  ): Total => ({
+    formula: `${dividend.formula} / ${divisor.formula}`,
+    description: `${dividend.description} ÷ ${divisor.description}`,
+    format,
+  });
+
+  const revenueField = findRevenueField(numbers);
+  const calculatedRevenue = revenueField ? undefined : findCalculatedRevenue(numbers);
+  const revenue = revenueField
+    ? createTotal([revenueField])
+    : calculatedRevenue && { ...calculatedRevenue, description: t('metrics.revenue') };
+  const profit = revenue && findProfit(numbers, revenue);
+  // The invoices in a list of expenses are no orders.
+  const order = fields.some((field) => field.type !== 'number' && hasMeaning(field, 'expense'))
+    ? undefined
+    : findFieldMeaning(identifiers, 'order');
+  const customer = findFieldMeaning(identifiers, 'customer');
+  const candidates = [
+    ['revenue', calculatedRevenue],
+    ['margin', revenue && profit && divideTotals(profit, revenue, MARGIN_FORMAT)],
+    ['orders', order && countValues(order)],
+    [
+      'averageOrder',
+      revenue &&
+        order &&
+        divideTotals(revenue, { ...countValues(order), description: t('metrics.orders') }, revenue.format),
+    ],
+    ['customers', customer && countValues(customer)],
+  ] as const;
+
+  return candidates
+    .flatMap(([key, total]) =>
+      total ? { ...total, name: t(`metrics.${key}`), isAdditive: key === 'revenue' } : [],
+    )
+    .filter(
+      ({ name, formula }) =>
+        !findField(metrics, name) && !metrics.some((metric) => metric.formula === formula),
+    );
+}

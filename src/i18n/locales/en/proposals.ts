@@ -1,0 +1,15 @@
+export const proposals = {
+  fromFile: 'Start from a file',
+  title: 'Suggested metrics',
+  description: 'Add them to the dataset, and this dashboard will use them.',
+  add: 'Add metrics',
+  dismiss: 'Not now',
+  distinct: 'Different values of {{field}}',
+  metrics: {
+    revenue: 'Revenue',
+    margin: 'Margin',
+    orders: 'Orders',
+    averageOrder: 'Average order',
+    customers: 'Customers',
+  },
+};

@@ -1,0 +1,99 @@
+import { runWidget } from '@test/engine/support/run-widget';
+import { describe, expect, it } from 'vitest';
+
+import { describeCell, getCellFilters } from '@/dashboard/crosstab/cell-details';
+import { listNotes } from '@/dashboard/crosstab/crosstab-notes';
+import { toExportTable } from '@/dashboard/crosstab/export-table';
+import { layOutGrid } from '@/dashboard/crosstab/grid/grid-layout';
+
+import { AMOUNT, AUGUST, BY_MONTH, MARGIN, presentCrosstab, SALES } from './present-crosstab';
+
+const CHANGE = { ...AMOUNT, calculations: ['previous-period'] };
+
+const formatColumn = ({ columns, result }) => result.rows.map((row) => columns[0].formatCell(row));
+const layOut = (presenter, tableWidth) =>
+  layOutGrid(presenter, presenter.result.rows, { tableWidth, fontScale: 1, isExact: false });
+
+describe('a change column', () => {
+  it('names its base', () => {
+    expect(presentCrosstab({ measures: [CHANGE] }, AUGUST).columns[0].title).toMatch(/^vs\sJul\s2026$/);
+  });
+
+  it('names both periods if the values beside it cover more', () => {
+    expect(presentCrosstab({ measures: [CHANGE] }).columns[0].title).toMatch(/^Aug\s2026 vs\sJul\s2026$/);
+  });
+
+  it('has a sign as well as a colour', () => {
+    expect(formatColumn(presentCrosstab({ measures: [CHANGE] }, AUGUST))).toEqual([
+      { text: '+10.0%', tone: 'brand' },
+      { text: '−20.0%', tone: 'danger' },
+    ]);
+  });
+
+  it('follows the good direction', () => {
+    const presenter = presentCrosstab({ measures: [{ ...CHANGE, goodDirection: 'down' }] }, AUGUST);
+    expect(formatColumn(presenter).map(({ tone }) => tone)).toEqual(['danger', 'brand']);
+  });
+
+  it('is in points for a rate', () => {
+    const presenter = presentCrosstab(
+      { measures: [{ ...MARGIN, calculations: ['previous-period'] }] },
+      AUGUST,
+    );
+    expect(formatColumn(presenter)[0].text).toMatch(/^\+10\spp$/);
+  });
+
+  it('says when it has no base', () => {
+    const presenter = presentCrosstab({ measures: [{ ...AMOUNT, calculations: ['previous-year'] }] }, AUGUST);
+    expect(listNotes(presenter)).toEqual(['vs prior year: nothing to compare with']);
+  });
+
+  it('shows both of its values in the tooltip', () => {
+    const presenter = presentCrosstab({ measures: [CHANGE] }, AUGUST);
+    const { rows } = describeCell(presenter, presenter.result.rows[0], presenter.blocks[0], []);
+    expect(rows.slice(0, 2).map(({ valueText }) => valueText)).toEqual(['$341,000', '$310,000']);
+  });
+});
+
+describe('a pivot', () => {
+  const presenter = presentCrosstab({ innerDimension: { field: 'store' }, columnDimension: BY_MONTH });
+  const { result, blocks } = presenter;
+
+  it('marks a partial period', () => {
+    expect(blocks.map(({ shortName }) => shortName.endsWith('*'))).toEqual([false, false, true, false]);
+  });
+
+  it('selects exactly the rows of each cell', () => {
+    const cells = [...result.rows, result.total].flatMap((row) => blocks.map((block) => ({ row, block })));
+    const selectedCounts = cells.map(
+      ({ row, block }) =>
+        runWidget(SALES, { type: 'kpi' }, { filters: getCellFilters(result, row, block.header) }).rowCount,
+    );
+    expect(selectedCounts).toEqual(cells.map(({ row, block }) => block.getCell(row).rowCount));
+  });
+
+  it('exports numbers, with "Total" in place of the label of a subtotal', () => {
+    const { rows } = toExportTable(presenter, [...result.rows.slice(0, 2), result.total]);
+    expect(rows).toEqual([
+      ['North', 'Total', 310_000, 341_000, 110_000, 761_000],
+      ['North', 'Harbour', 310_000, 341_000, 110_000, 761_000],
+      ['Total', null, 465_000, 465_000, 150_000, 1_080_000],
+    ]);
+  });
+
+  it('shows only whole columns when it scrolls', () => {
+    const { isScrollable, labelWidth, blockWidth } = layOut(presenter, 286);
+    const visibleCount = (286 - labelWidth) / blockWidth;
+    expect(isScrollable).toBe(true);
+    expect(visibleCount).toBeCloseTo(Math.round(visibleCount));
+  });
+});
+
+it.each(['en', 'de', 'es'])(
+  'fits a label and three numbers in the tile of a 390-point phone in %s',
+  (language) => {
+    const measures = [{ ...AMOUNT, calculations: ['value', 'previous-period'] }, MARGIN];
+    const presenter = presentCrosstab({ innerDimension: { field: 'store' }, measures }, AUGUST, language);
+    expect(layOut(presenter, 356).isScrollable).toBe(false);
+  },
+);
