@@ -94,8 +94,8 @@ async function populateWorkspace(workspaceId: string, timeZone: string, members:
   const pinnedFields = ['Region', 'Channel'].map((name) => ({ datasetId, name, type: 'text' as const }));
   for (const dashboard of [...ORDER_DASHBOARDS, SUPPLIER_DASHBOARD].toReversed()) {
     await analyst.call('saveDashboard', {
-      defaultView: { filters: [LAST_13_WEEKS], pinnedFields },
       ...bindDataset(dashboard, datasetId),
+      defaultView: { filters: [LAST_13_WEEKS], ...dashboard.defaultView, pinnedFields },
       workspaceId,
       state: 'published',
       audience: dashboard === SUPPLIER_DASHBOARD ? [headOfficeId] : [],

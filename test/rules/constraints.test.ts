@@ -39,6 +39,8 @@ describe('a dashboard update by its owner', () => {
     ['a widget', { widgetIds: ['draft_0'], datasetIds: ['orders'], leadWidget: { type: 'bar' } }, true],
     ['a path as a widget id', { widgetIds: ['widgets/draft_0'] }, false],
     ['a map as a dataset id', { datasetIds: [{ id: 'orders' }] }, false],
+    ['a default view', { defaultView: { filters: [], pinnedFields: [] } }, true],
+    ['a default view that is no map', { defaultView: 'last month' }, false],
     ['a lead widget of an unknown type', { leadWidget: { type: 'pie' } }, false],
     ['a chosen archive time', { state: 'archived', archivedAt: new Date(0) }, false],
   ])('with %s: %j is allowed: %s', async (_description, changes, expected) => {

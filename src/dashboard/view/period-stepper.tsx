@@ -87,6 +87,8 @@ export function PeriodStepper({ view, target, mainDateNames, style }: PeriodStep
   // "December 2026" explains itself, whereas "Dec 11 – Jan 9" does not read as the last 30 days.
   const relative = periods.length === 1 ? chosen?.relative : undefined;
   const isRolling = relative && (relative.count > 1 || relative.unit === 'week' || relative.end === 'today');
+  const caption = chosen && isRolling ? describeCondition(chosen) : undefined;
+  const isNarrowLayout = useIsNarrowLayout();
   const color = bounds ? colors.brandText : colors.text;
 
   return (
@@ -94,7 +96,7 @@ export function PeriodStepper({ view, target, mainDateNames, style }: PeriodStep
       <View style={[styles.pill, bounds && styles.selected]} />
       {hasArrows && <StepButton view={view} direction={-1} />}
       <Touchable
-        aria-label={t(isGlobal ? 'globalLabel' : 'label', { period: name })}
+        aria-label={t(isGlobal ? 'globalLabel' : 'label', { period: caption ? `${name}, ${caption}` : name })}
         aria-live="polite"
         onPress={() => setIsOpen(true)}
         style={[styles.name, !hasArrows && styles.paddedName]}
@@ -102,12 +104,18 @@ export function PeriodStepper({ view, target, mainDateNames, style }: PeriodStep
         {isGlobal && <IconWorld size={iconSize.button} color={color} />}
         {!bounds && <IconCalendar size={iconSize.button} color={color} />}
         <View style={styles.texts}>
-          <Text weight="semibold" align="center" numberOfLines={2} style={[styles.nameText, { color }]}>
+          <Text
+            variant={isNarrowLayout ? 'caption' : 'body'}
+            weight="semibold"
+            align="center"
+            numberOfLines={2}
+            style={[styles.nameText, { color }]}
+          >
             {name}
           </Text>
-          {chosen && isRolling && (
+          {caption !== undefined && (
             <Text variant="micro" tone="brand" align="center" numberOfLines={1}>
-              {describeCondition(chosen)}
+              {caption}
             </Text>
           )}
         </View>

@@ -31,7 +31,7 @@ export function ResetButton({ view, content }: { view: DashboardView; content: D
 
   return (
     <Touchable
-      aria-label={t(isOwnView ? 'view.resetLabel' : 'view.useDefaultLabel')}
+      accessibilityHint={t(isOwnView ? 'view.resetHint' : 'view.useDefaultHint')}
       onPress={isOwnView ? view.reset : view.restoreDefaultPeriod}
       style={styles.button}
     >

@@ -29,6 +29,7 @@ export function usePeriodData(widgets: readonly StoredWidget[], view: DashboardV
   // The last answers count while new ones load, so that the bar keeps its layout. Before any, dates are assumed.
   const [mainDateNames, setMainDateNames] = useState<string[] | null>(null);
   const answeredNames = [...new Set(reads.flatMap(({ data }) => data?.periodField ?? []))];
-  if (isAnswered && !isEqual(mainDateNames, answeredNames)) setMainDateNames(answeredNames);
+  const areNamesKnown = isAnswered && (answeredNames.length > 0 || reads.every(({ data }) => data));
+  if (areNamesKnown && !isEqual(mainDateNames, answeredNames)) setMainDateNames(answeredNames);
   return { hasDates: mainDateNames?.length !== 0, mainDateNames: mainDateNames ?? [] };
 }

@@ -30,6 +30,7 @@ export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
     loadTable: async () => table,
     withTable: async (_fieldNames, consumeTable) => consumeTable(table),
     estimateBytes: async () => 0,
+    findFreeText: async () => null,
   };
 
   return (request) => {

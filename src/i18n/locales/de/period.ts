@@ -11,11 +11,11 @@ export const period = {
   view: {
     own: 'Ihre Ansicht',
     reset: 'Zurücksetzen',
-    resetLabel: 'Ihre Ansicht weicht vom Standard ab. Zurücksetzen',
+    resetHint: 'Kehrt zur Standardansicht zurück',
     resetDone: 'Zurück zur Standardansicht',
     portal: 'Portal-Zeitraum',
     useDefault: 'Zum Standard',
-    useDefaultLabel: 'Der Zeitraum des Portals ersetzt den Standard. Zum Standard',
+    useDefaultHint: 'Entfernt den Zeitraum des Portals',
     portalRemoved: 'Zeitraum des Portals entfernt',
   },
   comparison: {

@@ -11,11 +11,11 @@ export const period = {
   view: {
     own: 'Your view',
     reset: 'Reset',
-    resetLabel: 'Your view differs from the default. Reset',
+    resetHint: 'Returns to the default view',
     resetDone: 'Back to the default view',
     portal: 'Portal period',
     useDefault: 'Use default',
-    useDefaultLabel: 'The portal’s period replaces the default. Use default',
+    useDefaultHint: 'Removes the portal’s period',
     portalRemoved: 'Removed the portal’s period',
   },
   comparison: {

@@ -11,11 +11,11 @@ export const period = {
   view: {
     own: 'Tu vista',
     reset: 'Restablecer',
-    resetLabel: 'Tu vista no es la predeterminada. Restablecer',
+    resetHint: 'Vuelve a la vista predeterminada',
     resetDone: 'Has vuelto a la vista predeterminada',
     portal: 'Periodo del portal',
     useDefault: 'Usar el del panel',
-    useDefaultLabel: 'El periodo del portal sustituye al predeterminado. Usar el del panel',
+    useDefaultHint: 'Quita el periodo del portal',
     portalRemoved: 'Se ha quitado el periodo del portal',
   },
   comparison: {
