@@ -42,6 +42,7 @@ function createCaption(filters, ownFilters, restriction) {
 
 it('names a skipped filter apart from those that applied', () => {
   expect(createCaption([filterIn('Carrier', 'Kestrel')])).toEqual({
+    restriction: null,
     filters: 'No filters',
     period: null,
     notApplied: 'Not filtered by Carrier',
