@@ -135,6 +135,14 @@ describe('a dashboard’s audience', () => {
     });
   });
 
+  test('applies to the next request of a portal that the server has cached', async () => {
+    const queryPortal = () =>
+      team.analyst.call('aggregate', { kind: 'facets', source: { workspaceId: team.workspaceId } });
+    await queryPortal();
+    await saveDashboard({ audience: [await team.saveGroup([])] });
+    expect(await queryPortal()).toMatchObject({ datasets: [] });
+  });
+
   test.each([undefined, null])('stays when a save gives %s', async (audience) => {
     await saveDashboard({ audience });
     await expectRefusal(orders.queryTotal(team.viewer), 'dashboardNotReadable');
