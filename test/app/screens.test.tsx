@@ -124,6 +124,7 @@ async function renderScreen(routeName, path) {
     callables: {
       listDatasetMembers: () => ({ members: DOCUMENTS.members }),
       listLoaderKeys: () => ({ keys: [] }),
+      getDatasetLimits: () => ({ maxRowCount: 200_000, maxByteCount: 2 ** 29 }),
       getEditableRows: () => ({ version: ORDERS.version, rows: STORED_ROWS }),
     },
   });

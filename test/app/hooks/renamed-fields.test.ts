@@ -71,7 +71,7 @@ test('the global filter and a drill stay on their field', async () => {
   const globalFilters = [{ ...OWNER, id: `${WORKSPACE.id}_${SESSION.userId}`, filters: [NORTH] }];
   const { result, renameField } = await renderAsViewer(() => useDashboardView('sales'), { globalFilters });
   await waitFor(() => expect(result.current.isReady).toBe(true));
-  act(() => result.current.addDrill([NORTH]));
+  act(() => result.current.addDrill([NORTH], {}));
   await renameField();
   await waitFor(() => expect(result.current.filters).toMatchObject([RENAMED_NORTH, RENAMED_NORTH]));
 });
