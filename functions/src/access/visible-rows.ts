@@ -1,6 +1,7 @@
 import { OWN_EMAIL, usesOwnEmail } from '@core/access/row-rules';
 
 import { listAllRows } from '../engine/kernels/filter-rows';
+import { recordDerivation } from '../engine/lineage';
 import { getOrEncode } from '../engine/memoize';
 import type { Predicate } from '../engine/predicates';
 import { findMatchingRows } from '../engine/selection';
@@ -52,9 +53,13 @@ export async function findVisibleRows(
     rules.flatMap(({ predicates }) => predicates.map(({ field }) => field)),
   );
   const table = await loadAllRows(fields.map(({ name }) => name));
-  return getOrEncode(
-    `visibleRows:${computeDigest(limits.map(getLimitKey).join())}`,
-    fields.map((field) => getColumn(table, field)),
-    () => limits.reduce((rows, limit) => applyLimit(rows, table, limit), listAllRows(table.rowCount)),
-  );
+  const name = `visibleRows:${computeDigest(limits.map(getLimitKey).join())}`;
+  const columns = fields.map((field) => getColumn(table, field));
+  return getOrEncode(name, columns, () => {
+    const visibleRows = limits.reduce(
+      (rows, limit) => applyLimit(rows, table, limit),
+      listAllRows(table.rowCount),
+    );
+    return recordDerivation(visibleRows, name, columns);
+  });
 }

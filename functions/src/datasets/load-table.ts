@@ -1,7 +1,7 @@
 import type { DatasetField } from '@core/datasets/fields';
 import pMap from 'p-map';
 
-import { recordPredecessor } from '../engine/memoize';
+import { recordPredecessor } from '../engine/lineage';
 import type { Column, Table } from '../engine/table';
 import { createSharedCache } from '../memory/shared-cache';
 import { runInTimeSlices } from '../platform/time-slices';

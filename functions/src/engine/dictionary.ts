@@ -36,7 +36,7 @@ const encodeNumbers = memoizeByColumn(({ values }: NumberColumn) => {
   for (let row = 0; row < codes.length; row++) {
     codes[row] = Number.isNaN(values[row]) ? BLANK_CODE : findCode(sortedValues, values[row]!);
   }
-  return { codes, sortedValues };
+  return { codes, groupCount: sortedValues.length, sortedValues };
 });
 
 function isAscending(codes: Uint32Array): boolean {
@@ -69,9 +69,9 @@ export function getSortedValues(column: DateColumn | NumberColumn): Int32Array |
 
 /** Groups rows by the distinct values of `column`. The group `BLANK_CODE` holds the blanks. */
 export function groupByValue(column: Column): Grouping {
-  if (column.type !== 'number') return groupByCode(column);
-  const { codes, sortedValues } = encodeNumbers(column);
-  return { codes, groupCount: sortedValues.length };
+  const { codes, groupCount, groupEnds }: Grouping =
+    column.type === 'number' ? encodeNumbers(column) : groupByCode(column);
+  return { codes, groupCount, groupEnds, columns: [column] };
 }
 
 /** The value of one group of `groupByValue(column)`. */

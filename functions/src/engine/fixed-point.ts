@@ -2,7 +2,8 @@
 // The kernels sum each limb on its own, and only the finished sums are joined and rounded to a double.
 import { fromBigUnits, POWERS_OF_TEN, splitDigits, toUnits } from './decimals';
 import { mergeSums } from './kernels/accumulate';
-import { memoizeByColumn } from './memoize';
+import type { RowRange } from './lineage';
+import { getOrEncode } from './memoize';
 import type { Grouping, NumberColumn } from './table';
 
 /** A limb fits 32 bits, and a double holds the sum of nine million limbs exactly. */
@@ -47,7 +48,7 @@ function isAllZero(limb: Int32Array): boolean {
  * A blank becomes 0. Calculated quotients have more digits than their column's `decimalPlaces`; the guard limb
  * keeps the next nine, so that three thirds add up to 1.
  */
-function encodeValues({ values, decimalPlaces }: NumberColumn): FixedPoint<Int32Array> {
+function encodeValues(values: Float64Array, decimalPlaces: number): FixedPoint<Int32Array> {
   const places = Math.min(decimalPlaces, MAX_PLACES);
   const scale = POWERS_OF_TEN[places] ?? NaN;
   const guardLimb = new Int32Array(values.length);
@@ -73,23 +74,26 @@ function encodeValues({ values, decimalPlaces }: NumberColumn): FixedPoint<Int32
   return isAllZero(guardLimb) ? { limbs: limbs.slice(1), places } : { limbs, places: places + LIMB_DIGITS };
 }
 
-function extendEncoding(
+/** The values of `column` within `range`. Default: all rows. */
+export function encodeFixedPoint(
   column: NumberColumn,
-  previous: FixedPoint<Int32Array>,
-  sharedRowCount: number,
-): FixedPoint<Int32Array> | null {
-  const added = encodeValues({ ...column, values: column.values.subarray(sharedRowCount) });
-  if (added.places !== previous.places || added.limbs.length > previous.limbs.length) return null;
-  const limbs = previous.limbs.map((previousLimb, index) => {
-    const limb = new Int32Array(column.values.length);
-    limb.set(previousLimb.subarray(0, sharedRowCount));
-    limb.set(added.limbs[index] ?? [], sharedRowCount);
-    return limb;
-  });
-  return { limbs, places: added.places };
+  { start, end }: RowRange = { start: 0, end: column.values.length },
+): FixedPoint<Int32Array> {
+  return getOrEncode(`fixed-point:${start}-${end}`, [column], () =>
+    encodeValues(column.values.subarray(start, end), column.decimalPlaces),
+  );
 }
 
-export const encodeFixedPoint = memoizeByColumn(encodeValues, extendEncoding);
+/** Adds the sums of two ranges of one column, of which only one may have a guard limb. It may modify both. */
+export function addFixedPoints(left: FixedPoint, right: FixedPoint): FixedPoint {
+  if (left.places < right.places) return addFixedPoints(right, left);
+  const offset = (left.places - right.places) / LIMB_DIGITS;
+  right.limbs.forEach((addends, index) => {
+    const sums = (left.limbs[offset + index] ??= new Float64Array(addends.length));
+    for (let group = 0; group < sums.length; group++) sums[group]! += addends[group]!;
+  });
+  return left;
+}
 
 /** Joins the sums of two limbs into one if a double holds any total of them, which avoids slow bigints. */
 export function compactLimbSums(limbSums: Float64Array[]): Float64Array[] {

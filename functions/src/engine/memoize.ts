@@ -1,12 +1,13 @@
-import { MEBIBYTE } from '@core/common/limits';
 import { LRUCache } from 'lru-cache';
 
+import { getCapacity } from '../memory/capacity';
 import { estimateBytes } from '../memory/estimate-bytes';
 import { createSharedCache } from '../memory/shared-cache';
 import type { Steps } from './steps';
 import type { Column } from './table';
 
-const MAX_SCAN_CACHE_BYTES = 12 * MEBIBYTE;
+/** Of the shared cache's budget, which follows the row limit: it holds a few selections of the largest dataset. */
+const SCAN_CACHE_SHARE = 1 / 32;
 
 /** Selections and scans that the requests of one call share. It never outlives the call. */
 export type ScanCache = LRUCache<string, object>;
@@ -23,7 +24,7 @@ export function getObjectId(object: object): number {
 
 export function createScanCache(): ScanCache {
   return new LRUCache({
-    maxSize: MAX_SCAN_CACHE_BYTES,
+    maxSize: SCAN_CACHE_SHARE * getCapacity().cacheBytes,
     sizeCalculation: (value, key) => estimateBytes(value) + estimateBytes(key),
   });
 }
@@ -117,29 +118,10 @@ export function assignEncoding(name: string, inputs: object[], { id, version }: 
   ownedKeys.set(id, { version, keys: [...otherKeys, key] });
 }
 
-/** By column: the previous version of it, and how many leading rows the two have in common. */
-const predecessors = new WeakMap<Column, { objectId: number; sharedRowCount: number }>();
-
-export function recordPredecessor(column: Column, predecessor: Column, sharedRowCount: number): void {
-  predecessors.set(column, { objectId: getObjectId(predecessor), sharedRowCount });
-}
-
-/**
- * Memoises another encoding of a column across calls. `encode` must not depend on any query. If the encoding of
- * the column's predecessor is still cached, `extend` gets it, so that only the rows after the shared ones are
- * encoded. It returns null if it cannot use it.
- */
+/** Memoises another encoding of a column across calls. `encode` must not depend on any query. */
 export function memoizeByColumn<Input extends Column, Encoding extends object>(
   encode: (column: Input) => Encoding,
-  extend?: (column: Input, previous: Encoding, sharedRowCount: number) => Encoding | null,
 ): (column: Input) => Encoding {
   const name = String(getObjectId(encode));
-  return (column) =>
-    getOrEncode(name, [column], () => {
-      const predecessor = predecessors.get(column);
-      const previous = predecessor && encodings.get(getEncodingKey(name, [predecessor.objectId]));
-      return (
-        (previous && extend?.(column, previous as Encoding, predecessor.sharedRowCount)) ?? encode(column)
-      );
-    });
+  return (column) => getOrEncode(name, [column], () => encode(column));
 }

@@ -1,7 +1,7 @@
-// Each function here is a kernel's pass over a selection. Its result is shared, so never modify it.
-import { isRollupFaster } from './composite-groupings';
-import { BLANK_CODE, groupByValue } from './dictionary';
-import { compactLimbSums, encodeFixedPoint, type FixedPoint, mergeFixedPoint } from './fixed-point';
+// Each scan reduces a selection to one state per group: from a pre-aggregate if one serves it, and otherwise from the
+// rows. Its result is shared, so never modify it.
+import { BLANK_CODE, FIRST_VALUE_CODE, groupAll, groupByValue } from './dictionary';
+import { addFixedPoints, compactLimbSums, encodeFixedPoint, type FixedPoint } from './fixed-point';
 import {
   accumulateExtremes,
   accumulateRowCounts,
@@ -9,87 +9,154 @@ import {
   type Extremes,
   mergeCounts,
   mergeExtremes,
+  mergeSums,
 } from './kernels/accumulate';
-import { listAllRows } from './kernels/filter-rows';
+import { filterByMask, filterByRange, listAllRows, type Slices } from './kernels/filter-rows';
 import { findSortedGroupExtremes, countSortedGroups, sumSortedGroups } from './kernels/sorted-groups';
 import { sortRowsByCode } from './kernels/sort-rows';
+import { encodeBlocks, getPrefixId, getRangeLength, type RowRange } from './lineage';
 import { getObjectId, memoizeByColumn } from './memoize';
-import { findMatchingRows, type Selection, shareScan } from './selection';
-import { type Column, getRowCount, type Grouping, type NumberColumn } from './table';
+import { getCellStates, groupCells } from './preaggregates/cells';
+import { selectCells } from './preaggregates/select-cells';
+import { UNBOUNDED_RANGE } from './ranges';
+import { type Selection, shareScan } from './selection';
+import { type Column, type Grouping, type NumberColumn } from './table';
 
-const listBlankRows = memoizeByColumn((column: Column) =>
-  findMatchingRows(listAllRows(getRowCount(column)), column, { op: 'in', values: [null], isExcluded: false }),
-);
-
-/** All groupings with a single group are equal. */
-function getGroupingKey({ codes, groupCount }: Grouping): number | string {
-  return groupCount === 1 ? 'all' : getObjectId(codes);
+/** The states of one block's cells, which of them are selected, and the groups into which they merge. */
+interface CellStates<States> {
+  states: States;
+  slices: Slices;
+  target: Grouping;
 }
 
-function getScanKey(name: string, grouping: Grouping, column: Column): string {
-  return `${name}:${getGroupingKey(grouping)}:${getObjectId(column)}`;
+interface Scan<States> {
+  /** With the values of `column`, it determines the states. */
+  name: string;
+  column?: Column;
+  /** `rows` and the indexes of `grouping.codes` count from the start of `block`. Default: the table's first row. */
+  reduceRows: (rows: Int32Array, grouping: Grouping, block?: RowRange) => States;
+  /** Adds `cells` to the `merged` states of earlier blocks, which it may modify. */
+  mergeCells: (cells: CellStates<States>, merged?: States) => States;
 }
 
-function findRollup({ rows }: Selection, { rollup }: Grouping): Grouping['rollup'] {
-  return rollup && isRollupFaster(rollup.source, rows.length) ? rollup : undefined;
+function computeStates<States extends object>(
+  selection: Selection,
+  grouping: Grouping,
+  scan: Scan<States>,
+): States {
+  const { name, column, reduceRows, mergeCells } = scan;
+  let merged: States | undefined;
+  for (const { cells, slices } of selectCells(selection, grouping, column) ?? []) {
+    const { block, byRow } = cells;
+    const key = column ? `${name}:${getPrefixId(column, block.end)}` : name;
+    const states = getCellStates(cells, key, () =>
+      reduceRows(listAllRows(getRangeLength(block)), byRow, block),
+    );
+    merged = mergeCells({ states, slices, target: groupCells(cells, grouping) }, merged);
+  }
+  return merged ?? reduceRows(selection.rows, grouping);
 }
+
+function runScan<States extends object>(
+  selection: Selection,
+  grouping: Grouping,
+  scan: Scan<States>,
+): States {
+  // All groupings with a single group are equal.
+  const groupingId = grouping.groupCount === 1 ? 'all' : getObjectId(grouping.codes);
+  const key = `${scan.name}:${groupingId}:${scan.column ? getObjectId(scan.column) : ''}`;
+  return shareScan(selection, key, () => computeStates(selection, grouping, scan));
+}
+
+const ROW_COUNT_SCAN: Scan<Int32Array> = {
+  name: 'rows',
+  reduceRows: (rows, grouping) =>
+    grouping.groupEnds ? countSortedGroups(rows, grouping.groupEnds) : accumulateRowCounts(rows, grouping),
+  mergeCells: ({ states, slices, target }, merged) => mergeCounts(states, target, slices, merged),
+};
 
 export function countRows(selection: Selection, grouping: Grouping): Int32Array {
-  return shareScan(selection, `count:${getGroupingKey(grouping)}`, () => {
-    const rollup = findRollup(selection, grouping);
-    if (rollup) return mergeCounts(countRows(selection, rollup.source), rollup.target);
-    return grouping.groupEnds
-      ? countSortedGroups(selection.rows, grouping.groupEnds)
-      : accumulateRowCounts(selection.rows, grouping);
-  });
+  return runScan(selection, grouping, ROW_COUNT_SCAN);
 }
+
+/** Unlike `selection.rows.length`, it lists no rows where a pre-aggregate can count them. */
+export function countSelectedRows(selection: Selection): number {
+  const { definition } = selection;
+  return definition ? countRows(selection, groupAll(definition.tableRowCount))[0]! : selection.rows.length;
+}
+
+/** Those of `rows`, which count from the start of `block`, that have a value in `column`. */
+function omitBlanks(rows: Int32Array, column: Column, block?: RowRange): Int32Array {
+  if (column.type === 'number') {
+    return filterByRange(rows, column.values.subarray(block?.start, block?.end), UNBOUNDED_RANGE, false);
+  }
+  const { codes, groupCount } = groupByValue(column);
+  const mask = new Uint8Array(groupCount).fill(1, FIRST_VALUE_CODE);
+  return filterByMask(rows, codes.subarray(block?.start, block?.end), mask);
+}
+
+const countBlanks = memoizeByColumn((column: Column) =>
+  encodeBlocks('blanks', column, (block) => {
+    const rows = listAllRows(getRangeLength(block));
+    return { blankCount: rows.length - omitBlanks(rows, column, block).length };
+  }),
+);
 
 export function hasBlanks(column: Column): boolean {
-  return listBlankRows(column).length > 0;
+  return countBlanks(column).some(({ blankCount }) => blankCount > 0);
 }
 
-/** Blanks are usually few, so it filters and counts those, and subtracts them. */
 export function countValues(selection: Selection, grouping: Grouping, column: Column): Int32Array {
-  return shareScan(selection, getScanKey('values', grouping, column), () => {
-    const blankCounts = countRows(selection.selectAmong(listBlankRows(column)), grouping);
-    const counts = countRows(selection, grouping).slice();
-    for (let group = 0; group < counts.length; group++) counts[group]! -= blankCounts[group]!;
-    return counts;
+  return runScan(selection, grouping, {
+    name: 'values',
+    column,
+    reduceRows: (rows, byRow, block) => ROW_COUNT_SCAN.reduceRows(omitBlanks(rows, column, block), byRow),
+    mergeCells: ROW_COUNT_SCAN.mergeCells,
   });
 }
 
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {
-  return shareScan(selection, getScanKey('sum', grouping, column), () => {
-    const rollup = findRollup(selection, grouping);
-    if (rollup) return mergeFixedPoint(scanSums(selection, rollup.source, column), rollup.target);
-    const { limbs, places } = encodeFixedPoint(column);
-    const sums = limbs.map((limb) =>
-      grouping.groupEnds
-        ? sumSortedGroups(selection.rows, countRows(selection, grouping), limb)
-        : accumulateSums(selection.rows, grouping, limb),
-    );
-    return { limbs: compactLimbSums(sums), places };
+  const sums = runScan<FixedPoint>(selection, grouping, {
+    name: `sums:${column.decimalPlaces}`,
+    column,
+    reduceRows(rows, byRow, block) {
+      const { limbs, places } = encodeFixedPoint(column, block);
+      const rowCounts = byRow.groupEnds && countSortedGroups(rows, byRow.groupEnds);
+      const sumLimb = (limb: Int32Array) =>
+        rowCounts ? sumSortedGroups(rows, rowCounts, limb) : accumulateSums(rows, byRow, limb);
+      return { limbs: limbs.map(sumLimb), places };
+    },
+    mergeCells({ states: { limbs, places }, slices, target }, merged) {
+      const blockSums = { limbs: limbs.map((limb) => mergeSums(limb, target, slices)), places };
+      return merged ? addFixedPoints(merged, blockSums) : blockSums;
+    },
   });
+  return { limbs: compactLimbSums(sums.limbs), places: sums.places };
 }
 
 export function scanExtremes(selection: Selection, grouping: Grouping, column: NumberColumn): Extremes {
-  return shareScan(selection, getScanKey('extremes', grouping, column), () => {
-    const rollup = findRollup(selection, grouping);
-    if (rollup) {
-      const { min, max } = scanExtremes(selection, rollup.source, column);
-      return { min: mergeExtremes(min, rollup.target, 'min'), max: mergeExtremes(max, rollup.target, 'max') };
-    }
-    return grouping.groupEnds
-      ? findSortedGroupExtremes(selection.rows, countRows(selection, grouping), column.values)
-      : accumulateExtremes(selection.rows, grouping, column.values);
+  return runScan<Extremes>(selection, grouping, {
+    name: 'extremes',
+    column,
+    reduceRows(rows, byRow, block) {
+      const values = column.values.subarray(block?.start, block?.end);
+      return byRow.groupEnds
+        ? findSortedGroupExtremes(rows, countSortedGroups(rows, byRow.groupEnds), values)
+        : accumulateExtremes(rows, byRow, values);
+    },
+    mergeCells: ({ states, slices, target }, merged) => ({
+      min: mergeExtremes(states.min, target, 'min', slices, merged?.min),
+      max: mergeExtremes(states.max, target, 'max', slices, merged?.max),
+    }),
   });
 }
 
 /** The selected rows that have a value in `column`, in the order of their codes. */
 export function sortByValue(selection: Selection, column: Column): Int32Array {
   return shareScan(selection, `sort:${getObjectId(column)}`, () => {
+    const { rows } = selection;
     const byValue = groupByValue(column);
-    const rowCounts = countRows(selection, byValue);
-    return sortRowsByCode(selection.rows, byValue.codes, rowCounts).subarray(rowCounts[BLANK_CODE]);
+    const rowCounts = accumulateRowCounts(rows, byValue);
+    return sortRowsByCode(rows, byValue.codes, rowCounts).subarray(rowCounts[BLANK_CODE]);
   });
 }

@@ -1,29 +1,52 @@
 import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
-import { cumsum } from 'd3-array';
 
 import { BLANK_CODE, findCodeRange, getCodesByLabel, groupByValue } from './dictionary';
-import { accumulateRowCounts } from './kernels/accumulate';
-import { filterByMask, filterByRange, isAllRows, listAllRows } from './kernels/filter-rows';
+import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
 import { findRowIndex } from './kernels/sorted-groups';
-import { sortRowsByCode } from './kernels/sort-rows';
 import { findLabelsContaining } from './label-search';
-import { getObjectId, getOrCompute, memoizeByColumn, type ScanCache } from './memoize';
+import { getObjectId, getOrCompute, type ScanCache } from './memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
 import { type Column, getColumn, getRowCount, type NumberColumn, type Table, type TextColumn } from './table';
 import { getTimeColumn } from './time-columns';
 import { getOwnColumn, getOwnTable } from './targets/extended-table';
 
-/** The rows that pass some filters. Scans of a selection are shared through `scans`. */
-export interface Selection {
-  /** Row indexes in ascending order. */
-  rows: Int32Array;
-  scans: ScanCache;
-  /** Applies the same filters to other ascending rows. */
-  selectAmong: (rows: Int32Array) => Selection;
+type Condition = Omit<Predicate, 'field'>;
+
+export interface ColumnFilter {
+  column: Column;
+  condition: Condition;
 }
 
-type Condition = Omit<Predicate, 'field'>;
+/** All rows of a table that pass `filters`. */
+interface SelectionDefinition {
+  tableRowCount: number;
+  filters: readonly ColumnFilter[];
+}
+
+/** With more filters a pre-aggregate would have nearly a cell for each row, and seldom be asked for again. */
+const MAX_PREAGGREGATED_FILTERS = 6;
+
+/** The rows that pass some filters. Scans of a selection are shared through `scans`. */
+export class Selection {
+  private listedRows?: Int32Array;
+
+  constructor(
+    /** Equal for equal selections of one call. */
+    readonly id: number,
+    readonly scans: ScanCache,
+    /** Null if no pre-aggregate can tell which rows are selected. */
+    readonly definition: SelectionDefinition | null,
+    private readonly listRows: () => Int32Array,
+    /** Applies the same filters to other ascending rows. */
+    readonly selectAmong: (rows: Int32Array) => Selection,
+  ) {}
+
+  /** Row indexes in ascending order. They are listed on first use, which a pre-aggregate avoids. */
+  get rows(): Int32Array {
+    return (this.listedRows ??= this.listRows());
+  }
+}
 
 /** Runs `scan` once per call for each combination of selection and `key`. */
 export function shareScan<Result extends object>(
@@ -31,7 +54,7 @@ export function shareScan<Result extends object>(
   key: string,
   scan: () => Result,
 ): Result {
-  return getOrCompute(selection.scans, `${getObjectId(selection.rows)}:${key}`, scan);
+  return getOrCompute(selection.scans, `${selection.id}:${key}`, scan);
 }
 
 function markLabels(mask: Uint8Array, column: TextColumn, { op, values }: Condition): void {
@@ -62,14 +85,6 @@ export function createMask(column: Column, condition: Condition, getRanges = get
   return condition.isExcluded ? mask.map((bit) => bit ^ 1) : mask;
 }
 
-/** All rows by code, so that the commonest filter, one value, needs no scan. */
-const getInvertedIndex = memoizeByColumn((column: Column) => {
-  const byValue = groupByValue(column);
-  const rows = listAllRows(byValue.codes.length);
-  const rowCounts = accumulateRowCounts(rows, byValue);
-  return { sortedRows: sortRowsByCode(rows, byValue.codes, rowCounts), ends: cumsum(rowCounts) };
-});
-
 function findRowsByTime(rows: Int32Array, times: NumberColumn, condition: Condition): Int32Array {
   if (condition.op === 'in') {
     return filterByMask(rows, groupByValue(times).codes, createMask(times, condition, getOperandTimeRanges));
@@ -95,17 +110,16 @@ export function findMatchingRows(rows: Int32Array, column: Column, condition: Co
     const [start, end] = findCodeRange(column, range).map((code) => findRowIndex(rows, groupEnds[code - 1]!));
     return rows.subarray(start, end);
   }
-  const mask = createMask(column, condition);
-  const firstCode = mask.indexOf(1);
-  if (isAllRows(rows, codes) && firstCode !== -1 && firstCode === mask.lastIndexOf(1)) {
-    const { sortedRows, ends } = getInvertedIndex(column);
-    return sortedRows.subarray(ends[firstCode - 1] ?? 0, ends[firstCode]);
-  }
-  return filterByMask(rows, codes, mask);
+  return filterByMask(rows, codes, createMask(column, condition));
 }
 
-function createSelection(rows: Int32Array, scans: ScanCache): Selection {
-  return { rows, scans, selectAmong: (otherRows) => createSelection(otherRows, scans) };
+function getSelectionId(scans: ScanCache, key: string): number {
+  return getObjectId(getOrCompute(scans, `selection:${key}`, () => ({})));
+}
+
+function selectListedRows(rows: Int32Array, scans: ScanCache): Selection {
+  const selectAmong = (otherRows: Int32Array) => selectListedRows(otherRows, scans);
+  return new Selection(getObjectId(rows), scans, null, () => rows, selectAmong);
 }
 
 /** The part of `selection` that `keepRows` returns. `key` must identify `keepRows`. */
@@ -113,12 +127,27 @@ export function narrowSelection(
   selection: Selection,
   key: string,
   keepRows: (rows: Int32Array) => Int32Array,
+  definition: SelectionDefinition | null = null,
 ): Selection {
-  return {
-    rows: shareScan(selection, key, () => keepRows(selection.rows)),
-    scans: selection.scans,
-    selectAmong: (otherRows) => narrowSelection(selection.selectAmong(otherRows), key, keepRows),
-  };
+  const { scans } = selection;
+  const id = getSelectionId(scans, `${selection.id}:${key}`);
+  const listRows = () => getOrCompute(scans, `rows:${id}`, () => keepRows(selection.rows));
+  // Without a definition every scan needs the rows, so they are listed now, in the caller's time slice.
+  const rows = definition ? null : listRows();
+  const selectAmong = (otherRows: Int32Array) =>
+    narrowSelection(selection.selectAmong(otherRows), key, keepRows);
+  return new Selection(id, scans, definition, () => rows ?? listRows(), selectAmong);
+}
+
+/** Ranges of numbers, times and searches apply to columns that may have a different value in every row. */
+function isCategorical({ column, condition }: ColumnFilter): boolean {
+  return column.type === 'date' ? !hasTimeOperand(condition) : condition.op === 'in';
+}
+
+function addFilter(definition: SelectionDefinition | null, filter: ColumnFilter): SelectionDefinition | null {
+  return definition && definition.filters.length < MAX_PREAGGREGATED_FILTERS && isCategorical(filter)
+    ? { tableRowCount: definition.tableRowCount, filters: [...definition.filters, filter] }
+    : null;
 }
 
 export function filterRows(selection: Selection, column: Column, condition: Condition): Selection {
@@ -127,18 +156,27 @@ export function filterRows(selection: Selection, column: Column, condition: Cond
   const { op, isExcluded, values } = condition;
   // Only a metric filter has more values, and the queries of a call share its list.
   const valuesKey = values.length > MAX_VALUES_PER_FILTER ? getObjectId(values) : values;
-  const key = JSON.stringify([getObjectId(ownColumn), op, isExcluded, valuesKey]);
-  return narrowSelection(selection, key, (rows) =>
-    findMatchingRows(rows, (rows.at(-1) ?? 0) < getRowCount(ownColumn) ? ownColumn : column, condition),
+  return narrowSelection(
+    selection,
+    JSON.stringify([getObjectId(ownColumn), op, isExcluded, valuesKey]),
+    (rows) =>
+      findMatchingRows(rows, (rows.at(-1) ?? 0) < getRowCount(ownColumn) ? ownColumn : column, condition),
+    addFilter(selection.definition, { column: ownColumn, condition }),
   );
 }
 
 /** Applies `predicates` in order. Lists with a common prefix share its passes, so put common ones first. */
 export function selectRows(table: Table, predicates: readonly Predicate[], scans: ScanCache): Selection {
   const { rowCount } = getOwnTable(table);
-  const rows = getOrCompute(scans, `all:${rowCount}`, () => listAllRows(rowCount));
+  const allRows = new Selection(
+    getSelectionId(scans, `all:${rowCount}`),
+    scans,
+    { tableRowCount: rowCount, filters: [] },
+    () => listAllRows(rowCount),
+    (otherRows) => selectListedRows(otherRows, scans),
+  );
   return predicates.reduce(
     (selection, predicate) => filterRows(selection, getColumn(table, predicate.field), predicate),
-    createSelection(rows, scans),
+    allRows,
   );
 }

@@ -54,8 +54,11 @@ export interface Grouping {
   groupCount: number;
   /** If codes never decrease, as with rows that were loaded in date order: the row after each group's last. */
   groupEnds?: Int32Array;
-  /** A finer grouping of the rows whose scans other dimensions share, and how its groups merge into these. */
-  rollup?: { source: Grouping; target: Grouping };
+  /**
+   * Set if a row's values in these columns determine its group, so that a pre-aggregate can serve the grouping.
+   * Omit it from a grouping that is cached, which would otherwise keep the columns alive.
+   */
+  columns?: readonly Column[];
 }
 
 type ColumnOf<Type extends FieldType> = Type extends 'datetime'

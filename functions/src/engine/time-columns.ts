@@ -1,6 +1,7 @@
 // A date column's dictionary holds days even if its rows have times. These views expose the times.
 import { type EpochSecond, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '@core/time/date-time';
 
+import { recordDerivation } from './lineage';
 import { memoizeByColumn } from './memoize';
 import type { Column, DateColumn, NumberColumn } from './table';
 
@@ -14,7 +15,8 @@ function truncateTimes(column: DateColumn, stepSeconds: number): NumberColumn {
   for (let row = 0; row < values.length; row++) {
     values[row] = Math.floor(readTime(column, row) / stepSeconds) * stepSeconds;
   }
-  return { type: 'number', values, decimalPlaces: 0, isTime: true };
+  const times: NumberColumn = { type: 'number', values, decimalPlaces: 0, isTime: true };
+  return recordDerivation(times, `times:${stepSeconds}`, [column]);
 }
 
 export const getTimeColumn = memoizeByColumn((column: DateColumn) => truncateTimes(column, 1));

@@ -2,6 +2,7 @@ import type { DatasetField } from '@core/datasets/fields';
 import { findCalendarOrder } from '@core/datasets/value-order';
 
 import { FIRST_VALUE_CODE } from './dictionary';
+import { recordDerivation } from './lineage';
 import { memoizeByColumn } from './memoize';
 import type { Column, Table, TextColumn } from './table';
 
@@ -11,7 +12,7 @@ const orderedColumns = new WeakMap<TextColumn, TextColumn>();
 function getOrderedColumn(column: TextColumn, valueOrder: readonly string[]): TextColumn {
   const cached = orderedColumns.get(column);
   if (cached && JSON.stringify(cached.valueOrder) === JSON.stringify(valueOrder)) return cached;
-  const ordered = { ...column, valueOrder };
+  const ordered = recordDerivation({ ...column, valueOrder }, 'ordered', [column]);
   orderedColumns.set(column, ordered);
   return ordered;
 }

@@ -5,13 +5,11 @@ import type { ResultHeader } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';
 
 import { listAppliedFilters } from '../engine/applied-filters';
-import { groupByValue } from '../engine/dictionary';
 import type { ScanCache } from '../engine/memoize';
 import { bindCallerFilters, bindOwnMetricFilters } from '../engine/metric-filters/bind-filters';
 import type { Predicate } from '../engine/predicates';
 import { planQuery, type QueryData } from '../engine/query/plan-query';
-import { getColumn, type Table } from '../engine/table';
-import { runInTimeSlice, runInTimeSlices } from '../platform/time-slices';
+import { runInTimeSlices } from '../platform/time-slices';
 import type { DataSource } from './data-source';
 import { loadBudgets } from './load-budgets';
 import type { QueryContext } from './query-context';
@@ -58,21 +56,16 @@ export async function executeQuery<Shape extends QueryShape>(
   query: Query<Shape>,
   source: DataSource,
   filters: readonly Filter[],
-  { scans, shareDimension }: QueryContext,
+  { scans }: QueryContext,
 ): Promise<Omit<ResultHeader, 'rowCount'> & QueryData<Shape>> {
   const { boundQuery, predicates, header } = await bindFilters(query, source, filters, scans);
   const plan = planQuery(boundQuery, source, predicates);
   const { budgets, stamp } = await loadBudgets(source, plan.alignment);
-
-  async function executePlan(table: Table) {
-    const dimension = plan.dimension && getColumn(table, plan.dimension);
-    // `shareDimension` would encode the dimensions of all widgets in one slice.
-    if (dimension) await runInTimeSlice(() => groupByValue(dimension));
-    const groupings = dimension && (await shareDimension(dimension));
-    return runInTimeSlices(plan.executeInSteps(table, scans, groupings, budgets));
-  }
-
-  const data = await source.withTable(plan.fieldNames, executePlan, plan.termCount);
+  const data = await source.withTable(
+    plan.fieldNames,
+    (table) => runInTimeSlices(plan.executeInSteps(table, scans, budgets)),
+    plan.termCount,
+  );
   return {
     ...header,
     ...stamp,

@@ -6,12 +6,9 @@ import { canReadDashboard, hasPermission } from '@core/workspaces/permissions';
 import { idSchema } from '@core/common/primitives';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
-import DataLoader from 'dataloader';
 
 import type { StoredDataset } from '../datasets/stored-dataset';
-import { type DimensionGroupings, groupDimensions } from '../engine/composite-groupings';
 import { createScanCache, type ScanCache } from '../engine/memoize';
-import type { Column } from '../engine/table';
 import type { Caller } from '../platform/callable';
 import { createDataSource, type DataSource } from './data-source';
 import { createQueryDocuments, type QueryReaders, type QueryUser } from './query-documents';
@@ -29,8 +26,6 @@ interface AuthorizedWidget {
 /** What the requests of one call share. Columns are reachable only through its `authorize` functions. */
 export interface QueryContext {
   scans: ScanCache;
-  /** Groups `column` together with the dimensions of the other widgets whose columns are ready. */
-  shareDimension: (column: Column) => Promise<DimensionGroupings>;
   /** A stored widget for whoever may read its dashboard; an unsaved one for analysts and admins. */
   authorizeWidget: (target: WidgetTarget) => Promise<AuthorizedWidget>;
   /** For whoever may read the dashboard. Removed datasets are left out of `sources`. */
@@ -53,13 +48,6 @@ function canAllRead(readers: QueryReaders, dashboard: Dashboard): boolean {
  */
 export function createQueryContext(user: QueryUser, inspector?: Caller): QueryContext {
   const documents = createQueryDocuments(user, inspector);
-  const dimensionLoader = new DataLoader(
-    (columns: readonly Column[]) => {
-      const groupings = groupDimensions(columns);
-      return Promise.resolve(columns.map(() => groupings));
-    },
-    { cache: false },
-  );
 
   async function readWidgets(dashboard: Dashboard | null, datasetId: string): Promise<WidgetDefinition[]> {
     const widgets = dashboard ? await documents.readWidgets(dashboard) : [];
@@ -179,7 +167,6 @@ export function createQueryContext(user: QueryUser, inspector?: Caller): QueryCo
 
   return {
     scans: createScanCache(),
-    shareDimension: (column) => dimensionLoader.load(column),
     authorizeWidget,
     authorizeDashboard,
     authorizeDataset,

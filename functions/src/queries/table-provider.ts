@@ -24,6 +24,7 @@ import { takeRows } from '../datasets/segments/column-values';
 import { loadFieldTotals, readStoredCells } from '../datasets/segments/read-field';
 import type { StoredDataset } from '../datasets/stored-dataset';
 import { type CellCounts, isFreeText, measureText } from '../engine/free-text';
+import { recordSubset } from '../engine/lineage';
 import { getObjectId, getOrEncode, memoizeByColumn } from '../engine/memoize';
 import { computeInSteps, type Steps } from '../engine/steps';
 import { applyValueOrder } from '../engine/value-order';
@@ -183,7 +184,10 @@ function compactTable(table: Table, rows: Int32Array): Table {
   const columns = Array.from(table.columns, ([name, column]) => {
     // Not one of the inputs: the column outlives many copies, and would collect a finalizer for each.
     const encodingName = `takeRows:${getObjectId(column)}`;
-    return [name, getOrEncode(encodingName, [rows], () => takeRows(column, rows))] as const;
+    return [
+      name,
+      getOrEncode(encodingName, [rows], () => recordSubset(takeRows(column, rows), column, rows)),
+    ] as const;
   });
   return { ...table, rowCount: rows.length, columns: new Map(columns) };
 }

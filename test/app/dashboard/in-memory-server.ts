@@ -2,7 +2,6 @@ import { queryRequestSchema } from '@core/api/queries';
 import { widgetDefinitionSchema } from '@core/widgets/widgets';
 import { queryChange } from '@server/queries/handlers/change';
 import { queryFormula } from '@server/queries/handlers/formula';
-import { groupDimensions } from '@server/engine/composite-groupings';
 import { createScanCache } from '@server/engine/memoize';
 import { queryRows } from '@server/queries/handlers/rows';
 import { querySummary } from '@server/queries/handlers/summary';
@@ -37,7 +36,6 @@ export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
     if (request.kind === 'facets') return { datasets: [source.stamp], fields, facets: [] };
     return HANDLERS[request.kind](queryRequestSchema.parse(request), {
       scans: createScanCache(),
-      shareDimension: async (column) => groupDimensions([column]),
       authorizeDataset: async () => source,
       authorizeWidget: async ({ widget, widgetId }) => ({
         source,

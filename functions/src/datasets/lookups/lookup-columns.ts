@@ -1,7 +1,8 @@
 import type { CellValue } from '@core/datasets/fields';
 
 import { decodeValue, readCell } from '../../engine/dictionary';
-import { getOrEncode } from '../../engine/memoize';
+import { encodeBlocks, getRangeLength, recordDerivation, type RowRange } from '../../engine/lineage';
+import { getObjectId, getOrEncode } from '../../engine/memoize';
 import { type Column, getColumnType, getRowCount } from '../../engine/table';
 import { createBlankColumn, getDictionarySize, listRowRange, takeRows } from '../segments/column-values';
 import { concatenateColumns } from '../segments/concatenate-columns';
@@ -17,39 +18,58 @@ function toNumberIfPlain(value: CellValue): CellValue {
 /** A blank matches nothing, and neither does a key that several rows have. */
 function createRowFinder(keyColumn: Column, comparesNumbers: boolean): (value: CellValue) => number {
   const toKey = comparesNumbers ? toNumberIfPlain : (value: CellValue) => value;
-  const rowsByKey = new Map<CellValue, number>([[null, NO_ROW]]);
-  for (let row = getRowCount(keyColumn) - 1; row >= 0; row--) {
-    const key = toKey(readCell(keyColumn, row));
-    rowsByKey.set(key, rowsByKey.has(key) ? NO_ROW : row);
-  }
+  const rowsByKey = getOrEncode(`rowsByKey:${comparesNumbers}`, [keyColumn], () => {
+    const rows = new Map<CellValue, number>([[null, NO_ROW]]);
+    for (let row = getRowCount(keyColumn) - 1; row >= 0; row--) {
+      const key = toKey(readCell(keyColumn, row));
+      rows.set(key, rows.has(key) ? NO_ROW : row);
+    }
+    return rows;
+  });
   return (value) => rowsByKey.get(toKey(value)) ?? NO_ROW;
 }
 
-/** For each row of `matchColumn`: the row of `keyColumn` that has its value, or `NO_ROW`. */
-export function matchKeys(matchColumn: Column, keyColumn: Column): Int32Array {
-  return getOrEncode('matchKeys', [matchColumn, keyColumn], () => {
+/** For each row of `matchColumn` within `range`: the row of `keyColumn` that has its value, or `NO_ROW`. */
+export function matchKeys(
+  matchColumn: Column,
+  keyColumn: Column,
+  range: RowRange = { start: 0, end: getRowCount(matchColumn) },
+): Int32Array {
+  const { start, end } = range;
+  return getOrEncode(`matchKeys:${start}-${end}`, [matchColumn, keyColumn], () => {
     const findRow = createRowFinder(keyColumn, matchColumn.type === 'number' || keyColumn.type === 'number');
-    const keyRows = new Int32Array(getRowCount(matchColumn));
-    if (matchColumn.type === 'number' || getColumnType(keyColumn) === 'datetime') {
-      for (let row = 0; row < keyRows.length; row++) keyRows[row] = findRow(readCell(matchColumn, row));
+    const keyRows = new Int32Array(getRangeLength(range));
+    if (
+      matchColumn.type === 'number' ||
+      getColumnType(keyColumn) === 'datetime' ||
+      keyRows.length < getDictionarySize(matchColumn)
+    ) {
+      for (let i = 0; i < keyRows.length; i++) keyRows[i] = findRow(readCell(matchColumn, start + i));
       return keyRows;
     }
     const rowsByCode = listRowRange(0, getDictionarySize(matchColumn)).map((code) =>
       findRow(decodeValue(matchColumn, code)),
     );
-    for (let row = 0; row < keyRows.length; row++) keyRows[row] = rowsByCode[matchColumn.codes[row]!]!;
+    for (let i = 0; i < keyRows.length; i++) keyRows[i] = rowsByCode[matchColumn.codes[start + i]!]!;
     return keyRows;
   });
 }
 
-/** For each row of `matchColumn`: the value of `sourceColumn` in the row with that key, or the blank. */
+/**
+ * For each row of `matchColumn`: the value of `sourceColumn` in the row with that key, or the blank. After a load into
+ * the dataset of `matchColumn`, only its new rows are looked up.
+ */
 export function lookUpColumn(matchColumn: Column, keyColumn: Column, sourceColumn: Column): Column {
   return getOrEncode('lookUpColumn', [matchColumn, keyColumn, sourceColumn], () => {
+    const name = `lookup:${getObjectId(keyColumn)}:${getObjectId(sourceColumn)}`;
     const type = getColumnType(sourceColumn);
     const blankRow = getRowCount(sourceColumn);
-    return takeRows(
-      concatenateColumns(type, [sourceColumn, createBlankColumn(type, 1)]),
-      matchKeys(matchColumn, keyColumn).map((row) => (row === NO_ROW ? blankRow : row)),
+    const parts = encodeBlocks(name, matchColumn, (block) =>
+      takeRows(
+        concatenateColumns(type, [sourceColumn, createBlankColumn(type, 1)]),
+        matchKeys(matchColumn, keyColumn, block).map((row) => (row === NO_ROW ? blankRow : row)),
+      ),
     );
+    return recordDerivation(concatenateColumns(type, parts), name, [matchColumn]);
   });
 }

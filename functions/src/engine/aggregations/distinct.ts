@@ -4,7 +4,7 @@ import { BLANK_CODE, groupByValue } from '../dictionary';
 import { getFormulaColumn } from '../formulas/formula-columns';
 import { accumulateRowCounts, mergeCounts } from '../kernels/accumulate';
 import { listAllRows } from '../kernels/filter-rows';
-import { countRows, sortByValue } from '../scans';
+import { countRows, countSelectedRows, sortByValue } from '../scans';
 import type { Selection } from '../selection';
 import type { Grouping } from '../table';
 import { getExactColumn } from '../time-columns';
@@ -47,7 +47,7 @@ export const DISTINCT: AggregateFunction = {
   aggregate({ table, selection, grouping }, measure) {
     const column = getExactColumn(getFormulaColumn(table, measure));
     const byValue = groupByValue(column);
-    if (hasFewPairs(byValue, grouping, selection.rows.length)) {
+    if (hasFewPairs(byValue, grouping, countSelectedRows(selection))) {
       return aggregateDistinctPairs(selection, grouping, byValue);
     }
     const counts = scanCounts(selection, grouping, column);

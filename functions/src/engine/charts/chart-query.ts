@@ -3,7 +3,6 @@ import type { ChartDimension, GroupOrder, Query } from '@core/queries/query';
 import type { Calendar } from '@core/time/calendar';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
-import type { DimensionGroupings } from '../composite-groupings';
 import { groupByValue } from '../dictionary';
 import type { Metric } from '../metrics/metric';
 import type { Predicate } from '../predicates';
@@ -21,16 +20,12 @@ export interface ChartQuery {
   predicates: readonly Predicate[];
   /** The rows that pass `predicates`. */
   selection: Selection;
-  groupings?: DimensionGroupings;
   options: Pick<Query<'chart'>, 'comparison' | 'addsPreviousYear' | 'transform' | 'isMix'> &
     Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order?: GroupOrder };
   pageIndex: number;
 }
 
 /** The query's metric for each distinct value of `column`. */
-export function aggregateByValue(
-  { table, selection, metric, groupings }: ChartQuery,
-  column: Column,
-): Aggregate {
-  return aggregateRows(table, selection, groupings?.get(column) ?? groupByValue(column), metric);
+export function aggregateByValue({ table, selection, metric }: ChartQuery, column: Column): Aggregate {
+  return aggregateRows(table, selection, groupByValue(column), metric);
 }

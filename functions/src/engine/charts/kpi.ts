@@ -4,6 +4,7 @@ import { formatIsoDate } from '@core/time/calendar';
 import { aggregateRows, computeTotal } from '../aggregate';
 import { groupAll, groupCodesByRange } from '../dictionary';
 import { containsRange, formatDayRange, getEnclosingRange } from '../ranges';
+import { countSelectedRows } from '../scans';
 import { type ComparedRanges, listTrailingRanges } from '../time/compared-ranges';
 import { readValues } from './axis';
 import { type ChartData, computeGroups } from './chart';
@@ -67,7 +68,7 @@ function computeYearComparison(
 export function computeKpi(query: ChartQuery, dateField: DateField | null): ChartData {
   const { table, selection, metric } = query;
   const createData = (total: number | null): ChartData => ({
-    groups: [{ label: null, value: total, rowCount: selection.rows.length }],
+    groups: [{ label: null, value: total, rowCount: countSelectedRows(selection) }],
     total,
   });
   const scope = dateField && getDateScope(query, dateField);

@@ -5,6 +5,7 @@ import { type Aggregate, aggregateRows } from '../aggregate';
 import { getPairs, hasFewPairs } from '../composite-groupings';
 import { groupByValue } from '../dictionary';
 import { crossGroupings, mergeGroupings } from '../kernels/regroup-rows';
+import { countSelectedRows } from '../scans';
 import type { Column, Grouping } from '../table';
 import { type Axis, type Cells, readValues, transformValues } from './axis';
 import type { ChartQuery } from './chart-query';
@@ -28,7 +29,7 @@ export function createSplitSource(
   const byDimension = groupByValue(column);
   const bySplit = groupByValue(splitColumn);
   const aggregateItems = (grouping: Grouping) => aggregateRows(table, selection, grouping, metric);
-  if (!hasFewPairs(byDimension, bySplit, selection.rows.length)) {
+  if (!hasFewPairs(byDimension, bySplit, countSelectedRows(selection))) {
     return { splitColumn, byDimension, bySplit, aggregateItems };
   }
   const { byRow, toOuter, toInner } = getPairs(byDimension, bySplit);

@@ -2,7 +2,7 @@
 // back loads until the addresses of earlier stores are known, which makes the plain loop three times slower.
 // Each kernel's first loop serves an unfiltered selection, whose row indexes need not be read.
 import type { Grouping } from '../table';
-import { isAllRows } from './filter-rows';
+import { isAllRows, type Slices } from './filter-rows';
 
 export type Extremes = Record<'min' | 'max', Float64Array>;
 
@@ -89,13 +89,19 @@ export function accumulateExtremes(
 }
 
 /** Adds up neighbouring groups first, because they mostly merge into the same period, or into Other. */
-export function mergeSums(sums: Float64Array, { codes, groupCount }: Grouping): Float64Array {
+export function mergeSums(
+  sums: Float64Array,
+  { codes, groupCount }: Grouping,
+  slices: Slices = [0, sums.length],
+): Float64Array {
   const merged = new Float64Array(groupCount);
-  for (let i = 0; i < sums.length;) {
-    const group = codes[i]!;
-    let sum = 0;
-    while (i < sums.length && codes[i] === group) sum += sums[i++]!;
-    merged[group]! += sum;
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end;) {
+      const group = codes[i]!;
+      let sum = sums[i++]!;
+      while (i < end && codes[i] === group) sum += sums[i++]!;
+      merged[group]! += sum;
+    }
   }
   return merged;
 }
@@ -104,23 +110,32 @@ export function mergeExtremes(
   values: Float64Array,
   { codes, groupCount }: Grouping,
   extreme: keyof Extremes,
+  slices: Slices = [0, values.length],
+  merged: Float64Array = new Float64Array(groupCount).fill(extreme === 'max' ? -Infinity : Infinity),
 ): Float64Array {
   const sign = extreme === 'max' ? 1 : -1;
-  const merged = new Float64Array(groupCount).fill(sign * -Infinity);
-  for (let i = 0; i < values.length; i++) {
-    const group = codes[i]!;
-    if (sign * values[i]! > sign * merged[group]!) merged[group] = values[i]!;
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end; i++) {
+      const group = codes[i]!;
+      if (sign * values[i]! > sign * merged[group]!) merged[group] = values[i]!;
+    }
   }
   return merged;
 }
 
-export function mergeCounts(counts: Int32Array, { codes, groupCount }: Grouping): Int32Array {
-  const merged = new Int32Array(groupCount);
-  for (let i = 0; i < counts.length;) {
-    const group = codes[i]!;
-    let count = 0;
-    while (i < counts.length && codes[i] === group) count += counts[i++]!;
-    merged[group]! += count;
+export function mergeCounts(
+  counts: Int32Array,
+  { codes, groupCount }: Grouping,
+  slices: Slices = [0, counts.length],
+  merged: Int32Array = new Int32Array(groupCount),
+): Int32Array {
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end;) {
+      const group = codes[i]!;
+      let count = counts[i++]!;
+      while (i < end && codes[i] === group) count += counts[i++]!;
+      merged[group]! += count;
+    }
   }
   return merged;
 }

@@ -1,6 +1,9 @@
 // Each kernel writes every row and advances only past matches, since a branch per row would be
 // mispredicted. They take four rows at a time for the reason given in accumulate.ts.
 
+/** Ranges of indexes as a flat list: each start is followed by its exclusive end. */
+export type Slices = readonly number[];
+
 let allRows = new Int32Array(0);
 let scratch = new Int32Array(0);
 
@@ -71,6 +74,22 @@ export function filterByMask(rows: Int32Array, codes: Uint32Array, mask: Uint8Ar
   }
   for (; i < rows.length; i++) if (mask[codes[rows[i]!]!]) matches[matchCount++] = rows[i]!;
   return matches.slice(0, matchCount);
+}
+
+/** The parts of `slices` whose codes have a 1 in `mask`. */
+export function filterSlicesByMask(slices: Slices, codes: Uint32Array, mask: Uint8Array): Slices {
+  const matches: number[] = [];
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    const end = slices[slice + 1]!;
+    let previousBit = 0;
+    for (let i = slices[slice]!; i < end; i++) {
+      const bit = mask[codes[i]!]!;
+      if (bit !== previousBit) matches.push(i);
+      previousBit = bit;
+    }
+    if (previousBit === 1) matches.push(end);
+  }
+  return matches;
 }
 
 function matchRange(value: number, from: number, to: number): number {

@@ -11,6 +11,8 @@ export interface Pairs {
   toInner: Grouping;
 }
 
+const WORD_BITS = 32;
+
 /** Gives each row the group into which `target` merges its group in `source`. */
 export function mergeGroupings({ codes: sourceCodes }: Grouping, target: Grouping): Grouping {
   const targetCodes = target.codes;
@@ -28,14 +30,30 @@ export function crossGroupings(outer: Grouping, inner: Grouping): Grouping {
   return { codes, groupCount: outer.groupCount * innerCount };
 }
 
-/** Takes memory for every possible pair. */
-function numberPairsByCounting(outer: Grouping, inner: Grouping): Grouping {
-  const crossed = crossGroupings(outer, inner);
-  const rowCounts = accumulateRowCounts(listAllRows(crossed.codes.length), crossed);
-  const codes = new Uint32Array(crossed.groupCount);
+/** https://graphics.stanford.edu/~seander/bithacks.html#CountBitsSetParallel */
+function countBits(word: number): number {
+  const twoBitCounts = word - ((word >>> 1) & 0x55555555);
+  const fourBitCounts = (twoBitCounts & 0x33333333) + ((twoBitCounts >>> 2) & 0x33333333);
+  return Math.imul((fourBitCounts + (fourBitCounts >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+/** Takes one bit for every possible pair. A pair's number is the count of the set bits before its own. */
+function numberPairsByBitmap(outer: Grouping, inner: Grouping): Grouping {
+  const { codes, groupCount: bitCount } = crossGroupings(outer, inner);
+  const words = new Int32Array(Math.ceil(bitCount / WORD_BITS));
+  // A shift takes its distance modulo 32, so `1 << pair` is the pair's bit within the word `pair >>> 5`.
+  for (let row = 0; row < codes.length; row++) words[codes[row]! >>> 5]! |= 1 << codes[row]!;
+  const bitsBefore = new Int32Array(words.length);
   let groupCount = 0;
-  for (let pair = 0; pair < codes.length; pair++) if (rowCounts[pair]! > 0) codes[pair] = groupCount++;
-  return mergeGroupings(crossed, { codes, groupCount });
+  for (let index = 0; index < words.length; index++) {
+    bitsBefore[index] = groupCount;
+    groupCount += countBits(words[index]!);
+  }
+  for (let row = 0; row < codes.length; row++) {
+    const pair = codes[row]!;
+    codes[row] = bitsBefore[pair >>> 5]! + countBits(words[pair >>> 5]! & ~(-1 << pair));
+  }
+  return { codes, groupCount };
 }
 
 /** Slower, but takes memory only for each row. */
@@ -55,16 +73,28 @@ function numberPairsBySorting(outer: Grouping, inner: Grouping): Grouping {
   return { codes, groupCount };
 }
 
-/** How the groups of `fine` merge into those of `coarse`. Each must lie within one group of `coarse`. */
-function findMergeTarget(fine: Grouping, coarse: Grouping): Grouping {
-  const codes = new Uint32Array(fine.groupCount);
-  for (let row = 0; row < fine.codes.length; row++) codes[fine.codes[row]!] = coarse.codes[row]!;
-  return { codes, groupCount: coarse.groupCount };
+/** Numbers the pairs of groups that occur, ordered by outer group and then by inner group. */
+export function numberPairs(outer: Grouping, inner: Grouping): Grouping {
+  const isSparse = outer.groupCount * inner.groupCount > WORD_BITS * outer.codes.length;
+  return isSparse ? numberPairsBySorting(outer, inner) : numberPairsByBitmap(outer, inner);
 }
 
-/** Numbers the pairs of groups that occur, ordered by outer group and then by inner group. */
+/** One row of each group. Every group must have one. */
+export function pickSampleRows({ codes, groupCount }: Grouping): Int32Array {
+  const sampleRows = new Int32Array(groupCount);
+  for (let row = 0; row < codes.length; row++) sampleRows[codes[row]!] = row;
+  return sampleRows;
+}
+
+/** The groups of `rows`, in that order. */
+export function takeGroups({ codes: rowCodes, groupCount }: Grouping, rows: Int32Array): Grouping {
+  const codes = new Uint32Array(rows.length);
+  for (let i = 0; i < codes.length; i++) codes[i] = rowCodes[rows[i]!]!;
+  return { codes, groupCount };
+}
+
 export function encodePairs(outer: Grouping, inner: Grouping): Pairs {
-  const isSparse = outer.groupCount * inner.groupCount > outer.codes.length;
-  const byRow = isSparse ? numberPairsBySorting(outer, inner) : numberPairsByCounting(outer, inner);
-  return { byRow, toOuter: findMergeTarget(byRow, outer), toInner: findMergeTarget(byRow, inner) };
+  const byRow = numberPairs(outer, inner);
+  const sampleRows = pickSampleRows(byRow);
+  return { byRow, toOuter: takeGroups(outer, sampleRows), toInner: takeGroups(inner, sampleRows) };
 }

@@ -70,7 +70,6 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
   };
   return {
     inputs: [dimension, splitField, dateField, ...metric.inputs].filter((field) => field !== null),
-    dimension: dimension && !splitField ? dimension : undefined,
     targetUse: createTargetUse(target ? [metric, target.metric] : [metric], {
       dimensions: [dimension, splitField].filter((field) => field !== null),
       otherFields: dateField ? [dateField] : [],
@@ -78,7 +77,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
       isByHour: options.grain === 'hour' && dimension?.hasTime,
     }),
     metrics: [metric],
-    compute: ({ table, predicates, selection, groupings }) => {
+    compute: ({ table, predicates, selection }) => {
       const chartQuery = {
         table,
         calendar,
@@ -86,7 +85,6 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
         target,
         predicates,
         selection,
-        groupings,
         options,
         pageIndex,
       };

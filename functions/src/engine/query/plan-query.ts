@@ -3,13 +3,13 @@ import type { MetricTarget } from '@core/metrics/targets';
 import type { Query, QueryShape } from '@core/queries/query';
 import type { TablePage } from '@core/queries/results';
 
-import type { DimensionGroupings } from '../composite-groupings';
 import type { CrosstabData } from '../crosstab/compute-crosstab';
 import type { ScanCache } from '../memoize';
 import { compileMetric } from '../metrics/compile-metric';
 import { listRowTerms } from '../metrics/metric';
 import { selectMetricRows } from '../metrics/metric-rows';
 import { compileOwnFilters, type Predicate } from '../predicates';
+import { countSelectedRows } from '../scans';
 import { filterRows, selectRows } from '../selection';
 import { computeInSteps, runSteps, type Steps } from '../steps';
 import { computeSummary, type SummaryData } from '../summary/compute-summary';
@@ -34,10 +34,10 @@ interface DataByShape {
 
 export type QueryData<Shape extends QueryShape> = DataByShape[Shape] & { rowCount: number };
 
-type PlanInputs = [table: Table, scans: ScanCache, groupings?: DimensionGroupings, budgets?: Budgets];
+type PlanInputs = [table: Table, scans: ScanCache, budgets?: Budgets];
 
 /** A validated query. It names the columns that it needs before any of them is loaded. */
-interface QueryPlan<Shape extends QueryShape> extends Pick<ShapePlan<unknown>, 'dimension'> {
+interface QueryPlan<Shape extends QueryShape> {
   /** The caller's filters and the query's own. */
   predicates: readonly Predicate[];
   fieldNames: string[];
@@ -107,7 +107,7 @@ export function planQuery<Shape extends QueryShape>(
 ): QueryPlan<Shape> {
   const shape: Shape = query.shape;
   const shapePlan = PLANNERS[shape](query, scope);
-  const { inputs, dimension, metrics = [], targetUse = NO_TARGET_USE, compute } = shapePlan;
+  const { inputs, metrics = [], targetUse = NO_TARGET_USE, compute } = shapePlan;
   // Filters intersect, so their order is free: the caller's come first because all queries of a call share
   // them, and dates last because a comparison needs the selection without them.
   const predicates = [
@@ -118,24 +118,21 @@ export function planQuery<Shape extends QueryShape>(
   const alignment = { targets: targetUse.targets, fields: listAlignedFields(targetUse, alignmentScope) };
   const usedFields = [...predicates.map(({ field }) => field), ...inputs, ...alignment.fields];
 
-  function* executeInSteps(
-    ...[ownTable, scans, groupings, budgets = new Map()]: PlanInputs
-  ): Steps<QueryData<Shape>> {
+  function* executeInSteps(...[ownTable, scans, budgets = new Map()]: PlanInputs): Steps<QueryData<Shape>> {
     const table = alignTargets(ownTable, budgets, targetUse, alignmentScope);
     yield* prepareEncodings(table, shapePlan);
     let selection = selectRows(table, [], scans);
     for (const predicate of predicates) {
       selection = filterRows(selection, getColumn(table, predicate.field), predicate);
-      yield;
+      if (!selection.definition) yield;
     }
-    const data = yield* computeInSteps(() => compute({ table, predicates, selection, groupings }));
-    return { rowCount: selection.rows.length, ...data };
+    const data = yield* computeInSteps(() => compute({ table, predicates, selection }));
+    return { rowCount: countSelectedRows(selection), ...data };
   }
 
   return {
     predicates,
     fieldNames: [...new Set(usedFields.map(({ name }) => name))],
-    dimension,
     alignment,
     termCount: Math.max(0, ...metrics.map(({ expression }) => listRowTerms(expression).length)),
     execute: (...planInputs) => runSteps(executeInSteps(...planInputs)),

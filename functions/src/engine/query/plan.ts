@@ -1,7 +1,6 @@
 import type { Field } from '@core/datasets/fields';
 import type { Calendar } from '@core/time/calendar';
 
-import type { DimensionGroupings } from '../composite-groupings';
 import type { MetricScope } from '../metrics/compile-metric';
 import type { Metric } from '../metrics/metric';
 import type { Predicate } from '../predicates';
@@ -21,15 +20,12 @@ interface FilteredTable {
   predicates: readonly Predicate[];
   /** The rows that pass `predicates`. */
   selection: Selection;
-  groupings?: DimensionGroupings;
 }
 
 /** The part of a plan that depends on the query's shape. */
 export interface ShapePlan<Data> {
   /** The fields that `compute` reads, possibly repeated. */
   inputs: Field[];
-  /** The field that it groups rows by, if it can share that scan through `groupDimensions`. */
-  dimension?: Field;
   /** From `createTargetUse`. `compute` then gets a table that is extended by the rows of those targets. */
   targetUse?: TargetUse;
   /** For `prepareEncodings`: the metrics that `compute` evaluates, and the fields whose labels it sorts. */

@@ -5,6 +5,7 @@ import { buildDateColumn } from '../build-column';
 import { getPairs } from '../composite-groupings';
 import { BLANK_CODE, groupAll, groupByValue, groupSeparately } from '../dictionary';
 import { mergeGroupings } from '../kernels/regroup-rows';
+import { recordDerivation } from '../lineage';
 import { getOrEncode } from '../memoize';
 import type { Column, DateColumn, Grouping } from '../table';
 import { getHourColumn } from '../time-columns';
@@ -21,14 +22,16 @@ export interface Level {
 /** `column` with each date replaced by the start of its period. */
 export function truncateDates(column: DateColumn, grain: TimeGrain, calendar: Calendar): Column {
   if (grain === 'hour') return column.seconds ? getHourColumn(column) : column;
-  return getOrEncode(JSON.stringify(['periods', grain, calendar]), [column], () => {
+  const name = JSON.stringify(['periods', grain, calendar.weekStart, calendar.fiscalYearStartMonth]);
+  return getOrEncode(name, [column], () => {
     const periods = buildDateColumn(
       Array.from(column.days, (day, code) =>
         code === BLANK_CODE ? NaN : getPeriodStart(day, grain, calendar),
       ),
     );
     const toPeriod = { codes: new Uint32Array(periods.codes), groupCount: periods.days.length };
-    return { ...periods, codes: mergeGroupings(groupByValue(column), toPeriod).codes };
+    const { codes } = mergeGroupings(groupByValue(column), toPeriod);
+    return recordDerivation({ ...periods, codes }, name, [column]);
   });
 }
 

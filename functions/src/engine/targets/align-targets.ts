@@ -8,10 +8,19 @@ import { listRowRange, takeRows } from '../../datasets/segments/column-values';
 import { concatenateColumns } from '../../datasets/segments/concatenate-columns';
 import { buildColumn, type ParsedColumn } from '../build-column';
 import { intersectAdmittedDays } from '../charts/date-scope';
+import { recordPredecessor } from '../lineage';
 import { getOrEncode } from '../memoize';
 import { hasTimeOperand, type Predicate } from '../predicates';
 import { intersectRanges, type Range } from '../ranges';
-import { type Column, type DateColumn, getColumn, getColumnType, hasType, type Table } from '../table';
+import {
+  type Column,
+  type DateColumn,
+  getColumn,
+  getColumnType,
+  getRowCount,
+  hasType,
+  type Table,
+} from '../table';
 import { getDateProfile } from '../time/date-profile';
 import { type Budget, type Budgets, getTargetKey } from './budget';
 import { type AlignedBudget, recordOwnColumn } from './extended-table';
@@ -77,6 +86,7 @@ function extendColumn(own: Column, field: Field, budgets: AlignedBudget[], mainD
     );
     const column = { ...own, ...concatenateColumns(getColumnType(own), [own, ...parts]) };
     recordOwnColumn(column, own);
+    recordPredecessor(column, own, getRowCount(own));
     return column;
   });
 }

@@ -52,7 +52,7 @@ export function getOwnTable(table: Table): Table {
 export function getOwnRows(rows: GroupedRows): GroupedRows {
   if (!rows.table.extension) return rows;
   const table = getOwnTable(rows.table);
-  const { codes, groupCount } = rows.grouping;
+  const { codes, groupCount, columns } = rows.grouping;
   const ownCodes = codes.subarray(0, table.rowCount);
   // Scans are shared by the identity of a grouping's codes.
   const grouping =
@@ -61,5 +61,5 @@ export function getOwnRows(rows: GroupedRows): GroupedRows {
       ? { codes: ownCodes, groupCount, groupEnds: Int32Array.of(table.rowCount) }
       : createGrouping(ownCodes, groupCount));
   ownGroupings.set(codes, grouping);
-  return { table, selection: rows.selection, grouping };
+  return { table, selection: rows.selection, grouping: { ...grouping, columns } };
 }

@@ -44,7 +44,8 @@ function createSpread(
   { table, period }: Budget,
   { columns, mainDates, calendar }: SpreadOptions,
 ): SpreadBudget {
-  const byCell = nestColumns(mainDates ? [...columns, mainDates.budget] : columns, table.rowCount).byRow;
+  const { byRow } = nestColumns(mainDates ? [...columns, mainDates.budget] : columns, table.rowCount);
+  const byCell = { ...byRow, columns: undefined };
   const rowByCell = new Map<number, number>();
   byCell.codes.forEach((cell, row) => rowByCell.set(cell, row));
 

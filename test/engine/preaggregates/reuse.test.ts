@@ -1,0 +1,87 @@
+// Which rows a query reads, as seen by the kernels that filter and sum them.
+import { lookUpColumn } from '@server/datasets/lookups/lookup-columns';
+import { takeRows } from '@server/datasets/segments/column-values';
+import { buildTextColumn } from '@server/engine/build-column';
+import { accumulateSums } from '@server/engine/kernels/accumulate';
+import { filterByMask } from '@server/engine/kernels/filter-rows';
+import { listBlocks } from '@server/engine/lineage';
+import { createScanCache } from '@server/engine/memoize';
+import { admitBuild, SCANS_PER_BUILD } from '@server/engine/preaggregates/admission';
+import { range, sum } from 'd3-array';
+import { expect, it, vi } from 'vitest';
+
+import { createTable, filterBetween, filterIn, runWidget } from '../support/run-widget';
+import { createNextVersion } from './support';
+
+vi.mock('@server/engine/kernels/accumulate', { spy: true });
+vi.mock('@server/engine/kernels/filter-rows', { spy: true });
+vi.mock('@server/datasets/segments/column-values', { spy: true });
+
+const FIELD_TYPES = { day: 'date', region: 'text', product: 'text', amount: 'number' };
+const ROWS = range(300).map((row) => [`2026-03-1${row % 5}`, `R${row % 2}`, `P${row % 3}`, row]);
+/** Its date sorts first, which changes the code of every other date. */
+const NEW_ROW = ['2026-03-01', 'R0', 'P9', 1];
+const FIRST_FILTERS = [filterIn('region', 'R0'), filterBetween('day', '2026-03-10', '2026-03-11')];
+const OTHER_FILTERS = [filterBetween('day', '2026-03-01', '2026-03-13'), filterIn('region', 'R1')];
+
+function countReadRows(table, filters, widget) {
+  vi.clearAllMocks();
+  runWidget(table, { dimension: 'product', ...widget }, { filters });
+  const countRows = (kernel) => sum(kernel.mock.calls, ([rows]) => rows.length);
+  return { filtered: countRows(filterByMask), summed: countRows(accumulateSums) };
+}
+
+function createPreaggregatedTable(widget) {
+  const table = createTable(FIELD_TYPES, ROWS);
+  for (let call = 0; call < SCANS_PER_BUILD; call++) countReadRows(table, FIRST_FILTERS, widget);
+  return table;
+}
+
+it('scans only the selected rows for a first query', () => {
+  expect(countReadRows(createTable(FIELD_TYPES, ROWS), FIRST_FILTERS).summed).toBe(60);
+});
+
+it('reads no row for other values of fields that are filtered often, in any order', () => {
+  expect(countReadRows(createPreaggregatedTable(), OTHER_FILTERS)).toEqual({ filtered: 0, summed: 0 });
+});
+
+it('scans the rows within a number range', () => {
+  expect(countReadRows(createPreaggregatedTable(), [filterBetween('amount', 1, 10)]).summed).toBe(10);
+});
+
+it.each(['sum([amount])', 'sum([amount] * 2)', 'where(sum([amount]), [amount] > 5)'])(
+  'reads only the appended row for %s',
+  (formula) => {
+    const table = createNextVersion(createPreaggregatedTable({ formula }), [...ROWS, NEW_ROW], ROWS.length);
+    expect(countReadRows(table, OTHER_FILTERS, { formula })).toEqual({ filtered: 0, summed: 1 });
+  },
+);
+
+it('reads no row after an append is undone', () => {
+  const appended = createNextVersion(createPreaggregatedTable(), [...ROWS, NEW_ROW], ROWS.length);
+  expect(countReadRows(createNextVersion(appended, ROWS, ROWS.length), OTHER_FILTERS).summed).toBe(0);
+});
+
+it('looks up only the appended row', () => {
+  const [keys, names] = [buildTextColumn(['P0', 'P9']), buildTextColumn(['Tea', 'Rice'])];
+  const table = createTable(FIELD_TYPES, ROWS);
+  lookUpColumn(table.columns.get('product'), keys, names);
+  vi.clearAllMocks();
+  lookUpColumn(createNextVersion(table, [...ROWS, NEW_ROW], ROWS.length).columns.get('product'), keys, names);
+  expect(takeRows.mock.calls.map(([, rows]) => rows.length)).toEqual([1]);
+});
+
+it('keeps the number of blocks logarithmic in the number of loads', () => {
+  let table = createTable(FIELD_TYPES, []);
+  for (const rowCount of range(ROWS.length))
+    table = createNextVersion(table, ROWS.slice(0, rowCount + 1), rowCount);
+  expect(listBlocks(table.columns.get('day'), ROWS.length).length).toBeLessThan(Math.log2(ROWS.length));
+});
+
+it('admits one build of millions of rows in a call, and the next in a later call', () => {
+  const request = { keyColumns: [buildTextColumn(['a'])], tableRowCount: 3e6, missingRowCount: 3e6 };
+  const scans = createScanCache();
+  const admittedScans = range(3 * SCANS_PER_BUILD).filter(() => admitBuild(request, scans));
+  expect(admittedScans).toEqual([SCANS_PER_BUILD - 1]);
+  expect(admitBuild(request, createScanCache())).toBe(true);
+});
