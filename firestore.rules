@@ -101,7 +101,8 @@ service cloud.firestore {
     }
 
     function hasWidgetType(widget) {
-      return widget.type in ['line', 'bar', 'kpi', 'summary', 'pivot', 'table', 'image'];
+      return widget.type in ['line', 'bar', 'kpi', 'table', 'image', 'summary', 'pivot', 'combo', 'multiples',
+        'heatmap', 'retention', 'scatter', 'funnel', 'waterfall', 'text'];
     }
 
     function getChangedKeys() {

@@ -28,7 +28,8 @@ export const MAX_BOOKMARKS_PER_DASHBOARD = 50;
 export const MAX_BOOKMARK_NAME_LENGTH = 40;
 
 export const MAX_GROUPS = 50;
-export const MAX_SERIES = 6;
+/** The series of a split that are kept by name. One more holds the rest. */
+export const SERIES_COUNTS = { default: 5, max: 9 };
 export const ROWS_PER_PAGE = 50;
 export const MAX_REQUESTS_PER_CALL = 50;
 export const MAX_FILTERS_PER_REQUEST = 50;

@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import { foldSearchText } from '../common/search-text';
 
 /** Without accents, in English, German and Spanish. */
@@ -35,19 +37,26 @@ function listPositions(entries: readonly string[], text: string): number[] {
   );
 }
 
-/** `labels` in calendar order, if all of them name different months or different weekdays. */
-export function findCalendarOrder(labels: readonly string[]): string[] | undefined {
-  if (labels.length < 2 || labels.length > MONTH_NAMES.length) return undefined;
+/** The position in `entries` of each of `labels`, if they all name different ones. */
+function findPositions(entries: readonly string[], labels: readonly string[]): number[] | undefined {
+  if (labels.length < 2 || labels.length > entries.length) return undefined;
   const texts = labels.map((label) => foldSearchText(label).replace(/\.$/, ''));
   // "Do" is Donnerstag, but domingo among Spanish abbreviations.
   const isSpanish = texts.some((text) => ['lu', 'ma', 'ju', 'vi'].includes(text));
-  for (const entries of [MONTH_NAMES, WEEKDAY_NAMES]) {
-    const minLength = entries === WEEKDAY_NAMES && labels.length >= MIN_TWO_LETTER_WEEKDAYS ? 2 : 3;
-    const positions = texts.map((text) =>
-      text.length < minLength ? undefined : listPositions(entries, text).at(isSpanish ? -1 : 0),
-    );
-    if (positions.includes(undefined) || new Set(positions).size < labels.length) continue;
-    return entries.flatMap((_names, position) => labels[positions.indexOf(position)] ?? []);
-  }
-  return undefined;
+  const minLength = entries === WEEKDAY_NAMES && labels.length >= MIN_TWO_LETTER_WEEKDAYS ? 2 : 3;
+  const positions = texts.flatMap((text) =>
+    text.length < minLength ? [] : (listPositions(entries, text).at(isSpanish ? -1 : 0) ?? []),
+  );
+  return new Set(positions).size === labels.length ? positions : undefined;
+}
+
+/** From 0 for Monday, if all of `labels` name different weekdays. */
+export function findWeekdayPositions(labels: readonly string[]): number[] | undefined {
+  return findPositions(WEEKDAY_NAMES, labels);
+}
+
+/** `labels` in calendar order, if all of them name different months or different weekdays. */
+export function findCalendarOrder(labels: readonly string[]): string[] | undefined {
+  const positions = findPositions(MONTH_NAMES, labels) ?? findWeekdayPositions(labels);
+  return positions && sort(labels, (label) => positions[labels.indexOf(label)]);
 }

@@ -55,7 +55,11 @@ export interface CrosstabQuery {
   /** At most two, the outer one first. */
   dimensions: CrosstabDimension[];
   /** Values beyond `maxHeaderCount`, by default `MAX_GROUPS`, are merged into Other. */
-  pivot?: CrosstabDimension & { maxHeaderCount?: number };
+  pivot?: CrosstabDimension & {
+    maxHeaderCount?: number;
+    /** In its place for a text field. */
+    maxTextHeaderCount?: number;
+  };
   /** Metric formulas; at least one. */
   metrics: string[];
   columns: CrosstabColumn[];

@@ -6,6 +6,9 @@ import type { TimeGrain } from '../time/date-time';
 import type { ComparisonBase } from './comparisons';
 import type { CrosstabQuery } from './crosstab';
 import type { Filter } from './filters';
+import type { RetentionQuery } from './retention';
+import type { ScatterQuery } from './scatter';
+import type { WaterfallQuery } from './waterfall';
 
 export const MAX_DIMENSIONS = 3;
 export const MAX_METRICS = 10;
@@ -65,7 +68,8 @@ interface ChartQuery extends QueryBase {
   shape: 'chart';
   /** None for a single value. The first is the axis, and the second splits it into series. */
   dimensions: ChartDimension[];
-  metrics: [string];
+  /** All but the first only add `otherValues` to its groups. */
+  metrics: [string, ...string[]];
   /** Default: by the metric, descending. */
   order?: GroupOrder;
   comparison: ComparisonBase | 'none';
@@ -98,6 +102,9 @@ interface QueriesByShape {
   chart: ChartQuery;
   rows: RowsQuery;
   crosstab: QueryBase & CrosstabQuery;
+  scatter: QueryBase & ScatterQuery;
+  waterfall: QueryBase & WaterfallQuery;
+  retention: QueryBase & RetentionQuery;
 }
 
 export type QueryShape = keyof QueriesByShape;

@@ -7,8 +7,11 @@ import type { FieldProfile } from '../dashboards/viewer-fields';
 import type { TimeGrain } from '../time/date-time';
 import type { Trend } from '../trend/trend';
 import type { ComparisonChoice } from './comparisons';
-import type { CrosstabResult } from './crosstab';
+import type { CrosstabResult, ResultMetric } from './crosstab';
 import type { Filter } from './filters';
+import type { RetentionResult } from './retention';
+import type { ScatterResult } from './scatter';
+import type { WaterfallResult } from './waterfall';
 
 export const OTHER_LABEL = 'Other';
 /** An answer repeats this many values of a filter. */
@@ -39,6 +42,8 @@ export interface Group {
   current?: number | null;
   /** Present if the metric has a target for this group. */
   target?: GroupTarget;
+  /** Parallel to `ChartResult.otherMetrics`. Absent in a period that is charted only for its target. */
+  otherValues?: (number | null)[];
 }
 
 /** One value of `options.splitBy`. */
@@ -166,6 +171,8 @@ export interface ChartResult extends FilteredResult {
   decimalPlaces: number;
   /** Present for a named metric. */
   metric?: MetricDescription;
+  /** The query's metrics after the first, if it has any. */
+  otherMetrics?: ResultMetric[];
   /** Present if that metric has a target, even one that does not apply here. */
   target?: ChartTarget;
   /** Present instead if the metric's formula reads a budget or a target per period, as a variance does. */
@@ -188,7 +195,8 @@ export interface ChartResult extends FilteredResult {
   split?: { field: Field; series: Series[] };
 }
 
-export type WidgetResult = ChartResult | RowsResult | CrosstabResult;
+export type WidgetResult =
+  ChartResult | RowsResult | CrosstabResult | ScatterResult | WaterfallResult | RetentionResult;
 
 export interface RowsResult extends FilteredResult {
   table: TablePage;

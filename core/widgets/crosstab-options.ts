@@ -16,6 +16,8 @@ import { grainSchema } from '../time/calendar';
 import { buildQueryBase, type DataDefinition } from './query-builders';
 import { sharedOptionsSchema } from './shared-options';
 
+export const MARKS = ['bar', 'line'] as const;
+
 /** A measure with the way in which a widget shows it. A named metric brings its own format and good direction. */
 const widgetMeasureSchema = z.object({
   measure: measureSchema,
@@ -23,6 +25,8 @@ const widgetMeasureSchema = z.object({
   goodDirection: goodDirectionSchema.optional(),
   /** Its columns. Default: `value` alone. */
   calculations: z.array(z.enum(CALCULATIONS)).min(1).max(CALCULATIONS.length).optional(),
+  /** How a combo draws it. Default: bars for the first measure, and lines for the others. */
+  mark: z.enum(MARKS).optional(),
 });
 export type WidgetMeasure = z.infer<typeof widgetMeasureSchema>;
 
@@ -57,15 +61,20 @@ export function listCrosstabColumns(measures: readonly WidgetMeasure[]): Crossta
   );
 }
 
+export function listMeasureFormulas(measures: readonly WidgetMeasure[] = []): [string, ...string[]] {
+  const [first, ...others] = measures.map(({ measure }) => formatMeasure(measure));
+  if (!first) throw new DomainError('measureMissing');
+  return [first, ...others];
+}
+
 export function buildCrosstabQuery(definition: CrosstabDefinition): Query<'crosstab'> {
   const { measures = [], grain, innerDimension, groupSort } = definition.options;
   if (!definition.dimension) throw new DomainError('dimensionMissing');
-  if (measures.length === 0) throw new DomainError('measureMissing');
   return {
     shape: 'crosstab',
     ...buildQueryBase(definition),
     dimensions: [{ field: definition.dimension, grain }, ...(innerDimension ? [innerDimension] : [])],
-    metrics: measures.map(({ measure }) => formatMeasure(measure)),
+    metrics: listMeasureFormulas(measures),
     columns: listCrosstabColumns(measures),
     order: groupSort,
   };

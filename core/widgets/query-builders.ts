@@ -55,7 +55,9 @@ export function buildChartQuery(
 export function buildAxisQuery(definition: ChartDefinition, traits: WidgetTraits): Query<'chart'> {
   const { dimension: field, options } = definition;
   if (!field) throw new DomainError('dimensionMissing');
-  const { grain, isBinned, topCount, splitBy } = options;
+  const { grain, isBinned, topCount, splitBy, seriesCount } = options;
   const axis = { field, grain, isBinned, topCount, isSequential: traits.isSequential };
-  return buildChartQuery(definition, traits, { dimensions: splitBy ? [axis, { field: splitBy }] : [axis] });
+  return buildChartQuery(definition, traits, {
+    dimensions: splitBy ? [axis, { field: splitBy, topCount: seriesCount }] : [axis],
+  });
 }

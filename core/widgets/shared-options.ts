@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_GROUPS } from '../common/limits';
+import { MAX_GROUPS, SERIES_COUNTS } from '../common/limits';
 import { fieldNameSchema } from '../datasets/fields';
 import { valueFormatSchema } from '../datasets/value-format';
 import { goodDirectionSchema } from '../metrics/metrics';
@@ -37,5 +37,7 @@ export const sharedOptionsSchema = z.object({
   metric: fieldNameSchema,
   /** The periods that it covers, ending with the reporting period: `{year, 1}` is the year to date. */
   window: intervalSchema,
+  /** As `topCount`, for the values of `splitBy`. */
+  seriesCount: z.int().min(1).max(SERIES_COUNTS.max),
 });
 export type SharedOptions = z.infer<typeof sharedOptionsSchema>;

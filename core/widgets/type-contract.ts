@@ -11,6 +11,10 @@ import type { SharedOptions } from './shared-options';
 export interface WidgetTraits {
   /** What it shows: aggregates of `measure` or of `options.measures`, single rows, or nothing from a dataset. */
   content: 'measure' | 'measures' | 'rows' | 'static';
+  /** How many `options.measures` it needs and takes. Default: from 1 to `MAX_METRICS`. */
+  measureCounts?: { min: number; max: number };
+  /** It is a table, and so has no chart beside its table view. */
+  isTabular?: boolean;
   /** The field types that `dimension` may have, best first. Empty if the type ignores `dimension`. */
   dimensionTypes: readonly FieldType[];
   /** It connects neighbouring groups, so they are ordered by label and not by value. */

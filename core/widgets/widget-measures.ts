@@ -6,7 +6,8 @@ import { listOptionKeys, showsMeasure, type WidgetDefinition, type WidgetOptions
 
 /** Empty for a type that shows no aggregate. The first is the widget's lead measure. */
 export function listWidgetMeasures(definition: WidgetDefinition): WidgetMeasure[] {
-  const { measures = [], format, goodDirection } = definition.options;
+  const { measures = [], format, goodDirection, customerField } = definition.options;
+  if (customerField) return [{ measure: { field: customerField, aggregation: 'distinct' } }];
   if (!showsMeasure(definition)) return measures;
   return [
     {
@@ -40,7 +41,7 @@ export function toMeasureProperties({
 export function followsComparisonChoice({ type, options }: WidgetDefinition): boolean {
   const calculations = options.measures?.flatMap((entry) => entry.calculations ?? []) ?? [];
   return (
-    listOptionKeys(type).includes('comparison') ||
+    listOptionKeys(type).some((key) => key === 'comparison' || key === 'base') ||
     calculations.some(isChangeCalculation) ||
     calculations.some(isTargetCalculation)
   );

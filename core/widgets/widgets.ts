@@ -66,8 +66,8 @@ export function hasDimension({ type }: { type: WidgetType }): boolean {
 /** The fields by which the widget groups rows. */
 export function listDimensionNames(definition: WidgetDefinition): string[] {
   if (!hasDimension(definition)) return [];
-  const { splitBy, innerDimension, columnDimension } = definition.options;
-  return [definition.dimension, splitBy, innerDimension?.field, columnDimension?.field].flatMap(
+  const { splitBy, innerDimension, columnDimension, cohortField } = definition.options;
+  return [definition.dimension, splitBy, innerDimension?.field, columnDimension?.field, cohortField].flatMap(
     (name) => name ?? [],
   );
 }
@@ -76,6 +76,11 @@ export function listOptionKeys(type: WidgetType): WidgetOptionKey[] {
   return widgetUnionSchema.options.flatMap(({ shape }) =>
     shape.type.value === type ? shape.options.in.unwrap().keyof().options : [],
   );
+}
+
+/** Whether those of `options` that the type has are valid for it. */
+export function acceptsOptions(type: WidgetType, options: WidgetOptions): boolean {
+  return widgetDefinitionSchema.safeParse({ type, options }).success;
 }
 
 export function getComparison({ type, options }: WidgetDefinition): SharedOptions['comparison'] {

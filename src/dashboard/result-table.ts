@@ -64,6 +64,10 @@ function listColumns(presenter: WidgetPresenter): ResultColumn[] {
     createNumberColumn(t('details.change'), (group) =>
       group.partial ? undefined : getChange(getComparedValue(group), group.previous)?.difference,
     ),
+    ...presenter.otherMetrics.map(({ column }, index) => ({
+      ...column,
+      getCell: (group: Group) => group.otherValues?.[index],
+    })),
   ];
 }
 

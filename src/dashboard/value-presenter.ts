@@ -9,6 +9,11 @@ import type { ValueFormat } from '@core/widgets/widgets';
 import type { NumberFormat } from '@/i18n/number-format';
 import type { Formatters } from '@/i18n/use-formatters';
 
+export interface Wording {
+  t: TFunction<'charts'>;
+  formatters: Formatters;
+}
+
 export interface ChangeDescription {
   direction: Direction;
   tone: 'brand' | 'danger' | 'muted';

@@ -4,18 +4,28 @@ import type { Field } from '@core/datasets/fields';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import type { Group, ChartResult } from '@core/queries/results';
 import { type DateRange, parseIsoDate } from '@core/time/calendar';
+import { toMeasureProperties } from '@core/widgets/widget-measures';
 import type { ValueFormat } from '@core/widgets/widgets';
 
 import type { NumberFormat } from '@/i18n/number-format';
 import type { Formatters } from '@/i18n/use-formatters';
 
 import { addMetricDescription, type MeasureDefinition } from './measure-label';
+import { createMetricPresenter } from './metric-presenter';
 import { createValuePresenter, formatCategoryLabel } from './value-presenter';
 
 export type { ChangeDescription } from './value-presenter';
 
 export const PERCENT_FORMAT: ValueFormat = { style: 'percent' };
 const NUMBER_FORMAT: ValueFormat = { style: 'number' };
+
+/** The values of a chart with several measures are those of its first. */
+function selectLeadMeasure(definition: MeasureDefinition): MeasureDefinition {
+  const [entry] = definition.options.measures ?? [];
+  if (!entry) return definition;
+  const { options, ...properties } = toMeasureProperties(entry);
+  return { ...definition, ...properties, options: { ...definition.options, ...options } };
+}
 
 /** Words and formats the labels, values and changes of one result, so that every view of it agrees. */
 export function createWidgetPresenter(
@@ -24,7 +34,7 @@ export function createWidgetPresenter(
   t: TFunction<'charts'>,
   formatters: Formatters,
 ) {
-  const widget = addMetricDescription(definition, result.metric);
+  const widget = addMetricDescription(selectLeadMeasure(definition), result.metric);
   const { transform, goodDirection } = widget.options;
   const isShare = transform === 'share-of-total';
   const format = isShare ? PERCENT_FORMAT : (widget.options.format ?? result.format ?? NUMBER_FORMAT);
@@ -33,6 +43,10 @@ export function createWidgetPresenter(
   const exactFormat: NumberFormat = hasMeasurePrecision
     ? { ...format, exactDecimals: result.decimalPlaces }
     : format;
+
+  const otherMetrics = (widget.options.measures ?? [])
+    .slice(1)
+    .map((entry, index) => createMetricPresenter(entry, result.otherMetrics![index]!, { t, formatters }));
 
   const formatCategory = (group: Pick<Group, 'label' | 'other'>, field: Field | null) =>
     formatCategoryLabel(group, field, t, formatters);
@@ -73,6 +87,7 @@ export function createWidgetPresenter(
     format,
     exactFormat,
     ...createValuePresenter({ format, exactFormat, goodDirection }, t, formatters),
+    otherMetrics,
     formatCategory,
     formatGroupLabel,
   };

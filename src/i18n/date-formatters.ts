@@ -59,6 +59,10 @@ export function createDateFormatters(locale: string, t: TFunction, fiscalYearSta
   const formatDate = (isoDate: IsoDate) => (isIsoDateTime(isoDate) ? formatToMinute : formatDay)(isoDate);
   const formatShortMonth = createPlainDateFormat({ month: 'short' });
   const formatLongMonth = createPlainDateFormat({ month: 'long' });
+  const weekdayFormats = {
+    short: createPlainDateFormat({ weekday: 'short' }),
+    long: createPlainDateFormat({ weekday: 'long' }),
+  };
   const formatMonthAndYear = createPlainDateFormat({ month: 'short', year: 'numeric' });
 
   function formatMonthRange({ from, to }: DateRange): string {
@@ -145,6 +149,10 @@ export function createDateFormatters(locale: string, t: TFunction, fiscalYearSta
       );
       return grain ? periodFormats[grain][length](range.from) : formatMonthRange(range);
     },
+
+    /** `weekday` is 0 for Monday. */
+    formatWeekday: (weekday: number, length: NameLength): string =>
+      weekdayFormats[length](formatIsoDate(getPeriodStart(0, 'week', ISO_CALENDAR) + weekday)),
 
     /** `month` is 1–12. */
     formatMonthName: (month: number): string => formatLongMonth(formatIsoDate(toEpochDay(1970, month, 1))),

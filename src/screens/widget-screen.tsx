@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { DashboardBoundary } from '@/dashboard/components/dashboard-boundary';
 import { FullScreenWidget } from '@/dashboard/components/full-screen-widget';
+import { RotateButton, useIsPhoneLandscape } from '@/dashboard/components/rotate-button';
 import type { WidgetPage } from '@/dashboard/hooks/use-widget-read';
 import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
 import { useDashboard } from '@/hooks/use-dashboard';
@@ -43,6 +44,8 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
   const getWidgetTitle = useWidgetTitle();
   const read = useDashboard(dashboardId);
   const view = useDashboardView(dashboardId);
+  // The chart then needs the filter bar's height, and its own toolbar names the filters.
+  const isLandscape = useIsPhoneLandscape();
   // An image opens in the image viewer instead.
   const widget = read.data?.widgets
     .filter(isSupported)
@@ -53,7 +56,12 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
     <Screen
       title={widget ? getWidgetTitle(widget) : t('dashboard.title')}
       isScrollable={false}
-      toolbar={read.data && widget && <DashboardFilterBar content={read.data} widgetKey={widgetKey} />}
+      headerAction={<RotateButton onRotate={(orientation) => navigation.setOptions({ orientation })} />}
+      toolbar={
+        read.data &&
+        widget &&
+        !isLandscape && <DashboardFilterBar content={read.data} widgetKey={widgetKey} />
+      }
     >
       <DashboardBoundary read={read} isViewReady={view.isReady}>
         {() =>

@@ -1,4 +1,4 @@
-export type AccentName = 'emerald' | 'blue' | 'amber' | 'violet' | 'sky';
+export type AccentName = 'emerald' | 'blue' | 'amber' | 'violet' | 'sky' | 'teal';
 
 interface Accent {
   /** Stripes, borders, bars and lines. */
@@ -82,8 +82,10 @@ export interface Theme {
   isDark: boolean;
   colors: ThemeColors;
   accents: Record<AccentName, Accent>;
-  /** Colours of a split chart's series, in order. Neighbours differ in both hue and lightness. */
+  /** Colours of a split chart's series, in order. They and `chartMuted` stay apart under each kind of colour blindness. */
   series: readonly string[];
+  /** The strongest colours of a heat map. */
+  heat: { positive: string; negative: string };
   /** Values for the `boxShadow` style. */
   shadows: { card: string; raised: string };
 }
@@ -97,8 +99,21 @@ export const LIGHT_THEME: Theme = {
     amber: createAccent('#f59e0b', '#a14a08'),
     violet: createAccent('#8b5cf6', '#6d28d9'),
     sky: createAccent('#0ea5e9', '#0369a1'),
+    teal: createAccent('#0d9488', '#115e59'),
   },
-  series: ['#2563eb', '#f59e0b', '#059669', '#a78bfa', '#db2777', '#22b8cf'],
+  series: [
+    '#2e5be5',
+    '#f8a626',
+    '#009e4f',
+    '#7a9dff',
+    '#bb398d',
+    '#0bcfee',
+    '#862700',
+    '#61009b',
+    '#ff4906',
+    '#122f51',
+  ],
+  heat: { positive: '#0f766e', negative: '#c2410c' },
   shadows: { card: '0 1px 3px #0000000f', raised: '0 4px 12px #00000026' },
 };
 
@@ -111,7 +126,20 @@ export const DARK_THEME: Theme = {
     amber: createAccent('#fbbf24', '#fcd34d'),
     violet: createAccent('#a78bfa', '#c4b5fd'),
     sky: createAccent('#38bdf8', '#7dd3fc'),
+    teal: createAccent('#2dd4bf', '#5eead4'),
   },
-  series: ['#3b82f6', '#fbbf24', '#10b981', '#c4b5fd', '#ec4899', '#67e8f9'],
+  series: [
+    '#4b7eec',
+    '#fdc728',
+    '#00bc5a',
+    '#b4b0ff',
+    '#f900ae',
+    '#afe9ff',
+    '#834e00',
+    '#452cff',
+    '#ff86b5',
+    '#f3f1b0',
+  ],
+  heat: { positive: '#2dd4bf', negative: '#fdba74' },
   shadows: { card: '0 1px 3px #00000033', raised: '0 4px 16px #00000080' },
 };

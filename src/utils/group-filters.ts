@@ -85,7 +85,7 @@ function createCumulativeFilters(result: GroupedResult, group: Group): Filter[] 
   return [createValueFilter(dimension, groups.slice(0, index + 1))];
 }
 
-function createSeriesFilters({ split }: GroupedResult, series?: Series): Filter[] {
+export function getSeriesFilters({ split }: GroupedResult, series?: Series): Filter[] {
   return split && series ? [createCategoryFilter(split.field, series, split.series)] : [];
 }
 
@@ -109,10 +109,10 @@ export function createLabelFilter(
  * the rows of `group`, or of its part in `series`. A KPI's group needs none.
  */
 export function getGroupFilters(result: GroupedResult, group: Group, series?: Series): Filter[] {
-  return [...createDimensionFilters(result, group), ...createSeriesFilters(result, series)];
+  return [...createDimensionFilters(result, group), ...getSeriesFilters(result, series)];
 }
 
 /** Like `getGroupFilters`, for the rows behind a running total: those of `group` and of all before it. */
 export function getRunningTotalFilters(result: GroupedResult, group: Group, series?: Series): Filter[] {
-  return [...createCumulativeFilters(result, group), ...createSeriesFilters(result, series)];
+  return [...createCumulativeFilters(result, group), ...getSeriesFilters(result, series)];
 }

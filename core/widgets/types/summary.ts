@@ -5,6 +5,7 @@ export const summarySchema = createDefinitionSchema('summary', crosstabOptionsSc
 
 export const SUMMARY_TRAITS: WidgetTraits = {
   content: 'measures',
+  isTabular: true,
   dimensionTypes: ['text', 'date', 'number'],
   isSequential: false,
   defaultComparison: 'none',

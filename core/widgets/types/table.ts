@@ -20,6 +20,7 @@ export const tableSchema = createDefinitionSchema(
 
 export const TABLE_TRAITS: WidgetTraits = {
   content: 'rows',
+  isTabular: true,
   dimensionTypes: [],
   isSequential: false,
   defaultComparison: 'none',

@@ -96,6 +96,7 @@ function answerBatch(requests: unknown[], getContext: ContextResolver): Promise<
         const result = await answerRequest(request, getContext);
         if ('table' in result) checkResponseSize(result.table.rows);
         if ('rows' in result) checkResponseSize(result.rows);
+        if ('points' in result) checkResponseSize(result.points);
         if ('subtotals' in result) checkResponseSize(result.subtotals ?? []);
         return result;
       } catch (error) {

@@ -11,6 +11,7 @@ import { ChartLegend } from './chart-legend';
 import { getBarSegments, getSeriesLayout } from './chart-series';
 import { ColumnSeries } from './column-series';
 import { GestureHint } from './gesture-hint';
+import { describeGroupAxis } from './group-axis';
 import { LineSeries } from './line-series';
 import { LineMark } from './marks';
 import { PeriodBands } from './period-bands';
@@ -29,7 +30,6 @@ import { PERCENT_FORMAT } from '../widget-presenter';
 import { OffAxisGroups } from './off-axis-groups';
 import type { ChartMark, ChartProps } from './chart-props';
 
-const LABEL_CYCLES = { hour: 24, day: 7, week: 1, month: 12, quarter: 4, year: 1 };
 const PLOT_HEIGHTS = { phone: 176, tablet: 260 };
 /** The window's shorter side, so that a phone in landscape keeps the lower plot. */
 const MIN_TABLET_SIZE = 600;
@@ -51,7 +51,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
   const hasColumns = mark === 'bar';
   const { width, height } = useWindowDimensions();
   const groups = getAxisGroups(result);
-  const { timeline, trend } = result;
+  const { trend } = result;
   const summary = summarizeTrend(presenter, useTranslation('trends').t);
   const { seriesList, toggleSeries } = useChartSeries(presenter, accent, mark, legend);
   const { guideLines, toggleGuideLine } = useGuideLines(presenter, mark, accent, legend);
@@ -71,11 +71,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
   const visibleTargetLines = targetLines.filter((line) => line.isVisible);
 
   const content: PlotContent = {
-    labels: groups.map((group) => presenter.formatGroupLabel(group, 'short')),
-    cycleLength: timeline
-      ? { ...LABEL_CYCLES, day: timeline.weekdayCount ?? LABEL_CYCLES.day }[timeline.grain]
-      : 1,
-    labelAlignment: hasColumns && groups[0]?.bin ? 'start' : 'center',
+    ...describeGroupAxis(presenter, hasColumns),
     values: [
       ...segments.flat().map((segment) => segment.to),
       ...[...lines, ...visibleGuideLines, ...visibleTargetLines].flatMap(({ values }) =>

@@ -13,7 +13,7 @@ interface LineSeriesProps {
   frame: PlotFrame;
   /** The groups on the axis. */
   groups: readonly Group[];
-  series: ChartSeries;
+  series: Pick<ChartSeries, 'color' | 'symbol' | 'values'>;
 }
 
 /**

@@ -8,9 +8,9 @@ import { getY, type PlotLayout, TICK_LABEL_GAP } from './plot-layout';
 
 const TICK_LENGTH = 4;
 
-export function getPlotTextProps(fontSize: number, color: string) {
+export function getPlotTextProps(fontSize: number, color: string, family: string = fontFamily.regular) {
   // A browser draws the SVG of a shared image without the page's fonts.
-  return { fontSize, fontFamily: `${fontFamily.regular}, sans-serif`, fill: color };
+  return { fontSize, fontFamily: `${family}, sans-serif`, fill: color };
 }
 
 export function PlotAxes({ layout }: { layout: PlotLayout }) {

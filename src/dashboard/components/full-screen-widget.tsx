@@ -2,19 +2,23 @@ import IconTable from '@tabler/icons-react-native/IconTable';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import type { Widget } from '@core/widgets/widgets';
+import { type Widget, WIDGET_TRAITS } from '@core/widgets/widgets';
 
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
 import { Card } from '@/components/ui/card';
+import { ChartText } from '@/components/ui/chart-text';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import type { DashboardView } from '../view/use-dashboard-view';
+import { useResultDescription } from '@/hooks/use-result-description';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { useWidgetControls } from '../hooks/use-widget-controls';
-import { useWidgetRead, type WidgetPage } from '../hooks/use-widget-read';
-import { getReaderOptions } from '../widget-query';
+import { TimeZoomContext } from '../charts/pinch-layers';
+import type { WidgetPage } from '../hooks/use-widget-read';
+import type { DashboardView } from '../view/use-dashboard-view';
 import { getQueryModule } from '../widgets/widget-modules';
+import { useZoomedRead } from '../zoom/use-zoomed-read';
+import { ZoomBar } from '../zoom/zoom-bar';
+import { useIsPhoneLandscape } from './rotate-button';
 import { WidgetBody } from './widget-body';
 import { WidgetMenu } from './widget-menu';
 
@@ -30,14 +34,18 @@ interface FullScreenWidgetProps {
 export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange }: FullScreenWidgetProps) {
   const styles = useStyles();
   const { t } = useTranslation('charts');
-  const read = useWidgetRead(widget, view.filters, getReaderOptions(widget, view), initialPage);
-  const controls = useWidgetControls(view, widget.key);
+  const { read, controls, zoomControls } = useZoomedRead(widget, view, initialPage);
+  const isLandscape = useIsPhoneLandscape();
+  const describeResult = useResultDescription();
   const { snapshot } = read;
-  const { icon, isTabular, Summary } = getQueryModule(widget);
+  const { icon, Summary } = getQueryModule(widget);
+  const { isTabular } = WIDGET_TRAITS[widget.type];
   const display = isTabular ? 'table' : mode;
   const body = (
     <View style={[styles.body, display === 'table' && styles.tableBody]}>
-      <WidgetBody read={read} display={display} controls={controls} />
+      <TimeZoomContext value={zoomControls.scaleBy}>
+        <WidgetBody read={read} display={display} controls={controls} />
+      </TimeZoomContext>
     </View>
   );
 
@@ -57,6 +65,12 @@ export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange
           />
         )}
         {snapshot && Summary && <Summary result={snapshot.result} />}
+        {snapshot && isLandscape && (
+          <ChartText variant="caption" tone="muted" numberOfLines={2} style={styles.filters}>
+            {describeResult(snapshot.result).filters}
+          </ChartText>
+        )}
+        {isLandscape && <ZoomBar {...zoomControls} />}
         {snapshot && (
           <View style={styles.actions}>
             <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
@@ -64,6 +78,7 @@ export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange
           </View>
         )}
       </View>
+      {!isLandscape && <ZoomBar {...zoomControls} />}
       {display === 'table' ? (
         body
       ) : (
@@ -85,6 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.xs,
     backgroundColor: colors.surface,
   },
+  filters: { flex: 1, paddingHorizontal: spacing.md },
   actions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   tableBody: { flexShrink: 1, flexBasis: 0 },
   body: { flexGrow: 1, backgroundColor: colors.card },

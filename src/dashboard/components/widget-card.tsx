@@ -28,6 +28,9 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
   const { icon, accent, isHalfWidth = false } = widgetModule;
   const title = useWidgetTitle()(widget);
   const isNarrowLayout = useIsNarrowLayout();
+  if (widgetModule.kind === 'static' && widgetModule.UnframedView && !headerAction) {
+    return <widgetModule.UnframedView widget={widget} />;
+  }
 
   const badge = snapshot && snapshot.result.notApplied.length > 0 && (
     <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />

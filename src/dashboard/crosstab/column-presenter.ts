@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-
 import {
   type CrosstabCell,
   type CrosstabResult,
@@ -11,15 +9,9 @@ import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 
 import { describeMeasure } from '@/i18n/measure-description';
 import { NO_VALUE, type NumberFormat } from '@/i18n/number-format';
-import type { Formatters } from '@/i18n/use-formatters';
 
 import { getRangeName, getRangeNames } from '../details/range-names';
-import { type ChangeDescription, createValuePresenter, roundPoints } from '../value-presenter';
-
-export interface Wording {
-  t: TFunction<'charts'>;
-  formatters: Formatters;
-}
+import { type ChangeDescription, createValuePresenter, roundPoints, type Wording } from '../value-presenter';
 
 export interface CellText {
   text: string;

@@ -27,7 +27,6 @@ export const CROSSTAB_PARTS = {
   typicalHeight: 270,
   getDefaultTitle: getCrosstabTitle,
   View: CrosstabView,
-  isTabular: true,
   Summary: CrosstabHint,
   Thumbnail: CrosstabThumbnail,
   SharedImage: CrosstabImage,

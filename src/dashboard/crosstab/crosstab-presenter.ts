@@ -10,8 +10,8 @@ import type {
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
-import { formatCategoryLabel } from '../value-presenter';
-import { createColumnPresenter, type Wording } from './column-presenter';
+import { formatCategoryLabel, type Wording } from '../value-presenter';
+import { createColumnPresenter } from './column-presenter';
 
 /** The columns under one pivot header, or those of the rows' own values. */
 export interface Block {

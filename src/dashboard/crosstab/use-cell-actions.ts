@@ -1,18 +1,10 @@
-import IconArrowsSplit from '@tabler/icons-react-native/IconArrowsSplit';
-import IconListDetails from '@tabler/icons-react-native/IconListDetails';
-import IconZoomIn from '@tabler/icons-react-native/IconZoomIn';
-import { use } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import type { CrosstabResult, CrosstabRow } from '@core/queries/crosstab';
 import type { Filter } from '@core/queries/filters';
 import { type Grain, GRAINS } from '@core/time/calendar';
 
-import { useIsOffline } from '@/hooks/use-is-offline';
-
 import type { ValueAction } from '../details/value-details';
-import { canFilterBy, hasBreakdownField } from '../open-fields';
-import { WidgetActionsContext, type WidgetControls, type WidgetSnapshot } from '../widget-actions';
+import { useMarkActions } from '../hooks/use-mark-actions';
+import type { WidgetControls, WidgetSnapshot } from '../widget-actions';
 import { getCellFilters } from './cell-details';
 import type { Block } from './crosstab-presenter';
 
@@ -31,56 +23,25 @@ function getFinerGrain({ dimensions, pivot }: CrosstabResult, filters: readonly 
   return grain && !otherGrain && selectsPeriod ? GRAINS[GRAINS.indexOf(grain) - 1] : undefined;
 }
 
-/** Break down and See rows go by the table's first measure. */
 export function useCellActions(
   snapshot: WidgetSnapshot<CrosstabResult>,
   controls: WidgetControls | undefined,
 ): CellActions {
   const { result } = snapshot;
-  const { t } = useTranslation('charts');
-  const { breakDown, showRows } = use(WidgetActionsContext);
-  const isDisabled = useIsOffline();
+  const getMarkActions = useMarkActions(snapshot, controls);
 
-  /** Null if the cell has no rows, or one of its fields is closed to the reader. */
-  function selectCell(row: CrosstabRow, { header, getCell }: Block): Filter[] | null {
-    const filters = getCellFilters(result, row, header);
-    return getCell(row).rowCount > 0 && filters.every(({ field }) => canFilterBy(result, field))
-      ? filters
-      : null;
+  function getActions(row: CrosstabRow, { header, getCell }: Block) {
+    const drillFilters = getCellFilters(result, row, header);
+    return getMarkActions({
+      hasRows: getCell(row).rowCount > 0,
+      group: header,
+      drillFilters,
+      drillGrain: getFinerGrain(result, drillFilters),
+    });
   }
 
-  const getDrill: CellActions['getDrill'] = (row, block) => {
-    const filters = selectCell(row, block);
-    return controls && filters?.length
-      ? () => controls.addDrill(filters, result, getFinerGrain(result, filters))
-      : undefined;
+  return {
+    getDrill: (row, block) => getActions(row, block).onDrill,
+    listActions: (row, block) => getActions(row, block).actions,
   };
-
-  const listActions: CellActions['listActions'] = (row, block) => {
-    const groupFilters = selectCell(row, block);
-    if (!groupFilters) return [];
-    const selection = { ...snapshot, group: block.header ?? null, groupFilters };
-    const onDrill = getDrill(row, block);
-    const actions: ValueAction[] = onDrill
-      ? [{ label: t('actions.drillDown'), icon: IconZoomIn, onPress: onDrill }]
-      : [];
-    if (breakDown && hasBreakdownField(result, groupFilters)) {
-      actions.push({
-        label: t('actions.breakDown'),
-        icon: IconArrowsSplit,
-        isDisabled,
-        onPress: () => breakDown(selection),
-      });
-    }
-    if (showRows)
-      actions.push({
-        label: t('actions.showRows'),
-        icon: IconListDetails,
-        isDisabled,
-        onPress: () => showRows(selection),
-      });
-    return actions;
-  };
-
-  return { getDrill, listActions };
 }

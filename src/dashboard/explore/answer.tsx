@@ -2,7 +2,7 @@ import { use, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Filter } from '@core/queries/filters';
-import { mergeOptions } from '@core/widgets/widgets';
+import { mergeOptions, WIDGET_TRAITS } from '@core/widgets/widgets';
 
 import { Sheet } from '@/components/ui/sheet';
 
@@ -43,7 +43,8 @@ function AnswerTile({ question, onChange }: AnswerProps) {
   const [mode, setMode] = useState<'chart' | 'table' | null>(null);
   const controls = useQuestionControls({ question, onChange });
   const tileControls = useMemo(() => ({ ...controls, openFullScreen: setMode }), [controls]);
-  const { icon, isTabular } = getQueryModule(question);
+  const { icon } = getQueryModule(question);
+  const { isTabular } = WIDGET_TRAITS[question.type];
 
   function closeFullScreen() {
     setMode(null);

@@ -5,7 +5,13 @@ import type { Filter } from '@core/queries/filters';
 import type { TimeGrain } from '@core/time/date-time';
 import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 import { toMeasureProperties } from '@core/widgets/widget-measures';
-import { hasDimension, mergeOptions, showsMeasure, type WidgetDefinition } from '@core/widgets/widgets';
+import {
+  mergeOptions,
+  showsMeasure,
+  WIDGET_TRAITS,
+  type WidgetDefinition,
+  widgetDefinitionSchema,
+} from '@core/widgets/widgets';
 
 import { getFilterSignature } from '@/utils/filter-signature';
 
@@ -17,7 +23,10 @@ import { createChart, type DatasetProfile } from '../proposals/widget-defaults';
 import { createDefaultBar } from '../widgets/bar/bar-defaults';
 
 export function changeLeadMeasure(question: WidgetDefinition, entry: WidgetMeasure): WidgetDefinition {
-  if (!showsMeasure(question)) return setMeasure(question, 0, entry);
+  if (question.options.measures) return setMeasure(question, 0, entry);
+  // Retention can only count customers.
+  if (!showsMeasure(question))
+    return changeLeadMeasure(widgetDefinitionSchema.parse({ ...question, type: 'line' }), entry);
   const { options, ...properties } = toMeasureProperties(entry);
   return mergeOptions(
     { ...question, ...properties },
@@ -42,7 +51,9 @@ export function changeGrouping(
   if (!dimension) return changeType(question, createChart('kpi', datasetId, {}), fields);
   const chart = createChart(dimension.type === 'date' ? 'line' : 'bar', datasetId, { dimension });
   const converted =
-    hasDimension(question) && !showsMeasure(question) ? question : changeType(question, chart, fields);
+    question.options.measures && WIDGET_TRAITS[question.type].dimensionTypes.includes(dimension.type)
+      ? question
+      : changeType(question, chart, fields);
   return changeDimension(mergeOptions(converted, { grain: undefined }), dimension.name, fields);
 }
 

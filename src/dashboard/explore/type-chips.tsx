@@ -17,6 +17,10 @@ export function TypeChips({ question, profile, onChange }: QuestionProps) {
       {WIDGET_TYPES.filter((type) => hasQuery({ type })).map((type) => {
         const { icon, form } = getQueryModule({ type });
         const isSelected = type === question.type;
+        const converted = isSelected
+          ? question
+          : changeType(question, form.createDefault(profile), profile.fields);
+        if (!isSelected && !form.isComplete(converted)) return null;
         return (
           <Chip
             key={type}
@@ -24,11 +28,7 @@ export function TypeChips({ question, profile, onChange }: QuestionProps) {
             icon={icon}
             label={t(`types.${type}.name`)}
             isSelected={isSelected}
-            onPress={() =>
-              onChange(
-                isSelected ? question : changeType(question, form.createDefault(profile), profile.fields),
-              )
-            }
+            onPress={() => onChange(converted)}
           />
         );
       })}

@@ -11,15 +11,7 @@ import { getMeasureLabel } from '../measure-label';
 import { useSeriesColors } from './use-series-colors';
 import { getGroupKey } from '@core/queries/group-key';
 
-const LINE_SYMBOLS: MarkSymbol[] = [
-  'circle',
-  'square',
-  'triangleUp',
-  'diamond',
-  'triangleDown',
-  'star',
-  'plus',
-];
+const LINE_SYMBOLS: MarkSymbol[] = ['circle', 'square', 'triangleUp', 'diamond', 'triangleDown', 'star'];
 
 /** The series of a split with the legend's state, or else the widget's only series. */
 export function useChartSeries(
@@ -63,13 +55,14 @@ export function useChartSeries(
 
   const seriesList = split.series.map((series): ChartSeries => {
     const key = getGroupKey(series);
-    // Other has no index: it is grey, and has the last symbol.
+    // Other has no index, and so is grey.
     const index = colorIndexes.get(key) ?? theme.series.length;
+    const lineSymbol = series.other ? 'plus' : LINE_SYMBOLS[index % LINE_SYMBOLS.length]!;
     return {
       key,
       label: presenter.formatCategory(series, split.field),
       color: theme.series[index] ?? theme.colors.chartMuted,
-      symbol: (mark === 'line' ? LINE_SYMBOLS[index] : undefined) ?? 'square',
+      symbol: mark === 'line' ? lineSymbol : 'square',
       values: series.values,
       isVisible: !activeHiddenKeys.includes(key),
     };

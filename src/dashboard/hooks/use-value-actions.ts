@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { getGroupFilters, getRunningTotalFilters } from '@/utils/group-filters';
 import type { Filter } from '@core/queries/filters';
 import type { ChartResult, Group } from '@core/queries/results';
+import { hasDimension, WIDGET_TRAITS } from '@core/widgets/widgets';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
 
@@ -128,7 +129,7 @@ function listViewActions({ snapshot, display, controls, handlers: { share }, t }
       onPress: () => openFullScreen('chart'),
     });
   }
-  if (openFullScreen && isChartResult(snapshot.result) && snapshot.result.dimension) {
+  if (openFullScreen && hasDimension(snapshot.widget) && !WIDGET_TRAITS[snapshot.widget.type].isTabular) {
     actions.push({
       label: t('actions.showAsTable'),
       icon: IconTable,

@@ -6,7 +6,7 @@ import type { Control } from 'react-hook-form';
 import type { QueryRequest } from '@core/api/queries';
 import type { CrosstabOrder } from '@core/queries/crosstab';
 import type { ChartResult, WidgetResult } from '@core/queries/results';
-import type { RowSort, WidgetDefinition, WidgetOptions } from '@core/widgets/widgets';
+import type { RowSort, WidgetDefinition, WidgetOptions, WidgetType } from '@core/widgets/widgets';
 
 import type { TableSource } from '@/components/export/use-table-export';
 import type { Formatters } from '@/i18n/use-formatters';
@@ -109,8 +109,6 @@ export interface QueryWidgetModule<Result = WidgetResult> extends BaseModule {
   kind: 'query';
   /** Draws the `tile`, `chart` and `table` displays. */
   View: ComponentType<ResultViewProps<Result>>;
-  /** Its only full-screen display is `table`. */
-  isTabular?: boolean;
   /** Shown in the full-screen toolbar. */
   Summary?: ComponentType<{ result: Result }>;
   Thumbnail: ComponentType<ThumbnailProps<Result>>;
@@ -120,6 +118,8 @@ export interface QueryWidgetModule<Result = WidgetResult> extends BaseModule {
   form: FormSections<QueryFormProps> & {
     /** Says what `Options` holds while it is collapsed. */
     optionsSummaryKey: ParseKeys<'charts'>;
+    /** The type that it becomes when the author adds a measure. */
+    multiMeasureType?: WidgetType;
     createDefault: (profile: DatasetProfile) => WidgetDefinition;
   };
 }
@@ -128,6 +128,8 @@ export interface QueryWidgetModule<Result = WidgetResult> extends BaseModule {
 export interface StaticWidgetModule extends BaseModule {
   kind: 'static';
   View: ComponentType<StaticViewProps>;
+  /** Takes the place of the whole tile, except where the editor needs its header. */
+  UnframedView?: ComponentType<{ widget: WidgetDefinition }>;
   Thumbnail: ComponentType<{ widget: WidgetDefinition }>;
   form: FormSections<StaticFormProps>;
 }

@@ -1,12 +1,20 @@
 import type { WidgetType } from '@core/widgets/widgets';
 
 import { BAR_MODULE } from './bar/bar-module';
+import { COMBO_MODULE } from './combo/combo-module';
+import { FUNNEL_MODULE } from './funnel/funnel-module';
+import { HEATMAP_MODULE } from './heatmap/heatmap-module';
 import { IMAGE_MODULE } from './image/image-module';
 import { KPI_MODULE } from './kpi/kpi-module';
 import { LINE_MODULE } from './line/line-module';
+import { MULTIPLES_MODULE } from './multiples/multiples-module';
 import { PIVOT_MODULE } from './pivot/pivot-module';
+import { RETENTION_MODULE } from './retention/retention-module';
+import { SCATTER_MODULE } from './scatter/scatter-module';
 import { SUMMARY_MODULE } from './summary/summary-module';
 import { TABLE_MODULE } from './table/table-module';
+import { TEXT_MODULE } from './text/text-module';
+import { WATERFALL_MODULE } from './waterfall/waterfall-module';
 import type { QueryWidgetModule, WidgetModule } from './widget-module';
 
 /** Names and descriptions are under `types` in the `charts` namespace. */
@@ -18,6 +26,14 @@ export const WIDGET_MODULES: Record<WidgetType, WidgetModule> = {
   pivot: PIVOT_MODULE,
   table: TABLE_MODULE,
   image: IMAGE_MODULE,
+  combo: COMBO_MODULE,
+  multiples: MULTIPLES_MODULE,
+  heatmap: HEATMAP_MODULE,
+  retention: RETENTION_MODULE,
+  scatter: SCATTER_MODULE,
+  funnel: FUNNEL_MODULE,
+  waterfall: WATERFALL_MODULE,
+  text: TEXT_MODULE,
 };
 
 /** For code that only a widget with a query reaches, such as whatever handles a result. */

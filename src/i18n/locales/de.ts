@@ -17,6 +17,7 @@ import { imports } from './de/imports';
 import { loads } from './de/loads';
 import { metrics } from './de/metrics';
 import { period } from './de/period';
+import { plots } from './de/plots';
 import { portal } from './de/portal';
 import { proposals } from './de/proposals';
 import { settings } from './de/settings';
@@ -43,6 +44,7 @@ export const de = {
   metrics,
   period,
   explore,
+  plots,
   portal,
   proposals,
   settings,

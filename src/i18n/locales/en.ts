@@ -17,6 +17,7 @@ import { imports } from './en/imports';
 import { loads } from './en/loads';
 import { metrics } from './en/metrics';
 import { period } from './en/period';
+import { plots } from './en/plots';
 import { portal } from './en/portal';
 import { proposals } from './en/proposals';
 import { settings } from './en/settings';
@@ -43,6 +44,7 @@ export const en = {
   metrics,
   period,
   explore,
+  plots,
   portal,
   proposals,
   settings,

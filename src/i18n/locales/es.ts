@@ -17,6 +17,7 @@ import { imports } from './es/imports';
 import { loads } from './es/loads';
 import { metrics } from './es/metrics';
 import { period } from './es/period';
+import { plots } from './es/plots';
 import { portal } from './es/portal';
 import { proposals } from './es/proposals';
 import { settings } from './es/settings';
@@ -43,6 +44,7 @@ export const es = {
   metrics,
   period,
   explore,
+  plots,
   portal,
   proposals,
   settings,

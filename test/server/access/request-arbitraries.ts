@@ -65,6 +65,11 @@ const crosstabOptions = {
   innerDimension: optional(record({ field: anyField })),
 };
 
+const measurePair = constant([
+  { measure: { metric: 'Total' } },
+  { measure: { field: 'size', aggregation: 'avg' } },
+]);
+
 /** By type: the arbitraries of a widget's properties, and of its options. The dashboard has one of each. */
 export const WIDGETS = {
   kpi: [{}, chartOptions],
@@ -73,6 +78,16 @@ export const WIDGETS = {
   summary: [{ dimension: anyField }, crosstabOptions],
   pivot: [{ dimension: anyField }, { ...crosstabOptions, columnDimension: record({ field: anyField }) }],
   table: [{ dimension: fieldNames }, { rowSort }],
+  combo: [{ dimension: anyField }, { measures: measurePair }],
+  multiples: [{ dimension: constant('day') }, { splitBy: constantFrom('category', 'tier') }],
+  heatmap: [{ dimension: anyField }, { columnDimension: record({ field: anyField }) }],
+  retention: [{ dimension: constant('day') }, { customerField: anyField }],
+  scatter: [{ dimension: anyField }, { measures: measurePair }],
+  funnel: [{ dimension: constantFrom('category', null) }, { measures: measurePair }],
+  waterfall: [
+    { dimension: constantFrom('category', 'tier') },
+    { metric: constant('Total'), base: constantFrom('previous-period', 'target') },
+  ],
 };
 
 const sheetMetric = optional(constant('lead'));

@@ -11,9 +11,14 @@ const TARGET_BIN_COUNT = 15;
 const MIN_RELATIVE_BIN_WIDTH = 1e-13;
 
 /** Round edges from at most `min` to above `max`. A bin is never narrower than the last decimal place. */
-function listBinEdges(min: number, max: number, decimalPlaces: number): number[] {
+export function listBinEdges(
+  min: number,
+  max: number,
+  decimalPlaces: number,
+  binCount = TARGET_BIN_COUNT,
+): number[] {
   const minWidth = Math.max(10 ** -decimalPlaces, Math.max(-min, max) * MIN_RELATIVE_BIN_WIDTH);
-  const width = tickStep(0, Math.max(max / TARGET_BIN_COUNT - min / TARGET_BIN_COUNT, minWidth), 1);
+  const width = tickStep(0, Math.max(max / binCount - min / binCount, minWidth), 1);
   // Edges are built from decimal digits, because 3 * 0.1 is not the 0.3 that a row holds.
   const [digit, exponent] = width.toExponential(0).split('e');
   const edges = range(Math.floor(min / width) - 1, Math.floor(max / width) + 3).map((index) =>

@@ -21,7 +21,7 @@ export interface ChartQuery {
   /** The rows that pass `predicates`. */
   selection: Selection;
   options: Pick<Query<'chart'>, 'comparison' | 'addsPreviousYear' | 'transform' | 'isMix'> &
-    Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order?: GroupOrder };
+    Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order?: GroupOrder; seriesCount?: number };
   pageIndex: number;
 }
 

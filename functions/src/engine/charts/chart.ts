@@ -4,6 +4,7 @@ import type { ChartResult, Group } from '@core/queries/results';
 
 import { type Aggregate, computeTotal } from '../aggregate';
 import { groupByValue } from '../dictionary';
+import { describeResultMetric, type Metric } from '../metrics/metric';
 import { formatDayRange } from '../ranges';
 import { type Column, getColumn, hasType } from '../table';
 import { getHourColumn } from '../time-columns';
@@ -24,6 +25,7 @@ export type ChartData = Pick<
   ChartResult,
   | 'groups'
   | 'total'
+  | 'otherMetrics'
   | 'timeline'
   | 'trend'
   | 'comparison'
@@ -40,6 +42,7 @@ interface ChartFields {
   splitField: Field | null;
   /** Null if the query does not compare. */
   dateField: DateField | null;
+  otherMetrics?: readonly Metric[];
 }
 
 export function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate): ChartData {
@@ -59,6 +62,26 @@ export function computeGroups(query: ChartQuery, axis: Axis, byValue: Aggregate)
     return group;
   });
   return { groups, total };
+}
+
+function addOtherMetrics(
+  query: ChartQuery,
+  metrics: readonly Metric[],
+  { column, axis }: { column: Column; axis: Axis },
+  data: ChartData,
+): ChartData {
+  if (metrics.length === 0) return data;
+  const valueLists = metrics.map((metric) =>
+    readValues(aggregateByValue({ ...query, metric }, column).merge(axis.groups), metric, axis.isContinuous),
+  );
+  return {
+    ...data,
+    groups: data.groups.map((group, index) => ({
+      ...group,
+      otherValues: valueLists.map((values) => values[index]!),
+    })),
+    otherMetrics: metrics.map((metric) => describeResultMetric(query.table, metric)),
+  };
 }
 
 function createCategoryAxis(query: ChartQuery, column: Column, byValue: Aggregate): Axis {
@@ -89,7 +112,7 @@ function describePeriods(query: ChartQuery, scope: DateScope, axis: TimeAxis, da
 /** The data of a query that has a dimension. */
 export function computeChart(
   query: ChartQuery,
-  { dimension, splitField, dateField }: ChartFields,
+  { dimension, splitField, dateField, otherMetrics = [] }: ChartFields,
 ): ChartData {
   const axisScope = hasType(dimension, 'date') ? getDateScope(query, dimension) : null;
   const isByHour = axisScope !== null && query.options.grain === 'hour' && hasHourGrain(axisScope);
@@ -99,7 +122,7 @@ export function computeChart(
   const hourAxis = isByHour ? createHourAxis(query, axisScope, byValue.rowCounts) : null;
   const timeAxis = axisScope && !isByHour ? getTimeAxis(query, axisScope, byValue.rowCounts) : null;
   const axis = hourAxis ?? timeAxis ?? createCategoryAxis(query, column, byValue);
-  const data = computeGroups(query, axis, byValue);
+  const data = addOtherMetrics(query, otherMetrics, { column, axis }, computeGroups(query, axis, byValue));
   if (hourAxis?.timeline) data.timeline = hourAxis.timeline;
 
   const scope = dateField && getDateScope(query, dateField);

@@ -1,4 +1,4 @@
-import { MAX_SERIES } from '@core/common/limits';
+import { SERIES_COUNTS } from '@core/common/limits';
 import type { Series } from '@core/queries/results';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
@@ -43,7 +43,7 @@ export function computeSeries(
   { axis, total }: { axis: Axis; total: number | null },
 ): Series[] {
   const seriesAxis = createRankedAxis(splitColumn, aggregateItems(bySplit), {
-    topCount: MAX_SERIES - 1,
+    topCount: query.options.seriesCount ?? SERIES_COUNTS.default,
   });
   const seriesCount = seriesAxis.headers.length;
   if (seriesCount === 0) return [];

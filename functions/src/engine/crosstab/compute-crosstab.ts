@@ -1,16 +1,16 @@
 import { MAX_GROUPS } from '@core/common/limits';
-import type { CrosstabResult, CrosstabRow, ResultDimension, ResultMetric } from '@core/queries/crosstab';
+import type { CrosstabResult, CrosstabRow } from '@core/queries/crosstab';
 import type { Query } from '@core/queries/query';
 import type { FilteredResult } from '@core/queries/results';
 import { sum } from 'd3-array';
 
 import type { ChartQuery } from '../charts/chart-query';
-import { describeMetric, getExactPlaces } from '../metrics/metric';
+import { describeResultMetric } from '../metrics/metric';
 import type { Steps } from '../steps';
 import { createRowSet, createTotalSet } from './cell-sets';
 import { COLUMN_PLANNERS } from './column-plans';
-import { countLeafRows, type Cube, type CubeDimension } from './cube';
-import { createPivot, isOrderedDimension, type Pivot } from './pivot';
+import { countLeafRows, type Cube } from './cube';
+import { createPivot, describeDimension, type Pivot } from './pivot';
 import { listPresentGroups, type Presence } from './presence';
 import { createRowBatch } from './row-batches';
 import { createRowComparator } from './row-order';
@@ -21,16 +21,6 @@ export type CrosstabData = Omit<CrosstabResult, keyof FilteredResult>;
 /** Headers times columns. Past it, more of the pivot's values are merged into Other. */
 const MAX_PIVOT_COLUMN_COUNT = 300;
 
-function describeDimension(dimension: CubeDimension): ResultDimension {
-  const { field, grain } = dimension;
-  return { ...field, ...(grain && { grain }), hasOwnOrder: isOrderedDimension(dimension) };
-}
-
-function describeResultMetric({ table, metric }: ChartQuery): ResultMetric {
-  const exactDecimals = getExactPlaces(table, metric);
-  return { ...describeMetric(metric), ...(Number.isFinite(exactDecimals) && { exactDecimals }) };
-}
-
 function resolvePivot(
   cube: Cube,
   presences: readonly Presence[],
@@ -39,7 +29,9 @@ function resolvePivot(
   if (!pivot) return null;
   const dimension = cube.dimensions.at(-1)!;
   const maxHeaderCount = Math.min(
-    pivot.maxHeaderCount ?? MAX_GROUPS,
+    (dimension.field.type === 'text' ? pivot.maxTextHeaderCount : undefined) ??
+      pivot.maxHeaderCount ??
+      MAX_GROUPS,
     Math.floor(MAX_PIVOT_COLUMN_COUNT / columns.length),
   );
   return createPivot(
@@ -104,7 +96,7 @@ export function* computeCrosstab(
   return {
     dimensions: rowDimensions.map(describeDimension),
     ...(pivot && { pivot: { dimension: describeDimension(pivot), headers: pivot.headers } }),
-    metrics: metricQueries.map(describeResultMetric),
+    metrics: metricQueries.map(({ table, metric }) => describeResultMetric(table, metric)),
     columns: columns.map((column, index) => ({ ...column, ...plans[index]!.description })),
     ...(order && { order }),
     rows: interleaveRows(

@@ -1,4 +1,4 @@
-import type { PivotHeader } from '@core/queries/crosstab';
+import type { PivotHeader, ResultDimension } from '@core/queries/crosstab';
 import { OTHER_LABEL } from '@core/queries/results';
 
 import { groupSeparately } from '../dictionary';
@@ -19,6 +19,11 @@ export interface Pivot extends CubeDimension {
 /** Whether the groups of `dimension` run in the order of their labels unless the reader sorts them. */
 export function isOrderedDimension({ column }: CubeDimension): boolean {
   return hasOwnOrder(column) || isYearColumn(getOwnColumn(column));
+}
+
+export function describeDimension(dimension: CubeDimension): ResultDimension {
+  const { field, grain } = dimension;
+  return { ...field, ...(grain && { grain }), hasOwnOrder: isOrderedDimension(dimension) };
 }
 
 function mergeIntoHeaders(dimension: CubeDimension, headers: PivotHeader[], toHeader: Grouping): Pivot {

@@ -2,6 +2,7 @@ import type { Field } from '@core/datasets/fields';
 import type { ValueFormat } from '@core/datasets/value-format';
 import { describeNamedMetric, type MetricDescription, type NamedMetric } from '@core/metrics/metrics';
 import { type AggregateName, AGGREGATION_TRAITS } from '@core/queries/aggregations';
+import type { ResultMetric } from '@core/queries/crosstab';
 
 import { AGGREGATE_FUNCTIONS } from '../aggregations/registry';
 import type { Formula } from '../formulas/compile-formula';
@@ -128,4 +129,9 @@ export function describeMetric(metric: Metric): MetricDescription {
   const format = getMeasureFormat(metric);
   const description = named ? describeNamedMetric(named) : { name: null, goodDirection: 'up' as const };
   return { ...(format && { format }), ...description, isAdditive };
+}
+
+export function describeResultMetric(table: Table, metric: Metric): ResultMetric {
+  const exactDecimals = getExactPlaces(table, metric);
+  return { ...describeMetric(metric), ...(Number.isFinite(exactDecimals) && { exactDecimals }) };
 }

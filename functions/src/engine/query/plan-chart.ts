@@ -53,6 +53,8 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
   const { fields, calendar } = scope;
   const [dimension = null, splitField = null] = dimensions.map(({ field }) => requireField(fields, field));
   const metric = compileMetric(query.metrics[0], scope);
+  const otherMetrics = query.metrics.slice(1).map((formula) => compileMetric(formula, scope));
+  const metrics = [metric, ...otherMetrics];
   const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;
   const description = describeMetric(metric);
   const { format } = description;
@@ -62,6 +64,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
     grain: (axis ?? sparkline)?.grain,
     isBinned: axis?.isBinned,
     topCount: axis?.topCount,
+    seriesCount: dimensions[1]?.topCount,
     order: resolveOrder(query, dimension),
     comparison,
     addsPreviousYear: query.addsPreviousYear,
@@ -69,14 +72,16 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
     isMix: isMix && metric.isAdditive,
   };
   return {
-    inputs: [dimension, splitField, dateField, ...metric.inputs].filter((field) => field !== null),
-    targetUse: createTargetUse(target ? [metric, target.metric] : [metric], {
+    inputs: [dimension, splitField, dateField, ...metrics.flatMap(({ inputs }) => inputs)].filter(
+      (field) => field !== null,
+    ),
+    targetUse: createTargetUse(target ? [...metrics, target.metric] : metrics, {
       dimensions: [dimension, splitField].filter((field) => field !== null),
       otherFields: dateField ? [dateField] : [],
       mergesValues: true,
       isByHour: options.grain === 'hour' && dimension?.hasTime,
     }),
-    metrics: [metric],
+    metrics,
     compute: ({ table, predicates, selection }) => {
       const chartQuery = {
         table,
@@ -89,7 +94,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
         pageIndex,
       };
       const data = dimension
-        ? computeChart(chartQuery, { dimension, splitField, dateField })
+        ? computeChart(chartQuery, { dimension, splitField, dateField, otherMetrics })
         : addKpiTargets(chartQuery, computeKpi(chartQuery, dateField));
       return {
         dimension,

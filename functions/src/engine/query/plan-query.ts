@@ -11,6 +11,7 @@ import { selectMetricRows } from '../metrics/metric-rows';
 import { compileOwnFilters, type Predicate } from '../predicates';
 import { countSelectedRows } from '../scans';
 import { filterRows, selectRows } from '../selection';
+import type { ScatterData } from '../scatter/compute-scatter';
 import { computeInSteps, runSteps, type Steps } from '../steps';
 import { computeSummary, type SummaryData } from '../summary/compute-summary';
 import { truncateDates } from '../summary/levels';
@@ -19,10 +20,12 @@ import { readTablePage } from '../table-page';
 import { alignTargets, listAlignedFields, type TargetUse } from '../targets/align-targets';
 import type { Budgets } from '../targets/budget';
 import { createTargetUse } from '../targets/target-use';
+import type { WaterfallData } from '../waterfall/compute-waterfall';
 import { applyWindow } from './apply-window';
 import type { QueryScope, ShapePlan } from './plan';
 import { type ChartResultData, planChart } from './plan-chart';
 import { planCrosstab } from './plan-crosstab';
+import { planRetention, planScatter, planWaterfall, type RetentionData } from './plan-cubes';
 import { prepareEncodings } from './prepare-encodings';
 
 interface DataByShape {
@@ -30,6 +33,9 @@ interface DataByShape {
   chart: ChartResultData;
   rows: { table: TablePage };
   crosstab: CrosstabData;
+  scatter: ScatterData;
+  waterfall: WaterfallData;
+  retention: RetentionData;
 }
 
 export type QueryData<Shape extends QueryShape> = DataByShape[Shape] & { rowCount: number };
@@ -97,7 +103,15 @@ function planRows(query: Query<'rows'>, scope: QueryScope): ShapePlan<DataByShap
 
 const PLANNERS: {
   [Shape in QueryShape]: (query: Query<Shape>, scope: QueryScope) => ShapePlan<DataByShape[Shape]>;
-} = { summary: planSummary, chart: planChart, rows: planRows, crosstab: planCrosstab };
+} = {
+  summary: planSummary,
+  chart: planChart,
+  rows: planRows,
+  crosstab: planCrosstab,
+  scatter: planScatter,
+  waterfall: planWaterfall,
+  retention: planRetention,
+};
 
 /** Validates `query` against the dataset's fields; throws a `DomainError` that names what is wrong. */
 export function planQuery<Shape extends QueryShape>(

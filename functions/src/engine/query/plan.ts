@@ -14,7 +14,7 @@ export interface QueryScope extends MetricScope {
   calendar: Calendar;
 }
 
-interface FilteredTable {
+export interface FilteredTable {
   table: Table;
   /** The caller's filters and the query's own. */
   predicates: readonly Predicate[];

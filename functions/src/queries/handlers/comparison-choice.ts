@@ -6,13 +6,17 @@ import type { Query } from '@core/queries/query';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import type { DataSource } from '../data-source';
 
-type ComparingQuery = Query<'chart'> | Query<'crosstab'>;
+type ComparingQuery = Query<'chart'> | Query<'crosstab'> | Query<'waterfall'>;
+
+export function isComparingQuery(query: Pick<Query, 'shape'>): query is ComparingQuery {
+  return query.shape === 'chart' || query.shape === 'crosstab' || query.shape === 'waterfall';
+}
 
 /** Periods are compared along their dimension, which may be another date than the one that the total compares. */
 function listComparedFields(query: ComparingQuery, source: DataSource): Field[] {
   const totalField = query.shape === 'chart' ? resolveDateField(query, source) : source.mainDate;
   const dimensions =
-    query.shape === 'chart' ? query.dimensions.slice(0, 1) : query.dimensions.concat(query.pivot ?? []);
+    query.shape === 'crosstab' ? query.dimensions.concat(query.pivot ?? []) : query.dimensions.slice(0, 1);
   return [totalField, ...dimensions.map(({ field }) => findField(source.fields, field))].flatMap((field) =>
     field?.type === 'date' ? [field] : [],
   );
@@ -41,6 +45,17 @@ export function applyComparisonChoice(query: Query<'chart'>, choice: ComparisonC
   if (choice !== 'target') return { ...singleQuery, comparison: choice, omitsTarget: choice === 'none' };
   // A single value keeps its comparison, which decides the period that its target is for.
   return query.dimensions.length === 0 ? singleQuery : { ...singleQuery, comparison: 'none' };
+}
+
+/** A waterfall is nothing without a base, so `none` leaves it its own. */
+export function applyWaterfallChoice(
+  query: Query<'waterfall'>,
+  choice: ComparisonChoice,
+): Query<'waterfall'> {
+  if (choice === 'none') return query;
+  return choice === 'target'
+    ? { ...query, prefersTarget: true }
+    : { ...query, base: choice, prefersTarget: false };
 }
 
 /** As in a KPI, a metric keeps at most one change. A metric that is left without columns shows its value. */

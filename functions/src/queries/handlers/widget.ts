@@ -14,7 +14,13 @@ import type { DataSource } from '../data-source';
 import { executeQuery } from '../execute-query';
 import { executeRowsQuery } from '../execute-rows-query';
 import type { QueryContext } from '../query-context';
-import { applyComparisonChoice, applyCrosstabChoice, canChooseComparison } from './comparison-choice';
+import {
+  applyComparisonChoice,
+  applyCrosstabChoice,
+  applyWaterfallChoice,
+  canChooseComparison,
+  isComparingQuery,
+} from './comparison-choice';
 
 type WidgetRequest = ParsedQueryRequest<'widget'>;
 
@@ -112,7 +118,7 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
   }
   const { comparison: choice } = request;
   const isChosen =
-    choice !== undefined && query.shape !== 'rows' && (await canChooseComparison(query, choice, source));
+    choice !== undefined && isComparingQuery(query) && (await canChooseComparison(query, choice, source));
   const header = { definitionHash, ...(isChosen && { comparisonChoice: choice }) };
   switch (query.shape) {
     case 'chart': {
@@ -129,6 +135,16 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
       const view = applyCrosstabView(isChosen ? applyCrosstabChoice(query, choice) : query, request);
       return { ...header, ...(await executeQuery(view, source, request.filters, context)) };
     }
+    case 'waterfall': {
+      const view = isChosen ? applyWaterfallChoice(query, choice) : query;
+      return { ...header, ...(await executeQuery(view, source, request.filters, context)) };
+    }
+    case 'scatter':
+    case 'retention':
+      return {
+        definitionHash,
+        ...(await executeQuery<typeof query.shape>(query, source, request.filters, context)),
+      };
     default:
       return assertNever(query);
   }

@@ -82,9 +82,13 @@ function ValueOrderList({ datasetId, fieldName, value: order, onChange }: ValueO
   );
 }
 
-export function ValueOrderField(props: ValueOrderProps) {
+export function ValueOrderField({
+  texts,
+  ...props
+}: ValueOrderProps & { texts?: { title: string; instruction: string } }) {
   const { fieldName, value: order, onChange } = props;
   const { t } = useTranslation(['fields', 'common']);
+  const { title = t('order.title'), instruction = t('order.instruction') } = texts ?? {};
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
   const summary =
@@ -94,7 +98,7 @@ export function ValueOrderField(props: ValueOrderProps) {
     <>
       <ListRows isFullBleed>
         <ListRow
-          title={t('order.title')}
+          title={title}
           subtitle={summary || t('order.automatic')}
           hasChevron
           onPress={() => setIsOpen(true)}
@@ -105,7 +109,7 @@ export function ValueOrderField(props: ValueOrderProps) {
         onClose={closeSheet}
         size="tall"
         icon={IconListNumbers}
-        title={t('order.title')}
+        title={title}
         subtitle={fieldName}
         footer={
           <ButtonRow>
@@ -119,7 +123,7 @@ export function ValueOrderField(props: ValueOrderProps) {
           </ButtonRow>
         }
       >
-        <Text tone="muted">{t('order.instruction')}</Text>
+        <Text tone="muted">{instruction}</Text>
         <ValueOrderList {...props} />
       </Sheet>
     </>

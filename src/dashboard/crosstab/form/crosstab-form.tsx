@@ -5,14 +5,18 @@ import type { CrosstabDimension } from '@core/queries/crosstab';
 import { GRAINS, grainSchema } from '@core/time/calendar';
 import { listCrosstabColumns } from '@core/widgets/crosstab-options';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
-import { mergeOptions, WIDGET_TRAITS, type WidgetOptions } from '@core/widgets/widgets';
+import { mergeOptions, type WidgetOptions } from '@core/widgets/widgets';
 
 import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { describeMeasure } from '@/i18n/measure-description';
 
-import { type DefinitionControlsProps, FieldSelect } from '../../editor/controls/field-select';
+import {
+  type DefinitionControlsProps,
+  FieldSelect,
+  listDimensionChoices,
+} from '../../editor/controls/field-select';
 import { hasColumnDimension, hasCrosstabFields } from './crosstab-edits';
 import { MeasureList } from './measure-list';
 
@@ -55,9 +59,7 @@ function CrosstabFields(props: DefinitionControlsProps) {
   const { definition, onChange } = props;
   const { dimension, options } = definition;
   const { t } = useTranslation('crosstabs');
-  const fields = WIDGET_TRAITS[definition.type].dimensionTypes.flatMap((type) =>
-    props.fields.filter((field) => field.type === type),
-  );
+  const fields = listDimensionChoices(props);
   return (
     <>
       <FieldRow>

@@ -1,5 +1,6 @@
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,7 +28,18 @@ import type { DefinitionControlsProps } from '../../editor/controls/field-select
 import { toWidgetMeasure } from '../../proposals/measure-choices';
 import { setMeasure } from './crosstab-edits';
 
+/** What a measure does in a chart. It takes the place of a table's columns. */
+export interface MeasureRole {
+  describe: (entry: WidgetMeasure, index: number) => string;
+  renderControl?: (
+    entry: WidgetMeasure,
+    index: number,
+    changeEntry: (changes: Partial<WidgetMeasure>) => void,
+  ) => ReactNode;
+}
+
 interface MeasureEditorProps extends DefinitionControlsProps {
+  measureRole?: MeasureRole;
   index: number;
   metrics: readonly NamedMetric[];
   onMove: (newIndex: number) => void;
@@ -53,7 +65,7 @@ function listPossibleCalculations(
 
 /** The measure at `index` with its columns, format and position. */
 export function MeasureEditor(props: MeasureEditorProps) {
-  const { definition, fields, metrics, index, onChange, onMove } = props;
+  const { definition, fields, metrics, index, measureRole, onChange, onMove } = props;
   const { datasetId } = definition;
   const { t } = useTranslation(['crosstabs', 'editor']);
   const { canCreateMetric, createMetric, metricSheet } = useMetricCreation();
@@ -71,6 +83,7 @@ export function MeasureEditor(props: MeasureEditorProps) {
     onChange(
       setMeasure(definition, index, {
         ...toWidgetMeasure(measure, fields),
+        ...(entry.mark && { mark: entry.mark }),
         calculations: kept.length > 0 ? kept : undefined,
       }),
     );
@@ -92,32 +105,36 @@ export function MeasureEditor(props: MeasureEditorProps) {
         onChange={selectMeasure}
         onCreateMetric={canCreateMetric(datasetId) ? defineMetric : undefined}
       />
-      <FormField
-        label={t('form.calculations')}
-        hint={possible.includes('target') ? undefined : t('form.targetHint')}
-      >
-        <ChipGroup>
-          {CALCULATIONS.filter(
-            (calculation) => possible.includes(calculation) || chosen.includes(calculation),
-          ).map((calculation) => {
-            const isSelected = chosen.includes(calculation);
-            const calculations = isSelected
-              ? chosen.filter((other) => other !== calculation)
-              : [...chosen, calculation];
-            return (
-              <Chip
-                key={calculation}
-                role="checkbox"
-                label={t(`calculations.${calculation}`)}
-                isSelected={isSelected}
-                onPress={() =>
-                  changeEntry({ calculations: calculations.length > 0 ? calculations : undefined })
-                }
-              />
-            );
-          })}
-        </ChipGroup>
-      </FormField>
+      {measureRole ? (
+        measureRole.renderControl?.(entry, index, changeEntry)
+      ) : (
+        <FormField
+          label={t('form.calculations')}
+          hint={possible.includes('target') ? undefined : t('form.targetHint')}
+        >
+          <ChipGroup>
+            {CALCULATIONS.filter(
+              (calculation) => possible.includes(calculation) || chosen.includes(calculation),
+            ).map((calculation) => {
+              const isSelected = chosen.includes(calculation);
+              const calculations = isSelected
+                ? chosen.filter((other) => other !== calculation)
+                : [...chosen, calculation];
+              return (
+                <Chip
+                  key={calculation}
+                  role="checkbox"
+                  label={t(`calculations.${calculation}`)}
+                  isSelected={isSelected}
+                  onPress={() =>
+                    changeEntry({ calculations: calculations.length > 0 ? calculations : undefined })
+                  }
+                />
+              );
+            })}
+          </ChipGroup>
+        </FormField>
+      )}
       {isPlainMeasure(entry.measure) && (
         <>
           <FormatFields value={entry.format} onChange={(format) => changeEntry({ format })} />

@@ -11,6 +11,7 @@ import { isPlainMeasure } from '@core/metrics/measures';
 import { MAX_METRICS } from '@core/queries/query';
 import { listCalculations } from '@core/widgets/crosstab-options';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
+import { WIDGET_TRAITS } from '@core/widgets/widgets';
 
 import { FormField } from '@/components/ui/form-field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,11 +24,13 @@ import { createThemedStyles } from '@/theme/use-theme';
 import type { DefinitionControlsProps } from '../../editor/controls/field-select';
 import { MeasureSheet } from '../../editor/controls/measure-sheet';
 import { moveMeasure, removeMeasure, setMeasure } from './crosstab-edits';
-import { MeasureEditor } from './measure-editor';
+import { MeasureEditor, type MeasureRole } from './measure-editor';
 
 /** A widget's measures, of which one at a time is expanded for editing. */
-export function MeasureList(props: DefinitionControlsProps) {
-  const { definition, fields, onChange } = props;
+export function MeasureList(props: DefinitionControlsProps & { measureRole?: MeasureRole }) {
+  const { definition, fields, measureRole, onChange } = props;
+  const { min: minCount = 1, max: maxCount = MAX_METRICS } =
+    WIDGET_TRAITS[definition.type].measureCounts ?? {};
   const { t } = useTranslation(['crosstabs', 'metrics', 'common']);
   const { t: translateChart } = useTranslation('charts');
   const styles = useStyles();
@@ -60,12 +63,15 @@ export function MeasureList(props: DefinitionControlsProps) {
                 <ListRow
                   icon={isExpanded ? IconChevronDown : IconChevronRight}
                   title={label}
-                  subtitle={listCalculations(entry)
-                    .map((calculation) => t(`calculations.${calculation}`))
-                    .join(' · ')}
+                  subtitle={
+                    measureRole?.describe(entry, index) ??
+                    listCalculations(entry)
+                      .map((calculation) => t(`calculations.${calculation}`))
+                      .join(' · ')
+                  }
                   onPress={() => setExpandedIndex(isExpanded ? null : index)}
                   action={
-                    measures.length > 1 && (
+                    measures.length > minCount && (
                       <IconButton
                         icon={IconX}
                         label={t('common:removeItem', { label })}
@@ -86,16 +92,16 @@ export function MeasureList(props: DefinitionControlsProps) {
               </View>
             );
           })}
-          <ListRow
-            icon={IconPlus}
-            title={t('form.addMeasure')}
-            subtitle={
-              measures.length < MAX_METRICS ? undefined : t('form.measureLimit', { limit: MAX_METRICS })
-            }
-            isDisabled={measures.length >= MAX_METRICS}
-            onPress={() => setIsSheetOpen(true)}
-            style={styles.row}
-          />
+          {(!measureRole || measures.length < maxCount) && (
+            <ListRow
+              icon={IconPlus}
+              title={t('form.addMeasure')}
+              subtitle={measures.length < maxCount ? undefined : t('form.measureLimit', { limit: maxCount })}
+              isDisabled={measures.length >= maxCount}
+              onPress={() => setIsSheetOpen(true)}
+              style={styles.row}
+            />
+          )}
         </ListRows>
       </View>
       <MeasureSheet

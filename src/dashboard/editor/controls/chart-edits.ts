@@ -78,6 +78,7 @@ export function getApplicableOptions(
     denominator: aggregation === 'ratio',
     transform: isAdditive({ aggregation, namedMetric }),
     splitBy: options.splitBy !== undefined || getSplitChoices(definition, fields).length > 0,
+    seriesCount: options.splitBy !== undefined,
     seriesLayout: options.splitBy !== undefined && namedMetric?.isAdditive !== false,
   };
   return new Set(optionKeys.filter((key) => conditions[key] ?? true));

@@ -1,6 +1,7 @@
 import { findField } from '@core/datasets/fields';
 import { getWidgetMeasure } from '@core/metrics/measures';
-import { type Aggregation, WIDGET_TRAITS } from '@core/widgets/widgets';
+import type { Aggregation } from '@core/widgets/widgets';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MeasureSelect } from '@/components/metrics/measure-select';
@@ -11,7 +12,7 @@ import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDataset } from '@/hooks/use-datasets';
 
-import { type DefinitionControlsProps, FieldSelect } from './field-select';
+import { type DefinitionControlsProps, FieldSelect, listDimensionChoices } from './field-select';
 import { changeAggregation, changeDimension, getAggregationChoices } from './chart-edits';
 import { changeToMetric, createMetricSeed, selectMeasure } from './measure-edits';
 
@@ -52,8 +53,12 @@ export function AggregationControl({
   );
 }
 
-/** Dimension, measure and aggregation. */
-export function ChartFields(props: DefinitionControlsProps) {
+/** Dimension, measure and aggregation. `children` follow the dimension. */
+export function ChartFields({
+  dimensionLabel,
+  children,
+  ...props
+}: PropsWithChildren<DefinitionControlsProps & { dimensionLabel?: string }>) {
   const { definition, fields, onChange } = props;
   const { datasetId } = definition;
   const { metric } = definition.options;
@@ -61,9 +66,7 @@ export function ChartFields(props: DefinitionControlsProps) {
   const dataset = useDataset(datasetId).data;
   const metrics = dataset?.metrics ?? [];
   const { canCreateMetric, createMetric, metricSheet } = useMetricCreation();
-  const dimensions = WIDGET_TRAITS[definition.type].dimensionTypes.flatMap((type) =>
-    fields.filter((field) => field.type === type),
-  );
+  const dimensions = listDimensionChoices(props);
   const aggregationChoices = getAggregationChoices(definition, fields);
   const sumHint = t(
     aggregationChoices.includes('max') ? 'fields:lookups.numberHint' : 'form.numberMeasureHint',
@@ -80,12 +83,13 @@ export function ChartFields(props: DefinitionControlsProps) {
       <FieldRow>
         {dimensions.length > 0 && (
           <FieldSelect
-            label={t('form.dimension')}
+            label={dimensionLabel ?? t('form.dimension')}
             fields={dimensions}
             value={definition.dimension}
             onChange={(name) => onChange(changeDimension(definition, name, fields))}
           />
         )}
+        {children}
         <MeasureSelect
           label={t('form.measure')}
           fields={fields}

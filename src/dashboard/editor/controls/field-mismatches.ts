@@ -14,6 +14,7 @@ export interface FieldReference {
     | 'splitBy'
     | 'innerDimension'
     | 'columnDimension'
+    | 'cohortField'
     | 'dateField'
     | 'column'
     | 'rowSort'
@@ -46,6 +47,7 @@ function listFieldReferences(definition: WidgetDefinition): FieldReference[] {
   addReference('innerDimension', options.innerDimension?.field);
   addReference('columnDimension', options.columnDimension?.field);
   addReference('splitBy', options.splitBy);
+  addReference('cohortField', options.cohortField, 'date');
   addReference('dateField', options.dateField, 'date');
   for (const name of showsRows(definition) ? listColumnNames(definition) : []) addReference('column', name);
   addReference('rowSort', options.rowSort?.field);
@@ -77,6 +79,7 @@ export function removeReference(
       return null;
     case 'splitBy':
     case 'innerDimension':
+    case 'cohortField':
     case 'dateField':
     case 'rowSort':
       return mergeOptions(definition, { [role]: undefined });

@@ -1,6 +1,6 @@
 import { type Field, findField } from '@core/datasets/fields';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
-import type { WidgetDefinition } from '@core/widgets/widgets';
+import { WIDGET_TRAITS, type WidgetDefinition } from '@core/widgets/widgets';
 
 import type { FormFieldProps } from '@/components/ui/form-field';
 import type { Option } from '@/components/ui/option-sheet';
@@ -12,6 +12,16 @@ export interface DefinitionControlsProps {
   definition: WidgetDefinition;
   fields: readonly FieldProfile[];
   onChange: (definition: WidgetDefinition) => void;
+}
+
+/** The fields that the definition's type can group by, those of the best type first. */
+export function listDimensionChoices({
+  definition,
+  fields,
+}: Omit<DefinitionControlsProps, 'onChange'>): FieldProfile[] {
+  return WIDGET_TRAITS[definition.type].dimensionTypes.flatMap((type) =>
+    fields.filter((field) => field.type === type),
+  );
 }
 
 interface FieldSelectProps extends FormFieldProps {

@@ -1,19 +1,22 @@
 import { GRAINS } from '@core/time/calendar';
-import { MAX_GROUPS } from '@core/common/limits';
+import { MAX_GROUPS, SERIES_COUNTS } from '@core/common/limits';
 import { findField } from '@core/datasets/fields';
 import { TIME_GRAINS } from '@core/time/date-time';
+import { acceptsOptions, WIDGET_TRAITS } from '@core/widgets/widgets';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
 
+import { CountSelect } from './count-select';
 import { FieldSelect } from './field-select';
 import type { OptionControlsProps } from './option-controls';
 import { getSeriesLayoutChoices, getSplitChoices } from './chart-edits';
 
 const SORT_ORDERS = ['largest', 'smallest', 'label'] as const;
 const TRANSFORMS = ['running-total', 'share-of-total'] as const;
+const SERIES_COUNT_CHOICES = [3, SERIES_COUNTS.default, 7, SERIES_COUNTS.max];
 const TOP_COUNTS = [3, 5, 8, 10, 15, 20, 30];
 
 export function GroupingOptions({
@@ -22,14 +25,24 @@ export function GroupingOptions({
   applicableOptions,
   onOptionsChange,
 }: OptionControlsProps) {
-  const { t } = useTranslation(['editor', 'fields', 'common']);
+  const { t } = useTranslation(['editor', 'fields', 'plots', 'common']);
   const { options } = definition;
   const hasHours = findField(fields, definition.dimension ?? '')?.hasTime ?? options.grain === 'hour';
-  const grains = hasHours ? TIME_GRAINS : GRAINS;
+  const grains = hasHours && acceptsOptions(definition.type, { grain: 'hour' }) ? TIME_GRAINS : GRAINS;
   const hasValueOrder = findField(fields, definition.dimension ?? '')?.hasValueOrder;
   const topCounts = [...new Set(TOP_COUNTS.concat(options.topCount ?? []))].sort(
     (left, right) => left - right,
   );
+
+  const countValues = (fieldName: string | null | undefined) =>
+    findField(fields, fieldName ?? '')?.distinctCount ?? 0;
+
+  /** Bars start with as many series as there can be, so that Other hides little. So many lines would tangle. */
+  function selectSplit(name: string | null) {
+    const showsMost =
+      !WIDGET_TRAITS[definition.type].isSequential && countValues(name) > SERIES_COUNTS.default + 1;
+    onOptionsChange({ splitBy: name ?? undefined, seriesCount: showsMost ? SERIES_COUNTS.max : undefined });
+  }
 
   return (
     <>
@@ -40,8 +53,17 @@ export function GroupingOptions({
             fields={getSplitChoices(definition, fields)}
             noneLabel={t('options.noSplit')}
             value={options.splitBy}
-            onChange={(name) => onOptionsChange({ splitBy: name ?? undefined })}
+            onChange={selectSplit}
           />
+          {applicableOptions.has('seriesCount') &&
+            countValues(options.splitBy) > SERIES_COUNT_CHOICES[0]! + 1 && (
+              <CountSelect
+                label={t('plots:form.seriesCount')}
+                counts={SERIES_COUNT_CHOICES}
+                value={options.seriesCount ?? SERIES_COUNTS.default}
+                onChange={(seriesCount) => onOptionsChange({ seriesCount })}
+              />
+            )}
           {applicableOptions.has('seriesLayout') && (
             <Select
               label={t('options.seriesLayout')}

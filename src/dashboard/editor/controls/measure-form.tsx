@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findField } from '@core/datasets/fields';
-import { AGGREGATIONS } from '@core/widgets/widgets';
+import { AGGREGATIONS, type WidgetOptionKey } from '@core/widgets/widgets';
 
 import { FormatFields } from '@/components/format-fields';
 import { useDataset } from '@/hooks/use-datasets';
@@ -16,8 +16,13 @@ import type { OptionControlsProps } from './option-controls';
 
 const EXTRA_AGGREGATIONS = AGGREGATIONS.filter((aggregation) => !BASIC_AGGREGATIONS.includes(aggregation));
 
+interface MeasureOptionsProps extends PropsWithChildren<DefinitionControlsProps> {
+  /** One that the type has a control of its own for. */
+  omittedOption?: WidgetOptionKey;
+}
+
 /** The controls of the shared options that apply to `definition`. `children` follow the format of a plain measure. */
-export function MeasureOptions({ children, ...props }: PropsWithChildren<DefinitionControlsProps>) {
+export function MeasureOptions({ children, omittedOption, ...props }: MeasureOptionsProps) {
   const { definition, fields, onChange } = props;
   const { t } = useTranslation('editor');
   const namedMetric = findField(
@@ -25,6 +30,7 @@ export function MeasureOptions({ children, ...props }: PropsWithChildren<Definit
     definition.options.metric ?? '',
   );
   const applicableOptions = getApplicableOptions(definition, fields, namedMetric);
+  if (omittedOption) applicableOptions.delete(omittedOption);
   const optionProps: OptionControlsProps = {
     definition,
     fields,
@@ -59,6 +65,18 @@ export function MeasureOptions({ children, ...props }: PropsWithChildren<Definit
       {definition.options.metric === undefined && children}
       <ComparisonOptions {...optionProps} />
     </>
+  );
+}
+
+/** The grain, ranges and order of a type that shows several measures. */
+export function DimensionOptions({ definition, fields, onChange }: DefinitionControlsProps) {
+  return (
+    <GroupingOptions
+      definition={definition}
+      fields={fields}
+      applicableOptions={getApplicableOptions(definition, fields)}
+      onOptionsChange={(changes) => onChange(changeOptions(definition, changes, fields))}
+    />
   );
 }
 

@@ -1,6 +1,8 @@
 import { hasQuery, WIDGET_TYPES } from '@core/widgets/widgets';
 import IconDatabase from '@tabler/icons-react-native/IconDatabase';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LocalFilterField } from '@/components/filters/local-filter-field';
 import { Button } from '@/components/ui/button';
@@ -8,6 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
 import { ReadBoundary } from '@/components/screen/read-boundary';
+import { spacing } from '@/theme/tokens';
 
 import { getQueryModule, WIDGET_MODULES } from '@/dashboard/widgets/widget-modules';
 import { useDatasetOptions } from '../use-dataset-options';
@@ -28,7 +31,8 @@ function DefinitionFields({
 }: DefinitionControlsProps & { form: WidgetForm; datasetId: string }) {
   const { definition, fields, onChange } = props;
   const { t } = useTranslation('charts');
-  const { Fields, Options, optionsSummaryKey, createDefault } = getQueryModule(definition).form;
+  const { Fields, Options, optionsSummaryKey, multiMeasureType, createDefault } =
+    getQueryModule(definition).form;
   return (
     <>
       <MismatchList
@@ -36,6 +40,16 @@ function DefinitionFields({
         onStartOver={() => onChange(createDefault({ datasetId, fields: [...fields] }))}
       />
       {Fields && <Fields {...props} control={form.control} />}
+      {multiMeasureType && (
+        <Button
+          variant="link"
+          size="small"
+          icon={IconPlus}
+          label={t('form.addMeasure', { ns: 'plots' })}
+          onPress={() => form.selectType(multiMeasureType)}
+          style={styles.addMeasure}
+        />
+      )}
       <LocalFilterField
         allowsMetricFilters
         datasetId={datasetId}
@@ -58,7 +72,7 @@ function DefinitionFields({
 }
 
 export function DataFields({ form, onOpenDatasets }: { form: WidgetForm; onOpenDatasets: () => void }) {
-  const { t } = useTranslation(['editor', 'charts']);
+  const { t } = useTranslation(['editor', 'charts', 'plots']);
   const datasetOptions = useDatasetOptions();
   const { definition } = form;
 
@@ -77,6 +91,7 @@ export function DataFields({ form, onOpenDatasets }: { form: WidgetForm; onOpenD
           options={DATA_WIDGET_TYPES.map((value) => ({
             value,
             label: t(`charts:types.${value}.name`),
+            description: form.recommendedTypes.includes(value) ? t('plots:gallery.suited') : undefined,
             icon: WIDGET_MODULES[value].icon,
           }))}
           value={form.type}
@@ -105,3 +120,5 @@ export function DataFields({ form, onOpenDatasets }: { form: WidgetForm; onOpenD
     </>
   );
 }
+
+const styles = StyleSheet.create({ addMeasure: { alignSelf: 'flex-start', marginVertical: -spacing.md } });

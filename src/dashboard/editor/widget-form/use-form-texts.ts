@@ -22,16 +22,20 @@ function getInitialTexts(initial: WidgetDefinition | null, formatters: Formatter
   return { ...Object.fromEntries(entries), title: initial?.title ?? '' };
 }
 
+function applyTitle(definition: WidgetDefinition, texts: Partial<FormTexts>): WidgetDefinition {
+  return { ...definition, title: texts.title?.trim() ?? '' };
+}
+
 /** `changes` is null for an invalid text. */
 function parseTextOptions(definition: WidgetDefinition, texts: Partial<FormTexts>, formatters: Formatters) {
   return Object.entries(WIDGET_MODULES[definition.type].form.textOptions ?? {}).map(([name, option]) => ({
     name,
-    changes: option.parseText(texts[name] ?? '', definition, formatters),
+    changes: option.parseText(texts[name] ?? '', applyTitle(definition, texts), formatters),
   }));
 }
 
 function applyTexts(definition: WidgetDefinition, texts: Partial<FormTexts>, formatters: Formatters) {
-  let result: WidgetDefinition = { ...definition, title: texts.title?.trim() ?? '' };
+  let result = applyTitle(definition, texts);
   for (const { changes } of parseTextOptions(definition, texts, formatters)) {
     if (changes) result = mergeOptions(result, changes);
   }

@@ -9,6 +9,7 @@ import { hasQuery, type WidgetDefinition, widgetDefinitionSchema } from '@core/w
 import { useDatasetProfile } from '@/hooks/use-dataset-profile';
 import { useDatasets } from '@/hooks/use-datasets';
 
+import { recommendTypes } from '../../proposals/type-recommendations';
 import { WIDGET_MODULES } from '../../widgets/widget-modules';
 import { listFieldMismatches } from '../controls/field-mismatches';
 import { changeType } from './change-type';
@@ -35,6 +36,7 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
     editedQuery?.datasetId ?? chosenDatasetId ?? chooseDefaultDataset(datasets, usedDatasetId);
   const profileRead = useDatasetProfile(datasetId);
   const profile = profileRead.data;
+  const metrics = datasets.find(({ id }) => id === datasetId)?.metrics ?? [];
 
   const definition = useMemo(() => {
     if (widgetModule.kind === 'static') {
@@ -58,7 +60,6 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
   function canSubmit(): boolean {
     if (!definition || !widgetModule.form.isComplete(definition)) return false;
     if (widgetModule.kind === 'static') return true;
-    const metrics = datasets.find(({ id }) => id === datasetId)?.metrics ?? [];
     const hasMetrics = listWidgetMeasures(definition).every(
       ({ measure }) => isPlainMeasure(measure) || findField(metrics, measure.metric),
     );
@@ -75,6 +76,7 @@ export function useWidgetForm(initial: WidgetDefinition | null, usedDatasetId: s
     datasetId,
     profileRead,
     definition,
+    recommendedTypes: profile ? recommendTypes(editedQuery, profile.fields, metrics) : [],
     hasChanges: hasChangedText || isEdited || (initial !== null && type !== initial.type),
     canSubmit: canSubmit(),
     selectType: setType,

@@ -80,6 +80,7 @@ export function WidgetSheet({
       >
         {isGalleryShown ? (
           <WidgetGallery
+            recommendedTypes={form.recommendedTypes}
             onSelect={(type) => {
               form.selectType(type);
               setIsGalleryShown(false);

@@ -20,5 +20,10 @@ export const BAR_MODULE = defineQueryModule<ChartResult>({
   Thumbnail: BarThumbnail,
   SharedImage: BarView,
   dataExport: CHART_EXPORT,
-  form: { ...MEASURE_FORM, optionsSummaryKey: 'types.bar.options', createDefault: createDefaultBar },
+  form: {
+    ...MEASURE_FORM,
+    optionsSummaryKey: 'types.bar.options',
+    multiMeasureType: 'combo',
+    createDefault: createDefaultBar,
+  },
 });

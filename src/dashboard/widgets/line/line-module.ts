@@ -20,5 +20,10 @@ export const LINE_MODULE = defineQueryModule<ChartResult>({
   Thumbnail: LineThumbnail,
   SharedImage: LineView,
   dataExport: CHART_EXPORT,
-  form: { ...MEASURE_FORM, optionsSummaryKey: 'types.line.options', createDefault: createDefaultLine },
+  form: {
+    ...MEASURE_FORM,
+    optionsSummaryKey: 'types.line.options',
+    multiMeasureType: 'combo',
+    createDefault: createDefaultLine,
+  },
 });

@@ -19,7 +19,6 @@ export const TABLE_MODULE = defineQueryModule<RowsResult>({
   },
   typicalHeight: 270,
   View: TableView,
-  isTabular: true,
   Summary: TableSize,
   Thumbnail: TableThumbnail,
   SharedImage: TableExcerpt,

@@ -31,6 +31,38 @@ export const charts = {
       options: 'Spalten und Sortierung',
     },
     image: { name: 'Bild', description: 'Ein Foto, eine Karte oder ein Schaubild' },
+    combo: {
+      name: 'Kombi',
+      description: 'Mehrere Kennzahlen als Balken und Linien',
+      options: 'Zeitraster, Sortierung, Top N',
+    },
+    multiples: {
+      name: 'Kleine Diagramme',
+      description: 'Ein kleiner Verlauf je Gruppe, auf einer Skala',
+      options: 'Zeitraster, Format',
+    },
+    heatmap: {
+      name: 'Heatmap',
+      description: 'Zwei Felder gekreuzt, etwa Stunde und Wochentag',
+      options: 'Median, Verhältnis, Format',
+    },
+    retention: {
+      name: 'Wiederkehr',
+      description: 'Wie viele neue Kunden wiederkommen',
+      options: 'Wochen, Monate oder Quartale',
+    },
+    scatter: {
+      name: 'Streuung',
+      description: 'Wie zwei Kennzahlen verbunden sind, samt Ausreißern',
+      options: 'Zeitraum',
+    },
+    funnel: { name: 'Trichter', description: 'Stufen und die Quoten dazwischen', options: 'Zeitraum' },
+    waterfall: {
+      name: 'Wasserfall',
+      description: 'Von Vorperiode oder Budget zum Ist',
+      options: 'Format, gute Richtung',
+    },
+    text: { name: 'Text', description: 'Eine Überschrift oder kurze Notiz' },
   },
   aggregations: {
     sum: 'Summe',

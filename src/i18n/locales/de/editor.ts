@@ -65,6 +65,7 @@ export const editor = {
       splitBy: 'Aufgeteilt nach: {{name}}',
       innerDimension: 'Dann nach: {{name}}',
       columnDimension: 'Spalten: {{name}}',
+      cohortField: 'Kohortenfeld: {{name}}',
       dateField: 'Datumsfeld: {{name}}',
       column: 'Spalte: {{name}}',
       rowSort: 'Sortiert nach: {{name}}',

@@ -31,6 +31,34 @@ export const charts = {
       options: 'Columns and row order',
     },
     image: { name: 'Image', description: 'A photo, map or diagram' },
+    combo: {
+      name: 'Combo',
+      description: 'Several measures as bars and lines',
+      options: 'Grain, sort, top N',
+    },
+    multiples: {
+      name: 'Small multiples',
+      description: 'One small trend per group, on one scale',
+      options: 'Grain, format',
+    },
+    heatmap: {
+      name: 'Heat map',
+      description: 'Where two fields meet, such as hour and weekday',
+      options: 'Median, ratio, format',
+    },
+    retention: {
+      name: 'Retention',
+      description: 'How many new customers come back',
+      options: 'Weeks, months or quarters',
+    },
+    scatter: { name: 'Scatter', description: 'How two measures relate, and the outliers', options: 'Dates' },
+    funnel: { name: 'Funnel', description: 'Stages and the conversion between them', options: 'Dates' },
+    waterfall: {
+      name: 'Waterfall',
+      description: 'From the last period or budget to this one',
+      options: 'Format, good direction',
+    },
+    text: { name: 'Text', description: 'A heading or a short note' },
   },
   aggregations: {
     sum: 'Sum',

@@ -63,6 +63,7 @@ export const editor = {
       splitBy: 'Split by: {{name}}',
       innerDimension: 'Then by: {{name}}',
       columnDimension: 'Columns: {{name}}',
+      cohortField: 'Cohort field: {{name}}',
       dateField: 'Date field: {{name}}',
       column: 'Column: {{name}}',
       rowSort: 'Sorted by: {{name}}',

@@ -31,6 +31,38 @@ export const charts = {
       options: 'Columnas y orden de las filas',
     },
     image: { name: 'Imagen', description: 'Una foto, un mapa o un esquema' },
+    combo: {
+      name: 'Combinado',
+      description: 'Varias medidas como barras y líneas',
+      options: 'Agrupación, orden, primeros N',
+    },
+    multiples: {
+      name: 'Gráficos pequeños',
+      description: 'Una tendencia por grupo, en una misma escala',
+      options: 'Agrupación, formato',
+    },
+    heatmap: {
+      name: 'Mapa de calor',
+      description: 'El cruce de dos campos, como hora y día',
+      options: 'Mediana, razón, formato',
+    },
+    retention: {
+      name: 'Retención',
+      description: 'Cuántos clientes nuevos vuelven',
+      options: 'Semanas, meses o trimestres',
+    },
+    scatter: {
+      name: 'Dispersión',
+      description: 'Cómo se relacionan dos medidas, y los atípicos',
+      options: 'Fechas',
+    },
+    funnel: { name: 'Embudo', description: 'Etapas y la conversión entre ellas', options: 'Fechas' },
+    waterfall: {
+      name: 'Cascada',
+      description: 'Del periodo anterior o el presupuesto al actual',
+      options: 'Formato, dirección buena',
+    },
+    text: { name: 'Texto', description: 'Un encabezado o una nota breve' },
   },
   aggregations: {
     sum: 'Suma',

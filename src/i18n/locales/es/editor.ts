@@ -65,6 +65,7 @@ export const editor = {
       splitBy: 'Separado por: {{name}}',
       innerDimension: 'Luego por: {{name}}',
       columnDimension: 'Columnas: {{name}}',
+      cohortField: 'Campo de cohorte: {{name}}',
       dateField: 'Campo de fecha: {{name}}',
       column: 'Columna: {{name}}',
       rowSort: 'Ordenado por: {{name}}',

@@ -1,0 +1,140 @@
+import { estimateMaxTextWidth } from '@/utils/text-width';
+import { fitText } from '@/utils/truncate-text';
+
+import type { Box, CanvasLabel } from '../boxes';
+import { type CanvasSize, placeAxisLabels, type PlotFrame, TICK_LABEL_GAP } from '../plot-layout';
+import { createHeatScale, type HeatScale } from './heat-scale';
+
+export interface HeatCell {
+  row: number;
+  column: number;
+  /** Null for a cell that takes no part in the scale. */
+  value: number | null;
+  text: string;
+  isPartial?: boolean;
+}
+
+export interface HeatContent<Cell extends HeatCell = HeatCell> {
+  rowLabels: string[];
+  columnLabels: string[];
+  /** Set if the columns run in a known order, so that some labels may be left out. As in `PlotContent`. */
+  columnCycleLength?: number;
+  /** In reading order. A position without a cell stays empty. */
+  cells: Cell[];
+}
+
+export type PlacedCell<Cell extends HeatCell = HeatCell> = Cell & { box: Box; step: number };
+
+export interface HeatLayout<Cell extends HeatCell> extends CanvasSize {
+  cells: PlacedCell<Cell>[];
+  labels: CanvasLabel[];
+  /** Whether every cell has room for its text. */
+  showsTexts: boolean;
+}
+
+const MAX_ROW_LABEL_FRACTION = 0.3;
+const ROW_HEIGHTS_EM = { min: 2.1, max: 5 };
+const SLANTED_LABEL = { rotation: -45, maxWidthEm: 8 };
+const LABEL_LINE_EM = 1.7;
+
+export function getContentScale({ cells }: HeatContent): HeatScale {
+  return createHeatScale(cells.flatMap(({ value }) => value ?? []));
+}
+
+/** Fills `area` with the cells. */
+export function placeCells<Cell extends HeatCell>(content: HeatContent<Cell>, area: Box): PlacedCell<Cell>[] {
+  const { getStep } = getContentScale(content);
+  const width = area.width / content.columnLabels.length;
+  const height = area.height / content.rowLabels.length;
+  const gap = Math.min(2, width / 8, height / 8);
+  return content.cells.map((cell) => ({
+    ...cell,
+    step: cell.value === null ? 0 : getStep(cell.value),
+    box: {
+      x: area.x + cell.column * width + gap / 2,
+      y: area.y + cell.row * height + gap / 2,
+      width: width - gap,
+      height: height - gap,
+    },
+  }));
+}
+
+function measureMargins(
+  { rowLabels, columnLabels, columnCycleLength }: HeatContent,
+  width: number,
+  fontSize: number,
+) {
+  const left =
+    Math.min(estimateMaxTextWidth(rowLabels, fontSize), width * MAX_ROW_LABEL_FRACTION) + TICK_LABEL_GAP;
+  const labelWidth = estimateMaxTextWidth(columnLabels, fontSize);
+  const isSlanted = columnCycleLength === undefined && labelWidth > (width - left) / columnLabels.length;
+  const slantedHeight = isSlanted
+    ? Math.min(labelWidth, SLANTED_LABEL.maxWidthEm * fontSize) * Math.SQRT1_2
+    : 0;
+  return { left, bottom: LABEL_LINE_EM * fontSize + slantedHeight, isSlanted };
+}
+
+export function getMinHeatHeight(content: HeatContent, width: number, fontSize: number): number {
+  return (
+    content.rowLabels.length * ROW_HEIGHTS_EM.min * fontSize + measureMargins(content, width, fontSize).bottom
+  );
+}
+
+function placeColumnLabels(
+  { columnLabels, columnCycleLength }: HeatContent,
+  area: Box,
+  fontSize: number,
+  isSlanted: boolean,
+): CanvasLabel[] {
+  const y = area.y + area.height + 1.25 * fontSize;
+  if (columnCycleLength !== undefined) {
+    const frame: PlotFrame = {
+      width: area.x + area.width,
+      height: area.height,
+      padding: { top: 0, right: 0, bottom: 0, left: area.x },
+      domain: { x: [-0.5, columnLabels.length - 0.5], y: [0, 1] },
+    };
+    const axis = { labels: columnLabels, cycleLength: columnCycleLength, labelAlignment: 'center' } as const;
+    return placeAxisLabels(frame, axis, fontSize).map(({ text, x }) => ({ text, x, y, anchor: 'middle' }));
+  }
+  return columnLabels.map((text, column) => {
+    const x = area.x + ((column + 0.5) * area.width) / columnLabels.length;
+    if (!isSlanted) return { text, x, y, anchor: 'middle' };
+    const maxWidth = Math.min(SLANTED_LABEL.maxWidthEm * fontSize, x * Math.SQRT2);
+    return {
+      text: fitText(text, maxWidth, fontSize),
+      x: x + fontSize / 3,
+      y: y - fontSize / 3,
+      anchor: 'end',
+      rotation: SLANTED_LABEL.rotation,
+    };
+  });
+}
+
+export function layOutHeat<Cell extends HeatCell>(
+  content: HeatContent<Cell>,
+  size: CanvasSize,
+): HeatLayout<Cell> {
+  const { width, height, fontSize } = size;
+  const { left, bottom, isSlanted } = measureMargins(content, width, fontSize);
+  const rowHeight = Math.min((height - bottom) / content.rowLabels.length, ROW_HEIGHTS_EM.max * fontSize);
+  const gridHeight = rowHeight * content.rowLabels.length;
+  const area = { x: left, y: (height - bottom - gridHeight) / 2, width: width - left, height: gridHeight };
+  const cells = placeCells(content, area);
+  const rowLabels = content.rowLabels.map((label, row): CanvasLabel => ({
+    text: fitText(label, left - TICK_LABEL_GAP, fontSize),
+    x: left - TICK_LABEL_GAP,
+    y: area.y + (row + 0.5) * rowHeight + fontSize / 3,
+    anchor: 'end',
+  }));
+  return {
+    ...size,
+    cells,
+    labels: [...rowLabels, ...placeColumnLabels(content, area, fontSize, isSlanted)],
+    showsTexts:
+      estimateMaxTextWidth(
+        cells.map(({ text }) => text),
+        fontSize,
+      ) <= (cells[0]?.box.width ?? 0),
+  };
+}

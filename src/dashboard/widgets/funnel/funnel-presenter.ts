@@ -1,0 +1,114 @@
+import { sort } from 'd3-array';
+
+import type { CrosstabResult } from '@core/queries/crosstab';
+import type { Sentence } from '@core/trend/describe-trend';
+import { listWidgetMeasures } from '@core/widgets/widget-measures';
+import type { WidgetDefinition } from '@core/widgets/widgets';
+
+import { removeCellResidue } from '../../charts/chart-export';
+import type { ChartTableContent } from '../../charts/chart-table';
+import type { MarkSelection } from '../../hooks/use-mark-actions';
+import { createMetricPresenter } from '../../metric-presenter';
+import type { Wording } from '../../value-presenter';
+import { createFunnel, type Stage } from './funnel-stages';
+
+const RATE_FORMAT = { style: 'percent', decimals: 1 } as const;
+
+/** Words and formats one funnel, so that its bars, tooltips, table and file agree. */
+export function createFunnelPresenter(widget: WidgetDefinition, result: CrosstabResult, wording: Wording) {
+  const { t, formatters } = wording;
+  const [dimension] = result.dimensions;
+  // Under a reader's filter on the stages, a stage without rows is hidden and not empty.
+  const isFilteredByStage = result.applied.some(({ field, isOwn }) => field === dimension?.name && !isOwn);
+  const chosenStages = widget.options.stages?.filter(
+    (label) => !isFilteredByStage || result.rows.some(({ labels }) => labels[0] === label),
+  );
+  const { stages, isCumulative, isOrderedBySize, omittedCount } = createFunnel(result, {
+    ...widget.options,
+    stages: chosenStages,
+  });
+  const metrics = result.metrics.map((metric, index) =>
+    createMetricPresenter(listWidgetMeasures(widget)[index]!, metric, wording),
+  );
+  const rateNames = {
+    conversion: t('funnel.ofPrevious', { ns: 'plots' }),
+    totalConversion: t('funnel.ofFirst', { ns: 'plots' }),
+  };
+
+  const getName = ({ labels, metricIndex }: Stage) => labels[0] ?? metrics[metricIndex]!.name;
+
+  function describeWeakestStep(): string {
+    const [weakest, next] = sort(
+      stages.slice(1).filter(({ conversion }) => conversion !== null),
+      ({ conversion }) => conversion,
+    );
+    if (!weakest || !next || weakest.conversion === next.conversion) return '';
+    return t('funnel.weakest', {
+      ns: 'plots',
+      from: getName(stages[stages.indexOf(weakest) - 1]!),
+      to: getName(weakest),
+    });
+  }
+
+  function summarize(): Sentence | null {
+    const grown = stages.find(({ value }, index) => (value ?? 0) > (stages[index - 1]?.value ?? Infinity));
+    if (grown)
+      return { text: t('funnel.grows', { ns: 'plots', stage: getName(grown) }), emphasis: getName(grown) };
+    const last = stages.at(-1);
+    if (typeof last?.totalConversion !== 'number') return null;
+    const emphasis = formatters.formatPercent(last.totalConversion);
+    const overall = t('funnel.overall', {
+      ns: 'plots',
+      rate: emphasis,
+      first: getName(stages[0]!),
+      last: getName(last),
+    });
+    return { text: `${overall} ${describeWeakestStep()}`.trim(), emphasis };
+  }
+
+  function getTable(): ChartTableContent {
+    const valueColumn = dimension
+      ? metrics[0]!.column
+      : { name: t('calculations.value', { ns: 'crosstabs' }), type: 'number' as const };
+    return {
+      columns: [
+        { name: dimension?.name ?? t('funnel.stage', { ns: 'plots' }), type: 'text' },
+        valueColumn,
+        ...Object.values(rateNames).map((name) => ({ name, type: 'number' as const, format: RATE_FORMAT })),
+      ],
+      rows: stages.map((stage) =>
+        [getName(stage), stage.value, stage.conversion, stage.totalConversion].map(removeCellResidue),
+      ),
+    };
+  }
+
+  return {
+    stages,
+    getName,
+    getTable,
+    sentence: summarize(),
+    notes: [
+      isCumulative && t('funnel.cumulative', { ns: 'plots' }),
+      isOrderedBySize && t('funnel.bySize', { ns: 'plots' }),
+      omittedCount > 0 && t('funnel.omitted', { ns: 'plots', count: omittedCount }),
+    ],
+    formatValue: ({ value, metricIndex }: Stage) => metrics[metricIndex]!.formatShort(value),
+    describeStage: (stage: Stage) => ({
+      title: getName(stage),
+      valueText: metrics[stage.metricIndex]!.formatExact(stage.value),
+      rows: (['conversion', 'totalConversion'] as const).flatMap((rate) =>
+        stage[rate] === null
+          ? []
+          : { label: rateNames[rate], valueText: formatters.formatPercent(stage[rate]) },
+      ),
+    }),
+    /** A stage that is a measure has all rows behind it, and only the first measure can be broken down. */
+    selectStage: ({ labels, rowCount, metricIndex }: Stage): MarkSelection => ({
+      hasRows: rowCount > 0,
+      drillFilters: dimension
+        ? [{ field: dimension.name, type: dimension.type, op: 'in', values: labels, scope: 'drill' }]
+        : [],
+      furtherFilters: metricIndex === 0 ? [] : null,
+    }),
+  };
+}
