@@ -79,6 +79,8 @@ export interface FilterableField extends Field {
   datasetCount: number;
   /** With `metrics`: those datasets. */
   datasetIds?: string[];
+  /** With `includePeriod`: a period applies to this field in some dataset. */
+  isMainDate?: true;
 }
 
 export interface Figures {

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
@@ -12,26 +13,21 @@ import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
+import { MainDateNamesContext } from './main-dates';
 import { isValidSelection } from './selections';
 
 interface DateOverlapNoticesProps {
   /** Of every scope. */
   filters: readonly Filter[];
-  /** A range on one of these overlaps a period too. */
-  mainDateNames?: readonly string[];
   onRemove: (globalFilter: Filter) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Names the days that remain where a global date range cuts the dashboard's own, and offers to remove it. */
-export function DateOverlapNotices({
-  filters,
-  mainDateNames = [],
-  onRemove,
-  style,
-}: DateOverlapNoticesProps) {
+export function DateOverlapNotices({ filters, onRemove, style }: DateOverlapNoticesProps) {
   const styles = useStyles();
   const { t } = useTranslation(['filters', 'common']);
+  const mainDateNames = use(MainDateNamesContext);
   const { calendar } = useWorkspace();
   const { describeCondition, describeDateBounds } = useFilterDescriber();
 

@@ -20,7 +20,7 @@ import { DateTimeline } from './date-timeline';
 import { FieldModes } from './field-modes';
 import { listFieldMetrics } from './metric-selections';
 import { ReadFailure } from './read-failure';
-import { isFilterOnField, type SelectionProps } from './selections';
+import { type SelectionProps } from './selections';
 
 /** Stands in for the control of a field that is still loading, could not be read, or no longer exists. */
 export function MissingFacet({ read }: { read: FacetsState }) {
@@ -58,6 +58,7 @@ export function FieldPage({
   onRemove,
   ...selectionProps
 }: FieldPageProps) {
+  const isOnField = useFieldMatcher();
   const facet = findFacet(read.data?.facets ?? [], field);
   if (!facet) return <MissingFacet read={read} />;
   if (facet.type !== 'date') {
@@ -83,7 +84,7 @@ export function FieldPage({
         <DateRangePage facet={facet} {...selectionProps} />
       </SheetScrollView>
       <DateOverlapNotices
-        filters={filters.filter((filter) => isFilterOnField(filter, field))}
+        filters={filters.filter((filter) => isOnField(filter, field))}
         onRemove={onRemove}
         style={styles.overlap}
       />

@@ -23,9 +23,10 @@ import { DateOverlapNotices } from './date-overlap-notices';
 import { DatePresetChips } from './date-preset-chips';
 import { DateTimeline } from './date-timeline';
 import { FilterChips } from './filter-chips';
+import { useFieldMatcher } from './main-dates';
 import { NumberRange } from './number-range';
 import { SelectionRow } from './selection-row';
-import { hasInlineControl, isFilterOnField, isValidSelection, type SelectionProps } from './selections';
+import { hasInlineControl, isValidSelection, type SelectionProps } from './selections';
 import { TopValues } from './top-values';
 import { useResolvedDates } from './use-resolved-dates';
 import { ValueChips } from './value-chips';
@@ -114,7 +115,8 @@ export const FieldSection = memo(function FieldSection({
   const onChange = (nextSelection?: Filter) => {
     onSelect(facet, nextSelection);
   };
-  const inheritedOnField = inherited.filter((filter) => isFilterOnField(filter, facet));
+  const isOnField = useFieldMatcher();
+  const inheritedOnField = inherited.filter((filter) => isOnField(filter, facet));
   const summary = <SelectionSummary facet={facet} selection={selection} onChange={onChange} />;
 
   return (

@@ -25,6 +25,7 @@ import { FieldOverview } from './field-overview';
 import { FieldPage } from './field-page';
 import { FieldSearchPage } from './field-search-page';
 import { FilterSheetFooter } from './filter-sheet-footer';
+import { MainDateNamesContext } from './main-dates';
 import { findSelection } from './selections';
 import type { SheetPage } from './sheet-page';
 import { type FigureSettings, SheetToolbar } from './sheet-toolbar';
@@ -88,6 +89,10 @@ export function FilterSheet({
     isEnabled: isOpen,
   });
   const fields = read.data?.fields ?? [];
+  const mainDateNames = useMemo(
+    () => read.data?.fields.filter(({ isMainDate }) => isMainDate).map(({ name }) => name) ?? [],
+    [read.data],
+  );
   const pageField = page?.name === 'field' ? page.field : undefined;
   const newFields = fields
     .slice(read.data?.suggestedCount)
@@ -155,45 +160,47 @@ export function FilterSheet({
     >
       <CountsKnownContext value={read.isCurrent || read.status === 'loading'}>
         <InheritedFiltersContext value={draft.inherited}>
-          <FacetMetricContext value={read.data?.metric}>
-            <TimelineZoomContext value={zoomState}>
-              {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
-              <SheetScrollView aria-hidden={!isOverview} contentContainerStyle={styles.overview}>
-                <FieldOverview
-                  read={read}
-                  draft={draft}
-                  recentFilters={recentFilters}
-                  onOpenField={openField}
-                  onFindField={showFieldSearch}
-                />
-              </SheetScrollView>
-              {!isOverview && (
-                <View style={[StyleSheet.absoluteFill, styles.page]}>
-                  {page?.name === 'field' ? (
-                    <FieldPage
-                      field={page.field}
-                      read={read}
-                      query={query}
-                      isSearchFocused={page.isSearchFocused ?? false}
-                      filters={draft.filters}
-                      onRemove={draft.remove}
-                      selection={findSelection(draft.selections, page.field)}
-                      onChange={(selection) => {
-                        draft.select(page.field, selection);
-                      }}
-                    />
-                  ) : (
-                    <FieldSearchPage
-                      fields={fields}
-                      selections={draft.countedFilters.selections}
-                      isSortedByName={settings.order === 'name'}
-                      onPick={openField}
-                    />
-                  )}
-                </View>
-              )}
-            </TimelineZoomContext>
-          </FacetMetricContext>
+          <MainDateNamesContext value={mainDateNames}>
+            <FacetMetricContext value={read.data?.metric}>
+              <TimelineZoomContext value={zoomState}>
+                {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
+                <SheetScrollView aria-hidden={!isOverview} contentContainerStyle={styles.overview}>
+                  <FieldOverview
+                    read={read}
+                    draft={draft}
+                    recentFilters={recentFilters}
+                    onOpenField={openField}
+                    onFindField={showFieldSearch}
+                  />
+                </SheetScrollView>
+                {!isOverview && (
+                  <View style={[StyleSheet.absoluteFill, styles.page]}>
+                    {page?.name === 'field' ? (
+                      <FieldPage
+                        field={page.field}
+                        read={read}
+                        query={query}
+                        isSearchFocused={page.isSearchFocused ?? false}
+                        filters={draft.filters}
+                        onRemove={draft.remove}
+                        selection={findSelection(draft.selections, page.field)}
+                        onChange={(selection) => {
+                          draft.select(page.field, selection);
+                        }}
+                      />
+                    ) : (
+                      <FieldSearchPage
+                        fields={fields}
+                        selections={draft.countedFilters.selections}
+                        isSortedByName={settings.order === 'name'}
+                        onPick={openField}
+                      />
+                    )}
+                  </View>
+                )}
+              </TimelineZoomContext>
+            </FacetMetricContext>
+          </MainDateNamesContext>
         </InheritedFiltersContext>
       </CountsKnownContext>
     </Sheet>

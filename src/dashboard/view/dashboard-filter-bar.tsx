@@ -12,6 +12,7 @@ import { ChipScroller } from '@/components/filters/chip-scroller';
 import { DateOverlapNotices } from '@/components/filters/date-overlap-notices';
 import { FilterChips } from '@/components/filters/filter-chips';
 import { FilterSheet } from '@/components/filters/filter-sheet';
+import { MainDateNamesContext } from '@/components/filters/main-dates';
 import { findSelection } from '@/components/filters/selections';
 import { getFilterPage, type SheetPage } from '@/components/filters/sheet-page';
 import { IconButton } from '@/components/ui/icon-button';
@@ -145,12 +146,9 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
           getQueries={view.getFilterQueries}
         />
       </View>
-      <DateOverlapNotices
-        filters={filters}
-        mainDateNames={mainDateNames}
-        onRemove={removeFilter}
-        style={styles.overlap}
-      />
+      <MainDateNamesContext value={mainDateNames}>
+        <DateOverlapNotices filters={filters} onRemove={removeFilter} style={styles.overlap} />
+      </MainDateNamesContext>
     </>
   );
 }

@@ -110,8 +110,15 @@ export async function listFilterableFields(
   }
 
   function describeCandidate({ name, type, uses }: Candidate): FilterableField {
+    const isMainDate = uses.some(({ dataset, field }) => dataset.mainDate?.name === field.name);
     const datasetIds = uses.map(({ dataset }) => dataset.stamp.datasetId);
-    return { name, type, datasetCount: uses.length, ...(request.metric && { datasetIds }) };
+    return {
+      name,
+      type,
+      datasetCount: uses.length,
+      ...(request.includePeriod && isMainDate && { isMainDate }),
+      ...(request.metric && { datasetIds }),
+    };
   }
 
   const candidates = sort(
