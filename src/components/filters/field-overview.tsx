@@ -17,9 +17,10 @@ import { radius, spacing } from '@/theme/tokens';
 import { ChipGroup } from './chip-group';
 import { FieldSection } from './field-section';
 import { FilterChips } from './filter-chips';
+import { useFieldMatcher } from './main-dates';
 import { ReadFailure } from './read-failure';
 import { RecentFilters } from './recent-filters';
-import { findSelection, isFilterOnField } from './selections';
+import { findSelection } from './selections';
 import type { FilterDraft } from './use-filter-draft';
 
 const SKELETON_CHIP_WIDTHS = [
@@ -56,6 +57,7 @@ interface FieldOverviewProps {
 
 /** The first page of the filter sheet: a section for each suggested or filtered field. */
 export function FieldOverview({ read, draft, recentFilters, onOpenField, onFindField }: FieldOverviewProps) {
+  const isOnField = useFieldMatcher();
   const { t } = useTranslation(['filters', 'sheet']);
   if (!read.data && !read.error) return <OverviewSkeleton />;
 
@@ -63,7 +65,7 @@ export function FieldOverview({ read, draft, recentFilters, onOpenField, onFindF
   const hiddenFieldCount = fields.length - facets.length;
   // A filter outlives its field, and must stay removable without a section.
   const filtersWithoutSection = [
-    ...draft.inherited.filter((filter) => !facets.some((facet) => isFilterOnField(filter, facet))),
+    ...draft.inherited.filter((filter) => !facets.some((facet) => isOnField(filter, facet))),
     ...draft.selections.filter(
       (filter) => !facets.some((facet) => findSelection(draft.selections, facet) === filter),
     ),

@@ -19,6 +19,7 @@ import { DateRangePage } from './date-range-page';
 import { DateTimeline } from './date-timeline';
 import { FieldModes } from './field-modes';
 import { listFieldMetrics } from './metric-selections';
+import { useFieldMatcher } from './main-dates';
 import { ReadFailure } from './read-failure';
 import { type SelectionProps } from './selections';
 
