@@ -7,7 +7,6 @@ import { filterListSchema } from '../queries/filters';
 export const MAX_PINNED_FIELDS = 3;
 
 const pinnedFieldSchema = fieldSchema.pick({ name: true, type: true }).extend({ datasetId: idSchema });
-export type PinnedField = z.infer<typeof pinnedFieldSchema>;
 
 /** How the author wants a dashboard to open. A reader may change all of it, so it restricts nothing. */
 export const defaultViewSchema = z.object({

@@ -2,9 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { type Field, findField } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
-import type { Calendar } from '@core/time/calendar';
-
-import { compileFilter, type Predicate } from './predicates';
 
 /** What a caller may filter one dataset by. */
 export interface FilterGrant {
@@ -30,13 +27,4 @@ export function listGrantedFields(
       isDeepStrictEqual(getCondition(granted.filter), getCondition(filter)),
   );
   return match ? [...fields, match.field] : fields;
-}
-
-/** Undefined if `filter` cannot apply, or `grant` does not allow it. */
-export function compileGrantedFilter(
-  filter: Filter,
-  grant: FilterGrant,
-  calendar: Calendar,
-): Predicate | undefined {
-  return compileFilter(filter, listGrantedFields(filter, grant), calendar) ?? undefined;
 }
