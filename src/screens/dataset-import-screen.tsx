@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 import { pickDataFile } from '@/services/data-files';
 import { FileUpload } from '@/services/file-upload';
-import { usePickedFileStore } from '@/stores/picked-file-store';
+import { usePickedFileStore } from '@/services/picked-file';
 import type { Dataset } from '@core/datasets/datasets';
 import { MAX_FIELDS_PER_DATASET, MAX_FILE_BYTES } from '@core/common/limits';
 

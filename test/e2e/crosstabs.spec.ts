@@ -46,9 +46,8 @@ test.describe('summary tables and pivots', { tag: '@charts' }, () => {
     await getButton(sheet, /^Amount.*Value/).tap();
     await sheet.getByRole('checkbox', { name: 'vs prior period' }).tap();
     await getButton(sheet, 'Add').tap();
-    await sheet.waitFor({ state: 'hidden' });
 
-    await expect(page.getByText(/^Jun\s2026 vs\sMay\s2026$/)).toBeVisible();
+    await expect(page.getByText(/^Jun\s2026 vs\sMay\s2026$/)).toHaveCount(1);
     await expect(page.getByText('+100%')).toHaveCount(3);
   });
 

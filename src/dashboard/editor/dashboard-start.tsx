@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftWidget } from '@core/dashboards/dashboard-writes';
+import type { Dataset } from '@core/datasets/datasets';
 import { isPeriodFilter } from '@core/queries/period-filters';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import { canModify } from '@core/workspaces/permissions';
@@ -24,15 +25,15 @@ export interface ProposalRequest {
   budgetMetric?: string;
 }
 
-/** The ways to fill an empty draft and, until the author edits a proposal's widgets, the metrics suggested for it. */
-export function DashboardStart({ draft, ...initialRequest }: ProposalRequest & { draft: DraftState }) {
-  const { t } = useTranslation(['editor', 'metrics']);
-  const actor = useWorkspace();
-  const [{ datasetId, budgetMetric }, setRequest] = useState<ProposalRequest>(initialRequest);
-  const [offer, setOffer] = useState<{ analysis: DatasetAnalysis; widgets: DraftWidget[] }>();
-  const isEmpty = draft.widgets.length === 0;
-  const datasets = useDatasets().data;
-  const dataset = isEmpty ? datasets?.find(({ id }) => id === datasetId) : undefined;
+interface EmptyDraftProps extends ProposalRequest {
+  onSelectDataset: (datasetId: string) => void;
+  /** `analysis` is absent for a budget. */
+  onProposed: (dataset: Dataset, definitions: WidgetDefinition[], analysis?: DatasetAnalysis) => void;
+}
+
+function EmptyDraft({ datasetId, budgetMetric, onSelectDataset, onProposed }: EmptyDraftProps) {
+  const datasets = useDatasets().data ?? [];
+  const dataset = datasets.find(({ id }) => id === datasetId);
   const {
     data: analysis,
     error,
@@ -40,39 +41,61 @@ export function DashboardStart({ draft, ...initialRequest }: ProposalRequest & {
     refetch,
   } = useDatasetAnalysis(budgetMetric ? undefined : dataset);
 
+  const reportProposal = useEffectEvent(() => {
+    if (!dataset) return;
+    const definitions = budgetMetric
+      ? proposeBudgetWidgets(dataset, budgetMetric, datasets)
+      : analysis && proposeWidgets(analysis);
+    // There are none until the analysis has arrived, or the listener has delivered the metric's new budget.
+    if (definitions) onProposed(dataset, definitions, analysis);
+  });
+  useEffect(() => reportProposal(), [dataset, analysis]);
+
+  const failure = isFetching ? null : error;
+  return (
+    <StartOptions
+      isProposing={datasetId !== undefined && !failure}
+      error={failure}
+      onRetry={() => void refetch()}
+      onSelectDataset={onSelectDataset}
+    />
+  );
+}
+
+/** The ways to fill an empty draft and, until the author edits a proposal's widgets, the metrics suggested for it. */
+export function DashboardStart({ draft, ...initialRequest }: ProposalRequest & { draft: DraftState }) {
+  const { t } = useTranslation(['editor', 'metrics']);
+  const actor = useWorkspace();
+  const [request, setRequest] = useState<ProposalRequest>(initialRequest);
+  const [offer, setOffer] = useState<{ analysis: DatasetAnalysis; widgets: DraftWidget[] }>();
+
   function setDefinitions(definitions: WidgetDefinition[]): DraftWidget[] {
     const widgets = definitions.map((definition) => ({ ...definition, key: createDocumentId() }));
     draft.setWidgets(widgets);
-    setRequest({});
     return widgets;
   }
 
-  const applyProposal = useEffectEvent(() => {
-    if (dataset && budgetMetric) {
-      const definitions = proposeBudgetWidgets(dataset, budgetMetric, datasets ?? []);
-      // The listener has not delivered the metric's new budget yet.
-      if (!definitions) return;
-      setDefinitions(definitions);
-      draft.suggestTitle(t('metrics:budget.dashboardTitle', { metric: budgetMetric }));
-    } else if (dataset && analysis) {
-      const widgets = setDefinitions(proposeWidgets(analysis));
-      draft.suggestTitle(t('proposalTitle', { dataset: dataset.name }));
-      const { filters } = draft.defaultView;
-      if (analysis.period && !filters.some(isPeriodFilter))
-        draft.setDefaultView({ ...draft.defaultView, filters: [analysis.period.filter, ...filters] });
-      if (analysis.suggestions.length > 0 && canModify(actor, dataset)) setOffer({ analysis, widgets });
+  const applyProposal: EmptyDraftProps['onProposed'] = (dataset, definitions, analysis) => {
+    const widgets = setDefinitions(definitions);
+    const { defaultView } = draft;
+    setRequest({});
+    draft.suggestTitle(
+      request.budgetMetric
+        ? t('metrics:budget.dashboardTitle', { metric: request.budgetMetric })
+        : t('proposalTitle', { dataset: dataset.name }),
+    );
+    if (analysis?.period && !defaultView.filters.some(isPeriodFilter)) {
+      draft.setDefaultView({ ...defaultView, filters: [analysis.period.filter, ...defaultView.filters] });
     }
-  });
-  useEffect(() => applyProposal(), [dataset, analysis]);
+    if (analysis?.suggestions.length && canModify(actor, dataset)) setOffer({ analysis, widgets });
+  };
 
-  if (isEmpty) {
-    const failure = isFetching ? null : error;
+  if (draft.widgets.length === 0) {
     return (
-      <StartOptions
-        isProposing={datasetId !== undefined && !failure}
-        error={failure}
-        onRetry={() => void refetch()}
-        onSelectDataset={(id) => setRequest({ datasetId: id })}
+      <EmptyDraft
+        {...request}
+        onSelectDataset={(datasetId) => setRequest({ datasetId })}
+        onProposed={applyProposal}
       />
     );
   }

@@ -14,7 +14,7 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { pickDataFile } from '@/services/data-files';
-import { usePickedFileStore } from '@/stores/picked-file-store';
+import { usePickedFileStore } from '@/services/picked-file';
 import { radius } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 

@@ -14,7 +14,7 @@ export const LABEL_INDENT = 16;
 const SORT_ICON_WIDTH = 16;
 const MIN_COLUMN_WIDTH = 52;
 const MAX_TITLE_WIDTH = 130;
-const LABEL_LIMITS = { minWidth: 92, maxFraction: 0.42 };
+const LABEL_LIMITS = { minWidth: 84, maxFraction: 0.42 };
 /** Labels are cut shorter if that brings this many columns into view. */
 const MIN_VISIBLE_COLUMN_COUNT = 3;
 /** Formatting is slow on Hermes, so a large pivot is measured on about this many cells of each column. */
@@ -43,9 +43,12 @@ interface LayoutOptions {
 export function getColumnHeading({ columns, result }: CrosstabPresenter, column: ColumnPresenter): string {
   const siblings = columns.filter(({ metricIndex }) => metricIndex === column.metricIndex);
   const isOnlyCompared = columns.every((other) => other.calculation === 'value' || siblings.includes(other));
-  return result.metrics.length === 1 || (isOnlyCompared && siblings[0]?.calculation === 'value')
-    ? column.title
-    : column.name;
+  const heading =
+    result.metrics.length === 1 || (isOnlyCompared && siblings[0]?.calculation === 'value')
+      ? column.title
+      : column.name;
+  // The no-break spaces of a date would keep a heading from wrapping.
+  return heading.replace(/\s/g, ' ');
 }
 
 /** The narrowest width at which `text` takes two lines at most. */
