@@ -14,13 +14,9 @@ const BASE_LETTERS: Record<string, string> = {
 };
 const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
-export function isAscii(text: string): boolean {
-  return !NON_ASCII.test(text);
-}
-
 /** Removes letter case and accents, so that "sao" finds "São Paulo". */
 export function foldSearchText(text: string): string {
-  if (isAscii(text)) return text.toLowerCase();
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -96,11 +96,12 @@ test('a slider works despite an outlier and leaves the untouched end open', TAGS
   await expect(getFilterBar(page)).toContainText(`amount: from ${from}`);
 });
 
-test('many values are paged, searched without accents, and excluded', TAGS, async ({ page, team }) => {
+test('many values are paged by name, searched without accents, and excluded', TAGS, async ({ page, team }) => {
   const towns = range(100, 300).map((index) => ({ region: `Town ${index}`, amount: 1 }));
   await openDashboard(page, team, { dataset: { rows: [...towns, { region: 'Zürich', amount: 9 }] } });
   await expect(getBar(page, 'Zürich', 9)).toBeVisible();
   await openFilterSheet(page);
+  await page.getByRole('button', { name: 'Order: Largest' }).tap();
   await page.getByRole('button', { name: 'Search 201 values' }).tap();
 
   await expect(async () => {
@@ -145,7 +146,7 @@ test(
     await sheet.getByRole('button', { name: 'region: all ways to filter' }).tap();
     await sheet.getByRole('radio', { name: 'By metric' }).tap();
     await sheet.getByRole('textbox', { name: 'How many' }).fill('1');
-    await expect(sheet.getByRole('listitem')).toHaveText(['South30']);
+    await expect(sheet.getByRole('group', { name: /rows, Amount/ })).toHaveText(['South30']);
     await expect(applyButton).toContainText('Apply · 30');
     await applyFilters(page);
     await expect(getBar(page, 'South', 30)).toBeVisible();

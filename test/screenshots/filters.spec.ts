@@ -75,6 +75,7 @@ test('filter sheet', async ({ page, team }) => {
 test('answers in the filter sheet', async ({ page, team }) => {
   await openApp(page, team.viewer, { path: await createRevenueDashboard(team) });
   const sheet = getSheet(page);
+  const keptValues = sheet.getByRole('group', { name: /rows?, Amount/ });
   const chooseOption = (name) => sheet.getByRole('radio', { name, exact: true }).tap();
   await openFilterSheet(page);
   await pickValue(page, 'Online');
@@ -87,10 +88,9 @@ test('answers in the filter sheet', async ({ page, team }) => {
   await sheet.getByRole('button', { name: 'Product: all ways to filter' }).tap();
   await chooseOption('Contains');
   await sheet.getByRole('textbox', { name: 'Product contains' }).fill('TENT');
-  await expect(sheet.getByRole('listitem').last()).toContainText(/tent/i);
+  await expect(keptValues.last()).toContainText(/tent/i);
   await captureSheet(page, 'contains');
-  const labels = await sheet
-    .getByRole('listitem')
+  const labels = await keptValues
     .evaluateAll((rows) => rows.map((row) => row.firstChild.textContent));
 
   await chooseOption('List');
@@ -104,7 +104,7 @@ test('answers in the filter sheet', async ({ page, team }) => {
   await chooseOption('By metric');
   await expect(sheet.getByText('Keeps 10 values')).toBeVisible();
   await captureSheet(page, 'metric-top');
-  await chooseOption('No recent rows');
+  await chooseOption('Inactive');
   await expect(sheet.getByText(/^Keeps/)).toBeVisible();
   await captureSheet(page, 'metric-inactive');
   await chooseOption('Top');

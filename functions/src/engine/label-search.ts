@@ -1,5 +1,4 @@
-import { foldLetterCase, foldSearchText, isAscii } from '@core/common/search-text';
-import { range, sum } from 'd3-array';
+import { foldLetterCase, foldSearchText } from '@core/common/search-text';
 
 import { memoizeByColumn } from './memoize';
 import type { TextColumn } from './table';
@@ -14,7 +13,7 @@ interface SearchIndex {
 const MAX_INDEXED_CHARACTERS = 16_000_000;
 
 const measureLabels = memoizeByColumn(({ labels }: TextColumn) => ({
-  characterCount: sum(labels, (label) => label.length),
+  characterCount: labels.reduce((total, { length }) => total + length, 0),
 }));
 
 function joinLabels(labels: readonly string[]): SearchIndex {
@@ -40,11 +39,12 @@ function findOccurrences({ text, endOffsets }: SearchIndex, search: string): Int
 }
 
 /** The function that it returns gives the codes, ascending, whose labels contain `search` once both are folded. */
-function createLabelSearch(foldText: (text: string) => string) {
+function createLabelSearch(foldText: (text: string) => string, foldAscii = foldText) {
   const getIndex = memoizeByColumn(({ labels }: TextColumn): SearchIndex => {
     const { text, endOffsets } = joinLabels(labels);
     // Folding keeps the length of ASCII text, so one call serves all labels.
-    return isAscii(text) ? { text: foldText(text), endOffsets } : joinLabels(labels.map(foldText));
+    const isAscii = Buffer.byteLength(text) === text.length;
+    return isAscii ? { text: foldAscii(text), endOffsets } : joinLabels(labels.map(foldText));
   });
   return (column: TextColumn, search: string): Int32Array => {
     const foldedSearch = foldText(search);
@@ -58,6 +58,6 @@ function createLabelSearch(foldText: (text: string) => string) {
 }
 
 /** Regardless of letter case and accents. */
-export const searchLabels = createLabelSearch(foldSearchText);
+export const searchLabels = createLabelSearch(foldSearchText, (text) => text.toLowerCase());
 /** Regardless of letter case. */
 export const findLabelsContaining = createLabelSearch(foldLetterCase);

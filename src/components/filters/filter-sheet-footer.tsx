@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
+import { useIsNarrowLayout } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 
 import type { FilterDraft } from './use-filter-draft';
@@ -30,6 +31,7 @@ export function FilterSheetFooter({ draft, preview, isAvailable, onApply }: Filt
   const { t } = useTranslation(['filters', 'common', 'captions', 'sheet']);
   const { describeField, describeMetric } = useFilterDescriber();
   const { formatCompact } = useFormatters();
+  const isNarrowLayout = useIsNarrowLayout();
   const { filters, clearableCount, invalidField } = draft;
 
   function getRefusal(): string | undefined {
@@ -52,13 +54,13 @@ export function FilterSheetFooter({ draft, preview, isAvailable, onApply }: Filt
       return { label: count === null ? t('common:apply') : t('apply', { count }) };
 
     const { reference, total, rowCount, notApplied } = metric;
-    const scope =
-      notApplied.length > 0
-        ? t('captions:notApplied', { fields: notApplied.map(describeField).join(', ') })
-        : t('common:rowCount', { count: rowCount });
+    const value = formatCompact(total, reference.format);
+    const caveat = notApplied.length > 0 && t('captions:notApplied', { fields: notApplied.map(describeField).join(', ') });
+    // Beside "Apply" the value would wrap on a narrow phone.
+    const details = isNarrowLayout ? [value, caveat] : [caveat || t('common:rowCount', { count: rowCount })];
     return {
-      label: t('sheet:apply', { value: formatCompact(total, reference.format) }),
-      detail: `${describeMetric(reference)} · ${scope}`,
+      label: isNarrowLayout ? t('common:apply') : t('sheet:apply', { value }),
+      detail: [describeMetric(reference), ...details].filter(Boolean).join(' · '),
     };
   }
 

@@ -164,7 +164,7 @@ export function FilterSheet({
             <FacetMetricContext value={read.data?.metric}>
               <TimelineZoomContext value={zoomState}>
                 {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
-                <SheetScrollView aria-hidden={!isOverview} contentContainerStyle={styles.overview}>
+                <SheetScrollView aria-hidden={!isOverview} style={!isOverview && styles.covered} contentContainerStyle={styles.overview}>
                   <FieldOverview
                     read={read}
                     draft={draft}
@@ -214,6 +214,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  // The header's height is fractional, which would leave a sliver of the overview in view.
-  page: { top: -StyleSheet.hairlineWidth, backgroundColor: colors.card },
+  covered: { opacity: 0 },
+  page: { backgroundColor: colors.card },
 }));

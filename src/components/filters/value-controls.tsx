@@ -26,7 +26,7 @@ export function ValueControls({ status, hasModeSwitch, children, ...switchProps 
   return (
     <PinnedFontScale>
       <SheetScrollView style={styles.controls} contentContainerStyle={styles.content}>
-        <View style={styles.statusRow}>
+        <View style={[styles.statusRow, !status && !hasModeSwitch && styles.emptyRow]}>
           <View style={styles.status}>
             {typeof status === 'string' ? (
               <Text variant="small" tone="muted" aria-live="polite">
@@ -48,5 +48,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   controls: { flexGrow: 0, borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
+  emptyRow: { minHeight: spacing.md },
   status: { flex: 1, alignItems: 'flex-start' },
 }));

@@ -43,6 +43,8 @@ export function ValueList({
       <FlashList
         key={search}
         data={rows}
+        // Without checkboxes, a keyboard could not reach the list to scroll it.
+        tabIndex={rowProps.onChange ? undefined : 0}
         keyExtractor={(row) => JSON.stringify(row.value)}
         renderItem={({ item }) => <ValueRow row={item} maxMagnitude={maxMagnitude} {...rowProps} />}
         keyboardShouldPersistTaps="handled"

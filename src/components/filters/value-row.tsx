@@ -46,7 +46,7 @@ export function ValueRow({ field, row, maxMagnitude, selection, onChange }: Valu
 
   if (!onChange) {
     return (
-      <View accessible role="listitem" aria-label={accessibilityLabel} style={[styles.row, styles.readOnly]}>
+      <View accessible role="group" aria-label={accessibilityLabel} style={[styles.row, styles.readOnly]}>
         <Text style={styles.label}>{truncateText(label, MAX_LABEL_LENGTH)}</Text>
         {figure}
       </View>
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   label: { flex: 1 },
-  figure: { minWidth: 56 },
+  figure: { minWidth: 74 },
 });

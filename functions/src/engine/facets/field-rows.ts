@@ -1,7 +1,10 @@
 import type { Aggregate } from '../aggregate';
+import { groupByValue } from '../dictionary';
+import { accumulateRowCounts } from '../kernels/accumulate';
 import { listAllRows } from '../kernels/filter-rows';
 import { memoizeByColumn } from '../memoize';
 import type { Predicate } from '../predicates';
+import { countRows } from '../scans';
 import type { Selection } from '../selection';
 import { type Column, type DateColumn, getRowCount, type Grouping, type TextColumn } from '../table';
 
@@ -30,10 +33,14 @@ export function createDomainSummary<FieldColumn extends Column, Summary extends 
   return ({ column, domainRows }) => (domainRows ? summarize(column, domainRows) : summarizeAllRows(column));
 }
 
+function getCodeCount(column: TextColumn | DateColumn): number {
+  return column.type === 'text' ? column.labels.length : column.days.length;
+}
+
 /** Reads the codes as they are stored. The kernels' four-byte copies of a whole portal's fields would not fit the cache. */
 function countCodes(column: TextColumn | DateColumn, rows: Int32Array): Int32Array {
   const { codes } = column;
-  const counts = new Int32Array(column.type === 'text' ? column.labels.length : column.days.length);
+  const counts = new Int32Array(getCodeCount(column));
   for (let i = 0; i < rows.length; i++) counts[codes[rows[i]!]!]!++;
   return counts;
 }
@@ -48,16 +55,13 @@ export function filterCounted(codes: Int32Array, counts: Int32Array | Uint8Array
 
 /** The row count of each code in a field's domain, and the codes that occur there, ascending. */
 export const countDomain = createDomainSummary((column: TextColumn | DateColumn, rows) => {
-  const counts = countCodes(column, rows);
+  const counts = accumulateRowCounts(rows, { codes: new Uint32Array(column.codes), groupCount: getCodeCount(column) });
   return { counts, codes: filterCounted(listAllRows(counts.length), counts) };
 });
 
 /** By code: how many of the rows to count have it. */
-export function countSelectedRows({
-  column,
-  selection: { rows },
-}: FieldRows<TextColumn | DateColumn>): Int32Array {
-  return rows.length === column.codes.length
-    ? countDomain({ column, domainRows: null }).counts
-    : countCodes(column, rows);
+export function countSelectedRows({ column, selection, aggregateMetric }: FieldRows<TextColumn | DateColumn>): Int32Array {
+  if (selection.rows.length === column.codes.length) return countDomain({ column, domainRows: null }).counts;
+  // A metric needs the kernels' counts anyway.
+  return aggregateMetric ? countRows(selection, groupByValue(column)) : countCodes(column, selection.rows);
 }

@@ -1,28 +1,33 @@
 import { range, sum } from 'd3-array';
-import { isEqual } from 'ohash';
 
 import type { HistogramScale, NumberFacet } from '@core/api/facets';
 import { removeFloatResidue } from '@core/common/float-residue';
 
 import { filterByRange } from '../kernels/filter-rows';
-import { memoizeByColumn } from '../memoize';
-import { countRows } from '../scans';
-import type { Grouping, NumberColumn } from '../table';
+import { getOrEncode } from '../memoize';
+import { UNBOUNDED_RANGE } from '../ranges';
+import type { NumberColumn } from '../table';
 import { createDomainSummary, type FieldRows } from './field-rows';
 import { chooseHistogramScale, type Distribution } from './histogram-scale';
 
 const SAMPLE_SIZE = 500;
-const ANY_NUMBER = { from: -Infinity, to: Infinity };
 
-const describeDomain = createDomainSummary(({ values, decimalPlaces }: NumberColumn, rows): Distribution => {
-  const filledRows = filterByRange(rows, values, ANY_NUMBER, false);
+function findExtent(rows: Int32Array, values: Float64Array) {
   let min = Infinity;
   let max = -Infinity;
-  for (let i = 0; i < filledRows.length; i++) {
-    const value = values[filledRows[i]!]!;
+  let hasBlanks = false;
+  for (let i = 0; i < rows.length; i++) {
+    const value = values[rows[i]!]!;
     if (value < min) min = value;
     if (value > max) max = value;
+    if (Number.isNaN(value)) hasBlanks = true;
   }
+  return { min, max, hasBlanks };
+}
+
+const describeDomain = createDomainSummary(({ values, decimalPlaces }: NumberColumn, rows): Distribution => {
+  const { min, max, hasBlanks } = findExtent(rows, values);
+  const filledRows = hasBlanks ? filterByRange(rows, values, UNBOUNDED_RANGE, false) : rows;
   const sampleSize = Math.min(SAMPLE_SIZE, filledRows.length);
   const sample = new Float64Array(sampleSize).map(
     (_zero, index) => values[filledRows[Math.floor((index * filledRows.length) / sampleSize)]!]!,
@@ -39,36 +44,28 @@ function mergeDistributions(left: Distribution, right: Distribution): Distributi
   };
 }
 
-/** Groups rows by bin. One more group, the last, takes the blanks. */
-function encodeBins({ values }: NumberColumn, { start, binWidth, binCount }: HistogramScale): Grouping {
+function accumulateBins(rows: Int32Array, values: Float64Array, { start, binWidth, binCount }: HistogramScale): Int32Array {
   const firstBin = Math.round(start / binWidth);
   const lastIndex = binCount - 1;
   const lowerEdges = new Float64Array(binCount).map((_zero, index) =>
     index === 0 ? -Infinity : removeFloatResidue((firstBin + index) * binWidth),
   );
-  const codes = new Uint32Array(values.length);
-  for (let row = 0; row < values.length; row++) {
-    const value = values[row]!;
+  const counts = new Int32Array(binCount);
+  for (let i = 0; i < rows.length; i++) {
+    const value = values[rows[i]!]!;
+    if (Number.isNaN(value)) continue;
     // Arithmetic finds the nearest edge and a comparison picks its side, so rounding never misplaces a value.
     const position = value / binWidth - firstBin + 0.5;
-    const edgeIndex = position < lastIndex ? Math.max(position, 0) | 0 : lastIndex;
-    codes[row] = Number.isNaN(value) ? binCount : edgeIndex - +(value < lowerEdges[edgeIndex]!);
+    const edgeIndex = position < 0 ? 0 : position < lastIndex ? position | 0 : lastIndex;
+    counts[edgeIndex - +(value < lowerEdges[edgeIndex]!)]!++;
   }
-  return { codes, groupCount: binCount + 1 };
+  return counts;
 }
 
-/** The bins of a column on its own, which most requests use: one dataset, with all of its rows in scope. */
-const getDefaultBins = memoizeByColumn((column: NumberColumn) => {
-  const scale = chooseHistogramScale(describeDomain({ column, domainRows: null }));
-  return { scale, grouping: encodeBins(column, scale) };
-});
-
-function countBins({ column, selection }: FieldRows<NumberColumn>, scale: HistogramScale): Int32Array {
-  const defaultBins = getDefaultBins(column);
-  return countRows(
-    selection,
-    isEqual(scale, defaultBins.scale) ? defaultBins.grouping : encodeBins(column, scale),
-  );
+/** The counts of all rows depend on no filter, so they are kept. */
+function countBins({ column, selection: { rows } }: FieldRows<NumberColumn>, scale: HistogramScale): Int32Array {
+  const scanRows = () => accumulateBins(rows, column.values, scale);
+  return rows.length === column.values.length ? getOrEncode(`bins:${JSON.stringify(scale)}`, [column], scanRows) : scanRows();
 }
 
 export function computeNumberFacet(name: string, parts: readonly FieldRows<NumberColumn>[]): NumberFacet {

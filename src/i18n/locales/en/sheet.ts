@@ -35,13 +35,13 @@ export const sheet = {
   },
   metric: {
     condition: 'Condition',
-    kinds: { top: 'Top', bottom: 'Bottom', above: 'Over', below: 'Under', inactive: 'No recent rows' },
+    kinds: { top: 'Top', bottom: 'Bottom', above: 'Over', below: 'Under', inactive: 'Inactive' },
     values: {
       top: 'How many',
       bottom: 'How many',
       above: 'More than',
       below: 'Less than',
-      inactive: 'Last days',
+      inactive: 'Days with no row',
     },
     percent: 'Percent',
     label: 'Metric',
