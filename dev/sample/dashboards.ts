@@ -131,6 +131,21 @@ export const ORDER_DASHBOARDS: SampleDashboard[] = [
         options: { format: DOLLARS, splitBy: 'Channel' },
       },
       { ...MARGIN, type: 'bar', title: 'Margin by category', dimension: 'Category' },
+      {
+        ...MARGIN,
+        type: 'bar',
+        title: 'Margin of the five best sellers',
+        dimension: 'Product',
+        localFilters: [
+          {
+            field: 'Product',
+            type: 'text',
+            op: 'metric',
+            values: [],
+            condition: { kind: 'top', value: 5, metric: { measure: { metric: 'Revenue' } } },
+          },
+        ],
+      },
     ],
   },
   {

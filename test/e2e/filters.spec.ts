@@ -96,32 +96,36 @@ test('a slider works despite an outlier and leaves the untouched end open', TAGS
   await expect(getFilterBar(page)).toContainText(`amount: from ${from}`);
 });
 
-test('many values are paged by name, searched without accents, and excluded', TAGS, async ({ page, team }) => {
-  const towns = range(100, 300).map((index) => ({ region: `Town ${index}`, amount: 1 }));
-  await openDashboard(page, team, { dataset: { rows: [...towns, { region: 'Zürich', amount: 9 }] } });
-  await expect(getBar(page, 'Zürich', 9)).toBeVisible();
-  await openFilterSheet(page);
-  await page.getByRole('button', { name: 'Order: Largest' }).tap();
-  await page.getByRole('button', { name: 'Search 201 values' }).tap();
+test(
+  'many values are paged by name, searched without accents, and excluded',
+  TAGS,
+  async ({ page, team }) => {
+    const towns = range(100, 300).map((index) => ({ region: `Town ${index}`, amount: 1 }));
+    await openDashboard(page, team, { dataset: { rows: [...towns, { region: 'Zürich', amount: 9 }] } });
+    await expect(getBar(page, 'Zürich', 9)).toBeVisible();
+    await openFilterSheet(page);
+    await page.getByRole('button', { name: 'Order: Largest' }).tap();
+    await page.getByRole('button', { name: 'Search 201 values' }).tap();
 
-  await expect(async () => {
-    await page.getByRole('checkbox').evaluateAll((rows) => {
-      rows.sort((left, right) => right.getBoundingClientRect().top - left.getBoundingClientRect().top);
-      rows[0]?.scrollIntoView();
-    });
-    await expect(page.getByRole('checkbox', { name: /^Zürich/ })).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [50] });
-  expect(await page.getByRole('checkbox').count()).toBeLessThan(80);
+    await expect(async () => {
+      await page.getByRole('checkbox').evaluateAll((rows) => {
+        rows.sort((left, right) => right.getBoundingClientRect().top - left.getBoundingClientRect().top);
+        rows[0]?.scrollIntoView();
+      });
+      await expect(page.getByRole('checkbox', { name: /^Zürich/ })).toBeVisible({ timeout: 200 });
+    }).toPass({ intervals: [50] });
+    expect(await page.getByRole('checkbox').count()).toBeLessThan(80);
 
-  await page.getByRole('textbox', { name: 'Search 201 values' }).fill('ZURI');
-  await expect(page.getByRole('checkbox')).toHaveCount(1);
-  await pickValue(page, 'Zürich');
-  await page.getByRole('radio', { name: 'Exclude' }).tap();
-  await expectRowCount(page, '200 rows');
-  await applyFilters(page);
-  await expect(getFilterBar(page)).toContainText('region: not Zürich');
-  await expect(getBar(page, 'Zürich', 9)).toBeHidden();
-});
+    await page.getByRole('textbox', { name: 'Search 201 values' }).fill('ZURI');
+    await expect(page.getByRole('checkbox')).toHaveCount(1);
+    await pickValue(page, 'Zürich');
+    await page.getByRole('radio', { name: 'Exclude' }).tap();
+    await expectRowCount(page, '200 rows');
+    await applyFilters(page);
+    await expect(getFilterBar(page)).toContainText('region: not Zürich');
+    await expect(getBar(page, 'Zürich', 9)).toBeHidden();
+  },
+);
 
 test(
   'a viewer asks the sheet for the best regions of some days, and bookmarks them',

@@ -90,8 +90,7 @@ test('answers in the filter sheet', async ({ page, team }) => {
   await sheet.getByRole('textbox', { name: 'Product contains' }).fill('TENT');
   await expect(keptValues.last()).toContainText(/tent/i);
   await captureSheet(page, 'contains');
-  const labels = await keptValues
-    .evaluateAll((rows) => rows.map((row) => row.firstChild.textContent));
+  const labels = await keptValues.evaluateAll((rows) => rows.map((row) => row.firstChild.textContent));
 
   await chooseOption('List');
   await captureSheet(page, 'list-empty');

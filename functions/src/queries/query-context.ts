@@ -44,7 +44,7 @@ function canAllRead(readers: QueryReaders, dashboard: Dashboard): boolean {
 
 /**
  * Decides what `user`, who need not be signed in, may query. With `inspector`, who views as them, it is limited to
- * what both may see. A context serves one call, so every decision rests on fresh reads.
+ * what both may see. A context serves one call, so every decision rests on documents that it read or validated.
  */
 export function createQueryContext(user: QueryUser, inspector?: Caller): QueryContext {
   const documents = createQueryDocuments(user, inspector);

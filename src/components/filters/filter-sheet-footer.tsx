@@ -55,7 +55,8 @@ export function FilterSheetFooter({ draft, preview, isAvailable, onApply }: Filt
 
     const { reference, total, rowCount, notApplied } = metric;
     const value = formatCompact(total, reference.format);
-    const caveat = notApplied.length > 0 && t('captions:notApplied', { fields: notApplied.map(describeField).join(', ') });
+    const caveat =
+      notApplied.length > 0 && t('captions:notApplied', { fields: notApplied.map(describeField).join(', ') });
     // Beside "Apply" the value would wrap on a narrow phone.
     const details = isNarrowLayout ? [value, caveat] : [caveat || t('common:rowCount', { count: rowCount })];
     return {

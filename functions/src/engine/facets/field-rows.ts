@@ -55,12 +55,19 @@ export function filterCounted(codes: Int32Array, counts: Int32Array | Uint8Array
 
 /** The row count of each code in a field's domain, and the codes that occur there, ascending. */
 export const countDomain = createDomainSummary((column: TextColumn | DateColumn, rows) => {
-  const counts = accumulateRowCounts(rows, { codes: new Uint32Array(column.codes), groupCount: getCodeCount(column) });
+  const counts = accumulateRowCounts(rows, {
+    codes: new Uint32Array(column.codes),
+    groupCount: getCodeCount(column),
+  });
   return { counts, codes: filterCounted(listAllRows(counts.length), counts) };
 });
 
 /** By code: how many of the rows to count have it. */
-export function countSelectedRows({ column, selection, aggregateMetric }: FieldRows<TextColumn | DateColumn>): Int32Array {
+export function countSelectedRows({
+  column,
+  selection,
+  aggregateMetric,
+}: FieldRows<TextColumn | DateColumn>): Int32Array {
   if (selection.rows.length === column.codes.length) return countDomain({ column, domainRows: null }).counts;
   // A metric needs the kernels' counts anyway.
   return aggregateMetric ? countRows(selection, groupByValue(column)) : countCodes(column, selection.rows);

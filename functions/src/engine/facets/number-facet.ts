@@ -44,7 +44,11 @@ function mergeDistributions(left: Distribution, right: Distribution): Distributi
   };
 }
 
-function accumulateBins(rows: Int32Array, values: Float64Array, { start, binWidth, binCount }: HistogramScale): Int32Array {
+function accumulateBins(
+  rows: Int32Array,
+  values: Float64Array,
+  { start, binWidth, binCount }: HistogramScale,
+): Int32Array {
   const firstBin = Math.round(start / binWidth);
   const lastIndex = binCount - 1;
   const lowerEdges = new Float64Array(binCount).map((_zero, index) =>
@@ -63,9 +67,14 @@ function accumulateBins(rows: Int32Array, values: Float64Array, { start, binWidt
 }
 
 /** The counts of all rows depend on no filter, so they are kept. */
-function countBins({ column, selection: { rows } }: FieldRows<NumberColumn>, scale: HistogramScale): Int32Array {
+function countBins(
+  { column, selection: { rows } }: FieldRows<NumberColumn>,
+  scale: HistogramScale,
+): Int32Array {
   const scanRows = () => accumulateBins(rows, column.values, scale);
-  return rows.length === column.values.length ? getOrEncode(`bins:${JSON.stringify(scale)}`, [column], scanRows) : scanRows();
+  return rows.length === column.values.length
+    ? getOrEncode(`bins:${JSON.stringify(scale)}`, [column], scanRows)
+    : scanRows();
 }
 
 export function computeNumberFacet(name: string, parts: readonly FieldRows<NumberColumn>[]): NumberFacet {
