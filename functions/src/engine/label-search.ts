@@ -1,4 +1,5 @@
 import { foldLetterCase, foldSearchText } from '@core/common/search-text';
+import { range } from 'd3-array';
 
 import { memoizeByColumn } from './memoize';
 import type { TextColumn } from './table';
