@@ -164,7 +164,11 @@ export function FilterSheet({
             <FacetMetricContext value={read.data?.metric}>
               <TimelineZoomContext value={zoomState}>
                 {/* The overview stays mounted under the other pages, which keeps its scroll position. */}
-                <SheetScrollView aria-hidden={!isOverview} style={!isOverview && styles.covered} contentContainerStyle={styles.overview}>
+                <SheetScrollView
+                  aria-hidden={!isOverview}
+                  style={!isOverview && styles.covered}
+                  contentContainerStyle={styles.overview}
+                >
                   <FieldOverview
                     read={read}
                     draft={draft}

@@ -83,7 +83,9 @@ export function createRowSelector(filters: RowFilters, scans: ScanCache): RowSel
     scopedRows ??= selectScopedRows(table, filters, scans);
     if (keys.length <= MAX_DIRECT_SELECTIONS) {
       const predicates = [...selections].flatMap(([key, ofField]) => (key === skippedKey ? [] : ofField));
-      return applyPredicates(table, scopedRows, predicates);
+      if (predicates.length === 0) return scopedRows;
+      // Plain rows: a draft changes with every tap, and each would build a pre-aggregate for every field.
+      return narrowSelection(applyPredicates(table, scopedRows, predicates), 'draft', (rows) => rows);
     }
     const codes = (failureCodes ??= encodeFailures(table, scopedRows.rows, [...selections.values()]));
     const mask = Uint8Array.of(1, 0, ...keys.map((key) => Number(key === skippedKey)));
