@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { describeCell, getCellFilters } from '@/dashboard/crosstab/cell-details';
 import { listNotes } from '@/dashboard/crosstab/crosstab-notes';
+import { listOuterRows } from '@/dashboard/crosstab/crosstab-presenter';
 import { toExportTable } from '@/dashboard/crosstab/export-table';
 import { layOutGrid } from '@/dashboard/crosstab/grid/grid-layout';
 
@@ -12,7 +13,7 @@ const CHANGE = { ...AMOUNT, calculations: ['previous-period'] };
 
 const formatColumn = ({ columns, result }) => result.rows.map((row) => columns[0].formatCell(row));
 const layOut = (presenter, tableWidth) =>
-  layOutGrid(presenter, presenter.result.rows, { tableWidth, fontScale: 1, isExact: false });
+  layOutGrid(presenter, listOuterRows(presenter.result), { tableWidth, fontScale: 1, isExact: false });
 
 describe('a change column', () => {
   it('names its base', () => {
