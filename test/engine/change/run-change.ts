@@ -16,7 +16,7 @@ export function runChange(table, widget = {}) {
   const metric = compileMetric(formula, createScope(table));
   const selections = { previous: selectPeriod(0), current: selectPeriod(1) };
   return explainChange(
-    { table, metric, selections, references: [] },
+    { table, metric, selections, references: [], history: [], lengthRatio: 1 },
     pickExplanatoryFields(table, listCandidateFields(table.fields, metric)),
   );
 }

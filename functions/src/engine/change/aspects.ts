@@ -48,6 +48,8 @@ const TOTAL = createExtensiveAspect(({ values }) => values, 1);
 const DISTINCT_COUNT: Aspect = { ...TOTAL, minGroupVariance: 1 };
 const ROW_COUNT = createExtensiveAspect(({ rowCounts }) => rowCounts, 0);
 const OWN_VALUE = createIntensiveAspect(({ values }) => values);
+/** One row sets an extreme, and that row belongs to a group of every field. */
+const EXTREME: Aspect = { ...OWN_VALUE, getRowEffect: () => 1 };
 const VALUE_PER_ROW = createIntensiveAspect(({ values, rowCounts }) =>
   values.map((value, group) => value / rowCounts[group]!),
 );
@@ -60,7 +62,8 @@ const MIX_AND_RATE: Aspect = { ...OWN_VALUE, computeContributions: computeQuotie
 export function listAspects(metric: Metric): [Aspect, ...Aspect[]] {
   if (metric.isAdditive) return [TOTAL, ROW_COUNT, VALUE_PER_ROW];
   if (getQuotientParts(metric)) return [MIX_AND_RATE, OWN_VALUE];
-  if (metric.expression.kind === 'input' && metric.expression.input.name === 'distinct')
-    return [DISTINCT_COUNT];
+  const name = metric.expression.kind === 'input' ? metric.expression.input.name : null;
+  if (name === 'distinct') return [DISTINCT_COUNT];
+  if (name === 'min' || name === 'max') return [EXTREME];
   return isExtensiveExpression(metric.expression) ? [TOTAL] : [OWN_VALUE];
 }

@@ -16,6 +16,10 @@ export interface ChangeQuery {
   selections: Periods<Selection>;
   /** Chains of equally long periods in date order. The change between neighbours is the usual movement. */
   references: Selection[][];
+  /** Periods like the previous one, before it. They show each group's usual level. */
+  history: Selection[];
+  /** The factor by which the metric changes merely because one month has more expected days than another. */
+  lengthRatio: number;
 }
 
 /** One period, by group. */

@@ -8,11 +8,12 @@ import { formatDayRange, parseDayRange, type Range } from '../ranges';
 import { filterRows, type Selection } from '../selection';
 import type { DateColumn, Table } from '../table';
 import { alignGivenRanges } from '../time/align-ranges';
-import { getDateProfile } from '../time/date-profile';
+import { type DateProfile, getDateProfile } from '../time/date-profile';
+import { countExpectedDays } from '../time/expected-days';
 import { mapPeriods, type Periods } from './contributions';
 import { explainChange } from './explain-change';
 import { pickExplanatoryFields } from './explanatory-fields';
-import { listReferenceRanges } from './reference-ranges';
+import { listEarlierRanges, listReferenceRanges } from './reference-ranges';
 
 interface PeriodChangeQuery {
   table: Table;
@@ -29,6 +30,14 @@ interface PeriodChangeQuery {
 
 type ChangeData = Omit<ChangeResult, keyof FilteredResult | 'dateField'> & { rowCount: number };
 
+/** Five Fridays against four. A change between periods that differ more is not called usual. */
+const MAX_LENGTH_RATIO = 1.25;
+
+function getLengthRatio({ cadence }: DateProfile, { previous, current }: Periods<Range>): number {
+  const ratio = countExpectedDays(cadence, current) / countExpectedDays(cadence, previous);
+  return Math.max(ratio, 1 / ratio) <= MAX_LENGTH_RATIO ? ratio : 1;
+}
+
 /** Explains the change between two date ranges, after cutting them alike if the data ends inside one. */
 export function explainPeriods(query: PeriodChangeQuery): ChangeData {
   const { table, metric, calendar, dateColumn } = query;
@@ -43,9 +52,10 @@ export function explainPeriods(query: PeriodChangeQuery): ChangeData {
   const selections = mapPeriods(ranges, selectRange);
   const rowCount = selections.previous.rows.length + selections.current.rows.length;
   const references = alignedRanges ? listReferenceRanges(profile, alignedRanges, rowCount) : [];
+  const history = alignedRanges ? listEarlierRanges(profile, alignedRanges).slice(0, -1) : [];
 
   const { totals, ...explanation } = explainChange(
-    { table, metric, selections, references: references.map((chain) => chain.map(selectRange)) },
+    { table, metric, selections, references: references.map((chain) => chain.map(selectRange)), history: history.map(selectRange), lengthRatio: profile && metric.isAdditive ? getLengthRatio(profile, ranges) : 1 },
     alignedRanges ? pickExplanatoryFields(table, query.fields) : [],
   );
   return {

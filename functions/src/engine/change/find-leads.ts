@@ -5,9 +5,9 @@ import { greatest, least, sum } from 'd3-array';
 import { groupByValue } from '../dictionary';
 import { getNumberColumn } from '../formulas/formula-columns';
 import { listAllRows } from '../kernels/filter-rows';
-import { getQuotientParts } from '../metrics/metric';
-import { listRowTerms } from '../metrics/metric';
+import { getQuotientParts, listRowTerms } from '../metrics/metric';
 import { scanExtremes } from '../scans';
+import type { Selection } from '../selection';
 import { getCriticalScore } from '../statistics';
 import { getColumn, type Grouping } from '../table';
 import { listAspects } from './aspects';
@@ -31,7 +31,7 @@ export interface Lead extends Pick<FieldHistory, 'totals'> {
 const SIGNIFICANCE_LEVEL = 0.02;
 /** A median, an extreme or a distinct count is far from normal, and needs a higher score unless the whole moved. */
 const NON_NORMAL_SCORE_FACTOR = 1.5;
-/** A cause that stands out in another aspect must still have moved the metric itself by this score. */
+/** A cause that stands out in another way must still have moved the metric between the periods by this score. */
 const MIN_METRIC_SCORE = 1;
 const MIN_EXPLAINED_FRACTION = 0.2;
 const MIN_UNUSUAL_CHANGE_SCORE = 2.5;
@@ -67,11 +67,14 @@ function gatherEvidence(
   const rowShares = computeRowShares(totals);
   const groups = [...listAllRows(grouping.groupCount)].filter((group) => rowShares[group]! > 0);
   if (groups.length < 2) return [];
-  const references = query.references.map((chain) =>
-    chain.map((selection) => computeGroupTotals(query, selection, grouping)),
-  );
-  const largestRowChanges = measureLargestRows(query, grouping, { totals, references });
-  return [{ field, groups, totals, references, largestRowChanges }];
+  const computeChain = (chain: Selection[]) => chain.map((selection) => computeGroupTotals(query, selection, grouping));
+  const history: FieldHistory = {
+    totals,
+    references: query.references.map(computeChain),
+    history: computeChain(query.history),
+    lengthRatio: query.lengthRatio,
+  };
+  return [{ field, groups, ...history, largestRowChanges: measureLargestRows(query, grouping, history) }];
 }
 
 /** It must stand out from the other groups, or explain the data far better than a move of all groups does. */
@@ -139,7 +142,7 @@ export function findLeads(
       const metricScore = scores[0]!.own;
       const isCause =
         isRelevant &&
-        metricScore > MIN_METRIC_SCORE &&
+        scores[0]!.difference > MIN_METRIC_SCORE &&
         scores.some((score) => isSignificant(score, criticalScore));
       const evidence = isCause
         ? statistic ** 2 * (isChangeUnusual ? weight : 1)

@@ -31,6 +31,7 @@ export function findPair(query: ChangeQuery, [outer, ...otherLeads]: readonly Le
       ...query,
       selections: mapPeriods(query.selections, narrow),
       references: query.references.map((chain) => chain.map(narrow)),
+      history: query.history.map(narrow),
     },
     otherLeads.map(({ field }) => field),
     outer.isCause ? PROVEN_SEARCH_COUNT : UNPROVEN_SEARCH_COUNT,

@@ -1,6 +1,7 @@
 import { range as listIntegers } from 'd3-array';
 
 import type { Range } from '../ranges';
+import type { Cadence } from '../time/cadence';
 import type { DateProfile } from '../time/date-profile';
 import { countExpectedDays } from '../time/expected-days';
 import type { Periods } from './contributions';
@@ -11,33 +12,40 @@ const SLICES_PER_PERIOD = 7;
 /** Two rows for each working day of two weeks. */
 const MIN_SLICED_ROW_COUNT = 20;
 
-/**
- * Chains of ranges that show how much groups usually move: the previous period and those like it before it,
- * or, where the data is too young for that, slices of both periods. `rowCount` is that of both periods.
- */
-export function listReferenceRanges(
-  { cadence, extent }: DateProfile,
-  periods: Periods<Range>,
-  rowCount: number,
-): Range[][] {
-  const createRange = (firstIndex: number, dayCount: number): Range => ({
-    from: cadence.getDay(firstIndex),
-    to: cadence.getDay(firstIndex + dayCount) - 1,
-  });
-  const weekLength = cadence.interval.unit === 'day' ? cadence.weekdayCount : 1;
+function createRange(cadence: Cadence, firstIndex: number, dayCount: number): Range {
+  return { from: cadence.getDay(firstIndex), to: cadence.getDay(firstIndex + dayCount) - 1 };
+}
 
+function getWeekLength({ interval, weekdayCount }: Cadence): number {
+  return interval.unit === 'day' ? weekdayCount : 1;
+}
+
+/** The periods like the previous one that the data covers, in date order. The last is the previous one itself. */
+export function listEarlierRanges({ cadence, extent }: DateProfile, periods: Periods<Range>): Range[] {
+  const weekLength = getWeekLength(cadence);
   const dayCount = countExpectedDays(cadence, periods.previous);
   if (dayCount === 0) return [];
   const previousIndex = cadence.getIndex(periods.previous.from);
   const hasSameWeekdays = (cadence.getIndex(periods.current.from) - previousIndex) % weekLength === 0;
   const stride = hasSameWeekdays ? Math.ceil(dayCount / weekLength) * weekLength : dayCount;
   const availableCount = 1 + Math.floor((previousIndex - cadence.getIndex(extent.from)) / stride);
-  if (availableCount >= Math.min(MIN_REFERENCE_COUNT, 2 * dayCount)) {
-    const ages = listIntegers(Math.min(availableCount, MAX_REFERENCE_COUNT)).reverse();
-    return [ages.map((age) => createRange(previousIndex - age * stride, dayCount))];
-  }
+  const ages = listIntegers(Math.min(availableCount, MAX_REFERENCE_COUNT)).reverse();
+  return ages.map((age) => createRange(cadence, previousIndex - age * stride, dayCount));
+}
+
+/**
+ * Chains of ranges that show how much groups usually move: the previous period and those like it before it,
+ * or, where the data is too young for that, slices of both periods. `rowCount` is that of both periods.
+ */
+export function listReferenceRanges(profile: DateProfile, periods: Periods<Range>, rowCount: number): Range[][] {
+  const { cadence } = profile;
+  const dayCount = countExpectedDays(cadence, periods.previous);
+  if (dayCount === 0) return [];
+  const earlierRanges = listEarlierRanges(profile, periods);
+  if (earlierRanges.length >= Math.min(MIN_REFERENCE_COUNT, 2 * dayCount)) return [earlierRanges];
 
   if (rowCount < MIN_SLICED_ROW_COUNT) return [];
+  const weekLength = getWeekLength(cadence);
   const roughLength = Math.max(1, Math.floor(dayCount / SLICES_PER_PERIOD));
   const sliceLength = roughLength < weekLength ? roughLength : roughLength - (roughLength % weekLength);
   return [periods.previous, periods.current].map((period) => {
@@ -47,7 +55,7 @@ export function listReferenceRanges(
     );
     const firstIndex = cadence.getIndex(period.from);
     return listIntegers(sliceCount).map((slice) =>
-      createRange(firstIndex + slice * sliceLength, sliceLength),
+      createRange(cadence, firstIndex + slice * sliceLength, sliceLength),
     );
   });
 }

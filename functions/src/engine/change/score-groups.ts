@@ -1,7 +1,8 @@
-import { mean, sum } from 'd3-array';
+import { greatest, mean, sum } from 'd3-array';
 
 import { toNormalScore } from '../statistics';
 import type { Aspect } from './aspects';
+import { type Contrast, createLevelContrasts } from './usual-level';
 import {
   createPeerEstimator,
   type FieldHistory,
@@ -26,6 +27,8 @@ export interface GroupScore {
   change: number;
   /** `own` before allowing for the error of the variance. Unlike `own`, it still ranks overwhelming evidence. */
   statistic: number;
+  /** As `own`, but from the two compared periods alone. */
+  difference: number;
 }
 
 /** Of the overall value, so that a trifle in otherwise exact data proves nothing. */
@@ -56,6 +59,7 @@ export function createScorer(
     : Math.sqrt(Math.max(changeEstimate.variance, fieldEstimate.variance, minVariance));
   const rowEffect = aspect.getRowEffect(evidence.totals.current);
   const references = evidence.references.flat();
+  const listLevelContrasts = createLevelContrasts(evidence, aspect, movement);
 
   function estimateVariance(group: number, share: number): VarianceEstimate {
     if (estimateFromPeers) return estimateFromPeers(group);
@@ -73,17 +77,28 @@ export function createScorer(
     const variance = Math.max(share * estimate.variance, share * minVariance, aspect.minGroupVariance ?? 0);
     // One large order is chance, unless it dwarfs the usual movement of the whole.
     const largestRow = Math.min(evidence.largestRowChanges[group]! * rowEffect, changeNoise);
-    const noise = Math.sqrt(variance + Math.max(0, largestRow ** 2 - LARGEST_ROW_SHARE * variance));
-
-    // A move of this group alone shows in its excess and in the overall change, which are independent.
-    const excess = Math.abs(excesses[group]!) / noise;
-    const overall = (Math.sign(excesses[group]!) * change) / changeNoise;
-    const overallWeight = noise / (1 - contributions.expectedShares[group]!) / changeNoise;
-    const explainedOverall = Math.min(overall, excess * overallWeight + 1);
-    const combined = (excess + overallWeight * explainedOverall) / Math.hypot(1, overallWeight);
-    const statistic = Math.max(combined || 0, 0);
+    const rowVariance = Math.max(0, largestRow ** 2 - LARGEST_ROW_SHARE * variance);
+    const sign = Math.sign(excesses[group]!);
     const toScore = (value: number) => toNormalScore(value, estimate.degreesOfFreedom) || 0;
-    return { own: toScore(statistic), excess: toScore(excess), change: toScore(overall), statistic };
+
+    function scoreContrast(contrast: Contrast): Omit<GroupScore, 'difference'> {
+      const noise = Math.sqrt(contrast.varianceRatio * variance + rowVariance);
+      const overallNoise = Math.sqrt(contrast.varianceRatio) * changeNoise;
+      // A move of this group alone shows in its excess and in the overall change, which are independent.
+      const excess = (sign * contrast.excess) / noise;
+      const overall = (sign * contrast.change) / overallNoise;
+      const overallWeight = noise / (1 - contributions.expectedShares[group]!) / overallNoise;
+      const explainedOverall = Math.min(overall, excess * overallWeight + 1);
+      const combined = (excess + overallWeight * explainedOverall) / Math.hypot(1, overallWeight);
+      const statistic = Math.max(combined || 0, 0);
+      return { own: toScore(statistic), excess: toScore(excess), change: toScore(overall), statistic };
+    }
+
+    const scores = [
+      { excess: excesses[group]!, change, varianceRatio: 1 },
+      ...listLevelContrasts(group, { ...estimate, variance }),
+    ].map(scoreContrast);
+    return { ...greatest(scores, ({ statistic }) => statistic)!, difference: scores[0]!.own };
   }
 
   const changeStatistic = change / Math.sqrt(Math.max(changeEstimate.variance, minVariance));

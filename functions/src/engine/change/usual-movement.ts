@@ -3,6 +3,7 @@ import { pairs, sum } from 'd3-array';
 
 import type { Aspect } from './aspects';
 import {
+  type ChangeQuery,
   computeRowShares,
   type Contributions,
   type GroupTotals,
@@ -11,9 +12,10 @@ import {
 } from './contributions';
 
 /** One field's groups in the compared periods and in each reference period. */
-export interface FieldHistory {
+export interface FieldHistory extends Pick<ChangeQuery, 'lengthRatio'> {
   totals: Periods<GroupTotals>;
   references: GroupTotals[][];
+  history: GroupTotals[];
 }
 
 export interface VarianceEstimate {
@@ -24,6 +26,7 @@ export interface VarianceEstimate {
 /** One aspect of one field. Arrays are by group. */
 export interface Movement {
   contributions: Contributions;
+  /** Without the part that is due to the length of the periods. */
   change: number;
   /** The contribution less what it would have been had all groups changed alike. */
   excesses: Float64Array;
@@ -42,7 +45,7 @@ const MAX_POOLING_SCORE = 2.6;
 /** Groups differ somewhat even where that cannot be shown, so a pooled estimate weighs no more than this. */
 const MAX_POOLED_WEIGHT = 40;
 
-function computeExcesses({ values, expectedShares }: Contributions): {
+export function computeExcesses({ values, expectedShares }: Contributions): {
   excesses: Float64Array;
   change: number;
 } {
@@ -125,7 +128,9 @@ export function measureMovement(history: FieldHistory, aspect: Aspect): Movement
     variance: sum(observed.groupVariances) / sum(shares) || 0,
     degreesOfFreedom: observed.degreesOfFreedom * Math.max(1, effectiveGroupCount - 1),
   };
-  return { contributions, ...computeExcesses(contributions), varianceShares, observed, pooled };
+  const { excesses, change } = computeExcesses(contributions);
+  const lengthEffect = aspect.isExtensive ? (history.lengthRatio - 1) * sum(aspect.getValues(history.totals.previous)) : 0;
+  return { contributions, excesses, change: change - lengthEffect, varianceShares, observed, pooled };
 }
 
 export function poolEstimates(estimates: readonly VarianceEstimate[]): VarianceEstimate {
@@ -147,8 +152,9 @@ export function moderateEstimate(own: VarianceEstimate, pooled: VarianceEstimate
 }
 
 /** Without reference periods: the overall variance that the other groups' changes imply, for each group. */
-export function createPeerEstimator({ contributions, change, varianceShares }: Movement) {
+export function createPeerEstimator({ contributions, varianceShares }: Movement) {
   const { values, expectedShares } = contributions;
+  const change = sum(values);
   const getProduct = (left: Float64Array, right: Float64Array, group: number) =>
     (left[group]! * right[group]!) / varianceShares[group]! || 0;
   const createPeerSum = (left: Float64Array, right: Float64Array) => {

@@ -1,10 +1,10 @@
-import { deviation, mean, pairs, sum } from 'd3-array';
+import { deviation, least, mean, median, pairs, sum } from 'd3-array';
 
 import { MIN_SEGMENT_LENGTH } from './breakpoint';
 import { toPoints } from './line-fit';
 import type { NoiseLimits } from './noise';
-import { dropSuspects } from './outliers';
-import { estimateSeason, type Season } from './seasons';
+import { dropSuspects, weighRoughly } from './outliers';
+import { estimateSeason, MIN_CYCLE_COUNT, type Season } from './seasons';
 import { findSegments, getFittedValue } from './segments';
 
 /** Consecutive periods of one grain. By day, only expected days. */
@@ -26,13 +26,15 @@ export interface AdjustedSeries extends NoiseLimits {
   values: Float64Array;
   /** What each value was divided by. */
   factors: Float64Array;
+  /** `values` before the yearly season was removed. */
+  seasonalValues: Float64Array;
   hasYearlySeason: boolean;
 }
 
 /** Of the mean level. */
 const MIN_RELATIVE_NOISE = 0.002;
 /** A period that the season all but empties, such as a shop's Sunday, says nothing about the level. */
-const MIN_SEASON_FACTOR = 0.1;
+export const MIN_SEASON_FACTOR = 0.1;
 /** No year repeats the last exactly, so noise is taken as at least this fraction of the yearly swing. */
 const MIN_SEASON_ERROR = 0.07;
 const SEGMENT_PENALTY = 6;
@@ -45,9 +47,9 @@ function getRoughness(values: Float64Array): number {
 }
 
 /** A sum of daily sales grows with the month's length; an average or a rent does not. The smoother reading wins. */
-function getLengthFactors({ values, dayCounts }: PeriodSeries): Float64Array {
+export function getLengthFactors({ values, dayCounts }: PeriodSeries): Float64Array {
   const meanDayCount = mean(dayCounts.filter((_dayCount, index) => !Number.isNaN(values[index]))) ?? 1;
-  const factors = values.map((_value, index) => dayCounts[index]! / meanDayCount);
+  const factors = Float64Array.from(dayCounts, (dayCount) => dayCount / meanDayCount);
   const isSmoother =
     getRoughness(values.map((value, index) => value / factors[index]!)) < getRoughness(values);
   return isSmoother ? factors : factors.fill(1);
@@ -74,39 +76,59 @@ function removeSeason(series: AdjustedSeries, season: Season, baseEffect: number
 
 /** The level of each period by segments, and what that description costs in log-likelihood and penalties. */
 function fitLevels(series: AdjustedSeries): { levels: Float64Array; cost: number } {
-  const points = toPoints(series.values);
+  const points = weighRoughly(toPoints(series.values), series.factors);
   if (points.length < MIN_SEGMENT_LENGTH) return { levels: series.values, cost: Infinity };
   const segments = findSegments(dropSuspects(points, series), series);
   const levels = series.values.map((value, index) => getFittedValue(segments, { index, value }));
-  const error = mean(points, ({ index, value }) => Math.abs(value - levels[index]!))!;
+  const meanScale = Math.exp(mean(points, ({ weight }) => -Math.log(weight) / 2)!);
+  const error = meanScale * mean(points, ({ index, value, weight }) => Math.abs(value - levels[index]!) * Math.sqrt(weight))!;
   const noise = Math.max(error / Math.sqrt(series.freeShare), series.minNoise);
   return { levels, cost: points.length * Math.log(noise) + SEGMENT_PENALTY * segments.length };
 }
 
-/**
- * A moving average smears a step over a year, which distorts the season or even fakes one. So the season is
- * estimated again about segments, and kept only if it describes the series better than segments alone.
- */
-function backfitSeason(series: AdjustedSeries, cycleLength: number): Season | null {
-  let season = estimateSeason(series.values, cycleLength);
+function computeRunningMedians(values: Float64Array, windowLength: number): Float64Array {
+  const radius = Math.round(windowLength / 2);
+  return values.map((_value, index) => median(values.subarray(Math.max(0, index - radius), index + radius + 1)) ?? NaN);
+}
+
+/** Estimates the season and the segments in turn. The first estimate is about `firstLevels`, or a moving average. */
+function refineSeason(series: AdjustedSeries, cycleLength: number, firstLevels?: Float64Array) {
+  let season = estimateSeason(series.values, cycleLength, firstLevels);
   let cost = Infinity;
   for (let pass = 0; season && pass < BACKFIT_PASS_COUNT; pass++) {
     const fit = fitLevels(removeSeason(series, season, 0));
     cost = fit.cost;
     season = estimateSeason(series.values, cycleLength, fit.levels);
   }
-  return season?.isSignificant && cost + SEASON_PENALTY < fitLevels(series).cost ? season : null;
+  return season?.isSignificant ? [{ season, cost }] : [];
+}
+
+/**
+ * A moving average smears a step over a year, which distorts the season or even fakes one. So a running median is
+ * tried as well, and the season is kept only if it describes the series better than segments alone.
+ */
+function backfitSeason(series: AdjustedSeries, cycleLength: number): Season | null {
+  if (cycleLength < 2 || series.values.length < MIN_CYCLE_COUNT * cycleLength) return null;
+  const fits = [undefined, computeRunningMedians(series.values, cycleLength)].flatMap((firstLevels) =>
+    refineSeason(series, cycleLength, firstLevels),
+  );
+  const best = least(fits, ({ cost }) => cost);
+  return best && best.cost + SEASON_PENALTY < fitLevels(series).cost ? best.season : null;
 }
 
 /** The values keep the level of the periods from `firstShownIndex` on, so that they match the chart. */
 export function adjustSeries(series: PeriodSeries, firstShownIndex: number): AdjustedSeries {
   const factors = getLengthFactors(series);
   const meanLevel = mean(series.values, Math.abs) || 1;
+  const values = series.values.map((value, index) => value / factors[index]!);
+  // From 99.98% to 99.92% is no trifle: the rest has quadrupled.
+  const isRate = !series.values.some((value) => value < 0 || value > 1);
   let adjusted: AdjustedSeries = {
-    values: series.values.map((value, index) => value / factors[index]!),
+    values,
+    seasonalValues: values,
     factors,
     hasYearlySeason: false,
-    minNoise: MIN_RELATIVE_NOISE * meanLevel,
+    minNoise: MIN_RELATIVE_NOISE * ((isRate && Math.min(meanLevel, 1 - meanLevel)) || meanLevel),
     freeShare: 1,
   };
   const weekdays = estimateSeason(adjusted.values, series.weekLength);
@@ -120,5 +142,5 @@ export function adjustSeries(series: PeriodSeries, firstShownIndex: number): Adj
   if (swing < adjusted.minNoise) return adjusted;
   const minNoise = Math.max(adjusted.minNoise, MIN_SEASON_ERROR * swing);
   const shownEffect = mean(year.effects.subarray(firstShownIndex)) ?? 0;
-  return { ...removeSeason(adjusted, year, shownEffect), hasYearlySeason: true, minNoise };
+  return { ...removeSeason(adjusted, year, shownEffect), seasonalValues: adjusted.values, hasYearlySeason: true, minNoise };
 }

@@ -1,8 +1,8 @@
-import { max, median, range } from 'd3-array';
+import { median, range } from 'd3-array';
 
 import { type AdjustedSeries, adjustSeries, type PeriodSeries } from './adjust-series';
-import { findOnset, type Onset } from './latest-stretch';
-import { getLineValue, type Point, toPoints } from './line-fit';
+import { findOnset, isFaint, levelAfterStep, type Onset, toLevel } from './latest-stretch';
+import { hasSafeMagnitude, type Point, toPoints } from './line-fit';
 import { estimateNoiseScales } from './noise';
 import {
   dropSuspects,
@@ -11,6 +11,7 @@ import {
   type FittedPoint,
   clampPoints,
   SHARED_FRACTION,
+  weighRoughly,
 } from './outliers';
 import { MIN_CYCLE_COUNT } from './seasons';
 import { findSegments, getFittedValue, type Segment } from './segments';
@@ -33,8 +34,7 @@ export interface SeriesAnalysis {
 }
 
 const MIN_POINT_COUNT = 4;
-/** Sums of squares of values beyond this power of ten, or its inverse, do not fit a double. */
-const MAX_EXPONENT = 120;
+const WEEKS_PER_YEAR = 52;
 /** Seasons are read from the whole series, and the rest from this many periods. */
 const MAX_FITTED_PERIOD_COUNT = 366;
 const MAX_EXCURSION_LENGTHS = { days: 7, coarser: 4 };
@@ -43,7 +43,7 @@ const SEASON_VARIATION = 0.5;
 
 /** Gives each point its level from a fit that outliers cannot bend, and its weight. */
 function fitRobustly(points: readonly Point[], series: PeriodSeries, adjusted: AdjustedSeries) {
-  const trustedPoints = dropSuspects(points, adjusted);
+  const trustedPoints = dropSuspects(weighRoughly(points, adjusted.factors), adjusted);
   let segments = findSegments(trustedPoints, adjusted);
   const excursions = findExcursions(segments, getMaxExcursionLength(series));
   const isWithin = ({ firstIndex, lastIndex }: Segment, { index }: Point) =>
@@ -78,24 +78,33 @@ function getMaxExcursionLength({ weekLength }: PeriodSeries): number {
   return weekLength > 1 ? MAX_EXCURSION_LENGTHS.days : MAX_EXCURSION_LENGTHS.coarser;
 }
 
+/** How far the value at `index` lies from the median of its neighbours. */
+function getLocalDeviation(values: Float64Array, index: number, series: PeriodSeries): number {
+  const radius = getMaxExcursionLength(series) + 1;
+  return (values[index] ?? NaN) - (median(values.subarray(Math.max(0, index - radius), index + radius + 1)) ?? NaN);
+}
+
 /** Whether about the same time of another year stood out likewise, as a holiday does. */
-function recursYearly(
-  { index, value, level }: FittedPoint,
-  series: PeriodSeries,
-  values: Float64Array,
-): boolean {
-  const { yearLength } = series;
+function recursYearly({ index, value, level }: FittedPoint, series: PeriodSeries, values: Float64Array): boolean {
+  const { yearLength, weekLength } = series;
   if (yearLength < 2) return false;
   // A holiday moves by up to one week, or two days, against a whole number of periods.
-  const tolerance = Math.min(2, Math.round(yearLength / 52));
-  const radius = getMaxExcursionLength(series) + 1;
-  return [index - Math.round(yearLength), index + Math.round(yearLength)]
-    .flatMap((center) => range(center - tolerance, center + tolerance + 1))
-    .filter((other) => other >= 0 && other < values.length)
-    .some((other) => {
-      const otherLevel = median(values.subarray(Math.max(0, other - radius), other + radius + 1)) ?? NaN;
-      return (values[other]! - otherLevel) / (value - level) >= SHARED_FRACTION;
-    });
+  const tolerance = Math.min(2, Math.round(yearLength / WEEKS_PER_YEAR));
+  const distances = range(-tolerance, tolerance + 1).map((offset) => Math.round(yearLength) + offset);
+  // One that keeps its weekday comes 53 weeks later now and then.
+  if (weekLength > 1) distances.push((WEEKS_PER_YEAR + 1) * weekLength);
+  return distances
+    .flatMap((distance) => [index - distance, index + distance])
+    .some((other) => getLocalDeviation(values, other, series) / (value - level) >= SHARED_FRACTION);
+}
+
+/** Whether a day or week looks like its neighbours, and deviates only from a holiday that other years had there. */
+function lacksHoliday({ index, value, level }: FittedPoint, series: PeriodSeries, adjusted: AdjustedSeries): boolean {
+  if (!adjusted.hasYearlySeason || series.yearLength < WEEKS_PER_YEAR) return false;
+  const [seasonal, plain] = [adjusted.seasonalValues, adjusted.values].map(
+    (values) => getLocalDeviation(values, index, series) / (value - level),
+  );
+  return plain! - seasonal! > SHARED_FRACTION && Math.abs(seasonal!) < SHARED_FRACTION;
 }
 
 /** A short slope against what the chart shows, which a weaker season would explain, is taken as a level. */
@@ -107,13 +116,12 @@ function levelSeasonalSlope(segment: Segment, series: PeriodSeries, adjusted: Ad
   const isExplained =
     lastIndex - firstIndex < series.yearLength / 2 && offsetFraction > 0 && offsetFraction < SEASON_VARIATION;
   // By day, the effect of the weekday would hide that of the season.
-  if (!isExplained || series.weekLength > 1) return segment;
-  return { ...segment, slope: 0, intercept: getLineValue(segment, (firstIndex + lastIndex) / 2) };
+  return isExplained && series.weekLength === 1 ? toLevel(segment) : segment;
 }
 
 /** What can be claimed of a series. Null if too few of its filtered periods have a value. */
 export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): SeriesAnalysis | null {
-  if (Math.abs(Math.log10(max(series.values, Math.abs) || 1)) > MAX_EXPONENT) return null;
+  if (!hasSafeMagnitude(series.values)) return null;
   const adjusted = adjustSeries(series, window.firstShownIndex);
   const points = toPoints(adjusted.values, adjusted.values.length - MAX_FITTED_PERIOD_COUNT);
   const isFiltered = ({ index }: Point) => index >= window.firstFilteredIndex;
@@ -126,20 +134,23 @@ export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): Serie
 
   const trendPoints = clampPoints(ordinaryPoints, adjusted).filter(isFiltered);
   if (trendPoints.length < MIN_POINT_COUNT - 1) return null;
-  const segments = findSegments(trendPoints, adjusted);
+  const segments = levelAfterStep(trendPoints, findSegments(trendPoints, adjusted), { ...adjusted, ...window });
+  const latest = segments.at(-1)!;
+  if (latest.firstIndex < window.firstShownIndex && isFaint(latest, points)) segments.push(toLevel(segments.pop()!));
   if (adjusted.hasYearlySeason) segments.push(levelSeasonalSlope(segments.pop()!, series, adjusted));
 
   // Daily business data nearly always has a weekday pattern, which under two weeks cannot reveal.
   const canMark = series.values.length >= MIN_CYCLE_COUNT * series.weekLength;
   const unusualPoints = (canMark ? outliers : [])
     .filter((point) => point.index >= window.firstShownIndex && !recursYearly(point, series, adjusted.values))
+    .filter((point) => !lacksHoliday(point, series, adjusted))
     .map((point) => {
       const deviation = (point.value - getFittedValue(segments, point)) * adjusted.factors[point.index]!;
       return { index: point.index, usualValue: series.values[point.index]! - deviation };
     });
   return {
     segments,
-    onset: findOnset(trendPoints, segments),
+    onset: findOnset(trendPoints, segments, window.firstShownIndex),
     unusualPoints,
     hasYearlySeason: adjusted.hasYearlySeason,
   };

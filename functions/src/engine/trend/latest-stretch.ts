@@ -1,7 +1,8 @@
-import { greatest } from 'd3-array';
+import { greatest, mean, pairs } from 'd3-array';
 
 import { getLineValue, type Point } from './line-fit';
-import type { Segment } from './segments';
+import type { NoiseLimits } from './noise';
+import { findSegments, type Segment } from './segments';
 
 /** How the latest stretch began. */
 export type Onset =
@@ -13,6 +14,55 @@ const MIN_ABRUPT_FRACTION = 0.6;
 /** A turn is dated by the highest or lowest point within this many periods of where the lines meet. */
 const PEAK_RADIUS = 2;
 
+/** Within the chart, the stretch before a turn must move this fraction of the latest one to be worth naming. */
+const MIN_EARLIER_MOVE = 0.2;
+/** What follows a larger step would displace it from the sentence, and so pays higher penalties. */
+const AFTER_STEP_PENALTY_FACTOR = 2.5;
+/** In mean deviations. A long history proves even a slope that no reader could see. */
+const MIN_LONG_MOVE = 2;
+
+function getStartValue(segment: Segment): number {
+  return getLineValue(segment, segment.firstIndex);
+}
+
+function getEndValue(segment: Segment): number {
+  return getLineValue(segment, segment.lastIndex);
+}
+
+export function toLevel(segment: Segment): Segment {
+  return { ...segment, slope: 0, intercept: (getStartValue(segment) + getEndValue(segment)) / 2 };
+}
+
+/** Takes all that follows the largest jump on the chart as one level, unless it clearly moves by its own noise. */
+export function levelAfterStep(
+  points: readonly Point[],
+  segments: Segment[],
+  { firstShownIndex, ...limits }: NoiseLimits & { firstShownIndex: number },
+): Segment[] {
+  const [, after] =
+    greatest(
+      pairs(segments).filter(([, later]) => later.startsWithJump && later.firstIndex > firstShownIndex),
+      ([earlier, later]) => Math.abs(getStartValue(later) - getEndValue(earlier)),
+    ) ?? [];
+  if (!after) return segments;
+  const laterPoints = points.filter(({ index }) => index >= after.firstIndex);
+  const [level, ...others] = findSegments(laterPoints, limits, AFTER_STEP_PENALTY_FACTOR);
+  if (level?.slope !== 0 || others.length > 0) return segments;
+  const earlierSegments = segments.slice(0, segments.indexOf(after));
+  const jumpSize = Math.abs(level.intercept - getEndValue(earlierSegments.at(-1)!));
+  const staysNear = Math.abs(getEndValue(segments.at(-1)!) - level.intercept) < jumpSize / 2;
+  return staysNear ? [...earlierSegments, { ...level, startsWithJump: true }] : segments;
+}
+
+/** Whether `segment` moves too little to stand out from the noise of its `points`. */
+export function isFaint(segment: Segment, points: readonly Point[]): boolean {
+  const noise = mean(
+    points.filter(({ index }) => index >= segment.firstIndex),
+    ({ index, value }) => Math.abs(value - getLineValue(segment, index)),
+  )!;
+  return Math.abs(getEndValue(segment) - getStartValue(segment)) < MIN_LONG_MOVE * noise;
+}
+
 function findTurnIndex(points: readonly Point[], previous: Segment, latest: Segment): number {
   if (previous.slope * latest.slope >= 0) return previous.lastIndex;
   const nearPoints = points.filter(({ index }) => Math.abs(index - previous.lastIndex) <= PEAK_RADIUS);
@@ -20,7 +70,7 @@ function findTurnIndex(points: readonly Point[], previous: Segment, latest: Segm
 }
 
 /** Null if a single segment describes all `points`. */
-export function findOnset(points: readonly Point[], segments: readonly Segment[]): Onset | null {
+export function findOnset(points: readonly Point[], segments: readonly Segment[], firstShownIndex: number): Onset | null {
   const [previous, latest] = [segments.at(-2), segments.at(-1)];
   if (!previous || !latest) return null;
 
@@ -35,5 +85,7 @@ export function findOnset(points: readonly Point[], segments: readonly Segment[]
   if (isBetweenLevels || (latest.startsWithJump && isDistinct)) {
     return { kind: 'step', index: latest.firstIndex, levelBefore, levelAfter };
   }
-  return { kind: 'turn', index: findTurnIndex(points, previous, latest), slopeBefore: previous.slope };
+  const earlierMove = levelBefore - getLineValue(previous, Math.max(previous.firstIndex, firstShownIndex));
+  const isVisible = Math.abs(earlierMove) >= MIN_EARLIER_MOVE * Math.abs(getEndValue(latest) - levelAfter);
+  return { kind: 'turn', index: findTurnIndex(points, previous, latest), slopeBefore: isVisible ? previous.slope : 0 };
 }

@@ -1,3 +1,5 @@
+import { max } from 'd3-array';
+
 export interface Point {
   /** Position in the series. */
   index: number;
@@ -25,6 +27,13 @@ export interface Line {
 
 /** Gives the moments of `points[start]` to `points[end - 1]`. */
 export type MomentReader = (start: number, end: number) => Moments;
+
+/** Sums of squares of values beyond this power of ten, or its inverse, do not fit a double. */
+const MAX_EXPONENT = 120;
+
+export function hasSafeMagnitude(values: Float64Array): boolean {
+  return Math.abs(Math.log10(max(values, Math.abs) || 1)) <= MAX_EXPONENT;
+}
 
 /** Equally weighted points for the values from `firstIndex` on that are not NaN. */
 export function toPoints(values: Float64Array, firstIndex = 0): Point[] {

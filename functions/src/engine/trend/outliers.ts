@@ -2,7 +2,7 @@ import { mean, median, sum } from 'd3-array';
 
 import { getCriticalScore, toStudentScore } from '../statistics';
 import { getLineValue, type Point } from './line-fit';
-import { estimateLocalNoise, type NoiseLimits } from './noise';
+import { estimateLocalNoise, estimateNoiseScales, type NoiseLimits } from './noise';
 import type { Segment } from './segments';
 
 /** A point beside the value that the segments give it. */
@@ -11,6 +11,7 @@ export interface FittedPoint extends Point {
 }
 
 const MIN_POINT_COUNT = 8;
+export const MEDIAN_WINDOW_LENGTH = 5;
 /** Normal noise passes it in 2% of charts of 50 periods. */
 const CRITICAL_SCORE = getCriticalScore(0.02 / 50);
 const SUSPECT_SCORE = 3;
@@ -34,7 +35,7 @@ function getMedianOfThree(first: number, second: number, third: number): number 
 }
 
 /** The running median of five, which keeps steps and slopes, with Tukey's rule for the two values at each end. */
-function smoothByMedian(values: readonly number[]): number[] {
+export function smoothByMedian(values: readonly number[]): number[] {
   const getWindowMedian = (center: number) => {
     const [a, b, c, d] = [values[center - 2]!, values[center - 1]!, values[center + 1]!, values[center + 2]!];
     const lower = Math.max(Math.min(a, b), Math.min(c, d));
@@ -49,12 +50,27 @@ function smoothByMedian(values: readonly number[]): number[] {
   });
 }
 
+/** Weights from a running median, so that a first fit does not take the larger noise of a high level for movement. */
+export function weighRoughly(points: readonly Point[], seasonFactors: Float64Array): readonly Point[] {
+  if (points.length < MIN_POINT_COUNT) return points;
+  const levels = smoothByMedian(points.map(({ value }) => value));
+  const scales = estimateNoiseScales(
+    points.map(({ index, value }, position) => ({
+      residual: value - levels[position]!,
+      level: levels[position]!,
+      seasonFactor: seasonFactors[index]!,
+      sampleSize: 1,
+    })),
+  );
+  return points.map(({ index, value }, position) => ({ index, value, weight: 1 / scales[position]! ** 2 }));
+}
+
 /** Leaves out single points and pairs that lie far from their neighbours, so that they cannot bend a first fit. */
 export function dropSuspects(points: readonly Point[], limits: NoiseLimits): readonly Point[] {
   if (points.length < MIN_POINT_COUNT) return points;
   const smoothed = smoothByMedian(points.map(({ value }) => value));
   const maxDeviation = SUSPECT_SCORE * estimateLocalNoise(points, limits);
-  const kept = points.filter(({ value }, position) => Math.abs(value - smoothed[position]!) <= maxDeviation);
+  const kept = points.filter(({ value, weight }, position) => Math.abs(value - smoothed[position]!) * Math.sqrt(weight) <= maxDeviation);
   return kept.length >= points.length / 2 ? kept : points;
 }
 

@@ -20,7 +20,9 @@ export interface Season {
   isRelative: boolean;
   /** The share of the degrees of freedom that estimating it leaves. */
   freeShare: number;
-  /** Whether the cycles predict each other better than chance. */
+  /** The t statistic of how well the cycles predict each other. */
+  score: number;
+  /** Whether they do so better than chance. */
   isSignificant: boolean;
 }
 
@@ -148,6 +150,7 @@ export function estimateSeason(
     effects: computeEffects(smooth(deviations, best.radius), phases),
     isRelative,
     freeShare: 1 - (phases.length - 1) / (2 * best.radius + 1) / valueCount,
+    score: best.score,
     isSignificant: best.score > MIN_SEASON_SCORE,
   };
 }

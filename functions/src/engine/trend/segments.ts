@@ -82,7 +82,7 @@ function toSegments(context: FitContext, breakpoints: readonly Breakpoint[]): Se
  * Describes at least two `points` by as few levels and lines as their noise allows. It proposes breakpoints
  * generously, then moves each to its best position and drops the weakest until all pay their penalties.
  */
-export function findSegments(points: readonly Point[], limits: NoiseLimits): Segment[] {
+export function findSegments(points: readonly Point[], limits: NoiseLimits, penaltyFactor = 1): Segment[] {
   const context: FitContext = {
     points,
     readMoments: createMomentReader(points),
@@ -101,7 +101,7 @@ export function findSegments(points: readonly Point[], limits: NoiseLimits): Seg
     });
   for (;;) {
     refit(context, positions);
-    const strictContext = { ...context, noiseVariance: estimateNoiseVariance(context, positions, limits) };
+    const strictContext = { ...context, noiseVariance: penaltyFactor * estimateNoiseVariance(context, positions, limits) };
     const breakpoints = refit(strictContext, [...positions]);
     if (!breakpoints.some(({ gain }) => gain <= 0)) return toSegments(strictContext, breakpoints);
     const weakestOrder = minIndex(breakpoints, ({ gain }) => gain);

@@ -1,0 +1,44 @@
+// The difference of two periods holds the noise of both. Held against the mean of several, either one is clearer.
+import { mean, sum, variance } from 'd3-array';
+
+import type { Aspect } from './aspects';
+import { computeExcesses, type FieldHistory, moderateEstimate, type Movement, type VarianceEstimate } from './usual-movement';
+
+/** One way to measure a group's move. */
+export interface Contrast {
+  excess: number;
+  /** The overall change, measured alike. */
+  change: number;
+  /** The variance of `excess`, as a fraction of that of the difference between the compared periods. */
+  varianceRatio: number;
+}
+
+/**
+ * Returns a function that lists a group's contrasts: the current period against the usual level, and the usual
+ * level against the previous period. `difference` is the variance of its excess between two periods.
+ */
+export function createLevelContrasts({ totals, history }: FieldHistory, aspect: Aspect, movement: Movement) {
+  const moves = history
+    .filter(({ rowCounts }) => sum(rowCounts) > 0)
+    .map((previous) => computeExcesses(aspect.computeContributions({ previous, current: totals.previous })));
+  const periodCount = moves.length + 1;
+  const changeOffset = sum(moves, ({ change }) => change) / periodCount;
+
+  return (group: number, difference: VarianceEstimate): Contrast[] => {
+    if (moves.length === 0) return [];
+    const distances = [0, ...moves.map(({ excesses }) => excesses[group]!)];
+    const offset = mean(distances)!;
+    // A group that drifts has no usual level, and its own, larger variance then applies.
+    const level = moderateEstimate(
+      { variance: variance(distances) ?? 0, degreesOfFreedom: moves.length },
+      { ...difference, variance: difference.variance / 2 },
+    );
+    const varianceRatio = Math.max(level.variance / difference.variance, 1 / 2) * (1 + 1 / periodCount);
+    const { change } = movement;
+    const excess = movement.excesses[group]!;
+    return [
+      { excess: excess + offset, change: change + changeOffset, varianceRatio },
+      { excess: excess / periodCount - offset, change: change / periodCount - changeOffset, varianceRatio },
+    ];
+  };
+}

@@ -1,0 +1,115 @@
+// A forecast's band and its stated error both come from forecasting the series' own past.
+import type { Estimate } from '@core/forecast/forecast';
+import { count, max, mean, range, sum } from 'd3-array';
+
+import type { PeriodSeries } from '../trend/adjust-series';
+import { hasSafeMagnitude } from '../trend/line-fit';
+import { MIN_CYCLE_COUNT } from '../trend/seasons';
+import { type Prediction, predictSeries } from './predict-series';
+
+export interface SeriesForecast {
+  periods: Estimate[];
+  /** The sum of the periods from `start` up to, but not including, `end`. */
+  estimateSum: (start: number, end: number) => Estimate;
+  /** Absolute errors of the back-test as a fraction of the actual values: of single periods, and of their sums. */
+  pastErrors: { period: number; sum: number };
+}
+
+/** One prediction of the back-test beside what happened. */
+interface Outcome {
+  actual: number;
+  error: number;
+  spread: number;
+}
+
+const MIN_VALUE_COUNT = 8;
+const MIN_WEEK_COUNT = 3;
+/** The back-test predicts from at least this many values. */
+const MIN_TRAINING_COUNT = 5;
+const ORIGIN_COUNTS = { min: 3, max: 10 };
+/** The back-test covers this many periods, or weeks of days, if that is more than twice the forecast. */
+const MIN_TESTED_LENGTH = 12;
+/** Both normal and Laplace errors stay within 1.6 mean absolute errors in 80% of cases. */
+const BAND_WIDTH = 1.6;
+/** Widens the band, since a few overlapping predictions estimate the mean error poorly. */
+const SAMPLING_ALLOWANCE = 1.15;
+
+/** The standard deviation of the sum of the periods at `steps`, in the unit of `noiseScales`. */
+function getSpread({ noiseScales, persistence }: Prediction, steps: readonly number[]): number {
+  const summedSteps = new Set(steps);
+  let [variance, laterScale] = [0, 0];
+  for (let step = max(steps) ?? -1; step >= 0; step--) {
+    const scale = summedSteps.has(step) ? noiseScales[step]! : 0;
+    variance += (scale + persistence * laterScale) ** 2;
+    laterScale += scale;
+  }
+  return Math.sqrt(variance);
+}
+
+/** The numbers of leading periods from which the back-test predicts. Each knows the seasons, if enough can. */
+function listOrigins({ values, weekLength, yearLength }: PeriodSeries, periodCount: number): number[] {
+  const { length } = values;
+  const seasonLengths = [weekLength, yearLength]
+    .map((cycleLength) => Math.ceil(MIN_CYCLE_COUNT * cycleLength))
+    .filter((seasonLength) => seasonLength <= length - ORIGIN_COUNTS.min * weekLength);
+  const testedLength = Math.max(2 * periodCount, MIN_TESTED_LENGTH * weekLength);
+  const firstOrigin = Math.max(length - testedLength, Math.floor(length / 2), ...seasonLengths);
+  const stride = Math.max(1, (length - firstOrigin) / ORIGIN_COUNTS.max);
+  return range(firstOrigin, length, stride)
+    .map(Math.floor)
+    .filter((origin) => count(values.subarray(0, origin)) >= MIN_TRAINING_COUNT);
+}
+
+/** Empty if none of the periods after `origin` has a value. */
+function testOrigin(series: PeriodSeries, origin: number, periodCount: number) {
+  const actuals = series.values.subarray(origin, origin + periodCount);
+  const knownSteps = range(actuals.length).filter((step) => !Number.isNaN(actuals[step]));
+  if (knownSteps.length === 0) return [];
+  const prediction = predictSeries({
+    ...series,
+    values: series.values.subarray(0, origin),
+    dayCounts: series.dayCounts.slice(0, origin + actuals.length),
+  });
+  const compareSum = (steps: number[]): Outcome => {
+    const actual = sum(steps, (step) => actuals[step]);
+    const error = Math.abs(actual - sum(steps, (step) => prediction.values[step]));
+    return { actual, error, spread: getSpread(prediction, steps) };
+  };
+  return [{ periods: knownSteps.map((step) => compareSum([step])), total: compareSum(knownSteps) }];
+}
+
+function summarizeOutcomes(outcomes: readonly Outcome[]): { relativeError: number; errorPerSpread: number } {
+  return {
+    relativeError: sum(outcomes, ({ error }) => error) / sum(outcomes, ({ actual }) => Math.abs(actual)) || 0,
+    errorPerSpread: mean(outcomes, ({ error, spread }) => error / spread)!,
+  };
+}
+
+/** Forecasts one period for each of `futureDayCounts`. Null if the series is too short to test that. */
+export function forecastSeries(series: PeriodSeries, futureDayCounts: readonly number[]): SeriesForecast | null {
+  const { values, dayCounts, weekLength } = series;
+  const periodCount = futureDayCounts.length;
+  const minValueCount = Math.max(MIN_VALUE_COUNT, MIN_WEEK_COUNT * weekLength, periodCount);
+  if (count(values) < minValueCount || !hasSafeMagnitude(values)) return null;
+  const tests = listOrigins(series, periodCount).flatMap((origin) => testOrigin(series, origin, periodCount));
+  if (tests.length < ORIGIN_COUNTS.min) return null;
+
+  const periodErrors = summarizeOutcomes(tests.flatMap(({ periods }) => periods));
+  const sumErrors = summarizeOutcomes(tests.map(({ total }) => total));
+  const prediction = predictSeries({ ...series, dayCounts: [...dayCounts, ...futureDayCounts] });
+  const minValue = values.some((value) => value < 0) ? -Infinity : 0;
+
+  function estimateSteps(steps: number[], errorPerSpread: number): Estimate {
+    const value = sum(steps, (step) => prediction.values[step]);
+    const margin = BAND_WIDTH * SAMPLING_ALLOWANCE * errorPerSpread * getSpread(prediction, steps);
+    return { value, lower: Math.max(value - margin, minValue), upper: value + margin };
+  }
+
+  // Errors that run in streaks add up to more than single periods suggest.
+  const sumErrorPerSpread = Math.max(sumErrors.errorPerSpread, (sumErrors.errorPerSpread + periodErrors.errorPerSpread) / 2);
+  return {
+    periods: range(periodCount).map((step) => estimateSteps([step], periodErrors.errorPerSpread)),
+    estimateSum: (start, end) => estimateSteps(range(start, end), sumErrorPerSpread),
+    pastErrors: { period: periodErrors.relativeError, sum: sumErrors.relativeError },
+  };
+}

@@ -1,0 +1,85 @@
+import { mean, quantile, range } from 'd3-array';
+
+import { getLengthFactors, MIN_SEASON_FACTOR, type PeriodSeries } from '../trend/adjust-series';
+import { toPoints } from '../trend/line-fit';
+import { MEDIAN_WINDOW_LENGTH, smoothByMedian } from '../trend/outliers';
+import { estimateSeason } from '../trend/seasons';
+import { extrapolateLevels } from './smoothing';
+
+/** Arrays are by predicted period. */
+export interface Prediction {
+  values: number[];
+  /** The size of each period's noise, in a unit that the back-test calibrates. */
+  noiseScales: number[];
+  /** The fraction of each period's noise that persists in all later ones. */
+  persistence: number;
+}
+
+/** By period, past and future: a value is its level times its factor, plus its offset. */
+interface Pattern {
+  factors: Float64Array;
+  offsets: Float64Array;
+}
+
+/** A season with this score is applied by half, since its estimate is half noise. */
+const HALF_WEIGHT_SCORE = 1.6;
+/** No value is taken to lie further from its neighbours than `ratio` times this quantile of those distances. */
+const ONE_OFF_LIMIT = { quantile: 0.9, ratio: 3 };
+/** Noise grows with this power of the predicted value. */
+const NOISE_EXPONENT = 0.5;
+/** Of the mean value. Noise does not vanish where the prediction does. */
+const MIN_NOISE_LEVEL = 0.1;
+
+function removePattern(values: Float64Array, { factors, offsets }: Pattern): Float64Array {
+  return values.map((value, index) =>
+    factors[index]! < MIN_SEASON_FACTOR ? NaN : (value - offsets[index]!) / factors[index]!,
+  );
+}
+
+function addSeason(values: Float64Array, pattern: Pattern, cycleLength: number): Pattern {
+  const season = estimateSeason(removePattern(values, pattern), cycleLength);
+  if (!season) return pattern;
+  const weight = 1 / (1 + (HALF_WEIGHT_SCORE / season.score) ** 2);
+  const getEffect = (index: number) => {
+    const cycleCount = Math.max(0, Math.ceil((index + 1 - values.length) / cycleLength));
+    return weight * season.effects[index - Math.round(cycleCount * cycleLength)]!;
+  };
+  const { factors, offsets } = pattern;
+  return season.isRelative
+    ? { offsets, factors: factors.map((factor, index) => factor * (1 + getEffect(index))) }
+    : { factors, offsets: offsets.map((offset, index) => offset + factors[index]! * getEffect(index)) };
+}
+
+function clampOneOffs(values: Float64Array): Float64Array {
+  const points = toPoints(values);
+  if (points.length <= MEDIAN_WINDOW_LENGTH) return values;
+  const levels = smoothByMedian(points.map(({ value }) => value));
+  const distances = points.map(({ value }, position) => value - levels[position]!);
+  const limit = ONE_OFF_LIMIT.ratio * quantile(distances, ONE_OFF_LIMIT.quantile, Math.abs)!;
+  const clamped = values.slice();
+  points.forEach(({ index }, position) => {
+    clamped[index] = levels[position]! + Math.min(Math.max(distances[position]!, -limit), limit);
+  });
+  return clamped;
+}
+
+/** Predicts the periods for which `series.dayCounts` runs on beyond `series.values`. */
+export function predictSeries(series: PeriodSeries): Prediction {
+  const { values, dayCounts, weekLength, yearLength } = series;
+  let pattern: Pattern = { factors: getLengthFactors(series), offsets: new Float64Array(dayCounts.length) };
+  for (const cycleLength of [weekLength, yearLength]) pattern = addSeason(values, pattern, cycleLength);
+
+  const indexes = range(values.length, dayCounts.length);
+  const isNonNegative = !values.some((value) => value < 0);
+  const adjusted = clampOneOffs(removePattern(values, pattern));
+  const { levels, levelGain } = extrapolateLevels(adjusted, indexes.length, isNonNegative);
+  const predicted = indexes.map((index, step) => levels[step]! * pattern.factors[index]! + pattern.offsets[index]!);
+  const meanValue = mean(values, Math.abs) || 1;
+  return {
+    values: predicted.map((value) => (isNonNegative ? Math.max(value, 0) : value)),
+    noiseScales: predicted.map((value) =>
+      isNonNegative ? Math.max(value / meanValue, MIN_NOISE_LEVEL) ** NOISE_EXPONENT : 1,
+    ),
+    persistence: levelGain,
+  };
+}
