@@ -1,0 +1,40 @@
+// A few large rows make the mean of skewed amounts erratic. The mean of their logarithms stays near normal.
+import type { AggregateName } from '@core/queries/aggregations';
+import { mean } from 'd3-array';
+
+import type { GroupedRows } from '../aggregations/aggregate-function';
+import { decodeFixedPoint } from '../fixed-point';
+import type { Formula } from '../formulas/compile-formula';
+import { getNumberColumn } from '../formulas/formula-columns';
+import { memoizeByColumn } from '../memoize';
+import { listRowTerms, type Metric } from '../metrics/metric';
+import { countValues, scanSums } from '../scans';
+import type { NumberColumn } from '../table';
+
+const AGGREGATE_NAMES: AggregateName[] = ['sum', 'avg'];
+/** Below this fraction of the mean magnitude the scale is linear, so that it takes zero and negative values. */
+const LINEAR_SHARE = 0.2;
+const DECIMAL_PLACES = 4;
+
+const compressValues = memoizeByColumn(({ values }: NumberColumn): NumberColumn => {
+  const unit = LINEAR_SHARE * (mean(values, Math.abs) || 1);
+  const precision = 10 ** DECIMAL_PLACES;
+  return {
+    type: 'number',
+    values: values.map((value) => Math.round(precision * Math.asinh(value / unit)) / precision),
+    decimalPlaces: DECIMAL_PLACES,
+  };
+});
+
+/** The measure of a metric that is one plain sum or average. */
+export function findPlainMeasure({ expression }: Metric): Formula | undefined {
+  const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
+  return term && AGGREGATE_NAMES.includes(term.name) && term.restrictions.length === 0 ? term.operands[0] : undefined;
+}
+
+/** By group: the mean of `measure` on a logarithmic scale. NaN where a group has no value. */
+export function computeTypicalRows({ table, selection, grouping }: GroupedRows, measure: Formula): Float64Array {
+  const column = compressValues(getNumberColumn(table, measure));
+  const valueCounts = countValues(selection, grouping, column);
+  return decodeFixedPoint(scanSums(selection, grouping, column)).map((total, group) => total / valueCounts[group]!);
+}

@@ -1,0 +1,42 @@
+import type { ForecastRefusal } from '@core/forecast/forecast';
+import { type EpochDay, type Grain, LAST_DAY } from '@core/time/calendar';
+
+import type { PeriodHistory } from '../charts/period-history';
+import type { Range } from '../ranges';
+import type { Steps } from '../steps';
+import type { DateContext } from '../time/align-ranges';
+import { countExpectedDays } from '../time/expected-days';
+import { getWholePeriod } from '../time/periods';
+import { forecastSeries, type SeriesForecast } from './forecast-series';
+
+/** A back-test that is further off, as a fraction of the actual values, is little better than predicting zero. */
+const MAX_PAST_ERROR = 0.75;
+
+/** The periods with an expected day that follow `history`: `maxCount` of them, or those that begin by `lastDay`. */
+export function listFuturePeriods(
+  { profile: { cadence }, calendar }: DateContext,
+  history: PeriodHistory,
+  { grain, maxCount = Infinity, lastDay = LAST_DAY }: { grain: Grain; maxCount?: number; lastDay?: EpochDay },
+): Range[] {
+  const periods: Range[] = [];
+  while (periods.length < maxCount) {
+    const previous = periods.at(-1) ?? history.periods.at(-1)!;
+    const expectedDay = cadence.getDay(cadence.getIndex(previous.to + 1));
+    if (expectedDay > lastDay) break;
+    periods.push(getWholePeriod(expectedDay, grain, calendar));
+  }
+  return periods;
+}
+
+/** `subject` says which of the back-test's errors decides whether the forecast is good enough to give. */
+export function* forecastHistory(
+  { profile }: DateContext,
+  history: PeriodHistory,
+  { periods, subject }: { periods: readonly Range[]; subject: keyof SeriesForecast['pastErrors'] },
+): Steps<SeriesForecast | { refusal: ForecastRefusal }> {
+  if (history.hasStopped) return { refusal: 'stopped' };
+  const dayCounts = periods.map((period) => countExpectedDays(profile.cadence, period));
+  const forecast = yield* forecastSeries(history.series, dayCounts);
+  if (!forecast) return { refusal: 'short' };
+  return forecast.pastErrors[subject] > MAX_PAST_ERROR ? { refusal: 'erratic' } : forecast;
+}
