@@ -28,6 +28,8 @@ interface TrendWording {
   formatValue: (value: number | null) => string;
   /** An estimate, to few digits. */
   formatLevel: (value: number) => string;
+  /** Two estimates, to as many digits as show their difference. */
+  formatLevelPair: (before: number, after: number) => [string, string];
   /** The size of an estimated change. */
   formatSlope: (magnitude: number) => string;
   formatShare: (fraction: number) => string;
@@ -47,13 +49,9 @@ function formatWhen({ t, grain, formatPeriod }: Context, label: IsoDate): string
   return t(`when.${grain}`, { period: formatPeriod(label) });
 }
 
-function formatLevels(
-  { t, formatLevel }: Context,
-  before: number,
-  after: number,
-  format = formatLevel,
-): string {
-  return t('levels', { before: format(before), after: format(after) });
+function formatLevels({ t, isMix, formatShare, formatLevelPair }: Context, ...levels: [number, number]): string {
+  const [before, after] = isMix ? levels.map(formatShare) : formatLevelPair(...levels);
+  return t('levels', { before, after });
 }
 
 /** The clause that says what came before the stretch, unless that goes without saying. */
@@ -69,7 +67,7 @@ function describeOnset(context: Context, { onset, slope }: Stretch): string | nu
 }
 
 /** Without a full stop. */
-function describeMovement(context: Context, { from, slope, onset }: Stretch): Sentence {
+function describeMovement(context: Context, { from, slope, onset, isSeasonAdjusted }: Stretch): Sentence {
   const { t, trend, grain, periods } = context;
   const since = formatSince(context, from);
   if (slope !== 0) {
@@ -86,6 +84,8 @@ function describeMovement(context: Context, { from, slope, onset }: Stretch): Se
     const key = onset.levelAfter > onset.levelBefore ? 'steppedUp' : 'steppedDown';
     return { text: t(key, { levels, when: formatWhen(context, from) }), emphasis: levels };
   }
+  // The chart swings with the season, and may be nowhere near the level without it.
+  if (isSeasonAdjusted) return { text: t('unclearSince', { since }) };
   const value = context.formatLevel(trend.fitted.filter((fitted) => fitted !== null).at(-1) ?? 0);
   return { text: t('level', { value, since }), emphasis: value };
 }
@@ -116,11 +116,15 @@ export function getShownStretch({ trend: { stretch }, periods }: Pick<TrendSubje
 /** Null unless the last complete period is unusual. */
 function describeLatestPeriod(context: Context): Sentence | null {
   const { t, trend, periods } = context;
-  const { label = null, value = null } = periods.filter(({ partial }) => !partial).at(-1) ?? {};
+  const latestFirst = periods.filter(({ partial }) => !partial).reverse();
+  const { label = null, value = null } = latestFirst[0] ?? {};
   const usualValue = label === null ? undefined : trend.usualValues[trend.unusual.indexOf(label)];
   if (label === null || value === null || usualValue === undefined) return null;
   const emphasis = context.formatValue(value);
-  const parts = { when: formatWhen(context, label), value: emphasis, usual: context.formatLevel(usualValue) };
+  const runLength = latestFirst.findIndex((period) => !trend.unusual.includes(period.label ?? ''));
+  const firstLabel = latestFirst[runLength - 1]?.label ?? label;
+  const when = firstLabel === label ? formatWhen(context, label) : formatSince(context, firstLabel);
+  const parts = { when, value: emphasis, usual: context.formatLevel(usualValue) };
   return { text: t(value > usualValue ? 'latestHigh' : 'latestLow', parts), emphasis };
 }
 
@@ -129,11 +133,15 @@ function describeGaps({ t, trend: { gaps }, formatRange }: Context): string | nu
   return gap ? t(gaps.length > 1 ? 'gaps' : 'gap', { range: formatRange(gap), gapCount: gaps.length }) : null;
 }
 
+function describeDataEnd({ t, trend: { dataEnd }, formatRange }: Context): string | null {
+  return dataEnd ? t('dataEnd', { date: formatRange({ from: dataEnd, to: dataEnd }) }) : null;
+}
+
 function describeMover(context: Context): Sentence | null {
   const { t, trend, seriesNames, isMix } = context;
   if (!trend.mover) return null;
   const { seriesIndex, from, valueBefore, valueAfter } = trend.mover;
-  const levels = formatLevels(context, valueBefore, valueAfter, isMix ? context.formatShare : undefined);
+  const levels = formatLevels(context, valueBefore, valueAfter);
   const shareKey = valueAfter > valueBefore ? 'shareRose' : 'shareFell';
   const parts = { series: seriesNames?.[seriesIndex] ?? '', levels, since: formatSince(context, from) };
   return { text: t(isMix ? shareKey : 'mover', parts), emphasis: levels };
@@ -162,6 +170,6 @@ export function describeTrend(subject: TrendSubject, wording: TrendWording): Sen
   const gapText = describeGaps(context);
   if (gapText && !subject.trend.stretch) return { text: gapText };
   const sentences = listSentences(context);
-  const texts = [...sentences.map((sentence) => sentence?.text), gapText];
+  const texts = [...sentences.map((sentence) => sentence?.text), gapText, describeDataEnd(context)];
   return { text: texts.filter(Boolean).join(' '), emphasis: sentences[0]?.emphasis };
 }

@@ -37,4 +37,6 @@ export interface Trend {
   /** Runs of expected days without rows, in date order. */
   gaps: DateRange[];
   mover?: Mover;
+  /** The last date of data that ended long before today, and so says nothing of the present. */
+  dataEnd?: IsoDate;
 }

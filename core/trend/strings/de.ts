@@ -1,6 +1,7 @@
 export const trends = {
   tooShort: 'Zu wenige vollständige Zeiträume für einen Trend.',
   unclear: 'Kein klarer Trend.',
+  unclearSince: 'Zeigt {{since}} keinen klaren Trend',
   seasonal: 'Kein klarer Trend neben dem üblichen Jahresverlauf.',
   constant: 'Bleibt bei {{value}} konstant.',
   runningTotal: 'Die laufende Summe hat {{value}} erreicht.',
@@ -27,6 +28,7 @@ export const trends = {
   overall: 'Insgesamt: {{sentence}}',
   gap: 'Für {{range}} gibt es keine Daten.',
   gaps: 'Für {{range}} gibt es keine Daten, die letzte von {{gapCount}} Lücken.',
+  dataEnd: 'Seit dem {{date}} gibt es keine Daten mehr.',
   mover: '{{series}} hat sich {{since}} am stärksten verändert (von etwa {{levels}}).',
   shareRose: 'Der Anteil von {{series}} ist {{since}} von etwa {{levels}} gestiegen.',
   shareFell: 'Der Anteil von {{series}} ist {{since}} von etwa {{levels}} gesunken.',

@@ -1,6 +1,7 @@
 export const trends = {
   tooShort: 'Too few complete periods to show a trend.',
   unclear: 'No clear trend.',
+  unclearSince: 'No clear trend {{since}}',
   seasonal: 'No clear trend beyond the yearly pattern.',
   constant: 'Steady at {{value}}.',
   runningTotal: 'The running total reaches {{value}}.',
@@ -27,6 +28,7 @@ export const trends = {
   overall: 'Overall: {{sentence}}',
   gap: 'No data for {{range}}.',
   gaps: 'No data for {{range}}, the latest of {{gapCount}} gaps.',
+  dataEnd: 'There has been no data since {{date}}.',
   mover: '{{series}} moved most, from about {{levels}} {{since}}.',
   shareRose: 'The share of {{series}} rose from about {{levels}} {{since}}.',
   shareFell: 'The share of {{series}} fell from about {{levels}} {{since}}.',

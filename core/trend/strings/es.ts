@@ -1,6 +1,7 @@
 export const trends = {
   tooShort: 'Hay pocos periodos completos para ver una tendencia.',
   unclear: 'Sin tendencia clara.',
+  unclearSince: 'Sin tendencia clara {{since}}',
   seasonal: 'Sin tendencia clara más allá del patrón anual.',
   constant: 'Estable en {{value}}.',
   runningTotal: 'El acumulado llega a {{value}}.',
@@ -27,6 +28,7 @@ export const trends = {
   overall: 'En conjunto: {{sentence}}',
   gap: 'Sin datos para {{range}}.',
   gaps: 'Sin datos para {{range}}, el último de {{gapCount}} huecos.',
+  dataEnd: 'No hay datos desde el {{date}}.',
   mover: '{{series}} es lo que más varió, de cerca de {{levels}} {{since}}.',
   shareRose: 'La cuota de {{series}} subió de cerca de {{levels}} {{since}}.',
   shareFell: 'La cuota de {{series}} bajó de cerca de {{levels}} {{since}}.',

@@ -13,6 +13,8 @@ import { getSeriesLayout } from './chart-series';
 /** An older day or week could be mistaken for this year's. */
 const MAX_YEARLESS_AGE_DAYS = 330;
 
+const LEVEL_DIGIT_COUNT = 3;
+
 /** Whether the period has no rows and starts within a gap. */
 export function isInGap({ label, rowCount }: Group, trend: Trend | undefined): boolean {
   return (
@@ -47,6 +49,13 @@ export function summarizeTrend(presenter: WidgetPresenter, t: TFunction<'trends'
       : formatters.formatCompact(roughSlope, { ...format, decimals: undefined });
   }
 
+  function formatLevelPair(before: number, after: number): [string, string] {
+    const relativeChange = Math.abs(after - before) / Math.max(Math.abs(before), Math.abs(after));
+    // Rounding to these digits moves the difference by less than a third.
+    const digitCount = Math.max(LEVEL_DIGIT_COUNT, Math.ceil(1.5 - Math.log10(relativeChange || 1)));
+    return presenter.formatApart(Number(before.toPrecision(digitCount)), Number(after.toPrecision(digitCount)));
+  }
+
   function formatPeriod(label: IsoDate): string {
     const isOld = parseIsoDate(today) - parseIsoDate(label) > MAX_YEARLESS_AGE_DAYS;
     const lacksYear = grain === 'day' || grain === 'week';
@@ -59,7 +68,8 @@ export function summarizeTrend(presenter: WidgetPresenter, t: TFunction<'trends'
     {
       t,
       formatValue: (value) => presenter.formatShort(value),
-      formatLevel: (value) => presenter.formatShort(Number(value.toPrecision(3))),
+      formatLevel: (value) => presenter.formatShort(Number(value.toPrecision(LEVEL_DIGIT_COUNT))),
+      formatLevelPair,
       formatSlope,
       formatShare: (fraction) => formatters.formatPercent(fraction),
       formatPeriod,

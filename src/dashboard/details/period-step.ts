@@ -1,6 +1,8 @@
 import type { ChartResult, Group } from '@core/queries/results';
 import { addPeriods, type DateRange, formatIsoDate, parseIsoDate } from '@core/time/calendar';
 
+import { isInGap } from '../charts/trend-summary';
+
 interface PeriodStep {
   current: DateRange;
   previous: DateRange;
@@ -16,7 +18,7 @@ const DAYS_PER_WEEK = 7;
  * What a period's change is measured against: the charted period before it, or for a day the same weekday if
  * that is charted. Null for an hour, and for a period that starts today or later.
  */
-export function getPeriodStep({ timeline, groups, today }: ChartResult, group: Group): PeriodStep | null {
+export function getPeriodStep({ timeline, groups, today, trend }: ChartResult, group: Group): PeriodStep | null {
   if (!timeline || group.other || group.label === null || group.label >= today) return null;
   const { grain, range } = timeline;
   if (grain === 'hour') return null;
@@ -33,6 +35,7 @@ export function getPeriodStep({ timeline, groups, today }: ChartResult, group: G
   // A period beyond the data is charted only for its target.
   if (from > to) return null;
   const previousEnd = addPeriods(previousStart, grain, 1) - 1;
+  const isWhole = (period: Group) => !period.partial && !isInGap(period, trend);
   return {
     current: { from: formatIsoDate(from), to: formatIsoDate(to) },
     previous: {
@@ -40,6 +43,6 @@ export function getPeriodStep({ timeline, groups, today }: ChartResult, group: G
       to: formatIsoDate(previousEnd),
     },
     cutsAlike: group.partial === true,
-    previousGroup: group.partial || previousGroup?.partial ? undefined : previousGroup,
+    previousGroup: previousGroup && isWhole(group) && isWhole(previousGroup) ? previousGroup : undefined,
   };
 }

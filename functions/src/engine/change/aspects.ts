@@ -11,6 +11,7 @@ import {
   type Periods,
   weighOwnChanges,
 } from './contributions';
+import { findPlainMeasure } from './typical-rows';
 
 /** A quantity in which a group can stand out. */
 export interface Aspect {
@@ -53,6 +54,7 @@ const EXTREME: Aspect = { ...OWN_VALUE, getRowEffect: () => 1 };
 const VALUE_PER_ROW = createIntensiveAspect(({ values, rowCounts }) =>
   values.map((value, group) => value / rowCounts[group]!),
 );
+const TYPICAL_ROW: Aspect = { ...createIntensiveAspect(({ typicalRows }) => typicalRows!), getRowEffect: () => 0 };
 const MIX_AND_RATE: Aspect = { ...OWN_VALUE, computeContributions: computeQuotientContributions };
 
 /**
@@ -60,8 +62,9 @@ const MIX_AND_RATE: Aspect = { ...OWN_VALUE, computeContributions: computeQuotie
  * so they reveal a lost customer or a price cut that the sum's noise hides.
  */
 export function listAspects(metric: Metric): [Aspect, ...Aspect[]] {
-  if (metric.isAdditive) return [TOTAL, ROW_COUNT, VALUE_PER_ROW];
-  if (getQuotientParts(metric)) return [MIX_AND_RATE, OWN_VALUE];
+  const isPlain = findPlainMeasure(metric) !== undefined;
+  if (metric.isAdditive) return [TOTAL, ROW_COUNT, isPlain ? TYPICAL_ROW : VALUE_PER_ROW];
+  if (getQuotientParts(metric)) return [MIX_AND_RATE, isPlain ? TYPICAL_ROW : OWN_VALUE];
   const name = metric.expression.kind === 'input' ? metric.expression.input.name : null;
   if (name === 'distinct') return [DISTINCT_COUNT];
   if (name === 'min' || name === 'max') return [EXTREME];

@@ -4,6 +4,7 @@ import { type Aggregate, aggregateRows } from '../aggregate';
 import { getQuotientParts, type Metric } from '../metrics/metric';
 import type { Selection } from '../selection';
 import type { Grouping, Table } from '../table';
+import { computeTypicalRows, findPlainMeasure } from './typical-rows';
 
 export interface Periods<Value> {
   previous: Value;
@@ -30,6 +31,8 @@ export interface GroupTotals {
   values: Float64Array;
   /** Present if the metric is a quotient of sums. */
   quotient?: { numerators: Float64Array; denominators: Float64Array };
+  /** Present if the metric is a plain sum or average. */
+  typicalRows?: Float64Array;
 }
 
 /** By group. */
@@ -58,11 +61,13 @@ export function computeGroupTotals(
   const [numerators, denominators] = (getQuotientParts(metric) ?? []).map((part) =>
     fillBlanks(aggregateRows(table, selection, grouping, part).computeValues()),
   );
+  const measure = findPlainMeasure(metric);
   return {
     aggregate,
     rowCounts: new Float64Array(aggregate.rowCounts),
     values: aggregate.computeValues(),
     quotient: numerators && denominators && { numerators, denominators },
+    typicalRows: measure && computeTypicalRows({ table, selection, grouping }, measure),
   };
 }
 

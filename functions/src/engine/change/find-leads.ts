@@ -13,6 +13,7 @@ import { getColumn, type Grouping } from '../table';
 import { listAspects } from './aspects';
 import { type ChangeQuery, computeGroupTotals, computeRowShares, mapPeriods } from './contributions';
 import { createScorer, type FieldEvidence, type GroupScore } from './score-groups';
+import { findPlainMeasure } from './typical-rows';
 import { type FieldHistory, measureMovement, type Movement, poolEstimates } from './usual-movement';
 
 /** The group of one field that explains the change best. */
@@ -28,11 +29,13 @@ export interface Lead extends Pick<FieldHistory, 'totals'> {
 }
 
 /** Split among the fields, and within a field among its groups. */
-const SIGNIFICANCE_LEVEL = 0.02;
+const SIGNIFICANCE_LEVEL = 0.008;
 /** A median, an extreme or a distinct count is far from normal, and needs a higher score unless the whole moved. */
 const NON_NORMAL_SCORE_FACTOR = 1.5;
 /** A cause that stands out in another way must still have moved the metric between the periods by this score. */
 const MIN_METRIC_SCORE = 1;
+/** A sum or average of skewed rows has heavier tails than its row count and its typical row, which are tested too. */
+const SKEWED_SCORE_FACTOR = 1.2;
 const MIN_EXPLAINED_FRACTION = 0.2;
 const MIN_UNUSUAL_CHANGE_SCORE = 2.5;
 
@@ -124,6 +127,7 @@ export function findLeads(
   const isChangeUnusual = changeScore === null ? null : Math.abs(changeScore) > MIN_UNUSUAL_CHANGE_SCORE;
   const isNearNormal = query.metric.isAdditive || getQuotientParts(query.metric) !== null;
   const scoreFactor = isNearNormal || isChangeUnusual ? 1 : NON_NORMAL_SCORE_FACTOR;
+  const skewFactor = findPlainMeasure(query.metric) ? SKEWED_SCORE_FACTOR : 1;
 
   const leads = candidates.map(({ field, groups, totals }, order) => {
     const testCount = searchCount * candidates.length * groups.length;
@@ -143,7 +147,7 @@ export function findLeads(
       const isCause =
         isRelevant &&
         scores[0]!.difference > MIN_METRIC_SCORE &&
-        scores.some((score) => isSignificant(score, criticalScore));
+        scores.some((score, aspectIndex) => isSignificant(score, criticalScore * (aspectIndex === 0 ? skewFactor : 1)));
       const evidence = isCause
         ? statistic ** 2 * (isChangeUnusual ? weight : 1)
         : (own ** 2 + metricScore ** 2) / 2;

@@ -1,4 +1,4 @@
-import type { Grain } from '@core/time/calendar';
+import type { EpochDay, Grain } from '@core/time/calendar';
 import { sum } from 'd3-array';
 
 import { groupCodesByRange } from '../dictionary';
@@ -25,6 +25,16 @@ export interface PeriodHistory {
   /** Parallel to `periods`. */
   series: PeriodSeries;
   gaps: Range[];
+  /** The last period lies in a gap, and no row follows it. */
+  hasStopped: boolean;
+}
+
+interface HistoryBounds {
+  grain: Grain;
+  /** A day of the last period. */
+  lastCompleteDay: EpochDay;
+  /** Gaps are looked for up to this day. */
+  lastShownDay: EpochDay;
 }
 
 /** Enough for a yearly season to show at least three times. */
@@ -46,27 +56,25 @@ function getCycleLengths({ interval, weekdayCount }: Cadence, grain: Grain) {
     : { weekLength: 1, yearLength: Number(yearLength.toFixed(4)) };
 }
 
-/** Null if no period of `axis` is complete. */
+/** Null if the data does not cover the period of `lastCompleteDay`. */
 export function computePeriodHistory(
   query: ChartQuery,
   scope: DateScope,
-  axis: TimeAxis,
+  { grain, lastCompleteDay, lastShownDay }: HistoryBounds,
 ): PeriodHistory | null {
-  const lastComplete = axis.periods.findLast(({ isComplete }) => isComplete);
-  if (!lastComplete || !axis.timeline) return null;
-  const { grain } = axis.timeline;
   const { column, profile, calendar } = scope;
   const { cadence } = profile;
-  const periods = listCoveredPeriods(scope, lastComplete.to, { grain, maxCount: MAX_PERIOD_COUNTS[grain] });
+  const periods = listCoveredPeriods(scope, lastCompleteDay, { grain, maxCount: MAX_PERIOD_COUNTS[grain] });
   if (periods.length === 0) return null;
 
-  const span = { from: periods[0]!.from, to: Math.max(periods.at(-1)!.to, axis.periods.at(-1)!.to) };
+  const span = { from: periods[0]!.from, to: Math.max(periods.at(-1)!.to, lastShownDay) };
   const byDay = aggregateDays(query, scope, span);
   const reachedSpan = {
     from: Math.max(span.from, profile.extent.from),
     to: Math.min(span.to, profile.lastDay, profile.coverage.to),
   };
-  const gaps = findGaps(cadence, listDatedDays(column, byDay.rowCounts), reachedSpan, calendar);
+  const datedDays = listDatedDays(column, byDay.rowCounts);
+  const gaps = findGaps(cadence, datedDays, reachedSpan, calendar);
   const gapDayCounts = periods.map((period) =>
     sum(intersectRanges(gaps, [period]), (part) => countExpectedDays(cadence, part)),
   );
@@ -83,5 +91,13 @@ export function computePeriodHistory(
       : (periodValues[index] ?? NaN);
   });
   const sampleSizes = query.metric.isAdditive ? undefined : byPeriod.rowCounts;
-  return { periods, gaps, series: { values, dayCounts, sampleSizes, ...getCycleLengths(cadence, grain) } };
+  const hasStopped = dayCounts.at(-1) === 0 && !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);
+  return { periods, gaps, hasStopped, series: { values, dayCounts, sampleSizes, ...getCycleLengths(cadence, grain) } };
+}
+
+/** Null if no period of `axis` is complete. */
+export function computeChartHistory(query: ChartQuery, scope: DateScope, { periods, timeline }: TimeAxis): PeriodHistory | null {
+  const lastComplete = periods.findLast(({ isComplete }) => isComplete);
+  if (!lastComplete || !timeline) return null;
+  return computePeriodHistory(query, scope, { grain: timeline.grain, lastCompleteDay: lastComplete.to, lastShownDay: periods.at(-1)!.to });
 }

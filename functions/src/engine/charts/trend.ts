@@ -10,7 +10,7 @@ import { analyzeSeries, type SeriesAnalysis } from '../trend/analyze-series';
 import { getLineValue } from '../trend/line-fit';
 import type { ChartQuery } from './chart-query';
 import type { DateScope } from './date-scope';
-import { computePeriodHistory, MAX_GAP_SHARE, type PeriodHistory } from './period-history';
+import { computeChartHistory, MAX_GAP_SHARE, type PeriodHistory } from './period-history';
 import type { TimeAxis } from './time-axis';
 
 interface ChartValues {
@@ -21,6 +21,9 @@ interface ChartValues {
 }
 
 const NO_TREND: Trend = { direction: null, unusual: [], usualValues: [], fitted: [], gaps: [] };
+
+/** Until then, the next load may only be late. */
+const MIN_DATA_AGE = { dayCount: 45, missedDateCount: 3 };
 
 function getDirection(slope: number): TrendDirection {
   if (slope === 0) return 'flat';
@@ -96,16 +99,25 @@ function findMover(query: ChartQuery, history: PeriodHistory, { axis, seriesList
   return greatest(movers, ({ valueBefore, valueAfter }) => Math.abs(valueAfter - valueBefore));
 }
 
+/** The day on which the data ended, if the chart reaches it and it lies well before today. */
+function findDataEnd({ profile, calendar }: DateScope, { periods }: TimeAxis): IsoDate | undefined {
+  const { cadence, coverage, lastDay } = profile;
+  const missedDays = { from: coverage.to + 1, to: calendar.today - 1 };
+  const hasEnded =
+    calendar.today - lastDay > MIN_DATA_AGE.dayCount && countExpectedDays(cadence, missedDays) >= MIN_DATA_AGE.missedDateCount;
+  return hasEnded && periods.at(-1)!.to >= lastDay ? formatIsoDate(lastDay) : undefined;
+}
+
 /** What can be claimed of a chart of periods, judged by the whole history up to its last complete period. */
 export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): Trend {
   const { axis, total } = chart;
   const { transform } = query.options;
   // A running total nearly always rises, and shares of a zero total do not exist.
   if (transform === 'running-total' || (transform && !total)) return NO_TREND;
-  const history = computePeriodHistory(query, scope, axis);
+  const history = computeChartHistory(query, scope, axis);
   if (!history) return NO_TREND;
 
-  const { periods, series } = history;
+  const { periods, series, hasStopped } = history;
   const minGapDayCount = MAX_GAP_SHARE * mean(series.dayCounts)!;
   const gaps = intersectRanges(history.gaps, [getEnclosingRange(axis.periods)])
     .filter((gap) => countExpectedDays(scope.profile.cadence, gap) > minGapDayCount)
@@ -118,7 +130,6 @@ export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartVa
     periods.findIndex(({ from }) => from >= axis.periods[0]!.start),
   );
   // Rows that have stopped leave no latest stretch to speak of.
-  const hasStopped = series.dayCounts.at(-1) === 0;
   const analysis =
     firstFilteredIndex >= 0 && !hasStopped && analyzeSeries(series, { firstFilteredIndex, firstShownIndex });
   if (!analysis) return { ...NO_TREND, gaps };
@@ -133,6 +144,7 @@ export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartVa
     return segment ? scale * getLineValue(segment, index) : null;
   });
   const mover = findMover(query, history, chart);
+  const dataEnd = findDataEnd(scope, axis);
   return {
     direction: getDirection(stretch.slope),
     unusual: analysis.unusualPoints.map(({ index }) => getLabel(history, index)),
@@ -141,5 +153,6 @@ export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartVa
     fitted,
     gaps,
     ...(mover && { mover }),
+    ...(dataEnd && { dataEnd }),
   };
 }

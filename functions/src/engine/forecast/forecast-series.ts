@@ -2,6 +2,7 @@
 import type { Estimate } from '@core/forecast/forecast';
 import { count, max, mean, range, sum } from 'd3-array';
 
+import type { Steps } from '../steps';
 import type { PeriodSeries } from '../trend/adjust-series';
 import { hasSafeMagnitude } from '../trend/line-fit';
 import { MIN_CYCLE_COUNT } from '../trend/seasons';
@@ -32,7 +33,7 @@ const MIN_TESTED_LENGTH = 12;
 /** Both normal and Laplace errors stay within 1.6 mean absolute errors in 80% of cases. */
 const BAND_WIDTH = 1.6;
 /** Widens the band, since a few overlapping predictions estimate the mean error poorly. */
-const SAMPLING_ALLOWANCE = 1.15;
+const SAMPLING_ALLOWANCE = 1.03;
 
 /** The standard deviation of the sum of the periods at `steps`, in the unit of `noiseScales`. */
 function getSpread({ noiseScales, persistence }: Prediction, steps: readonly number[]): number {
@@ -86,12 +87,16 @@ function summarizeOutcomes(outcomes: readonly Outcome[]): { relativeError: numbe
 }
 
 /** Forecasts one period for each of `futureDayCounts`. Null if the series is too short to test that. */
-export function forecastSeries(series: PeriodSeries, futureDayCounts: readonly number[]): SeriesForecast | null {
+export function* forecastSeries(series: PeriodSeries, futureDayCounts: readonly number[]): Steps<SeriesForecast | null> {
   const { values, dayCounts, weekLength } = series;
   const periodCount = futureDayCounts.length;
   const minValueCount = Math.max(MIN_VALUE_COUNT, MIN_WEEK_COUNT * weekLength, periodCount);
   if (count(values) < minValueCount || !hasSafeMagnitude(values)) return null;
-  const tests = listOrigins(series, periodCount).flatMap((origin) => testOrigin(series, origin, periodCount));
+  const tests: ReturnType<typeof testOrigin> = [];
+  for (const origin of listOrigins(series, periodCount)) {
+    tests.push(...testOrigin(series, origin, periodCount));
+    yield;
+  }
   if (tests.length < ORIGIN_COUNTS.min) return null;
 
   const periodErrors = summarizeOutcomes(tests.flatMap(({ periods }) => periods));

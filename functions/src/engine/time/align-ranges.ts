@@ -1,9 +1,11 @@
 // Which days stand against which. Complete months compare whole; all else compares equal numbers of expected days.
 import { type EpochDay, type Interval, isMonthStart } from '@core/time/calendar';
+import { bisectLeft } from 'd3-array';
 
-import type { Range } from '../ranges';
+import { containsRange, type Range } from '../ranges';
 import { isCovered } from './date-profile';
-import { countExpectedDays } from './expected-days';
+import { countExpectedDays, getLatestExpectedDay } from './expected-days';
+import { findGaps } from './gaps';
 import { isInMonths, shiftDay } from './period-shift';
 import { type DayScope, getWholePeriod } from './periods';
 
@@ -17,6 +19,16 @@ export interface AlignedRanges {
 /** The last day that the rows dated `day` stand for: monthly rows stand for their whole month. */
 function getRepresentedEnd({ profile: { cadence }, calendar }: DateContext, day: EpochDay): EpochDay {
   return isInMonths(cadence.interval) ? getWholePeriod(day, cadence.interval.unit, calendar).to : day;
+}
+
+/** Whether all rows of `range` have arrived. Within a gap of the whole dataset they have not, and its sum is no 0. */
+export function isComparable({ profile, calendar }: DateContext, range: Range): boolean {
+  const { days, cadence, extent, lastDay } = profile;
+  if (!isCovered(profile, range)) return false;
+  if (days[bisectLeft(days, range.from)]! <= range.to) return true;
+  const gaps = findGaps(cadence, days, { from: extent.from, to: lastDay }, calendar);
+  const expected = { from: cadence.getDay(cadence.getIndex(range.from)), to: getLatestExpectedDay(cadence, range.to) };
+  return !containsRange(gaps, expected);
 }
 
 /** Ends an unfinished `range` with the data, and before today. The result is empty if the data does not reach it. */
@@ -85,7 +97,7 @@ export function alignGivenRanges(
   mustCut = false,
 ): AlignedRanges | null {
   const areCovered = ({ current, previous }: AlignedRanges) =>
-    isCovered(context.profile, current) && isCovered(context.profile, previous);
+    isComparable(context, current) && isComparable(context, previous);
   if (areCovered(ranges) && !mustCut) return ranges;
   const cutRanges = equalizeRanges(context, {
     current: cutToData(context, ranges.current),

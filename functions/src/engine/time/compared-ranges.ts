@@ -8,6 +8,7 @@ import {
   alignWithEarlier,
   cutToData,
   type DateContext,
+  isComparable,
   isWholeMonths,
 } from './align-ranges';
 import { isCovered } from './date-profile';
@@ -32,6 +33,8 @@ export interface ComparedRanges extends AlignedRanges {
 }
 
 const MONTH_SHIFT: Interval = { unit: 'month', count: 1 };
+/** A period without data spoils two comparisons, so the latest one that is left may lie this far back. */
+const MAX_SKIPPED_PERIOD_COUNT = 3;
 const WEEKDAY_YEAR_SHIFT: Interval = { unit: 'week', count: 52 };
 
 /** Rows that stand for a whole month have no weekday to match. */
@@ -67,7 +70,7 @@ function alignFilteredRange(scope: ComparisonScope): ComparedRanges | null {
   return alignPeriod(scope, period, step ?? inferShift(period, calendar));
 }
 
-/** The latest complete month or unit of the cadence, then the unfinished one for data that is too young. */
+/** The latest complete months or units of the cadence, then the unfinished one for data that is too young. */
 function listLatestRanges(scope: ComparisonScope): (ComparedRanges | null)[] {
   const { profile, calendar, filtered } = scope;
   const { cadence } = profile;
@@ -75,10 +78,15 @@ function listLatestRanges(scope: ComparisonScope): (ComparedRanges | null)[] {
   const getPeriodUntil = (day: number) =>
     getWholePeriod(getLatestExpectedDay(cadence, day), shift.unit, calendar);
   const latest = getPeriodUntil(Math.min(profile.lastDay, filtered.to));
-  if (isCovered(profile, latest) && latest.to <= filtered.to) return [alignPeriod(scope, latest, shift)];
+  const listCompleteRanges = (lastDay: number) => {
+    const periods = [getPeriodUntil(lastDay)];
+    while (periods.length <= MAX_SKIPPED_PERIOD_COUNT) periods.push(getPeriodUntil(periods.at(-1)!.from - 1));
+    return periods.map((period) => alignPeriod(scope, period, shift));
+  };
+  if (isCovered(profile, latest) && latest.to <= filtered.to) return listCompleteRanges(latest.to);
   const unfinished = alignPeriod(scope, { ...latest, to: Math.min(latest.to, filtered.to) }, shift);
   return [
-    alignPeriod(scope, getPeriodUntil(latest.from - 1), shift),
+    ...listCompleteRanges(latest.from - 1),
     unfinished && { ...unfinished, isPartial: true },
   ];
 }
@@ -87,9 +95,9 @@ function listLatestRanges(scope: ComparisonScope): (ComparedRanges | null)[] {
 export function findComparedRanges(scope: ComparisonScope): ComparedRanges | null {
   const candidates =
     scope.filtered.from === -Infinity ? listLatestRanges(scope) : [alignFilteredRange(scope)];
-  const isComparable = (ranges: ComparedRanges | null) =>
-    ranges !== null && isCovered(scope.profile, ranges.current) && isCovered(scope.profile, ranges.previous);
-  return candidates.find(isComparable) ?? null;
+  const hasData = (ranges: ComparedRanges | null) =>
+    ranges !== null && isComparable(scope, ranges.current) && isComparable(scope, ranges.previous);
+  return candidates.find(hasData) ?? null;
 }
 
 /** Up to `maxCount` ranges like `current`, one per period and in date order, of which it is the last. */
@@ -104,7 +112,7 @@ export function listTrailingRanges(
     const aligned = alignWithEarlier(context, current, shift, ranges[0]!.from);
     if (!aligned || !isCovered(context.profile, aligned.previous)) break;
     // February has no first 30 days.
-    if (aligned.current.to === current.to) ranges.unshift(aligned.previous);
+    if (aligned.current.to === current.to && isComparable(context, aligned.previous)) ranges.unshift(aligned.previous);
   }
   return ranges;
 }

@@ -16,6 +16,8 @@ import { countExpectedDays, isExpectedDay } from './expected-days';
 export interface DateProfile {
   /** The first and last date, without strays. */
   extent: Range;
+  /** The distinct dates within `extent`, ascending. */
+  days: Int32Array;
   cadence: Cadence;
   /** The last date up to today, or the day before `extent` if all dates are later. */
   lastDay: EpochDay;
@@ -63,13 +65,13 @@ function findFirstMissingDay(cadence: Cadence, days: readonly EpochDay[], direct
 function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile | null {
   const extent = findDateExtent(datedDays, today);
   if (!extent) return null;
-  const days = [...datedDays.subarray(bisectLeft(datedDays, extent.from), bisectRight(datedDays, extent.to))];
-  const pastDays = days.slice(0, bisectRight(days, today));
+  const days = datedDays.subarray(bisectLeft(datedDays, extent.from), bisectRight(datedDays, extent.to));
+  const pastDays = [...days.subarray(0, bisectRight(days, today))];
   // Plans and due dates may follow another rhythm than the rows so far.
-  const cadence = detectCadence(pastDays.length > 2 ? pastDays : days);
+  const cadence = detectCadence(pastDays.length > 2 ? pastDays : [...days]);
   const lastDay = pastDays.at(-1);
   if (lastDay === undefined) {
-    return { extent, cadence, lastDay: extent.from - 1, coverage: { from: today, to: today - 1 } };
+    return { extent, days, cadence, lastDay: extent.from - 1, coverage: { from: today, to: today - 1 } };
   }
 
   // A working week has ended by Saturday, whereas a month with one row on its 1st is still running.
@@ -79,7 +81,7 @@ function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile 
     from: findFirstMissingDay(cadence, pastDays, -1) + 1,
     to: Math.min(findFirstMissingDay(cadence, pastDays, 1), firstOpenDay) - 1,
   };
-  return { extent, cadence, lastDay, coverage };
+  return { extent, days, cadence, lastDay, coverage };
 }
 
 /** Reads only the rows of `column`, so a column that row rules have narrowed has the profile of those rows. */

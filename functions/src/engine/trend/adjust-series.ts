@@ -38,8 +38,15 @@ export const MIN_SEASON_FACTOR = 0.1;
 /** No year repeats the last exactly, so noise is taken as at least this fraction of the yearly swing. */
 const MIN_SEASON_ERROR = 0.07;
 const SEGMENT_PENALTY = 6;
-const SEASON_PENALTY = 8;
+const SEASON_PENALTY = 11;
+/** Cycles that predict each other this well are a season, even if segments could trace each of them. */
+const CERTAIN_SEASON = { cycleCount: 3, score: 5 };
 const BACKFIT_PASS_COUNT = 2;
+
+/** Whether every value lies from 0 to 1, as that of a share does. */
+export function isRateSeries({ values }: PeriodSeries): boolean {
+  return !values.some((value) => value < 0 || value > 1);
+}
 
 function getRoughness(values: Float64Array): number {
   const differences = pairs(values, (earlier, later) => later - earlier);
@@ -113,7 +120,9 @@ function backfitSeason(series: AdjustedSeries, cycleLength: number): Season | nu
     refineSeason(series, cycleLength, firstLevels),
   );
   const best = least(fits, ({ cost }) => cost);
-  return best && best.cost + SEASON_PENALTY < fitLevels(series).cost ? best.season : null;
+  if (!best) return null;
+  const isCertain = series.values.length >= CERTAIN_SEASON.cycleCount * cycleLength && best.season.score > CERTAIN_SEASON.score;
+  return isCertain || best.cost + SEASON_PENALTY < fitLevels(series).cost ? best.season : null;
 }
 
 /** The values keep the level of the periods from `firstShownIndex` on, so that they match the chart. */
@@ -122,13 +131,13 @@ export function adjustSeries(series: PeriodSeries, firstShownIndex: number): Adj
   const meanLevel = mean(series.values, Math.abs) || 1;
   const values = series.values.map((value, index) => value / factors[index]!);
   // From 99.98% to 99.92% is no trifle: the rest has quadrupled.
-  const isRate = !series.values.some((value) => value < 0 || value > 1);
+  const noiseBase = (isRateSeries(series) && Math.min(meanLevel, 1 - meanLevel)) || meanLevel;
   let adjusted: AdjustedSeries = {
     values,
     seasonalValues: values,
     factors,
     hasYearlySeason: false,
-    minNoise: MIN_RELATIVE_NOISE * ((isRate && Math.min(meanLevel, 1 - meanLevel)) || meanLevel),
+    minNoise: MIN_RELATIVE_NOISE * noiseBase,
     freeShare: 1,
   };
   const weekdays = estimateSeason(adjusted.values, series.weekLength);

@@ -1,0 +1,34 @@
+import type { Field } from '@core/datasets/fields';
+import type { Query } from '@core/queries/query';
+import type { ChartResult } from '@core/queries/results';
+
+import type { ChartData } from '../charts/chart';
+import type { ChartQuery } from '../charts/chart-query';
+import { type DateField, getDateScope } from '../charts/date-scope';
+import type { Steps } from '../steps';
+import { hasType } from '../table';
+import { forecastChart } from './forecast-chart';
+import { findRunningPeriod, forecastKpi } from './forecast-kpi';
+
+interface ForecastRequest extends Pick<Query<'chart'>, 'forecastPeriods' | 'includesForecast'> {
+  dimension: Field | null;
+  dateField: DateField | null;
+}
+
+/** The forecast of a line that has one, or of a KPI in an unfinished period. `data` is the rest of its result. */
+export function* computeForecast(
+  query: ChartQuery,
+  data: ChartData,
+  { dimension, dateField, forecastPeriods, includesForecast = forecastPeriods !== undefined }: ForecastRequest,
+): Steps<Pick<ChartResult, 'forecast' | 'forecastNotes' | 'omitsForecast'>> {
+  if (dimension) {
+    if (!forecastPeriods || !hasType(dimension, 'date')) return {};
+    if (!includesForecast) return { omitsForecast: true };
+    return yield* forecastChart(query, { field: dimension, chart: data, periodCount: forecastPeriods });
+  }
+  const scope = dateField && getDateScope(query, dateField);
+  const period = scope && findRunningPeriod(query, scope);
+  if (!period) return {};
+  if (!includesForecast) return { omitsForecast: true };
+  return { forecastNotes: yield* forecastKpi(query, scope, { period, total: data.total }) };
+}
