@@ -54,6 +54,8 @@ const widgetRequestSchema = widgetTargetSchema.extend({
   grain: timeGrainSchema.nullish(),
   /** In place of the comparison of a KPI, line or bar. */
   comparison: comparisonChoiceSchema.optional(),
+  /** Default: true for a line with `forecastPeriods`, and false for a KPI. */
+  includesForecast: z.boolean().optional(),
   /** Groups the widget's metric by this field instead, without split, transform or comparison. */
   breakdownBy: fieldNameSchema.optional(),
   /** The order of a summary table or pivot, in place of its own. */

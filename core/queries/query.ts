@@ -83,6 +83,10 @@ interface ChartQuery extends QueryBase {
   isMix?: boolean;
   /** Without dimensions: the axis on which the value is also given per period. */
   sparkline?: Partial<Dimension>;
+  /** For a date axis: the periods to forecast after the last complete one. */
+  forecastPeriods?: number;
+  /** Default: whether `forecastPeriods` is set. */
+  includesForecast?: boolean;
 }
 
 /** Single rows, in pages. */

@@ -1,3 +1,4 @@
+import type { Estimate, ForecastNotes, ForecastPoint } from '../forecast/forecast';
 import type { MetricDescription } from '../metrics/metrics';
 import type { ChartTarget, GroupTarget, TargetNotes } from '../metrics/targets';
 import type { DateRange, Grain, Interval, IsoDate } from '../time/calendar';
@@ -42,6 +43,8 @@ export interface Group {
   current?: number | null;
   /** Present if the metric has a target for this group. */
   target?: GroupTarget;
+  /** The period's entry of `ChartResult.forecast`. The app sets it for drawing. */
+  forecast?: Estimate;
   /** Parallel to `ChartResult.otherMetrics`. Absent in a period that is charted only for its target. */
   otherValues?: (number | null)[];
 }
@@ -183,6 +186,12 @@ export interface ChartResult extends FilteredResult {
   timeline?: Timeline;
   /** Present with `timeline`, except by hour. */
   trend?: Trend;
+  /** For `forecastPeriods`: the periods after the last complete one. Empty if `forecastNotes` has a refusal. */
+  forecast?: ForecastPoint[];
+  /** Present with `forecast`, and on request for a KPI that is a sum in an unfinished period. */
+  forecastNotes?: ForecastNotes;
+  /** The same request with `includesForecast` would add `forecastNotes`. */
+  omitsForecast?: true;
   /** Present when the widget compares and the dataset's dates reach back to the previous range. */
   comparison?: Comparison;
   /** For `addsPreviousYear`, unless `comparison` has the same base. */

@@ -49,7 +49,10 @@ function formatWhen({ t, grain, formatPeriod }: Context, label: IsoDate): string
   return t(`when.${grain}`, { period: formatPeriod(label) });
 }
 
-function formatLevels({ t, isMix, formatShare, formatLevelPair }: Context, ...levels: [number, number]): string {
+function formatLevels(
+  { t, isMix, formatShare, formatLevelPair }: Context,
+  ...levels: [number, number]
+): string {
   const [before, after] = isMix ? levels.map(formatShare) : formatLevelPair(...levels);
   return t('levels', { before, after });
 }

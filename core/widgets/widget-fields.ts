@@ -24,6 +24,7 @@ const OPTION_MAPPERS: { [Key in WidgetOptionKey]: OptionMapper<OptionValues[Key]
   customerField: mapName,
   dateField: mapName,
   denominator: mapName,
+  forecastPeriods: null,
   format: null,
   goodDirection: null,
   grain: null,

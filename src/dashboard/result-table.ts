@@ -4,6 +4,7 @@ import { getChange } from '@core/trend/change';
 
 import { getRangeName, getRangeNames } from './details/range-names';
 import { getPreviousLabel } from './details/value-details';
+import { isForecastOnly } from './forecast/forecast-periods';
 import { getComparedValue } from './groups';
 import { getMeasureLabel } from './measure-label';
 import { getGroupActual, getTargetNoun } from './targets/target-wording';
@@ -29,7 +30,7 @@ function listColumns(presenter: WidgetPresenter): ResultColumn[] {
   });
   const getLabel = (group: Group) => {
     const label = presenter.formatGroupLabel(group);
-    return group.partial ? t('table.partialLabel', { label }) : label;
+    return group.partial && !isForecastOnly(group) ? t('table.partialLabel', { label }) : label;
   };
   const rangeNames =
     comparison && !result.timeline ? getRangeNames(comparison, result.today, formatters) : null;
@@ -46,6 +47,9 @@ function listColumns(presenter: WidgetPresenter): ResultColumn[] {
         (_group, index) => series.values[index],
       ),
     ) ?? []),
+    createNumberColumn(t('name', { ns: 'forecast' }), (group) => group.forecast?.value),
+    createNumberColumn(t('lower', { ns: 'forecast' }), (group) => group.forecast?.lower),
+    createNumberColumn(t('upper', { ns: 'forecast' }), (group) => group.forecast?.upper),
     createNumberColumn(targetRangeName, (group) => group.target?.actual),
     createNumberColumn(getTargetNoun(presenter), (group) => group.target?.value),
     createNumberColumn(

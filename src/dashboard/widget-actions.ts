@@ -7,6 +7,7 @@ import type { TimeGrain } from '@core/time/date-time';
 import type { RowSort } from '@core/widgets/widgets';
 
 import type { LegendStore } from './charts/legend-state';
+import type { MissingForecast } from './forecast/use-forecast';
 import type { QueryableWidget } from './widget-query';
 import type { WidgetDisplay } from './widgets/widget-module';
 
@@ -21,6 +22,8 @@ export interface WidgetSnapshot<Result = WidgetResult> {
   /** The order that the viewer chose for a table, in place of the widget's own. */
   rowSort?: RowSort;
   legend?: LegendStore;
+  /** Present while `result` lacks the forecast that belongs to it. */
+  missingForecast?: MissingForecast;
 }
 
 /** A widget with the form in which it was on screen when the user chose Share. */

@@ -25,7 +25,7 @@ export function getReaderOptions(
   return { grain: grains[key], comparison };
 }
 
-/** The request for a widget's first page. */
+/** The request for a widget's first page. Its forecast is asked for afterwards, so that no tile waits for it. */
 export function getWidgetQuery(
   widget: QueryableWidget,
   filters: Filter[],
@@ -36,6 +36,7 @@ export function getWidgetQuery(
     ...(widget.id ? { widgetId: widget.id } : { widget }),
     filters,
     ...(grain && { grain }),
+    ...(widget.options.forecastPeriods !== undefined && { includesForecast: false }),
     ...(comparison && followsComparisonChoice(widget) && { comparison }),
   };
 }

@@ -37,20 +37,27 @@ function scheduleBatch(dispatch: () => void): void {
   pendingDispatches.push(dispatch);
 }
 
-const loader = new DataLoader<QueryRequest, QueryResult, string>(
-  async (requests): Promise<(QueryResult | DomainError)[]> => {
-    // The loader's cache only removes duplicates within one batch.
-    loader.clearAll();
-    const response = await callServer('aggregate', { requests });
-    if (!('results' in response)) throw new Error('aggregate answered a batch without "results"');
-    return response.results.map(toResultOrError);
-  },
-  {
-    maxBatchSize: MAX_REQUESTS_PER_CALL,
-    batchScheduleFn: scheduleBatch,
-    cacheKeyFn: (request) => hashKey([request]),
-  },
-);
+function createLoader() {
+  const loader = new DataLoader<QueryRequest, QueryResult, string>(
+    async (requests): Promise<(QueryResult | DomainError)[]> => {
+      // The loader's cache only removes duplicates within one batch.
+      loader.clearAll();
+      const response = await callServer('aggregate', { requests });
+      if (!('results' in response)) throw new Error('aggregate answered a batch without "results"');
+      return response.results.map(toResultOrError);
+    },
+    {
+      maxBatchSize: MAX_REQUESTS_PER_CALL,
+      batchScheduleFn: scheduleBatch,
+      cacheKeyFn: (request) => hashKey([request]),
+    },
+  );
+  return loader;
+}
+
+const queryLoader = createLoader();
+/** A batch answers all its requests at once, so forecasts travel apart from what the reader is waiting for. */
+const forecastLoader = createLoader();
 
 function addViewedMember<Request extends QueryRequest>(request: Request): Request {
   const { viewedMember } = useViewAsStore.getState();
@@ -61,6 +68,7 @@ function addViewedMember<Request extends QueryRequest>(request: Request): Reques
 export function queryDataset<Kind extends QueryKind>(
   request: QueryRequest<Kind>,
 ): Promise<QueryResults[Kind]> {
+  const loader = 'includesForecast' in request && request.includesForecast ? forecastLoader : queryLoader;
   return loader.load(addViewedMember(request)) as Promise<QueryResults[Kind]>;
 }
 

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createRows,
   isFirstOfMonth,
+  isFriday,
   isWorkingDay,
   LAST_MONTH,
   listDates,
@@ -14,7 +15,7 @@ import {
 
 import { summarizeTrend } from '@/dashboard/charts/trend-summary';
 import { formatChangeStatement, stateChange } from '@/dashboard/details/change-statement';
-import { getPreviousLabel } from '@/dashboard/details/value-details';
+import { describeGroup, getPreviousLabel } from '@/dashboard/details/value-details';
 import { createWidgetPresenter } from '@/dashboard/widget-presenter';
 import { getTargetProgress } from '@/dashboard/widgets/kpi/target-progress';
 import { i18n } from '@/i18n/i18n';
@@ -71,6 +72,33 @@ describe('a trend sentence', () => {
     expect(getSentence(rows, {})).toBe('Unusually low in Dec 2026: 4,000 against a usual 10,000.');
   });
 
+  it('dates a fall of the last two periods by the first', () => {
+    const dates = listDates('2025-07-01', '2026-12-01').filter(isFirstOfMonth);
+    const rows = createRows(dates, (date) => (date >= '2026-11-01' ? 4_000 : 10_000));
+    expect(getSentence(rows, {})).toMatch(/^Unusually low since Nov 2026: 4,000 against a usual 10,000/);
+  });
+
+  it('tells the levels of a small step apart', () => {
+    const rows = createRows(DATES, (date) => (date >= '2026-12-14' ? 10_044 : 9_996));
+    expect(getSentence(rows, { grain: 'day' })).toBe('Stepped up from about 9,996 to 10,040 on Dec 14.');
+  });
+
+  it('says that the data ended months ago', () => {
+    const rows = createRows(listDates('2026-01-05', '2026-08-12'), 1_000);
+    expect(getSentence(rows, { grain: 'day' })).toBe('Steady at 1,000. There has been no data since Aug 12.');
+  });
+
+  it('states no level that the season hides', () => {
+    const dates = listDates('2021-01-01', '2026-12-01').filter(isFirstOfMonth);
+    const rows = createRows(
+      dates,
+      (_date, index) => (1_000 + 20 * Math.min(index, 54)) * (index % 12 === 11 ? 2 : 1),
+    );
+    expect(getSentence(rows, { grain: 'month' })).toBe(
+      'No clear trend since Jul 2025, after a rise, allowing for the season.',
+    );
+  });
+
   it('names a gap', () => {
     const rows = createRows(
       DATES.filter((date) => date < '2026-12-07' || date > '2026-12-20'),
@@ -90,6 +118,27 @@ describe('a trend sentence', () => {
     expect(getSentence(SPLIT_ROWS, options, { type: 'bar' })).toBe(
       'The share of East fell from about 33.3% to 20% since Sep 28.',
     );
+  });
+});
+
+describe('weekly rows with a skipped week', () => {
+  const rows = createRows(
+    DATES.filter((date) => isFriday(date) && date !== '2027-01-01'),
+    (_date, index) => 1_000 + 10 * index,
+  );
+
+  it('keep their trend', () => {
+    expect(getSentence(rows, {})).toBe('Rising about 10 a week. No data for Dec 28 – Jan 3.');
+  });
+
+  it('compare the latest weeks that have data', () => {
+    const { period, change } = stateChange(createPresenter(rows, { type: 'kpi' }));
+    expect([period.valueText, change.direction]).toEqual(['1,420', 'up']);
+  });
+
+  it('show no fall in the tooltip of that week', () => {
+    const presenter = createPresenter(rows, {});
+    expect(describeGroup(presenter, presenter.result.groups.at(-2), [], []).rows).toEqual([]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { addProductLookup } from '@dev/sample/catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from '@dev/sample/dashboards';
+import { OUTLOOK_DASHBOARD } from '@dev/sample/outlook';
 import { createOrderMetrics } from '@dev/sample/metrics';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { generateStock, STOCK_FIELDS } from '@dev/sample/stock';
@@ -12,7 +13,7 @@ const ORDERS = { fields: ORDER_FIELDS, rows: generateOrders(HISTORY) };
 const STOCK = { fields: STOCK_FIELDS, rows: generateStock() };
 
 test.each([
-  ...ORDER_DASHBOARDS.map((dashboard) => ({ dashboard, dataset: ORDERS })),
+  ...[...ORDER_DASHBOARDS, OUTLOOK_DASHBOARD].map((dashboard) => ({ dashboard, dataset: ORDERS })),
   { dashboard: SUPPLIER_DASHBOARD, dataset: ORDERS, addLookup: addProductLookup },
   { dashboard: STOCK_DASHBOARD, dataset: STOCK },
 ])(

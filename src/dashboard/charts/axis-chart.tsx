@@ -5,6 +5,8 @@ import { getValues, toPoints } from '@core/trend/points';
 
 import { spacing } from '@/theme/tokens';
 
+import { ForecastMarks, listForecastBounds } from '../forecast/forecast-marks';
+import { isForecastOnly } from '../forecast/forecast-periods';
 import { TargetCaption } from '../targets/target-caption';
 import { TargetMarks, useTargetLines } from '../targets/target-marks';
 import { ChartLegend } from './chart-legend';
@@ -73,6 +75,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
   const content: PlotContent = {
     ...describeGroupAxis(presenter, hasColumns),
     values: [
+      ...listForecastBounds(groups),
       ...segments.flat().map((segment) => segment.to),
       ...[...lines, ...visibleGuideLines, ...visibleTargetLines].flatMap(({ values }) =>
         getValues(toPoints(values.slice(0, groups.length))),
@@ -96,12 +99,14 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
   };
 
   const bandLabels = groups.map((group) => {
+    if (isForecastOnly(group)) return null;
     if (group.future) return t('details.upcoming');
     return overlapsGap(group, result) ? t('details.gap') : null;
   });
   const renderMarks = ({ frame, fontSize }: PlotLayout) => (
     <>
       <PeriodBands frame={frame} fontSize={fontSize} labels={bandLabels} />
+      {lines[0] && <ForecastMarks frame={frame} periods={groups} series={lines[0]} />}
       {hasColumns && <ColumnSeries frame={frame} groups={groups} segments={segments} layout={seriesLayout} />}
       {visibleGuideLines.map((line) => (
         <LineMark key={line.key} frame={frame} values={line.values} stroke={line} />

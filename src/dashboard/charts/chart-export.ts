@@ -7,6 +7,7 @@ import type { ChartResult, Group } from '@core/queries/results';
 import type { Formatters } from '@/i18n/use-formatters';
 import type { ExportColumn, ExportTable } from '@/lib/spreadsheets/spreadsheet';
 
+import { addForecastPeriods } from '../forecast/forecast-periods';
 import { getResultTable } from '../result-table';
 import type { WidgetSnapshot } from '../widget-actions';
 import { createWidgetPresenter, type WidgetPresenter } from '../widget-presenter';
@@ -24,12 +25,13 @@ export function removeCellResidue(cell: CellValue): CellValue {
 
 /** What "Show as table" shows: one row per group. */
 export function getChartExportTable(
-  { widget, result }: WidgetSnapshot<ChartResult>,
+  snapshot: WidgetSnapshot<ChartResult>,
   t: TFunction<'charts'>,
   formatters: Formatters,
 ): ExportTable {
+  const result = addForecastPeriods(snapshot.result);
   const { groups, dimension } = result;
-  const presenter = createWidgetPresenter(widget, result, t, formatters);
+  const presenter = createWidgetPresenter(snapshot.widget, result, t, formatters);
   const table = getResultTable(presenter);
   const hasPartialPeriod = groups.some(({ partial }) => partial);
   const columns: ExportColumn[] = dimension ? [dimension, ...table.columns.slice(1)] : table.columns;

@@ -53,7 +53,10 @@ export function summarizeTrend(presenter: WidgetPresenter, t: TFunction<'trends'
     const relativeChange = Math.abs(after - before) / Math.max(Math.abs(before), Math.abs(after));
     // Rounding to these digits moves the difference by less than a third.
     const digitCount = Math.max(LEVEL_DIGIT_COUNT, Math.ceil(1.5 - Math.log10(relativeChange || 1)));
-    return presenter.formatApart(Number(before.toPrecision(digitCount)), Number(after.toPrecision(digitCount)));
+    return presenter.formatApart(
+      Number(before.toPrecision(digitCount)),
+      Number(after.toPrecision(digitCount)),
+    );
   }
 
   function formatPeriod(label: IsoDate): string {

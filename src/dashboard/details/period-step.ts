@@ -18,7 +18,10 @@ const DAYS_PER_WEEK = 7;
  * What a period's change is measured against: the charted period before it, or for a day the same weekday if
  * that is charted. Null for an hour, and for a period that starts today or later.
  */
-export function getPeriodStep({ timeline, groups, today, trend }: ChartResult, group: Group): PeriodStep | null {
+export function getPeriodStep(
+  { timeline, groups, today, trend }: ChartResult,
+  group: Group,
+): PeriodStep | null {
   if (!timeline || group.other || group.label === null || group.label >= today) return null;
   const { grain, range } = timeline;
   if (grain === 'hour') return null;

@@ -6,6 +6,7 @@ import { parseIsoDate } from '@core/time/calendar';
 import { type ChartSeries, getBarSegments, getSeriesLayout } from '../charts/chart-series';
 import type { SwatchStyle } from '../charts/swatch';
 import { isInGap, overlapsGap } from '../charts/trend-summary';
+import { addForecastDetails } from '../forecast/forecast-wording';
 import { getComparedValue } from '../groups';
 import { getMeasureLabel, isRowCount } from '../measure-label';
 import { getGroupActual, listTargetRows } from '../targets/target-wording';
@@ -136,7 +137,7 @@ export function describeGroup(
   actions: ValueAction[],
 ): ValueDetails {
   const isPeriod = presenter.result.timeline && !group.other && group.label !== null;
-  return {
+  return addForecastDetails(presenter, group, {
     title: presenter.formatGroupLabel(group),
     valueText: presenter.formatExact(group.value),
     note: getPeriodNote(presenter, group),
@@ -146,7 +147,7 @@ export function describeGroup(
       ...getSeriesRows(presenter, group, seriesList),
     ],
     actions,
-  };
+  });
 }
 
 export function describeTotal(presenter: WidgetPresenter, actions: ValueAction[]): ValueDetails {

@@ -19,11 +19,15 @@ interface ForecastFooterProps {
 }
 
 /** What a line's forecast comes to and how far to trust it, or why it is missing. */
-export function ForecastFooter({ snapshot: { widget, result, missingForecast }, isStatic }: ForecastFooterProps) {
+export function ForecastFooter({
+  snapshot: { widget, result, missingForecast },
+  isStatic,
+}: ForecastFooterProps) {
   const styles = useStyles();
   const { t } = useTranslation(['forecast', 'common']);
   const presenter = useWidgetPresenter(widget, result);
-  const sentence = missingForecast && !isStatic ? { text: t(missingForecast.reason) } : describeForecast(presenter);
+  const sentence =
+    missingForecast && !isStatic ? { text: t(missingForecast.reason) } : describeForecast(presenter);
   if (!sentence) return null;
   return (
     <View aria-busy={missingForecast?.reason === 'loading'} style={styles.footer}>

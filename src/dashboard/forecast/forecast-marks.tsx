@@ -28,7 +28,9 @@ export function ForecastMarks({ frame, periods, series: { color, values } }: For
   const startIndex = periods.map(({ partial }) => !partial).lastIndexOf(true);
   const value = values[startIndex] ?? null;
   points.unshift(
-    value === null ? { ...first, index: first.index - 0.5 } : { index: startIndex, value, lower: value, upper: value },
+    value === null
+      ? { ...first, index: first.index - 0.5 }
+      : { index: startIndex, value, lower: value, upper: value },
   );
 
   const listVertices = (key: 'value' | 'lower' | 'upper') =>

@@ -15,7 +15,13 @@ export function addForecastPeriods(result: ChartResult): ChartResult {
   const axisGroups = getAxisGroups(result);
   const periods = new Map(axisGroups.map((group) => [group.label, group]));
   for (const { label, ...forecast } of result.forecast) {
-    const period: Group = periods.get(label) ?? { label, value: null, rowCount: 0, partial: true, future: true };
+    const period: Group = periods.get(label) ?? {
+      label,
+      value: null,
+      rowCount: 0,
+      partial: true,
+      future: true,
+    };
     periods.set(label, { ...period, forecast });
   }
   return {

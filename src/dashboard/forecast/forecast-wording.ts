@@ -54,7 +54,11 @@ export function describeForecast(presenter: WidgetPresenter): Sentence | null {
 }
 
 /** A tooltip's `details` with the forecast of its period, if that has one. */
-export function addForecastDetails(presenter: WidgetPresenter, group: Group, details: ValueDetails): ValueDetails {
+export function addForecastDetails(
+  presenter: WidgetPresenter,
+  group: Group,
+  details: ValueDetails,
+): ValueDetails {
   if (!group.forecast) return details;
   const { t } = presenter;
   const { value, band } = formatEstimate(presenter, group.forecast);

@@ -10,6 +10,7 @@ import { type DatasetQueryState, useDatasetQuery } from '@/hooks/use-dataset-que
 import { type Freshness, useFreshness } from '@/hooks/use-freshness';
 
 import { createLegendStore } from '../charts/legend-state';
+import { useForecast } from '../forecast/use-forecast';
 import type { WidgetSnapshot } from '../widget-actions';
 import { getWidgetQuery, type QueryableWidget, type ReaderOptions } from '../widget-query';
 
@@ -55,27 +56,27 @@ export function useWidgetRead(
     setPageIndex(0);
   }
 
-  const query = useDatasetQuery<'widget'>(
-    {
-      ...getWidgetQuery(widget, filters, { grain, comparison }),
-      ...(pageIndex > 0 && { pageIndex }),
-      ...(rowSort && { rowSort }),
-      ...(groupSort && { groupSort }),
-    },
-    {
-      datasetIds: widget.datasetId ? [widget.datasetId] : [],
-      definition: widget,
-      isEnabled: hasQuery(widget),
-    },
-  );
-  const { data: result, status, error, isStale } = query;
+  const request = {
+    ...getWidgetQuery(widget, filters, { grain, comparison }),
+    ...(pageIndex > 0 && { pageIndex }),
+    ...(rowSort && { rowSort }),
+    ...(groupSort && { groupSort }),
+  };
+  const options = {
+    datasetIds: widget.datasetId ? [widget.datasetId] : [],
+    definition: widget,
+    isEnabled: hasQuery(widget),
+  };
+  const query = useDatasetQuery<'widget'>(request, options);
+  const { status, error, isStale } = query;
+  const { result, missingForecast } = useForecast({ request, ...options }, query);
   const freshness = useFreshness()(query);
   const [legend] = useState(createLegendStore);
   const [settledFilters, setSettledFilters] = useState(filters);
   if (!isStale && settledFilters !== filters) setSettledFilters(filters);
   const snapshot = useMemo(
-    () => result && { widget, filters: settledFilters, result, grain, rowSort, legend },
-    [widget, settledFilters, result, grain, rowSort, legend],
+    () => result && { widget, filters: settledFilters, result, grain, rowSort, legend, missingForecast },
+    [widget, settledFilters, result, grain, rowSort, legend, missingForecast],
   );
   const retry = error ? query.retry : undefined;
 

@@ -12,7 +12,7 @@ interface TargetSubject extends Pick<WidgetPresenter, 't'> {
   result: Partial<Pick<ChartResult, 'target' | 'targetNotes' | 'total'>>;
 }
 
-function getNounKey({ result }: TargetSubject): 'budget' | 'target' {
+export function getNounKey({ result }: TargetSubject): 'budget' | 'target' {
   return result.target?.kind === 'budget' ? 'budget' : 'target';
 }
 

@@ -11,6 +11,7 @@ import { editor } from './de/editor';
 import { explore } from './de/explore';
 import { fields } from './de/fields';
 import { filters } from './de/filters';
+import { forecast } from './de/forecast';
 import { formulas } from './de/formulas';
 import { images } from './de/images';
 import { imports } from './de/imports';
@@ -37,6 +38,7 @@ export const de = {
   editor,
   fields,
   filters,
+  forecast,
   formulas,
   images,
   imports,

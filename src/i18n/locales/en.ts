@@ -11,6 +11,7 @@ import { editor } from './en/editor';
 import { explore } from './en/explore';
 import { fields } from './en/fields';
 import { filters } from './en/filters';
+import { forecast } from './en/forecast';
 import { formulas } from './en/formulas';
 import { images } from './en/images';
 import { imports } from './en/imports';
@@ -37,6 +38,7 @@ export const en = {
   editor,
   fields,
   filters,
+  forecast,
   formulas,
   images,
   imports,

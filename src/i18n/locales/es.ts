@@ -11,6 +11,7 @@ import { editor } from './es/editor';
 import { explore } from './es/explore';
 import { fields } from './es/fields';
 import { filters } from './es/filters';
+import { forecast } from './es/forecast';
 import { formulas } from './es/formulas';
 import { images } from './es/images';
 import { imports } from './es/imports';
@@ -37,6 +38,7 @@ export const es = {
   editor,
   fields,
   filters,
+  forecast,
   formulas,
   images,
   imports,

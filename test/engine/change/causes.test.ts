@@ -4,7 +4,7 @@ import { createScanCache } from '@server/engine/memoize';
 import { compileMetric } from '@server/engine/metrics/compile-metric';
 import { selectRows } from '@server/engine/selection';
 import { cross, range } from 'd3-array';
-import { randomLcg } from 'd3-random';
+import { randomLcg, randomLogNormal } from 'd3-random';
 import { describe, expect, it } from 'vitest';
 
 import { isFirstOfMonth, listDates, TODAY } from '../support/dated-rows';
@@ -98,6 +98,40 @@ it.each(['sum([amount])', 'count()', 'avg([amount])', 'max([amount])', 'distinct
     expect(results.filter(({ cause }) => cause !== null).length).toBeLessThanOrEqual(2);
   },
 );
+
+it('rarely blames a group for the largest of skewed rows', () => {
+  const causes = SEEDS.slice(0, 20).map((seed) => {
+    const drawAmount = randomLogNormal.source(randomLcg(1 - seed))(4, 1);
+    const rows = createOrders(() => 1, { seed, from: '2026-11-09' }).map((row) => ({
+      ...row,
+      amount: Math.round(drawAmount()),
+    }));
+    return explainRows(rows, WEEKS, { formula: 'max([amount])' }).cause;
+  });
+  expect(causes.filter(Boolean).length).toBeLessThanOrEqual(1);
+});
+
+it('calls it usual that February has fewer rows than January', () => {
+  const ranges = {
+    previous: { from: '2026-01-01', to: '2026-01-31' },
+    current: { from: '2026-02-01', to: '2026-02-28' },
+  };
+  expect(
+    explainRows(
+      createOrders(() => 1, { from: '2025-07-01' }),
+      ranges,
+    ).verdict,
+  ).toBe('usual');
+});
+
+it('does not blame a group that grows as it always has', () => {
+  const random = randomLcg(SEEDS[0]);
+  const rows = cross(listDates('2026-01-01', '2026-12-01').filter(isFirstOfMonth), REGIONS, (day, region) => {
+    const growth = region === 'West' ? 40 * Number(day.slice(5, 7)) : 0;
+    return { day, region, amount: Math.round(1_000 + 20 * random()) + growth };
+  });
+  expect(explainRows(rows, MONTHS).cause).toBeNull();
+});
 
 it('calls a change in flat data usual', () => {
   expect(explainRows(createOrders(() => 1))).toMatchObject({ verdict: 'usual', cause: null });

@@ -28,9 +28,9 @@ export function createRows(dates, amount) {
 }
 
 /** Each row is `[day, amount, region?]`. */
-export function runDatedWidget(rows, widget, filters = []) {
+export function runDatedWidget(rows, widget, filters = [], request = {}) {
   const table = createTable({ day: 'date', amount: 'number', region: 'text' }, rows);
-  return { ...runWidget(table, widget, { filters, today: TODAY }), today: TODAY };
+  return { ...runWidget(table, widget, { ...request, filters, today: TODAY }), today: TODAY };
 }
 
 export function runKpi(rows, filters = [], options = {}) {

@@ -59,14 +59,14 @@ function createBudgets({ targets }, tables = {}) {
 
 /** Runs `query` as the `aggregate` function does: on only the columns that its plan names. */
 export function runQuery(table, query, request = {}) {
-  const { filters = [], pageIndex = 0, scans = createScanCache() } = request;
+  const { filters = [], pageIndex = 0, includesForecast, scans = createScanCache() } = request;
   const scope = createScope(table, request);
   const { predicates, notApplied } = compileCallerFilters(
     filterListSchema.parse(filters),
     scope.fields,
     scope.calendar,
   );
-  const plan = planQuery({ ...query, pageIndex }, scope, predicates);
+  const plan = planQuery({ ...query, pageIndex, includesForecast }, scope, predicates);
   const columns = new Map(plan.fieldNames.map((name) => [name, table.columns.get(name)]));
   return {
     ...plan.execute({ ...table, columns }, scans, createBudgets(plan.alignment, request.budgets)),

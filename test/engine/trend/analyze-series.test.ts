@@ -17,7 +17,7 @@ const getYearlyLevel = (index) => (index % 12 === 11 ? 180 : 100) + index;
 const YEAR_LENGTHS = { day: 365.25, week: 52.18, month: 12, quarter: 4 };
 
 /** Periods before `firstIndex` are history outside the filter. */
-function analyzeTrend(values, grain, firstIndex = 0) {
+function analyzeTrend(values, grain, firstIndex = 0, firstShownIndex = firstIndex) {
   const analysis = analyzeSeries(
     {
       values: Float64Array.from(values, (value) => value ?? NaN),
@@ -25,7 +25,7 @@ function analyzeTrend(values, grain, firstIndex = 0) {
       weekLength: grain === 'day' ? 7 : 1,
       yearLength: YEAR_LENGTHS[grain],
     },
-    { firstFilteredIndex: firstIndex, firstShownIndex: firstIndex },
+    { firstFilteredIndex: firstIndex, firstShownIndex },
   );
   const outlierIndexes = analysis?.unusualPoints.map(({ index }) => index);
   return analysis && { ...analysis, slope: analysis.segments.at(-1).slope, outlierIndexes };
@@ -85,6 +85,41 @@ describe('the latest stretch', () => {
       slope: expect.closeTo(-5, 0),
       onset: { kind: 'turn', index: 21 },
     });
+  });
+
+  it('stays a level after a step that also raises the noise', () => {
+    const stepRate = mean(SEEDS, (seed) => {
+      const drawCount = randomPoisson.source(randomLcg((seed * Math.SQRT2) % 1));
+      const { slope, onset } = analyzeTrend(
+        range(100).map((index) => drawCount(index < 80 ? 3 : 200)()),
+        'week',
+      );
+      return Number(slope === 0 && onset?.index === 80);
+    });
+
+    expect(stepRate).toBeGreaterThanOrEqual(0.98);
+  });
+
+  it('begins with a step in a rate that is close to 100%', () => {
+    const series = createSeries({
+      length: 30,
+      noise: 0.00003,
+      getLevel: (index) => (index < 22 ? 0.9998 : 0.9992),
+    });
+
+    expect(analyzeTrend(series, 'week').onset).toMatchObject({ kind: 'step', index: 22 });
+  });
+
+  it('does not follow a fall that is slight beside it', () => {
+    const getLevel = (index) => (index < 30 ? 100 - 0.5 * index : 85 + 15 * (index - 30));
+
+    expect(analyzeTrend(createSeries({ length: 45, noise: 1, getLevel }), 'week').onset.slopeBefore).toBe(0);
+  });
+
+  it('is level if it began before the chart and moves less than its noise', () => {
+    const series = createSeries({ length: 360, noise: 10, getLevel: (index) => 100 + index / 36 });
+
+    expect(analyzeTrend(series, 'day', 0, 311).slope).toBe(0);
   });
 
   it('is level under a yearly season', () => {
@@ -217,6 +252,20 @@ describe('outliers', () => {
 
     expect(analyzeTrend(series, 'month').outlierIndexes).toEqual([11]);
     expect(analyzeTrend([...yearEarlier.slice(8), ...series], 'month', 4).outlierIndexes).toEqual([]);
+  });
+
+  it('does not mark an ordinary week that held a holiday in other years', () => {
+    const getLevel = (index) => ([20, 72, 124, 177].includes(index) || index % 52.18 > 50 ? 70 : 100);
+
+    expect(
+      analyzeTrend(createSeries({ length: 261, noise: 1, getLevel }), 'week').outlierIndexes,
+    ).not.toContain(229);
+  });
+
+  it('does not mark a holiday that comes 53 weeks after the last', () => {
+    const series = createSeries({ length: 420, getLevel: (index) => (index % 371 === 30 ? 0 : 100) });
+
+    expect(analyzeTrend(series, 'day').outlierIndexes).toEqual([]);
   });
 
   it('does not mark the end of exponential growth', () => {

@@ -73,7 +73,7 @@ const measurePair = constant([
 /** By type: the arbitraries of a widget's properties, and of its options. The dashboard has one of each. */
 export const WIDGETS = {
   kpi: [{}, chartOptions],
-  line: [{ dimension: constant('day') }, chartOptions],
+  line: [{ dimension: constant('day') }, { ...chartOptions, forecastPeriods: optional(constant(3)) }],
   bar: [{ dimension: anyField }, chartOptions],
   summary: [{ dimension: anyField }, crosstabOptions],
   pivot: [{ dimension: anyField }, { ...crosstabOptions, columnDimension: record({ field: anyField }) }],

@@ -54,7 +54,10 @@ const EXTREME: Aspect = { ...OWN_VALUE, getRowEffect: () => 1 };
 const VALUE_PER_ROW = createIntensiveAspect(({ values, rowCounts }) =>
   values.map((value, group) => value / rowCounts[group]!),
 );
-const TYPICAL_ROW: Aspect = { ...createIntensiveAspect(({ typicalRows }) => typicalRows!), getRowEffect: () => 0 };
+const TYPICAL_ROW: Aspect = {
+  ...createIntensiveAspect(({ typicalRows }) => typicalRows!),
+  getRowEffect: () => 0,
+};
 const MIX_AND_RATE: Aspect = { ...OWN_VALUE, computeContributions: computeQuotientContributions };
 
 /**

@@ -55,7 +55,14 @@ export function explainPeriods(query: PeriodChangeQuery): ChangeData {
   const history = alignedRanges ? listEarlierRanges(profile, alignedRanges).slice(0, -1) : [];
 
   const { totals, ...explanation } = explainChange(
-    { table, metric, selections, references: references.map((chain) => chain.map(selectRange)), history: history.map(selectRange), lengthRatio: profile && metric.isAdditive ? getLengthRatio(profile, ranges) : 1 },
+    {
+      table,
+      metric,
+      selections,
+      references: references.map((chain) => chain.map(selectRange)),
+      history: history.map(selectRange),
+      lengthRatio: profile && metric.isAdditive ? getLengthRatio(profile, ranges) : 1,
+    },
     alignedRanges ? pickExplanatoryFields(table, query.fields) : [],
   );
   return {

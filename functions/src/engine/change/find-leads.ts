@@ -70,7 +70,8 @@ function gatherEvidence(
   const rowShares = computeRowShares(totals);
   const groups = [...listAllRows(grouping.groupCount)].filter((group) => rowShares[group]! > 0);
   if (groups.length < 2) return [];
-  const computeChain = (chain: Selection[]) => chain.map((selection) => computeGroupTotals(query, selection, grouping));
+  const computeChain = (chain: Selection[]) =>
+    chain.map((selection) => computeGroupTotals(query, selection, grouping));
   const history: FieldHistory = {
     totals,
     references: query.references.map(computeChain),
@@ -147,7 +148,9 @@ export function findLeads(
       const isCause =
         isRelevant &&
         scores[0]!.difference > MIN_METRIC_SCORE &&
-        scores.some((score, aspectIndex) => isSignificant(score, criticalScore * (aspectIndex === 0 ? skewFactor : 1)));
+        scores.some((score, aspectIndex) =>
+          isSignificant(score, criticalScore * (aspectIndex === 0 ? skewFactor : 1)),
+        );
       const evidence = isCause
         ? statistic ** 2 * (isChangeUnusual ? weight : 1)
         : (own ** 2 + metricScore ** 2) / 2;

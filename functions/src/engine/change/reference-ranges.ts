@@ -37,7 +37,11 @@ export function listEarlierRanges({ cadence, extent }: DateProfile, periods: Per
  * Chains of ranges that show how much groups usually move: the previous period and those like it before it,
  * or, where the data is too young for that, slices of both periods. `rowCount` is that of both periods.
  */
-export function listReferenceRanges(profile: DateProfile, periods: Periods<Range>, rowCount: number): Range[][] {
+export function listReferenceRanges(
+  profile: DateProfile,
+  periods: Periods<Range>,
+  rowCount: number,
+): Range[][] {
   const { cadence } = profile;
   const dayCount = countExpectedDays(cadence, periods.previous);
   if (dayCount === 0) return [];

@@ -29,12 +29,19 @@ const compressValues = memoizeByColumn(({ values }: NumberColumn): NumberColumn 
 /** The measure of a metric that is one plain sum or average. */
 export function findPlainMeasure({ expression }: Metric): Formula | undefined {
   const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
-  return term && AGGREGATE_NAMES.includes(term.name) && term.restrictions.length === 0 ? term.operands[0] : undefined;
+  return term && AGGREGATE_NAMES.includes(term.name) && term.restrictions.length === 0
+    ? term.operands[0]
+    : undefined;
 }
 
 /** By group: the mean of `measure` on a logarithmic scale. NaN where a group has no value. */
-export function computeTypicalRows({ table, selection, grouping }: GroupedRows, measure: Formula): Float64Array {
+export function computeTypicalRows(
+  { table, selection, grouping }: GroupedRows,
+  measure: Formula,
+): Float64Array {
   const column = compressValues(getNumberColumn(table, measure));
   const valueCounts = countValues(selection, grouping, column);
-  return decodeFixedPoint(scanSums(selection, grouping, column)).map((total, group) => total / valueCounts[group]!);
+  return decodeFixedPoint(scanSums(selection, grouping, column)).map(
+    (total, group) => total / valueCounts[group]!,
+  );
 }

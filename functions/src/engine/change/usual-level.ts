@@ -2,7 +2,13 @@
 import { mean, sum, variance } from 'd3-array';
 
 import type { Aspect } from './aspects';
-import { computeExcesses, type FieldHistory, moderateEstimate, type Movement, type VarianceEstimate } from './usual-movement';
+import {
+  computeExcesses,
+  type FieldHistory,
+  moderateEstimate,
+  type Movement,
+  type VarianceEstimate,
+} from './usual-movement';
 
 /** One way to measure a group's move. */
 export interface Contrast {

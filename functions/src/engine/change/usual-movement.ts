@@ -129,7 +129,9 @@ export function measureMovement(history: FieldHistory, aspect: Aspect): Movement
     degreesOfFreedom: observed.degreesOfFreedom * Math.max(1, effectiveGroupCount - 1),
   };
   const { excesses, change } = computeExcesses(contributions);
-  const lengthEffect = aspect.isExtensive ? (history.lengthRatio - 1) * sum(aspect.getValues(history.totals.previous)) : 0;
+  const lengthEffect = aspect.isExtensive
+    ? (history.lengthRatio - 1) * sum(aspect.getValues(history.totals.previous))
+    : 0;
   return { contributions, excesses, change: change - lengthEffect, varianceShares, observed, pooled };
 }
 

@@ -91,13 +91,27 @@ export function computePeriodHistory(
       : (periodValues[index] ?? NaN);
   });
   const sampleSizes = query.metric.isAdditive ? undefined : byPeriod.rowCounts;
-  const hasStopped = dayCounts.at(-1) === 0 && !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);
-  return { periods, gaps, hasStopped, series: { values, dayCounts, sampleSizes, ...getCycleLengths(cadence, grain) } };
+  const hasStopped =
+    dayCounts.at(-1) === 0 && !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);
+  return {
+    periods,
+    gaps,
+    hasStopped,
+    series: { values, dayCounts, sampleSizes, ...getCycleLengths(cadence, grain) },
+  };
 }
 
 /** Null if no period of `axis` is complete. */
-export function computeChartHistory(query: ChartQuery, scope: DateScope, { periods, timeline }: TimeAxis): PeriodHistory | null {
+export function computeChartHistory(
+  query: ChartQuery,
+  scope: DateScope,
+  { periods, timeline }: TimeAxis,
+): PeriodHistory | null {
   const lastComplete = periods.findLast(({ isComplete }) => isComplete);
   if (!lastComplete || !timeline) return null;
-  return computePeriodHistory(query, scope, { grain: timeline.grain, lastCompleteDay: lastComplete.to, lastShownDay: periods.at(-1)!.to });
+  return computePeriodHistory(query, scope, {
+    grain: timeline.grain,
+    lastCompleteDay: lastComplete.to,
+    lastShownDay: periods.at(-1)!.to,
+  });
 }

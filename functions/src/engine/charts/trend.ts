@@ -57,14 +57,12 @@ function describeStretch(history: PeriodHistory, analysis: SeriesAnalysis, scale
 /** The furthest that the fitted value has come from the end of any segment, or from the start. */
 function findLargestMove({ segments }: SeriesAnalysis) {
   const valueAfter = getLineValue(segments.at(-1)!, segments.at(-1)!.lastIndex);
-  const origins = segments
-    .toReversed()
-    .flatMap((segment) =>
-      [segment.lastIndex, segment.firstIndex].map((index) => ({
-        index,
-        valueBefore: getLineValue(segment, index),
-      })),
-    );
+  const origins = segments.toReversed().flatMap((segment) =>
+    [segment.lastIndex, segment.firstIndex].map((index) => ({
+      index,
+      valueBefore: getLineValue(segment, index),
+    })),
+  );
   return { ...greatest(origins, ({ valueBefore }) => Math.abs(valueAfter - valueBefore))!, valueAfter };
 }
 
@@ -104,7 +102,8 @@ function findDataEnd({ profile, calendar }: DateScope, { periods }: TimeAxis): I
   const { cadence, coverage, lastDay } = profile;
   const missedDays = { from: coverage.to + 1, to: calendar.today - 1 };
   const hasEnded =
-    calendar.today - lastDay > MIN_DATA_AGE.dayCount && countExpectedDays(cadence, missedDays) >= MIN_DATA_AGE.missedDateCount;
+    calendar.today - lastDay > MIN_DATA_AGE.dayCount &&
+    countExpectedDays(cadence, missedDays) >= MIN_DATA_AGE.missedDateCount;
   return hasEnded && periods.at(-1)!.to >= lastDay ? formatIsoDate(lastDay) : undefined;
 }
 

@@ -19,7 +19,12 @@ interface ForecastRequest extends Pick<Query<'chart'>, 'forecastPeriods' | 'incl
 export function* computeForecast(
   query: ChartQuery,
   data: ChartData,
-  { dimension, dateField, forecastPeriods, includesForecast = forecastPeriods !== undefined }: ForecastRequest,
+  {
+    dimension,
+    dateField,
+    forecastPeriods,
+    includesForecast = forecastPeriods !== undefined,
+  }: ForecastRequest,
 ): Steps<Pick<ChartResult, 'forecast' | 'forecastNotes' | 'omitsForecast'>> {
   if (dimension) {
     if (!forecastPeriods || !hasType(dimension, 'date')) return {};

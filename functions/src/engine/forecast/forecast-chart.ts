@@ -43,7 +43,9 @@ export function* forecastChart(
   const isRunningTotal = options.transform === 'running-total';
   if (isRunningTotal && !metric.isAdditive) return createRefusal('unsupported');
   const lastLabel = formatIsoDate(history.periods.at(-1)!.from);
-  const openingValue = isRunningTotal ? (chart.groups.find(({ label }) => label === lastLabel)?.value ?? 0) : 0;
+  const openingValue = isRunningTotal
+    ? (chart.groups.find(({ label }) => label === lastLabel)?.value ?? 0)
+    : 0;
   const maxValue = !metric.isAdditive && isRateSeries(history.series) ? 1 : Infinity;
   const toChartValue = (value: number) => Math.min(openingValue + value, maxValue);
   const getEstimate = (step: number): Estimate =>
@@ -51,7 +53,12 @@ export function* forecastChart(
   return {
     forecast: periods.map(({ from }, step) => {
       const { value, lower, upper } = getEstimate(step);
-      return { label: formatIsoDate(from), value: toChartValue(value), lower: toChartValue(lower), upper: toChartValue(upper) };
+      return {
+        label: formatIsoDate(from),
+        value: toChartValue(value),
+        lower: toChartValue(lower),
+        upper: toChartValue(upper),
+      };
     }),
     forecastNotes: {
       refusal: null,

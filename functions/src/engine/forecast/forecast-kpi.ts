@@ -21,7 +21,12 @@ export function findRunningPeriod({ metric }: ChartQuery, scope: DateScope): Ran
   const unit = step?.count === 1 ? getWholePeriod(calendar.today, step.unit, calendar) : null;
   const period = unit?.from === filtered.from && filtered.to === calendar.today ? unit : filtered;
   const remaining = { from: profile.coverage.to + 1, to: period.to };
-  return period.from < remaining.from && countExpectedDays(profile.cadence, remaining) > 0 ? period : null;
+  // A range that ends today, such as the last 30 days, has moved on before it could finish.
+  return calendar.today < period.to &&
+    period.from < remaining.from &&
+    countExpectedDays(profile.cadence, remaining) > 0
+    ? period
+    : null;
 }
 
 /** The complete days of `period` plus a forecast of the others. `total` is the sum of all its rows so far. */
@@ -45,7 +50,10 @@ export function* forecastKpi(
   const inElapsed = aggregateDays(query, scope, elapsed).merge(groupCodesByRange(scope.column, [elapsed]));
   const actual = readValues(inElapsed, query.metric, true)[0] ?? 0;
   const firstOpenDay = cadence.getDay(cadence.getIndex(coverage.to + 1));
-  const rest = forecast.estimateSum(periods.findIndex(({ to }) => to >= firstOpenDay), periods.length);
+  const rest = forecast.estimateSum(
+    periods.findIndex(({ to }) => to >= firstOpenDay),
+    periods.length,
+  );
   // A sum of amounts that are never negative cannot end below what it shows already.
   const minValue = history.series.values.some((value) => value < 0) ? -Infinity : (total ?? 0);
   const addActual = (value: number) => Math.max(actual + value, minValue);

@@ -87,7 +87,10 @@ function summarizeOutcomes(outcomes: readonly Outcome[]): { relativeError: numbe
 }
 
 /** Forecasts one period for each of `futureDayCounts`. Null if the series is too short to test that. */
-export function* forecastSeries(series: PeriodSeries, futureDayCounts: readonly number[]): Steps<SeriesForecast | null> {
+export function* forecastSeries(
+  series: PeriodSeries,
+  futureDayCounts: readonly number[],
+): Steps<SeriesForecast | null> {
   const { values, dayCounts, weekLength } = series;
   const periodCount = futureDayCounts.length;
   const minValueCount = Math.max(MIN_VALUE_COUNT, MIN_WEEK_COUNT * weekLength, periodCount);
@@ -111,7 +114,10 @@ export function* forecastSeries(series: PeriodSeries, futureDayCounts: readonly 
   }
 
   // Errors that run in streaks add up to more than single periods suggest.
-  const sumErrorPerSpread = Math.max(sumErrors.errorPerSpread, (sumErrors.errorPerSpread + periodErrors.errorPerSpread) / 2);
+  const sumErrorPerSpread = Math.max(
+    sumErrors.errorPerSpread,
+    (sumErrors.errorPerSpread + periodErrors.errorPerSpread) / 2,
+  );
   return {
     periods: range(periodCount).map((step) => estimateSteps([step], periodErrors.errorPerSpread)),
     estimateSum: (start, end) => estimateSteps(range(start, end), sumErrorPerSpread),

@@ -50,14 +50,17 @@ function addSeason(values: Float64Array, pattern: Pattern, cycleLength: number):
     : { factors, offsets: offsets.map((offset, index) => offset + factors[index]! * getEffect(index)) };
 }
 
-function clampOneOffs(values: Float64Array): Float64Array {
+/** The last two periods stay if both lie far out on the same side, unless they are days, which may be holidays. */
+function clampOneOffs(values: Float64Array, isByDay: boolean): Float64Array {
   const points = toPoints(values);
   if (points.length <= MEDIAN_WINDOW_LENGTH) return values;
   const levels = smoothByMedian(points.map(({ value }) => value));
   const distances = points.map(({ value }, position) => value - levels[position]!);
   const limit = ONE_OFF_LIMIT.ratio * quantile(distances, ONE_OFF_LIMIT.quantile, Math.abs)!;
+  const hasNewLevel =
+    !isByDay && [1, -1].some((sign) => distances.slice(-2).every((distance) => sign * distance > limit));
   const clamped = values.slice();
-  points.forEach(({ index }, position) => {
+  (hasNewLevel ? points.slice(0, -2) : points).forEach(({ index }, position) => {
     clamped[index] = levels[position]! + Math.min(Math.max(distances[position]!, -limit), limit);
   });
   return clamped;
@@ -71,9 +74,11 @@ export function predictSeries(series: PeriodSeries): Prediction {
 
   const indexes = range(values.length, dayCounts.length);
   const isNonNegative = !values.some((value) => value < 0);
-  const adjusted = clampOneOffs(removePattern(values, pattern));
+  const adjusted = clampOneOffs(removePattern(values, pattern), weekLength > 1);
   const { levels, levelGain } = extrapolateLevels(adjusted, indexes.length, isNonNegative);
-  const predicted = indexes.map((index, step) => levels[step]! * pattern.factors[index]! + pattern.offsets[index]!);
+  const predicted = indexes.map(
+    (index, step) => levels[step]! * pattern.factors[index]! + pattern.offsets[index]!,
+  );
   const meanValue = mean(values, Math.abs) || 1;
   return {
     values: predicted.map((value) => (isNonNegative ? Math.max(value, 0) : value)),

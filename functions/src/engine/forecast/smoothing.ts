@@ -51,7 +51,11 @@ function fitModel(values: Float64Array, slopes: typeof FIXED_SLOPE, drift: numbe
 }
 
 /** A quantity that cannot be negative falls by a percentage, and so only approaches zero. */
-function predictLevel({ level, slope, damping, drift }: Model, distance: number, isNonNegative: boolean): number {
+function predictLevel(
+  { level, slope, damping, drift }: Model,
+  distance: number,
+  isNonNegative: boolean,
+): number {
   const change = drift * distance + (slope * damping * (1 - damping ** distance)) / (1 - damping);
   if (!isNonNegative || change >= 0) return level + change;
   return level > 0 ? level * Math.exp(change / level) : 0;

@@ -8,6 +8,7 @@ import { computeChart } from '../charts/chart';
 import type { ChartQuery } from '../charts/chart-query';
 import type { DateField } from '../charts/date-scope';
 import { computeKpi } from '../charts/kpi';
+import { computeForecast } from '../forecast/compute-forecast';
 import { compileMetric, createTargetExpression } from '../metrics/compile-metric';
 import { createMetric, describeMetric, getDecimalPlaces, type Metric } from '../metrics/metric';
 import { hasType, requireField } from '../table';
@@ -82,7 +83,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
       isByHour: options.grain === 'hour' && dimension?.hasTime,
     }),
     metrics,
-    compute: ({ table, predicates, selection }) => {
+    *compute({ table, predicates, selection }) {
       const chartQuery = {
         table,
         calendar,
@@ -102,6 +103,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
         ...(format && { format }),
         ...(metric.named && { metric: description }),
         ...data,
+        ...(yield* computeForecast(chartQuery, data, { ...query, dimension, dateField })),
       };
     },
   };

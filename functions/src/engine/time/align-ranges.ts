@@ -27,7 +27,10 @@ export function isComparable({ profile, calendar }: DateContext, range: Range): 
   if (!isCovered(profile, range)) return false;
   if (days[bisectLeft(days, range.from)]! <= range.to) return true;
   const gaps = findGaps(cadence, days, { from: extent.from, to: lastDay }, calendar);
-  const expected = { from: cadence.getDay(cadence.getIndex(range.from)), to: getLatestExpectedDay(cadence, range.to) };
+  const expected = {
+    from: cadence.getDay(cadence.getIndex(range.from)),
+    to: getLatestExpectedDay(cadence, range.to),
+  };
   return !containsRange(gaps, expected);
 }
 

@@ -85,10 +85,7 @@ function listLatestRanges(scope: ComparisonScope): (ComparedRanges | null)[] {
   };
   if (isCovered(profile, latest) && latest.to <= filtered.to) return listCompleteRanges(latest.to);
   const unfinished = alignPeriod(scope, { ...latest, to: Math.min(latest.to, filtered.to) }, shift);
-  return [
-    ...listCompleteRanges(latest.from - 1),
-    unfinished && { ...unfinished, isPartial: true },
-  ];
+  return [...listCompleteRanges(latest.from - 1), unfinished && { ...unfinished, isPartial: true }];
 }
 
 /** The filtered range, or else the latest complete period, and its base. Null unless the data covers both. */
@@ -112,7 +109,8 @@ export function listTrailingRanges(
     const aligned = alignWithEarlier(context, current, shift, ranges[0]!.from);
     if (!aligned || !isCovered(context.profile, aligned.previous)) break;
     // February has no first 30 days.
-    if (aligned.current.to === current.to && isComparable(context, aligned.previous)) ranges.unshift(aligned.previous);
+    if (aligned.current.to === current.to && isComparable(context, aligned.previous))
+      ranges.unshift(aligned.previous);
   }
   return ranges;
 }

@@ -88,14 +88,18 @@ function fitLevels(series: AdjustedSeries): { levels: Float64Array; cost: number
   const segments = findSegments(dropSuspects(points, series), series);
   const levels = series.values.map((value, index) => getFittedValue(segments, { index, value }));
   const meanScale = Math.exp(mean(points, ({ weight }) => -Math.log(weight) / 2)!);
-  const error = meanScale * mean(points, ({ index, value, weight }) => Math.abs(value - levels[index]!) * Math.sqrt(weight))!;
+  const error =
+    meanScale *
+    mean(points, ({ index, value, weight }) => Math.abs(value - levels[index]!) * Math.sqrt(weight))!;
   const noise = Math.max(error / Math.sqrt(series.freeShare), series.minNoise);
   return { levels, cost: points.length * Math.log(noise) + SEGMENT_PENALTY * segments.length };
 }
 
 function computeRunningMedians(values: Float64Array, windowLength: number): Float64Array {
   const radius = Math.round(windowLength / 2);
-  return values.map((_value, index) => median(values.subarray(Math.max(0, index - radius), index + radius + 1)) ?? NaN);
+  return values.map(
+    (_value, index) => median(values.subarray(Math.max(0, index - radius), index + radius + 1)) ?? NaN,
+  );
 }
 
 /** Estimates the season and the segments in turn. The first estimate is about `firstLevels`, or a moving average. */
@@ -121,7 +125,9 @@ function backfitSeason(series: AdjustedSeries, cycleLength: number): Season | nu
   );
   const best = least(fits, ({ cost }) => cost);
   if (!best) return null;
-  const isCertain = series.values.length >= CERTAIN_SEASON.cycleCount * cycleLength && best.season.score > CERTAIN_SEASON.score;
+  const isCertain =
+    series.values.length >= CERTAIN_SEASON.cycleCount * cycleLength &&
+    best.season.score > CERTAIN_SEASON.score;
   return isCertain || best.cost + SEASON_PENALTY < fitLevels(series).cost ? best.season : null;
 }
 
@@ -151,5 +157,10 @@ export function adjustSeries(series: PeriodSeries, firstShownIndex: number): Adj
   if (swing < adjusted.minNoise) return adjusted;
   const minNoise = Math.max(adjusted.minNoise, MIN_SEASON_ERROR * swing);
   const shownEffect = mean(year.effects.subarray(firstShownIndex)) ?? 0;
-  return { ...removeSeason(adjusted, year, shownEffect), seasonalValues: adjusted.values, hasYearlySeason: true, minNoise };
+  return {
+    ...removeSeason(adjusted, year, shownEffect),
+    seasonalValues: adjusted.values,
+    hasYearlySeason: true,
+    minNoise,
+  };
 }

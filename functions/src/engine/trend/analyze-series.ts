@@ -81,11 +81,17 @@ function getMaxExcursionLength({ weekLength }: PeriodSeries): number {
 /** How far the value at `index` lies from the median of its neighbours. */
 function getLocalDeviation(values: Float64Array, index: number, series: PeriodSeries): number {
   const radius = getMaxExcursionLength(series) + 1;
-  return (values[index] ?? NaN) - (median(values.subarray(Math.max(0, index - radius), index + radius + 1)) ?? NaN);
+  return (
+    (values[index] ?? NaN) - (median(values.subarray(Math.max(0, index - radius), index + radius + 1)) ?? NaN)
+  );
 }
 
 /** Whether about the same time of another year stood out likewise, as a holiday does. */
-function recursYearly({ index, value, level }: FittedPoint, series: PeriodSeries, values: Float64Array): boolean {
+function recursYearly(
+  { index, value, level }: FittedPoint,
+  series: PeriodSeries,
+  values: Float64Array,
+): boolean {
   const { yearLength, weekLength } = series;
   if (yearLength < 2) return false;
   // A holiday moves by up to one week, or two days, against a whole number of periods.
@@ -99,7 +105,11 @@ function recursYearly({ index, value, level }: FittedPoint, series: PeriodSeries
 }
 
 /** Whether a day or week looks like its neighbours, and deviates only from a holiday that other years had there. */
-function lacksHoliday({ index, value, level }: FittedPoint, series: PeriodSeries, adjusted: AdjustedSeries): boolean {
+function lacksHoliday(
+  { index, value, level }: FittedPoint,
+  series: PeriodSeries,
+  adjusted: AdjustedSeries,
+): boolean {
   if (!adjusted.hasYearlySeason || series.yearLength < WEEKS_PER_YEAR) return false;
   const [seasonal, plain] = [adjusted.seasonalValues, adjusted.values].map(
     (values) => getLocalDeviation(values, index, series) / (value - level),
@@ -134,9 +144,13 @@ export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): Serie
 
   const trendPoints = clampPoints(ordinaryPoints, adjusted).filter(isFiltered);
   if (trendPoints.length < MIN_POINT_COUNT - 1) return null;
-  const segments = levelAfterStep(trendPoints, findSegments(trendPoints, adjusted), { ...adjusted, ...window });
+  const segments = levelAfterStep(trendPoints, findSegments(trendPoints, adjusted), {
+    ...adjusted,
+    ...window,
+  });
   const latest = segments.at(-1)!;
-  if (latest.firstIndex < window.firstShownIndex && isFaint(latest, points)) segments.push(toLevel(segments.pop()!));
+  if (latest.firstIndex < window.firstShownIndex && isFaint(latest, points))
+    segments.push(toLevel(segments.pop()!));
   if (adjusted.hasYearlySeason) segments.push(levelSeasonalSlope(segments.pop()!, series, adjusted));
 
   // Daily business data nearly always has a weekday pattern, which under two weeks cannot reveal.

@@ -70,7 +70,11 @@ function findTurnIndex(points: readonly Point[], previous: Segment, latest: Segm
 }
 
 /** Null if a single segment describes all `points`. */
-export function findOnset(points: readonly Point[], segments: readonly Segment[], firstShownIndex: number): Onset | null {
+export function findOnset(
+  points: readonly Point[],
+  segments: readonly Segment[],
+  firstShownIndex: number,
+): Onset | null {
   const [previous, latest] = [segments.at(-2), segments.at(-1)];
   if (!previous || !latest) return null;
 
@@ -87,5 +91,9 @@ export function findOnset(points: readonly Point[], segments: readonly Segment[]
   }
   const earlierMove = levelBefore - getLineValue(previous, Math.max(previous.firstIndex, firstShownIndex));
   const isVisible = Math.abs(earlierMove) >= MIN_EARLIER_MOVE * Math.abs(getEndValue(latest) - levelAfter);
-  return { kind: 'turn', index: findTurnIndex(points, previous, latest), slopeBefore: isVisible ? previous.slope : 0 };
+  return {
+    kind: 'turn',
+    index: findTurnIndex(points, previous, latest),
+    slopeBefore: isVisible ? previous.slope : 0,
+  };
 }

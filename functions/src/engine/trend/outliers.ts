@@ -70,7 +70,10 @@ export function dropSuspects(points: readonly Point[], limits: NoiseLimits): rea
   if (points.length < MIN_POINT_COUNT) return points;
   const smoothed = smoothByMedian(points.map(({ value }) => value));
   const maxDeviation = SUSPECT_SCORE * estimateLocalNoise(points, limits);
-  const kept = points.filter(({ value, weight }, position) => Math.abs(value - smoothed[position]!) * Math.sqrt(weight) <= maxDeviation);
+  const kept = points.filter(
+    ({ value, weight }, position) =>
+      Math.abs(value - smoothed[position]!) * Math.sqrt(weight) <= maxDeviation,
+  );
   return kept.length >= points.length / 2 ? kept : points;
 }
 

@@ -101,7 +101,10 @@ export function findSegments(points: readonly Point[], limits: NoiseLimits, pena
     });
   for (;;) {
     refit(context, positions);
-    const strictContext = { ...context, noiseVariance: penaltyFactor * estimateNoiseVariance(context, positions, limits) };
+    const strictContext = {
+      ...context,
+      noiseVariance: penaltyFactor * estimateNoiseVariance(context, positions, limits),
+    };
     const breakpoints = refit(strictContext, [...positions]);
     if (!breakpoints.some(({ gain }) => gain <= 0)) return toSegments(strictContext, breakpoints);
     const weakestOrder = minIndex(breakpoints, ({ gain }) => gain);

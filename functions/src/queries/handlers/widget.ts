@@ -64,11 +64,15 @@ async function buildBreakdownQuery(
 }
 
 /** The chart as the caller views it: at another grain or page. */
-function applyChartView(query: Query<'chart'>, { grain, pageIndex }: WidgetRequest): Query<'chart'> {
-  if (!grain) return { ...query, pageIndex };
+function applyChartView(
+  query: Query<'chart'>,
+  { grain, pageIndex, includesForecast }: WidgetRequest,
+): Query<'chart'> {
+  if (!grain) return { ...query, pageIndex, includesForecast };
   return {
     ...query,
     pageIndex,
+    includesForecast,
     dimensions: query.dimensions.map((dimension, index) =>
       index === 0 ? { ...dimension, grain } : dimension,
     ),

@@ -68,6 +68,7 @@ export function getApplicableOptions(
     sort: isRanked,
     topCount: isRanked && !WIDGET_TRAITS[type].isSequential,
     grain: dimensionType === 'date',
+    forecastPeriods: dimensionType === 'date' && !options.splitBy && options.transform !== 'share-of-total',
     isBinned: dimensionType === 'number',
     window: dateFieldCount > 0,
     comparison: dateFieldCount > 0,

@@ -7,6 +7,7 @@ import { AGGREGATIONS, type WidgetOptionKey } from '@core/widgets/widgets';
 import { FormatFields } from '@/components/format-fields';
 import { useDataset } from '@/hooks/use-datasets';
 
+import { ForecastOptions } from '../../forecast/forecast-options';
 import { changeOptions, getApplicableOptions, getDenominatorChoices, hasChartFields } from './chart-edits';
 import { AggregationControl, BASIC_AGGREGATIONS, ChartFields } from './chart-fields';
 import { ComparisonOptions } from './comparison-options';
@@ -40,6 +41,7 @@ export function MeasureOptions({ children, omittedOption, ...props }: MeasureOpt
 
   return (
     <>
+      <ForecastOptions {...optionProps} />
       {definition.options.metric === undefined && (
         <AggregationControl
           {...props}

@@ -35,17 +35,25 @@ export function describeOutlook(presenter: WidgetPresenter): Outlook | null {
   if (!notes?.total) return null;
 
   const { value, band } = formatEstimate(presenter, notes.total);
-  const heading: Outlook['heading'] = { text: t('heading.value', { ns: 'forecast', value }), tone: 'default' };
+  const heading: Outlook['heading'] = {
+    text: t('heading.value', { ns: 'forecast', value }),
+    tone: 'default',
+  };
   const target = findTarget(presenter, notes.range);
   if (target !== undefined) {
     const verdict = compareWithTarget(notes.total, target);
     heading.text += `, ${t(`heading.${verdict}.${getNounKey(presenter)}`, { ns: 'forecast' })}`;
-    if (verdict !== 'open') heading.tone = isTargetMet(presenter, notes.total.value, target) ? 'brand' : 'warning';
+    if (verdict !== 'open')
+      heading.tone = isTargetMet(presenter, notes.total.value, target) ? 'brand' : 'warning';
   }
   return {
     heading,
     notes: [
-      t('heading.band', { ns: 'forecast', band: band ?? value, date: formatters.formatPeriod(notes.range.to, 'day') }),
+      t('heading.band', {
+        ns: 'forecast',
+        band: band ?? value,
+        date: formatters.formatPeriod(notes.range.to, 'day'),
+      }),
       t('heading.pastError', { ns: 'forecast', share: formatPastError(presenter, notes.pastError) }),
     ],
   };

@@ -15,7 +15,9 @@ import { getWindowName } from '@/dashboard/details/window-name';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import { getTargetCaption } from '../../targets/target-wording';
+import { describeOutlook } from './kpi-outlook';
 import { KpiTarget } from './kpi-target';
+import { OutlookLines } from './outlook-lines';
 import { getTargetProgress } from './target-progress';
 import type { SnapshotViewProps } from '../widget-module';
 
@@ -31,6 +33,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const [isSelected, setIsSelected] = useState(false);
   const progress = getTargetProgress(presenter);
   const targetCaption = progress ? null : getTargetCaption(presenter);
+  const outlook = describeOutlook(presenter);
   const windowName = getWindowName(result, presenter.formatters);
   const statement = stateChange(presenter);
   const yearStatement = stateYearChange(presenter);
@@ -49,6 +52,8 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
     progress?.text,
     ...(progress?.notes ?? []),
     targetCaption,
+    outlook?.heading?.text,
+    ...(outlook?.notes ?? []),
   ];
   // The target stands directly under the value that it is for.
   const isTargetFirst = !!statement?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
@@ -79,6 +84,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
             {targetCaption}
           </ChartText>
         )}
+        {outlook && <OutlookLines outlook={outlook} />}
         {sparkline && sparkline.groups.length > 1 && !isFullScreen && (
           <View style={styles.sparklineSlot}>
             <Sparkline

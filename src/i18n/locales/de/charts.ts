@@ -3,7 +3,7 @@ export const charts = {
     line: {
       name: 'Linie',
       description: 'Wie sich eine Zahl entwickelt',
-      options: 'Aufteilung, laufende Summe, Format, Vergleich',
+      options: 'Prognose, Aufteilung, laufende Summe, Format, Vergleich',
     },
     bar: {
       name: 'Balken',

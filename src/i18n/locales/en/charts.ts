@@ -3,7 +3,7 @@ export const charts = {
     line: {
       name: 'Line',
       description: 'How a number moves over time',
-      options: 'Split, running total, format, comparison',
+      options: 'Forecast, split, running total, format, comparison',
     },
     bar: {
       name: 'Bar',

@@ -3,7 +3,7 @@ export const charts = {
     line: {
       name: 'Línea',
       description: 'Cómo evoluciona una cifra',
-      options: 'Series, acumulado, formato, comparación',
+      options: 'Previsión, series, acumulado, formato, comparación',
     },
     bar: {
       name: 'Barras',

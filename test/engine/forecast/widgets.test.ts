@@ -1,0 +1,149 @@
+import { randomLcg, randomNormal } from 'd3-random';
+import { describe, expect, it } from 'vitest';
+
+import {
+  createRows,
+  isFirstOfMonth,
+  isFriday,
+  isWorkingDay,
+  LAST_MONTH,
+  listDates,
+  runDatedWidget,
+  runKpi,
+  runLine,
+  THIS_MONTH,
+  TODAY,
+} from '../support/dated-rows';
+import { filterBetween, filterIn, filterRelative } from '../support/run-widget';
+
+const DATES = listDates('2025-07-01', '2027-01-08');
+const DAILY_ROWS = createRows(DATES, 100);
+const BY_MONTH = { grain: 'month', forecastPeriods: 2 };
+
+function listForecast(rows, options, filters = []) {
+  return runLine(rows, options, filters).forecast.map(({ label, value }) => [label, Math.round(value)]);
+}
+
+describe('a line', () => {
+  it('has no forecast without the option', () => {
+    expect(runLine(DAILY_ROWS)).not.toHaveProperty('forecast');
+  });
+
+  it('is forecast from its unfinished period on, by the length of each month', () => {
+    expect(listForecast(DAILY_ROWS, BY_MONTH)).toEqual([
+      ['2027-01-01', 3_100],
+      ['2027-02-01', 2_800],
+    ]);
+  });
+
+  it('takes nothing from the rows of today or later', () => {
+    const rows = [...DAILY_ROWS, [TODAY, 90_000], ['2027-02-15', 90_000]];
+
+    expect(runLine(rows, BY_MONTH).forecast).toEqual(runLine(DAILY_ROWS, BY_MONTH).forecast);
+  });
+
+  it('is forecast on expected days only, with their weekday pattern', () => {
+    const rows = createRows(DATES.filter(isWorkingDay), (date) => (isFriday(date) ? 300 : 100));
+
+    expect(listForecast(rows, { grain: 'day', forecastPeriods: 6 }).slice(3)).toEqual([
+      ['2027-01-14', 100],
+      ['2027-01-15', 300],
+      ['2027-01-18', 100],
+    ]);
+  });
+
+  it('knows the season from before its date filter', () => {
+    const dates = listDates('2023-01-01', '2026-12-01').filter(isFirstOfMonth);
+    const rows = createRows(dates, (date) => (date.endsWith('02-01') ? 500 : 100));
+
+    const forecast = listForecast(rows, BY_MONTH, [filterBetween('day', '2026-10-01', '2026-12-31')]);
+    expect(forecast).toEqual([
+      ['2027-01-01', 100],
+      ['2027-02-01', 500],
+    ]);
+  });
+
+  it('continues a running total', () => {
+    const forecast = listForecast(DAILY_ROWS, { ...BY_MONTH, transform: 'running-total' }, [
+      filterBetween('day', '2026-12-01', '2027-03-31'),
+    ]);
+
+    expect(forecast).toEqual([
+      ['2027-01-01', 6_200],
+      ['2027-02-01', 9_000],
+    ]);
+  });
+
+  it('keeps a rate at 100% or below', () => {
+    const rows = createRows(DATES, (_date, index) => (index + 1) / DATES.length);
+    const { forecast } = runDatedWidget(rows, {
+      type: 'line',
+      dimension: 'day',
+      aggregation: 'avg',
+      options: BY_MONTH,
+    });
+
+    expect(forecast[1]).toMatchObject({ value: 1, upper: 1 });
+  });
+
+  const drawNoise = randomNormal.source(randomLcg(0.5))(0, 100);
+  const regionRows = DATES.map((date) => [date, 100, date < '2026-11-01' ? 'East' : 'West']);
+  it.each([
+    ['short', DAILY_ROWS.slice(-150), {}, []],
+    ['erratic', createRows(DATES, () => drawNoise()), {}, []],
+    ['past', DAILY_ROWS, {}, [filterBetween('day', '2025-07-01', '2026-10-31')]],
+    ['stopped', regionRows, {}, [filterIn('region', 'East')]],
+    ['unsupported', DAILY_ROWS, { transform: 'share-of-total' }, []],
+  ])('is refused as %s', (refusal, rows, options, filters) => {
+    expect(runLine(rows, { ...BY_MONTH, ...options }, filters)).toMatchObject({
+      forecast: [],
+      forecastNotes: { refusal },
+    });
+  });
+});
+
+describe('a KPI', () => {
+  const THIS_QUARTER = filterRelative('day', { unit: 'quarter', count: 1, end: 'current-period' });
+  const MONTH_TO_DATE = filterRelative('day', { unit: 'month', count: 1, end: 'today' });
+
+  function forecastKpi(rows, filter) {
+    return runDatedWidget(rows, { type: 'kpi' }, [filter], { includesForecast: true }).forecastNotes;
+  }
+
+  it.each([
+    ['daily rows and an unfinished today', [...DAILY_ROWS, [TODAY, 20]], THIS_MONTH, 3_100],
+    ['working days', createRows(DATES.filter(isWorkingDay), 100), THIS_MONTH, 2_100],
+    ['Fridays', createRows(DATES.filter(isFriday), 100), THIS_MONTH, 500],
+    ['rows on the 1st', createRows(DATES.filter(isFirstOfMonth), 100), THIS_QUARTER, 300],
+    ['a late load', DAILY_ROWS.slice(0, -4), THIS_MONTH, 3_100],
+    ['a month to date', DAILY_ROWS, MONTH_TO_DATE, 3_100],
+  ])('heads for its whole period with %s', (_description, rows, filter, expected) => {
+    expect(forecastKpi(rows, filter).total.value).toBeCloseTo(expected);
+  });
+
+  it('never heads for less than it shows', () => {
+    expect(forecastKpi([...DAILY_ROWS, [TODAY, 9_000]], THIS_MONTH).total.lower).toBe(9_800);
+  });
+
+  it('is refused for a period far longer than its history', () => {
+    expect(forecastKpi(DAILY_ROWS, filterBetween('day', '2027-01-01', '9999-12-31'))).toEqual({
+      refusal: 'short',
+    });
+  });
+
+  it('only says that it has a forecast unless that is asked for', () => {
+    const result = runKpi(DAILY_ROWS, [THIS_MONTH]);
+
+    expect([result.omitsForecast, result.forecastNotes]).toEqual([true, undefined]);
+  });
+
+  it.each([[[]], [[LAST_MONTH]]])('has none under the filters %j', (filters) => {
+    expect(runKpi(DAILY_ROWS, filters)).not.toHaveProperty('omitsForecast');
+  });
+
+  it('has none under a rolling range', () => {
+    const filter = filterRelative('day', { unit: 'day', count: 30, end: 'today' });
+
+    expect(runKpi(DAILY_ROWS, [filter])).not.toHaveProperty('omitsForecast');
+  });
+});
