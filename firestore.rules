@@ -272,18 +272,29 @@ service cloud.firestore {
         && isValidBookmark(request.resource.data);
     }
 
-    match /globalFilters/{memberId} {
-      // Authorised by id, because the document does not exist until the first filter is set.
-      function isOwnGlobalFilter() {
-        let memberPath = /databases/$(database)/documents/members/$(memberId);
-        return isVerified() && exists(memberPath) && get(memberPath).data.userId == request.auth.uid;
-      }
+    // Authorised by id, because such a document does not exist until its member first sets something.
+    function isOwnMemberId(memberId) {
+      let memberPath = /databases/$(database)/documents/members/$(memberId);
+      return isVerified() && exists(memberPath) && get(memberPath).data.userId == request.auth.uid;
+    }
 
-      allow get, delete: if isOwnGlobalFilter();
-      allow create, update: if isOwnedByMember(request.resource.data)
-        && memberId == request.resource.data.workspaceId + '_' + request.auth.uid
-        && request.resource.data.keys().hasOnly(['workspaceId', 'userId', 'filters'])
+    function isMemberSetting(memberId, data, settingKeys) {
+      return isOwnedByMember(data)
+        && memberId == data.workspaceId + '_' + request.auth.uid
+        && data.keys().hasOnly(['workspaceId', 'userId'].concat(settingKeys));
+    }
+
+    match /globalFilters/{memberId} {
+      allow get, delete: if isOwnMemberId(memberId);
+      allow create, update: if isMemberSetting(memberId, request.resource.data, ['filters'])
         && isList(request.resource.data.filters, 50);
+    }
+
+    match /portalChoices/{memberId} {
+      allow get, delete: if isOwnMemberId(memberId);
+      allow create, update: if isMemberSetting(memberId, request.resource.data, ['favoriteIds', 'dismissedKeys'])
+        && isIdList(request.resource.data.favoriteIds, 100)
+        && isIdList(request.resource.data.dismissedKeys, 300);
     }
   }
 }

@@ -102,6 +102,12 @@ const CASES = [
     changes: { filters: [] },
     allowed: { get: OWNER, ...OWNER_WRITES },
   },
+  {
+    path: 'portalChoices/w_owner',
+    data: { workspaceId: 'w', userId: 'owner', favoriteIds: [], dismissedKeys: [] },
+    changes: { favoriteIds: ['published'] },
+    allowed: { get: OWNER, ...OWNER_WRITES },
+  },
   ...SERVER_ONLY_COLLECTIONS.map((collectionPath) => ({ path: `${collectionPath}/x`, allowed: {} })),
 ];
 

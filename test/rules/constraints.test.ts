@@ -130,6 +130,17 @@ test.each([
     'globalFilters/w_viewer',
     { workspaceId: 'w', userId: 'viewer', filters: [], role: 'admin' },
   ],
+  ...Object.entries({
+    'under another’s id': ['w_owner', {}],
+    'with an unknown key': ['w_viewer', { role: 'admin' }],
+    'with 101 favourites': ['w_viewer', { favoriteIds: Array(101).fill('published') }],
+    'with a path for an id': ['w_viewer', { favoriteIds: ['datasets/secret'] }],
+  }).map(([fault, [memberId, changes]]) => [
+    `a list of portal choices ${fault}`,
+    'viewer',
+    `portalChoices/${memberId}`,
+    { workspaceId: 'w', userId: 'viewer', favoriteIds: [], dismissedKeys: [], ...changes },
+  ]),
   [
     'a membership for oneself',
     'outsider',

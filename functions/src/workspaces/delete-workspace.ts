@@ -28,6 +28,7 @@ export async function purgeDeletedWorkspaces(): Promise<void> {
   const deleted = await getDatabase().collection('workspaces').where('isDeleted', '==', true).get();
   for (const { id: workspaceId, ref } of deleted.docs) {
     await deleteDocuments(queryByWorkspace('globalFilters', workspaceId));
+    await deleteDocuments(queryByWorkspace('portalChoices', workspaceId));
     await deleteDocuments(queryByWorkspace('groups', workspaceId));
     for (const dashboardId of await listIds('dashboards', workspaceId)) await purgeDashboard(dashboardId);
     for (const datasetId of await listIds('datasets', workspaceId)) await purgeDataset(datasetId);

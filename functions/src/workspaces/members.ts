@@ -88,6 +88,7 @@ export async function removeMember({ workspaceId, userId }: ParsedInput<'removeM
     for (const keyRef of keyRefs) transaction.delete(keyRef);
     transaction.delete(memberRef);
     transaction.delete(database.collection('globalFilters').doc(memberRef.id));
+    transaction.delete(database.collection('portalChoices').doc(memberRef.id));
     const nowMs = Date.now();
     transaction.set(getRemovalRef(member.removalId), {
       removedAt: Timestamp.fromMillis(nowMs),

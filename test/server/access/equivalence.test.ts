@@ -21,7 +21,7 @@ import {
 import { setUpGroup } from './support';
 
 const FIELDS = Object.entries(FIELD_TYPES).map(([name, type]) => ({ name, type }));
-/** A dataset's version with its time, and the hash of a widget, which covers the dataset's id. */
+/** A dataset's version with its time, and the hashes of widgets and findings, which cover the dataset's id. */
 const IGNORED_KEYS = [
   'version',
   'datasetVersion',
@@ -29,6 +29,7 @@ const IGNORED_KEYS = [
   'updatedAt',
   'dataUpdatedAt',
   'definitionHash',
+  'dismissalKeys',
 ];
 
 const SEGMENT_FIELDS = [

@@ -53,12 +53,15 @@ test('a removed member’s dashboard stays for the admin to manage', async () =>
   expect(await readValues(queryByWorkspace('dashboards', workspaceId), 'state')).toEqual(['draft']);
 });
 
-test.each(['bookmarks', 'globalFilters'])('a removed member’s %s are deleted', async (collection) => {
-  const { userId } = viewer;
-  await getDatabase().collection(collection).doc(`${workspaceId}_${userId}`).set({ workspaceId, userId });
-  await admin.call('removeMember', { workspaceId, userId });
-  expect(await readValues(queryByUser(collection, userId), 'userId')).toEqual([]);
-});
+test.each(['bookmarks', 'globalFilters', 'portalChoices'])(
+  'a removed member’s %s are deleted',
+  async (collection) => {
+    const { userId } = viewer;
+    await getDatabase().collection(collection).doc(`${workspaceId}_${userId}`).set({ workspaceId, userId });
+    await admin.call('removeMember', { workspaceId, userId });
+    expect(await readValues(queryByUser(collection, userId), 'userId')).toEqual([]);
+  },
+);
 
 test('a display name applies to present and later memberships', async () => {
   await viewer.call('setDisplayName', { displayName: ' Vera Ruiz ' });

@@ -18,19 +18,20 @@ import { resolveDateField } from '../../engine/query/plan-chart';
 import { planQuery, type QueryData } from '../../engine/query/plan-query';
 import { runInTimeSlice } from '../../platform/time-slices';
 import { alignChangeTargets } from '../change-targets';
+import type { DataSource } from '../data-source';
 import { bindFilters } from '../execute-query';
 import { loadProfiles } from '../load-profiles';
 import type { QueryContext } from '../query-context';
 
-export async function queryChange(
-  request: ParsedQueryRequest<'change'>,
+type ChangeRequest = ParsedQueryRequest<'change'>;
+
+/** Explains the change in the metric of `query`, which must be authorised already, by the caller's open fields. */
+export async function explainQueryChange(
+  query: Query<'chart'>,
+  source: DataSource,
+  request: Omit<ChangeRequest, 'kind'>,
   context: QueryContext,
-): Promise<ChangeResult> {
-  const { definition, source } = await context.authorizeWidget(request);
-  const query = buildWidgetQuery(definition);
-  if (query.shape !== 'chart') {
-    throw new DomainError('invalidInput', { detail: 'A change requires a widget that shows a metric' });
-  }
+): Promise<Omit<ChangeResult, 'definitionHash'>> {
   const openFields = await source.getOpenFields();
   const dateFieldName = request.dateField ?? resolveDateField(query, source)?.name ?? '';
   const dateField = findField(openFields, dateFieldName);
@@ -92,7 +93,16 @@ export async function queryChange(
     ...aligned.stamp,
     applied: listAppliedFilters(otherPredicates),
     ...explanation,
-    definitionHash: getDefinitionHash(definition),
     dateField: dateField.name,
   };
+}
+
+export async function queryChange(request: ChangeRequest, context: QueryContext): Promise<ChangeResult> {
+  const { definition, source } = await context.authorizeWidget(request);
+  const query = buildWidgetQuery(definition);
+  if (query.shape !== 'chart') {
+    throw new DomainError('invalidInput', { detail: 'A change requires a widget that shows a metric' });
+  }
+  const explanation = await explainQueryChange(query, source, request, context);
+  return { ...explanation, definitionHash: getDefinitionHash(definition) };
 }

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { idSchema } from '../common/primitives';
+import type { Finding } from '../findings/findings';
+import { portalChoicesSchema } from '../portal/portal-choices';
+import { filterListSchema } from '../queries/filters';
+import type { DatasetStamp } from '../queries/results';
+
+/** What needs a look in the published dashboards that the caller may read. For any member. */
+export const findingsRequestSchema = portalChoicesSchema.extend({
+  kind: z.literal('findings'),
+  workspaceId: idSchema,
+  filters: filterListSchema.default([]),
+  /** Leaves out the dashboards that are not among `favoriteIds`. */
+  onlyFavorites: z.boolean().default(false),
+});
+export type FindingsRequest = Omit<z.output<typeof findingsRequestSchema>, 'kind'>;
+
+export interface FindingsResult {
+  datasets: DatasetStamp[];
+  /** The distinct metrics that had enough recent data to be checked. */
+  metricCount: number;
+  /** More than are shown, so that one can take the place of a dismissed one. `selectFindings` picks from them. */
+  findings: Finding[];
+}
