@@ -28,6 +28,7 @@ import {
 import type { ContractTable } from './contract';
 import { facetsRequestSchema, type FacetsResult, valuesRequestSchema, type ValuesResult } from './facets';
 import { lookupRequestSchema, type LookupResult } from './fields';
+import { findingsRequestSchema, type FindingsResult } from './portal';
 
 const callerFiltersSchema = filterListSchema.nullish().transform((filters) => filters ?? []);
 const pageIndexSchema = z.int().min(0).default(0);
@@ -126,6 +127,7 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   lookupRequestSchema,
   restrictionsRequestSchema,
   datasetsRequestSchema,
+  findingsRequestSchema,
 ]);
 
 export const queryBatchSchema = z.object({
@@ -147,6 +149,7 @@ export interface QueryResults {
   lookup: LookupResult;
   restrictions: RestrictionsResult;
   datasets: DatasetsResult;
+  findings: FindingsResult;
 }
 
 export type QueryKind = keyof QueryResults;

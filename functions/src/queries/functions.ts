@@ -10,6 +10,7 @@ import {
 import { parseInput } from '@core/common/parse-input';
 import type { CallableOptions } from 'firebase-functions/v2/https';
 
+import { queryFindings } from '../findings/query-findings';
 import { requireAccount } from '../platform/accounts';
 import { type Caller, defineCallable } from '../platform/callable';
 import { toDomainError } from '../platform/errors';
@@ -49,6 +50,7 @@ const HANDLERS: {
   lookup: queryLookup,
   restrictions: queryRestrictions,
   datasets: queryDatasets,
+  findings: queryFindings,
 };
 
 /** Generic, so that the compiler can match the request with its handler. */

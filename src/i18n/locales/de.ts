@@ -1,4 +1,5 @@
 import { captions } from '@core/captions/strings/de';
+import { findings } from '@core/findings/strings/de';
 import { trends } from '@core/trend/strings/de';
 
 import { access } from './de/access';
@@ -38,6 +39,7 @@ export const de = {
   editor,
   fields,
   filters,
+  findings,
   forecast,
   formulas,
   images,

@@ -1,4 +1,5 @@
 import { captions } from '@core/captions/strings/en';
+import { findings } from '@core/findings/strings/en';
 import { trends } from '@core/trend/strings/en';
 
 import { access } from './en/access';
@@ -38,6 +39,7 @@ export const en = {
   editor,
   fields,
   filters,
+  findings,
   forecast,
   formulas,
   images,

@@ -1,4 +1,5 @@
 import { captions } from '@core/captions/strings/es';
+import { findings } from '@core/findings/strings/es';
 import { trends } from '@core/trend/strings/es';
 
 import { access } from './es/access';
@@ -38,6 +39,7 @@ export const es = {
   editor,
   fields,
   filters,
+  findings,
   forecast,
   formulas,
   images,

@@ -138,6 +138,7 @@ export const REQUESTS = {
   renames: inWorkspace,
   lookup: { datasetId, lookupDatasetId: constantFrom('$segments', '$budget'), field: optional(anyField) },
   datasets: inWorkspace,
+  findings: { workspaceId: inWorkspace.workspaceId, filters },
 };
 
 /** These report the rules themselves, so only the second half of the property holds for them. */

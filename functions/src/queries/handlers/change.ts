@@ -1,5 +1,6 @@
 import type { ChangeResult } from '@core/api/analysis';
 import type { ParsedQueryRequest } from '@core/api/queries';
+import type { Query } from '@core/queries/query';
 import type { DateRange } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 import { findField } from '@core/datasets/fields';

@@ -1,0 +1,43 @@
+export const findings = {
+  extreme: { down: 'Lowest in {{span}}.', up: 'Highest in {{span}}.' },
+  span: {
+    day: '{{periodCount}} days',
+    week: '{{periodCount}} weeks',
+    month: '{{periodCount}} months',
+    quarter: '{{periodCount}} quarters',
+    year: '{{periodCount}} years',
+  },
+  unusual: { down: 'Well below the usual {{usual}}.', up: 'Well above the usual {{usual}}.' },
+  turn: { down: 'Falling {{since}}.', up: 'Rising {{since}}.' },
+  step: { down: 'At a lower level {{since}}.', up: 'At a higher level {{since}}.' },
+  since: { week: 'since the week of {{period}}', period: 'since {{period}}' },
+  missed: { budget: 'The budget was {{target}}.', target: 'The target was {{target}}.' },
+  atRisk: {
+    budget: 'At risk: the budget so far is {{target}}.',
+    target: 'At risk: the target so far is {{target}}.',
+  },
+  gap: {
+    budget: { down: '{{gap}} under budget', up: '{{gap}} over budget' },
+    target: { down: '{{gap}} below target', up: '{{gap}} above target' },
+  },
+  base: { range: 'vs {{range}}', usual: 'vs usual' },
+  cause: {
+    group: '{{label}} ({{field}})',
+    blank: 'Blank',
+    share: { down: '{{group}} is {{share}} of the fall.', up: '{{group}} is {{share}} of the rise.' },
+    whole: { down: '{{group}} explains the whole fall.', up: '{{group}} explains the whole rise.' },
+    gap: { down: '{{group}} is {{amount}} short.', up: '{{group}} is {{amount}} over.' },
+  },
+  related: 'Also shows in {{names}}',
+  relatedAndMore: 'Also shows in {{names}} and {{otherCount}} more',
+  overdue: {
+    period: 'last load',
+    age_one: '{{count}} day ago',
+    age_other: '{{count}} days ago',
+    warning: 'overdue',
+    rhythm_one: 'New data usually arrives daily.',
+    rhythm_other: 'New data usually arrives every {{count}} days.',
+    others_one: 'Also affects {{count}} other dashboard',
+    others_other: 'Also affects {{count}} other dashboards',
+  },
+};
