@@ -14,6 +14,7 @@ import { getToday, INITIAL_ROW_COUNT, loadOrders } from './order-history';
 import { ORDER_FIELDS } from './orders';
 import { generateStock, STOCK_FIELDS } from './stock';
 import { publishSupportCalls } from './support-calls';
+import { publishWebShop } from './web-shop';
 
 type Members = Record<Role | 'eastManager', Session>;
 
@@ -91,6 +92,7 @@ async function populateWorkspace(workspaceId: string, timeZone: string, members:
   // The portal lists the latest change first.
   await publishSupportCalls(analyst, workspaceId, getToday(timeZone));
   await publishStockDashboard(analyst, workspaceId);
+  await publishWebShop(analyst, workspaceId, getToday(timeZone));
   const pinnedFields = ['Region', 'Channel'].map((name) => ({ datasetId, name, type: 'text' as const }));
   for (const dashboard of [...ORDER_DASHBOARDS, SUPPLIER_DASHBOARD].toReversed()) {
     await analyst.call('saveDashboard', {

@@ -1,10 +1,10 @@
 import type { Field } from '@core/datasets/fields';
-import { getPeriodStart, ISO_CALENDAR, type IsoDate, parseIsoDate } from '@core/time/calendar';
-import { formatIsoDateTime, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '@core/time/date-time';
-import { range } from 'd3-array';
-import { randomLcg, randomPoisson } from 'd3-random';
+import type { IsoDate } from '@core/time/calendar';
+import type { IsoDateTime } from '@core/time/date-time';
+import { randomLcg } from 'd3-random';
 
 import type { Session, WidgetInput } from '../client/session';
+import { generateEvents, type WeeklyRhythm } from './event-times';
 
 const CALL_FIELDS: Field[] = [
   { name: 'Called at', type: 'datetime' },
@@ -12,12 +12,12 @@ const CALL_FIELDS: Field[] = [
   { name: 'Minutes', type: 'number' },
 ];
 
-const HISTORY_DAYS = 70;
-const OPENING_HOUR = 8;
-/** From `OPENING_HOUR` on. */
-const CALLS_PER_HOUR = [2, 5, 7, 6, 3, 4, 6, 5, 3, 2];
-/** Monday first. */
-const WEEKDAY_FACTORS = [1.4, 1.1, 1, 0.95, 0.85, 0.5, 0.3];
+const RHYTHM: WeeklyRhythm = {
+  dayCount: 70,
+  firstHour: 8,
+  eventsPerHour: [2, 5, 7, 6, 3, 4, 6, 5, 3, 2],
+  weekdayFactors: [1.4, 1.1, 1, 0.95, 0.85, 0.5, 0.3],
+};
 const TOPICS = ['Late delivery', 'Damaged item', 'Invoice', 'Refund', 'Sizing', 'Warranty', 'Password'];
 
 const WIDGETS: WidgetInput[] = [
@@ -29,19 +29,12 @@ const WIDGETS: WidgetInput[] = [
 /** The calls of the ten weeks before `today`, as rows in the order of `CALL_FIELDS`. */
 function generateCalls(today: IsoDate) {
   const random = randomLcg(7);
-  const createCounter = randomPoisson.source(random);
-  const createCall = (hourStart: number) => [
-    formatIsoDateTime(hourStart + Math.floor(random() * SECONDS_PER_HOUR)),
+  const createCall = (time: IsoDateTime) => [
+    time,
     TOPICS[Math.floor(random() ** 1.5 * TOPICS.length)],
     2 + Math.floor(random() * 12),
   ];
-  return range(parseIsoDate(today) - HISTORY_DAYS, parseIsoDate(today)).flatMap((day) => {
-    const weekdayFactor = WEEKDAY_FACTORS[day - getPeriodStart(day, 'week', ISO_CALENDAR)]!;
-    return CALLS_PER_HOUR.flatMap((callCount, index) => {
-      const hourStart = day * SECONDS_PER_DAY + (OPENING_HOUR + index) * SECONDS_PER_HOUR;
-      return range(createCounter(callCount * weekdayFactor)()).map(() => createCall(hourStart));
-    });
-  });
+  return generateEvents(RHYTHM, today, random, createCall);
 }
 
 export async function publishSupportCalls(owner: Session, workspaceId: string, today: IsoDate) {

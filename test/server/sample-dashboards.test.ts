@@ -1,9 +1,11 @@
+import { hasQuery } from '@core/widgets/widgets';
 import { addProductLookup } from '@dev/sample/catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from '@dev/sample/dashboards';
 import { OUTLOOK_DASHBOARD } from '@dev/sample/outlook';
 import { createOrderMetrics } from '@dev/sample/metrics';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
 import { generateStock, STOCK_FIELDS } from '@dev/sample/stock';
+import { publishWebShop } from '@dev/sample/web-shop';
 import { createDashboard, createDataset } from '@test/support/content';
 import { createTeam } from '@test/support/server';
 import { expect, test } from 'vitest';
@@ -26,10 +28,23 @@ test.each([
     const { widgetIds } = await createDashboard(analyst, workspaceId, bindDataset(dashboard, datasetId));
 
     const { results } = await viewer.call('aggregate', {
-      requests: widgetIds.map((widgetId) => ({ widgetId })),
+      requests: widgetIds
+        .filter((_id, index) => hasQuery(dashboard.widgets[index]))
+        .map((widgetId) => ({ widgetId })),
     });
 
-    expect(results).toHaveLength(dashboard.widgets.length);
+    expect(results).toHaveLength(dashboard.widgets.filter(hasQuery).length);
     expect(results.filter((result) => 'error' in result)).toEqual([]);
   },
 );
+
+test('every widget of the sample dashboard Web shop has a result', async () => {
+  const { workspaceId, analyst, viewer } = await createTeam();
+  const { widgetIds } = await publishWebShop(analyst, workspaceId, HISTORY.lastDate);
+
+  const { results } = await viewer.call('aggregate', {
+    requests: widgetIds.map((widgetId) => ({ widgetId })),
+  });
+
+  expect(results.filter((result) => 'error' in result)).toEqual([]);
+});

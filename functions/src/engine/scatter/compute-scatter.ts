@@ -20,7 +20,7 @@ function readMetric(cube: Cube, metric: Metric) {
   return {
     description: describeResultMetric(cube.query.table, metric),
     total: computeTotal(aggregate),
-    values: readValues(aggregate, metric, true),
+    values: readValues(aggregate, metric, false),
   };
 }
 

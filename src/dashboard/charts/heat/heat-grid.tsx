@@ -25,20 +25,28 @@ const MIN_HEIGHT = 130;
 /** The page's and the tile's padding on both sides. */
 const WINDOW_INSET = 2 * (spacing.lg + spacing.md);
 
+type FormatValue = (value: number, peers: number[]) => string;
+
 interface HeatGridProps<Cell extends HeatCell> extends MarkInteraction<Cell> {
   content: HeatContent<Cell>;
-  formatValue: (value: number) => string;
+  formatValue: FormatValue;
   /** Notes, under the legend. */
   children: ReactNode;
 }
 
-function HeatLegend({ scale, formatValue }: { scale: HeatScale; formatValue: (value: number) => string }) {
+/** The width of a grid in a tile that spans the window, divided by the text scale. */
+export function useUnscaledGridWidth(): number {
+  return (useWindowDimensions().width - WINDOW_INSET) / useChartFontScale();
+}
+
+function HeatLegend({ scale, formatValue }: { scale: HeatScale; formatValue: FormatValue }) {
   const theme = useTheme();
   if (scale.min === scale.max) return null;
+  const peers = [scale.min, scale.max];
   return (
     <View aria-hidden style={styles.legend}>
       <ChartText variant="micro" weight="regular" tone="muted">
-        {formatValue(scale.min)}
+        {formatValue(scale.min, peers)}
       </ChartText>
       <View style={styles.ramp}>
         {listSteps(scale).map((step) => (
@@ -46,7 +54,7 @@ function HeatLegend({ scale, formatValue }: { scale: HeatScale; formatValue: (va
         ))}
       </View>
       <ChartText variant="micro" weight="regular" tone="muted">
-        {formatValue(scale.max)}
+        {formatValue(scale.max, peers)}
       </ChartText>
     </View>
   );
@@ -60,7 +68,7 @@ export function HeatGrid<Cell extends HeatCell>({
   ...interaction
 }: HeatGridProps<Cell>) {
   const theme = useTheme();
-  const unscaledWidth = (useWindowDimensions().width - WINDOW_INSET) / useChartFontScale();
+  const unscaledWidth = useUnscaledGridWidth();
 
   function renderMarks({ cells, showsTexts, fontSize }: HeatLayout<Cell>) {
     const texts = (showsTexts ? cells : []).map(({ text, step, box }) => ({

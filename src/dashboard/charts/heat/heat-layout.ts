@@ -36,6 +36,7 @@ const MAX_ROW_LABEL_FRACTION = 0.3;
 const ROW_HEIGHTS_EM = { min: 2.1, max: 5 };
 const SLANTED_LABEL = { rotation: -45, maxWidthEm: 8 };
 const LABEL_LINE_EM = 1.7;
+const MAX_CELL_GAP = 2;
 
 export function getContentScale({ cells }: HeatContent): HeatScale {
   return createHeatScale(cells.flatMap(({ value }) => value ?? []));
@@ -46,7 +47,7 @@ export function placeCells<Cell extends HeatCell>(content: HeatContent<Cell>, ar
   const { getStep } = getContentScale(content);
   const width = area.width / content.columnLabels.length;
   const height = area.height / content.rowLabels.length;
-  const gap = Math.min(2, width / 8, height / 8);
+  const gap = Math.min(MAX_CELL_GAP, width / 8, height / 8);
   return content.cells.map((cell) => ({
     ...cell,
     step: cell.value === null ? 0 : getStep(cell.value),
@@ -66,12 +67,26 @@ function measureMargins(
 ) {
   const left =
     Math.min(estimateMaxTextWidth(rowLabels, fontSize), width * MAX_ROW_LABEL_FRACTION) + TICK_LABEL_GAP;
-  const labelWidth = estimateMaxTextWidth(columnLabels, fontSize);
+  const labelWidth = Math.min(
+    estimateMaxTextWidth(columnLabels, fontSize),
+    SLANTED_LABEL.maxWidthEm * fontSize,
+  );
   const isSlanted = columnCycleLength === undefined && labelWidth > (width - left) / columnLabels.length;
-  const slantedHeight = isSlanted
-    ? Math.min(labelWidth, SLANTED_LABEL.maxWidthEm * fontSize) * Math.SQRT1_2
-    : 0;
+  const slantedHeight = isSlanted ? labelWidth * Math.SQRT1_2 : 0;
   return { left, bottom: LABEL_LINE_EM * fontSize + slantedHeight, isSlanted };
+}
+
+function measureCellTexts({ cells }: HeatContent, fontSize: number): number {
+  return estimateMaxTextWidth(
+    cells.map(({ text }) => text),
+    fontSize,
+  );
+}
+
+/** How many columns `width` holds, if each cell is to show its text. */
+export function countFittingColumns(content: HeatContent, width: number, fontSize: number): number {
+  const gridWidth = width - measureMargins(content, width, fontSize).left;
+  return Math.floor(gridWidth / (measureCellTexts(content, fontSize) + MAX_CELL_GAP));
 }
 
 export function getMinHeatHeight(content: HeatContent, width: number, fontSize: number): number {
@@ -97,9 +112,10 @@ function placeColumnLabels(
     const axis = { labels: columnLabels, cycleLength: columnCycleLength, labelAlignment: 'center' } as const;
     return placeAxisLabels(frame, axis, fontSize).map(({ text, x }) => ({ text, x, y, anchor: 'middle' }));
   }
+  const columnWidth = area.width / columnLabels.length;
   return columnLabels.map((text, column) => {
-    const x = area.x + ((column + 0.5) * area.width) / columnLabels.length;
-    if (!isSlanted) return { text, x, y, anchor: 'middle' };
+    const x = area.x + (column + 0.5) * columnWidth;
+    if (!isSlanted) return { text: fitText(text, columnWidth, fontSize), x, y, anchor: 'middle' };
     const maxWidth = Math.min(SLANTED_LABEL.maxWidthEm * fontSize, x * Math.SQRT2);
     return {
       text: fitText(text, maxWidth, fontSize),
@@ -131,10 +147,6 @@ export function layOutHeat<Cell extends HeatCell>(
     ...size,
     cells,
     labels: [...rowLabels, ...placeColumnLabels(content, area, fontSize, isSlanted)],
-    showsTexts:
-      estimateMaxTextWidth(
-        cells.map(({ text }) => text),
-        fontSize,
-      ) <= (cells[0]?.box.width ?? 0),
+    showsTexts: measureCellTexts(content, fontSize) <= area.width / content.columnLabels.length,
   };
 }

@@ -30,7 +30,7 @@ export interface ComboLayout {
 }
 
 /** In units of the font size. */
-const HEIGHTS = { firstPane: 10, otherPane: 5, title: 2.6, axis: 2.25, minTotal: 16, tickSpacing: 3.2 };
+const HEIGHTS = { firstPane: 10, otherPane: 5, title: 3.3, axis: 2.25, minTotal: 16, tickSpacing: 3.2 };
 
 function getPaneWeight(index: number): number {
   return index === 0 ? HEIGHTS.firstPane : HEIGHTS.otherPane;

@@ -131,6 +131,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   column: { flex: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: 72 },
-  cell: { gap: spacing.xxs, minWidth: 72 },
+  cell: { gap: spacing.xs, minWidth: 72 },
   row: { gap: spacing.xs, paddingVertical: 6 },
 }));

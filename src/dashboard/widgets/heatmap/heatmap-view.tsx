@@ -58,7 +58,7 @@ function HeatmapChart({ snapshot, title, display, controls }: SnapshotViewProps<
     <ChartFrame sentence={sentence}>
       <HeatGrid
         content={content}
-        formatValue={(value) => content.metric.formatShort(value)}
+        formatValue={content.metric.formatShort}
         summary={getSpokenSummary(title, sentence)}
         describeMark={describeMark}
         getActions={getActions}

@@ -1,7 +1,9 @@
 import { range } from 'd3-array';
 
-import { estimateMaxTextWidth } from '@/utils/text-width';
+import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
+import { fitText } from '@/utils/truncate-text';
 
+import type { CanvasLabel } from '../../charts/boxes';
 import {
   type CanvasSize,
   placeAxisLabels,
@@ -21,8 +23,9 @@ export interface Panel extends PlotLayout {
 const MIN_PANEL_WIDTH = 190;
 const COLUMN_COUNTS = { min: 2, max: 4 };
 const COLUMN_GAP = 12;
+const INTERVAL_COUNT = 4;
 /** In units of the font size. `header` is part of `panel`; only the panels at the bottom have an `axis`. */
-const HEIGHTS = { panel: 9, maxPanel: 18, header: 3, axis: 2.25 };
+const HEIGHTS = { panel: 9.8, maxPanel: 18, header: 3.8, axis: 2.25 };
 
 export function countColumns(panelCount: number, windowWidth: number): number {
   const fittingCount = Math.max(COLUMN_COUNTS.min, Math.floor(windowWidth / MIN_PANEL_WIDTH));
@@ -39,8 +42,12 @@ export function layOutMultiples(
   { panelCount, columnCount }: { panelCount: number; columnCount: number },
   { width, height, fontSize }: CanvasSize,
 ): Panel[] {
-  const axis = createValueAxis(content.values, content.includesZero, 2);
+  const axis = createValueAxis(content.values, content.includesZero, INTERVAL_COUNT);
   const tickTexts = content.formatTicks(axis.ticks);
+  // A panel has room for the ends of the scale and for zero.
+  const valueTicks = axis.ticks
+    .map((value, index) => ({ value, text: tickTexts[index]! }))
+    .filter(({ value }, index) => value === 0 || index === 0 || index === axis.ticks.length - 1);
   const left = estimateMaxTextWidth(tickTexts, fontSize) + TICK_LABEL_GAP;
   const axisHeight = HEIGHTS.axis * fontSize;
   const columnWidth = (width - left + COLUMN_GAP) / columnCount;
@@ -62,8 +69,33 @@ export function layOutMultiples(
       frame,
       fontSize,
       origin: { x: left + column * columnWidth, y: Math.floor(index / columnCount) * rowHeight },
-      valueTicks: axis.ticks.map((value, tick) => ({ value, text: column === 0 ? tickTexts[tick]! : '' })),
+      valueTicks: column === 0 ? valueTicks : valueTicks.map(({ value }) => ({ value, text: '' })),
       axisLabels: index + columnCount >= panelCount ? axisLabels : [],
     };
   });
+}
+
+/** The name and the value of the panel at `index`. They share a line if those of all panels can. */
+export function placeHeader(
+  { frame, fontSize }: Panel,
+  headers: readonly { name: string; valueText: string }[],
+  index: number,
+): CanvasLabel[] {
+  const { name, valueText } = headers[index]!;
+  const isStacked = headers.some(
+    (header) =>
+      header.valueText !== '' &&
+      estimateTextWidth(header.name + header.valueText, fontSize) + COLUMN_GAP > frame.width,
+  );
+  const y = frame.padding.top - 0.8 * fontSize;
+  return [
+    {
+      text: fitText(name, frame.width - TICK_LABEL_GAP, fontSize),
+      x: 0,
+      y: isStacked ? y - 1.2 * fontSize : y,
+      anchor: 'start',
+      isStrong: true,
+    },
+    { text: valueText, x: isStacked ? 0 : frame.width, y, anchor: isStacked ? 'start' : 'end' },
+  ];
 }

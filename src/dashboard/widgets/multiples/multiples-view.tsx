@@ -8,10 +8,8 @@ import { getValues, type TimeSeries, toPoints } from '@core/trend/points';
 import { typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { getGroupFilters, getSeriesFilters } from '@/utils/group-filters';
-import { estimateTextWidth } from '@/utils/text-width';
-import { fitText } from '@/utils/truncate-text';
 
-import { type CanvasLabel, createCenteredBox } from '../../charts/boxes';
+import { createCenteredBox } from '../../charts/boxes';
 import { CanvasLabels } from '../../charts/canvas-labels';
 import { ChartCanvas } from '../../charts/chart-canvas';
 import { ChartFrame, ChartNotes, getSpokenSummary } from '../../charts/chart-frame';
@@ -22,32 +20,22 @@ import { LineSeries } from '../../charts/line-series';
 import { MarkCursor } from '../../charts/mark-cursor';
 import { hasValues } from '../../charts/no-values';
 import { PlotAxes } from '../../charts/plot-axes';
-import {
-  findNearestIndex,
-  getStepWidth,
-  getX,
-  getY,
-  type PlotContent,
-  TICK_LABEL_GAP,
-} from '../../charts/plot-layout';
+import { findNearestIndex, getStepWidth, getX, getY, type PlotContent } from '../../charts/plot-layout';
 import { isInGap, summarizeTrend } from '../../charts/trend-summary';
 import { formatTicks } from '../../charts/value-axis';
 import { getAxisGroups } from '../../groups';
 import { useMarkActions } from '../../hooks/use-mark-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import type { SnapshotViewProps } from '../widget-module';
-import { countColumns, getMinMultiplesHeight, layOutMultiples, type Panel } from './multiples-layout';
+import {
+  countColumns,
+  getMinMultiplesHeight,
+  layOutMultiples,
+  type Panel,
+  placeHeader,
+} from './multiples-layout';
 
 const RING_SIZE = 12;
-
-function placeHeader({ frame, fontSize }: Panel, name: string, valueText: string): CanvasLabel[] {
-  const y = frame.padding.top - 0.8 * fontSize;
-  const nameWidth = frame.width - estimateTextWidth(valueText, fontSize) - TICK_LABEL_GAP;
-  return [
-    { text: fitText(name, nameWidth, fontSize), x: 0, y, anchor: 'start', isStrong: true },
-    { text: valueText, x: frame.width, y, anchor: 'end' },
-  ];
-}
 
 /** One for each value. Its box is the panel's strip above and below it. */
 function placeMarks({ frame, origin }: Panel, values: TimeSeries) {
@@ -100,15 +88,16 @@ function PanelGrid({ snapshot, title, accent, controls }: SnapshotViewProps) {
     formatTicks: (values) => formatTicks(values, presenter.format, formatters),
   };
 
+  const headers = lines.map(({ name, values }) => ({
+    name,
+    valueText: latestGroup ? formatters.formatCompact(values[latestIndex] ?? null, presenter.format) : '',
+  }));
+
   function renderAxes(panel: Panel, index: number) {
-    const { name, values } = lines[index]!;
-    const valueText = latestGroup
-      ? formatters.formatCompact(values[latestIndex] ?? null, presenter.format)
-      : '';
     return (
       <>
         <PlotAxes layout={panel} />
-        <CanvasLabels labels={placeHeader(panel, name, valueText)} fontSize={panel.fontSize} />
+        <CanvasLabels labels={placeHeader(panel, headers, index)} fontSize={panel.fontSize} />
       </>
     );
   }

@@ -1,16 +1,15 @@
 import IconUsers from '@tabler/icons-react-native/IconUsers';
-import { useWindowDimensions } from 'react-native';
 
 import { MAX_COHORTS, type RetentionResult } from '@core/queries/retention';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { useChartFontScale } from '@/hooks/use-chart-font-scale';
+import { typography } from '@/theme/tokens';
 
 import { ChartFrame, ChartNotes, getSpokenSummary } from '../../charts/chart-frame';
 import { ChartTable, isTableDisplay } from '../../charts/chart-table';
 import { HeatCells } from '../../charts/heat/heat-cells';
-import { HeatGrid } from '../../charts/heat/heat-grid';
-import { placeCells } from '../../charts/heat/heat-layout';
+import { HeatGrid, useUnscaledGridWidth } from '../../charts/heat/heat-grid';
+import { countFittingColumns, placeCells } from '../../charts/heat/heat-layout';
 import { ThumbnailCanvas } from '../../charts/thumbnail-canvas';
 import { useMarkActions } from '../../hooks/use-mark-actions';
 import { useWording } from '../../hooks/use-wording';
@@ -25,17 +24,12 @@ import {
   summarizeRetention,
 } from './retention-content';
 
-/** A tile shows only as many columns as have room for their numbers. `fixed` is the padding and the row labels. */
-const TILE_WIDTHS = { fixed: 124, column: 32 };
-
 export function RetentionView({ snapshot, title, display, controls }: SnapshotViewProps<RetentionResult>) {
   const { result } = snapshot;
   const wording = useWording();
   const { t, formatters } = wording;
   const getActions = useMarkActions(snapshot, controls);
-  const fittingCount = Math.floor(
-    (useWindowDimensions().width / useChartFontScale() - TILE_WIDTHS.fixed) / TILE_WIDTHS.column,
-  );
+  const gridWidth = useUnscaledGridWidth();
 
   if (!result.cohorts.some(({ counts }) => counts[0])) {
     return (
@@ -51,11 +45,10 @@ export function RetentionView({ snapshot, title, display, controls }: SnapshotVi
   if (isTableDisplay(display))
     return <ChartTable display={display} table={getRetentionTable(result, wording)} />;
 
-  const content = createRetentionContent(
-    result,
-    display === 'chart' ? MAX_COHORTS : fittingCount - 1,
-    wording,
-  );
+  const fullContent = createRetentionContent(result, MAX_COHORTS, wording);
+  // A tile shows only as many columns as have room for their numbers.
+  const maxOffset = countFittingColumns(fullContent, gridWidth, typography.micro.fontSize) - 1;
+  const content = display === 'chart' ? fullContent : createRetentionContent(result, maxOffset, wording);
   const sentence = summarizeRetention(result, wording);
   return (
     <ChartFrame sentence={sentence}>

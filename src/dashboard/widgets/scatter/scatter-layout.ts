@@ -36,7 +36,7 @@ export interface ScatterLayout extends PlotLayout, PlacedCloud {
 }
 
 const TITLE_LINE_EM = 1.6;
-const MIN_TICK_SPACING_EM = 7;
+const MIN_TICK_SPACING_EM = 4;
 const MAX_NAME_WIDTH_EM = 10;
 const NAME_GAP = 8;
 

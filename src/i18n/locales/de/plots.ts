@@ -112,7 +112,7 @@ export const plots = {
   waterfall: {
     title: 'Veränderung: {{chart}}',
     overall: '{{measure}}: {{difference}} ggü.\u00a0{{base}}.',
-    largest: 'Der größte Schritt ist {{name}} ({{difference}}).',
+    largest: 'Der größte einzelne Schritt ist {{name}} ({{difference}}).',
     difference: 'Differenz',
     cut: 'Die Skala beginnt nicht bei null',
     notAdditive: '{{measure}} lässt sich nicht über {{dimension}} addieren, daher gibt es keine Schritte',

@@ -110,7 +110,7 @@ export const plots = {
   waterfall: {
     title: 'Change in {{chart}}',
     overall: '{{measure}}: {{difference}} vs\u00a0{{base}}.',
-    largest: 'The largest step is {{name}} ({{difference}}).',
+    largest: 'The largest single step is {{name}} ({{difference}}).',
     difference: 'Difference',
     cut: 'The scale does not start at zero',
     notAdditive: '{{measure}} does not add up over {{dimension}}, so there are no steps',

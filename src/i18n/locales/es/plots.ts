@@ -112,7 +112,7 @@ export const plots = {
   waterfall: {
     title: 'Cambio de {{chart}}',
     overall: '{{measure}}: {{difference}} frente a\u00a0{{base}}.',
-    largest: 'El mayor paso es {{name}} ({{difference}}).',
+    largest: 'El mayor paso individual es {{name}} ({{difference}}).',
     difference: 'Diferencia',
     cut: 'La escala no empieza en cero',
     notAdditive: '{{measure}} no se puede sumar por {{dimension}}, así que no hay pasos',
