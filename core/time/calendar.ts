@@ -75,8 +75,14 @@ export function parseIsoDate(isoDate: IsoDate): EpochDay {
   return Date.parse(isoDate.replace(/[ T].*/, '')) / MS_PER_DAY;
 }
 
+function padNumber(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
 export function formatIsoDate(day: EpochDay): IsoDate {
-  return new Date(day * MS_PER_DAY).toISOString().slice(0, -'T00:00:00.000Z'.length);
+  // `toISOString` takes several times as long, and a dashboard's answer holds about a thousand dates.
+  const { year, month, dayOfMonth } = getDateParts(day);
+  return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(dayOfMonth, 2)}`;
 }
 
 export function isMonthStart(day: EpochDay): boolean {

@@ -42,6 +42,16 @@ export function getOrCompute<Value extends object>(
   return value;
 }
 
+const valuesByOwner = new WeakMap<object, Map<string, unknown>>();
+
+/** Keeps a value for as long as `owner` lives, outside any budget. `key` must identify `compute`. */
+export function memoizeOn<Value>(owner: object, key: string, compute: () => Value): Value {
+  let values = valuesByOwner.get(owner);
+  if (!values) valuesByOwner.set(owner, (values = new Map<string, unknown>()));
+  if (!values.has(key)) values.set(key, compute());
+  return values.get(key) as Value;
+}
+
 const encodings = createSharedCache();
 /** Each load supersedes columns, whose encodings would otherwise stay until the cache is full. */
 const encodedInputs = new FinalizationRegistry((key: string) => encodings.delete(key));

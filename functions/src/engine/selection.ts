@@ -32,8 +32,8 @@ export class Selection {
   private listedRows?: Int32Array;
 
   constructor(
-    /** Equal for equal selections of one call. */
-    readonly id: number,
+    /** One object for equal selections of one call. */
+    readonly identity: object,
     readonly scans: ScanCache,
     /** Null if no pre-aggregate can tell which rows are selected. */
     readonly definition: SelectionDefinition | null,
@@ -54,7 +54,7 @@ export function shareScan<Result extends object>(
   key: string,
   scan: () => Result,
 ): Result {
-  return getOrCompute(selection.scans, `${selection.id}:${key}`, scan);
+  return getOrCompute(selection.scans, `${getObjectId(selection.identity)}:${key}`, scan);
 }
 
 function markLabels(mask: Uint8Array, column: TextColumn, { op, values }: Condition): void {
@@ -113,13 +113,9 @@ export function findMatchingRows(rows: Int32Array, column: Column, condition: Co
   return filterByMask(rows, codes, createMask(column, condition));
 }
 
-function getSelectionId(scans: ScanCache, key: string): number {
-  return getObjectId(getOrCompute(scans, `selection:${key}`, () => ({})));
-}
-
 function selectListedRows(rows: Int32Array, scans: ScanCache): Selection {
   const selectAmong = (otherRows: Int32Array) => selectListedRows(otherRows, scans);
-  return new Selection(getObjectId(rows), scans, null, () => rows, selectAmong);
+  return new Selection(rows, scans, null, () => rows, selectAmong);
 }
 
 /** The part of `selection` that `keepRows` returns. `key` must identify `keepRows`. */
@@ -130,13 +126,14 @@ export function narrowSelection(
   definition: SelectionDefinition | null = null,
 ): Selection {
   const { scans } = selection;
-  const id = getSelectionId(scans, `${selection.id}:${key}`);
-  const listRows = () => getOrCompute(scans, `rows:${id}`, () => keepRows(selection.rows));
+  const identity = shareScan(selection, key, () => ({}));
+  const listRows = () =>
+    getOrCompute(scans, `${getObjectId(identity)}:row-list`, () => keepRows(selection.rows));
   // Without a definition every scan needs the rows, so they are listed now, in the caller's time slice.
   const rows = definition ? null : listRows();
   const selectAmong = (otherRows: Int32Array) =>
     narrowSelection(selection.selectAmong(otherRows), key, keepRows);
-  return new Selection(id, scans, definition, () => rows ?? listRows(), selectAmong);
+  return new Selection(identity, scans, definition, () => rows ?? listRows(), selectAmong);
 }
 
 /** Ranges of numbers, times and searches apply to columns that may have a different value in every row. */
@@ -169,7 +166,7 @@ export function filterRows(selection: Selection, column: Column, condition: Cond
 export function selectRows(table: Table, predicates: readonly Predicate[], scans: ScanCache): Selection {
   const { rowCount } = getOwnTable(table);
   const allRows = new Selection(
-    getSelectionId(scans, `all:${rowCount}`),
+    getOrCompute(scans, `all:${rowCount}`, () => ({})),
     scans,
     { tableRowCount: rowCount, filters: [] },
     () => listAllRows(rowCount),

@@ -53,6 +53,8 @@ export function createSharedCache<Value extends object>(
       return value;
     },
     async getOrLoad(key, load) {
+      const cached = get(key);
+      if (cached) return cached;
       const entry = await getStore().forceFetch(prefix + key, { context: async () => toEntry(await load()) });
       return entry.value as Value;
     },

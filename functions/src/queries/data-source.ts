@@ -86,10 +86,13 @@ export function createDataSource(options: DataSourceOptions): DataSource {
     return fieldIds.flatMap((id) => findFieldById(datasetFields, id)?.name ?? []);
   }
 
+  let viewerFields: Promise<Field[]> | undefined;
+
   async function getOpenFields(fieldNames?: readonly string[]): Promise<Field[]> {
-    const candidates = fieldNames ? pickFields(fields, fieldNames) : fields;
-    if (canBuild || candidates.length === 0) return candidates;
-    return pickFields(candidates, await listViewerFieldNames());
+    const openFields = canBuild
+      ? fields
+      : await (viewerFields ??= listViewerFieldNames().then((names) => pickFields(fields, names)));
+    return fieldNames ? pickFields(openFields, fieldNames) : openFields;
   }
 
   return {

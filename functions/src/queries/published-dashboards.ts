@@ -1,7 +1,6 @@
 // What a portal publishes changes far less often than its filter sheet asks. Every call checks it with two reads.
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
-import type { WidgetDefinition } from '@core/widgets/widgets';
-import { AggregateField } from 'firebase-admin/firestore';
+import { AggregateField, type DocumentData } from 'firebase-admin/firestore';
 
 import { getDashboardCollection } from '../dashboards/dashboard-access';
 import { createSharedCache } from '../memory/shared-cache';
@@ -9,7 +8,7 @@ import { parseDocument } from '../platform/firebase';
 import { limitReadDuration } from '../platform/read-timeout';
 
 const dashboardLists = createSharedCache<Dashboard[]>();
-const widgetLists = createSharedCache<WidgetDefinition[]>();
+const widgetDocuments = createSharedCache<{ data: DocumentData | undefined }>();
 
 /**
  * Changes with every save, Publish, Unpublish and Delete in the workspace, since each raises a revision. A purge
@@ -41,10 +40,15 @@ export async function readPublishedDashboards(workspaceId: string): Promise<Dash
   });
 }
 
-/** The rules let nobody write a published dashboard's widget without raising its revision. */
-export function loadPublishedWidgets(
-  { id, revision, updatedAt }: Dashboard,
-  readWidgets: () => Promise<WidgetDefinition[]>,
-): Promise<WidgetDefinition[]> {
-  return widgetLists.getOrLoad([id, revision, updatedAt].join('/'), readWidgets);
+/**
+ * The rules let nobody write a published dashboard's widget without raising its revision. `readWidget` must start
+ * after `dashboard` was read, so that its result is never older than that revision.
+ */
+export async function loadPublishedWidget(
+  { revision, updatedAt }: Dashboard,
+  widgetId: string,
+  readWidget: () => Promise<DocumentData | undefined>,
+): Promise<DocumentData | undefined> {
+  const key = [widgetId, revision, updatedAt].join('/');
+  return (await widgetDocuments.getOrLoad(key, async () => ({ data: await readWidget() }))).data;
 }

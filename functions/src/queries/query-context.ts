@@ -8,7 +8,7 @@ import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import type { StoredDataset } from '../datasets/stored-dataset';
-import { createScanCache, type ScanCache } from '../engine/memoize';
+import { createScanCache, memoizeOn, type ScanCache } from '../engine/memoize';
 import type { Caller } from '../platform/callable';
 import { createDataSource, type DataSource } from './data-source';
 import { createQueryDocuments, type QueryReaders, type QueryUser } from './query-documents';
@@ -48,6 +48,7 @@ function canAllRead(readers: QueryReaders, dashboard: Dashboard): boolean {
  */
 export function createQueryContext(user: QueryUser, inspector?: Caller): QueryContext {
   const documents = createQueryDocuments(user, inspector);
+  const sourcesByKey = new Map<string, DataSource>();
 
   async function readWidgets(dashboard: Dashboard | null, datasetId: string): Promise<WidgetDefinition[]> {
     const widgets = dashboard ? await documents.readWidgets(dashboard) : [];
@@ -63,15 +64,21 @@ export function createQueryContext(user: QueryUser, inspector?: Caller): QueryCo
     const [{ workspaceId }] = readers;
     const calendar = await documents.readCalendar(workspaceId);
     if (!calendar || dataset?.workspaceId !== workspaceId || dataset.archivedAt !== null) return null;
-    return createDataSource({
-      linked: await documents.linkDataset(dataset),
-      calendar,
-      readers,
-      dashboard,
-      readWidgets: () => readWidgets(dashboard, dataset.id),
-      openBudget: async (id) => createSource(await documents.readDataset(id), readers, null),
-      openSibling: async (id) => createSource(await documents.readDataset(id), readers, dashboard),
-    });
+    const linked = await documents.linkDataset(dataset);
+    const key = [dataset.id, dashboard?.id].join('/');
+    const source =
+      sourcesByKey.get(key) ??
+      createDataSource({
+        linked,
+        calendar,
+        readers,
+        dashboard,
+        readWidgets: () => readWidgets(dashboard, dataset.id),
+        openBudget: async (id) => createSource(await documents.readDataset(id), readers, null),
+        openSibling: async (id) => createSource(await documents.readDataset(id), readers, dashboard),
+      });
+    sourcesByKey.set(key, source);
+    return source;
   }
 
   async function requireReaders(dashboard: Dashboard): Promise<QueryReaders> {
@@ -136,11 +143,9 @@ export function createQueryContext(user: QueryUser, inspector?: Caller): QueryCo
     const dashboardId = getDashboardIdOfWidget(widgetId);
     if (!dashboardId) throw new DomainError('widgetNotFound');
     documents.prefetchReferences(widgetId);
-    const [dashboard, widget] = await Promise.all([
-      documents.readDashboard(dashboardId),
-      documents.readWidget(widgetId),
-    ]);
-    if (!widget || !dashboard?.widgetIds.includes(widgetId)) throw new DomainError('widgetNotFound');
+    const dashboard = await documents.readDashboard(dashboardId);
+    const widget = dashboard && (await documents.readWidget(dashboard, widgetId));
+    if (!dashboard || !widget) throw new DomainError('widgetNotFound');
     const { data: datasetId } = idSchema.safeParse(widget.datasetId);
     const { workspaceId } = dashboard;
     documents.followReferences(widgetId, { workspaceId, datasetIds: datasetId ? [datasetId] : [] });
@@ -149,9 +154,8 @@ export function createQueryContext(user: QueryUser, inspector?: Caller): QueryCo
     if (!datasetId) throw new DomainError('widgetHasNoDataset');
     const source = await createSource(await documents.readDataset(datasetId), readers, dashboard);
     if (!source) throw new DomainError('dataSourceRemoved');
-    const definition = mapWidgetFields(
-      parseInput(widgetDefinitionSchema, widget),
-      createNameMapper(source.renames),
+    const definition = memoizeOn(widget, JSON.stringify(source.renames), () =>
+      mapWidgetFields(parseInput(widgetDefinitionSchema, widget), createNameMapper(source.renames)),
     );
     return { definition, source };
   }

@@ -18,7 +18,7 @@ import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
 import { limitReadDuration } from '../platform/read-timeout';
-import { loadPublishedWidgets, readPublishedDashboards } from './published-dashboards';
+import { loadPublishedWidget, readPublishedDashboards } from './published-dashboards';
 
 /** Whom a query is answered for. Without `email`, their verified address is looked up. */
 export type QueryUser = Pick<Caller, 'userId'> & Partial<Caller>;
@@ -42,8 +42,8 @@ interface QueryDocuments {
   readDataset: (datasetId: string) => Promise<StoredDataset | null>;
   /** `dataset` with those that it looks up. */
   linkDataset: (dataset: StoredDataset) => Promise<LinkedDataset>;
-  /** Not parsed, because owners write widgets directly and one may be invalid. */
-  readWidget: (widgetId: string) => Promise<DocumentData | undefined>;
+  /** Undefined unless `dashboard` lists it. Not parsed, because owners write widgets directly and one may be invalid. */
+  readWidget: (dashboard: Dashboard, widgetId: string) => Promise<DocumentData | undefined>;
   /** The valid ones, as they are stored. */
   readWidgets: (dashboard: Dashboard) => Promise<WidgetDefinition[]>;
   /** Starts reading what `targetId` referred to in an earlier call. */
@@ -107,13 +107,15 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
     return dashboards.map(({ id }) => id);
   }
 
-  async function readWidget(widgetId: string) {
-    return (await loader.load(database.collection('widgets').doc(widgetId))).data();
+  async function readWidget(dashboard: Dashboard, widgetId: string) {
+    if (getDashboardIdOfWidget(widgetId) !== dashboard.id || !dashboard.widgetIds.includes(widgetId))
+      return undefined;
+    const readData = async () => (await loader.load(database.collection('widgets').doc(widgetId))).data();
+    return dashboard.state === 'published' ? loadPublishedWidget(dashboard, widgetId, readData) : readData();
   }
 
-  async function readValidWidgets({ id, widgetIds }: Dashboard): Promise<WidgetDefinition[]> {
-    const ownIds = widgetIds.filter((widgetId) => getDashboardIdOfWidget(widgetId) === id);
-    const widgets = await Promise.all(ownIds.map(readWidget));
+  async function readValidWidgets(dashboard: Dashboard): Promise<WidgetDefinition[]> {
+    const widgets = await Promise.all(dashboard.widgetIds.map((widgetId) => readWidget(dashboard, widgetId)));
     return widgets.flatMap((widget) => widgetDefinitionSchema.safeParse(widget).data ?? []);
   }
 
@@ -149,11 +151,7 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
       return linked;
     }),
     readWidget,
-    readWidgets: memoizeById((dashboard: Dashboard) =>
-      listedDashboards.has(dashboard.id)
-        ? loadPublishedWidgets(dashboard, () => readValidWidgets(dashboard))
-        : readValidWidgets(dashboard),
-    ),
+    readWidgets: memoizeById(readValidWidgets),
     prefetchReferences: (targetId) => {
       const references = knownReferences.get(targetId);
       if (references) prefetch(references);

@@ -187,13 +187,35 @@ describe('a batch', () => {
     expect(results).toMatchObject([{ error: { reason: 'invalidInput' } }, { total: 15 }]);
   });
 
-  it('reads a revisited dashboard in one round trip: its widgets and four more documents', async () => {
+  it('reads a revisited dashboard in one round trip of four documents', async () => {
     const widgetIds = await publishWidgets(widget, widget, widget);
     const requests = widgetIds.map((widgetId) => ({ widgetId, filters: [NORTH] }));
     await team.viewer.call('aggregate', { requests });
     const getAll = vi.spyOn(getDatabase(), 'getAll');
     await team.viewer.call('aggregate', { requests });
-    expect(getAll.mock.calls.map((refs) => refs.length)).toEqual([3 + 4]);
+    expect(getAll.mock.calls.map((refs) => refs.length)).toEqual([4]);
+  });
+
+  it('answers with the new definition as soon as a published dashboard is saved again', async () => {
+    const { dashboardId, revision, widgetIds } = await createDashboard(team.analyst, team.workspaceId, {
+      widgets: [widget],
+    });
+    const request = { widgetId: widgetIds[0] };
+    await team.viewer.call('aggregate', request);
+    const widgets = [{ ...widget, aggregation: 'max' }];
+    await createDashboard(team.analyst, team.workspaceId, { dashboardId, baseRevision: revision, widgets });
+    expect(await team.viewer.call('aggregate', request)).toMatchObject({ total: 10 });
+  });
+
+  it('reads a draft’s widget on every call, since its owner may write it alone', async () => {
+    const { widgetIds } = await createDashboard(team.analyst, team.workspaceId, {
+      widgets: [widget],
+      state: 'draft',
+    });
+    const request = { widgetId: widgetIds[0] };
+    await team.analyst.call('aggregate', request);
+    await getDatabase().doc(`widgets/${widgetIds[0]}`).update({ aggregation: 'max' });
+    expect(await team.analyst.call('aggregate', request)).toMatchObject({ total: 10 });
   });
 });
 
@@ -220,6 +242,6 @@ describe('a request for the portal’s facets', () => {
     const getAll = vi.spyOn(getDatabase(), 'getAll');
     await team.viewer.call('aggregate', { kind: 'facets', source: { workspaceId: team.workspaceId } });
     const collections = new Set(getAll.mock.calls.flat().map((ref) => ref.parent.id));
-    expect(collections).toEqual(new Set(['members', 'workspaces', 'datasets', 'widgets']));
+    expect(collections).toEqual(new Set(['members', 'workspaces', 'datasets']));
   });
 });

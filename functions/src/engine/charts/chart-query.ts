@@ -4,6 +4,7 @@ import type { Calendar } from '@core/time/calendar';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
 import { groupByValue } from '../dictionary';
+import { getObjectId, memoizeOn } from '../memoize';
 import type { Metric } from '../metrics/metric';
 import type { Predicate } from '../predicates';
 import type { Selection } from '../selection';
@@ -26,6 +27,9 @@ export interface ChartQuery {
 }
 
 /** The query's metric for each distinct value of `column`. */
-export function aggregateByValue({ table, selection, metric }: ChartQuery, column: Column): Aggregate {
-  return aggregateRows(table, selection, groupByValue(column), metric);
+export function aggregateByValue(query: ChartQuery, column: Column): Aggregate {
+  const { table, selection, metric } = query;
+  return memoizeOn(query, `by-value:${getObjectId(column)}`, () =>
+    aggregateRows(table, selection, groupByValue(column), metric),
+  );
 }

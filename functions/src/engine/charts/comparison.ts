@@ -1,6 +1,7 @@
 import type { Comparison, Group } from '@core/queries/results';
 
 import { groupCodesByRange } from '../dictionary';
+import { getObjectId, memoizeOn } from '../memoize';
 import { containsRange, formatDayRange, getEnclosingRange, type Range } from '../ranges';
 import type { Column } from '../table';
 import {
@@ -52,7 +53,11 @@ function listUnexcludedDays({ predicates }: ChartQuery, scope: DateScope): Range
 /** Null if the query does not compare, or no earlier data does. */
 export function getComparedRanges(query: ChartQuery, scope: DateScope): ComparedRanges | null {
   const comparisonScope = getComparisonScope(query, scope);
-  const ranges = comparisonScope && findComparedRanges(comparisonScope);
+  const ranges =
+    comparisonScope &&
+    memoizeOn(scope, `ranges:${JSON.stringify(comparisonScope.base)}`, () =>
+      findComparedRanges(comparisonScope),
+    );
   return ranges && containsRange(listUnexcludedDays(query, scope), ranges.previous) ? ranges : null;
 }
 
@@ -103,7 +108,11 @@ export function comparePeriods(
   const { transform } = query.options;
   const comparisonScope = getComparisonScope(query, scope);
   const counterparts =
-    comparisonScope && timeline && findCounterparts(comparisonScope, periods, timeline.grain);
+    comparisonScope &&
+    timeline &&
+    memoizeOn(axis, `counterparts:${getObjectId(scope)}:${JSON.stringify(comparisonScope.base)}`, () =>
+      findCounterparts(comparisonScope, periods, timeline.grain),
+    );
   if (!counterparts) return null;
 
   const unexcludedDays = listUnexcludedDays(query, scope);

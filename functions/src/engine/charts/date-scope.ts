@@ -6,7 +6,7 @@ import { SECONDS_PER_DAY } from '@core/time/date-time';
 
 import type { Aggregate } from '../aggregate';
 import { findCodeRange } from '../dictionary';
-import { getObjectId } from '../memoize';
+import { getObjectId, memoizeOn } from '../memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from '../predicates';
 import {
   complementDayRanges,
@@ -17,7 +17,7 @@ import {
   UNBOUNDED_RANGE,
   uniteRanges,
 } from '../ranges';
-import { selectRows, shareScan } from '../selection';
+import { selectRows } from '../selection';
 import { type DateColumn, getColumn } from '../table';
 import { findDateExtent } from '../time/date-extent';
 import { getDateProfile } from '../time/date-profile';
@@ -121,21 +121,35 @@ function createDateScope({ table, predicates, calendar }: ChartQuery, field: Dat
 export function getDateScope(query: ChartQuery, field: DateField): DateScope | null {
   const steps = listSteps(query.predicates, field);
   const key = JSON.stringify(['date-scope', getObjectId(getColumn(query.table, field)), steps]);
-  return shareScan(query.selection, key, () => ({ scope: createDateScope(query, field) })).scope;
+  return memoizeOn(query.selection.identity, key, () => createDateScope(query, field));
+}
+
+function withPredicates(query: ChartQuery, predicates: readonly Predicate[]): ChartQuery {
+  return { ...query, predicates, selection: selectRows(query.table, predicates, query.selection.scans) };
+}
+
+function listOtherPredicates({ predicates }: ChartQuery, scope: DateScope): Predicate[] {
+  return predicates.filter(({ field }) => field.name !== scope.field.name);
 }
 
 /** The same query with its filters on the date field replaced by one range. */
 export function replaceDateFilters(query: ChartQuery, scope: DateScope, range: Range): ChartQuery {
   const { from, to } = formatDayRange(range);
-  const predicates: Predicate[] = [
-    ...query.predicates.filter(({ field }) => field.name !== scope.field.name),
+  return withPredicates(query, [
+    ...listOtherPredicates(query, scope),
     { field: scope.field, op: 'between', values: [from, to], isExcluded: false },
-  ];
-  return { ...query, predicates, selection: selectRows(query.table, predicates, query.selection.scans) };
+  ]);
 }
 
-/** The metric by day, complete at least within `range`, whatever the date filters admit. */
+/**
+ * The metric by day, complete at least within `range`, whatever the date filters admit. Beyond them it covers all
+ * days, so that a comparison, a sparkline and a trend share one scan.
+ */
 export function aggregateDays(query: ChartQuery, scope: DateScope, range: Range): Aggregate {
-  const isSelected = containsRange(scope.filteredRanges, range);
-  return aggregateByValue(isSelected ? query : replaceDateFilters(query, scope, range), scope.column);
+  const dayQuery = containsRange(scope.filteredRanges, range)
+    ? query
+    : memoizeOn(query, `all-days:${scope.field.name}`, () =>
+        withPredicates(query, listOtherPredicates(query, scope)),
+      );
+  return aggregateByValue(dayQuery, scope.column);
 }

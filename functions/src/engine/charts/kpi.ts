@@ -3,6 +3,7 @@ import { formatIsoDate } from '@core/time/calendar';
 
 import { aggregateRows, computeTotal } from '../aggregate';
 import { groupAll, groupCodesByRange } from '../dictionary';
+import { memoizeOn } from '../memoize';
 import { containsRange, formatDayRange, getEnclosingRange } from '../ranges';
 import { countSelectedRows } from '../scans';
 import { type ComparedRanges, listTrailingRanges } from '../time/compared-ranges';
@@ -33,9 +34,10 @@ function computeTrailingSparkline(
   // A reader could lift their own date range, but neither an exclusion nor the dates that the author fixed.
   const fixedPredicates = query.predicates.filter(({ isOwn, isExcluded }) => isOwn ?? isExcluded);
   const visibleDays = intersectAdmittedDays(fixedPredicates, scope.field);
-  const ranges = listTrailingRanges(scope, compared, MAX_SPARKLINE_LENGTH).filter((range) =>
-    containsRange(visibleDays, range),
+  const trailingRanges = memoizeOn(compared, 'trailing', () =>
+    listTrailingRanges(scope, compared, MAX_SPARKLINE_LENGTH),
   );
+  const ranges = trailingRanges.filter((range) => containsRange(visibleDays, range));
   if (ranges.length < MIN_SPARKLINE_LENGTH) return null;
 
   const span = getEnclosingRange(ranges);

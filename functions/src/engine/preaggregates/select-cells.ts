@@ -3,7 +3,8 @@ import { sum } from 'd3-array';
 import { groupByValue } from '../dictionary';
 import { filterSlicesByMask, type Slices } from '../kernels/filter-rows';
 import { getPrefixId, getRangeLength, listBlocks } from '../lineage';
-import { type ColumnFilter, createMask, type Selection, shareScan } from '../selection';
+import { memoizeOn } from '../memoize';
+import { type ColumnFilter, createMask, type Selection } from '../selection';
 import type { Column, Grouping } from '../table';
 import { admitBuild } from './admission';
 import { type Cells, getCellTree, groupCells, isCellTreeCached } from './cells';
@@ -68,7 +69,11 @@ export function selectCells(
   if (!leadColumn) return null;
 
   const keyIds = [...columnsById.keys()];
-  const shared = shareScan(selection, `cells:${keyIds.join()}`, (): { parts?: SelectedCells[] } => ({}));
+  const shared = memoizeOn(
+    selection.identity,
+    `cells:${keyIds.join()}`,
+    (): { parts?: SelectedCells[] } => ({}),
+  );
   if (shared.parts) return shared.parts;
 
   const blocks = listBlocks(leadColumn, tableRowCount);

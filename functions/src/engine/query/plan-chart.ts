@@ -9,6 +9,7 @@ import type { ChartQuery } from '../charts/chart-query';
 import type { DateField } from '../charts/date-scope';
 import { computeKpi } from '../charts/kpi';
 import { computeForecast } from '../forecast/compute-forecast';
+import { memoizeOn } from '../memoize';
 import { compileMetric, createTargetExpression } from '../metrics/compile-metric';
 import { createMetric, describeMetric, getDecimalPlaces, type Metric } from '../metrics/metric';
 import { hasType, requireField } from '../table';
@@ -49,11 +50,16 @@ export function bindChartTarget({ named, expression }: Metric): ChartQuery['targ
   };
 }
 
+/** The widgets of a call get one object for one formula, by which they recognise the results that they can share. */
+function compileSharedMetric(formula: string, scope: QueryScope): Metric {
+  return memoizeOn(scope, `metric:${formula}`, () => compileMetric(formula, scope));
+}
+
 export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<ChartResultData> {
   const { dimensions, sparkline, comparison, transform, isMix, pageIndex } = query;
   const { fields, calendar } = scope;
   const [dimension = null, splitField = null] = dimensions.map(({ field }) => requireField(fields, field));
-  const metric = compileMetric(query.metrics[0], scope);
+  const metric = compileSharedMetric(query.metrics[0], scope);
   const otherMetrics = query.metrics.slice(1).map((formula) => compileMetric(formula, scope));
   const metrics = [metric, ...otherMetrics];
   const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;

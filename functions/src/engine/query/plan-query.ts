@@ -55,6 +55,7 @@ interface QueryPlan<Shape extends QueryShape> {
   executeInSteps: (...inputs: PlanInputs) => Steps<QueryData<Shape>>;
 }
 
+const NO_BUDGETS: Budgets = new Map();
 const NO_TARGET_USE: TargetUse = { targets: [], dimensions: [], otherFields: [], mergesValues: false };
 
 function planSummary(query: Query<'summary'>, scope: QueryScope): ShapePlan<SummaryData> {
@@ -113,6 +114,23 @@ const PLANNERS: {
   retention: planRetention,
 };
 
+function* executeShapePlan<Data>(
+  shapePlan: ShapePlan<Data>,
+  predicates: readonly Predicate[],
+  scans: ScanCache,
+  createTable: () => Table,
+): Steps<Data & { rowCount: number }> {
+  const table = createTable();
+  yield* prepareEncodings(table, shapePlan);
+  let selection = selectRows(table, [], scans);
+  for (const predicate of predicates) {
+    selection = filterRows(selection, getColumn(table, predicate.field), predicate);
+    if (!selection.definition) yield;
+  }
+  const data = yield* computeInSteps(() => shapePlan.compute({ table, predicates, selection }));
+  return { rowCount: countSelectedRows(selection), ...data };
+}
+
 /** Validates `query` against the dataset's fields; throws a `DomainError` that names what is wrong. */
 export function planQuery<Shape extends QueryShape>(
   query: Query<Shape>,
@@ -121,7 +139,7 @@ export function planQuery<Shape extends QueryShape>(
 ): QueryPlan<Shape> {
   const shape: Shape = query.shape;
   const shapePlan = PLANNERS[shape](query, scope);
-  const { inputs, metrics = [], targetUse = NO_TARGET_USE, compute } = shapePlan;
+  const { inputs, metrics = [], targetUse = NO_TARGET_USE } = shapePlan;
   // Filters intersect, so their order is free: the caller's come first because all queries of a call share
   // them, and dates last because a comparison needs the selection without them.
   const predicates = [
@@ -132,17 +150,10 @@ export function planQuery<Shape extends QueryShape>(
   const alignment = { targets: targetUse.targets, fields: listAlignedFields(targetUse, alignmentScope) };
   const usedFields = [...predicates.map(({ field }) => field), ...inputs, ...alignment.fields];
 
-  function* executeInSteps(...[ownTable, scans, budgets = new Map()]: PlanInputs): Steps<QueryData<Shape>> {
-    const table = alignTargets(ownTable, budgets, targetUse, alignmentScope);
-    yield* prepareEncodings(table, shapePlan);
-    let selection = selectRows(table, [], scans);
-    for (const predicate of predicates) {
-      selection = filterRows(selection, getColumn(table, predicate.field), predicate);
-      if (!selection.definition) yield;
-    }
-    const data = yield* computeInSteps(() => compute({ table, predicates, selection }));
-    return { rowCount: countSelectedRows(selection), ...data };
-  }
+  const executeInSteps = (...[ownTable, scans, budgets = NO_BUDGETS]: PlanInputs) =>
+    executeShapePlan(shapePlan, predicates, scans, () =>
+      alignTargets(ownTable, budgets, targetUse, alignmentScope),
+    );
 
   return {
     predicates,
