@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LANGUAGES } from '../common/languages';
 import { MAX_FIELDS_PER_DATASET, MEBIBYTE } from '../common/limits';
 import { idSchema } from '../common/primitives';
 import { type ColumnChoice, columnChoiceListSchema } from '../datasets/column-choices';
@@ -29,6 +30,8 @@ const readRequestSchema = z.object({
   /** Replace the guessed types of the fields that they name. */
   fieldTypes: z.array(fieldSchema).max(MAX_FIELDS_PER_DATASET).default([]),
   options: readOptionsSchema.default({}),
+  /** Of the names that are made up for guessed fields. */
+  language: z.enum(LANGUAGES).optional(),
 });
 
 export const UPLOAD_CALLABLES = {

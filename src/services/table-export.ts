@@ -2,6 +2,7 @@ import { hashKey } from '@tanstack/react-query';
 import { range } from 'd3-array';
 
 import type { ResultHeader } from '@core/queries/results';
+import { addZoneSuffix } from '@core/time/header-zone';
 
 import { createCsvWriter } from '@/lib/spreadsheets/csv-writer';
 import type { ByteSink, ExportTable, SpreadsheetFormat } from '@/lib/spreadsheets/spreadsheet';
@@ -29,6 +30,8 @@ export interface ExportProgress {
 
 interface TableExport {
   format: SpreadsheetFormat;
+  /** The workspace's zone, in which the table's times are. */
+  timeZone: string;
   /** Resolves to at least one row, unless `rowOffset` is past the last. */
   readChunk: (rowOffset: number) => Promise<TableChunk>;
   describeFile: (header: ResultHeader) => WorkbookTexts & { title: string };
@@ -50,6 +53,7 @@ function yieldToEventLoop(): Promise<void> {
 
 async function attemptExport({
   format,
+  timeZone,
   readChunk,
   describeFile,
   onProgress,
@@ -57,10 +61,13 @@ async function attemptExport({
 }: TableExport): Promise<ExportOutcome> {
   const [firstChunk, createWriter] = await Promise.all([readChunk(0), loadWriterFactory(format)]);
   if (signal.aborted) return 'cancelled';
-  const { header, columns, rowCount } = firstChunk;
+  const { header, rowCount } = firstChunk;
+  const columns = firstChunk.columns.map((column) =>
+    column.hasTime ? { ...column, name: addZoneSuffix(column.name, timeZone) } : column,
+  );
   const { title, ...texts } = describeFile(header);
   const file = createSharedFile({ title, extension: format });
-  const writer = createWriter(firstChunk, texts, file.append);
+  const writer = createWriter({ ...firstChunk, columns }, texts, file.append);
   const rowsPerStep = Math.ceil(CELLS_PER_STEP / columns.length);
 
   let writtenCount = 0;

@@ -58,3 +58,12 @@ it('shares nothing once it is cancelled', async () => {
   expect(await exportVersions([1, 1], options)).toBe('cancelled');
   expect(sharedTexts).toEqual([]);
 });
+
+it('states the zone of the times in a field that is named after another zone', async () => {
+  const columns = ['Paid (UTC)', 'Shipped'].map((name) => ({ name, type: 'date', hasTime: true }));
+  await exportVersions([], {
+    timeZone: 'Europe/Berlin',
+    readChunk: async () => ({ header: {}, columns, rows: [], rowCount: 0 }),
+  });
+  expect(sharedTexts).toEqual(['Paid (UTC) [Europe/Berlin],Shipped']);
+});

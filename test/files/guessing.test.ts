@@ -79,3 +79,8 @@ test.each([
   const { fields } = await previewFile([`key;${name}`, ...cells.map((cell) => `k;${cell}`)].join('\n'));
   expect(fields[1].type).toBe(type);
 });
+
+test('hours below 24 are numbers under the name of a duration', async () => {
+  const { sampleRows } = await previewFile('Start,Hours worked\n08:00,7:30\n09:15,8:15');
+  expect(sampleRows[0]).toEqual(['08:00', 7.5]);
+});

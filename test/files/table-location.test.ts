@@ -206,3 +206,11 @@ test('the preview has the last rows and the date range', async () => {
   expect(lastRows.map((row) => row[1])).toEqual(['site 17', 'site 18', 'site 19']);
   expect(dateRanges).toEqual([{ field: 'day', from: '2026-05-10', to: '2026-05-29' }]);
 });
+
+test('the fields for month columns are named in the user’s language', async () => {
+  const settings = { language: 'de', options: { periodColumns: 'rows' } };
+  expect(await previewFile('Team;Jan 2026;Feb 2026\nNord;4;7', settings)).toMatchObject({
+    fields: [{ name: 'Team' }, { name: 'Monat' }, { name: 'Wert' }],
+    sums: [{ sum: 11 }],
+  });
+});

@@ -1,3 +1,4 @@
+import { addZoneSuffix } from '@core/time/header-zone';
 import { describe, expect, test } from 'vitest';
 
 import { previewFile, readColumn, readRows } from './support/reading';
@@ -33,10 +34,13 @@ describe('a datetime column', () => {
     ]);
   });
 
-  test('reads the time of a workbook cell', async () => {
-    const workbook = buildFormattedWorkbook([['at'], [[46082.5868055556, 'yyyy-mm-dd hh:mm']]]);
-    expect(await readRows(workbook, { at: 'datetime' })).toEqual([['2026-03-01 14:05:00']]);
-  });
+  test.each(['yyyy-mm-dd hh:mm', 'yyyy-mm-dd'])(
+    'reads the time of a workbook cell formatted %s',
+    async (pattern) => {
+      const workbook = buildFormattedWorkbook([['at'], [[46082.5868055556, pattern]]]);
+      expect(await readRows(workbook, { at: 'datetime' })).toEqual([['2026-03-01 14:05:00']]);
+    },
+  );
 });
 
 test.each([
@@ -48,4 +52,21 @@ test.each([
 ])('proposes %s for %s', async (type, _description, texts) => {
   const preview = await previewFile(['Created,Amount', ...texts.map((text) => `${text},5`)].join('\n'));
   expect(preview.fields[0]).toEqual({ name: 'Created', type });
+});
+
+describe('a zone in a header', () => {
+  const timeZone = 'Europe/Berlin';
+
+  test('does not convert the times of an export again', async () => {
+    const content = `${addZoneSuffix('Paid (UTC)', timeZone)}\n2026-06-01 10:00:00`;
+    expect(await readRows(content, { 'Paid (UTC)': 'datetime' }, { timeZone })).toEqual([
+      ['2026-06-01 10:00:00'],
+    ]);
+  });
+
+  test('still counts in a JSON key after the field is renamed', async () => {
+    const fields = [{ name: 'Paid', type: 'datetime', aliases: ['paid_utc'] }];
+    const content = JSON.stringify([{ paid_utc: '2026-06-01 08:00' }]);
+    expect(await readRows(content, {}, { fields, timeZone })).toEqual([['2026-06-01 10:00:00']]);
+  });
 });

@@ -13,6 +13,20 @@ describe('a totals row is found', () => {
   test.each([
     ['last, under a word of another language', 'ville,net|Lyon,40|Nice,25|Somme,65', [4]],
     ['last, under a name that no list has', 'desk,calls|A,41|B,17|C,29|Whole floor,87', [5]],
+    ['below two round numbers, under an unknown word', 'site,net|Shop,100|Web,50|Company,150', [4]],
+    ['above two round numbers, under an unknown word', 'site,net|Company,900|Shop,700|Web,200', [2]],
+    ['alone, if the first row equals the rest', 'site,net|A,30|B,10|C,15|D,5|Total,60', [6]],
+    ['alone, if the row above equals the rest', 'site,net|A,10|B,15|C,5|D,30|Total,60', [6]],
+    [
+      'as round subtotals under unknown words',
+      'rep,net|Ana,100|Bo,200|Inland,300|Cy,400|Di,150|Export,550',
+      [4, 7],
+    ],
+    [
+      'as a mean under an unknown word',
+      'site,net|Oulu,1200|Pori,2750|Salo,3310|Kemi,940|Keskiarvo,2050',
+      [6],
+    ],
     ['last, without a label', 'desk,calls|A,4|B,3|,7', [4]],
     ['first', 'page,views|All pages,900|Home,650|Pricing,250', [2]],
     ['twice in a row', 'ad,state,spend|A,On,1.25|B,Off,3|Total: Search,--,4.25|Total: All,--,4.25', [4, 5]],
@@ -67,6 +81,10 @@ describe('a totals row is found', () => {
 describe('no question is raised by', () => {
   test.each([
     ['three round numbers', 'desk,calls|A,10|B,20|C,30'],
+    ['three multiples of one number', 'site,net|North,100|South,200|East,300'],
+    ['three numbered labels', 'site,net|Store 1,100|Store 2,50|Store 3,150'],
+    ['three small counts', 'site,calls|North,2|South,3|East,5'],
+    ['a cycle of 1, 2 and 3', `desk,calls${'|A,1|B,2|C,3'.repeat(50)}`],
     ['a doubling series', 'desk,calls|A,1|B,2|C,4|D,8|E,16|F,32|G,64|H,128'],
     ['equal rows', 'desk,calls|A,5|B,5|C,5|D,5'],
     ['a customer named Total', 'customer,net|Aral,14|Esso,3|Total,40'],

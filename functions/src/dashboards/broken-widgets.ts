@@ -1,5 +1,6 @@
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
 import { dashboardSchema } from '@core/dashboards/dashboards';
+import { listFieldRenames } from '@core/datasets/datasets';
 import { createNameMapper } from '@core/datasets/field-references';
 import { type Field, type FieldType, findField, toQueryType } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
@@ -12,7 +13,10 @@ import { workspaceSchema } from '@core/workspaces/workspaces';
 
 import { requireModifiableDataset } from '../datasets/dataset-access';
 import { requireDatasetField } from '../datasets/fields/change-fields';
-import { linkDataset } from '../datasets/lookups/linked-dataset';
+import { updateField } from '../datasets/fields/field-lists';
+import { linkDataset, type LinkedDataset } from '../datasets/lookups/linked-dataset';
+import { readAllDependentDatasets } from '../datasets/lookups/lookup-graph';
+import { applyDatasetChanges, findDataset, type StoredDataset } from '../datasets/stored-dataset';
 import { compileOwnTest } from '../engine/metric-filters/bind-filters';
 import type { QueryScope } from '../engine/query/plan';
 import { planQuery } from '../engine/query/plan-query';
@@ -45,6 +49,64 @@ function changeField(scope: QueryScope, name: string, type: FieldType | undefine
   return { ...scope, fields, mainDate: scope.mainDate?.name === changedName ? null : scope.mainDate };
 }
 
+/** As `changeField`, for the dataset that others look up. */
+function changeDatasetField(
+  dataset: StoredDataset,
+  name: string,
+  type: FieldType | undefined,
+): StoredDataset {
+  const { id } = requireDatasetField(dataset, name);
+  return applyDatasetChanges(
+    dataset,
+    updateField(dataset, id, (field) => (type ? { ...field, type } : null)),
+  );
+}
+
+function createScope(linked: LinkedDataset, calendar: QueryScope['calendar']): QueryScope {
+  const { fields, mainDate, metrics } = createTableProvider(linked);
+  return { fields, mainDate, metrics, calendar };
+}
+
+/** By id: the widgets of `linked` that work now, and fail in the scope that `getChangedScope` gives. */
+async function findBrokenWidgets(
+  linked: LinkedDataset,
+  getChangedScope: (scope: QueryScope) => QueryScope,
+): Promise<[widgetId: string, WidgetDefinition][]> {
+  const { id: datasetId, workspaceId } = linked.dataset;
+  const [workspace, widgets] = await Promise.all([
+    getWorkspaceRef(workspaceId).get(),
+    getDatabase().collection('widgets').where('datasetId', '==', datasetId).get(),
+  ]);
+  const scope = createScope(linked, getCalendar(parseDocument(workspaceSchema, workspace), Date.now()));
+  const changedScope = getChangedScope(scope);
+  const toName = createNameMapper(listFieldRenames(linked.dataset));
+  return widgets.docs.flatMap((doc) => {
+    const definition = widgetDefinitionSchema.safeParse(doc.data()).data;
+    const widget = definition && mapWidgetFields(definition, toName);
+    return widget && isAnswerable(widget, scope) && !isAnswerable(widget, changedScope)
+      ? [[doc.id, widget]]
+      : [];
+  });
+}
+
+/** By id: the widgets of other datasets that fail once the dataset that those look up has become `changed`. */
+export async function findBrokenDependentWidgets(
+  changed: StoredDataset,
+): Promise<Map<string, WidgetDefinition>> {
+  const readChangedDataset = async (id: string) => (id === changed.id ? changed : findDataset(id));
+  const entries = await Promise.all(
+    (await readAllDependentDatasets(changed))
+      .filter(({ archivedAt }) => archivedAt === null)
+      .map(async (dependent) => {
+        const relinked = await linkDataset(dependent, readChangedDataset);
+        return findBrokenWidgets(await linkDataset(dependent), ({ calendar }) =>
+          createScope(relinked, calendar),
+        );
+      }),
+  );
+  return new Map(entries.flat());
+}
+
 export async function listBrokenWidgets(
   { datasetId, name, otherNames, type, isMetric }: ParsedInput<'listBrokenWidgets'>,
   { userId }: Caller,
@@ -52,38 +114,28 @@ export async function listBrokenWidgets(
   const dataset = await requireModifiableDataset(datasetId, userId);
   if (!isMetric) requireDatasetField(dataset, name);
   const { workspaceId } = dataset;
-  const [member, workspace, dashboards, widgets] = await Promise.all([
-    requireMember(workspaceId, userId, 'build'),
-    getWorkspaceRef(workspaceId).get(),
-    getDashboardCollection().where('workspaceId', '==', workspaceId).get(),
-    getDatabase().collection('widgets').where('datasetId', '==', datasetId).get(),
-  ]);
-
-  const { fields, renames, mainDate, metrics } = createTableProvider(await linkDataset(dataset));
-  const scope = {
-    fields,
-    mainDate,
-    metrics,
-    calendar: getCalendar(parseDocument(workspaceSchema, workspace), Date.now()),
-  };
-  const changedScope = isMetric
-    ? { ...scope, metrics: metrics.filter((metric) => metric !== findField(metrics, name)) }
-    : [name, ...otherNames].reduce(
-        (changed: QueryScope, fieldName) => changeField(changed, fieldName, type),
-        scope,
-      );
-  const definitions = new Map(
-    widgets.docs.map((doc) => [doc.id, widgetDefinitionSchema.safeParse(doc.data()).data]),
+  const fieldNames = isMetric ? [] : [name, ...otherNames];
+  const getChangedScope = (scope: QueryScope) =>
+    isMetric
+      ? { ...scope, metrics: scope.metrics.filter((metric) => metric !== findField(scope.metrics, name)) }
+      : fieldNames.reduce((changed, fieldName) => changeField(changed, fieldName, type), scope);
+  const changedDataset = fieldNames.reduce(
+    (changed, fieldName) => changeDatasetField(changed, fieldName, type),
+    dataset,
   );
+
+  const [member, dashboards, ownWidgets, dependentWidgets] = await Promise.all([
+    requireMember(workspaceId, userId, 'build'),
+    getDashboardCollection().where('workspaceId', '==', workspaceId).get(),
+    linkDataset(dataset).then((linked) => findBrokenWidgets(linked, getChangedScope)),
+    findBrokenDependentWidgets(changedDataset),
+  ]);
+  const widgetsById = new Map([...ownWidgets, ...dependentWidgets]);
   const broken = dashboards.docs
     .map((doc) => parseDocument(dashboardSchema, doc))
     .filter(({ state }) => state !== 'archived')
     .flatMap((dashboard) =>
-      dashboard.widgetIds
-        .flatMap((id) => definitions.get(id) ?? [])
-        .map((widget) => mapWidgetFields(widget, createNameMapper(renames)))
-        .filter((widget) => isAnswerable(widget, scope) && !isAnswerable(widget, changedScope))
-        .map((widget) => ({ dashboard, widget })),
+      dashboard.widgetIds.flatMap((id) => widgetsById.get(id) ?? []).map((widget) => ({ dashboard, widget })),
     );
 
   const readable = broken.filter(({ dashboard }) => canReadDashboard(member, dashboard));

@@ -4,6 +4,7 @@ import { findField, isDateType } from '@core/datasets/fields';
 import { MS_PER_DAY } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 
+import { findBrokenDependentWidgets } from '../dashboards/broken-widgets';
 import { getDashboardCollection } from '../dashboards/dashboard-access';
 import { getCapacity } from '../memory/capacity';
 import type { Caller } from '../platform/callable';
@@ -75,12 +76,14 @@ export function deleteArchivedDataset(
 }
 
 export async function getDatasetUsage({ datasetId }: ParsedInput<'getDatasetUsage'>, { userId }: Caller) {
-  const { workspaceId } = await requireDatasetAccess(datasetId, userId);
-  const [widgets, dashboards] = await Promise.all([
+  const dataset = await requireDatasetAccess(datasetId, userId);
+  const { workspaceId } = dataset;
+  const [dependentWidgets, widgets, dashboards] = await Promise.all([
+    findBrokenDependentWidgets({ ...dataset, archivedAt: Date.now() }),
     getDatabase().collection('widgets').where('datasetId', '==', datasetId).select().get(),
     getDashboardCollection().where('workspaceId', '==', workspaceId).select('state', 'widgetIds').get(),
   ]);
-  const widgetIds = new Set(widgets.docs.map((widget) => widget.id));
+  const widgetIds = new Set([...widgets.docs.map((widget) => widget.id), ...dependentWidgets.keys()]);
   const widgetCounts = dashboards.docs
     .filter((dashboard) => dashboard.get('state') !== 'archived')
     .map((dashboard) => (dashboard.get('widgetIds') as string[]).filter((id) => widgetIds.has(id)).length)

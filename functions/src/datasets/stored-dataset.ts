@@ -7,7 +7,12 @@ import { z } from 'zod';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { EMPTY_MANIFEST, manifestSchema } from './segments/manifest';
 
-const conversionSettingsSchema = z.object({ notation: notationSchema, timeZone: z.string() });
+const conversionSettingsSchema = z.object({
+  notation: notationSchema,
+  timeZone: z.string(),
+  /** The header under which the values were loaded, if a zone in it has yet to be applied to them. */
+  headerText: z.string().optional(),
+});
 export type ConversionSettings = z.infer<typeof conversionSettingsSchema>;
 
 /** `datasets/{id}` with the properties that only the server uses. */

@@ -14,25 +14,38 @@ export interface Quota {
 }
 
 /**
- * Runs `write` in a transaction, or throws `quota.error`. Every such commit changes the quota's version
- * document, on the condition that no other has since the measurement, so a burst cannot exceed the quota.
+ * Runs `checkCapacity`, and returns the write that must commit with whatever uses the capacity. That commit fails
+ * if another has used the quota since, so a burst cannot exceed it. Call this within `retryOnConflict`.
  */
+export async function reserveQuota(
+  quotaId: string,
+  checkCapacity: () => Promise<void>,
+): Promise<(transaction: Transaction) => void> {
+  const versionRef = getDatabase().collection('quotaVersions').doc(quotaId);
+  const { updateTime } = await versionRef.get();
+  await checkCapacity();
+  return (transaction) => {
+    const nextVersion = {
+      version: FieldValue.increment(1),
+      expiresAt: Timestamp.fromMillis(Date.now() + MS_PER_DAY),
+    };
+    if (updateTime) transaction.update(versionRef, nextVersion, { lastUpdateTime: updateTime });
+    else transaction.create(versionRef, nextVersion);
+  };
+}
+
+/** Runs `write` in a transaction, or throws `quota.error`. */
 export function commitWithinQuota<Result>(
   quota: Quota,
   write: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const versionRef = getDatabase().collection('quotaVersions').doc(quota.id);
   return retryOnConflict(async () => {
-    const { updateTime } = await versionRef.get();
-    if (!(await quota.hasCapacity())) throw quota.error;
+    const writeReservation = await reserveQuota(quota.id, async () => {
+      if (!(await quota.hasCapacity())) throw quota.error;
+    });
     return getDatabase().runTransaction(async (transaction) => {
       const result = await write(transaction);
-      const nextVersion = {
-        version: FieldValue.increment(1),
-        expiresAt: Timestamp.fromMillis(Date.now() + MS_PER_DAY),
-      };
-      if (updateTime) transaction.update(versionRef, nextVersion, { lastUpdateTime: updateTime });
-      else transaction.create(versionRef, nextVersion);
+      writeReservation(transaction);
       return result;
     });
   });

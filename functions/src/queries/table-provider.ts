@@ -21,7 +21,7 @@ import { loadTable as loadStoredTable } from '../datasets/load-table';
 import type { LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { lookUpColumn } from '../datasets/lookups/lookup-columns';
 import { takeRows } from '../datasets/segments/column-values';
-import { loadFieldTotals, readStoredCells } from '../datasets/segments/read-field';
+import { loadFieldTotals, readStoredCells, readStoredRows } from '../datasets/segments/read-field';
 import type { StoredDataset } from '../datasets/stored-dataset';
 import { type CellCounts, isFreeText, measureText } from '../engine/free-text';
 import { recordSubset } from '../engine/lineage';
@@ -192,6 +192,27 @@ function compactTable(table: Table, rows: Int32Array): Table {
   return { ...table, rowCount: rows.length, columns: new Map(columns) };
 }
 
+/** The stored columns of `fieldNames` in `rows`, and their size. Other rows do not count against the query's limit. */
+async function loadVisibleTable(dataset: StoredDataset, fieldNames: readonly string[], rows: Int32Array) {
+  let byteCount = fieldNames.length * rows.length * BYTES_PER_CELL;
+  checkTableBytes(byteCount);
+  function countColumn(column: Column): void {
+    if (column.type === 'text') checkTableBytes((byteCount += measureColumn(column).byteCount));
+  }
+
+  if ((await estimateTableBytes(dataset, fieldNames)) <= getCapacity().maxQueryBytes) {
+    const stored = await loadStoredTable(dataset, fieldNames);
+    const { columns } = await runInTimeSlice(() => compactTable(stored, rows));
+    columns.forEach(countColumn);
+    return { columns, byteCount };
+  }
+  const columns = new Map<string, Column>();
+  for (const field of dataset.fields.filter(({ name }) => fieldNames.includes(name))) {
+    columns.set(field.name, await readStoredRows(dataset, field, rows, countColumn));
+  }
+  return { columns, byteCount };
+}
+
 export function createTableProvider(linked: LinkedDataset, access: RowAccess = OPEN_ROWS): TableProvider {
   const { dataset } = linked;
   const datasetFields = listFields(dataset);
@@ -208,13 +229,16 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
   ): Promise<Result> {
     // Before `reserveMemory`, within which a looked-up table would wait for this one.
     const derivations = await resolveDependencies(linked, fieldNames, access);
-    let byteCount = await estimateTableBytes(dataset, [...derivations.keys()]);
-    checkTableBytes(byteCount);
+    const names = [...derivations.keys()];
+    const allRowsBytes = await estimateTableBytes(dataset, names);
+    if (!rows) checkTableBytes(allRowsBytes);
     const stateBytes = Math.max(0, aggregateCount - 1) * dataset.rowCount * STATE_BYTES_PER_ROW;
-    return reserveMemory(byteCount + stateBytes, async () => {
-      const stored = await loadStoredTable(dataset, derivations.keys());
-      const { rowCount, columns } = rows ? await runInTimeSlice(() => compactTable(stored, rows)) : stored;
-      const table = { rowCount, fields, columns: new Map(columns) };
+    return reserveMemory(allRowsBytes + stateBytes, async () => {
+      const stored = rows
+        ? await loadVisibleTable(dataset, names, rows)
+        : { ...(await loadStoredTable(dataset, names)), byteCount: allRowsBytes };
+      let { byteCount } = stored;
+      const table = { rowCount: rows?.length ?? dataset.rowCount, fields, columns: new Map(stored.columns) };
       for (const [name, derivation] of derivations) {
         if (!derivation) continue;
         const column = await runInTimeSlices(computeInSteps(() => derivation.computeColumn(table)));

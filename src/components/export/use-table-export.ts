@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ResultHeader } from '@core/queries/results';
 
+import { useWorkspace } from '@/contexts/workspace-context';
 import { useResultDescription } from '@/hooks/use-result-description';
 import { useShare } from '@/hooks/use-share';
 import type { ExportTable, SpreadsheetFormat } from '@/lib/spreadsheets/spreadsheet';
@@ -29,6 +30,7 @@ async function readChunk(source: TableSource, rowOffset: number): Promise<TableC
 /** Shares `source` as a spreadsheet. Unmounting cancels an export in progress. */
 export function useTableExport(title: string, source: TableSource) {
   const { t } = useTranslation('sharing');
+  const { timeZone } = useWorkspace().workspace;
   const describeResult = useResultDescription();
   const [progress, setProgress] = useState<ExportProgress>();
   const controllerRef = useRef<AbortController>(null);
@@ -50,6 +52,7 @@ export function useTableExport(title: string, source: TableSource) {
     setProgress(undefined);
     const outcome = await shareTable({
       format,
+      timeZone,
       readChunk: (rowOffset) => readChunk(source, rowOffset),
       describeFile,
       onProgress: setProgress,

@@ -1,6 +1,6 @@
 import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
 import { createTeam } from '@test/support/server';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 let team;
 let datasetId;
@@ -40,4 +40,39 @@ test('another type breaks only the widgets that need the old one', async () => {
 
 test("a widget in another member's draft is counted and not named", async () => {
   expect((await listBrokenWidgets()).hiddenCount).toBe(1);
+});
+
+describe('a widget on a dataset that looks up another', () => {
+  let source;
+
+  beforeAll(async () => {
+    const { analyst, workspaceId } = team;
+    const fields = ['region', 'manager', 'office'].map((name) => ({ name, type: 'text' }));
+    source = {
+      datasetId: await createDataset(analyst, workspaceId, { fields, rows: [['North', 'Ana', 'Oslo']] }),
+    };
+    await analyst.call('saveLookup', {
+      datasetId,
+      field: 'region',
+      lookupDatasetId: source.datasetId,
+      lookupField: 'region',
+      fields: ['manager', 'office'],
+    });
+    const widgets = [createWidgetDefinition(datasetId, { title: 'By manager', dimension: 'manager' })];
+    await createDashboard(analyst, workspaceId, { title: 'Teams', widgets });
+  });
+
+  test('is named when the field that it looks up is deleted', async () => {
+    expect(listTitles(await listBrokenWidgets({ ...source, name: 'manager' }))).toEqual([
+      'Teams: By manager',
+    ]);
+  });
+
+  test('is not named for a field that it does not use', async () => {
+    expect(listTitles(await listBrokenWidgets({ ...source, name: 'office' }))).toEqual([]);
+  });
+
+  test('counts as a use of the other dataset', async () => {
+    expect(await team.analyst.call('getDatasetUsage', source)).toEqual({ widgetCount: 1, dashboardCount: 1 });
+  });
 });

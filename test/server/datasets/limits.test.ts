@@ -1,4 +1,5 @@
 import { MAX_DATASETS_PER_WORKSPACE } from '@core/common/limits';
+import { CELL_BYTES } from '@server/datasets/segments/manifest';
 import { getDatasetRef } from '@server/datasets/stored-dataset';
 import { getCapacity } from '@server/memory/capacity';
 import { getDatabase } from '@server/platform/firebase';
@@ -7,7 +8,7 @@ import { range } from 'd3-array';
 import { Query } from 'firebase-admin/firestore';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { countDocuments, expectRefusal, readDataset, setUpAmounts } from './support';
+import { AMOUNT_FIELDS, countDocuments, expectRefusal, readDataset, setUpAmounts } from './support';
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -55,6 +56,15 @@ test('a full workspace takes rows again once a dataset is deleted for good', asy
   await expectRefusal(appendAmounts([2]), 'workspaceFull');
   await analyst.call('deleteArchivedDataset', { datasetId });
   expect((await appendAmounts([2])).rowCount).toBe(2);
+});
+
+test('concurrent loads cannot exceed the workspace’s size together', async () => {
+  const { analyst, workspaceId, datasetId } = await setUpAmounts();
+  await getDatasetRef(datasetId).update({ byteCount: getCapacity().maxWorkspaceBytes - CELL_BYTES });
+  const outcomes = await Promise.allSettled(
+    range(3).map(() => createDataset(analyst, workspaceId, { fields: AMOUNT_FIELDS, rows: [[1]] })),
+  );
+  expect(outcomes.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
 });
 
 test('a workspace has at most 500 datasets', async () => {

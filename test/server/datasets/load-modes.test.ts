@@ -137,6 +137,14 @@ test('an identical replacement keeps the stored runs', async () => {
   expect((await readDataset(datasetId)).manifest).toEqual(manifest);
 });
 
+test('replacing with the same file restores values that a change of type has altered', async () => {
+  const row = ['007', 10, '2026-06-01'];
+  const { call, load, readRows } = await setUpDataset([row]);
+  for (const type of ['number', 'text']) await call('saveField', { name: 'Order ID', type });
+  await load([row], { mode: 'replace' });
+  expect(await readRows()).toEqual([row]);
+});
+
 describe('an append to a dataset without a key', () => {
   const fields = [{ name: 'Region', type: 'text' }, ...ORDER_FIELDS.slice(1)];
   /** `N5@2` is a sale of 5 in the region N on 2 June. */
@@ -153,6 +161,8 @@ describe('an append to a dataset without a key', () => {
     ['repeats the end of the last day', 'E6@2 N7@3'],
     ['gives two days again with other amounts', 'N8@1 S8@1 N9@2 S9@2'],
     ['gives one day again with other amounts', 'N7@2 S8@2 E9@2'],
+    ['has a row on an earlier stored day', 'W9@1 N7@3'],
+    ['corrects one figure of the last day', 'S9@2 N7@3 S8@3'],
   ])('is an overlap if it %s', async (_label, sales) => {
     const { load } = await setUpSales();
     await expectRefusal(load(parseSales(sales)), 'loadOverlaps');
@@ -161,7 +171,7 @@ describe('an append to a dataset without a key', () => {
   test.each([
     ['has two identical sales', 'N7@3 N7@3'],
     ['continues the last day', 'N7@2 N8@2 W9@2 N1@3'],
-    ['has a late row', 'W9@1 N7@3'],
+    ['adds another region to the last day', 'W9@2 N7@3'],
     ['has one sale among many that equals a stored one', 'N4@2 N7@2 N8@2 N9@2'],
   ])('is loaded whole if it %s', async (_label, sales) => {
     const { load } = await setUpSales();
@@ -172,6 +182,34 @@ describe('an append to a dataset without a key', () => {
     const { load } = await setUpDataset([['N', 1]], { fields: fields.slice(0, 2) });
     await load([['S', 2]]);
     await expectRefusal(load([['N', 1]]), 'loadOverlaps');
+  });
+
+  test.each([
+    ['sorted differently', 'S2@1 N1@1'],
+    ['extended', 'N1@1 S2@1 E3@1'],
+  ])('is an overlap if it is an earlier file without dates, %s', async (_label, sales) => {
+    const parseUndated = (text) => parseSales(text).map((row) => row.slice(0, 2));
+    const { load } = await setUpDataset(parseUndated('N1@1 S2@1'), { fields: fields.slice(0, 2) });
+    await expectRefusal(load(parseUndated(sales)), 'loadOverlaps');
+  });
+
+  test.each([
+    ['amount', CORRECTED_A2],
+    ['date', ['A-2', 20, '2026-06-03']],
+  ])('is an overlap if it corrects the %s of one row with an identifier', async (_label, correctedRow) => {
+    const { load } = await setUpDataset([A1, A2, ['B-2', 5, '2026-06-02']]);
+    await expectRefusal(load([correctedRow, A3, A4]), 'loadOverlaps');
+  });
+
+  test('is loaded whole if it lists the same identifiers for a new date', async () => {
+    const { load } = await setUpDataset([A1, A2]);
+    const snapshot = [A1, A2].map(([id, amount]) => [id, amount, '2026-07-01']);
+    expect((await load(snapshot)).rowCount).toBe(4);
+  });
+
+  test('is refused with overlap=skip if it corrects a daily figure', async () => {
+    const { load } = await setUpSales();
+    await expectRefusal(load(parseSales('N4@2 S9@2 N7@3'), { overlap: 'skip' }), 'loadHasCorrections');
   });
 
   test('skips as many identical rows as are stored with overlap=skip', async () => {

@@ -71,3 +71,13 @@ test('it is the main date, and open to viewers', async () => {
     comparison: { dateField: 'At', previous: { value: 30 } },
   });
 });
+
+test('text that becomes a datetime is converted by the zone in its header, as later files are', async () => {
+  const { analyst, workspaceId } = await createTeam({ timeZone: 'Europe/Berlin' });
+  const datasetId = await createDataset(analyst, workspaceId, {
+    fields: [{ name: 'Paid (UTC)', type: 'text' }],
+    rows: [['2026-06-01 08:00']],
+  });
+  await analyst.call('saveField', { datasetId, name: 'Paid (UTC)', type: 'datetime' });
+  expect((await analyst.call('getEditableRows', { datasetId })).rows).toEqual([['2026-06-01 10:00:00']]);
+});

@@ -1,5 +1,7 @@
 import { MEBIBYTE } from '@core/common/limits';
+import { addMember } from '@dev/client/session';
 import { readSegments } from '@server/datasets/segments/segment-documents';
+import { createUser } from '@test/support/server';
 import { range } from 'd3-array';
 import { beforeAll, expect, test, vi } from 'vitest';
 
@@ -71,4 +73,22 @@ test('a restricted analyst gets the profile and the cells of their own rows', as
 
   expect(profile.fields[1]).toMatchObject({ blankCount: 0, valueCount: 2, distinctCount: 2 });
   expect(page.table.rows).toEqual(ROWS.slice(-2));
+});
+
+test('rows that are hidden from an analyst do not make their query too large', async () => {
+  const { admin, workspaceId, datasetId } = dataset;
+  const member = await createUser('member');
+  await addMember(admin, workspaceId, member, 'analyst');
+  const { groupId } = await admin.call('saveGroup', { workspaceId, name: 'Early', userIds: [member.userId] });
+  const filters = [{ field: 'Ticket', op: 'between', values: [5, 6] }];
+  await admin.call('setDatasetAccess', { datasetId, rules: [{ groupId, filters }] });
+
+  const dimensions = [{ field: 'Comment' }, { field: 'Reply' }];
+  const { rows } = await member.call('aggregate', {
+    kind: 'query',
+    datasetId,
+    dimensions,
+    metrics: ['count()'],
+  });
+  expect(rows.map(({ labels }) => labels)).toEqual(ROWS.slice(5, 7).map((row) => row.slice(1)));
 });

@@ -69,8 +69,13 @@ async function refreshLookupTypes(dataset: StoredDataset): Promise<StoredDataset
   return { ...dataset, lookups };
 }
 
+/** The rows no longer equal the latest file's, even if a field gets its former type back. */
 function markRunsOutdated(manifest: Manifest): Manifest {
-  return { ...manifest, runs: manifest.runs.map((run) => ({ ...run, isOutdated: true })) };
+  return {
+    ...manifest,
+    latestDigest: null,
+    runs: manifest.runs.map((run) => ({ ...run, isOutdated: true })),
+  };
 }
 
 /** After a deletion or a change of type, the job rewrites the runs and row documents that hold the old values. */

@@ -10,6 +10,7 @@ import { getExactColumn } from '../../engine/time-columns';
 import { createDateParser } from '../files/cells/date-text';
 import { parseNumberText } from '../files/cells/number-text';
 import type { ParsedCell } from '../files/cells/readings';
+import { findHeaderZone } from '../files/cells/zone-text';
 import { takeRows } from '../segments/column-values';
 import type { ConversionSettings } from '../stored-dataset';
 
@@ -20,7 +21,7 @@ function pickReading({ readings }: ParsedCell, convention: number): number {
 /** Reads a text as a file's cell of `type` is read. NaN if it does not fit. */
 function createValueParser(
   type: Exclude<FieldType, 'text'>,
-  { notation, timeZone }: ConversionSettings,
+  { notation, timeZone, headerText = '' }: ConversionSettings,
 ): (text: string) => number {
   const { decimalMark = 'point', creditSign, dateOrder = 'dmy' } = notation;
   switch (type) {
@@ -35,7 +36,10 @@ function createValueParser(
     }
     case 'date':
     case 'datetime': {
-      const parseDate = createDateParser(timeZone, { keepsTime: type === 'datetime' });
+      const parseDate = createDateParser(timeZone, {
+        headerZone: findHeaderZone(headerText),
+        keepsTime: type === 'datetime',
+      });
       return (text) => pickReading(parseDate(text), READ_OPTION_CHOICES.dateOrder.indexOf(dateOrder));
     }
   }

@@ -7,6 +7,7 @@ import { decodeValue, FIRST_VALUE_CODE, readCell } from '../../engine/dictionary
 import type { Column } from '../../engine/table';
 import { countRowsByValue, listFrequentValues } from '../../engine/value-counts';
 import { runInTimeSlice } from '../../platform/time-slices';
+import type { ConversionSettings } from '../stored-dataset';
 import { convertDistinctValues } from './convert-column';
 
 const SAMPLE_COUNT = 3;
@@ -49,7 +50,7 @@ function findMergedCodes(codes: readonly number[], { values }: Reading): [number
 export async function previewRetype(
   column: Column,
   type: FieldType,
-  timeZone: string,
+  zones: Omit<ConversionSettings, 'notation'>,
   notation: Notation = {},
 ): Promise<RetypePreview> {
   const rowCounts = countRowsByValue(column);
@@ -58,7 +59,7 @@ export async function previewRetype(
   const listInvalidCodes = ({ values }: Reading) => codes.filter((code) => values[code] === null);
 
   function readValues(candidate: Notation) {
-    const converted = convertDistinctValues(column, type, { notation: candidate, timeZone });
+    const converted = convertDistinctValues(column, type, { ...zones, notation: candidate });
     const reading = {
       notation: candidate,
       values: Array.from(rowCounts, (_count, code) => readCell(converted, code)),

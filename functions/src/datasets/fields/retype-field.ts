@@ -1,6 +1,6 @@
 import type { ParsedInput } from '@core/api/callables';
 import type { Notation, RetypePreview } from '@core/api/fields';
-import type { DatasetField, FieldType } from '@core/datasets/fields';
+import { type DatasetField, type FieldType, isDateType } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 
 import { getExactColumn } from '../../engine/time-columns';
@@ -26,10 +26,11 @@ async function previewStoredField(
   notation?: Notation,
 ) {
   if (!dataset.fields.includes(field)) throw new DomainError('fieldTypeDerived', { field: field.name });
-  const timeZone = await readTimeZone(dataset.workspaceId);
+  const isAsLoaded = !isDateType(field.type) && !getColumnAddress(dataset, field).conversion;
+  const zones = { timeZone: await readTimeZone(dataset.workspaceId), headerText: isAsLoaded ? field.id : '' };
   return {
-    timeZone,
-    preview: await previewRetype(getExactColumn(await loadColumn(dataset, field)), type, timeZone, notation),
+    zones,
+    preview: await previewRetype(getExactColumn(await loadColumn(dataset, field)), type, zones, notation),
   };
 }
 
@@ -51,7 +52,7 @@ export async function addConversion(
   field: DatasetField,
   { type, notation, invalidValues }: ParsedInput<'saveField'> & { type: FieldType },
 ): Promise<DatasetChanges> {
-  const { timeZone, preview } = await previewStoredField(dataset, field, type, notation ?? {});
+  const { zones, preview } = await previewStoredField(dataset, field, type, notation ?? {});
   const reading = preview.readings[0]!;
   if (preview.readings.length > 1) {
     throw new DomainError('fieldValuesAmbiguous', {
@@ -75,7 +76,7 @@ export async function addConversion(
     sourceKey: getColumnAddress(dataset, field).key,
     sourceType: field.type,
     notation: reading.notation,
-    timeZone,
+    ...zones,
   };
   const allChanges = { ...changes, columnConversions: { ...dataset.columnConversions, [key]: conversion } };
   const keyError =

@@ -1,3 +1,4 @@
+import { removeFloatResidue } from '@core/common/float-residue';
 import type { CellValue } from '@core/datasets/fields';
 import type { ColumnSum, FilePreview } from '@core/datasets/file-reading';
 import { formatIsoDate } from '@core/time/calendar';
@@ -13,8 +14,6 @@ import { isWithinRounding } from './totals/block';
 
 const SAMPLE_ROW_COUNT = 10;
 const LAST_ROW_COUNT = 3;
-/** A double holds 15 exact decimal digits; any beyond them are residue. */
-const EXACT_DIGIT_COUNT = 15;
 
 function getCellValue(column: ParsedColumn, rowIndex: number): CellValue {
   const value = column.values[rowIndex] ?? '';
@@ -30,7 +29,7 @@ export function listRows({ columns }: ParsedRows, startIndex: number, endIndex: 
 }
 
 function sumColumn(field: string, values: number[], fileTotal: number | undefined): ColumnSum {
-  const sum = Number(fsum(values).toPrecision(EXACT_DIGIT_COUNT));
+  const sum = removeFloatResidue(fsum(values));
   if (fileTotal === undefined) return { field, sum, fileTotal: null };
   return {
     field,

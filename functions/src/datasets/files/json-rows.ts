@@ -36,7 +36,7 @@ function requireObjects(rows: unknown): object[] {
 }
 
 /** For each key of any row, the index of its field, or -1. */
-function matchKeys(objects: object[], fields: readonly TargetField[]): Map<string, number> {
+function mapKeysToFields(objects: object[], fields: readonly TargetField[]): Map<string, number> {
   const keys = new Set<string>();
   for (const object of objects) {
     for (const key of Object.keys(object)) keys.add(key);
@@ -55,17 +55,18 @@ export function readJsonRows(
   log: QuestionLog,
 ): { rows: ParsedRows; columns: ReadColumn[]; rowNumbers: number[] } {
   const objects = requireObjects(jsonRows);
-  const fieldIndexes = matchKeys(objects, fields);
+  const fieldIndexes = mapKeysToFields(objects, fields);
   const skippedColumns = [...fieldIndexes]
     .filter(([, fieldIndex]) => fieldIndex === -1)
     .map(([key]) => key.slice(0, MAX_FIELD_NAME_LENGTH));
   if (fieldIndexes.size > 0 && skippedColumns.length === fieldIndexes.size)
     throw createNoMatchingColumnsError(fields);
 
+  const keysByFieldIndex = new Map([...fieldIndexes].map(([key, fieldIndex]) => [fieldIndex, key]));
   const targets = fields.map((field, columnIndex) => ({
     field,
     columnIndex,
-    title: hasWorkspaceTimes && field.type === 'datetime' ? '' : field.name,
+    title: hasWorkspaceTimes && field.type === 'datetime' ? '' : (keysByFieldIndex.get(columnIndex) ?? ''),
   }));
   const collector = new RowCollector(targets, { impliesDecimalPoint: true }, timeZone);
   objects.forEach((object, rowIndex) => {

@@ -1,8 +1,12 @@
+import type { Language } from '@core/common/languages';
 import type { DatasetField, Field } from '@core/datasets/fields';
 import type { Answer, ReadOptions } from '@core/datasets/file-reading';
 
 /** A field of a new dataset has no `id` yet; its name will become its id. */
-export type TargetField = Field & Partial<Pick<DatasetField, 'id' | 'aliases' | 'addedAtVersion'>>;
+export interface TargetField extends Field, Partial<Pick<DatasetField, 'id' | 'addedAtVersion'>> {
+  /** Of a field with `addedAtVersion`: some stored row has a value in it. */
+  hasValues?: boolean;
+}
 
 export interface ReadSettings {
   /** Guessed from the file when undefined. */
@@ -11,11 +15,15 @@ export interface ReadSettings {
   fieldTypes?: readonly Field[];
   /** The workspace's zone, to which times of another zone are converted. */
   timeZone: string;
+  /** Of the names that are made up for guessed fields. Default: English. */
+  language?: Language;
   contentType?: string;
   options?: ReadOptions;
   /** The file creates its dataset with `fields`, so it is read as it was when they were guessed. */
   isNewDataset?: boolean;
   rememberedAnswers?: Answer[];
+  /** Columns that earlier files had, and that the dataset does not take. */
+  ignoredColumns?: string[];
   /** Gives the values that the dataset already holds in a text field. */
   loadStoredLabels?: (fieldName: string) => Promise<readonly string[]>;
 }

@@ -41,8 +41,9 @@ interface CollectedTable extends CollectedRows {
   skippedColumns: string[];
 }
 
-function findSkippedNames({ names, titles }: Header, skipColumns: string[] = []): Set<string> {
-  const keys = new Set(skipColumns.map(getFieldKey));
+/** The names of the columns that `references` give by name or by full title. */
+function findColumnNames({ names, titles }: Header, references: string[] = []): Set<string> {
+  const keys = new Set(references.map(getFieldKey));
   const isCutTitle = (title = '') => title.length > MAX_FIELD_NAME_LENGTH && keys.has(getFieldKey(title));
   return new Set(names.filter((name, index) => keys.has(getFieldKey(name)) || isCutTitle(titles[index])));
 }
@@ -50,12 +51,17 @@ function findSkippedNames({ names, titles }: Header, skipColumns: string[] = [])
 function listTargets(
   header: Header,
   fields: readonly TargetField[],
-  skippedNames: Set<string>,
+  { skippedNames, ignoredNames }: { skippedNames: Set<string>; ignoredNames: Set<string> },
   log: QuestionLog,
 ): ColumnTarget[] {
   const columnIndexes = findColumnIndexes(header.names, fields);
+  const hasUnknownColumn = header.names.some(
+    (name, index) =>
+      isFilled(header.titles[index]) && !columnIndexes.includes(index) && !ignoredNames.has(name),
+  );
   askAboutMissingFields(
     fields.filter((_field, index) => columnIndexes[index] === -1),
+    hasUnknownColumn,
     log,
   );
   return fields.map((field, index) => {
@@ -141,7 +147,7 @@ export async function readSource(
   settings: ReadSettings,
   log: QuestionLog,
 ): Promise<TableReading> {
-  const skippedNames = findSkippedNames(table.header, log.options.skipColumns);
+  const skippedNames = findColumnNames(table.header, log.options.skipColumns);
   const fields = settings.fields ?? guessFields(table, skippedNames, settings, log);
   if (fields.length === 0) throw new DomainError('fileEmpty');
   const periodPlan = planPeriodRows(
@@ -153,7 +159,7 @@ export async function readSource(
   const targets = listTargets(
     table.header,
     periodPlan ? listWideFields(fields, periodPlan) : fields,
-    skippedNames,
+    { skippedNames, ignoredNames: findColumnNames(table.header, settings.ignoredColumns) },
     log,
   );
 

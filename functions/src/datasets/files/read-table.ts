@@ -26,9 +26,11 @@ async function readJsonFile(jsonRows: unknown, settings: LoadSettings, log: Ques
   const { fields } = settings;
   const { rows, columns, rowNumbers } = readJsonRows(jsonRows, settings, log);
   // Programs omit keys whose values are null. Beside an unknown key, though, an absent one has been renamed.
-  if (rows.skippedColumns.length > 0) {
+  const hasUnknownKey = rows.skippedColumns.length > 0;
+  if (hasUnknownKey) {
     askAboutMissingFields(
       fields.filter((_field, index) => rows.absentFieldIndexes?.includes(index)),
+      hasUnknownKey,
       log,
     );
   }

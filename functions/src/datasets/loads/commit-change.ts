@@ -19,7 +19,7 @@ import { type LoadTarget, readTimeZone } from './load-target';
 import type { LoadInput } from './plan-load';
 import { countChanges, createChangeStager, findFirstChangedPosition, type RowChange } from './row-change';
 import { commitAsUser, findRowState, type RowState, writeIfUnchanged, writeRowState } from './row-state';
-import { checkDatasetCount, checkDatasetSize } from './size-limits';
+import { checkDatasetSize, reserveWorkspaceCapacity } from './size-limits';
 
 export interface ChangeRequest
   extends Pick<Load, 'mode' | 'source'>, Pick<LoadInput, 'incoming' | 'contentDigest'> {
@@ -63,10 +63,9 @@ async function checkLoad(
   target: LoadTarget,
   load: PendingLoad,
 ): Promise<RowState & { isDuplicate: boolean }> {
-  const { id: datasetId, workspaceId } = target.dataset;
+  const datasetId = target.dataset.id;
   const state = await findRowState(datasetId);
   if (!state && target.isNew) {
-    await checkDatasetCount(workspaceId);
     return { dataset: target.dataset, undoSteps: [], updateTime: undefined, isDuplicate: false };
   }
   if (state?.dataset.archivedAt !== null) throw new DomainError('datasetNotFound');
@@ -158,6 +157,11 @@ export function commitChange(
       staged = await stageLoad(state.dataset, load, stageRuns);
     if (!staged && !target.isNew) return unchanged;
 
+    const writeReservation = await reserveWorkspaceCapacity(
+      state.dataset,
+      staged?.manifest.runs ?? [],
+      target.isNew,
+    );
     await commitAsUser(state, target.userId, async (transaction) => {
       await load.verifySource?.(transaction);
       if ((await readTimeZone(workspaceId, transaction)) !== target.timeZone)
@@ -168,6 +172,7 @@ export function commitChange(
         mode: load.mode,
         contentDigest: load.contentDigest,
       });
+      writeReservation?.(transaction);
     });
     if (!staged) return unchanged;
     const { counts, loadedRowCount, manifest } = staged;

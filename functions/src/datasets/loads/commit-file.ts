@@ -1,18 +1,31 @@
 import type { LoadResult } from '@core/api/datasets';
 import { type ColumnChoice, MAX_COLUMN_CHOICES } from '@core/datasets/column-choices';
+import type { DatasetField } from '@core/datasets/fields';
 import { mergeAnswers, type ReadOptions } from '@core/datasets/file-reading';
 
 import { planColumnChoices } from '../fields/column-choices';
+import type { TargetField } from '../files/read-settings';
 import type { FileRows } from '../files/read-table';
 import { loadTable } from '../load-table';
+import { loadFieldStatistics } from '../segments/read-runs';
 import { applyDatasetChanges, type DatasetChanges, type StoredDataset } from '../stored-dataset';
 import { commitLoad, type LoadRequest } from './commit-load';
 import type { LoadTarget } from './load-target';
 
+async function toTargetField(dataset: StoredDataset, field: DatasetField): Promise<TargetField> {
+  if (field.addedAtVersion === undefined) return field;
+  const statistics = await loadFieldStatistics(dataset, field);
+  return { ...field, hasValues: statistics.some(({ distinctCount }) => distinctCount > 0) };
+}
+
 /** What the reader needs to know about the dataset that a file is for. */
-export function getDatasetReadSettings(dataset: StoredDataset) {
+export async function loadReadSettings(dataset: StoredDataset) {
   return {
-    fields: dataset.fields,
+    fields: await Promise.all(dataset.fields.map((field) => toTargetField(dataset, field))),
+    ignoredColumns: [
+      ...dataset.ignoredColumns,
+      ...dataset.deletedFields.flatMap(({ id, name }) => [id, name]),
+    ],
     rememberedAnswers: dataset.readOptions.answers,
     loadStoredLabels: async (fieldName: string) => {
       const column =
@@ -54,7 +67,7 @@ export async function commitFile(
   const columnChanges = planColumnChoices(target.dataset, columnChoices);
   const dataset = applyDatasetChanges(target.dataset, columnChanges);
   const rows = await readTable(bytes, {
-    ...getDatasetReadSettings(dataset),
+    ...(await loadReadSettings(dataset)),
     contentType,
     timeZone,
     options,

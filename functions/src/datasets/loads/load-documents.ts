@@ -25,6 +25,10 @@ export async function hasBatchWithContent(datasetId: string, contentDigest: stri
     .empty;
 }
 
+export async function hasLoadOfSize(datasetId: string, rowCount: number): Promise<boolean> {
+  return !(await getLoadCollection(datasetId).where('loadedRowCount', '==', rowCount).limit(1).get()).empty;
+}
+
 /** Deletes old loads and their batch records, except those that the app lists or that can be undone. */
 export async function pruneLoadHistory(datasetId: string, nowMs: number): Promise<void> {
   const loads = getLoadCollection(datasetId);

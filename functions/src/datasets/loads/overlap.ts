@@ -1,22 +1,18 @@
 import { getStoredMainDate } from '@core/datasets/datasets';
 import type { DatasetField } from '@core/datasets/fields';
-import { sum } from 'd3-array';
+import { max, sum } from 'd3-array';
 
 import type { Column } from '../../engine/table';
 import { findIdentifierFields } from '../rows/dataset-key';
-import {
-  findCandidateRuns,
-  type IncomingRows,
-  markMatchedRows,
-  matchRows,
-  selectColumns,
-} from '../rows/match-rows';
-import { loadRunColumns } from '../segments/read-runs';
+import { countMatchedRows, findCandidateRuns, type IncomingRows, selectColumns } from '../rows/match-rows';
+import { loadFieldStatistics, loadRunColumns } from '../segments/read-runs';
 import type { StoredDataset } from '../stored-dataset';
-import { hasBatchWithContent } from './load-documents';
+import { findCorrectionKey, listLabelFields } from './corrections';
+import { hasBatchWithContent, hasLoadOfSize } from './load-documents';
 
 /** A day on which both the dataset and the file have rows. */
 interface SharedDay {
+  day: number;
   storedCount: number;
   incomingCount: number;
   /** Incoming rows that equal a stored one. */
@@ -49,32 +45,50 @@ async function listSharedDays(
   const repeatedCounts = countRowsByDay(dates, new Map(), isRepeated);
   return [...countRowsByDay(dates, new Map())].flatMap(([day, incomingCount]) => {
     const storedCount = storedCounts.get(day);
-    return storedCount ? { storedCount, incomingCount, repeatedCount: repeatedCounts.get(day) ?? 0 } : [];
+    return storedCount
+      ? { day, storedCount, incomingCount, repeatedCount: repeatedCounts.get(day) ?? 0 }
+      : [];
   });
 }
 
-/** Whether the file gives stored days again with other figures, as an export after a correction does. */
-async function restatesDays(
+/** Consecutive exports divide the last stored day between them, so further rows of that day do not repeat it. */
+async function repeatsStoredDays(
   dataset: StoredDataset,
   incoming: IncomingRows,
-  days: SharedDay[],
+  isRepeated: Uint8Array,
 ): Promise<boolean> {
-  const [day, ...otherDays] = days.filter(
-    ({ incomingCount, storedCount }) => 2 * incomingCount >= storedCount,
-  );
-  if (otherDays.length > 0) return true;
-  // Consecutive exports usually divide one day between them, so a single day needs stronger evidence.
-  if (!day || day.incomingCount !== day.storedCount) return false;
-  const labelFields = dataset.fields.filter((field) => field.type !== 'number');
+  const dateField = getStoredMainDate(dataset);
+  if (!dateField) return false;
+  const sharedDays = await listSharedDays(dataset, dateField, incoming, isRepeated);
+  const lastDay = max(await loadFieldStatistics(dataset, dateField), (ofRun) => Number(ofRun.max ?? NaN));
+  if (sharedDays.some(({ day }) => day !== lastDay)) return true;
+  if (!sharedDays[0]) return false;
+
+  const { storedCount, incomingCount, repeatedCount } = sharedDays[0];
+  if (2 * repeatedCount >= Math.min(storedCount, incomingCount)) return true;
   return (
-    sum(markMatchedRows(await matchRows(dataset, incoming, labelFields), incoming.rowCount)) >=
-    day.storedCount
+    incomingCount === storedCount &&
+    (await countMatchedRows(dataset, incoming, listLabelFields(dataset))) >= storedCount
+  );
+}
+
+/** A file loses its digest when it is sorted or extended, and when a field is deleted or retyped. */
+async function repeatsEarlierFile(
+  dataset: StoredDataset,
+  { rowCount }: IncomingRows,
+  repeatedCount: number,
+  contentDigest: string,
+): Promise<boolean> {
+  if (await hasBatchWithContent(dataset.id, contentDigest)) return true;
+  if (repeatedCount < 2) return false;
+  return (
+    repeatedCount === dataset.rowCount || (repeatedCount === rowCount && hasLoadOfSize(dataset.id, rowCount))
   );
 }
 
 /**
- * Whether appending `incoming` to a dataset without a key would count rows twice. `isRepeated` marks the rows
- * that equal a stored one. That alone proves nothing: two sales can be identical, and late rows share a day.
+ * Whether appending `incoming` to a dataset without a key may count rows twice. `isRepeated` marks the rows
+ * that equal a stored one. Without an identifier that alone proves nothing, because two sales can be identical.
  */
 export async function isOverlap(
   dataset: StoredDataset,
@@ -82,14 +96,11 @@ export async function isOverlap(
   isRepeated: Uint8Array,
   contentDigest: string,
 ): Promise<boolean> {
-  if (isRepeated.includes(1)) {
+  const repeatedCount = sum(isRepeated);
+  if (repeatedCount > 0) {
     if (findIdentifierFields(dataset, incoming).length > 0) return true;
-    if (await hasBatchWithContent(dataset.id, contentDigest)) return true;
+    if (await repeatsEarlierFile(dataset, incoming, repeatedCount, contentDigest)) return true;
   }
-  const dateField = getStoredMainDate(dataset);
-  const days = dateField ? await listSharedDays(dataset, dateField, incoming, isRepeated) : [];
-  const repeatsDay = days.some(
-    (day) => 2 * day.repeatedCount >= Math.min(day.storedCount, day.incomingCount),
-  );
-  return repeatsDay || restatesDays(dataset, incoming, days);
+  if (await repeatsStoredDays(dataset, incoming, isRepeated)) return true;
+  return (await findCorrectionKey(dataset, incoming, repeatedCount)).length > 0;
 }

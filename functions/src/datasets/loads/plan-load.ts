@@ -8,7 +8,7 @@ import { sum } from 'd3-array';
 
 import { buildColumn } from '../../engine/build-column';
 import type { ParsedRows } from '../files/parsed-rows';
-import { applyProposedKey, checkIncomingKeys, describeKey } from '../rows/dataset-key';
+import { checkIncomingKeys, describeKey } from '../rows/dataset-key';
 import { matchByValues } from '../rows/match-by-values';
 import {
   findChangedRows,
@@ -22,6 +22,7 @@ import { createDayReader, listRowRange } from '../segments/column-values';
 import { loadFieldStatistics, loadRunColumns } from '../segments/read-runs';
 import { NO_ROW } from '../segments/row-index';
 import type { StoredDataset } from '../stored-dataset';
+import { findCorrectionKey } from './corrections';
 import { isOverlap } from './overlap';
 import { getRunEdit, REMOVED, type RowChange } from './row-change';
 
@@ -72,14 +73,6 @@ function addRows(addedRows: Int32Array): RowChange {
   return { edits: new Map(), addedRows };
 }
 
-/** Without a key, a corrected row looks new, and skipping only the identical rows would count it twice. */
-async function checkNoCorrections(dataset: StoredDataset, { incoming, getPairs }: LoadInput): Promise<void> {
-  const keyed = await applyProposedKey(dataset, incoming);
-  if ((await getPairs(keyed)).newRows.length < (await getPairs(dataset)).newRows.length) {
-    throw new DomainError('loadHasCorrections', { field: getKeyFields(keyed)[0]!.name });
-  }
-}
-
 async function planAppend(dataset: StoredDataset, input: LoadInput) {
   const { incoming, contentDigest, getPairs, overlap } = input;
   const hasKey = dataset.key.length > 0;
@@ -88,8 +81,9 @@ async function planAppend(dataset: StoredDataset, input: LoadInput) {
 
   const { isMatched, newRows } = await getPairs(dataset);
   if (overlap === 'skip') {
-    await checkNoCorrections(dataset, input);
-    return addRows(newRows);
+    const correctionKey = hasKey ? [] : await findCorrectionKey(dataset, incoming, sum(isMatched));
+    if (correctionKey.length === 0) return addRows(newRows);
+    throw new DomainError('loadHasCorrections', { field: correctionKey.map(({ name }) => name).join(' + ') });
   }
   if (hasKey ? !isMatched.includes(1) : !(await isOverlap(dataset, incoming, isMatched, contentDigest))) {
     return addRows(allRows);

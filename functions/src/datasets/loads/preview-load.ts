@@ -10,7 +10,7 @@ import { computeStatistics } from '../segments/column-statistics';
 import type { StoredDataset } from '../stored-dataset';
 import { compareWithStoredRows, type LoadInput, planLoad, prepareInput } from './plan-load';
 import { countChanges } from './row-change';
-import { checkRowCount } from './size-limits';
+import { checkDatasetRowCount } from './size-limits';
 
 function findDateRange(dataset: StoredDataset, incoming: IncomingRows): LoadPreview['dateRange'] {
   const dateField = getStoredMainDate(dataset);
@@ -31,7 +31,7 @@ async function predictOutcome(
       input.incoming,
       await planLoad(dataset, mode, { ...input, overlap }),
     );
-    checkRowCount(dataset, dataset.rowCount + counts.addedRowCount - counts.removedRowCount);
+    checkDatasetRowCount(dataset, dataset.rowCount + counts.addedRowCount - counts.removedRowCount);
     return counts;
   } catch (error) {
     if (error instanceof DomainError) return { error: error.serialize() };

@@ -4,23 +4,34 @@ import { AggregateField, type Query } from 'firebase-admin/firestore';
 
 import { getCapacity, GIBIBYTE } from '../../memory/capacity';
 import { getDatabase } from '../../platform/firebase';
+import { reserveQuota } from '../../platform/quota';
 import { countBytes, countRows, type Run } from '../segments/manifest';
 import type { StoredDataset } from '../stored-dataset';
 
-/** Deleted datasets count until they are purged. The queries lock nothing, so concurrent loads all pass. */
+/** Deleted datasets count until they are purged. */
 function queryDatasets(workspaceId: string): Query {
   return getDatabase().collection('datasets').where('workspaceId', '==', workspaceId);
 }
 
-export async function checkDatasetCount(workspaceId: string): Promise<void> {
+async function checkDatasetCount(workspaceId: string): Promise<void> {
   const { count } = (await queryDatasets(workspaceId).count().get()).data();
   if (count >= MAX_DATASETS_PER_WORKSPACE) {
     throw new DomainError('tooManyDatasets', { limit: MAX_DATASETS_PER_WORKSPACE });
   }
 }
 
+async function checkWorkspaceSize(dataset: StoredDataset, byteCount: number): Promise<void> {
+  const { maxWorkspaceBytes } = getCapacity();
+  const stored = await queryDatasets(dataset.workspaceId)
+    .aggregate({ byteCount: AggregateField.sum('byteCount') })
+    .get();
+  if (stored.data().byteCount - dataset.byteCount + byteCount > maxWorkspaceBytes) {
+    throw new DomainError('workspaceFull', { gigabytes: maxWorkspaceBytes / GIBIBYTE });
+  }
+}
+
 /** Throws if `dataset` may not grow to `rowCount` rows. */
-export function checkRowCount(dataset: StoredDataset, rowCount: number): void {
+export function checkDatasetRowCount(dataset: StoredDataset, rowCount: number): void {
   const maxRows = getCapacity().maxDatasetRows;
   if (rowCount > Math.max(maxRows, dataset.rowCount))
     throw new DomainError('datasetFull', { maxRows, rowCount });
@@ -28,8 +39,8 @@ export function checkRowCount(dataset: StoredDataset, rowCount: number): void {
 
 /** Throws if `dataset` may not consist of `runs`. A dataset that is already past a limit may still shrink. */
 export async function checkDatasetSize(dataset: StoredDataset, runs: readonly Run[]): Promise<void> {
-  checkRowCount(dataset, countRows(runs));
-  const { maxDatasetBytes, maxWorkspaceBytes } = getCapacity();
+  checkDatasetRowCount(dataset, countRows(runs));
+  const { maxDatasetBytes } = getCapacity();
   const byteCount = countBytes(runs);
   if (byteCount <= countBytes(dataset.manifest.runs)) return;
   if (byteCount > maxDatasetBytes) {
@@ -38,10 +49,15 @@ export async function checkDatasetSize(dataset: StoredDataset, runs: readonly Ru
       megabytes: Math.ceil(byteCount / MEBIBYTE),
     });
   }
-  const stored = await queryDatasets(dataset.workspaceId)
-    .aggregate({ byteCount: AggregateField.sum('byteCount') })
-    .get();
-  if (stored.data().byteCount - dataset.byteCount + byteCount > maxWorkspaceBytes) {
-    throw new DomainError('workspaceFull', { gigabytes: maxWorkspaceBytes / GIBIBYTE });
-  }
+  await checkWorkspaceSize(dataset, byteCount);
+}
+
+/** `reserveQuota` for a commit that gives `dataset` the rows of `runs`. Undefined if it needs no more room. */
+export async function reserveWorkspaceCapacity(dataset: StoredDataset, runs: readonly Run[], isNew: boolean) {
+  const isGrowing = countBytes(runs) > countBytes(dataset.manifest.runs);
+  if (!isNew && !isGrowing) return undefined;
+  return reserveQuota(`datasets_${dataset.workspaceId}`, async () => {
+    if (isNew) await checkDatasetCount(dataset.workspaceId);
+    if (isGrowing) await checkWorkspaceSize(dataset, countBytes(runs));
+  });
 }

@@ -52,6 +52,15 @@ async function listLevels(
   return levels;
 }
 
+/** The datasets that look up `dataset`, directly or through others. */
+export function readAllDependentDatasets(dataset: StoredDataset): Promise<StoredDataset[]> {
+  return getDatabase().runTransaction(
+    async (transaction) =>
+      (await listLevels(dataset, ({ id }) => readDependentDatasets(transaction, id))).slice(1).flat(),
+    { readOnly: true },
+  );
+}
+
 /** Throws if a lookup from `dataset` to `source` would close a cycle or make a chain too long. */
 export async function checkLookupChain(
   transaction: Transaction,

@@ -11,6 +11,7 @@ import type { Column } from '../../engine/table';
 import type { Caller } from '../../platform/callable';
 import { retryOnConflict } from '../../platform/conditional-commit';
 import { requireModifiableDataset } from '../dataset-access';
+import { quoteText } from '../files/questions';
 import { loadColumn } from '../load-table';
 import { commitAsUser, readRowState, writeIfUnchanged } from '../loads/row-state';
 import { readDependentDatasets } from '../lookups/lookup-graph';
@@ -19,8 +20,6 @@ import { createValueReader } from '../segments/column-values';
 import { NO_ROW, RowIndex } from '../segments/row-index';
 import type { StoredDataset } from '../stored-dataset';
 import { type IncomingRows, selectColumns } from './match-rows';
-
-const MAX_QUOTED_LENGTH = 60;
 
 /** The field ids for the key that `fieldNames` name. */
 export function resolveKey(
@@ -44,7 +43,7 @@ export function isKeyImplied(key: readonly string[], knownKey: readonly string[]
 
 /** The parameters with which an error names the key of `row`. `columns` are the key's. */
 export function describeKey(dataset: StoredDataset, columns: readonly Column[], row: number) {
-  const values = columns.map((column) => String(readCell(column, row) ?? '').slice(0, MAX_QUOTED_LENGTH));
+  const values = columns.map((column) => quoteText(String(readCell(column, row) ?? '')));
   const fieldNames = getKeyFields(dataset).map((field) => field.name);
   return { fields: fieldNames.join(', '), value: values.join(', ') };
 }

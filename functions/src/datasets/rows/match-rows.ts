@@ -1,4 +1,5 @@
 import type { DatasetField } from '@core/datasets/fields';
+import { sum } from 'd3-array';
 import pMap from 'p-map';
 
 import type { Column } from '../../engine/table';
@@ -114,6 +115,15 @@ export function markMatchedRows(matches: RowMatches, rowCount: number): Uint8Arr
     for (const row of pairedRows) if (row !== NO_ROW) isMatched[row] = 1;
   }
   return isMatched;
+}
+
+/** The number of incoming rows that `matchRows` pairs. */
+export async function countMatchedRows(
+  dataset: StoredDataset,
+  incoming: IncomingRows,
+  fields: readonly DatasetField[],
+): Promise<number> {
+  return sum(markMatchedRows(await matchRows(dataset, incoming, fields), incoming.rowCount));
 }
 
 /** The pairs of `matches` whose rows differ in any of `fields`. */

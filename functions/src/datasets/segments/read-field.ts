@@ -1,10 +1,14 @@
-// What the runs tell of a stored field without its whole column in memory. It describes all rows of the dataset.
+// What the runs tell of a stored field without its whole column in memory. It applies no row rules.
 import type { CellValue, DatasetField } from '@core/datasets/fields';
-import { max, sum } from 'd3-array';
+import { bisectLeft, max, sum } from 'd3-array';
 
 import { readCell } from '../../engine/dictionary';
+import type { Column } from '../../engine/table';
 import { createSharedCache } from '../../memory/shared-cache';
+import { runInTimeSlice, runInTimeSlices } from '../../platform/time-slices';
 import { getColumnAddress, type StoredDataset } from '../stored-dataset';
+import { takeRows } from './column-values';
+import { concatenateInSteps } from './concatenate-columns';
 import { locateRuns } from './manifest';
 import { loadFieldStatistics, loadRunColumn } from './read-runs';
 
@@ -47,4 +51,25 @@ export async function readStoredCells(
     });
   }
   return cells;
+}
+
+/** The column of the ascending `positions`. It loads one run at a time, and passes each run's share to `checkPart`. */
+export async function readStoredRows(
+  dataset: StoredDataset,
+  field: DatasetField,
+  positions: Int32Array,
+  checkPart: (part: Column) => void,
+): Promise<Column> {
+  const parts: Column[] = [];
+  for (const { run, firstPosition, endPosition } of locateRuns(dataset.manifest.runs)) {
+    const rows = positions
+      .subarray(bisectLeft(positions, firstPosition), bisectLeft(positions, endPosition))
+      .map((position) => position - firstPosition);
+    if (rows.length === 0) continue;
+    const column = await loadRunColumn(dataset.id, run, getColumnAddress(dataset, field));
+    const part = await runInTimeSlice(() => takeRows(column, rows));
+    checkPart(part);
+    parts.push(part);
+  }
+  return runInTimeSlices(concatenateInSteps(field.type, parts));
 }

@@ -76,6 +76,7 @@ export async function inspectUpload(input: ParsedInput<'inspectUpload'>, { userI
   const settings = {
     contentType: upload.contentType,
     fieldTypes: input.fieldTypes,
+    language: input.language,
     timeZone: await readTimeZone(upload.workspaceId),
     options: input.options,
   };

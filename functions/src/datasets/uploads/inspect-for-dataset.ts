@@ -6,7 +6,7 @@ import type { TableLayout } from '@core/datasets/file-reading';
 import { planColumnChoices } from '../fields/column-choices';
 import type { ReadSettings } from '../files/read-settings';
 import { inspectTable } from '../files/read-table';
-import { getDatasetReadSettings } from '../loads/commit-file';
+import { loadReadSettings } from '../loads/commit-file';
 import { previewLoad } from '../loads/preview-load';
 import { applyDatasetChanges, type StoredDataset } from '../stored-dataset';
 import { proposeColumnChoices } from './propose-columns';
@@ -19,7 +19,8 @@ export async function inspectForDataset(
   givenChoices: ColumnChoice[] | null | undefined,
 ): Promise<ImportPreview> {
   let dataset = stored;
-  let { preview, rows } = await inspectTable(bytes, { ...settings, ...getDatasetReadSettings(dataset) });
+  const storedSettings = await loadReadSettings(stored);
+  let { preview, rows } = await inspectTable(bytes, { ...settings, ...storedSettings });
 
   async function guessColumns(names: readonly string[], { headerRow, header, columns }: TableLayout) {
     const skipColumns = columns.filter((name) => !names.includes(name));
@@ -31,7 +32,9 @@ export async function inspectForDataset(
     );
   }
 
-  const proposals = givenChoices ? await proposeColumnChoices(stored, preview, guessColumns) : [];
+  const proposals = givenChoices
+    ? await proposeColumnChoices(stored, storedSettings, preview, guessColumns)
+    : [];
   const skippedColumns = (settings.options?.skipColumns ?? []).map((name) => ({ name }));
   const columnChoices = proposals
     .filter(({ column }) => !findField(skippedColumns, column.name))
@@ -42,7 +45,7 @@ export async function inspectForDataset(
     preview.skippedColumns.includes(choice.column.name) === (choice.action === 'skip');
   if (!columnChoices.every(isReadAlready)) {
     dataset = applyDatasetChanges(stored, planColumnChoices(stored, columnChoices));
-    ({ preview, rows } = await inspectTable(bytes, { ...settings, ...getDatasetReadSettings(dataset) }));
+    ({ preview, rows } = await inspectTable(bytes, { ...settings, ...(await loadReadSettings(dataset)) }));
   }
   return { ...preview, columnChoices, load: rows?.rowCount ? await previewLoad(dataset, rows) : null };
 }

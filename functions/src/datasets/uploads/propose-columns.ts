@@ -1,10 +1,11 @@
 import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 import { type ColumnChoice, MAX_COLUMN_CHOICES } from '@core/datasets/column-choices';
 import { listFields } from '@core/datasets/datasets';
-import { type DatasetField, type Field, findField, findFieldById, getFieldKey } from '@core/datasets/fields';
+import { type Field, findField, getFieldKey } from '@core/datasets/fields';
 import type { FilePreview, TableLayout } from '@core/datasets/file-reading';
 
-import { findColumnIndexes } from '../files/layout/header';
+import { findColumnIndexes, isFieldExpected } from '../files/layout/header';
+import type { TargetField } from '../files/read-settings';
 import type { StoredDataset } from '../stored-dataset';
 
 /** Guesses the types of the file's columns `names`. */
@@ -27,11 +28,11 @@ function findReplacedField(
     absentFields,
     newColumns,
     columnNames,
-  }: { fields: DatasetField[]; absentFields: DatasetField[]; newColumns: Field[]; columnNames: string[] },
-): DatasetField | undefined {
+  }: { fields: TargetField[]; absentFields: TargetField[]; newColumns: Field[]; columnNames: string[] },
+): TargetField | undefined {
   const candidates = absentFields.filter(({ type }) => type === column.type);
   const columnIndexes = findColumnIndexes(columnNames, fields);
-  const countMatchedBefore = (field: DatasetField) =>
+  const countMatchedBefore = (field: TargetField) =>
     columnIndexes.slice(0, fields.indexOf(field)).filter((index) => index !== -1).length;
   const position = columnIndexes.filter(
     (index) => index !== -1 && index < columnNames.indexOf(column.name),
@@ -49,11 +50,11 @@ function findReplacedField(
  */
 export async function proposeColumnChoices(
   dataset: StoredDataset,
+  { fields, ignoredColumns }: { fields: TargetField[]; ignoredColumns: string[] },
   { layout, skippedColumns, questions }: FilePreview,
   guessColumns: ColumnGuesser,
 ): Promise<ColumnChoice[]> {
   if (!layout) return [];
-  const { fields, deletedFields } = dataset;
   const choices = listRememberedChoices(dataset, layout.columns);
   const unmatchedNames = skippedColumns.filter(
     (name) => !findField(fields, name) && !choices.some(({ column }) => column.name === name),
@@ -61,17 +62,13 @@ export async function proposeColumnChoices(
   if (unmatchedNames.length === 0) return choices;
 
   const columns = await guessColumns(unmatchedNames, layout);
-  const ignoredKeys = new Set(dataset.ignoredColumns.map(getFieldKey));
-  const newColumns = columns.filter(
-    ({ name }) =>
-      !ignoredKeys.has(getFieldKey(name)) &&
-      !findField(deletedFields, name) &&
-      !findFieldById(deletedFields, name),
-  );
+  const ignoredKeys = new Set(ignoredColumns.map(getFieldKey));
+  const newColumns = columns.filter(({ name }) => !ignoredKeys.has(getFieldKey(name)));
   const columnIndexes = findColumnIndexes(layout.columns, fields);
   const isAbsenceNew = questions.some(({ option }) => option === 'missingFields');
   let absentFields = fields.filter(
-    (field, index) => isAbsenceNew && columnIndexes[index] === -1 && field.addedAtVersion === undefined,
+    (field, index) =>
+      isAbsenceNew && columnIndexes[index] === -1 && isFieldExpected(field, newColumns.length > 0),
   );
   let freeCount = MAX_FIELDS_PER_DATASET - listFields(dataset).length;
 

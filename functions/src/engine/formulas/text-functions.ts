@@ -1,3 +1,4 @@
+import { removeFloatResidue } from '@core/common/float-residue';
 import { FIRST_DAY, formatIsoDate, LAST_DAY } from '@core/time/calendar';
 import { formatIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
 
@@ -6,8 +7,6 @@ import { computeNumbers, computeTexts, readNumber, readText } from './map-rows';
 import type { Operation, ValueType, Vector } from './vectors';
 
 const SURROGATE = /[\uD800-\uDFFF]/;
-/** The digits that a double holds exactly. Any further ones are residue. */
-const EXACT_DIGIT_COUNT = 15;
 
 /** By code point, so that an emoji is never cut in half. */
 function toCharacters(text: string): string | string[] {
@@ -130,9 +129,7 @@ function isInCalendar(days: number): boolean {
 
 /** The overloads of `text`. */
 export const TEXT_CONVERSIONS: Operation[] = [
-  defineConversion('number', (value) =>
-    Number.isFinite(value) ? String(Number(value.toPrecision(EXACT_DIGIT_COUNT))) : '',
-  ),
+  defineConversion('number', (value) => (Number.isFinite(value) ? String(removeFloatResidue(value)) : '')),
   defineConversion('date', (day) => (isInCalendar(day) ? formatIsoDate(day) : '')),
   defineConversion('datetime', (time) =>
     isInCalendar(time / SECONDS_PER_DAY) ? formatIsoDateTime(time) : '',

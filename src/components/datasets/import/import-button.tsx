@@ -17,7 +17,7 @@ interface ImportButtonProps {
 
 /** Names what the import will do, and is disabled if that is nothing. */
 export function ImportButton({
-  preview: { load, rowCount },
+  preview: { layout, load, rowCount },
   choice,
   isDisabled,
   ...buttonProps
@@ -28,6 +28,7 @@ export function ImportButton({
   const changesNothing = count === 0 && counts?.removedRowCount === 0;
 
   function getLabel(): string {
+    if (!layout) return t('submit.unread');
     if (changesNothing) return t('loads:review.nothingNew');
     if (choice === 'replace' || choice === 'replace-dates') return t('submit.replace', { count: rowCount });
     return t('submit.append', { count });

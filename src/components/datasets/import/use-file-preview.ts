@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { useLanguage } from '@/i18n/language-store';
 import { type FileUpload, inspectUpload } from '@/services/file-upload';
 import type { ImportPreview } from '@core/api/uploads';
 
@@ -10,6 +11,7 @@ export type FilePreviewState = ReturnType<typeof useFilePreview>;
 
 /** Sends the file, then asks the server how it reads under the current choices. */
 export function useFilePreview(upload: FileUpload, datasetId: string | undefined) {
+  const language = useLanguage();
   const [sentFraction, setSentFraction] = useState(0);
   const [choices, setChoices] = useState(NO_CHOICES);
 
@@ -22,7 +24,7 @@ export function useFilePreview(upload: FileUpload, datasetId: string | undefined
   useEffect(() => () => void upload.discardCopies(), [upload]);
 
   const uploadId = sending.data;
-  const request = { datasetId, ...choices };
+  const request = { datasetId, language, ...choices };
   const inspection = useQuery({
     queryKey: ['upload-preview', uploadId, request],
     queryFn: uploadId ? () => inspectUpload({ uploadId, ...request }) : skipToken,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/ui/sheet';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useWrite } from '@/hooks/use-write';
+import { useLanguage } from '@/i18n/language-store';
 import { showToast } from '@/lib/toast';
 import { readPastedCells } from '@/services/file-upload';
 import type { Field } from '@core/datasets/fields';
@@ -24,10 +25,11 @@ interface Paste {
  */
 export function usePastedCells(fields: Field[] | undefined, onRead: (cells: PastedCells) => void) {
   const { t } = useTranslation('imports');
+  const language = useLanguage();
   const { workspaceId } = useWorkspace();
   const [openPaste, setOpenPaste] = useState<(Paste & { cells: PastedCells }) | null>(null);
   const reading = useWrite(({ text, choices }: Paste) =>
-    readPastedCells({ workspaceId, text, fields, ...choices }),
+    readPastedCells({ workspaceId, text, fields, language, ...choices }),
   );
 
   function readPaste(paste: Paste) {

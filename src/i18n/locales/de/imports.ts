@@ -211,6 +211,7 @@ export const imports = {
     },
   },
   submit: {
+    unread: 'Importieren',
     append_one: '{{count, number}} Zeile importieren',
     append_other: '{{count, number}} Zeilen importieren',
     replace_one: 'Durch {{count, number}} Zeile ersetzen',

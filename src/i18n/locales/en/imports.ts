@@ -209,6 +209,7 @@ export const imports = {
     },
   },
   submit: {
+    unread: 'Import',
     append_one: 'Import {{count, number}} row',
     append_other: 'Import {{count, number}} rows',
     replace_one: 'Replace with {{count, number}} row',

@@ -209,6 +209,7 @@ export const imports = {
     },
   },
   submit: {
+    unread: 'Importar',
     append_one: 'Importar {{count, number}} fila',
     append_other: 'Importar {{count, number}} filas',
     replace_one: 'Sustituir por {{count, number}} fila',

@@ -112,6 +112,12 @@ test('a word among numbers can be kept by making the field text, without another
   expect(uploadPart).toHaveBeenCalledTimes(2);
 });
 
+test('the button names no row count while the encoding is open', async () => {
+  await chooseFile({ inspectUpload: () => ({ ...PREVIEW, layout: null, rowCount: 0 }) });
+
+  expect(await screen.findByRole('button', { name: 'Import' })).toBeOnTheScreen();
+});
+
 test('another sheet can be chosen after one that cannot be read', async () => {
   const { commitUpload } = await chooseFile({
     inspectUpload: ({ options }) => {

@@ -2,6 +2,8 @@ const DATE_NAME =
   /(?<!\bto )\b(date|dt|fecha|timestamp|datetime)\b|datum\b|日期|日付|^(day|tag|d[ií]a|month|monat|mes|period[eo]?|week (of|starting|ending)|buchungstag|(created|updated|posted|closed)( at| on)?)$/;
 const CODE_NAME =
   /\b(id|no|nr|code|c[oó]digo|pos|position|line|item|version|release|wbs|psp|section|chapter|clause|account|konto|cuenta|sku|ref|period[eo]?)$|nummer$/;
+const DURATION_NAME =
+  /\b(hours|hrs|horas|duration|duraci[oó]n|elapsed|overtime|spent|worked)\b|(stunden|dauer|arbeitszeit)\b/;
 const MEASURE_NAME =
   /price|preis|precio|amount|betrag|importe|cost|kosten|total|revenue|umsatz|sales|value|wert|valor|\brate|kurs|weight|gewicht|peso|\bnet|gross|brutto|\btax|\bfee|discount|rabatt|margin|balance|saldo|hours|stunden|horas|qty|quantity|menge|cantidad|score|rating/;
 
@@ -20,6 +22,10 @@ export function suggestsDate(name: string): boolean {
 
 export function suggestsCode(name: string): boolean {
   return CODE_NAME.test(toWords(name)) && !suggestsMeasure(name);
+}
+
+export function suggestsDuration(name: string): boolean {
+  return DURATION_NAME.test(toWords(name));
 }
 
 export function suggestsMeasure(name: string): boolean {

@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@core/time/calendar';
+import { findZoneName } from '@core/time/header-zone';
 import { timeZoneSchema } from '@core/time/time-zone';
 import { LRUCache } from 'lru-cache';
 
@@ -95,10 +96,7 @@ export function parseZone(text: string): Zone | undefined {
     : undefined;
 }
 
-/** The zone of a header such as `Created (UTC)`, `paid_at_utc` or `Time (Europe/Berlin)`. "(est)" is an estimate. */
 export function findHeaderZone(headerText: string): Zone | undefined {
-  const name =
-    /(?<![a-z])(?:UTC|GMT)(?![a-z])(?: ?[+-][\d:]+)?|utc$/i.exec(headerText)?.[0] ??
-    /(?<=[([ ])(?:[A-Z]{2,4}|[A-Z][a-z]+\/[\w/+-]+)(?=[)\]]|$)/.exec(headerText)?.[0];
+  const name = findZoneName(headerText);
   return name === undefined ? undefined : parseZone(name);
 }

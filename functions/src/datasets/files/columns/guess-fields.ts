@@ -3,7 +3,7 @@ import { type FieldType, findField } from '@core/datasets/fields';
 import { getDateParts, toEpochDay } from '@core/time/calendar';
 
 import { classifyCell, parseUtcDate } from '../cells/cell-type';
-import { suggestsCode, suggestsDate, suggestsMeasure } from '../cells/column-names';
+import { suggestsCode, suggestsDate, suggestsDuration, suggestsMeasure } from '../cells/column-names';
 import { parseDuration } from '../cells/number-text';
 import { forEachDataRow, getLoneText, type Table } from '../layout/data-rows';
 import { offerPeriodFields } from '../layout/period-columns';
@@ -97,8 +97,9 @@ function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
     return hasIdentifier || holdsOutlineCodes(name, numberTexts) ? 'text' : 'number';
 
   // Times of day end at 24:00; anything longer is a duration.
-  const hours = typedCells.map(({ text }) => parseDuration(text));
-  return !hours.some(Number.isNaN) && hours.some((value) => value > 24) ? 'number' : 'text';
+  const hours = typedCells.map(({ cell, text }) => (typeof cell === 'number' ? cell : parseDuration(text)));
+  const isDuration = suggestsDuration(name) || hours.some((value) => value > 24);
+  return !hours.some(Number.isNaN) && isDuration ? 'number' : 'text';
 }
 
 function sampleColumns(table: Table): ColumnSample[] {
@@ -127,7 +128,7 @@ function sampleColumns(table: Table): ColumnSample[] {
 export function guessFields(
   table: Table,
   skippedNames: Set<string>,
-  { fieldTypes = [] }: ReadSettings,
+  { fieldTypes = [], language = 'en' }: ReadSettings,
   log: QuestionLog,
 ): TargetField[] {
   const samples = sampleColumns(table).filter(({ name }) => !skippedNames.has(name));
@@ -135,7 +136,7 @@ export function guessFields(
     name: sample.name,
     type: findField(fieldTypes, sample.name)?.type ?? chooseType(sample),
   }));
-  const fields = offerPeriodFields(columnFields, log);
+  const fields = offerPeriodFields(columnFields, language, log);
   if (fields.length <= MAX_FIELDS_PER_DATASET) return fields;
 
   const emptyNames = new Set(samples.filter(({ isEmpty }) => isEmpty).map(({ name }) => name));

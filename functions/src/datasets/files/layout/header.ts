@@ -2,6 +2,7 @@ import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/common/limi
 import { findField, getFieldKey } from '@core/datasets/fields';
 import type { TableLayout } from '@core/datasets/file-reading';
 import { DomainError } from '@core/errors/domain-error';
+import { removeZoneSuffix } from '@core/time/header-zone';
 import { greatest } from 'd3-array';
 
 import type { QuestionLog } from '../questions';
@@ -87,7 +88,13 @@ export function buildHeader(
   }
   const length = Math.max(columnCount, givenTitles.length);
   const titles = Array.from({ length }, (_value, index) => givenTitles[index] ?? '');
-  return { kind, rowNumber: firstRow.rowNumber, rows, titles, names: toUniqueNames(titles) };
+  return {
+    kind,
+    rowNumber: firstRow.rowNumber,
+    rows,
+    titles,
+    names: toUniqueNames(titles.map(removeZoneSuffix)),
+  };
 }
 
 /** In each round, a field without a column takes the first free one of the names that the round lists for it. */
@@ -108,17 +115,21 @@ function assignColumns(
 }
 
 /**
- * For each field, the index in `names` of its name or else of an alias, or -1. A name that has passed from one
- * field to another stays with the first, unless the file matches more fields by their current names.
+ * For each field, the index in `names` of its column, or -1. A rename must not change how an unchanged export loads,
+ * so a field keeps the column that it was created from, even if another column or field has its new or former name.
+ * Current names count instead if they match more fields, or all of them in order, as in a download of the dataset.
  */
 export function findColumnIndexes(names: string[], fields: readonly TargetField[]): number[] {
   const keys = names.map(getFieldKey);
   const listAliases = ({ aliases = [] }: TargetField) => aliases;
   const listPassedNames = (field: TargetField) =>
     listAliases(field).filter((alias) => findField(fields, alias));
-  const rounds = [({ name }: TargetField) => [name], listAliases];
+  const listFirstName = (field: TargetField) =>
+    listAliases(field).filter((alias) => alias === field.id && !findField(fields, alias));
+  const rounds = [listFirstName, ({ name }: TargetField) => [name], listAliases];
   const byCurrentNames = assignColumns(keys, fields, rounds);
-  if (!fields.some((field) => listPassedNames(field).length > 0)) return byCurrentNames;
+  const isInFieldOrder = fields.every(({ name }, index) => getFieldKey(name) === keys[index]);
+  if (isInFieldOrder || !fields.some((field) => listPassedNames(field).length > 0)) return byCurrentNames;
   const byFormerNames = assignColumns(keys, fields, [listPassedNames, ...rounds]);
   return greatest(
     [byFormerNames, byCurrentNames],
@@ -126,9 +137,23 @@ export function findColumnIndexes(names: string[], fields: readonly TargetField[
   )!;
 }
 
-/** A field that was added later is not asked about, so that adding one stops no scheduled load. */
-export function askAboutMissingFields(absentFields: readonly TargetField[], log: QuestionLog): void {
-  const fields = absentFields.filter(({ addedAtVersion }) => addedAtVersion === undefined);
+/**
+ * Whether a file that lacks `field` raises a question. Adding a field must stop no scheduled load, so one that was
+ * added later counts only if it has values and an unknown column may be its renamed one.
+ */
+export function isFieldExpected(
+  { addedAtVersion, hasValues = false }: TargetField,
+  hasUnknownColumn: boolean,
+): boolean {
+  return addedAtVersion === undefined || (hasValues && hasUnknownColumn);
+}
+
+export function askAboutMissingFields(
+  absentFields: readonly TargetField[],
+  hasUnknownColumn: boolean,
+  log: QuestionLog,
+): void {
+  const fields = absentFields.filter((field) => isFieldExpected(field, hasUnknownColumn));
   if (fields.length === 0) return;
   log.askQuestion({
     option: 'missingFields',

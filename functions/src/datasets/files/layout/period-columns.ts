@@ -1,3 +1,4 @@
+import type { Language } from '@core/common/languages';
 import { findFieldOrAlias } from '@core/datasets/fields';
 import { type EpochDay, getDateParts, type Grain, toEpochDay } from '@core/time/calendar';
 import { greatest, groups, min, pairs } from 'd3-array';
@@ -27,11 +28,10 @@ export interface PeriodPlan {
   year: number | TargetField;
 }
 
-const FIELD_NAMES_BY_GRAIN: Partial<Record<Grain, string>> = {
-  week: 'Week',
-  month: 'Month',
-  quarter: 'Quarter',
-  year: 'Year',
+const FIELD_NAMES: Record<Language, Record<Grain | 'value', string>> = {
+  en: { day: 'Date', week: 'Week', month: 'Month', quarter: 'Quarter', year: 'Year', value: 'Value' },
+  de: { day: 'Datum', week: 'Woche', month: 'Monat', quarter: 'Quartal', year: 'Jahr', value: 'Wert' },
+  es: { day: 'Fecha', week: 'Semana', month: 'Mes', quarter: 'Trimestre', year: 'Año', value: 'Valor' },
 };
 const YEAR_NAME = /^(year|jahr|año)$/i;
 const MIN_MONTH_DAYS = 28;
@@ -76,10 +76,11 @@ function findPeriodColumns(names: string[]): PeriodColumn[] {
   return groups(columns, ({ measure }) => measure).flatMap(([, group]) => (group.length > 1 ? group : []));
 }
 
-function nameDateField(columns: PeriodColumn[]): string {
+function findGrain(columns: PeriodColumn[]): Grain {
+  const grain = columns[0]?.grain ?? 'day';
   const days = columns.flatMap((column) => ('firstDay' in column ? column.firstDay : []));
   const minStep = min(pairs(days, (left, right) => Math.abs(right - left))) ?? 0;
-  return FIELD_NAMES_BY_GRAIN[columns[0]?.grain ?? 'day'] ?? (minStep >= MIN_MONTH_DAYS ? 'Month' : 'Date');
+  return grain === 'day' && minStep >= MIN_MONTH_DAYS ? 'month' : grain;
 }
 
 function askAboutPeriodColumns(columns: PeriodColumn[], log: QuestionLog, defaultChoice?: 'rows' | 'keep') {
@@ -94,15 +95,18 @@ function askAboutPeriodColumns(columns: PeriodColumn[], log: QuestionLog, defaul
 }
 
 /** Offers to replace the guessed fields of period columns with a date field and a field for each measure. */
-export function offerPeriodFields(fields: TargetField[], log: QuestionLog): TargetField[] {
+export function offerPeriodFields(
+  fields: TargetField[],
+  language: Language,
+  log: QuestionLog,
+): TargetField[] {
   const columns = findPeriodColumns(fields.map(({ name }) => name));
   const isPeriodField = (field: TargetField) => columns.some(({ name }) => name === field.name);
   if (fields.filter((field) => field.type === 'number' && isPeriodField(field)).length < 2) return fields;
 
-  const dateName = nameDateField(columns);
+  const grain = findGrain(columns);
   // A field for each month is hardly ever meant, but one for each year or quarter often is.
-  if (askAboutPeriodColumns(columns, log, dateName === 'Month' ? undefined : 'keep') !== 'rows')
-    return fields;
+  if (askAboutPeriodColumns(columns, log, grain === 'month' ? undefined : 'keep') !== 'rows') return fields;
 
   // Numbers after the first period are totals or shares of the periods, which each new row would repeat.
   const firstIndex = fields.findIndex(isPeriodField);
@@ -111,10 +115,12 @@ export function offerPeriodFields(fields: TargetField[], log: QuestionLog): Targ
       !isPeriodField(field) &&
       (field.type !== 'number' || (index < firstIndex && !findTotalWord(field.name))),
   );
-  const measures = new Set(columns.map(({ measure }) => measure || 'Value'));
-  const newNames = toUniqueNames([...fields.map(({ name }) => name), dateName, ...measures]).slice(
-    fields.length,
-  );
+  const measures = new Set(columns.map(({ measure }) => measure || FIELD_NAMES[language].value));
+  const newNames = toUniqueNames([
+    ...fields.map(({ name }) => name),
+    FIELD_NAMES[language][grain],
+    ...measures,
+  ]).slice(fields.length);
   return [
     ...keptFields,
     ...newNames.map((name, index): TargetField => ({ name, type: index === 0 ? 'date' : 'number' })),
@@ -157,6 +163,11 @@ function findUnmatched(header: Header, fields: readonly TargetField[], skippedNa
   };
 }
 
+function findValueField(fields: TargetField[], measure: string): TargetField | undefined {
+  const defaultNames = Object.values(FIELD_NAMES).map(({ value }) => value);
+  return findFieldOrAlias(fields, { name: measure, aliases: measure ? [] : defaultNames });
+}
+
 /** Undefined unless the table has period columns, `fields` has room for them, and they are to become rows. */
 export function planPeriodRows(
   table: Table,
@@ -173,9 +184,7 @@ export function planPeriodRows(
   const measures = groups(findPeriodColumns(freeNames), ({ measure }) => measure);
   const columns = measures.flatMap(([measure, group]) => {
     const isOnlyPair = measures.length === 1 && (numberFields.length === 1 || originalFields.length === 1);
-    const valueField = isOnlyPair
-      ? numberFields[0]
-      : findFieldOrAlias(numberFields, { name: measure || 'Value' });
+    const valueField = isOnlyPair ? numberFields[0] : findValueField(numberFields, measure);
     const months = group.map((column) => ('month' in column ? column.month : 0));
     const countYearChanges = (index: number) =>
       pairs(months.slice(0, index + 1)).filter(([left, right]) => left - right > 6).length;

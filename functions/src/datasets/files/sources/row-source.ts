@@ -18,7 +18,7 @@ export interface RawRow {
   cells: RawCell[];
 }
 
-/** A sheet or a delimited text. Rows are visited, not held, so a large file is never in memory as cells. */
+/** A sheet or a delimited text. Rows are visited, so that a large text is never in memory as cells. */
 export interface RowSource {
   sheet: string | null;
   /** A sheet's width. In delimited text, the header decides it. */

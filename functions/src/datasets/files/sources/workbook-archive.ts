@@ -41,15 +41,19 @@ function countSpannedCells(xml: string): number {
 }
 
 /** The XML parts of an XLSX file by path. Refuses a file that would take too much memory to parse. */
-export function unpackWorkbook(bytes: Uint8Array): Map<string, Buffer> {
+export function unpackWorkbook(bytes: Uint8Array): { parts: Map<string, Buffer>; hasFormulas: boolean } {
   const parts = new Map<string, Buffer>();
   let cellCount = 0;
+  let hasFormulas = false;
   for (const [path, content] of Object.entries(unpackXmlParts(bytes))) {
     const buffer = Buffer.from(content.buffer, content.byteOffset, content.length);
-    if (!path.endsWith('sharedStrings.xml')) cellCount += countSpannedCells(buffer.toString('latin1'));
+    parts.set(path, buffer);
+    if (path.endsWith('sharedStrings.xml')) continue;
+    const xml = buffer.toString('latin1');
+    hasFormulas ||= /[<:]f[\s/>]/.test(xml);
+    cellCount += countSpannedCells(xml);
     if (cellCount > MAX_CELLS_PER_FILE)
       throw new DomainError('fileTooManyCells', { limit: MAX_CELLS_PER_FILE });
-    parts.set(path, buffer);
   }
-  return parts;
+  return { parts, hasFormulas };
 }

@@ -1,3 +1,4 @@
+import { removeFloatResidue } from '@core/common/float-residue';
 import { type EpochDay, LAST_DAY, MS_PER_DAY } from '@core/time/calendar';
 import type { CellObject } from '@e965/xlsx';
 import { format as applyFormat, getFormatInfo, isValidFormat, TOKEN_DURATION, tokenize } from 'numfmt';
@@ -7,8 +8,6 @@ import { type RawCell, UNCALCULATED_CELL } from './row-source';
 
 type NumberConverter = (value: number) => RawCell;
 
-/** Excel keeps 15 significant digits; any beyond them are binary residue of a formula. */
-const EXCEL_PRECISION = 15;
 const MS_PER_HOUR = MS_PER_DAY / 24;
 /** Zeros with at most literals between them, as in 00000, 000-00-0000 and "INV-"0000. */
 const PADDED_CODE_FORMAT = /^(?:"[^"]*"|\\.|[- ])*00(?:"[^"]*"|\\.|[- 0])*$/;
@@ -24,7 +23,7 @@ const ERROR_TEXTS: Partial<Record<number, string>> = {
 };
 
 function dropResidue(value: number): number {
-  return Number.isInteger(value) ? value : Number(value.toPrecision(EXCEL_PRECISION));
+  return Number.isInteger(value) ? value : removeFloatResidue(value);
 }
 
 /** `YYYY-MM-DD HH:MM:SS`; undefined outside the calendar, where Excel shows a row of number signs. */
@@ -44,10 +43,12 @@ function createNumberConverter(pattern: string, serialEpochDay: EpochDay): Numbe
   }
   if (type === 'time') return (serial) => formatSerial(serial, serialEpochDay)?.slice(11) ?? '####';
   if (isDate) {
-    const length = type === 'date' ? 10 : undefined;
-    // A formula that refers to a blank date gives zero.
-    return (serial) =>
-      serial === 0 ? '' : (formatSerial(serial, serialEpochDay)?.slice(0, length) ?? '####');
+    return (serial) => {
+      // A formula that refers to a blank date gives zero.
+      if (serial === 0) return '';
+      const text = formatSerial(serial, serialEpochDay) ?? '####';
+      return type === 'date' ? text.replace(' 00:00:00', '') : text;
+    };
   }
   const example = applyFormat(pattern, 1);
   if (example.includes('%')) {
@@ -60,7 +61,7 @@ function createNumberConverter(pattern: string, serialEpochDay: EpochDay): Numbe
   return (value) => (Number.isInteger(value) ? applyFormat(pattern, value) : dropResidue(value));
 }
 
-/** Returns a function that gives a cell as Excel shows it, except that numbers keep all their digits. */
+/** Returns a function that gives a cell as Excel shows it, except that numbers keep all their digits and dates their time. */
 export function createCellConverter(serialEpochDay: EpochDay): (cell: CellObject | undefined) => RawCell {
   const convertersByPattern = new Map<CellObject['z'], NumberConverter>();
 

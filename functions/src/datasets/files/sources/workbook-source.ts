@@ -69,29 +69,23 @@ function toRowSource(sheet: string, worksheet: WorkSheet, serialEpochDay: EpochD
   const merges = (worksheet['!merges'] ?? []).toSorted((left, right) => left.s.c - right.s.c);
   fillMergedRows(rows, merges, (cell) => typeof convertCell(cell) === 'string' || isYear(String(cell.v)));
 
-  function visitRows(maxRowCount: number, visit: (row: RawRow) => void): void {
-    for (
-      let rowIndex = 0, visitedCount = 0;
-      rowIndex < rows.length && visitedCount < maxRowCount;
-      rowIndex++
-    ) {
-      const row = rows[rowIndex] ?? [];
-      const cells = [...row.slice(0, row.findLastIndex(hasContent) + 1)].map(convertCell);
-      if (!cells.some(isFilled)) continue;
-      visit({ rowNumber: rowIndex + 1, cells });
-      visitedCount += 1;
-    }
-  }
+  const rawRows: RawRow[] = [];
+  let columnCount = 0;
+  rows.forEach((row = [], rowIndex) => {
+    const cells = [...row.slice(0, row.findLastIndex(hasContent) + 1)].map(convertCell);
+    columnCount = Math.max(columnCount, cells.length);
+    if (cells.some(isFilled)) rawRows.push({ rowNumber: rowIndex + 1, cells });
+    // Releases the cell objects, which take several times the memory of their values.
+    rows[rowIndex] = undefined;
+  });
 
-  const leadingRows: RawRow[] = [];
-  visitRows(LEADING_ROW_COUNT, (row) => leadingRows.push(row));
   return {
     sheet,
     serialEpochDay,
-    columnCount: rows.reduce((count, row = []) => Math.max(count, row.findLastIndex(hasContent) + 1), 0),
-    leadingRows,
+    columnCount,
+    leadingRows: rawRows.slice(0, LEADING_ROW_COUNT),
     impliesDecimalPoint: false,
-    forEachRow: (visit) => visitRows(Infinity, visit),
+    forEachRow: (visit) => rawRows.forEach((row) => visit(row)),
   };
 }
 
@@ -121,10 +115,11 @@ function clearPlaceholderResults(workbook: WorkBook): void {
 }
 
 function readXlsx(bytes: Buffer): SourceList {
+  const { parts, hasFormulas } = unpackWorkbook(bytes);
   // Repacked, so that SheetJS sees only the parts whose size has been checked.
-  const archive = zipSync(Object.fromEntries(unpackWorkbook(bytes)), { level: 0 });
-  const workbook = read(Buffer.from(archive.buffer), { ...PARSING_OPTIONS });
-  clearPlaceholderResults(workbook);
+  const archive = zipSync(Object.fromEntries(parts), { level: 0 });
+  const workbook = read(Buffer.from(archive.buffer), { ...PARSING_OPTIONS, cellFormula: hasFormulas });
+  if (hasFormulas) clearPlaceholderResults(workbook);
   return listSources(workbook, workbookViewsSchema.safeParse(workbook.Workbook).data?.WBView[0]?.activeTab);
 }
 

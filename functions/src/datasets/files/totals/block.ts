@@ -26,6 +26,8 @@ type Weigh = (value: number, column: ColumnStatistics) => number | undefined;
 const MAX_RELATIVE_ERROR = 0.02;
 const FLOAT_ERROR = 1e-9;
 const MAX_SIZE_EVIDENCE = 4;
+/** Of a sum that only continues a series, as 15 does 5 and 10. */
+export const PROGRESSION_EVIDENCE = 0.5;
 /** Rates, prices and ids do not add up, but with less evidence than this half of a row's numbers must. */
 const STANDALONE_EVIDENCE = 4;
 
@@ -52,7 +54,7 @@ export function weighEquality(value: number, expected: number): number | undefin
 
 function weighSum(
   value: number,
-  { sum, count, nonZeroCount, min, max }: ColumnStatistics,
+  { sum, count, nonZeroCount, first, min, max }: ColumnStatistics,
   hasWord: boolean,
 ): number | undefined {
   const error = Math.abs(value - sum);
@@ -60,6 +62,8 @@ function weighSum(
   const exactEvidence = weighEquality(value, sum);
   if (nonZeroCount < 2) return exactEvidence === undefined ? undefined : 0;
 
+  const isProgression = nonZeroCount === 2 && value === 3 * first && getDigits(value).digitCount < 3;
+  if (isProgression) return PROGRESSION_EVIDENCE;
   const largestShare = Math.max(-min, max) / Math.abs(value);
   // Each number of a doubling series is one more than the sum of those before it.
   const isRounded = isWithinRounding(value, sum, count) && (!Number.isInteger(value) || largestShare < 0.5);

@@ -1,6 +1,6 @@
 import { groups, rollup, sum } from 'd3-array';
 
-import { Block, weighEquality } from './block';
+import { Block, type Match, PROGRESSION_EVIDENCE, weighEquality } from './block';
 import { getFamilyKey, hasTotalWord, type RowMark, type RowMarks } from './row-marks';
 import { type Total, TotalsScanner } from './totals-scanner';
 
@@ -20,6 +20,7 @@ export type FoundTotals = Map<number, Total & { isGrand: boolean }>;
 const MIN_EVIDENCE = 3;
 const WORD_EVIDENCE = 3;
 const MAX_EDGE_ROWS = 10;
+const MAX_SHORT_TABLE_ROWS = 30;
 const MAX_SCAN_COUNT = 4;
 /** Unmarked subtotals are looked for only in groups of up to this many rows. */
 const MAX_UNMARKED_GROUP_SIZE = 2_000;
@@ -42,10 +43,10 @@ function findEdgeStart({ rowIndexes, marks }: TotalsInput): number {
   );
 }
 
-function weighWord({ kind }: Total, mark: RowMark | undefined): number {
+function weighWord({ kind, rowCount }: Total, mark: RowMark | undefined): number {
   if (mark?.word === (kind === 'mean' ? 'average' : 'total')) return WORD_EVIDENCE;
-  // A mean lies among the values, so rows of data come close to it.
-  return kind === 'mean' ? -1 : 0;
+  // A mean lies among the values, so in a long table rows of data come close to it.
+  return kind === 'mean' && rowCount > MAX_SHORT_TABLE_ROWS ? -1 : 0;
 }
 
 /** One pass in the order of `input.rowIndexes`, which takes every match of a family that is not yet ruled out. */
@@ -157,9 +158,18 @@ function findUnmarkedSubtotals(input: TotalsInput, requiredEvidence: number): Fo
     if (groupSize > MAX_UNMARKED_GROUP_SIZE) break;
   }
   const sums = [...totals.values()].filter(({ isRepeat }) => !isRepeat);
+  const evidence = sum(sums, (total) => total.evidence - PROGRESSION_EVIDENCE);
+  // Chance hardly ever ends every group with an undated sum, however round the numbers are.
+  const isEveryGroupSummed = [...totals].every(
+    ([rowIndex, { isRepeat }]) => !isRepeat && Number.isNaN(input.days?.[rowIndex] ?? NaN),
+  );
   const isConvincing =
-    sums.length >= totals.size / 3 && sum(sums, ({ evidence }) => evidence - 0.5) >= requiredEvidence;
+    (isEveryGroupSummed && evidence > 0) || (sums.length >= totals.size / 3 && evidence >= requiredEvidence);
   return groupSize === 0 && totals.size > 1 && isConvincing ? totals : new Map<never, never>();
+}
+
+export function toGrandTotal(match: Match, rowCount: number) {
+  return { ...match, rowCount, isCumulative: true, followsTotal: false, isGrand: true };
 }
 
 /** A labelled total that is a half or a third of the other rows shows that those hold unmarked subtotals. */
@@ -180,14 +190,31 @@ function findTotalOverSubtotals({ numberColumns, marks, rowIndexes }: TotalsInpu
   for (const order of [otherRowIndexes.toReversed(), otherRowIndexes]) {
     const subtotals = findUnmarkedSubtotals({ numberColumns, marks, days: undefined, rowIndexes: order }, 0);
     const rowCount = block.rowCount - subtotals.size;
-    if (subtotals.size > 0)
-      return subtotals.set(rowIndex, {
-        ...match,
-        rowCount,
-        isCumulative: true,
-        followsTotal: false,
-        isGrand: true,
-      });
+    if (subtotals.size > 0) return subtotals.set(rowIndex, toGrandTotal(match, rowCount));
+  }
+  return totals;
+}
+
+/** A row that the file's grand total counts is data, even if it happens to be the sum of other rows. */
+function excludeCountedRows(
+  { numberColumns, marks, rowIndexes }: TotalsInput,
+  totals: FoundTotals,
+): FoundTotals {
+  const unmarkedRowIndexes = [...totals.keys()].filter((rowIndex) => !marks[rowIndex]);
+  if (unmarkedRowIndexes.length === 0) return totals;
+  const markedTotals: FoundTotals = new Map([...totals].filter(([rowIndex]) => marks[rowIndex]));
+  const edgeRowIndexes = [...rowIndexes.slice(-MAX_EDGE_ROWS), ...rowIndexes.slice(0, 1)];
+  for (const rowIndex of edgeRowIndexes.filter((edgeRowIndex) => marks[edgeRowIndex])) {
+    const block = new Block(numberColumns);
+    for (const otherRowIndex of rowIndexes) {
+      if (otherRowIndex !== rowIndex && !markedTotals.has(otherRowIndex)) block.addRow(otherRowIndex);
+    }
+    const match = block.matchRow(rowIndex, 'sum', (value, column) =>
+      unmarkedRowIndexes.every((index) => column.values[index])
+        ? weighEquality(value, column.sum)
+        : undefined,
+    );
+    if (match) return markedTotals.set(rowIndex, toGrandTotal(match, block.rowCount));
   }
   return totals;
 }
@@ -208,5 +235,5 @@ export function findTotals(input: TotalsInput): FoundTotals {
       if (found.size > 0) rowIndexes = rowIndexes.filter((rowIndex) => !found.has(rowIndex));
     }
   }
-  return totals;
+  return excludeCountedRows(input, totals);
 }

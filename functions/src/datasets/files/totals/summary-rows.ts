@@ -7,6 +7,7 @@ import { type QuestionLog, quoteText } from '../questions';
 import { Block } from './block';
 import { findTotals, type FoundTotals, type TotalsInput } from './find-totals';
 import { hasTotalWord, markRows } from './row-marks';
+import { findTotalOfTwoRows } from './total-of-two';
 
 export interface CollectedRows {
   /** The columns of the fields, and any other that may hold a row's label. */
@@ -147,7 +148,8 @@ function prepareTotalsInput({ columns, rowNumbers }: CollectedRows): TotalsInput
 export function resolveSummaryRows(rows: CollectedRows, log: QuestionLog): SummaryRows {
   const input = prepareTotalsInput(rows);
   const { marks, numberColumns } = input;
-  const totals = findTotals(input);
+  const provenTotals = findTotals(input);
+  const totals = provenTotals.size > 0 ? provenTotals : findTotalOfTwoRows(rows.columns, input);
   const lastDataRowIndex = marks.findLastIndex(
     (mark, rowIndex) => !mark && !totals.has(rowIndex) && !rows.loneTextRows.has(rowIndex),
   );

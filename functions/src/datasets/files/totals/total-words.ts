@@ -8,6 +8,8 @@ const TOTAL_PATTERN = createWordPattern(
   [
     '(?:grand |sub|sub-|sous-)?total(?:s|e|es|i|t)?(?: g[eé]n[eé]ral)?|(?:sub|eind)?totaal|totaux|sums?|overall|^all|^alle|^tod[oa]s',
     '(?:zwischen|end|gesamt)?summe|(?:ins)?gesamt(?:ergebnis|betrag)?|ergebnis|result(?:at|ado)?|suma|somme|soma|summa',
+    'combined|consolidated|zusammen|ensemble|sammanlagt|samlet|kaikki|kokku|ogółem|łącznie|spolu|skupaj|ukupno',
+    'jumlah|tổng|σύνολο|общо|разом|усього|المجموع|الإجمالي',
     'razem|celkem|yhteensä|toplam|összesen|i alt|итого|всего|ebit(?:da)?',
     '(?:gross|net|operating) (?:operating |other )?(?:profit|income|margin|loss|earnings)',
   ].join('|'),
