@@ -1,6 +1,6 @@
 // Each scan reduces a selection to one state per group: from a pre-aggregate if one serves it, and otherwise from the
 // rows. Its result is shared, so never modify it.
-import { BLANK_CODE, FIRST_VALUE_CODE, groupAll, groupByValue } from './dictionary';
+import { BLANK_CODE, FIRST_VALUE_CODE, groupAll, groupByValue, groupSeparately } from './dictionary';
 import { addFixedPoints, compactLimbSums, encodeFixedPoint, type FixedPoint } from './fixed-point';
 import {
   accumulateExtremes,
@@ -45,14 +45,22 @@ function computeStates<States extends object>(
   scan: Scan<States>,
 ): States {
   const { name, column, reduceRows, mergeCells } = scan;
+  const { parts = [], edges = [] } = selectCells(selection, grouping, column) ?? {};
   let merged: States | undefined;
-  for (const { cells, slices } of selectCells(selection, grouping, column) ?? []) {
+  for (const { cells, slices } of parts) {
     const { block, byRow } = cells;
     const key = column ? `${name}:${getPrefixId(column, block.end)}` : name;
     const states = getCellStates(cells, key, () =>
       reduceRows(listAllRows(getRangeLength(block)), byRow, block),
     );
     merged = mergeCells({ states, slices, target: groupCells(cells, grouping) }, merged);
+  }
+  for (const rows of edges) {
+    const target = groupSeparately(grouping.groupCount);
+    merged = mergeCells(
+      { states: reduceRows(rows, grouping), slices: [0, target.groupCount], target },
+      merged,
+    );
   }
   return merged ?? reduceRows(selection.rows, grouping);
 }

@@ -136,13 +136,19 @@ export function narrowSelection(
   return new Selection(identity, scans, definition, () => rows ?? listRows(), selectAmong);
 }
 
-/** Ranges of numbers, times and searches apply to columns that may have a different value in every row. */
-function isCategorical({ column, condition }: ColumnFilter): boolean {
-  return column.type === 'date' ? !hasTimeOperand(condition) : condition.op === 'in';
+export function isNumberRange(filter: ColumnFilter): filter is ColumnFilter & { column: NumberColumn } {
+  return filter.column.type === 'number' && filter.condition.op === 'between';
+}
+
+/** Times, searches and a second number range would divide the rows into nearly as many cells. */
+function canPreaggregate(filter: ColumnFilter, earlierFilters: readonly ColumnFilter[]): boolean {
+  if (earlierFilters.length === MAX_PREAGGREGATED_FILTERS) return false;
+  if (isNumberRange(filter)) return !earlierFilters.some(isNumberRange);
+  return filter.column.type === 'date' ? !hasTimeOperand(filter.condition) : filter.condition.op === 'in';
 }
 
 function addFilter(definition: SelectionDefinition | null, filter: ColumnFilter): SelectionDefinition | null {
-  return definition && definition.filters.length < MAX_PREAGGREGATED_FILTERS && isCategorical(filter)
+  return definition && canPreaggregate(filter, definition.filters)
     ? { tableRowCount: definition.tableRowCount, filters: [...definition.filters, filter] }
     : null;
 }

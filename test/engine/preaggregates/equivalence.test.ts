@@ -20,22 +20,23 @@ import { RUN_OPTIONS, TEST_OPTIONS } from '../support/property-options';
 import { createTable, createWidgetQuery, runQuery } from '../support/run-widget';
 import { createNextVersion } from './support';
 
-const probe = vi.hoisted(() => ({ isEnabled: true, servedCount: 0, multiBlockCount: 0 }));
+const probe = vi.hoisted(() => ({ isEnabled: true, servedCount: 0, multiBlockCount: 0, edgeCount: 0 }));
 
 vi.mock('@server/engine/preaggregates/admission', () => ({ admitBuild: () => true }));
 vi.mock('@server/engine/preaggregates/select-cells', async (importOriginal) => {
   const original = await importOriginal();
   function selectCells(...parameters) {
-    const parts = probe.isEnabled ? original.selectCells(...parameters) : null;
-    if (parts) probe.servedCount++;
-    if (parts?.length > 1) probe.multiBlockCount++;
-    return parts;
+    const found = probe.isEnabled ? original.selectCells(...parameters) : null;
+    if (found) probe.servedCount++;
+    if (found?.parts.length > 1) probe.multiBlockCount++;
+    if (found?.edges.length > 0) probe.edgeCount++;
+    return found;
   }
   return { selectCells };
 });
 
 beforeEach(() => {
-  Object.assign(probe, { servedCount: 0, multiBlockCount: 0 });
+  Object.assign(probe, { servedCount: 0, multiBlockCount: 0, edgeCount: 0 });
 });
 
 const formulas = fc.oneof(
@@ -103,6 +104,42 @@ it('gives what a scan gives', TEST_OPTIONS, async () => {
   );
   await fc.assert(property, RUN_OPTIONS);
   expect(probe.servedCount).toBeGreaterThan(20 * RUN_OPTIONS.numRuns);
+});
+
+it('gives what a scan gives for a number range that ends anywhere within a bin', () => {
+  const amounts = fc.oneof(
+    fc.constantFrom(null, 0, -0, 1e-50, -1e-50, 1e50, -1e50),
+    fc.integer({ min: -40, max: 40 }),
+    // These round to one 32-bit float, at which a bin starts.
+    fc.constantFrom(1023.99999999, 1024, 1024.00000001),
+  );
+  const bounds = fc
+    .tuple(amounts, amounts)
+    .filter(([from, to]) => from === null || to === null || from <= to);
+  const query = {
+    shape: 'summary',
+    filters: [],
+    dimensions: [],
+    metrics: ['count()', 'sum([amount])', 'min([amount])'],
+  };
+  const property = fc.property(
+    fc.array(amounts, { minLength: 40 }),
+    bounds,
+    fc.boolean(),
+    (cells, values, exclude) => {
+      const table = createTable(
+        { amount: 'number' },
+        cells.map((cell) => [cell]),
+      );
+      const [expected, actual] = [false, true].map((isEnabled) => {
+        probe.isEnabled = isEnabled;
+        return runQuery(table, query, { filters: [{ field: 'amount', op: 'between', values, exclude }] });
+      });
+      expect(actual).toEqual(expected);
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 300 });
+  expect(probe.edgeCount).toBeGreaterThan(300);
 });
 
 it.for([

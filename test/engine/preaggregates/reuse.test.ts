@@ -45,8 +45,18 @@ it('reads no row for other values of fields that are filtered often, in any orde
   expect(countReadRows(createPreaggregatedTable(), OTHER_FILTERS)).toEqual({ filtered: 0, summed: 0 });
 });
 
-it('scans the rows within a number range', () => {
-  expect(countReadRows(createPreaggregatedTable(), [filterBetween('amount', 1, 10)]).summed).toBe(10);
+it('scans only the rows near the ends of a number range', () => {
+  const table = createTable(FIELD_TYPES, ROWS);
+  for (let call = 0; call < SCANS_PER_BUILD; call++) countReadRows(table, [filterBetween('amount', 1, 10)]);
+  // 67 of the bin from 66, and 200 to 202 of the bin from 200.
+  expect(countReadRows(table, [filterBetween('amount', 67, 202)]).summed).toBe(4);
+});
+
+it('scans the rows that a search selects', () => {
+  const table = createTable(FIELD_TYPES, ROWS);
+  const filters = [{ field: 'region', op: 'contains', values: ['r0'] }];
+  const summedCounts = range(SCANS_PER_BUILD).map(() => countReadRows(table, filters).summed);
+  expect(new Set(summedCounts)).toEqual(new Set([150]));
 });
 
 it.each(['sum([amount])', 'sum([amount] * 2)', 'where(sum([amount]), [amount] > 5)'])(
@@ -79,7 +89,11 @@ it('keeps the number of blocks logarithmic in the number of loads', () => {
 });
 
 it('admits one build of millions of rows in a call, and the next in a later call', () => {
-  const request = { keyColumns: [buildTextColumn(['a'])], tableRowCount: 3e6, missingRowCount: 3e6 };
+  const request = {
+    keys: [{ column: buildTextColumn(['a']), isBinned: false }],
+    tableRowCount: 3e6,
+    missingRowCount: 3e6,
+  };
   const scans = createScanCache();
   const admittedScans = range(3 * SCANS_PER_BUILD).filter(() => admitBuild(request, scans));
   expect(admittedScans).toEqual([SCANS_PER_BUILD - 1]);

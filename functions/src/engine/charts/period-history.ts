@@ -2,6 +2,7 @@ import type { EpochDay, Grain } from '@core/time/calendar';
 import { sum } from 'd3-array';
 
 import { groupCodesByRange } from '../dictionary';
+import { getObjectId, memoizeOn } from '../memoize';
 import { intersectRanges, type Range } from '../ranges';
 import type { Cadence } from '../time/cadence';
 import { listDatedDays } from '../time/date-profile';
@@ -56,31 +57,49 @@ function getCycleLengths({ interval, weekdayCount }: Cadence, grain: Grain) {
     : { weekLength: 1, yearLength: Number(yearLength.toFixed(4)) };
 }
 
+/** Where rows are missing within `span`. `rowCounts` is by day, and the same for most metrics of a dashboard. */
+function describeGaps(
+  { column, profile, calendar }: DateScope,
+  periods: Range[],
+  span: Range,
+  rowCounts: Int32Array,
+) {
+  const { cadence } = profile;
+  const reachedSpan = {
+    from: Math.max(span.from, profile.extent.from),
+    to: Math.min(span.to, profile.lastDay, profile.coverage.to),
+  };
+  const datedDays = listDatedDays(column, rowCounts);
+  const gaps = findGaps(cadence, datedDays, reachedSpan, calendar);
+  const gapDayCounts = periods.map((period) =>
+    sum(intersectRanges(gaps, [period]), (part) => countExpectedDays(cadence, part)),
+  );
+  const dayCounts = periods.map((period, index) => countExpectedDays(cadence, period) - gapDayCounts[index]!);
+  const hasStopped =
+    dayCounts.at(-1) === 0 && !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);
+  return { gaps, gapDayCounts, dayCounts, hasStopped };
+}
+
 /** Null if the data does not cover the period of `lastCompleteDay`. */
 export function computePeriodHistory(
   query: ChartQuery,
   scope: DateScope,
   { grain, lastCompleteDay, lastShownDay }: HistoryBounds,
 ): PeriodHistory | null {
-  const { column, profile, calendar } = scope;
-  const { cadence } = profile;
-  const periods = listCoveredPeriods(scope, lastCompleteDay, { grain, maxCount: MAX_PERIOD_COUNTS[grain] });
+  const periods = memoizeOn(scope, `history:${grain}:${lastCompleteDay}`, () =>
+    listCoveredPeriods(scope, lastCompleteDay, { grain, maxCount: MAX_PERIOD_COUNTS[grain] }),
+  );
   if (periods.length === 0) return null;
 
   const span = { from: periods[0]!.from, to: Math.max(periods.at(-1)!.to, lastShownDay) };
   const byDay = aggregateDays(query, scope, span);
-  const reachedSpan = {
-    from: Math.max(span.from, profile.extent.from),
-    to: Math.min(span.to, profile.lastDay, profile.coverage.to),
-  };
-  const datedDays = listDatedDays(column, byDay.rowCounts);
-  const gaps = findGaps(cadence, datedDays, reachedSpan, calendar);
-  const gapDayCounts = periods.map((period) =>
-    sum(intersectRanges(gaps, [period]), (part) => countExpectedDays(cadence, part)),
+  const { gaps, gapDayCounts, dayCounts, hasStopped } = memoizeOn(
+    periods,
+    `gaps:${span.to}:${getObjectId(byDay.rowCounts)}`,
+    () => describeGaps(scope, periods, span, byDay.rowCounts),
   );
-  const dayCounts = periods.map((period, index) => countExpectedDays(cadence, period) - gapDayCounts[index]!);
 
-  const byPeriod = byDay.merge(groupCodesByRange(column, periods));
+  const byPeriod = byDay.merge(groupCodesByRange(scope.column, periods));
   const periodValues = readValues(byPeriod, query.metric, true);
   const filterStart = scope.filteredRanges[0]!.from;
   const values = Float64Array.from(periods, (period, index) => {
@@ -91,13 +110,11 @@ export function computePeriodHistory(
       : (periodValues[index] ?? NaN);
   });
   const sampleSizes = query.metric.isAdditive ? undefined : byPeriod.rowCounts;
-  const hasStopped =
-    dayCounts.at(-1) === 0 && !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);
   return {
     periods,
     gaps,
     hasStopped,
-    series: { values, dayCounts, sampleSizes, ...getCycleLengths(cadence, grain) },
+    series: { values, dayCounts, sampleSizes, ...getCycleLengths(scope.profile.cadence, grain) },
   };
 }
 

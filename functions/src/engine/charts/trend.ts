@@ -3,6 +3,7 @@ import { formatIsoDate, type IsoDate } from '@core/time/calendar';
 import type { Mover, Stretch, Trend, TrendDirection } from '@core/trend/trend';
 import { greatest, mean, sum } from 'd3-array';
 
+import { getObjectId, memoizeOn } from '../memoize';
 import { formatDayRange, getEnclosingRange, intersectRanges } from '../ranges';
 import { countExpectedDays } from '../time/expected-days';
 import { isAdmitted } from '../time/periods';
@@ -107,8 +108,7 @@ function findDataEnd({ profile, calendar }: DateScope, { periods }: TimeAxis): I
   return hasEnded && periods.at(-1)!.to >= lastDay ? formatIsoDate(lastDay) : undefined;
 }
 
-/** What can be claimed of a chart of periods, judged by the whole history up to its last complete period. */
-export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): Trend {
+function createTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): Trend {
   const { axis, total } = chart;
   const { transform } = query.options;
   // A running total nearly always rises, and shares of a zero total do not exist.
@@ -154,4 +154,16 @@ export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartVa
     ...(mover && { mover }),
     ...(dataEnd && { dataEnd }),
   };
+}
+
+/**
+ * What can be claimed of a chart of periods, judged by the whole history up to its last complete period. A KPI and a
+ * line of one metric share it.
+ */
+export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): Trend {
+  if (chart.seriesList) return createTrend(query, scope, chart);
+  const inputIds = [query.selection.identity, query.metric, scope].map(getObjectId);
+  return memoizeOn(chart.axis, `trend:${inputIds.join()}:${query.options.transform}`, () =>
+    createTrend(query, scope, chart),
+  );
 }

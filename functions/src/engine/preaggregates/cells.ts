@@ -1,11 +1,12 @@
-// A pre-aggregate divides a block of rows into cells, one for each combination of values in its key columns, and
-// keeps each scan's state by cell. Each key column subdivides the cells of those before it, so they form a tree.
+// A pre-aggregate divides a block of rows into cells, one for each combination of values of its keys, and keeps
+// each scan's state by cell. Each key subdivides the cells of those before it, so they form a tree.
 import { createSharedCache } from '../../memory/shared-cache';
-import { groupAll, groupByValue } from '../dictionary';
+import { groupAll } from '../dictionary';
 import { numberPairs, pickSampleRows, takeGroups } from '../kernels/regroup-rows';
-import { getPrefixId, getRangeLength, type RowRange } from '../lineage';
+import { getRangeLength, type RowRange } from '../lineage';
 import { getObjectId, getOrEncode } from '../memoize';
-import type { Column, Grouping } from '../table';
+import type { Grouping } from '../table';
+import { type CellKey, getKeyId, groupByKey } from './keys';
 
 export interface Cells {
   id: string;
@@ -15,7 +16,7 @@ export interface Cells {
   byRow: Grouping;
   /** One row of each cell. It stands in for the cell's values, whose dictionary codes a load may change. */
   sampleRows: Int32Array;
-  /** Cell `i` of the previous key column is divided into the cells from `offsets[i]` up to `offsets[i + 1]`. */
+  /** Cell `i` of the previous key is divided into the cells from `offsets[i]` up to `offsets[i + 1]`. */
   offsets: Int32Array;
 }
 
@@ -41,9 +42,9 @@ function sliceGrouping({ codes, groupCount }: Grouping, { start, end }: RowRange
   return { codes: codes.subarray(start, end), groupCount };
 }
 
-function divideCells(parent: Cells, column: Column): Cells | null {
+function divideCells(parent: Cells, key: CellKey): Cells | null {
   const { block } = parent;
-  const byRow = numberPairs(parent.byRow, sliceGrouping(groupByValue(column), block));
+  const byRow = numberPairs(parent.byRow, sliceGrouping(groupByKey(key), block));
   const cellCount = byRow.groupCount;
   if (cellCount > SMALL_CELL_COUNT && cellCount * MIN_ROWS_PER_CELL > getRangeLength(block)) return null;
 
@@ -54,28 +55,28 @@ function divideCells(parent: Cells, column: Column): Cells | null {
   return { id: String(getObjectId(sampleRows)), block, byRow, sampleRows, offsets };
 }
 
-function getDivisionKey({ id, block }: Cells, column: Column): string {
-  return `${id}/${getPrefixId(column, block.end)}`;
+function getDivisionKey({ id, block }: Cells, key: CellKey): string {
+  return `${id}/${getKeyId(key, block.end)}`;
 }
 
 /** Whether `getCellTree` would answer without reading rows. */
-export function isCellTreeCached(block: RowRange, keyColumns: readonly Column[]): boolean {
+export function isCellTreeCached(block: RowRange, keys: readonly CellKey[]): boolean {
   let parent = createRoot(block);
-  for (const column of keyColumns) {
-    const division = divisions.get(getDivisionKey(parent, column));
+  for (const key of keys) {
+    const division = divisions.get(getDivisionKey(parent, key));
     if (!division?.cells) return division !== undefined;
     parent = division.cells;
   }
   return true;
 }
 
-/** `block` as one cell, and then as divided by each of `keyColumns` in turn. Null if that gives too many cells. */
-export function getCellTree(block: RowRange, keyColumns: readonly Column[]): Cells[] | null {
+/** `block` as one cell, and then as divided by each of `keys` in turn. Null if that gives too many cells. */
+export function getCellTree(block: RowRange, keys: readonly CellKey[]): Cells[] | null {
   const levels = [createRoot(block)];
-  for (const column of keyColumns) {
+  for (const key of keys) {
     const parent = levels.at(-1)!;
-    const { cells } = divisions.getOrCompute(getDivisionKey(parent, column), () => ({
-      cells: divideCells(parent, column),
+    const { cells } = divisions.getOrCompute(getDivisionKey(parent, key), () => ({
+      cells: divideCells(parent, key),
     }));
     if (!cells) return null;
     levels.push(cells);

@@ -1,92 +1,116 @@
 import { sum } from 'd3-array';
 
-import { groupByValue } from '../dictionary';
 import { filterSlicesByMask, type Slices } from '../kernels/filter-rows';
-import { getPrefixId, getRangeLength, listBlocks } from '../lineage';
+import { getRangeLength, listBlocks } from '../lineage';
 import { memoizeOn } from '../memoize';
-import { type ColumnFilter, createMask, type Selection } from '../selection';
+import { getOperandRanges } from '../predicates';
+import { EMPTY_RANGE, type Range } from '../ranges';
+import { type ColumnFilter, createMask, isNumberRange, type Selection, shareScan } from '../selection';
 import type { Column, Grouping } from '../table';
 import { admitBuild } from './admission';
 import { type Cells, getCellTree, groupCells, isCellTreeCached } from './cells';
+import { type CellKey, getKeyId, groupByKey } from './keys';
+import { createBinMask, listEdgeRows } from './number-bins';
 
-/** The cells of one block that hold the selected rows. */
-export interface SelectedCells {
-  cells: Cells;
-  slices: Slices;
+/** Each selected row is in exactly one of these cells or edges. */
+interface CellSelection {
+  /** For each block, the cells whose rows are all selected. */
+  parts: { cells: Cells; slices: Slices }[];
+  /** The selected rows of the cells that a number range cuts through. */
+  edges: Int32Array[];
+}
+
+function toKey(filter: ColumnFilter): CellKey {
+  return isNumberRange(filter)
+    ? { column: filter.column, isBinned: true }
+    : { column: filter.column, isBinned: false };
+}
+
+function getRange({ condition }: ColumnFilter): Range {
+  return getOperandRanges(condition)[0] ?? EMPTY_RANGE;
 }
 
 /**
  * Filtered columns come first, so that the cells of a selection lie together. Among them dates come last, because a
  * range of dates is then one slice. The order of the others is fixed, so that it does not follow that of the filters.
  */
-function listKeyColumns(
+function listKeys(
   filters: readonly ColumnFilter[],
   groupedColumns: readonly Column[],
   rowCount: number,
-) {
-  const getId = (column: Column) => getPrefixId(column, rowCount);
-  const filteredColumns = filters
-    .map(({ column }) => column)
-    .sort(
-      (left, right) =>
-        Number(left.type === 'date') - Number(right.type === 'date') || (getId(left) < getId(right) ? -1 : 1),
-    );
-  return new Map([...filteredColumns, ...groupedColumns].map((column) => [getId(column), column]));
+): Map<string, CellKey> {
+  const isDate = ({ column }: CellKey) => Number(column.type === 'date');
+  const filteredKeys = filters
+    .map(toKey)
+    .sort((left, right) => isDate(left) - isDate(right) || (getKeyId(left, 1) < getKeyId(right, 1) ? -1 : 1));
+  const groupedKeys = groupedColumns.map((column): CellKey => ({ column, isBinned: false }));
+  return new Map([...filteredKeys, ...groupedKeys].map((key) => [getKeyId(key, rowCount), key]));
 }
 
 /** `filtersByLevel` is parallel to `levels`. */
-function filterCells(levels: readonly Cells[], filtersByLevel: readonly ColumnFilter[][]): SelectedCells {
+function filterCells(levels: readonly Cells[], filtersByLevel: readonly ColumnFilter[][]): Slices {
   let slices: Slices = [0, 1];
   levels.forEach((cells, level) => {
     slices = slices.map((parentCell) => cells.offsets[parentCell]!);
-    for (const { column, condition } of filtersByLevel[level]!) {
-      slices = filterSlicesByMask(
-        slices,
-        groupCells(cells, groupByValue(column)).codes,
-        createMask(column, condition),
-      );
+    for (const filter of filtersByLevel[level]!) {
+      const { column, condition } = filter;
+      const mask = isNumberRange(filter)
+        ? createBinMask(getRange(filter), condition.isExcluded)
+        : createMask(column, condition);
+      slices = filterSlicesByMask(slices, groupCells(cells, groupByKey(toKey(filter))).codes, mask);
     }
   });
-  return { cells: levels.at(-1)!, slices };
+  return slices;
+}
+
+function selectEdges(selection: Selection, filters: readonly ColumnFilter[]): Int32Array[] {
+  return filters
+    .filter(isNumberRange)
+    .flatMap((filter) => listEdgeRows(filter.column, getRange(filter)))
+    .map((rows) => selection.selectAmong(rows).rows)
+    .filter((rows) => rows.length > 0);
 }
 
 /**
- * The cells that hold exactly the rows of `selection`, each within one group of `grouping`. Null if no pre-aggregate
- * serves them, so that the rows must be scanned. `measure` is the column that the scan reads, if any.
+ * The rows of `selection` as cells that each lie within one group of `grouping`. Null if no pre-aggregate serves
+ * them, so that all must be scanned. `measure` is the column that the scan reads, if any.
  */
 export function selectCells(
   selection: Selection,
   grouping: Grouping,
   measure?: Column,
-): SelectedCells[] | null {
+): CellSelection | null {
   const { definition, scans } = selection;
   const groupedColumns = grouping.groupCount === 1 ? [] : grouping.columns;
   if (!definition || !groupedColumns || definition.tableRowCount === 0) return null;
   const { filters, tableRowCount } = definition;
-  const columnsById = listKeyColumns(filters, groupedColumns, tableRowCount);
-  const keyColumns = [...columnsById.values()];
-  const leadColumn = keyColumns[0] ?? measure;
-  if (!leadColumn) return null;
-
-  const keyIds = [...columnsById.keys()];
+  const keysById = listKeys(filters, groupedColumns, tableRowCount);
+  const keyIds = [...keysById.keys()];
   const shared = memoizeOn(
     selection.identity,
     `cells:${keyIds.join()}`,
-    (): { parts?: SelectedCells[] } => ({}),
+    (): { found?: CellSelection } => ({}),
   );
-  if (shared.parts) return shared.parts;
+  if (shared.found) return shared.found;
 
+  const keys = [...keysById.values()];
+  const leadColumn = keys[0]?.column ?? measure;
+  if (!leadColumn) return null;
   const blocks = listBlocks(leadColumn, tableRowCount);
-  const missingRowCount = sum(blocks, (block) =>
-    isCellTreeCached(block, keyColumns) ? 0 : getRangeLength(block),
-  );
-  if (missingRowCount > 0 && !admitBuild({ keyColumns, tableRowCount, missingRowCount }, scans)) return null;
-  const trees = blocks.map((block) => getCellTree(block, keyColumns));
+  const missingRowCount = sum(blocks, (block) => (isCellTreeCached(block, keys) ? 0 : getRangeLength(block)));
+  if (missingRowCount > 0 && !admitBuild({ keys, tableRowCount, missingRowCount }, scans)) return null;
+  const trees = blocks.map((block) => getCellTree(block, keys));
   if (!trees.every((levels) => levels !== null)) return null;
 
   const filtersByKey = keyIds.map((id) =>
-    filters.filter(({ column }) => getPrefixId(column, tableRowCount) === id),
+    filters.filter((filter) => getKeyId(toKey(filter), tableRowCount) === id),
   );
-  shared.parts = trees.map((levels) => filterCells(levels, [[], ...filtersByKey]));
-  return shared.parts;
+  shared.found = {
+    parts: trees.map((levels) => ({
+      cells: levels.at(-1)!,
+      slices: filterCells(levels, [[], ...filtersByKey]),
+    })),
+    edges: shareScan(selection, 'edges', () => selectEdges(selection, filters)),
+  };
+  return shared.found;
 }

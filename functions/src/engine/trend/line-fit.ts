@@ -44,9 +44,11 @@ export function toPoints(values: Float64Array, firstIndex = 0): Point[] {
   return points;
 }
 
-function accumulateWeighted(points: readonly Point[], getTerm: (point: Point) => number): Float64Array {
-  const sums = new Float64Array(points.length + 1);
-  points.forEach((point, position) => (sums[position + 1] = sums[position]! + point.weight * getTerm(point)));
+/** A plain array, because a typed one takes longer to allocate than these few sums take to compute. */
+function accumulateWeighted(points: readonly Point[], getTerm: (point: Point) => number): number[] {
+  const sums = [0];
+  let sum = 0;
+  for (const point of points) sums.push((sum += point.weight * getTerm(point)));
   return sums;
 }
 
