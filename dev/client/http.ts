@@ -1,5 +1,6 @@
 import type { CallableInput, CallableName, CallableOutput } from '@core/api/callables';
 import type { LoadResult } from '@core/api/datasets';
+import { getCallablePath } from '@core/api/gateways';
 
 import { FUNCTIONS_URL } from '../stack/environment';
 import type { Session } from './session';
@@ -40,7 +41,7 @@ export async function callOverHttp<Name extends CallableName>(
   idToken?: string,
 ): Promise<CallableOutput<Name>> {
   const { result } = await postJson<{ result: CallableOutput<Name> }>(
-    `${FUNCTIONS_URL}/${name}`,
+    `${FUNCTIONS_URL}/${getCallablePath(name)}`,
     { data },
     idToken,
   );

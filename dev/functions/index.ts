@@ -1,5 +1,5 @@
 import { APP_RETURN_URL } from '@core/api/sign-in';
-import { createServer } from '@server/server';
+import { createDeployment } from '@server/deployment';
 import { ANY_DOMAIN } from '@server/workspaces/creator-domains';
 
 import { LOOPBACK_HOST } from '../stack/addresses';
@@ -14,7 +14,7 @@ const devReturnUrls = hosts.flatMap((host) => [
 ]);
 
 export = {
-  ...createServer({
+  ...createDeployment({
     mailer: outboxMailer,
     returnUrls: [APP_RETURN_URL, ...devReturnUrls],
     getCreatorDomains: () => ANY_DOMAIN,

@@ -2,7 +2,7 @@ import { APP_RETURN_URL } from '@core/api/sign-in';
 import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
 import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 
-import { createServer } from './server';
+import { createDeployment } from './deployment';
 import { createSmtpMailer } from './sign-in/smtp-mailer';
 
 // `firebase deploy` asks for each parameter that has no value, and stops when it cannot ask.
@@ -44,7 +44,7 @@ const maxDatasetRows = defineInt('MAX_DATASET_ROWS', {
   },
 });
 
-export = createServer({
+export = createDeployment({
   mailer: createSmtpMailer(() => ({
     SMTP_HOST: smtpHost.value(),
     SMTP_PORT: smtpPort.value(),

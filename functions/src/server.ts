@@ -12,14 +12,18 @@ import { AGGREGATE_OPTIONS, createQueryFunctions } from './queries/functions';
 import { createSignInFunctions, type SignInDependencies } from './sign-in/functions';
 import { createWorkspaceFunctions, type WorkspaceDependencies } from './workspaces/functions';
 
-interface ServerDependencies extends SignInDependencies, WorkspaceDependencies {
+export interface ServerDependencies extends SignInDependencies, WorkspaceDependencies {
   /** For the functions that run queries, whose cache grows with `MAX_DATASET_ROWS`. */
   queryMemory?: CallableOptions['memory'];
 }
 
-/** Every Cloud Function by its deployed name. An entry point supplies what differs between environments. */
+export function getQueryOptions({ queryMemory = AGGREGATE_OPTIONS.memory }: ServerDependencies) {
+  return { ...AGGREGATE_OPTIONS, memory: queryMemory };
+}
+
+/** Every callable, HTTP function and trigger by name. An entry point supplies what differs between environments. */
 export function createServer(dependencies: ServerDependencies) {
-  const queryOptions = { ...AGGREGATE_OPTIONS, memory: dependencies.queryMemory ?? AGGREGATE_OPTIONS.memory };
+  const queryOptions = getQueryOptions(dependencies);
   return {
     ...createSignInFunctions(dependencies),
     ...createWorkspaceFunctions(dependencies),

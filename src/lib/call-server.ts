@@ -1,4 +1,5 @@
 import type { CallableInput, CallableName, CallableOutput } from '@core/api/callables';
+import { getCallablePath } from '@core/api/gateways';
 import { DomainError } from '@core/errors/domain-error';
 import { CALL_TIMEOUT_MS } from '@core/common/limits';
 import { httpsCallableFromURL } from 'firebase/functions';
@@ -20,7 +21,8 @@ export async function callServer<Name extends CallableName>(
   { timeoutMs = CALL_TIMEOUT_MS }: CallOptions = {},
 ): Promise<CallableOutput<Name>> {
   const { functions } = getFirebase();
-  const callable = httpsCallableFromURL<unknown, CallableOutput<Name>>(functions, getFunctionUrl(name), {
+  const url = getFunctionUrl(getCallablePath(name));
+  const callable = httpsCallableFromURL<unknown, CallableOutput<Name>>(functions, url, {
     timeout: timeoutMs,
   });
   try {

@@ -1,12 +1,13 @@
-import { callOverHttp, loadCsv } from '@dev/client/http';
+import { callOverHttp, loadCsv, postJson } from '@dev/client/http';
 import { signInOverHttp } from '@dev/client/sign-in';
+import { FUNCTIONS_URL } from '@dev/stack/environment';
 import {
   createDashboard,
   createDataset,
   createEmailAddress,
   createWidgetDefinition,
 } from '@test/support/content';
-import { createTeam } from '@test/support/http';
+import { createTeam, createUser } from '@test/support/http';
 import { expect, test } from 'vitest';
 
 test("a viewer's aggregate includes the rows that a loader posted", async () => {
@@ -44,3 +45,18 @@ test('a refusal carries its code and reason', async () => {
     details: { reason: 'roleNotAllowed' },
   });
 });
+
+test('a documented callable answers under its plain name', async () => {
+  const { idToken } = await createUser();
+  const body = await postJson(`${FUNCTIONS_URL}/createWorkspace`, { data: { name: 'Sales Ops' } }, idToken);
+  expect(body).toHaveProperty('result.workspaceId');
+});
+
+test.each(['api', 'api/constructor', 'api/purgeDatasets', 'api/commitUpload'])(
+  'the gateway has no callable at %s',
+  async (path) => {
+    await expect(postJson(`${FUNCTIONS_URL}/${path}`, { data: {} })).rejects.toMatchObject({
+      code: 'not-found',
+    });
+  },
+);

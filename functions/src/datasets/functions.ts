@@ -30,7 +30,7 @@ import { readPastedCells } from './uploads/read-pasted-cells';
 import { deleteExpiredUploads } from './uploads/upload-store';
 
 /** One request may hold a whole dataset in memory, so it gets an instance to itself. */
-const WHOLE_DATASET_OPTIONS = { memory: '4GiB', concurrency: 1, timeoutSeconds: 540 } as const;
+export const WHOLE_DATASET_OPTIONS = { memory: '4GiB', concurrency: 1, timeoutSeconds: 540 } as const;
 /** For requests whose JSON body runs to megabytes. */
 const LARGE_REQUEST_OPTIONS = { memory: '2GiB', concurrency: 4, timeoutSeconds: 120 } as const;
 /** For requests that read stored runs, and so fill the instance's cache. */

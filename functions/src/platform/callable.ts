@@ -16,6 +16,13 @@ type CallableHandler<Name extends CallableName> = (
   caller: Caller,
 ) => Promise<CallableOutput<Name>>;
 
+/** A sixth of a vCPU. A callable's options apply only at its own URL; the app reaches it through a gateway. */
+const DEFAULT_OPTIONS: CallableOptions = { cpu: 'gcf_gen1' };
+
+export function isCallableName(name: string): name is CallableName {
+  return Object.hasOwn(CALLABLES, name);
+}
+
 function requireCaller({ auth }: CallableRequest<unknown>): Caller {
   if (!auth) throw new DomainError('signInRequired');
   // Anyone can register an unverified address with a password, so a session alone proves nothing.
@@ -31,7 +38,7 @@ export function parseCallableInput<Name extends CallableName>(name: Name, data: 
 /** A callable that needs no session. It reports a `DomainError` with its code, reason and parameters. */
 export function definePublicCallable<Output>(
   handler: (request: CallableRequest<unknown>) => Promise<Output>,
-  options: CallableOptions = {},
+  options = DEFAULT_OPTIONS,
 ) {
   return onCall<unknown, Promise<Output>>(options, async (request) => {
     try {
@@ -48,7 +55,7 @@ export function definePublicCallable<Output>(
 export function defineCallable<Name extends CallableName>(
   name: Name,
   handler: CallableHandler<Name>,
-  options: CallableOptions = {},
+  options?: CallableOptions,
 ) {
   return definePublicCallable(async (request) => {
     const caller = requireCaller(request);

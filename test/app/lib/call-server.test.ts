@@ -21,6 +21,12 @@ beforeEach(() => {
   respondWith(200, { result: { workspaceId: 'sales' } });
 });
 
+test('a callable is called through its gateway', async () => {
+  await callServer('createWorkspace', input);
+
+  expect(fetch.mock.calls[0][0]).toBe('https://functions.example/api/createWorkspace');
+});
+
 test('undefined properties are not sent', async () => {
   await callServer('createWorkspace', input);
 
