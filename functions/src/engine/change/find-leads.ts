@@ -1,6 +1,6 @@
 import type { Field } from '@core/datasets/fields';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
-import { greatest, least, sum } from 'd3-array';
+import { greatest, least, max, sum } from 'd3-array';
 
 import { groupByValue } from '../dictionary';
 import { getNumberColumn } from '../formulas/formula-columns';
@@ -125,8 +125,9 @@ export function findLeads(
     return { movements, scorers };
   });
   const changeScore = aspects[0]!.scorers[0]?.changeScore ?? null;
-  const isChangeUnusual = changeScore === null ? null : Math.abs(changeScore) > MIN_UNUSUAL_CHANGE_SCORE;
   const isNearNormal = query.metric.isAdditive || getQuotientParts(query.metric) !== null;
+  const minChangeScore = MIN_UNUSUAL_CHANGE_SCORE * (isNearNormal ? 1 : NON_NORMAL_SCORE_FACTOR);
+  const isChangeUnusual = changeScore === null ? null : Math.abs(changeScore) > minChangeScore;
   const scoreFactor = isNearNormal || isChangeUnusual ? 1 : NON_NORMAL_SCORE_FACTOR;
   const skewFactor = findPlainMeasure(query.metric) ? SKEWED_SCORE_FACTOR : 1;
 
@@ -144,7 +145,7 @@ export function findLeads(
       // Where the overall change is noise, its direction says nothing against a group that moved the other way.
       const weight = Math.min(isChangeUnusual ? explainedFraction : Math.abs(explainedFraction), 1);
       const isRelevant = spansPeriods && weight >= MIN_EXPLAINED_FRACTION;
-      const metricScore = scores[0]!.own;
+      const steadyScore = max(scores.slice(1), (score) => score.own) ?? own;
       const isCause =
         isRelevant &&
         scores[0]!.difference > MIN_METRIC_SCORE &&
@@ -153,11 +154,11 @@ export function findLeads(
         );
       const evidence = isCause
         ? statistic ** 2 * (isChangeUnusual ? weight : 1)
-        : (own ** 2 + metricScore ** 2) / 2;
+        : steadyScore ** 2;
       const rank =
         isChangeUnusual === null && !isCause
           ? getConcentration(aspects[0]!.movements[order]!, group)
-          : (isRelevant ? evidence : 0) - Math.log(groups.length);
+          : (spansPeriods && weight > 0 ? evidence : 0) - Math.log(groups.length);
       return { field, totals, group, explainedFraction, isCause, rank };
     };
     return least(groups.map(judgeGroup), compareLeads)!;

@@ -1,10 +1,10 @@
-import { deviation, least, mean, median, pairs, sum } from 'd3-array';
+import { deviation, mean, pairs, sum } from 'd3-array';
 
 import { MIN_SEGMENT_LENGTH } from './breakpoint';
 import { toPoints } from './line-fit';
 import type { NoiseLimits } from './noise';
 import { dropSuspects, weighRoughly } from './outliers';
-import { estimateSeason, MIN_CYCLE_COUNT, type Season } from './seasons';
+import { estimateSeason, type Season } from './seasons';
 import { findSegments, getFittedValue } from './segments';
 
 /** Consecutive periods of one grain. By day, only expected days. */
@@ -95,40 +95,22 @@ function fitLevels(series: AdjustedSeries): { levels: Float64Array; cost: number
   return { levels, cost: points.length * Math.log(noise) + SEGMENT_PENALTY * segments.length };
 }
 
-function computeRunningMedians(values: Float64Array, windowLength: number): Float64Array {
-  const radius = Math.round(windowLength / 2);
-  return values.map(
-    (_value, index) => median(values.subarray(Math.max(0, index - radius), index + radius + 1)) ?? NaN,
-  );
-}
-
-/** Estimates the season and the segments in turn. The first estimate is about `firstLevels`, or a moving average. */
-function refineSeason(series: AdjustedSeries, cycleLength: number, firstLevels?: Float64Array) {
-  let season = estimateSeason(series.values, cycleLength, firstLevels);
+/**
+ * A moving average smears a step over a year, which distorts the season or even fakes one. So the season is
+ * estimated again about segments, and kept only if it describes the series better than segments alone.
+ */
+function backfitSeason(series: AdjustedSeries, cycleLength: number): Season | null {
+  let season = estimateSeason(series.values, cycleLength);
   let cost = Infinity;
   for (let pass = 0; season && pass < BACKFIT_PASS_COUNT; pass++) {
     const fit = fitLevels(removeSeason(series, season, 0));
     cost = fit.cost;
     season = estimateSeason(series.values, cycleLength, fit.levels);
   }
-  return season?.isSignificant ? [{ season, cost }] : [];
-}
-
-/**
- * A moving average smears a step over a year, which distorts the season or even fakes one. So a running median is
- * tried as well, and the season is kept only if it describes the series better than segments alone.
- */
-function backfitSeason(series: AdjustedSeries, cycleLength: number): Season | null {
-  if (cycleLength < 2 || series.values.length < MIN_CYCLE_COUNT * cycleLength) return null;
-  const fits = [undefined, computeRunningMedians(series.values, cycleLength)].flatMap((firstLevels) =>
-    refineSeason(series, cycleLength, firstLevels),
-  );
-  const best = least(fits, ({ cost }) => cost);
-  if (!best) return null;
+  if (!season?.isSignificant) return null;
   const isCertain =
-    series.values.length >= CERTAIN_SEASON.cycleCount * cycleLength &&
-    best.season.score > CERTAIN_SEASON.score;
-  return isCertain || best.cost + SEASON_PENALTY < fitLevels(series).cost ? best.season : null;
+    series.values.length >= CERTAIN_SEASON.cycleCount * cycleLength && season.score > CERTAIN_SEASON.score;
+  return isCertain || cost + SEASON_PENALTY < fitLevels(series).cost ? season : null;
 }
 
 /** The values keep the level of the periods from `firstShownIndex` on, so that they match the chart. */
