@@ -9,6 +9,7 @@ import { addMember, type Session } from '../client/session';
 import { limitByRegion } from './access';
 import { addProductLookup } from './catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from './dashboards';
+import { OUTLOOK_DASHBOARD } from './outlook';
 import { createOrderMetrics } from './metrics';
 import { getToday, INITIAL_ROW_COUNT, loadOrders } from './order-history';
 import { ORDER_FIELDS } from './orders';
@@ -94,7 +95,7 @@ async function populateWorkspace(workspaceId: string, timeZone: string, members:
   await publishStockDashboard(analyst, workspaceId);
   await publishWebShop(analyst, workspaceId, getToday(timeZone));
   const pinnedFields = ['Region', 'Channel'].map((name) => ({ datasetId, name, type: 'text' as const }));
-  for (const dashboard of [...ORDER_DASHBOARDS, SUPPLIER_DASHBOARD].toReversed()) {
+  for (const dashboard of [...ORDER_DASHBOARDS, OUTLOOK_DASHBOARD, SUPPLIER_DASHBOARD].toReversed()) {
     await analyst.call('saveDashboard', {
       ...bindDataset(dashboard, datasetId),
       defaultView: { filters: [LAST_13_WEEKS], ...dashboard.defaultView, pinnedFields },

@@ -106,7 +106,7 @@ describe('the outlook of a KPI', () => {
   });
 
   it('names its band, its last day and its past error', () => {
-    expect(getOutlook({}).notes).toEqual(['Likely 5,400–6,420 by Jan 31', 'Usually off by 6%']);
+    expect(getOutlook({}).notes).toEqual(['By Jan 31: 5,400–6,420', 'Usually off by 6%']);
   });
 
   it('is not held against a budget for fewer days', () => {

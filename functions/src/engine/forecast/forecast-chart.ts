@@ -28,7 +28,8 @@ export function* forecastChart(
 ): Steps<ForecastData> {
   const { metric, selection, options } = query;
   const grain = chart.timeline?.grain;
-  if (grain === 'hour' || options.transform === 'share-of-total') return createRefusal('unsupported');
+  const isRunningTotal = options.transform === 'running-total' && metric.isAdditive;
+  if (grain === 'hour' || (options.transform && !isRunningTotal)) return createRefusal('unsupported');
   const scope = getDateScope(query, field);
   if (!scope || !grain) return createRefusal('short');
   const axis = getTimeAxis(query, scope, countRows(selection, groupByValue(scope.column)));
@@ -40,8 +41,6 @@ export function* forecastChart(
   const forecast = yield* forecastHistory(scope, history, { periods, subject: 'period' });
   if ('refusal' in forecast) return createRefusal(forecast.refusal);
 
-  const isRunningTotal = options.transform === 'running-total';
-  if (isRunningTotal && !metric.isAdditive) return createRefusal('unsupported');
   const lastLabel = formatIsoDate(history.periods.at(-1)!.from);
   const openingValue = isRunningTotal
     ? (chart.groups.find(({ label }) => label === lastLabel)?.value ?? 0)

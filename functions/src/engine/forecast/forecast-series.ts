@@ -114,10 +114,7 @@ export function* forecastSeries(
   }
 
   // Errors that run in streaks add up to more than single periods suggest.
-  const sumErrorPerSpread = Math.max(
-    sumErrors.errorPerSpread,
-    (sumErrors.errorPerSpread + periodErrors.errorPerSpread) / 2,
-  );
+  const sumErrorPerSpread = Math.max(sumErrors.errorPerSpread, periodErrors.errorPerSpread);
   return {
     periods: range(periodCount).map((step) => estimateSteps([step], periodErrors.errorPerSpread)),
     estimateSum: (start, end) => estimateSteps(range(start, end), sumErrorPerSpread),

@@ -24,7 +24,7 @@ export const forecast = {
     above: { budget: 'wohl über Budget', target: 'wohl über dem Ziel' },
     below: { budget: 'wohl unter Budget', target: 'wohl unter dem Ziel' },
     open: { budget: 'beim Budget wird es knapp', target: 'beim Ziel wird es knapp' },
-    band: 'Spanne bis {{date}}: {{band}}',
+    band: 'Bis {{date}}: {{band}}',
     pastError: 'Meist {{share}} daneben',
   },
 };

@@ -24,7 +24,7 @@ export const forecast = {
     above: { budget: 'likely above budget', target: 'likely above target' },
     below: { budget: 'likely below budget', target: 'likely below target' },
     open: { budget: 'too close to budget to call', target: 'too close to target to call' },
-    band: 'Likely {{band}} by {{date}}',
+    band: 'By {{date}}: {{band}}',
     pastError: 'Usually off by {{share}}',
   },
 };

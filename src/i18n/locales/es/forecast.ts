@@ -24,7 +24,7 @@ export const forecast = {
     above: { budget: 'probablemente sobre el presupuesto', target: 'probablemente sobre el objetivo' },
     below: { budget: 'probablemente bajo el presupuesto', target: 'probablemente bajo el objetivo' },
     open: { budget: 'con el presupuesto en el aire', target: 'con el objetivo en el aire' },
-    band: 'Probable al {{date}}: {{band}}',
+    band: 'Al {{date}}: {{band}}',
     pastError: 'Suele desviarse {{share}}',
   },
 };
