@@ -10,12 +10,25 @@ import { createDashboard, createDataset } from '@test/support/content';
 const DOLLARS = { style: 'currency', currency: 'USD', decimals: 0 };
 
 function createKpi(title, measure, options = {}) {
-  return { type: 'kpi', title, dimension: null, measure, localFilters: [createRunningFilter()], options: { format: DOLLARS, ...options } };
+  return {
+    type: 'kpi',
+    title,
+    dimension: null,
+    measure,
+    localFilters: [createRunningFilter()],
+    options: { format: DOLLARS, ...options },
+  };
 }
 
 function createLine(title, measure, grain) {
   const window = { unit: grain, count: 20 };
-  return { type: 'line', title, dimension: 'Day', measure, options: { format: DOLLARS, comparison: 'none', grain, window, forecastPeriods: 6 } };
+  return {
+    type: 'line',
+    title,
+    dimension: 'Day',
+    measure,
+    options: { format: DOLLARS, comparison: 'none', grain, window, forecastPeriods: 6 },
+  };
 }
 
 test('forecasts on lines and KPIs', { tag: '@forecast' }, async ({ page, team }) => {

@@ -9,8 +9,14 @@ let team, datasetId, widgetId;
 beforeAll(async () => {
   team = await createTeam();
   datasetId = await createDataset(team.analyst, team.workspaceId, {
-    fields: [{ name: 'day', type: 'date' }, { name: 'amount', type: 'number' }],
-    rows: range(1, 13).map((month) => ({ day: `2024-${String(month).padStart(2, '0')}-01`, amount: 100 * month })),
+    fields: [
+      { name: 'day', type: 'date' },
+      { name: 'amount', type: 'number' },
+    ],
+    rows: range(1, 13).map((month) => ({
+      day: `2024-${String(month).padStart(2, '0')}-01`,
+      amount: 100 * month,
+    })),
   });
   const widgets = [{ ...LINE, datasetId, options: { forecastPeriods: 1 } }];
   [widgetId] = (await createDashboard(team.analyst, team.workspaceId, { widgets })).widgetIds;
@@ -30,7 +36,9 @@ test('a request can leave the forecast out', async () => {
 });
 
 test.each([0, 1.5, 101])('forecastPeriods of %d is refused', async (forecastPeriods) => {
-  const call = team.analyst.call('aggregate', { widget: { ...LINE, datasetId, options: { forecastPeriods } } });
+  const call = team.analyst.call('aggregate', {
+    widget: { ...LINE, datasetId, options: { forecastPeriods } },
+  });
 
   await expect(call).rejects.toThrow(/forecastPeriods/);
 });

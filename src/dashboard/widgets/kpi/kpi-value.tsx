@@ -33,7 +33,10 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const [isSelected, setIsSelected] = useState(false);
   const progress = getTargetProgress(presenter);
   const targetCaption = progress ? null : getTargetCaption(presenter);
-  const outlook = snapshot.missingForecast?.reason === 'failed' ? { notes: [presenter.t('failed', { ns: 'forecast' })] } : describeOutlook(presenter);
+  const outlook =
+    snapshot.missingForecast?.reason === 'failed'
+      ? { notes: [presenter.t('failed', { ns: 'forecast' })] }
+      : describeOutlook(presenter);
   const windowName = getWindowName(result, presenter.formatters);
   const statement = stateChange(presenter);
   const yearStatement = stateYearChange(presenter);
