@@ -20,3 +20,10 @@ export const DATE_PRESETS = {
 
 export type DatePresetName = keyof typeof DATE_PRESETS;
 export const DATE_PRESET_NAMES = Object.keys(DATE_PRESETS) as DatePresetName[];
+
+export function findDatePreset(range: RelativeRange | undefined): DatePresetName | undefined {
+  return DATE_PRESET_NAMES.find((name) => {
+    const { unit, count, end } = DATE_PRESETS[name];
+    return unit === range?.unit && count === range.count && end === range.end;
+  });
+}

@@ -2,13 +2,13 @@ import type { CellValue } from '@core/datasets/fields';
 import type { Group } from '@core/queries/results';
 import { getChange } from '@core/trend/change';
 
-import { getRangeName, getRangeNames } from './details/range-names';
+import { getRangeName, getRangeNames } from '@core/wording/range-names';
 import { getPreviousLabel } from './details/value-details';
 import { isForecastOnly } from './forecast/forecast-periods';
 import { getComparedValue } from './groups';
-import { getMeasureLabel } from './measure-label';
-import { getGroupActual, getTargetNoun } from './targets/target-wording';
-import { PERCENT_FORMAT, type WidgetPresenter } from './widget-presenter';
+import { getMeasureLabel } from '@core/wording/measure-label';
+import { getGroupActual, getTargetNoun } from '@core/wording/target-wording';
+import { PERCENT_FORMAT, type WidgetPresenter } from '@core/wording/widget-presenter';
 import type { TableColumn } from '@/components/table/format-rows';
 
 interface ResultColumn extends TableColumn {

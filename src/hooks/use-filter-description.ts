@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Filter } from '@core/queries/filters';
 
-import { createFilterDescriber } from '@/i18n/filter-description';
+import { createFilterDescriber } from '@core/wording/filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
 
 export function useFilterDescriber(maxNamedValues?: number) {

@@ -5,7 +5,7 @@ import { type Caption, type CaptionWording, describeResult } from '@core/caption
 import { MAX_APPLIED_VALUES, type ResultHeader } from '@core/queries/results';
 
 import { useRestrictions } from '@/contexts/restrictions-context';
-import { createFilterDescriber } from '@/i18n/filter-description';
+import { createFilterDescriber } from '@core/wording/filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
 
 /** Returns `describeResult` in the user's language. */

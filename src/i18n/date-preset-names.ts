@@ -1,5 +1,4 @@
-import { DATE_PRESET_NAMES, DATE_PRESETS, type DatePresetName } from '@core/time/date-presets';
-import type { RelativeRange } from '@core/time/relative-range';
+import type { DatePresetName } from '@core/time/date-presets';
 
 /** The presets that are one tap away. */
 export const COMMON_DATE_PRESETS: readonly DatePresetName[] = [
@@ -11,10 +10,3 @@ export const COMMON_DATE_PRESETS: readonly DatePresetName[] = [
   'lastMonth',
   'yearToDate',
 ];
-
-export function findDatePreset(range: RelativeRange | undefined): DatePresetName | undefined {
-  return DATE_PRESET_NAMES.find((name) => {
-    const { unit, count, end } = DATE_PRESETS[name];
-    return unit === range?.unit && count === range.count && end === range.end;
-  });
-}

@@ -8,7 +8,7 @@ import { listAppliedFilters } from '@server/engine/applied-filters';
 import { compileCallerFilters, compileOwnFilters } from '@server/engine/predicates';
 import { filterBetween, filterIn, filterRelative } from '@test/engine/support/run-widget';
 
-import { createFilterDescriber } from '@/i18n/filter-description';
+import { createFilterDescriber } from '@core/wording/filter-description';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { createCellParser } from '@/components/datasets/grid/cell-parser';
-import { createDateInputFormat } from '@/i18n/date-input';
-import { createNumberFormatters } from '@/i18n/number-format';
+import { createDateInputFormat } from '@core/wording/date-input';
+import { createNumberFormatters } from '@core/wording/number-format';
 
 const parseCell = createCellParser({ ...createNumberFormatters('en'), ...createDateInputFormat('en-US') });
 

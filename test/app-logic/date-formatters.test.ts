@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { createDateFormatters } from '@/i18n/date-formatters';
-import { createDateInputFormat } from '@/i18n/date-input';
+import { createDateFormatters } from '@core/wording/date-formatters';
+import { createDateInputFormat } from '@core/wording/date-input';
 import { i18n } from '@/i18n/i18n';
 
 const { formatDateRange, formatPeriod, formatRelativeTime, formatTime } = createDateFormatters(

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { createFilterDescriber } from '@/i18n/filter-description';
+import { createFilterDescriber } from '@core/wording/filter-description';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 

@@ -6,7 +6,7 @@ import { getChartExportTable } from '@/dashboard/charts/chart-export';
 import { describeGroup } from '@/dashboard/details/value-details';
 import { addForecastPeriods } from '@/dashboard/forecast/forecast-periods';
 import { describeForecast } from '@/dashboard/forecast/forecast-wording';
-import { createWidgetPresenter } from '@/dashboard/widget-presenter';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
 import { describeOutlook } from '@/dashboard/widgets/kpi/kpi-outlook';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';

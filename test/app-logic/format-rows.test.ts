@@ -1,5 +1,5 @@
 import { formatRows } from '@/components/table/format-rows';
-import { createNumberFormatters } from '@/i18n/number-format';
+import { createNumberFormatters } from '@core/wording/number-format';
 import { expect, test } from 'vitest';
 
 test.each([

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@core/common/languages';
-import { createNumberFormatters } from '@/i18n/number-format';
+import { createNumberFormatters } from '@core/wording/number-format';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 

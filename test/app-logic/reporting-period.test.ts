@@ -13,16 +13,12 @@ import { describe, expect, it } from 'vitest';
 
 import { getChangeRowScope } from '@/dashboard/analysis/change/contributor-filters';
 import { fromSavedView, isViewApplied, toSavedView } from '@/dashboard/bookmarks/saved-view';
-import { formatChangeStatement, stateChange, stateYearChange } from '@/dashboard/details/change-statement';
+import { formatChangeStatement, stateChange, stateYearChange } from '@core/wording/change-statement';
 import { generalizeDrill, replacePeriod, stepReportingPeriod } from '@/dashboard/view/period-changes';
-import {
-  addDefaults,
-  differsFromDefault,
-  listDefaultFilters,
-  subtractDefaults,
-} from '@/dashboard/view/view-defaults';
-import { createWidgetPresenter } from '@/dashboard/widget-presenter';
-import { getTargetProgress } from '@/dashboard/widgets/kpi/target-progress';
+import { addDefaults, differsFromDefault, subtractDefaults } from '@/dashboard/view/view-defaults';
+import { listDefaultFilters } from '@core/dashboards/default-filters';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
+import { getTargetProgress } from '@core/wording/target-progress';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 import { EMPTY_VIEW, setFilters } from '@/stores/view-state';

@@ -3,9 +3,9 @@ import { filterBetween, filterIn, runWidget } from '@test/engine/support/run-wid
 import { createRequest, SALES } from '@test/engine/targets/support';
 import { describe, expect, it } from 'vitest';
 
-import { describeBarTarget, describeProgress, getTargetCaption } from '@/dashboard/targets/target-wording';
-import { createWidgetPresenter } from '@/dashboard/widget-presenter';
-import { getTargetProgress } from '@/dashboard/widgets/kpi/target-progress';
+import { describeBarTarget, describeProgress, getTargetCaption } from '@core/wording/target-wording';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
+import { getTargetProgress } from '@core/wording/target-progress';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 

@@ -14,10 +14,10 @@ import {
 } from '@test/engine/support/dated-rows';
 
 import { summarizeTrend } from '@/dashboard/charts/trend-summary';
-import { formatChangeStatement, stateChange } from '@/dashboard/details/change-statement';
+import { formatChangeStatement, stateChange } from '@core/wording/change-statement';
 import { describeGroup, getPreviousLabel } from '@/dashboard/details/value-details';
-import { createWidgetPresenter } from '@/dashboard/widget-presenter';
-import { getTargetProgress } from '@/dashboard/widgets/kpi/target-progress';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
+import { getTargetProgress } from '@core/wording/target-progress';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 

@@ -1,5 +1,6 @@
 import { estimateTextWidth } from '@/utils/text-width';
-import { fitText, truncateText } from '@/utils/truncate-text';
+import { fitText } from '@/utils/fit-text';
+import { truncateText } from '@core/common/truncate-text';
 import { describe, expect, it } from 'vitest';
 
 const LONG_NAME = 'Northern Distribution Centre, loading bay 12';

@@ -1,5 +1,5 @@
-import { createWidgetPresenter } from '@/dashboard/widget-presenter';
-import { createNumberFormatters } from '@/i18n/number-format';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
+import { createNumberFormatters } from '@core/wording/number-format';
 import { describe, expect, it } from 'vitest';
 
 const DOLLARS = { style: 'currency', currency: 'USD' };

@@ -22,7 +22,7 @@ import { useDatasetQueries } from '@/hooks/use-dataset-query';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import { useWrite } from '@/hooks/use-write';
 import { saveGroup } from '@/services/groups';
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 
 import { createValueFilter } from './rule-drafts';
 

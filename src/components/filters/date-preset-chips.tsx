@@ -4,14 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DateFacet } from '@core/api/facets';
-import { DATE_PRESETS } from '@core/time/date-presets';
+import { DATE_PRESETS, findDatePreset } from '@core/time/date-presets';
 
 import { Chip } from '@/components/ui/chip';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 
 import { ChipGroup } from './chip-group';
 import { CustomDates } from './custom-dates';
-import { COMMON_DATE_PRESETS, findDatePreset } from '@/i18n/date-preset-names';
+import { COMMON_DATE_PRESETS } from '@/i18n/date-preset-names';
 import { createRelativeSelection, isValidSelection, type SelectionProps } from './selections';
 import { useCountLabels } from './use-count-labels';
 

@@ -2,11 +2,10 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DateFacet } from '@core/api/facets';
-import { DATE_PRESETS, type DatePresetName } from '@core/time/date-presets';
+import { DATE_PRESETS, type DatePresetName, findDatePreset } from '@core/time/date-presets';
 
 import { ListRow } from '@/components/ui/list-row';
 
-import { findDatePreset } from '@/i18n/date-preset-names';
 import { createRelativeSelection, type SelectionProps } from './selections';
 import { CountsKnownContext } from './use-count-labels';
 import { useResolvedDates } from './use-resolved-dates';

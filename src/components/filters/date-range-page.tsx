@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DateFacet } from '@core/api/facets';
-import { DATE_PRESET_NAMES } from '@core/time/date-presets';
+import { DATE_PRESET_NAMES, findDatePreset } from '@core/time/date-presets';
 import type { Filter } from '@core/queries/filters';
 import { resolveRelativeRange } from '@core/time/relative-range';
 
@@ -12,7 +12,6 @@ import { useWorkspace } from '@/contexts/workspace-context';
 
 import { CustomDates } from './custom-dates';
 import { DatePresetList } from './date-preset-list';
-import { findDatePreset } from '@/i18n/date-preset-names';
 import { DEFAULT_LAST_PERIODS, LastPeriods } from './last-periods';
 import {
   createRangeSelection,

@@ -8,7 +8,7 @@ import { findFacet } from '@core/api/facets';
 import { resolveDateBounds } from '@core/queries/date-filters';
 import type { Filter } from '@core/queries/filters';
 import { createPeriodFilter, PERIOD_FIELD } from '@core/queries/period-filters';
-import { DATE_PRESET_NAMES, DATE_PRESETS } from '@core/time/date-presets';
+import { DATE_PRESET_NAMES, DATE_PRESETS, findDatePreset } from '@core/time/date-presets';
 
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
@@ -18,7 +18,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { type FacetQuery, useFacets } from '@/hooks/use-facets';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
-import { findDatePreset } from '@/i18n/date-preset-names';
 import { useFormatters } from '@/i18n/use-formatters';
 
 import { ChipGroup } from './chip-group';

@@ -6,7 +6,7 @@ import type { TextFacet } from '@core/api/facets';
 
 import { Chip } from '@/components/ui/chip';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 
 import { ChipGroup } from './chip-group';
 import { FigureBar } from './figure-bar';

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsNarrowLayout } from '@/theme/font-scale';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 
 import { FigureBar } from './figure-bar';
 import { getPickedValues, type SelectionProps, toggleValue } from './selections';

@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/i18n/use-formatters';
 import { useTheme } from '@/theme/use-theme';
-import { getDeviceDay } from '@/i18n/date-formatters';
+import { getDeviceDay } from '@core/wording/date-formatters';
 import { formatIsoDate, type IsoDate } from '@core/time/calendar';
 
 import { Button } from './button';

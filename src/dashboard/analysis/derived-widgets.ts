@@ -1,7 +1,7 @@
 import { listWidgetMeasures, toMeasureProperties } from '@core/widgets/widget-measures';
 import { hasDimension, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
-import type { MeasureDefinition } from '../measure-label';
+import type { MeasureDefinition } from '@core/wording/measure-label';
 
 /** The widget's first measure without grouping, transform or comparison. For a widget of rows, their count. */
 export function getPlainMeasure(widget: WidgetDefinition): MeasureDefinition {

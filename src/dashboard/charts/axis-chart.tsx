@@ -10,7 +10,8 @@ import { isForecastOnly } from '../forecast/forecast-periods';
 import { TargetCaption } from '../targets/target-caption';
 import { TargetMarks, useTargetLines } from '../targets/target-marks';
 import { ChartLegend } from './chart-legend';
-import { getBarSegments, getSeriesLayout } from './chart-series';
+import { getBarSegments } from './chart-series';
+import { getSeriesLayout } from '@core/wording/series-layout';
 import { ColumnSeries } from './column-series';
 import { GestureHint } from './gesture-hint';
 import { describeGroupAxis } from './group-axis';
@@ -28,7 +29,7 @@ import { describeGroup } from '../details/value-details';
 import { getAxisGroups } from '../groups';
 import { useChartSeries } from '../hooks/use-chart-series';
 import { useGuideLines } from '../hooks/use-guide-lines';
-import { PERCENT_FORMAT } from '../widget-presenter';
+import { PERCENT_FORMAT } from '@core/wording/widget-presenter';
 import { OffAxisGroups } from './off-axis-groups';
 import type { ChartMark, ChartProps } from './chart-props';
 

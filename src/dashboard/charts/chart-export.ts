@@ -10,7 +10,7 @@ import type { ExportColumn, ExportTable } from '@/lib/spreadsheets/spreadsheet';
 import { addForecastPeriods } from '../forecast/forecast-periods';
 import { getResultTable } from '../result-table';
 import type { WidgetSnapshot } from '../widget-actions';
-import { createWidgetPresenter, type WidgetPresenter } from '../widget-presenter';
+import { createWidgetPresenter, type WidgetPresenter } from '@core/wording/widget-presenter';
 import type { DataExport } from '../widgets/widget-module';
 
 /** Dates stay ISO text and numbers stay numbers, so that a spreadsheet can sort and chart them. */

@@ -7,7 +7,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { ChartText } from '@/components/ui/chart-text';
-import { fitText } from '@/utils/truncate-text';
+import { fitText } from '@/utils/fit-text';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
 
 const MAX_ITEM_WIDTH = 168;

@@ -3,7 +3,7 @@ import type { Group } from '@core/queries/results';
 import type { AccentName } from '@/theme/themes';
 
 import type { ValueAction } from '../details/value-details';
-import type { WidgetPresenter } from '../widget-presenter';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import type { LegendStore } from './legend-state';
 
 export type ChartMark = 'line' | 'bar';

@@ -1,7 +1,6 @@
 import type { TimeSeries } from '@core/trend/points';
-import { isAdditive, type WidgetOptions } from '@core/widgets/widgets';
+import type { SeriesLayout } from '@core/wording/series-layout';
 
-import type { MeasureDefinition } from '../measure-label';
 import type { MarkSymbol } from './marks';
 
 export interface ChartSeries {
@@ -17,18 +16,11 @@ export interface ChartSeries {
   isVisible: boolean;
 }
 
-export type SeriesLayout = NonNullable<WidgetOptions['seriesLayout']>;
-
 export interface BarSegment {
   key: string;
   color: string;
   from: number;
   to: number;
-}
-
-export function getSeriesLayout(definition: MeasureDefinition): SeriesLayout {
-  const { splitBy, seriesLayout = 'stacked' } = definition.options;
-  return splitBy && isAdditive(definition) ? seriesLayout : 'grouped';
 }
 
 /** One segment per visible series. Positive and negative values stack away from zero separately. */

@@ -2,7 +2,8 @@ import { flatGroup } from 'd3-array';
 
 import type { Group } from '@core/queries/results';
 
-import type { BarSegment, SeriesLayout } from './chart-series';
+import type { BarSegment } from './chart-series';
+import type { SeriesLayout } from '@core/wording/series-layout';
 import { ColumnMark } from './marks';
 import { getStepWidth, type PlotFrame } from './plot-layout';
 

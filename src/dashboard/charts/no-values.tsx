@@ -5,7 +5,7 @@ import type { ChartResult } from '@core/queries/results';
 import { EmptyState } from '@/components/ui/empty-state';
 
 import { useWidgetPresenter } from '../hooks/use-widget-presenter';
-import { describeMissingTarget } from '../targets/target-wording';
+import { describeMissingTarget } from '@core/wording/target-wording';
 import type { WidgetSnapshot } from '../widget-actions';
 
 /** False when the measure is blank in every row. */

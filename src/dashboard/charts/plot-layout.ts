@@ -1,7 +1,7 @@
 import { pairs, range } from 'd3-array';
 
 import type { Size } from '@/lib/size';
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 
 import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 import { createValueAxis } from './value-axis';

@@ -6,13 +6,13 @@ import { createThemedStyles } from '@/theme/use-theme';
 
 import { ChangeIndicator } from '../details/change-indicator';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
-import type { ChangeDescription } from '../widget-presenter';
+import type { ChangeDescription } from '@core/wording/widget-presenter';
 import { BarTrack } from './bar-track';
 import type { BarSegment } from './chart-series';
 import { ChartText } from '@/components/ui/chart-text';
 import { DrillTarget } from './drill-target';
 import { estimateMaxTextWidth } from '@/utils/text-width';
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 
 export interface RankedBar {
   key: string;

@@ -12,16 +12,17 @@ import { spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { TargetCaption } from '../targets/target-caption';
-import { describeBarTarget } from '../targets/target-wording';
+import { describeBarTarget } from '@core/wording/target-wording';
 import { ChartLegend } from './chart-legend';
-import { getBarSegments, getSeriesLayout } from './chart-series';
+import { getBarSegments } from './chart-series';
+import { getSeriesLayout } from '@core/wording/series-layout';
 import { GestureHint } from './gesture-hint';
 import { type RankedBar, RankedBars } from './ranked-bars';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup, type ValueDetails } from '../details/value-details';
 import { getComparedValue } from '../groups';
 import { useChartSeries } from '../hooks/use-chart-series';
-import type { WidgetPresenter } from '../widget-presenter';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import { ComparedRanges } from '../details/compared-ranges';
 import type { ChartProps } from './chart-props';
 

@@ -7,7 +7,7 @@ import { getValues, toPoints } from '@core/trend/points';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useTheme } from '@/theme/use-theme';
 
-import type { ChangeDescription } from '../widget-presenter';
+import type { ChangeDescription } from '@core/wording/widget-presenter';
 import { LineMark, PointMark } from './marks';
 import { getX, getY, type PlotFrame } from './plot-layout';
 

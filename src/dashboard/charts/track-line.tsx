@@ -5,7 +5,7 @@ import { ChartText } from '@/components/ui/chart-text';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { spacing, typography } from '@/theme/tokens';
 import { estimateMaxTextWidth } from '@/utils/text-width';
-import { fitText } from '@/utils/truncate-text';
+import { fitText } from '@/utils/fit-text';
 
 /** Of the window's width. */
 const MAX_LABEL_FRACTION = 0.3;

@@ -5,10 +5,10 @@ import { addPeriods, formatIsoDate, type IsoDate, parseIsoDate } from '@core/tim
 import { describeTrend, type Sentence } from '@core/trend/describe-trend';
 import type { Trend } from '@core/trend/trend';
 
-import { getRangeName } from '../details/range-names';
+import { getRangeName } from '@core/wording/range-names';
 import { getAxisGroups } from '../groups';
-import type { WidgetPresenter } from '../widget-presenter';
-import { getSeriesLayout } from './chart-series';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import { getSeriesLayout } from '@core/wording/series-layout';
 
 /** An older day or week could be mistaken for this year's. */
 const MAX_YEARLESS_AGE_DAYS = 330;

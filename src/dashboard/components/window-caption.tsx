@@ -8,7 +8,7 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { iconSize, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-import { getWindowName } from '../details/window-name';
+import { getWindowName } from '@core/wording/window-name';
 
 /** Names the dates of a widget that does not cover the dashboard's period. */
 export function WindowCaption({ result }: { result: ResultHeader }) {

@@ -3,9 +3,9 @@ import type { Filter } from '@core/queries/filters';
 
 import { createLabelFilter } from '@/utils/group-filters';
 
-import { getRangeName, getRangeNames } from '../details/range-names';
+import { getRangeName, getRangeNames } from '@core/wording/range-names';
 import type { ValueAction, ValueDetails } from '../details/value-details';
-import { getTargetNoun } from '../targets/target-wording';
+import { getTargetNoun } from '@core/wording/target-wording';
 import type { ColumnPresenter } from './column-presenter';
 import type { Block, CrosstabPresenter } from './crosstab-presenter';
 

@@ -7,11 +7,16 @@ import {
 } from '@core/queries/crosstab';
 import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 
-import { describeMeasure } from '@/i18n/measure-description';
-import { NO_VALUE, type NumberFormat } from '@/i18n/number-format';
+import { describeMeasure } from '@core/wording/measure-description';
+import { NO_VALUE, type NumberFormat } from '@core/wording/number-format';
 
-import { getRangeName, getRangeNames } from '../details/range-names';
-import { type ChangeDescription, createValuePresenter, roundPoints, type Wording } from '../value-presenter';
+import { getRangeName, getRangeNames } from '@core/wording/range-names';
+import {
+  type ChangeDescription,
+  createValuePresenter,
+  roundPoints,
+  type Wording,
+} from '@core/wording/value-presenter';
 
 export interface CellText {
   text: string;

@@ -4,7 +4,7 @@ import type { CrosstabResult } from '@core/queries/crosstab';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
-import { describeMeasure } from '@/i18n/measure-description';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import type { QueryWidgetModule } from '../widgets/widget-module';
 import { CROSSTAB_EXPORT, CrosstabImage } from './crosstab-export';

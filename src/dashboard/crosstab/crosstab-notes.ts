@@ -1,7 +1,7 @@
 import { isChangeCalculation } from '@core/queries/crosstab';
 
-import { getRangeName, getRangeNames } from '../details/range-names';
-import { describeMissingTarget, getTargetNoun } from '../targets/target-wording';
+import { getRangeName, getRangeNames } from '@core/wording/range-names';
+import { describeMissingTarget, getTargetNoun } from '@core/wording/target-wording';
 import { type ColumnPresenter, hasPeriods } from './column-presenter';
 import { type CrosstabPresenter, PARTIAL_MARK } from './crosstab-presenter';
 

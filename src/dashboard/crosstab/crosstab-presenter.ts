@@ -10,7 +10,7 @@ import type {
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
-import { formatCategoryLabel, type Wording } from '../value-presenter';
+import { formatCategoryLabel, type Wording } from '@core/wording/value-presenter';
 import { createColumnPresenter } from './column-presenter';
 
 /** The columns under one pivot header, or those of the rows' own values. */

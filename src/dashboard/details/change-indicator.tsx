@@ -7,7 +7,7 @@ import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { ChartText } from '@/components/ui/chart-text';
-import type { ChangeDescription } from '../widget-presenter';
+import type { ChangeDescription } from '@core/wording/widget-presenter';
 
 const ARROWS = { up: IconArrowUpRight, down: IconArrowDownRight, flat: IconArrowRight };
 

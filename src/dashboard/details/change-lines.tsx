@@ -4,7 +4,7 @@ import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 
 import { ChangeIndicator } from './change-indicator';
-import type { ChangeStatement } from './change-statement';
+import type { ChangeStatement } from '@core/wording/change-statement';
 
 export function ChangeLines({ statement: { period, change, baseText } }: { statement: ChangeStatement }) {
   return (

@@ -3,7 +3,8 @@ import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 import { spacing, typography } from '@/theme/tokens';
 
 import { estimateTextWidth } from '@/utils/text-width';
-import { fitText, truncateText } from '@/utils/truncate-text';
+import { fitText } from '@/utils/fit-text';
+import { truncateText } from '@core/common/truncate-text';
 import { ChartText } from '@/components/ui/chart-text';
 import { Swatch, SWATCH_SIZE } from '../charts/swatch';
 import { ChangeIndicator } from './change-indicator';

@@ -20,7 +20,7 @@ import { Text } from '@/components/ui/text';
 import { useDatasetProfile } from '@/hooks/use-dataset-profile';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 
-import { splitPeriods } from '../view/view-defaults';
+import { splitPeriods } from '@core/dashboards/default-filters';
 import { FieldChips } from './field-chips';
 import { useDatasetOptions } from './use-dataset-options';
 

@@ -11,7 +11,7 @@ import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Text } from '@/components/ui/text';
-import { describeMeasure } from '@/i18n/measure-description';
+import { describeMeasure } from '@core/wording/measure-description';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 

@@ -12,7 +12,7 @@ import { LocalFilterField } from '@/components/filters/local-filter-field';
 import { METRIC_ICON } from '@/components/metrics/measure-select';
 import { Chip } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
-import { describeMeasure } from '@/i18n/measure-description';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import { MeasureSheet } from '../editor/controls/measure-sheet';
 import { rankFields } from '../proposals/field-ranking';

@@ -2,9 +2,9 @@ import type { Estimate } from '@core/forecast/forecast';
 import type { Group } from '@core/queries/results';
 import type { Sentence } from '@core/trend/describe-trend';
 
-import { getRangeName } from '../details/range-names';
+import { getRangeName } from '@core/wording/range-names';
 import type { ValueDetails } from '../details/value-details';
-import type { WidgetPresenter } from '../widget-presenter';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import { isForecastOnly } from './forecast-periods';
 
 const DIGIT_COUNTS = { min: 3, max: 5 };

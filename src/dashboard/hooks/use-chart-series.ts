@@ -6,8 +6,8 @@ import type { ChartSeries } from '../charts/chart-series';
 import { type LegendStore, useLegendState } from '../charts/legend-state';
 import type { MarkSymbol } from '../charts/marks';
 import { getNegativeColor } from '../charts/negative-color';
-import type { WidgetPresenter } from '../widget-presenter';
-import { getMeasureLabel } from '../measure-label';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import { getMeasureLabel } from '@core/wording/measure-label';
 import { useSeriesColors } from './use-series-colors';
 import { getGroupKey } from '@core/queries/group-key';
 

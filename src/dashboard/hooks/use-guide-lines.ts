@@ -11,7 +11,7 @@ import type { Stroke } from '../charts/marks';
 import { isInGap } from '../charts/trend-summary';
 import { getPreviousLabel } from '../details/value-details';
 import { getAxisGroups } from '../groups';
-import type { WidgetPresenter } from '../widget-presenter';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 
 /** A secondary line that helps to read the main series. */
 interface GuideLine extends Stroke {

@@ -5,8 +5,8 @@ import type { ChartResult } from '@core/queries/results';
 
 import { useFormatters } from '@/i18n/use-formatters';
 
-import type { MeasureDefinition } from '../measure-label';
-import { createWidgetPresenter, type WidgetPresenter } from '../widget-presenter';
+import type { MeasureDefinition } from '@core/wording/measure-label';
+import { createWidgetPresenter, type WidgetPresenter } from '@core/wording/widget-presenter';
 
 export function useWidgetPresenter(widget: MeasureDefinition, result: ChartResult): WidgetPresenter {
   const { t } = useTranslation('charts');

@@ -3,7 +3,7 @@ import type { Filter } from '@core/queries/filters';
 import { isSupported } from '@core/widgets/stored-widgets';
 import { hasQuery } from '@core/widgets/widgets';
 
-import { listDefaultFilters } from '../view/view-defaults';
+import { listDefaultFilters } from '@core/dashboards/default-filters';
 import { getWidgetDatasetQuery } from '../widget-query';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 

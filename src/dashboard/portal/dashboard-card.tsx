@@ -6,7 +6,7 @@ import { isSupported } from '@core/widgets/stored-widgets';
 import { Text } from '@/components/ui/text';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 
-import { listDefaultFilters } from '../view/view-defaults';
+import { listDefaultFilters } from '@core/dashboards/default-filters';
 import { WIDGET_MODULES } from '../widgets/widget-modules';
 import { CardFrame } from './card-frame';
 import { getCardQuery } from './card-query';

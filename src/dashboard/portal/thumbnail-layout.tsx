@@ -10,9 +10,9 @@ import { spacing } from '@/theme/tokens';
 
 import { HeadlineValue } from '../charts/headline-value';
 import { ChangeLines } from '../details/change-lines';
-import { type ChangeStatement, stateChange } from '../details/change-statement';
+import { type ChangeStatement, stateChange } from '@core/wording/change-statement';
 import { useWidgetPresenter } from '../hooks/use-widget-presenter';
-import { getMeasureLabel } from '../measure-label';
+import { getMeasureLabel } from '@core/wording/measure-label';
 
 export const THUMBNAIL_HEIGHT = 84;
 export const THUMBNAIL_CHART_STYLE = { height: 76 };

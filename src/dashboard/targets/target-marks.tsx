@@ -6,11 +6,11 @@ import { toPoints } from '@core/trend/points';
 import { useTheme } from '@/theme/use-theme';
 
 import type { ChartMark } from '../charts/chart-props';
-import { getSeriesLayout } from '../charts/chart-series';
+import { getSeriesLayout } from '@core/wording/series-layout';
 import { getStepWidth, getX, getY, type PlotFrame } from '../charts/plot-layout';
 import { getAxisGroups } from '../groups';
-import type { WidgetPresenter } from '../widget-presenter';
-import { getTargetNoun } from './target-wording';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import { getTargetNoun } from '@core/wording/target-wording';
 
 const LINE_DASH = '5 2';
 /** A tick is a little wider than its column. */

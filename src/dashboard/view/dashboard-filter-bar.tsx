@@ -29,7 +29,7 @@ import { PinnedChips } from './pinned-chips';
 import { ResetButton } from './reset-button';
 import { useDashboardView } from './use-dashboard-view';
 import { usePeriodData } from './use-period-data';
-import { isOpenToViewers } from './view-defaults';
+import { isOpenToViewers } from '@core/dashboards/default-filters';
 
 /** From this window width, divided by the text scale, the period and the chips share a row. */
 const MIN_SINGLE_ROW_WIDTH = 660;

@@ -11,7 +11,8 @@ import { mapViewFilters, toViewSnapshot } from '@/stores/view-state';
 import { getViewKey, useViewStore } from '@/stores/view-store';
 
 import { useViewActions } from './use-view-actions';
-import { addDefaults, listDefaultFilters } from './view-defaults';
+import { addDefaults } from './view-defaults';
+import { listDefaultFilters } from '@core/dashboards/default-filters';
 
 /**
  * The filters, grains and comparison under which the user sees a dashboard, and the actions that change them.

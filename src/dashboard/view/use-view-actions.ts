@@ -32,13 +32,8 @@ import { getFilterListSignature } from '@/utils/filter-signature';
 import { fromSavedView, type SavedView } from '../bookmarks/saved-view';
 import { getDashboardQueries } from '../widget-query';
 import { generalizeDrill, replacePeriod, stepReportingPeriod } from './period-changes';
-import {
-  addDefaults,
-  listDefaultFilters,
-  replacesDefaultPeriod,
-  splitPeriods,
-  subtractDefaults,
-} from './view-defaults';
+import { addDefaults, subtractDefaults } from './view-defaults';
+import { listDefaultFilters, replacesDefaultPeriod, splitPeriods } from '@core/dashboards/default-filters';
 
 /** A dashboard's view together with the global filter. */
 interface FullView {

@@ -5,7 +5,7 @@ import { strToU8, Zip, ZipDeflate } from 'fflate';
 import type { CellValue } from '@core/datasets/fields';
 import { parseIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
 
-import { areCodeValues } from '@/utils/code-values';
+import { areCodeValues } from '@core/datasets/code-values';
 
 import {
   type ByteSink,

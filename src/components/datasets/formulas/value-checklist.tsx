@@ -14,7 +14,7 @@ import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useValueSearch } from '@/hooks/use-value-search';
 import { spacing } from '@/theme/tokens';
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 
 const MAX_LABEL_LENGTH = 80;
 

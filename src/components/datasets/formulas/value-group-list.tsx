@@ -11,7 +11,7 @@ import { ListRow, ListRows } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useSheetState } from '@/hooks/use-sheet-state';
 import { iconSize } from '@/theme/tokens';
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 
 import { setValueGroup } from './value-group-edits';
 import { ValueGroupSheet } from './value-group-sheet';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { NO_VALUE } from '@/i18n/number-format';
+import { NO_VALUE } from '@core/wording/number-format';
 import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';

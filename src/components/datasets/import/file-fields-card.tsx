@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormatters } from '@/i18n/use-formatters';
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 import { type Field, findField } from '@core/datasets/fields';
 import type { FilePreview } from '@core/datasets/file-reading';
 

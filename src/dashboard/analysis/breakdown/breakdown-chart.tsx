@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { ValueAction } from '@/dashboard/details/value-details';
 import { isContinuous } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
-import { getChartTitle } from '@/dashboard/measure-label';
+import { getChartTitle } from '@core/wording/measure-label';
 import type { ChartProps } from '@/dashboard/charts/chart-props';
 import type { GroupSelection } from '@/dashboard/widget-actions';
 import { AxisChart } from '@/dashboard/charts/axis-chart';

@@ -4,9 +4,9 @@ import type { ChangeResult, Contributor } from '@core/api/analysis';
 import type { Field } from '@core/datasets/fields';
 import { getChange } from '@core/trend/change';
 
-import { getRangeNames } from '@/dashboard/details/range-names';
-import { getMeasureLabel } from '@/dashboard/measure-label';
-import type { WidgetPresenter } from '@/dashboard/widget-presenter';
+import { getRangeNames } from '@core/wording/range-names';
+import { getMeasureLabel } from '@core/wording/measure-label';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 
 import type { Focus } from './focus';
 

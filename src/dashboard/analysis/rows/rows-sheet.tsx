@@ -19,7 +19,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { isChartResult } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
-import { getMeasureLabel, isRowCount } from '@/dashboard/measure-label';
+import { getMeasureLabel, isRowCount } from '@core/wording/measure-label';
 import { DataTable } from '@/components/table/data-table';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useFreshness } from '@/hooks/use-freshness';

@@ -1,5 +1,5 @@
 import { estimateMaxTextWidth } from '@/utils/text-width';
-import { fitText } from '@/utils/truncate-text';
+import { fitText } from '@/utils/fit-text';
 
 import type { Box, CanvasLabel } from '../boxes';
 import { type CanvasSize, placeAxisLabels, type PlotFrame, TICK_LABEL_GAP } from '../plot-layout';

@@ -10,7 +10,7 @@ import { mergeOptions, type WidgetOptions } from '@core/widgets/widgets';
 import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { describeMeasure } from '@/i18n/measure-description';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import {
   type DefinitionControlsProps,

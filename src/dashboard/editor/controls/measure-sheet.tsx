@@ -8,7 +8,7 @@ import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 
 import { OptionSheet } from '@/components/ui/option-sheet';
 import type { SheetControl } from '@/hooks/use-sheet-state';
-import { describeMeasure } from '@/i18n/measure-description';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import { listMeasureChoices, toWidgetMeasure } from '../../proposals/measure-choices';
 

@@ -4,7 +4,7 @@ import type { ChartResult } from '@core/queries/results';
 
 import { CHART_EXPORT } from '../../charts/chart-export';
 import { MEASURE_FORM } from '../../editor/controls/measure-form';
-import { getChartTitle } from '../../measure-label';
+import { getChartTitle } from '@core/wording/measure-label';
 import { defineQueryModule } from '../widget-module';
 import { createDefaultBar } from './bar-defaults';
 import { BarThumbnail } from './bar-thumbnail';

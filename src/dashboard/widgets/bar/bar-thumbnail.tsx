@@ -4,7 +4,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { getNegativeColor } from '../../charts/negative-color';
 import { SparkColumns } from '../../charts/spark-columns';
-import { stateChange } from '../../details/change-statement';
+import { stateChange } from '@core/wording/change-statement';
 import { getAxisGroups, getComparedValue, isContinuous } from '../../groups';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import {
@@ -13,7 +13,7 @@ import {
   ThumbnailLayout,
   useTotalHeadline,
 } from '../../portal/thumbnail-layout';
-import type { WidgetPresenter } from '../../widget-presenter';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import type { ThumbnailProps } from '../widget-module';
 
 /** The first group of a ranking. Null for any other chart. */

@@ -2,7 +2,7 @@
 import { sum } from 'd3-array';
 
 import { estimateMaxTextWidth } from '@/utils/text-width';
-import { fitText } from '@/utils/truncate-text';
+import { fitText } from '@/utils/fit-text';
 
 import type { CanvasLabel } from '../../charts/boxes';
 import type { GroupAxis } from '../../charts/group-axis';

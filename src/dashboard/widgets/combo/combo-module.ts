@@ -3,7 +3,7 @@ import IconChartHistogram from '@tabler/icons-react-native/IconChartHistogram';
 import type { ChartResult } from '@core/queries/results';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 
-import { describeMeasure } from '@/i18n/measure-description';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import { CHART_EXPORT } from '../../charts/chart-export';
 import { DimensionOptions } from '../../editor/controls/measure-form';

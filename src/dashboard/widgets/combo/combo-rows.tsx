@@ -13,7 +13,7 @@ import { BarTrack } from '../../charts/bar-track';
 import { MarkRow } from '../../charts/mark-row';
 import { Swatch } from '../../charts/swatch';
 import { TargetCaption } from '../../targets/target-caption';
-import { describeBarTarget } from '../../targets/target-wording';
+import { describeBarTarget } from '@core/wording/target-wording';
 import { type ComboChartProps, describeComboGroup } from './combo-details';
 import { type ComboSeries, groupByScale } from './combo-series';
 

@@ -10,8 +10,8 @@ import type { AccentName, Theme } from '@/theme/themes';
 import type { ChartMark } from '../../charts/chart-props';
 import type { ChartSeries } from '../../charts/chart-series';
 import type { MarkSymbol } from '../../charts/marks';
-import { getMeasureLabel } from '../../measure-label';
-import type { WidgetPresenter } from '../../widget-presenter';
+import { getMeasureLabel } from '@core/wording/measure-label';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 
 export interface ComboSeries
   extends ChartSeries, Pick<WidgetPresenter, 'format' | 'formatShort' | 'formatExact'> {

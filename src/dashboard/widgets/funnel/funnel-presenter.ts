@@ -8,8 +8,8 @@ import type { WidgetDefinition } from '@core/widgets/widgets';
 import { removeCellResidue } from '../../charts/chart-export';
 import type { ChartTableContent } from '../../charts/chart-table';
 import type { MarkSelection } from '../../hooks/use-mark-actions';
-import { createMetricPresenter } from '../../metric-presenter';
-import type { Wording } from '../../value-presenter';
+import { createMetricPresenter } from '@core/wording/metric-presenter';
+import type { Wording } from '@core/wording/value-presenter';
 import { createFunnel, type Stage } from './funnel-stages';
 
 const RATE_FORMAT = { style: 'percent', decimals: 1 } as const;

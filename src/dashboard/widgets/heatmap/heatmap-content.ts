@@ -6,7 +6,7 @@ import { listWidgetMeasures } from '@core/widgets/widget-measures';
 
 import type { HeatCell, HeatContent } from '../../charts/heat/heat-layout';
 import type { Block, CrosstabPresenter } from '../../crosstab/crosstab-presenter';
-import { createMetricPresenter, type MetricPresenter } from '../../metric-presenter';
+import { createMetricPresenter, type MetricPresenter } from '@core/wording/metric-presenter';
 import { type AxisEntry, createHeatAxis, HOURS_PER_DAY } from './heatmap-axes';
 
 export interface HeatmapCell extends HeatCell {

@@ -14,7 +14,7 @@ import { listNotes } from '../../crosstab/crosstab-notes';
 import { CrosstabView } from '../../crosstab/crosstab-view';
 import { useCellActions } from '../../crosstab/use-cell-actions';
 import { useCrosstabPresenter } from '../../crosstab/use-crosstab-presenter';
-import { isRowCount } from '../../measure-label';
+import { isRowCount } from '@core/wording/measure-label';
 import { ThumbnailLayout } from '../../portal/thumbnail-layout';
 import type { ResultViewProps, SnapshotViewProps, ThumbnailProps } from '../widget-module';
 import { createHeatmapContent, type HeatmapCell, summarizeHeatmap } from './heatmap-content';

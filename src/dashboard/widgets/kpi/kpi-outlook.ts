@@ -4,9 +4,9 @@ import type { Estimate } from '@core/forecast/forecast';
 import type { DateRange } from '@core/time/calendar';
 
 import { formatEstimate, formatPastError } from '../../forecast/forecast-wording';
-import { getNounKey, isTargetMet } from '../../targets/target-wording';
-import type { WidgetPresenter } from '../../widget-presenter';
-import { getTargetProgress } from './target-progress';
+import { getNounKey, isTargetMet } from '@core/wording/target-wording';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import { getTargetProgress } from '@core/wording/target-progress';
 
 export interface Outlook {
   /** Where the KPI is heading, and whether that reaches its target. Absent if there is no forecast. */

@@ -4,9 +4,7 @@ import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { ChartText } from '@/components/ui/chart-text';
-import type { TargetProgress } from './target-progress';
-
-const STATUS_TONES = { met: 'brand', missed: 'warning', open: 'muted' } as const;
+import { STATUS_TONES, type TargetProgress } from '@core/wording/target-progress';
 
 /** A bullet bar: the fill is the value, the tick is the target, and a thin one is the part that is due by now. */
 export function KpiTarget({ progress }: { progress: TargetProgress }) {

@@ -8,17 +8,15 @@ import { spacing } from '@/theme/tokens';
 import { HeadlineValue } from '@/dashboard/charts/headline-value';
 import { Sparkline } from '@/dashboard/charts/sparkline';
 import { ChangeLines } from '@/dashboard/details/change-lines';
-import { formatChangeStatement, stateChange, stateYearChange } from '@/dashboard/details/change-statement';
+import { formatChangeStatement } from '@core/wording/change-statement';
 import { DetailsPopover } from '@/dashboard/details/details-popover';
 import { describeTotal } from '@/dashboard/details/value-details';
-import { getWindowName } from '@/dashboard/details/window-name';
+import { describeKpi } from '@core/wording/describe-kpi';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
-import { getTargetCaption } from '../../targets/target-wording';
 import { describeOutlook } from './kpi-outlook';
 import { KpiTarget } from './kpi-target';
 import { OutlookLines } from './outlook-lines';
-import { getTargetProgress } from './target-progress';
 import type { SnapshotViewProps } from '../widget-module';
 
 const FULL_SCREEN_FONT_SIZE = 44;
@@ -31,20 +29,12 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const getActions = useValueActions({ snapshot, display, controls });
   const isFullScreen = display !== 'tile';
   const [isSelected, setIsSelected] = useState(false);
-  const progress = getTargetProgress(presenter);
-  const targetCaption = progress ? null : getTargetCaption(presenter);
+  const { shortText, windowName, statement, yearStatement, progress, targetCaption, isTargetFirst } =
+    describeKpi(presenter);
   const outlook =
     snapshot.missingForecast?.reason === 'failed'
       ? { notes: [presenter.t('failed', { ns: 'forecast' })] }
       : describeOutlook(presenter);
-  const windowName = getWindowName(result, presenter.formatters);
-  const statement = stateChange(presenter);
-  const yearStatement = stateYearChange(presenter);
-  if (statement?.period && progress?.isForLatestPeriod) statement.period.valueText = progress.valueText;
-  const shortText =
-    progress && !progress.isForLatestPeriod && !progress.ownPeriodName
-      ? progress.valueText
-      : presenter.formatShort(total);
   const valueText = isFullScreen ? presenter.formatExact(total) : shortText;
   const spokenParts = [
     `${title}: ${valueText}`,
@@ -58,8 +48,6 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
     outlook?.heading?.text,
     ...(outlook?.notes ?? []),
   ];
-  // The target stands directly under the value that it is for.
-  const isTargetFirst = !!statement?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
 
   return (
     <View style={!isFullScreen && styles.grow}>

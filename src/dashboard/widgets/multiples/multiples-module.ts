@@ -4,7 +4,7 @@ import type { ChartResult } from '@core/queries/results';
 
 import { CHART_EXPORT } from '../../charts/chart-export';
 import { hasChartFields } from '../../editor/controls/chart-edits';
-import { getChartTitle } from '../../measure-label';
+import { getChartTitle } from '@core/wording/measure-label';
 import { defineQueryModule } from '../widget-module';
 import { createDefaultMultiples } from './multiples-defaults';
 import { MultiplesFields, MultiplesOptions } from './multiples-form';

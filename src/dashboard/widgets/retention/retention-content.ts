@@ -8,7 +8,7 @@ import { createLabelFilter } from '@/utils/group-filters';
 import type { ChartTableContent } from '../../charts/chart-table';
 import type { HeatCell, HeatContent } from '../../charts/heat/heat-layout';
 import type { MarkSelection } from '../../hooks/use-mark-actions';
-import type { Wording } from '../../value-presenter';
+import type { Wording } from '@core/wording/value-presenter';
 
 export interface RetentionCell extends HeatCell {
   cohort: Cohort;

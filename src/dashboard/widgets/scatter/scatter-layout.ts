@@ -3,7 +3,7 @@ import { max } from 'd3-array';
 import type { ScatterBin, ScatterFit, ScatterPoint, ScatterResult } from '@core/queries/scatter';
 
 import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
-import { fitText } from '@/utils/truncate-text';
+import { fitText } from '@/utils/fit-text';
 
 import { areOverlapping, type Box, type CanvasLabel, createCenteredBox } from '../../charts/boxes';
 import {

@@ -3,7 +3,7 @@ import IconChartDots from '@tabler/icons-react-native/IconChartDots';
 import type { ScatterResult } from '@core/queries/scatter';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 
-import { describeMeasure } from '@/i18n/measure-description';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import { DimensionOptions } from '../../editor/controls/measure-form';
 import { defineQueryModule } from '../widget-module';

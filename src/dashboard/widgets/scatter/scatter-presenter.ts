@@ -8,13 +8,13 @@ import type { Sentence } from '@core/trend/describe-trend';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
-import { truncateText } from '@/utils/truncate-text';
+import { truncateText } from '@core/common/truncate-text';
 
 import { removeCellResidue } from '../../charts/chart-export';
 import type { ChartTableContent } from '../../charts/chart-table';
 import { formatTicks } from '../../charts/value-axis';
-import { createMetricPresenter, type MetricPresenter } from '../../metric-presenter';
-import { formatCategoryLabel, type Wording } from '../../value-presenter';
+import { createMetricPresenter, type MetricPresenter } from '@core/wording/metric-presenter';
+import { formatCategoryLabel, type Wording } from '@core/wording/value-presenter';
 
 const STRONG_CORRELATION = 0.7;
 const MAX_NAME_LENGTH = 30;

@@ -11,11 +11,11 @@ import { createLabelFilter } from '@/utils/group-filters';
 
 import { removeCellResidue } from '../../charts/chart-export';
 import type { ChartTableContent } from '../../charts/chart-table';
-import { getRangeName, getRangeNames } from '../../details/range-names';
+import { getRangeName, getRangeNames } from '@core/wording/range-names';
 import type { MarkSelection } from '../../hooks/use-mark-actions';
-import { createMetricPresenter } from '../../metric-presenter';
-import { describeMissingTarget, getTargetNoun } from '../../targets/target-wording';
-import { formatCategoryLabel, type Wording } from '../../value-presenter';
+import { createMetricPresenter } from '@core/wording/metric-presenter';
+import { describeMissingTarget, getTargetNoun } from '@core/wording/target-wording';
+import { formatCategoryLabel, type Wording } from '@core/wording/value-presenter';
 
 function getDifference({ current, base }: WaterfallValues): number {
   return getChange(current, base)!.difference;

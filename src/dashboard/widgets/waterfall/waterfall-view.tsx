@@ -17,7 +17,7 @@ import { ThumbnailCanvas } from '../../charts/thumbnail-canvas';
 import { TrackLine, useTrackColumns } from '../../charts/track-line';
 import { useMarkActions } from '../../hooks/use-mark-actions';
 import { useWording } from '../../hooks/use-wording';
-import type { MetricPresenter } from '../../metric-presenter';
+import type { MetricPresenter } from '@core/wording/metric-presenter';
 import { ThumbnailLayout } from '../../portal/thumbnail-layout';
 import type { SnapshotViewProps, ThumbnailProps } from '../widget-module';
 import { layOutWaterfall, type WaterfallBar } from './waterfall-layout';

@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/de';
+
 export const charts = {
+  ...wording.charts,
   types: {
     line: {
       name: 'Linie',
@@ -74,30 +77,6 @@ export const charts = {
     median: 'Median',
     ratio: 'Verhältnis',
   },
-  measures: {
-    rows: 'Zeilen',
-    sum: '{{measure}}',
-    count: 'Anzahl {{measure}}',
-    avg: 'Mittelwert {{measure}}',
-    min: 'Minimum {{measure}}',
-    max: 'Maximum {{measure}}',
-    distinct: 'Verschiedene Werte in {{measure}}',
-    median: 'Median {{measure}}',
-    ratio: '{{measure}} ÷ {{denominator}}',
-  },
-  measureByDimension: '{{measure}} nach {{dimension}}',
-  bin: '{{from}} bis unter {{to}}',
-  noDate: '(Ohne Datum)',
-  other: {
-    before: 'Sonstige, vor dem {{date}}',
-    after: 'Sonstige, nach dem {{date}}',
-    outside: 'Sonstige, außerhalb {{range}}',
-  },
-  change: {
-    flat: 'Unverändert',
-    points_one: '{{points}} Punkt',
-    points_other: '{{points}} Punkte',
-  },
   legend: {
     trend: 'Trend',
     previousYear: 'Vorjahr',
@@ -120,16 +99,6 @@ export const charts = {
     upcoming: 'Künftig',
     gap: 'Keine Daten',
     base: 'Verglichen mit',
-  },
-  kpi: {
-    ranges: '{{current}} ggü.\u00a0{{previous}}',
-    base: 'ggü.\u00a0{{previous}}',
-    partialNote: 'Laufender Zeitraum: Verglichen werden gleich viele Tage, ohne heute.',
-    lengthNote: 'Die Zeiträume sind verschieden lang: {{current}} gegenüber {{previous}} Berichtstagen.',
-    targetSoFar: 'Bisher {{share}} vom Ziel {{target}}',
-    targetMet: 'Ziel {{target}} erreicht',
-    belowTarget: 'Unter dem Ziel {{target}}',
-    aboveTarget: 'Über dem Ziel {{target}}',
   },
   hints: { drill: 'Balken halten zum Eingrenzen', scrub: 'Tippen oder ziehen zeigt Werte' },
   bars: {

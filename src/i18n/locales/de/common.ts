@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/de';
+
 export const common = {
+  ...wording.common,
   add: 'Hinzufügen',
   apply: 'Anwenden',
   back: 'Zurück',
@@ -19,8 +22,6 @@ export const common = {
   undo: 'Rückgängig',
   loading: 'Wird geladen',
   moreActions: 'Weitere Aktionen',
-  blank: '(Leer)',
-  other: 'Sonstige',
   choose: 'Auswählen',
   noMatches: 'Keine Treffer',
   clearSearch: 'Suche leeren',
@@ -39,16 +40,4 @@ export const common = {
   rowCount_one: '{{count, number}} Zeile',
   rowCount_other: '{{count, number}} Zeilen',
   pager: { range: '{{first}}–{{last}} von {{total}}', previous: 'Vorherige Seite', next: 'Nächste Seite' },
-  period: {
-    name: 'Zeitraum',
-    week: 'Woche vom {{date}}',
-    quarter: 'Q{{quarter}} {{year}}',
-    fiscalYear: 'GJ {{first}}/{{last}}',
-  },
-  time: {
-    justNow: 'gerade eben',
-    minutesAgo: 'vor {{minutes}} Min.',
-    hoursAgo: 'vor {{hours}} Std.',
-    yesterday: 'gestern',
-  },
 };

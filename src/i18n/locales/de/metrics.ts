@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/de';
+
 export const metrics = {
+  ...wording.metrics,
   title: 'Metriken',
   description: 'Zahlen wie Umsatz oder Marge, einmal für alle Widgets festgelegt.',
   metric: 'Metrik',
@@ -82,19 +85,5 @@ export const metrics = {
     replaces: 'Das ersetzt das bisherige Ziel von „{{name}}“.',
     compare: 'Mit Budget vergleichen',
     dashboardTitle: '{{metric}}: Ist und Budget',
-  },
-  nouns: { budget: 'Budget', target: 'Ziel' },
-  gap: 'Abweichung',
-  proratedLabel: '{{noun}}, anteilig',
-  share: { budget: '{{share}} vom Budget', target: '{{share}} vom Ziel' },
-  against: { budget: '{{gap}} zum Budget {{target}}', target: '{{gap}} zum Ziel {{target}}' },
-  remaining: { up: 'noch\u00a0{{amount}}', down: '{{amount}}\u00a0übrig' },
-  pace: { on: 'Im Plan', behind: '{{amount}} hinter Plan', over: '{{amount}} über Plan' },
-  notes: {
-    missing: { budget: 'Kein Budget nach {{fields}}', target: 'Kein Ziel nach {{fields}}' },
-    none: { budget: 'Kein Budget für diese Auswahl', target: 'Kein Ziel für diese Auswahl' },
-    unavailable: 'Das Budget ist nicht verfügbar',
-    range: '{{noun}}: {{range}}',
-    prorated: 'Teilzeitraum, anteilig nach Tagen',
   },
 };

@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/en';
+
 export const charts = {
+  ...wording.charts,
   types: {
     line: {
       name: 'Line',
@@ -70,30 +73,6 @@ export const charts = {
     median: 'Median',
     ratio: 'Ratio',
   },
-  measures: {
-    rows: 'Rows',
-    sum: '{{measure}}',
-    count: 'Count of {{measure}}',
-    avg: 'Average {{measure}}',
-    min: 'Lowest {{measure}}',
-    max: 'Highest {{measure}}',
-    distinct: 'Distinct {{measure}}',
-    median: 'Median {{measure}}',
-    ratio: '{{measure}} ÷ {{denominator}}',
-  },
-  measureByDimension: '{{measure}} by {{dimension}}',
-  bin: '{{from}} to under {{to}}',
-  noDate: '(No date)',
-  other: {
-    before: 'Other, before {{date}}',
-    after: 'Other, after {{date}}',
-    outside: 'Other, outside {{range}}',
-  },
-  change: {
-    flat: 'No change',
-    points_one: '{{points}} point',
-    points_other: '{{points}} points',
-  },
   legend: {
     trend: 'Trend',
     previousYear: 'A year earlier',
@@ -116,16 +95,6 @@ export const charts = {
     upcoming: 'Upcoming',
     gap: 'No data',
     base: 'Compared with',
-  },
-  kpi: {
-    ranges: '{{current}} vs\u00a0{{previous}}',
-    base: 'vs\u00a0{{previous}}',
-    partialNote: 'Unfinished period: equally many days are compared, without today.',
-    lengthNote: 'The periods differ in length: {{current}} against {{previous}} dates.',
-    targetSoFar: '{{share}} of target {{target}} so far',
-    targetMet: 'Target {{target}} met',
-    belowTarget: 'Below target {{target}}',
-    aboveTarget: 'Above target {{target}}',
   },
   hints: { drill: 'Hold a bar to drill down', scrub: 'Tap or drag to read values' },
   bars: {

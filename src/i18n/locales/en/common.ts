@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/en';
+
 export const common = {
+  ...wording.common,
   add: 'Add',
   apply: 'Apply',
   back: 'Back',
@@ -19,8 +22,6 @@ export const common = {
   undo: 'Undo',
   loading: 'Loading',
   moreActions: 'More actions',
-  blank: '(Blank)',
-  other: 'Other',
   choose: 'Choose',
   noMatches: 'No matches',
   clearSearch: 'Clear search',
@@ -39,16 +40,4 @@ export const common = {
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
   pager: { range: '{{first}}–{{last}} of {{total}}', previous: 'Previous page', next: 'Next page' },
-  period: {
-    name: 'Period',
-    week: 'Week of {{date}}',
-    quarter: 'Q{{quarter}} {{year}}',
-    fiscalYear: 'FY {{first}}/{{last}}',
-  },
-  time: {
-    justNow: 'just now',
-    minutesAgo: '{{minutes}} min ago',
-    hoursAgo: '{{hours}} h ago',
-    yesterday: 'yesterday',
-  },
 };

@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/en';
+
 export const metrics = {
+  ...wording.metrics,
   title: 'Metrics',
   description: 'Numbers such as revenue or margin, defined once for every widget.',
   metric: 'Metric',
@@ -79,22 +82,5 @@ export const metrics = {
     replaces: 'This replaces the present target of “{{name}}”.',
     compare: 'Compare with budget',
     dashboardTitle: '{{metric}} against budget',
-  },
-  nouns: { budget: 'Budget', target: 'Target' },
-  gap: 'Gap',
-  proratedLabel: '{{noun}}, by days',
-  share: { budget: '{{share}} of budget', target: '{{share}} of target' },
-  against: {
-    budget: '{{gap}} vs\u00a0budget\u00a0{{target}}',
-    target: '{{gap}} vs\u00a0target\u00a0{{target}}',
-  },
-  remaining: { up: '{{amount}}\u00a0to\u00a0go', down: '{{amount}}\u00a0left' },
-  pace: { on: 'On pace', behind: '{{amount}} behind pace', over: '{{amount}} over pace' },
-  notes: {
-    missing: { budget: 'No budget by {{fields}}', target: 'No target by {{fields}}' },
-    none: { budget: 'No budget for this selection', target: 'No target for this selection' },
-    unavailable: 'The budget is not available',
-    range: '{{noun}}: {{range}}',
-    prorated: 'Part of a period, shared by days',
   },
 };

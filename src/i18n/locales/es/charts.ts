@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/es';
+
 export const charts = {
+  ...wording.charts,
   types: {
     line: {
       name: 'Línea',
@@ -74,30 +77,6 @@ export const charts = {
     median: 'Mediana',
     ratio: 'Cociente',
   },
-  measures: {
-    rows: 'Filas',
-    sum: '{{measure}}',
-    count: 'Recuento de {{measure}}',
-    avg: 'Media de {{measure}}',
-    min: 'Mínimo de {{measure}}',
-    max: 'Máximo de {{measure}}',
-    distinct: 'Valores distintos de {{measure}}',
-    median: 'Mediana de {{measure}}',
-    ratio: '{{measure}} ÷ {{denominator}}',
-  },
-  measureByDimension: '{{measure}} por {{dimension}}',
-  bin: 'De {{from}} a menos de {{to}}',
-  noDate: '(Sin fecha)',
-  other: {
-    before: 'Otros, antes del {{date}}',
-    after: 'Otros, después del {{date}}',
-    outside: 'Otros, fuera de {{range}}',
-  },
-  change: {
-    flat: 'Sin cambios',
-    points_one: '{{points}} punto',
-    points_other: '{{points}} puntos',
-  },
   legend: {
     trend: 'Tendencia',
     previousYear: 'Un año antes',
@@ -120,16 +99,6 @@ export const charts = {
     upcoming: 'Futuro',
     gap: 'Sin datos',
     base: 'Comparado con',
-  },
-  kpi: {
-    ranges: '{{current}} vs.\u00a0{{previous}}',
-    base: 'vs.\u00a0{{previous}}',
-    partialNote: 'Periodo sin terminar: se compara el mismo número de días, sin contar hoy.',
-    lengthNote: 'Los periodos tienen distinta duración: {{current}} frente a {{previous}} fechas.',
-    targetSoFar: '{{share}} del objetivo {{target}} hasta ahora',
-    targetMet: 'Objetivo {{target}} cumplido',
-    belowTarget: 'Bajo el objetivo {{target}}',
-    aboveTarget: 'Sobre el objetivo {{target}}',
   },
   hints: { drill: 'Mantén una barra para profundizar', scrub: 'Toca o arrastra para ver valores' },
   bars: {

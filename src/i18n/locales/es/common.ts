@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/es';
+
 export const common = {
+  ...wording.common,
   add: 'Añadir',
   apply: 'Aplicar',
   back: 'Atrás',
@@ -19,8 +22,6 @@ export const common = {
   undo: 'Deshacer',
   loading: 'Cargando',
   moreActions: 'Más acciones',
-  blank: '(Vacío)',
-  other: 'Otros',
   choose: 'Elegir',
   noMatches: 'Sin resultados',
   clearSearch: 'Borrar búsqueda',
@@ -39,16 +40,4 @@ export const common = {
   rowCount_one: '{{count, number}} fila',
   rowCount_other: '{{count, number}} filas',
   pager: { range: '{{first}}–{{last}} de {{total}}', previous: 'Página anterior', next: 'Página siguiente' },
-  period: {
-    name: 'Periodo',
-    week: 'Semana del {{date}}',
-    quarter: 'T{{quarter}} {{year}}',
-    fiscalYear: 'Ej. {{first}}/{{last}}',
-  },
-  time: {
-    justNow: 'ahora mismo',
-    minutesAgo: 'hace {{minutes}} min',
-    hoursAgo: 'hace {{hours}} h',
-    yesterday: 'ayer',
-  },
 };

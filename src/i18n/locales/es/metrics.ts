@@ -1,4 +1,7 @@
+import { wording } from '@core/wording/strings/es';
+
 export const metrics = {
+  ...wording.metrics,
   title: 'Métricas',
   description: 'Cifras como ingresos o margen, definidas una vez para todos los widgets.',
   metric: 'Métrica',
@@ -81,22 +84,5 @@ export const metrics = {
     replaces: 'Esto sustituye el objetivo actual de «{{name}}».',
     compare: 'Comparar con el presupuesto',
     dashboardTitle: '{{metric}} frente al presupuesto',
-  },
-  nouns: { budget: 'Presupuesto', target: 'Objetivo' },
-  gap: 'Desviación',
-  proratedLabel: '{{noun}}, por días',
-  share: { budget: '{{share}} del presupuesto', target: '{{share}} del objetivo' },
-  against: {
-    budget: '{{gap}} frente al presupuesto {{target}}',
-    target: '{{gap}} frente al objetivo {{target}}',
-  },
-  remaining: { up: 'faltan\u00a0{{amount}}', down: 'quedan\u00a0{{amount}}' },
-  pace: { on: 'Al ritmo previsto', behind: '{{amount}} bajo el ritmo', over: '{{amount}} sobre el ritmo' },
-  notes: {
-    missing: { budget: 'Sin presupuesto por {{fields}}', target: 'Sin objetivo por {{fields}}' },
-    none: { budget: 'Sin presupuesto para esta selección', target: 'Sin objetivo para esta selección' },
-    unavailable: 'El presupuesto no está disponible',
-    range: '{{noun}}: {{range}}',
-    prorated: 'Parte de un periodo, prorrateada por días',
   },
 };

@@ -1,9 +1,6 @@
-import type { ResultMetric } from '@core/queries/crosstab';
-import type { WidgetMeasure } from '@core/widgets/crosstab-options';
-
-import type { TableColumn } from '@/components/table/format-rows';
-import { describeMeasure } from '@/i18n/measure-description';
-
+import type { ResultMetric } from '../queries/crosstab';
+import type { WidgetMeasure } from '../widgets/crosstab-options';
+import { describeMeasure } from './measure-description';
 import { createValuePresenter, type Wording } from './value-presenter';
 
 /** Names and formats one of a widget's measures, with what the result says of it. */
@@ -16,7 +13,7 @@ export function createMetricPresenter(
   const format = entry.format ?? metric.format ?? { style: 'number' };
   const exactFormat = { ...format, exactDecimals: metric.exactDecimals };
   const goodDirection = entry.goodDirection ?? metric.goodDirection;
-  const column: TableColumn = { name, type: 'number', format: exactFormat };
+  const column = { name, type: 'number' as const, format: exactFormat };
   return {
     name,
     format,

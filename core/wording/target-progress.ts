@@ -1,10 +1,11 @@
-import { isAdditive } from '@core/queries/aggregations';
-import { isDateRangeFilter } from '@core/queries/date-filters';
-
-import { getRangeName } from '../../details/range-names';
-import { isTargetMet } from '../../targets/target-wording';
-import type { WidgetPresenter } from '../../widget-presenter';
+import { isAdditive } from '../queries/aggregations';
+import { isDateRangeFilter } from '../queries/date-filters';
+import { getRangeName } from './range-names';
+import { isTargetMet } from './target-wording';
+import type { WidgetPresenter } from './widget-presenter';
 import { getMetricProgress } from './metric-progress';
+
+export const STATUS_TONES = { met: 'brand', missed: 'warning', open: 'muted' } as const;
 
 export interface TargetProgress {
   value: number;

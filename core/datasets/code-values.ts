@@ -1,5 +1,5 @@
-import { hasCodeValues } from '@core/datasets/code-fields';
-import type { CellValue } from '@core/datasets/fields';
+import { hasCodeValues } from './code-fields';
+import type { CellValue } from './fields';
 
 /** `hasCodeValues`, judged by the field's name and by those of its cells that are at hand. */
 export function areCodeValues(fieldName: string, cells: readonly CellValue[]): boolean {

@@ -1,14 +1,12 @@
 import type { i18n } from 'i18next';
 
-import { describeFinding, type FindingText } from '@core/findings/describe-finding';
-import type { Finding, MetricFinding } from '@core/findings/findings';
-import { toMeasureProperties } from '@core/widgets/widget-measures';
-
-import { describeMeasure } from '@/i18n/measure-description';
-import type { Formatters } from '@/i18n/use-formatters';
-
-import { getRangeName } from '../details/range-names';
-import { createWidgetPresenter } from '../widget-presenter';
+import { describeFinding, type FindingText } from '../findings/describe-finding';
+import type { Finding, MetricFinding } from '../findings/findings';
+import { toMeasureProperties } from '../widgets/widget-measures';
+import { describeMeasure } from './measure-description';
+import type { Formatters } from './formatters';
+import { getRangeName } from './range-names';
+import { createWidgetPresenter } from './widget-presenter';
 
 export function createFindingPresenter(
   { subject, chart }: MetricFinding,

@@ -1,6 +1,6 @@
 import { isEqual } from 'ohash';
 
-import type { ChangeDescription, WidgetPresenter } from '../widget-presenter';
+import type { ChangeDescription, WidgetPresenter } from './widget-presenter';
 import { getRangeNames } from './range-names';
 
 /** A change under a headline value, with its base named. */

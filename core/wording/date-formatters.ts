@@ -15,14 +15,14 @@ import {
   MS_PER_MINUTE,
   parseIsoDate,
   toEpochDay,
-} from '@core/time/calendar';
+} from '../time/calendar';
 import {
   isIsoDateTime,
   MS_PER_SECOND,
   parseIsoDateTime,
   SECONDS_PER_MINUTE,
   type TimeGrain,
-} from '@core/time/date-time';
+} from '../time/date-time';
 
 const MINUTES_PER_HOUR = 60;
 /** Periods that have a name of their own, such as "March 2026". None depends on the week start. */

@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { Field } from '@core/datasets/fields';
-import type { GoodDirection } from '@core/metrics/metrics';
-import type { Group } from '@core/queries/results';
-import { type Direction, getChange } from '@core/trend/change';
-import type { ValueFormat } from '@core/widgets/widgets';
-
-import type { NumberFormat } from '@/i18n/number-format';
-import type { Formatters } from '@/i18n/use-formatters';
+import type { Field } from '../datasets/fields';
+import type { GoodDirection } from '../metrics/metrics';
+import type { Group } from '../queries/results';
+import { type Direction, getChange } from '../trend/change';
+import type { ValueFormat } from '../widgets/widgets';
+import type { NumberFormat } from './number-format';
+import type { Formatters } from './formatters';
 
 export interface Wording {
   t: TFunction<'charts'>;

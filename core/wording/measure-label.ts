@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { getWidgetMeasure } from '@core/metrics/measures';
-import type { MetricDescription } from '@core/metrics/metrics';
-import type { WidgetDefinition, WidgetOptions } from '@core/widgets/widgets';
-
-import { describeMeasure } from '@/i18n/measure-description';
+import { getWidgetMeasure } from '../metrics/measures';
+import type { MetricDescription } from '../metrics/metrics';
+import type { WidgetDefinition, WidgetOptions } from '../widgets/widgets';
+import { describeMeasure } from './measure-description';
 
 /** What a result's numbers are and how they are written. A widget has one, and so has a breakdown or a change. */
 export interface MeasureDefinition extends Pick<WidgetDefinition, 'title' | 'measure' | 'aggregation'> {

@@ -1,6 +1,5 @@
-import { type DateRange, getDateParts, getPeriodEnd, ISO_CALENDAR, parseIsoDate } from '@core/time/calendar';
-
-import type { Formatters } from '@/i18n/use-formatters';
+import { type DateRange, getDateParts, getPeriodEnd, ISO_CALENDAR, parseIsoDate } from '../time/calendar';
+import type { Formatters } from './formatters';
 
 const DAYS_PER_YEAR = 365;
 

@@ -1,5 +1,6 @@
-import type { Language } from '@core/common/languages';
-import type { ValueFormat } from '@core/widgets/widgets';
+import { removeFloatResidue } from '../common/float-residue';
+import type { Language } from '../common/languages';
+import type { ValueFormat } from '../widgets/widgets';
 
 export const NO_VALUE = '–';
 
@@ -164,6 +165,13 @@ export function createNumberFormatters(language: Language, locale: string = lang
 
     /** A stored number as it was typed, or rounded if it was computed: "1,234.56789", "0.7751" */
     formatNumber: (value: number | null) => formatWithSign(value, formatStoredMagnitude),
+
+    /** With the decimal places that were typed, however `format` rounds: "95.55%" */
+    formatThreshold: (value: number, format = PLAIN_FORMAT): string => {
+      const typedValue = removeFloatResidue(format.style === 'percent' ? value * 100 : value);
+      const decimals = Math.min(String(typedValue).split('.')[1]?.length ?? 0, MAX_TYPED_DECIMALS);
+      return formatValue(value, { ...format, decimals });
+    },
 
     /** An integer that names something, as a year or an order number does: "100013" */
     formatCode: (code: number) => formatWithSign(code, String),

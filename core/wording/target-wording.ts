@@ -1,9 +1,8 @@
-import type { ChartResult, Group } from '@core/queries/results';
-import type { DateRange } from '@core/time/calendar';
-
-import { getSeriesLayout } from '../charts/chart-series';
-import { getRangeName } from '../details/range-names';
-import type { WidgetPresenter } from '../widget-presenter';
+import type { ChartResult, Group } from '../queries/results';
+import type { DateRange } from '../time/calendar';
+import { getSeriesLayout } from './series-layout';
+import { getRangeName } from './range-names';
+import type { WidgetPresenter } from './widget-presenter';
 
 /** Removes the float residue of a quotient, so that an exact 100% is not taken for a miss. */
 const SIGNIFICANT_DIGITS = 12;

@@ -1,20 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import { removeFloatResidue } from '@core/common/float-residue';
-import { type DateRange } from '@core/time/calendar';
-import type { CellValue } from '@core/datasets/fields';
-import { type DateBounds, hasNoDays } from '@core/queries/date-filters';
-import type { Filter, MetricCondition, MetricDefinition } from '@core/queries/filters';
-import { PERIOD_FIELD } from '@core/queries/period-filters';
-import type { AppliedFilter } from '@core/queries/results';
-import type { RelativeRange } from '@core/time/relative-range';
-
-import type { Formatters } from './use-formatters';
-import { truncateText } from '@/utils/truncate-text';
-
-import { findDatePreset } from './date-preset-names';
+import { type DateRange } from '../time/calendar';
+import type { CellValue } from '../datasets/fields';
+import { type DateBounds, hasNoDays } from '../queries/date-filters';
+import type { Filter, MetricCondition, MetricDefinition } from '../queries/filters';
+import { PERIOD_FIELD } from '../queries/period-filters';
+import type { AppliedFilter } from '../queries/results';
+import type { RelativeRange } from '../time/relative-range';
+import type { Formatters } from './formatters';
+import { truncateText } from '../common/truncate-text';
+import { findDatePreset } from '../time/date-presets';
 import { describeMeasure } from './measure-description';
-import { MAX_TYPED_DECIMALS } from './number-format';
 
 const MAX_NAMED_VALUES = 2;
 const MAX_NAMED_FILTERS = 3;
@@ -91,11 +87,7 @@ export function createFilterDescriber(
   /** "top 20 by Revenue" */
   function describeMetricCondition({ kind, value, metric }: MetricCondition): string {
     if (kind === 'inactive') return appendMetricFilters(t('description.inactive', { count: value }), metric);
-    const { format = { style: 'number' } } = metric;
-    // A threshold is shown as it was typed, however the metric is rounded.
-    const typedValue = removeFloatResidue(format.style === 'percent' ? value * 100 : value);
-    const decimals = Math.min(String(typedValue).split('.')[1]?.length ?? 0, MAX_TYPED_DECIMALS);
-    const threshold = formatters.formatValue(value, { ...format, decimals });
+    const threshold = formatters.formatThreshold(value, metric.format);
     return t(`description.${kind}`, { count: value, threshold, metric: describeMetric(metric) });
   }
 

@@ -3,11 +3,9 @@ import {
   intersectDateBounds,
   listDateRangeFilters,
   readDateBounds,
-} from '@core/queries/date-filters';
-import type { ResultHeader } from '@core/queries/results';
-
-import type { Formatters } from '@/i18n/use-formatters';
-
+} from '../queries/date-filters';
+import type { ResultHeader } from '../queries/results';
+import type { Formatters } from './formatters';
 import { getRangeName } from './range-names';
 
 /** "Apr – Dec 2026": the days that a result covers in place of the reporting period. Null without a window. */

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { isPlainMeasure, type Measure } from '@core/metrics/measures';
+import { isPlainMeasure, type Measure } from '../metrics/measures';
 
 function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);

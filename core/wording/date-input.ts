@@ -1,5 +1,5 @@
-import { type IsoDate, isoDateSchema } from '@core/time/calendar';
-import type { IsoDateTime } from '@core/time/date-time';
+import { type IsoDate, isoDateSchema } from '../time/calendar';
+import type { IsoDateTime } from '../time/date-time';
 
 const YEAR_FIRST = /^(\d{4})[-./ ]+(\d{1,2})[-./ ]+(\d{1,2})$/;
 const YEAR_LAST = /^(\d{1,2})[-./ ]+(\d{1,2})[-./ ]+(\d{4}|\d{2})$/;

@@ -1,15 +1,13 @@
 import type { TFunction } from 'i18next';
 
-import type { Field } from '@core/datasets/fields';
-import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
-import type { Group, ChartResult } from '@core/queries/results';
-import { type DateRange, parseIsoDate } from '@core/time/calendar';
-import { toMeasureProperties } from '@core/widgets/widget-measures';
-import type { ValueFormat } from '@core/widgets/widgets';
-
-import type { NumberFormat } from '@/i18n/number-format';
-import type { Formatters } from '@/i18n/use-formatters';
-
+import type { Field } from '../datasets/fields';
+import { AGGREGATION_TRAITS } from '../queries/aggregations';
+import type { Group, ChartResult } from '../queries/results';
+import { type DateRange, parseIsoDate } from '../time/calendar';
+import { toMeasureProperties } from '../widgets/widget-measures';
+import type { ValueFormat } from '../widgets/widgets';
+import type { NumberFormat } from './number-format';
+import type { Formatters } from './formatters';
 import { addMetricDescription, type MeasureDefinition } from './measure-label';
 import { createMetricPresenter } from './metric-presenter';
 import { createValuePresenter, formatCategoryLabel } from './value-presenter';
