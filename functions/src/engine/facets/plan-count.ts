@@ -17,13 +17,13 @@ import {
 import { createRowSelector, type RowFilters, type RowSelector } from './row-selector';
 
 /** The rows of one dataset that are counted. */
-export interface CountPlan extends RowFilters {
+interface CountPlan extends RowFilters {
   /** The filters that apply, as indexes of `[...filters, ...selections]`. */
   filterIndexes: number[];
   selectRows: RowSelector;
 }
 
-export interface FieldPlan extends CountPlan {
+interface FieldPlan extends CountPlan {
   /** As this dataset spells it. */
   field: Field;
   /** The rows whose values may be listed, whatever the filters. */
