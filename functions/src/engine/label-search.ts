@@ -1,7 +1,7 @@
 import { foldLetterCase, foldSearchText } from '@core/common/search-text';
-import { range } from 'd3-array';
 
-import { memoizeByColumn } from './memoize';
+import { getObjectId, getOrEncodeInSteps, memoizeByColumn } from './memoize';
+import { computeInSteps, type Steps } from './steps';
 import type { TextColumn } from './table';
 
 /** All labels as one string, which a single native search scans far faster than 100,000 short ones. */
@@ -12,6 +12,7 @@ interface SearchIndex {
 
 /** Building an index copies the labels up to three times, so a column with more text is searched label by label. */
 const MAX_INDEXED_CHARACTERS = 16_000_000;
+const LABELS_PER_STEP = 4_096;
 
 const measureLabels = memoizeByColumn(({ labels }: TextColumn) => ({
   characterCount: labels.reduce((total, { length }) => total + length, 0),
@@ -36,7 +37,16 @@ function findOccurrences({ text, endOffsets }: SearchIndex, search: string): Int
     if (offset + search.length <= endOffsets[code]!) codes[matchCount++] = code;
     offset = text.indexOf(search, endOffsets[code]);
   }
-  return codes.subarray(0, matchCount);
+  return codes.slice(0, matchCount);
+}
+
+function* scanLabels(labels: readonly string[], isMatch: (label: string) => boolean): Steps<Int32Array> {
+  const codes: number[] = [];
+  for (const [code, label] of labels.entries()) {
+    if (label !== '' && isMatch(label)) codes.push(code);
+    if (code % LABELS_PER_STEP === 0) yield;
+  }
+  return Int32Array.from(codes);
 }
 
 /** The function that it returns gives the codes, ascending, whose labels contain `search` once both are folded. */
@@ -47,13 +57,14 @@ function createLabelSearch(foldText: (text: string) => string, foldAscii = foldT
     const isAscii = Buffer.byteLength(text) === text.length;
     return isAscii ? { text: foldAscii(text), endOffsets } : joinLabels(labels.map(foldText));
   });
-  return (column: TextColumn, search: string): Int32Array => {
+  return (column: TextColumn, search: string): Steps<Int32Array> => {
     const foldedSearch = foldText(search);
-    if (measureLabels(column).characterCount <= MAX_INDEXED_CHARACTERS)
-      return findOccurrences(getIndex(column), foldedSearch);
-    const { labels } = column;
-    return Int32Array.from(
-      range(labels.length).filter((code) => labels[code] && foldText(labels[code]).includes(foldedSearch)),
+    const findCodes = () =>
+      measureLabels(column).characterCount <= MAX_INDEXED_CHARACTERS
+        ? findOccurrences(getIndex(column), foldedSearch)
+        : scanLabels(column.labels, (label) => foldText(label).includes(foldedSearch));
+    return getOrEncodeInSteps(`search:${getObjectId(foldText)}:${foldedSearch}`, [column], () =>
+      computeInSteps(findCodes),
     );
   };
 }

@@ -4,6 +4,7 @@ import { BLANK_CODE, findCodeRange, getCodesByLabel, groupByValue } from './dict
 import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
 import { findRowIndex } from './kernels/sorted-groups';
 import { findLabelsContaining } from './label-search';
+import { runSteps } from './steps';
 import { getObjectId, getOrCompute, type ScanCache } from './memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
@@ -66,7 +67,8 @@ function markLabels(mask: Uint8Array, column: TextColumn, { op, values }: Condit
     return;
   }
   if (op === 'contains') {
-    for (const text of values) for (const code of findLabelsContaining(column, String(text))) mask[code] = 1;
+    for (const text of values)
+      for (const code of runSteps(findLabelsContaining(column, String(text)))) mask[code] = 1;
     return;
   }
   const codesByLabel = getCodesByLabel(column);

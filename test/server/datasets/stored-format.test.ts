@@ -70,6 +70,16 @@ describe.each([
     expect(await readPreviewRows(datasetId)).toEqual(FIRST_LOAD);
   });
 
+  test('undoes its latest load after a rename and a change of type', async () => {
+    const { datasetId, callWithDataset } = await setUpStoredDataset(storedDocuments);
+    const { fields, undoableLoadId } = await readDataset(datasetId);
+    await callWithDataset('saveField', { name: fields[1].name, newName: 'Code', type: 'text' });
+    await runJobs(datasetId);
+    await callWithDataset('undoLoad', { loadId: undoableLoadId });
+    const { rows } = await callWithDataset('getEditableRows');
+    expect(rows.map(([, code]) => code)).toEqual(['10.25', null, '-3']);
+  });
+
   test('keeps the batch id of each row when a deletion moves it', async () => {
     const { datasetId, callWithDataset } = await setUpStoredDataset(storedDocuments);
     await callWithDataset('editRows', {

@@ -43,3 +43,15 @@ describe('a field that was added later and has values', () => {
     expect(error.parameters).toMatchObject({ option: 'missingFields', column: 'rep' });
   });
 });
+
+test('the first file of an empty dataset is asked about letter case', async () => {
+  const { postCsv } = await setUpOrders([], { fields: [{ name: 'region', type: 'text' }] });
+  expect((await postCsv(['region', 'North', 'north'])).error.parameters.option).toBe('letterCase');
+});
+
+test('an undone load’s answer does not apply to the next file', async () => {
+  const { postCsv, undoLatestLoad } = await setUpOrders([], { fields: [{ name: 'day', type: 'date' }] });
+  await postCsv(['day', '03/04/2026'], '&dateOrder=mdy');
+  await undoLatestLoad();
+  expect((await postCsv(['day', '03/04/2026'])).error.parameters.option).toBe('dateOrder');
+});

@@ -21,6 +21,8 @@ export interface ReadSettings {
   options?: ReadOptions;
   /** The file creates its dataset with `fields`, so it is read as it was when they were guessed. */
   isNewDataset?: boolean;
+  /** The dataset exists, but has no rows. */
+  isDatasetEmpty?: boolean;
   rememberedAnswers?: Answer[];
   /** Columns that earlier files had, and that the dataset does not take. */
   ignoredColumns?: string[];

@@ -112,10 +112,10 @@ async function stageLoad(
 }
 
 async function writeLoad(transaction: Transaction, state: RowState, load: PendingLoad, staged: StagedChange) {
-  const { id: datasetId, manifest, key, version } = state.dataset;
+  const { id: datasetId, manifest, key, readOptions, version } = state.dataset;
   await writeRowState(transaction, state, {
     ...staged,
-    undoSteps: [{ loadId: load.id, manifest, key }, ...state.undoSteps],
+    undoSteps: [{ loadId: load.id, manifest, key, readOptions }, ...state.undoSteps],
     datasetChanges: load.datasetChanges,
   });
   transaction.create(getLoadCollection(datasetId).doc(load.id), {

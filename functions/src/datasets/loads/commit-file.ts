@@ -26,6 +26,7 @@ export async function loadReadSettings(dataset: StoredDataset) {
       ...dataset.ignoredColumns,
       ...dataset.deletedFields.flatMap(({ id, name }) => [id, name]),
     ],
+    isDatasetEmpty: dataset.rowCount === 0,
     rememberedAnswers: dataset.readOptions.answers,
     loadStoredLabels: async (fieldName: string) => {
       const column =

@@ -1,3 +1,4 @@
+import { readOptionsSchema } from '@core/datasets/file-reading';
 import { MAX_UNDOABLE_LOADS } from '@core/datasets/loads';
 import { DomainError } from '@core/errors/domain-error';
 import type { DocumentReference, DocumentSnapshot, Timestamp, Transaction } from 'firebase-admin/firestore';
@@ -21,6 +22,8 @@ const undoStepSchema = z.object({
   manifest: manifestSchema,
   /** The key by which the rows of `manifest` are known to be unique. */
   key: z.array(z.string()),
+  /** The answers from before the load, whose own may be why it is undone. */
+  readOptions: readOptionsSchema.optional(),
 });
 type UndoStep = z.infer<typeof undoStepSchema>;
 

@@ -49,6 +49,7 @@ export async function undoLoad(
       await writeRowState(transaction, state, {
         manifest,
         undoSteps: undoSteps.slice(stepIndex + 1),
+        datasetChanges: { readOptions: step.readOptions ?? dataset.readOptions },
         firstChangedPosition: Math.min(...undoneLoads.map((load) => load.firstPosition)),
       });
       for (const { id, batchId } of undoneLoads) {

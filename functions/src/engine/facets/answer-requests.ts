@@ -29,7 +29,7 @@ import {
 } from './facet-metrics';
 import type { FieldRows } from './field-rows';
 import { listFilterableFields } from './list-fields';
-import { listValues } from './list-values';
+import { listValues, prepareSearch } from './list-values';
 import { type CountPlanner, createCountPlanner, getPlanFieldNames, listFullyFiltered } from './plan-count';
 import { applyPredicates, selectScopedRows } from './row-selector';
 
@@ -194,9 +194,11 @@ export async function answerValuesRequest(
   const planned = await planRequest(request, datasets, runtime);
   const parts = await loadFieldRows({ name, type }, planned);
   if (parts.length === 0) throw new DomainError('fieldNotFilterable', { field: name });
-  const { values, ...totals } = await runtime.runInTimeSlice(() =>
-    listValues(filterByColumnType(parts, type), request),
-  );
+  const valueParts = filterByColumnType(parts, type);
+  const searchSteps = prepareSearch(valueParts, request);
+  for (let isDone = false; !isDone;)
+    isDone = await runtime.runInTimeSlice(() => searchSteps.next().done === true);
+  const { values, ...totals } = await runtime.runInTimeSlice(() => listValues(valueParts, request));
   return {
     datasets: datasets.map(({ stamp }) => stamp),
     values: values.map((entry) =>

@@ -7,6 +7,7 @@ import { foldLetterCase, foldSearchText } from '@core/common/search-text';
 
 import { searchLabels } from '../label-search';
 import { createMask } from '../selection';
+import { runSteps, type Steps } from '../steps';
 import { countDomain, filterCounted } from './field-rows';
 import { rankValues, type Tally, tallyValues, toTextColumn, type ValueRows } from './tally';
 
@@ -16,7 +17,9 @@ function listMatchingCodes(part: ValueRows, { search, onlySelected }: ValuesRequ
   const column = toTextColumn(part.column);
   const domain = countDomain({ ...part, column });
   const codes =
-    foldSearchText(search) === '' ? domain.codes : filterCounted(searchLabels(column, search), domain.counts);
+    foldSearchText(search) === ''
+      ? domain.codes
+      : filterCounted(runSteps(searchLabels(column, search)), domain.counts);
   const masks = onlySelected ? part.selected.map((predicate) => createMask(part.column, predicate)) : [];
   return masks.reduce(filterCounted, codes);
 }
@@ -41,6 +44,12 @@ function matchEntries(
     const exactMatches = candidates.filter((code) => labels[code] === spelling);
     return exactMatches.length > 0 ? exactMatches : candidates;
   });
+}
+
+/** Runs the search in steps, so that `listValues` finds its result in the cache. */
+export function* prepareSearch(parts: readonly ValueRows[], { search }: ValuesRequest): Steps<void> {
+  if (foldSearchText(search) === '') return;
+  for (const { column } of parts) yield* searchLabels(toTextColumn(column), search);
 }
 
 export function listValues(

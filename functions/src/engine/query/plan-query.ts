@@ -26,7 +26,7 @@ import type { QueryScope, ShapePlan } from './plan';
 import { type ChartResultData, planChart } from './plan-chart';
 import { planCrosstab } from './plan-crosstab';
 import { planRetention, planScatter, planWaterfall, type RetentionData } from './plan-cubes';
-import { prepareEncodings } from './prepare-encodings';
+import { prepareEncodings, prepareFilter } from './prepare-encodings';
 
 interface DataByShape {
   summary: SummaryData;
@@ -124,7 +124,9 @@ function* executeShapePlan<Data>(
   yield* prepareEncodings(table, shapePlan);
   let selection = selectRows(table, [], scans);
   for (const predicate of predicates) {
-    selection = filterRows(selection, getColumn(table, predicate.field), predicate);
+    const column = getColumn(table, predicate.field);
+    yield* prepareFilter(column, predicate);
+    selection = filterRows(selection, column, predicate);
     if (!selection.definition) yield;
   }
   const data = yield* computeInSteps(() => shapePlan.compute({ table, predicates, selection }));

@@ -1,10 +1,12 @@
 import { groupByValue } from '../dictionary';
 import { calculateColumn, getFormulaColumn } from '../formulas/formula-columns';
 import { sortLabelCodesInSteps } from '../label-order';
+import { findLabelsContaining } from '../label-search';
 import { listRowTerms } from '../metrics/metric';
 import type { RowTerm } from '../metrics/terms';
+import type { Predicate } from '../predicates';
 import type { Steps } from '../steps';
-import { getColumn, hasType, type Table } from '../table';
+import { type Column, getColumn, hasType, type Table } from '../table';
 import { getOwnTable } from '../targets/extended-table';
 import type { ShapePlan } from './plan';
 
@@ -34,4 +36,10 @@ export function* prepareEncodings(
   }
   for (const field of sortedFields)
     if (hasType(field, 'text')) yield* sortLabelCodesInSteps(getColumn(table, field));
+}
+
+/** As `prepareEncodings`, for the searches of a `contains` filter on `column`. */
+export function* prepareFilter(column: Column, { op, values }: Predicate): Steps<void> {
+  if (op !== 'contains' || column.type !== 'text') return;
+  for (const text of values) yield* findLabelsContaining(column, String(text));
 }

@@ -43,7 +43,7 @@ function chooseSpellings(
   );
 }
 
-/** Asks whether `north` and `North` are one value of a category. An existing dataset keeps them apart unless told. */
+/** Asks whether `north` and `North` are one value of a category. A dataset with rows keeps them apart unless told. */
 export async function resolveLetterCase(
   { field, parsed, distinctTexts }: ReadColumn,
   rowNumbers: number[],
@@ -56,7 +56,7 @@ export async function resolveLetterCase(
     reason: 'letterCaseDiffers',
     choices: ['merge', 'keep'],
     subjects: [field.id ?? field.name],
-    defaultChoice: createsDataset(settings) ? undefined : 'keep',
+    defaultChoice: createsDataset(settings) || settings.isDatasetEmpty ? undefined : 'keep',
   };
   const storedLabels = log.findChoice(draft) === 'merge' ? await settings.loadStoredLabels?.(field.name) : [];
   const spellings = chooseSpellings(parsed.values, distinctTexts, storedLabels ?? []);
