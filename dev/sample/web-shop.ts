@@ -36,7 +36,7 @@ const SHOP_PRODUCTS = PRODUCTS.filter((_product, index) => index % 37 === 0);
 const NEW_CUSTOMER_SHARE = 0.3;
 const BASE_MARGIN = 0.42;
 /** It is sold far below its cost, which makes it the scatter's outlier. */
-const CLEARANCE = { productIndex: 11, marginLoss: 0.42 };
+const CLEARANCE = { productIndex: 11, marginLoss: 0.48 };
 
 const ORDERED_ONLY: Partial<WidgetInput> = {
   localFilters: [{ field: 'Stage', type: 'text', op: 'in', values: ['Ordered'] }],
@@ -96,7 +96,7 @@ function generateCarts(today: IsoDate) {
     // Recent customers are the likeliest to return.
     const customer =
       random() < NEW_CUSTOMER_SHARE ? ++customerCount : Math.ceil(customerCount * (1 - random() ** 2.5));
-    const productIndex = Math.floor(random() ** 2.6 * SHOP_PRODUCTS.length);
+    const productIndex = Math.floor(random() ** 1.7 * SHOP_PRODUCTS.length);
     const { name, category, price, margin } = SHOP_PRODUCTS[productIndex]!;
     const discount = Math.round(2 * ((productIndex * 7) % 15) * (0.5 + random())) / 100;
     const netMargin =

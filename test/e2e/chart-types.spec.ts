@@ -67,7 +67,7 @@ test.describe('setting up a chart', { tag: '@charts' }, () => {
     await sheet.waitFor({ state: 'hidden' });
 
     await expect(page.getByText(/25(\.0)?% came back in the month after/)).toBeVisible();
-    await expect(page.getByText('Guests do not return.')).toBeVisible();
+    await expect(getTile(page, 'Text').getByText('Guests do not return.')).toBeVisible();
   });
 
   test('a line becomes small multiples and keeps its fields', async ({ page }) => {
@@ -84,14 +84,14 @@ test.describe('reading a chart', { tag: '@charts' }, () => {
     await page.getByRole('slider').tap();
     await getButton(page.getByRole('tooltip'), 'Drill down').tap();
 
-    await expect(page.getByText(/\b4 rows/).first()).toBeVisible();
+    await expect(getButton(page, /drill-down$/)).toHaveText([/^Line: /, /^Store: /]);
   });
 
   test('a long press on a point of a scatter drills down to its group', async ({ page, team }) => {
     await openStoreChart(page, team, 'Scatter of stores');
     await longPress(page.getByRole('slider'));
 
-    await expect(page.getByText(/\b12 rows/).first()).toBeVisible();
+    await expect(getButton(page, /drill-down$/)).toHaveText([/^Store: /]);
   });
 
   test('a step of a waterfall opens its rows in the current period', async ({ page, team }) => {

@@ -5,7 +5,6 @@ import { ChartText } from '@/components/ui/chart-text';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { spacing, typography } from '@/theme/tokens';
 import { estimateMaxTextWidth } from '@/utils/text-width';
-import { fitText } from '@/utils/fit-text';
 
 /** Of the window's width. */
 const MAX_LABEL_FRACTION = 0.3;
@@ -13,7 +12,6 @@ const MAX_LABEL_FRACTION = 0.3;
 interface TrackColumns {
   labelWidth: number;
   valueWidth: number;
-  fontSize: number;
 }
 
 /** The widths that keep the tracks of all lines aligned. */
@@ -21,7 +19,6 @@ export function useTrackColumns(labels: readonly string[], valueTexts: readonly 
   const fontSize = typography.small.fontSize * useChartFontScale();
   const maxLabelWidth = useWindowDimensions().width * MAX_LABEL_FRACTION;
   return {
-    fontSize,
     labelWidth: Math.min(estimateMaxTextWidth(labels, fontSize), maxLabelWidth),
     valueWidth: estimateMaxTextWidth(valueTexts, fontSize),
   };
@@ -38,7 +35,7 @@ interface TrackLineProps {
 
 /** A label, a track for marks, and a value. */
 export function TrackLine({
-  columns: { labelWidth, valueWidth, fontSize },
+  columns: { labelWidth, valueWidth },
   label = '',
   valueText,
   valueTone,
@@ -51,9 +48,10 @@ export function TrackLine({
         variant="small"
         weight={isTotal ? 'semibold' : 'regular'}
         numberOfLines={1}
+        ellipsizeMode="middle"
         style={{ width: labelWidth }}
       >
-        {fitText(label, labelWidth, fontSize)}
+        {label}
       </ChartText>
       <View style={styles.track}>{children}</View>
       <ChartText

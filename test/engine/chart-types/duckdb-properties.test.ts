@@ -56,7 +56,9 @@ describe('against DuckDB', TEST_OPTIONS, () => {
         const points = split.series
           .filter(({ other }) => !other)
           .flatMap(({ label, values }) =>
-            values.map((value, index) => ({ labels: [label, groups[index].label], values: [value] })),
+            groups.flatMap((group, index) =>
+              group.other ? [] : { labels: [label, group.label], values: [values[index]] },
+            ),
           );
         const expected = await queryGroups(dimensions, widget.metrics, request);
         expectSubset(

@@ -75,8 +75,8 @@ export function FunnelView({ snapshot, accent, display, controls }: SnapshotView
             <MarkRow
               key={index}
               spokenLabel={[
+                rateText && `${t('funnel.ofPrevious', { ns: 'plots' })}: ${rateText}`,
                 `${getName(stage)}: ${formatValue(stage)}`,
-                rateText && t('funnel.spokenRate', { ns: 'plots', rate: rateText }),
               ]
                 .filter(Boolean)
                 .join(', ')}

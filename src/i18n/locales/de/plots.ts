@@ -91,7 +91,6 @@ export const plots = {
     stage: 'Stufe',
     ofPrevious: 'Von der Vorstufe',
     ofFirst: 'Von der ersten Stufe',
-    spokenRate: '{{rate}} der Vorstufe',
     overall: '{{last}} erreicht {{rate}} von {{first}}.',
     weakest: 'Am schwächsten ist der Schritt von {{from}} zu {{to}}.',
     grows: '{{stage}} ist größer als die Vorstufe; dieser Schritt hat daher keine Quote.',

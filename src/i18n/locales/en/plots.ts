@@ -89,7 +89,6 @@ export const plots = {
     stage: 'Stage',
     ofPrevious: 'Of the stage before',
     ofFirst: 'Of the first stage',
-    spokenRate: '{{rate}} of the stage before',
     overall: '{{last}} is {{rate}} of {{first}}.',
     weakest: 'The weakest step is from {{from}} to {{to}}.',
     grows: '{{stage}} is larger than the stage before it, so that step has no conversion.',

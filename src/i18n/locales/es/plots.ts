@@ -91,7 +91,6 @@ export const plots = {
     stage: 'Etapa',
     ofPrevious: 'De la etapa anterior',
     ofFirst: 'De la primera etapa',
-    spokenRate: '{{rate}} de la etapa anterior',
     overall: '{{last}} es el {{rate}} de {{first}}.',
     weakest: 'El paso más débil es de {{from}} a {{to}}.',
     grows: '{{stage}} supera a la etapa anterior, así que ese paso no tiene conversión.',
