@@ -166,7 +166,7 @@ service cloud.firestore {
       function isValidDashboard(data) {
         return data.keys().hasOnly([
             'workspaceId', 'title', 'ownerId', 'state', 'audience', 'widgetIds', 'datasetIds', 'leadWidget',
-            'defaultView', 'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt', 'archivedAt'
+            'defaultView', 'collection', 'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt', 'archivedAt'
           ])
           && isText(data.title, 1, 80)
           && data.title.trim() != ''
@@ -176,6 +176,7 @@ service cloud.firestore {
           && isIdList(data.get('datasetIds', []), 20)
           && (data.get('leadWidget', null) == null || hasWidgetType(data.leadWidget))
           && data.get('defaultView', {}) is map
+          && isOptionalText(data.get('collection', null), 40)
           && isOptionalText(data.get('thumbnailUrl', null), 500)
           && data.get('viewerFields', {}) is map
           && data.get('revision', 0) is int

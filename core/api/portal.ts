@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../common/primitives';
+import { dashboardSchema } from '../dashboards/dashboards';
 import type { Finding } from '../findings/findings';
 import { portalChoicesSchema } from '../portal/portal-choices';
 import { filterListSchema } from '../queries/filters';
@@ -22,4 +23,21 @@ export interface FindingsResult {
   metricCount: number;
   /** More than are shown, so that one can take the place of a dismissed one. `selectFindings` picks from them. */
   findings: Finding[];
+}
+
+/** Every published dashboard that the caller may read, with the names to find it by. For any member. */
+export const catalogRequestSchema = z.object({ kind: z.literal('catalog'), workspaceId: idSchema });
+
+export const catalogEntrySchema = z.object({
+  /** As it is stored, with field ids. */
+  dashboard: dashboardSchema,
+  /** The titles of its widgets, then the metrics and fields that they display. */
+  names: z.array(z.string()),
+});
+export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
+
+export interface CatalogResult {
+  /** Empty, since no load changes the answer. */
+  datasets: DatasetStamp[];
+  entries: CatalogEntry[];
 }

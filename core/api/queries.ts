@@ -28,7 +28,12 @@ import {
 import type { ContractTable } from './contract';
 import { facetsRequestSchema, type FacetsResult, valuesRequestSchema, type ValuesResult } from './facets';
 import { lookupRequestSchema, type LookupResult } from './fields';
-import { findingsRequestSchema, type FindingsResult } from './portal';
+import {
+  catalogRequestSchema,
+  type CatalogResult,
+  findingsRequestSchema,
+  type FindingsResult,
+} from './portal';
 
 const callerFiltersSchema = filterListSchema.nullish().transform((filters) => filters ?? []);
 const pageIndexSchema = z.int().min(0).default(0);
@@ -128,6 +133,7 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   restrictionsRequestSchema,
   datasetsRequestSchema,
   findingsRequestSchema,
+  catalogRequestSchema,
 ]);
 
 export const queryBatchSchema = z.object({
@@ -150,6 +156,7 @@ export interface QueryResults {
   restrictions: RestrictionsResult;
   datasets: DatasetsResult;
   findings: FindingsResult;
+  catalog: CatalogResult;
 }
 
 export type QueryKind = keyof QueryResults;

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { EVERYONE, groupIdListSchema } from '../access/groups';
 import { MS_PER_DAY } from '../time/calendar';
 import { getImagePartPaths, parseImageUrl } from './dashboard-images';
-import { type Dashboard, type DashboardState, viewerFieldListSchema } from './dashboards';
+import {
+  type Dashboard,
+  type DashboardState,
+  MAX_COLLECTION_NAME_LENGTH,
+  viewerFieldListSchema,
+} from './dashboards';
 import { defaultViewSchema, EMPTY_DEFAULT_VIEW } from './default-view';
 import { DomainError } from '../errors/domain-error';
 import { ARCHIVE_RETENTION_DAYS, MAX_TITLE_LENGTH, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
@@ -20,6 +25,8 @@ export const dashboardDraftSchema = z.object({
   viewerFields: z.record(idSchema, viewerFieldListSchema).default({}),
   /** Default: the stored audience, or everyone for the first save. */
   audience: groupIdListSchema.optional(),
+  /** Empty for none. Default: the stored one. */
+  collection: createNameSchema(MAX_COLLECTION_NAME_LENGTH, 0).nullish(),
   widgets: z
     .array(draftWidgetSchema)
     .refine(
@@ -89,6 +96,7 @@ export function planDashboardSave<Timestamp>(request: SaveRequest, timestamp: Ti
   const widgets = assignSlots(identity.id, draft.widgets, storedWidgets);
   const datasetIds = [...new Set(widgets.flatMap(({ datasetId }) => datasetId ?? []))];
   const leadWidget = widgets[0] ? widgetDefinitionSchema.parse(widgets[0]) : null;
+  const collection = draft.collection ?? stored?.dashboard.collection;
 
   const dashboard = {
     id: identity.id,
@@ -97,6 +105,7 @@ export function planDashboardSave<Timestamp>(request: SaveRequest, timestamp: Ti
     title: draft.title,
     state: request.state ?? stored?.dashboard.state ?? 'draft',
     audience: draft.audience ?? stored?.dashboard.audience ?? [EVERYONE],
+    ...(collection && { collection }),
     widgetIds: widgets.map(({ id }) => id),
     datasetIds,
     leadWidget,

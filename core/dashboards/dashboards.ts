@@ -7,6 +7,8 @@ import { idSchema, timestampSchema } from '../common/primitives';
 import { storedDefinitionSchema } from '../widgets/stored-widgets';
 import { defaultViewSchema, EMPTY_DEFAULT_VIEW } from './default-view';
 
+export const MAX_COLLECTION_NAME_LENGTH = 40;
+
 export const viewerFieldListSchema = z.array(fieldNameSchema).max(MAX_FIELDS_PER_DATASET);
 
 export const dashboardStateSchema = z.enum(['draft', 'published', 'archived']);
@@ -24,6 +26,8 @@ export const dashboardSchema = z.object({
   state: dashboardStateSchema,
   /** The groups that see it once it is published. */
   audience: z.array(z.string().catch('')).default([EVERYONE]),
+  /** The name under which the portal lists it with related dashboards. */
+  collection: z.string().optional().catch(undefined),
   /** In display order. */
   widgetIds: z.array(idSchema).max(MAX_WIDGETS_PER_DASHBOARD).catch([]),
   datasetIds: z.array(idSchema).catch([]),

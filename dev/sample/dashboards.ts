@@ -6,6 +6,7 @@ import type { WidgetInput } from '../client/session';
 
 interface SampleDashboard {
   title: string;
+  collection?: string;
   /** Without `datasetId`, which is known only after the load. */
   widgets: WidgetInput[];
   defaultView?: { filters: Filter[] };
@@ -35,6 +36,7 @@ const MONTH_COLUMNS = {
 
 export const MONTHLY_REVIEW: SampleDashboard = {
   title: 'Monthly review',
+  collection: 'Sales',
   defaultView: { filters: [createPeriodFilter({ unit: 'month', count: 1, end: 'previous-period' })] },
   widgets: [
     { type: 'kpi', title: 'Revenue', options: { metric: 'Revenue', addsPreviousYear: true } },
@@ -108,6 +110,7 @@ export const MONTHLY_REVIEW: SampleDashboard = {
 export const ORDER_DASHBOARDS: SampleDashboard[] = [
   {
     title: 'Revenue overview',
+    collection: 'Sales',
     widgets: [
       { ...REVENUE_WITH_BUDGET, type: 'kpi', title: 'Revenue' },
       { type: 'kpi', options: { metric: 'Average order' } },
@@ -133,6 +136,7 @@ export const ORDER_DASHBOARDS: SampleDashboard[] = [
   MONTHLY_REVIEW,
   {
     title: 'Product mix',
+    collection: 'Sales',
     widgets: [
       { ...REVENUE, type: 'bar', title: 'Revenue by category', dimension: 'Category' },
       { ...MARGIN, type: 'kpi', title: 'Margin' },
@@ -171,6 +175,7 @@ export const ORDER_DASHBOARDS: SampleDashboard[] = [
   },
   {
     title: 'Delivery times',
+    collection: 'Operations',
     widgets: [
       {
         ...ON_TIME_RATE,
@@ -196,6 +201,7 @@ export const ORDER_DASHBOARDS: SampleDashboard[] = [
 /** On the orders, with the fields that they look up in Products. */
 export const SUPPLIER_DASHBOARD: SampleDashboard = {
   title: 'Suppliers',
+  collection: 'Operations',
   widgets: [
     { ...REVENUE, type: 'bar', title: 'Revenue by supplier', dimension: 'Supplier' },
     { ...REVENUE, type: 'bar', title: 'Revenue by price range', dimension: 'Price range' },

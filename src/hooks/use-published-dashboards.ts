@@ -1,51 +1,45 @@
-import { range } from 'd3-array';
 import { useMemo } from 'react';
 
-import { EVERYONE } from '@core/access/groups';
+import type { CatalogEntry } from '@core/api/portal';
 import { createNameConverter } from '@core/dashboards/dashboard-fields';
-import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
-import { canReadDashboard, hasPermission } from '@core/workspaces/permissions';
-import { type Member, mustFilterByAccess } from '@core/workspaces/workspaces';
+import type { Dashboard } from '@core/dashboards/dashboards';
+import { canReadDashboard } from '@core/workspaces/permissions';
 
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
-import type { Constraints } from '@/services/live-sources';
+import type { ReadState } from '@/lib/read-state';
 
-import { type LiveReadState, useLiveQuery } from './use-live-read';
+import type { LiveReadState } from './use-live-read';
+import { LIVE_DASHBOARD_COUNT, useLatestDashboards, usePortalCatalog } from './use-portal-catalog';
 
-/** Firestore accepts 30, but evaluates the rules for each, within a limit on expressions. */
-const GROUPS_PER_QUERY = 10;
+export interface PublishedDashboardsRead extends LiveReadState<Dashboard[]> {
+  /** Present while `data` holds only the latest dashboards of a larger portal: the read of the others. */
+  remainderRead: ReadState<unknown> | null;
+}
 
-/** The lists that firestore.rules allows `member`, which together hold all that they may read. */
-function listAudienceConstraints({ userId, role, groupIds }: Member): Constraints[] {
-  const allIds = [EVERYONE, ...groupIds];
-  const byAudience = range(0, allIds.length, GROUPS_PER_QUERY).map((start) => ({
-    audience: allIds.slice(start, start + GROUPS_PER_QUERY),
-  }));
-  return hasPermission(role, 'build') ? [...byAudience, { ownerId: userId }] : byAudience;
+/** A catalog's dashboard that is recent enough to be among `latest`, and is not, has been unpublished. */
+function addOlderDashboards(latest: Dashboard[], catalog: CatalogEntry[] = []): Dashboard[] {
+  const latestIds = new Set(latest.map(({ id }) => id));
+  const older = catalog
+    .map(({ dashboard }) => dashboard)
+    .filter(({ id, updatedAt }) => !latestIds.has(id) && updatedAt <= latest.at(-1)!.updatedAt);
+  return [...latest, ...older.sort((first, second) => second.updatedAt - first.updatedAt)];
 }
 
 /** The portal's dashboards, last changed first. */
-export function usePublishedDashboards(): LiveReadState<Dashboard[]> {
-  const { workspace, member, viewedMember } = useOptionalWorkspace() ?? {};
-  const read = useLiveQuery(
-    workspace && member
-      ? {
-          collection: 'dashboards',
-          where: { workspaceId: workspace.id, state: 'published' },
-          anyOf: mustFilterByAccess(workspace, member) ? listAudienceConstraints(member) : undefined,
-          schema: dashboardSchema,
-        }
-      : null,
-  );
+export function usePublishedDashboards(): PublishedDashboardsRead {
+  const viewedMember = useOptionalWorkspace()?.viewedMember;
+  const read = useLatestDashboards();
+  const hasOlder = read.data?.length === LIVE_DASHBOARD_COUNT;
+  const catalogRead = usePortalCatalog(hasOlder);
   const renames = useFieldRenames();
   const dashboards = useMemo(
     () =>
-      read.data
-        ?.filter((dashboard) => !viewedMember || canReadDashboard(viewedMember, dashboard))
-        .map(createNameConverter(renames).convertDashboard)
-        .sort((first, second) => second.updatedAt - first.updatedAt),
-    [read.data, viewedMember, renames],
+      read.data &&
+      addOlderDashboards(read.data, catalogRead.data)
+        .filter((dashboard) => !viewedMember || canReadDashboard(viewedMember, dashboard))
+        .map(createNameConverter(renames).convertDashboard),
+    [read.data, catalogRead.data, viewedMember, renames],
   );
-  return { ...read, data: dashboards };
+  return { ...read, data: dashboards, remainderRead: hasOlder && !catalogRead.data ? catalogRead : null };
 }

@@ -11,7 +11,8 @@ export type RouteParams = {
   Account: undefined;
   /** `workspaceId` switches to that workspace. */
   Portal: { workspaceId?: string } | undefined;
-  Dashboard: { dashboardId: string };
+  /** `view` comes from a shared link, and is removed once it has been applied. */
+  Dashboard: { dashboardId: string; view?: string };
   Widget: {
     dashboardId: string;
     widgetKey: string;

@@ -1,5 +1,7 @@
 import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
+import IconShare from '@tabler/icons-react-native/IconShare';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canModify } from '@core/workspaces/permissions';
@@ -10,21 +12,27 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { DashboardBoundary } from '@/dashboard/components/dashboard-boundary';
 import { DashboardWidgets } from '@/dashboard/components/dashboard-widgets';
+import { DashboardShareSheet } from '@/dashboard/share/dashboard-share-sheet';
+import { useLinkedView } from '@/dashboard/share/use-linked-view';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { useRecordDashboardVisit } from '@/hooks/use-recent-dashboards';
 import type { ScreenProps } from '@/lib/routes';
 import { Screen } from '@/components/screen/screen';
 
 export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>) {
-  const { dashboardId } = route.params;
+  const { dashboardId, view: linkedView } = route.params;
   const { t } = useTranslation('charts');
   const actor = useWorkspace();
   const isOffline = useIsOffline();
   const read = useDashboard(dashboardId);
-  const isViewReady = useGlobalFilters().isReady;
+  const isViewReady = useGlobalFilters().isReady && linkedView === undefined;
+  const [isSharing, setIsSharing] = useState(false);
   const dashboard = read.data?.dashboard;
   const canEdit = dashboard !== undefined && canModify(actor, dashboard);
+  useLinkedView(dashboardId, linkedView, () => navigation.setParams({ view: undefined }));
+  useRecordDashboardVisit(dashboard?.id);
 
   return (
     <Screen
@@ -32,14 +40,23 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
       isScrollable={false}
       toolbar={read.data && <DashboardFilterBar content={read.data} />}
       headerAction={
-        canEdit && (
-          <IconButton
-            icon={IconPencil}
-            label={t('edit', { ns: 'common' })}
-            isDisabled={isOffline}
-            onPress={() => navigation.navigate('Editor', { dashboardId })}
-          />
-        )
+        <>
+          {canEdit && (
+            <IconButton
+              icon={IconPencil}
+              label={t('edit', { ns: 'common' })}
+              isDisabled={isOffline}
+              onPress={() => navigation.navigate('Editor', { dashboardId })}
+            />
+          )}
+          {dashboard && isViewReady && (
+            <IconButton
+              icon={IconShare}
+              label={t('dashboard.title', { ns: 'sharing' })}
+              onPress={() => setIsSharing(true)}
+            />
+          )}
+        </>
       }
     >
       <DashboardBoundary read={read} isViewReady={isViewReady}>
@@ -55,6 +72,9 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
           )
         }
       </DashboardBoundary>
+      {read.data && (
+        <DashboardShareSheet content={read.data} isOpen={isSharing} onClose={() => setIsSharing(false)} />
+      )}
     </Screen>
   );
 }

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { GlobalFilterBar } from '@/dashboard/portal/global-filter-bar';
-import { CardList, CardListSkeleton } from '@/dashboard/portal/card-list';
+import { CardListSkeleton } from '@/dashboard/portal/card-list';
 import { EmptyPortal } from '@/dashboard/portal/empty-portal';
+import { PortalContent } from '@/dashboard/portal/portal-content';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { usePortalChoices } from '@/hooks/use-portal-choices';
 import { usePublishedDashboards } from '@/hooks/use-published-dashboards';
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Screen } from '@/components/screen/screen';
@@ -19,13 +21,14 @@ export function PortalScreen() {
   const { t } = useTranslation('portal');
   const { workspace } = useWorkspace();
   const read = usePublishedDashboards();
+  const hasChoices = usePortalChoices().isReady;
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
 
   if (!read.data?.length) {
     return (
       <Screen title={workspace.name}>
-        <ReadBoundary read={read} skeleton={<CardListSkeleton />}>
+        <ReadBoundary read={read.remainderRead ?? read} skeleton={<CardListSkeleton />}>
           {() => <EmptyPortal />}
         </ReadBoundary>
       </Screen>
@@ -58,7 +61,13 @@ export function PortalScreen() {
         </>
       }
     >
-      <CardList dashboards={read.data} searchText={searchText ?? ''} />
+      {hasChoices && (
+        <PortalContent
+          dashboards={read.data}
+          remainderRead={read.remainderRead}
+          searchText={searchText?.trim() ?? ''}
+        />
+      )}
     </Screen>
   );
 }

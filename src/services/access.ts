@@ -46,7 +46,7 @@ export async function retainWorkspaceData(
   if (removedCount > 0) removeSharedFiles();
 }
 
-/** In the cache key of the portal's value lists, which draw on every dashboard. */
+/** In the cache key of the portal's value lists and findings, which draw on every dashboard. */
 const PORTAL_SOURCE_KEY_PART = '"source":{"workspaceId"';
 
 /** The keys of a dashboard's documents, answers and images all contain its id. */

@@ -56,8 +56,15 @@ function createLoader() {
 }
 
 const queryLoader = createLoader();
-/** A batch answers all its requests at once, so forecasts travel apart from what the reader is waiting for. */
-const forecastLoader = createLoader();
+/** A batch answers all its requests at once, so slow ones travel apart from what the reader is waiting for. */
+const backgroundLoader = createLoader();
+
+function isBackgroundRequest(request: QueryRequest): boolean {
+  return (
+    ['findings', 'catalog'].includes(request.kind) ||
+    ('includesForecast' in request && request.includesForecast === true)
+  );
+}
 
 function addViewedMember<Request extends QueryRequest>(request: Request): Request {
   const { viewedMember } = useViewAsStore.getState();
@@ -68,7 +75,7 @@ function addViewedMember<Request extends QueryRequest>(request: Request): Reques
 export function queryDataset<Kind extends QueryKind>(
   request: QueryRequest<Kind>,
 ): Promise<QueryResults[Kind]> {
-  const loader = 'includesForecast' in request && request.includesForecast ? forecastLoader : queryLoader;
+  const loader = isBackgroundRequest(request) ? backgroundLoader : queryLoader;
   return loader.load(addViewedMember(request)) as Promise<QueryResults[Kind]>;
 }
 
@@ -77,7 +84,11 @@ export type RowsRequest = QueryRequest<'widget' | 'rows'>;
 
 /** As many rows from `rowOffset` as fit one answer. It is never batched, so that no tile waits for it. */
 function fetchChunk(request: RowsRequest, rowOffset: number) {
-  return callServer('aggregate', { ...request, rowOffset }, { timeoutMs: ROW_CHUNK_TIMEOUT_MS });
+  return callServer(
+    'aggregate',
+    { ...addViewedMember(request), rowOffset },
+    { timeoutMs: ROW_CHUNK_TIMEOUT_MS },
+  );
 }
 
 export async function fetchRowChunk(request: RowsRequest, rowOffset: number): Promise<RowsResult> {

@@ -2,7 +2,9 @@ import { sort } from 'd3-array';
 import {
   collection,
   type DocumentSnapshot,
+  limit,
   onSnapshot,
+  orderBy,
   query,
   type QuerySnapshot,
   where,
@@ -26,6 +28,8 @@ export interface QuerySource<Data> extends Omit<DocumentSource<Data>, 'id'> {
   where: Constraints;
   /** A document must also meet one of these. */
   anyOf?: Constraints[];
+  /** Only the `count` documents with the highest `field`, for each of `anyOf`. It needs composite indexes. */
+  latest?: { field: string; count: number };
 }
 
 // Offline, Firestore answers from its memory cache, which is empty after a restart. Such a snapshot has
@@ -42,11 +46,12 @@ function parseDocuments<Data>(snapshots: DocumentSnapshot[], schema: z.ZodType<D
   });
 }
 
-function createQuery(collectionPath: string, constraints: Constraints) {
-  const filters = Object.entries(constraints).map(([field, value]) =>
+function createQuery(source: QuerySource<unknown>, alternative: Constraints) {
+  const filters = Object.entries({ ...source.where, ...alternative }).map(([field, value]) =>
     where(field, Array.isArray(value) ? 'array-contains-any' : '==', value),
   );
-  return query(collection(getFirebase().firestore, collectionPath), ...filters);
+  const limits = source.latest ? [orderBy(source.latest.field, 'desc'), limit(source.latest.count)] : [];
+  return query(collection(getFirebase().firestore, source.collection), ...filters, ...limits);
 }
 
 /** One listener for each alternative, because a single query holds too few. Reports the union of their documents. */
@@ -73,7 +78,7 @@ function listenToQueries<Data>(source: QuerySource<Data>, observer: SourceObserv
   }
 
   const unsubscribes = alternatives.map((alternative) =>
-    onSnapshot(createQuery(source.collection, { ...source.where, ...alternative }), LISTEN_OPTIONS, {
+    onSnapshot(createQuery(source, alternative), LISTEN_OPTIONS, {
       next: (snapshot) => handleSnapshot(alternative, snapshot),
       error: (error) => {
         stopListening();

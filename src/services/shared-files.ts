@@ -8,6 +8,7 @@ const FILE_TYPES = {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     UTI: 'org.openxmlformats.spreadsheetml.sheet',
   },
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };
 /** At four bytes a character, a name stays within the 255 bytes that file systems allow. */

@@ -143,3 +143,6 @@ export const DARK_THEME: Theme = {
   heat: { positive: '#2dd4bf', negative: '#fdba74' },
   shadows: { card: '0 1px 3px #00000033', raised: '0 4px 16px #00000080' },
 };
+
+/** For paper, which is white whatever the device's appearance. */
+export const PRINT_THEME: Theme = { ...LIGHT_THEME, colors: { ...LIGHT_COLORS, card: '#ffffff' } };

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
@@ -8,11 +9,14 @@ import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
 const useSystemAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
 Appearance.addChangeListener(({ colorScheme }) => useSystemAppearance.setState({ colorScheme }));
 
+/** Takes the place of the user's appearance. */
+export const FixedThemeContext = createContext<Theme | null>(null);
+
 export function useTheme(): Theme {
   const appearance = useAppearanceStore((state) => state.appearance);
   const systemScheme = useSystemAppearance((state) => state.colorScheme);
   const scheme = appearance === 'system' ? systemScheme : appearance;
-  return scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return use(FixedThemeContext) ?? (scheme === 'dark' ? DARK_THEME : LIGHT_THEME);
 }
 
 /** Builds a style sheet per theme once, and returns the hook that selects the current one. */

@@ -33,6 +33,7 @@ const IN_WORKSPACE = { workspaceId: 'w' };
 const DASHBOARD_CHANGES = { title: 'Renamed', revision: 2, updatedAt: serverTimestamp() };
 
 const SERVER_ONLY_COLLECTIONS = [
+  'portalSnapshots',
   'datasets/d/runs',
   'datasets/d/segments',
   'datasets/d/undo',

@@ -48,6 +48,7 @@ async function createDraft(
   return {
     title: input.title,
     audience: input.audience,
+    collection: input.collection,
     widgets,
     defaultView: draft.defaultView,
     viewerFields: isPublished

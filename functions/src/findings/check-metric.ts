@@ -1,3 +1,4 @@
+import { findField } from '@core/datasets/fields';
 import { isTargetEvent, type MetricFinding } from '@core/findings/findings';
 import { type DateRange, type Grain, parseIsoDate } from '@core/time/calendar';
 
@@ -51,12 +52,15 @@ function createFinding(queries: MetricQueries, detection: Detection): MetricFind
 
 /** The metric's findings, without their causes. Null if it has too little recent data to be judged. */
 export async function checkMetric(queries: MetricQueries): Promise<MetricFinding[] | null> {
+  const { dateField, ownFilters } = queries.metric;
+  // Last year may lie outside the dates that the widget publishes.
+  const hasOwnDates = ownFilters.some(({ field }) => findField([dateField], field));
   // Monthly or coarser rows are answered at their own cadence.
-  const chart = await queries.querySeries('week');
+  const chart = await queries.querySeries('week', hasOwnDates ? 'none' : 'previous-year');
   const latest = listCompletePeriods(chart).at(-1);
   // A filter on another date thins out the periods near its ends, which would read as a fall.
   const filtersOtherDate = chart.applied.some(
-    ({ type, field }) => type === 'date' && field !== queries.metric.dateField.name,
+    ({ type, field }) => type === 'date' && field !== dateField.name,
   );
   if (!latest || filtersOtherDate) return null;
 

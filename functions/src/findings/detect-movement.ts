@@ -1,14 +1,15 @@
-// Picks from a chart's trend what is news. It claims nothing that the chart does not mark.
+// Picks from a chart's trend what is news.
 import type { ChartResult } from '@core/queries/results';
 import type { Trend } from '@core/trend/trend';
 import { mean, pairs } from 'd3-array';
 
+import { markFall } from './mark-fall';
 import { type CompletePeriod, type Detection, listCompletePeriods } from './periods';
 
 /** How many of the latest periods can hold news. A turn or step takes three periods to show. */
 const RECENT_PERIOD_COUNTS = { week: { unusual: 2, onset: 8 }, coarser: { unusual: 1, onset: 5 } };
-/** Higher than a single chart needs, because a portal tries dozens of metrics every week. */
-const MIN_SCORES = { latestPeriod: 3.5, earlierPeriod: 5, onset: 5 };
+/** For a turn, a step or a period that is over. A portal tries dozens of metrics, so it needs more than a chart. */
+const MIN_SCORE = 5;
 /** Beyond it a movement is certain, and only its size should rank it. */
 const MAX_SCORE = 12;
 
@@ -40,7 +41,7 @@ function findUnusualPeriod(periods: readonly CompletePeriod[], trend: Trend): Mo
   const earlierPeriods = periods.slice(0, index);
   const ordinaryPeriods = listOrdinaryPeriods(earlierPeriods, trend);
   const score = computeScore(deviation, ordinaryPeriods);
-  if (score < (period === periods.at(-1) ? MIN_SCORES.latestPeriod : MIN_SCORES.earlierPeriod)) return null;
+  if (period !== periods.at(-1) && score < MIN_SCORE) return null;
 
   const firstIndex = earlierPeriods.findLastIndex((earlier) => getDeviation(earlier) * deviation <= 0) + 1;
   const rivalIndex = earlierPeriods.findLastIndex((earlier) => (earlier.value - value) * deviation >= 0);
@@ -76,7 +77,7 @@ function findOnset(periods: readonly CompletePeriod[], trend: Trend): Movement |
   const ordinaryPeriods = listOrdinaryPeriods(periods.slice(0, baseIndex + 1), trend);
   const score = computeScore(size * Math.sqrt(sampleSize), ordinaryPeriods);
   const base = ordinaryPeriods.at(-1);
-  if (!base || (latest.value - base.value) * size <= 0 || score < MIN_SCORES.onset) return null;
+  if (!base || (latest.value - base.value) * size <= 0 || score < MIN_SCORE) return null;
   return {
     event: { kind: onset.kind },
     grain: latest.grain,
@@ -90,7 +91,10 @@ function findOnset(periods: readonly CompletePeriod[], trend: Trend): Movement |
 /** A recent unusual period, or else a recent turn or step. */
 export function detectMovement(chart: ChartResult): Detection | null {
   const periods = listCompletePeriods(chart);
-  if (!chart.trend || periods.length === 0) return null;
+  if (!chart.trend?.direction || periods.length === 0) return null;
   const movement = findUnusualPeriod(periods, chart.trend) ?? findOnset(periods, chart.trend);
-  return movement && { ...movement, chart };
+  if (movement) return { ...movement, chart };
+  const trend = markFall(periods, chart.trend);
+  const fall = findUnusualPeriod(periods, trend);
+  return fall && { ...fall, chart: { ...chart, trend } };
 }

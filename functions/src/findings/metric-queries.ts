@@ -22,7 +22,7 @@ export interface MetricQueries {
   filters: Filter[];
   queryGroups: (dimensions: ChartDimension[], bounds: DateBounds) => Promise<ChartResult>;
   /** By period, up to the end of `reviewedDays`. */
-  querySeries: (grain: Grain) => Promise<ChartResult>;
+  querySeries: (grain: Grain, comparison?: Query<'chart'>['comparison']) => Promise<ChartResult>;
 }
 
 export function createMetricQueries(
@@ -51,11 +51,15 @@ export function createMetricQueries(
     pageIndex: 0,
   };
 
-  async function queryGroups(dimensions: ChartDimension[], { from, to }: DateBounds): Promise<ChartResult> {
+  async function queryGroups(
+    dimensions: ChartDimension[],
+    { from, to }: DateBounds,
+    comparison = query.comparison,
+  ): Promise<ChartResult> {
     const dateFilters: Filter[] =
       (from ?? to) ? [{ field: dateField.name, type: 'date', op: 'between', values: [from, to] }] : [];
     const result = await executeQuery<'chart'>(
-      { ...query, dimensions },
+      { ...query, dimensions, comparison },
       source,
       [...filters, ...dateFilters],
       context,
@@ -63,9 +67,9 @@ export function createMetricQueries(
     return { ...result, definitionHash: '' };
   }
 
-  function querySeries(grain: Grain): Promise<ChartResult> {
+  function querySeries(grain: Grain, comparison = query.comparison): Promise<ChartResult> {
     const to = reviewedDays.to < calendar.today ? formatIsoDate(reviewedDays.to) : null;
-    return queryGroups([{ field: dateField.name, grain }], { from: null, to });
+    return queryGroups([{ field: dateField.name, grain }], { from: null, to }, comparison);
   }
 
   return { metric, context, reviewedDays, query, filters, queryGroups, querySeries };

@@ -17,6 +17,7 @@ import { toDomainError } from '../platform/errors';
 import { consumeInstanceRateLimit, type RateLimit } from '../platform/rate-limit';
 import { createResponseSizeCheck } from '../platform/response-size';
 import { queryDatasets, queryRestrictions } from './handlers/access';
+import { queryCatalog } from './handlers/catalog';
 import { queryChange } from './handlers/change';
 import { queryFacets, queryValues } from './handlers/facets';
 import { queryFormula } from './handlers/formula';
@@ -51,6 +52,7 @@ const HANDLERS: {
   restrictions: queryRestrictions,
   datasets: queryDatasets,
   findings: queryFindings,
+  catalog: queryCatalog,
 };
 
 /** Generic, so that the compiler can match the request with its handler. */

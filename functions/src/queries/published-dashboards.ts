@@ -4,8 +4,8 @@ import { AggregateField, type DocumentData } from 'firebase-admin/firestore';
 
 import { getDashboardCollection } from '../dashboards/dashboard-access';
 import { createSharedCache } from '../memory/shared-cache';
-import { parseDocument } from '../platform/firebase';
 import { limitReadDuration } from '../platform/read-timeout';
+import { loadPortalSnapshot } from './portal-snapshot';
 
 const dashboardLists = createSharedCache<Dashboard[]>();
 const widgetDocuments = createSharedCache<{ data: DocumentData | undefined }>();
@@ -27,16 +27,23 @@ async function readFingerprint(workspaceId: string): Promise<string> {
   return [workspaceId, totalsSnapshot.data().revisionSum, docs[0]?.updateTime.valueOf()].join('/');
 }
 
+function getWidgetKey(
+  { revision, updatedAt }: Pick<Dashboard, 'revision' | 'updatedAt'>,
+  widgetId: string,
+): string {
+  return [widgetId, revision, updatedAt].join('/');
+}
+
 /** The published dashboards as they are now, or newer. Never modify the result. */
 export async function readPublishedDashboards(workspaceId: string): Promise<Dashboard[]> {
-  return dashboardLists.getOrLoad(await readFingerprint(workspaceId), async () => {
-    const { docs } = await limitReadDuration(
-      getDashboardCollection()
-        .where('workspaceId', '==', workspaceId)
-        .where('state', '==', 'published')
-        .get(),
-    );
-    return docs.map((snapshot) => parseDocument(dashboardSchema, snapshot));
+  const fingerprint = await readFingerprint(workspaceId);
+  return dashboardLists.getOrLoad(fingerprint, async () => {
+    const entries = await loadPortalSnapshot(workspaceId, fingerprint);
+    for (const { dashboard, widgets } of entries) {
+      for (const [id, data] of Object.entries(widgets))
+        widgetDocuments.set(getWidgetKey(dashboard, id), { data });
+    }
+    return entries.map(({ dashboard }) => dashboardSchema.parse(dashboard));
   });
 }
 
@@ -45,10 +52,10 @@ export async function readPublishedDashboards(workspaceId: string): Promise<Dash
  * after `dashboard` was read, so that its result is never older than that revision.
  */
 export async function loadPublishedWidget(
-  { revision, updatedAt }: Dashboard,
+  dashboard: Dashboard,
   widgetId: string,
   readWidget: () => Promise<DocumentData | undefined>,
 ): Promise<DocumentData | undefined> {
-  const key = [widgetId, revision, updatedAt].join('/');
+  const key = getWidgetKey(dashboard, widgetId);
   return (await widgetDocuments.getOrLoad(key, async () => ({ data: await readWidget() }))).data;
 }

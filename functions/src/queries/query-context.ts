@@ -29,7 +29,9 @@ export interface QueryContext {
   /** A stored widget for whoever may read its dashboard; an unsaved one for analysts and admins. */
   authorizeWidget: (target: WidgetTarget) => Promise<AuthorizedWidget>;
   /** For whoever may read the dashboard. Removed datasets are left out of `sources`. */
-  authorizeDashboard: (dashboardId: string) => Promise<{ dashboard: Dashboard; sources: DataSource[] }>;
+  authorizeDashboard: (
+    dashboardId: string,
+  ) => Promise<{ dashboard: Dashboard; sources: DataSource[]; readWidgetTitles: () => Promise<string[]> }>;
   /** For analysts and admins. */
   authorizeDataset: (datasetId: string) => Promise<DataSource>;
   /** For any member: those that they may query. A viewer gets a source for each published dashboard with one. */
@@ -110,7 +112,8 @@ export function createQueryContext(user: QueryUser, inspector?: Caller): QueryCo
     const readers = await requireReaders(dashboard);
     const datasets = await Promise.all(datasetIds.map(documents.readDataset));
     const sources = await Promise.all(datasets.map((dataset) => createSource(dataset, readers, dashboard)));
-    return { dashboard, sources: sources.filter((source) => source !== null) };
+    const readWidgetTitles = async () => (await documents.readWidgets(dashboard)).map(({ title }) => title);
+    return { dashboard, sources: sources.filter((source) => source !== null), readWidgetTitles };
   }
 
   async function authorizePortal(workspaceId: string): Promise<string[]> {

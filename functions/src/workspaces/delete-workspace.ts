@@ -29,6 +29,7 @@ export async function purgeDeletedWorkspaces(): Promise<void> {
   for (const { id: workspaceId, ref } of deleted.docs) {
     await deleteDocuments(queryByWorkspace('globalFilters', workspaceId));
     await deleteDocuments(queryByWorkspace('portalChoices', workspaceId));
+    await deleteDocuments(queryByWorkspace('portalSnapshots', workspaceId));
     await deleteDocuments(queryByWorkspace('groups', workspaceId));
     for (const dashboardId of await listIds('dashboards', workspaceId)) await purgeDashboard(dashboardId);
     for (const datasetId of await listIds('datasets', workspaceId)) await purgeDataset(datasetId);

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -29,6 +29,9 @@ const DRAG_THRESHOLD = 8;
 const LONG_PRESS_MS = 450;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+/** The index of the mark that is selected when the chart below opens. */
+export const InitialMarkContext = createContext<number | null>(null);
+
 /** Selects one mark of a canvas by tap, drag or screen reader, and shows its tooltip. */
 export function ChartCursor({
   size,
@@ -41,7 +44,7 @@ export function ChartCursor({
   renderHighlight,
   onLongPress,
 }: ChartCursorProps) {
-  const [index, setIndex] = useState<number | null>(null);
+  const [index, setIndex] = useState(use(InitialMarkContext));
   const [isScrubbing, setIsScrubbing] = useState(false);
 
   useEffect(() => {

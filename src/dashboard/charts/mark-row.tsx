@@ -6,6 +6,7 @@ import { spacing } from '@/theme/tokens';
 import { DetailsPopover } from '../details/details-popover';
 import type { ValueDetails } from '../details/value-details';
 import { DrillTarget } from './drill-target';
+import { usePageBreakRef } from './page-breaks';
 
 interface MarkRowProps {
   /** The row's text in reading order. */
@@ -20,7 +21,7 @@ interface MarkRowProps {
 export function MarkRow({ spokenLabel, getDetails, onDrill, style, children }: MarkRowProps) {
   const [isSelected, setIsSelected] = useState(false);
   return (
-    <View>
+    <View ref={usePageBreakRef()}>
       <DrillTarget
         aria-label={spokenLabel}
         feedback="highlight"

@@ -11,6 +11,7 @@ import { BarTrack } from './bar-track';
 import type { BarSegment } from './chart-series';
 import { ChartText } from '@/components/ui/chart-text';
 import { DrillTarget } from './drill-target';
+import { usePageBreakRef } from './page-breaks';
 import { estimateMaxTextWidth } from '@/utils/text-width';
 import { truncateText } from '@core/common/truncate-text';
 
@@ -81,6 +82,7 @@ export function RankedBars<Bar extends RankedBar>({
   renderOverlay,
 }: RankedBarsProps<Bar>) {
   const styles = useStyles();
+  const pageBreakRef = usePageBreakRef();
   const windowWidth = useWindowDimensions().width;
   const fontSize = typography.small.fontSize * useChartFontScale();
   const measureColumn = (getText: (bar: Bar) => string | undefined) =>
@@ -114,7 +116,7 @@ export function RankedBars<Bar extends RankedBar>({
       />
     );
     return (
-      <View key={bar.key} style={bar.isRemainder && styles.remainder}>
+      <View key={bar.key} ref={pageBreakRef} style={bar.isRemainder && styles.remainder}>
         <DrillTarget
           aria-label={describeBar(bar)}
           {...(selectedKey !== undefined && { role: 'radio', 'aria-checked': bar.key === selectedKey })}

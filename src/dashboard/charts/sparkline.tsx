@@ -19,7 +19,7 @@ interface SparklineProps {
   /** Periods in date order. */
   groups: readonly Group[];
   /** Marks the last point. Given only if that point is the period whose change has this tone. */
-  endTone?: ChangeDescription['tone'];
+  endTone?: ChangeDescription['tone'] | 'warning';
   style: StyleProp<ViewStyle>;
 }
 

@@ -14,6 +14,7 @@ import { useAudienceDescription, useGroups } from '@/hooks/use-groups';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
 import { AudienceField } from './audience-field';
+import { CollectionField } from './collection-field';
 import type { DraftState } from './use-dashboard-draft';
 import { useViewerAccess } from './use-viewer-access';
 import { ViewerFields } from './viewer-fields';
@@ -23,7 +24,7 @@ interface PublishSheetProps {
   draft: DraftState;
   isBusy: boolean;
   /** Receives exactly what the sheet shows. */
-  onConfirm: (access: Pick<DashboardDraft, 'viewerFields' | 'audience'>) => void;
+  onConfirm: (access: Pick<DashboardDraft, 'viewerFields' | 'audience' | 'collection'>) => void;
   onClose: () => void;
 }
 
@@ -37,8 +38,11 @@ export function PublishSheet({ isOpen, draft, isBusy, onConfirm, onClose }: Publ
   const [chosenAudience, setChosenAudience] = useState<string[]>();
   const audience = chosenAudience ?? draft.stored?.dashboard.audience ?? [EVERYONE];
   const audienceText = useAudienceDescription()(audience);
+  const [chosenCollection, setChosenCollection] = useState<string>();
+  const collection = chosenCollection ?? draft.stored?.dashboard.collection ?? '';
 
   function closeSheet() {
+    setChosenCollection(undefined);
     setChosenAudience(undefined);
     onClose();
   }
@@ -56,7 +60,7 @@ export function PublishSheet({ isOpen, draft, isBusy, onConfirm, onClose }: Publ
             label={t(isPublished ? 'common:save' : 'publish')}
             isBusy={isBusy}
             isDisabled={isOffline || !viewerFields || audience.length === 0}
-            onPress={() => viewerFields && onConfirm({ viewerFields, audience })}
+            onPress={() => viewerFields && onConfirm({ viewerFields, audience, collection })}
           />
         </ButtonRow>
       }
@@ -81,6 +85,7 @@ export function PublishSheet({ isOpen, draft, isBusy, onConfirm, onClose }: Publ
           </Text>
         )}
       </ReadBoundary>
+      <CollectionField value={collection} onChange={setChosenCollection} />
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,14 +10,14 @@ import { TileFrame } from '@/components/ui/tile-frame';
 import { Touchable } from '@/components/ui/touchable';
 import { getDashboardAppearance } from '../dashboard-appearance';
 import { useIsNarrowLayout } from '@/theme/font-scale';
-import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { useTheme } from '@/theme/use-theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
+import { FavoriteToggle } from './favorite-toggle';
 import { THUMBNAIL_HEIGHT } from './thumbnail-layout';
 
 interface CardFrameProps {
   dashboard: Dashboard;
-  /** A control that takes the chevron's place, or in a narrow layout a line under the footer. */
+  /** A control beside the star, or in a narrow layout a line under the footer. */
   action?: ReactNode;
   /** The footer of a card that shows numbers. Default: when the dashboard was last saved. */
   caption?: ReactNode;
@@ -33,7 +32,6 @@ export function CardFrame({
   notice,
   children,
 }: PropsWithChildren<CardFrameProps>) {
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const [actionWidth, setActionWidth] = useState(0);
   const isActionBelow = useIsNarrowLayout() && Boolean(action);
@@ -59,16 +57,15 @@ export function CardFrame({
               )
             }
             style={[styles.grow, isActionBelow && styles.actionClearance]}
-            headerAction={
-              <View style={isActionInHeader ? { width: actionWidth + spacing.xs } : styles.chevron}>
-                {!isActionInHeader && <IconChevronRight size={iconSize.list} color={colors.mutedText} />}
-              </View>
-            }
+            headerAction={<View style={{ width: MIN_TOUCH_SIZE + (isActionInHeader ? actionWidth : 0) }} />}
           >
             <View style={styles.thumbnail}>{children}</View>
           </TileFrame>
         </Touchable>
         {/* Laid over the card, because a screen reader cannot reach a button inside another button. */}
+        <View style={[styles.action, styles.favorite]}>
+          <FavoriteToggle key={dashboard.id} dashboard={dashboard} />
+        </View>
         {action ? (
           <View
             style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionInHeader]}
@@ -85,11 +82,11 @@ export function CardFrame({
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  chevron: { paddingRight: spacing.sm },
   savedTime: { paddingHorizontal: spacing.md, paddingVertical: 6 },
   thumbnail: { minHeight: THUMBNAIL_HEIGHT, justifyContent: 'center' },
   action: { position: 'absolute', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  actionInHeader: { top: 5, right: spacing.sm },
+  favorite: { top: 5, right: spacing.xxs },
+  actionInHeader: { top: 5, right: MIN_TOUCH_SIZE + spacing.xxs },
   actionBelow: { bottom: 0, left: spacing.md },
   actionClearance: { paddingBottom: MIN_TOUCH_SIZE - spacing.sm },
 });

@@ -1,55 +1,72 @@
-import { FlashList } from '@shopify/flash-list';
-import IconSearch from '@tabler/icons-react-native/IconSearch';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Dashboard } from '@core/dashboards/dashboards';
-
-import { EmptyState } from '@/components/ui/empty-state';
-import { Skeleton } from '@/components/ui/skeleton';
 import { PullToRefresh } from '@/components/screen/pull-to-refresh';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useUnpublishMonitor } from '@/hooks/use-portal-catalog';
 import { spacing } from '@/theme/tokens';
-import { filterBySearch } from '@/utils/search';
 
 import { DashboardCard } from './dashboard-card';
+import type { SearchResult } from './portal-lists';
 
 const TWO_COLUMN_MIN_WIDTH = 720;
 const CARD_HEIGHT = 180;
 const CARD_GAP = spacing.md;
+const LIST_PADDING = spacing.lg - CARD_GAP / 2;
 
-function renderCard({ item }: { item: Dashboard }) {
+interface CardListProps {
+  items: SearchResult[];
+  /** The list scrolls to its top when this changes. */
+  searchText: string;
+  /** As wide as the list, without its padding. */
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+function CardCell({ dashboard, matchedNames }: SearchResult) {
+  const { t } = useTranslation('portal');
+  useUnpublishMonitor(dashboard.id);
   return (
     <View style={styles.cell}>
-      <DashboardCard dashboard={item} />
+      {matchedNames.length > 0 && (
+        <Text variant="caption" tone="muted" style={styles.matches}>
+          {t('matches', { names: matchedNames.join(', ') })}
+        </Text>
+      )}
+      <DashboardCard dashboard={dashboard} />
     </View>
   );
 }
 
+function renderCard({ item }: { item: SearchResult }) {
+  return <CardCell {...item} />;
+}
+
 /** Only the cards near the viewport are mounted, so only they are queried. */
-export function CardList({ dashboards, searchText }: { dashboards: Dashboard[]; searchText: string }) {
-  const { t } = useTranslation(['portal', 'common']);
+export function CardList({ items, searchText, header, footer }: CardListProps) {
   const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchText]);
 
   return (
     <FlashList
-      data={filterBySearch(dashboards, searchText, ({ title }) => title)}
+      ref={listRef}
+      data={items}
       renderItem={renderCard}
-      keyExtractor={({ id }) => id}
-      getItemType={({ leadWidget }) => leadWidget?.type}
+      keyExtractor={({ dashboard }) => dashboard.id}
+      getItemType={({ dashboard }) => dashboard.leadWidget?.type}
       numColumns={columnCount}
       // A newly published dashboard comes first, and would otherwise appear above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh />}
       contentContainerStyle={styles.list}
-      ListEmptyComponent={
-        <EmptyState
-          icon={IconSearch}
-          tone="neutral"
-          title={t('common:noMatches')}
-          message={t('noMatches', { searchText: searchText.trim() })}
-        />
-      }
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
     />
   );
 }
@@ -59,6 +76,8 @@ export function CardListSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg - CARD_GAP / 2, paddingBottom: spacing.md },
+  list: { paddingHorizontal: LIST_PADDING, paddingBottom: spacing.md },
+  header: { marginHorizontal: -LIST_PADDING },
   cell: { flexGrow: 1, paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
+  matches: { paddingBottom: spacing.xs },
 });

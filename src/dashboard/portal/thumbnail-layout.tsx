@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChartResult } from '@core/queries/results';
 import type { WidgetDefinition } from '@core/widgets/widgets';
+import { getTargetProgress, type TargetProgress } from '@core/wording/target-progress';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
@@ -12,6 +13,7 @@ import { HeadlineValue } from '../charts/headline-value';
 import { ChangeLines } from '../details/change-lines';
 import { type ChangeStatement, stateChange } from '@core/wording/change-statement';
 import { useWidgetPresenter } from '../hooks/use-widget-presenter';
+import { KpiTarget } from '../widgets/kpi/kpi-target';
 import { getMeasureLabel } from '@core/wording/measure-label';
 
 export const THUMBNAIL_HEIGHT = 84;
@@ -21,9 +23,10 @@ export interface Headline {
   label: string;
   valueText: string;
   change: ChangeStatement | null;
+  progress?: TargetProgress | null;
 }
 
-/** The widget's total and its change. */
+/** The widget's total with its change and target. */
 export function useTotalHeadline(widget: WidgetDefinition, result: ChartResult): Headline {
   // A total is never a share, whatever the groups are.
   const untransformed = { ...widget, options: { ...widget.options, transform: undefined } };
@@ -32,6 +35,7 @@ export function useTotalHeadline(widget: WidgetDefinition, result: ChartResult):
     label: widget.title || getMeasureLabel(widget, presenter.t),
     valueText: presenter.formatShort(result.total),
     change: stateChange(presenter),
+    progress: getTargetProgress(presenter),
   };
 }
 
@@ -44,8 +48,10 @@ interface ThumbnailLayoutProps {
 
 /** A widget at a glance: its headline value and change, beside a small chart. */
 export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayoutProps) {
-  const { label, valueText, change } = headline;
+  const { label, valueText, change, progress } = headline;
   const { t } = useTranslation();
+  // The target stands directly under the value that it is for.
+  const isTargetFirst = !!change?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
   return (
     <View style={styles.thumbnail}>
       <View style={styles.headline}>
@@ -53,6 +59,7 @@ export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayou
           {label}
         </ChartText>
         <HeadlineValue text={valueText} />
+        {progress && isTargetFirst && <KpiTarget progress={progress} />}
         {change ? (
           <ChangeLines statement={change} />
         ) : (
@@ -60,6 +67,7 @@ export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayou
             {t('rowCount', { count: rowCount })}
           </ChartText>
         )}
+        {progress && !isTargetFirst && <KpiTarget progress={progress} />}
       </View>
       <View style={styles.chartSlot}>{rowCount > 0 && children}</View>
     </View>

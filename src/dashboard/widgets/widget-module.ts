@@ -114,6 +114,8 @@ export interface QueryWidgetModule<Result = WidgetResult> extends BaseModule {
   Thumbnail: ComponentType<ThumbnailProps<Result>>;
   /** Draws the `image` and `table-image` displays. */
   SharedImage: ComponentType<SnapshotViewProps<Result>>;
+  /** What `SharedImage` draws for a PDF. Default: `image`. */
+  printedDisplay?: WidgetDisplay;
   dataExport: DataExport<Result>;
   form: FormSections<QueryFormProps> & {
     /** Says what `Options` holds while it is collapsed. */

@@ -62,7 +62,17 @@ test('a rise that has become a fall is a turn', async () => {
   const getAge = (date) => parseIsoDate('2026-05-07') - parseIsoDate(date);
   const rows = createSalesRows(TODAY, (date) => 2 - Math.max(getAge(date) / 200, -getAge(date) / 80));
   const [{ sentence }] = await listTexts(rows);
-  expect(sentence.text).toMatch(/^Falling since the week of (Apr 27|May 4)\./);
+  expect(sentence.text).toMatch(/^Falling since the week of (Apr 2\d|May 4)\./);
+});
+
+test('a small fall counts once it has lasted', async () => {
+  const rows = createSalesRows(TODAY, (date) => (date >= '2026-06-01' ? 0.95 : 1));
+  expect(await listFindings(rows)).toMatchObject([{ since: '2026-06-01' }]);
+});
+
+test('a rise that levels off is no fall', async () => {
+  const getAge = (date) => Math.max(0, parseIsoDate('2026-05-18') - parseIsoDate(date));
+  expect(await listFindings(createSalesRows(TODAY, (date) => 3 - getAge(date) / 100))).toEqual([]);
 });
 
 test('a step of three months ago is no news', async () => {

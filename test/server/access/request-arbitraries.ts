@@ -138,6 +138,7 @@ export const REQUESTS = {
   renames: inWorkspace,
   lookup: { datasetId, lookupDatasetId: constantFrom('$segments', '$budget'), field: optional(anyField) },
   datasets: inWorkspace,
+  catalog: { workspaceId: inWorkspace.workspaceId },
   findings: { workspaceId: inWorkspace.workspaceId, filters },
 };
 

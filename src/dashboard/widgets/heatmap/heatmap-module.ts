@@ -21,6 +21,7 @@ export const HEATMAP_MODULE = defineQueryModule<CrosstabResult>({
   getDefaultTitle: CROSSTAB_PARTS.getDefaultTitle,
   View: HeatmapView,
   Thumbnail: HeatmapThumbnail,
+  printedDisplay: 'chart',
   SharedImage: HeatmapImage,
   dataExport: CROSSTAB_PARTS.dataExport,
   form: {

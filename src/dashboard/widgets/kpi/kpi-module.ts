@@ -21,6 +21,7 @@ export const KPI_MODULE = defineQueryModule<ChartResult>({
   getDefaultTitle: getMeasureLabel,
   View: KpiView,
   Thumbnail: KpiThumbnail,
+  printedDisplay: 'tile',
   SharedImage: KpiView,
   dataExport: KPI_EXPORT,
   form: {

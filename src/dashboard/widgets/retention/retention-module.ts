@@ -20,6 +20,7 @@ export const RETENTION_MODULE = defineQueryModule<RetentionResult>({
     t('retention.title', { ns: 'plots', customer: options.customerField ?? '' }),
   View: RetentionView,
   Thumbnail: RetentionThumbnail,
+  printedDisplay: 'chart',
   SharedImage: RetentionView,
   dataExport: {
     source: 'result',

@@ -17,4 +17,24 @@ export const sharing = {
   aboutSheet: 'Info',
   omittedColumns_one: '{{count}} Spalte nicht gezeigt: {{names}}',
   omittedColumns_other: '{{count}} Spalten nicht gezeigt: {{names}}',
+  dashboard: {
+    title: 'Als Link oder PDF senden',
+    link: 'Link',
+    linkHint:
+      'Öffnet sich mit diesen Filtern und diesem Zeitraum. Jede Person sieht nur, worauf sie Zugriff hat.',
+    linkTooLong:
+      'Diese Filter enthalten zu viele Werte für einen Link. Entfernen Sie einige oder teilen Sie das PDF.',
+    copyLink: 'Link kopieren',
+    shareLink: 'Link teilen',
+    linkName: 'Geteilter Link',
+    brokenLink: 'Der Link ist beschädigt, daher wurden seine Filter nicht angewendet.',
+    pdf: 'PDF',
+    pdfHint: 'Alle Diagramme und Tabellen mit den heutigen Zahlen. Wer die Datei erhält, kann sie lesen.',
+    pdfOffline: 'Für ein PDF ist eine Verbindung nötig.',
+    sharePdf: 'PDF teilen',
+    pdfProgress: 'PDF wird erstellt …',
+    page: 'Seite {{pageNumber}} von {{pageCount}}',
+    excerpt:
+      'Die ersten {{shownCount, number}} von {{rowCount, number}} Zeilen. Die Excel-Datei der Tabelle enthält alle.',
+  },
 };

@@ -16,4 +16,22 @@ export const sharing = {
   aboutSheet: 'About',
   omittedColumns_one: '{{count}} column not shown: {{names}}',
   omittedColumns_other: '{{count}} columns not shown: {{names}}',
+  dashboard: {
+    title: 'Send as link or PDF',
+    link: 'Link',
+    linkHint: 'Opens with these filters and this period. Each person sees only what they have access to.',
+    linkTooLong: 'These filters hold too many values for a link. Remove some, or share the PDF.',
+    copyLink: 'Copy link',
+    shareLink: 'Share link',
+    linkName: 'Shared link',
+    brokenLink: 'The link is damaged, so its filters were not applied.',
+    pdf: 'PDF',
+    pdfHint: 'Every chart and table with today’s numbers. Anyone who gets the file can read it.',
+    pdfOffline: 'Making a PDF needs a connection.',
+    sharePdf: 'Share PDF',
+    pdfProgress: 'Making the PDF…',
+    page: 'Page {{pageNumber}} of {{pageCount}}',
+    excerpt:
+      'The first {{shownCount, number}} of {{rowCount, number}} rows. The table’s Excel file holds them all.',
+  },
 };

@@ -17,4 +17,22 @@ export const sharing = {
   aboutSheet: 'Información',
   omittedColumns_one: '{{count}} columna sin mostrar: {{names}}',
   omittedColumns_other: '{{count}} columnas sin mostrar: {{names}}',
+  dashboard: {
+    title: 'Enviar como enlace o PDF',
+    link: 'Enlace',
+    linkHint: 'Se abre con estos filtros y este periodo. Cada persona ve solo aquello a lo que tiene acceso.',
+    linkTooLong: 'Estos filtros tienen demasiados valores para un enlace. Quita algunos o comparte el PDF.',
+    copyLink: 'Copiar enlace',
+    shareLink: 'Enviar enlace',
+    linkName: 'Enlace compartido',
+    brokenLink: 'El enlace está dañado, así que no se aplicaron sus filtros.',
+    pdf: 'PDF',
+    pdfHint: 'Todos los gráficos y tablas con las cifras de hoy. Quien reciba el archivo podrá leerlo.',
+    pdfOffline: 'Para crear un PDF hace falta conexión.',
+    sharePdf: 'Compartir PDF',
+    pdfProgress: 'Creando el PDF…',
+    page: 'Página {{pageNumber}} de {{pageCount}}',
+    excerpt:
+      'Las primeras {{shownCount, number}} de {{rowCount, number}} filas. El archivo Excel de la tabla las contiene todas.',
+  },
 };
