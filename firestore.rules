@@ -297,5 +297,18 @@ service cloud.firestore {
         && isIdList(request.resource.data.favoriteIds, 100)
         && isIdList(request.resource.data.dismissedKeys, 300);
     }
+
+    // The server writes these for their user, since they hold what it computed and when it works next.
+    match /alerts/{alertId} {
+      allow read, delete: if isOwnedByMember(resource.data);
+    }
+
+    match /mailSettings/{memberId} {
+      allow get: if isOwnMemberId(memberId);
+    }
+
+    match /loadNotices/{noticeId} {
+      allow read: if isOwnedByMember(resource.data) && canBuild(resource.data.workspaceId);
+    }
   }
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { ACCESS_CALLABLES } from './access';
+import { ALERT_CALLABLES } from './alerts';
 import { ANALYSIS_CALLABLES } from './analysis';
 import { DASHBOARD_CALLABLES } from './dashboards';
 import { DATASET_CALLABLES } from './datasets';
@@ -15,6 +16,7 @@ import { WORKSPACE_CALLABLES } from './workspaces';
 /** Every callable function by name. App and server both take their types from this table. */
 export const CALLABLES = {
   ...ACCESS_CALLABLES,
+  ...ALERT_CALLABLES,
   ...ANALYSIS_CALLABLES,
   ...DASHBOARD_CALLABLES,
   ...DATASET_CALLABLES,

@@ -18,6 +18,7 @@ import type {
 import { timeGrainSchema } from '../time/date-time';
 import { widgetDefinitionSchema } from '../widgets/widgets';
 import type { DatasetsResult, RestrictionsResult } from './access';
+import { alertRequestSchema, type AlertResult } from './alerts';
 import {
   changeRequestShape,
   type ChangeResult,
@@ -132,6 +133,7 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   lookupRequestSchema,
   restrictionsRequestSchema,
   datasetsRequestSchema,
+  alertRequestSchema,
   findingsRequestSchema,
   catalogRequestSchema,
 ]);
@@ -155,6 +157,7 @@ export interface QueryResults {
   lookup: LookupResult;
   restrictions: RestrictionsResult;
   datasets: DatasetsResult;
+  alert: AlertResult;
   findings: FindingsResult;
   catalog: CatalogResult;
 }

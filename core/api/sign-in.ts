@@ -6,8 +6,11 @@ import type { ContractTable } from './contract';
 /** The HTTP function that serves the hosted sign-in page. */
 export const SIGN_IN_FUNCTION_NAME = 'signIn';
 
+/** What a link into the installed app starts with. */
+export const APP_URL = 'tallgrass://';
+
 /** The return address of the installed app, and the only one that production allows. */
-export const APP_RETURN_URL = 'tallgrass://sign-in';
+export const APP_RETURN_URL = `${APP_URL}sign-in`;
 
 /** The query of the hosted page. After the right code, the page redirects to `returnUrl?ticket=…`. */
 export const signInQuerySchema = z.object({

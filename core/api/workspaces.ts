@@ -28,6 +28,7 @@ export const WORKSPACE_CALLABLES = {
       timeZone: timeZoneSchema.optional(),
       weekStart: weekStartSchema.optional(),
       fiscalYearStartMonth: monthSchema.optional(),
+      mailShowsFigures: z.boolean().optional(),
     }),
     output: z.void(),
   },

@@ -31,6 +31,8 @@ export interface CaptionWording extends RestrictionWording {
   formatTimestamp: (epochMs: number) => string;
 }
 
+export type CaptionSource = Pick<ResultHeader, 'datasetId' | 'applied' | 'notApplied' | 'dataUpdatedAt'>;
+
 const SEPARATOR = ' · ';
 
 /** One period per date field: the days that all its ranges have in common. */
@@ -54,7 +56,7 @@ export function isOwnPeriodCut({ applied }: ResultHeader): boolean {
 }
 
 export function describeResult(
-  { datasetId, applied, notApplied, dataUpdatedAt }: ResultHeader,
+  { datasetId, applied, notApplied, dataUpdatedAt }: CaptionSource,
   wording: CaptionWording,
 ): Caption {
   const { t, describeFilter, describeDateBounds, formatTimestamp } = wording;

@@ -1,5 +1,6 @@
 import type { Language } from '../common/languages';
 import { ACCESS_ERRORS } from './access-errors';
+import { ALERT_ERRORS } from './alert-errors';
 import { ANALYSIS_ERRORS } from './analysis-errors';
 import { COMMON_ERRORS } from './common-errors';
 import { CONNECTION_ERRORS } from './connection-errors';
@@ -17,6 +18,7 @@ import { WORKSPACE_ERRORS } from './workspace-errors';
 
 const ERRORS = {
   ...ACCESS_ERRORS,
+  ...ALERT_ERRORS,
   ...ANALYSIS_ERRORS,
   ...COMMON_ERRORS,
   ...CONNECTION_ERRORS,

@@ -23,6 +23,8 @@ export const workspaceSchema = z.object({
   /** It has had a group or a row rule. */
   hasAccessLimits: z.boolean().default(false),
   fiscalYearStartMonth: monthSchema.default(JANUARY),
+  /** False: alerts and subscriptions mail only names and links. */
+  mailShowsFigures: z.boolean().default(true),
 });
 export type Workspace = z.infer<typeof workspaceSchema>;
 

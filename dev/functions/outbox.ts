@@ -1,5 +1,5 @@
 import { getDatabase } from '@server/platform/firebase';
-import type { Mail, Mailer } from '@server/sign-in/mailer';
+import type { Mail, Mailer } from '@server/mail/mailer';
 import escapeHtml from 'escape-html';
 import { onRequest } from 'firebase-functions/v2/https';
 
@@ -21,9 +21,12 @@ export const outboxMailer: Mailer = {
   },
 };
 
-function renderMail({ to, subject, text, sentAt }: StoredMail): string {
+function renderMail({ to, subject, text, html, sentAt }: StoredMail): string {
+  const body = html
+    ? `<iframe title="${escapeHtml(subject)}" srcdoc="${escapeHtml(html.replace('<head>', '<head><base target="_top">'))}"></iframe>`
+    : `<p>${escapeHtml(text).replace(/\d[\d ]{4,}\d/, '<mark>$&</mark>')}</p>`;
   return `<article><h2>${escapeHtml(to)}</h2><small>${escapeHtml(subject)} · ${new Date(sentAt).toUTCString()}</small>
-<p>${escapeHtml(text).replace(/\d[\d ]{4,}\d/, '<mark>$&</mark>')}</p></article>`;
+${body}</article>`;
 }
 
 function renderOutbox(mails: StoredMail[]): string {
@@ -34,6 +37,7 @@ function renderOutbox(mails: StoredMail[]): string {
 body { max-width: 40rem; margin: auto; padding: 1rem; font: 1rem/1.5 system-ui, sans-serif; }
 article { margin-top: 1rem; padding: 1rem; border: 1px solid #8a8a8a; border-radius: 8px; }
 h2, p { margin: 0; font-size: 1rem; white-space: pre-wrap; overflow-wrap: anywhere; }
+iframe { width: 100%; height: 40rem; border: 0; }
 mark { padding: 0 0.25rem; font-size: 1.25rem; font-weight: 700; user-select: all; }
 </style>
 <h1>Outbox</h1><p>Development mail stays here, newest first. <a href="">Refresh</a></p>

@@ -1,9 +1,9 @@
-import { APP_RETURN_URL } from '@core/api/sign-in';
+import { APP_RETURN_URL, APP_URL } from '@core/api/sign-in';
 import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
-import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString, projectID } from 'firebase-functions/params';
 
 import { createDeployment } from './deployment';
-import { createSmtpMailer } from './sign-in/smtp-mailer';
+import { createSmtpMailer } from './mail/smtp-mailer';
 
 // `firebase deploy` asks for each parameter that has no value, and stops when it cannot ask.
 const REQUIRED_TEXT = { text: { nonEmpty: true } };
@@ -20,8 +20,20 @@ const smtpUser = defineString('SMTP_USER', {
   input: REQUIRED_TEXT,
 });
 const smtpPassword = defineSecret('SMTP_PASSWORD');
+const oauthTokenUrl = defineString('SMTP_OAUTH_TOKEN_URL', {
+  description: 'For OAuth2, such as Microsoft 365: the token endpoint. Empty for a login by password',
+  default: '',
+});
+const oauthClientId = defineString('SMTP_OAUTH_CLIENT_ID', {
+  description: 'For OAuth2: the client id. SMTP_PASSWORD then holds the client secret',
+  default: '',
+});
+const oauthScope = defineString('SMTP_OAUTH_SCOPE', {
+  description: 'For OAuth2: the scope of the token',
+  default: 'https://outlook.office365.com/.default',
+});
 const mailFrom = defineString('MAIL_FROM', {
-  description: 'Sender address of sign-in mail',
+  description: 'Sender address of all mail',
   input: REQUIRED_TEXT,
 });
 const creatorDomains = defineString('WORKSPACE_CREATOR_DOMAINS', {
@@ -50,9 +62,14 @@ export = createDeployment({
     SMTP_PORT: smtpPort.value(),
     SMTP_USER: smtpUser.value(),
     SMTP_PASSWORD: smtpPassword.value(),
+    SMTP_OAUTH_TOKEN_URL: oauthTokenUrl.value(),
+    SMTP_OAUTH_CLIENT_ID: oauthClientId.value(),
+    SMTP_OAUTH_SCOPE: oauthScope.value(),
     MAIL_FROM: mailFrom.value(),
   })),
   mailerSecrets: [smtpPassword],
+  getMailLinkUrl: () => `https://us-central1-${projectID.value()}.cloudfunctions.net/mailLink`,
+  appUrl: APP_URL,
   returnUrls: [APP_RETURN_URL],
   getCreatorDomains: () => creatorDomains.value(),
   // In MiB. `getCapacity` reads the same parameter from the environment.

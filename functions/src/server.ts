@@ -7,12 +7,13 @@ import { accessFunctions } from './access/functions';
 import { analysisFunctions } from './analysis/functions';
 import { createDashboardFunctions } from './dashboards/functions';
 import { datasetFunctions } from './datasets/functions';
+import { createMailFunctions, type MailDependencies } from './mail/functions';
 import { metricFunctions } from './metrics/functions';
 import { AGGREGATE_OPTIONS, createQueryFunctions } from './queries/functions';
 import { createSignInFunctions, type SignInDependencies } from './sign-in/functions';
 import { createWorkspaceFunctions, type WorkspaceDependencies } from './workspaces/functions';
 
-export interface ServerDependencies extends SignInDependencies, WorkspaceDependencies {
+export interface ServerDependencies extends MailDependencies, SignInDependencies, WorkspaceDependencies {
   /** For the functions that run queries, whose cache grows with `MAX_DATASET_ROWS`. */
   queryMemory?: CallableOptions['memory'];
 }
@@ -33,5 +34,6 @@ export function createServer(dependencies: ServerDependencies) {
     ...createQueryFunctions(queryOptions),
     ...analysisFunctions,
     ...metricFunctions,
+    ...createMailFunctions(dependencies, queryOptions),
   };
 }

@@ -53,6 +53,7 @@ export interface WidgetActions {
   explainChange?: (selection: ChangeSelection) => void;
   breakDown?: (selection: GroupSelection) => void;
   showRows?: (selection: RowSelection) => void;
+  createAlert?: (snapshot: WidgetSnapshot<ChartResult>) => void;
   share?: (view: SharedView) => void;
 }
 

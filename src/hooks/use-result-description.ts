@@ -1,15 +1,20 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Caption, type CaptionWording, describeResult } from '@core/captions/describe-result';
-import { MAX_APPLIED_VALUES, type ResultHeader } from '@core/queries/results';
+import {
+  type Caption,
+  type CaptionSource,
+  type CaptionWording,
+  describeResult,
+} from '@core/captions/describe-result';
+import { MAX_APPLIED_VALUES } from '@core/queries/results';
 
 import { useRestrictions } from '@/contexts/restrictions-context';
 import { createFilterDescriber } from '@core/wording/filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
 
 /** Returns `describeResult` in the user's language. */
-export function useResultDescription(): (result: ResultHeader) => Caption {
+export function useResultDescription(): (result: CaptionSource) => Caption {
   const { t } = useTranslation('captions');
   const { t: translateFilters } = useTranslation(['filters', 'common']);
   const formatters = useFormatters();

@@ -24,6 +24,8 @@ export type RouteParams = {
     sortDirection?: string;
   };
   ImageViewer: { imageUrl: string; title: string; caption?: string };
+  /** A link selects the alert's workspace through `dashboardId`. */
+  Alerts: { alertId?: string; dashboardId?: string } | undefined;
   Dashboards: undefined;
   Editor:
     | {
@@ -60,6 +62,7 @@ export const ROUTE_PERMISSIONS: Record<RouteName, Permission | null> = {
   Dashboard: 'view',
   Widget: 'view',
   ImageViewer: 'view',
+  Alerts: 'view',
   WorkspaceSettings: 'view',
   Dashboards: 'build',
   Editor: 'build',

@@ -20,6 +20,7 @@ export function createLinking(): LinkingOptions<RouteParams> {
         JoinWorkspace: 'join',
         Settings: 'settings',
         Account: 'account',
+        Alerts: 'alerts/:alertId?',
         Dashboards: 'dashboards',
         Dashboard: 'dashboards/:dashboardId',
         Widget: 'dashboards/:dashboardId/widgets/:widgetKey',

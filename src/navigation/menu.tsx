@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
+import IconBell from '@tabler/icons-react-native/IconBell';
 import IconBuilding from '@tabler/icons-react-native/IconBuilding';
 import IconCompass from '@tabler/icons-react-native/IconCompass';
 import IconDatabase from '@tabler/icons-react-native/IconDatabase';
@@ -28,6 +29,7 @@ import { ROUTE_PERMISSIONS } from '@/lib/routes';
 
 const MENU_ICONS = {
   Portal: IconHome,
+  Alerts: IconBell,
   Dashboards: IconLayoutDashboard,
   Datasets: IconDatabase,
   Explore: IconCompass,
@@ -40,7 +42,7 @@ const MENU_ICONS = {
 type MenuRouteName = keyof typeof MENU_ICONS;
 
 const MENU_SECTIONS: MenuRouteName[][] = [
-  ['Portal', 'Dashboards', 'Datasets', 'Explore', 'Editor'],
+  ['Portal', 'Alerts', 'Dashboards', 'Datasets', 'Explore', 'Editor'],
   ['Members', 'WorkspaceSettings', 'WorkspacePicker'],
   ['Settings'],
 ];

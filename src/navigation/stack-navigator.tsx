@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AccountScreen } from '@/screens/account-screen';
+import { AlertsScreen } from '@/screens/alerts-screen';
 import { DashboardScreen } from '@/screens/dashboard-screen';
 import { DashboardsScreen } from '@/screens/dashboards-screen';
 import { DatasetAccessScreen } from '@/screens/dataset-access-screen';
@@ -54,6 +55,7 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
           />
           <Stack.Screen name="Widget" component={WidgetScreen} />
           <Stack.Screen name="ImageViewer" component={ImageViewerScreen} options={IMAGE_VIEWER_OPTIONS} />
+          <Stack.Screen name="Alerts" component={AlertsScreen} />
           <Stack.Screen name="Dashboards" component={DashboardsScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} />
           <Stack.Screen name="Explore" component={ExploreScreen} />

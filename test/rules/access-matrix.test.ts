@@ -30,6 +30,7 @@ const EDITORS = ['owner', 'admin'];
 const OWNER = ['owner'];
 const OWNER_WRITES = { create: OWNER, update: OWNER, delete: OWNER };
 const IN_WORKSPACE = { workspaceId: 'w' };
+const OF_OWNER = { workspaceId: 'w', userId: 'owner' };
 const DASHBOARD_CHANGES = { title: 'Renamed', revision: 2, updatedAt: serverTimestamp() };
 
 const SERVER_ONLY_COLLECTIONS = [
@@ -39,10 +40,13 @@ const SERVER_ONLY_COLLECTIONS = [
   'datasets/d/undo',
   'datasets/d/batches',
   'datasetJobs',
+  'loadChecks',
   'loaderKeys',
+  'outbox',
   'quotaVersions',
   'rateLimits',
   'removals',
+  'scanCursors',
   'signInCodes',
   'signInTickets',
   'unreferencedRuns',
@@ -59,6 +63,11 @@ const CASES = [
     changes: { role: 'admin' },
     allowed: { get: ['viewer', 'admin'], list: ['admin'] },
   },
+  ...Object.entries({
+    'alerts/a': { get: OWNER, list: OWNER, delete: OWNER },
+    'loadNotices/n': { get: OWNER, list: OWNER },
+    'mailSettings/w_owner': { get: OWNER },
+  }).map(([path, allowed]) => ({ path, data: OF_OWNER, listFilter: OF_OWNER, allowed })),
   { path: 'invites/CODE', allowed: { get: ['admin'], list: ['admin'] } },
   { path: 'groups/g', allowed: { get: BUILDERS, list: BUILDERS } },
   { path: 'datasets/second', allowed: { get: BUILDERS, list: BUILDERS } },

@@ -67,17 +67,22 @@ test.each([
   expect(findQueries([{ path: 'example.ts', text }]).map(isIndexed)).toEqual([false]);
 });
 
-test.each(['invites', 'quotaVersions', 'rateLimits', 'removals', 'signInCodes', 'signInTickets'])(
-  'expired %s, which no function purges, have a TTL policy',
-  (collectionGroup) => {
-    expect(fieldOverrides).toContainEqual({
-      collectionGroup,
-      fieldPath: 'expiresAt',
-      ttl: true,
-      indexes: [],
-    });
-  },
-);
+test.each([
+  'invites',
+  'loadNotices',
+  'quotaVersions',
+  'rateLimits',
+  'removals',
+  'signInCodes',
+  'signInTickets',
+])('expired %s, which no function purges, have a TTL policy', (collectionGroup) => {
+  expect(fieldOverrides).toContainEqual({
+    collectionGroup,
+    fieldPath: 'expiresAt',
+    ttl: true,
+    indexes: [],
+  });
+});
 
 test("the portal's query by audience, which the scan cannot see, has a composite index", () => {
   expect(indexes).toContainEqual({

@@ -96,6 +96,21 @@ const addTargetMember = () => ({ userId: users.target.userId });
 const addGroup = ({ workspaceId }) =>
   users.admin.call('saveGroup', { workspaceId, name: 'East', userIds: [users.viewer.userId] });
 const omitDataset = () => ({ datasetId: undefined });
+
+async function addAlertSource({ workspaceId, datasetId, isPublished = true }) {
+  const widgets = [createWidgetDefinition(datasetId, { type: 'kpi', dimension: null })];
+  const { dashboardId, widgetIds } = await createDashboard(users.owner, workspaceId, {
+    widgets,
+    isPublished,
+  });
+  return {
+    alertId: dashboardId,
+    source: { widgetId: widgetIds[0] },
+    condition: { kind: 'above', threshold: 1 },
+  };
+}
+
+const ENGLISH = { language: 'en', locale: 'en' };
 const ON_WIDGET = [addDataset, addDashboard];
 
 /** Callable, allowed actors, fixed input, set-up steps. */
@@ -162,6 +177,10 @@ const CASES = [
     { part: { imageId: 'i', partIndex: 0, partCount: 1, base64: 'AAAA' } },
     [addDashboard],
   ],
+
+  ['saveAlert', MEMBERS, ENGLISH, [addDataset, addAlertSource]],
+  ['saveAlert', EDITORS, { ...ENGLISH, isPublished: false }, [addDataset, addAlertSource]],
+  ['saveMailSettings', MEMBERS, ENGLISH],
 
   ['aggregate', MEMBERS, { kind: 'widget' }, ON_WIDGET],
   ['aggregate', EDITORS, { kind: 'widget', isPublished: false }, ON_WIDGET],

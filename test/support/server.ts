@@ -1,7 +1,7 @@
 // Runs the server in the test's own process, against the Firestore emulator.
 import { randomUUID } from 'node:crypto';
 
-import { APP_RETURN_URL } from '@core/api/sign-in';
+import { APP_RETURN_URL, APP_URL } from '@core/api/sign-in';
 import type { Session } from '@dev/client/session';
 import { getAdminApp } from '@server/platform/firebase';
 import { createServer } from '@server/server';
@@ -15,6 +15,8 @@ import { startHttpFunction } from './http-function';
 export const mailer = { send: vi.fn(() => Promise.resolve()) };
 export const server = createServer({
   mailer,
+  getMailLinkUrl: () => 'https://functions.example/mailLink',
+  appUrl: APP_URL,
   returnUrls: [APP_RETURN_URL],
   getCreatorDomains: () => ANY_DOMAIN,
 });

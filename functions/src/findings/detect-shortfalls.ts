@@ -24,7 +24,10 @@ function getShortfall({ goodDirection }: WatchedMetric, actual: number, target: 
 }
 
 /** Whether row rules hide part of a total but none of its target, which it would then always seem to miss. */
-async function coversHiddenRows({ source, named }: WatchedMetric, target: MetricTarget): Promise<boolean> {
+export async function coversHiddenRows(
+  { source, named }: Pick<WatchedMetric, 'source' | 'named'>,
+  target: MetricTarget,
+): Promise<boolean> {
   if (source.getRestriction().filterLists === null) return false;
   if (!isBudgetTarget(target)) return getTargetKind(target) === 'period' || named?.isAdditive !== false;
   const budget = await source.openBudget(target.datasetId);

@@ -18,12 +18,11 @@ function getTimeVariation(loadTimes: readonly number[]): number {
   return max(intervals, (interval) => Math.abs(interval - Math.round(interval))) ?? 0;
 }
 
-/** Null unless the ascending `loadTimes`, in epoch milliseconds, have a rhythm by which the next load is late. */
-export function detectOverdueLoad(
+/** When the next load is overdue. Null unless the ascending `loadTimes`, in epoch milliseconds, have a rhythm. */
+export function predictNextLoad(
   loadTimes: readonly number[],
-  nowMs: number,
   toZonedDay: (epochMs: number) => EpochDay,
-): OverdueLoad | null {
+): { overdueAt: number; usualDayCount: number } | null {
   const days = [...new Set(loadTimes.map((time) => toZonedDay(time)))];
   if (days.length < MIN_LOAD_DAY_COUNTS.periodic) return null;
   const cadence = detectCadence(days);
@@ -38,10 +37,21 @@ export function detectOverdueLoad(
   const dueDay = cadence.getDay(cadence.getIndex(lastDay + 1) + toleratedGap);
   const usualDayCount = Math.round(median(pairs(days, (earlier, later) => later - earlier))!);
   const graceDays = GRACE.days + GRACE.intervalShare * usualDayCount + getTimeVariation(loadTimes);
+  return { overdueAt: lastLoadAt + Math.round((dueDay - lastDay + graceDays) * MS_PER_DAY), usualDayCount };
+}
 
+/** Null unless the ascending `loadTimes`, in epoch milliseconds, have a rhythm by which the next load is late. */
+export function detectOverdueLoad(
+  loadTimes: readonly number[],
+  nowMs: number,
+  toZonedDay: (epochMs: number) => EpochDay,
+): OverdueLoad | null {
+  const prediction = predictNextLoad(loadTimes, toZonedDay);
+  if (!prediction || nowMs <= prediction.overdueAt) return null;
+  const { usualDayCount } = prediction;
+  const lastLoadAt = loadTimes.at(-1)!;
   const elapsedDays = (nowMs - lastLoadAt) / MS_PER_DAY;
-  const isOverdue = elapsedDays > dueDay - lastDay + graceDays;
   const isAbandoned = elapsedDays > Math.max(MAX_ABSENCE.days, MAX_ABSENCE.intervalCount * usualDayCount);
-  if (!isOverdue || isAbandoned) return null;
-  return { lastLoadAt, elapsedDayCount: toZonedDay(nowMs) - lastDay, usualDayCount };
+  if (isAbandoned) return null;
+  return { lastLoadAt, elapsedDayCount: toZonedDay(nowMs) - toZonedDay(lastLoadAt), usualDayCount };
 }

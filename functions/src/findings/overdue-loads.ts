@@ -26,7 +26,7 @@ const loadTimeSchema = loadSchema.pick({ mode: true, createdAt: true });
 const loadHistories = createSharedCache<{ loadTimes: number[]; timeZone: string }>();
 
 /** In ascending order. An edit of single rows is no load. */
-async function readLoadTimes(datasetId: string): Promise<number[]> {
+export async function readLoadTimes(datasetId: string): Promise<number[]> {
   const latestLoad = getDatasetRef(datasetId).collection('loads').orderBy('createdAt', 'desc').limit(1);
   const loadTimes: number[] = [];
   let query = latestLoad;

@@ -1,6 +1,4 @@
-import { DomainError } from '@core/errors/domain-error';
-
-const SERVER_FAILURE_CODES = ['unavailable', 'deadline-exceeded', 'internal'];
+import { isRefusal } from '../platform/errors';
 
 /**
  * Null if a widget's definition cannot be answered, which its own tile reports. A failure of the server is thrown,
@@ -10,7 +8,7 @@ export async function skipIfBroken<Result>(pendingResult: Promise<Result>): Prom
   try {
     return await pendingResult;
   } catch (error) {
-    if (error instanceof DomainError && !SERVER_FAILURE_CODES.includes(error.code)) return null;
+    if (isRefusal(error)) return null;
     throw error;
   }
 }

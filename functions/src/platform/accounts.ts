@@ -22,3 +22,9 @@ export async function readVerifiedEmails(userIds: readonly string[]): Promise<Re
   }
   return emails;
 }
+
+/** Null unless the account is enabled and its address is verified. */
+export async function findMailAddress(userId: string): Promise<string | null> {
+  const [user] = (await getAuth(getAdminApp()).getUsers([{ uid: userId }])).users;
+  return user?.email && user.emailVerified && !user.disabled ? user.email : null;
+}

@@ -9,7 +9,11 @@ import * as logger from 'firebase-functions/logger';
 import { hasGrpcStatus } from './errors';
 
 /** A document was changed, deleted or created after it was read. */
-const CONFLICT_STATUSES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND, GrpcStatus.ALREADY_EXISTS];
+export const CONFLICT_STATUSES = [
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ALREADY_EXISTS,
+];
 const MAX_ATTEMPTS = 30;
 const BACKOFF_STEP_MS = 50;
 

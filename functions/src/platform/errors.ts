@@ -10,9 +10,17 @@ const TRANSIENT_STATUSES = [
   GrpcStatus.RESOURCE_EXHAUSTED,
   GrpcStatus.UNAVAILABLE,
 ];
+const TRANSIENT_CODES = ['aborted', 'deadline-exceeded', 'internal', 'unavailable'];
 
 export function hasGrpcStatus(error: unknown, statuses: readonly GrpcStatus[]): boolean {
   return error instanceof Error && 'code' in error && statuses.some((status) => status === error.code);
+}
+
+/** Whether repeating the request would fail alike, which it need not after a failure of the server or a conflict. */
+export function isRefusal(error: unknown): error is DomainError {
+  return (
+    error instanceof DomainError && !TRANSIENT_CODES.includes(error.code) && error.reason !== 'rateLimited'
+  );
 }
 
 /** Returns null for a fault, which has no cause that the caller can act on. */

@@ -1,5 +1,4 @@
 import { findLimitingRules } from '@core/access/row-rules';
-import type { Calendar } from '@core/time/calendar';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { type Dataset, listFields } from '@core/datasets/datasets';
 import { createNameMapper } from '@core/datasets/field-references';
@@ -14,14 +13,14 @@ import { describeRestrictedDataset } from '../access/describe-dataset';
 import { createRowAccess } from '../access/row-access';
 import { ensureViewerFields } from '../dashboards/viewer-fields';
 import { getLookupVersions, type LinkedDataset } from '../datasets/lookups/linked-dataset';
-import type { QueryReaders } from './query-documents';
+import type { QueryReaders, ZonedCalendar } from './query-documents';
 import type { FilterGrant } from '../engine/granted-filters';
 import { createTableProvider, type TableProvider } from './table-provider';
 
 /** A dataset as one caller may query it. Only a stored widget's own query may use all of its `fields`. */
 export interface DataSource extends TableProvider, Required<Pick<FilterGrant, 'defaultFilters'>> {
   stamp: DatasetStamp;
-  calendar: Calendar;
+  calendar: ZonedCalendar;
   /** Whether the caller is an analyst or admin. */
   canBuild: boolean;
   /** The dataset's definition with the caller's own row count. Null for a viewer, and if no rule admits the caller. */
@@ -38,7 +37,7 @@ export interface DataSource extends TableProvider, Required<Pick<FilterGrant, 'd
 
 interface DataSourceOptions {
   linked: LinkedDataset;
-  calendar: Calendar;
+  calendar: ZonedCalendar;
   readers: QueryReaders;
   /** Null if the dataset is queried directly, which only analysts and admins may do. */
   dashboard: Dashboard | null;

@@ -10,6 +10,7 @@ import {
 import { parseInput } from '@core/common/parse-input';
 import type { CallableOptions } from 'firebase-functions/v2/https';
 
+import { queryAlert } from '../alerts/measure-alert';
 import { queryFindings } from '../findings/query-findings';
 import { requireAccount } from '../platform/accounts';
 import { type Caller, defineCallable } from '../platform/callable';
@@ -51,6 +52,7 @@ const HANDLERS: {
   lookup: queryLookup,
   restrictions: queryRestrictions,
   datasets: queryDatasets,
+  alert: queryAlert,
   findings: queryFindings,
   catalog: queryCatalog,
 };

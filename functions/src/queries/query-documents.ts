@@ -26,6 +26,8 @@ export type QueryUser = Pick<Caller, 'userId'> & Partial<Caller>;
 /** The member whom a query is answered for, then whoever views as them. It shows only what each of them may see. */
 export type QueryReaders = [Member & RowReader, ...RowReader[]];
 
+export type ZonedCalendar = Calendar & { timeZone: string };
+
 /** The documents that a widget, dashboard or dataset refers to. */
 interface References {
   workspaceId: string;
@@ -36,7 +38,7 @@ interface References {
 interface QueryDocuments {
   /** Throws unless all of them are members. */
   readReaders: (workspaceId: string) => Promise<QueryReaders>;
-  readCalendar: (workspaceId: string) => Promise<Calendar | null>;
+  readCalendar: (workspaceId: string) => Promise<ZonedCalendar | null>;
   readDashboard: (dashboardId: string) => Promise<Dashboard | null>;
   listPublishedDashboardIds: (workspaceId: string) => Promise<string[]>;
   readDataset: (datasetId: string) => Promise<StoredDataset | null>;
@@ -137,7 +139,7 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
     readReaders: memoizeById(readReaders),
     readCalendar: memoizeById(async (workspaceId) => {
       const workspace = await readDocument(workspaceSchema, getWorkspaceRef(workspaceId));
-      return workspace && getCalendar(workspace, Date.now());
+      return workspace && { ...getCalendar(workspace, Date.now()), timeZone: workspace.timeZone };
     }),
     readDashboard: memoizeById(
       async (id) =>

@@ -31,6 +31,7 @@ input[aria-invalid] { border-color: var(--danger-text); outline-color: var(--dan
 button { padding: 8px 12px; border: 0; background: none;
   color: var(--brand-text); font-weight: 600; cursor: pointer; }
 .primary { margin-top: 16px; background: var(--brand); color: #ffffff; }
+a.primary { padding: 12px; border-radius: 6px; font-weight: 600; text-align: center; text-decoration: none; }
 .secondary { min-height: 44px; font-size: 0.875rem; }
 button:active, [aria-busy] button { opacity: 0.6; }
 :focus-visible { outline: 2px solid var(--brand-text); outline-offset: 2px; }

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { getHttpStatus, toDomainError } from '../platform/errors';
 import { CODE_LENGTH, consumeCode, normalizeCode } from './codes';
 import { consumeLongCode } from './long-codes';
-import type { Mailer } from './mailer';
+import type { Mailer } from '../mail/mailer';
 import { getSecurityHeaders, type PageState, renderPage } from './page';
 import { sendCode } from './send-code';
 import { issueTicket } from './tickets';

@@ -71,24 +71,36 @@ function renderRefusal(state: PageState): string {
 
 const STEP_RENDERERS = { email: renderEmailStep, code: renderCodeStep, refusal: renderRefusal };
 
-export function renderPage(state: PageState): string {
-  const messages = MESSAGES[state.language];
+/** The frame of every hosted page. `title` and `body` are markup. */
+export function renderDocument(
+  state: Pick<PageState, 'language' | 'colorScheme'>,
+  title: string,
+  body: string,
+): string {
   return `<!doctype html>
 <html lang="${state.language}" data-color-scheme="${state.colorScheme ?? 'system'}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${messages.title} · Tallgrass</title>
+<title>${title} · Tallgrass</title>
 <link rel="icon" href="data:,">
 <style>${PAGE_STYLE}</style>
 <script>${PAGE_SCRIPT}</script>
 </head>
 <body>
 <header>${LOGO_SVG}Tallgrass</header>
-<main>${STEP_RENDERERS[state.step](state)}</main>
-<footer>${messages.privacyNote}</footer>
+${body}
 </body>
 </html>`;
+}
+
+export function renderPage(state: PageState): string {
+  const { title, privacyNote } = MESSAGES[state.language];
+  return renderDocument(
+    state,
+    title,
+    `<main>${STEP_RENDERERS[state.step](state)}</main><footer>${privacyNote}</footer>`,
+  );
 }
 
 /** Chrome applies `form-action` to the redirect after a post too, so it must cover the return address. */

@@ -10,7 +10,7 @@ import {
 } from '../platform/rate-limit';
 import { CODE_VALIDITY_MINUTES, generateCode, storeCode } from './codes';
 import { generateLongCode, LONG_CODE_LIMIT, LONG_CODE_VALIDITY_MINUTES, storeLongCode } from './long-codes';
-import type { Mailer } from './mailer';
+import type { Mailer } from '../mail/mailer';
 import { MESSAGES } from './messages';
 
 const HOURLY_ADDRESS_LIMIT: RateLimit = { name: 'signInHourly', maxCount: 10, windowMinutes: 60 };

@@ -5,7 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import type { Caller } from '../platform/callable';
 import { deleteDocuments } from '../platform/delete-documents';
 import { getAdminApp, getDatabase, parseDocument } from '../platform/firebase';
-import { queryByUser } from './member-documents';
+import { PERSONAL_COLLECTIONS, queryByUser } from './member-documents';
 import { removeMember, requireSecondAdmin } from './members';
 
 export async function setDisplayName({ displayName }: ParsedInput<'setDisplayName'>, caller: Caller) {
@@ -28,8 +28,9 @@ export async function deleteAccount(caller: Caller) {
     { readOnly: true },
   );
   for (const membership of memberships) await removeMember(membership, caller);
-  // Covers bookmarks that an interrupted removal left behind.
-  await deleteDocuments(queryByUser('bookmarks', caller.userId));
+  // Covers what an interrupted removal left behind.
+  for (const collection of PERSONAL_COLLECTIONS)
+    await deleteDocuments(queryByUser(collection, caller.userId));
   await deleteDocuments(getDatabase().collection('loaderKeys').where('createdBy', '==', caller.userId));
   await getAuth(getAdminApp()).deleteUser(caller.userId);
 }

@@ -6,7 +6,7 @@ import type { Caller } from '../platform/callable';
 import { deleteDocuments } from '../platform/delete-documents';
 import { getDatabase } from '../platform/firebase';
 import { getWorkspaceRef, requireMember } from '../platform/membership';
-import { queryByWorkspace } from './member-documents';
+import { PERSONAL_COLLECTIONS, queryByWorkspace } from './member-documents';
 
 /** Ends all access at once. The content takes minutes to delete, so `purgeDeletedWorkspaces` does that. */
 export async function deleteWorkspace({ workspaceId }: ParsedInput<'deleteWorkspace'>, caller: Caller) {
@@ -30,6 +30,8 @@ export async function purgeDeletedWorkspaces(): Promise<void> {
     await deleteDocuments(queryByWorkspace('globalFilters', workspaceId));
     await deleteDocuments(queryByWorkspace('portalChoices', workspaceId));
     await deleteDocuments(queryByWorkspace('portalSnapshots', workspaceId));
+    for (const collection of ['mailSettings', ...PERSONAL_COLLECTIONS])
+      await deleteDocuments(queryByWorkspace(collection, workspaceId));
     await deleteDocuments(queryByWorkspace('groups', workspaceId));
     for (const dashboardId of await listIds('dashboards', workspaceId)) await purgeDashboard(dashboardId);
     for (const datasetId of await listIds('datasets', workspaceId)) await purgeDataset(datasetId);

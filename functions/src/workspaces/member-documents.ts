@@ -11,6 +11,9 @@ import { getDatabase, parseDocument } from '../platform/firebase';
 export const storedMemberSchema = memberSchema.extend({ removalId: z.string() });
 export type StoredMember = z.infer<typeof storedMemberSchema>;
 
+/** Their documents belong to one member, and end with the membership. */
+export const PERSONAL_COLLECTIONS = ['alerts', 'bookmarks', 'loadNotices', 'outbox'];
+
 export function queryByWorkspace(collection: string, workspaceId: string): Query {
   return getDatabase().collection(collection).where('workspaceId', '==', workspaceId);
 }

@@ -13,6 +13,7 @@ import { getMemberRef, getWorkspaceRef, requireMember } from '../platform/member
 import { INVITE_VALIDITY_MS } from './invites';
 import {
   getRemovalRef,
+  PERSONAL_COLLECTIONS,
   queryByUser,
   queryByWorkspace,
   type StoredMember,
@@ -71,7 +72,7 @@ export async function setMemberRole(
   });
 }
 
-/** The member's dashboards and datasets stay for the admins; loader keys, bookmarks and the global filter go. */
+/** The member's dashboards and datasets stay for the admins; loader keys and all that is personal go. */
 export async function removeMember({ workspaceId, userId }: ParsedInput<'removeMember'>, caller: Caller) {
   const database = getDatabase();
   const memberRef = getMemberRef(workspaceId, userId);
@@ -89,6 +90,7 @@ export async function removeMember({ workspaceId, userId }: ParsedInput<'removeM
     transaction.delete(memberRef);
     transaction.delete(database.collection('globalFilters').doc(memberRef.id));
     transaction.delete(database.collection('portalChoices').doc(memberRef.id));
+    transaction.delete(database.collection('mailSettings').doc(memberRef.id));
     const nowMs = Date.now();
     transaction.set(getRemovalRef(member.removalId), {
       removedAt: Timestamp.fromMillis(nowMs),
@@ -96,5 +98,6 @@ export async function removeMember({ workspaceId, userId }: ParsedInput<'removeM
       expiresAt: Timestamp.fromMillis(nowMs + INVITE_VALIDITY_MS),
     });
   });
-  await deleteDocuments(queryByUser('bookmarks', userId).where('workspaceId', '==', workspaceId));
+  for (const collection of PERSONAL_COLLECTIONS)
+    await deleteDocuments(queryByUser(collection, userId).where('workspaceId', '==', workspaceId));
 }

@@ -23,11 +23,18 @@ export async function updateWorkspace(input: ParsedInput<'updateWorkspace'>, cal
       timeZone = workspace.timeZone,
       weekStart = workspace.weekStart,
       fiscalYearStartMonth = workspace.fiscalYearStartMonth,
+      mailShowsFigures = workspace.mailShowsFigures,
     } = input;
     // Times were converted to days at load, so a new zone would mix two calendars in one dataset.
     if (timeZone !== workspace.timeZone && (await hasRows(transaction, workspaceId))) {
       throw new DomainError('timeZoneFixed');
     }
-    transaction.update(getWorkspaceRef(workspaceId), { name, timeZone, weekStart, fiscalYearStartMonth });
+    transaction.update(getWorkspaceRef(workspaceId), {
+      name,
+      timeZone,
+      weekStart,
+      fiscalYearStartMonth,
+      mailShowsFigures,
+    });
   });
 }

@@ -5,6 +5,7 @@ import { LANGUAGES } from '@core/common/languages';
 
 import { Card } from '@/components/ui/card';
 import { SegmentedField } from '@/components/ui/segmented-control';
+import { useMailLanguageSync } from '@/hooks/use-mail-language';
 import { LANGUAGE_NAMES, useLanguage, useLanguageStore } from '@/i18n/language-store';
 import { APPEARANCES, useAppearanceStore } from '@/theme/appearance-store';
 
@@ -12,6 +13,7 @@ export function DisplayCard() {
   const { t } = useTranslation('settings');
   const language = useLanguage();
   const setLanguage = useLanguageStore((state) => state.setLanguage);
+  const syncMailLanguage = useMailLanguageSync();
   const { appearance, setAppearance } = useAppearanceStore();
   return (
     <Card title={t('display')} icon={IconPalette}>
@@ -19,7 +21,10 @@ export function DisplayCard() {
         label={t('language')}
         options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
         value={language}
-        onChange={setLanguage}
+        onChange={(value) => {
+          setLanguage(value);
+          syncMailLanguage();
+        }}
       />
       <SegmentedField
         label={t('appearance')}

@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { FormTextField } from '@/components/ui/text-field';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDatasets } from '@/hooks/use-datasets';
@@ -30,15 +31,15 @@ const formSchema = WORKSPACE_CALLABLES.updateWorkspace.input.required().extend({
 const MONTHS = range(JANUARY, MONTHS_PER_YEAR + 1);
 
 export function WorkspaceForm() {
-  const { t } = useTranslation(['teams', 'shell', 'common']);
+  const { t } = useTranslation(['teams', 'shell', 'alerts', 'common']);
   const { workspace, workspaceId } = useWorkspace();
-  const { name, weekStart, fiscalYearStartMonth, timeZone } = workspace;
+  const { name, weekStart, fiscalYearStartMonth, timeZone, mailShowsFigures } = workspace;
   const { formatMonthName } = useFormatters();
   const isOffline = useIsOffline();
   const hasRows = useDatasets().data?.some(({ rowCount }) => rowCount > 0);
   const { control, hasChanges, isSaving, submitForm } = useSettingsForm({
     resolver: zodResolver(formSchema),
-    storedValues: { workspaceId, name, weekStart, fiscalYearStartMonth, timeZone },
+    storedValues: { workspaceId, name, weekStart, fiscalYearStartMonth, timeZone, mailShowsFigures },
     saveValues: updateWorkspace,
     savedMessage: t('workspace.saved'),
   });
@@ -47,6 +48,7 @@ export function WorkspaceForm() {
   const weekStartField = useController({ control, name: 'weekStart' }).field;
   const fiscalYearField = useController({ control, name: 'fiscalYearStartMonth' }).field;
   const timeZoneField = useController({ control, name: 'timeZone' }).field;
+  const figuresField = useController({ control, name: 'mailShowsFigures' }).field;
   const { discardDialog } = useDiscardGuard(hasChanges);
 
   return (
@@ -82,6 +84,12 @@ export function WorkspaceForm() {
         value={timeZoneField.value}
         onChange={timeZoneField.onChange}
         isDisabled={hasRows}
+      />
+      <SwitchRow
+        label={t('alerts:mail.figures')}
+        description={t('alerts:mail.figuresHint')}
+        value={figuresField.value}
+        onChange={figuresField.onChange}
       />
       <Button
         label={t('common:save')}

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
 import type { Filter } from '@core/queries/filters';
-import type { ResultHeader } from '@core/queries/results';
+import type { ChartResult, ResultHeader } from '@core/queries/results';
 import { hasPermission } from '@core/workspaces/permissions';
 
 import { playHaptic } from '@/lib/haptics';
@@ -12,8 +12,10 @@ import {
   type SharedView,
   type WidgetActions,
   WidgetActionsContext,
+  type WidgetSnapshot,
 } from '../widget-actions';
 
+import { NewAlertSheet } from '../alerts/new-alert-sheet';
 import { BreakdownSheet } from './breakdown/breakdown-sheet';
 import { ChangeSheet } from './change/change-sheet';
 import { getGroupRowScope, type RowScope } from './rows/row-scope';
@@ -29,22 +31,26 @@ interface AnalysisProviderProps {
   children: ReactNode;
 }
 
-/** Offers What changed, Break down, See rows and Share to the widgets below it, and hosts their sheets. */
+/** Offers What changed, Break down, See rows, Create alert and Share to the widgets below it, and hosts their sheets. */
 export function AnalysisProvider({ dashboardId, onDrill, children }: AnalysisProviderProps) {
   const change = useSheetState<ChangeSelection>();
   const breakdown = useSheetState<GroupSelection>();
   const rows = useSheetState<RowScope>();
   const share = useSheetState<SharedView>();
-  const showRows = hasPermission(useWorkspace().role, 'build') ? rows.open : undefined;
+  const alert = useSheetState<WidgetSnapshot<ChartResult>>();
+  const { role, viewedMember } = useWorkspace();
+  const createAlert = dashboardId && !viewedMember ? alert.open : undefined;
+  const showRows = hasPermission(role, 'build') ? rows.open : undefined;
 
   const actions = useMemo<WidgetActions>(
     () => ({
       explainChange: change.open,
       breakDown: breakdown.open,
       showRows: showRows && ((selection) => showRows(getGroupRowScope(selection))),
+      createAlert,
       share: share.open,
     }),
-    [change.open, breakdown.open, showRows, share.open],
+    [change.open, breakdown.open, showRows, createAlert, share.open],
   );
 
   const createDrillHandler = (result: ResultHeader) => (filters: Filter[]) => {
@@ -77,6 +83,14 @@ export function AnalysisProvider({ dashboardId, onDrill, children }: AnalysisPro
         />
       )}
       {rows.subject && <RowsSheet key={`rows-${rows.key}`} {...rows.control} scope={rows.subject} />}
+      {alert.subject?.widget.id && (
+        <NewAlertSheet
+          key={`alert-${alert.key}`}
+          {...alert.control}
+          snapshot={alert.subject}
+          widgetId={alert.subject.widget.id}
+        />
+      )}
       {share.subject && <ShareSheet key={`share-${share.key}`} {...share.control} view={share.subject} />}
     </WidgetActionsContext>
   );

@@ -1,5 +1,6 @@
 import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
 import IconArrowsSplit from '@tabler/icons-react-native/IconArrowsSplit';
+import IconBellPlus from '@tabler/icons-react-native/IconBellPlus';
 import IconBulb from '@tabler/icons-react-native/IconBulb';
 import IconListDetails from '@tabler/icons-react-native/IconListDetails';
 import IconShare from '@tabler/icons-react-native/IconShare';
@@ -12,10 +13,11 @@ import { useTranslation } from 'react-i18next';
 import { getGroupFilters, getRunningTotalFilters } from '@/utils/group-filters';
 import type { Filter } from '@core/queries/filters';
 import type { ChartResult, Group } from '@core/queries/results';
-import { hasDimension, WIDGET_TRAITS } from '@core/widgets/widgets';
+import { hasDimension, showsMeasure, WIDGET_TRAITS } from '@core/widgets/widgets';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
 
+import { canAlertOn } from '../alerts/alert-spans';
 import { getPeriodStep } from '../details/period-step';
 import type { ValueAction } from '../details/value-details';
 import { isChartResult } from '../groups';
@@ -119,7 +121,9 @@ function listAnalysisActions(scope: ActionScope, group: Group | null) {
   return actions;
 }
 
-function listViewActions({ snapshot, display, controls, handlers: { share }, t }: ActionScope) {
+function listViewActions({ snapshot, display, controls, handlers, isOffline, t }: ActionScope) {
+  const { createAlert, share } = handlers;
+  const { result } = snapshot;
   const actions: ValueAction[] = [];
   const openFullScreen = controls?.openFullScreen;
   if (openFullScreen) {
@@ -134,6 +138,14 @@ function listViewActions({ snapshot, display, controls, handlers: { share }, t }
       label: t('actions.showAsTable'),
       icon: IconTable,
       onPress: () => openFullScreen('table'),
+    });
+  }
+  if (createAlert && showsMeasure(snapshot.widget) && isChartResult(result) && canAlertOn(result)) {
+    actions.push({
+      label: t('create', { ns: 'alerts' }),
+      icon: IconBellPlus,
+      isDisabled: isOffline,
+      onPress: () => createAlert({ ...snapshot, result }),
     });
   }
   if (share) {

@@ -3,6 +3,7 @@ import { findings } from '@core/findings/strings/de';
 import { trends } from '@core/trend/strings/de';
 
 import { access } from './de/access';
+import { alerts } from './de/alerts';
 import { analysis } from './de/analysis';
 import { charts } from './de/charts';
 import { common } from './de/common';
@@ -30,6 +31,7 @@ import { teams } from './de/teams';
 
 export const de = {
   access,
+  alerts,
   analysis,
   captions,
   charts,

@@ -3,6 +3,7 @@ import { findings } from '@core/findings/strings/en';
 import { trends } from '@core/trend/strings/en';
 
 import { access } from './en/access';
+import { alerts } from './en/alerts';
 import { analysis } from './en/analysis';
 import { charts } from './en/charts';
 import { common } from './en/common';
@@ -30,6 +31,7 @@ import { teams } from './en/teams';
 
 export const en = {
   access,
+  alerts,
   analysis,
   captions,
   charts,

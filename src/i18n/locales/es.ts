@@ -3,6 +3,7 @@ import { findings } from '@core/findings/strings/es';
 import { trends } from '@core/trend/strings/es';
 
 import { access } from './es/access';
+import { alerts } from './es/alerts';
 import { analysis } from './es/analysis';
 import { charts } from './es/charts';
 import { common } from './es/common';
@@ -30,6 +31,7 @@ import { teams } from './es/teams';
 
 export const es = {
   access,
+  alerts,
   analysis,
   captions,
   charts,

@@ -139,6 +139,11 @@ export const REQUESTS = {
   lookup: { datasetId, lookupDatasetId: constantFrom('$segments', '$budget'), field: optional(anyField) },
   datasets: inWorkspace,
   catalog: { workspaceId: inWorkspace.workspaceId },
+  alert: {
+    widgetId: constantFrom('$widget0', '$widget1'),
+    filters,
+    span: optional(record({ unit: constantFrom('day', 'week', 'month'), count: constantFrom(1, 3) })),
+  },
   findings: { workspaceId: inWorkspace.workspaceId, filters },
 };
 

@@ -8,6 +8,7 @@ import { idSchema } from '@core/common/primitives';
 import type { HttpsFunction, Request } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 
+import { reportRefusedLoad } from '../../alerts/load-notices';
 import { computeDigest } from '../../platform/digest';
 import { getHttpStatus, toDomainError } from '../../platform/errors';
 import { commitFile } from '../loads/commit-file';
@@ -63,17 +64,17 @@ async function receivePart({ dataset, userId }: LoadTarget, part: FilePart): Pro
   return partIndex === partCount - 1 ? readUploadBytes(await requireUpload(uploadId, userId)) : null;
 }
 
-async function processLoadRequest(request: Request): Promise<{ status: number; body: object }> {
-  const {
-    datasetId,
-    batchId,
-    mode,
-    part = 1,
-    parts = 1,
-    ...options
-  } = parseInput(loadQuerySchema, request.query);
-  const [, secret = ''] = /^Bearer +(\S+)$/i.exec(request.get('authorization') ?? '') ?? [];
-  const key = await requireLoaderKey(getLoaderKeyId(secret), datasetId);
+interface LoadResponse {
+  status: number;
+  body: object;
+}
+
+async function loadBody(
+  request: Request,
+  query: z.infer<typeof loadQuerySchema>,
+  key: Awaited<ReturnType<typeof requireLoaderKey>>,
+): Promise<LoadResponse> {
+  const { datasetId, batchId, mode, part = 1, parts = 1, ...options } = query;
 
   // The Functions framework reads a body only if it has a Content-Type, and undoes its Content-Encoding.
   const contentType = request.get('content-type');
@@ -114,6 +115,19 @@ async function processLoadRequest(request: Request): Promise<{ status: number; b
     },
   );
   return { status: 200, body: result };
+}
+
+async function processLoadRequest(request: Request): Promise<LoadResponse> {
+  const query = parseInput(loadQuerySchema, request.query);
+  const [, secret = ''] = /^Bearer +(\S+)$/i.exec(request.get('authorization') ?? '') ?? [];
+  const key = await requireLoaderKey(getLoaderKeyId(secret), query.datasetId);
+  try {
+    return await loadBody(request, query, key);
+  } catch (error) {
+    // Only with a valid key, so that a stranger cannot cause mail.
+    await reportRefusedLoad(query.datasetId, error);
+    throw error;
+  }
 }
 
 export async function handleLoadRequest(request: Request, response: Response): Promise<void> {

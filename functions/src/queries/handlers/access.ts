@@ -6,7 +6,9 @@ import { listBudgetDatasetIds } from '@core/metrics/dataset-metrics';
 import type { DataSource } from '../data-source';
 import type { QueryContext } from '../query-context';
 
-async function describeRestriction(source: DataSource): Promise<RestrictionsResult['datasets'][number]> {
+export async function describeRestriction(
+  source: DataSource,
+): Promise<RestrictionsResult['datasets'][number]> {
   const { filterLists, hasRestrictedSource } = source.getRestriction();
   const budgets = await Promise.all(listBudgetDatasetIds(source).map(source.openBudget));
   const hasRestrictedBudget = budgets.some((budget) => budget && hidesRows(budget.getRestriction()));

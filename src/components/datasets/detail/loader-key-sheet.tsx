@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/text-field';
+import { useMailLanguageSync } from '@/hooks/use-mail-language';
 import { useWrite } from '@/hooks/use-write';
 import { createLoaderKey } from '@/services/loader-keys';
 import { loaderKeyNameSchema } from '@core/api/datasets';
@@ -29,10 +30,13 @@ interface LoaderKeySheetProps {
 export function LoaderKeySheet({ dataset, isOpen, onCreated, onClose }: LoaderKeySheetProps) {
   const { t } = useTranslation(['datasets', 'common']);
   const form = useForm({ resolver: zodResolver(keyFormSchema), defaultValues: { name: '' } });
+  const syncMailLanguage = useMailLanguageSync();
   const create = useWrite((name: string) => createLoaderKey({ datasetId: dataset.id, name }), {
     onSuccess: () => {
       form.reset();
       onCreated();
+      // From now on a refused or missing load is mailed.
+      syncMailLanguage();
     },
   });
 

@@ -14,6 +14,7 @@ export const shell = {
     close: 'Menü schließen',
     routes: {
       Portal: 'Portal',
+      Alerts: 'Alarme und E-Mail',
       Dashboards: 'Dashboards',
       Datasets: 'Datensätze',
       Explore: 'Erkunden',

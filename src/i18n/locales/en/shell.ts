@@ -14,6 +14,7 @@ export const shell = {
     close: 'Close menu',
     routes: {
       Portal: 'Portal',
+      Alerts: 'Alerts and mail',
       Dashboards: 'Dashboards',
       Datasets: 'Datasets',
       Explore: 'Explore',

@@ -14,6 +14,7 @@ export const shell = {
     close: 'Cerrar menú',
     routes: {
       Portal: 'Portal',
+      Alerts: 'Alertas y correo',
       Dashboards: 'Paneles',
       Datasets: 'Conjuntos de datos',
       Explore: 'Explorar',

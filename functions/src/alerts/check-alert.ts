@@ -1,0 +1,73 @@
+import { MAX_ALERT_EVENTS } from '@core/alerts/alerts';
+import { findCrossings } from '@core/alerts/readings';
+import type { DomainError } from '@core/errors/domain-error';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@core/time/calendar';
+import type { Member } from '@core/workspaces/workspaces';
+
+import { enqueueMail } from '../mail/outbox';
+import { getNextScheduledTime } from '../mail/schedule';
+import type { DueWork } from '../platform/due-work';
+import { isRefusal } from '../platform/errors';
+import { parseDocument } from '../platform/firebase';
+import { requireMember } from '../platform/membership';
+import { createQueryContext } from '../queries/query-context';
+import { evaluateAlert, type StoredAlert, storedAlertSchema } from './stored-alerts';
+
+/** Periods end at midnight. By morning, the loads that bring their last rows have come. */
+const DAILY_CHECK = { frequency: 'daily', hour: 6 } as const;
+/** A load may come in several batches, and half of it would read as a fall. */
+const SETTLING_TIME_MS = 5 * MS_PER_MINUTE;
+/** A dataset that is loaded all the time never settles. */
+const MAX_POSTPONEMENTS = 3;
+
+export function getNextCheckTime(timeZone: string): number {
+  return getNextScheduledTime(DAILY_CHECK, timeZone, Date.now());
+}
+
+/** Changes whenever the rows that a member may see can have changed. */
+export function getAccessKey({ role, accessVersion }: Member): string {
+  return `${role}/${accessVersion}`;
+}
+
+async function recordReadings(work: DueWork, alert: StoredAlert): Promise<void> {
+  const { id: alertId, workspaceId, userId } = alert;
+  const member = await requireMember(workspaceId, userId, 'view');
+  const { result, source, readings, properties } = await evaluateAlert(alert, createQueryContext({ userId }));
+  if (Date.now() - result.dataUpdatedAt < SETTLING_TIME_MS && work.attemptCount < MAX_POSTPONEMENTS) return;
+
+  const crossings = findCrossings(readings, alert).toReversed().slice(0, MAX_ALERT_EVENTS);
+  const newEvents = crossings.map((crossing) => ({ ...crossing, firedAt: Date.now() }));
+  const batch = work.reschedule(getNextCheckTime(source.calendar.timeZone), {
+    ...properties,
+    latest: readings.at(-1) ?? null,
+    events: [...newEvents, ...alert.events].slice(0, MAX_ALERT_EVENTS),
+  });
+  if (crossings.length > 0)
+    enqueueMail(batch, alert, { kind: 'alert', alertId, crossings, accessKey: getAccessKey(member) });
+  await batch.commit();
+}
+
+/** Its user is told once, since they would otherwise take its silence for good news. */
+async function pauseAlert(
+  work: DueWork,
+  alert: StoredAlert,
+  { reason, parameters }: DomainError,
+): Promise<void> {
+  const batch = work.reschedule(Date.now() + MS_PER_DAY, {
+    problem: { reason, parameters },
+    checkedAt: Date.now(),
+  });
+  if (!alert.problem) enqueueMail(batch, alert, { kind: 'paused-alert', alertId: alert.id });
+  await batch.commit();
+}
+
+/** An alert's state and its mail commit together, so a crossing is mailed exactly once. */
+export async function checkAlert(work: DueWork): Promise<void> {
+  const alert = parseDocument(storedAlertSchema, work.snapshot);
+  try {
+    await recordReadings(work, alert);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    await (error.reason === 'notMember' ? work.remove().commit() : pauseAlert(work, alert, error));
+  }
+}

@@ -1,0 +1,71 @@
+import type { AlertResult, AlertSource, Measurement } from '@core/api/alerts';
+import { findField } from '@core/datasets/fields';
+import type { ChartResult } from '@core/queries/results';
+
+import { coversHiddenRows } from '../findings/detect-shortfalls';
+import type { QueryContext } from '../queries/query-context';
+import { type AlertQuery, authorizeAlertQuery, describeSubject, queryOverview } from './alert-query';
+import { canReadSeries, isSum, measurePeriods } from './measure-periods';
+
+/** Empty for a caller who sees no row at all: that is no fall to zero. */
+async function measureTotal(alertQuery: AlertQuery, overview: ChartResult): Promise<Measurement[]> {
+  const { total, target } = overview;
+  const value = total ?? (isSum(alertQuery, overview) ? 0 : null);
+  if (value === null || (await alertQuery.source.loadTable([])).rowCount === 0) return [];
+  return [
+    {
+      range: null,
+      isUnfinished: false,
+      value,
+      ...(typeof target?.value === 'number' && { target: target.value }),
+    },
+  ];
+}
+
+async function hasApplicableTarget({ definition, source, span }: AlertQuery, { target }: ChartResult) {
+  const { target: ownTarget, metric = '' } = definition.options;
+  const named = findField(source.metrics, metric);
+  if (ownTarget !== undefined) return !(await coversHiddenRows({ source, named }, { value: ownTarget }));
+  if (!named?.target || !target || target.isUnavailable || target.missingFields.length > 0) return false;
+  // A target with dates is for its periods, not for the total of all dates.
+  if (!span && target.range) return false;
+  return !(await coversHiddenRows({ source, named }, named.target));
+}
+
+function replaceTarget(
+  { target: _target, pace: _pace, ...measurement }: Measurement,
+  target?: number,
+): Measurement {
+  return target === undefined ? measurement : { ...measurement, target };
+}
+
+export async function measureAlert(alertQuery: AlertQuery): Promise<AlertResult> {
+  const overview = await queryOverview(alertQuery);
+  const hasTarget = await hasApplicableTarget(alertQuery, overview);
+  const ownTarget = hasTarget ? alertQuery.definition.options.target : undefined;
+  const measurements = await (alertQuery.span ? measurePeriods : measureTotal)(alertQuery, overview);
+  const { datasetId, datasetVersion, lookupVersions, dataUpdatedAt, today, applied, openFields, rowCount } =
+    overview;
+  return {
+    datasetId,
+    datasetVersion,
+    ...(lookupVersions && { lookupVersions }),
+    dataUpdatedAt,
+    today,
+    applied,
+    notApplied: [],
+    ...(openFields && { openFields }),
+    rowCount,
+    subject: describeSubject(alertQuery, overview),
+    hasTarget,
+    marksUnusual: canReadSeries(alertQuery),
+    measurements:
+      hasTarget && ownTarget === undefined
+        ? measurements
+        : measurements.map((measurement) => replaceTarget(measurement, ownTarget)),
+  };
+}
+
+export async function queryAlert(request: AlertSource, context: QueryContext): Promise<AlertResult> {
+  return measureAlert(await authorizeAlertQuery(request, context));
+}
