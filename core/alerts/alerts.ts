@@ -7,6 +7,7 @@ import { storedErrorSchema } from '../errors/stored-error';
 import { measureSchema } from '../metrics/measures';
 import type { AppliedFilter } from '../queries/results';
 import { dateRangeSchema, intervalSchema } from '../time/calendar';
+import type { Member } from '../workspaces/workspaces';
 
 export const MAX_ALERTS_PER_MEMBER = 50;
 export const MAX_ALERT_EVENTS = 20;
@@ -63,6 +64,8 @@ export const alertSchema = z.object({
   latest: readingSchema.nullable(),
   /** The crossings, latest first. */
   events: z.array(readingSchema.extend({ firedAt: z.number() })),
+  /** `getAccessKey` of its user when `latest` and `events` were computed. */
+  accessKey: z.string(),
   /** Why the alert is paused. */
   problem: storedErrorSchema.nullable(),
   /** Earlier events were judged by another threshold. */
@@ -70,3 +73,12 @@ export const alertSchema = z.object({
   checkedAt: timestampSchema,
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+/** Replaces the figures of an alert whose user may no longer see their rows. */
+export const NO_FIGURES: Pick<Alert, 'latest' | 'events'> = { latest: null, events: [] };
+
+/** Changes whenever the rows that a member may see can have changed. */
+export function getAccessKey({ role, accessVersion }: Member): string {
+  return `${role}/${accessVersion}`;
+}
+

@@ -17,6 +17,7 @@ test.describe('roles', { tag: '@roles' }, () => {
 
       await expect(menu.getByRole('button')).toHaveText([
         'Portal',
+        'Alerts and mail',
         'Workspace',
         'Switch workspace',
         'Settings',

@@ -1,4 +1,4 @@
-import type { Reading } from '@core/alerts/alerts';
+import { getAccessKey, type Reading } from '@core/alerts/alerts';
 import {
   describeLoadNotice,
   describeReading,
@@ -15,7 +15,6 @@ import type { Entry, MailContent } from '../mail/mail-content';
 import type { MailRequest } from '../mail/outbox';
 import { createResultDescriber, type Recipient } from '../mail/recipient';
 import { parseDocument } from '../platform/firebase';
-import { getAccessKey } from './check-alert';
 import { getLoadNoticeCollection } from './load-notices';
 import { evaluateAlert, findAlert } from './stored-alerts';
 

@@ -1,8 +1,7 @@
-import { MAX_ALERT_EVENTS } from '@core/alerts/alerts';
+import { getAccessKey, MAX_ALERT_EVENTS, NO_FIGURES } from '@core/alerts/alerts';
 import { findCrossings } from '@core/alerts/readings';
 import type { DomainError } from '@core/errors/domain-error';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@core/time/calendar';
-import type { Member } from '@core/workspaces/workspaces';
 
 import { enqueueMail } from '../mail/outbox';
 import { getNextScheduledTime } from '../mail/schedule';
@@ -24,14 +23,9 @@ export function getNextCheckTime(timeZone: string): number {
   return getNextScheduledTime(DAILY_CHECK, timeZone, Date.now());
 }
 
-/** Changes whenever the rows that a member may see can have changed. */
-export function getAccessKey({ role, accessVersion }: Member): string {
-  return `${role}/${accessVersion}`;
-}
-
 async function recordReadings(work: DueWork, alert: StoredAlert): Promise<void> {
   const { id: alertId, workspaceId, userId } = alert;
-  const member = await requireMember(workspaceId, userId, 'view');
+  const accessKey = getAccessKey(await requireMember(workspaceId, userId, 'view'));
   const { result, source, readings, properties } = await evaluateAlert(alert, createQueryContext({ userId }));
   if (Date.now() - result.dataUpdatedAt < SETTLING_TIME_MS && work.attemptCount < MAX_POSTPONEMENTS) return;
 
@@ -39,11 +33,12 @@ async function recordReadings(work: DueWork, alert: StoredAlert): Promise<void> 
   const newEvents = crossings.map((crossing) => ({ ...crossing, firedAt: Date.now() }));
   const batch = work.reschedule(getNextCheckTime(source.calendar.timeZone), {
     ...properties,
+    accessKey,
     latest: readings.at(-1) ?? null,
-    events: [...newEvents, ...alert.events].slice(0, MAX_ALERT_EVENTS),
+    events: [...newEvents, ...(alert.accessKey === accessKey ? alert.events : [])].slice(0, MAX_ALERT_EVENTS),
   });
   if (crossings.length > 0)
-    enqueueMail(batch, alert, { kind: 'alert', alertId, crossings, accessKey: getAccessKey(member) });
+    enqueueMail(batch, alert, { kind: 'alert', alertId, crossings, accessKey });
   await batch.commit();
 }
 
@@ -51,10 +46,11 @@ async function recordReadings(work: DueWork, alert: StoredAlert): Promise<void> 
 async function pauseAlert(
   work: DueWork,
   alert: StoredAlert,
-  { reason, parameters }: DomainError,
+  { code, reason, parameters }: DomainError,
 ): Promise<void> {
   const batch = work.reschedule(Date.now() + MS_PER_DAY, {
     problem: { reason, parameters },
+    ...((code === 'permission-denied' || reason === 'alertFilterNotApplied') && NO_FIGURES),
     checkedAt: Date.now(),
   });
   if (!alert.problem) enqueueMail(batch, alert, { kind: 'paused-alert', alertId: alert.id });

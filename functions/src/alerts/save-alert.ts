@@ -1,4 +1,4 @@
-import { MAX_ALERTS_PER_MEMBER } from '@core/alerts/alerts';
+import { getAccessKey, MAX_ALERTS_PER_MEMBER } from '@core/alerts/alerts';
 import type { AlertSource } from '@core/api/alerts';
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
@@ -41,7 +41,7 @@ async function resolveSource(workspaceId: string, source: AlertSource, context: 
 export async function saveAlert(input: ParsedInput<'saveAlert'>, caller: Caller): Promise<void> {
   const { workspaceId, alertId, condition, language, locale } = input;
   const { userId } = caller;
-  await requireMember(workspaceId, userId, 'view');
+  const accessKey = getAccessKey(await requireMember(workspaceId, userId, 'view'));
   const stored = await findAlert(alertId);
   if (stored && (stored.userId !== userId || stored.workspaceId !== workspaceId))
     throw new DomainError('alertNotFound');
@@ -51,10 +51,11 @@ export async function saveAlert(input: ParsedInput<'saveAlert'>, caller: Caller)
 
   const { source, readings, properties } = await evaluateAlert({ ...target, condition }, context);
   const { dashboardId, widgetKey, span, filters } = target;
-  const keepsEvents = !input.source && stored?.condition.kind === condition.kind;
+  const keepsEvents = !input.source && stored?.condition.kind === condition.kind && stored.accessKey === accessKey;
   const document = {
     ...omitUndefined({ workspaceId, userId, dashboardId, widgetKey, span, filters, condition }),
     ...properties,
+    accessKey,
     latest: readings.at(-1) ?? null,
     ...(!keepsEvents && { events: [] }),
     savedAt: Date.now(),

@@ -66,7 +66,10 @@ export async function setMemberRole(
       member,
       (dataset) => !canModify(member, dataset) || !canModify({ userId, role }, dataset),
     );
+    // A notice can quote cells of a dataset that the new role does not see.
+    const notices = role === member.role || role === 'admin' ? null : await transaction.get(queryByUser('loadNotices', userId).where('workspaceId', '==', workspaceId));
     if (member.role === 'admin' && role !== 'admin') await endAdminRole(transaction, workspaceId);
+    notices?.forEach(({ ref }) => transaction.delete(ref));
     for (const keyRef of keyRefs) transaction.delete(keyRef);
     transaction.update(getMemberRef(workspaceId, userId), { role });
   });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Alert, alertSchema } from '@core/alerts/alerts';
+import { type Alert, alertSchema, getAccessKey, NO_FIGURES } from '@core/alerts/alerts';
 import { describeRule, describeSpan } from '@core/alerts/describe-alert';
 
 import { ExpandableRows } from '@/components/datasets/expandable-rows';
@@ -58,18 +58,19 @@ function AlertRow({ alert, onPress }: { alert: Alert; onPress: () => void }) {
 /** `linkedAlertId` opens that alert once it is listed. */
 export function AlertsCard({ linkedAlertId }: { linkedAlertId: string | undefined }) {
   const { t } = useTranslation('alerts');
-  const { workspaceId, userId } = useWorkspace();
+  const { workspaceId, userId, member } = useWorkspace();
   const read = useLiveQuery({ collection: 'alerts', where: { workspaceId, userId }, schema: alertSchema });
+  const alerts = (read.data ?? []).map((alert) => (alert.accessKey === getAccessKey(member) ? alert : { ...alert, ...NO_FIGURES }));
   const sheet = useSheetState<Alert>();
   const [openedLinkId, setOpenedLinkId] = useState<string>();
-  const findAlert = (alertId: string | undefined) => read.data?.find(({ id }) => id === alertId);
+  const findAlert = (alertId: string | undefined) => alerts.find(({ id }) => id === alertId);
   const linkedAlert = findAlert(linkedAlertId);
   if (linkedAlert && linkedAlert.id !== openedLinkId) {
     setOpenedLinkId(linkedAlert.id);
     sheet.open(linkedAlert);
   }
 
-  function renderAlerts(alerts: Alert[]) {
+  function renderAlerts() {
     if (alerts.length === 0)
       return <EmptyState isCompact icon={IconBell} title={t('empty.title')} message={t('empty.message')} />;
     const sortedAlerts = sort(

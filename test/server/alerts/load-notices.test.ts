@@ -58,6 +58,14 @@ describe('a refused load', () => {
     expect(await runSchedule('06-10T03:10')).toMatchObject([{ to: admin.email }]);
   });
 
+  test('is no longer listed after a demotion', async () => {
+    const { postInvalidFile, admin, analyst, workspaceId } = await setUpLoader();
+    await postInvalidFile();
+    await admin.call('setMemberRole', { workspaceId, userId: analyst.userId, role: 'viewer' });
+
+    expect((await queryByUser('loadNotices', analyst.userId).get()).size).toBe(0);
+  });
+
   test('quotes no cell while figures are off', async () => {
     const { postInvalidFile, admin, workspaceId } = await setUpLoader();
     await admin.call('updateWorkspace', { workspaceId, mailShowsFigures: false });

@@ -36,6 +36,17 @@ describe('access', () => {
     expect((await runSchedule('06-11T02:10'))[0].text).toMatch(/Jun 10: 10\n.*\nNorth only\n/);
   });
 
+  test('the history is dropped when rows are hidden', async () => {
+    const { createAlert, limitViewerToNorth, loadRows } = await setUpSales();
+    const alertId = await createAlert({ kind: 'above', threshold: 500 });
+    await loadRows('06-11T02:00', LOW_NORTH);
+    expect(await runSchedule('06-11T02:10')).toHaveLength(1);
+    await limitViewerToNorth();
+    await runSchedule('06-11T06:00');
+
+    expect(await readAlert(alertId)).toMatchObject({ latest: { value: 10 }, events: [] });
+  });
+
   test('a waiting mail reveals no rows that were hidden since', async () => {
     const { createAlert, limitViewerToNorth, loadRows } = await setUpSales();
     await createAlert({ kind: 'above', threshold: 500 });
@@ -47,7 +58,7 @@ describe('access', () => {
     expect(await runSchedule('06-11T02:20')).toEqual([]);
   });
 
-  test('outside the audience an alert pauses, says so once and learns nothing', async () => {
+  test('outside the audience an alert pauses, says so once and keeps no figure', async () => {
     const { admin, workspaceId, createAlert, changeDashboard, loadRows } = await setUpSales({
       widgets: [KEYED_KPI],
     });
@@ -62,7 +73,7 @@ describe('access', () => {
     expect(await runSchedule('06-13T06:00')).toEqual([]);
     expect(await readAlert(alertId)).toMatchObject({
       problem: { reason: 'dashboardNotReadable' },
-      latest: { value: 100 },
+      latest: null,
       events: [],
     });
   });

@@ -1,4 +1,3 @@
-import { getDatabase } from '@server/platform/firebase';
 import { mailer, server } from '@test/support/server';
 import { startSmtpServer } from '@test/support/smtp-server';
 import { range, sum } from 'd3-array';

@@ -9,7 +9,7 @@ export const alerts = {
   empty: {
     title: 'Noch keine Alarme',
     message:
-      'Öffnen Sie das Menü einer Kennzahl oder Linie und wählen Sie „Alarm erstellen“. Sie erhalten eine E-Mail, wenn die Zahl Ihre Grenze überschreitet.',
+      'Tippen Sie auf eine Kennzahl oder das Menü einer Linie und wählen Sie „Alarm erstellen“. Sie erhalten eine E-Mail, wenn die Zahl Ihre Grenze überschreitet.',
   },
   states: {
     triggered: 'Ausgelöst',

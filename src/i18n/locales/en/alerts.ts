@@ -9,7 +9,7 @@ export const alerts = {
   empty: {
     title: 'No alerts yet',
     message:
-      'Open the menu of a KPI or line and choose Create alert. You get a mail when the number crosses your limit.',
+      'Tap a KPI, or open a line’s menu, and choose Create alert. You get a mail when the number crosses your limit.',
   },
   states: {
     triggered: 'Triggered',

@@ -9,7 +9,7 @@ export const alerts = {
   empty: {
     title: 'Aún no hay alertas',
     message:
-      'Abre el menú de un KPI o una línea y elige «Crear alerta». Recibirás un correo cuando la cifra cruce tu límite.',
+      'Toca un KPI o el menú de una línea y elige «Crear alerta». Recibirás un correo cuando la cifra cruce tu límite.',
   },
   states: {
     triggered: 'Activada',
