@@ -81,4 +81,3 @@ export const NO_FIGURES: Pick<Alert, 'latest' | 'events'> = { latest: null, even
 export function getAccessKey({ role, accessVersion }: Member): string {
   return `${role}/${accessVersion}`;
 }
-

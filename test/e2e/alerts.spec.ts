@@ -9,49 +9,66 @@ import { getTile, openDashboard } from '@test/support/browser/widgets';
 const REVENUE = { type: 'kpi', title: 'Revenue', dimension: null };
 const NORTH = { field: 'region', type: 'text', op: 'in', values: ['North'] };
 
-test('a viewer sets an alert on a filtered KPI, and follows its mail to the history', { tag: '@briefing' }, async ({ page, team }) => {
-  const { datasetId } = await openDashboard(page, team, { widgets: [REVENUE], defaultView: () => ({ filters: [NORTH] }) });
-  await page.getByRole('button', { name: /^Revenue: 15/ }).tap();
-  await getButton(page, 'Create alert').tap();
-  const sheet = getSheet(page, 'New alert');
-  await expect(sheet).toContainText('region: North');
-  await selectOption(page, 'Tell me when it', 'Goes above');
-  await sheet.getByRole('textbox', { name: 'Value' }).fill('20');
-  await waitForSheetToSettle(page, 'New alert');
-  await getButton(sheet, 'Create alert').tap();
-  await expect(page.getByText('Alert created')).toBeVisible();
+test(
+  'a viewer sets an alert on a filtered KPI, and follows its mail to the history',
+  { tag: '@briefing' },
+  async ({ page, team }) => {
+    const { datasetId } = await openDashboard(page, team, {
+      widgets: [REVENUE],
+      defaultView: () => ({ filters: [NORTH] }),
+    });
+    await page.getByRole('button', { name: /^Revenue: 15/ }).tap();
+    await getButton(page, 'Create alert').tap();
+    const sheet = getSheet(page, 'New alert');
+    await expect(sheet).toContainText('region: North');
+    await selectOption(page, 'Tell me when it', 'Goes above');
+    await sheet.getByRole('textbox', { name: 'Value' }).fill('20');
+    await waitForSheetToSettle(page, 'New alert');
+    await getButton(sheet, 'Create alert').tap();
+    await expect(page.getByText('Alert created')).toBeVisible();
 
-  await team.analyst.call('appendRows', { datasetId, rows: [{ region: 'North', amount: 10, day: '2026-06-04' }] });
-  const [mail] = await sendAllMail();
-  await page.goto('about:blank');
-  await page.setContent(mail.html);
-  await page.getByRole('link', { name: 'Open in Tallgrass' }).tap();
-  await page.getByRole('link', { name: 'Open the app' }).tap();
-  await expect(getSheet(page, 'Revenue above 20')).toContainText('All dates: 25');
+    await team.analyst.call('appendRows', {
+      datasetId,
+      rows: [{ region: 'North', amount: 10, day: '2026-06-04' }],
+    });
+    const [mail] = await sendAllMail();
+    await page.goto('about:blank');
+    await page.setContent(mail.html);
+    await page.getByRole('link', { name: 'Open in Tallgrass' }).tap();
+    await page.getByRole('link', { name: 'Open the app' }).tap();
+    await expect(getSheet(page, 'Revenue above 20')).toContainText('All dates: 25');
 
-  await waitForSheetToSettle(page, 'Revenue above 20');
-  await getButton(page, 'Delete alert').tap();
-  await getButton(page, 'Delete').tap();
-  await expect(page.getByText('No alerts yet')).toBeVisible();
-});
+    await waitForSheetToSettle(page, 'Revenue above 20');
+    await getButton(page, 'Delete alert').tap();
+    await getButton(page, 'Delete').tap();
+    await expect(page.getByText('No alerts yet')).toBeVisible();
+  },
+);
 
-test('a viewer subscribes, opens a dashboard from the mail, and unsubscribes in it', { tag: '@briefing' }, async ({ page, context, team }) => {
-  const { dashboardId } = await openDashboard(page, team, { widgets: [REVENUE] });
-  await setFavorites(team.workspaceId, team.viewer, [dashboardId]);
-  await openMenuItem(page, 'Alerts and mail');
-  await Promise.all([page.waitForResponse('**/saveMailSettings'), selectOption(page, 'Send me my favourites', 'Every week')]);
-  await expect(getButton(page, 'Day: Monday')).toBeEnabled();
+test(
+  'a viewer subscribes, opens a dashboard from the mail, and unsubscribes in it',
+  { tag: '@briefing' },
+  async ({ page, context, team }) => {
+    const { dashboardId } = await openDashboard(page, team, { widgets: [REVENUE] });
+    await setFavorites(team.workspaceId, team.viewer, [dashboardId]);
+    await openMenuItem(page, 'Alerts and mail');
+    await Promise.all([
+      page.waitForResponse('**/saveMailSettings'),
+      selectOption(page, 'Send me my favourites', 'Every week'),
+    ]);
+    await expect(getButton(page, 'Day: Monday')).toBeEnabled();
 
-  const [mail] = await sendAllMail();
-  const mailPage = await context.newPage();
-  await mailPage.setContent(mail.html);
-  await mailPage.getByRole('link', { name: 'Unsubscribe' }).tap();
-  await getButton(mailPage, 'Unsubscribe').tap();
-  await expect(mailPage.getByText('This mail is stopped')).toBeVisible();
-  await mailPage.close();
-  await expect(getButton(page, 'Send me my favourites: Never')).toBeVisible();
+    const [mail] = await sendAllMail();
+    const mailPage = await context.newPage();
+    await mailPage.setContent(mail.html);
+    await mailPage.getByRole('link', { name: 'Unsubscribe' }).tap();
+    await getButton(mailPage, 'Unsubscribe').tap();
+    await expect(mailPage.getByText('This mail is stopped')).toBeVisible();
+    await mailPage.close();
+    await expect(getButton(page, 'Send me my favourites: Never')).toBeVisible();
 
-  await page.goto(mail.text.match(/http\S+open=\S+/)[0]);
-  await page.getByRole('link', { name: 'Open the app' }).tap();
-  await expect(getTile(page, 'Revenue')).toContainText('22');
-});
+    await page.goto(mail.text.match(/http\S+open=\S+/)[0]);
+    await page.getByRole('link', { name: 'Open the app' }).tap();
+    await expect(getTile(page, 'Revenue')).toContainText('22');
+  },
+);

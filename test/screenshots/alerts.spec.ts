@@ -30,9 +30,17 @@ function createSales(ages, eastLevel) {
 
 async function publishReview({ analyst, workspaceId }) {
   const fields = Object.entries(FIELD_TYPES).map(([name, type]) => ({ name, type }));
-  const datasetId = await createDataset(analyst, workspaceId, { fields, rows: createSales(range(SLUMP_DAY_COUNT, 830), 1) });
+  const datasetId = await createDataset(analyst, workspaceId, {
+    fields,
+    rows: createSales(range(SLUMP_DAY_COUNT, 830), 1),
+  });
   const metrics = [
-    { name: 'Revenue', formula: 'sum([Amount])', format: { style: 'currency', currency: 'USD', decimals: 0 }, target: { value: 1_270_000, period: 'month' } },
+    {
+      name: 'Revenue',
+      formula: 'sum([Amount])',
+      format: { style: 'currency', currency: 'USD', decimals: 0 },
+      target: { value: 1_270_000, period: 'month' },
+    },
     { name: 'On time', formula: 'avg([Punctual])', format: { style: 'percent' } },
   ];
   for (const metric of metrics) await analyst.call('saveMetric', { datasetId, ...metric });
@@ -59,7 +67,13 @@ async function triggerAlerts(team) {
   ];
   for (const [index, [widgetId, condition, unit, filters]] of alerts.entries()) {
     const source = { widgetId, filters, span: { unit, count: 1 } };
-    await analyst.call('saveAlert', { ...LANGUAGE, workspaceId, alertId: `alert${index}`, condition, source });
+    await analyst.call('saveAlert', {
+      ...LANGUAGE,
+      workspaceId,
+      alertId: `alert${index}`,
+      condition,
+      source,
+    });
   }
   await setFavorites(workspaceId, analyst, [dashboardId]);
   await analyst.call('saveMailSettings', { ...LANGUAGE, workspaceId, schedule: { frequency: 'weekly' } });
@@ -105,7 +119,11 @@ test('the list of alerts', async ({ page, context, team }) => {
 
 test('mail', async ({ page, team }) => {
   const mails = await triggerAlerts(team);
-  const topics = { 'mail-favorites': 'stop=favorites', 'mail-alert': 'alertId=alert2', 'mail-load': 'stop=loads' };
+  const topics = {
+    'mail-favorites': 'stop=favorites',
+    'mail-alert': 'alertId=alert2',
+    'mail-load': 'stop=loads',
+  };
   for (const [name, topic] of Object.entries(topics)) {
     await page.setContent(mails.find(({ stopUrl }) => stopUrl.includes(topic)).html);
     await captureScreen(page, name);

@@ -37,8 +37,7 @@ async function recordReadings(work: DueWork, alert: StoredAlert): Promise<void> 
     latest: readings.at(-1) ?? null,
     events: [...newEvents, ...(alert.accessKey === accessKey ? alert.events : [])].slice(0, MAX_ALERT_EVENTS),
   });
-  if (crossings.length > 0)
-    enqueueMail(batch, alert, { kind: 'alert', alertId, crossings, accessKey });
+  if (crossings.length > 0) enqueueMail(batch, alert, { kind: 'alert', alertId, crossings, accessKey });
   await batch.commit();
 }
 

@@ -51,7 +51,8 @@ export async function saveAlert(input: ParsedInput<'saveAlert'>, caller: Caller)
 
   const { source, readings, properties } = await evaluateAlert({ ...target, condition }, context);
   const { dashboardId, widgetKey, span, filters } = target;
-  const keepsEvents = !input.source && stored?.condition.kind === condition.kind && stored.accessKey === accessKey;
+  const keepsEvents =
+    !input.source && stored?.condition.kind === condition.kind && stored.accessKey === accessKey;
   const document = {
     ...omitUndefined({ workspaceId, userId, dashboardId, widgetKey, span, filters, condition }),
     ...properties,

@@ -67,7 +67,10 @@ export async function setMemberRole(
       (dataset) => !canModify(member, dataset) || !canModify({ userId, role }, dataset),
     );
     // A notice can quote cells of a dataset that the new role does not see.
-    const notices = role === member.role || role === 'admin' ? null : await transaction.get(queryByUser('loadNotices', userId).where('workspaceId', '==', workspaceId));
+    const notices =
+      role === member.role || role === 'admin'
+        ? null
+        : await transaction.get(queryByUser('loadNotices', userId).where('workspaceId', '==', workspaceId));
     if (member.role === 'admin' && role !== 'admin') await endAdminRole(transaction, workspaceId);
     notices?.forEach(({ ref }) => transaction.delete(ref));
     for (const keyRef of keyRefs) transaction.delete(keyRef);

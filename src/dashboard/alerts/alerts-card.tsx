@@ -60,7 +60,9 @@ export function AlertsCard({ linkedAlertId }: { linkedAlertId: string | undefine
   const { t } = useTranslation('alerts');
   const { workspaceId, userId, member } = useWorkspace();
   const read = useLiveQuery({ collection: 'alerts', where: { workspaceId, userId }, schema: alertSchema });
-  const alerts = (read.data ?? []).map((alert) => (alert.accessKey === getAccessKey(member) ? alert : { ...alert, ...NO_FIGURES }));
+  const alerts = (read.data ?? []).map((alert) =>
+    alert.accessKey === getAccessKey(member) ? alert : { ...alert, ...NO_FIGURES },
+  );
   const sheet = useSheetState<Alert>();
   const [openedLinkId, setOpenedLinkId] = useState<string>();
   const findAlert = (alertId: string | undefined) => alerts.find(({ id }) => id === alertId);

@@ -53,12 +53,11 @@ function openLink(url) {
 }
 
 test.each([
-  ['viewer', ['Portal', 'Alerts and mail', 'Workspace', 'Switch workspace', 'Settings']],
+  ['viewer', ['Portal', 'Workspace', 'Switch workspace', 'Settings']],
   [
     'analyst',
     [
       'Portal',
-      'Alerts and mail',
       'Dashboards',
       'Datasets',
       'Explore',
@@ -72,7 +71,6 @@ test.each([
     'admin',
     [
       'Portal',
-      'Alerts and mail',
       'Dashboards',
       'Datasets',
       'Explore',

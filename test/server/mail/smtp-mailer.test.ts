@@ -59,15 +59,13 @@ describe('with OAuth2', () => {
 
   /** Answers as Microsoft's token endpoint is documented to. */
   function mockTokenEndpoint({ lifetimeSeconds = 3599 } = {}) {
-    const requestToken = vi
-      .spyOn(globalThis, 'fetch')
-      .mockImplementation(async () =>
-        Response.json({
-          token_type: 'Bearer',
-          expires_in: lifetimeSeconds,
-          access_token: `token-${requestToken.mock.calls.length}`,
-        }),
-      );
+    const requestToken = vi.spyOn(globalThis, 'fetch').mockImplementation(async () =>
+      Response.json({
+        token_type: 'Bearer',
+        expires_in: lifetimeSeconds,
+        access_token: `token-${requestToken.mock.calls.length}`,
+      }),
+    );
     onTestFinished(() => requestToken.mockRestore());
     return requestToken;
   }

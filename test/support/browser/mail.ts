@@ -18,5 +18,7 @@ export async function sendAllMail() {
 }
 
 export function setFavorites(workspaceId, { userId }, favoriteIds) {
-  return getDatabase().doc(`portalChoices/${workspaceId}_${userId}`).set({ workspaceId, userId, favoriteIds, dismissedKeys: [] });
+  return getDatabase()
+    .doc(`portalChoices/${workspaceId}_${userId}`)
+    .set({ workspaceId, userId, favoriteIds, dismissedKeys: [] });
 }
