@@ -1,9 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 import { version } from './package.json';
 
 const APP_IDENTIFIER = 'app.tallgrass.mobile';
 const CAMERA_PERMISSION = 'Tallgrass uses the camera to scan an invite code.';
+
+const pageUrlSchema = z.preprocess((value) => value || undefined, z.url({ protocol: /^https$/ }).optional());
+/** Described in .env.example. */
+const settingsSchema = z.object({
+  BUILD_NUMBER: z.coerce.number().int().min(1).default(1),
+  PRIVACY_POLICY_URL: pageUrlSchema,
+  ACCOUNT_DELETION_URL: pageUrlSchema,
+});
+const { BUILD_NUMBER, ...pageUrls } = settingsSchema.parse(process.env);
 
 const config: ExpoConfig = {
   name: 'Tallgrass',
@@ -13,9 +23,10 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_IDENTIFIER, supportsTablet: true },
+  ios: { bundleIdentifier: APP_IDENTIFIER, buildNumber: String(BUILD_NUMBER), supportsTablet: true },
   android: {
     package: APP_IDENTIFIER,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -43,6 +54,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // A build with the iOS 27 SDK does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -71,6 +84,7 @@ const config: ExpoConfig = {
     FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
     FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
     FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
+    ...pageUrls,
   },
 };
 

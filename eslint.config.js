@@ -3,6 +3,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 const { configs: typescriptConfigs } = require('typescript-eslint');
 
+const hermesRules = require('./eslint.hermes');
+
 const COLOR_PATTERN = String.raw`/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\()/i`;
 const COLOR_MESSAGE = 'Take colours from the theme.';
 const SERVER_PACKAGES = '^(node:|firebase-admin|firebase-functions)';
@@ -130,12 +132,13 @@ module.exports = defineConfig([
     files: APP_LAYERS.slice(0, APP_LAYERS.indexOf('services')).map((layer) => `src/${layer}/**`),
     rules: restrictAppImports(BACKEND_CLIENTS),
   },
+  { files: ['{core,src}/**'], rules: hermesRules },
   {
     files: ['src/**'],
     ignores: ['src/theme/**'],
     rules: {
       'no-restricted-syntax': [
-        'error',
+        ...hermesRules['no-restricted-syntax'],
         { selector: `Literal[value=${COLOR_PATTERN}]`, message: COLOR_MESSAGE },
         { selector: `TemplateElement[value.raw=${COLOR_PATTERN}]`, message: COLOR_MESSAGE },
       ],

@@ -1,11 +1,22 @@
 /** Published with JSX, TypeScript or worklets, so they need Babel like React Native itself. */
 const BABEL_PACKAGES = ['@gorhom', '@rn-primitives', '@shopify/flash-list'].join('|');
 /** Plain ES modules. esbuild converts them many times faster than Babel. */
-const ESM_PACKAGES = ['@?firebase', '@tabler', 'd3-', 'internmap', 'ohash', 'p-map', 'victory'].join('|');
+const ESM_PACKAGES = [
+  '@?firebase',
+  '@tabler',
+  'd3-',
+  'internmap',
+  'is-network-error',
+  'ohash',
+  'p-map',
+  'p-retry',
+  'victory',
+].join('|');
 
 /** Every test runs under the iOS preset. These also run under Android's, because their subject differs there. */
 const ANDROID_TESTS = [
   'screens',
+  'device/sign-in',
   'components/ui/*',
   'components/datasets/row-entry',
   'components/filters/filter-sheet',

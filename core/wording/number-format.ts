@@ -2,6 +2,8 @@ import { removeFloatResidue } from '../common/float-residue';
 import type { Language } from '../common/languages';
 import type { ValueFormat } from '../widgets/widgets';
 
+import { roundHalfUp } from './round-half-up';
+
 export const NO_VALUE = '–';
 
 const MINUS_SIGN = '−';
@@ -103,11 +105,12 @@ export function createNumberFormatters(language: Language, locale: string = lang
   const decimalMark = getNumberFormat(locale, {}).format(0.5).charAt(1);
 
   function formatDigits(magnitude: number, format: ValueFormat, decimals: DecimalRange, suffix = ''): string {
+    const rounded = roundHalfUp(magnitude, format.style === 'percent' ? decimals.max + 2 : decimals.max);
     const text = getNumberFormat(locale, {
       ...getStyleOptions(format),
       minimumFractionDigits: decimals.min,
       maximumFractionDigits: decimals.max,
-    }).format(magnitude);
+    }).format(rounded);
     // The suffix follows the last digit, before any trailing currency sign.
     return text.replace(/\d(?=\D*$)/, (lastDigit) => lastDigit + suffix);
   }

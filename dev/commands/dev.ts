@@ -6,7 +6,7 @@ import { prepareSample, SAMPLE_EMAILS } from '../sample/prepare-sample';
 import { pauseDatasetJobs, resumeDatasetJobs } from '../stack/dataset-jobs';
 import { isPortListening, startEmulators, watchDevFunctions } from '../stack/emulators';
 import { ADMIN_SDK_ENVIRONMENT, OUTBOX_URL, PORTS, WEB_URL } from '../stack/environment';
-import { runExpo } from '../stack/run-node';
+import { serveApp } from '../stack/serve-app';
 import { runCommand, waitForStopSignal } from './run-command';
 
 const DATA_DIRECTORY = 'dev/.data';
@@ -33,19 +33,10 @@ function printInstructions(lanHost: string | undefined): void {
 Tallgrass is starting. Ctrl-C saves the data and stops everything.
 
   App      ${WEB_URL}
-  Phone    ${lanHost ? `exp://${lanHost}:${PORTS.web} in Expo Go` : 'npm run dev -- --lan'}
+  Phone    ${lanHost ? `exp://${lanHost}:${PORTS.web} in Expo Go (an iPhone needs "npx expo login" first)` : 'npm run dev -- --lan'}
   Sign in  ${Object.values(SAMPLE_EMAILS).join(', ')} or any other address
   Mail     printed here and listed at ${OUTBOX_URL}
 `);
-}
-
-function serveApp(lanHost: string | undefined, signal: AbortSignal): Promise<void> {
-  return runExpo(['start', '--go', `--port=${PORTS.web}`, lanHost ? '--lan' : '--localhost'], {
-    cwd: 'dev',
-    signal,
-    // Headless mode downloads no desktop debugger and announces nothing on the network.
-    env: { EXPO_UNSTABLE_HEADLESS: '1', ...(lanHost && { REACT_NATIVE_PACKAGER_HOSTNAME: lanHost }) },
-  });
 }
 
 runCommand(async () => {

@@ -11,10 +11,10 @@ import type { FileContent } from '@/lib/cache/file-store';
 import { toDomainError } from '@/lib/errors';
 import { createReadState, type ReadState } from '@/lib/read-state';
 import { getRetryDelayMs } from '@/lib/retry-delay';
-import { runWithTimeout } from '@/lib/timeout';
 
 import { useIsOffline } from './use-is-offline';
 
+/** Applies its own timeout, which depends on the size of the content. */
 type Download = () => Promise<FileContent>;
 
 // A browser has no file system, so there the entry holds a data URI.
@@ -24,7 +24,7 @@ async function readCachedUri(address: CacheAddress): Promise<string | null> {
 }
 
 async function downloadToCache(address: CacheAddress, download: Download): Promise<string> {
-  const { base64, mimeType } = await runWithTimeout(download);
+  const { base64, mimeType } = await download();
   const dataUri = `data:${mimeType};base64,${base64}`;
   if (Platform.OS === 'web') await deviceCache.write(address, { data: dataUri, fetchedAt: Date.now() });
   else await deviceCache.writeFile(address, base64);

@@ -1,15 +1,15 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
-import { SIGN_IN_RETURN_PATH } from '@/services/sign-in';
+import { isSignInLink } from '@/services/sign-in';
 
 import type { RouteParams } from '@/lib/routes';
 
 export function createLinking(): LinkingOptions<RouteParams> {
   return {
     prefixes: [createURL('/'), 'tallgrass://'],
-    // The return from the sign-in page belongs to the browser session that is waiting for it.
-    filter: (url) => !url.startsWith(createURL(SIGN_IN_RETURN_PATH)),
+    // The return from the sign-in page names no screen: `useSignIn` handles it.
+    filter: (url) => !isSignInLink(url),
     config: {
       initialRouteName: 'Portal',
       screens: {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CacheCard } from '@/components/settings/cache-card';
 import { DisplayCard } from '@/components/settings/display-card';
+import { PolicyLinks } from '@/components/settings/policy-links';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow, ListRows } from '@/components/ui/list-row';
@@ -43,6 +44,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </Card>
       <DisplayCard />
       <CacheCard />
+      <PolicyLinks />
       <Text variant="caption" tone="muted" align="center">
         {t('version', { version: Constants.expoConfig?.version })} · {t('privacy')}
       </Text>

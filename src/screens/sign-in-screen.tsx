@@ -1,18 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { PolicyLinks } from '@/components/settings/policy-links';
 import { GrassChart } from '@/components/sign-in/grass-chart';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { Wordmark } from '@/components/ui/wordmark';
-import { useLanguage } from '@/i18n/language-store';
-import { signInWithHostedPage } from '@/services/sign-in';
+import { useSignIn } from '@/hooks/use-sign-in';
 import { MAX_DIALOG_WIDTH, spacing } from '@/theme/tokens';
-import { createThemedStyles, useTheme } from '@/theme/use-theme';
+import { createThemedStyles } from '@/theme/use-theme';
 
 const ILLUSTRATION_HEIGHT_FRACTION = 0.26;
 
@@ -20,9 +19,7 @@ export function SignInScreen() {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const language = useLanguage();
-  const colorScheme = useTheme().isDark ? 'dark' : 'light';
-  const signIn = useMutation({ mutationFn: () => signInWithHostedPage({ language, colorScheme }) });
+  const signIn = useSignIn();
 
   return (
     <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
@@ -38,11 +35,12 @@ export function SignInScreen() {
             </Text>
           </View>
           {signIn.isError && <Notice tone="danger" message={t('signIn.failure')} />}
-          <Button label={t('signIn.button')} isBusy={signIn.isPending} onPress={() => signIn.mutate()} />
+          <Button label={t('signIn.button')} isBusy={signIn.isPending} onPress={signIn.start} />
           <Text variant="caption" tone="muted" align="center">
             {t('signIn.hint')}
           </Text>
         </Card>
+        <PolicyLinks />
       </SafeAreaView>
       <GrassChart height={Math.round(height * ILLUSTRATION_HEIGHT_FRACTION)} />
     </ScrollView>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { callServer } from '@/lib/call-server';
+import { sendWithRetries } from '@/lib/send-with-retries';
 import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { DomainError } from '@core/errors/domain-error';
 
@@ -42,11 +43,13 @@ export class FileUpload {
     const { uploadId, partCount } = this.session;
 
     while (this.sentPartCount < partCount) {
-      if (this.isDiscarded) throw new DomainError('uploadNotFound');
       const partIndex = this.sentPartCount;
       const position = partIndex * UPLOAD_PART_BYTES;
       const base64 = await this.file.readBase64(position, Math.min(UPLOAD_PART_BYTES, byteCount - position));
-      await callServer('uploadPart', { uploadId, partIndex, base64 }, { timeoutMs: PART_TIMEOUT_MS });
+      await sendWithRetries(() => {
+        if (this.isDiscarded) throw new DomainError('uploadNotFound');
+        return callServer('uploadPart', { uploadId, partIndex, base64 }, { timeoutMs: PART_TIMEOUT_MS });
+      });
       this.sentPartCount = partIndex + 1;
       onProgress(this.sentPartCount / partCount);
     }

@@ -11,9 +11,10 @@ import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { callServer } from '@/lib/call-server';
 import { createDocumentId, getFirebase } from '@/lib/firebase';
+import { runWithTimeout } from '@/lib/timeout';
 
-/** One part is 900 kB on the wire, which a slow mobile connection does not send within the default timeout. */
-const UPLOAD_OPTIONS = { timeoutMs: 60_000 };
+/** One part is 900 kB on the wire, which a slow mobile connection does not carry within the default timeout. */
+const PART_TIMEOUT_MS = 60_000;
 
 /** The base64 content of the images that were picked in an open editor, by image URL. */
 const stagedImages = new Map<string, string>();
@@ -39,14 +40,21 @@ async function downloadImagePart(path: string): Promise<string> {
   return base64;
 }
 
+/** In sequence, so that the timeout detects a stalled download and other reads can pass between the parts. */
+async function downloadImageParts(paths: string[]): Promise<string> {
+  let base64 = '';
+  for (const path of paths) base64 += await runWithTimeout(() => downloadImagePart(path), PART_TIMEOUT_MS);
+  return base64;
+}
+
 /** The content of a staged or stored image, in base64. */
 export async function readImage(imageUrl: string | null): Promise<string> {
   const location = parseImageUrl(imageUrl);
   if (!location) throw new DomainError('imageNotFound');
   const staged = stagedImages.get(formatImageUrl(location));
-  return staged ?? (await Promise.all(getImagePartPaths(location).map(downloadImagePart))).join('');
+  return staged ?? downloadImageParts(getImagePartPaths(location));
 }
 
 export function uploadImagePart(dashboardId: string, part: ImagePart): Promise<void> {
-  return callServer('saveImagePart', { dashboardId, part }, UPLOAD_OPTIONS);
+  return callServer('saveImagePart', { dashboardId, part }, { timeoutMs: PART_TIMEOUT_MS });
 }

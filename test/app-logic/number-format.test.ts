@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@core/common/languages';
 import { createNumberFormatters } from '@core/wording/number-format';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 const english = createNumberFormatters('en');
 const german = createNumberFormatters('de');
@@ -116,5 +116,29 @@ describe('parseNumber', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('with the number formatter of iOS, which rounds ties to even', () => {
+  function createIosFormatters() {
+    class HalfEvenFormat extends Intl.NumberFormat {
+      constructor(locale, options) {
+        super(locale, { ...options, roundingMode: 'halfEven' });
+      }
+    }
+    vi.stubGlobal('Intl', { NumberFormat: HalfEvenFormat });
+    onTestFinished(() => vi.unstubAllGlobals());
+    // Formats are cached by locale, so this one is used by no other test.
+    return createNumberFormatters('en', 'en-US-x-ios');
+  }
+
+  test.each([
+    [2.5, { style: 'number', decimals: 0 }, '3'],
+    [-2.5, { style: 'number', decimals: 0 }, '−3'],
+    [1.005, DOLLARS, '$1.01'],
+    [10.125, DOLLARS, '$10.13'],
+    [0.0625, PERCENT, '6.3%'],
+  ])('%d with %j is still %s', (value, format, expected) => {
+    expect(createIosFormatters().formatValue(value, format)).toBe(expected);
   });
 });

@@ -19,7 +19,7 @@ import { AppProviders, createMember, prepareApp, SESSION, WORKSPACE } from './su
 
 jest.useFakeTimers();
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `tallgrass://${path}` }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `tallgrass://${path}`, useLinkingURL: () => null }));
 
 const REGIONS = ['North', 'South', 'West', null];
 const ROWS = createDailyRows('2026-09-03', 120).map(([day], index) => [day, 10 * index, REGIONS[index % 4]]);

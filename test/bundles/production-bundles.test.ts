@@ -1,5 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { execFile } from 'node:child_process';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { PROJECT_ID } from '@dev/stack/addresses';
 import { runExpo, runNode } from '@dev/stack/run-node';
@@ -7,6 +9,10 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 const EXPORT_DIRECTORY = '.cache/production-export';
 const SERVER_BUNDLE_PATH = path.resolve('.cache/production-server/index.js');
+/** Undefined on Linux on Arm, for which Hermes has no compiler. */
+const HERMES_DIRECTORY = { 'darwin-arm64': 'osx-bin', 'darwin-x64': 'osx-bin', 'linux-x64': 'linux64-bin' }[
+  `${process.platform}-${process.arch}`
+];
 const DEV_MARKERS = [PROJECT_ID, 'tallgrass.example', 'devOutbox', 'TALLGRASS_PORT_OFFSET'];
 
 /** The web export is split into several files. */
@@ -36,8 +42,7 @@ function defineIsolationTests(getBundlePaths) {
 }
 
 describe('the app', () => {
-  // Bytecode would hide the text under test, and Hermes has no compiler for Linux on Arm.
-  // Minifying takes long and changes nothing that is tested here.
+  // Bytecode would hide the text under test. Minifying takes long and changes nothing that is tested here.
   beforeAll(() =>
     runExpo(['export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', EXPORT_DIRECTORY], {
       env: { NODE_ENV: 'production' },
@@ -48,6 +53,28 @@ describe('the app', () => {
   describe.each(['ios', 'android', 'web'])('for %s', (platform) => {
     defineIsolationTests(() => listAppBundles(platform));
   });
+
+  test.runIf(HERMES_DIRECTORY).each(['ios', 'android'])(
+    'compiles with Hermes for %s',
+    { timeout: 300_000 },
+    async (platform) => {
+      const [bundlePath] = listAppBundles(platform);
+      const bytecodePath = path.join(EXPORT_DIRECTORY, `${platform}.hbc`);
+      const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY}/hermesc`;
+
+      // The optimizer takes most of the time, and runs after all syntax has been checked.
+      await promisify(execFile)(compilerPath, [
+        '-emit-binary',
+        '-O0',
+        '-w',
+        '-out',
+        bytecodePath,
+        bundlePath,
+      ]);
+
+      expect(statSync(bytecodePath).size).toBeGreaterThan(0);
+    },
+  );
 });
 
 describe('the server', () => {

@@ -10,12 +10,14 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { MAX_XLSX_ROWS } from '@/lib/spreadsheets/spreadsheet';
+import { useWakeLock } from '@/hooks/use-wake-lock';
 import type { ExportProgress } from '@/services/table-export';
 import { spacing } from '@/theme/tokens';
 
 import { type TableSource, useTableExport } from './use-table-export';
 
 function ProgressRow({ writtenCount, rowCount, onCancel }: ExportProgress & { onCancel: () => void }) {
+  useWakeLock();
   const { t } = useTranslation(['sharing', 'common']);
   const text = t('progress', { writtenCount, rowCount });
   return (

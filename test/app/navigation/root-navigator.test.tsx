@@ -14,7 +14,7 @@ import { installFakeBackend } from '../support/fake-backend';
 import { AppProviders, createMember, prepareApp, SESSION, setOffline, WORKSPACE } from '../support/render';
 
 jest.useFakeTimers();
-jest.mock('expo-linking', () => ({ createURL: (path) => `tallgrass://${path}` }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `tallgrass://${path}`, useLinkingURL: () => null }));
 
 const SUPPORT_DOCUMENTS = {
   members: [createMember('viewer'), createMember('viewer', 'support')],
@@ -112,6 +112,15 @@ test("a dashboard link selects the dashboard's workspace", async () => {
 
   expect(await findHeading('Tickets')).toBeOnTheScreen();
   expect(useSessionStore.getState().selection.workspaceId).toBe('support');
+});
+
+test('a dashboard link that starts the app opens above the portal', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(DASHBOARD_LINK);
+
+  renderApp({ documents: SUPPORT_DOCUMENTS });
+
+  expect(await findHeading('Tickets')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
 });
 
 test('a link that arrives on the sign-in screen opens above the portal after sign-in', async () => {

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
+import { useWakeLock } from '@/hooks/use-wake-lock';
 import { useFormatters } from '@/i18n/use-formatters';
 import { Screen } from '@/components/screen/screen';
 import type { DataFile } from '@/services/data-files';
@@ -24,6 +25,7 @@ interface ImportProgressProps {
 export function ImportProgress({ file, status, fraction, isCancelling, onCancel }: ImportProgressProps) {
   const { t } = useTranslation(['imports', 'common']);
   const { formatPercent } = useFormatters();
+  useWakeLock();
   return (
     <Screen title={t('title')} width="form">
       <FileCard

@@ -24,5 +24,6 @@ export const settings = {
   signOutTitle: 'Abmelden?',
   signOutMessage: 'Die für die Offline-Nutzung gespeicherten Dashboards werden von diesem Gerät entfernt.',
   version: 'Version {{version}}',
+  pages: { privacyPolicy: 'Datenschutz', accountDeletion: 'Kontolöschung' },
   privacy: 'Keine Nutzungsanalyse, kein Tracking',
 };

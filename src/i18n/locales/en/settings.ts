@@ -24,5 +24,6 @@ export const settings = {
   signOutTitle: 'Sign out?',
   signOutMessage: 'The dashboards saved on this device for offline use will be removed from it.',
   version: 'Version {{version}}',
+  pages: { privacyPolicy: 'Privacy policy', accountDeletion: 'Account deletion' },
   privacy: 'No analytics, no tracking',
 };

@@ -24,5 +24,6 @@ export const settings = {
   signOutTitle: '¿Cerrar sesión?',
   signOutMessage: 'Los paneles guardados para usarlos sin conexión se quitarán de este dispositivo.',
   version: 'Versión {{version}}',
+  pages: { privacyPolicy: 'Privacidad', accountDeletion: 'Eliminación de cuenta' },
   privacy: 'Sin analítica ni rastreo',
 };

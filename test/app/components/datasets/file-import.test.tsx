@@ -2,6 +2,7 @@ import { UPLOAD_PART_BYTES } from '@core/api/uploads';
 import { DomainError } from '@core/errors/domain-error';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { DatasetImportScreen } from '@/screens/dataset-import-screen';
 
@@ -17,6 +18,7 @@ jest.mock('expo-file-system/legacy', () => ({
   deleteAsync: jest.fn(),
   readAsStringAsync: async (_uri, { position, length }) => `${position}+${length}`,
 }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const PREVIEW = {
   sheets: [],
@@ -66,7 +68,8 @@ async function chooseFile(overrides) {
 }
 
 test('resumes a failed upload at the part that failed', async () => {
-  const uploadPart = jest.fn().mockResolvedValueOnce().mockRejectedValueOnce(new DomainError('timeout'));
+  const refusal = new DomainError('rateLimited', { minutes: 1 });
+  const uploadPart = jest.fn().mockResolvedValueOnce().mockRejectedValueOnce(refusal);
   await chooseFile({ uploadPart });
 
   await pressControl('Retry');
@@ -77,6 +80,14 @@ test('resumes a failed upload at the part that failed', async () => {
     `${UPLOAD_PART_BYTES}+10`,
     `${UPLOAD_PART_BYTES}+10`,
   ]);
+});
+
+test('prevents auto-lock while the file is being sent', async () => {
+  useKeepAwake.mockClear();
+
+  await chooseFile({ uploadPart: createPendingCallable() });
+
+  await waitFor(() => expect(useKeepAwake).toHaveBeenCalled());
 });
 
 test('cancelling an upload deletes the file from the server and the cache directory', async () => {

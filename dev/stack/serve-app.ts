@@ -1,0 +1,21 @@
+import { PORTS } from './environment';
+import { runExpo } from './run-node';
+
+function getLanEnvironment(lanHost: string) {
+  return {
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
+    // Expo Go on an iPhone requires the CLI's account in the manifest, which an offline CLI does not look up.
+    EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '0',
+    EXPO_NO_DEPENDENCY_VALIDATION: '1',
+  };
+}
+
+/** Runs Expo's development server until `signal` aborts. Without `lanHost` it listens on loopback only. */
+export function serveApp(lanHost: string | undefined, signal: AbortSignal): Promise<void> {
+  return runExpo(['start', '--go', `--port=${PORTS.web}`, lanHost ? '--lan' : '--localhost'], {
+    cwd: 'dev',
+    signal,
+    // Headless mode downloads no desktop debugger and announces nothing on the network.
+    env: { EXPO_UNSTABLE_HEADLESS: '1', ...(lanHost && getLanEnvironment(lanHost)) },
+  });
+}
