@@ -6,7 +6,7 @@ import { bisectLeft, bisectRight } from 'd3-array';
 
 import { listAllRows } from './kernels/filter-rows';
 import { memoizeByColumn } from './memoize';
-import type { Range } from './ranges';
+import { EMPTY_RANGE, type Range } from './ranges';
 import type { Column, DateColumn, Grouping, NumberColumn, TextColumn } from './table';
 import { readTime } from './time-columns';
 
@@ -121,13 +121,11 @@ export function groupCodesByRange(
 ): Grouping {
   const values = getSortedValues(column);
   const codes = new Uint32Array(values.length).fill(ranges.length);
-  let code = FIRST_VALUE_CODE;
-  ranges.forEach((range, index) => {
-    if (!range) return;
-    for (; code < values.length && values[code]! <= range.to; code++) {
-      if (values[code]! >= range.from) codes[code] = index;
-    }
-  });
+  for (let index = 0, code = FIRST_VALUE_CODE; index < ranges.length; index++) {
+    const { from, to } = ranges[index] ?? EMPTY_RANGE;
+    for (; code < values.length && values[code]! <= to; code++)
+      if (values[code]! >= from) codes[code] = index;
+  }
   return { codes, groupCount: ranges.length + 1 };
 }
 

@@ -1,6 +1,6 @@
 // Each load gives a field a new column, whose leading rows are usually those of the previous one. A lineage gives
 // equal leading rows equal ids, so that what was computed from them outlives the load.
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { sort } from 'd3-array';
 
@@ -56,12 +56,7 @@ function deriveSpans(name: string, inputs: readonly RowData[]): Span[] {
   const starts = new Set([0, ...inputs.flatMap(getSpans).map(({ start }) => start)]);
   return sort(starts).map((start) => {
     const inputIds = inputs.map((input) => getPrefixId(input, start + 1));
-    return {
-      start,
-      id: createHash('sha256')
-        .update(JSON.stringify([name, inputIds]))
-        .digest('base64url'),
-    };
+    return { start, id: hash('sha256', JSON.stringify([name, inputIds]), 'base64url') };
   });
 }
 

@@ -65,14 +65,17 @@ function computeStates<States extends object>(
   return merged ?? reduceRows(selection.rows, grouping);
 }
 
+/** All groupings with a single group are equal. */
+export function getGroupingId({ codes, groupCount }: Grouping): number | string {
+  return groupCount === 1 ? 'all' : getObjectId(codes);
+}
+
 function runScan<States extends object>(
   selection: Selection,
   grouping: Grouping,
   scan: Scan<States>,
 ): States {
-  // All groupings with a single group are equal.
-  const groupingId = grouping.groupCount === 1 ? 'all' : getObjectId(grouping.codes);
-  const key = `${scan.name}:${groupingId}:${scan.column ? getObjectId(scan.column) : ''}`;
+  const key = `${scan.name}:${getGroupingId(grouping)}:${scan.column ? getObjectId(scan.column) : ''}`;
   return shareScan(selection, key, () => computeStates(selection, grouping, scan));
 }
 

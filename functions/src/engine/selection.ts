@@ -170,18 +170,20 @@ export function filterRows(selection: Selection, column: Column, condition: Cond
   );
 }
 
-/** Applies `predicates` in order. Lists with a common prefix share its passes, so put common ones first. */
-export function selectRows(table: Table, predicates: readonly Predicate[], scans: ScanCache): Selection {
-  const { rowCount } = getOwnTable(table);
-  const allRows = new Selection(
+export function selectAllRows(rowCount: number, scans: ScanCache): Selection {
+  return new Selection(
     getOrCompute(scans, `all:${rowCount}`, () => ({})),
     scans,
     { tableRowCount: rowCount, filters: [] },
     () => listAllRows(rowCount),
     (otherRows) => selectListedRows(otherRows, scans),
   );
+}
+
+/** Applies `predicates` in order. Lists with a common prefix share its passes, so put common ones first. */
+export function selectRows(table: Table, predicates: readonly Predicate[], scans: ScanCache): Selection {
   return predicates.reduce(
     (selection, predicate) => filterRows(selection, getColumn(table, predicate.field), predicate),
-    allRows,
+    selectAllRows(getOwnTable(table).rowCount, scans),
   );
 }

@@ -21,6 +21,7 @@ function aggregatePercentile(
   const counts = scanCounts(selection, grouping, column);
   return aggregateSortedRows(sortByValue(selection, column), grouping, counts, (rows, start, end) => {
     if (start === end) return NaN;
+    if (end - start === 1) return values[rows[start]!]!;
     const rank = roundToPlaces(fraction * (end - start - 1), weightPlaces);
     const lower = values[rows[start + Math.floor(rank)]!]!;
     const upper = values[rows[start + Math.ceil(rank)]!]!;

@@ -103,7 +103,8 @@ function describePeriods(query: ChartQuery, scope: DateScope, axis: TimeAxis, da
   if (!previous) return { ...data, timeline, trend };
   return {
     ...data,
-    groups: data.groups.map((group, index) => ({ ...group, ...previous.bases[index] })),
+    // V8 takes several times as long for two spreads.
+    groups: data.groups.map((group, index) => Object.assign({}, group, previous.bases[index])),
     timeline: { ...timeline, previousRange: formatDayRange(previous.range) },
     trend,
   };

@@ -3,7 +3,7 @@ import type { Comparison, Group } from '@core/queries/results';
 import { groupCodesByRange } from '../dictionary';
 import { getObjectId, memoizeOn } from '../memoize';
 import { containsRange, formatDayRange, getEnclosingRange, type Range } from '../ranges';
-import type { Column } from '../table';
+import type { Column, Grouping } from '../table';
 import {
   type ComparedRanges,
   type ComparisonScope,
@@ -42,6 +42,12 @@ function getComparisonScope({ options, predicates }: ChartQuery, scope: DateScop
   return { ...scope, filtered, base: options.comparison };
 }
 
+/** The metrics of a dashboard are compared over the same `ranges`. */
+function groupDays(scope: DateScope, ranges: readonly (Range | null)[]): Grouping {
+  const key = `days:${ranges.map((range) => range && `${range.from}/${range.to}`).join()}`;
+  return memoizeOn(scope, key, () => groupCodesByRange(scope.column, ranges));
+}
+
 /** A comparison moves the date range, but never brings back days that a filter excludes. */
 function listUnexcludedDays({ predicates }: ChartQuery, scope: DateScope): Range[] {
   return intersectAdmittedDays(
@@ -63,7 +69,7 @@ export function getComparedRanges(query: ChartQuery, scope: DateScope): Compared
 
 export function computeComparison(query: ChartQuery, scope: DateScope, ranges: ComparedRanges): Comparison {
   const describeRange = (range: Range) => {
-    const inRange = aggregateDays(query, scope, range).merge(groupCodesByRange(scope.column, [range]));
+    const inRange = aggregateDays(query, scope, range).merge(groupDays(scope, [range]));
     return { ...formatDayRange(range), value: readValues(inRange, query.metric, true)[0]! };
   };
   const { cadence } = scope.profile;
@@ -103,7 +109,7 @@ export function comparePeriods(
   scope: DateScope,
   axis: TimeAxis,
 ): { range: Range; bases: PeriodBase[] } | null {
-  const { profile, column } = scope;
+  const { profile } = scope;
   const { periods, timeline } = axis;
   const { transform } = query.options;
   const comparisonScope = getComparisonScope(query, scope);
@@ -128,9 +134,9 @@ export function comparePeriods(
 
   const byDay = aggregateDays(query, scope, span);
   const readRanges = (dayRanges: (Range | null)[]) =>
-    readValues(byDay.merge(groupCodesByRange(column, dayRanges)), query.metric, true);
-  const runningGroups = groupCodesByRange(
-    column,
+    readValues(byDay.merge(groupDays(scope, dayRanges)), query.metric, true);
+  const runningGroups = groupDays(
+    scope,
     ranges.map((range) => (range && range === coveredRanges[0] ? { ...range, from: span.from } : range)),
   );
   const total = transform ? readRanges([span])[0]! : null;

@@ -99,7 +99,9 @@ export function computePeriodHistory(
     () => describeGaps(scope, periods, span, byDay.rowCounts),
   );
 
-  const byPeriod = byDay.merge(groupCodesByRange(scope.column, periods));
+  const byPeriod = byDay.merge(
+    memoizeOn(periods, 'grouping', () => groupCodesByRange(scope.column, periods)),
+  );
   const periodValues = readValues(byPeriod, query.metric, true);
   const filterStart = scope.filteredRanges[0]!.from;
   const values = Float64Array.from(periods, (period, index) => {

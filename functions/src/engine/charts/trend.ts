@@ -69,6 +69,7 @@ function findLargestMove({ segments }: SeriesAnalysis) {
 
 /** The series that moved most within the chart, by value or by share. Undefined if none moved clearly. */
 function findMover(query: ChartQuery, history: PeriodHistory, { axis, seriesList = [] }: ChartValues) {
+  if (seriesList.length === 0) return undefined;
   const firstIndex = history.periods.findIndex(({ from }) => from >= axis.periods[0]!.start);
   const groupIndexes = history.periods
     .slice(firstIndex)
@@ -135,8 +136,9 @@ function createTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): T
 
   const scale = transform && total ? 1 / total : 1;
   const stretch = describeStretch(history, analysis, scale);
+  const periodStarts = periods.map(({ from }) => from);
   const fitted = axis.periods.map(({ start }) => {
-    const index = periods.findLastIndex(({ from }) => from === start);
+    const index = periodStarts.lastIndexOf(start);
     const segment = analysis.segments.find(
       ({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex,
     );

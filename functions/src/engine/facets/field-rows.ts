@@ -1,7 +1,7 @@
 import type { Aggregate } from '../aggregate';
 import { groupByValue } from '../dictionary';
 import { accumulateRowCounts } from '../kernels/accumulate';
-import { listAllRows } from '../kernels/filter-rows';
+import { filterCounted, listAllRows } from '../kernels/filter-rows';
 import { memoizeByColumn } from '../memoize';
 import type { Predicate } from '../predicates';
 import { countRows } from '../scans';
@@ -43,14 +43,6 @@ function countCodes(column: TextColumn | DateColumn, rows: Int32Array): Int32Arr
   const counts = new Int32Array(getCodeCount(column));
   for (let i = 0; i < rows.length; i++) counts[codes[rows[i]!]!]!++;
   return counts;
-}
-
-/** Those of `codes` whose entry in `counts` is not 0. */
-export function filterCounted(codes: Int32Array, counts: Int32Array | Uint8Array): Int32Array {
-  const countedCodes = new Int32Array(codes.length);
-  let length = 0;
-  for (let i = 0; i < codes.length; i++) if (counts[codes[i]!] !== 0) countedCodes[length++] = codes[i]!;
-  return countedCodes.subarray(0, length);
 }
 
 /** The row count of each code in a field's domain, and the codes that occur there, ascending. */

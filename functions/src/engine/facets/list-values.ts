@@ -5,10 +5,11 @@ import type { ParsedQueryRequest } from '@core/api/queries';
 import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
 import { foldLetterCase, foldSearchText } from '@core/common/search-text';
 
+import { filterCounted } from '../kernels/filter-rows';
 import { searchLabels } from '../label-search';
 import { createMask } from '../selection';
 import { runSteps, type Steps } from '../steps';
-import { countDomain, filterCounted } from './field-rows';
+import { countDomain } from './field-rows';
 import { rankValues, type Tally, tallyValues, toTextColumn, type ValueRows } from './tally';
 
 type ValuesRequest = ParsedQueryRequest<'values'>;

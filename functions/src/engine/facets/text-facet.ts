@@ -3,8 +3,9 @@ import { sum } from 'd3-array';
 import { MAX_FACET_VALUES, type TextFacet, type ValueCount, type ValueOrder } from '@core/api/facets';
 
 import { BLANK_CODE, getCodesByLabel } from '../dictionary';
+import { filterCounted } from '../kernels/filter-rows';
 import type { TextColumn } from '../table';
-import { countDomain, type FieldRows, filterCounted } from './field-rows';
+import { countDomain, type FieldRows } from './field-rows';
 import { rankValues, readEntry, tallyValues } from './tally';
 
 type TextRows = FieldRows<TextColumn>;

@@ -76,6 +76,14 @@ export function filterByMask(rows: Int32Array, codes: Uint32Array, mask: Uint8Ar
   return matches.slice(0, matchCount);
 }
 
+/** Those of `codes` whose entry in `counts` is not 0. */
+export function filterCounted(codes: Int32Array, counts: Int32Array | Uint8Array): Int32Array {
+  const countedCodes = new Int32Array(codes.length);
+  let length = 0;
+  for (let i = 0; i < codes.length; i++) if (counts[codes[i]!] !== 0) countedCodes[length++] = codes[i]!;
+  return countedCodes.subarray(0, length);
+}
+
 /** The parts of `slices` whose codes have a 1 in `mask`. */
 export function filterSlicesByMask(slices: Slices, codes: Uint32Array, mask: Uint8Array): Slices {
   const matches: number[] = [];

@@ -4,7 +4,7 @@ import type { ResultHeader, SummaryResult, SummaryRow } from '@core/queries/resu
 
 import { aggregateRows, computeTotal, toResultValue } from '../aggregate';
 import { decodeLabel } from '../dictionary';
-import { listAllRows } from '../kernels/filter-rows';
+import { filterCounted, listAllRows } from '../kernels/filter-rows';
 import { sortRange } from '../kernels/sort-range';
 import { describeMetric, type Metric } from '../metrics/metric';
 import type { Selection } from '../selection';
@@ -13,7 +13,7 @@ import type { Column, Table } from '../table';
 import { clampPageIndex } from '../table-page';
 import { countShownRows, describeTargets } from '../targets/target-notes';
 import { createGroupComparator } from './group-order';
-import { type Level, nestColumns } from './levels';
+import { computeLevelValues, type Level, nestColumns } from './levels';
 
 export type SummaryData = Omit<SummaryResult, keyof ResultHeader>;
 
@@ -60,7 +60,7 @@ export function* computeSummary(table: Table, selection: Selection, input: Summa
   }
 
   const rowCounts = countShownRows({ table, selection, grouping: byRow });
-  const groups = listAllRows(byRow.groupCount).filter((group) => rowCounts[group]! > 0);
+  const groups = filterCounted(listAllRows(byRow.groupCount), rowCounts);
   const sortMetric = metrics[order?.by === 'metric' ? order.index : 0];
   const sortAggregate = sortMetric && aggregateMetric(sortMetric);
   yield;
@@ -79,7 +79,7 @@ export function* computeSummary(table: Table, selection: Selection, input: Summa
     totals.push(computeTotal(aggregate));
     for (const { level, rows } of shownLevels) {
       yield;
-      const values = aggregate.merge(level.groups).computeValues();
+      const values = computeLevelValues(aggregate, levels, level);
       for (const [group, row] of rows) row.values.push(toResultValue(values[group]!));
     }
   }

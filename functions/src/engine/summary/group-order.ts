@@ -7,7 +7,7 @@ import { getLabelRanks } from '../label-order';
 import type { Column } from '../table';
 import { isChronological } from '../time-columns';
 import { hasValueOrder } from '../value-order';
-import type { Level } from './levels';
+import { computeLevelValues, type Level } from './levels';
 
 const SIGNS = { asc: 1, desc: -1 };
 
@@ -55,7 +55,7 @@ export function createGroupComparator(
     if (order?.by === 'dimension' && order.index === index) return compareByLabel(level, order.direction);
     if (!sortAggregate || (order?.by !== 'metric' && hasOwnOrder(level.column)))
       return compareByLabel(level, 'asc');
-    const values = sortAggregate.merge(level.groups).computeValues();
+    const values = computeLevelValues(sortAggregate, levels, level);
     return compareByValue(level, values, order?.by === 'metric' ? order.direction : 'desc');
   });
   return (left, right) => {

@@ -1,6 +1,7 @@
 import { type Calendar, getPeriodStart } from '@core/time/calendar';
 import type { TimeGrain } from '@core/time/date-time';
 
+import type { Aggregate } from '../aggregate';
 import { buildDateColumn } from '../build-column';
 import { getPairs } from '../composite-groupings';
 import { BLANK_CODE, groupAll, groupByValue, groupSeparately } from '../dictionary';
@@ -17,6 +18,16 @@ export interface Level {
   groups: Grouping;
   /** For each of this level's groups, the code of its value in `column`. */
   valueCodes: Uint32Array;
+}
+
+/** `aggregate`, which is by group of the last level, for each group of `level`. */
+export function computeLevelValues(
+  aggregate: Aggregate,
+  levels: readonly Level[],
+  level: Level,
+): Float64Array {
+  // A percentile would sort its rows again for a merge that changes nothing.
+  return (level === levels.at(-1) ? aggregate : aggregate.merge(level.groups)).computeValues();
 }
 
 /** `column` with each date replaced by the start of its period. */

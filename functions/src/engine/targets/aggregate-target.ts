@@ -25,7 +25,7 @@ import type { AlignedBudget } from './extended-table';
 
 interface GroupedBudget {
   aligned: AlignedBudget;
-  shares: CellShare[];
+  shares: readonly CellShare[];
   groupCount: number;
   scans: ScanCache;
 }
@@ -39,21 +39,19 @@ function prorateTerm({ aligned, shares, groupCount, scans }: GroupedBudget, term
   const { budget, byCell, periodLengths } = aligned;
   const cellValues = computeTerm(budget.table, byCell, term, scans);
   const places = getTermPlaces(budget.table, term);
-  const values = new Float64Array(groupCount).fill(NaN);
-  const valuedShares = shares.filter(({ cell }) => !Number.isNaN(cellValues[cell]));
-  let hasPartPeriods = false;
-  for (const [group, groupShares] of groupBy(valuedShares, (share) => share.group)) {
-    const wholeSum = new Adder();
-    let partSum = 0;
-    for (const share of groupShares) {
-      const value = cellValues[share.cell]!;
-      if (isWholePeriod(aligned, share)) wholeSum.add(value);
-      else partSum += (value * share.dayCount) / periodLengths[share.cell]!;
-    }
-    values[group] = roundToPlaces(wholeSum.valueOf(), places) + partSum;
-    hasPartPeriods ||= partSum !== 0;
+  const wholeSums = new Array<Adder | undefined>(groupCount);
+  const partSums = new Float64Array(groupCount);
+  for (const share of shares) {
+    const value = cellValues[share.cell]!;
+    if (Number.isNaN(value)) continue;
+    const wholeSum = (wholeSums[share.group] ??= new Adder());
+    if (isWholePeriod(aligned, share)) wholeSum.add(value);
+    else partSums[share.group]! += (value * share.dayCount) / periodLengths[share.cell]!;
   }
-  return createVector(values, hasPartPeriods ? Infinity : places);
+  const values = partSums.map(
+    (partSum, group) => roundToPlaces(wholeSums[group]?.valueOf() ?? NaN, places) + partSum,
+  );
+  return createVector(values, partSums.some((partSum) => partSum !== 0) ? Infinity : places);
 }
 
 /** A rate, extreme or balance is a level: it reads each budget row whose period touches the group, once. */

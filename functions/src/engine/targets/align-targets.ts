@@ -4,10 +4,11 @@ import { isBudgetTarget, type MetricTarget } from '@core/metrics/targets';
 import { type Calendar, LAST_DAY } from '@core/time/calendar';
 import { extent, index } from 'd3-array';
 
-import { listRowRange, takeRows } from '../../datasets/segments/column-values';
+import { takeRows } from '../../datasets/segments/column-values';
 import { concatenateColumns } from '../../datasets/segments/concatenate-columns';
 import { buildColumn, type ParsedColumn } from '../build-column';
 import { intersectAdmittedDays } from '../charts/date-scope';
+import { listAllRows } from '../kernels/filter-rows';
 import { recordPredecessor } from '../lineage';
 import { getOrEncode } from '../memoize';
 import { hasTimeOperand, type Predicate } from '../predicates';
@@ -119,7 +120,7 @@ export function alignTargets(table: Table, budgets: Budgets, use: TargetUse, sco
     const hasAll = (names: string[]) => !names.some((name) => lackedFieldNames.includes(name));
     const hasAllDimensions = hasAll(dimensionNames);
     const applies = !readsTimes && hasAll(filterNames) && (hasAllDimensions || !use.mergesValues);
-    const rows = listRowRange(offset, applies ? offset + spread.cells.length : offset);
+    const rows = listAllRows(applies ? offset + spread.cells.length : offset).subarray(offset);
     return { ...spread, budget, offset, rows, lackedFieldNames, hasAllDimensions };
   }
 

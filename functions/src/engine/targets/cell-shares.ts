@@ -1,4 +1,6 @@
 import type { GroupedRows } from '../aggregations/aggregate-function';
+import { getObjectId, memoizeOn } from '../memoize';
+import { getGroupingId } from '../scans';
 import type { Grouping } from '../table';
 import type { AlignedBudget } from './extended-table';
 
@@ -21,14 +23,39 @@ function createShareCollector(groupCount: number) {
   return { shares, addShare };
 }
 
-/** The budget's days that pass the selection's filters, by cell and group. */
-export function listCellShares(aligned: AlignedBudget, { selection, grouping }: GroupedRows): CellShare[] {
-  const { cells, dayCounts, offset } = aligned;
-  const { shares, addShare } = createShareCollector(grouping.groupCount);
-  for (const row of selection.selectAmong(aligned.rows).rows) {
-    addShare(cells[row - offset]!, grouping.codes[row]!, dayCounts[row - offset]!);
+function collectCellShares(
+  aligned: AlignedBudget,
+  rows: Int32Array,
+  { codes, groupCount, columns }: Grouping,
+): CellShare[] {
+  const { cells, dayCounts, periodLengths, spreadRowCounts, offset } = aligned;
+  const { shares, addShare } = createShareCollector(groupCount);
+  // A group of values holds all days between two of its own. A merged one, such as Other, need not.
+  const hasAdjacentDays = groupCount === 1 || columns !== undefined;
+  for (let i = 0; i < rows.length;) {
+    const row = rows[i]!;
+    const cell = cells[row - offset]!;
+    const spreadRowCount = spreadRowCounts[cell]!;
+    const lastRow = rows[i + spreadRowCount - 1];
+    const isWholeCell =
+      hasAdjacentDays &&
+      lastRow !== undefined &&
+      cells[lastRow - offset] === cell &&
+      codes[lastRow] === codes[row];
+    addShare(cell, codes[row]!, isWholeCell ? periodLengths[cell]! : dayCounts[row - offset]!);
+    i += isWholeCell ? spreadRowCount : 1;
   }
   return shares;
+}
+
+/** The budget's days that pass the selection's filters, by cell and group. */
+export function listCellShares(
+  aligned: AlignedBudget,
+  { selection, grouping }: GroupedRows,
+): readonly CellShare[] {
+  return memoizeOn(aligned, `shares:${getObjectId(selection.identity)}:${getGroupingId(grouping)}`, () =>
+    collectCellShares(aligned, selection.selectAmong(aligned.rows).rows, grouping),
+  );
 }
 
 export function mergeCellShares(source: readonly CellShare[], target: Grouping): CellShare[] {

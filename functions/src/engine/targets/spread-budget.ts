@@ -20,6 +20,8 @@ export interface SpreadBudget {
   byCell: Grouping;
   /** By cell: the length of its period, or 1 without a date. */
   periodLengths: Int32Array;
+  /** By cell: the number of its spread rows, which are adjacent and in date order. */
+  spreadRowCounts: Int32Array;
   /** By spread row: its cell, one budget row of that cell, and how many of the cell's days it holds. */
   cells: Int32Array;
   budgetRows: Int32Array;
@@ -61,6 +63,7 @@ function createSpread(
   if (rowCount > MAX_SPREAD_ROW_COUNT) throw new DomainError('budgetTooLarge');
 
   const periodLengths = new Int32Array(byCell.groupCount);
+  const spreadRowCounts = new Int32Array(byCell.groupCount);
   const cells = new Int32Array(rowCount);
   const budgetRows = new Int32Array(rowCount);
   const dayCounts = new Int32Array(rowCount);
@@ -72,11 +75,21 @@ function createSpread(
       budgetRows[row] = budgetRow;
       dayCounts[row] = dayCount;
       periodLengths[cell]! += dayCount;
+      spreadRowCounts[cell]!++;
     }
   }
   const datedPeriods = periods.filter((days) => days !== null);
   const extent = datedPeriods.length > 0 ? getEnclosingRange(datedPeriods) : null;
-  return { byCell, periodLengths, cells, budgetRows, dayCounts, dates: buildDateColumn(dates), extent };
+  return {
+    byCell,
+    periodLengths,
+    spreadRowCounts,
+    cells,
+    budgetRows,
+    dayCounts,
+    dates: buildDateColumn(dates),
+    extent,
+  };
 }
 
 /** It holds no amounts, so it is kept like a column's encoding and serves every formula and filter value. */

@@ -13,13 +13,13 @@ import { getOwnColumn, getOwnRows } from './extended-table';
 
 /** A number above zero for each group to show: one with selected rows, or with a target and no rows. */
 export function countShownRows(rows: GroupedRows): Int32Array {
-  const { table, selection, grouping } = rows;
+  const { table, selection } = rows;
   const ownCounts = countRows(selection, getOwnRows(rows).grouping);
   if (!table.extension) return ownCounts;
   const counts = ownCounts.slice();
   for (const aligned of table.extension.budgets.values()) {
     if (!aligned.hasAllDimensions) continue;
-    for (const row of selection.selectAmong(aligned.rows).rows) counts[grouping.codes[row]!]!++;
+    for (const { group } of listCellShares(aligned, rows)) counts[group]!++;
   }
   return counts;
 }

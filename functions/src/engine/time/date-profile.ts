@@ -2,10 +2,10 @@ import { addPeriods, type EpochDay } from '@core/time/calendar';
 import { bisectLeft, bisectRight, pairs } from 'd3-array';
 
 import { BLANK_CODE, groupByValue } from '../dictionary';
-import { accumulateRowCounts } from '../kernels/accumulate';
-import { listAllRows } from '../kernels/filter-rows';
-import { getOrEncode } from '../memoize';
+import { createScanCache, getOrEncode } from '../memoize';
 import type { Range } from '../ranges';
+import { countRows } from '../scans';
+import { selectAllRows } from '../selection';
 import type { DateColumn } from '../table';
 import { getOwnColumn } from '../targets/extended-table';
 import { type Cadence, CADENCE_SAMPLE_SIZE, detectCadence } from './cadence';
@@ -88,7 +88,10 @@ function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile 
 export function getDateProfile(column: DateColumn, today: EpochDay): DateProfile | null {
   const ownColumn = getOwnColumn(column);
   return getOrEncode(`date-profile:${today}`, [ownColumn], () => {
-    const rowCounts = accumulateRowCounts(listAllRows(ownColumn.codes.length), groupByValue(ownColumn));
+    const rowCounts = countRows(
+      selectAllRows(ownColumn.codes.length, createScanCache()),
+      groupByValue(ownColumn),
+    );
     return { profile: createDateProfile(listDatedDays(ownColumn, rowCounts), today) };
   }).profile;
 }

@@ -1,5 +1,9 @@
+import { hash } from 'node:crypto';
+import { serialize } from 'node:v8';
+
 import { median, range } from 'd3-array';
 
+import { createSharedCache } from '../../memory/shared-cache';
 import { type AdjustedSeries, adjustSeries, type PeriodSeries } from './adjust-series';
 import { findOnset, isFaint, levelAfterStep, type Onset, toLevel } from './latest-stretch';
 import { hasSafeMagnitude, type Point, toPoints } from './line-fit';
@@ -129,8 +133,7 @@ function levelSeasonalSlope(segment: Segment, series: PeriodSeries, adjusted: Ad
   return isExplained && series.weekLength === 1 ? toLevel(segment) : segment;
 }
 
-/** What can be claimed of a series. Null if too few of its filtered periods have a value. */
-export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): SeriesAnalysis | null {
+function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnalysis | null {
   if (!hasSafeMagnitude(series.values)) return null;
   const adjusted = adjustSeries(series, window.firstShownIndex);
   const points = toPoints(adjusted.values, adjusted.values.length - MAX_FITTED_PERIOD_COUNT);
@@ -168,4 +171,13 @@ export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): Serie
     unusualPoints,
     hasYearlySeason: adjusted.hasYearlySeason,
   };
+}
+
+/** By all of their input. An analysis takes longer than its series takes to aggregate, and many views share one. */
+const analyses = createSharedCache<{ analysis: SeriesAnalysis | null }>();
+
+/** What can be claimed of a series. Null if too few of its filtered periods have a value. Never modify the result. */
+export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): SeriesAnalysis | null {
+  const key = hash('sha256', serialize([series, window]));
+  return analyses.getOrCompute(key, () => ({ analysis: createAnalysis(series, window) })).analysis;
 }

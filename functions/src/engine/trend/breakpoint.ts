@@ -22,6 +22,9 @@ const SHAPES = [
   { hasLeftSlope: true, hasRightSlope: false, joinPenalty: 14.5, jumpPenalty: 25 },
   { hasLeftSlope: true, hasRightSlope: true, joinPenalty: 15.5, jumpPenalty: 33 },
 ];
+const LOWEST_PENALTY = Math.min(
+  ...SHAPES.flatMap(({ joinPenalty, jumpPenalty }) => [joinPenalty, jumpPenalty]),
+);
 /**
  * Added to a step's gain. Noise fakes a step more easily than a turn, so against a level it needs more
  * evidence. Against a slope it claims only another shape, not more movement, and needs less.
@@ -64,6 +67,9 @@ export function findBreakpoint(context: FitContext, start: number, end: number):
   let best: Breakpoint | undefined;
   let bestCost = Infinity;
   for (let position = start + MIN_SEGMENT_LENGTH; position <= end - MIN_SEGMENT_LENGTH; position++) {
+    const lowestError =
+      getSquaredError(readMoments(start, position), true) + getSquaredError(readMoments(position, end), true);
+    if (best && lowestError / noiseVariance + LOWEST_PENALTY >= bestCost) continue;
     const left = readMoments(start, position);
     const right = readMoments(position, end);
     const knot = points[position - 1]!.index;
