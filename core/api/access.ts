@@ -22,12 +22,17 @@ export interface DatasetsResult {
   datasets: (DatasetStamp & { dataset: Dataset })[];
 }
 
-const memberSummarySchema = memberSchema.pick({
-  userId: true,
-  displayName: true,
-  role: true,
-  groupIds: true,
-});
+const memberSummarySchema = memberSchema
+  .pick({
+    userId: true,
+    displayName: true,
+    role: true,
+    groupIds: true,
+  })
+  .extend({
+    /** A rule on one of these fields admits no row to the member, who can edit its source or not see all of it. */
+    unusableFields: z.array(z.string()).optional(),
+  });
 export type MemberSummary = z.infer<typeof memberSummarySchema>;
 
 export const ACCESS_CALLABLES = {

@@ -4,7 +4,7 @@ import { type DatasetField, findFieldById } from './fields';
 import { listLookupDatasetIds } from './lookups';
 
 /** The ids of the fields from which the field `id` is directly derived. */
-function listInputIds({ calculatedFields, lookups }: Dataset, id: string): string[] {
+export function listInputIds({ calculatedFields, lookups }: Dataset, id: string): string[] {
   const formula = findFieldById(calculatedFields, id)?.formula;
   if (formula !== undefined) return listReferences(formula, mapFormulaFields);
   return lookups.filter(({ fields }) => findFieldById(fields, id)).map(({ matchFieldId }) => matchFieldId);

@@ -38,7 +38,7 @@ export function getTargetKind(target: MetricTarget): TargetKind {
 export interface TargetNotes {
   /** The fields that the query filters or groups by and a target lacks. There is no target under them. */
   missingFields: string[];
-  /** A budget's dataset is deleted or closed to the caller, or its formula no longer fits it. */
+  /** A budget's dataset is deleted, its formula no longer fits it, or it has no part for the caller's rows. */
   isUnavailable: boolean;
   /** Part of a period got its share of the period's days. */
   isProrated: boolean;

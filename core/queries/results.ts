@@ -178,6 +178,8 @@ export interface ChartResult extends FilteredResult {
   otherMetrics?: ResultMetric[];
   /** Present if that metric has a target, even one that does not apply here. */
   target?: ChartTarget;
+  /** The widget's own `options.target` also covers rows that are hidden from the caller, so it does not apply. */
+  omitsWidgetTarget?: true;
   /** Present instead if the metric's formula reads a budget or a target per period, as a variance does. */
   targetNotes?: TargetNotes;
   /** The format of the named metric or of the measure's field, for a widget that sets none. */

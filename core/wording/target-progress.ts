@@ -25,11 +25,16 @@ export interface TargetProgress {
   paceTarget?: number;
 }
 
+/** The target that the author typed into the widget, if it applies to this reader. */
+export function getWidgetTarget({ widget, result }: WidgetPresenter): number | undefined {
+  return result.omitsWidgetTarget ? undefined : widget.options.target;
+}
+
 /** The target is for the period that the change describes. If the author compares nothing, it is for the total. */
 function computeProgress(presenter: WidgetPresenter): TargetProgress | null {
   const { widget, result, formatters, t } = presenter;
   const { comparison } = result;
-  const { target } = widget.options;
+  const target = getWidgetTarget(presenter);
   const isForLatestPeriod =
     widget.options.comparison !== 'none' &&
     comparison?.basis === 'latest-month' &&

@@ -54,6 +54,16 @@ describe('a KPI', () => {
     expect(getTargetProgress(present(options))).toMatchObject(expected);
   });
 
+  it.each([
+    [undefined, 'missed'],
+    [true, undefined],
+  ])('with a typed target and omitsWidgetTarget %s has the status %s', (omitsWidgetTarget, expected) => {
+    const presenter = present({ filters: [FEBRUARY], metric: { target: null } });
+    const widget = { ...presenter.widget, options: { target: 9000 } };
+    const result = { ...presenter.result, omitsWidgetTarget };
+    expect(getTargetProgress({ ...presenter, widget, result })?.status).toBe(expected);
+  });
+
   it('never rounds a miss up to 100%', () => {
     expect(describeProgress(present({}), 999, 1000)).toBe('99% of budget, −1');
   });

@@ -6,7 +6,8 @@ import { test } from '@test/support/browser/fixtures';
 import { createGroup, limitToRegion, openSheet } from '@test/support/browser/groups';
 import { getBar, getCard, publishRegions, readDeviceCache } from '@test/support/browser/portal';
 import { openApp } from '@test/support/browser/sign-in';
-import { createDataset } from '@test/support/content';
+import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
+import { range } from 'd3-array';
 import { FieldValue } from 'firebase-admin/firestore';
 
 test.describe('groups', { tag: '@roles' }, () => {
@@ -83,6 +84,26 @@ test.describe('groups', { tag: '@roles' }, () => {
       userId: team.viewer.userId,
       groupIds: [financeId],
     });
+    await expect(getBar(page, 'South', 7)).toBeVisible();
+  });
+
+  test('a member of 31 groups gets each dashboard of any of them once', async ({ page, team }) => {
+    const { analyst, workspaceId } = team;
+    const groupIds = [];
+    for (const index of range(31)) groupIds.push(await createGroup(team, `Team ${index}`, [team.viewer]));
+    const widgets = [createWidgetDefinition(await createDataset(analyst, workspaceId))];
+    const audiences = {
+      Closed: [await createGroup(team, 'Finance', [])],
+      Shared: [groupIds[0], groupIds[15]],
+      Latest: [groupIds[30]],
+    };
+    for (const [title, audience] of Object.entries(audiences))
+      await createDashboard(analyst, workspaceId, { title, audience, widgets });
+    await openApp(page, team.viewer);
+
+    await expect(getCard(page, 'Shared')).toHaveCount(1);
+    await expect(getCard(page, 'Closed')).toHaveCount(0);
+    await getCard(page, 'Latest').tap();
     await expect(getBar(page, 'South', 7)).toBeVisible();
   });
 

@@ -23,6 +23,7 @@ import { getWorkspaceRef } from '../platform/membership';
 import { createTableProvider, type TableProvider } from '../queries/table-provider';
 import { queryByWorkspace } from '../workspaces/member-documents';
 import { enableAccessLimits } from './enable-access-limits';
+import { listUnusableFields } from './row-access';
 
 /** The rules are part of the dataset's document, which every query reads and which holds 1 MiB. */
 const MAX_RULE_BYTES = MEBIBYTE / 4;
@@ -81,9 +82,12 @@ export async function listDatasetMembers(
   { datasetId }: ParsedInput<'listDatasetMembers'>,
   { userId }: Caller,
 ): Promise<CallableOutput<'listDatasetMembers'>> {
-  const { workspaceId } = await requireModifiableDataset(datasetId, userId);
-  const { docs } = await queryByWorkspace('members', workspaceId).get();
-  return ACCESS_CALLABLES.listDatasetMembers.output.parse({
-    members: docs.map((snapshot) => snapshot.data()),
+  const linked = await linkDataset(await requireModifiableDataset(datasetId, userId));
+  const { docs } = await queryByWorkspace('members', linked.dataset.workspaceId).get();
+  const members = docs.map((snapshot) => {
+    const member = parseDocument(memberSchema, snapshot);
+    const unusableFields = listUnusableFields(linked, member);
+    return { ...member, ...(unusableFields.length > 0 && { unusableFields }) };
   });
+  return ACCESS_CALLABLES.listDatasetMembers.output.parse({ members });
 }

@@ -69,6 +69,23 @@ function listMaskedFields(linked: LinkedDataset, field: Field, reader: Reader): 
   return concatenateLists([isMasked ? [field] : [], listMaskedFields(linked, matchField, reader)]);
 }
 
+function hasEditableOrLimitedSource({ sources }: LinkedDataset, reader: Reader): boolean {
+  return [...sources.values()].some(
+    (source) =>
+      canModify(reader, source.dataset) ||
+      findLimitingRules(reader, source.dataset) !== null ||
+      hasEditableOrLimitedSource(source, reader),
+  );
+}
+
+/** The names of the fields on which a rule admits no row to `reader`. */
+export function listUnusableFields(linked: LinkedDataset, reader: Reader): string[] {
+  if (canModify(reader, linked.dataset) || !hasEditableOrLimitedSource(linked, reader)) return [];
+  return listFields(linked.dataset)
+    .filter((field) => listMaskedFields(linked, field, reader) === null)
+    .map(({ name }) => name);
+}
+
 /** The rows that all of `readers` may see. */
 export function createRowAccess(
   readers: readonly [RowReader, ...RowReader[]],

@@ -4,6 +4,7 @@ import { findField, isDateType } from '@core/datasets/fields';
 import { MS_PER_DAY } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
 
+import { prepareRuleUpdates } from '../access/redefined-rules';
 import { findBrokenDependentWidgets } from '../dashboards/broken-widgets';
 import { getDashboardCollection } from '../dashboards/dashboard-access';
 import { getCapacity } from '../memory/capacity';
@@ -45,7 +46,11 @@ export async function getDatasetLimits({ workspaceId }: ParsedInput<'getDatasetL
 export function archiveDataset({ datasetId }: ParsedInput<'archiveDataset'>, { userId }: Caller) {
   return getDatabase().runTransaction(async (transaction) => {
     const dataset = await requireDatasetAccess(datasetId, userId, transaction);
-    if (dataset.archivedAt === null) writeNextVersion(transaction, dataset, { archivedAt: Date.now() });
+    if (dataset.archivedAt !== null) return;
+    const changes = { archivedAt: Date.now() };
+    const writeRuleUpdates = await prepareRuleUpdates(transaction, dataset, { ...dataset, ...changes });
+    writeNextVersion(transaction, dataset, changes);
+    writeRuleUpdates();
   });
 }
 

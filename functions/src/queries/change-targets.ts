@@ -30,6 +30,7 @@ export async function alignChangeTargets(source: DataSource, inputs: ChangeInput
   const { budgets, stamp } = await loadBudgets(source, {
     targets,
     fields: listAlignedFields(createUse(inputs.fields), scope),
+    comparedPredicates: predicates,
   });
   const fields = inputs.fields.filter((field) =>
     targets.every((target) => {

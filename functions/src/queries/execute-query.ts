@@ -60,7 +60,9 @@ export async function executeQuery<Shape extends QueryShape>(
 ): Promise<Omit<ResultHeader, 'rowCount'> & QueryData<Shape>> {
   const { boundQuery, predicates, header } = await bindFilters(query, source, filters, scans);
   const plan = planQuery(boundQuery, source, predicates);
-  const { budgets, stamp } = await loadBudgets(source, plan.alignment);
+  // A summary's formulas mean exactly what they say, whereas a widget judges its rows by the target.
+  const comparedPredicates = query.shape === 'summary' ? undefined : plan.predicates;
+  const { budgets, stamp } = await loadBudgets(source, { ...plan.alignment, comparedPredicates });
   const data = await source.withTable(
     plan.fieldNames,
     (table) => runInTimeSlices(plan.executeInSteps(table, scans, budgets)),

@@ -15,7 +15,8 @@ import { listMetrics } from '@core/metrics/dataset-metrics';
 import type { NamedMetric } from '@core/metrics/metrics';
 import { sum } from 'd3-array';
 
-import { OPEN_ROWS, type RowAccess } from '../access/row-access';
+import { OPEN_ROWS, type RowAccess, type RowLimit } from '../access/row-access';
+import { omitWholeTargets } from '../access/target-limits';
 import { findVisibleRows } from '../access/visible-rows';
 import { loadTable as loadStoredTable } from '../datasets/load-table';
 import type { LinkedDataset } from '../datasets/lookups/linked-dataset';
@@ -46,14 +47,18 @@ export interface TableProvider {
   /** Resolves stored references to `fields`. */
   renames: FieldRename[];
   mainDate: Field | null;
-  /** Their formulas use current names. */
+  /** Their formulas use current names. A fixed target that covers hidden rows is left out. */
   metrics: NamedMetric[];
+  /** Empty if the caller sees every row. Never part of an answer. */
+  limits: readonly RowLimit[];
   /** The fields that the formula of the calculated field `fieldName`, or of a new one, may use. */
   listFormulaFields: (fieldName?: string) => Field[];
   /** What `loadTable` hides. If it hides any row, stored statistics do not describe its tables. */
   getRestriction: () => Restriction;
   /** The caller's rows, with at least the columns whose exact names are in `fieldNames`. */
   loadTable: (fieldNames: readonly string[]) => Promise<Table>;
+  /** As `loadTable`, with only the rows that are also within `otherLimits`. */
+  loadTableWithin: (fieldNames: readonly string[], otherLimits: readonly RowLimit[]) => Promise<Table>;
   /**
    * As `loadTable`, but the table counts against the instance's memory until `consume` settles, so use it for work in
    * time slices. `consume` must not load another table. `aggregateCount` is the most aggregates that it holds at once.
@@ -217,7 +222,8 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
   const { dataset } = linked;
   const datasetFields = listFields(dataset);
   const fields = datasetFields.map(toPlainField);
-  const mainDate = getMainDateField(dataset);
+  const mainDateField = getMainDateField(dataset);
+  const mainDate = mainDateField ? toPlainField(mainDateField) : null;
   const renames = listFieldRenames(dataset);
   const limits = access(linked, fields);
 
@@ -250,9 +256,9 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
   }
 
   /** Undefined for all rows. */
-  async function listVisibleRows(): Promise<Int32Array | undefined> {
-    if (limits.length === 0) return undefined;
-    return findVisibleRows(limits, (fieldNames) => withRows(fieldNames, (table) => table));
+  async function listVisibleRows(appliedLimits = limits): Promise<Int32Array | undefined> {
+    if (appliedLimits.length === 0) return undefined;
+    return findVisibleRows(appliedLimits, (fieldNames) => withRows(fieldNames, (table) => table));
   }
 
   const withTable: TableProvider['withTable'] = async (fieldNames, consume, aggregateCount) =>
@@ -282,8 +288,9 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
   return {
     fields,
     renames,
-    metrics: listMetrics(dataset, renames),
-    mainDate: mainDate ? toPlainField(mainDate) : null,
+    metrics: omitWholeTargets({ fields, mainDate, limits, metrics: listMetrics(dataset, renames) }),
+    mainDate,
+    limits,
     listFormulaFields: (fieldName) => listFormulaFields(dataset, fieldName).map(toPlainField),
     getRestriction: () => ({
       // The last limit is that of whoever reads the answer. Another's filters may name values hidden from them.
@@ -293,6 +300,10 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
       ),
     }),
     loadTable: (fieldNames) => withTable(fieldNames, (table) => table),
+    loadTableWithin: async (fieldNames, otherLimits) =>
+      withRows(fieldNames, (table) => applyValueOrder(table, datasetFields), {
+        rows: await listVisibleRows([...limits, ...otherLimits]),
+      }),
     withTable,
     estimateBytes: (fieldNames) => estimateTableBytes(dataset, fieldNames),
     findFreeText,

@@ -100,7 +100,9 @@ export function AccessEditor({ dataset, groups }: { dataset: Dataset; groups: re
         groups={groups}
         onAdd={(addedRules) => setDraft({ isLimited: true, rules: appendRules(rules, addedRules) })}
       />
-      {nextRules?.some(({ filters }) => filters.length > 0) && <TargetNotices dataset={dataset} />}
+      {nextRules?.some(({ filters }) => filters.length > 0) && (
+        <TargetNotices dataset={dataset} rules={nextRules} />
+      )}
       <ReadersCard
         dataset={dataset}
         rules={nextRules}

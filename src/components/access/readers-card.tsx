@@ -51,8 +51,11 @@ export function ReadersCard({ dataset, rules, groupOptions, membersRead, isDirty
     if (canModify(member, dataset))
       return t(member.userId === dataset.ownerId ? 'readers.owner' : 'readers.admin');
     if (!rules) return t('readers.open');
-    const ownRules = listOwnRules(member, rules).filter((rule) => !isRuleBroken(rule, dataset));
-    if (ownRules.length === 0) return t('readers.noRule');
+    const intactRules = listOwnRules(member, rules).filter((rule) => !isRuleBroken(rule, dataset));
+    const ownRules = intactRules.filter(
+      ({ filters }) => !filters.some(({ field }) => member.unusableFields?.includes(field)),
+    );
+    if (ownRules.length === 0) return t(intactRules.length > 0 ? 'readers.unusableRule' : 'readers.noRule');
 
     const unfilteredRule = ownRules.find(({ filters }) => filters.length === 0);
     const groupIds = (unfilteredRule ? [unfilteredRule] : ownRules).map(({ groupId }) => groupId);

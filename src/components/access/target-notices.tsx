@@ -1,20 +1,32 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import IconTarget from '@tabler/icons-react-native/IconTarget';
 import { useTranslation } from 'react-i18next';
 
-import type { Dataset } from '@core/datasets/datasets';
+import type { RowRule } from '@core/access/row-rules';
+import { type Dataset, getMainDateField, listFields } from '@core/datasets/datasets';
+import { findField } from '@core/datasets/fields';
+import { findBudgetField } from '@core/metrics/budget-fields';
 import { listBudgetDatasetIds } from '@core/metrics/dataset-metrics';
 import { getTargetKind } from '@core/metrics/targets';
 
-import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { useDatasets } from '@/hooks/use-datasets';
 
-/** A dataset's rules do not narrow its targets: a budget has rules of its own, and a fixed number has no rows. */
-export function TargetNotices({ dataset }: { dataset: Dataset }) {
+/** The names of the fields of `dataset` that `rules` test and `budget` has no counterpart for. */
+function listLackedFields(budget: Dataset, dataset: Dataset, rules: readonly RowRule[]): string[] {
+  const budgetFields = {
+    fields: listFields(budget),
+    mainDate: getMainDateField(budget) ?? null,
+    measureNames: [],
+  };
+  const filters = rules.flatMap((rule) => rule.filters);
+  return listFields(dataset)
+    .filter((field) => filters.some((filter) => findField([field], filter.field)))
+    .filter((field) => !findBudgetField(budgetFields, field, getMainDateField(dataset) ?? null))
+    .map(({ name }) => name);
+}
+
+/** Names the targets that cannot be divided as `rules` divide the rows, and that limited groups therefore lose. */
+export function TargetNotices({ dataset, rules }: { dataset: Dataset; rules: readonly RowRule[] }) {
   const { t } = useTranslation('access');
-  const navigation = useNavigation();
   const budgetIds = listBudgetDatasetIds(dataset).filter((id) => id !== dataset.id);
   const openBudgets =
     useDatasets().data?.filter(({ id, rowRules }) => budgetIds.includes(id) && !rowRules) ?? [];
@@ -23,17 +35,11 @@ export function TargetNotices({ dataset }: { dataset: Dataset }) {
   );
   return (
     <>
-      {openBudgets.map(({ id, name }) => (
-        <Card key={id} isPadded={false}>
-          <ListRow
-            icon={IconTarget}
-            title={t('targets.limitBudget', { name })}
-            subtitle={t('targets.openBudget')}
-            hasChevron
-            onPress={() => navigation.dispatch(StackActions.push('DatasetAccess', { datasetId: id }))}
-          />
-        </Card>
-      ))}
+      {openBudgets.map((budget) => {
+        const fields = listLackedFields(budget, dataset, rules).join(', ');
+        const message = t('targets.lackedFields', { name: budget.name, fields });
+        return fields === '' ? null : <Notice key={budget.id} tone="warning" message={message} />;
+      })}
       {fixedNames.length > 0 && (
         <Notice tone="warning" message={t('targets.fixed', { metrics: fixedNames.join(', ') })} />
       )}

@@ -24,6 +24,7 @@ export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
     listFormulaFields: () => fields,
     stamp: { datasetId: 'orders', datasetVersion: 1, dataUpdatedAt },
     renames: [],
+    limits: [],
     canBuild: true,
     getOpenFields: async (names) => fields.filter(({ name }) => names?.includes(name) ?? true),
     loadTable: async () => table,

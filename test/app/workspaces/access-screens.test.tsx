@@ -18,12 +18,12 @@ const NORTH_RULE = {
   filters: [{ field: 'region', type: 'text', op: 'in', values: ['North'] }],
 };
 
-function renderAccessScreen(rowRules, setDatasetAccess = createPendingCallable()) {
+function renderAccessScreen(rowRules, setDatasetAccess = createPendingCallable(), members = []) {
   return renderDatasetScreen(DatasetAccessScreen, {
     params: { datasetId: ORDERS.id },
     dataset: { rowRules },
     documents: { groups },
-    callables: { setDatasetAccess, listDatasetMembers: () => ({ members: [] }) },
+    callables: { setDatasetAccess, listDatasetMembers: () => ({ members }) },
   });
 }
 
@@ -62,6 +62,19 @@ test('a suspended rule has to be reviewed before any change is saved', async () 
 
   expect(await screen.findByText('Shows nothing')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a member is not said to see rows through a rule that admits none to them', async () => {
+  const member = {
+    userId: 'bo',
+    displayName: 'Bo',
+    role: 'analyst',
+    groupIds: ['north'],
+    unusableFields: ['region'],
+  };
+  await renderAccessScreen([NORTH_RULE], undefined, [member]);
+
+  expect(await screen.findByText(/^No rows: their rule relies on another dataset/)).toBeOnTheScreen();
 });
 
 test('unsaved rules outlast a failed save and a change of the owner’s own groups', async () => {

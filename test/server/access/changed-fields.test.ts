@@ -2,7 +2,7 @@ import { expectRefusal } from '@test/server/datasets/support';
 import { createDataset } from '@test/support/content';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { NORTH, NOT_SOUTH, publishOrders, setUpGroup } from './support';
+import { NORTH, NOT_SOUTH, publishOrders, readAccessVersions, setUpGroup } from './support';
 
 const toTextField = (name) => ({ name, type: 'text' });
 const REGIONS = {
@@ -100,6 +100,27 @@ describe('a rule on a looked-up field', () => {
     expect(await orders.queryTotal(team.analyst)).toBeNull();
   });
 
+  test('is listed as unusable for the other dataset’s owner only', async () => {
+    await addLookup(orders.datasetId, REGIONS, team.analyst);
+    const { members } = await orders.call('listDatasetMembers');
+    expect(members.filter(({ unusableFields }) => unusableFields)).toMatchObject([
+      { userId: team.analyst.userId, unusableFields: ['manager'] },
+    ]);
+  });
+
+  test('shows no row after a retype and back in the other dataset has left the field blank', async () => {
+    const datasetId = await addLookup(orders.datasetId, REGIONS);
+    await orders.limitTo(NOT_BO);
+    await team.owner.call('saveField', {
+      datasetId,
+      name: 'manager',
+      type: 'number',
+      invalidValues: 'blank',
+    });
+    await team.owner.call('saveField', { datasetId, name: 'manager', type: 'text' });
+    expect(await orders.queryTotal(team.viewer)).toBeNull();
+  });
+
   test('shows no row if that field is calculated from hidden rows', async () => {
     const regionsId = await createDataset(team.owner, team.workspaceId, REGIONS);
     const gradesId = await addLookup(regionsId, GRADES);
@@ -119,6 +140,40 @@ describe('a rule on a looked-up field', () => {
 
     await team.owner.call('setDatasetAccess', { datasetId: gradesId, rules: [] });
     expect(await orders.queryTotal(team.viewer)).toBeNull();
+  });
+});
+
+describe('the access version, on which a device drops its cached answers,', () => {
+  const changeRegions =
+    (name, input = {}) =>
+    (datasetId) =>
+      team.owner.call(name, { datasetId, ...input });
+
+  test.each([
+    ['the rule’s field is deleted', 1, () => orders.call('deleteField', { name: 'day' })],
+    [
+      'its formula changes',
+      1,
+      () => orders.call('saveCalculatedField', { name: 'size', formula: '[amount]', isNew: false }),
+    ],
+    ['its source field is deleted', 1, changeRegions('deleteField', { name: 'manager' })],
+    ['its source dataset is deleted', 1, changeRegions('archiveDataset')],
+    ['it is renamed', 0, () => orders.call('saveField', { name: 'day', newName: 'date' })],
+    ['another field is added', 0, () => orders.call('saveField', { name: 'note' })],
+  ])('when %s, rises by %i for the rule’s members only', async (_description, increase, change) => {
+    const regionsId = await addLookup(orders.datasetId, REGIONS);
+    await orders.call('saveCalculatedField', { name: 'size', formula: '[amount] * 2' });
+    await orders.limitTo(
+      ADA,
+      { field: 'size', op: 'between', values: [12, null] },
+      { field: 'day', op: 'between', values: ['2026-06-01', null] },
+    );
+    const readVersions = () => readAccessVersions(team, [team.viewer, team.owner]);
+    const [viewerVersion, ownerVersion] = await readVersions();
+
+    await change(regionsId);
+
+    expect(await readVersions()).toEqual([viewerVersion + increase, ownerVersion]);
   });
 });
 

@@ -1,14 +1,13 @@
 import { EVERYONE } from '@core/access/groups';
 import { OWN_EMAIL } from '@core/access/row-rules';
 import { getDatabase } from '@server/platform/firebase';
-import { getMemberRef } from '@server/platform/membership';
 import { expectRefusal } from '@test/server/datasets/support';
 import { createDashboard, SMALL_ORDERS } from '@test/support/content';
 import { createUser } from '@test/support/server';
 import { range } from 'd3-array';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { NORTH, publishOrders, setUpGroup } from './support';
+import { NORTH, publishOrders, readAccessVersions, setUpGroup } from './support';
 
 const OWN_ROWS = { groupId: EVERYONE, filters: [{ field: 'region', op: 'eq', values: [OWN_EMAIL] }] };
 
@@ -95,12 +94,7 @@ describe('setDatasetAccess', () => {
   });
 
   test('raises the access version of exactly the members whose rows change', async () => {
-    const readVersions = () =>
-      Promise.all(
-        [team.viewer, team.analyst, team.owner].map(async ({ userId }) =>
-          (await getMemberRef(team.workspaceId, userId).get()).get('accessVersion'),
-        ),
-      );
+    const readVersions = () => readAccessVersions(team, [team.viewer, team.analyst, team.owner]);
     const allRows = { groupId: await team.saveGroup([team.analyst]), filters: [] };
     const [viewerVersion, ...otherVersions] = await readVersions();
 

@@ -1,4 +1,5 @@
 import { addMember } from '@dev/client/session';
+import { getMemberRef } from '@server/platform/membership';
 import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
 import { createTeam, createUser } from '@test/support/server';
 
@@ -16,6 +17,12 @@ export async function setUpGroup() {
     return (await admin.call('saveGroup', { workspaceId, groupId, name: 'North', userIds })).groupId;
   };
   return { ...team, owner, saveGroup, groupId: await saveGroup([team.analyst, team.viewer]) };
+}
+
+export function readAccessVersions({ workspaceId }, members) {
+  return Promise.all(
+    members.map(async ({ userId }) => (await getMemberRef(workspaceId, userId).get()).get('accessVersion')),
+  );
 }
 
 /** A dataset of the team's `owner` with a published bar of amount by region: North 15, South 7 by default. */

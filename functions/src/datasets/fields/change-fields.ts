@@ -5,6 +5,7 @@ import { createFieldId, type DatasetField, findField, findFieldById } from '@cor
 import { DomainError } from '@core/errors/domain-error';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { prepareRuleUpdates } from '../../access/redefined-rules';
 import { ensureViewerFieldsOfDataset } from '../../dashboards/viewer-fields';
 import { checkMetrics } from '../../metrics/check-metrics';
 import { retryOnConflict } from '../../platform/conditional-commit';
@@ -104,7 +105,7 @@ async function writeFieldChanges(
 
 /**
  * Authorises `userId`, and commits the result of `getChanges` if it leaves every field in working order.
- * `getChanges` is called again if another change comes first. `prepareCommit` runs first in the transaction.
+ * `getChanges` is called again if another change comes first. `prepareCommit` runs before any write.
  */
 export async function changeFields(
   datasetId: string,
@@ -120,8 +121,14 @@ export async function changeFields(
     const changes = { lookups: dataset.lookups, ...(await getChanges(dataset)) };
     checkFieldChanges(dataset, changes);
     await commitAsUser(state, userId, async (transaction) => {
+      const writeRuleUpdates = await prepareRuleUpdates(
+        transaction,
+        dataset,
+        applyDatasetChanges(dataset, changes),
+      );
       await prepareCommit?.(transaction, dataset);
       await writeFieldChanges(transaction, state, changes);
+      writeRuleUpdates();
     });
   });
 }

@@ -9,7 +9,9 @@ import type { WidgetResult } from '@core/queries/results';
 import { grainSchema } from '@core/time/calendar';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
+import { coversHiddenRows } from '../../access/target-limits';
 import { profileField } from '../../engine/profile';
+import { resolveDateField } from '../../engine/query/plan-chart';
 import type { DataSource } from '../data-source';
 import { executeQuery } from '../execute-query';
 import { executeRowsQuery } from '../execute-rows-query';
@@ -63,12 +65,19 @@ async function buildBreakdownQuery(
   };
 }
 
+/** A single value names no date field, so another grain of its history amounts to a breakdown by that field. */
+async function canChooseGrain(query: Query<'chart'>, source: DataSource): Promise<boolean> {
+  const dateField = query.sparkline && resolveDateField(query, source);
+  return !dateField || (await source.getOpenFields([dateField.name])).length > 0;
+}
+
 /** The chart as the caller views it: at another grain or page. */
-function applyChartView(
+async function applyChartView(
   query: Query<'chart'>,
   { grain, pageIndex, includesForecast }: WidgetRequest,
-): Query<'chart'> {
-  if (!grain) return { ...query, pageIndex, includesForecast };
+  source: DataSource,
+): Promise<Query<'chart'>> {
+  if (!grain || !(await canChooseGrain(query, source))) return { ...query, pageIndex, includesForecast };
   return {
     ...query,
     pageIndex,
@@ -126,8 +135,15 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
   const header = { definitionHash, ...(isChosen && { comparisonChoice: choice }) };
   switch (query.shape) {
     case 'chart': {
-      const view = applyChartView(isChosen ? applyComparisonChoice(query, choice) : query, request);
-      return { ...header, ...(await executeQuery(view, source, request.filters, context)) };
+      const view = await applyChartView(
+        isChosen ? applyComparisonChoice(query, choice) : query,
+        request,
+        source,
+      );
+      const result = await executeQuery(view, source, request.filters, context);
+      const omitsWidgetTarget =
+        definition.options.target !== undefined && coversHiddenRows(query.metrics[0], source);
+      return { ...header, ...result, ...(omitsWidgetTarget && { omitsWidgetTarget }) };
     }
     case 'rows': {
       const view = await applyRowsView(query, request, source);

@@ -6,7 +6,7 @@ import type { DateRange } from '@core/time/calendar';
 import { formatEstimate, formatPastError } from '../../forecast/forecast-wording';
 import { getNounKey, isTargetMet } from '@core/wording/target-wording';
 import type { WidgetPresenter } from '@core/wording/widget-presenter';
-import { getTargetProgress } from '@core/wording/target-progress';
+import { getTargetProgress, getWidgetTarget } from '@core/wording/target-progress';
 
 export interface Outlook {
   /** Where the KPI is heading, and whether that reaches its target. Absent if there is no forecast. */
@@ -17,8 +17,7 @@ export interface Outlook {
 
 /** The KPI's target, unless it is for other days than the forecast, as that of a year to date is. */
 function findTarget(presenter: WidgetPresenter, range: DateRange): number | undefined {
-  const { widget, result } = presenter;
-  const targetRange = widget.options.target === undefined ? result.target?.range : undefined;
+  const targetRange = getWidgetTarget(presenter) === undefined ? presenter.result.target?.range : undefined;
   return isEqual(targetRange ?? range, range) ? getTargetProgress(presenter)?.target : undefined;
 }
 

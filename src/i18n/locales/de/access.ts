@@ -77,10 +77,9 @@ export const access = {
     add_other: '{{count, number}} Regeln hinzufügen',
   },
   targets: {
-    limitBudget: 'Auch {{name}} beschränken',
-    openBudget: 'Bis dahin werden die Zeilen jeder Gruppe mit dem ganzen Budget verglichen',
+    lackedFields: '{{name}} hat kein Feld {{fields}}. Danach beschränkte Gruppen sehen kein Budget.',
     fixed:
-      'Die Zeilen jeder Gruppe werden mit dem ganzen Ziel von {{metrics}} verglichen. Ein Budget-Datensatz kann jeder ein eigenes geben.',
+      'Gruppen mit nur einem Teil der Zeilen sehen kein Ziel für {{metrics}}. Ein Budget-Datensatz kann jeder ein eigenes geben.',
   },
   readers: {
     title: 'Wer was sieht',
@@ -90,6 +89,8 @@ export const access = {
     admin: 'Alle Zeilen, als Admin',
     open: 'Alle Zeilen, da für alle offen',
     noRule: 'Keine Zeilen: keine Regel gilt',
+    unusableRule:
+      'Keine Zeilen: Die Regel nutzt einen anderen Datensatz, den die Person ändern kann oder nur teilweise sieht',
     throughGroups: '{{rows}}, über {{groups}}',
   },
   viewAs: {

@@ -75,10 +75,9 @@ export const access = {
     add_other: 'Add {{count, number}} rules',
   },
   targets: {
-    limitBudget: 'Limit {{name}} too',
-    openBudget: 'Until then, each group’s rows are compared with the whole budget',
+    lackedFields: '{{name}} has no field {{fields}}, so groups limited by it see no budget.',
     fixed:
-      'Each group’s rows are compared with the whole target of {{metrics}}. A budget dataset can give each its own.',
+      'Groups with only some rows see no target for {{metrics}}. A budget dataset can give each its own.',
   },
   readers: {
     title: 'Who can see it',
@@ -88,6 +87,7 @@ export const access = {
     admin: 'All rows, as an admin',
     open: 'All rows, as it is open to everyone',
     noRule: 'No rows: no rule applies',
+    unusableRule: 'No rows: their rule relies on another dataset that they can edit or only partly see',
     throughGroups: '{{rows}}, through {{groups}}',
   },
   viewAs: {

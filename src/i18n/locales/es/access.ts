@@ -76,10 +76,10 @@ export const access = {
     add_other: 'Añadir {{count, number}} reglas',
   },
   targets: {
-    limitBudget: 'Limita también {{name}}',
-    openBudget: 'Hasta entonces, las filas de cada grupo se comparan con todo el presupuesto',
+    lackedFields:
+      '{{name}} no tiene el campo {{fields}}, así que los grupos limitados por él no ven presupuesto.',
     fixed:
-      'Las filas de cada grupo se comparan con todo el objetivo de {{metrics}}. Un conjunto de datos de presupuesto puede dar a cada uno el suyo.',
+      'Los grupos con solo algunas filas no ven el objetivo de {{metrics}}. Un conjunto de datos de presupuesto puede dar a cada uno el suyo.',
   },
   readers: {
     title: 'Quién puede verlo',
@@ -89,6 +89,8 @@ export const access = {
     admin: 'Todas las filas, como administrador',
     open: 'Todas las filas, pues está abierto a todos',
     noRule: 'Ninguna fila: no se aplica ninguna regla',
+    unusableRule:
+      'Ninguna fila: su regla depende de otro conjunto de datos que puede editar o solo ve en parte',
     throughGroups: '{{rows}}, por {{groups}}',
   },
   viewAs: {
