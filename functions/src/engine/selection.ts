@@ -117,7 +117,8 @@ export function findMatchingRows(rows: Int32Array, column: Column, condition: Co
 
 function selectListedRows(rows: Int32Array, scans: ScanCache): Selection {
   const selectAmong = (otherRows: Int32Array) => selectListedRows(otherRows, scans);
-  return new Selection(rows, scans, null, () => rows, selectAmong);
+  const identity = getOrCompute(scans, `listed:${getObjectId(rows)}`, () => ({}));
+  return new Selection(identity, scans, null, () => rows, selectAmong);
 }
 
 /** The part of `selection` that `keepRows` returns. `key` must identify `keepRows`. */
