@@ -84,8 +84,8 @@ export interface Theme {
   accents: Record<AccentName, Accent>;
   /** Colours of a split chart's series, in order. They and `chartMuted` stay apart under each kind of colour blindness. */
   series: readonly string[];
-  /** The strongest colours of a heat map. */
-  heat: { positive: string; negative: string };
+  /** The strongest colours of a heat map, and the text on its lighter cells. */
+  heat: { positive: string; negative: string; darkText: string };
   /** Values for the `boxShadow` style. */
   shadows: { card: string; raised: string };
 }
@@ -113,7 +113,7 @@ export const LIGHT_THEME: Theme = {
     '#ff4906',
     '#122f51',
   ],
-  heat: { positive: '#0f766e', negative: '#c2410c' },
+  heat: { positive: '#0f766e', negative: '#c2410c', darkText: '#000000' },
   shadows: { card: '0 1px 3px #0000000f', raised: '0 4px 12px #00000026' },
 };
 
@@ -140,7 +140,7 @@ export const DARK_THEME: Theme = {
     '#ff86b5',
     '#f3f1b0',
   ],
-  heat: { positive: '#2dd4bf', negative: '#fdba74' },
+  heat: { positive: '#2dd4bf', negative: '#fdba74', darkText: '#000000' },
   shadows: { card: '0 1px 3px #00000033', raised: '0 4px 16px #00000080' },
 };
 

@@ -7,7 +7,7 @@ import type { MarkActions } from '../hooks/use-mark-actions';
 import { type Box, findNearestBox } from './boxes';
 import { ChartCursor, type ChartCursorProps } from './chart-cursor';
 
-export interface CursorMark {
+interface CursorMark {
   /** A touch selects the mark whose box is nearest. */
   box: Box;
   /** Of a point: the circle to draw around it, in place of an outline of `box`. */

@@ -38,6 +38,6 @@ export function getStepColors(step: number, { heat, colors, isDark }: Theme): { 
   const isInverted = Math.abs(step) >= INVERTED_STEPS[isDark ? 'dark' : 'light'];
   return {
     fill: applyOpacity(step < 0 ? heat.negative : heat.positive, OPACITIES[Math.abs(step) - 1]!),
-    text: isInverted === isDark ? '#000000' : colors.onSolid,
+    text: isInverted === isDark ? heat.darkText : colors.onSolid,
   };
 }

@@ -16,7 +16,7 @@ import {
 } from '../../charts/plot-layout';
 import { createValueAxis } from '../../charts/value-axis';
 
-export interface ScaleContent extends Pick<PlotContent, 'values' | 'includesZero' | 'formatTicks'> {
+interface ScaleContent extends Pick<PlotContent, 'values' | 'includesZero' | 'formatTicks'> {
   title: string;
 }
 

@@ -50,6 +50,7 @@ export function ComboRows({ showsAllRows, ...props }: ComboChartProps & { showsA
     domain: getDomain(series),
     texts: series.values.map((value) => formatters.formatCompact(value, series.format)),
   }));
+  const measureNames = seriesList.map(({ label }) => label).join(', ');
 
   return (
     <View style={styles.chart}>
@@ -68,7 +69,7 @@ export function ComboRows({ showsAllRows, ...props }: ComboChartProps & { showsA
         return (
           <MarkRow
             key={getGroupKey(group)}
-            spokenLabel={`${name}: ${columns.map(({ label, texts }) => `${label} ${texts[index]}`).join(', ')}`}
+            spokenLabel={`${name}: ${columns.map(({ texts }) => texts[index]).join(', ')} (${measureNames})`}
             getDetails={() => describeComboGroup(props, group)}
             onDrill={onDrill && (() => onDrill(group))}
             style={styles.row}

@@ -14,7 +14,7 @@ export interface HeatmapCell extends HeatCell {
   columnEntry: AxisEntry<Block>;
 }
 
-export interface HeatmapContent extends HeatContent<HeatmapCell> {
+interface HeatmapContent extends HeatContent<HeatmapCell> {
   metric: MetricPresenter;
   /** It has weekdays down the side and hours across. */
   isWeek: boolean;

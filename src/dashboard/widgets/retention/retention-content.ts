@@ -10,7 +10,7 @@ import type { HeatCell, HeatContent } from '../../charts/heat/heat-layout';
 import type { MarkSelection } from '../../hooks/use-mark-actions';
 import type { Wording } from '@core/wording/value-presenter';
 
-export interface RetentionCell extends HeatCell {
+interface RetentionCell extends HeatCell {
   cohort: Cohort;
   /** Periods since the cohort's own. */
   offset: number;

@@ -19,7 +19,7 @@ import { createValueAxis } from '../../charts/value-axis';
 
 type Cloud = Pick<ScatterResult, 'points' | 'bins' | 'fit' | 'outlierCount'>;
 
-export interface ScatterAxis {
+interface ScatterAxis {
   name: string;
   formatTicks: (values: number[]) => string[];
 }
