@@ -152,7 +152,7 @@ export function findLeads(
         scores.some((score, aspectIndex) =>
           isSignificant(score, criticalScore * (aspectIndex === 0 ? skewFactor : 1)),
         );
-      const evidence = isCause ? statistic ** 2 * (isChangeUnusual ? weight : 1) : steadyScore ** 2;
+      const evidence = isCause ? own * statistic * (isChangeUnusual ? weight : 1) : steadyScore ** 2;
       const rank =
         isChangeUnusual === null && !isCause
           ? getConcentration(aspects[0]!.movements[order]!, group)

@@ -19,6 +19,9 @@ export interface Contrast {
   varianceRatio: number;
 }
 
+/** A return to the usual level is rarer than a departure, since many departures last, and so needs more evidence. */
+const RETURN_VARIANCE_FACTOR = 1.25;
+
 /**
  * Returns a function that lists a group's contrasts: the current period against the usual level, and the usual
  * level against the previous period. `difference` is the variance of its excess between two periods.
@@ -44,7 +47,11 @@ export function createLevelContrasts({ totals, history }: FieldHistory, aspect: 
     const excess = movement.excesses[group]!;
     return [
       { excess: excess + offset, change: change + changeOffset, varianceRatio },
-      { excess: excess / periodCount - offset, change: change / periodCount - changeOffset, varianceRatio },
+      {
+        excess: excess / periodCount - offset,
+        change: change / periodCount - changeOffset,
+        varianceRatio: RETURN_VARIANCE_FACTOR * varianceRatio,
+      },
     ];
   };
 }
