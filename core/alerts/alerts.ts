@@ -5,6 +5,7 @@ import { idSchema, timestampSchema } from '../common/primitives';
 import { valueFormatSchema } from '../datasets/value-format';
 import { storedErrorSchema } from '../errors/stored-error';
 import { measureSchema } from '../metrics/measures';
+import { filterListSchema } from '../queries/filters';
 import type { AppliedFilter } from '../queries/results';
 import { dateRangeSchema, intervalSchema } from '../time/calendar';
 import type { Member } from '../workspaces/workspaces';
@@ -57,6 +58,8 @@ export const alertSchema = z.object({
   widgetKey: z.string(),
   datasetId: idSchema,
   subject: alertSubjectSchema,
+  /** The reader's filters, pinned to their fields. */
+  filters: filterListSchema,
   applied: z.array(z.custom<AppliedFilter>()),
   span: alertSpanSchema,
   condition: alertConditionSchema,

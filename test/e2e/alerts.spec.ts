@@ -39,6 +39,12 @@ test(
     await expect(getSheet(page, 'Revenue above 20')).toContainText('All dates: 25');
 
     await waitForSheetToSettle(page, 'Revenue above 20');
+    await getButton(page, 'Open dashboard').tap();
+    await expect(page.getByRole('button', { name: /^Revenue: 25/ })).toBeVisible();
+
+    await getButton(page, 'Back').tap();
+    await page.getByRole('button', { name: /^Revenue above 20/ }).tap();
+    await waitForSheetToSettle(page, 'Revenue above 20');
     await getButton(page, 'Delete alert').tap();
     await getButton(page, 'Delete').tap();
     await expect(page.getByText('No alerts yet')).toBeVisible();

@@ -4,7 +4,6 @@ import type { Dashboard } from '@core/dashboards/dashboards';
 import { createIdMapper, type RenamesByDataset } from '@core/datasets/field-references';
 import { DomainError } from '@core/errors/domain-error';
 import { mapMeasure } from '@core/metrics/metric-references';
-import { filterListSchema } from '@core/queries/filters';
 import { restoreFilters } from '@core/queries/pinned-filters';
 import type { CollectionReference } from 'firebase-admin/firestore';
 import { hash } from 'ohash';
@@ -17,14 +16,12 @@ import { authorizeAlertQuery } from './alert-query';
 import { measureAlert } from './measure-alert';
 
 export const storedAlertSchema = alertSchema.extend({
-  /** The reader's filters, pinned to their fields. */
-  filters: filterListSchema,
   /** Identifies the dataset and measure that the condition was chosen for, under any name. */
   measureKey: z.string(),
 });
 export type StoredAlert = z.infer<typeof storedAlertSchema>;
 
-export type AlertDefinition = Pick<
+type AlertDefinition = Pick<
   StoredAlert,
   'dashboardId' | 'widgetKey' | 'filters' | 'span' | 'condition'
 > &

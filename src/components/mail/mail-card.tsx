@@ -2,7 +2,6 @@ import IconMail from '@tabler/icons-react-native/IconMail';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_MAIL_SETTINGS, type MailSettings, mailSettingsSchema } from '@core/mail/mail-settings';
-import { portalChoicesSchema } from '@core/portal/portal-choices';
 import { hasPermission } from '@core/workspaces/permissions';
 import { getMemberId } from '@core/workspaces/workspaces';
 
@@ -15,6 +14,7 @@ import { useSession } from '@/contexts/session-context';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useLiveDocument } from '@/hooks/use-live-read';
+import { usePortalChoices } from '@/hooks/use-portal-choices';
 import { useWrite } from '@/hooks/use-write';
 import { saveMailSettings } from '@/services/alerts';
 
@@ -26,11 +26,7 @@ function MailFields({ stored }: { stored: MailSettings }) {
   const { t } = useTranslation('alerts');
   const { workspace, workspaceId, userId, role } = useWorkspace();
   const { email } = useSession();
-  const choices = useLiveDocument({
-    collection: 'portalChoices',
-    id: getMemberId(workspaceId, userId),
-    schema: portalChoicesSchema,
-  });
+  const { favoriteIds, isReady } = usePortalChoices();
   const save = useWrite((changes: Changes) => saveMailSettings({ workspaceId, ...changes }));
   const isDisabled = useIsOffline() || save.isPending;
   const { schedule, mailsLoadNotices } = { ...stored, ...(save.isPending && save.variables) };
@@ -46,7 +42,7 @@ function MailFields({ stored }: { stored: MailSettings }) {
           ? t('mail.delivery', { email, timeZone: workspace.timeZone.replaceAll('_', ' ') })
           : t('mail.hint')}
       </Text>
-      {schedule && choices.status === 'ready' && !choices.data?.favoriteIds.length && (
+      {schedule && isReady && favoriteIds.length === 0 && (
         <Notice tone="warning" message={t('mail.noFavorites')} />
       )}
       {!workspace.mailShowsFigures && <Notice message={t('mail.noFigures')} />}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { type Alert, type AlertCondition, alertConditionSchema } from '@core/alerts/alerts';
 import { describeRule, describeSpan } from '@core/alerts/describe-alert';
 import { formatErrorMessage } from '@core/errors/domain-error';
+import { createPeriodFilter } from '@core/queries/period-filters';
 
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
@@ -26,6 +27,7 @@ import { showToast } from '@/lib/toast';
 import { deleteAlert, saveAlert } from '@/services/alerts';
 
 import { useWording } from '../hooks/use-wording';
+import { encodeView } from '../share/view-links';
 import { ReadingPanel, useReadingDescription } from './reading-panel';
 import { ThresholdField } from './threshold-field';
 import { useAlertFilters } from './use-alert-filters';
@@ -64,7 +66,7 @@ function AlertHistory({ alert }: { alert: Alert }) {
 }
 
 export function AlertSheet({ alert, isOpen, onClose }: SheetControl & { alert: Alert }) {
-  const { id: alertId, workspaceId, dashboardId, widgetKey, condition, problem } = alert;
+  const { id: alertId, workspaceId, dashboardId, latest, condition, problem } = alert;
   const { t } = useTranslation(['alerts', 'common']);
   const navigation = useNavigation();
   const wording = useWording();
@@ -90,9 +92,11 @@ export function AlertSheet({ alert, isOpen, onClose }: SheetControl & { alert: A
   );
   const deletion = useWrite(() => deleteAlert(alertId), { onSuccess: () => finishWith(t('deleted')) });
 
-  function openChart() {
+  function openDashboard() {
+    const period = latest?.range ? [createPeriodFilter(latest.range)] : [];
+    const filters = [...period, ...alert.filters].map((filter) => ({ ...filter, scope: 'local' as const }));
     onClose();
-    navigation.navigate('Widget', { dashboardId, widgetKey });
+    navigation.navigate('Dashboard', { dashboardId, view: encodeView({ filters, grains: {}, drillGrains: [] }) });
   }
 
   return (
@@ -120,7 +124,7 @@ export function AlertSheet({ alert, isOpen, onClose }: SheetControl & { alert: A
               onPress={() => editedCondition && save.mutate(editedCondition)}
             />
           ) : (
-            <Button label={t('openDashboard')} onPress={openChart} />
+            <Button label={t('openDashboard')} onPress={openDashboard} />
           )
         }
       >
