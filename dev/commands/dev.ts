@@ -6,6 +6,7 @@ import { prepareSample, SAMPLE_EMAILS } from '../sample/prepare-sample';
 import { pauseDatasetJobs, resumeDatasetJobs } from '../stack/dataset-jobs';
 import { isPortListening, startEmulators, watchDevFunctions } from '../stack/emulators';
 import { ADMIN_SDK_ENVIRONMENT, OUTBOX_URL, PORTS, WEB_URL } from '../stack/environment';
+import { startMailSchedule } from '../stack/mail-schedule';
 import { serveApp } from '../stack/serve-app';
 import { runCommand, waitForStopSignal } from './run-command';
 
@@ -59,6 +60,7 @@ runCommand(async () => {
     await resumeDatasetJobs();
     await prepareSample();
     isSampleReady = true;
+    startMailSchedule(childController.signal);
     printInstructions(lanHost);
     await Promise.race([
       stopSignal,

@@ -7,6 +7,7 @@ import type { Role } from '@core/workspaces/permissions';
 
 import { addMember, type Session } from '../client/session';
 import { limitByRegion } from './access';
+import { addAlertsAndMail } from './alerts';
 import { addProductLookup } from './catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from './dashboards';
 import { OUTLOOK_DASHBOARD } from './outlook';
@@ -95,15 +96,18 @@ async function populateWorkspace(workspaceId: string, timeZone: string, members:
   await publishStockDashboard(analyst, workspaceId);
   await publishWebShop(analyst, workspaceId, getToday(timeZone));
   const pinnedFields = ['Region', 'Channel'].map((name) => ({ datasetId, name, type: 'text' as const }));
+  const dashboardIdsByTitle = new Map<string, string>();
   for (const dashboard of [...ORDER_DASHBOARDS, OUTLOOK_DASHBOARD, SUPPLIER_DASHBOARD].toReversed()) {
-    await analyst.call('saveDashboard', {
+    const { dashboardId } = await analyst.call('saveDashboard', {
       ...bindDataset(dashboard, datasetId),
       defaultView: { filters: [LAST_13_WEEKS], ...dashboard.defaultView, pinnedFields },
       workspaceId,
       state: 'published',
       audience: dashboard === SUPPLIER_DASHBOARD ? [headOfficeId] : [],
     });
+    dashboardIdsByTitle.set(dashboard.title, dashboardId);
   }
+  await addAlertsAndMail([viewer, analyst, admin], workspaceId, dashboardIdsByTitle);
   return { workspaceId, datasetId, timeZone, history };
 }
 

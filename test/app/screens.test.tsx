@@ -71,6 +71,7 @@ const SCREENS = [
   ['Settings', 'settings', 'Deutsch'],
   ['Account', 'account', SESSION.email],
   ['Portal', '', '71,400'],
+  ['Alerts', 'alerts', 'No alerts yet'],
   ['Dashboard', 'dashboards/sales', 'Ground floor'],
   ['Widget', 'dashboards/sales/widgets/bar', '17,400'],
   ['ImageViewer', `image?title=Plan&imageUrl=${encodeURIComponent(IMAGE_URL)}`, 'Plan'],

@@ -4,6 +4,7 @@ import { getButton, getSheet, selectOption, waitForSheetToSettle } from '@test/s
 import { test } from '@test/support/browser/fixtures';
 import { sendAllMail, setFavorites } from '@test/support/browser/mail';
 import { openMenuItem } from '@test/support/browser/menu';
+import { openApp } from '@test/support/browser/sign-in';
 import { getTile, openDashboard } from '@test/support/browser/widgets';
 
 const REVENUE = { type: 'kpi', title: 'Revenue', dimension: null };
@@ -23,6 +24,11 @@ test(
     await expect(sheet).toContainText('region: North');
     await selectOption(page, 'Tell me when it', 'Goes above');
     await sheet.getByRole('textbox', { name: 'Value' }).fill('20');
+    await waitForSheetToSettle(page, 'New alert');
+    // The first answer is lost, and the repeat must create no second alert.
+    await page.route('**/saveAlert', (route) => route.fetch().then(() => route.fulfill({ status: 503 })), { times: 1 });
+    await getButton(sheet, 'Create alert').tap();
+    await sheet.getByRole('alert').waitFor();
     await waitForSheetToSettle(page, 'New alert');
     await getButton(sheet, 'Create alert').tap();
     await expect(page.getByText('Alert created')).toBeVisible();
@@ -78,3 +84,13 @@ test(
     await expect(getTile(page, 'Revenue')).toContainText('22');
   },
 );
+
+test('an admin keeps figures out of mail', { tag: '@briefing' }, async ({ page, team }) => {
+  await openApp(page, team.admin, { path: '/workspace' });
+  await page.getByRole('switch', { name: 'Figures in mail' }).tap();
+  await getButton(page, 'Save').tap();
+  await expect(page.getByText('Workspace saved')).toBeVisible();
+
+  await openMenuItem(page, 'Alerts and mail');
+  await expect(page.getByText('An admin keeps figures out of mail')).toBeVisible();
+});

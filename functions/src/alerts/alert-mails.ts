@@ -51,10 +51,12 @@ export async function composeAlertMail(
     const label = `${getSubjectName(result.subject, wording.t)} · ${period}`;
     return { label, valueText, lines: [{ highlight: { text: verdict ?? '', tone } }] };
   }
+  const entries = crossings.map(describeCrossing);
+  const isWarning = entries.some(({ lines }) => lines[0]?.highlight?.tone === 'danger');
   const { filters, dataTime } = (await createResultDescriber(recipient, [source]))(result);
   return {
     title: describeRule(rule, wording),
-    sections: [{ ...section, entries: crossings.map(describeCrossing), notes: [filters, dataTime] }],
+    sections: [{ ...section, isWarning, entries, notes: [filters, dataTime] }],
     stop,
   };
 }

@@ -3,6 +3,8 @@ import { listDateRangeFilters, readDateBounds } from '@core/queries/date-filters
 import type { AppliedFilter, ChartResult } from '@core/queries/results';
 import {
   type CalendarRules,
+  getPeriodEnd,
+  getPeriodStart,
   GRAINS,
   inferShift,
   type Interval,
@@ -20,7 +22,12 @@ export function canAlertOn({ dimension, timeline }: ChartResult): boolean {
 /** Undefined for a range with an open end. */
 function getRangeLength(filter: AppliedFilter, calendar: CalendarRules): Interval | undefined {
   const { from, to } = readDateBounds(filter);
-  const inferred = from && to && inferShift({ from: parseIsoDate(from), to: parseIsoDate(to) }, calendar);
+  if (!from || !to) return undefined;
+  const days = { from: parseIsoDate(from), to: parseIsoDate(to) };
+  const wholeUnit = GRAINS.find(
+    (unit) => getPeriodStart(days.from, unit, calendar) === days.from && getPeriodEnd(days.from, unit, calendar) === days.to,
+  );
+  const inferred = wholeUnit ? { unit: wholeUnit, count: 1 } : inferShift(days, calendar);
   return intervalSchema.safeParse(filter.window ?? filter.relative ?? filter.step ?? inferred).data;
 }
 

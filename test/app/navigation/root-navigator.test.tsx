@@ -53,11 +53,12 @@ function openLink(url) {
 }
 
 test.each([
-  ['viewer', ['Portal', 'Workspace', 'Switch workspace', 'Settings']],
+  ['viewer', ['Portal', 'Alerts and mail', 'Workspace', 'Switch workspace', 'Settings']],
   [
     'analyst',
     [
       'Portal',
+      'Alerts and mail',
       'Dashboards',
       'Datasets',
       'Explore',
@@ -71,6 +72,7 @@ test.each([
     'admin',
     [
       'Portal',
+      'Alerts and mail',
       'Dashboards',
       'Datasets',
       'Explore',

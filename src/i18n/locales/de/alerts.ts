@@ -5,7 +5,7 @@ export const alerts = {
   create: 'Alarm erstellen',
   listTitle: 'Ihre Alarme',
   loadsTitle: 'Probleme beim Laden',
-  personal: 'Alarme und E-Mails sind persönlich. Beenden Sie „Ansehen als“, um Ihre eigenen zu sehen.',
+  personal: 'Alarme und E-Mails sind persönlich. Kehren Sie zu Ihrer eigenen Ansicht zurück.',
   empty: {
     title: 'Noch keine Alarme',
     message:
