@@ -12,7 +12,9 @@ test('every key that core/wording reads is known to the server', () => {
   const namespaces = Object.keys(translator.getDataByLanguage('en'));
   const keys = readdirSync('core/wording')
     .filter((name) => name.endsWith('.ts'))
-    .flatMap((name) => Array.from(readFileSync(`core/wording/${name}`, 'utf8').matchAll(KEY_PATTERN), ([, key]) => key));
+    .flatMap((name) =>
+      Array.from(readFileSync(`core/wording/${name}`, 'utf8').matchAll(KEY_PATTERN), ([, key]) => key),
+    );
 
   expect(keys).toContain('kpi.targetSoFar');
   expect(keys.filter((key) => !translator.exists(key, { ns: namespaces, count: 1 }))).toEqual([]);

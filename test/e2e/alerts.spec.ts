@@ -26,7 +26,9 @@ test(
     await sheet.getByRole('textbox', { name: 'Value' }).fill('20');
     await waitForSheetToSettle(page, 'New alert');
     // The first answer is lost, and the repeat must create no second alert.
-    await page.route('**/saveAlert', (route) => route.fetch().then(() => route.fulfill({ status: 503 })), { times: 1 });
+    await page.route('**/saveAlert', (route) => route.fetch().then(() => route.fulfill({ status: 503 })), {
+      times: 1,
+    });
     await getButton(sheet, 'Create alert').tap();
     await sheet.getByRole('alert').waitFor();
     await waitForSheetToSettle(page, 'New alert');

@@ -21,10 +21,7 @@ export const storedAlertSchema = alertSchema.extend({
 });
 export type StoredAlert = z.infer<typeof storedAlertSchema>;
 
-type AlertDefinition = Pick<
-  StoredAlert,
-  'dashboardId' | 'widgetKey' | 'filters' | 'span' | 'condition'
-> &
+type AlertDefinition = Pick<StoredAlert, 'dashboardId' | 'widgetKey' | 'filters' | 'span' | 'condition'> &
   Partial<Pick<StoredAlert, 'measureKey'>>;
 
 export function getAlertCollection(): CollectionReference {

@@ -96,7 +96,10 @@ export function AlertSheet({ alert, isOpen, onClose }: SheetControl & { alert: A
     const period = latest?.range ? [createPeriodFilter(latest.range)] : [];
     const filters = [...period, ...alert.filters].map((filter) => ({ ...filter, scope: 'local' as const }));
     onClose();
-    navigation.navigate('Dashboard', { dashboardId, view: encodeView({ filters, grains: {}, drillGrains: [] }) });
+    navigation.navigate('Dashboard', {
+      dashboardId,
+      view: encodeView({ filters, grains: {}, drillGrains: [] }),
+    });
   }
 
   return (

@@ -25,7 +25,9 @@ function getRangeLength(filter: AppliedFilter, calendar: CalendarRules): Interva
   if (!from || !to) return undefined;
   const days = { from: parseIsoDate(from), to: parseIsoDate(to) };
   const wholeUnit = GRAINS.find(
-    (unit) => getPeriodStart(days.from, unit, calendar) === days.from && getPeriodEnd(days.from, unit, calendar) === days.to,
+    (unit) =>
+      getPeriodStart(days.from, unit, calendar) === days.from &&
+      getPeriodEnd(days.from, unit, calendar) === days.to,
   );
   const inferred = wholeUnit ? { unit: wholeUnit, count: 1 } : inferShift(days, calendar);
   return intervalSchema.safeParse(filter.window ?? filter.relative ?? filter.step ?? inferred).data;
