@@ -1,4 +1,5 @@
 import { createPeriodFilter } from '@core/queries/period-filters';
+import { linkSchema } from '@server/mail/links';
 import { expect, test } from 'vitest';
 
 import { decodeView, encodeView } from '@/dashboard/share/view-links';
@@ -11,6 +12,13 @@ test('a link carries any text, in characters that need no escaping', () => {
   const view = { ...VIEW, filters: [MARCH, { ...CITIES, scope: 'drill' }] };
   expect(encodeView(view)).toMatch(/^[\w-]+$/);
   expect(decodeView(encodeView(view))).toEqual(view);
+});
+
+test('the page that opens the app accepts a link with a view', () => {
+  const query = {
+    open: `dashboards/review?view=${encodeView({ ...VIEW, filters: Array(10).fill(CITIES) })}`,
+  };
+  expect(linkSchema.parse(query)).toEqual(query);
 });
 
 test('the sender’s global filter becomes a filter of the dashboard', () => {

@@ -84,14 +84,16 @@ test.each([
   });
 });
 
-test("the portal's query by audience, which the scan cannot see, has a composite index", () => {
-  expect(indexes).toContainEqual({
-    collectionGroup: 'dashboards',
-    queryScope: 'COLLECTION',
-    fields: [
-      { fieldPath: 'workspaceId', order: 'ASCENDING' },
-      { fieldPath: 'state', order: 'ASCENDING' },
-      { fieldPath: 'audience', arrayConfig: 'CONTAINS' },
-    ],
-  });
-});
+test.each([[[]], [['audience']], [['ownerId']]])(
+  "the portal's ordered query by %j, which the scan cannot see, has an index",
+  (fields) => {
+    const query = {
+      candidateCollections: ['dashboards'],
+      queryScope: 'COLLECTION',
+      equalityFields: ['workspaceId', 'state', ...fields],
+      orderedFields: ['updatedAt'],
+      order: 'DESCENDING',
+    };
+    expect(isIndexed(query)).toBe(true);
+  },
+);

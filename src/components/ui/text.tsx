@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useMaxFontSizeMultiplier } from '@/theme/font-scale';
+import { PRINT_THEME } from '@/theme/themes';
 import { fontFamily, type FontWeight, type TextVariant, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -33,17 +34,18 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const maxFontSizeMultiplier = useMaxFontSizeMultiplier(typography[variant].fontSize);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles[variant],
-        { color: colors[COLOR_ROLE_BY_TONE[tone]] },
+        { color: theme.colors[COLOR_ROLE_BY_TONE[tone]] },
         weight && { fontFamily: fontFamily[weight] },
         align && { textAlign: align },
-        isTabular && styles.tabular,
+        // A browser's picture of a view draws proportional digits, which would overrun the box of tabular ones.
+        isTabular && theme !== PRINT_THEME && styles.tabular,
         style,
       ]}
       {...props}

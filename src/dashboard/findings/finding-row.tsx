@@ -58,5 +58,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.rule,
   },
-  sparkline: { width: 72, height: 40 },
+  sparkline: { width: '25%', maxWidth: 140, height: 40 },
 }));

@@ -11,7 +11,7 @@ import type { Formatters } from '@/i18n/use-formatters';
 import { fetchCrosstabChunk, fetchRowChunk } from '@/services/dataset-queries';
 
 import { listNotes } from '../crosstab/crosstab-notes';
-import { createCrosstabPresenter } from '../crosstab/crosstab-presenter';
+import { createCrosstabPresenter, listOuterRows } from '../crosstab/crosstab-presenter';
 import { listNumberColumns } from '../crosstab/export-table';
 import type { ReportTable } from './report';
 
@@ -76,17 +76,22 @@ function getLevel(
   return labels.length === 1 ? 'subtotal' : 'inner';
 }
 
+/** Of a table that is too long, the outer groups say more than the inner groups of the first one. */
+async function readCrosstabRows(
+  request: QueryRequest<'widget'>,
+  result: CrosstabResult,
+): Promise<CrosstabRow[]> {
+  if (result.rows.length === result.nestedGroupCount) return result.rows;
+  if (result.nestedGroupCount > ROW_LIMITS.whole) return listOuterRows(result);
+  return readRows(result, result.nestedGroupCount, (rowOffset) => fetchCrosstabChunk(request, rowOffset));
+}
+
 export async function readCrosstabTable(
   request: QueryRequest<'widget'>,
   { widget, result }: { widget: WidgetDefinition; result: CrosstabResult },
   wording: TableWording,
 ): Promise<ReportTable> {
-  const rows =
-    result.rows.length === result.nestedGroupCount
-      ? result.rows
-      : await readRows(result, result.nestedGroupCount, (rowOffset) =>
-          fetchCrosstabChunk(request, rowOffset),
-        );
+  const rows = await readCrosstabRows(request, result);
   const presenter = createCrosstabPresenter(widget, { ...result, rows }, wording);
   const blocks = presenter.blocks.map((block) => ({ ...block, name: block.shortName }));
   const numberColumns = listNumberColumns({ ...presenter, blocks });

@@ -3,10 +3,10 @@ import IconFileTypePdf from '@tabler/icons-react-native/IconFileTypePdf';
 import IconLink from '@tabler/icons-react-native/IconLink';
 import IconShare from '@tabler/icons-react-native/IconShare';
 import { setStringAsync } from 'expo-clipboard';
-import { createURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet, View } from 'react-native';
 
+import { MAX_LINK_LENGTH } from '@core/portal/links';
 import { pinFilters } from '@core/queries/pinned-filters';
 
 import { Button } from '@/components/ui/button';
@@ -20,6 +20,7 @@ import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import { showToast } from '@/lib/toast';
+import { createDashboardLink } from '@/services/links';
 import { spacing } from '@/theme/tokens';
 
 import { type SavedView, toSavedView } from '../bookmarks/saved-view';
@@ -27,9 +28,6 @@ import { useViewDescription } from '../bookmarks/use-view-description';
 import { usePdfExport } from '../pdf/use-pdf-export';
 import { type DashboardView, useDashboardView } from '../view/use-dashboard-view';
 import { encodeView } from './view-links';
-
-/** Web servers and mail programs refuse or cut longer addresses. */
-const MAX_LINK_LENGTH = 8_000;
 
 function LinkSection({ content: { dashboard }, view }: { content: DashboardContent; view: SavedView }) {
   const { t } = useTranslation(['sharing', 'common']);
@@ -39,7 +37,7 @@ function LinkSection({ content: { dashboard }, view }: { content: DashboardConte
     filters: pinFilters(view.filters, renames),
     globalFilters: pinFilters(view.globalFilters ?? [], renames),
   });
-  const link = createURL(`dashboards/${dashboard.id}`, { queryParams: { view: encodedView } });
+  const link = createDashboardLink(dashboard.id, encodedView);
   const isTooLong = link.length > MAX_LINK_LENGTH;
 
   async function copyLink(): Promise<void> {

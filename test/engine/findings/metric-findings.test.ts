@@ -95,6 +95,24 @@ test('an event that shows in several widgets and metrics appears once', async ()
   ]);
 });
 
+test('a fall and the target that it breaks appear once, also under a widget’s own filter', async () => {
+  const filtered = { ...REVENUE, localFilters: [filterIn('region', 'East', 'North', 'South')] };
+  const options = {
+    widgets: [{ ...AMOUNT, measure: 'profit' }, REVENUE, filtered],
+    target: { value: 12_400, period: 'month' },
+  };
+  expect(await listFindings(createSalesRows(TODAY, createEastFall('2026-05-11')), options)).toHaveLength(1);
+});
+
+test('falls of the same week with different causes stay apart', async () => {
+  const northFall = createSalesRows(TODAY, (date, region) =>
+    region === 'North' && date >= '2026-06-08' ? 0.2 : 1,
+  );
+  const rows = FALL_ROWS.map((row, index) => row.with(3, northFall[index][3]));
+  const findings = await listFindings(rows, { widgets: [AMOUNT, { ...AMOUNT, measure: 'profit' }] });
+  expect(findings.map(({ cause }) => cause.label).sort()).toEqual(['East', 'North']);
+});
+
 test('a dismissed event does not return through another metric', async () => {
   const widgets = [AMOUNT, { ...AMOUNT, measure: 'profit' }];
   const [{ dismissalKeys }] = await listFindings(FALL_ROWS, { widgets });

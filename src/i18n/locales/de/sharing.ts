@@ -35,6 +35,6 @@ export const sharing = {
     pdfProgress: 'PDF wird erstellt …',
     page: 'Seite {{pageNumber}} von {{pageCount}}',
     excerpt:
-      'Die ersten {{shownCount, number}} von {{rowCount, number}} Zeilen. Die Excel-Datei der Tabelle enthält alle.',
+      'Nur {{shownCount, number}} von {{rowCount, number}} Zeilen. Die Excel-Datei der Tabelle enthält alle.',
   },
 };

@@ -32,6 +32,6 @@ export const sharing = {
     pdfProgress: 'Making the PDF…',
     page: 'Page {{pageNumber}} of {{pageCount}}',
     excerpt:
-      'The first {{shownCount, number}} of {{rowCount, number}} rows. The table’s Excel file holds them all.',
+      'Only {{shownCount, number}} of {{rowCount, number}} rows. The table’s Excel file holds them all.',
   },
 };

@@ -33,6 +33,6 @@ export const sharing = {
     pdfProgress: 'Creando el PDF…',
     page: 'Página {{pageNumber}} de {{pageCount}}',
     excerpt:
-      'Las primeras {{shownCount, number}} de {{rowCount, number}} filas. El archivo Excel de la tabla las contiene todas.',
+      'Solo {{shownCount, number}} de {{rowCount, number}} filas. El archivo Excel de la tabla las contiene todas.',
   },
 };

@@ -1,0 +1,2 @@
+/** Web servers and mail programs refuse or cut longer addresses. */
+export const MAX_LINK_LENGTH = 8_000;
