@@ -7,6 +7,7 @@ import { crosstabOrderSchema } from '../queries/crosstab';
 import { filterListSchema } from '../queries/filters';
 import { MAX_DATASETS_PER_WORKSPACE, MAX_REQUESTS_PER_CALL } from '../common/limits';
 import { idSchema } from '../common/primitives';
+import { measureSchema } from '../metrics/measures';
 import { groupOrderSchema, MAX_DIMENSIONS, MAX_METRICS, rowSortSchema } from '../queries/query';
 import type {
   ProfileResult,
@@ -16,6 +17,7 @@ import type {
   WidgetResult,
 } from '../queries/results';
 import { timeGrainSchema } from '../time/date-time';
+import { sharedOptionsSchema } from '../widgets/shared-options';
 import { widgetDefinitionSchema } from '../widgets/widgets';
 import type { DatasetsResult, RestrictionsResult } from './access';
 import { alertRequestSchema, type AlertResult } from './alerts';
@@ -71,9 +73,24 @@ const widgetRequestSchema = widgetTargetSchema.extend({
   parentKey: z.string().optional(),
 });
 
+/** A number of a dataset, apart from the caller's filters. Its own `filters` must all apply. */
+const figureSchema = z.object({
+  measure: measureSchema,
+  filters: filterListSchema.default([]),
+  window: sharedOptionsSchema.shape.window.optional(),
+});
+export type Figure = z.infer<typeof figureSchema>;
+
 /** The rows behind a widget's numbers, or those of `datasetId`, with every field. Analysts and admins only. */
 const rowsRequestSchema = widgetTargetSchema
-  .extend({ ...pagingShape, kind: z.literal('rows'), datasetId: idSchema.optional() })
+  .extend({
+    ...pagingShape,
+    kind: z.literal('rows'),
+    datasetId: idSchema.optional(),
+    /** Lists only the rows behind this number, and adds its value. */
+    figure: figureSchema.optional(),
+  })
+  .refine(({ datasetId, figure }) => !figure || datasetId, 'figure requires datasetId')
   .refine(
     ({ datasetId, widgetId, widget }) => !datasetId || (!widgetId && !widget),
     'datasetId excludes widgetId and widget',

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Measure } from '../metrics/measures';
 import type { DateRange, Grain, IsoDate } from '../time/calendar';
 import type { Direction } from '../trend/change';
-import type { Sentence } from '../trend/describe-trend';
+import type { Sentence } from '../wording/sentence';
 import {
   type Finding,
   type FindingSubject,

@@ -211,6 +211,8 @@ export type WidgetResult =
 
 export interface RowsResult extends FilteredResult {
   table: TablePage;
+  /** The value of the request's `figure`. Exports omit it. */
+  figure?: { value: number | null; metric: ResultMetric };
 }
 
 export interface ProfileResult extends DatasetStamp {

@@ -4,8 +4,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Field } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { type BudgetFields, findBudgetField } from '@core/metrics/budget-fields';
+import { formatMeasure, getWidgetMeasure } from '@core/metrics/measures';
 import type { NamedMetric } from '@core/metrics/metrics';
 import { isBudgetTarget } from '@core/metrics/targets';
+import type { ChartResult } from '@core/queries/results';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import { compileMetric, type MetricScope } from '../engine/metrics/compile-metric';
 import { isExtensiveExpression } from '../engine/metrics/metric';
@@ -21,7 +24,7 @@ interface LimitedBudget extends BudgetFields {
 }
 
 /** Whether a fixed target for `formula` also covers rows that `scope` hides. A rate's level holds for any rows. */
-export function coversHiddenRows(formula: string, scope: LimitedScope): boolean {
+function coversHiddenRows(formula: string, scope: LimitedScope): boolean {
   if (scope.limits.length === 0) return false;
   try {
     return isExtensiveExpression(compileMetric(formula, scope).expression);
@@ -29,6 +32,16 @@ export function coversHiddenRows(formula: string, scope: LimitedScope): boolean 
     if (error instanceof DomainError) return true;
     throw error;
   }
+}
+
+/** What the widget's result must say of the target that its author typed. */
+export function checkWidgetTarget(
+  widget: WidgetDefinition,
+  scope: LimitedScope,
+): Pick<ChartResult, 'omitsWidgetTarget'> {
+  const isOmitted =
+    widget.options.target !== undefined && coversHiddenRows(formatMeasure(getWidgetMeasure(widget)), scope);
+  return isOmitted ? { omitsWidgetTarget: true } : {};
 }
 
 /** The metrics of `scope`, without the fixed targets that cover hidden rows. */

@@ -1,8 +1,7 @@
 import type { AlertResult, AlertSource, Measurement } from '@core/api/alerts';
-import { findField } from '@core/datasets/fields';
 import type { ChartResult } from '@core/queries/results';
 
-import { coversHiddenRows } from '../findings/detect-shortfalls';
+import { checkWidgetTarget } from '../access/target-limits';
 import type { QueryContext } from '../queries/query-context';
 import { type AlertQuery, authorizeAlertQuery, describeSubject, queryOverview } from './alert-query';
 import { canReadSeries, isSum, measurePeriods } from './measure-periods';
@@ -22,14 +21,12 @@ async function measureTotal(alertQuery: AlertQuery, overview: ChartResult): Prom
   ];
 }
 
-async function hasApplicableTarget({ definition, source, span }: AlertQuery, { target }: ChartResult) {
-  const { target: ownTarget, metric = '' } = definition.options;
-  const named = findField(source.metrics, metric);
-  if (ownTarget !== undefined) return !(await coversHiddenRows({ source, named }, { value: ownTarget }));
-  if (!named?.target || !target || target.isUnavailable || target.missingFields.length > 0) return false;
+function hasApplicableTarget({ definition, source, span }: AlertQuery, { target }: ChartResult): boolean {
+  if (definition.options.target !== undefined)
+    return !checkWidgetTarget(definition, source).omitsWidgetTarget;
+  if (!target || target.isUnavailable || target.missingFields.length > 0) return false;
   // A target with dates is for its periods, not for the total of all dates.
-  if (!span && target.range) return false;
-  return !(await coversHiddenRows({ source, named }, named.target));
+  return Boolean(span) || !target.range;
 }
 
 function replaceTarget(
@@ -41,7 +38,7 @@ function replaceTarget(
 
 export async function measureAlert(alertQuery: AlertQuery): Promise<AlertResult> {
   const overview = await queryOverview(alertQuery);
-  const hasTarget = await hasApplicableTarget(alertQuery, overview);
+  const hasTarget = hasApplicableTarget(alertQuery, overview);
   const ownTarget = hasTarget ? alertQuery.definition.options.target : undefined;
   const measurements = await (alertQuery.span ? measurePeriods : measureTotal)(alertQuery, overview);
   const { datasetId, datasetVersion, lookupVersions, dataUpdatedAt, today, applied, openFields, rowCount } =

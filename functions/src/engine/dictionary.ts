@@ -1,4 +1,4 @@
-import { assertNever } from '@core/common/assert-never';
+import { assertNever } from '@server/engine/assert-never';
 import { formatIsoDate } from '@core/time/calendar';
 import type { CellValue } from '@core/datasets/fields';
 import { formatIsoDateTime } from '@core/time/date-time';

@@ -1,5 +1,4 @@
-import { hidesRows } from '@core/access/row-rules';
-import { getTargetKind, isBudgetTarget, type MetricTarget } from '@core/metrics/targets';
+import type { MetricTarget } from '@core/metrics/targets';
 import type { ChartResult } from '@core/queries/results';
 import type { Grain } from '@core/time/calendar';
 
@@ -21,17 +20,6 @@ const BUDGET_GRAINS: Grain[] = ['month', 'quarter', 'year', 'week'];
 /** As a fraction of `target`. Negative if the target is met. */
 function getShortfall({ goodDirection }: WatchedMetric, actual: number, target: number): number {
   return (goodDirection === 'up' ? target - actual : actual - target) / Math.abs(target) || 0;
-}
-
-/** Whether row rules hide part of a total but none of its target, which it would then always seem to miss. */
-export async function coversHiddenRows(
-  { source, named }: Pick<WatchedMetric, 'source' | 'named'>,
-  target: MetricTarget,
-): Promise<boolean> {
-  if (source.getRestriction().filterLists === null) return false;
-  if (!isBudgetTarget(target)) return getTargetKind(target) === 'period' || named?.isAdditive !== false;
-  const budget = await source.openBudget(target.datasetId);
-  return !budget || !hidesRows(budget.getRestriction());
 }
 
 function findMiss(metric: WatchedMetric, chart: ChartResult): Detection | null {
@@ -100,7 +88,7 @@ async function checkWidgetTarget({ metric, querySeries }: MetricQueries, value: 
 export async function detectShortfalls(queries: MetricQueries): Promise<Detection[]> {
   const { named, widgetTarget } = queries.metric;
   const target = widgetTarget === undefined ? named?.target : { value: widgetTarget };
-  if (!target || (await coversHiddenRows(queries.metric, target))) return [];
+  if (!target) return [];
   const detections =
     widgetTarget === undefined
       ? await checkMetricTarget(queries, target)

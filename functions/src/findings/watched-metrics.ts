@@ -14,6 +14,7 @@ import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import { group, sort } from 'd3-array';
 import { hash } from 'ohash';
 
+import { checkWidgetTarget } from '../access/target-limits';
 import type { DateField } from '../engine/charts/date-scope';
 import { hasType } from '../engine/table';
 import type { DataSource } from '../queries/data-source';
@@ -58,6 +59,7 @@ function getMeasureTitle(widget: WidgetDefinition, dateField: DateField): string
 
 /** Under any date range, or without a comparison, the author may have meant the target for another span. */
 function getWidgetTarget(widget: WidgetDefinition, source: DataSource, dateField: DateField) {
+  if (checkWidgetTarget(widget, source).omitsWidgetTarget) return undefined;
   const hasDateRange =
     widget.options.window !== undefined ||
     widget.localFilters.some(({ field }) => findField([dateField], field)) ||

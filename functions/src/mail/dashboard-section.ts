@@ -10,6 +10,7 @@ import { getMeasureLabel } from '@core/wording/measure-label';
 import { STATUS_TONES, type TargetProgress } from '@core/wording/target-progress';
 import { createWidgetPresenter } from '@core/wording/widget-presenter';
 
+import { checkWidgetTarget } from '../access/target-limits';
 import { skipIfBroken } from '../findings/skip-if-broken';
 import type { DataSource } from '../queries/data-source';
 import { executeQuery } from '../queries/execute-query';
@@ -37,7 +38,8 @@ async function listFigures({ widgetIds }: Dashboard, context: QueryContext): Pro
 async function queryFigure({ definition, source }: Figure, filters: Filter[], context: QueryContext) {
   const query = buildWidgetQuery(definition);
   if (query.shape !== 'chart') return null;
-  return { ...(await executeQuery(query, source, filters, context)), definitionHash: '' };
+  const result = await executeQuery(query, source, filters, context);
+  return { ...result, ...checkWidgetTarget(definition, source), definitionHash: '' };
 }
 
 export function createNotes(texts: readonly (string | null)[]): Line[] {

@@ -1,5 +1,5 @@
 import { listWidgetMeasures, toMeasureProperties } from '@core/widgets/widget-measures';
-import { hasDimension, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
+import { hasDimension, type WidgetDefinition } from '@core/widgets/widgets';
 
 import type { MeasureDefinition } from '@core/wording/measure-label';
 
@@ -14,14 +14,6 @@ export function getPlainMeasure(widget: WidgetDefinition): MeasureDefinition {
     ...properties,
     options: { ...options, comparison: 'none' },
   };
-}
-
-/** An unsaved KPI of the widget's plain measure under its own filters and window. */
-export function createTotalWidget(widget: WidgetDefinition): WidgetDefinition {
-  const { datasetId, localFilters } = widget;
-  const measure = getPlainMeasure(widget);
-  const options = { ...measure.options, window: widget.options.window };
-  return widgetDefinitionSchema.parse({ ...measure, type: 'kpi', datasetId, localFilters, options });
 }
 
 export function getDatasetIds({ datasetId }: WidgetDefinition): string[] {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getValues, toPoints } from '@core/trend/points';
+import { getValues, toPoints } from '@/utils/points';
 
 import { spacing } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Sentence } from '@core/trend/describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';

@@ -1,4 +1,4 @@
-import type { TimeSeries } from '@core/trend/points';
+import type { TimeSeries } from '@/utils/points';
 import type { SeriesLayout } from '@core/wording/series-layout';
 
 import type { MarkSymbol } from './marks';

@@ -1,7 +1,7 @@
 import { G, Path, type PathProps } from 'react-native-svg';
 import { Bar, Curve, Point, VictoryBar, VictoryLine } from 'victory-native';
 
-import type { TimeSeries } from '@core/trend/points';
+import type { TimeSeries } from '@/utils/points';
 
 import type { PlotFrame } from './plot-layout';
 

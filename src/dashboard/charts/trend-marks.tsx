@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 
 import type { Group } from '@core/queries/results';
-import { getShownStretch } from '@core/trend/describe-trend';
+import { getShownStretch } from './describe-trend';
 import type { Trend } from '@core/trend/trend';
 
 import { applyOpacity } from '@/theme/themes';

@@ -1,4 +1,4 @@
-import type { Sentence } from '@core/trend/describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 
 import { ChartText } from '@/components/ui/chart-text';
 

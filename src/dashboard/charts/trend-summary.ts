@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { ChartResult, Group } from '@core/queries/results';
 import { addPeriods, formatIsoDate, type IsoDate, parseIsoDate } from '@core/time/calendar';
-import { describeTrend, type Sentence } from '@core/trend/describe-trend';
+import { describeTrend } from './describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 import type { Trend } from '@core/trend/trend';
 
 import { getRangeName } from '@core/wording/range-names';

@@ -1,6 +1,6 @@
 import type { Estimate } from '@core/forecast/forecast';
 import type { Group } from '@core/queries/results';
-import type { Sentence } from '@core/trend/describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 
 import { getRangeName } from '@core/wording/range-names';
 import type { ValueDetails } from '../details/value-details';

@@ -1,6 +1,6 @@
-import { getShownStretch } from '@core/trend/describe-trend';
-import { getMovingAverage, MOVING_AVERAGE_WINDOWS } from '@core/trend/moving-average';
-import { type TimeSeries, toPoints } from '@core/trend/points';
+import { getShownStretch } from '../charts/describe-trend';
+import { getMovingAverage, MOVING_AVERAGE_WINDOWS } from '@/utils/moving-average';
+import { type TimeSeries, toPoints } from '@/utils/points';
 
 import type { AccentName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Path } from 'react-native-svg';
 
-import { toPoints } from '@core/trend/points';
+import { toPoints } from '@/utils/points';
 
 import { useTheme } from '@/theme/use-theme';
 

@@ -1,6 +1,6 @@
 import { captions } from '@core/captions/strings/de';
 import { findings } from '@core/findings/strings/de';
-import { trends } from '@core/trend/strings/de';
+import { trends } from './de/trends';
 
 import { access } from './de/access';
 import { alerts } from './de/alerts';

@@ -1,6 +1,6 @@
 import { captions } from '@core/captions/strings/en';
 import { findings } from '@core/findings/strings/en';
-import { trends } from '@core/trend/strings/en';
+import { trends } from './en/trends';
 
 import { access } from './en/access';
 import { alerts } from './en/alerts';

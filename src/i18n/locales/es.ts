@@ -1,6 +1,6 @@
 import { captions } from '@core/captions/strings/es';
 import { findings } from '@core/findings/strings/es';
-import { trends } from '@core/trend/strings/es';
+import { trends } from './es/trends';
 
 import { access } from './es/access';
 import { alerts } from './es/alerts';

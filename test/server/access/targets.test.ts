@@ -132,4 +132,11 @@ describe('a fixed target', () => {
     });
     expect('omitsWidgetTarget' in result).toBe(expected);
   });
+
+  test('typed into a KPI of a sum is offered for no alert of a restricted member', async () => {
+    const widget = { measure: 'amount', aggregation: 'sum', options: { target: 100 } };
+    const request = { kind: 'alert', span: null };
+    expect((await queryWidget(team.admin, widget, request)).hasTarget).toBe(true);
+    expect((await queryWidget(team.viewer, widget, request)).hasTarget).toBe(false);
+  });
 });

@@ -8,6 +8,7 @@ import { describe, expect, test } from 'vitest';
 import {
   createRows,
   ENGLISH,
+  KPI,
   NORTH,
   readAlert,
   runSchedule,
@@ -101,6 +102,16 @@ describe('the content', () => {
     await limitViewerToNorth();
 
     expect((await runSchedule('06-10T07:00'))[0].text).toMatch(/Revenue: 1,860\n.*\nNorth only/);
+  });
+
+  test('does not judge a restricted member’s part by the target of all rows', async () => {
+    const widgets = [{ ...KPI, options: { target: 3000 } }];
+    const { subscribe, limitViewerToNorth } = await setUpSales({ widgets, dashboard: REVIEW.dashboard });
+    await subscribe();
+    expect((await runSchedule('06-10T07:00'))[0].text).toContain('3,000');
+
+    await limitViewerToNorth();
+    expect((await runSchedule('06-11T07:00'))[0].text).not.toContain('3,000');
   });
 
   test('applies the global filter, except its fixed dates', async () => {

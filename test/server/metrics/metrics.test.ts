@@ -150,6 +150,18 @@ it('lists only the rows that a metric reads', async () => {
   expect((await team.analyst.call('aggregate', { kind: 'rows', widget })).rowCount).toBe(1);
 });
 
+it('lists the rows behind a figure with its value', async () => {
+  await saveRevenue({ formula: 'where(sum([amount]), [region] = "North")' });
+  const figure = {
+    measure: { metric: 'Revenue' },
+    filters: [{ field: 'amount', op: 'between', values: [6, null] }],
+  };
+  expect(await team.analyst.call('aggregate', { kind: 'rows', datasetId, figure })).toMatchObject({
+    rowCount: 1,
+    figure: { value: 10 },
+  });
+});
+
 describe('a budget', () => {
   let budgetId;
 

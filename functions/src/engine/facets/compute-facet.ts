@@ -1,6 +1,6 @@
 import type { Facet } from '@core/api/facets';
 import type { ParsedQueryRequest } from '@core/api/queries';
-import { assertNever } from '@core/common/assert-never';
+import { assertNever } from '@server/engine/assert-never';
 import type { Calendar } from '@core/time/calendar';
 import { type Field, type FieldType, findField, getBaseType } from '@core/datasets/fields';
 

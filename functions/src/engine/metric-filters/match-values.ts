@@ -1,4 +1,4 @@
-import { assertNever } from '@core/common/assert-never';
+import { assertNever } from '@server/engine/assert-never';
 import type { CellValue, Field } from '@core/datasets/fields';
 import type { MetricCondition } from '@core/queries/filters';
 import { getMetricKey } from '@core/queries/metric-filters';

@@ -1,22 +1,29 @@
-import type { ParsedQueryRequest } from '@core/api/queries';
+import type { Figure, ParsedQueryRequest } from '@core/api/queries';
 import { DomainError } from '@core/errors/domain-error';
-import { formatMeasure } from '@core/metrics/measures';
+import { formatMeasure, isPlainMeasure } from '@core/metrics/measures';
 import type { Query } from '@core/queries/query';
 import type { RowsResult } from '@core/queries/results';
 import { buildQueryBase } from '@core/widgets/query-builders';
 import { getDefinitionHash } from '@core/widgets/widgets';
 
+import type { DataSource } from '../data-source';
+import { executeQuery } from '../execute-query';
 import { executeRowsQuery } from '../execute-rows-query';
 import type { QueryContext } from '../query-context';
 
 type RowsRequest = ParsedQueryRequest<'rows'>;
 
 async function authorizeRows(request: RowsRequest, context: QueryContext) {
-  const { datasetId } = request;
+  const { datasetId, figure } = request;
   if (datasetId) {
     return {
       source: await context.authorizeDataset(datasetId),
-      base: { datasetId, filters: [] },
+      base: {
+        datasetId,
+        filters: figure?.filters ?? [],
+        window: figure?.window,
+        metric: figure && !isPlainMeasure(figure.measure) ? formatMeasure(figure.measure) : undefined,
+      },
       definitionHash: '',
     };
   }
@@ -30,18 +37,40 @@ async function authorizeRows(request: RowsRequest, context: QueryContext) {
   };
 }
 
+async function queryFigure(
+  { measure, ...base }: Figure,
+  source: DataSource,
+  { filters }: RowsRequest,
+  context: QueryContext,
+): Promise<RowsResult['figure']> {
+  const query: Query<'crosstab'> = {
+    ...base,
+    shape: 'crosstab',
+    datasetId: source.stamp.datasetId,
+    dimensions: [],
+    metrics: [formatMeasure(measure)],
+    columns: [{ metricIndex: 0, calculation: 'value' }],
+    pageIndex: 0,
+  };
+  const { total, metrics } = await executeQuery(query, source, filters, context);
+  return { value: total.values[0] ?? null, metric: metrics[0]! };
+}
+
 export async function queryRows(request: RowsRequest, context: QueryContext): Promise<RowsResult> {
   const { source, base, definitionHash } = await authorizeRows(request, context);
+  const { datasetId, figure, rowOffset } = request;
   const query: Query<'rows'> = {
     shape: 'rows',
     ...base,
     // A whole dataset is downloaded with its hidden fields.
     columns: source.fields
-      .filter(({ isHidden }) => !isHidden || request.datasetId !== undefined)
+      .filter(({ isHidden }) => !isHidden || (datasetId !== undefined && !figure))
       .map(({ name }) => name),
     order: request.rowSort,
     pageIndex: request.pageIndex,
-    rowOffset: request.rowOffset,
+    rowOffset,
   };
-  return { definitionHash, ...(await executeRowsQuery(query, source, request.filters, context)) };
+  const result = { definitionHash, ...(await executeRowsQuery(query, source, request.filters, context)) };
+  if (!figure || rowOffset !== undefined) return result;
+  return { ...result, figure: await queryFigure(figure, source, request, context) };
 }

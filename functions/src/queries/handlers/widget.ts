@@ -1,5 +1,5 @@
 import type { ParsedQueryRequest } from '@core/api/queries';
-import { assertNever } from '@core/common/assert-never';
+import { assertNever } from '@server/engine/assert-never';
 import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
 import { type Field, getFieldKey } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
@@ -9,7 +9,7 @@ import type { WidgetResult } from '@core/queries/results';
 import { grainSchema } from '@core/time/calendar';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
-import { coversHiddenRows } from '../../access/target-limits';
+import { checkWidgetTarget } from '../../access/target-limits';
 import { profileField } from '../../engine/profile';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import type { DataSource } from '../data-source';
@@ -141,9 +141,7 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
         source,
       );
       const result = await executeQuery(view, source, request.filters, context);
-      const omitsWidgetTarget =
-        definition.options.target !== undefined && coversHiddenRows(query.metrics[0], source);
-      return { ...header, ...result, ...(omitsWidgetTarget && { omitsWidgetTarget }) };
+      return { ...header, ...result, ...checkWidgetTarget(definition, source) };
     }
     case 'rows': {
       const view = await applyRowsView(query, request, source);

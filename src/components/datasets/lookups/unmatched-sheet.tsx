@@ -15,32 +15,21 @@ import type { CountedValue, LookupMatch } from '@core/api/fields';
 import type { Dataset } from '@core/datasets/datasets';
 import type { Filter } from '@core/queries/filters';
 
-/** The stored fields of the rows that pass `filter`, page by page. */
+/** The rows that pass `filter`, page by page. */
 function FilteredRows({ dataset, filter }: { dataset: Dataset; filter: Filter }) {
   const [pageIndex, setPageIndex] = useState(0);
-  const columns = dataset.fields.map(({ name }) => name);
-  const query = useDatasetQuery<'widget'>(
-    {
-      kind: 'widget',
-      widget: { type: 'table', datasetId: dataset.id, localFilters: [filter], options: { columns } },
-      pageIndex,
-    },
+  const query = useDatasetQuery<'rows'>(
+    { kind: 'rows', datasetId: dataset.id, filters: [filter], pageIndex },
     { datasetIds: [dataset.id] },
   );
   return (
     <QueryBoundary query={query} style={styles.rows}>
-      {(result) =>
-        'table' in result && (
-          <>
-            <DataTable columns={result.table.columns} rows={result.table.rows} />
-            <Pager
-              pageIndex={result.table.pageIndex}
-              rowCount={result.rowCount}
-              onPageChange={setPageIndex}
-            />
-          </>
-        )
-      }
+      {(result) => (
+        <>
+          <DataTable columns={result.table.columns} rows={result.table.rows} />
+          <Pager pageIndex={result.table.pageIndex} rowCount={result.rowCount} onPageChange={setPageIndex} />
+        </>
+      )}
     </QueryBoundary>
   );
 }

@@ -9,8 +9,7 @@ import { mergeOptions } from '@core/widgets/widgets';
 
 import type { WidgetSnapshot } from '@/dashboard/widget-actions';
 
-import { createTotalWidget } from '../derived-widgets';
-import type { RowScope } from '../rows/row-scope';
+import { getWidgetRowScope, type RowScope } from '../rows/row-scope';
 
 const PERIODS = ['previous', 'current'] as const;
 
@@ -59,8 +58,10 @@ export function getChangeRowScope(
   const ownRanges = [...viewRanges, ...widget.localFilters.filter((filter) => !isRetained(filter))];
   const localFilters = narrowMetricFilters(widget.localFilters.filter(isRetained), ownRanges);
   return {
-    widget: createTotalWidget({ ...undatedWidget, localFilters }),
-    filters: [...narrowMetricFilters(viewFilters.filter(isRetained), viewRanges), ...contributorFilters],
+    ...getWidgetRowScope({ ...undatedWidget, localFilters }, [
+      ...narrowMetricFilters(viewFilters.filter(isRetained), viewRanges),
+      ...contributorFilters,
+    ]),
     periods: PERIODS.map((period) => ({
       name: periodNames[period],
       filter: {

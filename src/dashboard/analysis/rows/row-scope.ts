@@ -1,19 +1,32 @@
+import type { Figure } from '@core/api/queries';
+import type { ValueFormat } from '@core/datasets/value-format';
 import type { Filter } from '@core/queries/filters';
+import { ROW_COUNT_MEASURE } from '@core/queries/metric-filters';
+import { buildQueryBase } from '@core/widgets/query-builders';
+import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
 import type { RowSelection } from '@/dashboard/widget-actions';
 
-import { createTotalWidget } from '../derived-widgets';
-
 /** The rows behind one number. */
 export interface RowScope {
-  /** An unsaved KPI whose value is that number. */
-  widget: WidgetDefinition;
+  datasetId: string;
+  figure: Figure;
+  /** Default: that of the figure's metric or field. */
+  format?: ValueFormat;
   filters: Filter[];
   /** Compared periods in date order, of which the user sees one at a time. */
   periods?: { name: string; filter: Filter }[];
 }
 
+/** The rows behind the widget's first measure under a reader's `filters`. */
+export function getWidgetRowScope(widget: WidgetDefinition, filters: Filter[]): RowScope {
+  const { datasetId, filters: ownFilters, window } = buildQueryBase(widget);
+  const [entry] = listWidgetMeasures(widget);
+  const figure = { measure: entry?.measure ?? ROW_COUNT_MEASURE, filters: ownFilters, window };
+  return { datasetId, figure, format: entry?.format, filters };
+}
+
 export function getGroupRowScope({ widget, filters, groupFilters }: RowSelection): RowScope {
-  return { widget: createTotalWidget(widget), filters: [...filters, ...groupFilters] };
+  return getWidgetRowScope(widget, [...filters, ...groupFilters]);
 }

@@ -7,8 +7,10 @@ import { ScrollView, View } from 'react-native';
 
 import { findField } from '@core/datasets/fields';
 import type { PlainMeasure } from '@core/metrics/measures';
-import type { TablePage, ChartResult } from '@core/queries/results';
-import type { RowSort, WidgetDefinition } from '@core/widgets/widgets';
+import { countsAllRows } from '@core/queries/metric-filters';
+import type { RowsResult, TablePage } from '@core/queries/results';
+import type { RowSort } from '@core/widgets/widgets';
+import { createMetricPresenter } from '@core/wording/metric-presenter';
 
 import { ResultCaption } from '@/components/captions/result-caption';
 import { RowExportButton } from '@/components/export/row-export-button';
@@ -17,17 +19,14 @@ import { Pager } from '@/components/ui/pager';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { isChartResult } from '@/dashboard/groups';
-import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
-import { getMeasureLabel, isRowCount } from '@core/wording/measure-label';
 import { DataTable } from '@/components/table/data-table';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useFreshness } from '@/hooks/use-freshness';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { useFormatters } from '@/i18n/use-formatters';
 import { spacing, typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { getDatasetIds } from '../derived-widgets';
 import { QueryBoundary } from '@/components/screen/query-boundary';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import type { RowScope } from './row-scope';
@@ -58,32 +57,27 @@ function promoteMeasureColumn({ columns, rows }: TablePage, measure: string | nu
   return { columns: reorderCells(columns), rows: rows.map(reorderCells) };
 }
 
-interface RowsTotalProps {
-  widget: WidgetDefinition;
-  result: ChartResult;
-  /** Of the listed rows. A metric with a condition reads fewer than `result` counts. */
-  rowCount: number;
-}
-
-function RowsTotal({ widget, result, rowCount }: RowsTotalProps) {
-  const { t, formatExact } = useWidgetPresenter(widget, result);
-  const rowCountText = t('rowCount', { ns: 'common', count: rowCount });
-  const hasValue = !isRowCount(widget) && rowCount > 0;
-  return (
-    <Text variant="subheading">
-      {hasValue
-        ? `${getMeasureLabel(widget, t)}: ${formatExact(result.total)} · ${rowCountText}`
-        : rowCountText}
-    </Text>
-  );
+function RowsTotal({ scope, result: { figure, rowCount } }: { scope: RowScope; result: RowsResult }) {
+  const { t } = useTranslation('charts');
+  const formatters = useFormatters();
+  const { measure } = scope.figure;
+  const texts: string[] = [t('rowCount', { ns: 'common', count: rowCount })];
+  if (figure && rowCount > 0 && !countsAllRows({ measure })) {
+    const { name, formatExact } = createMetricPresenter({ measure, format: scope.format }, figure.metric, {
+      t,
+      formatters,
+    });
+    texts.unshift(`${name}: ${formatExact(figure.value)}`);
+  }
+  return <Text variant="subheading">{texts.join(' · ')}</Text>;
 }
 
 export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScope }) {
-  const { widget, periods = [] } = scope;
+  const { datasetId, figure, periods = [] } = scope;
   const styles = useStyles();
   const { t } = useTranslation(['analysis', 'sharing']);
   const isOffline = useIsOffline();
-  const measure = useLeadingMeasure(widget);
+  const measure = useLeadingMeasure(figure.measure, datasetId);
   const [{ periodIndex, rowSort = getInitialSort(measure), pageIndex }, setView] = useState<RowsView>({
     periodIndex: periods.length - 1,
     pageIndex: 0,
@@ -91,10 +85,9 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
   const period = periods[periodIndex];
   const filters = period ? [...scope.filters, period.filter] : scope.filters;
 
-  const options = { datasetIds: getDatasetIds(widget), isEnabled: control.isOpen };
-  const request = { kind: 'rows' as const, widget, filters, rowSort };
+  const options = { datasetIds: [datasetId], isEnabled: control.isOpen };
+  const request = { kind: 'rows' as const, datasetId, figure, filters, rowSort };
   const query = useDatasetQuery<'rows'>({ ...request, pageIndex }, options);
-  const total = useDatasetQuery({ kind: 'widget', widget, filters }, options);
   const freshness = useFreshness()(query);
   const table = useMemo(
     () => query.data && promoteMeasureColumn(query.data.table, measure.field),
@@ -130,9 +123,7 @@ export function RowsSheet({ scope, ...control }: SheetControl & { scope: RowScop
           />
         )}
         <View style={styles.total}>
-          {query.data && !query.isStale && total.data && !total.isStale && isChartResult(total.data) && (
-            <RowsTotal widget={widget} result={total.data} rowCount={query.data.rowCount} />
-          )}
+          {query.data && !query.isStale && <RowsTotal scope={scope} result={query.data} />}
         </View>
         <ScrollView alwaysBounceVertical={false} style={styles.caption}>
           {query.data && <ResultCaption result={query.data} variant="full" freshness={freshness} />}

@@ -1,8 +1,7 @@
 import { type Dataset, listFields } from '@core/datasets/datasets';
 import { findField } from '@core/datasets/fields';
 import { listMetrics } from '@core/metrics/dataset-metrics';
-import { getWidgetMeasure, isPlainMeasure, type Measure, type PlainMeasure } from '@core/metrics/measures';
-import type { WidgetDefinition } from '@core/widgets/widgets';
+import { isPlainMeasure, type Measure, type PlainMeasure } from '@core/metrics/measures';
 
 import { parseDefinition } from '@/components/metrics/metric-definition';
 import { useDataset } from '@/hooks/use-datasets';
@@ -14,7 +13,7 @@ function resolveMeasure(measure: Measure, dataset: Dataset | null | undefined): 
   return resolveMeasure(parseDefinition(metric.formula, listFields(dataset)).operand.measure, dataset);
 }
 
-/** The widget's measure, or the first that its named metric is made of. A typed formula counts as a row count. */
-export function useLeadingMeasure(widget: WidgetDefinition): PlainMeasure {
-  return resolveMeasure(getWidgetMeasure(widget), useDataset(widget.datasetId).data);
+/** `measure`, or the first that its named metric is made of. A typed formula counts as a row count. */
+export function useLeadingMeasure(measure: Measure, datasetId: string): PlainMeasure {
+  return resolveMeasure(measure, useDataset(datasetId).data);
 }

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getValues, toPoints } from '@core/trend/points';
+import { getValues, toPoints } from '@/utils/points';
 
 import { typography } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 import type { CrosstabResult } from '@core/queries/crosstab';
-import type { Sentence } from '@core/trend/describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 

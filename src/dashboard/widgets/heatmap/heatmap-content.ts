@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 import type { CrosstabRow } from '@core/queries/crosstab';
-import type { Sentence } from '@core/trend/describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 
 import type { HeatCell, HeatContent } from '../../charts/heat/heat-layout';

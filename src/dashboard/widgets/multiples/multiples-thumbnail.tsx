@@ -1,6 +1,6 @@
 import { G } from 'react-native-svg';
 
-import { getValues, toPoints } from '@core/trend/points';
+import { getValues, toPoints } from '@/utils/points';
 
 import type { Size } from '@/lib/size';
 import { useTheme } from '@/theme/use-theme';

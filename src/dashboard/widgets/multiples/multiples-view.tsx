@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { G } from 'react-native-svg';
 
-import { getValues, type TimeSeries, toPoints } from '@core/trend/points';
+import { getValues, type TimeSeries, toPoints } from '@/utils/points';
 
 import { typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';

@@ -1,7 +1,7 @@
 import { range, sum } from 'd3-array';
 
 import type { Cohort, RetentionResult } from '@core/queries/retention';
-import type { Sentence } from '@core/trend/describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 
 import { createLabelFilter } from '@/utils/group-filters';
 

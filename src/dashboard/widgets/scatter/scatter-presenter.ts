@@ -4,7 +4,7 @@ import {
   type ScatterPoint,
   type ScatterResult,
 } from '@core/queries/scatter';
-import type { Sentence } from '@core/trend/describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 

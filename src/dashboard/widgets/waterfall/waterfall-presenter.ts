@@ -3,7 +3,7 @@ import { sort } from 'd3-array';
 import type { Filter } from '@core/queries/filters';
 import type { WaterfallResult, WaterfallStep, WaterfallValues } from '@core/queries/waterfall';
 import { getChange } from '@core/trend/change';
-import type { Sentence } from '@core/trend/describe-trend';
+import type { Sentence } from '@core/wording/sentence';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 

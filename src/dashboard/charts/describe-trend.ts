@@ -1,15 +1,10 @@
 // Words a trend. It knows nothing of screens, so a chart and a mail say the same.
 import type { TFunction } from 'i18next';
 
-import type { Group } from '../queries/results';
-import type { DateRange, Grain, IsoDate } from '../time/calendar';
-import type { Stretch, Trend } from './trend';
-
-export interface Sentence {
-  text: string;
-  /** The part of `text` to set in bold. */
-  emphasis?: string;
-}
+import type { Group } from '@core/queries/results';
+import type { DateRange, Grain, IsoDate } from '@core/time/calendar';
+import type { Sentence } from '@core/wording/sentence';
+import type { Stretch, Trend } from '@core/trend/trend';
 
 interface TrendSubject {
   trend: Trend;

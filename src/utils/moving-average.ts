@@ -1,6 +1,6 @@
 import { mean } from 'simple-statistics';
 
-import type { Grain } from '../time/calendar';
+import type { Grain } from '@core/time/calendar';
 import type { TimeSeries } from './points';
 
 /** Periods in the window. Seven days and four quarters each cancel a whole season. */

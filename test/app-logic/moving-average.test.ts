@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getMovingAverage } from '@core/trend/moving-average';
+import { getMovingAverage } from '@/utils/moving-average';
 
 describe('getMovingAverage', () => {
   it('starts at the first full window', () => {

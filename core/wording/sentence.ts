@@ -1,0 +1,5 @@
+export interface Sentence {
+  text: string;
+  /** The part of `text` to set in bold. */
+  emphasis?: string;
+}
