@@ -19,7 +19,16 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en, de, es },
+  // With inline requires (metro.config.js), a getter evaluates a language's modules when it is first used.
+  resources: {
+    en,
+    get de() {
+      return de;
+    },
+    get es() {
+      return es;
+    },
+  },
   lng: selectLanguage(useLanguageStore.getState()),
   fallbackLng: 'en',
   defaultNS: 'common',

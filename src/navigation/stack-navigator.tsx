@@ -31,6 +31,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 // Swiping back would compete with panning a zoomed image.
 const IMAGE_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
+/** With inline requires (metro.config.js), `getComponent` evaluates a screen's modules when it first opens. */
 export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   // A cross-fade is what iOS itself substitutes for a slide under reduced motion.
   const animation = useReducedMotion() ? 'fade' : 'default';
@@ -43,33 +44,37 @@ export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
     >
       {isSignedIn ? (
         <>
-          <Stack.Screen name="Portal" component={PortalScreen} />
-          <Stack.Screen name="WorkspacePicker" component={WorkspacePickerScreen} />
-          <Stack.Screen name="JoinWorkspace" component={JoinWorkspaceScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="Portal" getComponent={() => PortalScreen} />
+          <Stack.Screen name="WorkspacePicker" getComponent={() => WorkspacePickerScreen} />
+          <Stack.Screen name="JoinWorkspace" getComponent={() => JoinWorkspaceScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="Account" getComponent={() => AccountScreen} />
           <Stack.Screen
             name="Dashboard"
-            component={DashboardScreen}
+            getComponent={() => DashboardScreen}
             getId={({ params }) => params.dashboardId}
           />
-          <Stack.Screen name="Widget" component={WidgetScreen} />
-          <Stack.Screen name="ImageViewer" component={ImageViewerScreen} options={IMAGE_VIEWER_OPTIONS} />
-          <Stack.Screen name="Alerts" component={AlertsScreen} />
-          <Stack.Screen name="Dashboards" component={DashboardsScreen} />
-          <Stack.Screen name="Editor" component={EditorScreen} />
-          <Stack.Screen name="Explore" component={ExploreScreen} />
-          <Stack.Screen name="Datasets" component={DatasetsScreen} />
-          <Stack.Screen name="Dataset" component={DatasetScreen} />
-          <Stack.Screen name="DatasetAccess" component={DatasetAccessScreen} />
-          <Stack.Screen name="DatasetCreate" component={DatasetCreateScreen} />
-          <Stack.Screen name="DatasetRows" component={DatasetRowsScreen} />
-          <Stack.Screen name="DatasetImport" component={DatasetImportScreen} />
-          <Stack.Screen name="Members" component={MembersScreen} />
-          <Stack.Screen name="WorkspaceSettings" component={WorkspaceSettingsScreen} />
+          <Stack.Screen name="Widget" getComponent={() => WidgetScreen} />
+          <Stack.Screen
+            name="ImageViewer"
+            getComponent={() => ImageViewerScreen}
+            options={IMAGE_VIEWER_OPTIONS}
+          />
+          <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+          <Stack.Screen name="Dashboards" getComponent={() => DashboardsScreen} />
+          <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
+          <Stack.Screen name="Explore" getComponent={() => ExploreScreen} />
+          <Stack.Screen name="Datasets" getComponent={() => DatasetsScreen} />
+          <Stack.Screen name="Dataset" getComponent={() => DatasetScreen} />
+          <Stack.Screen name="DatasetAccess" getComponent={() => DatasetAccessScreen} />
+          <Stack.Screen name="DatasetCreate" getComponent={() => DatasetCreateScreen} />
+          <Stack.Screen name="DatasetRows" getComponent={() => DatasetRowsScreen} />
+          <Stack.Screen name="DatasetImport" getComponent={() => DatasetImportScreen} />
+          <Stack.Screen name="Members" getComponent={() => MembersScreen} />
+          <Stack.Screen name="WorkspaceSettings" getComponent={() => WorkspaceSettingsScreen} />
         </>
       ) : (
-        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
       )}
     </Stack.Navigator>
   );

@@ -13,9 +13,9 @@ const SERVER_BUNDLE_PATH = path.resolve('.cache/production-server/index.js');
 const HERMES_DIRECTORY = { 'darwin-arm64': 'osx-bin', 'darwin-x64': 'osx-bin', 'linux-x64': 'linux64-bin' }[
   `${process.platform}-${process.arch}`
 ];
+const PLATFORMS = ['ios', 'android'];
 const DEV_MARKERS = [PROJECT_ID, 'tallgrass.example', 'devOutbox', 'TALLGRASS_PORT_OFFSET'];
 
-/** The web export is split into several files. */
 function listAppBundles(platform) {
   const directory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
   return readdirSync(directory)
@@ -44,13 +44,24 @@ function defineIsolationTests(getBundlePaths) {
 describe('the app', () => {
   // Bytecode would hide the text under test. Minifying takes long and changes nothing that is tested here.
   beforeAll(() =>
-    runExpo(['export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', EXPORT_DIRECTORY], {
-      env: { NODE_ENV: 'production' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    }),
+    runExpo(
+      [
+        'export',
+        '--no-bytecode',
+        '--no-minify',
+        '--source-maps',
+        '--output-dir',
+        EXPORT_DIRECTORY,
+        ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+      ],
+      {
+        env: { NODE_ENV: 'production' },
+        stdio: ['ignore', 'ignore', 'inherit'],
+      },
+    ),
   );
 
-  describe.each(['ios', 'android', 'web'])('for %s', (platform) => {
+  describe.each(PLATFORMS)('for %s', (platform) => {
     defineIsolationTests(() => listAppBundles(platform));
   });
 

@@ -37,6 +37,31 @@ test.describe('portal', { tag: '@portal' }, () => {
     },
   );
 
+  test("a card's touch-down starts the dashboard's queries, which its screen does not repeat", async ({
+    page,
+    team,
+  }) => {
+    const datasetId = await createDataset(team.analyst, team.workspaceId);
+    const sumWidget = createWidgetDefinition(datasetId);
+    const { widgetIds } = await createDashboard(team.analyst, team.workspaceId, {
+      title: 'Regions',
+      widgets: [sumWidget, { ...sumWidget, aggregation: 'max' }],
+    });
+    let requestCount = 0;
+    page.on('request', (request) => {
+      requestCount += getWidgetRequests(request).filter(({ widgetId }) => widgetId === widgetIds[1]).length;
+    });
+    await openApp(page, team.viewer);
+
+    await getCardValue(page, 'Regions', 15).hover();
+    await page.mouse.down();
+    await expect.poll(() => requestCount).toBe(1);
+    await page.mouse.up();
+
+    await expect(getBar(page, 'North', 10)).toBeVisible();
+    expect(requestCount).toBe(1);
+  });
+
   test('100 dashboards cost one call for the visible cards, and can be searched', async ({ page, team }) => {
     const widgets = [createWidgetDefinition(await createDataset(team.analyst, team.workspaceId))];
     for (let index = 0; index < 100; index++) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { listPolicyPages } from '@/lib/policy-pages';
+import { spacing } from '@/theme/tokens';
 
 export function PolicyLinks() {
   const { t } = useTranslation('settings');
@@ -18,5 +19,5 @@ export function PolicyLinks() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.md },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +6,11 @@ import type { Dashboard } from '@core/dashboards/dashboards';
 import { UpdatedTime } from '@/components/captions/result-caption';
 import { ChartText } from '@/components/ui/chart-text';
 import { TileFrame } from '@/components/ui/tile-frame';
-import { Touchable } from '@/components/ui/touchable';
 import { getDashboardAppearance } from '../dashboard-appearance';
 import { useIsNarrowLayout } from '@/theme/font-scale';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
+import { DashboardTouchable } from './dashboard-touchable';
 import { FavoriteToggle } from './favorite-toggle';
 import { THUMBNAIL_HEIGHT } from './thumbnail-layout';
 
@@ -32,7 +31,6 @@ export function CardFrame({
   notice,
   children,
 }: PropsWithChildren<CardFrameProps>) {
-  const navigation = useNavigation();
   const [actionWidth, setActionWidth] = useState(0);
   const isActionBelow = useIsNarrowLayout() && Boolean(action);
   const isActionInHeader = Boolean(action) && !isActionBelow;
@@ -41,10 +39,7 @@ export function CardFrame({
   return (
     <>
       <View style={styles.grow}>
-        <Touchable
-          style={styles.grow}
-          onPress={() => navigation.navigate('Dashboard', { dashboardId: dashboard.id })}
-        >
+        <DashboardTouchable dashboardId={dashboard.id} style={styles.grow}>
           <TileFrame
             icon={icon}
             accent={accent}
@@ -61,7 +56,7 @@ export function CardFrame({
           >
             <View style={styles.thumbnail}>{children}</View>
           </TileFrame>
-        </Touchable>
+        </DashboardTouchable>
         {/* Laid over the card, because a screen reader cannot reach a button inside another button. */}
         <View style={[styles.action, styles.favorite]}>
           <FavoriteToggle key={dashboard.id} dashboard={dashboard} />
