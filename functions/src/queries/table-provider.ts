@@ -55,8 +55,11 @@ export interface TableProvider {
   listFormulaFields: (fieldName?: string) => Field[];
   /** What `loadTable` hides. If it hides any row, stored statistics do not describe its tables. */
   getRestriction: () => Restriction;
-  /** The caller's rows, with at least the columns whose exact names are in `fieldNames`. */
-  loadTable: (fieldNames: readonly string[]) => Promise<Table>;
+  /**
+   * The caller's rows, with at least the columns whose exact names are in `fieldNames`. `prepare` runs in time slices
+   * while the table still counts against the instance's memory.
+   */
+  loadTable: (fieldNames: readonly string[], prepare?: (table: Table) => Steps<unknown>) => Promise<Table>;
   /** As `loadTable`, with only the rows that are also within `otherLimits`. */
   loadTableWithin: (fieldNames: readonly string[], otherLimits: readonly RowLimit[]) => Promise<Table>;
   /**
@@ -299,10 +302,14 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
         hidesRows(createTableProvider(source, access).getRestriction()),
       ),
     }),
-    loadTable: (fieldNames) => withTable(fieldNames, (table) => table),
     loadTableWithin: async (fieldNames, otherLimits) =>
       withRows(fieldNames, (table) => applyValueOrder(table, datasetFields), {
         rows: await listVisibleRows([...limits, ...otherLimits]),
+      }),
+    loadTable: (fieldNames, prepare) =>
+      withTable(fieldNames, async (table) => {
+        if (prepare) await runInTimeSlices(prepare(table));
+        return table;
       }),
     withTable,
     estimateBytes: (fieldNames) => estimateTableBytes(dataset, fieldNames),

@@ -3,6 +3,7 @@ import { listCandidateFields } from '@server/engine/change/explanatory-fields';
 import { createScanCache } from '@server/engine/memoize';
 import { compileMetric } from '@server/engine/metrics/compile-metric';
 import { selectRows } from '@server/engine/selection';
+import { runSteps } from '@server/engine/steps';
 import { cross, range } from 'd3-array';
 import { randomLcg, randomLogNormal } from 'd3-random';
 import { describe, expect, it } from 'vitest';
@@ -36,16 +37,18 @@ function explainRows(rows, ranges = WEEKS, { formula = 'sum([amount])', cutsAlik
   );
   const scope = createScope(table, { today: TODAY });
   const metric = compileMetric(formula, scope);
-  return explainPeriods({
-    table,
-    metric,
-    calendar: scope.calendar,
-    dateColumn: table.columns.get('day'),
-    selection: selectRows(table, [], createScanCache()),
-    ranges,
-    cutsAlike,
-    fields: listCandidateFields(table.fields, metric),
-  });
+  return runSteps(
+    explainPeriods({
+      table,
+      metric,
+      calendar: scope.calendar,
+      dateColumn: table.columns.get('day'),
+      selection: selectRows(table, [], createScanCache()),
+      ranges,
+      cutsAlike,
+      fields: listCandidateFields(table.fields, metric),
+    }),
+  );
 }
 
 /** 24 rows a day with random groups. `getFactor` scales the amounts of the current week. */

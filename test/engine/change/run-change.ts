@@ -3,6 +3,7 @@ import { listCandidateFields, pickExplanatoryFields } from '@server/engine/chang
 import { createScanCache } from '@server/engine/memoize';
 import { compileMetric } from '@server/engine/metrics/compile-metric';
 import { selectRows } from '@server/engine/selection';
+import { runSteps } from '@server/engine/steps';
 
 import { createScope, createWidgetQuery } from '../support/run-widget';
 
@@ -15,8 +16,10 @@ export function runChange(table, widget = {}) {
   const [formula] = createWidgetQuery({ type: 'kpi', ...widget }).metrics;
   const metric = compileMetric(formula, createScope(table));
   const selections = { previous: selectPeriod(0), current: selectPeriod(1) };
-  return explainChange(
-    { table, metric, selections, references: [], history: [], lengthRatio: 1 },
-    pickExplanatoryFields(table, listCandidateFields(table.fields, metric)),
+  return runSteps(
+    explainChange(
+      { table, metric, selections, references: [], history: [], lengthRatio: 1 },
+      pickExplanatoryFields(table, listCandidateFields(table.fields, metric)),
+    ),
   );
 }

@@ -9,6 +9,7 @@ import { decodeLabel, groupAll, groupByValue, groupSeparately } from '../diction
 import { mergeSums } from '../kernels/accumulate';
 import { listAllRows } from '../kernels/filter-rows';
 import { getExactPlaces, getQuotientParts } from '../metrics/metric';
+import type { Steps } from '../steps';
 import { getColumn, type Grouping } from '../table';
 import { listAspects } from './aspects';
 import {
@@ -20,7 +21,7 @@ import {
   mapPeriods,
   type Periods,
 } from './contributions';
-import { findLeads, type Lead } from './find-leads';
+import { findLeads, type Lead, type LeadSearchResult } from './find-leads';
 import { findPair } from './find-pair';
 
 type Method = ChangeResult['method'];
@@ -142,15 +143,15 @@ function choosePlaces({ table, metric }: ChangeQuery, { previous, current }: Per
   return Math.max(0, SIGNIFICANT_DIGITS - Math.ceil(Math.log10(magnitude)));
 }
 
-function judgeChange(
+function* judgeChange(
   explanation: Explanation,
-  { leads, isChangeUnusual }: ReturnType<typeof findLeads>,
-): Pick<ChangeResult, 'verdict' | 'cause' | 'pair'> {
+  { leads, isChangeUnusual }: LeadSearchResult,
+): Steps<Pick<ChangeResult, 'verdict' | 'cause' | 'pair'>> {
   const { previous, current } = explanation.selections;
   const [lead] = leads;
   if (!lead || previous.rows.length === 0 || current.rows.length === 0)
     return { verdict: 'unknown', cause: null };
-  const inner = findPair(explanation, leads);
+  const inner = yield* findPair(explanation, leads);
   if (lead.isCause || inner) {
     const label = decodeLabel(getColumn(explanation.table, lead.field), lead.group);
     const cause = { field: lead.field.name, label };
@@ -161,7 +162,7 @@ function judgeChange(
 }
 
 /** Splits the change in the metric between two selections by each of `dimensions`, best explanation first. */
-export function explainChange(query: ChangeQuery, dimensions: readonly Field[]): ChangeExplanation {
+export function* explainChange(query: ChangeQuery, dimensions: readonly Field[]): Steps<ChangeExplanation> {
   const { table, metric, selections } = query;
   const overall = readPeriods(
     query,
@@ -172,12 +173,12 @@ export function explainChange(query: ChangeQuery, dimensions: readonly Field[]):
   const { previous, current } = totals;
   const change =
     previous === null || current === null ? null : roundDifference(current - previous, explanation.places);
-  const findings = findLeads(query, dimensions);
+  const findings = yield* findLeads(query, dimensions);
   return {
     totals,
     change,
     method: explanation.method,
     breakdowns: findings.leads.slice(0, MAX_BREAKDOWNS).map((lead) => listContributors(explanation, lead)),
-    ...(change === null ? { verdict: 'unknown', cause: null } : judgeChange(explanation, findings)),
+    ...(change === null ? { verdict: 'unknown', cause: null } : yield* judgeChange(explanation, findings)),
   };
 }

@@ -6,6 +6,7 @@ import type { Calendar, DateRange } from '@core/time/calendar';
 import type { Metric } from '../metrics/metric';
 import { formatDayRange, parseDayRange, type Range } from '../ranges';
 import { filterRows, type Selection } from '../selection';
+import type { Steps } from '../steps';
 import type { DateColumn, Table } from '../table';
 import { alignGivenRanges } from '../time/align-ranges';
 import { type DateProfile, getDateProfile } from '../time/date-profile';
@@ -39,7 +40,7 @@ function getLengthRatio({ cadence }: DateProfile, { previous, current }: Periods
 }
 
 /** Explains the change between two date ranges, after cutting them alike if the data ends inside one. */
-export function explainPeriods(query: PeriodChangeQuery): ChangeData {
+export function* explainPeriods(query: PeriodChangeQuery): Steps<ChangeData> {
   const { table, metric, calendar, dateColumn } = query;
   const selectRange = (range: Range) => {
     const { from, to } = formatDayRange(range);
@@ -54,7 +55,7 @@ export function explainPeriods(query: PeriodChangeQuery): ChangeData {
   const references = alignedRanges ? listReferenceRanges(profile, alignedRanges, rowCount) : [];
   const history = alignedRanges ? listEarlierRanges(profile, alignedRanges).slice(0, -1) : [];
 
-  const { totals, ...explanation } = explainChange(
+  const { totals, ...explanation } = yield* explainChange(
     {
       table,
       metric,

@@ -9,6 +9,7 @@ import { getQuotientParts, listRowTerms } from '../metrics/metric';
 import { scanExtremes } from '../scans';
 import type { Selection } from '../selection';
 import { getCriticalScore } from '../statistics';
+import type { Steps } from '../steps';
 import { getColumn, type Grouping } from '../table';
 import { listAspects } from './aspects';
 import { type ChangeQuery, computeGroupTotals, computeRowShares, mapPeriods } from './contributions';
@@ -26,6 +27,11 @@ export interface Lead extends Pick<FieldHistory, 'totals'> {
   isCause: boolean;
   /** Orders causes among themselves, and the other leads among themselves. */
   rank: number;
+}
+
+export interface LeadSearchResult {
+  leads: Lead[];
+  isChangeUnusual: boolean | null;
 }
 
 /** Split among the fields, and within a field among its groups. */
@@ -110,12 +116,16 @@ function compareLeads(left: Lead, right: Lead): number {
  * The lead of each field that splits the rows, best first, and whether the overall change is unusual (null if
  * there is nothing to judge it by). `searchCount` is the number of such searches that might have been made.
  */
-export function findLeads(
+export function* findLeads(
   query: ChangeQuery,
   fields: readonly Field[],
   searchCount = 1,
-): { leads: Lead[]; isChangeUnusual: boolean | null } {
-  const candidates = fields.flatMap((field) => gatherEvidence(query, field));
+): Steps<LeadSearchResult> {
+  const candidates: ReturnType<typeof gatherEvidence> = [];
+  for (const field of fields) {
+    candidates.push(...gatherEvidence(query, field));
+    yield;
+  }
   const aspects = listAspects(query.metric).map((aspect) => {
     const movements = candidates.map((candidate) => measureMovement(candidate, aspect));
     const pooled = poolEstimates(movements.map((movement) => movement.pooled));
@@ -124,6 +134,7 @@ export function findLeads(
     );
     return { movements, scorers };
   });
+  yield;
   const changeScore = aspects[0]!.scorers[0]?.changeScore ?? null;
   const isNearNormal = query.metric.isAdditive || getQuotientParts(query.metric) !== null;
   const minChangeScore = MIN_UNUSUAL_CHANGE_SCORE * (isNearNormal ? 1 : NON_NORMAL_SCORE_FACTOR);

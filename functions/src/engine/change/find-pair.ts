@@ -1,5 +1,6 @@
 import { decodeValue } from '../dictionary';
 import { filterRows, type Selection } from '../selection';
+import type { Steps } from '../steps';
 import { getColumn } from '../table';
 import { type ChangeQuery, mapPeriods } from './contributions';
 import { findLeads, type Lead } from './find-leads';
@@ -17,7 +18,7 @@ function countRows({ totals: { previous, current }, group }: Pick<Lead, 'totals'
 }
 
 /** The group of another field that holds most of the first lead's change in far fewer rows than either has. */
-export function findPair(query: ChangeQuery, [outer, ...otherLeads]: readonly Lead[]): Lead | null {
+export function* findPair(query: ChangeQuery, [outer, ...otherLeads]: readonly Lead[]): Steps<Lead | null> {
   if (!outer) return null;
   const column = getColumn(query.table, outer.field);
   const narrow = (selection: Selection) =>
@@ -26,7 +27,7 @@ export function findPair(query: ChangeQuery, [outer, ...otherLeads]: readonly Le
       values: [decodeValue(column, outer.group)],
       isExcluded: false,
     });
-  const [inner] = findLeads(
+  const { leads } = yield* findLeads(
     {
       ...query,
       selections: mapPeriods(query.selections, narrow),
@@ -35,7 +36,8 @@ export function findPair(query: ChangeQuery, [outer, ...otherLeads]: readonly Le
     },
     otherLeads.map(({ field }) => field),
     outer.isCause ? PROVEN_SEARCH_COUNT : UNPROVEN_SEARCH_COUNT,
-  ).leads;
+  );
+  const [inner] = leads;
   if (!inner?.isCause || inner.explainedFraction < MIN_EXPLAINED_FRACTION) return null;
 
   const { totals } = otherLeads.find(({ field }) => field === inner.field)!;

@@ -15,9 +15,11 @@ import { type Field, getFieldKey } from '@core/datasets/fields';
 
 import { aggregateRows, computeTotal } from '../aggregate';
 import { groupAll } from '../dictionary';
+import { searchLabels } from '../label-search';
 import type { ScanCache } from '../memoize';
 import { listMetricFieldNames } from '../metric-filters/bound-metric';
-import { getColumn } from '../table';
+import type { Steps } from '../steps';
+import { type Column, getColumn } from '../table';
 import { computeFacet, filterByColumnType } from './compute-facet';
 import { type FacetDataset, isUnrestricted } from './facet-dataset';
 import {
@@ -29,7 +31,7 @@ import {
 } from './facet-metrics';
 import type { FieldRows } from './field-rows';
 import { listFilterableFields } from './list-fields';
-import { listValues, prepareSearch } from './list-values';
+import { listValues } from './list-values';
 import { type CountPlanner, createCountPlanner, getPlanFieldNames, listFullyFiltered } from './plan-count';
 import { applyPredicates, selectScopedRows } from './row-selector';
 
@@ -60,7 +62,12 @@ async function planRequest(
   return { ...runtime, planners, metric };
 }
 
-function loadFieldRows(field: Field, planned: PlannedRequest): Promise<FieldRows[]> {
+/** Searches in steps, so that `listValues` finds the result in the cache. */
+function* prepareSearch(column: Column, search: string): Steps<void> {
+  if (column.type === 'text') yield* searchLabels(column, search);
+}
+
+function loadFieldRows(field: Field, planned: PlannedRequest, search = ''): Promise<FieldRows[]> {
   const { planners, scans, runInTimeSlice } = planned;
   const key = getFacetKey(field);
   const plans = planners.flatMap(({ dataset, planFieldCount }) => {
@@ -71,10 +78,10 @@ function loadFieldRows(field: Field, planned: PlannedRequest): Promise<FieldRows
   return Promise.all(
     plans.map(async (plan): Promise<FieldRows> => {
       const metric = planned.metric?.dataset === plan.dataset ? planned.metric : undefined;
-      const table = await plan.dataset.loadTable([
-        ...getPlanFieldNames(plan),
-        ...(metric ? listMetricFieldNames(metric) : []),
-      ]);
+      const table = await plan.dataset.loadTable(
+        [...getPlanFieldNames(plan), ...(metric ? listMetricFieldNames(metric) : [])],
+        search ? (loaded) => prepareSearch(getColumn(loaded, plan.field), search) : undefined,
+      );
       const selection = await runInTimeSlice(() => plan.selectRows(table, key));
       // A dataset that ignores a filter still lists its values, but adds nothing to the counts of those that obey it.
       const isCounted = countedPlans.length === 0 || countedPlans.includes(plan);
@@ -192,13 +199,11 @@ export async function answerValuesRequest(
 ): Promise<ValuesResult> {
   const { field: name, type } = request;
   const planned = await planRequest(request, datasets, runtime);
-  const parts = await loadFieldRows({ name, type }, planned);
+  const parts = await loadFieldRows({ name, type }, planned, request.search);
   if (parts.length === 0) throw new DomainError('fieldNotFilterable', { field: name });
-  const valueParts = filterByColumnType(parts, type);
-  const searchSteps = prepareSearch(valueParts, request);
-  for (let isDone = false; !isDone;)
-    isDone = await runtime.runInTimeSlice(() => searchSteps.next().done === true);
-  const { values, ...totals } = await runtime.runInTimeSlice(() => listValues(valueParts, request));
+  const { values, ...totals } = await runtime.runInTimeSlice(() =>
+    listValues(filterByColumnType(parts, type), request),
+  );
   return {
     datasets: datasets.map(({ stamp }) => stamp),
     values: values.map((entry) =>

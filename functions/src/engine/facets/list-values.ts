@@ -8,7 +8,7 @@ import { foldLetterCase, foldSearchText } from '@core/common/search-text';
 import { filterCounted } from '../kernels/filter-rows';
 import { searchLabels } from '../label-search';
 import { createMask } from '../selection';
-import { runSteps, type Steps } from '../steps';
+import { runSteps } from '../steps';
 import { countDomain } from './field-rows';
 import { rankValues, type Tally, tallyValues, toTextColumn, type ValueRows } from './tally';
 
@@ -45,12 +45,6 @@ function matchEntries(
     const exactMatches = candidates.filter((code) => labels[code] === spelling);
     return exactMatches.length > 0 ? exactMatches : candidates;
   });
-}
-
-/** Runs the search in steps, so that `listValues` finds its result in the cache. */
-export function* prepareSearch(parts: readonly ValueRows[], { search }: ValuesRequest): Steps<void> {
-  if (foldSearchText(search) === '') return;
-  for (const { column } of parts) yield* searchLabels(toTextColumn(column), search);
 }
 
 export function listValues(

@@ -14,6 +14,7 @@ import { compileMetric } from '../metrics/compile-metric';
 import { describeMetric, hasTargetTerm, type Metric } from '../metrics/metric';
 import { compileOwnFilters, type Predicate } from '../predicates';
 import type { QueryScope } from '../query/plan';
+import type { Steps } from '../steps';
 import type { Table } from '../table';
 
 /** What binding a caller's filters needs of a dataset. */
@@ -24,7 +25,7 @@ export interface FilterSource extends QueryScope, Pick<FilterGrant, 'defaultFilt
   getOpenFields: () => Promise<readonly Field[]>;
   readWidgets: () => Promise<readonly WidgetDefinition[]>;
   openSibling: (datasetId: string) => Promise<FilterSource | null>;
-  loadTable: (fieldNames: readonly string[]) => Promise<Table>;
+  loadTable: (fieldNames: readonly string[], prepare?: (table: Table) => Steps<unknown>) => Promise<Table>;
 }
 
 export interface BoundMetric {

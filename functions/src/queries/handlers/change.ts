@@ -17,7 +17,7 @@ import { getColumn, hasType, requireField } from '../../engine/table';
 import { getAdmittedDays, listWholeDays } from '../../engine/charts/date-scope';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import { planQuery, type QueryData } from '../../engine/query/plan-query';
-import { runInTimeSlice } from '../../platform/time-slices';
+import { runInTimeSlices } from '../../platform/time-slices';
 import { alignChangeTargets } from '../change-targets';
 import type { DataSource } from '../data-source';
 import { bindFilters } from '../execute-query';
@@ -77,7 +77,7 @@ export async function explainQueryChange(
     predicates: otherPredicates,
     fields: candidateFields,
   });
-  const explanation = await runInTimeSlice(() =>
+  const explanation = await runInTimeSlices(
     explainPeriods({
       table: aligned.table,
       metric,
