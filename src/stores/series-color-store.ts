@@ -4,7 +4,7 @@ import type { ColorIndexes } from '@/utils/series-colors';
 
 import { useSessionStore } from './session-store';
 
-/** By dataset and split field: the colour with which each series was first drawn in this session. */
+/** By dataset and split field: the colour with which each series was first drawn since the app started. */
 export const useSeriesColorStore = create<ReadonlyMap<string, ColorIndexes>>(() => new Map());
 
 /** Adds the series that have no colour yet. */
