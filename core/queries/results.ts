@@ -91,7 +91,7 @@ export interface Sparkline {
   range: DateRange;
   /** In date order. */
   groups: Group[];
-  /** The groups are ranges like `comparison.current`, which is the last. Otherwise they are those of `history`. */
+  /** The last group is `comparison.current`, after ranges like it or its running total. Otherwise as in `history`. */
   isTrailing: boolean;
 }
 

@@ -12,8 +12,8 @@ export interface ChangeStatement {
   baseText: string;
 }
 
-/** A longer name would not fit one line of a half-width tile. */
-const MAX_UNBROKEN_LENGTH = 16;
+/** With "ggü." before it, a longer name would not fit one line of a half-width tile at 320 points. */
+const MAX_UNBROKEN_LENGTH = 14;
 
 function preventLineBreaks(name: string): string {
   return name.length <= MAX_UNBROKEN_LENGTH ? name.replaceAll(' ', '\u00a0').replace('–', '–\u2060') : name;

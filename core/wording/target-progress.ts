@@ -1,7 +1,7 @@
 import { isAdditive } from '../queries/aggregations';
 import { isDateRangeFilter } from '../queries/date-filters';
 import { getRangeName } from './range-names';
-import { isTargetMet } from './target-wording';
+import { formatGap, formatRemainder, isTargetMet } from './target-wording';
 import type { WidgetPresenter } from './widget-presenter';
 import { getMetricProgress } from './metric-progress';
 
@@ -55,7 +55,12 @@ function computeProgress(presenter: WidgetPresenter): TargetProgress | null {
   const progress = { value, target, isForLatestPeriod, valueText };
   if (comparison?.partial && isAdditive(widget) && value >= 0 && value < target) {
     const share = formatters.formatPercent(Math.floor((100 * value) / target) / 100, 0);
-    return { ...progress, status: 'open', text: t('kpi.targetSoFar', { share, target: targetText }) };
+    return {
+      ...progress,
+      status: 'open',
+      text: t('kpi.targetSoFar', { share, target: targetText }),
+      notes: [formatRemainder(presenter, value, target)],
+    };
   }
   const isMet = isTargetMet(presenter, value, target);
   const missedKey = value < target ? 'kpi.belowTarget' : 'kpi.aboveTarget';
@@ -63,6 +68,7 @@ function computeProgress(presenter: WidgetPresenter): TargetProgress | null {
     ...progress,
     status: isMet ? 'met' : 'missed',
     text: t(isMet ? 'kpi.targetMet' : missedKey, { target: targetText }),
+    notes: value === target ? [] : [`${t('gap', { ns: 'metrics' })} ${formatGap(presenter, value, target)}`],
   };
 }
 

@@ -25,7 +25,7 @@ export function isTargetMet({ widget }: WidgetPresenter, actual: number, target:
 }
 
 /** With its sign: "−$80k", "+2.1 points". */
-function formatGap(presenter: WidgetPresenter, actual: number, target: number): string {
+export function formatGap(presenter: WidgetPresenter, actual: number, target: number): string {
   const gap = actual - target;
   const size =
     presenter.format.style === 'percent'
@@ -57,14 +57,16 @@ export function describeProgress(presenter: WidgetPresenter, actual: number, tar
   });
 }
 
-/** For an unfinished sum below its target: "24% of budget, $470k to go". */
-export function describeRemainder(presenter: WidgetPresenter, actual: number, target: number): string {
+/** "$470k to go". */
+export function formatRemainder(presenter: WidgetPresenter, actual: number, target: number): string {
   const { goodDirection = 'up' } = presenter.widget.options;
   const amount = presenter.formatMagnitude(target - actual, [target]);
-  return [
-    describeShare(presenter, actual, target),
-    presenter.t(`remaining.${goodDirection}`, { ns: 'metrics', amount }),
-  ]
+  return presenter.t(`remaining.${goodDirection}`, { ns: 'metrics', amount });
+}
+
+/** For an unfinished sum below its target: "24% of budget, $470k to go". */
+export function describeRemainder(presenter: WidgetPresenter, actual: number, target: number): string {
+  return [describeShare(presenter, actual, target), formatRemainder(presenter, actual, target)]
     .filter(Boolean)
     .join(', ');
 }

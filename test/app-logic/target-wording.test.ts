@@ -6,6 +6,9 @@ import { describe, expect, it } from 'vitest';
 import { describeBarTarget, describeProgress, getTargetCaption } from '@core/wording/target-wording';
 import { createWidgetPresenter } from '@core/wording/widget-presenter';
 import { getTargetProgress } from '@core/wording/target-progress';
+import { listNotes } from '@/dashboard/crosstab/crosstab-notes';
+import { createCrosstabPresenter } from '@/dashboard/crosstab/crosstab-presenter';
+import { describeUnmatchedBudget } from '@/dashboard/targets/unmatched-budget';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 
@@ -98,4 +101,38 @@ it.each([
   ],
 ])('a chart explains its targets: %#', (options, widget, expected) => {
   expect(getTargetCaption(present(options, widget))).toBe(expected);
+});
+
+describe('a budget by region', () => {
+  const wording = { t: i18n.getFixedT('en', 'charts'), formatters: getFormatters('en') };
+  const kpi = { type: 'kpi', options: { metric: 'Revenue' } };
+  const measures = [{ measure: { metric: 'Revenue' }, calculations: ['value', 'variance'] }];
+  const summary = {
+    type: 'summary',
+    dimension: 'region',
+    options: { measures, innerDimension: { field: 'product' } },
+  };
+
+  function createSnapshot(definition, filters) {
+    const request = createRequest({ filters: [FEBRUARY, ...filters] });
+    const result = { ...runWidget(SALES, definition, request), today: request.today };
+    return { widget: widgetDefinitionSchema.parse(definition), result };
+  }
+
+  it.each([kpi, summary])('is stated by a $type without rows', (definition) => {
+    const snapshot = createSnapshot(definition, [filterIn('region', 'West')]);
+    expect(describeUnmatchedBudget(snapshot, wording)).toBe('Revenue has a budget of 56 here.');
+  });
+
+  it('is not stated for a region that it lacks', () => {
+    expect(describeUnmatchedBudget(createSnapshot(kpi, [filterIn('region', 'East')]), wording)).toBeNull();
+  });
+
+  it.each([
+    [true, ['No budget by product']],
+    [false, []],
+  ])('has, with showsInnerRows %s, the notes %j', (showsInnerRows, expected) => {
+    const { widget, result } = createSnapshot(summary, []);
+    expect(listNotes(createCrosstabPresenter(widget, result, wording), { showsInnerRows })).toEqual(expected);
+  });
 });

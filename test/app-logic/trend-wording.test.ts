@@ -12,6 +12,7 @@ import {
   THIS_MONTH,
   TODAY,
 } from '@test/engine/support/dated-rows';
+import { filterBetween } from '@test/engine/support/run-widget';
 
 import { summarizeTrend } from '@/dashboard/charts/trend-summary';
 import { formatChangeStatement, stateChange } from '@core/wording/change-statement';
@@ -162,10 +163,17 @@ describe('four years of rows', () => {
   });
 
   it.each([
-    ['no filter', [], 'Below target 4,000'],
-    ['this month', [THIS_MONTH], '22% of target 4,000 so far'],
+    ['no filter', [], { text: 'Below target 4,000', notes: [expect.stringMatching(/ −900$/)] }],
+    ['this month', [THIS_MONTH], { text: '22% of target 4,000 so far', notes: ['3,100\u00a0to\u00a0go'] }],
   ])('judge a monthly target under %s', (_description, filters, expected) => {
     const presenter = createPresenter(rows, { type: 'kpi', options: { target: 4_000 } }, { filters });
-    expect(getTargetProgress(presenter).text).toBe(expected);
+    expect(getTargetProgress(presenter)).toMatchObject(expected);
+  });
+
+  it('let a long German base wrap', () => {
+    const filters = [filterBetween('day', '2026-01-01', '2026-09-30')];
+    const widget = { type: 'kpi', options: { comparison: 'previous-year' } };
+    const { baseText } = stateChange(createPresenter(rows, widget, { filters, language: 'de' }));
+    expect(baseText).toBe('ggü.\u00a0Jan – Sept. 2025');
   });
 });

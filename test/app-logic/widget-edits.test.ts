@@ -9,6 +9,7 @@ import {
   changeOptions,
 } from '@/dashboard/editor/controls/chart-edits';
 import { listFieldMismatches, removeReference } from '@/dashboard/editor/controls/field-mismatches';
+import { convertFilterToWindow } from '@/dashboard/editor/controls/window-edits';
 import { changeType } from '@/dashboard/editor/widget-form/change-type';
 import { createDefaultBar } from '@/dashboard/widgets/bar/bar-defaults';
 import { createDefaultKpi } from '@/dashboard/widgets/kpi/kpi-defaults';
@@ -159,5 +160,27 @@ describe('removeReference', () => {
 
   it('cannot remove a measure', () => {
     expect(removeReference(bar, { role: 'measure', name: 'Amount' })).toBeNull();
+  });
+});
+
+describe('convertFilterToWindow', () => {
+  const mainDate = { name: 'Order date' };
+  const relative = { unit: 'year', count: 1, end: 'today' };
+  const yearToDate = { field: 'Order date', op: 'between', values: [], relative };
+
+  it('replaces a year-to-date filter and keeps the others', () => {
+    expect(convertFilterToWindow({ ...bar, localFilters: [NORTH, yearToDate] }, mainDate)).toMatchObject({
+      localFilters: [NORTH],
+      options: { window: { unit: 'year', count: 1 } },
+    });
+  });
+
+  it.each([
+    ['a filter on another date', bar, { ...yearToDate, field: 'Shipped' }],
+    ['an exclusion', bar, { ...yearToDate, exclude: true }],
+    ['last year', bar, { ...yearToDate, relative: { ...relative, end: 'previous-period' } }],
+    ['a widget with a window', mergeOptions(bar, { window: { unit: 'month', count: 1 } }), yearToDate],
+  ])('leaves %s alone', (_name, definition, filter) => {
+    expect(convertFilterToWindow({ ...definition, localFilters: [filter] }, mainDate)).toBeNull();
   });
 });

@@ -119,6 +119,7 @@ export const wording = {
       none: { budget: 'Kein Budget für diese Auswahl', target: 'Kein Ziel für diese Auswahl' },
       unavailable: 'Das Budget ist nicht verfügbar',
       range: '{{noun}}: {{range}}',
+      unmatched: 'Für {{measure}} gibt es hier ein Budget von {{amount}}.',
       prorated: 'Teilzeitraum, anteilig nach Tagen',
     },
   },

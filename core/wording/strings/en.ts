@@ -123,6 +123,7 @@ export const wording = {
       none: { budget: 'No budget for this selection', target: 'No target for this selection' },
       unavailable: 'The budget is not available',
       range: '{{noun}}: {{range}}',
+      unmatched: '{{measure}} has a budget of {{amount}} here.',
       prorated: 'Part of a period, shared by days',
     },
   },

@@ -122,6 +122,7 @@ export const wording = {
       none: { budget: 'Sin presupuesto para esta selección', target: 'Sin objetivo para esta selección' },
       unavailable: 'El presupuesto no está disponible',
       range: '{{noun}}: {{range}}',
+      unmatched: '{{measure}} tiene aquí un presupuesto de {{amount}}.',
       prorated: 'Parte de un periodo, prorrateada por días',
     },
   },

@@ -16,15 +16,20 @@ function getCondition(filter: Filter) {
   return { ...filter, field: undefined, fieldIds: undefined, scope: undefined };
 }
 
-/** The fields to which `filter` may be bound. */
-export function listGrantedFields(
+/** The default filter that `filter` equals, if any. */
+export function findDefaultFilter(
   filter: Filter,
-  { fields, defaultFilters = [] }: FilterGrant,
-): readonly Field[] {
-  const match = defaultFilters.find(
+  { defaultFilters = [] }: Pick<FilterGrant, 'defaultFilters'>,
+) {
+  return defaultFilters.find(
     (granted) =>
       findField([granted.field], filter.field) &&
       isDeepStrictEqual(getCondition(granted.filter), getCondition(filter)),
   );
-  return match ? [...fields, match.field] : fields;
+}
+
+/** The fields to which `filter` may be bound. */
+export function listGrantedFields(filter: Filter, grant: FilterGrant): readonly Field[] {
+  const match = findDefaultFilter(filter, grant);
+  return match ? [...grant.fields, match.field] : grant.fields;
 }

@@ -16,6 +16,8 @@ import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import type { WidgetRead } from '../hooks/use-widget-read';
+import { useWording } from '../hooks/use-wording';
+import { describeUnmatchedBudget } from '../targets/unmatched-budget';
 import type { WidgetSnapshot } from '../widget-actions';
 
 /** Why a widget has no result to draw. */
@@ -77,6 +79,7 @@ export function NoRows({
 }) {
   const { t } = useTranslation('charts');
   const describeResult = useResultDescription();
+  const budgetText = describeUnmatchedBudget(snapshot, useWording());
   const viewFilters = snapshot.filters.filter((filter) => !snapshot.result.notApplied.includes(filter.field));
   if (snapshot.result.applied.length === 0) {
     return (
@@ -96,7 +99,7 @@ export function NoRows({
       tone="neutral"
       icon={IconFilterOff}
       title={t('states.noRows')}
-      message={describeResult(snapshot.result).filters}
+      message={[describeResult(snapshot.result).filters, budgetText].filter(Boolean).join('\n')}
     >
       {canClear && onClearFilters && (
         <Button variant="outline" size="small" label={t('states.clearFilters')} onPress={onClearFilters} />

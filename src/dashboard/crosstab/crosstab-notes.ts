@@ -28,6 +28,7 @@ function listChangeNotes(
 function listTargetNotes(
   { result, t, formatters }: CrosstabPresenter,
   { calculation, measureName, target, elapsedRange }: ColumnPresenter,
+  showsInnerRows: boolean,
 ): Note[] {
   if (!target) return [t('notes.noTarget', { ns: 'crosstabs', measure: measureName })];
   const subject = { t, result: { target } };
@@ -35,29 +36,35 @@ function listTargetNotes(
   const isCut = target.hasUncoveredRows || target.isCut || (calculation === 'target' && target.isUnfinished);
   const range = elapsedRange ?? (isCut ? target.range : undefined);
   const noun = calculation === 'target' ? getTargetNoun(subject) : t('gap', { ns: 'metrics' });
+  const hiddenName = showsInnerRows ? undefined : result.dimensions[1]?.name;
+  const missingFields = target.missingFields.filter((name) => name !== hiddenName);
   return [
     range && t('notes.range', { ns: 'metrics', noun, range: getRangeName(range, result.today, formatters) }),
     (target.isProrated || elapsedRange) && t('notes.prorated', { ns: 'metrics' }),
-    target.missingFields.length > 0 &&
-      describeMissingTarget({ t, result: { target: { ...target, value: null } } }),
+    missingFields.length > 0 &&
+      describeMissingTarget({ t, result: { target: { ...target, missingFields, value: null } } }),
   ];
 }
 
-function listColumnNotes(presenter: CrosstabPresenter, column: ColumnPresenter): Note[] {
+function listColumnNotes(
+  presenter: CrosstabPresenter,
+  column: ColumnPresenter,
+  showsInnerRows: boolean,
+): Note[] {
   const { result, t } = presenter;
   if (column.calculation === 'value') return [];
   if (column.calculation === 'share') return [result.pivot && t('notes.columnShare', { ns: 'crosstabs' })];
   return isChangeCalculation(column.calculation)
     ? listChangeNotes(presenter, column)
-    : listTargetNotes(presenter, column);
+    : listTargetNotes(presenter, column, showsInnerRows);
 }
 
 /** What a reader must know that the headers have no room for: bases, partial periods and missing targets. */
-export function listNotes(presenter: CrosstabPresenter): string[] {
+export function listNotes(presenter: CrosstabPresenter, { showsInnerRows = true } = {}): string[] {
   const { result, columns, t } = presenter;
   const hasPartialPeriod = [...result.rows, ...(result.pivot?.headers ?? [])].some(({ partial }) => partial);
   const notes = [
-    ...columns.flatMap((column) => listColumnNotes(presenter, column)),
+    ...columns.flatMap((column) => listColumnNotes(presenter, column, showsInnerRows)),
     hasPartialPeriod && `${PARTIAL_MARK}\u00a0${t('details.partial')}`,
   ];
   return [...new Set(notes)].filter((note) => typeof note === 'string');

@@ -56,7 +56,7 @@ export function CrosstabTable({
   const notes = [
     // The headers of such a pivot name only its dimension's values.
     ...(snapshot.result.pivot && onlyColumn && !secondColumn ? [onlyColumn.name] : []),
-    ...listNotes(presenter),
+    ...listNotes(presenter, { showsInnerRows: rows.some(({ labels }) => labels.length > 1) }),
     ...(layout.isScrollable && !isReplaced
       ? [t(layout.startsAtEnd ? 'hints.earlierColumns' : 'hints.moreColumns')]
       : []),

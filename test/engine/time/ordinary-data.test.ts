@@ -291,3 +291,38 @@ describe('four years of rows', () => {
     expect(sparkline.range).toEqual({ from: '2026-12-01', to: '2026-12-31' });
   });
 });
+
+it('gives a period no base in a gap of the year before', () => {
+  const dates = listDates('2025-01-01', '2027-01-08').filter((date) => !date.startsWith('2025-06'));
+  const result = runLine(createRows(dates, 10), { grain: 'month' });
+  const bases = ['2026-05-01', '2026-06-01'].map((label) => findPeriod(result, label).previous);
+  expect(bases).toEqual([310, null]);
+});
+
+describe('the trend line of a fall', () => {
+  const dates = listDates('2025-09-01', '2026-12-01').filter(isFirstOfMonth);
+  const amounts = [150, 128, 131, 108, 104, 86, 84, 62, 61, 42, 39, 22, 19, 4, 3, 1];
+  const getLastFitted = (offset) =>
+    runLine(createRows(dates, (_date, index) => amounts[index] + offset)).trend.fitted.at(-1);
+
+  it('stops at zero if no value is negative', () => {
+    expect(getLastFitted(0)).toBe(0);
+  });
+
+  it('goes below zero with the values', () => {
+    expect(getLastFitted(-50)).toBeLessThan(0);
+  });
+});
+
+it('draws the running total of a year that has only one year before it', () => {
+  const rows = createRows(listDates('2025-01-01', '2027-01-08'), 10);
+  const april = filterBetween('day', '2026-04-01', '2026-04-30');
+  const { sparkline } = runKpi(rows, [april], { window: { unit: 'year', count: 1 } });
+  expect(listValues(sparkline)).toEqual([310, 590, 900, 1_200]);
+});
+
+it('does not compare with a base that lies in a gap but for one day', () => {
+  const dates = listDates('2025-01-01', '2027-01-08').filter((date) => !date.startsWith('2025-12'));
+  const options = { comparison: 'previous-year-weekdays' };
+  expect(runKpi(createRows(dates, 10), [LAST_MONTH], options).comparison).toBeUndefined();
+});

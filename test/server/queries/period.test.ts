@@ -140,6 +140,29 @@ describe('a default filter on a closed field', () => {
   });
 });
 
+describe('a default filter by a metric that no widget shows', () => {
+  const metric = { measure: { field: 'amount', aggregation: 'max' } };
+  const topRegion = {
+    field: 'region',
+    op: 'metric',
+    values: [],
+    condition: { kind: 'top', value: 1, metric },
+  };
+  let dashboard;
+  beforeAll(async () => {
+    dashboard = await publishKpi({ defaultView: { filters: [topRegion] } });
+  });
+
+  it('applies for a viewer', async () => {
+    expect(await dashboard.queryKpi({ filters: [topRegion] })).toMatchObject({ total: 600, notApplied: [] });
+  });
+
+  it('does not open the metric to another condition', async () => {
+    const filter = { ...topRegion, condition: { kind: 'above', value: 50, metric } };
+    expect((await dashboard.queryKpi({ filters: [filter] })).notApplied).toEqual(['region']);
+  });
+});
+
 it('keeps the default view when a save omits it', async () => {
   const { dashboardId, revision, widget } = await publishKpi({ defaultView: { filters: [MAY] } });
   await createDashboard(team.analyst, team.workspaceId, {

@@ -4,13 +4,13 @@ import { groupCodesByRange } from '../dictionary';
 import { getObjectId, memoizeOn } from '../memoize';
 import { containsRange, formatDayRange, getEnclosingRange, type Range } from '../ranges';
 import type { Column, Grouping } from '../table';
+import { isComparable } from '../time/align-ranges';
 import {
   type ComparedRanges,
   type ComparisonScope,
   findComparedRanges,
   findCounterparts,
 } from '../time/compared-ranges';
-import { isCovered } from '../time/date-profile';
 import { countExpectedDays } from '../time/expected-days';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
 import { aggregateByValue, type ChartQuery } from './chart-query';
@@ -123,7 +123,7 @@ export function comparePeriods(
 
   const unexcludedDays = listUnexcludedDays(query, scope);
   const keepIfComparable = (range: Range | null) =>
-    range && isCovered(profile, range) && containsRange(unexcludedDays, range) ? range : null;
+    range && isComparable(scope, range) && containsRange(unexcludedDays, range) ? range : null;
   const ranges = counterparts.ranges.map(keepIfComparable);
   const coveredRanges = ranges.filter((range) => range !== null);
   if (coveredRanges.length === 0) return null;

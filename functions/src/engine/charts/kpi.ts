@@ -1,12 +1,13 @@
 import type { Comparison, Group, Sparkline } from '@core/queries/results';
-import { formatIsoDate } from '@core/time/calendar';
+import { formatIsoDate, type Grain } from '@core/time/calendar';
 
 import { aggregateRows, computeTotal } from '../aggregate';
 import { groupAll, groupCodesByRange } from '../dictionary';
 import { memoizeOn } from '../memoize';
-import { containsRange, formatDayRange, getEnclosingRange } from '../ranges';
+import { containsRange, formatDayRange, getEnclosingRange, type Range } from '../ranges';
 import { countSelectedRows } from '../scans';
 import { type ComparedRanges, listTrailingRanges } from '../time/compared-ranges';
+import { getWholePeriod } from '../time/periods';
 import { readValues } from './axis';
 import { type ChartData, computeGroups } from './chart';
 import { aggregateByValue, type ChartQuery } from './chart-query';
@@ -24,6 +25,8 @@ import { computeTrend } from './trend';
 /** Thirteen months reach back to the same month of last year. */
 const MAX_SPARKLINE_LENGTH = 13;
 const MIN_SPARKLINE_LENGTH = 2;
+/** Fewer points show no more than the change beside them. */
+const MIN_CURVE_LENGTH = 4;
 
 /** The compared period as the last of several like it. Null if too few of those may be shown. */
 function computeTrailingSparkline(
@@ -50,6 +53,43 @@ function computeTrailingSparkline(
   }));
   const grain = compared.periodShift.unit;
   return { dateField: scope.field.name, grain, range: formatDayRange(span), groups, isTrailing: true };
+}
+
+/** The running total of `range`, at the first of `grains` that gives a curve. Null if none does. */
+function computeRunningSparkline(
+  query: ChartQuery,
+  scope: DateScope,
+  range: Range,
+  grains: readonly Grain[],
+): Sparkline | null {
+  for (const grain of grains) {
+    const periods = [getWholePeriod(range.from, grain, scope.calendar)];
+    while (periods.length <= MAX_SPARKLINE_LENGTH && periods.at(-1)!.to < range.to)
+      periods.push(getWholePeriod(periods.at(-1)!.to + 1, grain, scope.calendar));
+    if (periods.length < MIN_CURVE_LENGTH || periods.at(-1)!.to < range.to) continue;
+
+    const byDay = aggregateDays(query, scope, range);
+    const groups = periods.map(({ from, to }): Group => {
+      const toDate = byDay.merge(groupCodesByRange(scope.column, [{ ...range, to: Math.min(to, range.to) }]));
+      const value = readValues(toDate, query.metric, true)[0]!;
+      return { label: formatIsoDate(from), value, rowCount: toDate.rowCounts[0]! };
+    });
+    return { dateField: scope.field.name, grain, range: formatDayRange(range), groups, isTrailing: true };
+  }
+  return null;
+}
+
+/** Ends with the value of `compared.current`. A year's sum with few years before it shows its running total. */
+function computeComparedSparkline(
+  query: ChartQuery,
+  scope: DateScope,
+  compared: ComparedRanges,
+  grains: readonly Grain[],
+): Sparkline | null {
+  const trailing = computeTrailingSparkline(query, scope, compared);
+  const hasFewYears = trailing?.grain === 'year' && trailing.groups.length < MIN_CURVE_LENGTH;
+  if (!hasFewYears || !query.metric.isAdditive) return trailing;
+  return computeRunningSparkline(query, scope, compared.current, grains) ?? trailing;
 }
 
 /** Undefined if the year before has no data, or is the base of `compared` already. */
@@ -90,7 +130,7 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
   if (!timeline) return data;
   const periods = { dateField: scope.field.name, groups: allGroups.slice(0, axis.periods.length) };
   data.history = { ...periods, timeline, trend: computeTrend(query, scope, { axis, total }) };
-  data.sparkline = (compared && computeTrailingSparkline(query, scope, compared)) ?? {
+  data.sparkline = (compared && computeComparedSparkline(query, scope, compared, timeline.grains)) ?? {
     ...periods,
     grain: timeline.grain,
     range: timeline.range,

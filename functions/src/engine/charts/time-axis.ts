@@ -16,7 +16,7 @@ import { createPeriodAxis, selectPage } from './period-axis';
 /** How many periods a span needs before the tile offers the grain. */
 const MIN_PERIOD_COUNTS: Record<Grain, number> = { day: 0, week: 0, month: 0, quarter: 5, year: 3 };
 
-type CalendarTimeline = Timeline & { grain: Grain };
+type CalendarTimeline = Omit<Timeline, 'grains'> & { grain: Grain; grains: Grain[] };
 
 export interface TimeAxis extends Axis {
   periods: Period[];

@@ -35,6 +35,11 @@ function getLabel({ periods }: PeriodHistory, index: number): IsoDate {
   return formatIsoDate(periods[index]!.from);
 }
 
+/** A straight line can leave the values that are possible: a metric that was never negative stays at zero. */
+function clampLevel(level: number, values: Float64Array): number {
+  return level < 0 && !values.some((value) => value < 0) ? 0 : level;
+}
+
 /** `scale` turns the metric into the chart's values. */
 function describeStretch(history: PeriodHistory, analysis: SeriesAnalysis, scale: number): Stretch {
   const { segments, onset, hasYearlySeason } = analysis;
@@ -48,20 +53,20 @@ function describeStretch(history: PeriodHistory, analysis: SeriesAnalysis, scale
   if (onset?.kind === 'step') {
     stretch.onset = {
       kind: 'step',
-      levelBefore: scale * onset.levelBefore,
-      levelAfter: scale * onset.levelAfter,
+      levelBefore: scale * clampLevel(onset.levelBefore, history.series.values),
+      levelAfter: scale * clampLevel(onset.levelAfter, history.series.values),
     };
   }
   return stretch;
 }
 
 /** The furthest that the fitted value has come from the end of any segment, or from the start. */
-function findLargestMove({ segments }: SeriesAnalysis) {
-  const valueAfter = getLineValue(segments.at(-1)!, segments.at(-1)!.lastIndex);
+function findLargestMove({ segments }: SeriesAnalysis, values: Float64Array) {
+  const valueAfter = clampLevel(getLineValue(segments.at(-1)!, segments.at(-1)!.lastIndex), values);
   const origins = segments.toReversed().flatMap((segment) =>
     [segment.lastIndex, segment.firstIndex].map((index) => ({
       index,
-      valueBefore: getLineValue(segment, index),
+      valueBefore: clampLevel(getLineValue(segment, index), values),
     })),
   );
   return { ...greatest(origins, ({ valueBefore }) => Math.abs(valueAfter - valueBefore))!, valueAfter };
@@ -91,7 +96,7 @@ function findMover(query: ChartQuery, history: PeriodHistory, { axis, seriesList
       { firstFilteredIndex: 0, firstShownIndex: 0 },
     );
     if (!analysis) return [];
-    const { index, ...move } = findLargestMove(analysis);
+    const { index, ...move } = findLargestMove(analysis, values);
     return move.valueAfter === move.valueBefore
       ? []
       : [{ seriesIndex, from: getLabel(history, firstIndex + index), ...move }];
@@ -142,14 +147,16 @@ function createTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): T
     const segment = analysis.segments.find(
       ({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex,
     );
-    return segment ? scale * getLineValue(segment, index) : null;
+    return segment ? scale * clampLevel(getLineValue(segment, index), series.values) : null;
   });
   const mover = findMover(query, history, chart);
   const dataEnd = findDataEnd(scope, axis);
   return {
     direction: getDirection(stretch.slope),
     unusual: analysis.unusualPoints.map(({ index }) => getLabel(history, index)),
-    usualValues: analysis.unusualPoints.map(({ usualValue }) => scale * usualValue),
+    usualValues: analysis.unusualPoints.map(
+      ({ usualValue }) => scale * clampLevel(usualValue, series.values),
+    ),
     stretch,
     fitted,
     gaps,

@@ -5,7 +5,7 @@ import { readValues } from '../charts/axis';
 import { accumulateRowCounts } from '../kernels/accumulate';
 import { parseDayRange, type Range } from '../ranges';
 import type { Selection } from '../selection';
-import { narrowToDays, planPace, type TargetQuery } from '../targets/total-target';
+import { narrowToDays, planPace, readActuals, type TargetQuery } from '../targets/total-target';
 import { isInMonths } from '../time/period-shift';
 import type { CellSet } from './cell-sets';
 import { aggregateLeaves, type Cube } from './cube';
@@ -60,7 +60,7 @@ export function createVarianceReader(
 
   return ({ byCell }) => {
     const cellActuals = actuals.merge(byCell);
-    const actualValues = readValues(cellActuals, actual.metric, true);
+    const actualValues = readActuals(cellActuals, actual.metric);
     const deferredValues = deferredTargets
       ? readValues(deferredTargets.merge(byCell), targetMetric, false)
       : [];

@@ -3,10 +3,10 @@
 import { type Field, findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { type Filter, isMetricFilter, isRowFilter, type MetricFilter } from '@core/queries/filters';
-import { resolveFilters } from '@core/queries/pinned-filters';
+import { resolveFilters, resolveMetricNames } from '@core/queries/pinned-filters';
 import type { Query } from '@core/queries/query';
 
-import { listGrantedFields } from '../granted-filters';
+import { findDefaultFilter, listGrantedFields } from '../granted-filters';
 import type { ScanCache } from '../memoize';
 import { compileFilter, compileOwnFilters, type Predicate } from '../predicates';
 import { applyWindow } from '../query/apply-window';
@@ -105,6 +105,15 @@ async function openMetricSource(
   return datasetId === source.stamp.datasetId ? source : source.openSibling(datasetId);
 }
 
+/** The author's default filter may read any metric and field. Any other needs them to be open to the caller. */
+async function compileCallerTest(filter: MetricFilter, source: FilterSource): Promise<BoundTest | null> {
+  const { metric } = filter.condition;
+  if (!findDefaultFilter(filter, source))
+    return compileTest(filter, await authorizeMetric(metric, source), await source.getOpenFields(), source);
+  const bound = bindMetric({ ...metric, ...resolveMetricNames(metric, source.renames) }, source);
+  return compileTest(filter, bound, source.fields, source);
+}
+
 /** The values are picked in the metric's dataset, so the widgets of all datasets get the same ones. */
 async function bindMetricFilter(
   filter: MetricFilter,
@@ -120,13 +129,7 @@ async function bindMetricFilter(
   const metricSource = field && (await openMetricSource(filter, source));
   if (!field || !metricSource) return null;
 
-  const bound = await authorizeMetric(filter.condition.metric, metricSource);
-  const test = compileTest(
-    resolveIn(metricSource),
-    bound,
-    await getGrantedFields(filter, metricSource),
-    metricSource,
-  );
+  const test = await compileCallerTest(resolveIn(metricSource), metricSource);
   if (test?.field.type !== field.type) return null;
   const matches = await runTest(test, metricSource, await bindEarlierFilters(filters, metricSource), scans);
   return { ...matches, field, isExcluded: filter.exclude === true };

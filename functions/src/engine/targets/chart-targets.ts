@@ -9,7 +9,7 @@ import { parseDayRange } from '../ranges';
 import { type Column, getColumn } from '../table';
 import { addPeriodsWithoutRows, addPeriodTargets } from './period-targets';
 import { describeTargets } from './target-notes';
-import { computeTotalTarget, narrowToDays, type TargetQuery } from './total-target';
+import { computeTotalTarget, narrowToDays, readActuals, type TargetQuery } from './total-target';
 
 interface ChartAxis {
   column: Column;
@@ -31,16 +31,16 @@ function addCategoryTargets(
   groups: Group[],
   total: ChartTarget,
 ) {
-  const readGroups = (groupQuery: ChartQuery) =>
-    readValues(aggregateByValue(groupQuery, column).merge(axis.groups), groupQuery.metric, true);
+  const aggregateGroups = (groupQuery: ChartQuery) => aggregateByValue(groupQuery, column).merge(axis.groups);
   const dates = query.table.extension?.dates;
   const { range, hasUncoveredRows, isCut } = total;
   const compared =
     dates && range && (hasUncoveredRows || isCut)
       ? narrowToDays(query, dates.column, parseDayRange(range))
       : query;
-  const values = readGroups({ ...compared, metric: query.target.metric });
-  const actuals = hasUncoveredRows ? readGroups(compared) : null;
+  const { metric } = query.target;
+  const values = readValues(aggregateGroups({ ...compared, metric }), metric, true);
+  const actuals = hasUncoveredRows ? readActuals(aggregateGroups(compared), query.metric) : null;
   return groups.map((group, index): Group => {
     const value = values[index] ?? null;
     return value === null

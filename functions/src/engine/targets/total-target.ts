@@ -1,7 +1,7 @@
 import type { ChartTarget } from '@core/metrics/targets';
 import type { Comparison } from '@core/queries/results';
 
-import { aggregateRows, computeTotal } from '../aggregate';
+import { type Aggregate, aggregateRows, computeTotal } from '../aggregate';
 import { readValues } from '../charts/axis';
 import type { ChartQuery } from '../charts/chart-query';
 import { groupAll } from '../dictionary';
@@ -43,10 +43,16 @@ function cutToComparedDays(
   return { from, to: hasEndedEarly ? Math.max(from, Math.min(range.to, profile.lastDay)) : range.to };
 }
 
+/** The values that stand against a target. A sum of nothing but blanks has reached none of it. */
+export function readActuals(aggregate: Aggregate, metric: ChartQuery['metric']): (number | null)[] {
+  const values = readValues(aggregate, metric, true);
+  return metric.isAdditive ? values.map((value) => value ?? 0) : values;
+}
+
 function computeTotals({ table, selection, metric, target }: TargetQuery) {
   const grouping = groupAll(table.rowCount);
   return {
-    actual: readValues(aggregateRows(table, selection, grouping, metric), metric, true)[0]!,
+    actual: readActuals(aggregateRows(table, selection, grouping, metric), metric)[0]!,
     value: computeTotal(aggregateRows(table, selection, grouping, target.metric)),
     isProrated: findProratedGroups({ table, selection, grouping }).size > 0,
   };

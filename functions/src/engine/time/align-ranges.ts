@@ -1,10 +1,10 @@
 // Which days stand against which. Complete months compare whole; all else compares equal numbers of expected days.
 import { type EpochDay, type Interval, isMonthStart } from '@core/time/calendar';
-import { bisectLeft } from 'd3-array';
+import { bisectLeft, bisectRight, sum } from 'd3-array';
 
-import { containsRange, type Range } from '../ranges';
+import { intersectRanges, type Range } from '../ranges';
 import { isCovered } from './date-profile';
-import { countExpectedDays, getLatestExpectedDay } from './expected-days';
+import { countExpectedDays } from './expected-days';
 import { findGaps } from './gaps';
 import { isInMonths, shiftDay } from './period-shift';
 import { type DayScope, getWholePeriod } from './periods';
@@ -16,6 +16,11 @@ export interface AlignedRanges {
   previous: Range;
 }
 
+/** A range with rows on no more than this share of its days may lie in a gap but for its edge. */
+const MAX_EDGE_SHARE = 0.1;
+/** Fewer dates do not show that a few dated days in a month are unusual. */
+const MIN_DENSE_DATE_COUNT = 90;
+
 /** The last day that the rows dated `day` stand for: monthly rows stand for their whole month. */
 function getRepresentedEnd({ profile: { cadence }, calendar }: DateContext, day: EpochDay): EpochDay {
   return isInMonths(cadence.interval) ? getWholePeriod(day, cadence.interval.unit, calendar).to : day;
@@ -25,13 +30,12 @@ function getRepresentedEnd({ profile: { cadence }, calendar }: DateContext, day:
 export function isComparable({ profile, calendar }: DateContext, range: Range): boolean {
   const { days, cadence, extent, lastDay } = profile;
   if (!isCovered(profile, range)) return false;
-  if (days[bisectLeft(days, range.from)]! <= range.to) return true;
+  const dayCount = countExpectedDays(cadence, range);
+  const maxEdgeCount = days.length < MIN_DENSE_DATE_COUNT ? 0 : MAX_EDGE_SHARE * dayCount;
+  if (bisectRight(days, range.to) - bisectLeft(days, range.from) > maxEdgeCount) return true;
   const gaps = findGaps(cadence, days, { from: extent.from, to: lastDay }, calendar);
-  const expected = {
-    from: cadence.getDay(cadence.getIndex(range.from)),
-    to: getLatestExpectedDay(cadence, range.to),
-  };
-  return !containsRange(gaps, expected);
+  const gapDayCount = sum(intersectRanges(gaps, [range]), (part) => countExpectedDays(cadence, part));
+  return gapDayCount === 0 || dayCount - gapDayCount > maxEdgeCount;
 }
 
 /** Ends an unfinished `range` with the data, and before today. The result is empty if the data does not reach it. */

@@ -17,6 +17,7 @@ import { useDatasetOptions } from '../use-dataset-options';
 import { BASIC_AGGREGATIONS } from '../controls/chart-fields';
 import type { DefinitionControlsProps } from '../controls/field-select';
 import { WindowOptions } from '../controls/window-options';
+import { WindowSuggestion } from '../controls/window-suggestion';
 import { MismatchList } from './mismatch-list';
 import { MoreOptions } from './more-options';
 import { TitleField } from './title-field';
@@ -56,6 +57,7 @@ function DefinitionFields({
         value={definition.localFilters}
         onChange={(localFilters) => onChange({ ...definition, localFilters })}
       />
+      <WindowSuggestion {...props} />
       <TitleField form={form} />
       {Options && (
         <MoreOptions

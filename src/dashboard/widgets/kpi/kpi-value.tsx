@@ -20,6 +20,8 @@ import { OutlookLines } from './outlook-lines';
 import type { SnapshotViewProps } from '../widget-module';
 
 const FULL_SCREEN_FONT_SIZE = 44;
+/** Two points would only repeat the change. */
+const MIN_SPARKLINE_LENGTH = 3;
 
 /** The number with its change and target. A tap opens its details and actions. */
 export function KpiValue({ snapshot, title, display, controls }: SnapshotViewProps) {
@@ -76,7 +78,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
           </ChartText>
         )}
         {outlook && <OutlookLines outlook={outlook} />}
-        {sparkline && sparkline.groups.length > 1 && !isFullScreen && (
+        {sparkline && sparkline.groups.length >= MIN_SPARKLINE_LENGTH && !isFullScreen && (
           <View style={styles.sparklineSlot}>
             <Sparkline
               groups={sparkline.groups}

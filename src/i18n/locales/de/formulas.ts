@@ -10,8 +10,9 @@ export const formulas = {
     not: 'not(Bedingung) ist wahr, wo die Bedingung falsch ist.',
     and: '„and“ ist wahr, wo beide Bedingungen zutreffen.',
     or: '„or“ ist wahr, wo mindestens eine Bedingung zutrifft.',
-    year: 'year(Datum) ergibt das Jahr, etwa 2026.',
-    quarter: 'quarter(Datum) ergibt das Kalenderquartal, 1 bis 4.',
+    year: 'year(Datum) ergibt das Kalenderjahr. Für Geschäftsjahre nach dem Datum selbst gruppieren.',
+    quarter:
+      'quarter(Datum) ergibt das Kalenderquartal, 1 bis 4. Für Geschäftsquartale nach dem Datum selbst gruppieren.',
     month: 'month(Datum) ergibt 1 bis 12.',
     day: 'day(Datum) ergibt den Tag im Monat.',
     weekday: 'weekday(Datum) ergibt 1 für Montag bis 7 für Sonntag.',

@@ -52,6 +52,9 @@ export const period = {
   window: {
     label: 'Umfasst',
     hint: 'Endet mit dem Zeitraum des Dashboards, ohne Zeitraum heute.',
+    suggestion:
+      'Der Zeitraum des Dashboards kürzt diesen Datumsfilter: Bei „Letzter Monat“ bleibt höchstens dieser Monat.',
+    convert: 'Mit dem Zeitraum enden',
     choices: {
       period: 'Zeitraum des Dashboards',
       month: 'Seit Monatsbeginn',

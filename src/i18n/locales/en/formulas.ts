@@ -10,8 +10,9 @@ export const formulas = {
     not: 'not(condition) is true where the condition is false.',
     and: '“and” is true where both conditions are.',
     or: '“or” is true where at least one condition is.',
-    year: 'year(date) gives the year, such as 2026.',
-    quarter: 'quarter(date) gives the calendar quarter, 1 to 4.',
+    year: 'year(date) gives the calendar year. For fiscal years, group by the date itself.',
+    quarter:
+      'quarter(date) gives the calendar quarter, 1 to 4. For fiscal quarters, group by the date itself.',
     month: 'month(date) gives 1 to 12.',
     day: 'day(date) gives the day of the month.',
     weekday: 'weekday(date) gives 1 for Monday to 7 for Sunday.',

@@ -52,6 +52,9 @@ export const period = {
   window: {
     label: 'Covers',
     hint: 'Ends with the dashboard’s period, or today if it has none.',
+    suggestion:
+      'The dashboard’s period cuts this date filter: under “Last month”, at most that month is left.',
+    convert: 'End with the period instead',
     choices: {
       period: 'The dashboard’s period',
       month: 'Month to date',

@@ -10,8 +10,9 @@ export const formulas = {
     not: 'not(condición) se cumple donde la condición no.',
     and: '«and» se cumple donde se cumplen ambas condiciones.',
     or: '«or» se cumple donde se cumple al menos una condición.',
-    year: 'year(fecha) da el año, como 2026.',
-    quarter: 'quarter(fecha) da el trimestre natural, de 1 a 4.',
+    year: 'year(fecha) da el año natural. Para ejercicios, agrupa por la propia fecha.',
+    quarter:
+      'quarter(fecha) da el trimestre natural, de 1 a 4. Para trimestres fiscales, agrupa por la propia fecha.',
     month: 'month(fecha) da de 1 a 12.',
     day: 'day(fecha) da el día del mes.',
     weekday: 'weekday(fecha) da de 1 (lunes) a 7 (domingo).',

@@ -52,6 +52,9 @@ export const period = {
   window: {
     label: 'Abarca',
     hint: 'Termina con el periodo del panel o, si no tiene, hoy.',
+    suggestion:
+      'El periodo del panel recorta este filtro de fecha: con «Mes pasado» queda como mucho ese mes.',
+    convert: 'Terminar con el periodo',
     choices: {
       period: 'El periodo del panel',
       month: 'Acumulado del mes',
