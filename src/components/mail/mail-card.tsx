@@ -24,7 +24,7 @@ type Changes = Partial<Pick<MailSettings, 'schedule' | 'mailsLoadNotices'>>;
 
 function MailFields({ stored }: { stored: MailSettings }) {
   const { t } = useTranslation('alerts');
-  const { workspace, workspaceId, userId, role } = useWorkspace();
+  const { workspace, workspaceId, role } = useWorkspace();
   const { email } = useSession();
   const { favoriteIds, isReady } = usePortalChoices();
   const save = useWrite((changes: Changes) => saveMailSettings({ workspaceId, ...changes }));
