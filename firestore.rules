@@ -166,7 +166,8 @@ service cloud.firestore {
       function isValidDashboard(data) {
         return data.keys().hasOnly([
             'workspaceId', 'title', 'ownerId', 'state', 'audience', 'widgetIds', 'datasetIds', 'leadWidget',
-            'defaultView', 'collection', 'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt', 'archivedAt'
+            'leadWidgetId', 'defaultView', 'collection', 'thumbnailUrl', 'viewerFields', 'revision', 'updatedAt',
+            'archivedAt'
           ])
           && isText(data.title, 1, 80)
           && data.title.trim() != ''
@@ -175,6 +176,7 @@ service cloud.firestore {
           && isIdList(data.widgetIds, 20)
           && isIdList(data.get('datasetIds', []), 20)
           && (data.get('leadWidget', null) == null || hasWidgetType(data.leadWidget))
+          && isOptionalText(data.get('leadWidgetId', null), 200)
           && data.get('defaultView', {}) is map
           && isOptionalText(data.get('collection', null), 40)
           && isOptionalText(data.get('thumbnailUrl', null), 500)

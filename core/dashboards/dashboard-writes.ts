@@ -14,7 +14,7 @@ import { DomainError } from '../errors/domain-error';
 import { ARCHIVE_RETENTION_DAYS, MAX_TITLE_LENGTH, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { parseInput } from '../common/parse-input';
 import { createNameSchema, idSchema } from '../common/primitives';
-import { getWidgetId, type Widget, widgetDefinitionSchema } from '../widgets/widgets';
+import { getWidgetId, hasQuery, type Widget, widgetDefinitionSchema } from '../widgets/widgets';
 
 export const draftWidgetSchema = widgetDefinitionSchema.and(z.object({ key: idSchema }));
 export type DraftWidget = z.infer<typeof draftWidgetSchema>;
@@ -95,7 +95,8 @@ export function planDashboardSave<Timestamp>(request: SaveRequest, timestamp: Ti
   const storedWidgets = stored?.widgets ?? [];
   const widgets = assignSlots(identity.id, draft.widgets, storedWidgets);
   const datasetIds = [...new Set(widgets.flatMap(({ datasetId }) => datasetId ?? []))];
-  const leadWidget = widgets[0] ? widgetDefinitionSchema.parse(widgets[0]) : null;
+  const lead = widgets.find((widget) => hasQuery(widget) || widget.imageUrl !== null) ?? widgets[0];
+  const leadWidget = lead ? widgetDefinitionSchema.parse(lead) : null;
   const collection = draft.collection ?? stored?.dashboard.collection;
 
   const dashboard = {
@@ -109,6 +110,7 @@ export function planDashboardSave<Timestamp>(request: SaveRequest, timestamp: Ti
     widgetIds: widgets.map(({ id }) => id),
     datasetIds,
     leadWidget,
+    ...(lead && lead.order > 0 && { leadWidgetId: lead.id }),
     defaultView: draft.defaultView ?? stored?.dashboard.defaultView ?? EMPTY_DEFAULT_VIEW,
     thumbnailUrl: leadWidget?.imageUrl ?? null,
     viewerFields: Object.fromEntries(

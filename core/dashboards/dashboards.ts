@@ -31,8 +31,10 @@ export const dashboardSchema = z.object({
   /** In display order. */
   widgetIds: z.array(idSchema).max(MAX_WIDGETS_PER_DASHBOARD).catch([]),
   datasetIds: z.array(idSchema).catch([]),
-  /** A copy of the first widget, so that the portal draws its cards without reading widget documents. */
+  /** A copy of the first widget that is no text, so that the portal reads no widget documents for its cards. */
   leadWidget: storedDefinitionSchema.nullable().catch(null),
+  /** The id of `leadWidget`. Absent if that is the first of `widgetIds`. */
+  leadWidgetId: idSchema.optional().catch(undefined),
   defaultView: defaultViewSchema.catch(EMPTY_DEFAULT_VIEW),
   thumbnailUrl: z.string().nullable().default(null),
   /** By dataset id: the ids of the fields that viewers may filter, list and break down by. */

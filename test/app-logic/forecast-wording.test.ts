@@ -7,7 +7,7 @@ import { describeGroup } from '@/dashboard/details/value-details';
 import { addForecastPeriods } from '@/dashboard/forecast/forecast-periods';
 import { describeForecast } from '@/dashboard/forecast/forecast-wording';
 import { createWidgetPresenter } from '@core/wording/widget-presenter';
-import { describeOutlook } from '@/dashboard/widgets/kpi/kpi-outlook';
+import { describeOutlook } from '@core/wording/kpi-outlook';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 

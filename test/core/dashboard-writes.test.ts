@@ -78,6 +78,13 @@ describe('planDashboardSave', () => {
     });
   });
 
+  it('passes over a leading heading for the thumbnail', () => {
+    expect(planSave([{ key: 'a', type: 'text', title: 'Results' }, createKpi('b')]).dashboard).toMatchObject({
+      leadWidget: { type: 'kpi' },
+      leadWidgetId: 'sales_1',
+    });
+  });
+
   it('lists each dataset once', () => {
     const widgets = [createKpi('a'), createKpi('b', 'stock'), createKpi('c'), createImage('d')];
     expect(planSave(widgets).dashboard.datasetIds).toEqual(['orders', 'stock']);

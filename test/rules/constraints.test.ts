@@ -41,6 +41,8 @@ describe('a dashboard update by its owner', () => {
     ['a map as a dataset id', { datasetIds: [{ id: 'orders' }] }, false],
     ['a default view', { defaultView: { filters: [], pinnedFields: [] } }, true],
     ['a default view that is no map', { defaultView: 'last month' }, false],
+    ['the id of its lead widget', { leadWidgetId: 'draft_1' }, true],
+    ['a lead widget id that is no text', { leadWidgetId: 1 }, false],
     ['a lead widget of an unknown type', { leadWidget: { type: 'pie' } }, false],
     ['a chosen archive time', { state: 'archived', archivedAt: new Date(0) }, false],
   ])('with %s: %j is allowed: %s', async (_description, changes, expected) => {

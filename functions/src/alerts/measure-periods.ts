@@ -25,8 +25,9 @@ import { type DateProfile, getDateProfile, isCovered } from '../engine/time/date
 import { findGaps } from '../engine/time/gaps';
 import { getWholePeriod } from '../engine/time/periods';
 import { type CompletePeriod, listCompletePeriods } from '../findings/periods';
-import { getZonedInstant } from '../mail/schedule';
+import { getFirstUnsettledDay } from '../findings/unsettled-days';
 import { type AlertQuery, queryRange } from './alert-query';
+import { readLatestLoadTime } from './latest-load';
 
 /** A load from this hour on is taken to hold its whole day. */
 const CLOSING_HOUR = 20;
@@ -38,6 +39,7 @@ interface Series extends AlertQuery {
   dateField: DateField;
   chart: ChartResult;
   profile: DateProfile;
+  firstUnsettledDay: number;
 }
 
 export function isSum({ definition }: AlertQuery, { metric }: ChartResult): boolean {
@@ -47,17 +49,6 @@ export function isSum({ definition }: AlertQuery, { metric }: ChartResult): bool
 /** Whether each period of the chart is what the widget shows for it. A metric filter picks anew in each period. */
 export function canReadSeries({ span, query, filters, hidesHistory }: AlertQuery): boolean {
   return span?.count === 1 && !hidesHistory && ![...query.filters, ...filters].some(isMetricFilter);
-}
-
-/**
- * The first day that may still lack rows, or Infinity. A load at 02:00 brings two hours of that day, which a chart
- * takes for a complete day after midnight, even if the next load has not come.
- */
-function getFirstUnsettledDay({ source, profile }: Series): number {
-  const lastUnit = getWholePeriod(profile.lastDay, profile.cadence.interval.unit, source.calendar);
-  const isSettled =
-    source.stamp.dataUpdatedAt >= getZonedInstant(lastUnit.to, CLOSING_HOUR, source.calendar.timeZone);
-  return isSettled ? Infinity : lastUnit.from;
 }
 
 function readPeriod({ trend }: ChartResult, { range, value, target }: CompletePeriod): Measurement {
@@ -82,9 +73,7 @@ async function measureRange(series: Series, range: DateRange, isUnfinished: bool
   if (typeof target?.value !== 'number' || target.hasUncoveredRows) return [measurement];
   const { pace } = target;
   const hasPace =
-    pace &&
-    pace.value / target.value >= MIN_ELAPSED_SHARE &&
-    profile.coverage.to < getFirstUnsettledDay(series);
+    pace && pace.value / target.value >= MIN_ELAPSED_SHARE && profile.coverage.to < series.firstUnsettledDay;
   return [{ ...measurement, target: target.value, ...(hasPace && { pace }) }];
 }
 
@@ -126,8 +115,11 @@ export async function measurePeriods(alertQuery: AlertQuery, overview: ChartResu
   const profile = getDateProfile(column, source.calendar.today);
   if (!profile) return [];
   const chart = replaceGaps(overview, column, profile, source.calendar);
-  const series = { ...alertQuery, span, dateField, chart, profile };
-  const firstUnsettledDay = getFirstUnsettledDay(series);
+  const firstUnsettledDay = getFirstUnsettledDay(profile, source.calendar, {
+    loadedAt: await readLatestLoadTime(source.stamp),
+    closingHour: CLOSING_HOUR,
+  });
+  const series = { ...alertQuery, span, dateField, chart, profile, firstUnsettledDay };
   const periods = listCompletePeriods(chart).filter(
     ({ range }) => parseIsoDate(range.to) < firstUnsettledDay,
   );

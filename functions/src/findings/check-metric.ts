@@ -2,10 +2,10 @@ import { findField } from '@core/datasets/fields';
 import { isTargetEvent, type MetricFinding } from '@core/findings/findings';
 import { type DateRange, type Grain, parseIsoDate } from '@core/time/calendar';
 
-import { MEAN_DAYS_PER_PERIOD } from '../engine/time/expected-days';
 import { detectMovement } from './detect-movement';
 import { detectShortfalls } from './detect-shortfalls';
 import { createDismissalKey } from './dismissal-key';
+import { loadFirstUnsettledDay } from './load-date-profile';
 import type { MetricQueries } from './metric-queries';
 import { type Detection, listCompletePeriods } from './periods';
 
@@ -52,7 +52,7 @@ function createFinding(queries: MetricQueries, detection: Detection): MetricFind
 
 /** The metric's findings, without their causes. Null if it has too little recent data to be judged. */
 export async function checkMetric(queries: MetricQueries): Promise<MetricFinding[] | null> {
-  const { dateField, ownFilters } = queries.metric;
+  const { source, dateField, ownFilters } = queries.metric;
   // Last year may lie outside the dates that the widget publishes.
   const hasOwnDates = ownFilters.some(({ field }) => findField([dateField], field));
   // Monthly or coarser rows are answered at their own cadence.
@@ -64,9 +64,11 @@ export async function checkMetric(queries: MetricQueries): Promise<MetricFinding
   );
   if (!latest || filtersOtherDate) return null;
 
+  const firstUnsettledDay = await loadFirstUnsettledDay(source, dateField);
   const findings = [detectMovement(chart), ...(await detectShortfalls(queries))]
     .filter((detection) => detection !== null)
     .filter(({ current, grain }) => isRecent(queries, current, grain))
+    .filter(({ current }) => parseIsoDate(current.to) < firstUnsettledDay)
     .map((detection) => createFinding(queries, detection));
   const hasRecentTrend = Boolean(chart.trend?.direction) && isRecent(queries, latest.range, latest.grain);
   return findings.length > 0 || hasRecentTrend ? findings : null;

@@ -45,7 +45,7 @@ function findUnusualPeriod(periods: readonly CompletePeriod[], trend: Trend): Mo
 
   const firstIndex = earlierPeriods.findLastIndex((earlier) => getDeviation(earlier) * deviation <= 0) + 1;
   const rivalIndex = earlierPeriods.findLastIndex((earlier) => (earlier.value - value) * deviation >= 0);
-  const previous = ordinaryPeriods.at(-1)!;
+  const previous = ordinaryPeriods.at(-1);
   const usualValue = value - deviation;
   return {
     event: { kind: 'unusual', usualValue, extremeCount: index - rivalIndex },
@@ -54,7 +54,7 @@ function findUnusualPeriod(periods: readonly CompletePeriod[], trend: Trend): Mo
     current: { ...range, value },
     // A seasonal peak that fails to come is unusually low, yet no lower than the period before.
     base:
-      (value - previous.value) * deviation > 0
+      previous && (value - previous.value) * deviation > 0
         ? { value: previous.value, range: previous.range }
         : { value: usualValue },
     score,

@@ -2,9 +2,20 @@ import type { DateField } from '../engine/charts/date-scope';
 import { getColumn } from '../engine/table';
 import { type DateProfile, getDateProfile } from '../engine/time/date-profile';
 import type { DataSource } from '../queries/data-source';
+import { getFirstUnsettledDay } from './unsettled-days';
+
+/** Findings judge weeks or longer, in which a missing afternoon is no fall. */
+const CLOSING_HOUR = 12;
 
 /** Null if none of the caller's rows has a date. */
 export async function loadDateProfile(source: DataSource, field: DateField): Promise<DateProfile | null> {
   const table = await source.loadTable([field.name]);
   return getDateProfile(getColumn(table, field), source.calendar.today);
+}
+
+/** The first day whose rows the latest load cannot have brought in full, or Infinity. */
+export async function loadFirstUnsettledDay(source: DataSource, field: DateField): Promise<number> {
+  const profile = await loadDateProfile(source, field);
+  const load = { loadedAt: source.stamp.dataUpdatedAt, closingHour: CLOSING_HOUR };
+  return profile ? getFirstUnsettledDay(profile, source.calendar, load) : Infinity;
 }

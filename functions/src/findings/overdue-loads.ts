@@ -15,7 +15,7 @@ import { getWorkspaceRef } from '../platform/membership';
 import { limitReadDuration } from '../platform/read-timeout';
 import type { DataSource } from '../queries/data-source';
 import { createDismissalKey } from './dismissal-key';
-import { loadDateProfile } from './load-date-profile';
+import { loadDateProfile, loadFirstUnsettledDay } from './load-date-profile';
 import { detectOverdueLoad } from './load-rhythm';
 
 const MAX_READ_COUNT = 24;
@@ -60,11 +60,13 @@ async function findOverdueLoad(
   return detectOverdueLoad(loadTimes, Date.now(), createZonedDayConverter(timeZone));
 }
 
-/** Whether the rows end yesterday or today, which spares reading the load history. */
+/** Whether the rows end today or with the whole of yesterday, which spares reading the load history. */
 async function hasCurrentRows(source: DataSource): Promise<boolean> {
   const { mainDate, calendar } = source;
-  const profile = mainDate && hasType(mainDate, 'date') ? await loadDateProfile(source, mainDate) : null;
-  return profile !== null && [calendar.today - 1, calendar.today].includes(profile.extent.to);
+  if (!mainDate || !hasType(mainDate, 'date')) return false;
+  const lastDay = (await loadDateProfile(source, mainDate))?.extent.to;
+  if (lastDay === calendar.today) return true;
+  return lastDay === calendar.today - 1 && (await loadFirstUnsettledDay(source, mainDate)) === Infinity;
 }
 
 /** `dashboards` are those that show the dataset. */

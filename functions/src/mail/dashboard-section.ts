@@ -6,6 +6,7 @@ import type { ChartResult, ResultHeader } from '@core/queries/results';
 import { buildWidgetQuery, hasDimension, showsMeasure, type WidgetDefinition } from '@core/widgets/widgets';
 import type { ChangeStatement } from '@core/wording/change-statement';
 import { describeKpi } from '@core/wording/describe-kpi';
+import { describeOutlook, type Outlook } from '@core/wording/kpi-outlook';
 import { getMeasureLabel } from '@core/wording/measure-label';
 import { STATUS_TONES, type TargetProgress } from '@core/wording/target-progress';
 import { createWidgetPresenter } from '@core/wording/widget-presenter';
@@ -38,7 +39,8 @@ async function listFigures({ widgetIds }: Dashboard, context: QueryContext): Pro
 async function queryFigure({ definition, source }: Figure, filters: Filter[], context: QueryContext) {
   const query = buildWidgetQuery(definition);
   if (query.shape !== 'chart') return null;
-  const result = await executeQuery(query, source, filters, context);
+  const includesForecast = !hasDimension(definition);
+  const result = await executeQuery<'chart'>({ ...query, includesForecast }, source, filters, context);
   return { ...result, ...checkWidgetTarget(definition, source), definitionHash: '' };
 }
 
@@ -65,6 +67,10 @@ function listTargetLines(progress: TargetProgress | null): Line[] {
   ];
 }
 
+function listOutlookLines(outlook: Outlook | null): Line[] {
+  return outlook?.heading ? [{ text: outlook.heading.text }, ...createNotes(outlook.notes)] : [];
+}
+
 function describeFigure(
   definition: WidgetDefinition,
   result: ChartResult | null,
@@ -77,7 +83,8 @@ function describeFigure(
   if (result.rowCount === 0) return { label, lines: [{ text: messages.noRows }] };
   // A total is never a share, whatever the groups are.
   const total = { ...definition, options: { ...definition.options, transform: undefined } };
-  const kpi = describeKpi(createWidgetPresenter(total, result, t, formatters));
+  const presenter = createWidgetPresenter(total, result, t, formatters);
+  const kpi = describeKpi(presenter);
   const changeLines = [kpi.statement, kpi.yearStatement].flatMap(listChangeLines);
   const targetLines = listTargetLines(kpi.progress);
   return {
@@ -86,6 +93,7 @@ function describeFigure(
     lines: [
       ...(kpi.isTargetFirst ? [...targetLines, ...changeLines] : [...changeLines, ...targetLines]),
       ...createNotes([kpi.targetCaption]),
+      ...listOutlookLines(describeOutlook(presenter)),
     ],
   };
 }

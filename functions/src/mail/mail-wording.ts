@@ -7,6 +7,9 @@ import { captions as esCaptions } from '@core/captions/strings/es';
 import { findings as deFindings } from '@core/findings/strings/de';
 import { findings as enFindings } from '@core/findings/strings/en';
 import { findings as esFindings } from '@core/findings/strings/es';
+import { forecast as deForecast } from '@core/forecast/strings/de';
+import { forecast as enForecast } from '@core/forecast/strings/en';
+import { forecast as esForecast } from '@core/forecast/strings/es';
 import type { MailSettings } from '@core/mail/mail-settings';
 import { createFormatters } from '@core/wording/formatters';
 import { wording as deWording } from '@core/wording/strings/de';
@@ -21,9 +24,9 @@ const i18n = createInstance();
 
 void i18n.init({
   resources: {
-    en: { ...enWording, alerts: enAlerts, captions: enCaptions, findings: enFindings },
-    de: { ...deWording, alerts: deAlerts, captions: deCaptions, findings: deFindings },
-    es: { ...esWording, alerts: esAlerts, captions: esCaptions, findings: esFindings },
+    en: { ...enWording, alerts: enAlerts, captions: enCaptions, findings: enFindings, forecast: enForecast },
+    de: { ...deWording, alerts: deAlerts, captions: deCaptions, findings: deFindings, forecast: deForecast },
+    es: { ...esWording, alerts: esAlerts, captions: esCaptions, findings: esFindings, forecast: esForecast },
   },
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -41,6 +41,8 @@ export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange
   const { icon, Summary } = getQueryModule(widget);
   const { isTabular } = WIDGET_TRAITS[widget.type];
   const display = isTabular ? 'table' : mode;
+  // A table cannot be pinched, but must say if it shows only the zoomed days.
+  const zoomBar = (display === 'chart' || Boolean(zoomControls.zoom)) && <ZoomBar {...zoomControls} />;
   const body = (
     <View style={[styles.body, display === 'table' && styles.tableBody]}>
       <TimeZoomContext value={zoomControls.scaleBy}>
@@ -70,7 +72,7 @@ export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange
             {describeResult(snapshot.result).filters}
           </ChartText>
         )}
-        {isLandscape && <ZoomBar {...zoomControls} />}
+        {isLandscape && zoomBar}
         {snapshot && (
           <View style={styles.actions}>
             <NotAppliedBadge notApplied={snapshot.result.notApplied} filters={snapshot.filters} />
@@ -78,7 +80,7 @@ export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange
           </View>
         )}
       </View>
-      {!isLandscape && <ZoomBar {...zoomControls} />}
+      {!isLandscape && zoomBar}
       {display === 'table' ? (
         body
       ) : (

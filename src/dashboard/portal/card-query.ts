@@ -8,12 +8,12 @@ import { getWidgetDatasetQuery } from '../widget-query';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
 
 /**
- * The query behind a card's thumbnail: the first widget in the default view, under `globalFilters`. The dashboard's
- * first tile shares it. Null if that needs no data.
+ * The query behind a card's thumbnail: the lead widget in the default view, under `globalFilters`. That widget's
+ * tile shares it. Null if that needs no data.
  */
 export function getCardQuery(dashboard: Dashboard, globalFilters: Filter[]): DatasetQuery<'widget'> | null {
-  const { leadWidget, widgetIds } = dashboard;
-  const [id] = widgetIds;
+  const { leadWidget, leadWidgetId, widgetIds } = dashboard;
+  const id = leadWidgetId ?? widgetIds[0];
   if (!id || !leadWidget || !isSupported(leadWidget)) return null;
   if (!hasQuery(leadWidget) || !leadWidget.datasetId) return null;
   return getWidgetDatasetQuery({ ...leadWidget, id }, [

@@ -22,7 +22,7 @@ function MessageCard({ dashboard, message }: { dashboard: Dashboard; message: st
   );
 }
 
-/** A dashboard's card. Its thumbnail is the first widget, drawn live under the global filter. */
+/** A dashboard's card. Its thumbnail is the lead widget, drawn live under the global filter. */
 export function DashboardCard({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation(['portal', 'charts']);
   const { isReady, filters } = useGlobalFilters();

@@ -13,7 +13,7 @@ import { editor } from './de/editor';
 import { explore } from './de/explore';
 import { fields } from './de/fields';
 import { filters } from './de/filters';
-import { forecast } from './de/forecast';
+import { forecast } from '@core/forecast/strings/de';
 import { formulas } from './de/formulas';
 import { images } from './de/images';
 import { imports } from './de/imports';

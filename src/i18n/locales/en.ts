@@ -13,7 +13,7 @@ import { editor } from './en/editor';
 import { explore } from './en/explore';
 import { fields } from './en/fields';
 import { filters } from './en/filters';
-import { forecast } from './en/forecast';
+import { forecast } from '@core/forecast/strings/en';
 import { formulas } from './en/formulas';
 import { images } from './en/images';
 import { imports } from './en/imports';

@@ -13,7 +13,7 @@ import { editor } from './es/editor';
 import { explore } from './es/explore';
 import { fields } from './es/fields';
 import { filters } from './es/filters';
-import { forecast } from './es/forecast';
+import { forecast } from '@core/forecast/strings/es';
 import { formulas } from './es/formulas';
 import { images } from './es/images';
 import { imports } from './es/imports';

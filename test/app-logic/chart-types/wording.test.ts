@@ -60,6 +60,19 @@ describe('a funnel', () => {
     expect(presentFunnel({ stages: STAGES }).stages[1].conversion).toBeNull();
   });
 
+  it.each(['avg', 'max'])('claims no conversion between the stages’ %s', (aggregation) => {
+    const measures = [{ measure: { field: 'amount', aggregation } }];
+    expect(presentFunnel({ measures, stages: ['Offer', 'Won', 'Paid'] })).toMatchObject({
+      sentence: null,
+      stages: [{ value: 60 }, { value: 20, conversion: null, totalConversion: null }, { value: null }],
+    });
+  });
+
+  it('has conversions for a distinct count', () => {
+    const measures = [{ measure: { field: 'amount', aggregation: 'distinct' } }];
+    expect(presentFunnel({ measures, stages: STAGES }).stages[1].conversion).toBe(1);
+  });
+
   it('says that it leaves a value out', () => {
     expect(presentFunnel({ stages: STAGES }).notes).toContain('1 other value is no stage');
   });
@@ -115,6 +128,17 @@ describe('retention', () => {
     expect(summarizeRetention(result, wording).text).toMatch(/^50(\.0)?% came back in the month after/);
   });
 
+  it('leaves a month that was never loaded out of the return rate', () => {
+    const visits = createTable({ day: 'date', customer: 'text' }, [
+      ...createDailyRows('2025-09-01', 61, 'Ann'),
+      ...createDailyRows('2025-10-01', 31, 'Bob'),
+      ...createDailyRows('2025-12-01', 100, 'Ann'),
+    ]);
+    const widget = { type: 'retention', dimension: 'day', options: { customerField: 'customer' } };
+
+    expect(summarizeRetention(runChart(visits, widget)[1], wording).text).toMatch(/^100(\.0)?% came back/);
+  });
+
   it('exports no rate for an unfinished month', () => {
     expect(getRetentionTable(result, wording, true).rows[0]).toEqual(['2026-01-01', 2, 0.5, null]);
   });
@@ -159,4 +183,14 @@ it('a waterfall names its base and its largest step', () => {
   expect(createWaterfallPresenter(widget, result, wording).summarize(result.total).text).toMatch(
     /−25 vs\sJan.*The largest single step is North \(−40\)\.$/,
   );
+});
+
+it('a waterfall from zero to zero does not claim that its sum fails to add up', () => {
+  const table = createTable({ day: 'date', region: 'text', amount: 'number' }, [
+    ['2026-01-01', 'North', 0],
+    ['2026-02-01', 'North', 0],
+  ]);
+  const chart = runChart(table, { type: 'waterfall', dimension: 'region' });
+
+  expect(createWaterfallPresenter(...chart).notes.join()).not.toContain('does not add up');
 });

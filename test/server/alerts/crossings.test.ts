@@ -1,7 +1,9 @@
 import { createPeriodFilter } from '@core/queries/period-filters';
 import { DATE_PRESETS } from '@core/time/date-presets';
 import { createDataset } from '@test/support/content';
+import { getLoadCollection } from '@server/datasets/stored-dataset';
 import { randomLcg, randomNormal } from 'd3-random';
+import { Timestamp } from 'firebase-admin/firestore';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -137,6 +139,20 @@ describe('an unfinished period', () => {
     const { createAlert, loadRows } = await setUpSales();
     await createAlert(BELOW_80);
     await loadRows('06-10T04:00', createRows('06-10', '06-10', { North: 1 }));
+
+    expect(await runSchedule('06-11T06:00')).toEqual([]);
+  });
+
+  test('is no fall when the load that completed it is undone', async () => {
+    const { createAlert, loadRows, analyst, datasetId } = await setUpSales();
+    const readLatestLoad = async () =>
+      (await getLoadCollection(datasetId).orderBy('version', 'desc').get()).docs[0];
+    await createAlert(BELOW_80);
+    await loadRows('06-10T04:00', createRows('06-10', '06-10', { North: 1 }));
+    // The database stamps a load by its own clock, not by the fake one.
+    await (await readLatestLoad()).ref.update({ createdAt: Timestamp.fromMillis(Date.now()) });
+    await loadRows('06-11T04:00', createRows('06-10', '06-10', { South: 99 }));
+    await analyst.call('undoLoad', { datasetId, loadId: (await readLatestLoad()).id });
 
     expect(await runSchedule('06-11T06:00')).toEqual([]);
   });

@@ -79,6 +79,13 @@ describe('the content', () => {
     );
   });
 
+  test('says where an unfinished month is heading', async () => {
+    const dashboard = { defaultView: { filters: [createPeriodFilter(DATE_PRESETS.thisMonth)] } };
+    await (await setUpSales({ ...REVIEW, dashboard })).subscribe();
+
+    expect((await runSchedule('06-10T07:00'))[0].text).toContain('Heading for 3,000, likely below target');
+  });
+
   test('leads with the findings', async () => {
     await (await setUpSales(REVIEW)).subscribe();
 

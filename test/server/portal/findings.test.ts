@@ -129,3 +129,31 @@ test('a nightly load that stopped three days ago is overdue, whatever was edited
 
   expect(await listFindings(team.viewer)).toMatchObject([{ elapsedDayCount: 3, usualDayCount: 1 }]);
 });
+
+/** The last load came at 02:00 on Sunday, with the first sales of that day. It is Monday morning. */
+async function publishFirstHoursOfSunday() {
+  const lastLoadMs = Date.parse('2026-06-21T02:00Z');
+  vi.setSystemTime(lastLoadMs);
+  const sales = createSalesDataset('2026-06-22', (date) => (date === '2026-06-21' ? 0.02 : 1));
+  const { datasetId } = await publishSales(sales);
+  vi.setSystemTime('2026-06-22T07:00Z');
+  return { datasetId, lastLoadMs };
+}
+
+test('a week whose last day was loaded only in part is no fall', async () => {
+  await publishFirstHoursOfSunday();
+  expect(await listFindings(team.viewer)).toEqual([]);
+});
+
+test('the first hours of yesterday do not hide a missing nightly load', async () => {
+  const { datasetId, lastLoadMs } = await publishFirstHoursOfSunday();
+  const loads = getLoadCollection(datasetId);
+  for (const { ref } of (await loads.get()).docs) await ref.delete();
+  await Promise.all(
+    range(14).map((age) =>
+      loads.add({ mode: 'append', createdAt: Timestamp.fromMillis(lastLoadMs - age * MS_PER_DAY) }),
+    ),
+  );
+
+  expect(await listFindings(team.viewer)).toMatchObject([{ elapsedDayCount: 1, usualDayCount: 1 }]);
+});

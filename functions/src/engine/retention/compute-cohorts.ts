@@ -6,6 +6,8 @@ import type { DateScope } from '../charts/date-scope';
 import { countLeafRows, type Cube, isPartialPeriod } from '../crosstab/cube';
 import { BLANK_CODE } from '../dictionary';
 import { getEnclosingRange, intersectRanges } from '../ranges';
+import { isComparable } from '../time/align-ranges';
+import { getWholePeriod } from '../time/periods';
 
 /** The starts of the latest filtered periods that the data has reached, ascending. */
 function listCohortStarts({ chartedRanges, profile, calendar }: DateScope, grain: Grain): EpochDay[] {
@@ -25,7 +27,9 @@ function listCohortStarts({ chartedRanges, profile, calendar }: DateScope, grain
 export function computeCohorts(cube: Cube): Cohort[] {
   const [customers, periods] = cube.dimensions;
   if (!customers || !periods?.grain || !periods.dateScope) return [];
-  const labels = listCohortStarts(periods.dateScope, periods.grain).map(formatIsoDate);
+  const { dateScope, grain } = periods;
+  const starts = listCohortStarts(dateScope, grain);
+  const labels = starts.map(formatIsoDate);
   const positions = range(periods.byValue.groupCount).map((code) =>
     labels.indexOf(periods.getLabel(code) ?? ''),
   );
@@ -46,9 +50,12 @@ export function computeCohorts(cube: Cube): Cohort[] {
     if (cohortPosition >= 0 && position >= 0) counts[cohortPosition]![position - cohortPosition]!++;
   }
 
+  // In a period whose rows were never loaded, nobody would seem to have returned.
+  const isInGap = (start: EpochDay) =>
+    !isComparable(dateScope, getWholePeriod(start, grain, dateScope.calendar));
   return labels.map((label, position) => ({
     label,
     counts: counts[position]!,
-    ...(isPartialPeriod(periods, label) && { partial: true }),
+    ...((isPartialPeriod(periods, label) || isInGap(starts[position]!)) && { partial: true }),
   }));
 }

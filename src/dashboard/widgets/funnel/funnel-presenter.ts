@@ -23,7 +23,7 @@ export function createFunnelPresenter(widget: WidgetDefinition, result: Crosstab
   const chosenStages = widget.options.stages?.filter(
     (label) => !isFilteredByStage || result.rows.some(({ labels }) => labels[0] === label),
   );
-  const { stages, isCumulative, isOrderedBySize, omittedCount } = createFunnel(result, {
+  const { stages, isCumulative, hasConversions, isOrderedBySize, omittedCount } = createFunnel(result, {
     ...widget.options,
     stages: chosenStages,
   });
@@ -86,7 +86,7 @@ export function createFunnelPresenter(widget: WidgetDefinition, result: Crosstab
     stages,
     getName,
     getTable,
-    sentence: summarize(),
+    sentence: hasConversions ? summarize() : null,
     notes: [
       isCumulative && t('funnel.cumulative', { ns: 'plots' }),
       isOrderedBySize && t('funnel.bySize', { ns: 'plots' }),

@@ -1,7 +1,8 @@
 import { fsum, max } from 'd3-array';
 
 import { removeFloatResidue } from '@core/common/float-residue';
-import type { CrosstabResult } from '@core/queries/crosstab';
+import { isPlainMeasure, type Measure } from '@core/metrics/measures';
+import type { CrosstabResult, ResultMetric } from '@core/queries/crosstab';
 import type { WidgetOptions } from '@core/widgets/widgets';
 
 interface StageValue {
@@ -24,6 +25,8 @@ export interface Stage extends StageValue {
 export interface Funnel {
   stages: Stage[];
   isCumulative: boolean;
+  /** False if the stages are averages, rates or extremes, of which none is a part of another. */
+  hasConversions: boolean;
   /** Nothing gives the stages an order, so they run from the largest. */
   isOrderedBySize: boolean;
   /** The dimension's values that have rows and are no stage, the blanks included. */
@@ -34,13 +37,22 @@ function getConversion(value: number | null, base: number | null | undefined): n
   return value !== null && base && value >= 0 && value <= base ? value / base : null;
 }
 
+/** Whether it counts or sums its rows. A named metric is taken to, unless it is a quotient. */
+function isAmount(measure: Measure | undefined, { isAdditive, exactDecimals }: ResultMetric): boolean {
+  if (isAdditive) return true;
+  return measure && isPlainMeasure(measure)
+    ? measure.aggregation === 'distinct'
+    : exactDecimals !== undefined;
+}
+
 function listValueStages(
   { rows, groupCount }: CrosstabResult,
   chosenLabels: string[] | undefined,
+  emptyValue: number | null,
 ): StageValue[] {
   const labels = chosenLabels ?? rows.flatMap((row) => row.labels[0] ?? []);
   // A stage that the result lacks has no rows, unless the result is only the first page.
-  const missingValue = rows.length === groupCount ? 0 : null;
+  const missingValue = rows.length === groupCount ? emptyValue : null;
   return labels.map((label) => {
     const row = rows.find((candidate) => candidate.labels[0] === label);
     return {
@@ -64,12 +76,13 @@ function addLaterStages(stage: StageValue, index: number, stages: StageValue[]):
 
 export function createFunnel(
   result: CrosstabResult,
-  options: Pick<WidgetOptions, 'stages' | 'isCumulative'>,
+  options: Pick<WidgetOptions, 'stages' | 'isCumulative' | 'measures'>,
 ): Funnel {
   const { total, groupCount, metrics } = result;
   const [dimension] = result.dimensions;
+  const hasConversions = !dimension || isAmount(options.measures?.[0]?.measure, metrics[0]!);
   const ownValues = dimension
-    ? listValueStages(result, options.stages)
+    ? listValueStages(result, options.stages, hasConversions ? 0 : null)
     : total.values.map((value, metricIndex) => ({
         labels: [],
         metricIndex,
@@ -79,15 +92,17 @@ export function createFunnel(
   const isCumulative = dimension !== undefined && options.isCumulative === true && metrics[0]!.isAdditive;
   const values = isCumulative ? ownValues.map(addLaterStages) : ownValues;
   const maxValue = max(values, ({ value }) => value) ?? 0;
+  const bases = hasConversions ? values : [];
 
   return {
     stages: values.map((stage, index) => ({
       ...stage,
-      conversion: getConversion(stage.value, values[index - 1]?.value),
-      totalConversion: index === 0 ? null : getConversion(stage.value, values[0]!.value),
+      conversion: getConversion(stage.value, bases[index - 1]?.value),
+      totalConversion: index === 0 ? null : getConversion(stage.value, bases[0]?.value),
       width: maxValue > 0 ? Math.max(stage.value ?? 0, 0) / maxValue : 0,
     })),
     isCumulative,
+    hasConversions,
     isOrderedBySize: dimension?.hasOwnOrder === false && !options.stages && values.length > 1,
     omittedCount: dimension ? groupCount - ownValues.filter(({ rowCount }) => rowCount > 0).length : 0,
   };

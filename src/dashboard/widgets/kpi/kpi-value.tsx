@@ -14,7 +14,7 @@ import { describeTotal } from '@/dashboard/details/value-details';
 import { describeKpi } from '@core/wording/describe-kpi';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
-import { describeOutlook } from './kpi-outlook';
+import { describeOutlook } from '@core/wording/kpi-outlook';
 import { KpiTarget } from './kpi-target';
 import { OutlookLines } from './outlook-lines';
 import type { SnapshotViewProps } from '../widget-module';

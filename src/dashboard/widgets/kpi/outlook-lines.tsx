@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 
-import type { Outlook } from './kpi-outlook';
+import type { Outlook } from '@core/wording/kpi-outlook';
 
 export function OutlookLines({ outlook: { heading, notes } }: { outlook: Outlook }) {
   return (

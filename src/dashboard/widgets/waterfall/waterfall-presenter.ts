@@ -135,6 +135,7 @@ export function createWaterfallPresenter(
     formatTotal: (value: number) => metric.formatShort(value, peers),
     notes: [
       steps.length === 0 &&
+        peers.some((value) => value !== 0) &&
         t('waterfall.notAdditive', { ns: 'plots', measure: metric.name, dimension: dimension.name }),
       ...listBaseNotes(result, wording),
     ],

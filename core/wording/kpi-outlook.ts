@@ -1,12 +1,11 @@
 import { isEqual } from 'ohash';
 
-import type { Estimate } from '@core/forecast/forecast';
-import type { DateRange } from '@core/time/calendar';
-
-import { formatEstimate, formatPastError } from '../../forecast/forecast-wording';
-import { getNounKey, isTargetMet } from '@core/wording/target-wording';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
-import { getTargetProgress, getWidgetTarget } from '@core/wording/target-progress';
+import type { Estimate } from '../forecast/forecast';
+import type { DateRange } from '../time/calendar';
+import { formatEstimate, formatPastError } from './estimate-wording';
+import { getNounKey, isTargetMet } from './target-wording';
+import type { WidgetPresenter } from './widget-presenter';
+import { getTargetProgress, getWidgetTarget } from './target-progress';
 
 export interface Outlook {
   /** Where the KPI is heading, and whether that reaches its target. Absent if there is no forecast. */

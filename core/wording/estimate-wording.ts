@@ -1,0 +1,28 @@
+import type { Estimate } from '../forecast/forecast';
+import type { WidgetPresenter } from './widget-presenter';
+
+const DIGIT_COUNTS = { min: 3, max: 5 };
+const MIN_STATED_ERROR = 0.01;
+
+/** Rounded to the digits that its band justifies. `band` is null if it is too narrow to state. */
+export function formatEstimate(
+  { formatShort, formatApart }: WidgetPresenter,
+  estimate: Estimate,
+): { value: string; band: string | null } {
+  const magnitude = Math.max(Math.abs(estimate.lower), Math.abs(estimate.upper));
+  const neededCount = Math.ceil(0.7 - Math.log10((estimate.upper - estimate.lower) / (magnitude || 1)));
+  const digitCount = Math.min(Math.max(neededCount, DIGIT_COUNTS.min), DIGIT_COUNTS.max);
+  const roundValue = (value: number) => Number(value.toPrecision(digitCount));
+  const bounds = [roundValue(estimate.lower), roundValue(estimate.upper)] as const;
+  // Beside a minus sign, a dash without spaces would read as one too.
+  const separator = bounds[0] < 0 ? ' – ' : '–';
+  return {
+    value: formatShort(roundValue(estimate.value), bounds),
+    band: bounds[0] === bounds[1] ? null : formatApart(...bounds).join(separator),
+  };
+}
+
+export function formatPastError({ formatters, t }: WidgetPresenter, pastError: number): string {
+  const share = formatters.formatPercent(Math.max(pastError, MIN_STATED_ERROR), 0);
+  return pastError < MIN_STATED_ERROR ? t('underShare', { ns: 'forecast', share }) : share;
+}
