@@ -171,3 +171,13 @@ test('a broken widget hides no finding of another', async () => {
   const widgets = [{ ...AMOUNT, measure: 'gone' }, { ...AMOUNT, measure: null }, AMOUNT];
   expect(await listTexts(FALL_ROWS, { widgets })).toMatchObject([{ name: 'Amount' }]);
 });
+
+test('a missed target appears once although a second widget filters out blanks', async () => {
+  const localFilters = [{ field: 'region', type: 'text', op: 'in', values: [null], exclude: true }];
+  const findings = await listFindings(createSalesRows(TODAY), {
+    widgets: [REVENUE, { ...REVENUE, type: 'bar', dimension: 'region', localFilters }],
+    target: { value: 15_000, period: 'month' },
+  });
+
+  expect(findings).toHaveLength(1);
+});

@@ -86,6 +86,13 @@ describe('the content', () => {
     expect((await runSchedule('06-10T07:00'))[0].text).toContain('Heading for 3,000, likely below target');
   });
 
+  test('has the total of the first chart if there is no KPI', async () => {
+    const widgets = [{ ...KPI, type: 'line', dimension: 'day', options: { transform: 'running-total' } }];
+    await (await setUpSales({ widgets, dashboard: REVIEW.dashboard })).subscribe();
+
+    expect((await runSchedule('06-10T07:00'))[0].text).toContain('Amount: 3,100\n  +3.3% vs Apr 2026');
+  });
+
   test('leads with the findings', async () => {
     await (await setUpSales(REVIEW)).subscribe();
 
