@@ -96,34 +96,41 @@ export function countSelectedRows(selection: Selection): number {
   return definition ? countRows(selection, groupAll(definition.tableRowCount))[0]! : selection.rows.length;
 }
 
-/** Those of `rows`, which count from the start of `block`, that have a value in `column`. */
-function omitBlanks(rows: Int32Array, column: Column, block?: RowRange): Int32Array {
+/** Those of `rows`, which count from the start of `block`, that are blank in `column`. */
+function listBlankRows(rows: Int32Array, column: Column, block?: RowRange): Int32Array {
   if (column.type === 'number') {
-    return filterByRange(rows, column.values.subarray(block?.start, block?.end), UNBOUNDED_RANGE, false);
+    return filterByRange(rows, column.values.subarray(block?.start, block?.end), UNBOUNDED_RANGE, true);
   }
   const { codes, groupCount } = groupByValue(column);
-  const mask = new Uint8Array(groupCount).fill(1, FIRST_VALUE_CODE);
+  const mask = new Uint8Array(groupCount).fill(1, BLANK_CODE, FIRST_VALUE_CODE);
   return filterByMask(rows, codes.subarray(block?.start, block?.end), mask);
 }
 
 const countBlanks = memoizeByColumn((column: Column) =>
-  encodeBlocks('blanks', column, (block) => {
-    const rows = listAllRows(getRangeLength(block));
-    return { blankCount: rows.length - omitBlanks(rows, column, block).length };
-  }),
+  encodeBlocks('blanks', column, (block) => ({
+    blankCount: listBlankRows(listAllRows(getRangeLength(block)), column, block).length,
+  })),
 );
 
 export function hasBlanks(column: Column): boolean {
   return countBlanks(column).some(({ blankCount }) => blankCount > 0);
 }
 
+/** Subtracts the blanks, which are usually few, and which all groupings of `selection` find in one pass. */
 export function countValues(selection: Selection, grouping: Grouping, column: Column): Int32Array {
-  return runScan(selection, grouping, {
-    name: 'values',
+  const blankCounts = runScan<Int32Array>(selection, grouping, {
+    name: 'blanks',
     column,
-    reduceRows: (rows, byRow, block) => ROW_COUNT_SCAN.reduceRows(omitBlanks(rows, column, block), byRow),
+    reduceRows(rows, byRow, block) {
+      const key = `blank-rows:${getObjectId(rows)}:${getObjectId(column)}`;
+      const blankRows = shareScan(selection, key, () => listBlankRows(rows, column, block));
+      return ROW_COUNT_SCAN.reduceRows(blankRows, byRow);
+    },
     mergeCells: ROW_COUNT_SCAN.mergeCells,
   });
+  const valueCounts = countRows(selection, grouping).slice();
+  for (let group = 0; group < valueCounts.length; group++) valueCounts[group]! -= blankCounts[group]!;
+  return valueCounts;
 }
 
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {

@@ -1,4 +1,5 @@
 // Each query runs twice: on a fresh copy of the rows, which it must scan, and on pre-aggregates built at first use.
+import { formatIsoDate } from '@core/time/calendar';
 import { findVisibleRows } from '@server/access/visible-rows';
 import { lookUpColumn } from '@server/datasets/lookups/lookup-columns';
 import { takeRows } from '@server/datasets/segments/column-values';
@@ -20,9 +21,22 @@ import { RUN_OPTIONS, TEST_OPTIONS } from '../support/property-options';
 import { createTable, createWidgetQuery, runQuery } from '../support/run-widget';
 import { createNextVersion } from './support';
 
-const probe = vi.hoisted(() => ({ isEnabled: true, servedCount: 0, multiBlockCount: 0, edgeCount: 0 }));
+const probe = vi.hoisted(() => ({
+  isEnabled: true,
+  refusesDays: false,
+  servedCount: 0,
+  multiBlockCount: 0,
+  edgeCount: 0,
+}));
 
 vi.mock('@server/engine/preaggregates/admission', () => ({ admitBuild: () => true }));
+vi.mock('@server/engine/preaggregates/cells', async (importOriginal) => {
+  const original = await importOriginal();
+  const hasDays = (keys) => keys.some(({ column, isBinned }) => column.type === 'date' && !isBinned);
+  const getCellTree = (block, keys) =>
+    probe.refusesDays && hasDays(keys) ? null : original.getCellTree(block, keys);
+  return { ...original, getCellTree };
+});
 vi.mock('@server/engine/preaggregates/select-cells', async (importOriginal) => {
   const original = await importOriginal();
   function selectCells(...parameters) {
@@ -36,7 +50,7 @@ vi.mock('@server/engine/preaggregates/select-cells', async (importOriginal) => {
 });
 
 beforeEach(() => {
-  Object.assign(probe, { servedCount: 0, multiBlockCount: 0, edgeCount: 0 });
+  Object.assign(probe, { refusesDays: false, servedCount: 0, multiBlockCount: 0, edgeCount: 0 });
 });
 
 const formulas = fc.oneof(
@@ -106,6 +120,36 @@ it('gives what a scan gives', TEST_OPTIONS, async () => {
   expect(probe.servedCount).toBeGreaterThan(20 * RUN_OPTIONS.numRuns);
 });
 
+/** Filters a field of `type` by a range. `cellValues` generates its cells and the range's bounds. */
+function expectScanResultsForRanges(type, cellValues, metrics) {
+  const bounds = fc
+    .tuple(cellValues, cellValues)
+    .filter(([from, to]) => from === null || to === null || from <= to);
+  const query = {
+    shape: 'summary',
+    filters: [],
+    dimensions: [{ field: 'product' }],
+    metrics,
+  };
+  const property = fc.property(
+    fc.array(cellValues, { minLength: 40 }),
+    bounds,
+    fc.boolean(),
+    (cells, values, exclude) => {
+      const rows = cells.map((cell, row) => [cell, `P${row % 3}`, row % 7 === 0 ? null : row]);
+      const loaded = createTable({ filtered: type, product: 'text', amount: 'number' }, rows.slice(0, 35));
+      const table = createNextVersion(loaded, rows, loaded.rowCount);
+      const [expected, actual] = [false, true].map((isEnabled) => {
+        probe.isEnabled = isEnabled;
+        return runQuery(table, query, { filters: [{ field: 'filtered', op: 'between', values, exclude }] });
+      });
+      expect(actual).toEqual(expected);
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 300 });
+  expect(probe.edgeCount).toBeGreaterThan(300);
+}
+
 it('gives what a scan gives for a number range that ends anywhere within a bin', () => {
   const amounts = fc.oneof(
     fc.constantFrom(null, 0, -0, 1e-50, -1e-50, 1e50, -1e50),
@@ -113,33 +157,16 @@ it('gives what a scan gives for a number range that ends anywhere within a bin',
     // These round to one 32-bit float, at which a bin starts.
     fc.constantFrom(1023.99999999, 1024, 1024.00000001),
   );
-  const bounds = fc
-    .tuple(amounts, amounts)
-    .filter(([from, to]) => from === null || to === null || from <= to);
-  const query = {
-    shape: 'summary',
-    filters: [],
-    dimensions: [],
-    metrics: ['count()', 'sum([amount])', 'min([amount])'],
-  };
-  const property = fc.property(
-    fc.array(amounts, { minLength: 40 }),
-    bounds,
-    fc.boolean(),
-    (cells, values, exclude) => {
-      const table = createTable(
-        { amount: 'number' },
-        cells.map((cell) => [cell]),
-      );
-      const [expected, actual] = [false, true].map((isEnabled) => {
-        probe.isEnabled = isEnabled;
-        return runQuery(table, query, { filters: [{ field: 'amount', op: 'between', values, exclude }] });
-      });
-      expect(actual).toEqual(expected);
-    },
-  );
-  fc.assert(property, { seed: 1, numRuns: 300 });
-  expect(probe.edgeCount).toBeGreaterThan(300);
+  expectScanResultsForRanges('number', amounts, ['count()', 'sum([filtered])', 'min([filtered])']);
+});
+
+it('gives what a scan gives for a date range whose days give too many cells', () => {
+  probe.refusesDays = true;
+  const dates = fc.oneof(fc.constantFrom(null, '1000-01-01', '1500-01-01', '2500-01-01', '9999-12-31'), {
+    weight: 3,
+    arbitrary: fc.integer({ min: -50, max: 50 }).map(formatIsoDate),
+  });
+  expectScanResultsForRanges('date', dates, ['count()', 'avg([amount])', 'min([amount])']);
 });
 
 it.for([

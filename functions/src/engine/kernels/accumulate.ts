@@ -69,6 +69,30 @@ function updateExtremes(min: Float64Array, max: Float64Array, group: number, val
   if (value > max[group]!) max[group] = value;
 }
 
+function updateFour(
+  min: Float64Array,
+  max: Float64Array,
+  codes: Uint32Array,
+  values: Float64Array,
+  row0: number,
+  row1: number,
+  row2: number,
+  row3: number,
+): void {
+  const group0 = codes[row0]!;
+  const group1 = codes[row1]!;
+  const group2 = codes[row2]!;
+  const group3 = codes[row3]!;
+  const value0 = values[row0]!;
+  const value1 = values[row1]!;
+  const value2 = values[row2]!;
+  const value3 = values[row3]!;
+  updateExtremes(min, max, group0, value0);
+  updateExtremes(min, max, group1, value1);
+  updateExtremes(min, max, group2, value2);
+  updateExtremes(min, max, group3, value3);
+}
+
 /** NaN is skipped. A group without values keeps infinite extremes. */
 export function accumulateExtremes(
   rows: Int32Array,
@@ -77,13 +101,12 @@ export function accumulateExtremes(
 ): Extremes {
   const min = new Float64Array(groupCount).fill(Infinity);
   const max = new Float64Array(groupCount).fill(-Infinity);
+  const end = rows.length - 3;
   let i = 0;
-  for (const end = isAllRows(rows, codes) ? rows.length - 3 : 0; i < end; i += 4) {
-    updateExtremes(min, max, codes[i]!, values[i]!);
-    updateExtremes(min, max, codes[i + 1]!, values[i + 1]!);
-    updateExtremes(min, max, codes[i + 2]!, values[i + 2]!);
-    updateExtremes(min, max, codes[i + 3]!, values[i + 3]!);
-  }
+  if (isAllRows(rows, codes))
+    for (; i < end; i += 4) updateFour(min, max, codes, values, i, i + 1, i + 2, i + 3);
+  for (; i < end; i += 4)
+    updateFour(min, max, codes, values, rows[i]!, rows[i + 1]!, rows[i + 2]!, rows[i + 3]!);
   for (; i < rows.length; i++) updateExtremes(min, max, codes[rows[i]!]!, values[rows[i]!]!);
   return { min, max };
 }

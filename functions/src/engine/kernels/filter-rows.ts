@@ -18,9 +18,9 @@ export function listAllRows(rowCount: number): Int32Array {
   return allRows.subarray(0, rowCount);
 }
 
-/** Whether the ascending, distinct `rows` list every index of `codes`, so that a kernel need not read them. */
-export function isAllRows(rows: Int32Array, codes: Uint32Array): boolean {
-  return rows.length === codes.length;
+/** Whether the ascending, distinct `rows` list every index of `values`, so that a kernel need not read them. */
+export function isAllRows(rows: Int32Array, values: ArrayLike<number>): boolean {
+  return rows.length === values.length;
 }
 
 function getScratch(length: number): Int32Array {
@@ -113,13 +113,14 @@ export function filterByRange(
 ): Int32Array {
   const matches = getScratch(rows.length);
   const inversion = Number(isExcluded);
+  const isUnfiltered = isAllRows(rows, values);
   let matchCount = 0;
   let i = 0;
   for (const end = rows.length - 3; i < end; i += 4) {
-    const row0 = rows[i]!;
-    const row1 = rows[i + 1]!;
-    const row2 = rows[i + 2]!;
-    const row3 = rows[i + 3]!;
+    const row0 = isUnfiltered ? i : rows[i]!;
+    const row1 = isUnfiltered ? i + 1 : rows[i + 1]!;
+    const row2 = isUnfiltered ? i + 2 : rows[i + 2]!;
+    const row3 = isUnfiltered ? i + 3 : rows[i + 3]!;
     const index0 = matchCount;
     const index1 = index0 + (matchRange(values[row0]!, from, to) ^ inversion);
     const index2 = index1 + (matchRange(values[row1]!, from, to) ^ inversion);
