@@ -33,9 +33,12 @@ const APP_LAYERS = [
 
 /** Outside the code that stores them, only the table provider reads a dataset's columns. */
 const STORED_COLUMNS_ZONE = {
-  target: 'functions/src/!(datasets)/**/!(table-provider).ts',
+  target: 'functions/src/!(datasets)/**/!(table-provider|stored-columns).ts',
   // The two exempt modules only rearrange columns that are already in memory.
-  from: ['functions/src/datasets/{load-table,segments/!(column-values|concatenate-columns)}.ts'],
+  from: [
+    'functions/src/datasets/{load-table,segments/!(column-values|concatenate-columns)}.ts',
+    'functions/src/**/stored-columns.ts',
+  ],
   message: 'Read columns through createTableProvider, which applies the caller’s access.',
 };
 

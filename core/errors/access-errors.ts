@@ -25,4 +25,10 @@ export const ACCESS_ERRORS = {
     de: 'Diese Regeln enthalten zu viele Werte. Filtern Sie nach einem Feld mit weniger Werten, etwa einer Region.',
     es: 'Estas reglas contienen demasiados valores. Filtra por un campo con menos, como una región.',
   },
+  viewAsNeedsAdmin: {
+    code: 'failed-precondition',
+    en: 'These rows depend on the member’s e-mail address, so only an admin can view them as this member',
+    de: 'Diese Zeilen hängen von der E-Mail-Adresse des Mitglieds ab. Nur ein Admin kann sie als dieses Mitglied ansehen.',
+    es: 'Estas filas dependen del correo del miembro, así que solo un administrador puede verlas como ese miembro',
+  },
 } satisfies ErrorTable;

@@ -49,6 +49,8 @@ interface QueryBase {
   filters: Filter[];
   /** In place of the reporting period: this many periods, the last of which ends with it. */
   window?: Interval;
+  /** The names of the fields that are open to the caller. Default: all. */
+  openFields?: string[];
   pageIndex: number;
 }
 

@@ -13,6 +13,8 @@ import { compileCallerFilters, type Predicate } from '../engine/predicates';
 export interface RowReader extends Reader {
   /** Undefined if the account has no verified address. */
   email: string | undefined;
+  /** Someone who may not learn `email` views as this reader. */
+  isEmailHidden?: boolean;
 }
 
 interface CompiledRule {
@@ -25,6 +27,7 @@ interface CompiledRule {
 export interface RowLimit {
   rules: CompiledRule[];
   email?: string;
+  isEmailHidden?: boolean;
 }
 
 /** Lists the limits on a dataset that has `fields`. A row is visible if it is within all of them. */
@@ -117,6 +120,7 @@ export function createRowAccess(
       return {
         rules: rules.flatMap(({ filters }) => compileRule(filters, reader) ?? []),
         email: reader.email,
+        isEmailHidden: reader.isEmailHidden,
       };
     });
   };

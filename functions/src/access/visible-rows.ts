@@ -1,4 +1,5 @@
 import { OWN_EMAIL, usesOwnEmail } from '@core/access/row-rules';
+import { DomainError } from '@core/errors/domain-error';
 
 import { listAllRows } from '../engine/kernels/filter-rows';
 import { recordDerivation } from '../engine/lineage';
@@ -41,6 +42,11 @@ function getLimitKey({ rules, email }: RowLimit): string {
   return JSON.stringify([predicateLists, predicateLists.flat().some(usesOwnEmail) && email]);
 }
 
+/** The rows that match an address would confirm a guess of it. */
+function revealsHiddenEmail({ rules, isEmailHidden = false }: RowLimit): boolean {
+  return isEmailHidden && rules.some(({ predicates }) => predicates.some(usesOwnEmail));
+}
+
 /**
  * The rows within all of `limits`, in ascending order. `loadAllRows` supplies the columns that the limits test.
  * The array keeps its identity for as long as it is cached.
@@ -49,6 +55,7 @@ export async function findVisibleRows(
   limits: readonly RowLimit[],
   loadAllRows: (fieldNames: readonly string[]) => Promise<Table>,
 ): Promise<Int32Array> {
+  if (limits.some(revealsHiddenEmail)) throw new DomainError('viewAsNeedsAdmin');
   const fields = limits.flatMap(({ rules }) =>
     rules.flatMap(({ predicates }) => predicates.map(({ field }) => field)),
   );

@@ -70,11 +70,12 @@ export async function composePausedAlertMail(
   const alert = await findAlert(alertId);
   if (!alert?.problem) return null;
   const text = formatErrorMessage(alert.problem.reason, alert.problem.parameters, settings.language);
+  const subjectName = getSubjectName(alert.subject, wording.t);
   return {
-    title: messages.formatPausedTitle(getSubjectName(alert.subject, wording.t)),
+    title: messages.formatPausedTitle(subjectName),
     sections: [
       {
-        title: alert.dashboardTitle,
+        title: alert.dashboardTitle || subjectName,
         path: `alerts/${alertId}`,
         isWarning: true,
         entries: [{ lines: [{ text }] }],

@@ -18,6 +18,8 @@ const DAILY_CHECK = { frequency: 'daily', hour: 6 } as const;
 const SETTLING_TIME_MS = 5 * MS_PER_MINUTE;
 /** A dataset that is loaded all the time never settles. */
 const MAX_POSTPONEMENTS = 3;
+/** Replaces what an alert has copied from a dashboard that its user may no longer open. */
+const NO_TITLES = { dashboardTitle: '', 'subject.title': '', applied: [] };
 
 export function getNextCheckTime(timeZone: string): number {
   return getNextScheduledTime(DAILY_CHECK, timeZone, Date.now());
@@ -50,6 +52,7 @@ async function pauseAlert(
   const batch = work.reschedule(Date.now() + MS_PER_DAY, {
     problem: { reason, parameters },
     ...((code === 'permission-denied' || reason === 'alertFilterNotApplied') && NO_FIGURES),
+    ...(reason === 'dashboardNotReadable' && NO_TITLES),
     checkedAt: Date.now(),
   });
   if (!alert.problem) enqueueMail(batch, alert, { kind: 'paused-alert', alertId: alert.id });

@@ -3,6 +3,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { defineCallable } from '../platform/callable';
 import { listBrokenWidgets } from './broken-widgets';
+import { measureLegacyImageParts } from './measure-images';
 import { purgeExpiredDashboards } from './purge-dashboards';
 import { purgeUnusedImageParts } from './purge-images';
 import { saveDashboard } from './save-dashboard';
@@ -19,6 +20,7 @@ export function createDashboardFunctions(queryOptions: CallableOptions) {
     purgeDashboards: onSchedule({ schedule: 'every day 03:00', timeoutSeconds: 540 }, async () => {
       await purgeExpiredDashboards(Date.now());
       await purgeUnusedImageParts(Date.now());
+      await measureLegacyImageParts();
     }),
   };
 }

@@ -1,7 +1,7 @@
 import { DomainError } from '@core/errors/domain-error';
 import { hasPermission } from '@core/workspaces/permissions';
 import { type Member, memberSchema } from '@core/workspaces/workspaces';
-import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
+import { type CollectionReference, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { getMemberRef } from '../platform/membership';
@@ -43,5 +43,9 @@ export function writeAccessChange(
   groupIds = member.groupIds,
 ): void {
   const accessVersion = member.accessVersion + (hasPermission(member.role, 'administer') ? 0 : 1);
-  transaction.update(getMemberRef(member.workspaceId, member.userId), { groupIds, accessVersion });
+  transaction.update(getMemberRef(member.workspaceId, member.userId), {
+    groupIds,
+    accessVersion,
+    accessChangedAt: Timestamp.now(),
+  });
 }

@@ -2,8 +2,8 @@ import { MS_PER_MINUTE } from '@core/time/calendar';
 import * as logger from 'firebase-functions/logger';
 
 import { checkAlert } from '../alerts/check-alert';
-import { scanLoadedDatasets } from '../alerts/loaded-datasets';
 import { checkNextLoad } from '../alerts/missing-loads';
+import { scanChanges } from '../alerts/scan-changes';
 import { processDueWork } from '../platform/due-work';
 import { deliverMail, type DeliveryDependencies } from './deliver-mail';
 import { queueSubscriptionMail } from './mail-settings';
@@ -17,7 +17,7 @@ export async function sendDueMail(dependencies: DeliveryDependencies): Promise<v
   const getDeadline = (stage: keyof typeof STAGE_DEADLINES) =>
     startMs + STAGE_DEADLINES[stage] * MS_PER_MINUTE;
   await processDueWork('mailSettings', getDeadline('subscriptions'), queueSubscriptionMail);
-  await scanLoadedDatasets().catch((error) => logger.error('The scan for loaded datasets failed', error));
+  await scanChanges().catch((error) => logger.error('The scan for changes failed', error));
   await processDueWork('loadChecks', getDeadline('loads'), checkNextLoad);
   await processDueWork('alerts', getDeadline('alerts'), checkAlert);
   await processDueWork('outbox', getDeadline('outbox'), (work) => deliverMail(dependencies, work));

@@ -45,7 +45,7 @@ export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'wind
     ...(!source.canBuild && { openFields: openFields.map(({ name }) => name) }),
   };
   return {
-    boundQuery: { ...query, filters: query.filters.filter(isRowFilter) },
+    boundQuery: { ...query, filters: query.filters.filter(isRowFilter), openFields: header.openFields },
     predicates: [...callerPredicates.filter((predicate) => predicate !== null), ...ownPredicates],
     header,
   };

@@ -3,6 +3,7 @@ import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
 import { getCalendar } from '@core/time/time-zone';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
+import { hasPermission } from '@core/workspaces/permissions';
 import { type Member, workspaceSchema } from '@core/workspaces/workspaces';
 import DataLoader from 'dataloader';
 import type { DocumentData, DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
@@ -94,7 +95,11 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
     const snapshot = await loader.load(getMemberRef(workspaceId, userId));
     if (inspector && !snapshot.exists) throw new DomainError('memberNotFound');
     const member = authorizeMember(snapshot, 'view');
-    return [{ ...member, email: email ?? (await readVerifiedEmails([userId]))[userId] }, ...inspectors];
+    const isEmailHidden = inspectors.some(
+      (other) => other.userId !== userId && !hasPermission(other.role, 'administer'),
+    );
+    const verifiedEmail = email ?? (await readVerifiedEmails([userId]))[userId];
+    return [{ ...member, email: verifiedEmail, isEmailHidden }, ...inspectors];
   }
 
   const listedDashboards = new Map<string, Dashboard>();

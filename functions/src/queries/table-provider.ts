@@ -13,7 +13,6 @@ import type { Lookup, LookupField } from '@core/datasets/lookups';
 import { DomainError } from '@core/errors/domain-error';
 import { listMetrics } from '@core/metrics/dataset-metrics';
 import type { NamedMetric } from '@core/metrics/metrics';
-import { sum } from 'd3-array';
 
 import { OPEN_ROWS, type RowAccess, type RowLimit } from '../access/row-access';
 import { omitWholeTargets } from '../access/target-limits';
@@ -21,21 +20,23 @@ import { findVisibleRows } from '../access/visible-rows';
 import { loadTable as loadStoredTable } from '../datasets/load-table';
 import type { LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { lookUpColumn } from '../datasets/lookups/lookup-columns';
-import { takeRows } from '../datasets/segments/column-values';
-import { loadFieldTotals, readStoredCells, readStoredRows } from '../datasets/segments/read-field';
-import type { StoredDataset } from '../datasets/stored-dataset';
+import { readStoredCells } from '../datasets/segments/read-field';
+import { type RowSearch, type SearchPage, searchStoredRows } from '../datasets/segments/search-rows';
 import { type CellCounts, isFreeText, measureText } from '../engine/free-text';
-import { recordSubset } from '../engine/lineage';
-import { getObjectId, getOrEncode, memoizeByColumn } from '../engine/memoize';
 import { computeInSteps, type Steps } from '../engine/steps';
 import { applyValueOrder } from '../engine/value-order';
 import { type Column, getColumn, hasType, requireField, type Table } from '../engine/table';
 import { readRows } from '../engine/table-page';
-import { getCapacity } from '../memory/capacity';
-import { estimateBytes } from '../memory/estimate-bytes';
 import { reserveMemory } from '../memory/reserve-memory';
 import { runInTimeSlice, runInTimeSlices } from '../platform/time-slices';
 import { prepareCalculation } from './calculated-columns';
+import {
+  checkTableBytes,
+  estimateTableBytes,
+  findStoredFreeText,
+  loadVisibleTable,
+  measureColumn,
+} from './stored-columns';
 
 /**
  * The only way from a request to a dataset's values. It does not expose the dataset document, whose row count and
@@ -77,6 +78,8 @@ export interface TableProvider {
   findFreeText: (field: Field) => Promise<CellCounts | null>;
   /** The cells of `field` in `rows` of the caller's table. It does not load a stored column whole. */
   readCells: (field: Field, rows: Int32Array) => Promise<CellValue[]>;
+  /** Stored rows with their positions. Throws if any row is hidden, because a position counts all rows. */
+  searchRows: (search: RowSearch) => Promise<SearchPage>;
 }
 
 type TableConsumer<Result> = (table: Table) => Result | Promise<Result>;
@@ -87,36 +90,8 @@ interface Derivation {
   computeColumn: (table: Table) => Column | Steps<Column>;
 }
 
-/** A number or a code, with one encoding of it. */
-const BYTES_PER_CELL = 12;
 /** Of one aggregate, if every row is a group of its own. */
 const STATE_BYTES_PER_ROW = 16;
-
-const measureColumn = memoizeByColumn((column: Column) => ({ byteCount: estimateBytes(column) }));
-
-/** The memory that the columns of the distinct `fieldNames` take. It leaves out the labels of derived text. */
-async function estimateTableBytes(dataset: StoredDataset, fieldNames: readonly string[]): Promise<number> {
-  const textFields = dataset.fields.filter(({ name, type }) => type === 'text' && fieldNames.includes(name));
-  const totals = await Promise.all(textFields.map((field) => loadFieldTotals(dataset, field)));
-  return (
-    fieldNames.length * dataset.rowCount * BYTES_PER_CELL + sum(totals, ({ decodedBytes }) => decodedBytes)
-  );
-}
-
-function checkTableBytes(byteCount: number): void {
-  if (byteCount > getCapacity().maxQueryBytes) throw new DomainError('queryTooLarge');
-}
-
-/** `findFreeText` for all rows of a stored field. Undefined if the runs' statistics cannot tell. */
-async function findStoredFreeText(
-  dataset: StoredDataset,
-  field: DatasetField,
-): Promise<CellCounts | null | undefined> {
-  const { blankCount, textLength, distinctCounts } = await loadFieldTotals(dataset, field);
-  const counts = { blankCount, valueCount: dataset.rowCount - blankCount };
-  if (isFreeText({ ...counts, textLength, distinctCount: distinctCounts.min })) return counts;
-  return isFreeText({ ...counts, textLength, distinctCount: distinctCounts.max }) ? undefined : null;
-}
 
 /** Reads the other dataset through its own provider, so a lookup gives no more than a query of that dataset. */
 async function prepareLookup(
@@ -181,44 +156,6 @@ function toPlainField(field: DatasetField): Field {
     ...(aliases.length > 0 && { aliases }),
     ...('sourceFieldId' in field && { isLookedUp: true }),
   };
-}
-
-/**
- * The table that a load of only `rows` would give. A selection would not do: extents, cadence, value lists and decimal
- * places are read from whole columns.
- */
-function compactTable(table: Table, rows: Int32Array): Table {
-  if (rows.length === table.rowCount) return table;
-  const columns = Array.from(table.columns, ([name, column]) => {
-    // Not one of the inputs: the column outlives many copies, and would collect a finalizer for each.
-    const encodingName = `takeRows:${getObjectId(column)}`;
-    return [
-      name,
-      getOrEncode(encodingName, [rows], () => recordSubset(takeRows(column, rows), column, rows)),
-    ] as const;
-  });
-  return { ...table, rowCount: rows.length, columns: new Map(columns) };
-}
-
-/** The stored columns of `fieldNames` in `rows`, and their size. Other rows do not count against the query's limit. */
-async function loadVisibleTable(dataset: StoredDataset, fieldNames: readonly string[], rows: Int32Array) {
-  let byteCount = fieldNames.length * rows.length * BYTES_PER_CELL;
-  checkTableBytes(byteCount);
-  function countColumn(column: Column): void {
-    if (column.type === 'text') checkTableBytes((byteCount += measureColumn(column).byteCount));
-  }
-
-  if ((await estimateTableBytes(dataset, fieldNames)) <= getCapacity().maxQueryBytes) {
-    const stored = await loadStoredTable(dataset, fieldNames);
-    const { columns } = await runInTimeSlice(() => compactTable(stored, rows));
-    columns.forEach(countColumn);
-    return { columns, byteCount };
-  }
-  const columns = new Map<string, Column>();
-  for (const field of dataset.fields.filter(({ name }) => fieldNames.includes(name))) {
-    columns.set(field.name, await readStoredRows(dataset, field, rows, countColumn));
-  }
-  return { columns, byteCount };
 }
 
 export function createTableProvider(linked: LinkedDataset, access: RowAccess = OPEN_ROWS): TableProvider {
@@ -315,5 +252,9 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
     estimateBytes: (fieldNames) => estimateTableBytes(dataset, fieldNames),
     findFreeText,
     readCells,
+    searchRows: (search) => {
+      if (limits.length > 0) throw new DomainError('notOwner');
+      return searchStoredRows(dataset, search);
+    },
   };
 }

@@ -74,7 +74,7 @@ export async function setMemberRole(
     if (member.role === 'admin' && role !== 'admin') await endAdminRole(transaction, workspaceId);
     notices?.forEach(({ ref }) => transaction.delete(ref));
     for (const keyRef of keyRefs) transaction.delete(keyRef);
-    transaction.update(getMemberRef(workspaceId, userId), { role });
+    transaction.update(getMemberRef(workspaceId, userId), { role, accessChangedAt: Timestamp.now() });
   });
 }
 

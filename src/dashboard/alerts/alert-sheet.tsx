@@ -109,7 +109,7 @@ export function AlertSheet({ alert, isOpen, onClose }: SheetControl & { alert: A
         onClose={isDirty ? () => setDialog('discard') : onClose}
         icon={IconBell}
         title={describeRule(alert, wording)}
-        subtitle={`${describeSpan(alert.span, wording.t)} · ${alert.dashboardTitle}`}
+        subtitle={[describeSpan(alert.span, wording.t), alert.dashboardTitle].filter(Boolean).join(' · ')}
         headerAction={
           <IconButton
             icon={IconTrash}

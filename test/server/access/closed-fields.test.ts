@@ -28,6 +28,12 @@ const WIDGETS = [
   { type: 'kpi', measure: 'salary', aggregation: 'sum' },
   { type: 'kpi', options: { metric: 'Payroll' } },
   ...['bar', 'waterfall'].map((type) => ({ type, ...BY_DEPARTMENT })),
+  { type: 'line', ...BY_DEPARTMENT, dimension: 'hired', options: { grain: 'year' } },
+  {
+    type: 'pivot',
+    dimension: 'department',
+    options: { measures: MEASURES, columnDimension: { field: 'hired', grain: 'year' } },
+  },
   { type: 'heatmap', ...BY_DEPARTMENT, options: ACROSS },
   ...['summary', 'pivot', 'combo', 'scatter', 'funnel'].map((type) => ({
     type,

@@ -184,6 +184,11 @@ describe('viewAs', () => {
     expect(await orders.queryTotal(team.admin, { viewAs: team.viewer.userId })).toBe(1);
   });
 
+  test('does not let an owner test a guess of the member’s address', async () => {
+    await orders.setRules([OWN_ROWS]);
+    await expectRefusal(orders.queryTotal(team.owner, { viewAs: team.viewer.userId }), 'viewAsNeedsAdmin');
+  });
+
   test('gives a restricted analyst no more than their own rows', async () => {
     await orders.limitTo(NORTH);
     expect(await orders.queryTotal(team.analyst, { viewAs: team.admin.userId })).toBe(15);

@@ -70,3 +70,12 @@ describe('an image part', () => {
     expect(await purgeAndCountRemaining([partRef])).toBe(expectedCount);
   });
 });
+
+it('the daily purge counts an image part of 1.1.1 towards its workspace’s quota', async () => {
+  const [dashboardRef, , partRef] = await createDashboardDocuments();
+  await partRef.set(splitImage('photo', 'AAAA')[0]);
+  await server.purgeDashboards.run({});
+
+  const workspaceId = (await dashboardRef.get()).get('workspaceId');
+  expect((await partRef.get()).data()).toMatchObject({ workspaceId, byteCount: 4, base64: 'AAAA' });
+});

@@ -1,5 +1,5 @@
 import { createDataset, SMALL_ORDERS } from '@test/support/content';
-import { createTeam } from '@test/support/server';
+import { createTeam, serveHttpFunction, server } from '@test/support/server';
 import { beforeEach, expect, test } from 'vitest';
 
 /** Only the last row has the unknown key. */
@@ -31,4 +31,21 @@ test('a field that no row has is stored as blanks', async () => {
     ['East', null, null],
     ['West', null, null],
   ]);
+});
+
+test.each([
+  ['refused if the field has values', SMALL_ORDERS.rows, 400],
+  ['loaded if the field is blank', [{ region: 'North' }], 200],
+])('a JSON replacement that lacks a key is %s', async (_description, storedRows, expectedStatus) => {
+  await analyst.call('appendRows', { datasetId, rows: storedRows });
+  const { key } = await analyst.call('createLoaderKey', { datasetId, name: 'Nightly' });
+  const response = await fetch(
+    `${await serveHttpFunction(server.load)}?datasetId=${datasetId}&mode=replace`,
+    {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${key}`, 'Content-Type': 'application/json' },
+      body: '[{"region":"East"}]',
+    },
+  );
+  expect(response.status).toBe(expectedStatus);
 });

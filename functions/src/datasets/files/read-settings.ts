@@ -28,6 +28,8 @@ export interface ReadSettings {
   ignoredColumns?: string[];
   /** Gives the values that the dataset already holds in a text field. */
   loadStoredLabels?: (fieldName: string) => Promise<readonly string[]>;
+  /** Set if the file replaces all rows. Tells whether any of them has a value in the field. */
+  replacesValues?: (fieldIndex: number) => Promise<boolean>;
 }
 
 export function createsDataset({ fields, isNewDataset = false }: ReadSettings): boolean {

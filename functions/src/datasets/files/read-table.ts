@@ -9,7 +9,7 @@ import { askAboutMissingFields } from './layout/header';
 import { getSheetNames, locateTable } from './layout/locate-table';
 import type { ParsedRows } from './parsed-rows';
 import { QuestionLog } from './questions';
-import type { ReadSettings } from './read-settings';
+import type { ReadSettings, TargetField } from './read-settings';
 import { readSource } from './read-source';
 import { openFile } from './sources/file-content';
 
@@ -25,15 +25,13 @@ export interface FileRows extends ParsedRows {
 async function readJsonFile(jsonRows: unknown, settings: LoadSettings, log: QuestionLog) {
   const { fields } = settings;
   const { rows, columns, rowNumbers } = readJsonRows(jsonRows, settings, log);
-  // Programs omit keys whose values are null. Beside an unknown key, though, an absent one has been renamed.
+  // Programs omit keys whose values are null. Beside an unknown key, though, an absent one has been renamed,
+  // and in a replacement it would erase a whole field.
   const hasUnknownKey = rows.skippedColumns.length > 0;
-  if (hasUnknownKey) {
-    askAboutMissingFields(
-      fields.filter((_field, index) => rows.absentFieldIndexes?.includes(index)),
-      hasUnknownKey,
-      log,
-    );
-  }
+  const missingFields: TargetField[] = [];
+  for (const index of rows.absentFieldIndexes ?? [])
+    if (hasUnknownKey || (await settings.replacesValues?.(index))) missingFields.push(fields[index]!);
+  askAboutMissingFields(missingFields, hasUnknownKey, log);
   for (const column of columns) await resolveLetterCase(column, rowNumbers, settings, log);
   return { rows, fields };
 }

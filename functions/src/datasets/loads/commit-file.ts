@@ -12,10 +12,13 @@ import { applyDatasetChanges, type DatasetChanges, type StoredDataset } from '..
 import { commitLoad, type LoadRequest } from './commit-load';
 import type { LoadTarget } from './load-target';
 
+async function hasStoredValues(dataset: StoredDataset, field: DatasetField): Promise<boolean> {
+  return (await loadFieldStatistics(dataset, field)).some(({ distinctCount }) => distinctCount > 0);
+}
+
 async function toTargetField(dataset: StoredDataset, field: DatasetField): Promise<TargetField> {
   if (field.addedAtVersion === undefined) return field;
-  const statistics = await loadFieldStatistics(dataset, field);
-  return { ...field, hasValues: statistics.some(({ distinctCount }) => distinctCount > 0) };
+  return { ...field, hasValues: await hasStoredValues(dataset, field) };
 }
 
 /** What the reader needs to know about the dataset that a file is for. */
@@ -73,6 +76,8 @@ export async function commitFile(
     timeZone,
     options,
     isNewDataset: isNew,
+    replacesValues:
+      request.mode === 'replace' ? (index) => hasStoredValues(dataset, dataset.fields[index]!) : undefined,
   });
   return commitLoad(target, {
     ...request,

@@ -19,6 +19,7 @@ import {
   getDateScope,
   intersectAdmittedDays,
 } from './date-scope';
+import { isolatesRow } from './isolated-rows';
 import { getTimeAxis } from './time-axis';
 import { computeTrend } from './trend';
 
@@ -55,28 +56,34 @@ function computeTrailingSparkline(
   return { dateField: scope.field.name, grain, range: formatDayRange(span), groups, isTrailing: true };
 }
 
-/** The running total of `range`, at the first of `grains` that gives a curve. Null if none does. */
+/** The periods of `range` at the first of `grains` that gives a curve. Null if none does. */
+function findCurvePeriods({ calendar }: DateScope, range: Range, grains: readonly Grain[]) {
+  for (const grain of grains) {
+    const periods = [getWholePeriod(range.from, grain, calendar)];
+    while (periods.length <= MAX_SPARKLINE_LENGTH && periods.at(-1)!.to < range.to)
+      periods.push(getWholePeriod(periods.at(-1)!.to + 1, grain, calendar));
+    if (periods.length >= MIN_CURVE_LENGTH && periods.at(-1)!.to >= range.to) return { grain, periods };
+  }
+  return null;
+}
+
+/** The running total of `range`. Null if none of `grains` gives a curve. */
 function computeRunningSparkline(
   query: ChartQuery,
   scope: DateScope,
   range: Range,
   grains: readonly Grain[],
 ): Sparkline | null {
-  for (const grain of grains) {
-    const periods = [getWholePeriod(range.from, grain, scope.calendar)];
-    while (periods.length <= MAX_SPARKLINE_LENGTH && periods.at(-1)!.to < range.to)
-      periods.push(getWholePeriod(periods.at(-1)!.to + 1, grain, scope.calendar));
-    if (periods.length < MIN_CURVE_LENGTH || periods.at(-1)!.to < range.to) continue;
-
-    const byDay = aggregateDays(query, scope, range);
-    const groups = periods.map(({ from, to }): Group => {
-      const toDate = byDay.merge(groupCodesByRange(scope.column, [{ ...range, to: Math.min(to, range.to) }]));
-      const value = readValues(toDate, query.metric, true)[0]!;
-      return { label: formatIsoDate(from), value, rowCount: toDate.rowCounts[0]! };
-    });
-    return { dateField: scope.field.name, grain, range: formatDayRange(range), groups, isTrailing: true };
-  }
-  return null;
+  const curve = findCurvePeriods(scope, range, grains);
+  if (!curve) return null;
+  const { grain, periods } = curve;
+  const byDay = aggregateDays(query, scope, range);
+  const groups = periods.map(({ from, to }): Group => {
+    const toDate = byDay.merge(groupCodesByRange(scope.column, [{ ...range, to: Math.min(to, range.to) }]));
+    const value = readValues(toDate, query.metric, true)[0]!;
+    return { label: formatIsoDate(from), value, rowCount: toDate.rowCounts[0]! };
+  });
+  return { dateField: scope.field.name, grain, range: formatDayRange(range), groups, isTrailing: true };
 }
 
 /** Ends with the value of `compared.current`. A year's sum with few years before it shows its running total. */
@@ -92,18 +99,43 @@ function computeComparedSparkline(
   return computeRunningSparkline(query, scope, compared.current, grains) ?? trailing;
 }
 
+function getYearRanges(query: ChartQuery, scope: DateScope): ComparedRanges | null {
+  return getComparedRanges({ ...query, options: { ...query.options, comparison: 'previous-year' } }, scope);
+}
+
 /** Undefined if the year before has no data, or is the base of `compared` already. */
 function computeYearComparison(
   query: ChartQuery,
   scope: DateScope,
   compared: ComparedRanges | null,
 ): Comparison | undefined {
-  const ranges = getComparedRanges(
-    { ...query, options: { ...query.options, comparison: 'previous-year' } },
-    scope,
-  );
+  const ranges = getYearRanges(query, scope);
   if (!ranges || ranges.previous.from === compared?.previous.from) return undefined;
   return computeComparison(query, scope, ranges);
+}
+
+/** Every range of days for which `computeKpi` can state a value. */
+function listStatedRanges(query: ChartQuery, scope: DateScope): Range[] {
+  const { periods, timeline } = getTimeAxis(query, scope, aggregateByValue(query, scope.column).rowCounts);
+  const compared = getComparedRanges(query, scope);
+  const yearRanges = query.options.addsPreviousYear ? getYearRanges(query, scope) : null;
+  const curve =
+    compared?.periodShift.unit === 'year'
+      ? findCurvePeriods(scope, compared.current, timeline?.grains ?? [])
+      : null;
+  return [
+    ...scope.filteredRanges,
+    ...periods,
+    ...(curve?.periods ?? []),
+    ...[compared, yearRanges].flatMap((ranges) => (ranges ? [ranges.previous, ranges.current] : [])),
+    ...(compared ? listTrailingRanges(scope, compared, MAX_SPARKLINE_LENGTH) : []),
+  ];
+}
+
+/** Whether a KPI's history, sparkline or comparisons by `dateField` would reveal a single row. */
+export function revealsRowByPeriod(query: ChartQuery, dateField: DateField): boolean {
+  const scope = getDateScope(query, dateField);
+  return scope !== null && isolatesRow(query, dateField, listStatedRanges(query, scope));
 }
 
 /** The data of a query without dimensions. */

@@ -5,7 +5,7 @@ import { isNamedLikeIdentifier } from '@core/datasets/field-roles';
 import type { MetricReference } from '@core/queries/filters';
 import { getMetricKey, ROW_COUNT_MEASURE } from '@core/queries/metric-filters';
 import { PERIOD_FIELD } from '@core/queries/period-filters';
-import { listWidgetMetrics } from '@core/widgets/widget-metrics';
+import { listWidgetMetrics } from '@server/engine/metric-filters/widget-metrics';
 
 import { authorizeMetric, bindMetric, type BoundMetric } from '../metric-filters/bound-metric';
 import { type FacetDataset, indexOpenFields } from './facet-dataset';

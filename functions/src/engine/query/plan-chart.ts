@@ -7,7 +7,7 @@ import type { ChartResult, FilteredResult } from '@core/queries/results';
 import { computeChart } from '../charts/chart';
 import type { ChartQuery } from '../charts/chart-query';
 import type { DateField } from '../charts/date-scope';
-import { computeKpi } from '../charts/kpi';
+import { computeKpi, revealsRowByPeriod } from '../charts/kpi';
 import { computeForecast } from '../forecast/compute-forecast';
 import { memoizeOn } from '../memoize';
 import { compileMetric, createTargetExpression } from '../metrics/compile-metric';
@@ -63,6 +63,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
   const otherMetrics = query.metrics.slice(1).map((formula) => compileMetric(formula, scope));
   const metrics = [metric, ...otherMetrics];
   const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;
+  const isDateClosed = dateField !== null && query.openFields?.includes(dateField.name) === false;
   const description = describeMetric(metric);
   const { format } = description;
   const target = transform === 'share-of-total' || query.omitsTarget ? undefined : bindChartTarget(metric);
@@ -100,16 +101,18 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
         options,
         pageIndex,
       };
+      const hidesPeriods = !dimension && isDateClosed && revealsRowByPeriod(chartQuery, dateField);
+      const periodField = hidesPeriods ? null : dateField;
       const data = dimension
         ? computeChart(chartQuery, { dimension, splitField, dateField, otherMetrics })
-        : addKpiTargets(chartQuery, computeKpi(chartQuery, dateField));
+        : addKpiTargets(chartQuery, computeKpi(chartQuery, periodField));
       return {
         dimension,
         decimalPlaces: getDecimalPlaces(table, metric),
         ...(format && { format }),
         ...(metric.named && { metric: description }),
         ...data,
-        ...(yield* computeForecast(chartQuery, data, { ...query, dimension, dateField })),
+        ...(yield* computeForecast(chartQuery, data, { ...query, dimension, dateField: periodField })),
       };
     },
   };

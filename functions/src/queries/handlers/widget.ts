@@ -1,7 +1,7 @@
 import type { ParsedQueryRequest } from '@core/api/queries';
 import { assertNever } from '@server/engine/assert-never';
 import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
-import { type Field, getFieldKey } from '@core/datasets/fields';
+import { type Field, findField, getFieldKey } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import type { CrosstabDimension } from '@core/queries/crosstab';
 import type { ChartDimension, Query } from '@core/queries/query';
@@ -65,19 +65,18 @@ async function buildBreakdownQuery(
   };
 }
 
-/** A single value names no date field, so another grain of its history amounts to a breakdown by that field. */
+/** Another grain amounts to a breakdown by the date field, which must therefore be open. */
 async function canChooseGrain(query: Query<'chart'>, source: DataSource): Promise<boolean> {
-  const dateField = query.sparkline && resolveDateField(query, source);
-  return !dateField || (await source.getOpenFields([dateField.name])).length > 0;
+  const axisName = query.sparkline ? resolveDateField(query, source)?.name : query.dimensions[0]?.field;
+  return !axisName || findField(await source.getOpenFields(), axisName) !== undefined;
 }
 
 /** The chart as the caller views it: at another grain or page. */
-async function applyChartView(
+function applyChartView(
   query: Query<'chart'>,
   { grain, pageIndex, includesForecast }: WidgetRequest,
-  source: DataSource,
-): Promise<Query<'chart'>> {
-  if (!grain || !(await canChooseGrain(query, source))) return { ...query, pageIndex, includesForecast };
+): Query<'chart'> {
+  if (!grain) return { ...query, pageIndex, includesForecast };
   return {
     ...query,
     pageIndex,
@@ -104,11 +103,15 @@ async function applyRowsView(
 }
 
 /** The crosstab as the caller views it. Any order is allowed, because it shows every number that can order it. */
-function applyCrosstabView(query: Query<'crosstab'>, request: WidgetRequest): Query<'crosstab'> {
+function applyCrosstabView(
+  query: Query<'crosstab'>,
+  request: WidgetRequest,
+  openFields: readonly Field[],
+): Query<'crosstab'> {
   const { groupSort: order = query.order, pageIndex, parentKey, rowOffset } = request;
   const grain = grainSchema.safeParse(request.grain).data;
   const applyGrain = <Dimension extends CrosstabDimension>(dimension: Dimension) =>
-    grain ? { ...dimension, grain } : dimension;
+    grain && findField(openFields, dimension.field) ? { ...dimension, grain } : dimension;
   const pivot = query.pivot && applyGrain(query.pivot);
   return {
     ...query,
@@ -135,12 +138,14 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
   const header = { definitionHash, ...(isChosen && { comparisonChoice: choice }) };
   switch (query.shape) {
     case 'chart': {
-      const view = await applyChartView(
+      const isGrainFixed = !(await canChooseGrain(query, source));
+      const view = applyChartView(
         isChosen ? applyComparisonChoice(query, choice) : query,
-        request,
-        source,
+        isGrainFixed ? { ...request, grain: undefined } : request,
       );
       const result = await executeQuery(view, source, request.filters, context);
+      if (isGrainFixed && result.timeline)
+        result.timeline = { ...result.timeline, grains: [result.timeline.grain] };
       return { ...header, ...result, ...checkWidgetTarget(definition, source) };
     }
     case 'rows': {
@@ -150,7 +155,11 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
       return { definitionHash, groups: [], ...result };
     }
     case 'crosstab': {
-      const view = applyCrosstabView(isChosen ? applyCrosstabChoice(query, choice) : query, request);
+      const view = applyCrosstabView(
+        isChosen ? applyCrosstabChoice(query, choice) : query,
+        request,
+        await source.getOpenFields(),
+      );
       return { ...header, ...(await executeQuery(view, source, request.filters, context)) };
     }
     case 'waterfall': {

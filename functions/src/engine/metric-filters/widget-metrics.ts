@@ -1,6 +1,6 @@
-import { isMetricFilter, type MetricReference } from '../queries/filters';
-import { listWidgetMeasures } from './widget-measures';
-import type { WidgetDefinition } from './widgets';
+import { isMetricFilter, type MetricReference } from '@core/queries/filters';
+import { listWidgetMeasures } from '@core/widgets/widget-measures';
+import type { WidgetDefinition } from '@core/widgets/widgets';
 
 /**
  * The metrics that `widget` publishes to the filter sheet and to metric filters. One that has a metric filter of
