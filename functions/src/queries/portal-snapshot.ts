@@ -2,10 +2,10 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { dashboardSchema } from '@core/dashboards/dashboards';
-import type { DocumentData, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentData, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
-import { getDashboardCollection } from '../dashboards/dashboard-access';
+import { getDashboardCollection, getWidgetsQuery } from '../dashboards/dashboard-access';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { limitReadDuration } from '../platform/read-timeout';
 
@@ -22,6 +22,7 @@ const MAX_STORED_BYTES = 1_000_000;
 const READ_CONCURRENCY = 20;
 
 async function readEntry(
+  transaction: Transaction,
   snapshot: QueryDocumentSnapshot,
   known: PortalEntry | undefined,
 ): Promise<PortalEntry> {
@@ -29,20 +30,25 @@ async function readEntry(
   const dashboard = { ...snapshot.data(), id, revision, updatedAt };
   if (known?.dashboard.revision === revision && known.dashboard.updatedAt === updatedAt)
     return { dashboard, widgets: known.widgets };
-  const { docs } = await limitReadDuration(
-    getDatabase().collection('widgets').where('dashboardId', '==', id).get(),
-  );
+  const { docs } = await limitReadDuration(transaction.get(getWidgetsQuery(id)));
   return { dashboard, widgets: Object.fromEntries(docs.map((widget) => [widget.id, widget.data()])) };
 }
 
-async function readEntries(workspaceId: string, knownEntries: PortalEntry[]): Promise<PortalEntry[]> {
+/** In one transaction, so that no widget is newer than the dashboard that decides who may read it. */
+function readEntries(workspaceId: string, knownEntries: PortalEntry[]): Promise<PortalEntry[]> {
   const knownById = new Map(knownEntries.map((entry) => [entry.dashboard.id, entry]));
-  const { docs } = await limitReadDuration(
-    getDashboardCollection().where('workspaceId', '==', workspaceId).where('state', '==', 'published').get(),
+  const publishedQuery = getDashboardCollection()
+    .where('workspaceId', '==', workspaceId)
+    .where('state', '==', 'published');
+  return getDatabase().runTransaction(
+    async (transaction) => {
+      const { docs } = await limitReadDuration(transaction.get(publishedQuery));
+      return pMap(docs, (snapshot) => readEntry(transaction, snapshot, knownById.get(snapshot.id)), {
+        concurrency: READ_CONCURRENCY,
+      });
+    },
+    { readOnly: true },
   );
-  return pMap(docs, (snapshot) => readEntry(snapshot, knownById.get(snapshot.id)), {
-    concurrency: READ_CONCURRENCY,
-  });
 }
 
 /** The published dashboards as they were at `fingerprint`, or newer. */

@@ -1,14 +1,27 @@
 // What a portal publishes changes far less often than its filter sheet asks. Every call checks it with two reads.
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
+import { DomainError } from '@core/errors/domain-error';
+import DataLoader from 'dataloader';
 import { AggregateField, type DocumentData } from 'firebase-admin/firestore';
 
 import { getDashboardCollection } from '../dashboards/dashboard-access';
 import { createSharedCache } from '../memory/shared-cache';
+import { getDatabase, parseDocument } from '../platform/firebase';
 import { limitReadDuration } from '../platform/read-timeout';
 import { loadPortalSnapshot } from './portal-snapshot';
 
+interface WidgetRequest {
+  dashboard: Dashboard;
+  widgetId: string;
+}
+
+/** `data` is undefined for a missing document. */
+interface WidgetDocument {
+  data: DocumentData | undefined;
+}
+
 const dashboardLists = createSharedCache<Dashboard[]>();
-const widgetDocuments = createSharedCache<{ data: DocumentData | undefined }>();
+const widgetDocuments = createSharedCache<WidgetDocument>();
 
 /**
  * Changes with every save, Publish, Unpublish and Delete in the workspace, since each raises a revision. A purge
@@ -48,14 +61,36 @@ export async function readPublishedDashboards(workspaceId: string): Promise<Dash
 }
 
 /**
- * The rules let nobody write a published dashboard's widget without raising its revision. `readWidget` must start
- * after `dashboard` was read, so that its result is never older than that revision.
+ * Reads the dashboards again, in one snapshot with the widgets. A widget of a later revision is refused with an error
+ * that the app retries, because the caller was authorised by the earlier one.
  */
-export async function loadPublishedWidget(
-  dashboard: Dashboard,
-  widgetId: string,
-  readWidget: () => Promise<DocumentData | undefined>,
-): Promise<DocumentData | undefined> {
-  const key = getWidgetKey(dashboard, widgetId);
-  return (await widgetDocuments.getOrLoad(key, async () => ({ data: await readWidget() }))).data;
+async function readWidgets(requests: readonly WidgetRequest[]): Promise<(WidgetDocument | Error)[]> {
+  const database = getDatabase();
+  const widgetRefs = requests.map(({ widgetId }) => database.collection('widgets').doc(widgetId));
+  const dashboardIds = new Set(requests.map(({ dashboard }) => dashboard.id));
+  const dashboardRefs = Array.from(dashboardIds, (id) => getDashboardCollection().doc(id));
+  const snapshots = await limitReadDuration(database.getAll(...widgetRefs, ...dashboardRefs));
+  const revisionsById = new Map(
+    snapshots
+      .slice(widgetRefs.length)
+      .filter(({ exists }) => exists)
+      .map((snapshot) => [snapshot.id, parseDocument(dashboardSchema, snapshot).revision]),
+  );
+  return requests.map(({ dashboard }, index) =>
+    revisionsById.get(dashboard.id) === dashboard.revision
+      ? { data: snapshots[index]!.data() }
+      : new DomainError('serverBusy'),
+  );
+}
+
+/**
+ * For one call: gives a widget as it was at the revision of the published `dashboard`. The rules let nobody write such
+ * a widget without raising the revision.
+ */
+export function createPublishedWidgetLoader() {
+  const loader = new DataLoader(readWidgets, { cache: false });
+  return async (dashboard: Dashboard, widgetId: string): Promise<DocumentData | undefined> => {
+    const key = getWidgetKey(dashboard, widgetId);
+    return (await widgetDocuments.getOrLoad(key, () => loader.load({ dashboard, widgetId }))).data;
+  };
 }

@@ -19,7 +19,7 @@ import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
 import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
 import { limitReadDuration } from '../platform/read-timeout';
-import { loadPublishedWidget, readPublishedDashboards } from './published-dashboards';
+import { createPublishedWidgetLoader, readPublishedDashboards } from './published-dashboards';
 
 /** Whom a query is answered for. Without `email`, their verified address is looked up. */
 export type QueryUser = Pick<Caller, 'userId'> & Partial<Caller>;
@@ -114,11 +114,13 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
     return dashboards.map(({ id }) => id);
   }
 
+  const loadPublishedWidget = createPublishedWidgetLoader();
+
   async function readWidget(dashboard: Dashboard, widgetId: string) {
     if (getDashboardIdOfWidget(widgetId) !== dashboard.id || !dashboard.widgetIds.includes(widgetId))
       return undefined;
-    const readData = async () => (await loader.load(database.collection('widgets').doc(widgetId))).data();
-    return dashboard.state === 'published' ? loadPublishedWidget(dashboard, widgetId, readData) : readData();
+    if (dashboard.state === 'published') return loadPublishedWidget(dashboard, widgetId);
+    return (await loader.load(database.collection('widgets').doc(widgetId))).data();
   }
 
   async function readValidWidgets(dashboard: Dashboard): Promise<WidgetDefinition[]> {

@@ -2,7 +2,7 @@ import { loadPortalSnapshot } from '@server/queries/portal-snapshot';
 import { setUpGroup } from '@test/server/access/support';
 import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
 import { range } from 'd3-array';
-import { Query } from 'firebase-admin/firestore';
+import { Transaction } from 'firebase-admin/firestore';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 let team;
@@ -50,7 +50,7 @@ test('a large portal is read from its snapshot, and after a change only that das
   for (const index of range(20)) await publishDashboard({ title: `Report ${index}` });
   const entries = await loadPortalSnapshot(team.workspaceId, 'before');
   await publishDashboard();
-  const runQuery = vi.spyOn(Query.prototype, 'get');
+  const runQuery = vi.spyOn(Transaction.prototype, 'get');
 
   expect(await loadPortalSnapshot(team.workspaceId, 'before')).toEqual(entries);
   expect(runQuery).not.toHaveBeenCalled();

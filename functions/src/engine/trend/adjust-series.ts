@@ -56,7 +56,8 @@ function getRoughness(values: Float64Array): number {
 /** A sum of daily sales grows with the month's length; an average or a rent does not. The smoother reading wins. */
 export function getLengthFactors({ values, dayCounts }: PeriodSeries): Float64Array {
   const meanDayCount = mean(dayCounts.filter((_dayCount, index) => !Number.isNaN(values[index]))) ?? 1;
-  const factors = Float64Array.from(dayCounts, (dayCount) => dayCount / meanDayCount);
+  const factors = new Float64Array(dayCounts.map((dayCount) => dayCount / meanDayCount));
+  if (factors.every((factor) => factor === 1)) return factors;
   const isSmoother =
     getRoughness(values.map((value, index) => value / factors[index]!)) < getRoughness(values);
   return isSmoother ? factors : factors.fill(1);

@@ -1,5 +1,5 @@
 // Classical decomposition. In every array here, NaN is a period without a usable value.
-import { count, mean, quantile, range } from 'd3-array';
+import { count, mean, quantileSorted, range } from 'd3-array';
 
 import { getAutocorrelation, getVarianceInflation } from '../statistics';
 
@@ -112,6 +112,11 @@ function computeEffects(smoothed: Float64Array, phases: readonly number[][]): Fl
   return effects;
 }
 
+/** Without NaN. d3's `quantile` would copy them through a generator, which takes longer than this sort. */
+function sortMagnitudes(values: Float64Array): number[] {
+  return Array.from(values.map(Math.abs).sort().subarray(0, count(values)));
+}
+
 /**
  * The pattern about `fittedLevels`, by default a moving average, that repeats every `cycleLength` periods.
  * Null if there are too few cycles, or they have nothing in common.
@@ -121,10 +126,10 @@ export function estimateSeason(
   cycleLength: number,
   fittedLevels?: Float64Array,
 ): Season | null {
+  if (cycleLength < 2 || values.length < MIN_CYCLE_COUNT * cycleLength) return null;
   const valueCount = count(values);
   const nonzeroCount = count(values, (value) => value || NaN);
-  if (cycleLength < 2 || values.length < MIN_CYCLE_COUNT * cycleLength || nonzeroCount <= cycleLength)
-    return null;
+  if (nonzeroCount <= cycleLength) return null;
 
   const levels = fittedLevels ?? computeLevels(values, cycleLength);
   const isRelative = !values.some((value) => value < 0) && !levels.some((level) => level < 0);
@@ -136,7 +141,7 @@ export function estimateSeason(
   );
 
   // A peak of the season recurs in every cycle, so this limit keeps it and cuts only one-offs.
-  const limit = quantile(deviations.map(Math.abs), 1 - 1 / cycleLength) ?? 0;
+  const limit = quantileSorted(sortMagnitudes(deviations), 1 - 1 / cycleLength) ?? 0;
   const clamped = deviations.map((deviation) => Math.min(Math.max(deviation, -limit), limit));
   const center = mean(clamped) ?? 0;
   const centered = clamped.map((deviation) => deviation - center);
