@@ -19,7 +19,7 @@ export type Grain = z.infer<typeof grainSchema>;
 
 export const WEEK_STARTS = ['monday', 'saturday', 'sunday'] as const;
 export const weekStartSchema = z.enum(WEEK_STARTS);
-export type WeekStart = z.infer<typeof weekStartSchema>;
+type WeekStart = z.infer<typeof weekStartSchema>;
 
 /** A length of calendar time. */
 export const intervalSchema = z.object({ unit: grainSchema, count: z.int().min(1).max(999) });

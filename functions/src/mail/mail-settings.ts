@@ -15,7 +15,7 @@ import { requireMember } from '../platform/membership';
 import { enqueueMail, type MemberKey } from './outbox';
 import { getNextScheduledTime } from './schedule';
 
-export const storedMailSettingsSchema = mailSettingsSchema.extend({
+const storedMailSettingsSchema = mailSettingsSchema.extend({
   workspaceId: idSchema,
   userId: z.string(),
   /** In each mail's stop link. It can stop this member's mail and do nothing else. */

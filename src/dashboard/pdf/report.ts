@@ -1,6 +1,6 @@
 // What a PDF holds, in words and pictures. Nothing here or in its layout knows a widget type.
 
-export type TextTone = 'default' | 'muted' | 'brand' | 'danger' | 'warning';
+type TextTone = 'default' | 'muted' | 'brand' | 'danger' | 'warning';
 
 export interface TextStyle {
   /** In PDF points. */

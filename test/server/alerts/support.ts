@@ -9,7 +9,7 @@ import { range } from 'd3-array';
 import { afterEach, beforeEach, vi } from 'vitest';
 
 export const ENGLISH = { language: 'en', locale: 'en-US' };
-export const DAILY = { unit: 'day', count: 1 };
+const DAILY = { unit: 'day', count: 1 };
 export const MONTHLY = { unit: 'month', count: 1 };
 export const NORTH = { field: 'region', type: 'text', op: 'in', values: ['North'] };
 export const KPI = { type: 'kpi', title: 'Revenue', measure: 'amount', aggregation: 'sum' };

@@ -25,7 +25,7 @@ export interface ColumnValues {
 /** `totals` holds the total that each cell of `set` is a share of, at `cell % totals.cellCount`. */
 export type ColumnReader = (set: CellSet, totals: CellSet) => ColumnValues;
 
-export interface ColumnPlan {
+interface ColumnPlan {
   description?: Omit<ResultColumn, keyof CrosstabColumn>;
   /** The groups without rows for which the column has a value. */
   presences?: Presence[];

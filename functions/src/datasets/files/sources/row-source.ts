@@ -3,7 +3,7 @@ import { DomainError } from '@core/errors/domain-error';
 import type { EpochDay } from '@core/time/calendar';
 
 /** A workbook's number that is shown with a currency or as a percentage. */
-export interface Quantity {
+interface Quantity {
   value: number;
   /** A currency code or `%`. */
   unit: string;
