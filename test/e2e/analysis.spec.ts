@@ -195,7 +195,8 @@ test('a calculated field is corrected, edited and deleted', TAGS, async ({ page,
   });
 
   await test.step('deleting asks first', async () => {
-    await getButton(page, 'Delete Markup').tap();
+    await getButton(page, 'Settings of Markup').tap();
+    await getButton(sheet, 'Delete').tap();
     await getButton(page.getByRole('alertdialog'), 'Delete').tap();
 
     await expect(page.getByText('round([amount]')).toBeHidden();

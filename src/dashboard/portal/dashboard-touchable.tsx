@@ -39,6 +39,8 @@ export function DashboardTouchable({ dashboardId, ...props }: PropsWithChildren<
     const timer = setTimeout(() => setTouchedId(undefined), PREFETCH_DURATION_MS);
     return () => clearTimeout(timer);
   }, [touchedId]);
+  // After a quick return, a load must not refetch the dashboard that was left.
+  useEffect(() => navigation.addListener('focus', () => setTouchedId(undefined)), [navigation]);
 
   return (
     <>
