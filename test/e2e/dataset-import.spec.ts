@@ -118,6 +118,7 @@ test.describe('file import', { tag: '@datasets' }, () => {
     const lines = Array.from({ length: 200 }, (_line, index) => `Süd,${index + 1},2026-07-01,${skippedCell}`);
     await openApp(page, team.analyst, { path: `/datasets/import?datasetId=${datasetId}` });
     await chooseFile(page, createCsvFile('large.csv', ['region,amount,day,note', ...lines]));
+    await page.getByRole('radio', { name: 'Leave out the column' }).tap();
     await expect(page.getByText('1 column is left out')).toBeVisible();
 
     await getButton(page, 'Import 200 rows').tap();

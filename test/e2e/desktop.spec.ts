@@ -59,7 +59,7 @@ test.describe('a desktop browser with a mouse', { tag: '@desktop' }, () => {
     });
 
     await test.step('the wheel scrolls the filter sheet', async () => {
-      const lastField = getSheet(page).getByRole('group').last();
+      const lastField = getSheet(page).getByRole('group').filter({ hasNotText: 'Find a field' }).last();
       await expect(lastField).not.toBeInViewport();
       await page.mouse.wheel(0, 5_000);
       await expect(lastField).toBeInViewport();

@@ -77,11 +77,11 @@ function listCandidates({
   fields,
   anonymousCategories,
 }: Pick<ProfileResult, 'fields' | 'anonymousCategories'>): FieldProfile[] {
-  const namesPeople = (field: FieldProfile) =>
-    isNamedLikePerson(field) && !anonymousCategories.includes(field.name);
+  const isAnonymous = (field: FieldProfile) => anonymousCategories.includes(field.name);
+  const namesPeople = (field: FieldProfile) => isNamedLikePerson(field) && !isAnonymous(field);
   const namesRecords = (field: FieldProfile) =>
     hasMeaning(field, 'order') ||
-    field.valueCount < MIN_ROWS_PER_GROUP * field.distinctCount ||
+    (field.valueCount < MIN_ROWS_PER_GROUP * field.distinctCount && !isAnonymous(field)) ||
     (isNamedLikeIdentifier(field) && field.distinctCount > MAX_GROUPS);
   return rankFields(fields)
     .categories.filter((field) => !namesPeople(field) && !namesRecords(field))

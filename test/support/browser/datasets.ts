@@ -28,7 +28,8 @@ export async function defineFields(page, fields) {
   for (const [index, { name, type }] of fields.entries()) {
     if (index > 0) await getButton(page, 'Add field').tap();
     await page.getByLabel(`Name of field ${index + 1}`).fill(name);
-    if (type !== 'text') await selectOption(page, `Type of ${name}`, type);
+    // The space tells "Date" from "Date, time".
+    if (type !== 'text') await selectOption(page, `Type of ${name}`, `${type} `);
   }
 }
 
