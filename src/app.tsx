@@ -8,9 +8,9 @@ import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AccountProviders } from '@/navigation/account-providers';
 import { type FirebaseSettings, initializeFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
+import { AccountProviders } from '@/navigation/account-providers';
 import { AppErrorBoundary } from '@/navigation/error-boundaries';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { maintainCache } from '@/services/cache';

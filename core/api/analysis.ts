@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { type DateRange, dateRangeSchema } from '../time/calendar';
+import { idSchema } from '../common/primitives';
 import { type Field, fieldNameSchema, type FieldType } from '../datasets/fields';
 import { MAX_FORMULA_LENGTH } from '../datasets/formulas';
-import { idSchema } from '../common/primitives';
 import { valueGroupsSchema } from '../datasets/value-groups';
 import type { DatasetStamp, FilteredResult, TablePage } from '../queries/results';
+import { type DateRange, dateRangeSchema } from '../time/calendar';
 import type { ContractTable } from './contract';
 
 export const formulaSchema = z

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { EVERYONE, groupIdListSchema } from '../access/groups';
+import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
+import { idSchema } from '../common/primitives';
 import { imagePartSchema } from '../dashboards/dashboard-images';
 import { dashboardDraftSchema } from '../dashboards/dashboard-writes';
 import { dashboardStateSchema } from '../dashboards/dashboards';
-import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
-import { idSchema } from '../common/primitives';
 import { fieldNameSchema, fieldTypeSchema } from '../datasets/fields';
 import { storedDefinitionSchema } from '../widgets/stored-widgets';
 import { widgetDefinitionSchema } from '../widgets/widgets';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { createNameSchema, idSchema } from '../common/primitives';
 import { datasetNameSchema, MAX_KEY_FIELDS } from '../datasets/datasets';
 import { fieldListSchema, fieldNameSchema } from '../datasets/fields';
 import { rowCountsSchema } from '../datasets/loads';
-import { createNameSchema, idSchema } from '../common/primitives';
 import type { ContractTable } from './contract';
 
 export const loaderKeyNameSchema = createNameSchema(40);

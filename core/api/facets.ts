@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { type DateRange, type Grain, isoDateSchema } from '../time/calendar';
-import type { DatePresetName } from '../time/date-presets';
-import { type CellValue, type Field, fieldNameSchema, fieldSchema, getFieldKey } from '../datasets/fields';
-import { filterListSchema, type MetricReference, metricReferenceSchema } from '../queries/filters';
 import { MAX_CELL_LENGTH, MAX_FIELDS_PER_DATASET, MAX_VALUES_PER_FILTER } from '../common/limits';
 import { idSchema } from '../common/primitives';
+import { type CellValue, type Field, fieldNameSchema, fieldSchema, getFieldKey } from '../datasets/fields';
+import { filterListSchema, type MetricReference, metricReferenceSchema } from '../queries/filters';
 import type { DatasetStamp } from '../queries/results';
+import { type DateRange, type Grain, isoDateSchema } from '../time/calendar';
+import type { DatePresetName } from '../time/date-presets';
 
 /** A text facet lists this many values. A field with no more than that is shown as chips. */
 export const MAX_FACET_VALUES = 12;

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import type { SerializedError } from '../errors/domain-error';
+import { MAX_DATASETS_PER_WORKSPACE, MAX_REQUESTS_PER_CALL } from '../common/limits';
+import { idSchema } from '../common/primitives';
 import { fieldNameSchema } from '../datasets/fields';
+import type { SerializedError } from '../errors/domain-error';
+import { measureSchema } from '../metrics/measures';
 import { comparisonChoiceSchema } from '../queries/comparisons';
 import { crosstabOrderSchema } from '../queries/crosstab';
 import { filterListSchema } from '../queries/filters';
-import { MAX_DATASETS_PER_WORKSPACE, MAX_REQUESTS_PER_CALL } from '../common/limits';
-import { idSchema } from '../common/primitives';
-import { measureSchema } from '../metrics/measures';
 import { groupOrderSchema, MAX_DIMENSIONS, MAX_METRICS, rowSortSchema } from '../queries/query';
 import type {
   ProfileResult,

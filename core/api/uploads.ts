@@ -5,8 +5,8 @@ import { MAX_FIELDS_PER_DATASET, MEBIBYTE } from '../common/limits';
 import { idSchema } from '../common/primitives';
 import { type ColumnChoice, columnChoiceListSchema } from '../datasets/column-choices';
 import { fieldListSchema, fieldSchema } from '../datasets/fields';
-import { loadModeSchema, type LoadPreview } from '../datasets/loads';
 import { type FilePreview, type PastedCells, readOptionsSchema } from '../datasets/file-reading';
+import { loadModeSchema, type LoadPreview } from '../datasets/loads';
 import type { ContractTable } from './contract';
 import { datasetIdSchema, keySchema, loadResultSchema, newDatasetSchema } from './datasets';
 

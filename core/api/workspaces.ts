@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { groupIdListSchema } from '../access/groups';
+import { idSchema } from '../common/primitives';
 import { monthSchema, weekStartSchema } from '../time/calendar';
+import { timeZoneSchema } from '../time/time-zone';
 import { getUseLimit } from '../workspaces/invites';
 import { roleSchema } from '../workspaces/permissions';
-import { idSchema } from '../common/primitives';
-import { timeZoneSchema } from '../time/time-zone';
 import { displayNameSchema, workspaceNameSchema } from '../workspaces/workspaces';
 import type { ContractTable } from './contract';
 

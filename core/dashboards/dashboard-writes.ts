@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { EVERYONE, groupIdListSchema } from '../access/groups';
+import { ARCHIVE_RETENTION_DAYS, MAX_TITLE_LENGTH, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
+import { parseInput } from '../common/parse-input';
+import { createNameSchema, idSchema } from '../common/primitives';
+import { DomainError } from '../errors/domain-error';
 import { MS_PER_DAY } from '../time/calendar';
+import { getWidgetId, hasQuery, type Widget, widgetDefinitionSchema } from '../widgets/widgets';
 import { getImagePartPaths, parseImageUrl } from './dashboard-images';
 import {
   type Dashboard,
@@ -10,11 +15,6 @@ import {
   viewerFieldListSchema,
 } from './dashboards';
 import { defaultViewSchema, EMPTY_DEFAULT_VIEW } from './default-view';
-import { DomainError } from '../errors/domain-error';
-import { ARCHIVE_RETENTION_DAYS, MAX_TITLE_LENGTH, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
-import { parseInput } from '../common/parse-input';
-import { createNameSchema, idSchema } from '../common/primitives';
-import { getWidgetId, hasQuery, type Widget, widgetDefinitionSchema } from '../widgets/widgets';
 
 export const draftWidgetSchema = widgetDefinitionSchema.and(z.object({ key: idSchema }));
 export type DraftWidget = z.infer<typeof draftWidgetSchema>;

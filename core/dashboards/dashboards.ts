@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { EVERYONE } from '../access/groups';
-import { fieldNameSchema } from '../datasets/fields';
 import { MAX_FIELDS_PER_DATASET, MAX_WIDGETS_PER_DASHBOARD } from '../common/limits';
 import { idSchema, timestampSchema } from '../common/primitives';
+import { fieldNameSchema } from '../datasets/fields';
 import { storedDefinitionSchema } from '../widgets/stored-widgets';
 import { defaultViewSchema, EMPTY_DEFAULT_VIEW } from './default-view';
 

@@ -1,8 +1,8 @@
-import type { Dashboard } from './dashboards';
 import { getFieldKey } from '../datasets/fields';
 import { isDateRangeFilter } from '../queries/date-filters';
 import type { Filter } from '../queries/filters';
 import { isPeriodFilter } from '../queries/period-filters';
+import type { Dashboard } from './dashboards';
 
 type DefaultsSource = Pick<Dashboard, 'defaultView' | 'viewerFields'>;
 

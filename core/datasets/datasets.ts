@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 import { rowRuleSchema } from '../access/row-rules';
+import { MAX_DATASET_NAME_LENGTH, MAX_ROWS_PER_DATASET } from '../common/limits';
+import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
 import { toReferenceTarget } from '../metrics/metric-references';
 import { namedMetricSchema } from '../metrics/metrics';
 import { formatIsoDate, MS_PER_DAY } from '../time/calendar';
+import { formatIsoDateTime, MS_PER_SECOND } from '../time/date-time';
 import { type FieldRename, listRenames } from './field-references';
 import {
   type CellValue,
@@ -15,9 +18,6 @@ import {
 } from './fields';
 import { readOptionsSchema } from './file-reading';
 import { lookupSchema } from './lookups';
-import { MAX_DATASET_NAME_LENGTH, MAX_ROWS_PER_DATASET } from '../common/limits';
-import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
-import { formatIsoDateTime, MS_PER_SECOND } from '../time/date-time';
 import { valueGroupsSchema } from './value-groups';
 
 export const datasetNameSchema = createNameSchema(MAX_DATASET_NAME_LENGTH);

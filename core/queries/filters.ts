@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { fieldNameSchema, fieldTypeSchema } from '../datasets/fields';
-import { idSchema } from '../common/primitives';
 import { MAX_CELL_LENGTH, MAX_FILTERS_PER_REQUEST, MAX_VALUES_PER_FILTER } from '../common/limits';
+import { idSchema } from '../common/primitives';
+import { fieldNameSchema, fieldTypeSchema } from '../datasets/fields';
 import { valueFormatSchema } from '../datasets/value-format';
 import { measureSchema } from '../metrics/measures';
 import { intervalSchema } from '../time/calendar';

@@ -1,10 +1,10 @@
+import type { FieldProfile } from '../dashboards/viewer-fields';
+import type { FieldRename } from '../datasets/field-references';
+import type { CellValue, Field } from '../datasets/fields';
 import type { Estimate, ForecastNotes, ForecastPoint } from '../forecast/forecast';
 import type { MetricDescription } from '../metrics/metrics';
 import type { ChartTarget, GroupTarget, TargetNotes } from '../metrics/targets';
 import type { DateRange, Grain, Interval, IsoDate } from '../time/calendar';
-import type { FieldRename } from '../datasets/field-references';
-import type { CellValue, Field } from '../datasets/fields';
-import type { FieldProfile } from '../dashboards/viewer-fields';
 import type { TimeGrain } from '../time/date-time';
 import type { Trend } from '../trend/trend';
 import type { ComparisonChoice } from './comparisons';

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../common/limits';
 import { idSchema } from '../common/primitives';
 import { fieldNameSchema, type FieldType } from '../datasets/fields';
-import { filterListSchema } from '../queries/filters';
 import { AGGREGATIONS } from '../queries/aggregations';
+import { filterListSchema } from '../queries/filters';
 import type { SharedOptions } from './shared-options';
 
 /** What code outside a type's own files may know about it. Such code never compares `type` with a literal. */

@@ -1,7 +1,7 @@
 import { isEqual } from 'ohash';
 
-import type { ChangeDescription, WidgetPresenter } from './widget-presenter';
 import { getRangeNames } from './range-names';
+import type { ChangeDescription, WidgetPresenter } from './widget-presenter';
 
 /** A change under a headline value, with its base named. */
 export interface ChangeStatement {

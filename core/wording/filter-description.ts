@@ -1,15 +1,15 @@
 import type { TFunction } from 'i18next';
 
-import { type DateRange } from '../time/calendar';
+import { truncateText } from '../common/truncate-text';
 import type { CellValue } from '../datasets/fields';
 import { type DateBounds, hasNoDays } from '../queries/date-filters';
 import type { Filter, MetricCondition, MetricDefinition } from '../queries/filters';
 import { PERIOD_FIELD } from '../queries/period-filters';
 import type { AppliedFilter } from '../queries/results';
+import { type DateRange } from '../time/calendar';
+import { findDatePreset } from '../time/date-presets';
 import type { RelativeRange } from '../time/relative-range';
 import type { Formatters } from './formatters';
-import { truncateText } from '../common/truncate-text';
-import { findDatePreset } from '../time/date-presets';
 import { describeMeasure } from './measure-description';
 
 const MAX_NAMED_VALUES = 2;

@@ -3,8 +3,8 @@ import type { i18n } from 'i18next';
 import { describeFinding, type FindingText } from '../findings/describe-finding';
 import type { Finding, MetricFinding } from '../findings/findings';
 import { toMeasureProperties } from '../widgets/widget-measures';
-import { describeMeasure } from './measure-description';
 import type { Formatters } from './formatters';
+import { describeMeasure } from './measure-description';
 import { getRangeName } from './range-names';
 import { createWidgetPresenter } from './widget-presenter';
 

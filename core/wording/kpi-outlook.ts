@@ -3,9 +3,9 @@ import { isEqual } from 'ohash';
 import type { Estimate } from '../forecast/forecast';
 import type { DateRange } from '../time/calendar';
 import { formatEstimate, formatPastError } from './estimate-wording';
+import { getTargetProgress, getWidgetTarget } from './target-progress';
 import { getNounKey, isTargetMet } from './target-wording';
 import type { WidgetPresenter } from './widget-presenter';
-import { getTargetProgress, getWidgetTarget } from './target-progress';
 
 export interface Outlook {
   /** Where the KPI is heading, and whether that reaches its target. Absent if there is no forecast. */

@@ -1,8 +1,8 @@
 import type { ChartTarget } from '../metrics/targets';
 import { getRangeName } from './range-names';
+import type { TargetProgress } from './target-progress';
 import { describeProgress, describeRemainder, isTargetMet } from './target-wording';
 import type { WidgetPresenter } from './widget-presenter';
-import type { TargetProgress } from './target-progress';
 
 /** An unfinished sum that has not reached its target is judged by its pace alone. */
 function describeUnfinished(

@@ -1,9 +1,9 @@
 import { isAdditive } from '../queries/aggregations';
 import { isDateRangeFilter } from '../queries/date-filters';
+import { getMetricProgress } from './metric-progress';
 import { getRangeName } from './range-names';
 import { formatGap, formatRemainder, isTargetMet } from './target-wording';
 import type { WidgetPresenter } from './widget-presenter';
-import { getMetricProgress } from './metric-progress';
 
 export const STATUS_TONES = { met: 'brand', missed: 'warning', open: 'muted' } as const;
 

@@ -1,7 +1,7 @@
 import type { ChartResult, Group } from '../queries/results';
 import type { DateRange } from '../time/calendar';
-import { getSeriesLayout } from './series-layout';
 import { getRangeName } from './range-names';
+import { getSeriesLayout } from './series-layout';
 import type { WidgetPresenter } from './widget-presenter';
 
 /** Removes the float residue of a quotient, so that an exact 100% is not taken for a miss. */

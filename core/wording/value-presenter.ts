@@ -5,8 +5,8 @@ import type { GoodDirection } from '../metrics/metrics';
 import type { Group } from '../queries/results';
 import { type Direction, getChange } from '../trend/change';
 import type { ValueFormat } from '../widgets/widgets';
-import type { NumberFormat } from './number-format';
 import type { Formatters } from './formatters';
+import type { NumberFormat } from './number-format';
 
 export interface Wording {
   t: TFunction<'charts'>;

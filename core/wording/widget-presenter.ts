@@ -6,10 +6,10 @@ import type { Group, ChartResult } from '../queries/results';
 import { type DateRange, parseIsoDate } from '../time/calendar';
 import { toMeasureProperties } from '../widgets/widget-measures';
 import type { ValueFormat } from '../widgets/widgets';
-import type { NumberFormat } from './number-format';
 import type { Formatters } from './formatters';
 import { addMetricDescription, type MeasureDefinition } from './measure-label';
 import { createMetricPresenter } from './metric-presenter';
+import type { NumberFormat } from './number-format';
 import { createValuePresenter, formatCategoryLabel } from './value-presenter';
 
 export type { ChangeDescription } from './value-presenter';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { INVITE_CODE_LENGTH } from '../common/limits';
-import { roleSchema } from './permissions';
 import { idSchema, timestampSchema } from '../common/primitives';
+import { roleSchema } from './permissions';
 
 /** Omits the look-alikes 0/O, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
 export const INVITE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { JANUARY, monthSchema, weekStartSchema } from '../time/calendar';
 import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_WORKSPACE_NAME_LENGTH,
   MIN_WORKSPACE_NAME_LENGTH,
 } from '../common/limits';
-import { hasPermission, roleSchema } from './permissions';
 import { createNameSchema, idSchema, timestampSchema } from '../common/primitives';
+import { JANUARY, monthSchema, weekStartSchema } from '../time/calendar';
+import { hasPermission, roleSchema } from './permissions';
 
 export const workspaceNameSchema = createNameSchema(MAX_WORKSPACE_NAME_LENGTH, MIN_WORKSPACE_NAME_LENGTH);
 export const displayNameSchema = createNameSchema(MAX_DISPLAY_NAME_LENGTH);

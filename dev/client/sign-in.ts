@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
 import { APP_RETURN_URL, SIGN_IN_FUNCTION_NAME } from '@core/api/sign-in';
-import { computeDigest } from '@server/platform/digest';
 import type { Mail } from '@server/mail/mailer';
+import { computeDigest } from '@server/platform/digest';
 
 import { FIREBASE_OPTIONS } from '../stack/addresses';
 import { AUTH_URL, FUNCTIONS_URL, OUTBOX_URL } from '../stack/environment';

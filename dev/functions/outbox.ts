@@ -1,5 +1,5 @@
-import { getDatabase } from '@server/platform/firebase';
 import type { Mail, Mailer } from '@server/mail/mailer';
+import { getDatabase } from '@server/platform/firebase';
 import escapeHtml from 'escape-html';
 import { onRequest } from 'firebase-functions/v2/https';
 

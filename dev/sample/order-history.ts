@@ -1,5 +1,5 @@
-import { formatIsoDate, type IsoDate, isoDateSchema } from '@core/time/calendar';
 import { MAX_ROWS_PER_DATASET } from '@core/common/limits';
+import { formatIsoDate, type IsoDate, isoDateSchema } from '@core/time/calendar';
 import { createZonedDayConverter } from '@core/time/time-zone';
 import Papa from 'papaparse';
 import { z } from 'zod';

@@ -1,3 +1,4 @@
+import type { Field } from '@core/datasets/fields';
 import {
   type EpochDay,
   formatIsoDate,
@@ -6,7 +7,6 @@ import {
   type IsoDate,
   parseIsoDate,
 } from '@core/time/calendar';
-import type { Field } from '@core/datasets/fields';
 import { bisectRight, cumsum, range, sum } from 'd3-array';
 import { randomLcg } from 'd3-random';
 

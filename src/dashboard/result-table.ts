@@ -2,14 +2,14 @@ import type { CellValue } from '@core/datasets/fields';
 import type { Group } from '@core/queries/results';
 import { getChange } from '@core/trend/change';
 
+import type { TableColumn } from '@/components/table/format-rows';
+import { getMeasureLabel } from '@core/wording/measure-label';
 import { getRangeName, getRangeNames } from '@core/wording/range-names';
+import { getGroupActual, getTargetNoun } from '@core/wording/target-wording';
+import { PERCENT_FORMAT, type WidgetPresenter } from '@core/wording/widget-presenter';
 import { getPreviousLabel } from './details/value-details';
 import { isForecastOnly } from './forecast/forecast-periods';
 import { getComparedValue } from './groups';
-import { getMeasureLabel } from '@core/wording/measure-label';
-import { getGroupActual, getTargetNoun } from '@core/wording/target-wording';
-import { PERCENT_FORMAT, type WidgetPresenter } from '@core/wording/widget-presenter';
-import type { TableColumn } from '@/components/table/format-rows';
 
 interface ResultColumn extends TableColumn {
   getCell: (group: Group, index: number) => CellValue | undefined;

@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 
-import type { DateRange } from '@core/time/calendar';
 import type { Filter } from '@core/queries/filters';
 import type { ChartResult, Group, WidgetResult } from '@core/queries/results';
+import type { DateRange } from '@core/time/calendar';
 import type { TimeGrain } from '@core/time/date-time';
 import type { RowSort } from '@core/widgets/widgets';
 

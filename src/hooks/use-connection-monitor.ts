@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import { selectIsOffline, useConnectionStore } from '@/lib/connection-store';
 import type { ListenerState } from '@/lib/listeners';
 import { probeServer } from '@/services/connection';
-import { selectIsOffline, useConnectionStore } from '@/lib/connection-store';
 
 const PROBE_INTERVAL_MS = 5_000;
 

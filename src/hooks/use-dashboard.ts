@@ -1,7 +1,7 @@
 import { createNameConverter } from '@core/dashboards/dashboard-fields';
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
-import { canReadDashboard } from '@core/workspaces/permissions';
 import { type StoredWidget, storedWidgetSchema } from '@core/widgets/stored-widgets';
+import { canReadDashboard } from '@core/workspaces/permissions';
 import { useMemo } from 'react';
 
 import { useFieldRenames } from '@/contexts/field-renames-context';

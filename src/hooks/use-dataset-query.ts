@@ -1,7 +1,7 @@
 import type { QueryKind, QueryRequest, QueryResults } from '@core/api/queries';
-import type { Calendar } from '@core/time/calendar';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
+import type { Calendar } from '@core/time/calendar';
 import { getDefinitionHash, type WidgetDefinition } from '@core/widgets/widgets';
 import { hasPermission } from '@core/workspaces/permissions';
 import { hashKey } from '@tanstack/react-query';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Filter } from '@core/queries/filters';
 
-import { createFilterDescriber } from '@core/wording/filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
+import { createFilterDescriber } from '@core/wording/filter-description';
 
 export function useFilterDescriber(maxNamedValues?: number) {
   const { t } = useTranslation(['filters', 'common']);

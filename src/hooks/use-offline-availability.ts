@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/lib/toast';
 import { useCacheScope } from '@/contexts/cache-scope-context';
+import { showToast } from '@/lib/toast';
 
 import { type DatasetQuery, useHasCachedResult } from './use-dataset-query';
 import { useIsOffline } from './use-is-offline';

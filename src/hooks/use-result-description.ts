@@ -10,8 +10,8 @@ import {
 import { MAX_APPLIED_VALUES } from '@core/queries/results';
 
 import { useRestrictions } from '@/contexts/restrictions-context';
-import { createFilterDescriber } from '@core/wording/filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
+import { createFilterDescriber } from '@core/wording/filter-description';
 
 /** Returns `describeResult` in the user's language. */
 export function useResultDescription(): (result: CaptionSource) => Caption {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { readRowPage } from '@/services/datasets';
-import { countRowDocuments, type Dataset, rowProgressSchema } from '@core/datasets/datasets';
 import { ROWS_PER_PAGE } from '@core/common/limits';
+import { countRowDocuments, type Dataset, rowProgressSchema } from '@core/datasets/datasets';
 
 import { useCachedRead } from './use-cached-read';
 import { useLiveDocument } from './use-live-read';

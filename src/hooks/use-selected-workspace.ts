@@ -4,10 +4,10 @@ import type { Workspace } from '@core/workspaces/workspaces';
 import { useMemo } from 'react';
 
 import type { ActiveWorkspace } from '@/contexts/workspace-context';
-import { getDeviceDay } from '@core/wording/date-formatters';
 import type { ReadState } from '@/lib/read-state';
 import { useSessionStore } from '@/stores/session-store';
 import { useViewAsStore } from '@/stores/view-as-store';
+import { getDeviceDay } from '@core/wording/date-formatters';
 
 import { useMemberships, useMemberWorkspace } from './use-memberships';
 import { useNow } from './use-now';

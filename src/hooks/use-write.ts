@@ -2,8 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { DomainError } from '@core/errors/domain-error';
 
-import { showToast } from '@/lib/toast';
 import { toDomainError } from '@/lib/errors';
+import { showToast } from '@/lib/toast';
 
 import { useErrorMessage } from './use-error-message';
 

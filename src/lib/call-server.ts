@@ -1,7 +1,7 @@
 import type { CallableInput, CallableName, CallableOutput } from '@core/api/callables';
 import { getCallablePath } from '@core/api/gateways';
-import { DomainError } from '@core/errors/domain-error';
 import { CALL_TIMEOUT_MS } from '@core/common/limits';
+import { DomainError } from '@core/errors/domain-error';
 import { httpsCallableFromURL } from 'firebase/functions';
 
 import { useConnectionStore } from './connection-store';

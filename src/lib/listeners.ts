@@ -1,5 +1,5 @@
-import { DomainError } from '@core/errors/domain-error';
 import { CALL_TIMEOUT_MS } from '@core/common/limits';
+import { DomainError } from '@core/errors/domain-error';
 import type { z } from 'zod';
 import { create } from 'zustand';
 

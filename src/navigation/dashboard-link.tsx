@@ -3,8 +3,8 @@ import IconLinkOff from '@tabler/icons-react-native/IconLinkOff';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dashboardSchema } from '@core/dashboards/dashboards';
 import { idSchema } from '@core/common/primitives';
+import { dashboardSchema } from '@core/dashboards/dashboards';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';

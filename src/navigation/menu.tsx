@@ -24,8 +24,8 @@ import { closeMenu } from '@/stores/menu-store';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { MenuRow } from './menu-row';
 import { ROUTE_PERMISSIONS } from '@/lib/routes';
+import { MenuRow } from './menu-row';
 
 const MENU_ICONS = {
   Portal: IconHome,

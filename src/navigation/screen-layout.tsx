@@ -4,9 +4,9 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { DataAgeProvider } from '@/contexts/data-age-context';
 import { selectWorkspace } from '@/stores/session-store';
 
+import { ROUTE_PERMISSIONS, type RouteParams } from '@/lib/routes';
 import { DashboardLink } from './dashboard-link';
 import { ScreenErrorBoundary } from './error-boundaries';
-import { ROUTE_PERMISSIONS, type RouteParams } from '@/lib/routes';
 import { WorkspaceGuard } from './workspace-guard';
 
 /** React Navigation sets `path` only on a route that a link opened. */

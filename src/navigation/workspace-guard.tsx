@@ -7,10 +7,10 @@ import { hasPermission, type Permission } from '@core/workspaces/permissions';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { showToast } from '@/lib/toast';
 import { useCacheScope } from '@/contexts/cache-scope-context';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
 import { useSelectedWorkspace } from '@/hooks/use-selected-workspace';
+import { showToast } from '@/lib/toast';
 import { selectWorkspace, useSessionStore } from '@/stores/session-store';
 
 import { ReadBoundary } from '@/components/screen/read-boundary';

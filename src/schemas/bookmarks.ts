@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { timeGrainSchema } from '@core/time/date-time';
-import { comparisonChoiceSchema } from '@core/queries/comparisons';
-import { filterListSchema } from '@core/queries/filters';
 import { MAX_BOOKMARK_NAME_LENGTH } from '@core/common/limits';
 import { createNameSchema, idSchema, timestampSchema } from '@core/common/primitives';
+import { comparisonChoiceSchema } from '@core/queries/comparisons';
+import { filterListSchema } from '@core/queries/filters';
+import { timeGrainSchema } from '@core/time/date-time';
 
 export const bookmarkNameSchema = createNameSchema(MAX_BOOKMARK_NAME_LENGTH);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { filterListSchema } from '@core/queries/filters';
 import { idSchema } from '@core/common/primitives';
+import { filterListSchema } from '@core/queries/filters';
 
 /** `globalFilters/{workspaceId}_{userId}`: the same id as the member's document. */
 export const globalFilterSchema = z.object({

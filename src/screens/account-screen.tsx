@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DisplayNameForm } from '@/components/account/display-name-form';
 import { OfflineNotice } from '@/components/screen/offline-notice';
+import { Screen } from '@/components/screen/screen';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
@@ -14,7 +15,6 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { useMemberships } from '@/hooks/use-memberships';
 import { useWrite } from '@/hooks/use-write';
 import { deleteAccount } from '@/services/account';
-import { Screen } from '@/components/screen/screen';
 import { signOutUser } from '@/services/session';
 
 export function AccountScreen() {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { canModify } from '@core/workspaces/permissions';
 
-import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
+import { Screen } from '@/components/screen/screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -14,12 +14,12 @@ import { DashboardBoundary } from '@/dashboard/components/dashboard-boundary';
 import { DashboardWidgets } from '@/dashboard/components/dashboard-widgets';
 import { DashboardShareSheet } from '@/dashboard/share/dashboard-share-sheet';
 import { useLinkedView } from '@/dashboard/share/use-linked-view';
+import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
 import { useDashboard } from '@/hooks/use-dashboard';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useRecordDashboardVisit } from '@/hooks/use-recent-dashboards';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
 
 export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>) {
   const { dashboardId, view: linkedView } = route.params;

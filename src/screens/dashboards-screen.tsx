@@ -1,5 +1,5 @@
-import type { Dashboard } from '@core/dashboards/dashboards';
 import { ARCHIVE_RETENTION_DAYS } from '@core/common/limits';
+import type { Dashboard } from '@core/dashboards/dashboards';
 import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import IconSearchOff from '@tabler/icons-react-native/IconSearchOff';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
@@ -7,17 +7,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DashboardList } from '@/dashboard/list/dashboard-list';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FloatingAddButton } from '@/components/ui/floating-add-button';
 import { HorizontalScrollView } from '@/components/ui/horizontal-scroll-view';
 import { SearchField } from '@/components/ui/search-field';
+import { DashboardList } from '@/dashboard/list/dashboard-list';
 import { useDashboardList } from '@/hooks/use-dashboard-list';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
 import { spacing } from '@/theme/tokens';
 import { filterBySearch } from '@/utils/search';
 

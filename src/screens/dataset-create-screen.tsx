@@ -11,18 +11,18 @@ import { FieldsFormCard } from '@/components/datasets/form/fields-form-card';
 import { RowGridScreen } from '@/components/datasets/grid/row-grid-screen';
 import { useRowGrid } from '@/components/datasets/grid/use-row-grid';
 import { usePastedCells } from '@/components/datasets/import/use-pasted-cells';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Spinner } from '@/components/ui/spinner';
-import { showToast } from '@/lib/toast';
-import { useWorkspace } from '@/contexts/workspace-context';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
+import { useWorkspace } from '@/contexts/workspace-context';
 import { useWrite } from '@/hooks/use-write';
-import { createDataset } from '@/services/datasets';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
+import { showToast } from '@/lib/toast';
+import { createDataset } from '@/services/datasets';
 import type { CellValue } from '@core/datasets/fields';
 
 /** Two steps: the name and fields, then the rows. Going back to the fields keeps the rows. */

@@ -6,22 +6,22 @@ import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { FileImport } from '@/components/datasets/import/file-import';
 import type { LoadModeState } from '@/components/datasets/import/import-review';
 import { OfflineNotice } from '@/components/screen/offline-notice';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDatasetLimits } from '@/hooks/use-dataset-limits';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
+import { showToast } from '@/lib/toast';
 import { pickDataFile } from '@/services/data-files';
 import { FileUpload } from '@/services/file-upload';
 import { usePickedFileStore } from '@/services/picked-file';
-import type { Dataset } from '@core/datasets/datasets';
 import { MAX_FIELDS_PER_DATASET, MAX_FILE_BYTES } from '@core/common/limits';
+import type { Dataset } from '@core/datasets/datasets';
 
 export function DatasetImportScreen({ route }: ScreenProps<'DatasetImport'>) {
   const datasetId = route.params?.datasetId;

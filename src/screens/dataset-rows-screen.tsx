@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { DatasetBoundary } from '@/components/datasets/dataset-boundary';
 import { StoredRowsEditor } from '@/components/datasets/grid/stored-rows-editor';
 import { RowFinder } from '@/components/datasets/rows/row-finder';
+import { Screen } from '@/components/screen/screen';
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { getEditableRows } from '@/services/datasets';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
+import { getEditableRows } from '@/services/datasets';
 import type { Dataset } from '@core/datasets/datasets';
 
 const EDITOR_BY_MODE = { add: StoredRowsEditor, edit: SnapshotEditor, find: RowFinder };

@@ -8,6 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { DatasetList } from '@/components/datasets/list/dataset-list';
 import { DeletedDatasetsCard } from '@/components/datasets/list/deleted-datasets-card';
 import { OfflineNotice } from '@/components/screen/offline-notice';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -15,9 +17,7 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/components/ui/fl
 import { Skeleton } from '@/components/ui/skeleton';
 import { useAllDatasets } from '@/hooks/use-datasets';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
 
 const SKELETON = [0, 1, 2].map((index) => <Skeleton key={index} height={64} />);
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Screen } from '@/components/screen/screen';
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 import { DashboardEditor, type EditorRequest } from '@/dashboard/editor/dashboard-editor';
@@ -7,7 +8,6 @@ import { useStoredDashboard } from '@/dashboard/editor/use-stored-dashboard';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { isTransientError, toDomainError } from '@/lib/errors';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
 
 function StoredDashboardEditor({ dashboardId, ...request }: EditorRequest & { dashboardId: string }) {
   const { t } = useTranslation('editor');

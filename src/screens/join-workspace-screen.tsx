@@ -1,5 +1,5 @@
-import { inviteCodeSchema } from '@core/workspaces/invites';
 import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/common/limits';
+import { inviteCodeSchema } from '@core/workspaces/invites';
 import { zodResolver } from '@hookform/resolvers/zod';
 import IconTicket from '@tabler/icons-react-native/IconTicket';
 import { useController, useForm } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { OfflineNotice } from '@/components/screen/offline-notice';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
@@ -16,9 +17,8 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useSwitchWorkspace } from '@/hooks/use-switch-workspace';
 import { useWrite } from '@/hooks/use-write';
-import { redeemInvite } from '@/services/account';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
+import { redeemInvite } from '@/services/account';
 
 const formSchema = z.object({ code: inviteCodeSchema });
 

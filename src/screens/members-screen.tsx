@@ -7,13 +7,13 @@ import { InviteList } from '@/components/members/invite-list';
 import { InviteSheet } from '@/components/members/invite-sheet';
 import { MemberList } from '@/components/members/member-list';
 import { OfflineNotice } from '@/components/screen/offline-notice';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useSheetState } from '@/hooks/use-sheet-state';
 import { useInvites, useMembers } from '@/hooks/use-team';
-import { ReadBoundary } from '@/components/screen/read-boundary';
-import { Screen } from '@/components/screen/screen';
 
 export function MembersScreen() {
   const { t } = useTranslation('teams');

@@ -4,17 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { GlobalFilterBar } from '@/dashboard/portal/global-filter-bar';
-import { CardListSkeleton } from '@/dashboard/portal/card-list';
-import { EmptyPortal } from '@/dashboard/portal/empty-portal';
-import { PortalContent } from '@/dashboard/portal/portal-content';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { CardListSkeleton } from '@/dashboard/portal/card-list';
+import { EmptyPortal } from '@/dashboard/portal/empty-portal';
+import { GlobalFilterBar } from '@/dashboard/portal/global-filter-bar';
+import { PortalContent } from '@/dashboard/portal/portal-content';
 import { usePortalChoices } from '@/hooks/use-portal-choices';
 import { usePublishedDashboards } from '@/hooks/use-published-dashboards';
-import { ReadBoundary } from '@/components/screen/read-boundary';
-import { Screen } from '@/components/screen/screen';
 import { spacing } from '@/theme/tokens';
 
 export function PortalScreen() {

@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Screen } from '@/components/screen/screen';
 import { CacheCard } from '@/components/settings/cache-card';
 import { DisplayCard } from '@/components/settings/display-card';
 import { PolicyLinks } from '@/components/settings/policy-links';
@@ -14,7 +15,6 @@ import { Text } from '@/components/ui/text';
 import { useSession } from '@/contexts/session-context';
 import { useWrite } from '@/hooks/use-write';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
 import { signOutUser } from '@/services/session';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {

@@ -3,23 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { crosstabOrderSchema } from '@core/queries/crosstab';
-import { isSupported } from '@core/widgets/stored-widgets';
 import { rowSortSchema } from '@core/queries/query';
+import { isSupported } from '@core/widgets/stored-widgets';
 import { hasQuery } from '@core/widgets/widgets';
 
-import { AnalysisProvider } from '@/dashboard/analysis/analysis-provider';
-import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { AnalysisProvider } from '@/dashboard/analysis/analysis-provider';
 import { DashboardBoundary } from '@/dashboard/components/dashboard-boundary';
 import { FullScreenWidget } from '@/dashboard/components/full-screen-widget';
 import { RotateButton, useIsPhoneLandscape } from '@/dashboard/components/rotate-button';
 import type { WidgetPage } from '@/dashboard/hooks/use-widget-read';
 import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
-import { useDashboard } from '@/hooks/use-dashboard';
+import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
 import { useDashboardView } from '@/dashboard/view/use-dashboard-view';
+import { useDashboard } from '@/hooks/use-dashboard';
 import type { RouteParams, ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
 
 const indexSchema = z.coerce.number().int().min(0);
 

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Member } from '@core/workspaces/workspaces';
 
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -17,9 +19,7 @@ import { WorkspaceRow } from '@/components/workspaces/workspace-row';
 import { useSession } from '@/contexts/session-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useMemberships } from '@/hooks/use-memberships';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 import type { ScreenProps } from '@/lib/routes';
-import { Screen } from '@/components/screen/screen';
 
 function WorkspaceList({ memberships }: { memberships: Member[] }) {
   const { t } = useTranslation('shell');

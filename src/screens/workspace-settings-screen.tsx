@@ -2,11 +2,11 @@ import { hasPermission } from '@core/workspaces/permissions';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice } from '@/components/screen/offline-notice';
+import { Screen } from '@/components/screen/screen';
 import { WorkspaceExitCard } from '@/components/workspaces/workspace-exit-card';
 import { WorkspaceForm } from '@/components/workspaces/workspace-form';
 import { WorkspaceSummary } from '@/components/workspaces/workspace-summary';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { Screen } from '@/components/screen/screen';
 
 export function WorkspaceSettingsScreen() {
   const { t } = useTranslation('teams');

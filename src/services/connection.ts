@@ -2,9 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { callServer } from '@/lib/call-server';
+import { useConnectionStore } from '@/lib/connection-store';
 import { toDomainError } from '@/lib/errors';
 import { getFirebase } from '@/lib/firebase';
-import { useConnectionStore } from '@/lib/connection-store';
 
 /** Firestore's React Native build does not watch the network, and waits up to a minute between attempts. */
 async function reconnectDatabase(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { QueryKind, QueryOutcome, QueryRequest, QueryResults } from '@core/api/queries';
-import { DomainError, isErrorReason } from '@core/errors/domain-error';
 import { MAX_REQUESTS_PER_CALL } from '@core/common/limits';
+import { DomainError, isErrorReason } from '@core/errors/domain-error';
 import { type CrosstabResult, isCrosstabResult } from '@core/queries/crosstab';
 import type { RowsResult } from '@core/queries/results';
 import { hashKey } from '@tanstack/react-query';

@@ -1,10 +1,10 @@
 import { collection, getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 
 import { getFirebase, getFunctionUrl } from '@/lib/firebase';
-import { type Dataset, getRowCells, rowSchema } from '@core/datasets/datasets';
-import { type Load, type LoadMode, loadSchema, MAX_LISTED_LOADS } from '@core/datasets/loads';
-import type { CellValue } from '@core/datasets/fields';
 import { ROWS_PER_PAGE } from '@core/common/limits';
+import { type Dataset, getRowCells, rowSchema } from '@core/datasets/datasets';
+import type { CellValue } from '@core/datasets/fields';
+import { type Load, type LoadMode, loadSchema, MAX_LISTED_LOADS } from '@core/datasets/loads';
 
 import { bindCallable } from './bind-callable';
 

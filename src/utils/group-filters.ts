@@ -1,8 +1,8 @@
-import type { ResultDimension } from '@core/queries/crosstab';
-import { addPeriods, formatIsoDate, type IsoDate, LAST_DAY, parseIsoDate } from '@core/time/calendar';
 import type { CellValue, Field } from '@core/datasets/fields';
+import type { ResultDimension } from '@core/queries/crosstab';
 import type { Filter } from '@core/queries/filters';
 import type { Group, Series, Timeline, ChartResult } from '@core/queries/results';
+import { addPeriods, formatIsoDate, type IsoDate, LAST_DAY, parseIsoDate } from '@core/time/calendar';
 import { formatIsoDateTime, isIsoDateTime, parseIsoDateTime, SECONDS_PER_HOUR } from '@core/time/date-time';
 
 type GroupedResult = Pick<ChartResult, 'dimension' | 'groups' | 'timeline' | 'split'>;

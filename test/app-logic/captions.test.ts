@@ -8,9 +8,9 @@ import { listAppliedFilters } from '@server/engine/applied-filters';
 import { compileCallerFilters, compileOwnFilters } from '@server/engine/predicates';
 import { filterBetween, filterIn, filterRelative } from '@test/engine/support/run-widget';
 
-import { createFilterDescriber } from '@core/wording/filter-description';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
+import { createFilterDescriber } from '@core/wording/filter-description';
 
 const FIELDS = [
   { name: 'Day', type: 'date' },

@@ -5,10 +5,10 @@ import { describe, expect, it } from 'vitest';
 import { widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import { getBarSegments } from '@/dashboard/charts/chart-series';
-import { getSeriesLayout } from '@core/wording/series-layout';
 import { createPlotLayout, findNearestIndex, getX } from '@/dashboard/charts/plot-layout';
 import { createValueAxis, formatTicks } from '@/dashboard/charts/value-axis';
 import { getFormatters } from '@/i18n/use-formatters';
+import { getSeriesLayout } from '@core/wording/series-layout';
 
 const formatEnglishTicks = (ticks, style = 'number') => formatTicks(ticks, { style }, getFormatters('en'));
 

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { createDailyRows, createTable, runWidget } from '@test/engine/support/run-widget';
 
 import { getPeriodStep } from '@/dashboard/details/period-step';
-import { getRangeNames } from '@core/wording/range-names';
 import { getFormatters } from '@/i18n/use-formatters';
+import { getRangeNames } from '@core/wording/range-names';
 
 const createRange = (from, to) => ({ from, to });
 

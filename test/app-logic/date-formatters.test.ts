@@ -1,8 +1,8 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
+import { i18n } from '@/i18n/i18n';
 import { createDateFormatters } from '@core/wording/date-formatters';
 import { createDateInputFormat } from '@core/wording/date-input';
-import { i18n } from '@/i18n/i18n';
 
 const { formatDateRange, formatPeriod, formatRelativeTime, formatTime } = createDateFormatters(
   'en-GB',

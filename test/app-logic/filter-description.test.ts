@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 
-import { createFilterDescriber } from '@core/wording/filter-description';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
+import { createFilterDescriber } from '@core/wording/filter-description';
 
 function describeCondition(filter, language = 'en') {
   const t = i18n.getFixedT(language, ['filters', 'common']);

@@ -6,10 +6,10 @@ import { getChartExportTable } from '@/dashboard/charts/chart-export';
 import { describeGroup } from '@/dashboard/details/value-details';
 import { addForecastPeriods } from '@/dashboard/forecast/forecast-periods';
 import { describeForecast } from '@/dashboard/forecast/forecast-wording';
-import { createWidgetPresenter } from '@core/wording/widget-presenter';
-import { describeOutlook } from '@core/wording/kpi-outlook';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
+import { describeOutlook } from '@core/wording/kpi-outlook';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
 
 const ROWS = createRows(listDates('2026-01-01', '2027-01-08'), 100);
 const SUM = { measure: 'amount', aggregation: 'sum' };

@@ -13,15 +13,15 @@ import { describe, expect, it } from 'vitest';
 
 import { getChangeRowScope } from '@/dashboard/analysis/change/contributor-filters';
 import { fromSavedView, isViewApplied, toSavedView } from '@/dashboard/bookmarks/saved-view';
-import { formatChangeStatement, stateChange, stateYearChange } from '@core/wording/change-statement';
 import { generalizeDrill, replacePeriod, stepReportingPeriod } from '@/dashboard/view/period-changes';
 import { addDefaults, differsFromDefault, subtractDefaults } from '@/dashboard/view/view-defaults';
-import { listDefaultFilters } from '@core/dashboards/default-filters';
-import { createWidgetPresenter } from '@core/wording/widget-presenter';
-import { getTargetProgress } from '@core/wording/target-progress';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
 import { EMPTY_VIEW, setFilters } from '@/stores/view-state';
+import { listDefaultFilters } from '@core/dashboards/default-filters';
+import { formatChangeStatement, stateChange, stateYearChange } from '@core/wording/change-statement';
+import { getTargetProgress } from '@core/wording/target-progress';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
 
 const calendar = { today: parseIsoDate(TODAY), weekStart: 'monday' };
 const createPeriod = (range, scope = 'local') => ({ ...createPeriodFilter(range), scope });

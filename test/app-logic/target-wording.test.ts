@@ -3,14 +3,14 @@ import { filterBetween, filterIn, runWidget } from '@test/engine/support/run-wid
 import { createRequest, SALES } from '@test/engine/targets/support';
 import { describe, expect, it } from 'vitest';
 
-import { describeBarTarget, describeProgress, getTargetCaption } from '@core/wording/target-wording';
-import { createWidgetPresenter } from '@core/wording/widget-presenter';
-import { getTargetProgress } from '@core/wording/target-progress';
 import { listNotes } from '@/dashboard/crosstab/crosstab-notes';
 import { createCrosstabPresenter } from '@/dashboard/crosstab/crosstab-presenter';
 import { describeUnmatchedBudget } from '@/dashboard/targets/unmatched-budget';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
+import { getTargetProgress } from '@core/wording/target-progress';
+import { describeBarTarget, describeProgress, getTargetCaption } from '@core/wording/target-wording';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
 
 const FEBRUARY = filterBetween('day', '2026-02-01', '2026-02-28');
 const MARCH = filterBetween('day', '2026-03-01', '2026-03-31');

@@ -15,12 +15,12 @@ import {
 import { filterBetween } from '@test/engine/support/run-widget';
 
 import { summarizeTrend } from '@/dashboard/charts/trend-summary';
-import { formatChangeStatement, stateChange } from '@core/wording/change-statement';
 import { describeGroup, getPreviousLabel } from '@/dashboard/details/value-details';
-import { createWidgetPresenter } from '@core/wording/widget-presenter';
-import { getTargetProgress } from '@core/wording/target-progress';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
+import { formatChangeStatement, stateChange } from '@core/wording/change-statement';
+import { getTargetProgress } from '@core/wording/target-progress';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
 
 const DATES = listDates('2026-03-02', '2027-01-08');
 const TURNING_ROWS = createRows(DATES, (_date, index) => 4_000 - 10 * Math.abs(index - 241));

@@ -1,5 +1,5 @@
-import { estimateTextWidth } from '@/utils/text-width';
 import { fitText } from '@/utils/fit-text';
+import { estimateTextWidth } from '@/utils/text-width';
 import { truncateText } from '@core/common/truncate-text';
 import { describe, expect, it } from 'vitest';
 

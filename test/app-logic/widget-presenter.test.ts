@@ -1,5 +1,5 @@
-import { createWidgetPresenter } from '@core/wording/widget-presenter';
 import { createNumberFormatters } from '@core/wording/number-format';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
 import { describe, expect, it } from 'vitest';
 
 const DOLLARS = { style: 'currency', currency: 'USD' };

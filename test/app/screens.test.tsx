@@ -1,13 +1,13 @@
-import { MS_PER_DAY } from '@core/time/calendar';
 import { formatImageUrl } from '@core/dashboards/dashboard-images';
 import { planDashboardSave } from '@core/dashboards/dashboard-writes';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { createDailyRows } from '@test/engine/support/run-widget';
 import { createProfile } from '@test/support/field-profiles';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { RootNavigator } from '@/navigation/root-navigator';
 import { ROUTE_PERMISSIONS } from '@/lib/routes';
+import { RootNavigator } from '@/navigation/root-navigator';
 import * as dashboardService from '@/services/dashboards';
 import * as datasetService from '@/services/datasets';
 import * as imageService from '@/services/images';

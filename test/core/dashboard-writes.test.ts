@@ -1,4 +1,3 @@
-import { MS_PER_DAY } from '@core/time/calendar';
 import { formatImageUrl } from '@core/dashboards/dashboard-images';
 import {
   assertNoConflict,
@@ -6,6 +5,7 @@ import {
   planDashboardSave,
   planStateChange,
 } from '@core/dashboards/dashboard-writes';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { describe, expect, it } from 'vitest';
 
 const NOW_MS = Date.UTC(2026, 5, 15);

@@ -1,3 +1,4 @@
+import { createPeriodFilter } from '@core/queries/period-filters';
 import { bindDataset, MONTHLY_REVIEW } from '@dev/sample/dashboards';
 import { createOrderMetrics } from '@dev/sample/metrics';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
@@ -9,7 +10,6 @@ import { captureScreen } from '@test/support/browser/screenshots';
 import { openApp } from '@test/support/browser/sign-in';
 import { getTile, scrollToTile } from '@test/support/browser/widgets';
 import { createDashboard, createDataset } from '@test/support/content';
-import { createPeriodFilter } from '@core/queries/period-filters';
 
 const HISTORY = { rowCount: 9_000, lastDate: '2025-10-14' };
 

@@ -1,9 +1,9 @@
 import { hasQuery } from '@core/widgets/widgets';
 import { addProductLookup } from '@dev/sample/catalog';
 import { bindDataset, ORDER_DASHBOARDS, STOCK_DASHBOARD, SUPPLIER_DASHBOARD } from '@dev/sample/dashboards';
-import { OUTLOOK_DASHBOARD } from '@dev/sample/outlook';
 import { createOrderMetrics } from '@dev/sample/metrics';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
+import { OUTLOOK_DASHBOARD } from '@dev/sample/outlook';
 import { generateStock, STOCK_FIELDS } from '@dev/sample/stock';
 import { publishWebShop } from '@dev/sample/web-shop';
 import { createDashboard, createDataset } from '@test/support/content';

@@ -1,5 +1,5 @@
-import { MS_PER_DAY } from '@core/time/calendar';
 import { ARCHIVE_RETENTION_DAYS } from '@core/common/limits';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { deleteDocuments } from '../platform/delete-documents';

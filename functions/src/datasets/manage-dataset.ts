@@ -1,8 +1,8 @@
 import type { ParsedInput } from '@core/api/callables';
 import { listFields } from '@core/datasets/datasets';
 import { findField, isDateType } from '@core/datasets/fields';
-import { MS_PER_DAY } from '@core/time/calendar';
 import { DomainError } from '@core/errors/domain-error';
+import { MS_PER_DAY } from '@core/time/calendar';
 
 import { prepareRuleUpdates } from '../access/redefined-rules';
 import { findBrokenDependentWidgets } from '../dashboards/broken-widgets';

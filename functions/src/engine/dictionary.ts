@@ -1,7 +1,7 @@
-import { assertNever } from '@server/engine/assert-never';
-import { formatIsoDate } from '@core/time/calendar';
 import type { CellValue } from '@core/datasets/fields';
+import { formatIsoDate } from '@core/time/calendar';
 import { formatIsoDateTime } from '@core/time/date-time';
+import { assertNever } from '@server/engine/assert-never';
 import { bisectLeft, bisectRight } from 'd3-array';
 
 import { listAllRows } from './kernels/filter-rows';

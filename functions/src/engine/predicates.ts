@@ -1,7 +1,7 @@
-import { type Calendar, type Interval, isoDateSchema, parseIsoDate } from '@core/time/calendar';
-import { DomainError } from '@core/errors/domain-error';
 import { type CellValue, type Field, findField, getBaseType } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
 import type { Filter, MetricCondition } from '@core/queries/filters';
+import { type Calendar, type Interval, isoDateSchema, parseIsoDate } from '@core/time/calendar';
 import { isIsoDateTime, parseIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
 import { type RelativeRange, resolveRelativeRange } from '@core/time/relative-range';
 

@@ -1,6 +1,6 @@
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { hasYearValues } from '@core/datasets/field-roles';
 import type { Field } from '@core/datasets/fields';
-import type { FieldProfile } from '@core/dashboards/viewer-fields';
 
 import { BLANK_CODE, decodeValue, groupByValue } from './dictionary';
 import { accumulateRowCounts } from './kernels/accumulate';

@@ -4,13 +4,13 @@ import { BLANK_CODE, findCodeRange, getCodesByLabel, groupByValue } from './dict
 import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
 import { findRowIndex } from './kernels/sorted-groups';
 import { findLabelsContaining } from './label-search';
-import { runSteps } from './steps';
 import { getObjectId, getOrCompute, type ScanCache } from './memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
+import { runSteps } from './steps';
 import { type Column, getColumn, getRowCount, type NumberColumn, type Table, type TextColumn } from './table';
-import { getTimeColumn } from './time-columns';
 import { getOwnColumn, getOwnTable } from './targets/extended-table';
+import { getTimeColumn } from './time-columns';
 
 type Condition = Omit<Predicate, 'field'>;
 

@@ -1,5 +1,5 @@
-import type { CellValue, Field } from '@core/datasets/fields';
 import { ROWS_PER_PAGE } from '@core/common/limits';
+import type { CellValue, Field } from '@core/datasets/fields';
 import type { RowSort } from '@core/queries/query';
 import type { TablePage } from '@core/queries/results';
 

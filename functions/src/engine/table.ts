@@ -1,5 +1,5 @@
-import { DomainError } from '@core/errors/domain-error';
 import { type Field, type FieldType, findField, getBaseType } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
 
 import type { TableExtension } from './targets/extended-table';
 

@@ -4,13 +4,13 @@ import type { FindingSubject } from '@core/findings/findings';
 import { formatMeasure, isPlainMeasure } from '@core/metrics/measures';
 import type { GoodDirection, NamedMetric } from '@core/metrics/metrics';
 import { type Filter, isMetricFilter } from '@core/queries/filters';
+import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import {
   getComparison,
   listDimensionNames,
   showsMeasure,
   type WidgetDefinition,
 } from '@core/widgets/widgets';
-import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import { group, sort } from 'd3-array';
 import { hash } from 'ohash';
 

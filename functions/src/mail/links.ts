@@ -1,6 +1,6 @@
-import { MAX_LINK_LENGTH } from '@core/portal/links';
 import type { Language } from '@core/common/languages';
 import { idSchema } from '@core/common/primitives';
+import { MAX_LINK_LENGTH } from '@core/portal/links';
 import { z } from 'zod';
 
 import { STOP_TOPICS } from './mail-content';

@@ -1,6 +1,6 @@
 import { type CallableName, type CallableOutput, CALLABLES, type ParsedInput } from '@core/api/callables';
-import { DomainError } from '@core/errors/domain-error';
 import { parseInput } from '@core/common/parse-input';
+import { DomainError } from '@core/errors/domain-error';
 import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
 
 import { requireAccount } from './accounts';

@@ -1,6 +1,6 @@
-import { MS_PER_MINUTE } from '@core/time/calendar';
-import { DomainError } from '@core/errors/domain-error';
 import { timestampSchema } from '@core/common/primitives';
+import { DomainError } from '@core/errors/domain-error';
+import { MS_PER_MINUTE } from '@core/time/calendar';
 import { type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';

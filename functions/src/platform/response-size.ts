@@ -1,5 +1,5 @@
-import { DomainError } from '@core/errors/domain-error';
 import { MEBIBYTE } from '@core/common/limits';
+import { DomainError } from '@core/errors/domain-error';
 
 /** Cloud Functions fails a response above 32 MB, which the emulator lets pass. The rest is left for charts. */
 const MAX_ROW_MEBIBYTES = 24;

@@ -3,18 +3,18 @@ import type { Dashboard } from '@core/dashboards/dashboards';
 import { type Dataset, listFields } from '@core/datasets/datasets';
 import { createNameMapper } from '@core/datasets/field-references';
 import { type Field, findField, findFieldById, getFieldKey } from '@core/datasets/fields';
-import { hasPermission } from '@core/workspaces/permissions';
 import { resolveFilters, restoreFilters } from '@core/queries/pinned-filters';
 import type { DatasetStamp } from '@core/queries/results';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
 import type { WidgetDefinition } from '@core/widgets/widgets';
+import { hasPermission } from '@core/workspaces/permissions';
 
 import { describeRestrictedDataset } from '../access/describe-dataset';
 import { createRowAccess } from '../access/row-access';
 import { ensureViewerFields } from '../dashboards/viewer-fields';
 import { getLookupVersions, type LinkedDataset } from '../datasets/lookups/linked-dataset';
-import type { QueryReaders, ZonedCalendar } from './query-documents';
 import type { FilterGrant } from '../engine/granted-filters';
+import type { QueryReaders, ZonedCalendar } from './query-documents';
 import { createTableProvider, type TableProvider } from './table-provider';
 
 /** A dataset as one caller may query it. Only a stored widget's own query may use all of its `fields`. */

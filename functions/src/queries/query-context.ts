@@ -1,11 +1,11 @@
+import { parseInput } from '@core/common/parse-input';
+import { idSchema } from '@core/common/primitives';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { createNameMapper } from '@core/datasets/field-references';
 import { DomainError } from '@core/errors/domain-error';
-import { parseInput } from '@core/common/parse-input';
-import { canReadDashboard, hasPermission } from '@core/workspaces/permissions';
-import { idSchema } from '@core/common/primitives';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
+import { canReadDashboard, hasPermission } from '@core/workspaces/permissions';
 
 import type { StoredDataset } from '../datasets/stored-dataset';
 import { createScanCache, memoizeOn, type ScanCache } from '../engine/memoize';

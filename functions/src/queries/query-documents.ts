@@ -1,6 +1,6 @@
-import type { Calendar } from '@core/time/calendar';
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { DomainError } from '@core/errors/domain-error';
+import type { Calendar } from '@core/time/calendar';
 import { getCalendar } from '@core/time/time-zone';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { hasPermission } from '@core/workspaces/permissions';

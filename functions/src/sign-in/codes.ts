@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import { DomainError, type ErrorReason } from '@core/errors/domain-error';
 import { timestampSchema } from '@core/common/primitives';
+import { DomainError, type ErrorReason } from '@core/errors/domain-error';
 import { type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 

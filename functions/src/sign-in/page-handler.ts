@@ -3,10 +3,10 @@ import { DomainError } from '@core/errors/domain-error';
 import type { HttpsFunction, Request } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 
+import type { Mailer } from '../mail/mailer';
 import { getHttpStatus, toDomainError } from '../platform/errors';
 import { CODE_LENGTH, consumeCode, normalizeCode } from './codes';
 import { consumeLongCode } from './long-codes';
-import type { Mailer } from '../mail/mailer';
 import { getSecurityHeaders, type PageState, renderPage } from './page';
 import { sendCode } from './send-code';
 import { issueTicket } from './tickets';

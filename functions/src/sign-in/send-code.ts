@@ -2,6 +2,7 @@ import type { SignInQuery } from '@core/api/sign-in';
 import { DomainError } from '@core/errors/domain-error';
 import * as logger from 'firebase-functions/logger';
 
+import type { Mailer } from '../mail/mailer';
 import {
   consumeRateLimit,
   type RateLimit,
@@ -10,7 +11,6 @@ import {
 } from '../platform/rate-limit';
 import { CODE_VALIDITY_MINUTES, generateCode, storeCode } from './codes';
 import { generateLongCode, LONG_CODE_LIMIT, LONG_CODE_VALIDITY_MINUTES, storeLongCode } from './long-codes';
-import type { Mailer } from '../mail/mailer';
 import { MESSAGES } from './messages';
 
 const HOURLY_ADDRESS_LIMIT: RateLimit = { name: 'signInHourly', maxCount: 10, windowMinutes: 60 };

@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
 
 import type { CallableOutput, ParsedInput } from '@core/api/callables';
-import { MS_PER_DAY } from '@core/time/calendar';
+import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/common/limits';
+import { timestampSchema } from '@core/common/primitives';
 import { DomainError } from '@core/errors/domain-error';
+import { MS_PER_DAY } from '@core/time/calendar';
 import {
   getUseLimit,
   INVITE_ALPHABET,
@@ -10,8 +12,6 @@ import {
   inviteSchema,
   isInviteOpen,
 } from '@core/workspaces/invites';
-import { INVITE_CODE_LENGTH, INVITE_VALIDITY_DAYS } from '@core/common/limits';
-import { timestampSchema } from '@core/common/primitives';
 import { isHigherRole } from '@core/workspaces/permissions';
 import { memberSchema } from '@core/workspaces/workspaces';
 import { type DocumentReference, FieldValue, Timestamp } from 'firebase-admin/firestore';

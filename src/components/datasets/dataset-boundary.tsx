@@ -4,6 +4,8 @@ import IconLock from '@tabler/icons-react-native/IconLock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -11,8 +13,6 @@ import { useDataset } from '@/hooks/use-datasets';
 import { useLiveDocument } from '@/hooks/use-live-read';
 import { getRoleScope } from '@/lib/cache/scopes';
 import type { ReadState } from '@/lib/read-state';
-import { ReadBoundary } from '@/components/screen/read-boundary';
-import { Screen } from '@/components/screen/screen';
 import { type Dataset, datasetSchema } from '@core/datasets/datasets';
 import { canModify } from '@core/workspaces/permissions';
 

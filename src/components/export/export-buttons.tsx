@@ -9,8 +9,8 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { MAX_XLSX_ROWS } from '@/lib/spreadsheets/spreadsheet';
 import { useWakeLock } from '@/hooks/use-wake-lock';
+import { MAX_XLSX_ROWS } from '@/lib/spreadsheets/spreadsheet';
 import type { ExportProgress } from '@/services/table-export';
 import { spacing } from '@/theme/tokens';
 

@@ -9,9 +9,9 @@ import { DATE_PRESETS, findDatePreset } from '@core/time/date-presets';
 import { Chip } from '@/components/ui/chip';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 
+import { COMMON_DATE_PRESETS } from '@/i18n/date-preset-names';
 import { ChipGroup } from './chip-group';
 import { CustomDates } from './custom-dates';
-import { COMMON_DATE_PRESETS } from '@/i18n/date-preset-names';
 import { createRelativeSelection, isValidSelection, type SelectionProps } from './selections';
 import { useCountLabels } from './use-count-labels';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DateFacet } from '@core/api/facets';
-import { DATE_PRESET_NAMES, findDatePreset } from '@core/time/date-presets';
 import type { Filter } from '@core/queries/filters';
+import { DATE_PRESET_NAMES, findDatePreset } from '@core/time/date-presets';
 import { resolveRelativeRange } from '@core/time/relative-range';
 
 import { ListRows } from '@/components/ui/list-row';

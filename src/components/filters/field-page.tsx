@@ -18,8 +18,8 @@ import { DateOverlapNotices } from './date-overlap-notices';
 import { DateRangePage } from './date-range-page';
 import { DateTimeline } from './date-timeline';
 import { FieldModes } from './field-modes';
-import { listFieldMetrics } from './metric-selections';
 import { useFieldMatcher } from './main-dates';
+import { listFieldMetrics } from './metric-selections';
 import { ReadFailure } from './read-failure';
 import { type SelectionProps } from './selections';
 

@@ -10,8 +10,8 @@ import { foldSearchText } from '@core/common/search-text';
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 
-import { EmptyState } from '@/components/ui/empty-state';
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { useFilterDescriber } from '@/hooks/use-filter-description';

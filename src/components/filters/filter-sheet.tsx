@@ -8,7 +8,6 @@ import { findFacet, type TimelineZoom } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 
-import { playHaptic } from '@/lib/haptics';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import type { DatasetQuery } from '@/hooks/use-dataset-query';
@@ -16,6 +15,7 @@ import { type FilterTarget, useFacets } from '@/hooks/use-facets';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useIsViewAvailable } from '@/hooks/use-offline-availability';
 import { useRecentFilters } from '@/hooks/use-recent-filters';
+import { playHaptic } from '@/lib/haptics';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 import type { FilterScope } from '@/utils/filter-scope';

@@ -1,9 +1,9 @@
 import { ascending } from 'd3-array';
 
-import type { IsoDate } from '@core/time/calendar';
+import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
 import { type CellValue, type Field, getFieldKey } from '@core/datasets/fields';
 import { type Filter, filterSchema } from '@core/queries/filters';
-import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
+import type { IsoDate } from '@core/time/calendar';
 import type { RelativeRange } from '@core/time/relative-range';
 
 /** The props of every control that edits one field's filter. */

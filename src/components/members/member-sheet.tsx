@@ -15,13 +15,13 @@ import { FormField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useFormatters } from '@/i18n/use-formatters';
-import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useGroups } from '@/hooks/use-groups';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useViewAs } from '@/hooks/use-view-as';
 import { useWrite } from '@/hooks/use-write';
+import { useFormatters } from '@/i18n/use-formatters';
+import { showToast } from '@/lib/toast';
 import { setMemberGroups } from '@/services/groups';
 import { removeMember, setMemberRole } from '@/services/workspaces';
 

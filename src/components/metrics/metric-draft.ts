@@ -12,9 +12,9 @@ import { isBudgetTarget, type MetricTarget } from '@core/metrics/targets';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import type { Grain } from '@core/time/calendar';
 
-import { describeMeasure } from '@core/wording/measure-description';
 import type { Formatters } from '@/i18n/use-formatters';
 import { convertTypedValue } from '@/utils/typed-value';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import {
   createDefinition,

@@ -5,8 +5,8 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { DatasetQueryState } from '@/hooks/use-dataset-query';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { ReadBoundary } from './read-boundary';
 import { spacing } from '@/theme/tokens';
+import { ReadBoundary } from './read-boundary';
 
 const SKELETON_BAR_WIDTHS = ['100%', '80%', '62%', '45%', '30%'] as const;
 

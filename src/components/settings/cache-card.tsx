@@ -9,10 +9,10 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { FormField } from '@/components/ui/form-field';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { showToast } from '@/lib/toast';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useFormatters } from '@/i18n/use-formatters';
 import { deviceCache } from '@/lib/cache/entries';
+import { showToast } from '@/lib/toast';
 import { clearCache } from '@/services/cache';
 import { CACHE_LIMITS_BYTES, useCacheLimitStore } from '@/stores/cache-limit-store';
 

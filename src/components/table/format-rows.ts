@@ -1,8 +1,8 @@
 import type { CellValue, Field } from '@core/datasets/fields';
 
-import { MAX_TYPED_DECIMALS, type NumberFormat } from '@core/wording/number-format';
 import type { Formatters } from '@/i18n/use-formatters';
 import { areCodeValues } from '@core/datasets/code-values';
+import { MAX_TYPED_DECIMALS, type NumberFormat } from '@core/wording/number-format';
 
 export interface TableColumn extends Field {
   /** Without it, numbers are shown as they were typed. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { HorizontalScrollView } from './horizontal-scroll-view';
 import { spacing } from '@/theme/tokens';
+import { HorizontalScrollView } from './horizontal-scroll-view';
 
 interface ChipRowProps {
   label: string;

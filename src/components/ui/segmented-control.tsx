@@ -3,8 +3,8 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { iconSize, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
-import { FormField } from './form-field';
 import { playHaptic } from '@/lib/haptics';
+import { FormField } from './form-field';
 import type { ChoiceProps } from './option-sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';

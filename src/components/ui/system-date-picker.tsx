@@ -5,8 +5,8 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/i18n/use-formatters';
 import { useTheme } from '@/theme/use-theme';
-import { getDeviceDay } from '@core/wording/date-formatters';
 import { formatIsoDate, type IsoDate } from '@core/time/calendar';
+import { getDeviceDay } from '@core/wording/date-formatters';
 
 import { Button } from './button';
 import { Sheet } from './sheet';

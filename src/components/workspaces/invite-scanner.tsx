@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { playHaptic } from '@/lib/haptics';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { playHaptic } from '@/lib/haptics';
 import { radius } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 

@@ -1,6 +1,6 @@
 import { WORKSPACE_CALLABLES } from '@core/api/workspaces';
-import { JANUARY, MONTHS_PER_YEAR, WEEK_STARTS } from '@core/time/calendar';
 import { MAX_WORKSPACE_NAME_LENGTH, MIN_WORKSPACE_NAME_LENGTH } from '@core/common/limits';
+import { JANUARY, MONTHS_PER_YEAR, WEEK_STARTS } from '@core/time/calendar';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { range } from 'd3-array';
 import { useMemo } from 'react';
@@ -14,9 +14,9 @@ import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { FormTextField } from '@/components/ui/text-field';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDatasets } from '@/hooks/use-datasets';
-import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useSettingsForm } from '@/hooks/use-settings-form';
 import { useLanguage } from '@/i18n/language-store';

@@ -4,8 +4,8 @@ import type { Filter } from '@core/queries/filters';
 import type { ChartResult, ResultHeader } from '@core/queries/results';
 import { hasPermission } from '@core/workspaces/permissions';
 
-import { playHaptic } from '@/lib/haptics';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { playHaptic } from '@/lib/haptics';
 import {
   type ChangeSelection,
   type GroupSelection,
@@ -15,13 +15,13 @@ import {
   type WidgetSnapshot,
 } from '../widget-actions';
 
+import { useSheetState } from '@/hooks/use-sheet-state';
 import { NewAlertSheet } from '../alerts/new-alert-sheet';
+import { ShareSheet } from '../share/share-sheet';
 import { BreakdownSheet } from './breakdown/breakdown-sheet';
 import { ChangeSheet } from './change/change-sheet';
 import { getGroupRowScope, type RowScope } from './rows/row-scope';
 import { RowsSheet } from './rows/rows-sheet';
-import { ShareSheet } from '../share/share-sheet';
-import { useSheetState } from '@/hooks/use-sheet-state';
 
 interface AnalysisProviderProps {
   /** Absent for unsaved widgets. */

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { useBookmarks } from './use-bookmarks';
-import type { DashboardView } from '../view/use-dashboard-view';
 import { useTheme } from '@/theme/use-theme';
+import type { DashboardView } from '../view/use-dashboard-view';
+import { useBookmarks } from './use-bookmarks';
 
 import { BookmarkSheet } from './bookmark-sheet';
 

@@ -4,18 +4,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Bookmark } from '@/schemas/bookmarks';
-import { DomainError } from '@core/errors/domain-error';
 import { MAX_BOOKMARKS_PER_DASHBOARD } from '@core/common/limits';
+import { DomainError } from '@core/errors/domain-error';
 
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRows } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import type { Bookmarks } from './use-bookmarks';
-import type { DashboardView } from '../view/use-dashboard-view';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { ReadBoundary } from '@/components/screen/read-boundary';
+import type { DashboardView } from '../view/use-dashboard-view';
+import type { Bookmarks } from './use-bookmarks';
 
 import { BookmarkNameForm } from './bookmark-name-form';
 import { BookmarkRow } from './bookmark-row';

@@ -5,18 +5,25 @@ import { getValues, toPoints } from '@/utils/points';
 
 import { spacing } from '@/theme/tokens';
 
+import { getSeriesLayout } from '@core/wording/series-layout';
+import { PERCENT_FORMAT } from '@core/wording/widget-presenter';
+import { describeGroup } from '../details/value-details';
 import { ForecastMarks, listForecastBounds } from '../forecast/forecast-marks';
 import { isForecastOnly } from '../forecast/forecast-periods';
+import { getAxisGroups } from '../groups';
+import { useChartSeries } from '../hooks/use-chart-series';
+import { useGuideLines } from '../hooks/use-guide-lines';
 import { TargetCaption } from '../targets/target-caption';
 import { TargetMarks, useTargetLines } from '../targets/target-marks';
 import { ChartLegend } from './chart-legend';
+import type { ChartMark, ChartProps } from './chart-props';
 import { getBarSegments } from './chart-series';
-import { getSeriesLayout } from '@core/wording/series-layout';
 import { ColumnSeries } from './column-series';
 import { GestureHint } from './gesture-hint';
 import { describeGroupAxis } from './group-axis';
 import { LineSeries } from './line-series';
 import { LineMark } from './marks';
+import { OffAxisGroups } from './off-axis-groups';
 import { PeriodBands } from './period-bands';
 import { Plot } from './plot';
 import type { PlotInteraction } from './plot-cursor';
@@ -25,13 +32,6 @@ import { TrendMarks } from './trend-marks';
 import { TrendSentence } from './trend-sentence';
 import { isInGap, overlapsGap, summarizeTrend } from './trend-summary';
 import { formatTicks } from './value-axis';
-import { describeGroup } from '../details/value-details';
-import { getAxisGroups } from '../groups';
-import { useChartSeries } from '../hooks/use-chart-series';
-import { useGuideLines } from '../hooks/use-guide-lines';
-import { PERCENT_FORMAT } from '@core/wording/widget-presenter';
-import { OffAxisGroups } from './off-axis-groups';
-import type { ChartMark, ChartProps } from './chart-props';
 
 const PLOT_HEIGHTS = { phone: 176, tablet: 260 };
 /** The window's shorter side, so that a phone in landscape keeps the lower plot. */

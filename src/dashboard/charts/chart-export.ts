@@ -7,10 +7,10 @@ import type { ChartResult, Group } from '@core/queries/results';
 import type { Formatters } from '@/i18n/use-formatters';
 import type { ExportColumn, ExportTable } from '@/lib/spreadsheets/spreadsheet';
 
+import { createWidgetPresenter, type WidgetPresenter } from '@core/wording/widget-presenter';
 import { addForecastPeriods } from '../forecast/forecast-periods';
 import { getResultTable } from '../result-table';
 import type { WidgetSnapshot } from '../widget-actions';
-import { createWidgetPresenter, type WidgetPresenter } from '@core/wording/widget-presenter';
 import type { DataExport } from '../widgets/widget-module';
 
 /** Dates stay ISO text and numbers stay numbers, so that a spreadsheet can sort and chart them. */

@@ -5,8 +5,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
-import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { ChartText } from '@/components/ui/chart-text';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { fitText } from '@/utils/fit-text';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
 

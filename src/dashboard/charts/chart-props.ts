@@ -2,8 +2,8 @@ import type { Group } from '@core/queries/results';
 
 import type { AccentName } from '@/theme/themes';
 
-import type { ValueAction } from '../details/value-details';
 import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import type { ValueAction } from '../details/value-details';
 import type { LegendStore } from './legend-state';
 
 export type ChartMark = 'line' | 'bar';

@@ -2,8 +2,8 @@ import { flatGroup } from 'd3-array';
 
 import type { Group } from '@core/queries/results';
 
-import type { BarSegment } from './chart-series';
 import type { SeriesLayout } from '@core/wording/series-layout';
+import type { BarSegment } from './chart-series';
 import { ColumnMark } from './marks';
 import { getStepWidth, type PlotFrame } from './plot-layout';
 

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 
 import type { Group } from '@core/queries/results';
 import type { DateRange, Grain, IsoDate } from '@core/time/calendar';
-import type { Sentence } from '@core/wording/sentence';
 import type { Stretch, Trend } from '@core/trend/trend';
+import type { Sentence } from '@core/wording/sentence';
 
 interface TrendSubject {
   trend: Trend;

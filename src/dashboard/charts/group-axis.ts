@@ -1,5 +1,5 @@
-import { getAxisGroups } from '../groups';
 import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import { getAxisGroups } from '../groups';
 import type { PlotContent } from './plot-layout';
 
 export type GroupAxis = Pick<PlotContent, 'labels' | 'cycleLength' | 'labelAlignment'>;

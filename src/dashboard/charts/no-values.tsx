@@ -4,8 +4,8 @@ import type { ChartResult } from '@core/queries/results';
 
 import { EmptyState } from '@/components/ui/empty-state';
 
-import { useWidgetPresenter } from '../hooks/use-widget-presenter';
 import { describeMissingTarget } from '@core/wording/target-wording';
+import { useWidgetPresenter } from '../hooks/use-widget-presenter';
 import type { WidgetSnapshot } from '../widget-actions';
 
 /** False when the measure is blank in every row. */

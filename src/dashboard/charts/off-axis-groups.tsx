@@ -5,13 +5,13 @@ import { getGroupKey } from '@core/queries/group-key';
 
 import { spacing } from '@/theme/tokens';
 
-import type { ChartSeries } from './chart-series';
 import { ChartText } from '@/components/ui/chart-text';
-import { DrillTarget } from './drill-target';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup } from '../details/value-details';
 import { getAxisGroups } from '../groups';
 import type { ChartProps } from './chart-props';
+import type { ChartSeries } from './chart-series';
+import { DrillTarget } from './drill-target';
 
 /** Other and the blanks, which belong to the total but have no position on the axis. */
 export function OffAxisGroups({

@@ -10,10 +10,10 @@ import type { Size } from '@/lib/size';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
+import { ChartText } from '@/components/ui/chart-text';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { DetailsSummary } from '../details/details-summary';
 import type { ValueDetails } from '../details/value-details';
-import { useChartFontScale } from '@/hooks/use-chart-font-scale';
-import { ChartText } from '@/components/ui/chart-text';
 import { type Cursor, getTooltipPosition } from './tooltip-position';
 
 const TOOLTIP_WIDTHS = { single: 168, split: 196 };

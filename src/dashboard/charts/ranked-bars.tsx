@@ -4,16 +4,16 @@ import { useWindowDimensions, View } from 'react-native';
 import { radius, spacing, typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { ChangeIndicator } from '../details/change-indicator';
-import { useChartFontScale } from '@/hooks/use-chart-font-scale';
-import type { ChangeDescription } from '@core/wording/widget-presenter';
-import { BarTrack } from './bar-track';
-import type { BarSegment } from './chart-series';
 import { ChartText } from '@/components/ui/chart-text';
-import { DrillTarget } from './drill-target';
-import { usePageBreakRef } from './page-breaks';
+import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { estimateMaxTextWidth } from '@/utils/text-width';
 import { truncateText } from '@core/common/truncate-text';
+import type { ChangeDescription } from '@core/wording/widget-presenter';
+import { ChangeIndicator } from '../details/change-indicator';
+import { BarTrack } from './bar-track';
+import type { BarSegment } from './chart-series';
+import { DrillTarget } from './drill-target';
+import { usePageBreakRef } from './page-breaks';
 
 export interface RankedBar {
   key: string;

@@ -11,20 +11,20 @@ import { Button } from '@/components/ui/button';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
-import { TargetCaption } from '../targets/target-caption';
-import { describeBarTarget } from '@core/wording/target-wording';
-import { ChartLegend } from './chart-legend';
-import { getBarSegments } from './chart-series';
 import { getSeriesLayout } from '@core/wording/series-layout';
-import { GestureHint } from './gesture-hint';
-import { type RankedBar, RankedBars } from './ranked-bars';
+import { describeBarTarget } from '@core/wording/target-wording';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import { ComparedRanges } from '../details/compared-ranges';
 import { DetailsPopover } from '../details/details-popover';
 import { describeGroup, type ValueDetails } from '../details/value-details';
 import { getComparedValue } from '../groups';
 import { useChartSeries } from '../hooks/use-chart-series';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
-import { ComparedRanges } from '../details/compared-ranges';
+import { TargetCaption } from '../targets/target-caption';
+import { ChartLegend } from './chart-legend';
 import type { ChartProps } from './chart-props';
+import { getBarSegments } from './chart-series';
+import { GestureHint } from './gesture-hint';
+import { type RankedBar, RankedBars } from './ranked-bars';
 
 const COLLAPSED_BAR_COUNT = 5;
 const MIN_PRINTED_SHARE = 0.01;

@@ -1,8 +1,8 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { Group } from '@core/queries/results';
 import { getValues, toPoints } from '@/utils/points';
+import type { Group } from '@core/queries/results';
 
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useTheme } from '@/theme/use-theme';

@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
 
 import type { Group } from '@core/queries/results';
-import { getShownStretch } from './describe-trend';
 import type { Trend } from '@core/trend/trend';
+import { getShownStretch } from './describe-trend';
 
 import { applyOpacity } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';

@@ -2,14 +2,14 @@ import type { TFunction } from 'i18next';
 
 import type { ChartResult, Group } from '@core/queries/results';
 import { addPeriods, formatIsoDate, type IsoDate, parseIsoDate } from '@core/time/calendar';
-import { describeTrend } from './describe-trend';
-import type { Sentence } from '@core/wording/sentence';
 import type { Trend } from '@core/trend/trend';
+import type { Sentence } from '@core/wording/sentence';
+import { describeTrend } from './describe-trend';
 
 import { getRangeName } from '@core/wording/range-names';
-import { getAxisGroups } from '../groups';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import { getSeriesLayout } from '@core/wording/series-layout';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import { getAxisGroups } from '../groups';
 
 /** An older day or week could be mistaken for this year's. */
 const MAX_YEARLESS_AGE_DAYS = 330;

@@ -3,12 +3,12 @@ import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Spinner } from '@/components/ui/spinner';
 import type { DashboardContent } from '@/hooks/use-dashboard';
 import type { ReadState } from '@/lib/read-state';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 
 interface DashboardBoundaryProps {
   read: ReadState<DashboardContent | null>;

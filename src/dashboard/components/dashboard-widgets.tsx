@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import type { StoredWidget } from '@core/widgets/stored-widgets';
 
+import { type DatasetQuery, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 import { AnalysisProvider } from '../analysis/analysis-provider';
 import { useDashboardView } from '../view/use-dashboard-view';
-import { type DatasetQuery, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 
 import { getDashboardQueries } from '../widget-query';
 import { DataAge } from './data-age';

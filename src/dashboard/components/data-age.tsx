@@ -10,9 +10,9 @@ import { useFreshness } from '@/hooks/use-freshness';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useRefresh } from '@/hooks/use-refresh';
+import { useFormatters } from '@/i18n/use-formatters';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
-import { useFormatters } from '@/i18n/use-formatters';
 
 /** When the rows behind the shown numbers last changed. A tap refreshes, for those who cannot pull. */
 export function DataAge({ queries }: { queries: DatasetQuery<'widget'>[] }) {

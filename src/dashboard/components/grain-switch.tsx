@@ -9,9 +9,9 @@ import { OptionSheet } from '@/components/ui/option-sheet';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { MIN_TOUCH_SIZE, typography } from '@/theme/tokens';
 
-import { estimateTextWidth } from '@/utils/text-width';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { estimateTextWidth } from '@/utils/text-width';
 
 /** A segment's padding and border. */
 const SEGMENT_INSETS = 17;

@@ -6,9 +6,9 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
 import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
 
-import type { DashboardView } from '../view/use-dashboard-view';
 import { PullToRefresh } from '@/components/screen/pull-to-refresh';
 import { spacing } from '@/theme/tokens';
+import type { DashboardView } from '../view/use-dashboard-view';
 
 import { arrangeWidgetRows } from '../widget-rows';
 import { DrawDelayContext, estimateTileHeight, StackedWidget, TilePlaceholder } from './stacked-widget';

@@ -4,8 +4,8 @@ import type { Filter } from '@core/queries/filters';
 import { createLabelFilter } from '@/utils/group-filters';
 
 import { getRangeName, getRangeNames } from '@core/wording/range-names';
-import type { ValueAction, ValueDetails } from '../details/value-details';
 import { getTargetNoun } from '@core/wording/target-wording';
+import type { ValueAction, ValueDetails } from '../details/value-details';
 import type { ColumnPresenter } from './column-presenter';
 import type { Block, CrosstabPresenter } from './crosstab-presenter';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 
-import { ChangeIndicator } from './change-indicator';
 import type { ChangeStatement } from '@core/wording/change-statement';
+import { ChangeIndicator } from './change-indicator';
 
 export function ChangeLines({ statement: { period, change, baseText } }: { statement: ChangeStatement }) {
   return (

@@ -1,7 +1,7 @@
 import { ChartText } from '@/components/ui/chart-text';
 
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import { getComparedNames } from '@core/wording/change-statement';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 
 /** "Jun 1–10 vs May 1–10". */
 export function ComparedRanges({ presenter, prefix }: { presenter: WidgetPresenter; prefix: string }) {

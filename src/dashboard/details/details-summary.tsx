@@ -2,10 +2,10 @@ import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 
 import { spacing, typography } from '@/theme/tokens';
 
-import { estimateTextWidth } from '@/utils/text-width';
-import { fitText } from '@/utils/fit-text';
-import { truncateText } from '@core/common/truncate-text';
 import { ChartText } from '@/components/ui/chart-text';
+import { fitText } from '@/utils/fit-text';
+import { estimateTextWidth } from '@/utils/text-width';
+import { truncateText } from '@core/common/truncate-text';
 import { Swatch, SWATCH_SIZE } from '../charts/swatch';
 import { ChangeIndicator } from './change-indicator';
 import type { ValueDetails } from './value-details';

@@ -3,17 +3,17 @@ import type { Icon } from '@tabler/icons-react-native';
 import type { Group } from '@core/queries/results';
 import { parseIsoDate } from '@core/time/calendar';
 
-import { type ChartSeries, getBarSegments } from '../charts/chart-series';
+import { getMeasureLabel, isRowCount } from '@core/wording/measure-label';
+import { getRangeName, getRangeNames } from '@core/wording/range-names';
 import { getSeriesLayout } from '@core/wording/series-layout';
+import { getGroupActual, listTargetRows } from '@core/wording/target-wording';
+import type { ChangeDescription, WidgetPresenter } from '@core/wording/widget-presenter';
+import { type ChartSeries, getBarSegments } from '../charts/chart-series';
 import type { SwatchStyle } from '../charts/swatch';
 import { isInGap, overlapsGap } from '../charts/trend-summary';
 import { addForecastDetails } from '../forecast/forecast-wording';
 import { getComparedValue } from '../groups';
-import { getMeasureLabel, isRowCount } from '@core/wording/measure-label';
-import { getGroupActual, listTargetRows } from '@core/wording/target-wording';
-import type { ChangeDescription, WidgetPresenter } from '@core/wording/widget-presenter';
 import { getPeriodStep } from './period-step';
-import { getRangeName, getRangeNames } from '@core/wording/range-names';
 
 export interface ValueAction {
   label: string;

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { showToast } from '@/lib/toast';
 import { useWrite } from '@/hooks/use-write';
+import { showToast } from '@/lib/toast';
 import { spacing } from '@/theme/tokens';
 
 import { useDashboardCopier } from './use-dashboard-copier';

@@ -1,5 +1,5 @@
-import type { DraftWidget, StoredDashboard } from '@core/dashboards/dashboard-writes';
 import { MAX_TITLE_LENGTH } from '@core/common/limits';
+import type { DraftWidget, StoredDashboard } from '@core/dashboards/dashboard-writes';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 
+import { Screen } from '@/components/screen/screen';
 import { FormTextField } from '@/components/ui/text-field';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { createDocumentId } from '@/lib/firebase';
-import { Screen } from '@/components/screen/screen';
 import { spacing } from '@/theme/tokens';
 
 import { DashboardStart, type ProposalRequest } from './dashboard-start';

@@ -1,3 +1,4 @@
+import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
 import {
   type DashboardDraft,
   type DraftWidget,
@@ -5,7 +6,6 @@ import {
   type StoredDashboard,
 } from '@core/dashboards/dashboard-writes';
 import { type DefaultView, EMPTY_DEFAULT_VIEW } from '@core/dashboards/default-view';
-import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
 import { getDefinitionHash } from '@core/widgets/widgets';
 import { isEqual } from 'ohash';
 

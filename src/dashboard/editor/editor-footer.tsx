@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StateBadge } from '../list/state-badge';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/lib/toast';
 import { useDatasets } from '@/hooks/use-datasets';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { showToast } from '@/lib/toast';
 import { spacing } from '@/theme/tokens';
+import { StateBadge } from '../list/state-badge';
 
 import { ConflictDialog } from './conflict-dialog';
 import { PublishSheet } from './publish-sheet';

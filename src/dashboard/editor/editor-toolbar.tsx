@@ -1,6 +1,6 @@
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
-import IconArrowsMinimize from '@tabler/icons-react-native/IconArrowsMinimize';
 import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
+import IconArrowsMinimize from '@tabler/icons-react-native/IconArrowsMinimize';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

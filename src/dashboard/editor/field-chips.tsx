@@ -1,9 +1,9 @@
 import type { Field } from '@core/datasets/fields';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 
+import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { ChipGroup } from '@/components/filters/chip-group';
 import { Chip } from '@/components/ui/chip';
-import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 
 interface FieldChipsProps {
   fields: readonly Field[];

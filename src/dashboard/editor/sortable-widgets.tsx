@@ -9,10 +9,10 @@ import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { playHaptic } from '@/lib/haptics';
 import { IconButton } from '@/components/ui/icon-button';
 import { TileFrame } from '@/components/ui/tile-frame';
 import { Touchable } from '@/components/ui/touchable';
+import { playHaptic } from '@/lib/haptics';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 

@@ -1,5 +1,5 @@
-import type { DashboardDraft, StoredDashboard } from '@core/dashboards/dashboard-writes';
 import { MAX_TITLE_LENGTH } from '@core/common/limits';
+import type { DashboardDraft, StoredDashboard } from '@core/dashboards/dashboard-writes';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '@/contexts/workspace-context';

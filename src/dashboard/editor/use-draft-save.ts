@@ -1,12 +1,12 @@
 import type { SaveRequest } from '@core/dashboards/dashboard-writes';
 import { DomainError } from '@core/errors/domain-error';
 
-import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDashboardStorage } from '@/hooks/use-dashboard-storage';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useWrite } from '@/hooks/use-write';
 import { toDomainError } from '@/lib/errors';
+import { showToast } from '@/lib/toast';
 
 import { createDraft, hasEqualContent } from './draft';
 import type { DraftState } from './use-dashboard-draft';

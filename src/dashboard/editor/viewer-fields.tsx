@@ -11,9 +11,9 @@ import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { Text } from '@/components/ui/text';
-import { describeMeasure } from '@core/wording/measure-description';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import { FieldChips } from './field-chips';
 import type { DatasetAccess } from './use-viewer-access';

@@ -1,5 +1,5 @@
-import type { DraftWidget } from '@core/dashboards/dashboard-writes';
 import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
+import type { DraftWidget } from '@core/dashboards/dashboard-writes';
 import { listOptionKeys } from '@core/widgets/widgets';
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
@@ -11,8 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { METRIC_ICON } from '@/components/metrics/measure-select';
 import { useMetricCreation } from '@/components/metrics/use-metric-creation';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
-import { showToast } from '@/lib/toast';
 import { createDocumentId } from '@/lib/firebase';
+import { showToast } from '@/lib/toast';
 
 import { useWidgetTitle } from '../hooks/use-widget-title';
 import { changeToMetric, createMetricSeed } from './controls/measure-edits';

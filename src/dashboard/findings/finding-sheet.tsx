@@ -23,11 +23,11 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { showToast } from '@/lib/toast';
 import { spacing } from '@/theme/tokens';
 
+import { createFindingPresenter } from '@core/wording/finding-wording';
 import { AxisChart } from '../charts/axis-chart';
 import { InitialMarkContext } from '../charts/chart-cursor';
 import { listPeriodsUntil } from './finding-row';
 import { FindingSummary } from './finding-summary';
-import { createFindingPresenter } from '@core/wording/finding-wording';
 import { useFindingText } from './use-finding-text';
 
 /** The finding's own series, since a dashboard may show its metric only for another period, or in a table. */

@@ -3,8 +3,8 @@ import { formatEstimate, formatPastError } from '@core/wording/estimate-wording'
 import type { Sentence } from '@core/wording/sentence';
 
 import { getRangeName } from '@core/wording/range-names';
-import type { ValueDetails } from '../details/value-details';
 import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import type { ValueDetails } from '../details/value-details';
 import { isForecastOnly } from './forecast-periods';
 
 /** The forecast's sum, or else its last period, and how far to trust it; or why there is none. */

@@ -1,15 +1,15 @@
 import type { AccentName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
+import { getGroupKey } from '@core/queries/group-key';
+import { getMeasureLabel } from '@core/wording/measure-label';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import type { ChartMark } from '../charts/chart-props';
 import type { ChartSeries } from '../charts/chart-series';
 import { type LegendStore, useLegendState } from '../charts/legend-state';
 import type { MarkSymbol } from '../charts/marks';
 import { getNegativeColor } from '../charts/negative-color';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
-import { getMeasureLabel } from '@core/wording/measure-label';
 import { useSeriesColors } from './use-series-colors';
-import { getGroupKey } from '@core/queries/group-key';
 
 const LINE_SYMBOLS: MarkSymbol[] = ['circle', 'square', 'triangleUp', 'diamond', 'triangleDown', 'star'];
 

@@ -1,17 +1,17 @@
-import { getShownStretch } from '../charts/describe-trend';
 import { getMovingAverage, MOVING_AVERAGE_WINDOWS } from '@/utils/moving-average';
 import { type TimeSeries, toPoints } from '@/utils/points';
+import { getShownStretch } from '../charts/describe-trend';
 
 import type { AccentName } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import type { ChartMark } from '../charts/chart-props';
 import { type LegendStore, useLegendState } from '../charts/legend-state';
 import type { Stroke } from '../charts/marks';
 import { isInGap } from '../charts/trend-summary';
 import { getPreviousLabel } from '../details/value-details';
 import { getAxisGroups } from '../groups';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
 
 /** A secondary line that helps to read the main series. */
 interface GuideLine extends Stroke {

@@ -1,5 +1,5 @@
-import type { Dashboard } from '@core/dashboards/dashboards';
 import { ARCHIVE_RETENTION_DAYS } from '@core/common/limits';
+import type { Dashboard } from '@core/dashboards/dashboards';
 import { canModify } from '@core/workspaces/permissions';
 import { useNavigation } from '@react-navigation/native';
 import IconCopy from '@tabler/icons-react-native/IconCopy';
@@ -12,9 +12,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { showToast } from '@/lib/toast';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import { showToast } from '@/lib/toast';
 
 import { useDashboardDuplication, useDashboardStateChange } from './use-dashboard-writes';
 

@@ -11,12 +11,12 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/lib/toast';
 import { Touchable } from '@/components/ui/touchable';
 import { useAudienceDescription } from '@/hooks/use-groups';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useFormatters } from '@/i18n/use-formatters';
+import { showToast } from '@/lib/toast';
 import { spacing } from '@/theme/tokens';
 
 import { getDashboardAppearance } from '../dashboard-appearance';

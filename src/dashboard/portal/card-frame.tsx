@@ -6,9 +6,9 @@ import type { Dashboard } from '@core/dashboards/dashboards';
 import { UpdatedTime } from '@/components/captions/result-caption';
 import { ChartText } from '@/components/ui/chart-text';
 import { TileFrame } from '@/components/ui/tile-frame';
-import { getDashboardAppearance } from '../dashboard-appearance';
 import { useIsNarrowLayout } from '@/theme/font-scale';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { getDashboardAppearance } from '../dashboard-appearance';
 
 import { DashboardTouchable } from './dashboard-touchable';
 import { FavoriteToggle } from './favorite-toggle';

@@ -3,9 +3,9 @@ import type { Filter } from '@core/queries/filters';
 import { isSupported } from '@core/widgets/stored-widgets';
 import { hasQuery } from '@core/widgets/widgets';
 
+import type { DatasetQuery } from '@/hooks/use-dataset-query';
 import { listDefaultFilters } from '@core/dashboards/default-filters';
 import { getWidgetDatasetQuery } from '../widget-query';
-import type { DatasetQuery } from '@/hooks/use-dataset-query';
 
 /**
  * The query behind a card's thumbnail: the lead widget in the default view, under `globalFilters`. That widget's

@@ -9,13 +9,13 @@ import type { Field } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 import { isPeriodFilter } from '@core/queries/period-filters';
 
-import { getCardQuery } from './card-query';
 import { Chip } from '@/components/ui/chip';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useViewGuard } from '@/hooks/use-offline-availability';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { getCardQuery } from './card-query';
 
 import { ChipScroller } from '@/components/filters/chip-scroller';
 import { FilterChips } from '@/components/filters/filter-chips';

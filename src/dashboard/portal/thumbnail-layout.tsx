@@ -9,12 +9,12 @@ import { getTargetProgress, type TargetProgress } from '@core/wording/target-pro
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 
+import { type ChangeStatement, stateChange } from '@core/wording/change-statement';
+import { getMeasureLabel } from '@core/wording/measure-label';
 import { HeadlineValue } from '../charts/headline-value';
 import { ChangeLines } from '../details/change-lines';
-import { type ChangeStatement, stateChange } from '@core/wording/change-statement';
 import { useWidgetPresenter } from '../hooks/use-widget-presenter';
 import { KpiTarget } from '../widgets/kpi/kpi-target';
-import { getMeasureLabel } from '@core/wording/measure-label';
 
 export const THUMBNAIL_HEIGHT = 84;
 export const THUMBNAIL_CHART_STYLE = { height: 76 };

@@ -1,3 +1,4 @@
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { hasCodeValues } from '@core/datasets/code-fields';
 import {
   type FieldRole,
@@ -6,7 +7,6 @@ import {
   isNamedLikeIdentifier,
   isNamedLikeHeadlineMeasure,
 } from '@core/datasets/field-roles';
-import type { FieldProfile } from '@core/dashboards/viewer-fields';
 
 import { findRevenueField } from './field-meanings';
 

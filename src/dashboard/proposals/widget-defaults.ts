@@ -1,7 +1,7 @@
-import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
-import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
-import type { ProfileResult } from '@core/queries/results';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
+import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
+import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
+import type { ProfileResult } from '@core/queries/results';
 import {
   WIDGET_TRAITS,
   type WidgetDefinition,

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import { getTargetCaption } from '@core/wording/target-wording';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 
 export function TargetCaption({ presenter }: { presenter: WidgetPresenter }) {
   const caption = getTargetCaption(presenter);

@@ -5,12 +5,12 @@ import { toPoints } from '@/utils/points';
 
 import { useTheme } from '@/theme/use-theme';
 
-import type { ChartMark } from '../charts/chart-props';
 import { getSeriesLayout } from '@core/wording/series-layout';
+import { getTargetNoun } from '@core/wording/target-wording';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import type { ChartMark } from '../charts/chart-props';
 import { getStepWidth, getX, getY, type PlotFrame } from '../charts/plot-layout';
 import { getAxisGroups } from '../groups';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
-import { getTargetNoun } from '@core/wording/target-wording';
 
 const LINE_DASH = '5 2';
 /** A tick is a little wider than its column. */

@@ -21,6 +21,7 @@ import { useWorkspace } from '@/contexts/workspace-context';
 import type { DashboardContent } from '@/hooks/use-dashboard';
 import { spacing } from '@/theme/tokens';
 
+import { isOpenToViewers } from '@core/dashboards/default-filters';
 import { BookmarkButton } from '../bookmarks/bookmark-button';
 import { ComparisonChip } from './comparison-chip';
 import { findChosenPeriod } from './period-changes';
@@ -29,7 +30,6 @@ import { PinnedChips } from './pinned-chips';
 import { ResetButton } from './reset-button';
 import { useDashboardView } from './use-dashboard-view';
 import { usePeriodData } from './use-period-data';
-import { isOpenToViewers } from '@core/dashboards/default-filters';
 
 /** From this window width, divided by the text scale, the period and the chips share a row. */
 const MIN_SINGLE_ROW_WIDTH = 660;

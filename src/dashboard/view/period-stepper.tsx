@@ -25,10 +25,10 @@ import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 import { isGlobalFilter } from '@/utils/filter-scope';
 
+import { splitPeriods } from '@core/dashboards/default-filters';
 import { getRangeName } from '@core/wording/range-names';
 import { findChosenPeriod, getReportingPeriod, replacePeriod } from './period-changes';
 import type { DashboardView } from './use-dashboard-view';
-import { splitPeriods } from '@core/dashboards/default-filters';
 
 function usePeriodName(bounds: DateBounds | null, hasDateFilter: boolean): string {
   const { t } = useTranslation(['filters', 'period']);

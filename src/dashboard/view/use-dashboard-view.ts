@@ -10,9 +10,9 @@ import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { mapViewFilters, toViewSnapshot } from '@/stores/view-state';
 import { getViewKey, useViewStore } from '@/stores/view-store';
 
+import { listDefaultFilters } from '@core/dashboards/default-filters';
 import { useViewActions } from './use-view-actions';
 import { addDefaults } from './view-defaults';
-import { listDefaultFilters } from '@core/dashboards/default-filters';
 
 /**
  * The filters, grains and comparison under which the user sees a dashboard, and the actions that change them.

@@ -29,11 +29,11 @@ import { getViewKey, saveView, useViewStore } from '@/stores/view-store';
 import { isGlobalFilter } from '@/utils/filter-scope';
 import { getFilterListSignature } from '@/utils/filter-signature';
 
+import { listDefaultFilters, replacesDefaultPeriod, splitPeriods } from '@core/dashboards/default-filters';
 import { fromSavedView, type SavedView } from '../bookmarks/saved-view';
 import { getDashboardQueries } from '../widget-query';
 import { generalizeDrill, replacePeriod, stepReportingPeriod } from './period-changes';
 import { addDefaults, subtractDefaults } from './view-defaults';
-import { listDefaultFilters, replacesDefaultPeriod, splitPeriods } from '@core/dashboards/default-filters';
 
 /** A dashboard's view together with the global filter. */
 interface FullView {

@@ -2,6 +2,7 @@ import { captions } from '@core/captions/strings/de';
 import { findings } from '@core/findings/strings/de';
 import { trends } from './de/trends';
 
+import { forecast } from '@core/forecast/strings/de';
 import { access } from './de/access';
 import { alerts } from './de/alerts';
 import { analysis } from './de/analysis';
@@ -13,7 +14,6 @@ import { editor } from './de/editor';
 import { explore } from './de/explore';
 import { fields } from './de/fields';
 import { filters } from './de/filters';
-import { forecast } from '@core/forecast/strings/de';
 import { formulas } from './de/formulas';
 import { images } from './de/images';
 import { imports } from './de/imports';

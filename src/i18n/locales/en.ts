@@ -2,6 +2,7 @@ import { captions } from '@core/captions/strings/en';
 import { findings } from '@core/findings/strings/en';
 import { trends } from './en/trends';
 
+import { forecast } from '@core/forecast/strings/en';
 import { access } from './en/access';
 import { alerts } from './en/alerts';
 import { analysis } from './en/analysis';
@@ -13,7 +14,6 @@ import { editor } from './en/editor';
 import { explore } from './en/explore';
 import { fields } from './en/fields';
 import { filters } from './en/filters';
-import { forecast } from '@core/forecast/strings/en';
 import { formulas } from './en/formulas';
 import { images } from './en/images';
 import { imports } from './en/imports';

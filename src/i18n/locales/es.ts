@@ -2,6 +2,7 @@ import { captions } from '@core/captions/strings/es';
 import { findings } from '@core/findings/strings/es';
 import { trends } from './es/trends';
 
+import { forecast } from '@core/forecast/strings/es';
 import { access } from './es/access';
 import { alerts } from './es/alerts';
 import { analysis } from './es/analysis';
@@ -13,7 +14,6 @@ import { editor } from './es/editor';
 import { explore } from './es/explore';
 import { fields } from './es/fields';
 import { filters } from './es/filters';
-import { forecast } from '@core/forecast/strings/es';
 import { formulas } from './es/formulas';
 import { images } from './es/images';
 import { imports } from './es/imports';

@@ -1,8 +1,8 @@
 import { queryRequestSchema } from '@core/api/queries';
 import { widgetDefinitionSchema } from '@core/widgets/widgets';
+import { createScanCache } from '@server/engine/memoize';
 import { queryChange } from '@server/queries/handlers/change';
 import { queryFormula } from '@server/queries/handlers/formula';
-import { createScanCache } from '@server/engine/memoize';
 import { queryRows } from '@server/queries/handlers/rows';
 import { querySummary } from '@server/queries/handlers/summary';
 import { queryWidget } from '@server/queries/handlers/widget';

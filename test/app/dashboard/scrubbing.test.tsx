@@ -3,9 +3,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createDailyRows } from '@test/engine/support/run-widget';
 
-import * as haptics from '@/lib/haptics';
 import * as marks from '@/dashboard/charts/marks';
 import * as plotAxes from '@/dashboard/charts/plot-axes';
+import * as haptics from '@/lib/haptics';
 
 import { layOutPlot, renderDashboard } from './render-dashboard';
 

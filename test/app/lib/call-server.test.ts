@@ -2,8 +2,8 @@ import { initializeApp } from 'firebase/app';
 import { getFunctions } from 'firebase/functions';
 
 import { callServer } from '@/lib/call-server';
-import * as firebase from '@/lib/firebase';
 import { selectIsOffline, useConnectionStore } from '@/lib/connection-store';
+import * as firebase from '@/lib/firebase';
 
 const functions = getFunctions(initializeApp({ projectId: 'demo-tallgrass' }));
 const input = { name: 'Sales Ops', timeZone: undefined };

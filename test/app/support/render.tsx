@@ -8,15 +8,15 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AccountProviders } from '@/navigation/account-providers';
-import { deviceCache } from '@/lib/cache/entries';
-import { queryClient } from '@/lib/query-client';
-import { RetainedOverlayHost } from '@/navigation/retained-overlay-host';
-import { ROUTE_PERMISSIONS } from '@/lib/routes';
-import { useConnectionStore } from '@/lib/connection-store';
-import { useSessionStore } from '@/stores/session-store';
 import { DataAgeProvider } from '@/contexts/data-age-context';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
+import { deviceCache } from '@/lib/cache/entries';
+import { useConnectionStore } from '@/lib/connection-store';
+import { queryClient } from '@/lib/query-client';
+import { ROUTE_PERMISSIONS } from '@/lib/routes';
+import { AccountProviders } from '@/navigation/account-providers';
+import { RetainedOverlayHost } from '@/navigation/retained-overlay-host';
+import { useSessionStore } from '@/stores/session-store';
 
 import { installFakeBackend } from './fake-backend';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { DomainError } from '@core/errors/domain-error';
 import { JoinWorkspaceScreen } from '@/screens/join-workspace-screen';
+import { DomainError } from '@core/errors/domain-error';
 
 import { renderWithProviders } from '../support/render';
 

@@ -5,9 +5,9 @@ import { createScope, createTable, filterIn } from '@test/engine/support/run-wid
 import { createEastFall, createSalesRows, SALES_TYPES } from '@test/support/regional-sales';
 import { expect, test } from 'vitest';
 
-import { wordFinding } from '@core/wording/finding-wording';
 import { i18n } from '@/i18n/i18n';
 import { getFormatters } from '@/i18n/use-formatters';
+import { wordFinding } from '@core/wording/finding-wording';
 
 import { findInMemory } from '../../../bench/support/memory-portal';
 

@@ -1,7 +1,7 @@
 import { toQueryType } from '@core/datasets/fields';
 import { namedMetricSchema } from '@core/metrics/metrics';
-import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { filterListSchema } from '@core/queries/filters';
+import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { parseIsoDateTime, SECONDS_PER_DAY } from '@core/time/date-time';
 import { buildWidgetQuery, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { buildColumn } from '@server/engine/build-column';

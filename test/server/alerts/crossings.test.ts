@@ -1,7 +1,7 @@
 import { createPeriodFilter } from '@core/queries/period-filters';
 import { DATE_PRESETS } from '@core/time/date-presets';
-import { createDataset } from '@test/support/content';
 import { getLoadCollection } from '@server/datasets/stored-dataset';
+import { createDataset } from '@test/support/content';
 import { randomLcg, randomNormal } from 'd3-random';
 import { Timestamp } from 'firebase-admin/firestore';
 import { describe, expect, test } from 'vitest';

@@ -1,6 +1,6 @@
 import { getBookmarkId } from '@/schemas/bookmarks';
-import { MS_PER_DAY } from '@core/time/calendar';
 import { formatImageUrl, splitImage } from '@core/dashboards/dashboard-images';
+import { MS_PER_DAY } from '@core/time/calendar';
 import { getDatabase } from '@server/platform/firebase';
 import { createDashboard, createWidgetDefinition } from '@test/support/content';
 import { createTeam, server } from '@test/support/server';

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { getRowCells, rowSchema } from '@core/datasets/datasets';
 import { getJobCollection, getProgressRef } from '@server/datasets/jobs/job-documents';
-import { commitLoad } from '@server/datasets/loads/commit-load';
 import { parseRowList } from '@server/datasets/loads/append-rows';
+import { commitLoad } from '@server/datasets/loads/commit-load';
 import { openExistingTarget } from '@server/datasets/loads/load-target';
 import { readRunColumn } from '@server/datasets/segments/read-runs';
 import { getDatasetRef, storedDatasetSchema } from '@server/datasets/stored-dataset';

@@ -1,6 +1,7 @@
 import { LOOPBACK_HOST } from '@dev/stack/addresses';
 import { PORTS } from '@dev/stack/environment';
 import { getDatabase } from '@server/platform/firebase';
+import { Timestamp } from 'firebase-admin/firestore';
 import { initializeApp } from 'firebase/app';
 import {
   collection,
@@ -12,7 +13,6 @@ import {
   query,
   where,
 } from 'firebase/firestore/lite';
-import { Timestamp } from 'firebase-admin/firestore';
 import { expect } from 'vitest';
 
 function reviveValue(_key, value) {

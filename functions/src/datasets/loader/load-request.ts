@@ -1,10 +1,10 @@
 import { batchIdSchema } from '@core/api/datasets';
-import { loadModeSchema } from '@core/datasets/loads';
-import { DomainError } from '@core/errors/domain-error';
-import { readOptionsSchema } from '@core/datasets/file-reading';
 import { MAX_REQUEST_BYTES, MEBIBYTE } from '@core/common/limits';
 import { parseInput } from '@core/common/parse-input';
 import { idSchema } from '@core/common/primitives';
+import { readOptionsSchema } from '@core/datasets/file-reading';
+import { loadModeSchema } from '@core/datasets/loads';
+import { DomainError } from '@core/errors/domain-error';
 import type { HttpsFunction, Request } from 'firebase-functions/v2/https';
 import { z } from 'zod';
 

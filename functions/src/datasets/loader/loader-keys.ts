@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
 import type { ParsedInput } from '@core/api/callables';
-import { DomainError } from '@core/errors/domain-error';
 import { idSchema, timestampSchema } from '@core/common/primitives';
+import { DomainError } from '@core/errors/domain-error';
 import {
   type CollectionReference,
   type DocumentReference,

@@ -1,6 +1,6 @@
-import { DomainError } from '@core/errors/domain-error';
 import { MAX_FILE_BYTES, MEBIBYTE } from '@core/common/limits';
 import { idSchema, timestampSchema } from '@core/common/primitives';
+import { DomainError } from '@core/errors/domain-error';
 import { type CollectionReference, FieldPath, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { z } from 'zod';

@@ -10,8 +10,8 @@ import {
   type ValuesResult,
 } from '@core/api/facets';
 import type { ParsedQueryRequest } from '@core/api/queries';
-import { DomainError } from '@core/errors/domain-error';
 import { type Field, getFieldKey } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
 
 import { aggregateRows, computeTotal } from '../aggregate';
 import { groupAll } from '../dictionary';

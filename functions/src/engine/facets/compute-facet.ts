@@ -1,8 +1,8 @@
 import type { Facet } from '@core/api/facets';
 import type { ParsedQueryRequest } from '@core/api/queries';
-import { assertNever } from '@server/engine/assert-never';
-import type { Calendar } from '@core/time/calendar';
 import { type Field, type FieldType, findField, getBaseType } from '@core/datasets/fields';
+import type { Calendar } from '@core/time/calendar';
+import { assertNever } from '@server/engine/assert-never';
 
 import { parseDayRange, UNBOUNDED_RANGE } from '../ranges';
 import type { Column } from '../table';

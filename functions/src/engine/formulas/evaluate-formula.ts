@@ -1,5 +1,5 @@
-import { FIRST_DAY, LAST_DAY } from '@core/time/calendar';
 import { MAX_MAGNITUDE } from '@core/common/limits';
+import { FIRST_DAY, LAST_DAY } from '@core/time/calendar';
 import { SECONDS_PER_DAY } from '@core/time/date-time';
 
 import { buildDateColumn, buildDateTimeColumn } from '../build-column';

@@ -1,5 +1,5 @@
-import { DomainError, type ErrorParameters, type ErrorReason } from '@core/errors/domain-error';
 import { MAX_FORMULA_DEPTH } from '@core/datasets/formulas';
+import { DomainError, type ErrorParameters, type ErrorReason } from '@core/errors/domain-error';
 import jsep from 'jsep';
 
 import { createSharedCache } from '../../memory/shared-cache';

@@ -6,8 +6,8 @@ import type { MetricReference } from '@core/queries/filters';
 import { getMetricKey } from '@core/queries/metric-filters';
 import { resolveMetricNames } from '@core/queries/pinned-filters';
 import type { DatasetStamp } from '@core/queries/results';
-import { listWidgetMetrics } from '@server/engine/metric-filters/widget-metrics';
 import type { WidgetDefinition } from '@core/widgets/widgets';
+import { listWidgetMetrics } from '@server/engine/metric-filters/widget-metrics';
 
 import type { FilterGrant } from '../granted-filters';
 import { compileMetric } from '../metrics/compile-metric';

@@ -1,7 +1,7 @@
-import { assertNever } from '@server/engine/assert-never';
 import type { CellValue, Field } from '@core/datasets/fields';
 import type { MetricCondition } from '@core/queries/filters';
 import { getMetricKey } from '@core/queries/metric-filters';
+import { assertNever } from '@server/engine/assert-never';
 import { ascending } from 'd3-array';
 
 import { aggregateRows } from '../aggregate';

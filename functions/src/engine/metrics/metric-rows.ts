@@ -2,8 +2,8 @@ import { max } from 'd3-array';
 
 import { BLANK_CODE } from '../dictionary';
 import { getFormulaColumn } from '../formulas/formula-columns';
-import { filterRows, narrowSelection, type Selection } from '../selection';
 import { getObjectId } from '../memoize';
+import { filterRows, narrowSelection, type Selection } from '../selection';
 import { getColumn, type Table } from '../table';
 import type { Closing } from './closing';
 import { listRowTerms, type Metric } from './metric';

@@ -1,22 +1,22 @@
 import type { ChangeResult } from '@core/api/analysis';
 import type { ParsedQueryRequest } from '@core/api/queries';
+import { findField } from '@core/datasets/fields';
+import { DomainError } from '@core/errors/domain-error';
 import type { Query } from '@core/queries/query';
 import type { DateRange } from '@core/time/calendar';
-import { DomainError } from '@core/errors/domain-error';
-import { findField } from '@core/datasets/fields';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 
 import { listAppliedFilters } from '../../engine/applied-filters';
 import { explainPeriods } from '../../engine/change/explain-periods';
 import { isExplanatory, listCandidateFields } from '../../engine/change/explanatory-fields';
+import { getAdmittedDays, listWholeDays } from '../../engine/charts/date-scope';
 import { compileMetric } from '../../engine/metrics/compile-metric';
 import { compileOwnFilters, type Predicate } from '../../engine/predicates';
+import { resolveDateField } from '../../engine/query/plan-chart';
+import { planQuery, type QueryData } from '../../engine/query/plan-query';
 import { containsRange, parseDayRange } from '../../engine/ranges';
 import { selectRows } from '../../engine/selection';
 import { getColumn, hasType, requireField } from '../../engine/table';
-import { getAdmittedDays, listWholeDays } from '../../engine/charts/date-scope';
-import { resolveDateField } from '../../engine/query/plan-chart';
-import { planQuery, type QueryData } from '../../engine/query/plan-query';
 import { runInTimeSlices } from '../../platform/time-slices';
 import { alignChangeTargets } from '../change-targets';
 import type { DataSource } from '../data-source';

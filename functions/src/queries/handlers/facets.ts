@@ -3,8 +3,8 @@ import type { ParsedQueryRequest } from '@core/api/queries';
 
 import { answerFacetsRequest, answerValuesRequest } from '../../engine/facets/answer-requests';
 import { runInTimeSlice } from '../../platform/time-slices';
-import type { QueryContext } from '../query-context';
 import { authorizeSource } from '../authorize-source';
+import type { QueryContext } from '../query-context';
 
 export async function queryFacets(
   request: ParsedQueryRequest<'facets'>,

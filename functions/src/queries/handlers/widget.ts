@@ -1,5 +1,4 @@
 import type { ParsedQueryRequest } from '@core/api/queries';
-import { assertNever } from '@server/engine/assert-never';
 import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
 import { type Field, findField, getFieldKey } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
@@ -8,6 +7,7 @@ import type { ChartDimension, Query } from '@core/queries/query';
 import type { WidgetResult } from '@core/queries/results';
 import { grainSchema } from '@core/time/calendar';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
+import { assertNever } from '@server/engine/assert-never';
 
 import { checkWidgetTarget } from '../../access/target-limits';
 import { profileField } from '../../engine/profile';

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
-import { showToast } from '@/lib/toast';
 import { useDatasets } from '@/hooks/use-datasets';
 import { useRestoreDataset } from '@/hooks/use-restore-dataset';
 import { useWrite } from '@/hooks/use-write';
+import { showToast } from '@/lib/toast';
 import { archiveDataset, getDatasetUsage } from '@/services/datasets';
+import { ARCHIVE_RETENTION_DAYS } from '@core/common/limits';
 import type { Dataset } from '@core/datasets/datasets';
 import { listDependentDatasets } from '@core/datasets/field-dependencies';
-import { ARCHIVE_RETENTION_DAYS } from '@core/common/limits';
 
 export function DeleteDatasetDialog({ dataset, onClose }: { dataset: Dataset; onClose: () => void }) {
   const { id: datasetId, name } = dataset;

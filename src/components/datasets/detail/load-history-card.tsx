@@ -4,6 +4,7 @@ import IconTerminal2 from '@tabler/icons-react-native/IconTerminal2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,7 +12,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { useCachedRead } from '@/hooks/use-cached-read';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useFormatters } from '@/i18n/use-formatters';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 import { readLoads } from '@/services/datasets';
 import type { Dataset } from '@core/datasets/datasets';
 import { type Load, loadSchema } from '@core/datasets/loads';

@@ -3,18 +3,18 @@ import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow, ListRows } from '@/components/ui/list-row';
-import { showToast } from '@/lib/toast';
 import { useCachedRead } from '@/hooks/use-cached-read';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
 import { useWrite } from '@/hooks/use-write';
 import { useFormatters } from '@/i18n/use-formatters';
+import { showToast } from '@/lib/toast';
 import { listLoaderKeys, revokeLoaderKey } from '@/services/loader-keys';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 import { DATASET_CALLABLES, type LoaderKeySummary } from '@core/api/datasets';
 import type { Dataset } from '@core/datasets/datasets';
 

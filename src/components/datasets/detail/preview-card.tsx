@@ -7,6 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowExportButton } from '@/components/export/row-export-button';
+import { QueryBoundary } from '@/components/screen/query-boundary';
+import { ReadBoundary } from '@/components/screen/read-boundary';
+import { DataTable } from '@/components/table/data-table';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,17 +18,14 @@ import { Notice } from '@/components/ui/notice';
 import { Pager } from '@/components/ui/pager';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { DataTable } from '@/components/table/data-table';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useRowPreview } from '@/hooks/use-row-preview';
-import { QueryBoundary } from '@/components/screen/query-boundary';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 import { spacing } from '@/theme/tokens';
 import { isExemptFromRules } from '@core/access/row-rules';
-import { countRowDocuments, type Dataset } from '@core/datasets/datasets';
 import { ROWS_PER_PAGE } from '@core/common/limits';
+import { countRowDocuments, type Dataset } from '@core/datasets/datasets';
 
 const MAX_INLINE_ROWS = 10;
 

@@ -14,8 +14,8 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { PinnedFontScale } from '@/theme/font-scale';
 import { iconSize, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
-import type { Dataset } from '@core/datasets/datasets';
 import { MAX_EDITABLE_ROWS } from '@core/common/limits';
+import type { Dataset } from '@core/datasets/datasets';
 
 export function SummaryCard({ dataset, isEditable }: { dataset: Dataset; isEditable: boolean }) {
   const { t } = useTranslation(['datasets', 'common']);

@@ -6,20 +6,20 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { ANALYSIS_CALLABLES } from '@core/api/analysis';
+import { MAX_FIELD_NAME_LENGTH } from '@core/common/limits';
 import type { CalculatedField, Dataset } from '@core/datasets/datasets';
 import type { FieldType } from '@core/datasets/fields';
 import type { DomainError } from '@core/errors/domain-error';
-import { MAX_FIELD_NAME_LENGTH } from '@core/common/limits';
 
 import { OfflineNotice } from '@/components/screen/offline-notice';
 import { Button } from '@/components/ui/button';
 import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Sheet } from '@/components/ui/sheet';
 import { FormTextField } from '@/components/ui/text-field';
-import { showToast } from '@/lib/toast';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useWrite } from '@/hooks/use-write';
+import { showToast } from '@/lib/toast';
 import { fetchFormulaType, saveCalculatedField } from '@/services/calculated-fields';
 
 import type { SheetControl } from '@/hooks/use-sheet-state';

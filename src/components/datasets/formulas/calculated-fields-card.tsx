@@ -3,10 +3,10 @@ import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 import { type CalculatedField, type Dataset, listFieldRenames, listFields } from '@core/datasets/datasets';
 import { createNameMapper, listReferences, mapFormulaFields } from '@core/datasets/field-references';
 import { MAX_CALCULATED_FIELDS } from '@core/datasets/formulas';
-import { MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { Button } from '@/components/ui/button';

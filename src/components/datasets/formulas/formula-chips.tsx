@@ -7,9 +7,9 @@ import { formatFieldReference } from '@core/datasets/formulas';
 
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { Chip } from '@/components/ui/chip';
-import { playHaptic } from '@/lib/haptics';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { playHaptic } from '@/lib/haptics';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 

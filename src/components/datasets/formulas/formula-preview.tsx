@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { FormulaResult } from '@core/api/analysis';
 
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
+import { DataTable } from '@/components/table/data-table';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import { DataTable } from '@/components/table/data-table';
 import type { DatasetQueryState } from '@/hooks/use-dataset-query';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';

@@ -10,8 +10,8 @@ import { SystemDatePicker } from '@/components/ui/system-date-picker';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/theme/tokens';
-import { type Field, isDateType } from '@core/datasets/fields';
 import { MAX_CELL_LENGTH } from '@core/common/limits';
+import { type Field, isDateType } from '@core/datasets/fields';
 import type { IsoDate } from '@core/time/calendar';
 
 import { CELL_KEYBOARDS } from './cell-keyboards';

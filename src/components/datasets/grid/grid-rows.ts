@@ -1,5 +1,5 @@
-import type { CellValue, Field } from '@core/datasets/fields';
 import { MAX_EDITABLE_ROWS } from '@core/common/limits';
+import type { CellValue, Field } from '@core/datasets/fields';
 
 import type { CellParser } from './cell-parser';
 

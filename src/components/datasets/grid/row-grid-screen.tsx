@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OfflineNotice } from '@/components/screen/offline-notice';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { Screen } from '@/components/screen/screen';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 import type { LoadResult } from '@core/api/datasets';
-import type { DomainError } from '@core/errors/domain-error';
 import type { CellValue } from '@core/datasets/fields';
+import type { DomainError } from '@core/errors/domain-error';
 
 import { usePastedCells } from '../import/use-pasted-cells';
 import { CellEditor } from './cell-editor';

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { showToast } from '@/lib/toast';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useWrite } from '@/hooks/use-write';
+import { showToast } from '@/lib/toast';
 import { appendRows, editRows } from '@/services/datasets';
 import type { Dataset } from '@core/datasets/datasets';
 import type { CellValue } from '@core/datasets/fields';

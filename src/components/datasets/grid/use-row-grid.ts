@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/lib/toast';
 import { useFormatters } from '@/i18n/use-formatters';
+import { showToast } from '@/lib/toast';
+import { MAX_EDITABLE_ROWS } from '@core/common/limits';
 import type { CellValue, Field } from '@core/datasets/fields';
 import type { PastedCells } from '@core/datasets/file-reading';
-import { MAX_EDITABLE_ROWS } from '@core/common/limits';
 
 import { createCellExamples, createCellParser } from './cell-parser';
 import { type CellAddress, type GridRow, isFilledRow, parseGridRows, removeItem } from './grid-rows';

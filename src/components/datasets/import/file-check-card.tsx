@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { NO_VALUE } from '@core/wording/number-format';
 import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 import { findField } from '@core/datasets/fields';
 import type { ColumnSum, FilePreview } from '@core/datasets/file-reading';
 import type { ValueFormat } from '@core/datasets/value-format';
+import { NO_VALUE } from '@core/wording/number-format';
 
 import { ExpandableRows } from '../expandable-rows';
 

@@ -2,12 +2,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import IconFileAlert from '@tabler/icons-react-native/IconFileAlert';
 import { useTranslation } from 'react-i18next';
 
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { isTransientError, toDomainError } from '@/lib/errors';
-import { Screen } from '@/components/screen/screen';
 import type { FileUpload } from '@/services/file-upload';
 import type { Dataset } from '@core/datasets/datasets';
 

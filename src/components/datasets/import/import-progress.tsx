@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useWakeLock } from '@/hooks/use-wake-lock';
 import { useFormatters } from '@/i18n/use-formatters';
-import { Screen } from '@/components/screen/screen';
 import type { DataFile } from '@/services/data-files';
 import { spacing } from '@/theme/tokens';
 

@@ -3,18 +3,18 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice } from '@/components/screen/offline-notice';
+import { Screen } from '@/components/screen/screen';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { Screen } from '@/components/screen/screen';
 import type { DataFile } from '@/services/data-files';
 import type { ImportPreview } from '@core/api/uploads';
+import { MAX_DATASET_NAME_LENGTH } from '@core/common/limits';
 import type { Dataset } from '@core/datasets/datasets';
 import type { LoadChoice } from '@core/datasets/loads';
-import { MAX_DATASET_NAME_LENGTH } from '@core/common/limits';
 
 import { nameFormSchema } from '../form/dataset-form-schema';
 import { DatasetNameField } from '../form/dataset-name-field';

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/lib/toast';
 import { useWrite } from '@/hooks/use-write';
+import { showToast } from '@/lib/toast';
 import { cancelUpload, commitUpload } from '@/services/file-upload';
 import type { CallableInput } from '@core/api/callables';
 

@@ -4,19 +4,19 @@ import IconZoomIn from '@tabler/icons-react-native/IconZoomIn';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Filter } from '@core/queries/filters';
 import { getGroupFilters } from '@/utils/group-filters';
+import type { Filter } from '@core/queries/filters';
 import type { Group, ChartResult } from '@core/queries/results';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import { AxisChart } from '@/dashboard/charts/axis-chart';
+import type { ChartProps } from '@/dashboard/charts/chart-props';
+import { RankingChart } from '@/dashboard/charts/ranking-chart';
 import type { ValueAction } from '@/dashboard/details/value-details';
 import { isContinuous } from '@/dashboard/groups';
 import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
-import { getChartTitle } from '@core/wording/measure-label';
-import type { ChartProps } from '@/dashboard/charts/chart-props';
 import type { GroupSelection } from '@/dashboard/widget-actions';
-import { AxisChart } from '@/dashboard/charts/axis-chart';
-import { RankingChart } from '@/dashboard/charts/ranking-chart';
+import { getChartTitle } from '@core/wording/measure-label';
 
 import { getPlainMeasure } from '../derived-widgets';
 import { getGroupRowScope, type RowScope } from '../rows/row-scope';

@@ -7,25 +7,25 @@ import type { Field } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 
 import { ResultCaption } from '@/components/captions/result-caption';
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { getMeasureLabel } from '@core/wording/measure-label';
 import { isChartResult } from '@/dashboard/groups';
-import { createWidgetPresenter } from '@core/wording/widget-presenter';
 import { getWidgetQuery } from '@/dashboard/widget-query';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFreshness } from '@/hooks/use-freshness';
 import { useFormatters } from '@/i18n/use-formatters';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 import { spacing, typography } from '@/theme/tokens';
+import { getMeasureLabel } from '@core/wording/measure-label';
+import { createWidgetPresenter } from '@core/wording/widget-presenter';
 
-import { getPlainMeasure, getDatasetIds } from '../derived-widgets';
-import { FieldPicker } from '../field-picker';
 import { BarsSkeleton, QueryBoundary } from '@/components/screen/query-boundary';
 import type { SheetControl } from '@/hooks/use-sheet-state';
+import { getPlainMeasure, getDatasetIds } from '../derived-widgets';
+import { FieldPicker } from '../field-picker';
 import { BreakdownChart, type BreakdownTarget } from './breakdown-chart';
 import { listBreakdownFields } from './breakdown-fields';
 

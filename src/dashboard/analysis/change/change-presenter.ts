@@ -4,8 +4,8 @@ import type { ChangeResult, Contributor } from '@core/api/analysis';
 import type { Field } from '@core/datasets/fields';
 import { getChange } from '@core/trend/change';
 
-import { getRangeNames } from '@core/wording/range-names';
 import { getMeasureLabel } from '@core/wording/measure-label';
+import { getRangeNames } from '@core/wording/range-names';
 import type { WidgetPresenter } from '@core/wording/widget-presenter';
 
 import type { Focus } from './focus';

@@ -18,11 +18,11 @@ import type { ChangeSelection } from '@/dashboard/widget-actions';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useFreshness } from '@/hooks/use-freshness';
 
+import { BarsSkeleton, QueryBoundary } from '@/components/screen/query-boundary';
+import type { SheetControl } from '@/hooks/use-sheet-state';
 import { getPlainMeasure, getDatasetIds } from '../derived-widgets';
 import { FieldPicker } from '../field-picker';
-import { BarsSkeleton, QueryBoundary } from '@/components/screen/query-boundary';
 import type { RowScope } from '../rows/row-scope';
-import type { SheetControl } from '@/hooks/use-sheet-state';
 import { ChangeHeadline } from './change-headline';
 import { type ChangePresenter, createChangePresenter } from './change-presenter';
 import { ContributorBars } from './contributor-bars';

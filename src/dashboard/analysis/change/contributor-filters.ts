@@ -1,8 +1,8 @@
+import { getGroupFilters } from '@/utils/group-filters';
 import type { ChangeBreakdown, ChangeResult, Contributor } from '@core/api/analysis';
 import { getFieldKey } from '@core/datasets/fields';
 import type { Filter } from '@core/queries/filters';
 import { mapFilterMetric } from '@core/queries/metric-filters';
-import { getGroupFilters } from '@/utils/group-filters';
 import { isPeriodFilter } from '@core/queries/period-filters';
 import type { Group } from '@core/queries/results';
 import { mergeOptions } from '@core/widgets/widgets';

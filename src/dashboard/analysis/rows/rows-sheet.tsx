@@ -14,12 +14,12 @@ import { createMetricPresenter } from '@core/wording/metric-presenter';
 
 import { ResultCaption } from '@/components/captions/result-caption';
 import { RowExportButton } from '@/components/export/row-export-button';
+import { DataTable } from '@/components/table/data-table';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Pager } from '@/components/ui/pager';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { DataTable } from '@/components/table/data-table';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useFreshness } from '@/hooks/use-freshness';
 import { useIsOffline } from '@/hooks/use-is-offline';

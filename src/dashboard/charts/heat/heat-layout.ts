@@ -1,5 +1,5 @@
-import { estimateMaxTextWidth } from '@/utils/text-width';
 import { fitText } from '@/utils/fit-text';
+import { estimateMaxTextWidth } from '@/utils/text-width';
 
 import type { Box, CanvasLabel } from '../boxes';
 import { type CanvasSize, placeAxisLabels, type PlotFrame, TICK_LABEL_GAP } from '../plot-layout';

@@ -17,9 +17,9 @@ import { FormField } from '@/components/ui/form-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, ListRows } from '@/components/ui/list-row';
 import { useDataset } from '@/hooks/use-datasets';
-import { describeMeasure } from '@core/wording/measure-description';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
+import { describeMeasure } from '@core/wording/measure-description';
 
 import type { DefinitionControlsProps } from '../../editor/controls/field-select';
 import { MeasureSheet } from '../../editor/controls/measure-sheet';

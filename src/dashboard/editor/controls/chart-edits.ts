@@ -1,12 +1,12 @@
 import { isEqual } from 'ohash';
 
-import type { NamedMetric } from '@core/metrics/metrics';
-import { acceptsLookedUpField, AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import { rankFields } from '@/dashboard/proposals/field-ranking';
+import { getDefaultAggregation, getDimensionOptions } from '@/dashboard/proposals/widget-defaults';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { inferMeasureOptions } from '@core/datasets/field-roles';
 import { findField } from '@core/datasets/fields';
-import type { FieldProfile } from '@core/dashboards/viewer-fields';
-import { getDefaultAggregation, getDimensionOptions } from '@/dashboard/proposals/widget-defaults';
+import type { NamedMetric } from '@core/metrics/metrics';
+import { acceptsLookedUpField, AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import {
   isAdditive,
   mergeOptions,

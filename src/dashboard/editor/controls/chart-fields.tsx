@@ -12,8 +12,8 @@ import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDataset } from '@/hooks/use-datasets';
 
-import { type DefinitionControlsProps, FieldSelect, listDimensionChoices } from './field-select';
 import { changeAggregation, changeDimension, getAggregationChoices } from './chart-edits';
+import { type DefinitionControlsProps, FieldSelect, listDimensionChoices } from './field-select';
 import { changeToMetric, createMetricSeed, selectMeasure } from './measure-edits';
 
 export const BASIC_AGGREGATIONS: readonly Aggregation[] = ['sum', 'count', 'avg', 'min', 'max'];

@@ -6,9 +6,9 @@ import { getComparison } from '@core/widgets/widgets';
 import { SegmentedField } from '@/components/ui/segmented-control';
 import { Select } from '@/components/ui/select';
 
+import { getDateFields } from './chart-edits';
 import { FieldSelect } from './field-select';
 import type { OptionControlsProps } from './option-controls';
-import { getDateFields } from './chart-edits';
 
 const GOOD_DIRECTIONS = ['up', 'down'] as const;
 

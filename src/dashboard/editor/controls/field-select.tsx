@@ -1,11 +1,11 @@
-import { type Field, findField } from '@core/datasets/fields';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
+import { type Field, findField } from '@core/datasets/fields';
 import { WIDGET_TRAITS, type WidgetDefinition } from '@core/widgets/widgets';
 
+import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import type { FormFieldProps } from '@/components/ui/form-field';
 import type { Option } from '@/components/ui/option-sheet';
 import { Select } from '@/components/ui/select';
-import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 
 /** The props of a group of controls that edit a definition. */
 export interface DefinitionControlsProps {

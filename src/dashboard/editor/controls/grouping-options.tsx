@@ -1,6 +1,6 @@
-import { GRAINS } from '@core/time/calendar';
 import { MAX_GROUPS, SERIES_COUNTS } from '@core/common/limits';
 import { findField } from '@core/datasets/fields';
+import { GRAINS } from '@core/time/calendar';
 import { TIME_GRAINS } from '@core/time/date-time';
 import { acceptsOptions, WIDGET_TRAITS } from '@core/widgets/widgets';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,10 @@ import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
 import { SwitchRow } from '@/components/ui/switch-row';
 
+import { getSeriesLayoutChoices, getSplitChoices } from './chart-edits';
 import { CountSelect } from './count-select';
 import { FieldSelect } from './field-select';
 import type { OptionControlsProps } from './option-controls';
-import { getSeriesLayoutChoices, getSplitChoices } from './chart-edits';
 
 const SORT_ORDERS = ['largest', 'smallest', 'label'] as const;
 const TRANSFORMS = ['running-total', 'share-of-total'] as const;

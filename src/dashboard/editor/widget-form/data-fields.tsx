@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LocalFilterField } from '@/components/filters/local-filter-field';
+import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
-import { ReadBoundary } from '@/components/screen/read-boundary';
 import { spacing } from '@/theme/tokens';
 
 import { getQueryModule, WIDGET_MODULES } from '@/dashboard/widgets/widget-modules';
-import { useDatasetOptions } from '../use-dataset-options';
 import { BASIC_AGGREGATIONS } from '../controls/chart-fields';
 import type { DefinitionControlsProps } from '../controls/field-select';
 import { WindowOptions } from '../controls/window-options';
 import { WindowSuggestion } from '../controls/window-suggestion';
+import { useDatasetOptions } from '../use-dataset-options';
 import { MismatchList } from './mismatch-list';
 import { MoreOptions } from './more-options';
 import { TitleField } from './title-field';

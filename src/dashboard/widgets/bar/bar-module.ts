@@ -2,9 +2,9 @@ import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 
 import type { ChartResult } from '@core/queries/results';
 
+import { getChartTitle } from '@core/wording/measure-label';
 import { CHART_EXPORT } from '../../charts/chart-export';
 import { MEASURE_FORM } from '../../editor/controls/measure-form';
-import { getChartTitle } from '@core/wording/measure-label';
 import { defineQueryModule } from '../widget-module';
 import { createDefaultBar } from './bar-defaults';
 import { BarThumbnail } from './bar-thumbnail';

@@ -2,9 +2,10 @@ import { greatest } from 'd3-array';
 
 import { useTheme } from '@/theme/use-theme';
 
+import { stateChange } from '@core/wording/change-statement';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import { getNegativeColor } from '../../charts/negative-color';
 import { SparkColumns } from '../../charts/spark-columns';
-import { stateChange } from '@core/wording/change-statement';
 import { getAxisGroups, getComparedValue, isContinuous } from '../../groups';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import {
@@ -13,7 +14,6 @@ import {
   ThumbnailLayout,
   useTotalHeadline,
 } from '../../portal/thumbnail-layout';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import type { ThumbnailProps } from '../widget-module';
 
 /** The first group of a ranking. Null for any other chart. */

@@ -1,8 +1,8 @@
 // Scales are stacked over one axis of groups. Laid over each other, their lines would cross at meaningless points.
 import { sum } from 'd3-array';
 
-import { estimateMaxTextWidth } from '@/utils/text-width';
 import { fitText } from '@/utils/fit-text';
+import { estimateMaxTextWidth } from '@/utils/text-width';
 
 import type { CanvasLabel } from '../../charts/boxes';
 import type { GroupAxis } from '../../charts/group-axis';

@@ -9,11 +9,11 @@ import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
+import { describeBarTarget } from '@core/wording/target-wording';
 import { BarTrack } from '../../charts/bar-track';
 import { MarkRow } from '../../charts/mark-row';
 import { Swatch } from '../../charts/swatch';
 import { TargetCaption } from '../../targets/target-caption';
-import { describeBarTarget } from '@core/wording/target-wording';
 import { type ComboChartProps, describeComboGroup } from './combo-details';
 import { type ComboSeries, groupByScale } from './combo-series';
 

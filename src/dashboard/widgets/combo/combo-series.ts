@@ -7,11 +7,11 @@ import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 
 import type { AccentName, Theme } from '@/theme/themes';
 
+import { getMeasureLabel } from '@core/wording/measure-label';
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import type { ChartMark } from '../../charts/chart-props';
 import type { ChartSeries } from '../../charts/chart-series';
 import type { MarkSymbol } from '../../charts/marks';
-import { getMeasureLabel } from '@core/wording/measure-label';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
 
 export interface ComboSeries
   extends ChartSeries, Pick<WidgetPresenter, 'format' | 'formatShort' | 'formatExact'> {

@@ -1,15 +1,15 @@
 import { sort } from 'd3-array';
 
 import type { CrosstabResult } from '@core/queries/crosstab';
-import type { Sentence } from '@core/wording/sentence';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
+import type { Sentence } from '@core/wording/sentence';
 
+import { createMetricPresenter } from '@core/wording/metric-presenter';
+import type { Wording } from '@core/wording/value-presenter';
 import { removeCellResidue } from '../../charts/chart-export';
 import type { ChartTableContent } from '../../charts/chart-table';
 import type { MarkSelection } from '../../hooks/use-mark-actions';
-import { createMetricPresenter } from '@core/wording/metric-presenter';
-import type { Wording } from '@core/wording/value-presenter';
 import { createFunnel, type Stage } from './funnel-stages';
 
 const RATE_FORMAT = { style: 'percent', decimals: 1 } as const;

@@ -1,12 +1,12 @@
 import { sort } from 'd3-array';
 
 import type { CrosstabRow } from '@core/queries/crosstab';
-import type { Sentence } from '@core/wording/sentence';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
+import type { Sentence } from '@core/wording/sentence';
 
+import { createMetricPresenter, type MetricPresenter } from '@core/wording/metric-presenter';
 import type { HeatCell, HeatContent } from '../../charts/heat/heat-layout';
 import type { Block, CrosstabPresenter } from '../../crosstab/crosstab-presenter';
-import { createMetricPresenter, type MetricPresenter } from '@core/wording/metric-presenter';
 import { type AxisEntry, createHeatAxis, HOURS_PER_DAY } from './heatmap-axes';
 
 export interface HeatmapCell extends HeatCell {

@@ -1,8 +1,8 @@
 import IconClock from '@tabler/icons-react-native/IconClock';
 import { useTranslation } from 'react-i18next';
 
-import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { LANGUAGES } from '@core/common/languages';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { formatFieldReference } from '@core/datasets/formulas';
 import { mergeOptions } from '@core/widgets/widgets';
 

@@ -4,6 +4,7 @@ import type { CrosstabResult } from '@core/queries/crosstab';
 import { Pager } from '@/components/ui/pager';
 import { useIsOffline } from '@/hooks/use-is-offline';
 
+import { isRowCount } from '@core/wording/measure-label';
 import { ChartFrame, ChartNotes, getSpokenSummary } from '../../charts/chart-frame';
 import { HeatCells } from '../../charts/heat/heat-cells';
 import { HeatGrid } from '../../charts/heat/heat-grid';
@@ -14,7 +15,6 @@ import { listNotes } from '../../crosstab/crosstab-notes';
 import { CrosstabView } from '../../crosstab/crosstab-view';
 import { useCellActions } from '../../crosstab/use-cell-actions';
 import { useCrosstabPresenter } from '../../crosstab/use-crosstab-presenter';
-import { isRowCount } from '@core/wording/measure-label';
 import { ThumbnailLayout } from '../../portal/thumbnail-layout';
 import type { ResultViewProps, SnapshotViewProps, ThumbnailProps } from '../widget-module';
 import { createHeatmapContent, type HeatmapCell, summarizeHeatmap } from './heatmap-content';

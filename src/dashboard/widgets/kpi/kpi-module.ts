@@ -2,8 +2,8 @@ import IconGauge from '@tabler/icons-react-native/IconGauge';
 
 import type { ChartResult } from '@core/queries/results';
 
-import { MEASURE_FORM } from '../../editor/controls/measure-form';
 import { getMeasureLabel } from '@core/wording/measure-label';
+import { MEASURE_FORM } from '../../editor/controls/measure-form';
 import { defineQueryModule } from '../widget-module';
 import { createDefaultKpi } from './kpi-defaults';
 import { KPI_EXPORT } from './kpi-export';

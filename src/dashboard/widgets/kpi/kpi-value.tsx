@@ -8,16 +8,16 @@ import { spacing } from '@/theme/tokens';
 import { HeadlineValue } from '@/dashboard/charts/headline-value';
 import { Sparkline } from '@/dashboard/charts/sparkline';
 import { ChangeLines } from '@/dashboard/details/change-lines';
-import { formatChangeStatement } from '@core/wording/change-statement';
 import { DetailsPopover } from '@/dashboard/details/details-popover';
 import { describeTotal } from '@/dashboard/details/value-details';
+import { formatChangeStatement } from '@core/wording/change-statement';
 import { describeKpi } from '@core/wording/describe-kpi';
+import { describeOutlook } from '@core/wording/kpi-outlook';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
-import { describeOutlook } from '@core/wording/kpi-outlook';
+import type { SnapshotViewProps } from '../widget-module';
 import { KpiTarget } from './kpi-target';
 import { OutlookLines } from './outlook-lines';
-import type { SnapshotViewProps } from '../widget-module';
 
 const FULL_SCREEN_FONT_SIZE = 44;
 /** Two points would only repeat the change. */

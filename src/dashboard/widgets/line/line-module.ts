@@ -2,9 +2,9 @@ import IconChartLine from '@tabler/icons-react-native/IconChartLine';
 
 import type { ChartResult } from '@core/queries/results';
 
+import { getChartTitle } from '@core/wording/measure-label';
 import { CHART_EXPORT } from '../../charts/chart-export';
 import { MEASURE_FORM } from '../../editor/controls/measure-form';
-import { getChartTitle } from '@core/wording/measure-label';
 import { defineQueryModule } from '../widget-module';
 import { createDefaultLine } from './line-defaults';
 import { LineThumbnail } from './line-thumbnail';

@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 
-import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 import { fitText } from '@/utils/fit-text';
+import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 
 import type { CanvasLabel } from '../../charts/boxes';
 import {

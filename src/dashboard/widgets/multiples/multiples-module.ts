@@ -2,9 +2,9 @@ import IconLayoutGrid from '@tabler/icons-react-native/IconLayoutGrid';
 
 import type { ChartResult } from '@core/queries/results';
 
+import { getChartTitle } from '@core/wording/measure-label';
 import { CHART_EXPORT } from '../../charts/chart-export';
 import { hasChartFields } from '../../editor/controls/chart-edits';
-import { getChartTitle } from '@core/wording/measure-label';
 import { defineQueryModule } from '../widget-module';
 import { createDefaultMultiples } from './multiples-defaults';
 import { MultiplesFields, MultiplesOptions } from './multiples-form';

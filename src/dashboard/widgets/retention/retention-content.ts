@@ -5,10 +5,10 @@ import type { Sentence } from '@core/wording/sentence';
 
 import { createLabelFilter } from '@/utils/group-filters';
 
+import type { Wording } from '@core/wording/value-presenter';
 import type { ChartTableContent } from '../../charts/chart-table';
 import type { HeatCell, HeatContent } from '../../charts/heat/heat-layout';
 import type { MarkSelection } from '../../hooks/use-mark-actions';
-import type { Wording } from '@core/wording/value-presenter';
 
 interface RetentionCell extends HeatCell {
   cohort: Cohort;

@@ -2,8 +2,8 @@ import { max } from 'd3-array';
 
 import type { ScatterBin, ScatterFit, ScatterPoint, ScatterResult } from '@core/queries/scatter';
 
-import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 import { fitText } from '@/utils/fit-text';
+import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 
 import { areOverlapping, type Box, type CanvasLabel, createCenteredBox } from '../../charts/boxes';
 import {

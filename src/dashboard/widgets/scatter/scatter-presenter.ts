@@ -4,17 +4,17 @@ import {
   type ScatterPoint,
   type ScatterResult,
 } from '@core/queries/scatter';
-import type { Sentence } from '@core/wording/sentence';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
+import type { Sentence } from '@core/wording/sentence';
 
 import { truncateText } from '@core/common/truncate-text';
 
+import { createMetricPresenter, type MetricPresenter } from '@core/wording/metric-presenter';
+import { formatCategoryLabel, type Wording } from '@core/wording/value-presenter';
 import { removeCellResidue } from '../../charts/chart-export';
 import type { ChartTableContent } from '../../charts/chart-table';
 import { formatTicks } from '../../charts/value-axis';
-import { createMetricPresenter, type MetricPresenter } from '@core/wording/metric-presenter';
-import { formatCategoryLabel, type Wording } from '@core/wording/value-presenter';
 
 const STRONG_CORRELATION = 0.7;
 const MAX_NAME_LENGTH = 30;

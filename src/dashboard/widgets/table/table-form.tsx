@@ -7,8 +7,8 @@ import { FieldRow } from '@/components/ui/field-row';
 import { FormField } from '@/components/ui/form-field';
 import { Select } from '@/components/ui/select';
 
-import { FieldChips } from '@/dashboard/editor/field-chips';
 import { type DefinitionControlsProps, FieldSelect } from '@/dashboard/editor/controls/field-select';
+import { FieldChips } from '@/dashboard/editor/field-chips';
 import { changeColumns, getTableColumns } from './table-edits';
 
 const SORT_DIRECTIONS = ['asc', 'desc'] as const;

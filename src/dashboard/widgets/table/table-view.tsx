@@ -11,8 +11,8 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
-import { ChartText } from '@/components/ui/chart-text';
 import { DataTable } from '@/components/table/data-table';
+import { ChartText } from '@/components/ui/chart-text';
 
 import type { ResultViewProps } from '../widget-module';
 

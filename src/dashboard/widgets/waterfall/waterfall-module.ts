@@ -2,8 +2,8 @@ import IconStairsUp from '@tabler/icons-react-native/IconStairsUp';
 
 import type { WaterfallResult } from '@core/queries/waterfall';
 
-import { MEASURE_FORM } from '../../editor/controls/measure-form';
 import { getChartTitle } from '@core/wording/measure-label';
+import { MEASURE_FORM } from '../../editor/controls/measure-form';
 import { defineQueryModule } from '../widget-module';
 import { createDefaultWaterfall } from './waterfall-defaults';
 import { WaterfallFields } from './waterfall-form';

@@ -3,19 +3,19 @@ import { sort } from 'd3-array';
 import type { Filter } from '@core/queries/filters';
 import type { WaterfallResult, WaterfallStep, WaterfallValues } from '@core/queries/waterfall';
 import { getChange } from '@core/trend/change';
-import type { Sentence } from '@core/wording/sentence';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
 import type { WidgetDefinition } from '@core/widgets/widgets';
+import type { Sentence } from '@core/wording/sentence';
 
 import { createLabelFilter } from '@/utils/group-filters';
 
-import { removeCellResidue } from '../../charts/chart-export';
-import type { ChartTableContent } from '../../charts/chart-table';
-import { getRangeName, getRangeNames } from '@core/wording/range-names';
-import type { MarkSelection } from '../../hooks/use-mark-actions';
 import { createMetricPresenter } from '@core/wording/metric-presenter';
+import { getRangeName, getRangeNames } from '@core/wording/range-names';
 import { describeMissingTarget, getTargetNoun } from '@core/wording/target-wording';
 import { formatCategoryLabel, type Wording } from '@core/wording/value-presenter';
+import { removeCellResidue } from '../../charts/chart-export';
+import type { ChartTableContent } from '../../charts/chart-table';
+import type { MarkSelection } from '../../hooks/use-mark-actions';
 
 function getDifference({ current, base }: WaterfallValues): number {
   return getChange(current, base)!.difference;

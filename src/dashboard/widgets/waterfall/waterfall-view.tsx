@@ -10,6 +10,7 @@ import type { AccentName, Theme } from '@/theme/themes';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
+import type { MetricPresenter } from '@core/wording/metric-presenter';
 import { ChartFrame, ChartNotes } from '../../charts/chart-frame';
 import { ChartTable, isTableDisplay } from '../../charts/chart-table';
 import { MarkRow } from '../../charts/mark-row';
@@ -17,7 +18,6 @@ import { ThumbnailCanvas } from '../../charts/thumbnail-canvas';
 import { TrackLine, useTrackColumns } from '../../charts/track-line';
 import { useMarkActions } from '../../hooks/use-mark-actions';
 import { useWording } from '../../hooks/use-wording';
-import type { MetricPresenter } from '@core/wording/metric-presenter';
 import { ThumbnailLayout } from '../../portal/thumbnail-layout';
 import type { SnapshotViewProps, ThumbnailProps } from '../widget-module';
 import { layOutWaterfall, type WaterfallBar } from './waterfall-layout';

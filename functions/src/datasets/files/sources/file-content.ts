@@ -1,8 +1,8 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
-import { DomainError } from '@core/errors/domain-error';
 import { MAX_FILE_BYTES, MEBIBYTE } from '@core/common/limits';
+import { DomainError } from '@core/errors/domain-error';
 
 import type { QuestionLog } from '../questions';
 import { openDelimitedText } from './delimited-source';
