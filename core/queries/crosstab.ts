@@ -119,6 +119,8 @@ export interface ResultColumn extends CrosstabColumn {
 export interface ResultMetric extends MetricDescription {
   /** Absent if the values can have any number of decimal places. */
   exactDecimals?: number;
+  /** It counts or sums rows, even if its groups do not add up. */
+  isExtensive?: true;
 }
 
 export interface CrosstabResult extends FilteredResult {

@@ -114,6 +114,13 @@ describe('a trend sentence', () => {
     );
   });
 
+  it.each([true, false])('names Other only if drawsOther is set: %s', (drawsOther) => {
+    const options = { grain: 'week', splitBy: 'region', panelCount: 1 };
+    const presenter = createPresenter(SPLIT_ROWS, { type: 'multiples', options });
+    const { text } = summarizeTrend(presenter, i18n.getFixedT('en', 'trends'), { drawsOther });
+    expect(text.includes('Other')).toBe(drawsOther);
+  });
+
   it('speaks of the mix in a 100% chart', () => {
     const options = { grain: 'week', splitBy: 'region', seriesLayout: 'percent' };
     expect(getSentence(SPLIT_ROWS, options, { type: 'bar' })).toBe(

@@ -105,7 +105,27 @@ describe('stacked tables', () => {
   });
 });
 
+describe.each([
+  ['share a column name', 'site,kg\nX,4\nY,5\nsite,eur\nX,70\nY,90'],
+  ['rename three number columns', 'site,a,b,c\nX,4,1,8\nY,5,7,2\nitem,d,e,f\nP,70,3,9\nQ,90,6,1'],
+])('tables without a blank row between them that %s', (_kind, content) => {
+  test('are offered by their header rows', async () => {
+    expect((await previewFile(content)).questions).toMatchObject([
+      { option: 'headerRow', choices: ['1', '4', 'all'] },
+    ]);
+  });
+
+  test.each([
+    [1, [4, 5]],
+    [4, [70, 90]],
+  ])('give only their own rows with headerRow=%i', async (headerRow, expectedValues) => {
+    const { sampleRows } = await previewFile(content, { options: { headerRow } });
+    expect(sampleRows.map((row) => row[1])).toEqual(expectedValues);
+  });
+});
+
 test.each([
+  ['a word among numbers', 'site,kg\nX,4\nY,lost\nZ,7'],
   ['a heading of a section', 'day,site,kg\n2026-05-01,X,4\n\nJune,draft,\n2026-06-01,Y,7\n2026-06-02,Y,2'],
   ['a word among numbers, where a blank line follows every row', 'site,kg\n\nX,4\n\nY,lost\n\nZ,7'],
 ])('%s starts no second table', async (_kind, content) => {

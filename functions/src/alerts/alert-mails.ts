@@ -17,8 +17,9 @@ import { createResultDescriber, type Recipient } from '../mail/recipient';
 import { parseDocument } from '../platform/firebase';
 import { getLoadNoticeCollection } from './load-notices';
 import { evaluateAlert, findAlert } from './stored-alerts';
+import { withdrawUndoneCrossings } from './undone-crossings';
 
-/** Null if the alert is gone, or the recipient may no longer see what it found. */
+/** Null if the alert is gone, or what it found was undone or is hidden from the recipient by now. */
 export async function composeAlertMail(
   request: MailRequest<'alert'>,
   recipient: Recipient,
@@ -31,7 +32,7 @@ export async function composeAlertMail(
   // The crossings may rest on rows that are hidden from the recipient by now.
   const crossings =
     request.accessKey === getAccessKey(member)
-      ? request.crossings
+      ? await withdrawUndoneCrossings(request, alert, evaluation)
       : readings.slice(-1).filter(({ side }) => side);
   if (crossings.length === 0) return null;
 

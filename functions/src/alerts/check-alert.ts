@@ -39,7 +39,9 @@ async function recordReadings(work: DueWork, alert: StoredAlert): Promise<void> 
     latest: readings.at(-1) ?? null,
     events: [...newEvents, ...(alert.accessKey === accessKey ? alert.events : [])].slice(0, MAX_ALERT_EVENTS),
   });
-  if (crossings.length > 0) enqueueMail(batch, alert, { kind: 'alert', alertId, crossings, accessKey });
+  const { datasetVersion } = result;
+  if (crossings.length > 0)
+    enqueueMail(batch, alert, { kind: 'alert', alertId, crossings, accessKey, datasetVersion });
   await batch.commit();
 }
 

@@ -31,3 +31,12 @@ export async function readLatestLoadTime(stamp: DatasetStamp): Promise<number> {
   );
   return Math.min(createdAt, stamp.dataUpdatedAt);
 }
+
+/** Whether the last load up to `datasetVersion` has been undone. */
+export async function isLoadUndone(datasetId: string, datasetVersion: number): Promise<boolean> {
+  const history = getLoadCollection(datasetId)
+    .where('version', '<=', datasetVersion)
+    .orderBy('version', 'desc');
+  const { docs } = await limitReadDuration(history.limit(1).get());
+  return docs.some((snapshot) => parseDocument(loadEntrySchema, snapshot).undoneAt !== null);
+}

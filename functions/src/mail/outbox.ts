@@ -19,6 +19,8 @@ const mailRequestSchema = z.discriminatedUnion('kind', [
     alertId: idSchema,
     crossings: z.array(readingSchema),
     accessKey: z.string(),
+    /** The version in which `crossings` were found. */
+    datasetVersion: z.number().optional(),
   }),
   z.object({ kind: z.literal('paused-alert'), alertId: idSchema }),
   z.object({ kind: z.literal('load-notice'), noticeId: idSchema }),

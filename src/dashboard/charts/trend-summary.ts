@@ -30,8 +30,12 @@ export function overlapsGap({ label, other }: Group, { trend, timeline }: ChartR
   return trend.gaps.some(({ from, to }) => label <= to && from < nextStart);
 }
 
-/** The sentences above a chart of periods. Null for any other chart. */
-export function summarizeTrend(presenter: WidgetPresenter, t: TFunction<'trends'>): Sentence | null {
+/** The sentences above a chart of periods. Null for any other chart. They name Other only if it is drawn. */
+export function summarizeTrend(
+  presenter: WidgetPresenter,
+  t: TFunction<'trends'>,
+  { drawsOther = true } = {},
+): Sentence | null {
   const { widget, result, format, formatters } = presenter;
   const { timeline, trend, split, today } = result;
   if (!timeline || timeline.grain === 'hour' || !trend) return null;
@@ -67,8 +71,10 @@ export function summarizeTrend(presenter: WidgetPresenter, t: TFunction<'trends'
   }
 
   const seriesNames = split?.series.map((series) => presenter.formatCategory(series, split.field));
+  const isMoverHidden = !drawsOther && trend.mover && split?.series[trend.mover.seriesIndex]?.other;
+  const shownTrend = isMoverHidden ? { ...trend, mover: undefined } : trend;
   return describeTrend(
-    { trend, grain, periods, seriesNames, isMix: getSeriesLayout(widget) === 'percent' },
+    { trend: shownTrend, grain, periods, seriesNames, isMix: getSeriesLayout(widget) === 'percent' },
     {
       t,
       formatValue: (value) => presenter.formatShort(value),

@@ -16,14 +16,18 @@ const TODAY = '2026-03-11';
 const sumOf = (field) => ({ measure: { field, aggregation: 'sum' } });
 
 /** Returns the arguments of a presenter: the widget, its result and the wording. */
-function runChart(table, properties, { filters, language = 'en' } = {}) {
+function runChart(table, properties, { filters, metrics, language = 'en' } = {}) {
   const widget = widgetDefinitionSchema.parse({
     datasetId: 'orders',
     measure: 'amount',
     aggregation: 'sum',
     ...properties,
   });
-  const result = { applied: [], ...runWidget(table, widget, { filters, today: TODAY }), today: TODAY };
+  const result = {
+    applied: [],
+    ...runWidget(table, widget, { filters, metrics, today: TODAY }),
+    today: TODAY,
+  };
   return [widget, result, { t: i18n.getFixedT(language, 'charts'), formatters: getFormatters(language) }];
 }
 
@@ -66,6 +70,19 @@ describe('a funnel', () => {
       sentence: null,
       stages: [{ value: 60 }, { value: 20, conversion: null, totalConversion: null }, { value: null }],
     });
+  });
+
+  it.each([
+    ['max([amount])', null],
+    ['distinct([amount])', 1],
+  ])('of the named metric %s has the conversion %s', (formula, expected) => {
+    const options = { measures: [{ measure: { metric: 'Deals' } }], stages: ['Offer', 'Won'] };
+    const chart = runChart(
+      DEALS,
+      { type: 'funnel', dimension: 'stage', options },
+      { metrics: [{ name: 'Deals', formula }] },
+    );
+    expect(createFunnelPresenter(...chart).stages[1].conversion).toBe(expected);
   });
 
   it('has conversions for a distinct count', () => {

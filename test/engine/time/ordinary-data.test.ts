@@ -326,3 +326,27 @@ it('does not compare with a base that lies in a gap but for one day', () => {
   const options = { comparison: 'previous-year-weekdays' };
   expect(runKpi(createRows(dates, 10), [LAST_MONTH], options).comparison).toBeUndefined();
 });
+
+describe('a quarter against the one before', () => {
+  const isBetween = (from, to) => (date) => from <= date && date <= to;
+  function compareQuarter(firstDate, isMissing) {
+    const dates = listDates(firstDate, '2027-01-08').filter((date) => !isMissing(date));
+    return runKpi(createRows(dates, 10), [filterBetween('day', '2026-10-01', '2026-12-31')]).comparison;
+  }
+
+  it.each([
+    ['a month of the base', isBetween('2026-08-01', '2026-08-31')],
+    ['a week of the base', isBetween('2026-08-03', '2026-08-09')],
+    ['a month of its own', isBetween('2026-11-01', '2026-11-30')],
+  ])('is not compared if %s is missing', (_description, isMissing) => {
+    expect(compareQuarter('2025-01-01', isMissing)).toBeUndefined();
+  });
+
+  it.each([
+    ['a long weekend', '2025-01-01', isBetween('2026-08-07', '2026-08-10'), 880],
+    ['a yearly closure', '2025-01-01', (date) => date.includes('-08-'), 610],
+    ['two weeks off in the first year', '2026-01-01', isBetween('2026-08-03', '2026-08-16'), 780],
+  ])('is compared across %s', (_description, firstDate, isMissing, expectedBase) => {
+    expect(compareQuarter(firstDate, isMissing).previous.value).toBe(expectedBase);
+  });
+});

@@ -2,6 +2,7 @@ import { createPeriodFilter } from '@core/queries/period-filters';
 import { DATE_PRESETS } from '@core/time/date-presets';
 import { getLoadCollection } from '@server/datasets/stored-dataset';
 import { createDataset } from '@test/support/content';
+import { mailer } from '@test/support/server';
 import { randomLcg, randomNormal } from 'd3-random';
 import { Timestamp } from 'firebase-admin/firestore';
 import { describe, expect, test } from 'vitest';
@@ -269,4 +270,30 @@ test('an unusual day fires, and an ordinary one does not', async () => {
   expect((await runSchedule('06-12T02:10'))[0].text).toMatch(
     /Jun 11: 30\n {2}Well below the usual (9\d|10\d)/,
   );
+});
+
+describe('a waiting mail whose load is undone', () => {
+  async function undoQueuedCrossing() {
+    const sales = await setUpSales();
+    const { analyst, datasetId } = sales;
+    await sales.createAlert(BELOW_80);
+    await sales.loadRows('06-11T02:00', createRows('06-10', '06-10', LOW));
+    mailer.send.mockRejectedValueOnce(new Error('Unavailable'));
+    expect(await runSchedule('06-11T02:10')).toHaveLength(1);
+    const { docs } = await getLoadCollection(datasetId).orderBy('version', 'desc').get();
+    await analyst.call('undoLoad', { datasetId, loadId: docs[0].id });
+    return sales;
+  }
+
+  test('is not sent', async () => {
+    await undoQueuedCrossing();
+    expect(await runSchedule('06-11T03:00')).toEqual([]);
+  });
+
+  test('leaves the period free to cross with the corrected load', async () => {
+    const { loadRows } = await undoQueuedCrossing();
+    await runSchedule('06-11T03:00');
+    await loadRows('06-11T04:00', createRows('06-10', '06-10', { North: 70 }));
+    expect(await runSchedule('06-11T06:00')).toHaveLength(1);
+  });
 });

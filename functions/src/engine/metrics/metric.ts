@@ -133,5 +133,9 @@ export function describeMetric(metric: Metric): MetricDescription {
 
 export function describeResultMetric(table: Table, metric: Metric): ResultMetric {
   const exactDecimals = getExactPlaces(table, metric);
-  return { ...describeMetric(metric), ...(Number.isFinite(exactDecimals) && { exactDecimals }) };
+  return {
+    ...describeMetric(metric),
+    ...(Number.isFinite(exactDecimals) && { exactDecimals }),
+    ...(isExtensiveExpression(metric.expression) && { isExtensive: true }),
+  };
 }

@@ -19,7 +19,7 @@ export interface AlignedRanges {
 /** A range with rows on no more than this share of its days may lie in a gap but for its edge. */
 const MAX_EDGE_SHARE = 0.1;
 /** Fewer dates do not show that a few dated days in a month are unusual. */
-const MIN_DENSE_DATE_COUNT = 90;
+export const MIN_DENSE_DATE_COUNT = 90;
 
 /** The last day that the rows dated `day` stand for: monthly rows stand for their whole month. */
 function getRepresentedEnd({ profile: { cadence }, calendar }: DateContext, day: EpochDay): EpochDay {

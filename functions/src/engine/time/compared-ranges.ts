@@ -14,6 +14,7 @@ import {
 import { isCovered } from './date-profile';
 import { DAYS_PER_WEEK, getLatestExpectedDay } from './expected-days';
 import { divideGivenRanges } from './given-ranges';
+import { overlapsOutage } from './outages';
 import { isInMonths, shiftBoundary, YEAR_SHIFT } from './period-shift';
 import { getWholePeriod, type Period } from './periods';
 
@@ -93,7 +94,10 @@ export function findComparedRanges(scope: ComparisonScope): ComparedRanges | nul
   const candidates =
     scope.filtered.from === -Infinity ? listLatestRanges(scope) : [alignFilteredRange(scope)];
   const hasData = (ranges: ComparedRanges | null) =>
-    ranges !== null && isComparable(scope, ranges.current) && isComparable(scope, ranges.previous);
+    ranges !== null &&
+    [ranges.current, ranges.previous].every(
+      (range) => isComparable(scope, range) && !overlapsOutage(scope, range),
+    );
   return candidates.find(hasData) ?? null;
 }
 

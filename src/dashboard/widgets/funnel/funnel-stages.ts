@@ -1,8 +1,7 @@
 import { fsum, max } from 'd3-array';
 
 import { removeFloatResidue } from '@core/common/float-residue';
-import { isPlainMeasure, type Measure } from '@core/metrics/measures';
-import type { CrosstabResult, ResultMetric } from '@core/queries/crosstab';
+import type { CrosstabResult } from '@core/queries/crosstab';
 import type { WidgetOptions } from '@core/widgets/widgets';
 
 interface StageValue {
@@ -37,14 +36,6 @@ function getConversion(value: number | null, base: number | null | undefined): n
   return value !== null && base && value >= 0 && value <= base ? value / base : null;
 }
 
-/** Whether it counts or sums its rows. A named metric is taken to, unless it is a quotient. */
-function isAmount(measure: Measure | undefined, { isAdditive, exactDecimals }: ResultMetric): boolean {
-  if (isAdditive) return true;
-  return measure && isPlainMeasure(measure)
-    ? measure.aggregation === 'distinct'
-    : exactDecimals !== undefined;
-}
-
 function listValueStages(
   { rows, groupCount }: CrosstabResult,
   chosenLabels: string[] | undefined,
@@ -76,11 +67,11 @@ function addLaterStages(stage: StageValue, index: number, stages: StageValue[]):
 
 export function createFunnel(
   result: CrosstabResult,
-  options: Pick<WidgetOptions, 'stages' | 'isCumulative' | 'measures'>,
+  options: Pick<WidgetOptions, 'stages' | 'isCumulative'>,
 ): Funnel {
   const { total, groupCount, metrics } = result;
   const [dimension] = result.dimensions;
-  const hasConversions = !dimension || isAmount(options.measures?.[0]?.measure, metrics[0]!);
+  const hasConversions = metrics.every(({ isAdditive, isExtensive }) => isAdditive || isExtensive);
   const ownValues = dimension
     ? listValueStages(result, options.stages, hasConversions ? 0 : null)
     : total.values.map((value, metricIndex) => ({

@@ -63,7 +63,7 @@ function PanelGrid({ snapshot, title, accent, controls }: SnapshotViewProps) {
   const { t, formatters } = presenter;
   const color = useTheme().accents[accent].base;
   const getActions = useMarkActions(snapshot, controls);
-  const sentence = summarizeTrend(presenter, useTranslation('trends').t);
+  const sentence = summarizeTrend(presenter, useTranslation('trends').t, { drawsOther: false });
   const groups = getAxisGroups(result);
   const { field = null, series: allSeries = [] } = result.split ?? {};
   const lines = allSeries

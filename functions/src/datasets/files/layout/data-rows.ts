@@ -3,6 +3,7 @@ import {
   countFilledCells,
   formatRawCell,
   isFilled,
+  type RawCell,
   type RawRow,
   type RowSource,
 } from '../sources/row-source';
@@ -26,6 +27,9 @@ export interface TableOutline {
 
 const MAX_TITLE_ROWS = 10;
 const PAGE_NUMBER = /\b(page|seite|p[aá]gina)\b/i;
+/** Words in fewer number or date columns may be notes on one row, such as "lost" and "pending". */
+const MIN_RENAMED_VALUE_COUNT = 3;
+const LEADING_DIGIT = /^[^\p{L}\d]*\d/u;
 
 /** The text of a row that holds nothing else, in a table of several columns. */
 export function getLoneText(row: RawRow, header: Header): string | undefined {
@@ -52,9 +56,29 @@ function isHeaderOf(row: RawRow, dataRow: RawRow): boolean {
   );
 }
 
+/** Runs on every row, for which `classifyCell` is too slow. */
+function resemblesValue(cell: RawCell): boolean {
+  return typeof cell !== 'string' || LEADING_DIGIT.test(cell);
+}
+
+/** Whether `row`, directly below `dataRow`, holds distinct names: one of `headerRow`'s, or several in place of values. */
+function isAdjoiningHeader(row: RawRow, dataRow: RawRow, headerRow: RawRow | undefined): boolean {
+  if (row.cells.some(resemblesValue)) return false;
+  const valueCount = dataRow.cells.filter(resemblesValue).length;
+  if (valueCount === 0) return false;
+  const names = row.cells.filter(isFilled);
+  if (names.length < 2 || new Set(names).size < names.length) return false;
+  const sharesName = row.cells.some((cell, index) => isFilled(cell) && cell === headerRow?.cells[index]);
+  return (
+    (sharesName || valueCount >= MIN_RENAMED_VALUE_COUNT) &&
+    names.every((name) => classifyCell(name) === 'text') &&
+    isHeaderOf(row, dataRow)
+  );
+}
+
 /**
- * Divides rows among tables. A table starts at names that are set apart from the rows above and stand above
- * values. A repeat of the header starts one only under a title of its own, since joined files and pages repeat it too.
+ * Divides rows among tables. A table starts at names above values, if they are set apart or an adjoining header.
+ * A repeat of the header starts one only under a title of its own, since joined files and pages repeat it too.
  */
 class TableSplitter {
   readonly outlines: TableOutline[] = [];
@@ -103,9 +127,8 @@ class TableSplitter {
     const { previousRow } = this;
     if (!previousRow) return this.outlines.length === 0;
     const isSetApart = row.rowNumber > previousRow.rowNumber + this.minRowStep;
-    return (
-      isSetApart && countFilledCells(row) > 1 && (!this.isInSelectedTable || namesValuesOf(row, previousRow))
-    );
+    if (!isSetApart) return isAdjoiningHeader(row, previousRow, this.outlines.at(-1)?.headerRow);
+    return countFilledCells(row) > 1 && (!this.isInSelectedTable || namesValuesOf(row, previousRow));
   }
 
   private resolvePendingHeader(nextRow: RawRow | undefined): void {

@@ -1,0 +1,42 @@
+// A mail can wait in the outbox while the load that caused its crossings is undone.
+import type { Reading } from '@core/alerts/alerts';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { MailRequest } from '../mail/outbox';
+import type { DataSource } from '../queries/data-source';
+import { isLoadUndone } from './latest-load';
+import { getAlertCollection, type StoredAlert } from './stored-alerts';
+
+function getPeriodStart({ range }: Reading): string {
+  return range?.from ?? '';
+}
+
+function findSameCrossing(readings: readonly Reading[], crossing: Reading): Reading | undefined {
+  return readings.find(
+    (reading) => getPeriodStart(reading) === getPeriodStart(crossing) && reading.side === crossing.side,
+  );
+}
+
+/** The crossings of `request` that no undo has revoked. The alert forgets the others, so a later load can fire them. */
+export async function withdrawUndoneCrossings(
+  { crossings, datasetVersion }: MailRequest<'alert'>,
+  alert: StoredAlert,
+  { source: { stamp }, readings }: { source: DataSource; readings: Reading[] },
+): Promise<Reading[]> {
+  const hasChanged = datasetVersion !== undefined && datasetVersion !== stamp.datasetVersion;
+  if (!hasChanged || !(await isLoadUndone(stamp.datasetId, datasetVersion))) return crossings;
+
+  const revoked = crossings.filter((crossing) => !findSameCrossing(readings, crossing));
+  const revokedEvents = revoked.flatMap((crossing) => findSameCrossing(alert.events, crossing) ?? []);
+  const earliestEvent = revokedEvents.at(-1);
+  if (earliestEvent) {
+    await getAlertCollection()
+      .doc(alert.id)
+      .update({
+        events: FieldValue.arrayRemove(...revokedEvents),
+        latest:
+          readings.findLast((reading) => getPeriodStart(reading) <= getPeriodStart(earliestEvent)) ?? null,
+      });
+  }
+  return crossings.flatMap((crossing) => findSameCrossing(readings, crossing) ?? []);
+}
