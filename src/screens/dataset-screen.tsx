@@ -1,5 +1,3 @@
-import IconChartBar from '@tabler/icons-react-native/IconChartBar';
-import IconCompass from '@tabler/icons-react-native/IconCompass';
 import { useTranslation } from 'react-i18next';
 
 import { AccessCard } from '@/components/access/access-card';
@@ -40,13 +38,11 @@ export function DatasetScreen({ route, navigation }: ScreenProps<'Dataset'>) {
         <Button
           variant="outline"
           label={t('explore:title')}
-          icon={IconCompass}
           isDisabled={isOffline}
           onPress={() => navigation.navigate('Explore', { datasetId })}
         />
         <Button
           label={t('detail.buildDashboard')}
-          icon={IconChartBar}
           isDisabled={isOffline}
           onPress={() => navigation.navigate('Editor', { datasetId })}
         />

@@ -70,7 +70,7 @@ export function BlockHeader({ block, ...props }: HeaderProps & { block: Block })
             key={column.index}
             {...getSortProps(props, { columnIndex: column.index, ...(headerKey && { headerKey }) })}
             title={block.name && !isTiered ? block.shortName : getColumnHeading(presenter, column)}
-            spokenTitle={block.name ? `${block.name}, ${column.name}` : column.name}
+            spokenTitle={block.name ? `${block.shortName}, ${column.name}` : column.name}
             firstDirection="desc"
             isNumeric
             width={layout.columnWidths[column.index]}
