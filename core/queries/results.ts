@@ -104,7 +104,7 @@ export interface TablePage {
 export interface DatasetStamp {
   datasetId: string;
   datasetVersion: number;
-  /** By dataset id: the versions of the datasets that it looks up or reads a budget from, if any. */
+  /** By dataset id: the versions of the datasets that it looks up, or reads a budget or a filter's metric from. */
   lookupVersions?: Record<string, number>;
   /** When the dataset last changed, in epoch milliseconds. */
   dataUpdatedAt: number;
@@ -178,7 +178,7 @@ export interface ChartResult extends FilteredResult {
   otherMetrics?: ResultMetric[];
   /** Present if that metric has a target, even one that does not apply here. */
   target?: ChartTarget;
-  /** The widget's own `options.target` also covers rows that are hidden from the caller, so it does not apply. */
+  /** The widget's own `options.target` also covers rows that the caller's rules or filters hide, so it does not apply. */
   omitsWidgetTarget?: true;
   /** Present instead if the metric's formula reads a budget or a target per period, as a variance does. */
   targetNotes?: TargetNotes;

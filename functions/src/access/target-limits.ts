@@ -7,9 +7,10 @@ import { type BudgetFields, findBudgetField } from '@core/metrics/budget-fields'
 import { formatMeasure, getWidgetMeasure } from '@core/metrics/measures';
 import type { NamedMetric } from '@core/metrics/metrics';
 import { isBudgetTarget } from '@core/metrics/targets';
-import type { ChartResult } from '@core/queries/results';
+import type { AppliedFilter, ChartResult } from '@core/queries/results';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 
+import type { FilterGrant } from '../engine/granted-filters';
 import { compileMetric, type MetricScope } from '../engine/metrics/compile-metric';
 import { isExtensiveExpression } from '../engine/metrics/metric';
 import { hasTimeOperand, type Predicate } from '../engine/predicates';
@@ -19,13 +20,14 @@ interface LimitedScope extends MetricScope {
   limits: readonly RowLimit[];
 }
 
+type WidgetScope = LimitedScope & Pick<FilterGrant, 'defaultFilters'>;
+
 interface LimitedBudget extends BudgetFields {
   limits: readonly RowLimit[];
 }
 
-/** Whether a fixed target for `formula` also covers rows that `scope` hides. A rate's level holds for any rows. */
-function coversHiddenRows(formula: string, scope: LimitedScope): boolean {
-  if (scope.limits.length === 0) return false;
+/** Whether a fixed target for `formula` holds only for all rows together. A rate's level holds for any rows. */
+function needsAllRows(formula: string, scope: MetricScope): boolean {
   try {
     return isExtensiveExpression(compileMetric(formula, scope).expression);
   } catch (error) {
@@ -34,20 +36,42 @@ function coversHiddenRows(formula: string, scope: LimitedScope): boolean {
   }
 }
 
+/** Whether the reader chose `applied`, and it is no date filter. The author's default filters are part of the target. */
+function isNarrowingFilter(applied: AppliedFilter, { defaultFilters = [] }: WidgetScope): boolean {
+  if (applied.isOwn || applied.type === 'date') return false;
+  const listOperands = ({ op, values, exclude = false, condition }: AppliedFilter) => [
+    op,
+    values,
+    exclude,
+    { ...condition, metric: condition?.metric.measure },
+  ];
+  return !defaultFilters.some(
+    ({ field, filter }) =>
+      field.name === applied.field && isDeepStrictEqual(listOperands(filter), listOperands(applied)),
+  );
+}
+
 /** What the widget's result must say of the target that its author typed. */
 export function checkWidgetTarget(
   widget: WidgetDefinition,
-  scope: LimitedScope,
+  scope: WidgetScope,
+  applied: readonly AppliedFilter[] = [],
 ): Pick<ChartResult, 'omitsWidgetTarget'> {
+  const isNarrowed = scope.limits.length > 0 || applied.some((filter) => isNarrowingFilter(filter, scope));
   const isOmitted =
-    widget.options.target !== undefined && coversHiddenRows(formatMeasure(getWidgetMeasure(widget)), scope);
+    widget.options.target !== undefined &&
+    isNarrowed &&
+    needsAllRows(formatMeasure(getWidgetMeasure(widget)), scope);
   return isOmitted ? { omitsWidgetTarget: true } : {};
 }
 
 /** The metrics of `scope`, without the fixed targets that cover hidden rows. */
 export function omitWholeTargets(scope: LimitedScope): NamedMetric[] {
   return scope.metrics.map((metric) =>
-    metric.target && !isBudgetTarget(metric.target) && coversHiddenRows(metric.formula, scope)
+    metric.target &&
+    !isBudgetTarget(metric.target) &&
+    scope.limits.length > 0 &&
+    needsAllRows(metric.formula, scope)
       ? { ...metric, target: null }
       : metric,
   );

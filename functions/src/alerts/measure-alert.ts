@@ -21,9 +21,12 @@ async function measureTotal(alertQuery: AlertQuery, overview: ChartResult): Prom
   ];
 }
 
-function hasApplicableTarget({ definition, source, span }: AlertQuery, { target }: ChartResult): boolean {
+function hasApplicableTarget(
+  { definition, source, span }: AlertQuery,
+  { target, applied }: ChartResult,
+): boolean {
   if (definition.options.target !== undefined)
-    return !checkWidgetTarget(definition, source).omitsWidgetTarget;
+    return !checkWidgetTarget(definition, source, applied).omitsWidgetTarget;
   if (!target || target.isUnavailable || target.missingFields.length > 0) return false;
   // A target with dates is for its periods, not for the total of all dates.
   return Boolean(span) || !target.range;

@@ -41,7 +41,7 @@ async function queryFigure({ definition, source }: Figure, filters: Filter[], co
   if (query.shape !== 'chart') return null;
   const includesForecast = !hasDimension(definition);
   const result = await executeQuery<'chart'>({ ...query, includesForecast }, source, filters, context);
-  return { ...result, ...checkWidgetTarget(definition, source), definitionHash: '' };
+  return { ...result, ...checkWidgetTarget(definition, source, result.applied), definitionHash: '' };
 }
 
 export function createNotes(texts: readonly (string | null)[]): Line[] {

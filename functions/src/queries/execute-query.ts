@@ -1,7 +1,7 @@
 import { findField } from '@core/datasets/fields';
-import { type Filter, isRowFilter } from '@core/queries/filters';
+import { type Filter, isMetricFilter, isRowFilter } from '@core/queries/filters';
 import type { Query, QueryShape } from '@core/queries/query';
-import type { ResultHeader } from '@core/queries/results';
+import type { DatasetStamp, ResultHeader } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';
 
 import { listAppliedFilters } from '../engine/applied-filters';
@@ -13,6 +13,20 @@ import { runInTimeSlices } from '../platform/time-slices';
 import type { DataSource } from './data-source';
 import { loadBudgets } from './load-budgets';
 import type { QueryContext } from './query-context';
+
+/** The stamp of `source`, with the versions of the other datasets in which `filters` picked their values. */
+async function addFilterVersions(source: DataSource, filters: readonly Filter[]): Promise<DatasetStamp> {
+  const stamp = { ...source.stamp };
+  for (const datasetId of filters
+    .filter(isMetricFilter)
+    .flatMap(({ condition }) => condition.metric.datasetId ?? [])) {
+    const sibling = datasetId === stamp.datasetId ? null : await source.openSibling(datasetId);
+    if (!sibling) continue;
+    const { datasetVersion, lookupVersions } = sibling.stamp;
+    stamp.lookupVersions = { ...stamp.lookupVersions, ...lookupVersions, [datasetId]: datasetVersion };
+  }
+  return stamp;
+}
 
 /**
  * Binds the caller's `filters` to the fields open to them, and describes the answer that they will get. The query's
@@ -36,7 +50,11 @@ export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'wind
   // In the caller's own words, which reveal no new name of a closed field.
   const skippedFilters = filters.filter((_filter, index) => !callerPredicates[index]);
   const notApplied = [...new Set(skippedFilters.map(({ field }) => field))];
-  const { stamp, calendar, mainDate } = source;
+  const stamp = await addFilterVersions(
+    source,
+    filters.filter((_filter, index) => callerPredicates[index]),
+  );
+  const { calendar, mainDate } = source;
   const header = {
     ...stamp,
     today: formatIsoDate(calendar.today),
@@ -70,7 +88,7 @@ export async function executeQuery<Shape extends QueryShape>(
   );
   return {
     ...header,
-    ...stamp,
+    ...(stamp.lookupVersions && { lookupVersions: { ...header.lookupVersions, ...stamp.lookupVersions } }),
     applied: listAppliedFilters(plan.predicates),
     ...data,
   };

@@ -133,6 +133,30 @@ describe('a fixed target', () => {
     expect('omitsWidgetTarget' in result).toBe(expected);
   });
 
+  test.each([
+    ['sum', NORTH, true],
+    ['avg', NORTH, false],
+    ['sum', { field: 'day', op: 'between', values: ['2026-06-01', '2026-06-30'] }, false],
+  ])(
+    "typed into a KPI of a %s is omitted under the reader's filter %j: %s",
+    async (aggregation, filter, expected) => {
+      const widget = { measure: 'amount', aggregation, options: { target: 100 } };
+      const result = await queryWidget(team.admin, widget, { filters: [filter] });
+      expect('omitsWidgetTarget' in result).toBe(expected);
+    },
+  );
+
+  test("typed into a KPI stays under the dashboard's default filter", async () => {
+    const filters = [{ ...NORTH, type: 'text' }];
+    const widget = { type: 'kpi', datasetId: orders.datasetId, measure: 'amount', aggregation: 'sum' };
+    const { widgetIds } = await createDashboard(team.owner, team.workspaceId, {
+      widgets: [{ ...widget, options: { target: 100 } }],
+      defaultView: { filters },
+    });
+    const result = await team.admin.call('aggregate', { widgetId: widgetIds[0], filters });
+    expect([result.total, result.omitsWidgetTarget]).toEqual([15, undefined]);
+  });
+
   test('typed into a KPI of a sum is offered for no alert of a restricted member', async () => {
     const widget = { measure: 'amount', aggregation: 'sum', options: { target: 100 } };
     const request = { kind: 'alert', span: null };

@@ -28,7 +28,7 @@ export interface ReadSettings {
   ignoredColumns?: string[];
   /** Gives the values that the dataset already holds in a text field. */
   loadStoredLabels?: (fieldName: string) => Promise<readonly string[]>;
-  /** Set if the file replaces all rows. Tells whether any of them has a value in the field. */
+  /** Set if the file replaces whole rows. Tells whether any stored row has a value in the field. */
   replacesValues?: (fieldIndex: number) => Promise<boolean>;
 }
 

@@ -77,7 +77,9 @@ export async function commitFile(
     options,
     isNewDataset: isNew,
     replacesValues:
-      request.mode === 'replace' ? (index) => hasStoredValues(dataset, dataset.fields[index]!) : undefined,
+      request.mode === 'replace' || request.mode === 'replace-dates'
+        ? (index) => hasStoredValues(dataset, dataset.fields[index]!)
+        : undefined,
   });
   return commitLoad(target, {
     ...request,

@@ -146,7 +146,7 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
       const result = await executeQuery(view, source, request.filters, context);
       if (isGrainFixed && result.timeline)
         result.timeline = { ...result.timeline, grains: [result.timeline.grain] };
-      return { ...header, ...result, ...checkWidgetTarget(definition, source) };
+      return { ...header, ...result, ...checkWidgetTarget(definition, source, result.applied) };
     }
     case 'rows': {
       const view = await applyRowsView(query, request, source);
