@@ -66,7 +66,7 @@ test.describe('dashboard editor', { tag: '@editor' }, () => {
     await getButton(getSheet(page, 'Publish to the portal'), 'Publish').tap();
 
     await expect(page.getByRole('heading', { name: 'Orders overview' })).toBeVisible();
-    await expect(page.getByRole('heading', { name: 'Amount by region' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'By region' })).toBeVisible();
   });
 
   test('the preview shows a calculated measure under a local filter', async ({ page, team }) => {
