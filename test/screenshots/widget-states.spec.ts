@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { getDatabase } from '@server/platform/firebase';
+import { closeSheet } from '@test/support/browser/analysis';
 import { getButton, getSheet, selectOption } from '@test/support/browser/controls';
 import { runMenuAction } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
@@ -98,6 +99,7 @@ test('a calculated field that widgets need', async ({ page, team: { analyst, wor
   await page.getByText('Gross by region').waitFor();
   await captureScreen(page, 'formula-delete');
   await getButton(page, 'Cancel').tap();
+  await closeSheet(page, 'Gross');
 
   await getButton(page, /^Gross/).tap();
   await page.getByRole('textbox', { name: 'Formula' }).fill('[region]');
