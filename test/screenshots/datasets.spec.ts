@@ -141,6 +141,7 @@ test('file import', { tag: '@datasets' }, async ({ page, team }) => {
 
   await getButton(page, 'Import a file').tap();
   await chooseFile(page, createCsvFile('May.csv', ['store,day,net amount,clerk', '007,2026-05-02,15.5,Ada']));
+  await page.getByRole('radio', { name: 'Leave the field blank' }).tap();
   await chooseReplace(page);
   await captureScreen(page, 'datasets-import-replace');
 });
