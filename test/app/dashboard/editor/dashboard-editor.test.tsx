@@ -40,7 +40,13 @@ const DATASETS = [
 /** A colleague's dashboard, so that the signed-in admin saves it through the callable. */
 function createStored(titles, { state, stored = null, definition } = {}) {
   const identity = { id: 'sales', workspaceId: WORKSPACE.id, ownerId: 'colleague' };
-  const widgets = titles.map((title) => ({ key: title, title, type: 'kpi', datasetId: DATASET.id, ...definition }));
+  const widgets = titles.map((title) => ({
+    key: title,
+    title,
+    type: 'kpi',
+    datasetId: DATASET.id,
+    ...definition,
+  }));
   const viewerFields = state === 'published' ? { [DATASET.id]: ['Region'] } : {};
   return planDashboardSave({ identity, stored, state, draft: { title: 'Sales', widgets, viewerFields } }, 0);
 }
