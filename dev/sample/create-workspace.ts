@@ -73,7 +73,7 @@ async function populateWorkspace(workspaceId: string, timeZone: string, members:
     name: 'Orders',
     fields: ORDER_FIELDS.map((field) =>
       ['Amount', 'Profit'].includes(field.name)
-        ? { ...field, format: { style: 'currency', currency: 'USD' } }
+        ? { ...field, format: { style: 'currency', currency: 'USD' } as const }
         : field,
     ),
   });

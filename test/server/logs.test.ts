@@ -69,7 +69,7 @@ describe('the log holds no loader key or row value', () => {
     const response = await fetch(`${await serveHttpFunction(server.load)}?datasetId=${datasetId}`, {
       method: 'POST',
       headers: { Authorization: `Bearer ${key}`, 'Content-Type': 'text/csv' },
-      body: `region,amount,day\n${ROW_VALUE},${amount},2026-06-01\n`,
+      body: `region,amount,day\n${ROW_VALUE},${amount},2026-07-01\n`,
     });
     return response.status;
   }

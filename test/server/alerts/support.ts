@@ -18,6 +18,7 @@ const SCHEDULED_COLLECTIONS = [
   'datasetVersions',
   'loadChecks',
   'mailSettings',
+  'members',
   'outbox',
   'scanCursors',
 ];

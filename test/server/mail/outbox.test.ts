@@ -107,6 +107,6 @@ test('a run with nothing due reads no alert, subscription or dataset', async () 
   onTestFinished(() => getQuery.mockRestore());
   await runSchedule('06-10T08:00');
 
-  expect(getQuery).toHaveBeenCalledTimes(5);
+  expect(getQuery).toHaveBeenCalledTimes(7);
   expect(sum(getQuery.mock.settledResults, ({ value }) => value.size)).toBe(0);
 });
