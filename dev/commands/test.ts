@@ -13,13 +13,13 @@ interface StageResult {
   seconds: number;
 }
 
-/** npm scripts in starting order. The browser tests take about as long as all the others together. */
+/** npm scripts in starting order. The long ones start first, so that none runs alone at the end. */
 const STAGES = [
   { script: 'test:e2e', needsEmulators: true },
   { script: 'test:app' },
   { script: 'lint' },
-  { script: 'test:bundles' },
   { script: 'test:server', needsEmulators: true },
+  { script: 'test:bundles' },
   { script: 'typecheck' },
   { script: 'test:http', needsEmulators: true },
   { script: 'test:unit' },
