@@ -59,16 +59,23 @@ function countDecimalPlaces(value: number): number {
   return fraction.length - Number(exponent);
 }
 
-export function buildNumberColumn(values: readonly number[]): NumberColumn {
+/** The most decimal places of any of `values`, up to `maxPlaces`. */
+export function findDecimalPlaces(values: Float64Array, maxPlaces = Infinity): number {
   let decimalPlaces = 0;
   let scale = 1;
-  for (const value of values) {
+  for (let row = 0; row < values.length && decimalPlaces < maxPlaces; row++) {
+    const value = values[row]!;
     // Formatting is slow, so it is skipped for a value that the places found so far already express.
     if (Number.isNaN(value) || Math.round(value * scale) / scale === value) continue;
     decimalPlaces = Math.max(decimalPlaces, countDecimalPlaces(value));
     scale = 10 ** Math.min(decimalPlaces, MAX_EXACT_DECIMAL_PLACES);
   }
-  return { type: 'number', values: new Float64Array(values), decimalPlaces };
+  return Math.min(decimalPlaces, maxPlaces);
+}
+
+export function buildNumberColumn(numbers: readonly number[]): NumberColumn {
+  const values = new Float64Array(numbers);
+  return { type: 'number', values, decimalPlaces: findDecimalPlaces(values) };
 }
 
 export function buildColumn(parsed: ParsedColumn): Column {

@@ -196,10 +196,13 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
   }
 
   /** Undefined for all rows. */
-  async function listVisibleRows(appliedLimits = limits): Promise<Int32Array | undefined> {
+  async function findRowsWithin(appliedLimits: readonly RowLimit[]): Promise<Int32Array | undefined> {
     if (appliedLimits.length === 0) return undefined;
     return findVisibleRows(appliedLimits, (fieldNames) => withRows(fieldNames, (table) => table));
   }
+
+  let ownRows: Promise<Int32Array | undefined> | undefined;
+  const listVisibleRows = () => (ownRows ??= findRowsWithin(limits));
 
   const withTable: TableProvider['withTable'] = async (fieldNames, consume, aggregateCount) =>
     withRows(fieldNames, (table) => consume(applyValueOrder(table, datasetFields)), {
@@ -241,7 +244,7 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
     }),
     loadTableWithin: async (fieldNames, otherLimits) =>
       withRows(fieldNames, (table) => applyValueOrder(table, datasetFields), {
-        rows: await listVisibleRows([...limits, ...otherLimits]),
+        rows: await findRowsWithin([...limits, ...otherLimits]),
       }),
     loadTable: (fieldNames, prepare) =>
       withTable(fieldNames, async (table) => {

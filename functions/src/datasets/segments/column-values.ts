@@ -1,7 +1,7 @@
 import type { FieldType } from '@core/datasets/fields';
 import { SECONDS_PER_DAY } from '@core/time/date-time';
 
-import { allocateCodes, buildNumberColumn, buildTextColumn } from '../../engine/build-column';
+import { allocateCodes, buildTextColumn, findDecimalPlaces } from '../../engine/build-column';
 import type { Codes, Column, DateColumn, TextColumn } from '../../engine/table';
 import { readTime } from '../../engine/time-columns';
 
@@ -102,9 +102,9 @@ export function takeRows(column: Column, rows: Int32Array): Column {
       };
     }
     case 'number': {
-      const values = new Array<number>(rows.length);
+      const values = new Float64Array(rows.length);
       for (let index = 0; index < rows.length; index++) values[index] = column.values[rows[index]!]!;
-      return buildNumberColumn(values);
+      return { type: 'number', values, decimalPlaces: findDecimalPlaces(values, column.decimalPlaces) };
     }
   }
 }
