@@ -4,6 +4,7 @@ import { idSchema } from '../common/primitives';
 import { type Field, fieldNameSchema, type FieldType } from '../datasets/fields';
 import { MAX_FORMULA_LENGTH } from '../datasets/formulas';
 import { valueGroupsSchema } from '../datasets/value-groups';
+import type { ResultMetric } from '../queries/crosstab';
 import type { DatasetStamp, FilteredResult, TablePage } from '../queries/results';
 import { type DateRange, dateRangeSchema } from '../time/calendar';
 import type { ContractTable } from './contract';
@@ -17,8 +18,9 @@ export const changeRequestShape = {
   kind: z.literal('change'),
   /** Default: the field that the widget's comparison uses. */
   dateField: fieldNameSchema.optional(),
-  current: dateRangeSchema,
-  previous: dateRangeSchema,
+  /** Both or neither. Default: the ranges that a KPI compares under the same filters. */
+  current: dateRangeSchema.optional(),
+  previous: dateRangeSchema.optional(),
   /** Cuts both ranges to the same number of expected days, even if the data covers them. */
   cutsAlike: z.boolean().optional(),
 };
@@ -57,6 +59,7 @@ export interface ChangeBreakdown {
 }
 
 export interface ChangeResult extends FilteredResult {
+  metric: ResultMetric;
   dateField: string;
   /** The requested ranges, cut alike if the data ends inside one of them. */
   current: DateRange & { value: number | null };
@@ -66,6 +69,8 @@ export interface ChangeResult extends FilteredResult {
   method: 'additive' | 'mix-rate' | 'none';
   /** The dimension that explains the change best comes first. */
   breakdowns: ChangeBreakdown[];
+  /** The metric reads a target that has none of the fields that could explain the change. */
+  hasIndivisibleTarget?: true;
   /** The group that moved more than it usually does, allowing for the number of groups tried. */
   cause: { field: string; label: string | null } | null;
   /** The group within `cause` that holds most of its change, such as Online in East. */

@@ -40,6 +40,8 @@ import {
 
 const callerFiltersSchema = filterListSchema.nullish().transform((filters) => filters ?? []);
 const pageIndexSchema = z.int().min(0).default(0);
+/** Picks one of a widget's measures. Default: the first. */
+const metricIndexSchema = z.int().min(0).optional();
 
 /** Exactly one of `widgetId` and `widget` is given. An unsaved `widget` is for analysts and admins. */
 const widgetTargetSchema = z.object({
@@ -65,13 +67,18 @@ const widgetRequestSchema = widgetTargetSchema.extend({
   comparison: comparisonChoiceSchema.optional(),
   /** Default: true for a line with `forecastPeriods`, and false for a KPI. */
   includesForecast: z.boolean().optional(),
-  /** Groups the widget's metric by this field instead, without split, transform or comparison. */
+  /** Groups the metric at `metricIndex` by this field instead, without split, transform or comparison. */
   breakdownBy: fieldNameSchema.optional(),
+  metricIndex: metricIndexSchema,
   /** The order of a summary table or pivot, in place of its own. */
   groupSort: crosstabOrderSchema.optional(),
   /** Pages through the inner groups of the outer group with this `getGroupKey`. */
   parentKey: z.string().optional(),
 });
+
+const changeRequestSchema = widgetTargetSchema
+  .extend({ ...changeRequestShape, metricIndex: metricIndexSchema })
+  .refine(({ current, previous }) => !current === !previous, 'current and previous must be given together');
 
 /** A number of a dataset, apart from the caller's filters. Its own `filters` must all apply. */
 const figureSchema = z.object({
@@ -142,7 +149,7 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   summaryRequestSchema,
   rowsRequestSchema,
   profileRequestSchema,
-  widgetTargetSchema.extend(changeRequestShape),
+  changeRequestSchema,
   formulaRequestSchema,
   facetsRequestSchema,
   valuesRequestSchema,

@@ -80,6 +80,12 @@ export const ANALYSIS_ERRORS = {
     de: 'Für den Vergleich von Zeiträumen ist ein Datumsfeld nötig, nach dem Sie filtern können.',
     es: 'Para comparar periodos hace falta un campo de fecha por el que puedas filtrar.',
   },
+  changeNeedsBase: {
+    code: 'failed-precondition',
+    en: 'There is no earlier period to compare these dates with. Choose another period.',
+    de: 'Zu diesem Zeitraum gibt es keinen früheren zum Vergleich. Wählen Sie einen anderen.',
+    es: 'No hay un periodo anterior con el que comparar estas fechas. Elige otro periodo.',
+  },
   changeOutsideWidget: {
     code: 'permission-denied',
     en: 'One of these periods is outside the dates that this widget covers.',

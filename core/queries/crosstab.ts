@@ -8,19 +8,14 @@ import type { DateRange, Grain } from '../time/calendar';
 import type { ComparisonBase, ComparisonChoice } from './comparisons';
 import type { Comparison, FilteredResult, Group } from './results';
 
+export const CHANGE_CALCULATIONS = ['previous-period', 'previous-year'] as const;
+
 /** What a column shows of its metric, in the order in which a metric's columns appear. */
-export const CALCULATIONS = [
-  'value',
-  'target',
-  'variance',
-  'previous-period',
-  'previous-year',
-  'share',
-] as const;
+export const CALCULATIONS = ['value', 'target', 'variance', ...CHANGE_CALCULATIONS, 'share'] as const;
 export type Calculation = (typeof CALCULATIONS)[number];
 
 export function isChangeCalculation(calculation: Calculation): boolean {
-  return calculation === 'previous-period' || calculation === 'previous-year';
+  return CHANGE_CALCULATIONS.some((change) => change === calculation);
 }
 
 export function isTargetCalculation(calculation: Calculation): boolean {
@@ -125,8 +120,13 @@ export interface ResultMetric extends MetricDescription {
 
 export interface CrosstabResult extends FilteredResult {
   dimensions: ResultDimension[];
-  /** Other comes before periods, since it holds the earliest, and after any other headers. */
-  pivot?: { dimension: ResultDimension; headers: PivotHeader[] };
+  pivot?: {
+    dimension: ResultDimension;
+    /** Other comes before periods, since it holds the earliest, and after any other headers. */
+    headers: PivotHeader[];
+    /** The number of values that Other merges, or 0. */
+    otherCount: number;
+  };
   metrics: ResultMetric[];
   columns: ResultColumn[];
   /** The query's order, if it has one. */

@@ -17,6 +17,7 @@ export function createMetricPresenter(
   return {
     name,
     format,
+    goodDirection,
     column,
     ...createValuePresenter({ format, exactFormat, goodDirection }, t, formatters),
   };

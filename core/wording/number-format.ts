@@ -5,6 +5,7 @@ import type { ValueFormat } from '../widgets/widgets';
 import { roundHalfUp } from './round-half-up';
 
 export const NO_VALUE = '–';
+export const DEFAULT_CURRENCY = 'USD';
 
 const MINUS_SIGN = '−';
 const PLAIN_FORMAT: ValueFormat = { style: 'number' };
@@ -89,7 +90,7 @@ function getExactDecimals(magnitude: number, format: NumberFormat): DecimalRange
 
 function getStyleOptions({ style, currency }: ValueFormat): Intl.NumberFormatOptions {
   if (style === 'percent') return { style };
-  return style === 'currency' ? { style, currency: currency ?? 'USD' } : {};
+  return style === 'currency' ? { style, currency: currency ?? DEFAULT_CURRENCY } : {};
 }
 
 /** Adds the sign to the formatted magnitude, unless the digits shown are all zero. */
@@ -165,6 +166,10 @@ export function createNumberFormatters(language: Language, locale: string = lang
     /** 4012345 → "$4.01M". `digitCount` is the number of significant digits, 3 by default. */
     formatCompact: (value: number | null, format = PLAIN_FORMAT, digitCount?: number) =>
       formatWithSign(value, (magnitude) => formatCompactMagnitude(magnitude, format, digitCount)),
+
+    /** An amount that was written in `format`, without its currency sign: "−341 mil US$" → "−341 mil" */
+    removeCurrency: (text: string, format: ValueFormat): string =>
+      text.replace(formatValue(0, { ...format, decimals: 0 }).replace('0', ''), ''),
 
     /** A stored number as it was typed, or rounded if it was computed: "1,234.56789", "0.7751" */
     formatNumber: (value: number | null) => formatWithSign(value, formatStoredMagnitude),

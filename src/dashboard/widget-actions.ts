@@ -31,22 +31,30 @@ export interface SharedView<Result = WidgetResult> extends WidgetSnapshot<Result
   display: WidgetDisplay;
 }
 
-export interface GroupSelection extends WidgetSnapshot {
+/** One number of a widget. */
+interface ValueSelection extends WidgetSnapshot {
+  /** Added to `filters`, these select exactly the rows behind the number. */
+  groupFilters: Filter[];
+  /** Among the widget's measures. Default: the first. */
+  metricIndex?: number;
+}
+
+export interface GroupSelection extends ValueSelection {
   /** Null for the widget as a whole. */
   group: Pick<Group, 'label' | 'other'> | null;
-  /** Added to `filters`, these select exactly the rows behind the group's value. */
-  groupFilters: Filter[];
 }
 
-export type RowSelection = Pick<GroupSelection, 'widget' | 'filters' | 'groupFilters'>;
+export type RowSelection = Pick<ValueSelection, 'widget' | 'filters' | 'groupFilters' | 'metricIndex'>;
 
-export interface ChangeSelection extends WidgetSnapshot<ChartResult> {
+export interface ChangeScope {
   dateField: string;
-  current: DateRange;
-  previous: DateRange;
+  /** Default: those that a KPI compares under the same filters. */
+  ranges?: { current: DateRange; previous: DateRange };
   /** Whether both ranges are still to be cut to the same number of days. */
-  cutsAlike: boolean;
+  cutsAlike?: boolean;
 }
+
+export interface ChangeSelection extends ValueSelection, ChangeScope {}
 
 /** The follow-up questions that a screen can answer. Tooltips and menus offer those that are provided. */
 export interface WidgetActions {

@@ -122,7 +122,7 @@ it('lists the rows behind a change without the period and the window', () => {
   const widget = widgetDefinitionSchema.parse({ type: 'kpi', datasetId: 'orders', options });
   const range = { from: '2026-06-01', to: '2026-06-30' };
   const change = { dateField: 'day', periodField: 'day', current: range, previous: range, applied: [] };
-  const scope = getChangeRowScope({ widget, filters: [LAST_MONTH, EAST] }, change, {}, []);
+  const scope = getChangeRowScope({ widget, filters: [LAST_MONTH, EAST], groupFilters: [] }, change, {}, []);
   expect([scope.filters, scope.figure.window]).toEqual([[EAST], undefined]);
 });
 

@@ -3,9 +3,9 @@ import { hasDimension, type WidgetDefinition } from '@core/widgets/widgets';
 
 import type { MeasureDefinition } from '@core/wording/measure-label';
 
-/** The widget's first measure without grouping, transform or comparison. For a widget of rows, their count. */
-export function getPlainMeasure(widget: WidgetDefinition): MeasureDefinition {
-  const [entry] = listWidgetMeasures(widget);
+/** One of the widget's measures without grouping, transform or comparison. For a widget of rows, their count. */
+export function getPlainMeasure(widget: WidgetDefinition, metricIndex = 0): MeasureDefinition {
+  const entry = listWidgetMeasures(widget)[metricIndex];
   if (!entry) return { title: '', measure: null, aggregation: 'count', options: {} };
   const { options, ...properties } = toMeasureProperties(entry);
   return {

@@ -9,6 +9,13 @@ import type { ValueAction, ValueDetails } from '../details/value-details';
 import type { ColumnPresenter } from './column-presenter';
 import type { Block, CrosstabPresenter } from './crosstab-presenter';
 
+/** One number of a table. */
+export interface CellPosition {
+  row: CrosstabRow;
+  block: Block;
+  column: ColumnPresenter;
+}
+
 /** The drill filters that, added to those of the request, select exactly the rows behind a cell. */
 export function getCellFilters(
   { dimensions, pivot }: Pick<CrosstabResult, 'dimensions' | 'pivot'>,
@@ -51,23 +58,26 @@ function listOperandRows(
   ];
 }
 
+/** The tapped `column` leads, and the cell's other numbers follow. */
 export function describeCell(
   presenter: CrosstabPresenter,
-  row: CrosstabRow,
-  block: Block,
+  { row, block, column }: CellPosition,
   actions: ValueAction[],
 ): ValueDetails {
   const { columns, formatters, t } = presenter;
   const cell = block.getCell(row);
-  const columnRows = columns.flatMap((column) => {
-    const valueRow = { label: column.name, valueText: column.formatCell(cell, true).text };
-    const isHeadline = column.index === 0 && column.calculation === 'value';
-    return isHeadline ? [] : [...listOperandRows(presenter, column, cell), valueRow];
-  });
+  const cellName = getCellName(presenter, row, block);
+  const otherRows = columns
+    .filter((other) => other !== column)
+    .map(({ name, formatCell }) => ({ label: name, valueText: formatCell(cell, 'exact').text }));
   return {
-    title: getCellName(presenter, row, block),
-    valueText: columns[0]!.formatCell(cell, true).text,
-    rows: [...columnRows, { label: t('measures.rows'), valueText: formatters.formatCount(cell.rowCount) }],
+    title: `${cellName} · ${column.name}`,
+    valueText: column.formatCell(cell, 'exact').text,
+    rows: [
+      ...listOperandRows(presenter, column, cell),
+      ...otherRows,
+      { label: t('measures.rows'), valueText: formatters.formatCount(cell.rowCount) },
+    ],
     actions,
   };
 }

@@ -8,7 +8,7 @@ import {
 import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 
 import { describeMeasure } from '@core/wording/measure-description';
-import { NO_VALUE, type NumberFormat } from '@core/wording/number-format';
+import { DEFAULT_CURRENCY, NO_VALUE, type NumberFormat } from '@core/wording/number-format';
 
 import { getRangeName, getRangeNames } from '@core/wording/range-names';
 import {
@@ -22,6 +22,9 @@ export interface CellText {
   text: string;
   tone?: ChangeDescription['tone'];
 }
+
+/** How a table writes its numbers: in full, compact, or compact and without their currency. */
+export type Notation = 'exact' | 'short' | 'unitless';
 
 const ALIGNED_PERCENT: NumberFormat = { style: 'percent', decimals: 1 };
 /** A percentage below this would be printed as 0.0%. */
@@ -71,11 +74,8 @@ export function createColumnPresenter(
   const isAligned = isRate && peers.some((peer) => Math.abs(peer) >= 0.01);
   const format = isAligned ? { ...ALIGNED_PERCENT, ...metricFormat } : metricFormat;
   const exactFormat = { ...format, exactDecimals: metric.exactDecimals };
-  const values = createValuePresenter(
-    { format, exactFormat, goodDirection: entry.goodDirection ?? metric.goodDirection },
-    t,
-    formatters,
-  );
+  const goodDirection = entry.goodDirection ?? metric.goodDirection;
+  const values = createValuePresenter({ format, exactFormat, goodDirection }, t, formatters);
   const measureName = describeMeasure(entry.measure, t);
   const title = calculation === 'value' ? measureName : describeCalculation(result, column, wording);
 
@@ -101,7 +101,7 @@ export function createColumnPresenter(
     return { text: { up: '+', down: '−', flat: '' }[change.direction] + text, tone: change.tone };
   }
 
-  function formatCell(cell: CrosstabCell, isExact = false): CellText {
+  function formatWithUnit(cell: CrosstabCell, isExact: boolean): CellText {
     const value = cell.values[index] ?? null;
     const operands = cell.operands?.[index];
     if (operands) return formatDifference(value, operands, isExact);
@@ -111,6 +111,15 @@ export function createColumnPresenter(
   }
 
   const isFraction = calculation === 'share' || (isChangeCalculation(calculation) && !isRate);
+  const currency =
+    format.style === 'currency' && !isFraction ? (format.currency ?? DEFAULT_CURRENCY) : undefined;
+
+  function formatCell(cell: CrosstabCell, notation: Notation = 'short'): CellText {
+    const cellText = formatWithUnit(cell, notation === 'exact');
+    if (notation !== 'unitless' || !currency) return cellText;
+    return { ...cellText, text: formatters.removeCurrency(cellText.text, format) };
+  }
+
   return {
     ...column,
     index,
@@ -123,6 +132,8 @@ export function createColumnPresenter(
         : t('columnName', { ns: 'crosstabs', measure: measureName, title }),
     /** Of the numbers in `values`. */
     format: isFraction ? ALIGNED_PERCENT : exactFormat,
+    /** Present if its numbers are amounts of money. */
+    currency,
     formatCell,
     formatOperand: values.formatExact,
   };

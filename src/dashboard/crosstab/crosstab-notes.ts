@@ -59,11 +59,18 @@ function listColumnNotes(
     : listTargetNotes(presenter, column, showsInnerRows);
 }
 
-/** What a reader must know that the headers have no room for: bases, partial periods and missing targets. */
+/** What a reader must know that the headers have no room for: merged columns, bases, partial periods and missing targets. */
 export function listNotes(presenter: CrosstabPresenter, { showsInnerRows = true } = {}): string[] {
-  const { result, columns, t } = presenter;
+  const { result, columns, blocks, t } = presenter;
   const hasPartialPeriod = [...result.rows, ...(result.pivot?.headers ?? [])].some(({ partial }) => partial);
+  const otherBlock = blocks.find(({ header }) => header?.other);
   const notes = [
+    otherBlock &&
+      t('notes.merged', {
+        ns: 'crosstabs',
+        name: otherBlock.shortName,
+        columnCount: result.pivot?.otherCount,
+      }),
     ...columns.flatMap((column) => listColumnNotes(presenter, column, showsInnerRows)),
     hasPartialPeriod && `${PARTIAL_MARK}\u00a0${t('details.partial')}`,
   ];

@@ -57,7 +57,9 @@ export function createCrosstabPresenter(widget: WidgetDefinition, result: Crosst
   const headerBlocks = (pivot?.headers ?? []).map((header, index): Block => ({
     header,
     shortName: formatLabel(pivot!.dimension, header, 'short'),
-    name: formatLabel(pivot!.dimension, header, 'long'),
+    name:
+      formatLabel(pivot!.dimension, header, 'long') +
+      (header.other ? ` (${formatters.formatCount(pivot!.otherCount)})` : ''),
     getCell: (row) => row.cells![index]!,
   }));
   const ownName = pivot ? totalName : '';
@@ -78,7 +80,18 @@ export function createCrosstabPresenter(widget: WidgetDefinition, result: Crosst
     );
   });
 
-  return { ...wording, widget, result, columns, blocks, listRowNames };
+  const [currency, otherCurrency] = new Set(columns.flatMap((column) => column.currency ?? []));
+
+  return {
+    ...wording,
+    widget,
+    result,
+    columns,
+    blocks,
+    /** Present if all amounts of money have the same one. */
+    currency: otherCurrency ? undefined : currency,
+    listRowNames,
+  };
 }
 
 export type CrosstabPresenter = ReturnType<typeof createCrosstabPresenter>;

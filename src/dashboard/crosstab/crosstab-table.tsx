@@ -42,20 +42,24 @@ export function CrosstabTable({
   const windowWidth = useWindowDimensions().width;
   const { width, layoutProps } = useLayoutSize();
   const presenter = useCrosstabPresenter(snapshot);
-  const actions = useCellActions(snapshot, controls);
+  const actions = useCellActions(presenter, snapshot, controls);
   const lines = useTableLines(snapshot, outerRows);
   const rows = lines.flatMap((line) => (line.kind === 'row' ? line.row : []));
   const isFullScreen = display === 'table';
 
-  const layOut = (isExact: boolean) =>
-    layOutGrid(presenter, rows, { tableWidth: width || windowWidth, fontScale, isExact });
-  const exactLayout = isFullScreen ? layOut(true) : undefined;
-  const layout = exactLayout && !exactLayout.isScrollable ? exactLayout : layOut(false);
+  const layout = layOutGrid(presenter, rows, {
+    tableWidth: width || windowWidth,
+    fontScale,
+    prefersExact: isFullScreen,
+  });
   const isReplaced = layout.isScrollable && wideFallback !== undefined;
   const [onlyColumn, secondColumn] = presenter.columns;
   const notes = [
     // The headers of such a pivot name only its dimension's values.
     ...(snapshot.result.pivot && onlyColumn && !secondColumn ? [onlyColumn.name] : []),
+    ...(layout.notation === 'unitless' && !isReplaced
+      ? [t('notes.currency', { currency: presenter.currency })]
+      : []),
     ...listNotes(presenter, { showsInnerRows: rows.some(({ labels }) => labels.length > 1) }),
     ...(layout.isScrollable && !isReplaced
       ? [t(layout.startsAtEnd ? 'hints.earlierColumns' : 'hints.moreColumns')]

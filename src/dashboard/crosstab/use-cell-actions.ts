@@ -3,15 +3,16 @@ import type { Filter } from '@core/queries/filters';
 import { type Grain, GRAINS } from '@core/time/calendar';
 
 import type { ValueAction } from '../details/value-details';
-import { useMarkActions } from '../hooks/use-mark-actions';
+import { type MarkSelection, useMarkActions } from '../hooks/use-mark-actions';
 import type { WidgetControls, WidgetSnapshot } from '../widget-actions';
-import { getCellFilters } from './cell-details';
-import type { Block } from './crosstab-presenter';
+import { findCellChange } from './cell-change';
+import { type CellPosition, getCellFilters } from './cell-details';
+import type { Block, CrosstabPresenter } from './crosstab-presenter';
 
 export interface CellActions {
   /** Undefined if the reader cannot drill into the cell. */
   getDrill: (row: CrosstabRow, block: Block) => (() => void) | undefined;
-  listActions: (row: CrosstabRow, block: Block) => ValueAction[];
+  listActions: (position: CellPosition) => ValueAction[];
 }
 
 /** A drill into a period moves the table's only date dimension to the next finer grain, as it does a chart's. */
@@ -24,24 +25,30 @@ function getFinerGrain({ dimensions, pivot }: CrosstabResult, filters: readonly 
 }
 
 export function useCellActions(
+  presenter: CrosstabPresenter,
   snapshot: WidgetSnapshot<CrosstabResult>,
   controls: WidgetControls | undefined,
 ): CellActions {
   const { result } = snapshot;
   const getMarkActions = useMarkActions(snapshot, controls);
 
-  function getActions(row: CrosstabRow, { header, getCell }: Block) {
+  function selectCell(row: CrosstabRow, { header, getCell }: Block): MarkSelection {
     const drillFilters = getCellFilters(result, row, header);
-    return getMarkActions({
+    return {
       hasRows: getCell(row).rowCount > 0,
       group: header,
       drillFilters,
       drillGrain: getFinerGrain(result, drillFilters),
-    });
+    };
   }
 
   return {
-    getDrill: (row, block) => getActions(row, block).onDrill,
-    listActions: (row, block) => getActions(row, block).actions,
+    getDrill: (row, block) => getMarkActions(selectCell(row, block)).onDrill,
+    listActions: (position) =>
+      getMarkActions({
+        ...selectCell(position.row, position.block),
+        metricIndex: position.column.metricIndex,
+        change: findCellChange(presenter, position),
+      }).actions,
   };
 }

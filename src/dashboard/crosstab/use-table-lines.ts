@@ -1,3 +1,4 @@
+import { isEqual } from 'ohash';
 import { useState } from 'react';
 
 import type { QueryRequest } from '@core/api/queries';
@@ -85,7 +86,9 @@ export function useTableLines(
     const read = reads[pagedKeys.indexOf(key)];
     // A cached page of other data would not add up to its subtotal.
     const page =
-      read?.data?.datasetVersion === result.datasetVersion && isCrosstabResult(read.data)
+      read?.data?.datasetVersion === result.datasetVersion &&
+      isEqual(read.data.lookupVersions, result.lookupVersions) &&
+      isCrosstabResult(read.data)
         ? read.data
         : undefined;
     const children =

@@ -1,4 +1,5 @@
 import IconArrowsSplit from '@tabler/icons-react-native/IconArrowsSplit';
+import IconBulb from '@tabler/icons-react-native/IconBulb';
 import IconListDetails from '@tabler/icons-react-native/IconListDetails';
 import IconZoomIn from '@tabler/icons-react-native/IconZoomIn';
 import { use } from 'react';
@@ -12,6 +13,7 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 import type { ValueAction } from '../details/value-details';
 import { canFilterBy, hasBreakdownField } from '../open-fields';
 import {
+  type ChangeScope,
   type GroupSelection,
   WidgetActionsContext,
   type WidgetControls,
@@ -19,13 +21,15 @@ import {
 } from '../widget-actions';
 
 /** What a cell, point or bar stands for. */
-export interface MarkSelection extends Partial<Pick<GroupSelection, 'group'>> {
+export interface MarkSelection extends Partial<Pick<GroupSelection, 'group' | 'metricIndex'>> {
   hasRows: boolean;
   drillFilters: Filter[];
   /** The widget's grain after the drill-down. */
   drillGrain?: Grain;
   /** With `drillFilters`, these select exactly its rows. Null if no filter can. */
   furtherFilters?: Filter[] | null;
+  /** Absent if the mark has no change to explain. */
+  change?: ChangeScope;
 }
 
 export interface MarkActions {
@@ -34,21 +38,38 @@ export interface MarkActions {
   actions: ValueAction[];
 }
 
-/** Break down and See rows go by the widget's first measure. */
 export function useMarkActions(
   snapshot: WidgetSnapshot,
   controls: WidgetControls | undefined,
 ): (mark: MarkSelection) => MarkActions {
   const { result } = snapshot;
   const { t } = useTranslation('charts');
-  const { breakDown, showRows } = use(WidgetActionsContext);
+  const { explainChange, breakDown, showRows } = use(WidgetActionsContext);
   const isDisabled = useIsOffline();
   const areOpen = (filters: Filter[]) => filters.every(({ field }) => canFilterBy(result, field));
 
-  return ({ hasRows, drillFilters, drillGrain, furtherFilters = [], group = null }) => {
-    if (!hasRows || !areOpen(drillFilters)) return { actions: [] };
+  function listAnalysisActions({ hasRows, change }: MarkSelection, selection: GroupSelection): ValueAction[] {
+    const actions: ValueAction[] = [];
+    if (explainChange && change && canFilterBy(result, change.dateField)) {
+      const onPress = () => explainChange({ ...selection, ...change });
+      actions.push({ label: t('actions.explainChange'), icon: IconBulb, isDisabled, onPress });
+    }
+    if (hasRows && breakDown && hasBreakdownField(result, selection.groupFilters)) {
+      const onPress = () => breakDown(selection);
+      actions.push({ label: t('actions.breakDown'), icon: IconArrowsSplit, isDisabled, onPress });
+    }
+    if (hasRows && showRows) {
+      const onPress = () => showRows(selection);
+      actions.push({ label: t('actions.showRows'), icon: IconListDetails, isDisabled, onPress });
+    }
+    return actions;
+  }
+
+  return (mark) => {
+    const { hasRows, drillFilters, drillGrain, furtherFilters = [], group = null, metricIndex } = mark;
+    if (!areOpen(drillFilters)) return { actions: [] };
     const onDrill =
-      controls && drillFilters.length > 0
+      hasRows && controls && drillFilters.length > 0
         ? () => controls.addDrill(drillFilters, result, drillGrain)
         : undefined;
     const actions: ValueAction[] = onDrill
@@ -56,22 +77,7 @@ export function useMarkActions(
       : [];
     if (!furtherFilters || !areOpen(furtherFilters)) return { onDrill, actions };
 
-    const selection = { ...snapshot, group, groupFilters: [...drillFilters, ...furtherFilters] };
-    if (breakDown && hasBreakdownField(result, selection.groupFilters)) {
-      actions.push({
-        label: t('actions.breakDown'),
-        icon: IconArrowsSplit,
-        isDisabled,
-        onPress: () => breakDown(selection),
-      });
-    }
-    if (showRows)
-      actions.push({
-        label: t('actions.showRows'),
-        icon: IconListDetails,
-        isDisabled,
-        onPress: () => showRows(selection),
-      });
-    return { onDrill, actions };
+    const selection = { ...snapshot, group, metricIndex, groupFilters: [...drillFilters, ...furtherFilters] };
+    return { onDrill, actions: [...actions, ...listAnalysisActions(mark, selection)] };
   };
 }

@@ -58,12 +58,11 @@ function selectChange(snapshot: ChartSnapshot, group: Group | null): ChangeSelec
   const ranges = group ? getPeriodStep(snapshot.result, group) : comparison;
   const dateField = group ? dimension?.name : comparison?.dateField;
   if (!ranges || !dateField || !canFilterBy(snapshot.result, dateField)) return null;
-  const { current, previous } = ranges;
   return {
     ...snapshot,
+    groupFilters: [],
     dateField,
-    current: { from: current.from, to: current.to },
-    previous: { from: previous.from, to: previous.to },
+    ranges,
     cutsAlike: 'cutsAlike' in ranges && ranges.cutsAlike,
   };
 }

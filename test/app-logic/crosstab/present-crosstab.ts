@@ -35,7 +35,7 @@ export function presentCrosstab(options, filters = [], language = 'en') {
     dimension: 'region',
     options: { measures: [AMOUNT], ...options },
   });
-  const result = { ...runWidget(SALES, widget, { filters, today: TODAY }), today: TODAY };
+  const result = { ...runWidget(SALES, widget, { filters, today: TODAY }), today: TODAY, periodField: 'day' };
   return createCrosstabPresenter(widget, result, {
     t: i18n.getFixedT(language, 'charts'),
     formatters: getFormatters(language),

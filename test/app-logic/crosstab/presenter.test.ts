@@ -1,6 +1,7 @@
 import { runWidget } from '@test/engine/support/run-widget';
 import { describe, expect, it } from 'vitest';
 
+import { findCellChange } from '@/dashboard/crosstab/cell-change';
 import { describeCell, getCellFilters } from '@/dashboard/crosstab/cell-details';
 import { listNotes } from '@/dashboard/crosstab/crosstab-notes';
 import { listOuterRows } from '@/dashboard/crosstab/crosstab-presenter';
@@ -13,7 +14,12 @@ const CHANGE = { ...AMOUNT, calculations: ['previous-period'] };
 
 const formatColumn = ({ columns, result }) => result.rows.map((row) => columns[0].formatCell(row));
 const layOut = (presenter, tableWidth) =>
-  layOutGrid(presenter, listOuterRows(presenter.result), { tableWidth, fontScale: 1, isExact: false });
+  layOutGrid(presenter, listOuterRows(presenter.result), { tableWidth, fontScale: 1, prefersExact: false });
+const getFirstPosition = ({ result, blocks, columns }, columnIndex = 0) => ({
+  row: result.rows[0],
+  block: blocks[0],
+  column: columns[columnIndex],
+});
 
 describe('a change column', () => {
   it('names its base', () => {
@@ -51,8 +57,43 @@ describe('a change column', () => {
 
   it('shows both of its values in the tooltip', () => {
     const presenter = presentCrosstab({ measures: [CHANGE] }, AUGUST);
-    const { rows } = describeCell(presenter, presenter.result.rows[0], presenter.blocks[0], []);
+    const { rows } = describeCell(presenter, getFirstPosition(presenter), []);
     expect(rows.slice(0, 2).map(({ valueText }) => valueText)).toEqual(['$341,000', '$310,000']);
+  });
+});
+
+it('leads a tooltip with the tapped column', () => {
+  const presenter = presentCrosstab({ measures: [AMOUNT, MARGIN] }, AUGUST);
+  expect(describeCell(presenter, getFirstPosition(presenter, 1), [])).toMatchObject({
+    title: 'North · Profit ÷ amount',
+    valueText: '40.0%',
+  });
+});
+
+describe('the change to explain', () => {
+  const findChange = (presenter, position = getFirstPosition(presenter)) =>
+    findCellChange(presenter, position);
+
+  it('has the ranges of the change column of the tapped metric', () => {
+    const presenter = presentCrosstab(
+      { measures: [{ ...AMOUNT, calculations: ['value', 'previous-period'] }] },
+      AUGUST,
+    );
+    expect(findChange(presenter).ranges.previous).toMatchObject({ from: '2026-07-01', to: '2026-07-31' });
+  });
+
+  it('has the ranges of the cell in an unfinished period', () => {
+    const presenter = presentCrosstab({ measures: [CHANGE], columnDimension: BY_MONTH });
+    const position = { ...getFirstPosition(presenter), block: presenter.blocks[2] };
+    expect(findChange(presenter, position).ranges.previous).toEqual({ from: '2026-08-01', to: '2026-08-10' });
+  });
+
+  it('has no ranges without a change column', () => {
+    expect(findChange(presentCrosstab({}, AUGUST))).toEqual({ dateField: 'day' });
+  });
+
+  it('is absent in a cell without a base', () => {
+    expect(findChange(presentCrosstab({ measures: [CHANGE], columnDimension: BY_MONTH }))).toBeUndefined();
   });
 });
 
@@ -82,6 +123,11 @@ describe('a pivot', () => {
     ]);
   });
 
+  it('says how many columns it merges', () => {
+    const byDay = presentCrosstab({ columnDimension: { field: 'day', grain: 'day' } });
+    expect(listNotes(byDay)).toEqual(['“Earlier” combines 23 columns']);
+  });
+
   it('shows only whole columns when it scrolls', () => {
     const { isScrollable, labelWidth, blockWidth } = layOut(presenter, 286);
     const visibleCount = (286 - labelWidth) / blockWidth;
@@ -90,11 +136,24 @@ describe('a pivot', () => {
   });
 });
 
-it.each(['en', 'de', 'es'])(
-  'fits a label and three numbers in the tile of a 390-point phone in %s',
-  (language) => {
-    const measures = [{ ...AMOUNT, calculations: ['value', 'previous-period'] }, MARGIN];
-    const presenter = presentCrosstab({ innerDimension: { field: 'store' }, measures }, AUGUST, language);
+describe.each(['en', 'de', 'es'])('the tile of a 390-point phone in %s', (language) => {
+  const createAmount = (aggregation) => ({ ...AMOUNT, measure: { field: 'amount', aggregation } });
+
+  it.each([
+    ['a value, its change and a rate', [{ ...AMOUNT, calculations: ['value', 'previous-period'] }, MARGIN]],
+    ['three amounts', ['sum', 'avg', 'max'].map(createAmount)],
+    ['two changes with long headings', [AMOUNT, CHANGE, { ...MARGIN, calculations: ['previous-year'] }]],
+  ])('fits a label and %s', (_description, measures) => {
+    const presenter = presentCrosstab({ innerDimension: { field: 'store' }, measures }, [], language);
     expect(layOut(presenter, 356).isScrollable).toBe(false);
-  },
-);
+  });
+});
+
+it.each([
+  ['en', '761k'],
+  ['de', '761\u00a0Tsd.'],
+  ['es', '761\u00a0mil'],
+])('writes an amount without its currency in %s', (language, expected) => {
+  const { columns, result } = presentCrosstab({}, [], language);
+  expect(columns[0].formatCell(result.rows[0], 'unitless').text).toBe(expected);
+});

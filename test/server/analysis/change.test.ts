@@ -1,6 +1,6 @@
 import { createDashboard, createDataset, createWidgetDefinition } from '@test/support/content';
 import { createTeam } from '@test/support/server';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 const JANUARY = { from: '2026-01-01', to: '2026-01-31' };
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
@@ -73,6 +73,48 @@ test('a viewer cannot reach the earlier period of a widget that shows no compari
     widget: { type: 'bar', dimension: 'region', localFilters: [APRIL_FILTER] },
   });
   await expect(team.viewer.call('aggregate', request)).rejects.toMatchObject({ code: 'permission-denied' });
+});
+
+describe('a summary table', () => {
+  const AMOUNT = { measure: { field: 'amount', aggregation: 'sum' } };
+  const ROW_COUNT = { measure: { aggregation: 'count' } };
+  const createTable = (measures, localFilters = []) => ({
+    type: 'summary',
+    dimension: 'region',
+    localFilters,
+    options: { measures },
+  });
+
+  test('explains the metric at metricIndex', async () => {
+    const request = await createRequest({ widget: createTable([ROW_COUNT, AMOUNT]), metricIndex: 1 });
+    expect((await team.viewer.call('aggregate', request)).change).toBe(-86);
+  });
+
+  test('lets a viewer leave its own dates only for a metric that shows its change', async () => {
+    const widget = createTable([ROW_COUNT, { ...AMOUNT, calculations: ['previous-period'] }], [APRIL_FILTER]);
+    const request = await createRequest({ widget });
+    const { results } = await team.viewer.call('aggregate', {
+      requests: [request, { ...request, metricIndex: 1 }],
+    });
+    expect(results).toMatchObject([{ error: { reason: 'changeOutsideWidget' } }, { change: -86 }]);
+  });
+});
+
+describe('without ranges', () => {
+  async function requestChange(filter) {
+    const { kind, widgetId } = await createRequest();
+    return team.viewer.call('aggregate', { kind, widgetId, filters: [filter] });
+  }
+
+  test('the filtered period stands against the one before', async () => {
+    expect(await requestChange(APRIL_FILTER)).toMatchObject({ previous: MARCH, current: APRIL, change: -86 });
+  });
+
+  test('the first period of the data is refused', async () => {
+    await expect(
+      requestChange({ ...APRIL_FILTER, values: [JANUARY.from, JANUARY.to] }),
+    ).rejects.toMatchObject({ details: { reason: 'changeNeedsBase' } });
+  });
 });
 
 test.each(['table', 'image'])('a %s widget reveals no change of its unused measure', async (type) => {

@@ -21,7 +21,10 @@ const SALES = {
 };
 const OPTIONS = {
   innerDimension: { field: 'employee' },
-  measures: [{ measure: { field: 'amount', aggregation: 'sum' } }],
+  measures: [
+    { measure: { field: 'amount', aggregation: 'sum' } },
+    { measure: { field: 'amount', aggregation: 'max' } },
+  ],
 };
 
 let team;
@@ -68,7 +71,7 @@ describe('a viewer of a published crosstab', () => {
       groupSort: { columnIndex: 0, direction: 'asc' },
       pageIndex: 1,
     });
-    expect(rows[0]).toMatchObject({ labels: ['Store 50'], values: [201] });
+    expect(rows[0]).toMatchObject({ labels: ['Store 50'], values: [201, 101] });
   });
 
   it('reads the inner groups of one outer group', async () => {
@@ -85,7 +88,12 @@ describe('a viewer of a published crosstab', () => {
     expect(groups[0]).toMatchObject({ label: 'Customer 2', value: 2420 });
   });
 
-  it('cannot break it down by a closed field', async () => {
+  it('breaks down the measure at metricIndex', async () => {
+    const { groups } = await tables.querySummary({ breakdownBy: 'customer', metricIndex: 1 });
+    expect(groups[0]).toMatchObject({ label: 'Customer 2', value: 119 });
+  });
+
+  it('cannot break a measure down by a closed field', async () => {
     await expect(tables.querySummary({ breakdownBy: 'email' })).rejects.toMatchObject({
       details: { reason: 'fieldNotOpen' },
     });

@@ -11,6 +11,7 @@ import { listAllRows } from '../kernels/filter-rows';
 import { getExactPlaces, getQuotientParts } from '../metrics/metric';
 import type { Steps } from '../steps';
 import { getColumn, type Grouping } from '../table';
+import { fillBlankTargets } from '../targets/additive-targets';
 import { listAspects } from './aspects';
 import {
   type ChangeQuery,
@@ -93,7 +94,7 @@ function listContributors(explanation: Explanation, lead: Lead): ChangeBreakdown
   const getRank = (group: number) =>
     group === lead.group ? Number.MAX_VALUE : Math.abs(values[group]!) || 0;
   const ranked = listAllRows(values.length)
-    .filter((group) => rowShares[group]! > 0)
+    .filter((group) => rowShares[group]! > 0 || Math.abs(values[group]!) > 0)
     .sort((left, right) => getRank(right) - getRank(left));
   const named = ranked.length > MAX_CONTRIBUTORS ? ranked.subarray(0, MAX_CONTRIBUTORS - 1) : ranked;
 
@@ -169,11 +170,17 @@ export function* explainChange(query: ChangeQuery, dimensions: readonly Field[])
     mapPeriods(selections, (selection) => aggregateRows(table, selection, groupAll(table.rowCount), metric)),
   );
   const totals = mapPeriods(overall, ([total = null]) => total);
-  const explanation = { ...query, method: chooseMethod(query, totals), places: choosePlaces(query, totals) };
   const { previous, current } = totals;
+  const groupQuery =
+    previous === null || current === null ? query : { ...query, metric: fillBlankTargets(table, metric) };
+  const explanation = {
+    ...groupQuery,
+    method: chooseMethod(groupQuery, totals),
+    places: choosePlaces(query, totals),
+  };
   const change =
     previous === null || current === null ? null : roundDifference(current - previous, explanation.places);
-  const findings = yield* findLeads(query, dimensions);
+  const findings = yield* findLeads(groupQuery, dimensions);
   return {
     totals,
     change,

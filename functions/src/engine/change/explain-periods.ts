@@ -29,7 +29,7 @@ interface PeriodChangeQuery {
   fields: readonly Field[];
 }
 
-type ChangeData = Omit<ChangeResult, keyof FilteredResult | 'dateField'> & { rowCount: number };
+type ChangeData = Omit<ChangeResult, keyof FilteredResult | 'dateField' | 'metric'> & { rowCount: number };
 
 /** Five Fridays against four. A change between periods that differ more is not called usual. */
 const MAX_LENGTH_RATIO = 1.25;

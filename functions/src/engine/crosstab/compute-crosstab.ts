@@ -10,7 +10,7 @@ import type { Steps } from '../steps';
 import { createRowSet, createTotalSet } from './cell-sets';
 import { COLUMN_PLANNERS } from './column-plans';
 import { countLeafRows, type Cube } from './cube';
-import { createPivot, describeDimension, type Pivot } from './pivot';
+import { createPivot, describeDimension, type MergedPivot } from './pivot';
 import { listPresentGroups, type Presence } from './presence';
 import { createRowBatch } from './row-batches';
 import { createRowComparator } from './row-order';
@@ -25,7 +25,7 @@ function resolvePivot(
   cube: Cube,
   presences: readonly Presence[],
   { pivot, columns }: Query<'crosstab'>,
-): Pivot | null {
+): MergedPivot | null {
   if (!pivot) return null;
   const dimension = cube.dimensions.at(-1)!;
   const maxHeaderCount = Math.min(
@@ -95,7 +95,9 @@ export function* computeCrosstab(
 
   return {
     dimensions: rowDimensions.map(describeDimension),
-    ...(pivot && { pivot: { dimension: describeDimension(pivot), headers: pivot.headers } }),
+    ...(pivot && {
+      pivot: { dimension: describeDimension(pivot), headers: pivot.headers, otherCount: pivot.otherCount },
+    }),
     metrics: metricQueries.map(({ table, metric }) => describeResultMetric(table, metric)),
     columns: columns.map((column, index) => ({ ...column, ...plans[index]!.description })),
     ...(order && { order }),

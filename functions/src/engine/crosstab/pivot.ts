@@ -16,6 +16,11 @@ export interface Pivot extends CubeDimension {
   headers: PivotHeader[];
 }
 
+export interface MergedPivot extends Pivot {
+  /** The number of values that Other merges, or 0. */
+  otherCount: number;
+}
+
 /** Whether the groups of `dimension` run in the order of their labels unless the reader sorts them. */
 export function isOrderedDimension({ column }: CubeDimension): boolean {
   return hasOwnOrder(column) || isYearColumn(getOwnColumn(column));
@@ -55,7 +60,7 @@ export function createPivot(
   dimension: CubeDimension,
   codes: Int32Array,
   maxHeaderCount: number,
-): Pivot {
+): MergedPivot {
   const hasOther = codes.length > maxHeaderCount;
   const namedCodes = pickNamedCodes(cube, dimension, codes, hasOther ? maxHeaderCount - 1 : codes.length);
   const headers = Array.from(namedCodes, (code): PivotHeader => {
@@ -69,7 +74,10 @@ export function createPivot(
   const headerIndexes = new Uint32Array(dimension.byValue.groupCount).fill(headers.length);
   for (const code of codes) headerIndexes[code] = otherIndex;
   namedCodes.forEach((code, index) => (headerIndexes[code] = isOtherFirst ? index + 1 : index));
-  return mergeIntoHeaders(dimension, headers, { codes: headerIndexes, groupCount: headers.length + 1 });
+  return {
+    ...mergeIntoHeaders(dimension, headers, { codes: headerIndexes, groupCount: headers.length + 1 }),
+    otherCount: codes.length - namedCodes.length,
+  };
 }
 
 /** `pivot` with only the header at `index`. */

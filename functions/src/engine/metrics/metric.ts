@@ -38,13 +38,10 @@ export function hasTargetTerm(expression: Expression<Term>): boolean {
   return listInputs(expression).some(({ name }) => name === 'target');
 }
 
-/** A target is not: groups may have none although their total has one. */
-export function isAdditiveTerm({ name, restrictions }: Term): boolean {
-  return (
-    name !== 'target' &&
-    AGGREGATION_TRAITS[name].isAdditive &&
-    restrictions.every(({ kind }) => kind === 'where')
-  );
+/** By default a target is not: groups may have none although their total has one. */
+export function isAdditiveTerm(term: Term): boolean {
+  if (term.name === 'target') return term.isAdditive ?? false;
+  return AGGREGATION_TRAITS[term.name].isAdditive && term.restrictions.every(({ kind }) => kind === 'where');
 }
 
 /** Sums and counts are additive, and so are their sums, differences and constant multiples. */

@@ -28,6 +28,8 @@ export interface TargetTerm {
   name: 'target';
   target: MetricTarget;
   restrictions: Restriction[];
+  /** A group without a budget gets 0 and not the blank, so that the groups add up. */
+  isAdditive?: boolean;
 }
 
 export type Term = RowTerm | TargetTerm;

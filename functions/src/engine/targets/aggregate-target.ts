@@ -28,6 +28,8 @@ interface GroupedBudget {
   shares: readonly CellShare[];
   groupCount: number;
   scans: ScanCache;
+  /** The value of a group without a target. */
+  blankValue: number;
 }
 
 function computeTerm(table: Table, grouping: Grouping, term: RowTerm, scans: ScanCache): Float64Array {
@@ -68,7 +70,7 @@ function computeLevelTerm({ aligned, shares, groupCount, scans }: GroupedBudget,
 }
 
 function createTargetAggregate(grouped: GroupedBudget): Aggregate {
-  const { aligned, shares, groupCount } = grouped;
+  const { aligned, shares, groupCount, blankValue } = grouped;
   const rowCounts = new Int32Array(groupCount);
   for (const { group } of shares) rowCounts[group]!++;
   return {
@@ -81,9 +83,10 @@ function createTargetAggregate(grouped: GroupedBudget): Aggregate {
         }),
       );
       // Without a budget row there is no target, even where the formula is a count or a constant.
-      return Float64Array.from(rowCounts, (count, group) =>
-        count > 0 ? (values[group] ?? values[0]!) : NaN,
-      );
+      return Float64Array.from(rowCounts, (count, group) => {
+        const value = count > 0 ? (values[group] ?? values[0]!) : NaN;
+        return Number.isNaN(value) ? blankValue : value;
+      });
     },
     merge: (target) =>
       createTargetAggregate({
@@ -114,5 +117,11 @@ export function aggregateTarget(rows: GroupedRows, term: TargetTerm): Aggregate 
     if (restriction.kind === 'where') selection = applyCondition(table, selection, restriction.condition);
   }
   const shares = listCellShares(aligned, { ...rows, selection });
-  return createTargetAggregate({ aligned, shares, groupCount: grouping.groupCount, scans: selection.scans });
+  return createTargetAggregate({
+    aligned,
+    shares,
+    groupCount: grouping.groupCount,
+    scans: selection.scans,
+    blankValue: term.isAdditive ? 0 : NaN,
+  });
 }

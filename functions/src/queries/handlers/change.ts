@@ -2,6 +2,7 @@ import type { ChangeResult } from '@core/api/analysis';
 import type { ParsedQueryRequest } from '@core/api/queries';
 import { findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
+import { CHANGE_CALCULATIONS } from '@core/queries/crosstab';
 import type { Query } from '@core/queries/query';
 import type { DateRange } from '@core/time/calendar';
 import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
@@ -11,9 +12,10 @@ import { explainPeriods } from '../../engine/change/explain-periods';
 import { isExplanatory, listCandidateFields } from '../../engine/change/explanatory-fields';
 import { getAdmittedDays, listWholeDays } from '../../engine/charts/date-scope';
 import { compileMetric } from '../../engine/metrics/compile-metric';
+import { describeResultMetric } from '../../engine/metrics/metric';
 import { compileOwnFilters, type Predicate } from '../../engine/predicates';
 import { resolveDateField } from '../../engine/query/plan-chart';
-import { planQuery, type QueryData } from '../../engine/query/plan-query';
+import { planQuery } from '../../engine/query/plan-query';
 import { containsRange, parseDayRange } from '../../engine/ranges';
 import { selectRows } from '../../engine/selection';
 import { getColumn, hasType, requireField } from '../../engine/table';
@@ -22,6 +24,7 @@ import { alignChangeTargets } from '../change-targets';
 import type { DataSource } from '../data-source';
 import { bindFilters } from '../execute-query';
 import { loadProfiles } from '../load-profiles';
+import { buildMetricQuery } from '../metric-query';
 import type { QueryContext } from '../query-context';
 
 type ChangeRequest = ParsedQueryRequest<'change'>;
@@ -55,19 +58,30 @@ export async function explainQueryChange(
     !predicate.isExcluded &&
     getAdmittedDays(predicate).length === 1;
 
-  let widgetData: QueryData<'chart'> | undefined;
-  /** A viewer stays within the widget's own dates, or the earlier period that the widget itself compares. */
+  const computeComparisons = (chartQuery: Query<'chart'>) => {
+    const data = planQuery<'chart'>(chartQuery, source, predicates).execute(table, context.scans);
+    return [data.comparison, data.yearComparison].filter((comparison) => comparison !== undefined);
+  };
+  /** A viewer stays within the widget's own dates, or an earlier period that the widget itself compares. */
   const isRangeAllowed = (range: DateRange) => {
     const ownDays = listWholeDays(ownPredicates.filter(isDateRange), dateField);
     if (source.canBuild || containsRange(ownDays, parseDayRange(range))) return true;
-    widgetData ??= widgetPlan.execute(table, context.scans);
-    const { comparison } = widgetData;
-    if (comparison?.dateField !== dateField.name) return false;
-    return comparison.previous.from <= range.from && range.to <= comparison.previous.to;
+    return computeComparisons(boundQuery)
+      .filter((comparison) => comparison.dateField === dateField.name)
+      .some(({ previous }) => previous.from <= range.from && range.to <= previous.to);
   };
 
-  const ranges = { previous: request.previous, current: request.current };
-  if (!Object.values(ranges).every(isRangeAllowed)) throw new DomainError('changeOutsideWidget');
+  const { previous, current } = request;
+  const [ranges] =
+    previous && current
+      ? [{ previous, current }]
+      : computeComparisons({
+          ...buildMetricQuery(boundQuery),
+          dateField: dateField.name,
+          comparison: 'previous-period',
+        });
+  if (!ranges) throw new DomainError('changeNeedsBase');
+  if (![ranges.previous, ranges.current].every(isRangeAllowed)) throw new DomainError('changeOutsideWidget');
 
   const otherPredicates = widgetPlan.predicates.filter((predicate) => !isDateRange(predicate));
   const aligned = await alignChangeTargets(source, {
@@ -83,7 +97,7 @@ export async function explainQueryChange(
       metric,
       calendar: source.calendar,
       dateColumn: getColumn(aligned.table, dateField),
-      selection: selectRows(table, otherPredicates, context.scans),
+      selection: selectRows(aligned.table, otherPredicates, context.scans),
       ranges,
       cutsAlike: request.cutsAlike,
       fields: aligned.fields,
@@ -93,17 +107,39 @@ export async function explainQueryChange(
     ...header,
     ...aligned.stamp,
     applied: listAppliedFilters(otherPredicates),
+    metric: describeResultMetric(table, metric),
     ...explanation,
+    ...(candidateFields.length > 0 && aligned.fields.length === 0 && { hasIndivisibleTarget: true }),
     dateField: dateField.name,
+  };
+}
+
+/** One metric of a widget's query, with the comparisons that the widget shows for it. */
+function buildChangeQuery(
+  query: ReturnType<typeof buildWidgetQuery>,
+  source: DataSource,
+  metricIndex = 0,
+): Query<'chart'> {
+  const metricQuery = buildMetricQuery(query, metricIndex);
+  if (query.shape === 'chart') return { ...query, metrics: metricQuery.metrics };
+  if (query.shape !== 'crosstab') return metricQuery;
+  const bases = CHANGE_CALCULATIONS.filter((base) =>
+    query.columns.some((column) => column.metricIndex === metricIndex && column.calculation === base),
+  );
+  const dateDimension = query.dimensions
+    .concat(query.pivot ?? [])
+    .find(({ field }) => findField(source.fields, field)?.type === 'date');
+  return {
+    ...metricQuery,
+    dateField: dateDimension?.field,
+    comparison: bases[0] ?? 'none',
+    addsPreviousYear: bases.length > 1,
   };
 }
 
 export async function queryChange(request: ChangeRequest, context: QueryContext): Promise<ChangeResult> {
   const { definition, source } = await context.authorizeWidget(request);
-  const query = buildWidgetQuery(definition);
-  if (query.shape !== 'chart') {
-    throw new DomainError('invalidInput', { detail: 'A change requires a widget that shows a metric' });
-  }
+  const query = buildChangeQuery(buildWidgetQuery(definition), source, request.metricIndex);
   const explanation = await explainQueryChange(query, source, request, context);
   return { ...explanation, definitionHash: getDefinitionHash(definition) };
 }

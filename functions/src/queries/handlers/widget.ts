@@ -15,6 +15,7 @@ import { resolveDateField } from '../../engine/query/plan-chart';
 import type { DataSource } from '../data-source';
 import { executeQuery } from '../execute-query';
 import { executeRowsQuery } from '../execute-rows-query';
+import { buildMetricQuery } from '../metric-query';
 import type { QueryContext } from '../query-context';
 import {
   applyComparisonChoice,
@@ -40,29 +41,17 @@ async function createBreakdownDimension(field: Field, { loadTable }: DataSource)
   return { field: field.name, isBinned: !hasCodeValues(profile), isSequential: hasCalendarValues(profile) };
 }
 
-/** A chart of the query's first metric by the field `fieldName`. */
+/** A chart of one of the query's metrics by the field `fieldName`. */
 async function buildBreakdownQuery(
-  query: ReturnType<typeof buildWidgetQuery>,
+  query: Query,
   fieldName: string,
-  { grain, pageIndex }: WidgetRequest,
+  { metricIndex, grain, pageIndex }: WidgetRequest,
   source: DataSource,
 ): Promise<Query<'chart'>> {
-  const [metric] = 'metrics' in query ? query.metrics : [];
-  if (!metric)
-    throw new DomainError('invalidInput', { detail: 'breakdownBy requires a widget that shows a metric' });
+  const metricQuery = buildMetricQuery(query, metricIndex);
   const field = await requireOpenField(source, fieldName);
   const dimensions = [{ ...(await createBreakdownDimension(field, source)), grain: grain ?? undefined }];
-  const { datasetId, filters, window } = query;
-  return {
-    shape: 'chart',
-    datasetId,
-    dimensions,
-    metrics: [metric],
-    filters,
-    window,
-    pageIndex,
-    comparison: 'none',
-  };
+  return { ...metricQuery, dimensions, pageIndex };
 }
 
 /** Another grain amounts to a breakdown by the date field, which must therefore be open. */

@@ -37,7 +37,7 @@ export function BreakdownChart({
 }: BreakdownTarget & { result: ChartResult }) {
   const { t } = useTranslation('analysis');
   const dimension = result.dimension?.name ?? null;
-  const measure = useMemo(() => getPlainMeasure(selection.widget), [selection.widget]);
+  const measure = useMemo(() => getPlainMeasure(selection.widget, selection.metricIndex), [selection]);
   const presenter = useWidgetPresenter(measure, result);
   if (result.rowCount === 0) {
     return (

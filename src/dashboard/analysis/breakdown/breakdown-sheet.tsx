@@ -35,18 +35,18 @@ interface BreakdownProps extends BreakdownTarget {
 }
 
 function Breakdown({ fields, initialFieldName, ...target }: BreakdownProps) {
-  const { widget, groupFilters } = target.selection;
+  const { widget, groupFilters, metricIndex } = target.selection;
   const [fieldName, setFieldName] = useState(initialFieldName);
   const { t } = useTranslation('charts');
   const formatters = useFormatters();
   const filters = [...target.selection.filters, ...groupFilters];
   const query = useDatasetQuery(
-    { ...getWidgetQuery(widget, filters), breakdownBy: fieldName },
+    { ...getWidgetQuery(widget, filters), breakdownBy: fieldName, metricIndex },
     { datasetIds: getDatasetIds(widget), definition: widget },
   );
   const freshness = useFreshness()(query);
   const getErrorMessage = useErrorMessage();
-  const measure = getPlainMeasure(widget);
+  const measure = getPlainMeasure(widget, metricIndex);
   const measureLabel = getMeasureLabel(measure, t);
 
   // The group's field was closed while the sheet was open, so the answer covers all groups.

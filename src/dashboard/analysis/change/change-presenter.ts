@@ -3,11 +3,14 @@ import type { TFunction } from 'i18next';
 import type { ChangeResult, Contributor } from '@core/api/analysis';
 import type { Field } from '@core/datasets/fields';
 import { getChange } from '@core/trend/change';
-
-import { getMeasureLabel } from '@core/wording/measure-label';
+import { listWidgetMeasures } from '@core/widgets/widget-measures';
+import { createMetricPresenter } from '@core/wording/metric-presenter';
 import { getRangeNames } from '@core/wording/range-names';
-import type { WidgetPresenter } from '@core/wording/widget-presenter';
+import { formatCategoryLabel, type Wording } from '@core/wording/value-presenter';
 
+import type { ChangeSelection } from '@/dashboard/widget-actions';
+
+import { getPlainMeasure } from '../derived-widgets';
 import type { Focus } from './focus';
 
 /** A share closer than this to 0 or 1 would round to "0%" or "100%". */
@@ -24,16 +27,18 @@ function classifyShare(share: number) {
   return share < SHARE_MARGIN ? 'nearlyNone' : 'part';
 }
 
-/** Words and formats a change. `measure` presents the widget's plain measure. */
+/** Words and formats a change. */
 export function createChangePresenter(
   result: ChangeResult,
-  measure: WidgetPresenter,
+  { widget, metricIndex = 0 }: ChangeSelection,
+  wording: Wording,
   t: TFunction<'analysis'>,
 ) {
   const { change, method } = result;
-  const { formatters } = measure;
+  const { formatters } = wording;
+  const measure = createMetricPresenter(listWidgetMeasures(widget)[metricIndex]!, result.metric, wording);
   const periodNames = getRangeNames(result, result.today, formatters);
-  const measureLabel = getMeasureLabel(measure.widget, measure.t);
+  const title = getPlainMeasure(widget, metricIndex).title.trim() || measure.name;
 
   /** Signed, and in points for a rate. `peers` are the differences shown beside it. */
   function formatDifference(difference: number | null, peers: readonly (number | null)[] = []): string {
@@ -50,7 +55,7 @@ export function createChangePresenter(
   function formatContributor({ label, otherCount }: Contributor, field: Field): string {
     if (otherCount !== undefined) return t('change.other', { groupCount: otherCount });
     if (field.type === 'number' && label !== null) return t('change.code', { field: field.name, label });
-    return measure.formatCategory({ label }, null);
+    return formatCategoryLabel({ label }, null, wording.t, formatters);
   }
 
   function formatFocus({ breakdown, contributor, pair }: Focus): string {
@@ -100,13 +105,13 @@ export function createChangePresenter(
     result,
     measure,
     periodNames,
-    caption: t('change.periods', { measure: measure.widget.title.trim() || measureLabel, ...periodNames }),
+    caption: t('change.periods', { measure: title, ...periodNames }),
     formatDifference,
     formatContributor,
     formatFocus,
     describeVerdict,
     methodNote:
-      method === 'none' && change !== null ? t('change.notAdditive', { measure: measureLabel }) : null,
+      method === 'none' && change !== null ? t('change.notAdditive', { measure: measure.name }) : null,
     getBarValue,
     describeContribution,
   };

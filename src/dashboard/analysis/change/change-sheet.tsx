@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ChangeResult } from '@core/api/analysis';
+import type { QueryRequest } from '@core/api/queries';
 import type { Filter } from '@core/queries/filters';
+import type { DateRange } from '@core/time/calendar';
 
 import { ResultCaption } from '@/components/captions/result-caption';
 import { Button } from '@/components/ui/button';
@@ -13,14 +15,14 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useWidgetPresenter } from '@/dashboard/hooks/use-widget-presenter';
+import { useWording } from '@/dashboard/hooks/use-wording';
 import type { ChangeSelection } from '@/dashboard/widget-actions';
 import { useDatasetQuery } from '@/hooks/use-dataset-query';
 import { useFreshness } from '@/hooks/use-freshness';
 
 import { BarsSkeleton, QueryBoundary } from '@/components/screen/query-boundary';
 import type { SheetControl } from '@/hooks/use-sheet-state';
-import { getPlainMeasure, getDatasetIds } from '../derived-widgets';
+import { getDatasetIds } from '../derived-widgets';
 import { FieldPicker } from '../field-picker';
 import type { RowScope } from '../rows/row-scope';
 import { ChangeHeadline } from './change-headline';
@@ -52,7 +54,10 @@ interface ExplanationProps {
 function Explanation({ presenter, choice, onChoiceChange }: ExplanationProps) {
   const { t } = useTranslation('analysis');
   const breakdown = findBreakdown(presenter.result, choice);
-  if (!breakdown) return <Notice tone="neutral" message={t('change.noFields')} />;
+  if (!breakdown) {
+    const messageKey = presenter.result.hasIndivisibleTarget ? 'change.noTargetFields' : 'change.noFields';
+    return <Notice tone="neutral" message={t(messageKey)} />;
+  }
 
   const focus = findFocus(presenter.result, choice);
   const fieldName = breakdown.field.name;
@@ -83,6 +88,21 @@ function Explanation({ presenter, choice, onChoiceChange }: ExplanationProps) {
   );
 }
 
+function getChangeRequest(selection: ChangeSelection): QueryRequest<'change'> {
+  const { widget, filters, groupFilters, metricIndex, dateField, ranges, cutsAlike } = selection;
+  // A comparison's ranges also hold its values, which must not become part of the cache key.
+  const getDates = ({ from, to }: DateRange) => ({ from, to });
+  return {
+    kind: 'change',
+    ...(widget.id ? { widgetId: widget.id } : { widget }),
+    filters: [...filters, ...groupFilters],
+    metricIndex,
+    dateField,
+    ...(ranges && { current: getDates(ranges.current), previous: getDates(ranges.previous) }),
+    cutsAlike,
+  };
+}
+
 interface ChangeSheetProps extends SheetControl {
   selection: ChangeSelection;
   onDrill: (filters: Filter[]) => void;
@@ -91,42 +111,35 @@ interface ChangeSheetProps extends SheetControl {
 }
 
 export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: ChangeSheetProps) {
-  const { widget, filters, dateField, current, previous, cutsAlike } = selection;
+  const { widget } = selection;
   const { t } = useTranslation('analysis');
   const [choice, setChoice] = useState<Choice>({});
-  const measure = useWidgetPresenter(getPlainMeasure(widget), selection.result);
-  const query = useDatasetQuery(
-    {
-      kind: 'change',
-      ...(widget.id ? { widgetId: widget.id } : { widget }),
-      filters,
-      dateField,
-      current,
-      previous,
-      cutsAlike,
-    },
-    { datasetIds: getDatasetIds(widget), definition: widget, isEnabled: control.isOpen },
-  );
+  const wording = useWording();
+  const query = useDatasetQuery<'change'>(getChangeRequest(selection), {
+    datasetIds: getDatasetIds(widget),
+    definition: widget,
+    isEnabled: control.isOpen,
+  });
   const freshness = useFreshness()(query);
 
   function renderFooter(result: ChangeResult) {
     const focus = findFocus(result, choice);
     if (!focus && !onShowRows) return null;
-    const { periodNames, formatFocus } = createChangePresenter(result, measure, t);
+    const { periodNames, formatFocus } = createChangePresenter(result, selection, wording, t);
     const focusFilters = focus ? getFocusFilters(focus) : [];
     return (
       <ButtonRow>
         {onShowRows && (
           <Button
             variant="outline"
-            label={measure.t('actions.showRows')}
+            label={wording.t('actions.showRows')}
             onPress={() => onShowRows(getChangeRowScope(selection, result, periodNames, focusFilters))}
           />
         )}
         {focus && (
           <Button
             label={t('change.focus', { group: formatFocus(focus) })}
-            onPress={() => onDrill(focusFilters)}
+            onPress={() => onDrill([...selection.groupFilters, ...focusFilters])}
           />
         )}
       </ButtonRow>
@@ -146,12 +159,12 @@ export function ChangeSheet({ selection, onDrill, onShowRows, ...control }: Chan
     <Sheet
       {...control}
       icon={IconBulb}
-      title={measure.t('actions.explainChange')}
+      title={wording.t('actions.explainChange')}
       footer={query.data && renderFooter(query.data)}
     >
       <QueryBoundary query={query} skeleton={skeleton} style={styles.content}>
         {(result) => {
-          const presenter = createChangePresenter(result, measure, t);
+          const presenter = createChangePresenter(result, selection, wording, t);
           if (result.verdict === 'incomparable') {
             return <Notice tone="neutral" message={t('change.incomparable', presenter.periodNames)} />;
           }

@@ -26,9 +26,9 @@ export function ContributorBars({
 }: ContributorBarsProps) {
   const { t } = useTranslation('analysis');
   const { colors } = useTheme();
-  const { widget, formatShort } = presenter.measure;
+  const { goodDirection, formatShort } = presenter.measure;
   const { field, contributors } = breakdown;
-  const goodSign = widget.options.goodDirection === 'down' ? -1 : 1;
+  const goodSign = goodDirection === 'down' ? -1 : 1;
   const barValues = contributors.map(presenter.getBarValue);
   const periodValues = contributors.flatMap(({ previous, current }) => [previous, current]);
 

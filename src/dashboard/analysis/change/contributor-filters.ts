@@ -7,7 +7,7 @@ import { isPeriodFilter } from '@core/queries/period-filters';
 import type { Group } from '@core/queries/results';
 import { mergeOptions } from '@core/widgets/widgets';
 
-import type { WidgetSnapshot } from '@/dashboard/widget-actions';
+import type { RowSelection } from '@/dashboard/widget-actions';
 
 import { getWidgetRowScope, type RowScope } from '../rows/row-scope';
 
@@ -42,7 +42,7 @@ function narrowMetricFilters(filters: readonly Filter[], dateRanges: readonly Fi
  * widget itself, which would otherwise hide the earlier period.
  */
 export function getChangeRowScope(
-  { widget, filters }: Pick<WidgetSnapshot, 'widget' | 'filters'>,
+  { widget, filters, groupFilters, metricIndex }: RowSelection,
   change: Pick<ChangeResult, 'dateField' | 'periodField' | 'previous' | 'current'>,
   periodNames: Record<(typeof PERIODS)[number], string>,
   contributorFilters: readonly Filter[],
@@ -51,17 +51,18 @@ export function getChangeRowScope(
     op !== 'between' || exclude === true || getFieldKey(field) !== getFieldKey(change.dateField);
   const isOnMainDate = change.dateField === change.periodField;
   const undatedWidget = isOnMainDate ? mergeOptions(widget, { window: undefined }) : widget;
-  const viewFilters = filters.map((filter) =>
+  const viewFilters = [...filters, ...groupFilters].map((filter) =>
     isOnMainDate && isPeriodFilter(filter) ? { ...filter, field: change.dateField } : filter,
   );
   const viewRanges = viewFilters.filter((filter) => !isRetained(filter) && filter.scope !== 'drill');
   const ownRanges = [...viewRanges, ...widget.localFilters.filter((filter) => !isRetained(filter))];
   const localFilters = narrowMetricFilters(widget.localFilters.filter(isRetained), ownRanges);
+  const rowFilters = [
+    ...narrowMetricFilters(viewFilters.filter(isRetained), viewRanges),
+    ...contributorFilters,
+  ];
   return {
-    ...getWidgetRowScope({ ...undatedWidget, localFilters }, [
-      ...narrowMetricFilters(viewFilters.filter(isRetained), viewRanges),
-      ...contributorFilters,
-    ]),
+    ...getWidgetRowScope({ ...undatedWidget, localFilters }, rowFilters, metricIndex),
     periods: PERIODS.map((period) => ({
       name: periodNames[period],
       filter: {

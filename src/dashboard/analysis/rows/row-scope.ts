@@ -19,14 +19,14 @@ export interface RowScope {
   periods?: { name: string; filter: Filter }[];
 }
 
-/** The rows behind the widget's first measure under a reader's `filters`. */
-export function getWidgetRowScope(widget: WidgetDefinition, filters: Filter[]): RowScope {
+/** The rows behind one of the widget's measures under a reader's `filters`. */
+export function getWidgetRowScope(widget: WidgetDefinition, filters: Filter[], metricIndex = 0): RowScope {
   const { datasetId, filters: ownFilters, window } = buildQueryBase(widget);
-  const [entry] = listWidgetMeasures(widget);
+  const entry = listWidgetMeasures(widget)[metricIndex];
   const figure = { measure: entry?.measure ?? ROW_COUNT_MEASURE, filters: ownFilters, window };
   return { datasetId, figure, format: entry?.format, filters };
 }
 
-export function getGroupRowScope({ widget, filters, groupFilters }: RowSelection): RowScope {
-  return getWidgetRowScope(widget, [...filters, ...groupFilters]);
+export function getGroupRowScope({ widget, filters, groupFilters, metricIndex }: RowSelection): RowScope {
+  return getWidgetRowScope(widget, [...filters, ...groupFilters], metricIndex);
 }

@@ -3,15 +3,13 @@ import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CrosstabRow } from '@core/queries/crosstab';
-
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { DrillTarget } from '../../charts/drill-target';
 import { DetailsPopover } from '../../details/details-popover';
-import { describeCell, getCellName } from '../cell-details';
+import { type CellPosition, describeCell, getCellName } from '../cell-details';
 import type { Block, CrosstabPresenter } from '../crosstab-presenter';
 import type { Shader } from '../shading';
 import type { CellActions } from '../use-cell-actions';
@@ -26,15 +24,14 @@ export interface CellProps {
 }
 
 interface CellTooltipProps extends Pick<CellProps, 'presenter' | 'actions'> {
-  row: CrosstabRow;
-  block: Block;
+  position: CellPosition;
   onClose: () => void;
 }
 
-function CellTooltip({ presenter, actions, row, block, onClose }: CellTooltipProps) {
+function CellTooltip({ presenter, actions, position, onClose }: CellTooltipProps) {
   return (
     <DetailsPopover
-      details={describeCell(presenter, row, block, actions.listActions(row, block))}
+      details={describeCell(presenter, position, actions.listActions(position))}
       onClose={onClose}
     />
   );
@@ -76,12 +73,18 @@ export const LabelCell = memo(function LabelCell({ layout, line, ...props }: Cel
           {presenter.listRowNames(row, 'short').at(-1)}
         </ChartText>
       </DrillTarget>
-      {isSelected && <CellTooltip {...props} row={row} block={block} onClose={() => setIsSelected(false)} />}
+      {isSelected && (
+        <CellTooltip
+          {...props}
+          position={{ row, block, column: presenter.columns[0]! }}
+          onClose={() => setIsSelected(false)}
+        />
+      )}
     </View>
   );
 });
 
-/** The numbers of one row under one block, which share a tooltip. */
+/** The numbers of one row under one block. */
 export const BlockCell = memo(function BlockCell({
   layout,
   line,
@@ -91,21 +94,22 @@ export const BlockCell = memo(function BlockCell({
 }: CellProps & { block: Block; shader?: Shader }) {
   const { presenter, actions } = props;
   const { row } = line;
-  const [isSelected, setIsSelected] = useState(false);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const cellName = getCellName(presenter, row, block);
   const onDrill = actions.getDrill(row, block);
   const backgroundColor = shader?.(row, block);
 
   return (
     <View style={[styles.cell, { backgroundColor }]}>
-      {presenter.columns.map(({ index, name, formatCell }) => {
-        const { text, tone } = formatCell(block.getCell(row), layout.isExact);
+      {presenter.columns.map((column) => {
+        const { index, name, formatCell } = column;
+        const { text, tone } = formatCell(block.getCell(row), layout.notation);
         return (
           <View key={index} role="cell" style={[styles.cell, { width: layout.columnWidths[index] }]}>
             <DrillTarget
               aria-label={`${cellName}: ${name} ${text}`}
               feedback="highlight"
-              onPress={() => setIsSelected(true)}
+              onPress={() => setSelectedIndex(index)}
               onLongPress={onDrill}
               style={styles.target}
             >
@@ -122,10 +126,16 @@ export const BlockCell = memo(function BlockCell({
                 {text}
               </ChartText>
             </DrillTarget>
+            {selectedIndex === index && (
+              <CellTooltip
+                {...props}
+                position={{ row, block, column }}
+                onClose={() => setSelectedIndex(null)}
+              />
+            )}
           </View>
         );
       })}
-      {isSelected && <CellTooltip {...props} row={row} block={block} onClose={() => setIsSelected(false)} />}
     </View>
   );
 });

@@ -5,7 +5,7 @@ import type { CrosstabRow } from '@core/queries/crosstab';
 import { spacing, typography } from '@/theme/tokens';
 import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 
-import type { ColumnPresenter } from '../column-presenter';
+import type { ColumnPresenter, Notation } from '../column-presenter';
 import type { CrosstabPresenter } from '../crosstab-presenter';
 
 export const CELL_PADDING = spacing.md;
@@ -17,6 +17,8 @@ const MAX_TITLE_WIDTH = 130;
 const LABEL_LIMITS = { minWidth: 84, maxFraction: 0.42 };
 /** Labels are cut shorter if that brings this many columns into view. */
 const MIN_VISIBLE_COLUMN_COUNT = 3;
+/** Of the room that a heading needs beyond its numbers, it keeps at least this share. */
+const MIN_HEADING_SCALE = 0.3;
 /** Formatting is slow on Hermes, so a large pivot is measured on about this many cells of each column. */
 const MEASURED_CELL_COUNT = 150;
 
@@ -26,17 +28,20 @@ export interface GridLayout {
   /** Of one block's columns. All blocks are alike. */
   columnWidths: number[];
   blockWidth: number;
+  /** The columns of all blocks that are in view at once. */
+  visibleCount: number;
   isScrollable: boolean;
   /** The latest periods and the total are in view first. */
   startsAtEnd: boolean;
-  /** Numbers are written in full. */
-  isExact: boolean;
+  notation: Notation;
 }
 
 interface LayoutOptions {
   tableWidth: number;
   fontScale: number;
-  isExact: boolean;
+  notation: Notation;
+  /** Cuts headings short to bring `MIN_VISIBLE_COLUMN_COUNT` columns into view. */
+  shortensHeadings?: boolean;
 }
 
 /** A column's own title suffices if it is plain which metric it belongs to. */
@@ -61,11 +66,11 @@ function estimateWrappedWidth(text: string, fontSize: number): number {
   );
 }
 
-/** For each column, its width with the heading on two lines and on one. */
+/** For each column, its width for its numbers alone, with the heading on two lines, and with the heading on one. */
 function measureColumns(
   presenter: CrosstabPresenter,
   rows: readonly CrosstabRow[],
-  { fontScale, isExact }: LayoutOptions,
+  { fontScale, notation }: LayoutOptions,
 ) {
   const { result, blocks, columns } = presenter;
   const cells = rows.flatMap((row) => blocks.map(({ getCell }) => getCell(row)));
@@ -81,7 +86,7 @@ function measureColumns(
   );
 
   return columns.map((column) => {
-    const texts = measuredCells.map((cell) => column.formatCell(cell, isExact).text);
+    const texts = measuredCells.map((cell) => column.formatCell(cell, notation).text);
     const textWidth = estimateMaxTextWidth(texts, typography.small.fontSize * fontScale) + spacing.xs;
     const heading = result.pivot && columns.length === 1 ? '' : getColumnHeading(presenter, column);
     const getWidth = (headingWidth: number) => {
@@ -92,6 +97,7 @@ function measureColumns(
       );
     };
     return {
+      bare: getWidth(0),
       wrapped: getWidth(estimateWrappedWidth(heading, headingSize)),
       unwrapped: getWidth(estimateTextWidth(heading, headingSize)),
     };
@@ -111,26 +117,37 @@ function measureLabels(
   return Math.max(labelWidth, headingWidth) + CELL_PADDING + spacing.sm;
 }
 
+function fitHeadings(measured: ReturnType<typeof measureColumns>, availableWidth: number): number[] {
+  const leading = measured.slice(0, MIN_VISIBLE_COLUMN_COUNT);
+  const spareWidth = availableWidth - sum(leading, ({ bare }) => bare);
+  const headingWidth = sum(leading, ({ bare, wrapped }) => wrapped - bare);
+  const scale = spareWidth < headingWidth ? Math.max(MIN_HEADING_SCALE, spareWidth / headingWidth) : 1;
+  return measured.map(({ bare, wrapped }) => Math.floor(bare + scale * (wrapped - bare)));
+}
+
 /** Widths at which the columns in view are whole: a number that is cut off would read as another number. */
-export function layOutGrid(
+function computeLayout(
   presenter: CrosstabPresenter,
   rows: readonly CrosstabRow[],
   options: LayoutOptions,
 ): GridLayout {
-  const { tableWidth, fontScale, isExact } = options;
+  const { tableWidth, fontScale, notation, shortensHeadings } = options;
   const { blocks, result } = presenter;
   const fullLabelWidth = measureLabels(presenter, rows, fontScale);
   const usualLabelWidth = Math.min(fullLabelWidth, LABEL_LIMITS.maxFraction * tableWidth);
+  const minLabelWidth = Math.min(fullLabelWidth, LABEL_LIMITS.minWidth);
   const measured = measureColumns(presenter, rows, options);
   const fitsUnwrapped =
     usualLabelWidth + blocks.length * sum(measured, ({ unwrapped }) => unwrapped) <= tableWidth;
-  const widths = measured.map(({ wrapped, unwrapped }) => (fitsUnwrapped ? unwrapped : wrapped));
+  const widths = fitsUnwrapped
+    ? measured.map(({ unwrapped }) => unwrapped)
+    : fitHeadings(measured, shortensHeadings ? tableWidth - minLabelWidth : Infinity);
 
   const startsAtEnd = result.pivot?.dimension.grain !== undefined;
   const allWidths = blocks.flatMap(() => widths);
   const ends = [...cumsum(startsAtEnd ? allWidths.reverse() : allWidths)];
   const countFitting = (labelWidth: number) => ends.filter((end) => labelWidth + end <= tableWidth).length;
-  const tightCount = countFitting(Math.min(fullLabelWidth, LABEL_LIMITS.minWidth));
+  const tightCount = countFitting(minLabelWidth);
   const isScrollable = tightCount < ends.length;
   const visibleCount = isScrollable
     ? Math.max(1, countFitting(usualLabelWidth), Math.min(tightCount, MIN_VISIBLE_COLUMN_COUNT))
@@ -143,8 +160,24 @@ export function layOutGrid(
     labelWidth,
     columnWidths,
     blockWidth: sum(columnWidths),
+    visibleCount,
     isScrollable,
     startsAtEnd,
-    isExact,
+    notation,
   };
+}
+
+/** Exact numbers only if all columns then fit. To show three, it gives up the currency signs and the ends of headings. */
+export function layOutGrid(
+  presenter: CrosstabPresenter,
+  rows: readonly CrosstabRow[],
+  { prefersExact, ...size }: Pick<LayoutOptions, 'tableWidth' | 'fontScale'> & { prefersExact: boolean },
+): GridLayout {
+  const exact = prefersExact ? computeLayout(presenter, rows, { ...size, notation: 'exact' }) : null;
+  if (exact && !exact.isScrollable) return exact;
+  const short = computeLayout(presenter, rows, { ...size, notation: 'short' });
+  if (!short.isScrollable || short.visibleCount >= MIN_VISIBLE_COLUMN_COUNT) return short;
+  const notation = presenter.currency ? 'unitless' : 'short';
+  const tight = computeLayout(presenter, rows, { ...size, notation, shortensHeadings: true });
+  return tight.visibleCount > short.visibleCount ? tight : short;
 }

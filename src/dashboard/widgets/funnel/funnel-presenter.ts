@@ -102,13 +102,12 @@ export function createFunnelPresenter(widget: WidgetDefinition, result: Crosstab
           : { label: rateNames[rate], valueText: formatters.formatPercent(stage[rate]) },
       ),
     }),
-    /** A stage that is a measure has all rows behind it, and only the first measure can be broken down. */
     selectStage: ({ labels, rowCount, metricIndex }: Stage): MarkSelection => ({
       hasRows: rowCount > 0,
       drillFilters: dimension
         ? [{ field: dimension.name, type: dimension.type, op: 'in', values: labels, scope: 'drill' }]
         : [],
-      furtherFilters: metricIndex === 0 ? [] : null,
+      metricIndex,
     }),
   };
 }

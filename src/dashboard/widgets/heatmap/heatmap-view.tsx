@@ -24,7 +24,7 @@ const TILE_ROW_COUNTS = { whole: 24, excerpt: 12 };
 
 function HeatmapChart({ snapshot, title, display, controls }: SnapshotViewProps<CrosstabResult>) {
   const presenter = useCrosstabPresenter(snapshot);
-  const { getDrill, listActions } = useCellActions(snapshot, controls);
+  const { getDrill, listActions } = useCellActions(presenter, snapshot, controls);
   const { widget, result, t, formatters } = presenter;
   const { groupCount } = result;
   const rows = result.rows.slice(
@@ -50,7 +50,7 @@ function HeatmapChart({ snapshot, title, display, controls }: SnapshotViewProps<
 
   function getActions({ rowEntry: { source: row }, columnEntry: { source: block } }: HeatmapCell) {
     return row && block
-      ? { onDrill: getDrill(row, block), actions: listActions(row, block) }
+      ? { onDrill: getDrill(row, block), actions: listActions({ row, block, column: presenter.columns[0]! }) }
       : { actions: [] };
   }
 

@@ -39,6 +39,8 @@ export const analysis = {
     missingPeriod: 'Für {{period}} gibt es keinen Wert und damit keine Veränderung zu erklären.',
     noFields:
       'Kein Kategoriefeld teilt diese Zeilen weiter auf. Entfernen Sie einen Filter, um mehr Gruppen zu vergleichen.',
+    noTargetFields:
+      'Diese Zahl nutzt ein Ziel, das nach keiner Kategorie aufgeteilt ist. Daher lässt sich auch ihre Veränderung nicht aufteilen.',
     effects: {
       rate: 'Durch Veränderungen je {{field}}',
       mix: 'Durch eine andere Mischung von {{field}}',

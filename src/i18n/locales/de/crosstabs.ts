@@ -27,6 +27,8 @@ export const crosstabs = {
     earlierColumns: 'Für frühere Zeiträume wischen',
   },
   notes: {
+    currency: 'Beträge in {{currency}}',
+    merged: '„{{name}}“ fasst {{columnCount, number}} Spalten zusammen',
     noBase: '{{title}}: keine Vergleichsdaten',
     totalChange: 'Gesamtwerte: {{ranges}}',
     noTarget: '{{measure}} hat kein Ziel',

@@ -38,6 +38,8 @@ export const analysis = {
       '{{measure}} does not add up across groups. Each bar is a group’s own change, not its share.',
     missingPeriod: 'There is no value for {{period}}, so there is no change to explain.',
     noFields: 'No category field splits these rows further. Remove a filter to compare more groups.',
+    noTargetFields:
+      'This number uses a target that is not split by any category, so its change cannot be either.',
     effects: {
       rate: 'From changes within each {{field}}',
       mix: 'From a different mix of {{field}}',

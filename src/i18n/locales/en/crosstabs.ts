@@ -27,6 +27,8 @@ export const crosstabs = {
     earlierColumns: 'Swipe for earlier periods',
   },
   notes: {
+    currency: 'Amounts in {{currency}}',
+    merged: '“{{name}}” combines {{columnCount, number}} columns',
     noBase: '{{title}}: nothing to compare with',
     totalChange: 'Totals: {{ranges}}',
     noTarget: '{{measure}} has no target',

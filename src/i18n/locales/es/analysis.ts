@@ -38,6 +38,8 @@ export const analysis = {
       '{{measure}} no se puede sumar entre grupos. Cada barra es el cambio propio de un grupo, no su parte del total.',
     missingPeriod: 'No hay ningún valor para {{period}}, así que no hay un cambio que explicar.',
     noFields: 'Ningún campo de categoría divide más estas filas. Quita un filtro para comparar más grupos.',
+    noTargetFields:
+      'Esta cifra usa un objetivo que no está dividido por ninguna categoría, así que su cambio tampoco se puede dividir.',
     effects: {
       rate: 'Por cambios dentro de cada {{field}}',
       mix: 'Por una mezcla distinta de {{field}}',

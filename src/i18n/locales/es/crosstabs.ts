@@ -27,6 +27,8 @@ export const crosstabs = {
     earlierColumns: 'Desliza para ver periodos anteriores',
   },
   notes: {
+    currency: 'Importes en {{currency}}',
+    merged: '«{{name}}» agrupa {{columnCount, number}} columnas',
     noBase: '{{title}}: no hay con qué comparar',
     totalChange: 'Totales: {{ranges}}',
     noTarget: '{{measure}} no tiene objetivo',

@@ -169,6 +169,16 @@ it('opens the blank rows of the earlier period, which the widget’s own dates e
   expect(screen.getByText('A-07')).toBeOnTheScreen();
 });
 
+it('explains the tapped measure within a row of a summary table', async () => {
+  const measures = ['amount', 'cost'].map((field) => ({ measure: { field, aggregation: 'sum' } }));
+  await renderWidget({ ...SECOND_WEEK_KPI, type: 'summary', dimension: 'region', options: { measures } });
+
+  await pressButtons('South: Cost 190', 'What changed?');
+
+  expect(await screen.findByText('Cost, Jun 8–14 against Jun 1–7')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Tea: 180 to 100, −80' })).toBeOnTheScreen();
+});
+
 it('offers a viewer no rows', async () => {
   await openWhatChanged({}, { role: 'viewer' });
 
