@@ -10,7 +10,7 @@ import { createDashboard, createDataset, createWidgetDefinition, SMALL_ORDERS } 
 import { createUser } from '@test/support/http';
 import { range } from 'd3-array';
 
-const CITY_NAMES = ['東京', 'القاهرة', 'ירושלים', 'Київ', 'Αθήνα', 'Hà Nội', 'თბილისი', 'Łódź'];
+const CITY_NAMES = ['東京', 'القاهرة', 'ירושלים', 'Київ', 'नई दिल्ली', 'Hà Nội', 'กรุงเทพฯ', '서울'];
 
 async function savePdf(page, name) {
   await (await downloadPdf(page)).saveAs(`screenshots/pdf/${name}.pdf`);
@@ -24,7 +24,7 @@ test('the sample’s briefing and PDFs', { tag: '@briefing' }, async ({ page }) 
   await page.getByText('Needs a look', { exact: true }).waitFor();
   await captureScreen(page, 'briefing-portal');
 
-  await getButton(page, /^On time · /)
+  await getButton(page, /Parcelway/)
     .first()
     .tap();
   await captureScreen(page, 'briefing-finding');

@@ -1,10 +1,18 @@
 // A chart tests each of its 50 periods in both directions. Asking only whether the latest ones have fallen takes less
 // evidence at the same rate of false alarms. Rises are left to the chart, since amounts are skewed upwards.
 import type { Trend } from '@core/trend/trend';
-import { greatest, max, mean, min, range, sum } from 'd3-array';
-import { linearRegression, linearRegressionLine } from 'simple-statistics';
+import { greatest, max, mean, min, range } from 'd3-array';
 
 import { getAutocorrelation, getVarianceInflation, toNormalScore } from '../engine/statistics';
+import {
+  createMomentReader,
+  fitLine,
+  getLeverage,
+  getLineValue,
+  getSquaredError,
+  type Moments,
+  type Point,
+} from '../engine/trend/line-fit';
 import type { CompletePeriod } from './periods';
 
 const MAX_FALL_LENGTH = 4;
@@ -13,6 +21,7 @@ const MIN_BASELINE_LENGTH = 12;
 const NEIGHBOR_COUNT = 6;
 /** Normal noise passes it, for any of the lengths, in about one week of a thousand. */
 const MIN_SCORE = 3.3;
+const MIN_SLOPE_SCORE = 2;
 const MAX_AUTOCORRELATION = 0.9;
 /** Of the level, so that a trifle in otherwise exact data is no fall. */
 const MIN_RELATIVE_NOISE = 0.005;
@@ -25,36 +34,47 @@ function isSeasonal(neighbors: readonly CompletePeriod[], fall: readonly Complet
   return getDrop(({ previous }) => previous) / getDrop(({ value }) => value) >= MIN_SEASONAL_SHARE;
 }
 
-/** The last `length` periods against the straight line through the earlier ones. Empty if they are no fall. */
+/** Fitting a slope that is not there makes the usual value at the end four times as uncertain. */
+function showsSlope(moments: Moments): boolean {
+  const variance = getSquaredError(moments, true) / (moments.weight - 2);
+  return getSquaredError(moments, false) - getSquaredError(moments, true) > MIN_SLOPE_SCORE ** 2 * variance;
+}
+
+/** Less one standard error, since half of all independent noise shows a positive one. */
+function getEvidentAutocorrelation(residuals: readonly number[]): number {
+  return getAutocorrelation(residuals) - 1 / Math.sqrt(residuals.length);
+}
+
+/** The last `length` periods against the level or line of the earlier ones. Empty if they are no fall. */
 function testFall(periods: readonly CompletePeriod[], trend: Trend, length: number) {
-  const points = periods.map((period, index) => ({ ...period, index }));
+  const points = periods.map((period, index) => ({ ...period, index, weight: 1 }));
   const fall = points.slice(-length);
   const baseline = points.slice(0, -length).filter((point) => !trend.unusual.includes(point.range.from));
   const neighbors = baseline.slice(-NEIGHBOR_COUNT);
   if (baseline.length < MIN_BASELINE_LENGTH || isSeasonal(neighbors, fall)) return [];
   if (max(fall, ({ value }) => value)! >= min(neighbors, ({ value }) => value)!) return [];
 
-  const getUsualValue = linearRegressionLine(
-    linearRegression(baseline.map(({ index, value }) => [index, value])),
-  );
-  const residuals = baseline.map(({ index, value }) => value - getUsualValue(index));
-  const degreesOfFreedom = baseline.length - 2;
+  const moments = createMomentReader(baseline)(0, baseline.length);
+  const hasSlope = showsSlope(moments);
+  const line = fitLine(moments, hasSlope);
+  const degreesOfFreedom = baseline.length - 1 - Number(hasSlope);
   const noise = Math.max(
-    Math.sqrt(sum(residuals, (residual) => residual ** 2) / degreesOfFreedom),
+    Math.sqrt(getSquaredError(moments, hasSlope) / degreesOfFreedom),
     MIN_RELATIVE_NOISE * mean(baseline, ({ value }) => Math.abs(value))!,
   );
-  const [baselineIndex, fallIndex] = [
-    mean(baseline, ({ index }) => index)!,
+  const getResidual = ({ index, value }: Point) => value - getLineValue(line, index);
+  const leverage = getLeverage(
+    moments,
+    hasSlope,
     mean(fall, ({ index }) => index)!,
-  ];
-  const leverage =
-    1 / baseline.length +
-    (fallIndex - baselineIndex) ** 2 / sum(baseline, ({ index }) => (index - baselineIndex) ** 2);
-  const inflation = getVarianceInflation(getAutocorrelation(residuals), MAX_AUTOCORRELATION);
+  );
+  const inflation = getVarianceInflation(
+    getEvidentAutocorrelation(baseline.map(getResidual)),
+    MAX_AUTOCORRELATION,
+  );
   const standardError = noise * Math.sqrt(Math.min(inflation / length, 1) + inflation * leverage);
-  const statistic = (getUsualValue(fallIndex) - mean(fall, ({ value }) => value)!) / standardError;
-  const score = toNormalScore(statistic, degreesOfFreedom);
-  const marks = fall.map((point) => [point.range.from, getUsualValue(point.index)] as const);
+  const score = toNormalScore(-mean(fall, getResidual)! / standardError, degreesOfFreedom);
+  const marks = fall.map((point) => [point.range.from, getLineValue(line, point.index)] as const);
   return score >= MIN_SCORE ? [{ score, marks }] : [];
 }
 
