@@ -22,8 +22,8 @@ const CALENDAR_PART_NAME =
 const RATE_WORDS = createWordPattern(`
   rate ratio percent\\w* perc pct share margin \\w*quote anteil prozent marge tasa porcentaje margen`);
 const NON_ADDITIVE_WORDS = createWordPattern(`
-  per pro por avg average mean median min max unit price score rating index age
-  \\w*preis durchschnitt\\w* alter precio promedio media unitario edad`);
+  per pro por avg average mean median min max unit price score rating index age years (annual|yearly|household)\\sincome
+  \\w*preis durchschnitt\\w* alter jahre precio promedio media unitario edad anos`);
 const HEADLINE_WORDS = createWordPattern(`
   total revenues? sales amounts? turnover gross profits? receipts \\w*umsatz \\w*betrag erlos \\w*gewinn
   ingresos? ventas? importe monto beneficios?`);

@@ -9,7 +9,6 @@ export function describeKpi(presenter: WidgetPresenter) {
   const { result } = presenter;
   const progress = getTargetProgress(presenter);
   const targetCaption = progress ? null : getTargetCaption(presenter);
-  const windowName = getWindowName(result, presenter.formatters);
   const statement = stateChange(presenter);
   const yearStatement = stateYearChange(presenter);
   if (statement?.period && progress?.isForLatestPeriod) statement.period.valueText = progress.valueText;
@@ -19,5 +18,9 @@ export function describeKpi(presenter: WidgetPresenter) {
       : presenter.formatShort(result.total);
   // The target stands directly under the value that it is for.
   const isTargetFirst = !!statement?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
-  return { shortText, windowName, statement, yearStatement, progress, targetCaption, isTargetFirst };
+  // Above the value of a shorter period, a total of all dates must say that it is one.
+  const hasSecondPeriod = Boolean(statement?.period ?? progress?.ownPeriodName);
+  const namesAllDates = hasSecondPeriod && !result.applied.some(({ type }) => type === 'date');
+  const rangeName = namesAllDates ? presenter.t('kpi.allDates') : getWindowName(result, presenter.formatters);
+  return { shortText, rangeName, statement, yearStatement, progress, targetCaption, isTargetFirst };
 }

@@ -29,6 +29,7 @@ export const wording = {
       base: 'ggü.\u00a0{{previous}}',
       partialNote: 'Laufender Zeitraum: Verglichen werden gleich viele Tage, ohne heute.',
       lengthNote: 'Die Zeiträume sind verschieden lang: {{current}} gegenüber {{previous}} Berichtstagen.',
+      allDates: 'Gesamter Zeitraum',
       targetSoFar: 'Bisher {{share}} vom Ziel {{target}}',
       targetMet: 'Ziel {{target}} erreicht',
       belowTarget: 'Unter dem Ziel {{target}}',

@@ -30,6 +30,7 @@ export const wording = {
       base: 'vs\u00a0{{previous}}',
       partialNote: 'Unfinished period: equally many days are compared, without today.',
       lengthNote: 'The periods differ in length: {{current}} against {{previous}} dates.',
+      allDates: 'All dates',
       targetSoFar: '{{share}} of target {{target}} so far',
       targetMet: 'Target {{target}} met',
       belowTarget: 'Below target {{target}}',

@@ -29,6 +29,7 @@ export const wording = {
       base: 'vs.\u00a0{{previous}}',
       partialNote: 'Periodo sin terminar: se compara el mismo número de días, sin contar hoy.',
       lengthNote: 'Los periodos tienen distinta duración: {{current}} frente a {{previous}} fechas.',
+      allDates: 'Todas las fechas',
       targetSoFar: '{{share}} del objetivo {{target}} hasta ahora',
       targetMet: 'Objetivo {{target}} cumplido',
       belowTarget: 'Bajo el objetivo {{target}}',

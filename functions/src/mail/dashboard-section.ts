@@ -88,7 +88,7 @@ function describeFigure(
   const changeLines = [kpi.statement, kpi.yearStatement].flatMap(listChangeLines);
   const targetLines = listTargetLines(kpi.progress);
   return {
-    label: kpi.windowName ? `${label} · ${kpi.windowName}` : label,
+    label: kpi.rangeName ? `${label} · ${kpi.rangeName}` : label,
     valueText: kpi.shortText,
     lines: [
       ...(kpi.isTargetFirst ? [...targetLines, ...changeLines] : [...changeLines, ...targetLines]),

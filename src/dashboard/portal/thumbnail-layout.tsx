@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChartResult } from '@core/queries/results';
 import type { WidgetDefinition } from '@core/widgets/widgets';
-import { getTargetProgress, type TargetProgress } from '@core/wording/target-progress';
+import type { TargetProgress } from '@core/wording/target-progress';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
 
-import { type ChangeStatement, stateChange } from '@core/wording/change-statement';
+import type { ChangeStatement } from '@core/wording/change-statement';
+import { describeKpi } from '@core/wording/describe-kpi';
 import { getMeasureLabel } from '@core/wording/measure-label';
 import { HeadlineValue } from '../charts/headline-value';
-import { ChangeLines } from '../details/change-lines';
 import { useWidgetPresenter } from '../hooks/use-widget-presenter';
-import { KpiTarget } from '../widgets/kpi/kpi-target';
+import { KpiComparisons } from '../widgets/kpi/kpi-comparisons';
 
 export const THUMBNAIL_HEIGHT = 84;
 export const THUMBNAIL_CHART_STYLE = { height: 76 };
@@ -22,6 +22,8 @@ export const THUMBNAIL_CHART_STYLE = { height: 76 };
 export interface Headline {
   label: string;
   valueText: string;
+  /** Names the days of `valueText` where they could be mistaken. */
+  rangeName?: string | null;
   change: ChangeStatement | null;
   progress?: TargetProgress | null;
 }
@@ -31,11 +33,13 @@ export function useTotalHeadline(widget: WidgetDefinition, result: ChartResult):
   // A total is never a share, whatever the groups are.
   const untransformed = { ...widget, options: { ...widget.options, transform: undefined } };
   const presenter = useWidgetPresenter(untransformed, result);
+  const { rangeName, statement, progress } = describeKpi(presenter);
   return {
     label: widget.title || getMeasureLabel(widget, presenter.t),
     valueText: presenter.formatShort(result.total),
-    change: stateChange(presenter),
-    progress: getTargetProgress(presenter),
+    rangeName,
+    change: statement,
+    progress,
   };
 }
 
@@ -48,10 +52,9 @@ interface ThumbnailLayoutProps {
 
 /** A widget at a glance: its headline value and change, beside a small chart. */
 export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayoutProps) {
-  const { label, valueText, change, progress } = headline;
+  const { label, valueText, rangeName, change, progress } = headline;
   const { t } = useTranslation();
-  // The target stands directly under the value that it is for.
-  const isTargetFirst = !!change?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
+  const caption = rangeName ?? (change ? null : t('rowCount', { count: rowCount }));
   return (
     <View style={styles.thumbnail}>
       <View style={styles.headline}>
@@ -59,15 +62,12 @@ export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayou
           {label}
         </ChartText>
         <HeadlineValue text={valueText} />
-        {progress && isTargetFirst && <KpiTarget progress={progress} />}
-        {change ? (
-          <ChangeLines statement={change} />
-        ) : (
-          <ChartText variant="small" tone="muted">
-            {t('rowCount', { count: rowCount })}
+        {caption && (
+          <ChartText variant="caption" tone="muted">
+            {caption}
           </ChartText>
         )}
-        {progress && !isTargetFirst && <KpiTarget progress={progress} />}
+        <KpiComparisons statement={change} progress={progress} />
       </View>
       <View style={styles.chartSlot}>{rowCount > 0 && children}</View>
     </View>

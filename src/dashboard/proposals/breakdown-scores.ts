@@ -1,4 +1,4 @@
-import { max, sort, sum } from 'd3-array';
+import { max, median, sort, sum } from 'd3-array';
 
 import type { QueryRequest } from '@core/api/queries';
 import { MAX_GROUPS } from '@core/common/limits';
@@ -6,7 +6,7 @@ import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { isNamedLikeIdentifier, isNamedLikePerson } from '@core/datasets/field-roles';
 import type { ProfileResult, SummaryResult } from '@core/queries/results';
 
-import { hasMeaning } from './field-meanings';
+import { findFieldMeaning, hasMeaning } from './field-meanings';
 import { rankFields } from './field-ranking';
 import type { HeadlineMeasure } from './headline-measures';
 import { MAX_DEFAULT_BAR_COUNT } from './widget-defaults';
@@ -19,13 +19,17 @@ export type Summary = Awaited<ReturnType<SummaryReader>>;
 const MAX_CANDIDATE_COUNT = 16;
 const MAX_BREAKDOWN_COUNT = 3;
 const MIN_ROWS_PER_GROUP = 2;
+/** An id with this many rows for each value names a product or a store, and not a document with its lines. */
+const MIN_ROWS_PER_ENTITY = 20;
+/** Longer labels are descriptions, which no bar has room for. */
+const MAX_LABEL_LENGTH = 40;
 /** Below this, a field's groups hardly differ. It is then shown only if its name asks for it, or no other is. */
 const MIN_SCORE = 0.08;
 const SCORE_WEIGHTS = { unevenness: 0.5, segmentName: 0.15, groupCount: 0.06 };
 /** A field with this share of its rows in one group says little about the rest. */
 const MAX_DOMINANT_SHARE = 0.9;
-/** Captures the operand of a formula that is one sum or average. It allows one level of brackets inside. */
-const SINGLE_AGGREGATE = /^(?:sum|avg)\(((?:[^()]|\([^()]*\))*)\)$/;
+/** Captures the operand of a formula that is one sum, closing sum or average. It allows one level of brackets inside. */
+const SINGLE_AGGREGATE = /^(?:closing\()?(?:sum|avg)\(((?:[^()]|\([^()]*\))*)\)+$/;
 
 /** The measure and the row count and, if the measure has a value in each row, its count, mean and mean square. */
 function listStatistics({ formula }: HeadlineMeasure): string[] {
@@ -63,7 +67,8 @@ function getUnevenness({ rows, totals: [total], groupCount }: Summary): number {
 function scoreBreakdown(field: FieldProfile, summary: Summary, { isAdditive }: HeadlineMeasure): number {
   const rowCount = field.valueCount + field.blankCount;
   const dominantShare = (max(summary.rows, ({ values }) => values[1]) ?? 0) / rowCount;
-  if (dominantShare > MAX_DOMINANT_SHARE) return 0;
+  const labelLength = median(summary.rows, ({ labels }) => labels[0]?.length) ?? 0;
+  if (dominantShare > MAX_DOMINANT_SHARE || labelLength > MAX_LABEL_LENGTH) return 0;
   const score =
     Math.sqrt(getExplainedShare(summary)) +
     (isAdditive ? SCORE_WEIGHTS.unevenness * getUnevenness(summary) : 0) +
@@ -78,11 +83,13 @@ function listCandidates({
   anonymousCategories,
 }: Pick<ProfileResult, 'fields' | 'anonymousCategories'>): FieldProfile[] {
   const isAnonymous = (field: FieldProfile) => anonymousCategories.includes(field.name);
-  const namesPeople = (field: FieldProfile) => isNamedLikePerson(field) && !isAnonymous(field);
+  const namesPeople = (field: FieldProfile) =>
+    (isNamedLikePerson(field) || field === findFieldMeaning(fields, 'customer')) && !isAnonymous(field);
   const namesRecords = (field: FieldProfile) =>
     hasMeaning(field, 'order') ||
     (field.valueCount < MIN_ROWS_PER_GROUP * field.distinctCount && !isAnonymous(field)) ||
-    (isNamedLikeIdentifier(field) && field.distinctCount > MAX_GROUPS);
+    (isNamedLikeIdentifier(field) &&
+      field.distinctCount > Math.max(MAX_GROUPS, field.valueCount / MIN_ROWS_PER_ENTITY));
   return rankFields(fields)
     .categories.filter((field) => !namesPeople(field) && !namesRecords(field))
     .slice(0, MAX_CANDIDATE_COUNT);

@@ -15,8 +15,11 @@ const NAME_PATTERNS = {
   profit: `((gross|net|total) ?)?profits?|gross (margin|income)|\\w*gewinn|deckungsbeitrag|beneficios?|ganancias?`,
   cost: `(total ?)?costs?|cogs|cost of (goods( sold)?|sales)|(gesamt)?kosten|wareneinsatz|cost[eo]s?( total)?`,
   unitCost: `unit ?cost|cost ?(price|per unit)|stuckkosten|einkaufspreis|cost[eo] unitario`,
-  order: `(sales ?)?(order|invoice|transaction|receipt)(${IDENTIFIER_SUFFIX})?|(auftrags?|bestell(ung)?|rechnungs?|beleg)(${IDENTIFIER_SUFFIX})?|${IDENTIFIER_PREFIX}(pedido|orden|factura)`,
+  order: `(sales ?)?(order|ord|invoice|transaction|receipt)(${IDENTIFIER_SUFFIX})?|(auftrags?|bestell(ung)?|rechnungs?|beleg)(${IDENTIFIER_SUFFIX})?|${IDENTIFIER_PREFIX}(pedido|orden|factura)`,
   customer: `(customer|client|cust|kunden?)(${IDENTIFIER_SUFFIX}| ?name)?|${IDENTIFIER_PREFIX}cliente`,
+  /** A level that each date restates, so that it does not add up over time. */
+  stock: `((closing|ending|total) ?)?(stock|inventory|head ?count)( ?(value|level|quantity|qty|units))?|(\\w+ )?on ?hand( \\w+)?|(closing|ending) ?(balance|cash)|(lager|end)?bestand(swert)?|existencias|inventario|saldo final`,
+  snapshot: `((snapshot|report|reporting|as of|stock|inventory) ?)?(date|month|week|period)( ?(start|end|ending))?|stichtag|datum|monat|fecha|mes`,
   expense: `.*(expense|ausgabe|spesen|gasto).*`,
   /** What a business review is commonly broken down by. */
   segment: `.*(region|category|segment|channel|department|stage|store|branch|product( ?line| type)?|country|campaign|kategorie|kanal|abteilung|filiale|produkt|categoria|canal|departamento|tienda|producto|pais)( name)?`,
@@ -25,15 +28,31 @@ const NAME_PATTERNS = {
 };
 type FieldMeaning = keyof typeof NAME_PATTERNS;
 
+/** Fewer fields may start with the same word by chance. */
+const MIN_PREFIXED_FIELD_COUNT = 3;
+
 export function hasMeaning({ name }: { name: string }, meaning: FieldMeaning): boolean {
   return new RegExp(`^(${NAME_PATTERNS[meaning]})(( in)? (usd|eur|gbp))?$`).test(splitWords(name));
+}
+
+/** The word with which a database export starts all names, as in `sls_sales` and `sls_cust_id`. Empty if there is none. */
+function findSharedPrefix(fields: readonly FieldProfile[]): string {
+  const [prefix = '', otherPrefix] = new Set(fields.map(({ name }) => splitWords(name).split(' ')[0]));
+  return otherPrefix === undefined && fields.length >= MIN_PREFIXED_FIELD_COUNT ? prefix : '';
 }
 
 export function findFieldMeaning(
   fields: readonly FieldProfile[],
   meaning: FieldMeaning,
 ): FieldProfile | undefined {
-  return fields.find((field) => !field.isHidden && field.valueCount > 0 && hasMeaning(field, meaning));
+  const prefixLength = findSharedPrefix(fields).length;
+  return fields
+    .filter((field) => !field.isHidden && field.valueCount > 0)
+    .find(
+      (field) =>
+        hasMeaning(field, meaning) ||
+        hasMeaning({ name: splitWords(field.name).slice(prefixLength) }, meaning),
+    );
 }
 
 /** The field that holds each row's revenue. One that is named so goes before a plain "Total" or "Amount". */

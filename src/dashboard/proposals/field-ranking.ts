@@ -1,3 +1,4 @@
+import { MAX_GROUPS } from '@core/common/limits';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { hasCodeValues } from '@core/datasets/code-fields';
 import {
@@ -47,11 +48,12 @@ function scoreCategory(field: FieldProfile): number {
   return -distance - (isNamedLikeIdentifier(field) ? 2 : 0);
 }
 
-/** A number called "Store" holds the store's number. */
+/** A number called "Store" holds the store's number, and so does a "Store ID" with few values. */
 function getRankedRole(field: FieldProfile): FieldRole {
   const role = getFieldRole(field);
-  if (role !== 'nonAdditive' || !hasCodeValues(field)) return role;
-  return getFieldRole({ ...field, type: 'text' });
+  const mayNameGroups =
+    role === 'nonAdditive' || (role === 'identifier' && field.distinctCount <= MAX_GROUPS);
+  return mayNameGroups && hasCodeValues(field) ? getFieldRole({ ...field, type: 'text' }) : role;
 }
 
 export function rankFields(fields: readonly FieldProfile[]): RankedFields {

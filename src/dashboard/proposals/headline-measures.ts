@@ -1,13 +1,17 @@
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
+import { findField } from '@core/datasets/fields';
 import { formatMeasure, isPlainMeasure } from '@core/metrics/measures';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 
-import { hasMeaning } from './field-meanings';
+import { findRevenueField, hasMeaning } from './field-meanings';
 import { listFieldMeasures, ROW_COUNT, toWidgetMeasure } from './measure-choices';
 import type { MetricOutline } from './metric-suggestions';
 
 export interface HeadlineMeasure extends WidgetMeasure, Pick<MetricOutline, 'formula' | 'isAdditive'> {}
+
+/** Fewer rows may hold the same number by chance. */
+const MIN_CONSTANT_ROW_COUNT = 10;
 
 /** What a dataset's dashboard should show, best first: revenue or else the best total, metrics, other numbers, rows. */
 export function listHeadlineMeasures(
@@ -19,7 +23,13 @@ export function listHeadlineMeasures(
     formula,
     isAdditive,
   }));
-  const plain = listFieldMeasures(fields)
+  // The total of a constant only restates the row count, and a metric with a field's name says how to total that field.
+  const isTelling = (field: FieldProfile) =>
+    (field.distinctCount > 1 ||
+      field.valueCount < MIN_CONSTANT_ROW_COUNT ||
+      field === findRevenueField(fields)) &&
+    !findField(metrics, field.name);
+  const plain = listFieldMeasures(fields.filter(isTelling))
     .map((measure) => ({
       ...toWidgetMeasure(measure, fields),
       formula: formatMeasure(measure),

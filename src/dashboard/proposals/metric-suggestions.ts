@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
-import { inferMeasureOptions } from '@core/datasets/field-roles';
+import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
 import { findField } from '@core/datasets/fields';
 import { formatFieldReference } from '@core/datasets/formulas';
 import type { ValueFormat } from '@core/datasets/value-format';
@@ -25,6 +25,10 @@ function isFraction({ min, max }: FieldProfile): boolean {
   return Number(min) >= -1 && Number(max) < 1;
 }
 
+function mayBeQuantity(field: FieldProfile): boolean {
+  return field.decimalPlaces === 0 && getFieldRole(field) === 'additive';
+}
+
 /** The sum of the product of `factors`, less the fraction `discount`. */
 function createTotal(factors: [FieldProfile, ...FieldProfile[]], discount?: FieldProfile): Total {
   const references = factors.map(({ name }) => formatFieldReference(name));
@@ -44,15 +48,38 @@ function createTotal(factors: [FieldProfile, ...FieldProfile[]], discount?: Fiel
   };
 }
 
-function findCalculatedRevenue(numbers: Fields): Total | undefined {
+/** Without a quantity, a dated row with an order or a customer is the sale of one unit. A price list has neither. */
+function findCalculatedRevenue(fields: Fields, numbers: Fields): Total | undefined {
   const [price, quantity, discount] = (['price', 'quantity', 'discount'] as const).map((meaning) =>
     findFieldMeaning(numbers, meaning),
   );
-  return (
-    price &&
-    quantity &&
-    createTotal([price, quantity], discount && isFraction(discount) ? discount : undefined)
-  );
+  const fraction = discount && isFraction(discount) ? discount : undefined;
+  if (price && quantity) return createTotal([price, quantity], fraction);
+  const isSale =
+    fields.some(({ type }) => type === 'date') &&
+    (findFieldMeaning(fields, 'order') ?? findFieldMeaning(fields, 'customer'));
+  return price && isSale && !numbers.some(mayBeQuantity) ? createTotal([price], fraction) : undefined;
+}
+
+/** A stock is read on the last date of a period. Its sum would count the same goods once for each date. */
+function suggestClosingStocks(fields: Fields, t: TFunction<'proposals'>): MetricSuggestion[] {
+  const date = fields.find(({ type }) => type === 'date');
+  if (!date || date.distinctCount < 2 || !hasMeaning(date, 'snapshot')) return [];
+  return fields
+    .filter(
+      (field) =>
+        field.type === 'number' && !field.isHidden && !field.isLookedUp && hasMeaning(field, 'stock'),
+    )
+    .map((field) => {
+      const { formula, format } = createTotal([field]);
+      return {
+        name: field.name,
+        formula: `closing(${formula})`,
+        description: t('closing', { field: field.name }),
+        format,
+        isAdditive: false,
+      };
+    });
 }
 
 function findProfit(numbers: Fields, revenue: Total): Omit<Total, 'format'> | undefined {
@@ -96,15 +123,16 @@ export function suggestMetrics(
   });
 
   const revenueField = findRevenueField(numbers);
-  const calculatedRevenue = revenueField ? undefined : findCalculatedRevenue(numbers);
+  const calculatedRevenue = revenueField ? undefined : findCalculatedRevenue(fields, numbers);
   const revenue = revenueField
     ? createTotal([revenueField])
     : calculatedRevenue && { ...calculatedRevenue, description: t('metrics.revenue') };
   const profit = revenue && findProfit(numbers, revenue);
   // The invoices in a list of expenses are no orders.
-  const order = fields.some((field) => field.type !== 'number' && hasMeaning(field, 'expense'))
-    ? undefined
-    : findFieldMeaning(identifiers, 'order');
+  const listsExpenses =
+    fields.some((field) => field.type !== 'number' && hasMeaning(field, 'expense')) ||
+    (!revenue && findFieldMeaning(numbers, 'cost'));
+  const order = listsExpenses ? undefined : findFieldMeaning(identifiers, 'order');
   const customer = findFieldMeaning(identifiers, 'customer');
   const candidates = [
     ['revenue', calculatedRevenue],
@@ -120,9 +148,10 @@ export function suggestMetrics(
   ] as const;
 
   return candidates
-    .flatMap(([key, total]) =>
+    .flatMap(([key, total]): MetricSuggestion | [] =>
       total ? { ...total, name: t(`metrics.${key}`), isAdditive: key === 'revenue' } : [],
     )
+    .concat(suggestClosingStocks(fields, t))
     .filter(
       ({ name, formula }) =>
         !findField(metrics, name) && !metrics.some((metric) => metric.formula === formula),

@@ -8,19 +8,11 @@ import { STATUS_TONES, type TargetProgress } from '@core/wording/target-progress
 
 /** A bullet bar: the fill is the value, the tick is the target, and a thin one is the part that is due by now. */
 export function KpiTarget({ progress }: { progress: TargetProgress }) {
-  const { value, target, status, text, notes = [], ownPeriodName, paceTarget } = progress;
+  const { value, target, status, text, notes = [], paceTarget } = progress;
   const styles = useStyles();
   const scaleEnd = Math.max(value, target);
   return (
     <View style={styles.target}>
-      {ownPeriodName && (
-        <ChartText variant="caption" tone="muted">
-          {ownPeriodName}{' '}
-          <ChartText variant="small" weight="semibold">
-            {progress.valueText}
-          </ChartText>
-        </ChartText>
-      )}
       {value >= 0 && target > 0 && (
         <View style={styles.track}>
           <View style={[styles.fill, styles[status], { width: `${(100 * value) / scaleEnd}%` }]} />

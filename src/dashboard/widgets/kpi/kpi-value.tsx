@@ -7,7 +7,6 @@ import { spacing } from '@/theme/tokens';
 
 import { HeadlineValue } from '@/dashboard/charts/headline-value';
 import { Sparkline } from '@/dashboard/charts/sparkline';
-import { ChangeLines } from '@/dashboard/details/change-lines';
 import { DetailsPopover } from '@/dashboard/details/details-popover';
 import { describeTotal } from '@/dashboard/details/value-details';
 import { formatChangeStatement } from '@core/wording/change-statement';
@@ -16,7 +15,7 @@ import { describeOutlook } from '@core/wording/kpi-outlook';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import type { SnapshotViewProps } from '../widget-module';
-import { KpiTarget } from './kpi-target';
+import { KpiComparisons } from './kpi-comparisons';
 import { OutlookLines } from './outlook-lines';
 
 const FULL_SCREEN_FONT_SIZE = 44;
@@ -31,8 +30,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const getActions = useValueActions({ snapshot, display, controls });
   const isFullScreen = display !== 'tile';
   const [isSelected, setIsSelected] = useState(false);
-  const { shortText, windowName, statement, yearStatement, progress, targetCaption, isTargetFirst } =
-    describeKpi(presenter);
+  const { shortText, rangeName, statement, yearStatement, progress, targetCaption } = describeKpi(presenter);
   const outlook =
     snapshot.missingForecast?.reason === 'failed'
       ? { notes: [presenter.t('failed', { ns: 'forecast' })] }
@@ -40,7 +38,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const valueText = isFullScreen ? presenter.formatExact(total) : shortText;
   const spokenParts = [
     `${title}: ${valueText}`,
-    windowName,
+    rangeName,
     statement && formatChangeStatement(statement),
     yearStatement && formatChangeStatement(yearStatement),
     progress?.ownPeriodName && `${progress.ownPeriodName}: ${progress.valueText}`,
@@ -60,18 +58,12 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
         style={styles.kpi}
       >
         <HeadlineValue text={valueText} maxFontSize={isFullScreen ? FULL_SCREEN_FONT_SIZE : undefined} />
-        {windowName && (
+        {rangeName && (
           <ChartText variant="caption" tone="muted">
-            {windowName}
+            {rangeName}
           </ChartText>
         )}
-        <View style={isTargetFirst && styles.targetFirst}>
-          <View>
-            {statement && <ChangeLines statement={statement} />}
-            {yearStatement && <ChangeLines statement={yearStatement} />}
-          </View>
-          {progress && <KpiTarget progress={progress} />}
-        </View>
+        <KpiComparisons statement={statement} yearStatement={yearStatement} progress={progress} />
         {targetCaption && (
           <ChartText variant="micro" weight="regular" tone="muted" style={styles.targetCaption}>
             {targetCaption}
@@ -101,7 +93,6 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   kpi: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: spacing.md, paddingVertical: 10 },
-  targetFirst: { flexDirection: 'column-reverse', gap: spacing.xs },
   targetCaption: { marginTop: spacing.sm },
   sparklineSlot: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 6 },
   sparkline: { height: 32 },

@@ -5,6 +5,7 @@ export const proposals = {
   add: 'Hinzufügen',
   dismiss: 'Nicht jetzt',
   distinct: 'Verschiedene Werte von {{field}}',
+  closing: '{{field}} am letzten Stichtag des Zeitraums',
   metrics: {
     revenue: 'Umsatz',
     margin: 'Marge',

@@ -5,6 +5,7 @@ export const proposals = {
   add: 'Add metrics',
   dismiss: 'Not now',
   distinct: 'Different values of {{field}}',
+  closing: '{{field}} on the last date of the period',
   metrics: {
     revenue: 'Revenue',
     margin: 'Margin',

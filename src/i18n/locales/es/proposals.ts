@@ -5,6 +5,7 @@ export const proposals = {
   add: 'Añadir métricas',
   dismiss: 'Ahora no',
   distinct: 'Valores distintos de {{field}}',
+  closing: '{{field}} en la última fecha del periodo',
   metrics: {
     revenue: 'Ingresos',
     margin: 'Margen',
