@@ -136,6 +136,8 @@ export interface DateFacet {
   /** The first and last date regardless of filters; null when every cell is blank. */
   extent: DateRange | null;
   presetCounts: Record<DatePresetName, number>;
+  /** Present for an additive metric. */
+  presetMetricValues?: Record<DatePresetName, number | null>;
   /** Over the dates that `filters` admit, without stray ones. Null if there are none. */
   timeline: FacetTimeline | null;
 }
@@ -157,6 +159,8 @@ export interface FacetMetric {
 export interface MetricPreview extends FacetMetric {
   /** Its value under `filters` and `selections`. */
   total: number | null;
+  /** Of an additive metric: its value without the selections that are not dates. Absent if there are none. */
+  baseTotal?: number | null;
   /** The rows of its dataset that `total` is computed from. */
   rowCount: number;
   /** The fields of the filters that its dataset skips. */

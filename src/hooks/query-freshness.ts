@@ -23,8 +23,9 @@ function addLookupDatasets(datasetIds: readonly string[], { lookupDatasetIds }: 
 
 /** The datasets in which the request's metric filters pick their values. */
 function listMetricDatasetIds(request: QueryRequest): string[] {
-  const filters = 'filters' in request ? request.filters : undefined;
-  return filters?.flatMap(({ condition }) => condition?.metric.datasetId ?? []) ?? [];
+  const filters = 'filters' in request ? (request.filters ?? []) : [];
+  const selections = 'selections' in request ? (request.selections ?? []) : [];
+  return [...filters, ...selections].flatMap(({ condition }) => condition?.metric.datasetId ?? []);
 }
 
 /** A value that changes with the rows of `datasetIds` and with the dashboards that authorise `request`. */

@@ -1,11 +1,7 @@
-import { useState } from 'react';
-
 import type { FacetContext, FacetSource, FacetsResult, TimelineZoom } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
 
-import type { ReadState } from '@/lib/read-state';
-
-import { useDatasetQuery } from './use-dataset-query';
+import { type DatasetQueryState, useDatasetQuery } from './use-dataset-query';
 
 /** What is being filtered. */
 export interface FilterTarget {
@@ -24,12 +20,11 @@ interface FacetOptions {
   isEnabled?: boolean;
 }
 
-export interface FacetsState extends ReadState<FacetsResult> {
+export interface FacetsState extends DatasetQueryState<FacetsResult> {
   /** False while `data` holds the counts of earlier filters. */
   isCurrent: boolean;
 }
 
-/** Keeps the last result while the next one is loading or out of reach, so that controls stay in place. */
 export function useFacets(
   { datasetIds, ...context }: FacetQuery,
   { fields, isEnabled = true, ...options }: FacetOptions,
@@ -43,13 +38,5 @@ export function useFacets(
     },
     { datasetIds, isEnabled },
   );
-  const [lastRead, setLastRead] = useState(read);
-  if (read.data && read.data !== lastRead.data) setLastRead(read);
-  const lastResult = lastRead.subject === read.subject ? lastRead.data : undefined;
-
-  return {
-    ...read,
-    data: read.status === 'error' ? read.data : (read.data ?? lastResult),
-    isCurrent: read.data !== undefined && !read.isStale,
-  };
+  return { ...read, isCurrent: read.data !== undefined && !read.isStale };
 }

@@ -18,14 +18,13 @@ const recentFiltersSchema = z.array(filterSchema);
  * The filters last applied in this workspace, latest first. They hold values of its data, so they are kept in the
  * device cache, which drops them when the member loses access.
  */
-export function useRecentFilters(isEnabled: boolean) {
+export function useRecentFilters() {
   const { viewedMember } = useWorkspace();
   const address = { scope: useCacheScope(), key: CACHE_KEY };
   const queryKey = [CACHE_KEY, address];
   const { data: recentFilters = NO_FILTERS } = useQuery({
     queryKey,
     queryFn: async () => (await deviceCache.read(address, recentFiltersSchema))?.data ?? NO_FILTERS,
-    enabled: isEnabled,
     staleTime: Infinity,
     gcTime: 0,
   });

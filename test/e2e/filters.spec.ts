@@ -13,6 +13,11 @@ const TAGS = { tag: '@filters' };
 
 const getDateDaysAgo = (dayCount) => formatIsoDate(Math.floor(Date.now() / MS_PER_DAY) - dayCount);
 
+async function goOffline(page, context) {
+  await context.setOffline(true);
+  await expect(page.getByRole('status').getByText(/^Offline — showing data from/)).toBeVisible();
+}
+
 function expectRowCount(page, text) {
   return expect(getSheet(page).getByRole('button', { name: /^Apply/ })).toContainText(`· ${text}`);
 }
@@ -128,9 +133,9 @@ test(
 );
 
 test(
-  'a viewer asks the sheet for the best regions of some days, and bookmarks them',
+  'a viewer asks the sheet for the best regions of some days, and opens their bookmark offline',
   TAGS,
-  async ({ page, team }) => {
+  async ({ page, team, context }) => {
     const rows = range(10, 30).flatMap((day) => [
       { region: 'North', amount: day < 20 ? 9 : 1, day: `2026-06-${day}` },
       { region: 'South', amount: 3, day: `2026-06-${day}` },
@@ -152,6 +157,7 @@ test(
     await sheet.getByRole('textbox', { name: 'How many' }).fill('1');
     await expect(sheet.getByRole('group', { name: /rows, Amount/ })).toHaveText(['South30']);
     await expect(applyButton).toContainText('Apply · 30');
+    await expect(sheet.getByText('75.0% of 40')).toBeVisible();
     await applyFilters(page);
     await expect(getBar(page, 'South', 30)).toBeVisible();
 
@@ -162,6 +168,7 @@ test(
     await sheet.getByRole('button', { name: 'Close' }).tap();
     await page.getByRole('button', { name: 'Remove region: top 1 by Amount' }).tap();
     await expect(getBar(page, 'North', 10)).toBeVisible();
+    await goOffline(page, context);
     await getFilterBar(page).getByRole('button', { name: 'Bookmarks' }).tap();
     await page.getByRole('radio', { name: /^Best/ }).tap();
     await expect(getBar(page, 'North', 10)).toBeHidden();
@@ -206,8 +213,7 @@ test(
     await applyFilters(page);
     await expect(getBar(page, 'South', 7)).toBeHidden();
 
-    await context.setOffline(true);
-    await expect(page.getByRole('status').getByText(/^Offline — showing data from/)).toBeVisible();
+    await goOffline(page, context);
     await page.getByRole('button', { name: 'Remove region: North' }).tap();
     await longPress(getBar(page, 'South', 7));
     await expect(page.getByText(/^This needs a connection/)).toBeVisible();

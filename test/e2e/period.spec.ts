@@ -57,7 +57,9 @@ test('a step needs no network, outlasts a restart and is reset', TAGS, async ({ 
 
 test('a bookmark keeps a pinned filter and the reader’s comparison', TAGS, async ({ page, team }) => {
   await openReview(page, team);
-  await getButton(page, 'Compare').tap();
+  await getButton(page, /^Period: /).tap();
+  await waitForSheetToSettle(page, 'Period');
+  await getButton(page, /^Compare with/).tap();
   await page.getByRole('radio', { name: /^Last year The same/ }).tap();
   await expect(getSheet(page)).toBeHidden();
   await getButton(page, 'region').tap();

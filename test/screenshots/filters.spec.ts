@@ -44,19 +44,18 @@ test('filter sheet', async ({ page, team }) => {
 
   await sheet.getByRole('radio', { name: /^Last 90 days/ }).tap();
   await pickValue(page, 'Online');
+  await captureSheet(page, 'sheet');
   await sheet.getByRole('textbox', { name: 'Amount from' }).fill('50');
   await sheet.getByRole('textbox', { name: 'Amount to' }).fill('4');
   await captureScreen(page, 'filters-sheet-invalid');
   await sheet.getByRole('textbox', { name: 'Amount to' }).fill('400');
-  await captureSheet(page, 'sheet');
-
-  await sheet.getByRole('group', { name: 'Category', exact: true }).scrollIntoViewIfNeeded();
+  await sheet.getByRole('group', { name: 'Profit', exact: true }).scrollIntoViewIfNeeded();
   await captureSheet(page, 'sheet-scrolled');
 
   await sheet.getByRole('button', { name: /^Search .* values/ }).tap();
   await sheet.getByRole('textbox', { name: /^Search/ }).fill('tent');
   await expect(sheet.getByRole('checkbox').first()).toHaveAccessibleName(/tent/i);
-  await sheet.getByRole('checkbox').nth(1).tap();
+  await sheet.getByRole('checkbox').first().tap();
   await captureSheet(page, 'value-search');
   await goBack();
 
@@ -119,6 +118,8 @@ test('answers in the filter sheet', async ({ page, team }) => {
 
 test('bookmarks', async ({ page, team, context }) => {
   await openApp(page, team.viewer, { path: await createRevenueDashboard(team) });
+  await page.getByRole('slider').first().waitFor();
+  await captureScreen(page, 'filters-dashboard-unfiltered');
   await openFilterSheet(page);
   await getSheet(page)
     .getByRole('radio', { name: /^Last 90 days/ })

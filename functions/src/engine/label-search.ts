@@ -14,15 +14,19 @@ interface SearchIndex {
 const MAX_INDEXED_CHARACTERS = 16_000_000;
 const LABELS_PER_STEP = 4_096;
 
-const measureLabels = memoizeByColumn(({ labels }: TextColumn) => ({
-  characterCount: labels.reduce((total, { length }) => total + length, 0),
-}));
-
-function joinLabels(labels: readonly string[]): SearchIndex {
+/** Where each label ends in their concatenation. Null if that has more than `maxLength` characters. */
+function listEndOffsets(labels: readonly string[], maxLength = Infinity): Int32Array | null {
   const endOffsets = new Int32Array(labels.length);
-  let offset = 0;
-  for (let code = 0; code < labels.length; code++) endOffsets[code] = offset += labels[code]!.length;
-  return { text: labels.join(''), endOffsets };
+  for (let code = 0, offset = 0; code < labels.length; code++) {
+    endOffsets[code] = offset += labels[code]!.length;
+    if (offset > maxLength) return null;
+  }
+  return endOffsets;
+}
+
+function joinLabels(labels: readonly string[], maxLength?: number): SearchIndex | null {
+  const endOffsets = listEndOffsets(labels, maxLength);
+  return endOffsets && { text: labels.join(''), endOffsets };
 }
 
 function findOccurrences({ text, endOffsets }: SearchIndex, search: string): Int32Array {
@@ -51,18 +55,21 @@ function* scanLabels(labels: readonly string[], isMatch: (label: string) => bool
 
 /** The function that it returns gives the codes, ascending, whose labels contain `search` once both are folded. */
 function createLabelSearch(foldText: (text: string) => string, foldAscii = foldText) {
-  const getIndex = memoizeByColumn(({ labels }: TextColumn): SearchIndex => {
-    const { text, endOffsets } = joinLabels(labels);
+  const getIndex = memoizeByColumn(({ labels }: TextColumn): { index: SearchIndex | null } => {
+    const index = joinLabels(labels, MAX_INDEXED_CHARACTERS);
+    if (!index) return { index };
     // Folding keeps the length of ASCII text, so one call serves all labels.
-    const isAscii = Buffer.byteLength(text) === text.length;
-    return isAscii ? { text: foldAscii(text), endOffsets } : joinLabels(labels.map(foldText));
+    const isAscii = Buffer.byteLength(index.text) === index.text.length;
+    return { index: isAscii ? { ...index, text: foldAscii(index.text) } : joinLabels(labels.map(foldText)) };
   });
   return (column: TextColumn, search: string): Steps<Int32Array> => {
     const foldedSearch = foldText(search);
-    const findCodes = () =>
-      measureLabels(column).characterCount <= MAX_INDEXED_CHARACTERS
-        ? findOccurrences(getIndex(column), foldedSearch)
+    function findCodes() {
+      const { index } = getIndex(column);
+      return index
+        ? findOccurrences(index, foldedSearch)
         : scanLabels(column.labels, (label) => foldText(label).includes(foldedSearch));
+    }
     return getOrEncodeInSteps(`search:${getObjectId(foldText)}:${foldedSearch}`, [column], () =>
       computeInSteps(findCodes),
     );

@@ -23,6 +23,8 @@ export interface Predicate {
   step?: Interval;
   /** It selects a group of a result, and so narrows a window instead of moving it. */
   isDrill?: boolean;
+  /** Set on a range that the caller sent as the period: neither by its field's name, nor as a drill. */
+  isPeriod?: true;
   /** Set on the range that `applyWindow` puts in place of the reporting period. */
   window?: Interval;
 }

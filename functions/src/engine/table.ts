@@ -9,7 +9,7 @@ export type Codes = Uint8Array | Uint16Array | Uint32Array;
 export interface TextColumn {
   type: 'text';
   codes: Codes;
-  /** By code. `labels[0]` is the empty string; the rest are distinct, in order of first occurrence. */
+  /** By code. `labels[0]` is the empty string; the rest are those of the rows, in order of first occurrence. */
   labels: string[];
   /** The field's own order of values. It may list values that `labels` lacks. */
   valueOrder?: readonly string[];
@@ -18,7 +18,7 @@ export interface TextColumn {
 export interface DateColumn {
   type: 'date';
   codes: Codes;
-  /** Epoch days by code. `days[0]` is unused; the rest are distinct and ascending. */
+  /** Epoch days by code. `days[0]` is unused; the rest are those of the rows, ascending. */
   days: Int32Array;
   /** Of a `datetime` field: by row, the seconds since midnight. 0 for a blank. */
   seconds?: Int32Array;

@@ -1,32 +1,22 @@
 import { findField } from '@core/datasets/fields';
 import { type Filter, isMetricFilter, isRowFilter } from '@core/queries/filters';
 import type { Query, QueryShape } from '@core/queries/query';
-import type { DatasetStamp, ResultHeader } from '@core/queries/results';
+import type { ResultHeader } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';
 
 import { listAppliedFilters } from '../engine/applied-filters';
 import type { ScanCache } from '../engine/memoize';
-import { bindCallerFilters, bindOwnMetricFilters } from '../engine/metric-filters/bind-filters';
+import {
+  addFilterVersions,
+  bindCallerFilters,
+  bindOwnMetricFilters,
+} from '../engine/metric-filters/bind-filters';
 import type { Predicate } from '../engine/predicates';
 import { planQuery, type QueryData } from '../engine/query/plan-query';
 import { runInTimeSlices } from '../platform/time-slices';
 import type { DataSource } from './data-source';
 import { loadBudgets } from './load-budgets';
 import type { QueryContext } from './query-context';
-
-/** The stamp of `source`, with the versions of the other datasets in which `filters` picked their values. */
-async function addFilterVersions(source: DataSource, filters: readonly Filter[]): Promise<DatasetStamp> {
-  const stamp = { ...source.stamp };
-  for (const datasetId of filters
-    .filter(isMetricFilter)
-    .flatMap(({ condition }) => condition.metric.datasetId ?? [])) {
-    const sibling = datasetId === stamp.datasetId ? null : await source.openSibling(datasetId);
-    if (!sibling) continue;
-    const { datasetVersion, lookupVersions } = sibling.stamp;
-    stamp.lookupVersions = { ...stamp.lookupVersions, ...lookupVersions, [datasetId]: datasetVersion };
-  }
-  return stamp;
-}
 
 /**
  * Binds the caller's `filters` to the fields open to them, and describes the answer that they will get. The query's

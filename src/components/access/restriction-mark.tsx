@@ -11,15 +11,25 @@ import { useRestrictions } from '@/contexts/restrictions-context';
 
 import { useRuleWording } from './use-rule-wording';
 
+/** "East only". Null if row rules hide nothing of `datasetIds`. */
+export function useRestrictionLabel(datasetIds: readonly string[]): string | null {
+  const { t } = useTranslation('captions');
+  const { describeMark } = useRuleWording();
+  const restrictionsById = useRestrictions();
+  const [firstMark = null, ...otherMarks] = new Set(
+    datasetIds.map((id) => describeMark(restrictionsById.get(id))),
+  );
+  return otherMarks.length > 0 ? t('restriction.partial') : firstMark;
+}
+
 /** A chip such as "East only", if row rules hide anything of `datasetIds`. It opens an explanation. */
 export function RestrictionMark({ datasetIds }: { datasetIds: readonly string[] }) {
-  const { t } = useTranslation(['access', 'captions']);
-  const { describeMark, describeRule } = useRuleWording();
+  const { t } = useTranslation('access');
+  const { describeRule } = useRuleWording();
   const restrictionsById = useRestrictions();
   const [isOpen, setIsOpen] = useState(false);
   const restrictions = datasetIds.map((id) => restrictionsById.get(id));
-  const [firstMark, ...otherMarks] = new Set(restrictions.map(describeMark));
-  const label = otherMarks.length > 0 ? t('captions:restriction.partial') : firstMark;
+  const label = useRestrictionLabel(datasetIds);
   if (!label) return null;
 
   const rules = [

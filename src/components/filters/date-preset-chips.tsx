@@ -26,7 +26,9 @@ export function DatePresetChips({ facet, selection, onChange, onShowAll }: DateP
   const { describeCondition } = useFilterDescriber();
   const getCountLabels = useCountLabels();
   const [isPicking, setIsPicking] = useState(false);
-  const isCustom = selection ? !selection.relative : isPicking;
+  const hasFixedDates = selection !== undefined && !selection.relative;
+  // A drag across the timeline does not open the date fields, which would push the sections below.
+  const hasDateFields = isPicking && !selection?.relative;
   const selectedPreset = COMMON_DATE_PRESETS.find((name) => name === findDatePreset(selection?.relative));
   const hasOtherRange = selection?.relative && !selectedPreset && isValidSelection(selection);
 
@@ -61,10 +63,10 @@ export function DatePresetChips({ facet, selection, onChange, onShowAll }: DateP
           role="radio"
           icon={IconCalendarEvent}
           label={t('dates.pick')}
-          isSelected={isCustom}
+          isSelected={hasFixedDates || hasDateFields}
           onPress={() => {
-            setIsPicking(!isCustom);
-            onChange(undefined);
+            setIsPicking(!hasDateFields);
+            if (hasDateFields || !hasFixedDates) onChange(undefined);
           }}
         />
         {hasOtherRange ? (
@@ -78,7 +80,7 @@ export function DatePresetChips({ facet, selection, onChange, onShowAll }: DateP
           />
         )}
       </ChipGroup>
-      {isCustom && <CustomDates facet={facet} selection={selection} onChange={onChange} />}
+      {hasDateFields && <CustomDates facet={facet} selection={selection} onChange={onChange} />}
     </>
   );
 }

@@ -1,18 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { DateFacet } from '@core/api/facets';
 import type { Filter } from '@core/queries/filters';
-import { DATE_PRESET_NAMES, findDatePreset } from '@core/time/date-presets';
+import { findDatePreset } from '@core/time/date-presets';
 import { resolveRelativeRange } from '@core/time/relative-range';
 
 import { ListRows } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import { useWorkspace } from '@/contexts/workspace-context';
+import { spacing } from '@/theme/tokens';
 
 import { CustomDates } from './custom-dates';
 import { DatePresetList } from './date-preset-list';
+import { DateTimeline } from './date-timeline';
 import { DEFAULT_LAST_PERIODS, LastPeriods } from './last-periods';
+import { PageControls } from './page-controls';
 import {
   createRangeSelection,
   createRelativeSelection,
@@ -50,34 +55,46 @@ export function DateRangePage({ facet, selection, onChange }: SelectionProps & {
     }
   }
 
+  function pickDates(dates: Filter | undefined) {
+    setChosenMode('custom');
+    onChange(dates);
+  }
+
   return (
     <>
-      <SegmentedControl
-        label={t('dates.range')}
-        options={MODES.map((value) => ({ value, label: t(`dates.modes.${value}`) }))}
-        value={mode}
-        onChange={changeMode}
-      />
-      {mode === 'preset' && (
-        <ListRows isFullBleed>
-          <DatePresetList
-            facet={facet}
-            presets={DATE_PRESET_NAMES}
-            selection={selection}
-            onChange={onChange}
+      <SheetScrollView key={mode} contentContainerStyle={styles.form}>
+        {mode === 'preset' && (
+          <ListRows isFullBleed>
+            <DatePresetList facet={facet} selection={selection} onChange={onChange} />
+          </ListRows>
+        )}
+        {mode === 'lastPeriods' && relative && (
+          <LastPeriods
+            field={facet}
+            range={relative}
+            onChange={(range) => {
+              onChange(createRelativeSelection(facet, range));
+            }}
           />
-        </ListRows>
-      )}
-      {mode === 'lastPeriods' && relative && (
-        <LastPeriods
-          field={facet}
-          range={relative}
-          onChange={(range) => {
-            onChange(createRelativeSelection(facet, range));
-          }}
+        )}
+        {mode === 'custom' && <CustomDates facet={facet} selection={selection} onChange={onChange} />}
+      </SheetScrollView>
+      <PageControls>
+        <View style={styles.timeline}>
+          <DateTimeline facet={facet} selection={selection} onChange={pickDates} />
+        </View>
+        <SegmentedControl
+          label={t('dates.range')}
+          options={MODES.map((value) => ({ value, label: t(`dates.modes.${value}`) }))}
+          value={mode}
+          onChange={changeMode}
         />
-      )}
-      {mode === 'custom' && <CustomDates facet={facet} selection={selection} onChange={onChange} />}
+      </PageControls>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.lg },
+  timeline: { paddingTop: spacing.xs },
+});

@@ -1,7 +1,7 @@
 import IconZoomIn from '@tabler/icons-react-native/IconZoomIn';
 import IconZoomOut from '@tabler/icons-react-native/IconZoomOut';
 import { sum } from 'd3-array';
-import { createContext, use, useMemo, useState } from 'react';
+import { createContext, startTransition, use, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -60,9 +60,9 @@ function useRangeGesture(width: number, count: number, onPick: (indexes: IndexRa
           setDraggedIndexes((current) => (current?.join() === indexes.join() ? current : indexes));
         })
         .onEnd(({ x }, isCompleted) => {
-          if (isCompleted) onPick(getIndexes(x, anchorX.get()));
+          if (isCompleted) startTransition(() => onPick(getIndexes(x, anchorX.get())));
         })
-        .onFinalize(() => setDraggedIndexes(null)),
+        .onFinalize(() => startTransition(() => setDraggedIndexes(null))),
       Gesture.Tap()
         .runOnJS(true)
         .maxDistance(DRAG_THRESHOLD)

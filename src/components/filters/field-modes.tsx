@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { MetricChoice, NumberFacet, TextFacet } from '@core/api/facets';
 import { type Filter, isMetricFilter } from '@core/queries/filters';
@@ -8,14 +8,13 @@ import { type Filter, isMetricFilter } from '@core/queries/filters';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import type { FacetQuery } from '@/hooks/use-facets';
-import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/use-theme';
 
 import { ContainsPage } from './contains-page';
 import { MetricFilterPage } from './metric-filter-page';
 import { createCondition, createMetricSelection } from './metric-selections';
 import { NumberRange } from './number-range';
+import { PageControls } from './page-controls';
 import { PastedListPage } from './pasted-list-page';
 import type { SelectionProps } from './selections';
 import { ValueSearchPage } from './value-search-page';
@@ -35,13 +34,19 @@ interface FieldModesProps extends SelectionProps {
   /** Those by which the field can be filtered, the proposed one first. */
   metrics: readonly MetricChoice[];
   isSearchFocused: boolean;
+  onRemove: (filter: Filter) => void;
 }
 
 /** Every way to filter a text or a number. A field has one filter, so the modes exclude each other. */
-export function FieldModes({ facet, query, metrics, isSearchFocused, ...selectionProps }: FieldModesProps) {
+export function FieldModes({
+  facet,
+  query,
+  metrics,
+  isSearchFocused,
+  onRemove,
+  ...selectionProps
+}: FieldModesProps) {
   const { t } = useTranslation('sheet');
-  const styles = useStyles();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const { selection, onChange } = selectionProps;
   const [chosenMode, setChosenMode] = useState<Mode>();
   // By operator: what each mode last held, so that a look at another mode loses nothing.
@@ -69,6 +74,7 @@ export function FieldModes({ facet, query, metrics, isSearchFocused, ...selectio
           metrics={metrics}
           selection={selection}
           onChange={onChange}
+          onRemove={onRemove}
         />
       );
     if (mode === 'list') return <PastedListPage facet={facet} query={query} {...selectionProps} />;
@@ -93,23 +99,20 @@ export function FieldModes({ facet, query, metrics, isSearchFocused, ...selectio
   return (
     <>
       {renderMode()}
-      {!isKeyboardVisible && (
-        <View style={styles.modes}>
-          <SegmentedControl
-            label={t('modes.label', { field: facet.name })}
-            options={modes
-              .filter((value) => value !== 'metric' || metrics.length > 0 || value === mode)
-              .map((value) => ({ value, label: t(`modes.${value}`) }))}
-            value={mode}
-            onChange={changeMode}
-          />
-        </View>
-      )}
+      <PageControls>
+        <SegmentedControl
+          label={t('modes.label', { field: facet.name })}
+          options={modes
+            .filter((value) => value !== 'metric' || metrics.length > 0 || value === mode)
+            .map((value) => ({ value, label: t(`modes.${value}`) }))}
+          value={mode}
+          onChange={changeMode}
+        />
+      </PageControls>
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   range: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.lg },
-  modes: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, backgroundColor: colors.surface },
-}));
+});

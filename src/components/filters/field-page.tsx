@@ -9,14 +9,12 @@ import type { Filter } from '@core/queries/filters';
 import { isSameMetric } from '@core/queries/metric-filters';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import { Spinner } from '@/components/ui/spinner';
 import type { FacetQuery, FacetsState } from '@/hooks/use-facets';
 import { spacing } from '@/theme/tokens';
 
 import { DateOverlapNotices } from './date-overlap-notices';
 import { DateRangePage } from './date-range-page';
-import { DateTimeline } from './date-timeline';
 import { FieldModes } from './field-modes';
 import { useFieldMatcher } from './main-dates';
 import { listFieldMetrics } from './metric-selections';
@@ -74,26 +72,23 @@ export function FieldPage({
         query={query}
         metrics={fieldMetrics}
         isSearchFocused={isSearchFocused}
+        onRemove={onRemove}
         {...selectionProps}
       />
     );
   }
   return (
     <>
-      <SheetScrollView contentContainerStyle={styles.content}>
-        <DateTimeline facet={facet} {...selectionProps} />
-        <DateRangePage facet={facet} {...selectionProps} />
-      </SheetScrollView>
       <DateOverlapNotices
         filters={filters.filter((filter) => isOnField(filter, field))}
         onRemove={onRemove}
         style={styles.overlap}
       />
+      <DateRangePage facet={facet} {...selectionProps} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
   overlap: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { findFacet, MAX_FACET_VALUES } from '@core/api/facets';
@@ -8,12 +9,13 @@ import { Chip } from '@/components/ui/chip';
 import { Popover } from '@/components/ui/popover';
 import { Text } from '@/components/ui/text';
 import { type FacetQuery, useFacets } from '@/hooks/use-facets';
-import { useFilterDescription } from '@/hooks/use-filter-description';
+import { useFilterDescriber, useFilterDescription } from '@/hooks/use-filter-description';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { MissingFacet } from './field-page';
 import type { SelectionProps } from './selections';
 import { TopValues } from './top-values';
+import { FacetMetricContext } from './use-figure-labels';
 import { ValueModeSwitch } from './value-mode-switch';
 
 interface ValueMenuProps extends SelectionProps {
@@ -23,27 +25,38 @@ interface ValueMenuProps extends SelectionProps {
 }
 
 function ValueMenu({ field, query, selection, onChange, onSearch }: ValueMenuProps) {
+  const { t } = useTranslation('sheet');
+  const { describeMetric } = useFilterDescriber();
   // A field's own selection changes none of its counts, so the opening query serves every tap.
   const [openingQuery] = useState(query);
   const read = useFacets(openingQuery, { fields: [field] });
   const facet = findFacet(read.data?.facets ?? [], field);
   if (facet?.type !== 'text') return <MissingFacet read={read} />;
 
+  const metric = read.data?.metric;
   return (
     <View role="group" aria-label={field.name} style={styles.menu}>
       <View style={styles.header}>
         <Text weight="semibold" numberOfLines={2} style={styles.name}>
           {field.name}
         </Text>
-        {selection && <ValueModeSwitch field={field} selection={selection} onChange={onChange} />}
+        {selection ? (
+          <ValueModeSwitch field={field} selection={selection} onChange={onChange} />
+        ) : (
+          <Text variant="caption" tone="muted" align="right" numberOfLines={2} style={styles.name}>
+            {metric ? describeMetric(metric.reference) : t('figures.rows')}
+          </Text>
+        )}
       </View>
-      <TopValues
-        facet={facet}
-        rowCount={MAX_FACET_VALUES}
-        selection={selection}
-        onChange={onChange}
-        onSearch={onSearch}
-      />
+      <FacetMetricContext value={metric}>
+        <TopValues
+          facet={facet}
+          rowCount={MAX_FACET_VALUES}
+          selection={selection}
+          onChange={onChange}
+          onSearch={onSearch}
+        />
+      </FacetMetricContext>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { memo, use } from 'react';
 import { View } from 'react-native';
 
 import { applyOpacity } from '@/theme/themes';
@@ -16,10 +16,18 @@ interface HistogramProps {
   /** Read by screen readers. */
   label: string;
   counts: readonly number[];
-  isBinSelected: (binIndex: number) => boolean;
+  /** The first and last bin within the range; −1 if there is none. */
+  firstSelectedIndex: number;
+  lastSelectedIndex: number;
 }
 
-export function Histogram({ label, counts, isBinSelected }: HistogramProps) {
+/** Memoised, since most steps of a drag stay within one bin. */
+export const Histogram = memo(function Histogram({
+  label,
+  counts,
+  firstSelectedIndex,
+  lastSelectedIndex,
+}: HistogramProps) {
   const styles = useStyles();
   const areCountsKnown = use(CountsKnownContext);
   const maxCount = Math.max(...counts);
@@ -27,17 +35,18 @@ export function Histogram({ label, counts, isBinSelected }: HistogramProps) {
     <View accessible role="img" aria-label={label} style={styles.histogram}>
       {counts.map((count, binIndex) => {
         const hasRows = areCountsKnown && count > 0;
+        const isSelected = firstSelectedIndex <= binIndex && binIndex <= lastSelectedIndex;
         const height = hasRows ? Math.max(MIN_BAR_HEIGHT, (HEIGHT * count) / maxCount) : EMPTY_BAR_HEIGHT;
         return (
           <View
             key={binIndex}
-            style={[styles.bar, hasRows && isBinSelected(binIndex) && styles.selectedBar, { height }]}
+            style={[styles.bar, hasRows && isSelected && styles.selectedBar, { height }]}
           />
         );
       })}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   histogram: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs, height: HEIGHT },

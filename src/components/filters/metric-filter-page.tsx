@@ -13,6 +13,7 @@ import {
 } from '@core/queries/filters';
 import { isSameMetric } from '@core/queries/metric-filters';
 
+import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { Notice } from '@/components/ui/notice';
@@ -34,6 +35,7 @@ interface MetricFilterPageProps extends SelectionProps {
   query: FacetQuery;
   metrics: readonly MetricChoice[];
   selection: MetricFilter;
+  onRemove: (filter: Filter) => void;
 }
 
 function isDateFilter({ type }: Filter): boolean {
@@ -55,7 +57,14 @@ function createListQuery(query: FacetQuery, { kind, metric }: MetricCondition): 
 }
 
 /** Keeps the values of a field by what their rows add up to, and lists them. */
-export function MetricFilterPage({ facet, query, metrics, selection, onChange }: MetricFilterPageProps) {
+export function MetricFilterPage({
+  facet,
+  query,
+  metrics,
+  selection,
+  onChange,
+  onRemove,
+}: MetricFilterPageProps) {
   const { t } = useTranslation(['sheet', 'filters']);
   const { describeMetric } = useFilterDescriber();
   const { condition } = selection;
@@ -65,6 +74,7 @@ export function MetricFilterPage({ facet, query, metrics, selection, onChange }:
     type: facet.type,
     onlySelected: true,
   });
+  const dateFilters = [...query.filters, ...query.selections].filter(isDateFilter);
   const references = listUsableMetrics(metrics, kind);
   const isThreshold = isThresholdKind(kind);
   const isPercent = isThreshold && metric.format?.style === 'percent';
@@ -85,8 +95,15 @@ export function MetricFilterPage({ facet, query, metrics, selection, onChange }:
         valueSearch={valueSearch}
         emptyMessage={t('metric.noMatches')}
         header={
-          kind === 'inactive' && [...query.filters, ...query.selections].some(isDateFilter) ? (
-            <Notice message={t('metric.inactiveWithDates')} style={styles.notice} />
+          kind === 'inactive' && dateFilters.length > 0 ? (
+            <View style={styles.notice}>
+              <Notice message={t('metric.inactiveWithDates')} />
+              <Button
+                variant="outline"
+                label={t('metric.removeDates')}
+                onPress={() => dateFilters.forEach((filter) => onRemove(filter))}
+              />
+            </View>
           ) : undefined
         }
       />
@@ -140,7 +157,7 @@ export function MetricFilterPage({ facet, query, metrics, selection, onChange }:
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  notice: { gap: spacing.sm, marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   inputs: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
   value: { flex: 2 },
   metric: { flex: 3 },

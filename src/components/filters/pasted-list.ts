@@ -22,7 +22,8 @@ export function parsePastedList(text: string, { type }: Field): string[] {
   return [...new Set(entries)].filter((entry) => entry !== '');
 }
 
-/** The values that `entries` spell exactly. */
+/** The values that `entries` spell exactly. They are sorted as picked values are, to find the same cached results. */
 export function toEntryValues(entries: readonly string[], { type }: Field): CellValue[] {
-  return type === 'number' ? entries.map(Number).filter(Number.isFinite) : [...entries];
+  const values = type === 'number' ? entries.map(Number).filter(Number.isFinite) : entries;
+  return [...new Set<CellValue>(values)].sort();
 }

@@ -1,7 +1,7 @@
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconCalendarEvent from '@tabler/icons-react-native/IconCalendarEvent';
 import IconHistory from '@tabler/icons-react-native/IconHistory';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findFacet } from '@core/api/facets';
@@ -33,6 +33,8 @@ interface PeriodSheetProps extends SelectionProps {
   notice?: string;
   /** Names the choice of no period. Default: All dates. */
   emptyLabel?: string;
+  /** A `ListRow` below the sheet's own. */
+  lastRow?: ReactNode;
 }
 
 /** A period that is being typed, on one of the sheet's two forms. */
@@ -48,6 +50,7 @@ export function PeriodSheet({
   query,
   notice,
   emptyLabel,
+  lastRow,
   selection,
   onChange,
 }: PeriodSheetProps) {
@@ -155,6 +158,7 @@ export function PeriodSheet({
                 })
               }
             />
+            {lastRow}
           </ListRows>
         </>
       )}

@@ -73,9 +73,6 @@ export function useFilterDraft(filters: Filter[], scope: FilterScope) {
     clear: () => {
       setEditedDraft({ selections: [], inherited: retainedFilters });
     },
-    reset: () => {
-      setEditedDraft(undefined);
-    },
   };
 }
 

@@ -4,11 +4,11 @@ import { Pressable, type ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PinnedFontScale } from '@/theme/font-scale';
 import { MAX_FORM_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { useLayerProps } from './modal-layers';
+import { SheetFooter } from './sheet-footer';
 import { SheetHeader, type SheetHeaderProps } from './sheet-header';
 import { SheetScrollView } from './sheet-scroll-view';
 import { useAndroidBack } from './use-android-back';
@@ -162,11 +162,7 @@ export function SheetPanel({
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={{ paddingBottom: insets.bottom }}
             >
-              {footer ? (
-                <View style={styles.footer}>
-                  <PinnedFontScale>{footer}</PinnedFontScale>
-                </View>
-              ) : null}
+              {footer ? <SheetFooter>{footer}</SheetFooter> : null}
             </View>
           </BottomSheet>
         </HandleContentContext>
@@ -189,11 +185,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   body: { flex: 1 },
   content: { padding: spacing.lg, gap: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.rule,
-  },
 }));

@@ -7,7 +7,7 @@ import type { Filter } from '@core/queries/filters';
 import { isPeriodFilter } from '@core/queries/period-filters';
 import { hasPermission } from '@core/workspaces/permissions';
 
-import { RestrictionMark } from '@/components/access/restriction-mark';
+import { RestrictionMark, useRestrictionLabel } from '@/components/access/restriction-mark';
 import { ChipScroller } from '@/components/filters/chip-scroller';
 import { DateOverlapNotices } from '@/components/filters/date-overlap-notices';
 import { FilterChips } from '@/components/filters/filter-chips';
@@ -23,11 +23,12 @@ import { spacing } from '@/theme/tokens';
 
 import { isOpenToViewers } from '@core/dashboards/default-filters';
 import { BookmarkButton } from '../bookmarks/bookmark-button';
-import { ComparisonChip } from './comparison-chip';
+import { ComparisonChip } from './comparison-controls';
+import { ComparisonSheet } from './comparison-sheet';
 import { findChosenPeriod } from './period-changes';
 import { PeriodStepper } from './period-stepper';
 import { PinnedChips } from './pinned-chips';
-import { ResetButton } from './reset-button';
+import { ResetButton, useViewDeviation } from './reset-button';
 import { useDashboardView } from './use-dashboard-view';
 import { usePeriodData } from './use-period-data';
 
@@ -49,6 +50,9 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
   const canBuild = hasPermission(useWorkspace().role, 'build');
   const { width, fontScale } = useWindowDimensions();
   const [page, setPage] = useState<SheetPage | null>(null);
+  const [isComparisonOpen, setIsComparisonOpen] = useState(false);
+  const deviation = useViewDeviation(view, content);
+  const isRestricted = useRestrictionLabel(datasetIds) !== null;
   const shownWidgets = useMemo(
     () => content.widgets.filter(({ key }) => key === (widgetKey ?? key)),
     [content, widgetKey],
@@ -67,7 +71,11 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
     ...pinnedFields.map((field) => findSelection(selections, field)),
   ];
   const hasStepper = hasDates || filters.some(isPeriodFilter);
-  const hasTwoRows = hasStepper && width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const chipFilters = filters.filter((filter) => !filtersWithControl.includes(filter));
+  const isStepperWide = hasStepper && width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  // Compare alone gets no row, since the period's sheet offers it too.
+  const hasChips = isRestricted || deviation !== null || pinnedFields.length + chipFilters.length > 0;
+  const hasTwoRows = isStepperWide && hasChips;
 
   function removeFilter(removed: Filter) {
     view.replaceFilters(filters.filter((filter) => filter !== removed));
@@ -95,16 +103,16 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
           onChange={view.replaceFilters}
           onOpenPage={setPage}
         />
-        <FilterChips
-          filters={filters.filter((filter) => !filtersWithControl.includes(filter))}
-          onPress={editFilter}
-          onRemove={removeFilter}
-        />
+        <FilterChips filters={chipFilters} onPress={editFilter} onRemove={removeFilter} />
         {(hasDates || view.comparison !== undefined) && (
-          <ComparisonChip choice={view.comparison} onChange={view.setComparison} />
+          <ComparisonChip
+            choice={view.comparison}
+            onPress={() => setIsComparisonOpen(true)}
+            onRemove={() => view.setComparison(undefined)}
+          />
         )}
       </ChipScroller>
-      <ResetButton view={view} content={content} />
+      {deviation && <ResetButton view={view} deviation={deviation} />}
     </>
   );
 
@@ -121,10 +129,12 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
               view={view}
               mainDateNames={mainDateNames}
               target={target}
-              style={hasTwoRows ? styles.wideStepper : styles.stepper}
+              hasDates={hasDates}
+              onCompare={() => setIsComparisonOpen(true)}
+              style={isStepperWide ? styles.wideStepper : styles.stepper}
             />
           )}
-          {!hasTwoRows && chips}
+          {!isStepperWide && chips}
           <IconButton
             variant="outline"
             icon={IconFilter}
@@ -136,6 +146,12 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
           <BookmarkButton dashboardId={dashboardId} view={view} />
         </View>
         {hasTwoRows && <View style={styles.row}>{chips}</View>}
+        <ComparisonSheet
+          isOpen={isComparisonOpen}
+          onClose={() => setIsComparisonOpen(false)}
+          choice={view.comparison}
+          onChange={view.setComparison}
+        />
         <FilterSheet
           {...target}
           page={page}

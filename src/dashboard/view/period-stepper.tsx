@@ -21,12 +21,13 @@ import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useFormatters } from '@/i18n/use-formatters';
 import { playHaptic } from '@/lib/haptics';
 import { useIsNarrowLayout } from '@/theme/font-scale';
-import { iconSize, radius, spacing } from '@/theme/tokens';
+import { iconSize, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 import { isGlobalFilter } from '@/utils/filter-scope';
 
 import { splitPeriods } from '@core/dashboards/default-filters';
 import { getRangeName } from '@core/wording/range-names';
+import { ComparisonRow } from './comparison-controls';
 import { findChosenPeriod, getReportingPeriod, replacePeriod } from './period-changes';
 import type { DashboardView } from './use-dashboard-view';
 
@@ -65,11 +66,21 @@ interface PeriodStepperProps {
   view: DashboardView;
   target: FilterTarget;
   mainDateNames: readonly string[];
+  /** False if no widget has a main date that is open to the reader, so that no other period would apply. */
+  hasDates: boolean;
+  onCompare: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Names the reporting period. The arrows step it, and a tap on the name chooses another. */
-export function PeriodStepper({ view, target, mainDateNames, style }: PeriodStepperProps) {
+export function PeriodStepper({
+  view,
+  target,
+  mainDateNames,
+  hasDates,
+  onCompare,
+  style,
+}: PeriodStepperProps) {
   const { t } = useTranslation('period');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -83,7 +94,8 @@ export function PeriodStepper({ view, target, mainDateNames, style }: PeriodStep
   const { periods, others } = splitPeriods(view.filters);
   const chosen = findChosenPeriod(view.filters);
   const isGlobal = chosen !== undefined && isGlobalFilter(chosen);
-  const hasArrows = bounds !== null && bounds.from !== null && bounds.to !== null;
+  const canChoose = hasDates || isGlobal;
+  const hasArrows = hasDates && bounds !== null && bounds.from !== null && bounds.to !== null;
   // "December 2026" explains itself, whereas "Dec 11 – Jan 9" does not read as the last 30 days.
   const relative = periods.length === 1 ? chosen?.relative : undefined;
   const isRolling = relative && (relative.count > 1 || relative.unit === 'week' || relative.end === 'today');
@@ -91,42 +103,59 @@ export function PeriodStepper({ view, target, mainDateNames, style }: PeriodStep
   const isNarrowLayout = useIsNarrowLayout();
   const color = bounds ? colors.brandText : colors.text;
 
+  const labelProps = {
+    'aria-label': t(isGlobal ? 'globalLabel' : 'label', { period: caption ? `${name}, ${caption}` : name }),
+    style: [styles.name, !hasArrows && styles.paddedName],
+  };
+
+  function showComparisons() {
+    setIsOpen(false);
+    onCompare();
+  }
+
+  const label = (
+    <>
+      {isGlobal && <IconWorld size={iconSize.button} color={color} />}
+      {!bounds && <IconCalendar size={iconSize.button} color={color} />}
+      <View style={styles.texts}>
+        <Text
+          variant={isNarrowLayout ? 'caption' : 'body'}
+          weight="semibold"
+          align="center"
+          numberOfLines={2}
+          style={[styles.nameText, { color }]}
+        >
+          {name}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="micro" tone="brand" align="center" numberOfLines={1}>
+            {caption}
+          </Text>
+        )}
+      </View>
+    </>
+  );
   return (
     <View style={[styles.stepper, style]}>
       <View style={[styles.pill, bounds && styles.selected]} />
       {hasArrows && <StepButton view={view} direction={-1} />}
-      <Touchable
-        aria-label={t(isGlobal ? 'globalLabel' : 'label', { period: caption ? `${name}, ${caption}` : name })}
-        aria-live="polite"
-        onPress={() => setIsOpen(true)}
-        style={[styles.name, !hasArrows && styles.paddedName]}
-      >
-        {isGlobal && <IconWorld size={iconSize.button} color={color} />}
-        {!bounds && <IconCalendar size={iconSize.button} color={color} />}
-        <View style={styles.texts}>
-          <Text
-            variant={isNarrowLayout ? 'caption' : 'body'}
-            weight="semibold"
-            align="center"
-            numberOfLines={2}
-            style={[styles.nameText, { color }]}
-          >
-            {name}
-          </Text>
-          {caption !== undefined && (
-            <Text variant="micro" tone="brand" align="center" numberOfLines={1}>
-              {caption}
-            </Text>
-          )}
+      {canChoose ? (
+        <Touchable {...labelProps} aria-live="polite" onPress={() => setIsOpen(true)}>
+          {label}
+          {!hasArrows && <IconChevronDown size={iconSize.button} color={color} />}
+        </Touchable>
+      ) : (
+        <View {...labelProps} accessible role="group">
+          {label}
         </View>
-        {!hasArrows && <IconChevronDown size={iconSize.button} color={color} />}
-      </Touchable>
+      )}
       {hasArrows && <StepButton view={view} direction={1} />}
       <PeriodSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         query={{ ...target, filters: others, selections: [] }}
         notice={isGlobal ? t('globalNotice') : undefined}
+        lastRow={<ComparisonRow choice={view.comparison} onPress={showComparisons} />}
         selection={chosen}
         onChange={(period) => view.replaceFilters(replacePeriod(view.filters, period, mainDateNames))}
       />
@@ -135,7 +164,7 @@ export function PeriodStepper({ view, target, mainDateNames, style }: PeriodStep
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   pill: {
     position: 'absolute',
     top: spacing.xxs,

@@ -41,7 +41,7 @@ export function PinnedChips({ fields, target, filters, onChange, onOpenPage }: P
           key={name}
           isPinned
           field={field}
-          query={{ ...target, filters: inherited, selections }}
+          query={{ ...target, filters: inherited, selections, metric: 'lead' }}
           selection={selection}
           isOpen={name === openFieldName}
           onOpenChange={(isOpen) => setOpenFieldName(isOpen ? name : null)}

@@ -14,10 +14,11 @@ import { getReportingPeriod } from './period-changes';
 import type { DashboardView } from './use-dashboard-view';
 import { differsFromDefault } from './view-defaults';
 
-/** Says that the view is not the author's, and returns to it. Absent while it is. */
-export function ResetButton({ view, content }: { view: DashboardView; content: DashboardContent }) {
-  const { t } = useTranslation('period');
-  const styles = useStyles();
+/** Why a view is not the author's: the reader changed it, or the portal's period replaces the default one. */
+type Deviation = 'own' | 'portal';
+
+/** Null for the author's view. */
+export function useViewDeviation(view: DashboardView, content: DashboardContent): Deviation | null {
   const { calendar } = useWorkspace();
   const isOwnView = differsFromDefault(
     view.state,
@@ -27,8 +28,15 @@ export function ResetButton({ view, content }: { view: DashboardView; content: D
   const defaultPeriod = getReportingPeriod(content.dashboard.defaultView.filters, calendar);
   const period = getReportingPeriod(view.filters, calendar);
   const isPeriodReplaced = defaultPeriod !== null && !(period && areBoundsEqual(period, defaultPeriod));
-  if (!isOwnView && !isPeriodReplaced) return null;
+  if (isOwnView) return 'own';
+  return isPeriodReplaced ? 'portal' : null;
+}
 
+/** Says that the view is not the author's, and returns to it. */
+export function ResetButton({ view, deviation }: { view: DashboardView; deviation: Deviation }) {
+  const { t } = useTranslation('period');
+  const styles = useStyles();
+  const isOwnView = deviation === 'own';
   return (
     <Touchable
       accessibilityHint={t(isOwnView ? 'view.resetHint' : 'view.useDefaultHint')}

@@ -155,6 +155,18 @@ it('gives each value its metric, and ranks by it, as DuckDB does', () =>
     );
   }, WITH_METRIC));
 
+it('gives each value that a search finds its metric, as DuckDB does', () =>
+  checkScenarios(async ({ datasets, request, openRows, getCondition, getMetricSql }) => {
+    const condition = getCondition('category');
+    const expected = await oracle.queryRows(`
+      SELECT category AS value, (count(*) FILTER (${condition}))::INT AS count, ${getMetricSql(condition)} AS metricValue
+      FROM ${openRows} GROUP BY category`);
+    const { values } = await runValues(datasets, { ...request, field: 'category', pageIndex: 0 });
+    expect(values.map(roundFigures)).toEqual(
+      values.map(({ value }) => roundFigures(expected.find((entry) => entry.value === value))),
+    );
+  }, WITH_METRIC));
+
 it('fills the timeline as DuckDB does', () =>
   checkScenarios(async ({ datasets, request, openRows, getCondition, getMetricSql }) => {
     const { timeline } = (await runFacets(datasets, request)).facets.day;

@@ -58,6 +58,32 @@ it.each([
   expect(listValues(await runValues([orders], { field: 'store', metric: 'lead', order }))).toEqual(expected);
 });
 
+describe('the base of a preview', () => {
+  const laterDays = filterBetween('day', '2024-03-02', null);
+  const selections = [laterDays, filterIn('store', 'Store 2')];
+
+  it('is the metric within the selected dates', async () => {
+    const { metric } = await runFacets([orders], { metric: COST, selections });
+    expect(metric).toMatchObject({ total: 14, baseTotal: 18 });
+  });
+
+  it.each([
+    ['only dates are selected', { metric: COST, selections: [laterDays] }],
+    ['the metric is an average', { metric: { measure: { field: 'cost', aggregation: 'avg' } }, selections }],
+  ])('is absent if %s', async (_name, request) => {
+    expect((await runFacets([orders], request)).metric.baseTotal).toBeUndefined();
+  });
+});
+
+it("stamps the counts with the version of a metric selection's other dataset", async () => {
+  const returns = createFacetDataset(ORDERS, { stamp: { datasetId: 'returns', datasetVersion: 7 } });
+  const condition = { kind: 'top', value: 1, metric: { ...COST, datasetId: 'returns' } };
+  const { datasets } = await runFacets([createFacetDataset(ORDERS, { siblings: { returns } })], {
+    selections: [{ field: 'store', op: 'metric', values: [], condition }],
+  });
+  expect(datasets[0].lookupVersions).toEqual({ returns: 7 });
+});
+
 it('lists the values that a metric selection keeps', async () => {
   const selections = [
     { field: 'store', op: 'metric', values: [], condition: { kind: 'top', value: 1, metric: COST } },

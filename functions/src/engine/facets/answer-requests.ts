@@ -18,6 +18,7 @@ import { groupAll } from '../dictionary';
 import { searchLabels } from '../label-search';
 import type { ScanCache } from '../memoize';
 import { listMetricFieldNames } from '../metric-filters/bound-metric';
+import type { Selection } from '../selection';
 import type { Steps } from '../steps';
 import { type Column, getColumn } from '../table';
 import { computeFacet, filterByColumnType } from './compute-facet';
@@ -93,24 +94,18 @@ function loadFieldRows(field: Field, planned: PlannedRequest, search = ''): Prom
           : selectScopedRows(table, { rowScope: plan.domain, predicates: [] }, scans).rows,
         inherited: plan.predicates.filter((predicate) => predicate.field.name === plan.field.name),
         selected: plan.selections.get(key) ?? [],
-        aggregateMetric:
-          metric &&
-          ((grouping) =>
-            aggregateRows(
-              table,
-              applyPredicates(table, selection, metric.predicates),
-              grouping,
-              metric.metric,
-            )),
+        metric: metric && {
+          isAdditive: metric.metric.isAdditive,
+          aggregate: (rows, grouping) =>
+            aggregateRows(table, applyPredicates(table, rows, metric.predicates), grouping, metric.metric),
+        },
       };
     }),
   );
 }
 
 async function countMatchingRows({ planners, runInTimeSlice }: PlannedRequest): Promise<number | null> {
-  const plans = listFullyFiltered(
-    planners.map(({ dataset, planRowCount }) => ({ ...planRowCount(), dataset })),
-  );
+  const plans = listFullyFiltered(planners.map(({ dataset, rowPlan }) => ({ ...rowPlan, dataset })));
   if (plans.length === 0) return null;
   const rowCounts = await Promise.all(
     plans.map(async (plan) => {
@@ -123,19 +118,26 @@ async function countMatchingRows({ planners, runInTimeSlice }: PlannedRequest): 
 
 async function previewMetric(
   { filters, selections }: FacetContext,
-  { planners, metric, runInTimeSlice }: PlannedRequest,
+  { planners, metric, scans, runInTimeSlice }: PlannedRequest,
 ): Promise<MetricPreview | null> {
   if (!metric) return null;
-  const plan = planners.find(({ dataset }) => dataset === metric.dataset)!.planRowCount();
+  const plan = planners.find(({ dataset }) => dataset === metric.dataset)!.rowPlan;
   const table = await metric.dataset.loadTable([...getPlanFieldNames(plan), ...listMetricFieldNames(metric)]);
   const skippedFilters = [...filters, ...selections].filter(
     (_filter, index) => !plan.filterIndexes.includes(index),
   );
+  const selectedPredicates = [...plan.selections.values()].flat();
+  const selectedDates = selectedPredicates.filter(({ field }) => field.type === 'date');
+  const baseFilters = { ...plan, predicates: [...plan.predicates, ...selectedDates, ...metric.predicates] };
+  const hasBase = metric.metric.isAdditive && selectedDates.length < selectedPredicates.length;
+  const measureRows = (selection: Selection) =>
+    computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), metric.metric));
   return runInTimeSlice(() => {
     const selection = applyPredicates(table, plan.selectRows(table), metric.predicates);
     return {
       ...describeFacetMetric(metric),
-      total: computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), metric.metric)),
+      total: measureRows(selection),
+      ...(hasBase && { baseTotal: measureRows(selectScopedRows(table, baseFilters, scans)) }),
       rowCount: selection.rows.length,
       notApplied: [...new Set(skippedFilters.map(({ field }) => field))],
     };
@@ -182,7 +184,7 @@ export async function answerFacetsRequest(
     ...otherFields,
   ];
   return {
-    datasets: datasets.map(({ stamp }) => stamp),
+    datasets: planned.planners.map(({ stamp }) => stamp),
     fields,
     suggestedCount: suggestedFields.length,
     facets: fields.flatMap((field) => findFacet(facets, field) ?? []),
@@ -205,7 +207,7 @@ export async function answerValuesRequest(
     listValues(filterByColumnType(parts, type), request),
   );
   return {
-    datasets: datasets.map(({ stamp }) => stamp),
+    datasets: planned.planners.map(({ stamp }) => stamp),
     values: values.map((entry) =>
       type === 'number' && entry.value !== null ? { ...entry, value: Number(entry.value) } : entry,
     ),

@@ -2,28 +2,30 @@ import { extent } from 'd3-array';
 
 import type { DateFacet } from '@core/api/facets';
 import { type Calendar, formatIsoDate } from '@core/time/calendar';
-import { DATE_PRESETS } from '@core/time/date-presets';
+import { DATE_PRESET_NAMES, DATE_PRESETS, type DatePresetName } from '@core/time/date-presets';
 import { resolveRelativeRange } from '@core/time/relative-range';
 
-import { BLANK_CODE } from '../dictionary';
+import { BLANK_CODE, groupByValue } from '../dictionary';
 import { parseDayRange, type Range } from '../ranges';
 import type { DateColumn } from '../table';
-import { countDomain, countSelectedRows, type FieldRows } from './field-rows';
-import { computeTimeline, type CountedDates, countRange } from './timeline';
+import { getDomain } from './domain';
+import { countSelectedCodes, type FieldRows } from './field-rows';
+import { computeTimeline, type CountedDates, countRange, measureRanges } from './timeline';
 
 type DateRows = FieldRows<DateColumn>;
 
-function findFirstAndLastDay(part: DateRows): number[] {
-  const { codes } = countDomain(part);
-  const dateCodes = codes.subarray(codes[0] === BLANK_CODE ? 1 : 0);
-  return [...dateCodes.subarray(0, 1), ...dateCodes.subarray(-1)].map((code) => part.column.days[code]!);
-}
-
 function countDates(part: DateRows): CountedDates {
-  const cumulativeCounts = new Float64Array(countSelectedRows(part));
+  const { column, selection, metric } = part;
+  const { codes } = getDomain(part);
+  const cumulativeCounts = new Float64Array(countSelectedCodes(part));
   for (let code = 1; code < cumulativeCounts.length; code++)
     cumulativeCounts[code]! += cumulativeCounts[code - 1]!;
-  return { ...part, cumulativeCounts };
+  return {
+    ...part,
+    domainDays: codes.subarray(codes[0] === BLANK_CODE ? 1 : 0).map((code) => column.days[code]!),
+    cumulativeCounts,
+    metricByDay: metric?.aggregate(selection, groupByValue(column)),
+  };
 }
 
 /** `window` limits only the timeline. */
@@ -34,16 +36,26 @@ export function computeDateFacet(
   calendar: Calendar,
 ): DateFacet {
   const countedParts = parts.map(countDates);
-  const [firstDay, lastDay] = extent(parts.flatMap(findFirstAndLastDay));
-  const presetCounts = Object.entries(DATE_PRESETS).map(([preset, range]) => [
-    preset,
-    countRange(countedParts, parseDayRange(resolveRelativeRange(range, calendar))),
-  ]);
+  const [firstDay, lastDay] = extent(
+    countedParts.flatMap(({ domainDays }) => [...domainDays.subarray(0, 1), ...domainDays.subarray(-1)]),
+  );
+  const presetRanges = DATE_PRESET_NAMES.map((preset) =>
+    parseDayRange(resolveRelativeRange(DATE_PRESETS[preset], calendar)),
+  );
+  const mapPresets = <Figure>(measure: (range: Range) => Figure) =>
+    Object.fromEntries(
+      presetRanges.map((range, index) => [DATE_PRESET_NAMES[index], measure(range)]),
+    ) as Record<DatePresetName, Figure>;
+  // Presets overlap, so each is merged on its own, which for a median would read all rows every time.
+  const additivePart = countedParts.find(({ metric }) => metric?.isAdditive);
   return {
     type: 'date',
     name,
     extent: firstDay === undefined ? null : { from: formatIsoDate(firstDay), to: formatIsoDate(lastDay) },
-    presetCounts: Object.fromEntries(presetCounts) as DateFacet['presetCounts'],
+    presetCounts: mapPresets((range) => countRange(countedParts, range)),
+    ...(additivePart && {
+      presetMetricValues: mapPresets((range) => measureRanges(additivePart, [range])[0] ?? null),
+    }),
     timeline: computeTimeline(countedParts, window, calendar),
   };
 }

@@ -1,12 +1,13 @@
 import type { Aggregate } from '../aggregate';
 import { groupByValue } from '../dictionary';
-import { accumulateRowCounts } from '../kernels/accumulate';
-import { filterCounted, listAllRows } from '../kernels/filter-rows';
+import { listAllRows } from '../kernels/filter-rows';
 import { memoizeByColumn } from '../memoize';
 import type { Predicate } from '../predicates';
 import { countRows } from '../scans';
 import type { Selection } from '../selection';
-import { type Column, type DateColumn, getRowCount, type Grouping, type TextColumn } from '../table';
+import type { Column, DateColumn, Grouping, TextColumn } from '../table';
+
+export type CodedColumn = TextColumn | DateColumn;
 
 /** One dataset's part of a filterable field. */
 export interface FieldRows<FieldColumn extends Column = Column> {
@@ -20,47 +21,29 @@ export interface FieldRows<FieldColumn extends Column = Column> {
   /** The field's own selection, which `selection` ignores. */
   selected: readonly Predicate[];
   /** Present in the part of the metric's dataset. */
-  aggregateMetric?: (grouping: Grouping) => Aggregate;
+  metric?: { isAdditive: boolean; aggregate: (selection: Selection, grouping: Grouping) => Aggregate };
 }
 
-/** Applies `summarize` to a field's domain. The summary of all rows depends on no query, so it is kept. */
-export function createDomainSummary<FieldColumn extends Column, Summary extends object>(
-  summarize: (column: FieldColumn, rows: Int32Array) => Summary,
-): (domain: Pick<FieldRows<FieldColumn>, 'column' | 'domainRows'>) => Summary {
-  const summarizeAllRows = memoizeByColumn((column: FieldColumn) =>
-    summarize(column, listAllRows(getRowCount(column))),
-  );
-  return ({ column, domainRows }) => (domainRows ? summarize(column, domainRows) : summarizeAllRows(column));
-}
-
-function getCodeCount(column: TextColumn | DateColumn): number {
+export function getCodeCount(column: CodedColumn): number {
   return column.type === 'text' ? column.labels.length : column.days.length;
 }
 
 /** Reads the codes as they are stored. The kernels' four-byte copies of a whole portal's fields would not fit the cache. */
-function countCodes(column: TextColumn | DateColumn, rows: Int32Array): Int32Array {
+export function countCodes(column: CodedColumn, rows: Int32Array): Int32Array {
   const { codes } = column;
   const counts = new Int32Array(getCodeCount(column));
   for (let i = 0; i < rows.length; i++) counts[codes[rows[i]!]!]!++;
   return counts;
 }
 
-/** The row count of each code in a field's domain, and the codes that occur there, ascending. */
-export const countDomain = createDomainSummary((column: TextColumn | DateColumn, rows) => {
-  const counts = accumulateRowCounts(rows, {
-    codes: new Uint32Array(column.codes),
-    groupCount: getCodeCount(column),
-  });
-  return { counts, codes: filterCounted(listAllRows(counts.length), counts) };
-});
+export const countAllCodes = memoizeByColumn((column: CodedColumn) =>
+  countCodes(column, listAllRows(column.codes.length)),
+);
 
 /** By code: how many of the rows to count have it. */
-export function countSelectedRows({
-  column,
-  selection,
-  aggregateMetric,
-}: FieldRows<TextColumn | DateColumn>): Int32Array {
-  if (selection.rows.length === column.codes.length) return countDomain({ column, domainRows: null }).counts;
+export function countSelectedCodes({ column, selection, metric }: FieldRows<CodedColumn>): Int32Array {
   // A metric needs the kernels' counts anyway.
-  return aggregateMetric ? countRows(selection, groupByValue(column)) : countCodes(column, selection.rows);
+  if (metric) return countRows(selection, groupByValue(column));
+  const { rows } = selection;
+  return rows.length === column.codes.length ? countAllCodes(column) : countCodes(column, rows);
 }

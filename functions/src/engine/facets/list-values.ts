@@ -9,18 +9,16 @@ import { filterCounted } from '../kernels/filter-rows';
 import { searchLabels } from '../label-search';
 import { createMask } from '../selection';
 import { runSteps } from '../steps';
-import { countDomain } from './field-rows';
+import { getDomain } from './domain';
 import { rankValues, type Tally, tallyValues, toTextColumn, type ValueRows } from './tally';
 
 type ValuesRequest = ParsedQueryRequest<'values'>;
 
 function listMatchingCodes(part: ValueRows, { search, onlySelected }: ValuesRequest): Int32Array {
   const column = toTextColumn(part.column);
-  const domain = countDomain({ ...part, column });
+  const domain = getDomain({ ...part, column });
   const codes =
-    foldSearchText(search) === ''
-      ? domain.codes
-      : filterCounted(runSteps(searchLabels(column, search)), domain.counts);
+    foldSearchText(search) === '' ? domain.codes : domain.filterCodes(runSteps(searchLabels(column, search)));
   const masks = onlySelected ? part.selected.map((predicate) => createMask(part.column, predicate)) : [];
   return masks.reduce(filterCounted, codes);
 }

@@ -3,37 +3,54 @@ import { range, sum } from 'd3-array';
 import type { HistogramScale, NumberFacet } from '@core/api/facets';
 import { removeFloatResidue } from '@core/common/float-residue';
 
-import { filterByRange } from '../kernels/filter-rows';
-import { getOrEncode } from '../memoize';
+import { filterByRange, listAllRows } from '../kernels/filter-rows';
+import { getOrEncode, memoizeByColumn } from '../memoize';
 import { UNBOUNDED_RANGE } from '../ranges';
 import type { NumberColumn } from '../table';
-import { createDomainSummary, type FieldRows } from './field-rows';
+import type { FieldRows } from './field-rows';
 import { chooseHistogramScale, type Distribution } from './histogram-scale';
 
 const SAMPLE_SIZE = 500;
 
-function findExtent(rows: Int32Array, values: Float64Array) {
+function findExtent(values: Float64Array): { min: number; max: number } {
   let min = Infinity;
   let max = -Infinity;
-  let hasBlanks = false;
-  for (let i = 0; i < rows.length; i++) {
-    const value = values[rows[i]!]!;
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i]!;
     if (value < min) min = value;
     if (value > max) max = value;
-    if (Number.isNaN(value)) hasBlanks = true;
   }
-  return { min, max, hasBlanks };
+  return { min, max };
 }
 
-const describeDomain = createDomainSummary(({ values, decimalPlaces }: NumberColumn, rows): Distribution => {
-  const { min, max, hasBlanks } = findExtent(rows, values);
-  const filledRows = hasBlanks ? filterByRange(rows, values, UNBOUNDED_RANGE, false) : rows;
-  const sampleSize = Math.min(SAMPLE_SIZE, filledRows.length);
+function takeValues(values: Float64Array, rows: Int32Array): Float64Array {
+  const takenValues = new Float64Array(rows.length);
+  for (let i = 0; i < rows.length; i++) takenValues[i] = values[rows[i]!]!;
+  return takenValues;
+}
+
+/** Evenly spaced values, without blanks. */
+function takeSample(values: Float64Array): Float64Array {
+  const sampleSize = Math.min(SAMPLE_SIZE, values.length);
   const sample = new Float64Array(sampleSize).map(
-    (_zero, index) => values[filledRows[Math.floor((index * filledRows.length) / sampleSize)]!]!,
+    (_zero, index) => values[Math.floor((index * values.length) / sampleSize)]!,
   );
-  return { min, max, decimalPlaces, sample: sample.sort() };
-});
+  if (!sample.includes(NaN)) return sample;
+  const filledRows = filterByRange(listAllRows(values.length), values, UNBOUNDED_RANGE, false);
+  return takeSample(takeValues(values, filledRows));
+}
+
+function describeValues({ values, decimalPlaces }: NumberColumn): Distribution {
+  return { ...findExtent(values), decimalPlaces, sample: takeSample(values).sort() };
+}
+
+const describeColumn = memoizeByColumn(describeValues);
+
+function describeDomain({ column, domainRows }: FieldRows<NumberColumn>): Distribution {
+  return domainRows
+    ? describeValues({ ...column, values: takeValues(column.values, domainRows) })
+    : describeColumn(column);
+}
 
 function mergeDistributions(left: Distribution, right: Distribution): Distribution {
   return {

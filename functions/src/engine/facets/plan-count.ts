@@ -3,10 +3,13 @@ import { greatest, rollup } from 'd3-array';
 import { type FacetContext, getFacetKey } from '@core/api/facets';
 import type { Field } from '@core/datasets/fields';
 import { isPeriodFilter, PERIOD_FIELD } from '@core/queries/period-filters';
+import type { DatasetStamp } from '@core/queries/results';
 
 import type { ScanCache } from '../memoize';
-import { bindCallerFilters } from '../metric-filters/bind-filters';
+import { addFilterVersions, bindCallerFilters } from '../metric-filters/bind-filters';
 import type { Predicate } from '../predicates';
+import { prepareFilter } from '../query/prepare-encodings';
+import { getColumn } from '../table';
 import {
   type FacetDataset,
   type Grant,
@@ -32,7 +35,10 @@ interface FieldPlan extends CountPlan {
 
 export interface CountPlanner {
   dataset: FacetDataset;
-  planRowCount: () => CountPlan;
+  /** Also names the other datasets that the counts depend on. */
+  stamp: DatasetStamp;
+  /** The rows that pass every filter. */
+  rowPlan: CountPlan;
   /** Null if no grant opens the field. */
   planFieldCount: (field: Field) => FieldPlan | null;
 }
@@ -41,6 +47,15 @@ interface BoundGrant extends Grant {
   index: number;
   /** Parallel to `[...filters, ...selections]`, with null for one that the grant does not allow. */
   predicates: (Predicate | null)[];
+}
+
+/** Runs the searches of `contains` filters in time slices, so that selecting rows finds them in the cache. */
+async function prepareSearches(dataset: FacetDataset, { predicates, selections }: RowFilters): Promise<void> {
+  for (const predicate of [predicates, ...selections.values()].flat()) {
+    const { field, op } = predicate;
+    if (op === 'contains')
+      await dataset.loadTable([field.name], (table) => prepareFilter(getColumn(table, field), predicate));
+  }
 }
 
 /** Binds a request's filters to each grant of `dataset`, once for all of its fields. */
@@ -98,7 +113,10 @@ export async function createCountPlanner(
     return { ...planRows(openGrants), field, domain: openGrants.flatMap(({ rowScope }) => rowScope) };
   }
 
-  return { dataset, planRowCount: () => planRows(boundGrants), planFieldCount };
+  const rowPlan = planRows(boundGrants);
+  await prepareSearches(dataset, rowPlan);
+  const appliedFilters = rowPlan.filterIndexes.map((index) => allFilters[index]!);
+  return { dataset, stamp: await addFilterVersions(dataset, appliedFilters), rowPlan, planFieldCount };
 }
 
 /** Those of `plans` that skip no filter which another of them applies. Possibly none. */

@@ -84,8 +84,10 @@ export function createRowSelector(filters: RowFilters, scans: ScanCache): RowSel
     if (keys.length <= MAX_DIRECT_SELECTIONS) {
       const predicates = [...selections].flatMap(([key, ofField]) => (key === skippedKey ? [] : ofField));
       if (predicates.length === 0) return scopedRows;
-      // Plain rows: a draft changes with every tap, and each would build a pre-aggregate for every field.
-      return narrowSelection(applyPredicates(table, scopedRows, predicates), 'draft', (rows) => rows);
+      const selection = applyPredicates(table, scopedRows, predicates);
+      if (skippedKey !== undefined && selections.has(skippedKey)) return selection;
+      // The other fields share these rows. As a plain list, they build no pre-aggregate for each of those fields.
+      return narrowSelection(selection, 'draft', (rows) => rows);
     }
     const codes = (failureCodes ??= encodeFailures(table, scopedRows.rows, [...selections.values()]));
     const mask = Uint8Array.of(1, 0, ...keys.map((key) => Number(key === skippedKey)));

@@ -4,13 +4,15 @@ import type { ValueCount, ValueOrder } from '@core/api/facets';
 
 import { toResultValue } from '../aggregate';
 import { BLANK_CODE, getSortedValues, groupByValue } from '../dictionary';
-import { listAllRows } from '../kernels/filter-rows';
+import { filterByMask, listAllRows } from '../kernels/filter-rows';
 import { type Comparator, sortRange } from '../kernels/sort-range';
 import { compareAlphabetically } from '../label-order';
-import { memoizeByColumn } from '../memoize';
+import { getObjectId, memoizeByColumn } from '../memoize';
+import { countRows } from '../scans';
+import { narrowSelection } from '../selection';
 import type { NumberColumn, TextColumn } from '../table';
 import { createPositionComparator, getValuePositions } from '../value-order';
-import { countSelectedRows, type FieldRows } from './field-rows';
+import { countSelectedCodes, type FieldRows } from './field-rows';
 
 export type ValueRows = FieldRows<TextColumn | NumberColumn>;
 
@@ -26,6 +28,9 @@ export interface Tally {
   positions: ReadonlyMap<string, number>;
 }
 
+/** A group's states cost about as much as this many rows of a filter's pass. */
+const ROWS_PER_GROUP = 4;
+
 const labelNumbers = memoizeByColumn((column: NumberColumn): TextColumn => ({
   type: 'text',
   codes: groupByValue(column).codes,
@@ -37,13 +42,39 @@ export function toTextColumn(column: TextColumn | NumberColumn): TextColumn {
   return column.type === 'text' ? column : labelNumbers(column);
 }
 
+/** Aggregates only the rows of `codes`, into one group each. */
+function tallyFewValues({ column, selection, metric }: ValueRows, codes: Int32Array): Tally {
+  const textColumn = toTextColumn(column);
+  const { codes: rowCodes, groupCount } = groupByValue(column);
+  const mask = new Uint8Array(groupCount);
+  const groupsByCode = new Uint32Array(groupCount);
+  codes.forEach((code, group) => {
+    mask[code] = 1;
+    groupsByCode[code] = group;
+  });
+  const matches = narrowSelection(selection, `codes:${getObjectId(codes)}`, (rows) =>
+    filterByMask(rows, rowCodes, mask),
+  );
+  const grouping = { codes: new Uint32Array(rowCodes.length), groupCount: Math.max(1, codes.length) };
+  for (const row of matches.rows) grouping.codes[row] = groupsByCode[rowCodes[row]!]!;
+  return {
+    codes: listAllRows(codes.length),
+    labels: Array.from(codes, (code) => textColumn.labels[code]!),
+    counts: countRows(matches, grouping),
+    metricValues: metric?.aggregate(matches, grouping).computeValues(),
+    positions: getValuePositions(textColumn),
+  };
+}
+
 function tallyPart(part: ValueRows, codes: Int32Array): Tally {
   const column = toTextColumn(part.column);
+  const unlistedCount = column.labels.length - codes.length;
+  if (part.metric && unlistedCount * ROWS_PER_GROUP > column.codes.length) return tallyFewValues(part, codes);
   return {
     codes,
     labels: column.labels,
-    counts: countSelectedRows({ ...part, column }),
-    metricValues: part.aggregateMetric?.(groupByValue(part.column)).computeValues(),
+    counts: countSelectedCodes({ ...part, column }),
+    metricValues: part.metric?.aggregate(part.selection, groupByValue(part.column)).computeValues(),
     positions: getValuePositions(column),
   };
 }

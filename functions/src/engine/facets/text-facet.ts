@@ -3,13 +3,12 @@ import { sum } from 'd3-array';
 import { MAX_FACET_VALUES, type TextFacet, type ValueCount, type ValueOrder } from '@core/api/facets';
 
 import { BLANK_CODE, getCodesByLabel } from '../dictionary';
-import { filterCounted } from '../kernels/filter-rows';
 import type { TextColumn } from '../table';
-import { countDomain, type FieldRows } from './field-rows';
+import { type Domain, getDomain } from './domain';
+import type { FieldRows } from './field-rows';
 import { rankValues, readEntry, tallyValues } from './tally';
 
 type TextRows = FieldRows<TextColumn>;
-type Domain = ReturnType<typeof countDomain>;
 
 /** From this share of distinct values on, a field names single rows. */
 const MIN_IDENTIFIER_DISTINCT_RATIO = 0.8;
@@ -24,13 +23,13 @@ function listPickedLabels(parts: readonly TextRows[]): string[] {
 /** A picked value outside the domain gets the same answer as one that no row has. */
 function listPinnedValues(parts: readonly TextRows[], domains: readonly Domain[]): ValueCount[] {
   const labels = listPickedLabels(parts);
-  if (domains.some(({ counts }) => counts[BLANK_CODE]! > 0)) labels.push('');
+  if (domains.some(({ codes }) => codes[0] === BLANK_CODE)) labels.push('');
   if (labels.length === 0) return [];
   const tally = tallyValues(parts, ({ column }, index) => {
     const codes = labels.flatMap((label) =>
       label === '' ? BLANK_CODE : (getCodesByLabel(column).get(label) ?? []),
     );
-    return filterCounted(Int32Array.from(new Set(codes)), domains[index]!.counts);
+    return domains[index]!.filterCodes(Int32Array.from(new Set(codes)));
   });
   const entries = new Map(Array.from(tally.codes, (code) => [tally.labels[code], readEntry(tally, code)]));
   return labels.map(
@@ -43,16 +42,12 @@ export function computeTextFacet(
   parts: readonly TextRows[],
   order: ValueOrder | undefined,
 ): TextFacet {
-  const domains = parts.map(countDomain);
+  const domains = parts.map(getDomain);
   const tally = tallyValues(parts, (_part, index) => domains[index]!.codes);
   const valueCount = tally.codes.length;
-  const filledRowCount = sum(
-    parts,
-    ({ column, domainRows }, index) =>
-      (domainRows ?? column.codes).length - domains[index]!.counts[BLANK_CODE]!,
-  );
   const isIdentifier =
-    valueCount > MAX_FACET_VALUES && valueCount >= filledRowCount * MIN_IDENTIFIER_DISTINCT_RATIO;
+    valueCount > MAX_FACET_VALUES &&
+    valueCount >= MIN_IDENTIFIER_DISTINCT_RATIO * sum(domains, ({ countFilledRows }) => countFilledRows());
   return {
     type: 'text',
     name,

@@ -3,8 +3,10 @@
 import { type Field, findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import { type Filter, isMetricFilter, isRowFilter, type MetricFilter } from '@core/queries/filters';
+import { isPeriodFilter } from '@core/queries/period-filters';
 import { resolveFilters, resolveMetricNames } from '@core/queries/pinned-filters';
 import type { Query } from '@core/queries/query';
+import type { DatasetStamp } from '@core/queries/results';
 
 import { findDefaultFilter, listGrantedFields } from '../granted-filters';
 import type { ScanCache } from '../memoize';
@@ -85,9 +87,11 @@ async function getGrantedFields(filter: Filter, source: FilterSource): Promise<r
 /** Parallel to `filters`, with null for a metric filter and for one that cannot apply. */
 async function bindRowFilters(filters: readonly Filter[], source: FilterSource) {
   const grant = { fields: await source.getOpenFields(), defaultFilters: source.defaultFilters };
-  return resolveNames(filters, source).map((filter) =>
-    compileFilter(filter, listGrantedFields(filter, grant), source.calendar),
-  );
+  return resolveNames(filters, source).map((filter, index): Predicate | null => {
+    const predicate = compileFilter(filter, listGrantedFields(filter, grant), source.calendar);
+    const isPeriod = isPeriodFilter(filters[index]!) && filters[index]!.scope !== 'drill';
+    return predicate && isPeriod ? { ...predicate, isPeriod } : predicate;
+  });
 }
 
 /** Those of a caller's `filters` that come before a metric filter. */
@@ -148,18 +152,35 @@ export async function bindCallerFilters(
   return predicates;
 }
 
+/** The stamp of `source`, with the versions of the other datasets in which `filters` picked their values. */
+export async function addFilterVersions(
+  source: FilterSource,
+  filters: readonly Filter[],
+): Promise<DatasetStamp> {
+  const stamp = { ...source.stamp };
+  for (const datasetId of filters
+    .filter(isMetricFilter)
+    .flatMap(({ condition }) => condition.metric.datasetId ?? [])) {
+    const sibling = datasetId === stamp.datasetId ? null : await source.openSibling(datasetId);
+    if (!sibling) continue;
+    const { datasetVersion, lookupVersions } = sibling.stamp;
+    stamp.lookupVersions = { ...stamp.lookupVersions, ...lookupVersions, [datasetId]: datasetVersion };
+  }
+  return stamp;
+}
+
 /** Binds the metric filters among a query's own. They also come after its other own filters and its window. */
 export async function bindOwnMetricFilters(
-  { filters: ownFilters, window }: Pick<Query, 'filters' | 'window'>,
+  query: Pick<Query, 'filters' | 'window'>,
   callerFilters: readonly Filter[],
   source: FilterSource,
   scans: ScanCache,
 ): Promise<Predicate[]> {
-  const ownRowFilters = ownFilters.filter(isRowFilter);
+  const ownRowFilters = query.filters.filter(isRowFilter);
   return Promise.all(
-    ownFilters.filter(isMetricFilter).map(async (filter): Promise<Predicate> => {
+    query.filters.filter(isMetricFilter).map(async (filter): Promise<Predicate> => {
       const earlierPredicates = [
-        ...applyWindow(await bindEarlierFilters(callerFilters, source), window, source),
+        ...applyWindow(await bindEarlierFilters(callerFilters, source), query, source),
         ...compileOwnFilters(ownRowFilters, source.fields, source.calendar),
       ];
       const matches = await runTest(compileOwnTest(filter, source), source, earlierPredicates, scans);

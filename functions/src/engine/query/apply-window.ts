@@ -1,4 +1,7 @@
+import { findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
+import type { Filter } from '@core/queries/filters';
+import type { Query } from '@core/queries/query';
 import {
   addPeriods,
   type Calendar,
@@ -26,14 +29,36 @@ function resolveWindow({ unit, count }: Interval, period: Range, calendar: Calen
 }
 
 /**
- * The caller's `predicates` with `window` in place of the reporting period, which is what their ranges on the
- * main date have in common. Without one, the window ends today.
+ * A period ends an own filter such as "Year to date", and does not cut off its start. Unlike a window, that filter
+ * still applies, because its author may rely on it to withhold the other dates.
+ */
+function findToDateWindow(
+  ownFilters: readonly Filter[],
+  predicates: readonly Predicate[],
+): Interval | undefined {
+  const period = predicates.find(({ isPeriod }) => isPeriod);
+  if (!period) return undefined;
+  const unit = ownFilters.find(
+    ({ field, relative, exclude }) =>
+      relative?.end === 'today' &&
+      relative.count === 1 &&
+      relative.unit !== 'day' &&
+      !exclude &&
+      findField([period.field], field),
+  )?.relative?.unit;
+  return unit && { unit, count: 1 };
+}
+
+/**
+ * The caller's `predicates` with the window of `query` in place of the reporting period, which is what their ranges
+ * on the main date have in common. Without one, the window ends today.
  */
 export function applyWindow(
   predicates: readonly Predicate[],
-  window: Interval | undefined,
+  query: Pick<Query, 'filters' | 'window'>,
   { mainDate, calendar }: Pick<QueryScope, 'mainDate' | 'calendar'>,
 ): readonly Predicate[] {
+  const window = query.window ?? findToDateWindow(query.filters, predicates);
   if (!window) return predicates;
   if (!mainDate || !hasType(mainDate, 'date')) throw new DomainError('windowNeedsDate');
   const periodPredicates = predicates.filter(

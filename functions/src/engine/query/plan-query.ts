@@ -145,7 +145,7 @@ export function planQuery<Shape extends QueryShape>(
   // Filters intersect, so their order is free: the caller's come first because all queries of a call share
   // them, and dates last because a comparison needs the selection without them.
   const predicates = [
-    ...applyWindow(callerPredicates, query.window, scope),
+    ...applyWindow(callerPredicates, query, scope),
     ...compileOwnFilters(query.filters, scope.fields, scope.calendar),
   ].sort((left, right) => Number(left.field.type === 'date') - Number(right.field.type === 'date'));
   const alignmentScope = { mainDate: scope.mainDate, calendar: scope.calendar, predicates };

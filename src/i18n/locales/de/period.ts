@@ -53,7 +53,7 @@ export const period = {
     label: 'Umfasst',
     hint: 'Endet mit dem Zeitraum des Dashboards, ohne Zeitraum heute.',
     suggestion:
-      'Der Zeitraum des Dashboards kürzt diesen Datumsfilter: Bei „Letzter Monat“ bleibt höchstens dieser Monat.',
+      'Dieser Datumsfilter rechnet ab heute und geht deshalb nicht mit dem Zeitraum des Dashboards zurück.',
     convert: 'Mit dem Zeitraum enden',
     choices: {
       period: 'Zeitraum des Dashboards',

@@ -1,6 +1,7 @@
 export const sheet = {
   apply: 'Anwenden · {{value}}',
   withMetric: '{{label}}, {{metric}} {{value}}',
+  share: '{{share}} von {{base}}',
   partialFields: 'Ein Filter gilt nur für Widgets, deren Daten sein Feld haben.',
   toolbar: 'Werkzeuge',
   overview: 'Übersicht',
@@ -56,6 +57,7 @@ export const sheet = {
     noMatches: 'Mit den anderen Filtern erfüllt kein Wert diese Bedingung.',
     inactiveWithDates:
       'Diese Liste umfasst alle Tage. Das Dashboard zeigt davon nur die Zeilen in Ihrem Zeitraum, vielleicht also keine.',
+    removeDates: 'Zeitraum entfernen',
     tooMany:
       'Höchstens {{limit, number}} Filter nach einer Metrik können gleichzeitig aktiv sein. Entfernen Sie zuerst einen.',
   },

@@ -52,8 +52,7 @@ export const period = {
   window: {
     label: 'Covers',
     hint: 'Ends with the dashboard’s period, or today if it has none.',
-    suggestion:
-      'The dashboard’s period cuts this date filter: under “Last month”, at most that month is left.',
+    suggestion: 'This date filter counts from today, so it does not move back with the dashboard’s period.',
     convert: 'End with the period instead',
     choices: {
       period: 'The dashboard’s period',

@@ -1,6 +1,7 @@
 export const sheet = {
   apply: 'Apply · {{value}}',
   withMetric: '{{label}}, {{metric}} {{value}}',
+  share: '{{share}} of {{base}}',
   partialFields: 'A filter applies only to widgets whose data has its field.',
   toolbar: 'Sheet tools',
   overview: 'Overview',
@@ -50,6 +51,7 @@ export const sheet = {
     noMatches: 'No value meets this condition under the other filters.',
     inactiveWithDates:
       'This list covers all dates. The dashboard shows only its rows within your date range, which may be none.',
+    removeDates: 'Remove the date range',
     tooMany: 'Up to {{limit, number}} filters by a metric can be active at once. Remove one first.',
   },
   timeline: {

@@ -52,8 +52,7 @@ export const period = {
   window: {
     label: 'Abarca',
     hint: 'Termina con el periodo del panel o, si no tiene, hoy.',
-    suggestion:
-      'El periodo del panel recorta este filtro de fecha: con «Mes pasado» queda como mucho ese mes.',
+    suggestion: 'Este filtro de fecha cuenta desde hoy, así que no retrocede con el periodo del panel.',
     convert: 'Terminar con el periodo',
     choices: {
       period: 'El periodo del panel',

@@ -1,6 +1,7 @@
 export const sheet = {
   apply: 'Aplicar · {{value}}',
   withMetric: '{{label}}, {{metric}} {{value}}',
+  share: '{{share}} de {{base}}',
   partialFields: 'Un filtro solo se aplica a los widgets cuyos datos tienen su campo.',
   toolbar: 'Herramientas',
   overview: 'Resumen',
@@ -56,6 +57,7 @@ export const sheet = {
     noMatches: 'Ningún valor cumple esta condición con los demás filtros.',
     inactiveWithDates:
       'Esta lista abarca todas las fechas. El panel solo muestra sus filas dentro de tu intervalo, que pueden ser ninguna.',
+    removeDates: 'Quitar el intervalo de fechas',
     tooMany: 'Puede haber hasta {{limit, number}} filtros por métrica activos a la vez. Quita uno primero.',
   },
   timeline: {

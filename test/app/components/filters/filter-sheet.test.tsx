@@ -123,6 +123,14 @@ it('builds a range of the last N periods', async () => {
   ]);
 });
 
+it('keeps fixed dates when their fields are opened', async () => {
+  const dates = { field: 'day', type: 'date', op: 'between', values: ['2026-06-01', '2026-06-30'] };
+  const onChange = await openSheet([dates]);
+  chooseMode('Pick dates');
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([dates]);
+});
+
 it('lets the filter of a removed field be removed', async () => {
   const onChange = await openSheet([{ field: 'colour', op: 'in', values: ['Red'] }]);
   fireEvent.press(screen.getAllByRole('button', { name: 'Remove colour: Red' }).at(-1));
@@ -138,6 +146,14 @@ it('applies a pasted list as the data spells it, and names what the data lacks',
   expect(await screen.findByText('Not found (1): Atlantis')).toBeOnTheScreen();
   await pressApply();
   expect(onChange.mock.lastCall[0]).toMatchObject([{ op: 'in', values: ['North'] }]);
+});
+
+it('orders a pasted list as picked values are, so that offline it finds their results', async () => {
+  const onChange = await openSheet();
+  openRegionPage('List');
+  fireEvent.changeText(screen.getByLabelText('List of region'), 'West, East');
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([{ values: ['East', 'West'] }]);
 });
 
 it('still filters by a pasted list of which nothing is found', async () => {

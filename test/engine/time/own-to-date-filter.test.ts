@@ -1,0 +1,46 @@
+import { createPeriodFilter } from '@core/queries/period-filters';
+import { DATE_PRESETS } from '@core/time/date-presets';
+import { createScanCache } from '@server/engine/memoize';
+import { executeQuery } from '@server/queries/execute-query';
+import { describe, expect, it } from 'vitest';
+
+import { createRows, LAST_MONTH, listDates, TODAY } from '../support/dated-rows';
+import { createFilterSource } from '../support/filter-source';
+import { createTable, createWidgetQuery, filterRelative } from '../support/run-widget';
+
+const DAYS = createTable(
+  { day: 'date', amount: 'number' },
+  createRows(listDates('2025-01-01', '2027-01-08'), 1),
+);
+const LAST_MONTH_PERIOD = createPeriodFilter(DATE_PRESETS.lastMonth);
+
+/** Every date has the amount 1, and the fiscal year starts in April. */
+function queryKpi(filter, ownRange = DATE_PRESETS.yearToDate) {
+  const query = createWidgetQuery({ type: 'kpi', localFilters: [filterRelative('day', ownRange)] });
+  const source = createFilterSource(DAYS, { today: TODAY, fiscalYearStartMonth: 4 });
+  return executeQuery(query, source, [filter], { scans: createScanCache() });
+}
+
+describe("a widget's own year-to-date filter", () => {
+  it('ends with the period, and is compared with the same months of the year before', async () => {
+    expect(await queryKpi(LAST_MONTH_PERIOD)).toMatchObject({
+      total: 275,
+      comparison: { previous: { from: '2025-04-01', to: '2025-12-31' } },
+    });
+  });
+
+  it('is not lifted by a period in an earlier year', async () => {
+    expect((await queryKpi(createPeriodFilter(DATE_PRESETS.lastYear))).rowCount).toBe(0);
+  });
+
+  it.each([
+    ['a range that names the field', LAST_MONTH],
+    ['a drill-down', { ...LAST_MONTH_PERIOD, scope: 'drill' }],
+  ])('is narrowed by %s', async (_name, filter) => {
+    expect((await queryKpi(filter)).total).toBe(31);
+  });
+});
+
+it.each(['thisYear', 'last90Days'])("the period narrows a widget's own filter %s", async (preset) => {
+  expect((await queryKpi(LAST_MONTH_PERIOD, DATE_PRESETS[preset])).total).toBe(31);
+});
