@@ -41,6 +41,8 @@ export const ISO_CALENDAR: CalendarRules = { weekStart: 'monday' };
 /** The workspace's calendar. Callers pass it in; nothing here reads the device's clock or zone. */
 export interface Calendar extends CalendarRules {
   today: EpochDay;
+  /** The day that was still running when the queried dataset was last loaded. */
+  loadDay?: EpochDay;
 }
 
 export const isoDateSchema = z.iso.date();

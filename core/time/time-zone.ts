@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Calendar, type CalendarRules, type EpochDay, toEpochDay } from './calendar';
+import { type Calendar, type CalendarRules, type EpochDay, MS_PER_DAY, toEpochDay } from './calendar';
 
 function createZonedFormat(timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: 'numeric', day: 'numeric' });
@@ -39,4 +39,12 @@ export function getCalendar(
   const toZonedDay = dayConverters.get(timeZone) ?? createZonedDayConverter(timeZone);
   dayConverters.set(timeZone, toZonedDay);
   return { today: toZonedDay(nowMs), weekStart, fiscalYearStartMonth };
+}
+
+/** A load from this hour on is taken to hold its whole day. */
+export const LOAD_CLOSING_HOUR = 20;
+
+/** The day that was still running at a load. */
+export function getLoadDay(rules: CalendarRules & { timeZone: string }, loadedAtMs: number): EpochDay {
+  return getCalendar(rules, loadedAtMs + (MS_PER_DAY * (24 - LOAD_CLOSING_HOUR)) / 24).today;
 }

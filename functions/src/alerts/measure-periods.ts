@@ -15,6 +15,7 @@ import {
   type Interval,
   parseIsoDate,
 } from '@core/time/calendar';
+import { LOAD_CLOSING_HOUR } from '@core/time/time-zone';
 import { isAdditive } from '@core/widgets/widgets';
 
 import type { DateField } from '../engine/charts/date-scope';
@@ -29,8 +30,6 @@ import { getFirstUnsettledDay } from '../findings/unsettled-days';
 import { type AlertQuery, queryRange } from './alert-query';
 import { readLatestLoadTime } from './latest-load';
 
-/** A load from this hour on is taken to hold its whole day. */
-const CLOSING_HOUR = 20;
 /** In the first days of a period, any sum is behind its pace about half of the time. */
 const MIN_ELAPSED_SHARE = 0.2;
 
@@ -112,12 +111,12 @@ export async function measurePeriods(alertQuery: AlertQuery, overview: ChartResu
   const { source, span, dateField } = alertQuery;
   if (!span || !dateField) return [];
   const column = getColumn(await source.loadTable([dateField.name]), dateField);
-  const profile = getDateProfile(column, source.calendar.today);
+  const profile = getDateProfile(column, source.calendar);
   if (!profile) return [];
   const chart = replaceGaps(overview, column, profile, source.calendar);
   const firstUnsettledDay = getFirstUnsettledDay(profile, source.calendar, {
     loadedAt: await readLatestLoadTime(source.stamp),
-    closingHour: CLOSING_HOUR,
+    closingHour: LOAD_CLOSING_HOUR,
   });
   const series = { ...alertQuery, span, dateField, chart, profile, firstUnsettledDay };
   const periods = listCompletePeriods(chart).filter(

@@ -1,5 +1,5 @@
 // Student's t, which simple-statistics lacks. The closed form is within 3% from 4 degrees of freedom.
-import { probit } from 'simple-statistics';
+import { probit, quickselect } from 'simple-statistics';
 
 const MIN_DEGREES_OF_FREEDOM = 2;
 
@@ -30,7 +30,7 @@ export function getAutocorrelation(residuals: ArrayLike<number>, minNoise = 0): 
   let lagProductSum = 0;
   let squareSum = residuals.length * minNoise ** 2;
   for (let i = 0; i < residuals.length; i++) {
-    squareSum += residuals[i]! ** 2 || 0;
+    squareSum += residuals[i]! * residuals[i]! || 0;
     if (i > 0) lagProductSum += residuals[i]! * residuals[i - 1]! || 0;
   }
   return lagProductSum / squareSum || 0;
@@ -40,4 +40,15 @@ export function getAutocorrelation(residuals: ArrayLike<number>, minNoise = 0): 
 export function getVarianceInflation(autocorrelation: number, maxAutocorrelation: number): number {
   const clamped = Math.min(Math.max(autocorrelation, 0), maxAutocorrelation);
   return (1 + clamped) / (1 - clamped);
+}
+
+/** The interpolated quantile of `values`, or 0 of none. It reorders them, which saves the copy that d3 makes. */
+export function selectQuantile(values: number[], fraction: number): number {
+  if (values.length < 2) return values[0] ?? 0;
+  const rank = (values.length - 1) * fraction;
+  const lowerRank = Math.min(Math.floor(rank), values.length - 2);
+  quickselect(values, lowerRank);
+  let upper = Infinity;
+  for (let i = lowerRank + 1; i < values.length; i++) upper = Math.min(upper, values[i]!);
+  return values[lowerRank]! + (upper - values[lowerRank]!) * (rank - lowerRank);
 }

@@ -10,7 +10,7 @@ const CLOSING_HOUR = 12;
 /** Null if none of the caller's rows has a date. */
 export async function loadDateProfile(source: DataSource, field: DateField): Promise<DateProfile | null> {
   const table = await source.loadTable([field.name]);
-  return getDateProfile(getColumn(table, field), source.calendar.today);
+  return getDateProfile(getColumn(table, field), source.calendar);
 }
 
 /** The first day whose rows the latest load cannot have brought in full, or Infinity. */

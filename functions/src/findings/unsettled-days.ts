@@ -4,9 +4,8 @@ import { getZonedInstant } from '../mail/schedule';
 import type { DataSource } from '../queries/data-source';
 
 /**
- * The first day that may still lack rows, or Infinity. A load at 02:00 brings two hours of that day, which a chart
- * takes for a complete day after midnight, even if the next load has not come. If `loadedAt` is `closingHour` or
- * later, the load is taken to hold its whole day.
+ * The first day that may still lack rows, or Infinity. A false alarm costs more than a late one, so unlike a date
+ * profile this trusts no row count. If `loadedAt` is `closingHour` or later, the load is taken to hold its whole day.
  */
 export function getFirstUnsettledDay(
   profile: DateProfile,

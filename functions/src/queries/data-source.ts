@@ -5,6 +5,7 @@ import { createNameMapper } from '@core/datasets/field-references';
 import { type Field, findField, findFieldById, getFieldKey } from '@core/datasets/fields';
 import { resolveFilters, restoreFilters } from '@core/queries/pinned-filters';
 import type { DatasetStamp } from '@core/queries/results';
+import { getLoadDay } from '@core/time/time-zone';
 import { mapWidgetFields } from '@core/widgets/widget-fields';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import { hasPermission } from '@core/workspaces/permissions';
@@ -102,7 +103,7 @@ export function createDataSource(options: DataSourceOptions): DataSource {
       dataUpdatedAt: dataset.updatedAt,
       ...(linked.sources.size > 0 && { lookupVersions: getLookupVersions(linked) }),
     },
-    calendar,
+    calendar: { ...calendar, loadDay: getLoadDay(calendar, dataset.updatedAt) },
     canBuild,
     describeDataset,
     getOpenFields,

@@ -29,7 +29,7 @@ export function createTable(fieldTypes, rows) {
 
 export function createScope(
   { fields },
-  { today = '2026-12-31', weekStart = 'monday', fiscalYearStartMonth, metrics = [] } = {},
+  { today = '2026-12-31', weekStart = 'monday', fiscalYearStartMonth, loadDay = today, metrics = [] } = {},
 ) {
   const mainDate = fields.find(({ type }) => type === 'date') ?? null;
   const namedMetrics = metrics.map((metric) =>
@@ -39,7 +39,7 @@ export function createScope(
     fields,
     mainDate,
     metrics: namedMetrics,
-    calendar: { today: parseIsoDate(today), weekStart, fiscalYearStartMonth },
+    calendar: { today: parseIsoDate(today), loadDay: parseIsoDate(loadDay), weekStart, fiscalYearStartMonth },
   };
 }
 

@@ -43,5 +43,5 @@ it('prefers months for rows dated twice a month', () => {
 
 it('ignores dictionary entries that no row uses', () => {
   const column = { type: 'date', days: Int32Array.of(0, 100, 101, 102), codes: Uint8Array.of(1, 2) };
-  expect(getDateProfile(column, 200).extent).toEqual({ from: 100, to: 101 });
+  expect(getDateProfile(column, { today: 200 }).extent).toEqual({ from: 100, to: 101 });
 });

@@ -27,7 +27,9 @@ function analyzeTrend(values, grain, firstIndex = 0, firstShownIndex = firstInde
     },
     { firstFilteredIndex: firstIndex, firstShownIndex },
   );
-  const outlierIndexes = analysis?.unusualPoints.map(({ index }) => index);
+  const outlierIndexes = analysis?.unusualPoints
+    .filter(({ isCertain }) => isCertain)
+    .map(({ index }) => index);
   return analysis && { ...analysis, slope: analysis.segments.at(-1).slope, outlierIndexes };
 }
 

@@ -46,14 +46,14 @@ export function* explainPeriods(query: PeriodChangeQuery): Steps<ChangeData> {
     const { from, to } = formatDayRange(range);
     return filterRows(query.selection, dateColumn, { op: 'between', values: [from, to], isExcluded: false });
   };
-  const profile = getDateProfile(dateColumn, calendar.today);
+  const profile = getDateProfile(dateColumn, calendar);
   const requestedRanges = mapPeriods(query.ranges, parseDayRange);
   const alignedRanges = profile && alignGivenRanges({ profile, calendar }, requestedRanges, query.cutsAlike);
   const ranges = alignedRanges ?? requestedRanges;
   const selections = mapPeriods(ranges, selectRange);
   const rowCount = selections.previous.rows.length + selections.current.rows.length;
-  const references = alignedRanges ? listReferenceRanges(profile, alignedRanges, rowCount) : [];
-  const history = alignedRanges ? listEarlierRanges(profile, alignedRanges).slice(0, -1) : [];
+  const references = alignedRanges ? listReferenceRanges({ profile, calendar }, alignedRanges, rowCount) : [];
+  const earlierRanges = alignedRanges ? listEarlierRanges({ profile, calendar }, alignedRanges) : [];
 
   const { totals, ...explanation } = yield* explainChange(
     {
@@ -61,7 +61,7 @@ export function* explainPeriods(query: PeriodChangeQuery): Steps<ChangeData> {
       metric,
       selections,
       references: references.map((chain) => chain.map(selectRange)),
-      history: history.map(selectRange),
+      history: earlierRanges.filter(({ from }) => from < ranges.previous.from).map(selectRange),
       lengthRatio: profile && metric.isAdditive ? getLengthRatio(profile, ranges) : 1,
     },
     alignedRanges ? pickExplanatoryFields(table, query.fields) : [],

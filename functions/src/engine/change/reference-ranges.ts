@@ -1,9 +1,11 @@
 import { range as listIntegers } from 'd3-array';
 
 import type { Range } from '../ranges';
+import type { DateContext } from '../time/align-ranges';
 import type { Cadence } from '../time/cadence';
-import type { DateProfile } from '../time/date-profile';
 import { countExpectedDays } from '../time/expected-days';
+import { countGapDays, MAX_GAP_SHARE } from '../time/gaps';
+import { getDatasetGaps } from '../time/outages';
 import type { Periods } from './contributions';
 
 const MAX_REFERENCE_COUNT = 13;
@@ -20,8 +22,18 @@ function getWeekLength({ interval, weekdayCount }: Cadence): number {
   return interval.unit === 'day' ? weekdayCount : 1;
 }
 
-/** The periods like the previous one that the data covers, in date order. The last is the previous one itself. */
-export function listEarlierRanges({ cadence, extent }: DateProfile, periods: Periods<Range>): Range[] {
+/** A period with a gap shows neither the usual level nor the usual movement. */
+function omitGaps(context: DateContext, ranges: Range[]): Range[] {
+  const { cadence } = context.profile;
+  const { gaps } = getDatasetGaps(context);
+  return ranges.filter(
+    (range) => countGapDays(cadence, gaps, range) <= MAX_GAP_SHARE * countExpectedDays(cadence, range),
+  );
+}
+
+/** The periods like the previous one that the data covers, in date order. The last may be the previous one itself. */
+export function listEarlierRanges(context: DateContext, periods: Periods<Range>): Range[] {
+  const { cadence, extent } = context.profile;
   const weekLength = getWeekLength(cadence);
   const dayCount = countExpectedDays(cadence, periods.previous);
   if (dayCount === 0) return [];
@@ -30,7 +42,10 @@ export function listEarlierRanges({ cadence, extent }: DateProfile, periods: Per
   const stride = hasSameWeekdays ? Math.ceil(dayCount / weekLength) * weekLength : dayCount;
   const availableCount = 1 + Math.floor((previousIndex - cadence.getIndex(extent.from)) / stride);
   const ages = listIntegers(Math.min(availableCount, MAX_REFERENCE_COUNT)).reverse();
-  return ages.map((age) => createRange(cadence, previousIndex - age * stride, dayCount));
+  return omitGaps(
+    context,
+    ages.map((age) => createRange(cadence, previousIndex - age * stride, dayCount)),
+  );
 }
 
 /**
@@ -38,14 +53,14 @@ export function listEarlierRanges({ cadence, extent }: DateProfile, periods: Per
  * or, where the data is too young for that, slices of both periods. `rowCount` is that of both periods.
  */
 export function listReferenceRanges(
-  profile: DateProfile,
+  context: DateContext,
   periods: Periods<Range>,
   rowCount: number,
 ): Range[][] {
-  const { cadence } = profile;
+  const { cadence } = context.profile;
   const dayCount = countExpectedDays(cadence, periods.previous);
   if (dayCount === 0) return [];
-  const earlierRanges = listEarlierRanges(profile, periods);
+  const earlierRanges = listEarlierRanges(context, periods);
   if (earlierRanges.length >= Math.min(MIN_REFERENCE_COUNT, 2 * dayCount)) return [earlierRanges];
 
   if (rowCount < MIN_SLICED_ROW_COUNT) return [];
@@ -58,8 +73,9 @@ export function listReferenceRanges(
       MAX_REFERENCE_COUNT,
     );
     const firstIndex = cadence.getIndex(period.from);
-    return listIntegers(sliceCount).map((slice) =>
+    const slices = listIntegers(sliceCount).map((slice) =>
       createRange(cadence, firstIndex + slice * sliceLength, sliceLength),
     );
+    return omitGaps(context, slices);
   });
 }

@@ -93,7 +93,7 @@ function listDaysWithin(column: DateColumn, ranges: Range[]): Int32Array {
 
 function createDateScope({ table, predicates, calendar }: ChartQuery, field: DateField): DateScope | null {
   const column = getColumn(table, field);
-  const profile = getDateProfile(column, calendar.today);
+  const profile = getDateProfile(column, calendar);
   if (!profile) return null;
 
   const filteredRanges = intersectAdmittedDays(predicates, field);

@@ -1,9 +1,8 @@
 import type { EpochDay, Grain } from '@core/time/calendar';
-import { sum } from 'd3-array';
 
 import { groupCodesByRange } from '../dictionary';
 import { getObjectId, memoizeOn } from '../memoize';
-import { intersectRanges, type Range } from '../ranges';
+import type { Range } from '../ranges';
 import type { Cadence } from '../time/cadence';
 import { listDatedDays } from '../time/date-profile';
 import {
@@ -12,7 +11,7 @@ import {
   getMeanDayCount,
   MEAN_DAYS_PER_PERIOD,
 } from '../time/expected-days';
-import { findGaps } from '../time/gaps';
+import { countGapDays, findGaps, MAX_GAP_SHARE } from '../time/gaps';
 import { isAdmitted, listCoveredPeriods } from '../time/periods';
 import type { PeriodSeries } from '../trend/adjust-series';
 import { readValues } from './axis';
@@ -46,8 +45,6 @@ const MAX_PERIOD_COUNTS: Record<Grain, number> = {
   quarter: 80,
   year: 100,
 };
-/** A period that loses more of its expected days to a gap has no usable value. */
-export const MAX_GAP_SHARE = 0.1;
 
 function getCycleLengths({ interval, weekdayCount }: Cadence, grain: Grain) {
   const dayCount = Math.max(MEAN_DAYS_PER_PERIOD[grain], getMeanDayCount(interval));
@@ -71,9 +68,7 @@ function describeGaps(
   };
   const datedDays = listDatedDays(column, rowCounts);
   const gaps = findGaps(cadence, datedDays, reachedSpan, calendar);
-  const gapDayCounts = periods.map((period) =>
-    sum(intersectRanges(gaps, [period]), (part) => countExpectedDays(cadence, part)),
-  );
+  const gapDayCounts = periods.map((period) => countGapDays(cadence, gaps, period));
   const dayCounts = periods.map((period, index) => countExpectedDays(cadence, period) - gapDayCounts[index]!);
   const hasStopped =
     dayCounts.at(-1) === 0 && !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);

@@ -6,13 +6,15 @@ import { greatest, mean, sum } from 'd3-array';
 import { getObjectId, memoizeOn } from '../memoize';
 import { formatDayRange, getEnclosingRange, intersectRanges } from '../ranges';
 import { countExpectedDays } from '../time/expected-days';
+import { MAX_GAP_SHARE } from '../time/gaps';
 import { isAdmitted } from '../time/periods';
 import { analyzeSeries, type SeriesAnalysis } from '../trend/analyze-series';
 import { getLineValue } from '../trend/line-fit';
 import type { ChartQuery } from './chart-query';
 import type { DateScope } from './date-scope';
-import { computeChartHistory, MAX_GAP_SHARE, type PeriodHistory } from './period-history';
+import { computeChartHistory, type PeriodHistory } from './period-history';
 import type { TimeAxis } from './time-axis';
+import { confirmUnusualPoints } from './unusual-rows';
 
 interface ChartValues {
   axis: TimeAxis;
@@ -149,14 +151,18 @@ function createTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): T
     );
     return segment ? scale * clampLevel(getLineValue(segment, index), series.values) : null;
   });
+  const unusualPoints = confirmUnusualPoints(
+    query,
+    scope,
+    { history, firstShownIndex },
+    analysis.unusualPoints,
+  );
   const mover = findMover(query, history, chart);
   const dataEnd = findDataEnd(scope, axis);
   return {
     direction: getDirection(stretch.slope),
-    unusual: analysis.unusualPoints.map(({ index }) => getLabel(history, index)),
-    usualValues: analysis.unusualPoints.map(
-      ({ usualValue }) => scale * clampLevel(usualValue, series.values),
-    ),
+    unusual: unusualPoints.map(({ index }) => getLabel(history, index)),
+    usualValues: unusualPoints.map(({ usualValue }) => scale * clampLevel(usualValue, series.values)),
     stretch,
     fitted,
     gaps,

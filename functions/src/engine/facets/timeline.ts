@@ -69,7 +69,7 @@ export function computeTimeline(
 
   const span = getEnclosingRange(shownDays);
   const finestIndex = min(axisParts, ({ column }) =>
-    GRAINS.indexOf(getDateProfile(column, calendar.today)?.cadence.interval.unit ?? 'year'),
+    GRAINS.indexOf(getDateProfile(column, calendar)?.cadence.interval.unit ?? 'year'),
   )!;
   // The span may begin and end inside a period.
   const fitsSpan = (grain: Grain) =>

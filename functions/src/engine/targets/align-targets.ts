@@ -66,7 +66,7 @@ export function listAlignedFields(use: TargetUse, { mainDate, predicates }: Alig
 
 /** A fixed target holds wherever the data or a filter reaches. */
 function findFixedSpan(dates: DateColumn, filteredDays: Range[], { today }: Calendar): Range | null {
-  const ranges = [getDateProfile(dates, today)?.extent ?? [], filteredDays].flat();
+  const ranges = [getDateProfile(dates, { today })?.extent ?? [], filteredDays].flat();
   const [from, to] = extent(ranges.flatMap((range) => [range.from, range.to]).filter(Number.isFinite));
   return from === undefined ? null : { from, to };
 }

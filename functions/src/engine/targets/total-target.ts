@@ -67,7 +67,7 @@ interface PacePlan {
 
 /** How much of the unfinished `range` is due. Null before its first expected day is complete. */
 export function planPace(query: TargetQuery, column: DateColumn, range: Range): PacePlan | null {
-  const profile = getDateProfile(column, query.calendar.today);
+  const profile = getDateProfile(column, query.calendar);
   if (!profile) return null;
   const { cadence, coverage } = profile;
   const elapsed = { from: range.from, to: coverage.to };
@@ -117,7 +117,7 @@ export function computeTotalTarget(query: TargetQuery, latestPeriod?: Comparison
   if (!dates || !notes?.range) return { ...total, ...computeTotals(query) };
 
   const { column, coveredDays } = dates;
-  const profile = getDateProfile(column, calendar.today);
+  const profile = getDateProfile(column, calendar);
   const latestDays =
     latestPeriod &&
     table.columns.get(latestPeriod.dateField) === column &&

@@ -1,11 +1,10 @@
 // Which days stand against which. Complete months compare whole; all else compares equal numbers of expected days.
 import { type EpochDay, type Interval, isMonthStart } from '@core/time/calendar';
-import { bisectLeft, bisectRight, sum } from 'd3-array';
 
-import { intersectRanges, type Range } from '../ranges';
+import type { Range } from '../ranges';
 import { isCovered } from './date-profile';
 import { countExpectedDays } from './expected-days';
-import { findGaps } from './gaps';
+import { lacksRows } from './outages';
 import { isInMonths, shiftDay } from './period-shift';
 import { type DayScope, getWholePeriod } from './periods';
 
@@ -16,26 +15,14 @@ export interface AlignedRanges {
   previous: Range;
 }
 
-/** A range with rows on no more than this share of its days may lie in a gap but for its edge. */
-const MAX_EDGE_SHARE = 0.1;
-/** Fewer dates do not show that a few dated days in a month are unusual. */
-export const MIN_DENSE_DATE_COUNT = 90;
-
 /** The last day that the rows dated `day` stand for: monthly rows stand for their whole month. */
 function getRepresentedEnd({ profile: { cadence }, calendar }: DateContext, day: EpochDay): EpochDay {
   return isInMonths(cadence.interval) ? getWholePeriod(day, cadence.interval.unit, calendar).to : day;
 }
 
 /** Whether all rows of `range` have arrived. Within a gap of the whole dataset they have not, and its sum is no 0. */
-export function isComparable({ profile, calendar }: DateContext, range: Range): boolean {
-  const { days, cadence, extent, lastDay } = profile;
-  if (!isCovered(profile, range)) return false;
-  const dayCount = countExpectedDays(cadence, range);
-  const maxEdgeCount = days.length < MIN_DENSE_DATE_COUNT ? 0 : MAX_EDGE_SHARE * dayCount;
-  if (bisectRight(days, range.to) - bisectLeft(days, range.from) > maxEdgeCount) return true;
-  const gaps = findGaps(cadence, days, { from: extent.from, to: lastDay }, calendar);
-  const gapDayCount = sum(intersectRanges(gaps, [range]), (part) => countExpectedDays(cadence, part));
-  return gapDayCount === 0 || dayCount - gapDayCount > maxEdgeCount;
+export function isComparable(context: DateContext, range: Range): boolean {
+  return isCovered(context.profile, range) && !lacksRows(context, range);
 }
 
 /** Ends an unfinished `range` with the data, and before today. The result is empty if the data does not reach it. */

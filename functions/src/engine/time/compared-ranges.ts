@@ -12,9 +12,8 @@ import {
   isWholeMonths,
 } from './align-ranges';
 import { isCovered } from './date-profile';
-import { DAYS_PER_WEEK, getLatestExpectedDay } from './expected-days';
+import { countExpectedDays, DAYS_PER_WEEK, getLatestExpectedDay } from './expected-days';
 import { divideGivenRanges } from './given-ranges';
-import { overlapsOutage } from './outages';
 import { isInMonths, shiftBoundary, YEAR_SHIFT } from './period-shift';
 import { getWholePeriod, type Period } from './periods';
 
@@ -94,10 +93,7 @@ export function findComparedRanges(scope: ComparisonScope): ComparedRanges | nul
   const candidates =
     scope.filtered.from === -Infinity ? listLatestRanges(scope) : [alignFilteredRange(scope)];
   const hasData = (ranges: ComparedRanges | null) =>
-    ranges !== null &&
-    [ranges.current, ranges.previous].every(
-      (range) => isComparable(scope, range) && !overlapsOutage(scope, range),
-    );
+    ranges !== null && isComparable(scope, ranges.current) && isComparable(scope, ranges.previous);
   return candidates.find(hasData) ?? null;
 }
 
@@ -152,7 +148,8 @@ function divideFilteredRange(scope: ComparisonScope, periods: readonly Period[],
     const boundary = isByDate
       ? shiftBoundary(day, shift)
       : getWholePeriod(cadence.getDay(index - indexOffset), cadence.interval.unit, scope.calendar).from;
-    return Math.min(boundary, previous.to + 1);
+    // A fifth Monday has no base, rather than the empty days after the fourth.
+    return countExpectedDays(cadence, { from: boundary, to: previous.to }) > 0 ? boundary : previous.to + 1;
   };
   const ranges = periods.map(({ from, to }) =>
     dropEmptyRange({ from: mapBoundary(from), to: mapBoundary(to + 1) - 1 }),

@@ -1,4 +1,4 @@
-import { addPeriods, type EpochDay } from '@core/time/calendar';
+import { addPeriods, type Calendar, type EpochDay } from '@core/time/calendar';
 import { bisectLeft, bisectRight, pairs } from 'd3-array';
 
 import { BLANK_CODE, groupByValue } from '../dictionary';
@@ -11,6 +11,7 @@ import { getOwnColumn } from '../targets/extended-table';
 import { type Cadence, CADENCE_SAMPLE_SIZE, detectCadence } from './cadence';
 import { findDateExtent } from './date-extent';
 import { countExpectedDays, isExpectedDay } from './expected-days';
+import { isCutByLoad } from './unfinished-load';
 
 /** The rhythm and reach of one date field, whatever the filters. */
 export interface DateProfile {
@@ -84,15 +85,25 @@ function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile 
   return { extent, days, cadence, lastDay, coverage };
 }
 
-/** Reads only the rows of `column`, so a column that row rules have narrowed has the profile of those rows. */
-export function getDateProfile(column: DateColumn, today: EpochDay): DateProfile | null {
+/**
+ * Reads only the rows of `column`, so a column that row rules have narrowed has the profile of those rows. If the
+ * latest load left a period unfinished, the profile stays that of `loadDay`.
+ */
+export function getDateProfile(
+  column: DateColumn,
+  { today, loadDay = today }: Pick<Calendar, 'today' | 'loadDay'>,
+): DateProfile | null {
   const ownColumn = getOwnColumn(column);
-  return getOrEncode(`date-profile:${today}`, [ownColumn], () => {
+  return getOrEncode(`date-profile:${today}:${Math.min(loadDay, today)}`, [ownColumn], () => {
     const rowCounts = countRows(
       selectAllRows(ownColumn.codes.length, createScanCache()),
       groupByValue(ownColumn),
     );
-    return { profile: createDateProfile(listDatedDays(ownColumn, rowCounts), today) };
+    const days = listDatedDays(ownColumn, rowCounts);
+    const profile = createDateProfile(days, today);
+    const isCut =
+      profile && loadDay < today && isCutByLoad(profile, { column: ownColumn, rowCounts }, loadDay);
+    return { profile: isCut ? createDateProfile(days, loadDay) : profile };
   }).profile;
 }
 

@@ -1,5 +1,5 @@
 import type { Calendar } from '@core/time/calendar';
-import { sum } from 'd3-array';
+import { bisectLeft, bisectRight, sum } from 'd3-array';
 
 import type { Range } from '../ranges';
 import type { Cadence } from './cadence';
@@ -11,15 +11,16 @@ const MIN_GAP_DAY_COUNT = 3;
 /** Where fewer of the other expected days than this are empty, any run of empty ones is a gap. */
 const DENSE_EMPTY_SHARE = 0.05;
 const SIGNIFICANCE_LEVEL = 0.005;
+/** A period that loses more of its expected days to a gap has no usable value. */
+export const MAX_GAP_SHARE = 0.1;
 
 /** The runs of expected days in `range` without one of the ascending `datedDays` that are too long for chance. */
 export function findGaps(cadence: Cadence, datedDays: Int32Array, range: Range, calendar: Calendar): Range[] {
   const runs: { firstIndex: number; length: number }[] = [];
   let firstIndex = cadence.getIndex(range.from);
-  for (const day of [
-    ...datedDays.filter((dated) => range.from <= dated && dated <= range.to),
-    range.to + 1,
-  ]) {
+  const days = datedDays.subarray(bisectLeft(datedDays, range.from), bisectRight(datedDays, range.to));
+  for (let i = 0; i <= days.length; i++) {
+    const day = i < days.length ? days[i]! : range.to + 1;
     const length = cadence.getIndex(day) - firstIndex;
     if (length > 0) runs.push({ firstIndex, length });
     firstIndex = cadence.getIndex(day + 1);
@@ -41,4 +42,14 @@ export function findGaps(cadence: Cadence, datedDays: Int32Array, range: Range, 
       from: getUnitAt(run.firstIndex).from,
       to: getUnitAt(run.firstIndex + run.length - 1).to,
     }));
+}
+
+/** The expected days of `range` that lie in one of `gaps`. */
+export function countGapDays(cadence: Cadence, gaps: readonly Range[], range: Range): number {
+  let dayCount = 0;
+  for (const gap of gaps) {
+    const overlap = { from: Math.max(gap.from, range.from), to: Math.min(gap.to, range.to) };
+    if (overlap.from <= overlap.to) dayCount += countExpectedDays(cadence, overlap);
+  }
+  return dayCount;
 }

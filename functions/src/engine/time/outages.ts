@@ -1,12 +1,11 @@
 // An outage is a gap of the whole dataset that no holiday explains: its rows are missing, not zero.
-import { addPeriods, type Calendar } from '@core/time/calendar';
+import { addPeriods } from '@core/time/calendar';
 
 import { memoizeOn } from '../memoize';
 import type { Range } from '../ranges';
-import { type DateContext, MIN_DENSE_DATE_COUNT } from './align-ranges';
-import type { DateProfile } from './date-profile';
-import { DAYS_PER_WEEK } from './expected-days';
-import { findGaps } from './gaps';
+import type { DateContext } from './align-ranges';
+import { countExpectedDays, DAYS_PER_WEEK } from './expected-days';
+import { countGapDays, findGaps } from './gaps';
 
 /** Three weeks and a weekend. */
 const MAX_VACATION_DAYS = 23;
@@ -14,6 +13,10 @@ const MAX_VACATION_DAYS = 23;
 const MAX_HOLIDAY_DRIFT_DAYS = 35;
 /** A long weekend in one year does not explain a missing month in the next. */
 const MIN_RECURRENCE_SHARE = 1 / 3;
+/** A range with rows on no more than this share of its days lies in a gap but for its edge. */
+const MAX_EDGE_SHARE = 0.1;
+/** Fewer dates do not show that a few dated days in a month are unusual. */
+const MIN_DENSE_DATE_COUNT = 90;
 
 function countDays({ from, to }: Range): number {
   return to - from + 1;
@@ -42,17 +45,24 @@ function isHoliday(gap: Range, gaps: readonly Range[], dataRange: Range): boolea
   return isRecurring || (!hasAdjacentYear && dayCount <= MAX_VACATION_DAYS);
 }
 
-function findOutages({ cadence, days, extent, lastDay }: DateProfile, calendar: Calendar): Range[] {
-  if (cadence.interval.unit === 'day' && days.length < MIN_DENSE_DATE_COUNT) return [];
-  const dataRange = { from: extent.from, to: lastDay };
-  const gaps = findGaps(cadence, days, dataRange, calendar);
-  return gaps.filter((gap) => !isHoliday(gap, gaps, dataRange));
+/** The gaps of the whole dataset, and those of them that are outages. */
+export function getDatasetGaps({ profile, calendar }: DateContext): { gaps: Range[]; outages: Range[] } {
+  return memoizeOn(profile, `gaps:${calendar.weekStart}:${calendar.fiscalYearStartMonth}`, () => {
+    const { cadence, days, extent, lastDay } = profile;
+    const dataRange = { from: extent.from, to: lastDay };
+    const gaps = findGaps(cadence, days, dataRange, calendar);
+    const hasFewDates = cadence.interval.unit === 'day' && days.length < MIN_DENSE_DATE_COUNT;
+    return { gaps, outages: hasFewDates ? [] : gaps.filter((gap) => !isHoliday(gap, gaps, dataRange)) };
+  });
 }
 
-/** Whether rows are missing on some days of `range`, so that it cannot stand against a whole one. */
-export function overlapsOutage({ profile, calendar }: DateContext, range: Range): boolean {
-  const outages = memoizeOn(profile, `outages:${JSON.stringify(calendar)}`, () =>
-    findOutages(profile, calendar),
-  );
-  return outages.some((outage) => hasOverlap(outage, range));
+/** Whether `range` touches an outage or lies in a holiday, so that it cannot stand against a whole one. */
+export function lacksRows(context: DateContext, range: Range): boolean {
+  const { cadence, days } = context.profile;
+  const { gaps, outages } = getDatasetGaps(context);
+  const gapDayCount = countGapDays(cadence, gaps, range);
+  if (gapDayCount === 0) return false;
+  const dayCount = countExpectedDays(cadence, range);
+  const maxEdgeCount = days.length < MIN_DENSE_DATE_COUNT ? 0 : MAX_EDGE_SHARE * dayCount;
+  return dayCount - gapDayCount <= maxEdgeCount || countGapDays(cadence, outages, range) > 0;
 }

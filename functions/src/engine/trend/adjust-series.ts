@@ -1,11 +1,10 @@
-import { deviation, mean, pairs, sum } from 'd3-array';
-
 import { MIN_SEGMENT_LENGTH } from './breakpoint';
 import { toPoints } from './line-fit';
 import type { NoiseLimits } from './noise';
-import { dropSuspects, weighRoughly } from './outliers';
+import { selectTrustedPoints } from './outliers';
 import { estimateSeason, type Season } from './seasons';
 import { findSegments, getFittedValue } from './segments';
+import { summarizeValues } from './summarize-values';
 
 /** Consecutive periods of one grain. By day, only expected days. */
 export interface PeriodSeries {
@@ -37,88 +36,128 @@ const MIN_RELATIVE_NOISE = 0.002;
 export const MIN_SEASON_FACTOR = 0.1;
 /** No year repeats the last exactly, so noise is taken as at least this fraction of the yearly swing. */
 const MIN_SEASON_ERROR = 0.07;
-const SEGMENT_PENALTY = 6;
-const SEASON_PENALTY = 11;
+const SEGMENT_PENALTY = 9;
+const SEASON_PENALTY = 12;
 /** Cycles that predict each other this well are a season, even if segments could trace each of them. */
 const CERTAIN_SEASON = { cycleCount: 3, score: 5 };
-const BACKFIT_PASS_COUNT = 2;
+const BACKFIT = { maxPassCount: 5, minGain: 5 };
 
 /** Whether every value lies from 0 to 1, as that of a share does. */
 export function isRateSeries({ values }: PeriodSeries): boolean {
-  return !values.some((value) => value < 0 || value > 1);
+  const { min, max } = summarizeValues(values);
+  return min >= 0 && max <= 1;
 }
 
+function divideValues(values: Float64Array, divisors: Float64Array): Float64Array {
+  const quotients = new Float64Array(values.length);
+  for (let i = 0; i < values.length; i++) quotients[i] = values[i]! / divisors[i]!;
+  return quotients;
+}
+
+/** The sum of the absolute second differences. */
 function getRoughness(values: Float64Array): number {
-  const differences = pairs(values, (earlier, later) => later - earlier);
-  return sum(pairs(differences, (earlier, later) => Math.abs(later - earlier)));
+  let roughness = 0;
+  for (let i = 2; i < values.length; i++) {
+    roughness += Math.abs(values[i]! - values[i - 1]! - (values[i - 1]! - values[i - 2]!)) || 0;
+  }
+  return roughness;
 }
 
 /** A sum of daily sales grows with the month's length; an average or a rent does not. The smoother reading wins. */
 export function getLengthFactors({ values, dayCounts }: PeriodSeries): Float64Array {
-  const meanDayCount = mean(dayCounts.filter((_dayCount, index) => !Number.isNaN(values[index]))) ?? 1;
-  const factors = new Float64Array(dayCounts.map((dayCount) => dayCount / meanDayCount));
-  if (factors.every((factor) => factor === 1)) return factors;
-  const isSmoother =
-    getRoughness(values.map((value, index) => value / factors[index]!)) < getRoughness(values);
-  return isSmoother ? factors : factors.fill(1);
+  const factors = new Float64Array(dayCounts.length).fill(1);
+  if (dayCounts.every((dayCount) => dayCount === dayCounts[0])) return factors;
+  const usedDayCounts = dayCounts.filter((_dayCount, index) => !Number.isNaN(values[index]));
+  const meanDayCount =
+    usedDayCounts.reduce((total, dayCount) => total + dayCount, 0) / usedDayCounts.length || 1;
+  dayCounts.forEach((dayCount, index) => (factors[index] = dayCount / meanDayCount));
+  return getRoughness(divideValues(values, factors)) < getRoughness(values) ? factors : factors.fill(1);
 }
 
 /** Periods whose effect equals `baseEffect` keep their values. */
 function removeSeason(series: AdjustedSeries, season: Season, baseEffect: number): AdjustedSeries {
   const { effects, isRelative } = season;
-  const freeShare = series.freeShare * season.freeShare;
-  if (!isRelative) {
-    const values = series.values.map((value, index) => value - effects[index]! + baseEffect);
-    return { ...series, values, freeShare };
+  const values = series.values.slice();
+  const factors = series.factors.slice();
+  const baseFactor = Math.max(1 + baseEffect, MIN_SEASON_FACTOR);
+  for (let i = 0; i < values.length; i++) {
+    if (isRelative) {
+      const factor = 1 + effects[i]! < MIN_SEASON_FACTOR ? NaN : (1 + effects[i]!) / baseFactor;
+      values[i]! /= factor;
+      factors[i]! *= factor;
+    } else {
+      values[i]! += baseEffect - effects[i]!;
+    }
   }
-  const factors = effects.map((effect) =>
-    1 + effect < MIN_SEASON_FACTOR ? NaN : (1 + effect) / Math.max(1 + baseEffect, MIN_SEASON_FACTOR),
-  );
-  return {
-    ...series,
-    values: series.values.map((value, index) => value / factors[index]!),
-    factors: series.factors.map((factor, index) => factor * factors[index]!),
-    freeShare,
-  };
+  return { ...series, values, factors, freeShare: series.freeShare * season.freeShare };
 }
 
 /** The level of each period by segments, and what that description costs in log-likelihood and penalties. */
-function fitLevels(series: AdjustedSeries): { levels: Float64Array; cost: number } {
-  const points = weighRoughly(toPoints(series.values), series.factors);
-  if (points.length < MIN_SEGMENT_LENGTH) return { levels: series.values, cost: Infinity };
-  const segments = findSegments(dropSuspects(points, series), series);
-  const levels = series.values.map((value, index) => getFittedValue(segments, { index, value }));
-  const meanScale = Math.exp(mean(points, ({ weight }) => -Math.log(weight) / 2)!);
-  const error =
-    meanScale *
-    mean(points, ({ index, value, weight }) => Math.abs(value - levels[index]!) * Math.sqrt(weight))!;
+function fitLevels(series: AdjustedSeries, splitDepth?: number) {
+  const { weightedPoints: points, trustedPoints } = selectTrustedPoints(toPoints(series.values), series);
+  if (points.length < MIN_SEGMENT_LENGTH) return { levels: series.values, cost: Infinity, segmentCount: 0 };
+  const segments = findSegments(trustedPoints, series, { splitDepth });
+  const levels = new Float64Array(series.values.length);
+  for (let i = 0; i < levels.length; i++) levels[i] = getFittedValue(segments, i, series.values[i]!);
+  let logScaleSum = 0;
+  let errorSum = 0;
+  for (const { index, value, weight } of points) {
+    logScaleSum -= Math.log(weight) / 2;
+    errorSum += Math.abs(value - levels[index]!) * Math.sqrt(weight);
+  }
+  const error = (Math.exp(logScaleSum / points.length) * errorSum) / points.length;
   const noise = Math.max(error / Math.sqrt(series.freeShare), series.minNoise);
-  return { levels, cost: points.length * Math.log(noise) + SEGMENT_PENALTY * segments.length };
+  return {
+    levels,
+    cost: points.length * Math.log(noise) + SEGMENT_PENALTY * segments.length,
+    segmentCount: segments.length,
+  };
+}
+
+/** Fits segments without the season and the season about the segments in turn, until the cost stops falling. */
+function backfitSeason(
+  series: AdjustedSeries,
+  firstSeason: Season,
+  cycleLength: number,
+  splitDepth?: number,
+) {
+  let season: Season | null = firstSeason;
+  let cost = Infinity;
+  for (
+    let pass = 0, gain = Infinity;
+    season && pass < BACKFIT.maxPassCount && gain > BACKFIT.minGain;
+    pass++
+  ) {
+    const fit = fitLevels(removeSeason(series, season, 0), splitDepth);
+    gain = cost - fit.cost;
+    cost = fit.cost;
+    season = estimateSeason(series.values, cycleLength, fit.levels);
+  }
+  return season?.isSignificant ? { season, cost: cost + SEASON_PENALTY } : null;
 }
 
 /**
  * A moving average smears a step over a year, which distorts the season or even fakes one. So the season is
  * estimated again about segments, and kept only if it describes the series better than segments alone.
  */
-function backfitSeason(series: AdjustedSeries, cycleLength: number): Season | null {
-  let season = estimateSeason(series.values, cycleLength);
-  let cost = Infinity;
-  for (let pass = 0; season && pass < BACKFIT_PASS_COUNT; pass++) {
-    const fit = fitLevels(removeSeason(series, season, 0));
-    cost = fit.cost;
-    season = estimateSeason(series.values, cycleLength, fit.levels);
-  }
-  if (!season?.isSignificant) return null;
-  const isCertain =
-    series.values.length >= CERTAIN_SEASON.cycleCount * cycleLength && season.score > CERTAIN_SEASON.score;
-  return isCertain || cost + SEASON_PENALTY < fitLevels(series).cost ? season : null;
+function findYearlySeason(series: AdjustedSeries, cycleLength: number): Season | null {
+  const firstSeason = estimateSeason(series.values, cycleLength);
+  if (!firstSeason) return null;
+  const fit = backfitSeason(series, firstSeason, cycleLength);
+  const hasManyCycles = series.values.length >= CERTAIN_SEASON.cycleCount * cycleLength;
+  if (fit && hasManyCycles && fit.season.score > CERTAIN_SEASON.score) return fit.season;
+  const plainFit = fitLevels(series);
+  if (fit && fit.cost < plainFit.cost) return fit.season;
+  // Many segments can trace a season themselves, and then leave none to estimate. Two cannot.
+  const stiffFit = plainFit.segmentCount > 2 && backfitSeason(series, firstSeason, cycleLength, 1);
+  return stiffFit && stiffFit.cost < plainFit.cost ? stiffFit.season : null;
 }
 
 /** The values keep the level of the periods from `firstShownIndex` on, so that they match the chart. */
 export function adjustSeries(series: PeriodSeries, firstShownIndex: number): AdjustedSeries {
   const factors = getLengthFactors(series);
-  const meanLevel = mean(series.values, Math.abs) || 1;
-  const values = series.values.map((value, index) => value / factors[index]!);
+  const meanLevel = summarizeValues(series.values).meanMagnitude || 1;
+  const values = divideValues(series.values, factors);
   // From 99.98% to 99.92% is no trifle: the rest has quadrupled.
   const noiseBase = (isRateSeries(series) && Math.min(meanLevel, 1 - meanLevel)) || meanLevel;
   let adjusted: AdjustedSeries = {
@@ -134,12 +173,12 @@ export function adjustSeries(series: PeriodSeries, firstShownIndex: number): Adj
   const year =
     series.weekLength > 1
       ? estimateSeason(adjusted.values, series.yearLength)
-      : backfitSeason(adjusted, series.yearLength);
+      : findYearlySeason(adjusted, series.yearLength);
   if (!year?.isSignificant) return adjusted;
-  const swing = deviation(year.effects)! * (year.isRelative ? meanLevel : 1);
+  const swing = Math.sqrt(summarizeValues(year.effects).meanSquare) * (year.isRelative ? meanLevel : 1);
   if (swing < adjusted.minNoise) return adjusted;
   const minNoise = Math.max(adjusted.minNoise, MIN_SEASON_ERROR * swing);
-  const shownEffect = mean(year.effects.subarray(firstShownIndex)) ?? 0;
+  const shownEffect = summarizeValues(year.effects.subarray(firstShownIndex)).mean || 0;
   return {
     ...removeSeason(adjusted, year, shownEffect),
     seasonalValues: adjusted.values,

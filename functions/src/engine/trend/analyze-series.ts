@@ -1,21 +1,22 @@
 import { hash } from 'node:crypto';
 import { serialize } from 'node:v8';
 
-import { median, range } from 'd3-array';
+import { range } from 'd3-array';
 
 import { createSharedCache } from '../../memory/shared-cache';
+import { selectQuantile } from '../statistics';
 import { type AdjustedSeries, adjustSeries, type PeriodSeries } from './adjust-series';
-import { findOnset, isFaint, levelAfterStep, type Onset, toLevel } from './latest-stretch';
+import { findOnset, isFaint, levelAfterStep, type Onset, restsOnLastPoint, toLevel } from './latest-stretch';
 import { hasSafeMagnitude, type Point, toPoints } from './line-fit';
-import { estimateNoiseScales } from './noise';
+import { estimateWeights } from './noise';
 import {
-  dropSuspects,
   findExcursions,
   findOutliers,
   type FittedPoint,
   clampPoints,
   SHARED_FRACTION,
-  weighRoughly,
+  omitPoints,
+  selectTrustedPoints,
 } from './outliers';
 import { MIN_CYCLE_COUNT } from './seasons';
 import { findSegments, getFittedValue, type Segment } from './segments';
@@ -27,12 +28,20 @@ interface SeriesWindow {
   firstShownIndex: number;
 }
 
+export interface UnusualPoint {
+  index: number;
+  /** What trend and season would have given. */
+  usualValue: number;
+  /** Otherwise a large row or two of skewed amounts could explain it. */
+  isCertain: boolean;
+}
+
 export interface SeriesAnalysis {
   /** In order. The last is the latest stretch. */
   segments: Segment[];
   onset: Onset | null;
-  /** Among the shown periods. `usualValue` is what trend and season would have given. */
-  unusualPoints: { index: number; usualValue: number }[];
+  /** Among the shown periods, in order. */
+  unusualPoints: UnusualPoint[];
   /** Whether the segments describe the values without their yearly season. */
   hasYearlySeason: boolean;
 }
@@ -44,11 +53,15 @@ const MAX_FITTED_PERIOD_COUNT = 366;
 const MAX_EXCURSION_LENGTHS = { days: 7, coarser: 4 };
 /** A season's swing may differ by this fraction from one year to the next. */
 const SEASON_VARIATION = 0.5;
+/** The standard deviation that rounding to whole numbers adds. */
+const ROUNDING_NOISE = Math.sqrt(1 / 12);
 
 /** Gives each point its level from a fit that outliers cannot bend, and its weight. */
 function fitRobustly(points: readonly Point[], series: PeriodSeries, adjusted: AdjustedSeries) {
-  const trustedPoints = dropSuspects(weighRoughly(points, adjusted.factors), adjusted);
+  const { trustedPoints } = selectTrustedPoints(points, adjusted);
   let segments = findSegments(trustedPoints, adjusted);
+  if (restsOnLastPoint(segments, trustedPoints))
+    segments = findSegments(trustedPoints.slice(0, -1), adjusted);
   const excursions = findExcursions(segments, getMaxExcursionLength(series));
   const isWithin = ({ firstIndex, lastIndex }: Segment, { index }: Point) =>
     firstIndex <= index && index <= lastIndex;
@@ -57,19 +70,15 @@ function fitRobustly(points: readonly Point[], series: PeriodSeries, adjusted: A
     segments = findSegments(otherPoints, adjusted);
   }
 
-  const levels = points.map((point) => getFittedValue(segments, point));
-  const scales = estimateNoiseScales(
-    points.map(({ index, value }, position) => ({
-      residual: value - levels[position]!,
-      level: levels[position]!,
-      seasonFactor: adjusted.factors[index]!,
-      sampleSize: series.sampleSizes?.[index] || 1,
-    })),
-  );
+  const levels = points.map(({ index, value }) => getFittedValue(segments, index, value));
+  const weights = estimateWeights(points, levels, {
+    factors: adjusted.factors,
+    sampleSizes: series.sampleSizes,
+  });
   const fittedPoints = points.map(({ index, value }, position): FittedPoint => ({
     index,
     value,
-    weight: 1 / scales[position]! ** 2,
+    weight: weights[position]!,
     level: levels[position]!,
   }));
   return {
@@ -85,8 +94,14 @@ function getMaxExcursionLength({ weekLength }: PeriodSeries): number {
 /** How far the value at `index` lies from the median of its neighbours. */
 function getLocalDeviation(values: Float64Array, index: number, series: PeriodSeries): number {
   const radius = getMaxExcursionLength(series) + 1;
+  if (index < 0 || index >= values.length) return NaN;
+  const neighbors = toPoints(values.subarray(0, index + radius + 1), index - radius);
   return (
-    (values[index] ?? NaN) - (median(values.subarray(Math.max(0, index - radius), index + radius + 1)) ?? NaN)
+    values[index]! -
+    selectQuantile(
+      neighbors.map(({ value }) => value),
+      0.5,
+    )
   );
 }
 
@@ -142,15 +157,21 @@ function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnaly
 
   const { fittedPoints, excursions } = fitRobustly(points, series, adjusted);
   const isInteger = points.every(({ index }) => Number.isInteger(series.values[index]));
-  const outliers = findOutliers(fittedPoints, excursions, { ...adjusted, isInteger });
-  const ordinaryPoints = fittedPoints.filter((point) => !outliers.includes(point));
-
-  const trendPoints = clampPoints(ordinaryPoints, adjusted).filter(isFiltered);
-  if (trendPoints.length < MIN_POINT_COUNT - 1) return null;
-  const segments = levelAfterStep(trendPoints, findSegments(trendPoints, adjusted), {
+  const { outliers, suspects } = findOutliers(fittedPoints, excursions, {
     ...adjusted,
-    ...window,
+    minNoise: Math.max(adjusted.minNoise, isInteger ? ROUNDING_NOISE : 0),
   });
+
+  const trendPoints = clampPoints(omitPoints(fittedPoints, [...outliers, ...suspects]), adjusted).filter(
+    isFiltered,
+  );
+  if (trendPoints.length < MIN_POINT_COUNT - 1) return null;
+  const segments = levelAfterStep(
+    trendPoints,
+    findSegments(trendPoints, adjusted),
+    adjusted,
+    window.firstShownIndex,
+  );
   const latest = segments.at(-1)!;
   if (latest.firstIndex < window.firstShownIndex && isFaint(latest, points))
     segments.push(toLevel(segments.pop()!));
@@ -158,17 +179,22 @@ function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnaly
 
   // Daily business data nearly always has a weekday pattern, which under two weeks cannot reveal.
   const canMark = series.values.length >= MIN_CYCLE_COUNT * series.weekLength;
-  const unusualPoints = (canMark ? outliers : [])
-    .filter((point) => point.index >= window.firstShownIndex && !recursYearly(point, series, adjusted.values))
-    .filter((point) => !lacksHoliday(point, series, adjusted))
-    .map((point) => {
-      const deviation = (point.value - getFittedValue(segments, point)) * adjusted.factors[point.index]!;
-      return { index: point.index, usualValue: series.values[point.index]! - deviation };
-    });
+  const describePoints = (candidates: FittedPoint[], isCertain: boolean) =>
+    candidates
+      .filter((point) => canMark && point.index >= window.firstShownIndex)
+      .filter(
+        (point) => !recursYearly(point, series, adjusted.values) && !lacksHoliday(point, series, adjusted),
+      )
+      .map(({ index, value }) => {
+        const deviation = (value - getFittedValue(segments, index, value)) * adjusted.factors[index]!;
+        return { index, usualValue: series.values[index]! - deviation, isCertain };
+      });
   return {
     segments,
     onset: findOnset(trendPoints, segments, window.firstShownIndex),
-    unusualPoints,
+    unusualPoints: [...describePoints(outliers, true), ...describePoints(suspects, false)].sort(
+      (left, right) => left.index - right.index,
+    ),
     hasYearlySeason: adjusted.hasYearlySeason,
   };
 }

@@ -31,6 +31,9 @@ const LOWEST_PENALTY = Math.min(
  */
 const STEP_ALLOWANCES = { againstLevel: -6, againstSlope: 4.5 };
 
+/** For a last slope that undoes next to nothing of the slope or jump before it. */
+const MAX_REVERSAL_PENALTY = 12;
+
 export interface FitContext {
   points: readonly Point[];
   readMoments: MomentReader;
@@ -54,51 +57,79 @@ export function fitSingleLine(moments: Moments, noiseVariance: number): Line {
   return fitLine(moments, slopeGain > SLOPE_PENALTY);
 }
 
+/** A false reversal names the opposite direction, and the less it undoes, the more likely it is false. */
+function getReversalPenalty(earlierMove: number, latestMove: number): number {
+  return earlierMove * latestMove < 0 ? MAX_REVERSAL_PENALTY * Math.max(0, 1 + latestMove / earlierMove) : 0;
+}
+
+interface Candidate extends Omit<Breakpoint, 'gain'> {
+  cost: number;
+}
+
+/** The cheapest shape with its breakpoint at `position`, or else `best` if that is cheaper. */
+function improveCandidate(
+  { points, readMoments, noiseVariance }: FitContext,
+  { start, position, end }: { start: number; position: number; end: number },
+  best?: Candidate,
+): Candidate {
+  const leftMoments = readMoments(start, position);
+  const rightMoments = readMoments(position, end);
+  const knot = points[position - 1]!.index;
+  for (const { hasLeftSlope, hasRightSlope, joinPenalty, jumpPenalty } of SHAPES) {
+    const errorCost =
+      (getSquaredError(leftMoments, hasLeftSlope) + getSquaredError(rightMoments, hasRightSlope)) /
+      noiseVariance;
+    if (best && errorCost + Math.min(joinPenalty, jumpPenalty) >= best.cost) continue;
+
+    const leftLine = fitLine(leftMoments, hasLeftSlope);
+    const rightLine = fitLine(rightMoments, hasRightSlope);
+    const leftLeverage = getLeverage(leftMoments, hasLeftSlope, knot);
+    const leverage = leftLeverage + getLeverage(rightMoments, hasRightSlope, knot);
+    const jump = getLineValue(rightLine, knot) - getLineValue(leftLine, knot);
+    const joinCost = (jump * jump) / leverage / noiseVariance + joinPenalty;
+    const shapeCost = errorCost + Math.min(joinCost, jumpPenalty);
+    if (best && shapeCost >= best.cost) continue;
+
+    const isJump = joinCost > jumpPenalty;
+    const knotValue = getLineValue(leftLine, knot) + (jump * leftLeverage) / leverage;
+    const left = isJump ? leftLine : fitLineThrough(leftMoments, hasLeftSlope, knot, knotValue);
+    const right = isJump ? rightLine : fitLineThrough(rightMoments, hasRightSlope, knot, knotValue);
+    const earlierMove = isJump ? jump : left.slope * (position - start);
+    const cost =
+      shapeCost +
+      (end === points.length ? getReversalPenalty(earlierMove, right.slope * (end - position)) : 0);
+    if (!best || cost < best.cost) best = { position, left, right, isJump, cost };
+  }
+  return best!;
+}
+
 /** The cheapest description of `points[start]` to `points[end - 1]` by two lines. Both need room. */
 export function findBreakpoint(context: FitContext, start: number, end: number): Breakpoint {
-  const { points, readMoments, noiseVariance } = context;
+  const { readMoments, noiseVariance } = context;
+  const firstPosition = start + MIN_SEGMENT_LENGTH;
+  // Two free lines bound the cost of every shape. Trying the lowest bound first rules out most other positions.
+  const bounds: number[] = [];
+  let lowestOffset = 0;
+  for (let position = firstPosition; position <= end - MIN_SEGMENT_LENGTH; position++) {
+    const squaredError =
+      getSquaredError(readMoments(start, position), true) + getSquaredError(readMoments(position, end), true);
+    bounds.push(squaredError / noiseVariance + LOWEST_PENALTY);
+    if (bounds[bounds.length - 1]! < bounds[lowestOffset]!) lowestOffset = bounds.length - 1;
+  }
+  if (bounds.length === 0)
+    throw new RangeError(`start ${start} and end ${end} leave no room for two segments`);
+  let best = improveCandidate(context, { start, position: firstPosition + lowestOffset, end });
+  for (let offset = 0; offset < bounds.length; offset++) {
+    if (bounds[offset]! < best.cost)
+      best = improveCandidate(context, { start, position: firstPosition + offset, end }, best);
+  }
+
+  const { position, left, right, isJump, cost } = best;
   const levelCost = getSquaredError(readMoments(start, end), false) / noiseVariance;
   const slopeCost = getSquaredError(readMoments(start, end), true) / noiseVariance + SLOPE_PENALTY;
-  const singleCost = Math.min(levelCost, slopeCost);
-  const stepRivalCost = Math.min(
-    levelCost + STEP_ALLOWANCES.againstLevel,
-    slopeCost + STEP_ALLOWANCES.againstSlope,
-  );
-  let best: Breakpoint | undefined;
-  let bestCost = Infinity;
-  for (let position = start + MIN_SEGMENT_LENGTH; position <= end - MIN_SEGMENT_LENGTH; position++) {
-    const lowestError =
-      getSquaredError(readMoments(start, position), true) + getSquaredError(readMoments(position, end), true);
-    if (best && lowestError / noiseVariance + LOWEST_PENALTY >= bestCost) continue;
-    const left = readMoments(start, position);
-    const right = readMoments(position, end);
-    const knot = points[position - 1]!.index;
-    for (const { hasLeftSlope, hasRightSlope, joinPenalty, jumpPenalty } of SHAPES) {
-      const squaredError = getSquaredError(left, hasLeftSlope) + getSquaredError(right, hasRightSlope);
-      const errorCost = squaredError / noiseVariance;
-      if (best && errorCost + Math.min(joinPenalty, jumpPenalty) >= bestCost) continue;
-
-      const leftLine = fitLine(left, hasLeftSlope);
-      const rightLine = fitLine(right, hasRightSlope);
-      const leftLeverage = getLeverage(left, hasLeftSlope, knot);
-      const leverage = leftLeverage + getLeverage(right, hasRightSlope, knot);
-      const jump = getLineValue(rightLine, knot) - getLineValue(leftLine, knot);
-      const joinCost = jump ** 2 / leverage / noiseVariance + joinPenalty;
-      const cost = errorCost + Math.min(joinCost, jumpPenalty);
-      if (best && cost >= bestCost) continue;
-
-      const isJump = joinCost > jumpPenalty;
-      const knotValue = getLineValue(leftLine, knot) + (jump * leftLeverage) / leverage;
-      bestCost = cost;
-      best = {
-        position,
-        left: isJump ? leftLine : fitLineThrough(left, hasLeftSlope, knot, knotValue),
-        right: isJump ? rightLine : fitLineThrough(right, hasRightSlope, knot, knotValue),
-        isJump,
-        gain: (hasLeftSlope || hasRightSlope ? singleCost : stepRivalCost) - cost,
-      };
-    }
-  }
-  if (!best) throw new RangeError(`start ${start} and end ${end} leave no room for two segments`);
-  return best;
+  const rivalCost =
+    left.slope === 0 && right.slope === 0
+      ? Math.min(levelCost + STEP_ALLOWANCES.againstLevel, slopeCost + STEP_ALLOWANCES.againstSlope)
+      : Math.min(levelCost, slopeCost);
+  return { position, left, right, isJump, gain: rivalCost - cost };
 }

@@ -1,4 +1,4 @@
-import { greatest, mean, pairs } from 'd3-array';
+import { greatest, pairs } from 'd3-array';
 
 import { getLineValue, type Point } from './line-fit';
 import type { NoiseLimits } from './noise';
@@ -20,6 +20,8 @@ const MIN_EARLIER_MOVE = 0.2;
 const AFTER_STEP_PENALTY_FACTOR = 2.5;
 /** In mean deviations. A long history proves even a slope that no reader could see. */
 const MIN_LONG_MOVE = 2;
+/** The last but one of three or more points on a slope has come at least twice this fraction of the way. */
+const MIN_SUPPORTED_FRACTION = 1 / 3;
 
 function getStartValue(segment: Segment): number {
   return getLineValue(segment, segment.firstIndex);
@@ -37,7 +39,8 @@ export function toLevel(segment: Segment): Segment {
 export function levelAfterStep(
   points: readonly Point[],
   segments: Segment[],
-  { firstShownIndex, ...limits }: NoiseLimits & { firstShownIndex: number },
+  limits: NoiseLimits,
+  firstShownIndex: number,
 ): Segment[] {
   const [, after] =
     greatest(
@@ -46,7 +49,7 @@ export function levelAfterStep(
     ) ?? [];
   if (!after) return segments;
   const laterPoints = points.filter(({ index }) => index >= after.firstIndex);
-  const [level, ...others] = findSegments(laterPoints, limits, AFTER_STEP_PENALTY_FACTOR);
+  const [level, ...others] = findSegments(laterPoints, limits, { penaltyFactor: AFTER_STEP_PENALTY_FACTOR });
   if (level?.slope !== 0 || others.length > 0) return segments;
   const earlierSegments = segments.slice(0, segments.indexOf(after));
   const jumpSize = Math.abs(level.intercept - getEndValue(earlierSegments.at(-1)!));
@@ -56,11 +59,19 @@ export function levelAfterStep(
 
 /** Whether `segment` moves too little to stand out from the noise of its `points`. */
 export function isFaint(segment: Segment, points: readonly Point[]): boolean {
-  const noise = mean(
-    points.filter(({ index }) => index >= segment.firstIndex),
-    ({ index, value }) => Math.abs(value - getLineValue(segment, index)),
-  )!;
+  const ownPoints = points.filter(({ index }) => index >= segment.firstIndex);
+  const noise =
+    ownPoints.reduce((total, { index, value }) => total + Math.abs(value - getLineValue(segment, index)), 0) /
+    ownPoints.length;
   return Math.abs(getEndValue(segment) - getStartValue(segment)) < MIN_LONG_MOVE * noise;
+}
+
+/** Whether the last segment is a new slope that the last of `points` makes nearly alone, as a spike would. */
+export function restsOnLastPoint(segments: readonly Segment[], points: readonly Point[]): boolean {
+  const [previous, latest] = [segments.at(-2), segments.at(-1)!];
+  if (!previous || latest.slope === 0) return false;
+  const [beforeLast, last] = points.slice(-2).map(({ value }) => value - getEndValue(previous));
+  return Math.abs(beforeLast! / last!) < MIN_SUPPORTED_FRACTION;
 }
 
 function findTurnIndex(points: readonly Point[], previous: Segment, latest: Segment): number {

@@ -1,5 +1,3 @@
-import { max } from 'd3-array';
-
 export interface Point {
   /** Position in the series. */
   index: number;
@@ -30,9 +28,13 @@ export type MomentReader = (start: number, end: number) => Moments;
 
 /** Sums of squares of values beyond this power of ten, or its inverse, do not fit a double. */
 const MAX_EXPONENT = 120;
+/** The weighted sums of 1, x, y, x², y² and xy. */
+const SUM_COUNT = 6;
 
 export function hasSafeMagnitude(values: Float64Array): boolean {
-  return Math.abs(Math.log10(max(values, Math.abs) || 1)) <= MAX_EXPONENT;
+  let magnitude = 0;
+  for (let i = 0; i < values.length; i++) magnitude = Math.max(magnitude, Math.abs(values[i]!) || 0);
+  return Math.abs(Math.log10(magnitude || 1)) <= MAX_EXPONENT;
 }
 
 /** Equally weighted points for the values from `firstIndex` on that are not NaN. */
@@ -44,38 +46,36 @@ export function toPoints(values: Float64Array, firstIndex = 0): Point[] {
   return points;
 }
 
-/** A plain array, because a typed one takes longer to allocate than these few sums take to compute. */
-function accumulateWeighted(points: readonly Point[], getTerm: (point: Point) => number): number[] {
-  const sums = [0];
-  let sum = 0;
-  for (const point of points) sums.push((sum += point.weight * getTerm(point)));
-  return sums;
-}
-
 /** Prefix sums make each read take constant time. */
 export function createMomentReader(points: readonly Point[]): MomentReader {
   // Squares are taken about the last point, which keeps their differences precise.
   const origin = points.at(-1)!;
-  const weights = accumulateWeighted(points, () => 1);
-  const xs = accumulateWeighted(points, ({ index }) => index - origin.index);
-  const ys = accumulateWeighted(points, ({ value }) => value - origin.value);
-  const xxs = accumulateWeighted(points, ({ index }) => (index - origin.index) ** 2);
-  const yys = accumulateWeighted(points, ({ value }) => (value - origin.value) ** 2);
-  const xys = accumulateWeighted(
-    points,
-    ({ index, value }) => (index - origin.index) * (value - origin.value),
-  );
+  const sums = new Float64Array(SUM_COUNT * (points.length + 1));
+  points.forEach(({ index, value, weight }, position) => {
+    const x = index - origin.index;
+    const y = value - origin.value;
+    const i = SUM_COUNT * position;
+    const j = i + SUM_COUNT;
+    sums[j] = sums[i]! + weight;
+    sums[j + 1] = sums[i + 1]! + weight * x;
+    sums[j + 2] = sums[i + 2]! + weight * y;
+    sums[j + 3] = sums[i + 3]! + weight * x * x;
+    sums[j + 4] = sums[i + 4]! + weight * y * y;
+    sums[j + 5] = sums[i + 5]! + weight * x * y;
+  });
   return (start, end) => {
-    const weight = weights[end]! - weights[start]!;
-    const x = xs[end]! - xs[start]!;
-    const y = ys[end]! - ys[start]!;
+    const i = SUM_COUNT * start;
+    const j = SUM_COUNT * end;
+    const weight = sums[j]! - sums[i]!;
+    const meanX = (sums[j + 1]! - sums[i + 1]!) / weight;
+    const meanY = (sums[j + 2]! - sums[i + 2]!) / weight;
     return {
       weight,
-      meanIndex: origin.index + x / weight,
-      meanValue: origin.value + y / weight,
-      indexSpread: xxs[end]! - xxs[start]! - (x * x) / weight,
-      valueSpread: yys[end]! - yys[start]! - (y * y) / weight,
-      covariation: xys[end]! - xys[start]! - (x * y) / weight,
+      meanIndex: origin.index + meanX,
+      meanValue: origin.value + meanY,
+      indexSpread: sums[j + 3]! - sums[i + 3]! - weight * meanX * meanX,
+      valueSpread: sums[j + 4]! - sums[i + 4]! - weight * meanY * meanY,
+      covariation: sums[j + 5]! - sums[i + 5]! - weight * meanX * meanY,
     };
   };
 }
@@ -94,12 +94,13 @@ export function getSquaredError(
   { valueSpread, covariation, indexSpread }: Moments,
   hasSlope: boolean,
 ): number {
-  return Math.max(0, valueSpread - (hasSlope ? covariation ** 2 / indexSpread : 0));
+  return Math.max(0, valueSpread - (hasSlope ? (covariation * covariation) / indexSpread : 0));
 }
 
 /** The variance of the fitted value at `index`, in units of the noise variance. */
 export function getLeverage(moments: Moments, hasSlope: boolean, index: number): number {
-  return 1 / moments.weight + (hasSlope ? (index - moments.meanIndex) ** 2 / moments.indexSpread : 0);
+  const offset = index - moments.meanIndex;
+  return 1 / moments.weight + (hasSlope ? (offset * offset) / moments.indexSpread : 0);
 }
 
 /** The best line that has `value` at `index`. */

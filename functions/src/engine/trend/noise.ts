@@ -1,6 +1,4 @@
-import { max, mean, min, pairs } from 'd3-array';
-import { median } from 'simple-statistics';
-
+import { selectQuantile } from '../statistics';
 import type { Point } from './line-fit';
 
 export interface NoiseLimits {
@@ -12,56 +10,80 @@ export interface NoiseLimits {
 
 /** The median absolute difference of two standard normal values. */
 const MEDIAN_NORMAL_DIFFERENCE = 0.954;
-/** Noise may be constant, or grow with the level as that of a count or of a percentage does. */
-const LEVEL_EXPONENTS = [0, 0.5, 1];
 /** Of the mean level. Noise does not vanish where the level does. */
 const MIN_LEVEL_SHARE = 0.2;
 /** Models of the noise whose log-likelihood is this close to the best one remain plausible. */
 const LIKELIHOOD_MARGIN = 1.5;
+/** A logarithm is slow, and the product of this many scales cannot overflow. */
+const SCALES_PER_LOGARITHM = 32;
 
 /** The standard deviation that the differences between neighbours suggest. Turns and steps hardly affect it. */
 export function estimateLocalNoise(points: readonly Point[], { minNoise }: NoiseLimits): number {
-  const differences = pairs(
-    points,
-    (earlier, later) => (later.value - earlier.value) * Math.sqrt(Math.min(earlier.weight, later.weight)),
-  );
-  const drift = median(differences);
-  const spread = median(differences.map((difference) => Math.abs(difference - drift)));
-  return Math.max(spread / MEDIAN_NORMAL_DIFFERENCE, minNoise);
+  const differences: number[] = [];
+  for (let i = 1; i < points.length; i++) {
+    const weight = Math.min(points[i - 1]!.weight, points[i]!.weight);
+    differences.push((points[i]!.value - points[i - 1]!.value) * Math.sqrt(weight));
+  }
+  const drift = selectQuantile(differences, 0.5);
+  for (let i = 0; i < differences.length; i++) differences[i] = Math.abs(differences[i]! - drift);
+  return Math.max(selectQuantile(differences, 0.5) / MEDIAN_NORMAL_DIFFERENCE, minNoise);
 }
 
-interface NoiseSample {
-  residual: number;
-  /** The fitted value, without the season. */
-  level: number;
-  /** What the value was divided by to remove the season. */
-  seasonFactor: number;
-  /** The rows behind an average, or 1. */
-  sampleSize: number;
+/** By index in the series. */
+interface NoiseSources {
+  /** What each value was divided by to remove the season. */
+  factors: Float64Array;
+  /** The rows behind each average. */
+  sampleSizes?: ArrayLike<number>;
 }
 
-/** The size of each sample's noise relative to the others: the largest that a plausible model gives it. */
-export function estimateNoiseScales(samples: readonly NoiseSample[]): number[] {
-  const meanLevel = mean(samples, ({ level }) => Math.abs(level)) || 1;
-  const candidates = [
-    ...LEVEL_EXPONENTS.map((exponent) =>
-      samples.map(({ level, seasonFactor }) => {
-        const levelShare = Math.max(Math.abs(level) / meanLevel, MIN_LEVEL_SHARE);
-        return (levelShare * seasonFactor) ** exponent / seasonFactor;
-      }),
-    ),
-    samples.map(({ sampleSize }) => 1 / Math.sqrt(sampleSize)),
-  ];
-  // The likelihood is that of Laplace noise, which an outlier sways less than normal noise.
-  const models = candidates.map((scales) => {
-    const size = mean(samples, ({ residual }, position) => Math.abs(residual) / scales[position]!) || 1;
-    return { scales, size, cost: samples.length * (Math.log(size) + mean(scales, Math.log)!) };
+/** By position: noise may be constant, grow with the level as that of a count or a percentage does, or shrink with the rows. */
+function listScaleModels(
+  points: readonly Point[],
+  levels: readonly number[],
+  { factors, sampleSizes }: NoiseSources,
+): number[][] {
+  const meanLevel = levels.reduce((total, level) => total + Math.abs(level), 0) / levels.length || 1;
+  const [constant, count, percentage, average]: [number[], number[], number[], number[]] = [[], [], [], []];
+  points.forEach(({ index }, position) => {
+    const levelShare = Math.max(Math.abs(levels[position]!) / meanLevel, MIN_LEVEL_SHARE);
+    constant.push(1 / factors[index]!);
+    count.push(Math.sqrt(levelShare / factors[index]!));
+    percentage.push(levelShare);
+    average.push(1 / Math.sqrt(sampleSizes?.[index] || 1));
   });
-  const lowestCost = min(models, ({ cost }) => cost)!;
-  const plausibleModels = models.filter(({ cost }) => cost <= lowestCost + LIKELIHOOD_MARGIN);
-  const sizes = samples.map((_sample, position) =>
-    max(plausibleModels, ({ scales, size }) => size * scales[position]!)!,
+  return [constant, count, percentage, average];
+}
+
+/** The cost is the negative log-likelihood of Laplace noise, which an outlier sways less than normal noise. */
+function fitScaleModel(points: readonly Point[], levels: readonly number[], scales: readonly number[]) {
+  let [errorSum, logSum, product] = [0, 0, 1];
+  for (let i = 0; i < points.length; i++) {
+    errorSum += Math.abs(points[i]!.value - levels[i]!) / scales[i]!;
+    product *= scales[i]!;
+    if (i % SCALES_PER_LOGARITHM > 0) continue;
+    logSum += Math.log(product);
+    product = 1;
+  }
+  const size = errorSum / points.length || 1;
+  return { scales, size, cost: points.length * Math.log(size) + logSum + Math.log(product) };
+}
+
+/** By position: the weight of each point about its level, from the largest noise that a plausible model gives it. */
+export function estimateWeights(
+  points: readonly Point[],
+  levels: readonly number[],
+  sources: NoiseSources,
+): number[] {
+  const models = listScaleModels(points, levels, sources).map((scales) =>
+    fitScaleModel(points, levels, scales),
   );
-  const meanSize = mean(sizes)!;
-  return sizes.map((size) => size / meanSize);
+  const lowestCost = Math.min(...models.map(({ cost }) => cost));
+  const noises = points.map(() => 0);
+  for (const { scales, size, cost } of models) {
+    if (cost > lowestCost + LIKELIHOOD_MARGIN) continue;
+    for (let i = 0; i < noises.length; i++) noises[i] = Math.max(noises[i]!, size * scales[i]!);
+  }
+  const meanNoise = noises.reduce((total, noise) => total + noise) / noises.length;
+  return noises.map((noise) => (meanNoise / noise) * (meanNoise / noise));
 }

@@ -1,13 +1,19 @@
-import { mean, median, sum } from 'd3-array';
+import { mean } from 'd3-array';
 
-import { getCriticalScore, toStudentScore } from '../statistics';
+import { getCriticalScore, selectQuantile, toStudentScore } from '../statistics';
 import { getLineValue, type Point } from './line-fit';
-import { estimateLocalNoise, estimateNoiseScales, type NoiseLimits } from './noise';
+import { estimateLocalNoise, estimateWeights, type NoiseLimits } from './noise';
 import type { Segment } from './segments';
 
 /** A point beside the value that the segments give it. */
 export interface FittedPoint extends Point {
   level: number;
+}
+
+interface Outliers {
+  outliers: FittedPoint[];
+  /** Too far out for normal noise, but not for skewed noise. */
+  suspects: FittedPoint[];
 }
 
 const MIN_POINT_COUNT = 8;
@@ -21,8 +27,6 @@ const MIN_EXCURSION_SCORE = 3;
 /** `robust` is in median deviations, and its bounds are in standard deviations. */
 const CLAMP_SCORES = { robust: 5, min: 1.2, max: 2.5 };
 const MAX_OUTLIER_SHARE = 0.1;
-/** The standard deviation that rounding to whole numbers adds. */
-const ROUNDING_NOISE = Math.sqrt(1 / 12);
 /** A deviation counts as shared when another point deviates the same way by this fraction of it. */
 export const SHARED_FRACTION = 0.5;
 /** Where most values are zero, any activity would be extreme unless it has been seen this often. */
@@ -34,47 +38,44 @@ function getMedianOfThree(first: number, second: number, third: number): number 
   return Math.max(Math.min(first, second), Math.min(Math.max(first, second), third));
 }
 
+function getWindowMedian(values: readonly number[], i: number): number {
+  const lower = Math.max(Math.min(values[i - 2]!, values[i - 1]!), Math.min(values[i + 1]!, values[i + 2]!));
+  const upper = Math.min(Math.max(values[i - 2]!, values[i - 1]!), Math.max(values[i + 1]!, values[i + 2]!));
+  return getMedianOfThree(values[i]!, lower, upper);
+}
+
 /** The running median of five, which keeps steps and slopes, with Tukey's rule for the two values at each end. */
 export function smoothByMedian(values: readonly number[]): number[] {
-  const getWindowMedian = (center: number) => {
-    const [a, b, c, d] = [values[center - 2]!, values[center - 1]!, values[center + 1]!, values[center + 2]!];
-    const lower = Math.max(Math.min(a, b), Math.min(c, d));
-    return getMedianOfThree(values[center]!, lower, Math.min(Math.max(a, b), Math.max(c, d)));
-  };
   return values.map((value, position) => {
     const center = Math.min(Math.max(position, 2), values.length - 3);
-    const level = getWindowMedian(center);
+    const level = getWindowMedian(values, center);
     if (center === position) return level;
-    const outwardSlope = level - getWindowMedian(center + Math.sign(center - position));
+    const outwardSlope = level - getWindowMedian(values, center + Math.sign(center - position));
     return getMedianOfThree(value, level, level + 2 * Math.abs(position - center) * outwardSlope);
   });
 }
 
-/** Weights from a running median, so that a first fit does not take the larger noise of a high level for movement. */
-export function weighRoughly(points: readonly Point[], seasonFactors: Float64Array): readonly Point[] {
-  if (points.length < MIN_POINT_COUNT) return points;
+/**
+ * The points for a first fit. A running median weighs them, so that the larger noise of a high level is not taken
+ * for movement. Single points and pairs that lie far from it are left out, so that they cannot bend the fit.
+ */
+export function selectTrustedPoints(
+  points: readonly Point[],
+  series: NoiseLimits & { factors: Float64Array },
+): { weightedPoints: readonly Point[]; trustedPoints: readonly Point[] } {
+  if (points.length < MIN_POINT_COUNT) return { weightedPoints: points, trustedPoints: points };
   const levels = smoothByMedian(points.map(({ value }) => value));
-  const scales = estimateNoiseScales(
-    points.map(({ index, value }, position) => ({
-      residual: value - levels[position]!,
-      level: levels[position]!,
-      seasonFactor: seasonFactors[index]!,
-      sampleSize: 1,
-    })),
+  const weights = estimateWeights(points, levels, { factors: series.factors });
+  const weightedPoints = points.map(({ index, value }, position) => ({
+    index,
+    value,
+    weight: weights[position]!,
+  }));
+  const maxDeviation = SUSPECT_SCORE * estimateLocalNoise(weightedPoints, series);
+  const kept = weightedPoints.filter(
+    ({ value, weight }, position) => Math.abs(value - levels[position]!) * Math.sqrt(weight) <= maxDeviation,
   );
-  return points.map(({ index, value }, position) => ({ index, value, weight: 1 / scales[position]! ** 2 }));
-}
-
-/** Leaves out single points and pairs that lie far from their neighbours, so that they cannot bend a first fit. */
-export function dropSuspects(points: readonly Point[], limits: NoiseLimits): readonly Point[] {
-  if (points.length < MIN_POINT_COUNT) return points;
-  const smoothed = smoothByMedian(points.map(({ value }) => value));
-  const maxDeviation = SUSPECT_SCORE * estimateLocalNoise(points, limits);
-  const kept = points.filter(
-    ({ value, weight }, position) =>
-      Math.abs(value - smoothed[position]!) * Math.sqrt(weight) <= maxDeviation,
-  );
-  return kept.length >= points.length / 2 ? kept : points;
+  return { weightedPoints, trustedPoints: kept.length >= points.length / 2 ? kept : weightedPoints };
 }
 
 /** The short segments that jump away from a level and back to it, such as a campaign week. */
@@ -97,8 +98,19 @@ function getResidual({ value, level, weight }: FittedPoint): number {
   return (value - level) * Math.sqrt(weight);
 }
 
+function getDeviation(point: FittedPoint): number {
+  return Math.abs(getResidual(point));
+}
+
 function getMedianDeviation(points: readonly FittedPoint[]): number {
-  return median(points, (point) => Math.abs(getResidual(point))) ?? 0;
+  return selectQuantile(points.map(getDeviation), 0.5);
+}
+
+function sumSquaredResiduals(points: readonly FittedPoint[]): number {
+  return points.reduce(
+    (total, { value, level, weight }) => total + weight * (value - level) * (value - level),
+    0,
+  );
 }
 
 /** Moves far points towards their level, so that skewed noise fakes no turn or step. */
@@ -108,13 +120,13 @@ export function clampPoints(points: readonly FittedPoint[], limits: NoiseLimits)
   const limit = getMedianOfThree(CLAMP_SCORES.min * noise, robustLimit, CLAMP_SCORES.max * noise);
   return points.map(({ index, value, weight, level }) => {
     const maxDeviation = limit / Math.sqrt(weight);
-    return { index, weight, value: Math.min(Math.max(value, level - maxDeviation), level + maxDeviation) };
+    return { index, value: Math.min(Math.max(value, level - maxDeviation), level + maxDeviation), weight };
   });
 }
 
 /** The standard deviation of the weighted residuals. */
 function getResidualNoise(points: readonly FittedPoint[], limits: NoiseLimits): number {
-  const squaredError = sum(points, (point) => getResidual(point) ** 2);
+  const squaredError = sumSquaredResiduals(points);
   return Math.max(Math.sqrt(squaredError / getDegreesOfFreedom(points.length, limits)), limits.minNoise);
 }
 
@@ -122,56 +134,55 @@ function getDegreesOfFreedom(pointCount: number, { freeShare }: NoiseLimits): nu
   return Math.max(1, freeShare * (pointCount - 2));
 }
 
-/**
- * Amounts are skewed away from zero, so a deviation in that direction must also be extreme on a logarithmic
- * scale, or else exceed `tailLimit`.
- */
-function isExtreme(point: FittedPoint, noise: number, criticalScore: number, tailLimit: number): boolean {
-  const { value, level, weight } = point;
-  const size = Math.abs(getResidual(point));
-  if (size <= criticalScore * noise) return false;
+/** Amounts are skewed away from zero, so a deviation in that direction must also be extreme on a logarithmic scale. */
+function isBeyondSkew({ value, level, weight }: FittedPoint, noise: number, criticalScore: number): boolean {
   const ratio = value / level;
-  if ((ratio >= 0 && ratio < 1) || size > tailLimit) return true;
+  if (ratio >= 0 && ratio < 1) return true;
   const relativeNoise = noise / Math.sqrt(weight) / Math.abs(level);
   return Math.log1p(Math.abs(ratio - 1)) > criticalScore * Math.log1p(relativeNoise);
 }
 
 /** The generalised extreme Studentized deviate test, in which several outliers cannot mask each other. */
-function findExtremePoints(points: readonly FittedPoint[], limits: NoiseLimits): FittedPoint[] {
-  const ranked = points.toSorted((left, right) => Math.abs(getResidual(right)) - Math.abs(getResidual(left)));
-  const tailRatio = TAIL_RATIO.value * (TAIL_RATIO.pointCount / points.length) ** TAIL_RATIO.exponent;
+function findExtremePoints(points: readonly FittedPoint[], limits: NoiseLimits): Outliers {
   const maxCount = Math.ceil(MAX_OUTLIER_SHARE * points.length);
-  let squaredError = sum(ranked.slice(maxCount), (point) => getResidual(point) ** 2);
+  const minDeviation = selectQuantile(points.map(getDeviation), 1 - (maxCount + 1) / points.length);
+  const ranked = points
+    .filter((point) => getDeviation(point) >= minDeviation)
+    .sort((left, right) => getDeviation(right) - getDeviation(left));
+  const tailRatio = TAIL_RATIO.value * (TAIL_RATIO.pointCount / points.length) ** TAIL_RATIO.exponent;
+  let squaredError =
+    sumSquaredResiduals(points.filter((point) => getDeviation(point) < minDeviation)) +
+    sumSquaredResiduals(ranked.slice(maxCount));
+  let suspects: FittedPoint[] | undefined;
   for (let count = maxCount; count > 0; count--) {
     const degreesOfFreedom = getDegreesOfFreedom(points.length - count, limits);
     const noise = Math.max(Math.sqrt(squaredError / degreesOfFreedom), limits.minNoise);
+    const deviation = getDeviation(ranked[count - 1]!);
+    squaredError += deviation * deviation;
     const criticalScore = toStudentScore(CRITICAL_SCORE, degreesOfFreedom);
-    const tailLimit = tailRatio * Math.abs(getResidual(ranked[count]!));
-    const passesTest = (point: FittedPoint) => isExtreme(point, noise, criticalScore, tailLimit);
-    if (passesTest(ranked[count - 1]!)) return ranked.slice(0, count).filter(passesTest);
-    squaredError += getResidual(ranked[count - 1]!) ** 2;
+    if (deviation <= criticalScore * noise) continue;
+
+    suspects ??= ranked.slice(0, count);
+    const isCertain = (point: FittedPoint) =>
+      getDeviation(point) > tailRatio * getDeviation(ranked[count]!) ||
+      isBeyondSkew(point, noise, criticalScore);
+    if (!isCertain(ranked[count - 1]!)) continue;
+    const outliers = ranked.slice(0, count).filter(isCertain);
+    return { outliers, suspects: suspects.filter((point) => !outliers.includes(point)) };
   }
-  return [];
+  return { outliers: [], suspects: suspects ?? [] };
 }
 
-/** The points that noise does not explain, in order. `excursions` are runs of `points` that are judged as one. */
+/** The points that noise does not explain. `excursions` are runs of `points` that are judged as one. */
 export function findOutliers(
   points: readonly FittedPoint[],
   excursions: readonly FittedPoint[][],
-  { isInteger, ...seriesLimits }: NoiseLimits & { isInteger: boolean },
-): FittedPoint[] {
-  const nonzeroCount = sum(points, ({ value }) => Number(value !== 0));
-  if (points.length < MIN_POINT_COUNT || nonzeroCount < Math.min(points.length / 2, MIN_NONZERO_COUNT))
-    return [];
-
-  const limits = {
-    ...seriesLimits,
-    minNoise: Math.max(seriesLimits.minNoise, isInteger ? ROUNDING_NOISE : 0),
-  };
-  const excursionPoints = new Set(excursions.flat());
-  const singlePoints = points.filter((point) => !excursionPoints.has(point));
-  const extremePoints = new Set(findExtremePoints(singlePoints, limits));
-  const ordinaryPoints = singlePoints.filter((point) => !extremePoints.has(point));
+  limits: NoiseLimits,
+): Outliers {
+  if (points.length < MIN_POINT_COUNT) return { outliers: [], suspects: [] };
+  const singlePoints = omitPoints(points, excursions.flat());
+  const { outliers, suspects } = findExtremePoints(singlePoints, limits);
+  const ordinaryPoints = omitPoints(singlePoints, outliers);
 
   // A deviation that an ordinary neighbour shares is a curve that the lines miss.
   const isIsolated = ({ index, value, level }: FittedPoint) =>
@@ -183,11 +194,23 @@ export function findOutliers(
     const neighbors = singlePoints.filter(
       (other) => other !== point && Math.abs(other.index - point.index) <= LOCAL_NOISE.radius,
     );
-    return Math.abs(getResidual(point)) > LOCAL_NOISE.ratio * getMedianDeviation(neighbors);
+    return getDeviation(point) > LOCAL_NOISE.ratio * getMedianDeviation(neighbors);
   };
   const minExcursion = MIN_EXCURSION_SCORE * getResidualNoise(ordinaryPoints, limits);
-  return [
-    ...[...extremePoints].filter(isIsolated).filter(exceedsLocalNoise),
+  const farPoints = [
+    ...outliers.filter(isIsolated).filter(exceedsLocalNoise),
     ...excursions.filter((run) => Math.abs(mean(run, getResidual)!) > minExcursion).flat(),
-  ].sort((left, right) => left.index - right.index);
+  ];
+  const farSuspects = suspects.filter(isIsolated).filter(exceedsLocalNoise);
+  const nonzeroCount = points.filter(({ value }) => value !== 0).length;
+  return nonzeroCount < Math.min(points.length / 2, MIN_NONZERO_COUNT)
+    ? { outliers: [], suspects: [...farPoints, ...farSuspects] }
+    : { outliers: farPoints, suspects: farSuspects };
+}
+
+export function omitPoints(
+  points: readonly FittedPoint[],
+  omitted: readonly FittedPoint[],
+): readonly FittedPoint[] {
+  return omitted.length > 0 ? points.filter((point) => !omitted.includes(point)) : points;
 }

@@ -1,7 +1,9 @@
 // Classical decomposition. In every array here, NaN is a period without a usable value.
-import { count, mean, quantileSorted, range } from 'd3-array';
+import { mean } from 'd3-array';
+import { quickselect } from 'simple-statistics';
 
-import { getAutocorrelation, getVarianceInflation } from '../statistics';
+import { getAutocorrelation, getVarianceInflation, selectQuantile } from '../statistics';
+import { summarizeValues } from './summarize-values';
 
 /** A season is told from a one-off only when nearly all of it has been seen twice. */
 export const MIN_CYCLE_COUNT = 1.9;
@@ -28,19 +30,23 @@ export interface Season {
 
 /** The mean of each window of `length` periods that starts `offset` periods earlier, cut at the ends. */
 function computeWindowMeans(values: Float64Array, offset: number, length: number): Float64Array {
-  const sums = new Float64Array(values.length + 1);
-  const counts = new Int32Array(values.length + 1);
-  for (let i = 0; i < values.length; i++) {
-    sums[i + 1] = sums[i]! + (values[i]! || 0);
-    counts[i + 1] = counts[i]! + Number(!Number.isNaN(values[i]));
-  }
   const means = new Float64Array(values.length);
+  const sums = [0];
+  const counts = [0];
+  for (let i = 0; i < values.length; i++) {
+    sums.push(sums[i]! + (values[i]! || 0));
+    counts.push(counts[i]! + Number(!Number.isNaN(values[i])));
+  }
   for (let i = 0; i < values.length; i++) {
     const start = Math.max(i - offset, 0);
     const end = Math.min(i - offset + length, values.length);
     means[i] = (sums[end]! - sums[start]!) / (counts[end]! - counts[start]!);
   }
   return means;
+}
+
+function smoothByMean(values: Float64Array, radius: number): Float64Array {
+  return radius === 0 ? values : computeWindowMeans(values, radius, 2 * radius + 1);
 }
 
 /** The centred mean over one cycle, continued in a straight line for the half cycle at either end. */
@@ -57,31 +63,45 @@ function computeLevels(values: Float64Array, cycleLength: number): Float64Array 
   return levels;
 }
 
-/** For each phase, its period in every cycle. A cycle of 52.18 weeks leaves a 53rd week out now and then. */
-function listPhaseIndexes(periodCount: number, cycleLength: number): number[][] {
-  const phases = range(Math.floor(cycleLength)).map((): number[] => []);
-  for (let age = 0; age < periodCount; age += cycleLength) {
-    const lastIndex = periodCount - 1 - Math.round(age);
-    for (let phase = 0; phase < phases.length && phase <= lastIndex; phase++) {
-      phases[phase]!.push(lastIndex - phase);
-    }
-  }
-  return phases;
+/** The period of a phase in a cycle is that cycle's last index less the phase, if that is not negative. */
+interface Cycles {
+  lastIndexes: number[];
+  phaseCount: number;
 }
 
-/** How well the other cycles of `smoothed` predict `deviations`: their correlation, and its t statistic. */
-function crossValidate(deviations: Float64Array, smoothed: Float64Array, phases: readonly number[][]) {
+/** A cycle of 52.18 weeks leaves a 53rd week out now and then. */
+function divideIntoCycles(periodCount: number, cycleLength: number): Cycles {
+  const lastIndexes: number[] = [];
+  for (let age = 0; age < periodCount; age += cycleLength)
+    lastIndexes.push(periodCount - 1 - Math.round(age));
+  return { lastIndexes, phaseCount: Math.floor(cycleLength) };
+}
+
+function hasValueAt(values: Float64Array, index: number): boolean {
+  return index >= 0 && !Number.isNaN(values[index]);
+}
+
+/** How well the other cycles, smoothed over `radius`, predict `deviations`: their correlation, and its t statistic. */
+function crossValidate(deviations: Float64Array, radius: number, { lastIndexes, phaseCount }: Cycles) {
+  const smoothed = smoothByMean(deviations, radius);
   const errors = new Float64Array(deviations.length).fill(NaN);
   const sums = { products: 0, deviationSquares: 0, predictionSquares: 0, count: 0 };
-  for (const indexes of phases) {
-    if (indexes.length < 2) continue;
-    const phaseSum = indexes.reduce((total, index) => total + smoothed[index]!, 0);
-    for (const index of indexes) {
-      const prediction = (phaseSum - smoothed[index]!) / (indexes.length - 1);
+  for (let phase = 0; phase < phaseCount; phase++) {
+    let phaseSum = 0;
+    let cycleCount = 0;
+    for (const lastIndex of lastIndexes) {
+      if (!hasValueAt(deviations, lastIndex - phase)) continue;
+      phaseSum += smoothed[lastIndex - phase]!;
+      cycleCount += 1;
+    }
+    for (const lastIndex of lastIndexes) {
+      const index = lastIndex - phase;
+      if (cycleCount < 2 || !hasValueAt(deviations, index)) continue;
+      const prediction = (phaseSum - smoothed[index]!) / (cycleCount - 1);
       errors[index] = deviations[index]! - prediction;
       sums.products += deviations[index]! * prediction;
-      sums.deviationSquares += deviations[index]! ** 2;
-      sums.predictionSquares += prediction ** 2;
+      sums.deviationSquares += deviations[index]! * deviations[index]!;
+      sums.predictionSquares += prediction * prediction;
       sums.count += 1;
     }
   }
@@ -89,32 +109,60 @@ function crossValidate(deviations: Float64Array, smoothed: Float64Array, phases:
   const inflation = getVarianceInflation(getAutocorrelation(errors), MAX_AUTOCORRELATION);
   const pairCount = Math.max(sums.count / 2 / inflation - 1, MIN_EFFECTIVE_PAIR_COUNT);
   const unexplainedShare = Math.max(1 - correlation ** 2, Number.EPSILON);
-  return { correlation, score: correlation * Math.sqrt(pairCount / unexplainedShare) };
+  return { radius, correlation, score: correlation * Math.sqrt(pairCount / unexplainedShare) };
 }
 
 /** A trimmed mean. Of only two cycles it takes what they share, so that an event in one is not mirrored in the other. */
 function getTypicalDeviation(deviations: number[]): number {
-  const sorted = (deviations.length === 2 ? [...deviations, 0] : deviations).sort(
-    (left, right) => left - right,
-  );
-  const trimCount = Math.ceil(TRIMMED_SHARE * sorted.length);
-  return mean(sorted.slice(trimCount, -trimCount)) ?? NaN;
+  if (deviations.length < 2) return NaN;
+  if (deviations.length === 2) deviations.push(0);
+  const start = Math.ceil(TRIMMED_SHARE * deviations.length);
+  const end = deviations.length - start;
+  quickselect(deviations, start);
+  quickselect(deviations, end, start);
+  let total = 0;
+  for (let i = start; i < end; i++) total += deviations[i]!;
+  return total / (end - start);
 }
 
-function computeEffects(smoothed: Float64Array, phases: readonly number[][]): Float64Array {
-  const phaseEffects = phases.map((indexes) => getTypicalDeviation(indexes.map((index) => smoothed[index]!)));
+function computeEffects(
+  deviations: Float64Array,
+  radius: number,
+  { lastIndexes, phaseCount }: Cycles,
+): Float64Array {
+  const smoothed = smoothByMean(deviations, radius);
+  const phaseEffects: number[] = [];
+  for (let phase = 0; phase < phaseCount; phase++) {
+    const phaseDeviations: number[] = [];
+    for (const lastIndex of lastIndexes) {
+      if (hasValueAt(deviations, lastIndex - phase)) phaseDeviations.push(smoothed[lastIndex - phase]!);
+    }
+    phaseEffects.push(getTypicalDeviation(phaseDeviations));
+  }
   const meanEffect = mean(phaseEffects) ?? 0;
   const effects = new Float64Array(smoothed.length).fill(NaN);
-  phases.forEach((indexes, phase) => {
-    for (const index of indexes) effects[index] = phaseEffects[phase]! - meanEffect;
-  });
-  for (let i = 0; i < effects.length; i++) if (Number.isNaN(effects[i])) effects[i] = effects[i - 1] ?? 0;
+  for (const lastIndex of lastIndexes) {
+    for (let phase = 0; phase < phaseCount && phase <= lastIndex; phase++) {
+      if (hasValueAt(deviations, lastIndex - phase))
+        effects[lastIndex - phase] = phaseEffects[phase]! - meanEffect;
+    }
+  }
+  for (let i = 0; i < effects.length; i++)
+    if (Number.isNaN(effects[i])) effects[i] = i > 0 ? effects[i - 1]! : 0;
   return effects;
 }
 
-/** Without NaN. d3's `quantile` would copy them through a generator, which takes longer than this sort. */
-function sortMagnitudes(values: Float64Array): number[] {
-  return Array.from(values.map(Math.abs).sort().subarray(0, count(values)));
+/** Centred on zero. A peak of the season recurs in every cycle, so the limit keeps it and cuts only one-offs. */
+function clampOneOffs(deviations: Float64Array, cycleLength: number): Float64Array {
+  const magnitudes: number[] = [];
+  for (let i = 0; i < deviations.length; i++)
+    if (hasValueAt(deviations, i)) magnitudes.push(Math.abs(deviations[i]!));
+  const limit = selectQuantile(magnitudes, 1 - 1 / cycleLength);
+  const clamped = new Float64Array(deviations.length);
+  for (let i = 0; i < clamped.length; i++) clamped[i] = Math.min(Math.max(deviations[i]!, -limit), limit);
+  const center = summarizeValues(clamped).mean;
+  for (let i = 0; i < clamped.length; i++) clamped[i]! -= center;
+  return clamped;
 }
 
 /**
@@ -127,34 +175,26 @@ export function estimateSeason(
   fittedLevels?: Float64Array,
 ): Season | null {
   if (cycleLength < 2 || values.length < MIN_CYCLE_COUNT * cycleLength) return null;
-  const valueCount = count(values);
-  const nonzeroCount = count(values, (value) => value || NaN);
+  const { count, nonzeroCount, min } = summarizeValues(values);
   if (nonzeroCount <= cycleLength) return null;
 
   const levels = fittedLevels ?? computeLevels(values, cycleLength);
-  const isRelative = !values.some((value) => value < 0) && !levels.some((level) => level < 0);
-  const deviations = values.map((value, index) =>
-    isRelative ? value / (levels[index]! || NaN) - 1 : value - levels[index]!,
-  );
-  const phases = listPhaseIndexes(values.length, cycleLength).map((indexes) =>
-    indexes.filter((index) => !Number.isNaN(deviations[index])),
-  );
-
-  // A peak of the season recurs in every cycle, so this limit keeps it and cuts only one-offs.
-  const limit = quantileSorted(sortMagnitudes(deviations), 1 - 1 / cycleLength) ?? 0;
-  const clamped = deviations.map((deviation) => Math.min(Math.max(deviation, -limit), limit));
-  const center = mean(clamped) ?? 0;
-  const centered = clamped.map((deviation) => deviation - center);
-  const smooth = (series: Float64Array, radius: number) => computeWindowMeans(series, radius, 2 * radius + 1);
+  const isRelative = min >= 0 && summarizeValues(levels).min >= 0;
+  const deviations = new Float64Array(values.length);
+  for (let i = 0; i < values.length; i++) {
+    deviations[i] = isRelative ? values[i]! / (levels[i]! || NaN) - 1 : values[i]! - levels[i]!;
+  }
+  const cycles = divideIntoCycles(values.length, cycleLength);
+  const clamped = clampOneOffs(deviations, cycleLength);
   const [best] = [...new Set([0, Math.round(SMOOTHING_RADIUS_SHARE * cycleLength)])]
-    .map((radius) => ({ radius, ...crossValidate(centered, smooth(centered, radius), phases) }))
+    .map((radius) => crossValidate(clamped, radius, cycles))
     .filter(({ correlation, score }) => correlation > MIN_CORRELATION || score > MIN_SEASON_SCORE)
     .sort((left, right) => right.correlation - left.correlation);
   if (!best) return null;
   return {
-    effects: computeEffects(smooth(deviations, best.radius), phases),
+    effects: computeEffects(deviations, best.radius, cycles),
     isRelative,
-    freeShare: 1 - (phases.length - 1) / (2 * best.radius + 1) / valueCount,
+    freeShare: 1 - (cycles.phaseCount - 1) / (2 * best.radius + 1) / count,
     score: best.score,
     isSignificant: best.score > MIN_SEASON_SCORE,
   };

@@ -1,4 +1,4 @@
-import { minIndex, pairs, sum } from 'd3-array';
+import { minIndex } from 'd3-array';
 
 import { getAutocorrelation, getVarianceInflation, toStudentScore } from '../statistics';
 import {
@@ -31,13 +31,13 @@ const DECISION_SCORE = 2.3;
 
 /** Binary segmentation. */
 function proposePositions(context: FitContext, start: number, end: number, depth: number): number[] {
-  if (depth === MAX_SPLIT_DEPTH || end - start < 2 * MIN_SEGMENT_LENGTH) return [];
+  if (depth === 0 || end - start < 2 * MIN_SEGMENT_LENGTH) return [];
   const { position, gain } = findBreakpoint(context, start, end);
   if (gain <= 0) return [];
   return [
-    ...proposePositions(context, start, position, depth + 1),
+    ...proposePositions(context, start, position, depth - 1),
     position,
-    ...proposePositions(context, position, end, depth + 1),
+    ...proposePositions(context, position, end, depth - 1),
   ];
 }
 
@@ -47,17 +47,20 @@ function estimateNoiseVariance(
   positions: readonly number[],
   { minNoise, freeShare }: NoiseLimits,
 ): number {
-  const residuals = new Float64Array(points.length);
-  for (const [start, end] of pairs([0, ...positions, points.length])) {
-    const line = fitLine(readMoments(start, end), true);
-    for (let position = start; position < end; position++) {
-      const { index, value, weight } = points[position]!;
-      residuals[position] = (value - getLineValue(line, index)) * Math.sqrt(weight);
+  const residuals: number[] = [];
+  let squaredError = 0;
+  for (const end of [...positions, points.length]) {
+    const line = fitLine(readMoments(residuals.length, end), true);
+    while (residuals.length < end) {
+      const { index, value, weight } = points[residuals.length]!;
+      const residual = (value - getLineValue(line, index)) * Math.sqrt(weight);
+      residuals.push(residual);
+      squaredError += residual * residual;
     }
   }
   const parameterCount = PARAMETERS_PER_SEGMENT * (positions.length + 1) - 1;
   const degreesOfFreedom = Math.max(1, freeShare * (points.length - parameterCount));
-  const variance = sum(residuals, (residual) => residual ** 2) / degreesOfFreedom;
+  const variance = squaredError / degreesOfFreedom;
   const autocorrelation = getAutocorrelation(residuals, minNoise);
   // Each fitted parameter absorbs part of the autocorrelation.
   const bias = ((1 + 3 * Math.max(autocorrelation, 0)) * parameterCount) / points.length;
@@ -70,8 +73,9 @@ function estimateNoiseVariance(
 function toSegments(context: FitContext, breakpoints: readonly Breakpoint[]): Segment[] {
   const { points, readMoments, noiseVariance } = context;
   const lastLine = breakpoints.at(-1)?.right ?? fitSingleLine(readMoments(0, points.length), noiseVariance);
-  return [...breakpoints.map(({ left }) => left), lastLine].map((line, order) => ({
-    ...line,
+  return [...breakpoints.map(({ left }) => left), lastLine].map(({ slope, intercept }, order) => ({
+    slope,
+    intercept,
     firstIndex: points[breakpoints[order - 1]?.position ?? 0]!.index,
     lastIndex: points[(breakpoints[order]?.position ?? points.length) - 1]!.index,
     startsWithJump: breakpoints[order - 1]?.isJump ?? false,
@@ -82,46 +86,45 @@ function toSegments(context: FitContext, breakpoints: readonly Breakpoint[]): Se
  * Describes at least two `points` by as few levels and lines as their noise allows. It proposes breakpoints
  * generously, then moves each to its best position and drops the weakest until all pay their penalties.
  */
-export function findSegments(points: readonly Point[], limits: NoiseLimits, penaltyFactor = 1): Segment[] {
+export function findSegments(
+  points: readonly Point[],
+  limits: NoiseLimits,
+  { penaltyFactor = 1, splitDepth = MAX_SPLIT_DEPTH } = {},
+): Segment[] {
   const context: FitContext = {
     points,
     readMoments: createMomentReader(points),
     noiseVariance: estimateLocalNoise(points, limits) ** 2,
   };
-  const positions = proposePositions(context, 0, points.length, 0);
-  const refit = (fitContext: FitContext, bounds: number[]) =>
-    bounds.map((_position, order) => {
-      const breakpoint = findBreakpoint(
-        fitContext,
-        bounds[order - 1] ?? 0,
-        bounds[order + 1] ?? points.length,
-      );
-      bounds[order] = breakpoint.position;
-      return breakpoint;
-    });
+  const positions = proposePositions(context, 0, points.length, splitDepth);
+  // Dropping a breakpoint leaves the ranges of all but its neighbours as they were.
+  const movedPositions = new Map<number, number>();
   for (;;) {
-    refit(context, positions);
-    const strictContext = {
-      ...context,
-      noiseVariance: penaltyFactor * estimateNoiseVariance(context, positions, limits),
-    };
-    const breakpoints = refit(strictContext, [...positions]);
+    positions.forEach((_position, order) => {
+      const [start, end] = [positions[order - 1] ?? 0, positions[order + 1] ?? points.length];
+      const key = start * points.length + end;
+      if (!movedPositions.has(key)) movedPositions.set(key, findBreakpoint(context, start, end).position);
+      positions[order] = movedPositions.get(key)!;
+    });
+    const noiseVariance = penaltyFactor * estimateNoiseVariance(context, positions, limits);
+    const strictContext = { points, readMoments: context.readMoments, noiseVariance };
+    const breakpoints: Breakpoint[] = [];
+    for (const end of [...positions, points.length].slice(1)) {
+      breakpoints.push(findBreakpoint(strictContext, breakpoints.at(-1)?.position ?? 0, end));
+    }
     if (!breakpoints.some(({ gain }) => gain <= 0)) return toSegments(strictContext, breakpoints);
     const weakestOrder = minIndex(breakpoints, ({ gain }) => gain);
     positions.splice(weakestOrder, 1);
   }
 }
 
-/** The fitted value at `point`. Between two segments the nearer line applies, and after the last it may level off. */
-export function getFittedValue(
-  segments: readonly Segment[],
-  { index, value }: Omit<Point, 'weight'>,
-): number {
-  const earlier = getLineValue(
-    segments.findLast(({ firstIndex }) => firstIndex <= index) ?? segments[0]!,
-    index,
-  );
-  const next = segments.find(({ lastIndex }) => lastIndex >= index) ?? segments.at(-1)!;
+/** The fitted value at `index`. Between two segments the line nearer to `value` applies, and after the last it may level off. */
+export function getFittedValue(segments: readonly Segment[], index: number, value: number): number {
+  let order = segments.length - 1;
+  while (order > 0 && segments[order]!.firstIndex > index) order--;
+  const earlier = getLineValue(segments[order]!, index);
+  if (index <= segments[order]!.lastIndex) return earlier;
+  const next = segments[Math.min(order + 1, segments.length - 1)]!;
   const later = getLineValue(next, Math.min(index, next.lastIndex));
   return Math.abs(later - value) < Math.abs(earlier - value) ? later : earlier;
 }

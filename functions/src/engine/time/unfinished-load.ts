@@ -1,0 +1,31 @@
+import { type EpochDay, getPeriodEnd, getPeriodStart, ISO_CALENDAR } from '@core/time/calendar';
+import { max } from 'd3-array';
+
+import { findCodeRange } from '../dictionary';
+import type { Range } from '../ranges';
+import type { DateColumn } from '../table';
+import type { DateProfile } from './date-profile';
+import { DAYS_PER_WEEK } from './expected-days';
+
+/**
+ * Whether a load on `loadDay` brought only part of that day, or of that unit of a coarser cadence. A plan, which
+ * runs on at full strength, is whole, and so is a figure that is dated at the end of its unit. `rowCounts` is by code.
+ */
+export function isCutByLoad(
+  { cadence, lastDay }: DateProfile,
+  { column, rowCounts }: { column: DateColumn; rowCounts: Int32Array },
+  loadDay: EpochDay,
+): boolean {
+  const { unit } = cadence.interval;
+  if (unit !== 'day') {
+    const from = getPeriodStart(lastDay, unit, ISO_CALENDAR);
+    const to = getPeriodEnd(lastDay, unit, ISO_CALENDAR);
+    return from <= loadDay && loadDay <= to && (lastDay < (from + to) / 2 || loadDay < lastDay);
+  }
+  const getMaxRowCount = (range: Range) => max(rowCounts.subarray(...findCodeRange(column, range))) ?? 0;
+  return (
+    loadDay <= lastDay &&
+    getMaxRowCount({ from: loadDay, to: Infinity }) <
+      getMaxRowCount({ from: loadDay - DAYS_PER_WEEK, to: loadDay - 1 })
+  );
+}
