@@ -30,11 +30,11 @@ const HEADLINE_WORDS = createWordPattern(`
 const ADDITIVE_WORDS = createWordPattern(`
   subtotal sum costs? spend expenses? budget tax fees? paid refunds? quantity\\w* qty units count number volume
   orders items visits clicks views sessions tickets people population stock hand hours
-  income payments? impressions conversions sold spent fares? tips? freight
+  income payments? impressions conversions sold spent fares? tips? freight mrr arr fte headcount
   \\w*summe \\w*kosten \\w*menge anzahl stuck \\w*bestand stunden cantidad unidades cost[eo]s? gastos? horas`);
 /** A plain "value" may be any reading, and a plain "price" is that of one unit. */
 const QUALIFIED_AMOUNT =
-  /(^| )(total|ext|extended|line|order|invoice|deal|close|contract|opportunity|pipeline|stock|inventory) ?value( |$)|(^| )(total|ext|extended) ?price( |$)|^gesamtpreis/;
+  /(^| )(total|ext|extended|line|order|po|purchase|invoice|booking|claim|deal|close|contract|opportunity|pipeline|stock|inventory) ?value( |$)|(^| )((sub)?total|ext|extended) ?price( |$)|^gesamtpreis/;
 const UNIT_WORDS = createWordPattern(`
   days minutes seconds duration distance weight discount tage minuten dauer gewicht rabatt dias minutos peso descuento`);
 const UNDESIRABLE_WORDS = createWordPattern(`
@@ -165,7 +165,7 @@ export function isNamedLikePerson({ name }: { name: string }): boolean {
 }
 
 export function isNamedLikeHeadlineMeasure(field: FieldProfile): boolean {
-  return HEADLINE_WORDS.test(splitWords(field.name));
+  return HEADLINE_WORDS.test(splitWords(field.name).replace(QUALIFIED_AMOUNT, ' amount '));
 }
 
 /** The format and good direction that a measure has, or that its name states. A currency is never assumed. */

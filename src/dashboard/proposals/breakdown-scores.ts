@@ -6,7 +6,7 @@ import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { isNamedLikeIdentifier, isNamedLikePerson } from '@core/datasets/field-roles';
 import type { ProfileResult, SummaryResult } from '@core/queries/results';
 
-import { findFieldMeaning, hasMeaning } from './field-meanings';
+import { findIdentifierField, hasMeaning } from './field-meanings';
 import { rankFields } from './field-ranking';
 import type { HeadlineMeasure } from './headline-measures';
 import { MAX_DEFAULT_BAR_COUNT } from './widget-defaults';
@@ -77,21 +77,24 @@ function scoreBreakdown(field: FieldProfile, summary: Summary, { isAdditive }: H
   return score * (field.valueCount / rowCount) ** 2;
 }
 
-/** Categories that name no person and no single record. */
+/** Categories that name no person, single record or period. */
 function listCandidates({
   fields,
   anonymousCategories,
 }: Pick<ProfileResult, 'fields' | 'anonymousCategories'>): FieldProfile[] {
   const isAnonymous = (field: FieldProfile) => anonymousCategories.includes(field.name);
   const namesPeople = (field: FieldProfile) =>
-    (isNamedLikePerson(field) || field === findFieldMeaning(fields, 'customer')) && !isAnonymous(field);
+    (isNamedLikePerson(field) || field === findIdentifierField(fields, 'customer')) && !isAnonymous(field);
   const namesRecords = (field: FieldProfile) =>
     hasMeaning(field, 'order') ||
     (field.valueCount < MIN_ROWS_PER_GROUP * field.distinctCount && !isAnonymous(field)) ||
     (isNamedLikeIdentifier(field) &&
       field.distinctCount > Math.max(MAX_GROUPS, field.valueCount / MIN_ROWS_PER_ENTITY));
+  const hasDate = fields.some(({ type }) => type === 'date');
   return rankFields(fields)
-    .categories.filter((field) => !namesPeople(field) && !namesRecords(field))
+    .categories.filter(
+      (field) => !namesPeople(field) && !namesRecords(field) && !(hasDate && hasMeaning(field, 'period')),
+    )
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 
@@ -125,5 +128,5 @@ export async function findBreakdowns(
     .map(({ field }) => field);
   const longTails = fields.filter(({ distinctCount }) => distinctCount > MAX_DEFAULT_BAR_COUNT);
   const others = fields.filter((field) => !longTails.includes(field)).slice(0, MAX_BREAKDOWN_COUNT);
-  return [...others, ...longTails.slice(0, 1)];
+  return [...others, ...sort(longTails, isNamedLikeIdentifier).slice(0, 1)];
 }

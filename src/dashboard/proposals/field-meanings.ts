@@ -22,9 +22,11 @@ const NAME_PATTERNS = {
   snapshot: `((snapshot|report|reporting|as of|stock|inventory) ?)?(date|month|week|period)( ?(start|end|ending))?|stichtag|datum|monat|fecha|mes`,
   expense: `.*(expense|ausgabe|spesen|gasto).*`,
   /** What a business review is commonly broken down by. */
-  segment: `.*(region|category|segment|channel|department|stage|store|branch|product( ?line| type)?|country|campaign|kategorie|kanal|abteilung|filiale|produkt|categoria|canal|departamento|tienda|producto|pais)( name)?`,
+  segment: `.*(region|category|segment|channel|department|stage|store|branch|product( ?line| type)?|brand|supplier|plan|country|campaign|kategorie|kanal|abteilung|filiale|produkt|categoria|canal|departamento|tienda|producto|pais)( name| id)?`,
+  /** It restates the date, and so has a single group within a period. */
+  period: `((fiscal|calendar|order) )?(year|quarter|month|period|jahr|quartal|monat|ano|trimestre|mes)( (name|month|year|quarter))?`,
   /** The date of a person or thing that lasts, not that of an event. */
-  origin: `.*(birth|dob|hire|join|sign ?up|release|founded|geburt|eintritt|nacimiento|contratacion).*`,
+  origin: `.*(birth|dob|hire|join|start date|sign ?up|release|founded|geburt|eintritt|nacimiento|contratacion).*`,
 };
 type FieldMeaning = keyof typeof NAME_PATTERNS;
 
@@ -32,7 +34,9 @@ type FieldMeaning = keyof typeof NAME_PATTERNS;
 const MIN_PREFIXED_FIELD_COUNT = 3;
 
 export function hasMeaning({ name }: { name: string }, meaning: FieldMeaning): boolean {
-  return new RegExp(`^(${NAME_PATTERNS[meaning]})(( in)? (usd|eur|gbp))?$`).test(splitWords(name));
+  return new RegExp(`^(${NAME_PATTERNS[meaning]})(( in)? (usd|eur|gbp|chf|cad|aud|mxn|inr))?$`).test(
+    splitWords(name),
+  );
 }
 
 /** The word with which a database export starts all names, as in `sls_sales` and `sls_cust_id`. Empty if there is none. */
@@ -41,13 +45,15 @@ function findSharedPrefix(fields: readonly FieldProfile[]): string {
   return otherPrefix === undefined && fields.length >= MIN_PREFIXED_FIELD_COUNT ? prefix : '';
 }
 
+/** `fields` must be all those of the dataset. */
 export function findFieldMeaning(
   fields: readonly FieldProfile[],
   meaning: FieldMeaning,
+  isEligible: (field: FieldProfile) => boolean = ({ type }) => type === 'number',
 ): FieldProfile | undefined {
   const prefixLength = findSharedPrefix(fields).length;
   return fields
-    .filter((field) => !field.isHidden && field.valueCount > 0)
+    .filter((field) => !field.isHidden && field.valueCount > 0 && isEligible(field))
     .find(
       (field) =>
         hasMeaning(field, meaning) ||
@@ -55,10 +61,22 @@ export function findFieldMeaning(
     );
 }
 
+/** The name or number of each row's order or customer. */
+export function findIdentifierField(
+  fields: readonly FieldProfile[],
+  meaning: 'order' | 'customer',
+): FieldProfile | undefined {
+  return findFieldMeaning(
+    fields,
+    meaning,
+    ({ type, decimalPlaces }) => type !== 'date' && decimalPlaces === 0,
+  );
+}
+
 /** The field that holds each row's revenue. One that is named so goes before a plain "Total" or "Amount". */
 export function findRevenueField(fields: readonly FieldProfile[]): FieldProfile | undefined {
-  const amounts = fields.filter((field) => !field.isLookedUp && getFieldRole(field) === 'additive');
-  return findFieldMeaning(amounts, 'revenue') ?? findFieldMeaning(amounts, 'amount');
+  const isAmount = (field: FieldProfile) => !field.isLookedUp && getFieldRole(field) === 'additive';
+  return findFieldMeaning(fields, 'revenue', isAmount) ?? findFieldMeaning(fields, 'amount', isAmount);
 }
 
 /** A plain "Cost" is that of one unit if it has no more different values than the price. */

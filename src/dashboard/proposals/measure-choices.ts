@@ -1,7 +1,7 @@
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { inferMeasureOptions } from '@core/datasets/field-roles';
 import { findField } from '@core/datasets/fields';
-import { isPlainMeasure, type Measure } from '@core/metrics/measures';
+import { isPlainMeasure, type Measure, type PlainMeasure } from '@core/metrics/measures';
 import type { NamedMetric } from '@core/metrics/metrics';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import type { WidgetMeasure } from '@core/widgets/crosstab-options';
@@ -26,7 +26,7 @@ function getUsualAggregation(field: FieldProfile, fields: readonly FieldProfile[
 }
 
 /** Each number that measures something, with the aggregation that suits it, best first. */
-export function listFieldMeasures(fields: readonly FieldProfile[]): Measure[] {
+export function listFieldMeasures(fields: readonly FieldProfile[]): PlainMeasure[] {
   return rankFields(fields).measures.map((field) => ({
     field: field.name,
     aggregation: getUsualAggregation(field, fields),

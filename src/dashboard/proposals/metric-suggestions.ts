@@ -7,7 +7,13 @@ import { formatFieldReference } from '@core/datasets/formulas';
 import type { ValueFormat } from '@core/datasets/value-format';
 import type { NamedMetric } from '@core/metrics/metrics';
 
-import { findFieldMeaning, findRevenueField, findUnitCostField, hasMeaning } from './field-meanings';
+import {
+  findFieldMeaning,
+  findIdentifierField,
+  findRevenueField,
+  findUnitCostField,
+  hasMeaning,
+} from './field-meanings';
 
 export type MetricOutline = Pick<NamedMetric, 'name' | 'formula' | 'format' | 'isAdditive'>;
 
@@ -49,16 +55,16 @@ function createTotal(factors: [FieldProfile, ...FieldProfile[]], discount?: Fiel
 }
 
 /** Without a quantity, a dated row with an order or a customer is the sale of one unit. A price list has neither. */
-function findCalculatedRevenue(fields: Fields, numbers: Fields): Total | undefined {
+function findCalculatedRevenue(fields: Fields): Total | undefined {
   const [price, quantity, discount] = (['price', 'quantity', 'discount'] as const).map((meaning) =>
-    findFieldMeaning(numbers, meaning),
+    findFieldMeaning(fields, meaning),
   );
   const fraction = discount && isFraction(discount) ? discount : undefined;
   if (price && quantity) return createTotal([price, quantity], fraction);
   const isSale =
     fields.some(({ type }) => type === 'date') &&
-    (findFieldMeaning(fields, 'order') ?? findFieldMeaning(fields, 'customer'));
-  return price && isSale && !numbers.some(mayBeQuantity) ? createTotal([price], fraction) : undefined;
+    (findIdentifierField(fields, 'order') ?? findIdentifierField(fields, 'customer'));
+  return price && isSale && !fields.some(mayBeQuantity) ? createTotal([price], fraction) : undefined;
 }
 
 /** A stock is read on the last date of a period. Its sum would count the same goods once for each date. */
@@ -82,13 +88,14 @@ function suggestClosingStocks(fields: Fields, t: TFunction<'proposals'>): Metric
     });
 }
 
-function findProfit(numbers: Fields, revenue: Total): Omit<Total, 'format'> | undefined {
-  const amounts = numbers.filter((field) => !field.isLookedUp && !isFraction(field));
-  const profit = findFieldMeaning(amounts, 'profit');
+function findProfit(fields: Fields, revenue: Total): Omit<Total, 'format'> | undefined {
+  const isAmount = (field: FieldProfile) =>
+    field.type === 'number' && !field.isLookedUp && !isFraction(field);
+  const profit = findFieldMeaning(fields, 'profit', isAmount);
   if (profit) return createTotal([profit]);
-  const [unitCost, quantity] = [findUnitCostField(numbers), findFieldMeaning(numbers, 'quantity')];
+  const [unitCost, quantity] = [findUnitCostField(fields), findFieldMeaning(fields, 'quantity')];
   // Where revenue is price times quantity, a plain "Cost" may be that of one unit or of all.
-  const costField = findRevenueField(numbers) && findFieldMeaning(amounts, 'cost');
+  const costField = findRevenueField(fields) && findFieldMeaning(fields, 'cost', isAmount);
   const cost =
     unitCost && quantity ? createTotal([unitCost, quantity]) : costField && createTotal([costField]);
   return (
@@ -105,8 +112,6 @@ export function suggestMetrics(
   metrics: readonly MetricOutline[],
   t: TFunction<'proposals'>,
 ): MetricSuggestion[] {
-  const numbers = fields.filter(({ type }) => type === 'number');
-  const identifiers = fields.filter(({ type, decimalPlaces }) => type !== 'date' && decimalPlaces === 0);
   const countValues = ({ name }: FieldProfile): Total => ({
     formula: `distinct(${formatFieldReference(name)})`,
     description: t('distinct', { field: name }),
@@ -122,18 +127,18 @@ export function suggestMetrics(
     format,
   });
 
-  const revenueField = findRevenueField(numbers);
-  const calculatedRevenue = revenueField ? undefined : findCalculatedRevenue(fields, numbers);
+  const revenueField = findRevenueField(fields);
+  const calculatedRevenue = revenueField ? undefined : findCalculatedRevenue(fields);
   const revenue = revenueField
     ? createTotal([revenueField])
     : calculatedRevenue && { ...calculatedRevenue, description: t('metrics.revenue') };
-  const profit = revenue && findProfit(numbers, revenue);
+  const profit = revenue && findProfit(fields, revenue);
   // The invoices in a list of expenses are no orders.
   const listsExpenses =
     fields.some((field) => field.type !== 'number' && hasMeaning(field, 'expense')) ||
-    (!revenue && findFieldMeaning(numbers, 'cost'));
-  const order = listsExpenses ? undefined : findFieldMeaning(identifiers, 'order');
-  const customer = findFieldMeaning(identifiers, 'customer');
+    (!revenue && findFieldMeaning(fields, 'cost'));
+  const order = listsExpenses ? undefined : findIdentifierField(fields, 'order');
+  const customer = findIdentifierField(fields, 'customer');
   const candidates = [
     ['revenue', calculatedRevenue],
     ['margin', revenue && profit && divideTotals(profit, revenue, MARGIN_FORMAT)],

@@ -74,6 +74,37 @@ describe('proposeWidgets', () => {
     expect(widgets.flatMap(({ dimension }) => dimension ?? [])).toEqual(['Branch']);
   });
 
+  it('breaks down by a numeric id with few values', async () => {
+    const widgets = await proposeForRows({ 'Store ID': 'number', Amount: 'number' }, 60, (index) => [
+      101 + (index % 3),
+      10 * (index % 3),
+    ]);
+    expect(widgets.at(-1).dimension).toBe('Store ID');
+  });
+
+  it('does not break down by the name of the month', async () => {
+    const widgets = await proposeForRows(
+      { Date: 'date', 'Month name': 'text', Amount: 'number' },
+      60,
+      (index) => [`2026-0${1 + (index % 3)}-01`, ['Jan', 'Feb', 'Mar'][index % 3], 10 * (index % 3)],
+    );
+    expect(widgets.map(({ dimension }) => dimension)).not.toContain('Month name');
+  });
+
+  it('does not total a constant', async () => {
+    const widgets = await proposeForRows({ 'Standard hours': 'number' }, 20, () => [80]);
+    expect(widgets.map(summarizeWidget)).toEqual([['kpi', 'count', null, null]]);
+  });
+
+  it('leads a list of events with their number', async () => {
+    const widgets = await proposeForRows(
+      { 'Call ID': 'text', Date: 'date', Rating: 'number' },
+      20,
+      (index) => [`C${index}`, '2026-01-05', index % 5],
+    );
+    expect(summarizeWidget(widgets[0])).toEqual(['kpi', 'count', null, null]);
+  });
+
   it('counts rows when no field is a measure', async () => {
     const widgets = await proposeForRows({ zip: 'number', state: 'text' }, 50, (index) => [
       10_000 + 7 * index,

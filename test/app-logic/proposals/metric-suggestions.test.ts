@@ -5,6 +5,7 @@ import { suggestMetrics } from '@/dashboard/proposals/metric-suggestions';
 import { i18n } from '@/i18n/i18n';
 
 const EUROS = { style: 'currency', currency: 'EUR' };
+const DATE = createProfile('Date', 'date');
 
 /** A name stands for a number field. Returns the suggestions by name. */
 function suggestForFields(fields, metrics = []) {
@@ -66,4 +67,30 @@ it('takes a cost that repeats like the price as that of one unit', () => {
 
 it('does not take the invoices of expenses for orders', () => {
   expect(suggestForFields([createProfile('Expense date', 'date'), 'Amount', 'Invoice no'])).toEqual({});
+});
+
+it('does not take the invoices of costs for orders', () => {
+  expect(suggestForFields(['Cost', 'Invoice no'])).toEqual({});
+});
+
+it('totals the price of sales without a quantity', () => {
+  expect(suggestForFields([DATE, 'Customer ID', 'Price']).Revenue.formula).toBe('sum([Price])');
+});
+
+it('does not total a price list', () => {
+  expect(suggestForFields([DATE, 'Product ID', 'Price'])).toEqual({});
+});
+
+it('reads names without the prefix that all of them share', () => {
+  expect(
+    suggestForFields(['fct_order_no', 'fct_sales', 'fct_qty', 'fct_price'])['Average order'].formula,
+  ).toBe('sum([fct_sales]) / distinct([fct_order_no])');
+});
+
+it('reads a stock on the last date', () => {
+  expect(suggestForFields([DATE, 'Stock']).Stock.formula).toBe('closing(sum([Stock]))');
+});
+
+it('does not read a stock by a date that is no snapshot', () => {
+  expect(suggestForFields([createProfile('Last delivery', 'date'), 'Stock'])).toEqual({});
 });
