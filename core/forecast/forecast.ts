@@ -24,14 +24,20 @@ export interface ForecastPoint extends Estimate {
  */
 export type ForecastRefusal = 'short' | 'erratic' | 'past' | 'stopped' | 'unsupported';
 
+/** How far off the back-test's predictions were. */
+export interface PastError {
+  /** The absolute errors as a fraction of the actual values. */
+  pastError: number;
+  /** Their mean, in the metric's unit. */
+  meanError: number;
+}
+
 export type ForecastNotes =
   | { refusal: ForecastRefusal }
-  | {
+  | (PastError & {
       refusal: null;
       /** The days that are forecast. For a KPI, its whole period. */
       range: DateRange;
-      /** The sum over `range`, if the metric adds up. */
+      /** The value over `range`. A chart has it only if the metric adds up. */
       total?: Estimate;
-      /** The absolute errors of the back-test, as a fraction of the actual values. */
-      pastError: number;
-    };
+    });

@@ -1,8 +1,8 @@
-import type { Estimate } from '../forecast/forecast';
+import type { Estimate, PastError } from '../forecast/forecast';
 import type { WidgetPresenter } from './widget-presenter';
 
 const DIGIT_COUNTS = { min: 3, max: 5 };
-const MIN_STATED_ERROR = 0.01;
+const MIN_STATED_ERRORS = { share: 0.01, points: 0.0001 };
 
 /** Rounded to the digits that its band justifies. `band` is null if it is too narrow to state. */
 export function formatEstimate(
@@ -22,7 +22,16 @@ export function formatEstimate(
   };
 }
 
-export function formatPastError({ formatters, t }: WidgetPresenter, pastError: number): string {
-  const share = formatters.formatPercent(Math.max(pastError, MIN_STATED_ERROR), 0);
-  return pastError < MIN_STATED_ERROR ? t('underShare', { ns: 'forecast', share }) : share;
+/** That of a percentage is in points, since "off by 3%" could be read either way. */
+export function formatPastError(presenter: WidgetPresenter, { pastError, meanError }: PastError): string {
+  const { format, formatters, t } = presenter;
+  const isInPoints = format.style === 'percent';
+  const [error, minError] = isInPoints
+    ? [meanError, MIN_STATED_ERRORS.points]
+    : [pastError, MIN_STATED_ERRORS.share];
+  const statedError = Math.max(error, minError);
+  const share = isInPoints
+    ? presenter.formatPoints(100 * statedError)
+    : formatters.formatPercent(statedError, 0);
+  return error < minError ? t('underShare', { ns: 'forecast', share }) : share;
 }

@@ -25,7 +25,7 @@ function compareWithTarget({ lower, upper }: Estimate, target: number): 'above' 
   return upper < target ? 'below' : 'open';
 }
 
-/** Null unless the KPI is a sum in an unfinished period, and its forecast has arrived. */
+/** Null unless the KPI is in an unfinished period, and its forecast has arrived. */
 export function describeOutlook(presenter: WidgetPresenter): Outlook | null {
   const { result, formatters, t } = presenter;
   const notes = result.forecastNotes;
@@ -52,7 +52,7 @@ export function describeOutlook(presenter: WidgetPresenter): Outlook | null {
         band: band ?? value,
         date: formatters.formatPeriod(notes.range.to, 'day'),
       }),
-      t('heading.pastError', { ns: 'forecast', share: formatPastError(presenter, notes.pastError) }),
+      t('heading.pastError', { ns: 'forecast', share: formatPastError(presenter, notes) }),
     ],
   };
 }

@@ -20,7 +20,11 @@ const LINE = {
   options: { grain: 'month', comparison: 'none', forecastPeriods: 2 },
 };
 const LINE_RESULT = runDatedWidget(ROWS, LINE);
-const FIGURES = { total: { value: 5_912.3, lower: 5_404.4, upper: 6_420.2 }, pastError: 0.062 };
+const FIGURES = {
+  total: { value: 5_912.3, lower: 5_404.4, upper: 6_420.2 },
+  pastError: 0.062,
+  meanError: 0.015,
+};
 
 function createPresenter(widget, result, { notes = FIGURES, language = 'en' } = {}) {
   const forecastNotes = { ...result.forecastNotes, ...notes };
@@ -107,6 +111,10 @@ describe('the outlook of a KPI', () => {
 
   it('names its band, its last day and its past error', () => {
     expect(getOutlook({}).notes).toEqual(['By Jan 31: 5,400–6,420', 'Usually off by 6%']);
+  });
+
+  it('states the past error of a percentage in points', () => {
+    expect(getOutlook({ format: { style: 'percent' } }).notes[1]).toBe('Usually off by 1.5 points');
   });
 
   it('is not held against a budget for fewer days', () => {

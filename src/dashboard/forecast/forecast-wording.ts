@@ -22,7 +22,7 @@ export function describeForecast(presenter: WidgetPresenter): Sentence | null {
   const estimate = band ? t('likely', { ns: 'forecast', value, band }) : value;
   const sentences = [
     t('total', { ns: 'forecast', range, estimate }),
-    t('pastError', { ns: 'forecast', share: formatPastError(presenter, notes.pastError) }),
+    t('pastError', { ns: 'forecast', share: formatPastError(presenter, notes) }),
   ];
   return { text: sentences.join(' '), emphasis: value };
 }

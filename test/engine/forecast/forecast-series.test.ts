@@ -51,6 +51,19 @@ it.each([
   expect(Math.abs(coverage - 0.8)).toBeLessThan(0.07);
 });
 
+it('expects the peak of a season that it has seen only once', () => {
+  const getValue = (index) => [80, 70, 110, 95, 120, 90, 100, 85, 105, 100, 120, 150][index % 12];
+  const values = createNoise(20).map((noise, index) => getValue(index) + noise);
+
+  expect(forecastMonths(values, 4).periods[3].value).toBeGreaterThan(140);
+});
+
+it('does not repeat the step of a year earlier', () => {
+  const values = createNoise(20).map((noise, index) => (index < 8 ? 100 : 200) + noise);
+
+  expect(forecastMonths(values, 1).periods[0].value).toBeCloseTo(200, -1);
+});
+
 it.each([20, 35])('is not moved by a one-off at index %i', (spikeIndex) => {
   const values = createNoise(36).map((noise, index) => (index === spikeIndex ? 5_000 : 100 + noise));
 

@@ -125,6 +125,37 @@ describe('a KPI', () => {
     expect(forecastKpi([...DAILY_ROWS, [TODAY, 9_000]], THIS_MONTH).total.lower).toBe(9_800);
   });
 
+  function forecastAggregation(aggregation, rows) {
+    return runDatedWidget(rows, { type: 'kpi', aggregation }, [THIS_MONTH], { includesForecast: true })
+      .forecastNotes;
+  }
+  const getDayOfMonth = (date) => Number(date.slice(8));
+
+  it('expects a distinct count to grow as it did in earlier months', () => {
+    const rows = createRows(DATES, (date) => Math.min(getDayOfMonth(date), 20));
+
+    expect(forecastAggregation('distinct', rows).total).toEqual({ value: 20, lower: 20, upper: 20 });
+  });
+
+  it('expects a median to recover from the low start that every month has', () => {
+    const rows = createRows(DATES, (date) => (getDayOfMonth(date) < 10 ? 40 : 100));
+
+    expect(forecastAggregation('median', rows).total.value).toBe(100);
+  });
+
+  it('expects an average to keep its level if earlier months kept theirs', () => {
+    const rows = createRows(DATES, (date) => 100 + 7 * Number(date.slice(5, 7)));
+
+    expect(forecastAggregation('avg', [...rows, [TODAY, 9_000]]).total.value).toBeCloseTo(107);
+  });
+
+  it.each([
+    ['a maximum', 'max', DAILY_ROWS],
+    ['an average with five earlier months', 'avg', DAILY_ROWS.slice(-170)],
+  ])('has none for %s', (_description, aggregation, rows) => {
+    expect(forecastAggregation(aggregation, rows)).toBeUndefined();
+  });
+
   it('is refused for a period far longer than its history', () => {
     expect(forecastKpi(DAILY_ROWS, filterBetween('day', '2027-01-01', '9999-12-31'))).toEqual({
       refusal: 'short',

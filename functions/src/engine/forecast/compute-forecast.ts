@@ -8,7 +8,8 @@ import { type DateField, getDateScope } from '../charts/date-scope';
 import type { Steps } from '../steps';
 import { hasType } from '../table';
 import { forecastChart } from './forecast-chart';
-import { findRunningPeriod, forecastKpi } from './forecast-kpi';
+import { canForecastCompletion, forecastCompletion } from './forecast-completion';
+import { findRunningPeriod, forecastSum } from './forecast-kpi';
 
 interface ForecastRequest extends Pick<Query<'chart'>, 'forecastPeriods' | 'includesForecast'> {
   dimension: Field | null;
@@ -32,8 +33,14 @@ export function* computeForecast(
     return yield* forecastChart(query, { field: dimension, chart: data, periodCount: forecastPeriods });
   }
   const scope = dateField && getDateScope(query, dateField);
-  const period = scope && findRunningPeriod(query, scope);
-  if (!period) return {};
+  const period = scope && findRunningPeriod(scope);
+  const { metric } = query;
+  if (!period || !(metric.isAdditive || canForecastCompletion(metric, scope, period))) return {};
   if (!includesForecast) return { omitsForecast: true };
-  return { forecastNotes: yield* forecastKpi(query, scope, { period, total: data.total }) };
+  const running = { period, total: data.total };
+  return {
+    forecastNotes: metric.isAdditive
+      ? yield* forecastSum(query, scope, running)
+      : forecastCompletion(query, scope, running),
+  };
 }

@@ -63,7 +63,7 @@ export function* forecastChart(
       refusal: null,
       range: formatDayRange(getEnclosingRange(periods)),
       ...(metric.isAdditive && !isRunningTotal && { total: forecast.estimateSum(0, periods.length) }),
-      pastError: forecast.pastErrors.period,
+      ...forecast.errors,
     },
   };
 }

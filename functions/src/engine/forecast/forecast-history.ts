@@ -1,4 +1,4 @@
-import type { ForecastRefusal } from '@core/forecast/forecast';
+import type { ForecastRefusal, PastError } from '@core/forecast/forecast';
 import { type EpochDay, type Grain, LAST_DAY } from '@core/time/calendar';
 
 import type { PeriodHistory } from '../charts/period-history';
@@ -7,10 +7,8 @@ import type { Steps } from '../steps';
 import type { DateContext } from '../time/align-ranges';
 import { countExpectedDays } from '../time/expected-days';
 import { getWholePeriod } from '../time/periods';
+import { MAX_PAST_ERROR } from './back-test';
 import { forecastSeries, type SeriesForecast } from './forecast-series';
-
-/** A back-test that is further off, as a fraction of the actual values, is little better than predicting zero. */
-const MAX_PAST_ERROR = 0.75;
 
 /** The periods with an expected day that follow `history`: `maxCount` of them, or those that begin by `lastDay`. */
 export function listFuturePeriods(
@@ -32,11 +30,14 @@ export function listFuturePeriods(
 export function* forecastHistory(
   { profile }: DateContext,
   history: PeriodHistory,
-  { periods, subject }: { periods: readonly Range[]; subject: keyof SeriesForecast['pastErrors'] },
-): Steps<SeriesForecast | { refusal: ForecastRefusal }> {
+  { periods, subject }: { periods: readonly Range[]; subject: keyof SeriesForecast['backTests'] },
+): Steps<(SeriesForecast & { errors: PastError }) | { refusal: ForecastRefusal }> {
   if (history.hasStopped) return { refusal: 'stopped' };
   const dayCounts = periods.map((period) => countExpectedDays(profile.cadence, period));
   const forecast = yield* forecastSeries(history.series, dayCounts);
   if (!forecast) return { refusal: 'short' };
-  return forecast.pastErrors[subject] > MAX_PAST_ERROR ? { refusal: 'erratic' } : forecast;
+  const { pastError, meanError } = forecast.backTests[subject];
+  return pastError > MAX_PAST_ERROR
+    ? { refusal: 'erratic' }
+    : { ...forecast, errors: { pastError, meanError } };
 }

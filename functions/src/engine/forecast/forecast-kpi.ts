@@ -11,11 +11,11 @@ import { countExpectedDays } from '../time/expected-days';
 import { getWholePeriod } from '../time/periods';
 import { forecastHistory, listFuturePeriods } from './forecast-history';
 
-/** The period of a sum that is still running and expects more rows. A year to date stands for its year. */
-export function findRunningPeriod({ metric }: ChartQuery, scope: DateScope): Range | null {
+/** The period that is still running and expects more rows. A year to date stands for its year. */
+export function findRunningPeriod(scope: DateScope): Range | null {
   const { filteredRanges, wholeDayRanges, step, calendar, profile } = scope;
   const [filtered] = filteredRanges;
-  if (!metric.isAdditive || !filtered || filteredRanges.length > 1 || wholeDayRanges) return null;
+  if (!filtered || filteredRanges.length > 1 || wholeDayRanges) return null;
   if (!Number.isFinite(filtered.to - filtered.from) || filtered.to < calendar.today) return null;
 
   const unit = step?.count === 1 ? getWholePeriod(calendar.today, step.unit, calendar) : null;
@@ -30,7 +30,7 @@ export function findRunningPeriod({ metric }: ChartQuery, scope: DateScope): Ran
 }
 
 /** The complete days of `period` plus a forecast of the others. `total` is the sum of all its rows so far. */
-export function* forecastKpi(
+export function* forecastSum(
   query: ChartQuery,
   scope: DateScope,
   { period, total }: { period: Range; total: number | null },
@@ -61,6 +61,6 @@ export function* forecastKpi(
     refusal: null,
     range: formatDayRange(period),
     total: { value: addActual(rest.value), lower: addActual(rest.lower), upper: addActual(rest.upper) },
-    pastError: forecast.pastErrors.sum,
+    ...forecast.errors,
   };
 }

@@ -1,26 +1,20 @@
 // A forecast's band and its stated error both come from forecasting the series' own past.
 import type { Estimate } from '@core/forecast/forecast';
-import { count, max, mean, range, sum } from 'd3-array';
+import { count, max, range, sum } from 'd3-array';
 
 import type { Steps } from '../steps';
 import type { PeriodSeries } from '../trend/adjust-series';
 import { hasSafeMagnitude } from '../trend/line-fit';
 import { MIN_CYCLE_COUNT } from '../trend/seasons';
+import { type BackTest, type Outcome, summarizeOutcomes } from './back-test';
 import { type Prediction, predictSeries } from './predict-series';
 
 export interface SeriesForecast {
   periods: Estimate[];
   /** The sum of the periods from `start` up to, but not including, `end`. */
   estimateSum: (start: number, end: number) => Estimate;
-  /** Absolute errors of the back-test as a fraction of the actual values: of single periods, and of their sums. */
-  pastErrors: { period: number; sum: number };
-}
-
-/** One prediction of the back-test beside what happened. */
-interface Outcome {
-  actual: number;
-  error: number;
-  spread: number;
+  /** Of single periods, and of their sums. */
+  backTests: { period: BackTest; sum: BackTest };
 }
 
 const MIN_VALUE_COUNT = 8;
@@ -30,18 +24,17 @@ const MIN_TRAINING_COUNT = 5;
 const ORIGIN_COUNTS = { min: 3, max: 10 };
 /** The back-test covers this many periods, or weeks of days, if that is more than twice the forecast. */
 const MIN_TESTED_LENGTH = 12;
-/** Both normal and Laplace errors stay within 1.6 mean absolute errors in 80% of cases. */
-const BAND_WIDTH = 1.6;
-/** Widens the band, since a few overlapping predictions estimate the mean error poorly. */
-const SAMPLING_ALLOWANCE = 1.03;
+/** The persisting part of an error also misleads the slope, and so grows by this fraction each period. */
+const SLOPE_ERROR_RATE = 0.05;
 
 /** The standard deviation of the sum of the periods at `steps`, in the unit of `noiseScales`. */
 function getSpread({ noiseScales, persistence }: Prediction, steps: readonly number[]): number {
   const summedSteps = new Set(steps);
-  let [variance, laterScale] = [0, 0];
+  let [variance, laterScale, slopeScale] = [0, 0, 0];
   for (let step = max(steps) ?? -1; step >= 0; step--) {
     const scale = summedSteps.has(step) ? noiseScales[step]! : 0;
-    variance += (scale + persistence * laterScale) ** 2;
+    slopeScale += SLOPE_ERROR_RATE * laterScale;
+    variance += (scale + persistence * (laterScale + slopeScale)) ** 2;
     laterScale += scale;
   }
   return Math.sqrt(variance);
@@ -73,17 +66,10 @@ function testOrigin(series: PeriodSeries, origin: number, periodCount: number) {
   });
   const compareSum = (steps: number[]): Outcome => {
     const actual = sum(steps, (step) => actuals[step]);
-    const error = Math.abs(actual - sum(steps, (step) => prediction.values[step]));
+    const error = actual - sum(steps, (step) => prediction.values[step]);
     return { actual, error, spread: getSpread(prediction, steps) };
   };
   return [{ periods: knownSteps.map((step) => compareSum([step])), total: compareSum(knownSteps) }];
-}
-
-function summarizeOutcomes(outcomes: readonly Outcome[]): { relativeError: number; errorPerSpread: number } {
-  return {
-    relativeError: sum(outcomes, ({ error }) => error) / sum(outcomes, ({ actual }) => Math.abs(actual)) || 0,
-    errorPerSpread: mean(outcomes, ({ error, spread }) => error / spread)!,
-  };
 }
 
 /** Forecasts one period for each of `futureDayCounts`. Null if the series is too short to test that. */
@@ -96,28 +82,37 @@ export function* forecastSeries(
   const minValueCount = Math.max(MIN_VALUE_COUNT, MIN_WEEK_COUNT * weekLength, periodCount);
   if (count(values) < minValueCount || !hasSafeMagnitude(values)) return null;
   const tests: ReturnType<typeof testOrigin> = [];
-  for (const origin of listOrigins(series, periodCount)) {
+  const origins = listOrigins(series, periodCount);
+  for (const origin of origins) {
     tests.push(...testOrigin(series, origin, periodCount));
     yield;
   }
   if (tests.length < ORIGIN_COUNTS.min) return null;
 
-  const periodErrors = summarizeOutcomes(tests.flatMap(({ periods }) => periods));
-  const sumErrors = summarizeOutcomes(tests.map(({ total }) => total));
+  // Predictions that overlap share their errors, the more so the further they reach.
+  const sampleSize = (values.length - origins[0]!) / Math.sqrt(periodCount);
+  const periodTest = summarizeOutcomes(
+    tests.flatMap(({ periods }) => periods),
+    sampleSize,
+  );
+  const sumTest = summarizeOutcomes(
+    tests.map(({ total }) => total),
+    sampleSize,
+  );
   const prediction = predictSeries({ ...series, dayCounts: [...dayCounts, ...futureDayCounts] });
   const minValue = values.some((value) => value < 0) ? -Infinity : 0;
 
-  function estimateSteps(steps: number[], errorPerSpread: number): Estimate {
+  function estimateSteps(steps: number[], marginPerSpread: number): Estimate {
     const value = sum(steps, (step) => prediction.values[step]);
-    const margin = BAND_WIDTH * SAMPLING_ALLOWANCE * errorPerSpread * getSpread(prediction, steps);
+    const margin = marginPerSpread * getSpread(prediction, steps);
     return { value, lower: Math.max(value - margin, minValue), upper: value + margin };
   }
 
   // Errors that run in streaks add up to more than single periods suggest.
-  const sumErrorPerSpread = Math.max(sumErrors.errorPerSpread, periodErrors.errorPerSpread);
+  const sumMarginPerSpread = Math.max(sumTest.marginPerSpread, periodTest.marginPerSpread);
   return {
-    periods: range(periodCount).map((step) => estimateSteps([step], periodErrors.errorPerSpread)),
-    estimateSum: (start, end) => estimateSteps(range(start, end), sumErrorPerSpread),
-    pastErrors: { period: periodErrors.relativeError, sum: sumErrors.relativeError },
+    periods: range(periodCount).map((step) => estimateSteps([step], periodTest.marginPerSpread)),
+    estimateSum: (start, end) => estimateSteps(range(start, end), sumMarginPerSpread),
+    backTests: { period: periodTest, sum: sumTest },
   };
 }

@@ -1,10 +1,10 @@
-import { mean, quantile, range } from 'd3-array';
+import { count, mean, median, quantile, range } from 'd3-array';
 
 import { getLengthFactors, MIN_SEASON_FACTOR, type PeriodSeries } from '../trend/adjust-series';
 import { toPoints } from '../trend/line-fit';
 import { MEDIAN_WINDOW_LENGTH, smoothByMedian } from '../trend/outliers';
-import { estimateSeason } from '../trend/seasons';
-import { extrapolateLevels } from './smoothing';
+import { estimateSeason, MIN_CYCLE_COUNT } from '../trend/seasons';
+import { extrapolateLevels, fitLevel } from './smoothing';
 
 /** Arrays are by predicted period. */
 export interface Prediction {
@@ -29,6 +29,9 @@ const ONE_OFF_LIMIT = { quantile: 0.9, ratio: 3 };
 const NOISE_EXPONENT = 0.5;
 /** Of the mean value. Noise does not vanish where the prediction does. */
 const MIN_NOISE_LEVEL = 0.1;
+/** The fraction of a year that must have been seen twice before the last year counts. */
+const MIN_REPEATED_SHARE = 0.25;
+const MIN_REPEATED_COUNT = 3;
 
 function removePattern(values: Float64Array, { factors, offsets }: Pattern): Float64Array {
   return values.map((value, index) =>
@@ -66,6 +69,26 @@ function clampOneOffs(values: Float64Array, isByDay: boolean): Float64Array {
   return clamped;
 }
 
+/**
+ * For a series too short for a yearly season: moves `levels` towards the values of a year earlier, by as much as
+ * those have helped to predict the periods that were seen twice.
+ */
+function blendPreviousYear(values: Float64Array, levels: number[], yearLength: number): number[] {
+  if (values.length >= MIN_CYCLE_COUNT * yearLength) return levels;
+  const lag = Math.round(yearLength);
+  const changes = values.subarray(lag).map((value, index) => value - values[index]!);
+  if (changes.length < MIN_REPEATED_SHARE * lag || count(changes) < MIN_REPEATED_COUNT) return levels;
+
+  const growth = fitLevel(changes);
+  const baseline = fitLevel(changes.map((change, index) => values[index]! + change));
+  const weight = baseline.squaredError / (baseline.squaredError + growth.squaredError);
+  return levels.map((level, step) => {
+    const distance = values[values.length - lag + (step % lag)]! - level;
+    // Only what holds with and without the growth since then, so that a step is not taken a second time.
+    return level + (weight * median([0, distance, distance + growth.level])! || 0);
+  });
+}
+
 /** Predicts the periods for which `series.dayCounts` runs on beyond `series.values`. */
 export function predictSeries(series: PeriodSeries): Prediction {
   const { values, dayCounts, weekLength, yearLength } = series;
@@ -75,7 +98,8 @@ export function predictSeries(series: PeriodSeries): Prediction {
   const indexes = range(values.length, dayCounts.length);
   const isNonNegative = !values.some((value) => value < 0);
   const adjusted = clampOneOffs(removePattern(values, pattern), weekLength > 1);
-  const { levels, levelGain } = extrapolateLevels(adjusted, indexes.length, isNonNegative);
+  const extrapolation = extrapolateLevels(adjusted, indexes.length, isNonNegative);
+  const levels = blendPreviousYear(adjusted, extrapolation.levels, yearLength);
   const predicted = indexes.map(
     (index, step) => levels[step]! * pattern.factors[index]! + pattern.offsets[index]!,
   );
@@ -85,6 +109,6 @@ export function predictSeries(series: PeriodSeries): Prediction {
     noiseScales: predicted.map((value) =>
       isNonNegative ? Math.max(value / meanValue, MIN_NOISE_LEVEL) ** NOISE_EXPONENT : 1,
     ),
-    persistence: levelGain,
+    persistence: extrapolation.levelGain,
   };
 }

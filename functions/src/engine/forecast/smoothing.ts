@@ -50,6 +50,10 @@ function fitModel(values: Float64Array, slopes: typeof FIXED_SLOPE, drift: numbe
   return least(models, ({ squaredError }) => squaredError)!;
 }
 
+export function fitLevel(values: Float64Array): Model {
+  return fitModel(values, FIXED_SLOPE, 0);
+}
+
 /** A quantity that cannot be negative falls by a percentage, and so only approaches zero. */
 function predictLevel(
   { level, slope, damping, drift }: Model,
@@ -69,11 +73,7 @@ export function extrapolateLevels(
 ): { levels: number[]; levelGain: number } {
   const points = toPoints(values);
   const drift = points.length > 1 ? fitLine(createMomentReader(points)(0, points.length), true).slope : 0;
-  const models = [
-    fitModel(values, FIXED_SLOPE, 0),
-    fitModel(values, FIXED_SLOPE, drift),
-    fitModel(values, DAMPED_SLOPES, 0),
-  ];
+  const models = [fitLevel(values), fitModel(values, FIXED_SLOPE, drift), fitModel(values, DAMPED_SLOPES, 0)];
   const lowestError = Math.min(...models.map(({ squaredError }) => squaredError));
   const weights = models.map(({ squaredError }) =>
     squaredError > 0 ? (lowestError / squaredError) ** WEIGHT_EXPONENT : 1,
