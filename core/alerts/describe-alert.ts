@@ -2,12 +2,12 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../common/languages';
-import { formatErrorMessage } from '../errors/domain-error';
 import type { IsoDate } from '../time/calendar';
 import { describeMeasure } from '../wording/measure-description';
 import { getRangeName } from '../wording/range-names';
 import { createValuePresenter, type Wording } from '../wording/value-presenter';
 import type { Alert, AlertSpan, AlertSubject, Reading } from './alerts';
+import { describeRefusal } from './describe-refusal';
 import type { LoadNotice } from './load-notices';
 
 export interface ReadingText {
@@ -75,8 +75,6 @@ export function describeLoadNotice(
 ) {
   return {
     title: t(refusal ? 'notices.refused' : 'notices.missing', { ns: 'alerts', name: datasetName }),
-    cause: refusal
-      ? formatErrorMessage(refusal.reason, refusal.parameters, language)
-      : t('notices.missingHint', { ns: 'alerts' }),
+    cause: refusal ? describeRefusal(refusal, language) : t('notices.missingHint', { ns: 'alerts' }),
   };
 }

@@ -199,4 +199,22 @@ export const FILE_ERRORS = {
     de: '{{cause}} Korrigieren Sie die Datei oder setzen Sie {{settings}}.',
     es: '{{cause}} Corrige el archivo o indica {{settings}}.',
   },
+  answerRequired: {
+    code: 'invalid-argument',
+    en: '{{cause}} Correct the file, or import it in the app and decide there.',
+    de: '{{cause}} Korrigieren Sie die Datei, oder importieren Sie sie in der App und entscheiden Sie dort.',
+    es: '{{cause}} Corrige el archivo, o impórtalo en la app y decide allí.',
+  },
+  severalSheetsFit: {
+    code: 'invalid-argument',
+    en: 'Several sheets have this dataset’s columns: {{sheets}}.',
+    de: 'Mehrere Blätter haben die Spalten dieses Datensatzes: {{sheets}}.',
+    es: 'Varias hojas tienen las columnas de este conjunto de datos: {{sheets}}.',
+  },
+  fileRepeatsRows: {
+    code: 'invalid-argument',
+    en: 'The file repeats rows or days that the dataset already holds.',
+    de: 'Die Datei wiederholt Zeilen oder Tage, die der Datensatz schon enthält.',
+    es: 'El archivo repite filas o días que el conjunto de datos ya tiene.',
+  },
 } satisfies ErrorTable;

@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 
 import { createCsvWriter } from '@/lib/spreadsheets/csv-writer';
 
+import { readRows } from '../files/support/reading';
+
 function formatCsv(columnNames, rows) {
   const parts = [];
   createCsvWriter(
@@ -59,3 +61,11 @@ test.each([';', '\t', '|'])('no cell starts a formula when lines are split at %j
     { seed: 1, numRuns: 1_000 },
   );
 });
+
+test.each(['+49 30 123', '=6*7', "'=6*7", 'x;-1', 'x\n@y', "'t Hooft"])(
+  '%j is imported again unchanged',
+  async (text) => {
+    const csv = formatCsv(['+note', 'qty'], [[text, 4]]);
+    expect(await readRows(csv, { '+note': 'text', qty: 'number' })).toEqual([[text, 4]]);
+  },
+);

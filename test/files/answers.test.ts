@@ -1,3 +1,4 @@
+import { describeRefusal } from '@core/alerts/describe-refusal';
 import { describe, expect, test } from 'vitest';
 
 import { listOptionsAsked, previewFile, readFile, readRows } from './support/reading';
@@ -91,4 +92,11 @@ describe('letter case', () => {
     const rows = await readRows(content, { zone: 'text' }, { options: { letterCase: 'merge' } });
     expect(rows.flat()).toEqual(['West', 'West', 'West', 'East']);
   });
+});
+
+test('the owner’s notice states a refusal in their language, without the loader’s option', async () => {
+  const refusal = await readFile('site,kg\nX,4\nY,tbd', { site: 'text', kg: 'number' }).catch(
+    (error) => error,
+  );
+  expect(describeRefusal(refusal, 'de')).toMatch(/^Zeile 3, [^=]+ in der App [^=]+$/);
 });

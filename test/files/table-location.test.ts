@@ -19,6 +19,13 @@ describe('the header', () => {
       'site,In,,Out,\n,kg,eur,kg,eur\nX,1,2,3,4',
       ['site', 'In kg', 'In eur', 'Out kg', 'Out eur'],
     ],
+    [
+      'below details without colons',
+      'Account,4711\nCurrency,EUR\nBalance,90\n\nsite,kg\nX,4',
+      ['site', 'kg'],
+    ],
+    ['directly below such details', 'Firm,Acme\nPeriod,May\nsite,revenue\nX,4\nY,9', ['site', 'revenue']],
+    ['of one cell, above a section heading', 'Acme\n,Total\nIncome,\nFees,4\nRent,9', ['Column 1', 'Total']],
     ['above a first row that has a word for its number', 'site,kg\nX,pending\nY,4\nZ,5', ['site', 'kg']],
   ])('is found %s', async (_kind, content, expectedNames) => {
     expect(await listFieldNames(content)).toEqual(expectedNames);
@@ -107,7 +114,9 @@ describe('stacked tables', () => {
 
 describe.each([
   ['share a column name', 'site,kg\nX,4\nY,5\nsite,eur\nX,70\nY,90'],
-  ['rename three number columns', 'site,a,b,c\nX,4,1,8\nY,5,7,2\nitem,d,e,f\nP,70,3,9\nQ,90,6,1'],
+  ['rename two number columns', 'site,a,b\nX,4,1\nY,5,7\nitem,d,e\nP,70,3\nQ,90,6'],
+  ['name a measure', 'site,kg\nX,4\nY,5\nitem,units\nP,70\nQ,90'],
+  ['differ in width', 'site,kg\nX,4\nY,5\nitem,d,e\nP,70,3\nQ,90,6'],
 ])('tables without a blank row between them that %s', (_kind, content) => {
   test('are offered by their header rows', async () => {
     expect((await previewFile(content)).questions).toMatchObject([
@@ -149,12 +158,26 @@ test('a single column of names is not split at their commas', async () => {
   ]);
 });
 
+test('a single column of dates is not split at their commas', async () => {
+  const preview = await previewFile('day\nMay 1, 2026\nMay 2, 2026');
+  expect(preview.sampleRows).toEqual([['2026-05-01'], ['2026-05-02']]);
+});
+
+test('the shorter of two tables side by side gains no blank rows', async () => {
+  const settings = { options: { skipColumns: ['item', 'eur'] } };
+  const preview = await previewFile('site,kg,,item,eur\nX,4,,P,70\n,,,Q,90', settings);
+  expect(preview.sampleRows).toEqual([['X', 4]]);
+});
+
 describe('period columns', () => {
   const options = { periodColumns: 'rows', totalsRow: 'skip' };
 
-  test('of months raise a question', async () => {
-    expect(await listOptionsAsked('team,Jan 2027,Feb 2027\nOps,5,6')).toEqual(['periodColumns']);
-  });
+  test.each(['Jan 2027,Feb 2027', '202701,202702', '01.2027,02.2027', 'janv. 2027,févr. 2027'])(
+    'named %s raise a question',
+    async (names) => {
+      expect(await listOptionsAsked(`team,${names}\nOps,5,6`)).toEqual(['periodColumns']);
+    },
+  );
 
   test('become rows, without the totals row and column', async () => {
     const preview = await previewFile('Plan 2027\nteam,Jan,Feb,Total\nOps,5,6,11\nLab,,2,2\nTotal,5,8,13', {

@@ -68,6 +68,8 @@ test.each([
   [1.5625, '[h]:mm:ss', 37.5, { type: 'number' }],
   [0.5625, 'h:mm', '13:30:00', { type: 'text' }],
   [742, '000000', '000742', { type: 'text' }],
+  [2134, '[<=99999]00000;00000\\-0000', '02134', { type: 'text' }],
+  [6175550100, '\\(###\\)\\ ###\\-####', '(617) 555-0100', { type: 'text' }],
   [12.345, '#,##0.00 [$€-407]', 12.345, { format: { style: 'currency', currency: 'EUR' } }],
   [0.082, '0.0%', 0.082, { format: { style: 'percent' } }],
 ])('%d in the format %s is %s', async (value, pattern, expected, field) => {
@@ -118,5 +120,40 @@ test.each(['', '0'])('an uncalculated formula that stores %j is refused', async 
   const workbook = buildWorkbook({ Orders: [['net'], [1], [{ formula: 'A2*2', result }]] });
   await expect(readRows(workbook, { net: 'number' })).rejects.toThrow(
     'Row 3, column “net”: the formula has no stored result',
+  );
+});
+
+const HEADER_XML = '<row><c t="inlineStr"><is><t>cell</t></is></c></row>';
+
+test('a formula without a value element is refused, also if no recalculation is requested', async () => {
+  const rowsXml = `${HEADER_XML}<row><c><f>1+1</f></c></row>`;
+  const workbook = buildWorkbook({ Orders: rowsXml }, { fullCalcOnLoad: '0' });
+  await expect(readRows(workbook, { cell: 'number' })).rejects.toThrow('the formula has no stored result');
+});
+
+test.each([
+  ['rich text', '<c t="inlineStr"><is><r><t>a </t></r><r><t>b</t></r></is></c>', 'a b'],
+  ['a phonetic run', '<c t="inlineStr"><is><t>東京</t><rPh><t>トウキョウ</t></rPh></is></c>', '東京'],
+  ['entities', '<c t="str"><v>&lt;&#228;&#x1F33E;&amp;amp;</v></c>', '<ä🌾&amp;'],
+  ['an escaped line break', '<c t="str"><v>a_x000D_\nb</v></c>', 'a\nb'],
+  ['a CDATA section', '<c t="inlineStr"><is><t><![CDATA[R&D]]></t></is></c>', 'R&D'],
+  ['a shared string after an empty one', '<c t="s"><v>1</v></c>', 'Graz'],
+  ['a namespace prefix', '<x:c><x:v>4.5</x:v></x:c>', 4.5],
+  ['a boolean', '<c t="b"><v>1</v></c>', 'TRUE'],
+  ['an ISO date', '<c t="d"><v>2026-03-02T00:00:00.000Z</v></c>', '2026-03-02'],
+  ['a built-in East Asian date format', '<c s="2"><v>46083</v></c>', '2026-03-02'],
+])('reads a cell with %s', async (_kind, cellXml, expected) => {
+  const sharedStrings = '<si/><si><t>Graz</t></si>';
+  const workbook = buildWorkbook({ Orders: `${HEADER_XML}<row>${cellXml}</row>` }, { sharedStrings });
+  expect((await previewFile(workbook)).sampleRows).toEqual([[expected]]);
+});
+
+test.each([
+  ['malformed XML', '<row><c><v>1</c></row>'],
+  ['a missing shared string', '<row><c t="s"><v>7</v></c></row>'],
+  ['an invalid row number', '<row r="x"><c><v>1</v></c></row>'],
+])('a sheet with %s is refused', async (_kind, rowsXml) => {
+  await expect(previewFile(buildWorkbook({ Orders: HEADER_XML + rowsXml }))).rejects.toThrow(
+    'not valid XLSX',
   );
 });

@@ -1,23 +1,15 @@
 import Papa from 'papaparse';
 
+import { escapeEmbeddedFormulas, FORMULA_START } from '@core/common/formula-escapes';
 import type { CellValue } from '@core/datasets/fields';
 
 import type { ByteSink, ExportColumn, SpreadsheetWriter } from './spreadsheet';
 
 /** Without it, Excel reads UTF-8 as the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
-/** Papa Parse's own pattern misses text that has a line break, and a sign that follows spaces. */
-const FORMULA_START = /^(?:[\t\r]|[\s"]*[=+\-@＝＋－＠])/;
-/**
- * A spreadsheet that expects another separator, as German and Spanish Excel do, ignores our quotation marks.
- * It starts a new cell at that separator or at a line break inside our text.
- */
-const EMBEDDED_FORMULA_START = /[;|\t\r\n](?=[\s"]*[=+\-@＝＋－＠])/g;
 
 function formatCsvRow(row: readonly CellValue[]): string {
-  const cells = row.map((cell) =>
-    typeof cell === 'string' ? cell.replace(EMBEDDED_FORMULA_START, "$&'") : cell,
-  );
+  const cells = row.map((cell) => (typeof cell === 'string' ? escapeEmbeddedFormulas(cell) : cell));
   // Read as one cell, `-1,5+A1` is a formula in German Excel, and `-1,"5+A1"` is not.
   const startsWithSign = typeof row[0] === 'number' && row[0] < 0;
   return Papa.unparse([cells], {

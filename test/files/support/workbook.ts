@@ -18,7 +18,10 @@ function buildRowsXml(rows) {
 }
 
 /** Writes the XML directly, because workbook libraries cannot spell the 1904 flag both ways or write errors. */
-export function buildWorkbook(rowsBySheet, { date1904 = '0', activeTab = 0, hiddenSheet = '' } = {}) {
+export function buildWorkbook(
+  rowsBySheet,
+  { date1904 = '0', activeTab = 0, hiddenSheet = '', sharedStrings = '', fullCalcOnLoad = '1' } = {},
+) {
   const sheets = Object.entries(rowsBySheet);
   const relationship = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const sheetsXml = sheets.map(
@@ -37,10 +40,17 @@ export function buildWorkbook(rowsBySheet, { date1904 = '0', activeTab = 0, hidd
     ],
     [
       'xl/workbook.xml',
-      `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relationship}"><workbookPr date1904="${date1904}"/><bookViews><workbookView activeTab="${activeTab}"/></bookViews><sheets>${sheetsXml.join('')}</sheets><calcPr fullCalcOnLoad="1"/></workbook>`,
+      `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${relationship}"><workbookPr date1904="${date1904}"/><bookViews><workbookView activeTab="${activeTab}"/></bookViews><sheets>${sheetsXml.join('')}</sheets><calcPr fullCalcOnLoad="${fullCalcOnLoad}"/></workbook>`,
     ],
-    ['xl/_rels/workbook.xml.rels', `<Relationships>${relationshipsXml.join('')}</Relationships>`],
-    ['xl/styles.xml', '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>'],
+    [
+      'xl/_rels/workbook.xml.rels',
+      `<Relationships>${relationshipsXml.join('')}<Relationship Id="t" Type="${relationship}/sharedStrings" Target="/xl/sharedStrings.xml"/></Relationships>`,
+    ],
+    ['xl/SharedStrings.xml', `<sst>${sharedStrings}</sst>`],
+    [
+      'xl/styles.xml',
+      '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="31"/></cellXfs></styleSheet>',
+    ],
     ...sheets.map(([, rows], index) => [
       `xl/worksheets/s${index}.xml`,
       `<worksheet><sheetData>${buildRowsXml(rows)}</sheetData></worksheet>`,

@@ -124,7 +124,14 @@ export class QuestionLog {
     if (option === 'sheet') throw new DomainError(reason, parameters);
     const settings = choices.map((choice) => `${option}=${choice}`).join(' or ');
     const cause = [formatErrorMessage(reason, parameters, 'en'), ...describeExtent(question)].join(' ');
-    throw new DomainError('readOptionRequired', { ...parameters, option, count, cause, settings });
+    throw new DomainError('readOptionRequired', {
+      ...parameters,
+      option,
+      count,
+      cause,
+      causeReason: reason,
+      settings,
+    });
   }
 
   private findSettlement<Choice extends string>(question: FileQuestion, draft: QuestionDraft<Choice>) {

@@ -96,9 +96,14 @@ function collectRows(
   const { rowNumbers } = collector;
   const loneTextRows: CollectedRows['loneTextRows'] = new Map();
   const wideRows = new CellList();
+  const hasSpacerColumn = isColumnUsed
+    .slice(isColumnUsed.indexOf(true), isColumnUsed.lastIndexOf(true))
+    .includes(false);
 
   const outlines = forEachDataRow(table, (row) => {
     const { cells } = row;
+    // Of tables side by side, one that is left out may be longer.
+    if (hasSpacerColumn && !targets.some(({ columnIndex }) => isFilled(cells[columnIndex]))) return;
     if (getLoneText(row, header) !== undefined)
       loneTextRows.set(rowNumbers.length, { isUnseparated: cells.length === 1 && !source.sheet });
     if (cells.length > columnCount && cells.findLastIndex(isFilled) >= columnCount)

@@ -22,6 +22,8 @@ const MEMO_ENTRY_COUNT = 4_096;
 
 const TIME_SUFFIX =
   /(?:T|[,;]? +(?:at )?)(?<hour>[01]?\d|2[0-3]):(?<minute>[0-5]\d)(?::(?<second>[0-6]\d)(?:[.,]\d+)?)? ?(?:(?<meridiem>[ap])\.? ?m\b\.?)? ?(?<zone>[-+([a-z].*)?$/i;
+/** Java and `date` write `Wed Apr 01 02:30:00 UTC 2026`. */
+const YEAR_AFTER_TIME = /^(\p{L}+ \p{L}+) +(\d\d?) ([\d:]{8}(?: \S+)?) (\d{4})$/u;
 const SERIAL_NUMBER = /^(\d{5})(?:[.,](\d+))?$/;
 const YEAR_FIRST =
   /^(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})[日.]?$|^(\d{4})(\d\d)(\d\d)$|^(\d{4})[-/](\d\d)$/;
@@ -104,7 +106,7 @@ export function createDateParser(
 
   return (rawText) => {
     if (rawText.length > MAX_TEXT_LENGTH) return INVALID_CELL;
-    const text = rawText.normalize('NFKC');
+    const text = rawText.normalize('NFKC').replace(YEAR_AFTER_TIME, '$1 $2 $4 $3');
     const serial = SERIAL_NUMBER.exec(text);
     if (serial) {
       const [, days, fraction] = serial;

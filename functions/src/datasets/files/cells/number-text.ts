@@ -7,7 +7,11 @@ const PLAIN_INTEGER = /^-?\d{1,15}$/;
 /** Any count of decimals but three, which could be a group of thousands. */
 const PLAIN_DECIMAL = /^-?\d{1,15}\.(?:\d{1,2}|\d{4,20})$/;
 const DURATION = /^(-?)(\d{1,6}):([0-5]\d)(?::([0-5]\d))?$/;
-const ENTRY_MARK = /(?<!\p{L})(?:(?<credit>cr)|dr|db)\.?$/iu;
+/** CR or DR at either end; after an amount with cents also C or D, and the German H or S. */
+const ENTRY_MARK =
+  /(?<!\p{L})(?:[Cc][Rr]|[Dd][RrBb])\.?$|^[CD][Rr]\.? (?=.*[.,]\d\d$)|(?<=[.,]\d\d ?)[CDHS]$/u;
+/** `12,-` and `12.–` are whole amounts, not negative ones. */
+const DASH_FOR_CENTS = /(?<=\d[.,])--?(?!\s*\d)/;
 const SIGNED_MAGNITUDE =
   /^(?:\+\s*(?<positive>.+)|-\s*(?<leading>.+)|(?<trailing>.+?)\s*-|\(\s*(?<bracketed>.+?)\s*\))$/;
 const MAX_TEXT_LENGTH = 60;
@@ -48,11 +52,10 @@ export function parseNumberText(text: string): ParsedCell {
   if (text.includes(':')) return { readings: [parseDuration(text)] };
 
   // NFKC maps full-width digits and no-break spaces to ASCII.
-  const normalized = text.normalize('NFKC').replace(/[−–—]/, '-');
+  const normalized = text.normalize('NFKC').replace(/[−–—]/g, '-').replace(DASH_FOR_CENTS, '00');
   const currency = findCurrency(normalized);
-  const entryMark = ENTRY_MARK.exec(normalized);
-  const signed = normalized
-    .slice(0, entryMark?.index)
+  const entryMark = ENTRY_MARK.exec(normalized)?.[0];
+  const signed = (entryMark ? normalized.replace(ENTRY_MARK, '') : normalized)
     .replace(currency?.sign ?? '', '')
     .replace(/\s*%(?=\)?$)|^%/, '')
     .trim();
@@ -72,6 +75,6 @@ export function parseNumberText(text: string): ParsedCell {
     (pattern) => sign * parseMagnitude(magnitude, pattern, exponentShift),
   );
   return entryMark
-    ? { readings, unit, entry: entryMark.groups?.credit ? 'credit' : 'debit' }
+    ? { readings, unit, entry: /^[ch]/i.test(entryMark) ? 'credit' : 'debit' }
     : { readings, unit };
 }

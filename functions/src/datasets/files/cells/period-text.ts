@@ -10,7 +10,7 @@ import {
 
 /** As in POSIX strptime: 69–99 are 1969–1999 and 00–68 are 2000–2068. */
 const CENTURY_PIVOT = 69;
-/** Their month names count only in a whole date, because alone several are English words, such as "Set" and "Out". */
+/** Their month names count only beside a year, because alone several are English words, such as "Set" and "Out". */
 const OTHER_LANGUAGES = ['fr', 'it', 'nl', 'pt', 'sv'];
 /** The usual abbreviations that are not the start of their month's name. */
 const MONTHS_BY_ABBREVIATION = new Map([
@@ -21,8 +21,9 @@ const MONTHS_BY_ABBREVIATION = new Map([
 ]);
 
 const YEAR = String.raw`(?<year>(?:19|20)\d\d)`;
-const ANY_YEAR = String.raw`'?(?<year>\d{4}|\d\d)`;
-const QUARTER = '[qt](?<index>[1-4])';
+const ANY_YEAR = String.raw`'?(?<year>(?:19|20)?\d\d)`;
+const QUARTER_WORD = '(?:[qt]|qtr|quarter|quartal|trimestre)';
+const QUARTER = `${QUARTER_WORD} ?(?<index>[1-4])`;
 const WEEK = String.raw`(?:w|kw|cw|wk|week) ?(?<index>\d\d?)`;
 
 /** Matched against lower-case text whose separators are single spaces. */
@@ -37,6 +38,7 @@ const PERIOD_PATTERNS = (
     ['quarter', `q(?<index>[1-4])(?: |(?='))${ANY_YEAR}`],
     ['quarter', `${YEAR} ?${QUARTER}`],
     ['quarter', `(?<index>[1-4])q ?${ANY_YEAR}`],
+    ['quarter', `(?<index>[1-4]) ?${QUARTER_WORD} ?${YEAR}`],
     ['week', `${YEAR} ?${WEEK}`],
     ['week', `${WEEK} ${YEAR}`],
   ] as const
@@ -102,7 +104,9 @@ export function parsePeriod(text: string): { grain: Grain; firstDay: EpochDay } 
   for (const { grain, pattern } of PERIOD_PATTERNS) {
     const { year, name, index } = pattern.exec(words)?.groups ?? {};
     if (year === undefined) continue;
-    const position = name === undefined ? Number(index) : findMonth(name);
+    // In capitals, `GEN-24` and `SET-12` are more likely codes.
+    const findNamedMonth = text === text.toUpperCase() ? findMonth : findMonthInAnyLanguage;
+    const position = name === undefined ? Number(index) : findNamedMonth(name);
     const firstDay =
       grain === 'week'
         ? getIsoWeekStart(Number(year), position)

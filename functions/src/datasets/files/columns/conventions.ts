@@ -3,6 +3,7 @@ import { MS_PER_DAY } from '@core/time/calendar';
 import { extent } from 'd3-array';
 
 import { suggestsCode, suggestsMeasure } from '../cells/column-names';
+import { findCurrency } from '../cells/units';
 import type { QuestionLog } from '../questions';
 import { type CellList, describeCells, mergeCellLists } from './read-column';
 import type { Spelling, ValueColumnReader } from './value-column-reader';
@@ -21,7 +22,7 @@ const QUESTIONS_BY_TYPE = {
 } as const;
 
 const YEAR_FIRST = READ_OPTION_CHOICES.dateOrder.indexOf('ymd');
-export const PERIOD_CODE = /^(0?[1-9]|1[0-2])\.(19|20)\d\d$|^(19|20)\d\d\.(0[1-9]|1[0-2])$/;
+const PERIOD_CODE = /^\d{1,3}\.(19|20)\d\d$|^(19|20)\d\d\.\d{1,3}$/;
 export const OUTLINE_CODE = /^[1-9]\d?\.\d\d?$/;
 /** Amounts in these are written with a decimal point wherever the separator is a comma. */
 const POINT_UNITS = ['USD', 'GBP', '%'];
@@ -42,7 +43,8 @@ function measureDates(reader: ValueColumnReader, convention: number) {
     reader.spellings.flatMap((spelling) => reader.getReadings(spelling, convention)),
   );
   const today = Date.now() / MS_PER_DAY;
-  return { span: last - first, distance: Math.max(Math.abs(first - today), Math.abs(last - today)) };
+  const distance = Math.max(Math.abs(first - today), Math.abs(last - today));
+  return { span: last - first, distance, isFuture: first > today };
 }
 
 /**
@@ -51,17 +53,21 @@ function measureDates(reader: ValueColumnReader, convention: number) {
  */
 function isYearFirstPlausible(reader: ValueColumnReader, otherConvention: number): boolean {
   const [yearFirst, other] = [measureDates(reader, YEAR_FIRST), measureDates(reader, otherConvention)];
-  return yearFirst.span < other.span || yearFirst.distance <= other.distance;
+  // A leap day can lengthen an otherwise equal span.
+  const isAsCompact = other.isFuture ? yearFirst.span <= other.span + 1 : yearFirst.span < other.span;
+  return (isAsCompact && other.span > 0) || yearFirst.distance <= other.distance;
 }
 
-/** `10.2026` and `1.10` are valid with a decimal point only, but periods and positions look the same. */
+/** `10.2026`, `1.10` and `4000.10` are valid with a decimal point only, but periods, positions and accounts look the same. */
 function showsConvention(peer: ValueColumnReader, isPointLikely: boolean): boolean {
   if (peer.type === 'date') return true;
   const { name } = peer.field;
   const texts = listTexts(peer.spellings.filter(({ conventions }) => conventions.length === 1));
   if (suggestsMeasure(name)) return true;
   if (suggestsCode(name) || texts.every((text) => PERIOD_CODE.test(text))) return false;
-  return isPointLikely || !texts.every((text) => OUTLINE_CODE.test(text));
+  const hasFixedWidth =
+    texts.length > 1 && texts.every((text) => /^\d+\.\d+$/.test(text) && text.length === texts[0]?.length);
+  return isPointLikely || !(hasFixedWidth || texts.every((text) => OUTLINE_CODE.test(text)));
 }
 
 /** The conventions that the column's own cells allow, narrowed by those of its peers. */
@@ -101,14 +107,14 @@ function findAmbiguousSpellings(reader: ValueColumnReader, conventions: number[]
 function isDecimalPointDoubtful(reader: ValueColumnReader): boolean {
   const texts = listTexts(reader.spellings);
   if (texts.some((text) => text.includes(','))) return true;
-  if ([...reader.cellsByUnit.keys()].some((unit) => !POINT_UNITS.includes(unit))) return true;
+  const units = [...reader.cellsByUnit.keys(), findCurrency(reader.field.name)?.code];
+  if (units.some((unit) => unit !== undefined && !POINT_UNITS.includes(unit))) return true;
   if (texts.length < 2 || !texts.some((text) => text.endsWith('0'))) return false;
   const markedRowIndexes = new Set(reader.spellings.flatMap(({ cells }) => cells.rowIndexes));
   return reader
     .applyConvention(0)
     .some(
-      (value, rowIndex) =>
-        Math.abs(value) >= 100 && Math.abs(value) < 1000 && !markedRowIndexes.has(rowIndex),
+      (value, rowIndex) => Math.abs(value) >= 10 && Math.abs(value) < 1000 && !markedRowIndexes.has(rowIndex),
     );
 }
 

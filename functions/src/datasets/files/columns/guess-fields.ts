@@ -3,7 +3,13 @@ import { type FieldType, findField } from '@core/datasets/fields';
 import { getDateParts, toEpochDay } from '@core/time/calendar';
 
 import { classifyCell, parseUtcDate } from '../cells/cell-type';
-import { suggestsCode, suggestsDate, suggestsDuration, suggestsMeasure } from '../cells/column-names';
+import {
+  hasDateStem,
+  suggestsCode,
+  suggestsDate,
+  suggestsDuration,
+  suggestsMeasure,
+} from '../cells/column-names';
 import { parseDuration } from '../cells/number-text';
 import { forEachDataRow, getLoneText, type Table } from '../layout/data-rows';
 import { offerPeriodFields } from '../layout/period-columns';
@@ -11,13 +17,14 @@ import type { QuestionLog } from '../questions';
 import type { ReadSettings, TargetField } from '../read-settings';
 import { formatRawCell, isFilled, type RawCell, UNCALCULATED_CELL } from '../sources/row-source';
 import { findTotalWord } from '../totals/total-words';
-import { OUTLINE_CODE, PERIOD_CODE } from './conventions';
+import { OUTLINE_CODE } from './conventions';
 import { hasRealTimes } from './times-of-day';
 
 /** A leading zero, a phone number, or more digits than a number keeps exactly. */
 const IDENTIFIER = /^(0\d+|\+\d{10,}|\d{16,})$/;
 /** These say nothing about a column's type. In a number or date column they still raise a question. */
 const PLACEHOLDER = /^([?.]+|#.{3,7})$/;
+const MONTH_CODE = /^(0[1-9]|1[0-2])\.(19|20)\d\d$/;
 const MIN_TYPED_SHARE = 0.6;
 /** Later cells are only checked for identifiers; one of another type raises a question when it is read. */
 const SAMPLE_CELL_COUNT = 2_000;
@@ -37,13 +44,18 @@ interface ColumnSample {
 
 /** Serial numbers and `20260301` under a date's name, and `10.2026` under any but a measure's. */
 function holdsDatesAsNumbers(name: string, texts: string[]): boolean {
-  if (!suggestsMeasure(name) && texts.every((text) => PERIOD_CODE.test(text) && text[2] === '.')) return true;
+  if (!suggestsMeasure(name) && texts.every((text) => MONTH_CODE.test(text))) return true;
   const isLikelyDay = (day: number) => day >= LIKELY_DAYS.from && day < LIKELY_DAYS.to;
-  return suggestsDate(name) && texts.every((text) => parseUtcDate(text).readings.some(isLikelyDay));
+  if (!suggestsDate(name) && !(hasDateStem(name) && texts.every((text) => /^\d{8}$/.test(text))))
+    return false;
+  // The rest may be placeholders, such as 00000000 and 99991231.
+  const dateCount = texts.filter((text) => parseUtcDate(text).readings.some(isLikelyDay)).length;
+  return dateCount >= MIN_TYPED_SHARE * texts.length;
 }
 
-/** As numbers, the positions 1.1 and 1.10 would become one. */
-function holdsOutlineCodes(name: string, texts: string[]): boolean {
+/** As numbers, the positions 1.1 and 1.10 would become one, and the article CAD-100 an amount. */
+function holdsCodes(name: string, texts: string[]): boolean {
+  if (!suggestsMeasure(name) && texts.every((text) => /^[A-Z]{3}-\d+$/.test(text))) return true;
   const codes = new Set(texts.filter((text) => !/^\d\d?$/.test(text)));
   if (codes.size === 0 || ![...codes].every((text) => OUTLINE_CODE.test(text)) || suggestsMeasure(name))
     return false;
@@ -94,7 +106,7 @@ function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
   )
     return chooseDateType([...numberTexts, ...dateTexts]);
   if (numberTexts.length >= minTypedCount)
-    return hasIdentifier || holdsOutlineCodes(name, numberTexts) ? 'text' : 'number';
+    return hasIdentifier || holdsCodes(name, numberTexts) ? 'text' : 'number';
 
   // Times of day end at 24:00; anything longer is a duration.
   const hours = typedCells.map(({ cell, text }) => (typeof cell === 'number' ? cell : parseDuration(text)));

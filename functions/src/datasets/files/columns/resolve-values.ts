@@ -1,4 +1,4 @@
-import { count, greatest } from 'd3-array';
+import { count, greatest, min } from 'd3-array';
 
 import { PERCENT_UNIT } from '../cells/units';
 import { type ColumnContext, resolveConvention } from './conventions';
@@ -7,18 +7,28 @@ import type { ValueColumnReader } from './value-column-reader';
 
 const INVALID_REASONS = { number: 'numberInvalid', date: 'dateInvalid' } as const;
 
+/** Where only credits or only debits are marked, the plain amounts are the other kind, and stay positive. */
+function listCreditSigns({ cellsByEntry }: ValueColumnReader, values: number[]): ('positive' | 'negative')[] {
+  const [cells, otherCells] = cellsByEntry.values();
+  const markedRowIndexes = new Set(cells?.rowIndexes);
+  const plainValues = values.filter((value, rowIndex) => value && !markedRowIndexes.has(rowIndex));
+  if (otherCells ?? (min(plainValues) ?? 0) <= 0) return ['positive', 'negative'];
+  return cellsByEntry.has('credit') ? ['negative'] : ['positive'];
+}
+
 /** A bank's credit is its customer's income, but a ledger's credit is negative. */
 function applyCreditSign(
-  { field, cellsByEntry }: ValueColumnReader,
+  reader: ValueColumnReader,
   values: number[],
   { log, rowNumbers }: ColumnContext,
 ): void {
+  const { field, cellsByEntry } = reader;
   if (cellsByEntry.size === 0) return;
   const creditSign = log.askQuestion({
     option: 'creditSign',
     reason: 'signAmbiguous',
     ...describeCells(field.name, mergeCellLists([...cellsByEntry.values()]), rowNumbers),
-    choices: ['positive', 'negative'],
+    choices: listCreditSigns(reader, values),
   });
   for (const rowIndex of cellsByEntry.get(creditSign === 'negative' ? 'credit' : 'debit')?.rowIndexes ?? []) {
     values[rowIndex] = 0 - (values[rowIndex] ?? NaN);

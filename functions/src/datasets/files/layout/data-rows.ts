@@ -1,14 +1,13 @@
-import { classifyCell, isValueType } from '../cells/cell-type';
+import { classifyCell } from '../cells/cell-type';
 import {
   countFilledCells,
   formatRawCell,
   isFilled,
-  type RawCell,
   type RawRow,
   type RowSource,
 } from '../sources/row-source';
-import { namesValuesOf } from './guess-header';
 import type { Header } from './header';
+import { isAdjoiningHeader, isHeaderOf, namesValuesOf } from './header-shape';
 
 export interface Table {
   source: RowSource;
@@ -27,9 +26,6 @@ export interface TableOutline {
 
 const MAX_TITLE_ROWS = 10;
 const PAGE_NUMBER = /\b(page|seite|p[aá]gina)\b/i;
-/** Words in fewer number or date columns may be notes on one row, such as "lost" and "pending". */
-const MIN_RENAMED_VALUE_COUNT = 3;
-const LEADING_DIGIT = /^[^\p{L}\d]*\d/u;
 
 /** The text of a row that holds nothing else, in a table of several columns. */
 export function getLoneText(row: RawRow, header: Header): string | undefined {
@@ -43,36 +39,6 @@ function repeatsRow({ cells }: RawRow, headerRow: RawRow): boolean {
   return (
     headerRow.cells.length > 1 &&
     headerRow.cells.every((cell, index) => formatRawCell(cells[index] ?? '') === formatRawCell(cell))
-  );
-}
-
-/** A section's heading has a few labels, but a header names every number and date, except perhaps the first column. */
-function isHeaderOf(row: RawRow, dataRow: RawRow): boolean {
-  return (
-    namesValuesOf(row, dataRow) &&
-    dataRow.cells.every(
-      (cell, index) => index === 0 || isFilled(row.cells[index]) || !isValueType(classifyCell(cell)),
-    )
-  );
-}
-
-/** Runs on every row, for which `classifyCell` is too slow. */
-function resemblesValue(cell: RawCell): boolean {
-  return typeof cell !== 'string' || LEADING_DIGIT.test(cell);
-}
-
-/** Whether `row`, directly below `dataRow`, holds distinct names: one of `headerRow`'s, or several in place of values. */
-function isAdjoiningHeader(row: RawRow, dataRow: RawRow, headerRow: RawRow | undefined): boolean {
-  if (row.cells.some(resemblesValue)) return false;
-  const valueCount = dataRow.cells.filter(resemblesValue).length;
-  if (valueCount === 0) return false;
-  const names = row.cells.filter(isFilled);
-  if (names.length < 2 || new Set(names).size < names.length) return false;
-  const sharesName = row.cells.some((cell, index) => isFilled(cell) && cell === headerRow?.cells[index]);
-  return (
-    (sharesName || valueCount >= MIN_RENAMED_VALUE_COUNT) &&
-    names.every((name) => classifyCell(name) === 'text') &&
-    isHeaderOf(row, dataRow)
   );
 }
 

@@ -1,17 +1,18 @@
 import { getFieldKey } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 
-import { type CellType, classifyCell, isValueType } from '../cells/cell-type';
+import { classifyCell, isValueType } from '../cells/cell-type';
+import { suggestsMeasure } from '../cells/column-names';
 import { isYear } from '../cells/period-text';
 import {
   countFilledCells,
   formatRawCell,
   isFilled,
-  type RawCell,
   type RawRow,
   type RowSource,
 } from '../sources/row-source';
 import { buildHeader, getTitles, type Header, joinTitles } from './header';
+import { isHeaderOf, namesValuesOf } from './header-shape';
 
 /** Export details are a few lines. More rows above a header are a table of their own. */
 const MAX_DETAIL_ROWS = 25;
@@ -22,31 +23,19 @@ function isDetailRow({ cells }: RawRow): boolean {
   return /^# (?!of )/.test(first) || (/[:：]$/.test(first) && !others.every((text) => text.endsWith(':')));
 }
 
-/** A year or a date names a column whose values are something else. */
-function isPeriodTitle(cell: RawCell, type: CellType, cellBelow: RawCell = ''): boolean {
-  if (type === 'date') return classifyCell(cellBelow) !== 'date';
-  return isYear(formatRawCell(cell));
+/** Details without colons: labels beside values of any type, where a table of two columns has mostly numbers. */
+function areDetailRows(rows: RawRow[]): boolean {
+  const types = rows.map(({ cells }) => cells.filter(isFilled).map(classifyCell));
+  const numberCount = types.slice(1).filter(([, type]) => type === 'number' || type === 'blank').length;
+  return types.every((pair) => pair.length === 2 && pair[0] === 'text') && 2 * numberCount < rows.length;
 }
 
-/** Whether `row` holds only names, at least one of them where `dataRow` has a number or a date. */
-export function namesValuesOf(row: RawRow, dataRow: RawRow): boolean {
-  const periodTitles: string[] = [];
-  let hasNamedValue = false;
-  for (const [index, cell] of row.cells.entries()) {
-    if (!isFilled(cell)) continue;
-    const type = classifyCell(cell);
-    const dataCell = dataRow.cells[index] ?? '';
-    if (isValueType(type)) {
-      if (!isPeriodTitle(cell, type, dataCell)) return false;
-      periodTitles.push(formatRawCell(cell));
-    }
-    const isYearAboveYear = type === 'number' && isYear(formatRawCell(dataCell));
-    hasNamedValue ||= type !== 'blank' && !isYearAboveYear && isValueType(classifyCell(dataCell));
-  }
-  const years = periodTitles.filter(isYear).map(Number);
-  // One year, or years far apart, are more likely amounts.
-  const hasStrayYear = years.some((year) => !years.includes(year - 1) && !years.includes(year + 1));
-  return hasNamedValue && !hasStrayYear && periodTitles.length !== 1;
+/** Whether the first of `rows` has a measure's name above a column of numbers. */
+function namesMeasure([row, ...dataRows]: RawRow[]): boolean {
+  return (row ? getTitles(row) : []).some((title, index) => {
+    const types = suggestsMeasure(title) ? dataRows.map(({ cells }) => classifyCell(cells[index])) : [];
+    return types[0] === 'number' && types[1] === 'number' && !types.includes('text');
+  });
 }
 
 function countRepeats(titles: string[]): number {
@@ -86,9 +75,14 @@ function findNamesAboveValues(rows: RawRow[]): number {
   const hasAdjacentRows = rows.some((_row, index) => !isSetApart(index));
   const startsTable = (index: number) => isFuller(index, index - 1) || (hasAdjacentRows && isSetApart(index));
 
-  let index = rows.findIndex((row, rowIndex) => namesValuesOf(row, rows[rowIndex + 1] ?? row));
+  const isAboveValues = rows.map((row, index) => namesValuesOf(row, rows[index + 1] ?? row));
+  let index = isAboveValues.indexOf(true);
+  const nextIndex = isAboveValues.findIndex(
+    (isMatch, other) => isMatch && other > index && startsTable(other),
+  );
+  if (nextIndex !== -1 && areDetailRows(rows.slice(0, nextIndex))) index = nextIndex;
   // The first data rows may have words where the later ones have numbers.
-  while (index > 0 && !startsTable(index)) index -= 1;
+  while (index > 0 && !startsTable(index) && !namesMeasure(rows.slice(index))) index -= 1;
   return index > MAX_DETAIL_ROWS ? -1 : index;
 }
 
@@ -104,9 +98,16 @@ export function guessHeader(source: RowSource): Header {
   if (!row) throw new DomainError('fileEmpty');
 
   const isAboveValues = nextRow !== undefined && namesValuesOf(row, nextRow);
-  if (!isAboveValues && holdsData(row, nextRow)) return buildHeader(source, 'none', row);
-
   const rowIndex = leadingRows.indexOf(row);
+  if (!isAboveValues && holdsData(row, nextRow)) {
+    // A financial statement names its amounts, but not its column of labels.
+    const labelIndex = row.cells.findIndex(isFilled);
+    const headerRow = leadingRows
+      .slice(0, rowIndex)
+      .findLast((candidate) => !isFilled(candidate.cells[labelIndex]) && isHeaderOf(candidate, row));
+    return buildHeader(source, headerRow ? 'one-row' : 'none', headerRow ?? row);
+  }
+
   const rowAbove = leadingRows[rowIndex - 1];
   if (rowAbove && isTwoRowHeader(rowAbove, row)) return buildHeader(source, 'two-rows', rowAbove, row);
   return guessHeaderAt(source, [row, ...leadingRows.slice(rowIndex + 1)]);

@@ -41,7 +41,8 @@ function parsePeriodTitle(text: string): Period | undefined {
   if (/^q[1-4]$/i.test(text)) return { grain: 'quarter', month: 3 * Number(text[1]) - 2 };
   const month = findMonth(text.toLowerCase().replace(/\.$/, ''));
   if (month > 0) return { grain: 'month', month };
-  if (classifyCell(text) !== 'date') return undefined;
+  const period = parsePeriod(text);
+  if (period ?? classifyCell(text) !== 'date') return period;
   const [firstDay, ...otherDays] = new Set(parseUtcDate(text).readings.filter((day) => !Number.isNaN(day)));
   if (firstDay === undefined) return undefined;
   // Of the readings of 01/02/2026, a column title means the one that starts a month.
@@ -49,7 +50,7 @@ function parsePeriodTitle(text: string): Period | undefined {
     otherDays.length === 0
       ? firstDay
       : [firstDay, ...otherDays].find((candidate) => getDateParts(candidate).dayOfMonth === 1);
-  return parsePeriod(text) ?? (day === undefined ? undefined : { grain: 'day', firstDay: day });
+  return day === undefined ? undefined : { grain: 'day', firstDay: day };
 }
 
 /** Tries the longest run of words first, at the end of the name and at its start. */

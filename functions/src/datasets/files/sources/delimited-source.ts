@@ -1,3 +1,4 @@
+import { unescapeFormulas } from '@core/common/formula-escapes';
 import { DomainError } from '@core/errors/domain-error';
 import Papa from 'papaparse';
 
@@ -86,5 +87,17 @@ export function openDelimitedText(content: string, knownDelimiter?: string): Row
     forEachRow: (visit) => {
       visitRows(text, delimiter, Infinity, visit);
     },
+  };
+}
+
+export function removeFormulaEscapes(source: RowSource): RowSource {
+  const unescapeRow = ({ rowNumber, cells }: RawRow) => ({
+    rowNumber,
+    cells: cells.map((cell) => (typeof cell === 'string' ? unescapeFormulas(cell) : cell)),
+  });
+  return {
+    ...source,
+    leadingRows: source.leadingRows.map(unescapeRow),
+    forEachRow: (visit) => source.forEachRow((row) => visit(unescapeRow(row))),
   };
 }

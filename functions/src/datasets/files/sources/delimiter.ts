@@ -15,9 +15,11 @@ export function isRuleRow(cells: string[]): boolean {
   return cells.every((cell) => /^[-=_+|: ]*$/.test(cell)) && cells.some((cell) => /[-=_]{3}/.test(cell));
 }
 
-/** In "Birch, Inc" the mark is punctuation: a space and a word follow it. */
-function isProse(cells: string[]): boolean {
-  return cells.slice(1).every((cell) => /^ \p{L}/u.test(cell));
+/** In "Birch, Inc" and "May 1, 2026" the mark is punctuation: a space follows it, and no names stand above numbers. */
+function isProse(rows: string[][]): boolean {
+  const tails = rows.map((cells) => cells.slice(1));
+  const holdsWords = tails.map((cells) => cells.every((cell) => /^ \p{L}/u.test(cell)));
+  return tails.flat().every((cell) => /^ [^\s"]/.test(cell)) && (!holdsWords[0] || holdsWords.every(Boolean));
 }
 
 /** The number of sample rows that `delimiter` splits into the most common width; 0 if it yields no table. */
@@ -39,7 +41,7 @@ function countConsistentRows(sample: string, delimiter: string): number {
     splitRows.length > 1 &&
     splitRows.length >= MIN_SPLIT_ROW_SHARE * (rows.length - titleRowCount) &&
     firstSplitRow.some((cell) => /^\s*"?\p{L}/u.test(cell)) &&
-    !splitRows.every(isProse);
+    !isProse(splitRows);
   if (titleRowCount > 0 && !isTable) return 0;
 
   const rowCountByWidth = rollup(

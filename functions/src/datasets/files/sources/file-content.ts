@@ -5,7 +5,7 @@ import { MAX_FILE_BYTES, MEBIBYTE } from '@core/common/limits';
 import { DomainError } from '@core/errors/domain-error';
 
 import type { QuestionLog } from '../questions';
-import { openDelimitedText } from './delimited-source';
+import { openDelimitedText, removeFormulaEscapes } from './delimited-source';
 import { createContentSizeError, type SourceList } from './row-source';
 import { decodeText } from './text-encoding';
 
@@ -13,6 +13,7 @@ type FileContent = { jsonRows: unknown } | SourceList;
 
 /** JSON, XLS and markup are parsed whole, which takes many times the memory of the file. */
 const MAX_PARSED_BYTES = 60 * MEBIBYTE;
+const BYTE_ORDER_MARK = 'efbbbf';
 const GZIP_SIGNATURE = '1f8b';
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
@@ -69,5 +70,7 @@ export async function openFile(
     checkParsedSize(text.length);
     return (await import('./workbook-source')).openMarkup(text);
   }
-  return { sources: [openDelimitedText(text)] };
+  const source = openDelimitedText(text);
+  // The app's own CSV export starts with the mark. In other files, an apostrophe stays as it was typed.
+  return { sources: [hasSignature(bytes, BYTE_ORDER_MARK) ? removeFormulaEscapes(source) : source] };
 }

@@ -14,10 +14,14 @@ const OFFERED_ENCODINGS = [
   'windows-1253',
   'windows-1254',
   'windows-1257',
+  'iso-8859-2',
   'gb18030',
   'big5',
   'shift_jis',
   'euc-kr',
+  'windows-1255',
+  'windows-1256',
+  'windows-874',
 ];
 const SAMPLE_BYTES = 8_192;
 const SAMPLE_CONTEXT_LENGTH = 20;

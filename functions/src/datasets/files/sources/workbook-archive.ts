@@ -1,59 +1,66 @@
-import { MEBIBYTE } from '@core/common/limits';
-import { DomainError } from '@core/errors/domain-error';
-import { type Unzipped, unzipSync } from 'fflate';
+import { posix } from 'node:path';
 
-import { createContentSizeError, MAX_CELLS_PER_FILE } from './row-source';
+import { MEBIBYTE } from '@core/common/limits';
+import { unzipSync } from 'fflate';
+import { Parser } from 'saxen';
+
+import { createContentSizeError } from './row-source';
+
+interface WorkbookParts {
+  /** By relationship id. A chart sheet is one without cells. */
+  sheets: Map<string, Buffer>;
+  sharedStrings: Buffer | undefined;
+  /** By path: the parts that hold no cells. */
+  metadata: Map<string, Buffer>;
+}
 
 /** A number takes about 35 bytes of XML, several times its size in delimited text. */
 export const MAX_WORKBOOK_XML_BYTES = 320 * MEBIBYTE;
+const UNUSED_PART = /^META-INF|pivotCache|calcChain/;
+const WORKBOOK_RELATIONSHIPS = /(^|\/)_rels\/workbook[^/]*\.rels$/;
+
+/** Part names ignore letter case, and some writers separate them with backslashes. */
+function normalizePath(path: string): string {
+  return path.replaceAll('\\', '/').toLowerCase();
+}
 
 /** An entry is inflated into a buffer of its declared size, so the declared sizes bound the memory. */
-function unpackXmlParts(bytes: Uint8Array): Unzipped {
+function unpackXmlParts(bytes: Uint8Array): Map<string, Buffer> {
   let unpackedBytes = 0;
-  return unzipSync(bytes, {
+  const entries = unzipSync(bytes, {
     filter: ({ name, size, originalSize }) => {
-      if (!/\.(xml|rels)$/.test(name) || name.startsWith('META-INF')) return false;
+      if (!/\.(xml|rels)$/.test(name) || UNUSED_PART.test(name)) return false;
       unpackedBytes += Math.max(size, originalSize);
       if (unpackedBytes > MAX_WORKBOOK_XML_BYTES) throw createContentSizeError(MAX_WORKBOOK_XML_BYTES);
       return true;
     },
   });
-}
-
-function getColumnNumber(letters: string): number {
-  return Array.from(letters).reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
-}
-
-/** A row is an array as long as its last column, so far-off values can cost gigabytes. */
-function countSpannedCells(xml: string): number {
-  let lastRowNumber = 0;
-  for (const [, rowNumber] of xml.matchAll(/[<:]row\s(?:[^<>]{0,300}\s)?r=["'](\d+)/g)) {
-    lastRowNumber = Math.max(lastRowNumber, Number(rowNumber));
-  }
-  // Columns up to Z are not looked for: they stay within the limit on every row of a sheet.
-  const filledColumns = new Set<string>();
-  for (const [, letters = ''] of xml.matchAll(/\sr=["']([A-Z]{2,})\d+["'][^<>/]{0,300}>/g)) {
-    filledColumns.add(letters);
-  }
-  return (
-    lastRowNumber * [...filledColumns].reduce((last, letters) => Math.max(last, getColumnNumber(letters)), 1)
+  return new Map(
+    Object.entries(entries).map(([path, { buffer, byteOffset, length }]) => [
+      normalizePath(path),
+      Buffer.from(buffer, byteOffset, length),
+    ]),
   );
 }
 
-/** The XML parts of an XLSX file by path. Refuses a file that would take too much memory to parse. */
-export function unpackWorkbook(bytes: Uint8Array): { parts: Map<string, Buffer>; hasFormulas: boolean } {
-  const parts = new Map<string, Buffer>();
-  let cellCount = 0;
-  let hasFormulas = false;
-  for (const [path, content] of Object.entries(unpackXmlParts(bytes))) {
-    const buffer = Buffer.from(content.buffer, content.byteOffset, content.length);
-    parts.set(path, buffer);
-    if (path.endsWith('sharedStrings.xml')) continue;
-    const xml = buffer.toString('latin1');
-    hasFormulas ||= /[<:]f[\s/>]/.test(xml);
-    cellCount += countSpannedCells(xml);
-    if (cellCount > MAX_CELLS_PER_FILE)
-      throw new DomainError('fileTooManyCells', { limit: MAX_CELLS_PER_FILE });
-  }
-  return { parts, hasFormulas };
+/** Refuses a file that would take too much memory to unpack. */
+export function unpackWorkbook(bytes: Uint8Array): WorkbookParts {
+  const metadata = unpackXmlParts(bytes);
+  const parts: WorkbookParts = { sheets: new Map(), sharedStrings: undefined, metadata };
+  const [relationshipsPath, relationships] =
+    [...metadata].find(([path]) => WORKBOOK_RELATIONSHIPS.test(path)) ?? [];
+  if (!relationships) throw new Error('The workbook has no relationships part');
+
+  new Parser()
+    .on('openTag', (_name, getAttributes) => {
+      const { Id: id = '', Type: type = '', Target: target = '' } = getAttributes();
+      const path = posix.resolve(`/${relationshipsPath}`, '../..', normalizePath(target)).slice(1);
+      const content = metadata.get(path);
+      if (!content || !/(sheet|sharedStrings)$/.test(type)) return;
+      metadata.delete(path);
+      if (type.endsWith('sheet')) parts.sheets.set(id, content);
+      else parts.sharedStrings = content;
+    })
+    .parse(relationships.toString());
+  return parts;
 }

@@ -66,7 +66,10 @@ function weighSum(
   if (isProgression) return PROGRESSION_EVIDENCE;
   const largestShare = Math.max(-min, max) / Math.abs(value);
   // Each number of a doubling series is one more than the sum of those before it.
-  const isRounded = isWithinRounding(value, sum, count) && (!Number.isInteger(value) || largestShare < 0.5);
+  const isRounded =
+    isWithinRounding(value, sum, count) &&
+    largestShare !== 0.5 &&
+    (!Number.isInteger(value) || largestShare < 1 - MAX_RELATIVE_ERROR);
   if (exactEvidence === undefined && !hasWord && !isRounded) return undefined;
   const digitEvidence = exactEvidence ?? Math.log10(Math.abs(value) / (2 * error));
   // A row of data is rarely as large as many others together, but mixed signs often cancel out to its size.

@@ -1,17 +1,9 @@
 import { groups, rollup, sum } from 'd3-array';
 
-import { Block, type Match, PROGRESSION_EVIDENCE, weighEquality } from './block';
+import { Block, isWithinRounding, type Match, PROGRESSION_EVIDENCE, weighEquality } from './block';
 import { getFamilyKey, hasTotalWord, type RowMark, type RowMarks } from './row-marks';
+import { hasOwnKey, shareRareWord, type TotalsInput } from './totals-input';
 import { type Total, TotalsScanner } from './totals-scanner';
-
-export interface TotalsInput {
-  numberColumns: number[][];
-  /** The table's first date column. */
-  days: number[] | undefined;
-  marks: RowMarks;
-  /** The rows that have a number, in order. */
-  rowIndexes: number[];
-}
 
 /** `isGrand` totals cover the whole table. */
 export type FoundTotals = Map<number, Total & { isGrand: boolean }>;
@@ -19,6 +11,8 @@ export type FoundTotals = Map<number, Total & { isGrand: boolean }>;
 /** Below this, in a short table, three numbers such as 10, 20 and 30 agree by chance too often. */
 const MIN_EVIDENCE = 3;
 const WORD_EVIDENCE = 3;
+/** What a row with a date or a number of its own needs to count as the sum of all other rows. */
+const KEYED_ROW_EVIDENCE = 4;
 const MAX_EDGE_ROWS = 10;
 const MAX_SHORT_TABLE_ROWS = 30;
 const MAX_SCAN_COUNT = 4;
@@ -49,9 +43,22 @@ function weighWord({ kind, rowCount }: Total, mark: RowMark | undefined): number
   return kind === 'mean' && rowCount > MAX_SHORT_TABLE_ROWS ? -1 : 0;
 }
 
+/** Whether the row after `position` is the sum of the `rowCount` rows whose mean is at `position`. */
+function precedesSum(
+  { numberColumns, rowIndexes }: TotalsInput,
+  position: number,
+  rowCount: number,
+): boolean {
+  const [meanIndex = -1, sumIndex = -1] = rowIndexes.slice(position, position + 2);
+  return numberColumns.some(
+    (values) =>
+      values[meanIndex] && isWithinRounding(values[meanIndex], (values[sumIndex] ?? NaN) / rowCount, 1),
+  );
+}
+
 /** One pass in the order of `input.rowIndexes`, which takes every match of a family that is not yet ruled out. */
 function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, rejectedFamilies: Set<number>) {
-  const { numberColumns, days, marks, rowIndexes } = input;
+  const { numberColumns, marks, rowIndexes } = input;
   const scanner = new TotalsScanner(numberColumns);
   const edgeStart = findEdgeStart(input);
   const requiredEvidence = getRequiredEvidence(input);
@@ -63,9 +70,7 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
     const mark = marks[rowIndex];
     const family = mark ? getFamilyKey(mark) : 0;
     const isEdge = position >= edgeStart;
-    // A total has no date, or that of the rows that it sums.
-    const day = days?.[rowIndex] ?? NaN;
-    const hasOwnDate = !Number.isNaN(day) && day !== days?.[rowIndexes[position - 1] ?? -1];
+    const isKeyed = hasOwnKey(input, rowIndex, rowIndexes[position - 1] ?? -1);
     const isInFamily =
       family !== 0 &&
       !rejectedFamilies.has(family) &&
@@ -74,10 +79,15 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
     const isRecurringLabel = hasTotalWord(mark) && (familySizes.get(family) ?? 0) > 1;
 
     function isProven(total: Total): boolean {
-      if ((total.isRepeat || hasOwnDate) && !hasTotalWord(mark)) return false;
-      const evidence = total.evidence + (hasOwnDate ? 0 : weighWord(total, mark));
+      const isGrand = isEdge && total.isCumulative;
+      if (isGrand && total.rowCount > 2) {
+        if (total.kind === 'sum' && total.evidence >= KEYED_ROW_EVIDENCE) return true;
+        if (total.kind === 'mean' && precedesSum(input, position, total.rowCount)) return true;
+      }
+      if ((total.isRepeat || isKeyed) && !hasTotalWord(mark)) return false;
+      const evidence = total.evidence + (isKeyed && total.isRepeat ? 0 : weighWord(total, mark));
       if (total.kind === 'derived') return total.followsTotal && evidence >= MIN_EVIDENCE;
-      if (!isEdge || !total.isCumulative) return !hasOwnDate && total.evidence > requiredEvidence + 1;
+      if (!isGrand) return !isKeyed && total.evidence > requiredEvidence + 1;
       const hasRareBlanks = Boolean(mark?.missingLabels) && (familySizes.get(family) ?? 0) <= 3;
       return (
         total.followsTotal ||
@@ -88,7 +98,7 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
 
     const total = scanner.tryTotal(rowIndex, isInFamily || isEdge ? mark : undefined, isEdge, (candidate) => {
       if (isProven(candidate)) provenRowIndexes.add(rowIndex);
-      return provenRowIndexes.has(rowIndex) || (isInFamily && (!hasOwnDate || isRecurringLabel));
+      return provenRowIndexes.has(rowIndex) || (isInFamily && (!isKeyed || isRecurringLabel));
     });
     if (total)
       totals.set(rowIndex, { ...total, isGrand: isEdge && total.isCumulative && total.kind !== 'derived' });
@@ -157,15 +167,18 @@ function findUnmarkedSubtotals(input: TotalsInput, requiredEvidence: number): Fo
     groupSize = total ? 0 : groupSize + 1;
     if (groupSize > MAX_UNMARKED_GROUP_SIZE) break;
   }
+  if (groupSize > 0 || totals.size < 2) return new Map<never, never>();
   const sums = [...totals.values()].filter(({ isRepeat }) => !isRepeat);
   const evidence = sum(sums, (total) => total.evidence - PROGRESSION_EVIDENCE);
   // Chance hardly ever ends every group with an undated sum, however round the numbers are.
-  const isEveryGroupSummed = [...totals].every(
-    ([rowIndex, { isRepeat }]) => !isRepeat && Number.isNaN(input.days?.[rowIndex] ?? NaN),
-  );
+  const isEveryGroupSummed =
+    !input.isNumbered &&
+    [...totals].every(([rowIndex, { isRepeat }]) => !isRepeat && Number.isNaN(input.days?.[rowIndex] ?? NaN));
   const isConvincing =
-    (isEveryGroupSummed && evidence > 0) || (sums.length >= totals.size / 3 && evidence >= requiredEvidence);
-  return groupSize === 0 && totals.size > 1 && isConvincing ? totals : new Map<never, never>();
+    (isEveryGroupSummed && evidence > 0) ||
+    (sums.length >= totals.size / 3 &&
+      (evidence >= requiredEvidence || shareRareWord(input, [...totals.keys()])));
+  return isConvincing ? totals : new Map<never, never>();
 }
 
 export function toGrandTotal(match: Match, rowCount: number) {
@@ -173,7 +186,8 @@ export function toGrandTotal(match: Match, rowCount: number) {
 }
 
 /** A labelled total that is a half or a third of the other rows shows that those hold unmarked subtotals. */
-function findTotalOverSubtotals({ numberColumns, marks, rowIndexes }: TotalsInput): FoundTotals {
+function findTotalOverSubtotals(input: TotalsInput): FoundTotals {
+  const { numberColumns, marks, rowIndexes } = input;
   const totals: FoundTotals = new Map();
   const rowIndex = rowIndexes.at(-1) ?? -1;
   if (marks[rowIndex]?.word !== 'total') return totals;
@@ -188,7 +202,7 @@ function findTotalOverSubtotals({ numberColumns, marks, rowIndexes }: TotalsInpu
   if (!match) return totals;
 
   for (const order of [otherRowIndexes.toReversed(), otherRowIndexes]) {
-    const subtotals = findUnmarkedSubtotals({ numberColumns, marks, days: undefined, rowIndexes: order }, 0);
+    const subtotals = findUnmarkedSubtotals({ ...input, days: undefined, rowIndexes: order }, 0);
     const rowCount = block.rowCount - subtotals.size;
     if (subtotals.size > 0) return subtotals.set(rowIndex, toGrandTotal(match, rowCount));
   }

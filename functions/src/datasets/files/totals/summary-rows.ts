@@ -1,13 +1,14 @@
-import { getBaseType, isDateType } from '@core/datasets/fields';
+import { isDateType } from '@core/datasets/fields';
 import type { RowExcerpt } from '@core/datasets/file-reading';
 import { range } from 'd3-array';
 
 import type { ReadColumn } from '../columns/read-column';
 import { type QuestionLog, quoteText } from '../questions';
 import { Block } from './block';
-import { findTotals, type FoundTotals, type TotalsInput } from './find-totals';
+import { findTotals, type FoundTotals } from './find-totals';
 import { hasTotalWord, markRows } from './row-marks';
 import { findTotalOfTwoRows } from './total-of-two';
+import { prepareTotalsInput, type TotalsInput } from './totals-input';
 
 export interface CollectedRows {
   /** The columns of the fields, and any other that may hold a row's label. */
@@ -59,7 +60,11 @@ function findUnprovenTotals(
     const hasNumber = numberColumns.some((values) => !Number.isNaN(values[rowIndex]));
     if (missingLabels !== 0 || (!hasNumber && numberColumns.length > 0))
       return exceedsSum || (isBareWord && rowIndex > 0);
-    return isBareWord && exceedsSum && block.rowCount >= MIN_OUTLIER_ROW_COUNT;
+    return (
+      isBareWord &&
+      exceedsSum &&
+      (block.rowCount >= MIN_OUTLIER_ROW_COUNT || (totals.size > 0 && rowIndex > 0))
+    );
   });
 }
 
@@ -128,28 +133,12 @@ function excerptSummaryRow(
   };
 }
 
-function prepareTotalsInput({ columns, rowNumbers }: CollectedRows): TotalsInput {
-  const listValues = (type: 'number' | 'date') =>
-    columns.flatMap(({ parsed }) =>
-      parsed.type !== 'text' && getBaseType(parsed.type) === type ? [parsed.values] : [],
-    );
-  const numberColumns = listValues('number');
-  return {
-    numberColumns,
-    days: listValues('date')[0]?.map(Math.floor),
-    marks: markRows(columns, rowNumbers.length),
-    rowIndexes: range(rowNumbers.length).filter((rowIndex) =>
-      numberColumns.some((values) => !Number.isNaN(values[rowIndex])),
-    ),
-  };
-}
-
 /** Finds totals rows and footnotes, and asks whether to leave them out. They are left out while that is open. */
 export function resolveSummaryRows(rows: CollectedRows, log: QuestionLog): SummaryRows {
-  const input = prepareTotalsInput(rows);
+  const input = prepareTotalsInput(rows.columns, rows.rowNumbers.length);
   const { marks, numberColumns } = input;
   const provenTotals = findTotals(input);
-  const totals = provenTotals.size > 0 ? provenTotals : findTotalOfTwoRows(rows.columns, input);
+  const totals = provenTotals.size > 0 ? provenTotals : findTotalOfTwoRows(input);
   const lastDataRowIndex = marks.findLastIndex(
     (mark, rowIndex) => !mark && !totals.has(rowIndex) && !rows.loneTextRows.has(rowIndex),
   );
