@@ -10,6 +10,7 @@ import { fieldNameSchema, fieldTypeSchema } from '../datasets/fields';
 import { storedDefinitionSchema } from '../widgets/stored-widgets';
 import { widgetDefinitionSchema } from '../widgets/widgets';
 import type { ContractTable } from './contract';
+import type { AffectedViews } from './fields';
 
 export const DASHBOARD_CALLABLES = {
   /** Without `dashboardId`, this creates a dashboard that the caller owns. */
@@ -56,6 +57,7 @@ export const DASHBOARD_CALLABLES = {
       widgets: z.array(z.object({ dashboardTitle: z.string(), widget: storedDefinitionSchema })),
       /** Those on dashboards that the caller may not read. */
       hiddenCount: z.int(),
+      views: z.custom<AffectedViews>(),
     }),
   },
 } satisfies ContractTable;

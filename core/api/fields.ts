@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Alert } from '../alerts/alerts';
 import { MAX_FIELDS_PER_DATASET, MAX_GROUPS } from '../common/limits';
 import { idSchema } from '../common/primitives';
 import { type CellValue, fieldNameSchema, fieldTypeSchema } from '../datasets/fields';
@@ -37,6 +38,16 @@ export interface RetypePreview {
   invalidValues: CountedValue[];
   /** Two different values that would become equal, such as "007" and "7". */
   mergedValues: [CellValue, CellValue] | null;
+}
+
+/** What relies on a field besides widgets. The caller's own bookmarks and alerts are named, the others counted. */
+export interface AffectedViews {
+  /** The dashboards whose default view filters by it. */
+  defaultViewTitles: string[];
+  bookmarkNames: string[];
+  otherBookmarkCount: number;
+  alerts: Pick<Alert, 'subject' | 'condition'>[];
+  otherAlertCount: number;
 }
 
 /** How the rows of a dataset match those of another. Fields that are not given are proposed. */
@@ -99,7 +110,7 @@ export const FIELD_CALLABLES = {
   },
   /** Refused while the key, a formula or a lookup of the same dataset uses the field. */
   deleteField: { input: fieldTargetSchema, output: z.void() },
-  /** Adds a lookup, or replaces the one with `lookupId`, or else the one with the same `field` and dataset. */
+  /** Adds a lookup, or adds `fields` to the one with the same `field` and dataset. With `lookupId`, replaces that one. */
   saveLookup: {
     input: datasetIdSchema.extend({
       lookupId: idSchema.nullish(),

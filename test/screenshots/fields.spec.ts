@@ -30,12 +30,24 @@ const PRODUCTS = {
   ]),
 };
 
-test.beforeEach(async ({ page, team: { analyst, workspaceId } }) => {
+test.beforeEach(async ({ page, team: { analyst, viewer, workspaceId } }) => {
   const datasetId = await createDataset(analyst, workspaceId, ORDERS);
   await createDataset(analyst, workspaceId, PRODUCTS);
   await analyst.call('saveCalculatedField', { datasetId, name: 'Gross', formula: '[Amount] * 1.2' });
-  const widgets = [createWidgetDefinition(datasetId, { dimension: 'Stage', measure: 'Amount' })];
-  await createDashboard(analyst, workspaceId, { widgets });
+  const widgets = [
+    createWidgetDefinition(datasetId, { type: 'kpi', title: 'Revenue', dimension: null, measure: 'Amount' }),
+    createWidgetDefinition(datasetId, { dimension: 'Stage', measure: 'Amount' }),
+  ];
+  const { widgetIds } = await createDashboard(analyst, workspaceId, { widgets });
+  const alert = { source: { widgetId: widgetIds[0] }, condition: { kind: 'below', threshold: 50_000 } };
+  for (const user of [analyst, viewer])
+    await user.call('saveAlert', {
+      ...alert,
+      workspaceId,
+      alertId: user.userId,
+      language: 'en',
+      locale: 'en-US',
+    });
   await openApp(page, analyst, { path: `/datasets/${datasetId}` });
 });
 

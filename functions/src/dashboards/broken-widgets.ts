@@ -14,6 +14,7 @@ import { workspaceSchema } from '@core/workspaces/workspaces';
 import { requireModifiableDataset } from '../datasets/dataset-access';
 import { requireDatasetField } from '../datasets/fields/change-fields';
 import { updateField } from '../datasets/fields/field-lists';
+import { findAffectedViews, findLostTargets } from '../datasets/fields/saved-views';
 import { linkDataset, type LinkedDataset } from '../datasets/lookups/linked-dataset';
 import { readAllDependentDatasets } from '../datasets/lookups/lookup-graph';
 import { applyDatasetChanges, findDataset, type StoredDataset } from '../datasets/stored-dataset';
@@ -25,6 +26,11 @@ import { getDatabase, parseDocument } from '../platform/firebase';
 import { getWorkspaceRef, requireMember } from '../platform/membership';
 import { createTableProvider } from '../queries/table-provider';
 import { getDashboardCollection } from './dashboard-access';
+
+interface BrokenWidget {
+  key: string;
+  widget: WidgetDefinition;
+}
 
 function isAnswerable(widget: WidgetDefinition, scope: QueryScope): boolean {
   try {
@@ -71,7 +77,7 @@ function createScope(linked: LinkedDataset, calendar: QueryScope['calendar']): Q
 async function findBrokenWidgets(
   linked: LinkedDataset,
   getChangedScope: (scope: QueryScope) => QueryScope,
-): Promise<[widgetId: string, WidgetDefinition][]> {
+): Promise<[widgetId: string, BrokenWidget][]> {
   const { id: datasetId, workspaceId } = linked.dataset;
   const [workspace, widgets] = await Promise.all([
     getWorkspaceRef(workspaceId).get(),
@@ -84,15 +90,13 @@ async function findBrokenWidgets(
     const definition = widgetDefinitionSchema.safeParse(doc.data()).data;
     const widget = definition && mapWidgetFields(definition, toName);
     return widget && isAnswerable(widget, scope) && !isAnswerable(widget, changedScope)
-      ? [[doc.id, widget]]
+      ? [[doc.id, { key: String(doc.get('key')), widget }]]
       : [];
   });
 }
 
 /** By id: the widgets of other datasets that fail once the dataset that those look up has become `changed`. */
-export async function findBrokenDependentWidgets(
-  changed: StoredDataset,
-): Promise<Map<string, WidgetDefinition>> {
+export async function findBrokenDependentWidgets(changed: StoredDataset): Promise<Map<string, BrokenWidget>> {
   const readChangedDataset = async (id: string) => (id === changed.id ? changed : findDataset(id));
   const entries = await Promise.all(
     (await readAllDependentDatasets(changed))
@@ -119,28 +123,31 @@ export async function listBrokenWidgets(
     isMetric
       ? { ...scope, metrics: scope.metrics.filter((metric) => metric !== findField(scope.metrics, name)) }
       : fieldNames.reduce((changed, fieldName) => changeField(changed, fieldName, type), scope);
-  const changedDataset = fieldNames.reduce(
-    (changed, fieldName) => changeDatasetField(changed, fieldName, type),
-    dataset,
-  );
+  const changedDataset = isMetric
+    ? { ...dataset, metrics: dataset.metrics.filter((metric) => metric !== findField(dataset.metrics, name)) }
+    : fieldNames.reduce((changed, fieldName) => changeDatasetField(changed, fieldName, type), dataset);
 
-  const [member, dashboards, ownWidgets, dependentWidgets] = await Promise.all([
+  const [member, dashboards, ownWidgets, dependentWidgets, targets] = await Promise.all([
     requireMember(workspaceId, userId, 'build'),
     getDashboardCollection().where('workspaceId', '==', workspaceId).get(),
     linkDataset(dataset).then((linked) => findBrokenWidgets(linked, getChangedScope)),
     findBrokenDependentWidgets(changedDataset),
+    findLostTargets(dataset, changedDataset),
   ]);
   const widgetsById = new Map([...ownWidgets, ...dependentWidgets]);
-  const broken = dashboards.docs
+  const activeDashboards = dashboards.docs
     .map((doc) => parseDocument(dashboardSchema, doc))
-    .filter(({ state }) => state !== 'archived')
-    .flatMap((dashboard) =>
-      dashboard.widgetIds.flatMap((id) => widgetsById.get(id) ?? []).map((widget) => ({ dashboard, widget })),
-    );
+    .filter(({ state }) => state !== 'archived');
+  const broken = activeDashboards.flatMap((dashboard) =>
+    dashboard.widgetIds
+      .flatMap((id) => widgetsById.get(id) ?? [])
+      .map(({ widget }) => ({ dashboard, widget })),
+  );
 
   const readable = broken.filter(({ dashboard }) => canReadDashboard(member, dashboard));
   return {
     widgets: readable.map(({ dashboard, widget }) => ({ dashboardTitle: dashboard.title, widget })),
     hiddenCount: broken.length - readable.length,
+    views: await findAffectedViews(member, activeDashboards, { targets, widgets: widgetsById }),
   };
 }

@@ -1,7 +1,6 @@
 import { flatGroup } from 'd3-array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { StoredDefinition } from '@core/widgets/stored-widgets';
 
@@ -9,6 +8,8 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { type FieldChange, useBrokenWidgets } from '@/hooks/use-broken-widgets';
+
+import { AffectedViewList, NameGroup } from './fields/field-use-list';
 
 export interface WidgetTitleProps {
   getWidgetTitle: (widget: StoredDefinition) => string;
@@ -27,7 +28,7 @@ interface FieldChangeDialogProps extends WidgetTitleProps {
   children?: ReactNode;
 }
 
-/** Asks before a field is deleted or changes its type, and names the widgets that this breaks. */
+/** Asks before a field is deleted or changes its type, and names what this breaks. */
 export function FieldChangeDialog({
   change,
   getWidgetTitle,
@@ -52,18 +53,18 @@ export function FieldChangeDialog({
       {children}
       {renderSummary()}
       {flatGroup(widgets, ({ dashboardTitle }) => dashboardTitle).map(([dashboardTitle, entries]) => (
-        <View key={dashboardTitle} accessible>
-          <Text weight="semibold">{dashboardTitle}</Text>
-          <Text variant="small" tone="muted">
-            {entries.map(({ widget }) => getWidgetTitle(widget)).join(' · ')}
-          </Text>
-        </View>
+        <NameGroup
+          key={dashboardTitle}
+          title={dashboardTitle}
+          names={entries.map(({ widget }) => getWidgetTitle(widget))}
+        />
       ))}
       {hiddenCount > 0 && (
         <Text variant="small" tone="muted">
           {t('brokenWidgets.hidden', { count: hiddenCount })}
         </Text>
       )}
+      {data && <AffectedViewList views={data.views} />}
     </ConfirmDialog>
   );
 }

@@ -81,6 +81,29 @@ test('a remembered choice can be taken back', async () => {
   expect(questions).toMatchObject([{ option: 'missingFields', parameters: { column: 'amount' } }]);
 });
 
+describe('undoing an import', () => {
+  test('makes the loader ask again about a column that the import mapped', async () => {
+    await (await reviewFile(CHANGED_FILE)).commitUpload();
+    await orders.undoLatestLoad();
+    expect((await orders.postCsv(CHANGED_FILE)).error.parameters.option).toBe('missingFields');
+  });
+
+  test('proposes again a column that the import left out', async () => {
+    const skipChoice = { action: 'skip', column: { name: 'Sales rep', type: 'text' } };
+    await (await reviewFile(CHANGED_FILE, [skipChoice])).commitUpload();
+    await orders.undoLatestLoad();
+    expect((await reviewFile(CHANGED_FILE)).actions['Sales rep']).toBe('add');
+  });
+
+  test('keeps the former name of a field that was renamed since', async () => {
+    await (await reviewFile(CHANGED_FILE)).commitUpload();
+    await orders.saveField('amount', { newName: 'revenue' });
+    await orders.undoLatestLoad();
+    await orders.postCsv(['region,amount,day', 'West,4,2026-07-02']);
+    expect((await orders.readRows()).at(-1)).toEqual(['West', 4, '2026-07-02', null]);
+  });
+});
+
 test('a repeated commit adds neither rows nor fields', async () => {
   const { commitUpload } = await reviewFile(CHANGED_FILE);
   await commitUpload();

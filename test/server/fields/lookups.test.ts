@@ -64,6 +64,18 @@ test('the match is proposed, with the unmatched rows counted by value', async ()
   });
 });
 
+test.each([
+  ['Media type ID', undefined],
+  ['Prod no', 'Prod no'],
+])('small ids in the field "%s" are proposed as the match: %s', async (name, expectedField) => {
+  const datasetId = await createDataset(lines.analyst, lines.workspaceId, {
+    fields: toFields({ [name]: 'number' }),
+    rows: [[1], [2]],
+  });
+  const { match } = await lines.call('aggregate', { kind: 'lookup', datasetId, lookupDatasetId: productsId });
+  expect(match?.field).toBe(expectedField);
+});
+
 describe('a saved lookup', () => {
   beforeEach(async () => {
     await saveLookup();
@@ -115,9 +127,15 @@ describe('a saved lookup', () => {
     expect(await lines.queryGroups([], 'count([Product])')).toEqual([[3]]);
   });
 
-  test('keeps the widgets on its remaining fields when it is saved again', async () => {
+  test('keeps its fields when further ones are added from the same dataset', async () => {
+    await saveLookup({ fields: ['Product ID'] });
+    expect((await listFieldNames()).slice(2)).toEqual(['Name', 'Price', 'Product ID (Products)']);
+  });
+
+  test('keeps the widgets on its remaining fields when it is replaced', async () => {
     const queryWidget = await lines.publishWidget({ dimension: 'Name', measure: 'Quantity' });
-    await saveLookup({ fields: ['Name', 'Product ID'] });
+    const [{ id: lookupId }] = (await readDataset(lines.datasetId)).lookups;
+    await saveLookup({ lookupId, fields: ['Name', 'Product ID'] });
     expect(await listFieldNames()).toEqual(['Quantity', 'Product ID', 'Name', 'Product ID (Products)']);
     expect((await queryWidget()).total).toBe(10);
   });

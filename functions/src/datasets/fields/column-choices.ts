@@ -1,12 +1,11 @@
 import { type ColumnChoice, MAX_COLUMN_CHOICES } from '@core/datasets/column-choices';
-import { type DatasetField, findField, getFieldKey } from '@core/datasets/fields';
+import { type DatasetField, findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 
 import type { StoredDataset } from '../stored-dataset';
 import { checkFieldChanges } from './change-fields';
+import { type ColumnSettings, toggleName } from './column-mappings';
 import { addAlias, createStoredField, findFreeName, removeAlias } from './field-lists';
-
-type ColumnChanges = Pick<StoredDataset, 'fields' | 'ignoredColumns'>;
 
 function resolveTarget(dataset: StoredDataset, choice: ColumnChoice): DatasetField | null {
   const { column } = choice;
@@ -25,14 +24,13 @@ function applyChoice(dataset: StoredDataset, choice: ColumnChoice): StoredDatase
   const { name } = choice.column;
   const target = resolveTarget(dataset, choice);
   const fields = target && !dataset.fields.includes(target) ? [...dataset.fields, target] : dataset.fields;
-  const otherColumns = dataset.ignoredColumns.filter((other) => getFieldKey(other) !== getFieldKey(name));
   return {
     ...dataset,
     fields: fields.map((field) => ({
       ...field,
       aliases: field === target ? addAlias(field, name) : removeAlias(field, name),
     })),
-    ignoredColumns: target ? otherColumns : [name, ...otherColumns].slice(0, MAX_COLUMN_CHOICES),
+    ignoredColumns: toggleName(dataset.ignoredColumns, name, !target).slice(0, MAX_COLUMN_CHOICES),
   };
 }
 
@@ -40,7 +38,7 @@ function applyChoice(dataset: StoredDataset, choice: ColumnChoice): StoredDatase
 export function planColumnChoices(
   dataset: StoredDataset,
   choices: readonly ColumnChoice[],
-): Partial<ColumnChanges> {
+): Partial<ColumnSettings> {
   if (choices.length === 0) return {};
   const { fields, ignoredColumns } = choices.reduce(applyChoice, dataset);
   checkFieldChanges(dataset, { fields });

@@ -1,7 +1,8 @@
 import { type Dataset, listReferenceTargets } from '@core/datasets/datasets';
-import { appendSuffix, type DatasetField, type Field, findField, getFieldKey } from '@core/datasets/fields';
+import { appendSuffix, type DatasetField, type Field, findField } from '@core/datasets/fields';
 
 import { reserveFieldId } from './change-fields';
+import { toggleName } from './column-mappings';
 
 const MAX_ALIASES = 20;
 
@@ -43,7 +44,7 @@ export function findFreeName(dataset: Dataset, name: string, qualifier?: string)
 }
 
 export function removeAlias({ aliases = [] }: DatasetField, name: string): string[] {
-  return aliases.filter((alias) => getFieldKey(alias) !== getFieldKey(name));
+  return toggleName(aliases, name, false);
 }
 
 /** The field's aliases with `name` first, unless that is its own name. */

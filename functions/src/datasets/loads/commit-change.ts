@@ -7,6 +7,7 @@ import { DomainError } from '@core/errors/domain-error';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { retryOnConflict } from '../../platform/conditional-commit';
+import { listReplacedMappings } from '../fields/column-mappings';
 import { countRows, type Manifest } from '../segments/manifest';
 import {
   applyDatasetChanges,
@@ -113,9 +114,10 @@ async function stageLoad(
 
 async function writeLoad(transaction: Transaction, state: RowState, load: PendingLoad, staged: StagedChange) {
   const { id: datasetId, manifest, key, readOptions, version } = state.dataset;
+  const columnMappings = listReplacedMappings(state.dataset, { ...state.dataset, ...load.datasetChanges });
   await writeRowState(transaction, state, {
     ...staged,
-    undoSteps: [{ loadId: load.id, manifest, key, readOptions }, ...state.undoSteps],
+    undoSteps: [{ loadId: load.id, manifest, key, readOptions, columnMappings }, ...state.undoSteps],
     datasetChanges: load.datasetChanges,
   });
   transaction.create(getLoadCollection(datasetId).doc(load.id), {

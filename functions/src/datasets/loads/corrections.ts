@@ -5,10 +5,17 @@ import { greatest, min } from 'd3-array';
 
 import type { Column } from '../../engine/table';
 import { findIdentifierFields, findStoredKeyError } from '../rows/dataset-key';
-import { countMatchedRows, type IncomingRows, selectColumns } from '../rows/match-rows';
+import {
+  countMatchedRows,
+  type IncomingRows,
+  matchRows,
+  type RowMatches,
+  selectColumns,
+} from '../rows/match-rows';
 import { computeStatistics } from '../segments/column-statistics';
+import { takeRows } from '../segments/column-values';
 import { loadRunColumns } from '../segments/read-runs';
-import { RowIndex } from '../segments/row-index';
+import { NO_ROW, RowIndex } from '../segments/row-index';
 import type { StoredDataset } from '../stored-dataset';
 
 // Without a key, a corrected row looks new. The fields that a key would consist of still show it.
@@ -16,8 +23,14 @@ import type { StoredDataset } from '../stored-dataset';
 /** Below 1, so that a few blank or repeated values do not hide that fields identify rows. */
 const MIN_DISTINCT_SHARE = 0.9;
 
+interface RowPairs {
+  matches: RowMatches;
+  /** The incoming rows that have no pair in `matches`. */
+  newRows: Int32Array;
+}
+
 /** The fields that say what a row is about, as opposed to its figures. */
-export function listLabelFields(dataset: StoredDataset): DatasetField[] {
+function listLabelFields(dataset: StoredDataset): DatasetField[] {
   return dataset.fields
     .filter((field) => field.addedAtVersion === undefined || field === getStoredMainDate(dataset))
     .filter((field) => field.type !== 'number' || isNamedLikeIdentifier(field));
@@ -28,23 +41,37 @@ function isNearlyUnique(columns: Column[], rowCount: number): boolean {
 }
 
 /** Tests the largest run only, so that an append costs no more on a large dataset. */
-async function areStoredRowsDistinct(dataset: StoredDataset, fields: DatasetField[]): Promise<boolean> {
+export async function areStoredRowsDistinct(
+  dataset: StoredDataset,
+  fields: DatasetField[],
+): Promise<boolean> {
   const run = greatest(dataset.manifest.runs, ({ rowCount }) => rowCount);
   return run !== undefined && isNearlyUnique(await loadRunColumns(dataset, run, fields), run.rowCount);
+}
+
+/** A field that tells apart the rows of `incoming`, and those of `dataset` too. */
+export async function findRowIdentifier(
+  dataset: StoredDataset,
+  incoming: IncomingRows,
+): Promise<DatasetField | undefined> {
+  for (const field of findIdentifierFields(dataset, incoming)) {
+    if (await areStoredRowsDistinct(dataset, [field])) return field;
+  }
+  return undefined;
 }
 
 async function hasCorrectionsByIdentifier(
   dataset: StoredDataset,
   incoming: IncomingRows,
   field: DatasetField,
-  repeatedCount: number,
+  skippedCount: number,
 ): Promise<boolean> {
   const matchedCount = await countMatchedRows(dataset, incoming, [field]);
-  if (matchedCount <= repeatedCount) return false;
+  if (matchedCount <= skippedCount) return false;
   const dateField = getStoredMainDate(dataset);
   if (dateField) {
     const sameDateCount = await countMatchedRows(dataset, incoming, [field, dateField]);
-    if (sameDateCount > repeatedCount) return true;
+    if (sameDateCount > skippedCount) return true;
     // A periodic snapshot, such as a stock list, repeats most of its identifiers under a new date.
     if (sameDateCount === 0 && 2 * matchedCount > incoming.rowCount) return false;
   }
@@ -52,18 +79,19 @@ async function hasCorrectionsByIdentifier(
 }
 
 /**
- * The fields in which some of `incoming` equal a stored row from which they otherwise differ, if those fields
- * identify rows. Empty if there are none. `repeatedCount` is the number of rows that equal a stored one entirely.
+ * The fields that identify rows, if some of `incoming` equal a stored row in them; otherwise empty. It disregards
+ * `skippedCount` such rows, which equal a stored one entirely and will not be loaded.
  */
 export async function findCorrectionKey(
   dataset: StoredDataset,
   incoming: IncomingRows,
-  repeatedCount: number,
+  skippedCount = 0,
 ): Promise<DatasetField[]> {
-  for (const field of findIdentifierFields(dataset, incoming)) {
-    if (!(await areStoredRowsDistinct(dataset, [field]))) continue;
-    return (await hasCorrectionsByIdentifier(dataset, incoming, field, repeatedCount)) ? [field] : [];
-  }
+  const identifier = await findRowIdentifier(dataset, incoming);
+  if (identifier)
+    return (await hasCorrectionsByIdentifier(dataset, incoming, identifier, skippedCount))
+      ? [identifier]
+      : [];
   const labelFields = listLabelFields(dataset);
   const anchorFields = labelFields.filter(
     (field) => field === getStoredMainDate(dataset) || isNamedLikeIdentifier(field),
@@ -77,6 +105,42 @@ export async function findCorrectionKey(
     blankCount !== undefined &&
     isNearlyUnique(selectColumns(dataset, incoming, labelFields), incoming.rowCount) &&
     (await areStoredRowsDistinct(dataset, labelFields)) &&
-    (await countMatchedRows(dataset, incoming, labelFields)) > repeatedCount + blankCount;
+    (await countMatchedRows(dataset, incoming, labelFields)) > skippedCount + blankCount;
   return hasCorrections ? labelFields : [];
+}
+
+/**
+ * A new export repeats the stored rows from some position on. If it lacks one of those, and has a new row with the
+ * same labels, then that row was corrected.
+ */
+async function hasSubstitutedRows(
+  dataset: StoredDataset,
+  incoming: IncomingRows,
+  { matches, newRows }: RowPairs,
+): Promise<boolean> {
+  const [firstMatch] = matches;
+  const labelFields = listLabelFields(dataset);
+  if (!firstMatch || newRows.length === 0 || labelFields.length === 0) return false;
+  const [firstRun, pairedRows] = firstMatch;
+  const firstRow = pairedRows.findIndex((row) => row !== NO_ROW);
+  // Any value but `NO_ROW` excludes a stored row.
+  const excludedRows = new Map(matches).set(firstRun, pairedRows.slice().fill(0, 0, firstRow));
+  const { runs } = dataset.manifest;
+  const manifest = { ...dataset.manifest, runs: runs.slice(runs.indexOf(firstRun)) };
+  const added = {
+    rowCount: newRows.length,
+    columns: incoming.columns.map((column) => takeRows(column, newRows)),
+  };
+  return (await matchRows({ ...dataset, manifest }, added, labelFields, excludedRows)).size > 0;
+}
+
+/** As `findCorrectionKey`, for a load that leaves out the rows which equal a stored one. */
+export async function findCorrectionKeyOfNewRows(
+  dataset: StoredDataset,
+  incoming: IncomingRows,
+  pairs: RowPairs,
+): Promise<DatasetField[]> {
+  const key = await findCorrectionKey(dataset, incoming, incoming.rowCount - pairs.newRows.length);
+  if (key.length > 0) return key;
+  return (await hasSubstitutedRows(dataset, incoming, pairs)) ? listLabelFields(dataset) : [];
 }

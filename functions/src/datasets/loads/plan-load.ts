@@ -22,7 +22,7 @@ import { createDayReader, listRowRange } from '../segments/column-values';
 import { loadFieldStatistics, loadRunColumns } from '../segments/read-runs';
 import { NO_ROW } from '../segments/row-index';
 import type { StoredDataset } from '../stored-dataset';
-import { findCorrectionKey } from './corrections';
+import { findCorrectionKeyOfNewRows } from './corrections';
 import { isOverlap } from './overlap';
 import { getRunEdit, REMOVED, type RowChange } from './row-change';
 
@@ -79,9 +79,10 @@ async function planAppend(dataset: StoredDataset, input: LoadInput) {
   const allRows = listRowRange(0, incoming.rowCount);
   if (dataset.rowCount === 0 || (overlap === 'keep' && !hasKey)) return addRows(allRows);
 
-  const { isMatched, newRows } = await getPairs(dataset);
+  const pairs = await getPairs(dataset);
+  const { isMatched, newRows } = pairs;
   if (overlap === 'skip') {
-    const correctionKey = hasKey ? [] : await findCorrectionKey(dataset, incoming, sum(isMatched));
+    const correctionKey = hasKey ? [] : await findCorrectionKeyOfNewRows(dataset, incoming, pairs);
     if (correctionKey.length === 0) return addRows(newRows);
     throw new DomainError('loadHasCorrections', { field: correctionKey.map(({ name }) => name).join(' + ') });
   }

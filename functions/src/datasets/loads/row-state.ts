@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { getDatabase, parseDocument } from '../../platform/firebase';
 import { requireOwnerOrAdmin, writeNextVersion } from '../dataset-access';
+import { columnMappingSchema } from '../fields/column-mappings';
 import { buildJob, getProgressRef, INITIAL_PROGRESS, rewindProgress } from '../jobs/job-documents';
 import { countBytes, countRows, type Manifest, manifestSchema } from '../segments/manifest';
 import { buildUnreferencedRun, getUnreferencedRunCollection } from '../segments/run-store';
@@ -24,6 +25,8 @@ const undoStepSchema = z.object({
   key: z.array(z.string()),
   /** The answers from before the load, whose own may be why it is undone. */
   readOptions: readOptionsSchema.optional(),
+  /** Likewise, the mappings that the load replaced. */
+  columnMappings: z.array(columnMappingSchema).optional(),
 });
 type UndoStep = z.infer<typeof undoStepSchema>;
 

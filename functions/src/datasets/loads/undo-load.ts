@@ -9,6 +9,7 @@ import type { Caller } from '../../platform/callable';
 import { retryOnConflict } from '../../platform/conditional-commit';
 import { parseDocument } from '../../platform/firebase';
 import { requireModifiableDataset } from '../dataset-access';
+import { applyColumnMapping, type ColumnSettings } from '../fields/column-mappings';
 import { findStoredKeyError, isKeyImplied } from '../rows/dataset-key';
 import { countRows } from '../segments/manifest';
 import { getLoadCollection } from '../stored-dataset';
@@ -41,7 +42,11 @@ export async function undoLoad(
       throw new DomainError('undoBreaksKey');
     }
 
-    const loadRefs = undoSteps.slice(0, stepIndex + 1).map((undone) => loads.doc(undone.loadId));
+    const undoneSteps = undoSteps.slice(0, stepIndex + 1);
+    const { fields, ignoredColumns } = undoneSteps
+      .flatMap(({ columnMappings = [] }) => columnMappings)
+      .reduce<ColumnSettings>(applyColumnMapping, dataset);
+    const loadRefs = undoneSteps.map((undone) => loads.doc(undone.loadId));
     await commitAsUser(state, userId, async (transaction) => {
       const undoneLoads = (await transaction.getAll(...loadRefs)).map((load) =>
         parseDocument(loadSchema, load),
@@ -49,7 +54,7 @@ export async function undoLoad(
       await writeRowState(transaction, state, {
         manifest,
         undoSteps: undoSteps.slice(stepIndex + 1),
-        datasetChanges: { readOptions: step.readOptions ?? dataset.readOptions },
+        datasetChanges: { fields, ignoredColumns, readOptions: step.readOptions ?? dataset.readOptions },
         firstChangedPosition: Math.min(...undoneLoads.map((load) => load.firstPosition)),
       });
       for (const { id, batchId } of undoneLoads) {

@@ -1,9 +1,9 @@
 import type { LookupMatch } from '@core/api/fields';
 import { ROWS_PER_PAGE } from '@core/common/limits';
 import { foldSearchText } from '@core/common/search-text';
-import { isNamedLikeIdentifier, isNamedLikeQuantity } from '@core/datasets/field-roles';
-import type { Field } from '@core/datasets/fields';
-import { cross, sort } from 'd3-array';
+import { isNamedLikeIdentifier, isNamedLikeQuantity, splitWords } from '@core/datasets/field-roles';
+import { type Field, findField } from '@core/datasets/fields';
+import { cross, disjoint, sort } from 'd3-array';
 
 import { listAllRows } from '../../engine/kernels/filter-rows';
 import { profileField } from '../../engine/profile';
@@ -18,6 +18,7 @@ const MAX_TRIED_KEYS = 6;
 const MAX_TRIED_PAIRS = 24;
 /** Without help from its names, a pair must match this share of the rows. */
 const MIN_SCORE = 0.5;
+const STEM_LENGTH = 4;
 
 function toLetters(name: string): string {
   return foldSearchText(name).replace(/[^\p{L}\p{N}]/gu, '');
@@ -33,6 +34,19 @@ function areNamesRelated(field: Field, keyField: Field): boolean {
 function scoreNames(field: Field, keyField: Field): number {
   if (!areNamesRelated(field, keyField)) return 0;
   return toLetters(field.name) === toLetters(keyField.name) ? 0.5 : 0.3;
+}
+
+function listStems({ name }: Field): string[] {
+  const words = splitWords(name).split(' ');
+  return words.filter((word) => word.length >= STEM_LENGTH).map((word) => word.slice(0, STEM_LENGTH));
+}
+
+/** Any small ids match a key that counts from 1, so the names must suggest the pair, as "Ship via" and "Shipper ID" do. */
+async function mayMatchByChance(field: Field, source: TableProvider, keyField: Field): Promise<boolean> {
+  if (keyField.type !== 'number' || areNamesRelated(field, keyField)) return false;
+  const hasOtherCounterpart = findField(source.fields, field.name) !== undefined;
+  if (!hasOtherCounterpart && !disjoint(listStems(field), listStems(keyField))) return false;
+  return Number(profileField(await source.loadTable([keyField.name]), keyField).min) <= 1;
 }
 
 async function isUniqueField({ loadTable }: TableProvider, field: Field): Promise<boolean> {
@@ -100,6 +114,7 @@ export async function findLookupMatch(
   for (const [field, keyField] of pairs.slice(0, MAX_TRIED_PAIRS)) {
     const nameScore = scoreNames(field, keyField);
     if (1 + nameScore <= best.score) continue;
+    if (!given.field && (await mayMatchByChance(field, source, keyField))) continue;
     const match = await computeMatch(provider, field, source, keyField);
     const score = nameScore + 1 - match.unmatchedRowCount / Math.max(1, match.rowCount);
     if (score > best.score) best = { match, score };

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ParsedInput } from '@core/api/callables';
-import { getKeyFields } from '@core/datasets/datasets';
-import type { DatasetField } from '@core/datasets/fields';
+import { getKeyFields, listFields } from '@core/datasets/datasets';
+import { type DatasetField, findFieldById } from '@core/datasets/fields';
 import { type Lookup, MAX_LOOKUPS_PER_DATASET } from '@core/datasets/lookups';
 import { DomainError } from '@core/errors/domain-error';
 import { canModify } from '@core/workspaces/permissions';
@@ -44,16 +44,14 @@ function upsertLookup({ lookups }: StoredDataset, lookup: Lookup): DatasetChange
   return { lookups: index === -1 ? [...lookups, lookup] : lookups.with(index, lookup) };
 }
 
-/** `lookup` with one field for each of `sourceFields`. Those that it has keep their id, name and settings. */
-function selectFields(
+/** `lookup` with a further field for each of `sourceFields` that it lacks. */
+function addFields(
   dataset: StoredDataset,
   lookup: Lookup,
   sourceFields: DatasetField[],
   sourceName: string,
 ): Lookup {
-  const fields = lookup.fields.filter(({ sourceFieldId }) =>
-    sourceFields.some(({ id }) => id === sourceFieldId),
-  );
+  const fields = [...lookup.fields];
   const qualifier = sourceName.slice(0, MAX_QUALIFIER_LENGTH).toWellFormed().trim();
   for (const { id: sourceFieldId, name: sourceFieldName, type } of sourceFields) {
     if (fields.some((field) => field.sourceFieldId === sourceFieldId)) continue;
@@ -76,15 +74,18 @@ async function planLookup(dataset: StoredDataset, input: SaveInput): Promise<Dat
   if (!replaced && dataset.lookups.length >= MAX_LOOKUPS_PER_DATASET) {
     throw new DomainError('lookupLimit', { limit: MAX_LOOKUPS_PER_DATASET });
   }
+  const sourceFields = input.fields.map((name) => requireDatasetField(source, name));
+  // A removed field breaks its widgets for good, so only a caller who names the lookup removes any.
+  const keptSourceFields = input.lookupId ? sourceFields : listFields(source);
   const lookup = {
     id: replaced?.id ?? randomUUID(),
     matchFieldId,
     datasetId: source.id,
     keyFieldId: resolveKey(source, [input.lookupField])[0]!,
-    fields: replaced?.fields ?? [],
+    fields:
+      replaced?.fields.filter(({ sourceFieldId }) => findFieldById(keptSourceFields, sourceFieldId)) ?? [],
   };
-  const sourceFields = input.fields.map((name) => requireDatasetField(source, name));
-  return upsertLookup(dataset, selectFields(dataset, lookup, sourceFields, source.name));
+  return upsertLookup(dataset, addFields(dataset, lookup, sourceFields, source.name));
 }
 
 /** Makes `lookupField` the key of `source` if that has none, and throws if it has another. */

@@ -10,7 +10,7 @@ export function countSegments(byteCount: number): number {
   return Math.max(1, Math.ceil(byteCount / SEGMENT_BYTES));
 }
 
-function getSegmentRefs(collection: CollectionReference, idPrefix: string, segmentCount: number) {
+export function getSegmentRefs(collection: CollectionReference, idPrefix: string, segmentCount: number) {
   return Array.from({ length: segmentCount }, (_, index) => collection.doc(`${idPrefix}_${index}`));
 }
 

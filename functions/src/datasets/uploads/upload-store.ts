@@ -9,7 +9,13 @@ import { commitUnlessChanged } from '../../platform/conditional-commit';
 import { deleteDocuments } from '../../platform/delete-documents';
 import { computeDigest } from '../../platform/digest';
 import { getDatabase, parseDocument } from '../../platform/firebase';
-import { countSegments, readSegments, SEGMENT_BYTES, writeSegments } from '../segments/segment-documents';
+import {
+  countSegments,
+  getSegmentRefs,
+  readSegments,
+  SEGMENT_BYTES,
+  writeSegments,
+} from '../segments/segment-documents';
 
 const UPLOAD_LIFETIME_HOURS = 6;
 const UPLOAD_LIFETIME_MS = UPLOAD_LIFETIME_HOURS * 60 * 60_000;
@@ -82,29 +88,42 @@ function countPartBytes(parts: Upload['parts']): number {
 }
 
 /** Counts each segment as a full one, which also bounds their number. */
-async function checkWorkspaceUploads(workspaceId: string): Promise<void> {
+async function exceedsWorkspaceLimit(workspaceId: string): Promise<boolean> {
   const { count } = (
     await getSegmentCollection().where('workspaceId', '==', workspaceId).count().get()
   ).data();
-  if (count * SEGMENT_BYTES >= MAX_WORKSPACE_GIGABYTES * 1e9) {
+  return count * SEGMENT_BYTES > MAX_WORKSPACE_GIGABYTES * 1e9;
+}
+
+/** Creates the segments without bytes before it counts, so that parts in flight count each other. */
+async function writePartSegments(
+  { id: uploadId, workspaceId, expiresAt }: Upload,
+  digest: string,
+  bytes: Buffer,
+): Promise<void> {
+  const idPrefix = `${uploadId}_${digest}`;
+  const metadata = { uploadId, workspaceId, expiresAt: Timestamp.fromMillis(expiresAt) };
+  const segmentRefs = getSegmentRefs(getSegmentCollection(), idPrefix, countSegments(bytes.length));
+  await Promise.all(segmentRefs.map((segmentRef) => segmentRef.set(metadata, { merge: true })));
+  if (await exceedsWorkspaceLimit(workspaceId)) {
+    await Promise.all(segmentRefs.map((segmentRef) => segmentRef.delete()));
     throw new DomainError('tooManyUploads', {
       gigabytes: MAX_WORKSPACE_GIGABYTES,
       hours: UPLOAD_LIFETIME_HOURS,
     });
   }
+  await writeSegments(getSegmentCollection(), idPrefix, bytes, metadata);
 }
 
 /** Segments are named by content, so a part that is sent again never mixes with its earlier bytes. */
 export async function storePart(upload: Upload, partIndex: number, bytes: Buffer): Promise<void> {
-  const { id: uploadId, workspaceId } = upload;
   const part = { digest: computeDigest(bytes), byteCount: bytes.length };
   checkUploadSize(countPartBytes({ ...upload.parts, [partIndex]: part }));
-  await checkWorkspaceUploads(workspaceId);
-  const metadata = { uploadId, workspaceId, expiresAt: Timestamp.fromMillis(upload.expiresAt) };
-  await writeSegments(getSegmentCollection(), `${uploadId}_${part.digest}`, bytes, metadata);
+  const isStored = Object.values(upload.parts).some(({ digest }) => digest === part.digest);
+  if (!isStored) await writePartSegments(upload, part.digest, bytes);
   const batch = getDatabase()
     .batch()
-    .update(getUploadCollection().doc(uploadId), new FieldPath('parts', String(partIndex)), part);
+    .update(getUploadCollection().doc(upload.id), new FieldPath('parts', String(partIndex)), part);
   if (!(await commitUnlessChanged(batch))) throw new DomainError('uploadNotFound');
 }
 

@@ -44,8 +44,9 @@ export function getInitialSelection(
 ): string[] {
   if (lookup) return lookup.fields.map(({ sourceFieldId }) => sourceFieldId);
   const ownFields = listFields(dataset);
-  return offeredFields
-    .filter(({ name }) => !findField(ownFields, name))
+  const newFields = offeredFields.filter(({ name }) => !findField(ownFields, name));
+  // Two datasets often both call a field "Name".
+  return (newFields.length > 0 ? newFields : offeredFields.slice(0, 1))
     .slice(0, MAX_FIELDS_PER_DATASET - ownFields.length)
     .map(({ id }) => id);
 }

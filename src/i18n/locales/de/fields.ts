@@ -30,6 +30,11 @@ export const fields = {
     rowRule: 'Mitglieder verlieren ihre Zeilen. Verwendet in den Zugriffsregeln von',
     otherLookup: 'Nachgeschlagen von',
     budget: 'Budget für',
+    defaultView: 'Filtert die Standardansicht von',
+    bookmarks: 'Lesezeichen, die einen Filter verlieren',
+    alerts: 'Alarme, die pausieren',
+    ofOthers_one: '{{count, number}} von einem anderen Mitglied',
+    ofOthers_other: '{{count, number}} von anderen Mitgliedern',
   },
   delete: {
     title: '„{{name}}“ löschen?',

@@ -28,6 +28,11 @@ export const fields = {
     rowRule: 'Members lose their rows. Used by the access rules of',
     otherLookup: 'Looked up by',
     budget: 'Budget for',
+    defaultView: 'Filters the default view of',
+    bookmarks: 'Bookmarks that lose a filter',
+    alerts: 'Alerts that pause',
+    ofOthers_one: '{{count, number}} saved by another member',
+    ofOthers_other: '{{count, number}} saved by other members',
   },
   delete: {
     title: 'Delete “{{name}}”?',

@@ -29,6 +29,11 @@ export const fields = {
     rowRule: 'Hay miembros que perderán sus filas. Lo usan las reglas de acceso de',
     otherLookup: 'Vinculado desde',
     budget: 'Presupuesto de',
+    defaultView: 'Filtra la vista predeterminada de',
+    bookmarks: 'Marcadores que pierden un filtro',
+    alerts: 'Alertas que se pausan',
+    ofOthers_one: '{{count, number}} de otro miembro',
+    ofOthers_other: '{{count, number}} de otros miembros',
   },
   delete: {
     title: '¿Eliminar «{{name}}»?',

@@ -130,6 +130,13 @@ describe('a change that breaks widgets', () => {
   const listBrokenWidgets = () => ({
     widgets: [{ dashboardTitle: 'Sales', widget: { type: 'kpi', title: 'Total margin' } }],
     hiddenCount: 0,
+    views: {
+      defaultViewTitles: [],
+      bookmarkNames: ['Low margins'],
+      otherBookmarkCount: 2,
+      alerts: [],
+      otherAlertCount: 0,
+    },
   });
 
   it('names them before a deletion', async () => {
@@ -138,6 +145,7 @@ describe('a change that breaks widgets', () => {
     await pressButtons('Settings of Margin', 'Delete');
 
     expect(await screen.findByText('Total margin')).toBeOnTheScreen();
+    expect(screen.getByText('Low margins · 2 saved by other members')).toBeOnTheScreen();
   });
 
   it('names them before it saves a formula of another type', async () => {
