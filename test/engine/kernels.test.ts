@@ -1,13 +1,15 @@
-import { accumulateExtremes, accumulateRowCounts, accumulateSums } from '@server/engine/kernels/accumulate';
+import {
+  accumulateRowCounts,
+  COUNT_REDUCER,
+  createStates,
+  EXTREME_REDUCERS,
+  SUM_REDUCER,
+} from '@server/engine/kernels/accumulate';
 import { filterByMask } from '@server/engine/kernels/filter-rows';
+import { rankNumbers } from '@server/engine/kernels/rank-numbers';
 import { encodePairs } from '@server/engine/kernels/regroup-rows';
 import { sortRange } from '@server/engine/kernels/sort-range';
-import {
-  countSortedGroups,
-  findSortedGroupExtremes,
-  sumSortedGroups,
-} from '@server/engine/kernels/sorted-groups';
-import { bisectRight, range, sort, sum } from 'd3-array';
+import { range, sort, sum } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -41,49 +43,48 @@ function listGroupValues(cells) {
 
 // Sums read 32-bit limbs, whose totals exceed 32 bits. Extremes read doubles.
 describe.each([
-  {
-    name: 'counts',
-    ValueArray: Int32Array,
-    scanRows: accumulateRowCounts,
-    scanSortedGroups: (_rows, rowCounts) => rowCounts,
-    getExpected: (groups) => Int32Array.from(groups, ({ length }) => length),
-  },
-  {
-    name: 'sums',
-    ValueArray: Int32Array,
-    scanRows: accumulateSums,
-    scanSortedGroups: sumSortedGroups,
-    getExpected: (groups) => Float64Array.from(groups, (values) => sum(values)),
-  },
-  {
-    name: 'extremes',
-    ValueArray: Float64Array,
-    scanRows: accumulateExtremes,
-    scanSortedGroups: findSortedGroupExtremes,
-    getExpected: (groups) => ({
-      min: Float64Array.from(groups, (values) => Math.min(...values)),
-      max: Float64Array.from(groups, (values) => Math.max(...values)),
-    }),
-  },
-])('$name', ({ ValueArray, scanRows, scanSortedGroups, getExpected }) => {
-  const listValues = (cells) => ValueArray.from(cells, ({ value }) => value);
-
-  it('are right for rows in any order', () =>
-    checkCells((cells) => {
-      const actual = scanRows(listSelectedRows(cells), groupCells(cells), listValues(cells));
-      expect(actual).toEqual(getExpected(listGroupValues(cells)));
-    }));
-
-  it('are right for rows in group order', () =>
-    checkCells((unsortedCells) => {
-      const cells = sort(unsortedCells, ({ code }) => code);
-      const rows = listSelectedRows(cells);
-      const groupEnds = Int32Array.from(range(GROUP_COUNT), (code) =>
-        bisectRight(groupCells(cells).codes, code),
+  ['counts', COUNT_REDUCER, Int32Array, (values) => values.length],
+  ['sums', SUM_REDUCER, Int32Array, (values) => sum(values)],
+  ['minimums', EXTREME_REDUCERS.min, Float64Array, (values) => Math.min(...values)],
+  ['maximums', EXTREME_REDUCERS.max, Float64Array, (values) => Math.max(...values)],
+])('%s', (_name, reducer, ValueArray, getExpected) => {
+  it.each([
+    ['any order', (cells) => cells],
+    ['group order', (cells) => sort(cells, ({ code }) => code)],
+  ])('are right for two slices of rows in %s', (_order, arrangeCells) =>
+    checkCells((generatedCells) => {
+      const cells = arrangeCells(generatedCells);
+      const slices = [0, cells.length >> 2, cells.length >> 1, cells.length];
+      const states = createStates(reducer, GROUP_COUNT);
+      reducer.reduceRows(
+        states,
+        groupCells(cells).codes,
+        slices,
+        ValueArray.from(cells, ({ value }) => value),
       );
-      const actual = scanSortedGroups(rows, countSortedGroups(rows, groupEnds), listValues(cells));
-      expect(actual).toEqual(getExpected(listGroupValues(cells)));
-    }));
+      const slicedCells = cells.map((cell, row) => ({
+        ...cell,
+        isSelected: row < slices[1] || row >= slices[2],
+      }));
+      expect(states).toEqual(Float64Array.from(listGroupValues(slicedCells), getExpected));
+    }),
+  );
+});
+
+it('counts listed rows by group', () =>
+  checkCells((cells) => {
+    expect(accumulateRowCounts(listSelectedRows(cells), groupCells(cells))).toEqual(
+      Int32Array.from(listGroupValues(cells), ({ length }) => length),
+    );
+  }));
+
+it('ranks more distinct numbers than its first hash table holds', () => {
+  const values = Float64Array.from(range(20_000), (index) => ((index * 7_919) % 5_000) / 8 - 100);
+  expect(rankNumbers(values).codes).toEqual(Uint32Array.from(values, (value) => (value + 100) * 8 + 1));
+});
+
+it('ranks both zeros alike, and the blank first', () => {
+  expect([...rankNumbers(Float64Array.of(0, NaN, -0, -1)).codes]).toEqual([2, 0, 2, 1]);
 });
 
 it('filters rows by a mask of their codes', () =>

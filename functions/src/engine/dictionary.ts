@@ -5,6 +5,7 @@ import { assertNever } from '@server/engine/assert-never';
 import { bisectLeft, bisectRight } from 'd3-array';
 
 import { listAllRows } from './kernels/filter-rows';
+import { rankNumbers } from './kernels/rank-numbers';
 import { memoizeByColumn } from './memoize';
 import { EMPTY_RANGE, type Range } from './ranges';
 import type { Column, DateColumn, Grouping, NumberColumn, TextColumn } from './table';
@@ -12,51 +13,13 @@ import { readTime } from './time-columns';
 
 export const BLANK_CODE = 0;
 export const FIRST_VALUE_CODE = 1;
-/** The ends of smaller groups take longer to find than their rows take to scan. */
-const MIN_ROWS_PER_SORTED_GROUP = 25;
 
-/** The code of `value`, which `sortedValues` must hold. Several times faster than d3's generic bisector. */
-function findCode(sortedValues: Float64Array, value: number): number {
-  let code = FIRST_VALUE_CODE;
-  for (let candidateCount = sortedValues.length - FIRST_VALUE_CODE; candidateCount > 1;) {
-    const half = candidateCount >> 1;
-    code += half * +(sortedValues[code + half]! <= value);
-    candidateCount -= half;
-  }
-  return code;
-}
+const encodeNumbers = memoizeByColumn(({ values }: NumberColumn) => rankNumbers(values));
 
-const encodeNumbers = memoizeByColumn(({ values }: NumberColumn) => {
-  const distinctValues = [NaN];
-  for (const value of values.toSorted()) {
-    if (!Number.isNaN(value) && value !== distinctValues.at(-1)) distinctValues.push(value);
-  }
-  const sortedValues = new Float64Array(distinctValues);
-  const codes = new Uint32Array(values.length);
-  for (let row = 0; row < codes.length; row++) {
-    codes[row] = Number.isNaN(values[row]) ? BLANK_CODE : findCode(sortedValues, values[row]!);
-  }
-  return { codes, groupCount: sortedValues.length, sortedValues };
-});
-
-function isAscending(codes: Uint32Array): boolean {
-  for (let row = 1; row < codes.length; row++) if (codes[row]! < codes[row - 1]!) return false;
-  return true;
-}
-
-export function createGrouping(codes: Uint32Array, groupCount: number): Grouping {
-  if (groupCount * MIN_ROWS_PER_SORTED_GROUP > codes.length || !isAscending(codes))
-    return { codes, groupCount };
-  const groupEnds = new Int32Array(groupCount).map((_zero, code) => bisectRight(codes, code));
-  return { codes, groupCount, groupEnds };
-}
-
-const groupByCode = memoizeByColumn((column: TextColumn | DateColumn) =>
-  createGrouping(
-    new Uint32Array(column.codes),
-    column.type === 'text' ? column.labels.length : column.days.length,
-  ),
-);
+const groupByCode = memoizeByColumn((column: TextColumn | DateColumn): Grouping => ({
+  codes: new Uint32Array(column.codes),
+  groupCount: column.type === 'text' ? column.labels.length : column.days.length,
+}));
 
 export const getCodesByLabel = memoizeByColumn(
   ({ labels }: TextColumn) => new Map(labels.map((label, code) => [label, code])),
@@ -69,9 +32,9 @@ export function getSortedValues(column: DateColumn | NumberColumn): Int32Array |
 
 /** Groups rows by the distinct values of `column`. The group `BLANK_CODE` holds the blanks. */
 export function groupByValue(column: Column): Grouping {
-  const { codes, groupCount, groupEnds }: Grouping =
+  const { codes, groupCount }: Grouping =
     column.type === 'number' ? encodeNumbers(column) : groupByCode(column);
-  return { codes, groupCount, groupEnds, columns: [column] };
+  return { codes, groupCount, columns: [column] };
 }
 
 /** The value of one group of `groupByValue(column)`. */
@@ -134,7 +97,7 @@ let zeroCodes = new Uint32Array(0);
 /** Puts `length` rows or groups into a single group, with a view of one shared array as its codes. */
 export function groupAll(length: number): Grouping {
   if (zeroCodes.length < length) zeroCodes = new Uint32Array(length);
-  return { codes: zeroCodes.subarray(0, length), groupCount: 1, groupEnds: Int32Array.of(length) };
+  return { codes: zeroCodes.subarray(0, length), groupCount: 1 };
 }
 
 /** Leaves each of `length` groups on its own. */

@@ -55,10 +55,16 @@ function encodeValues(values: Float64Array, decimalPlaces: number): FixedPoint<I
   const lowLimb = new Int32Array(values.length);
   const highLimb = new Int32Array(values.length);
   const limbs = [guardLimb, lowLimb, highLimb];
+  let hasSingleLimb = true;
   for (let row = 0; row < values.length; row++) {
     const value = values[row]!;
     if (Number.isNaN(value)) continue;
     const units = toUnits(value, places);
+    if (Math.abs(units) < LIMB_BASE && units / scale === value) {
+      lowLimb[row] = units;
+      continue;
+    }
+    hasSingleLimb = false;
     if (Number.isNaN(units)) {
       writeDigits(limbs, row, value, places + LIMB_DIGITS);
       continue;
@@ -70,6 +76,7 @@ function encodeValues(values: Float64Array, decimalPlaces: number): FixedPoint<I
     if (remainder !== 0) guardLimb[row] = toUnits(remainder * scale, LIMB_DIGITS);
   }
   // Each limb costs a scan, and most columns need only the low one.
+  if (hasSingleLimb) return { limbs: [lowLimb], places };
   if (isAllZero(limbs.at(-1)!)) limbs.pop();
   return isAllZero(guardLimb) ? { limbs: limbs.slice(1), places } : { limbs, places: places + LIMB_DIGITS };
 }

@@ -4,7 +4,7 @@ import { hash } from 'node:crypto';
 
 import { sort } from 'd3-array';
 
-import { findRowIndex } from './kernels/sorted-groups';
+import { findRowIndex } from './kernels/filter-rows';
 import { getObjectId, getOrEncode } from './memoize';
 import { type Column, getRowCount } from './table';
 

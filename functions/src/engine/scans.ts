@@ -1,172 +1,151 @@
 // Each scan reduces a selection to one state per group: from a pre-aggregate if one serves it, and otherwise from the
 // rows. Its result is shared, so never modify it.
-import { BLANK_CODE, FIRST_VALUE_CODE, groupAll, groupByValue, groupSeparately } from './dictionary';
+import { BLANK_CODE, groupByValue } from './dictionary';
 import { addFixedPoints, compactLimbSums, encodeFixedPoint, type FixedPoint } from './fixed-point';
 import {
-  accumulateExtremes,
   accumulateRowCounts,
-  accumulateSums,
-  type Extremes,
-  mergeCounts,
-  mergeExtremes,
-  mergeSums,
+  COUNT_REDUCER,
+  createStates,
+  type Extreme,
+  EXTREME_REDUCERS,
+  SUM_REDUCER,
 } from './kernels/accumulate';
-import { filterByMask, filterByRange, listAllRows, type Slices } from './kernels/filter-rows';
-import { findSortedGroupExtremes, countSortedGroups, sumSortedGroups } from './kernels/sorted-groups';
 import { sortRowsByCode } from './kernels/sort-rows';
-import { encodeBlocks, getPrefixId, getRangeLength, type RowRange } from './lineage';
-import { getObjectId, memoizeByColumn } from './memoize';
-import { getCellStates, groupCells } from './preaggregates/cells';
-import { selectCells } from './preaggregates/select-cells';
-import { UNBOUNDED_RANGE } from './ranges';
+import { encodeBlocks, type RowRange } from './lineage';
+import { getObjectId, getOrEncode, memoizeByColumn, memoizeOn } from './memoize';
+import { countPreaggregatedRows, selectParts } from './preaggregates/select-parts';
+import { createListedPart, type ScanPart } from './scan-parts';
 import { type Selection, shareScan } from './selection';
-import { type Column, type Grouping, type NumberColumn } from './table';
-
-/** The states of one block's cells, which of them are selected, and the groups into which they merge. */
-interface CellStates<States> {
-  states: States;
-  slices: Slices;
-  target: Grouping;
-}
-
-interface Scan<States> {
-  /** With the values of `column`, it determines the states. */
-  name: string;
-  column?: Column;
-  /** `rows` and the indexes of `grouping.codes` count from the start of `block`. Default: the table's first row. */
-  reduceRows: (rows: Int32Array, grouping: Grouping, block?: RowRange) => States;
-  /** Adds `cells` to the `merged` states of earlier blocks, which it may modify. */
-  mergeCells: (cells: CellStates<States>, merged?: States) => States;
-}
-
-function computeStates<States extends object>(
-  selection: Selection,
-  grouping: Grouping,
-  scan: Scan<States>,
-): States {
-  const { name, column, reduceRows, mergeCells } = scan;
-  const { parts = [], edges = [] } = selectCells(selection, grouping, column) ?? {};
-  let merged: States | undefined;
-  for (const { cells, slices } of parts) {
-    const { block, byRow } = cells;
-    const key = column ? `${name}:${getPrefixId(column, block.end)}` : name;
-    const states = getCellStates(cells, key, () =>
-      reduceRows(listAllRows(getRangeLength(block)), byRow, block),
-    );
-    merged = mergeCells({ states, slices, target: groupCells(cells, grouping) }, merged);
-  }
-  for (const rows of edges) {
-    const target = groupSeparately(grouping.groupCount);
-    merged = mergeCells(
-      { states: reduceRows(rows, grouping), slices: [0, target.groupCount], target },
-      merged,
-    );
-  }
-  return merged ?? reduceRows(selection.rows, grouping);
-}
+import { type Column, getRowCount, type Grouping, type NumberColumn } from './table';
 
 /** All groupings with a single group are equal. */
 export function getGroupingId({ codes, groupCount }: Grouping): number | string {
   return groupCount === 1 ? 'all' : getObjectId(codes);
 }
 
+/** Runs `reduceParts` once per call. `name` must identify it, and it may read only `column`. */
 function runScan<States extends object>(
   selection: Selection,
   grouping: Grouping,
-  scan: Scan<States>,
+  { name, column }: { name: string; column: Column | undefined },
+  reduceParts: (parts: readonly ScanPart[]) => States,
 ): States {
-  const key = `${scan.name}:${getGroupingId(grouping)}:${scan.column ? getObjectId(scan.column) : ''}`;
-  return shareScan(selection, key, () => computeStates(selection, grouping, scan));
+  return shareScan(selection, `${name}:${getGroupingId(grouping)}:${column ? getObjectId(column) : ''}`, () =>
+    reduceParts(selectParts(selection, grouping, column) ?? [createListedPart(selection, grouping)]),
+  );
 }
 
-const ROW_COUNT_SCAN: Scan<Int32Array> = {
-  name: 'rows',
-  reduceRows: (rows, grouping) =>
-    grouping.groupEnds ? countSortedGroups(rows, grouping.groupEnds) : accumulateRowCounts(rows, grouping),
-  mergeCells: ({ states, slices, target }, merged) => mergeCounts(states, target, slices, merged),
-};
-
 export function countRows(selection: Selection, grouping: Grouping): Int32Array {
-  return runScan(selection, grouping, ROW_COUNT_SCAN);
+  return runScan(selection, grouping, { name: 'rows', column: undefined }, (parts) => {
+    const counts = createStates(COUNT_REDUCER, grouping.groupCount);
+    for (const part of parts) part.reduceValues(counts, COUNT_REDUCER, null);
+    return new Int32Array(counts);
+  });
 }
 
 /** Unlike `selection.rows.length`, it lists no rows where a pre-aggregate can count them. */
 export function countSelectedRows(selection: Selection): number {
-  const { definition } = selection;
-  return definition ? countRows(selection, groupAll(definition.tableRowCount))[0]! : selection.rows.length;
+  return memoizeOn(
+    selection.identity,
+    'row-count',
+    () => countPreaggregatedRows(selection) ?? selection.rows.length,
+  );
 }
 
-/** Those of `rows`, which count from the start of `block`, that are blank in `column`. */
-function listBlankRows(rows: Int32Array, column: Column, block?: RowRange): Int32Array {
-  if (column.type === 'number') {
-    return filterByRange(rows, column.values.subarray(block?.start, block?.end), UNBOUNDED_RANGE, true);
-  }
-  const { codes, groupCount } = groupByValue(column);
-  const mask = new Uint8Array(groupCount).fill(1, BLANK_CODE, FIRST_VALUE_CODE);
-  return filterByMask(rows, codes.subarray(block?.start, block?.end), mask);
+function includesBlank(column: Column, { start, end }: RowRange): boolean {
+  return column.type === 'number'
+    ? column.values.subarray(start, end).includes(NaN)
+    : column.codes.subarray(start, end).includes(BLANK_CODE);
 }
 
-const countBlanks = memoizeByColumn((column: Column) =>
-  encodeBlocks('blanks', column, (block) => ({
-    blankCount: listBlankRows(listAllRows(getRangeLength(block)), column, block).length,
-  })),
+const findBlanks = memoizeByColumn((column: Column) =>
+  encodeBlocks('blanks', column, (block) => ({ hasBlank: includesBlank(column, block) })),
 );
 
-export function hasBlanks(column: Column): boolean {
-  return countBlanks(column).some(({ blankCount }) => blankCount > 0);
+function hasBlanks(column: Column): boolean {
+  return findBlanks(column).some(({ hasBlank }) => hasBlank);
 }
 
-/** Subtracts the blanks, which are usually few, and which all groupings of `selection` find in one pass. */
-export function countValues(selection: Selection, grouping: Grouping, column: Column): Int32Array {
-  const blankCounts = runScan<Int32Array>(selection, grouping, {
-    name: 'blanks',
-    column,
-    reduceRows(rows, byRow, block) {
-      const key = `blank-rows:${getObjectId(rows)}:${getObjectId(column)}`;
-      const blankRows = shareScan(selection, key, () => listBlankRows(rows, column, block));
-      return ROW_COUNT_SCAN.reduceRows(blankRows, byRow);
-    },
-    mergeCells: ROW_COUNT_SCAN.mergeCells,
+/** For each row within `range`: 0 if it is blank in `column`, and otherwise 1. Default: all rows. */
+function flagValues(
+  column: Column,
+  { start, end }: RowRange = { start: 0, end: getRowCount(column) },
+): Int32Array {
+  return getOrEncode(`value-flags:${start}-${end}`, [column], () => {
+    const flags = new Int32Array(end - start);
+    if (column.type === 'number') {
+      const values = column.values.subarray(start, end);
+      for (let row = 0; row < flags.length; row++) flags[row] = +!Number.isNaN(values[row]);
+    } else {
+      const codes = groupByValue(column).codes.subarray(start, end);
+      for (let row = 0; row < flags.length; row++) flags[row] = +(codes[row] !== BLANK_CODE);
+    }
+    return flags;
   });
-  const valueCounts = countRows(selection, grouping).slice();
-  for (let group = 0; group < valueCounts.length; group++) valueCounts[group]! -= blankCounts[group]!;
-  return valueCounts;
+}
+
+/** The rows of each group that are not blank in `column`. */
+export function countValues(selection: Selection, grouping: Grouping, column: Column): Int32Array {
+  if (!hasBlanks(column)) return countRows(selection, grouping);
+  return runScan(selection, grouping, { name: 'values', column }, (parts) => {
+    const counts = createStates(SUM_REDUCER, grouping.groupCount);
+    for (const { block, arrangeIntegers, getValues, reduceValues } of parts) {
+      const flags = getValues('flags', column, () => arrangeIntegers(flagValues(column, block)));
+      reduceValues(counts, SUM_REDUCER, flags);
+    }
+    return new Int32Array(counts);
+  });
+}
+
+function sumPart(part: ScanPart, { groupCount }: Grouping, column: NumberColumn): FixedPoint {
+  const values = part.getValues(`limbs:${column.decimalPlaces}`, column, () => {
+    const { limbs, places } = encodeFixedPoint(column, part.block);
+    return { limbs: limbs.map(part.arrangeIntegers), places };
+  });
+  const limbs = values.limbs.map((limb) => {
+    const sums = createStates(SUM_REDUCER, groupCount);
+    part.reduceValues(sums, SUM_REDUCER, limb);
+    return sums;
+  });
+  return { limbs, places: values.places };
 }
 
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {
-  const sums = runScan<FixedPoint>(selection, grouping, {
-    name: `sums:${column.decimalPlaces}`,
-    column,
-    reduceRows(rows, byRow, block) {
-      const { limbs, places } = encodeFixedPoint(column, block);
-      const rowCounts = byRow.groupEnds && countSortedGroups(rows, byRow.groupEnds);
-      const sumLimb = (limb: Int32Array) =>
-        rowCounts ? sumSortedGroups(rows, rowCounts, limb) : accumulateSums(rows, byRow, limb);
-      return { limbs: limbs.map(sumLimb), places };
-    },
-    mergeCells({ states: { limbs, places }, slices, target }, merged) {
-      const blockSums = { limbs: limbs.map((limb) => mergeSums(limb, target, slices)), places };
-      return merged ? addFixedPoints(merged, blockSums) : blockSums;
-    },
+  return runScan(selection, grouping, { name: 'sums', column }, (parts) => {
+    const { limbs, places } = parts.map((part) => sumPart(part, grouping, column)).reduce(addFixedPoints);
+    return { limbs: compactLimbSums(limbs), places };
   });
-  return { limbs: compactLimbSums(sums.limbs), places: sums.places };
 }
 
-export function scanExtremes(selection: Selection, grouping: Grouping, column: NumberColumn): Extremes {
-  return runScan<Extremes>(selection, grouping, {
-    name: 'extremes',
-    column,
-    reduceRows(rows, byRow, block) {
-      const values = column.values.subarray(block?.start, block?.end);
-      return byRow.groupEnds
-        ? findSortedGroupExtremes(rows, countSortedGroups(rows, byRow.groupEnds), values)
-        : accumulateExtremes(rows, byRow, values);
-    },
-    mergeCells: ({ states, slices, target }, merged) => ({
-      min: mergeExtremes(states.min, target, 'min', slices, merged?.min),
-      max: mergeExtremes(states.max, target, 'max', slices, merged?.max),
-    }),
+/** A group without values gets an infinite extreme. */
+export function scanExtreme(
+  selection: Selection,
+  grouping: Grouping,
+  column: NumberColumn,
+  extreme: Extreme,
+): Float64Array {
+  return runScan(selection, grouping, { name: extreme, column }, (parts) => {
+    const reducer = EXTREME_REDUCERS[extreme];
+    const extremes = createStates(reducer, grouping.groupCount);
+    for (const { block, arrangeNumbers, getValues, reduceValues } of parts) {
+      const values = getValues('numbers', column, () =>
+        arrangeNumbers(column.values.subarray(block?.start, block?.end)),
+      );
+      reduceValues(extremes, reducer, values);
+    }
+    return extremes;
   });
+}
+
+export function scanExtremes(
+  selection: Selection,
+  grouping: Grouping,
+  column: NumberColumn,
+): Record<Extreme, Float64Array> {
+  return {
+    min: scanExtreme(selection, grouping, column, 'min'),
+    max: scanExtreme(selection, grouping, column, 'max'),
+  };
 }
 
 /** The selected rows that have a value in `column`, in the order of their codes. */

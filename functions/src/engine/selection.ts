@@ -2,7 +2,6 @@ import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
 
 import { BLANK_CODE, findCodeRange, getCodesByLabel, groupByValue } from './dictionary';
 import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
-import { findRowIndex } from './kernels/sorted-groups';
 import { findLabelsContaining } from './label-search';
 import { getObjectId, getOrCompute, type ScanCache } from './memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
@@ -11,6 +10,7 @@ import { runSteps } from './steps';
 import { type Column, getColumn, getRowCount, type NumberColumn, type Table, type TextColumn } from './table';
 import { getOwnColumn, getOwnTable } from './targets/extended-table';
 import { getTimeColumn } from './time-columns';
+import { skipZones } from './zone-maps';
 
 type Condition = Omit<Predicate, 'field'>;
 
@@ -20,12 +20,12 @@ export interface ColumnFilter {
 }
 
 /** All rows of a table that pass `filters`. */
-interface SelectionDefinition {
+export interface SelectionDefinition {
   tableRowCount: number;
   filters: readonly ColumnFilter[];
 }
 
-/** With more filters a pre-aggregate would have nearly a cell for each row, and seldom be asked for again. */
+/** A pre-aggregate for more filters would seldom be asked for again. */
 const MAX_PREAGGREGATED_FILTERS = 6;
 
 /** The rows that pass some filters. Scans of a selection are shared through `scans`. */
@@ -106,13 +106,9 @@ export function findMatchingRows(rows: Int32Array, column: Column, condition: Co
     const [range = EMPTY_RANGE] = getOperandRanges(condition);
     return filterByRange(rows, column.values, range, isExcluded);
   }
-  const { codes, groupEnds } = groupByValue(column);
-  if (groupEnds && column.type === 'date' && op === 'between' && !isExcluded) {
-    const [range = EMPTY_RANGE] = getOperandRanges(condition);
-    const [start, end] = findCodeRange(column, range).map((code) => findRowIndex(rows, groupEnds[code - 1]!));
-    return rows.subarray(start, end);
-  }
-  return filterByMask(rows, codes, createMask(column, condition));
+  const { codes } = groupByValue(column);
+  const mask = createMask(column, condition);
+  return filterByMask(skipZones(rows, codes, mask), codes, mask);
 }
 
 function selectListedRows(rows: Int32Array, scans: ScanCache): Selection {
@@ -139,15 +135,13 @@ export function narrowSelection(
   return new Selection(identity, scans, definition, () => rows ?? listRows(), selectAmong);
 }
 
-export function isNumberRange(filter: ColumnFilter): filter is ColumnFilter & { column: NumberColumn } {
-  return filter.column.type === 'number' && filter.condition.op === 'between';
-}
-
-/** Times, searches and a second number range would divide the rows into nearly as many cells. */
-function canPreaggregate(filter: ColumnFilter, earlierFilters: readonly ColumnFilter[]): boolean {
+/** The rows of a time of day or of a search lie scattered, even if they are sorted by the column's groups. */
+function canPreaggregate(
+  { column, condition }: ColumnFilter,
+  earlierFilters: readonly ColumnFilter[],
+): boolean {
   if (earlierFilters.length === MAX_PREAGGREGATED_FILTERS) return false;
-  if (isNumberRange(filter)) return !earlierFilters.some(isNumberRange);
-  return filter.column.type === 'date' ? !hasTimeOperand(filter.condition) : filter.condition.op === 'in';
+  return column.type === 'text' ? condition.op === 'in' : !hasTimeOperand(condition);
 }
 
 function addFilter(definition: SelectionDefinition | null, filter: ColumnFilter): SelectionDefinition | null {

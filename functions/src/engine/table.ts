@@ -52,10 +52,8 @@ export interface Grouping {
   /** Always one array type, so that the kernels are compiled for it alone. */
   codes: Uint32Array;
   groupCount: number;
-  /** If codes never decrease, as with rows that were loaded in date order: the row after each group's last. */
-  groupEnds?: Int32Array;
   /**
-   * Set if a row's values in these columns determine its group, so that a pre-aggregate can serve the grouping.
+   * Set if two rows share a group exactly when these columns are equal in them, so that a pre-aggregate can serve it.
    * Omit it from a grouping that is cached, which would otherwise keep the columns alive.
    */
   columns?: readonly Column[];

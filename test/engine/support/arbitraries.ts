@@ -66,7 +66,7 @@ export function createDatasetArbitrary({ hasStrayDates = false } = {}) {
     amounts: fc.constantFrom(sizes, cents, hugeCents),
   });
   const rows = shapes.chain(createRows);
-  // Rows in date order take other kernels.
+  // Rows in date order are read through views instead of copies.
   const rowsByDate = rows.map((unsorted) => sort(unsorted, ([, , day]) => day ?? ''));
   return fc.record({ rows: fc.oneof(rows, rowsByDate), loadSize: fc.constantFrom(150, 40, 3) });
 }

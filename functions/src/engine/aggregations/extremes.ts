@@ -1,17 +1,17 @@
 import { getNumberColumn } from '../formulas/formula-columns';
-import { type Extremes, mergeExtremes } from '../kernels/accumulate';
-import { scanExtremes } from '../scans';
+import { type Extreme, mergeExtremes } from '../kernels/accumulate';
+import { scanExtreme } from '../scans';
 import type { AggregateFunction } from './aggregate-function';
 import { clearGroupsWithoutValues, createAggregate } from './states/algebraic';
 import { scanCounts } from './states/counts';
 
-function defineExtreme(extreme: keyof Extremes): AggregateFunction {
+function defineExtreme(extreme: Extreme): AggregateFunction {
   return {
     signatures: { number: 'number', date: 'date', datetime: 'datetime' },
     example: `${extreme}([amount])`,
     aggregate({ table, selection, grouping }, measure) {
       const column = getNumberColumn(table, measure);
-      const extremes = scanExtremes(selection, grouping, column)[extreme];
+      const extremes = scanExtreme(selection, grouping, column, extreme);
       return createAggregate(scanCounts(selection, grouping, column), extremes, {
         mergeState: (values, target) => mergeExtremes(values, target, extreme),
         computeValues: (values, valueCounts) => clearGroupsWithoutValues(values.slice(), valueCounts),

@@ -3,8 +3,7 @@ import { FIELD_TYPES } from '@core/datasets/fields';
 
 import { buildTextColumn } from '../build-column';
 import { BLANK_CODE } from '../dictionary';
-import { accumulateExtremes } from '../kernels/accumulate';
-import { listAllRows } from '../kernels/filter-rows';
+import { mergeExtremes } from '../kernels/accumulate';
 import { createVector, groupEntries, type Operation, type Vector } from './vectors';
 
 const SIGNATURES: Operation['signatures'] = Object.fromEntries(
@@ -33,7 +32,7 @@ function defineExtreme(name: string, extreme: 'min' | 'max'): Operation {
       const rowCount = dates.values.length;
       if (rowCount === 1) return dates;
       const grouping = groupEntries(expandKeys(keys, rowCount));
-      const extremes = accumulateExtremes(listAllRows(rowCount), grouping, dates.values)[extreme];
+      const extremes = mergeExtremes(dates.values, grouping, extreme);
       const values = new Float64Array(rowCount);
       for (let row = 0; row < rowCount; row++) {
         const value = extremes[grouping.codes[row]!]!;

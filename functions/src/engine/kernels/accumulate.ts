@@ -1,164 +1,183 @@
-// The loops take four rows at a time and read their groups before updating any. A processor may hold
+// The loops over rows take four at a time and read their groups before updating any. A processor may hold
 // back loads until the addresses of earlier stores are known, which makes the plain loop three times slower.
-// Each kernel's first loop serves an unfiltered selection, whose row indexes need not be read.
+// Four rows of one group, as sorted rows have, update it once, because each update waits for the previous one.
 import type { Grouping } from '../table';
-import { isAllRows, type Slices } from './filter-rows';
+import type { Slices } from './filter-rows';
 
-export type Extremes = Record<'min' | 'max', Float64Array>;
+export type Extreme = 'min' | 'max';
 
-function countFour(counts: Int32Array, group0: number, group1: number, group2: number, group3: number): void {
-  counts[group0]!++;
-  counts[group1]!++;
-  counts[group2]!++;
-  counts[group3]!++;
+/** Folds the entries of `values` within `slices` into `states`, which is indexed by their `codes`. */
+type Kernel<Values> = (states: Float64Array, codes: Uint32Array, slices: Slices, values: Values) => void;
+
+/** An associative reduction to one number per group. */
+export interface Reducer<Values> {
+  name: string;
+  /** The state of a group without rows. */
+  identity: number;
+  reduceRows: Kernel<Values>;
+  mergeStates: Kernel<Float64Array>;
 }
 
+function areEqual(code0: number, code1: number, code2: number, code3: number): boolean {
+  return ((code0 ^ code1) | (code0 ^ code2) | (code0 ^ code3)) === 0;
+}
+
+function countCodes(counts: Float64Array, codes: Uint32Array, slices: Slices): void {
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    const end = slices[slice + 1]!;
+    let i = slices[slice]!;
+    for (; i < end - 3; i += 4) {
+      const code0 = codes[i]!;
+      const code1 = codes[i + 1]!;
+      const code2 = codes[i + 2]!;
+      const code3 = codes[i + 3]!;
+      if (areEqual(code0, code1, code2, code3)) {
+        counts[code0]! += 4;
+      } else {
+        counts[code0]!++;
+        counts[code1]!++;
+        counts[code2]!++;
+        counts[code3]!++;
+      }
+    }
+    for (; i < end; i++) counts[codes[i]!]!++;
+  }
+}
+
+function addIntegers(sums: Float64Array, codes: Uint32Array, slices: Slices, values: Int32Array): void {
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    const end = slices[slice + 1]!;
+    let i = slices[slice]!;
+    for (; i < end - 3; i += 4) {
+      const code0 = codes[i]!;
+      const code1 = codes[i + 1]!;
+      const code2 = codes[i + 2]!;
+      const code3 = codes[i + 3]!;
+      const value0 = values[i]!;
+      const value1 = values[i + 1]!;
+      const value2 = values[i + 2]!;
+      const value3 = values[i + 3]!;
+      if (areEqual(code0, code1, code2, code3)) {
+        sums[code0]! += value0 + value1 + value2 + value3;
+      } else {
+        sums[code0]! += value0;
+        sums[code1]! += value1;
+        sums[code2]! += value2;
+        sums[code3]! += value3;
+      }
+    }
+    for (; i < end; i++) sums[codes[i]!]! += values[i]!;
+  }
+}
+
+/** Adds up neighbours first, because they mostly merge into the same period, or into Other. */
+function addSums(merged: Float64Array, codes: Uint32Array, slices: Slices, sums: Float64Array): void {
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end;) {
+      const code = codes[i]!;
+      let sum = sums[i++]!;
+      while (i < end && codes[i] === code) sum += sums[i++]!;
+      merged[code]! += sum;
+    }
+  }
+}
+
+/** Few values set a new extreme, so the others are skipped four at a time. `sign` is 1 for maximums, −1 for minimums. */
+function keepExtremes(
+  extremes: Float64Array,
+  codes: Uint32Array,
+  slices: Slices,
+  values: Float64Array,
+  sign: number,
+): void {
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end; i++) {
+      while (
+        i < end - 4 &&
+        sign * (values[i]! - extremes[codes[i]!]!) <= 0 &&
+        sign * (values[i + 1]! - extremes[codes[i + 1]!]!) <= 0 &&
+        sign * (values[i + 2]! - extremes[codes[i + 2]!]!) <= 0 &&
+        sign * (values[i + 3]! - extremes[codes[i + 3]!]!) <= 0
+      ) {
+        i += 4;
+      }
+      if (sign * values[i]! > sign * extremes[codes[i]!]!) extremes[codes[i]!] = values[i]!;
+    }
+  }
+}
+
+function defineExtremeReducer(name: Extreme, sign: number): Reducer<Float64Array> {
+  const kernel: Kernel<Float64Array> = (extremes, codes, slices, values) =>
+    keepExtremes(extremes, codes, slices, values, sign);
+  return { name, identity: -sign * Infinity, reduceRows: kernel, mergeStates: kernel };
+}
+
+export const COUNT_REDUCER: Reducer<null> = {
+  name: 'count',
+  identity: 0,
+  reduceRows: countCodes,
+  mergeStates: addSums,
+};
+
+export const SUM_REDUCER: Reducer<Int32Array> = {
+  name: 'sum',
+  identity: 0,
+  reduceRows: addIntegers,
+  mergeStates: addSums,
+};
+
+/** They skip NaN. */
+export const EXTREME_REDUCERS: Record<Extreme, Reducer<Float64Array>> = {
+  min: defineExtremeReducer('min', -1),
+  max: defineExtremeReducer('max', 1),
+};
+
+export function createStates({ identity }: Pick<Reducer<never>, 'identity'>, length: number): Float64Array {
+  const states = new Float64Array(length);
+  return identity === 0 ? states : states.fill(identity);
+}
+
+/** The number of `rows` in each group. `grouping.codes` is indexed by row. */
 export function accumulateRowCounts(rows: Int32Array, { codes, groupCount }: Grouping): Int32Array {
   const counts = new Int32Array(groupCount);
-  const end = rows.length - 3;
   let i = 0;
-  if (isAllRows(rows, codes)) {
-    for (; i < end; i += 4) countFour(counts, codes[i]!, codes[i + 1]!, codes[i + 2]!, codes[i + 3]!);
-  }
-  for (; i < end; i += 4) {
-    countFour(counts, codes[rows[i]!]!, codes[rows[i + 1]!]!, codes[rows[i + 2]!]!, codes[rows[i + 3]!]!);
+  for (const end = rows.length - 3; i < end; i += 4) {
+    const code0 = codes[rows[i]!]!;
+    const code1 = codes[rows[i + 1]!]!;
+    const code2 = codes[rows[i + 2]!]!;
+    const code3 = codes[rows[i + 3]!]!;
+    counts[code0]!++;
+    counts[code1]!++;
+    counts[code2]!++;
+    counts[code3]!++;
   }
   for (; i < rows.length; i++) counts[codes[rows[i]!]!]!++;
   return counts;
 }
 
-function addFour(
-  sums: Float64Array,
-  codes: Uint32Array,
-  values: Int32Array,
-  row0: number,
-  row1: number,
-  row2: number,
-  row3: number,
-): void {
-  const group0 = codes[row0]!;
-  const group1 = codes[row1]!;
-  const group2 = codes[row2]!;
-  const group3 = codes[row3]!;
-  const value0 = values[row0]!;
-  const value1 = values[row1]!;
-  const value2 = values[row2]!;
-  const value3 = values[row3]!;
-  sums[group0]! += value0;
-  sums[group1]! += value1;
-  sums[group2]! += value2;
-  sums[group3]! += value3;
-}
-
-export function accumulateSums(
-  rows: Int32Array,
-  { codes, groupCount }: Grouping,
-  values: Int32Array,
-): Float64Array {
-  const sums = new Float64Array(groupCount);
-  const end = rows.length - 3;
-  let i = 0;
-  if (isAllRows(rows, codes)) for (; i < end; i += 4) addFour(sums, codes, values, i, i + 1, i + 2, i + 3);
-  for (; i < end; i += 4) addFour(sums, codes, values, rows[i]!, rows[i + 1]!, rows[i + 2]!, rows[i + 3]!);
-  for (; i < rows.length; i++) sums[codes[rows[i]!]!]! += values[rows[i]!]!;
-  return sums;
-}
-
-function updateExtremes(min: Float64Array, max: Float64Array, group: number, value: number): void {
-  if (value < min[group]!) min[group] = value;
-  if (value > max[group]!) max[group] = value;
-}
-
-function updateFour(
-  min: Float64Array,
-  max: Float64Array,
-  codes: Uint32Array,
-  values: Float64Array,
-  row0: number,
-  row1: number,
-  row2: number,
-  row3: number,
-): void {
-  const group0 = codes[row0]!;
-  const group1 = codes[row1]!;
-  const group2 = codes[row2]!;
-  const group3 = codes[row3]!;
-  const value0 = values[row0]!;
-  const value1 = values[row1]!;
-  const value2 = values[row2]!;
-  const value3 = values[row3]!;
-  updateExtremes(min, max, group0, value0);
-  updateExtremes(min, max, group1, value1);
-  updateExtremes(min, max, group2, value2);
-  updateExtremes(min, max, group3, value3);
-}
-
-/** NaN is skipped. A group without values keeps infinite extremes. */
-export function accumulateExtremes(
-  rows: Int32Array,
-  { codes, groupCount }: Grouping,
-  values: Float64Array,
-): Extremes {
-  const min = new Float64Array(groupCount).fill(Infinity);
-  const max = new Float64Array(groupCount).fill(-Infinity);
-  const end = rows.length - 3;
-  let i = 0;
-  if (isAllRows(rows, codes))
-    for (; i < end; i += 4) updateFour(min, max, codes, values, i, i + 1, i + 2, i + 3);
-  for (; i < end; i += 4)
-    updateFour(min, max, codes, values, rows[i]!, rows[i + 1]!, rows[i + 2]!, rows[i + 3]!);
-  for (; i < rows.length; i++) updateExtremes(min, max, codes[rows[i]!]!, values[rows[i]!]!);
-  return { min, max };
-}
-
-/** Adds up neighbouring groups first, because they mostly merge into the same period, or into Other. */
-export function mergeSums(
-  sums: Float64Array,
-  { codes, groupCount }: Grouping,
-  slices: Slices = [0, sums.length],
-): Float64Array {
-  const merged = new Float64Array(groupCount);
-  for (let slice = 0; slice < slices.length; slice += 2) {
-    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end;) {
-      const group = codes[i]!;
-      let sum = sums[i++]!;
-      while (i < end && codes[i] === group) sum += sums[i++]!;
-      merged[group]! += sum;
-    }
-  }
+function mergeStates(reducer: Reducer<never>, states: Float64Array, target: Grouping): Float64Array {
+  const merged = createStates(reducer, target.groupCount);
+  reducer.mergeStates(merged, target.codes, [0, states.length], states);
   return merged;
 }
 
-export function mergeExtremes(
-  values: Float64Array,
-  { codes, groupCount }: Grouping,
-  extreme: keyof Extremes,
-  slices: Slices = [0, values.length],
-  merged: Float64Array = new Float64Array(groupCount).fill(extreme === 'max' ? -Infinity : Infinity),
-): Float64Array {
-  const sign = extreme === 'max' ? 1 : -1;
-  for (let slice = 0; slice < slices.length; slice += 2) {
-    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end; i++) {
-      const group = codes[i]!;
-      if (sign * values[i]! > sign * merged[group]!) merged[group] = values[i]!;
-    }
-  }
-  return merged;
+export function mergeSums(sums: Float64Array, target: Grouping): Float64Array {
+  return mergeStates(SUM_REDUCER, sums, target);
 }
 
-export function mergeCounts(
-  counts: Int32Array,
-  { codes, groupCount }: Grouping,
-  slices: Slices = [0, counts.length],
-  merged: Int32Array = new Int32Array(groupCount),
-): Int32Array {
-  for (let slice = 0; slice < slices.length; slice += 2) {
-    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end;) {
-      const group = codes[i]!;
-      let count = counts[i++]!;
-      while (i < end && codes[i] === group) count += counts[i++]!;
-      merged[group]! += count;
-    }
+/** NaN is skipped. A group without values gets an infinite extreme. */
+export function mergeExtremes(values: Float64Array, target: Grouping, extreme: Extreme): Float64Array {
+  return mergeStates(EXTREME_REDUCERS[extreme], values, target);
+}
+
+/** As `mergeSums`. A kernel that is compiled for two array types is slower for both. */
+export function mergeCounts(counts: Int32Array, { codes, groupCount }: Grouping): Int32Array {
+  const merged = new Int32Array(groupCount);
+  for (let i = 0; i < counts.length;) {
+    const code = codes[i]!;
+    let count = counts[i++]!;
+    while (i < counts.length && codes[i] === code) count += counts[i++]!;
+    merged[code]! += count;
   }
   return merged;
 }

@@ -14,18 +14,47 @@ function allocateWithReserve(length: number) {
 
 /** The row indexes 0 to `rowCount` − 1, as a view of one shared array. */
 export function listAllRows(rowCount: number): Int32Array {
-  if (allRows.length < rowCount) allRows = allocateWithReserve(rowCount).map((_zero, index) => index);
+  if (allRows.length < rowCount) {
+    const rows = allocateWithReserve(rowCount);
+    for (let row = 0; row < rows.length; row++) rows[row] = row;
+    allRows = rows;
+  }
   return allRows.subarray(0, rowCount);
 }
 
+/** Whether `rows` is a view of `listAllRows`, and so consecutive. Other consecutive rows are not detected. */
+export function isRowRange(rows: Int32Array): boolean {
+  return rows.buffer === allRows.buffer;
+}
+
+/** The index of the first of the ascending, distinct `rows`, from `start` on, that is at least `row`. */
+export function findRowIndex(rows: Int32Array, row: number, start = 0): number {
+  if (start === rows.length || rows[start]! >= row) return start;
+  // Rows are distinct, which bounds the search. If none is filtered out, the bound is the answer.
+  let high = Math.min(rows.length, start + row - rows[start]!);
+  if (rows[high - 1]! < row) return high;
+  for (let low = start; low < high;) {
+    const middle = (low + high) >> 1;
+    if (rows[middle]! < row) low = middle + 1;
+    else high = middle;
+  }
+  return high;
+}
+
 /** Whether the ascending, distinct `rows` list every index of `values`, so that a kernel need not read them. */
-export function isAllRows(rows: Int32Array, values: ArrayLike<number>): boolean {
+function isAllRows(rows: Int32Array, values: ArrayLike<number>): boolean {
   return rows.length === values.length;
 }
 
 function getScratch(length: number): Int32Array {
   if (scratch.length < length) scratch = allocateWithReserve(length);
   return scratch;
+}
+
+/** The first `count` of the ascending `matches`, which are scratch space. */
+function copyMatches(matches: Int32Array, count: number): Int32Array {
+  const isConsecutive = count > 0 && matches[count - 1]! - matches[0]! === count - 1;
+  return isConsecutive ? listAllRows(matches[0]! + count).subarray(matches[0]) : matches.slice(0, count);
 }
 
 /** Writes those of four rows that `mask` keeps to `matches` from `index0` on. Returns the next index. */
@@ -73,7 +102,7 @@ export function filterByMask(rows: Int32Array, codes: Uint32Array, mask: Uint8Ar
     );
   }
   for (; i < rows.length; i++) if (mask[codes[rows[i]!]!]) matches[matchCount++] = rows[i]!;
-  return matches.slice(0, matchCount);
+  return copyMatches(matches, matchCount);
 }
 
 /** Those of `codes` whose entry in `counts` is not 0. */
@@ -134,5 +163,5 @@ export function filterByRange(
   for (; i < rows.length; i++) {
     if (matchRange(values[rows[i]!]!, from, to) ^ inversion) matches[matchCount++] = rows[i]!;
   }
-  return matches.slice(0, matchCount);
+  return copyMatches(matches, matchCount);
 }

@@ -2,6 +2,7 @@ import type { Grouping } from '../table';
 import { accumulateRowCounts } from './accumulate';
 import { listAllRows } from './filter-rows';
 import { sortRowsByCode } from './sort-rows';
+import { takeGroups } from './take-rows';
 
 export interface Pairs {
   /** Gives each row its pair of groups. */
@@ -79,18 +80,11 @@ export function numberPairs(outer: Grouping, inner: Grouping): Grouping {
   return isSparse ? numberPairsBySorting(outer, inner) : numberPairsByBitmap(outer, inner);
 }
 
-/** One row of each group. Every group must have one. */
+/** One row of each group, or row 0 for a group without any. */
 export function pickSampleRows({ codes, groupCount }: Grouping): Int32Array {
   const sampleRows = new Int32Array(groupCount);
   for (let row = 0; row < codes.length; row++) sampleRows[codes[row]!] = row;
   return sampleRows;
-}
-
-/** The groups of `rows`, in that order. */
-export function takeGroups({ codes: rowCodes, groupCount }: Grouping, rows: Int32Array): Grouping {
-  const codes = new Uint32Array(rows.length);
-  for (let i = 0; i < codes.length; i++) codes[i] = rowCodes[rows[i]!]!;
-  return { codes, groupCount };
 }
 
 export function encodePairs(outer: Grouping, inner: Grouping): Pairs {

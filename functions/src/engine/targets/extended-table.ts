@@ -2,9 +2,8 @@
 // Only the columns that it filters or groups by are extended. A selection holds own rows only, so row counts and
 // every ordinary aggregate are as without targets, while one grouping numbers the groups of both.
 import type { GroupedRows } from '../aggregations/aggregate-function';
-import { createGrouping } from '../dictionary';
 import type { Range } from '../ranges';
-import type { Column, DateColumn, Grouping, Table } from '../table';
+import type { Column, DateColumn, Table } from '../table';
 import type { Budget } from './budget';
 import type { SpreadBudget } from './spread-budget';
 
@@ -33,7 +32,7 @@ export interface TableExtension {
 
 /** Weak both ways, because an extended column is cached for as long as its own column lives. */
 const ownColumns = new WeakMap<Column, WeakRef<Column>>();
-const ownGroupings = new WeakMap<Uint32Array, Grouping>();
+const ownCodeViews = new WeakMap<Uint32Array, Uint32Array>();
 
 export function recordOwnColumn(extendedColumn: Column, ownColumn: Column): void {
   ownColumns.set(extendedColumn, new WeakRef(ownColumn));
@@ -53,13 +52,8 @@ export function getOwnRows(rows: GroupedRows): GroupedRows {
   if (!rows.table.extension) return rows;
   const table = getOwnTable(rows.table);
   const { codes, groupCount, columns } = rows.grouping;
-  const ownCodes = codes.subarray(0, table.rowCount);
   // Scans are shared by the identity of a grouping's codes.
-  const grouping =
-    ownGroupings.get(codes) ??
-    (groupCount === 1
-      ? { codes: ownCodes, groupCount, groupEnds: Int32Array.of(table.rowCount) }
-      : createGrouping(ownCodes, groupCount));
-  ownGroupings.set(codes, grouping);
-  return { table, selection: rows.selection, grouping: { ...grouping, columns } };
+  const ownCodes = ownCodeViews.get(codes) ?? codes.subarray(0, table.rowCount);
+  ownCodeViews.set(codes, ownCodes);
+  return { table, selection: rows.selection, grouping: { codes: ownCodes, groupCount, columns } };
 }

@@ -1,5 +1,5 @@
 import { mergeCounts } from '../../kernels/accumulate';
-import { countRows, countValues, hasBlanks } from '../../scans';
+import { countRows, countValues } from '../../scans';
 import type { Selection } from '../../selection';
 import type { Column, Grouping } from '../../table';
 
@@ -11,7 +11,7 @@ export interface Counts {
 
 export function scanCounts(selection: Selection, grouping: Grouping, column: Column | null): Counts {
   const rowCounts = countRows(selection, grouping);
-  const valueCounts = column && hasBlanks(column) ? countValues(selection, grouping, column) : rowCounts;
+  const valueCounts = column ? countValues(selection, grouping, column) : rowCounts;
   return { rowCounts, valueCounts };
 }
 
