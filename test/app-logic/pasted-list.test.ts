@@ -12,6 +12,7 @@ it.each([
   ['text', ' New York ', ['New York']],
   ['text', ' \n ', []],
   ['number', '10248 10249,10250;\n10251', ['10248', '10249', '10250', '10251']],
+  ['number', '998\r\n1,001\r\n', ['998', '1001']],
 ])('reads the %s list %j', (type, text, expected) => {
   expect(parsePastedList(text, { name: 'id', type })).toEqual(expected);
 });

@@ -65,6 +65,8 @@ test('a reader’s period and comparison', async ({ page, team }) => {
   await page.getByRole('radio', { name: /^Same weekdays/ }).tap();
   await getSheet(page).waitFor({ state: 'hidden' });
   await getButton(page, 'Region').tap();
+  await page.getByRole('checkbox', { name: /^East/ }).waitFor();
+  await captureScreen(page, 'period-pinned-values');
   await pickValue(page, 'East');
   await page.keyboard.press('Escape');
   await captureScreen(page, 'period-own-view');

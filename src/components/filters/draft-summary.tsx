@@ -46,7 +46,7 @@ interface DraftSummaryProps extends Pick<FacetContext, 'filters' | 'selections'>
 
 /** The exact figure under the draft. It fills the top of the sheet, so that the controls start nearer the thumb. */
 export function DraftSummary({ result, isCurrent, filters, selections }: DraftSummaryProps) {
-  const { t } = useTranslation(['sheet', 'filters']);
+  const { t } = useTranslation(['sheet', 'filters', 'common']);
   const styles = useStyles();
   const { describeMetric, describeCondition, describeFilter } = useFilterDescriber();
   const { formatValue } = useFormatters();
@@ -56,6 +56,10 @@ export function DraftSummary({ result, isCurrent, filters, selections }: DraftSu
 
   const metric = result?.metric;
   const figure = metric ? metric.total : (result?.rowCount ?? null);
+  const figureText =
+    figure === null && metric?.rowCount === 0
+      ? t('common:rowCount', { count: 0 })
+      : formatValue(figure, metric?.reference.format);
   const filterTexts = [...filters, ...selections]
     .filter(({ field }) => !metric?.notApplied.includes(field))
     .map((filter) => (isPeriodFilter(filter) ? describeCondition(filter) : describeFilter(filter)));
@@ -71,7 +75,7 @@ export function DraftSummary({ result, isCurrent, filters, selections }: DraftSu
       </Text>
       <View style={[styles.figures, areCountsKnown && !isCurrent && styles.stale]}>
         <Text variant="headline" weight="bold" numberOfLines={1} style={styles.figure}>
-          {formatValue(areCountsKnown ? figure : null, metric?.reference.format)}
+          {areCountsKnown ? figureText : formatValue(null)}
         </Text>
         {metric && areCountsKnown && <Share metric={metric} />}
       </View>

@@ -4,14 +4,25 @@ import type { CellValue, Field } from '@core/datasets/fields';
 /** The first that occurs separates the entries, so a column of names such as "Smith, Jo" stays whole. */
 const TEXT_SEPARATORS = [/[\r\n\t]/, /;/, /,/];
 const NUMBER_SEPARATOR = /[\s;,]/;
+/** A spreadsheet's cell such as "1,001". In a column of these, a comma separates no entries. */
+const GROUPED_INTEGER = /^\d{1,3}(,\d{3})*$/;
 const TRAILING_SEPARATOR = /[,;]$/;
 const ENCLOSING_QUOTES = /^(["'])(.*)\1$/;
 
+function splitNumbers(text: string): string[] {
+  const lines = text.split(/\s*\n\s*/);
+  const isFormattedColumn = lines.length > 1 && lines.every((line) => GROUPED_INTEGER.test(line));
+  return isFormattedColumn ? lines.map((line) => line.replace(/,/g, '')) : text.split(NUMBER_SEPARATOR);
+}
+
+function splitTexts(text: string): string[] {
+  const separator = TEXT_SEPARATORS.find((pattern) => pattern.test(text));
+  return separator ? text.split(separator) : [text];
+}
+
 /** The distinct entries of a list that was copied from a spreadsheet, a mail or a query. */
 export function parsePastedList(text: string, { type }: Field): string[] {
-  const separator =
-    type === 'number' ? NUMBER_SEPARATOR : TEXT_SEPARATORS.find((pattern) => pattern.test(text.trim()));
-  const entries = (separator ? text.split(separator) : [text]).map((entry) =>
+  const entries = (type === 'number' ? splitNumbers : splitTexts)(text.trim()).map((entry) =>
     entry
       .trim()
       .replace(TRAILING_SEPARATOR, '')
