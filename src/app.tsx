@@ -17,18 +17,17 @@ import { maintainCache } from '@/services/cache';
 import { watchNetwork } from '@/services/connection';
 import { watchSession } from '@/services/session';
 import { useSessionStore } from '@/stores/session-store';
-import { createThemedStyles, useTheme } from '@/theme/use-theme';
+import { ThemeContext, useChosenTheme } from '@/theme/use-theme';
 import { useThemeFonts } from '@/theme/use-theme-fonts';
 
 function App() {
-  const styles = useStyles();
-  const { isDark } = useTheme();
+  const theme = useChosenTheme();
   const hasFonts = useThemeFonts();
   const session = useSessionStore((state) => state.session);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <ThemeContext value={theme}><GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         <QueryClientProvider client={queryClient}>
           <AppErrorBoundary onError={SplashScreen.hide}>
             {hasFonts && session !== undefined && (
@@ -39,7 +38,7 @@ function App() {
           </AppErrorBoundary>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureHandlerRootView></ThemeContext>
   );
 }
 
@@ -55,5 +54,3 @@ export function createApp(settings: FirebaseSettings): ComponentType {
   void watchSession();
   return App;
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({ root: { flex: 1, backgroundColor: colors.page } }));

@@ -41,3 +41,13 @@ export interface CatalogResult {
   datasets: DatasetStamp[];
   entries: CatalogEntry[];
 }
+
+/** The widgets of a dashboard, for whoever may read it. */
+export const definitionsRequestSchema = z.object({ kind: z.literal('definitions'), dashboardId: idSchema });
+
+export interface DefinitionsResult {
+  /** Empty, since no load changes the answer. */
+  datasets: DatasetStamp[];
+  /** The documents as they are stored, each with its `id`. Their owner writes them, so one may be invalid. */
+  widgets: unknown[];
+}

@@ -34,6 +34,8 @@ import { lookupRequestSchema, type LookupResult } from './fields';
 import {
   catalogRequestSchema,
   type CatalogResult,
+  definitionsRequestSchema,
+  type DefinitionsResult,
   findingsRequestSchema,
   type FindingsResult,
 } from './portal';
@@ -160,6 +162,7 @@ export const queryRequestSchema = z.discriminatedUnion('kind', [
   alertRequestSchema,
   findingsRequestSchema,
   catalogRequestSchema,
+  definitionsRequestSchema,
 ]);
 
 export const queryBatchSchema = z.object({
@@ -184,6 +187,7 @@ export interface QueryResults {
   alert: AlertResult;
   findings: FindingsResult;
   catalog: CatalogResult;
+  definitions: DefinitionsResult;
 }
 
 export type QueryKind = keyof QueryResults;

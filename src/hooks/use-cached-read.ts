@@ -1,5 +1,5 @@
 import { hashKey, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import type { z } from 'zod';
 
 import { useCacheScope } from '@/contexts/cache-scope-context';
@@ -7,6 +7,7 @@ import { useReportDataAge } from '@/contexts/data-age-context';
 import { type CachedQuery, getCachedQueryOptions, type ReadError } from '@/lib/cache/cached-query';
 import type { CacheEntry } from '@/lib/cache/device-cache';
 import { restoreEntry } from '@/lib/cache/entries';
+import { queryClient } from '@/lib/query-client';
 import { createReadState, type ReadState } from '@/lib/read-state';
 
 import { useIsOffline } from './use-is-offline';
@@ -22,6 +23,8 @@ export interface CachedRead<Data> {
    * equal `key` must pass an equal value, or each would keep replacing the other's answer.
    */
   revision?: unknown;
+  /** Nothing but a change of `revision` changes the data, so the device's copy does not age. */
+  isImmutable?: boolean;
   isEnabled?: boolean;
   /** Shows the device's copy, but does not ask the server yet. */
   isPaused?: boolean;
@@ -33,14 +36,26 @@ export interface CachedReadState<Data> extends ReadState<Data> {
   isOutdated: boolean;
 }
 
-function createQuery<Data>(
-  { key, read, schema, revision, isEnabled = true, isPaused = false }: CachedRead<Data>,
-  scope: string,
-  isOffline: boolean,
-) {
-  const query = { address: { scope, key: hashKey(key) }, read, schema, revision: hashKey([revision]) };
-  const options = { ...getCachedQueryOptions(query), enabled: isEnabled && !isPaused && !isOffline };
+function hideCacheMiss<Entry>(entry: Entry | null): Entry | undefined {
+  return entry ?? undefined;
+}
+
+function createQuery<Data>(cachedRead: CachedRead<Data>, scope: string, isOffline: boolean) {
+  const { key, read, schema, revision, isImmutable = false, isEnabled = true, isPaused = false } = cachedRead;
+  const address = { scope, key: hashKey(key) };
+  const query = { address, read, schema, revision: hashKey([revision]), isImmutable };
+  const options = {
+    ...getCachedQueryOptions(query),
+    enabled: isEnabled && !isPaused && !isOffline,
+    // Online, a miss on the device changes nothing on screen, so it must not cause a render.
+    select: isOffline ? undefined : hideCacheMiss<CacheEntry<Data>>,
+  };
   return { ...query, isEnabled, options };
+}
+
+function useQueryList<Data>(reads: CachedRead<Data>[], isOffline: boolean) {
+  const scope = useCacheScope();
+  return useMemo(() => reads.map((read) => createQuery(read, scope, isOffline)), [reads, scope, isOffline]);
 }
 
 type MountedQuery<Data> = CachedQuery<Data> & { isEnabled: boolean };
@@ -50,13 +65,13 @@ function useRestoredEntries<Data>(queries: MountedQuery<Data>[]): void {
   const restoreEntries = useEffectEvent(() => {
     for (const { address, schema } of enabledQueries) void restoreEntry(address, schema);
   });
-  const addressesKey = JSON.stringify(enabledQueries.map(({ address }) => address));
+  const addressesKey = enabledQueries.map(({ address }) => address.scope + address.key).join();
   useEffect(() => restoreEntries(), [addressesKey]);
 }
 
 function toReadState<Data>(
   { revision, isEnabled }: MountedQuery<Data>,
-  { data, error, isFetching, isFetchedAfterMount }: UseQueryResult<CacheEntry<Data> | null, ReadError>,
+  { data, error, isFetching, isFetchedAfterMount }: UseQueryResult<CacheEntry<Data> | null | undefined, ReadError>,
   isOffline: boolean,
 ): CachedReadState<Data> {
   const entry = isEnabled ? data : undefined;
@@ -75,30 +90,27 @@ export function useCachedRead<Data>(read: CachedRead<Data>): CachedReadState<Dat
   const query = createQuery(read, useCacheScope(), isOffline);
   const state = toReadState(query, useQuery(query.options), isOffline);
   useRestoredEntries([query]);
-  useReportDataAge([state]);
+  useReportDataAge(query.isImmutable ? [] : [state]);
   return state;
 }
 
 /** `useCachedRead` for a list. Unlike it, this renders the caller twice when a key changes. */
 export function useCachedReads<Data>(reads: CachedRead<Data>[]): CachedReadState<Data>[] {
-  const scope = useCacheScope();
   const isOffline = useIsOffline();
-  const queries = reads.map((read) => createQuery(read, scope, isOffline));
-  const results = useQueries({ queries: queries.map(({ options }) => options) });
+  const queries = useQueryList(reads, isOffline);
+  const results = useQueries({ queries: useMemo(() => queries.map(({ options }) => options), [queries]) });
   const states = results.map((result, index) => toReadState(queries[index]!, result, isOffline));
   useRestoredEntries(queries);
   useReportDataAge(states);
   return states;
 }
 
-/** Keeps the device's copies current. An answer does not render the caller. */
+/** Starts each of `reads` that has no fresh answer, whenever their keys or revisions change. It renders nothing. */
 export function usePrefetchedReads<Data>(reads: CachedRead<Data>[]): void {
-  const scope = useCacheScope();
-  const isOffline = useIsOffline();
-  useQueries({
-    queries: reads.map((read) => ({
-      ...createQuery(read, scope, isOffline).options,
-      notifyOnChangeProps: [],
-    })),
+  const queries = useQueryList(reads, useIsOffline()).filter(({ options }) => options.enabled);
+  const startQueries = useEffectEvent(() => {
+    for (const query of queries) void queryClient.prefetchQuery(getCachedQueryOptions(query));
   });
+  const queriesKey = queries.map(({ address, revision }) => address.scope + address.key + revision).join();
+  useEffect(() => startQueries(), [queriesKey]);
 }

@@ -2,12 +2,18 @@ import { createNameConverter } from '@core/dashboards/dashboard-fields';
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { type StoredWidget, storedWidgetSchema } from '@core/widgets/stored-widgets';
 import { canReadDashboard } from '@core/workspaces/permissions';
-import { useMemo } from 'react';
+import { use, useMemo, useState } from 'react';
 
 import { useFieldRenames } from '@/contexts/field-renames-context';
+import { QuerySourcesContext } from '@/contexts/query-sources-context';
 import { useWorkspace } from '@/contexts/workspace-context';
+import type { ReadState } from '@/lib/read-state';
+import { fetchWidgets } from '@/services/portal';
 
-import { type LiveReadState, useLiveDocument, useLiveQuery } from './use-live-read';
+import { type CachedRead, useCachedRead, usePrefetchedReads } from './use-cached-read';
+import { useIsOffline } from './use-is-offline';
+import { useLiveDocument } from './use-live-read';
+import { useLatestDashboards } from './use-portal-catalog';
 
 export interface DashboardContent {
   dashboard: Dashboard;
@@ -15,41 +21,70 @@ export interface DashboardContent {
   widgets: StoredWidget[];
 }
 
-/** `data` is null once the dashboard is unavailable to the user: deleted, or unpublished and someone else's. */
-export function useDashboard(dashboardId: string | undefined): LiveReadState<DashboardContent | null> {
-  const actor = useWorkspace();
-  const dashboardRead = useLiveDocument(
-    dashboardId ? { collection: 'dashboards', id: dashboardId, schema: dashboardSchema } : null,
+const widgetListSchema = storedWidgetSchema.array();
+
+/** The rules let nobody change a published dashboard's widgets without raising its revision. */
+function toWidgetsRead(dashboardId: string, dashboard: Dashboard | undefined): CachedRead<StoredWidget[]> {
+  return {
+    key: ['definitions', dashboardId],
+    revision: [dashboard?.revision, dashboard?.updatedAt],
+    read: () => fetchWidgets(dashboardId),
+    schema: widgetListSchema,
+    isImmutable: dashboard?.state === 'published',
+    isEnabled: dashboard !== undefined,
+  };
+}
+
+/** Has the dashboard's widgets in memory before it is opened, so that its opening is a single call. */
+export function usePrefetchedWidgets(dashboard: Dashboard): void {
+  usePrefetchedReads(useMemo(() => [toWidgetsRead(dashboard.id, dashboard)], [dashboard]));
+}
+
+/** Listens only to a dashboard that the portal's listener does not cover. Fields have their current names. */
+function useDashboardDocument(dashboardId: string): ReadState<Dashboard | null> {
+  const latestRead = useLatestDashboards();
+  const listed = latestRead.data?.find(({ id }) => id === dashboardId);
+  const ownRead = useLiveDocument(
+    listed || latestRead.status === 'loading'
+      ? null
+      : { collection: 'dashboards', id: dashboardId, schema: dashboardSchema },
   );
-  const dashboard = dashboardRead.data;
-  const isAvailable = (candidate: Dashboard | null) =>
-    candidate?.workspaceId === actor.workspaceId &&
+  const stored = listed ?? ownRead.data;
+  const renames = useFieldRenames();
+  const data = useMemo(() => stored && createNameConverter(renames).convertDashboard(stored), [stored, renames]);
+  const catalogCopy = use(QuerySourcesContext)?.publishedDashboards.find(({ id }) => id === dashboardId);
+  return { ...(listed ? latestRead : ownRead), data: data === undefined ? catalogCopy : data };
+}
+
+/** `data` is null once the dashboard is unavailable to the user: deleted, or unpublished and someone else's. */
+export function useDashboard(dashboardId: string): ReadState<DashboardContent | null> {
+  const actor = useWorkspace();
+  const dashboardRead = useDashboardDocument(dashboardId);
+  const isAvailable = (candidate: Dashboard) =>
+    candidate.workspaceId === actor.workspaceId &&
     candidate.state !== 'archived' &&
     canReadDashboard(actor.viewedMember ?? actor.member, candidate);
-  const isUnavailable = dashboard !== undefined && !isAvailable(dashboard);
+  const dashboard = dashboardRead.data && isAvailable(dashboardRead.data) ? dashboardRead.data : undefined;
+  const widgetsRead = useCachedRead(toWidgetsRead(dashboardId, dashboard));
 
-  const widgetsRead = useLiveQuery(
-    dashboardId && !isUnavailable
-      ? { collection: 'widgets', where: { dashboardId }, schema: storedWidgetSchema }
-      : null,
-  );
-  const widgets = widgetsRead.data;
+  // Widgets of an earlier revision may stay on screen until they are replaced, but open a dashboard only offline.
+  const isOffline = useIsOffline();
+  const [openedId, setOpenedId] = useState<string>();
+  const isWithheld = widgetsRead.isOutdated && !isOffline && openedId !== dashboardId;
+  const widgets = isWithheld ? undefined : widgetsRead.data;
+  if (widgets && openedId !== dashboardId) setOpenedId(dashboardId);
+
   const renames = useFieldRenames();
   const content = useMemo(() => {
     if (!dashboard || !widgets) return undefined;
     const findWidget = (widgetId: string) => widgets.find((widget) => widget.id === widgetId) ?? [];
-    const { convertDashboard, convertWidget } = createNameConverter(renames);
     return {
-      dashboard: convertDashboard(dashboard),
-      widgets: dashboard.widgetIds.flatMap(findWidget).map(convertWidget),
+      dashboard,
+      widgets: dashboard.widgetIds.flatMap(findWidget).map(createNameConverter(renames).convertWidget),
     };
   }, [dashboard, widgets, renames]);
 
-  if (isUnavailable) return { ...dashboardRead, data: null };
-  const read = dashboardRead.status === 'ready' ? widgetsRead : dashboardRead;
-  return {
-    ...read,
-    data: content,
-    phase: dashboardRead.phase === 'synced' ? widgetsRead.phase : dashboardRead.phase,
-  };
+  if (!dashboard) return { ...dashboardRead, data: dashboardRead.data === undefined ? undefined : null };
+  const status = isWithheld && !widgetsRead.error ? 'loading' : widgetsRead.status;
+  return { ...widgetsRead, status, data: content };
 }

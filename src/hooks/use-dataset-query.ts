@@ -5,7 +5,7 @@ import type { Calendar } from '@core/time/calendar';
 import { getDefinitionHash, type WidgetDefinition } from '@core/widgets/widgets';
 import { hasPermission } from '@core/workspaces/permissions';
 import { hashKey } from '@tanstack/react-query';
-import { use, useCallback, useEffect, useState } from 'react';
+import { use, useCallback, useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
 
 import { useCacheScope } from '@/contexts/cache-scope-context';
@@ -74,11 +74,8 @@ interface Reader {
 function useReader(): Reader {
   const { calendar, role } = useWorkspace();
   const sources = use(QuerySourcesContext);
-  return {
-    sources,
-    calendar,
-    viewerDashboards: hasPermission(role, 'build') ? null : sources?.publishedDashboards,
-  };
+  const viewerDashboards = hasPermission(role, 'build') ? null : sources?.publishedDashboards;
+  return useMemo(() => ({ sources, calendar, viewerDashboards }), [sources, calendar, viewerDashboards]);
 }
 
 /**
@@ -114,22 +111,24 @@ function toCachedRead<Kind extends QueryKind>(
   };
 }
 
+function useCachedReadList<Kind extends QueryKind>(queries: DatasetQuery<Kind>[]) {
+  const reader = useReader();
+  return useMemo(() => queries.map((query) => toCachedRead(query, reader)), [queries, reader]);
+}
+
 /** Several queries in one call. A `useDatasetQuery` with an equal query shares its request and its answer. */
 export function useDatasetQueries<Kind extends QueryKind>(
   queries: DatasetQuery<Kind>[],
 ): CachedReadState<QueryResults[Kind]>[] {
-  const reader = useReader();
-  const reads = useCachedReads(queries.map((query) => toCachedRead(query, reader)));
-  return reads.map((read) => ({ ...read, isOutdated: isResultOutdated(read.data, reader.sources) }));
+  const sources = use(QuerySourcesContext);
+  const reads = useCachedReads(useCachedReadList(queries));
+  return reads.map((read) => ({ ...read, isOutdated: isResultOutdated(read.data, sources) }));
 }
 
-/** Sends a screen's queries at once and in one call, however late the components that show them render. */
+/** Sends `queries` at once, in one call with those that the caller and its children have just started. */
 export function usePrefetchedDatasetQueries(queries: DatasetQuery[]): void {
-  const reader = useReader();
-  usePrefetchedReads(queries.map((query) => toCachedRead(query, reader)));
-  useEffect(() => {
-    if (queries.length > 0) flushDatasetQueries();
-  }, [queries]);
+  usePrefetchedReads(useCachedReadList(queries));
+  useEffect(() => queueMicrotask(flushDatasetQueries), [queries]);
 }
 
 /** Runs a request of the `aggregate` function, with the device cache behind it, and keeps the result current. */

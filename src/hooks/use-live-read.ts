@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useCacheScope } from '@/contexts/cache-scope-context';
 import { useReportDataAge } from '@/contexts/data-age-context';
 import type { CacheEntry } from '@/lib/cache/device-cache';
-import { getQueryKey } from '@/lib/cache/entries';
+import { getQueryKey, restoreEntry } from '@/lib/cache/entries';
 import { type ListenerState, retainListener, useListenerState } from '@/lib/listeners';
 import { createReadState, type ReadState } from '@/lib/read-state';
 import { type DocumentSource, listenToSource, type QuerySource } from '@/services/live-sources';
@@ -17,14 +17,16 @@ export interface LiveReadState<Data> extends ReadState<Data> {
   phase: ListenerState['phase'];
 }
 
-interface ScopeOverride {
+interface ListenOptions {
   /** The cache scope, for data that does not belong to the active workspace. */
   scope?: string;
+  /** Shows the device's copy, but does not listen yet. */
+  isPaused?: boolean;
 }
 
 /** Listens to `source` without reporting the data's age to the screen's offline banner. */
 export function useLiveRead<Data>(
-  source: ((DocumentSource<unknown> | QuerySource<unknown>) & ScopeOverride) | null,
+  source: ((DocumentSource<unknown> | QuerySource<unknown>) & ListenOptions) | null,
   entrySchema: z.ZodType<Data> = z.never(),
 ): LiveReadState<Data> {
   const defaultScope = useCacheScope();
@@ -34,10 +36,13 @@ export function useLiveRead<Data>(
   );
   const address = useMemo(() => ({ scope, key }), [scope, key]);
 
+  const isPaused = source?.isPaused;
   const startListening = useEffectEvent(() => {
-    if (source) return retainListener(address, entrySchema, (observer) => listenToSource(source, observer));
+    if (!source) return;
+    void restoreEntry(address, entrySchema);
+    if (!isPaused) return retainListener(address, (observer) => listenToSource(source, observer));
   });
-  useEffect(() => startListening(), [address]);
+  useEffect(() => startListening(), [address, isPaused]);
 
   const { data: entry } = useQuery<CacheEntry<Data> | null>({
     queryKey: getQueryKey('entry', address),
@@ -50,7 +55,7 @@ export function useLiveRead<Data>(
 
 /** Listens to one document. `data` is null if it does not exist or the user may not read it. */
 export function useLiveDocument<Data>(
-  source: (DocumentSource<Data> & ScopeOverride) | null,
+  source: (DocumentSource<Data> & ListenOptions) | null,
 ): LiveReadState<Data | null> {
   const schema = source?.schema;
   const read = useLiveRead<Data | null>(
@@ -64,13 +69,13 @@ export function useLiveDocument<Data>(
 
 /** Listens to the documents that match `source.where`, in no particular order. */
 export function useLiveQuery<Data>(
-  source: (QuerySource<Data> & ScopeOverride) | null,
+  source: (QuerySource<Data> & ListenOptions) | null,
 ): LiveReadState<Data[]> {
   const schema = source?.schema;
   const read = useLiveRead<Data[]>(
     source,
     useMemo(() => schema?.array(), [schema]),
   );
-  useReportDataAge([read]);
+  useReportDataAge(source?.isPaused ? [] : [read]);
   return read;
 }

@@ -1,11 +1,10 @@
 import { CALL_TIMEOUT_MS } from '@core/common/limits';
 import { DomainError } from '@core/errors/domain-error';
-import type { z } from 'zod';
 import { create } from 'zustand';
 
 import { checkAccessIfRefused } from './access-checks';
 import type { CacheAddress } from './cache/device-cache';
-import { deviceCache, removeEntry, restoreEntry, saveEntry } from './cache/entries';
+import { deviceCache, removeEntry, saveEntry } from './cache/entries';
 import { toDomainError } from './errors';
 import { getRetryDelayMs } from './retry-delay';
 
@@ -34,6 +33,8 @@ interface Listener {
 }
 
 const CONNECTING: ListenerState = { phase: 'connecting', error: null };
+/** Counts the events after which the server may permit what it refused before. */
+let accessGeneration = 0;
 const listeners = new Map<string, Listener>();
 const useListenerStore = create<ReadonlyMap<string, ListenerState>>(() => new Map());
 
@@ -50,6 +51,7 @@ function setListenerState(address: CacheAddress, state: ListenerState | null): v
 
 function startListener(listener: Listener): void {
   const { address } = listener;
+  const startGeneration = accessGeneration;
   // Holds the timeout of the first snapshot, and after a failure the backoff.
   let timer = setTimeout(
     () => setListenerState(address, { phase: 'unsynced', error: new DomainError('timeout') }),
@@ -68,8 +70,12 @@ function startListener(listener: Listener): void {
     // Firestore ends a listener at its first error.
     onError(cause) {
       clearTimeout(timer);
-      listener.failureCount += 1;
       const error = toDomainError(cause);
+      // The refusal may have been on its way while access was granted.
+      if (error.code === 'permission-denied' && startGeneration !== accessGeneration) {
+        return restartTogether([listener]);
+      }
+      listener.failureCount += 1;
       const retryDelayMs = getRetryDelayMs(error, listener.failureCount);
       if (retryDelayMs === false) removeEntry(address);
       else timer = setTimeout(() => restartTogether([listener]), retryDelayMs);
@@ -92,12 +98,11 @@ function restartTogether(selectedListeners: Listener[]): void {
 }
 
 /** Keeps the entry at `address` current until the returned function is called. Subscribers share one listener. */
-export function retainListener(address: CacheAddress, schema: z.ZodType, subscribe: Subscribe): () => void {
+export function retainListener(address: CacheAddress, subscribe: Subscribe): () => void {
   const listenerKey = getListenerKey(address);
   const listener = listeners.get(listenerKey) ?? { address, subscribe, subscriberCount: 0, failureCount: 0 };
   if (listener.subscriberCount === 0) {
     listeners.set(listenerKey, listener);
-    void restoreEntry(address, schema);
     startListener(listener);
   }
   listener.subscriberCount += 1;
@@ -117,6 +122,12 @@ export function restartListeners(isSelected: (state: ListenerState) => boolean =
       isSelected(states.get(getListenerKey(address)) ?? CONNECTING),
     ),
   );
+}
+
+/** For when the user may have gained access. It also covers a listener whose refusal has yet to arrive. */
+export function retryRefusedListeners(): void {
+  accessGeneration += 1;
+  restartListeners(({ phase }) => phase === 'failed');
 }
 
 export function useListenerState(address: CacheAddress): ListenerState {

@@ -9,7 +9,7 @@ import { usePublishedDashboards } from '@/hooks/use-published-dashboards';
 import { useWithdrawnDashboardCleanup } from '@/hooks/use-withdrawn-dashboards';
 import { useWorkspaceRenames } from '@/hooks/use-workspace-renames';
 import { useWorkspaceRestrictions } from '@/hooks/use-workspace-restrictions';
-import { restartListeners } from '@/lib/listeners';
+import { retryRefusedListeners } from '@/lib/listeners';
 
 export function QuerySourcesProvider({ children }: PropsWithChildren) {
   const workspaceId = useOptionalWorkspace()?.workspaceId;
@@ -32,7 +32,7 @@ export function QuerySourcesProvider({ children }: PropsWithChildren) {
 
   // A refused listener has ended, so only this list shows that its dashboard was published again.
   const publishedIds = dashboards?.map(({ id }) => id).join();
-  useEffect(() => restartListeners(({ phase }) => phase === 'failed'), [publishedIds]);
+  useEffect(() => retryRefusedListeners(), [publishedIds]);
 
   return (
     <QuerySourcesContext value={sources}>

@@ -1,7 +1,6 @@
 import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconShare from '@tabler/icons-react-native/IconShare';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canModify } from '@core/workspaces/permissions';
@@ -15,10 +14,13 @@ import { DashboardWidgets } from '@/dashboard/components/dashboard-widgets';
 import { DashboardShareSheet } from '@/dashboard/share/dashboard-share-sheet';
 import { useLinkedView } from '@/dashboard/share/use-linked-view';
 import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
+import { useDashboardView } from '@/dashboard/view/use-dashboard-view';
+import { useViewReads } from '@/dashboard/view/use-view-reads';
+import { useWidgetLayout } from '@/dashboard/widget-rows';
 import { useDashboard } from '@/hooks/use-dashboard';
-import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useRecordDashboardVisit } from '@/hooks/use-recent-dashboards';
+import { useSheetState } from '@/hooks/use-sheet-state';
 import type { ScreenProps } from '@/lib/routes';
 
 export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>) {
@@ -27,18 +29,22 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
   const actor = useWorkspace();
   const isOffline = useIsOffline();
   const read = useDashboard(dashboardId);
-  const isViewReady = useGlobalFilters().isReady && linkedView === undefined;
-  const [isSharing, setIsSharing] = useState(false);
+  const view = useDashboardView(dashboardId, read.data);
+  const isViewReady = view.isReady && linkedView === undefined;
+  const widgets = isViewReady ? read.data?.widgets : undefined;
+  const layout = useWidgetLayout(widgets);
+  const { mainDateNames, ...viewReads } = useViewReads(widgets, layout.firstWidgets, view);
+  const shareSheet = useSheetState<true>();
   const dashboard = read.data?.dashboard;
   const canEdit = dashboard !== undefined && canModify(actor, dashboard);
-  useLinkedView(dashboardId, linkedView, () => navigation.setParams({ view: undefined }));
+  useLinkedView(read.data, view, linkedView, () => navigation.setParams({ view: undefined }));
   useRecordDashboardVisit(dashboard?.id);
 
   return (
     <Screen
       title={dashboard?.title ?? t('dashboard.title')}
       isScrollable={false}
-      toolbar={read.data && <DashboardFilterBar content={read.data} />}
+      toolbar={read.data && <DashboardFilterBar content={read.data} view={view} mainDateNames={mainDateNames} />}
       headerAction={
         <>
           {canEdit && (
@@ -53,16 +59,16 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
             <IconButton
               icon={IconShare}
               label={t('dashboard.title', { ns: 'sharing' })}
-              onPress={() => setIsSharing(true)}
+              onPress={() => shareSheet.open(true)}
             />
           )}
         </>
       }
     >
       <DashboardBoundary read={read} isViewReady={isViewReady}>
-        {({ widgets }) =>
-          widgets.length > 0 ? (
-            <DashboardWidgets dashboardId={dashboardId} widgets={widgets} />
+        {() =>
+          layout.rows.length > 0 ? (
+            <DashboardWidgets {...viewReads} dashboardId={dashboardId} layout={layout} view={view} />
           ) : (
             <EmptyState
               icon={IconLayoutDashboard}
@@ -72,8 +78,8 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
           )
         }
       </DashboardBoundary>
-      {read.data && (
-        <DashboardShareSheet content={read.data} isOpen={isSharing} onClose={() => setIsSharing(false)} />
+      {read.data && shareSheet.subject && (
+        <DashboardShareSheet {...shareSheet.control} content={read.data} view={view} />
       )}
     </Screen>
   );

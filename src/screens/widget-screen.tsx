@@ -1,4 +1,5 @@
 import IconChartBarOff from '@tabler/icons-react-native/IconChartBarOff';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -18,6 +19,7 @@ import type { WidgetPage } from '@/dashboard/hooks/use-widget-read';
 import { useWidgetTitle } from '@/dashboard/hooks/use-widget-title';
 import { DashboardFilterBar } from '@/dashboard/view/dashboard-filter-bar';
 import { useDashboardView } from '@/dashboard/view/use-dashboard-view';
+import { useViewReads } from '@/dashboard/view/use-view-reads';
 import { useDashboard } from '@/hooks/use-dashboard';
 import type { RouteParams, ScreenProps } from '@/lib/routes';
 
@@ -43,7 +45,7 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
   const { t } = useTranslation('charts');
   const getWidgetTitle = useWidgetTitle();
   const read = useDashboard(dashboardId);
-  const view = useDashboardView(dashboardId);
+  const view = useDashboardView(dashboardId, read.data);
   // The chart then needs the filter bar's height, and its own toolbar names the filters.
   const isLandscape = useIsPhoneLandscape();
   // An image opens in the image viewer instead.
@@ -51,6 +53,8 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
     .filter(isSupported)
     .filter(hasQuery)
     .find(({ key }) => key === widgetKey);
+  const widgets = useMemo(() => widget && [widget], [widget]);
+  const { mainDateNames } = useViewReads(widgets, widgets, view);
 
   return (
     <Screen
@@ -60,7 +64,7 @@ export function WidgetScreen({ route, navigation }: ScreenProps<'Widget'>) {
       toolbar={
         read.data &&
         widget &&
-        !isLandscape && <DashboardFilterBar content={read.data} widgetKey={widgetKey} />
+        !isLandscape && <DashboardFilterBar content={read.data} view={view} mainDateNames={mainDateNames} />
       }
     >
       <DashboardBoundary read={read} isViewReady={view.isReady}>

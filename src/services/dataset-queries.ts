@@ -55,15 +55,15 @@ function createLoader() {
   return loader;
 }
 
-const queryLoader = createLoader();
-/** A batch answers all its requests at once, so slow ones travel apart from what the reader is waiting for. */
-const backgroundLoader = createLoader();
+/** A batch answers all its requests at once, so they travel apart from slower ones that would hold them up. */
+const loaders = { definitions: createLoader(), queries: createLoader(), background: createLoader() };
 
-function isBackgroundRequest(request: QueryRequest): boolean {
-  return (
+function selectLoader(request: QueryRequest) {
+  if (request.kind === 'definitions') return loaders.definitions;
+  const isBackgroundRequest =
     ['findings', 'catalog'].includes(request.kind) ||
-    ('includesForecast' in request && request.includesForecast === true)
-  );
+    ('includesForecast' in request && request.includesForecast === true);
+  return isBackgroundRequest ? loaders.background : loaders.queries;
 }
 
 function addViewedMember<Request extends QueryRequest>(request: Request): Request {
@@ -75,8 +75,7 @@ function addViewedMember<Request extends QueryRequest>(request: Request): Reques
 export function queryDataset<Kind extends QueryKind>(
   request: QueryRequest<Kind>,
 ): Promise<QueryResults[Kind]> {
-  const loader = isBackgroundRequest(request) ? backgroundLoader : queryLoader;
-  return loader.load(addViewedMember(request)) as Promise<QueryResults[Kind]>;
+  return selectLoader(request).load(addViewedMember(request)) as Promise<QueryResults[Kind]>;
 }
 
 /** The request of a table widget, or for the rows of a widget or dataset. */

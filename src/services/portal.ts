@@ -1,5 +1,6 @@
 import { type CatalogEntry, catalogEntrySchema } from '@core/api/portal';
 import { type PortalChoices, portalChoicesSchema } from '@core/portal/portal-choices';
+import { type StoredWidget, storedWidgetSchema } from '@core/widgets/stored-widgets';
 import { getMemberId } from '@core/workspaces/workspaces';
 
 import { commitWrite } from '@/lib/commit-write';
@@ -13,6 +14,13 @@ let lastWrite = Promise.resolve();
 export async function fetchCatalog(workspaceId: string): Promise<CatalogEntry[]> {
   const { entries } = await queryDataset({ kind: 'catalog', workspaceId });
   return catalogEntrySchema.array().parse(entries);
+}
+
+/** The server keeps them by the dashboard's revision, whereas Firestore bills one read for each. */
+export async function fetchWidgets(dashboardId: string): Promise<StoredWidget[]> {
+  const { widgets } = await queryDataset({ kind: 'definitions', dashboardId });
+  // An invalid document is left out, so that it cannot hide the others.
+  return widgets.flatMap((widget) => storedWidgetSchema.safeParse(widget).data ?? []);
 }
 
 /** Changes the stored choices, so that those of another device are kept. Concurrent writes would conflict, so they queue. */

@@ -1,22 +1,20 @@
 import { createContext, use } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
-import { create } from 'zustand';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 import { useAppearanceStore } from './appearance-store';
 import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
 
-// One subscription for the app. With `useColorScheme` in every component, they could disagree after a change.
-const useSystemAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
-Appearance.addChangeListener(({ colorScheme }) => useSystemAppearance.setState({ colorScheme }));
+/** The theme that the user or else the system has chosen. */
+export function useChosenTheme(): Theme {
+  const appearance = useAppearanceStore((state) => state.appearance);
+  const systemScheme = useColorScheme();
+  return (appearance === 'system' ? systemScheme : appearance) === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
 
-/** Takes the place of the user's appearance. */
-export const FixedThemeContext = createContext<Theme | null>(null);
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
-  const appearance = useAppearanceStore((state) => state.appearance);
-  const systemScheme = useSystemAppearance((state) => state.colorScheme);
-  const scheme = appearance === 'system' ? systemScheme : appearance;
-  return use(FixedThemeContext) ?? (scheme === 'dark' ? DARK_THEME : LIGHT_THEME);
+  return use(ThemeContext);
 }
 
 /** Builds a style sheet per theme once, and returns the hook that selects the current one. */

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { getButton } from '@test/support/browser/controls';
 import { createKpiDashboard } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
+import { stallQueries } from '@test/support/browser/network';
 import { openApp } from '@test/support/browser/sign-in';
 
 const RECORDING_DURATION_MS = 1_000;
@@ -40,7 +41,7 @@ test('nothing slides or pulses under reduced motion', { tag: '@motion' }, async 
   await openApp(page, team.analyst);
   await page.getByText('No published dashboards').waitFor();
   // An unanswered query keeps the filter sheet's skeleton on the screen.
-  await page.route('**/aggregate', () => undefined);
+  await stallQueries(page);
 
   const transitions = [
     ['menu', 'Open menu', page.getByRole('navigation')],
@@ -62,7 +63,7 @@ test('nothing slides or pulses under reduced motion', { tag: '@motion' }, async 
 test('a loading widget does not spin under reduced motion', { tag: '@motion' }, async ({ page, team }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   const dashboardId = await createKpiDashboard(team, ['Total']);
-  await page.route('**/aggregate', () => undefined);
+  await stallQueries(page);
   await openApp(page, team.viewer, { path: `/dashboards/${dashboardId}` });
 
   await expect(page.getByRole('region', { name: 'Total' }).getByRole('progressbar')).toBeVisible();

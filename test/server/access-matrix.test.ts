@@ -194,6 +194,8 @@ const CASES = [
   ['aggregate', MEMBERS, { kind: 'facets' }, ON_WIDGET],
   ['aggregate', EDITORS, { kind: 'facets', isPublished: false }, ON_WIDGET],
   ['aggregate', MEMBERS, { kind: 'values', field: 'region' }, ON_WIDGET],
+  ['aggregate', MEMBERS, { kind: 'definitions' }, ON_WIDGET],
+  ['aggregate', EDITORS, { kind: 'definitions', isPublished: false }, ON_WIDGET],
   ['aggregate', BUILDERS, { kind: 'lookup' }, [addDataset, addLookupSource]],
   ['aggregate', MEMBERS, { kind: 'renames', datasetIds: [] }],
   ['aggregate', MEMBERS, { kind: 'restrictions', datasetIds: [] }],
@@ -201,6 +203,7 @@ const CASES = [
   ...[
     { kind: 'widget' },
     { kind: 'change', current: JUNE, previous: JUNE },
+    { kind: 'definitions' },
     { kind: 'facets' },
     { kind: 'values', field: 'region' },
   ].map((request) => ['aggregate', ['viewer', ...EDITORS], request, [addGroup, ...ON_WIDGET]]),

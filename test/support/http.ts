@@ -12,7 +12,7 @@ import { createEmailAddress, createTeamWith } from './content';
 export const TOKEN_LIFETIME_SECONDS = 3600;
 
 /** An ID token as the Auth emulator issues it: without a signature. */
-function createIdToken(userId: string, email: string) {
+export function createIdToken(userId: string, email: string) {
   const nowSeconds = Math.floor(Date.now() / 1000);
   const claims = {
     aud: PROJECT_ID,

@@ -20,6 +20,7 @@ import { createResponseSizeCheck } from '../platform/response-size';
 import { queryDatasets, queryRestrictions } from './handlers/access';
 import { queryCatalog } from './handlers/catalog';
 import { queryChange } from './handlers/change';
+import { queryDefinitions } from './handlers/definitions';
 import { queryFacets, queryValues } from './handlers/facets';
 import { queryFormula } from './handlers/formula';
 import { queryLookup } from './handlers/lookup';
@@ -55,6 +56,7 @@ const HANDLERS: {
   alert: queryAlert,
   findings: queryFindings,
   catalog: queryCatalog,
+  definitions: queryDefinitions,
 };
 
 /** Generic, so that the compiler can match the request with its handler. */

@@ -32,6 +32,8 @@ export interface QueryContext {
   authorizeDashboard: (
     dashboardId: string,
   ) => Promise<{ dashboard: Dashboard; sources: DataSource[]; readWidgetTitles: () => Promise<string[]> }>;
+  /** For whoever may read the dashboard: its widget documents, each with its `id`. */
+  authorizeDefinitions: (dashboardId: string) => Promise<object[]>;
   /** For analysts and admins. */
   authorizeDataset: (datasetId: string) => Promise<DataSource>;
   /** For any member: those that they may query. A viewer gets a source for each published dashboard with one. */
@@ -116,6 +118,14 @@ export function createQueryContext(user: QueryUser, inspector?: Caller): QueryCo
     return { dashboard, sources: sources.filter((source) => source !== null), readWidgetTitles };
   }
 
+  async function authorizeDefinitions(dashboardId: string): Promise<object[]> {
+    const dashboard = await documents.readDashboard(dashboardId);
+    if (!dashboard) throw new DomainError('dashboardDeleted');
+    await requireReaders(dashboard);
+    const widgets = await Promise.all(dashboard.widgetIds.map((id) => documents.readWidget(dashboard, id)));
+    return widgets.flatMap((widget, index) => (widget ? { ...widget, id: dashboard.widgetIds[index] } : []));
+  }
+
   async function authorizePortal(workspaceId: string): Promise<string[]> {
     const readers = await documents.readReaders(workspaceId);
     const dashboardIds = await documents.listPublishedDashboardIds(workspaceId);
@@ -176,6 +186,7 @@ export function createQueryContext(user: QueryUser, inspector?: Caller): QueryCo
     scans: createScanCache(),
     authorizeWidget,
     authorizeDashboard,
+    authorizeDefinitions,
     authorizeDataset,
     authorizeDatasets,
     authorizePortal,

@@ -1,9 +1,10 @@
 import IconBookmark from '@tabler/icons-react-native/IconBookmark';
 import IconBookmarkFilled from '@tabler/icons-react-native/IconBookmarkFilled';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
+import type { DashboardContent } from '@/hooks/use-dashboard';
+import { useSheetState } from '@/hooks/use-sheet-state';
 import { useTheme } from '@/theme/use-theme';
 import type { DashboardView } from '../view/use-dashboard-view';
 import { useBookmarks } from './use-bookmarks';
@@ -11,11 +12,11 @@ import { useBookmarks } from './use-bookmarks';
 import { BookmarkSheet } from './bookmark-sheet';
 
 /** Opens the bookmark panel. The icon is filled while the view equals a bookmark. */
-export function BookmarkButton({ dashboardId, view }: { dashboardId: string; view: DashboardView }) {
+export function BookmarkButton({ content, view }: { content: DashboardContent; view: DashboardView }) {
   const { t } = useTranslation('filters');
   const { colors } = useTheme();
-  const bookmarks = useBookmarks(dashboardId);
-  const [isOpen, setIsOpen] = useState(false);
+  const { subject: wasOpened = false, open, control } = useSheetState<boolean>();
+  const bookmarks = useBookmarks(content, view, wasOpened);
   const hasActive = bookmarks.read.data?.some(bookmarks.isActive) ?? false;
 
   return (
@@ -25,18 +26,9 @@ export function BookmarkButton({ dashboardId, view }: { dashboardId: string; vie
         icon={hasActive ? IconBookmarkFilled : IconBookmark}
         color={hasActive ? colors.brandText : undefined}
         label={t('bookmarks.title')}
-        onPress={() => {
-          setIsOpen(true);
-        }}
+        onPress={() => open(true)}
       />
-      <BookmarkSheet
-        isOpen={isOpen}
-        onClose={() => {
-          setIsOpen(false);
-        }}
-        bookmarks={bookmarks}
-        view={view}
-      />
+      {wasOpened && <BookmarkSheet {...control} bookmarks={bookmarks} view={view} />}
     </>
   );
 }

@@ -7,8 +7,7 @@ import { restoreFilters } from '@core/queries/pinned-filters';
 
 import { useFieldRenames, usePortalDatasetIds } from '@/contexts/field-renames-context';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { useDashboard } from '@/hooks/use-dashboard';
-import { useGlobalFilters } from '@/hooks/use-global-filters';
+import type { DashboardContent } from '@/hooks/use-dashboard';
 import { useLiveQuery } from '@/hooks/use-live-read';
 import { useWrite } from '@/hooks/use-write';
 import { createDocumentId } from '@/lib/firebase';
@@ -16,34 +15,29 @@ import { showToast } from '@/lib/toast';
 import { bookmarkSchema } from '@/schemas/bookmarks';
 import { createBookmark, deleteBookmark, type NewBookmark, renameBookmark } from '@/services/bookmarks';
 
-import { useDashboardView } from '../view/use-dashboard-view';
+import type { DashboardView } from '../view/use-dashboard-view';
 import { isViewApplied, type SavedView, toSavedView } from './saved-view';
 
 /** A deletion moves another row's button under the finger, where the second tap of a double tap would hit it. */
 const DOUBLE_TAP_WINDOW_MS = 600;
 
-/** The user's bookmarks of a dashboard, newest first. */
-export function useBookmarks(dashboardId: string) {
+/** The user's bookmarks of a dashboard, newest first. Unless `isLive`, they are the device's copy, which costs no reads. */
+export function useBookmarks({ dashboard, widgets }: DashboardContent, view: DashboardView, isLive: boolean) {
   const { t } = useTranslation(['filters', 'common']);
   const { workspaceId, userId } = useWorkspace();
-  const owner = { workspaceId, userId, dashboardId };
-  const read = useLiveQuery({ collection: 'bookmarks', where: owner, schema: bookmarkSchema });
-  const content = useDashboard(dashboardId).data;
-  const widgetKeys = content?.widgets.map((widget) => widget.key) ?? [];
+  const owner = { workspaceId, userId, dashboardId: dashboard.id };
+  const read = useLiveQuery({ collection: 'bookmarks', where: owner, schema: bookmarkSchema, isPaused: !isLive });
+  const widgetKeys = widgets.map((widget) => widget.key);
   const renames = useFieldRenames();
   const portalDatasetIds = usePortalDatasetIds();
   const restoreView = <View extends SavedView>(saved: View): View => ({
     ...saved,
-    filters: restoreFilters(saved.filters, renames, content?.dashboard.datasetIds ?? []),
+    filters: restoreFilters(saved.filters, renames, dashboard.datasetIds),
     ...(saved.globalFilters && {
       globalFilters: restoreFilters(saved.globalFilters, renames, portalDatasetIds),
     }),
   });
-  const currentView = toSavedView(
-    useDashboardView(dashboardId).state,
-    useGlobalFilters().filters,
-    widgetKeys,
-  );
+  const currentView = toSavedView(view.state, view.globalFilters, widgetKeys);
   const isActive = (bookmark: SavedView) => isViewApplied(bookmark, currentView, widgetKeys);
   const storeBookmark = (bookmark: NewBookmark) => createBookmark(bookmark, read.data ?? []);
 

@@ -1,30 +1,39 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
-import type { StoredWidget } from '@core/widgets/stored-widgets';
+import { usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 
-import { type DatasetQuery, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 import { AnalysisProvider } from '../analysis/analysis-provider';
-import { useDashboardView } from '../view/use-dashboard-view';
-
-import { getDashboardQueries } from '../widget-query';
+import type { DashboardView } from '../view/use-dashboard-view';
+import { getNeighbourQueries, type ViewReads } from '../view/use-view-reads';
+import type { WidgetLayout } from '../widget-rows';
 import { DataAge } from './data-age';
 import { WidgetStack } from './widget-stack';
 
-/** A component of its own, because the hook renders its caller a second time for new queries. */
-function QueryPrefetcher({ queries }: { queries: DatasetQuery[] }) {
-  usePrefetchedDatasetQueries(queries);
-  return null;
+interface DashboardWidgetsProps extends Pick<ViewReads, 'reads' | 'answeredView'> {
+  dashboardId: string;
+  layout: WidgetLayout;
+  view: DashboardView;
 }
 
-/** Queries all widgets at once, so that the dashboard is one call and is cached whole for offline use. */
-export function DashboardWidgets({ dashboardId, widgets }: { dashboardId: string; widgets: StoredWidget[] }) {
-  const view = useDashboardView(dashboardId);
-  const queries = useMemo(() => getDashboardQueries(widgets, view), [widgets, view]);
+export function DashboardWidgets({ dashboardId, layout, view, reads, answeredView }: DashboardWidgetsProps) {
+  // A reader who has scrolled may step the period at any tile. This call follows the one that they wait for.
+  const [hasScrolled, setHasScrolled] = useState(false);
+  usePrefetchedDatasetQueries(
+    useMemo(
+      () => (hasScrolled && answeredView === view ? getNeighbourQueries(layout.rows.flat(), view) : []),
+      [hasScrolled, answeredView, layout, view],
+    ),
+  );
+
   return (
     <AnalysisProvider dashboardId={dashboardId} onDrill={view.addDrill}>
-      <WidgetStack widgets={widgets} view={view} header={<DataAge queries={queries} />} />
-      {/* Last, so that the call includes the request of a tile that the viewer has sorted. */}
-      <QueryPrefetcher queries={queries} />
+      <WidgetStack
+        layout={layout}
+        view={view}
+        answeredView={answeredView}
+        header={<DataAge reads={reads} />}
+        onScrollPastFirstRows={() => setHasScrolled(true)}
+      />
     </AnalysisProvider>
   );
 }

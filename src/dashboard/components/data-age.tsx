@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { Touchable } from '@/components/ui/touchable';
-import { type DatasetQuery, useDatasetQueries } from '@/hooks/use-dataset-query';
 import { useFreshness } from '@/hooks/use-freshness';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useNow } from '@/hooks/use-now';
@@ -14,8 +13,10 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+import type { ViewReads } from '../view/use-view-reads';
+
 /** When the rows behind the shown numbers last changed. A tap refreshes, for those who cannot pull. */
-export function DataAge({ queries }: { queries: DatasetQuery<'widget'>[] }) {
+export function DataAge({ reads }: Pick<ViewReads, 'reads'>) {
   const { t } = useTranslation(['charts', 'captions']);
   const { colors } = useTheme();
   const { formatRelativeTime } = useFormatters();
@@ -23,7 +24,6 @@ export function DataAge({ queries }: { queries: DatasetQuery<'widget'>[] }) {
   const isOffline = useIsOffline();
   const now = useNow();
 
-  const reads = useDatasetQueries(queries);
   const freshnesses = reads.map(useFreshness());
   const [oldest, newest] = extent(reads, (read) => read.data?.dataUpdatedAt);
 

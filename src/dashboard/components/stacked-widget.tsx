@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { isSupported, type StoredDefinition } from '@core/widgets/stored-widgets';
 import { hasQuery, type Widget, type WidgetDefinition } from '@core/widgets/widgets';
 
 import type { DashboardView } from '../view/use-dashboard-view';
@@ -11,19 +10,9 @@ import { useWidgetControls } from '../hooks/use-widget-controls';
 import { useWidgetRead, type WidgetRead } from '../hooks/use-widget-read';
 import type { WidgetControls } from '../widget-actions';
 import { getReaderOptions } from '../widget-query';
-import { WIDGET_MODULES } from '../widgets/widget-modules';
+import { estimateTileHeight } from '../widget-rows';
 import { Delayed } from './delayed';
-import { UNSUPPORTED_BODY_HEIGHT } from './unsupported-tile';
 import { WidgetCard } from './widget-card';
-
-const TILE_HEADER_HEIGHT = 51;
-
-export function estimateTileHeight(widget: StoredDefinition): number {
-  const bodyHeight = isSupported(widget)
-    ? WIDGET_MODULES[widget.type].typicalHeight
-    : UNSUPPORTED_BODY_HEIGHT;
-  return TILE_HEADER_HEIGHT + bodyHeight;
-}
 
 /** How long a tile's drawing may lag behind its data, in milliseconds. Zero while it is on screen. */
 export const DrawDelayContext = createContext(0);

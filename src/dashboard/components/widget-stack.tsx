@@ -1,31 +1,24 @@
-import { bisectLeft, cumsum } from 'd3-array';
-import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
+import { memo, type ReactElement, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import { MAX_WIDGETS_PER_DASHBOARD } from '@core/common/limits';
 import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
 
 import { PullToRefresh } from '@/components/screen/pull-to-refresh';
-import { spacing } from '@/theme/tokens';
-import type { DashboardView } from '../view/use-dashboard-view';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
-import { arrangeWidgetRows } from '../widget-rows';
-import { DrawDelayContext, estimateTileHeight, StackedWidget, TilePlaceholder } from './stacked-widget';
+import type { DashboardView } from '../view/use-dashboard-view';
+import { estimateRowHeight, findVisibleRows, type RowRange, type WidgetLayout } from '../widget-rows';
+import { DrawDelayContext, StackedWidget, TilePlaceholder } from './stacked-widget';
 import { UnsupportedTile } from './unsupported-tile';
 
-/** Below this window width, divided by the text scale, a KPI needs the whole row. */
-const MIN_PAIRING_WIDTH = 280;
 /** Rows off screen are drawn one after another, once those on screen are done. */
 const DRAW_DELAYS_MS = { first: 250, perRow: 50 };
-/** The status bar, header and filter bar above the first row. */
-const TYPICAL_HEADER_HEIGHT = 180;
-const VIEWABILITY = { itemVisiblePercentThreshold: 0 };
+const HEADER_HEIGHT = MIN_TOUCH_SIZE;
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
-interface RowTilesProps {
-  widgets: StoredWidget[];
-  /** Null only reserves the tiles' space. */
-  view: DashboardView | null;
+function getRowKey([firstWidget]: StoredWidget[]): string {
+  return firstWidget?.id ?? '';
 }
 
 function renderTile(widget: StoredWidget, view: DashboardView | null) {
@@ -33,9 +26,19 @@ function renderTile(widget: StoredWidget, view: DashboardView | null) {
   return view ? <StackedWidget widget={widget} view={view} /> : <TilePlaceholder widget={widget} />;
 }
 
-const RowTiles = memo(function RowTiles({ widgets, view }: RowTilesProps) {
+interface RowTilesProps {
+  widgets: StoredWidget[];
+  /** Null only reserves the tiles' space. */
+  view: DashboardView | null;
+  onHeightChange: (rowKey: string, height: number) => void;
+}
+
+const RowTiles = memo(function RowTiles({ widgets, view, onHeightChange }: RowTilesProps) {
   return (
-    <View style={styles.row}>
+    <View
+      onLayout={(event) => onHeightChange(getRowKey(widgets), event.nativeEvent.layout.height)}
+      style={styles.row}
+    >
       {widgets.map((widget) => (
         <View key={widget.id + widget.key} testID="widget-slot" style={styles.slot}>
           {renderTile(widget, view)}
@@ -45,67 +48,84 @@ const RowTiles = memo(function RowTiles({ widgets, view }: RowTilesProps) {
   );
 });
 
-interface WidgetRowProps {
-  widgets: StoredWidget[];
-  rowIndex: number;
-  view: DashboardView;
-  /** A store, so that scrolling renders only the rows that enter or leave the screen. */
-  visibleRows: StoreApi<{ first: number; last: number }>;
+interface ScrollState {
+  rowHeights: Partial<Record<string, number>>;
+  offset: number;
+  viewportHeight: number;
 }
 
-/** Off screen, a row takes up a new view in a background render, which the rows on screen can interrupt. */
-function WidgetRow({ widgets, rowIndex, view, visibleRows }: WidgetRowProps) {
-  const isVisible = useStore(visibleRows, ({ first, last }) => first <= rowIndex && rowIndex <= last);
-  const deferredView = useDeferredValue<DashboardView | null>(view, null);
+interface ViewProps {
+  view: DashboardView;
+  /** For the rows off screen, which thus take no time from those that the reader is waiting for. */
+  answeredView: DashboardView | null;
+}
+
+interface WidgetRowProps extends ViewProps {
+  rows: StoredWidget[][];
+  rowIndex: number;
+  /** A store, so that scrolling renders only the rows that enter or leave the screen. */
+  scrollStore: StoreApi<ScrollState>;
+}
+
+function selectVisibleRows(rows: StoredWidget[][], state: ScrollState): RowRange {
+  const heights = rows.map((row) => state.rowHeights[getRowKey(row)] ?? estimateRowHeight(row));
+  return findVisibleRows(heights, state.offset - HEADER_HEIGHT, state.viewportHeight);
+}
+
+const WidgetRow = memo(function WidgetRow({ rows, rowIndex, view, answeredView, scrollStore }: WidgetRowProps) {
+  const isVisible = useStore(scrollStore, (state) => {
+    const { first, last } = selectVisibleRows(rows, state);
+    return first <= rowIndex && rowIndex <= last;
+  });
+  const setRowHeight = useCallback(
+    (rowKey: string, height: number) => {
+      // A screen under another one reports no size.
+      if (height === 0) return;
+      scrollStore.setState(({ rowHeights }) => ({ rowHeights: { ...rowHeights, [rowKey]: height } }));
+    },
+    [scrollStore],
+  );
   return (
     <DrawDelayContext value={isVisible ? 0 : DRAW_DELAYS_MS.first + rowIndex * DRAW_DELAYS_MS.perRow}>
-      <RowTiles widgets={widgets} view={isVisible ? view : deferredView} />
+      <RowTiles widgets={rows[rowIndex]!} view={isVisible ? view : answeredView} onHeightChange={setRowHeight} />
     </DrawDelayContext>
   );
-}
+});
 
-interface WidgetStackProps {
-  widgets: StoredWidget[];
-  view: DashboardView;
+interface WidgetStackProps extends ViewProps {
+  layout: WidgetLayout;
   header: ReactElement;
+  /** Called on each scroll that shows a row after those of `layout.firstWidgets`. */
+  onScrollPastFirstRows: () => void;
 }
 
-export function WidgetStack({ widgets, view, header }: WidgetStackProps) {
-  const { width, height, fontScale } = useWindowDimensions();
-  const allowsPairs = width / fontScale >= MIN_PAIRING_WIDTH;
-  const rows = useMemo(() => arrangeWidgetRows(widgets, allowsPairs), [widgets, allowsPairs]);
-
-  // Until the list has measured its rows, their typical heights say which are on screen.
-  const [visibleRows] = useState(() => {
-    const rowEnds = cumsum(rows, (row) => Math.max(...row.map(estimateTileHeight)));
-    return createStore(() => ({ first: 0, last: bisectLeft(rowEnds, height - TYPICAL_HEADER_HEIGHT) }));
-  });
-  const updateVisibleRows = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
-      const indexes = viewableItems.flatMap((token) => token.index ?? []);
-      if (indexes.length > 0)
-        visibleRows.setState({ first: Math.min(...indexes), last: Math.max(...indexes) });
-    },
-    [visibleRows],
+export function WidgetStack({ layout, header, onScrollPastFirstRows, ...viewProps }: WidgetStackProps) {
+  const { rows, viewportHeight, firstRowCount } = layout;
+  const [scrollStore] = useState(() =>
+    createStore<ScrollState>(() => ({ rowHeights: {}, offset: 0, viewportHeight })),
   );
 
   return (
-    <FlatList
+    <ScrollView
       testID="widget-stack"
-      data={rows}
-      keyExtractor={([firstWidget]) => firstWidget?.id ?? ''}
-      renderItem={({ item, index }) => (
-        <WidgetRow widgets={item} rowIndex={index} view={view} visibleRows={visibleRows} />
-      )}
-      initialNumToRender={MAX_WIDGETS_PER_DASHBOARD}
       // A drill-down changes the height of tiles above the one that was pressed.
-      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
-      viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={updateVisibleRows}
+      maintainVisibleContentPosition={{ minIndexForVisible: 1 }}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={({ nativeEvent }) => {
+        scrollStore.setState({ offset: nativeEvent.contentOffset.y });
+        if (selectVisibleRows(rows, scrollStore.getState()).last >= firstRowCount) onScrollPastFirstRows();
+      }}
+      onLayout={({ nativeEvent }) => {
+        if (nativeEvent.layout.height > 0) scrollStore.setState({ viewportHeight: nativeEvent.layout.height });
+      }}
       refreshControl={<PullToRefresh />}
-      ListHeaderComponent={header}
       contentContainerStyle={styles.content}
-    />
+    >
+      <View>{header}</View>
+      {rows.map((row, rowIndex) => (
+        <WidgetRow {...viewProps} key={getRowKey(row)} rows={rows} rowIndex={rowIndex} scrollStore={scrollStore} />
+      ))}
+    </ScrollView>
   );
 }
 

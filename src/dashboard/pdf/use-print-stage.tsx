@@ -5,7 +5,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { PRINT_THEME } from '@/theme/themes';
-import { FixedThemeContext } from '@/theme/use-theme';
+import { ThemeContext } from '@/theme/use-theme';
 
 import { PageBreakContext } from '../charts/page-breaks';
 import type { Picture } from './report';
@@ -99,9 +99,9 @@ export function usePrintStage(): { stage: ReactNode; captureView: CaptureView } 
 
   const stage = (
     <View aria-hidden style={styles.stage}>
-      <FixedThemeContext value={PRINT_THEME}>
+      <ThemeContext value={PRINT_THEME}>
         {job && <CaptureFrame key={job.key} job={job} />}
-      </FixedThemeContext>
+      </ThemeContext>
     </View>
   );
   return { stage, captureView };

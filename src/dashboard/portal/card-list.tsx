@@ -1,11 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Dashboard } from '@core/dashboards/dashboards';
 
 import { PullToRefresh } from '@/components/screen/pull-to-refresh';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { usePrefetchedWidgets } from '@/hooks/use-dashboard';
 import { useUnpublishMonitor } from '@/hooks/use-portal-catalog';
 import { spacing } from '@/theme/tokens';
 
@@ -26,23 +29,24 @@ interface CardListProps {
   footer: ReactElement;
 }
 
-function CardCell({ dashboard, matchedNames }: SearchResult) {
+const CardCell = memo(function CardCell({ dashboard, matches }: { dashboard: Dashboard; matches: string }) {
   const { t } = useTranslation('portal');
   useUnpublishMonitor(dashboard.id);
+  usePrefetchedWidgets(dashboard);
   return (
     <View style={styles.cell}>
-      {matchedNames.length > 0 && (
+      {matches !== '' && (
         <Text variant="caption" tone="muted" style={styles.matches}>
-          {t('matches', { names: matchedNames.join(', ') })}
+          {t('matches', { names: matches })}
         </Text>
       )}
       <DashboardCard dashboard={dashboard} />
     </View>
   );
-}
+});
 
 function renderCard({ item }: { item: SearchResult }) {
-  return <CardCell {...item} />;
+  return <CardCell dashboard={item.dashboard} matches={item.matchedNames.join(', ')} />;
 }
 
 /** Only the cards near the viewport are mounted, so only they are queried. */

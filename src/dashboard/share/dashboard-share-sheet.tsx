@@ -16,7 +16,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import type { DashboardContent } from '@/hooks/use-dashboard';
-import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import { showToast } from '@/lib/toast';
@@ -26,7 +25,7 @@ import { spacing } from '@/theme/tokens';
 import { type SavedView, toSavedView } from '../bookmarks/saved-view';
 import { useViewDescription } from '../bookmarks/use-view-description';
 import { usePdfExport } from '../pdf/use-pdf-export';
-import { type DashboardView, useDashboardView } from '../view/use-dashboard-view';
+import type { DashboardView } from '../view/use-dashboard-view';
 import { encodeView } from './view-links';
 
 function LinkSection({ content: { dashboard }, view }: { content: DashboardContent; view: SavedView }) {
@@ -107,12 +106,11 @@ function PdfSection({ content, view }: { content: DashboardContent; view: Dashbo
 }
 
 /** Shares the dashboard as the user sees it now. */
-export function DashboardShareSheet({ content, ...control }: SheetControl & { content: DashboardContent }) {
+export function DashboardShareSheet({ content, view, ...control }: SheetControl & { content: DashboardContent; view: DashboardView }) {
   const { t } = useTranslation('sharing');
-  const view = useDashboardView(content.dashboard.id);
   const savedView = toSavedView(
     view.state,
-    useGlobalFilters().filters,
+    view.globalFilters,
     content.widgets.map(({ key }) => key),
   );
   return (

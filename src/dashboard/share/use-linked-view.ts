@@ -4,23 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { restoreFilters } from '@core/queries/pinned-filters';
 
 import { useFieldRenames, usePortalDatasetIds } from '@/contexts/field-renames-context';
-import { useDashboard } from '@/hooks/use-dashboard';
-import { useGlobalFilters } from '@/hooks/use-global-filters';
+import type { DashboardContent } from '@/hooks/use-dashboard';
 import { showToast } from '@/lib/toast';
 
-import { useViewActions } from '../view/use-view-actions';
+import type { DashboardView } from '../view/use-dashboard-view';
 import { decodeView } from './view-links';
 
 /** Applies the view that a link carries, as a bookmark would, and then calls `onDone`. */
 export function useLinkedView(
-  dashboardId: string,
+  content: DashboardContent | null | undefined,
+  { isReady, applyBookmark }: DashboardView,
   encodedView: string | undefined,
   onDone: () => void,
 ): void {
   const { t } = useTranslation('sharing');
-  const content = useDashboard(dashboardId).data;
-  const { isReady } = useGlobalFilters();
-  const { applyBookmark } = useViewActions(dashboardId, content);
   const renames = useFieldRenames();
   const portalDatasetIds = usePortalDatasetIds();
 

@@ -1,5 +1,5 @@
 import IconFilter from '@tabler/icons-react-native/IconFilter';
-import { useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -29,35 +29,32 @@ import { findChosenPeriod } from './period-changes';
 import { PeriodStepper } from './period-stepper';
 import { PinnedChips } from './pinned-chips';
 import { ResetButton, useViewDeviation } from './reset-button';
-import { useDashboardView } from './use-dashboard-view';
-import { usePeriodData } from './use-period-data';
+import type { DashboardView } from './use-dashboard-view';
 
 /** From this window width, divided by the text scale, the period and the chips share a row. */
 const MIN_SINGLE_ROW_WIDTH = 660;
 
 interface DashboardFilterBarProps {
   content: DashboardContent;
-  /** The one widget that the screen shows. Default: all. */
-  widgetKey?: string;
+  view: DashboardView;
+  /** Of the datasets on screen. Until they are known, dates are assumed. */
+  mainDateNames: string[] | null;
 }
 
 /** A dashboard's period, filters and comparison, with the buttons for its filter sheet and bookmarks. */
-export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarProps) {
+export const DashboardFilterBar = memo(function DashboardFilterBar(props: DashboardFilterBarProps) {
+  const { content, view } = props;
   const { t } = useTranslation('filters');
   const { dashboard } = content;
   const { id: dashboardId, datasetIds } = dashboard;
-  const view = useDashboardView(dashboardId);
   const canBuild = hasPermission(useWorkspace().role, 'build');
   const { width, fontScale } = useWindowDimensions();
   const [page, setPage] = useState<SheetPage | null>(null);
   const [isComparisonOpen, setIsComparisonOpen] = useState(false);
   const deviation = useViewDeviation(view, content);
   const isRestricted = useRestrictionLabel(datasetIds) !== null;
-  const shownWidgets = useMemo(
-    () => content.widgets.filter(({ key }) => key === (widgetKey ?? key)),
-    [content, widgetKey],
-  );
-  const { hasDates, mainDateNames } = usePeriodData(shownWidgets, view);
+  const hasDates = props.mainDateNames?.length !== 0;
+  const mainDateNames = props.mainDateNames ?? [];
 
   const { filters } = view;
   const target = { source: { dashboardId }, datasetIds };
@@ -143,7 +140,7 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
             isDisabled={!view.isReady}
             onPress={() => setPage({ name: 'overview' })}
           />
-          <BookmarkButton dashboardId={dashboardId} view={view} />
+          <BookmarkButton content={content} view={view} />
         </View>
         {hasTwoRows && <View style={styles.row}>{chips}</View>}
         <ComparisonSheet
@@ -167,7 +164,7 @@ export function DashboardFilterBar({ content, widgetKey }: DashboardFilterBarPro
       </MainDateNamesContext>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: 6, paddingRight: 14 },

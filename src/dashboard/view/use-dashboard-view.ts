@@ -5,7 +5,7 @@ import { restoreFilters } from '@core/queries/pinned-filters';
 
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import { useWorkspace } from '@/contexts/workspace-context';
-import { useDashboard } from '@/hooks/use-dashboard';
+import type { DashboardContent } from '@/hooks/use-dashboard';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { mapViewFilters, toViewSnapshot } from '@/stores/view-state';
 import { getViewKey, useViewStore } from '@/stores/view-store';
@@ -18,9 +18,8 @@ import { addDefaults } from './view-defaults';
  * The filters, grains and comparison under which the user sees a dashboard, and the actions that change them.
  * `filters` holds the global, dashboard and drill filters, in that order. Do not query before `isReady`.
  */
-export function useDashboardView(dashboardId: string) {
+export function useDashboardView(dashboardId: string, content: DashboardContent | null | undefined) {
   const { isReady, filters: globalFilters } = useGlobalFilters();
-  const content = useDashboard(dashboardId).data;
   const dashboard = content?.dashboard;
   const renames = useFieldRenames();
   const actions = useViewActions(dashboardId, content);
@@ -48,8 +47,8 @@ export function useDashboardView(dashboardId: string) {
   );
 
   return useMemo(
-    () => ({ ...toViewSnapshot(state), isReady, filters, state, defaultFilters, ...actions }),
-    [isReady, filters, state, defaultFilters, actions],
+    () => ({ ...toViewSnapshot(state), isReady, filters, globalFilters, state, defaultFilters, ...actions }),
+    [isReady, filters, globalFilters, state, defaultFilters, actions],
   );
 }
 

@@ -17,6 +17,8 @@ export interface CachedQuery<Data> {
   read: () => Promise<Data>;
   schema: z.ZodType<Data>;
   revision: string;
+  /** The data changes only with `revision`, so only a refresh repeats the read of a current copy. */
+  isImmutable: boolean;
 }
 
 export class ReadError extends DomainError {
@@ -35,10 +37,16 @@ export class ReadError extends DomainError {
  * One query per address, so one request at most is in flight and answers cannot overtake each other. An answer
  * for an earlier revision is shown, and the request is repeated at once.
  */
-export function getCachedQueryOptions<Data>({ address, read, schema, revision }: CachedQuery<Data>) {
+export function getCachedQueryOptions<Data>(query: CachedQuery<Data>) {
+  const { address, read, schema, revision, isImmutable } = query;
+  const staleTimeMs = isImmutable ? Infinity : STALE_TIME_MS;
   return queryOptions<CacheEntry<Data> | null, ReadError>({
     queryKey: getQueryKey('entry', address),
     queryFn: async ({ client, queryKey, signal }) => {
+      if (isImmutable && !client.getQueryState(queryKey)?.isInvalidated) {
+        const storedEntry = await restoreEntry(address, schema);
+        if (storedEntry?.revision === revision) return storedEntry;
+      }
       try {
         const entry = { data: await runWithTimeout(read), fetchedAt: Date.now(), revision };
         void deviceCache.write(address, entry);
@@ -53,7 +61,7 @@ export function getCachedQueryOptions<Data>({ address, read, schema, revision }:
         throw new ReadError(error, revision, failureCount + 1);
       }
     },
-    staleTime: ({ state }) => (state.data?.revision === revision ? STALE_TIME_MS : 0),
+    staleTime: ({ state }) => (state.data?.revision === revision ? staleTimeMs : 0),
     refetchInterval: ({ state: { data, error, fetchStatus } }) => {
       if (fetchStatus !== 'idle') return false;
       if ((error ?? data)?.revision !== revision) return IMMEDIATE_REFETCH_MS;

@@ -1,15 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DomainError } from '@core/errors/domain-error';
+import { resolveDateBounds } from '@core/queries/date-filters';
+import { createPeriodFilter } from '@core/queries/period-filters';
+import { getCalendar } from '@core/time/time-zone';
 import { createDailyRows } from '@test/engine/support/run-widget';
 
 import { arrangeWidgetRows } from '@/dashboard/widget-rows';
 import { WidgetScreen } from '@/screens/widget-screen';
 
-import { setOffline } from '../support/render';
+import { setOffline, WORKSPACE } from '../support/render';
 import { DASHBOARD, renderDashboard } from './render-dashboard';
 
-jest.useFakeTimers();
+jest.useFakeTimers({ now: Date.parse('2026-12-31T12:00Z') });
 
 const BAR = { type: 'bar', dimension: 'region' };
 const ROWS = [
@@ -17,8 +20,17 @@ const ROWS = [
   ['2026-06-02', 5, 'North'],
   ['2026-06-03', 7, 'South'],
 ];
+const IN_JUNE = { defaultView: { filters: [createPeriodFilter({ from: '2026-06-01', to: '2026-06-30' })] } };
 
 const findBar = (name) => screen.findByRole('button', { name });
+const findAllBars = () => screen.findAllByLabelText(/^North: 15/);
+
+function listRequestedMonths(callServer, widgetId) {
+  return callServer.mock.calls
+    .flatMap(([, { requests }]) => requests)
+    .filter((request) => request.widgetId === widgetId)
+    .map(({ filters }) => resolveDateBounds(filters[0], getCalendar(WORKSPACE, Date.now())).from.slice(0, 7));
+}
 
 describe('dashboard screen', () => {
   it('asks for all twenty widgets in one call and draws those off screen later', async () => {
@@ -29,6 +41,36 @@ describe('dashboard screen', () => {
       interval: 500,
     });
     expect(callServer.mock.calls.map(([, { requests }]) => requests.length)).toEqual([20]);
+  });
+
+  it('asks in that call for the neighbouring periods of the widgets on screen', async () => {
+    const { callServer } = await renderDashboard(Array(20).fill(BAR), ROWS, { dashboard: IN_JUNE });
+    await findAllBars();
+
+    expect(callServer).toHaveBeenCalledTimes(1);
+    expect(listRequestedMonths(callServer, 'sales_0')).toEqual(['2026-06', '2026-05', '2026-07']);
+    expect(listRequestedMonths(callServer, 'sales_19')).toEqual(['2026-06']);
+  });
+
+  it('asks for the neighbouring periods of the other widgets once the reader scrolls', async () => {
+    const { callServer } = await renderDashboard(Array(20).fill(BAR), ROWS, { dashboard: IN_JUNE });
+    await findAllBars();
+
+    fireEvent.scroll(screen.getByTestId('widget-stack'), { nativeEvent: { contentOffset: { y: 600 } } });
+
+    await waitFor(() => expect(listRequestedMonths(callServer, 'sales_19')).toHaveLength(3));
+    expect(callServer).toHaveBeenCalledTimes(2);
+  });
+
+  it('listens to bookmarks only once their panel is opened', async () => {
+    const { listSources } = await renderDashboard([BAR], ROWS);
+    const listCollections = () => listSources().map(({ collection }) => collection);
+    await findAllBars();
+    expect(listCollections()).not.toContain('bookmarks');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Bookmarks' }));
+
+    expect(await screen.findByText('No bookmarks yet')).toBeOnTheScreen();
   });
 
   it('drills all twenty widgets down in one call', async () => {

@@ -50,14 +50,14 @@ export function createWidgetDocuments(definitions) {
 export function renderDashboard(
   definitions,
   rows,
-  { component = DashboardScreen, params, beforeQuery, ...options } = {},
+  { component = DashboardScreen, params, dashboard, beforeQuery, ...options } = {},
 ) {
   useViewStore.setState(useViewStore.getInitialState());
   const widgets = createWidgetDocuments(definitions);
   const handleQuery = createQueryHandler(widgets, rows);
   return renderWithProviders(<RoutedScreen component={component} />, {
     params: { dashboardId: DASHBOARD.id, ...params },
-    documents: { dashboards: [{ ...DASHBOARD, widgetIds: widgets.map(({ id }) => id) }], widgets },
+    documents: { dashboards: [{ ...DASHBOARD, ...dashboard, widgetIds: widgets.map(({ id }) => id) }], widgets },
     answerQuery: async (request) => {
       await beforeQuery?.(request);
       return handleQuery(request);

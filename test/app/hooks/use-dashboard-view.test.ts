@@ -145,10 +145,13 @@ it("keeps the global filter when a dashboard's sheet is cleared", () => {
 });
 
 describe('bookmarks', () => {
+  const content = { dashboard: { id: 'sales', datasetIds: [] }, widgets: [] };
+  const useSubject = () => useBookmarks(content, useDashboardView('sales'), true);
+
   it('are deleted one per double tap', async () => {
     jest.spyOn(toast, 'showToast').mockImplementation();
     const deleteBookmark = jest.spyOn(bookmarkService, 'deleteBookmark').mockResolvedValue();
-    const { result } = await renderHookWithProviders(() => useBookmarks('sales'));
+    const { result } = await renderHookWithProviders(useSubject);
     await act(async () => {
       result.current.deleteWithUndo({ key: 'first' });
       result.current.deleteWithUndo({ key: 'second' });
@@ -159,7 +162,7 @@ describe('bookmarks', () => {
   it('keep their key when Add is repeated after a lost answer', async () => {
     const createBookmark = jest.spyOn(bookmarkService, 'createBookmark').mockResolvedValue();
     createBookmark.mockRejectedValueOnce(new DomainError('timeout'));
-    const { result } = await renderHookWithProviders(() => useBookmarks('sales'));
+    const { result } = await renderHookWithProviders(useSubject);
     await expect(result.current.addCurrentView('South')).rejects.toThrow();
     await result.current.addCurrentView('South');
     const [firstKey, secondKey] = createBookmark.mock.calls.map(([{ key }]) => key);

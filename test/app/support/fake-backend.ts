@@ -1,9 +1,11 @@
 import { act } from '@testing-library/react-native';
 
 import { DomainError } from '@core/errors/domain-error';
+import { storedWidgetSchema } from '@core/widgets/stored-widgets';
 
 import * as callServerModule from '@/lib/call-server';
 import * as liveSources from '@/services/live-sources';
+import * as portalService from '@/services/portal';
 
 function meetsConstraints(document, constraints) {
   return Object.entries(constraints).every(([field, value]) =>
@@ -52,6 +54,15 @@ export function installFakeBackend({ documents = {}, callables = {}, answerQuery
     return () => listeners.delete(listener);
   });
 
+  const fetchWidgets = jest
+    .spyOn(portalService, 'fetchWidgets')
+    .mockClear()
+    .mockImplementation(async (dashboardId) =>
+      (collections.widgets ?? [])
+        .filter((widget) => widget.dashboardId === dashboardId)
+        .map((widget) => storedWidgetSchema.parse(widget)),
+    );
+
   const handlers = {
     aggregate: async (input) => {
       if (!input.requests) return answerQuery(input);
@@ -69,6 +80,8 @@ export function installFakeBackend({ documents = {}, callables = {}, answerQuery
 
   return {
     callServer,
+    fetchWidgets,
+    listSources: () => [...listeners].map(({ source }) => source),
     /** Replaces a collection's documents without a snapshot, so only a new listener sees them. */
     setDocumentsSilently: (collection, newDocuments) => {
       collections[collection] = newDocuments;

@@ -4,7 +4,7 @@ import { cross, min, range } from 'd3-array';
 import { getStepColors } from '@/dashboard/charts/heat/heat-scale';
 import { useAppearanceStore } from '@/theme/appearance-store';
 import { DARK_THEME, LIGHT_THEME } from '@/theme/themes';
-import { useTheme } from '@/theme/use-theme';
+import { useChosenTheme } from '@/theme/use-theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
 /** In Oklab, where 0.02 is just noticeable. */
@@ -94,7 +94,7 @@ describe.each(Object.entries({ light: LIGHT_THEME, dark: DARK_THEME }))('%s them
 });
 
 test('a chosen appearance overrides the system’s', async () => {
-  const { result } = renderHook(useTheme);
+  const { result } = renderHook(useChosenTheme);
 
   await act(async () => useAppearanceStore.getState().setAppearance('dark'));
 

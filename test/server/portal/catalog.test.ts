@@ -36,6 +36,17 @@ test('the catalog gives a renamed field its current name', async () => {
   expect(await listEntries()).toMatchObject([{ names: ['Takings', 'Net sales', 'region'] }]);
 });
 
+test('a dashboard’s definitions are those of its latest save', async () => {
+  const { dashboardId, revision } = await publishDashboard();
+  const listWidgets = async () => (await team.viewer.call('aggregate', { kind: 'definitions', dashboardId })).widgets;
+  expect(await listWidgets()).toMatchObject([{ title: 'Takings' }]);
+
+  const widgets = [createWidgetDefinition(datasetId, { title: 'Net sales' })];
+  const { widgetIds } = await publishDashboard({ dashboardId, baseRevision: revision, widgets });
+
+  expect(await listWidgets()).toMatchObject([{ id: widgetIds[0], title: 'Net sales' }]);
+});
+
 test.each([
   [undefined, 'Finance'],
   [' Board ', 'Board'],

@@ -1,5 +1,5 @@
 import { WEB_URL } from '@dev/stack/environment';
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 
 const isAppFile = (url: URL) => url.origin === WEB_URL;
 const isServerRequest = (url: URL) => !isAppFile(url);
@@ -23,6 +23,13 @@ export async function refuseServer(context: BrowserContext): Promise<void> {
 /** The device has a network, but no new request to Firebase is ever answered. */
 export async function stallServer(context: BrowserContext): Promise<void> {
   await context.route(isServerRequest, () => undefined);
+}
+
+/** No query of a dataset is answered from now on. Dashboards still get their widgets' definitions. */
+export async function stallQueries(page: Page): Promise<void> {
+  await page.route('**/aggregate', async (route) => {
+    if (route.request().postData()?.includes('"definitions"')) await route.continue();
+  });
 }
 
 export async function goOnline(context: BrowserContext): Promise<void> {

@@ -43,12 +43,12 @@ async function findWorkspaceId(userId: string, workspaceName: string) {
   return workspace.id;
 }
 
-/** Replaces the device's storage with what Firebase Auth and the app keep there after a sign-in. */
-async function storeSession(page: Page, { userId, email, idToken }: HttpSession, workspaceId?: string) {
+/** What Firebase Auth and the app keep in the device's storage after a sign-in. */
+export function listSessionEntries({ userId, email, idToken }: HttpSession, workspaceId?: string) {
   const expirationTime = Date.now() + 1000 * TOKEN_LIFETIME_SECONDS;
   const stsTokenManager = { accessToken: idToken, expirationTime };
   const selection = workspaceId ? { workspaceId, selectedAt: Date.now() } : null;
-  const localStorage = Object.entries({
+  return Object.entries({
     [`firebase:authUser:${FIREBASE_OPTIONS.apiKey}:[DEFAULT]`]: {
       uid: userId,
       email,
@@ -58,6 +58,10 @@ async function storeSession(page: Page, { userId, email, idToken }: HttpSession,
     },
     session: { version: 1, state: { session: { userId, email }, selection } },
   }).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+}
+
+async function storeSession(page: Page, user: HttpSession, workspaceId?: string) {
+  const localStorage = listSessionEntries(user, workspaceId);
   await page.context().setStorageState({ cookies: [], origins: [{ origin: WEB_URL, localStorage }] });
 }
 

@@ -1,0 +1,59 @@
+import { isEqual } from 'ohash';
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import type { StoredWidget } from '@core/widgets/stored-widgets';
+
+import { type DatasetQuery, useDatasetQueries, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
+
+import { getDashboardQueries } from '../widget-query';
+import type { DashboardView } from './use-dashboard-view';
+
+/** The queries of `widgets` for the periods before and after the view's, so that a step is drawn from the device. */
+export function getNeighbourQueries(widgets: readonly StoredWidget[], view: DashboardView): DatasetQuery[] {
+  if (!view.isReady || widgets.length === 0) return [];
+  return [view.getStepSnapshot(-1), view.getStepSnapshot(1)].flatMap((snapshot) =>
+    snapshot ? getDashboardQueries(widgets, snapshot) : [],
+  );
+}
+
+/**
+ * Queries all of `widgets`, so that they are cached whole for offline use, and `visibleWidgets` for the neighbouring
+ * periods. That is one call, since the server's reads are billed by the call.
+ */
+export function useViewReads(
+  widgets: readonly StoredWidget[] | undefined,
+  visibleWidgets: readonly StoredWidget[] | undefined,
+  view: DashboardView,
+) {
+  const isReady = view.isReady && widgets !== undefined;
+  const reads = useDatasetQueries(
+    useMemo(() => (isReady ? getDashboardQueries(widgets, view) : []), [isReady, widgets, view]),
+  );
+  usePrefetchedDatasetQueries(
+    useMemo(() => getNeighbourQueries(visibleWidgets ?? [], view), [visibleWidgets, view]),
+  );
+  const isAnswered = isReady && reads.every(({ status }) => status !== 'loading');
+
+  // The last answers count while new ones load, so that the filter bar keeps its layout.
+  const [answered, setAnswered] = useState<{ view: DashboardView | null; mainDateNames: string[] | null }>({
+    view: null,
+    mainDateNames: null,
+  });
+  const names = [...new Set(reads.flatMap(({ data }) => data?.periodField ?? []))];
+  const areNamesKnown = names.length > 0 || reads.every(({ data }) => data);
+  const mainDateNames = areNamesKnown && !isEqual(answered.mainDateNames, names) ? names : answered.mainDateNames;
+  if (isAnswered && (answered.view !== view || answered.mainDateNames !== mainDateNames)) {
+    setAnswered({ view, mainDateNames });
+  }
+
+  // Deferred, so that the tiles on screen are drawn first.
+  return {
+    reads,
+    /** The last view for which every widget has its answer. */
+    answeredView: useDeferredValue(answered.view, null),
+    /** Null before the first answers. */
+    mainDateNames: useDeferredValue(answered.mainDateNames),
+  };
+}
+
+export type ViewReads = ReturnType<typeof useViewReads>;
