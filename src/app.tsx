@@ -25,20 +25,22 @@ function App() {
   const hasFonts = useThemeFonts();
   const session = useSessionStore((state) => state.session);
   return (
-    <ThemeContext value={theme}><GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-        <QueryClientProvider client={queryClient}>
-          <AppErrorBoundary onError={SplashScreen.hide}>
-            {hasFonts && session !== undefined && (
-              <AccountProviders session={session}>
-                <RootNavigator isSignedIn={session !== null} onReady={SplashScreen.hide} />
-              </AccountProviders>
-            )}
-          </AppErrorBoundary>
-        </QueryClientProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView></ThemeContext>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+          <QueryClientProvider client={queryClient}>
+            <AppErrorBoundary onError={SplashScreen.hide}>
+              {hasFonts && session !== undefined && (
+                <AccountProviders session={session}>
+                  <RootNavigator isSignedIn={session !== null} onReady={SplashScreen.hide} />
+                </AccountProviders>
+              )}
+            </AppErrorBoundary>
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }
 

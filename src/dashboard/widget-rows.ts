@@ -30,7 +30,9 @@ export function arrangeWidgetRows(widgets: readonly StoredWidget[], allowsPairs:
 }
 
 export function estimateTileHeight(widget: StoredDefinition): number {
-  const bodyHeight = isSupported(widget) ? WIDGET_MODULES[widget.type].typicalHeight : UNSUPPORTED_BODY_HEIGHT;
+  const bodyHeight = isSupported(widget)
+    ? WIDGET_MODULES[widget.type].typicalHeight
+    : UNSUPPORTED_BODY_HEIGHT;
   return TILE_HEADER_HEIGHT + bodyHeight;
 }
 

@@ -71,7 +71,12 @@ function useRestoredEntries<Data>(queries: MountedQuery<Data>[]): void {
 
 function toReadState<Data>(
   { revision, isEnabled }: MountedQuery<Data>,
-  { data, error, isFetching, isFetchedAfterMount }: UseQueryResult<CacheEntry<Data> | null | undefined, ReadError>,
+  {
+    data,
+    error,
+    isFetching,
+    isFetchedAfterMount,
+  }: UseQueryResult<CacheEntry<Data> | null | undefined, ReadError>,
   isOffline: boolean,
 ): CachedReadState<Data> {
   const entry = isEnabled ? data : undefined;

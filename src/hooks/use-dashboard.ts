@@ -51,7 +51,10 @@ function useDashboardDocument(dashboardId: string): ReadState<Dashboard | null> 
   );
   const stored = listed ?? ownRead.data;
   const renames = useFieldRenames();
-  const data = useMemo(() => stored && createNameConverter(renames).convertDashboard(stored), [stored, renames]);
+  const data = useMemo(
+    () => stored && createNameConverter(renames).convertDashboard(stored),
+    [stored, renames],
+  );
   const catalogCopy = use(QuerySourcesContext)?.publishedDashboards.find(({ id }) => id === dashboardId);
   return { ...(listed ? latestRead : ownRead), data: data === undefined ? catalogCopy : data };
 }

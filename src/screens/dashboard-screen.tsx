@@ -44,7 +44,9 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
     <Screen
       title={dashboard?.title ?? t('dashboard.title')}
       isScrollable={false}
-      toolbar={read.data && <DashboardFilterBar content={read.data} view={view} mainDateNames={mainDateNames} />}
+      toolbar={
+        read.data && <DashboardFilterBar content={read.data} view={view} mainDateNames={mainDateNames} />
+      }
       headerAction={
         <>
           {canEdit && (

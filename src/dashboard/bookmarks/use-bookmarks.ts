@@ -26,7 +26,12 @@ export function useBookmarks({ dashboard, widgets }: DashboardContent, view: Das
   const { t } = useTranslation(['filters', 'common']);
   const { workspaceId, userId } = useWorkspace();
   const owner = { workspaceId, userId, dashboardId: dashboard.id };
-  const read = useLiveQuery({ collection: 'bookmarks', where: owner, schema: bookmarkSchema, isPaused: !isLive });
+  const read = useLiveQuery({
+    collection: 'bookmarks',
+    where: owner,
+    schema: bookmarkSchema,
+    isPaused: !isLive,
+  });
   const widgetKeys = widgets.map((widget) => widget.key);
   const renames = useFieldRenames();
   const portalDatasetIds = usePortalDatasetIds();

@@ -72,7 +72,13 @@ function selectVisibleRows(rows: StoredWidget[][], state: ScrollState): RowRange
   return findVisibleRows(heights, state.offset - HEADER_HEIGHT, state.viewportHeight);
 }
 
-const WidgetRow = memo(function WidgetRow({ rows, rowIndex, view, answeredView, scrollStore }: WidgetRowProps) {
+const WidgetRow = memo(function WidgetRow({
+  rows,
+  rowIndex,
+  view,
+  answeredView,
+  scrollStore,
+}: WidgetRowProps) {
   const isVisible = useStore(scrollStore, (state) => {
     const { first, last } = selectVisibleRows(rows, state);
     return first <= rowIndex && rowIndex <= last;
@@ -87,7 +93,11 @@ const WidgetRow = memo(function WidgetRow({ rows, rowIndex, view, answeredView, 
   );
   return (
     <DrawDelayContext value={isVisible ? 0 : DRAW_DELAYS_MS.first + rowIndex * DRAW_DELAYS_MS.perRow}>
-      <RowTiles widgets={rows[rowIndex]!} view={isVisible ? view : answeredView} onHeightChange={setRowHeight} />
+      <RowTiles
+        widgets={rows[rowIndex]!}
+        view={isVisible ? view : answeredView}
+        onHeightChange={setRowHeight}
+      />
     </DrawDelayContext>
   );
 });
@@ -116,14 +126,21 @@ export function WidgetStack({ layout, header, onScrollPastFirstRows, ...viewProp
         if (selectVisibleRows(rows, scrollStore.getState()).last >= firstRowCount) onScrollPastFirstRows();
       }}
       onLayout={({ nativeEvent }) => {
-        if (nativeEvent.layout.height > 0) scrollStore.setState({ viewportHeight: nativeEvent.layout.height });
+        if (nativeEvent.layout.height > 0)
+          scrollStore.setState({ viewportHeight: nativeEvent.layout.height });
       }}
       refreshControl={<PullToRefresh />}
       contentContainerStyle={styles.content}
     >
       <View>{header}</View>
       {rows.map((row, rowIndex) => (
-        <WidgetRow {...viewProps} key={getRowKey(row)} rows={rows} rowIndex={rowIndex} scrollStore={scrollStore} />
+        <WidgetRow
+          {...viewProps}
+          key={getRowKey(row)}
+          rows={rows}
+          rowIndex={rowIndex}
+          scrollStore={scrollStore}
+        />
       ))}
     </ScrollView>
   );

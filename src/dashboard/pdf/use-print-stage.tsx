@@ -99,9 +99,7 @@ export function usePrintStage(): { stage: ReactNode; captureView: CaptureView } 
 
   const stage = (
     <View aria-hidden style={styles.stage}>
-      <ThemeContext value={PRINT_THEME}>
-        {job && <CaptureFrame key={job.key} job={job} />}
-      </ThemeContext>
+      <ThemeContext value={PRINT_THEME}>{job && <CaptureFrame key={job.key} job={job} />}</ThemeContext>
     </View>
   );
   return { stage, captureView };

@@ -106,7 +106,11 @@ function PdfSection({ content, view }: { content: DashboardContent; view: Dashbo
 }
 
 /** Shares the dashboard as the user sees it now. */
-export function DashboardShareSheet({ content, view, ...control }: SheetControl & { content: DashboardContent; view: DashboardView }) {
+export function DashboardShareSheet({
+  content,
+  view,
+  ...control
+}: SheetControl & { content: DashboardContent; view: DashboardView }) {
   const { t } = useTranslation('sharing');
   const savedView = toSavedView(
     view.state,

@@ -41,7 +41,8 @@ export function useViewReads(
   });
   const names = [...new Set(reads.flatMap(({ data }) => data?.periodField ?? []))];
   const areNamesKnown = names.length > 0 || reads.every(({ data }) => data);
-  const mainDateNames = areNamesKnown && !isEqual(answered.mainDateNames, names) ? names : answered.mainDateNames;
+  const mainDateNames =
+    areNamesKnown && !isEqual(answered.mainDateNames, names) ? names : answered.mainDateNames;
   if (isAnswered && (answered.view !== view || answered.mainDateNames !== mainDateNames)) {
     setAnswered({ view, mainDateNames });
   }

@@ -57,7 +57,10 @@ export function renderDashboard(
   const handleQuery = createQueryHandler(widgets, rows);
   return renderWithProviders(<RoutedScreen component={component} />, {
     params: { dashboardId: DASHBOARD.id, ...params },
-    documents: { dashboards: [{ ...DASHBOARD, ...dashboard, widgetIds: widgets.map(({ id }) => id) }], widgets },
+    documents: {
+      dashboards: [{ ...DASHBOARD, ...dashboard, widgetIds: widgets.map(({ id }) => id) }],
+      widgets,
+    },
     answerQuery: async (request) => {
       await beforeQuery?.(request);
       return handleQuery(request);

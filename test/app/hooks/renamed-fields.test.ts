@@ -63,14 +63,19 @@ test('an open dashboard’s widgets take the new name', async () => {
 
 test('a bookmark stays on its field', async () => {
   const content = { dashboard: DOCUMENTS.dashboards[0], widgets: [] };
-  const { result, renameField } = await renderAsViewer(() => useBookmarks(content, useDashboardView('sales'), true));
+  const { result, renameField } = await renderAsViewer(() =>
+    useBookmarks(content, useDashboardView('sales'), true),
+  );
   await renameField();
   await waitFor(() => expect(result.current.read.data[0].filters).toMatchObject([RENAMED_NORTH]));
 });
 
 test('the global filter and a drill stay on their field', async () => {
   const globalFilters = [{ ...OWNER, id: `${WORKSPACE.id}_${SESSION.userId}`, filters: [NORTH] }];
-  const { result, renameField } = await renderAsViewer(() => useDashboardView('sales', useDashboard('sales').data), { globalFilters });
+  const { result, renameField } = await renderAsViewer(
+    () => useDashboardView('sales', useDashboard('sales').data),
+    { globalFilters },
+  );
   await waitFor(() => expect(result.current.isReady).toBe(true));
   act(() => result.current.addDrill([NORTH], {}));
   await renameField();

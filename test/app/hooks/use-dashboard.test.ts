@@ -106,7 +106,10 @@ test('a dashboard does not open with the widgets of an earlier revision', async 
 test('offline, a dashboard opens with the widgets that the device has', async () => {
   (await renderDashboard('viewer')).unmount();
 
-  const { result } = await renderDashboard('viewer', { documents: { dashboards: [nextRevision] }, isOffline: true });
+  const { result } = await renderDashboard('viewer', {
+    documents: { dashboards: [nextRevision] },
+    isOffline: true,
+  });
 
   expect(result.current.data.widgets).toHaveLength(2);
 });

@@ -148,7 +148,10 @@ export const REQUESTS = {
 };
 
 /** These report the rules or the stored widgets themselves, so only the second half of the property holds for them. */
-export const RULE_REQUESTS = { restrictions: inWorkspace, definitions: { dashboardId: constant('$dashboard') } };
+export const RULE_REQUESTS = {
+  restrictions: inWorkspace,
+  definitions: { dashboardId: constant('$dashboard') },
+};
 
 export function createRequestLists(propertiesByKind, countPerKind) {
   const lists = Object.entries(propertiesByKind).map(([kind, properties]) =>

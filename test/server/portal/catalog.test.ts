@@ -38,7 +38,8 @@ test('the catalog gives a renamed field its current name', async () => {
 
 test('a dashboard’s definitions are those of its latest save', async () => {
   const { dashboardId, revision } = await publishDashboard();
-  const listWidgets = async () => (await team.viewer.call('aggregate', { kind: 'definitions', dashboardId })).widgets;
+  const listWidgets = async () =>
+    (await team.viewer.call('aggregate', { kind: 'definitions', dashboardId })).widgets;
   expect(await listWidgets()).toMatchObject([{ title: 'Takings' }]);
 
   const widgets = [createWidgetDefinition(datasetId, { title: 'Net sales' })];
