@@ -24,6 +24,8 @@ export interface ScatterBin {
   x: [number, number];
   y: [number, number];
   groupCount: number;
+  /** Those of its groups, for a drill-down. Absent if they are too many, or closed to the caller. */
+  labels?: (string | null)[];
 }
 
 /** The least-squares line through the groups that are no outliers. */

@@ -13,3 +13,13 @@ export function fitText(text: string, maxWidth: number, fontSize: number): strin
     length--;
   return truncateText(text, length);
 }
+
+/** `text` on at most two lines of `maxWidth` points: the whole words that fit, then the rest through `fitText`. */
+export function fitTwoLines(text: string, maxWidth: number, fontSize: number): string {
+  const words = text.split(' ');
+  const fittingCount = words.findIndex(
+    (_word, index) => estimateTextWidth(words.slice(0, index + 1).join(' '), fontSize) > maxWidth,
+  );
+  if (fittingCount < 1) return fitText(text, maxWidth, fontSize);
+  return `${words.slice(0, fittingCount).join(' ')}\n${fitText(words.slice(fittingCount).join(' '), maxWidth, fontSize)}`;
+}

@@ -16,7 +16,7 @@ function invertFilter(filter: Filter): Filter {
   return { ...filter, exclude: true };
 }
 
-function createValueFilter(field: Field, categories: readonly Category[]): Filter {
+export function createValueFilter(field: Field, categories: readonly Category[]): Filter {
   const values = categories.map(({ label }) =>
     field.type === 'number' && label !== null ? Number(label) : label,
   );

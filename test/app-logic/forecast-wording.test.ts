@@ -62,6 +62,15 @@ describe('the forecast of a line', () => {
     expect(text).toBe('Forecast for February 2027: 2,800. Past forecasts were off by under 1% on average.');
   });
 
+  it('names the first measure of a combo', () => {
+    const measures = ['sum', 'avg'].map((aggregation) => ({ measure: { field: 'amount', aggregation } }));
+    const combo = { ...LINE, type: 'combo', options: { ...LINE.options, measures } };
+
+    expect(describeForecast(createPresenter(combo, runDatedWidget(ROWS, combo), { notes: {} })).text).toMatch(
+      /^Amount, forecast for .*: 5,900\./,
+    );
+  });
+
   it('says why there is none', () => {
     const { text } = describeForecast(createPresenter(LINE, runDatedWidget(ROWS.slice(-90), LINE)));
 

@@ -1,4 +1,4 @@
-import { fitText } from '@/utils/fit-text';
+import { fitText, fitTwoLines } from '@/utils/fit-text';
 import { estimateTextWidth } from '@/utils/text-width';
 import { truncateText } from '@core/common/truncate-text';
 import { describe, expect, it } from 'vitest';
@@ -27,4 +27,12 @@ describe('fitText', () => {
   it('shortens text to the width', () => {
     expect(estimateTextWidth(fitText(LONG_NAME, 100, 12), 12)).toBeLessThanOrEqual(100);
   });
+});
+
+it.each([
+  ['Trail tent', /^Trail tent$/],
+  ['Prairie sleeping bag Pro', /^Prairie sleeping\nbag Pro$/],
+  ['Niederlassung Mönchengladbach Hauptbahnhof 12', /^Niederlassung\nMön.*….*12$/],
+])('fitTwoLines wraps "%s" between words', (text, expected) => {
+  expect(fitTwoLines(text, 110, 12)).toMatch(expected);
 });

@@ -6,6 +6,7 @@ export const forecast = {
   lower: 'Spanne von',
   upper: 'Spanne bis',
   total: 'Prognose für {{range}}: {{estimate}}.',
+  measureTotal: '{{measure}}, Prognose für {{range}}: {{estimate}}.',
   likely: '{{value}} (wahrscheinlich {{band}})',
   pastError: 'Frühere Prognosen lagen im Schnitt {{share}} daneben.',
   underShare: 'unter {{share}}',

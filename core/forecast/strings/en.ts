@@ -6,6 +6,7 @@ export const forecast = {
   lower: 'Likely from',
   upper: 'Likely up to',
   total: 'Forecast for {{range}}: {{estimate}}.',
+  measureTotal: '{{measure}}, forecast for {{range}}: {{estimate}}.',
   likely: '{{value}}, likely {{band}}',
   pastError: 'Past forecasts were off by {{share}} on average.',
   underShare: 'under {{share}}',

@@ -6,6 +6,7 @@ export const forecast = {
   lower: 'Probable desde',
   upper: 'Probable hasta',
   total: 'Previsión para {{range}}: {{estimate}}.',
+  measureTotal: '{{measure}}, previsión para {{range}}: {{estimate}}.',
   likely: '{{value}}, probablemente {{band}}',
   pastError: 'Las previsiones anteriores se desviaron {{share}} de media.',
   underShare: 'menos de {{share}}',

@@ -7,8 +7,8 @@ import { spacing } from '@/theme/tokens';
 const MIN_FIELD_WIDTH = 150;
 
 /** Places fields side by side where they fit, and stacks them on a narrow screen or with large text. */
-export function FieldRow({ children }: { children: ReactNode }) {
-  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * useFontScale() }];
+export function FieldRow({ minFieldWidth = 0, children }: { minFieldWidth?: number; children: ReactNode }) {
+  const cellStyle = [styles.cell, { flexBasis: Math.max(MIN_FIELD_WIDTH, minFieldWidth) * useFontScale() }];
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}

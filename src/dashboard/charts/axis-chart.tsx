@@ -9,7 +9,6 @@ import { getSeriesLayout } from '@core/wording/series-layout';
 import { PERCENT_FORMAT } from '@core/wording/widget-presenter';
 import { describeGroup } from '../details/value-details';
 import { ForecastMarks, listForecastBounds } from '../forecast/forecast-marks';
-import { isForecastOnly } from '../forecast/forecast-periods';
 import { getAxisGroups } from '../groups';
 import { useChartSeries } from '../hooks/use-chart-series';
 import { useGuideLines } from '../hooks/use-guide-lines';
@@ -30,7 +29,7 @@ import type { PlotInteraction } from './plot-cursor';
 import type { PlotContent, PlotLayout } from './plot-layout';
 import { TrendMarks } from './trend-marks';
 import { TrendSentence } from './trend-sentence';
-import { isInGap, overlapsGap, summarizeTrend } from './trend-summary';
+import { isInGap, summarizeTrend } from './trend-summary';
 import { formatTicks } from './value-axis';
 
 const PLOT_HEIGHTS = { phone: 176, tablet: 260 };
@@ -99,14 +98,9 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
     onLongPress: hasColumns ? onDrill : undefined,
   };
 
-  const bandLabels = groups.map((group) => {
-    if (isForecastOnly(group)) return null;
-    if (group.future) return t('details.upcoming');
-    return overlapsGap(group, result) ? t('details.gap') : null;
-  });
   const renderMarks = ({ frame, fontSize }: PlotLayout) => (
     <>
-      <PeriodBands frame={frame} fontSize={fontSize} labels={bandLabels} />
+      <PeriodBands frame={frame} fontSize={fontSize} presenter={presenter} />
       {lines[0] && <ForecastMarks frame={frame} periods={groups} series={lines[0]} />}
       {hasColumns && <ColumnSeries frame={frame} groups={groups} segments={segments} layout={seriesLayout} />}
       {visibleGuideLines.map((line) => (

@@ -32,6 +32,12 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** The index of the mark that is selected when the chart below opens. */
 export const InitialMarkContext = createContext<number | null>(null);
 
+/** All that the tooltip shows, in reading order. */
+function getSpokenDetails({ title, valueText, note, rows }: ValueDetails): string {
+  const rowTexts = rows.map((row) => `${row.label}: ${row.valueText ?? row.change?.signedText ?? ''}`);
+  return [`${title}: ${valueText}`, note, ...rowTexts].filter(Boolean).join('. ');
+}
+
 /** Selects one mark of a canvas by tap, drag or screen reader, and shows its tooltip. */
 export function ChartCursor({
   size,
@@ -101,9 +107,7 @@ export function ChartCursor({
           aria-valuemin={0}
           aria-valuemax={markCount}
           aria-valuenow={selection ? selection.index + 1 : 0}
-          aria-valuetext={
-            selection ? `${selection.details.title}: ${selection.details.valueText}` : undefined
-          }
+          aria-valuetext={selection ? getSpokenDetails(selection.details) : undefined}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={stepSelection}
           style={{ height: size.height }}

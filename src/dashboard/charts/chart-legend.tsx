@@ -1,4 +1,5 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { sum } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
@@ -6,12 +7,17 @@ import { spacing, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { ChartText } from '@/components/ui/chart-text';
-import { useChartFontScale } from '@/hooks/use-chart-font-scale';
-import { fitText } from '@/utils/fit-text';
+import { fitTwoLines } from '@/utils/fit-text';
+import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
+import { useUnscaledWidth } from './use-unscaled-width';
 
-const MAX_ITEM_WIDTH = 168;
-const MAX_LABEL_WIDTH = MAX_ITEM_WIDTH - SWATCH_SIZE - spacing.xs;
+const { fontSize: FONT_SIZE } = typography.caption;
+/** What an item takes beside its label. */
+const ITEM_INSETS = SWATCH_SIZE + 2 * spacing.xs;
+/** Of a label's length: about what the longer of its two lines takes. */
+const WRAPPED_FRACTION = 0.6;
+const MIN_COLUMN_COUNT = 2;
 
 interface LegendItem extends SwatchStyle {
   key: string;
@@ -24,11 +30,31 @@ interface ChartLegendProps {
   onToggle: (key: string) => void;
 }
 
+/** Null if `labels` fit one line of `width`. */
+function countColumns(labels: readonly string[], width: number): number | null {
+  if (sum(labels, (label) => estimateTextWidth(label, FONT_SIZE) + ITEM_INSETS) <= width) return null;
+  const labelWidth = Math.max(
+    estimateMaxTextWidth(
+      labels.flatMap((label) => label.split(' ')),
+      FONT_SIZE,
+    ),
+    WRAPPED_FRACTION * estimateMaxTextWidth(labels, FONT_SIZE),
+  );
+  const fittingCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / (labelWidth + ITEM_INSETS)));
+  const rowCount = Math.ceil(labels.length / fittingCount);
+  return Math.ceil(labels.length / rowCount);
+}
+
+/** One centred line of switches, or else aligned columns of them. */
 export function ChartLegend({ items, onToggle }: ChartLegendProps) {
   const { colors } = useTheme();
-  const maxWidth = MAX_ITEM_WIDTH * useChartFontScale();
+  const width = useUnscaledWidth();
+  const columnCount = countColumns(
+    items.map(({ label }) => label),
+    width,
+  );
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, columnCount === null && styles.singleLine]}>
       {items.map(({ key, label, isVisible, color, symbol, dash }) => (
         <Touchable
           key={key}
@@ -36,7 +62,7 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
           aria-label={label}
           aria-checked={isVisible}
           onPress={() => onToggle(key)}
-          style={[styles.item, { maxWidth }]}
+          style={[styles.item, columnCount !== null && { width: `${Math.floor(100 / columnCount)}%` }]}
         >
           {isVisible ? (
             <Swatch color={color} symbol={symbol} dash={dash} />
@@ -46,10 +72,10 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
           <ChartText
             variant="caption"
             tone={isVisible ? 'default' : 'muted'}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.label}
           >
-            {fitText(label, MAX_LABEL_WIDTH, typography.caption.fontSize)}
+            {columnCount === null ? label : fitTwoLines(label, width / columnCount - ITEM_INSETS, FONT_SIZE)}
           </ChartText>
         </Touchable>
       ))}
@@ -61,9 +87,8 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.md,
   },
+  singleLine: { justifyContent: 'center', columnGap: spacing.md },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,12 +19,16 @@ interface ColumnSeriesProps {
   layout: SeriesLayout;
 }
 
+export function getColumnWidth(frame: PlotFrame, groups: readonly Group[], laneCount: number): number {
+  const fillRatio = FILL_RATIOS[groups[0]?.bin ? 'bin' : 'period'];
+  return Math.min((getStepWidth(frame) * fillRatio) / laneCount, MAX_COLUMN_WIDTH);
+}
+
 export function ColumnSeries({ frame, groups, segments, layout }: ColumnSeriesProps) {
   const stepWidth = getStepWidth(frame);
   const isGrouped = layout === 'grouped';
   const laneCount = isGrouped ? (segments[0]?.length ?? 1) : 1;
-  const fillRatio = FILL_RATIOS[groups[0]?.bin ? 'bin' : 'period'];
-  const columnWidth = Math.min((stepWidth * fillRatio) / laneCount, MAX_COLUMN_WIDTH);
+  const columnWidth = getColumnWidth(frame, groups, laneCount);
   const getLaneOffset = (lane: number) =>
     isGrouped ? ((lane - (laneCount - 1) / 2) * columnWidth) / stepWidth : 0;
 

@@ -1,22 +1,36 @@
 import { Fragment } from 'react';
 import { Rect, Text } from 'react-native-svg';
 
+import type { WidgetPresenter } from '@core/wording/widget-presenter';
+
 import { applyOpacity } from '@/theme/themes';
 import { useTheme } from '@/theme/use-theme';
 import { estimateTextWidth } from '@/utils/text-width';
 
+import { isForecastOnly } from '../forecast/forecast-periods';
+import { getAxisGroups } from '../groups';
 import { getPlotTextProps } from './plot-axes';
 import { getX, type PlotFrame } from './plot-layout';
+import { overlapsGap } from './trend-summary';
 
 interface PeriodBandsProps {
   frame: PlotFrame;
   fontSize: number;
-  /** By period: why it stands apart from the series, or null. */
-  labels: readonly (string | null)[];
+  presenter: WidgetPresenter;
 }
 
-/** Shades each run of periods with the same label, and names it where the name fits. */
-export function PeriodBands({ frame, fontSize, labels }: PeriodBandsProps) {
+/** By period: why it stands apart from the series, or null. */
+function listBandLabels({ result, t }: WidgetPresenter): (string | null)[] {
+  return getAxisGroups(result).map((group) => {
+    if (isForecastOnly(group)) return null;
+    if (group.future) return t('details.upcoming');
+    return overlapsGap(group, result) ? t('details.gap') : null;
+  });
+}
+
+/** Shades gaps and the periods after today, and names them where the name fits. */
+export function PeriodBands({ frame, fontSize, presenter }: PeriodBandsProps) {
+  const labels = listBandLabels(presenter);
   const { colors } = useTheme();
   const { top, bottom } = frame.padding;
   return labels.map((label, start) => {

@@ -26,6 +26,8 @@ export function TimeControls({ read, timeline, onGrainChange }: TimeControlsProp
   const isOffline = useIsOffline();
   const { pageIndex, setPageIndex, isStale } = read;
   const hasPages = timeline.hasEarlierPage || pageIndex > 0;
+  const hasGrainChoice = timeline.grains.length > 1;
+  if (!hasPages && !hasGrainChoice) return null;
 
   return (
     <View style={styles.controls}>
@@ -37,7 +39,9 @@ export function TimeControls({ read, timeline, onGrainChange }: TimeControlsProp
           onPress={() => setPageIndex(pageIndex + 1)}
         />
       )}
-      <GrainSwitch grains={timeline.grains} value={read.grain ?? timeline.grain} onChange={onGrainChange} />
+      {hasGrainChoice && (
+        <GrainSwitch grains={timeline.grains} value={read.grain ?? timeline.grain} onChange={onGrainChange} />
+      )}
       {hasPages && (
         <IconButton
           icon={IconChevronRight}
@@ -51,6 +55,10 @@ export function TimeControls({ read, timeline, onGrainChange }: TimeControlsProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  controls: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.rule },
-  grains: { flexGrow: 1, justifyContent: 'center' },
+  controls: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
 }));

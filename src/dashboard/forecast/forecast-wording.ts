@@ -2,6 +2,7 @@ import type { Group } from '@core/queries/results';
 import { formatEstimate, formatPastError } from '@core/wording/estimate-wording';
 import type { Sentence } from '@core/wording/sentence';
 
+import { getMeasureLabel } from '@core/wording/measure-label';
 import { getRangeName } from '@core/wording/range-names';
 import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import type { ValueDetails } from '../details/value-details';
@@ -9,7 +10,7 @@ import { isForecastOnly } from './forecast-periods';
 
 /** The forecast's sum, or else its last period, and how far to trust it; or why there is none. */
 export function describeForecast(presenter: WidgetPresenter): Sentence | null {
-  const { result, formatters, t } = presenter;
+  const { widget, result, formatters, t } = presenter;
   const { forecastNotes: notes, timeline, today } = result;
   if (notes?.refusal) return { text: t(`refusals.${notes.refusal}`, { ns: 'forecast' }) };
   const lastPoint = result.forecast?.at(-1);
@@ -21,7 +22,12 @@ export function describeForecast(presenter: WidgetPresenter): Sentence | null {
   const { value, band } = formatEstimate(presenter, notes.total ?? lastPoint);
   const estimate = band ? t('likely', { ns: 'forecast', value, band }) : value;
   const sentences = [
-    t('total', { ns: 'forecast', range, estimate }),
+    t(result.otherMetrics ? 'measureTotal' : 'total', {
+      ns: 'forecast',
+      measure: getMeasureLabel(widget, t),
+      range,
+      estimate,
+    }),
     t('pastError', { ns: 'forecast', share: formatPastError(presenter, notes) }),
   ];
   return { text: sentences.join(' '), emphasis: value };

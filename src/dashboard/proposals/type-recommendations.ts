@@ -17,7 +17,6 @@ import { findStageField } from '../widgets/funnel/funnel-defaults';
 import { findWeekFields } from '../widgets/heatmap/heatmap-defaults';
 import { findCustomerField } from '../widgets/retention/retention-defaults';
 import { rankFields } from './field-ranking';
-import { getDefaultAggregation } from './widget-defaults';
 
 /** Whether each type suits. One without an entry is never recommended. */
 type Suitability = Partial<Record<WidgetType, boolean>>;
@@ -57,21 +56,15 @@ function assessChoice(
   };
 }
 
+/** Only the types that something particular calls for. A summary or a combo would suit nearly any dataset. */
 function assessDataset(fields: readonly FieldProfile[]): Suitability {
-  const { measures, timeAxes, categories } = rankFields(fields);
-  const hasDate = timeAxes.some(({ type }) => type === 'date');
+  const { timeAxes, categories } = rankFields(fields);
   return {
-    summary: categories.length > 0,
-    combo: timeAxes.length > 0 && measures.length > 1,
-    multiples: timeAxes.length > 0 && categories.length > 0,
+    line: timeAxes.length > 0,
+    bar: categories.length > 0,
     heatmap: timeAxes.some(({ hasTime }) => hasTime) || findWeekFields(fields) !== undefined,
-    retention: hasDate && findCustomerField(fields) !== undefined,
-    scatter:
-      measures.length > 1 &&
-      fields.some(({ type, distinctCount }) => type === 'text' && distinctCount >= MIN_FIT_POINTS),
+    retention: timeAxes.some(({ type }) => type === 'date') && findCustomerField(fields) !== undefined,
     funnel: findStageField(fields) !== undefined,
-    waterfall:
-      hasDate && categories.length > 0 && measures.some((field) => getDefaultAggregation(field) === 'sum'),
   };
 }
 

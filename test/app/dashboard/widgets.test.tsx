@@ -81,7 +81,9 @@ describe('line', () => {
 
     selectPointFromEnd(6);
 
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Week of Jan 12, 2026: 770' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: 'Week of Jan 12, 2026: 770. vs Jan 5: +10%',
+    });
     expect(screen.getByLabelText('+10%')).toBeVisible();
   });
 

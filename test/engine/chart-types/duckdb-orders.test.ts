@@ -73,7 +73,7 @@ describe.each(FILTER_CASES)('against DuckDB, under %s', (_name, filters) => {
     );
   });
 
-  it('the bins of a scatter hold the same numbers of groups', async () => {
+  it('the bins of a scatter hold the same groups', async () => {
     const measures = ['amount', 'size'].map((field) => ({ measure: { field, aggregation: 'sum' } }));
     const { bins, points, outlierCount } = runWidget(
       ORDERS,
@@ -90,6 +90,9 @@ describe.each(FILTER_CASES)('against DuckDB, under %s', (_name, filters) => {
     expect(bins).not.toHaveLength(0);
     expect(bins.map(({ groupCount }) => groupCount)).toEqual(
       bins.map((bin) => groups.filter((group) => isInBin(group, bin)).length),
+    );
+    expect(bins.map(({ labels }) => new Set(labels))).toEqual(
+      bins.map((bin) => new Set(groups.filter((group) => isInBin(group, bin)).map(({ label }) => label))),
     );
     expect(sum(bins, ({ groupCount }) => groupCount) + points.length).toBe(groups.length);
   });

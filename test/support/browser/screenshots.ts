@@ -9,6 +9,7 @@ import { findLayoutFaults } from './layout-faults';
 const VIEWPORTS = {
   320: { width: 320, height: 568 },
   390: { width: 390, height: 844 },
+  landscape: { width: 844, height: 390 },
   tablet: { width: 820, height: 1180 },
   desktop: { width: 1440, height: 900 },
 };

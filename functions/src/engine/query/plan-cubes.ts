@@ -25,7 +25,7 @@ function bindQuery(filtered: FilteredTable, metric: Metric, { calendar }: QueryS
 }
 
 export function planScatter(
-  { dimensions: [dimension], metrics }: Query<'scatter'>,
+  { dimensions: [dimension], metrics, openFields }: Query<'scatter'>,
   scope: QueryScope,
 ): ShapePlan<ScatterData> {
   const field = requireField(scope.fields, dimension.field);
@@ -35,7 +35,9 @@ export function planScatter(
     targetUse: createTargetUse([x, y], { dimensions: [field], otherFields: [], mergesValues: false }),
     metrics: [x, y],
     compute: (filtered) =>
-      computeScatter(createCube(bindQuery(filtered, x, scope), [{ ...dimension, field }], null), x, y),
+      computeScatter(createCube(bindQuery(filtered, x, scope), [{ ...dimension, field }], null), x, y, {
+        listsBinLabels: openFields?.includes(field.name) ?? true,
+      }),
   };
 }
 

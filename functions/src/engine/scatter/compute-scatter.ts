@@ -25,7 +25,12 @@ function readMetric(cube: Cube, metric: Metric) {
 }
 
 /** `cube` has one dimension, so each of its leaves is a group. */
-export function* computeScatter(cube: Cube, xMetric: Metric, yMetric: Metric): Steps<ScatterData> {
+export function* computeScatter(
+  cube: Cube,
+  xMetric: Metric,
+  yMetric: Metric,
+  { listsBinLabels }: { listsBinLabels: boolean },
+): Steps<ScatterData> {
   const dimension = cube.dimensions[0]!;
   const x = readMetric(cube, xMetric);
   yield;
@@ -49,7 +54,7 @@ export function* computeScatter(cube: Cube, xMetric: Metric, yMetric: Metric): S
 
   const { bins, singleIndexes } =
     leaves.length > MAX_SCATTER_POINTS
-      ? binCloud(cloud, outlierIndexes)
+      ? binCloud(cloud, outlierIndexes, listsBinLabels ? (index) => getLabel(leaves[index]!) : undefined)
       : { bins: [], singleIndexes: range(leaves.length).filter((index) => !outlierIndexes.includes(index)) };
   const toPoint = (index: number): ScatterPoint => ({
     label: getLabel(leaves[index]!),

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChartText } from '@/components/ui/chart-text';
-import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { spacing, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { CanvasLabels } from '../canvas-labels';
 import { ChartCanvas } from '../chart-canvas';
 import { MarkCursor, type MarkInteraction } from '../mark-cursor';
+import { useUnscaledWidth } from '../use-unscaled-width';
 import { HeatCells } from './heat-cells';
 import {
   getContentScale,
@@ -22,8 +22,6 @@ import { getStepColors, type HeatScale, listSteps } from './heat-scale';
 
 /** A tooltip must fit inside the canvas. */
 const MIN_HEIGHT = 130;
-/** The page's and the tile's padding on both sides. */
-const WINDOW_INSET = 2 * (spacing.lg + spacing.md);
 
 type FormatValue = (value: number, peers: number[]) => string;
 
@@ -32,11 +30,6 @@ interface HeatGridProps<Cell extends HeatCell> extends MarkInteraction<Cell> {
   formatValue: FormatValue;
   /** Notes, under the legend. */
   children: ReactNode;
-}
-
-/** The width of a grid in a tile that spans the window, divided by the text scale. */
-export function useUnscaledGridWidth(): number {
-  return (useWindowDimensions().width - WINDOW_INSET) / useChartFontScale();
 }
 
 function HeatLegend({ scale, formatValue }: { scale: HeatScale; formatValue: FormatValue }) {
@@ -68,7 +61,7 @@ export function HeatGrid<Cell extends HeatCell>({
   ...interaction
 }: HeatGridProps<Cell>) {
   const theme = useTheme();
-  const unscaledWidth = useUnscaledGridWidth();
+  const unscaledWidth = useUnscaledWidth();
 
   function renderMarks({ cells, showsTexts, fontSize }: HeatLayout<Cell>) {
     const texts = (showsTexts ? cells : []).map(({ text, step, box }) => ({

@@ -19,6 +19,8 @@ export interface HeatContent<Cell extends HeatCell = HeatCell> {
   columnLabels: string[];
   /** Set if the columns run in a known order, so that some labels may be left out. As in `PlotContent`. */
   columnCycleLength?: number;
+  /** Puts the column labels above the grid, for one whose columns differ in length. */
+  hasLabelsAbove?: boolean;
   /** In reading order. A position without a cell stays empty. */
   cells: Cell[];
 }
@@ -37,6 +39,8 @@ const ROW_HEIGHTS_EM = { min: 2.1, max: 5 };
 const SLANTED_LABEL = { rotation: -45, maxWidthEm: 8 };
 const LABEL_LINE_EM = 1.7;
 const MAX_CELL_GAP = 2;
+/** Sets the grid off from the sentence above it. */
+const TOP_MARGIN = 6;
 
 export function getContentScale({ cells }: HeatContent): HeatScale {
   return createHeatScale(cells.flatMap(({ value }) => value ?? []));
@@ -61,7 +65,7 @@ export function placeCells<Cell extends HeatCell>(content: HeatContent<Cell>, ar
 }
 
 function measureMargins(
-  { rowLabels, columnLabels, columnCycleLength }: HeatContent,
+  { rowLabels, columnLabels, columnCycleLength, hasLabelsAbove }: HeatContent,
   width: number,
   fontSize: number,
 ) {
@@ -73,7 +77,13 @@ function measureMargins(
   );
   const isSlanted = columnCycleLength === undefined && labelWidth > (width - left) / columnLabels.length;
   const slantedHeight = isSlanted ? labelWidth * Math.SQRT1_2 : 0;
-  return { left, bottom: LABEL_LINE_EM * fontSize + slantedHeight, isSlanted };
+  const labelHeight = LABEL_LINE_EM * fontSize + slantedHeight;
+  return {
+    left,
+    top: TOP_MARGIN + (hasLabelsAbove ? labelHeight : 0),
+    bottom: hasLabelsAbove ? 0 : labelHeight,
+    isSlanted,
+  };
 }
 
 function measureCellTexts({ cells }: HeatContent, fontSize: number): number {
@@ -90,18 +100,17 @@ export function countFittingColumns(content: HeatContent, width: number, fontSiz
 }
 
 export function getMinHeatHeight(content: HeatContent, width: number, fontSize: number): number {
-  return (
-    content.rowLabels.length * ROW_HEIGHTS_EM.min * fontSize + measureMargins(content, width, fontSize).bottom
-  );
+  const { top, bottom } = measureMargins(content, width, fontSize);
+  return top + content.rowLabels.length * ROW_HEIGHTS_EM.min * fontSize + bottom;
 }
 
 function placeColumnLabels(
-  { columnLabels, columnCycleLength }: HeatContent,
+  { columnLabels, columnCycleLength, hasLabelsAbove }: HeatContent,
   area: Box,
   fontSize: number,
   isSlanted: boolean,
 ): CanvasLabel[] {
-  const y = area.y + area.height + 1.25 * fontSize;
+  const y = hasLabelsAbove ? area.y - 0.5 * fontSize : area.y + area.height + 1.25 * fontSize;
   if (columnCycleLength !== undefined) {
     const frame: PlotFrame = {
       width: area.x + area.width,
@@ -132,10 +141,18 @@ export function layOutHeat<Cell extends HeatCell>(
   size: CanvasSize,
 ): HeatLayout<Cell> {
   const { width, height, fontSize } = size;
-  const { left, bottom, isSlanted } = measureMargins(content, width, fontSize);
-  const rowHeight = Math.min((height - bottom) / content.rowLabels.length, ROW_HEIGHTS_EM.max * fontSize);
+  const { left, top, bottom, isSlanted } = measureMargins(content, width, fontSize);
+  const rowHeight = Math.min(
+    (height - top - bottom) / content.rowLabels.length,
+    ROW_HEIGHTS_EM.max * fontSize,
+  );
   const gridHeight = rowHeight * content.rowLabels.length;
-  const area = { x: left, y: (height - bottom - gridHeight) / 2, width: width - left, height: gridHeight };
+  const area = {
+    x: left,
+    y: (height + top - bottom - gridHeight) / 2,
+    width: width - left,
+    height: gridHeight,
+  };
   const cells = placeCells(content, area);
   const rowLabels = content.rowLabels.map((label, row): CanvasLabel => ({
     text: fitText(label, left - TICK_LABEL_GAP, fontSize),

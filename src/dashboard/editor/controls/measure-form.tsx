@@ -70,15 +70,19 @@ export function MeasureOptions({ children, omittedOption, ...props }: MeasureOpt
   );
 }
 
-/** The grain, ranges and order of a type that shows several measures. */
+/** The forecast, grain, ranges and order of a type that shows several measures. */
 export function DimensionOptions({ definition, fields, onChange }: DefinitionControlsProps) {
+  const optionProps: OptionControlsProps = {
+    definition,
+    fields,
+    applicableOptions: getApplicableOptions(definition, fields),
+    onOptionsChange: (changes) => onChange(changeOptions(definition, changes, fields)),
+  };
   return (
-    <GroupingOptions
-      definition={definition}
-      fields={fields}
-      applicableOptions={getApplicableOptions(definition, fields)}
-      onOptionsChange={(changes) => onChange(changeOptions(definition, changes, fields))}
-    />
+    <>
+      <ForecastOptions {...optionProps} />
+      <GroupingOptions {...optionProps} />
+    </>
   );
 }
 

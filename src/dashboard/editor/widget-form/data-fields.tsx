@@ -10,7 +10,8 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FieldRow } from '@/components/ui/field-row';
 import { Select } from '@/components/ui/select';
-import { spacing } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
+import { estimateTextWidth } from '@/utils/text-width';
 
 import { getQueryModule, WIDGET_MODULES } from '@/dashboard/widgets/widget-modules';
 import { BASIC_AGGREGATIONS } from '../controls/chart-fields';
@@ -24,6 +25,8 @@ import { TitleField } from './title-field';
 import type { WidgetForm } from './use-widget-form';
 
 const DATA_WIDGET_TYPES = WIDGET_TYPES.filter((type) => hasQuery({ type }));
+/** A select's padding, icon and chevron. */
+const SELECT_INSETS = 80;
 
 function DefinitionFields({
   form,
@@ -77,6 +80,7 @@ export function DataFields({ form, onOpenDatasets }: { form: WidgetForm; onOpenD
   const { t } = useTranslation(['editor', 'charts', 'plots']);
   const datasetOptions = useDatasetOptions();
   const { definition } = form;
+  const typeNameWidth = estimateTextWidth(t(`charts:types.${form.type}.name`), typography.bodyLarge.fontSize);
 
   if (datasetOptions?.length === 0) {
     return (
@@ -87,7 +91,7 @@ export function DataFields({ form, onOpenDatasets }: { form: WidgetForm; onOpenD
   }
   return (
     <>
-      <FieldRow>
+      <FieldRow minFieldWidth={typeNameWidth + SELECT_INSETS}>
         <Select
           label={t('form.type')}
           options={DATA_WIDGET_TYPES.map((value) => ({

@@ -1,5 +1,4 @@
 import { WIDGET_TYPES, type WidgetType } from '@core/widgets/widgets';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -34,8 +33,7 @@ function GalleryCard({
   const minWidth = MIN_CARD_WIDTH * useFontScale();
 
   return (
-    <Touchable onPress={onPress} style={[styles.card, { minWidth }]}>
-      <View style={[styles.stripe, { backgroundColor: color }]} />
+    <Touchable onPress={onPress} style={[styles.card, { minWidth, borderTopColor: color }]}>
       <View style={styles.body}>
         <View style={styles.artwork}>
           <AccentIcon icon={icon} accent={accent} size="large" />
@@ -51,8 +49,8 @@ function GalleryCard({
             />
           </Svg>
         </View>
-        <Text variant="subheading">{t(`types.${type}.name`)}</Text>
-        <Text variant="small" tone="muted">
+        <Text weight="semibold">{t(`types.${type}.name`)}</Text>
+        <Text variant="caption" tone="muted">
           {t(`types.${type}.description`)}
         </Text>
         {isRecommended && (
@@ -68,53 +66,47 @@ interface WidgetGalleryProps {
   onSelect: (type: WidgetType) => void;
 }
 
+/** Recommendations arrive after the gallery has opened, so they must neither move nor resize a card. */
 export function WidgetGallery({ recommendedTypes, onSelect }: WidgetGalleryProps) {
   const { t } = useTranslation('plots');
   const styles = useStyles();
-  const furtherTypes = WIDGET_TYPES.slice(BASIC_TYPE_COUNT);
-  const sections = [
-    { title: '', types: WIDGET_TYPES.slice(0, BASIC_TYPE_COUNT) },
-    { title: t('gallery.suited'), types: furtherTypes.filter((type) => recommendedTypes.includes(type)) },
-    { title: t('gallery.more'), types: furtherTypes.filter((type) => !recommendedTypes.includes(type)) },
-  ];
-  return sections
-    .filter(({ types }) => types.length > 0)
-    .map(({ title, types }) => (
-      <Fragment key={title}>
-        {title ? (
-          <Text role="heading" variant="subheading">
-            {title}
-          </Text>
-        ) : null}
-        <View style={styles.gallery}>
-          {types.map((type) => (
-            <GalleryCard
-              key={type}
-              type={type}
-              isRecommended={!title && recommendedTypes.includes(type)}
-              onPress={() => onSelect(type)}
-            />
-          ))}
-        </View>
-      </Fragment>
-    ));
+  const renderCards = (types: readonly WidgetType[]) => (
+    <View style={styles.gallery}>
+      {types.map((type) => (
+        <GalleryCard
+          key={type}
+          type={type}
+          isRecommended={recommendedTypes.includes(type)}
+          onPress={() => onSelect(type)}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <>
+      {renderCards(WIDGET_TYPES.slice(0, BASIC_TYPE_COUNT))}
+      <Text role="heading" variant="subheading">
+        {t('gallery.more')}
+      </Text>
+      {renderCards(WIDGET_TYPES.slice(BASIC_TYPE_COUNT))}
+    </>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  gallery: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  gallery: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
   card: {
     flexBasis: '40%',
     flexGrow: 1,
     justifyContent: 'flex-start',
-    overflow: 'hidden',
     borderWidth: 1,
+    borderTopWidth: 4,
     borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.input,
     boxShadow: shadows.card,
   },
-  badge: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xs },
-  stripe: { height: 4 },
+  badge: { position: 'absolute', top: -spacing.md, right: spacing.sm },
   body: { gap: spacing.xxs, padding: spacing.md },
   artwork: {
     flexDirection: 'row',

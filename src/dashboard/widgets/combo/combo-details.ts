@@ -2,6 +2,7 @@ import type { Group } from '@core/queries/results';
 
 import type { ChartProps } from '../../charts/chart-props';
 import { describeGroup, type ValueDetails } from '../../details/value-details';
+import { isForecastOnly } from '../../forecast/forecast-periods';
 import type { ComboSeries } from './combo-series';
 
 export interface ComboChartProps extends ChartProps {
@@ -16,7 +17,7 @@ export function describeComboGroup(
   const [lead, ...others] = seriesList;
   const details = describeGroup(presenter, group, [], getActions(group));
   const index = presenter.result.groups.indexOf(group);
-  const rows = others.map(({ label, color, symbol, values, formatExact }) => ({
+  const rows = (isForecastOnly(group) ? [] : others).map(({ label, color, symbol, values, formatExact }) => ({
     label,
     swatch: { color, symbol },
     valueText: formatExact(values[index] ?? null),

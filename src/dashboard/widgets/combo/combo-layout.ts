@@ -30,7 +30,7 @@ export interface ComboLayout {
 }
 
 /** In units of the font size. */
-const HEIGHTS = { firstPane: 10, otherPane: 5, title: 3.3, axis: 2.25, minTotal: 16, tickSpacing: 3.2 };
+const HEIGHTS = { firstPane: 10, otherPane: 5, title: 3.7, axis: 2.25, minTotal: 16, tickSpacing: 3.2 };
 
 function getPaneWeight(index: number): number {
   return index === 0 ? HEIGHTS.firstPane : HEIGHTS.otherPane;
@@ -81,7 +81,7 @@ export function layOutCombo(
   const titles = scales.map(({ title }, index): CanvasLabel => ({
     text: fitText(title, width, fontSize),
     x: 0,
-    y: panes[index]!.frame.padding.top - 0.9 * fontSize,
+    y: panes[index]!.frame.padding.top - 1.15 * fontSize,
     anchor: 'start',
     isStrong: true,
   }));

@@ -14,11 +14,14 @@ import { ColumnSeries } from '../../charts/column-series';
 import { describeGroupAxis } from '../../charts/group-axis';
 import { LineSeries } from '../../charts/line-series';
 import { OffAxisGroups } from '../../charts/off-axis-groups';
+import { PeriodBands } from '../../charts/period-bands';
 import { PlotAxes } from '../../charts/plot-axes';
 import { PlotCursor } from '../../charts/plot-cursor';
 import { findNearestIndex } from '../../charts/plot-layout';
+import { TrendMarks } from '../../charts/trend-marks';
 import { isInGap, summarizeTrend } from '../../charts/trend-summary';
 import { formatTicks } from '../../charts/value-axis';
+import { ForecastColumns, ForecastMarks, listForecastBounds } from '../../forecast/forecast-marks';
 import { getAxisGroups } from '../../groups';
 import { TargetCaption } from '../../targets/target-caption';
 import { TargetMarks, useTargetLines } from '../../targets/target-marks';
@@ -26,7 +29,7 @@ import { type ComboChartProps, describeComboGroup } from './combo-details';
 import { type ComboLayout, getMinComboHeight, layOutCombo } from './combo-layout';
 import { groupByScale } from './combo-series';
 
-/** Columns and lines over periods or bins. The sentence and the target are those of the first measure. */
+/** Columns and lines over periods or bins. The sentence, the target and the forecast are those of the first measure. */
 export function ComboPlot({
   title,
   onToggle,
@@ -50,25 +53,30 @@ export function ComboPlot({
           isInGap(group, result.trend) ? null : (line.values[index] ?? null),
         ),
       }));
-    const targets = targetLines.filter(({ isVisible }) => isVisible && members.includes(lead));
+    const hasLead = members.includes(lead);
+    const targets = targetLines.filter(({ isVisible }) => isVisible && hasLead);
     return {
+      hasLead,
       bars,
       lines,
       targets,
       title: members.map(({ label }) => label).join(', '),
-      values: [...bars, ...lines, ...targets].flatMap(({ values }) =>
-        getValues(toPoints(values.slice(0, groups.length))),
-      ),
+      values: [...bars, ...lines, ...targets]
+        .flatMap(({ values }) => getValues(toPoints(values.slice(0, groups.length))))
+        .concat(hasLead ? listForecastBounds(groups) : []),
       includesZero: bars.length > 0,
       formatTicks: (values: number[]) => formatTicks(values, members[0]!.format, formatters),
     };
   });
 
-  const renderMarks = ({ panes }: ComboLayout) =>
-    scales.map(({ bars, lines, targets }, index) => {
+  const LeadForecast = lead.mark === 'bar' ? ForecastColumns : ForecastMarks;
+  const renderMarks = ({ panes, fontSize }: ComboLayout) =>
+    scales.map(({ hasLead, bars, lines, targets }, index) => {
       const { frame } = panes[index]!;
       return (
         <Fragment key={index}>
+          {hasLead && <PeriodBands frame={frame} fontSize={fontSize} presenter={presenter} />}
+          {hasLead && <LeadForecast frame={frame} periods={groups} series={lead} />}
           <ColumnSeries
             frame={frame}
             groups={groups}
@@ -81,6 +89,14 @@ export function ComboPlot({
           {lines.map((series) => (
             <LineSeries key={series.key} frame={frame} groups={groups} series={series} />
           ))}
+          {hasLead && result.trend && (
+            <TrendMarks
+              frame={frame}
+              periods={groups}
+              trend={result.trend}
+              lineColor={lead.mark === 'line' ? lead.color : undefined}
+            />
+          )}
         </Fragment>
       );
     });

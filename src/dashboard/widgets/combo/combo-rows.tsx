@@ -58,7 +58,7 @@ export function ComboRows({ showsAllRows, ...props }: ComboChartProps & { showsA
         {columns.map(({ key, label, color }) => (
           <View key={key} style={[styles.column, styles.name]}>
             <Swatch color={color} symbol="square" />
-            <ChartText variant="caption" numberOfLines={1} style={styles.column}>
+            <ChartText variant="caption" numberOfLines={2} style={styles.column}>
               {label}
             </ChartText>
           </View>

@@ -9,6 +9,7 @@ import { hasValues, NoValues } from '../../charts/no-values';
 import { SparkColumns } from '../../charts/spark-columns';
 import { Sparkline } from '../../charts/sparkline';
 import { useChartProps } from '../../charts/use-chart-props';
+import { ForecastFrame } from '../../forecast/forecast-frame';
 import { getAxisGroups, isContinuous } from '../../groups';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import { THUMBNAIL_CHART_STYLE, ThumbnailLayout, useTotalHeadline } from '../../portal/thumbnail-layout';
@@ -18,7 +19,7 @@ import { ComboPlot } from './combo-plot';
 import { ComboRows } from './combo-rows';
 import { listComboColors, listComboSeries } from './combo-series';
 
-export function ComboView(props: SnapshotViewProps) {
+function ComboChart(props: SnapshotViewProps) {
   const { snapshot, title, accent, display } = props;
   const { widget, result } = snapshot;
   const chartProps = useChartProps(props, 'bar');
@@ -43,6 +44,12 @@ export function ComboView(props: SnapshotViewProps) {
     <ComboPlot {...chartProps} seriesList={seriesList} title={title} onToggle={toggleSeries} />
   ) : (
     <ComboRows {...chartProps} seriesList={seriesList} showsAllRows={display !== 'tile'} />
+  );
+}
+
+export function ComboView(props: SnapshotViewProps) {
+  return (
+    <ForecastFrame {...props} renderChart={(snapshot) => <ComboChart {...props} snapshot={snapshot} />} />
   );
 }
 

@@ -14,6 +14,15 @@ import { createFunnel, type Stage } from './funnel-stages';
 
 const RATE_FORMAT = { style: 'percent', decimals: 1 } as const;
 
+/** The stage with the lowest of several conversions. Undefined if it is tied. */
+function findWeakestStage(stages: readonly Stage[]): Stage | undefined {
+  const [weakest, next] = sort(
+    stages.filter(({ conversion }) => conversion !== null),
+    ({ conversion }) => conversion,
+  );
+  return next && weakest?.conversion !== next.conversion ? weakest : undefined;
+}
+
 /** Words and formats one funnel, so that its bars, tooltips, table and file agree. */
 export function createFunnelPresenter(widget: WidgetDefinition, result: CrosstabResult, wording: Wording) {
   const { t, formatters } = wording;
@@ -37,16 +46,14 @@ export function createFunnelPresenter(widget: WidgetDefinition, result: Crosstab
 
   const getName = ({ labels, metricIndex }: Stage) => labels[0] ?? metrics[metricIndex]!.name;
 
+  const weakestStage = findWeakestStage(stages);
+
   function describeWeakestStep(): string {
-    const [weakest, next] = sort(
-      stages.slice(1).filter(({ conversion }) => conversion !== null),
-      ({ conversion }) => conversion,
-    );
-    if (!weakest || !next || weakest.conversion === next.conversion) return '';
+    if (!weakestStage) return '';
     return t('funnel.weakest', {
       ns: 'plots',
-      from: getName(stages[stages.indexOf(weakest) - 1]!),
-      to: getName(weakest),
+      from: getName(stages[stages.indexOf(weakestStage) - 1]!),
+      to: getName(weakestStage),
     });
   }
 
@@ -84,6 +91,7 @@ export function createFunnelPresenter(widget: WidgetDefinition, result: Crosstab
 
   return {
     stages,
+    weakestStage,
     getName,
     getTable,
     sentence: hasConversions ? summarize() : null,

@@ -1,4 +1,3 @@
-import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconCircleOff from '@tabler/icons-react-native/IconCircleOff';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -9,7 +8,7 @@ import { ChartText } from '@/components/ui/chart-text';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { Size } from '@/lib/size';
 import { applyOpacity } from '@/theme/themes';
-import { iconSize, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { toBoxPath } from '../../charts/boxes';
@@ -47,8 +46,7 @@ function Neck({ topWidth, bottomWidth, color }: { topWidth: number; bottomWidth:
 export function FunnelView({ snapshot, accent, display, controls }: SnapshotViewProps<CrosstabResult>) {
   const wording = useWording();
   const { t, formatters } = wording;
-  const { accents, colors } = useTheme();
-  const color = accents[accent].base;
+  const color = useTheme().accents[accent].base;
   const presenter = createFunnelPresenter(snapshot.widget, snapshot.result, wording);
   const { getName, formatValue } = presenter;
   const stages = presenter.stages.slice(0, display === 'tile' ? MAX_TILE_STAGES : undefined);
@@ -69,17 +67,16 @@ export function FunnelView({ snapshot, accent, display, controls }: SnapshotView
       <View style={styles.stages}>
         {stages.map((stage, index) => {
           const previous = stages[index - 1];
-          const rateText = stage.conversion === null ? '' : formatters.formatPercent(stage.conversion);
+          const rateText =
+            stage.conversion === null
+              ? ''
+              : t('funnel.conversion', { ns: 'plots', rate: formatters.formatPercent(stage.conversion) });
+          const isWeakest = stage === presenter.weakestStage;
           const { onDrill, actions } = getActions(presenter.selectStage(stage));
           return (
             <MarkRow
               key={index}
-              spokenLabel={[
-                rateText && `${t('funnel.ofPrevious', { ns: 'plots' })}: ${rateText}`,
-                `${getName(stage)}: ${formatValue(stage)}`,
-              ]
-                .filter(Boolean)
-                .join(', ')}
+              spokenLabel={[rateText, `${getName(stage)}: ${formatValue(stage)}`].filter(Boolean).join(', ')}
               getDetails={() => ({ ...presenter.describeStage(stage), actions })}
               onDrill={onDrill}
               style={styles.stage}
@@ -88,8 +85,15 @@ export function FunnelView({ snapshot, accent, display, controls }: SnapshotView
                 <TrackLine columns={columns}>
                   <View style={styles.neck}>
                     <Neck topWidth={previous.width} bottomWidth={stage.width} color={color} />
-                    {rateText ? <IconArrowDown size={iconSize.badge} color={colors.text} /> : null}
-                    <ChartText variant="micro">{rateText}</ChartText>
+                    <ChartText
+                      variant="micro"
+                      weight={isWeakest ? 'semibold' : undefined}
+                      tone={isWeakest ? 'warning' : undefined}
+                      align="center"
+                      style={styles.rate}
+                    >
+                      {rateText}
+                    </ChartText>
                   </View>
                 </TrackLine>
               )}
@@ -140,12 +144,8 @@ export function FunnelThumbnail({ widget, result, accent }: ThumbnailProps<Cross
 const styles = StyleSheet.create({
   stages: { marginTop: -spacing.sm, marginBottom: spacing.sm },
   stage: { justifyContent: 'flex-end' },
-  neck: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-    minHeight: 22,
-  },
+  neck: { justifyContent: 'center', minHeight: 22 },
+  // The columns beside a neck are empty, so its text may be wider than the track.
+  rate: { position: 'absolute', left: -spacing.xl, right: -spacing.xl },
   bar: { flexGrow: 1, alignSelf: 'center', minWidth: 2, minHeight: 26, borderRadius: 3 },
 });

@@ -56,6 +56,7 @@ export function createHeatmapContent(
         rowEntry,
         columnEntry,
         text,
+        isPartial: rowEntry.source?.partial ?? columnEntry.source?.header?.partial,
         value: columnEntry.source?.header?.other ? null : value,
       };
     }),

@@ -67,6 +67,7 @@ function HeatmapChart({ snapshot, title, display, controls }: SnapshotViewProps<
           notes={[
             rows.length < groupCount && t('excerpt', { ns: 'plots', shownCount: rows.length, groupCount }),
             ...listNotes(presenter),
+            presenter.blocks.some(({ header }) => header?.other) && t('heatmap.uncolored', { ns: 'plots' }),
           ]}
         />
       </HeatGrid>

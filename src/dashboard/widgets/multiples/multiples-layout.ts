@@ -87,7 +87,7 @@ export function placeHeader(
       header.valueText !== '' &&
       estimateTextWidth(header.name + header.valueText, fontSize) + COLUMN_GAP > frame.width,
   );
-  const y = frame.padding.top - 0.8 * fontSize;
+  const y = frame.padding.top - 0.6 * fontSize;
   return [
     {
       text: fitText(name, frame.width - TICK_LABEL_GAP, fontSize),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { G } from 'react-native-svg';
+import { G, Rect } from 'react-native-svg';
 
 import { getValues, type TimeSeries, toPoints } from '@/utils/points';
 
@@ -19,6 +19,7 @@ import { GroupsView } from '../../charts/groups-view';
 import { LineSeries } from '../../charts/line-series';
 import { MarkCursor } from '../../charts/mark-cursor';
 import { hasValues } from '../../charts/no-values';
+import { PeriodBands } from '../../charts/period-bands';
 import { PlotAxes } from '../../charts/plot-axes';
 import { findNearestIndex, getStepWidth, getX, getY, type PlotContent } from '../../charts/plot-layout';
 import { isInGap, summarizeTrend } from '../../charts/trend-summary';
@@ -61,7 +62,8 @@ function PanelGrid({ snapshot, title, accent, controls }: SnapshotViewProps) {
   const { widget, result } = snapshot;
   const presenter = useWidgetPresenter(widget, result);
   const { t, formatters } = presenter;
-  const color = useTheme().accents[accent].base;
+  const { accents, colors } = useTheme();
+  const color = accents[accent].base;
   const getActions = useMarkActions(snapshot, controls);
   const sentence = summarizeTrend(presenter, useTranslation('trends').t, { drawsOther: false });
   const groups = getAxisGroups(result);
@@ -94,8 +96,16 @@ function PanelGrid({ snapshot, title, accent, controls }: SnapshotViewProps) {
   }));
 
   function renderAxes(panel: Panel, index: number) {
+    const { width, height, padding } = panel.frame;
     return (
       <>
+        <Rect
+          y={padding.top}
+          width={width}
+          height={height - padding.top - padding.bottom}
+          fill={colors.surface}
+        />
+        <PeriodBands frame={panel.frame} fontSize={panel.fontSize} presenter={presenter} />
         <PlotAxes layout={panel} />
         <CanvasLabels labels={placeHeader(panel, headers, index)} fontSize={panel.fontSize} />
       </>

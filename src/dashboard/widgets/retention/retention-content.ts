@@ -58,6 +58,7 @@ export function createRetentionContent(
       ...range(1, Math.min(cohorts.length, maxOffset + 1)).map(String),
     ],
     columnCycleLength: 1,
+    hasLabelsAbove: true,
   };
 }
 

@@ -8,9 +8,10 @@ import { typography } from '@/theme/tokens';
 import { ChartFrame, ChartNotes, getSpokenSummary } from '../../charts/chart-frame';
 import { ChartTable, isTableDisplay } from '../../charts/chart-table';
 import { HeatCells } from '../../charts/heat/heat-cells';
-import { HeatGrid, useUnscaledGridWidth } from '../../charts/heat/heat-grid';
+import { HeatGrid } from '../../charts/heat/heat-grid';
 import { countFittingColumns, placeCells } from '../../charts/heat/heat-layout';
 import { ThumbnailCanvas } from '../../charts/thumbnail-canvas';
+import { useUnscaledWidth } from '../../charts/use-unscaled-width';
 import { useMarkActions } from '../../hooks/use-mark-actions';
 import { useWording } from '../../hooks/use-wording';
 import { ThumbnailLayout } from '../../portal/thumbnail-layout';
@@ -29,7 +30,7 @@ export function RetentionView({ snapshot, title, display, controls }: SnapshotVi
   const wording = useWording();
   const { t, formatters } = wording;
   const getActions = useMarkActions(snapshot, controls);
-  const gridWidth = useUnscaledGridWidth();
+  const gridWidth = useUnscaledWidth();
 
   if (!result.cohorts.some(({ counts }) => counts[0])) {
     return (

@@ -39,6 +39,8 @@ const TITLE_LINE_EM = 1.6;
 const MIN_TICK_SPACING_EM = 4;
 const MAX_NAME_WIDTH_EM = 10;
 const NAME_GAP = 8;
+/** In a cloud of at most this many points each is named, and otherwise only the outliers. */
+const MAX_NAMED_COUNT = 12;
 
 export function listCoordinates({ points, bins }: Cloud, axis: 'x' | 'y'): number[] {
   return [...points.map((point) => point[axis]), ...bins.flatMap((bin) => bin[axis])];
@@ -70,14 +72,14 @@ export function placeCloud({ points, bins, fit, outlierCount }: Cloud, frame: Pl
   };
 }
 
-/** Each name goes to the first side of its point where it covers no other name or outlier. */
+/** Each name goes to the first side of its point where it covers no other name or named point. */
 function placeNames(
-  outliers: PlacedCloud['points'],
+  points: PlacedCloud['points'],
   getName: (point: ScatterPoint) => string,
   { frame, fontSize }: PlotLayout,
 ): CanvasLabel[] {
   const { padding } = frame;
-  const occupied = outliers.map(({ position }) => createCenteredBox(position, NAME_GAP));
+  const occupied = points.map(({ position }) => createCenteredBox(position, NAME_GAP));
   const isFree = (box: Box) =>
     box.x >= padding.left &&
     box.x + box.width <= frame.width &&
@@ -85,7 +87,7 @@ function placeNames(
     box.y + box.height <= frame.height - padding.bottom + fontSize / 2 &&
     !occupied.some((other) => areOverlapping(box, other));
 
-  return outliers.flatMap(({ point, position: { x, y } }): CanvasLabel[] => {
+  return points.flatMap(({ point, position: { x, y } }): CanvasLabel[] => {
     const text = fitText(getName(point), MAX_NAME_WIDTH_EM * fontSize, fontSize);
     const size = { width: estimateTextWidth(text, fontSize), height: fontSize };
     const candidates = [0, -1, 1].flatMap((line) => {
@@ -159,6 +161,8 @@ export function layOutScatter(
 
   const layout = { ...vertical, frame, axisLabels };
   const placed = placeCloud(cloud, frame);
+  const namesAll = cloud.bins.length === 0 && cloud.points.length <= MAX_NAMED_COUNT;
+  const namedPoints = placed.points.filter(({ isOutlier }) => namesAll || isOutlier);
   const titles: CanvasLabel[] = [
     { text: fitText(`↑ ${y.name}`, width, fontSize), x: 0, y: 1.2 * fontSize, anchor: 'start' },
     { text: fitText(`${x.name} →`, width, fontSize), x: width, y: height - fontSize / 2, anchor: 'end' },
@@ -166,6 +170,6 @@ export function layOutScatter(
   return {
     ...layout,
     ...placed,
-    labels: [...titles, ...placeNames(placed.points.slice(0, cloud.outlierCount), getName, layout)],
+    labels: [...titles, ...placeNames(namedPoints, getName, layout)],
   };
 }

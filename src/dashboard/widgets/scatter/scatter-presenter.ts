@@ -10,11 +10,14 @@ import type { Sentence } from '@core/wording/sentence';
 
 import { truncateText } from '@core/common/truncate-text';
 
+import { createLabelFilter, createValueFilter } from '@/utils/group-filters';
+
 import { createMetricPresenter, type MetricPresenter } from '@core/wording/metric-presenter';
 import { formatCategoryLabel, type Wording } from '@core/wording/value-presenter';
 import { removeCellResidue } from '../../charts/chart-export';
 import type { ChartTableContent } from '../../charts/chart-table';
 import { formatTicks } from '../../charts/value-axis';
+import type { MarkSelection } from '../../hooks/use-mark-actions';
 
 const STRONG_CORRELATION = 0.7;
 const MAX_NAME_LENGTH = 30;
@@ -66,6 +69,21 @@ export function createScatterPresenter(widget: WidgetDefinition, result: Scatter
     `${formatShort(from)} – ${formatShort(to)}`;
   const getBinName = (bin: ScatterBin) => t('scatter.bin', { ns: 'plots', count: bin.groupCount });
 
+  /** One filter can list any values or days, but no longer or shorter periods. */
+  function selectBin({ labels }: ScatterBin): MarkSelection {
+    if (!labels || (dimension.grain ?? 'day') !== 'day')
+      return { hasRows: true, drillFilters: [], furtherFilters: null };
+    return {
+      hasRows: true,
+      drillFilters: [
+        createValueFilter(
+          dimension,
+          labels.map((label) => ({ label })),
+        ),
+      ],
+    };
+  }
+
   /** A bin is one row, at its centre. With `isExport`, periods stay ISO dates. */
   function getTable(isExport = false): ChartTableContent {
     const hasBins = bins.length > 0;
@@ -105,15 +123,20 @@ export function createScatterPresenter(widget: WidgetDefinition, result: Scatter
       omittedCount > 0 && t('scatter.omitted', { ns: 'plots', omittedCount }),
     ],
     describePoint: (point: ScatterPoint) => ({
-      title: getName(point),
+      title: `${y.name}, ${getName(point)}`,
       valueText: y.formatExact(point.y),
       rows: [
         { label: x.name, valueText: x.formatExact(point.x) },
         { label: t('measures.rows'), valueText: formatters.formatCount(point.rowCount) },
       ],
     }),
+    selectPoint: (point: ScatterPoint): MarkSelection => ({
+      hasRows: true,
+      drillFilters: [createLabelFilter(dimension, point, [])],
+    }),
+    selectBin,
     describeBin: (bin: ScatterBin) => ({
-      title: getBinName(bin),
+      title: `${y.name}, ${t('scatter.pointCount', { ns: 'plots', groupCount: bin.groupCount })}`,
       valueText: formatRange(y, bin.y),
       rows: [{ label: x.name, valueText: formatRange(x, bin.x) }],
     }),

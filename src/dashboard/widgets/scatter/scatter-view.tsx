@@ -5,7 +5,6 @@ import type { ScatterResult } from '@core/queries/scatter';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import type { Size } from '@/lib/size';
-import { createLabelFilter } from '@/utils/group-filters';
 
 import { createCenteredBox } from '../../charts/boxes';
 import { CanvasLabels } from '../../charts/canvas-labels';
@@ -85,12 +84,7 @@ export function ScatterView({
         'bin' in mark ? presenter.describeBin(mark.bin) : presenter.describePoint(mark.point)
       }
       getActions={(mark) =>
-        'bin' in mark
-          ? { actions: [] }
-          : getActions({
-              hasRows: true,
-              drillFilters: [createLabelFilter(result.dimensions[0], mark.point, [])],
-            })
+        getActions('bin' in mark ? presenter.selectBin(mark.bin) : presenter.selectPoint(mark.point))
       }
     />
   );

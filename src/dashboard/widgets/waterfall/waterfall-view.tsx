@@ -23,7 +23,6 @@ import type { SnapshotViewProps, ThumbnailProps } from '../widget-module';
 import { layOutWaterfall, type WaterfallBar } from './waterfall-layout';
 import { createWaterfallPresenter } from './waterfall-presenter';
 
-const BAR_THICKNESS = 24;
 /** How far from the track's edge a cut total has its break, as a fraction. */
 const BREAK_OFFSET = 0.08;
 
@@ -47,15 +46,23 @@ interface StepTrackProps {
   bar: WaterfallBar;
   color: string;
   hasBreak: boolean;
+  /** For a track under its texts. */
+  isCompact: boolean;
   /** The levels at which a line joins it to the bars above and below. */
   links: { above?: number; below?: number };
 }
 
-function StepTrack({ bar: { from, to }, color, hasBreak, links: { above, below } }: StepTrackProps) {
+function StepTrack({
+  bar: { from, to },
+  color,
+  hasBreak,
+  isCompact,
+  links: { above, below },
+}: StepTrackProps) {
   const styles = useStyles();
   const toLeft = (fraction: number) => ({ left: `${100 * fraction}%` as const });
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, isCompact && styles.compactTrack]}>
       {above !== undefined && <View style={[styles.link, styles.upperLink, toLeft(above)]} />}
       {below !== undefined && <View style={[styles.link, styles.lowerLink, toLeft(below)]} />}
       <View
@@ -125,11 +132,13 @@ export function WaterfallView({ snapshot, accent, display, controls }: SnapshotV
               valueText={valueTexts[index]}
               valueTone={step && getTone(metric, step)}
               isTotal={!step}
+              isStacked={columns.isNarrow}
             >
               <StepTrack
                 bar={bar}
                 color={getBarColor(metric, step, accent, theme)}
                 hasBreak={isCut && !step}
+                isCompact={columns.isNarrow}
                 links={
                   steps.length > 0 ? { above: bars[index - 1]?.to, below: bars[index + 1] && bar.to } : {}
                 }
@@ -175,8 +184,9 @@ export function WaterfallThumbnail({ widget, result, accent }: ThumbnailProps<Wa
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexGrow: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
-  bar: { height: BAR_THICKNESS, minWidth: 2, borderRadius: 2 },
+  track: { justifyContent: 'center', height: MIN_TOUCH_SIZE, paddingVertical: 10 },
+  compactTrack: { height: 26, paddingVertical: 6 },
+  bar: { flex: 1, minWidth: 2, borderRadius: 2 },
   link: {
     position: 'absolute',
     width: 1,
@@ -189,7 +199,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   breakMark: {
     position: 'absolute',
     width: 4,
-    height: BAR_THICKNESS + 4,
+    height: '75%',
     backgroundColor: colors.card,
     transform: [{ rotate: '20deg' }],
   },

@@ -37,7 +37,7 @@ export const charts = {
     combo: {
       name: 'Kombi',
       description: 'Mehrere Kennzahlen als Balken und Linien',
-      options: 'Zeitraster, Sortierung, Top N',
+      options: 'Prognose, Zeitraster, Sortierung, Top N',
     },
     multiples: {
       name: 'Kleine Diagramme',

@@ -25,6 +25,7 @@ export const plots = {
     timeOfWeek: '{{row}} um {{column}}',
     busiest: 'Am meisten los ist am {{cell}}.',
     highest: 'Am höchsten: {{cell}} ({{value}}).',
+    uncolored: 'Sonstige liegt außerhalb der Farbskala',
     noRows: 'Keine Zeilen',
     form: { week: 'Stunde × Wochentag von {{field}}', weekday: 'Wochentag', hour: 'Stunde' },
   },
@@ -83,6 +84,7 @@ export const plots = {
     binned:
       '{{groupCount, number}} Punkte, einer je {{dimension}} · Ein Kästchen enthält mehrere: je kräftiger, desto mehr',
     omitted: '{{omittedCount, number}} ausgelassen: Ein Wert fehlt oder der Zeitraum ist unvollständig',
+    pointCount: '{{groupCount, number}} Punkte',
     bin: '{{count, number}} Punkte bei',
     points: 'Punkte',
     form: { dimension: 'Ein Punkt je', x: 'Waagerechte Achse', y: 'Senkrechte Achse' },
@@ -90,6 +92,7 @@ export const plots = {
   funnel: {
     stage: 'Stufe',
     ofPrevious: 'Von der Vorstufe',
+    conversion: '{{rate}} weiter',
     ofFirst: 'Von der ersten Stufe',
     overall: '{{last}} erreicht {{rate}} von {{first}}.',
     weakest: 'Am schwächsten ist der Schritt von {{from}} zu {{to}}.',

@@ -37,7 +37,7 @@ export const charts = {
     combo: {
       name: 'Combo',
       description: 'Several measures as bars and lines',
-      options: 'Grain, sort, top N',
+      options: 'Forecast, grain, sort, top N',
     },
     multiples: {
       name: 'Small multiples',

@@ -23,6 +23,7 @@ export const plots = {
     timeOfWeek: '{{row}} at {{column}}',
     busiest: 'Busiest on {{cell}}.',
     highest: 'Highest: {{cell}} ({{value}}).',
+    uncolored: 'Other is outside the colour scale',
     noRows: 'No rows',
     form: { week: 'Hour × weekday of {{field}}', weekday: 'Weekday', hour: 'Hour' },
   },
@@ -81,6 +82,7 @@ export const plots = {
     binned:
       '{{groupCount, number}} points, one per {{dimension}} · A square holds several: the stronger, the more',
     omitted: '{{omittedCount, number}} left out: a value is missing or the period is partial',
+    pointCount: '{{groupCount, number}} points',
     bin: '{{count, number}} points near',
     points: 'Points',
     form: { dimension: 'One point per', x: 'Along the bottom', y: 'Up the side' },
@@ -88,6 +90,7 @@ export const plots = {
   funnel: {
     stage: 'Stage',
     ofPrevious: 'Of the stage before',
+    conversion: '{{rate}} continue',
     ofFirst: 'Of the first stage',
     overall: '{{last}} is {{rate}} of {{first}}.',
     weakest: 'The weakest step is from {{from}} to {{to}}.',

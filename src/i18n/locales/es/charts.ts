@@ -37,7 +37,7 @@ export const charts = {
     combo: {
       name: 'Combinado',
       description: 'Varias medidas como barras y líneas',
-      options: 'Agrupación, orden, primeros N',
+      options: 'Previsión, agrupación, orden, primeros N',
     },
     multiples: {
       name: 'Gráficos pequeños',

@@ -25,6 +25,7 @@ export const plots = {
     timeOfWeek: '{{row}}, {{column}}',
     busiest: 'Más actividad: {{cell}}.',
     highest: 'Máximo: {{cell}} ({{value}}).',
+    uncolored: 'Otros queda fuera de la escala de color',
     noRows: 'Sin filas',
     form: { week: 'Hora × día de la semana de {{field}}', weekday: 'Día de la semana', hour: 'Hora' },
   },
@@ -83,6 +84,7 @@ export const plots = {
     binned:
       '{{groupCount, number}} puntos, uno por {{dimension}} · Un cuadro reúne varios: cuanto más intenso, más',
     omitted: '{{omittedCount, number}} sin mostrar: falta un valor o el periodo es parcial',
+    pointCount: '{{groupCount, number}} puntos',
     bin: '{{count, number}} puntos cerca de',
     points: 'Puntos',
     form: { dimension: 'Un punto por', x: 'Eje horizontal', y: 'Eje vertical' },
@@ -90,6 +92,7 @@ export const plots = {
   funnel: {
     stage: 'Etapa',
     ofPrevious: 'De la etapa anterior',
+    conversion: '{{rate}} continúa',
     ofFirst: 'De la primera etapa',
     overall: '{{last}} es el {{rate}} de {{first}}.',
     weakest: 'El paso más débil es de {{from}} a {{to}}.',
