@@ -45,6 +45,8 @@ test.each([
   ['Date', '20260301|00000000|20260325', 'date'],
   ['Invoice', '20260301|20260302', 'number'],
   ['Candidate', '46082|46083', 'number'],
+  ['Invoice ID', '5881|5882|5885-23716', 'text'],
+  ['No %', '42.2|35.1', 'number'],
   ['Article', 'CAD-100|RUB-200', 'text'],
   ['Ticket', 'GEN-2024|SET-2025', 'text'],
 ])('the column %s with %s has the type %s', async (name, cells, type) => {

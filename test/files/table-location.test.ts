@@ -26,6 +26,12 @@ describe('the header', () => {
     ],
     ['directly below such details', 'Firm,Acme\nPeriod,May\nsite,revenue\nX,4\nY,9', ['site', 'revenue']],
     ['of one cell, above a section heading', 'Acme\n,Total\nIncome,\nFees,4\nRent,9', ['Column 1', 'Total']],
+    ['with a name that looks like a comment', '# Report\n# Items,site\n4,X', ['# Items', 'site']],
+    [
+      'below a title and a line of numbers',
+      'Statement\n4711;90\n\nsite;item;kg\nX;P;4\nY;Q;5',
+      ['site', 'item', 'kg'],
+    ],
     ['above a first row that has a word for its number', 'site,kg\nX,pending\nY,4\nZ,5', ['site', 'kg']],
   ])('is found %s', async (_kind, content, expectedNames) => {
     expect(await listFieldNames(content)).toEqual(expectedNames);
@@ -40,6 +46,10 @@ describe('the header', () => {
       'site',
       'weight kg',
     ]);
+  });
+
+  test('is asked about if the first row holds more values than names', async () => {
+    expect(await listOptionsAsked('2026-05-01,T1,13.5\n2026-05-02,218,37.5')).toContain('header');
   });
 
   test('cannot be a blank row', async () => {

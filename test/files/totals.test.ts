@@ -44,6 +44,11 @@ describe('a totals row is found', () => {
       [4],
     ],
     ['after a customer who looks like a subtotal', 'name,net|A,10|B,15|Total,25|C,7|Total,57', [4, 6]],
+    [
+      'by a word in place of its date',
+      'day,net|2026-01-03,50|2026-01-09,-8|2026-01-12,7|Payments Total,-3',
+      [5],
+    ],
     ['last, without a label', 'desk,calls|A,4|B,3|,7', [4]],
     ['first', 'page,views|All pages,900|Home,650|Pricing,250', [2]],
     ['twice in a row', 'ad,state,spend|A,On,1.25|B,Off,3|Total: Search,--,4.25|Total: All,--,4.25', [4, 5]],
@@ -105,6 +110,11 @@ describe('no question is raised by', () => {
     ['a doubling series', 'desk,calls|A,1|B,2|C,4|D,8|E,16|F,32|G,64|H,128'],
     ['three months', 'month,net|January,10|February,20|March,30'],
     ['numbered rows', 'id,name,manager|1,Ana,|2,Ben,1|3,Cyd,2|4,Dan,2|5,Eve,2|6,Fay,1|7,Gus,6|8,Hal,6'],
+    ['account numbers that add up', 'name,account number,net|Ana,11111,5|Ben,11111,9|Total Fund,22222,2'],
+    [
+      'a sale of all the shares that were bought',
+      'day,shares,price|2026-01-05,2.699,110|2026-02-05,2.594,116|2026-03-05,2.601,115|2026-04-07,7.894,102',
+    ],
     ['equal rows', 'desk,calls|A,5|B,5|C,5|D,5'],
     ['a customer named Total', 'customer,net|Aral,14|Esso,3|Total,40'],
     [

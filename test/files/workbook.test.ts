@@ -131,6 +131,11 @@ test('a formula without a value element is refused, also if no recalculation is 
   await expect(readRows(workbook, { cell: 'number' })).rejects.toThrow('the formula has no stored result');
 });
 
+test('a formula that gives empty text is blank beside calculated ones', async () => {
+  const rowsXml = `${HEADER_XML}<row><c><f>1+1</f><v>2</v></c></row><row><c t="str"><f>""</f></c></row>`;
+  expect(await readRows(buildWorkbook({ Orders: rowsXml }), { cell: 'number' })).toEqual([[2]]);
+});
+
 test.each([
   ['rich text', '<c t="inlineStr"><is><r><t>a </t></r><r><t>b</t></r></is></c>', 'a b'],
   ['a phonetic run', '<c t="inlineStr"><is><t>東京</t><rPh><t>トウキョウ</t></rPh></is></c>', '東京'],

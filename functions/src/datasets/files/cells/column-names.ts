@@ -3,7 +3,7 @@ const DATE_NAME =
 /** Also in compounds and other languages: `orderdate`, `BUDAT`, `Data`, `Posting day`. */
 const DATE_STEM = /dat|da[yg]\b|tag\b|\bjour\b|дат/;
 const CODE_NAME =
-  /\b(id|no|nr|code|c[oó]digo|pos|position|line|item|version|release|wbs|psp|section|chapter|clause|account|cuenta|sku|ref|period[eo]?)$|(nummer|konto)$/;
+  /\b(id|no|nr|number|code|c[oó]digo|pos|position|line|item|version|release|wbs|psp|section|chapter|clause|account|cuenta|sku|ref|period[eo]?)$|(nummer|konto)$/;
 const DURATION_NAME =
   /\b(hours|hrs|horas|duration|duraci[oó]n|elapsed|overtime|spent|worked)\b|(stunden|dauer|arbeitszeit)\b/;
 const MEASURE_NAME =
@@ -36,5 +36,5 @@ export function suggestsDuration(name: string): boolean {
 }
 
 export function suggestsMeasure(name: string): boolean {
-  return MEASURE_NAME.test(toWords(name));
+  return name.includes('%') || MEASURE_NAME.test(toWords(name));
 }

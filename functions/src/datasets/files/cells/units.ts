@@ -3,7 +3,7 @@ import type { ValueFormat } from '@core/datasets/value-format';
 export const PERCENT_UNIT = '%';
 
 const CURRENCY =
-  /[A-Z]{0,2}\p{Sc}|(?<!\p{L})(?:USD|EUR|GBP|CHF|JPY|CNY|INR|CAD|AUD|NZD|MXN|BRL|SEK|NOK|DKK|PLN|CZK|HUF|RON|ZAR|HKD|SGD|AED|BGN|CLP|EGP|IDR|ILS|ISK|KRW|MYR|NGN|RUB|THB|TRY|TWD|UAH|VND|kr\.?|zł|Kč)(?!\p{L})/u;
+  /[A-Z]{0,2}\p{Sc}|(?<!\p{L})(?:USD|EUR|GBP|CHF|JPY|CNY|INR|CAD|AUD|NZD|MXN|BRL|SEK|NOK|DKK|PLN|CZK|HUF|RON|ZAR|HKD|SGD|AED|BGN|CLP|EGP|IDR|ILS|ISK|KRW|MYR|NGN|RUB|THB|TRY|TWD|UAH|VND|kr\.?|Rp|Rs\.?|zł|Kč)(?!\p{L})/u;
 
 /** As English locales write them, so that a widget shows the sign that the file had. */
 const CODES_BY_SIGN: Partial<Record<string, string>> = {
@@ -29,6 +29,7 @@ const CODES_BY_SIGN: Partial<Record<string, string>> = {
   '₽': 'RUB',
   '₪': 'ILS',
   '₱': 'PHP',
+  Rp: 'IDR',
   zł: 'PLN',
   Kč: 'CZK',
 };

@@ -105,8 +105,10 @@ function chooseType({ name, cells, hasIdentifier }: ColumnSample): FieldType {
     holdsDatesAsNumbers(name, numberTexts)
   )
     return chooseDateType([...numberTexts, ...dateTexts]);
-  if (numberTexts.length >= minTypedCount)
-    return hasIdentifier || holdsCodes(name, numberTexts) ? 'text' : 'number';
+  if (numberTexts.length >= minTypedCount) {
+    const hasOtherCodes = suggestsCode(name) && numberTexts.length < typedCells.length;
+    return hasIdentifier || hasOtherCodes || holdsCodes(name, numberTexts) ? 'text' : 'number';
+  }
 
   // Times of day end at 24:00; anything longer is a duration.
   const hours = typedCells.map(({ cell, text }) => (typeof cell === 'number' ? cell : parseDuration(text)));

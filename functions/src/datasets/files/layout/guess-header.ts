@@ -17,10 +17,11 @@ import { isHeaderOf, namesValuesOf } from './header-shape';
 /** Export details are a few lines. More rows above a header are a table of their own. */
 const MAX_DETAIL_ROWS = 25;
 
-/** `Period:` beside its value, or a comment. */
-function isDetailRow({ cells }: RawRow): boolean {
-  const [first = '', ...others] = cells.filter(isFilled).map(formatRawCell);
-  return /^# (?!of )/.test(first) || (/[:：]$/.test(first) && !others.every((text) => text.endsWith(':')));
+/** `Period:` beside its value, or a comment, which `# Items` above values is not. */
+function isDetailRow(row: RawRow, index: number, rows: RawRow[]): boolean {
+  const [first = '', ...others] = row.cells.filter(isFilled).map(formatRawCell);
+  if (first.startsWith('# ')) return !isHeaderOf(row, rows[index + 1] ?? row);
+  return /[:：]$/.test(first) && !others.every((text) => text.endsWith(':'));
 }
 
 /** Details without colons: labels beside values of any type, where a table of two columns has mostly numbers. */
@@ -58,11 +59,12 @@ function isTwoRowHeader(upperRow: RawRow, lowerRow: RawRow): boolean {
 function holdsData(row: RawRow, nextRow: RawRow | undefined): boolean {
   const types = row.cells.map(classifyCell);
   const nextTypes = nextRow?.cells.map(classifyCell) ?? types;
-  const hasDataCell = row.cells.some(
+  const dataCells = row.cells.filter(
     (cell, index) =>
       isValueType(types[index]) && types[index] === nextTypes[index] && !isYear(formatRawCell(cell)),
   );
-  return hasDataCell && !types.some((type, index) => type === 'text' && isValueType(nextTypes[index]));
+  const names = types.filter((type, index) => type === 'text' && isValueType(nextTypes[index]));
+  return dataCells.length > names.length;
 }
 
 /** The index in `rows` of the first names that stand above values, unless rows of data precede them. */
@@ -91,7 +93,7 @@ export function guessHeader(source: RowSource): Header {
   const { leadingRows } = source;
   const plainRows = leadingRows.every(isDetailRow)
     ? leadingRows
-    : leadingRows.filter((row) => !isDetailRow(row));
+    : leadingRows.filter((row, index) => !isDetailRow(row, index, leadingRows));
   const width = Math.max(...plainRows.map(countFilledCells));
   const wideRows = plainRows.filter((row) => countFilledCells(row) > width / 2);
   const [row, nextRow] = wideRows.slice(Math.max(0, findNamesAboveValues(wideRows)));

@@ -22,6 +22,10 @@ function isProse(rows: string[][]): boolean {
   return tails.flat().every((cell) => /^ [^\s"]/.test(cell)) && (!holdsWords[0] || holdsWords.every(Boolean));
 }
 
+function startsWithLetter(cell: string): boolean {
+  return /^\s*"?\p{L}/u.test(cell);
+}
+
 /** The number of sample rows that `delimiter` splits into the most common width; 0 if it yields no table. */
 function countConsistentRows(sample: string, delimiter: string): number {
   const { data } = Papa.parse<string[]>(sample, {
@@ -40,7 +44,7 @@ function countConsistentRows(sample: string, delimiter: string): number {
   const isTable =
     splitRows.length > 1 &&
     splitRows.length >= MIN_SPLIT_ROW_SHARE * (rows.length - titleRowCount) &&
-    firstSplitRow.some((cell) => /^\s*"?\p{L}/u.test(cell)) &&
+    (firstSplitRow.some(startsWithLetter) || splitRows.some((row) => row.every(startsWithLetter))) &&
     !isProse(splitRows);
   if (titleRowCount > 0 && !isTable) return 0;
 

@@ -55,8 +55,7 @@ function readXlsx(bytes: Buffer): SourceList {
   const applyFormat = createFormatReader(getSerialEpochDay(workbook));
   const reader = new WorksheetReader(sharedStrings, (value, style) => applyFormat(value, patterns[style]));
   const gridsById = new Map([...sheets].map(([id, part]) => [id, reader.readSheet(part)]));
-  // Some programs store zero as the result of every formula, and ask Excel to calculate when it opens the file.
-  if (['1', 'true'].includes(settings.CalcPr.fullCalcOnLoad)) reader.clearPlaceholderResults();
+  reader.clearPlaceholderResults(['1', 'true'].includes(settings.CalcPr.fullCalcOnLoad));
 
   const grids = settings.Sheets.map(({ id }) => {
     const grid = gridsById.get(id);

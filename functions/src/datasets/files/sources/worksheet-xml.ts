@@ -74,6 +74,7 @@ export class WorksheetReader {
   private readonly sharedStrings: string[] = [];
   private spannedCellCount = 0;
   private hasFormulaResult = false;
+  private hasMissingResult = false;
   /** Formula cells that store zero or empty text, until one stores anything else. */
   private readonly emptyResults: { row: RawCell[]; columnIndex: number }[] = [];
 
@@ -113,6 +114,7 @@ export class WorksheetReader {
           throw new DomainError('fileTooManyCells', { limit: MAX_CELLS_PER_FILE });
         setCell(row, columnIndex, this.convertCell(text, attributes));
         if (!hasFormula || this.hasFormulaResult) return;
+        this.hasMissingResult ||= text === undefined;
         if (text && text !== '0') this.hasFormulaResult = true;
         else this.emptyResults.push({ row, columnIndex });
       },
@@ -121,15 +123,18 @@ export class WorksheetReader {
     return { rows, merges };
   }
 
-  /** Marks the formulas of all sheets read so far as uncalculated, unless any has a result other than zero. */
-  clearPlaceholderResults(): void {
-    if (this.hasFormulaResult) return;
+  /**
+   * Some programs store zero or nothing as the result of every formula, and leave the calculation to Excel. Call
+   * this after the last sheet, to mark those formulas as uncalculated.
+   */
+  clearPlaceholderResults(isCalculatedOnLoad: boolean): void {
+    if (this.hasFormulaResult || !(isCalculatedOnLoad || this.hasMissingResult)) return;
     for (const { row, columnIndex } of this.emptyResults) row[columnIndex] = UNCALCULATED_CELL;
   }
 
   /** `text` is empty or undefined only in a formula cell. */
   private convertCell(text: string | undefined, { t: type, s: style }: ReturnType<GetAttributes>): RawCell {
-    if (!text) return text === '' && type === 'str' ? '' : UNCALCULATED_CELL;
+    if (!text) return type === 'str' ? '' : UNCALCULATED_CELL;
     if (type === 'b') return text === '1' || text === 'true' ? 'TRUE' : 'FALSE';
     if (type === 'd') return text.replace(/(T00:00:00)?(\.\d+)?Z?$/, '');
     const value = Number(text);

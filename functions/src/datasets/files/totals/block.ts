@@ -6,6 +6,8 @@ export interface Match {
   evidence: number;
   /** The row only repeats a single row, which rows of data do all the time. */
   isRepeat: boolean;
+  /** The share of the row's numbers that agree. */
+  matchedShare: number;
 }
 
 export interface ColumnStatistics {
@@ -125,7 +127,7 @@ export class Block {
       hasWord &&
       this.rowCount > 0 &&
       this.columns.every(({ values, sum }) => !values[rowIndex] && (sum === 0 || values[rowIndex] !== 0));
-    if (isAllZero) return { kind: 'sum', evidence: 0, isRepeat: true };
+    if (isAllZero) return { kind: 'sum', evidence: 0, isRepeat: true, matchedShare: 1 };
     return this.matchRow(rowIndex, 'sum', (value, column) => weighSum(value, column, hasWord));
   }
 
@@ -149,11 +151,12 @@ export class Block {
       isRepeat &&= column.nonZeroCount < 2;
     }
     if (matchedCount === 0) return undefined;
-    if (isRepeat) return matchedCount === filledCount ? { kind, evidence: 0, isRepeat } : undefined;
+    const matchedShare = matchedCount / filledCount;
+    if (isRepeat) return matchedShare === 1 ? { kind, evidence: 0, isRepeat, matchedShare } : undefined;
     // Columns often follow each other, as amounts do quantities, so a second one adds little.
-    const evidence = bestEvidence + (matchedCount - 1) / 2 - Math.log10(filledCount / matchedCount);
-    return 2 * matchedCount >= filledCount || evidence >= STANDALONE_EVIDENCE
-      ? { kind, evidence, isRepeat }
+    const evidence = bestEvidence + (matchedCount - 1) / 2 + Math.log10(matchedShare);
+    return matchedShare >= 0.5 || evidence >= STANDALONE_EVIDENCE
+      ? { kind, evidence, isRepeat, matchedShare }
       : undefined;
   }
 }

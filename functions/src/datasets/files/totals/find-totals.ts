@@ -11,7 +11,7 @@ export type FoundTotals = Map<number, Total & { isGrand: boolean }>;
 /** Below this, in a short table, three numbers such as 10, 20 and 30 agree by chance too often. */
 const MIN_EVIDENCE = 3;
 const WORD_EVIDENCE = 3;
-/** What a row with a date or a number of its own needs to count as the sum of all other rows. */
+/** What a row with a date or an id of its own needs to count as the sum of all other rows. */
 const KEYED_ROW_EVIDENCE = 4;
 const MAX_EDGE_ROWS = 10;
 const MAX_SHORT_TABLE_ROWS = 30;
@@ -81,7 +81,8 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
     function isProven(total: Total): boolean {
       const isGrand = isEdge && total.isCumulative;
       if (isGrand && total.rowCount > 2) {
-        if (total.kind === 'sum' && total.evidence >= KEYED_ROW_EVIDENCE) return true;
+        if (total.kind === 'sum' && total.matchedShare > 0.5 && total.evidence >= KEYED_ROW_EVIDENCE)
+          return true;
         if (total.kind === 'mean' && precedesSum(input, position, total.rowCount)) return true;
       }
       if ((total.isRepeat || isKeyed) && !hasTotalWord(mark)) return false;
@@ -171,9 +172,12 @@ function findUnmarkedSubtotals(input: TotalsInput, requiredEvidence: number): Fo
   const sums = [...totals.values()].filter(({ isRepeat }) => !isRepeat);
   const evidence = sum(sums, (total) => total.evidence - PROGRESSION_EVIDENCE);
   // Chance hardly ever ends every group with an undated sum, however round the numbers are.
-  const isEveryGroupSummed =
-    !input.isNumbered &&
-    [...totals].every(([rowIndex, { isRepeat }]) => !isRepeat && Number.isNaN(input.days?.[rowIndex] ?? NaN));
+  const isEveryGroupSummed = [...totals].every(
+    ([rowIndex, { isRepeat }]) =>
+      !isRepeat &&
+      Number.isNaN(input.days?.[rowIndex] ?? NaN) &&
+      !(hasOwnKey(input, rowIndex, rowIndex - 1) && hasOwnKey(input, rowIndex, rowIndex + 1)),
+  );
   const isConvincing =
     (isEveryGroupSummed && evidence > 0) ||
     (sums.length >= totals.size / 3 &&

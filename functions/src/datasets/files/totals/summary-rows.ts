@@ -35,7 +35,7 @@ const MIN_OUTLIER_ROW_COUNT = 5;
 
 /** A filtered or cut-off export keeps the total of all rows, and a count or a maximum may follow a total. */
 function findUnprovenTotals(
-  { numberColumns, marks, rowIndexes }: TotalsInput,
+  { numberColumns, days, marks, rowIndexes }: TotalsInput,
   totals: FoundTotals,
   footerStart: number,
 ): number[] {
@@ -59,7 +59,7 @@ function findUnprovenTotals(
     );
     const hasNumber = numberColumns.some((values) => !Number.isNaN(values[rowIndex]));
     if (missingLabels !== 0 || (!hasNumber && numberColumns.length > 0))
-      return exceedsSum || (isBareWord && rowIndex > 0);
+      return exceedsSum || ((isBareWord || Number.isNaN(days?.[rowIndex])) && rowIndex > 0);
     return (
       isBareWord &&
       exceedsSum &&

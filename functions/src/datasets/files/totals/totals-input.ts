@@ -2,24 +2,31 @@ import { getBaseType } from '@core/datasets/fields';
 import { getDateParts } from '@core/time/calendar';
 import { range, rollup } from 'd3-array';
 
+import { suggestsCode } from '../cells/column-names';
 import type { ReadColumn } from '../columns/read-column';
 import { markRows, type RowMarks } from './row-marks';
 
 export interface TotalsInput {
-  /** Without a column that only numbers the rows. */
+  /** Without `ids`. */
   numberColumns: number[][];
   textColumns: string[][];
   /** The table's first date column. */
   days: number[] | undefined;
-  /** A column counts up by one from the first row to the last. */
-  isNumbered: boolean;
+  /** A number column that identifies the rows, by its name or by counting them. */
+  ids: number[] | undefined;
   marks: RowMarks;
   /** The rows that have a number, in order. */
   rowIndexes: number[];
 }
 
-function countsRows(values: number[]): boolean {
-  return values.length > 2 && values.every((value, index) => value === values[0]! + index);
+function holdsIds({ field, parsed }: ReadColumn, columnIndex: number): boolean {
+  if (parsed.type !== 'number') return false;
+  const { values } = parsed;
+  // Beyond the first column, 1, 2 and 3 may as well be two amounts and their total.
+  return (
+    suggestsCode(field.name) ||
+    (columnIndex === 0 && values.every((value, index) => value === values[0]! + index))
+  );
 }
 
 export function prepareTotalsInput(columns: ReadColumn[], rowCount: number): TotalsInput {
@@ -28,15 +35,14 @@ export function prepareTotalsInput(columns: ReadColumn[], rowCount: number): Tot
       parsed.type !== 'text' && getBaseType(parsed.type) === type ? [parsed.values] : [],
     );
   const allColumns = listValues('number');
-  // Only the first of several columns: 1, 2 and 3 may also be two amounts and their total.
-  const isNumbered =
-    allColumns.length > 1 && columns[0]?.parsed.type === 'number' && countsRows(allColumns[0]!);
-  const numberColumns = allColumns.slice(Number(isNumbered));
+  const idColumn = allColumns.length > 1 ? columns.find(holdsIds) : undefined;
+  const ids = allColumns.find((values) => values === idColumn?.parsed.values);
+  const numberColumns = allColumns.filter((values) => values !== ids);
   return {
     numberColumns,
     textColumns: columns.flatMap(({ parsed }) => (parsed.type === 'text' ? [parsed.values] : [])),
     days: listValues('date')[0]?.map(Math.floor),
-    isNumbered,
+    ids,
     marks: markRows(columns, rowCount),
     rowIndexes: range(rowCount).filter((rowIndex) =>
       numberColumns.some((values) => !Number.isNaN(values[rowIndex])),
@@ -44,16 +50,19 @@ export function prepareTotalsInput(columns: ReadColumn[], rowCount: number): Tot
   };
 }
 
-/** A row of data has its own number or date. A total has none, or the date of `previousRowIndex`, or its month's end. */
-export function hasOwnKey(
-  { days, isNumbered }: TotalsInput,
-  rowIndex: number,
-  previousRowIndex: number,
-): boolean {
-  const day = days?.[rowIndex] ?? NaN;
-  const dayCount = day - (days?.[previousRowIndex] ?? NaN);
-  if (isNumbered || Number.isNaN(day) || dayCount === 0) return isNumbered;
-  return !(dayCount > 1 && getDateParts(day + 1).dayOfMonth === 1 && dayCount < getDateParts(day).dayOfMonth);
+/**
+ * A row of data has its own id or date. A total has none, or that of the row at `previousRowIndex`, or it is dated
+ * at the end of that row's month.
+ */
+export function hasOwnKey({ days, ids }: TotalsInput, rowIndex: number, previousRowIndex: number): boolean {
+  const isOwn = (keys: number[] | undefined) =>
+    keys !== undefined && !Number.isNaN(keys[rowIndex]) && keys[rowIndex] !== keys[previousRowIndex];
+  if (isOwn(ids)) return true;
+  if (!days || !isOwn(days)) return false;
+  const day = days[rowIndex]!;
+  const gap = day - (days[previousRowIndex] ?? NaN);
+  const closesMonth = gap > 1 && gap < getDateParts(day).dayOfMonth && getDateParts(day + 1).dayOfMonth === 1;
+  return !closesMonth;
 }
 
 /** The distinct words in a row's labels. One or two letters are a code, except in scripts without case. */
