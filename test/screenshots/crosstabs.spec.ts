@@ -2,7 +2,7 @@ import { createPeriodFilter } from '@core/queries/period-filters';
 import { bindDataset, MONTHLY_REVIEW } from '@dev/sample/dashboards';
 import { createOrderMetrics } from '@dev/sample/metrics';
 import { generateOrders, ORDER_FIELDS } from '@dev/sample/orders';
-import { openShareSheet } from '@test/support/browser/analysis';
+import { closeSheet, openShareSheet } from '@test/support/browser/analysis';
 import { getButton, getSheet } from '@test/support/browser/controls';
 import { startWidget } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
@@ -38,7 +38,10 @@ test('the monthly review', { tag: '@charts' }, async ({ page, team }) => {
   await scrollToTile(page, 'By region');
   await getButton(getTile(page, 'By region'), /^North: Margin/).tap();
   await captureScreen(page, 'crosstab-summary-details');
-  await page.keyboard.press('Escape');
+  await getButton(page, 'What changed?').tap();
+  await page.getByRole('radiogroup', { name: 'Explain by' }).waitFor();
+  await captureScreen(page, 'crosstab-change');
+  await closeSheet(page, 'What changed?');
 
   await scrollToTile(page, 'Revenue by category');
   await captureScreen(page, 'crosstab-pivots');

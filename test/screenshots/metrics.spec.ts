@@ -44,6 +44,8 @@ test('targets on KPIs, bars and lines', { tag: '@metrics' }, async ({ page, team
   const widgets = [
     createWidget('kpi', 'Revenue', 'Revenue', september),
     createWidget('kpi', 'This month', 'Revenue', ['10-01', '10-31']),
+    { type: 'kpi', title: 'All revenue', datasetId, options: { metric: 'Revenue' } },
+    { type: 'kpi', title: 'All deliveries', datasetId, options: { metric: 'On time' } },
     createWidget('kpi', 'On time', 'On time', september),
     {
       type: 'kpi',
@@ -51,6 +53,12 @@ test('targets on KPIs, bars and lines', { tag: '@metrics' }, async ({ page, team
       datasetId,
       localFilters: [{ field: 'Channel', op: 'in', values: ['Online'] }],
       options: { metric: 'Revenue' },
+    },
+    {
+      ...createWidget('summary', 'Variances', 'Revenue', year, 'Region'),
+      options: {
+        measures: [{ measure: { metric: 'Revenue' }, calculations: ['value', 'target', 'variance'] }],
+      },
     },
     createWidget('bar', 'By region', 'Revenue', september, 'Region'),
     createWidget('bar', 'By month', 'Revenue', year, 'Order date'),
@@ -65,12 +73,18 @@ test('targets on KPIs, bars and lines', { tag: '@metrics' }, async ({ page, team
 
   for (const [title, name] of [
     ['Revenue', 'kpis'],
+    ['Variances', 'table'],
     ['By region', 'bars'],
     ['Revenue trend', 'lines'],
   ]) {
     await scrollToTile(page, title);
     await captureScreen(page, `targets-${name}`);
   }
+
+  await createDashboard(team.analyst, team.workspaceId, { title: 'Sales', widgets: widgets.slice(2, 3) });
+  await page.goto('/');
+  await page.getByText('All revenue').waitFor();
+  await captureScreen(page, 'targets-cards');
 });
 
 test('the Metrics card and its forms', { tag: '@metrics' }, async ({ page, team }) => {

@@ -58,6 +58,7 @@ export function SortableHeader(props: SortableHeaderProps) {
         variant="caption"
         weight="semibold"
         tone={direction ? 'brand' : 'muted'}
+        align={isNumeric ? 'right' : undefined}
         numberOfLines={2}
         style={styles.name}
       >

@@ -25,6 +25,8 @@ export interface MetricSuggestion extends MetricOutline {
 type Fields = readonly FieldProfile[];
 type Total = Pick<MetricSuggestion, 'formula' | 'description' | 'format'>;
 
+/** Units and their value. */
+const MAX_STOCK_COUNT = 2;
 const MARGIN_FORMAT: ValueFormat = { style: 'percent', decimals: 1 };
 
 function isFraction({ min, max }: FieldProfile): boolean {
@@ -76,6 +78,7 @@ function suggestClosingStocks(fields: Fields, t: TFunction<'proposals'>): Metric
       (field) =>
         field.type === 'number' && !field.isHidden && !field.isLookedUp && hasMeaning(field, 'stock'),
     )
+    .slice(0, MAX_STOCK_COUNT)
     .map((field) => {
       const { formula, format } = createTotal([field]);
       return {
