@@ -6,7 +6,7 @@ import { startWidget } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
 import { openApp } from '@test/support/browser/sign-in';
 import { longPress, pinch } from '@test/support/browser/touch';
-import { getTile, openDashboard, scrollToTile } from '@test/support/browser/widgets';
+import { getTile, openDashboard, runTileAction, scrollToTile } from '@test/support/browser/widgets';
 import { listStoreCharts, STORE_MONTHS } from '@test/support/chart-cases';
 import { createDataset } from '@test/support/content';
 import { range } from 'd3-array';
@@ -35,11 +35,6 @@ const ORDERS = {
 function openStoreChart(page, team, title) {
   const widgets = listStoreCharts(6).filter((widget) => widget.title === title);
   return openDashboard(page, team, { dataset: STORE_MONTHS, widgets, user: team.analyst });
-}
-
-async function runTileAction(page, title, action) {
-  await getButton(page, `More actions: ${title}`).tap();
-  await getButton(getSheet(page, title), action).tap();
 }
 
 test.describe('setting up a chart', { tag: '@charts' }, () => {

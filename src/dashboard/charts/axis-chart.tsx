@@ -20,7 +20,7 @@ import { getBarSegments } from './chart-series';
 import { ColumnSeries } from './column-series';
 import { GestureHint } from './gesture-hint';
 import { describeGroupAxis } from './group-axis';
-import { LineSeries } from './line-series';
+import { LineSeries, listLineValues } from './line-series';
 import { LineMark } from './marks';
 import { OffAxisGroups } from './off-axis-groups';
 import { PeriodBands } from './period-bands';
@@ -29,7 +29,7 @@ import type { PlotInteraction } from './plot-cursor';
 import type { PlotContent, PlotLayout } from './plot-layout';
 import { TrendMarks } from './trend-marks';
 import { TrendSentence } from './trend-sentence';
-import { isInGap, summarizeTrend } from './trend-summary';
+import { summarizeTrend } from './trend-summary';
 import { formatTicks } from './value-axis';
 
 const PLOT_HEIGHTS = { phone: 176, tablet: 260 };
@@ -65,10 +65,7 @@ export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChart
     : [];
   const lines = seriesList
     .filter((series) => series.isVisible && !hasColumns)
-    .map((series) => ({
-      ...series,
-      values: groups.map((group, index) => (isInGap(group, trend) ? null : (series.values[index] ?? null))),
-    }));
+    .map((series) => ({ ...series, values: listLineValues(result, series.values) }));
   const visibleGuideLines = guideLines.filter((line) => line.isVisible);
   const visibleTargetLines = targetLines.filter((line) => line.isVisible);
 

@@ -1,5 +1,5 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { sum } from 'd3-array';
+import { range, sum } from 'd3-array';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
@@ -8,16 +8,15 @@ import { useTheme } from '@/theme/use-theme';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { fitTwoLines } from '@/utils/fit-text';
-import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
+import { estimateTextWidth } from '@/utils/text-width';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
 import { useUnscaledWidth } from './use-unscaled-width';
 
 const { fontSize: FONT_SIZE } = typography.caption;
 /** What an item takes beside its label. */
 const ITEM_INSETS = SWATCH_SIZE + 2 * spacing.xs;
-/** Of a label's length: about what the longer of its two lines takes. */
-const WRAPPED_FRACTION = 0.6;
 const MIN_COLUMN_COUNT = 2;
+const MIN_COLUMN_WIDTH = 72;
 
 interface LegendItem extends SwatchStyle {
   key: string;
@@ -30,17 +29,17 @@ interface ChartLegendProps {
   onToggle: (key: string) => void;
 }
 
+function fitLabel(label: string, columnWidth: number): string {
+  return fitTwoLines(label, columnWidth - ITEM_INSETS, FONT_SIZE);
+}
+
 /** Null if `labels` fit one line of `width`. */
 function countColumns(labels: readonly string[], width: number): number | null {
   if (sum(labels, (label) => estimateTextWidth(label, FONT_SIZE) + ITEM_INSETS) <= width) return null;
-  const labelWidth = Math.max(
-    estimateMaxTextWidth(
-      labels.flatMap((label) => label.split(' ')),
-      FONT_SIZE,
-    ),
-    WRAPPED_FRACTION * estimateMaxTextWidth(labels, FONT_SIZE),
-  );
-  const fittingCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / (labelWidth + ITEM_INSETS)));
+  const fitsWhole = (columnCount: number) =>
+    labels.every((label) => fitLabel(label, width / columnCount).replace('\n', ' ') === label);
+  const fittingCount =
+    range(Math.floor(width / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT, -1).find(fitsWhole) ?? MIN_COLUMN_COUNT;
   const rowCount = Math.ceil(labels.length / fittingCount);
   return Math.ceil(labels.length / rowCount);
 }
@@ -75,7 +74,7 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
             numberOfLines={2}
             style={styles.label}
           >
-            {columnCount === null ? label : fitTwoLines(label, width / columnCount - ITEM_INSETS, FONT_SIZE)}
+            {columnCount === null ? label : fitLabel(label, width / columnCount)}
           </ChartText>
         </Touchable>
       ))}
@@ -92,6 +91,7 @@ const styles = StyleSheet.create({
   item: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: spacing.xs,
   },
   label: { flexShrink: 1 },

@@ -1,10 +1,13 @@
-import type { Group } from '@core/queries/results';
+import type { ChartResult, Group } from '@core/queries/results';
 
 import { useTheme } from '@/theme/use-theme';
+import type { TimeSeries } from '@/utils/points';
 
+import { getAxisGroups } from '../groups';
 import type { ChartSeries } from './chart-series';
 import { LineMark, PointMark } from './marks';
 import { getX, getY, type PlotFrame } from './plot-layout';
+import { isInGap } from './trend-summary';
 
 const LINE_WIDTH = 2;
 const PARTIAL_DASH = '0.5 4';
@@ -14,6 +17,19 @@ interface LineSeriesProps {
   /** The groups on the axis. */
   groups: readonly Group[];
   series: Pick<ChartSeries, 'color' | 'symbol' | 'values'>;
+}
+
+/** `values` without those of gaps, and of an unfinished period for which a forecast is drawn instead. */
+export function listLineValues(
+  result: ChartResult,
+  values: TimeSeries,
+  { isForecast = true } = {},
+): TimeSeries {
+  return getAxisGroups(result).map((group, index) =>
+    isInGap(group, result.trend) || (isForecast && group.forecast && !group.future)
+      ? null
+      : (values[index] ?? null),
+  );
 }
 
 /**

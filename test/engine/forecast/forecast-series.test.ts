@@ -76,6 +76,14 @@ it('follows a new level that has held for two periods', () => {
   expect(forecastMonths(values, 3).periods[0].value).toBeLessThan(45);
 });
 
+it('ignores the periods before the first value', () => {
+  const values = createNoise(20).map((noise, index) => getSeasonalValue(index) + noise);
+
+  expect(forecastMonths([...Array(40).fill(NaN), ...values], 6).periods).toEqual(
+    forecastMonths(values, 6).periods,
+  );
+});
+
 it('keeps the spacing of periods across a gap', () => {
   const values = range(20).map((index) => (index > 8 && index < 12 ? NaN : 10 * index));
 

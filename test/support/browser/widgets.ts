@@ -1,4 +1,5 @@
 import { createDashboard, createDataset, createWidgetDefinition } from '../content';
+import { getButton, getSheet } from './controls';
 import { openApp } from './sign-in';
 
 /** Publishes `widgets` (overrides of `createWidgetDefinition`) over a new dataset, and opens them as `user`. */
@@ -26,4 +27,9 @@ export async function scrollToTile(page, title) {
   await getTile(page, title).waitFor();
   await page.locator('[role=progressbar], [aria-busy=true]').first().waitFor({ state: 'detached' });
   await getTile(page, title).evaluate((tile) => tile.scrollIntoView());
+}
+
+export async function runTileAction(page, title, action) {
+  await getButton(page, `More actions: ${title}`).tap();
+  await getButton(getSheet(page, title), action).tap();
 }

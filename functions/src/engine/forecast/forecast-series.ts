@@ -72,11 +72,22 @@ function testOrigin(series: PeriodSeries, origin: number, periodCount: number) {
   return [{ periods: knownSteps.map((step) => compareSum([step])), total: compareSum(knownSteps) }];
 }
 
+/** A product that is younger than its dataset has no values at first, and those periods are no history. */
+function dropLeadingGap(series: PeriodSeries): PeriodSeries {
+  const start = Math.max(
+    0,
+    series.values.findIndex((value) => !Number.isNaN(value)),
+  );
+  const { values, dayCounts, weekLength, yearLength } = series;
+  return { values: values.subarray(start), dayCounts: dayCounts.slice(start), weekLength, yearLength };
+}
+
 /** Forecasts one period for each of `futureDayCounts`. Null if the series is too short to test that. */
 export function* forecastSeries(
-  series: PeriodSeries,
+  history: PeriodSeries,
   futureDayCounts: readonly number[],
 ): Steps<SeriesForecast | null> {
+  const series = dropLeadingGap(history);
   const { values, dayCounts, weekLength } = series;
   const periodCount = futureDayCounts.length;
   const minValueCount = Math.max(MIN_VALUE_COUNT, MIN_WEEK_COUNT * weekLength, periodCount);

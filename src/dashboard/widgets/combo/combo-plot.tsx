@@ -12,14 +12,14 @@ import { ChartLegend } from '../../charts/chart-legend';
 import { getBarSegments } from '../../charts/chart-series';
 import { ColumnSeries } from '../../charts/column-series';
 import { describeGroupAxis } from '../../charts/group-axis';
-import { LineSeries } from '../../charts/line-series';
+import { LineSeries, listLineValues } from '../../charts/line-series';
 import { OffAxisGroups } from '../../charts/off-axis-groups';
 import { PeriodBands } from '../../charts/period-bands';
 import { PlotAxes } from '../../charts/plot-axes';
 import { PlotCursor } from '../../charts/plot-cursor';
 import { findNearestIndex } from '../../charts/plot-layout';
 import { TrendMarks } from '../../charts/trend-marks';
-import { isInGap, summarizeTrend } from '../../charts/trend-summary';
+import { summarizeTrend } from '../../charts/trend-summary';
 import { formatTicks } from '../../charts/value-axis';
 import { ForecastColumns, ForecastMarks, listForecastBounds } from '../../forecast/forecast-marks';
 import { getAxisGroups } from '../../groups';
@@ -49,9 +49,7 @@ export function ComboPlot({
       .filter(({ mark }) => mark === 'line')
       .map((line) => ({
         ...line,
-        values: groups.map((group, index) =>
-          isInGap(group, result.trend) ? null : (line.values[index] ?? null),
-        ),
+        values: listLineValues(result, line.values, { isForecast: line === lead }),
       }));
     const hasLead = members.includes(lead);
     const targets = targetLines.filter(({ isVisible }) => isVisible && hasLead);

@@ -16,13 +16,13 @@ import { ChartFrame, ChartNotes, getSpokenSummary } from '../../charts/chart-fra
 import { isTableDisplay } from '../../charts/chart-table';
 import { describeGroupAxis } from '../../charts/group-axis';
 import { GroupsView } from '../../charts/groups-view';
-import { LineSeries } from '../../charts/line-series';
+import { LineSeries, listLineValues } from '../../charts/line-series';
 import { MarkCursor } from '../../charts/mark-cursor';
 import { hasValues } from '../../charts/no-values';
 import { PeriodBands } from '../../charts/period-bands';
 import { PlotAxes } from '../../charts/plot-axes';
 import { findNearestIndex, getStepWidth, getX, getY, type PlotContent } from '../../charts/plot-layout';
-import { isInGap, summarizeTrend } from '../../charts/trend-summary';
+import { summarizeTrend } from '../../charts/trend-summary';
 import { formatTicks } from '../../charts/value-axis';
 import { getAxisGroups } from '../../groups';
 import { useMarkActions } from '../../hooks/use-mark-actions';
@@ -73,9 +73,7 @@ function PanelGrid({ snapshot, title, accent, controls }: SnapshotViewProps) {
     .map((series) => ({
       series,
       name: presenter.formatCategory(series, field),
-      values: groups.map((group, index) =>
-        isInGap(group, result.trend) ? null : (series.values[index] ?? null),
-      ),
+      values: listLineValues(result, series.values),
     }));
   const counts = {
     panelCount: lines.length,

@@ -157,7 +157,7 @@ export function layOutScatter(
         x: Math.min(getX(frame, value), width - textWidth / 2),
       };
     })
-    .filter((_label, index) => index % stride === 0);
+    .filter((_label, index) => (index - Math.max(0, xAxis.ticks.indexOf(0))) % stride === 0);
 
   const layout = { ...vertical, frame, axisLabels };
   const placed = placeCloud(cloud, frame);

@@ -7,7 +7,7 @@ import type { WaterfallResult, WaterfallStep } from '@core/queries/waterfall';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { Size } from '@/lib/size';
 import type { AccentName, Theme } from '@/theme/themes';
-import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import type { MetricPresenter } from '@core/wording/metric-presenter';
@@ -185,7 +185,7 @@ export function WaterfallThumbnail({ widget, result, accent }: ThumbnailProps<Wa
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { justifyContent: 'center', height: MIN_TOUCH_SIZE, paddingVertical: 10 },
-  compactTrack: { height: 26, paddingVertical: 6 },
+  compactTrack: { height: 22, marginBottom: spacing.xs, paddingVertical: spacing.xs },
   bar: { flex: 1, minWidth: 2, borderRadius: 2 },
   link: {
     position: 'absolute',
