@@ -32,6 +32,7 @@ describe('the header', () => {
       'Statement\n4711;90\n\nsite;item;kg\nX;P;4\nY;Q;5',
       ['site', 'item', 'kg'],
     ],
+    ['with a colon after its first name', 'ID:,site,kg\n17,X,4', ['ID:', 'site', 'kg']],
     ['above a first row that has a word for its number', 'site,kg\nX,pending\nY,4\nZ,5', ['site', 'kg']],
   ])('is found %s', async (_kind, content, expectedNames) => {
     expect(await listFieldNames(content)).toEqual(expectedNames);

@@ -49,6 +49,11 @@ describe('a totals row is found', () => {
       'day,net|2026-01-03,50|2026-01-09,-8|2026-01-12,7|Payments Total,-3',
       [5],
     ],
+    [
+      'as a balance without id and date',
+      'id,day,text,net|a,2026-01-03,x,5|b,2026-01-09,y,8|c,2026-01-12,x,1|,,Balance,913',
+      [5],
+    ],
     ['last, without a label', 'desk,calls|A,4|B,3|,7', [4]],
     ['first', 'page,views|All pages,900|Home,650|Pricing,250', [2]],
     ['twice in a row', 'ad,state,spend|A,On,1.25|B,Off,3|Total: Search,--,4.25|Total: All,--,4.25', [4, 5]],
@@ -114,6 +119,14 @@ describe('no question is raised by', () => {
     [
       'a sale of all the shares that were bought',
       'day,shares,price|2026-01-05,2.699,110|2026-02-05,2.594,116|2026-03-05,2.601,115|2026-04-07,7.894,102',
+    ],
+    [
+      'names with a total’s word among equal rows',
+      `name,count${`${'|Acme,1'.repeat(9)}|All Saints,1`.repeat(3)}|Zeta,1`,
+    ],
+    [
+      'further lines of orders',
+      'order,day,item,net|A,2026-01-03,x,5|,,y,8|B,2026-01-09,x,1|C,2026-01-12,x,2|,,z,40',
     ],
     ['equal rows', 'desk,calls|A,5|B,5|C,5|D,5'],
     ['a customer named Total', 'customer,net|Aral,14|Esso,3|Total,40'],

@@ -58,7 +58,7 @@ export function FileCheckCard({ preview }: { preview: FilePreview }) {
 
   const dateRows = preview.dateRanges.map((range) => (
     <View key={range.field} style={[styles.row, styles.wrapping]}>
-      <Text numberOfLines={2} style={styles.dateName}>
+      <Text numberOfLines={2} style={styles.name}>
         {range.field}
       </Text>
       <Text>{formatDateRange(range)}</Text>
@@ -66,7 +66,7 @@ export function FileCheckCard({ preview }: { preview: FilePreview }) {
   ));
   const headingRow = (
     <View key="" style={styles.row}>
-      <Text variant="small" tone="muted" align="right" style={styles.name}>
+      <Text variant="small" tone="muted" align="right" style={styles.heading}>
         {t('check.sum')}
       </Text>
       {hasFileTotals && (
@@ -79,16 +79,18 @@ export function FileCheckCard({ preview }: { preview: FilePreview }) {
     </View>
   );
   const sumRows = sums.map(({ field, sum, fileTotal, format }) => (
-    <View key={field} style={styles.row}>
+    <View key={field} style={[styles.row, styles.wrapping]}>
       <Text numberOfLines={2} style={styles.name}>
         {field}
       </Text>
-      <Text isTabular>{formatValue(sum, format)}</Text>
-      {hasFileTotals && (
-        <View style={styles.total}>
-          <FileTotal fileTotal={fileTotal} format={format} />
-        </View>
-      )}
+      <View style={[styles.figures, styles.wrapping]}>
+        <Text isTabular>{formatValue(sum, format)}</Text>
+        {hasFileTotals && (
+          <View style={styles.total}>
+            <FileTotal fileTotal={fileTotal} format={format} />
+          </View>
+        )}
+      </View>
     </View>
   ));
 
@@ -109,9 +111,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  wrapping: { flexWrap: 'wrap' },
-  dateName: { flexGrow: 1, flexShrink: 1 },
-  name: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  name: { flexGrow: 1, flexShrink: 1 },
+  heading: { flex: 1 },
+  figures: { flexDirection: 'row', flexShrink: 1, columnGap: spacing.md },
   total: {
     flexDirection: 'row',
     alignItems: 'center',

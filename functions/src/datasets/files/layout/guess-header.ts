@@ -17,11 +17,19 @@ import { isHeaderOf, namesValuesOf } from './header-shape';
 /** Export details are a few lines. More rows above a header are a table of their own. */
 const MAX_DETAIL_ROWS = 25;
 
-/** `Period:` beside its value, or a comment, which `# Items` above values is not. */
-function isDetailRow(row: RawRow, index: number, rows: RawRow[]): boolean {
-  const [first = '', ...others] = row.cells.filter(isFilled).map(formatRawCell);
-  if (first.startsWith('# ')) return !isHeaderOf(row, rows[index + 1] ?? row);
+function startsWithLabel({ cells }: RawRow): boolean {
+  const [first = '', ...others] = cells.filter(isFilled).map(formatRawCell);
   return /[:：]$/.test(first) && !others.every((text) => text.endsWith(':'));
+}
+
+/** `Period:` beside its value, or a comment. A header, too, can start with `# Items` or `ID:`. */
+function isDetailRow(row: RawRow, index: number, rows: RawRow[]): boolean {
+  const nextRow = rows[index + 1] ?? row;
+  if (formatRawCell(row.cells.find(isFilled) ?? '').startsWith('# ')) return !namesValuesOf(row, nextRow);
+  return (
+    startsWithLabel(row) &&
+    (countFilledCells(row) < 3 || startsWithLabel(nextRow) || !isHeaderOf(row, nextRow))
+  );
 }
 
 /** Details without colons: labels beside values of any type, where a table of two columns has mostly numbers. */

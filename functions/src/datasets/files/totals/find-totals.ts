@@ -114,7 +114,9 @@ function isConvincingFamily(members: [number, Total][], familySize: number, inpu
   const hasWord = hasTotalWord(mark);
   const sumCount = members.filter(([, total]) => !total.isRepeat).length;
   if (members.length < (hasWord ? 0.5 : 0.8) * familySize) return false;
-  if (sumCount < familySize / 4 && !(hasWord && members.length === familySize)) return false;
+  // Subtotals of one-row groups cover the table. Suppliers named "All Saints" repeat a row here and there.
+  const coversTable = sum(members, ([, total]) => total.rowCount + 1) >= input.rowIndexes.length / 2;
+  if (sumCount < familySize / 4 && !(hasWord && members.length === familySize && coversTable)) return false;
   const blankEvidence = mark?.missingLabels ? 2 : 0;
   const evidence = sum(
     members,

@@ -81,12 +81,19 @@ function findFootnotes(
   const hasAmounts = columns.some(({ parsed }) => parsed.type === 'number');
   const leadingDateColumn =
     hasAmounts && columns[0] && isDateType(columns[0].parsed.type) ? columns[0] : undefined;
-  const days = leadingDateColumn?.parsed.values ?? [];
-  const isUndated = (rowIndex: number) => Number.isNaN(days[rowIndex]) && !Number.isNaN(days[0]);
+  // The first column and the date identify a row. A closing balance has neither.
+  const dateColumn = hasAmounts ? columns.find(({ parsed }) => isDateType(parsed.type)) : undefined;
+  const keyColumns = dateColumn ? [columns[0]!, dateColumn] : [];
+  const isBlank = (value: string | number | undefined) => value === '' || Number.isNaN(value);
+  const isUndated = (rowIndex: number) =>
+    keyColumns.length > 0 &&
+    keyColumns.every(({ parsed: { values } }) => isBlank(values[rowIndex]) && !isBlank(values[0]));
+  const firstUndatedIndex = rowNumbers.findIndex((_rowNumber, rowIndex) => isUndated(rowIndex));
   // Some files have a blank line after every row.
   const rowStep = rowNumbers.length > 2 ? (rowNumbers[1] ?? 0) - (rowNumbers[0] ?? 0) : 1;
   const isSetApart = (rowIndex: number) =>
     totalRowIndexes.has(rowIndex - 1) ||
+    (!leadingDateColumn && rowIndex === firstUndatedIndex && rowIndex > 2) ||
     (countValues(rowIndex) === 0 && leadingDateColumn?.invalidTexts?.has(rowIndex) === true) ||
     (rowNumbers[rowIndex] ?? 0) > (rowNumbers[rowIndex - 1] ?? Infinity) + rowStep ||
     (loneTextRows.has(rowIndex) &&
