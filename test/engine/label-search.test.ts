@@ -16,3 +16,10 @@ describe('the search of a column that is too large to index', () => {
     expect([...searchLabels(column, 'parcel')].length).toBeGreaterThan(2);
   });
 });
+
+test('a search finds labels in every chunk, whether or not it has accents', () => {
+  const column = buildTextColumn(
+    range(3_000).map((index) => (index === 1_500 ? 'Café 99.' : `Cafe ${index % 1_000}.${index}`)),
+  );
+  expect([...runSteps(searchLabels(column, 'cafe 99.'))]).toEqual([100, 1_100, 1_501, 2_100]);
+});

@@ -1,77 +1,88 @@
 import { foldLetterCase, foldSearchText } from '@core/common/search-text';
 
-import { getObjectId, getOrEncodeInSteps, memoizeByColumn } from './memoize';
-import { computeInSteps, type Steps } from './steps';
+import { getObjectId, getOrEncodeInSteps } from './memoize';
+import type { Steps } from './steps';
 import type { TextColumn } from './table';
 
-/** All labels as one string, which a single native search scans far faster than 100,000 short ones. */
-interface SearchIndex {
+/** Consecutive labels as one string, which a native search scans far faster than a thousand short ones. */
+interface LabelChunk {
   text: string;
   endOffsets: Int32Array;
 }
 
-/** Building an index copies the labels up to three times, so a column with more text is searched label by label. */
-const MAX_INDEXED_CHARACTERS = 16_000_000;
-const LABELS_PER_STEP = 4_096;
+/** Few enough to stay in the processor's cache while they are measured, joined and folded. */
+const LABELS_PER_CHUNK = 1_024;
+/** The chunks of a column with more text are not kept, but folded again for each search. */
+const MAX_KEPT_CHARACTERS = 16_000_000;
 
-/** Where each label ends in their concatenation. Null if that has more than `maxLength` characters. */
-function listEndOffsets(labels: readonly string[], maxLength = Infinity): Int32Array | null {
+function joinLabels(labels: readonly string[]): LabelChunk {
   const endOffsets = new Int32Array(labels.length);
-  for (let code = 0, offset = 0; code < labels.length; code++) {
-    endOffsets[code] = offset += labels[code]!.length;
-    if (offset > maxLength) return null;
-  }
-  return endOffsets;
+  for (let i = 0, offset = 0; i < labels.length; i++) endOffsets[i] = offset += labels[i]!.length;
+  return { text: labels.join(''), endOffsets };
 }
 
-function joinLabels(labels: readonly string[], maxLength?: number): SearchIndex | null {
-  const endOffsets = listEndOffsets(labels, maxLength);
-  return endOffsets && { text: labels.join(''), endOffsets };
-}
-
-function findOccurrences({ text, endOffsets }: SearchIndex, search: string): Int32Array {
-  const codes = new Int32Array(endOffsets.length);
+/** Writes the codes of the labels that contain `search` to the start of `codes`, and returns their number. */
+function findOccurrences(
+  { text, endOffsets }: LabelChunk,
+  firstCode: number,
+  search: string,
+  codes: Int32Array,
+): number {
   let matchCount = 0;
-  let code = 0;
+  let index = 0;
   let offset = text.indexOf(search);
   // An empty search also occurs at the end of the text.
   while (offset >= 0 && offset < text.length) {
-    while (endOffsets[code]! <= offset) code++;
+    while (endOffsets[index]! <= offset) index++;
     // An occurrence that runs on into the next label is no match.
-    if (offset + search.length <= endOffsets[code]!) codes[matchCount++] = code;
-    offset = text.indexOf(search, endOffsets[code]);
+    if (offset + search.length <= endOffsets[index]!) codes[matchCount++] = firstCode + index;
+    offset = text.indexOf(search, endOffsets[index]);
   }
-  return codes.slice(0, matchCount);
-}
-
-function* scanLabels(labels: readonly string[], isMatch: (label: string) => boolean): Steps<Int32Array> {
-  const codes: number[] = [];
-  for (const [code, label] of labels.entries()) {
-    if (label !== '' && isMatch(label)) codes.push(code);
-    if (code % LABELS_PER_STEP === 0) yield;
-  }
-  return Int32Array.from(codes);
+  return matchCount;
 }
 
 /** The function that it returns gives the codes, ascending, whose labels contain `search` once both are folded. */
 function createLabelSearch(foldText: (text: string) => string, foldAscii = foldText) {
-  const getIndex = memoizeByColumn(({ labels }: TextColumn): { index: SearchIndex | null } => {
-    const index = joinLabels(labels, MAX_INDEXED_CHARACTERS);
-    if (!index) return { index };
+  const foldId = getObjectId(foldText);
+
+  function foldChunk({ labels }: TextColumn, firstCode: number): LabelChunk {
+    const chunkLabels = labels.slice(firstCode, firstCode + LABELS_PER_CHUNK);
+    const { text, endOffsets } = joinLabels(chunkLabels);
     // Folding keeps the length of ASCII text, so one call serves all labels.
-    const isAscii = Buffer.byteLength(index.text) === index.text.length;
-    return { index: isAscii ? { ...index, text: foldAscii(index.text) } : joinLabels(labels.map(foldText)) };
-  });
+    const isAscii = Buffer.byteLength(text) === text.length;
+    return isAscii ? { text: foldAscii(text), endOffsets } : joinLabels(chunkLabels.map(foldText));
+  }
+
+  function* foldKeptChunks(column: TextColumn): Steps<LabelChunk[]> {
+    const chunks: LabelChunk[] = [];
+    let characterCount = 0;
+    for (let firstCode = 0; firstCode < column.labels.length; firstCode += LABELS_PER_CHUNK) {
+      const chunk = foldChunk(column, firstCode);
+      characterCount += chunk.text.length;
+      if (characterCount > MAX_KEPT_CHARACTERS) return [];
+      chunks.push(chunk);
+      yield;
+    }
+    return chunks;
+  }
+
+  function* findCodes(column: TextColumn, foldedSearch: string): Steps<Int32Array> {
+    const keptChunks = yield* getOrEncodeInSteps(`chunks:${foldId}`, [column], () => foldKeptChunks(column));
+    const codes = new Int32Array(column.labels.length);
+    let matchCount = 0;
+    for (let firstCode = 0; firstCode < codes.length; firstCode += LABELS_PER_CHUNK) {
+      const keptChunk = keptChunks[firstCode / LABELS_PER_CHUNK];
+      const chunk = keptChunk ?? foldChunk(column, firstCode);
+      matchCount += findOccurrences(chunk, firstCode, foldedSearch, codes.subarray(matchCount));
+      if (!keptChunk) yield;
+    }
+    return codes.slice(0, matchCount);
+  }
+
   return (column: TextColumn, search: string): Steps<Int32Array> => {
     const foldedSearch = foldText(search);
-    function findCodes() {
-      const { index } = getIndex(column);
-      return index
-        ? findOccurrences(index, foldedSearch)
-        : scanLabels(column.labels, (label) => foldText(label).includes(foldedSearch));
-    }
-    return getOrEncodeInSteps(`search:${getObjectId(foldText)}:${foldedSearch}`, [column], () =>
-      computeInSteps(findCodes),
+    return getOrEncodeInSteps(`search:${foldId}:${foldedSearch}`, [column], () =>
+      findCodes(column, foldedSearch),
     );
   };
 }

@@ -62,7 +62,7 @@ const findBlanks = memoizeByColumn((column: Column) =>
   encodeBlocks('blanks', column, (block) => ({ hasBlank: includesBlank(column, block) })),
 );
 
-function hasBlanks(column: Column): boolean {
+export function hasBlanks(column: Column): boolean {
   return findBlanks(column).some(({ hasBlank }) => hasBlank);
 }
 

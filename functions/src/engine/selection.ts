@@ -1,6 +1,14 @@
 import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
+import { bisectLeft } from 'd3-array';
 
-import { BLANK_CODE, findCodeRange, getCodesByLabel, groupByValue } from './dictionary';
+import {
+  BLANK_CODE,
+  findCodeRange,
+  FIRST_VALUE_CODE,
+  getCodesByLabel,
+  getSortedValues,
+  groupByValue,
+} from './dictionary';
 import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
 import { findLabelsContaining } from './label-search';
 import { getObjectId, getOrCompute, type ScanCache } from './memoize';
@@ -78,10 +86,22 @@ function markLabels(mask: Uint8Array, column: TextColumn, { op, values }: Condit
   }
 }
 
+/** A metric filter may list every number of a column, so they are looked up without a range for each. */
+function markNumbers(mask: Uint8Array, column: NumberColumn, { values }: Condition): void {
+  const sortedValues = getSortedValues(column);
+  for (const value of values) {
+    if (typeof value !== 'number') continue;
+    const code = bisectLeft(sortedValues, value, FIRST_VALUE_CODE);
+    if (sortedValues[code] === value) mask[code] = 1;
+  }
+}
+
 /** A 1 for each group of `groupByValue(column)` that passes `condition`. */
 export function createMask(column: Column, condition: Condition, getRanges = getOperandRanges): Uint8Array {
   const mask = new Uint8Array(groupByValue(column).groupCount);
   if (column.type === 'text') markLabels(mask, column, condition);
+  else if (column.type === 'number' && !column.isTime && condition.op === 'in')
+    markNumbers(mask, column, condition);
   else for (const range of getRanges(condition)) mask.fill(1, ...findCodeRange(column, range));
   mask[BLANK_CODE] = Number(condition.op === 'in' && condition.values.includes(null));
   return condition.isExcluded ? mask.map((bit) => bit ^ 1) : mask;

@@ -1,6 +1,6 @@
 import { BLANK_CODE, FIRST_VALUE_CODE } from '../dictionary';
 import { filterCounted, listAllRows } from '../kernels/filter-rows';
-import { memoizeByColumn } from '../memoize';
+import { hasBlanks } from '../scans';
 import { type CodedColumn, countAllCodes, countCodes, type FieldRows, getCodeCount } from './field-rows';
 
 /** The values of a field that may be listed, whatever the filters. */
@@ -12,16 +12,14 @@ export interface Domain {
   countFilledRows: () => number;
 }
 
-const findBlanks = memoizeByColumn(({ codes }: CodedColumn) => ({ hasBlanks: codes.includes(BLANK_CODE) }));
-
 /** A dictionary holds only values that occur, so the rows are read only to look for a blank. */
 function getWholeDomain(column: CodedColumn): Domain {
-  const { hasBlanks } = findBlanks(column);
+  const isBlankListed = hasBlanks(column);
   return {
-    codes: listAllRows(getCodeCount(column)).subarray(hasBlanks ? BLANK_CODE : FIRST_VALUE_CODE),
+    codes: listAllRows(getCodeCount(column)).subarray(isBlankListed ? BLANK_CODE : FIRST_VALUE_CODE),
     filterCodes: (codes) =>
-      !hasBlanks && codes.includes(BLANK_CODE) ? codes.filter((code) => code !== BLANK_CODE) : codes,
-    countFilledRows: () => column.codes.length - (hasBlanks ? countAllCodes(column)[BLANK_CODE]! : 0),
+      !isBlankListed && codes.includes(BLANK_CODE) ? codes.filter((code) => code !== BLANK_CODE) : codes,
+    countFilledRows: () => column.codes.length - (isBlankListed ? countAllCodes(column)[BLANK_CODE]! : 0),
   };
 }
 

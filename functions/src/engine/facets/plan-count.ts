@@ -8,8 +8,6 @@ import type { DatasetStamp } from '@core/queries/results';
 import type { ScanCache } from '../memoize';
 import { addFilterVersions, bindCallerFilters } from '../metric-filters/bind-filters';
 import type { Predicate } from '../predicates';
-import { prepareFilter } from '../query/prepare-encodings';
-import { getColumn } from '../table';
 import {
   type FacetDataset,
   type Grant,
@@ -20,10 +18,9 @@ import {
 import { createRowSelector, type RowFilters, type RowSelector } from './row-selector';
 
 /** The rows of one dataset that are counted. */
-interface CountPlan extends RowFilters {
+interface CountPlan extends RowFilters, RowSelector {
   /** The filters that apply, as indexes of `[...filters, ...selections]`. */
   filterIndexes: number[];
-  selectRows: RowSelector;
 }
 
 interface FieldPlan extends CountPlan {
@@ -47,15 +44,6 @@ interface BoundGrant extends Grant {
   index: number;
   /** Parallel to `[...filters, ...selections]`, with null for one that the grant does not allow. */
   predicates: (Predicate | null)[];
-}
-
-/** Runs the searches of `contains` filters in time slices, so that selecting rows finds them in the cache. */
-async function prepareSearches(dataset: FacetDataset, { predicates, selections }: RowFilters): Promise<void> {
-  for (const predicate of [predicates, ...selections.values()].flat()) {
-    const { field, op } = predicate;
-    if (op === 'contains')
-      await dataset.loadTable([field.name], (table) => prepareFilter(getColumn(table, field), predicate));
-  }
 }
 
 /** Binds a request's filters to each grant of `dataset`, once for all of its fields. */
@@ -86,7 +74,7 @@ export async function createCountPlanner(
         (index) => getFacetKey(isPeriodFilter(allFilters[index]!) ? PERIOD_FIELD : getPredicate(index).field),
       ),
     };
-    return { ...rowFilters, filterIndexes, selectRows: createRowSelector(rowFilters, scans) };
+    return { ...rowFilters, filterIndexes, ...createRowSelector(rowFilters, scans) };
   }
 
   /**
@@ -114,7 +102,8 @@ export async function createCountPlanner(
   }
 
   const rowPlan = planRows(boundGrants);
-  await prepareSearches(dataset, rowPlan);
+  if (rowPlan.filterIndexes.length > 0)
+    await dataset.loadTable(getPlanFieldNames(rowPlan), rowPlan.prepareRows);
   const appliedFilters = rowPlan.filterIndexes.map((index) => allFilters[index]!);
   return { dataset, stamp: await addFilterVersions(dataset, appliedFilters), rowPlan, planFieldCount };
 }

@@ -1,7 +1,12 @@
+import { sort } from 'd3-array';
+
+import { groupByValue } from '../dictionary';
 import { filterByMask } from '../kernels/filter-rows';
 import { getObjectId, getOrCompute, type ScanCache } from '../memoize';
 import type { Predicate } from '../predicates';
+import { prepareFilter } from '../query/prepare-encodings';
 import { filterRows, findMatchingRows, narrowSelection, type Selection, selectRows } from '../selection';
+import { runSteps, type Steps } from '../steps';
 import { getColumn, type Table } from '../table';
 import { isUnrestricted, type RowScope } from './facet-dataset';
 
@@ -13,8 +18,13 @@ export interface RowFilters {
   selections: ReadonlyMap<string, Predicate[]>;
 }
 
-/** Selects the rows that pass all filters, except the selection under `skippedKey`. */
-export type RowSelector = (table: Table, skippedKey?: string) => Selection;
+/** All tables given to a selector must have the same rows. */
+export interface RowSelector {
+  /** Does the work that grows with the number of filters in steps, so that `selectRows` is quick. */
+  prepareRows: (table: Table) => Steps<void>;
+  /** Selects the rows that pass all filters, except the selection under `skippedKey`. */
+  selectRows: (table: Table, skippedKey?: string) => Selection;
+}
 
 /** Applying all other selections for each field takes quadratically many passes, which is quicker up to here. */
 const MAX_DIRECT_SELECTIONS = 3;
@@ -56,9 +66,13 @@ export function selectScopedRows(
 }
 
 /** By row, for `rows`: `FIRST_FAILURE_CODE` plus the index of the only selection that it fails, if there is one. */
-function encodeFailures(table: Table, rows: Int32Array, selections: readonly Predicate[][]): Uint32Array {
+function* encodeFailures(
+  table: Table,
+  rows: Int32Array,
+  selections: readonly Predicate[][],
+): Steps<Uint32Array> {
   const codes = new Uint32Array(table.rowCount);
-  selections.forEach((predicates, index) => {
+  for (const [index, predicates] of selections.entries()) {
     const code = FIRST_FAILURE_CODE + index;
     for (const predicate of predicates) {
       const negation = { ...predicate, isExcluded: !predicate.isExcluded };
@@ -67,32 +81,54 @@ function encodeFailures(table: Table, rows: Int32Array, selections: readonly Pre
         const row = failedRows[i]!;
         codes[row] = codes[row] === NO_FAILURE || codes[row] === code ? code : SEVERAL_FAILURES;
       }
+      yield;
     }
-  });
+  }
   return codes;
 }
 
-/** All tables given to the selector must have the same rows. It keeps what `scans` could evict between two fields. */
+/** The selector keeps what `scans` could evict between two fields. */
 export function createRowSelector(filters: RowFilters, scans: ScanCache): RowSelector {
   const { selections } = filters;
   const keys = [...selections.keys()];
+  const predicateLists = [...selections.values()];
   let scopedRows: Selection | undefined;
   let failureCodes: Uint32Array | undefined;
 
-  return (table, skippedKey) => {
+  function* prepareRows(table: Table): Steps<void> {
+    for (const predicate of [filters.predicates, ...predicateLists].flat()) {
+      const column = getColumn(table, predicate.field);
+      yield* prepareFilter(column, predicate);
+      // A list of numbers needs the column's dictionary, which takes a sort.
+      if (predicate.op === 'in' && predicate.values.length > 1) groupByValue(column);
+      yield;
+    }
+    if (keys.length <= MAX_DIRECT_SELECTIONS) return;
+    scopedRows ??= selectScopedRows(table, filters, scans);
+    failureCodes ??= yield* encodeFailures(table, scopedRows.rows, predicateLists);
+  }
+
+  function selectDraftRows(table: Table, skippedKey?: string): Selection {
     scopedRows ??= selectScopedRows(table, filters, scans);
     if (keys.length <= MAX_DIRECT_SELECTIONS) {
       const predicates = [...selections].flatMap(([key, ofField]) => (key === skippedKey ? [] : ofField));
       if (predicates.length === 0) return scopedRows;
-      const selection = applyPredicates(table, scopedRows, predicates);
+      // Rows mostly arrive in date order, so a date range skips most of them unread.
+      const selection = applyPredicates(
+        table,
+        scopedRows,
+        sort(predicates, ({ field }) => field.type !== 'date'),
+      );
       if (skippedKey !== undefined && selections.has(skippedKey)) return selection;
       // The other fields share these rows. As a plain list, they build no pre-aggregate for each of those fields.
       return narrowSelection(selection, 'draft', (rows) => rows);
     }
-    const codes = (failureCodes ??= encodeFailures(table, scopedRows.rows, [...selections.values()]));
+    const codes = (failureCodes ??= runSteps(encodeFailures(table, scopedRows.rows, predicateLists)));
     const mask = Uint8Array.of(1, 0, ...keys.map((key) => Number(key === skippedKey)));
     return narrowSelection(scopedRows, `failures:${getObjectId(codes)}:${mask.join('')}`, (rows) =>
       filterByMask(rows, codes, mask),
     );
-  };
+  }
+
+  return { prepareRows, selectRows: selectDraftRows };
 }

@@ -48,18 +48,22 @@ function tallyFewValues({ column, selection, metric }: ValueRows, codes: Int32Ar
   const { codes: rowCodes, groupCount } = groupByValue(column);
   const mask = new Uint8Array(groupCount);
   const groupsByCode = new Uint32Array(groupCount);
-  codes.forEach((code, group) => {
+  const labels: string[] = [];
+  for (let group = 0; group < codes.length; group++) {
+    const code = codes[group]!;
     mask[code] = 1;
     groupsByCode[code] = group;
-  });
-  const matches = narrowSelection(selection, `codes:${getObjectId(codes)}`, (rows) =>
-    filterByMask(rows, rowCodes, mask),
+    labels.push(textColumn.labels[code]!);
+  }
+  const matches = narrowSelection(selection, `codes:${getObjectId(codes)}`, (candidates) =>
+    filterByMask(candidates, rowCodes, mask),
   );
   const grouping = { codes: new Uint32Array(rowCodes.length), groupCount: Math.max(1, codes.length) };
-  for (const row of matches.rows) grouping.codes[row] = groupsByCode[rowCodes[row]!]!;
+  const { rows } = matches;
+  for (let i = 0; i < rows.length; i++) grouping.codes[rows[i]!] = groupsByCode[rowCodes[rows[i]!]!]!;
   return {
     codes: listAllRows(codes.length),
-    labels: Array.from(codes, (code) => textColumn.labels[code]!),
+    labels,
     counts: countRows(matches, grouping),
     metricValues: metric?.aggregate(matches, grouping).computeValues(),
     positions: getValuePositions(textColumn),

@@ -14,6 +14,8 @@ import { compileFilter, compileOwnFilters, type Predicate } from '../predicates'
 import { applyWindow } from '../query/apply-window';
 import type { QueryScope } from '../query/plan';
 import { selectRows } from '../selection';
+import { computeInSteps } from '../steps';
+import type { Table } from '../table';
 import {
   authorizeMetric,
   bindMetric,
@@ -64,12 +66,15 @@ async function runTest(
   const { field, condition, recentDays } = test;
   // A date filter would hide the recent rows, and so make every value inactive.
   const predicates = rowPredicates.filter((predicate) => !recentDays || predicate.field.type !== 'date');
-  const table = await source.loadTable([
+  const fieldNames = [
     ...[test, ...predicates, ...(recentDays ? [recentDays] : [])].map((reader) => reader.field.name),
     ...listMetricFieldNames(test),
-  ]);
-  const selection = selectRows(table, [...predicates, ...test.predicates], scans);
-  return { field, op: 'in', values: findMatchingValues(table, selection, test), condition };
+  ];
+  const findValues = (table: Table) =>
+    findMatchingValues(table, selectRows(table, [...predicates, ...test.predicates], scans), test);
+  // The scan runs in a time slice while the table loads, and `scans` then holds its result.
+  const table = await source.loadTable(fieldNames, (loaded) => computeInSteps(() => findValues(loaded)));
+  return { field, op: 'in', values: findValues(table), condition };
 }
 
 function resolveNames(filters: readonly Filter[], { stamp, renames, mainDate }: FilterSource): Filter[] {

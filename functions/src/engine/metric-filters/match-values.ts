@@ -5,7 +5,7 @@ import { assertNever } from '@server/engine/assert-never';
 import { ascending } from 'd3-array';
 
 import { aggregateRows } from '../aggregate';
-import { BLANK_CODE, decodeValue, groupByValue } from '../dictionary';
+import { BLANK_CODE, getSortedValues, groupByValue } from '../dictionary';
 import { listAllRows } from '../kernels/filter-rows';
 import { sortRange } from '../kernels/sort-range';
 import { getObjectId } from '../memoize';
@@ -16,6 +16,7 @@ import { filterRows, type Selection, shareScan } from '../selection';
 import { type Column, getColumn, type Table } from '../table';
 
 export interface ValueTest {
+  /** A text or a number. */
   field: Field;
   condition: MetricCondition;
   metric: Metric;
@@ -71,7 +72,9 @@ export function findMatchingValues(table: Table, selection: Selection, test: Val
   const { kind, value, metric } = test.condition;
   const column = getColumn(table, test.field);
   const key = JSON.stringify(['matching-values', getObjectId(column), kind, value, getMetricKey(metric)]);
-  return shareScan(selection, key, () =>
-    Array.from(findMatchingCodes(table, selection, test), (code) => decodeValue(column, code)),
-  );
+  return shareScan(selection, key, () => {
+    // Read once, because `decodeValue` would look it up for each of up to a million values.
+    const valuesByCode = column.type === 'text' ? column.labels : getSortedValues(column);
+    return Array.from(findMatchingCodes(table, selection, test), (code) => valuesByCode[code]!);
+  });
 }
