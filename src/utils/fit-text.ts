@@ -17,9 +17,13 @@ export function fitText(text: string, maxWidth: number, fontSize: number): strin
 /** `text` on at most two lines of `maxWidth` points: the whole words that fit, then the rest through `fitText`. */
 export function fitTwoLines(text: string, maxWidth: number, fontSize: number): string {
   const words = text.split(' ');
-  const fittingCount = words.findIndex(
+  const overflowIndex = words.findIndex(
     (_word, index) => estimateTextWidth(words.slice(0, index + 1).join(' '), fontSize) > maxWidth,
   );
-  if (fittingCount < 1) return fitText(text, maxWidth, fontSize);
-  return `${words.slice(0, fittingCount).join(' ')}\n${fitText(words.slice(fittingCount).join(' '), maxWidth, fontSize)}`;
+  if (overflowIndex < 0) return text;
+  const breakIndex = Math.max(overflowIndex, 1);
+  return [words.slice(0, breakIndex), words.slice(breakIndex)]
+    .map((lineWords) => fitText(lineWords.join(' '), maxWidth, fontSize))
+    .join('\n')
+    .trimEnd();
 }

@@ -9,6 +9,7 @@ import { useTheme } from '@/theme/use-theme';
 import { ChartText } from '@/components/ui/chart-text';
 import { fitTwoLines } from '@/utils/fit-text';
 import { estimateTextWidth } from '@/utils/text-width';
+import { getSpokenLabel } from './spoken-label';
 import { SWATCH_SIZE, Swatch, type SwatchStyle } from './swatch';
 import { useUnscaledWidth } from './use-unscaled-width';
 
@@ -52,13 +53,16 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
     items.map(({ label }) => label),
     width,
   );
+  const texts = items.map(({ label }) =>
+    columnCount === null ? label : fitLabel(label, width / columnCount),
+  );
   return (
     <View style={[styles.legend, columnCount === null && styles.singleLine]}>
-      {items.map(({ key, label, isVisible, color, symbol, dash }) => (
+      {items.map(({ key, label, isVisible, color, symbol, dash }, index) => (
         <Touchable
           key={key}
           role="checkbox"
-          aria-label={label}
+          aria-label={getSpokenLabel(texts[index]!, label)}
           aria-checked={isVisible}
           onPress={() => onToggle(key)}
           style={[styles.item, columnCount !== null && { width: `${Math.floor(100 / columnCount)}%` }]}
@@ -74,7 +78,7 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
             numberOfLines={2}
             style={styles.label}
           >
-            {columnCount === null ? label : fitLabel(label, width / columnCount)}
+            {texts[index]}
           </ChartText>
         </Touchable>
       ))}

@@ -14,6 +14,7 @@ import { BarTrack } from './bar-track';
 import type { BarSegment } from './chart-series';
 import { DrillTarget } from './drill-target';
 import { usePageBreakRef } from './page-breaks';
+import { getSpokenLabel } from './spoken-label';
 
 export interface RankedBar {
   key: string;
@@ -69,7 +70,8 @@ function getDomain(bars: readonly RankedBar[]): [number, number] {
 
 /** The row's text in reading order, which is what voice control matches. */
 function describeBar({ label, caption, valueText, detailText, change, targetText }: RankedBar): string {
-  return `${label}: ${[caption, valueText, detailText, change?.signedText, targetText].filter(Boolean).join(', ')}`;
+  const details = [caption, valueText, detailText, change?.signedText, targetText].filter(Boolean);
+  return getSpokenLabel(`${truncateText(label, MAX_LABEL_LENGTH)}: ${details.join(', ')}`, label);
 }
 
 /** Horizontal bars from a common zero, one pressable row each. Rows have their own side padding. */

@@ -9,25 +9,36 @@ import { estimateMaxTextWidth } from '@/utils/text-width';
 
 import { useUnscaledWidth } from './use-unscaled-width';
 
-const { fontSize: FONT_SIZE } = typography.small;
 /** Of the chart's width. */
 const MAX_LABEL_FRACTION = 0.35;
 const MIN_TRACK_FRACTION = 0.36;
 
 interface TrackColumns {
-  /** At the default text size. */
-  widths: { label: number; track: number; value: number };
-  /** The track between label and value is too short to show small differences. */
-  isNarrow: boolean;
+  labelWidth: number;
+  valueWidth: number;
+  /** Each track lies under its texts, at the full width. */
+  isStacked: boolean;
+  /** Shortened to fit. */
+  labels: string[];
 }
 
-/** The widths that keep the tracks of all lines aligned. */
-export function useTrackColumns(labels: readonly string[], valueTexts: readonly string[]): TrackColumns {
-  const width = useUnscaledWidth();
-  const label = Math.min(estimateMaxTextWidth(labels, FONT_SIZE), width * MAX_LABEL_FRACTION);
-  const value = estimateMaxTextWidth(valueTexts, FONT_SIZE) + spacing.xxs;
-  const track = width - label - value - 2 * spacing.sm;
-  return { widths: { label, track, value }, isNarrow: track < width * MIN_TRACK_FRACTION };
+/** The widths that keep the tracks of all lines aligned. With `canStack`, no track is too short for small steps. */
+export function useTrackColumns(
+  names: readonly string[],
+  valueTexts: readonly string[],
+  { canStack = false } = {},
+): TrackColumns {
+  const fontScale = useChartFontScale();
+  const fontSize = typography.small.fontSize * fontScale;
+  const width = useUnscaledWidth() * fontScale;
+  const labelWidth = Math.min(estimateMaxTextWidth(names, fontSize), width * MAX_LABEL_FRACTION);
+  const valueWidth = estimateMaxTextWidth(valueTexts, fontSize) + spacing.xxs;
+  const trackWidth = width - labelWidth - valueWidth - 2 * spacing.sm;
+  const isStacked = canStack && trackWidth < width * MIN_TRACK_FRACTION;
+  const labels = names.map((name) =>
+    isStacked ? fitText(name, labelWidth + trackWidth, fontSize) : fitTwoLines(name, labelWidth, fontSize),
+  );
+  return { labelWidth, valueWidth, isStacked, labels };
 }
 
 interface TrackLineProps {
@@ -36,22 +47,18 @@ interface TrackLineProps {
   valueText?: string;
   valueTone?: ComponentProps<typeof ChartText>['tone'];
   isTotal?: boolean;
-  /** Puts the track under the texts, at the full width. */
-  isStacked?: boolean;
   children: ReactNode;
 }
 
 /** A label, a track for marks, and a value. */
 export function TrackLine({
-  columns: { widths },
+  columns: { labelWidth, valueWidth, isStacked },
   label = '',
   valueText,
   valueTone,
   isTotal,
-  isStacked = false,
   children,
 }: TrackLineProps) {
-  const fontScale = useChartFontScale();
   return (
     <>
       <View style={styles.line}>
@@ -59,11 +66,9 @@ export function TrackLine({
           variant="small"
           weight={isTotal ? 'semibold' : 'regular'}
           numberOfLines={2}
-          style={isStacked ? styles.track : { width: widths.label * fontScale }}
+          style={isStacked ? styles.track : { width: labelWidth }}
         >
-          {isStacked
-            ? fitText(label, widths.label + widths.track, FONT_SIZE)
-            : fitTwoLines(label, widths.label, FONT_SIZE)}
+          {label}
         </ChartText>
         {!isStacked && <View style={styles.track}>{children}</View>}
         <ChartText
@@ -73,7 +78,7 @@ export function TrackLine({
           tone={valueTone}
           isTabular
           numberOfLines={1}
-          style={{ width: widths.value * fontScale }}
+          style={{ width: valueWidth }}
         >
           {valueText}
         </ChartText>

@@ -4,6 +4,7 @@ import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 import { hasQuery, WIDGET_TYPES } from '@core/widgets/widgets';
 import { ORDERS_PROFILE } from '@test/support/field-profiles';
 
+import { WidgetGallery } from '@/dashboard/editor/widget-form/widget-gallery';
 import { WIDGET_MODULES } from '@/dashboard/widgets/widget-modules';
 import { DashboardsScreen } from '@/screens/dashboards-screen';
 import { EditorScreen } from '@/screens/editor-screen';
@@ -88,4 +89,13 @@ describe('a widget that is newer than the app', () => {
 
     expect(await screen.findByText(REFUSAL_TEXT)).toBeOnTheScreen();
   });
+});
+
+it('keeps the cards of the gallery mounted and in order when recommendations arrive', () => {
+  renderWithProviders(<WidgetGallery recommendedTypes={[]} onSelect={jest.fn()} />);
+  const cards = screen.getAllByRole('button');
+
+  screen.rerender(<WidgetGallery recommendedTypes={['funnel']} onSelect={jest.fn()} />);
+
+  expect(screen.getAllByRole('button').map((card) => cards.indexOf(card))).toEqual([...WIDGET_TYPES.keys()]);
 });

@@ -69,6 +69,16 @@ describe('line', () => {
     expect(screen.getByText(/^Rising about 70 a week. One unusual week./)).toBeVisible();
   });
 
+  it('offers no choice of grain if there is only one', async () => {
+    await renderDashboard(
+      [LINE],
+      ['01', '02', '03', '04'].map((month) => [`2026-${month}-01`, 100]),
+    );
+    await layOutPlot();
+
+    expect(screen.queryByText('Month')).toBeNull();
+  });
+
   it('keeps a partial last period out of the trend', async () => {
     await renderDashboard([LINE], [...RISING_ROWS, ['2026-03-02', 1]]);
 
@@ -246,7 +256,7 @@ describe('KPI', () => {
 
     expect(
       await screen.findByRole('button', {
-        name: /^Amount: 430, Jun\W1\W+10: 120, \+20% vs\WMay\W1\W+10$/,
+        name: /^Amount: 430, All dates, Jun\W1\W+10: 120, \+20% vs\WMay\W1\W+10$/,
       }),
     ).toBeVisible();
     expect(screen.getByText('120')).toBeVisible();

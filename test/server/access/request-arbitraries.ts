@@ -78,7 +78,7 @@ export const WIDGETS = {
   summary: [{ dimension: anyField }, crosstabOptions],
   pivot: [{ dimension: anyField }, { ...crosstabOptions, columnDimension: record({ field: anyField }) }],
   table: [{ dimension: fieldNames }, { rowSort }],
-  combo: [{ dimension: anyField }, { measures: measurePair }],
+  combo: [{ dimension: anyField }, { measures: measurePair, forecastPeriods: optional(constant(3)) }],
   multiples: [{ dimension: constant('day') }, { splitBy: constantFrom('category', 'tier') }],
   heatmap: [{ dimension: anyField }, { columnDimension: record({ field: anyField }) }],
   retention: [{ dimension: constant('day') }, { customerField: anyField }],

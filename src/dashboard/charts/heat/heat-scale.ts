@@ -2,10 +2,10 @@ import { extent, range } from 'd3-array';
 
 import { applyOpacity, type Theme } from '@/theme/themes';
 
-/** By step, from the first. */
-const OPACITIES = [0.1, 0.21, 0.33, 0.45, 0.58, 0.72, 0.86, 1];
+/** By step, from the first. The last one skips the shades on which neither dark nor white text reads well. */
+const OPACITIES = [0.1, 0.21, 0.33, 0.45, 0.59, 0.76, 1];
 /** The first step on which text needs the opposite colour to keep a contrast of 4.5:1. */
-const INVERTED_STEPS = { light: 8, dark: 5 };
+const INVERTED_STEPS = { light: 7, dark: 5 };
 
 export interface HeatScale {
   min: number;
@@ -21,7 +21,7 @@ export function createHeatScale(values: readonly number[]): HeatScale {
     const fraction = min < 0 ? Math.abs(value) / Math.max(-min, max) : (value - min) / (max - min);
     const step =
       Number.isNaN(fraction) && value !== 0
-        ? OPACITIES.length / 2
+        ? Math.ceil(OPACITIES.length / 2)
         : Math.ceil(fraction * OPACITIES.length) || 1;
     return value < 0 ? -step : step;
   }

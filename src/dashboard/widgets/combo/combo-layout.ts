@@ -31,13 +31,16 @@ export interface ComboLayout {
 
 /** In units of the font size. */
 const HEIGHTS = { firstPane: 10, otherPane: 5, title: 3.7, axis: 2.25, minTotal: 16, tickSpacing: 3.2 };
+/** Two panes and their axis then fit a phone on its side. */
+const LANDSCAPE_FACTOR = 0.75;
 
 function getPaneWeight(index: number): number {
   return index === 0 ? HEIGHTS.firstPane : HEIGHTS.otherPane;
 }
 
-export function getMinComboHeight(scaleCount: number, fontSize: number): number {
-  const paneHeights = HEIGHTS.firstPane + (scaleCount - 1) * HEIGHTS.otherPane;
+export function getMinComboHeight(scaleCount: number, fontSize: number, isLandscape: boolean): number {
+  const paneHeights =
+    (HEIGHTS.firstPane + (scaleCount - 1) * HEIGHTS.otherPane) * (isLandscape ? LANDSCAPE_FACTOR : 1);
   return Math.max(HEIGHTS.minTotal, paneHeights + scaleCount * HEIGHTS.title + HEIGHTS.axis) * fontSize;
 }
 

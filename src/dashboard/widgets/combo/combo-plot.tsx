@@ -21,6 +21,7 @@ import { findNearestIndex } from '../../charts/plot-layout';
 import { TrendMarks } from '../../charts/trend-marks';
 import { summarizeTrend } from '../../charts/trend-summary';
 import { formatTicks } from '../../charts/value-axis';
+import { useIsPhoneLandscape } from '../../components/rotate-button';
 import { ForecastColumns, ForecastMarks, listForecastBounds } from '../../forecast/forecast-marks';
 import { getAxisGroups } from '../../groups';
 import { TargetCaption } from '../../targets/target-caption';
@@ -37,6 +38,7 @@ export function ComboPlot({
 }: ComboChartProps & { title: string; onToggle: (key: string) => void }) {
   const { presenter, seriesList, onDrill } = props;
   const { result, formatters } = presenter;
+  const isLandscape = useIsPhoneLandscape();
   const lead = seriesList[0]!;
   const groups = getAxisGroups(result);
   const trend = summarizeTrend(presenter, useTranslation('trends').t);
@@ -105,6 +107,7 @@ export function ComboPlot({
         minHeight={getMinComboHeight(
           Math.max(scales.length, seriesList.length - 1),
           typography.micro.fontSize,
+          isLandscape,
         )}
         createLayout={(size) => layOutCombo(describeGroupAxis(presenter, lead.mark === 'bar'), scales, size)}
         renderAxes={({ panes, titles, fontSize }) => (

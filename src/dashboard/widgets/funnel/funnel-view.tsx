@@ -15,6 +15,7 @@ import { toBoxPath } from '../../charts/boxes';
 import { ChartFrame, ChartNotes } from '../../charts/chart-frame';
 import { ChartTable, isTableDisplay } from '../../charts/chart-table';
 import { MarkRow } from '../../charts/mark-row';
+import { getSpokenLabel } from '../../charts/spoken-label';
 import { ThumbnailCanvas } from '../../charts/thumbnail-canvas';
 import { TrackLine, useTrackColumns } from '../../charts/track-line';
 import { useMarkActions } from '../../hooks/use-mark-actions';
@@ -66,6 +67,7 @@ export function FunnelView({ snapshot, accent, display, controls }: SnapshotView
     <ChartFrame isFullBleed sentence={presenter.sentence}>
       <View style={styles.stages}>
         {stages.map((stage, index) => {
+          const label = columns.labels[index];
           const previous = stages[index - 1];
           const rateText =
             stage.conversion === null
@@ -76,7 +78,10 @@ export function FunnelView({ snapshot, accent, display, controls }: SnapshotView
           return (
             <MarkRow
               key={index}
-              spokenLabel={[rateText, `${getName(stage)}: ${formatValue(stage)}`].filter(Boolean).join(', ')}
+              spokenLabel={getSpokenLabel(
+                [rateText, `${label}: ${formatValue(stage)}`].filter(Boolean).join(', '),
+                getName(stage),
+              )}
               getDetails={() => ({ ...presenter.describeStage(stage), actions })}
               onDrill={onDrill}
               style={styles.stage}
@@ -97,7 +102,7 @@ export function FunnelView({ snapshot, accent, display, controls }: SnapshotView
                   </View>
                 </TrackLine>
               )}
-              <TrackLine columns={columns} label={getName(stage)} valueText={formatValue(stage)}>
+              <TrackLine columns={columns} label={label} valueText={formatValue(stage)}>
                 <View
                   testID="bar"
                   style={[styles.bar, { width: `${100 * stage.width}%`, backgroundColor: color }]}

@@ -37,6 +37,7 @@ export interface ScatterLayout extends PlotLayout, PlacedCloud {
 
 const TITLE_LINE_EM = 1.6;
 const MIN_TICK_SPACING_EM = 4;
+const INTERVAL_COUNTS = { min: 2, max: 8 };
 const MAX_NAME_WIDTH_EM = 10;
 const NAME_GAP = 8;
 /** In a cloud of at most this many points each is named, and otherwise only the outliers. */
@@ -132,10 +133,11 @@ export function layOutScatter(
     { ...size, height: height - titleHeight },
   );
   const { padding, domain } = vertical.frame;
+  const fittingCount = Math.floor((width - padding.left) / (MIN_TICK_SPACING_EM * fontSize));
   const xAxis = createValueAxis(
     listCoordinates(cloud, 'x'),
     false,
-    Math.max(2, Math.floor((width - padding.left) / (MIN_TICK_SPACING_EM * fontSize))),
+    Math.min(Math.max(fittingCount, INTERVAL_COUNTS.min), INTERVAL_COUNTS.max),
   );
   const frame: PlotFrame = {
     ...vertical.frame,

@@ -15,6 +15,7 @@ import { MarkCursor } from '../../charts/mark-cursor';
 import { PlotAxes } from '../../charts/plot-axes';
 import { ThumbnailCanvas } from '../../charts/thumbnail-canvas';
 import { createValueAxis } from '../../charts/value-axis';
+import { useIsPhoneLandscape } from '../../components/rotate-button';
 import { useMarkActions } from '../../hooks/use-mark-actions';
 import { useWording } from '../../hooks/use-wording';
 import { ThumbnailLayout } from '../../portal/thumbnail-layout';
@@ -23,7 +24,7 @@ import { layOutScatter, listCoordinates, placeCloud, type ScatterLayout } from '
 import { ScatterMarks } from './scatter-marks';
 import { createScatterPresenter } from './scatter-presenter';
 
-const PLOT_HEIGHT = 250;
+const PLOT_HEIGHTS = { portrait: 250, landscape: 190 };
 const POINT_SIZES = { few: 4.5, many: 3, thumbnail: 2 };
 const MAX_FEW_POINTS = 60;
 const RING_SIZE = 16;
@@ -40,6 +41,7 @@ export function ScatterView({
   const { t } = wording;
   const presenter = createScatterPresenter(widget, result, wording);
   const getActions = useMarkActions(snapshot, controls);
+  const plotHeight = PLOT_HEIGHTS[useIsPhoneLandscape() ? 'landscape' : 'portrait'];
 
   if (result.groupCount === 0) {
     return (
@@ -92,7 +94,7 @@ export function ScatterView({
   return (
     <ChartFrame sentence={presenter.sentence}>
       <ChartCanvas
-        minHeight={PLOT_HEIGHT}
+        minHeight={plotHeight}
         createLayout={(size) => ({ ...layOutScatter(result, presenter, size), size })}
         renderAxes={(layout) => <PlotAxes layout={layout} />}
         renderMarks={(layout) => (

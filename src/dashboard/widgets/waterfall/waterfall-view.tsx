@@ -14,6 +14,7 @@ import type { MetricPresenter } from '@core/wording/metric-presenter';
 import { ChartFrame, ChartNotes } from '../../charts/chart-frame';
 import { ChartTable, isTableDisplay } from '../../charts/chart-table';
 import { MarkRow } from '../../charts/mark-row';
+import { getSpokenLabel } from '../../charts/spoken-label';
 import { ThumbnailCanvas } from '../../charts/thumbnail-canvas';
 import { TrackLine, useTrackColumns } from '../../charts/track-line';
 import { useMarkActions } from '../../hooks/use-mark-actions';
@@ -94,7 +95,7 @@ export function WaterfallView({ snapshot, accent, display, controls }: SnapshotV
         formatTotal(total.current),
       ]
     : [];
-  const columns = useTrackColumns(labels, valueTexts);
+  const columns = useTrackColumns(labels, valueTexts, { canStack: true });
 
   if (!total)
     return (
@@ -118,7 +119,7 @@ export function WaterfallView({ snapshot, accent, display, controls }: SnapshotV
         return (
           <MarkRow
             key={index}
-            spokenLabel={`${labels[index]}: ${valueTexts[index]}`}
+            spokenLabel={getSpokenLabel(`${columns.labels[index]}: ${valueTexts[index]}`, labels[index]!)}
             // The actions lead to the current rows, which the first bar does not stand for.
             getDetails={() => ({
               ...presenter.describeValues(title, step ?? total),
@@ -128,17 +129,16 @@ export function WaterfallView({ snapshot, accent, display, controls }: SnapshotV
           >
             <TrackLine
               columns={columns}
-              label={labels[index]}
+              label={columns.labels[index]}
               valueText={valueTexts[index]}
               valueTone={step && getTone(metric, step)}
               isTotal={!step}
-              isStacked={columns.isNarrow}
             >
               <StepTrack
                 bar={bar}
                 color={getBarColor(metric, step, accent, theme)}
                 hasBreak={isCut && !step}
-                isCompact={columns.isNarrow}
+                isCompact={columns.isStacked}
                 links={
                   steps.length > 0 ? { above: bars[index - 1]?.to, below: bars[index + 1] && bar.to } : {}
                 }
