@@ -1,5 +1,5 @@
 import { findField } from '@core/datasets/fields';
-import { type Filter, isMetricFilter, isRowFilter } from '@core/queries/filters';
+import { type Filter, isRowFilter } from '@core/queries/filters';
 import type { Query, QueryShape } from '@core/queries/query';
 import type { ResultHeader } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';

@@ -14,7 +14,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
-import { PinnedFontScale, useIsNarrowLayout } from '@/theme/font-scale';
+import { PinnedFontScale, useFontScale, useIsNarrowLayout } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -33,6 +33,8 @@ import { ValueChips } from './value-chips';
 import { ValueModeSwitch } from './value-mode-switch';
 
 const TOP_VALUE_COUNT = 4;
+/** With larger text a label and its figure overflow a chip, so values are listed in rows. */
+const MAX_CHIP_FONT_SCALE = 1.3;
 
 interface ControlProps extends SelectionProps {
   facet: Facet;
@@ -40,6 +42,7 @@ interface ControlProps extends SelectionProps {
 
 function FieldControl({ facet, onOpenPage, ...props }: ControlProps & Pick<FieldSectionProps, 'onOpenPage'>) {
   const { t } = useTranslation('filters');
+  const fitsChips = useFontScale() <= MAX_CHIP_FONT_SCALE;
   const openPage = () => onOpenPage(facet, false);
   if (props.selection && !hasInlineControl(facet, props.selection)) {
     return (
@@ -58,12 +61,13 @@ function FieldControl({ facet, onOpenPage, ...props }: ControlProps & Pick<Field
   }
   if (facet.type === 'number') return <NumberRange facet={facet} {...props} />;
   if (facet.valueCount === 0) return <Text tone="muted">{t('fields.allBlank')}</Text>;
-  if (facet.valueCount <= MAX_FACET_VALUES) return <ValueChips facet={facet} {...props} />;
+  const hasFewValues = facet.valueCount <= MAX_FACET_VALUES;
+  if (hasFewValues && fitsChips) return <ValueChips facet={facet} {...props} />;
   return (
     <View style={styles.fullBleed}>
       <TopValues
         facet={facet}
-        rowCount={TOP_VALUE_COUNT}
+        rowCount={hasFewValues ? MAX_FACET_VALUES : TOP_VALUE_COUNT}
         onSearch={() => onOpenPage(facet, true)}
         {...props}
       />
