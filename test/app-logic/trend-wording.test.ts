@@ -100,6 +100,16 @@ describe('a trend sentence', () => {
     );
   });
 
+  it.each([
+    [20, /^Level at about/],
+    [250, /^No clear trend since/],
+  ])('words a level of 1,000 that swings by %i as %s', (swing, expected) => {
+    const rows = createRows(DATES.filter(isFriday), (_date, index) =>
+      index < 20 ? 6_000 - 250 * index : 1_000 + swing * (-1) ** index,
+    );
+    expect(getSentence(rows, {})).toMatch(expected);
+  });
+
   it('names a gap', () => {
     const rows = createRows(
       DATES.filter((date) => date < '2026-12-07' || date > '2026-12-20'),

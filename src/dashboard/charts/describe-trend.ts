@@ -21,8 +21,8 @@ interface TrendWording {
   t: TFunction<'trends'>;
   /** An actual value. */
   formatValue: (value: number | null) => string;
-  /** An estimate, to few digits. */
-  formatLevel: (value: number) => string;
+  /** An estimate, to few digits, and compact if any of its `peers` is. */
+  formatLevel: (value: number, peers?: number[]) => string;
   /** Two estimates, to as many digits as show their difference. */
   formatLevelPair: (before: number, after: number) => [string, string];
   /** The size of an estimated change. */
@@ -33,6 +33,9 @@ interface TrendWording {
 }
 
 type Context = TrendSubject & TrendWording;
+
+/** A fraction of the level. */
+const MAX_LEVEL_DEVIATION = 0.15;
 
 function formatSince({ t, grain, formatPeriod }: Context, label: IsoDate): string {
   return t(grain === 'day' || grain === 'week' ? 'since.date' : 'since.period', {
@@ -64,6 +67,15 @@ function describeOnset(context: Context, { onset, slope }: Stretch): string | nu
   return t(slope / onset.slopeBefore > 1 ? 'context.faster' : 'context.slower');
 }
 
+/** Whether most complete periods from `from` on lie close enough to `level` for a reader to call them level. */
+function staysNearLevel(periods: readonly Group[], from: IsoDate, level: number): boolean {
+  const stretch = periods.filter(({ label, partial }) => !partial && label !== null && label >= from);
+  const near = stretch.filter(
+    ({ value }) => Math.abs((value ?? level) - level) <= MAX_LEVEL_DEVIATION * Math.abs(level),
+  );
+  return near.length > stretch.length / 2;
+}
+
 /** Without a full stop. */
 function describeMovement(context: Context, { from, slope, onset, isSeasonAdjusted }: Stretch): Sentence {
   const { t, trend, grain, periods } = context;
@@ -82,9 +94,11 @@ function describeMovement(context: Context, { from, slope, onset, isSeasonAdjust
     const key = onset.levelAfter > onset.levelBefore ? 'steppedUp' : 'steppedDown';
     return { text: t(key, { levels, when: formatWhen(context, from) }), emphasis: levels };
   }
+  const level = trend.fitted.filter((fitted) => fitted !== null).at(-1) ?? 0;
   // The chart swings with the season, and may be nowhere near the level without it.
-  if (isSeasonAdjusted) return { text: t('unclearSince', { since }) };
-  const value = context.formatLevel(trend.fitted.filter((fitted) => fitted !== null).at(-1) ?? 0);
+  if (isSeasonAdjusted || !staysNearLevel(periods, from, level))
+    return { text: t('unclearSince', { since }) };
+  const value = context.formatLevel(level);
   return { text: t('level', { value, since }), emphasis: value };
 }
 
@@ -122,7 +136,7 @@ function describeLatestPeriod(context: Context): Sentence | null {
   const runLength = latestFirst.findIndex((period) => !trend.unusual.includes(period.label ?? ''));
   const firstLabel = latestFirst[runLength - 1]?.label ?? label;
   const when = firstLabel === label ? formatWhen(context, label) : formatSince(context, firstLabel);
-  const parts = { when, value: emphasis, usual: context.formatLevel(usualValue) };
+  const parts = { when, value: emphasis, usual: context.formatLevel(usualValue, [value]) };
   return { text: t(value > usualValue ? 'latestHigh' : 'latestLow', parts), emphasis };
 }
 

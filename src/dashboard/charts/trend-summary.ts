@@ -78,7 +78,8 @@ export function summarizeTrend(
     {
       t,
       formatValue: (value) => presenter.formatShort(value),
-      formatLevel: (value) => presenter.formatShort(Number(value.toPrecision(LEVEL_DIGIT_COUNT))),
+      formatLevel: (value, peers) =>
+        presenter.formatShort(Number(value.toPrecision(LEVEL_DIGIT_COUNT)), peers),
       formatLevelPair,
       formatSlope,
       formatShare: (fraction) => formatters.formatPercent(fraction),

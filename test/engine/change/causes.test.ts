@@ -8,7 +8,7 @@ import { cross, range } from 'd3-array';
 import { randomLcg, randomLogNormal } from 'd3-random';
 import { describe, expect, it } from 'vitest';
 
-import { isFirstOfMonth, listDates, TODAY } from '../support/dated-rows';
+import { isFirstOfMonth, isWorkingDay, listDates, TODAY } from '../support/dated-rows';
 import { createScope, createTable } from '../support/run-widget';
 
 const FIELD_TYPES = {
@@ -112,6 +112,33 @@ it('rarely blames a group for the largest of skewed rows', () => {
     return explainRows(rows, WEEKS, { formula: 'max([amount])' }).cause;
   });
   expect(causes.filter(Boolean).length).toBeLessThanOrEqual(1);
+});
+
+it('rarely blames a group whose rows happened to fall on stronger weekdays', () => {
+  const causes = SEEDS.slice(0, 10).map((seed) => {
+    const rows = createOrders(() => 1, { seed, from: WEEKS.previous.from });
+    return explainRows(rows.map((row) => ({ ...row, amount: isWorkingDay(row.day) ? 100 : 40 }))).cause;
+  });
+  expect(causes.filter(Boolean).length).toBeLessThanOrEqual(1);
+});
+
+it('calls it broad when all rows of a sum of mixed signs fall by the same amount', () => {
+  const rows = createOrders(() => 1).map((row) => ({
+    ...row,
+    amount: row.amount - (row.day >= WEEKS.current.from ? 130 : 100),
+  }));
+  expect(explainRows(rows)).toMatchObject({ verdict: 'broad', cause: null });
+});
+
+it('does not compare with a month that lacks ten days of rows', () => {
+  const dates = listDates('2025-06-01', '2027-01-08').filter((day) => !day.startsWith('2026-11-1'));
+  const rows = dates.map((day) => ({ day, amount: 1_000 }));
+  expect(explainRows(rows, MONTHS)).toMatchObject({ verdict: 'incomparable', change: null });
+});
+
+it('does not take a gap in earlier weeks for the usual movement', () => {
+  const rows = createOrders(() => 0.7).filter(({ day }) => day < '2026-11-10' || day > '2026-11-21');
+  expect(explainRows(rows).verdict).toBe('broad');
 });
 
 it('calls it usual that February has fewer rows than January', () => {

@@ -13,6 +13,12 @@ it.each([
   ['Fridays', FRIDAYS, 'week', 1],
   ['Fridays, once a day early', FRIDAYS.with(-1, '2026-12-24'), 'week', 1],
   ['every other Friday', FRIDAYS.filter((_date, index) => index % 2 === 0), 'week', 2],
+  [
+    'every two weeks, at times a day later',
+    DATES.filter((_date, index) => [0, 14, 28].includes(index % 43)),
+    'week',
+    2,
+  ],
   ['the 1st, with a month missing', DATES.filter(isFirstOfMonth).toSpliced(5, 1), 'month', 1],
   [
     'the 1st, with one correction',

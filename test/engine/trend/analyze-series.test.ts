@@ -46,6 +46,15 @@ describe('the latest stretch', () => {
     expect(analyzeTrend([0, 0, 0, 0], 'week')).toMatchObject({ slope: 0, onset: null });
   });
 
+  it('is level in a count that once left zero', () => {
+    expect(
+      analyzeTrend(
+        range(84).map((index) => Number(index === 65)),
+        'month',
+      ),
+    ).toMatchObject({ slope: 0, onset: null });
+  });
+
   it('keeps the spacing of periods across a gap', () => {
     expect(analyzeTrend([10, 20, null, null, 50, 60], 'week').slope).toBeCloseTo(10);
   });
@@ -89,6 +98,12 @@ describe('the latest stretch', () => {
     });
   });
 
+  it('begins at the peak of a recent fall that slows down', () => {
+    const getLevel = (index) => (index < 30 ? 40 + 2 * index : 100 * 0.85 ** (index - 30));
+
+    expect(analyzeTrend(createSeries({ length: 41, noise: 0.5, getLevel }), 'week').onset.index).toBe(30);
+  });
+
   it('stays a level after a step that also raises the noise', () => {
     const stepRate = mean(SEEDS, (seed) => {
       const drawCount = randomPoisson.source(randomLcg((seed * Math.SQRT2) % 1));
@@ -122,6 +137,31 @@ describe('the latest stretch', () => {
     const series = createSeries({ length: 360, noise: 10, getLevel: (index) => 100 + index / 36 });
 
     expect(analyzeTrend(series, 'day', 0, 311).slope).toBe(0);
+  });
+
+  it('is judged by the noise of the chart if a turbulent history hides it', () => {
+    const history = createSeries({ length: 300, noise: 40 });
+    const shown = createSeries({ length: 49, noise: 1, getLevel: (index) => (index < 39 ? 100 : 90) });
+
+    expect(analyzeTrend([...history, ...shown], 'day', 0, 300).onset).toMatchObject({
+      kind: 'step',
+      index: 339,
+    });
+  });
+
+  it('keeps a fall under two years of a season', () => {
+    const getLevel = (index) => (130 - 0.4 * index) * (1 + 0.3 * Math.sin((2 * Math.PI * index) / 52.18));
+    const slopes = SEEDS.slice(0, 20).map(
+      (seed) => analyzeTrend(createSeries({ length: 104, seed, getLevel }), 'week').slope,
+    );
+
+    expect(Math.max(...slopes)).toBeLessThan(0);
+  });
+
+  it('does not reverse a long rise for three points that undo little of it', () => {
+    const rise = [68, 65, 65, 67, 71, 72, 71, 73, 81, 78, 77, 80, 78, 84, 88, 90, 84, 87, 88, 93, 92, 92, 99];
+
+    expect(analyzeTrend([...rise, 97, 94, 89], 'week').slope).toBeGreaterThanOrEqual(0);
   });
 
   it('is level under a yearly season', () => {
@@ -226,6 +266,12 @@ describe('outliers', () => {
     });
 
     expect(analyzeTrend(series, 'day').outlierIndexes).toEqual(range(14, 21));
+  });
+
+  it('marks a few low days, and not the last day that ends them', () => {
+    const series = createSeries({ length: 49, getLevel: (index) => (index >= 43 && index < 48 ? 50 : 100) });
+
+    expect(analyzeTrend(series, 'day')).toMatchObject({ onset: null, outlierIndexes: range(43, 48) });
   });
 
   it('marks a collapse that is too recent to be a new level', () => {

@@ -28,7 +28,8 @@ export interface Aspect {
 function createExtensiveAspect(getValues: Aspect['getValues'], rowEffect: number): Aspect {
   return {
     getValues,
-    computeContributions: (totals) => computeAdditiveContributions(mapPeriods(totals, getValues)),
+    computeContributions: (totals) =>
+      computeAdditiveContributions(mapPeriods(totals, getValues), totals.previous.rowCounts),
     isExtensive: true,
     getRowEffect: () => rowEffect,
   };
@@ -66,9 +67,10 @@ const MIX_AND_RATE: Aspect = { ...OWN_VALUE, computeContributions: computeQuotie
  */
 export function listAspects(metric: Metric): [Aspect, ...Aspect[]] {
   const isPlain = findPlainMeasure(metric) !== undefined;
+  const name = metric.expression.kind === 'input' ? metric.expression.input.name : null;
+  if (name === 'count' && metric.inputs.length === 0) return [ROW_COUNT];
   if (metric.isAdditive) return [TOTAL, ROW_COUNT, isPlain ? TYPICAL_ROW : VALUE_PER_ROW];
   if (getQuotientParts(metric)) return [MIX_AND_RATE, isPlain ? TYPICAL_ROW : OWN_VALUE];
-  const name = metric.expression.kind === 'input' ? metric.expression.input.name : null;
   if (name === 'distinct') return [DISTINCT_COUNT];
   if (name === 'min' || name === 'max') return [EXTREME];
   return isExtensiveExpression(metric.expression) ? [TOTAL] : [OWN_VALUE];

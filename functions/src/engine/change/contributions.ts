@@ -44,6 +44,9 @@ export interface Contributions {
   rateEffects?: Float64Array;
 }
 
+/** Of the groups' absolute sums. Below it their signs cancel too much for percentages. */
+const MIN_NET_SHARE = 0.8;
+
 export function mapPeriods<From, To>(periods: Periods<From>, convert: (value: From) => To): Periods<To> {
   return { previous: convert(periods.previous), current: convert(periods.current) };
 }
@@ -87,11 +90,17 @@ function computeExpectedShares(weights: Float64Array, previousValues: Float64Arr
   return weighted.some((value) => value < 0) || sum(weighted) === 0 ? weights : toShares(weighted);
 }
 
-export function computeAdditiveContributions(sums: Periods<Float64Array>): Contributions {
+/** Sums change alike if each moves by the same percentage or, where signs cancel as in a profit, by its share of the rows. */
+export function computeAdditiveContributions(
+  sums: Periods<Float64Array>,
+  rowCounts: Float64Array,
+): Contributions {
   const { previous, current } = mapPeriods(sums, fillBlanks);
+  const magnitudes = previous.map(Math.abs);
+  const netSum = sum(current) * sum(previous) < 0 ? 0 : Math.abs(sum(previous));
   return {
     values: current.map((value, group) => value - previous[group]!),
-    expectedShares: toShares(previous.map(Math.abs)),
+    expectedShares: toShares(netSum < MIN_NET_SHARE * sum(magnitudes) ? rowCounts : magnitudes),
   };
 }
 

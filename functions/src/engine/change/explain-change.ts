@@ -158,7 +158,8 @@ function* judgeChange(
     const cause = { field: lead.field.name, label };
     return { verdict: 'cause', cause, ...(inner && { pair: describePair(explanation, lead, inner) }) };
   }
-  if (isChangeUnusual === null) return { verdict: 'unknown', cause: null };
+  if (isChangeUnusual === null || (isChangeUnusual && lead.isLikely))
+    return { verdict: 'unknown', cause: null };
   return { verdict: isChangeUnusual ? 'broad' : 'usual', cause: null };
 }
 

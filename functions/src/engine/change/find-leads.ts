@@ -1,6 +1,6 @@
 import type { Field } from '@core/datasets/fields';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
-import { greatest, least, max, sum } from 'd3-array';
+import { greatest, least, max, min, sum } from 'd3-array';
 
 import { groupByValue } from '../dictionary';
 import { getNumberColumn } from '../formulas/formula-columns';
@@ -12,19 +12,27 @@ import { getCriticalScore } from '../statistics';
 import type { Steps } from '../steps';
 import { getColumn, type Grouping } from '../table';
 import { listAspects } from './aspects';
-import { type ChangeQuery, computeGroupTotals, computeRowShares, mapPeriods } from './contributions';
+import {
+  type ChangeQuery,
+  computeGroupTotals,
+  computeRowShares,
+  type GroupTotals,
+  mapPeriods,
+} from './contributions';
 import { createScorer, type FieldEvidence, type GroupScore } from './score-groups';
 import { findPlainMeasure } from './typical-rows';
 import { type FieldHistory, measureMovement, type Movement, poolEstimates } from './usual-movement';
 
 /** The group of one field that explains the change best. */
-export interface Lead extends Pick<FieldHistory, 'totals'> {
+export interface Lead extends Pick<FieldEvidence, 'totals' | 'hasFixedRows'> {
   field: Field;
   group: number;
   /** The fraction of the change that would vanish if the group had moved like the others. */
   explainedFraction: number;
   /** Whether it moved more than chance explains, given how many groups were tried, and enough to matter. */
   isCause: boolean;
+  /** Whether it explains most of the change, and better than a move of all groups does, even if chance might too. */
+  isLikely: boolean;
   /** Orders causes among themselves, and the other leads among themselves. */
   rank: number;
 }
@@ -34,8 +42,8 @@ export interface LeadSearchResult {
   isChangeUnusual: boolean | null;
 }
 
-/** Split among the fields, and within a field among its groups. */
-const SIGNIFICANCE_LEVEL = 0.008;
+/** Split among the aspects and fields, and within a field among its groups. */
+const SIGNIFICANCE_LEVEL = 0.05;
 /** A median, an extreme or a distinct count is far from normal, and needs a higher score unless the whole moved. */
 const NON_NORMAL_SCORE_FACTOR = 1.5;
 /** A cause that stands out in another way must still have moved the metric between the periods by this score. */
@@ -43,9 +51,23 @@ const MIN_METRIC_SCORE = 1;
 /** A sum or average of skewed rows has heavier tails than its row count and its typical row, which are tested too. */
 const SKEWED_SCORE_FACTOR = 1.2;
 const MIN_EXPLAINED_FRACTION = 0.2;
+/** In both periods together. Fewer rows that come at random are a cause only of an unusual change. */
+const MIN_RANDOM_ROW_COUNT = 8;
 const MIN_UNUSUAL_CHANGE_SCORE = 2.5;
+const LIKELY = { explainedFraction: 0.6, score: 2.3 };
 
-function measureLargestRows(query: ChangeQuery, grouping: Grouping, history: FieldHistory): Float64Array {
+/** With one row per store and day, say, the rows of `group` are a fixed grid and their values are all that can move. */
+function createGridTest({ totals, references }: FieldHistory): (group: number) => boolean {
+  const periods = [totals.previous, totals.current, ...references.flat()];
+  const rowTotals = periods.map(({ rowCounts }) => sum(rowCounts));
+  return (group) =>
+    periods.every(
+      ({ rowCounts }, position) =>
+        rowCounts[group]! * rowTotals[0]! === periods[0]!.rowCounts[group]! * rowTotals[position]!,
+    );
+}
+
+function measureLargestRows(query: ChangeQuery, grouping: Grouping): Float64Array {
   const { expression } = query.metric;
   const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
   const measure = term && AGGREGATION_TRAITS[term.name].precision !== 'integer' ? term.operands[0] : null;
@@ -55,15 +77,7 @@ function measureLargestRows(query: ChangeQuery, grouping: Grouping, history: Fie
     const { min, max } = scanExtremes(selection, grouping, getNumberColumn(query.table, measure));
     return max.map((largest, group) => Math.max(largest, -min[group]!, 0) || 0);
   });
-  const periods = [history.totals.previous, history.totals.current, ...history.references.flat()];
-  const rowTotals = periods.map(({ rowCounts }) => sum(rowCounts));
-  // With one row per store and day, say, the rows are a fixed grid and their values are all that can move.
-  const hasFixedRows = (group: number) =>
-    periods.every(
-      ({ rowCounts }, position) =>
-        rowCounts[group]! * rowTotals[0]! === periods[0]!.rowCounts[group]! * rowTotals[position]!,
-    );
-  return current.map((size, group) => (hasFixedRows(group) ? 0 : Math.abs(size - previous[group]!)));
+  return current.map((size, group) => Math.abs(size - previous[group]!));
 }
 
 /** Empty if fewer than two groups of `field` have rows. */
@@ -72,19 +86,33 @@ function gatherEvidence(
   field: Field,
 ): (FieldEvidence & { field: Field; groups: number[] })[] {
   const grouping = groupByValue(getColumn(query.table, field));
-  const totals = mapPeriods(query.selections, (selection) => computeGroupTotals(query, selection, grouping));
+  // The references, the history and the previous period mostly are the same selections.
+  const totalsByIdentity = new Map<object, GroupTotals>();
+  function getTotals(selection: Selection): GroupTotals {
+    const groupTotals =
+      totalsByIdentity.get(selection.identity) ?? computeGroupTotals(query, selection, grouping);
+    totalsByIdentity.set(selection.identity, groupTotals);
+    return groupTotals;
+  }
+  const totals = mapPeriods(query.selections, getTotals);
   const rowShares = computeRowShares(totals);
   const groups = [...listAllRows(grouping.groupCount)].filter((group) => rowShares[group]! > 0);
   if (groups.length < 2) return [];
-  const computeChain = (chain: Selection[]) =>
-    chain.map((selection) => computeGroupTotals(query, selection, grouping));
   const history: FieldHistory = {
     totals,
-    references: query.references.map(computeChain),
-    history: computeChain(query.history),
+    references: query.references.map((chain) => chain.map(getTotals)),
+    history: query.history.map(getTotals),
     lengthRatio: query.lengthRatio,
   };
-  return [{ field, groups, ...history, largestRowChanges: measureLargestRows(query, grouping, history) }];
+  return [
+    {
+      field,
+      groups,
+      ...history,
+      hasFixedRows: createGridTest(history),
+      largestRowChanges: measureLargestRows(query, grouping),
+    },
+  ];
 }
 
 /** It must stand out from the other groups, or explain the data far better than a move of all groups does. */
@@ -135,15 +163,18 @@ export function* findLeads(
     return { movements, scorers };
   });
   yield;
-  const changeScore = aspects[0]!.scorers[0]?.changeScore ?? null;
+  // One row moves the extreme of half the groups of a field that has two, but a broad change shows in every field.
+  const changeScore = min(aspects[0]!.scorers, (scorer) => scorer.changeScore);
   const isNearNormal = query.metric.isAdditive || getQuotientParts(query.metric) !== null;
   const minChangeScore = MIN_UNUSUAL_CHANGE_SCORE * (isNearNormal ? 1 : NON_NORMAL_SCORE_FACTOR);
-  const isChangeUnusual = changeScore === null ? null : Math.abs(changeScore) > minChangeScore;
+  const isChangeUnusual = changeScore === undefined ? null : changeScore > minChangeScore;
   const scoreFactor = isNearNormal || isChangeUnusual ? 1 : NON_NORMAL_SCORE_FACTOR;
   const skewFactor = findPlainMeasure(query.metric) ? SKEWED_SCORE_FACTOR : 1;
+  // The other aspects are parts of the first, so each counts as half a test.
+  const aspectCount = (aspects.length + 1) / 2;
 
-  const leads = candidates.map(({ field, groups, totals }, order) => {
-    const testCount = searchCount * candidates.length * groups.length;
+  const leads = candidates.map(({ field, groups, totals, hasFixedRows }, order) => {
+    const testCount = searchCount * aspectCount * candidates.length * groups.length;
     const criticalScore = scoreFactor * getCriticalScore(SIGNIFICANCE_LEVEL / testCount);
     // A field that only names the periods, such as a month, fits any change.
     const spansPeriods = groups.some(
@@ -151,24 +182,34 @@ export function* findLeads(
     );
     const judgeGroup = (group: number): Lead => {
       const scores = aspects.map(({ scorers }) => scorers[order]!.scoreGroup(group));
-      const { own, statistic } = greatest(scores, (score) => score.own)!;
+      const { own, change, statistic } = greatest(scores, (score) => score.own)!;
       const explainedFraction = getExplainedFraction(aspects[0]!.movements[order]!, group);
       // Where the overall change is noise, its direction says nothing against a group that moved the other way.
       const weight = Math.min(isChangeUnusual ? explainedFraction : Math.abs(explainedFraction), 1);
-      const isRelevant = spansPeriods && weight >= MIN_EXPLAINED_FRACTION;
-      const steadyScore = max(scores.slice(1), (score) => score.own) ?? own;
+      const rowCount = totals.previous.rowCounts[group]! + totals.current.rowCounts[group]!;
+      const isTooSparse =
+        isChangeUnusual === false && rowCount < MIN_RANDOM_ROW_COUNT && !hasFixedRows(group);
+      const isRelevant = spansPeriods && !isTooSparse && weight >= MIN_EXPLAINED_FRACTION;
+      const steadyScore = max(
+        scores,
+        (score, aspectIndex) => score.own / (aspectIndex === 0 ? skewFactor : 1),
+      )!;
       const isCause =
         isRelevant &&
         scores[0]!.difference > MIN_METRIC_SCORE &&
         scores.some((score, aspectIndex) =>
           isSignificant(score, criticalScore * (aspectIndex === 0 ? skewFactor : 1)),
         );
+      const isLikely =
+        spansPeriods &&
+        explainedFraction > LIKELY.explainedFraction &&
+        own ** 2 - change ** 2 > LIKELY.score ** 2;
       const evidence = isCause ? own * statistic * (isChangeUnusual ? weight : 1) : steadyScore ** 2;
       const rank =
         isChangeUnusual === null && !isCause
           ? getConcentration(aspects[0]!.movements[order]!, group)
-          : (spansPeriods && weight > 0 ? evidence : 0) - Math.log(groups.length);
-      return { field, totals, group, explainedFraction, isCause, rank };
+          : (spansPeriods && weight > 0 ? evidence : 0) - 2 * Math.log(groups.length);
+      return { field, totals, group, hasFixedRows, explainedFraction, isCause, isLikely, rank };
     };
     return least(groups.map(judgeGroup), compareLeads)!;
   });

@@ -12,6 +12,8 @@ const MAX_ROW_SHARE = 0.7;
 /** The outer group is the best of many, which a pair must allow for if that group is no cause by itself. */
 const UNPROVEN_SEARCH_COUNT = 100;
 const PROVEN_SEARCH_COUNT = 8;
+/** In both periods together. Fewer rows that come at random stand out by chance far more often than normal noise. */
+const MIN_RANDOM_ROW_COUNT = 16;
 
 function countRows({ totals: { previous, current }, group }: Pick<Lead, 'totals' | 'group'>): number {
   return previous.rowCounts[group]! + current.rowCounts[group]!;
@@ -39,6 +41,7 @@ export function* findPair(query: ChangeQuery, [outer, ...otherLeads]: readonly L
   );
   const [inner] = leads;
   if (!inner?.isCause || inner.explainedFraction < MIN_EXPLAINED_FRACTION) return null;
+  if (countRows(inner) < MIN_RANDOM_ROW_COUNT && !inner.hasFixedRows(inner.group)) return null;
 
   const { totals } = otherLeads.find(({ field }) => field === inner.field)!;
   const partRowCount = Math.min(countRows(outer), countRows({ totals, group: inner.group }));

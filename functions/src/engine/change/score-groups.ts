@@ -1,7 +1,8 @@
-import { greatest, mean, sum } from 'd3-array';
+import { deviation, greatest, mean, sum } from 'd3-array';
 
 import { toNormalScore } from '../statistics';
 import type { Aspect } from './aspects';
+import type { GroupTotals } from './contributions';
 import { type Contrast, createLevelContrasts } from './usual-level';
 import {
   createPeerEstimator,
@@ -13,8 +14,10 @@ import {
 } from './usual-movement';
 
 export interface FieldEvidence extends FieldHistory {
-  /** By group: how much its largest row differs between the periods. Zero where rows are not random. */
+  /** By group: how much its largest row differs between the periods. */
   largestRowChanges: Float64Array;
+  /** Whether the rows of `group` do not come at random. */
+  hasFixedRows: (group: number) => boolean;
 }
 
 /** Standard normal scores of one group in one aspect. */
@@ -41,6 +44,15 @@ function getMinVariance({ totals }: FieldHistory, aspect: Aspect): number {
   return (MIN_RELATIVE_NOISE * (aspect.isExtensive ? sum(values) : (mean(values) ?? 0))) ** 2;
 }
 
+/** A group's average also moves when its rows happen to fall on stronger days, which no single day shows. */
+function getTimingVariance({ totals, references }: FieldHistory, aspect: Aspect): number {
+  if (aspect.isExtensive) return 0;
+  const getOverallValue = (period: GroupTotals) =>
+    sum(aspect.getValues(period), (value, group) => value * period.rowCounts[group]!) / sum(period.rowCounts);
+  const spread = mean(references, (chain) => deviation(chain, getOverallValue)) ?? 0;
+  return sum([totals.previous, totals.current], ({ rowCounts }) => spread ** 2 / sum(rowCounts));
+}
+
 /** Scores the groups of a field and the overall change. `pooled` is the estimate of all fields together. */
 export function createScorer(
   evidence: FieldEvidence,
@@ -57,6 +69,7 @@ export function createScorer(
   const changeNoise = estimateFromPeers
     ? Infinity
     : Math.sqrt(Math.max(changeEstimate.variance, fieldEstimate.variance, minVariance));
+  const timingVariance = getTimingVariance(evidence, aspect);
   const rowEffect = aspect.getRowEffect(evidence.totals.current);
   const references = evidence.references.flat();
   const listLevelContrasts = createLevelContrasts(evidence, aspect, movement);
@@ -74,9 +87,14 @@ export function createScorer(
   function scoreGroup(group: number): GroupScore {
     const share = getExcessVarianceShare(movement, group);
     const estimate = estimateVariance(group, share);
-    const variance = Math.max(share * estimate.variance, share * minVariance, aspect.minGroupVariance ?? 0);
+    const isFixed = evidence.hasFixedRows(group);
+    const variance = Math.max(
+      share * (estimate.variance + (isFixed ? 0 : timingVariance)),
+      share * minVariance,
+      aspect.minGroupVariance ?? 0,
+    );
     // One large order is chance, unless it dwarfs the usual movement of the whole.
-    const largestRow = Math.min(evidence.largestRowChanges[group]! * rowEffect, changeNoise);
+    const largestRow = isFixed ? 0 : Math.min(evidence.largestRowChanges[group]! * rowEffect, changeNoise);
     const rowVariance = Math.max(0, largestRow ** 2 - LARGEST_ROW_SHARE * variance);
     const sign = Math.sign(excesses[group]!);
     const toScore = (value: number) => toNormalScore(value, estimate.degreesOfFreedom) || 0;
@@ -94,17 +112,17 @@ export function createScorer(
       return { own: toScore(statistic), excess: toScore(excess), change: toScore(overall), statistic };
     }
 
-    const scores = [
-      { excess: excesses[group]!, change, varianceRatio: 1 },
-      ...listLevelContrasts(group, { ...estimate, variance }),
-    ].map(scoreContrast);
-    return { ...greatest(scores, ({ statistic }) => statistic)!, difference: scores[0]!.own };
+    const difference = { excess: excesses[group]!, change, varianceRatio: 1 };
+    const [departure = difference, ...others] = listLevelContrasts(group, { ...estimate, variance });
+    // Trying both measures of a departure would give chance two tries.
+    const scores = [departure.varianceRatio < 1 ? departure : difference, ...others].map(scoreContrast);
+    return { ...greatest(scores, ({ statistic }) => statistic)!, difference: scoreContrast(difference).own };
   }
 
-  const changeStatistic = change / Math.sqrt(Math.max(changeEstimate.variance, minVariance));
+  const changeStatistic = Math.abs(change) / Math.sqrt(Math.max(changeEstimate.variance, minVariance));
   return {
     scoreGroup,
-    /** Null without reference periods. */
+    /** Of its size. Null without reference periods. */
     changeScore: estimateFromPeers
       ? null
       : toNormalScore(changeStatistic || 0, changeEstimate.degreesOfFreedom),

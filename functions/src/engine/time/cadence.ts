@@ -77,11 +77,11 @@ function findExactInterval(days: readonly EpochDay[]): Interval | null {
 function findLooseInterval(gaps: readonly number[]): Interval | null {
   const match = LOOSE_INTERVALS.find((interval) => {
     const length = getMeanDayCount(interval);
-    const isMultiple = (gap: number, factor: number) =>
-      Math.abs(gap - factor * length) <= interval.toleranceDays;
+    const isMultiple = (gap: number) =>
+      Math.abs(gap - (Math.round(gap / length) || 1) * length) <= Math.max(interval.toleranceDays, 1);
     return (
-      mean(gaps, (gap) => Number(isMultiple(gap, 1)))! > 0.5 &&
-      mean(gaps, (gap) => Number(isMultiple(gap, Math.round(gap / length) || 1)))! >= MIN_REGULAR_GAP_SHARE
+      mean(gaps, (gap) => Number(Math.abs(gap - length) <= interval.toleranceDays))! > 0.5 &&
+      mean(gaps, (gap) => Number(isMultiple(gap)))! >= MIN_REGULAR_GAP_SHARE
     );
   });
   return match ? { unit: match.unit, count: match.count } : null;

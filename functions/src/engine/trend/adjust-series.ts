@@ -32,6 +32,8 @@ export interface AdjustedSeries extends NoiseLimits {
 
 /** Of the mean level. */
 const MIN_RELATIVE_NOISE = 0.002;
+/** The standard deviation that rounding to whole numbers adds. */
+const ROUNDING_NOISE = Math.sqrt(1 / 12);
 /** A period that the season all but empties, such as a shop's Sunday, says nothing about the level. */
 export const MIN_SEASON_FACTOR = 0.1;
 /** No year repeats the last exactly, so noise is taken as at least this fraction of the yearly swing. */
@@ -156,7 +158,8 @@ function findYearlySeason(series: AdjustedSeries, cycleLength: number): Season |
 /** The values keep the level of the periods from `firstShownIndex` on, so that they match the chart. */
 export function adjustSeries(series: PeriodSeries, firstShownIndex: number): AdjustedSeries {
   const factors = getLengthFactors(series);
-  const meanLevel = summarizeValues(series.values).meanMagnitude || 1;
+  const { meanMagnitude, areIntegers } = summarizeValues(series.values);
+  const meanLevel = meanMagnitude || 1;
   const values = divideValues(series.values, factors);
   // From 99.98% to 99.92% is no trifle: the rest has quadrupled.
   const noiseBase = (isRateSeries(series) && Math.min(meanLevel, 1 - meanLevel)) || meanLevel;
@@ -165,7 +168,7 @@ export function adjustSeries(series: PeriodSeries, firstShownIndex: number): Adj
     seasonalValues: values,
     factors,
     hasYearlySeason: false,
-    minNoise: MIN_RELATIVE_NOISE * noiseBase,
+    minNoise: Math.max(MIN_RELATIVE_NOISE * noiseBase, areIntegers ? ROUNDING_NOISE : 0),
     freeShare: 1,
   };
   const weekdays = estimateSeason(adjusted.values, series.weekLength);

@@ -6,15 +6,26 @@ import { range } from 'd3-array';
 import { createSharedCache } from '../../memory/shared-cache';
 import { selectQuantile } from '../statistics';
 import { type AdjustedSeries, adjustSeries, type PeriodSeries } from './adjust-series';
-import { findOnset, isFaint, levelAfterStep, type Onset, restsOnLastPoint, toLevel } from './latest-stretch';
+import {
+  findOnset,
+  isFaint,
+  levelAfterStep,
+  mergeCurvedLeg,
+  type Onset,
+  refitShownPoints,
+  hasStrayLastPoint,
+  toLevel,
+} from './latest-stretch';
 import { hasSafeMagnitude, type Point, toPoints } from './line-fit';
 import { estimateWeights } from './noise';
 import {
+  exceedsTail,
   findExcursions,
   findOutliers,
   type FittedPoint,
   clampPoints,
   SHARED_FRACTION,
+  isMostlyZero,
   omitPoints,
   selectTrustedPoints,
 } from './outliers';
@@ -53,16 +64,14 @@ const MAX_FITTED_PERIOD_COUNT = 366;
 const MAX_EXCURSION_LENGTHS = { days: 7, coarser: 4 };
 /** A season's swing may differ by this fraction from one year to the next. */
 const SEASON_VARIATION = 0.5;
-/** The standard deviation that rounding to whole numbers adds. */
-const ROUNDING_NOISE = Math.sqrt(1 / 12);
 
 /** Gives each point its level from a fit that outliers cannot bend, and its weight. */
 function fitRobustly(points: readonly Point[], series: PeriodSeries, adjusted: AdjustedSeries) {
   const { trustedPoints } = selectTrustedPoints(points, adjusted);
   let segments = findSegments(trustedPoints, adjusted);
-  if (restsOnLastPoint(segments, trustedPoints))
+  if (hasStrayLastPoint(segments, trustedPoints))
     segments = findSegments(trustedPoints.slice(0, -1), adjusted);
-  const excursions = findExcursions(segments, getMaxExcursionLength(series));
+  const excursions = findExcursions(segments, points.at(-1)!, getMaxExcursionLength(series));
   const isWithin = ({ firstIndex, lastIndex }: Segment, { index }: Point) =>
     firstIndex <= index && index <= lastIndex;
   if (excursions.length > 0) {
@@ -148,6 +157,27 @@ function levelSeasonalSlope(segment: Segment, series: PeriodSeries, adjusted: Ad
   return isExplained && series.weekLength === 1 ? toLevel(segment) : segment;
 }
 
+/** `trendPoints` are the filtered `points`, clamped and without outliers. */
+function fitTrend(
+  trendPoints: readonly Point[],
+  points: readonly Point[],
+  { series, adjusted }: { series: PeriodSeries; adjusted: AdjustedSeries },
+  { firstShownIndex }: SeriesWindow,
+): Segment[] {
+  let segments = levelAfterStep(trendPoints, findSegments(trendPoints, adjusted), adjusted, firstShownIndex);
+  if (segments.at(-1)!.firstIndex < firstShownIndex) {
+    if (isFaint(segments.at(-1)!, points)) segments.push(toLevel(segments.pop()!));
+    segments = refitShownPoints(
+      trendPoints.filter(({ index }) => index >= firstShownIndex),
+      segments,
+      adjusted,
+    );
+  }
+  segments = mergeCurvedLeg(segments);
+  if (adjusted.hasYearlySeason) segments.push(levelSeasonalSlope(segments.pop()!, series, adjusted));
+  return segments;
+}
+
 function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnalysis | null {
   if (!hasSafeMagnitude(series.values)) return null;
   const adjusted = adjustSeries(series, window.firstShownIndex);
@@ -156,45 +186,37 @@ function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnaly
   if (points.filter(isFiltered).length < MIN_POINT_COUNT) return null;
 
   const { fittedPoints, excursions } = fitRobustly(points, series, adjusted);
-  const isInteger = points.every(({ index }) => Number.isInteger(series.values[index]));
-  const { outliers, suspects } = findOutliers(fittedPoints, excursions, {
-    ...adjusted,
-    minNoise: Math.max(adjusted.minNoise, isInteger ? ROUNDING_NOISE : 0),
-  });
+  const { outliers, suspects } = findOutliers(fittedPoints, excursions, adjusted);
 
-  const trendPoints = clampPoints(omitPoints(fittedPoints, [...outliers, ...suspects]), adjusted).filter(
-    isFiltered,
-  );
+  const trendPoints = clampPoints(omitPoints(fittedPoints, outliers), adjusted).filter(isFiltered);
   if (trendPoints.length < MIN_POINT_COUNT - 1) return null;
-  const segments = levelAfterStep(
-    trendPoints,
-    findSegments(trendPoints, adjusted),
-    adjusted,
-    window.firstShownIndex,
-  );
-  const latest = segments.at(-1)!;
-  if (latest.firstIndex < window.firstShownIndex && isFaint(latest, points))
-    segments.push(toLevel(segments.pop()!));
-  if (adjusted.hasYearlySeason) segments.push(levelSeasonalSlope(segments.pop()!, series, adjusted));
+  const segments = fitTrend(trendPoints, points, { series, adjusted }, window);
 
   // Daily business data nearly always has a weekday pattern, which under two weeks cannot reveal.
   const canMark = series.values.length >= MIN_CYCLE_COUNT * series.weekLength;
-  const describePoints = (candidates: FittedPoint[], isCertain: boolean) =>
-    candidates
-      .filter((point) => canMark && point.index >= window.firstShownIndex)
-      .filter(
-        (point) => !recursYearly(point, series, adjusted.values) && !lacksHoliday(point, series, adjusted),
-      )
-      .map(({ index, value }) => {
-        const deviation = (value - getFittedValue(segments, index, value)) * adjusted.factors[index]!;
-        return { index, usualValue: series.values[index]! - deviation, isCertain };
-      });
+  const liesOffTrend = ({ index, value, level }: FittedPoint) =>
+    (value - getFittedValue(segments, index, value)) / (value - level) > SHARED_FRACTION;
+  const isShown = ({ index }: Point) => index >= window.firstShownIndex;
+  const unusualPoints = [...outliers, ...suspects]
+    .filter((point) => canMark && isShown(point) && liesOffTrend(point))
+    .filter(
+      (point) => !recursYearly(point, series, adjusted.values) && !lacksHoliday(point, series, adjusted),
+    )
+    .sort((left, right) => left.index - right.index)
+    .map((point): UnusualPoint => {
+      const { index, value } = point;
+      const deviation = (value - getFittedValue(segments, index, value)) * adjusted.factors[index]!;
+      const isExtreme = outliers.includes(point) || exceedsTail(point, fittedPoints.filter(isShown));
+      return {
+        index,
+        usualValue: series.values[index]! - deviation,
+        isCertain: isExtreme && !isMostlyZero(points),
+      };
+    });
   return {
     segments,
     onset: findOnset(trendPoints, segments, window.firstShownIndex),
-    unusualPoints: [...describePoints(outliers, true), ...describePoints(suspects, false)].sort(
-      (left, right) => left.index - right.index,
-    ),
+    unusualPoints,
     hasYearlySeason: adjusted.hasYearlySeason,
   };
 }

@@ -18,10 +18,14 @@ const PEAK_RADIUS = 2;
 const MIN_EARLIER_MOVE = 0.2;
 /** What follows a larger step would displace it from the sentence, and so pays higher penalties. */
 const AFTER_STEP_PENALTY_FACTOR = 2.5;
+/** A second try at the same points pays higher penalties too. */
+const REFIT_PENALTY_FACTOR = 1.5;
+const MIN_REFITTED_POINT_COUNT = 12;
+const MAX_CURVED_LEG_LENGTH = 12;
 /** In mean deviations. A long history proves even a slope that no reader could see. */
 const MIN_LONG_MOVE = 2;
-/** The last but one of three or more points on a slope has come at least twice this fraction of the way. */
-const MIN_SUPPORTED_FRACTION = 1 / 3;
+/** On a slope of three or more points, the last has come at most half this many times as far as the one before. */
+const MAX_LAST_MOVE_RATIO = 3;
 
 function getStartValue(segment: Segment): number {
   return getLineValue(segment, segment.firstIndex);
@@ -57,6 +61,38 @@ export function levelAfterStep(
   return staysNear ? [...earlierSegments, { ...level, startsWithJump: true }] : segments;
 }
 
+/** Fits a chart that one segment spans again by its own noise, since a turbulent history hides what a reader sees. */
+export function refitShownPoints(
+  shownPoints: readonly Point[],
+  segments: Segment[],
+  limits: NoiseLimits,
+): Segment[] {
+  if (shownPoints.length < MIN_REFITTED_POINT_COUNT) return segments;
+  const latest = segments.at(-1)!;
+  const ownSegments = findSegments(shownPoints, limits, { penaltyFactor: REFIT_PENALTY_FACTOR });
+  const ownMove = getEndValue(ownSegments.at(-1)!) - getStartValue(ownSegments[0]!);
+  if (latest.slope === 0) {
+    return ownMove === 0
+      ? segments.with(-1, { ...latest, intercept: ownSegments[0]!.intercept })
+      : ownSegments;
+  }
+  // A short part of a noisy slope can look like a level, or like a step in its direction.
+  const isSimple = ownSegments.length === 1 || ownSegments.every(({ slope }) => slope === 0);
+  return isSimple && ownMove * latest.slope >= 0 ? segments : ownSegments;
+}
+
+/** Takes two short slopes in one direction after a turn as one, since the turn matters more than the change of pace. */
+export function mergeCurvedLeg(segments: Segment[]): Segment[] {
+  const [beforeTurn, first, second] = [segments.at(-3), segments.at(-2), segments.at(-1)!];
+  if (!beforeTurn || !first || second.startsWithJump) return segments;
+  const length = second.lastIndex - first.firstIndex;
+  const isOneLeg = first.slope * second.slope > 0 && first.slope * beforeTurn.slope <= 0;
+  if (!isOneLeg || length > MAX_CURVED_LEG_LENGTH) return segments;
+  const slope = (getEndValue(second) - getStartValue(first)) / length;
+  const intercept = getEndValue(second) - slope * second.lastIndex;
+  return [...segments.slice(0, -2), { ...first, slope, intercept, lastIndex: second.lastIndex }];
+}
+
 /** Whether `segment` moves too little to stand out from the noise of its `points`. */
 export function isFaint(segment: Segment, points: readonly Point[]): boolean {
   const ownPoints = points.filter(({ index }) => index >= segment.firstIndex);
@@ -66,12 +102,13 @@ export function isFaint(segment: Segment, points: readonly Point[]): boolean {
   return Math.abs(getEndValue(segment) - getStartValue(segment)) < MIN_LONG_MOVE * noise;
 }
 
-/** Whether the last segment is a new slope that the last of `points` makes nearly alone, as a spike would. */
-export function restsOnLastPoint(segments: readonly Segment[], points: readonly Point[]): boolean {
+/** Whether the last of `points` makes a new slope nearly alone, as a spike would, or takes a new step back. */
+export function hasStrayLastPoint(segments: readonly Segment[], points: readonly Point[]): boolean {
   const [previous, latest] = [segments.at(-2), segments.at(-1)!];
-  if (!previous || latest.slope === 0) return false;
-  const [beforeLast, last] = points.slice(-2).map(({ value }) => value - getEndValue(previous));
-  return Math.abs(beforeLast! / last!) < MIN_SUPPORTED_FRACTION;
+  if (!previous || (latest.slope === 0 && !latest.startsWithJump)) return false;
+  const [earlierMove, lastMove] = points.slice(-2).map(({ value }) => value - getEndValue(previous));
+  const ratio = lastMove! / earlierMove!;
+  return ratio < 1 / MAX_LAST_MOVE_RATIO || ratio > MAX_LAST_MOVE_RATIO;
 }
 
 function findTurnIndex(points: readonly Point[], previous: Segment, latest: Segment): number {

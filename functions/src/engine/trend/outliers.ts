@@ -78,11 +78,14 @@ export function selectTrustedPoints(
   return { weightedPoints, trustedPoints: kept.length >= points.length / 2 ? kept : weightedPoints };
 }
 
-/** The short segments that jump away from a level and back to it, such as a campaign week. */
-export function findExcursions(segments: readonly Segment[], maxLength: number): Segment[] {
+/** The short segments that jump away from a level and back to it, such as a campaign week. `lastPoint` alone may be back. */
+export function findExcursions(segments: readonly Segment[], lastPoint: Point, maxLength: number): Segment[] {
   const getLength = ({ firstIndex, lastIndex }: Segment) => lastIndex - firstIndex + 1;
+  const { index, value } = lastPoint;
+  const lastLevel = { firstIndex: index, lastIndex: index, slope: 0, intercept: value, startsWithJump: true };
   return segments.filter((segment, order) => {
-    const [before, after] = [segments[order - 1], segments[order + 1]];
+    const before = segments[order - 1];
+    const after = segments[order + 1] ?? (index > segment.lastIndex ? lastLevel : undefined);
     if (!before || !after || getLength(segment) > Math.min(maxLength, getLength(before) + getLength(after))) {
       return false;
     }
@@ -142,6 +145,19 @@ function isBeyondSkew({ value, level, weight }: FittedPoint, noise: number, crit
   return Math.log1p(Math.abs(ratio - 1)) > criticalScore * Math.log1p(relativeNoise);
 }
 
+function getTailRatio(pointCount: number): number {
+  return TAIL_RATIO.value * (TAIL_RATIO.pointCount / pointCount) ** TAIL_RATIO.exponent;
+}
+
+/** Whether `point` deviates too much further than all other `points` even for heavy-tailed noise. */
+export function exceedsTail(point: FittedPoint, points: readonly FittedPoint[]): boolean {
+  const maxDeviation = getDeviation(point) / getTailRatio(points.length);
+  return (
+    points.length >= MIN_POINT_COUNT &&
+    points.every((other) => other === point || getDeviation(other) < maxDeviation)
+  );
+}
+
 /** The generalised extreme Studentized deviate test, in which several outliers cannot mask each other. */
 function findExtremePoints(points: readonly FittedPoint[], limits: NoiseLimits): Outliers {
   const maxCount = Math.ceil(MAX_OUTLIER_SHARE * points.length);
@@ -149,7 +165,7 @@ function findExtremePoints(points: readonly FittedPoint[], limits: NoiseLimits):
   const ranked = points
     .filter((point) => getDeviation(point) >= minDeviation)
     .sort((left, right) => getDeviation(right) - getDeviation(left));
-  const tailRatio = TAIL_RATIO.value * (TAIL_RATIO.pointCount / points.length) ** TAIL_RATIO.exponent;
+  const tailRatio = getTailRatio(points.length);
   let squaredError =
     sumSquaredResiduals(points.filter((point) => getDeviation(point) < minDeviation)) +
     sumSquaredResiduals(ranked.slice(maxCount));
@@ -197,15 +213,17 @@ export function findOutliers(
     return getDeviation(point) > LOCAL_NOISE.ratio * getMedianDeviation(neighbors);
   };
   const minExcursion = MIN_EXCURSION_SCORE * getResidualNoise(ordinaryPoints, limits);
-  const farPoints = [
-    ...outliers.filter(isIsolated).filter(exceedsLocalNoise),
-    ...excursions.filter((run) => Math.abs(mean(run, getResidual)!) > minExcursion).flat(),
-  ];
-  const farSuspects = suspects.filter(isIsolated).filter(exceedsLocalNoise);
-  const nonzeroCount = points.filter(({ value }) => value !== 0).length;
-  return nonzeroCount < Math.min(points.length / 2, MIN_NONZERO_COUNT)
-    ? { outliers: [], suspects: [...farPoints, ...farSuspects] }
-    : { outliers: farPoints, suspects: farSuspects };
+  return {
+    outliers: [
+      ...outliers.filter(isIsolated).filter(exceedsLocalNoise),
+      ...excursions.filter((run) => Math.abs(mean(run, getResidual)!) > minExcursion).flat(),
+    ],
+    suspects: suspects.filter(isIsolated).filter(exceedsLocalNoise),
+  };
+}
+
+export function isMostlyZero(points: readonly Point[]): boolean {
+  return points.filter(({ value }) => value !== 0).length < Math.min(points.length / 2, MIN_NONZERO_COUNT);
 }
 
 export function omitPoints(

@@ -7,6 +7,7 @@ export function summarizeValues(values: Float64Array) {
   let squareSum = 0;
   let min = Infinity;
   let max = -Infinity;
+  let areIntegers = true;
   for (let i = 0; i < values.length; i++) {
     const value = values[i]!;
     if (Number.isNaN(value)) continue;
@@ -15,6 +16,7 @@ export function summarizeValues(values: Float64Array) {
     magnitudeSum += Math.abs(value);
     squareSum += value * value;
     if (value !== 0) nonzeroCount += 1;
+    areIntegers &&= Number.isInteger(value);
     if (value < min) min = value;
     if (value > max) max = value;
   }
@@ -23,6 +25,7 @@ export function summarizeValues(values: Float64Array) {
     nonzeroCount,
     min,
     max,
+    areIntegers,
     mean: sum / count,
     meanMagnitude: magnitudeSum / count,
     meanSquare: squareSum / count,
