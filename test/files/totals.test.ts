@@ -128,6 +128,10 @@ describe('no question is raised by', () => {
       'further lines of orders',
       'order,day,item,net|A,2026-01-03,x,5|,,y,8|B,2026-01-09,x,1|C,2026-01-12,x,2|,,z,40',
     ],
+    [
+      'middling ratings in many columns',
+      ['name,a,b,c,d,e,f,g,h', ...[1, 5, 2, 4, 3].map((rating) => `Ana${`,${rating}`.repeat(8)}`)].join('|'),
+    ],
     ['equal rows', 'desk,calls|A,5|B,5|C,5|D,5'],
     ['a customer named Total', 'customer,net|Aral,14|Esso,3|Total,40'],
     [

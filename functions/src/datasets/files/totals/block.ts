@@ -32,6 +32,8 @@ const MAX_SIZE_EVIDENCE = 4;
 export const PROGRESSION_EVIDENCE = 0.5;
 /** Rates, prices and ids do not add up, but with less evidence than this half of a row's numbers must. */
 const STANDALONE_EVIDENCE = 4;
+/** A typical row of small counts or ratings equals the rounded mean in any number of columns. */
+const MAX_EXTRA_MEAN_EVIDENCE = 1;
 
 function getDigits(value: number): { digitCount: number; lastPlace: number } {
   const [mantissa = '', exponent] = Math.abs(value).toExponential(11).split('e');
@@ -154,7 +156,11 @@ export class Block {
     const matchedShare = matchedCount / filledCount;
     if (isRepeat) return matchedShare === 1 ? { kind, evidence: 0, isRepeat, matchedShare } : undefined;
     // Columns often follow each other, as amounts do quantities, so a second one adds little.
-    const evidence = bestEvidence + (matchedCount - 1) / 2 + Math.log10(matchedShare);
+    const extraEvidence = Math.min(
+      (matchedCount - 1) / 2,
+      kind === 'mean' ? MAX_EXTRA_MEAN_EVIDENCE : Infinity,
+    );
+    const evidence = bestEvidence + extraEvidence + Math.log10(matchedShare);
     return matchedShare >= 0.5 || evidence >= STANDALONE_EVIDENCE
       ? { kind, evidence, isRepeat, matchedShare }
       : undefined;

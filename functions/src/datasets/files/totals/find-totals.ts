@@ -1,7 +1,7 @@
 import { groups, rollup, sum } from 'd3-array';
 
 import { Block, isWithinRounding, type Match, PROGRESSION_EVIDENCE, weighEquality } from './block';
-import { getFamilyKey, hasTotalWord, type RowMark, type RowMarks } from './row-marks';
+import { getFamilyKey, hasTotalWord, type RowMark } from './row-marks';
 import { hasOwnKey, shareRareWord, type TotalsInput } from './totals-input';
 import { type Total, TotalsScanner } from './totals-scanner';
 

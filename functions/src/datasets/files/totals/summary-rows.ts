@@ -6,7 +6,7 @@ import type { ReadColumn } from '../columns/read-column';
 import { type QuestionLog, quoteText } from '../questions';
 import { Block } from './block';
 import { findTotals, type FoundTotals } from './find-totals';
-import { hasTotalWord, markRows } from './row-marks';
+import { hasTotalWord } from './row-marks';
 import { findTotalOfTwoRows } from './total-of-two';
 import { prepareTotalsInput, type TotalsInput } from './totals-input';
 
