@@ -7,7 +7,7 @@ import {
 } from '@server/engine/kernels/accumulate';
 import { filterByMask } from '@server/engine/kernels/filter-rows';
 import { rankNumbers } from '@server/engine/kernels/rank-numbers';
-import { encodePairs } from '@server/engine/kernels/regroup-rows';
+import { encodePairs, numberPairs } from '@server/engine/kernels/regroup-rows';
 import { sortRange } from '@server/engine/kernels/sort-range';
 import { range, sort, sum } from 'd3-array';
 import fc from 'fast-check';
@@ -96,20 +96,28 @@ it('filters rows by a mask of their codes', () =>
     );
   }));
 
-it.each([2, 1_000])('numbers only the pairs that occur, with %d inner groups', (innerCount) =>
-  checkCells((cells) => {
-    const innerCodes = Uint32Array.from(cells, ({ value }) => Math.abs(value) % innerCount);
-    const expected = cells.map(({ code }, row) => `${code},${innerCodes[row]}`);
-    const { byRow, toOuter, toInner } = encodePairs(groupCells(cells), {
-      codes: innerCodes,
-      groupCount: innerCount,
-    });
-    expect(Array.from(byRow.codes, (pair) => `${toOuter.codes[pair]},${toInner.codes[pair]}`)).toEqual(
-      expected,
-    );
-    expect(byRow.groupCount).toBe(new Set(expected).size);
-  }),
-);
+describe.each([2, 1_000])('pairs with %d inner groups', (groupCount) => {
+  const groupValues = (cells) => ({
+    codes: Uint32Array.from(cells, ({ value }) => Math.abs(value) % groupCount),
+    groupCount,
+  });
+  const listPairs = (cells) => cells.map(({ code, value }) => `${code},${Math.abs(value) % groupCount}`);
+
+  it('merge back into both groupings', () =>
+    checkCells((cells) => {
+      const { byRow, toOuter, toInner } = encodePairs(groupCells(cells), groupValues(cells));
+      expect(Array.from(byRow.codes, (pair) => `${toOuter.codes[pair]},${toInner.codes[pair]}`)).toEqual(
+        listPairs(cells),
+      );
+    }));
+
+  it('are numbered only if they occur', () =>
+    checkCells((cells) => {
+      expect(numberPairs(groupCells(cells), groupValues(cells)).groupCount).toBe(
+        new Set(listPairs(cells)).size,
+      );
+    }));
+});
 
 it('sorts a range as a full sort does', () => {
   const itemLists = fc.uniqueArray(fc.integer(), { maxLength: 200, size: 'max' });

@@ -44,6 +44,18 @@ function isAllZero(limb: Int32Array): boolean {
   return true;
 }
 
+/** Null unless the units of every value are exact and fit one limb, as in most columns. */
+function encodeSingleLimb(values: Float64Array, places: number, scale: number): Int32Array | null {
+  const limb = new Int32Array(values.length);
+  for (let row = 0; row < values.length; row++) {
+    const value = values[row]!;
+    const units = toUnits(value, places);
+    if (Math.abs(units) < LIMB_BASE && units / scale === value) limb[row] = units;
+    else if (!Number.isNaN(value)) return null;
+  }
+  return limb;
+}
+
 /**
  * A blank becomes 0. Calculated quotients have more digits than their column's `decimalPlaces`; the guard limb
  * keeps the next nine, so that three thirds add up to 1.
@@ -51,20 +63,17 @@ function isAllZero(limb: Int32Array): boolean {
 function encodeValues(values: Float64Array, decimalPlaces: number): FixedPoint<Int32Array> {
   const places = Math.min(decimalPlaces, MAX_PLACES);
   const scale = POWERS_OF_TEN[places] ?? NaN;
+  const singleLimb = encodeSingleLimb(values, places, scale);
+  if (singleLimb) return { limbs: [singleLimb], places };
+
   const guardLimb = new Int32Array(values.length);
   const lowLimb = new Int32Array(values.length);
   const highLimb = new Int32Array(values.length);
   const limbs = [guardLimb, lowLimb, highLimb];
-  let hasSingleLimb = true;
   for (let row = 0; row < values.length; row++) {
     const value = values[row]!;
     if (Number.isNaN(value)) continue;
     const units = toUnits(value, places);
-    if (Math.abs(units) < LIMB_BASE && units / scale === value) {
-      lowLimb[row] = units;
-      continue;
-    }
-    hasSingleLimb = false;
     if (Number.isNaN(units)) {
       writeDigits(limbs, row, value, places + LIMB_DIGITS);
       continue;
@@ -75,8 +84,7 @@ function encodeValues(values: Float64Array, decimalPlaces: number): FixedPoint<I
     if (highUnits !== 0) highLimb[row] = highUnits;
     if (remainder !== 0) guardLimb[row] = toUnits(remainder * scale, LIMB_DIGITS);
   }
-  // Each limb costs a scan, and most columns need only the low one.
-  if (hasSingleLimb) return { limbs: [lowLimb], places };
+  // Each limb costs a scan.
   if (isAllZero(limbs.at(-1)!)) limbs.pop();
   return isAllZero(guardLimb) ? { limbs: limbs.slice(1), places } : { limbs, places: places + LIMB_DIGITS };
 }

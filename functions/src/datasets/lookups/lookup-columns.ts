@@ -4,7 +4,7 @@ import { decodeValue, readCell } from '../../engine/dictionary';
 import { encodeBlocks, getRangeLength, recordDerivation, type RowRange } from '../../engine/lineage';
 import { getObjectId, getOrEncode } from '../../engine/memoize';
 import { type Column, getColumnType, getRowCount } from '../../engine/table';
-import { createBlankColumn, getDictionarySize, listRowRange, takeRows } from '../segments/column-values';
+import { createBlankColumn, getDictionarySize, takeRows } from '../segments/column-values';
 import { concatenateColumns } from '../segments/concatenate-columns';
 import { NO_ROW } from '../segments/row-index';
 
@@ -47,9 +47,9 @@ export function matchKeys(
       for (let i = 0; i < keyRows.length; i++) keyRows[i] = findRow(readCell(matchColumn, start + i));
       return keyRows;
     }
-    const rowsByCode = listRowRange(0, getDictionarySize(matchColumn)).map((code) =>
-      findRow(decodeValue(matchColumn, code)),
-    );
+    const rowsByCode = new Int32Array(getDictionarySize(matchColumn));
+    for (let code = 0; code < rowsByCode.length; code++)
+      rowsByCode[code] = findRow(decodeValue(matchColumn, code));
     for (let i = 0; i < keyRows.length; i++) keyRows[i] = rowsByCode[matchColumn.codes[start + i]!]!;
     return keyRows;
   });
@@ -64,12 +64,11 @@ export function lookUpColumn(matchColumn: Column, keyColumn: Column, sourceColum
     const name = `lookup:${getObjectId(keyColumn)}:${getObjectId(sourceColumn)}`;
     const type = getColumnType(sourceColumn);
     const blankRow = getRowCount(sourceColumn);
-    const parts = encodeBlocks(name, matchColumn, (block) =>
-      takeRows(
-        concatenateColumns(type, [sourceColumn, createBlankColumn(type, 1)]),
-        matchKeys(matchColumn, keyColumn, block).map((row) => (row === NO_ROW ? blankRow : row)),
-      ),
-    );
+    const parts = encodeBlocks(name, matchColumn, (block) => {
+      const rows = matchKeys(matchColumn, keyColumn, block).slice();
+      for (let i = 0; i < rows.length; i++) if (rows[i] === NO_ROW) rows[i] = blankRow;
+      return takeRows(concatenateColumns(type, [sourceColumn, createBlankColumn(type, 1)]), rows);
+    });
     return recordDerivation(concatenateColumns(type, parts), name, [matchColumn]);
   });
 }

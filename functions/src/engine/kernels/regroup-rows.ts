@@ -13,6 +13,8 @@ export interface Pairs {
 }
 
 const WORD_BITS = 32;
+/** Up to this many pairs, empty groups cost less than finding the pairs that occur. */
+const MAX_CROSSED_PAIR_COUNT = 1_024;
 
 /** Gives each row the group into which `target` merges its group in `source`. */
 export function mergeGroupings({ codes: sourceCodes }: Grouping, target: Grouping): Grouping {
@@ -87,7 +89,23 @@ export function pickSampleRows({ codes, groupCount }: Grouping): Int32Array {
   return sampleRows;
 }
 
+function encodeAllPairs(outer: Grouping, inner: Grouping): Pairs {
+  const byRow = crossGroupings(outer, inner);
+  const pairs = new Uint32Array(listAllRows(byRow.groupCount));
+  return {
+    byRow,
+    toOuter: {
+      codes: pairs.map((pair) => Math.floor(pair / inner.groupCount)),
+      groupCount: outer.groupCount,
+    },
+    toInner: { codes: pairs.map((pair) => pair % inner.groupCount), groupCount: inner.groupCount },
+  };
+}
+
+/** The pairs are ordered by outer group and then by inner group. Some may have no rows. */
 export function encodePairs(outer: Grouping, inner: Grouping): Pairs {
+  if (outer.groupCount * inner.groupCount <= Math.min(MAX_CROSSED_PAIR_COUNT, outer.codes.length))
+    return encodeAllPairs(outer, inner);
   const byRow = numberPairs(outer, inner);
   const sampleRows = pickSampleRows(byRow);
   return { byRow, toOuter: takeGroups(outer, sampleRows), toInner: takeGroups(inner, sampleRows) };

@@ -46,7 +46,7 @@ export function truncateDates(column: DateColumn, grain: TimeGrain, calendar: Ca
   });
 }
 
-/** Groups rows by all `columns`. Only combinations that occur are numbered, so memory follows the row count. */
+/** Groups rows by all `columns`. Memory follows the row count, however many combinations are possible. */
 export function nestColumns(
   columns: readonly Column[],
   rowCount: number,
