@@ -45,19 +45,6 @@ test('filter sheet', async ({ page, team }) => {
   await sheet.getByRole('radio', { name: /^Last 90 days/ }).tap();
   await pickValue(page, 'Online');
   await captureSheet(page, 'sheet');
-  await sheet.getByRole('textbox', { name: 'Amount from' }).fill('50');
-  await sheet.getByRole('textbox', { name: 'Amount to' }).fill('4');
-  await captureScreen(page, 'filters-sheet-invalid');
-  await sheet.getByRole('textbox', { name: 'Amount to' }).fill('400');
-  await sheet.getByRole('group', { name: 'Profit', exact: true }).scrollIntoViewIfNeeded();
-  await captureSheet(page, 'sheet-scrolled');
-
-  await sheet.getByRole('button', { name: /^Search .* values/ }).tap();
-  await sheet.getByRole('textbox', { name: /^Search/ }).fill('tent');
-  await expect(sheet.getByRole('checkbox').first()).toHaveAccessibleName(/tent/i);
-  await sheet.getByRole('checkbox').first().tap();
-  await captureSheet(page, 'value-search');
-  await goBack();
 
   await sheet.getByRole('button', { name: 'More date ranges' }).tap();
   await captureSheet(page, 'date-presets');
@@ -65,6 +52,21 @@ test('filter sheet', async ({ page, team }) => {
   await captureSheet(page, 'date-last-periods');
   await sheet.getByRole('radio', { name: 'Pick dates' }).tap();
   await captureSheet(page, 'date-custom');
+  await goBack();
+
+  await sheet.getByRole('textbox', { name: 'Amount from' }).fill('50');
+  await sheet.getByRole('textbox', { name: 'Amount to' }).fill('4');
+  await captureScreen(page, 'filters-sheet-invalid');
+  await sheet.getByRole('textbox', { name: 'Amount to' }).fill('400');
+  await sheet.getByRole('group', { name: 'Profit', exact: true }).scrollIntoViewIfNeeded();
+  await captureSheet(page, 'sheet-scrolled');
+
+  await sheet.getByRole('button', { name: 'Clear (3)' }).tap();
+  await sheet.getByRole('button', { name: /^Search .* values/ }).tap();
+  await sheet.getByRole('textbox', { name: /^Search/ }).fill('tent');
+  await sheet.getByRole('button', { name: /^Select all/ }).waitFor();
+  await sheet.getByRole('checkbox').first().tap();
+  await captureSheet(page, 'value-search');
   await goBack();
 
   await sheet.getByRole('button', { name: 'Find a field' }).tap();

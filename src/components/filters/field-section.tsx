@@ -14,7 +14,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
-import { PinnedFontScale, useFontScale, useIsNarrowLayout } from '@/theme/font-scale';
+import { PinnedFontScale, useIsNarrowLayout } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -28,13 +28,12 @@ import { NumberRange } from './number-range';
 import { SelectionRow } from './selection-row';
 import { hasInlineControl, isValidSelection, type SelectionProps } from './selections';
 import { TopValues } from './top-values';
+import { useIsTextLarge } from './use-is-text-large';
 import { useResolvedDates } from './use-resolved-dates';
 import { ValueChips } from './value-chips';
 import { ValueModeSwitch } from './value-mode-switch';
 
 const TOP_VALUE_COUNT = 4;
-/** With larger text a label and its figure overflow a chip, so values are listed in rows. */
-const MAX_CHIP_FONT_SCALE = 1.3;
 
 interface ControlProps extends SelectionProps {
   facet: Facet;
@@ -42,7 +41,7 @@ interface ControlProps extends SelectionProps {
 
 function FieldControl({ facet, onOpenPage, ...props }: ControlProps & Pick<FieldSectionProps, 'onOpenPage'>) {
   const { t } = useTranslation('filters');
-  const fitsChips = useFontScale() <= MAX_CHIP_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const openPage = () => onOpenPage(facet, false);
   if (props.selection && !hasInlineControl(facet, props.selection)) {
     return (
@@ -62,7 +61,7 @@ function FieldControl({ facet, onOpenPage, ...props }: ControlProps & Pick<Field
   if (facet.type === 'number') return <NumberRange facet={facet} {...props} />;
   if (facet.valueCount === 0) return <Text tone="muted">{t('fields.allBlank')}</Text>;
   const hasFewValues = facet.valueCount <= MAX_FACET_VALUES;
-  if (hasFewValues && fitsChips) return <ValueChips facet={facet} {...props} />;
+  if (hasFewValues && !isTextLarge) return <ValueChips facet={facet} {...props} />;
   return (
     <View style={styles.fullBleed}>
       <TopValues

@@ -12,6 +12,7 @@ import { truncateText } from '@core/common/truncate-text';
 import { FigureBar } from './figure-bar';
 import { getPickedValues, type SelectionProps, toggleValue } from './selections';
 import { useFigureLabels } from './use-figure-labels';
+import { useIsTextLarge } from './use-is-text-large';
 import { getShownNumber, type ValueRowData } from './value-rows';
 
 /** About three lines. */
@@ -30,6 +31,7 @@ export function ValueRow({ field, row, maxMagnitude, selection, onChange }: Valu
   const label = useFilterDescriber().describeValue(row.value, { type: field.type, field: field.name });
   const { figureText, accessibilityLabel } = useFigureLabels()(label, row);
   const isPicked = getPickedValues(selection).includes(row.value);
+  const textBelow = useIsTextLarge() ? figureText : undefined;
   const figure = figureText !== undefined && (
     <>
       <FigureBar
@@ -38,16 +40,25 @@ export function ValueRow({ field, row, maxMagnitude, selection, onChange }: Valu
         width={isNarrowLayout ? '10%' : '16%'}
         isPicked={isPicked || !onChange}
       />
-      <Text variant="small" tone="muted" align="right" isTabular style={styles.figure}>
-        {figureText}
-      </Text>
+      {!textBelow && (
+        <Text variant="small" tone="muted" align="right" isTabular style={styles.figure}>
+          {figureText}
+        </Text>
+      )}
     </>
   );
 
   if (!onChange) {
     return (
       <View accessible role="group" aria-label={accessibilityLabel} style={[styles.row, styles.readOnly]}>
-        <Text style={styles.label}>{truncateText(label, MAX_LABEL_LENGTH)}</Text>
+        <View style={styles.label}>
+          <Text>{truncateText(label, MAX_LABEL_LENGTH)}</Text>
+          {textBelow ? (
+            <Text variant="caption" tone="muted">
+              {textBelow}
+            </Text>
+          ) : null}
+        </View>
         {figure}
       </View>
     );
@@ -55,6 +66,7 @@ export function ValueRow({ field, row, maxMagnitude, selection, onChange }: Valu
   return (
     <Checkbox
       label={truncateText(label, MAX_LABEL_LENGTH)}
+      description={textBelow}
       accessibilityLabel={accessibilityLabel}
       isChecked={isPicked}
       onChange={() => {
