@@ -54,6 +54,9 @@ export const dateRangeSchema = z
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 const MONTHS_PER_GRAIN = { month: 1, quarter: 3, year: MONTHS_PER_YEAR } as const;
+const DAYS_PER_ERA = 146_097;
+/** The days from 0000-03-01 to 1970-01-01. */
+const EPOCH_DAY_NUMBER = 719_468;
 /** 1970-01-01 was a Thursday: its zero-based index within the week, for each week start. */
 const EPOCH_WEEKDAY_INDEX = { monday: 3, sunday: 4, saturday: 5 } as const;
 
@@ -67,9 +70,26 @@ export function toEpochDay(year: number, month: number, dayOfMonth: number): Epo
 export const FIRST_DAY = toEpochDay(1, 1, 1);
 export const LAST_DAY = toEpochDay(9999, 12, 31);
 
+/**
+ * A `Date` takes ten times as long, and a dashboard's answer holds about a thousand dates.
+ * https://howardhinnant.github.io/date_algorithms.html#civil_from_days
+ */
 export function getDateParts(day: EpochDay): { year: number; month: number; dayOfMonth: number } {
-  const date = new Date(day * MS_PER_DAY);
-  return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, dayOfMonth: date.getUTCDate() };
+  // An era is 400 years, and its years start in March so that a leap day comes last.
+  const dayNumber = Math.floor(day) + EPOCH_DAY_NUMBER;
+  const era = Math.floor(dayNumber / DAYS_PER_ERA);
+  const dayOfEra = dayNumber - era * DAYS_PER_ERA;
+  const leapDayCount =
+    Math.floor(dayOfEra / 1_460) - Math.floor(dayOfEra / 36_524) + Math.floor(dayOfEra / (DAYS_PER_ERA - 1));
+  const yearOfEra = Math.floor((dayOfEra - leapDayCount) / 365);
+  const dayOfYear = dayOfEra - (365 * yearOfEra + Math.floor(yearOfEra / 4) - Math.floor(yearOfEra / 100));
+  const monthsSinceMarch = Math.floor((5 * dayOfYear + 2) / 153);
+  const month = ((monthsSinceMarch + 2) % MONTHS_PER_YEAR) + 1;
+  return {
+    year: era * 400 + yearOfEra + (month <= 2 ? 1 : 0),
+    month,
+    dayOfMonth: dayOfYear - Math.floor((153 * monthsSinceMarch + 2) / 5) + 1,
+  };
 }
 
 /** Ignores a time after the date. */
@@ -78,11 +98,13 @@ export function parseIsoDate(isoDate: IsoDate): EpochDay {
 }
 
 function padNumber(value: number, digitCount: number): string {
-  return String(value).padStart(digitCount, '0');
+  let digits = String(value);
+  // `padStart` takes several times as long.
+  while (digits.length < digitCount) digits = `0${digits}`;
+  return digits;
 }
 
 export function formatIsoDate(day: EpochDay): IsoDate {
-  // `toISOString` takes several times as long, and a dashboard's answer holds about a thousand dates.
   const { year, month, dayOfMonth } = getDateParts(day);
   return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(dayOfMonth, 2)}`;
 }

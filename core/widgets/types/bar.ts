@@ -23,5 +23,5 @@ export const BAR_TRAITS: WidgetTraits = {
 
 export function buildBarQuery(definition: z.output<typeof barSchema>): Query<'chart'> {
   const isMix = definition.options.seriesLayout === 'percent' && isAdditive(definition);
-  return { ...buildAxisQuery(definition, BAR_TRAITS), isMix };
+  return { isMix, ...buildAxisQuery(definition, BAR_TRAITS) };
 }

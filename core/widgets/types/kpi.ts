@@ -35,5 +35,5 @@ export const KPI_TRAITS: WidgetTraits = {
 export function buildKpiQuery(definition: z.output<typeof kpiSchema>): Query<'chart'> {
   const { grain, addsPreviousYear } = definition.options;
   const sparkline = { field: definition.dimension ?? undefined, grain };
-  return { ...buildChartQuery(definition, KPI_TRAITS, { dimensions: [], sparkline }), addsPreviousYear };
+  return { addsPreviousYear, ...buildChartQuery(definition, KPI_TRAITS, { dimensions: [], sparkline }) };
 }

@@ -22,5 +22,5 @@ export const LINE_TRAITS: WidgetTraits = {
 };
 
 export function buildLineQuery(definition: z.output<typeof lineSchema>): Query<'chart'> {
-  return { ...buildAxisQuery(definition, LINE_TRAITS), forecastPeriods: definition.options.forecastPeriods };
+  return { forecastPeriods: definition.options.forecastPeriods, ...buildAxisQuery(definition, LINE_TRAITS) };
 }

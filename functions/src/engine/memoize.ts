@@ -48,16 +48,17 @@ const valuesByOwner = new WeakMap<object, Map<string, unknown>>();
 export function memoizeOn<Value>(owner: object, key: string, compute: () => Value): Value {
   let values = valuesByOwner.get(owner);
   if (!values) valuesByOwner.set(owner, (values = new Map<string, unknown>()));
-  if (!values.has(key)) values.set(key, compute());
-  return values.get(key) as Value;
+  let value = values.get(key) as Value;
+  if (value === undefined && !values.has(key)) values.set(key, (value = compute()));
+  return value;
 }
 
 const encodings = createSharedCache();
 /** Each load supersedes columns, whose encodings would otherwise stay until the cache is full. */
 const encodedInputs = new FinalizationRegistry((key: string) => encodings.delete(key));
 
-function getEncodingKey(name: string, objectIds: number[]): string {
-  return `${name}:${objectIds.join()}`;
+function getEncodingKey(name: string, inputs: object[]): string {
+  return inputs.reduce((key: string, input) => `${key}#${getObjectId(input)}`, `${name}:`);
 }
 
 /** Memoises an encoding across calls by the identity of `inputs`. `name` must identify `encode`. */
@@ -66,7 +67,7 @@ export function getOrEncode<Encoding extends object>(
   inputs: object[],
   encode: () => Encoding,
 ): Encoding {
-  const key = getEncodingKey(name, inputs.map(getObjectId));
+  const key = getEncodingKey(name, inputs);
   return encodings.getOrCompute(key, () => {
     for (const input of inputs) encodedInputs.register(input, key);
     return encode();
@@ -102,7 +103,7 @@ export function* getOrEncodeInSteps<Encoding extends object>(
   inputs: object[],
   encode: () => Steps<Encoding>,
 ): Steps<Encoding> {
-  const key = getEncodingKey(name, inputs.map(getObjectId));
+  const key = getEncodingKey(name, inputs);
   const cached = encodings.get(key);
   if (cached) return cached as Encoding;
   const runStep = pendingEncodings.get(key) ?? startEncoding(key, encode());
@@ -121,7 +122,7 @@ const ownedKeys = createSharedCache<{ version: string; keys: string[] }>();
 
 /** Records that an encoding belongs to `owner`, and evicts those of its other versions. */
 export function assignEncoding(name: string, inputs: object[], { id, version }: EncodingOwner): void {
-  const key = getEncodingKey(name, inputs.map(getObjectId));
+  const key = getEncodingKey(name, inputs);
   const owned = ownedKeys.get(id);
   const otherKeys = owned?.keys.filter((ownedKey) => ownedKey !== key) ?? [];
   if (owned?.version !== version) otherKeys.splice(0).forEach(encodings.delete);

@@ -92,7 +92,8 @@ export function compileOwnFilters(
   return filters.map((filter) => {
     const predicate = compileFilter(filter, fields, calendar);
     if (!predicate) throw new DomainError('localFilterNotApplicable', { field: filter.field });
-    return { ...predicate, isOwn: true };
+    predicate.isOwn = true;
+    return predicate;
   });
 }
 

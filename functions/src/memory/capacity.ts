@@ -33,8 +33,15 @@ const RAISED_LIMITS = {
   maxQueryBytes: 1.5 * GIBIBYTE,
 };
 
+let parsed: { setting: string | undefined; capacity: Capacity } | undefined;
+
 /** Reads the environment on each call, because the CLI loads this code without settings to discover it. */
 export function getCapacity(): Capacity {
-  const maxDatasetRows = settingsSchema.parse(process.env).MAX_DATASET_ROWS;
-  return { maxDatasetRows, ...(maxDatasetRows > MAX_ROWS_PER_DATASET ? RAISED_LIMITS : STANDARD_LIMITS) };
+  const setting = process.env.MAX_DATASET_ROWS;
+  if (!parsed || parsed.setting !== setting) {
+    const maxDatasetRows = settingsSchema.parse(process.env).MAX_DATASET_ROWS;
+    const limits = maxDatasetRows > MAX_ROWS_PER_DATASET ? RAISED_LIMITS : STANDARD_LIMITS;
+    parsed = { setting, capacity: { maxDatasetRows, ...limits } };
+  }
+  return parsed.capacity;
 }

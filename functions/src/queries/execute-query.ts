@@ -77,9 +77,9 @@ export async function executeQuery<Shape extends QueryShape>(
     plan.termCount,
   );
   return {
+    applied: listAppliedFilters(plan.predicates),
     ...header,
     ...(stamp.lookupVersions && { lookupVersions: { ...header.lookupVersions, ...stamp.lookupVersions } }),
-    applied: listAppliedFilters(plan.predicates),
     ...data,
   };
 }

@@ -182,7 +182,7 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
     return reserveMemory(allRowsBytes + stateBytes, async () => {
       const stored = rows
         ? await loadVisibleTable(dataset, names, rows)
-        : { ...(await loadStoredTable(dataset, names)), byteCount: allRowsBytes };
+        : { byteCount: allRowsBytes, ...(await loadStoredTable(dataset, names)) };
       let { byteCount } = stored;
       const table = { rowCount: rows?.length ?? dataset.rowCount, fields, columns: new Map(stored.columns) };
       for (const [name, derivation] of derivations) {

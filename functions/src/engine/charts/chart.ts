@@ -37,8 +37,7 @@ export type ChartData = Pick<
   | 'targetNotes'
 >;
 
-interface ChartFields {
-  dimension: Field;
+export interface ChartFields {
   splitField: Field | null;
   /** Null if the query does not compare. */
   dateField: DateField | null;
@@ -94,26 +93,22 @@ function createCategoryAxis(query: ChartQuery, column: Column, byValue: Aggregat
     : createRankedAxis(column, { ...byValue, rowCounts }, { order, topCount });
 }
 
-/** Adds the timeline, each period's base and the trend. */
-function describePeriods(query: ChartQuery, scope: DateScope, axis: TimeAxis, data: ChartData): ChartData {
-  if (!axis.timeline) return data;
-  const timeline = { ...axis.timeline, grains: listOfferedGrains(scope, axis.timeline) };
-  const trend = computeTrend(query, scope, { axis, total: data.total, seriesList: data.split?.series });
+/** Adds the timeline, each period's base and the trend to `data`. */
+function addPeriodDetails(query: ChartQuery, scope: DateScope, axis: TimeAxis, data: ChartData): void {
+  if (!axis.timeline) return;
+  data.timeline = { ...axis.timeline, grains: listOfferedGrains(scope, axis.timeline) };
+  data.trend = computeTrend(query, scope, { axis, total: data.total, seriesList: data.split?.series });
   const previous = comparePeriods(query, scope, axis);
-  if (!previous) return { ...data, timeline, trend };
-  return {
-    ...data,
-    // V8 takes several times as long for two spreads.
-    groups: data.groups.map((group, index) => Object.assign({}, group, previous.bases[index])),
-    timeline: { ...timeline, previousRange: formatDayRange(previous.range) },
-    trend,
-  };
+  if (!previous) return;
+  data.timeline.previousRange = formatDayRange(previous.range);
+  data.groups.forEach((group, index) => Object.assign(group, previous.bases[index]));
 }
 
 /** The data of a query that has a dimension. */
 export function computeChart(
   query: ChartQuery,
-  { dimension, splitField, dateField, otherMetrics = [] }: ChartFields,
+  dimension: Field,
+  { splitField, dateField, otherMetrics = [] }: ChartFields,
 ): ChartData {
   const axisScope = hasType(dimension, 'date') ? getDateScope(query, dimension) : null;
   const isByHour = axisScope !== null && query.options.grain === 'hour' && hasHourGrain(axisScope);
@@ -131,7 +126,7 @@ export function computeChart(
   if (ranges) data.comparison = computeComparison(query, scope, ranges);
   if (ranges && dimension.type !== 'date' && !query.options.transform) {
     const compared = compareGroups(query, scope, ranges, { column, axis });
-    data.groups = data.groups.map((group, index) => ({ ...group, ...compared[index] }));
+    data.groups.forEach((group, index) => Object.assign(group, compared[index]));
   }
 
   if (splitSource) {
@@ -140,6 +135,6 @@ export function computeChart(
       series: computeSeries(query, splitSource, { axis, total: data.total }),
     };
   }
-  const described = axisScope && timeAxis ? describePeriods(query, axisScope, timeAxis, data) : data;
-  return addChartTargets(query, { column, axis }, described);
+  if (axisScope && timeAxis) addPeriodDetails(query, axisScope, timeAxis, data);
+  return addChartTargets(query, { column, axis }, data);
 }

@@ -39,13 +39,12 @@ function getComparisonScope({ options, predicates }: ChartQuery, scope: DateScop
   );
   if (options.comparison === 'none' || !filtered || otherRanges.length > 0 || restrictsOtherDates)
     return null;
-  return { ...scope, filtered, base: options.comparison };
+  return { filtered, base: options.comparison, ...scope };
 }
 
-/** The metrics of a dashboard are compared over the same `ranges`. */
-function groupDays(scope: DateScope, ranges: readonly (Range | null)[]): Grouping {
-  const key = `days:${ranges.map((range) => range && `${range.from}/${range.to}`).join()}`;
-  return memoizeOn(scope, key, () => groupCodesByRange(scope.column, ranges));
+/** The metrics of a dashboard are compared over the same `range`. */
+function groupDays(scope: DateScope, range: Range): Grouping {
+  return memoizeOn(scope, `days:${range.from}/${range.to}`, () => groupCodesByRange(scope.column, [range]));
 }
 
 /** A comparison moves the date range, but never brings back days that a filter excludes. */
@@ -69,8 +68,9 @@ export function getComparedRanges(query: ChartQuery, scope: DateScope): Compared
 
 export function computeComparison(query: ChartQuery, scope: DateScope, ranges: ComparedRanges): Comparison {
   const describeRange = (range: Range) => {
-    const inRange = aggregateDays(query, scope, range).merge(groupDays(scope, [range]));
-    return { ...formatDayRange(range), value: readValues(inRange, query.metric, true)[0]! };
+    const inRange = aggregateDays(query, scope, range).merge(groupDays(scope, range));
+    const { from, to } = formatDayRange(range);
+    return { from, to, value: readValues(inRange, query.metric, true)[0]! };
   };
   const { cadence } = scope.profile;
   const dayCounts = {
@@ -103,22 +103,11 @@ export function compareGroups(
 
 type PeriodBase = Pick<Group, 'previous' | 'previousRange' | 'hasLongerBase'>;
 
-/** Each period's base, and the days that all of them cover. Null if the data covers none of them. */
-export function comparePeriods(
-  query: ChartQuery,
-  scope: DateScope,
-  axis: TimeAxis,
-): { range: Range; bases: PeriodBase[] } | null {
-  const { profile } = scope;
-  const { periods, timeline } = axis;
-  const { transform } = query.options;
+/** The days that the periods of `axis` stand against, which all metrics share. Null if the data covers none. */
+function findBaseRanges(query: ChartQuery, scope: DateScope, { periods, timeline }: TimeAxis) {
   const comparisonScope = getComparisonScope(query, scope);
   const counterparts =
-    comparisonScope &&
-    timeline &&
-    memoizeOn(axis, `counterparts:${getObjectId(scope)}:${JSON.stringify(comparisonScope.base)}`, () =>
-      findCounterparts(comparisonScope, periods, timeline.grain),
-    );
+    comparisonScope && timeline && findCounterparts(comparisonScope, periods, timeline.grain);
   if (!counterparts) return null;
 
   const unexcludedDays = listUnexcludedDays(query, scope);
@@ -129,32 +118,54 @@ export function comparePeriods(
   if (coveredRanges.length === 0) return null;
   const covered = getEnclosingRange(coveredRanges);
   // Shares and running totals depend on the whole span, not only on the periods of this page.
-  const span = transform ? keepIfComparable(counterparts.span) : covered;
+  const span = query.options.transform ? keepIfComparable(counterparts.span) : covered;
   if (!span) return null;
 
-  const byDay = aggregateDays(query, scope, span);
-  const readRanges = (dayRanges: (Range | null)[]) =>
-    readValues(byDay.merge(groupDays(scope, dayRanges)), query.metric, true);
-  const runningGroups = groupDays(
-    scope,
-    ranges.map((range) => (range && range === coveredRanges[0] ? { ...range, from: span.from } : range)),
+  const { cadence } = scope.profile;
+  const hasShortPeriods = ['day', 'week'].includes(timeline.grain);
+  const describeRange = (range: Range, index: number) => ({
+    previousRange: formatDayRange(range),
+    isLonger:
+      hasShortPeriods && countExpectedDays(cadence, range) > countExpectedDays(cadence, periods[index]!),
+  });
+  const runningRanges = ranges.map((range) =>
+    range && range === coveredRanges[0] ? { ...range, from: span.from } : range,
   );
-  const total = transform ? readRanges([span])[0]! : null;
+  return {
+    covered,
+    span,
+    descriptions: ranges.map((range, index) => range && describeRange(range, index)),
+    groups: groupCodesByRange(scope.column, ranges),
+    runningGroups: groupCodesByRange(scope.column, runningRanges),
+  };
+}
+
+/** Each period's base, and the days that all of them cover. Null if the data covers none of them. */
+export function comparePeriods(
+  query: ChartQuery,
+  scope: DateScope,
+  axis: TimeAxis,
+): { range: Range; bases: PeriodBase[] } | null {
+  const { comparison, transform } = query.options;
+  const key = `bases:${getObjectId(scope)}:${JSON.stringify(comparison)}:${transform}`;
+  const baseRanges = memoizeOn(axis, key, () => findBaseRanges(query, scope, axis));
+  if (!baseRanges) return null;
+
+  const { covered, span, descriptions, groups, runningGroups } = baseRanges;
+  const byDay = aggregateDays(query, scope, span);
+  const readGroups = (grouping: Grouping) => readValues(byDay.merge(grouping), query.metric, true);
+  const total = transform ? readGroups(groupDays(scope, span))[0]! : null;
   const values = transformValues(
     query,
     { axis: { ...axis, runningGroups }, cells: toSingleSeries(byDay), total },
-    readRanges(ranges),
+    readGroups(groups),
   );
 
-  const growsWithDays = query.metric.isAdditive && ['day', 'week'].includes(timeline.grain);
-  const bases = ranges.map((range, index): PeriodBase => {
-    if (!range) return { previous: null };
-    const base = { previous: values[index]!, previousRange: formatDayRange(range) };
-    const isLonger =
-      countExpectedDays(profile.cadence, range) > countExpectedDays(profile.cadence, periods[index]!);
-    return growsWithDays && isLonger && transform !== 'running-total'
-      ? { ...base, hasLongerBase: true }
-      : base;
+  const growsWithDays = query.metric.isAdditive && transform !== 'running-total';
+  const bases = descriptions.map((description, index): PeriodBase => {
+    if (!description) return { previous: null };
+    const base = { previous: values[index]!, previousRange: description.previousRange };
+    return growsWithDays && description.isLonger ? { ...base, hasLongerBase: true } : base;
   });
   return { range: covered, bases };
 }

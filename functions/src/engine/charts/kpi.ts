@@ -161,12 +161,12 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
   const { timeline } = axis;
   if (!timeline) return data;
   const periods = { dateField: scope.field.name, groups: allGroups.slice(0, axis.periods.length) };
-  data.history = { ...periods, timeline, trend: computeTrend(query, scope, { axis, total }) };
+  data.history = { timeline, trend: computeTrend(query, scope, { axis, total }), ...periods };
   data.sparkline = (compared && computeComparedSparkline(query, scope, compared, timeline.grains)) ?? {
-    ...periods,
     grain: timeline.grain,
     range: timeline.range,
     isTrailing: false,
+    ...periods,
   };
   return data;
 }

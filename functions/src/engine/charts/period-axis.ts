@@ -2,7 +2,7 @@
 import { MAX_GROUPS } from '@core/common/limits';
 import { OTHER_LABEL } from '@core/queries/results';
 
-import { BLANK_CODE, getSortedValues, groupCodesByRange } from '../dictionary';
+import { BLANK_CODE, FIRST_VALUE_CODE, getSortedValues, groupCodesByRange } from '../dictionary';
 import { mergeCounts } from '../kernels/accumulate';
 import type { Range } from '../ranges';
 import type { DateColumn, NumberColumn } from '../table';
@@ -32,6 +32,22 @@ export function selectPage(
   };
 }
 
+/** The first and the last value that has rows and that `codes` puts into `group`. */
+function findGroupExtent(
+  { column, rowCounts }: AxisRows,
+  codes: Uint32Array,
+  group: number,
+): Range | undefined {
+  const values = getSortedValues(column);
+  let extent: Range | undefined;
+  for (let code = FIRST_VALUE_CODE; code < values.length; code++) {
+    if (codes[code] !== group || rowCounts[code] === 0) continue;
+    extent ??= { from: values[code]!, to: values[code]! };
+    extent.to = values[code]!;
+  }
+  return extent;
+}
+
 /** `periods`, then Other for the rows outside them, then the blanks. `otherRange` is absent if Other holds blanks. */
 export function createPeriodAxis(
   { column, rowCounts }: AxisRows,
@@ -40,11 +56,8 @@ export function createPeriodAxis(
 ): Axis & { otherRange?: Range } {
   const headers = [...periodHeaders];
   const { codes } = groupCodesByRange(column, periods);
-  const otherValues = getSortedValues(column).filter(
-    (_value, code) => code !== BLANK_CODE && codes[code] === periods.length && rowCounts[code]! > 0,
-  );
-  const hasOther = otherValues.length > 0;
-  if (hasOther) headers.push({ label: OTHER_LABEL, other: true });
+  const otherRange = findGroupExtent({ column, rowCounts }, codes, periods.length);
+  if (otherRange) headers.push({ label: OTHER_LABEL, other: true });
   const hasBlanks = rowCounts[BLANK_CODE]! > 0;
   const areBlanksInOther = hasBlanks && headers.length === MAX_GROUPS;
   if (!areBlanksInOther) {
@@ -59,7 +72,6 @@ export function createPeriodAxis(
     groups: { codes, groupCount: headers.length + 1 },
     runningGroups: groupCodesByRange(column, runningRanges),
     isContinuous: true,
-    otherRange:
-      hasOther && !areBlanksInOther ? { from: otherValues[0]!, to: otherValues.at(-1)! } : undefined,
+    otherRange: areBlanksInOther ? undefined : otherRange,
   };
 }

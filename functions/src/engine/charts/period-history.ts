@@ -99,7 +99,7 @@ export function computePeriodHistory(
   );
   const periodValues = readValues(byPeriod, query.metric, true);
   const filterStart = scope.filteredRanges[0]!.from;
-  const values = Float64Array.from(periods, (period, index) => {
+  const usableValues = periods.map((period, index) => {
     const isLeftOut =
       scope.filteredRanges.length > 1 && period.from >= filterStart && !isAdmitted(scope, period);
     return isLeftOut || gapDayCounts[index]! > MAX_GAP_SHARE * dayCounts[index]!
@@ -111,7 +111,12 @@ export function computePeriodHistory(
     periods,
     gaps,
     hasStopped,
-    series: { values, dayCounts, sampleSizes, ...getCycleLengths(scope.profile.cadence, grain) },
+    series: {
+      values: new Float64Array(usableValues),
+      dayCounts,
+      sampleSizes,
+      ...getCycleLengths(scope.profile.cadence, grain),
+    },
   };
 }
 

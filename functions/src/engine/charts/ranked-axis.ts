@@ -31,24 +31,27 @@ function createLabelComparator(
 function findTopCodes(byValue: Aggregate, sign: number, limit: number, breakTie: CodeComparator): number[] {
   const { rowCounts } = byValue;
   const values = byValue.computeValues();
-  const getScore = (code: number) => (Number.isNaN(values[code]) ? -Infinity : sign * values[code]!);
   const topCodes: number[] = [];
+  const topScores: number[] = [];
   for (let code = 0, cutoffScore = -Infinity; code < values.length; code++) {
-    const score = getScore(code);
     // Of 100,000 groups, nearly all lose against the last one that is kept.
-    if (score < cutoffScore || rowCounts[code] === 0) continue;
-    if (score === cutoffScore && topCodes.length === limit && breakTie(code, topCodes[limit - 1]!) > 0)
+    if (sign * values[code]! < cutoffScore || rowCounts[code] === 0) continue;
+    const score = Number.isNaN(values[code]) ? -Infinity : sign * values[code]!;
+    if (topCodes.length === limit && (cutoffScore - score || breakTie(code, topCodes[limit - 1]!)) > 0)
       continue;
     let rank = 0;
     for (let end = topCodes.length; rank < end;) {
       const middle = (rank + end) >> 1;
-      const rival = topCodes[middle]!;
-      if ((getScore(rival) - score || breakTie(code, rival)) > 0) rank = middle + 1;
+      if ((topScores[middle]! - score || breakTie(code, topCodes[middle]!)) > 0) rank = middle + 1;
       else end = middle;
     }
-    for (let i = Math.min(topCodes.length, limit - 1); i > rank; i--) topCodes[i] = topCodes[i - 1]!;
+    for (let i = Math.min(topCodes.length, limit - 1); i > rank; i--) {
+      topCodes[i] = topCodes[i - 1]!;
+      topScores[i] = topScores[i - 1]!;
+    }
     topCodes[rank] = code;
-    if (topCodes.length === limit) cutoffScore = getScore(topCodes[limit - 1]!);
+    topScores[rank] = score;
+    if (topCodes.length === limit) cutoffScore = topScores[limit - 1]!;
   }
   return topCodes;
 }

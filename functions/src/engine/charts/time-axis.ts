@@ -2,9 +2,8 @@ import { MAX_GROUPS } from '@core/common/limits';
 import type { Timeline } from '@core/queries/results';
 import { type EpochDay, formatIsoDate, type Grain, GRAINS } from '@core/time/calendar';
 
-import { getObjectId } from '../memoize';
+import { getObjectId, memoizeOn } from '../memoize';
 import { formatDayRange, getEnclosingRange } from '../ranges';
-import { shareScan } from '../selection';
 import { listDatedDays } from '../time/date-profile';
 import { DAYS_PER_WEEK } from '../time/expected-days';
 import { describePeriod, listPeriodStarts, type Period } from '../time/periods';
@@ -64,7 +63,7 @@ function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Arr
   const periods = starts.map((start) => describePeriod(scope, start, grain));
   const headers = periods.map((period) => createPeriodHeader(period, calendar.today));
   const { otherRange, ...axis } = createPeriodAxis({ column, rowCounts }, periods, headers);
-  if (periods.length === 0) return { ...axis, periods, timeline: null };
+  if (periods.length === 0) return { periods, timeline: null, ...axis };
 
   const timeline: CalendarTimeline = {
     grain,
@@ -75,7 +74,7 @@ function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Arr
   const { weekdayCount } = profile.cadence;
   if (weekdayCount < DAYS_PER_WEEK) timeline.weekdayCount = weekdayCount;
   if (otherRange) timeline.otherRange = formatDayRange(otherRange);
-  return { ...axis, periods, timeline };
+  return { periods, timeline, ...axis };
 }
 
 /**
@@ -84,5 +83,5 @@ function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Arr
  */
 export function getTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
   const key = `time-axis:${getObjectId(scope)}:${query.options.grain}:${query.pageIndex}`;
-  return shareScan(query.selection, key, () => createTimeAxis(query, scope, rowCounts));
+  return memoizeOn(query.selection.identity, key, () => createTimeAxis(query, scope, rowCounts));
 }

@@ -82,7 +82,11 @@ function addSums(merged: Float64Array, codes: Uint32Array, slices: Slices, sums:
   }
 }
 
-/** Few values set a new extreme, so the others are skipped four at a time. `sign` is 1 for maximums, −1 for minimums. */
+/** `sign` is 1 for maximums and −1 for minimums. */
+function keepExtreme(extremes: Float64Array, code: number, value: number, sign: number): void {
+  if (sign * (value - extremes[code]!) > 0) extremes[code] = value;
+}
+
 function keepExtremes(
   extremes: Float64Array,
   codes: Uint32Array,
@@ -91,18 +95,15 @@ function keepExtremes(
   sign: number,
 ): void {
   for (let slice = 0; slice < slices.length; slice += 2) {
-    for (let i = slices[slice]!, end = slices[slice + 1]!; i < end; i++) {
-      while (
-        i < end - 4 &&
-        sign * (values[i]! - extremes[codes[i]!]!) <= 0 &&
-        sign * (values[i + 1]! - extremes[codes[i + 1]!]!) <= 0 &&
-        sign * (values[i + 2]! - extremes[codes[i + 2]!]!) <= 0 &&
-        sign * (values[i + 3]! - extremes[codes[i + 3]!]!) <= 0
-      ) {
-        i += 4;
-      }
-      if (sign * values[i]! > sign * extremes[codes[i]!]!) extremes[codes[i]!] = values[i]!;
+    const end = slices[slice + 1]!;
+    let i = slices[slice]!;
+    for (; i < end - 3; i += 4) {
+      keepExtreme(extremes, codes[i]!, values[i]!, sign);
+      keepExtreme(extremes, codes[i + 1]!, values[i + 1]!, sign);
+      keepExtreme(extremes, codes[i + 2]!, values[i + 2]!, sign);
+      keepExtreme(extremes, codes[i + 3]!, values[i + 3]!, sign);
     }
+    for (; i < end; i++) keepExtreme(extremes, codes[i]!, values[i]!, sign);
   }
 }
 

@@ -4,7 +4,7 @@ import { getTargetKind } from '@core/metrics/targets';
 import type { GroupOrder, Query } from '@core/queries/query';
 import type { ChartResult, FilteredResult } from '@core/queries/results';
 
-import { computeChart } from '../charts/chart';
+import { type ChartFields, computeChart } from '../charts/chart';
 import type { ChartQuery } from '../charts/chart-query';
 import type { DateField } from '../charts/date-scope';
 import { computeKpi, revealsRowByPeriod } from '../charts/kpi';
@@ -12,10 +12,11 @@ import { computeForecast } from '../forecast/compute-forecast';
 import { memoizeOn } from '../memoize';
 import { compileMetric, createTargetExpression } from '../metrics/compile-metric';
 import { createMetric, describeMetric, getDecimalPlaces, type Metric } from '../metrics/metric';
+import type { Steps } from '../steps';
 import { hasType, requireField } from '../table';
 import { addKpiTargets } from '../targets/chart-targets';
 import { createTargetUse } from '../targets/target-use';
-import type { QueryScope, ShapePlan } from './plan';
+import type { FilteredTable, QueryScope, ShapePlan } from './plan';
 
 export type ChartResultData = Omit<ChartResult, keyof FilteredResult>;
 
@@ -55,17 +56,47 @@ function compileSharedMetric(formula: string, scope: QueryScope): Metric {
   return memoizeOn(scope, `metric:${formula}`, () => compileMetric(formula, scope));
 }
 
+/** What `planChart` binds before any row is read. */
+interface BoundChart extends Pick<ChartQuery, 'calendar' | 'metric' | 'target' | 'options'>, ChartFields {
+  query: Query<'chart'>;
+  dimension: Field | null;
+}
+
+function* computeResult(
+  chart: BoundChart,
+  { table, predicates, selection }: FilteredTable,
+): Steps<ChartResultData> {
+  const { query, calendar, metric, target, options, dimension, dateField } = chart;
+  const { pageIndex, openFields, forecastPeriods, includesForecast } = query;
+  const chartQuery = { table, calendar, metric, target, predicates, selection, options, pageIndex };
+  const isDateClosed = dateField !== null && openFields?.includes(dateField.name) === false;
+  const hidesPeriods = !dimension && isDateClosed && revealsRowByPeriod(chartQuery, dateField);
+  const periodField = hidesPeriods ? null : dateField;
+  const data = dimension
+    ? computeChart(chartQuery, dimension, chart)
+    : addKpiTargets(chartQuery, computeKpi(chartQuery, periodField));
+  const forecastRequest = { dimension, dateField: periodField, forecastPeriods, includesForecast };
+  const description = describeMetric(metric);
+  return {
+    dimension,
+    decimalPlaces: getDecimalPlaces(table, metric),
+    ...(description.format && { format: description.format }),
+    ...(metric.named && { metric: description }),
+    ...data,
+    ...(yield* computeForecast(chartQuery, data, forecastRequest)),
+  };
+}
+
 export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<ChartResultData> {
-  const { dimensions, sparkline, comparison, transform, isMix, pageIndex } = query;
+  const { dimensions, sparkline, comparison, transform, isMix } = query;
   const { fields, calendar } = scope;
-  const [dimension = null, splitField = null] = dimensions.map(({ field }) => requireField(fields, field));
+  const dimensionFields = dimensions.map(({ field }) => requireField(fields, field));
+  const [dimension = null, splitField = null] = dimensionFields;
   const metric = compileSharedMetric(query.metrics[0], scope);
   const otherMetrics = query.metrics.slice(1).map((formula) => compileMetric(formula, scope));
   const metrics = [metric, ...otherMetrics];
   const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;
-  const isDateClosed = dateField !== null && query.openFields?.includes(dateField.name) === false;
-  const description = describeMetric(metric);
-  const { format } = description;
+  const otherFields = dateField ? [dateField] : [];
   const target = transform === 'share-of-total' || query.omitsTarget ? undefined : bindChartTarget(metric);
   const [axis] = dimensions;
   const options: ChartQuery['options'] = {
@@ -79,41 +110,16 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
     transform,
     isMix: isMix && metric.isAdditive,
   };
+  const chart = { query, calendar, metric, target, options, dimension, splitField, dateField, otherMetrics };
   return {
-    inputs: [dimension, splitField, dateField, ...metrics.flatMap(({ inputs }) => inputs)].filter(
-      (field) => field !== null,
-    ),
+    inputs: dimensionFields.concat(otherFields, ...metrics.map(({ inputs }) => inputs)),
     targetUse: createTargetUse(target ? [...metrics, target.metric] : metrics, {
-      dimensions: [dimension, splitField].filter((field) => field !== null),
-      otherFields: dateField ? [dateField] : [],
+      dimensions: dimensionFields,
+      otherFields,
       mergesValues: true,
       isByHour: options.grain === 'hour' && dimension?.hasTime,
     }),
     metrics,
-    *compute({ table, predicates, selection }) {
-      const chartQuery = {
-        table,
-        calendar,
-        metric,
-        target,
-        predicates,
-        selection,
-        options,
-        pageIndex,
-      };
-      const hidesPeriods = !dimension && isDateClosed && revealsRowByPeriod(chartQuery, dateField);
-      const periodField = hidesPeriods ? null : dateField;
-      const data = dimension
-        ? computeChart(chartQuery, { dimension, splitField, dateField, otherMetrics })
-        : addKpiTargets(chartQuery, computeKpi(chartQuery, periodField));
-      return {
-        dimension,
-        decimalPlaces: getDecimalPlaces(table, metric),
-        ...(format && { format }),
-        ...(metric.named && { metric: description }),
-        ...data,
-        ...(yield* computeForecast(chartQuery, data, { ...query, dimension, dateField: periodField })),
-      };
-    },
+    compute: (filtered) => computeResult(chart, filtered),
   };
 }

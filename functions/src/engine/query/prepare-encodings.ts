@@ -14,10 +14,8 @@ import type { ShapePlan } from './plan';
 const HOLISTIC_AGGREGATES: readonly RowTerm['name'][] = ['median', 'percentile', 'distinct'];
 
 function* prepareTerm(table: Table, { name, operands, restrictions }: RowTerm): Steps<void> {
-  const conditions = restrictions.flatMap((restriction) =>
-    restriction.kind === 'where' ? restriction.condition : [],
-  );
-  for (const formula of [...operands, ...conditions]) {
+  const conditions = restrictions.filter((restriction) => restriction.kind === 'where');
+  for (const formula of [...operands, ...conditions.map(({ condition }) => condition)]) {
     if (formula.expression.kind === 'call') yield* calculateColumn(table, formula);
   }
   if (operands[0] && HOLISTIC_AGGREGATES.includes(name)) {
@@ -31,9 +29,8 @@ export function* prepareEncodings(
   table: Table,
   { metrics = [], sortedFields = [] }: ShapePlan<unknown>,
 ): Steps<void> {
-  for (const term of metrics.flatMap(({ expression }) => listRowTerms(expression))) {
-    yield* prepareTerm(getOwnTable(table), term);
-  }
+  for (const { expression } of metrics)
+    for (const term of listRowTerms(expression)) yield* prepareTerm(getOwnTable(table), term);
   for (const field of sortedFields)
     if (hasType(field, 'text')) yield* sortLabelCodesInSteps(getColumn(table, field));
 }

@@ -1,7 +1,7 @@
 import { addPeriods, type Calendar, type EpochDay } from '@core/time/calendar';
 import { bisectLeft, bisectRight, pairs } from 'd3-array';
 
-import { BLANK_CODE, groupByValue } from '../dictionary';
+import { FIRST_VALUE_CODE, groupByValue } from '../dictionary';
 import { createScanCache, getOrEncode } from '../memoize';
 import type { Range } from '../ranges';
 import { countRows } from '../scans';
@@ -32,7 +32,11 @@ const MAX_HOLIDAY_LENGTH = 14;
 
 /** The days of `column` that have rows. `rowCounts` is by code. */
 export function listDatedDays(column: DateColumn, rowCounts: Int32Array): Int32Array {
-  return column.days.filter((_day, code) => code !== BLANK_CODE && rowCounts[code]! > 0);
+  const days = new Int32Array(column.days.length);
+  let dayCount = 0;
+  for (let code = FIRST_VALUE_CODE; code < days.length; code++)
+    if (rowCounts[code]! > 0) days[dayCount++] = column.days[code]!;
+  return days.subarray(0, dayCount);
 }
 
 /** The number of expected days in a row that ordinarily have no rows. */

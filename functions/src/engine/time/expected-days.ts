@@ -31,9 +31,12 @@ export function getWeekday(day: EpochDay): number {
 
 /** `weekdays` are ascending results of `getWeekday`. */
 export function expectWeekdays(weekdays: readonly number[]): ExpectedDays {
+  const earlierCounts = Array.from({ length: DAYS_PER_WEEK }, (_unused, weekday) =>
+    bisectLeft(weekdays, weekday),
+  );
   return {
     getIndex: (day) =>
-      Math.floor(day / DAYS_PER_WEEK) * weekdays.length + bisectLeft(weekdays, getWeekday(day)),
+      Math.floor(day / DAYS_PER_WEEK) * weekdays.length + (earlierCounts[getWeekday(day)] ?? 0),
     getDay: (index) => {
       const week = Math.floor(index / weekdays.length);
       return week * DAYS_PER_WEEK + weekdays[index - week * weekdays.length]!;

@@ -17,13 +17,14 @@ export const MAX_GAP_SHARE = 0.1;
 /** The runs of expected days in `range` without one of the ascending `datedDays` that are too long for chance. */
 export function findGaps(cadence: Cadence, datedDays: Int32Array, range: Range, calendar: Calendar): Range[] {
   const runs: { firstIndex: number; length: number }[] = [];
-  let firstIndex = cadence.getIndex(range.from);
   const days = datedDays.subarray(bisectLeft(datedDays, range.from), bisectRight(datedDays, range.to));
   for (let i = 0; i <= days.length; i++) {
     const day = i < days.length ? days[i]! : range.to + 1;
+    const runStart = i > 0 ? days[i - 1]! + 1 : range.from;
+    if (runStart === day) continue;
+    const firstIndex = cadence.getIndex(runStart);
     const length = cadence.getIndex(day) - firstIndex;
     if (length > 0) runs.push({ firstIndex, length });
-    firstIndex = cadence.getIndex(day + 1);
   }
 
   const { unit } = cadence.interval;

@@ -1,7 +1,7 @@
 import { type Calendar, type EpochDay, getPeriodEnd, getPeriodStart, type Grain } from '@core/time/calendar';
 import { bisectRight, sum } from 'd3-array';
 
-import { getEnclosingRange, intersectRanges, type Range } from '../ranges';
+import { containsRange, getEnclosingRange, intersectRanges, type Range } from '../ranges';
 import { type DateProfile, isCovered } from './date-profile';
 import { countExpectedDays, getLatestExpectedDay } from './expected-days';
 
@@ -33,7 +33,9 @@ export function isAdmitted(
   { profile: { cadence }, filteredRanges, wholeDayRanges }: DayScope,
   range: Range,
 ): boolean {
-  const parts = intersectRanges(wholeDayRanges ?? filteredRanges, [range]);
+  const admittedRanges = wholeDayRanges ?? filteredRanges;
+  if (containsRange(admittedRanges, range)) return true;
+  const parts = intersectRanges(admittedRanges, [range]);
   return sum(parts, (part) => countExpectedDays(cadence, part)) === countExpectedDays(cadence, range);
 }
 
@@ -42,7 +44,8 @@ export function describePeriod(scope: DayScope, start: EpochDay, grain: Grain): 
   const whole = getWholePeriod(start, grain, scope.calendar);
   const isComplete = isCovered(scope.profile, whole) && isAdmitted(scope, whole);
   const parts = intersectRanges(isComplete ? scope.filteredRanges : scope.chartedRanges, [whole]);
-  return { ...getEnclosingRange(parts), start, isComplete };
+  const { from, to } = getEnclosingRange(parts);
+  return { from, to, start, isComplete };
 }
 
 /**

@@ -10,6 +10,7 @@ import { buildWidgetQuery, getDefinitionHash } from '@core/widgets/widgets';
 import { assertNever } from '@server/engine/assert-never';
 
 import { checkWidgetTarget } from '../../access/target-limits';
+import { memoizeOn } from '../../engine/memoize';
 import { profileField } from '../../engine/profile';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import type { DataSource } from '../data-source';
@@ -116,7 +117,7 @@ function applyCrosstabView(
 export async function queryWidget(request: WidgetRequest, context: QueryContext): Promise<WidgetResult> {
   const { definition, source } = await context.authorizeWidget(request);
   const query = buildWidgetQuery(definition);
-  const definitionHash = getDefinitionHash(definition);
+  const definitionHash = memoizeOn(definition, 'hash', () => getDefinitionHash(definition));
   if (request.breakdownBy) {
     const breakdown = await buildBreakdownQuery(query, request.breakdownBy, request, source);
     return { definitionHash, ...(await executeQuery(breakdown, source, request.filters, context)) };
@@ -135,7 +136,7 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
       const result = await executeQuery(view, source, request.filters, context);
       if (isGrainFixed && result.timeline)
         result.timeline = { ...result.timeline, grains: [result.timeline.grain] };
-      return { ...header, ...result, ...checkWidgetTarget(definition, source, result.applied) };
+      return Object.assign(result, header, checkWidgetTarget(definition, source, result.applied));
     }
     case 'rows': {
       const view = await applyRowsView(query, request, source);
