@@ -33,7 +33,7 @@ export function CrosstabThumbnail({ accent, ...snapshot }: ThumbnailProps<Crosst
                 {listRowNames(row, 'short')[0]}
               </ChartText>
               <ChartText variant="micro" isTabular>
-                {formatCell(row).text}
+                {formatCell(row, 'unitless').text}
               </ChartText>
             </View>
           ))}

@@ -15,7 +15,7 @@ const SORT_ICON_WIDTH = 16;
 const MIN_COLUMN_WIDTH = 52;
 const MAX_TITLE_WIDTH = 130;
 const LABEL_LIMITS = { minWidth: 84, maxFraction: 0.42 };
-/** Labels are cut shorter if that brings this many columns into view. */
+/** Labels wrap if that brings this many columns into view. */
 const MIN_VISIBLE_COLUMN_COUNT = 3;
 /** Of the room that a heading needs beyond its numbers, it keeps at least this share. */
 const MIN_HEADING_SCALE = 0.3;
@@ -25,6 +25,8 @@ const MEASURED_CELL_COUNT = 150;
 export interface GridLayout {
   tableWidth: number;
   labelWidth: number;
+  /** The columns leave too little room for the labels' longest word. */
+  breaksWords: boolean;
   /** Of one block's columns. All blocks are alike. */
   columnWidths: number[];
   blockWidth: number;
@@ -104,17 +106,22 @@ function measureColumns(
   });
 }
 
+/** The width of the label column at which no label wraps, and that at which no word is broken. */
 function measureLabels(
   { result, listRowNames }: CrosstabPresenter,
   rows: readonly CrosstabRow[],
   fontScale: number,
-): number {
+) {
   const fontSize = typography.small.fontSize * fontScale;
   const labels = [...rows, result.total].map((row) => listRowNames(row, 'short').at(-1) ?? '');
-  const labelWidth =
-    estimateMaxTextWidth(labels, fontSize) + (result.dimensions.length > 1 ? LABEL_INDENT : 0);
+  const indent = result.dimensions.length > 1 ? LABEL_INDENT : 0;
   const headingWidth = estimateWrappedWidth(result.dimensions[0]?.name ?? '', fontSize) + SORT_ICON_WIDTH;
-  return Math.max(labelWidth, headingWidth) + CELL_PADDING + spacing.sm;
+  const getWidth = (texts: string[]) =>
+    Math.max(estimateMaxTextWidth(texts, fontSize) + indent, headingWidth) + CELL_PADDING + spacing.sm;
+  return {
+    fullLabelWidth: getWidth(labels),
+    wordWidth: getWidth(labels.flatMap((label) => label.split(' '))),
+  };
 }
 
 function fitHeadings(measured: ReturnType<typeof measureColumns>, availableWidth: number): number[] {
@@ -133,9 +140,10 @@ function computeLayout(
 ): GridLayout {
   const { tableWidth, fontScale, notation, shortensHeadings } = options;
   const { blocks, result } = presenter;
-  const fullLabelWidth = measureLabels(presenter, rows, fontScale);
+  const { fullLabelWidth, wordWidth } = measureLabels(presenter, rows, fontScale);
   const usualLabelWidth = Math.min(fullLabelWidth, LABEL_LIMITS.maxFraction * tableWidth);
-  const minLabelWidth = Math.min(fullLabelWidth, LABEL_LIMITS.minWidth);
+  const wrappedLabelWidth = Math.min(wordWidth, usualLabelWidth);
+  const minLabelWidth = Math.min(fullLabelWidth, LABEL_LIMITS.minWidth * fontScale);
   const measured = measureColumns(presenter, rows, options);
   const fitsUnwrapped =
     usualLabelWidth + blocks.length * sum(measured, ({ unwrapped }) => unwrapped) <= tableWidth;
@@ -147,10 +155,13 @@ function computeLayout(
   const allWidths = blocks.flatMap(() => widths);
   const ends = [...cumsum(startsAtEnd ? allWidths.reverse() : allWidths)];
   const countFitting = (labelWidth: number) => ends.filter((end) => labelWidth + end <= tableWidth).length;
-  const tightCount = countFitting(minLabelWidth);
-  const isScrollable = tightCount < ends.length;
+  const isScrollable = countFitting(minLabelWidth) < ends.length;
   const visibleCount = isScrollable
-    ? Math.max(1, countFitting(usualLabelWidth), Math.min(tightCount, MIN_VISIBLE_COLUMN_COUNT))
+    ? Math.max(
+        1,
+        countFitting(usualLabelWidth),
+        Math.min(countFitting(Math.max(minLabelWidth, wrappedLabelWidth)), MIN_VISIBLE_COLUMN_COUNT),
+      )
     : ends.length;
   const visibleWidth = ends[visibleCount - 1]!;
   const labelWidth = Math.max(MIN_COLUMN_WIDTH, Math.min(fullLabelWidth, tableWidth - visibleWidth));
@@ -158,6 +169,7 @@ function computeLayout(
   return {
     tableWidth,
     labelWidth,
+    breaksWords: labelWidth < wrappedLabelWidth,
     columnWidths,
     blockWidth: sum(columnWidths),
     visibleCount,
@@ -176,8 +188,9 @@ export function layOutGrid(
   const exact = prefersExact ? computeLayout(presenter, rows, { ...size, notation: 'exact' }) : null;
   if (exact && !exact.isScrollable) return exact;
   const short = computeLayout(presenter, rows, { ...size, notation: 'short' });
-  if (!short.isScrollable || short.visibleCount >= MIN_VISIBLE_COLUMN_COUNT) return short;
+  const showsEnough = !short.isScrollable || short.visibleCount >= MIN_VISIBLE_COLUMN_COUNT;
+  if (showsEnough && !short.breaksWords) return short;
   const notation = presenter.currency ? 'unitless' : 'short';
   const tight = computeLayout(presenter, rows, { ...size, notation, shortensHeadings: true });
-  return tight.visibleCount > short.visibleCount ? tight : short;
+  return short.breaksWords || tight.visibleCount > short.visibleCount ? tight : short;
 }
