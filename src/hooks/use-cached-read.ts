@@ -7,6 +7,7 @@ import { useReportDataAge } from '@/contexts/data-age-context';
 import { type CachedQuery, getCachedQueryOptions, type ReadError } from '@/lib/cache/cached-query';
 import type { CacheEntry } from '@/lib/cache/device-cache';
 import { restoreEntry } from '@/lib/cache/entries';
+import { selectIsOffline, useConnectionStore } from '@/lib/connection-store';
 import { queryClient } from '@/lib/query-client';
 import { createReadState, type ReadState } from '@/lib/read-state';
 
@@ -43,7 +44,7 @@ function hideCacheMiss<Entry>(entry: Entry | null): Entry | undefined {
 function createQuery<Data>(cachedRead: CachedRead<Data>, scope: string, isOffline: boolean) {
   const { key, read, schema, revision, isImmutable = false, isEnabled = true, isPaused = false } = cachedRead;
   const address = { scope, key: hashKey(key) };
-  const query = { address, read, schema, revision: hashKey([revision]), isImmutable };
+  const query = { address, read, schema, revision: JSON.stringify([revision]), isImmutable };
   const options = {
     ...getCachedQueryOptions(query),
     enabled: isEnabled && !isPaused && !isOffline,
@@ -110,12 +111,20 @@ export function useCachedReads<Data>(reads: CachedRead<Data>[]): CachedReadState
   return states;
 }
 
-/** Starts each of `reads` that has no fresh answer, whenever their keys or revisions change. It renders nothing. */
+/** Starts each of `reads` that has no fresh answer. Nothing renders until a hook shows one. */
+export function prefetchReads<Data>(reads: CachedRead<Data>[], scope: string): void {
+  const isOffline = selectIsOffline(useConnectionStore.getState());
+  for (const query of reads.map((read) => createQuery(read, scope, isOffline))) {
+    if (query.options.enabled) void queryClient.prefetchQuery(getCachedQueryOptions(query));
+  }
+}
+
+/** Prefetches `reads` whenever their keys or revisions change. */
 export function usePrefetchedReads<Data>(reads: CachedRead<Data>[]): void {
-  const queries = useQueryList(reads, useIsOffline()).filter(({ options }) => options.enabled);
-  const startQueries = useEffectEvent(() => {
-    for (const query of queries) void queryClient.prefetchQuery(getCachedQueryOptions(query));
-  });
-  const queriesKey = queries.map(({ address, revision }) => address.scope + address.key + revision).join();
-  useEffect(() => startQueries(), [queriesKey]);
+  const scope = useCacheScope();
+  const startReads = useEffectEvent(() => prefetchReads(reads, scope));
+  const readsKey = useQueryList(reads, useIsOffline())
+    .map(({ address, revision, options }) => options.enabled && address.key + revision)
+    .join();
+  useEffect(() => startReads(), [scope, readsKey]);
 }

@@ -5,7 +5,7 @@ import type { Calendar } from '@core/time/calendar';
 import { getDefinitionHash, type WidgetDefinition } from '@core/widgets/widgets';
 import { hasPermission } from '@core/workspaces/permissions';
 import { hashKey } from '@tanstack/react-query';
-import { use, useCallback, useEffect, useMemo, useState } from 'react';
+import { use, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { z } from 'zod';
 
 import { useCacheScope } from '@/contexts/cache-scope-context';
@@ -23,6 +23,7 @@ import {
 import {
   type CachedRead,
   type CachedReadState,
+  prefetchReads,
   useCachedRead,
   useCachedReads,
   usePrefetchedReads,
@@ -131,6 +132,26 @@ export function usePrefetchedDatasetQueries(queries: DatasetQuery[]): void {
   useEffect(() => queueMicrotask(flushDatasetQueries), [queries]);
 }
 
+/** Returns a function that sends queries at once and in one call. It keeps its identity when rows are loaded. */
+export function useQueryPrefetcher(): (queries: DatasetQuery[]) => void {
+  const scope = useCacheScope();
+  const reader = useReader();
+  const readerRef = useRef(reader);
+  useLayoutEffect(() => {
+    readerRef.current = reader;
+  }, [reader]);
+  return useCallback(
+    (queries) => {
+      prefetchReads(
+        queries.map((query) => toCachedRead(query, readerRef.current)),
+        scope,
+      );
+      flushDatasetQueries();
+    },
+    [scope],
+  );
+}
+
 /** Runs a request of the `aggregate` function, with the device cache behind it, and keeps the result current. */
 export function useDatasetQuery<Kind extends QueryKind>(
   request: QueryRequest<Kind>,
@@ -141,7 +162,7 @@ export function useDatasetQuery<Kind extends QueryKind>(
 
   // A result can stand in only for a request of the same subject; another widget's has another shape.
   const target = 'widgetId' in request ? request.widgetId : undefined;
-  const subject = hashKey([
+  const subject = JSON.stringify([
     useCacheScope(),
     request.kind,
     target,

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useCacheScope } from '@/contexts/cache-scope-context';
 import { useReportDataAge } from '@/contexts/data-age-context';
 import type { CacheEntry } from '@/lib/cache/device-cache';
-import { getQueryKey, restoreEntry } from '@/lib/cache/entries';
+import { getPreloadOptions, getQueryKey, restoreEntry } from '@/lib/cache/entries';
 import { type ListenerState, retainListener, useListenerState } from '@/lib/listeners';
 import { createReadState, type ReadState } from '@/lib/read-state';
 import { type DocumentSource, listenToSource, type QuerySource } from '@/services/live-sources';
@@ -47,6 +47,7 @@ export function useLiveRead<Data>(
   const { data: entry } = useQuery<CacheEntry<Data> | null>({
     queryKey: getQueryKey('entry', address),
     queryFn: skipToken,
+    ...getPreloadOptions(address, entrySchema),
   });
   const { phase, error } = useListenerState(address);
   const isOffline = useIsOffline();

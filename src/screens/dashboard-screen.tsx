@@ -38,7 +38,8 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
   const dashboard = read.data?.dashboard;
   const canEdit = dashboard !== undefined && canModify(actor, dashboard);
   useLinkedView(read.data, view, linkedView, () => navigation.setParams({ view: undefined }));
-  useRecordDashboardVisit(dashboard?.id);
+  // After the tiles are drawn, because it renders the portal underneath.
+  useRecordDashboardVisit(viewReads.answeredView ? dashboard?.id : undefined);
 
   return (
     <Screen

@@ -1,15 +1,17 @@
 import { AppState } from 'react-native';
 
-import { deviceCache } from '@/lib/cache/entries';
+import { deviceCache, saveMountedEntryList } from '@/lib/cache/entries';
 import { restartListeners } from '@/lib/listeners';
 import { queryClient } from '@/lib/query-client';
 import { refreshReads } from '@/lib/refresh-reads';
 import { useCacheLimitStore } from '@/stores/cache-limit-store';
 
-/** Applies the user's size limit whenever it changes, and saves the index when the app is left. */
+/** Applies the user's size limit whenever it changes, and prepares the next start when the app is left. */
 export function maintainCache(): void {
   AppState.addEventListener('change', (state) => {
-    if (state === 'background') void deviceCache.saveIndex();
+    if (state !== 'background') return;
+    void saveMountedEntryList();
+    void deviceCache.saveIndex();
   });
   const applyLimit = ({ limitBytes }: { limitBytes: number }) => void deviceCache.setLimit(limitBytes);
   useCacheLimitStore.subscribe(applyLimit);

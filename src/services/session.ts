@@ -1,6 +1,6 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
-import { retainCacheScopes } from '@/lib/cache/entries';
+import { deviceCache, retainCacheScopes } from '@/lib/cache/entries';
 import { getAccountScope } from '@/lib/cache/scopes';
 import { getFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
@@ -24,8 +24,7 @@ function applySession(session: Session | null): void {
 /** Restores the stored session, then follows Firebase Auth for as long as the app runs. */
 export async function watchSession(): Promise<void> {
   // First, because screens are drawn as soon as the session is known.
-  await useGlobalFilterStore.persist.rehydrate();
-  await useViewStore.persist.rehydrate();
+  await Promise.all([useGlobalFilterStore.persist.rehydrate(), useViewStore.persist.rehydrate(), deviceCache.preload()]);
   await useSessionStore.persist.rehydrate();
   const { auth } = getFirebase();
   await auth.authStateReady();

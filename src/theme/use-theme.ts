@@ -17,13 +17,15 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Builds a style sheet per theme once, and returns the hook that selects the current one. */
+/** Returns the hook that gives the current theme's style sheet, which is built on first use. */
 export function createThemedStyles<T extends StyleSheet.NamedStyles<T>>(
   buildStyles: (theme: Theme) => T,
 ): () => T {
-  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
-  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
+  const sheets = new Map<boolean, T>();
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    const { isDark } = useTheme();
+    const sheet = sheets.get(isDark) ?? StyleSheet.create(buildStyles(isDark ? DARK_THEME : LIGHT_THEME));
+    sheets.set(isDark, sheet);
+    return sheet;
   };
 }

@@ -4,7 +4,7 @@ import { usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 
 import { AnalysisProvider } from '../analysis/analysis-provider';
 import type { DashboardView } from '../view/use-dashboard-view';
-import { getNeighbourQueries, type ViewReads } from '../view/use-view-reads';
+import type { ViewReads } from '../view/use-view-reads';
 import type { WidgetLayout } from '../widget-rows';
 import { DataAge } from './data-age';
 import { WidgetStack } from './widget-stack';
@@ -20,7 +20,7 @@ export function DashboardWidgets({ dashboardId, layout, view, reads, answeredVie
   const [hasScrolled, setHasScrolled] = useState(false);
   usePrefetchedDatasetQueries(
     useMemo(
-      () => (hasScrolled && answeredView === view ? getNeighbourQueries(layout.rows.flat(), view) : []),
+      () => (hasScrolled && answeredView === view ? view.getNeighbourQueries(layout.rows.flat()) : []),
       [hasScrolled, answeredView, layout, view],
     ),
   );

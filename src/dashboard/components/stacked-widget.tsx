@@ -17,7 +17,7 @@ import { WidgetCard } from './widget-card';
 /** How long a tile's drawing may lag behind its data, in milliseconds. Zero while it is on screen. */
 export const DrawDelayContext = createContext(0);
 
-export function TilePlaceholder({ widget }: { widget: WidgetDefinition }) {
+function TilePlaceholder({ widget }: { widget: WidgetDefinition }) {
   return <View aria-busy style={{ height: estimateTileHeight(widget) }} />;
 }
 

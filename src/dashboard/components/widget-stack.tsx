@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import type { DashboardView } from '../view/use-dashboard-view';
 import { estimateRowHeight, findVisibleRows, type RowRange, type WidgetLayout } from '../widget-rows';
-import { DrawDelayContext, StackedWidget, TilePlaceholder } from './stacked-widget';
+import { DrawDelayContext, StackedWidget } from './stacked-widget';
 import { UnsupportedTile } from './unsupported-tile';
 
 /** Rows off screen are drawn one after another, once those on screen are done. */
@@ -19,11 +19,6 @@ const SCROLL_EVENT_INTERVAL_MS = 50;
 
 function getRowKey([firstWidget]: StoredWidget[]): string {
   return firstWidget?.id ?? '';
-}
-
-function renderTile(widget: StoredWidget, view: DashboardView | null) {
-  if (!isSupported(widget)) return <UnsupportedTile widget={widget} />;
-  return view ? <StackedWidget widget={widget} view={view} /> : <TilePlaceholder widget={widget} />;
 }
 
 interface RowTilesProps {
@@ -37,11 +32,12 @@ const RowTiles = memo(function RowTiles({ widgets, view, onHeightChange }: RowTi
   return (
     <View
       onLayout={(event) => onHeightChange(getRowKey(widgets), event.nativeEvent.layout.height)}
-      style={styles.row}
+      aria-busy={view === null}
+      style={[styles.row, !view && { height: estimateRowHeight(widgets) + spacing.md }]}
     >
-      {widgets.map((widget) => (
+      {view && widgets.map((widget) => (
         <View key={widget.id + widget.key} testID="widget-slot" style={styles.slot}>
-          {renderTile(widget, view)}
+          {isSupported(widget) ? <StackedWidget widget={widget} view={view} /> : <UnsupportedTile widget={widget} />}
         </View>
       ))}
     </View>

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { isMetricFinding, type Finding, type MetricFinding } from '@core/findings/findings';
 
 import { ChartText } from '@/components/ui/chart-text';
@@ -30,12 +32,17 @@ function Coverage({ finding: { chart } }: { finding: MetricFinding }) {
   ) : null;
 }
 
-export function FindingRow({ finding, onPress }: { finding: Finding; onPress: () => void }) {
+interface FindingRowProps {
+  finding: Finding;
+  onPress: (finding: Finding) => void;
+}
+
+export const FindingRow = memo(function FindingRow({ finding, onPress }: FindingRowProps) {
   const styles = useStyles();
   const text = useFindingText(finding);
   const periods = isMetricFinding(finding) ? listPeriodsUntil(finding).slice(-SPARKLINE_LENGTH) : [];
   return (
-    <Touchable feedback="highlight" onPress={onPress} style={styles.row}>
+    <Touchable feedback="highlight" onPress={() => onPress(finding)} style={styles.row}>
       <FindingSummary text={text} label={`${text.name} · ${text.period}`}>
         {periods.length > 0 && (
           <Sparkline
@@ -48,7 +55,7 @@ export function FindingRow({ finding, onPress }: { finding: Finding; onPress: ()
       {isMetricFinding(finding) && <Coverage finding={finding} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {

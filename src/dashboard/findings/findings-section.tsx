@@ -83,7 +83,7 @@ export function FindingsSection({ dashboards }: { dashboards: readonly Dashboard
             <FindingRow
               key={finding.dismissalKeys[0]}
               finding={finding}
-              onPress={() => sheet.open(finding)}
+              onPress={sheet.open}
             />
           ))}
         </View>

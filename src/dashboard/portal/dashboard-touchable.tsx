@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { useDashboard } from '@/hooks/use-dashboard';
-import { usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 
 import { useDashboardView } from '../view/use-dashboard-view';
-import { getNeighbourQueries } from '../view/use-view-reads';
-import { getDashboardQueries } from '../widget-query';
-import { useWidgetLayout } from '../widget-rows';
 
 /** A touch that becomes a scroll within this time costs no reads. */
 const PRESS_DELAY_MS = 60;
@@ -17,19 +13,12 @@ const PRESS_DELAY_MS = 60;
 /** Sends the call that the dashboard's screen would send. */
 function DashboardPrefetcher({ dashboardId, onDone }: { dashboardId: string; onDone: () => void }) {
   const { data: content, status } = useDashboard(dashboardId);
-  const view = useDashboardView(dashboardId, content);
-  const { firstWidgets } = useWidgetLayout(content?.widgets);
-  const queries = useMemo(
-    () =>
-      content && view.isReady
-        ? [...getDashboardQueries(content.widgets, view), ...getNeighbourQueries(firstWidgets, view)]
-        : [],
-    [content, firstWidgets, view],
-  );
-  usePrefetchedDatasetQueries(queries);
+  const { isReady, prefetch } = useDashboardView(dashboardId, content);
   useEffect(() => {
-    if (status !== 'loading') onDone();
-  }, [status, onDone]);
+    if (status === 'loading') return;
+    if (isReady) prefetch();
+    onDone();
+  }, [status, isReady, prefetch, onDone]);
   return null;
 }
 

@@ -53,7 +53,7 @@ function StepButton({ view, direction }: { view: DashboardView; direction: StepD
       icon={direction < 0 ? IconChevronLeft : IconChevronRight}
       color={useTheme().colors.brandText}
       label={t(direction < 0 ? 'previous' : 'next')}
-      isDisabled={view.getStepSnapshot(direction) === null}
+      isDisabled={!view.canStep(direction)}
       onPress={() => {
         playHaptic('selection');
         view.stepPeriod(direction);

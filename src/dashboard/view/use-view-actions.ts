@@ -8,10 +8,12 @@ import { isPeriodFilter, type StepDirection } from '@core/queries/period-filters
 import { pinFilters, restoreFilters } from '@core/queries/pinned-filters';
 import type { ResultHeader } from '@core/queries/results';
 import type { TimeGrain } from '@core/time/date-time';
+import type { StoredWidget } from '@core/widgets/stored-widgets';
 
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import { useWorkspace } from '@/contexts/workspace-context';
 import type { DashboardContent } from '@/hooks/use-dashboard';
+import { useQueryPrefetcher } from '@/hooks/use-dataset-query';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
 import { useViewGuard } from '@/hooks/use-offline-availability';
 import { showToast } from '@/lib/toast';
@@ -32,6 +34,7 @@ import { getFilterListSignature } from '@/utils/filter-signature';
 import { listDefaultFilters, replacesDefaultPeriod, splitPeriods } from '@core/dashboards/default-filters';
 import { fromSavedView, type SavedView } from '../bookmarks/saved-view';
 import { getDashboardQueries } from '../widget-query';
+import { useWidgetLayout } from '../widget-rows';
 import { generalizeDrill, replacePeriod, stepReportingPeriod } from './period-changes';
 import { addDefaults, subtractDefaults } from './view-defaults';
 
@@ -80,6 +83,8 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
   const { filters: globalFilters, setFilters: setGlobalFilters } = useGlobalFilters();
   const renames = useFieldRenames();
   const guardView = useViewGuard();
+  const prefetchQueries = useQueryPrefetcher();
+  const { firstWidgets } = useWidgetLayout(content?.widgets);
 
   return useMemo(() => {
     const { dashboard, widgets = [] } = content ?? {};
@@ -115,6 +120,23 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
 
     const getQueries = (next: FullView) => getDashboardQueries(widgets, getSnapshot(next));
 
+    function getStep(direction: StepDirection, origin = getCurrent()): FullView | null {
+      const defaultPeriod = listDefaultFilters(dashboard, origin.globalFilters).find(isPeriodFilter);
+      const filters = stepReportingPeriod(listFilters(origin), direction, calendar, defaultPeriod);
+      return filters && withFilters(origin, filters);
+    }
+
+    function getNeighbourQueries(steppedWidgets: readonly StoredWidget[], origin = getCurrent()) {
+      return [getStep(-1, origin), getStep(1, origin)].flatMap((step) =>
+        step ? getDashboardQueries(steppedWidgets, getSnapshot(step)) : [],
+      );
+    }
+
+    /** Sends the call that `useViewReads` would send once `next` is rendered. */
+    function prefetchView(next: FullView): void {
+      prefetchQueries([...getQueries(next), ...getNeighbourQueries(firstWidgets, next)]);
+    }
+
     /** With `undoMessage`, a toast offers to undo the change. */
     function showView(next: FullView, undoMessage?: string): void {
       const previous = getCurrent();
@@ -127,6 +149,7 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
         if (changesGlobalFilter(next)) setGlobalFilters(view.globalFilters);
       }
       guardView(getQueries(next), () => {
+        prefetchView(next);
         storeView(next);
         if (!undoMessage) return;
         showToast(undoMessage, {
@@ -138,13 +161,6 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
 
     function changeView(change: (view: ViewState) => ViewState): void {
       showView({ view: change(getCurrent().view), globalFilters });
-    }
-
-    function getStep(direction: StepDirection): FullView | null {
-      const current = getCurrent();
-      const defaultPeriod = listDefaultFilters(dashboard, globalFilters).find(isPeriodFilter);
-      const filters = stepReportingPeriod(listFilters(current), direction, calendar, defaultPeriod);
-      return filters && withFilters(current, filters);
     }
 
     function getBookmarkView(bookmark: SavedView): FullView {
@@ -186,15 +202,14 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
           changesGlobalFilter(next) ? t('bookmarks.globalChanged', { name: bookmark.name }) : undefined,
         );
       },
-      /** The view after `stepPeriod(direction)`. Null if there is no such step. */
-      getStepSnapshot: (direction: StepDirection) => {
-        const next = getStep(direction);
-        return next && getSnapshot(next);
-      },
+      canStep: (direction: StepDirection) => getStep(direction) !== null,
+      prefetch: () => prefetchView(getCurrent()),
+      /** The queries of `steppedWidgets` for the periods before and after, so that a step is drawn from the device. */
+      getNeighbourQueries: (steppedWidgets: readonly StoredWidget[]) => getNeighbourQueries(steppedWidgets),
       /** The queries that the widgets would send after `replaceFilters(filters)`. */
       getFilterQueries: (filters: Filter[]) => getQueries(withFilters(getCurrent(), filters)),
       /** The queries that the widgets would send after `applyBookmark(bookmark)`. */
       getBookmarkQueries: (bookmark: SavedView) => getQueries(getBookmarkView(bookmark)),
     };
-  }, [workspaceId, viewKey, content, calendar, renames, globalFilters, setGlobalFilters, guardView, t]);
+  }, [workspaceId, viewKey, content, calendar, renames, globalFilters, setGlobalFilters, guardView, prefetchQueries, firstWidgets, t]);
 }

@@ -3,18 +3,10 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { StoredWidget } from '@core/widgets/stored-widgets';
 
-import { type DatasetQuery, useDatasetQueries, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
+import { useDatasetQueries, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 
 import { getDashboardQueries } from '../widget-query';
 import type { DashboardView } from './use-dashboard-view';
-
-/** The queries of `widgets` for the periods before and after the view's, so that a step is drawn from the device. */
-export function getNeighbourQueries(widgets: readonly StoredWidget[], view: DashboardView): DatasetQuery[] {
-  if (!view.isReady || widgets.length === 0) return [];
-  return [view.getStepSnapshot(-1), view.getStepSnapshot(1)].flatMap((snapshot) =>
-    snapshot ? getDashboardQueries(widgets, snapshot) : [],
-  );
-}
 
 /**
  * Queries all of `widgets`, so that they are cached whole for offline use, and `visibleWidgets` for the neighbouring
@@ -30,7 +22,7 @@ export function useViewReads(
     useMemo(() => (isReady ? getDashboardQueries(widgets, view) : []), [isReady, widgets, view]),
   );
   usePrefetchedDatasetQueries(
-    useMemo(() => getNeighbourQueries(visibleWidgets ?? [], view), [visibleWidgets, view]),
+    useMemo(() => (isReady ? view.getNeighbourQueries(visibleWidgets ?? []) : []), [isReady, visibleWidgets, view]),
   );
   const isAnswered = isReady && reads.every(({ status }) => status !== 'loading');
 

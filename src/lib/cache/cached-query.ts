@@ -7,7 +7,7 @@ import { STALE_TIME_MS } from '../query-client';
 import { getRetryDelayMs } from '../retry-delay';
 import { runWithTimeout } from '../timeout';
 import type { CacheAddress, CacheEntry } from './device-cache';
-import { deviceCache, getQueryKey, removeEntry, restoreEntry } from './entries';
+import { deviceCache, getPreloadOptions, getQueryKey, removeEntry, restoreEntry } from './entries';
 
 /** React Query reads an interval of 0 as "never". */
 const IMMEDIATE_REFETCH_MS = 1;
@@ -42,6 +42,7 @@ export function getCachedQueryOptions<Data>(query: CachedQuery<Data>) {
   const staleTimeMs = isImmutable ? Infinity : STALE_TIME_MS;
   return queryOptions<CacheEntry<Data> | null, ReadError>({
     queryKey: getQueryKey('entry', address),
+    ...getPreloadOptions(address, schema),
     queryFn: async ({ client, queryKey, signal }) => {
       if (isImmutable && !client.getQueryState(queryKey)?.isInvalidated) {
         const storedEntry = await restoreEntry(address, schema);

@@ -10,6 +10,7 @@ const FORMAT_VERSION = 2;
 const ENTRY_PREFIX = 'cache-entry:';
 const CURRENT_ENTRY_PREFIX = `${ENTRY_PREFIX}${FORMAT_VERSION}:`;
 const INDEX_KEY = 'cache-index';
+const PRELOAD_LIST_KEY = 'cache-preload-list';
 /** Android cannot read back an AsyncStorage value that exceeds its 2 MB cursor window. */
 const MAX_ENTRY_TEXT_BYTES = 1_900_000;
 
@@ -63,6 +64,8 @@ function getEntrySize(storageKey: string, text: string, fileBytes: number): Entr
 export class DeviceCache {
   private readonly index = new CacheIndex();
   private isScopeRetained: (scope: string) => boolean = () => true;
+  /** By storage key. */
+  private readonly preloadedEntries = new Map<string, StoredEntry>();
   private limitBytes = Infinity;
   /** Changes run one at a time. Reads do not wait for them, so start-up does not wait for the index. */
   private lastChange: Promise<void> = Promise.resolve();
@@ -75,14 +78,36 @@ export class DeviceCache {
   }
 
   async read<Data>(address: CacheAddress, schema: z.ZodType<Data>): Promise<CacheEntry<Data> | null> {
-    if (!this.isScopeRetained(address.scope)) return null;
     const storageKey = getStorageKey(address);
     const text = await this.storage.getItem(storageKey).catch(() => null);
-    const entry = parseStoredJson(storedEntrySchema, text);
-    const content = schema.safeParse(entry?.data);
-    if (!entry || !content.success) return null;
-    void this.enqueueChange(() => this.index.markUsed(storageKey));
-    return { data: content.data, fetchedAt: entry.fetchedAt, revision: entry.revision };
+    return this.parseEntry(storageKey, parseStoredJson(storedEntrySchema, text), schema);
+  }
+
+  /** Reads the entries of the last `savePreloadList` in one go, so that the first screen is drawn in one pass. */
+  async preload(): Promise<void> {
+    const listText = await this.storage.getItem(PRELOAD_LIST_KEY).catch(() => null);
+    const storageKeys = parseStoredJson(z.array(z.string()), listText) ?? [];
+    const items = storageKeys.length > 0 ? await this.storage.multiGet(storageKeys).catch(() => []) : [];
+    for (const [storageKey, text] of items) {
+      const entry = parseStoredJson(storedEntrySchema, text);
+      if (entry) this.preloadedEntries.set(storageKey, entry);
+    }
+  }
+
+  /** `read` without a wait. Null unless `preload` has the entry and it has not changed since. */
+  readPreloaded<Data>(address: CacheAddress, schema: z.ZodType<Data>): CacheEntry<Data> | null {
+    // A search, since most calls miss and hashing the key would take longer.
+    for (const [storageKey, entry] of this.preloadedEntries) {
+      if (entry.key === address.key && getScope(storageKey) === address.scope) {
+        return this.parseEntry(storageKey, entry, schema);
+      }
+    }
+    return null;
+  }
+
+  savePreloadList(addresses: CacheAddress[]): Promise<void> {
+    const listText = JSON.stringify(addresses.map(getStorageKey));
+    return this.enqueueChange(() => this.storage.setItem(PRELOAD_LIST_KEY, listText));
   }
 
   write(address: CacheAddress, entry: CacheEntry<unknown>): Promise<void> {
@@ -159,6 +184,14 @@ export class DeviceCache {
     return this.sumUsedBytes();
   }
 
+  private parseEntry<Data>(storageKey: string, entry: StoredEntry | undefined, schema: z.ZodType<Data>) {
+    if (!entry || !this.isScopeRetained(getScope(storageKey))) return null;
+    const content = schema.safeParse(entry.data);
+    if (!content.success) return null;
+    void this.enqueueChange(() => this.index.markUsed(storageKey));
+    return { data: content.data, fetchedAt: entry.fetchedAt, revision: entry.revision };
+  }
+
   private sumUsedBytes(): number {
     const { textBytes, fileBytes } = this.index.getTotalSize();
     return textBytes + fileBytes;
@@ -173,6 +206,7 @@ export class DeviceCache {
   private async storeEntry(address: CacheAddress, entry: StoredEntry, fileBase64?: string): Promise<void> {
     if (!this.isScopeRetained(address.scope)) return;
     const storageKey = getStorageKey(address);
+    this.preloadedEntries.delete(storageKey);
     const text = JSON.stringify({ ...entry, key: address.key });
     const size = getEntrySize(storageKey, text, entry.fileBytes);
     if (size.textBytes > MAX_ENTRY_TEXT_BYTES || size.textBytes + size.fileBytes > this.limitBytes) {
@@ -198,6 +232,7 @@ export class DeviceCache {
     for (const storageKey of storageKeys) {
       if (this.index.get(storageKey)?.fileBytes) this.files.remove(storageKey);
       this.index.delete(storageKey);
+      this.preloadedEntries.delete(storageKey);
     }
     await this.storage.multiRemove(storageKeys);
   }

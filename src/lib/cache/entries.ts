@@ -15,6 +15,22 @@ export function getQueryKey(family: QueryFamily, { scope, key }: CacheAddress): 
   return [family, scope, key];
 }
 
+/** The query options that start an entry from its preloaded copy, which is stale like any other from the device. */
+export function getPreloadOptions<Data>(address: CacheAddress, schema: z.ZodType<Data>) {
+  return { initialData: () => deviceCache.readPreloaded(address, schema) ?? undefined, initialDataUpdatedAt: 0 };
+}
+
+/** The portal stays mounted under every other screen, so the mounted entries include all that it needs. */
+export function saveMountedEntryList(): Promise<void> {
+  const queries = queryClient.getQueryCache().findAll({
+    queryKey: ['entry'],
+    predicate: (query) => query.getObserversCount() > 0 && Boolean(query.state.data),
+  });
+  return deviceCache.savePreloadList(
+    queries.map(({ queryKey: [, scope, key] }) => ({ scope: String(scope), key: String(key) })),
+  );
+}
+
 /** Returns the entry in memory, which is copied from the device on first use. */
 export async function restoreEntry<Data>(
   address: CacheAddress,
