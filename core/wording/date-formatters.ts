@@ -44,8 +44,12 @@ export function createDateFormatters(locale: string, t: TFunction, fiscalYearSta
 
   /** A plain date or time is read as UTC and formatted in UTC, so the device's zone cannot shift it. */
   function createPlainDateFormat(options: Intl.DateTimeFormatOptions): (isoDate: IsoDate) => string {
-    const dateFormat = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    return (isoDate) => dateFormat.format(parseIsoDateTime(isoDate) * MS_PER_SECOND);
+    // Constructed on first use, since that is slow and a screen needs few of these.
+    let dateFormat: Intl.DateTimeFormat | undefined;
+    return (isoDate) => {
+      dateFormat ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      return dateFormat.format(parseIsoDateTime(isoDate) * MS_PER_SECOND);
+    };
   }
 
   const dayOptions = { day: 'numeric', month: 'short' } as const;

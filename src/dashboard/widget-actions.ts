@@ -72,6 +72,8 @@ export const WidgetActionsContext = createContext<WidgetActions>({});
 export interface WidgetControls {
   setGrain: (grain: TimeGrain) => void;
   drillDown: (result: ChartResult, group: Group) => void;
+  /** Starts loading what `drillDown` would show. */
+  prefetchDrillDown?: (result: ChartResult, group: Group) => void;
   /** Narrows the view to a part of `result`, and moves the widget to `grain`. */
   addDrill: (filters: Filter[], result: WidgetResult, grain?: TimeGrain) => void;
   clearFilters: () => void;

@@ -59,7 +59,7 @@ export function useWidgetLayout(widgets: readonly StoredWidget[] | undefined) {
     const rows = arrangeWidgetRows(widgets ?? [], allowsPairs);
     const viewportHeight = height - TYPICAL_TOP_INSET;
     const firstRowCount = findVisibleRows(rows.map(estimateRowHeight), 0, viewportHeight).last + 1;
-    return { rows, viewportHeight, firstRowCount, firstWidgets: rows.slice(0, firstRowCount).flat() };
+    return { rows, viewportHeight, firstWidgets: rows.slice(0, firstRowCount).flat() };
   }, [widgets, allowsPairs, height]);
 }
 

@@ -2,15 +2,16 @@ import { createNameConverter } from '@core/dashboards/dashboard-fields';
 import { type Dashboard, dashboardSchema } from '@core/dashboards/dashboards';
 import { type StoredWidget, storedWidgetSchema } from '@core/widgets/stored-widgets';
 import { canReadDashboard } from '@core/workspaces/permissions';
-import { use, useMemo, useState } from 'react';
+import { use, useEffect, useMemo, useState } from 'react';
 
+import { useCacheScope } from '@/contexts/cache-scope-context';
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import { QuerySourcesContext } from '@/contexts/query-sources-context';
 import { useWorkspace } from '@/contexts/workspace-context';
 import type { ReadState } from '@/lib/read-state';
 import { fetchWidgets } from '@/services/portal';
 
-import { type CachedRead, useCachedRead, usePrefetchedReads } from './use-cached-read';
+import { type CachedRead, prefetchReads, useCachedRead } from './use-cached-read';
 import { useIsOffline } from './use-is-offline';
 import { useLiveDocument } from './use-live-read';
 import { useLatestDashboards } from './use-portal-catalog';
@@ -21,6 +22,8 @@ export interface DashboardContent {
   widgets: StoredWidget[];
 }
 
+/** Lets the cards be drawn first, and skips those that only scroll past. */
+const PREFETCH_DELAY_MS = 200;
 const widgetListSchema = storedWidgetSchema.array();
 
 /** The rules let nobody change a published dashboard's widgets without raising its revision. */
@@ -37,7 +40,13 @@ function toWidgetsRead(dashboardId: string, dashboard: Dashboard | undefined): C
 
 /** Has the dashboard's widgets in memory before it is opened, so that its opening is a single call. */
 export function usePrefetchedWidgets(dashboard: Dashboard): void {
-  usePrefetchedReads(useMemo(() => [toWidgetsRead(dashboard.id, dashboard)], [dashboard]));
+  const scope = useCacheScope();
+  const isOffline = useIsOffline();
+  useEffect(() => {
+    if (isOffline) return;
+    const timer = setTimeout(() => prefetchReads([toWidgetsRead(dashboard.id, dashboard)], scope), PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dashboard, scope, isOffline]);
 }
 
 /** Listens only to a dashboard that the portal's listener does not cover. Fields have their current names. */

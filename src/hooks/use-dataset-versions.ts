@@ -17,11 +17,13 @@ export function useDatasetVersionDocuments(workspaceId: string | undefined) {
   );
 }
 
+export type DatasetVersionsRead = ReturnType<typeof useDatasetVersionDocuments>;
+
 /** The workspace's dataset versions by id, throttled. Undefined until they are first known. */
 export function useThrottledDatasetVersions(
   workspaceId: string | undefined,
+  { data, status }: DatasetVersionsRead,
 ): Pick<QuerySources, 'datasetVersions' | 'lookupDatasetIds'> | undefined {
-  const { data, status } = useDatasetVersionDocuments(workspaceId);
   const isLoading = status === 'loading';
   const latest = useMemo(() => {
     if (isLoading) return undefined;

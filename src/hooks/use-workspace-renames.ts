@@ -8,7 +8,7 @@ import { fetchFieldRenames } from '@/services/field-renames';
 
 import { useCachedRead } from './use-cached-read';
 import { useDatasetVersionDocuments } from './use-dataset-versions';
-import { usePublishedDashboards } from './use-published-dashboards';
+import type { PublishedDashboardsRead } from './use-published-dashboards';
 
 const entriesSchema = z.array(z.tuple([z.string(), z.array(fieldRenameSchema)]));
 
@@ -19,9 +19,8 @@ export function useRenamedDatasets(workspaceId: string | undefined) {
 }
 
 /** Undefined until they are first known. A workspace without renames makes no request. */
-export function useWorkspaceRenames(workspaceId: string | undefined): RenamesByDataset | undefined {
+export function useWorkspaceRenames(workspaceId: string | undefined, { data: dashboards = [], status: dashboardStatus }: PublishedDashboardsRead): RenamesByDataset | undefined {
   const datasets = useRenamedDatasets(workspaceId) ?? [];
-  const { data: dashboards = [], status: dashboardStatus } = usePublishedDashboards();
   const isEnabled = datasets.length > 0;
   const { data, status } = useCachedRead({
     key: ['field-renames'],

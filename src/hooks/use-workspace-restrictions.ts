@@ -8,18 +8,16 @@ import { useOptionalWorkspace } from '@/contexts/workspace-context';
 import { fetchRestrictions } from '@/services/groups';
 
 import { useCachedRead } from './use-cached-read';
-import { useDatasetVersionDocuments } from './use-dataset-versions';
-import { usePublishedDashboards } from './use-published-dashboards';
+import type { DatasetVersionsRead } from './use-dataset-versions';
+import type { PublishedDashboardsRead } from './use-published-dashboards';
 
 const entriesSchema = z.array(z.tuple([z.string(), restrictionSchema]));
 /** After a failed read, so that a part of the data is never presented as all of it. */
 const UNKNOWN_RESTRICTION: Restriction = { filterLists: null, hasRestrictedSource: true };
 
 /** The value of `RestrictionsContext`. Admins and workspaces without row rules make no request. */
-export function useWorkspaceRestrictions(): ReadonlyMap<string, Restriction> {
+export function useWorkspaceRestrictions({ data: versions = [] }: DatasetVersionsRead, { data: dashboards = [], status: dashboardStatus }: PublishedDashboardsRead): ReadonlyMap<string, Restriction> {
   const { workspaceId, role } = useOptionalWorkspace() ?? {};
-  const { data: versions = [] } = useDatasetVersionDocuments(workspaceId);
-  const { data: dashboards = [], status: dashboardStatus } = usePublishedDashboards();
   const candidates = versions.filter(
     ({ hasRowRules, lookupDatasetIds }) => hasRowRules || lookupDatasetIds.length > 0,
   );

@@ -1,10 +1,12 @@
 import { type PropsWithChildren, useEffect, useMemo } from 'react';
 
+import { createNameConverter } from '@core/dashboards/dashboard-fields';
+
 import { FieldRenamesContext, NO_RENAMES } from '@/contexts/field-renames-context';
 import { QuerySourcesContext } from '@/contexts/query-sources-context';
 import { RestrictionsContext } from '@/contexts/restrictions-context';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
-import { useThrottledDatasetVersions } from '@/hooks/use-dataset-versions';
+import { useDatasetVersionDocuments, useThrottledDatasetVersions } from '@/hooks/use-dataset-versions';
 import { usePublishedDashboards } from '@/hooks/use-published-dashboards';
 import { useWithdrawnDashboardCleanup } from '@/hooks/use-withdrawn-dashboards';
 import { useWorkspaceRenames } from '@/hooks/use-workspace-renames';
@@ -13,16 +15,18 @@ import { retryRefusedListeners } from '@/lib/listeners';
 
 export function QuerySourcesProvider({ children }: PropsWithChildren) {
   const workspaceId = useOptionalWorkspace()?.workspaceId;
-  const versions = useThrottledDatasetVersions(workspaceId);
-  const renames = useWorkspaceRenames(workspaceId);
-  const { data: dashboards, status } = usePublishedDashboards();
-  const restrictions = useWorkspaceRestrictions();
+  const versionsRead = useDatasetVersionDocuments(workspaceId);
+  const dashboardsRead = usePublishedDashboards();
+  const { data: dashboards, status } = dashboardsRead;
+  const versions = useThrottledDatasetVersions(workspaceId, versionsRead);
+  const renames = useWorkspaceRenames(workspaceId, dashboardsRead);
+  const restrictions = useWorkspaceRestrictions(versionsRead, dashboardsRead);
   useWithdrawnDashboardCleanup(dashboards);
-  const isLoading = status === 'loading' || !renames;
-  const sources = useMemo(
-    () => (versions && !isLoading ? { ...versions, publishedDashboards: dashboards ?? [] } : undefined),
-    [versions, dashboards, isLoading],
-  );
+  const isLoading = status === 'loading';
+  const sources = useMemo(() => {
+    if (!versions || !renames || isLoading) return undefined;
+    return { ...versions, publishedDashboards: dashboards?.map(createNameConverter(renames).convertDashboard) ?? [] };
+  }, [versions, renames, dashboards, isLoading]);
 
   const joinedDatasetIds = [...new Set(dashboards?.flatMap(({ datasetIds }) => datasetIds))].sort().join();
   const fieldRenames = useMemo(

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Field } from '@core/datasets/fields';
@@ -14,6 +14,7 @@ import { playHaptic } from '@/lib/haptics';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 import type { FilterScope } from '@/utils/filter-scope';
+import { getFilterListSignature } from '@/utils/filter-signature';
 
 import { TimelineZoomContext } from './date-timeline';
 import { DraftSummary } from './draft-summary';
@@ -39,6 +40,8 @@ export interface DraftEditorProps extends FilterTarget {
   /** The scope of the filters that the controls edit. */
   scope: FilterScope;
   onApply: (filters: Filter[]) => void;
+  /** Called with a changed draft once it is counted, so that what Apply will show can load meanwhile. */
+  onPreview?: (filters: Filter[]) => void;
   /** The queries that applying `filters` leads to. Offline, Apply needs their results on the device. */
   getQueries?: (filters: Filter[]) => DatasetQuery[];
 }
@@ -66,6 +69,7 @@ export function DraftEditor({
   onSettingsChange,
   onShowOverview,
   onApply,
+  onPreview,
 }: DraftEditorProps & SheetStateProps) {
   const styles = useStyles();
   const draft = useFilterDraft(filters, scope);
@@ -76,6 +80,13 @@ export function DraftEditor({
     draft,
     { pageField: page.name === 'field' ? page.field : undefined, lastFacets },
   );
+  const reportPreview = useEffectEvent(() => {
+    if (getFilterListSignature(draft.filters) !== getFilterListSignature(filters)) onPreview?.(draft.filters);
+  });
+  useEffect(() => {
+    if (preview) reportPreview();
+  }, [preview]);
+
   const fields = read.data?.fields;
   const mainDateNames = useMemo(
     () => fields?.filter(({ isMainDate }) => isMainDate).map(({ name }) => name) ?? [],

@@ -1,31 +1,44 @@
 import { type ComponentProps, useRef } from 'react';
 import { Platform } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { Touchable } from '@/components/ui/touchable';
 
+/** By then, a touch that starts a scroll has moved. */
+const HOLD_DURATION_MS = 150;
+
 interface DrillTargetProps extends Omit<ComponentProps<typeof Touchable>, 'onLongPress'> {
   onLongPress?: () => void;
+  /** Called early in a long press, and on a tap, which offers the same drill-down. */
+  onDrillIntent?: () => void;
 }
 
 /**
  * A control that its own long press may replace. In a browser the handler waits for the release and
  * cancels it, since the release would otherwise click whatever has appeared under the finger.
  */
-export function DrillTarget({ onLongPress, ...props }: DrillTargetProps) {
+export function DrillTarget({ onPress, onLongPress, onDrillIntent, ...props }: DrillTargetProps) {
   const isHeldRef = useRef(false);
-  if (Platform.OS !== 'web' || !onLongPress) return <Touchable {...props} onLongPress={onLongPress} />;
+  const reportHold = useDebouncedCallback(() => onDrillIntent?.(), HOLD_DURATION_MS);
+  const markHeld = () => {
+    isHeldRef.current = true;
+  };
 
   return (
     <Touchable
       {...props}
-      onLongPress={() => {
-        isHeldRef.current = true;
+      onPressIn={() => reportHold()}
+      onPress={(event) => {
+        onDrillIntent?.();
+        onPress?.(event);
       }}
+      onLongPress={onLongPress && Platform.OS === 'web' ? markHeld : onLongPress}
       onPressOut={(event) => {
+        reportHold.cancel();
         if (!isHeldRef.current) return;
         isHeldRef.current = false;
         if (event.cancelable) event.preventDefault();
-        onLongPress();
+        onLongPress?.();
       }}
     />
   );

@@ -45,6 +45,7 @@ interface RankedBarsProps<Bar extends RankedBar> {
   selectedKey?: string;
   onPress: (bar: Bar) => void;
   onLongPress?: (bar: Bar) => void;
+  onDrillIntent?: (bar: Bar) => void;
   /** Content laid over a bar's row, such as its tooltip. */
   renderOverlay?: (bar: Bar) => ReactNode;
 }
@@ -81,6 +82,7 @@ export function RankedBars<Bar extends RankedBar>({
   selectedKey,
   onPress,
   onLongPress,
+  onDrillIntent,
   renderOverlay,
 }: RankedBarsProps<Bar>) {
   const styles = useStyles();
@@ -125,6 +127,7 @@ export function RankedBars<Bar extends RankedBar>({
           feedback="highlight"
           onPress={() => onPress(bar)}
           onLongPress={onLongPress && (() => onLongPress(bar))}
+          onDrillIntent={() => onDrillIntent?.(bar)}
           style={[styles.row, bar.key === selectedKey && styles.selectedRow]}
         >
           <View style={[styles.line, hasLabelLine && styles.wrappedLine]}>

@@ -52,6 +52,7 @@ export function RankingChart({
   accent,
   getActions,
   onDrill,
+  onDrillIntent,
   legend,
   showsAllBars,
 }: ChartProps & { showsAllBars: boolean }) {
@@ -101,6 +102,7 @@ export function RankingChart({
           isGrouped={seriesLayout === 'grouped'}
           onPress={({ key }) => selection.setState(key)}
           onLongPress={onDrill && (({ group }) => onDrill(group))}
+          onDrillIntent={({ group }) => onDrillIntent?.(group)}
           renderOverlay={({ key, group }) => (
             <BarTooltip
               barKey={key}

@@ -16,11 +16,13 @@ export function useChartProps(
   const drillInto = (group: Group) => {
     if (group.rowCount > 0) controls?.drillDown(result, group);
   };
+  const canDrill = controls !== undefined && canSelectGroups(result);
   return {
     presenter,
     accent,
     getActions,
     legend,
-    onDrill: controls && canSelectGroups(result) ? drillInto : undefined,
+    onDrill: canDrill ? drillInto : undefined,
+    onDrillIntent: canDrill ? (group) => controls.prefetchDrillDown?.(result, group) : undefined,
   };
 }

@@ -32,7 +32,10 @@ export function DashboardWidgets({ dashboardId, layout, view, reads, answeredVie
         view={view}
         answeredView={answeredView}
         header={<DataAge reads={reads} />}
-        onScrollPastFirstRows={() => setHasScrolled(true)}
+        onScroll={(visibleWidgets) => {
+          view.setVisibleWidgets(visibleWidgets);
+          if (visibleWidgets.some((widget) => !layout.firstWidgets.includes(widget))) setHasScrolled(true);
+        }}
       />
     </AnalysisProvider>
   );

@@ -101,12 +101,11 @@ const WidgetRow = memo(function WidgetRow({
 interface WidgetStackProps extends ViewProps {
   layout: WidgetLayout;
   header: ReactElement;
-  /** Called on each scroll that shows a row after those of `layout.firstWidgets`. */
-  onScrollPastFirstRows: () => void;
+  onScroll: (visibleWidgets: StoredWidget[]) => void;
 }
 
-export function WidgetStack({ layout, header, onScrollPastFirstRows, ...viewProps }: WidgetStackProps) {
-  const { rows, viewportHeight, firstRowCount } = layout;
+export function WidgetStack({ layout, header, onScroll, ...viewProps }: WidgetStackProps) {
+  const { rows, viewportHeight } = layout;
   const [scrollStore] = useState(() =>
     createStore<ScrollState>(() => ({ rowHeights: {}, offset: 0, viewportHeight })),
   );
@@ -119,7 +118,8 @@ export function WidgetStack({ layout, header, onScrollPastFirstRows, ...viewProp
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       onScroll={({ nativeEvent }) => {
         scrollStore.setState({ offset: nativeEvent.contentOffset.y });
-        if (selectVisibleRows(rows, scrollStore.getState()).last >= firstRowCount) onScrollPastFirstRows();
+        const { first, last } = selectVisibleRows(rows, scrollStore.getState());
+        onScroll(rows.slice(first, last + 1).flat());
       }}
       onLayout={({ nativeEvent }) => {
         if (nativeEvent.layout.height > 0)

@@ -15,8 +15,11 @@ function getFinerGrain({ timeline }: ChartResult, group: Group): TimeGrain | und
   return grain === 'hour' && !timeline.grains.includes(grain) ? undefined : grain;
 }
 
+type ControlledView = Pick<DashboardView, 'setGrain' | 'addDrill' | 'clearFilters'> &
+  Partial<Pick<DashboardView, 'prefetchDrill'>>;
+
 export function useWidgetControls(
-  { setGrain, addDrill, clearFilters }: Pick<DashboardView, 'setGrain' | 'addDrill' | 'clearFilters'>,
+  { setGrain, addDrill, prefetchDrill, clearFilters }: ControlledView,
   widgetKey: string,
 ): WidgetControls {
   return useMemo(() => {
@@ -29,8 +32,12 @@ export function useWidgetControls(
       // A period also moves its widget to the next finer grain.
       drillDown: (result, group) =>
         addWidgetDrill(getGroupFilters(result, group), result, getFinerGrain(result, group)),
+      prefetchDrillDown: (result, group) => {
+        const grain = getFinerGrain(result, group);
+        prefetchDrill?.(getGroupFilters(result, group), result, grain && { [widgetKey]: grain });
+      },
       addDrill: addWidgetDrill,
       clearFilters,
     };
-  }, [setGrain, addDrill, clearFilters, widgetKey]);
+  }, [setGrain, addDrill, prefetchDrill, clearFilters, widgetKey]);
 }

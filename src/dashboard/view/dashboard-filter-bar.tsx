@@ -156,6 +156,7 @@ export const DashboardFilterBar = memo(function DashboardFilterBar(props: Dashbo
           filters={filters}
           scope="local"
           onApply={view.replaceFilters}
+          onPreview={view.prefetchFilters}
           getQueries={view.getFilterQueries}
         />
       </View>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_FILTERS_PER_REQUEST } from '@core/common/limits';
@@ -85,6 +85,8 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
   const guardView = useViewGuard();
   const prefetchQueries = useQueryPrefetcher();
   const { firstWidgets } = useWidgetLayout(content?.widgets);
+  /** Null until the reader scrolls. */
+  const visibleIdsRef = useRef<string[]>(null);
 
   return useMemo(() => {
     const { dashboard, widgets = [] } = content ?? {};
@@ -130,6 +132,16 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
       return [getStep(-1, origin), getStep(1, origin)].flatMap((step) =>
         step ? getDashboardQueries(steppedWidgets, getSnapshot(step)) : [],
       );
+    }
+
+    function listVisibleWidgets(): StoredWidget[] {
+      const visibleIds = visibleIdsRef.current;
+      return visibleIds ? widgets.filter(({ id }) => visibleIds.includes(id)) : firstWidgets;
+    }
+
+    /** For a view that the reader may choose next. Only the tiles on screen, so that a wrong guess costs little. */
+    function prefetchCandidate(next: FullView): void {
+      prefetchQueries(getDashboardQueries(listVisibleWidgets(), getSnapshot(next)));
     }
 
     /** Sends the call that `useViewReads` would send once `next` is rendered. */
@@ -204,6 +216,15 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
       },
       canStep: (direction: StepDirection) => getStep(direction) !== null,
       prefetch: () => prefetchView(getCurrent()),
+      /** Prepares for `addDrill` with these arguments. */
+      prefetchDrill: (drillFilters: Filter[], result: ResultHeader, grains?: ViewState['grains']) => {
+        prefetchCandidate(withDrills(getCurrent(), drillFilters, result, grains));
+      },
+      /** Prepares for `replaceFilters(filters)`. */
+      prefetchFilters: (filters: Filter[]) => prefetchCandidate(withFilters(getCurrent(), filters)),
+      setVisibleWidgets: (visibleWidgets: readonly StoredWidget[]) => {
+        visibleIdsRef.current = visibleWidgets.map(({ id }) => id);
+      },
       /** The queries of `steppedWidgets` for the periods before and after, so that a step is drawn from the device. */
       getNeighbourQueries: (steppedWidgets: readonly StoredWidget[]) => getNeighbourQueries(steppedWidgets),
       /** The queries that the widgets would send after `replaceFilters(filters)`. */

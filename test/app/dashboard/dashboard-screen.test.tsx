@@ -84,6 +84,19 @@ describe('dashboard screen', () => {
     expect(callServer.mock.calls.map(([, { requests }]) => requests.length)).toEqual([20, 20]);
   });
 
+  it('loads the drill-down of the tiles on screen while a bar is being held', async () => {
+    const { callServer } = await renderDashboard(Array(20).fill(BAR), ROWS);
+    const [bar] = await screen.findAllByLabelText(/^South: 7/);
+    fireEvent(bar, 'pressIn');
+    await waitFor(() => expect(callServer).toHaveBeenCalledTimes(2));
+    expect(callServer.mock.lastCall[1].requests.length).toBeLessThan(8);
+    callServer.mockReturnValue(new Promise(() => undefined));
+
+    fireEvent(bar, 'longPress');
+
+    expect((await screen.findAllByLabelText('South: 7, 100%'))[0]).toBeOnTheScreen();
+  });
+
   it('keeps the old numbers under a spinner while a drill-down loads', async () => {
     let releaseQuery;
     const pendingQuery = new Promise((resolve) => (releaseQuery = resolve));

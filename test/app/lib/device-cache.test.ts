@@ -180,3 +180,39 @@ test('entries of another format version are removed, and settings are kept', asy
 
   expect(await AsyncStorage.getAllKeys()).toEqual(['preferences/language']);
 });
+
+describe('preloading', () => {
+  async function restartWithPreloadList(keys) {
+    const previousCache = createCache();
+    await writeEntries(previousCache, ['a', 'b']);
+    await previousCache.savePreloadList(keys.map((key) => getAddress(key)));
+    const cache = createCache();
+    await cache.preload();
+    return cache;
+  }
+
+  test('gives only the listed entries', async () => {
+    const cache = await restartWithPreloadList(['a']);
+
+    expect(cache.readPreloaded(getAddress('a'), z.string())).toMatchObject({ data: KILOBYTE_TEXT });
+    expect(cache.readPreloaded(getAddress('b'), z.string())).toBeNull();
+  });
+
+  test('keeps scopes apart', async () => {
+    const cache = await restartWithPreloadList(['a']);
+
+    expect(cache.readPreloaded(getAddress('a', 'grace/sales'), z.string())).toBeNull();
+  });
+
+  test.each([
+    ['rewritten', (cache) => writeEntries(cache, ['a'], 'newer')],
+    ['removed', (cache) => cache.remove(getAddress('a'))],
+    ['revoked', (cache) => cache.retainScopes(() => false)],
+  ])('gives no entry that was %s since', async (_change, changeEntry) => {
+    const cache = await restartWithPreloadList(['a']);
+
+    await changeEntry(cache);
+
+    expect(cache.readPreloaded(getAddress('a'), z.string())).toBeNull();
+  });
+});
