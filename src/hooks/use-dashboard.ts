@@ -44,7 +44,10 @@ export function usePrefetchedWidgets(dashboard: Dashboard): void {
   const isOffline = useIsOffline();
   useEffect(() => {
     if (isOffline) return;
-    const timer = setTimeout(() => prefetchReads([toWidgetsRead(dashboard.id, dashboard)], scope), PREFETCH_DELAY_MS);
+    const timer = setTimeout(
+      () => prefetchReads([toWidgetsRead(dashboard.id, dashboard)], scope),
+      PREFETCH_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [dashboard, scope, isOffline]);
 }

@@ -19,7 +19,10 @@ export function useRenamedDatasets(workspaceId: string | undefined) {
 }
 
 /** Undefined until they are first known. A workspace without renames makes no request. */
-export function useWorkspaceRenames(workspaceId: string | undefined, { data: dashboards = [], status: dashboardStatus }: PublishedDashboardsRead): RenamesByDataset | undefined {
+export function useWorkspaceRenames(
+  workspaceId: string | undefined,
+  { data: dashboards = [], status: dashboardStatus }: PublishedDashboardsRead,
+): RenamesByDataset | undefined {
   const datasets = useRenamedDatasets(workspaceId) ?? [];
   const isEnabled = datasets.length > 0;
   const { data, status } = useCachedRead({

@@ -16,7 +16,10 @@ const entriesSchema = z.array(z.tuple([z.string(), restrictionSchema]));
 const UNKNOWN_RESTRICTION: Restriction = { filterLists: null, hasRestrictedSource: true };
 
 /** The value of `RestrictionsContext`. Admins and workspaces without row rules make no request. */
-export function useWorkspaceRestrictions({ data: versions = [] }: DatasetVersionsRead, { data: dashboards = [], status: dashboardStatus }: PublishedDashboardsRead): ReadonlyMap<string, Restriction> {
+export function useWorkspaceRestrictions(
+  { data: versions = [] }: DatasetVersionsRead,
+  { data: dashboards = [], status: dashboardStatus }: PublishedDashboardsRead,
+): ReadonlyMap<string, Restriction> {
   const { workspaceId, role } = useOptionalWorkspace() ?? {};
   const candidates = versions.filter(
     ({ hasRowRules, lookupDatasetIds }) => hasRowRules || lookupDatasetIds.length > 0,

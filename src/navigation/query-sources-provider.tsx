@@ -25,7 +25,10 @@ export function QuerySourcesProvider({ children }: PropsWithChildren) {
   const isLoading = status === 'loading';
   const sources = useMemo(() => {
     if (!versions || !renames || isLoading) return undefined;
-    return { ...versions, publishedDashboards: dashboards?.map(createNameConverter(renames).convertDashboard) ?? [] };
+    return {
+      ...versions,
+      publishedDashboards: dashboards?.map(createNameConverter(renames).convertDashboard) ?? [],
+    };
   }, [versions, renames, dashboards, isLoading]);
 
   const joinedDatasetIds = [...new Set(dashboards?.flatMap(({ datasetIds }) => datasetIds))].sort().join();

@@ -24,7 +24,11 @@ function applySession(session: Session | null): void {
 /** Restores the stored session, then follows Firebase Auth for as long as the app runs. */
 export async function watchSession(): Promise<void> {
   // First, because screens are drawn as soon as the session is known.
-  await Promise.all([useGlobalFilterStore.persist.rehydrate(), useViewStore.persist.rehydrate(), deviceCache.preload()]);
+  await Promise.all([
+    useGlobalFilterStore.persist.rehydrate(),
+    useViewStore.persist.rehydrate(),
+    deviceCache.preload(),
+  ]);
   await useSessionStore.persist.rehydrate();
   const { auth } = getFirebase();
   await auth.authStateReady();

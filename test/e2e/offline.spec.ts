@@ -9,9 +9,12 @@ import { createDashboard, createDataset, createWidgetDefinition } from '@test/su
 
 const getBanner = (page) => page.getByRole('status').filter({ hasText: /^Offline — showing data from .*\d/ });
 
+/** A widget that the portal's card does not load. */
+const SECOND_WIDGET = { type: 'kpi', dimension: null };
+
 /** Ends on the portal, with the dashboard viewed once. */
-async function viewDashboardOnce(page, team) {
-  const regions = await publishRegions(team);
+async function viewDashboardOnce(page, team, otherWidgets) {
+  const regions = await publishRegions(team, otherWidgets);
   await openApp(page, team.analyst);
   await getCard(page, 'Regions').tap();
   await expect(getBar(page, 'North', 15)).toBeVisible();
@@ -57,7 +60,7 @@ test.describe('offline', { tag: '@offline' }, () => {
     context,
     team,
   }) => {
-    await publishRegions(team);
+    await publishRegions(team, [SECOND_WIDGET]);
     await openApp(page, team.viewer);
     await expect(getCardValue(page, 'Regions', 15)).toBeVisible();
 
@@ -147,7 +150,7 @@ test.describe('offline', { tag: '@offline' }, () => {
     context,
     team,
   }) => {
-    await viewDashboardOnce(page, team);
+    await viewDashboardOnce(page, team, [SECOND_WIDGET]);
     await openMenuItem(page, 'Settings');
 
     await Promise.all([

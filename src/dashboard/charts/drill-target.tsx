@@ -37,7 +37,7 @@ export function DrillTarget({ onPress, onLongPress, onDrillIntent, ...props }: D
         reportHold.cancel();
         if (!isHeldRef.current) return;
         isHeldRef.current = false;
-        if (event.cancelable) event.preventDefault();
+        event.preventDefault();
         onLongPress?.();
       }}
     />

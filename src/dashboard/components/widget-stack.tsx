@@ -35,11 +35,16 @@ const RowTiles = memo(function RowTiles({ widgets, view, onHeightChange }: RowTi
       aria-busy={view === null}
       style={[styles.row, !view && { height: estimateRowHeight(widgets) + spacing.md }]}
     >
-      {view && widgets.map((widget) => (
-        <View key={widget.id + widget.key} testID="widget-slot" style={styles.slot}>
-          {isSupported(widget) ? <StackedWidget widget={widget} view={view} /> : <UnsupportedTile widget={widget} />}
-        </View>
-      ))}
+      {view &&
+        widgets.map((widget) => (
+          <View key={widget.id + widget.key} testID="widget-slot" style={styles.slot}>
+            {isSupported(widget) ? (
+              <StackedWidget widget={widget} view={view} />
+            ) : (
+              <UnsupportedTile widget={widget} />
+            )}
+          </View>
+        ))}
     </View>
   );
 });

@@ -80,11 +80,7 @@ export function FindingsSection({ dashboards }: { dashboards: readonly Dashboard
             <Heading read={read} findings={findings} />
           </PinnedFontScale>
           {findings.map((finding) => (
-            <FindingRow
-              key={finding.dismissalKeys[0]}
-              finding={finding}
-              onPress={sheet.open}
-            />
+            <FindingRow key={finding.dismissalKeys[0]} finding={finding} onPress={sheet.open} />
           ))}
         </View>
       )}

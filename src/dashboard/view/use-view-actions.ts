@@ -232,5 +232,17 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
       /** The queries that the widgets would send after `applyBookmark(bookmark)`. */
       getBookmarkQueries: (bookmark: SavedView) => getQueries(getBookmarkView(bookmark)),
     };
-  }, [workspaceId, viewKey, content, calendar, renames, globalFilters, setGlobalFilters, guardView, prefetchQueries, firstWidgets, t]);
+  }, [
+    workspaceId,
+    viewKey,
+    content,
+    calendar,
+    renames,
+    globalFilters,
+    setGlobalFilters,
+    guardView,
+    prefetchQueries,
+    firstWidgets,
+    t,
+  ]);
 }

@@ -22,7 +22,10 @@ export function useViewReads(
     useMemo(() => (isReady ? getDashboardQueries(widgets, view) : []), [isReady, widgets, view]),
   );
   usePrefetchedDatasetQueries(
-    useMemo(() => (isReady ? view.getNeighbourQueries(visibleWidgets ?? []) : []), [isReady, visibleWidgets, view]),
+    useMemo(
+      () => (isReady ? view.getNeighbourQueries(visibleWidgets ?? []) : []),
+      [isReady, visibleWidgets, view],
+    ),
   );
   const isAnswered = isReady && reads.every(({ status }) => status !== 'loading');
 

@@ -17,7 +17,10 @@ export function getQueryKey(family: QueryFamily, { scope, key }: CacheAddress): 
 
 /** The query options that start an entry from its preloaded copy, which is stale like any other from the device. */
 export function getPreloadOptions<Data>(address: CacheAddress, schema: z.ZodType<Data>) {
-  return { initialData: () => deviceCache.readPreloaded(address, schema) ?? undefined, initialDataUpdatedAt: 0 };
+  return {
+    initialData: () => deviceCache.readPreloaded(address, schema) ?? undefined,
+    initialDataUpdatedAt: 0,
+  };
 }
 
 /** The portal stays mounted under every other screen, so the mounted entries include all that it needs. */

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Session } from '@dev/client/session';
+import type { Session, WidgetInput } from '@dev/client/session';
 import type { Page } from '@playwright/test';
 
 import { createDashboard, createDataset, createWidgetDefinition } from '../content';
 
-/** Publishes "Regions", a bar widget that reads North 15 and South 7. */
-export async function publishRegions({ analyst, workspaceId }: { analyst: Session; workspaceId: string }) {
+/** Publishes "Regions": a bar widget that reads North 15 and South 7, then `otherWidgets`. */
+export async function publishRegions(
+  { analyst, workspaceId }: { analyst: Session; workspaceId: string },
+  otherWidgets: Partial<WidgetInput>[] = [],
+) {
   const datasetId = await createDataset(analyst, workspaceId);
-  const widgets = [createWidgetDefinition(datasetId)];
+  const widgets = [{}, ...otherWidgets].map((overrides) => createWidgetDefinition(datasetId, overrides));
   const { dashboardId } = await createDashboard(analyst, workspaceId, { title: 'Regions', widgets });
   const appendRow = (row: Record<string, string | number>) =>
     analyst.call('appendRows', { datasetId, batchId: randomUUID(), rows: [row] });
