@@ -33,7 +33,7 @@ class NumberTable {
   private addValue(value: number, slot: number): number {
     const newId = this.values.push(value) - 1;
     this.slots[slot] = newId;
-    if (4 * newId > this.slots.length) {
+    if (2 * newId > this.slots.length) {
       this.slots = new Int32Array(4 * this.slots.length);
       this.shift -= 2;
       for (let id = 1; id <= newId; id++) this.slots[this.findSlot(this.values[id]!)] = id;
