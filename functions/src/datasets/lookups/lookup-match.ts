@@ -116,7 +116,10 @@ export async function findLookupMatch(
     if (1 + nameScore <= best.score) continue;
     if (!given.field && (await mayMatchByChance(field, source, keyField))) continue;
     const match = await computeMatch(provider, field, source, keyField);
-    const score = nameScore + 1 - match.unmatchedRowCount / Math.max(1, match.rowCount);
+    const matchedShare = 1 - match.unmatchedRowCount / Math.max(1, match.rowCount);
+    // Unrelated datasets share names such as "First name", and a few of their values.
+    const isLikelyKey = keyField === keyFields[0] || isNamedLikeIdentifier(keyField);
+    const score = isLikelyKey || matchedShare > MIN_SCORE ? matchedShare + nameScore : 0;
     if (score > best.score) best = { match, score };
   }
   return best.match;

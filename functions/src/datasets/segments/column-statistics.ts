@@ -1,6 +1,7 @@
 import { extent, sum } from 'd3-array';
 import { z } from 'zod';
 
+import { memoizeOn } from '../../engine/memoize';
 import { type Column, getColumnType, getRowCount } from '../../engine/table';
 import { estimateBytes } from '../../memory/estimate-bytes';
 import { createValueReader, getDictionarySize } from './column-values';
@@ -49,7 +50,7 @@ function countDistinctValues(column: Column, blankCount: number): number {
   return getDictionarySize(column) - 1;
 }
 
-export function computeStatistics(column: Column): ColumnStatistics {
+function scanColumn(column: Column): ColumnStatistics {
   const readValue = createValueReader(column);
   let blankCount = 0;
   for (let row = getRowCount(column) - 1; row >= 0; row--) if (readValue(row) === null) blankCount++;
@@ -63,6 +64,11 @@ export function computeStatistics(column: Column): ColumnStatistics {
     decodedBytes: estimateBytes(column),
     textLength: column.type === 'text' ? sum(column.codes, (code) => column.labels[code]!.length) : 0,
   };
+}
+
+/** Memoised, since planning a load asks several times about each incoming column. */
+export function computeStatistics(column: Column): ColumnStatistics {
+  return memoizeOn(column, 'statistics', () => scanColumn(column));
 }
 
 export type ValueBounds = Pick<ColumnStatistics, 'min' | 'max' | 'blankCount'>;

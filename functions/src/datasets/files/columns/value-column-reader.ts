@@ -16,6 +16,8 @@ export interface Spelling {
 const MAX_INVALID_TEXTS = 20_000;
 /** The texts of a spelling show whether its cells are codes or amounts. */
 const MAX_SPELLING_TEXTS = 200;
+/** Decades of days. A column with more holds times, which repeat only in neighbouring rows. */
+const MAX_CACHED_DATES = 10_000;
 
 function addToList<Key>(lists: Map<Key, CellList>, key: Key, rowIndex: number, cell: RawCell): void {
   const list = lists.get(key) ?? new CellList();
@@ -29,6 +31,7 @@ export class ValueColumnReader {
   readonly cellsByUnit = new Map<string, CellList>();
   readonly cellsByEntry = new Map<ParsedCell['entry'], CellList>();
   private readonly spellingsByKey = new Map<number, Spelling>();
+  private readonly parsedDates = new Map<string, ParsedCell>();
   /** For each cell, its reading under the first convention that it is valid under. */
   private readonly values: number[] = [];
   /** Of the cells that are valid under several conventions: each reading in turn, by spelling. */
@@ -47,15 +50,21 @@ export class ValueColumnReader {
   addCell(cell: RawCell): void {
     const rowIndex = this.values.length;
     const { readings, unit, entry } = cell === '' ? INVALID_CELL : this.parseCell(cell);
-    const value = readings.find((reading) => !Number.isNaN(reading));
+    // A loop, because this runs for every cell and array callbacks box each number.
+    let value = readings[0] ?? NaN;
+    let dependsOnConvention = false;
+    for (let index = 1; index < readings.length; index++) {
+      if (readings[index] !== value) dependsOnConvention = true;
+      if (Number.isNaN(value)) value = readings[index]!;
+    }
     // Adding zero turns -0 into 0.
-    this.values.push((value ?? NaN) + 0);
-    if (value === undefined) {
+    this.values.push(value + 0);
+    if (Number.isNaN(value)) {
       if (cell !== '' && !isMissingValueMarker(formatRawCell(cell)))
         this.invalidCells.addCell(rowIndex, cell);
       return;
     }
-    if (readings.some((reading) => reading !== value)) this.addSpelling(readings, rowIndex, cell);
+    if (dependsOnConvention) this.addSpelling(readings, rowIndex, cell);
     if (unit) addToList(this.cellsByUnit, unit, rowIndex, cell);
     if (entry) addToList(this.cellsByEntry, entry, rowIndex, cell);
   }
@@ -83,8 +92,18 @@ export class ValueColumnReader {
     return this.values;
   }
 
+  private parseDate(text: string): ParsedCell {
+    const cached = this.parsedDates.get(text);
+    if (cached) return cached;
+    const parsed = this.parseText(text);
+    if (this.parsedDates.size === MAX_CACHED_DATES) this.parsedDates.clear();
+    this.parsedDates.set(text, parsed);
+    return parsed;
+  }
+
   private parseCell(cell: RawCell): ParsedCell {
-    if (typeof cell === 'string' || this.type === 'date') return this.parseText(formatRawCell(cell));
+    if (this.type === 'date') return this.parseDate(formatRawCell(cell));
+    if (typeof cell === 'string') return this.parseText(cell);
     const value = typeof cell === 'number' ? cell : cell.value;
     if (Math.abs(value) > MAX_MAGNITUDE) return INVALID_CELL;
     return typeof cell === 'number' ? { readings: [value] } : { readings: [value], unit: cell.unit };
@@ -92,10 +111,9 @@ export class ValueColumnReader {
 
   private addSpelling(readings: Readings, rowIndex: number, cell: RawCell): void {
     // 03/03/2026 is listed apart from 03/04/2026, so that a question quotes only what is ambiguous.
-    const key = readings.reduce(
-      (bits, reading) => 2 * bits + Number(!Number.isNaN(reading)),
-      Number(readings[0] === readings[1]),
-    );
+    let key = readings[0] === readings[1] ? 1 : 0;
+    for (let index = 0; index < readings.length; index++)
+      key = 2 * key + (Number.isNaN(readings[index]) ? 0 : 1);
     let spelling = this.spellingsByKey.get(key);
     if (!spelling) {
       const conventions = readings.flatMap((reading, convention) =>
