@@ -72,7 +72,7 @@ test('after an outage of days one mail arrives, with the access of that moment',
   await limitViewerToNorth();
   await runSchedule('06-11T12:00');
 
-  expect(smtp.mails).toMatchObject([{ text: expect.stringContaining('Revenue: 6,060') }]);
+  expect(smtp.mails).toMatchObject([{ text: expect.stringContaining('Revenue · All dates: 6,060') }]);
 });
 
 test('a mail has the headers for stopping it with one click', async () => {

@@ -147,7 +147,7 @@ describe('the content', () => {
     await analyst.call('deleteField', { datasetId, name: 'region' });
 
     expect((await runSchedule('06-10T07:00'))[0].text).toMatch(
-      /Regions\n {2}This number cannot be shown.*\nRows: 202/,
+      /Regions\n {2}This number cannot be shown.*\nRows · All dates: 202/,
     );
   });
 
