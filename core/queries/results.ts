@@ -190,7 +190,7 @@ export interface ChartResult extends FilteredResult {
   trend?: Trend;
   /** For `forecastPeriods`: the periods after the last complete one. Empty if `forecastNotes` has a refusal. */
   forecast?: ForecastPoint[];
-  /** Present with `forecast`, and on request for a KPI that is a sum in an unfinished period. */
+  /** Present with `forecast`, and on request for a KPI in an unfinished period. */
   forecastNotes?: ForecastNotes;
   /** The same request with `includesForecast` would add `forecastNotes`. */
   omitsForecast?: true;

@@ -49,7 +49,7 @@ interface AxisChartProps extends ChartProps {
 /** Lines or columns over a horizontal axis. */
 export function AxisChart({ title, mark, isStatic = false, ...props }: AxisChartProps) {
   const { presenter, accent, getActions, onDrill, legend } = props;
-  const { widget, result, formatters, t } = presenter;
+  const { widget, result, formatters } = presenter;
   const hasColumns = mark === 'bar';
   const { width, height } = useWindowDimensions();
   const groups = getAxisGroups(result);

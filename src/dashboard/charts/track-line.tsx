@@ -61,7 +61,7 @@ export function TrackLine({
 }: TrackLineProps) {
   return (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, isStacked && styles.stackedLine]}>
         <ChartText
           variant="small"
           weight={isTotal ? 'semibold' : 'regular'}
@@ -90,5 +90,6 @@ export function TrackLine({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedLine: { paddingTop: spacing.xs },
   track: { flex: 1, alignSelf: 'stretch' },
 });

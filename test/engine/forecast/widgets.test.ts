@@ -14,7 +14,14 @@ import {
   THIS_MONTH,
   TODAY,
 } from '../support/dated-rows';
-import { filterBetween, filterIn, filterRelative } from '../support/run-widget';
+import {
+  createTable,
+  createWidgetQuery,
+  filterBetween,
+  filterIn,
+  filterRelative,
+  runQuery,
+} from '../support/run-widget';
 
 const DATES = listDates('2025-07-01', '2027-01-08');
 const DAILY_ROWS = createRows(DATES, 100);
@@ -125,8 +132,8 @@ describe('a KPI', () => {
     expect(forecastKpi([...DAILY_ROWS, [TODAY, 9_000]], THIS_MONTH).total.lower).toBe(9_800);
   });
 
-  function forecastAggregation(aggregation, rows) {
-    return runDatedWidget(rows, { type: 'kpi', aggregation }, [THIS_MONTH], { includesForecast: true })
+  function forecastAggregation(aggregation, rows, filter = THIS_MONTH) {
+    return runDatedWidget(rows, { type: 'kpi', aggregation }, [filter], { includesForecast: true })
       .forecastNotes;
   }
   const getDayOfMonth = (date) => Number(date.slice(8));
@@ -152,8 +159,24 @@ describe('a KPI', () => {
   it.each([
     ['a maximum', 'max', DAILY_ROWS],
     ['an average with five earlier months', 'avg', DAILY_ROWS.slice(-170)],
-  ])('has none for %s', (_description, aggregation, rows) => {
-    expect(forecastAggregation(aggregation, rows)).toBeUndefined();
+    ['an average until 9999', 'avg', DAILY_ROWS, filterBetween('day', '2027-01-01', '9999-12-31')],
+  ])('has none for %s', (_description, aggregation, rows, filter = THIS_MONTH) => {
+    expect(forecastAggregation(aggregation, rows, filter)).toBeUndefined();
+  });
+
+  it.each([
+    [['day'], true],
+    [[], undefined],
+  ])('with the open fields %j announces the forecast of an average: %s', (openFields, expected) => {
+    const table = createTable({ day: 'date', amount: 'number' }, Array(6).fill(DAILY_ROWS).flat());
+    const query = createWidgetQuery({
+      type: 'kpi',
+      measure: 'amount',
+      aggregation: 'avg',
+      localFilters: [THIS_MONTH],
+    });
+
+    expect(runQuery(table, { ...query, openFields }, { today: TODAY }).omitsForecast).toBe(expected);
   });
 
   it('is refused for a period far longer than its history', () => {

@@ -14,6 +14,8 @@ import { findRunningPeriod, forecastSum } from './forecast-kpi';
 interface ForecastRequest extends Pick<Query<'chart'>, 'forecastPeriods' | 'includesForecast'> {
   dimension: Field | null;
   dateField: DateField | null;
+  /** The caller may not filter by `dateField`. */
+  isDateClosed: boolean;
 }
 
 /** The forecast of a line that has one, or of a KPI in an unfinished period. `data` is the rest of its result. */
@@ -23,6 +25,7 @@ export function* computeForecast(
   {
     dimension,
     dateField,
+    isDateClosed,
     forecastPeriods,
     includesForecast = forecastPeriods !== undefined,
   }: ForecastRequest,
@@ -35,7 +38,9 @@ export function* computeForecast(
   const scope = dateField && getDateScope(query, dateField);
   const period = scope && findRunningPeriod(scope);
   const { metric } = query;
-  if (!period || !(metric.isAdditive || canForecastCompletion(metric, scope, period))) return {};
+  if (!period) return {};
+  // A completion can equal the value without today, which beside the total could reveal a row of a closed date.
+  if (!metric.isAdditive && (isDateClosed || !canForecastCompletion(metric, scope, period))) return {};
   if (!includesForecast) return { omitsForecast: true };
   const running = { period, total: data.total };
   return {

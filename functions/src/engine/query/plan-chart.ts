@@ -75,7 +75,13 @@ function* computeResult(
   const data = dimension
     ? computeChart(chartQuery, dimension, chart)
     : addKpiTargets(chartQuery, computeKpi(chartQuery, periodField));
-  const forecastRequest = { dimension, dateField: periodField, forecastPeriods, includesForecast };
+  const forecastRequest = {
+    dimension,
+    dateField: periodField,
+    isDateClosed,
+    forecastPeriods,
+    includesForecast,
+  };
   const description = describeMetric(metric);
   return {
     dimension,

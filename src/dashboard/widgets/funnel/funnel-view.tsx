@@ -147,7 +147,7 @@ export function FunnelThumbnail({ widget, result, accent }: ThumbnailProps<Cross
 }
 
 const styles = StyleSheet.create({
-  stages: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+  stages: { marginBottom: spacing.sm },
   stage: { justifyContent: 'flex-end' },
   neck: { justifyContent: 'center', minHeight: 22 },
   // The columns beside a neck are empty, so its text may be wider than the track.

@@ -185,7 +185,7 @@ export function WaterfallThumbnail({ widget, result, accent }: ThumbnailProps<Wa
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { justifyContent: 'center', height: MIN_TOUCH_SIZE, paddingVertical: 10 },
-  compactTrack: { height: 22, marginBottom: spacing.xs, paddingVertical: spacing.xs },
+  compactTrack: { height: 22, paddingVertical: spacing.xs },
   bar: { flex: 1, minWidth: 2, borderRadius: 2 },
   link: {
     position: 'absolute',
