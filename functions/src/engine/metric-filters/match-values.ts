@@ -2,11 +2,10 @@ import type { CellValue, Field } from '@core/datasets/fields';
 import type { MetricCondition } from '@core/queries/filters';
 import { getMetricKey } from '@core/queries/metric-filters';
 import { assertNever } from '@server/engine/assert-never';
-import { ascending } from 'd3-array';
+import { ascending, range } from 'd3-array';
 
 import { aggregateRows } from '../aggregate';
-import { BLANK_CODE, getSortedValues, groupByValue } from '../dictionary';
-import { listAllRows } from '../kernels/filter-rows';
+import { FIRST_VALUE_CODE, getSortedValues, groupByValue } from '../dictionary';
 import { sortRange } from '../kernels/sort-range';
 import { getObjectId } from '../memoize';
 import type { Metric } from '../metrics/metric';
@@ -26,25 +25,25 @@ export interface ValueTest {
 
 /** The `count` codes with the highest `direction * values`. Of equal ones, the lower label or number wins. */
 function rankCodes(
-  codes: Int32Array,
+  codes: readonly number[],
   column: Column,
   values: Float64Array,
   { count, direction }: { count: number; direction: 1 | -1 },
-): Int32Array {
+): number[] {
   const compareLabels = (left: number, right: number) =>
     column.type === 'text' ? ascending(column.labels[left], column.labels[right]) : left - right;
   const compare = (left: number, right: number) =>
     direction * (values[right]! - values[left]!) || compareLabels(left, right);
-  return sortRange(codes, compare, 0, count);
+  return [...sortRange(new Int32Array(codes), compare, 0, count)];
 }
 
-function findMatchingCodes(table: Table, selection: Selection, test: ValueTest): Int32Array {
+function findMatchingCodes(table: Table, selection: Selection, test: ValueTest): number[] {
   const { field, metric, recentDays } = test;
   const { kind, value } = test.condition;
   const column = getColumn(table, field);
   const byValue = groupByValue(column);
   const rowCounts = countRows(selection, byValue);
-  const codes = listAllRows(rowCounts.length).filter((code) => code !== BLANK_CODE && rowCounts[code]! > 0);
+  const codes = range(FIRST_VALUE_CODE, rowCounts.length).filter((code) => rowCounts[code]! > 0);
   if (kind === 'inactive') {
     const recentRows = filterRows(selection, getColumn(table, recentDays!.field), recentDays!);
     const recentCounts = countRows(recentRows, byValue);
@@ -73,8 +72,7 @@ export function findMatchingValues(table: Table, selection: Selection, test: Val
   const column = getColumn(table, test.field);
   const key = JSON.stringify(['matching-values', getObjectId(column), kind, value, getMetricKey(metric)]);
   return shareScan(selection, key, () => {
-    // Read once, because `decodeValue` would look it up for each of up to a million values.
     const valuesByCode = column.type === 'text' ? column.labels : getSortedValues(column);
-    return Array.from(findMatchingCodes(table, selection, test), (code) => valuesByCode[code]!);
+    return findMatchingCodes(table, selection, test).map((code) => valuesByCode[code]!);
   });
 }
