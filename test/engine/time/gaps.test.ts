@@ -59,6 +59,11 @@ describe('ten days without rows in June of last year', () => {
     expect(findPeriod(runLine(rows, { grain: 'month' }), '2026-06-01').previous).toBeNull();
   });
 
+  it('leave June out of a sparkline of periods', () => {
+    const { sparkline } = runKpi(rows, [], { comparison: 'none' });
+    expect(findPeriod(sparkline, '2025-06-01').value).toBeNull();
+  });
+
   it('make no dip in a trailing sparkline', () => {
     const { sparkline } = runKpi(rows, [filterBetween('day', '2025-09-01', '2025-09-30')]);
     expect(listValues(sparkline)).toEqual([310, 280, 310, 300, 310, 310, 310, 300]);

@@ -1,27 +1,15 @@
 import type { Field } from '@core/datasets/fields';
-import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
-import { greatest, least, max, min, sum } from 'd3-array';
+import { greatest, least, max, min } from 'd3-array';
 
-import { groupByValue } from '../dictionary';
-import { getNumberColumn } from '../formulas/formula-columns';
-import { listAllRows } from '../kernels/filter-rows';
-import { getQuotientParts, listRowTerms } from '../metrics/metric';
-import { scanExtremes } from '../scans';
-import type { Selection } from '../selection';
+import { getQuotientParts } from '../metrics/metric';
 import { getCriticalScore } from '../statistics';
 import type { Steps } from '../steps';
-import { getColumn, type Grouping } from '../table';
 import { listAspects } from './aspects';
-import {
-  type ChangeQuery,
-  computeGroupTotals,
-  computeRowShares,
-  type GroupTotals,
-  mapPeriods,
-} from './contributions';
+import type { ChangeQuery } from './contributions';
+import { type Candidate, gatherEvidence } from './gather-evidence';
 import { createScorer, type FieldEvidence, type GroupScore } from './score-groups';
 import { findPlainMeasure } from './typical-rows';
-import { type FieldHistory, measureMovement, type Movement, poolEstimates } from './usual-movement';
+import { measureMovement, type Movement, poolEstimates } from './usual-movement';
 
 /** The group of one field that explains the change best. */
 export interface Lead extends Pick<FieldEvidence, 'totals' | 'hasFixedRows'> {
@@ -53,67 +41,10 @@ const SKEWED_SCORE_FACTOR = 1.2;
 const MIN_EXPLAINED_FRACTION = 0.2;
 /** In both periods together. Fewer rows that come at random are a cause only of an unusual change. */
 const MIN_RANDOM_ROW_COUNT = 8;
+/** Small groups score cautiously, which offsets their number in a ranking up to about this many. */
+const MAX_UNPENALIZED_GROUP_COUNT = 20;
 const MIN_UNUSUAL_CHANGE_SCORE = 2.5;
 const LIKELY = { explainedFraction: 0.6, score: 2.3 };
-
-/** With one row per store and day, say, the rows of `group` are a fixed grid and their values are all that can move. */
-function createGridTest({ totals, references }: FieldHistory): (group: number) => boolean {
-  const periods = [totals.previous, totals.current, ...references.flat()];
-  const rowTotals = periods.map(({ rowCounts }) => sum(rowCounts));
-  return (group) =>
-    periods.every(
-      ({ rowCounts }, position) =>
-        rowCounts[group]! * rowTotals[0]! === periods[0]!.rowCounts[group]! * rowTotals[position]!,
-    );
-}
-
-function measureLargestRows(query: ChangeQuery, grouping: Grouping): Float64Array {
-  const { expression } = query.metric;
-  const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
-  const measure = term && AGGREGATION_TRAITS[term.name].precision !== 'integer' ? term.operands[0] : null;
-  if (!measure) return new Float64Array(grouping.groupCount);
-
-  const { previous, current } = mapPeriods(query.selections, (selection) => {
-    const { min, max } = scanExtremes(selection, grouping, getNumberColumn(query.table, measure));
-    return max.map((largest, group) => Math.max(largest, -min[group]!, 0) || 0);
-  });
-  return current.map((size, group) => Math.abs(size - previous[group]!));
-}
-
-/** Empty if fewer than two groups of `field` have rows. */
-function gatherEvidence(
-  query: ChangeQuery,
-  field: Field,
-): (FieldEvidence & { field: Field; groups: number[] })[] {
-  const grouping = groupByValue(getColumn(query.table, field));
-  // The references, the history and the previous period mostly are the same selections.
-  const totalsByIdentity = new Map<object, GroupTotals>();
-  function getTotals(selection: Selection): GroupTotals {
-    const groupTotals =
-      totalsByIdentity.get(selection.identity) ?? computeGroupTotals(query, selection, grouping);
-    totalsByIdentity.set(selection.identity, groupTotals);
-    return groupTotals;
-  }
-  const totals = mapPeriods(query.selections, getTotals);
-  const rowShares = computeRowShares(totals);
-  const groups = [...listAllRows(grouping.groupCount)].filter((group) => rowShares[group]! > 0);
-  if (groups.length < 2) return [];
-  const history: FieldHistory = {
-    totals,
-    references: query.references.map((chain) => chain.map(getTotals)),
-    history: query.history.map(getTotals),
-    lengthRatio: query.lengthRatio,
-  };
-  return [
-    {
-      field,
-      groups,
-      ...history,
-      hasFixedRows: createGridTest(history),
-      largestRowChanges: measureLargestRows(query, grouping),
-    },
-  ];
-}
 
 /** It must stand out from the other groups, or explain the data far better than a move of all groups does. */
 function isSignificant({ own, excess, change }: GroupScore, criticalScore: number): boolean {
@@ -129,6 +60,51 @@ function getExplainedFraction({ excesses, contributions, change }: Movement, gro
 function getConcentration(movement: Movement, group: number): number {
   const fraction = Math.min(Math.max(getExplainedFraction(movement, group), 0), 1);
   return fraction ** 4 * (1 / movement.varianceShares[group]! - 1);
+}
+
+/** What all groups of one field are judged by. */
+interface Criteria {
+  candidate: Candidate;
+  /** Of the metric itself. */
+  movement: Movement;
+  isChangeUnusual: boolean | null;
+  /** A field that only names the periods, such as a month, does not, and fits any change. */
+  spansPeriods: boolean;
+  criticalScore: number;
+  /** By aspect: how many times `criticalScore` it needs. */
+  scoreFactors: number[];
+}
+
+/** `scores` is by aspect. */
+function judgeGroup(criteria: Criteria, group: number, scores: GroupScore[]): Lead {
+  const { candidate, movement, isChangeUnusual, spansPeriods, criticalScore, scoreFactors } = criteria;
+  const { field, groups, totals, hasFixedRows } = candidate;
+  const { own, change, statistic } = greatest(scores, (score) => score.own)!;
+  const explainedFraction = getExplainedFraction(movement, group);
+  // Where the overall change is noise, its direction says nothing against a group that moved the other way.
+  const weight = spansPeriods
+    ? Math.min(isChangeUnusual ? explainedFraction : Math.abs(explainedFraction), 1)
+    : 0;
+  const rowCount = totals.previous.rowCounts[group]! + totals.current.rowCounts[group]!;
+  const isTooSparse = isChangeUnusual === false && rowCount < MIN_RANDOM_ROW_COUNT && !hasFixedRows(group);
+  const isCause =
+    !isTooSparse &&
+    weight >= MIN_EXPLAINED_FRACTION &&
+    scores[0]!.difference > MIN_METRIC_SCORE &&
+    scores.some((score, aspect) => isSignificant(score, criticalScore * scoreFactors[aspect]!));
+  const isLikely = weight > LIKELY.explainedFraction && own ** 2 - change ** 2 > LIKELY.score ** 2;
+
+  function getRank(): number {
+    if (isChangeUnusual === null && !isCause) return getConcentration(movement, group);
+    const evidence = isCause
+      ? own * statistic * (isChangeUnusual ? weight : 1)
+      : max(scores, (score, aspect) => score.own / scoreFactors[aspect]!)! ** 2;
+    return (
+      (weight > 0 ? evidence : 0) - 2 * Math.log(Math.max(1, groups.length / MAX_UNPENALIZED_GROUP_COUNT))
+    );
+  }
+
+  return { field, totals, group, hasFixedRows, explainedFraction, isCause, isLikely, rank: getRank() };
 }
 
 function compareLeads(left: Lead, right: Lead): number {
@@ -149,7 +125,7 @@ export function* findLeads(
   fields: readonly Field[],
   searchCount = 1,
 ): Steps<LeadSearchResult> {
-  const candidates: ReturnType<typeof gatherEvidence> = [];
+  const candidates: Candidate[] = [];
   for (const field of fields) {
     candidates.push(...gatherEvidence(query, field));
     yield;
@@ -173,45 +149,24 @@ export function* findLeads(
   // The other aspects are parts of the first, so each counts as half a test.
   const aspectCount = (aspects.length + 1) / 2;
 
-  const leads = candidates.map(({ field, groups, totals, hasFixedRows }, order) => {
+  const leads = candidates.map((candidate, order) => {
+    const { groups, totals } = candidate;
     const testCount = searchCount * aspectCount * candidates.length * groups.length;
-    const criticalScore = scoreFactor * getCriticalScore(SIGNIFICANCE_LEVEL / testCount);
-    // A field that only names the periods, such as a month, fits any change.
-    const spansPeriods = groups.some(
-      (group) => totals.previous.rowCounts[group]! * totals.current.rowCounts[group]! > 0,
-    );
-    const judgeGroup = (group: number): Lead => {
-      const scores = aspects.map(({ scorers }) => scorers[order]!.scoreGroup(group));
-      const { own, change, statistic } = greatest(scores, (score) => score.own)!;
-      const explainedFraction = getExplainedFraction(aspects[0]!.movements[order]!, group);
-      // Where the overall change is noise, its direction says nothing against a group that moved the other way.
-      const weight = Math.min(isChangeUnusual ? explainedFraction : Math.abs(explainedFraction), 1);
-      const rowCount = totals.previous.rowCounts[group]! + totals.current.rowCounts[group]!;
-      const isTooSparse =
-        isChangeUnusual === false && rowCount < MIN_RANDOM_ROW_COUNT && !hasFixedRows(group);
-      const isRelevant = spansPeriods && !isTooSparse && weight >= MIN_EXPLAINED_FRACTION;
-      const steadyScore = max(
-        scores,
-        (score, aspectIndex) => score.own / (aspectIndex === 0 ? skewFactor : 1),
-      )!;
-      const isCause =
-        isRelevant &&
-        scores[0]!.difference > MIN_METRIC_SCORE &&
-        scores.some((score, aspectIndex) =>
-          isSignificant(score, criticalScore * (aspectIndex === 0 ? skewFactor : 1)),
-        );
-      const isLikely =
-        spansPeriods &&
-        explainedFraction > LIKELY.explainedFraction &&
-        own ** 2 - change ** 2 > LIKELY.score ** 2;
-      const evidence = isCause ? own * statistic * (isChangeUnusual ? weight : 1) : steadyScore ** 2;
-      const rank =
-        isChangeUnusual === null && !isCause
-          ? getConcentration(aspects[0]!.movements[order]!, group)
-          : (spansPeriods && weight > 0 ? evidence : 0) - 2 * Math.log(groups.length);
-      return { field, totals, group, hasFixedRows, explainedFraction, isCause, isLikely, rank };
+    const criteria: Criteria = {
+      candidate,
+      movement: aspects[0]!.movements[order]!,
+      isChangeUnusual,
+      spansPeriods: groups.some(
+        (group) => totals.previous.rowCounts[group]! * totals.current.rowCounts[group]! > 0,
+      ),
+      criticalScore: scoreFactor * getCriticalScore(SIGNIFICANCE_LEVEL / testCount),
+      scoreFactors: aspects.map((_aspect, index) => (index === 0 ? skewFactor : 1)),
     };
-    return least(groups.map(judgeGroup), compareLeads)!;
+    const listScores = (group: number) => aspects.map(({ scorers }) => scorers[order]!.scoreGroup(group));
+    return least(
+      groups.map((group) => judgeGroup(criteria, group, listScores(group))),
+      compareLeads,
+    )!;
   });
   return { leads: leads.sort(compareLeads), isChangeUnusual };
 }

@@ -7,6 +7,7 @@ import { memoizeOn } from '../memoize';
 import { containsRange, formatDayRange, getEnclosingRange, type Range } from '../ranges';
 import { countSelectedRows } from '../scans';
 import { type ComparedRanges, listTrailingRanges } from '../time/compared-ranges';
+import { lacksRows } from '../time/outages';
 import { getWholePeriod } from '../time/periods';
 import { readValues } from './axis';
 import { type ChartData, computeGroups } from './chart';
@@ -166,7 +167,10 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
     grain: timeline.grain,
     range: timeline.range,
     isTrailing: false,
-    ...periods,
+    dateField: periods.dateField,
+    groups: periods.groups.map((group, index) =>
+      lacksRows(scope, axis.periods[index]!) ? { ...group, value: null } : group,
+    ),
   };
   return data;
 }

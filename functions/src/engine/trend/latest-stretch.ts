@@ -90,7 +90,13 @@ export function mergeCurvedLeg(segments: Segment[]): Segment[] {
   if (!isOneLeg || length > MAX_CURVED_LEG_LENGTH) return segments;
   const slope = (getEndValue(second) - getStartValue(first)) / length;
   const intercept = getEndValue(second) - slope * second.lastIndex;
-  return [...segments.slice(0, -2), { ...first, slope, intercept, lastIndex: second.lastIndex }];
+  // A curve starts more steeply than its first line, which is no step.
+  const firstMove = getStartValue(first) - getEndValue(beforeTurn);
+  const startsWithJump = first.startsWithJump && Math.abs(firstMove) > 2 * Math.abs(first.slope);
+  return [
+    ...segments.slice(0, -2),
+    { ...first, slope, intercept, startsWithJump, lastIndex: second.lastIndex },
+  ];
 }
 
 /** Whether `segment` moves too little to stand out from the noise of its `points`. */

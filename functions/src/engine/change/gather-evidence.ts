@@ -1,0 +1,82 @@
+import type { Field } from '@core/datasets/fields';
+import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
+import { sum } from 'd3-array';
+
+import { groupByValue } from '../dictionary';
+import { getNumberColumn } from '../formulas/formula-columns';
+import { listAllRows } from '../kernels/filter-rows';
+import { listRowTerms } from '../metrics/metric';
+import { scanExtremes } from '../scans';
+import type { Selection } from '../selection';
+import { getColumn, type Grouping } from '../table';
+import {
+  type ChangeQuery,
+  computeGroupTotals,
+  computeRowShares,
+  type GroupTotals,
+  mapPeriods,
+} from './contributions';
+import type { FieldEvidence } from './score-groups';
+import type { FieldHistory } from './usual-movement';
+
+export interface Candidate extends FieldEvidence {
+  field: Field;
+  /** Those with rows in either compared period. */
+  groups: number[];
+}
+
+/** With one row per store and day, say, the rows of `group` are a fixed grid and their values are all that can move. */
+function createGridTest({ totals, references }: FieldHistory): (group: number) => boolean {
+  const periods = [totals.previous, totals.current, ...references.flat()];
+  const rowTotals = periods.map(({ rowCounts }) => sum(rowCounts));
+  return (group) =>
+    periods.every(
+      ({ rowCounts }, position) =>
+        rowCounts[group]! * rowTotals[0]! === periods[0]!.rowCounts[group]! * rowTotals[position]!,
+    );
+}
+
+function measureLargestRows(query: ChangeQuery, grouping: Grouping): Float64Array {
+  const { expression } = query.metric;
+  const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
+  const measure = term && AGGREGATION_TRAITS[term.name].precision !== 'integer' ? term.operands[0] : null;
+  if (!measure) return new Float64Array(grouping.groupCount);
+
+  const { previous, current } = mapPeriods(query.selections, (selection) => {
+    const { min, max } = scanExtremes(selection, grouping, getNumberColumn(query.table, measure));
+    return max.map((largest, group) => Math.max(largest, -min[group]!, 0) || 0);
+  });
+  return current.map((size, group) => Math.abs(size - previous[group]!));
+}
+
+/** Empty if fewer than two groups of `field` have rows. */
+export function gatherEvidence(query: ChangeQuery, field: Field): Candidate[] {
+  const grouping = groupByValue(getColumn(query.table, field));
+  // The references, the history and the previous period mostly are the same selections.
+  const totalsByIdentity = new Map<object, GroupTotals>();
+  function getTotals(selection: Selection): GroupTotals {
+    const groupTotals =
+      totalsByIdentity.get(selection.identity) ?? computeGroupTotals(query, selection, grouping);
+    totalsByIdentity.set(selection.identity, groupTotals);
+    return groupTotals;
+  }
+  const totals = mapPeriods(query.selections, getTotals);
+  const rowShares = computeRowShares(totals);
+  const groups = [...listAllRows(grouping.groupCount)].filter((group) => rowShares[group]! > 0);
+  if (groups.length < 2) return [];
+  const history: FieldHistory = {
+    totals,
+    references: query.references.map((chain) => chain.map(getTotals)),
+    history: query.history.map(getTotals),
+    lengthRatio: query.lengthRatio,
+  };
+  return [
+    {
+      field,
+      groups,
+      ...history,
+      hasFixedRows: createGridTest(history),
+      largestRowChanges: measureLargestRows(query, grouping),
+    },
+  ];
+}
