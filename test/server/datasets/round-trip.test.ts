@@ -24,6 +24,7 @@ const FIELDS = [
   { name: 'region', type: 'text' },
   { name: 'amount', type: 'number' },
   { name: 'day', type: 'date' },
+  { name: 'paid', type: 'datetime' },
 ];
 
 function createStepArbitrary(hasKey) {
@@ -32,6 +33,7 @@ function createStepArbitrary(hasKey) {
     fc.constantFrom(null, 'North', 'Süd 🌾', '__proto__'),
     fc.constantFrom(null, 7, -0.125),
     fc.constantFrom(null, '1969-12-31', '2026-06-01', '2026-06-02', '2026-06-09'),
+    fc.constantFrom(null, '1969-12-31 00:00:00', '1969-12-31 23:59:59'),
   );
   const size = { minLength: 1, maxLength: 8 };
   return fc.record({
@@ -85,11 +87,11 @@ async function createOracle() {
     readRows: async (sql) => (await connection.runAndReadAll(sql)).getRowsJson(),
     async createTable(name, rows) {
       await connection.run(
-        `CREATE OR REPLACE TABLE ${name} (id INT, region VARCHAR, amount DOUBLE, day DATE)`,
+        `CREATE OR REPLACE TABLE ${name} (id INT, region VARCHAR, amount DOUBLE, day DATE, paid TIMESTAMP)`,
       );
       for (const row of rows)
         await connection.run(
-          `INSERT INTO ${name} VALUES (?, ?, ?, ?)`,
+          `INSERT INTO ${name} VALUES (?, ?, ?, ?, ?)`,
           row.map((cell) => cell?.toString() ?? null),
         );
     },
@@ -117,12 +119,14 @@ async function expectSameSums({ analyst, datasetId }, oracle, expectedRows) {
     kind: 'query',
     datasetId,
     dimensions: [{ field: 'region' }],
-    metrics: ['sum([amount])', 'distinct([day])'],
+    metrics: ['sum([amount])', 'distinct([day])', 'distinct([paid])'],
   };
   const { rows } = await analyst.call('aggregate', query);
   expect(sortRows(rows.map(({ labels, values }) => [...labels, ...values]))).toEqual(
     sortRows(
-      await oracle.readRows('SELECT region, sum(amount), count(DISTINCT day)::INT FROM orders GROUP BY ALL'),
+      await oracle.readRows(
+        'SELECT region, sum(amount), count(DISTINCT day)::INT, count(DISTINCT paid)::INT FROM orders GROUP BY ALL',
+      ),
     ),
   );
 }
