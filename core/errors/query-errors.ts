@@ -40,13 +40,13 @@ export const QUERY_ERRORS = {
   measureMissing: {
     code: 'invalid-argument',
     en: 'Choose a measure. Only count works without one.',
-    de: 'Wählen Sie eine Kennzahl. Nur die Anzahl kommt ohne aus.',
+    de: 'Wählen Sie eine Messgröße. Nur die Anzahl kommt ohne aus.',
     es: 'Elige una medida. Solo el recuento funciona sin ella.',
   },
   measureNotNumeric: {
     code: 'invalid-argument',
     en: 'A measure must be a number field, except with count. “{{field}}” is not one.',
-    de: 'Eine Kennzahl muss ein Zahlenfeld sein, außer bei der Anzahl. „{{field}}“ ist keines.',
+    de: 'Eine Messgröße muss ein Zahlenfeld sein, außer bei der Anzahl. „{{field}}“ ist keines.',
     es: 'Una medida debe ser un campo numérico, salvo con el recuento. «{{field}}» no lo es.',
   },
   denominatorMissing: {
@@ -88,7 +88,7 @@ export const QUERY_ERRORS = {
   formulaNotNumeric: {
     code: 'invalid-argument',
     en: 'A metric must give a number, not a text or a date.',
-    de: 'Eine Kennzahl muss eine Zahl ergeben, keinen Text und kein Datum.',
+    de: 'Eine Metrik muss eine Zahl ergeben, keinen Text und kein Datum.',
     es: 'Una métrica debe dar un número, no un texto ni una fecha.',
   },
   formulaNeedsDateField: {
@@ -100,13 +100,13 @@ export const QUERY_ERRORS = {
   formulaTooManyAggregates: {
     code: 'invalid-argument',
     en: 'A metric can use functions such as sum and count at most {{limit}} times.',
-    de: 'Eine Kennzahl darf Funktionen wie sum und count höchstens {{limit}}-mal verwenden.',
+    de: 'Eine Metrik darf Funktionen wie sum und count höchstens {{limit}}-mal verwenden.',
     es: 'Una métrica puede usar funciones como sum y count como máximo {{limit}} veces.',
   },
   metricHasTooManyGroups: {
     code: 'invalid-argument',
     en: 'There are too many groups for this metric. Group by a field with fewer values, or simplify the metric.',
-    de: 'Für diese Kennzahl gibt es zu viele Gruppen. Gruppieren Sie nach einem Feld mit weniger Werten oder vereinfachen Sie die Kennzahl.',
+    de: 'Für diese Metrik gibt es zu viele Gruppen. Gruppieren Sie nach einem Feld mit weniger Werten oder vereinfachen Sie die Metrik.',
     es: 'Hay demasiados grupos para esta métrica. Agrupa por un campo con menos valores o simplifica la métrica.',
   },
   resultOutOfRange: {

@@ -46,7 +46,7 @@ describe('a KPI', () => {
     [
       'part of a month',
       { filters: [filterBetween('day', '2026-02-01', '2026-02-07')] },
-      { notes: ['Part of a period, shared by days'] },
+      { notes: ['Prorated by days'] },
     ],
     [
       'a rate',
@@ -97,7 +97,7 @@ it.each([
   [
     { filters: [filterBetween('day', '2026-02-01', '2026-02-07')] },
     { ...BY_REGION, formula: '[Revenue] - target([Revenue])' },
-    'Target: Feb 1–7 · Part of a period, shared by days',
+    'Target: Feb 1–7 · Prorated by days',
   ],
 ])('a chart explains its targets: %#', (options, widget, expected) => {
   expect(getTargetCaption(present(options, widget))).toBe(expected);

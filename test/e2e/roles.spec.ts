@@ -74,7 +74,7 @@ test.describe('roles', { tag: '@roles' }, () => {
 
     await goOffline(context);
     await page.goto(`/dashboards/${dashboardId}`);
-    await expect(page.getByText('This link does not open')).toBeVisible();
+    await expect(page.getByText('This link cannot be opened')).toBeVisible();
   });
 });
 

@@ -93,7 +93,7 @@ test('a new alert', async ({ page, team }) => {
   await page.getByRole('button', { name: /^Revenue: / }).tap();
   await getButton(page, 'Create alert').tap();
   await page.getByRole('textbox', { name: 'Value' }).fill('1400000');
-  await page.getByText('That is the case already').waitFor();
+  await page.getByText('This is already the case').waitFor();
   await captureScreen(page, 'alert-new');
   await page.getByRole('textbox', { name: 'Value' }).clear();
   await selectOption(page, 'Tell me when it', 'Falls behind');

@@ -98,7 +98,7 @@ test('the portal, the menu and settings', async ({ page, context, team }) => {
 test('screens that a viewer cannot open', async ({ page, team }) => {
   await openWorkspacePicker(page, team.viewer);
   await page.goto('/dashboards/unknown');
-  await captureWithText(page, 'This link does not open', 'link-unavailable');
+  await captureWithText(page, 'This link cannot be opened', 'link-unavailable');
 
   await page.getByRole('button', { name: 'Go to your workspaces' }).tap();
   await page.getByRole('button', { name: 'Sales Ops' }).tap();

@@ -2,7 +2,7 @@ export const alertWording = {
   rules: {
     above: '{{name}} über {{threshold}}',
     below: '{{name}} unter {{threshold}}',
-    'behind-target': '{{name}} hinter dem Ziel',
+    'behind-target': '{{name}} verfehlt das Ziel',
     unusual: '{{name}} ungewöhnlich',
   },
   spans: {

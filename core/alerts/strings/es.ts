@@ -2,7 +2,7 @@ export const alertWording = {
   rules: {
     above: '{{name}} por encima de {{threshold}}',
     below: '{{name}} por debajo de {{threshold}}',
-    'behind-target': '{{name}} por detrás del objetivo',
+    'behind-target': '{{name}} no cumple el objetivo',
     unusual: '{{name}} fuera de lo habitual',
   },
   spans: {

@@ -11,6 +11,6 @@ export const captions = {
   },
   dataTime: 'Datos del {{time}}',
   updated: 'Actualizado: {{time}}',
-  outdated: 'Datos desactualizados: {{time}}',
+  outdated: 'Sin actualizar desde: {{time}}',
   someOutdated: 'Algunos widgets muestran datos desactualizados',
 };

@@ -26,6 +26,6 @@ export const forecast = {
     below: { budget: 'probablemente bajo el presupuesto', target: 'probablemente bajo el objetivo' },
     open: { budget: 'con el presupuesto en el aire', target: 'con el objetivo en el aire' },
     band: 'Al {{date}}: {{band}}',
-    pastError: 'Suele desviarse {{share}}',
+    pastError: 'Desviación habitual: {{share}}',
   },
 };

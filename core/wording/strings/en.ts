@@ -125,7 +125,7 @@ export const wording = {
       unavailable: 'The budget is not available',
       range: '{{noun}}: {{range}}',
       unmatched: '{{measure}} has a budget of {{amount}} here.',
-      prorated: 'Part of a period, shared by days',
+      prorated: 'Prorated by days',
     },
   },
 };

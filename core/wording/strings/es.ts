@@ -117,7 +117,11 @@ export const wording = {
       target: '{{gap}} frente al objetivo {{target}}',
     },
     remaining: { up: 'faltan\u00a0{{amount}}', down: 'quedan\u00a0{{amount}}' },
-    pace: { on: 'Al ritmo previsto', behind: '{{amount}} bajo el ritmo', over: '{{amount}} sobre el ritmo' },
+    pace: {
+      on: 'Al ritmo previsto',
+      behind: '{{amount}} menos de lo previsto',
+      over: '{{amount}} más de lo previsto',
+    },
     notes: {
       missing: { budget: 'Sin presupuesto por {{fields}}', target: 'Sin objetivo por {{fields}}' },
       none: { budget: 'Sin presupuesto para esta selección', target: 'Sin objetivo para esta selección' },

@@ -14,7 +14,7 @@ const en = {
   submitCode: 'Sign in',
   resendCode: 'Send a new code',
   changeAddress: 'Use another address',
-  privacyNote: 'Your address only identifies your account. No tracking.',
+  privacyNote: 'Your address identifies your account. No tracking.',
   mailSubject: 'Your Tallgrass sign-in code',
   formatMailText: (code: string, minutes: number) =>
     `Your Tallgrass sign-in code is ${code}\n\nIt works once, for ${minutes} minutes. Do not share it. If you did not ask for it, ignore this e-mail.`,
@@ -38,7 +38,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     submitCode: 'Anmelden',
     resendCode: 'Neuen Code senden',
     changeAddress: 'Andere Adresse verwenden',
-    privacyNote: 'Ihre Adresse kennzeichnet nur Ihr Konto. Kein Tracking.',
+    privacyNote: 'Ihre Adresse kennzeichnet Ihr Konto. Kein Tracking.',
     mailSubject: 'Ihr Anmeldecode für Tallgrass',
     formatMailText: (code, minutes) =>
       `Ihr Anmeldecode für Tallgrass lautet ${code}\n\nEr gilt einmal, für ${minutes} Minuten. Geben Sie ihn nicht weiter. Wenn Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail.`,
@@ -57,7 +57,7 @@ export const MESSAGES: Record<Language, typeof en> = {
     submitCode: 'Iniciar sesión',
     resendCode: 'Enviar un código nuevo',
     changeAddress: 'Usar otra dirección',
-    privacyNote: 'Tu dirección solo identifica tu cuenta. Sin seguimiento.',
+    privacyNote: 'Tu dirección identifica tu cuenta. Sin seguimiento.',
     mailSubject: 'Tu código de acceso a Tallgrass',
     formatMailText: (code, minutes) =>
       `Tu código de acceso a Tallgrass es ${code}\n\nSirve una sola vez, durante ${minutes} minutos. No lo compartas. Si no lo has pedido, ignora este correo.`,

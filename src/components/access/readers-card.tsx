@@ -79,7 +79,7 @@ export function ReadersCard({ dataset, rules, groupOptions, membersRead, isDirty
             leading={<InitialDisc name={member.displayName} />}
             title={member.displayName}
             subtitle={explainAccess(member)}
-            action={
+            iconActions={
               member.userId !== userId && (
                 <IconButton
                   icon={IconEye}

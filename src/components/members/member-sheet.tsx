@@ -102,7 +102,9 @@ export function MemberSheet({ member, email, isOnlyAdmin, isOpen, onClose }: Mem
             </Text>
           </FormField>
         )}
-        <RoleOptions value={role} onChange={setChosenRole} isDisabled={isOnlyAdmin} />
+        <FormField label={t('members.role')}>
+          <RoleOptions value={role} onChange={setChosenRole} isDisabled={isOnlyAdmin} />
+        </FormField>
         {isOnlyAdmin && <Notice tone="neutral" message={t('members.onlyAdmin')} />}
         {member.role === 'admin' && role !== 'admin' && (
           <Notice tone="warning" message={t('members.revokesInvites')} />

@@ -1,3 +1,4 @@
+import IconListNumbers from '@tabler/icons-react-native/IconListNumbers';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconSum from '@tabler/icons-react-native/IconSum';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,7 @@ export function MeasureSelect({
       description: t('metric'),
       icon: METRIC_ICON,
     })),
-    { value: 'rows', label: t('editor:form.rowCount') },
+    { value: 'rows', label: t('editor:form.rowCount'), icon: IconListNumbers },
     ...[
       ...shownFields.filter(({ type }) => type === 'number'),
       ...shownFields.filter(({ type }) => type !== 'number'),

@@ -79,7 +79,7 @@ export function MetricsCard({ dataset, isEditable, getWidgetTitle, onBudgetLinke
           ? () => metricSheet.open({ ...metric, definition: parseDefinition(metric.formula, fields) })
           : undefined
       }
-      action={
+      iconActions={
         isEditable && (
           <IconButton
             icon={IconTrash}

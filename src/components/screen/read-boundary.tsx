@@ -34,7 +34,7 @@ export function ReadBoundary<Data>({ read, skeleton, isCompact, children }: Read
         tone="warning"
         isCompact={isCompact}
         title={t(isExpired ? 'offline.expiredTitle' : 'offline.notCachedTitle')}
-        message={isCompact ? undefined : explanation}
+        message={isCompact ? t('states.offlineHint', { ns: 'charts' }) : explanation}
       />
     );
   }

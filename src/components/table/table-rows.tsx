@@ -60,6 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginVertical: 9,
     paddingHorizontal: CELL_PADDING,
     color: colors.text,
+    textAlign: 'left',
   },
   firstCell: { fontFamily: fontFamily.medium },
   numberCell: { textAlign: 'right', fontVariant: ['tabular-nums'] },

@@ -63,7 +63,7 @@ export function Button({
             variant={size === 'small' ? 'small' : 'label'}
             weight="semibold"
             align="center"
-            style={{ color }}
+            style={[styles.label, { color }]}
           >
             {label}
           </Text>
@@ -83,7 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    paddingVertical: 3,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.transparent,
@@ -98,5 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ghost: {},
   link: { paddingHorizontal: spacing.xs },
   texts: { flexShrink: 1 },
+  // Two lines fit the regular height, so a wrapped label does not make one button of a row taller.
+  label: { lineHeight: 18 },
   spinner: { width: iconSize.button, height: iconSize.button },
 }));

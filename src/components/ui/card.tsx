@@ -11,7 +11,7 @@ interface CardProps {
   title?: string;
   description?: string;
   icon?: Icon;
-  /** Drawn at the end of the title row. */
+  /** Icon buttons at the end of the title row. */
   headerAction?: ReactNode;
   /** False lets rows or a table reach the edges. */
   isPadded?: boolean;
@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   // The 44-point touch target overlaps the header's padding.
-  action: { marginVertical: -10 },
+  action: { marginVertical: -10, marginRight: -spacing.md },
   body: { flexGrow: 1, flexShrink: 1 },
   padded: { padding: spacing.lg, gap: spacing.lg },
 }));

@@ -4,7 +4,7 @@ import { Text } from './text';
 
 import { MAX_CHART_FONT_SCALE } from '@/hooks/use-chart-font-scale';
 
-/** Text in a space whose size is computed with `useChartFontScale`. */
+/** Text in a space whose size is computed with `useChartFontScale`. Every script has the same alignment. */
 export function ChartText(props: ComponentProps<typeof Text>) {
-  return <Text maxFontSizeMultiplier={MAX_CHART_FONT_SCALE} {...props} />;
+  return <Text align="left" maxFontSizeMultiplier={MAX_CHART_FONT_SCALE} {...props} />;
 }

@@ -52,7 +52,7 @@ export function Checkbox({
         {isChecked && <IconCheck size={14} strokeWidth={3} color={colors.onSolid} />}
       </View>
       <View style={styles.texts}>
-        <Text>{label}</Text>
+        <Text align="left">{label}</Text>
         {description ? (
           <Text variant="caption" tone="muted">
             {description}
@@ -65,7 +65,7 @@ export function Checkbox({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   box: {
     alignItems: 'center',
     justifyContent: 'center',

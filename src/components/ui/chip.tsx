@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { radius, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { playHaptic } from '@/lib/haptics';
@@ -14,6 +14,8 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const CHIP_ICON_SIZE = 14;
+/** Fully round for one line at any text size, without cutting into a label that wraps. */
+const PILL_RADIUS = 25;
 
 interface ChipProps {
   label: string;
@@ -133,7 +135,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: 6,
     left: 0,
     right: 0,
-    borderRadius: radius.pill,
+    borderRadius: PILL_RADIUS,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -108,10 +108,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     maxWidth: MAX_DIALOG_WIDTH,
     maxHeight: '85%',
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.rule,
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.sm },
+  content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

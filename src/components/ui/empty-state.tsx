@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { iconSize, radius, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
 
 import { type StatusTone, useStatusColors } from './status-colors';
 import { Text } from './text';
@@ -30,7 +31,10 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps) {
-  const { backgroundColor, color } = useStatusColors(tone);
+  const { colors } = useTheme();
+  const { backgroundColor: tint, color } = useStatusColors(tone);
+  // The neutral tint is nearly the colour of the page.
+  const backgroundColor = tone === 'neutral' && !isCompact ? colors.card : tint;
   const { height, fontScale } = useWindowDimensions();
   const hasSmallIcon = isCompact || height / fontScale < MIN_HEIGHT_FOR_LARGE_ICON;
   return (

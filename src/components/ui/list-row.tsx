@@ -13,7 +13,7 @@ import { Touchable } from './touchable';
 
 /** With less room than this at normal text size, what is beside the title moves below it. */
 const MIN_TITLE_WIDTH = 120;
-const MIN_WIDTH_BESIDE_ACTION = 140;
+const MIN_WIDTH_BESIDE_ACTION = 128;
 
 interface ListRowProps {
   title: string;
@@ -27,6 +27,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** A control beside the row, with a touch target of its own. */
   action?: ReactNode;
+  /** In place of `action`: icon buttons, the last of which lines up with the chevrons of other rows. */
+  iconActions?: ReactNode;
   hasChevron?: boolean;
   /** When defined, the row is a radio button with a check mark. */
   isSelected?: boolean;
@@ -62,6 +64,7 @@ function RowContent({
           <Text
             weight={isSelected ? 'semibold' : 'medium'}
             tone={isDestructive ? 'danger' : 'default'}
+            align="left"
             numberOfLines={Math.round(2 * fontScale)}
           >
             {title}
@@ -86,14 +89,14 @@ function RowContent({
 }
 
 export function ListRow(props: ListRowProps) {
-  const { action, isSelected, isDisabled, onPress, accessibilityLabel, style } = props;
+  const { action, iconActions, isSelected, isDisabled, onPress, accessibilityLabel, style } = props;
   const styles = useStyles();
   const flexBasis = MIN_WIDTH_BESIDE_ACTION * useFontScale();
   const rowStyle = [
     styles.row,
     styles.flexible,
     { flexBasis },
-    Boolean(action) && styles.rowBeforeAction,
+    Boolean(action || iconActions) && styles.rowBeforeAction,
     style,
   ];
   return (
@@ -115,7 +118,8 @@ export function ListRow(props: ListRowProps) {
           <RowContent {...props} />
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? <View style={[styles.controls, styles.action]}>{action}</View> : null}
+      {iconActions ? <View style={styles.controls}>{iconActions}</View> : null}
     </View>
   );
 }
@@ -148,14 +152,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  rowBeforeAction: { paddingRight: spacing.xs },
-  action: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginLeft: 'auto',
-    paddingRight: spacing.md,
-    paddingVertical: spacing.xs,
-  },
+  rowBeforeAction: { paddingRight: spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', paddingRight: spacing.xs },
+  action: { paddingRight: spacing.lg, paddingVertical: spacing.sm },
   flexible: { flexGrow: 1, flexShrink: 1 },
   texts: { flex: 1, columnGap: spacing.md, rowGap: spacing.xs },
   value: { flexShrink: 1 },

@@ -7,6 +7,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
 
+import { FirstLineIcon } from './first-line-icon';
 import { type StatusTone, useStatusColors } from './status-colors';
 import { Text } from './text';
 
@@ -26,14 +27,13 @@ interface NoticeProps {
 /** An inline message, such as the reason why a form was refused. */
 export function Notice({ message, tone = 'neutral', style }: NoticeProps) {
   const { backgroundColor, color } = useStatusColors(tone);
-  const ToneIcon = ICON_BY_TONE[tone];
   return (
     <View
       accessible
       role={tone === 'danger' ? 'alert' : 'note'}
       style={[styles.notice, { backgroundColor }, style]}
     >
-      <ToneIcon size={18} color={color} />
+      <FirstLineIcon icon={ICON_BY_TONE[tone]} color={color} variant="small" />
       <Text variant="small" weight="medium" style={[styles.message, { color }]}>
         {message}
       </Text>

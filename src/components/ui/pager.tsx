@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/i18n/use-formatters';
 import { ROWS_PER_PAGE } from '@core/common/limits';
 
+import { ChartText } from './chart-text';
 import { IconButton } from './icon-button';
-import { Text } from './text';
 
 interface PagerProps {
   /** Zero-based. */
@@ -37,7 +37,7 @@ export function Pager({
         isDisabled={isDisabled || pageIndex === 0}
         onPress={() => onPageChange(pageIndex - 1)}
       />
-      <Text
+      <ChartText
         variant="caption"
         weight="medium"
         tone="muted"
@@ -51,7 +51,7 @@ export function Pager({
           last: formatCount(lastRowNumber),
           total: formatCount(rowCount),
         })}
-      </Text>
+      </ChartText>
       <IconButton
         icon={IconChevronRight}
         label={t('pager.next')}

@@ -3,6 +3,7 @@ import IconX from '@tabler/icons-react-native/IconX';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { PinnedFontScale } from '@/theme/font-scale';
 import { iconSize } from '@/theme/tokens';
 
 import { IconButton } from './icon-button';
@@ -22,25 +23,27 @@ export function SearchField({ label, placeholder, ...props }: SearchFieldProps) 
   const { t } = useTranslation();
   const prompt = placeholder ?? t('search');
   return (
-    <TextField
-      label={label ?? prompt}
-      isLabelHidden
-      placeholder={prompt}
-      icon={IconSearch}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      trailing={
-        props.value !== '' && (
-          <IconButton
-            icon={IconX}
-            size={iconSize.button}
-            label={t('clearSearch')}
-            onPress={() => props.onChangeText('')}
-          />
-        )
-      }
-      {...props}
-    />
+    <PinnedFontScale>
+      <TextField
+        label={label ?? prompt}
+        isLabelHidden
+        placeholder={prompt}
+        icon={IconSearch}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        trailing={
+          props.value !== '' && (
+            <IconButton
+              icon={IconX}
+              size={iconSize.button}
+              label={t('clearSearch')}
+              onPress={() => props.onChangeText('')}
+            />
+          )
+        }
+        {...props}
+      />
+    </PinnedFontScale>
   );
 }

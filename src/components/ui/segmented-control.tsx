@@ -1,5 +1,6 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsNarrowLayout } from '@/theme/font-scale';
 import { iconSize, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
@@ -8,6 +9,9 @@ import { FormField } from './form-field';
 import type { ChoiceProps } from './option-sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** Characters that fit across a regular control. With a longer label, segments are sized by their labels. */
+const LINE_LENGTH = 33;
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** Read by screen readers. `SegmentedField` also shows it. */
@@ -30,6 +34,8 @@ export function SegmentedControl<const Value>({
   const styles = useStyles();
   const { colors } = useTheme();
   const isCompact = size === 'compact';
+  const hasEqualWidths =
+    !useIsNarrowLayout() && options.every((option) => option.label.length <= LINE_LENGTH / options.length);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {options.map((option, index) => {
@@ -45,7 +51,7 @@ export function SegmentedControl<const Value>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            style={!isCompact && styles.flexible}
+            style={!isCompact && (hasEqualWidths ? styles.equal : styles.flexible)}
           >
             <View
               style={[
@@ -87,6 +93,7 @@ export function SegmentedField<const Value>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   group: { flexDirection: 'row' },
+  equal: { flex: 1 },
   flexible: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexDirection: 'row',

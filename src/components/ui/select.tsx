@@ -2,6 +2,7 @@ import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFontScale } from '@/theme/font-scale';
 import { iconSize } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -26,6 +27,7 @@ export function Select<const Value>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useInputBoxStyles();
+  const fontScale = useFontScale();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
   const text = selectedOption?.label ?? placeholder ?? t('choose');
@@ -43,7 +45,7 @@ export function Select<const Value>({
         <Text
           variant="bodyLarge"
           tone={selectedOption ? 'default' : 'muted'}
-          numberOfLines={1}
+          numberOfLines={Math.ceil(fontScale)}
           style={styles.value}
         >
           {text}

@@ -76,5 +76,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.md,
   },
   back: { marginHorizontal: -11 },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
 }));

@@ -43,6 +43,7 @@ export function TileFrame({
         <Text
           role="heading"
           weight="semibold"
+          align="left"
           numberOfLines={2}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
@@ -86,7 +87,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1, marginLeft: spacing.sm, marginRight: spacing.xs, lineHeight: 18 },
+  title: {
+    flex: 1,
+    marginLeft: spacing.sm,
+    marginRight: spacing.xs,
+    marginVertical: spacing.xs,
+    lineHeight: 18,
+  },
   actions: { flexDirection: 'row', alignItems: 'center' },
   body: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   footer: { borderTopWidth: 1, borderColor: colors.rule },

@@ -8,10 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { clearVisibleMessage, type ToastCardProps } from '@/lib/toast';
-import { iconSize, MAX_DIALOG_WIDTH, radius, spacing } from '@/theme/tokens';
+import { MAX_DIALOG_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { Button } from './button';
+import { FirstLineIcon } from './first-line-icon';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-add-button';
 import { Text } from './text';
 
@@ -26,11 +27,11 @@ const TONES = {
 function ToastCard({ message, tone = 'success', action }: ToastCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { icon: ToneIcon, colorRole } = TONES[tone];
+  const { icon, colorRole } = TONES[tone];
   return (
     <View role="status" style={styles.card}>
       <View style={styles.content}>
-        <ToneIcon size={iconSize.list} color={colors[colorRole]} />
+        <FirstLineIcon icon={icon} color={colors[colorRole]} />
         <Text variant="label" style={styles.message}>
           {message}
         </Text>

@@ -47,7 +47,7 @@ function AlertRow({ alert, onPress }: { alert: Alert; onPress: () => void }) {
         )}
         {reading && (
           <Text variant="small" tone="muted">
-            <Text weight="bold">{reading.valueText}</Text> {reading.period}
+            <Text weight="bold">{reading.valueText}</Text> · {reading.period}
           </Text>
         )}
       </View>

@@ -3,7 +3,6 @@ import IconBookmarkFilled from '@tabler/icons-react-native/IconBookmarkFilled';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Bookmark } from '@/schemas/bookmarks';
 
@@ -44,8 +43,8 @@ export function BookmarkRow({ bookmark, isActive, queries, onApply, onRename, on
       isSelected={isActive}
       isDisabled={!isAvailable}
       onPress={onApply}
-      action={
-        <View style={styles.actions}>
+      iconActions={
+        <>
           <IconButton
             icon={IconPencil}
             label={t('bookmarks.rename', { name })}
@@ -58,10 +57,8 @@ export function BookmarkRow({ bookmark, isActive, queries, onApply, onRename, on
             onPress={onDelete}
             {...actionProps}
           />
-        </View>
+        </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });

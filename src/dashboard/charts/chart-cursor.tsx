@@ -29,7 +29,7 @@ const DRAG_THRESHOLD = 8;
 const LONG_PRESS_MS = 450;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** The index of the mark that is selected when the chart below opens. */
+/** The index of a mark that is highlighted while none is selected. It gets no tooltip, which would cover the chart. */
 export const InitialMarkContext = createContext<number | null>(null);
 
 /** All that the tooltip shows, in reading order. */
@@ -50,16 +50,18 @@ export function ChartCursor({
   renderHighlight,
   onLongPress,
 }: ChartCursorProps) {
-  const [index, setIndex] = useState(use(InitialMarkContext));
+  const initialIndex = use(InitialMarkContext);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const index = selectedIndex ?? initialIndex;
   const [isScrubbing, setIsScrubbing] = useState(false);
 
   useEffect(() => {
-    if (index !== null) playHaptic('selection');
-  }, [index]);
+    if (selectedIndex !== null) playHaptic('selection');
+  }, [selectedIndex]);
 
   // A new gesture object would reconfigure the native handlers at every point of a scrub.
   const gesture = useMemo(() => {
-    const selectNearest = (position: Position) => setIndex(findIndex(position));
+    const selectNearest = (position: Position) => setSelectedIndex(findIndex(position));
     return Gesture.Race(
       Gesture.Pan()
         .runOnJS(true)
@@ -84,14 +86,14 @@ export function ChartCursor({
         .maxDistance(DRAG_THRESHOLD)
         .onStart((event) => {
           const tappedIndex = findIndex(event);
-          setIndex((currentIndex) => (currentIndex === tappedIndex ? null : tappedIndex));
+          setSelectedIndex((currentIndex) => (currentIndex === tappedIndex ? null : tappedIndex));
         }),
     );
   }, [findIndex, onLongPress]);
 
   function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    setIndex(index === null ? firstIndex : Math.min(Math.max(index + step, 0), markCount - 1));
+    setSelectedIndex(index === null ? firstIndex : Math.min(Math.max(index + step, 0), markCount - 1));
   }
 
   const selection = index !== null && index < markCount ? { index, details: getDetails(index) } : null;
@@ -113,17 +115,15 @@ export function ChartCursor({
           style={{ height: size.height }}
         />
       </GestureDetector>
-      {selection && (
-        <>
-          {renderHighlight(selection.index)}
-          <PlotTooltip
-            details={selection.details}
-            cursor={getCursor(selection.index)}
-            frame={size}
-            hasActions={!isScrubbing}
-            onClose={() => setIndex(null)}
-          />
-        </>
+      {selection && renderHighlight(selection.index)}
+      {selection && selectedIndex !== null && (
+        <PlotTooltip
+          details={selection.details}
+          cursor={getCursor(selection.index)}
+          frame={size}
+          hasActions={!isScrubbing}
+          onClose={() => setSelectedIndex(null)}
+        />
       )}
     </View>
   );

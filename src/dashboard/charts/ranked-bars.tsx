@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { PRINT_THEME } from '@/theme/themes';
 import { radius, spacing, typography } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/use-theme';
+import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
@@ -55,6 +56,8 @@ const MAX_TEXT_WIDTH_FRACTION = 0.48;
 const MAX_TEXT_WIDTH = 320;
 /** When the numbers would take more of the window's width than this, they move under the label. */
 const MAX_NUMBERS_WIDTH_FRACTION = 0.5;
+/** A page in layout points, whatever the size of the device that prints it. */
+const PRINTED_WIDTH = 720;
 const ARROW_WIDTH = 16;
 /** About two lines. */
 const MAX_LABEL_LENGTH = 64;
@@ -87,7 +90,10 @@ export function RankedBars<Bar extends RankedBar>({
 }: RankedBarsProps<Bar>) {
   const styles = useStyles();
   const pageBreakRef = usePageBreakRef();
+  const isPrinted = useTheme() === PRINT_THEME;
   const windowWidth = useWindowDimensions().width;
+  const width = isPrinted ? PRINTED_WIDTH : windowWidth;
+  const inlineThickness = isPrinted ? 14 : 20;
   const fontSize = typography.small.fontSize * useChartFontScale();
   const measureColumn = (getText: (bar: Bar) => string | undefined) =>
     estimateMaxTextWidth(
@@ -104,8 +110,8 @@ export function RankedBars<Bar extends RankedBar>({
   const isInline =
     changeWidth === 0 &&
     !bars.some((bar) => bar.targetText) &&
-    labelWidth + valueWidth + detailWidth <= Math.min(windowWidth * MAX_TEXT_WIDTH_FRACTION, MAX_TEXT_WIDTH);
-  const hasLabelLine = valueWidth + detailWidth + changeWidth > windowWidth * MAX_NUMBERS_WIDTH_FRACTION;
+    labelWidth + valueWidth + detailWidth <= Math.min(width * MAX_TEXT_WIDTH_FRACTION, MAX_TEXT_WIDTH);
+  const hasLabelLine = valueWidth + detailWidth + changeWidth > width * MAX_NUMBERS_WIDTH_FRACTION;
   const getColumnStyle = (minWidth: number) => !hasLabelLine && { minWidth };
   const domain = getDomain(bars);
 
@@ -115,7 +121,7 @@ export function RankedBars<Bar extends RankedBar>({
         segments={bar.segments}
         target={bar.target}
         domain={domain}
-        thickness={isInline ? 20 : 10}
+        thickness={isInline ? inlineThickness : 10}
         isGrouped={isGrouped}
       />
     );
@@ -128,7 +134,11 @@ export function RankedBars<Bar extends RankedBar>({
           onPress={() => onPress(bar)}
           onLongPress={onLongPress && (() => onLongPress(bar))}
           onDrillIntent={() => onDrillIntent?.(bar)}
-          style={[styles.row, bar.key === selectedKey && styles.selectedRow]}
+          style={[
+            styles.row,
+            isPrinted && isInline && styles.printedRow,
+            bar.key === selectedKey && styles.selectedRow,
+          ]}
         >
           <View style={[styles.line, hasLabelLine && styles.wrappedLine]}>
             <View style={[isInline ? { width: labelWidth } : styles.fill, hasLabelLine && styles.labelLine]}>
@@ -184,6 +194,7 @@ export function RankedBars<Bar extends RankedBar>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: 6, userSelect: 'none' },
+  printedRow: { minHeight: 0, paddingVertical: 1 },
   selectedRow: {
     borderRadius: radius.card,
     backgroundColor: colors.surface,

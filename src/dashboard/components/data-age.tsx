@@ -39,7 +39,7 @@ export function DataAge({ reads }: Pick<ViewReads, 'reads'>) {
   const text = describeAge();
   if (text === null) return null;
   const label = (
-    <ChartText variant="caption" tone="muted" style={styles.text}>
+    <ChartText variant="caption" tone="muted" align="center" style={styles.text}>
       {text}
     </ChartText>
   );
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: MIN_TOUCH_SIZE,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingVertical: spacing.sm },
 });

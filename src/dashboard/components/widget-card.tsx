@@ -59,9 +59,7 @@ export function WidgetCard({ read, controls, isInteractive = true, headerAction 
       ) : (
         <WidgetBody read={read} display="tile" controls={controls} />
       )}
-      {isBadgeBelow && badge && (
-        <View style={[styles.badge, isHalfWidth && styles.raisedBadge]}>{badge}</View>
-      )}
+      {isBadgeBelow && badge && <View style={styles.badge}>{badge}</View>}
     </TileFrame>
   );
 }
@@ -70,7 +68,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   body: { paddingHorizontal: 0, paddingVertical: 0 },
   inert: { pointerEvents: 'none' },
-  badge: { alignItems: 'flex-start', paddingHorizontal: spacing.sm },
-  // Only where the body ends in padding: in a chart, the badge's target would cover the controls above it.
-  raisedBadge: { marginTop: -spacing.sm },
+  badge: { alignItems: 'flex-start', paddingHorizontal: spacing.md },
 });

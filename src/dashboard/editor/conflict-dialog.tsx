@@ -60,4 +60,4 @@ export function ConflictDialog({ reason, draft, onCopied, onClose }: ConflictDia
   );
 }
 
-const styles = StyleSheet.create({ reload: { marginTop: spacing.md } });
+const styles = StyleSheet.create({ reload: { marginTop: spacing.md, marginBottom: -spacing.md } });

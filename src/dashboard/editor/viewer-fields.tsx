@@ -9,9 +9,10 @@ import { findField } from '@core/datasets/fields';
 
 import { ReadBoundary } from '@/components/screen/read-boundary';
 import { Button } from '@/components/ui/button';
+import { FirstLineIcon } from '@/components/ui/first-line-icon';
 import { FormField } from '@/components/ui/form-field';
 import { Text } from '@/components/ui/text';
-import { iconSize, radius, spacing } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 import { describeMeasure } from '@core/wording/measure-description';
 
@@ -52,13 +53,13 @@ export function ViewerFields({ access, onChange }: ViewerFieldsProps) {
         <Text variant="label">{t('publishSheet.summaryOf', { dataset: dataset.name })}</Text>
         {phrases.map((phrase) => (
           <View key={phrase} style={styles.phrase}>
-            <IconEye size={iconSize.list} color={colors.brandText} />
+            <FirstLineIcon icon={IconEye} color={colors.brandText} />
             <Text style={styles.phraseText}>{phrase}</Text>
           </View>
         ))}
         {dataset.rowRules && (
           <View style={styles.phrase}>
-            <IconLock size={iconSize.list} color={colors.brandText} />
+            <FirstLineIcon icon={IconLock} color={colors.brandText} />
             <Text style={styles.phraseText}>{translateAccess('audience.limitedRows')}</Text>
           </View>
         )}

@@ -17,6 +17,7 @@ import type { ViewSnapshot } from '@/stores/view-state';
 
 import { getReaderOptions, getWidgetQuery } from '../widget-query';
 import { getQueryModule } from '../widgets/widget-modules';
+import { moveLongTablesToAppendix } from './appendix';
 import { captureWidget } from './print-views';
 import type { Report, ReportBlock } from './report';
 import { describeReport } from './report-captions';
@@ -99,5 +100,5 @@ export async function createReport(source: ReportSource): Promise<Report> {
   const blocks = widgetBlocks.map(({ result, ...block }) =>
     result ? { ...block, captions: [...listDifferences(result), ...block.captions] } : block,
   );
-  return { title, workspaceName, ...heading, blocks };
+  return { title, workspaceName, ...heading, blocks: moveLongTablesToAppendix(blocks, source.t) };
 }

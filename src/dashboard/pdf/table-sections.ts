@@ -14,7 +14,9 @@ type Row = Omit<ReportTable['rows'][number], 'level'> & {
 interface Column {
   index: number;
   isNumeric: boolean;
-  /** With its padding. */
+  /** Before left-aligned text that follows right-aligned numbers. */
+  gutter: number;
+  /** With its padding and gutter. */
   width: number;
 }
 
@@ -42,8 +44,9 @@ function measureColumns({ columns, rows }: ReportTable, { measureText }: Typeset
     );
     const headerWidth = max(name.split(' '), (word) => measureText(word, { fontSize: 1, isBold: true }))!;
     const maxWidth = index === 0 ? CELL.maxLabelWidth : CELL.maxTextWidth;
-    const width = Math.min(Math.max(cellWidth ?? 0, headerWidth), maxWidth) + 2 * CELL.sidePadding;
-    return { index, isNumeric, width };
+    const gutter = !isNumeric && columns[index - 1]?.isNumeric ? CELL.indent : 0;
+    const width = Math.min(Math.max(cellWidth ?? 0, headerWidth), maxWidth) + 2 * CELL.sidePadding + gutter;
+    return { index, isNumeric, gutter, width };
   });
 }
 
@@ -71,9 +74,9 @@ async function layOutRow(
   const stretch = width / sum(columns, (column) => column.width);
   const ends = cumsum(columns, (column) => stretch * column.width);
   const padding = createSpace(CELL.verticalPadding * fontSize);
-  const cells = columns.map(async ({ index, isNumeric, width: columnWidth }, position) => {
+  const cells = columns.map(async ({ index, isNumeric, gutter, width: columnWidth }, position) => {
     const { text, tone } = row.cells[index]!;
-    const inset = fontSize * (CELL.sidePadding + getIndent(row, index));
+    const inset = fontSize * (CELL.sidePadding + gutter + getIndent(row, index));
     const style = { fontSize, tone, isBold: isBoldRow(row), isRightAligned: isNumeric };
     const box = await typesetter.layOutText(
       text,

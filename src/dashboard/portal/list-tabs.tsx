@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { HorizontalScrollView } from '@/components/ui/horizontal-scroll-view';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { PinnedFontScale } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
 
@@ -41,9 +42,11 @@ export function ListTabs({ lists, selectedKey, showsCount, onSelect }: ListTabsP
             style={styles.tab}
           >
             <View style={[styles.label, isSelected && styles.selectedLabel]}>
-              <Text weight={isSelected ? 'semibold' : 'medium'} tone={isSelected ? 'brand' : 'muted'}>
-                {getLabel(list)}
-              </Text>
+              <PinnedFontScale>
+                <Text weight={isSelected ? 'semibold' : 'medium'} tone={isSelected ? 'brand' : 'muted'}>
+                  {getLabel(list)}
+                </Text>
+              </PinnedFontScale>
             </View>
           </Touchable>
         );

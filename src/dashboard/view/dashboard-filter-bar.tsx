@@ -73,6 +73,9 @@ export const DashboardFilterBar = memo(function DashboardFilterBar(props: Dashbo
   // Compare alone gets no row, since the period's sheet offers it too.
   const hasChips = isRestricted || deviation !== null || pinnedFields.length + chipFilters.length > 0;
   const hasTwoRows = isStepperWide && hasChips;
+  const isDrilled = filters.at(-1)?.scope === 'drill';
+  // An unused Compare would push the latest drill-down out of view.
+  const hasComparisonChip = view.comparison !== undefined || (hasDates && !isDrilled);
 
   function removeFilter(removed: Filter) {
     view.replaceFilters(filters.filter((filter) => filter !== removed));
@@ -86,7 +89,7 @@ export const DashboardFilterBar = memo(function DashboardFilterBar(props: Dashbo
 
   const chips = (
     <>
-      <ChipScroller isPinnedToEnd={filters.at(-1)?.scope === 'drill'}>
+      <ChipScroller isPinnedToEnd={isDrilled}>
         <RestrictionMark datasetIds={datasetIds} />
         {!hasStepper && filters.length + pinnedFields.length === 0 && (
           <Text variant="small" tone="muted">
@@ -101,7 +104,7 @@ export const DashboardFilterBar = memo(function DashboardFilterBar(props: Dashbo
           onOpenPage={setPage}
         />
         <FilterChips filters={chipFilters} onPress={editFilter} onRemove={removeFilter} />
-        {(hasDates || view.comparison !== undefined) && (
+        {hasComparisonChip && (
           <ComparisonChip
             choice={view.comparison}
             onPress={() => setIsComparisonOpen(true)}

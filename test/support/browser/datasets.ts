@@ -28,7 +28,7 @@ export async function defineFields(page, fields) {
   for (const [index, { name, type }] of fields.entries()) {
     if (index > 0) await getButton(page, 'Add field').tap();
     await page.getByLabel(`Name of field ${index + 1}`).fill(name);
-    // The space tells "Date" from "Date, time".
+    // The space tells "Date" from "Date/time".
     if (type !== 'text') await selectOption(page, `Type of ${name}`, `${type} `);
   }
 }
@@ -47,6 +47,6 @@ export async function openDatasetAction(page, action) {
 }
 
 export async function chooseReplace(page) {
-  await getButton(page, 'Existing rows: Append').tap();
+  await getButton(page, 'How to load: Append').tap();
   await page.getByRole('radio', { name: /^Replace \d/ }).tap();
 }

@@ -162,6 +162,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.input,
   },
-  row: { flexDirection: 'row', gap: spacing.md },
-  leftCell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  leftCell: { flexGrow: 1, flexShrink: 1 },
 }));

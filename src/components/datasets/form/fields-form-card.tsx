@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { FormTextField } from '@/components/ui/text-field';
-import { useFontScale } from '@/theme/font-scale';
+import { useFontScale, useIsNarrowLayout } from '@/theme/font-scale';
 import { spacing } from '@/theme/tokens';
 import { MAX_FIELD_NAME_LENGTH, MAX_FIELDS_PER_DATASET } from '@core/common/limits';
 
@@ -29,6 +29,7 @@ interface FieldsFormCardProps {
 
 export function FieldsFormCard({ form, grid }: FieldsFormCardProps) {
   const { t } = useTranslation(['datasets', 'common']);
+  const isNarrow = useIsNarrowLayout();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'fields' });
   const [indexToRemove, setIndexToRemove] = useState<number | null>(null);
 
@@ -45,7 +46,7 @@ export function FieldsFormCard({ form, grid }: FieldsFormCardProps) {
 
   return (
     <Card title={t('fields.title')} description={t('fields.description')}>
-      <View style={styles.rows}>
+      <View style={isNarrow ? styles.wrappedRows : styles.rows}>
         {fields.map(({ id }, index) => (
           <FieldRow
             key={id}
@@ -137,6 +138,7 @@ function FieldRow({ form: { control }, index, isRemovable, onRemove }: FieldRowP
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.md },
+  wrappedRows: { gap: spacing.xl },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
   name: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row' },

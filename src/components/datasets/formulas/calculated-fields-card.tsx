@@ -11,6 +11,7 @@ import { MAX_CALCULATED_FIELDS } from '@core/datasets/formulas';
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FieldRow } from '@/components/ui/field-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, ListRows } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -22,6 +23,8 @@ import type { WidgetTitleProps } from '../field-change-dialog';
 import { FieldSheet } from '../fields/field-sheet';
 import { CalculatedFieldSheet } from './calculated-field-sheet';
 import { GroupedFieldSheet } from './grouped-field-sheet';
+
+const MIN_BUTTON_WIDTH = 220;
 
 interface CalculatedFieldsCardProps extends WidgetTitleProps {
   dataset: Dataset;
@@ -64,7 +67,7 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
       onPress={
         isEditable && !isOffline ? () => (field.valueGroups ? groupingSheet : sheet).open(field) : undefined
       }
-      action={
+      iconActions={
         isEditable && (
           <IconButton
             icon={IconSettings}
@@ -87,7 +90,7 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
             {t('formulas.full', { limit: MAX_CALCULATED_FIELDS, fieldLimit: MAX_FIELDS_PER_DATASET })}
           </Text>
         ) : (
-          <>
+          <FieldRow minFieldWidth={MIN_BUTTON_WIDTH}>
             <Button
               variant="outline"
               icon={IconPlus}
@@ -104,7 +107,7 @@ export function CalculatedFieldsCard({ dataset, isEditable, getWidgetTitle }: Ca
                 onPress={() => groupingSheet.open(null)}
               />
             )}
-          </>
+          </FieldRow>
         ))}
       {sheet.subject !== undefined && (
         <CalculatedFieldSheet

@@ -46,7 +46,7 @@ export function ValueGroupList({ groups, onChange, ...source }: ValueGroupListPr
         title={name}
         subtitle={labels.join(', ') + remainder}
         onPress={() => openGroup(index)}
-        action={
+        iconActions={
           <IconButton
             icon={IconTrash}
             size={iconSize.list}

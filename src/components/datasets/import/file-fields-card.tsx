@@ -22,6 +22,7 @@ interface FileFieldsCardProps {
 export function FileFieldsCard({ preview, fieldTypes, onChangeType }: FileFieldsCardProps) {
   const { t } = useTranslation('imports');
   const { formatCell, formatValue } = useFormatters();
+  const isFileColumn = ({ name }: Field) => preview.layout?.columns.includes(name);
 
   function getExample({ name, type, format }: Field, index: number): string {
     const value = preview.sampleRows.map((row) => row[index]).find((cell) => cell !== null);
@@ -37,8 +38,9 @@ export function FileFieldsCard({ preview, fieldTypes, onChangeType }: FileFields
             key={field.name}
             title={field.name}
             subtitle={getExample(field, index)}
+            value={isFileColumn(field) ? undefined : t(`fieldType.${field.type}`, { ns: 'common' })}
             action={
-              preview.layout?.columns.includes(field.name) && (
+              isFileColumn(field) && (
                 <FieldTypeSelect
                   fieldName={field.name}
                   value={(findField(fieldTypes, field.name) ?? field).type}

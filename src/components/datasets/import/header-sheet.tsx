@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { ListRow, ListRows } from '@/components/ui/list-row';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedField } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { SheetControl } from '@/hooks/use-sheet-state';
@@ -33,7 +33,7 @@ export function HeaderSheet({ layout, onApply, ...control }: HeaderSheetProps) {
       title={t('header.title')}
       footer={<Button label={t('apply')} onPress={applyLocation} />}
     >
-      <SegmentedControl
+      <SegmentedField
         label={t('header.kindLabel')}
         options={READ_OPTION_CHOICES.header.map((value) => ({ value, label: t(`header.kind.${value}`) }))}
         value={header}

@@ -45,7 +45,11 @@ export function DeletedDatasetRow({ dataset, daysUntilPurge }: { dataset: Datase
 
   return (
     <>
-      <ListRow title={name} subtitle={t('deleted.daysLeft', { count: daysUntilPurge })} action={actions} />
+      <ListRow
+        title={name}
+        subtitle={t('deleted.daysLeft', { count: daysUntilPurge })}
+        iconActions={actions}
+      />
       <ConfirmDialog
         isOpen={isConfirming}
         isDestructive

@@ -33,7 +33,7 @@ export function LoadComparison({
               {formatNumber(comparison[name])}
             </Text>
             <Text variant="small" tone="muted">
-              {t(`review.${name}`)}
+              {t(`review.${name}`, { count: comparison[name] })}
             </Text>
           </View>
         ))}

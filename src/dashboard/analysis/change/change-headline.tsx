@@ -16,14 +16,16 @@ export function ChangeHeadline({ presenter }: { presenter: ChangePresenter }) {
   const hasPercentage = measure.format.style !== 'percent' && previous.value !== 0;
 
   return (
-    <View>
+    <View style={styles.headline}>
       <Text variant="caption" tone="muted">
         {presenter.caption}
       </Text>
       <View style={styles.line}>
-        <Text variant="display">{presenter.formatDifference(change)}</Text>
-        {description && hasPercentage && <ChangeIndicator change={description} />}
-        <Text variant="small" tone="muted" style={styles.totals}>
+        <View style={[styles.line, styles.difference]}>
+          <Text variant="display">{presenter.formatDifference(change)}</Text>
+          {description && hasPercentage && <ChangeIndicator change={description} />}
+        </View>
+        <Text variant="small" tone="muted">
           {t('change.fromTo', {
             previous: measure.formatShort(previous.value, [current.value]),
             current: measure.formatShort(current.value, [previous.value]),
@@ -35,12 +37,12 @@ export function ChangeHeadline({ presenter }: { presenter: ChangePresenter }) {
 }
 
 const styles = StyleSheet.create({
+  headline: { gap: spacing.xxs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    marginTop: spacing.xxs,
   },
-  totals: { marginLeft: 'auto' },
+  difference: { flexGrow: 1, flexShrink: 1 },
 });

@@ -70,7 +70,7 @@ export function MeasureList(props: DefinitionControlsProps & { measureRole?: Mea
                       .join(' · ')
                   }
                   onPress={() => setExpandedIndex(isExpanded ? null : index)}
-                  action={
+                  iconActions={
                     measures.length > minCount && (
                       <IconButton
                         icon={IconX}

@@ -14,7 +14,7 @@ export function TitleField({ form: { control, definition } }: { form: WidgetForm
   const generatedTitle = definition ? getWidgetTitle({ ...definition, title: '' }) : undefined;
   // A hint wraps, which a placeholder cannot.
   const generatedTitleProps = useIsNarrowLayout()
-    ? { hint: generatedTitle }
+    ? { hint: generatedTitle && t('form.titleHint', { title: generatedTitle }) }
     : { placeholder: generatedTitle };
   return (
     <FormTextField

@@ -89,6 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tileFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: 32,

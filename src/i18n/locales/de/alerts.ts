@@ -9,11 +9,11 @@ export const alerts = {
   empty: {
     title: 'Noch keine Alarme',
     message:
-      'Tippen Sie auf eine Kennzahl oder das Menü einer Linie und wählen Sie „Alarm erstellen“. Sie erhalten eine E-Mail, wenn die Zahl Ihre Grenze überschreitet.',
+      'Tippen Sie auf eine Kennzahl oder das Menü eines Liniendiagramms und wählen Sie „Alarm erstellen“. Sie erhalten eine E-Mail, wenn die Zahl Ihren Grenzwert passiert.',
   },
   states: {
     triggered: 'Ausgelöst',
-    watching: 'Beobachtet',
+    watching: 'Aktiv',
     waiting: 'Wartet auf Daten',
     paused: 'Pausiert',
   },
@@ -36,7 +36,7 @@ export const alerts = {
     kinds: {
       below: 'Unter einen Wert fällt',
       above: 'Über einen Wert steigt',
-      'behind-target': 'Hinter ihr Ziel fällt',
+      'behind-target': 'Ihr Ziel verfehlt',
       unusual: 'Ungewöhnlich ist',
     },
     threshold: 'Wert',
@@ -60,12 +60,12 @@ export const alerts = {
     day: 'Tag',
     time: 'Uhrzeit',
     hint: 'Die Kennzahlen Ihrer Favoriten, ihre Veränderungen und was einen Blick wert ist.',
-    delivery: 'An {{email}}, nach der Uhr des Arbeitsbereichs ({{timeZone}}).',
+    delivery: 'Geht an {{email}}. Zeitzone: {{timeZone}}.',
     noFavorites: 'Ohne Favoriten wird nichts gesendet. Tippen Sie bei einem Dashboard auf den Stern.',
     noFigures: 'Ein Admin hält Zahlen aus E-Mails heraus. Sie enthalten nur Namen und Links.',
     loads: 'Probleme beim Laden',
-    loadsHint: 'Wenn die Datei eines Loaders für Ihren Datensatz abgelehnt wird oder fehlt',
+    loadsHint: 'Wenn beim automatischen Laden eine Datei abgelehnt wird oder fehlt',
     figures: 'Zahlen in E-Mails',
-    figuresHint: 'Aus: Alarme und Abos senden nur Namen und Links.',
+    figuresHint: 'Ist dies aus, senden Alarme und Abos nur Namen und Links.',
   },
 };

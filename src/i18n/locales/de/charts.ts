@@ -36,7 +36,7 @@ export const charts = {
     image: { name: 'Bild', description: 'Ein Foto, eine Karte oder ein Schaubild' },
     combo: {
       name: 'Kombi',
-      description: 'Mehrere Kennzahlen als Balken und Linien',
+      description: 'Mehrere Messgrößen als Balken und Linien',
       options: 'Prognose, Zeitraster, Sortierung, Top N',
     },
     multiples: {
@@ -50,13 +50,13 @@ export const charts = {
       options: 'Median, Verhältnis, Format',
     },
     retention: {
-      name: 'Wiederkehr',
+      name: 'Kundenbindung',
       description: 'Wie viele neue Kunden wiederkommen',
       options: 'Wochen, Monate oder Quartale',
     },
     scatter: {
       name: 'Streuung',
-      description: 'Wie zwei Kennzahlen verbunden sind, samt Ausreißern',
+      description: 'Zwei Messgrößen im Vergleich, samt Ausreißern',
       options: 'Zeitraum',
     },
     funnel: { name: 'Trichter', description: 'Stufen und die Quoten dazwischen', options: 'Zeitraum' },
@@ -100,7 +100,7 @@ export const charts = {
     gap: 'Keine Daten',
     base: 'Verglichen mit',
   },
-  hints: { drill: 'Balken halten zum Eingrenzen', scrub: 'Tippen oder ziehen zeigt Werte' },
+  hints: { drill: 'Zum Eingrenzen Balken halten', scrub: 'Tippen oder ziehen zeigt Werte' },
   bars: {
     showAll: 'Alle {{groupCount}} zeigen',
     showFewer: 'Weniger zeigen',
@@ -116,7 +116,7 @@ export const charts = {
       desc: '{{column}}, absteigend sortiert',
     },
   },
-  thumbnail: { top: 'Spitze: {{label}}', lowest: 'Am niedrigsten: {{label}}' },
+  thumbnail: { top: 'Platz 1: {{label}}', lowest: 'Am niedrigsten: {{label}}' },
   time: { grain: 'Datum gruppieren nach', earlier: 'Früherer Zeitraum', later: 'Späterer Zeitraum' },
   actions: {
     menu: 'Weitere Aktionen: {{title}}',

@@ -30,7 +30,7 @@ export const datasets = {
     typeRowsDescription: 'Felder benennen, dann die Tabelle ausfüllen',
   },
   deleted: {
-    title: 'Kürzlich gelöscht',
+    title: 'Zuletzt gelöscht',
     daysLeft_one: 'Noch {{count, number}} Tag',
     daysLeft_other: 'Noch {{count, number}} Tage',
     restore: 'Wiederherstellen',
@@ -112,7 +112,7 @@ export const datasets = {
     blanks_one: '{{count, number}} leer',
     blanks_other: '{{count, number}} leer',
     freeText: 'Lange Texte',
-    noBlanks: 'keine leer',
+    noBlanks: 'vollständig',
     unavailable: 'Die Übersicht der Werte ließ sich nicht laden.',
   },
   preview: {

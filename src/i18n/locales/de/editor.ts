@@ -3,11 +3,11 @@ export const editor = {
   editDashboard: 'Dashboard bearbeiten',
   cannotEdit: 'Dashboard nicht bearbeitbar',
   dashboardTitle: 'Titel des Dashboards',
-  dashboardTitlePlaceholder: 'Wochenumsatz',
+  dashboardTitlePlaceholder: 'z. B. Wochenumsatz',
   dashboardTitleRequired: 'Geben Sie dem Dashboard einen Titel',
   proposalTitle: 'Übersicht {{dataset}}',
   copyTitle: '{{title}} (Kopie)',
-  addWidget: 'Widget hinzufügen',
+  addWidget: 'Neues Widget',
   editWidget: 'Widget bearbeiten',
   widgetUsage: '{{used}} von {{limit}}',
   widgetLimit: 'Die Grenze von {{limit}} Widgets ist erreicht',
@@ -26,7 +26,7 @@ export const editor = {
     published: 'Veröffentlicht',
   },
   status: {
-    private: 'Entwürfe sehen nur Sie und Admins',
+    private: 'Nur für Sie und Admins sichtbar',
     unsaved: 'Ungespeicherte Änderungen',
     saved: 'Alle Änderungen gespeichert',
     emptyPublished: 'Widget hinzufügen oder Dashboard zurückziehen',
@@ -35,14 +35,12 @@ export const editor = {
   },
   start: {
     title: 'Noch keine Widgets',
-    message:
-      'Lassen Sie sich Kennzahlen, Trend und Aufschlüsselungen vorschlagen oder fügen Sie Widgets einzeln hinzu.',
+    message: 'Lassen Sie sich Widgets vorschlagen oder legen Sie eigene an.',
     fromDataset: 'Mit einem Datensatz beginnen',
   },
   noDatasets: {
     title: 'Noch keine Datensätze',
-    message:
-      'Diagramme entstehen aus einem Datensatz. Importieren Sie eine Datei oder geben Sie Zeilen ein und kommen Sie dann zurück.',
+    message: 'Importieren Sie zuerst eine Datei oder geben Sie Zeilen ein.',
     action: 'Datensatz hinzufügen',
   },
   form: {
@@ -54,13 +52,14 @@ export const editor = {
     aggregation: 'Aggregation',
     numberMeasureHint: 'Wählen Sie ein Zahlenfeld als Messgröße, um zu summieren oder zu mitteln.',
     title: 'Titel des Widgets',
+    titleHint: 'Ohne Eingabe: {{title}}',
     more: 'Mehr',
   },
   mismatches: {
     title: 'Teile dieses Widgets passen nicht zum Datensatz',
     roles: {
       dimension: 'Dimension: {{name}}',
-      measure: 'Kennzahl: {{name}}',
+      measure: 'Messgröße: {{name}}',
       denominator: 'Geteilt durch: {{name}}',
       splitBy: 'Aufgeteilt nach: {{name}}',
       innerDimension: 'Dann nach: {{name}}',
@@ -86,7 +85,7 @@ export const editor = {
     avg: 'Mittel',
     min: 'Min.',
     max: 'Max.',
-    distinct: 'Eindeutige',
+    distinct: 'Eindeutig',
     median: 'Median',
     ratio: 'Verhältnis',
   },
@@ -168,7 +167,7 @@ export const editor = {
     title: 'Jemand anderes hat zuerst gespeichert',
     message:
       'Dieses Dashboard wurde geändert, während Sie es bearbeitet haben. Speichern Sie Ihres als Kopie, um beide Fassungen zu behalten.',
-    reload: 'Meine verwerfen, andere laden',
+    reload: 'Meine Fassung verwerfen',
   },
   dashboardDeleted: {
     title: 'Dieses Dashboard wurde gelöscht',
@@ -216,8 +215,8 @@ export const editor = {
     formerMember: 'einem früheren Mitglied',
     daysLeft_one: 'Noch {{count}} Tag',
     daysLeft_other: 'Noch {{count}} Tage',
-    restore: 'Zurückholen',
-    restoreDashboard: '{{title}} zurückholen',
+    restore: 'Wiederherstellen',
+    restoreDashboard: '{{title}} wiederherstellen',
     needsWidget: 'Fügen Sie zuerst ein Widget hinzu',
     deleteTitle: '„{{title}}“ löschen?',
     deleteDraft: 'Sie können es {{days}} Tage lang unter „Zuletzt gelöscht“ wiederherstellen.',

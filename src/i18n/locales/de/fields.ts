@@ -3,12 +3,11 @@ export const fields = {
   settingsOf: 'Einstellungen von {{name}}',
   name: 'Name',
   nameRequired: 'Geben Sie dem Feld einen Namen',
-  renameHint: 'Widgets, Formeln, Lesezeichen und Importe folgen einem neuen Namen.',
+  renameHint: 'Widgets, Formeln und Importe funktionieren nach dem Umbenennen weiter.',
   newHint: 'In bereits geladenen Zeilen bleibt es leer.',
   type: 'Typ',
   hide: 'Feld ausblenden',
-  hideHint:
-    'Es wird für Diagramme und Filter nicht mehr angeboten. Was es schon verwendet, funktioniert weiter.',
+  hideHint: 'Fehlt dann in neuen Diagrammen und Filtern. Bestehende funktionieren weiter.',
   hidden: 'Ausgeblendet',
   saved: '„{{name}}“ gespeichert',
   moreValues_one: 'Und {{count, number}} weiterer Wert',
@@ -25,7 +24,7 @@ export const fields = {
     key: 'Schlüssel von',
     formula: 'In berechneten Feldern',
     lookup: 'Zum Nachschlagen von',
-    metric: 'In Kennzahlen',
+    metric: 'In Metriken',
     mainDate: 'Hauptdatum von',
     rowRule: 'Mitglieder verlieren ihre Zeilen. Verwendet in den Zugriffsregeln von',
     otherLookup: 'Nachgeschlagen von',
@@ -42,7 +41,7 @@ export const fields = {
     derived: 'Die Felder, aus denen es stammt, bleiben unverändert.',
     blockedTitle: '„{{name}}“ wird verwendet',
     blocked:
-      'Es lässt sich löschen, sobald Schlüssel, Formeln, Verknüpfungen und Kennzahlen dieses Datensatzes es nicht mehr verwenden. Sie können es stattdessen ausblenden.',
+      'Es lässt sich löschen, sobald Schlüssel, Formeln, Verknüpfungen und Metriken dieses Datensatzes es nicht mehr verwenden. Sie können es stattdessen ausblenden.',
     done: '„{{name}}“ gelöscht',
   },
   retype: {
@@ -95,7 +94,7 @@ export const fields = {
     showUnmatched_other: '{{count, number}} Zeilen ohne Treffer ansehen',
     unmatchedTitle: 'Zeilen ohne Treffer',
     unmatchedHint:
-      '{{dataset}} hat keine Zeile für diese Werte von „{{field}}“. Ihre Zeilen zählen trotzdem; die hinzugefügten Felder bleiben leer.',
+      '{{dataset}} hat keine Zeile für diese Werte von „{{field}}“. Die Zeilen zählen trotzdem; die hinzugefügten Felder bleiben leer.',
     fields: 'Diese Felder hinzufügen',
     numberHint:
       'Eine nachgeschlagene Zahl wiederholt sich in jeder passenden Zeile. Formeln können sie verwenden, aber allein lässt sie sich nicht summieren oder mitteln.',

@@ -19,7 +19,7 @@ export const imports = {
   sampleDescription: 'So werden sie gespeichert.',
   openQuestions_one: 'Beantworten Sie {{count, number}} Frage, um fortzufahren',
   openQuestions_other: 'Beantworten Sie {{count, number}} Fragen, um fortzufahren',
-  titleExisting: 'Zu {{name}} hinzufügen',
+  titleExisting: 'Import in {{name}}',
   changeFile: 'Datei ändern',
   review: 'Prüfen',
   apply: 'Übernehmen',
@@ -64,7 +64,7 @@ export const imports = {
     title: 'Spalten für den Import',
     all_one: 'Die einzige Spalte wird importiert',
     all_other: 'Alle {{count, number}} Spalten werden importiert',
-    noField: 'Der Datensatz hat kein Feld dafür',
+    noField: 'Wird keinem Feld zugeordnet',
   },
   tables: {
     inRow: 'Die Tabelle in Zeile {{row}}',

@@ -1,9 +1,9 @@
 export const loads = {
   mode: {
-    label: 'Vorhandene Zeilen',
+    label: 'Art des Ladens',
     append: 'Anhängen',
     'append-new': 'Nur neue Zeilen anhängen',
-    upsert: 'Per Schlüssel ändern',
+    upsert: 'Per Schlüssel abgleichen',
     'replace-dates': 'Diesen Zeitraum ersetzen',
     replace: 'Ersetzen',
   },
@@ -96,9 +96,12 @@ export const loads = {
     done: '„{{name}}“ endgültig gelöscht',
   },
   review: {
-    addedRowCount: 'neu',
-    changedRowCount: 'geändert',
-    unchangedRowCount: 'schon geladen',
+    addedRowCount_one: 'neu',
+    addedRowCount_other: 'neu',
+    changedRowCount_one: 'geändert',
+    changedRowCount_other: 'geändert',
+    unchangedRowCount_one: 'schon geladen',
+    unchangedRowCount_other: 'schon geladen',
     matchedByKey: 'Abgeglichen nach {{fields}}',
     matchedByValues: 'Abgeglichen nach allen Werten',
     overlapTitle: 'Wie soll geladen werden?',

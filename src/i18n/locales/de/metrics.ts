@@ -44,7 +44,7 @@ export const metrics = {
     median: 'median(Wert) ist der mittlere Wert.',
     percentile: 'percentile(Wert, 0.9) ist der Wert, unter dem 90 % der Zeilen bleiben.',
   },
-  liveValue: 'Aktueller Wert',
+  liveValue: 'Aktuell',
   previewHint: 'Noch kein Wert',
   targetKinds: { none: 'Keines', number: 'Fest', budget: 'Budget' },
   targetValue: 'Zielwert',

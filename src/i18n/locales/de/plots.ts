@@ -2,7 +2,7 @@ export const plots = {
   excerpt: '{{shownCount}} von {{groupCount, number}} Zeilen angezeigt',
   gallery: { recommended: 'Empfohlen', suited: 'Für Ihre Felder empfohlen', more: 'Weitere Typen' },
   form: {
-    addMeasure: 'Weitere Kennzahl hinzufügen',
+    addMeasure: 'Weitere Messgröße hinzufügen',
     seriesCount: 'Reihen',
     addsFields_one: 'Fügt dem Datensatz ein berechnetes Feld hinzu: {{names}}.',
     addsFields_other: 'Fügt dem Datensatz berechnete Felder hinzu: {{names}}.',
@@ -104,7 +104,7 @@ export const plots = {
     empty: 'Keine Zeile hat eine Stufe',
     form: {
       stages: 'Stufen',
-      measures: 'Eine Kennzahl je Stufe',
+      measures: 'Eine Messgröße je Stufe',
       order: 'Reihenfolge der Stufen',
       orderInstruction: 'Tippen Sie die Stufen von der ersten bis zur letzten an. Die übrigen entfallen.',
       isCumulative: 'Spätere Stufen mitzählen',
@@ -123,7 +123,7 @@ export const plots = {
     form: {
       base: 'Ausgangswert',
       bases: { 'previous-period': 'Vorperiode', 'previous-year': 'Vorjahr', target: 'Budget' },
-      targetHint: 'Für eine Kennzahl mit Budget',
+      targetHint: 'Für eine Metrik mit Budget',
       steps: 'Schritte',
     },
   },

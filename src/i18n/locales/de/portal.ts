@@ -5,7 +5,7 @@ export const portal = {
   createDashboard: 'Dashboard erstellen',
   search: 'Dashboards suchen',
   closeSearch: 'Suche schließen',
-  noMatches: 'Kein Dashboard, kein Widget und keine Kennzahl hat „{{searchText}}“ im Namen.',
+  noMatches: 'Kein Dashboard, kein Widget und keine Metrik hat „{{searchText}}“ im Namen.',
   noWidgets: 'Noch keine Widgets',
   matches: 'Enthält {{names}}',
   favorite: 'Favorit: {{title}}',
@@ -25,7 +25,7 @@ export const portal = {
   },
   collection: {
     label: 'Sammlung (optional)',
-    placeholder: 'Zum Beispiel Finanzen',
+    placeholder: 'z. B. Finanzen',
     hint: 'Jede Sammlung erhält einen Tab im Portal.',
     existing: 'Vorhandene Sammlungen',
   },

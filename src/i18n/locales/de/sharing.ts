@@ -34,6 +34,8 @@ export const sharing = {
     sharePdf: 'PDF teilen',
     pdfProgress: 'PDF wird erstellt …',
     page: 'Seite {{pageNumber}} von {{pageCount}}',
+    appendix: 'Anhang',
+    seeAppendix: 'Auszug. Die ganze Tabelle steht im Anhang.',
     excerpt:
       'Nur {{shownCount, number}} von {{rowCount, number}} Zeilen. Die Excel-Datei der Tabelle enthält alle.',
   },

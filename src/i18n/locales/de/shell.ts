@@ -5,7 +5,7 @@ export const shell = {
     headline: 'Sehen Sie, wie Ihr Geschäft wächst',
     message: 'Die Dashboards Ihres Unternehmens, live auf dem Smartphone.',
     button: 'Anmelden',
-    hint: 'Wir senden Ihnen einen Code per E-Mail. Ganz ohne Passwort.',
+    hint: 'Sie erhalten per E-Mail einen Code. Ganz ohne Passwort.',
     failure: 'Anmeldung nicht möglich, versuchen Sie es erneut',
   },
   menu: {
@@ -33,7 +33,7 @@ export const shell = {
       'Dieser Inhalt ist nicht auf Ihrem Gerät gespeichert. Er wird geladen, sobald Sie verbunden sind.',
     expiredTitle: 'Zum Fortfahren verbinden',
     needsConnection: 'Nur mit Verbindung möglich',
-    changesNeedConnection: 'Änderungen brauchen eine Verbindung.',
+    changesNeedConnection: 'Änderungen sind nur online möglich.',
   },
   access: {
     title: 'In Ihrer Rolle nicht verfügbar',

@@ -13,6 +13,7 @@ export const teams = {
     showMore: 'Mehr anzeigen',
     ownName: '{{name}} (Sie)',
     joined: 'Beigetreten: {{time}}',
+    role: 'Rolle',
     roleChanged: 'Rolle geändert',
     revokesInvites: 'Endet eine Admin-Rolle, werden alle offenen Einladungen widerrufen.',
     onlyAdmin: 'Sie sind der einzige Admin. Ernennen Sie einen weiteren, bevor Sie Ihre Rolle ändern.',
@@ -26,7 +27,7 @@ export const teams = {
     title: 'Offene Einladungen',
     empty: 'Keine offenen Einladungen. Laden Sie jemanden ein, um einen Code zu erhalten.',
     invite: 'Jemanden einladen',
-    chooseRole: 'Wählen Sie die Rolle für den Beitritt',
+    chooseRole: 'Wählen Sie die Rolle',
     recipient: 'Wer den Code nutzen kann',
     recipients: { person: 'Eine Person', team: 'Ganzes Team' },
     recipientHints: {

@@ -9,7 +9,7 @@ export const alerts = {
   empty: {
     title: 'No alerts yet',
     message:
-      'Tap a KPI, or open a line’s menu, and choose Create alert. You get a mail when the number crosses your limit.',
+      'Tap a KPI or open a line chart’s menu, then choose Create alert. You get an e-mail when the number crosses your limit.',
   },
   states: {
     triggered: 'Triggered',
@@ -28,7 +28,7 @@ export const alerts = {
   history: {
     title: 'History',
     checked: 'Last checked: {{time}}',
-    empty: 'No crossing so far. Last checked: {{time}}',
+    empty: 'Not triggered yet. Last checked: {{time}}',
   },
   form: {
     title: 'New alert',
@@ -41,10 +41,10 @@ export const alerts = {
     },
     threshold: 'Value',
     percentage: 'Value in %',
-    span: 'For',
+    span: 'Period',
     periodHint: 'An unfinished period never counts as a fall.',
     totalHint: 'The total is checked after each load.',
-    alreadyMet: 'That is the case already. You get a mail the next time it happens.',
+    alreadyMet: 'This is already the case. You will get an e-mail the next time it happens.',
     created: 'Alert created',
     show: 'Show',
   },
@@ -60,12 +60,12 @@ export const alerts = {
     day: 'Day',
     time: 'Time',
     hint: 'The key numbers of your favourite dashboards, their changes, and what needs a look.',
-    delivery: 'To {{email}}, by the workspace’s clock ({{timeZone}}).',
+    delivery: 'Sent to {{email}}. Time zone: {{timeZone}}.',
     noFavorites: 'Nothing is sent until you have a favourite. Tap the star on a dashboard.',
     noFigures: 'An admin keeps figures out of mail, so it holds only names and links.',
     loads: 'Load problems',
     loadsHint: 'When a loader’s file for one of your datasets is refused or missing',
     figures: 'Figures in mail',
-    figuresHint: 'Off: alerts and subscriptions send only names and links.',
+    figuresHint: 'When off, alerts and subscriptions send only names and links.',
   },
 };

@@ -34,7 +34,7 @@ export const common = {
     message: 'What you entered has not been saved.',
     keepEditing: 'Keep editing',
   },
-  fieldType: { text: 'Text', number: 'Number', date: 'Date', datetime: 'Date, time' },
+  fieldType: { text: 'Text', number: 'Number', date: 'Date', datetime: 'Date/time' },
   grain: { hour: 'Hour', day: 'Day', week: 'Week', month: 'Month', quarter: 'Quarter', year: 'Year' },
   role: { viewer: 'Viewer', analyst: 'Analyst', admin: 'Admin' },
   rowCount_one: '{{count, number}} row',

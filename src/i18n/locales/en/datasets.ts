@@ -61,7 +61,7 @@ export const datasets = {
       text: 'Names, categories and codes to group by',
       number: 'Amounts and quantities to add up',
       date: 'Days, to follow trends over time',
-      datetime: 'Days with their time, to also see hours',
+      datetime: 'Dates with a time of day, to see hours too',
     },
     add: 'Add field',
     duplicate: 'Another field has this name',

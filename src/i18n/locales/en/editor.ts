@@ -3,7 +3,7 @@ export const editor = {
   editDashboard: 'Edit dashboard',
   cannotEdit: 'Cannot edit this dashboard',
   dashboardTitle: 'Dashboard title',
-  dashboardTitlePlaceholder: 'Weekly sales',
+  dashboardTitlePlaceholder: 'e.g. Weekly sales',
   dashboardTitleRequired: 'Give the dashboard a title',
   proposalTitle: '{{dataset}} overview',
   copyTitle: '{{title}} (copy)',
@@ -40,7 +40,7 @@ export const editor = {
   },
   noDatasets: {
     title: 'No datasets yet',
-    message: 'Charts are drawn from a dataset. Import a file or enter rows, then come back here.',
+    message: 'Charts need a dataset. Import a file or type some rows.',
     action: 'Add a dataset',
   },
   form: {
@@ -52,10 +52,11 @@ export const editor = {
     aggregation: 'Aggregation',
     numberMeasureHint: 'Choose a number field as the measure to sum or average it.',
     title: 'Widget title',
+    titleHint: 'If left empty: {{title}}',
     more: 'More',
   },
   mismatches: {
-    title: 'Some of this widget does not fit the dataset',
+    title: 'Parts of this widget do not fit the dataset',
     roles: {
       dimension: 'Dimension: {{name}}',
       measure: 'Measure: {{name}}',

@@ -1,7 +1,7 @@
 export const imports = {
   title: 'Import a file',
   introTitle: 'CSV, TSV or Excel',
-  introNew: 'Choose a table with a header row. You check how it is read before anything is saved.',
+  introNew: 'Choose a table with a header row. You can review it before anything is saved.',
   introExisting:
     'Choose a table with the columns of “{{name}}”, in any order. You can append its rows or replace the current ones.',
   limits: 'Up to {{rows, number}} rows, {{fields}} columns and {{size}}',
@@ -35,7 +35,7 @@ export const imports = {
   makeText: 'Make the field text',
   skipColumn: 'Leave out the column',
   totalsCause_one: 'This row looks like a total or a note. A total that is imported counts its rows twice.',
-  totalsCause_other: 'These rows look like totals or notes. Untick any that is data.',
+  totalsCause_other: 'These rows look like totals or notes. Untick any that are data.',
   sheetCause: 'Several sheets have this dataset’s columns.',
   check: {
     title: 'Check against your file',
@@ -62,7 +62,7 @@ export const imports = {
     title: 'Columns to import',
     all_one: 'The only column is imported',
     all_other: 'All {{count, number}} columns are imported',
-    noField: 'The dataset has no field for it',
+    noField: 'Does not go into any field',
   },
   tables: {
     inRow: 'The table in row {{row}}',
@@ -76,7 +76,7 @@ export const imports = {
     clipboardEmpty: 'Nothing to paste. Copy cells in a spreadsheet first.',
   },
   question: {
-    encoding: 'Which line reads right?',
+    encoding: 'Which line looks right?',
     sheet: 'Which sheet?',
     headerRow: 'Which table?',
     header: 'Does the file have a header?',

@@ -1,6 +1,6 @@
 export const loads = {
   mode: {
-    label: 'Existing rows',
+    label: 'How to load',
     append: 'Append',
     'append-new': 'Add new rows only',
     upsert: 'Update by key',
@@ -95,9 +95,12 @@ export const loads = {
     done: '“{{name}}” deleted for good',
   },
   review: {
-    addedRowCount: 'new',
-    changedRowCount: 'changed',
-    unchangedRowCount: 'already loaded',
+    addedRowCount_one: 'new',
+    addedRowCount_other: 'new',
+    changedRowCount_one: 'changed',
+    changedRowCount_other: 'changed',
+    unchangedRowCount_one: 'already loaded',
+    unchangedRowCount_other: 'already loaded',
     matchedByKey: 'Matched by {{fields}}',
     matchedByValues: 'Matched by all values',
     overlapTitle: 'How should it load?',

@@ -43,7 +43,7 @@ export const metrics = {
     median: 'median(value) is the middle value.',
     percentile: 'percentile(value, 0.9) is the value that 90% of the rows stay under.',
   },
-  liveValue: 'Value now',
+  liveValue: 'Current value',
   previewHint: 'No value yet',
   targetKinds: { none: 'None', number: 'Fixed', budget: 'Budget' },
   targetValue: 'Target value',
@@ -79,7 +79,7 @@ export const metrics = {
     unmatched: 'The two datasets share no field name and no date, so only the grand total has a budget.',
     sumOfRates:
       'This metric does not add up over months and groups, but this budget does. An average or a closing balance may fit better.',
-    replaces: 'This replaces the present target of “{{name}}”.',
+    replaces: 'This replaces the current target of “{{name}}”.',
     compare: 'Compare with budget',
     dashboardTitle: '{{metric}} against budget',
   },

@@ -25,7 +25,7 @@ export const portal = {
   },
   collection: {
     label: 'Collection (optional)',
-    placeholder: 'Finance, for example',
+    placeholder: 'e.g. Finance',
     hint: 'Each collection gets a tab on the portal.',
     existing: 'Existing collections',
   },

@@ -31,6 +31,8 @@ export const sharing = {
     sharePdf: 'Share PDF',
     pdfProgress: 'Making the PDF…',
     page: 'Page {{pageNumber}} of {{pageCount}}',
+    appendix: 'Appendix',
+    seeAppendix: 'Excerpt. The whole table is in the appendix.',
     excerpt:
       'Only {{shownCount, number}} of {{rowCount, number}} rows. The table’s Excel file holds them all.',
   },

@@ -41,7 +41,7 @@ export const shell = {
     workspaceClosed: 'You are no longer a member of that workspace',
   },
   link: {
-    unavailableTitle: 'This link does not open',
+    unavailableTitle: 'This link cannot be opened',
     unavailableMessage:
       'The dashboard is not published to you, or you are not a member of its workspace. Ask the person who sent it.',
     openWorkspaces: 'Go to your workspaces',

@@ -13,6 +13,7 @@ export const teams = {
     showMore: 'Show more',
     ownName: '{{name}} (you)',
     joined: 'Joined {{time}}',
+    role: 'Role',
     roleChanged: 'Role changed',
     revokesInvites: 'Ending an admin’s role also revokes all open invites.',
     onlyAdmin: 'You are the only admin. Make someone else an admin before you change your role.',
@@ -26,7 +27,7 @@ export const teams = {
     empty: 'No open invites. Invite someone to get a code.',
     invite: 'Invite someone',
     chooseRole: 'Choose the role they join with',
-    recipient: 'Who can use the code',
+    recipient: 'Kind of code',
     recipients: { person: 'For one person', team: 'For a whole team' },
     recipientHints: {
       person: 'The code works once.',

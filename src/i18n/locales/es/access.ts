@@ -19,14 +19,14 @@ export const access = {
   audience: {
     question: '¿Para todos o para estos grupos?',
     hint: 'Su propietario y los administradores siempre lo ven. Para ocultar sus filas también a los analistas, limita el conjunto de datos.',
-    limitedRows: 'De esto, cada uno ve solo las filas de sus grupos',
+    limitedRows: 'Cada lector ve solo las filas de sus grupos',
     visibleTo: 'Visible para {{groups}}',
     nobody: 'Solo para su propietario y los administradores',
   },
   card: {
     badge: 'Limitado',
     open: 'Acceso: todos',
-    openHint: 'Muestra a cada equipo o persona solo sus filas',
+    openHint: 'Puedes limitar las filas por equipo o persona',
     limited: 'Acceso: limitado',
     limitedHint: 'Quién ve qué filas y por qué',
   },
@@ -87,11 +87,11 @@ export const access = {
     unsaved: 'Así quedará cuando guardes.',
     owner: 'Todas las filas, como propietario',
     admin: 'Todas las filas, como administrador',
-    open: 'Todas las filas, pues está abierto a todos',
+    open: 'Todas las filas: abierto a todos',
     noRule: 'Ninguna fila: no se aplica ninguna regla',
     unusableRule:
       'Ninguna fila: su regla depende de otro conjunto de datos que puede editar o solo ve en parte',
-    throughGroups: '{{rows}}, por {{groups}}',
+    throughGroups: '{{rows}}, por estar en {{groups}}',
   },
   viewAs: {
     start: 'Ver como {{name}}',

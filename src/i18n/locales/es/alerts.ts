@@ -9,10 +9,10 @@ export const alerts = {
   empty: {
     title: 'Aún no hay alertas',
     message:
-      'Toca un KPI o el menú de una línea y elige «Crear alerta». Recibirás un correo cuando la cifra cruce tu límite.',
+      'Toca un KPI o el menú de un gráfico de líneas y elige «Crear alerta». Recibirás un correo cuando la cifra cruce tu límite.',
   },
   states: {
-    triggered: 'Activada',
+    triggered: 'Disparada',
     watching: 'Vigilando',
     waiting: 'Esperando datos',
     paused: 'En pausa',
@@ -28,7 +28,7 @@ export const alerts = {
   history: {
     title: 'Historial',
     checked: 'Última comprobación: {{time}}',
-    empty: 'Ningún cruce hasta ahora. Última comprobación: {{time}}',
+    empty: 'Aún no se ha disparado. Última comprobación: {{time}}',
   },
   form: {
     title: 'Nueva alerta',
@@ -36,7 +36,7 @@ export const alerts = {
     kinds: {
       below: 'Baje de un valor',
       above: 'Supere un valor',
-      'behind-target': 'Quede por detrás del objetivo',
+      'behind-target': 'No cumpla el objetivo',
       unusual: 'Se salga de lo habitual',
     },
     threshold: 'Valor',
@@ -44,7 +44,7 @@ export const alerts = {
     span: 'Periodo',
     periodHint: 'Un periodo sin terminar nunca cuenta como una caída.',
     totalHint: 'El total se comprueba tras cada carga.',
-    alreadyMet: 'Ya es así. Recibirás un correo la próxima vez que ocurra.',
+    alreadyMet: 'Ya se cumple. Recibirás un correo la próxima vez que ocurra.',
     created: 'Alerta creada',
     show: 'Ver',
   },
@@ -60,12 +60,12 @@ export const alerts = {
     day: 'Día',
     time: 'Hora',
     hint: 'Las cifras clave de tus paneles favoritos, sus cambios y lo que merece un vistazo.',
-    delivery: 'A {{email}}, según la hora del espacio de trabajo ({{timeZone}}).',
+    delivery: 'Se envía a {{email}}. Zona horaria: {{timeZone}}.',
     noFavorites: 'No se envía nada hasta que tengas un favorito. Toca la estrella de un panel.',
     noFigures: 'Un administrador no permite cifras en el correo: solo lleva nombres y enlaces.',
     loads: 'Problemas de carga',
-    loadsHint: 'Cuando se rechaza o falta el archivo de un cargador para tus datos',
+    loadsHint: 'Cuando se rechaza o falta una carga automática de tus datos',
     figures: 'Cifras en el correo',
-    figuresHint: 'Desactivado: las alertas y suscripciones solo envían nombres y enlaces.',
+    figuresHint: 'Si lo desactivas, las alertas y suscripciones solo envían nombres y enlaces.',
   },
 };

@@ -16,7 +16,7 @@ export const charts = {
     kpi: {
       name: 'KPI',
       description: 'Una cifra y su variación',
-      options: 'Mediana, razón, formato, objetivo, comparación',
+      options: 'Mediana, ratio, formato, objetivo, comparación',
     },
     summary: {
       name: 'Tabla resumen',
@@ -47,7 +47,7 @@ export const charts = {
     heatmap: {
       name: 'Mapa de calor',
       description: 'El cruce de dos campos, como hora y día',
-      options: 'Mediana, razón, formato',
+      options: 'Mediana, ratio, formato',
     },
     retention: {
       name: 'Retención',
@@ -63,7 +63,7 @@ export const charts = {
     waterfall: {
       name: 'Cascada',
       description: 'Del periodo anterior o el presupuesto al actual',
-      options: 'Formato, dirección buena',
+      options: 'Formato, sentido favorable',
     },
     text: { name: 'Texto', description: 'Un encabezado o una nota breve' },
   },
@@ -75,7 +75,7 @@ export const charts = {
     max: 'Máx.',
     distinct: 'Valores distintos',
     median: 'Mediana',
-    ratio: 'Cociente',
+    ratio: 'Ratio',
   },
   legend: {
     trend: 'Tendencia',
@@ -100,7 +100,7 @@ export const charts = {
     gap: 'Sin datos',
     base: 'Comparado con',
   },
-  hints: { drill: 'Mantén una barra para profundizar', scrub: 'Toca o arrastra para ver valores' },
+  hints: { drill: 'Mantén pulsado para profundizar', scrub: 'Toca o arrastra para ver valores' },
   bars: {
     showAll: 'Ver los {{groupCount}}',
     showFewer: 'Ver menos',

@@ -34,7 +34,7 @@ export const common = {
     message: 'Lo que has escrito no se ha guardado.',
     keepEditing: 'Seguir editando',
   },
-  fieldType: { text: 'Texto', number: 'Número', date: 'Fecha', datetime: 'Fecha, hora' },
+  fieldType: { text: 'Texto', number: 'Número', date: 'Fecha', datetime: 'Fecha/hora' },
   grain: { hour: 'Hora', day: 'Día', week: 'Semana', month: 'Mes', quarter: 'Trimestre', year: 'Año' },
   role: { viewer: 'Lector', analyst: 'Analista', admin: 'Administrador' },
   rowCount_one: '{{count, number}} fila',

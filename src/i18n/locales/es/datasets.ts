@@ -118,12 +118,12 @@ export const datasets = {
   preview: {
     title: 'Vista previa',
     emptyTitle: 'Aún no hay filas',
-    emptyMessage: 'Las filas aparecen aquí al escribirlas, importarlas o enviarlas con el cargador.',
+    emptyMessage: 'Las filas aparecen aquí al escribirlas, importarlas o enviarlas con la carga automática.',
     syncing:
       'Preparando la vista previa: {{synced, number}} de {{total, number}}. Los gráficos ya usan todas las filas.',
   },
   loader: {
-    title: 'Cargador',
+    title: 'Carga automática',
     description: 'Una tarea programada puede mantener este conjunto al día con un comando y una clave.',
     command: 'Comando',
     copyCommand: 'Copiar el comando',

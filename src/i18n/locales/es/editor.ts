@@ -3,7 +3,7 @@ export const editor = {
   editDashboard: 'Editar panel',
   cannotEdit: 'No se puede editar este panel',
   dashboardTitle: 'Título del panel',
-  dashboardTitlePlaceholder: 'Ventas del mes',
+  dashboardTitlePlaceholder: 'P. ej., Ventas del mes',
   dashboardTitleRequired: 'Ponle un título al panel',
   proposalTitle: 'Resumen de {{dataset}}',
   copyTitle: '{{title}} (copia)',
@@ -26,7 +26,7 @@ export const editor = {
     published: 'Publicado',
   },
   status: {
-    private: 'Solo lo ven los administradores y tú',
+    private: 'Solo para ti y los administradores',
     unsaved: 'Cambios sin guardar',
     saved: 'Todos los cambios guardados',
     emptyPublished: 'Añade un widget o retira el panel',
@@ -35,14 +35,12 @@ export const editor = {
   },
   start: {
     title: 'Aún no hay widgets',
-    message:
-      'Obtén indicadores, una tendencia y desgloses listos para ajustar, o añade los widgets uno a uno.',
+    message: 'Parte de widgets sugeridos o añádelos uno a uno.',
     fromDataset: 'Empezar con un conjunto de datos',
   },
   noDatasets: {
     title: 'Aún no hay conjuntos de datos',
-    message:
-      'Los gráficos parten de un conjunto de datos. Importa un archivo o introduce filas y vuelve aquí.',
+    message: 'Importa primero un archivo o escribe unas filas.',
     action: 'Añadir un conjunto de datos',
   },
   form: {
@@ -54,6 +52,7 @@ export const editor = {
     aggregation: 'Agregación',
     numberMeasureHint: 'Elige un campo numérico como medida para sumarlo o promediarlo.',
     title: 'Título del widget',
+    titleHint: 'Si se deja vacío: {{title}}',
     more: 'Más',
   },
   mismatches: {
@@ -82,19 +81,19 @@ export const editor = {
   },
   aggregations: {
     sum: 'Suma',
-    count: 'Conteo',
+    count: 'Recuento',
     avg: 'Media',
     min: 'Mín.',
     max: 'Máx.',
     distinct: 'Distintos',
     median: 'Mediana',
-    ratio: 'Razón',
+    ratio: 'Ratio',
   },
   options: {
     extraAggregations: 'Otras agregaciones',
     denominator: 'Dividido por la suma de',
-    splitBy: 'Dividir por',
-    noSplit: 'Sin dividir',
+    splitBy: 'Separar por',
+    noSplit: 'Sin separar',
     seriesLayout: 'Barras',
     transform: 'Mostrar valores como',
     grain: 'Agrupar por',
@@ -161,14 +160,14 @@ export const editor = {
     measuresBy: '{{measures}} por {{dimensions}}',
     totalOnly: '{{measures}}, solo en conjunto',
     rows: 'Todas las filas de {{fields}}',
-    singleValues: 'Valores sueltos de {{fields}}, como el mínimo y el máximo',
+    singleValues: 'Valores individuales de {{fields}}, como el mínimo y el máximo',
     reset: 'Usar los campos sugeridos',
   },
   dashboardConflict: {
     title: 'Otra persona guardó antes',
     message:
       'Este panel cambió mientras lo editabas. Guarda el tuyo como copia para conservar las dos versiones.',
-    reload: 'Descartar la mía y cargar la suya',
+    reload: 'Descartar mi versión',
   },
   dashboardDeleted: {
     title: 'Este panel se eliminó',

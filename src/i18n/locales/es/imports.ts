@@ -62,7 +62,7 @@ export const imports = {
     title: 'Columnas que se importan',
     all_one: 'Se importa la única columna',
     all_other: 'Se importan las {{count, number}} columnas',
-    noField: 'El conjunto no tiene un campo para ella',
+    noField: 'No se asigna a ningún campo',
   },
   tables: {
     inRow: 'La tabla de la fila {{row}}',

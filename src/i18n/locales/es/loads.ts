@@ -1,6 +1,6 @@
 export const loads = {
   mode: {
-    label: 'Filas existentes',
+    label: 'Modo de carga',
     append: 'Añadir',
     'append-new': 'Añadir solo las filas nuevas',
     upsert: 'Actualizar por clave',
@@ -34,7 +34,7 @@ export const loads = {
     source: {
       rows: 'Entrada manual',
       import: 'Archivo',
-      loader: 'Cargador',
+      loader: 'Carga automática',
     },
     undo: 'Deshacer la última carga',
     undoSeveral: 'Deshacer las últimas {{loadCount}} cargas',
@@ -96,9 +96,12 @@ export const loads = {
     done: '«{{name}}» eliminado definitivamente',
   },
   review: {
-    addedRowCount: 'nuevas',
-    changedRowCount: 'modificadas',
-    unchangedRowCount: 'ya cargadas',
+    addedRowCount_one: 'nueva',
+    addedRowCount_other: 'nuevas',
+    changedRowCount_one: 'modificada',
+    changedRowCount_other: 'modificadas',
+    unchangedRowCount_one: 'ya cargada',
+    unchangedRowCount_other: 'ya cargadas',
     matchedByKey: 'Comparadas por {{fields}}',
     matchedByValues: 'Comparadas por todos los valores',
     overlapTitle: '¿Cómo se debe cargar?',

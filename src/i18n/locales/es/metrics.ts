@@ -14,7 +14,7 @@ export const metrics = {
   noValue: '{{name}} no tiene valor para las filas que coinciden.',
   widgetHint: 'El formato y el objetivo vienen de la métrica del conjunto de datos.',
   kind: 'Tipo',
-  kinds: { total: 'Total', distinct: 'Distintos', ratio: 'Razón', formula: 'Fórmula' },
+  kinds: { total: 'Total', distinct: 'Distintos', ratio: 'Ratio', formula: 'Fórmula' },
   kindHints: {
     total: 'Una suma, un recuento o un promedio, como los ingresos.',
     distinct: 'Cuántos valores distintos hay, como los clientes.',
@@ -63,7 +63,7 @@ export const metrics = {
     quarter: 'Objetivo: {{value}} al trimestre',
     year: 'Objetivo: {{value}} al año',
     level: 'Objetivo: {{value}}',
-    budget: 'Objetivo de «{{name}}»',
+    budget: 'Objetivo según «{{name}}»',
   },
   budget: {
     use: 'Usar como presupuesto',

@@ -25,7 +25,7 @@ export const portal = {
   },
   collection: {
     label: 'Colección (opcional)',
-    placeholder: 'Por ejemplo, Finanzas',
+    placeholder: 'P. ej., Finanzas',
     hint: 'Cada colección tiene una pestaña en el portal.',
     existing: 'Colecciones existentes',
   },

@@ -29,9 +29,11 @@ export const sharing = {
     pdf: 'PDF',
     pdfHint: 'Todos los gráficos y tablas con las cifras de hoy. Quien reciba el archivo podrá leerlo.',
     pdfOffline: 'Para crear un PDF hace falta conexión.',
-    sharePdf: 'Compartir PDF',
+    sharePdf: 'Enviar PDF',
     pdfProgress: 'Creando el PDF…',
     page: 'Página {{pageNumber}} de {{pageCount}}',
+    appendix: 'Anexo',
+    seeAppendix: 'Extracto. La tabla completa está en el anexo.',
     excerpt:
       'Solo {{shownCount, number}} de {{rowCount, number}} filas. El archivo Excel de la tabla las contiene todas.',
   },

@@ -27,12 +27,12 @@ export const shell = {
   },
   offline: {
     title: 'Sin conexión',
-    banner: 'Sin conexión — datos guardados: {{time}}',
+    banner: 'Sin conexión — datos: {{time}}',
     notCachedTitle: 'No disponible sin conexión',
     notCachedMessage: 'No está guardado en tu dispositivo. Se cargará en cuanto te conectes.',
     expiredTitle: 'Conéctate para continuar',
     needsConnection: 'Necesita conexión',
-    changesNeedConnection: 'Los cambios necesitan conexión.',
+    changesNeedConnection: 'Conéctate para hacer cambios.',
   },
   access: {
     title: 'No disponible con tu rol',
