@@ -65,8 +65,6 @@ export function getFieldKey(name: string): string {
 }
 
 export function findField<T extends { name: string }>(fields: readonly T[], name: string): T | undefined {
-  const exactMatch = fields.find((field) => field.name === name);
-  if (exactMatch) return exactMatch;
   const key = getFieldKey(name);
   return fields.find((field) => getFieldKey(field.name) === key);
 }

@@ -6,9 +6,6 @@ import { createSharedCache } from '../memory/shared-cache';
 import type { Steps } from './steps';
 import type { Column } from './table';
 
-/** Of the shared cache's budget, which follows the row limit: it holds a few selections of the largest dataset. */
-const SCAN_CACHE_SHARE = 1 / 32;
-
 /** Selections and scans that the requests of one call share. It never outlives the call. */
 export type ScanCache = LRUCache<string, object>;
 
@@ -24,7 +21,7 @@ export function getObjectId(object: object): number {
 
 export function createScanCache(): ScanCache {
   return new LRUCache({
-    maxSize: SCAN_CACHE_SHARE * getCapacity().cacheBytes,
+    maxSize: getCapacity().scanCacheBytes,
     sizeCalculation: (value, key) => estimateBytes(value) + estimateBytes(key),
   });
 }

@@ -28,7 +28,7 @@ export interface ColumnFilter {
 }
 
 /** All rows of a table that pass `filters`. */
-export interface SelectionDefinition {
+interface SelectionDefinition {
   tableRowCount: number;
   filters: readonly ColumnFilter[];
 }

@@ -15,6 +15,8 @@ export interface Capacity {
   maxWorkspaceBytes: number;
   /** The budget that all caches of one instance share. */
   cacheBytes: number;
+  /** What one call may keep of its selections, their gathered columns and their states. */
+  scanCacheBytes: number;
   /** The memory that the columns which one query filters, groups, sorts or aggregates may take. */
   maxQueryBytes: number;
 }
@@ -24,12 +26,14 @@ const STANDARD_LIMITS = {
   maxDatasetBytes: GIBIBYTE / 2,
   maxWorkspaceBytes: 10 * GIBIBYTE,
   cacheBytes: 384 * MEBIBYTE,
+  scanCacheBytes: 12 * MEBIBYTE,
   maxQueryBytes: 400 * MEBIBYTE,
 };
 const RAISED_LIMITS = {
   maxDatasetBytes: 2 * GIBIBYTE,
   maxWorkspaceBytes: 40 * GIBIBYTE,
   cacheBytes: 1.5 * GIBIBYTE,
+  scanCacheBytes: 80 * MEBIBYTE,
   maxQueryBytes: 1.5 * GIBIBYTE,
 };
 

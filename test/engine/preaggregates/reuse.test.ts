@@ -3,7 +3,7 @@ import { lookUpColumn } from '@server/datasets/lookups/lookup-columns';
 import { takeRows } from '@server/datasets/segments/column-values';
 import { buildTextColumn } from '@server/engine/build-column';
 import { SUM_REDUCER } from '@server/engine/kernels/accumulate';
-import { filterByMask } from '@server/engine/kernels/filter-rows';
+import { filterByMask, filterByRange } from '@server/engine/kernels/filter-rows';
 import { listBlocks } from '@server/engine/lineage';
 import { createScanCache } from '@server/engine/memoize';
 import { admitBuild, MAX_BUILT_ROWS_PER_CALL, SCANS_PER_BUILD } from '@server/engine/preaggregates/admission';
@@ -54,6 +54,17 @@ it('scans only the rows near the ends of a number range', () => {
   for (let call = 0; call < SCANS_PER_BUILD; call++) countReadRows(table, [filterBetween('amount', 1, 10)]);
   // A page of three products has 24 rows, which leaves 67 to 71 and 192 to 202.
   expect(countReadRows(table, [filterBetween('amount', 67, 202)]).summed).toBe(16);
+});
+
+it.each([
+  ['no row', 'few', 10, 0],
+  ['the rows', 'nearly unique', 5_000, 5_000 + 101],
+])('filters %s for ranges on two numbers with %s values', (_rows, _values, valueCount, expectedCount) => {
+  const rows = range(5_000).map((row) => ['P0', row % valueCount, row]);
+  const table = createTable({ product: 'text', size: 'number', amount: 'number' }, rows);
+  const filters = [filterBetween('size', 0, 100), filterBetween('amount', 0, 100)];
+  for (let call = 0; call < SCANS_PER_BUILD; call++) countReadRows(table, filters);
+  expect(sum(filterByRange.mock.calls, ([candidates]) => candidates.length)).toBe(expectedCount);
 });
 
 it('skips the zones whose dates all lie outside a range', () => {

@@ -1,53 +1,12 @@
-import { groups } from 'd3-array';
-
 import { groupByValue } from '../dictionary';
 import { filterSlicesByMask, type Slices } from '../kernels/filter-rows';
 import { takeGroups } from '../kernels/take-rows';
-import { getPrefixId } from '../lineage';
-import { getOrEncode, memoizeByColumn } from '../memoize';
+import { getOrEncode } from '../memoize';
 import { getOperandRanges } from '../predicates';
 import { EMPTY_RANGE, type Range } from '../ranges';
 import { type ColumnFilter, createMask } from '../selection';
-import type { Column } from '../table';
+import { getMaxSliceCount, type SortKey } from './sort-keys';
 import { type KeyLevel, sliceGrouping, type SortOrder } from './sort-order';
-
-/** A column to sort by, and all filters on it. */
-export interface SortKey {
-  column: Column;
-  filters: ColumnFilter[];
-}
-
-/** The leading rows, which a load leaves as they are. */
-const CARDINALITY_SAMPLE_SIZE = 4_096;
-/** With more slices than both of these allow, finding them takes longer than a scan. */
-const SMALL_SLICE_COUNT = 1_000;
-const MIN_ROWS_PER_SLICE = 50;
-
-const estimateCardinality = memoizeByColumn((column: Column) => ({
-  valueCount:
-    column.type === 'number'
-      ? new Set(column.values.subarray(0, CARDINALITY_SAMPLE_SIZE)).size
-      : groupByValue(column).groupCount,
-}));
-
-function isRangeKey({ filters }: SortKey): boolean {
-  return filters.every(({ condition }) => condition.op === 'between');
-}
-
-/**
- * A range on the last key is one slice for each selected combination of the earlier keys. So lists of values come
- * first, and then ranges, the one with the most values last. The order does not follow that of `filters`.
- */
-export function listSortKeys(filters: readonly ColumnFilter[], rowCount: number): SortKey[] {
-  const getRank = (key: SortKey) => (isRangeKey(key) ? estimateCardinality(key.column).valueCount : 0);
-  return groups(filters, ({ column }) => getPrefixId(column, rowCount))
-    .map(([, ofColumn]): SortKey => ({ column: ofColumn[0]!.column, filters: ofColumn }))
-    .sort(
-      (left, right) =>
-        getRank(left) - getRank(right) ||
-        (getPrefixId(left.column, 1) < getPrefixId(right.column, 1) ? -1 : 1),
-    );
-}
 
 /** The first index from `start` up to `end` whose value is above `bound`, or with `isInclusive` equal to it. */
 function findBoundary(
@@ -123,10 +82,9 @@ export function countSlicedItems(slices: Slices): number {
 
 /** The positions in `order` that pass the filters of `keys`, its leading keys. Null if they lie too scattered. */
 export function findSlices(order: SortOrder, keys: readonly SortKey[], tableRowCount: number): Slices | null {
-  const maxSliceCount = Math.max(SMALL_SLICE_COUNT, tableRowCount / MIN_ROWS_PER_SLICE);
   let nodes: Slices = [0, 1];
   for (let depth = 1; depth <= keys.length; depth++) {
-    if (countSlicedItems(nodes) > maxSliceCount) return null;
+    if (countSlicedItems(nodes) > getMaxSliceCount(tableRowCount)) return null;
     nodes = listChildren(nodes, order.levels[depth]!);
     for (const filter of keys[depth - 1]!.filters) nodes = filterNodes(nodes, order, depth, filter);
   }

@@ -6,15 +6,17 @@ import { permuteValues } from '../kernels/take-rows';
 import { getPrefixId, getRangeLength, listBlocks } from '../lineage';
 import { getObjectId, memoizeOn } from '../memoize';
 import type { ScanPart } from '../scan-parts';
-import type { Selection, SelectionDefinition } from '../selection';
+import type { Selection } from '../selection';
 import type { Column, Grouping } from '../table';
 import { admitBuild } from './admission';
 import { type CellTree, coverSlices, getCellTree, hasCellTree, reduceCover } from './cell-tree';
-import { countSlicedItems, findSlices, listSortKeys, type SortKey } from './find-slices';
+import { countSlicedItems, findSlices } from './find-slices';
+import { listSortKeys, type SortKey } from './sort-keys';
 import { createSortOrder, findSortOrder, type SortOrder } from './sort-order';
 
 /** What the groupings of one selection share during a call. */
 interface SelectionPlan {
+  tableRowCount: number;
   keys: SortKey[];
   keyColumns: Column[];
   /** By the id of a grouping's codes. Null if the rows must be scanned. */
@@ -23,21 +25,27 @@ interface SelectionPlan {
 
 const sortedValues = createSharedCache();
 
-function getPlan({ identity }: Selection, { filters, tableRowCount }: SelectionDefinition): SelectionPlan {
+/** Null if no pre-aggregate can serve the selection. */
+function getPlan({ identity, definition }: Selection): SelectionPlan | null {
+  if (!definition || definition.tableRowCount === 0) return null;
+  const { filters, tableRowCount } = definition;
   return memoizeOn(identity, 'plan', () => {
     const keys = listSortKeys(filters, tableRowCount);
-    return { keys, keyColumns: keys.map(({ column }) => column), partsByGrouping: new Map() };
+    return (
+      keys && {
+        tableRowCount,
+        keys,
+        keyColumns: keys.map(({ column }) => column),
+        partsByGrouping: new Map(),
+      }
+    );
   });
 }
 
 /** Parallel to `orders`. Null if the selected rows lie too scattered in any of them. */
-function getSlices(
-  plan: SelectionPlan,
-  orders: readonly SortOrder[],
-  tableRowCount: number,
-): Slices[] | null {
+function getSlices(plan: SelectionPlan, orders: readonly SortOrder[]): Slices[] | null {
   const sliceLists = orders.map((order) =>
-    memoizeOn(plan, String(order.id), () => findSlices(order, plan.keys, tableRowCount)),
+    memoizeOn(plan, String(order.id), () => findSlices(order, plan.keys, plan.tableRowCount)),
   );
   return sliceLists.every((slices) => slices !== null) ? sliceLists : null;
 }
@@ -63,17 +71,15 @@ function getDemandKey(...columnLists: (readonly Column[])[]): string {
  * scanned. `measure` is the column that the scan reads, if any.
  */
 export function selectParts(selection: Selection, grouping: Grouping, measure?: Column): ScanPart[] | null {
-  const { definition, scans } = selection;
   const isUngrouped = grouping.groupCount === 1;
   const groupedColumns = isUngrouped ? [] : grouping.columns;
-  if (!definition || !groupedColumns || definition.tableRowCount === 0) return null;
-  const plan = getPlan(selection, definition);
+  const plan = groupedColumns && getPlan(selection);
+  if (!plan) return null;
   const groupingId = isUngrouped ? null : getObjectId(grouping.codes);
   const sharedParts = plan.partsByGrouping.get(groupingId);
   if (sharedParts !== undefined) return sharedParts;
 
-  const { keyColumns } = plan;
-  const { tableRowCount } = definition;
+  const { keyColumns, tableRowCount } = plan;
   const leadColumn = keyColumns[0] ?? groupedColumns[0] ?? measure;
   if (!leadColumn) return null;
   const blocks = listBlocks(leadColumn, tableRowCount);
@@ -83,13 +89,13 @@ export function selectParts(selection: Selection, grouping: Grouping, measure?: 
   );
   if (missingRowCount > 0) {
     const key = getDemandKey(keyColumns, groupedColumns);
-    if (!admitBuild({ key, tableRowCount, missingRowCount }, scans)) return null;
+    if (!admitBuild({ key, tableRowCount, missingRowCount }, selection.scans)) return null;
   }
 
   const orders = blocks.map(
     (block, index) => cachedOrders[index] ?? createSortOrder(block, keyColumns, tableRowCount),
   );
-  const sliceLists = getSlices(plan, orders, tableRowCount);
+  const sliceLists = getSlices(plan, orders);
   const parts =
     sliceLists &&
     orders.map((order, index) =>
@@ -101,15 +107,11 @@ export function selectParts(selection: Selection, grouping: Grouping, measure?: 
 
 /** The number of rows in `selection`, or null if it takes a scan. It builds nothing. */
 export function countPreaggregatedRows(selection: Selection): number | null {
-  const { definition } = selection;
-  if (!definition || definition.tableRowCount === 0) return null;
-  const plan = getPlan(selection, definition);
-  const { keyColumns } = plan;
-  const { tableRowCount } = definition;
+  const plan = getPlan(selection);
+  if (!plan) return null;
+  const { keyColumns, tableRowCount } = plan;
   if (!keyColumns[0]) return tableRowCount;
   const orders = listBlocks(keyColumns[0], tableRowCount).map((block) => findSortOrder(block, keyColumns));
-  const sliceLists = orders.every((order) => order !== undefined)
-    ? getSlices(plan, orders, tableRowCount)
-    : null;
+  const sliceLists = orders.every((order) => order !== undefined) ? getSlices(plan, orders) : null;
   return sliceLists && sum(sliceLists, countSlicedItems);
 }
