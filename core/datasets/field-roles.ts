@@ -164,7 +164,7 @@ export function isNamedLikePerson({ name }: { name: string }): boolean {
   return PERSONAL_NAME.test(words) || (PERSON_WORDS.test(words) && !CLASSIFIER_WORDS.test(words));
 }
 
-export function isNamedLikeHeadlineMeasure(field: FieldProfile): boolean {
+export function isNamedLikeHeadlineMeasure(field: Pick<FieldProfile, 'name'>): boolean {
   return HEADLINE_WORDS.test(splitWords(field.name).replace(QUALIFIED_AMOUNT, ' amount '));
 }
 

@@ -15,7 +15,12 @@ export function serveApp(lanHost: string | undefined, signal: AbortSignal): Prom
   return runExpo(['start', '--go', `--port=${PORTS.web}`, lanHost ? '--lan' : '--localhost'], {
     cwd: 'dev',
     signal,
-    // Headless mode downloads no desktop debugger and announces nothing on the network.
-    env: { EXPO_UNSTABLE_HEADLESS: '1', ...(lanHost && getLanEnvironment(lanHost)) },
+    env: {
+      // Headless mode downloads no desktop debugger and announces nothing on the network.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // Metro serves lazy bundles only from below its root, `dev/`, so `import()` of a module in `src/` would get 404.
+      EXPO_NO_METRO_LAZY: '1',
+      ...(lanHost && getLanEnvironment(lanHost)),
+    },
   });
 }

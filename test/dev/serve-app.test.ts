@@ -27,3 +27,7 @@ test('with --lan Expo may look up its account, and sends no telemetry', () => {
 test('--lan respects EXPO_OFFLINE=1', () => {
   expect(getExpoEnvironment({ lanHost: LOOPBACK_HOST, offlineSetting: '1' }).EXPO_OFFLINE).toBe('1');
 });
+
+test('dynamic imports, such as the PDF and Excel writers, are part of the main bundle', () => {
+  expect(getExpoEnvironment({}).EXPO_NO_METRO_LAZY).toBe('1');
+});

@@ -1,8 +1,13 @@
 import { greatest } from 'd3-array';
 
 import { type Dataset, getMainDateField, listFields } from '@core/datasets/datasets';
-import type { Field } from '@core/datasets/fields';
+import { isNamedLikeAmount } from '@core/datasets/field-roles';
+import { type Field, findField } from '@core/datasets/fields';
 import { findBudgetField } from '@core/metrics/budget-fields';
+import type { Measure } from '@core/metrics/measures';
+import { isBudgetTarget } from '@core/metrics/targets';
+
+import { getLikelyMeasure } from './metric-definition';
 
 /** The fields of `actuals` by which `budget` can be aligned. `measureNames` are the budget's aggregated fields. */
 export function listMatchedFields(
@@ -30,4 +35,20 @@ export function findLikelyCounterpart(
     candidates,
     (left, right) => countMatches(left) - countMatches(right) || sizeSign * (left.rowCount - right.rowCount),
   );
+}
+
+/** What `budget` is most likely for: a metric that has it already, a namesake of one of its amounts, or the main total. */
+export function chooseActualMeasure(actuals: Dataset, budget: Dataset): Measure {
+  const { metrics } = actuals;
+  const fields = listFields(actuals);
+  const isBudgeted = ({ name }: { name: string }) => findField(listFields(budget), name)?.type === 'number';
+  const budgetedMetric =
+    metrics.find(({ target }) => isBudgetTarget(target) && target.datasetId === budget.id) ??
+    metrics.find(isBudgeted);
+  if (budgetedMetric) return { metric: budgetedMetric.name };
+
+  const budgetedFields = fields.filter((field) => isBudgeted(field) && isNamedLikeAmount(field));
+  if (budgetedFields.length > 0) return getLikelyMeasure(budgetedFields);
+  const total = metrics.find(({ isAdditive }) => isAdditive);
+  return total ? { metric: total.name } : getLikelyMeasure(fields);
 }

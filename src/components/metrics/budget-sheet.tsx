@@ -6,8 +6,7 @@ import { type Dataset, listFields } from '@core/datasets/datasets';
 import { isNamedLikeUndesirable } from '@core/datasets/field-roles';
 import { findField } from '@core/datasets/fields';
 import { listMetrics } from '@core/metrics/dataset-metrics';
-import { formatMeasure, isPlainMeasure, type Measure } from '@core/metrics/measures';
-import { isBudgetTarget } from '@core/metrics/targets';
+import { formatMeasure, isPlainMeasure } from '@core/metrics/measures';
 import { isAdditive } from '@core/queries/aggregations';
 
 import { OfflineNotice } from '@/components/screen/offline-notice';
@@ -21,8 +20,9 @@ import { useWrite } from '@/hooks/use-write';
 import { saveMetric } from '@/services/metrics';
 
 import { BudgetFields } from './budget-fields';
+import { chooseActualMeasure } from './budget-match';
 import { MeasurePicker } from './measure-select';
-import { createDefinition, getLikelyMeasure, isWritable } from './metric-definition';
+import { createDefinition, isWritable } from './metric-definition';
 import { createBudgetDraft, getDraftFormat, suggestName, toBudgetTarget } from './metric-draft';
 
 export const BUDGET_ICON = IconTargetArrow;
@@ -41,14 +41,6 @@ interface BudgetSheetProps extends SheetControl {
   onLinked: (link: BudgetLink) => void;
 }
 
-/** The metric that has this budget already, or the first that adds up, or else a field. */
-function chooseMeasure(actuals: Dataset, budget: Dataset): Measure {
-  const metric =
-    actuals.metrics.find(({ target }) => isBudgetTarget(target) && target.datasetId === budget.id) ??
-    actuals.metrics.find((candidate) => candidate.isAdditive);
-  return metric ? { metric: metric.name } : getLikelyMeasure(listFields(actuals));
-}
-
 /** Makes `budget` the target of a metric on another dataset, and defines that metric if it is only a field so far. */
 export function BudgetSheet({
   budget,
@@ -63,7 +55,7 @@ export function BudgetSheet({
   const isOffline = useIsOffline();
   const [actualsId, setActualsId] = useState(initialActuals.id);
   const actuals = candidates.find(({ id }) => id === actualsId) ?? initialActuals;
-  const [measure, setMeasure] = useState(() => chooseMeasure(actuals, budget));
+  const [measure, setMeasure] = useState(() => chooseActualMeasure(actuals, budget));
   const [draft, setDraft] = useState(() => createBudgetDraft(budget));
   const save = useWrite(saveMetric, {
     onSuccess: (_result, { datasetId, name }) => {
@@ -124,7 +116,7 @@ export function BudgetSheet({
         value={actuals}
         onChange={(dataset) => {
           setActualsId(dataset.id);
-          if (dataset !== actuals) setMeasure(chooseMeasure(dataset, budget));
+          if (dataset !== actuals) setMeasure(chooseActualMeasure(dataset, budget));
         }}
       />
       <MeasurePicker

@@ -1,5 +1,9 @@
 // The common kinds of metric are chosen, not typed. Only their formula is stored, and it is read back into choices.
-import { isNamedLikeAmount, isNamedLikeIdentifier } from '@core/datasets/field-roles';
+import {
+  isNamedLikeAmount,
+  isNamedLikeHeadlineMeasure,
+  isNamedLikeIdentifier,
+} from '@core/datasets/field-roles';
 import type { Field } from '@core/datasets/fields';
 import { formatMeasure, isPlainMeasure, type Measure } from '@core/metrics/measures';
 import { AGGREGATIONS } from '@core/queries/aggregations';
@@ -99,10 +103,11 @@ export function parseDefinition(formula: string, fields: readonly Field[]): Metr
   return { kind: 'formula', operand: ROW_COUNT, divisor: ROW_COUNT, formula };
 }
 
-/** The sum of the field that most likely holds amounts, or else the number of rows. */
+/** The sum of the field that most likely holds amounts, revenue before quantities, or else the number of rows. */
 export function getLikelyMeasure(fields: readonly Field[]): Measure {
   const numberFields = fields.filter(({ type, isHidden }) => type === 'number' && !isHidden);
-  const field = numberFields.find(isNamedLikeAmount) ?? numberFields.at(-1);
+  const amountFields = numberFields.filter(isNamedLikeAmount);
+  const field = amountFields.find(isNamedLikeHeadlineMeasure) ?? amountFields[0] ?? numberFields.at(-1);
   return field ? { field: field.name, aggregation: 'sum' } : ROW_COUNT.measure;
 }
 

@@ -100,6 +100,7 @@ export function NewAlertSheet({ snapshot, widgetId, isOpen, onClose }: NewAlertS
   const [span = null] = [chosenSpan, period, ...spanOptions].filter((candidate) =>
     spanOptions.includes(candidate),
   );
+  const periodHint = t(kind === 'behind-target' ? 'form.paceHint' : 'form.periodHint');
   const filters = snapshot.filters.filter(({ field }) => !result.notApplied.includes(field));
   const source = { widgetId, filters, span };
   const preview = useDatasetQuery<'alert'>(
@@ -161,7 +162,7 @@ export function NewAlertSheet({ snapshot, widgetId, isOpen, onClose }: NewAlertS
         )}
         <Select
           label={t('form.span')}
-          hint={t(span ? 'form.periodHint' : 'form.totalHint')}
+          hint={span ? periodHint : t('form.totalHint')}
           options={spanOptions.map((value, index) => ({
             value: index,
             label: describeSpan(value, presenter.t),

@@ -40,7 +40,7 @@ function listTargetNotes(
   const missingFields = target.missingFields.filter((name) => name !== hiddenName);
   return [
     range && t('notes.range', { ns: 'metrics', noun, range: getRangeName(range, result.today, formatters) }),
-    (target.isProrated || elapsedRange) && t('notes.prorated', { ns: 'metrics' }),
+    target.isProrated && t('notes.prorated', { ns: 'metrics' }),
     missingFields.length > 0 &&
       describeMissingTarget({ t, result: { target: { ...target, missingFields, value: null } } }),
   ];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DraftWidget } from '@core/dashboards/dashboard-writes';
 import type { Dataset } from '@core/datasets/datasets';
+import type { Filter } from '@core/queries/filters';
 import { isPeriodFilter } from '@core/queries/period-filters';
 import type { WidgetDefinition } from '@core/widgets/widgets';
 import { canModify } from '@core/workspaces/permissions';
@@ -14,6 +15,7 @@ import { createDocumentId } from '@/lib/firebase';
 import { type DatasetAnalysis, proposeWidgets } from '../proposals/dashboard-proposal';
 import { useDatasetAnalysis } from '../proposals/use-dataset-analysis';
 import { proposeBudgetWidgets } from '../targets/budget-proposal';
+import { useBudgetPeriod } from '../targets/use-budget-period';
 import { StartOptions } from './start-options';
 import { SuggestedMetricsCard } from './suggested-metrics-card';
 import type { DraftState } from './use-dashboard-draft';
@@ -25,31 +27,39 @@ export interface ProposalRequest {
   budgetMetric?: string;
 }
 
+interface Proposal {
+  definitions: WidgetDefinition[];
+  period: Filter | null;
+  /** Absent for a budget. */
+  analysis?: DatasetAnalysis;
+}
+
 interface EmptyDraftProps extends ProposalRequest {
   onSelectDataset: (datasetId: string) => void;
-  /** `analysis` is absent for a budget. */
-  onProposed: (dataset: Dataset, definitions: WidgetDefinition[], analysis?: DatasetAnalysis) => void;
+  onProposed: (dataset: Dataset, proposal: Proposal) => void;
 }
 
 function EmptyDraft({ datasetId, budgetMetric, onSelectDataset, onProposed }: EmptyDraftProps) {
   const datasets = useDatasets().data ?? [];
   const dataset = datasets.find(({ id }) => id === datasetId);
-  const {
-    data: analysis,
-    error,
-    isFetching,
-    refetch,
-  } = useDatasetAnalysis(budgetMetric ? undefined : dataset);
+  const analysisQuery = useDatasetAnalysis(budgetMetric ? undefined : dataset);
+  const budgetPeriodQuery = useBudgetPeriod(dataset, budgetMetric);
+  const { error, isFetching, refetch } = budgetMetric ? budgetPeriodQuery : analysisQuery;
+  const analysis = analysisQuery.data;
+  const budgetPeriod = budgetPeriodQuery.data;
 
   const reportProposal = useEffectEvent(() => {
     if (!dataset) return;
-    const definitions = budgetMetric
-      ? proposeBudgetWidgets(dataset, budgetMetric, datasets)
-      : analysis && proposeWidgets(analysis);
-    // There are none until the analysis has arrived, or the listener has delivered the metric's new budget.
-    if (definitions) onProposed(dataset, definitions, analysis);
+    if (analysis) {
+      const period = analysis.period?.filter ?? null;
+      onProposed(dataset, { definitions: proposeWidgets(analysis), period, analysis });
+    } else if (budgetMetric && budgetPeriod !== undefined) {
+      // There are none until the listener has delivered the metric's new budget.
+      const definitions = proposeBudgetWidgets(dataset, budgetMetric, datasets);
+      if (definitions) onProposed(dataset, { definitions, period: budgetPeriod });
+    }
   });
-  useEffect(() => reportProposal(), [dataset, analysis]);
+  useEffect(() => reportProposal(), [dataset, analysis, budgetPeriod]);
 
   const failure = isFetching ? null : error;
   return (
@@ -75,7 +85,7 @@ export function DashboardStart({ draft, ...initialRequest }: ProposalRequest & {
     return widgets;
   }
 
-  const applyProposal: EmptyDraftProps['onProposed'] = (dataset, definitions, analysis) => {
+  const applyProposal: EmptyDraftProps['onProposed'] = (dataset, { definitions, period, analysis }) => {
     const widgets = setDefinitions(definitions);
     const { defaultView } = draft;
     setRequest({});
@@ -84,8 +94,8 @@ export function DashboardStart({ draft, ...initialRequest }: ProposalRequest & {
         ? t('metrics:budget.dashboardTitle', { metric: request.budgetMetric })
         : t('proposalTitle', { dataset: dataset.name }),
     );
-    if (analysis?.period && !defaultView.filters.some(isPeriodFilter)) {
-      draft.setDefaultView({ ...defaultView, filters: [analysis.period.filter, ...defaultView.filters] });
+    if (period && !defaultView.filters.some(isPeriodFilter)) {
+      draft.setDefaultView({ ...defaultView, filters: [period, ...defaultView.filters] });
     }
     if (analysis?.suggestions.length && canModify(actor, dataset)) setOffer({ analysis, widgets });
   };

@@ -112,7 +112,10 @@ export function proposeWidgets(
     .slice(0, measures.length < 4 ? 2 : 4)
     .map((measure) => createWidget('kpi', measure));
   const timeAxis = period ? findField(fields, mainDateName) : ranked.timeAxes[0];
-  if (timeAxis) widgets.push(createWidget('line', lead, timeAxis, { window: period?.trendWindow }));
+  // The 13 months before a trend of 13 would put November under December.
+  const comparison = period?.trendWindow.unit === 'month' ? 'previous-year' : undefined;
+  if (timeAxis)
+    widgets.push(createWidget('line', lead, timeAxis, { window: period?.trendWindow, comparison }));
   widgets.push(
     ...breakdowns.map((field, index) =>
       index === 0 ? proposeSummary(analysis, field, measures) : createWidget('bar', lead, field),

@@ -16,6 +16,8 @@ const NAME_PATTERNS = {
   cost: `(total ?)?costs?|cogs|cost of (goods( sold)?|sales)|(gesamt)?kosten|wareneinsatz|cost[eo]s?( total)?`,
   unitCost: `unit ?cost|cost ?(price|per unit)|stuckkosten|einkaufspreis|cost[eo] unitario`,
   order: `(sales ?)?(order|ord|invoice|transaction|receipt)(${IDENTIFIER_SUFFIX})?|(auftrags?|bestell(ung)?|rechnungs?|beleg)(${IDENTIFIER_SUFFIX})?|${IDENTIFIER_PREFIX}(pedido|orden|factura)`,
+  /** A row's position within its order. */
+  lineNumber: `((sales ?)?order|invoice)? ?line( ?item)?(${IDENTIFIER_SUFFIX})?|pos(itions?)?(${IDENTIFIER_SUFFIX})?|${IDENTIFIER_PREFIX}linea`,
   customer: `(customer|client|cust|kunden?)(${IDENTIFIER_SUFFIX}| ?name)?|${IDENTIFIER_PREFIX}cliente`,
   /** A level that each date restates, so that it does not add up over time. */
   stock: `((closing|ending|total) ?)?(stock|inventory|head ?count)( ?(value|level|quantity|qty|units))?|(\\w+ )?on ?hand( \\w+)?|(closing|ending) ?(balance|cash)|(lager|end)?bestand(swert)?|existencias|inventario|saldo final`,

@@ -9,7 +9,7 @@ import {
   isNamedLikeHeadlineMeasure,
 } from '@core/datasets/field-roles';
 
-import { findRevenueField } from './field-meanings';
+import { findFieldMeaning, findIdentifierField, findRevenueField } from './field-meanings';
 
 /** A bar chart reads best with about this many bars. */
 const IDEAL_GROUP_COUNT = 6;
@@ -63,12 +63,16 @@ export function rankFields(fields: readonly FieldProfile[]): RankedFields {
         !field.isHidden && field.distinctCount >= minDistinctCount && roles.includes(getRankedRole(field)),
     );
   const revenueField = findRevenueField(fields);
+  const lineNumberField = findIdentifierField(fields, 'order') && findFieldMeaning(fields, 'lineNumber');
   return {
     measures: sortByScore(
       selectFields(1, 'additive', 'nonAdditive').filter(({ isLookedUp }) => !isLookedUp),
       (field) => scoreMeasure(field) + Number(field === revenueField),
     ),
     timeAxes: sortByScore(selectFields(2, 'date', 'calendarPart'), scoreTimeAxis),
-    categories: sortByScore(selectFields(2, 'category'), scoreCategory),
+    categories: sortByScore(
+      selectFields(2, 'category').filter((field) => field !== lineNumberField),
+      scoreCategory,
+    ),
   };
 }

@@ -1,6 +1,11 @@
+import type { QueryRequest } from '@core/api/queries';
 import { type Dataset, getMainDateField } from '@core/datasets/datasets';
 import { findField } from '@core/datasets/fields';
+import { formatMeasure } from '@core/metrics/measures';
 import { isBudgetTarget } from '@core/metrics/targets';
+import type { Filter } from '@core/queries/filters';
+import { createPeriodFilter } from '@core/queries/period-filters';
+import type { SummaryResult } from '@core/queries/results';
 import { type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 
 import { listMatchedFields } from '@/components/metrics/budget-match';
@@ -41,4 +46,23 @@ export function proposeBudgetWidgets(
         ]
       : []),
   ].map((definition) => widgetDefinitionSchema.parse(definition));
+}
+
+/**
+ * The dates of the budget of `metric`, so that a value and its share of the budget describe the same rows.
+ * Null if they do so without a period, or the budget has not begun.
+ */
+export async function proposeBudgetPeriod(
+  datasetId: string,
+  metric: string,
+  readSummary: (request: QueryRequest<'query'>) => Promise<Pick<SummaryResult, 'targetNotes' | 'today'>>,
+): Promise<Filter | null> {
+  const { targetNotes, today } = await readSummary({
+    kind: 'query',
+    datasetId,
+    dimensions: [],
+    metrics: [`target(${formatMeasure({ metric })})`],
+  });
+  const range = targetNotes?.hasUncoveredRows ? targetNotes.range : undefined;
+  return range && range.from <= today ? createPeriodFilter(range) : null;
 }

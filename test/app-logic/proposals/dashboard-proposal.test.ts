@@ -34,6 +34,11 @@ describe('the proposal for order lines', () => {
     ]);
   });
 
+  it('compares each month of the trend with the same month a year earlier', async () => {
+    const line = proposeWidgets(await analyzeOrderLines()).find(({ type }) => type === 'line');
+    expect(line.options.comparison).toBe('previous-year');
+  });
+
   it('refers to no metric before one is accepted', async () => {
     expect(JSON.stringify(proposeWidgets(await analyzeOrderLines()))).not.toContain('"metric"');
   });
@@ -126,6 +131,18 @@ describe('proposeWidgets', () => {
       options: { sort: 'label' },
     });
   });
+
+  it.each(['Line Item', 'OrderLineNumber', 'Pos'])(
+    'does not break down by the line number %s',
+    async (name) => {
+      const widgets = await proposeForRows(
+        { 'Order ID': 'number', [name]: 'number', Sales: 'number' },
+        90,
+        (index) => [Math.floor(index / 3), 1 + (index % 3), 100 / (1 + (index % 3))],
+      );
+      expect(widgets.map(({ dimension }) => dimension)).not.toContain(name);
+    },
+  );
 
   it('does not break down by a field with one value', async () => {
     expect(await proposeForRows({ country: 'text' }, 20, () => ['Spain'])).toHaveLength(1);

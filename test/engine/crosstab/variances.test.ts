@@ -64,6 +64,15 @@ describe('an unfinished month', () => {
     });
   });
 
+  it.each([
+    ['2026-03-10', true],
+    ['2026-02-28', false],
+  ])('with rows up to %s has isProrated %s', (lastDate, expected) => {
+    const rows = listDates('2026-01-01', lastDate).map((day) => [day, 10, 'North']);
+    const table = createTable({ day: 'date', amount: 'number', region: 'text' }, rows);
+    expect(runVariance({}, [], table).columns[2].target.isProrated).toBe(expected);
+  });
+
   it('is followed by months without a variance', () => {
     const result = runVariance({ dimensions: [{ field: 'day', grain: 'month' }] }, []);
     expect(findRow(result, '2026-04-01').values).toEqual([null, 300, null]);

@@ -201,3 +201,50 @@ describe('a KPI', () => {
     expect(runKpi(DAILY_ROWS, [filter])).not.toHaveProperty('omitsForecast');
   });
 });
+
+describe('a closure from January 21 to the end of February', () => {
+  function createRowsClosedIn(years) {
+    const isClosed = (date) => years.some((year) => `${year}-01-21` <= date && date < `${year}-03-01`);
+    return createRows(
+      listDates('2024-03-01', '2027-01-08').filter((date) => !isClosed(date)),
+      100,
+    );
+  }
+
+  it('is expected again after two years in a row', () => {
+    expect(listForecast(createRowsClosedIn([2025, 2026]), { ...BY_MONTH, forecastPeriods: 3 })).toEqual([
+      ['2027-01-01', 2_000],
+      ['2027-02-01', 0],
+      ['2027-03-01', 3_100],
+    ]);
+  });
+
+  it('is not expected again after one year', () => {
+    expect(listForecast(createRowsClosedIn([2026]), BY_MONTH)).toEqual([
+      ['2027-01-01', 3_100],
+      ['2027-02-01', 2_800],
+    ]);
+  });
+
+  it('ends the running month of a KPI', () => {
+    const { forecastNotes } = runDatedWidget(
+      createRowsClosedIn([2025, 2026]),
+      { type: 'kpi' },
+      [THIS_MONTH],
+      {
+        includesForecast: true,
+      },
+    );
+
+    expect(forecastNotes.total.value).toBeCloseTo(2_000);
+  });
+});
+
+it('takes the years before a region opened for no closure', () => {
+  const rows = [
+    ...listDates('2024-01-01', '2027-01-08').map((date) => [date, 100, 'North']),
+    ...listDates('2026-03-01', '2027-01-08').map((date) => [date, 100, 'South']),
+  ];
+
+  expect(listForecast(rows, BY_MONTH, [filterIn('region', 'South')])[0]).toEqual(['2027-01-01', 3_100]);
+});

@@ -25,6 +25,8 @@ export interface PeriodHistory {
   /** Parallel to `periods`. */
   series: PeriodSeries;
   gaps: Range[];
+  /** By index in `periods`: the values that `series` leaves out because of a gap. */
+  valuesInGaps: Map<number, number>;
   /** The last period lies in a gap, and no row follows it. */
   hasStopped: boolean;
 }
@@ -98,18 +100,21 @@ export function computePeriodHistory(
     memoizeOn(periods, 'grouping', () => groupCodesByRange(scope.column, periods)),
   );
   const periodValues = readValues(byPeriod, query.metric, true);
+  const valuesInGaps = new Map<number, number>();
+  gapDayCounts.forEach((gapDayCount, index) => {
+    if (gapDayCount > MAX_GAP_SHARE * dayCounts[index]!) valuesInGaps.set(index, periodValues[index] ?? 0);
+  });
   const filterStart = scope.filteredRanges[0]!.from;
   const usableValues = periods.map((period, index) => {
     const isLeftOut =
       scope.filteredRanges.length > 1 && period.from >= filterStart && !isAdmitted(scope, period);
-    return isLeftOut || gapDayCounts[index]! > MAX_GAP_SHARE * dayCounts[index]!
-      ? NaN
-      : (periodValues[index] ?? NaN);
+    return isLeftOut || valuesInGaps.has(index) ? NaN : (periodValues[index] ?? NaN);
   });
   const sampleSizes = query.metric.isAdditive ? undefined : byPeriod.rowCounts;
   return {
     periods,
     gaps,
+    valuesInGaps,
     hasStopped,
     series: {
       values: new Float64Array(usableValues),

@@ -14,7 +14,7 @@ import type { CellSet } from './cell-sets';
 import { createChangeReader, findTotalRanges } from './changes';
 import { aggregateLeaves, countLeafRows, type Cube } from './cube';
 import type { Presence } from './presence';
-import { createVarianceReader, listBudgetPresences, planVariance } from './variances';
+import { createVarianceReader, describeVarianceTarget, listBudgetPresences, planVariance } from './variances';
 
 /** By cell. A cell without an entry has no value. */
 export interface ColumnValues {
@@ -95,7 +95,10 @@ function planVarianceColumn(cube: Cube, query: ChartQuery): ColumnPlan {
   const plan = planVariance(cube, targetQuery, target);
   if (!plan) return { ...BLANK_COLUMN, description: { target } };
   return {
-    description: { target, ...(plan.elapsed && { elapsedRange: formatDayRange(plan.elapsed) }) },
+    description: {
+      target: describeVarianceTarget(plan, target),
+      ...(plan.elapsed && { elapsedRange: formatDayRange(plan.elapsed) }),
+    },
     presences: listBudgetPresences(cube, plan.target.selection),
     createReader: () => createDifferenceReader(createVarianceReader(cube, plan), 'difference'),
   };

@@ -2,9 +2,11 @@ import type { ChartTarget } from '@core/metrics/targets';
 import type { Operands } from '@core/queries/crosstab';
 
 import { readValues } from '../charts/axis';
+import { groupAll } from '../dictionary';
 import { accumulateRowCounts } from '../kernels/accumulate';
 import { parseDayRange, type Range } from '../ranges';
 import type { Selection } from '../selection';
+import { findProratedGroups } from '../targets/target-notes';
 import { narrowToDays, planPace, readActuals, type TargetQuery } from '../targets/total-target';
 import { isInMonths } from '../time/period-shift';
 import type { CellSet } from './cell-sets';
@@ -45,6 +47,13 @@ export function planVariance(
   if (!runningMonth || splitsMonths) return { actual, target: actual, elapsed };
   const deferred = { query: selectDays(runningMonth.days), share: runningMonth.remainingShare };
   return { actual, target: selectDays({ ...range, to: runningMonth.days.to }), deferred, elapsed };
+}
+
+/** `total`, which in an unfinished period is prorated only if the complete days cut one of the target's periods. */
+export function describeVarianceTarget({ actual, elapsed }: VariancePlan, total: ChartTarget): ChartTarget {
+  if (!elapsed) return total;
+  const elapsedRows = { ...actual, grouping: groupAll(actual.table.rowCount) };
+  return { ...total, isProrated: findProratedGroups(elapsedRows).size > 0 };
 }
 
 /** Returns a function that gives the actual and the target of a set's cells. */

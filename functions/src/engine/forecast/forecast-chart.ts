@@ -38,7 +38,7 @@ export function* forecastChart(
 
   const periods = listFuturePeriods(scope, history, { grain, maxCount: periodCount });
   if (!periods[0] || isCovered(scope.profile, periods[0])) return createRefusal('past');
-  const forecast = yield* forecastHistory(scope, history, { periods, subject: 'period' });
+  const forecast = yield* forecastHistory(scope, history, { metric, periods, subject: 'period' });
   if ('refusal' in forecast) return createRefusal(forecast.refusal);
 
   const lastLabel = formatIsoDate(history.periods.at(-1)!.from);

@@ -43,7 +43,7 @@ export function* forecastSum(
   // A forecast longer than its history is refused, so a range that ends in 9999 need not be listed.
   const maxCount = history.periods.length + 1;
   const periods = listFuturePeriods(scope, history, { grain, maxCount, lastDay: period.to });
-  const forecast = yield* forecastHistory(scope, history, { periods, subject: 'sum' });
+  const forecast = yield* forecastHistory(scope, history, { metric: query.metric, periods, subject: 'sum' });
   if ('refusal' in forecast) return forecast;
 
   const elapsed = { from: period.from, to: coverage.to };

@@ -82,10 +82,14 @@ function dropLeadingGap(series: PeriodSeries): PeriodSeries {
   return { values: values.subarray(start), dayCounts: dayCounts.slice(start), weekLength, yearLength };
 }
 
-/** Forecasts one period for each of `futureDayCounts`. Null if the series is too short to test that. */
+/**
+ * Forecasts one period for each of `futureDayCounts`, scaled by its entry in `openShares`, if any. Null if the
+ * series is too short to test that.
+ */
 export function* forecastSeries(
   history: PeriodSeries,
   futureDayCounts: readonly number[],
+  openShares: readonly number[] = [],
 ): Steps<SeriesForecast | null> {
   const series = dropLeadingGap(history);
   const { values, dayCounts, weekLength } = series;
@@ -114,8 +118,9 @@ export function* forecastSeries(
   const minValue = values.some((value) => value < 0) ? -Infinity : 0;
 
   function estimateSteps(steps: number[], marginPerSpread: number): Estimate {
-    const value = sum(steps, (step) => prediction.values[step]);
-    const margin = marginPerSpread * getSpread(prediction, steps);
+    const value = sum(steps, (step) => prediction.values[step]! * (openShares[step] ?? 1));
+    const openSteps = steps.filter((step) => openShares[step] !== 0);
+    const margin = marginPerSpread * getSpread(prediction, openSteps);
     return { value, lower: Math.max(value - margin, minValue), upper: value + margin };
   }
 

@@ -8,7 +8,7 @@ import { replaceDateFilters } from '../charts/date-scope';
 import type { CellSet } from '../crosstab/cell-sets';
 import { createChangeReader, findTotalRanges } from '../crosstab/changes';
 import { aggregateLeaves, type Cube } from '../crosstab/cube';
-import { createVarianceReader, planVariance } from '../crosstab/variances';
+import { createVarianceReader, describeVarianceTarget, planVariance } from '../crosstab/variances';
 import { formatDayRange } from '../ranges';
 import type { Selection } from '../selection';
 import { computeTotalTarget, type TargetQuery } from '../targets/total-target';
@@ -42,7 +42,10 @@ function resolveTarget(cube: Cube, query: TargetQuery): WaterfallBase {
   const days = plan.elapsed ? formatDayRange(plan.elapsed) : target.range;
   const field = cube.dateScope?.field.name;
   return {
-    description: { target, ...(days && field && { currentDays: { ...days, field } }) },
+    description: {
+      target: describeVarianceTarget(plan, target),
+      ...(days && field && { currentDays: { ...days, field } }),
+    },
     reader: { readOperands, selection: plan.actual.selection },
   };
 }

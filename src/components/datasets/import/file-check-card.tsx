@@ -1,5 +1,6 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
+import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
+import { isNamedLikeAmount, isNamedLikeIdentifier } from '@core/datasets/field-roles';
 import { findField } from '@core/datasets/fields';
 import type { ColumnSum, FilePreview } from '@core/datasets/file-reading';
 import type { ValueFormat } from '@core/datasets/value-format';
@@ -45,12 +47,23 @@ function FileTotal({
   );
 }
 
+/** Only the first few are shown at once, and an export often starts with several identifiers. */
+function sortByRelevance(sums: readonly ColumnSum[]): ColumnSum[] {
+  return sort(
+    sums,
+    ({ fileTotal }) => fileTotal?.isMatching !== false,
+    ({ fileTotal }) => !fileTotal,
+    ({ field }) => !isNamedLikeAmount({ name: field }),
+    ({ field }) => isNamedLikeIdentifier({ name: field }),
+  );
+}
+
 /** The figures by which someone who knows the file can tell that it was read right. */
 export function FileCheckCard({ preview }: { preview: FilePreview }) {
   const { t } = useTranslation('imports');
   const { formatDateRange, formatValue } = useFormatters();
   // Percentages add up only where the file shows that they do.
-  const sums = preview.sums
+  const sums = sortByRelevance(preview.sums)
     .map((columnSum) => ({ ...columnSum, format: findField(preview.fields, columnSum.field)?.format }))
     .filter(({ format, fileTotal }) => format?.style !== 'percent' || fileTotal?.isMatching);
   if (sums.length + preview.dateRanges.length === 0) return null;

@@ -44,16 +44,6 @@ function DefinitionFields({
         onStartOver={() => onChange(createDefault({ datasetId, fields: [...fields] }))}
       />
       {Fields && <Fields {...props} control={form.control} />}
-      {multiMeasureType && (
-        <Button
-          variant="link"
-          size="small"
-          icon={IconPlus}
-          label={t('form.addMeasure', { ns: 'plots' })}
-          onPress={() => form.selectType(multiMeasureType)}
-          style={styles.addMeasure}
-        />
-      )}
       <LocalFilterField
         allowsMetricFilters
         datasetId={datasetId}
@@ -68,6 +58,16 @@ function DefinitionFields({
           isInitiallyExpanded={!BASIC_AGGREGATIONS.includes(definition.aggregation)}
           hasError={form.hasInvalidText}
         >
+          {multiMeasureType && (
+            <Button
+              variant="link"
+              size="small"
+              icon={IconPlus}
+              label={t('form.addMeasure', { ns: 'plots' })}
+              onPress={() => form.selectType(multiMeasureType)}
+              style={styles.addMeasure}
+            />
+          )}
           <Options {...props} control={form.control} />
           <WindowOptions {...props} />
         </MoreOptions>

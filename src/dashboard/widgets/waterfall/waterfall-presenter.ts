@@ -30,7 +30,7 @@ function listBaseNotes(
       ? t('kpi.partialNote')
       : comparison?.dayCounts && t('kpi.lengthNote', comparison.dayCounts),
     target && currentDays && getRangeName(currentDays, today, formatters),
-    (target?.isProrated === true || target?.isUnfinished) && t('notes.prorated', { ns: 'metrics' }),
+    target?.isProrated && t('notes.prorated', { ns: 'metrics' }),
   ];
   return notes.flatMap((note) => (note ? note.replace(/\.$/, '') : []));
 }

@@ -43,6 +43,7 @@ export const alerts = {
     percentage: 'Wert in %',
     span: 'Zeitraum',
     periodHint: 'Ein laufender Zeitraum zählt nie als Rückgang.',
+    paceHint: 'Eine Summe wird nach einem Fünftel des Zeitraums auch am anteiligen Ziel gemessen.',
     totalHint: 'Der Gesamtwert wird nach jedem Laden geprüft.',
     alreadyMet: 'Das ist bereits der Fall. Sie erhalten eine E-Mail, wenn es das nächste Mal passiert.',
     created: 'Alarm erstellt',

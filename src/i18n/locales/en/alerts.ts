@@ -43,6 +43,7 @@ export const alerts = {
     percentage: 'Value in %',
     span: 'Period',
     periodHint: 'An unfinished period never counts as a fall.',
+    paceHint: 'A total is also judged by its pace, after a fifth of the period.',
     totalHint: 'The total is checked after each load.',
     alreadyMet: 'This is already the case. You will get an e-mail the next time it happens.',
     created: 'Alert created',

@@ -43,6 +43,7 @@ export const alerts = {
     percentage: 'Valor en %',
     span: 'Periodo',
     periodHint: 'Un periodo sin terminar nunca cuenta como una caída.',
+    paceHint: 'Un total también se evalúa por su ritmo, pasada una quinta parte del periodo.',
     totalHint: 'El total se comprueba tras cada carga.',
     alreadyMet: 'Ya se cumple. Recibirás un correo la próxima vez que ocurra.',
     created: 'Alerta creada',

@@ -82,6 +82,16 @@ test('resumes a failed upload at the part that failed', async () => {
   ]);
 });
 
+test('shows the sum of an amount before those of identifiers', async () => {
+  const identifierSums = [...'ABCDEFGH'].map((letter) => ({ field: `${letter} key`, sum: 1 }));
+
+  await chooseFile({
+    inspectUpload: () => ({ ...PREVIEW, sums: [...identifierSums, { field: 'amount', sum: 4321 }] }),
+  });
+
+  expect(await screen.findByText('4,321')).toBeOnTheScreen();
+});
+
 test('prevents auto-lock while the file is being sent', async () => {
   useKeepAwake.mockClear();
 
