@@ -25,7 +25,7 @@ export const GIBIBYTE = 1024 * MEBIBYTE;
 const STANDARD_LIMITS = {
   maxDatasetBytes: GIBIBYTE / 2,
   maxWorkspaceBytes: 10 * GIBIBYTE,
-  cacheBytes: 384 * MEBIBYTE,
+  cacheBytes: 320 * MEBIBYTE,
   scanCacheBytes: 12 * MEBIBYTE,
   maxQueryBytes: 400 * MEBIBYTE,
 };
