@@ -65,7 +65,7 @@ test('the portal, the menu and settings', async ({ page, context, team }) => {
   for (const [title, widget] of Object.entries(LEAD_WIDGETS)) {
     await createDashboard(admin, workspaceId, { title, widgets: [{ ...widget, datasetId }] });
   }
-  await publishRegions(team);
+  await publishRegions(team, [{ aggregation: 'max' }]);
   await admin.call('createWorkspace', { name: 'Logistics and fulfilment, northern Europe' });
   await openApp(page, admin);
   await captureWithText(page, /^\$/, 'portal');

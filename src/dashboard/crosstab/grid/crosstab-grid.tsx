@@ -1,5 +1,5 @@
 import { cumsum } from 'd3-array';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 
 import { usePinnedScroll } from '@/components/table/use-pinned-scroll';
@@ -8,9 +8,10 @@ import { createThemedStyles } from '@/theme/use-theme';
 import type { Block } from '../crosstab-presenter';
 import type { Shader } from '../shading';
 import { type RowLine, type TableLine, toRowLine } from '../use-table-lines';
-import { BlockCell, type CellProps, LabelCell } from './grid-cells';
+import { BlockCell, type CellProps, LabelCell, StaticBlockCell } from './grid-cells';
 import { BlockHeader, type HeaderProps, LabelHeader } from './grid-header';
 import { PagingRow } from './paging-row';
+import { useBlockWindows } from './use-block-windows';
 
 interface CrosstabGridProps extends HeaderProps, Pick<CellProps, 'actions'> {
   lines: readonly TableLine[];
@@ -28,15 +29,16 @@ export function CrosstabGrid({ lines, shader, actions, isInline, ...headerProps 
   const contentWidth = labelWidth + blocks.length * blockWidth;
   const maxOffset = Math.max(0, contentWidth - tableWidth);
 
-  // Only the blocks within about a screen of the view are mounted, so the offset counts in whole screens.
-  const [screenIndex, setScreenIndex] = useState(startsAtEnd ? Infinity : 0);
-  const { bodyProps, verticalScrollRef, pinnedStyle, followingStyle } = usePinnedScroll(
-    lines[0]?.key,
-    (offset) => setScreenIndex(Math.floor(offset / tableWidth)),
+  const { mounted, pressable, trackOffset } = useBlockWindows(
+    {
+      blockCount: blocks.length,
+      blockWidth,
+      cellsPerBlock: lines.length * columnWidths.length,
+      viewportWidth: tableWidth - labelWidth,
+    },
+    startsAtEnd,
   );
-  const mountedOffset = Math.min(screenIndex * tableWidth, maxOffset);
-  const firstIndex = Math.max(0, Math.floor((mountedOffset - tableWidth) / blockWidth));
-  const mountedBlocks = blocks.slice(firstIndex, Math.ceil((mountedOffset + 2.5 * tableWidth) / blockWidth));
+  const { bodyProps, verticalScrollRef, pinnedStyle, followingStyle } = usePinnedScroll(lines[0]?.key, trackOffset);
 
   const horizontalScrollRef = useRef<ScrollView>(null);
   const alignedWidthRef = useRef(0);
@@ -49,13 +51,14 @@ export function CrosstabGrid({ lines, shader, actions, isInline, ...headerProps 
 
   const cellProps = { presenter, layout, actions };
   const labelStyle = [styles.label, isScrollable && styles.divided];
-  const blocksStyle = [styles.blocks, { marginLeft: firstIndex * blockWidth }];
-  const renderBlocks = (renderBlock: (block: Block, key: number) => ReactNode) =>
-    mountedBlocks.map((block, index) => renderBlock(block, firstIndex + index));
+  const blocksStyle = [styles.blocks, { marginLeft: mounted.start * blockWidth }];
+  const renderBlocks = (renderBlock: (block: Block, blockIndex: number) => ReactNode) =>
+    blocks.slice(mounted.start, mounted.end).map((block, index) => renderBlock(block, mounted.start + index));
   const renderCells = (line: RowLine) =>
-    renderBlocks((block, key) => (
-      <BlockCell key={key} {...cellProps} line={line} block={block} shader={shader} />
-    ));
+    renderBlocks((block, index) => {
+      const Cell = pressable.start <= index && index < pressable.end ? BlockCell : StaticBlockCell;
+      return <Cell key={index} {...cellProps} line={line} block={block} shader={shader} />;
+    });
   const totalLine = toRowLine(result.total);
 
   const body = (

@@ -1,7 +1,7 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, memo, useState } from 'react';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
@@ -10,6 +10,7 @@ import { useTheme } from '@/theme/use-theme';
 import { DrillTarget } from '../../charts/drill-target';
 import { DetailsPopover } from '../../details/details-popover';
 import { type CellPosition, describeCell, getCellName } from '../cell-details';
+import type { ColumnPresenter } from '../column-presenter';
 import type { Block, CrosstabPresenter } from '../crosstab-presenter';
 import type { Shader } from '../shading';
 import type { CellActions } from '../use-cell-actions';
@@ -68,7 +69,7 @@ export const LabelCell = memo(function LabelCell({ layout, line, ...props }: Cel
           weight={getWeight(line)}
           tone={row.labels.at(-1) === null ? 'muted' : 'default'}
           numberOfLines={2}
-          style={styles.labelText}
+          style={styles.fill}
         >
           {presenter.listRowNames(row, 'short').at(-1)}
         </ChartText>
@@ -84,6 +85,50 @@ export const LabelCell = memo(function LabelCell({ layout, line, ...props }: Cel
   );
 });
 
+interface BlockCellProps extends CellProps {
+  block: Block;
+  shader?: Shader;
+}
+
+function renderNumber(
+  { text, tone }: ReturnType<ColumnPresenter['formatCell']>,
+  line: RowLine,
+  isShaded: boolean,
+  style: TextStyle,
+) {
+  return (
+    <ChartText
+      variant="small"
+      weight={getWeight(line)}
+      // Green or red text would lack contrast on a tint.
+      tone={isShaded ? 'default' : tone}
+      align="right"
+      isTabular
+      numberOfLines={1}
+      style={[styles.number, style]}
+    >
+      {text}
+    </ChartText>
+  );
+}
+
+/** Looks like `BlockCell`, without its buttons. */
+export const StaticBlockCell = memo(function StaticBlockCell(props: BlockCellProps) {
+  const { presenter, layout, line, block, shader } = props;
+  const backgroundColor = shader?.(line.row, block);
+  return (
+    <View role="cell" style={[styles.staticCell, { backgroundColor }]}>
+      {presenter.columns.map(({ index, formatCell }) => (
+        <Fragment key={index}>
+          {renderNumber(formatCell(block.getCell(line.row), layout.notation), line, Boolean(backgroundColor), {
+            width: layout.columnWidths[index],
+          })}
+        </Fragment>
+      ))}
+    </View>
+  );
+});
+
 /** The numbers of one row under one block. */
 export const BlockCell = memo(function BlockCell({
   layout,
@@ -91,7 +136,7 @@ export const BlockCell = memo(function BlockCell({
   block,
   shader,
   ...props
-}: CellProps & { block: Block; shader?: Shader }) {
+}: BlockCellProps) {
   const { presenter, actions } = props;
   const { row } = line;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -103,28 +148,17 @@ export const BlockCell = memo(function BlockCell({
     <View style={[styles.cell, { backgroundColor }]}>
       {presenter.columns.map((column) => {
         const { index, name, formatCell } = column;
-        const { text, tone } = formatCell(block.getCell(row), layout.notation);
+        const content = formatCell(block.getCell(row), layout.notation);
         return (
           <View key={index} role="cell" style={[styles.cell, { width: layout.columnWidths[index] }]}>
             <DrillTarget
-              aria-label={`${cellName}: ${name} ${text}`}
+              aria-label={`${cellName}: ${name} ${content.text}`}
               feedback="highlight"
               onPress={() => setSelectedIndex(index)}
               onLongPress={onDrill}
               style={styles.target}
             >
-              <ChartText
-                variant="small"
-                weight={getWeight(line)}
-                // Green or red text would lack contrast on a tint.
-                tone={backgroundColor ? 'default' : tone}
-                align="right"
-                isTabular
-                numberOfLines={1}
-                style={styles.number}
-              >
-                {text}
-              </ChartText>
+              {renderNumber(content, line, Boolean(backgroundColor), styles.fill)}
             </DrillTarget>
             {selectedIndex === index && (
               <CellTooltip
@@ -142,10 +176,11 @@ export const BlockCell = memo(function BlockCell({
 
 const styles = StyleSheet.create({
   cell: { flexDirection: 'row' },
+  staticCell: { flexDirection: 'row', alignItems: 'center' },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
   label: { paddingLeft: CELL_PADDING, paddingRight: spacing.xs, paddingVertical: spacing.xs },
   indented: { paddingLeft: CELL_PADDING + LABEL_INDENT },
   chevron: { marginLeft: -spacing.xs, marginRight: spacing.xs },
-  labelText: { flex: 1 },
-  number: { flex: 1, paddingRight: CELL_PADDING },
+  fill: { flex: 1 },
+  number: { paddingRight: CELL_PADDING },
 });
