@@ -38,7 +38,10 @@ export function CrosstabGrid({ lines, shader, actions, isInline, ...headerProps 
     },
     startsAtEnd,
   );
-  const { bodyProps, verticalScrollRef, pinnedStyle, followingStyle } = usePinnedScroll(lines[0]?.key, trackOffset);
+  const { bodyProps, verticalScrollRef, pinnedStyle, followingStyle } = usePinnedScroll(
+    lines[0]?.key,
+    trackOffset,
+  );
 
   const horizontalScrollRef = useRef<ScrollView>(null);
   const alignedWidthRef = useRef(0);

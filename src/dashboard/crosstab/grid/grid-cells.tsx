@@ -120,9 +120,14 @@ export const StaticBlockCell = memo(function StaticBlockCell(props: BlockCellPro
     <View role="cell" style={[styles.staticCell, { backgroundColor }]}>
       {presenter.columns.map(({ index, formatCell }) => (
         <Fragment key={index}>
-          {renderNumber(formatCell(block.getCell(line.row), layout.notation), line, Boolean(backgroundColor), {
-            width: layout.columnWidths[index],
-          })}
+          {renderNumber(
+            formatCell(block.getCell(line.row), layout.notation),
+            line,
+            Boolean(backgroundColor),
+            {
+              width: layout.columnWidths[index],
+            },
+          )}
         </Fragment>
       ))}
     </View>
@@ -130,13 +135,7 @@ export const StaticBlockCell = memo(function StaticBlockCell(props: BlockCellPro
 });
 
 /** The numbers of one row under one block. */
-export const BlockCell = memo(function BlockCell({
-  layout,
-  line,
-  block,
-  shader,
-  ...props
-}: BlockCellProps) {
+export const BlockCell = memo(function BlockCell({ layout, line, block, shader, ...props }: BlockCellProps) {
   const { presenter, actions } = props;
   const { row } = line;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
