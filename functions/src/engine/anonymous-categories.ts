@@ -15,9 +15,10 @@ const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+$/;
 /** The rows whose value, if not blank, occurs in no other row of the same date. */
 function countSingleRows(category: TextColumn, date: DateColumn): number {
   const rowCounts = new Uint32Array(category.labels.length * date.days.length);
-  category.codes.forEach((code, row) => {
+  for (let row = 0; row < category.codes.length; row++) {
+    const code = category.codes[row]!;
     if (code !== BLANK_CODE) rowCounts[code * date.days.length + date.codes[row]!]!++;
-  });
+  }
   return rowCounts.filter((rowCount) => rowCount === 1).length;
 }
 

@@ -20,14 +20,15 @@ export function allocateCodes(dictionarySize: number, rowCount: number): Codes {
 function encodeDictionary<Value>(values: readonly Value[], initialEntries: readonly Value[]) {
   const codeByValue = new Map(initialEntries.map((value, code) => [value, code]));
   const wideCodes = new Uint32Array(values.length);
-  values.forEach((value, rowIndex) => {
+  for (let row = 0; row < values.length; row++) {
+    const value = values[row]!;
     let code = codeByValue.get(value);
     if (code === undefined) {
       code = codeByValue.size;
       codeByValue.set(value, code);
     }
-    wideCodes[rowIndex] = code;
-  });
+    wideCodes[row] = code;
+  }
   const codes = allocateCodes(codeByValue.size, values.length);
   codes.set(wideCodes);
   return { codes, entries: [...codeByValue.keys()] };

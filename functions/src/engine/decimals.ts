@@ -9,8 +9,9 @@ const MAX_EXACT_UNITS = 2 ** 50;
 /** The nearest number of units, or NaN where doubles cannot compute it exactly. */
 export function toUnits(value: number, places: number): number {
   // Math.round branches on the direction, which a processor cannot predict.
-  const units = Math.floor(value * (POWERS_OF_TEN[places] ?? NaN) + 0.5);
-  return Math.abs(units) < MAX_EXACT_UNITS ? units : NaN;
+  const units = Math.floor(value * (POWERS_OF_TEN[places] ?? Number.NaN) + 0.5);
+  // With the global NaN in a branch that has not run yet, V8 allocates an object for every result.
+  return Math.abs(units) < MAX_EXACT_UNITS ? units : Number.NaN;
 }
 
 /**

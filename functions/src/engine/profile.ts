@@ -6,6 +6,7 @@ import { BLANK_CODE, decodeValue, groupByValue } from './dictionary';
 import { accumulateRowCounts } from './kernels/accumulate';
 import { listAllRows } from './kernels/filter-rows';
 import { memoizeByColumn } from './memoize';
+import { computeNumberStatistics } from './number-statistics';
 import {
   type Column,
   type DateColumn,
@@ -17,22 +18,11 @@ import {
 import { getTimeColumn } from './time-columns';
 import { hasValueOrder } from './value-order';
 
-type ColumnProfile = Omit<FieldProfile, keyof Field>;
+export type ColumnProfile = Omit<FieldProfile, keyof Field>;
 
-function profileNumbers({ values, decimalPlaces }: NumberColumn): ColumnProfile {
-  // A typed array sorts NaN last.
-  const sorted = values.toSorted();
-  const valueCount = sorted.findLastIndex((value) => !Number.isNaN(value)) + 1;
-  let distinctCount = 0;
-  for (let i = 0; i < valueCount; i++) if (i === 0 || sorted[i] !== sorted[i - 1]) distinctCount++;
-  return {
-    blankCount: values.length - valueCount,
-    valueCount,
-    distinctCount,
-    min: valueCount > 0 ? sorted[0]! : null,
-    max: sorted[valueCount - 1] ?? null,
-    decimalPlaces,
-  };
+function profileNumbers(column: NumberColumn): ColumnProfile {
+  const statistics = computeNumberStatistics(column);
+  return { valueCount: column.values.length - statistics.blankCount, ...statistics };
 }
 
 function profileDictionary(column: TextColumn | DateColumn): ColumnProfile {

@@ -7,7 +7,7 @@ import type { Column, DateColumn, NumberColumn } from './table';
 
 /** NaN for the blank, whose code is 0. A date without a time gives its midnight. */
 export function readTime({ codes, days, seconds }: DateColumn, row: number): EpochSecond {
-  return codes[row] ? days[codes[row]]! * SECONDS_PER_DAY + (seconds?.[row] ?? 0) : NaN;
+  return codes[row] ? days[codes[row]]! * SECONDS_PER_DAY + (seconds?.[row] ?? 0) : Number.NaN;
 }
 
 function truncateTimes(column: DateColumn, stepSeconds: number): NumberColumn {

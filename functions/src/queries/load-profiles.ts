@@ -5,15 +5,14 @@ import type { Field } from '@core/datasets/fields';
 import pMap from 'p-map';
 
 import { listAnonymousCategories } from '../engine/anonymous-categories';
-import { profileField } from '../engine/profile';
 import { runInTimeSlice } from '../platform/time-slices';
 import type { TableProvider } from './table-provider';
 
 const FIELD_CONCURRENCY = 8;
 
-async function loadProfile({ findFreeText, withTable }: TableProvider, field: Field): Promise<FieldProfile> {
-  const counts = await findFreeText(field);
-  if (!counts) return withTable([field.name], (table) => runInTimeSlice(() => profileField(table, field)));
+async function loadProfile(provider: TableProvider, field: Field): Promise<FieldProfile> {
+  const counts = await provider.findFreeText(field);
+  if (!counts) return provider.loadProfile(field);
   return {
     ...field,
     ...counts,

@@ -10,6 +10,7 @@ import type { StoredDataset } from '../datasets/stored-dataset';
 import { type CellCounts, isFreeText } from '../engine/free-text';
 import { recordSubset } from '../engine/lineage';
 import { getObjectId, getOrEncode, memoizeByColumn } from '../engine/memoize';
+import type { ColumnProfile } from '../engine/profile';
 import type { Column, Table } from '../engine/table';
 import { getCapacity } from '../memory/capacity';
 import { estimateBytes } from '../memory/estimate-bytes';
@@ -45,6 +46,17 @@ export async function findStoredFreeText(
   const counts = { blankCount, valueCount: dataset.rowCount - blankCount };
   if (isFreeText({ ...counts, textLength, distinctCount: distinctCounts.min })) return counts;
   return isFreeText({ ...counts, textLength, distinctCount: distinctCounts.max }) ? undefined : null;
+}
+
+/** The profile of all rows of a stored number field. Undefined if the runs' statistics cannot tell. */
+export async function findStoredNumberProfile(
+  dataset: StoredDataset,
+  field: DatasetField,
+): Promise<ColumnProfile | undefined> {
+  const { blankCount, distinctCounts, min, max, decimalPlaces } = await loadFieldTotals(dataset, field);
+  if (distinctCounts.min < distinctCounts.max) return undefined;
+  const valueCount = dataset.rowCount - blankCount;
+  return { blankCount, valueCount, distinctCount: distinctCounts.max, min, max, decimalPlaces };
 }
 
 /**

@@ -1,4 +1,5 @@
 import { hidesRows, type Restriction } from '@core/access/row-rules';
+import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { getMainDateField, listFieldRenames, listFields, listFormulaFields } from '@core/datasets/datasets';
 import { createNameMapper, type FieldRename } from '@core/datasets/field-references';
 import {
@@ -23,6 +24,7 @@ import { lookUpColumn } from '../datasets/lookups/lookup-columns';
 import { readStoredCells } from '../datasets/segments/read-field';
 import { type RowSearch, type SearchPage, searchStoredRows } from '../datasets/segments/search-rows';
 import { type CellCounts, isFreeText, measureText } from '../engine/free-text';
+import { profileField } from '../engine/profile';
 import { computeInSteps, type Steps } from '../engine/steps';
 import { type Column, getColumn, hasType, requireField, type Table } from '../engine/table';
 import { readRows } from '../engine/table-page';
@@ -34,6 +36,7 @@ import {
   checkTableBytes,
   estimateTableBytes,
   findStoredFreeText,
+  findStoredNumberProfile,
   loadVisibleTable,
   measureColumn,
 } from './stored-columns';
@@ -76,6 +79,8 @@ export interface TableProvider {
   estimateBytes: (fieldNames: readonly string[]) => Promise<number>;
   /** Null unless `field` holds free text in the caller's rows. It loads no column if statistics can tell. */
   findFreeText: (field: Field) => Promise<CellCounts | null>;
+  /** Of the caller's rows. It loads no column of numbers if statistics can tell. */
+  loadProfile: (field: Field) => Promise<FieldProfile>;
   /** The cells of `field` in `rows` of the caller's table. It does not load a stored column whole. */
   readCells: (field: Field, rows: Int32Array) => Promise<CellValue[]>;
   /** Stored rows with their positions. Throws if any row is hidden, because a position counts all rows. */
@@ -210,9 +215,20 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
       aggregateCount,
     });
 
+  /** Undefined unless the runs' statistics describe the caller's rows of `field`. */
+  const findWholeStoredField = ({ name }: Field) =>
+    limits.length === 0 ? findField(dataset.fields, name) : undefined;
+
+  async function loadProfile(field: Field): Promise<FieldProfile> {
+    const stored = findWholeStoredField(field);
+    const profile = stored?.type === 'number' && (await findStoredNumberProfile(dataset, stored));
+    if (profile) return { ...field, ...profile };
+    return withTable([field.name], (table) => runInTimeSlice(() => profileField(table, field)));
+  }
+
   async function findFreeText(field: Field): Promise<CellCounts | null> {
     if (!hasType(field, 'text')) return null;
-    const stored = limits.length === 0 ? findField(dataset.fields, field.name) : undefined;
+    const stored = findWholeStoredField(field);
     const counts = stored && (await findStoredFreeText(dataset, stored));
     if (counts !== undefined) return counts;
     const measures = await withTable([field.name], (table) =>
@@ -254,6 +270,7 @@ export function createTableProvider(linked: LinkedDataset, access: RowAccess = O
     withTable,
     estimateBytes: (fieldNames) => estimateTableBytes(dataset, fieldNames),
     findFreeText,
+    loadProfile,
     readCells,
     searchRows: (search) => {
       if (limits.length > 0) throw new DomainError('notOwner');

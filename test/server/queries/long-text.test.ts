@@ -37,8 +37,23 @@ test('the profile counts free text without reading its columns', async () => {
   vi.mocked(readSegments).mockClear();
   const profile = await queryAsAnalyst({ kind: 'profile' });
   expect(profile.fields[1]).toMatchObject({ isFreeText: true, blankCount: 1, valueCount: ROW_COUNT - 1 });
-  expect(vi.mocked(readSegments).mock.calls.map(([, prefix]) => prefix.split('_').at(-1))).toEqual(['0']);
+  expect(readSegments).not.toHaveBeenCalled();
 });
+
+test.each([
+  { appended: [3.5, null], distinctCount: 3, max: 3.5, readsColumn: false },
+  { appended: [2, null], distinctCount: 2, max: 2, readsColumn: true },
+])(
+  'the profile reads a number column only if its runs overlap: $appended',
+  async ({ appended, readsColumn, ...expected }) => {
+    const { call } = await setUpDataset([[1], [2]], { fields: fields.slice(0, 1) });
+    await call('appendRows', { rows: appended.map((ticket) => [ticket]) });
+    vi.mocked(readSegments).mockClear();
+    const profile = await call('aggregate', { kind: 'profile' });
+    expect(profile.fields[0]).toMatchObject({ blankCount: 1, valueCount: 3, min: 1, ...expected });
+    expect(vi.mocked(readSegments).mock.calls.length > 0).toBe(readsColumn);
+  },
+);
 
 test('a page shows columns that are too large to load together', async () => {
   const { table } = await queryAsAnalyst({

@@ -44,7 +44,7 @@ interface FilePart {
   bytes: Buffer;
 }
 
-/** Stores one part. Returns the whole file after the last part, and null before it. */
+/** Returns the whole file for the last part. Stores any other part, and returns null. */
 async function receivePart({ dataset, userId }: LoadTarget, part: FilePart): Promise<Buffer | null> {
   const { uploadId, partIndex, partCount, contentType } = part;
   // The first part restarts the upload, so a corrected file never mixes with parts of an earlier attempt.
@@ -60,8 +60,10 @@ async function receivePart({ dataset, userId }: LoadTarget, part: FilePart): Pro
       byteCount: null,
     });
   }
-  await storePart(await requireUpload(uploadId, userId), partIndex, part.bytes);
-  return partIndex === partCount - 1 ? readUploadBytes(await requireUpload(uploadId, userId)) : null;
+  const upload = await requireUpload(uploadId, userId);
+  if (partIndex === partCount - 1) return readUploadBytes(upload, part.bytes);
+  await storePart(upload, partIndex, part.bytes);
+  return null;
 }
 
 interface LoadResponse {

@@ -2,11 +2,15 @@ import { promisify } from 'node:util';
 import { constants, deflate, inflate } from 'node:zlib';
 
 import {
+  type Batch,
+  batchType,
+  Column as ArrowColumn,
+  columnFromArray,
   type DataType,
   float64,
   int32,
   list,
-  tableFromArrays,
+  tableFromColumns,
   tableFromIPC,
   tableToIPC,
   uint8,
@@ -23,31 +27,55 @@ const inflateAsync = promisify(inflate);
 /** On number columns the default level takes eight times as long and saves 5% of the bytes. */
 const ZLIB_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 };
 
-function getCodesType(codes: Codes): DataType {
-  if (codes instanceof Uint8Array) return list(uint8());
-  return list(codes instanceof Uint16Array ? uint16() : uint32());
+type NumericArray = Codes | Int32Array | Float64Array;
+
+function getItemType(values: NumericArray): DataType {
+  if (values instanceof Float64Array) return float64();
+  if (values instanceof Int32Array) return int32();
+  if (values instanceof Uint8Array) return uint8();
+  return values instanceof Uint16Array ? uint16() : uint32();
 }
 
-function getArrowTypes(column: Column): Record<string, DataType> {
+function createBatch(options: Omit<ConstructorParameters<typeof Batch>[0], 'nullCount'>): Batch<unknown> {
+  const TypedBatch = batchType(options.type) as typeof Batch;
+  return new TypedBatch({ nullCount: 0, validity: new Uint8Array(0), ...options });
+}
+
+/** One row that holds `values` as a list. The library's list builder would copy them one by one. */
+function toListColumn(values: NumericArray): ArrowColumn<unknown> {
+  const items = createBatch({ type: getItemType(values), length: values.length, values });
+  const offsets = Int32Array.of(0, values.length);
+  return new ArrowColumn([createBatch({ type: list(items.type), length: 1, offsets, children: [items] })]);
+}
+
+function toArrowColumns(column: Column): Record<string, ArrowColumn<unknown>> {
+  const type = columnFromArray([column.type], utf8());
   switch (column.type) {
     case 'text':
-      return { type: utf8(), codes: getCodesType(column.codes), labels: list(utf8()) };
+      return {
+        type,
+        codes: toListColumn(column.codes),
+        labels: columnFromArray([column.labels], list(utf8())),
+      };
     case 'date':
       return {
-        type: utf8(),
-        codes: getCodesType(column.codes),
-        days: list(int32()),
-        ...(column.seconds && { seconds: list(int32()) }),
+        type,
+        codes: toListColumn(column.codes),
+        days: toListColumn(column.days),
+        ...(column.seconds && { seconds: toListColumn(column.seconds) }),
       };
     case 'number':
-      return { type: utf8(), values: list(float64()), decimalPlaces: int32() };
+      return {
+        type,
+        values: toListColumn(column.values),
+        decimalPlaces: columnFromArray([column.decimalPlaces], int32()),
+      };
   }
 }
 
 /** Format 1: a zlib-compressed Arrow IPC stream of one record, whose fields are the column's properties. */
 export function encodeColumn(column: Column): Promise<Buffer> {
-  const record = Object.fromEntries(Object.entries(column).map(([name, value]) => [name, [value]]));
-  const table = tableFromArrays(record, { types: getArrowTypes(column) });
+  const table = tableFromColumns(toArrowColumns(column));
   // tableToIPC returns null only when it is given a sink.
   return deflateAsync(tableToIPC(table, { format: 'stream' }) as Uint8Array, ZLIB_OPTIONS);
 }

@@ -2,9 +2,10 @@ import { extent, sum } from 'd3-array';
 import { z } from 'zod';
 
 import { memoizeOn } from '../../engine/memoize';
-import { type Column, getColumnType, getRowCount } from '../../engine/table';
+import { computeNumberStatistics } from '../../engine/number-statistics';
+import type { Column, DateColumn, TextColumn } from '../../engine/table';
 import { estimateBytes } from '../../memory/estimate-bytes';
-import { createValueReader, getDictionarySize } from './column-values';
+import { getDictionarySize } from './column-values';
 import { RowIndex } from './row-index';
 
 const MAX_BOUND_LENGTH = 64;
@@ -32,38 +33,31 @@ function toTextBound(label: string): string {
   return label.slice(0, MAX_BOUND_LENGTH).replace(/[\uD800-\uFFFF].*/s, '\uFFFD');
 }
 
-function findBounds(column: Column): readonly (string | number | undefined)[] {
-  switch (column.type) {
-    case 'text':
-      return extent(column.labels.slice(1)).map((label) => label && toTextBound(label));
-    case 'date':
-      return extent(column.days.subarray(1));
-    case 'number':
-      return extent(column.values);
+function scanDictionaryColumn(column: TextColumn | DateColumn): Omit<ColumnStatistics, 'decodedBytes'> {
+  const { codes } = column;
+  const rowCounts = new Int32Array(getDictionarySize(column));
+  for (let row = 0; row < codes.length; row++) rowCounts[codes[row]!]!++;
+  const blankCount = rowCounts[0]!;
+  const counts = { blankCount, distinctCount: rowCounts.length - 1, decimalPlaces: 0 };
+  if (column.type === 'text') {
+    const [min = null, max = null] = extent(column.labels.slice(1)).map(
+      (label) => label && toTextBound(label),
+    );
+    const textLength = sum(column.labels, (label, code) => label.length * rowCounts[code]!);
+    return { ...counts, min, max, textLength };
   }
-}
-
-function countDistinctValues(column: Column, blankCount: number): number {
-  if (column.type === 'number' || getColumnType(column) === 'datetime') {
-    return new RowIndex([column]).distinctCount - Math.sign(blankCount);
-  }
-  return getDictionarySize(column) - 1;
+  const [min = null, max = null] = extent(column.days.subarray(1));
+  const distinctCount = column.seconds
+    ? new RowIndex([column]).distinctCount - Math.sign(blankCount)
+    : counts.distinctCount;
+  return { ...counts, distinctCount, min, max, textLength: 0 };
 }
 
 function scanColumn(column: Column): ColumnStatistics {
-  const readValue = createValueReader(column);
-  let blankCount = 0;
-  for (let row = getRowCount(column) - 1; row >= 0; row--) if (readValue(row) === null) blankCount++;
-  const [min = null, max = null] = findBounds(column);
-  return {
-    blankCount,
-    distinctCount: countDistinctValues(column, blankCount),
-    min,
-    max,
-    decimalPlaces: column.type === 'number' ? column.decimalPlaces : 0,
-    decodedBytes: estimateBytes(column),
-    textLength: column.type === 'text' ? sum(column.codes, (code) => column.labels[code]!.length) : 0,
-  };
+  const decodedBytes = estimateBytes(column);
+  return column.type === 'number'
+    ? { decodedBytes, textLength: 0, ...computeNumberStatistics(column) }
+    : { decodedBytes, ...scanDictionaryColumn(column) };
 }
 
 /** Memoised, since planning a load asks several times about each incoming column. */

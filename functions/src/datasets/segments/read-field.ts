@@ -1,12 +1,13 @@
 // What the runs tell of a stored field without its whole column in memory. It applies no row rules.
 import type { CellValue, DatasetField } from '@core/datasets/fields';
-import { bisectLeft, max, sum } from 'd3-array';
+import { bisectLeft, extent, max, pairs, sum } from 'd3-array';
 
 import { readCell } from '../../engine/dictionary';
 import type { Column } from '../../engine/table';
 import { createSharedCache } from '../../memory/shared-cache';
 import { runInTimeSlice, runInTimeSlices } from '../../platform/time-slices';
 import { getColumnAddress, type StoredDataset } from '../stored-dataset';
+import type { ColumnStatistics } from './column-statistics';
 import { takeRows } from './column-values';
 import { concatenateInSteps } from './concatenate-columns';
 import { locateRuns } from './manifest';
@@ -14,6 +15,10 @@ import { loadFieldStatistics, loadRunColumn } from './read-runs';
 
 interface FieldTotals {
   blankCount: number;
+  /** Of a number field that has a value, and otherwise null. */
+  min: number | null;
+  max: number | null;
+  decimalPlaces: number;
   textLength: number;
   decodedBytes: number;
   /** Runs count their distinct values separately, so the field's count is only known to be within these. */
@@ -22,15 +27,30 @@ interface FieldTotals {
 
 const totalsCache = createSharedCache<FieldTotals>();
 
+/** Whether each run's values are above those of the run before it, as ids and times mostly are. */
+function areRunsAscending(runs: readonly ColumnStatistics[]): boolean {
+  return pairs(runs).every(
+    ([left, right]) => left.max !== null && right.min !== null && left.max < right.min,
+  );
+}
+
 export function loadFieldTotals(dataset: StoredDataset, field: DatasetField): Promise<FieldTotals> {
   return totalsCache.getOrLoad([dataset.id, dataset.version, field.id].join('/'), async () => {
     const runs = await loadFieldStatistics(dataset, field);
     const distinctCounts = runs.map(({ distinctCount }) => distinctCount);
+    const bounds = field.type === 'number' ? runs.flatMap((run) => [run.min, run.max]) : [];
+    const [minValue = null, maxValue = null] = extent(bounds.filter((bound) => typeof bound === 'number'));
     return {
+      min: minValue,
+      max: maxValue,
+      decimalPlaces: max(runs, ({ decimalPlaces }) => decimalPlaces) ?? 0,
       blankCount: sum(runs, ({ blankCount }) => blankCount),
       textLength: sum(runs, ({ textLength }) => textLength),
       decodedBytes: sum(runs, ({ decodedBytes }) => decodedBytes),
-      distinctCounts: { min: max(distinctCounts) ?? 0, max: sum(distinctCounts) },
+      distinctCounts: {
+        min: areRunsAscending(runs) ? sum(distinctCounts) : (max(distinctCounts) ?? 0),
+        max: sum(distinctCounts),
+      },
     };
   });
 }

@@ -127,12 +127,14 @@ export async function storePart(upload: Upload, partIndex: number, bytes: Buffer
   if (!(await commitUnlessChanged(batch))) throw new DomainError('uploadNotFound');
 }
 
-export async function readUploadBytes({ id, partCount, parts }: Upload): Promise<Buffer> {
+/** `lastPart` is for a caller that holds the last part, which then need not be stored. */
+export async function readUploadBytes({ id, partCount, parts }: Upload, lastPart?: Buffer): Promise<Buffer> {
   // Parts that were stored at the same time did not count each other.
-  checkUploadSize(countPartBytes(parts));
+  checkUploadSize(countPartBytes(parts) + (lastPart?.length ?? 0));
   const buffers = await pMap(
     Array.from({ length: partCount }, (_, partIndex) => parts[partIndex]),
     async (part, partIndex) => {
+      if (lastPart && partIndex === partCount - 1) return lastPart;
       const bytes =
         part &&
         (await readSegments(getSegmentCollection(), `${id}_${part.digest}`, countSegments(part.byteCount)));

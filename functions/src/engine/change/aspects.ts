@@ -1,5 +1,3 @@
-import { sum } from 'd3-array';
-
 import { getQuotientParts, isExtensiveExpression, type Metric } from '../metrics/metric';
 import {
   computeAdditiveContributions,
@@ -11,11 +9,12 @@ import {
   type Periods,
   weighOwnChanges,
 } from './contributions';
+import { mapGroups, sumGroups } from './group-values';
 import { findPlainMeasure } from './typical-rows';
 
 /** A quantity in which a group can stand out. */
 export interface Aspect {
-  getValues: (totals: GroupTotals) => Float64Array;
+  getValues: (totals: GroupTotals) => number[];
   computeContributions: (totals: Periods<GroupTotals>) => Contributions;
   /** Whether it grows with the number of rows, like a sum. More rows steady any other. */
   isExtensive: boolean;
@@ -41,7 +40,7 @@ function createIntensiveAspect(getValues: Aspect['getValues']): Aspect {
     computeContributions: (totals) =>
       weighOwnChanges(mapPeriods(totals, getValues), computeRowShares(totals)),
     isExtensive: false,
-    getRowEffect: ({ quotient, rowCounts }) => 1 / sum(quotient?.denominators ?? rowCounts),
+    getRowEffect: ({ quotient, rowCounts }) => 1 / sumGroups(quotient?.denominators ?? rowCounts),
   };
 }
 
@@ -53,7 +52,7 @@ const OWN_VALUE = createIntensiveAspect(({ values }) => values);
 /** One row sets an extreme, and that row belongs to a group of every field. */
 const EXTREME: Aspect = { ...OWN_VALUE, getRowEffect: () => 1 };
 const VALUE_PER_ROW = createIntensiveAspect(({ values, rowCounts }) =>
-  values.map((value, group) => value / rowCounts[group]!),
+  mapGroups(values, (value, group) => value / rowCounts[group]!),
 );
 const TYPICAL_ROW: Aspect = {
   ...createIntensiveAspect(({ typicalRows }) => typicalRows!),

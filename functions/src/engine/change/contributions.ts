@@ -1,9 +1,10 @@
-import { fsum, sum } from 'd3-array';
+import { fsum } from 'd3-array';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
 import { getQuotientParts, type Metric } from '../metrics/metric';
 import type { Selection } from '../selection';
 import type { Grouping, Table } from '../table';
+import { mapGroups, sumGroups, toGroupValues } from './group-values';
 import { computeTypicalRows, findPlainMeasure } from './typical-rows';
 
 export interface Periods<Value> {
@@ -26,22 +27,23 @@ export interface ChangeQuery {
 /** One period, by group. */
 export interface GroupTotals {
   aggregate: Aggregate;
-  rowCounts: Float64Array;
+  rowCounts: number[];
+  totalRowCount: number;
   /** NaN where a group has none. */
-  values: Float64Array;
+  values: number[];
   /** Present if the metric is a quotient of sums. */
-  quotient?: { numerators: Float64Array; denominators: Float64Array };
+  quotient?: { numerators: number[]; denominators: number[] };
   /** Present if the metric is a plain sum or average. */
-  typicalRows?: Float64Array;
+  typicalRows?: number[];
 }
 
 /** By group. */
 export interface Contributions {
-  values: Float64Array;
+  values: number[];
   /** The fraction of the change that each group would contribute if all groups had changed alike. */
-  expectedShares: Float64Array;
+  expectedShares: number[];
   /** Of `values`, the part due to the group's own average or ratio. The rest is due to its weight. */
-  rateEffects?: Float64Array;
+  rateEffects?: number[];
 }
 
 /** Of the groups' absolute sums. Below it their signs cancel too much for percentages. */
@@ -51,8 +53,8 @@ export function mapPeriods<From, To>(periods: Periods<From>, convert: (value: Fr
   return { previous: convert(periods.previous), current: convert(periods.current) };
 }
 
-function fillBlanks(values: Float64Array): Float64Array {
-  return values.map((value) => value || 0);
+function fillBlanks(values: number[]): number[] {
+  return mapGroups(values, (value) => value || 0);
 }
 
 export function computeGroupTotals(
@@ -62,45 +64,47 @@ export function computeGroupTotals(
 ): GroupTotals {
   const aggregate = aggregateRows(table, selection, grouping, metric);
   const [numerators, denominators] = (getQuotientParts(metric) ?? []).map((part) =>
-    fillBlanks(aggregateRows(table, selection, grouping, part).computeValues()),
+    fillBlanks(toGroupValues(aggregateRows(table, selection, grouping, part).computeValues())),
   );
   const measure = findPlainMeasure(metric);
+  const rowCounts = toGroupValues(aggregate.rowCounts);
   return {
     aggregate,
-    rowCounts: new Float64Array(aggregate.rowCounts),
-    values: aggregate.computeValues(),
+    rowCounts,
+    totalRowCount: sumGroups(rowCounts),
+    values: toGroupValues(aggregate.computeValues()),
     quotient: numerators && denominators && { numerators, denominators },
     typicalRows: measure && computeTypicalRows({ table, selection, grouping }, measure),
   };
 }
 
-export function toShares(weights: Float64Array): Float64Array {
-  const total = sum(weights);
-  return weights.map((weight) => weight / total || 0);
+export function toShares(weights: number[]): number[] {
+  const total = sumGroups(weights);
+  return mapGroups(weights, (weight) => weight / total || 0);
 }
 
 /** Each group's fraction of the rows of both periods. */
-export function computeRowShares({ previous, current }: Periods<GroupTotals>): Float64Array {
-  return toShares(previous.rowCounts.map((rowCount, group) => rowCount + current.rowCounts[group]!));
+export function computeRowShares({ previous, current }: Periods<GroupTotals>): number[] {
+  return toShares(mapGroups(previous.rowCounts, (rowCount, group) => rowCount + current.rowCounts[group]!));
 }
 
 /** Averages change alike if each moves by the same percentage or, where some are negative, the same amount. */
-function computeExpectedShares(weights: Float64Array, previousValues: Float64Array): Float64Array {
-  const weighted = weights.map((weight, group) => weight * previousValues[group]! || 0);
-  return weighted.some((value) => value < 0) || sum(weighted) === 0 ? weights : toShares(weighted);
+function computeExpectedShares(weights: number[], previousValues: number[]): number[] {
+  const weighted = mapGroups(weights, (weight, group) => weight * previousValues[group]! || 0);
+  return weighted.some((value) => value < 0) || sumGroups(weighted) === 0 ? weights : toShares(weighted);
 }
 
 /** Sums change alike if each moves by the same percentage or, where signs cancel as in a profit, by its share of the rows. */
 export function computeAdditiveContributions(
-  sums: Periods<Float64Array>,
-  rowCounts: Float64Array,
+  { previous, current }: Periods<number[]>,
+  rowCounts: number[],
 ): Contributions {
-  const { previous, current } = mapPeriods(sums, fillBlanks);
-  const magnitudes = previous.map(Math.abs);
-  const netSum = sum(current) * sum(previous) < 0 ? 0 : Math.abs(sum(previous));
+  const magnitudes = mapGroups(previous, (value) => Math.abs(value) || 0);
+  const previousSum = sumGroups(previous);
+  const netSum = sumGroups(current) * previousSum < 0 ? 0 : Math.abs(previousSum);
   return {
-    values: current.map((value, group) => value - previous[group]!),
-    expectedShares: toShares(netSum < MIN_NET_SHARE * sum(magnitudes) ? rowCounts : magnitudes),
+    values: mapGroups(current, (value, group) => (value || 0) - (previous[group]! || 0)),
+    expectedShares: toShares(netSum < MIN_NET_SHARE * sumGroups(magnitudes) ? rowCounts : magnitudes),
   };
 }
 
@@ -116,13 +120,13 @@ export function computeQuotientContributions(totalsByPeriod: Periods<GroupTotals
   const overallMean =
     (fsum(numerators.previous) / totals.previous + fsum(numerators.current) / totals.current) / 2;
 
-  const values = weights.current.map((weight, group) => {
+  const values = mapGroups(weights.current, (weight, group) => {
     const weightedChange =
       numerators.current[group]! / totals.current - numerators.previous[group]! / totals.previous;
     return weightedChange - (weight - weights.previous[group]!) * overallMean;
   });
-  const meanWeights = weights.current.map((weight, group) => (weight + weights.previous[group]!) / 2);
-  const rateEffects = meanWeights.map((weight, group) => {
+  const meanWeights = mapGroups(weights.current, (weight, group) => (weight + weights.previous[group]!) / 2);
+  const rateEffects = mapGroups(meanWeights, (weight, group) => {
     const rateChange =
       numerators.current[group]! / denominators.current[group]! -
       numerators.previous[group]! / denominators.previous[group]!;
@@ -138,13 +142,15 @@ export function computeQuotientContributions(totalsByPeriod: Periods<GroupTotals
 
 /** Only for ranking: each group's own change, weighted by its rows. These do not add up to the change. */
 export function weighOwnChanges(
-  { previous, current }: Periods<Float64Array>,
-  rowShares: Float64Array,
+  { previous, current }: Periods<number[]>,
+  rowShares: number[],
 ): Contributions {
-  const changes = current.map((value, group) => value - previous[group]!);
-  const shares = toShares(rowShares.map((share, group) => (Number.isFinite(changes[group]) ? share : 0)));
+  const changes = mapGroups(current, (value, group) => value - previous[group]!);
+  const shares = toShares(
+    mapGroups(rowShares, (share, group) => (Number.isFinite(changes[group]) ? share : 0)),
+  );
   return {
-    values: shares.map((share, group) => share * changes[group]! || 0),
+    values: mapGroups(shares, (share, group) => share * changes[group]! || 0),
     expectedShares: computeExpectedShares(shares, previous),
   };
 }

@@ -77,8 +77,8 @@ function describeGroups(
     mapPeriods(totals, ({ aggregate }) => aggregate.merge(target)),
   );
   const { values, rateEffects } = computeContributions(explanation, totals);
-  const rates = method === 'mix-rate' && rateEffects && mergeSums(rateEffects, target);
-  return Array.from(mergeSums(values, target), (contribution, index) => ({
+  const rates = method === 'mix-rate' && rateEffects && mergeSums(new Float64Array(rateEffects), target);
+  return Array.from(mergeSums(new Float64Array(values), target), (contribution, index) => ({
     previous: previous[index]!,
     current: current[index]!,
     contribution: method === 'none' ? null : roundDifference(contribution, places),

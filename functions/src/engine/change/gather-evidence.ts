@@ -1,10 +1,9 @@
 import type { Field } from '@core/datasets/fields';
 import { AGGREGATION_TRAITS } from '@core/queries/aggregations';
-import { sum } from 'd3-array';
+import { range } from 'd3-array';
 
 import { groupByValue } from '../dictionary';
 import { getNumberColumn } from '../formulas/formula-columns';
-import { listAllRows } from '../kernels/filter-rows';
 import { listRowTerms } from '../metrics/metric';
 import { scanExtremes } from '../scans';
 import type { Selection } from '../selection';
@@ -27,12 +26,12 @@ export interface Candidate extends FieldEvidence {
 
 /** With one row per store and day, say, the rows of `group` are a fixed grid and their values are all that can move. */
 function createGridTest({ totals, references }: FieldHistory): (group: number) => boolean {
-  const periods = [totals.previous, totals.current, ...references.flat()];
-  const rowTotals = periods.map(({ rowCounts }) => sum(rowCounts));
+  const { previous, current } = totals;
+  const periods = [current, ...references.flat()];
   return (group) =>
     periods.every(
-      ({ rowCounts }, position) =>
-        rowCounts[group]! * rowTotals[0]! === periods[0]!.rowCounts[group]! * rowTotals[position]!,
+      ({ rowCounts, totalRowCount }) =>
+        rowCounts[group]! * previous.totalRowCount === previous.rowCounts[group]! * totalRowCount,
     );
 }
 
@@ -62,7 +61,7 @@ export function gatherEvidence(query: ChangeQuery, field: Field): Candidate[] {
   }
   const totals = mapPeriods(query.selections, getTotals);
   const rowShares = computeRowShares(totals);
-  const groups = [...listAllRows(grouping.groupCount)].filter((group) => rowShares[group]! > 0);
+  const groups = range(grouping.groupCount).filter((group) => rowShares[group]! > 0);
   if (groups.length < 2) return [];
   const history: FieldHistory = {
     totals,

@@ -1,8 +1,9 @@
-import { deviation, greatest, mean, sum } from 'd3-array';
+import { deviation, mean, sum } from 'd3-array';
 
 import { toNormalScore } from '../statistics';
 import type { Aspect } from './aspects';
 import type { GroupTotals } from './contributions';
+import { mapGroups, sumGroups } from './group-values';
 import { type Contrast, createLevelContrasts } from './usual-level';
 import {
   createPeerEstimator,
@@ -40,17 +41,18 @@ const MIN_RELATIVE_NOISE = 0.0005;
 const LARGEST_ROW_SHARE = 0.25;
 
 function getMinVariance({ totals }: FieldHistory, aspect: Aspect): number {
-  const values = aspect.getValues(totals.previous).map(Math.abs);
-  return (MIN_RELATIVE_NOISE * (aspect.isExtensive ? sum(values) : (mean(values) ?? 0))) ** 2;
+  const values = mapGroups(aspect.getValues(totals.previous), Math.abs);
+  return (MIN_RELATIVE_NOISE * (aspect.isExtensive ? sumGroups(values) : (mean(values) ?? 0))) ** 2;
 }
 
 /** A group's average also moves when its rows happen to fall on stronger days, which no single day shows. */
 function getTimingVariance({ totals, references }: FieldHistory, aspect: Aspect): number {
   if (aspect.isExtensive) return 0;
   const getOverallValue = (period: GroupTotals) =>
-    sum(aspect.getValues(period), (value, group) => value * period.rowCounts[group]!) / sum(period.rowCounts);
+    sumGroups(mapGroups(aspect.getValues(period), (value, group) => value * period.rowCounts[group]!)) /
+    period.totalRowCount;
   const spread = mean(references, (chain) => deviation(chain, getOverallValue)) ?? 0;
-  return sum([totals.previous, totals.current], ({ rowCounts }) => spread ** 2 / sum(rowCounts));
+  return sum([totals.previous, totals.current], ({ totalRowCount }) => spread ** 2 / totalRowCount);
 }
 
 /** Scores the groups of a field and the overall change. `pooled` is the estimate of all fields together. */
@@ -99,7 +101,7 @@ export function createScorer(
     const sign = Math.sign(excesses[group]!);
     const toScore = (value: number) => toNormalScore(value, estimate.degreesOfFreedom) || 0;
 
-    function scoreContrast(contrast: Contrast): Omit<GroupScore, 'difference'> {
+    function testContrast(contrast: Contrast) {
       const noise = Math.sqrt(contrast.varianceRatio * variance + rowVariance);
       const overallNoise = Math.sqrt(contrast.varianceRatio) * changeNoise;
       // A move of this group alone shows in its excess and in the overall change, which are independent.
@@ -108,15 +110,26 @@ export function createScorer(
       const overallWeight = noise / (1 - contributions.expectedShares[group]!) / overallNoise;
       const explainedOverall = Math.min(overall, excess * overallWeight + 1);
       const combined = (excess + overallWeight * explainedOverall) / Math.hypot(1, overallWeight);
-      const statistic = Math.max(combined || 0, 0);
-      return { own: toScore(statistic), excess: toScore(excess), change: toScore(overall), statistic };
+      return { excess, overall, statistic: Math.max(combined || 0, 0) };
     }
 
-    const difference = { excess: excesses[group]!, change, varianceRatio: 1 };
-    const [departure = difference, ...others] = listLevelContrasts(group, { ...estimate, variance });
+    const difference = testContrast({ excess: excesses[group]!, change, varianceRatio: 1 });
+    const [departure, reversion] = listLevelContrasts(group, {
+      variance,
+      degreesOfFreedom: estimate.degreesOfFreedom,
+    });
     // Trying both measures of a departure would give chance two tries.
-    const scores = [departure.varianceRatio < 1 ? departure : difference, ...others].map(scoreContrast);
-    return { ...greatest(scores, ({ statistic }) => statistic)!, difference: scoreContrast(difference).own };
+    const departureTest = departure && departure.varianceRatio < 1 ? testContrast(departure) : difference;
+    const reversionTest = reversion ? testContrast(reversion) : departureTest;
+    const { statistic, excess, overall } =
+      reversionTest.statistic > departureTest.statistic ? reversionTest : departureTest;
+    return {
+      own: toScore(statistic),
+      excess: toScore(excess),
+      change: toScore(overall),
+      statistic,
+      difference: toScore(difference.statistic),
+    };
   }
 
   const changeStatistic = Math.abs(change) / Math.sqrt(Math.max(changeEstimate.variance, minVariance));

@@ -10,6 +10,7 @@ import { memoizeByColumn } from '../memoize';
 import { listRowTerms, type Metric } from '../metrics/metric';
 import { countValues, scanSums } from '../scans';
 import type { NumberColumn } from '../table';
+import { mapGroups, toGroupValues } from './group-values';
 
 const AGGREGATE_NAMES: AggregateName[] = ['sum', 'avg'];
 /** Below this fraction of the mean magnitude the scale is linear, so that it takes zero and negative values. */
@@ -35,13 +36,9 @@ export function findPlainMeasure({ expression }: Metric): Formula | undefined {
 }
 
 /** By group: the mean of `measure` on a logarithmic scale. NaN where a group has no value. */
-export function computeTypicalRows(
-  { table, selection, grouping }: GroupedRows,
-  measure: Formula,
-): Float64Array {
+export function computeTypicalRows({ table, selection, grouping }: GroupedRows, measure: Formula): number[] {
   const column = compressValues(getNumberColumn(table, measure));
   const valueCounts = countValues(selection, grouping, column);
-  return decodeFixedPoint(scanSums(selection, grouping, column)).map(
-    (total, group) => total / valueCounts[group]!,
-  );
+  const sums = toGroupValues(decodeFixedPoint(scanSums(selection, grouping, column)));
+  return mapGroups(sums, (total, group) => total / valueCounts[group]!);
 }

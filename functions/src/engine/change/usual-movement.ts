@@ -1,5 +1,6 @@
 // A dozen periods estimate a variance poorly, so groups borrow from their field, and fields from each other.
 import { pairs, sum } from 'd3-array';
+import { quickselect } from 'simple-statistics';
 
 import type { Aspect } from './aspects';
 import {
@@ -10,6 +11,7 @@ import {
   type Periods,
   toShares,
 } from './contributions';
+import { mapGroups, sumGroups } from './group-values';
 
 /** One field's groups in the compared periods and in each reference period. */
 export interface FieldHistory extends Pick<ChangeQuery, 'lengthRatio'> {
@@ -29,11 +31,11 @@ export interface Movement {
   /** Without the part that is due to the length of the periods. */
   change: number;
   /** The contribution less what it would have been had all groups changed alike. */
-  excesses: Float64Array;
+  excesses: number[];
   /** The fraction of the overall variance that a group of this size and weight would have. */
-  varianceShares: Float64Array;
+  varianceShares: number[];
   /** The variance of each excess between the reference periods, and of the overall change. */
-  observed: { groupVariances: Float64Array; changeVariance: number; degreesOfFreedom: number };
+  observed: { groupVariances: number[]; changeVariance: number; degreesOfFreedom: number };
   /** The overall variance that the groups' movements imply. */
   pooled: VarianceEstimate;
 }
@@ -46,30 +48,35 @@ const MAX_POOLING_SCORE = 2.6;
 const MAX_POOLED_WEIGHT = 40;
 
 export function computeExcesses({ values, expectedShares }: Contributions): {
-  excesses: Float64Array;
+  excesses: number[];
   change: number;
 } {
-  const change = sum(values);
-  return { change, excesses: values.map((value, group) => value - expectedShares[group]! * change) };
+  const change = sumGroups(values);
+  return { change, excesses: mapGroups(values, (value, group) => value - expectedShares[group]! * change) };
 }
 
 function countRows({ previous, current }: Periods<GroupTotals>): number {
-  return sum(previous.rowCounts) + sum(current.rowCounts);
+  return previous.totalRowCount + current.totalRowCount;
 }
 
-function computeVarianceShares({ totals, references }: FieldHistory, aspect: Aspect): Float64Array {
+/** By group, over all periods. */
+function sumMagnitudes(valuesByPeriod: readonly number[][]): number[] {
+  const sums = mapGroups(valuesByPeriod[0]!, () => 0);
+  for (const values of valuesByPeriod) {
+    for (let group = 0; group < sums.length; group++) sums[group]! += Math.abs(values[group]!) || 0;
+  }
+  return sums;
+}
+
+function computeVarianceShares({ totals, references }: FieldHistory, aspect: Aspect): number[] {
   const periods = [totals.previous, ...references.flat()];
-  const sumPeriods = (getValues: Aspect['getValues']) => {
-    const valuesByPeriod = periods.map(getValues);
-    return toShares(
-      valuesByPeriod[0]!.map((_value, group) => sum(valuesByPeriod, (values) => Math.abs(values[group]!))),
-    );
-  };
-  const usualRowShares = sumPeriods(({ rowCounts }) => rowCounts);
-  const usualShares = aspect.isExtensive ? sumPeriods(aspect.getValues) : usualRowShares;
+  const usualRowShares = toShares(sumMagnitudes(periods.map(({ rowCounts }) => rowCounts)));
+  const usualShares = aspect.isExtensive
+    ? toShares(sumMagnitudes(periods.map(aspect.getValues)))
+    : usualRowShares;
   // A rare group that happens to have more rows now has more noise now; so has one whose rows are large.
   return toShares(
-    computeRowShares(totals).map((rowShare, group) => {
+    mapGroups(computeRowShares(totals), (rowShare, group) => {
       const rowSize = usualShares[group]! / usualRowShares[group]! || 1;
       return (Math.max(rowShare, usualRowShares[group]!) + usualRowShares[group]!) * (1 + rowSize ** 2);
     }),
@@ -85,16 +92,19 @@ export function getExcessVarianceShare(
   return (1 - share) ** 2 * varianceShares[group]! + share ** 2 * (1 - varianceShares[group]!);
 }
 
+/** It reorders `values`. */
+function selectLowMedian(values: number[]): number | undefined {
+  const rank = (values.length - 1) >> 1;
+  quickselect(values, rank);
+  return values[rank];
+}
+
 /** When most groups rise, their noise rises with them, by more than the number of rows accounts for. */
 function getGrowthFactor({ previous, current }: Periods<GroupTotals>, aspect: Aspect): number {
   const previousValues = aspect.getValues(previous);
-  const ratios = aspect
-    .getValues(current)
-    .map((value, group) => value / previousValues[group]!)
-    .filter(Number.isFinite)
-    .sort();
-  const typicalRatio = ratios[(ratios.length - 1) >> 1] ?? 1;
-  const rowRatio = aspect.isExtensive ? sum(current.rowCounts) / sum(previous.rowCounts) : 1;
+  const ratios = mapGroups(aspect.getValues(current), (value, group) => value / previousValues[group]!);
+  const typicalRatio = selectLowMedian(ratios.filter(Number.isFinite)) ?? 1;
+  const rowRatio = aspect.isExtensive ? current.totalRowCount / previous.totalRowCount : 1;
   return Math.max(1, Math.max(typicalRatio, 0) ** 2 / Math.max(rowRatio, 1));
 }
 
@@ -102,15 +112,17 @@ function getGrowthFactor({ previous, current }: Periods<GroupTotals>, aspect: As
 function observeVariances({ totals, references }: FieldHistory, aspect: Aspect): Movement['observed'] {
   const steps = references
     .flatMap((chain) => pairs(chain, (previous, current) => ({ previous, current })))
-    .filter(({ previous, current }) => sum(previous.rowCounts) > 0 && sum(current.rowCounts) > 0);
+    .filter(({ previous, current }) => previous.totalRowCount > 0 && current.totalRowCount > 0);
   const rowRatios = steps.map((step) => countRows(step) / countRows(totals));
-  const groupVariances = new Float64Array(totals.current.values.length);
+  const rowRatioSum = sum(rowRatios);
+  const groupVariances = mapGroups(totals.current.values, () => 0);
   const growthFactor = getGrowthFactor(totals, aspect);
   let changeVariance = 0;
   steps.forEach((step, position) => {
-    const weight = aspect.isExtensive ? 1 / sum(rowRatios) : rowRatios[position]! / steps.length;
+    const weight = aspect.isExtensive ? 1 / rowRatioSum : rowRatios[position]! / steps.length;
     const { excesses, change } = computeExcesses(aspect.computeContributions(step));
-    excesses.forEach((excess, group) => (groupVariances[group]! += growthFactor * weight * excess ** 2 || 0));
+    for (let group = 0; group < excesses.length; group++)
+      groupVariances[group]! += growthFactor * weight * excesses[group]! ** 2 || 0;
     changeVariance += weight * change ** 2 || 0;
   });
   return { groupVariances, changeVariance, degreesOfFreedom: DEGREES_PER_DIFFERENCE * steps.length };
@@ -120,26 +132,30 @@ export function measureMovement(history: FieldHistory, aspect: Aspect): Movement
   const contributions = aspect.computeContributions(history.totals);
   const varianceShares = computeVarianceShares(history, aspect);
   const observed = observeVariances(history, aspect);
-  const shares = varianceShares.map((_share, group) =>
+  const shares = mapGroups(varianceShares, (_share, group) =>
     getExcessVarianceShare({ contributions, varianceShares }, group),
   );
-  const effectiveGroupCount = sum(shares) ** 2 / sum(shares, (share) => share ** 2) || 0;
+  const effectiveGroupCount =
+    sumGroups(shares) ** 2 / sumGroups(mapGroups(shares, (share) => share ** 2)) || 0;
   const pooled = {
-    variance: sum(observed.groupVariances) / sum(shares) || 0,
+    variance: sumGroups(observed.groupVariances) / sumGroups(shares) || 0,
     degreesOfFreedom: observed.degreesOfFreedom * Math.max(1, effectiveGroupCount - 1),
   };
   const { excesses, change } = computeExcesses(contributions);
   const lengthEffect = aspect.isExtensive
-    ? (history.lengthRatio - 1) * sum(aspect.getValues(history.totals.previous))
+    ? (history.lengthRatio - 1) * sumGroups(aspect.getValues(history.totals.previous))
     : 0;
   return { contributions, excesses, change: change - lengthEffect, varianceShares, observed, pooled };
 }
 
 export function poolEstimates(estimates: readonly VarianceEstimate[]): VarianceEstimate {
-  const degreesOfFreedom = sum(estimates, (estimate) => estimate.degreesOfFreedom);
-  const variance =
-    sum(estimates, (estimate) => estimate.variance * estimate.degreesOfFreedom) / degreesOfFreedom;
-  return { variance, degreesOfFreedom };
+  let degreesOfFreedom = 0;
+  let squareSum = 0;
+  for (const estimate of estimates) {
+    degreesOfFreedom += estimate.degreesOfFreedom || 0;
+    squareSum += estimate.variance * estimate.degreesOfFreedom || 0;
+  }
+  return { variance: squareSum / degreesOfFreedom, degreesOfFreedom };
 }
 
 /** Blends `own` with `pooled`, unless the two clearly differ (by the Wilson–Hilferty approximation). */
@@ -149,17 +165,17 @@ export function moderateEstimate(own: VarianceEstimate, pooled: VarianceEstimate
     (Math.cbrt(own.variance / pooled.variance) - 1 + ownSpread) / Math.sqrt(ownSpread + pooledSpread);
   if (Math.abs(score) > MAX_POOLING_SCORE) return own;
   const pooledWeight = Math.min(pooled.degreesOfFreedom, MAX_POOLED_WEIGHT);
-  const { variance } = poolEstimates([own, { ...pooled, degreesOfFreedom: pooledWeight }]);
+  const { variance } = poolEstimates([own, { variance: pooled.variance, degreesOfFreedom: pooledWeight }]);
   return { variance, degreesOfFreedom: pooled.degreesOfFreedom };
 }
 
 /** Without reference periods: the overall variance that the other groups' changes imply, for each group. */
 export function createPeerEstimator({ contributions, varianceShares }: Movement) {
   const { values, expectedShares } = contributions;
-  const change = sum(values);
-  const getProduct = (left: Float64Array, right: Float64Array, group: number) =>
+  const change = sumGroups(values);
+  const getProduct = (left: number[], right: number[], group: number) =>
     (left[group]! * right[group]!) / varianceShares[group]! || 0;
-  const createPeerSum = (left: Float64Array, right: Float64Array) => {
+  const createPeerSum = (left: number[], right: number[]) => {
     const total = sum(values, (_value, group) => getProduct(left, right, group));
     return (group: number) => total - getProduct(left, right, group);
   };

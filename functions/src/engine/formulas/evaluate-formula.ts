@@ -13,13 +13,22 @@ import { getIndexMask, toVector, type Vector } from './vectors';
 
 const ROWS_PER_STEP = 16_384;
 
+function areValuesValid(values: Float64Array, min: number, max: number): boolean {
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i]!;
+    if (value < min || value > max || Object.is(value, -0)) return false;
+  }
+  return true;
+}
+
 /** One value per row. Values outside `min` to `max` become blank, and negative zero becomes zero. */
 function expandToRows(values: Float64Array, rowCount: number, min: number, max: number): Float64Array {
+  if (values.length === rowCount && areValuesValid(values, min, max)) return values;
   const rows = new Float64Array(rowCount);
   const mask = getIndexMask(values);
   for (let i = 0; i < rowCount; i++) {
     const value = values[i & mask]!;
-    rows[i] = value >= min && value <= max ? value + 0 : NaN;
+    rows[i] = value >= min && value <= max ? value + 0 : Number.NaN;
   }
   return rows;
 }

@@ -34,7 +34,7 @@ export function divideValues(left: Float64Array, right: Float64Array) {
   const [leftMask, rightMask] = [getIndexMask(left), getIndexMask(right)];
   for (let i = 0; i < result.length; i++) {
     const divisor = right[i & rightMask]!;
-    result[i] = divisor === 0 ? NaN : left[i & leftMask]! / divisor;
+    result[i] = divisor === 0 ? Number.NaN : left[i & leftMask]! / divisor;
   }
   return result;
 }
@@ -71,15 +71,14 @@ export function roundValues(values: Float64Array, wholePlaces: Float64Array) {
 export function compareValues(
   left: Float64Array,
   right: Float64Array,
-  [less, equal, greater]: readonly [number, number, number],
+  outcomes: readonly [number, number, number],
 ) {
   const result = allocateResult(left, right);
   const [leftMask, rightMask] = [getIndexMask(left), getIndexMask(right)];
   for (let i = 0; i < result.length; i++) {
     const difference = left[i & leftMask]! - right[i & rightMask]!;
-    if (difference < 0) result[i] = less;
-    else if (difference > 0) result[i] = greater;
-    else result[i] = difference === 0 ? equal : NaN;
+    // An index, since a processor cannot predict a branch on the outcome.
+    result[i] = Number.isNaN(difference) ? Number.NaN : outcomes[+(difference >= 0) + +(difference > 0)]!;
   }
   return result;
 }
@@ -88,10 +87,12 @@ export function chooseValues(conditions: Float64Array, whenTrue: Float64Array, w
   const result = allocateResult(conditions, whenTrue, whenFalse);
   const conditionMask = getIndexMask(conditions);
   const [trueMask, falseMask] = [getIndexMask(whenTrue), getIndexMask(whenFalse)];
+  const choices = new Float64Array(2);
   for (let i = 0; i < result.length; i++) {
     const condition = conditions[i & conditionMask]!;
-    if (condition === 1) result[i] = whenTrue[i & trueMask]!;
-    else result[i] = condition === 0 ? whenFalse[i & falseMask]! : NaN;
+    choices[0] = whenFalse[i & falseMask]!;
+    choices[1] = whenTrue[i & trueMask]!;
+    result[i] = Number.isNaN(condition) ? Number.NaN : choices[condition | 0]!;
   }
   return result;
 }

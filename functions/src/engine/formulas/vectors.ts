@@ -35,7 +35,8 @@ export function toVector(column: Column): Vector {
   if (column.type === 'date' && column.seconds) return createVector(getTimeColumn(column).values);
   const codes = new Float64Array(column.codes);
   if (column.type === 'text') return { values: codes, decimalPlaces: 0, labels: column.labels };
-  for (let i = 0; i < codes.length; i++) codes[i] = codes[i] === BLANK_CODE ? NaN : column.days[codes[i]!]!;
+  for (let i = 0; i < codes.length; i++)
+    codes[i] = codes[i] === BLANK_CODE ? Number.NaN : column.days[codes[i]!]!;
   return createVector(codes);
 }
 

@@ -1,11 +1,12 @@
 import { MAX_MAGNITUDE } from '@core/common/limits';
 
+import { POWERS_OF_TEN } from '../../../engine/decimals';
 import { INVALID_CELL, type ParsedCell } from './readings';
 import { findCurrency, PERCENT_UNIT } from './units';
 
-const PLAIN_INTEGER = /^-?\d{1,15}$/;
-/** Any count of decimals but three, which could be a group of thousands. */
-const PLAIN_DECIMAL = /^-?\d{1,15}\.(?:\d{1,2}|\d{4,20})$/;
+const MAX_PLAIN_WHOLE_DIGITS = 15;
+const MAX_PLAIN_PLACES = 20;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 const DURATION = /^(-?)(\d{1,6}):([0-5]\d)(?::([0-5]\d))?$/;
 /** CR or DR at either end; after an amount with cents also C or D, and the German H or S. */
 const ENTRY_MARK =
@@ -44,10 +45,32 @@ export function parseDuration(text: string): number {
   return ((sign ? -1 : 1) * (Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds))) / 3600;
 }
 
+/** Reads `-12` and `12.5`, the form of most cells, several times as fast as a regular expression and `Number` do. */
+function parsePlainNumber(text: string): ParsedCell | undefined {
+  const start = text[0] === '-' ? 1 : 0;
+  let pointIndex = text.length;
+  let units = 0;
+  for (let index = start; index < text.length; index++) {
+    const digit = text.charCodeAt(index) - ZERO_CHAR_CODE;
+    if (digit >= 0 && digit <= 9) units = 10 * units + digit;
+    else if (text[index] === '.' && pointIndex === text.length) pointIndex = index;
+    else return undefined;
+  }
+  if (pointIndex === start || pointIndex - start > MAX_PLAIN_WHOLE_DIGITS) return undefined;
+  const signedUnits = start === 0 ? units : -units;
+  if (pointIndex === text.length) return { readings: [signedUnits] };
+  const places = text.length - pointIndex - 1;
+  // Three decimals could be a group of thousands.
+  if (places === 0 || places === 3 || places > MAX_PLAIN_PLACES) return undefined;
+  // The quotient of two exact doubles is rounded once, as the text would be.
+  const value = units <= Number.MAX_SAFE_INTEGER ? signedUnits / POWERS_OF_TEN[places]! : Number(text);
+  return { readings: [value, NaN] };
+}
+
 /** Gives a text's value with a decimal point and with a decimal comma. */
 export function parseNumberText(text: string): ParsedCell {
-  if (PLAIN_INTEGER.test(text)) return { readings: [Number(text)] };
-  if (PLAIN_DECIMAL.test(text)) return { readings: [Number(text), NaN] };
+  const plainNumber = parsePlainNumber(text);
+  if (plainNumber) return plainNumber;
   if (text.length > MAX_TEXT_LENGTH) return INVALID_CELL;
   if (text.includes(':')) return { readings: [parseDuration(text)] };
 

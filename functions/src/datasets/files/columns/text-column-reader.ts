@@ -6,6 +6,17 @@ import { CellList, type ReadColumn } from './read-column';
 
 /** Repeated values share one string; past this count the column is mostly distinct and sharing gains nothing. */
 const MAX_SHARED_VALUES = 10_000;
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
+function composeText(rawText: string): string {
+  // Fixed-width exports pad with NUL. Decomposed text is at most a few times its composed length.
+  return rawText
+    .replaceAll('\0', '')
+    .trim()
+    .slice(0, 4 * MAX_CELL_LENGTH + 1)
+    .toWellFormed()
+    .normalize('NFC');
+}
 
 export class TextColumnReader {
   private readonly values: string[] = [];
@@ -39,13 +50,7 @@ export class TextColumnReader {
   }
 
   private normalizeText(rawText: string): string {
-    // Fixed-width exports pad with NUL. Decomposed text is at most a few times its composed length.
-    const text = rawText
-      .replaceAll('\0', '')
-      .trim()
-      .slice(0, 4 * MAX_CELL_LENGTH + 1)
-      .toWellFormed()
-      .normalize('NFC');
+    const text = PRINTABLE_ASCII.test(rawText) ? rawText.trim() : composeText(rawText);
     if (text.length > MAX_CELL_LENGTH) {
       this.longCells.addCell(this.values.length, text);
       return `${text.slice(0, MAX_CELL_LENGTH - 1).replace(/\p{Surrogate}$/u, '')}…`;

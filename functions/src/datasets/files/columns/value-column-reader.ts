@@ -51,7 +51,7 @@ export class ValueColumnReader {
     const rowIndex = this.values.length;
     const { readings, unit, entry } = cell === '' ? INVALID_CELL : this.parseCell(cell);
     // A loop, because this runs for every cell and array callbacks box each number.
-    let value = readings[0] ?? NaN;
+    let value = readings[0] ?? Number.NaN;
     let dependsOnConvention = false;
     for (let index = 1; index < readings.length; index++) {
       if (readings[index] !== value) dependsOnConvention = true;

@@ -113,7 +113,7 @@ export class Block {
   addRow(rowIndex: number): void {
     this.rowCount += 1;
     for (const column of this.columns) {
-      const value = column.values[rowIndex] ?? NaN;
+      const value = column.values[rowIndex] ?? Number.NaN;
       if (Number.isNaN(value)) continue;
       if (column.count === 0) column.first = value;
       column.count += 1;

@@ -70,7 +70,7 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
     const mark = marks[rowIndex];
     const family = mark ? getFamilyKey(mark) : 0;
     const isEdge = position >= edgeStart;
-    const isKeyed = hasOwnKey(input, rowIndex, rowIndexes[position - 1] ?? -1);
+    const isKeyed = () => hasOwnKey(input, rowIndex, rowIndexes[position - 1] ?? -1);
     const isInFamily =
       family !== 0 &&
       !rejectedFamilies.has(family) &&
@@ -85,10 +85,10 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
           return true;
         if (total.kind === 'mean' && precedesSum(input, position, total.rowCount)) return true;
       }
-      if ((total.isRepeat || isKeyed) && !hasTotalWord(mark)) return false;
-      const evidence = total.evidence + (isKeyed && total.isRepeat ? 0 : weighWord(total, mark));
+      if ((total.isRepeat || isKeyed()) && !hasTotalWord(mark)) return false;
+      const evidence = total.evidence + (isKeyed() && total.isRepeat ? 0 : weighWord(total, mark));
       if (total.kind === 'derived') return total.followsTotal && evidence >= MIN_EVIDENCE;
-      if (!isGrand) return !isKeyed && total.evidence > requiredEvidence + 1;
+      if (!isGrand) return !isKeyed() && total.evidence > requiredEvidence + 1;
       const hasRareBlanks = Boolean(mark?.missingLabels) && (familySizes.get(family) ?? 0) <= 3;
       return (
         total.followsTotal ||
@@ -99,7 +99,7 @@ function scanMarkedRows(input: TotalsInput, familySizes: Map<number, number>, re
 
     const total = scanner.tryTotal(rowIndex, isInFamily || isEdge ? mark : undefined, isEdge, (candidate) => {
       if (isProven(candidate)) provenRowIndexes.add(rowIndex);
-      return provenRowIndexes.has(rowIndex) || (isInFamily && (!isKeyed || isRecurringLabel));
+      return provenRowIndexes.has(rowIndex) || (isInFamily && (!isKeyed() || isRecurringLabel));
     });
     if (total)
       totals.set(rowIndex, { ...total, isGrand: isEdge && total.isCumulative && total.kind !== 'derived' });

@@ -39,7 +39,7 @@ function forEachWordedRow(
 }
 
 export function markRows(columns: ReadColumn[], rowCount: number): RowMarks {
-  const marks: RowMarks = Array.from({ length: rowCount });
+  const marks: RowMarks = new Array<undefined>(rowCount).fill(undefined);
   const getMark = (rowIndex: number) => (marks[rowIndex] ??= { isBareWord: false, missingLabels: 0 });
 
   columns.forEach((column, columnIndex) => {

@@ -19,6 +19,8 @@ export class TotalsScanner {
   /** The rows since the last subtotal of each level, from the innermost outwards. */
   private levels: Block[] = [];
   private readonly allRows: Block;
+  /** `levels`, then `allRows`. */
+  private openBlocks: Block[];
   /** The block of the total just passed, which a mean or a second total may describe again. */
   private closedBlock: Block | undefined;
   /** The rows since the last marked row. */
@@ -27,11 +29,11 @@ export class TotalsScanner {
 
   constructor(private readonly numberColumns: number[][]) {
     this.allRows = new Block(numberColumns);
+    this.openBlocks = [this.allRows];
   }
 
   addDataRow(rowIndex: number, isMarked: boolean): void {
-    this.allRows.addRow(rowIndex);
-    for (const block of this.levels) block.addRow(rowIndex);
+    for (const block of this.openBlocks) block.addRow(rowIndex);
     if (isMarked) this.recentRowIndexes = [];
     this.recentRowIndexes.push(rowIndex);
     this.closedBlock = undefined;
@@ -64,6 +66,7 @@ export class TotalsScanner {
       ...Array.from({ length: closedCount }, () => new Block(this.numberColumns)),
       ...this.levels.slice(closedCount),
     ];
+    this.openBlocks = [...this.levels, this.allRows];
     this.closedBlock = block;
     this.recentRowIndexes = [];
     if (match.kind !== 'mean')
@@ -74,9 +77,7 @@ export class TotalsScanner {
   private findMatch(rowIndex: number, mark: RowMark | undefined, isEdge: boolean) {
     const hasWord = hasTotalWord(mark);
     const blocks =
-      this.closedBlock && (mark ?? isEdge)
-        ? [...this.levels, this.allRows, this.closedBlock]
-        : [...this.levels, this.allRows];
+      this.closedBlock && (mark ?? isEdge) ? [...this.openBlocks, this.closedBlock] : this.openBlocks;
     let best: { match: Match; block: Block } | undefined;
     for (const block of blocks) {
       const match =
