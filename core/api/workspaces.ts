@@ -27,7 +27,7 @@ export const WORKSPACE_CALLABLES = {
       name: workspaceNameSchema.optional(),
       timeZone: timeZoneSchema.optional(),
       weekStart: weekStartSchema.optional(),
-      fiscalYearStartMonth: monthSchema.optional(),
+      fiscalYearStartMonth: monthSchema.nullish().transform((month) => month ?? undefined),
       mailShowsFigures: z.boolean().optional(),
     }),
     output: z.void(),

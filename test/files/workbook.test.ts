@@ -156,6 +156,7 @@ test.each([
 test.each([
   ['malformed XML', '<row><c><v>1</c></row>'],
   ['a missing shared string', '<row><c t="s"><v>7</v></c></row>'],
+  ['an attribute that the parser skips', '<row><c t = "s"><v>0</v></c></row>'],
   ['an invalid row number', '<row r="x"><c><v>1</v></c></row>'],
 ])('a sheet with %s is refused', async (_kind, rowsXml) => {
   await expect(previewFile(buildWorkbook({ Orders: HEADER_XML + rowsXml }))).rejects.toThrow(

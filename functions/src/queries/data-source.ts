@@ -14,6 +14,7 @@ import { describeRestrictedDataset } from '../access/describe-dataset';
 import { createRowAccess } from '../access/row-access';
 import { ensureViewerFields } from '../dashboards/viewer-fields';
 import { getLookupVersions, type LinkedDataset } from '../datasets/lookups/linked-dataset';
+import { getLoadTime } from '../datasets/segments/manifest';
 import type { FilterGrant } from '../engine/granted-filters';
 import type { QueryReaders, ZonedCalendar } from './query-documents';
 import { createTableProvider, type TableProvider } from './table-provider';
@@ -103,7 +104,7 @@ export function createDataSource(options: DataSourceOptions): DataSource {
       dataUpdatedAt: dataset.updatedAt,
       ...(linked.sources.size > 0 && { lookupVersions: getLookupVersions(linked) }),
     },
-    calendar: { ...calendar, loadDay: getLoadDay(calendar, dataset.updatedAt) },
+    calendar: { ...calendar, loadDay: getLoadDay(calendar, getLoadTime(dataset)) },
     canBuild,
     describeDataset,
     getOpenFields,

@@ -5,6 +5,8 @@ declare module 'saxen' {
   export class Parser {
     on(event: 'openTag', listener: (name: string, getAttributes: GetAttributes) => void): this;
     on(event: 'closeTag' | 'text' | 'cdata', listener: (value: string) => void): this;
+    /** Reports an attribute or text that the parser skips. */
+    on(event: 'warn', listener: (error: Error) => void): this;
     /** Throws if `xml` is malformed. */
     parse(xml: string): void;
   }

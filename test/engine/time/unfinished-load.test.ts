@@ -38,8 +38,11 @@ describe('a day that had two of its ten rows at the latest load', () => {
   });
 });
 
-it('fills in no zeros up to a row that was dated ahead when it was loaded', () => {
-  const result = runLineAfterLoad([...createOrders('2026-12-10'), ['2027-01-05', 50]], '2026-12-11');
+it.each([
+  ['ten rows', createOrders('2026-12-10')],
+  ['one row', createRows(listDates('2026-10-01', '2026-12-10'), 1_000)],
+])('with %s a day, fills in no zeros up to a row that was dated ahead at its load', (_description, rows) => {
+  const result = runLineAfterLoad([...rows, ['2027-01-05', 50]], '2026-12-11');
   expect(result.groups.filter(({ rowCount }) => rowCount === 0)).toEqual([]);
 });
 

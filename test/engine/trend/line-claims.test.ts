@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createRows,
   isFirstOfMonth,
+  isFriday,
   isWorkingDay,
   listDates,
   runLine,
@@ -22,6 +23,45 @@ it('finds the turn of a rise until October that falls nine weeks running', () =>
     direction: 'falling',
     unusual: [],
     stretch: { from: '2026-10-26', onset: { kind: 'turn', slopeBefore: expect.closeTo(490, -1) } },
+  });
+});
+
+it.each([3, 4, 5])(
+  'finds the turn of a rise that falls in its last %d weeks, and marks none',
+  (weekCount) => {
+    const dates = listDates('2026-05-01', '2027-01-01').filter(isFriday);
+    const peakIndex = dates.length - 1 - weekCount;
+    const rows = createRows(dates, (_date, index) => 6_000 - 100 * Math.abs(index - peakIndex));
+    expect(runLine(rows).trend).toMatchObject({
+      direction: 'falling',
+      unusual: [],
+      stretch: { slope: expect.closeTo(-100) },
+    });
+  },
+);
+
+describe('a rise until October, by month,', () => {
+  const dates = listDates('2026-01-01', '2026-12-31');
+  const peakIndex = dates.indexOf('2026-10-31');
+  const getTrend = (getAmount) => runLine(createRows(dates, getAmount), { grain: 'month' }).trend;
+
+  it('is falling after two months of decline', () => {
+    expect(getTrend((_date, index) => 4_000 - 10 * Math.abs(index - peakIndex))).toMatchObject({
+      direction: 'falling',
+      unusual: [],
+      stretch: { onset: { kind: 'turn' } },
+    });
+  });
+
+  it('does not turn for a low December alone', () => {
+    expect(getTrend((date, index) => 1_000 + 10 * index - (date >= '2026-12-01' ? 2_000 : 0))).toMatchObject({
+      direction: 'rising',
+      unusual: ['2026-12-01'],
+    });
+  });
+
+  it('is not falling if it levels off', () => {
+    expect(getTrend((_date, index) => 1_000 + 10 * Math.min(index, peakIndex)).direction).not.toBe('falling');
   });
 });
 

@@ -59,6 +59,12 @@ describe('the fiscal year', () => {
     expect((await sendQuery({ filters: [createPeriodFilter(DATE_PRESETS.yearToDate)] })).totals).toEqual([8]);
   });
 
+  it('is kept by null, which the Firebase SDK sends for undefined', async () => {
+    await team.admin.call('updateWorkspace', { workspaceId: team.workspaceId, fiscalYearStartMonth: null });
+    const { rows } = await sendQuery({ dimensions: [{ field: 'Month', grain: 'year' }] });
+    expect(rows.map(({ labels }) => labels)).toEqual([['2019-03-01'], ['2020-03-01']]);
+  });
+
   it.each([0, 13, 1.5])('cannot start in month %d', async (fiscalYearStartMonth) => {
     const update = team.admin.call('updateWorkspace', {
       workspaceId: team.workspaceId,

@@ -1,3 +1,4 @@
+import { findDataset } from '@server/datasets/stored-dataset';
 import { listDates } from '@test/engine/support/dated-rows';
 import { createDataset } from '@test/support/content';
 import { createTeam } from '@test/support/server';
@@ -11,6 +12,7 @@ const FIELDS = [
 const ROWS = listDates('2026-03-01', '2026-03-10')
   .flatMap((day) => Array(3).fill({ day, amount: 100 }))
   .slice(0, -2);
+const LINE = { type: 'line', dimension: 'day', measure: 'amount', aggregation: 'sum' };
 
 afterEach(() => void vi.useRealTimers());
 
@@ -26,9 +28,23 @@ test.each([
     const datasetId = await createDataset(admin, workspaceId, { fields: FIELDS, rows: ROWS });
     vi.setSystemTime('2026-03-11T08:00+13:00');
 
-    const widget = { type: 'line', datasetId, dimension: 'day', measure: 'amount', aggregation: 'sum' };
-    const { today, groups } = await admin.call('aggregate', { widget });
+    const { today, groups } = await admin.call('aggregate', { widget: { ...LINE, datasetId } });
 
     expect([today, groups.at(-1).partial]).toEqual(['2026-03-11', expected]);
   },
 );
+
+test('a day is unfinished again once the load that finished it is undone', async () => {
+  vi.useFakeTimers({ toFake: ['Date'], now: new Date('2026-03-10T10:00Z'), shouldAdvanceTime: true });
+  const { admin, workspaceId } = await createTeam();
+  const datasetId = await createDataset(admin, workspaceId, { fields: FIELDS, rows: ROWS });
+  const queryLastDay = async () =>
+    (await admin.call('aggregate', { widget: { ...LINE, datasetId } })).groups.at(-1);
+  vi.setSystemTime('2026-03-11T08:00Z');
+  await admin.call('appendRows', { datasetId, rows: [{ day: '2026-03-10', amount: 200 }] });
+  expect(await queryLastDay()).not.toHaveProperty('partial');
+
+  await admin.call('undoLoad', { datasetId, loadId: (await findDataset(datasetId)).undoableLoadId });
+
+  expect(await queryLastDay()).toMatchObject({ value: 100, partial: true });
+});

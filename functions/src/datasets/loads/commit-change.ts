@@ -8,7 +8,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { retryOnConflict } from '../../platform/conditional-commit';
 import { listReplacedMappings } from '../fields/column-mappings';
-import { countRows, type Manifest } from '../segments/manifest';
+import { countRows, getLoadTime, type Manifest } from '../segments/manifest';
 import {
   applyDatasetChanges,
   type DatasetChanges,
@@ -108,12 +108,14 @@ async function stageLoad(
     runs,
     lineageId: (keepsLineage ? dataset.manifest.lineageId : null) ?? load.id,
     latestDigest: endsWithLoad ? load.contentDigest : null,
+    loadedAt: null,
   };
   return { baseVersion: stored.version, manifest, firstChangedPosition, counts, loadedRowCount };
 }
 
 async function writeLoad(transaction: Transaction, state: RowState, load: PendingLoad, staged: StagedChange) {
-  const { id: datasetId, manifest, key, readOptions, version } = state.dataset;
+  const { id: datasetId, key, readOptions, version } = state.dataset;
+  const manifest = { ...state.dataset.manifest, loadedAt: getLoadTime(state.dataset) };
   const columnMappings = listReplacedMappings(state.dataset, { ...state.dataset, ...load.datasetChanges });
   await writeRowState(transaction, state, {
     ...staged,

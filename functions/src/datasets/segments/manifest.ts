@@ -31,6 +31,8 @@ const currentManifestSchema = z.object({
   lineageId: z.string().nullable(),
   /** The content digest of the latest load, if its rows are the last ones. */
   latestDigest: z.string().nullable(),
+  /** When these rows were loaded, in epoch milliseconds, if an undo restores them. Default: `updatedAt`. */
+  loadedAt: z.number().nullish(),
 });
 export type Manifest = z.infer<typeof currentManifestSchema>;
 
@@ -60,6 +62,10 @@ export const EMPTY_MANIFEST: Manifest = {
   lineageId: null,
   latestDigest: null,
 };
+
+export function getLoadTime({ manifest, updatedAt }: { manifest: Manifest; updatedAt: number }): number {
+  return manifest.loadedAt ?? updatedAt;
+}
 
 export function countRows(runs: readonly Pick<Run, 'rowCount'>[]): number {
   return sum(runs, (run) => run.rowCount);

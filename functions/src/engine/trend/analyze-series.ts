@@ -1,11 +1,13 @@
 import { hash } from 'node:crypto';
 import { serialize } from 'node:v8';
 
+import { MONTHS_PER_YEAR } from '@core/time/calendar';
 import { range } from 'd3-array';
 
 import { createSharedCache } from '../../memory/shared-cache';
 import { selectQuantile } from '../statistics';
 import { type AdjustedSeries, adjustSeries, type PeriodSeries } from './adjust-series';
+import { appendLateTurn } from './late-turn';
 import {
   findOnset,
   isFaint,
@@ -62,6 +64,7 @@ const WEEKS_PER_YEAR = 52;
 /** Seasons are read from the whole series, and the rest from this many periods. */
 const MAX_FITTED_PERIOD_COUNT = 366;
 const MAX_EXCURSION_LENGTHS = { days: 7, coarser: 4 };
+const MIN_TURN_LENGTHS = { months: 2, finer: 3 };
 /** A season's swing may differ by this fraction from one year to the next. */
 const SEASON_VARIATION = 0.5;
 
@@ -98,6 +101,10 @@ function fitRobustly(points: readonly Point[], series: PeriodSeries, adjusted: A
 
 function getMaxExcursionLength({ weekLength }: PeriodSeries): number {
   return weekLength > 1 ? MAX_EXCURSION_LENGTHS.days : MAX_EXCURSION_LENGTHS.coarser;
+}
+
+function getMinTurnLength({ yearLength }: PeriodSeries): number {
+  return yearLength > MONTHS_PER_YEAR ? MIN_TURN_LENGTHS.finer : MIN_TURN_LENGTHS.months;
 }
 
 /** How far the value at `index` lies from the median of its neighbours. */
@@ -190,7 +197,12 @@ function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnaly
 
   const trendPoints = clampPoints(omitPoints(fittedPoints, outliers), adjusted).filter(isFiltered);
   if (trendPoints.length < MIN_POINT_COUNT - 1) return null;
-  const segments = fitTrend(trendPoints, points, { series, adjusted }, window);
+  const fittedSegments = fitTrend(trendPoints, points, { series, adjusted }, window);
+  // A season's weaker swing would pass for a turn.
+  const turnedSegments = adjusted.hasYearlySeason
+    ? null
+    : appendLateTurn(fittedSegments, points, getMinTurnLength(series), adjusted);
+  const segments = turnedSegments ?? fittedSegments;
 
   // Daily business data nearly always has a weekday pattern, which under two weeks cannot reveal.
   const canMark = series.values.length >= MIN_CYCLE_COUNT * series.weekLength;
@@ -215,7 +227,7 @@ function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnaly
     });
   return {
     segments,
-    onset: findOnset(trendPoints, segments, window.firstShownIndex),
+    onset: findOnset(turnedSegments ? points : trendPoints, segments, window.firstShownIndex),
     unusualPoints,
     hasYearlySeason: adjusted.hasYearlySeason,
   };

@@ -50,6 +50,10 @@ function visitElements(part: Buffer, visitor: ElementVisitor): void {
       if (name === 'c' || name === 'si') visitor.onValue(text);
       else if (name === 'rPh') isInPhoneticRun = false;
     })
+    // Without its skipped `t` attribute, a text cell would read as the index of its shared string.
+    .on('warn', (error) => {
+      throw error;
+    })
     .parse(part.toString());
 }
 
