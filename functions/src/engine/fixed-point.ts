@@ -45,11 +45,11 @@ function isAllZero(limb: Int32Array): boolean {
 }
 
 /** Null unless the units of every value are exact and fit one limb, as in most columns. */
-function encodeSingleLimb(values: Float64Array, places: number, scale: number): Int32Array | null {
+function encodeSingleLimb(values: Float64Array, scale: number): Int32Array | null {
   const limb = new Int32Array(values.length);
   for (let row = 0; row < values.length; row++) {
     const value = values[row]!;
-    const units = toUnits(value, places);
+    const units = Math.floor(value * scale + 0.5);
     if (Math.abs(units) < LIMB_BASE && units / scale === value) limb[row] = units;
     else if (!Number.isNaN(value)) return null;
   }
@@ -63,7 +63,7 @@ function encodeSingleLimb(values: Float64Array, places: number, scale: number): 
 function encodeValues(values: Float64Array, decimalPlaces: number): FixedPoint<Int32Array> {
   const places = Math.min(decimalPlaces, MAX_PLACES);
   const scale = POWERS_OF_TEN[places] ?? NaN;
-  const singleLimb = encodeSingleLimb(values, places, scale);
+  const singleLimb = encodeSingleLimb(values, scale);
   if (singleLimb) return { limbs: [singleLimb], places };
 
   const guardLimb = new Int32Array(values.length);

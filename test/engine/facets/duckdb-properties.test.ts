@@ -60,7 +60,7 @@ function checkScenarios(checkScenario, overrides = {}) {
   );
   return fc.assert(property, {
     numRuns: Number(process.env.PROPERTY_RUNS ?? 40),
-    seed: 1,
+    seed: Number(process.env.PROPERTY_SEED ?? 1),
     endOnFailure: true,
   });
 }

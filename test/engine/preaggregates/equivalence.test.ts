@@ -1,10 +1,12 @@
-// Each query runs twice: on a fresh copy of the rows, which it must scan, and on pre-aggregates built at first use.
+// Each query runs twice: alone on a fresh copy of the rows, which it must scan, and in one call with the rest of its
+// dashboard on pre-aggregates built at first use.
 import { formatIsoDate } from '@core/time/calendar';
 import { findVisibleRows } from '@server/access/visible-rows';
 import { lookUpColumn } from '@server/datasets/lookups/lookup-columns';
 import { takeRows } from '@server/datasets/segments/column-values';
 import { buildTextColumn } from '@server/engine/build-column';
 import { recordSubset } from '@server/engine/lineage';
+import { createScanCache } from '@server/engine/memoize';
 import { range } from 'd3-array';
 import fc from 'fast-check';
 import { beforeEach, expect, it, vi } from 'vitest';
@@ -51,10 +53,25 @@ beforeEach(() => {
   Object.assign(probe, { servedCount: 0, multiBlockCount: 0, upperLevelCount: 0 });
 });
 
+/** Its days and "Unsold" renumber the groups of the queries that read it. */
+const BUDGET_REQUEST = {
+  metrics: [
+    { name: 'Sales', formula: 'sum([size])', target: { datasetId: 'budget', formula: 'sum([amount])' } },
+  ],
+  budgets: {
+    budget: createTable({ month: 'date', category: 'text', amount: 'number' }, [
+      ['2024-01-01', 'North', 310],
+      ['2024-02-01', 'Unsold', 58],
+      ['2024-03-01', 'North', 620],
+    ]),
+  },
+};
+
 const formulas = fc.oneof(
   { weight: 4, arbitrary: anyMetric.map(({ formula }) => formula) },
   // Only some blocks of a quotient have guard digits, and a load changes a window function's earlier rows.
   fc.constantFrom('sum([amount] / [size])', 'sum(days(first([day], [segment]), last([day], [segment])))'),
+  fc.constant('[Sales] - target([Sales])'),
 );
 const queries = fc.oneof(
   createWidgetArbitrary({ type: fc.constantFrom('bar', 'line', 'kpi'), dimension: fieldNames }, OPTIONS).map(
@@ -67,7 +84,15 @@ const queries = fc.oneof(
     metrics: fc.array(formulas, { minLength: 1, maxLength: 3 }),
   }),
 );
-const dashboards = fc.array(fc.tuple(queries, requests), { minLength: 4, maxLength: 4 });
+/** The queries of one call have one calendar, and about half of them the same filters. */
+const dashboards = fc
+  .tuple(
+    requests,
+    fc.array(fc.tuple(queries, fc.option(requests, { freq: 2 })), { minLength: 4, maxLength: 4 }),
+  )
+  .map(([shared, cases]) =>
+    cases.map(([query, own]) => [query, { ...shared, filters: (own ?? shared).filters }]),
+  );
 /** A load removes some trailing rows, as an update or an undo does, and then appends some. */
 const loads = fc.record({
   removedCount: fc.constantFrom(0, 0, 0, 2, 30),
@@ -77,11 +102,12 @@ const loads = fc.record({
 });
 
 async function expectScanResults(dashboard, table, rows, deriveTable = (stored) => stored) {
-  const runDashboard = (derived) => dashboard.map(([query, request]) => runQuery(derived, query, request));
+  const runDashboard = (derived, scans) =>
+    dashboard.map(([query, request]) => runQuery(derived, query, { ...request, ...BUDGET_REQUEST, scans }));
   probe.isEnabled = false;
   const expected = runDashboard(await deriveTable(createTable(FIELD_TYPES, rows)));
   probe.isEnabled = true;
-  expect(runDashboard(await deriveTable(table))).toEqual(expected);
+  expect(runDashboard(await deriveTable(table), createScanCache())).toEqual(expected);
 }
 
 async function applyRowRule(table) {
@@ -111,8 +137,10 @@ it('gives what a scan gives', TEST_OPTIONS, async () => {
   const property = fc.asyncProperty(
     createDatasetArbitrary(),
     fc.array(dashboards, { minLength: 3, maxLength: 3 }),
-    ({ rows }, dashboardList) =>
-      expectScanResults(dashboardList.flat(), createTable(FIELD_TYPES, rows), rows),
+    async ({ rows }, dashboardList) => {
+      const table = createTable(FIELD_TYPES, rows);
+      for (const dashboard of dashboardList) await expectScanResults(dashboard, table, rows);
+    },
   );
   await fc.assert(property, RUN_OPTIONS);
   expect(probe.servedCount).toBeGreaterThan(20 * RUN_OPTIONS.numRuns);

@@ -2,8 +2,10 @@
 import { lookUpColumn } from '@server/datasets/lookups/lookup-columns';
 import { takeRows } from '@server/datasets/segments/column-values';
 import { buildTextColumn } from '@server/engine/build-column';
+import { readCell } from '@server/engine/dictionary';
 import { SUM_REDUCER } from '@server/engine/kernels/accumulate';
 import { filterByMask, filterByRange } from '@server/engine/kernels/filter-rows';
+import { permuteValues } from '@server/engine/kernels/take-rows';
 import { listBlocks } from '@server/engine/lineage';
 import { createScanCache } from '@server/engine/memoize';
 import { admitBuild, MAX_BUILT_ROWS_PER_CALL, SCANS_PER_BUILD } from '@server/engine/preaggregates/admission';
@@ -12,10 +14,12 @@ import { ROWS_PER_ZONE } from '@server/engine/zone-maps';
 import { range, sum } from 'd3-array';
 import { expect, it, vi } from 'vitest';
 
-import { createTable, filterBetween, filterIn, runWidget } from '../support/run-widget';
+import { createTable, filterBetween, filterIn, runSummary, runWidget } from '../support/run-widget';
+import { createRequest } from '../targets/support';
 import { createNextVersion } from './support';
 
 vi.mock('@server/engine/kernels/filter-rows', { spy: true });
+vi.mock('@server/engine/kernels/take-rows', { spy: true });
 vi.mock('@server/datasets/segments/column-values', { spy: true });
 
 const FIELD_TYPES = { day: 'date', region: 'text', product: 'text', amount: 'number' };
@@ -106,6 +110,29 @@ it('looks up only the appended row', () => {
   vi.clearAllMocks();
   lookUpColumn(createNextVersion(table, [...ROWS, NEW_ROW], ROWS.length).columns.get('product'), keys, names);
   expect(takeRows.mock.calls.map(([, rows]) => rows.length)).toEqual([1]);
+});
+
+it.each([1, 3])('looks up a time by its day in a block of %i rows', (rowCount) => {
+  const calendar = createTable({ day: 'date', name: 'text' }, [['2026-03-10', 'Fair']]).columns;
+  const table = createTable({ time: 'datetime' }, Array(rowCount).fill(['2026-03-10 09:30']));
+  const names = lookUpColumn(table.columns.get('time'), calendar.get('day'), calendar.get('name'));
+  expect(readCell(names, 0)).toBe('Fair');
+});
+
+it('sorts no rows again when queries by date alternate between a budget and none', () => {
+  const table = createTable(FIELD_TYPES, ROWS);
+  function runDashboard() {
+    for (const metric of ['[Revenue]', '[Revenue] - target([Revenue])'])
+      runSummary(
+        table,
+        { dimensions: ['day'], metrics: [metric] },
+        createRequest({ filters: FIRST_FILTERS }),
+      );
+  }
+  range(SCANS_PER_BUILD).forEach(runDashboard);
+  vi.clearAllMocks();
+  runDashboard();
+  expect(permuteValues).not.toHaveBeenCalled();
 });
 
 it('keeps the number of blocks logarithmic in the number of loads', () => {

@@ -8,6 +8,7 @@ import { createBlankColumn, getDictionarySize, takeRows } from '../segments/colu
 import { concatenateColumns } from '../segments/concatenate-columns';
 import { NO_ROW } from '../segments/row-index';
 
+const UNRESOLVED_ROW = NO_ROW - 1;
 const PLAIN_NUMBER = /^-?\d{1,15}(\.\d+)?$/;
 
 /** One export holds an id as the number 42, and another as the text "0042". */
@@ -39,18 +40,17 @@ export function matchKeys(
   return getOrEncode(`matchKeys:${start}-${end}`, [matchColumn, keyColumn], () => {
     const findRow = createRowFinder(keyColumn, matchColumn.type === 'number' || keyColumn.type === 'number');
     const keyRows = new Int32Array(getRangeLength(range));
-    if (
-      matchColumn.type === 'number' ||
-      getColumnType(keyColumn) === 'datetime' ||
-      keyRows.length < getDictionarySize(matchColumn)
-    ) {
+    if (matchColumn.type === 'number' || getColumnType(keyColumn) === 'datetime') {
       for (let i = 0; i < keyRows.length; i++) keyRows[i] = findRow(readCell(matchColumn, start + i));
       return keyRows;
     }
-    const rowsByCode = new Int32Array(getDictionarySize(matchColumn));
-    for (let code = 0; code < rowsByCode.length; code++)
-      rowsByCode[code] = findRow(decodeValue(matchColumn, code));
-    for (let i = 0; i < keyRows.length; i++) keyRows[i] = rowsByCode[matchColumn.codes[start + i]!]!;
+    // By code, so that a time matches the key of its day. A short range needs only a few of the codes.
+    const rowsByCode = new Int32Array(getDictionarySize(matchColumn)).fill(UNRESOLVED_ROW);
+    for (let i = 0; i < keyRows.length; i++) {
+      const code = matchColumn.codes[start + i]!;
+      if (rowsByCode[code] === UNRESOLVED_ROW) rowsByCode[code] = findRow(decodeValue(matchColumn, code));
+      keyRows[i] = rowsByCode[code]!;
+    }
     return keyRows;
   });
 }

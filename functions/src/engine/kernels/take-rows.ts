@@ -8,11 +8,16 @@ function getBounds(rows: Int32Array): [start: number, end: number] {
   return [start, start + rows.length];
 }
 
-export function takeGroups({ codes: rowCodes, groupCount }: Grouping, rows: Int32Array): Grouping {
-  if (isRowRange(rows)) return { codes: rowCodes.subarray(...getBounds(rows)), groupCount };
-  const codes = new Uint32Array(rows.length);
-  for (let i = 0; i < codes.length; i++) codes[i] = rowCodes[rows[i]!]!;
-  return { codes, groupCount };
+/** Separate from `takeGroups`: V8 compiles a long loop before any code after it has run, and then deoptimises there. */
+function takeCodes(codes: Uint32Array, rows: Int32Array): Uint32Array {
+  if (isRowRange(rows)) return codes.subarray(...getBounds(rows));
+  const taken = new Uint32Array(rows.length);
+  for (let i = 0; i < taken.length; i++) taken[i] = codes[rows[i]!]!;
+  return taken;
+}
+
+export function takeGroups({ codes, groupCount }: Grouping, rows: Int32Array): Grouping {
+  return { codes: takeCodes(codes, rows), groupCount };
 }
 
 export function takeIntegers(values: Int32Array, rows: Int32Array): Int32Array {

@@ -7,7 +7,8 @@ import { pickSampleRows } from '../kernels/regroup-rows';
 import { permuteValues, takeGroups } from '../kernels/take-rows';
 import { getPrefixId } from '../lineage';
 import { getObjectId } from '../memoize';
-import type { Column, Grouping } from '../table';
+import { type Column, getRowCount, type Grouping } from '../table';
+import { getOwnColumn } from '../targets/extended-table';
 import { sliceGrouping, type SortOrder } from './sort-order';
 
 /** Its items are the sorted rows, or the cells of the level below. The last few may be in no page. */
@@ -85,8 +86,13 @@ function verifyCodes(tree: CellTree, { block }: SortOrder, { codes }: Grouping):
   return true;
 }
 
+/** A budget's rows renumber the groups, so queries with and without them would keep replacing each other's tree. */
 function getTreeKey({ id, block }: SortOrder, groupedColumns: readonly Column[]): string {
-  return `${id}/${groupedColumns.map((column) => getPrefixId(column, block.end)).join()}`;
+  const columnKeys = groupedColumns.map(
+    (column) =>
+      `${getPrefixId(column, block.end)}+${getRowCount(column) - getRowCount(getOwnColumn(column))}`,
+  );
+  return `${id}/${columnKeys.join()}`;
 }
 
 export function hasCellTree(order: SortOrder, groupedColumns: readonly Column[]): boolean {
