@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { useAppearanceStore } from './appearance-store';
-import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
+import { DARK_THEME, LIGHT_THEME, PRINT_THEME, type Theme } from './themes';
 
 /** The theme that the user or else the system has chosen. */
 export function useChosenTheme(): Theme {
@@ -15,6 +15,11 @@ export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
   return use(ThemeContext);
+}
+
+/** Whether the view is drawn for a PDF, where nothing is touched. */
+export function useIsPrinted(): boolean {
+  return useTheme() === PRINT_THEME;
 }
 
 /** Returns the hook that gives the current theme's style sheet, which is built on first use. */

@@ -60,6 +60,7 @@ export function ConfirmDialog({
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
+                persistentScrollbar
                 contentContainerStyle={styles.content}
               >
                 <AlertDialog.Title asChild>

@@ -14,6 +14,7 @@ import { Touchable } from './touchable';
 /** With less room than this at normal text size, what is beside the title moves below it. */
 const MIN_TITLE_WIDTH = 120;
 const MIN_WIDTH_BESIDE_ACTION = 128;
+const LEADING_WIDTH = 40;
 
 interface ListRowProps {
   title: string;
@@ -89,9 +90,9 @@ function RowContent({
 }
 
 export function ListRow(props: ListRowProps) {
-  const { action, iconActions, isSelected, isDisabled, onPress, accessibilityLabel, style } = props;
+  const { leading, action, iconActions, isSelected, isDisabled, onPress, accessibilityLabel, style } = props;
   const styles = useStyles();
-  const flexBasis = MIN_WIDTH_BESIDE_ACTION * useFontScale();
+  const flexBasis = MIN_WIDTH_BESIDE_ACTION * useFontScale() + (leading && action ? LEADING_WIDTH : 0);
   const rowStyle = [
     styles.row,
     styles.flexible,

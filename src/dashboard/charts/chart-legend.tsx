@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
 import { spacing, typography } from '@/theme/tokens';
-import { useTheme } from '@/theme/use-theme';
+import { useIsPrinted, useTheme } from '@/theme/use-theme';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { fitTwoLines } from '@/utils/fit-text';
@@ -48,6 +48,7 @@ function countColumns(labels: readonly string[], width: number): number | null {
 /** One centred line of switches, or else aligned columns of them. */
 export function ChartLegend({ items, onToggle }: ChartLegendProps) {
   const { colors } = useTheme();
+  const isPrinted = useIsPrinted();
   const width = useUnscaledWidth();
   const columnCount = countColumns(
     items.map(({ label }) => label),
@@ -65,7 +66,11 @@ export function ChartLegend({ items, onToggle }: ChartLegendProps) {
           aria-label={getSpokenLabel(texts[index]!, label)}
           aria-checked={isVisible}
           onPress={() => onToggle(key)}
-          style={[styles.item, columnCount !== null && { width: `${Math.floor(100 / columnCount)}%` }]}
+          style={[
+            styles.item,
+            isPrinted && styles.printedItem,
+            columnCount !== null && { width: `${Math.floor(100 / columnCount)}%` },
+          ]}
         >
           {isVisible ? (
             <Swatch color={color} symbol={symbol} dash={dash} />
@@ -98,5 +103,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: spacing.xs,
   },
+  printedItem: { minHeight: 24 },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { PRINT_THEME } from '@/theme/themes';
 import { radius, spacing, typography } from '@/theme/tokens';
-import { createThemedStyles, useTheme } from '@/theme/use-theme';
+import { createThemedStyles, useIsPrinted } from '@/theme/use-theme';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
@@ -16,6 +15,7 @@ import type { BarSegment } from './chart-series';
 import { DrillTarget } from './drill-target';
 import { usePageBreakRef } from './page-breaks';
 import { getSpokenLabel } from './spoken-label';
+import { useChartWindowWidth } from './use-unscaled-width';
 
 export interface RankedBar {
   key: string;
@@ -56,8 +56,6 @@ const MAX_TEXT_WIDTH_FRACTION = 0.48;
 const MAX_TEXT_WIDTH = 320;
 /** When the numbers would take more of the window's width than this, they move under the label. */
 const MAX_NUMBERS_WIDTH_FRACTION = 0.5;
-/** A page in layout points, whatever the size of the device that prints it. */
-const PRINTED_WIDTH = 720;
 const ARROW_WIDTH = 16;
 /** About two lines. */
 const MAX_LABEL_LENGTH = 64;
@@ -90,9 +88,8 @@ export function RankedBars<Bar extends RankedBar>({
 }: RankedBarsProps<Bar>) {
   const styles = useStyles();
   const pageBreakRef = usePageBreakRef();
-  const isPrinted = useTheme() === PRINT_THEME;
-  const windowWidth = useWindowDimensions().width;
-  const width = isPrinted ? PRINTED_WIDTH : windowWidth;
+  const isPrinted = useIsPrinted();
+  const windowWidth = useChartWindowWidth();
   const inlineThickness = isPrinted ? 14 : 20;
   const fontSize = typography.small.fontSize * useChartFontScale();
   const measureColumn = (getText: (bar: Bar) => string | undefined) =>
@@ -110,8 +107,8 @@ export function RankedBars<Bar extends RankedBar>({
   const isInline =
     changeWidth === 0 &&
     !bars.some((bar) => bar.targetText) &&
-    labelWidth + valueWidth + detailWidth <= Math.min(width * MAX_TEXT_WIDTH_FRACTION, MAX_TEXT_WIDTH);
-  const hasLabelLine = valueWidth + detailWidth + changeWidth > width * MAX_NUMBERS_WIDTH_FRACTION;
+    labelWidth + valueWidth + detailWidth <= Math.min(windowWidth * MAX_TEXT_WIDTH_FRACTION, MAX_TEXT_WIDTH);
+  const hasLabelLine = valueWidth + detailWidth + changeWidth > windowWidth * MAX_NUMBERS_WIDTH_FRACTION;
   const getColumnStyle = (minWidth: number) => !hasLabelLine && { minWidth };
   const domain = getDomain(bars);
 

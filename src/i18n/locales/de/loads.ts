@@ -32,7 +32,7 @@ export const loads = {
     'replace-dates': 'Zeitraum ersetzt',
     edit: 'Zeilen bearbeitet',
     source: {
-      rows: 'Eingegeben',
+      rows: 'Manuell',
       import: 'Datei',
       loader: 'Automatisch geladen',
     },
