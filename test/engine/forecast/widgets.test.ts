@@ -117,6 +117,26 @@ describe('a KPI', () => {
     return runDatedWidget(rows, { type: 'kpi' }, [filter], { includesForecast: true }).forecastNotes;
   }
 
+  function createNoisyRows() {
+    const getAmount = randomNormal.source(randomLcg(3))(100, 20);
+    return createRows(DATES, () => Math.round(getAmount()));
+  }
+
+  it('of whole numbers heads for a whole number', () => {
+    const { total } = forecastKpi(createNoisyRows(), THIS_MONTH);
+
+    expect(Object.values(total).map(Number.isInteger)).toEqual([true, true, true]);
+  });
+
+  it('states its past error as a share of the whole period', () => {
+    const rows = createNoisyRows();
+    const [january, sinceJuly] = [THIS_MONTH, filterBetween('day', '2026-07-01', '2027-01-31')].map(
+      (filter) => forecastKpi(rows, filter),
+    );
+
+    expect(sinceJuly.pastError / january.pastError).toBeCloseTo(january.total.value / sinceJuly.total.value);
+  });
+
   it.each([
     ['daily rows and an unfinished today', [...DAILY_ROWS, [TODAY, 20]], THIS_MONTH, 3_100],
     ['working days', createRows(DATES.filter(isWorkingDay), 100), THIS_MONTH, 2_100],

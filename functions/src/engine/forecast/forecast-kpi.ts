@@ -57,10 +57,13 @@ export function* forecastSum(
   // A sum of amounts that are never negative cannot end below what it shows already.
   const minValue = history.series.values.some((value) => value < 0) ? -Infinity : (total ?? 0);
   const addActual = (value: number) => Math.max(actual + value, minValue);
+  // The back-test's relative error is that of the remaining days, and the elapsed ones have none.
+  const predictedShare = Math.abs(rest.value) / (Math.abs(actual) + Math.abs(rest.value) || 1);
   return {
     refusal: null,
     range: formatDayRange(period),
     total: { value: addActual(rest.value), lower: addActual(rest.lower), upper: addActual(rest.upper) },
     ...forecast.errors,
+    pastError: predictedShare * forecast.errors.pastError,
   };
 }
