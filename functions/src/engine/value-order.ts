@@ -1,5 +1,6 @@
 import type { DatasetField } from '@core/datasets/fields';
 import { findCalendarOrder } from '@core/datasets/value-order';
+import { MONTHS_PER_YEAR } from '@core/time/calendar';
 
 import { FIRST_VALUE_CODE } from './dictionary';
 import { recordDerivation } from './lineage';
@@ -29,7 +30,9 @@ export function applyValueOrder(table: Table, fields: readonly DatasetField[]): 
 
 /** By label: its position in the field's own order, or else in the calendar. Empty if the values have no order. */
 export const getValuePositions = memoizeByColumn(({ labels, valueOrder }: TextColumn) => {
-  const order = valueOrder ?? findCalendarOrder(labels.slice(FIRST_VALUE_CODE)) ?? [];
+  // One label more than there are months rules out the calendar, so the rest are not copied.
+  const leadingLabels = labels.slice(FIRST_VALUE_CODE, FIRST_VALUE_CODE + MONTHS_PER_YEAR + 1);
+  const order = valueOrder ?? findCalendarOrder(leadingLabels) ?? [];
   return new Map(order.map((label, position) => [label, position]));
 });
 

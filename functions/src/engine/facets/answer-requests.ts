@@ -73,7 +73,7 @@ function loadFieldRows(field: Field, planned: PlannedRequest, search = ''): Prom
   const key = getFacetKey(field);
   const plans = planners.flatMap(({ dataset, planFieldCount }) => {
     const plan = planFieldCount(field);
-    return plan ? [{ ...plan, dataset }] : [];
+    return plan ? [{ dataset, ...plan }] : [];
   });
   const countedPlans = listFullyFiltered(plans);
   return Promise.all(
@@ -105,7 +105,7 @@ function loadFieldRows(field: Field, planned: PlannedRequest, search = ''): Prom
 }
 
 async function countMatchingRows({ planners, runInTimeSlice }: PlannedRequest): Promise<number | null> {
-  const plans = listFullyFiltered(planners.map(({ dataset, rowPlan }) => ({ ...rowPlan, dataset })));
+  const plans = listFullyFiltered(planners.map(({ dataset, rowPlan }) => ({ dataset, ...rowPlan })));
   if (plans.length === 0) return null;
   const rowCounts = await Promise.all(
     plans.map(async (plan) => {
@@ -183,11 +183,12 @@ export async function answerFacetsRequest(
     ...sort(suggestedFields, (field) => findFacet(identifiers, field) !== undefined),
     ...otherFields,
   ];
+  const facetsByKey = new Map(facets.map((facet) => [getFacetKey(facet), facet]));
   return {
     datasets: planned.planners.map(({ stamp }) => stamp),
     fields,
     suggestedCount: suggestedFields.length,
-    facets: fields.flatMap((field) => findFacet(facets, field) ?? []),
+    facets: fields.flatMap((field) => facetsByKey.get(getFacetKey(field)) ?? []),
     rowCount,
     ...(request.metric && { metrics: listSourceMetrics(request, datasets).map(describeChoice) }),
     ...(metric && { metric }),

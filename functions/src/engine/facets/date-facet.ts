@@ -6,6 +6,7 @@ import { DATE_PRESET_NAMES, DATE_PRESETS, type DatePresetName } from '@core/time
 import { resolveRelativeRange } from '@core/time/relative-range';
 
 import { BLANK_CODE, groupByValue } from '../dictionary';
+import { takeIntegers } from '../kernels/take-rows';
 import { parseDayRange, type Range } from '../ranges';
 import type { DateColumn } from '../table';
 import { getDomain } from './domain';
@@ -22,7 +23,7 @@ function countDates(part: DateRows): CountedDates {
     cumulativeCounts[code]! += cumulativeCounts[code - 1]!;
   return {
     ...part,
-    domainDays: codes.subarray(codes[0] === BLANK_CODE ? 1 : 0).map((code) => column.days[code]!),
+    domainDays: takeIntegers(column.days, codes.subarray(codes[0] === BLANK_CODE ? 1 : 0)),
     cumulativeCounts,
     metricByDay: metric?.aggregate(selection, groupByValue(column)),
   };

@@ -7,7 +7,7 @@ import { type CodedColumn, countAllCodes, countCodes, type FieldRows, getCodeCou
 export interface Domain {
   /** Ascending. */
   codes: Int32Array;
-  /** Those of `codes` that are in the domain. */
+  /** Those of the ascending `codes` that are in the domain. */
   filterCodes: (codes: Int32Array) => Int32Array;
   countFilledRows: () => number;
 }
@@ -17,8 +17,7 @@ function getWholeDomain(column: CodedColumn): Domain {
   const isBlankListed = hasBlanks(column);
   return {
     codes: listAllRows(getCodeCount(column)).subarray(isBlankListed ? BLANK_CODE : FIRST_VALUE_CODE),
-    filterCodes: (codes) =>
-      !isBlankListed && codes.includes(BLANK_CODE) ? codes.filter((code) => code !== BLANK_CODE) : codes,
+    filterCodes: (codes) => (!isBlankListed && codes[0] === BLANK_CODE ? codes.subarray(1) : codes),
     countFilledRows: () => column.codes.length - (isBlankListed ? countAllCodes(column)[BLANK_CODE]! : 0),
   };
 }

@@ -29,10 +29,17 @@ export function isUnrestricted(rowScope: RowScope): boolean {
   return rowScope.some((predicates) => predicates.length === 0);
 }
 
+export function findOpenMainDate({ grants, mainDate }: FacetDataset): Field | null {
+  return grants.some(({ fields }) => fields.some(({ name }) => name === mainDate?.name)) ? mainDate : null;
+}
+
 /** By `getFacetKey`: the fields that some grant opens. The main date is also found as the period. */
-export function indexOpenFields({ grants, mainDate }: FacetDataset): Map<string, Field> {
-  const fieldsByName = new Map(grants.flatMap(({ fields }) => fields).map((field) => [field.name, field]));
+export function indexOpenFields(dataset: FacetDataset): Map<string, Field> {
+  const fieldsByName = new Map(
+    dataset.grants.flatMap(({ fields }) => fields).map((field) => [field.name, field]),
+  );
   const openFields = new Map(Array.from(fieldsByName.values(), (field) => [getFacetKey(field), field]));
-  if (mainDate && fieldsByName.has(mainDate.name)) openFields.set(getFacetKey(PERIOD_FIELD), mainDate);
+  const mainDate = findOpenMainDate(dataset);
+  if (mainDate) openFields.set(getFacetKey(PERIOD_FIELD), mainDate);
   return openFields;
 }

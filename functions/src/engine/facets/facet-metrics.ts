@@ -1,14 +1,13 @@
 import { sort } from 'd3-array';
 
-import { type FacetContext, type FacetMetric, getFacetKey, type MetricChoice } from '@core/api/facets';
+import { type FacetContext, type FacetMetric, type MetricChoice } from '@core/api/facets';
 import { isNamedLikeIdentifier } from '@core/datasets/field-roles';
 import type { MetricReference } from '@core/queries/filters';
 import { getMetricKey, ROW_COUNT_MEASURE } from '@core/queries/metric-filters';
-import { PERIOD_FIELD } from '@core/queries/period-filters';
 import { listWidgetMetrics } from '@server/engine/metric-filters/widget-metrics';
 
 import { authorizeMetric, bindMetric, type BoundMetric } from '../metric-filters/bound-metric';
-import { type FacetDataset, indexOpenFields } from './facet-dataset';
+import { type FacetDataset, findOpenMainDate } from './facet-dataset';
 
 export interface DatasetMetric extends BoundMetric {
   dataset: FacetDataset;
@@ -66,7 +65,7 @@ export async function findRequestedMetric(
 }
 
 export function describeChoice({ reference, dataset }: DatasetMetric): MetricChoice {
-  return { reference, hasMainDate: indexOpenFields(dataset).has(getFacetKey(PERIOD_FIELD)) };
+  return { reference, hasMainDate: findOpenMainDate(dataset) !== null };
 }
 
 export function describeFacetMetric({ reference, metric }: BoundMetric): FacetMetric {

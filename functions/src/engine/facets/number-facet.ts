@@ -4,6 +4,7 @@ import type { HistogramScale, NumberFacet } from '@core/api/facets';
 import { removeFloatResidue } from '@core/common/float-residue';
 
 import { filterByRange, listAllRows } from '../kernels/filter-rows';
+import { takeNumbers } from '../kernels/take-rows';
 import { getOrEncode, memoizeByColumn } from '../memoize';
 import { UNBOUNDED_RANGE } from '../ranges';
 import type { NumberColumn } from '../table';
@@ -23,12 +24,6 @@ function findExtent(values: Float64Array): { min: number; max: number } {
   return { min, max };
 }
 
-function takeValues(values: Float64Array, rows: Int32Array): Float64Array {
-  const takenValues = new Float64Array(rows.length);
-  for (let i = 0; i < rows.length; i++) takenValues[i] = values[rows[i]!]!;
-  return takenValues;
-}
-
 /** Evenly spaced values, without blanks. */
 function takeSample(values: Float64Array): Float64Array {
   const sampleSize = Math.min(SAMPLE_SIZE, values.length);
@@ -37,7 +32,7 @@ function takeSample(values: Float64Array): Float64Array {
   );
   if (!sample.includes(NaN)) return sample;
   const filledRows = filterByRange(listAllRows(values.length), values, UNBOUNDED_RANGE, false);
-  return takeSample(takeValues(values, filledRows));
+  return takeSample(takeNumbers(values, filledRows));
 }
 
 function describeValues({ values, decimalPlaces }: NumberColumn): Distribution {
@@ -48,7 +43,7 @@ const describeColumn = memoizeByColumn(describeValues);
 
 function describeDomain({ column, domainRows }: FieldRows<NumberColumn>): Distribution {
   return domainRows
-    ? describeValues({ ...column, values: takeValues(column.values, domainRows) })
+    ? describeValues({ ...column, values: takeNumbers(column.values, domainRows) })
     : describeColumn(column);
 }
 

@@ -94,14 +94,16 @@ export async function createCountPlanner(
     return plan;
   }
 
+  const rowPlan = planRows(boundGrants);
+
   function planFieldCount(requestedField: Field): FieldPlan | null {
     const field = openFields.get(getFacetKey(requestedField));
     if (!field) return null;
     const openGrants = boundGrants.filter(({ fields }) => fields.some(({ name }) => name === field.name));
-    return { ...planRows(openGrants), field, domain: openGrants.flatMap(({ rowScope }) => rowScope) };
+    const plan = openGrants.length === boundGrants.length ? rowPlan : planRows(openGrants);
+    return { field, domain: openGrants.flatMap(({ rowScope }) => rowScope), ...plan };
   }
 
-  const rowPlan = planRows(boundGrants);
   if (rowPlan.filterIndexes.length > 0)
     await dataset.loadTable(getPlanFieldNames(rowPlan), rowPlan.prepareRows);
   const appliedFilters = rowPlan.filterIndexes.map((index) => allFilters[index]!);

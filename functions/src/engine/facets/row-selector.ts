@@ -93,6 +93,7 @@ export function createRowSelector(filters: RowFilters, scans: ScanCache): RowSel
   const keys = [...selections.keys()];
   const predicateLists = [...selections.values()];
   let scopedRows: Selection | undefined;
+  let draftRows: Selection | undefined;
   let failureCodes: Uint32Array | undefined;
 
   function* prepareRows(table: Table): Steps<void> {
@@ -108,26 +109,29 @@ export function createRowSelector(filters: RowFilters, scans: ScanCache): RowSel
     failureCodes ??= yield* encodeFailures(table, scopedRows.rows, predicateLists);
   }
 
-  function selectDraftRows(table: Table, skippedKey?: string): Selection {
+  function applySelections(table: Table, skippedKey?: string): Selection {
     scopedRows ??= selectScopedRows(table, filters, scans);
     if (keys.length <= MAX_DIRECT_SELECTIONS) {
-      const predicates = [...selections].flatMap(([key, ofField]) => (key === skippedKey ? [] : ofField));
-      if (predicates.length === 0) return scopedRows;
+      const predicates = predicateLists.filter((_predicates, index) => keys[index] !== skippedKey).flat();
       // Rows mostly arrive in date order, so a date range skips most of them unread.
-      const selection = applyPredicates(
+      return applyPredicates(
         table,
         scopedRows,
         sort(predicates, ({ field }) => field.type !== 'date'),
       );
-      if (skippedKey !== undefined && selections.has(skippedKey)) return selection;
-      // The other fields share these rows. As a plain list, they build no pre-aggregate for each of those fields.
-      return narrowSelection(selection, 'draft', (rows) => rows);
     }
     const codes = (failureCodes ??= runSteps(encodeFailures(table, scopedRows.rows, predicateLists)));
     const mask = Uint8Array.of(1, 0, ...keys.map((key) => Number(key === skippedKey)));
     return narrowSelection(scopedRows, `failures:${getObjectId(codes)}:${mask.join('')}`, (rows) =>
       filterByMask(rows, codes, mask),
     );
+  }
+
+  function selectDraftRows(table: Table, skippedKey?: string): Selection {
+    if (keys.length === 0 || (skippedKey !== undefined && selections.has(skippedKey)))
+      return applySelections(table, skippedKey);
+    // The other fields share these rows. As a plain list, they build no pre-aggregate for each of those fields.
+    return (draftRows ??= narrowSelection(applySelections(table), 'draft', (rows) => rows));
   }
 
   return { prepareRows, selectRows: selectDraftRows };

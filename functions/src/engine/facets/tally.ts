@@ -123,9 +123,10 @@ function createFigureComparator({ labels, counts, metricValues }: Tally, directi
     labels[left]! < labels[right]! ? -1 : Number(left !== right);
   if (!metricValues)
     return (left, right) => direction * (counts[right]! - counts[left]!) || compareLabels(left, right);
+  // The difference is NaN, and so falsy, if either has no metric.
   return (left, right) =>
-    Number(Number.isNaN(metricValues[left])) - Number(Number.isNaN(metricValues[right])) ||
     direction * (metricValues[right]! - metricValues[left]!) ||
+    Number(Number.isNaN(metricValues[left])) - Number(Number.isNaN(metricValues[right])) ||
     compareLabels(left, right);
 }
 

@@ -29,7 +29,7 @@ function listPinnedValues(parts: readonly TextRows[], domains: readonly Domain[]
     const codes = labels.flatMap((label) =>
       label === '' ? BLANK_CODE : (getCodesByLabel(column).get(label) ?? []),
     );
-    return domains[index]!.filterCodes(Int32Array.from(new Set(codes)));
+    return domains[index]!.filterCodes(Int32Array.from(new Set(codes)).sort());
   });
   const entries = new Map(Array.from(tally.codes, (code) => [tally.labels[code], readEntry(tally, code)]));
   return labels.map(
