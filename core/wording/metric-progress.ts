@@ -10,7 +10,7 @@ function describeUnfinished(
   actual: number,
   target: number,
   pace: ChartTarget['pace'],
-): Pick<TargetProgress, 'status' | 'text' | 'notes' | 'paceTarget'> {
+): Pick<TargetProgress, 'status' | 'text' | 'notes' | 'onPaceValue'> {
   const { widget, t, formatMagnitude } = presenter;
   const { goodDirection = 'up' } = widget.options;
   const standing = describeRemainder(presenter, actual, target);
@@ -24,7 +24,8 @@ function describeUnfinished(
       amount: formatMagnitude(pace.actual - pace.value, [target]),
     }),
     notes: [standing],
-    paceTarget: pace.value,
+    // `pace` covers complete days only, whereas `actual` includes today's rows.
+    onPaceValue: pace.value + (actual - pace.actual),
   };
 }
 

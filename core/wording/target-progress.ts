@@ -21,8 +21,8 @@ export interface TargetProgress {
   notes?: string[];
   /** Names the days of `value` if they are neither the total's nor the latest period's. */
   ownPeriodName?: string;
-  /** The part of the target that is due by now. */
-  paceTarget?: number;
+  /** The `value` that would be exactly on pace. */
+  onPaceValue?: number;
 }
 
 /** The target that the author typed into the widget, if it applies to this reader. */

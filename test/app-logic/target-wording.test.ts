@@ -67,6 +67,13 @@ describe('a KPI', () => {
     expect(getTargetProgress({ ...presenter, widget, result })?.status).toBe(expected);
   });
 
+  it('puts the pace mark as far from its value as the text says, although today has rows', () => {
+    const { text, value, onPaceValue } = getTargetProgress(
+      present({ filters: [MARCH], today: '2026-03-10' }),
+    );
+    expect([text, onPaceValue - value]).toEqual(['45 behind pace', 45]);
+  });
+
   it('never rounds a miss up to 100%', () => {
     expect(describeProgress(present({}), 999, 1000)).toBe('99% of budget, −1');
   });

@@ -6,9 +6,9 @@ import { createThemedStyles } from '@/theme/use-theme';
 import { ChartText } from '@/components/ui/chart-text';
 import { STATUS_TONES, type TargetProgress } from '@core/wording/target-progress';
 
-/** A bullet bar: the fill is the value, the tick is the target, and a thin one is the part that is due by now. */
+/** A bullet bar: the fill is the value, the tick is the target, and a thin one marks the pace. */
 export function KpiTarget({ progress }: { progress: TargetProgress }) {
-  const { value, target, status, text, notes = [], paceTarget } = progress;
+  const { value, target, status, text, notes = [], onPaceValue } = progress;
   const styles = useStyles();
   const scaleEnd = Math.max(value, target);
   return (
@@ -17,8 +17,8 @@ export function KpiTarget({ progress }: { progress: TargetProgress }) {
         <View style={styles.track}>
           <View style={[styles.fill, styles[status], { width: `${(100 * value) / scaleEnd}%` }]} />
           <View style={[styles.tick, { left: `${(100 * target) / scaleEnd}%` }]} />
-          {paceTarget !== undefined && (
-            <View style={[styles.tick, styles.paceTick, { left: `${(100 * paceTarget) / scaleEnd}%` }]} />
+          {onPaceValue !== undefined && (
+            <View style={[styles.tick, styles.paceTick, { left: `${(100 * onPaceValue) / scaleEnd}%` }]} />
           )}
         </View>
       )}
