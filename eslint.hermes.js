@@ -56,6 +56,7 @@ module.exports = {
   'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message }))],
   'no-restricted-properties': [
     'error',
+    { property: 'localeCompare', message: 'Hermes builds a collator for every call. Use compareNames.' },
     ...MISSING_METHODS.map((property) => ({ property, message })),
     ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
       properties.map((property) => ({ object, property, message })),

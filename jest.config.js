@@ -16,6 +16,8 @@ const ESM_PACKAGES = [
 /** Every test runs under the iOS preset. These also run under Android's, because their subject differs there. */
 const ANDROID_TESTS = [
   'screens',
+  'device/date-pickers',
+  'device/share-sheet',
   'device/sign-in',
   'components/ui/*',
   'components/datasets/row-entry',

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 
 import { useWorkspace } from '@/contexts/workspace-context';
 import type { Constraints } from '@/services/live-sources';
+import { compareNames } from '@/utils/compare-names';
 
 import { useDatasetQuery } from './use-dataset-query';
 import { useDatasetVersionDocuments } from './use-dataset-versions';
@@ -41,7 +42,7 @@ export function useAllDatasets(): LiveReadState<Dataset[]> {
       canRead
         ? read.data
             ?.concat(restricted?.map(({ dataset }) => dataset) ?? [])
-            .sort((first, second) => first.name.localeCompare(second.name))
+            .sort((first, second) => compareNames(first.name, second.name))
         : [],
     [canRead, read.data, restricted],
   );

@@ -5,6 +5,7 @@ import { EVERYONE, type MemberGroup, memberGroupSchema } from '@core/access/grou
 
 import { useWorkspace } from '@/contexts/workspace-context';
 import { getRoleScope } from '@/lib/cache/scopes';
+import { compareNames } from '@/utils/compare-names';
 
 import { type LiveReadState, useLiveQuery } from './use-live-read';
 
@@ -18,7 +19,7 @@ export function useGroups(): LiveReadState<MemberGroup[]> {
     scope: getRoleScope(member),
   });
   const groups = useMemo(
-    () => read.data?.slice().sort((first, second) => first.name.localeCompare(second.name)),
+    () => read.data?.slice().sort((first, second) => compareNames(first.name, second.name)),
     [read.data],
   );
   return { ...read, data: groups };

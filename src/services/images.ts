@@ -11,6 +11,7 @@ import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { callServer } from '@/lib/call-server';
 import { createDocumentId, getFirebase } from '@/lib/firebase';
+import { sendWithRetries } from '@/lib/send-with-retries';
 import { runWithTimeout } from '@/lib/timeout';
 
 /** One part is 900 kB on the wire, which a slow mobile connection does not carry within the default timeout. */
@@ -56,5 +57,7 @@ export async function readImage(imageUrl: string | null): Promise<string> {
 }
 
 export function uploadImagePart(dashboardId: string, part: ImagePart): Promise<void> {
-  return callServer('saveImagePart', { dashboardId, part }, { timeoutMs: PART_TIMEOUT_MS });
+  return sendWithRetries(() =>
+    callServer('saveImagePart', { dashboardId, part }, { timeoutMs: PART_TIMEOUT_MS }),
+  );
 }

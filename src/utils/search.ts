@@ -1,5 +1,7 @@
 import { foldSearchText } from '@core/common/search-text';
 
+import { compareNames } from './compare-names';
+
 /** The items whose text contains `searchText`, ignoring letter case and accents. */
 export function filterBySearch<Item>(
   items: readonly Item[],
@@ -20,5 +22,5 @@ export function searchMembers<Item extends { userId: string; displayName: string
     members,
     searchText,
     ({ userId, displayName }) => `${displayName} ${emails[userId] ?? ''}`,
-  ).sort((first, second) => first.displayName.localeCompare(second.displayName));
+  ).sort((first, second) => compareNames(first.displayName, second.displayName));
 }

@@ -18,6 +18,10 @@ test.each([
   expect(listMessages(code)).toEqual([expect.stringContaining('Hermes lacks')]);
 });
 
+test('lint refuses localeCompare, which is slow on Hermes', () => {
+  expect(listMessages('first.localeCompare(second)')).toEqual([expect.stringContaining('compareNames')]);
+});
+
 test.each(['[...map.values()].filter(Boolean)', 'Object.values(row).map(String)', 'map.keys().next()'])(
   'lint accepts %s',
   (code) => {

@@ -19,7 +19,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // On Android, the date picker requires these native modules when it is imported.
 for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
-  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`, () => ({}));
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`, () => ({
+    open: jest.fn(),
+  }));
 }
 
 const { Platform, ReactNativeVersion, ScrollView } = require('react-native');

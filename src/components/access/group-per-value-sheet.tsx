@@ -22,6 +22,7 @@ import { useDatasetQueries } from '@/hooks/use-dataset-query';
 import type { SheetControl } from '@/hooks/use-sheet-state';
 import { useWrite } from '@/hooks/use-write';
 import { saveGroup } from '@/services/groups';
+import { compareNames } from '@/utils/compare-names';
 import { truncateText } from '@core/common/truncate-text';
 
 import { createValueFilter } from './rule-drafts';
@@ -55,7 +56,7 @@ export function GroupPerValueSheet({ datasetId, groups, onAdd, isOpen, onClose }
       const name = truncateText(value.trim(), MAX_GROUP_NAME_LENGTH);
       return name ? { value, name, rowCount: count, group: findField(groups, name) } : [];
     })
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareNames(first.name, second.name));
   const usableEntries = entries.filter(({ group }) => group !== undefined || canCreateGroups);
 
   async function createRules(fieldName: string): Promise<RowRule[]> {

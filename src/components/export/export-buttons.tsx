@@ -2,36 +2,15 @@ import IconFileSpreadsheet from '@tabler/icons-react-native/IconFileSpreadsheet'
 import IconFileText from '@tabler/icons-react-native/IconFileText';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { useWakeLock } from '@/hooks/use-wake-lock';
 import { MAX_XLSX_ROWS } from '@/lib/spreadsheets/spreadsheet';
-import type { ExportProgress } from '@/services/table-export';
-import { spacing } from '@/theme/tokens';
 
+import { ExportProgressRow } from './export-progress-row';
 import { type TableSource, useTableExport } from './use-table-export';
-
-function ProgressRow({ writtenCount, rowCount, onCancel }: ExportProgress & { onCancel: () => void }) {
-  useWakeLock();
-  const { t } = useTranslation(['sharing', 'common']);
-  const text = t('progress', { writtenCount, rowCount });
-  return (
-    <View style={styles.progressRow}>
-      <View style={styles.progress}>
-        <Text variant="small" tone="muted" isTabular>
-          {text}
-        </Text>
-        <ProgressBar fraction={writtenCount / rowCount} label={text} />
-      </View>
-      <Button variant="outline" label={t('common:cancel')} onPress={onCancel} />
-    </View>
-  );
-}
 
 interface ExportButtonsProps {
   title: string;
@@ -47,7 +26,9 @@ export function ExportButtons({ title, source, children }: ExportButtonsProps) {
   const isUnavailable = useIsOffline() && source.kind !== 'result';
   const exceedsWorksheet = source.kind !== 'result' && source.rowCount > MAX_XLSX_ROWS;
   if (pendingFormat && source.kind !== 'result') {
-    return <ProgressRow writtenCount={0} rowCount={source.rowCount} {...progress} onCancel={cancel} />;
+    const { writtenCount, rowCount } = progress ?? { writtenCount: 0, rowCount: source.rowCount };
+    const label = t('progress', { writtenCount, rowCount });
+    return <ExportProgressRow label={label} fraction={writtenCount / rowCount} onCancel={cancel} />;
   }
 
   return (
@@ -79,8 +60,3 @@ export function ExportButtons({ title, source, children }: ExportButtonsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  progress: { flex: 1, gap: 6 },
-});

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DateFacet } from '@core/api/facets';
+import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 
 import { DateField } from '@/components/ui/date-field';
 import { FieldRow } from '@/components/ui/field-row';
@@ -19,8 +20,9 @@ export function CustomDates({
 }: SelectionProps & { facet: Pick<DateFacet, 'name' | 'type' | 'extent'> }) {
   const { t } = useTranslation('filters');
   const { formatDateRange } = useFormatters();
+  // After a drill into an hour the bounds carry a time, which a date field does not accept.
   const [from = null, to = null] = getRangeBounds(selection).map((bound) =>
-    bound === null ? null : String(bound),
+    bound === null ? null : formatIsoDate(parseIsoDate(String(bound))),
   );
 
   return (

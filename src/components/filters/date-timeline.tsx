@@ -5,7 +5,6 @@ import { createContext, startTransition, use, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import type { DateFacet, FacetTimeline, TimelineZoom } from '@core/api/facets';
 import { isDateRangeFilter, resolveDateBounds } from '@core/queries/date-filters';
@@ -37,9 +36,20 @@ export const TimelineZoomContext = createContext<{
   setZoom: (zoom: TimelineZoom | undefined) => void;
 } | null>(null);
 
+/** Where a drag began. A shared value is written asynchronously, so it could return the previous drag's start. */
+function createDragAnchor() {
+  let anchorX = 0;
+  return {
+    get: () => anchorX,
+    set: (x: number) => {
+      anchorX = x;
+    },
+  };
+}
+
 /** The gestures that pick one or several of `count` equal slots across `width`, and the slots under a drag. */
 function useRangeGesture(width: number, count: number, onPick: (indexes: IndexRange) => void) {
-  const anchorX = useSharedValue(0);
+  const [anchorX] = useState(createDragAnchor);
   const [draggedIndexes, setDraggedIndexes] = useState<IndexRange | null>(null);
 
   // A new gesture object would reconfigure the native handlers at every step of a drag.

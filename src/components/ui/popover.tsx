@@ -73,8 +73,8 @@ export function Popover({
             insets={{
               top: insets.top + spacing.sm,
               bottom: insets.bottom + spacing.sm,
-              left: spacing.sm,
-              right: spacing.sm,
+              left: insets.left + spacing.sm,
+              right: insets.right + spacing.sm,
             }}
             style={styles.popover}
           >

@@ -26,6 +26,12 @@ function toDeviceNoon(isoDate: IsoDate): Date {
   return new Date(`${isoDate}T12:00:00`);
 }
 
+/** iOS shows the nearest allowed day in place of one out of range, but reports no change. */
+function clampDate(date: IsoDate, min: IsoDate | undefined, max: IsoDate | undefined): IsoDate {
+  if (min !== undefined && date < min) return min;
+  return max !== undefined && date > max ? max : date;
+}
+
 /** Android's date dialog, or the iOS calendar in a sheet. */
 export function SystemDatePicker({ isOpen, title, value, min, max, onPick, onClose }: SystemDatePickerProps) {
   const { t } = useTranslation();
@@ -35,7 +41,7 @@ export function SystemDatePicker({ isOpen, title, value, min, max, onPick, onClo
   const [draftDate, setDraftDate] = useState<Date | null>(null);
 
   const pickerProps = {
-    value: draftDate ?? toDeviceNoon(value ?? max ?? min ?? today),
+    value: draftDate ?? toDeviceNoon(clampDate(value ?? max ?? min ?? today, min, max)),
     minimumDate: min === undefined ? undefined : toDeviceNoon(min),
     maximumDate: max === undefined ? undefined : toDeviceNoon(max),
   };

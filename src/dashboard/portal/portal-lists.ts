@@ -3,6 +3,8 @@ import { groups, sort } from 'd3-array';
 import { foldSearchText } from '@core/common/search-text';
 import type { Dashboard } from '@core/dashboards/dashboards';
 
+import { compareNames } from '@/utils/compare-names';
+
 const FIXED_LISTS = ['favorites', 'recent', 'all'] as const;
 
 export interface PortalList {
@@ -33,7 +35,7 @@ export function listCollections(dashboards: Dashboard[]): (PortalList & { name: 
       name: members[0]!.collection!,
       dashboards: members,
     }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareNames(first.name, second.name));
 }
 
 export function listPortalLists(

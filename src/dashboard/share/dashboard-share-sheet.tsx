@@ -9,9 +9,9 @@ import { Share, StyleSheet, View } from 'react-native';
 import { MAX_LINK_LENGTH } from '@core/portal/links';
 import { pinFilters } from '@core/queries/pinned-filters';
 
+import { ExportProgressRow } from '@/components/export/export-progress-row';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useFieldRenames } from '@/contexts/field-renames-context';
@@ -75,7 +75,7 @@ function LinkSection({ content: { dashboard }, view }: { content: DashboardConte
 }
 
 function PdfSection({ content, view }: { content: DashboardContent; view: DashboardView }) {
-  const { t } = useTranslation(['sharing', 'common']);
+  const { t } = useTranslation('sharing');
   const isOffline = useIsOffline();
   const { stage, progress, start, cancel } = usePdfExport(content, view);
   return (
@@ -93,13 +93,7 @@ function PdfSection({ content, view }: { content: DashboardContent; view: Dashbo
           onPress={start}
         />
       ) : (
-        <View style={styles.progressRow}>
-          <View style={styles.progress}>
-            <Text variant="small">{t('dashboard.pdfProgress')}</Text>
-            <ProgressBar fraction={progress} label={t('dashboard.pdfProgress')} />
-          </View>
-          <Button variant="outline" label={t('common:cancel')} onPress={cancel} />
-        </View>
+        <ExportProgressRow label={t('dashboard.pdfProgress')} fraction={progress} onCancel={cancel} />
       )}
     </View>
   );
@@ -130,8 +124,4 @@ export function DashboardShareSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
-  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  progress: { flex: 1, gap: 6 },
-});
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });

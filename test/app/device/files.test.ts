@@ -10,7 +10,7 @@ import { getDocFromServer } from 'firebase/firestore';
 import * as firebase from '@/lib/firebase';
 import { pickDataFile } from '@/services/data-files';
 import { FileUpload } from '@/services/file-upload';
-import { readImage } from '@/services/images';
+import { readImage, uploadImagePart } from '@/services/images';
 import { pickPhoto } from '@/services/photo-library';
 
 import { installFakeBackend } from '../support/fake-backend';
@@ -131,6 +131,15 @@ describe('an upload of five parts', () => {
 
     expect(uploadPart).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a part of an image is sent again after a lost connection', async () => {
+  const saveImagePart = jest.fn().mockRejectedValueOnce(new DomainError('offline'));
+  installFakeBackend({ callables: { saveImagePart } });
+
+  const outcome = await settleWithTimers(uploadImagePart('sales', { base64: 'AAAA' }));
+
+  expect(outcome.status).toBe('fulfilled');
 });
 
 describe('the download of an image of eight parts', () => {
