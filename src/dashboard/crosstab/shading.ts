@@ -9,7 +9,7 @@ import type { Block, CrosstabPresenter } from './crosstab-presenter';
 /** The darkest tint still leaves plain text a contrast of 4.5:1 in both themes. */
 const OPACITY = { min: 0.04, max: 0.34 };
 
-export type Shader = (row: CrosstabRow, block: Block) => string | undefined;
+export type Shader = (row: CrosstabRow, block: Block, columnIndex: number) => string | undefined;
 
 /**
  * Returns the background of a pivot cell. Each level of `rows` has its own scale, and totals and Other take no
@@ -38,7 +38,9 @@ export function createShader(
   const scales = [getScale(1), getScale(2)];
   const colors = { brand: theme.colors.success, danger: theme.colors.dangerText, muted: undefined };
 
-  return (row, block) => {
+  return (row, block, columnIndex) => {
+    // The scale is that of the first column, and says nothing about the numbers beside it.
+    if (columnIndex > 0) return undefined;
     const [min, max] = scales[row.labels.length - 1] ?? [];
     const size = getSize(row, block);
     if (size === null || min === undefined || max === undefined || !shadedBlocks.includes(block))

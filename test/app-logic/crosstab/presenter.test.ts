@@ -7,6 +7,8 @@ import { listNotes } from '@/dashboard/crosstab/crosstab-notes';
 import { listOuterRows } from '@/dashboard/crosstab/crosstab-presenter';
 import { toExportTable } from '@/dashboard/crosstab/export-table';
 import { layOutGrid } from '@/dashboard/crosstab/grid/grid-layout';
+import { createShader } from '@/dashboard/crosstab/shading';
+import { LIGHT_THEME } from '@/theme/themes';
 
 import { AMOUNT, AUGUST, BY_MONTH, MARGIN, presentCrosstab, SALES } from './present-crosstab';
 
@@ -156,4 +158,13 @@ it.each([
 ])('writes an amount without its currency in %s', (language, expected) => {
   const { columns, result } = presentCrosstab({}, [], language);
   expect(columns[0].formatCell(result.rows[0], 'unitless').text).toBe(expected);
+});
+
+it('shades the value of a pivot’s cell, and not the change beside it', () => {
+  const measures = [{ ...AMOUNT, calculations: ['value', 'previous-period'] }];
+  const presenter = presentCrosstab({ measures, columnDimension: BY_MONTH });
+  const { row, block } = getFirstPosition(presenter);
+  const getShade = createShader(presenter, presenter.result.rows, LIGHT_THEME, 'blue');
+
+  expect([getShade(row, block, 0), getShade(row, block, 1)]).toEqual([expect.any(String), undefined]);
 });

@@ -78,3 +78,15 @@ test('identifiers are never offered, even when they repeat', () => {
   const table = createTable({ ...FIELD_TYPES, order: 'text', 'Customer ID': 'text' }, rows);
   expect(runChange(table).breakdowns.map(({ field }) => field.name)).toEqual(['region']);
 });
+
+test('groups are listed by the size of their change if none explains most of it', () => {
+  const table = createPeriods(
+    { North: Array(20).fill(10), South: Array(20).fill(10), West: [10] },
+    { North: Array(20).fill(15), South: Array(20).fill(14), West: [80] },
+  );
+  expect(runChange(table).breakdowns[0].contributors.map(({ label }) => label)).toEqual([
+    'North',
+    'South',
+    'West',
+  ]);
+});

@@ -26,6 +26,7 @@ import { findLeads, type Lead, type LeadSearchResult } from './find-leads';
 import { findPair } from './find-pair';
 
 type Method = ChangeResult['method'];
+type Judgement = Pick<ChangeResult, 'verdict' | 'cause' | 'pair'>;
 
 interface ChangeExplanation extends Pick<
   ChangeResult,
@@ -37,6 +38,8 @@ interface ChangeExplanation extends Pick<
 /** The remainder included. */
 const MAX_CONTRIBUTORS = 7;
 const MAX_BREAKDOWNS = 10;
+/** A lead that is not named as a cause precedes larger contributors only if it explains this fraction of the change. */
+const MIN_LEADING_FRACTION = 0.5;
 /** Of a quotient's change; more would show the residue of subtracting two close values. */
 const SIGNIFICANT_DIGITS = 13;
 
@@ -86,13 +89,19 @@ function describeGroups(
   }));
 }
 
-function listContributors(explanation: Explanation, lead: Lead): ChangeBreakdown {
+function listContributors(
+  explanation: Explanation,
+  lead: Lead,
+  cause: ChangeResult['cause'],
+): ChangeBreakdown {
   const { table, method, places } = explanation;
   const { field, totals } = lead;
   const { values, rateEffects } = computeContributions(explanation, totals);
   const rowShares = computeRowShares(totals);
+  const isLeadFirst =
+    lead.isCause || field.name === cause?.field || lead.explainedFraction >= MIN_LEADING_FRACTION;
   const getRank = (group: number) =>
-    group === lead.group ? Number.MAX_VALUE : Math.abs(values[group]!) || 0;
+    isLeadFirst && group === lead.group ? Number.MAX_VALUE : Math.abs(values[group]!) || 0;
   const ranked = listAllRows(values.length)
     .filter((group) => rowShares[group]! > 0 || Math.abs(values[group]!) > 0)
     .sort((left, right) => getRank(right) - getRank(left));
@@ -147,7 +156,7 @@ function choosePlaces({ table, metric }: ChangeQuery, { previous, current }: Per
 function* judgeChange(
   explanation: Explanation,
   { leads, isChangeUnusual }: LeadSearchResult,
-): Steps<Pick<ChangeResult, 'verdict' | 'cause' | 'pair'>> {
+): Steps<Judgement> {
   const { previous, current } = explanation.selections;
   const [lead] = leads;
   if (!lead || previous.rows.length === 0 || current.rows.length === 0)
@@ -182,11 +191,15 @@ export function* explainChange(query: ChangeQuery, dimensions: readonly Field[])
   const change =
     previous === null || current === null ? null : roundDifference(current - previous, explanation.places);
   const findings = yield* findLeads(groupQuery, dimensions);
+  const judgement: Judgement =
+    change === null ? { verdict: 'unknown', cause: null } : yield* judgeChange(explanation, findings);
   return {
     totals,
     change,
     method: explanation.method,
-    breakdowns: findings.leads.slice(0, MAX_BREAKDOWNS).map((lead) => listContributors(explanation, lead)),
-    ...(change === null ? { verdict: 'unknown', cause: null } : yield* judgeChange(explanation, findings)),
+    breakdowns: findings.leads
+      .slice(0, MAX_BREAKDOWNS)
+      .map((lead) => listContributors(explanation, lead, judgement.cause)),
+    ...judgement,
   };
 }

@@ -141,15 +141,19 @@ export const BlockCell = memo(function BlockCell({ layout, line, block, shader, 
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const cellName = getCellName(presenter, row, block);
   const onDrill = actions.getDrill(row, block);
-  const backgroundColor = shader?.(row, block);
 
   return (
-    <View style={[styles.cell, { backgroundColor }]}>
+    <View style={styles.cell}>
       {presenter.columns.map((column) => {
         const { index, name, formatCell } = column;
         const content = formatCell(block.getCell(row), layout.notation);
+        const backgroundColor = shader?.(row, block, index);
         return (
-          <View key={index} role="cell" style={[styles.cell, { width: layout.columnWidths[index] }]}>
+          <View
+            key={index}
+            role="cell"
+            style={[styles.cell, { width: layout.columnWidths[index], backgroundColor }]}
+          >
             <DrillTarget
               aria-label={`${cellName}: ${name} ${content.text}`}
               feedback="highlight"
