@@ -1,7 +1,7 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { Fragment, memo, useState } from 'react';
-import { StyleSheet, type TextStyle, View } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ChartText } from '@/components/ui/chart-text';
 import { spacing } from '@/theme/tokens';
@@ -94,7 +94,6 @@ function renderNumber(
   { text, tone }: ReturnType<ColumnPresenter['formatCell']>,
   line: RowLine,
   isShaded: boolean,
-  style: TextStyle,
 ) {
   return (
     <ChartText
@@ -105,7 +104,7 @@ function renderNumber(
       align="right"
       isTabular
       numberOfLines={1}
-      style={[styles.number, style]}
+      style={styles.number}
     >
       {text}
     </ChartText>
@@ -115,23 +114,19 @@ function renderNumber(
 /** Looks like `BlockCell`, without its buttons. */
 export const StaticBlockCell = memo(function StaticBlockCell(props: BlockCellProps) {
   const { presenter, layout, line, block, shader } = props;
-  const backgroundColor = shader?.(line.row, block);
-  return (
-    <View role="cell" style={[styles.staticCell, { backgroundColor }]}>
-      {presenter.columns.map(({ index, formatCell }) => (
-        <Fragment key={index}>
-          {renderNumber(
-            formatCell(block.getCell(line.row), layout.notation),
-            line,
-            Boolean(backgroundColor),
-            {
-              width: layout.columnWidths[index],
-            },
-          )}
-        </Fragment>
-      ))}
-    </View>
-  );
+  return presenter.columns.map(({ index, formatCell }) => {
+    const content = formatCell(block.getCell(line.row), layout.notation);
+    const backgroundColor = shader?.(line.row, block, index);
+    return (
+      <View
+        key={index}
+        role="cell"
+        style={[styles.staticCell, { width: layout.columnWidths[index], backgroundColor }]}
+      >
+        {renderNumber(content, line, Boolean(backgroundColor))}
+      </View>
+    );
+  });
 });
 
 /** The numbers of one row under one block. */
@@ -161,7 +156,7 @@ export const BlockCell = memo(function BlockCell({ layout, line, block, shader, 
               onLongPress={onDrill}
               style={styles.target}
             >
-              {renderNumber(content, line, Boolean(backgroundColor), styles.fill)}
+              {renderNumber(content, line, Boolean(backgroundColor))}
             </DrillTarget>
             {selectedIndex === index && (
               <CellTooltip
@@ -185,5 +180,5 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: CELL_PADDING + LABEL_INDENT },
   chevron: { marginLeft: -spacing.xs, marginRight: spacing.xs },
   fill: { flex: 1 },
-  number: { paddingRight: CELL_PADDING },
+  number: { flex: 1, paddingRight: CELL_PADDING },
 });
