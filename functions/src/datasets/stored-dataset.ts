@@ -64,6 +64,10 @@ export function getLoadCollection(datasetId: string): CollectionReference {
   return getDatasetRef(datasetId).collection('loads');
 }
 
+export function getLoadTime({ manifest, updatedAt }: StoredDataset): number {
+  return manifest.loadedAt ?? updatedAt;
+}
+
 function listColumnFieldIds({ columnFieldIds, fields }: StoredDataset): (string | null)[] {
   return columnFieldIds ?? fields.map((field) => field.id);
 }

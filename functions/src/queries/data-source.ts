@@ -14,7 +14,7 @@ import { describeRestrictedDataset } from '../access/describe-dataset';
 import { createRowAccess } from '../access/row-access';
 import { ensureViewerFields } from '../dashboards/viewer-fields';
 import { getLookupVersions, type LinkedDataset } from '../datasets/lookups/linked-dataset';
-import { getLoadTime } from '../datasets/segments/manifest';
+import { getLoadTime } from '../datasets/stored-dataset';
 import type { FilterGrant } from '../engine/granted-filters';
 import type { QueryReaders, ZonedCalendar } from './query-documents';
 import { createTableProvider, type TableProvider } from './table-provider';

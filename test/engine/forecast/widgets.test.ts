@@ -94,12 +94,16 @@ describe('a line', () => {
   });
 
   const drawNoise = randomNormal.source(randomLcg(0.5))(0, 100);
+  const longStoppedRows = listDates('2010-01-01', '2026-12-01')
+    .filter(isFirstOfMonth)
+    .map((date) => [date, 100, date < '2015-01-01' ? 'East' : 'West']);
   const regionRows = DATES.map((date) => [date, 100, date < '2026-11-01' ? 'East' : 'West']);
   it.each([
     ['short', DAILY_ROWS.slice(-150), {}, []],
     ['erratic', createRows(DATES, () => drawNoise()), {}, []],
     ['past', DAILY_ROWS, {}, [filterBetween('day', '2025-07-01', '2026-10-31')]],
     ['stopped', regionRows, {}, [filterIn('region', 'East')]],
+    ['stopped', longStoppedRows, {}, [filterIn('region', 'East')]],
     ['unsupported', DAILY_ROWS, { transform: 'share-of-total' }, []],
   ])('is refused as %s', (refusal, rows, options, filters) => {
     expect(runLine(rows, { ...BY_MONTH, ...options }, filters)).toMatchObject({

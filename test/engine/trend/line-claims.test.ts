@@ -41,12 +41,13 @@ it.each([3, 4, 5])(
 );
 
 describe('a rise until October, by month,', () => {
-  const dates = listDates('2026-01-01', '2026-12-31');
+  const dates = listDates('2026-02-01', '2026-12-31');
   const peakIndex = dates.indexOf('2026-10-31');
   const getTrend = (getAmount) => runLine(createRows(dates, getAmount), { grain: 'month' }).trend;
 
-  it('is falling after two months of decline', () => {
-    expect(getTrend((_date, index) => 4_000 - 10 * Math.abs(index - peakIndex))).toMatchObject({
+  it.each([8, 15, 40])('is falling after two months of decline by %d a day', (decline) => {
+    const getAmount = (_date, index) => 7_000 + (index - peakIndex) * (index < peakIndex ? 8 : -decline);
+    expect(getTrend(getAmount)).toMatchObject({
       direction: 'falling',
       unusual: [],
       stretch: { onset: { kind: 'turn' } },

@@ -8,11 +8,12 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { retryOnConflict } from '../../platform/conditional-commit';
 import { listReplacedMappings } from '../fields/column-mappings';
-import { countRows, getLoadTime, type Manifest } from '../segments/manifest';
+import { countRows, type Manifest } from '../segments/manifest';
 import {
   applyDatasetChanges,
   type DatasetChanges,
   getLoadCollection,
+  getLoadTime,
   type StoredDataset,
 } from '../stored-dataset';
 import { getBatchRef } from './load-documents';

@@ -63,10 +63,6 @@ export const EMPTY_MANIFEST: Manifest = {
   latestDigest: null,
 };
 
-export function getLoadTime({ manifest, updatedAt }: { manifest: Manifest; updatedAt: number }): number {
-  return manifest.loadedAt ?? updatedAt;
-}
-
 export function countRows(runs: readonly Pick<Run, 'rowCount'>[]): number {
   return sum(runs, (run) => run.rowCount);
 }

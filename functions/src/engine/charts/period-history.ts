@@ -27,7 +27,7 @@ export interface PeriodHistory {
   gaps: Range[];
   /** By index in `periods`: the values that `series` leaves out because of a gap. */
   valuesInGaps: Map<number, number>;
-  /** The last period lies in a gap, and no row follows it. */
+  /** The last period lies in a gap or all are empty, and no row follows it. */
   hasStopped: boolean;
 }
 
@@ -72,8 +72,10 @@ function describeGaps(
   const gaps = findGaps(cadence, datedDays, reachedSpan, calendar);
   const gapDayCounts = periods.map((period) => countGapDays(cadence, gaps, period));
   const dayCounts = periods.map((period, index) => countExpectedDays(cadence, period) - gapDayCounts[index]!);
+  const hasNoRows = !datedDays.some((day) => reachedSpan.from <= day && day <= reachedSpan.to);
   const hasStopped =
-    dayCounts.at(-1) === 0 && !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);
+    (hasNoRows || dayCounts.at(-1) === 0) &&
+    !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);
   return { gaps, gapDayCounts, dayCounts, hasStopped };
 }
 

@@ -209,8 +209,9 @@ function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnaly
   const liesOffTrend = ({ index, value, level }: FittedPoint) =>
     (value - getFittedValue(segments, index, value)) / (value - level) > SHARED_FRACTION;
   const isShown = ({ index }: Point) => index >= window.firstShownIndex;
+  const isInLateTurn = ({ index }: Point) => turnedSegments !== null && index >= segments.at(-1)!.firstIndex;
   const unusualPoints = [...outliers, ...suspects]
-    .filter((point) => canMark && isShown(point) && liesOffTrend(point))
+    .filter((point) => canMark && isShown(point) && liesOffTrend(point) && !isInLateTurn(point))
     .filter(
       (point) => !recursYearly(point, series, adjusted.values) && !lacksHoliday(point, series, adjusted),
     )
