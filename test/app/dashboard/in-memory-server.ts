@@ -1,6 +1,7 @@
 import { queryRequestSchema } from '@core/api/queries';
 import { widgetDefinitionSchema } from '@core/widgets/widgets';
 import { createScanCache } from '@server/engine/memoize';
+import { profileField } from '@server/engine/profile';
 import { queryChange } from '@server/queries/handlers/change';
 import { queryFormula } from '@server/queries/handlers/formula';
 import { queryRows } from '@server/queries/handlers/rows';
@@ -31,6 +32,7 @@ export function createInMemoryServer({ table, widgets, today, dataUpdatedAt }) {
     withTable: async (_fieldNames, consumeTable) => consumeTable(table),
     estimateBytes: async () => 0,
     findFreeText: async () => null,
+    loadProfile: async (field) => profileField(table, field),
   };
 
   return (request) => {
