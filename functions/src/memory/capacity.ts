@@ -25,7 +25,8 @@ export const GIBIBYTE = 1024 * MEBIBYTE;
 const STANDARD_LIMITS = {
   maxDatasetBytes: GIBIBYTE / 2,
   maxWorkspaceBytes: 10 * GIBIBYTE,
-  cacheBytes: 320 * MEBIBYTE,
+  // The allocator keeps the memory of evicted arrays, which text cannot reuse, so this and `maxQueryBytes` add up.
+  cacheBytes: 256 * MEBIBYTE,
   scanCacheBytes: 12 * MEBIBYTE,
   maxQueryBytes: 400 * MEBIBYTE,
 };

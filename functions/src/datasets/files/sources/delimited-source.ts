@@ -63,6 +63,9 @@ function visitRows(text: string, delimiter: string, maxRowCount: number, visit: 
       if (rowNumber > maxDatasetRows + MAX_EXTRA_LINE_COUNT)
         throw new DomainError('fileTooManyRows', { limit: maxDatasetRows });
       const cells = data.map(cleanCell);
+      // If a collection runs as parsing starts, which a large text causes, V8 allocates the parser's rows in its old
+      // generation from then on. They would keep their cells alive, which doubles the time.
+      data.length = 0;
       if (!cells.some(isFilled) || isRuleRow(cells)) return;
       visit({ rowNumber, cells });
       visitedCount += 1;
