@@ -39,11 +39,18 @@ describe('against DuckDB', TEST_OPTIONS, () => {
   it('a combo has the same values for each of its metrics', () =>
     checkQueries(createWidgets('combo', 3, fieldNames), async (table, widget, request) => {
       const { groups, timeline } = runChart(table, widget, request);
+      const expected = await queryGroups(
+        [{ field: widget.dimension, grain: timeline?.grain }],
+        widget.metrics,
+        request,
+      );
+      // A date axis draws a sum whose condition no row meets as zero, where DuckDB has null.
+      const blank = widget.dimension === 'day' ? expect.toBeOneOf([null, 0]) : null;
       expectSubset(
         groups
           .filter(({ other, rowCount }) => !other && rowCount > 0)
           .map(({ label, value, otherValues }) => ({ labels: [label], values: [value, ...otherValues] })),
-        await queryGroups([{ field: widget.dimension, grain: timeline?.grain }], widget.metrics, request),
+        new Map(Array.from(expected, ([key, values]) => [key, values.map((value) => value ?? blank)])),
       );
     }));
 

@@ -1,4 +1,4 @@
-import { sort } from 'd3-array';
+import { range, sort } from 'd3-array';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -20,6 +20,14 @@ function runWithFormulas(table, { metrics, ...query }, request) {
   return runCrosstab(table, { ...query, metrics: metrics.map(({ formula }) => formula) }, request);
 }
 
+/** A wide pivot takes several chunks. */
+function readAllChunks(table, query, request) {
+  const readChunk = (rowOffset) => runWithFormulas(table, { ...query, rowOffset }, request);
+  const result = readChunk(0);
+  const laterOffsets = range(result.rows.length, result.nestedGroupCount, result.rows.length);
+  return { ...result, rows: result.rows.concat(laterOffsets.flatMap((offset) => readChunk(offset).rows)) };
+}
+
 /** With the grain that the engine chose. */
 function toOracleDimension({ name, grain }) {
   return { field: name, grain };
@@ -32,7 +40,7 @@ function listRowsAtDepth(rows, depth) {
 describe('against DuckDB', TEST_OPTIONS, () => {
   it('a summary table has the same groups, subtotals and total', () =>
     checkQueries(fc.record(QUERY_PARTS), async (table, query, request) => {
-      const { rows, total, dimensions } = runWithFormulas(table, { ...query, rowOffset: 0 }, request);
+      const { rows, total, dimensions } = readAllChunks(table, query, request);
       expect(total.values).toEqual(await queryTotals(query.metrics, request.filters));
       for (let depth = 1; depth <= dimensions.length; depth++) {
         expect(indexByLabels(listRowsAtDepth(rows, depth))).toEqual(
@@ -44,7 +52,7 @@ describe('against DuckDB', TEST_OPTIONS, () => {
   it('a pivot has the same cells, subtotals and column totals', () => {
     const pivots = anyDimension.map((dimension) => ({ ...dimension, maxHeaderCount: Infinity }));
     return checkQueries(fc.record({ ...QUERY_PARTS, pivot: pivots }), async (table, query, request) => {
-      const { rows, total, dimensions, pivot } = runWithFormulas(table, { ...query, rowOffset: 0 }, request);
+      const { rows, total, dimensions, pivot } = readAllChunks(table, query, request);
       for (let depth = 0; depth <= dimensions.length; depth++) {
         const cells = listRowsAtDepth([total, ...rows], depth).flatMap(({ labels, cells }) =>
           cells.map((cell, index) => ({ ...cell, labels: [...labels, pivot.headers[index].label] })),
