@@ -159,7 +159,7 @@ export interface FacetMetric {
 export interface MetricPreview extends FacetMetric {
   /** Its value under `filters` and `selections`. */
   total: number | null;
-  /** Of an additive metric: its value without the selections that are not dates. Absent if there are none. */
+  /** The value of an additive metric under the date selections alone. Absent if there are no other selections. */
   baseTotal?: number | null;
   /** The rows of its dataset that `total` is computed from. */
   rowCount: number;

@@ -10,14 +10,14 @@ export const ALERT_ERRORS = {
   alertLimit: {
     code: 'resource-exhausted',
     en: 'You can have {{limit}} alerts in a workspace. Delete one first.',
-    de: 'Sie können je Arbeitsbereich {{limit}} Alarme haben. Löschen Sie zuerst einen.',
-    es: 'Puedes tener {{limit}} alertas en un espacio de trabajo. Elimina una primero.',
+    de: 'Sie können je Arbeitsbereich höchstens {{limit}} Alarme haben. Löschen Sie zuerst einen.',
+    es: 'Puedes tener hasta {{limit}} alertas en un espacio de trabajo. Elimina una primero.',
   },
   alertUnsupported: {
     code: 'invalid-argument',
     en: 'An alert needs a KPI or a line over time.',
-    de: 'Ein Alarm braucht eine Kennzahl oder eine Linie über die Zeit.',
-    es: 'Una alerta necesita un KPI o una línea temporal.',
+    de: 'Ein Alarm braucht eine Kennzahl oder ein Liniendiagramm mit Zeitachse.',
+    es: 'Una alerta necesita un KPI o un gráfico de líneas por fecha.',
   },
   alertNeedsDate: {
     code: 'failed-precondition',
@@ -41,7 +41,7 @@ export const ALERT_ERRORS = {
     code: 'failed-precondition',
     en: 'One of the alert’s filters does not apply: its field was deleted, changed or closed to you.',
     de: 'Ein Filter des Alarms greift nicht: Sein Feld wurde gelöscht, geändert oder für Sie gesperrt.',
-    es: 'Un filtro de la alerta no se aplica: su campo se eliminó, cambió o se cerró para ti.',
+    es: 'Un filtro de la alerta no se aplica: su campo se eliminó, cambió o ya no está disponible para ti.',
   },
   alertFiltersTooLarge: {
     code: 'invalid-argument',

@@ -12,7 +12,7 @@ export const ANALYSIS_ERRORS = {
     code: 'invalid-argument',
     en: '“{{text}}” is not expected here.',
     de: '„{{text}}“ passt nicht an diese Stelle.',
-    es: '«{{text}}» no se espera aquí.',
+    es: 'No se esperaba «{{text}}» aquí.',
   },
   formulaUnknownField: {
     code: 'invalid-argument',
@@ -53,7 +53,7 @@ export const ANALYSIS_ERRORS = {
   queryTooLarge: {
     code: 'invalid-argument',
     en: 'These fields hold too much text to use together. Filter or group by fewer long text fields.',
-    de: 'Diese Felder enthalten zusammen zu viel Text. Filtern oder gruppieren Sie nach weniger langen Textfeldern.',
+    de: 'Diese Felder enthalten zusammen zu viel Text. Filtern oder gruppieren Sie nach weniger Feldern mit langem Text.',
     es: 'Estos campos contienen demasiado texto para usarlos juntos. Filtra o agrupa por menos campos de texto largo.',
   },
   fieldNameTaken: {
@@ -89,7 +89,7 @@ export const ANALYSIS_ERRORS = {
   changeOutsideWidget: {
     code: 'permission-denied',
     en: 'One of these periods is outside the dates that this widget covers.',
-    de: 'Einer dieser Zeiträume liegt außerhalb der Daten, die dieses Widget abdeckt.',
+    de: 'Einer dieser Zeiträume liegt außerhalb des Datumsbereichs, den dieses Widget abdeckt.',
     es: 'Uno de estos periodos queda fuera de las fechas que abarca este widget.',
   },
 } satisfies ErrorTable;

@@ -65,7 +65,7 @@ export const DATASET_ERRORS = {
     code: 'unauthenticated',
     en: 'The loader key is missing, revoked or belongs to another dataset',
     de: 'Der Ladeschlüssel fehlt, wurde widerrufen oder gehört zu einem anderen Datensatz',
-    es: 'La clave de carga falta, está revocada o pertenece a otro conjunto de datos',
+    es: 'Falta la clave de carga, o está revocada o pertenece a otro conjunto de datos',
   },
   tooManyLoaderKeys: {
     code: 'failed-precondition',

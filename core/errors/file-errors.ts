@@ -11,12 +11,12 @@ export const FILE_ERRORS = {
     code: 'invalid-argument',
     en: 'The file is not UTF-8 text, so its letters can be read in several ways.',
     de: 'Die Datei ist kein UTF-8-Text, daher lassen sich ihre Zeichen verschieden lesen.',
-    es: 'El archivo no es texto UTF-8, así que sus letras pueden leerse de varias formas.',
+    es: 'El archivo no es texto UTF-8, así que sus caracteres pueden leerse de varias formas.',
   },
   fileMalformed: {
     code: 'invalid-argument',
     en: 'The file is not valid {{format}}. Save it again and retry.',
-    de: 'Die Datei ist kein gültiges {{format}}. Speichern Sie sie neu und versuchen Sie es erneut.',
+    de: 'Das ist keine gültige {{format}}-Datei. Speichern Sie sie neu und versuchen Sie es erneut.',
     es: 'El archivo no es un {{format}} válido. Guárdalo de nuevo y vuelve a intentarlo.',
   },
   fileContentTooLarge: {
@@ -112,8 +112,8 @@ export const FILE_ERRORS = {
   numberAmbiguous: {
     code: 'invalid-argument',
     en: 'Row {{row}}, column “{{column}}”: the mark in “{{value}}” could be a decimal or a thousands mark.',
-    de: 'Zeile {{row}}, Spalte „{{column}}“: Das Zeichen in „{{value}}“ kann Dezimal- oder Tausenderzeichen sein.',
-    es: 'Fila {{row}}, columna «{{column}}»: el signo de «{{value}}» puede ser decimal o de miles.',
+    de: 'Zeile {{row}}, Spalte „{{column}}“: Das Zeichen in „{{value}}“ kann Dezimal- oder Tausendertrennzeichen sein.',
+    es: 'Fila {{row}}, columna «{{column}}»: el separador de «{{value}}» puede ser decimal o de miles.',
   },
   dateAmbiguous: {
     code: 'invalid-argument',
@@ -185,7 +185,7 @@ export const FILE_ERRORS = {
     code: 'invalid-argument',
     en: 'The grid holds up to {{limit}} rows. Import a file for more.',
     de: 'Die Tabelle fasst bis zu {{limit}} Zeilen. Importieren Sie für mehr eine Datei.',
-    es: 'La tabla admite hasta {{limit}} filas. Para más, importa un archivo.',
+    es: 'La cuadrícula admite hasta {{limit}} filas. Si necesitas más, importa un archivo.',
   },
   rowsAffected: {
     code: 'invalid-argument',
@@ -203,7 +203,7 @@ export const FILE_ERRORS = {
     code: 'invalid-argument',
     en: '{{cause}} Correct the file, or import it in the app and decide there.',
     de: '{{cause}} Korrigieren Sie die Datei, oder importieren Sie sie in der App und entscheiden Sie dort.',
-    es: '{{cause}} Corrige el archivo, o impórtalo en la app y decide allí.',
+    es: '{{cause}} Corrige el archivo o impórtalo en la aplicación y decide allí.',
   },
   severalSheetsFit: {
     code: 'invalid-argument',

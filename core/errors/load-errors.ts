@@ -29,7 +29,7 @@ export const LOAD_ERRORS = {
     code: 'invalid-argument',
     en: 'Row {{row}} has no value for {{fields}}. A key must be filled in every row.',
     de: 'Zeile {{row}} hat keinen Wert für {{fields}}. Ein Schlüssel muss in jeder Zeile ausgefüllt sein.',
-    es: 'La fila {{row}} no tiene valor en {{fields}}. La clave debe estar rellena en todas las filas.',
+    es: 'La fila {{row}} no tiene valor en {{fields}}. La clave debe tener valor en todas las filas.',
   },
   keyTaken: {
     code: 'invalid-argument',

@@ -77,6 +77,6 @@ export const METRIC_ERRORS = {
     code: 'invalid-argument',
     en: 'A rate or an average does not add up over periods. Give it a level as its target.',
     de: 'Eine Quote oder ein Durchschnitt summiert sich nicht über Zeiträume. Geben Sie als Ziel ein Niveau an.',
-    es: 'Una tasa o un promedio no se suma entre periodos. Ponle un nivel como objetivo.',
+    es: 'Una tasa o un promedio no se suma entre periodos. Asígnale un nivel como objetivo.',
   },
 } satisfies ErrorTable;

@@ -28,7 +28,7 @@ export type ForecastRefusal = 'short' | 'erratic' | 'past' | 'stopped' | 'unsupp
 export interface PastError {
   /** The absolute errors as a fraction of the actual values. */
   pastError: number;
-  /** Their mean, in the metric's unit. */
+  /** The mean absolute error, in the metric's unit. */
   meanError: number;
 }
 

@@ -24,7 +24,7 @@ export interface ScatterBin {
   x: [number, number];
   y: [number, number];
   groupCount: number;
-  /** Those of its groups, for a drill-down. Absent if they are too many, or closed to the caller. */
+  /** The labels of the bin's groups, for a drill-down. Absent if they are too many, or closed to the caller. */
   labels?: (string | null)[];
 }
 

@@ -44,7 +44,7 @@ export function getCalendar(
 /** A load from this hour on is taken to hold its whole day. */
 export const LOAD_CLOSING_HOUR = 20;
 
-/** The day that was still running at a load. */
+/** The first day that a load at `loadedAtMs` cannot hold whole: its own, or from `LOAD_CLOSING_HOUR` the next. */
 export function getLoadDay(rules: CalendarRules & { timeZone: string }, loadedAtMs: number): EpochDay {
   return getCalendar(rules, loadedAtMs + (MS_PER_DAY * (24 - LOAD_CLOSING_HOUR)) / 24).today;
 }

@@ -22,7 +22,7 @@ export function formatEstimate(
   };
 }
 
-/** That of a percentage is in points, since "off by 3%" could be read either way. */
+/** The error of a percentage is given in points, since "off by 3%" could be read either way. */
 export function formatPastError(presenter: WidgetPresenter, { pastError, meanError }: PastError): string {
   const { format, formatters, t } = presenter;
   const isInPoints = format.style === 'percent';

@@ -38,7 +38,7 @@ function toWidgetsRead(dashboardId: string, dashboard: Dashboard | undefined): C
   };
 }
 
-/** Has the dashboard's widgets in memory before it is opened, so that its opening is a single call. */
+/** Loads the dashboard's widgets into memory before it is opened, so that its opening is a single call. */
 export function usePrefetchedWidgets(dashboard: Dashboard): void {
   const scope = useCacheScope();
   const isOffline = useIsOffline();

@@ -55,7 +55,7 @@ function createLoader() {
   return loader;
 }
 
-/** A batch answers all its requests at once, so they travel apart from slower ones that would hold them up. */
+/** A batch returns when its slowest request does, so requests of different latency get separate loaders. */
 const loaders = { definitions: createLoader(), queries: createLoader(), background: createLoader() };
 
 function selectLoader(request: QueryRequest) {

@@ -16,7 +16,7 @@ export async function fetchCatalog(workspaceId: string): Promise<CatalogEntry[]>
   return catalogEntrySchema.array().parse(entries);
 }
 
-/** The server keeps them by the dashboard's revision, whereas Firestore bills one read for each. */
+/** The server caches widgets by the dashboard's revision, whereas Firestore bills one read for each. */
 export async function fetchWidgets(dashboardId: string): Promise<StoredWidget[]> {
   const { widgets } = await queryDataset({ kind: 'definitions', dashboardId });
   // An invalid document is left out, so that it cannot hide the others.

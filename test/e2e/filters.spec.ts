@@ -13,7 +13,7 @@ const TAGS = { tag: '@filters' };
 
 const getDateDaysAgo = (dayCount) => formatIsoDate(Math.floor(Date.now() / MS_PER_DAY) - dayCount);
 
-async function goOffline(page, context) {
+async function disconnectAndAwaitBanner(page, context) {
   await context.setOffline(true);
   await expect(page.getByRole('status').getByText(/^Offline — showing data from/)).toBeVisible();
 }
@@ -168,7 +168,7 @@ test(
     await sheet.getByRole('button', { name: 'Close' }).tap();
     await page.getByRole('button', { name: 'Remove region: top 1 by Amount' }).tap();
     await expect(getBar(page, 'North', 10)).toBeVisible();
-    await goOffline(page, context);
+    await disconnectAndAwaitBanner(page, context);
     await getFilterBar(page).getByRole('button', { name: 'Bookmarks' }).tap();
     await page.getByRole('radio', { name: /^Best/ }).tap();
     await expect(getBar(page, 'North', 10)).toBeHidden();
@@ -213,7 +213,7 @@ test(
     await applyFilters(page);
     await expect(getBar(page, 'South', 7)).toBeHidden();
 
-    await goOffline(page, context);
+    await disconnectAndAwaitBanner(page, context);
     await page.getByRole('button', { name: 'Remove region: North' }).tap();
     await longPress(getBar(page, 'South', 7));
     await expect(page.getByText(/^This needs a connection/)).toBeVisible();

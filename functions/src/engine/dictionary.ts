@@ -14,11 +14,16 @@ import { readTime } from './time-columns';
 export const BLANK_CODE = 0;
 export const FIRST_VALUE_CODE = 1;
 
+/** The number of codes, including `BLANK_CODE`. */
+export function getDictionarySize(column: TextColumn | DateColumn): number {
+  return column.type === 'text' ? column.labels.length : column.days.length;
+}
+
 const encodeNumbers = memoizeByColumn(({ values }: NumberColumn) => rankNumbers(values));
 
 const groupByCode = memoizeByColumn((column: TextColumn | DateColumn): Grouping => ({
   codes: new Uint32Array(column.codes),
-  groupCount: column.type === 'text' ? column.labels.length : column.days.length,
+  groupCount: getDictionarySize(column),
 }));
 
 export const getCodesByLabel = memoizeByColumn(

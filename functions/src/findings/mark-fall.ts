@@ -40,7 +40,7 @@ function showsSlope(moments: Moments): boolean {
   return getSquaredError(moments, false) - getSquaredError(moments, true) > MIN_SLOPE_SCORE ** 2 * variance;
 }
 
-/** Less one standard error, since half of all independent noise shows a positive one. */
+/** The autocorrelation less one standard error, since independent noise gives a positive value half the time. */
 function getEvidentAutocorrelation(residuals: readonly number[]): number {
   return getAutocorrelation(residuals) - 1 / Math.sqrt(residuals.length);
 }

@@ -38,15 +38,15 @@ const RAISED_LIMITS = {
   maxQueryBytes: 1.5 * GIBIBYTE,
 };
 
-let parsed: { setting: string | undefined; capacity: Capacity } | undefined;
+let cachedCapacity: { setting: string | undefined; capacity: Capacity } | undefined;
 
 /** Reads the environment on each call, because the CLI loads this code without settings to discover it. */
 export function getCapacity(): Capacity {
   const setting = process.env.MAX_DATASET_ROWS;
-  if (!parsed || parsed.setting !== setting) {
+  if (!cachedCapacity || cachedCapacity.setting !== setting) {
     const maxDatasetRows = settingsSchema.parse(process.env).MAX_DATASET_ROWS;
     const limits = maxDatasetRows > MAX_ROWS_PER_DATASET ? RAISED_LIMITS : STANDARD_LIMITS;
-    parsed = { setting, capacity: { maxDatasetRows, ...limits } };
+    cachedCapacity = { setting, capacity: { maxDatasetRows, ...limits } };
   }
-  return parsed.capacity;
+  return cachedCapacity.capacity;
 }

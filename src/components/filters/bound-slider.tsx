@@ -11,7 +11,7 @@ import { useTheme } from '@/theme/use-theme';
 import type { SliderScale } from './slider-scale';
 
 export const END_LABEL_WIDTH = 44;
-/** Part of a step. The slider rejects equal limits, as when the other thumb is at the end of the track. */
+/** A fraction of one slider step. The slider rejects equal limits, as when the other thumb is at the end of the track. */
 const LIMIT_MARGIN = 0.25;
 
 export type RangeEnd = 'from' | 'to';

@@ -15,12 +15,12 @@ import { createThemedStyles } from '@/theme/use-theme';
 import { FigureBar } from './figure-bar';
 import { CountsKnownContext } from './use-count-labels';
 
-/** Divided by the text scale. In a lower window the controls need the room, and a thumb reaches all of them. */
+/** Below this window height, divided by the font scale, the summary is hidden to leave room for the controls. */
 const MIN_WINDOW_HEIGHT = 740;
 const SHARE_BAR_WIDTH = 96;
 
 /** "58% of $81.2k". Where gains and losses cancel, the total may be no part of its base. */
-function Share({ metric: { total, baseTotal, reference } }: { metric: MetricPreview }) {
+function ShareOfBase({ metric: { total, baseTotal, reference } }: { metric: MetricPreview }) {
   const { t } = useTranslation('sheet');
   const styles = useStyles();
   const { formatCompact, formatPercent } = useFormatters();
@@ -77,7 +77,7 @@ export function DraftSummary({ result, isCurrent, filters, selections }: DraftSu
         <Text variant="headline" weight="bold" numberOfLines={1} style={styles.figure}>
           {areCountsKnown ? figureText : formatValue(null)}
         </Text>
-        {metric && areCountsKnown && <Share metric={metric} />}
+        {metric && areCountsKnown && <ShareOfBase metric={metric} />}
       </View>
     </View>
   );

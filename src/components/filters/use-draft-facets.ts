@@ -13,7 +13,7 @@ import type { FilterDraft } from './use-filter-draft';
 /** A tap is counted at once; a drag or typing is counted again when it pauses for this long. */
 const COUNT_DELAY_MS = 150;
 
-/** By subject: the latest result. It keeps the controls in place while the next is loading or out of reach. */
+/** By subject: the latest result. It keeps the controls in place while the next is loading or unavailable. */
 export type LastFacets = Map<string, FacetsResult>;
 
 interface DraftFacetsOptions {

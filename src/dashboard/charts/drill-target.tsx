@@ -4,7 +4,7 @@ import { useDebouncedCallback } from 'use-debounce';
 
 import { Touchable } from '@/components/ui/touchable';
 
-/** By then, a touch that starts a scroll has moved. */
+/** The delay before `onDrillIntent`. A touch that starts a scroll has moved by then. */
 const HOLD_DURATION_MS = 150;
 
 interface DrillTargetProps extends Omit<ComponentProps<typeof Touchable>, 'onLongPress'> {

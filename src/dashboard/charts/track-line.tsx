@@ -9,7 +9,7 @@ import { estimateMaxTextWidth } from '@/utils/text-width';
 
 import { useUnscaledWidth } from './use-unscaled-width';
 
-/** Of the chart's width. */
+/** Fractions of the chart's width. */
 const MAX_LABEL_FRACTION = 0.35;
 const MIN_TRACK_FRACTION = 0.36;
 

@@ -16,11 +16,11 @@ interface DashboardWidgetsProps extends Pick<ViewReads, 'reads' | 'answeredView'
 }
 
 export function DashboardWidgets({ dashboardId, layout, view, reads, answeredView }: DashboardWidgetsProps) {
-  // A reader who has scrolled may step the period at any tile. This call follows the one that they wait for.
+  // After a scroll, the period may be stepped at any tile. This prefetch waits until the current view is answered.
   const [hasScrolled, setHasScrolled] = useState(false);
   usePrefetchedDatasetQueries(
     useMemo(
-      () => (hasScrolled && answeredView === view ? view.getNeighbourQueries(layout.rows.flat()) : []),
+      () => (hasScrolled && answeredView === view ? view.getAdjacentPeriodQueries(layout.rows.flat()) : []),
       [hasScrolled, answeredView, layout, view],
     ),
   );

@@ -57,7 +57,7 @@ interface ScrollState {
 
 interface ViewProps {
   view: DashboardView;
-  /** For the rows off screen, which thus take no time from those that the reader is waiting for. */
+  /** The last fully answered view. Rows off screen render it, so that they do not delay the visible rows. */
   answeredView: DashboardView | null;
 }
 

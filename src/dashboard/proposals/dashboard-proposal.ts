@@ -112,7 +112,7 @@ export function proposeWidgets(
     .slice(0, measures.length < 4 ? 2 : 4)
     .map((measure) => createWidget('kpi', measure));
   const timeAxis = period ? findField(fields, mainDateName) : ranked.timeAxes[0];
-  // The 13 months before a trend of 13 would put November under December.
+  // The previous period of a 13-month trend would compare each December with a November.
   const comparison = period?.trendWindow.unit === 'month' ? 'previous-year' : undefined;
   if (timeAxis)
     widgets.push(createWidget('line', lead, timeAxis, { window: period?.trendWindow, comparison }));

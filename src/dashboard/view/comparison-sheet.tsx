@@ -30,14 +30,14 @@ export function ComparisonSheet({ isOpen, onClose, choice, onChange }: Compariso
   const draftRange = dateRangeSchema.safeParse(draftBounds).data;
   const selectedOption = typeof choice === 'object' ? 'range' : (choice ?? 'default');
 
-  function close() {
+  function closeSheet() {
     onClose();
     setDraftBounds(null);
   }
 
   function applyChoice(nextChoice: ComparisonChoice | undefined) {
     onChange(nextChoice);
-    close();
+    closeSheet();
   }
 
   function selectOption(option: (typeof OPTIONS)[number]) {
@@ -50,7 +50,7 @@ export function ComparisonSheet({ isOpen, onClose, choice, onChange }: Compariso
       isOpen={isOpen}
       icon={IconArrowsDiff}
       title={t('comparison.title')}
-      onClose={close}
+      onClose={closeSheet}
       onBack={draftBounds ? () => setDraftBounds(null) : undefined}
       footer={
         draftBounds && (

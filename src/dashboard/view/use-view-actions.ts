@@ -128,7 +128,7 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
       return filters && withFilters(origin, filters);
     }
 
-    function getNeighbourQueries(steppedWidgets: readonly StoredWidget[], origin = getCurrent()) {
+    function getAdjacentPeriodQueries(steppedWidgets: readonly StoredWidget[], origin = getCurrent()) {
       return [getStep(-1, origin), getStep(1, origin)].flatMap((step) =>
         step ? getDashboardQueries(steppedWidgets, getSnapshot(step)) : [],
       );
@@ -146,7 +146,7 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
 
     /** Sends the call that `useViewReads` would send once `next` is rendered. */
     function prefetchView(next: FullView): void {
-      prefetchQueries([...getQueries(next), ...getNeighbourQueries(firstWidgets, next)]);
+      prefetchQueries([...getQueries(next), ...getAdjacentPeriodQueries(firstWidgets, next)]);
     }
 
     /** With `undoMessage`, a toast offers to undo the change. */
@@ -226,7 +226,8 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
         visibleIdsRef.current = visibleWidgets.map(({ id }) => id);
       },
       /** The queries of `steppedWidgets` for the periods before and after, so that a step is drawn from the device. */
-      getNeighbourQueries: (steppedWidgets: readonly StoredWidget[]) => getNeighbourQueries(steppedWidgets),
+      getAdjacentPeriodQueries: (steppedWidgets: readonly StoredWidget[]) =>
+        getAdjacentPeriodQueries(steppedWidgets),
       /** The queries that the widgets would send after `replaceFilters(filters)`. */
       getFilterQueries: (filters: Filter[]) => getQueries(withFilters(getCurrent(), filters)),
       /** The queries that the widgets would send after `applyBookmark(bookmark)`. */

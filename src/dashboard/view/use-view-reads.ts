@@ -23,7 +23,7 @@ export function useViewReads(
   );
   usePrefetchedDatasetQueries(
     useMemo(
-      () => (isReady ? view.getNeighbourQueries(visibleWidgets ?? []) : []),
+      () => (isReady ? view.getAdjacentPeriodQueries(visibleWidgets ?? []) : []),
       [isReady, visibleWidgets, view],
     ),
   );

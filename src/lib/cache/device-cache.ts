@@ -94,7 +94,7 @@ export class DeviceCache {
     }
   }
 
-  /** `read` without a wait. Null unless `preload` has the entry and it has not changed since. */
+  /** A synchronous `read`. Null unless `preload` has the entry and it has not changed since. */
   readPreloaded<Data>(address: CacheAddress, schema: z.ZodType<Data>): CacheEntry<Data> | null {
     // A search, since most calls miss and hashing the key would take longer.
     for (const [storageKey, entry] of this.preloadedEntries) {

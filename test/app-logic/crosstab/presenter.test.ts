@@ -164,7 +164,7 @@ it('shades the value of a pivot’s cell, and not the change beside it', () => {
   const measures = [{ ...AMOUNT, calculations: ['value', 'previous-period'] }];
   const presenter = presentCrosstab({ measures, columnDimension: BY_MONTH });
   const { row, block } = getFirstPosition(presenter);
-  const getShade = createShader(presenter, presenter.result.rows, LIGHT_THEME, 'blue');
+  const getCellColor = createShader(presenter, presenter.result.rows, LIGHT_THEME, 'blue');
 
-  expect([getShade(row, block, 0), getShade(row, block, 1)]).toEqual([expect.any(String), undefined]);
+  expect([getCellColor(row, block, 0), getCellColor(row, block, 1)]).toEqual([expect.any(String), undefined]);
 });

@@ -1,4 +1,4 @@
-// What a load taught the dataset about a file's columns, which its undo takes back.
+// A load stores which field each column of its file goes into. Undoing the load restores the earlier mappings.
 import { isDeepStrictEqual } from 'node:util';
 
 import { getFieldKey } from '@core/datasets/fields';

@@ -25,7 +25,7 @@ const undoStepSchema = z.object({
   key: z.array(z.string()),
   /** The answers from before the load, whose own may be why it is undone. */
   readOptions: readOptionsSchema.optional(),
-  /** Likewise, the mappings that the load replaced. */
+  /** The column mappings that the load replaced. */
   columnMappings: z.array(columnMappingSchema).optional(),
 });
 type UndoStep = z.infer<typeof undoStepSchema>;

@@ -1,10 +1,10 @@
 import type { CellValue } from '@core/datasets/fields';
 
-import { decodeValue, readCell } from '../../engine/dictionary';
+import { decodeValue, getDictionarySize, readCell } from '../../engine/dictionary';
 import { encodeBlocks, getRangeLength, recordDerivation, type RowRange } from '../../engine/lineage';
 import { getObjectId, getOrEncode } from '../../engine/memoize';
 import { type Column, getColumnType, getRowCount } from '../../engine/table';
-import { createBlankColumn, getDictionarySize, takeRows } from '../segments/column-values';
+import { createBlankColumn, takeRows } from '../segments/column-values';
 import { concatenateColumns } from '../segments/concatenate-columns';
 import { NO_ROW } from '../segments/row-index';
 

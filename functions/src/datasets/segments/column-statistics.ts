@@ -1,11 +1,11 @@
 import { extent, sum } from 'd3-array';
 import { z } from 'zod';
 
+import { getDictionarySize } from '../../engine/dictionary';
 import { memoizeOn } from '../../engine/memoize';
 import { computeNumberStatistics } from '../../engine/number-statistics';
 import type { Column, DateColumn, TextColumn } from '../../engine/table';
 import { estimateBytes } from '../../memory/estimate-bytes';
-import { getDictionarySize } from './column-values';
 import { RowIndex } from './row-index';
 
 const MAX_BOUND_LENGTH = 64;

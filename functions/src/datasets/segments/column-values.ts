@@ -2,6 +2,7 @@ import type { FieldType } from '@core/datasets/fields';
 import { SECONDS_PER_DAY } from '@core/time/date-time';
 
 import { allocateCodes, buildTextColumn, findDecimalPlaces } from '../../engine/build-column';
+import { getDictionarySize } from '../../engine/dictionary';
 import type { Codes, Column, DateColumn, TextColumn } from '../../engine/table';
 import { readTime } from '../../engine/time-columns';
 
@@ -22,10 +23,6 @@ export function createValueReader(column: Column): ValueReader {
 /** As `createValueReader`, but a date is read without its time. */
 export function createDayReader(column: Column): ValueReader {
   return createValueReader(column.type === 'date' ? { ...column, seconds: undefined } : column);
-}
-
-export function getDictionarySize(column: TextColumn | DateColumn): number {
-  return column.type === 'text' ? column.labels.length : column.days.length;
 }
 
 export function createBlankColumn(type: FieldType, rowCount: number): Column {

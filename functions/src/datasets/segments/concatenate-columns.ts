@@ -1,9 +1,10 @@
 import type { FieldType } from '@core/datasets/fields';
 
 import { allocateCodes, buildDateColumn, buildTextColumn } from '../../engine/build-column';
+import { getDictionarySize } from '../../engine/dictionary';
 import { runSteps, type Steps } from '../../engine/steps';
 import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from '../../engine/table';
-import { getDictionarySize, listRowRange } from './column-values';
+import { listRowRange } from './column-values';
 
 /** `translations` has, for each of `parts`, the new code of each of its codes. */
 function translateCodes(

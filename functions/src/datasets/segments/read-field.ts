@@ -15,7 +15,7 @@ import { loadFieldStatistics, loadRunColumn } from './read-runs';
 
 interface FieldTotals {
   blankCount: number;
-  /** Of a number field that has a value, and otherwise null. */
+  /** `min` and `max` are null unless the field is a number field with at least one value. */
   min: number | null;
   max: number | null;
   decimalPlaces: number;

@@ -46,7 +46,7 @@ export interface Contributions {
   rateEffects?: number[];
 }
 
-/** Of the groups' absolute sums. Below it their signs cancel too much for percentages. */
+/** The net sum as a fraction of the groups' absolute sums. Below it, signs cancel too much for percentages. */
 const MIN_NET_SHARE = 0.8;
 
 export function mapPeriods<From, To>(periods: Periods<From>, convert: (value: From) => To): Periods<To> {

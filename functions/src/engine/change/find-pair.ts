@@ -12,7 +12,7 @@ const MAX_ROW_SHARE = 0.7;
 /** The outer group is the best of many, which a pair must allow for if that group is no cause by itself. */
 const UNPROVEN_SEARCH_COUNT = 100;
 const PROVEN_SEARCH_COUNT = 8;
-/** In both periods together. Fewer rows that come at random stand out by chance far more often than normal noise. */
+/** With fewer randomly arriving rows in both periods together, a pair is too often a false positive. */
 const MIN_RANDOM_ROW_COUNT = 16;
 
 function countRows({ totals: { previous, current }, group }: Pick<Lead, 'totals' | 'group'>): number {

@@ -25,7 +25,7 @@ export interface Candidate extends FieldEvidence {
 }
 
 /** With one row per store and day, say, the rows of `group` are a fixed grid and their values are all that can move. */
-function createGridTest({ totals, references }: FieldHistory): (group: number) => boolean {
+function createFixedRowsTest({ totals, references }: FieldHistory): (group: number) => boolean {
   const { previous, current } = totals;
   const periods = [current, ...references.flat()];
   return (group) =>
@@ -35,7 +35,7 @@ function createGridTest({ totals, references }: FieldHistory): (group: number) =
     );
 }
 
-function measureLargestRows(query: ChangeQuery, grouping: Grouping): Float64Array {
+function computeLargestRowChanges(query: ChangeQuery, grouping: Grouping): Float64Array {
   const { expression } = query.metric;
   const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
   const measure = term && AGGREGATION_TRAITS[term.name].precision !== 'integer' ? term.operands[0] : null;
@@ -74,8 +74,8 @@ export function gatherEvidence(query: ChangeQuery, field: Field): Candidate[] {
       field,
       groups,
       ...history,
-      hasFixedRows: createGridTest(history),
-      largestRowChanges: measureLargestRows(query, grouping),
+      hasFixedRows: createFixedRowsTest(history),
+      largestRowChanges: computeLargestRowChanges(query, grouping),
     },
   ];
 }

@@ -24,7 +24,7 @@ interface RowStatistic {
 const CRITICAL_SCORE = 3.5;
 /** A smaller count varies as a Poisson count does, and a larger one by a percentage. */
 const MAX_POISSON_COUNT = 10;
-/** Of the root of a rare count, and of the logarithm of an amount. */
+/** Lower bounds on the standard deviation of a stabilised count, and of the logarithm of an amount. */
 const MIN_NOISES = { count: 0.43, amount: 0.01 };
 /** With more rows on the chart, no single one makes a period stand out. */
 const MAX_SKEWED_ROW_COUNT = 10_000;

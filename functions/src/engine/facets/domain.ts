@@ -1,7 +1,7 @@
-import { BLANK_CODE, FIRST_VALUE_CODE } from '../dictionary';
+import { BLANK_CODE, FIRST_VALUE_CODE, getDictionarySize } from '../dictionary';
 import { filterCounted, listAllRows } from '../kernels/filter-rows';
 import { hasBlanks } from '../scans';
-import { type CodedColumn, countAllCodes, countCodes, type FieldRows, getCodeCount } from './field-rows';
+import { type CodedColumn, countAllCodes, countCodes, type FieldRows } from './field-rows';
 
 /** The values of a field that may be listed, whatever the filters. */
 export interface Domain {
@@ -16,7 +16,7 @@ export interface Domain {
 function getWholeDomain(column: CodedColumn): Domain {
   const isBlankListed = hasBlanks(column);
   return {
-    codes: listAllRows(getCodeCount(column)).subarray(isBlankListed ? BLANK_CODE : FIRST_VALUE_CODE),
+    codes: listAllRows(getDictionarySize(column)).subarray(isBlankListed ? BLANK_CODE : FIRST_VALUE_CODE),
     filterCodes: (codes) => (!isBlankListed && codes[0] === BLANK_CODE ? codes.subarray(1) : codes),
     countFilledRows: () => column.codes.length - (isBlankListed ? countAllCodes(column)[BLANK_CODE]! : 0),
   };

@@ -1,5 +1,5 @@
 import type { Aggregate } from '../aggregate';
-import { groupByValue } from '../dictionary';
+import { getDictionarySize, groupByValue } from '../dictionary';
 import { listAllRows } from '../kernels/filter-rows';
 import { memoizeByColumn } from '../memoize';
 import type { Predicate } from '../predicates';
@@ -24,14 +24,10 @@ export interface FieldRows<FieldColumn extends Column = Column> {
   metric?: { isAdditive: boolean; aggregate: (selection: Selection, grouping: Grouping) => Aggregate };
 }
 
-export function getCodeCount(column: CodedColumn): number {
-  return column.type === 'text' ? column.labels.length : column.days.length;
-}
-
 /** Reads the codes as they are stored. The kernels' four-byte copies of a whole portal's fields would not fit the cache. */
 export function countCodes(column: CodedColumn, rows: Int32Array): Int32Array {
   const { codes } = column;
-  const counts = new Int32Array(getCodeCount(column));
+  const counts = new Int32Array(getDictionarySize(column));
   for (let i = 0; i < rows.length; i++) counts[codes[rows[i]!]!]!++;
   return counts;
 }

@@ -87,7 +87,7 @@ function* encodeFailures(
   return codes;
 }
 
-/** The selector keeps what `scans` could evict between two fields. */
+/** The selector holds its own selections, because `scans` could evict them between two fields. */
 export function createRowSelector(filters: RowFilters, scans: ScanCache): RowSelector {
   const { selections } = filters;
   const keys = [...selections.keys()];

@@ -16,8 +16,8 @@ export interface BackTest extends PastError {
 
 /** A back-test that is further off, as a fraction of the actual values, is little better than predicting zero. */
 export const MAX_PAST_ERROR = 0.75;
-/** In mean absolute errors. 80% of normal errors lie within 1.6, and of those with heavy tails within less. */
-const BAND_WIDTH = 1.55;
+/** In mean absolute errors. 80% of normal errors lie within 1.6; heavy-tailed errors need slightly less. */
+const BAND_HALF_WIDTH = 1.55;
 /** Divided by the sample size, it widens the band as Student's t widens a normal one. */
 const SAMPLING_ALLOWANCE = 0.7;
 
@@ -28,6 +28,6 @@ export function summarizeOutcomes(outcomes: readonly Outcome[], sampleSize: numb
   return {
     pastError: errorSum / sum(outcomes, ({ actual }) => Math.abs(actual)) || 0,
     meanError: errorSum / outcomes.length,
-    marginPerSpread: BAND_WIDTH * (1 + SAMPLING_ALLOWANCE / sampleSize) * deviation,
+    marginPerSpread: BAND_HALF_WIDTH * (1 + SAMPLING_ALLOWANCE / sampleSize) * deviation,
   };
 }

@@ -23,7 +23,7 @@ interface Completion {
 }
 
 interface Model {
-  /** The usual value that a partial one stands against: its like, if periods start otherwise than they go on. */
+  /** The baseline mean that a partial value is compared with. `partial` suits periods with an atypical start. */
   reference: keyof Completion;
   /** The fraction of the distance from that value which is left at the period's end. */
   persistence: number;
@@ -73,11 +73,11 @@ function predictFinal(
   { persistence, reference }: Model,
 ): number {
   const baseline = earlier.slice(-BASELINE_LENGTH);
-  const getUsual = (key: keyof Completion) => mean(baseline, (completion) => completion[key])!;
-  return getUsual('final') + persistence * (partial - getUsual(reference));
+  const getBaselineMean = (key: keyof Completion) => mean(baseline, (completion) => completion[key])!;
+  return getBaselineMean('final') + persistence * (partial - getBaselineMean(reference));
 }
 
-function testModel(completions: readonly Completion[], model: Model) {
+function backTestModel(completions: readonly Completion[], model: Model) {
   const outcomes = range(1, completions.length).map((index) => {
     const { partial, final } = completions[index]!;
     return {
@@ -132,7 +132,7 @@ export function forecastCompletion(
     ? mean(finals)! / (mean(completions, (completion) => completion.partial) || 1)
     : elapsedCount / countExpectedDays(scope.profile.cadence, period);
   const tests = cross(['partial', 'final'] as const, [1, limit], (reference, persistence) =>
-    testModel(completions, { reference, persistence }),
+    backTestModel(completions, { reference, persistence }),
   );
   const { model, marginPerSpread: margin, ...errors } = least(tests, (test) => test.marginPerSpread)!;
   if (errors.pastError > MAX_PAST_ERROR) return { refusal: 'erratic' };

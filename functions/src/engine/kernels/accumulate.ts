@@ -127,7 +127,7 @@ export const SUM_REDUCER: Reducer<Int32Array> = {
   mergeStates: addSums,
 };
 
-/** They skip NaN. */
+/** Both reducers skip NaN. */
 export const EXTREME_REDUCERS: Record<Extreme, Reducer<Float64Array>> = {
   min: defineExtremeReducer('min', -1),
   max: defineExtremeReducer('max', 1),

@@ -1,4 +1,4 @@
-// A radix sort that comes close to a numeric collator's order. It ignores letter case, accents and long tails.
+// A radix sort that comes close to a numeric collator's order. It ignores letter case, accents and long suffixes.
 import type { Steps } from '../steps';
 import { accumulateRowCounts } from './accumulate';
 import { listAllRows } from './filter-rows';

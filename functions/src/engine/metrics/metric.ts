@@ -38,7 +38,7 @@ export function hasTargetTerm(expression: Expression<Term>): boolean {
   return listInputs(expression).some(({ name }) => name === 'target');
 }
 
-/** By default a target is not: groups may have none although their total has one. */
+/** By default a target is not additive: groups may have none although their total has one. */
 export function isAdditiveTerm(term: Term): boolean {
   if (term.name === 'target') return term.isAdditive ?? false;
   return AGGREGATION_TRAITS[term.name].isAdditive && term.restrictions.every(({ kind }) => kind === 'where');

@@ -12,7 +12,7 @@ export interface SortKey {
   filters: ColumnFilter[];
 }
 
-/** The leading rows, which a load leaves as they are. */
+/** The sample is the leading rows, so an append does not change the estimate. */
 const SAMPLE_SIZE = 4_096;
 const SMALL_SLICE_COUNT = 1_000;
 const MIN_ROWS_PER_SLICE = 50;

@@ -9,7 +9,7 @@ import type { Cloud } from './relation';
 const TARGET_BIN_COUNTS = { x: 28, y: 20 };
 /** Limits the bins of a coordinate that has one value only. */
 const MAX_DECIMAL_PLACES = 9;
-/** Of the labels of all bins together, as JSON. */
+/** The limit on the JSON length of all bins' labels together. */
 const MAX_LABEL_CHARACTERS = 40_000;
 
 type LabelReader = (index: number) => string | null;
@@ -23,7 +23,7 @@ interface Cell extends Pick<ScatterBin, 'x' | 'y'> {
   indexes: number[];
 }
 
-/** The emptiest cells get their labels first: they lie at the rim of the cloud, where a reader asks who is there. */
+/** Cells with the fewest groups get their labels first, since readers drill into those most. */
 function createBins(cells: readonly Cell[], getLabel: LabelReader | undefined): ScatterBin[] {
   let characterCount = 0;
   return sort(cells, ({ indexes }) => indexes.length).map(({ indexes, ...bounds }) => {

@@ -11,7 +11,7 @@ const MIN_SCORES = { firstDeparture: 2.5, lastDeparture: 6, reversal: 3.5 };
 const GROWTH_TOLERANCE = { min: -0.3, max: 0.2 };
 
 /** `segments` with a turn at `points[peakPosition]`, if the later points leave its slope evenly and go back. */
-function turnAtPeak(
+function fitTurnAtPeak(
   segments: readonly Segment[],
   points: readonly Point[],
   peakPosition: number,
@@ -61,7 +61,7 @@ export function appendLateTurn(
 ): Segment[] | null {
   const firstPosition = Math.max(0, points.length - 1 - MAX_LATE_POINT_COUNT);
   for (let position = firstPosition; position < points.length - minPointCount; position++) {
-    const turnedSegments = turnAtPeak(segments, points, position, limits);
+    const turnedSegments = fitTurnAtPeak(segments, points, position, limits);
     if (turnedSegments) return turnedSegments;
   }
   return null;

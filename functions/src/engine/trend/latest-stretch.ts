@@ -18,10 +18,10 @@ const PEAK_RADIUS = 2;
 const MIN_EARLIER_MOVE = 0.2;
 /** What follows a larger step would displace it from the sentence, and so pays higher penalties. */
 const AFTER_STEP_PENALTY_FACTOR = 2.5;
-/** A second try at the same points pays higher penalties too. */
+/** Fitting the same points a second time also raises the penalties. */
 const REFIT_PENALTY_FACTOR = 1.5;
 const MIN_REFITTED_POINT_COUNT = 12;
-const MAX_CURVED_LEG_LENGTH = 12;
+const MAX_MERGED_SLOPE_LENGTH = 12;
 /** In mean deviations. A long history proves even a slope that no reader could see. */
 const MIN_LONG_MOVE = 2;
 /** On a slope of three or more points, the last has come at most half this many times as far as the one before. */
@@ -61,7 +61,7 @@ export function levelAfterStep(
   return staysNear ? [...earlierSegments, { ...level, startsWithJump: true }] : segments;
 }
 
-/** Fits a chart that one segment spans again by its own noise, since a turbulent history hides what a reader sees. */
+/** Refits `shownPoints`, which one segment spans, with their own noise. A noisier history could mask a change. */
 export function refitShownPoints(
   shownPoints: readonly Point[],
   segments: Segment[],
@@ -86,8 +86,8 @@ export function mergeCurvedLeg(segments: Segment[]): Segment[] {
   const [beforeTurn, first, second] = [segments.at(-3), segments.at(-2), segments.at(-1)!];
   if (!beforeTurn || !first || second.startsWithJump) return segments;
   const length = second.lastIndex - first.firstIndex;
-  const isOneLeg = first.slope * second.slope > 0 && first.slope * beforeTurn.slope <= 0;
-  if (!isOneLeg || length > MAX_CURVED_LEG_LENGTH) return segments;
+  const isOneDirectionAfterTurn = first.slope * second.slope > 0 && first.slope * beforeTurn.slope <= 0;
+  if (!isOneDirectionAfterTurn || length > MAX_MERGED_SLOPE_LENGTH) return segments;
   const slope = (getEndValue(second) - getStartValue(first)) / length;
   const intercept = getEndValue(second) - slope * second.lastIndex;
   // A curve starts more steeply than its first line, which is no step.

@@ -1,4 +1,4 @@
-/** Statistics of the `values` that are not NaN, in one pass. d3's take a pass each, through a far slower iterator. */
+/** Statistics of the `values` that are not NaN, in one pass. d3's functions take a pass each, through a far slower iterator. */
 export function summarizeValues(values: Float64Array) {
   let count = 0;
   let nonzeroCount = 0;

@@ -99,7 +99,7 @@ function measureColumns(
       );
     };
     return {
-      bare: getWidth(0),
+      numbersOnly: getWidth(0),
       wrapped: getWidth(estimateWrappedWidth(heading, headingSize)),
       unwrapped: getWidth(estimateTextWidth(heading, headingSize)),
     };
@@ -126,10 +126,12 @@ function measureLabels(
 
 function fitHeadings(measured: ReturnType<typeof measureColumns>, availableWidth: number): number[] {
   const leading = measured.slice(0, MIN_VISIBLE_COLUMN_COUNT);
-  const spareWidth = availableWidth - sum(leading, ({ bare }) => bare);
-  const headingWidth = sum(leading, ({ bare, wrapped }) => wrapped - bare);
+  const spareWidth = availableWidth - sum(leading, ({ numbersOnly }) => numbersOnly);
+  const headingWidth = sum(leading, ({ numbersOnly, wrapped }) => wrapped - numbersOnly);
   const scale = spareWidth < headingWidth ? Math.max(MIN_HEADING_SCALE, spareWidth / headingWidth) : 1;
-  return measured.map(({ bare, wrapped }) => Math.floor(bare + scale * (wrapped - bare)));
+  return measured.map(({ numbersOnly, wrapped }) =>
+    Math.floor(numbersOnly + scale * (wrapped - numbersOnly)),
+  );
 }
 
 /** Widths at which the columns in view are whole: a number that is cut off would read as another number. */

@@ -40,7 +40,7 @@ function PeriodSection({
   );
 }
 
-/** The changes and the target below a headline value. Those of another period follow a rule and that period's value. */
+/** The changes and the target below a headline value. Those of another period follow a divider and that period's value. */
 export function KpiComparisons({ statement, yearStatement, progress }: KpiComparisonsProps) {
   const { isForLatestPeriod, ownPeriodName } = progress ?? {};
   const target = progress && <KpiTarget progress={progress} />;

@@ -22,7 +22,7 @@ export const filters = {
     emptyMessage:
       'Filter erscheinen hier, sobald ein Diagramm, eine Kennzahl oder eine Tabelle ein Feld dafür anbietet.',
     missingTitle: 'Dieses Feld ist nicht mehr verfügbar',
-    missingMessage: 'Sein Filter hat keine Wirkung. Gehen Sie zurück, um ihn zu entfernen.',
+    missingMessage: 'Der zugehörige Filter hat keine Wirkung. Gehen Sie zurück, um ihn zu entfernen.',
     allBlank: 'Dieses Feld hat noch keine Werte.',
   },
   values: {
@@ -52,7 +52,7 @@ export const filters = {
     ...wording.filters.dates,
     range: 'Zeitraum',
     more: 'Mehr',
-    moreRanges: 'Mehr Zeiträume',
+    moreRanges: 'Weitere Zeiträume',
     pick: 'Datum wählen',
     modes: { preset: 'Vorgaben', lastPeriods: 'Letzte …', custom: 'Datum' },
     periodCount: 'Anzahl der Perioden',
@@ -106,7 +106,7 @@ export const filters = {
     deleted: '„{{name}}“ gelöscht',
     emptyTitle: 'Noch keine Lesezeichen',
     emptyMessage:
-      'Filtern Sie das Dashboard und fügen Sie die Ansicht hier hinzu, um sie mit einem Tippen wieder zu öffnen.',
+      'Filtern Sie das Dashboard und fügen Sie die Ansicht hier hinzu, um sie mit einem Fingertipp wieder zu öffnen.',
     offline: 'Zum Hinzufügen oder Ändern von Lesezeichen ist eine Verbindung nötig.',
     unavailableOffline: 'Offline nicht verfügbar',
   },

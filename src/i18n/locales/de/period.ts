@@ -5,7 +5,7 @@ export const period = {
   label: 'Zeitraum: {{period}}',
   globalLabel: 'Zeitraum: {{period}}, aus dem Portal',
   globalNotice: 'Dies ist der Zeitraum des Portals. Eine Änderung gilt für alle Dashboards.',
-  portalNotice: 'Ist hier kein Zeitraum gewählt, öffnet jedes Dashboard mit seinem Standard.',
+  portalNotice: 'Ist hier kein Zeitraum gewählt, öffnet sich jedes Dashboard mit seinem Standard.',
   portalNone: 'Kein Zeitraum',
   notApplied: 'Die Daten dieses Widgets haben kein Datum, nach dem Sie filtern können.',
   view: {
@@ -36,7 +36,7 @@ export const period = {
       default: 'Wie für jedes Widget festgelegt',
       'previous-period': 'Der Zeitraum direkt davor',
       'previous-year': 'Dieselben Tage ein Jahr früher',
-      'previous-year-weekdays': '52 Wochen früher, Montag gegen Montag',
+      'previous-year-weekdays': '52 Wochen früher, jeweils derselbe Wochentag',
       range: 'Erster und letzter Tag nach Ihrer Wahl',
       target: 'Nur Ziele und Budgets, sofern vorhanden',
       none: 'Nur die Zahlen',
@@ -51,9 +51,8 @@ export const period = {
   },
   window: {
     label: 'Umfasst',
-    hint: 'Endet mit dem Zeitraum des Dashboards, ohne Zeitraum heute.',
-    suggestion:
-      'Dieser Datumsfilter rechnet ab heute und geht deshalb nicht mit dem Zeitraum des Dashboards zurück.',
+    hint: 'Endet mit dem Zeitraum des Dashboards oder, falls es keinen hat, heute.',
+    suggestion: 'Dieser Datumsfilter rechnet ab heute und folgt deshalb nicht dem Zeitraum des Dashboards.',
     convert: 'Mit dem Zeitraum enden',
     choices: {
       period: 'Zeitraum des Dashboards',
@@ -65,7 +64,7 @@ export const period = {
   },
   defaults: {
     title: 'Standardansicht',
-    hint: 'So öffnet das Dashboard. Leser können alles ändern oder entfernen und wieder zurücksetzen.',
+    hint: 'So öffnet sich das Dashboard. Leser können alles ändern oder entfernen und wieder zurücksetzen.',
     dataset: 'Felder aus',
     filters: 'Standardfilter',
     filtersHint: 'Sie gelten für jedes Widget, dessen Datensatz das Feld hat.',

@@ -25,7 +25,7 @@ export const plots = {
     timeOfWeek: '{{row}} um {{column}}',
     busiest: 'Am meisten los ist am {{cell}}.',
     highest: 'Am höchsten: {{cell}} ({{value}}).',
-    uncolored: 'Sonstige liegt außerhalb der Farbskala',
+    uncolored: '„Sonstige“ liegt außerhalb der Farbskala',
     noRows: 'Keine Zeilen',
     form: { week: 'Stunde × Wochentag von {{field}}', weekday: 'Wochentag', hour: 'Stunde' },
   },
@@ -35,7 +35,7 @@ export const plots = {
     cohort: 'Neu: {{period}}',
     countOf: '{{part}} von {{whole}}',
     partial: 'Gestrichelt: unvollständiger Zeitraum',
-    empty: 'In diesem Zeitraum ist niemand neu',
+    empty: 'Keine Neuzugänge in diesem Zeitraum',
     emptyHint: 'Wählen Sie einen längeren oder früheren Zeitraum.',
     tooShort: 'Eine Wiederkehrquote braucht zwei vollständige Zeiträume in Folge.',
     returned: {
@@ -53,11 +53,11 @@ export const plots = {
       year: 'Zurück im Folgejahr',
     },
     columns: {
-      day: 'Spalten: Tage seit dem ersten',
-      week: 'Spalten: Wochen seit der ersten',
-      month: 'Spalten: Monate seit dem ersten',
-      quarter: 'Spalten: Quartale seit dem ersten',
-      year: 'Spalten: Jahre seit dem ersten',
+      day: 'Spalten: Tage seit Beginn',
+      week: 'Spalten: Wochen seit Beginn',
+      month: 'Spalten: Monate seit Beginn',
+      quarter: 'Spalten: Quartale seit Beginn',
+      year: 'Spalten: Jahre seit Beginn',
     },
     form: {
       customer: 'Kunde',
@@ -68,14 +68,14 @@ export const plots = {
     },
   },
   scatter: {
-    title: '{{y}} gegen {{x}}',
+    title: '{{y}} vs. {{x}}',
     rises: {
-      strong: '{{y}} ist höher, wo {{x}} höher ist.',
-      weak: '{{y}} ist eher höher, wo {{x}} höher ist.',
+      strong: 'Je höher {{x}}, desto höher {{y}}.',
+      weak: 'Tendenz: Je höher {{x}}, desto höher {{y}}.',
     },
     falls: {
-      strong: '{{y}} ist niedriger, wo {{x}} höher ist.',
-      weak: '{{y}} ist eher niedriger, wo {{x}} höher ist.',
+      strong: 'Je höher {{x}}, desto niedriger {{y}}.',
+      weak: 'Tendenz: Je höher {{x}}, desto niedriger {{y}}.',
     },
     noRelation: 'Die Punkte folgen keiner klaren Geraden.',
     outliers_one: 'Ausreißer: {{names}}.',
@@ -119,7 +119,7 @@ export const plots = {
     cut: 'Die Skala beginnt nicht bei null',
     notAdditive: '{{measure}} lässt sich nicht über {{dimension}} addieren, daher gibt es keine Schritte',
     noBase: 'Kein Ausgangswert',
-    noBaseHint: 'Die Daten decken nicht sowohl diesen Zeitraum als auch seine Basis ab.',
+    noBaseHint: 'Für diesen Zeitraum oder seine Vergleichsbasis fehlen Daten.',
     form: {
       base: 'Ausgangswert',
       bases: { 'previous-period': 'Vorperiode', 'previous-year': 'Vorjahr', target: 'Budget' },
@@ -130,7 +130,7 @@ export const plots = {
   multiples: {
     sharedScale: 'Eine Skala für alle',
     latest: 'Zahlen: {{period}}',
-    largest: 'Gezeigt sind die {{panelCount}} größten',
+    largest: 'Gezeigt werden die {{panelCount}} größten',
     form: { splitBy: 'Ein Diagramm je', panelCount: 'Diagramme' },
   },
   text: {

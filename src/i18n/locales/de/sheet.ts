@@ -2,7 +2,7 @@ export const sheet = {
   apply: 'Anwenden · {{value}}',
   withMetric: '{{label}}, {{metric}} {{value}}',
   share: '{{share}} von {{base}}',
-  partialFields: 'Ein Filter gilt nur für Widgets, deren Daten sein Feld haben.',
+  partialFields: 'Ein Filter gilt nur für Widgets, deren Daten das Feld enthalten.',
   toolbar: 'Werkzeuge',
   overview: 'Übersicht',
   openField: '{{field}}: alle Filterarten',
@@ -21,7 +21,7 @@ export const sheet = {
   },
   contains: {
     label: '{{field}} enthält',
-    noMatches: 'Groß- und Kleinschreibung ist egal, Akzente und Umlaute nicht.',
+    noMatches: 'Groß- und Kleinschreibung spielt keine Rolle, Akzente und Umlaute schon.',
   },
   list: {
     title: 'Liste einfügen',

@@ -2,7 +2,7 @@ export const crosstabs = {
   total: 'Total',
   earlier: 'Antes',
   actual: 'Real',
-  actualWithin: 'Real dentro de {{range}}',
+  actualWithin: 'Real en {{range}}',
   byDimension: 'Por {{dimension}}',
   twoDimensions: '{{rows}} y {{columns}}',
   columnName: '{{measure}}, {{title}}',
@@ -32,7 +32,7 @@ export const crosstabs = {
     noBase: '{{title}}: no hay con qué comparar',
     totalChange: 'Totales: {{ranges}}',
     noTarget: '{{measure}} no tiene objetivo',
-    columnShare: 'Las cuotas son del total de cada columna',
+    columnShare: 'Cuotas sobre el total de cada columna',
   },
   form: {
     rows: 'Filas',

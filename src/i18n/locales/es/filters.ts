@@ -10,7 +10,7 @@ export const filters = {
   tooManyFilters: 'Puede haber hasta {{count, number}} filtros activos a la vez. Quita uno primero.',
   choiceWithRows_one: '{{label}}, {{count, number}} fila',
   choiceWithRows_other: '{{label}}, {{count, number}} filas',
-  chip: { global: '{{filter}}, filtro global', local: '{{filter}}', drill: '{{filter}}, desglose' },
+  chip: { global: '{{filter}}, filtro global', local: '{{filter}}', drill: '{{filter}}, profundización' },
   fields: {
     find: 'Buscar un campo',
     more_one: '{{count, number}} campo más',
@@ -104,7 +104,7 @@ export const filters = {
     delete: 'Eliminar {{name}}',
     deleted: 'Se ha eliminado «{{name}}»',
     emptyTitle: 'Aún no hay marcadores',
-    emptyMessage: 'Filtra o desglosa y añade aquí la vista para volver a ella con un toque.',
+    emptyMessage: 'Filtra o profundiza y añade aquí la vista para volver a ella con un toque.',
     offline: 'Necesitas conexión para añadir o cambiar marcadores.',
     unavailableOffline: 'No disponible sin conexión',
   },

@@ -5,7 +5,7 @@ export const period = {
   label: 'Periodo: {{period}}',
   globalLabel: 'Periodo: {{period}}, del portal',
   globalNotice: 'Este es el periodo del portal. Un cambio se aplica a todos los paneles.',
-  portalNotice: 'Si aquí no hay periodo, cada panel se abre con el suyo predeterminado.',
+  portalNotice: 'Si aquí no hay periodo, cada panel se abre con su periodo predeterminado.',
   portalNone: 'Sin periodo',
   notApplied: 'Los datos de este widget no tienen ninguna fecha por la que puedas filtrar.',
   view: {
@@ -34,7 +34,7 @@ export const period = {
     },
     hints: {
       default: 'Lo que el autor eligió para cada widget',
-      'previous-period': 'El periodo justo anterior',
+      'previous-period': 'El periodo inmediatamente anterior',
       'previous-year': 'Las mismas fechas un año antes',
       'previous-year-weekdays': '52 semanas antes, lunes frente a lunes',
       range: 'El primer y el último día que elijas',
@@ -69,7 +69,7 @@ export const period = {
     filters: 'Filtros predeterminados',
     filtersHint: 'Se aplican a cada widget cuyo conjunto de datos tenga el campo.',
     pinned: 'Campos fijados',
-    pinnedHint: 'Hasta {{count, number}} campos a un toque. Los lectores ven los que tienen abiertos.',
+    pinnedHint: 'Hasta {{count, number}} campos a un toque. Los lectores solo ven los que pueden usar.',
     pinnedSummary: 'Fijados: {{fields}}',
   },
 };

@@ -25,7 +25,7 @@ export const plots = {
     timeOfWeek: '{{row}}, {{column}}',
     busiest: 'Más actividad: {{cell}}.',
     highest: 'Máximo: {{cell}} ({{value}}).',
-    uncolored: 'Otros queda fuera de la escala de color',
+    uncolored: '«Otros» queda fuera de la escala de color',
     noRows: 'Sin filas',
     form: { week: 'Hora × día de la semana de {{field}}', weekday: 'Día de la semana', hour: 'Hora' },
   },
@@ -37,7 +37,7 @@ export const plots = {
     partial: 'Discontinuo: periodo parcial',
     empty: 'No hay altas en este periodo',
     emptyHint: 'Elige un periodo más largo o anterior.',
-    tooShort: 'Una tasa de retorno necesita dos periodos completos seguidos.',
+    tooShort: 'Una tasa de retención necesita dos periodos completos seguidos.',
     returned: {
       day: 'El {{rate}} volvió al día siguiente.',
       week: 'El {{rate}} volvió la semana siguiente.',
@@ -99,8 +99,8 @@ export const plots = {
     grows: '{{stage}} supera a la etapa anterior, así que ese paso no tiene conversión.',
     cumulative: 'Cada etapa incluye las posteriores',
     bySize: 'Las etapas están ordenadas por tamaño',
-    omitted_one: '{{count}} valor más no es una etapa',
-    omitted_other: '{{count, number}} valores más no son etapas',
+    omitted_one: '{{count}} valor adicional no es una etapa',
+    omitted_other: '{{count, number}} valores adicionales no son etapas',
     empty: 'Ninguna fila tiene etapa',
     form: {
       stages: 'Etapas',
@@ -119,7 +119,7 @@ export const plots = {
     cut: 'La escala no empieza en cero',
     notAdditive: '{{measure}} no se puede sumar por {{dimension}}, así que no hay pasos',
     noBase: 'Sin punto de partida',
-    noBaseHint: 'Los datos no cubren a la vez este periodo y su base.',
+    noBaseHint: 'Los datos no cubren a la vez este periodo y su base de comparación.',
     form: {
       base: 'Partir de',
       bases: {
@@ -139,7 +139,7 @@ export const plots = {
   },
   text: {
     note: 'Nota',
-    hint: 'Déjala vacía para un encabezado solo.',
+    hint: 'Déjala vacía si solo quieres un encabezado.',
     empty: 'Escribe un título o una nota.',
   },
 };

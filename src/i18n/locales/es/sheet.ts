@@ -2,7 +2,7 @@ export const sheet = {
   apply: 'Aplicar · {{value}}',
   withMetric: '{{label}}, {{metric}} {{value}}',
   share: '{{share}} de {{base}}',
-  partialFields: 'Un filtro solo se aplica a los widgets cuyos datos tienen su campo.',
+  partialFields: 'Un filtro solo se aplica a los widgets cuyos datos tienen ese campo.',
   toolbar: 'Herramientas',
   overview: 'Resumen',
   openField: '{{field}}: todas las formas de filtrar',
@@ -31,7 +31,7 @@ export const sheet = {
     paste: 'Pegar del portapapeles',
     clipboardEmpty: 'El portapapeles no contiene texto',
     found: 'Encontrados: {{found, number}} de {{total, number}}',
-    notFound: 'Sin encontrar ({{count, number}}): {{entries}}',
+    notFound: 'No encontrados ({{count, number}}): {{entries}}',
     tooLong: 'La lista tiene {{total, number}} entradas. En un filtro caben hasta {{limit, number}}.',
   },
   metric: {
@@ -56,7 +56,7 @@ export const sheet = {
     countError: 'Escribe un número entero del 1 al {{limit, number}}',
     noMatches: 'Ningún valor cumple esta condición con los demás filtros.',
     inactiveWithDates:
-      'Esta lista abarca todas las fechas. El panel solo muestra sus filas dentro de tu intervalo, que pueden ser ninguna.',
+      'Esta lista abarca todas las fechas. El panel solo muestra sus filas dentro de tu intervalo, y puede que no haya ninguna.',
     removeDates: 'Quitar el intervalo de fechas',
     tooMany: 'Puede haber hasta {{limit, number}} filtros por métrica activos a la vez. Quita uno primero.',
   },

@@ -9,10 +9,10 @@ const INVALID_REASONS = { number: 'numberInvalid', date: 'dateInvalid' } as cons
 
 /** Where only credits or only debits are marked, the plain amounts are the other kind, and stay positive. */
 function listCreditSigns({ cellsByEntry }: ValueColumnReader, values: number[]): ('positive' | 'negative')[] {
-  const [cells, otherCells] = cellsByEntry.values();
+  const [cells] = cellsByEntry.values();
   const markedRowIndexes = new Set(cells?.rowIndexes);
   const plainValues = values.filter((value, rowIndex) => value && !markedRowIndexes.has(rowIndex));
-  if (otherCells ?? (min(plainValues) ?? 0) <= 0) return ['positive', 'negative'];
+  if (cellsByEntry.size > 1 || (min(plainValues) ?? 0) <= 0) return ['positive', 'negative'];
   return cellsByEntry.has('credit') ? ['negative'] : ['positive'];
 }
 

@@ -1,4 +1,4 @@
-// Tells a row of column names from a row of data.
+// Distinguishes a row of column names from a row of data.
 import { type CellType, classifyCell, isValueType } from '../cells/cell-type';
 import { suggestsMeasure } from '../cells/column-names';
 import { isYear, parsePeriod } from '../cells/period-text';

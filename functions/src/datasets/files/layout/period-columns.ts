@@ -42,7 +42,7 @@ function parsePeriodTitle(text: string): Period | undefined {
   const month = findMonth(text.toLowerCase().replace(/\.$/, ''));
   if (month > 0) return { grain: 'month', month };
   const period = parsePeriod(text);
-  if (period ?? classifyCell(text) !== 'date') return period;
+  if (period !== undefined || classifyCell(text) !== 'date') return period;
   const [firstDay, ...otherDays] = new Set(parseUtcDate(text).readings.filter((day) => !Number.isNaN(day)));
   if (firstDay === undefined) return undefined;
   // Of the readings of 01/02/2026, a column title means the one that starts a month.

@@ -2,7 +2,7 @@ import { groups, rollup, sum } from 'd3-array';
 
 import { Block, isWithinRounding, type Match, PROGRESSION_EVIDENCE, weighEquality } from './block';
 import { getFamilyKey, hasTotalWord, type RowMark } from './row-marks';
-import { hasOwnKey, shareRareWord, type TotalsInput } from './totals-input';
+import { hasOwnKey, haveExclusiveWord, type TotalsInput } from './totals-input';
 import { type Total, TotalsScanner } from './totals-scanner';
 
 /** `isGrand` totals cover the whole table. */
@@ -11,7 +11,7 @@ export type FoundTotals = Map<number, Total & { isGrand: boolean }>;
 /** Below this, in a short table, three numbers such as 10, 20 and 30 agree by chance too often. */
 const MIN_EVIDENCE = 3;
 const WORD_EVIDENCE = 3;
-/** What a row with a date or an id of its own needs to count as the sum of all other rows. */
+/** The evidence that a row with a date or an id of its own needs to count as the sum of all other rows. */
 const KEYED_ROW_EVIDENCE = 4;
 const MAX_EDGE_ROWS = 10;
 const MAX_SHORT_TABLE_ROWS = 30;
@@ -183,7 +183,7 @@ function findUnmarkedSubtotals(input: TotalsInput, requiredEvidence: number): Fo
   const isConvincing =
     (isEveryGroupSummed && evidence > 0) ||
     (sums.length >= totals.size / 3 &&
-      (evidence >= requiredEvidence || shareRareWord(input, [...totals.keys()])));
+      (evidence >= requiredEvidence || haveExclusiveWord(input, [...totals.keys()])));
   return isConvincing ? totals : new Map<never, never>();
 }
 

@@ -72,7 +72,7 @@ function listWords({ textColumns }: TotalsInput, rowIndex: number): string[] {
 }
 
 /** Whether most of `totalRowIndexes` have a word that no other row has, which then means "total" in this file. */
-export function shareRareWord(input: TotalsInput, totalRowIndexes: number[]): boolean {
+export function haveExclusiveWord(input: TotalsInput, totalRowIndexes: number[]): boolean {
   const [firstRowIndex = -1] = totalRowIndexes;
   // A repeated group is one coincidence, not several.
   const isRepeated = input.numberColumns.some((values) =>
