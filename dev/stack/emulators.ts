@@ -32,7 +32,7 @@ interface Emulators {
 
 export const DEV_FUNCTIONS_BUNDLE = 'dev/functions/lib/index.js';
 const BUILD_ARGUMENTS = ['functions/build.mjs', 'dev/functions/index.ts', DEV_FUNCTIONS_BUNDLE];
-const READY_MESSAGE = 'All emulators ready';
+export const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 
 // The heap fits several full datasets; its default limit is a quarter of physical memory.
