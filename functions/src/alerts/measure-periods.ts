@@ -28,7 +28,6 @@ import { getWholePeriod } from '../engine/time/periods';
 import { type CompletePeriod, listCompletePeriods } from '../findings/periods';
 import { getFirstUnsettledDay } from '../findings/unsettled-days';
 import { type AlertQuery, queryRange } from './alert-query';
-import { readLatestLoadTime } from './latest-load';
 
 /** In the first days of a period, any sum is behind its pace about half of the time. */
 const MIN_ELAPSED_SHARE = 0.2;
@@ -115,7 +114,7 @@ export async function measurePeriods(alertQuery: AlertQuery, overview: ChartResu
   if (!profile) return [];
   const chart = replaceGaps(overview, column, profile, source.calendar);
   const firstUnsettledDay = getFirstUnsettledDay(profile, source.calendar, {
-    loadedAt: await readLatestLoadTime(source.stamp),
+    loadedAt: source.loadedAt,
     closingHour: LOAD_CLOSING_HOUR,
   });
   const series = { ...alertQuery, span, dateField, chart, profile, firstUnsettledDay };

@@ -1,11 +1,25 @@
 // A mail can wait in the outbox while the load that caused its crossings is undone.
 import type { Reading } from '@core/alerts/alerts';
+import { loadSchema } from '@core/datasets/loads';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { getLoadCollection } from '../datasets/stored-dataset';
 import type { MailRequest } from '../mail/outbox';
+import { parseDocument } from '../platform/firebase';
+import { limitReadDuration } from '../platform/read-timeout';
 import type { DataSource } from '../queries/data-source';
-import { isLoadUndone } from './latest-load';
 import { getAlertCollection, type StoredAlert } from './stored-alerts';
+
+const loadEntrySchema = loadSchema.pick({ undoneAt: true });
+
+/** Whether the last load up to `datasetVersion` has been undone. */
+async function isLoadUndone(datasetId: string, datasetVersion: number): Promise<boolean> {
+  const history = getLoadCollection(datasetId)
+    .where('version', '<=', datasetVersion)
+    .orderBy('version', 'desc');
+  const { docs } = await limitReadDuration(history.limit(1).get());
+  return docs.some((snapshot) => parseDocument(loadEntrySchema, snapshot).undoneAt !== null);
+}
 
 function getPeriodStart({ range }: Reading): string {
   return range?.from ?? '';

@@ -16,6 +16,6 @@ export async function loadDateProfile(source: DataSource, field: DateField): Pro
 /** The first day whose rows the latest load cannot have brought in full, or Infinity. */
 export async function loadFirstUnsettledDay(source: DataSource, field: DateField): Promise<number> {
   const profile = await loadDateProfile(source, field);
-  const load = { loadedAt: source.stamp.dataUpdatedAt, closingHour: CLOSING_HOUR };
+  const load = { loadedAt: source.loadedAt, closingHour: CLOSING_HOUR };
   return profile ? getFirstUnsettledDay(profile, source.calendar, load) : Infinity;
 }

@@ -22,6 +22,8 @@ import { createTableProvider, type TableProvider } from './table-provider';
 /** A dataset as one caller may query it. Only a stored widget's own query may use all of its `fields`. */
 export interface DataSource extends TableProvider, Required<Pick<FilterGrant, 'defaultFilters'>> {
   stamp: DatasetStamp;
+  /** When the latest rows came. An edit, a backfill or an undo moves `stamp.dataUpdatedAt`, but completes no day. */
+  loadedAt: number;
   calendar: ZonedCalendar;
   /** Whether the caller is an analyst or admin. */
   canBuild: boolean;
@@ -70,6 +72,7 @@ function bindDefaultFilters(
 export function createDataSource(options: DataSourceOptions): DataSource {
   const { linked, calendar, readers, dashboard, readWidgets, openBudget, openSibling } = options;
   const { dataset } = linked;
+  const loadedAt = getLoadTime(dataset);
   const provider = createTableProvider(linked, createRowAccess(readers, calendar));
   const { fields } = provider;
   const canBuild = hasPermission(readers[0].role, 'build');
@@ -104,7 +107,8 @@ export function createDataSource(options: DataSourceOptions): DataSource {
       dataUpdatedAt: dataset.updatedAt,
       ...(linked.sources.size > 0 && { lookupVersions: getLookupVersions(linked) }),
     },
-    calendar: { ...calendar, loadDay: getLoadDay(calendar, getLoadTime(dataset)) },
+    loadedAt,
+    calendar: { ...calendar, loadDay: getLoadDay(calendar, loadedAt) },
     canBuild,
     describeDataset,
     getOpenFields,

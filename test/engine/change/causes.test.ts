@@ -4,7 +4,7 @@ import { createScanCache } from '@server/engine/memoize';
 import { compileMetric } from '@server/engine/metrics/compile-metric';
 import { selectRows } from '@server/engine/selection';
 import { runSteps } from '@server/engine/steps';
-import { cross, range } from 'd3-array';
+import { cross, range, sum } from 'd3-array';
 import { randomLcg, randomLogNormal } from 'd3-random';
 import { describe, expect, it } from 'vitest';
 
@@ -192,6 +192,18 @@ it('blames a steady group rather than one that always swings further', () => {
     return { day, region, amount: Math.round(1_000 + 20 * random()) + swing - drop };
   });
   expect(explainRows(rows, MONTHS).breakdowns[0].contributors[0].label).toBe('East');
+});
+
+it('lists first a group with unusually large rows, although its unchanged sum is no cause', () => {
+  const orders = createOrders(() => 1);
+  const isRepOrder = ({ rep, day }, { from, to }) => rep === 'Rep 3' && from <= day && day <= to;
+  const previousSum = sum(orders, (row) => (isRepOrder(row, WEEKS.previous) ? row.amount : 0));
+  const largeOrders = orders
+    .filter((row) => isRepOrder(row, WEEKS.current))
+    .slice(0, 5)
+    .map((row) => ({ ...row, amount: previousSum / 5 }));
+  const result = explainRows([...orders.filter((row) => !isRepOrder(row, WEEKS.current)), ...largeOrders]);
+  expect([result.cause, result.breakdowns[0].contributors[0].label]).toEqual([null, 'Rep 3']);
 });
 
 it('does not compare seven days with the two that start the data', () => {

@@ -16,7 +16,7 @@ import {
   THIS_MONTH,
   TODAY,
 } from '../support/dated-rows';
-import { filterBetween, filterRelative, listValues } from '../support/run-widget';
+import { filterBetween, filterIn, filterRelative, listValues } from '../support/run-widget';
 
 const PAST_DATES = listDates('2026-07-01', '2027-01-08');
 const NO_CLAIM = { direction: 'flat', unusual: [], gaps: [] };
@@ -109,6 +109,48 @@ describe('10,000 every Friday', () => {
   });
 });
 
+describe('10,000 every Friday in one region of daily data', () => {
+  const dates = listDates('2026-01-01', '2027-01-08');
+  const rows = [
+    ...dates.map((date) => [date, 500, 'West']),
+    ...dates.filter(isFriday).map((date) => [date, 10_000, 'East']),
+  ];
+  const east = filterIn('region', 'East');
+
+  it('compares the two Fridays of this month with the first two of the last', () => {
+    expect(listComparedValues(runKpi(rows, [THIS_MONTH, east]))).toEqual([20_000, 20_000]);
+  });
+
+  it('does so among rows from Monday to Friday too', () => {
+    const workingRows = rows.filter(([date]) => isWorkingDay(date));
+    expect(listComparedValues(runKpi(workingRows, [THIS_MONTH, east]))).toEqual([20_000, 20_000]);
+  });
+
+  it('has two Fridays in every point of the sparkline', () => {
+    expect(listValues(runKpi(rows, [THIS_MONTH, east]).sparkline)).toEqual(Array(13).fill(20_000));
+  });
+
+  it('sets each Friday of a line against a Friday', () => {
+    const fridays = runLine(rows, {}, [THIS_MONTH, east]).groups.filter(({ label }) => isFriday(label));
+    expect(fridays.map(({ previous }) => previous)).toEqual([10_000, 10_000]);
+  });
+
+  it('says when a month has a fifth Friday', () => {
+    const { comparison } = runKpi(rows, [filterBetween('day', '2026-10-01', '2026-10-31'), east]);
+    expect(comparison.dayCounts).toEqual({ current: 5, previous: 4 });
+  });
+
+  it('is not compared across a gap of the whole dataset', () => {
+    const remainingRows = rows.filter(([date]) => date < '2026-12-09' || date > '2026-12-17');
+    expect(runKpi(remainingRows, [THIS_MONTH, east])).not.toHaveProperty('comparison');
+  });
+
+  it('leaves the daily region with the same dates', () => {
+    const { comparison } = runKpi(rows, [THIS_MONTH, filterIn('region', 'West')]);
+    expect(comparison.previous).toMatchObject({ from: '2026-12-01', to: '2026-12-08' });
+  });
+});
+
 describe('monthly rows dated the last working day', () => {
   const amounts = { '2026-09-30': 10_026, '2026-10-30': 9_995 };
   const rows = createRows(
@@ -181,11 +223,28 @@ describe('rows from Monday to Friday, whose last week falls from 1,000 to 400', 
 describe('December without a sale on the 31st', () => {
   const dates = listDates('2025-01-01', '2026-12-30');
 
-  it.each([
+  const closedCases = [
     ['a day without sales is usual', dates.filter((_date, index) => index % 9 !== 4)],
     ['that day was closed last year too', dates.filter((date) => date !== '2025-12-31')],
-  ])('is complete if %s', (_description, saleDates) => {
+    ['the shop closes on Christmas Day', dates.filter((date) => !date.endsWith('-12-25'))],
+  ];
+
+  it.each(closedCases)('is complete if %s', (_description, saleDates) => {
     expect(findPeriod(runLine(createRows(saleDates, 100)), '2026-12-01')).not.toHaveProperty('partial');
+  });
+
+  it.each(closedCases)(
+    'is unfinished if it was last loaded on the 31st, although %s',
+    (_description, saleDates) => {
+      const line = { type: 'line', dimension: 'day' };
+      const result = runDatedWidget(createRows(saleDates, 100), line, [], { loadDay: '2026-12-31' });
+      expect(findPeriod(result, '2026-12-01').partial).toBe(true);
+    },
+  );
+
+  it('is unfinished if the 30th is missing too', () => {
+    const saleDates = dates.filter((date) => !date.endsWith('-12-25')).slice(0, -1);
+    expect(findPeriod(runLine(createRows(saleDates, 100)), '2026-12-01').partial).toBe(true);
   });
 });
 

@@ -18,6 +18,7 @@ import {
 } from '../stored-dataset';
 import { getBatchRef } from './load-documents';
 import { type LoadTarget, readTimeZone } from './load-target';
+import { advancesLoadTime } from './load-time';
 import type { LoadInput } from './plan-load';
 import { countChanges, createChangeStager, findFirstChangedPosition, type RowChange } from './row-change';
 import { commitAsUser, findRowState, type RowState, writeIfUnchanged, writeRowState } from './row-state';
@@ -37,7 +38,7 @@ export interface ChangeRequest
   planChange: (dataset: StoredDataset, stored: StoredDataset) => Promise<RowChange | null>;
 }
 
-type PendingLoad = ChangeRequest & { id: string; batchId: string };
+type PendingLoad = ChangeRequest & { id: string; batchId: string; timeZone: string };
 
 interface StagedChange {
   /** The dataset version that it was planned for. */
@@ -109,7 +110,7 @@ async function stageLoad(
     runs,
     lineageId: (keepsLineage ? dataset.manifest.lineageId : null) ?? load.id,
     latestDigest: endsWithLoad ? load.contentDigest : null,
-    loadedAt: null,
+    loadedAt: (await advancesLoadTime(dataset, change, load)) ? null : getLoadTime(stored),
   };
   return { baseVersion: stored.version, manifest, firstChangedPosition, counts, loadedRowCount };
 }
@@ -144,7 +145,12 @@ export function commitChange(
 ): Promise<Omit<LoadResult, 'skippedColumns'>> {
   const { id: datasetId, workspaceId } = target.dataset;
   const loadId = getLoadCollection(datasetId).doc().id;
-  const load: PendingLoad = { ...request, id: loadId, batchId: request.batchId ?? loadId };
+  const load: PendingLoad = {
+    ...request,
+    id: loadId,
+    batchId: request.batchId ?? loadId,
+    timeZone: target.timeZone,
+  };
   const stageRuns = createChangeStager(load);
   let staged: StagedChange | null = null;
 

@@ -31,7 +31,7 @@ const currentManifestSchema = z.object({
   lineageId: z.string().nullable(),
   /** The content digest of the latest load, if its rows are the last ones. */
   latestDigest: z.string().nullable(),
-  /** When these rows were loaded, in epoch milliseconds, if an undo restores them. Default: `updatedAt`. */
+  /** When the latest rows came, in epoch milliseconds, if an edit, backfill or undo followed. Default: `updatedAt`. */
   loadedAt: z.number().nullish(),
 });
 export type Manifest = z.infer<typeof currentManifestSchema>;

@@ -38,8 +38,8 @@ interface ChangeExplanation extends Pick<
 /** The remainder included. */
 const MAX_CONTRIBUTORS = 7;
 const MAX_BREAKDOWNS = 10;
-/** A lead that is not named as a cause precedes larger contributors only if it explains this fraction of the change. */
-const MIN_LEADING_FRACTION = 0.5;
+/** A lead that is not named as a cause precedes larger contributors only if it reaches one of these. */
+const MIN_LEADING = { explainedFraction: 0.5, moveScore: 3 };
 /** Of a quotient's change; more would show the residue of subtracting two close values. */
 const SIGNIFICANT_DIGITS = 13;
 
@@ -99,7 +99,10 @@ function listContributors(
   const { values, rateEffects } = computeContributions(explanation, totals);
   const rowShares = computeRowShares(totals);
   const isLeadFirst =
-    lead.isCause || field.name === cause?.field || lead.explainedFraction >= MIN_LEADING_FRACTION;
+    lead.isCause ||
+    field.name === cause?.field ||
+    lead.explainedFraction >= MIN_LEADING.explainedFraction ||
+    lead.moveScore >= MIN_LEADING.moveScore;
   const getRank = (group: number) =>
     isLeadFirst && group === lead.group ? Number.MAX_VALUE : Math.abs(values[group]!) || 0;
   const ranked = listAllRows(values.length)

@@ -9,7 +9,7 @@ import { filterRows, type Selection } from '../selection';
 import type { Steps } from '../steps';
 import type { DateColumn, Table } from '../table';
 import { alignGivenRanges } from '../time/align-ranges';
-import { type DateProfile, getDateProfile } from '../time/date-profile';
+import { type DateProfile, getDateProfile, narrowProfile } from '../time/date-profile';
 import { countExpectedDays } from '../time/expected-days';
 import { mapPeriods, type Periods } from './contributions';
 import { explainChange } from './explain-change';
@@ -41,12 +41,13 @@ function getLengthRatio({ cadence }: DateProfile, { previous, current }: Periods
 
 /** Explains the change between two date ranges, after cutting them alike if the data ends inside one. */
 export function* explainPeriods(query: PeriodChangeQuery): Steps<ChangeData> {
-  const { table, metric, calendar, dateColumn } = query;
+  const { table, metric, calendar, dateColumn, selection } = query;
   const selectRange = (range: Range) => {
     const { from, to } = formatDayRange(range);
-    return filterRows(query.selection, dateColumn, { op: 'between', values: [from, to], isExcluded: false });
+    return filterRows(selection, dateColumn, { op: 'between', values: [from, to], isExcluded: false });
   };
-  const profile = getDateProfile(dateColumn, calendar);
+  const datasetProfile = getDateProfile(dateColumn, calendar);
+  const profile = datasetProfile && narrowProfile(datasetProfile, { table, selection, column: dateColumn });
   const requestedRanges = mapPeriods(query.ranges, parseDayRange);
   const alignedRanges = profile && alignGivenRanges({ profile, calendar }, requestedRanges, query.cutsAlike);
   const ranges = alignedRanges ?? requestedRanges;

@@ -21,6 +21,8 @@ export interface Lead extends Pick<FieldEvidence, 'totals' | 'hasFixedRows'> {
   isCause: boolean;
   /** Whether it explains most of the change, and better than a move of all groups does, even if chance might too. */
   isLikely: boolean;
+  /** The standard score of its move, before allowing for the number of groups. */
+  moveScore: number;
   /** Orders causes among themselves, and the other leads among themselves. */
   rank: number;
 }
@@ -42,7 +44,7 @@ const MIN_EXPLAINED_FRACTION = 0.2;
 /** In both periods together. Fewer rows that come at random are a cause only of an unusual change. */
 const MIN_RANDOM_ROW_COUNT = 8;
 /** Small groups score cautiously, which offsets their number in a ranking up to about this many. */
-const MAX_UNPENALIZED_GROUP_COUNT = 20;
+const MAX_UNPENALIZED_GROUP_COUNT = 8;
 const MIN_UNUSUAL_CHANGE_SCORE = 2.5;
 const LIKELY = { explainedFraction: 0.6, score: 2.3 };
 
@@ -93,18 +95,27 @@ function judgeGroup(criteria: Criteria, group: number, scores: GroupScore[]): Le
     scores[0]!.difference > MIN_METRIC_SCORE &&
     scores.some((score, aspect) => isSignificant(score, criticalScore * scoreFactors[aspect]!));
   const isLikely = weight > LIKELY.explainedFraction && own ** 2 - change ** 2 > LIKELY.score ** 2;
+  const moveScore = max(scores, (score, aspect) => score.move / scoreFactors[aspect]!)!;
 
   function getRank(): number {
     if (isChangeUnusual === null && !isCause) return getConcentration(movement, group);
-    const evidence = isCause
-      ? own * statistic * (isChangeUnusual ? weight : 1)
-      : max(scores, (score, aspect) => score.own / scoreFactors[aspect]!)! ** 2;
+    const evidence = isCause ? own * statistic * (isChangeUnusual ? weight : 1) : moveScore ** 2;
     return (
       (weight > 0 ? evidence : 0) - 2 * Math.log(Math.max(1, groups.length / MAX_UNPENALIZED_GROUP_COUNT))
     );
   }
 
-  return { field, totals, group, hasFixedRows, explainedFraction, isCause, isLikely, rank: getRank() };
+  return {
+    field,
+    totals,
+    group,
+    hasFixedRows,
+    explainedFraction,
+    isCause,
+    isLikely,
+    moveScore,
+    rank: getRank(),
+  };
 }
 
 function compareLeads(left: Lead, right: Lead): number {

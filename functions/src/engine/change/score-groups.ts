@@ -33,6 +33,8 @@ export interface GroupScore {
   statistic: number;
   /** As `own`, but from the two compared periods alone. */
   difference: number;
+  /** As `own`, but an unusual previous period counts only as far as the group has moved since. */
+  move: number;
 }
 
 /** Of the overall value, so that a trifle in otherwise exact data proves nothing. */
@@ -129,6 +131,7 @@ export function createScorer(
       change: toScore(overall),
       statistic,
       difference: toScore(difference.statistic),
+      move: toScore(Math.max(departureTest.statistic, Math.min(statistic, difference.statistic))),
     };
   }
 

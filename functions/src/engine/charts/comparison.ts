@@ -19,6 +19,7 @@ import {
   type DateScope,
   getAdmittedDays,
   intersectAdmittedDays,
+  narrowScope,
   replaceDateFilters,
 } from './date-scope';
 import type { TimeAxis } from './time-axis';
@@ -28,7 +29,8 @@ function isBounded({ from, to }: Range): boolean {
 }
 
 /** Null for picked days or times, which have no previous period, and if a range on another date would cut into it. */
-function getComparisonScope({ options, predicates }: ChartQuery, scope: DateScope): ComparisonScope | null {
+function getComparisonScope(query: ChartQuery, scope: DateScope): ComparisonScope | null {
+  const { options, predicates } = query;
   if (scope.wholeDayRanges) return null;
   const [filtered, ...otherRanges] = scope.filteredRanges;
   const restrictsOtherDates = predicates.some(
@@ -39,7 +41,7 @@ function getComparisonScope({ options, predicates }: ChartQuery, scope: DateScop
   );
   if (options.comparison === 'none' || !filtered || otherRanges.length > 0 || restrictsOtherDates)
     return null;
-  return { filtered, base: options.comparison, ...scope };
+  return { filtered, base: options.comparison, ...narrowScope(query, scope) };
 }
 
 /** The metrics of a dashboard are compared over the same `range`. */
@@ -72,7 +74,7 @@ export function computeComparison(query: ChartQuery, scope: DateScope, ranges: C
     const { from, to } = formatDayRange(range);
     return { from, to, value: readValues(inRange, query.metric, true)[0]! };
   };
-  const { cadence } = scope.profile;
+  const { cadence } = narrowScope(query, scope).profile;
   const dayCounts = {
     current: countExpectedDays(cadence, ranges.current),
     previous: countExpectedDays(cadence, ranges.previous),
@@ -121,7 +123,7 @@ function findBaseRanges(query: ChartQuery, scope: DateScope, { periods, timeline
   const span = query.options.transform ? keepIfComparable(counterparts.span) : covered;
   if (!span) return null;
 
-  const { cadence } = scope.profile;
+  const { cadence } = comparisonScope.profile;
   const hasShortPeriods = ['day', 'week'].includes(timeline.grain);
   const describeRange = (range: Range, index: number) => ({
     previousRange: formatDayRange(range),

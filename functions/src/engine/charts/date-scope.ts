@@ -20,7 +20,7 @@ import {
 import { selectRows } from '../selection';
 import { type DateColumn, getColumn } from '../table';
 import { findDateExtent } from '../time/date-extent';
-import { getDateProfile } from '../time/date-profile';
+import { getDateProfile, narrowProfile } from '../time/date-profile';
 import type { DayScope } from '../time/periods';
 import { aggregateByValue, type ChartQuery } from './chart-query';
 
@@ -130,6 +130,21 @@ function withPredicates(query: ChartQuery, predicates: readonly Predicate[]): Ch
 
 function listOtherPredicates({ predicates }: ChartQuery, scope: DateScope): Predicate[] {
   return predicates.filter(({ field }) => field.name !== scope.field.name);
+}
+
+/** `scope` for a comparison: it expects only the weekdays on which the filtered rows come. */
+export function narrowScope(query: ChartQuery, scope: DateScope): DateScope {
+  const predicates = listOtherPredicates(query, scope);
+  if (predicates.length === 0) return scope;
+  const { table, selection } = query;
+  const profile = memoizeOn(selection.identity, `narrowed-profile:${getObjectId(scope.profile)}`, () =>
+    narrowProfile(scope.profile, {
+      table,
+      selection: selectRows(table, predicates, selection.scans),
+      column: scope.column,
+    }),
+  );
+  return profile === scope.profile ? scope : { ...scope, profile };
 }
 
 /** The same query with its filters on the date field replaced by one range. */

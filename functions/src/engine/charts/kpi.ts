@@ -19,6 +19,7 @@ import {
   type DateScope,
   getDateScope,
   intersectAdmittedDays,
+  narrowScope,
 } from './date-scope';
 import { isolatesRow } from './isolated-rows';
 import { getTimeAxis } from './time-axis';
@@ -40,7 +41,7 @@ function computeTrailingSparkline(
   const fixedPredicates = query.predicates.filter(({ isOwn, isExcluded }) => isOwn ?? isExcluded);
   const visibleDays = intersectAdmittedDays(fixedPredicates, scope.field);
   const trailingRanges = memoizeOn(compared, 'trailing', () =>
-    listTrailingRanges(scope, compared, MAX_SPARKLINE_LENGTH),
+    listTrailingRanges(narrowScope(query, scope), compared, MAX_SPARKLINE_LENGTH),
   );
   const ranges = trailingRanges.filter((range) => containsRange(visibleDays, range));
   if (ranges.length < MIN_SPARKLINE_LENGTH) return null;
@@ -129,7 +130,7 @@ function listStatedRanges(query: ChartQuery, scope: DateScope): Range[] {
     ...periods,
     ...(curve?.periods ?? []),
     ...[compared, yearRanges].flatMap((ranges) => (ranges ? [ranges.previous, ranges.current] : [])),
-    ...(compared ? listTrailingRanges(scope, compared, MAX_SPARKLINE_LENGTH) : []),
+    ...(compared ? listTrailingRanges(narrowScope(query, scope), compared, MAX_SPARKLINE_LENGTH) : []),
   ];
 }
 

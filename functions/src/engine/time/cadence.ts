@@ -18,6 +18,7 @@ import {
   expectWeekdays,
   getMeanDayCount,
   getWeekday,
+  isExpectedDay,
   MEAN_DAYS_PER_PERIOD,
 } from './expected-days';
 
@@ -58,6 +59,8 @@ const MIN_PATTERN_DATE_COUNT = 8;
 const MAX_UNEXPECTED_WEEKDAY_SHARE = 0.2;
 /** Two weeks of Monday to Friday just reach it. */
 const MIN_WEEKDAY_SCORE = 3.2;
+/** A group with rows on a smaller share of its weekdays may lack the other weekdays by chance. */
+const MIN_PATTERN_DENSITY = 0.5;
 
 /** Dates that all have the same day of the month, or all end a month. Two of them are evidence enough. */
 function findExactInterval(days: readonly EpochDay[]): Interval | null {
@@ -87,21 +90,23 @@ function findLooseInterval(gaps: readonly number[]): Interval | null {
   return match ? { unit: match.unit, count: match.count } : null;
 }
 
-/** Leaves out the weekdays that have fewer dates than chance explains (a hypergeometric test). */
-function findExpectedWeekdays(days: readonly EpochDay[]): number[] {
-  const counts = ALL_WEEKDAYS.map((weekday) => sum(days, (day) => Number(getWeekday(day) === weekday)));
+/** Leaves out those of `weekdays` that have fewer dates than chance explains (a hypergeometric test). */
+function findExpectedWeekdays(days: readonly EpochDay[] | Int32Array, weekdays = ALL_WEEKDAYS): number[] {
+  const counts = ALL_WEEKDAYS.map(() => 0);
+  for (let i = 0; i < days.length; i++) counts[getWeekday(days[i]!)]!++;
   const maxRareCount = MAX_UNEXPECTED_WEEKDAY_SHARE * Math.max(...counts);
-  const rareWeekdays = ALL_WEEKDAYS.filter((weekday) => counts[weekday]! <= maxRareCount);
-  if (rareWeekdays.length === 0) return ALL_WEEKDAYS;
+  const rareWeekdays = weekdays.filter((weekday) => counts[weekday]! <= maxRareCount);
+  if (rareWeekdays.length === 0) return weekdays;
 
   const span = { from: days[0]!, to: days.at(-1)! };
-  const dayCount = span.to - span.from + 1;
+  const dayCount = countExpectedDays(expectWeekdays(weekdays), span);
+  const dateCount = sum(weekdays, (weekday) => counts[weekday]);
   const rareShare = countExpectedDays(expectWeekdays(rareWeekdays), span) / dayCount;
-  const shortfall = days.length * rareShare - sum(rareWeekdays, (weekday) => counts[weekday]);
-  const variance = (days.length * rareShare * (1 - rareShare) * (dayCount - days.length)) / (dayCount - 1);
+  const shortfall = dateCount * rareShare - sum(rareWeekdays, (weekday) => counts[weekday]);
+  const variance = (dateCount * rareShare * (1 - rareShare) * (dayCount - dateCount)) / (dayCount - 1);
   return shortfall > MIN_WEEKDAY_SCORE * Math.sqrt(variance)
-    ? ALL_WEEKDAYS.filter((weekday) => !rareWeekdays.includes(weekday))
-    : ALL_WEEKDAYS;
+    ? weekdays.filter((weekday) => !rareWeekdays.includes(weekday))
+    : weekdays;
 }
 
 /** One of `days` per interval, with a day filled in for each interval that has none. */
@@ -140,4 +145,20 @@ export function detectCadence(days: readonly EpochDay[]): Cadence {
     weekdayCount: weekdays.length,
     denseGrain: GRAINS.find((grain) => medianGap <= 2 * MEAN_DAYS_PER_PERIOD[grain]) ?? 'year',
   };
+}
+
+/** The daily `cadence` with only the weekdays to which the ascending `days` keep, or itself if they use all. */
+export function narrowCadence(cadence: Cadence, days: Int32Array): Cadence {
+  const sample = days.subarray(-CADENCE_SAMPLE_SIZE);
+  if (sample.length < MIN_LOOSE_DATE_COUNT) return cadence;
+  // The first seven epoch days equal their weekdays.
+  const datasetWeekdays = ALL_WEEKDAYS.filter((weekday) => isExpectedDay(cadence, weekday));
+  const weekdays = findExpectedWeekdays(sample, datasetWeekdays);
+  if (weekdays.length === cadence.weekdayCount) return cadence;
+
+  const expectedDays = expectWeekdays(weekdays);
+  const dayCount = countExpectedDays(expectedDays, { from: sample[0]!, to: sample.at(-1)! });
+  return sample.length >= MIN_PATTERN_DENSITY * dayCount
+    ? { ...cadence, ...expectedDays, weekdayCount: weekdays.length }
+    : cadence;
 }

@@ -1,14 +1,14 @@
-import { addPeriods, type Calendar, type EpochDay } from '@core/time/calendar';
+import { addPeriods, type Calendar, type EpochDay, getMonthNumber } from '@core/time/calendar';
 import { bisectLeft, bisectRight, pairs } from 'd3-array';
 
 import { FIRST_VALUE_CODE, groupByValue } from '../dictionary';
 import { createScanCache, getOrEncode } from '../memoize';
 import type { Range } from '../ranges';
 import { countRows } from '../scans';
-import { selectAllRows } from '../selection';
-import type { DateColumn } from '../table';
-import { getOwnColumn } from '../targets/extended-table';
-import { type Cadence, CADENCE_SAMPLE_SIZE, detectCadence } from './cadence';
+import { selectAllRows, type Selection } from '../selection';
+import type { DateColumn, Table } from '../table';
+import { getOwnColumn, getOwnRows } from '../targets/extended-table';
+import { type Cadence, CADENCE_SAMPLE_SIZE, detectCadence, narrowCadence } from './cadence';
 import { findDateExtent } from './date-extent';
 import { countExpectedDays, isExpectedDay } from './expected-days';
 import { isCutByLoad } from './unfinished-load';
@@ -24,6 +24,8 @@ export interface DateProfile {
   lastDay: EpochDay;
   /** The days whose rows have all arrived. It holds neither today's rows nor later ones. */
   coverage: Range;
+  /** The profile of all rows, if `narrowProfile` has cut `cadence` to the weekdays of some. */
+  unfiltered?: DateProfile;
 }
 
 /** A gap is usual if at least 5% of the gaps between dates are as long. */
@@ -39,12 +41,17 @@ export function listDatedDays(column: DateColumn, rowCounts: Int32Array): Int32A
   return days.subarray(0, dayCount);
 }
 
-/** The number of expected days in a row that ordinarily have no rows. */
-function getUsualGap(cadence: Cadence, days: readonly EpochDay[]): number {
+/**
+ * The number of expected days in a row that ordinarily have no rows. Exports tend to hold whole months, so if one day
+ * `completesMonth`, any holiday or quiet day among `days` is precedent enough for it.
+ */
+function getUsualGap(cadence: Cadence, days: readonly EpochDay[], completesMonth: boolean): number {
   const gaps = pairs(days, (earlier, later) =>
     countExpectedDays(cadence, { from: earlier + 1, to: later - 1 }),
   );
-  return Int32Array.from(gaps).sort()[Math.ceil(USUAL_GAP_QUANTILE * gaps.length) - 1] ?? 0;
+  const frequentGap = Int32Array.from(gaps).sort()[Math.ceil(USUAL_GAP_QUANTILE * gaps.length) - 1] ?? 0;
+  const hasShortGap = gaps.some((gap) => gap > 0 && gap < cadence.weekdayCount);
+  return completesMonth && hasShortGap ? Math.max(frequentGap, 1) : frequentGap;
 }
 
 /** The first expected day after (`direction` 1) or before (−1) the ascending `days` whose rows are missing. */
@@ -63,11 +70,12 @@ function findFirstMissingDay(cadence: Cadence, days: readonly EpochDay[], direct
   let holidayCount = 0;
   while (holidayCount < MAX_HOLIDAY_LENGTH && isHoliday(getNextDay(holidayCount))) holidayCount++;
   const sample = direction === 1 ? days.slice(-CADENCE_SAMPLE_SIZE) : days.slice(0, CADENCE_SAMPLE_SIZE);
-  return getNextDay(Math.max(holidayCount, getUsualGap(cadence, sample)));
+  const completesMonth = getMonthNumber(getNextDay(0)) !== getMonthNumber(getNextDay(1));
+  return getNextDay(Math.max(holidayCount, getUsualGap(cadence, sample, completesMonth)));
 }
 
 /** `datedDays` are distinct and ascending. Null if there are none. */
-function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile | null {
+function createDateProfile(datedDays: Int32Array, today: EpochDay, loadDay: EpochDay): DateProfile | null {
   const extent = findDateExtent(datedDays, today);
   if (!extent) return null;
   const days = datedDays.subarray(bisectLeft(datedDays, extent.from), bisectRight(datedDays, extent.to));
@@ -79,8 +87,11 @@ function createDateProfile(datedDays: Int32Array, today: EpochDay): DateProfile 
     return { extent, days, cadence, lastDay: extent.from - 1, coverage: { from: today, to: today - 1 } };
   }
 
+  // A day without rows is known to be empty only if a load came after it.
+  const firstUnknownDay = Math.min(today, Math.max(loadDay, lastDay + 1));
   // A working week has ended by Saturday, whereas a month with one row on its 1st is still running.
-  const nextExpectedDay = cadence.interval.unit === 'day' ? cadence.getDay(cadence.getIndex(today)) : today;
+  const nextExpectedDay =
+    cadence.interval.unit === 'day' ? cadence.getDay(cadence.getIndex(firstUnknownDay)) : today;
   const firstOpenDay = Math.min(nextExpectedDay, days[bisectLeft(days, today)] ?? Infinity);
   const coverage = {
     from: findFirstMissingDay(cadence, pastDays, -1) + 1,
@@ -104,11 +115,27 @@ export function getDateProfile(
       groupByValue(ownColumn),
     );
     const days = listDatedDays(ownColumn, rowCounts);
-    const profile = createDateProfile(days, today);
+    const profile = createDateProfile(days, today, loadDay);
     const isCut =
       profile && loadDay < today && isCutByLoad(profile, { column: ownColumn, rowCounts }, loadDay);
-    return { profile: isCut ? createDateProfile(days, loadDay) : profile };
+    return { profile: isCut ? createDateProfile(days, loadDay, loadDay) : profile };
   }).profile;
+}
+
+/**
+ * `profile`, expecting only the weekdays on which `selection` has rows, so that a group that sells on Fridays compares
+ * equal numbers of Fridays. No date range may have narrowed `selection`.
+ */
+export function narrowProfile(
+  profile: DateProfile,
+  { table, selection, column }: { table: Table; selection: Selection; column: DateColumn },
+): DateProfile {
+  if (profile.cadence.interval.unit !== 'day') return profile;
+  // The metric by day counts the same rows, and shares this scan.
+  const { grouping } = getOwnRows({ table, selection, grouping: groupByValue(column) });
+  const days = listDatedDays(column, countRows(selection, grouping));
+  const cadence = narrowCadence(profile.cadence, days.subarray(0, bisectRight(days, profile.lastDay)));
+  return cadence === profile.cadence ? profile : { ...profile, cadence, unfiltered: profile };
 }
 
 /** Whether all rows of `range` have arrived. A range wholly before or after the data never has. */
