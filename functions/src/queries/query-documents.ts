@@ -64,6 +64,16 @@ const knownReferences = createSharedCache<References>();
 /** Likewise, by dataset id: the datasets that it looks up. */
 const knownLookups = createSharedCache<string[]>();
 
+/** By path and update time. Every call still reads the document, and only skips parsing it again. */
+const parsedDocuments = createSharedCache();
+
+/** Each collection must have one `schema`. Never modify the result. */
+function parseSharedDocument<Schema extends z.ZodType<object>>(schema: Schema, snapshot: DocumentSnapshot) {
+  if (!snapshot.updateTime) return null;
+  const key = `${snapshot.ref.path}/${snapshot.updateTime.valueOf()}`;
+  return parsedDocuments.getOrCompute(key, () => parseDocument(schema, snapshot)) as z.output<Schema>;
+}
+
 function memoizeById<Value, Id = string>(read: (id: Id) => Promise<Value>): (id: Id) => Promise<Value> {
   const reads = new Map<Id, Promise<Value>>();
   return (id) => {
@@ -80,9 +90,8 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
     { cacheKeyFn: (ref) => ref.path },
   );
 
-  async function readDocument<Schema extends z.ZodType>(schema: Schema, ref: DocumentReference) {
-    const snapshot = await loader.load(ref);
-    return snapshot.exists ? parseDocument(schema, snapshot) : null;
+  async function readDocument<Schema extends z.ZodType<object>>(schema: Schema, ref: DocumentReference) {
+    return parseSharedDocument(schema, await loader.load(ref));
   }
 
   async function readReaders(workspaceId: string): Promise<QueryReaders> {

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { serialize } from 'node:v8';
 
 import { MONTHS_PER_YEAR } from '@core/time/calendar';
 import { range } from 'd3-array';
@@ -111,14 +110,10 @@ function getMinTurnLength({ yearLength }: PeriodSeries): number {
 function getLocalDeviation(values: Float64Array, index: number, series: PeriodSeries): number {
   const radius = getMaxExcursionLength(series) + 1;
   if (index < 0 || index >= values.length) return NaN;
-  const neighbors = toPoints(values.subarray(0, index + radius + 1), index - radius);
-  return (
-    values[index]! -
-    selectQuantile(
-      neighbors.map(({ value }) => value),
-      0.5,
-    )
-  );
+  const neighbors: number[] = [];
+  for (let i = Math.max(index - radius, 0); i <= Math.min(index + radius, values.length - 1); i++)
+    if (!Number.isNaN(values[i])) neighbors.push(values[i]!);
+  return values[index]! - selectQuantile(neighbors, 0.5);
 }
 
 /** Whether about the same time of another year stood out likewise, as a holiday does. */
@@ -237,8 +232,19 @@ function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnaly
 /** By all of their input. An analysis takes longer than its series takes to aggregate, and many views share one. */
 const analyses = createSharedCache<{ analysis: SeriesAnalysis | null }>();
 
+function getAnalysisKey(
+  { values, dayCounts, sampleSizes = [], ...cycleLengths }: PeriodSeries,
+  window: SeriesWindow,
+): string {
+  const numbers = new Float64Array(values.length + dayCounts.length + sampleSizes.length);
+  numbers.set(values);
+  numbers.set(dayCounts, values.length);
+  numbers.set(sampleSizes, values.length + dayCounts.length);
+  return JSON.stringify([hash('sha256', numbers), values.length, cycleLengths, window]);
+}
+
 /** What can be claimed of a series. Null if too few of its filtered periods have a value. Never modify the result. */
 export function analyzeSeries(series: PeriodSeries, window: SeriesWindow): SeriesAnalysis | null {
-  const key = hash('sha256', serialize([series, window]));
+  const key = getAnalysisKey(series, window);
   return analyses.getOrCompute(key, () => ({ analysis: createAnalysis(series, window) })).analysis;
 }

@@ -38,6 +38,8 @@ export interface FitContext {
   points: readonly Point[];
   readMoments: MomentReader;
   noiseVariance: number;
+  /** The results of `listSplitErrors`, by `getRangeKey`. They hold for any `noiseVariance`. */
+  splitErrorsByRange: Map<number, number[]>;
 }
 
 export interface Breakpoint {
@@ -103,33 +105,76 @@ function improveCandidate(
   return best!;
 }
 
-/** The cheapest description of `points[start]` to `points[end - 1]` by two lines. Both need room. */
-export function findBreakpoint(context: FitContext, start: number, end: number): Breakpoint {
-  const { readMoments, noiseVariance } = context;
-  const firstPosition = start + MIN_SEGMENT_LENGTH;
-  // Two free lines bound the cost of every shape. Trying the lowest bound first rules out most other positions.
-  const bounds: number[] = [];
-  let lowestOffset = 0;
-  for (let position = firstPosition; position <= end - MIN_SEGMENT_LENGTH; position++) {
-    const squaredError =
-      getSquaredError(readMoments(start, position), true) + getSquaredError(readMoments(position, end), true);
-    bounds.push(squaredError / noiseVariance + LOWEST_PENALTY);
-    if (bounds[bounds.length - 1]! < bounds[lowestOffset]!) lowestOffset = bounds.length - 1;
-  }
-  if (bounds.length === 0)
+export function getRangeKey({ points }: FitContext, start: number, end: number): number {
+  return start * points.length + end;
+}
+
+/** The squared error of two free lines, for each position from `start + MIN_SEGMENT_LENGTH` on that leaves room. */
+function listSplitErrors({ readMoments }: FitContext, start: number, end: number): number[] {
+  if (end - start < 2 * MIN_SEGMENT_LENGTH)
     throw new RangeError(`start ${start} and end ${end} leave no room for two segments`);
+  const errors = new Array<number>(end - start - 2 * MIN_SEGMENT_LENGTH + 1);
+  for (let offset = 0; offset < errors.length; offset++) {
+    const position = start + MIN_SEGMENT_LENGTH + offset;
+    errors[offset] =
+      getSquaredError(readMoments(start, position), true) + getSquaredError(readMoments(position, end), true);
+  }
+  return errors;
+}
+
+/** No shape costs less at a position where two free lines have `splitError`. */
+function getCostBound(splitError: number, noiseVariance: number): number {
+  return splitError / noiseVariance + LOWEST_PENALTY;
+}
+
+function findLowestOffset(splitErrors: readonly number[], noiseVariance: number): number {
+  let lowestOffset = 0;
+  let lowestBound = getCostBound(splitErrors[0]!, noiseVariance);
+  for (let offset = 1; offset < splitErrors.length; offset++) {
+    const bound = getCostBound(splitErrors[offset]!, noiseVariance);
+    if (bound < lowestBound) {
+      lowestOffset = offset;
+      lowestBound = bound;
+    }
+  }
+  return lowestOffset;
+}
+
+/**
+ * The cheapest description of `points[start]` to `points[end - 1]` by two lines. Both need room.
+ * With `requiresGain`, a result without a positive gain need not be the cheapest, which saves most of the search.
+ */
+export function findBreakpoint(
+  context: FitContext,
+  start: number,
+  end: number,
+  { requiresGain = false } = {},
+): Breakpoint {
+  const { readMoments, noiseVariance, splitErrorsByRange } = context;
+  const moments = readMoments(start, end);
+  const levelCost = getSquaredError(moments, false) / noiseVariance;
+  const slopeCost = getSquaredError(moments, true) / noiseVariance + SLOPE_PENALTY;
+  const rivalCost = Math.min(levelCost, slopeCost);
+  const stepRivalCost = Math.min(
+    levelCost + STEP_ALLOWANCES.againstLevel,
+    slopeCost + STEP_ALLOWANCES.againstSlope,
+  );
+  const maxCost = requiresGain ? Math.max(rivalCost, stepRivalCost) : Infinity;
+
+  const key = getRangeKey(context, start, end);
+  const errors = splitErrorsByRange.get(key) ?? listSplitErrors(context, start, end);
+  splitErrorsByRange.set(key, errors);
+  // Trying the lowest bound first rules out most other positions.
+  const lowestOffset = findLowestOffset(errors, noiseVariance);
+  const firstPosition = start + MIN_SEGMENT_LENGTH;
   let best = improveCandidate(context, { start, position: firstPosition + lowestOffset, end });
-  for (let offset = 0; offset < bounds.length; offset++) {
-    if (bounds[offset]! < best.cost)
+  for (let offset = 0; offset < errors.length; offset++) {
+    const bound = getCostBound(errors[offset]!, noiseVariance);
+    if (bound < maxCost && bound < best.cost && offset !== lowestOffset)
       best = improveCandidate(context, { start, position: firstPosition + offset, end }, best);
   }
 
   const { position, left, right, isJump, cost } = best;
-  const levelCost = getSquaredError(readMoments(start, end), false) / noiseVariance;
-  const slopeCost = getSquaredError(readMoments(start, end), true) / noiseVariance + SLOPE_PENALTY;
-  const rivalCost =
-    left.slope === 0 && right.slope === 0
-      ? Math.min(levelCost + STEP_ALLOWANCES.againstLevel, slopeCost + STEP_ALLOWANCES.againstSlope)
-      : Math.min(levelCost, slopeCost);
-  return { position, left, right, isJump, gain: rivalCost - cost };
+  const isStep = left.slope === 0 && right.slope === 0;
+  return { position, left, right, isJump, gain: (isStep ? stepRivalCost : rivalCost) - cost };
 }

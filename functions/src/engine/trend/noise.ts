@@ -37,27 +37,39 @@ interface NoiseSources {
   sampleSizes?: ArrayLike<number>;
 }
 
+function getMeanMagnitude(values: readonly number[]): number {
+  let total = 0;
+  for (let i = 0; i < values.length; i++) total += Math.abs(values[i]!);
+  return total / values.length;
+}
+
 /** By position: noise may be constant, grow with the level as that of a count or a percentage does, or shrink with the rows. */
 function listScaleModels(
   points: readonly Point[],
   levels: readonly number[],
   { factors, sampleSizes }: NoiseSources,
 ): number[][] {
-  const meanLevel = levels.reduce((total, level) => total + Math.abs(level), 0) / levels.length || 1;
-  const [constant, count, percentage, average]: [number[], number[], number[], number[]] = [[], [], [], []];
-  points.forEach(({ index }, position) => {
-    const levelShare = Math.max(Math.abs(levels[position]!) / meanLevel, MIN_LEVEL_SHARE);
-    constant.push(1 / factors[index]!);
-    count.push(Math.sqrt(levelShare / factors[index]!));
-    percentage.push(levelShare);
-    average.push(1 / Math.sqrt(sampleSizes?.[index] || 1));
-  });
+  const meanLevel = getMeanMagnitude(levels) || 1;
+  const constant = new Array<number>(points.length);
+  const count = new Array<number>(points.length);
+  const percentage = new Array<number>(points.length);
+  const average = new Array<number>(points.length);
+  for (let i = 0; i < points.length; i++) {
+    const { index } = points[i]!;
+    const levelShare = Math.max(Math.abs(levels[i]!) / meanLevel, MIN_LEVEL_SHARE);
+    constant[i] = 1 / factors[index]!;
+    count[i] = Math.sqrt(levelShare / factors[index]!);
+    percentage[i] = levelShare;
+    average[i] = sampleSizes ? 1 / Math.sqrt(sampleSizes[index] || 1) : 1;
+  }
   return [constant, count, percentage, average];
 }
 
 /** The cost is the negative log-likelihood of Laplace noise, which an outlier sways less than normal noise. */
 function fitScaleModel(points: readonly Point[], levels: readonly number[], scales: readonly number[]) {
-  let [errorSum, logSum, product] = [0, 0, 1];
+  let errorSum = 0;
+  let logSum = 0;
+  let product = 1;
   for (let i = 0; i < points.length; i++) {
     errorSum += Math.abs(points[i]!.value - levels[i]!) / scales[i]!;
     product *= scales[i]!;
@@ -79,11 +91,16 @@ export function estimateWeights(
     fitScaleModel(points, levels, scales),
   );
   const lowestCost = Math.min(...models.map(({ cost }) => cost));
-  const noises = points.map(() => 0);
-  for (const { scales, size, cost } of models) {
-    if (cost > lowestCost + LIKELIHOOD_MARGIN) continue;
-    for (let i = 0; i < noises.length; i++) noises[i] = Math.max(noises[i]!, size * scales[i]!);
+  const plausibleModels = models.filter(({ cost }) => cost <= lowestCost + LIKELIHOOD_MARGIN);
+  const noises = new Array<number>(points.length);
+  for (let i = 0; i < noises.length; i++) {
+    let noise = 0;
+    for (let j = 0; j < plausibleModels.length; j++)
+      noise = Math.max(noise, plausibleModels[j]!.size * plausibleModels[j]!.scales[i]!);
+    noises[i] = noise;
   }
-  const meanNoise = noises.reduce((total, noise) => total + noise) / noises.length;
-  return noises.map((noise) => (meanNoise / noise) * (meanNoise / noise));
+  const meanNoise = getMeanMagnitude(noises);
+  const weights = new Array<number>(points.length);
+  for (let i = 0; i < noises.length; i++) weights[i] = (meanNoise / noises[i]!) * (meanNoise / noises[i]!);
+  return weights;
 }

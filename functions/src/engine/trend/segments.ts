@@ -6,6 +6,7 @@ import {
   findBreakpoint,
   type FitContext,
   fitSingleLine,
+  getRangeKey,
   MIN_SEGMENT_LENGTH,
 } from './breakpoint';
 import { createMomentReader, fitLine, getLineValue, type Line, type Point } from './line-fit';
@@ -29,16 +30,20 @@ const PARAMETERS_PER_SEGMENT = 3;
 /** Few points estimate the noise poorly, so it is widened as much as Student's t widens this standard score. */
 const DECISION_SCORE = 2.3;
 
-/** Binary segmentation. */
-function proposePositions(context: FitContext, start: number, end: number, depth: number): number[] {
-  if (depth === 0 || end - start < 2 * MIN_SEGMENT_LENGTH) return [];
-  const { position, gain } = findBreakpoint(context, start, end);
-  if (gain <= 0) return [];
-  return [
-    ...proposePositions(context, start, position, depth - 1),
-    position,
-    ...proposePositions(context, position, end, depth - 1),
-  ];
+/** Binary segmentation. It records the position that splits each range in `positionsByRange`. */
+function proposePositions(
+  context: FitContext,
+  positionsByRange: Map<number, number>,
+  splitDepth: number,
+): number[] {
+  function splitRange(start: number, end: number, depth: number): number[] {
+    if (depth === 0 || end - start < 2 * MIN_SEGMENT_LENGTH) return [];
+    const { position, gain } = findBreakpoint(context, start, end, { requiresGain: true });
+    if (gain <= 0) return [];
+    positionsByRange.set(getRangeKey(context, start, end), position);
+    return [...splitRange(start, position, depth - 1), position, ...splitRange(position, end, depth - 1)];
+  }
+  return splitRange(0, context.points.length, splitDepth);
 }
 
 /** The long-run variance about one line per segment: noise that runs in streaks is weaker evidence. */
@@ -91,23 +96,26 @@ export function findSegments(
   limits: NoiseLimits,
   { penaltyFactor = 1, splitDepth = MAX_SPLIT_DEPTH } = {},
 ): Segment[] {
-  const context: FitContext = {
+  const readMoments = createMomentReader(points);
+  const splitErrorsByRange = new Map<number, number[]>();
+  const createContext = (noiseVariance: number): FitContext => ({
     points,
-    readMoments: createMomentReader(points),
-    noiseVariance: estimateLocalNoise(points, limits) ** 2,
-  };
-  const positions = proposePositions(context, 0, points.length, splitDepth);
+    readMoments,
+    noiseVariance,
+    splitErrorsByRange,
+  });
+  const context = createContext(estimateLocalNoise(points, limits) ** 2);
   // Dropping a breakpoint leaves the ranges of all but its neighbours as they were.
-  const movedPositions = new Map<number, number>();
+  const positionsByRange = new Map<number, number>();
+  const positions = proposePositions(context, positionsByRange, splitDepth);
   for (;;) {
     positions.forEach((_position, order) => {
       const [start, end] = [positions[order - 1] ?? 0, positions[order + 1] ?? points.length];
-      const key = start * points.length + end;
-      if (!movedPositions.has(key)) movedPositions.set(key, findBreakpoint(context, start, end).position);
-      positions[order] = movedPositions.get(key)!;
+      const key = getRangeKey(context, start, end);
+      if (!positionsByRange.has(key)) positionsByRange.set(key, findBreakpoint(context, start, end).position);
+      positions[order] = positionsByRange.get(key)!;
     });
-    const noiseVariance = penaltyFactor * estimateNoiseVariance(context, positions, limits);
-    const strictContext = { points, readMoments: context.readMoments, noiseVariance };
+    const strictContext = createContext(penaltyFactor * estimateNoiseVariance(context, positions, limits));
     const breakpoints: Breakpoint[] = [];
     for (const end of [...positions, points.length].slice(1)) {
       breakpoints.push(findBreakpoint(strictContext, breakpoints.at(-1)?.position ?? 0, end));
