@@ -41,9 +41,9 @@ const MIN_METRIC_SCORE = 1;
 /** A sum or average of skewed rows has heavier tails than its row count and its typical row, which are tested too. */
 const SKEWED_SCORE_FACTOR = 1.2;
 const MIN_EXPLAINED_FRACTION = 0.2;
-/** In both periods together. Fewer rows that come at random are a cause only of an unusual change. */
+/** A group with fewer randomly arriving rows in both periods together can cause only an unusual change. */
 const MIN_RANDOM_ROW_COUNT = 8;
-/** Small groups score cautiously, which offsets their number in a ranking up to about this many. */
+/** Small groups get conservative scores, so only a field with more groups needs a multiple-testing penalty. */
 const MAX_UNPENALIZED_GROUP_COUNT = 8;
 const MIN_UNUSUAL_CHANGE_SCORE = 2.5;
 const LIKELY = { explainedFraction: 0.6, score: 2.3 };
@@ -67,10 +67,10 @@ function getConcentration(movement: Movement, group: number): number {
 /** What all groups of one field are judged by. */
 interface Criteria {
   candidate: Candidate;
-  /** Of the metric itself. */
+  /** The movement of the metric itself, which is the first aspect. */
   movement: Movement;
   isChangeUnusual: boolean | null;
-  /** A field that only names the periods, such as a month, does not, and fits any change. */
+  /** Whether a group has rows in both periods. False for a month's name, which would fit any change. */
   spansPeriods: boolean;
   criticalScore: number;
   /** By aspect: how many times `criticalScore` it needs. */
@@ -138,7 +138,8 @@ export function* findLeads(
 ): Steps<LeadSearchResult> {
   const candidates: Candidate[] = [];
   for (const field of fields) {
-    candidates.push(...gatherEvidence(query, field));
+    const candidate = gatherEvidence(query, field);
+    if (candidate) candidates.push(candidate);
     yield;
   }
   const aspects = listAspects(query.metric).map((aspect) => {

@@ -24,7 +24,7 @@ export interface Candidate extends FieldEvidence {
   groups: number[];
 }
 
-/** With one row per store and day, say, the rows of `group` are a fixed grid and their values are all that can move. */
+/** Tests whether `group` has the same share of the rows in every period, as with one row per store and day. */
 function createFixedRowsTest({ totals, references }: FieldHistory): (group: number) => boolean {
   const { previous, current } = totals;
   const periods = [current, ...references.flat()];
@@ -48,8 +48,8 @@ function computeLargestRowChanges(query: ChangeQuery, grouping: Grouping): Float
   return current.map((size, group) => Math.abs(size - previous[group]!));
 }
 
-/** Empty if fewer than two groups of `field` have rows. */
-export function gatherEvidence(query: ChangeQuery, field: Field): Candidate[] {
+/** Null if fewer than two groups of `field` have rows. */
+export function gatherEvidence(query: ChangeQuery, field: Field): Candidate | null {
   const grouping = groupByValue(getColumn(query.table, field));
   // The references, the history and the previous period mostly are the same selections.
   const totalsByIdentity = new Map<object, GroupTotals>();
@@ -62,20 +62,18 @@ export function gatherEvidence(query: ChangeQuery, field: Field): Candidate[] {
   const totals = mapPeriods(query.selections, getTotals);
   const rowShares = computeRowShares(totals);
   const groups = range(grouping.groupCount).filter((group) => rowShares[group]! > 0);
-  if (groups.length < 2) return [];
+  if (groups.length < 2) return null;
   const history: FieldHistory = {
     totals,
     references: query.references.map((chain) => chain.map(getTotals)),
     history: query.history.map(getTotals),
     lengthRatio: query.lengthRatio,
   };
-  return [
-    {
-      field,
-      groups,
-      ...history,
-      hasFixedRows: createFixedRowsTest(history),
-      largestRowChanges: computeLargestRowChanges(query, grouping),
-    },
-  ];
+  return {
+    field,
+    groups,
+    ...history,
+    hasFixedRows: createFixedRowsTest(history),
+    largestRowChanges: computeLargestRowChanges(query, grouping),
+  };
 }

@@ -17,7 +17,7 @@ import {
 export interface FieldEvidence extends FieldHistory {
   /** By group: how much its largest row differs between the periods. */
   largestRowChanges: Float64Array;
-  /** Whether the rows of `group` do not come at random. */
+  /** Whether `group` has the same share of the rows in every period. */
   hasFixedRows: (group: number) => boolean;
 }
 
@@ -120,7 +120,7 @@ export function createScorer(
       variance,
       degreesOfFreedom: estimate.degreesOfFreedom,
     });
-    // Trying both measures of a departure would give chance two tries.
+    // Testing both `departure` and `difference` would raise the false positive rate.
     const departureTest = departure && departure.varianceRatio < 1 ? testContrast(departure) : difference;
     const reversionTest = reversion ? testContrast(reversion) : departureTest;
     const { statistic, excess, overall } =
@@ -138,7 +138,7 @@ export function createScorer(
   const changeStatistic = Math.abs(change) / Math.sqrt(Math.max(changeEstimate.variance, minVariance));
   return {
     scoreGroup,
-    /** Of its size. Null without reference periods. */
+    /** The score of the overall change's magnitude. Null without reference periods. */
     changeScore: estimateFromPeers
       ? null
       : toNormalScore(changeStatistic || 0, changeEstimate.degreesOfFreedom),

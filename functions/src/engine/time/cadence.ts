@@ -147,7 +147,7 @@ export function detectCadence(days: readonly EpochDay[]): Cadence {
   };
 }
 
-/** The daily `cadence` with only the weekdays to which the ascending `days` keep, or itself if they use all. */
+/** The daily `cadence` with only the weekdays on which the ascending `days` fall. Unchanged if they fall on all. */
 export function narrowCadence(cadence: Cadence, days: Int32Array): Cadence {
   const sample = days.subarray(-CADENCE_SAMPLE_SIZE);
   if (sample.length < MIN_LOOSE_DATE_COUNT) return cadence;

@@ -11,7 +11,7 @@ import { getOwnColumn, getOwnRows } from '../targets/extended-table';
 import { type Cadence, CADENCE_SAMPLE_SIZE, detectCadence, narrowCadence } from './cadence';
 import { findDateExtent } from './date-extent';
 import { countExpectedDays, isExpectedDay } from './expected-days';
-import { isCutByLoad } from './unfinished-load';
+import { isLoadedPartially } from './unfinished-load';
 
 /** The rhythm and reach of one date field, whatever the filters. */
 export interface DateProfile {
@@ -42,8 +42,8 @@ export function listDatedDays(column: DateColumn, rowCounts: Int32Array): Int32A
 }
 
 /**
- * The number of expected days in a row that ordinarily have no rows. Exports tend to hold whole months, so if one day
- * `completesMonth`, any holiday or quiet day among `days` is precedent enough for it.
+ * The number of expected days in a row that ordinarily have no rows. Exports tend to hold whole months, so with
+ * `completesMonth` (one day is missing from a month), any gap of under a week in `days` makes it at least 1.
  */
 function getUsualGap(cadence: Cadence, days: readonly EpochDay[], completesMonth: boolean): number {
   const gaps = pairs(days, (earlier, later) =>
@@ -117,7 +117,7 @@ export function getDateProfile(
     const days = listDatedDays(ownColumn, rowCounts);
     const profile = createDateProfile(days, today, loadDay);
     const isCut =
-      profile && loadDay < today && isCutByLoad(profile, { column: ownColumn, rowCounts }, loadDay);
+      profile && loadDay < today && isLoadedPartially(profile, { column: ownColumn, rowCounts }, loadDay);
     return { profile: isCut ? createDateProfile(days, loadDay, loadDay) : profile };
   }).profile;
 }

@@ -19,7 +19,7 @@ function getDensity(days: Int32Array, { from, to }: Range): number {
  * Whether a load on `loadDay` brought only part of that day, or of that unit of a coarser cadence. A plan, which
  * runs on at full strength, is whole, and so is a figure that is dated at the end of its unit. `rowCounts` is by code.
  */
-export function isCutByLoad(
+export function isLoadedPartially(
   { cadence, days, extent, lastDay }: DateProfile,
   { column, rowCounts }: { column: DateColumn; rowCounts: Int32Array },
   loadDay: EpochDay,

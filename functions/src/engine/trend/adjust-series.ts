@@ -151,8 +151,8 @@ function findYearlySeason(series: AdjustedSeries, cycleLength: number): Season |
   const plainFit = fitLevels(series);
   if (fit && fit.cost < plainFit.cost) return fit.season;
   // Many segments can trace a season themselves, and then leave none to estimate. Two cannot.
-  const stiffFit = plainFit.segmentCount > 2 && backfitSeason(series, firstSeason, cycleLength, 1);
-  return stiffFit && stiffFit.cost < plainFit.cost ? stiffFit.season : null;
+  const twoSegmentFit = plainFit.segmentCount > 2 && backfitSeason(series, firstSeason, cycleLength, 1);
+  return twoSegmentFit && twoSegmentFit.cost < plainFit.cost ? twoSegmentFit.season : null;
 }
 
 /** The values keep the level of the periods from `firstShownIndex` on, so that they match the chart. */

@@ -9,9 +9,9 @@ import { type AdjustedSeries, adjustSeries, type PeriodSeries } from './adjust-s
 import { appendLateTurn } from './late-turn';
 import {
   findOnset,
-  isFaint,
+  isWithinNoise,
   levelAfterStep,
-  mergeCurvedLeg,
+  mergeSlopesAfterTurn,
   type Onset,
   refitShownPoints,
   hasStrayLastPoint,
@@ -168,14 +168,14 @@ function fitTrend(
 ): Segment[] {
   let segments = levelAfterStep(trendPoints, findSegments(trendPoints, adjusted), adjusted, firstShownIndex);
   if (segments.at(-1)!.firstIndex < firstShownIndex) {
-    if (isFaint(segments.at(-1)!, points)) segments.push(toLevel(segments.pop()!));
+    if (isWithinNoise(segments.at(-1)!, points)) segments.push(toLevel(segments.pop()!));
     segments = refitShownPoints(
       trendPoints.filter(({ index }) => index >= firstShownIndex),
       segments,
       adjusted,
     );
   }
-  segments = mergeCurvedLeg(segments);
+  segments = mergeSlopesAfterTurn(segments);
   if (adjusted.hasYearlySeason) segments.push(levelSeasonalSlope(segments.pop()!, series, adjusted));
   return segments;
 }

@@ -82,7 +82,7 @@ export function refitShownPoints(
 }
 
 /** Takes two short slopes in one direction after a turn as one, since the turn matters more than the change of pace. */
-export function mergeCurvedLeg(segments: Segment[]): Segment[] {
+export function mergeSlopesAfterTurn(segments: Segment[]): Segment[] {
   const [beforeTurn, first, second] = [segments.at(-3), segments.at(-2), segments.at(-1)!];
   if (!beforeTurn || !first || second.startsWithJump) return segments;
   const length = second.lastIndex - first.firstIndex;
@@ -100,7 +100,7 @@ export function mergeCurvedLeg(segments: Segment[]): Segment[] {
 }
 
 /** Whether `segment` moves too little to stand out from the noise of its `points`. */
-export function isFaint(segment: Segment, points: readonly Point[]): boolean {
+export function isWithinNoise(segment: Segment, points: readonly Point[]): boolean {
   const ownPoints = points.filter(({ index }) => index >= segment.firstIndex);
   const noise =
     ownPoints.reduce((total, { index, value }) => total + Math.abs(value - getLineValue(segment, index)), 0) /
