@@ -11,12 +11,10 @@ const MEASURE_COUNTS = { min: 2, max: 4 };
 
 export const comboSchema = createDefinitionSchema(
   'combo',
-  sharedOptionsSchema
-    .pick({ sort: true, topCount: true, grain: true, isBinned: true, window: true })
-    .extend({
-      measures: crosstabOptionsSchema.shape.measures.max(MEASURE_COUNTS.max),
-      forecastPeriods: forecastPeriodsSchema,
-    }),
+  sharedOptionsSchema.pick({ sort: true, topCount: true, grain: true, isBinned: true, window: true }).extend({
+    measures: crosstabOptionsSchema.shape.measures.max(MEASURE_COUNTS.max),
+    forecastPeriods: forecastPeriodsSchema,
+  }),
 );
 
 export const COMBO_TRAITS: WidgetTraits = {
