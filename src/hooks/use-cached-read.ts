@@ -96,7 +96,7 @@ export function useCachedRead<Data>(read: CachedRead<Data>): CachedReadState<Dat
   const query = createQuery(read, useCacheScope(), isOffline);
   const state = toReadState(query, useQuery(query.options), isOffline);
   useRestoredEntries([query]);
-  useReportDataAge(query.isImmutable ? [] : [state]);
+  useReportDataAge(query.isImmutable ? [] : [state], 'call');
   return state;
 }
 
@@ -107,7 +107,7 @@ export function useCachedReads<Data>(reads: CachedRead<Data>[]): CachedReadState
   const results = useQueries({ queries: useMemo(() => queries.map(({ options }) => options), [queries]) });
   const states = results.map((result, index) => toReadState(queries[index]!, result, isOffline));
   useRestoredEntries(queries);
-  useReportDataAge(states);
+  useReportDataAge(states, 'call');
   return states;
 }
 

@@ -63,7 +63,7 @@ export function useLiveDocument<Data>(
     source,
     useMemo(() => schema?.nullable(), [schema]),
   );
-  useReportDataAge([read]);
+  useReportDataAge([read], 'listener');
   if (read.error?.code !== 'permission-denied') return read;
   return { ...read, data: null, status: 'ready', phase: 'synced', error: null };
 }
@@ -77,6 +77,6 @@ export function useLiveQuery<Data>(
     source,
     useMemo(() => schema?.array(), [schema]),
   );
-  useReportDataAge(source?.isPaused ? [] : [read]);
+  useReportDataAge(source?.isPaused ? [] : [read], 'listener');
   return read;
 }

@@ -31,7 +31,7 @@ export function useMemberships(userId: string | undefined): MembershipsState {
   );
   // The absolute value bounds what setting the clock back can gain.
   const isExpired = read.fetchedAt !== undefined && Math.abs(now - read.fetchedAt) >= CACHE_LIFETIME_MS;
-  useReportDataAge(isExpired ? [] : [read]);
+  useReportDataAge(isExpired ? [] : [read], 'listener');
   if (!isExpired) return { ...read, isExpired };
 
   const expiredRead = { ...read, isExpired, data: undefined, hasRefreshFailed: false };

@@ -11,12 +11,16 @@ const FILE_TYPES = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };
-/** At four bytes a character, a name stays within the 255 bytes that file systems allow. */
-const MAX_NAME_LENGTH = 60;
+/** The limit of the phones' file systems. */
+const MAX_NAME_BYTES = 255;
+/** Even at four bytes a character, a title leaves room for a date range. */
+const MAX_TITLE_LENGTH = 50;
 const FALLBACK_NAME = 'Tallgrass';
 
 interface FileDescription {
   title: string;
+  /** Formatted dates. They end the file's name whole, or are omitted if it would exceed `MAX_NAME_BYTES`. */
+  period?: string | null;
   extension: keyof typeof FILE_TYPES;
 }
 
@@ -31,10 +35,25 @@ interface PendingFile {
   share: () => void | Promise<void>;
 }
 
-/** Keeps only letters and digits, so that a title cannot name another directory. */
-function createFileName({ title, extension }: FileDescription): string {
-  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [FALLBACK_NAME];
-  return `${Array.from(words.join('-')).slice(0, MAX_NAME_LENGTH).join('')}.${extension}`;
+/** Keeps only letters and digits, so that `text` cannot name another directory. */
+function createSlug(text: string): string {
+  return text.match(/[\p{L}\p{M}\p{N}]+/gu)?.join('-') ?? '';
+}
+
+/** Truncates between words, unless the first word is too long by itself. */
+function truncateSlug(slug: string): string {
+  const characters = Array.from(slug);
+  if (characters.length <= MAX_TITLE_LENGTH) return slug;
+  return characters
+    .slice(0, MAX_TITLE_LENGTH)
+    .join('')
+    .replace(/-[^-]*$/, '');
+}
+
+function createFileName({ title, period, extension }: FileDescription): string {
+  const name = truncateSlug(createSlug(title)) || FALLBACK_NAME;
+  const fullName = `${createSlug(`${name} ${period ?? ''}`)}.${extension}`;
+  return new TextEncoder().encode(fullName).length <= MAX_NAME_BYTES ? fullName : `${name}.${extension}`;
 }
 
 function getSharedDirectory(): Directory {

@@ -34,7 +34,7 @@ interface TableExport {
   timeZone: string;
   /** Resolves to at least one row, unless `rowOffset` is past the last. */
   readChunk: (rowOffset: number) => Promise<TableChunk>;
-  describeFile: (header: ResultHeader) => WorkbookTexts & { title: string };
+  describeFile: (header: ResultHeader) => WorkbookTexts & { title: string; period: string | null };
   onProgress: (progress: ExportProgress) => void;
   signal: AbortSignal;
 }
@@ -65,8 +65,8 @@ async function attemptExport({
   const columns = firstChunk.columns.map((column) =>
     column.hasTime ? { ...column, name: addZoneSuffix(column.name, timeZone) } : column,
   );
-  const { title, ...texts } = describeFile(header);
-  const file = createSharedFile({ title, extension: format });
+  const { title, period, ...texts } = describeFile(header);
+  const file = createSharedFile({ title, period, extension: format });
   const writer = createWriter({ ...firstChunk, columns }, texts, file.append);
   const rowsPerStep = Math.ceil(CELLS_PER_STEP / columns.length);
 

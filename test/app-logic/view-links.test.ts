@@ -33,6 +33,10 @@ test('a global period that narrows the dashboard’s own stays global', () => {
   expect(decodeView(encodeView(view))).toEqual(view);
 });
 
+test('a view without global filters gains none, so that the reader keeps their own', () => {
+  expect(decodeView(encodeView({ filters: [MARCH], grains: {} }))).toEqual({ filters: [MARCH], grains: {} });
+});
+
 test.each(['', '%%%', encodeView(VIEW).slice(0, 40), btoa('{"filters":[{}]}')])(
   'the damaged text %j is no view',
   (text) => {

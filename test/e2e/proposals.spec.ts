@@ -1,3 +1,4 @@
+import { formatIsoDate, parseIsoDate } from '@core/time/calendar';
 import { expect } from '@playwright/test';
 import { getButton } from '@test/support/browser/controls';
 import { chooseFile, createCsvFile } from '@test/support/browser/datasets';
@@ -7,15 +8,24 @@ import { openApp } from '@test/support/browser/sign-in';
 import { getTile } from '@test/support/browser/widgets';
 import { ORDER_LINES } from '@test/support/order-lines';
 
+const DAILY_REVENUE = 110;
 const MAX_TAP_COUNT = 8;
 /** The tap on the file, in the system's picker. */
 const FILE_PICKER_TAP_COUNT = 1;
+
+/** The rows of `ORDER_LINES`, moved so that the last is on `lastDate`. Only current data gets a period. */
+function shiftOrderLines(lastDate) {
+  const dayOffset = parseIsoDate(lastDate) - parseIsoDate(ORDER_LINES.rows.at(-1)[1]);
+  return ORDER_LINES.rows.map((row) => row.with(1, formatIsoDate(parseIsoDate(row[1]) + dayOffset)));
+}
 
 test(
   'a file becomes a published dashboard with metrics and a period in at most 8 taps',
   { tag: '@editor' },
   async ({ page, team }) => {
-    const file = createCsvFile('Shop.csv', [Object.keys(ORDER_LINES.fieldTypes), ...ORDER_LINES.rows]);
+    const now = new Date();
+    const rows = shiftOrderLines(now.toISOString().slice(0, 10));
+    const file = createCsvFile('Shop.csv', [Object.keys(ORDER_LINES.fieldTypes), ...rows]);
     await openApp(page, team.analyst, { path: '/' });
     let tapCount = FILE_PICKER_TAP_COUNT;
     await page.exposeFunction('countTap', () => tapCount++);
@@ -30,8 +40,10 @@ test(
     await getButton(page.getByRole('dialog'), 'Publish').tap();
 
     await expect(page).toHaveURL(/\/dashboards\/\w/);
-    // June, the last complete month, has 30 days of 110.
-    await expect(getTile(page, 'Revenue')).toContainText('3,300');
+    const lastMonthDayCount = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), 0)).getUTCDate();
+    await expect(getTile(page, 'Revenue')).toContainText(
+      (lastMonthDayCount * DAILY_REVENUE).toLocaleString('en-US'),
+    );
     await expect(getTile(page, 'Average order')).toContainText('55');
     expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
   },

@@ -39,8 +39,9 @@ export function useTableExport(title: string, source: TableSource) {
   function describeFile(header: ResultHeader) {
     const { restriction, filters, period, notApplied, dataTime } = describeResult(header);
     return {
-      // A CSV file has no notes, and a long name loses its end.
-      title: [restriction, title, period].filter(Boolean).join(' '),
+      // A CSV file has no notes, and a long title loses its end.
+      title: [restriction, title].filter(Boolean).join(' '),
+      period,
       dataSheetName: t('dataSheet'),
       notesSheetName: t('aboutSheet'),
       notes: [title, filters, notApplied, dataTime].filter((note) => note !== null),

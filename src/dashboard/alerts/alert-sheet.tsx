@@ -98,7 +98,7 @@ export function AlertSheet({ alert, isOpen, onClose }: SheetControl & { alert: A
     onClose();
     navigation.navigate('Dashboard', {
       dashboardId,
-      view: encodeView({ filters, grains: {}, drillGrains: [] }),
+      view: encodeView({ globalFilters: [], filters, grains: {}, drillGrains: [] }),
     });
   }
 

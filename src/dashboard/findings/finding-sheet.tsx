@@ -3,6 +3,7 @@ import IconBell from '@tabler/icons-react-native/IconBell';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Dashboard } from '@core/dashboards/dashboards';
 import {
   type Finding,
   getFindingDashboard,
@@ -26,8 +27,10 @@ import { spacing } from '@/theme/tokens';
 import { createFindingPresenter } from '@core/wording/finding-wording';
 import { AxisChart } from '../charts/axis-chart';
 import { InitialMarkContext } from '../charts/chart-cursor';
+import { encodeView } from '../share/view-links';
 import { listPeriodsUntil } from './finding-row';
 import { FindingSummary } from './finding-summary';
+import { createFindingView } from './finding-view';
 import { useFindingText } from './use-finding-text';
 
 /** The finding's own series, since a dashboard may show its metric only for another period, or in a table. */
@@ -45,11 +48,16 @@ function FindingChart({ finding, title }: { finding: MetricFinding; title: strin
   );
 }
 
-export function FindingSheet({ finding, ...control }: SheetControl & { finding: Finding }) {
+interface FindingSheetProps extends SheetControl {
+  finding: Finding;
+  dashboards: readonly Dashboard[] | undefined;
+}
+
+export function FindingSheet({ finding, dashboards, ...control }: FindingSheetProps) {
   const { t } = useTranslation(['portal', 'common']);
   const navigation = useNavigation();
   const { formatTimestamp } = useFormatters();
-  const { viewedMember } = useWorkspace();
+  const { viewedMember, calendar } = useWorkspace();
   const isOffline = useIsOffline();
   const text = useFindingText(finding);
   const dashboard = getFindingDashboard(finding, usePortalChoices().favoriteIds);
@@ -66,8 +74,12 @@ export function FindingSheet({ finding, ...control }: SheetControl & { finding: 
   }
 
   function openDashboard(): void {
+    const publishedDashboard = dashboards?.find(({ id }) => id === dashboard.id);
+    const view = isMetricFinding(finding)
+      ? encodeView(createFindingView(finding, publishedDashboard, calendar))
+      : undefined;
     control.onClose();
-    navigation.navigate('Dashboard', { dashboardId: dashboard.id });
+    navigation.navigate('Dashboard', { dashboardId: dashboard.id, view });
   }
 
   return (

@@ -84,7 +84,9 @@ export function FindingsSection({ dashboards }: { dashboards: readonly Dashboard
           ))}
         </View>
       )}
-      {sheet.subject && <FindingSheet key={sheet.key} {...sheet.control} finding={sheet.subject} />}
+      {sheet.subject && (
+        <FindingSheet key={sheet.key} {...sheet.control} finding={sheet.subject} dashboards={dashboards} />
+      )}
     </>
   );
 }

@@ -31,6 +31,6 @@ export async function sharePdf(
     onProgress,
   });
   await onProgress(1);
-  const title = [report.restriction, report.title, report.period].filter(Boolean).join(' ');
-  await shareFile({ title, extension: 'pdf', bytes });
+  const title = [report.restriction, report.title].filter(Boolean).join(' ');
+  await shareFile({ title, period: report.period, extension: 'pdf', bytes });
 }

@@ -34,8 +34,9 @@ const MAX_HIDDEN_ROW_SHARE = 0.05;
 function findLatestPeriod(
   date: FieldProfile,
   summary: Summary,
-  { unit, count }: Interval,
-): PeriodProposal | null {
+  window: Interval,
+): { trendWindow: Interval; isRecent: boolean } | null {
+  const { unit } = window;
   const today = parseIsoDate(summary.today);
   const periods = summary.rows.flatMap(({ labels: [label], values: [rowCount] }) =>
     label
@@ -63,18 +64,13 @@ function findLatestPeriod(
   const [latest, previous] = completePeriods;
   if (!latest || previous?.to !== latest.from - 1 || completePeriods.length < MIN_PERIOD_COUNT) return null;
 
-  const isRecent = today < addPeriods(latest.from, unit, 2);
-  return {
-    filter: createPeriodFilter(
-      isRecent
-        ? { unit, count: 1, end: 'previous-period' }
-        : { from: formatIsoDate(latest.from), to: formatIsoDate(latest.to) },
-    ),
-    trendWindow: { unit, count: Math.min(count, isRecent ? Infinity : completePeriods.length) },
-  };
+  return { trendWindow: window, isRecent: today < addPeriods(latest.from, unit, 2) };
 }
 
-/** The latest complete month, quarter or year with enough rows. Null if the dataset is better seen whole. */
+/**
+ * Last month, quarter or year: the shortest with enough rows. Null if the dataset is better seen whole, or ends
+ * earlier: a relative period would then lack rows, and fixed dates would hide every later load.
+ */
 export async function proposePeriod(
   datasetId: string,
   mainDate: FieldProfile | undefined,
@@ -86,7 +82,7 @@ export async function proposePeriod(
     mainDate.blankCount > MAX_HIDDEN_ROW_SHARE * mainDate.valueCount
   )
     return null;
-  const proposals = await Promise.all(
+  const latestPeriods = await Promise.all(
     TREND_WINDOWS.map(async (window) => {
       const summary = await readSummary({
         kind: 'query',
@@ -98,5 +94,11 @@ export async function proposePeriod(
       return findLatestPeriod(mainDate, summary, window);
     }),
   );
-  return proposals.find((proposal) => proposal !== null) ?? null;
+  const latestPeriod = latestPeriods.find((period) => period !== null);
+  if (!latestPeriod?.isRecent) return null;
+  const { trendWindow } = latestPeriod;
+  return {
+    filter: createPeriodFilter({ unit: trendWindow.unit, count: 1, end: 'previous-period' }),
+    trendWindow,
+  };
 }

@@ -28,7 +28,7 @@ export function useLinkedView(
         ...view,
         name: t('dashboard.linkName'),
         filters: restoreFilters(view.filters, renames, content?.dashboard.datasetIds ?? []),
-        globalFilters: restoreFilters(view.globalFilters, renames, portalDatasetIds),
+        globalFilters: view.globalFilters && restoreFilters(view.globalFilters, renames, portalDatasetIds),
       });
     } else {
       showToast(t('dashboard.brokenLink'), { tone: 'error' });

@@ -14,7 +14,8 @@ const summarizeWidget = ({ type, aggregation, measure, dimension }) => [
   measure,
   dimension,
 ];
-const analyzeOrderLines = () => analyzeTable(createTable(ORDER_LINES.fieldTypes, ORDER_LINES.rows));
+const analyzeOrderLines = () =>
+  analyzeTable(createTable(ORDER_LINES.fieldTypes, ORDER_LINES.rows), '2025-07-15');
 
 async function proposeForRows(fieldTypes, rowCount, createRow) {
   return proposeWidgets(await analyzeTable(createTable(fieldTypes, range(rowCount).map(createRow))));

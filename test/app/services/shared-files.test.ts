@@ -5,8 +5,8 @@ import { removeSharedFiles, shareFile } from '@/services/shared-files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-async function shareCsv(title) {
-  await shareFile({ title, extension: 'csv', bytes: Uint8Array.of(1, 2, 3) });
+async function shareCsv(title, period) {
+  await shareFile({ title, period, extension: 'csv', bytes: Uint8Array.of(1, 2, 3) });
   return new File(shareAsync.mock.lastCall[0]);
 }
 
@@ -22,6 +22,21 @@ it.each([
   ['%', 'Tallgrass.csv'],
 ])('names the file of %j %j', async (title, expectedName) => {
   expect((await shareCsv(title)).uri).toMatch(new RegExp(`/shared/${expectedName}$`));
+});
+
+it('truncates a long title between words and keeps the whole period', async () => {
+  const file = await shareCsv(
+    'Germany only Revenue against budget by category and state',
+    'Dec 1 – Dec 31, 2026',
+  );
+
+  expect(file.uri).toMatch(/\/Germany-only-Revenue-against-budget-by-category-Dec-1-Dec-31-2026\.csv$/);
+});
+
+it('omits periods that exceed the length of a file name', async () => {
+  const file = await shareCsv('Revenue', 'Shipped: Dec 1 – Dec 31, 2026 · '.repeat(10));
+
+  expect(file.uri).toMatch(/\/Revenue\.csv$/);
 });
 
 it('keeps only the latest file', async () => {

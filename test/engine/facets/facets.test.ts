@@ -109,10 +109,19 @@ describe('field list', () => {
   it('ends with identifiers, whether their name or their values reveal them', async () => {
     const table = createTable(
       { 'order id': 'number', note: 'text', status: 'text', weight: 'number' },
-      range(20).map((index) => [index, `note ${index}`, 'open', 1]),
+      range(20).map((index) => [index, `note ${index}`, `status ${index % 2}`, 1]),
     );
     const { fields } = await runFacets([createFacetDataset(table)]);
     expect(fields.map(({ name }) => name)).toEqual(['status', 'weight', 'order id', 'note']);
+  });
+
+  it('ends with a field that has a single value', async () => {
+    const table = createTable({ country: 'text', city: 'text' }, [
+      ['Germany', 'Berlin'],
+      ['Germany', 'Bonn'],
+    ]);
+    const { fields } = await runFacets([createFacetDataset(table)]);
+    expect(fields.map(({ name }) => name)).toEqual(['city', 'country']);
   });
 
   it('lists free text last and does not count it unasked', async () => {

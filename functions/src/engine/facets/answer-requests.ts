@@ -175,12 +175,12 @@ export async function answerFacetsRequest(
     ),
   ]);
 
-  // Only its values reveal an identifier that is not named like one.
-  const identifiers = facets.filter(
-    (facet) => facet.type === 'text' && facet.isIdentifier && !isCharted(facet),
+  // Only its values reveal a field that offers no choice, or an identifier that is not named like one.
+  const trailingFacets = facets.filter(
+    (facet) => facet.type === 'text' && (facet.valueCount === 1 || (facet.isIdentifier && !isCharted(facet))),
   );
   const fields = [
-    ...sort(suggestedFields, (field) => findFacet(identifiers, field) !== undefined),
+    ...sort(suggestedFields, (field) => findFacet(trailingFacets, field) !== undefined),
     ...otherFields,
   ];
   const facetsByKey = new Map(facets.map((facet) => [getFacetKey(facet), facet]));
