@@ -3,7 +3,7 @@ import { median, sum } from 'd3-array';
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import type { Filter } from '@core/queries/filters';
 import { createPeriodFilter } from '@core/queries/period-filters';
-import { addPeriods, formatIsoDate, type Interval, parseIsoDate } from '@core/time/calendar';
+import { addPeriods, type Interval, parseIsoDate } from '@core/time/calendar';
 
 import type { Summary, SummaryReader } from './breakdown-scores';
 import { hasMeaning } from './field-meanings';
