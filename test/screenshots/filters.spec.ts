@@ -124,7 +124,7 @@ test('bookmarks', async ({ page, team, context }) => {
   await captureScreen(page, 'filters-dashboard-unfiltered');
   await openFilterSheet(page);
   await getSheet(page)
-    .getByRole('radio', { name: /^Last 90 days/ })
+    .getByRole('radio', { name: /^Last month/ })
     .tap();
   await pickValue(page, 'Online');
   await applyFilters(page);
@@ -133,9 +133,9 @@ test('bookmarks', async ({ page, team, context }) => {
   await getFilterBar(page).getByRole('button', { name: 'Bookmarks' }).tap();
   await expect(page.getByText('No bookmarks yet')).toBeVisible();
   await captureScreen(page, 'bookmarks-empty');
-  await page.getByRole('textbox', { name: 'Add current view' }).fill('Online this quarter');
+  await page.getByRole('textbox', { name: 'Add current view' }).fill('Online last month');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('radio', { name: /^Online this quarter/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^Online last month/ })).toBeVisible();
   await captureScreen(page, 'bookmarks');
 
   await context.setOffline(true);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ChangeStatement } from '@core/wording/change-statement';
+import { type ChangeStatement, formatChangeStatement } from '@core/wording/change-statement';
 import type { TargetProgress } from '@core/wording/target-progress';
 
 import { ChartText } from '@/components/ui/chart-text';
@@ -68,6 +68,16 @@ export function KpiComparisons({ statement, yearStatement, progress }: KpiCompar
       )}
     </>
   );
+}
+
+/** The texts of `KpiComparisons` in its order, so that a screen reader names a target after the value that it is for. */
+export function listSpokenComparisons({ statement, yearStatement, progress }: KpiComparisonsProps): string[] {
+  const changes = [statement, yearStatement].flatMap((each) => (each ? formatChangeStatement(each) : []));
+  if (!progress) return changes;
+  const { ownPeriodName, valueText, text, notes = [], isForLatestPeriod } = progress;
+  const target = [...(ownPeriodName ? [`${ownPeriodName}: ${valueText}`] : []), text, ...notes];
+  const hasPeriod = Boolean(statement?.period ?? yearStatement?.period);
+  return hasPeriod && !isForLatestPeriod ? [...target, ...changes] : [...changes, ...target];
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -9,13 +9,12 @@ import { HeadlineValue } from '@/dashboard/charts/headline-value';
 import { Sparkline } from '@/dashboard/charts/sparkline';
 import { DetailsPopover } from '@/dashboard/details/details-popover';
 import { describeTotal } from '@/dashboard/details/value-details';
-import { formatChangeStatement } from '@core/wording/change-statement';
 import { describeKpi } from '@core/wording/describe-kpi';
 import { describeOutlook } from '@core/wording/kpi-outlook';
 import { useValueActions } from '../../hooks/use-value-actions';
 import { useWidgetPresenter } from '../../hooks/use-widget-presenter';
 import type { SnapshotViewProps } from '../widget-module';
-import { KpiComparisons } from './kpi-comparisons';
+import { KpiComparisons, listSpokenComparisons } from './kpi-comparisons';
 import { OutlookLines } from './outlook-lines';
 
 const FULL_SCREEN_FONT_SIZE = 44;
@@ -39,11 +38,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const spokenParts = [
     `${title}: ${valueText}`,
     rangeName,
-    statement && formatChangeStatement(statement),
-    yearStatement && formatChangeStatement(yearStatement),
-    progress?.ownPeriodName && `${progress.ownPeriodName}: ${progress.valueText}`,
-    progress?.text,
-    ...(progress?.notes ?? []),
+    ...listSpokenComparisons({ statement, yearStatement, progress }),
     targetCaption,
     outlook?.heading?.text,
     ...(outlook?.notes ?? []),
