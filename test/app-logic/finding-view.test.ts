@@ -9,10 +9,11 @@ const LAST_MONTH = createPeriodFilter({ unit: 'month', count: 1, end: 'previous-
 const DECEMBER = { from: '2026-12-01', to: '2026-12-31' };
 const LAST_WEEK = { from: '2026-12-28', to: '2027-01-03' };
 
-function listViewFilters(range, defaultFilters, dateField = 'Ordered') {
+function listViewFilters(range, defaultFilters, { dateField = 'Ordered', kind = 'unusual' } = {}) {
   const chart = { periodField: 'Ordered', dimension: { name: dateField } };
   const dashboard = { defaultView: { filters: defaultFilters }, viewerFields: {} };
-  return createFindingView({ current: { ...range, value: 1 }, chart }, dashboard, CALENDAR).filters;
+  const base = { range: { from: '2026-11-16', to: '2026-11-22' } };
+  return createFindingView({ event: { kind }, current: range, base, chart }, dashboard, CALENDAR).filters;
 }
 
 it('replaces the default period with the days of the finding', () => {
@@ -21,6 +22,11 @@ it('replaces the default period with the days of the finding', () => {
 
 it('keeps a relative default period that has the same days', () => {
   expect(listViewFilters(DECEMBER, [LAST_MONTH])).toMatchObject([LAST_MONTH]);
+});
+
+it('keeps a default period that holds both sides of a step', () => {
+  const last13Weeks = createPeriodFilter({ unit: 'week', count: 13, end: 'previous-period' });
+  expect(listViewFilters(LAST_WEEK, [last13Weeks], { kind: 'step' })).toMatchObject([last13Weeks]);
 });
 
 it('keeps the default filters under which the finding was computed', () => {
@@ -33,7 +39,7 @@ it('keeps the default filters under which the finding was computed', () => {
 });
 
 it('filters the date field of the finding if that is not the main date', () => {
-  expect(listViewFilters(DECEMBER, [LAST_MONTH], 'Shipped')).toMatchObject([
+  expect(listViewFilters(DECEMBER, [LAST_MONTH], { dateField: 'Shipped' })).toMatchObject([
     { field: 'Shipped', values: [DECEMBER.from, DECEMBER.to] },
   ]);
 });

@@ -124,6 +124,13 @@ describe('a trend sentence', () => {
     );
   });
 
+  it('words a split of one series like a plain line', () => {
+    const rows = SPLIT_ROWS.filter((row) => row.includes('East'));
+    expect(getSentence(rows, { grain: 'week', splitBy: 'region' })).toBe(
+      getSentence(rows, { grain: 'week' }),
+    );
+  });
+
   it.each([true, false])('names Other only if drawsOther is set: %s', (drawsOther) => {
     const options = { grain: 'week', splitBy: 'region', panelCount: 1 };
     const presenter = createPresenter(SPLIT_ROWS, { type: 'multiples', options });

@@ -167,7 +167,8 @@ function listSentences(context: Context): (Sentence | null)[] {
   const stretch = describeStretch(context);
   const latest = describeLatestPeriod(context);
   const lead = latest ?? stretch;
-  if (seriesNames) return [{ ...lead, text: t('overall', { sentence: lead.text }) }, describeMover(context)];
+  if (seriesNames && seriesNames.length > 1)
+    return [{ ...lead, text: t('overall', { sentence: lead.text }) }, describeMover(context)];
   const count = trend.unusual.length;
   return [
     lead,

@@ -1,24 +1,34 @@
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { listDefaultFilters, splitPeriods } from '@core/dashboards/default-filters';
 import type { MetricFinding } from '@core/findings/findings';
-import { areBoundsEqual, resolveDateBounds } from '@core/queries/date-filters';
+import {
+  areBoundsEqual,
+  type DateBounds,
+  intersectDateBounds,
+  resolveDateBounds,
+} from '@core/queries/date-filters';
 import type { Filter } from '@core/queries/filters';
 import { createPeriodFilter } from '@core/queries/period-filters';
 import type { Calendar } from '@core/time/calendar';
 
 import type { SavedView } from '../bookmarks/saved-view';
 
-/** Prefers a default period with the same days, so that the reader's stored view still moves on next month. */
-function getDateFilter(
-  { current, chart }: MetricFinding,
-  defaultPeriods: Filter[],
-  calendar: Calendar,
-): Filter {
+/** A step or turn is visible only in a range that also holds the period before it. */
+function showsFinding(bounds: DateBounds, { event, base, current }: MetricFinding): boolean {
+  if (areBoundsEqual(bounds, current)) return true;
+  if (!base.range || (event.kind !== 'step' && event.kind !== 'turn')) return false;
+  const eventBounds = { from: base.range.from, to: current.to };
+  return areBoundsEqual(intersectDateBounds([bounds, eventBounds]), eventBounds);
+}
+
+/** Prefers a default period, so that the reader's stored view still moves on next month. */
+function getDateFilter(finding: MetricFinding, defaultPeriods: Filter[], calendar: Calendar): Filter {
+  const { current, chart } = finding;
   const period = createPeriodFilter(current);
   const dateField = chart.dimension!.name;
   if (dateField !== chart.periodField) return { ...period, field: dateField };
   return (
-    defaultPeriods.find((filter) => areBoundsEqual(resolveDateBounds(filter, calendar), current)) ?? period
+    defaultPeriods.find((filter) => showsFinding(resolveDateBounds(filter, calendar), finding)) ?? period
   );
 }
 
