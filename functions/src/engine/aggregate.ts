@@ -1,6 +1,6 @@
 import { DomainError } from '@core/errors/domain-error';
 
-import { buildNumberColumn } from './build-column';
+import { findDecimalPlaces } from './build-column';
 import { groupAll } from './dictionary';
 import { type Expression, evaluateExpression, listInputs, mapInputs } from './formulas/expression';
 import { removeResidue } from './formulas/operations';
@@ -36,7 +36,7 @@ interface TermState {
 
 function readTerm({ aggregate, decimalPlaces }: TermState): Vector {
   const values = aggregate.computeValues();
-  return createVector(values, decimalPlaces ?? buildNumberColumn([...values]).decimalPlaces);
+  return createVector(values, decimalPlaces ?? findDecimalPlaces(values));
 }
 
 /** Merges the terms one by one, and evaluates the formula only on their merged values. */

@@ -7,6 +7,7 @@ import { bisectLeft, bisectRight } from 'd3-array';
 import { listAllRows } from './kernels/filter-rows';
 import { rankNumbers } from './kernels/rank-numbers';
 import { memoizeByColumn } from './memoize';
+import { allocateUint32 } from './pooled-arrays';
 import { EMPTY_RANGE, type Range } from './ranges';
 import type { Column, DateColumn, Grouping, NumberColumn, TextColumn } from './table';
 import { readTime } from './time-columns';
@@ -88,7 +89,7 @@ export function groupCodesByRange(
   ranges: readonly (Range | null)[],
 ): Grouping {
   const values = getSortedValues(column);
-  const codes = new Uint32Array(values.length).fill(ranges.length);
+  const codes = allocateUint32(values.length).fill(ranges.length);
   for (let index = 0, code = FIRST_VALUE_CODE; index < ranges.length; index++) {
     const { from, to } = ranges[index] ?? EMPTY_RANGE;
     for (; code < values.length && values[code]! <= to; code++)

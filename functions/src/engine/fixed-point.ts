@@ -4,6 +4,7 @@ import { fromBigUnits, POWERS_OF_TEN, splitDigits, toUnits } from './decimals';
 import { mergeSums } from './kernels/accumulate';
 import type { RowRange } from './lineage';
 import { getOrEncode } from './memoize';
+import { allocateFloat64 } from './pooled-arrays';
 import type { Grouping, NumberColumn } from './table';
 
 /** A limb fits 32 bits, and a double holds the sum of nine million limbs exactly. */
@@ -139,7 +140,7 @@ export function decodeFixedPoint(sums: FixedPoint): Float64Array {
   if (sums.limbs.length > 1 || !scale) {
     return units.map((_units, index) => fromBigUnits(joinLimbs(sums, index), sums.places));
   }
-  const values = new Float64Array(units.length);
+  const values = allocateFloat64(units.length);
   for (let i = 0; i < values.length; i++) values[i] = units[i]! / scale;
   return values;
 }
@@ -165,7 +166,7 @@ export function divideFixedPoint(dividends: FixedPoint, divisors: FixedPoint): F
   }
   const dividendUnits = dividends.limbs[0]!;
   const divisorUnits = divisors.limbs[0]!;
-  const quotients = new Float64Array(dividendUnits.length);
+  const quotients = allocateFloat64(dividendUnits.length);
   for (let i = 0; i < quotients.length; i++) {
     const divisor = divisorUnits[i]! * divisorScale;
     quotients[i] = divisor === 0 ? NaN : (dividendUnits[i]! * dividendScale) / divisor;

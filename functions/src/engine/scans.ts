@@ -12,7 +12,7 @@ import {
 } from './kernels/accumulate';
 import { sortRowsByCode } from './kernels/sort-rows';
 import { encodeBlocks, type RowRange } from './lineage';
-import { getObjectId, getOrEncode, memoizeByColumn, memoizeOn } from './memoize';
+import { getObjectId, getOrEncode, memoizeByColumn } from './memoize';
 import { countPreaggregatedRows, selectParts } from './preaggregates/select-parts';
 import { createListedPart, type ScanPart } from './scan-parts';
 import { type Selection, shareScan } from './selection';
@@ -45,9 +45,9 @@ export function countRows(selection: Selection, grouping: Grouping): Int32Array 
 
 /** Unlike `selection.rows.length`, it lists no rows where a pre-aggregate can count them. */
 export function countSelectedRows(selection: Selection): number {
-  return memoizeOn(
-    selection.identity,
+  return selection.identity.getOrCompute(
     'row-count',
+    [],
     () => countPreaggregatedRows(selection) ?? selection.rows.length,
   );
 }

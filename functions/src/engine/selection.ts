@@ -11,6 +11,7 @@ import {
 } from './dictionary';
 import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
 import { findLabelsContaining } from './label-search';
+import { Memo } from './memo';
 import { getObjectId, getOrCompute, type ScanCache } from './memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
@@ -41,8 +42,8 @@ export class Selection {
   private listedRows?: Int32Array;
 
   constructor(
-    /** One object for equal selections of one call. */
-    readonly identity: object,
+    /** One object for equal selections of one call, which keeps what follows from them. */
+    readonly identity: Memo,
     readonly scans: ScanCache,
     /** Null if no pre-aggregate can tell which rows are selected. */
     readonly definition: SelectionDefinition | null,
@@ -133,7 +134,7 @@ export function findMatchingRows(rows: Int32Array, column: Column, condition: Co
 
 function selectListedRows(rows: Int32Array, scans: ScanCache): Selection {
   const selectAmong = (otherRows: Int32Array) => selectListedRows(otherRows, scans);
-  const identity = getOrCompute(scans, `listed:${getObjectId(rows)}`, () => ({}));
+  const identity = getOrCompute(scans, `listed:${getObjectId(rows)}`, () => new Memo());
   return new Selection(identity, scans, null, () => rows, selectAmong);
 }
 
@@ -145,7 +146,7 @@ export function narrowSelection(
   definition: SelectionDefinition | null = null,
 ): Selection {
   const { scans } = selection;
-  const identity = shareScan(selection, key, () => ({}));
+  const identity = shareScan(selection, key, () => new Memo());
   const listRows = () =>
     getOrCompute(scans, `${getObjectId(identity)}:row-list`, () => keepRows(selection.rows));
   // Without a definition every scan needs the rows, so they are listed now, in the caller's time slice.
@@ -187,7 +188,7 @@ export function filterRows(selection: Selection, column: Column, condition: Cond
 
 export function selectAllRows(rowCount: number, scans: ScanCache): Selection {
   return new Selection(
-    getOrCompute(scans, `all:${rowCount}`, () => ({})),
+    getOrCompute(scans, `all:${rowCount}`, () => new Memo()),
     scans,
     { tableRowCount: rowCount, filters: [] },
     () => listAllRows(rowCount),

@@ -1,5 +1,6 @@
 import { divideFixedPoint, mergeFixedPoint } from '../fixed-point';
 import { getNumberColumn } from '../formulas/formula-columns';
+import { copyToFloat64 } from '../pooled-arrays';
 import { scanSums } from '../scans';
 import type { AggregateFunction } from './aggregate-function';
 import { createAggregate } from './states/algebraic';
@@ -17,7 +18,7 @@ export const AVERAGE: AggregateFunction = {
     return createAggregate(scanCounts(selection, grouping, column), scanSums(selection, grouping, column), {
       mergeState: mergeFixedPoint,
       computeValues: (sums, valueCounts) =>
-        divideFixedPoint(sums, { limbs: [new Float64Array(valueCounts)], places: 0 }),
+        divideFixedPoint(sums, { limbs: [copyToFloat64(valueCounts)], places: 0 }),
     });
   },
 };

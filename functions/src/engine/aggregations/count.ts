@@ -1,4 +1,5 @@
 import { getFormulaColumn } from '../formulas/formula-columns';
+import { copyToFloat64 } from '../pooled-arrays';
 import type { AggregateFunction } from './aggregate-function';
 import { createAggregate } from './states/algebraic';
 import { scanCounts } from './states/counts';
@@ -11,7 +12,7 @@ export const COUNT: AggregateFunction = {
     const column = measure ? getFormulaColumn(table, measure) : null;
     return createAggregate(scanCounts(selection, grouping, column), null, {
       mergeState: () => null,
-      computeValues: (_state, valueCounts) => new Float64Array(valueCounts),
+      computeValues: (_state, valueCounts) => copyToFloat64(valueCounts),
     });
   },
 };

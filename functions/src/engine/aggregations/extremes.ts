@@ -1,5 +1,6 @@
 import { getNumberColumn } from '../formulas/formula-columns';
 import { type Extreme, mergeExtremes } from '../kernels/accumulate';
+import { copyToFloat64 } from '../pooled-arrays';
 import { scanExtreme } from '../scans';
 import type { AggregateFunction } from './aggregate-function';
 import { clearGroupsWithoutValues, createAggregate } from './states/algebraic';
@@ -14,7 +15,7 @@ function defineExtreme(extreme: Extreme): AggregateFunction {
       const extremes = scanExtreme(selection, grouping, column, extreme);
       return createAggregate(scanCounts(selection, grouping, column), extremes, {
         mergeState: (values, target) => mergeExtremes(values, target, extreme),
-        computeValues: (values, valueCounts) => clearGroupsWithoutValues(values.slice(), valueCounts),
+        computeValues: (values, valueCounts) => clearGroupsWithoutValues(copyToFloat64(values), valueCounts),
       });
     },
   };

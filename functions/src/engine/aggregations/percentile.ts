@@ -1,5 +1,5 @@
 import type { Aggregate } from '../aggregate';
-import { buildNumberColumn } from '../build-column';
+import { findDecimalPlaces } from '../build-column';
 import { interpolateDecimals, roundToPlaces } from '../decimals';
 import type { Formula } from '../formulas/compile-formula';
 import { getNumberColumn } from '../formulas/formula-columns';
@@ -16,7 +16,7 @@ function aggregatePercentile(
 ): Aggregate {
   const column = getNumberColumn(table, measure);
   const { values } = column;
-  const weightPlaces = buildNumberColumn([fraction]).decimalPlaces;
+  const weightPlaces = findDecimalPlaces(Float64Array.of(fraction));
   const places = column.decimalPlaces + weightPlaces;
   const counts = scanCounts(selection, grouping, column);
   return aggregateSortedRows(sortByValue(selection, column), grouping, counts, (rows, start, end) => {

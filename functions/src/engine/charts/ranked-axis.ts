@@ -5,6 +5,7 @@ import { OTHER_LABEL } from '@core/queries/results';
 import type { Aggregate } from '../aggregate';
 import { BLANK_CODE, decodeLabel } from '../dictionary';
 import { compareAlphabetically, createTextComparator } from '../label-order';
+import { allocateUint32 } from '../pooled-arrays';
 import { isYearColumn } from '../profile';
 import type { Column } from '../table';
 import { hasValueOrder } from '../value-order';
@@ -96,7 +97,7 @@ export function createRankedAxis(
     if (order.direction === 'desc') namedCodes.reverse();
   }
 
-  const codes = new Uint32Array(byValue.rowCounts.length).fill(namedCodes.length);
+  const codes = allocateUint32(byValue.rowCounts.length).fill(namedCodes.length);
   namedCodes.forEach((code, index) => (codes[code] = index));
   const headers = namedCodes.map((code): GroupHeader => ({ label: decodeLabel(column, code) }));
   if (hasOther) headers.push({ label: OTHER_LABEL, other: true });

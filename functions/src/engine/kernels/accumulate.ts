@@ -1,6 +1,7 @@
 // The loops over rows take four at a time and read their groups before updating any. A processor may hold
 // back loads until the addresses of earlier stores are known, which makes the plain loop three times slower.
 // Four rows of one group, as sorted rows have, update it once, because each update waits for the previous one.
+import { allocateFloat64, allocateInt32 } from '../pooled-arrays';
 import type { Grouping } from '../table';
 import type { Slices } from './filter-rows';
 
@@ -134,7 +135,7 @@ export const EXTREME_REDUCERS: Record<Extreme, Reducer<Float64Array>> = {
 };
 
 export function createStates({ identity }: Pick<Reducer<never>, 'identity'>, length: number): Float64Array {
-  const states = new Float64Array(length);
+  const states = allocateFloat64(length);
   return identity === 0 ? states : states.fill(identity);
 }
 
@@ -173,7 +174,7 @@ export function mergeExtremes(values: Float64Array, target: Grouping, extreme: E
 
 /** As `mergeSums`. A kernel that is compiled for two array types is slower for both. */
 export function mergeCounts(counts: Int32Array, { codes, groupCount }: Grouping): Int32Array {
-  const merged = new Int32Array(groupCount);
+  const merged = allocateInt32(groupCount);
   for (let i = 0; i < counts.length;) {
     const code = codes[i]!;
     let count = counts[i++]!;

@@ -29,7 +29,7 @@ const sortedValues = createSharedCache();
 function getPlan({ identity, definition }: Selection): SelectionPlan | null {
   if (!definition || definition.tableRowCount === 0) return null;
   const { filters, tableRowCount } = definition;
-  return memoizeOn(identity, 'plan', () => {
+  return identity.getOrCompute('plan', [], () => {
     const keys = listSortKeys(filters, tableRowCount);
     return (
       keys && {
