@@ -28,3 +28,18 @@ it('gives the last page for an index past the end', () => {
     rows: [[50]],
   });
 });
+
+it.each([
+  ['within the leading labels', 0, 'Store 600'],
+  ['that straddles their end', 5, 'Store 350'],
+  ['after them', 11, 'Store 50'],
+])('sorts a page %s', (_name, pageIndex, expectedFirstLabel) => {
+  const rows = Array.from({ length: 600 }, (_unused, index) => [`Store ${index + 1}`]);
+  const options = { columns: ['store'], rowSort: { field: 'store', direction: 'desc' } };
+  const { table } = runWidget(
+    createTable({ store: 'text' }, rows),
+    { type: 'table', options },
+    { pageIndex },
+  );
+  expect([table.rows[0][0], table.rows.length]).toEqual([expectedFirstLabel, 50]);
+});

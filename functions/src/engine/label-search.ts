@@ -1,5 +1,6 @@
 import { foldLetterCase, foldSearchText } from '@core/common/search-text';
 
+import { BIGRAM_LENGTH, createBigramIndex, findPartsContaining } from './kernels/bigram-index';
 import { getObjectId, getOrEncodeInSteps } from './memoize';
 import type { Steps } from './steps';
 import type { TextColumn } from './table';
@@ -10,10 +11,20 @@ interface LabelChunk {
   endOffsets: Int32Array;
 }
 
+interface FoldedLabels {
+  /** Empty if they are not kept. */
+  chunks: LabelChunk[];
+  characterCount: number;
+  searchCount: number;
+}
+
 /** Few enough to stay in the processor's cache while they are measured, joined and folded. */
 const LABELS_PER_CHUNK = 1_024;
 /** The chunks of a column with more text are not kept, but folded again for each search. */
 const MAX_KEPT_CHARACTERS = 16_000_000;
+/** An index takes six bytes a character, and as long to build as several scans. A short text is scanned quickly. */
+const INDEXED_CHARACTERS = { min: 50_000, max: 4_000_000 };
+const SCANS_PER_INDEX = 3;
 
 function joinLabels(labels: readonly string[]): LabelChunk {
   const endOffsets = new Int32Array(labels.length);
@@ -41,6 +52,21 @@ function findOccurrences(
   return matchCount;
 }
 
+function* indexChunks(chunks: readonly LabelChunk[], labelCount: number) {
+  const endOffsets = new Int32Array(labelCount);
+  let code = 0;
+  for (const chunk of chunks) {
+    const chunkStart = endOffsets[code - 1] ?? 0;
+    for (let i = 0; i < chunk.endOffsets.length; i++) endOffsets[code++] = chunkStart + chunk.endOffsets[i]!;
+  }
+  return { endOffsets, index: yield* createBigramIndex(chunks.map(({ text }) => text).join('')) };
+}
+
+function isWorthIndexing({ characterCount, searchCount }: FoldedLabels): boolean {
+  const { min, max } = INDEXED_CHARACTERS;
+  return searchCount > SCANS_PER_INDEX && characterCount >= min && characterCount <= max;
+}
+
 /** The function that it returns gives the codes, ascending, whose labels contain `search` once both are folded. */
 function createLabelSearch(foldText: (text: string) => string, foldAscii = foldText) {
   const foldId = getObjectId(foldText);
@@ -53,25 +79,32 @@ function createLabelSearch(foldText: (text: string) => string, foldAscii = foldT
     return isAscii ? { text: foldAscii(text), endOffsets } : joinLabels(chunkLabels.map(foldText));
   }
 
-  function* foldKeptChunks(column: TextColumn): Steps<LabelChunk[]> {
+  function* foldKeptChunks(column: TextColumn): Steps<FoldedLabels> {
     const chunks: LabelChunk[] = [];
     let characterCount = 0;
     for (let firstCode = 0; firstCode < column.labels.length; firstCode += LABELS_PER_CHUNK) {
       const chunk = foldChunk(column, firstCode);
       characterCount += chunk.text.length;
-      if (characterCount > MAX_KEPT_CHARACTERS) return [];
+      if (characterCount > MAX_KEPT_CHARACTERS) return { chunks: [], characterCount, searchCount: 0 };
       chunks.push(chunk);
       yield;
     }
-    return chunks;
+    return { chunks, characterCount, searchCount: 0 };
   }
 
   function* findCodes(column: TextColumn, foldedSearch: string): Steps<Int32Array> {
-    const keptChunks = yield* getOrEncodeInSteps(`chunks:${foldId}`, [column], () => foldKeptChunks(column));
+    const folded = yield* getOrEncodeInSteps(`chunks:${foldId}`, [column], () => foldKeptChunks(column));
+    folded.searchCount++;
+    if (foldedSearch.length >= BIGRAM_LENGTH && isWorthIndexing(folded)) {
+      const { index, endOffsets } = yield* getOrEncodeInSteps(`bigrams:${foldId}`, [column], () =>
+        indexChunks(folded.chunks, column.labels.length),
+      );
+      return findPartsContaining(index, endOffsets, foldedSearch);
+    }
     const codes = new Int32Array(column.labels.length);
     let matchCount = 0;
     for (let firstCode = 0; firstCode < codes.length; firstCode += LABELS_PER_CHUNK) {
-      const keptChunk = keptChunks[firstCode / LABELS_PER_CHUNK];
+      const keptChunk = folded.chunks[firstCode / LABELS_PER_CHUNK];
       const chunk = keptChunk ?? foldChunk(column, firstCode);
       matchCount += findOccurrences(chunk, firstCode, foldedSearch, codes.subarray(matchCount));
       if (!keptChunk) yield;

@@ -53,9 +53,12 @@ export function countSelectedRows(selection: Selection): number {
 }
 
 function includesBlank(column: Column, { start, end }: RowRange): boolean {
-  return column.type === 'number'
-    ? column.values.subarray(start, end).includes(NaN)
-    : column.codes.subarray(start, end).includes(BLANK_CODE);
+  if (column.type === 'number') return column.values.subarray(start, end).includes(NaN);
+  const codes = column.codes.subarray(start, end);
+  // A Buffer finds a byte many times as fast.
+  const searched =
+    codes instanceof Uint8Array ? Buffer.from(codes.buffer, codes.byteOffset, codes.length) : codes;
+  return searched.includes(BLANK_CODE);
 }
 
 const findBlanks = memoizeByColumn((column: Column) =>

@@ -2,13 +2,15 @@ import { ROWS_PER_PAGE } from '@core/common/limits';
 import type { CellValue, Field } from '@core/datasets/fields';
 import type { RowSort } from '@core/queries/query';
 import type { TablePage } from '@core/queries/results';
+import { sum } from 'd3-array';
 
 import { BLANK_CODE, FIRST_VALUE_CODE, groupByValue, readCell } from './dictionary';
 import { filterByMask, listAllRows } from './kernels/filter-rows';
 import { sortRowsByCode } from './kernels/sort-rows';
-import { sortLabelCodes } from './label-order';
+import { sortLabelCodesInSteps, sortLeadingLabelCodes } from './label-order';
 import { countRows } from './scans';
 import type { Selection } from './selection';
+import type { Steps } from './steps';
 import { type Column, getColumn, type Table } from './table';
 import { getExactColumn } from './time-columns';
 
@@ -24,27 +26,35 @@ const CHUNK_LIMITS = { rowCount: 50_000, characterCount: 2_000_000 };
 /** Separators and quotation marks of a text, and the typical length of any other cell. */
 const CELL_CHARACTERS = { textOverhead: 3, other: 8 };
 
-/** Returns the code at each rank of the sort order. Blanks come last in both directions. */
-function createCodeLookup(column: Column, direction: RowSort['direction']): (rank: number) => number {
+/** Returns the code at each rank of the sort order, as far as the first `rowCount` rows reach. Blanks come last. */
+function* createCodeLookup(
+  column: Column,
+  direction: RowSort['direction'],
+  { rowCounts, rowCount }: { rowCounts: Int32Array; rowCount: number },
+): Steps<(rank: number) => number> {
+  if (column.type === 'text') {
+    const leadingCodes = yield* sortLeadingLabelCodes(column, direction);
+    if (sum(leadingCodes, (code) => rowCounts[code]) >= rowCount) return (rank) => leadingCodes[rank]!;
+  }
   const ascendingCodes =
     column.type === 'text'
-      ? sortLabelCodes(column)
-      : listAllRows(groupByValue(column).groupCount).subarray(FIRST_VALUE_CODE);
+      ? yield* sortLabelCodesInSteps(column)
+      : listAllRows(rowCounts.length).subarray(FIRST_VALUE_CODE);
   return (rank) =>
     ascendingCodes[direction === 'asc' ? rank : ascendingCodes.length - 1 - rank] ?? BLANK_CODE;
 }
 
 /** Sorts only the rows whose values reach the `pageSize` rows from `start`. Equal values stay in load order. */
-function findSortedPage(
+function* findSortedPage(
   selection: Selection,
   column: Column,
   direction: RowSort['direction'],
   start: number,
   pageSize: number,
-): Int32Array {
+): Steps<Int32Array> {
   const byValue = groupByValue(column);
   const rowCounts = countRows(selection, byValue);
-  const getCodeAt = createCodeLookup(column, direction);
+  const getCodeAt = yield* createCodeLookup(column, direction, { rowCounts, rowCount: start + pageSize });
   const mask = new Uint8Array(byValue.groupCount);
   const pageCodes: number[] = [];
   let skippedCount = 0;
@@ -96,13 +106,19 @@ function readRowChunk(columns: readonly Column[], rows: Int32Array): CellValue[]
 }
 
 /** Without `query.columns`, each row holds only its index in `table`. */
-export function readTablePage(table: Table, selection: Selection, query: PageQuery): TablePage {
+export function* readTablePage(table: Table, selection: Selection, query: PageQuery): Steps<TablePage> {
   const { columns, sort, rowOffset } = query;
   const pageColumns = columns.map((field) => getColumn(table, field));
 
-  function listRows(start: number, count: number): Int32Array {
+  function* listRows(start: number, count: number): Steps<Int32Array> {
     const rows = sort
-      ? findSortedPage(selection, getExactColumn(getColumn(table, sort.field)), sort.direction, start, count)
+      ? yield* findSortedPage(
+          selection,
+          getExactColumn(getColumn(table, sort.field)),
+          sort.direction,
+          start,
+          count,
+        )
       : selection.rows.subarray(start);
     return rows.subarray(0, count);
   }
@@ -110,8 +126,8 @@ export function readTablePage(table: Table, selection: Selection, query: PageQue
   const isChunk = rowOffset !== undefined;
   const pageIndex = isChunk ? 0 : clampPageIndex(query.pageIndex, selection.rows.length, ROWS_PER_PAGE);
   const rows = isChunk
-    ? listRows(rowOffset, CHUNK_LIMITS.rowCount)
-    : listRows(pageIndex * ROWS_PER_PAGE, ROWS_PER_PAGE);
+    ? yield* listRows(rowOffset, CHUNK_LIMITS.rowCount)
+    : yield* listRows(pageIndex * ROWS_PER_PAGE, ROWS_PER_PAGE);
   if (columns.length === 0) return { columns, rows: Array.from(rows, (row) => [row]), pageIndex };
   return { columns, rows: (isChunk ? readRowChunk : readRows)(pageColumns, rows), pageIndex };
 }

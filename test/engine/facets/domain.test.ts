@@ -30,6 +30,6 @@ it.each([
   ['a formula', getFormulaColumn(VISIBLE, compileText('if([region] = "West", "Unused", [region])'))],
   ['value groups', getFormulaColumn(VISIBLE, applyValueGroups(compileText('[region]'), VALUE_GROUPS))],
 ])('lists only the values that occur in the rows of %s', (_name, column) => {
-  const { codes } = getDomain({ column, domainRows: null });
+  const codes = getDomain({ column, domainRows: null }).listCodes();
   expect(Array.from(codes, (code) => decodeValue(column, code))).toEqual(['North']);
 });

@@ -161,6 +161,8 @@ it('gives each value that a search finds its metric, as DuckDB does', () =>
     const expected = await oracle.queryRows(`
       SELECT category AS value, (count(*) FILTER (${condition}))::INT AS count, ${getMetricSql(condition)} AS metricValue
       FROM ${openRows} GROUP BY category`);
+    // Opening the list keeps its totals. Half of the scenarios search without them.
+    if (request.pageIndex === 0) await runValues(datasets, { ...request, field: 'category', search: '' });
     const { values } = await runValues(datasets, { ...request, field: 'category', pageIndex: 0 });
     expect(values.map(roundFigures)).toEqual(
       values.map(({ value }) => roundFigures(expected.find((entry) => entry.value === value))),

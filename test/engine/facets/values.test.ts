@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { filterIn } from '../support/run-widget';
-import { createColumnDataset, STAFF } from './fixtures';
+import { createColumnDataset, STAFF, staff } from './fixtures';
 import { createFacetDataset, runValues } from './run-facets';
 
 describe('value search', () => {
@@ -44,6 +44,53 @@ describe('value search', () => {
     await expect(runValues([dataset], { field: 'name' })).rejects.toMatchObject({
       reason: 'fieldNotFilterable',
     });
+  });
+});
+
+describe("the totals that a field's list keeps", () => {
+  const salarySum = { measure: { field: 'salary', aggregation: 'sum' } };
+  const northOnly = [filterIn('site', 'North')];
+
+  async function searchAfterOpening(request, dataset = staff) {
+    await runValues([staff], { field: 'team', metric: salarySum });
+    const { values } = await runValues([dataset], {
+      field: 'team',
+      search: 'sal',
+      metric: salarySum,
+      ...request,
+    });
+    return values.map(({ count, metricValue }) => [count, metricValue]);
+  }
+
+  it.each([
+    ['the same request', {}, [3, 60]],
+    ["the field's own selection", { selections: [filterIn('team', 'Legal')] }, [3, 60]],
+    ['another selection', { selections: northOnly }, [2, 30]],
+    ['another filter', { filters: [{ field: 'salary', op: 'between', values: [15, null] }] }, [2, 50]],
+    ['another metric', { metric: { measure: { field: 'salary', aggregation: 'max' } } }, [3, 30]],
+    [
+      "a metric's own filter",
+      { metric: { ...salarySum, filters: [{ field: 'salary', op: 'in', values: [10] }] } },
+      [3, 10],
+    ],
+  ])('follow %s', async (_name, request, expected) => {
+    expect(await searchAfterOpening(request)).toEqual([expected]);
+  });
+
+  it("follow the widgets' own filters", async () => {
+    const rowScope = [[{ field: 'salary', op: 'between', values: [null, 25] }]];
+    expect(await searchAfterOpening({}, createFacetDataset(STAFF, { grants: [{ rowScope }] }))).toEqual([
+      [2, 30],
+    ]);
+  });
+
+  it('follow a new column', async () => {
+    const salary = STAFF.columns.get('salary');
+    const columns = new Map(STAFF.columns).set('salary', {
+      ...salary,
+      values: salary.values.map((value) => 2 * value),
+    });
+    expect(await searchAfterOpening({}, createFacetDataset({ ...STAFF, columns }))).toEqual([[3, 120]]);
   });
 });
 

@@ -4,7 +4,8 @@ import { OTHER_LABEL } from '@core/queries/results';
 
 import type { Aggregate } from '../aggregate';
 import { BLANK_CODE, decodeLabel } from '../dictionary';
-import { compareAlphabetically, createTextComparator } from '../label-order';
+import { compareAlphabetically } from '../kernels/compare-labels';
+import { createTextComparator } from '../label-order';
 import { allocateUint32 } from '../pooled-arrays';
 import { isYearColumn } from '../profile';
 import type { Column } from '../table';

@@ -31,9 +31,10 @@ import {
   listSourceMetrics,
 } from './facet-metrics';
 import type { FieldRows } from './field-rows';
+import { createTotalsKey } from './kept-totals';
 import { listFilterableFields } from './list-fields';
 import { listValues } from './list-values';
-import { type CountPlanner, createCountPlanner, getPlanFieldNames, listFullyFiltered } from './plan-count';
+import { type CountPlanner, createCountPlanner, listFullyFiltered } from './plan-count';
 import { applyPredicates, selectScopedRows } from './row-selector';
 
 /** The counted columns that a request holds in memory at once, unless more datasets than this share a field. */
@@ -79,8 +80,9 @@ function loadFieldRows(field: Field, planned: PlannedRequest, search = ''): Prom
   return Promise.all(
     plans.map(async (plan): Promise<FieldRows> => {
       const metric = planned.metric?.dataset === plan.dataset ? planned.metric : undefined;
+      const fieldNames = [...plan.fieldNames, ...(metric ? listMetricFieldNames(metric) : [])];
       const table = await plan.dataset.loadTable(
-        [...getPlanFieldNames(plan), ...(metric ? listMetricFieldNames(metric) : [])],
+        fieldNames,
         search ? (loaded) => prepareSearch(getColumn(loaded, plan.field), search) : undefined,
       );
       const selection = await runInTimeSlice(() => plan.selectRows(table, key));
@@ -94,6 +96,16 @@ function loadFieldRows(field: Field, planned: PlannedRequest, search = ''): Prom
           : selectScopedRows(table, { rowScope: plan.domain, predicates: [] }, scans).rows,
         inherited: plan.predicates.filter((predicate) => predicate.field.name === plan.field.name),
         selected: plan.selections.get(key) ?? [],
+        getTotalsKey: () =>
+          createTotalsKey(table, fieldNames, [
+            plan.field.name,
+            isCounted && [
+              plan.rowScope,
+              plan.predicates,
+              [...plan.selections].filter(([other]) => other !== key),
+            ],
+            metric && [metric.metric.expression, metric.predicates],
+          ]),
         metric: metric && {
           isAdditive: metric.metric.isAdditive,
           aggregate: (rows, grouping) =>
@@ -109,7 +121,7 @@ async function countMatchingRows({ planners, runInTimeSlice }: PlannedRequest): 
   if (plans.length === 0) return null;
   const rowCounts = await Promise.all(
     plans.map(async (plan) => {
-      const table = await plan.dataset.loadTable(getPlanFieldNames(plan));
+      const table = await plan.dataset.loadTable(plan.fieldNames);
       return runInTimeSlice(() => plan.selectRows(table).rows.length);
     }),
   );
@@ -122,7 +134,7 @@ async function previewMetric(
 ): Promise<MetricPreview | null> {
   if (!metric) return null;
   const plan = planners.find(({ dataset }) => dataset === metric.dataset)!.rowPlan;
-  const table = await metric.dataset.loadTable([...getPlanFieldNames(plan), ...listMetricFieldNames(metric)]);
+  const table = await metric.dataset.loadTable([...plan.fieldNames, ...listMetricFieldNames(metric)]);
   const skippedFilters = [...filters, ...selections].filter(
     (_filter, index) => !plan.filterIndexes.includes(index),
   );

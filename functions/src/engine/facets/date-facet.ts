@@ -7,6 +7,7 @@ import { resolveRelativeRange } from '@core/time/relative-range';
 
 import { BLANK_CODE, groupByValue } from '../dictionary';
 import { takeIntegers } from '../kernels/take-rows';
+import { getOrEncode } from '../memoize';
 import { parseDayRange, type Range } from '../ranges';
 import type { DateColumn } from '../table';
 import { getDomain } from './domain';
@@ -15,9 +16,16 @@ import { computeTimeline, type CountedDates, countRange, measureRanges } from '.
 
 type DateRows = FieldRows<DateColumn>;
 
+function getPresetRanges(calendar: Calendar): Range[] {
+  const { today, weekStart, fiscalYearStartMonth } = calendar;
+  return getOrEncode(`date-presets:${today}:${weekStart}:${fiscalYearStartMonth}`, [], () =>
+    DATE_PRESET_NAMES.map((preset) => parseDayRange(resolveRelativeRange(DATE_PRESETS[preset], calendar))),
+  );
+}
+
 function countDates(part: DateRows): CountedDates {
   const { column, selection, metric } = part;
-  const { codes } = getDomain(part);
+  const codes = getDomain(part).listCodes();
   const cumulativeCounts = new Float64Array(countSelectedCodes(part));
   for (let code = 1; code < cumulativeCounts.length; code++)
     cumulativeCounts[code]! += cumulativeCounts[code - 1]!;
@@ -40,9 +48,7 @@ export function computeDateFacet(
   const [firstDay, lastDay] = extent(
     countedParts.flatMap(({ domainDays }) => [...domainDays.subarray(0, 1), ...domainDays.subarray(-1)]),
   );
-  const presetRanges = DATE_PRESET_NAMES.map((preset) =>
-    parseDayRange(resolveRelativeRange(DATE_PRESETS[preset], calendar)),
-  );
+  const presetRanges = getPresetRanges(calendar);
   const mapPresets = <Figure>(measure: (range: Range) => Figure) =>
     Object.fromEntries(
       presetRanges.map((range, index) => [DATE_PRESET_NAMES[index], measure(range)]),

@@ -1,4 +1,4 @@
-import { BLANK_CODE, FIRST_VALUE_CODE, getDictionarySize } from '../dictionary';
+import { BLANK_CODE, getDictionarySize } from '../dictionary';
 import { filterCounted, listAllRows } from '../kernels/filter-rows';
 import { hasBlanks } from '../scans';
 import { type CodedColumn, countAllCodes, countCodes, type FieldRows } from './field-rows';
@@ -6,7 +6,7 @@ import { type CodedColumn, countAllCodes, countCodes, type FieldRows } from './f
 /** The values of a field that may be listed, whatever the filters. */
 export interface Domain {
   /** Ascending. */
-  codes: Int32Array;
+  listCodes: () => Int32Array;
   /** Those of the ascending `codes` that are in the domain. */
   filterCodes: (codes: Int32Array) => Int32Array;
   countFilledRows: () => number;
@@ -14,11 +14,12 @@ export interface Domain {
 
 /** A dictionary holds only values that occur, so the rows are read only to look for a blank. */
 function getWholeDomain(column: CodedColumn): Domain {
-  const isBlankListed = hasBlanks(column);
+  const filterCodes = (codes: Int32Array) =>
+    codes[0] === BLANK_CODE && !hasBlanks(column) ? codes.subarray(1) : codes;
   return {
-    codes: listAllRows(getDictionarySize(column)).subarray(isBlankListed ? BLANK_CODE : FIRST_VALUE_CODE),
-    filterCodes: (codes) => (!isBlankListed && codes[0] === BLANK_CODE ? codes.subarray(1) : codes),
-    countFilledRows: () => column.codes.length - (isBlankListed ? countAllCodes(column)[BLANK_CODE]! : 0),
+    listCodes: () => filterCodes(listAllRows(getDictionarySize(column))),
+    filterCodes,
+    countFilledRows: () => column.codes.length - (hasBlanks(column) ? countAllCodes(column)[BLANK_CODE]! : 0),
   };
 }
 
@@ -26,7 +27,7 @@ export function getDomain({ column, domainRows }: FieldRows<CodedColumn>): Domai
   if (!domainRows) return getWholeDomain(column);
   const counts = countCodes(column, domainRows);
   return {
-    codes: filterCounted(listAllRows(counts.length), counts),
+    listCodes: () => filterCounted(listAllRows(counts.length), counts),
     filterCodes: (codes) => filterCounted(codes, counts),
     countFilledRows: () => domainRows.length - counts[BLANK_CODE]!,
   };

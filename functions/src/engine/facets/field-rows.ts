@@ -20,6 +20,8 @@ export interface FieldRows<FieldColumn extends Column = Column> {
   inherited: readonly Predicate[];
   /** The field's own selection, which `selection` ignores. */
   selected: readonly Predicate[];
+  /** Equal for two parts, of any calls, only if they give each value the same count and metric. */
+  getTotalsKey: () => string;
   /** Present in the part of the metric's dataset. */
   metric?: { isAdditive: boolean; aggregate: (selection: Selection, grouping: Grouping) => Aggregate };
 }

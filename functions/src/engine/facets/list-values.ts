@@ -10,7 +10,7 @@ import { searchLabels } from '../label-search';
 import { createMask } from '../selection';
 import { runSteps } from '../steps';
 import { getDomain } from './domain';
-import { rankValues, type Tally, tallyValues, toTextColumn, type ValueRows } from './tally';
+import { mergeTallies, rankValues, type Tally, tallyKeptValues, toTextColumn, type ValueRows } from './tally';
 
 type ValuesRequest = ParsedQueryRequest<'values'>;
 
@@ -18,7 +18,9 @@ function listMatchingCodes(part: ValueRows, { search, onlySelected }: ValuesRequ
   const column = toTextColumn(part.column);
   const domain = getDomain({ ...part, column });
   const codes =
-    foldSearchText(search) === '' ? domain.codes : domain.filterCodes(runSteps(searchLabels(column, search)));
+    foldSearchText(search) === ''
+      ? domain.listCodes()
+      : domain.filterCodes(runSteps(searchLabels(column, search)));
   const masks = onlySelected ? part.selected.map((predicate) => createMask(part.column, predicate)) : [];
   return masks.reduce(filterCounted, codes);
 }
@@ -50,7 +52,7 @@ export function listValues(
   request: ValuesRequest,
 ): Pick<ValuesResult, 'values' | 'matchCount' | 'notFound'> {
   const { entries, order, pageIndex } = request;
-  const tally = tallyValues(parts, (part) => listMatchingCodes(part, request));
+  const tally = mergeTallies(parts.map((part) => tallyKeptValues(part, listMatchingCodes(part, request))));
   if (!entries) {
     const start = pageIndex * VALUES_PER_PAGE;
     return {

@@ -1,8 +1,6 @@
-import { range, sum } from 'd3-array';
+import type { NumberFacet } from '@core/api/facets';
 
-import type { HistogramScale, NumberFacet } from '@core/api/facets';
-import { removeFloatResidue } from '@core/common/float-residue';
-
+import { type Bins, countBins, createBins } from '../kernels/count-bins';
 import { filterByRange, listAllRows } from '../kernels/filter-rows';
 import { takeNumbers } from '../kernels/take-rows';
 import { getOrEncode, memoizeByColumn } from '../memoize';
@@ -27,9 +25,8 @@ function findExtent(values: Float64Array): { min: number; max: number } {
 /** Evenly spaced values, without blanks. */
 function takeSample(values: Float64Array): Float64Array {
   const sampleSize = Math.min(SAMPLE_SIZE, values.length);
-  const sample = new Float64Array(sampleSize).map(
-    (_zero, index) => values[Math.floor((index * values.length) / sampleSize)]!,
-  );
+  const sample = new Float64Array(sampleSize);
+  for (let i = 0; i < sampleSize; i++) sample[i] = values[Math.floor((i * values.length) / sampleSize)]!;
   if (!sample.includes(NaN)) return sample;
   const filledRows = filterByRange(listAllRows(values.length), values, UNBOUNDED_RANGE, false);
   return takeSample(takeNumbers(values, filledRows));
@@ -56,36 +53,20 @@ function mergeDistributions(left: Distribution, right: Distribution): Distributi
   };
 }
 
-function accumulateBins(
-  rows: Int32Array,
-  values: Float64Array,
-  { start, binWidth, binCount }: HistogramScale,
-): Int32Array {
-  const firstBin = Math.round(start / binWidth);
-  const lastIndex = binCount - 1;
-  const lowerEdges = new Float64Array(binCount).map((_zero, index) =>
-    index === 0 ? -Infinity : removeFloatResidue((firstBin + index) * binWidth),
-  );
-  const counts = new Int32Array(binCount);
-  for (let i = 0; i < rows.length; i++) {
-    const value = values[rows[i]!]!;
-    if (Number.isNaN(value)) continue;
-    // Arithmetic finds the nearest edge and a comparison picks its side, so rounding never misplaces a value.
-    const position = value / binWidth - firstBin + 0.5;
-    const edgeIndex = position < 0 ? 0 : position < lastIndex ? position | 0 : lastIndex;
-    counts[edgeIndex - +(value < lowerEdges[edgeIndex]!)]!++;
-  }
-  return counts;
+/** Null if every value is blank. */
+function chooseBins(distribution: Distribution): Bins | null {
+  return distribution.sample.length === 0 ? null : createBins(chooseHistogramScale(distribution));
 }
 
+const getColumnBins = memoizeByColumn((column: NumberColumn) => ({
+  bins: chooseBins(describeColumn(column)),
+}));
+
 /** The counts of all rows depend on no filter, so they are kept. */
-function countBins(
-  { column, selection: { rows } }: FieldRows<NumberColumn>,
-  scale: HistogramScale,
-): Int32Array {
-  const scanRows = () => accumulateBins(rows, column.values, scale);
+function countPartBins({ column, selection: { rows } }: FieldRows<NumberColumn>, bins: Bins): Int32Array {
+  const scanRows = () => countBins(rows, column.values, bins);
   return rows.length === column.values.length
-    ? getOrEncode(`bins:${JSON.stringify(scale)}`, [column], scanRows)
+    ? getOrEncode(`bins:${JSON.stringify(bins.scale)}`, [column], scanRows)
     : scanRows();
 }
 
@@ -93,12 +74,14 @@ export function computeNumberFacet(name: string, parts: readonly FieldRows<Numbe
   const distributions = parts.map(describeDomain);
   const distribution = distributions.reduce(mergeDistributions);
   const { min, max, decimalPlaces } = distribution;
-  if (distribution.sample.length === 0) return { type: 'number', name, decimalPlaces, histogram: null };
+  const isWholeColumn = parts.length === 1 && !parts[0]!.domainRows;
+  const bins = isWholeColumn ? getColumnBins(parts[0]!.column).bins : chooseBins(distribution);
+  if (!bins) return { type: 'number', name, decimalPlaces, histogram: null };
 
-  const scale = chooseHistogramScale(distribution);
-  const partCounts = parts
-    .filter((_part, index) => distributions[index]!.sample.length > 0)
-    .map((part) => countBins(part, scale));
-  const counts = range(scale.binCount).map((bin) => sum(partCounts, (binCounts) => binCounts[bin]));
-  return { type: 'number', name, decimalPlaces, histogram: { ...scale, min, max, counts } };
+  const counts = new Array<number>(bins.scale.binCount).fill(0);
+  for (const part of parts) {
+    const partCounts = countPartBins(part, bins);
+    for (let bin = 0; bin < counts.length; bin++) counts[bin]! += partCounts[bin]!;
+  }
+  return { type: 'number', name, decimalPlaces, histogram: { min, max, counts, ...bins.scale } };
 }

@@ -21,6 +21,8 @@ import { createRowSelector, type RowFilters, type RowSelector } from './row-sele
 interface CountPlan extends RowFilters, RowSelector {
   /** The filters that apply, as indexes of `[...filters, ...selections]`. */
   filterIndexes: number[];
+  /** The columns that carrying out the plan reads. */
+  fieldNames: string[];
 }
 
 interface FieldPlan extends CountPlan {
@@ -44,6 +46,14 @@ interface BoundGrant extends Grant {
   index: number;
   /** Parallel to `[...filters, ...selections]`, with null for one that the grant does not allow. */
   predicates: (Predicate | null)[];
+}
+
+function listScopePredicates(rowScope: RowScope): Predicate[] {
+  return isUnrestricted(rowScope) ? [] : rowScope.flat();
+}
+
+function listFieldNames(predicates: readonly Predicate[]): string[] {
+  return [...new Set(predicates.map(({ field }) => field.name))];
 }
 
 /** Binds a request's filters to each grant of `dataset`, once for all of its fields. */
@@ -74,7 +84,11 @@ export async function createCountPlanner(
         (index) => getFacetKey(isPeriodFilter(allFilters[index]!) ? PERIOD_FIELD : getPredicate(index).field),
       ),
     };
-    return { ...rowFilters, filterIndexes, ...createRowSelector(rowFilters, scans) };
+    const fieldNames = listFieldNames([
+      ...filterIndexes.map(getPredicate),
+      ...listScopePredicates(rowFilters.rowScope),
+    ]);
+    return { filterIndexes, fieldNames, ...rowFilters, ...createRowSelector(rowFilters, scans) };
   }
 
   /**
@@ -101,11 +115,14 @@ export async function createCountPlanner(
     if (!field) return null;
     const openGrants = boundGrants.filter(({ fields }) => fields.some(({ name }) => name === field.name));
     const plan = openGrants.length === boundGrants.length ? rowPlan : planRows(openGrants);
-    return { field, domain: openGrants.flatMap(({ rowScope }) => rowScope), ...plan };
+    const domain = openGrants.flatMap(({ rowScope }) => rowScope);
+    const fieldNames = [
+      ...new Set([...plan.fieldNames, ...listFieldNames(listScopePredicates(domain)), field.name]),
+    ];
+    return { field, domain, ...plan, fieldNames };
   }
 
-  if (rowPlan.filterIndexes.length > 0)
-    await dataset.loadTable(getPlanFieldNames(rowPlan), rowPlan.prepareRows);
+  if (rowPlan.filterIndexes.length > 0) await dataset.loadTable(rowPlan.fieldNames, rowPlan.prepareRows);
   const appliedFilters = rowPlan.filterIndexes.map((index) => allFilters[index]!);
   return { dataset, stamp: await addFilterVersions(dataset, appliedFilters), rowPlan, planFieldCount };
 }
@@ -114,12 +131,4 @@ export async function createCountPlanner(
 export function listFullyFiltered<Plan extends CountPlan>(plans: readonly Plan[]): Plan[] {
   const filterCount = new Set(plans.flatMap(({ filterIndexes }) => filterIndexes)).size;
   return plans.filter(({ filterIndexes }) => filterIndexes.length === filterCount);
-}
-
-/** The columns that carrying out `plan` reads. */
-export function getPlanFieldNames(plan: CountPlan | FieldPlan): string[] {
-  const rowScopes = 'field' in plan ? [plan.rowScope, plan.domain] : [plan.rowScope];
-  const scopePredicates = rowScopes.filter((rowScope) => !isUnrestricted(rowScope)).flat(2);
-  const predicates = [plan.predicates, ...plan.selections.values(), scopePredicates].flat();
-  return [...new Set([...predicates, ...('field' in plan ? [plan] : [])].map(({ field }) => field.name))];
 }

@@ -4,26 +4,24 @@ import type { ValueCount, ValueOrder } from '@core/api/facets';
 
 import { toResultValue } from '../aggregate';
 import { BLANK_CODE, getSortedValues, groupByValue } from '../dictionary';
+import { compareAlphabetically } from '../kernels/compare-labels';
 import { filterByMask, listAllRows } from '../kernels/filter-rows';
 import { type Comparator, sortRange } from '../kernels/sort-range';
-import { compareAlphabetically } from '../label-order';
 import { getObjectId, memoizeByColumn } from '../memoize';
 import { countRows } from '../scans';
 import { narrowSelection } from '../selection';
 import type { NumberColumn, TextColumn } from '../table';
 import { createPositionComparator, getValuePositions } from '../value-order';
 import { countSelectedCodes, type FieldRows } from './field-rows';
+import { findKeptTotals, keepTotals, type Totals } from './kept-totals';
 
 export type ValueRows = FieldRows<TextColumn | NumberColumn>;
 
 /** Figures by label. The empty label is the blank. */
-export interface Tally {
+export interface Tally extends Totals {
   /** The entries to list, as indexes of the other arrays. */
   codes: Int32Array;
   labels: readonly string[];
-  counts: Int32Array;
-  /** NaN where the metric has no value. */
-  metricValues?: Float64Array;
   /** By label: the field's own order of values. Empty if it has none. */
   positions: ReadonlyMap<string, number>;
 }
@@ -70,20 +68,36 @@ function tallyFewValues({ column, selection, metric }: ValueRows, codes: Int32Ar
   };
 }
 
-function tallyPart(part: ValueRows, codes: Int32Array): Tally {
-  const column = toTextColumn(part.column);
-  const unlistedCount = column.labels.length - codes.length;
-  if (part.metric && unlistedCount * ROWS_PER_GROUP > column.codes.length) return tallyFewValues(part, codes);
+function computeTotals(part: ValueRows): Totals {
   return {
-    codes,
-    labels: column.labels,
-    counts: countSelectedCodes({ ...part, column }),
+    counts: countSelectedCodes({ ...part, column: toTextColumn(part.column) }),
     metricValues: part.metric?.aggregate(part.selection, groupByValue(part.column)).computeValues(),
-    positions: getValuePositions(column),
   };
 }
 
-function mergeTallies(tallies: readonly Tally[]): Tally {
+/** The figures of the values with the ascending `codes`. */
+export function tallyValues(part: ValueRows, codes: Int32Array, totals = computeTotals(part)): Tally {
+  const column = toTextColumn(part.column);
+  return { codes, labels: column.labels, positions: getValuePositions(column), ...totals };
+}
+
+/**
+ * As `tallyValues`, for a field's list. Its totals are kept, so that searching, paging and sorting it read no row.
+ * A search that finds none kept reads only the rows of its matches.
+ */
+export function tallyKeptValues(part: ValueRows, codes: Int32Array): Tally {
+  const key = part.getTotalsKey();
+  const totals = findKeptTotals(key);
+  if (totals) return tallyValues(part, codes, totals);
+  const column = toTextColumn(part.column);
+  const unlistedCount = column.labels.length - codes.length;
+  if (part.metric && unlistedCount * ROWS_PER_GROUP > column.codes.length) return tallyFewValues(part, codes);
+  return tallyValues(part, codes, keepTotals(key, computeTotals(part)));
+}
+
+/** Adds up the figures of equal labels in several datasets. */
+export function mergeTallies(tallies: readonly Tally[]): Tally {
+  if (tallies.length === 1) return tallies[0]!;
   const capacity = sum(tallies, ({ codes }) => codes.length);
   const counts = new Int32Array(capacity);
   const hasMetric = tallies.some((tally) => tally.metricValues);
@@ -106,15 +120,6 @@ function mergeTallies(tallies: readonly Tally[]): Tally {
     metricValues,
     positions,
   };
-}
-
-/** The figures, over all `parts`, of the values that `listCodes` gives for each. */
-export function tallyValues<Part extends ValueRows>(
-  parts: readonly Part[],
-  listCodes: (part: Part, index: number) => Int32Array,
-): Tally {
-  const tallies = parts.map((part, index) => tallyPart(part, listCodes(part, index)));
-  return tallies.length === 1 ? tallies[0]! : mergeTallies(tallies);
 }
 
 /** Values without a metric come last in either direction. Equal ones go by label. */

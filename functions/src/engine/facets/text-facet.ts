@@ -3,10 +3,11 @@ import { sum } from 'd3-array';
 import { MAX_FACET_VALUES, type TextFacet, type ValueCount, type ValueOrder } from '@core/api/facets';
 
 import { BLANK_CODE, getCodesByLabel } from '../dictionary';
+import { findRowIndex } from '../kernels/filter-rows';
 import type { TextColumn } from '../table';
-import { type Domain, getDomain } from './domain';
+import { getDomain } from './domain';
 import type { FieldRows } from './field-rows';
-import { rankValues, readEntry, tallyValues } from './tally';
+import { mergeTallies, rankValues, readEntry, type Tally, tallyValues } from './tally';
 
 type TextRows = FieldRows<TextColumn>;
 
@@ -21,16 +22,19 @@ function listPickedLabels(parts: readonly TextRows[]): string[] {
 }
 
 /** A picked value outside the domain gets the same answer as one that no row has. */
-function listPinnedValues(parts: readonly TextRows[], domains: readonly Domain[]): ValueCount[] {
+function listPinnedValues(parts: readonly TextRows[], tallies: readonly Tally[]): ValueCount[] {
   const labels = listPickedLabels(parts);
-  if (domains.some(({ codes }) => codes[0] === BLANK_CODE)) labels.push('');
+  if (tallies.some(({ codes }) => codes[0] === BLANK_CODE)) labels.push('');
   if (labels.length === 0) return [];
-  const tally = tallyValues(parts, ({ column }, index) => {
-    const codes = labels.flatMap((label) =>
-      label === '' ? BLANK_CODE : (getCodesByLabel(column).get(label) ?? []),
-    );
-    return domains[index]!.filterCodes(Int32Array.from(new Set(codes)).sort());
-  });
+  const tally = mergeTallies(
+    tallies.map((partTally, index) => {
+      const { column } = parts[index]!;
+      const codes = [...new Set(labels)]
+        .flatMap((label) => (label === '' ? BLANK_CODE : (getCodesByLabel(column).get(label) ?? [])))
+        .filter((code) => partTally.codes[findRowIndex(partTally.codes, code)] === code);
+      return { ...partTally, codes: Int32Array.from(codes) };
+    }),
+  );
   const entries = new Map(Array.from(tally.codes, (code) => [tally.labels[code], readEntry(tally, code)]));
   return labels.map(
     (value) => entries.get(value) ?? { value, count: 0, ...(tally.metricValues && { metricValue: null }) },
@@ -43,7 +47,8 @@ export function computeTextFacet(
   order: ValueOrder | undefined,
 ): TextFacet {
   const domains = parts.map(getDomain);
-  const tally = tallyValues(parts, (_part, index) => domains[index]!.codes);
+  const tallies = parts.map((part, index) => tallyValues(part, domains[index]!.listCodes()));
+  const tally = mergeTallies(tallies);
   const valueCount = tally.codes.length;
   const isIdentifier =
     valueCount > MAX_FACET_VALUES &&
@@ -54,6 +59,6 @@ export function computeTextFacet(
     valueCount,
     ...(isIdentifier && { isIdentifier }),
     values: rankValues(tally, order, 0, MAX_FACET_VALUES),
-    pinnedValues: listPinnedValues(parts, domains),
+    pinnedValues: listPinnedValues(parts, tallies),
   };
 }

@@ -1,6 +1,7 @@
 // A radix sort that comes close to a numeric collator's order. It ignores letter case, accents and long suffixes.
 import type { Steps } from '../steps';
 import { accumulateRowCounts } from './accumulate';
+import { compareBaseLetters, isDigit, ZERO_CHAR_CODE } from './compare-labels';
 import { listAllRows } from './filter-rows';
 import { sortRowsByCode } from './sort-rows';
 
@@ -8,13 +9,6 @@ import { sortRowsByCode } from './sort-rows';
 const MAX_KEY_LENGTH = 40;
 const LABELS_PER_STEP = 16_384;
 const CHAR_CODE_COUNT = 2 ** 16;
-const ZERO_CHAR_CODE = '0'.charCodeAt(0);
-
-const compareBaseLetters = new Intl.Collator('en', { sensitivity: 'base' }).compare;
-
-function isDigit(charCode: number): boolean {
-  return charCode >= ZERO_CHAR_CODE && charCode <= ZERO_CHAR_CODE + 9;
-}
 
 function* visitLabels(labels: readonly string[], visit: (label: string, index: number) => void): Steps<void> {
   for (let start = 0; start < labels.length; start += LABELS_PER_STEP) {

@@ -91,12 +91,11 @@ function planRows(query: Query<'rows'>, scope: QueryScope): ShapePlan<DataByShap
   const metric = query.metric === undefined ? null : compileMetric(query.metric, scope);
   return {
     inputs: [...columns, ...(sort ? [sort.field] : []), ...(metric?.inputs ?? [])],
-    sortedFields: sort ? [sort.field] : [],
-    compute: ({ table, selection }) => {
+    *compute({ table, selection }) {
       const shown = metric ? selectMetricRows(table, selection, metric) : selection;
       return {
         rowCount: shown.rows.length,
-        table: readTablePage(table, shown, { columns, sort, pageIndex, rowOffset }),
+        table: yield* readTablePage(table, shown, { columns, sort, pageIndex, rowOffset }),
       };
     },
   };
