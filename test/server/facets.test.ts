@@ -178,7 +178,7 @@ describe('the portal', () => {
     expect(
       getAll.mock.calls
         .flat()
-        .map((ref) => ref.parent.id)
+        .flatMap((ref) => ref.parent?.id ?? [])
         .sort(),
     ).toEqual(['datasets', 'members', 'workspaces']);
     expect(runQuery.mock.settledResults.map(({ value }) => value.size)).toEqual([1]);

@@ -1,7 +1,7 @@
 import { DomainError } from '@core/errors/domain-error';
 import { hasPermission, type Permission } from '@core/workspaces/permissions';
 import { getMemberId, type Member, memberSchema } from '@core/workspaces/workspaces';
-import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import { getDatabase, parseDocument } from './firebase';
 
@@ -13,10 +13,9 @@ export function getMemberRef(workspaceId: string, userId: string): DocumentRefer
   return getDatabase().collection('members').doc(getMemberId(workspaceId, userId));
 }
 
-/** Returns the member in `snapshot`; throws if there is none or if the role lacks `permission`. */
-export function authorizeMember(snapshot: DocumentSnapshot, permission: Permission): Member {
-  if (!snapshot.exists) throw new DomainError('notMember');
-  const member = parseDocument(memberSchema, snapshot);
+/** Returns `member`; throws if it is null or if its role lacks `permission`. */
+export function authorizeMember(member: Member | null, permission: Permission): Member {
+  if (!member) throw new DomainError('notMember');
   if (!hasPermission(member.role, permission)) throw new DomainError('roleNotAllowed');
   return member;
 }
@@ -29,5 +28,6 @@ export async function requireMember(
   transaction?: Transaction,
 ): Promise<Member> {
   const memberRef = getMemberRef(workspaceId, userId);
-  return authorizeMember(await (transaction ? transaction.get(memberRef) : memberRef.get()), permission);
+  const snapshot = await (transaction ? transaction.get(memberRef) : memberRef.get());
+  return authorizeMember(snapshot.exists ? parseDocument(memberSchema, snapshot) : null, permission);
 }

@@ -3,7 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { Steps } from '../engine/steps';
 
-const SLICE_MS = 40;
+/** Short, because a Firestore read advances only between slices, and needs several turns of the event loop. */
+const SLICE_MS = 0.25;
 
 let currentSlice: { deadlineMs: number; end: Promise<unknown> } | null = null;
 

@@ -5,7 +5,7 @@ import type { ResultHeader } from '@core/queries/results';
 import { formatIsoDate } from '@core/time/calendar';
 
 import { listAppliedFilters } from '../engine/applied-filters';
-import type { ScanCache } from '../engine/memoize';
+import { memoizeOn, type ScanCache } from '../engine/memoize';
 import {
   addFilterVersions,
   bindCallerFilters,
@@ -18,31 +18,25 @@ import type { DataSource } from './data-source';
 import { loadBudgets } from './load-budgets';
 import type { QueryContext } from './query-context';
 
-/**
- * Binds the caller's `filters` to the fields open to them, and describes the answer that they will get. The query's
- * own metric filters move into `predicates` too, since they must read rows before the query can be planned.
- */
-export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'window'>>(
-  query: OwnQuery,
+interface BoundFilters {
+  predicates: Predicate[];
+  header: Omit<ResultHeader, 'rowCount' | 'applied'>;
+}
+
+/** Binds the caller's `filters` to the fields open to them, and describes the answers that they will get. */
+async function bindCallerView(
   source: DataSource,
   filters: readonly Filter[],
   scans: ScanCache,
-): Promise<{
-  boundQuery: OwnQuery;
-  predicates: Predicate[];
-  header: Omit<ResultHeader, 'rowCount' | 'applied'>;
-}> {
-  const [openFields, callerPredicates, ownPredicates] = await Promise.all([
-    source.getOpenFields(),
-    bindCallerFilters(filters, source, scans),
-    bindOwnMetricFilters(query, filters, source, scans),
-  ]);
+): Promise<BoundFilters> {
+  const openFields = await source.getOpenFields();
+  const predicates = await bindCallerFilters(filters, source, scans);
   // In the caller's own words, which reveal no new name of a closed field.
-  const skippedFilters = filters.filter((_filter, index) => !callerPredicates[index]);
+  const skippedFilters = filters.filter((_filter, index) => !predicates[index]);
   const notApplied = [...new Set(skippedFilters.map(({ field }) => field))];
   const stamp = await addFilterVersions(
     source,
-    filters.filter((_filter, index) => callerPredicates[index]),
+    filters.filter((_filter, index) => predicates[index]),
   );
   const { calendar, mainDate } = source;
   const header = {
@@ -52,9 +46,29 @@ export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'wind
     ...(mainDate && findField(openFields, mainDate.name) && { periodField: mainDate.name }),
     ...(!source.canBuild && { openFields: openFields.map(({ name }) => name) }),
   };
+  return { predicates: predicates.filter((predicate) => predicate !== null), header };
+}
+
+/**
+ * Requests with equal `filters` get the same predicates, by whose identity the engine shares work. The query's own
+ * metric filters move into `predicates` too, since they must read rows before the query can be planned.
+ */
+export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'window'>>(
+  query: OwnQuery,
+  source: DataSource,
+  filters: readonly Filter[],
+  scans: ScanCache,
+): Promise<BoundFilters & { boundQuery: OwnQuery }> {
+  const { predicates, header } = await memoizeOn(source, JSON.stringify(filters), () =>
+    bindCallerView(source, filters, scans),
+  );
+  const ownPredicates = await bindOwnMetricFilters(query, filters, source, scans);
   return {
-    boundQuery: { ...query, filters: query.filters.filter(isRowFilter), openFields: header.openFields },
-    predicates: [...callerPredicates.filter((predicate) => predicate !== null), ...ownPredicates],
+    boundQuery: Object.assign({}, query, {
+      filters: query.filters.filter(isRowFilter),
+      openFields: header.openFields,
+    }),
+    predicates: predicates.concat(ownPredicates),
     header,
   };
 }

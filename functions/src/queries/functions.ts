@@ -17,6 +17,7 @@ import { type Caller, defineCallable } from '../platform/callable';
 import { toDomainError } from '../platform/errors';
 import { consumeInstanceRateLimit, type RateLimit } from '../platform/rate-limit';
 import { createResponseSizeCheck } from '../platform/response-size';
+import { answerOnCurrentDocuments, type DocumentReader } from './document-reader';
 import { queryDatasets, queryRestrictions } from './handlers/access';
 import { queryCatalog } from './handlers/catalog';
 import { queryChange } from './handlers/change';
@@ -69,19 +70,27 @@ function dispatchRequest<Kind extends QueryKind>(
 }
 
 /** The Firebase SDK sends an undefined property as null. Nulls in arrays are values, and stay. */
-function omitNullProperties(input: object): object {
-  return JSON.parse(JSON.stringify(input, (_key, value: unknown) => value ?? undefined)) as object;
+function omitNullProperties(input: unknown): unknown {
+  if (typeof input !== 'object' || input === null) return input;
+  if (Array.isArray(input)) return input.map(omitNullProperties);
+  const output: Record<string, unknown> = {};
+  for (const [key, value] of Object.entries(input)) {
+    if (value !== null && value !== undefined) output[key] = omitNullProperties(value);
+  }
+  return output;
 }
 
 /** Returns the call's context for a request's `viewAs`. */
 type ContextResolver = (viewAs?: string) => QueryContext;
 
-function createContextResolver(caller: Caller): ContextResolver {
+function createContextResolver(caller: Caller, readDocument: DocumentReader): ContextResolver {
   const contexts = new Map<string | undefined, QueryContext>();
   return (viewAs) => {
     const context =
       contexts.get(viewAs) ??
-      (viewAs ? createQueryContext({ userId: viewAs }, caller) : createQueryContext(caller));
+      (viewAs
+        ? createQueryContext({ userId: viewAs }, { inspector: caller, readDocument })
+        : createQueryContext(caller, { readDocument }));
     contexts.set(viewAs, context);
     return context;
   };
@@ -90,7 +99,7 @@ function createContextResolver(caller: Caller): ContextResolver {
 async function answerRequest(input: unknown, getContext: ContextResolver) {
   const request = parseInput(
     queryRequestSchema,
-    typeof input === 'object' && input ? { kind: 'widget', ...omitNullProperties(input) } : input,
+    typeof input === 'object' && input ? { kind: 'widget', ...(omitNullProperties(input) as object) } : input,
   );
   const { viewAs } = parseInput(viewAsSchema, input);
   return dispatchRequest(request.kind, request, getContext(viewAs ?? undefined));
@@ -120,10 +129,11 @@ export function createQueryFunctions(options: CallableOptions = AGGREGATE_OPTION
     'aggregate',
     async (input, caller) => {
       consumeInstanceRateLimit(QUERY_LIMIT, caller.userId);
-      const getContext = createContextResolver(caller);
-      if (!('requests' in input)) return answerRequest(input, getContext);
+      const answerCall = <Result>(answer: (getContext: ContextResolver) => Promise<Result>) =>
+        answerOnCurrentDocuments((readDocument) => answer(createContextResolver(caller, readDocument)));
+      if (!('requests' in input)) return answerCall((getContext) => answerRequest(input, getContext));
       const { requests } = parseInput(queryBatchSchema, input);
-      const results = await answerBatch(requests, getContext);
+      const results = await answerCall((getContext) => answerBatch(requests, getContext));
       if (results.some((result) => 'error' in result && result.error.reason === 'notMember'))
         await requireAccount(caller.userId);
       return { results };

@@ -9,9 +9,13 @@ import { canReadDashboard, hasPermission } from '@core/workspaces/permissions';
 
 import type { StoredDataset } from '../datasets/stored-dataset';
 import { createScanCache, memoizeOn, type ScanCache } from '../engine/memoize';
-import type { Caller } from '../platform/callable';
 import { createDataSource, type DataSource } from './data-source';
-import { createQueryDocuments, type QueryReaders, type QueryUser } from './query-documents';
+import {
+  createQueryDocuments,
+  type QueryOptions,
+  type QueryReaders,
+  type QueryUser,
+} from './query-documents';
 
 interface WidgetTarget {
   widgetId?: string;
@@ -47,11 +51,11 @@ function canAllRead(readers: QueryReaders, dashboard: Dashboard): boolean {
 }
 
 /**
- * Decides what `user`, who need not be signed in, may query. With `inspector`, who views as them, it is limited to
+ * Decides what `user`, who need not be signed in, may query. With an `inspector`, who views as them, it is limited to
  * what both may see. A context serves one call, so every decision rests on documents that it read or validated.
  */
-export function createQueryContext(user: QueryUser, inspector?: Caller): QueryContext {
-  const documents = createQueryDocuments(user, inspector);
+export function createQueryContext(user: QueryUser, options?: QueryOptions): QueryContext {
+  const documents = createQueryDocuments(user, options);
   const sourcesByKey = new Map<string, DataSource>();
 
   async function readWidgets(dashboard: Dashboard | null, datasetId: string): Promise<WidgetDefinition[]> {

@@ -4,10 +4,9 @@ import type { Calendar } from '@core/time/calendar';
 import { getCalendar } from '@core/time/time-zone';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { hasPermission } from '@core/workspaces/permissions';
-import { type Member, workspaceSchema } from '@core/workspaces/workspaces';
-import DataLoader from 'dataloader';
-import type { DocumentData, DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import { type Member, memberSchema, workspaceSchema } from '@core/workspaces/workspaces';
+import type { DocumentData } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import type { RowReader } from '../access/row-access';
 import { getDashboardCollection } from '../dashboards/dashboard-access';
@@ -16,9 +15,9 @@ import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datas
 import { createSharedCache } from '../memory/shared-cache';
 import { readVerifiedEmails } from '../platform/accounts';
 import type { Caller } from '../platform/callable';
-import { getDatabase, parseDocument } from '../platform/firebase';
+import { getDatabase } from '../platform/firebase';
 import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
-import { limitReadDuration } from '../platform/read-timeout';
+import { createDocumentReader, type DocumentReader } from './document-reader';
 import { createPublishedWidgetLoader, readPublishedDashboards } from './published-dashboards';
 
 /** Whom a query is answered for. Without `email`, their verified address is looked up. */
@@ -26,6 +25,12 @@ export type QueryUser = Pick<Caller, 'userId'> & Partial<Caller>;
 
 /** The member whom a query is answered for, then whoever views as them. It shows only what each of them may see. */
 export type QueryReaders = [Member & RowReader, ...RowReader[]];
+
+export interface QueryOptions {
+  /** Who views as the user. */
+  inspector?: Caller;
+  readDocument?: DocumentReader;
+}
 
 export type ZonedCalendar = Calendar & { timeZone: string };
 
@@ -35,7 +40,7 @@ interface References {
   datasetIds: readonly string[];
 }
 
-/** The reads of one call. Each document is read once, and concurrent reads share one round trip. */
+/** The reads of one call. */
 interface QueryDocuments {
   /** Throws unless all of them are members. */
   readReaders: (workspaceId: string) => Promise<QueryReaders>;
@@ -64,15 +69,8 @@ const knownReferences = createSharedCache<References>();
 /** Likewise, by dataset id: the datasets that it looks up. */
 const knownLookups = createSharedCache<string[]>();
 
-/** By path and update time. Every call still reads the document, and only skips parsing it again. */
-const parsedDocuments = createSharedCache();
-
-/** Each collection must have one `schema`. Never modify the result. */
-function parseSharedDocument<Schema extends z.ZodType<object>>(schema: Schema, snapshot: DocumentSnapshot) {
-  if (!snapshot.updateTime) return null;
-  const key = `${snapshot.ref.path}/${snapshot.updateTime.valueOf()}`;
-  return parsedDocuments.getOrCompute(key, () => parseDocument(schema, snapshot)) as z.output<Schema>;
-}
+/** Owners write widgets directly, so a stored one may be invalid. */
+const storedWidgetSchema = z.looseObject({});
 
 function memoizeById<Value, Id = string>(read: (id: Id) => Promise<Value>): (id: Id) => Promise<Value> {
   const reads = new Map<Id, Promise<Value>>();
@@ -83,27 +81,25 @@ function memoizeById<Value, Id = string>(read: (id: Id) => Promise<Value>): (id:
   };
 }
 
-export function createQueryDocuments({ userId, email }: QueryUser, inspector?: Caller): QueryDocuments {
-  const database = getDatabase();
-  const loader = new DataLoader<DocumentReference, DocumentSnapshot, string>(
-    (refs) => limitReadDuration(database.getAll(...refs)),
-    { cacheKeyFn: (ref) => ref.path },
-  );
-
-  async function readDocument<Schema extends z.ZodType<object>>(schema: Schema, ref: DocumentReference) {
-    return parseSharedDocument(schema, await loader.load(ref));
-  }
+export function createQueryDocuments(
+  { userId, email }: QueryUser,
+  { inspector, readDocument = createDocumentReader() }: QueryOptions = {},
+): QueryDocuments {
+  const readMember = (workspaceId: string, memberUserId: string) =>
+    readDocument(memberSchema, getMemberRef(workspaceId, memberUserId));
+  const readWorkspace = memoizeById((id: string) => readDocument(workspaceSchema, getWorkspaceRef(id)));
+  const readOwnMember = memoizeById((workspaceId: string) => readMember(workspaceId, userId));
 
   async function readReaders(workspaceId: string): Promise<QueryReaders> {
     const inspectors: RowReader[] = [];
     // First, so that only analysts and admins learn who is a member.
     if (inspector) {
-      const member = authorizeMember(await loader.load(getMemberRef(workspaceId, inspector.userId)), 'build');
+      const member = authorizeMember(await readMember(workspaceId, inspector.userId), 'build');
       inspectors.push({ ...member, email: inspector.email });
     }
-    const snapshot = await loader.load(getMemberRef(workspaceId, userId));
-    if (inspector && !snapshot.exists) throw new DomainError('memberNotFound');
-    const member = authorizeMember(snapshot, 'view');
+    const ownMember = await readOwnMember(workspaceId);
+    if (inspector && !ownMember) throw new DomainError('memberNotFound');
+    const member = authorizeMember(ownMember, 'view');
     const isEmailHidden = inspectors.some(
       (other) => other.userId !== userId && !hasPermission(other.role, 'administer'),
     );
@@ -129,7 +125,9 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
     if (getDashboardIdOfWidget(widgetId) !== dashboard.id || !dashboard.widgetIds.includes(widgetId))
       return undefined;
     if (dashboard.state === 'published') return loadPublishedWidget(dashboard, widgetId);
-    return (await loader.load(database.collection('widgets').doc(widgetId))).data();
+    return (
+      (await readDocument(storedWidgetSchema, getDatabase().collection('widgets').doc(widgetId))) ?? undefined
+    );
   }
 
   async function readValidWidgets(dashboard: Dashboard): Promise<WidgetDefinition[]> {
@@ -137,14 +135,14 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
     return widgets.flatMap((widget) => widgetDefinitionSchema.safeParse(widget).data ?? []);
   }
 
-  // loadMany never rejects; a failed read surfaces where its document is used.
+  const readDataset = memoizeById((id: string) => readDocument(storedDatasetSchema, getDatasetRef(id)));
+  // A failed read surfaces where its document is used.
   const prefetchWorkspace = memoizeById((id: string) =>
-    loader.loadMany([getMemberRef(id, userId), getWorkspaceRef(id)]),
+    Promise.allSettled([readOwnMember(id), readWorkspace(id)]),
   );
   const prefetchDataset = memoizeById((id: string) =>
-    loader.loadMany([id, ...(knownLookups.get(id) ?? [])].map(getDatasetRef)),
+    Promise.allSettled([id, ...(knownLookups.get(id) ?? [])].map(readDataset)),
   );
-  const readDataset = memoizeById((id: string) => readDocument(storedDatasetSchema, getDatasetRef(id)));
 
   function prefetch({ workspaceId, datasetIds }: References): void {
     void prefetchWorkspace(workspaceId);
@@ -154,7 +152,7 @@ export function createQueryDocuments({ userId, email }: QueryUser, inspector?: C
   return {
     readReaders: memoizeById(readReaders),
     readCalendar: memoizeById(async (workspaceId) => {
-      const workspace = await readDocument(workspaceSchema, getWorkspaceRef(workspaceId));
+      const workspace = await readWorkspace(workspaceId);
       return workspace && { ...getCalendar(workspace, Date.now()), timeZone: workspace.timeZone };
     }),
     readDashboard: memoizeById(

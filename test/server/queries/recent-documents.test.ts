@@ -1,0 +1,96 @@
+import { getDatabase } from '@server/platform/firebase';
+import { RECENT_DOCUMENT_MS } from '@server/queries/document-reader';
+import { DocumentReference } from 'firebase-admin/firestore';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+
+import { NORTH, publishOrders, setUpGroup } from '../access/support';
+
+afterEach(() => {
+  vi.restoreAllMocks();
+  vi.useRealTimers();
+});
+
+/** A team whose viewer has just queried a published total of 22. */
+async function setUpRecentCall() {
+  const team = await setUpGroup();
+  const orders = await publishOrders(team);
+  await orders.queryTotal(team.viewer);
+  return { ...team, ...orders, queryAgain: () => orders.queryTotal(team.viewer) };
+}
+
+/** The collections in each round trip of `call`, and whether it asked for whole documents. */
+async function recordRoundTrips(call) {
+  const getAll = vi.spyOn(getDatabase(), 'getAll');
+  await call();
+  return getAll.mock.calls.map((parameters) => {
+    const refs = parameters.filter((parameter) => parameter instanceof DocumentReference);
+    return {
+      collections: refs.map((ref) => ref.parent.id).sort(),
+      isWhole: refs.length === parameters.length,
+    };
+  });
+}
+
+describe('the very next call', () => {
+  test('is refused to a removed member', async () => {
+    const { admin, viewer, workspaceId, queryAgain } = await setUpRecentCall();
+    await admin.call('removeMember', { workspaceId, userId: viewer.userId });
+    await expect(queryAgain()).rejects.toMatchObject({ details: { reason: 'notMember' } });
+  });
+
+  test('is refused once the dashboard is unpublished', async () => {
+    const { owner, dashboardId, queryAgain } = await setUpRecentCall();
+    await owner.call('setDashboardState', { dashboardId, state: 'draft' });
+    await expect(queryAgain()).rejects.toMatchObject({ details: { reason: 'dashboardNotReadable' } });
+  });
+
+  test('is answered once the dashboard is published again', async () => {
+    const { owner, dashboardId, queryAgain } = await setUpRecentCall();
+    await owner.call('setDashboardState', { dashboardId, state: 'draft' });
+    await expect(queryAgain()).rejects.toThrow();
+    await owner.call('setDashboardState', { dashboardId, state: 'published' });
+    expect(await queryAgain()).toBe(22);
+  });
+
+  test('applies a new row rule', async () => {
+    const { limitTo, queryAgain } = await setUpRecentCall();
+    await limitTo(NORTH);
+    expect(await queryAgain()).toBe(15);
+  });
+
+  test('counts a new load', async () => {
+    const { call, queryAgain } = await setUpRecentCall();
+    await call('appendRows', { rows: [{ region: 'West', amount: 100, day: '2026-06-04' }] });
+    expect(await queryAgain()).toBe(122);
+  });
+
+  test('gives no answer unless Firestore confirms its documents', async () => {
+    const { queryAgain } = await setUpRecentCall();
+    vi.spyOn(getDatabase(), 'getAll').mockRejectedValueOnce(new Error('Injected failure'));
+    await expect(queryAgain()).rejects.toThrow('Injected failure');
+  });
+});
+
+describe('round trips', () => {
+  const collections = ['dashboards', 'datasets', 'members', 'workspaces'];
+
+  test('one confirms recent documents without their fields', async () => {
+    const { queryAgain } = await setUpRecentCall();
+    expect(await recordRoundTrips(queryAgain)).toEqual([{ collections, isWhole: false }]);
+  });
+
+  test('a second reads only the document that changed', async () => {
+    const { workspaceId, queryAgain } = await setUpRecentCall();
+    await getDatabase().doc(`workspaces/${workspaceId}`).update({ name: 'Renamed' });
+    expect(await recordRoundTrips(queryAgain)).toEqual([
+      { collections, isWhole: false },
+      { collections: ['workspaces'], isWhole: true },
+    ]);
+  });
+
+  test('one reads older documents whole', async () => {
+    const { queryAgain } = await setUpRecentCall();
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + RECENT_DOCUMENT_MS });
+    expect(await recordRoundTrips(queryAgain)).toEqual([{ collections, isWhole: true }]);
+  });
+});
