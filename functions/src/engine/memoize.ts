@@ -1,13 +1,9 @@
-import { LRUCache } from 'lru-cache';
-
-import { getCapacity } from '../memory/capacity';
-import { estimateBytes } from '../memory/estimate-bytes';
 import { createSharedCache } from '../memory/shared-cache';
+import { ScanCache } from './scan-cache';
 import type { Steps } from './steps';
 import type { Column } from './table';
 
-/** Selections and scans that the requests of one call share. It never outlives the call. */
-export type ScanCache = LRUCache<string, object>;
+export type { ScanCache };
 
 const objectIds = new WeakMap<object, number>();
 let nextObjectId = 0;
@@ -20,23 +16,16 @@ export function getObjectId(object: object): number {
 }
 
 export function createScanCache(): ScanCache {
-  return new LRUCache({
-    maxSize: getCapacity().scanCacheBytes,
-    sizeCalculation: (value, key) => estimateBytes(value) + estimateBytes(key),
-  });
+  return new ScanCache();
 }
 
 /** `key` must determine the type of the value. */
 export function getOrCompute<Value extends object>(
-  cache: ScanCache,
+  scans: ScanCache,
   key: string,
   compute: () => Value,
 ): Value {
-  const cached = cache.get(key);
-  if (cached) return cached as Value;
-  const value = compute();
-  cache.set(key, value);
-  return value;
+  return scans.getOrScan(scans.root, key, [], compute);
 }
 
 const valuesByOwner = new WeakMap<object, Map<string, unknown>>();

@@ -1,10 +1,9 @@
-import { groupAll } from './dictionary';
-import type { Reducer } from './kernels/accumulate';
-import { isRowRange } from './kernels/filter-rows';
-import { takeGroups, takeIntegers, takeNumbers } from './kernels/take-rows';
+import { gatherRows } from './gather-buffer';
+import { createStates, type Reducer } from './kernels/accumulate';
 import type { RowRange } from './lineage';
 import { getObjectId } from './memoize';
 import { type Selection, shareScan } from './selection';
+import { findSharedPairs } from './shared-pairs';
 import type { Column, Grouping } from './table';
 
 /** The selected rows of one block, under one grouping. */
@@ -17,30 +16,49 @@ export interface ScanPart {
   /** Memoises `arrangeValues`, which reads only `column` and which `name` must identify. */
   getValues: <Values extends object>(name: string, column: Column, arrangeValues: () => Values) => Values;
   /** Folds the selected rows into `states`, by group. `values` must come from `getValues`. */
-  reduceValues: <Values extends object | null>(
+  reduceValues: <Values extends Int32Array | Float64Array | null>(
     states: Float64Array,
     reducer: Reducer<Values>,
     values: Values,
   ) => void;
 }
 
-/** All of `selection`, without a pre-aggregate. A call gathers each column once, and its scans read no other row. */
+interface ListedRows {
+  selection: Selection;
+  grouping: Grouping;
+  /** Whether later calls will group by the same codes. */
+  canPair: boolean;
+}
+
+function reduceListedRows<Values extends Int32Array | Float64Array | null>(
+  states: Float64Array,
+  { selection, grouping, canPair }: ListedRows,
+  reducer: Reducer<Values>,
+  values: Values,
+): void {
+  const pairs = canPair && findSharedPairs(selection, grouping);
+  if (!pairs) {
+    const gathered = gatherRows(selection, grouping, values);
+    reducer.reduceRows(states, gathered.codes, [0, gathered.codes.length], gathered.values);
+    return;
+  }
+  const { byRow, toGroups } = pairs;
+  const key = `pairs-${reducer.name}:${getObjectId(byRow.codes)}:${values ? getObjectId(values) : ''}`;
+  const pairStates = shareScan(selection, key, () => {
+    const newStates = createStates(reducer, byRow.groupCount);
+    reduceListedRows(newStates, { selection, grouping: byRow, canPair }, reducer, values);
+    return newStates;
+  });
+  reducer.mergeStates(states, toGroups.codes, [0, pairStates.length], pairStates);
+}
+
+/** All of `selection`, without a pre-aggregate. */
 export function createListedPart(selection: Selection, grouping: Grouping): ScanPart {
-  const { rows } = selection;
-  const shareValues = <Values extends object>(name: string, source: object, arrangeValues: () => Values) =>
-    isRowRange(rows)
-      ? arrangeValues()
-      : shareScan(selection, `taken-${name}:${getObjectId(source)}`, arrangeValues);
+  const rows = { selection, grouping, canPair: grouping.columns !== undefined };
   return {
-    arrangeIntegers: (values) => takeIntegers(values, rows),
-    arrangeNumbers: (values) => takeNumbers(values, rows),
-    getValues: shareValues,
-    reduceValues(states, reducer, values) {
-      const { codes } =
-        grouping.groupCount === 1
-          ? groupAll(rows.length)
-          : shareValues('groups', grouping.codes, () => takeGroups(grouping, rows));
-      reducer.reduceRows(states, codes, [0, rows.length], values);
-    },
+    arrangeIntegers: (values) => values,
+    arrangeNumbers: (values) => values,
+    getValues: (_name, _column, arrangeValues) => arrangeValues(),
+    reduceValues: (states, reducer, values) => reduceListedRows(states, rows, reducer, values),
   };
 }

@@ -30,13 +30,14 @@ function runScan<States extends object>(
   { name, column }: { name: string; column: Column | undefined },
   reduceParts: (parts: readonly ScanPart[]) => States,
 ): States {
-  return shareScan(selection, `${name}:${getGroupingId(grouping)}:${column ? getObjectId(column) : ''}`, () =>
+  const inputIds = [getGroupingId(grouping), column ? getObjectId(column) : ''];
+  return selection.scans.getOrScan(selection.identity, name, inputIds, () =>
     reduceParts(selectParts(selection, grouping, column) ?? [createListedPart(selection, grouping)]),
   );
 }
 
 export function countRows(selection: Selection, grouping: Grouping): Int32Array {
-  return runScan(selection, grouping, { name: 'rows', column: undefined }, (parts) => {
+  return runScan(selection, grouping, { name: 'scan-rows', column: undefined }, (parts) => {
     const counts = createStates(COUNT_REDUCER, grouping.groupCount);
     for (const part of parts) part.reduceValues(counts, COUNT_REDUCER, null);
     return new Int32Array(counts);
@@ -90,7 +91,7 @@ function flagValues(
 /** The rows of each group that are not blank in `column`. */
 export function countValues(selection: Selection, grouping: Grouping, column: Column): Int32Array {
   if (!hasBlanks(column)) return countRows(selection, grouping);
-  return runScan(selection, grouping, { name: 'values', column }, (parts) => {
+  return runScan(selection, grouping, { name: 'scan-values', column }, (parts) => {
     const counts = createStates(SUM_REDUCER, grouping.groupCount);
     for (const { block, arrangeIntegers, getValues, reduceValues } of parts) {
       const flags = getValues('flags', column, () => arrangeIntegers(flagValues(column, block)));
@@ -114,7 +115,7 @@ function sumPart(part: ScanPart, { groupCount }: Grouping, column: NumberColumn)
 }
 
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {
-  return runScan(selection, grouping, { name: 'sums', column }, (parts) => {
+  return runScan(selection, grouping, { name: 'scan-sums', column }, (parts) => {
     const { limbs, places } = parts.map((part) => sumPart(part, grouping, column)).reduce(addFixedPoints);
     return { limbs: compactLimbSums(limbs), places };
   });
@@ -127,12 +128,12 @@ export function scanExtreme(
   column: NumberColumn,
   extreme: Extreme,
 ): Float64Array {
-  return runScan(selection, grouping, { name: extreme, column }, (parts) => {
+  return runScan(selection, grouping, { name: `scan-${extreme}`, column }, (parts) => {
     const reducer = EXTREME_REDUCERS[extreme];
     const extremes = createStates(reducer, grouping.groupCount);
     for (const { block, arrangeNumbers, getValues, reduceValues } of parts) {
       const values = getValues('numbers', column, () =>
-        arrangeNumbers(column.values.subarray(block?.start, block?.end)),
+        arrangeNumbers(block ? column.values.subarray(block.start, block.end) : column.values),
       );
       reduceValues(extremes, reducer, values);
     }

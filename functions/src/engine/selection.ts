@@ -1,4 +1,5 @@
 import { MAX_VALUES_PER_FILTER } from '@core/common/limits';
+import type { CellValue } from '@core/datasets/fields';
 import { bisectLeft } from 'd3-array';
 
 import {
@@ -12,7 +13,7 @@ import {
 import { filterByMask, filterByRange, listAllRows } from './kernels/filter-rows';
 import { findLabelsContaining } from './label-search';
 import { Memo } from './memo';
-import { getObjectId, getOrCompute, type ScanCache } from './memoize';
+import { getObjectId, type ScanCache } from './memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from './predicates';
 import { EMPTY_RANGE, UNBOUNDED_RANGE } from './ranges';
 import { runSteps } from './steps';
@@ -64,7 +65,7 @@ export function shareScan<Result extends object>(
   key: string,
   scan: () => Result,
 ): Result {
-  return getOrCompute(selection.scans, `${getObjectId(selection.identity)}:${key}`, scan);
+  return selection.scans.getOrScan(selection.identity, key, [], scan);
 }
 
 function markLabels(mask: Uint8Array, column: TextColumn, { op, values }: Condition): void {
@@ -132,23 +133,27 @@ export function findMatchingRows(rows: Int32Array, column: Column, condition: Co
   return filterByMask(skipZones(rows, codes, mask), codes, mask);
 }
 
+function createMemo(): Memo {
+  return new Memo();
+}
+
 function selectListedRows(rows: Int32Array, scans: ScanCache): Selection {
   const selectAmong = (otherRows: Int32Array) => selectListedRows(otherRows, scans);
-  const identity = getOrCompute(scans, `listed:${getObjectId(rows)}`, () => new Memo());
+  const identity = scans.getOrScan(scans.root, 'listed', [getObjectId(rows)], createMemo);
   return new Selection(identity, scans, null, () => rows, selectAmong);
 }
 
 /** The part of `selection` that `keepRows` returns. `key` must identify `keepRows`. */
 export function narrowSelection(
   selection: Selection,
-  key: string,
+  key: string | readonly CellValue[],
   keepRows: (rows: Int32Array) => Int32Array,
   definition: SelectionDefinition | null = null,
 ): Selection {
   const { scans } = selection;
-  const identity = shareScan(selection, key, () => new Memo());
-  const listRows = () =>
-    getOrCompute(scans, `${getObjectId(identity)}:row-list`, () => keepRows(selection.rows));
+  const inputs = typeof key === 'string' ? [key] : key;
+  const identity = selection.identity.getOrCompute('narrowed', inputs, createMemo);
+  const listRows = () => scans.getOrScan(identity, 'row-list', [], () => keepRows(selection.rows));
   // Without a definition every scan needs the rows, so they are listed now, in the caller's time slice.
   const rows = definition ? null : listRows();
   const selectAmong = (otherRows: Int32Array) =>
@@ -176,10 +181,10 @@ export function filterRows(selection: Selection, column: Column, condition: Cond
   const ownColumn = getOwnColumn(column);
   const { op, isExcluded, values } = condition;
   // Only a metric filter has more values, and the queries of a call share its list.
-  const valuesKey = values.length > MAX_VALUES_PER_FILTER ? getObjectId(values) : values;
+  const valueKeys = values.length > MAX_VALUES_PER_FILTER ? [getObjectId(values)] : values;
   return narrowSelection(
     selection,
-    JSON.stringify([getObjectId(ownColumn), op, isExcluded, valuesKey]),
+    [getObjectId(ownColumn), op, Number(isExcluded), values.length, ...valueKeys],
     (rows) =>
       findMatchingRows(rows, (rows.at(-1) ?? 0) < getRowCount(ownColumn) ? ownColumn : column, condition),
     addFilter(selection.definition, { column: ownColumn, condition }),
@@ -188,7 +193,8 @@ export function filterRows(selection: Selection, column: Column, condition: Cond
 
 export function selectAllRows(rowCount: number, scans: ScanCache): Selection {
   return new Selection(
-    getOrCompute(scans, `all:${rowCount}`, () => new Memo()),
+    // Once it is dropped, so is all that the selections below it keep, such as columns.
+    scans.getOrScan(scans.root, 'all', [rowCount], createMemo),
     scans,
     { tableRowCount: rowCount, filters: [] },
     () => listAllRows(rowCount),

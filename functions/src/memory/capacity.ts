@@ -15,8 +15,10 @@ export interface Capacity {
   maxWorkspaceBytes: number;
   /** The budget that all caches of one instance share. */
   cacheBytes: number;
-  /** What one call may keep of its selections, their gathered columns and their states. */
+  /** What one call may keep of its selections and their states. */
   scanCacheBytes: number;
+  /** The buffer into which all calls gather their selected rows. */
+  gatherBytes: number;
   /** The memory that the columns which one query filters, groups, sorts or aggregates may take. */
   maxQueryBytes: number;
 }
@@ -28,6 +30,7 @@ const STANDARD_LIMITS = {
   // The allocator keeps the memory of evicted arrays, which text cannot reuse, so this and `maxQueryBytes` add up.
   cacheBytes: 256 * MEBIBYTE,
   scanCacheBytes: 12 * MEBIBYTE,
+  gatherBytes: 12 * MEBIBYTE,
   maxQueryBytes: 400 * MEBIBYTE,
 };
 const RAISED_LIMITS = {
@@ -35,6 +38,7 @@ const RAISED_LIMITS = {
   maxWorkspaceBytes: 40 * GIBIBYTE,
   cacheBytes: 1.5 * GIBIBYTE,
   scanCacheBytes: 80 * MEBIBYTE,
+  gatherBytes: 128 * MEBIBYTE,
   maxQueryBytes: 1.5 * GIBIBYTE,
 };
 

@@ -83,35 +83,58 @@ function addSums(merged: Float64Array, codes: Uint32Array, slices: Slices, sums:
   }
 }
 
-/** `sign` is 1 for maximums and −1 for minimums. */
-function keepExtreme(extremes: Float64Array, code: number, value: number, sign: number): void {
-  if (sign * (value - extremes[code]!) > 0) extremes[code] = value;
-}
-
-function keepExtremes(
+function keepMinimums(
   extremes: Float64Array,
   codes: Uint32Array,
   slices: Slices,
   values: Float64Array,
-  sign: number,
 ): void {
   for (let slice = 0; slice < slices.length; slice += 2) {
     const end = slices[slice + 1]!;
     let i = slices[slice]!;
     for (; i < end - 3; i += 4) {
-      keepExtreme(extremes, codes[i]!, values[i]!, sign);
-      keepExtreme(extremes, codes[i + 1]!, values[i + 1]!, sign);
-      keepExtreme(extremes, codes[i + 2]!, values[i + 2]!, sign);
-      keepExtreme(extremes, codes[i + 3]!, values[i + 3]!, sign);
+      const code0 = codes[i]!;
+      const code1 = codes[i + 1]!;
+      const code2 = codes[i + 2]!;
+      const code3 = codes[i + 3]!;
+      const value0 = values[i]!;
+      const value1 = values[i + 1]!;
+      const value2 = values[i + 2]!;
+      const value3 = values[i + 3]!;
+      if (value0 < extremes[code0]!) extremes[code0] = value0;
+      if (value1 < extremes[code1]!) extremes[code1] = value1;
+      if (value2 < extremes[code2]!) extremes[code2] = value2;
+      if (value3 < extremes[code3]!) extremes[code3] = value3;
     }
-    for (; i < end; i++) keepExtreme(extremes, codes[i]!, values[i]!, sign);
+    for (; i < end; i++) if (values[i]! < extremes[codes[i]!]!) extremes[codes[i]!] = values[i]!;
   }
 }
 
-function defineExtremeReducer(name: Extreme, sign: number): Reducer<Float64Array> {
-  const kernel: Kernel<Float64Array> = (extremes, codes, slices, values) =>
-    keepExtremes(extremes, codes, slices, values, sign);
-  return { name, identity: -sign * Infinity, reduceRows: kernel, mergeStates: kernel };
+function keepMaximums(
+  extremes: Float64Array,
+  codes: Uint32Array,
+  slices: Slices,
+  values: Float64Array,
+): void {
+  for (let slice = 0; slice < slices.length; slice += 2) {
+    const end = slices[slice + 1]!;
+    let i = slices[slice]!;
+    for (; i < end - 3; i += 4) {
+      const code0 = codes[i]!;
+      const code1 = codes[i + 1]!;
+      const code2 = codes[i + 2]!;
+      const code3 = codes[i + 3]!;
+      const value0 = values[i]!;
+      const value1 = values[i + 1]!;
+      const value2 = values[i + 2]!;
+      const value3 = values[i + 3]!;
+      if (value0 > extremes[code0]!) extremes[code0] = value0;
+      if (value1 > extremes[code1]!) extremes[code1] = value1;
+      if (value2 > extremes[code2]!) extremes[code2] = value2;
+      if (value3 > extremes[code3]!) extremes[code3] = value3;
+    }
+    for (; i < end; i++) if (values[i]! > extremes[codes[i]!]!) extremes[codes[i]!] = values[i]!;
+  }
 }
 
 export const COUNT_REDUCER: Reducer<null> = {
@@ -130,8 +153,8 @@ export const SUM_REDUCER: Reducer<Int32Array> = {
 
 /** Both reducers skip NaN. */
 export const EXTREME_REDUCERS: Record<Extreme, Reducer<Float64Array>> = {
-  min: defineExtremeReducer('min', -1),
-  max: defineExtremeReducer('max', 1),
+  min: { name: 'min', identity: Infinity, reduceRows: keepMinimums, mergeStates: keepMinimums },
+  max: { name: 'max', identity: -Infinity, reduceRows: keepMaximums, mergeStates: keepMaximums },
 };
 
 export function createStates({ identity }: Pick<Reducer<never>, 'identity'>, length: number): Float64Array {

@@ -1,10 +1,10 @@
-// A pre-aggregate takes longer to build than a scan, so it is built only once scans have cost about as much.
+// A pre-aggregate or shared pairs take longer to build than a scan, so they are built once scans have cost as much.
 import { createSharedCache } from '../../memory/shared-cache';
-import { memoizeOn, type ScanCache } from '../memoize';
+import type { ScanCache } from '../memoize';
 
 export const SCANS_PER_BUILD = 8;
 /** A call starts no further build past this, so that no reader waits for many. */
-export const MAX_BUILT_ROWS_PER_CALL = 8_000_000;
+export const MAX_BUILT_ROWS_PER_CALL = 2_000_000;
 
 /** By key: the rows scanned since its last build. Starting again from 0 keeps a full cache from thrashing. */
 const demands = createSharedCache<{ rowCount: number }>();
@@ -20,7 +20,7 @@ interface BuildRequest {
 /** Counts one scan that a pre-aggregate could have served, and decides whether to build it now. */
 export function admitBuild({ key, tableRowCount, missingRowCount }: BuildRequest, scans: ScanCache): boolean {
   const demand = demands.getOrCompute(key, () => ({ rowCount: 0 }));
-  const built = memoizeOn(scans, 'built-rows', () => ({ rowCount: 0 }));
+  const built = scans.root.getOrCompute('built-rows', [], () => ({ rowCount: 0 }));
   demand.rowCount += tableRowCount;
   if (demand.rowCount < SCANS_PER_BUILD * missingRowCount || built.rowCount >= MAX_BUILT_ROWS_PER_CALL)
     return false;

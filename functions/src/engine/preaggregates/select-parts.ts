@@ -4,7 +4,7 @@ import { createSharedCache } from '../../memory/shared-cache';
 import type { Slices } from '../kernels/filter-rows';
 import { permuteValues } from '../kernels/take-rows';
 import { getPrefixId, getRangeLength, listBlocks } from '../lineage';
-import { getObjectId, memoizeOn } from '../memoize';
+import { getObjectId } from '../memoize';
 import type { ScanPart } from '../scan-parts';
 import type { Selection } from '../selection';
 import type { Column, Grouping } from '../table';
@@ -43,9 +43,13 @@ function getPlan({ identity, definition }: Selection): SelectionPlan | null {
 }
 
 /** Parallel to `orders`. Null if the selected rows lie too scattered in any of them. */
-function getSlices(plan: SelectionPlan, orders: readonly SortOrder[]): Slices[] | null {
+function getSlices(
+  { identity }: Selection,
+  plan: SelectionPlan,
+  orders: readonly SortOrder[],
+): Slices[] | null {
   const sliceLists = orders.map((order) =>
-    memoizeOn(plan, String(order.id), () => findSlices(order, plan.keys, plan.tableRowCount)),
+    identity.getOrCompute('slices', [order.id], () => findSlices(order, plan.keys, plan.tableRowCount)),
   );
   return sliceLists.every((slices) => slices !== null) ? sliceLists : null;
 }
@@ -95,7 +99,7 @@ export function selectParts(selection: Selection, grouping: Grouping, measure?: 
   const orders = blocks.map(
     (block, index) => cachedOrders[index] ?? createSortOrder(block, keyColumns, tableRowCount),
   );
-  const sliceLists = getSlices(plan, orders);
+  const sliceLists = getSlices(selection, plan, orders);
   const parts =
     sliceLists &&
     orders.map((order, index) =>
@@ -112,6 +116,6 @@ export function countPreaggregatedRows(selection: Selection): number | null {
   const { keyColumns, tableRowCount } = plan;
   if (!keyColumns[0]) return tableRowCount;
   const orders = listBlocks(keyColumns[0], tableRowCount).map((block) => findSortOrder(block, keyColumns));
-  const sliceLists = orders.every((order) => order !== undefined) ? getSlices(plan, orders) : null;
+  const sliceLists = orders.every((order) => order !== undefined) ? getSlices(selection, plan, orders) : null;
   return sliceLists && sum(sliceLists, countSlicedItems);
 }
