@@ -4,19 +4,26 @@ import { getOrEncode } from './memoize';
 
 export const ROWS_PER_ZONE = 8_192;
 
-function createZoneMap(codes: Uint32Array): { minCodes: Uint32Array; maxCodes: Uint32Array } {
+/** A zone that spans over half of the `codeCount` codes is seldom skipped, so it is read no further and spans all. */
+function createZoneMap(
+  codes: Uint32Array,
+  codeCount: number,
+): { minCodes: Uint32Array; maxCodes: Uint32Array } {
   const minCodes = new Uint32Array(Math.ceil(codes.length / ROWS_PER_ZONE));
   const maxCodes = new Uint32Array(minCodes.length);
-  for (let zone = 0, row = 0; zone < minCodes.length; zone++) {
+  const maxSpan = codeCount >> 1;
+  for (let zone = 0; zone < minCodes.length; zone++) {
+    let row = zone * ROWS_PER_ZONE;
     let min = codes[row]!;
     let max = min;
-    for (const end = Math.min(row + ROWS_PER_ZONE, codes.length); row < end; row++) {
+    for (const end = Math.min(row + ROWS_PER_ZONE, codes.length); row < end && max - min <= maxSpan; row++) {
       const code = codes[row]!;
       if (code < min) min = code;
       else if (code > max) max = code;
     }
-    minCodes[zone] = min;
-    maxCodes[zone] = max;
+    const isWide = max - min > maxSpan;
+    minCodes[zone] = isWide ? 0 : min;
+    maxCodes[zone] = isWide ? codeCount : max;
   }
   return { minCodes, maxCodes };
 }
@@ -35,7 +42,7 @@ function concatenateRows(parts: readonly Int32Array[]): Int32Array {
 /** The ascending `rows` without those of the zones in which no code can have a 1 in `mask`. */
 export function skipZones(rows: Int32Array, codes: Uint32Array, mask: Uint8Array): Int32Array {
   if (rows.length <= ROWS_PER_ZONE) return rows;
-  const { minCodes, maxCodes } = getOrEncode('zone-map', [codes], () => createZoneMap(codes));
+  const { minCodes, maxCodes } = getOrEncode('zone-map', [codes], () => createZoneMap(codes, mask.length));
   const [firstCode, lastCode] = [mask.indexOf(1), mask.lastIndexOf(1)];
   const canMatch = (zone: number) => minCodes[zone]! <= lastCode && maxCodes[zone]! >= firstCode;
   const parts: Int32Array[] = [];

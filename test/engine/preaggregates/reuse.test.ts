@@ -83,6 +83,15 @@ it('skips the zones whose dates all lie outside a range', () => {
   });
 });
 
+it('reads a zone whose first rows already span most dates', () => {
+  const days = [1, 6, 2, 3, 4, 5, ...range(ROWS_PER_ZONE).map(() => 7)];
+  const table = createTable(
+    FIELD_TYPES,
+    days.map((day) => [`2026-03-0${day}`, 'R0', 'P0', 1]),
+  );
+  expect(countReadRows(table, [filterBetween('day', '2026-03-07', '2026-03-07')]).summed).toBe(ROWS_PER_ZONE);
+});
+
 it('scans the rows that a search selects', () => {
   const table = createTable(FIELD_TYPES, ROWS);
   const filters = [{ field: 'region', op: 'contains', values: ['r0'] }];
