@@ -12,6 +12,7 @@ import {
   bindOwnMetricFilters,
 } from '../engine/metric-filters/bind-filters';
 import type { Predicate } from '../engine/predicates';
+import { liftToDateFilter } from '../engine/query/apply-window';
 import { planQuery, type QueryData } from '../engine/query/plan-query';
 import { runInTimeSlices } from '../platform/time-slices';
 import type { DataSource } from './data-source';
@@ -54,7 +55,7 @@ async function bindCallerView(
  * metric filters move into `predicates` too, since they must read rows before the query can be planned.
  */
 export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'window'>>(
-  query: OwnQuery,
+  ownQuery: OwnQuery,
   source: DataSource,
   filters: readonly Filter[],
   scans: ScanCache,
@@ -62,6 +63,7 @@ export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'wind
   const { predicates, header } = await memoizeOn(source, JSON.stringify(filters), () =>
     bindCallerView(source, filters, scans),
   );
+  const query = await liftToDateFilter(ownQuery, predicates, source);
   const ownPredicates = await bindOwnMetricFilters(query, filters, source, scans);
   return {
     boundQuery: Object.assign({}, query, {

@@ -6,18 +6,20 @@ import { describe, expect, it } from 'vitest';
 
 import { createRows, LAST_MONTH, listDates, TODAY } from '../support/dated-rows';
 import { createFilterSource } from '../support/filter-source';
-import { createTable, createWidgetQuery, filterRelative } from '../support/run-widget';
+import { createTable, createWidgetQuery, filterIn, filterRelative } from '../support/run-widget';
 
 const DAYS = createTable(
   { day: 'date', amount: 'number' },
   createRows(listDates('2025-01-01', '2027-01-08'), 1),
 );
 const LAST_MONTH_PERIOD = createPeriodFilter(DATE_PRESETS.lastMonth);
+const EARLIER_PERIOD = createPeriodFilter({ from: '2025-06-01', to: '2025-06-30' });
+const YEAR_TO_DATE = filterRelative('day', DATE_PRESETS.yearToDate);
 
 /** Every date has the amount 1, and the fiscal year starts in April. */
-function queryKpi(filter, ownRange = DATE_PRESETS.yearToDate) {
+function queryKpi(filter, ownRange = DATE_PRESETS.yearToDate, sourceOptions = {}) {
   const query = createWidgetQuery({ type: 'kpi', localFilters: [filterRelative('day', ownRange)] });
-  const source = createFilterSource(DAYS, { today: TODAY, fiscalYearStartMonth: 4 });
+  const source = createFilterSource(DAYS, { today: TODAY, fiscalYearStartMonth: 4, ...sourceOptions });
   return executeQuery(query, source, [filter], { scans: createScanCache() });
 }
 
@@ -29,8 +31,26 @@ describe("a widget's own year-to-date filter", () => {
     });
   });
 
-  it('is not lifted by a period in an earlier year', async () => {
-    expect((await queryKpi(createPeriodFilter(DATE_PRESETS.lastYear))).rowCount).toBe(0);
+  it('follows the period into an earlier year', async () => {
+    expect(await queryKpi(EARLIER_PERIOD)).toMatchObject({ total: 91 });
+  });
+
+  it.each([
+    ['follows it for a viewer to whom another widget shows all dates', [], 91],
+    ['withholds earlier years if every widget has it', [YEAR_TO_DATE], 0],
+    ['withholds them if the other widget shows only some rows', [filterIn('amount', 2)], 0],
+  ])('%s', async (_name, localFilters, expectedRowCount) => {
+    const widgets = [[YEAR_TO_DATE], localFilters].map((filters) => ({
+      type: 'kpi',
+      aggregation: 'count',
+      localFilters: filters,
+    }));
+    const { rowCount } = await queryKpi(EARLIER_PERIOD, undefined, { openNames: ['day'], widgets });
+    expect(rowCount).toBe(expectedRowCount);
+  });
+
+  it('ends with the period where it withholds earlier years', async () => {
+    expect((await queryKpi(LAST_MONTH_PERIOD, undefined, { openNames: ['day'] })).total).toBe(275);
   });
 
   it.each([

@@ -98,6 +98,28 @@ describe('a period', () => {
   });
 });
 
+describe('a widget’s own year-to-date filter', () => {
+  const localFilters = [{ field: 'Month', op: 'between', values: [], relative: DATE_PRESETS.yearToDate }];
+
+  it('follows a viewer’s period and comparison into an earlier year that another widget shows', async () => {
+    const widgets = [{ type: 'kpi', dimension: null, localFilters }, {}].map((widget) =>
+      createWidgetDefinition(datasetId, widget),
+    );
+    const { widgetIds } = await createDashboard(team.analyst, team.workspaceId, { widgets });
+    const request = { widgetId: widgetIds[0], filters: [MAY], comparison: FEBRUARY };
+    expect(await team.viewer.call('aggregate', request)).toMatchObject({
+      total: 312,
+      comparisonChoice: FEBRUARY,
+    });
+  });
+
+  it('withholds an earlier year that no widget shows', async () => {
+    const { queryKpi } = await publishKpi({ localFilters });
+    const { rowCount, comparisonChoice } = await queryKpi({ filters: [MAY], comparison: FEBRUARY });
+    expect([rowCount, comparisonChoice]).toEqual([0, undefined]);
+  });
+});
+
 describe('a default filter on a closed field', () => {
   let dashboard;
   beforeAll(async () => {

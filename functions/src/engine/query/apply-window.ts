@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
 import type { Filter } from '@core/queries/filters';
@@ -10,8 +12,10 @@ import {
   getPeriodStart,
   type Interval,
 } from '@core/time/calendar';
+import { hasQuery } from '@core/widgets/widgets';
 
 import { intersectAdmittedDays } from '../charts/date-scope';
+import type { FilterSource } from '../metric-filters/bound-metric';
 import { hasTimeOperand, type Predicate } from '../predicates';
 import { formatDayRange, type Range } from '../ranges';
 import { hasType } from '../table';
@@ -28,25 +32,46 @@ function resolveWindow({ unit, count }: Interval, period: Range, calendar: Calen
   };
 }
 
-/**
- * A period ends an own filter such as "Year to date", and does not cut off its start. Unlike a window, that filter
- * still applies, because its author may rely on it to withhold the other dates.
- */
-function findToDateWindow(
+/** An own filter such as "Year to date" on the field of the caller's period, and the window that it stands for. */
+function findToDateFilter(
   ownFilters: readonly Filter[],
   predicates: readonly Predicate[],
-): Interval | undefined {
+): { filter: Filter; window: Interval } | undefined {
   const period = predicates.find(({ isPeriod }) => isPeriod);
   if (!period) return undefined;
-  const unit = ownFilters.find(
+  const filter = ownFilters.find(
     ({ field, relative, exclude }) =>
       relative?.end === 'today' &&
       relative.count === 1 &&
       relative.unit !== 'day' &&
       !exclude &&
       findField([period.field], field),
-  )?.relative?.unit;
-  return unit && { unit, count: 1 };
+  );
+  return filter?.relative && { filter, window: { unit: filter.relative.unit, count: 1 } };
+}
+
+/** Whether some widget already shows the caller every row that passes `filters`. */
+async function canSeeRows(filters: readonly Filter[], source: FilterSource): Promise<boolean> {
+  if (source.canBuild) return true;
+  const isAmongFilters = (filter: Filter) => filters.some((other) => isDeepStrictEqual(filter, other));
+  return (await source.readWidgets()).some(
+    (widget) => hasQuery(widget) && widget.localFilters.every(isAmongFilters),
+  );
+}
+
+/**
+ * `query` with a window in place of its own filter such as "Year to date", so that it follows the period into
+ * earlier years. The filter stays if it is what withholds those dates from the caller, and the period only ends it.
+ */
+export async function liftToDateFilter<OwnQuery extends Pick<Query, 'filters' | 'window'>>(
+  query: OwnQuery,
+  predicates: readonly Predicate[],
+  source: FilterSource,
+): Promise<OwnQuery> {
+  const toDate = query.window ? undefined : findToDateFilter(query.filters, predicates);
+  if (!toDate) return query;
+  const filters = query.filters.filter((filter) => filter !== toDate.filter);
+  return (await canSeeRows(filters, source)) ? { ...query, filters, window: toDate.window } : query;
 }
 
 /**
@@ -58,7 +83,7 @@ export function applyWindow(
   query: Pick<Query, 'filters' | 'window'>,
   { mainDate, calendar }: Pick<QueryScope, 'mainDate' | 'calendar'>,
 ): readonly Predicate[] {
-  const window = query.window ?? findToDateWindow(query.filters, predicates);
+  const window = query.window ?? findToDateFilter(query.filters, predicates)?.window;
   if (!window) return predicates;
   if (!mainDate || !hasType(mainDate, 'date')) throw new DomainError('windowNeedsDate');
   const periodPredicates = predicates.filter(

@@ -1,10 +1,13 @@
 import { type Field, findField } from '@core/datasets/fields';
 import type { ComparisonChoice } from '@core/queries/comparisons';
 import { type CrosstabColumn, isChangeCalculation, isTargetCalculation } from '@core/queries/crosstab';
+import type { Filter } from '@core/queries/filters';
 import type { Query } from '@core/queries/query';
 
+import type { ScanCache } from '../../engine/scan-cache';
 import { resolveDateField } from '../../engine/query/plan-chart';
 import type { DataSource } from '../data-source';
+import { bindFilters } from '../execute-query';
 
 type ComparingQuery = Query<'chart'> | Query<'crosstab'> | Query<'waterfall'>;
 
@@ -24,20 +27,20 @@ function listComparedFields(query: ComparingQuery, source: DataSource): Field[] 
 
 /**
  * Choosing a base amounts to filtering by the date field without the widget's own filters on it. A viewer may do
- * that only if the field is open and the widget has no such filter.
+ * that only if the field is open and the widget has no such filter, or the period lifts it.
  */
 export async function canChooseComparison(
   query: ComparingQuery,
   choice: ComparisonChoice,
   source: DataSource,
+  { filters, scans }: { filters: readonly Filter[]; scans: ScanCache },
 ): Promise<boolean> {
   if (source.canBuild || choice === 'target' || choice === 'none') return true;
   const dateFields = listComparedFields(query, source);
   const openFields = await source.getOpenFields();
-  return (
-    dateFields.every(({ name }) => findField(openFields, name)) &&
-    !query.filters.some(({ field }) => findField(dateFields, field))
-  );
+  if (!dateFields.every(({ name }) => findField(openFields, name))) return false;
+  const { boundQuery } = await bindFilters(query, source, filters, scans);
+  return !boundQuery.filters.some(({ field }) => findField(dateFields, field));
 }
 
 export function applyComparisonChoice(query: Query<'chart'>, choice: ComparisonChoice): Query<'chart'> {

@@ -124,7 +124,9 @@ export async function queryWidget(request: WidgetRequest, context: QueryContext)
   }
   const { comparison: choice } = request;
   const isChosen =
-    choice !== undefined && isComparingQuery(query) && (await canChooseComparison(query, choice, source));
+    choice !== undefined &&
+    isComparingQuery(query) &&
+    (await canChooseComparison(query, choice, source, { filters: request.filters, scans: context.scans }));
   const header = { definitionHash, ...(isChosen && { comparisonChoice: choice }) };
   switch (query.shape) {
     case 'chart': {

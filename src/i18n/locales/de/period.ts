@@ -52,7 +52,8 @@ export const period = {
   window: {
     label: 'Umfasst',
     hint: 'Endet mit dem Zeitraum des Dashboards oder, falls es keinen hat, heute.',
-    suggestion: 'Dieser Datumsfilter rechnet ab heute und folgt deshalb nicht dem Zeitraum des Dashboards.',
+    suggestion:
+      'Dieser Datumsfilter zählt ab heute und folgt dem Zeitraum des Dashboards deshalb nicht immer.',
     convert: 'Mit dem Zeitraum enden',
     choices: {
       period: 'Zeitraum des Dashboards',

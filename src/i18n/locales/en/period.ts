@@ -52,7 +52,7 @@ export const period = {
   window: {
     label: 'Covers',
     hint: 'Ends with the dashboard’s period, or today if it has none.',
-    suggestion: 'This date filter counts from today, so it does not move back with the dashboard’s period.',
+    suggestion: 'This date filter counts from today, so it may not move back with the dashboard’s period.',
     convert: 'End with the period instead',
     choices: {
       period: 'The dashboard’s period',

@@ -52,7 +52,8 @@ export const period = {
   window: {
     label: 'Abarca',
     hint: 'Termina con el periodo del panel o, si no tiene, hoy.',
-    suggestion: 'Este filtro de fecha cuenta desde hoy, así que no retrocede con el periodo del panel.',
+    suggestion:
+      'Este filtro de fecha cuenta desde hoy, así que no siempre retrocede con el periodo del panel.',
     convert: 'Terminar con el periodo',
     choices: {
       period: 'El periodo del panel',
