@@ -39,6 +39,11 @@ function getYear(isoDate: IsoDate): number {
   return getDateParts(parseIsoDate(isoDate)).year;
 }
 
+/** Keeps the German "10. Jan." on one line. Alone, "10." reads as the end of a sentence. */
+function joinOrdinalDay(dateText: string): string {
+  return dateText.replace(/(\d\.) /, '$1\u00a0');
+}
+
 export function createDateFormatters(locale: string, t: TFunction, fiscalYearStartMonth = JANUARY) {
   const rules = { ...ISO_CALENDAR, fiscalYearStartMonth };
 
@@ -48,7 +53,7 @@ export function createDateFormatters(locale: string, t: TFunction, fiscalYearSta
     let dateFormat: Intl.DateTimeFormat | undefined;
     return (isoDate) => {
       dateFormat ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-      return dateFormat.format(parseIsoDateTime(isoDate) * MS_PER_SECOND);
+      return joinOrdinalDay(dateFormat.format(parseIsoDateTime(isoDate) * MS_PER_SECOND));
     };
   }
 
@@ -162,12 +167,12 @@ export function createDateFormatters(locale: string, t: TFunction, fiscalYearSta
     formatMonthName: (month: number): string => formatLongMonth(formatIsoDate(toEpochDay(1970, month, 1))),
 
     /** An instant in the device's zone: "4 Jan 2027, 14:05". */
-    formatTimestamp: (epochMs: number): string => dateTimeFormat.format(epochMs),
+    formatTimestamp: (epochMs: number): string => joinOrdinalDay(dateTimeFormat.format(epochMs)),
 
     /** An instant in the device's zone: "14:05" today, otherwise "4 Jan 2027, 14:05". */
     formatTime: (epochMs: number, nowMs = Date.now()): string => {
       const isToday = getDeviceDay(epochMs) === getDeviceDay(nowMs);
-      return (isToday ? timeFormat : dateTimeFormat).format(epochMs);
+      return joinOrdinalDay((isToday ? timeFormat : dateTimeFormat).format(epochMs));
     },
 
     /** A past instant: "just now", "2 min ago", "1 h ago", "yesterday", "4 Jan". */
@@ -179,7 +184,7 @@ export function createDateFormatters(locale: string, t: TFunction, fiscalYearSta
       if (dayCount === 0) return t('time.hoursAgo', { hours: Math.floor(minutes / MINUTES_PER_HOUR) });
       if (dayCount === 1) return t('time.yesterday');
       const isThisYear = new Date(epochMs).getFullYear() === new Date(nowMs).getFullYear();
-      return (isThisYear ? dayFormat : dayAndYearFormat).format(epochMs);
+      return joinOrdinalDay((isThisYear ? dayFormat : dayAndYearFormat).format(epochMs));
     },
   };
 }

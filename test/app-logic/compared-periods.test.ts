@@ -62,7 +62,7 @@ describe('getRangeNames', () => {
 
   it.each([
     ['en', ['Jun 1–10', 'May 1–10']],
-    ['de', ['1.–10. Juni', '1.–10. Mai']],
+    ['de', ['1.–10.\u00a0Juni', '1.–10.\u00a0Mai']],
     ['es', ['1–10 jun', '1–10 may']],
   ])('names the month once in %s', (language, expectedNames) => {
     expect(listNames(earlyJune, createRange('2026-05-01', '2026-05-10'), language)).toEqual(expectedNames);

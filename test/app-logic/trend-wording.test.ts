@@ -51,7 +51,7 @@ function getSentence(rows, options, { type = 'line', language = 'en' } = {}) {
 describe('a trend sentence', () => {
   it.each([
     ['en', 'Falling about 490 a week since Oct 26, after a rise.'],
-    ['de', 'Sinkt seit dem 26. Okt. um etwa 490 pro Woche, nach einem Anstieg.'],
+    ['de', 'Sinkt seit dem 26.\u00a0Okt. um etwa 490 pro Woche, nach einem Anstieg.'],
     ['es', 'Baja cerca de 490 por semana desde el 26 oct, tras una subida.'],
   ])('leads with the latest stretch in %s', (language, expected) => {
     expect(getSentence(TURNING_ROWS, { grain: 'week' }, { language })).toBe(expected);

@@ -3,14 +3,17 @@ import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
 import IconMenu2 from '@tabler/icons-react-native/IconMenu2';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { openMenu } from '@/stores/menu-store';
-import { iconSize, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { iconSize, MIN_TOUCH_SIZE, spacing, typography } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/use-theme';
+import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
+
+const MAX_TITLE_SCALE = 1.3;
 
 export function Header({ title, action }: { title: string; action?: ReactNode }) {
   const { t } = useTranslation(['shell', 'common']);
@@ -20,6 +23,12 @@ export function Header({ title, action }: { title: string; action?: ReactNode })
   const route = useRoute();
   const canGoBack = useNavigationState((state) => state.routes[0]?.key !== route.key);
   const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
+  const { width, fontScale } = useWindowDimensions();
+  const slotWidth = width - insets.left - insets.right - 2 * spacing.xs - MIN_TOUCH_SIZE - actionsWidth;
+  const titleScale = Math.min(fontScale, MAX_TITLE_SCALE);
+  const isTitleLong = estimateTextWidth(title, typography.heading.fontSize * titleScale) > slotWidth;
+  const longTitleFontSize = typography.body.fontSize * titleScale;
+  const canWrap = isTitleLong && estimateMaxTextWidth(title.split(' '), longTitleFontSize) <= slotWidth;
 
   useEffect(() => {
     navigation.setOptions({ title });
@@ -44,13 +53,15 @@ export function Header({ title, action }: { title: string; action?: ReactNode })
           )}
         </View>
         <View style={styles.titleSlot}>
-          {/* Centres the title on the screen, and gives way before a long title is cut. */}
+          {/* Centres the title on the screen, and gives way before a long title wraps. */}
           <View style={[styles.spacer, { width: actionsWidth - MIN_TOUCH_SIZE }]} />
           <Text
             role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            variant={isTitleLong ? 'body' : 'heading'}
+            weight="semibold"
+            align="center"
+            numberOfLines={canWrap ? 2 : 1}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
             style={styles.title}
           >
             {title}
