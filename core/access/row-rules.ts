@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../common/primitives';
+import { type Field, findField } from '../datasets/fields';
 import { type Filter, rowFilterListSchema } from '../queries/filters';
 import { canModify, type Reader } from '../workspaces/permissions';
 import { isInGroup } from './groups';
@@ -34,6 +35,17 @@ export type Restriction = z.infer<typeof restrictionSchema>;
 
 export function hidesRows({ filterLists, hasRestrictedSource }: Restriction): boolean {
   return filterLists !== null || hasRestrictedSource;
+}
+
+/** Whether every visible row has the same value in the field, so that a filter on it offers no choice. */
+export function hasSingleValue(restriction: Restriction | undefined, field: Pick<Field, 'name'>): boolean {
+  const valueFilters = (restriction?.filterLists ?? []).map((filters) =>
+    filters.find(
+      (filter) => ['in', 'eq'].includes(filter.op) && !filter.exclude && findField([field], filter.field),
+    ),
+  );
+  if (!valueFilters.every((filter) => filter !== undefined)) return false;
+  return new Set(valueFilters.flatMap(({ values }) => values)).size === 1;
 }
 
 /** Whether `reader` may read the dataset's own documents. firestore.rules states the same. */

@@ -1,15 +1,19 @@
 import IconFilter from '@tabler/icons-react-native/IconFilter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { Sheet } from '@/components/ui/sheet';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
+import { MAX_FORM_WIDTH } from '@/theme/tokens';
 
 import { type DraftEditorProps, DraftEditor } from './draft-editor';
 import type { SheetPage } from './sheet-page';
 import type { FigureSettings } from './sheet-toolbar';
 import type { LastFacets } from './use-draft-facets';
+
+/** On a tall phone, the controls below the header and the summary then lie within a thumb's reach of the bottom edge. */
+const MAX_PHONE_SHEET_HEIGHT = 690;
 
 interface FilterSheetProps extends DraftEditorProps {
   /** Null closes the sheet. */
@@ -22,6 +26,7 @@ interface FilterSheetProps extends DraftEditorProps {
 export function FilterSheet({ page, allowsMetricFilters = false, ...editorProps }: FilterSheetProps) {
   const { t } = useTranslation('filters');
   const { describeField } = useFilterDescriber();
+  const { width, fontScale } = useWindowDimensions();
   const { source, onPageChange } = editorProps;
   const [settings, setSettings] = useState<FigureSettings>({
     metric: 'dashboardId' in source ? 'lead' : allowsMetricFilters ? 'rows' : undefined,
@@ -38,6 +43,7 @@ export function FilterSheet({ page, allowsMetricFilters = false, ...editorProps 
     <Sheet
       isOpen={page !== null}
       isScrollable={false}
+      maxHeight={width < MAX_FORM_WIDTH ? MAX_PHONE_SHEET_HEIGHT * Math.max(1, fontScale) : undefined}
       icon={IconFilter}
       title={
         page?.name === 'field' ? describeField(page.field.name) : t(isOverview ? 'title' : 'fields.find')

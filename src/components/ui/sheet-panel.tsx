@@ -24,6 +24,8 @@ export interface SheetProps extends SheetHeaderProps {
   size?: 'short' | 'tall';
   /** False gives a tall, unpadded body to a child that scrolls by itself, such as a FlashList. */
   isScrollable?: boolean;
+  /** The most that it rises, if the screen has more room. */
+  maxHeight?: number;
   /** Pinned below the body, above the keyboard. */
   footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
@@ -60,6 +62,7 @@ export function SheetPanel({
   layerId,
   size = 'short',
   isScrollable = true,
+  maxHeight = Infinity,
   footer,
   scrollRef,
   children,
@@ -81,8 +84,8 @@ export function SheetPanel({
 
   const topInset = insets.top + spacing.xl;
   const contentHeight = Math.ceil(headerHeight + bodyHeight + footerHeight);
-  const isTall = size === 'tall' || !isScrollable || contentHeight >= overlayHeight - topInset;
-  const snapPoint = isTall ? TALL_SNAP_POINT : contentHeight;
+  const height = Math.min(size === 'tall' || !isScrollable ? Infinity : contentHeight, maxHeight);
+  const snapPoint = height >= overlayHeight - topInset ? TALL_SNAP_POINT : height;
   const snapPoints = useMemo(() => [snapPoint], [snapPoint]);
 
   const isTopmost = isOpen && !layerProps.accessibilityElementsHidden;

@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { hasSingleValue } from '@core/access/row-rules';
 import type { Filter } from '@core/queries/filters';
 import { isPeriodFilter } from '@core/queries/period-filters';
 import { hasPermission } from '@core/workspaces/permissions';
@@ -17,6 +18,7 @@ import { findSelection } from '@/components/filters/selections';
 import { getFilterPage, type SheetPage } from '@/components/filters/sheet-page';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useRestrictions } from '@/contexts/restrictions-context';
 import { useWorkspace } from '@/contexts/workspace-context';
 import type { DashboardContent } from '@/hooks/use-dashboard';
 import { spacing } from '@/theme/tokens';
@@ -53,6 +55,7 @@ export const DashboardFilterBar = memo(function DashboardFilterBar(props: Dashbo
   const [isComparisonOpen, setIsComparisonOpen] = useState(false);
   const deviation = useViewDeviation(view, content);
   const isRestricted = useRestrictionLabel(datasetIds) !== null;
+  const restrictionsById = useRestrictions();
   const hasDates = props.mainDateNames?.length !== 0;
   const mainDateNames = props.mainDateNames ?? [];
 
@@ -60,7 +63,10 @@ export const DashboardFilterBar = memo(function DashboardFilterBar(props: Dashbo
   const target = { source: { dashboardId }, datasetIds };
   const canFilterBy = (fieldName: string) => canBuild || isOpenToViewers(dashboard, fieldName);
   const pinnedFields = dashboard.defaultView.pinnedFields.filter(
-    ({ datasetId, name }) => datasetIds.includes(datasetId) && canFilterBy(name),
+    ({ datasetId, name }) =>
+      datasetIds.includes(datasetId) &&
+      canFilterBy(name) &&
+      !hasSingleValue(restrictionsById.get(datasetId), { name }),
   );
   const selections = filters.filter(({ scope }) => scope === 'local');
   const filtersWithControl = [

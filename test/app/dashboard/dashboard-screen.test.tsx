@@ -10,7 +10,7 @@ import { arrangeWidgetRows } from '@/dashboard/widget-rows';
 import { WidgetScreen } from '@/screens/widget-screen';
 
 import { setOffline, WORKSPACE } from '../support/render';
-import { DASHBOARD, renderDashboard } from './render-dashboard';
+import { createQueryHandler, createWidgetDocuments, DASHBOARD, renderDashboard } from './render-dashboard';
 
 jest.useFakeTimers({ now: Date.parse('2026-12-31T12:00Z') });
 
@@ -60,6 +60,15 @@ describe('dashboard screen', () => {
 
     await waitFor(() => expect(listRequestedMonths(callServer, 'sales_19')).toHaveLength(3));
     expect(callServer).toHaveBeenCalledTimes(2);
+  });
+
+  it('shows the default period as a label to a viewer for whom the date is closed', async () => {
+    const handleQuery = createQueryHandler(createWidgetDocuments([BAR]), ROWS);
+    const answerQuery = async (request) => ({ ...(await handleQuery(request)), periodField: undefined });
+    await renderDashboard([BAR], ROWS, { role: 'viewer', dashboard: IN_JUNE, answerQuery });
+
+    expect(await screen.findByRole('group', { name: /^Period: Jun/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /period/i })).not.toBeOnTheScreen();
   });
 
   it('listens to bookmarks only once their panel is opened', async () => {

@@ -15,13 +15,21 @@ const FACETS = [
     histogram: { start: 0, binWidth: 50, binCount: 2, min: 5, max: 9_000, counts: [2, 1] },
   },
 ];
-const FIELDS = FACETS.map(({ name, type }) => ({ name, type, datasetCount: 1 }));
+const FIELDS = FACETS.map(({ name, type }) => ({ name, type, datasetCount: 1, datasetIds: ['orders'] }));
+const METRICS = [{ reference: { measure: { field: 'amount', aggregation: 'sum' } }, hasMainDate: true }];
 
 jest.useFakeTimers();
 
 function answerQuery({ kind, entries = ['north'] }) {
   if (kind === 'facets')
-    return { datasets: [{}], fields: FIELDS, suggestedCount: 3, facets: FACETS, rowCount: 3 };
+    return {
+      datasets: [{}],
+      fields: FIELDS,
+      suggestedCount: 3,
+      facets: FACETS,
+      rowCount: 3,
+      metrics: METRICS,
+    };
   const values = entries.includes('north') ? FACETS[1].values : [];
   return {
     datasets: [{}],
@@ -42,9 +50,12 @@ function openRegionPage(mode) {
 
 async function openSheet(filters = []) {
   const onChange = jest.fn();
-  await renderWithProviders(<LocalFilterField datasetId="orders" value={filters} onChange={onChange} />, {
-    answerQuery,
-  });
+  await renderWithProviders(
+    <LocalFilterField allowsMetricFilters datasetId="orders" value={filters} onChange={onChange} />,
+    {
+      answerQuery,
+    },
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Add filter' }));
   await screen.findByText('Apply · 3 rows');
   return onChange;
@@ -174,6 +185,17 @@ it('keeps an excluded text through a look at another mode', async () => {
   chooseMode('Contains');
   await pressApply();
   expect(onChange.mock.lastCall[0]).toMatchObject([{ op: 'contains', values: ['th'], exclude: true }]);
+});
+
+it('offers to remove the date range that would hide the rows of inactive values', async () => {
+  const onChange = await openSheet([
+    { field: 'day', type: 'date', op: 'between', values: ['2026-06-01', '2026-06-30'] },
+  ]);
+  openRegionPage('By metric');
+  chooseMode('Inactive');
+  fireEvent.press(await screen.findByRole('button', { name: 'Remove the date range' }));
+  await pressApply();
+  expect(onChange.mock.lastCall[0]).toMatchObject([{ field: 'region', condition: { kind: 'inactive' } }]);
 });
 
 it('offers an applied filter again, one tap away', async () => {
