@@ -60,10 +60,17 @@ const EPOCH_DAY_NUMBER = 719_468;
 /** 1970-01-01 was a Thursday: its zero-based index within the week, for each week start. */
 const EPOCH_WEEKDAY_INDEX = { monday: 3, sunday: 4, saturday: 5 } as const;
 
-/** `month` is 1–12. Values out of range carry into the next larger unit. */
+/**
+ * `month` is 1–12. Values out of range carry into the next larger unit. The inverse of `getDateParts`.
+ * https://howardhinnant.github.io/date_algorithms.html#days_from_civil
+ */
 export function toEpochDay(year: number, month: number, dayOfMonth: number): EpochDay {
-  // Date.UTC would map the years 0–99 to 1900–1999.
-  return new Date(0).setUTCFullYear(year, month - 1, dayOfMonth) / MS_PER_DAY;
+  const monthNumber = year * MONTHS_PER_YEAR + month - 3;
+  const marchYear = Math.floor(monthNumber / MONTHS_PER_YEAR);
+  const monthsSinceMarch = monthNumber - marchYear * MONTHS_PER_YEAR;
+  const leapDayCount = Math.floor(marchYear / 4) - Math.floor(marchYear / 100) + Math.floor(marchYear / 400);
+  const dayOfYear = Math.floor((153 * monthsSinceMarch + 2) / 5) + dayOfMonth - 1;
+  return 365 * marchYear + leapDayCount + dayOfYear - EPOCH_DAY_NUMBER;
 }
 
 /** The days that an ISO date can name. */
@@ -97,16 +104,14 @@ export function parseIsoDate(isoDate: IsoDate): EpochDay {
   return Date.parse(isoDate.replace(/[ T].*/, '')) / MS_PER_DAY;
 }
 
-function padNumber(value: number, digitCount: number): string {
-  let digits = String(value);
-  // `padStart` takes several times as long.
-  while (digits.length < digitCount) digits = `0${digits}`;
-  return digits;
-}
+/** `-00` to `-31`. */
+const DATE_SUFFIXES = Array.from({ length: 32 }, (_unused, value) => `-${String(value).padStart(2, '0')}`);
 
 export function formatIsoDate(day: EpochDay): IsoDate {
   const { year, month, dayOfMonth } = getDateParts(day);
-  return `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(dayOfMonth, 2)}`;
+  // `padStart` takes several times as long as the rest.
+  const yearDigits = year < 1_000 ? String(year).padStart(4, '0') : String(year);
+  return `${yearDigits}${DATE_SUFFIXES[month]}${DATE_SUFFIXES[dayOfMonth]}`;
 }
 
 export function isMonthStart(day: EpochDay): boolean {

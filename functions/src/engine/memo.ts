@@ -5,7 +5,7 @@ interface Entry {
 
 function areIdentical(left: readonly unknown[], right: readonly unknown[]): boolean {
   for (let i = 0; i < left.length; i++) if (left[i] !== right[i]) return false;
-  return true;
+  return left.length === right.length;
 }
 
 /**

@@ -46,6 +46,13 @@ export function getEnclosingRange(ranges: readonly Range[]): Range {
   return { from: ranges[0]!.from, to: ranges.at(-1)!.to };
 }
 
+export function areRangesEqual(left: readonly Range[], right: readonly Range[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every(({ from, to }, index) => from === right[index]!.from && to === right[index]!.to)
+  );
+}
+
 /** Whether one of `ranges` holds all of `range`. */
 export function containsRange(ranges: readonly Range[], range: Range): boolean {
   return ranges.some(({ from, to }) => from <= range.from && range.to <= to);

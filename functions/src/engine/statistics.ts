@@ -1,5 +1,5 @@
 // Student's t, which simple-statistics lacks. The closed form is within 3% from 4 degrees of freedom.
-import { probit, quickselect } from 'simple-statistics';
+import { probit } from 'simple-statistics';
 
 const MIN_DEGREES_OF_FREEDOM = 2;
 
@@ -42,13 +42,46 @@ export function getVarianceInflation(autocorrelation: number, maxAutocorrelation
   return (1 + clamped) / (1 - clamped);
 }
 
+/** Moves the values from `start` to `end` that are below `pivot`, or with `takesEqual` not above it, to the front. */
+function partitionValues(values: Float64Array, start: number, end: number, pivot: number, takesEqual: boolean): number {
+  let boundary = start;
+  for (let i = start; i < end; i++) {
+    const value = values[i]!;
+    values[i] = values[boundary]!;
+    values[boundary] = value;
+    boundary += takesEqual ? 1 - Number(value > pivot) : Number(value < pivot);
+  }
+  return boundary;
+}
+
+/**
+ * The value that sorting would put at `rank`. It reorders `values` so that none after it is smaller. The quickselects
+ * of d3 and simple-statistics branch on each comparison, which takes three times as long on noise.
+ */
+export function selectValue(values: Float64Array, rank: number): number {
+  let start = 0;
+  let end = values.length;
+  while (end - start > 1) {
+    const pivot = values[(start + end) >> 1]!;
+    let boundary = partitionValues(values, start, end, pivot, false);
+    if (boundary === start) {
+      boundary = partitionValues(values, start, end, pivot, true);
+      if (rank < boundary) break;
+    }
+    if (rank < boundary) end = boundary;
+    else start = boundary;
+  }
+  return values[rank]!;
+}
+
 /** The interpolated quantile of `values`, or 0 of none. It reorders them, which saves the copy that d3 makes. */
-export function selectQuantile(values: number[], fraction: number): number {
+export function selectQuantile(values: Float64Array, fraction: number): number {
   if (values.length < 2) return values[0] ?? 0;
   const rank = (values.length - 1) * fraction;
   const lowerRank = Math.min(Math.floor(rank), values.length - 2);
-  quickselect(values, lowerRank);
+  const lower = selectValue(values, lowerRank);
+  if (rank === lowerRank) return lower;
   let upper = Infinity;
-  for (let i = lowerRank + 1; i < values.length; i++) upper = Math.min(upper, values[i]!);
-  return values[lowerRank]! + (upper - values[lowerRank]!) * (rank - lowerRank);
+  for (let i = lowerRank + 1; i < values.length; i++) if (values[i]! < upper) upper = values[i]!;
+  return lower + (upper - lower) * (rank - lowerRank);
 }

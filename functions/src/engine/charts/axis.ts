@@ -16,10 +16,12 @@ export interface Axis {
    * From dictionary code to the first group whose running total includes it. The last group holds
    * the values that no running total includes.
    */
-  runningGroups: Grouping;
+  getRunningGroups: () => Grouping;
   /** Periods and bins exist without rows too, and their sum is then 0. */
   isContinuous: boolean;
 }
+
+type RunningAxis = Pick<Axis, 'getRunningGroups' | 'isContinuous'>;
 
 /** The metric for each pair of group and series, at index `group * seriesCount + series`. */
 export interface Cells {
@@ -38,12 +40,13 @@ export function readValues(aggregate: Aggregate, metric: Metric, isContinuous: b
 }
 
 /** Merges the states of all groups so far, so running averages and distinct counts are right too. */
-function computeRunningValues(metric: Metric, axis: Axis, cells: Cells): (number | null)[] {
+function computeRunningValues(metric: Metric, axis: RunningAxis, cells: Cells): (number | null)[] {
   const { seriesCount } = cells;
-  const aggregate = cells.aggregateGroups(axis.runningGroups);
+  const runningGroups = axis.getRunningGroups();
+  const aggregate = cells.aggregateGroups(runningGroups);
   const seriesByCell = new Uint32Array(aggregate.rowCounts.length).fill(seriesCount);
   const values: (number | null)[] = [];
-  for (let group = 0; group < axis.runningGroups.groupCount - 1; group++) {
+  for (let group = 0; group < runningGroups.groupCount - 1; group++) {
     for (let series = 0; series < seriesCount; series++) seriesByCell[group * seriesCount + series] = series;
     const running = aggregate.merge({ codes: seriesByCell, groupCount: seriesCount + 1 });
     values.push(...readValues(running, metric, axis.isContinuous).slice(0, seriesCount));
@@ -54,7 +57,7 @@ function computeRunningValues(metric: Metric, axis: Axis, cells: Cells): (number
 /** Applies `options.transform` to `values`, which are those of `cells` on `axis.groups`. */
 export function transformValues(
   { metric, options }: ChartQuery,
-  { axis, cells, total }: { axis: Axis; cells: Cells; total: number | null },
+  { axis, cells, total }: { axis: RunningAxis; cells: Cells; total: number | null },
   values: (number | null)[],
 ): (number | null)[] {
   if (options.transform === 'share-of-total') {

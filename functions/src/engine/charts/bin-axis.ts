@@ -54,5 +54,5 @@ export function createBinAxis(column: NumberColumn, rowCounts: Int32Array): Axis
     column,
     bins.map(({ from, last }) => ({ from, to: last })),
   );
-  return { headers, groups, runningGroups: groups, isContinuous: true };
+  return { headers, groups, getRunningGroups: () => groups, isContinuous: true };
 }

@@ -4,8 +4,8 @@ import type { Calendar } from '@core/time/calendar';
 
 import { type Aggregate, aggregateRows } from '../aggregate';
 import { groupByValue } from '../dictionary';
-import { getObjectId, memoizeOn } from '../memoize';
-import type { Metric } from '../metrics/metric';
+import type { Memo } from '../memo';
+import { hasTargetTerm, type Metric } from '../metrics/metric';
 import type { Predicate } from '../predicates';
 import type { Selection } from '../selection';
 import type { Column, Table } from '../table';
@@ -24,12 +24,34 @@ export interface ChartQuery {
   options: Pick<Query<'chart'>, 'comparison' | 'addsPreviousYear' | 'transform' | 'isMix'> &
     Pick<ChartDimension, 'grain' | 'isBinned' | 'topCount'> & { order?: GroupOrder; seriesCount?: number };
   pageIndex: number;
+  /** What only this query and its copies share. */
+  memo: Memo;
 }
 
 /** The query's metric for each distinct value of `column`. */
-export function aggregateByValue(query: ChartQuery, column: Column): Aggregate {
-  const { table, selection, metric } = query;
-  return memoizeOn(query, `by-value:${getObjectId(column)}`, () =>
-    aggregateRows(table, selection, groupByValue(column), metric),
-  );
+export function aggregateByValue({ table, selection, metric }: ChartQuery, column: Column): Aggregate {
+  return aggregateRows(table, selection, groupByValue(column), metric);
+}
+
+/** Runs `compute` once for the queries of a call that have the same filters and `inputs`. Keep its result small. */
+export function shareByFilters<Value>(
+  { selection }: ChartQuery,
+  name: string,
+  inputs: unknown[],
+  compute: () => Value,
+): Value {
+  return selection.identity.getOrCompute(name, inputs, compute);
+}
+
+/** As `shareByFilters`, for queries that have the same metric too. A target is aligned for each query anew. */
+export function shareByMetric<Value>(
+  query: ChartQuery,
+  name: string,
+  inputs: unknown[],
+  compute: () => Value,
+): Value {
+  const { metric } = query;
+  return hasTargetTerm(metric.expression)
+    ? compute()
+    : shareByFilters(query, name, [metric, ...inputs], compute);
 }

@@ -5,7 +5,6 @@ import type { ChartResult, Group } from '@core/queries/results';
 import { type Aggregate, computeTotal } from '../aggregate';
 import { groupByValue } from '../dictionary';
 import { describeResultMetric, type Metric } from '../metrics/metric';
-import { formatDayRange } from '../ranges';
 import { type Column, getColumn, hasType } from '../table';
 import { addChartTargets } from '../targets/chart-targets';
 import { countShownRows } from '../targets/target-notes';
@@ -13,8 +12,8 @@ import { getHourColumn } from '../time-columns';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
 import { createBinAxis } from './bin-axis';
 import { aggregateByValue, type ChartQuery } from './chart-query';
-import { compareGroups, comparePeriods, computeComparison, getComparedRanges } from './comparison';
-import { type DateField, type DateScope, getDateScope } from './date-scope';
+import { addPeriodBases, compareGroups, computeComparison, getComparedRanges } from './comparison';
+import { aggregateFilteredDays, type DateField, type DateScope, getDateScope } from './date-scope';
 import { createHourAxis, hasHourGrain, listOfferedGrains } from './hour-axis';
 import { createRankedAxis } from './ranked-axis';
 import { computeSeries, createSplitSource } from './split';
@@ -90,7 +89,7 @@ function createCategoryAxis(query: ChartQuery, column: Column, byValue: Aggregat
     : byValue.rowCounts;
   return column.type === 'number' && isBinned
     ? createBinAxis(column, rowCounts)
-    : createRankedAxis(column, { ...byValue, rowCounts }, { order, topCount });
+    : createRankedAxis(column, { rowCounts, computeValues: byValue.computeValues }, { order, topCount });
 }
 
 /** Adds the timeline, each period's base and the trend to `data`. */
@@ -98,10 +97,8 @@ function addPeriodDetails(query: ChartQuery, scope: DateScope, axis: TimeAxis, d
   if (!axis.timeline) return;
   data.timeline = { ...axis.timeline, grains: listOfferedGrains(scope, axis.timeline) };
   data.trend = computeTrend(query, scope, { axis, total: data.total, seriesList: data.split?.series });
-  const previous = comparePeriods(query, scope, axis);
-  if (!previous) return;
-  data.timeline.previousRange = formatDayRange(previous.range);
-  data.groups.forEach((group, index) => Object.assign(group, previous.bases[index]));
+  const previousRange = addPeriodBases(query, scope, axis, data.groups);
+  if (previousRange) data.timeline.previousRange = previousRange;
 }
 
 /** The data of a query that has a dimension. */
@@ -114,7 +111,9 @@ export function computeChart(
   const isByHour = axisScope !== null && query.options.grain === 'hour' && hasHourGrain(axisScope);
   const column = isByHour ? getHourColumn(axisScope.column) : getColumn(query.table, dimension);
   const splitSource = splitField && createSplitSource(query, column, getColumn(query.table, splitField));
-  const byValue = splitSource?.aggregateItems(splitSource.byDimension) ?? aggregateByValue(query, column);
+  const byValue =
+    splitSource?.aggregateItems(splitSource.byDimension) ??
+    (axisScope && !isByHour ? aggregateFilteredDays(query, axisScope) : aggregateByValue(query, column));
   const hourAxis = isByHour ? createHourAxis(query, axisScope, byValue.rowCounts) : null;
   const timeAxis = axisScope && !isByHour ? getTimeAxis(query, axisScope, byValue.rowCounts) : null;
   const axis = hourAxis ?? timeAxis ?? createCategoryAxis(query, column, byValue);

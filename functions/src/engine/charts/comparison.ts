@@ -1,7 +1,7 @@
 import type { Comparison, Group } from '@core/queries/results';
+import type { DateRange } from '@core/time/calendar';
 
 import { groupCodesByRange } from '../dictionary';
-import { getObjectId, memoizeOn } from '../memoize';
 import { containsRange, formatDayRange, getEnclosingRange, type Range } from '../ranges';
 import type { Column, Grouping } from '../table';
 import { isComparable } from '../time/align-ranges';
@@ -13,7 +13,7 @@ import {
 } from '../time/compared-ranges';
 import { countExpectedDays } from '../time/expected-days';
 import { type Axis, readValues, toSingleSeries, transformValues } from './axis';
-import { aggregateByValue, type ChartQuery } from './chart-query';
+import { aggregateByValue, type ChartQuery, shareByFilters, shareByMetric } from './chart-query';
 import {
   aggregateDays,
   type DateScope,
@@ -41,12 +41,13 @@ function getComparisonScope(query: ChartQuery, scope: DateScope): ComparisonScop
   );
   if (options.comparison === 'none' || !filtered || otherRanges.length > 0 || restrictsOtherDates)
     return null;
-  return { filtered, base: options.comparison, ...narrowScope(query, scope) };
+  const { profile, calendar, step } = narrowScope(query, scope);
+  return { profile, calendar, filtered, step, base: options.comparison };
 }
 
-/** The metrics of a dashboard are compared over the same `range`. */
-function groupDays(scope: DateScope, range: Range): Grouping {
-  return memoizeOn(scope, `days:${range.from}/${range.to}`, () => groupCodesByRange(scope.column, [range]));
+/** Equal for equal bases, which are separate objects if they are dates. */
+function getBaseKey({ options: { comparison } }: ChartQuery): string {
+  return typeof comparison === 'string' ? comparison : `${comparison.from}/${comparison.to}`;
 }
 
 /** A comparison moves the date range, but never brings back days that a filter excludes. */
@@ -58,35 +59,53 @@ function listUnexcludedDays({ predicates }: ChartQuery, scope: DateScope): Range
 }
 
 /** Null if the query does not compare, or no earlier data does. */
-export function getComparedRanges(query: ChartQuery, scope: DateScope): ComparedRanges | null {
+export function findQueryRanges(query: ChartQuery, scope: DateScope): ComparedRanges | null {
   const comparisonScope = getComparisonScope(query, scope);
-  const ranges =
-    comparisonScope &&
-    memoizeOn(scope, `ranges:${JSON.stringify(comparisonScope.base)}`, () =>
-      findComparedRanges(comparisonScope),
-    );
+  const ranges = comparisonScope && findComparedRanges(comparisonScope);
   return ranges && containsRange(listUnexcludedDays(query, scope), ranges.previous) ? ranges : null;
 }
 
-export function computeComparison(query: ChartQuery, scope: DateScope, ranges: ComparedRanges): Comparison {
-  const describeRange = (range: Range) => {
-    const inRange = aggregateDays(query, scope, range).merge(groupDays(scope, range));
-    const { from, to } = formatDayRange(range);
-    return { from, to, value: readValues(inRange, query.metric, true)[0]! };
-  };
+/** As `findQueryRanges`, for a result of `getDateScope`. */
+export function getComparedRanges(query: ChartQuery, scope: DateScope): ComparedRanges | null {
+  return shareByFilters(query, 'compared-ranges', [scope, getBaseKey(query)], () =>
+    findQueryRanges(query, scope),
+  );
+}
+
+/** What the comparisons of all metrics over `ranges` have in common. */
+function describeRanges(query: ChartQuery, scope: DateScope, ranges: ComparedRanges) {
   const { cadence } = narrowScope(query, scope).profile;
-  const dayCounts = {
-    current: countExpectedDays(cadence, ranges.current),
-    previous: countExpectedDays(cadence, ranges.previous),
+  const describeRange = (range: Range) => ({
+    range,
+    dates: formatDayRange(range),
+    dayCount: countExpectedDays(cadence, range),
+    grouping: groupCodesByRange(scope.column, [range]),
+  });
+  return { current: describeRange(ranges.current), previous: describeRange(ranges.previous) };
+}
+
+function createComparison(query: ChartQuery, scope: DateScope, ranges: ComparedRanges): Comparison {
+  const { current, previous } = shareByFilters(query, 'range-descriptions', [ranges], () =>
+    describeRanges(query, scope, ranges),
+  );
+  const measureRange = ({ range, dates, grouping }: typeof current) => {
+    const inRange = aggregateDays(query, scope, range).merge(grouping);
+    return { from: dates.from, to: dates.to, value: readValues(inRange, query.metric, true)[0]! };
   };
-  return {
+  const comparison: Comparison = {
     dateField: scope.field.name,
     basis: scope.filteredRanges[0]?.from === -Infinity ? 'latest-month' : 'filter',
-    current: describeRange(ranges.current),
-    previous: describeRange(ranges.previous),
+    current: measureRange(current),
+    previous: measureRange(previous),
     partial: ranges.isPartial,
-    ...(query.metric.isAdditive && dayCounts.current !== dayCounts.previous && { dayCounts }),
   };
+  if (query.metric.isAdditive && current.dayCount !== previous.dayCount)
+    comparison.dayCounts = { current: current.dayCount, previous: previous.dayCount };
+  return comparison;
+}
+
+export function computeComparison(query: ChartQuery, scope: DateScope, ranges: ComparedRanges): Comparison {
+  return shareByMetric(query, 'comparison', [ranges], () => createComparison(query, scope, ranges));
 }
 
 /** The groups of `axis` in both ranges. Groups that only the earlier range has join Other. */
@@ -102,8 +121,6 @@ export function compareGroups(
   });
   return axis.headers.map((_header, index) => ({ current: current[index]!, previous: previous[index]! }));
 }
-
-type PeriodBase = Pick<Group, 'previous' | 'previousRange' | 'hasLongerBase'>;
 
 /** The days that the periods of `axis` stand against, which all metrics share. Null if the data covers none. */
 function findBaseRanges(query: ChartQuery, scope: DateScope, { periods, timeline }: TimeAxis) {
@@ -134,40 +151,45 @@ function findBaseRanges(query: ChartQuery, scope: DateScope, { periods, timeline
     range && range === coveredRanges[0] ? { ...range, from: span.from } : range,
   );
   return {
-    covered,
+    coveredDates: formatDayRange(covered),
     span,
     descriptions: ranges.map((range, index) => range && describeRange(range, index)),
     groups: groupCodesByRange(scope.column, ranges),
-    runningGroups: groupCodesByRange(scope.column, runningRanges),
+    runningRanges,
   };
 }
 
-/** Each period's base, and the days that all of them cover. Null if the data covers none of them. */
-export function comparePeriods(
+/** Adds each period's base to `periodGroups`, and returns the days that the bases cover. Null if the data covers none. */
+export function addPeriodBases(
   query: ChartQuery,
   scope: DateScope,
   axis: TimeAxis,
-): { range: Range; bases: PeriodBase[] } | null {
-  const { comparison, transform } = query.options;
-  const key = `bases:${getObjectId(scope)}:${JSON.stringify(comparison)}:${transform}`;
-  const baseRanges = memoizeOn(axis, key, () => findBaseRanges(query, scope, axis));
+  periodGroups: readonly Group[],
+): DateRange | null {
+  const { transform } = query.options;
+  const baseRanges = shareByFilters(query, 'base-ranges', [axis, getBaseKey(query), transform], () =>
+    findBaseRanges(query, scope, axis),
+  );
   if (!baseRanges) return null;
 
-  const { covered, span, descriptions, groups, runningGroups } = baseRanges;
+  const { coveredDates, span, descriptions, groups, runningRanges } = baseRanges;
   const byDay = aggregateDays(query, scope, span);
   const readGroups = (grouping: Grouping) => readValues(byDay.merge(grouping), query.metric, true);
-  const total = transform ? readGroups(groupDays(scope, span))[0]! : null;
+  const total = transform ? readGroups(groupCodesByRange(scope.column, [span]))[0]! : null;
+  const getRunningGroups = () => groupCodesByRange(scope.column, runningRanges);
   const values = transformValues(
     query,
-    { axis: { ...axis, runningGroups }, cells: toSingleSeries(byDay), total },
+    { axis: { isContinuous: true, getRunningGroups }, cells: toSingleSeries(byDay), total },
     readGroups(groups),
   );
 
   const growsWithDays = query.metric.isAdditive && transform !== 'running-total';
-  const bases = descriptions.map((description, index): PeriodBase => {
-    if (!description) return { previous: null };
-    const base = { previous: values[index]!, previousRange: description.previousRange };
-    return growsWithDays && description.isLonger ? { ...base, hasLongerBase: true } : base;
+  descriptions.forEach((description, index) => {
+    const group = periodGroups[index]!;
+    group.previous = description && values[index]!;
+    if (!description) return;
+    group.previousRange = description.previousRange;
+    if (growsWithDays && description.isLonger) group.hasLongerBase = true;
   });
-  return { range: covered, bases };
+  return coveredDates;
 }

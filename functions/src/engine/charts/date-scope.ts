@@ -1,14 +1,12 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { Field } from '@core/datasets/fields';
 import type { Interval } from '@core/time/calendar';
 import { SECONDS_PER_DAY } from '@core/time/date-time';
 
 import type { Aggregate } from '../aggregate';
 import { findCodeRange } from '../dictionary';
-import { getObjectId, memoizeOn } from '../memoize';
 import { getOperandRanges, getOperandTimeRanges, hasTimeOperand, type Predicate } from '../predicates';
 import {
+  areRangesEqual,
   complementDayRanges,
   containsRange,
   formatDayRange,
@@ -22,7 +20,7 @@ import { type DateColumn, getColumn } from '../table';
 import { findDateExtent } from '../time/date-extent';
 import { getDateProfile, narrowProfile } from '../time/date-profile';
 import type { DayScope } from '../time/periods';
-import { aggregateByValue, type ChartQuery } from './chart-query';
+import { aggregateByValue, type ChartQuery, shareByFilters } from './chart-query';
 
 export type DateField = Field & { type: 'date' };
 
@@ -108,7 +106,7 @@ function createDateScope({ table, predicates, calendar }: ChartQuery, field: Dat
     (candidate, index) =>
       candidate &&
       predicates[index]!.field.name === field.name &&
-      isDeepStrictEqual(getOperandRanges(predicates[index]!), filteredRanges),
+      areRangesEqual(getOperandRanges(predicates[index]!), filteredRanges),
   );
   const hasTimeFilter = predicates.some(
     (predicate) => predicate.field.name === field.name && hasTimeOperand(predicate),
@@ -120,8 +118,8 @@ function createDateScope({ table, predicates, calendar }: ChartQuery, field: Dat
 /** Null if no row has a date. Shared by the queries of a call that have the same filters. */
 export function getDateScope(query: ChartQuery, field: DateField): DateScope | null {
   const steps = listSteps(query.predicates, field);
-  const key = JSON.stringify(['date-scope', getObjectId(getColumn(query.table, field)), steps]);
-  return memoizeOn(query.selection.identity, key, () => createDateScope(query, field));
+  const inputs = [getColumn(query.table, field), steps.some(Boolean) && JSON.stringify(steps)];
+  return shareByFilters(query, 'date-scope', inputs, () => createDateScope(query, field));
 }
 
 function withPredicates(query: ChartQuery, predicates: readonly Predicate[]): ChartQuery {
@@ -137,7 +135,7 @@ export function narrowScope(query: ChartQuery, scope: DateScope): DateScope {
   const predicates = listOtherPredicates(query, scope);
   if (predicates.length === 0) return scope;
   const { table, selection } = query;
-  const profile = memoizeOn(selection.identity, `narrowed-profile:${getObjectId(scope.profile)}`, () =>
+  const profile = shareByFilters(query, 'narrowed-profile', [scope.profile], () =>
     narrowProfile(scope.profile, {
       table,
       selection: selectRows(table, predicates, selection.scans),
@@ -156,15 +154,20 @@ export function replaceDateFilters(query: ChartQuery, scope: DateScope, range: R
   ]);
 }
 
+/** The metric by day under all of the query's filters. */
+export function aggregateFilteredDays(query: ChartQuery, { column }: DateScope): Aggregate {
+  const { selection, metric, memo } = query;
+  return memo.getOrCompute('filtered-days', [selection, metric, column], () => aggregateByValue(query, column));
+}
+
 /**
  * The metric by day, complete at least within `range`, whatever the date filters admit. Beyond them it covers all
  * days, so that a comparison, a sparkline and a trend share one scan.
  */
 export function aggregateDays(query: ChartQuery, scope: DateScope, range: Range): Aggregate {
-  const dayQuery = containsRange(scope.filteredRanges, range)
-    ? query
-    : memoizeOn(query, `all-days:${scope.field.name}`, () =>
-        withPredicates(query, listOtherPredicates(query, scope)),
-      );
-  return aggregateByValue(dayQuery, scope.column);
+  if (containsRange(scope.filteredRanges, range)) return aggregateFilteredDays(query, scope);
+  const { selection, metric, memo } = query;
+  return memo.getOrCompute('all-days', [selection, metric, scope.column], () =>
+    aggregateByValue(withPredicates(query, listOtherPredicates(query, scope)), scope.column),
+  );
 }

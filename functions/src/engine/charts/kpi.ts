@@ -3,7 +3,7 @@ import { formatIsoDate, type Grain } from '@core/time/calendar';
 
 import { aggregateRows, computeTotal } from '../aggregate';
 import { groupAll, groupCodesByRange } from '../dictionary';
-import { memoizeOn } from '../memoize';
+import type { Predicate } from '../predicates';
 import { containsRange, formatDayRange, getEnclosingRange, type Range } from '../ranges';
 import { countSelectedRows } from '../scans';
 import { type ComparedRanges, listTrailingRanges } from '../time/compared-ranges';
@@ -11,10 +11,11 @@ import { lacksRows } from '../time/outages';
 import { getWholePeriod } from '../time/periods';
 import { readValues } from './axis';
 import { type ChartData, computeGroups } from './chart';
-import { aggregateByValue, type ChartQuery } from './chart-query';
+import { type ChartQuery, shareByFilters } from './chart-query';
 import { computeComparison, getComparedRanges } from './comparison';
 import {
   aggregateDays,
+  aggregateFilteredDays,
   type DateField,
   type DateScope,
   getDateScope,
@@ -22,7 +23,7 @@ import {
   narrowScope,
 } from './date-scope';
 import { isolatesRow } from './isolated-rows';
-import { getTimeAxis } from './time-axis';
+import { getTimeAxis, type TimeAxis } from './time-axis';
 import { computeTrend } from './trend';
 
 /** Thirteen months reach back to the same month of last year. */
@@ -31,6 +32,27 @@ const MIN_SPARKLINE_LENGTH = 2;
 /** Fewer points show no more than the change beside them. */
 const MIN_CURVE_LENGTH = 4;
 
+/** Those ranges like the compared one that `fixedPredicates` admit. Null if they are too few. */
+function findTrailingRanges(
+  query: ChartQuery,
+  scope: DateScope,
+  compared: ComparedRanges,
+  fixedPredicates: readonly Predicate[],
+) {
+  const visibleDays = intersectAdmittedDays(fixedPredicates, scope.field);
+  const ranges = listTrailingRanges(narrowScope(query, scope), compared, MAX_SPARKLINE_LENGTH).filter((range) =>
+    containsRange(visibleDays, range),
+  );
+  if (ranges.length < MIN_SPARKLINE_LENGTH) return null;
+  const span = getEnclosingRange(ranges);
+  return {
+    span,
+    dates: formatDayRange(span),
+    labels: ranges.map(({ from }) => formatIsoDate(from)),
+    grouping: groupCodesByRange(scope.column, ranges),
+  };
+}
+
 /** The compared period as the last of several like it. Null if too few of those may be shown. */
 function computeTrailingSparkline(
   query: ChartQuery,
@@ -38,24 +60,20 @@ function computeTrailingSparkline(
   compared: ComparedRanges,
 ): Sparkline | null {
   // A reader could lift their own date range, but neither an exclusion nor the dates that the author fixed.
-  const fixedPredicates = query.predicates.filter(({ isOwn, isExcluded }) => isOwn ?? isExcluded);
-  const visibleDays = intersectAdmittedDays(fixedPredicates, scope.field);
-  const trailingRanges = memoizeOn(compared, 'trailing', () =>
-    listTrailingRanges(narrowScope(query, scope), compared, MAX_SPARKLINE_LENGTH),
+  const isFixed = ({ isOwn, isExcluded }: Predicate) => isOwn ?? isExcluded;
+  const { predicates } = query;
+  const trailing = shareByFilters(query, 'trailing-ranges', [compared, ...predicates.map(isFixed)], () =>
+    findTrailingRanges(query, scope, compared, predicates.filter(isFixed)),
   );
-  const ranges = trailingRanges.filter((range) => containsRange(visibleDays, range));
-  if (ranges.length < MIN_SPARKLINE_LENGTH) return null;
+  if (!trailing) return null;
 
-  const span = getEnclosingRange(ranges);
-  const byRange = aggregateDays(query, scope, span).merge(groupCodesByRange(scope.column, ranges));
+  const byRange = aggregateDays(query, scope, trailing.span).merge(trailing.grouping);
   const values = readValues(byRange, query.metric, true);
-  const groups = ranges.map(({ from }, index): Group => ({
-    label: formatIsoDate(from),
-    value: values[index]!,
-    rowCount: byRange.rowCounts[index]!,
-  }));
+  const groups = trailing.labels.map(
+    (label, index): Group => ({ label, value: values[index]!, rowCount: byRange.rowCounts[index]! }),
+  );
   const grain = compared.periodShift.unit;
-  return { dateField: scope.field.name, grain, range: formatDayRange(span), groups, isTrailing: true };
+  return { dateField: scope.field.name, grain, range: trailing.dates, groups, isTrailing: true };
 }
 
 /** The periods of `range` at the first of `grains` that gives a curve. Null if none does. */
@@ -101,6 +119,14 @@ function computeComparedSparkline(
   return computeRunningSparkline(query, scope, compared.current, grains) ?? trailing;
 }
 
+/** `groups` without the values of the periods whose rows are missing. */
+function clearMissingPeriods(query: ChartQuery, scope: DateScope, axis: TimeAxis, groups: Group[]): Group[] {
+  const missingFlags = shareByFilters(query, 'missing-periods', [axis], () =>
+    axis.periods.map((period) => lacksRows(scope, period)),
+  );
+  return groups.map((group, index) => (missingFlags[index] ? { ...group, value: null } : group));
+}
+
 function getYearRanges(query: ChartQuery, scope: DateScope): ComparedRanges | null {
   return getComparedRanges({ ...query, options: { ...query.options, comparison: 'previous-year' } }, scope);
 }
@@ -118,7 +144,7 @@ function computeYearComparison(
 
 /** Every range of days for which `computeKpi` can state a value. */
 function listStatedRanges(query: ChartQuery, scope: DateScope): Range[] {
-  const { periods, timeline } = getTimeAxis(query, scope, aggregateByValue(query, scope.column).rowCounts);
+  const { periods, timeline } = getTimeAxis(query, scope, aggregateFilteredDays(query, scope).rowCounts);
   const compared = getComparedRanges(query, scope);
   const yearRanges = query.options.addsPreviousYear ? getYearRanges(query, scope) : null;
   const curve =
@@ -151,7 +177,7 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
   if (!scope)
     return createData(computeTotal(aggregateRows(table, selection, groupAll(table.rowCount), metric)));
 
-  const byDay = aggregateByValue(query, scope.column);
+  const byDay = aggregateFilteredDays(query, scope);
   const axis = getTimeAxis(query, scope, byDay.rowCounts);
   const { groups: allGroups, total } = computeGroups(query, axis, byDay);
   const data = createData(total);
@@ -162,16 +188,15 @@ export function computeKpi(query: ChartQuery, dateField: DateField | null): Char
 
   const { timeline } = axis;
   if (!timeline) return data;
-  const periods = { dateField: scope.field.name, groups: allGroups.slice(0, axis.periods.length) };
-  data.history = { timeline, trend: computeTrend(query, scope, { axis, total }), ...periods };
+  const groups = allGroups.slice(0, axis.periods.length);
+  const trend = computeTrend(query, scope, { axis, total });
+  data.history = { timeline, trend, dateField: scope.field.name, groups };
   data.sparkline = (compared && computeComparedSparkline(query, scope, compared, timeline.grains)) ?? {
     grain: timeline.grain,
     range: timeline.range,
     isTrailing: false,
-    dateField: periods.dateField,
-    groups: periods.groups.map((group, index) =>
-      lacksRows(scope, axis.periods[index]!) ? { ...group, value: null } : group,
-    ),
+    dateField: scope.field.name,
+    groups: clearMissingPeriods(query, scope, axis, groups),
   };
   return data;
 }

@@ -22,9 +22,9 @@ export function selectPage(
   listStarts: (maxCount: number) => number[],
 ): { starts: number[]; hasEarlierPage: boolean } {
   const starts = listStarts((pageIndex + 1) * MAX_GROUPS + 1);
-  const unchartedRowCount = mergeCounts(rowCounts, groupCodesByRange(column, chartedRanges)).at(-1)!;
-  const groupCount = starts.length + Number(unchartedRowCount > 0);
-  const pageSize = groupCount > MAX_GROUPS ? MAX_GROUPS - 1 : MAX_GROUPS;
+  const hasUnchartedRows = () => mergeCounts(rowCounts, groupCodesByRange(column, chartedRanges)).at(-1)! > 0;
+  const needsOther = starts.length > MAX_GROUPS || (starts.length === MAX_GROUPS && hasUnchartedRows());
+  const pageSize = needsOther ? MAX_GROUPS - 1 : MAX_GROUPS;
   const offset = pageSize * clampPageIndex(pageIndex, starts.length, pageSize);
   return {
     starts: starts.slice(offset, offset + pageSize).reverse(),
@@ -66,11 +66,15 @@ export function createPeriodAxis(
   }
 
   // A running total opens with all earlier rows, so a period has the same value on every page.
-  const runningRanges = periods.map(({ from, to }, index) => ({ from: index === 0 ? -Infinity : from, to }));
+  const getRunningGroups = () =>
+    groupCodesByRange(
+      column,
+      periods.map(({ from, to }, index) => ({ from: index === 0 ? -Infinity : from, to })),
+    );
   return {
     headers,
     groups: { codes, groupCount: headers.length + 1 },
-    runningGroups: groupCodesByRange(column, runningRanges),
+    getRunningGroups,
     isContinuous: true,
     otherRange: areBlanksInOther ? undefined : otherRange,
   };

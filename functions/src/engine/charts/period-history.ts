@@ -1,7 +1,8 @@
 import type { EpochDay, Grain } from '@core/time/calendar';
+import { bisectLeft, bisectRight } from 'd3-array';
 
 import { groupCodesByRange } from '../dictionary';
-import { getObjectId, memoizeOn } from '../memoize';
+import { allocateFloat64 } from '../pooled-arrays';
 import type { Range } from '../ranges';
 import type { Cadence } from '../time/cadence';
 import { listDatedDays } from '../time/date-profile';
@@ -15,7 +16,7 @@ import { countGapDays, findGaps, MAX_GAP_SHARE } from '../time/gaps';
 import { isAdmitted, listCoveredPeriods } from '../time/periods';
 import type { PeriodSeries } from '../trend/adjust-series';
 import { readValues } from './axis';
-import type { ChartQuery } from './chart-query';
+import { type ChartQuery, shareByFilters } from './chart-query';
 import { aggregateDays, type DateScope } from './date-scope';
 import type { TimeAxis } from './time-axis';
 
@@ -53,16 +54,18 @@ function getCycleLengths({ interval, weekdayCount }: Cadence, grain: Grain) {
   const yearLength = MEAN_DAYS_PER_PERIOD.year / dayCount;
   return grain === 'day'
     ? { weekLength: weekdayCount, yearLength: (yearLength * weekdayCount) / DAYS_PER_WEEK }
-    : { weekLength: 1, yearLength: Number(yearLength.toFixed(4)) };
+    : { weekLength: 1, yearLength: Math.round(yearLength * 1e4) / 1e4 };
 }
 
-/** Where rows are missing within `span`. `rowCounts` is by day, and the same for most metrics of a dashboard. */
-function describeGaps(
-  { column, profile, calendar }: DateScope,
-  periods: Range[],
-  span: Range,
-  rowCounts: Int32Array,
-) {
+/** Whether `period` lies between the ranges of the date filters. */
+function isLeftOut(scope: DateScope, period: Range): boolean {
+  const { filteredRanges } = scope;
+  return filteredRanges.length > 1 && period.from >= filteredRanges[0]!.from && !isAdmitted(scope, period);
+}
+
+/** What holds for any metric, above all where rows are missing within `span`. `rowCounts` is by day. */
+function describePeriods(scope: DateScope, periods: Range[], span: Range, rowCounts: Int32Array) {
+  const { column, profile, calendar } = scope;
   const { cadence } = profile;
   const reachedSpan = {
     from: Math.max(span.from, profile.extent.from),
@@ -72,11 +75,19 @@ function describeGaps(
   const gaps = findGaps(cadence, datedDays, reachedSpan, calendar);
   const gapDayCounts = periods.map((period) => countGapDays(cadence, gaps, period));
   const dayCounts = periods.map((period, index) => countExpectedDays(cadence, period) - gapDayCounts[index]!);
-  const hasNoRows = !datedDays.some((day) => reachedSpan.from <= day && day <= reachedSpan.to);
+  const hasRows = ({ from, to }: Range) => bisectLeft(datedDays, from) < bisectRight(datedDays, to);
   const hasStopped =
-    (hasNoRows || dayCounts.at(-1) === 0) &&
-    !datedDays.some((day) => periods.at(-1)!.to < day && day <= calendar.today);
-  return { gaps, gapDayCounts, dayCounts, hasStopped };
+    (!hasRows(reachedSpan) || dayCounts.at(-1) === 0) &&
+    !hasRows({ from: periods.at(-1)!.to + 1, to: calendar.today });
+  const gapIndexes: number[] = [];
+  const unusableIndexes: number[] = [];
+  periods.forEach((period, index) => {
+    const isInGap = gapDayCounts[index]! > MAX_GAP_SHARE * dayCounts[index]!;
+    if (isInGap) gapIndexes.push(index);
+    if (isInGap || isLeftOut(scope, period)) unusableIndexes.push(index);
+  });
+  const grouping = groupCodesByRange(column, periods);
+  return { grouping, gaps, gapIndexes, unusableIndexes, dayCounts, hasStopped };
 }
 
 /** Null if the data does not cover the period of `lastCompleteDay`. */
@@ -85,45 +96,33 @@ export function computePeriodHistory(
   scope: DateScope,
   { grain, lastCompleteDay, lastShownDay }: HistoryBounds,
 ): PeriodHistory | null {
-  const periods = memoizeOn(scope, `history:${grain}:${lastCompleteDay}`, () =>
+  const periods = shareByFilters(query, 'history-periods', [scope, grain, lastCompleteDay], () =>
     listCoveredPeriods(scope, lastCompleteDay, { grain, maxCount: MAX_PERIOD_COUNTS[grain] }),
   );
   if (periods.length === 0) return null;
 
   const span = { from: periods[0]!.from, to: Math.max(periods.at(-1)!.to, lastShownDay) };
   const byDay = aggregateDays(query, scope, span);
-  const { gaps, gapDayCounts, dayCounts, hasStopped } = memoizeOn(
-    periods,
-    `gaps:${span.to}:${getObjectId(byDay.rowCounts)}`,
-    () => describeGaps(scope, periods, span, byDay.rowCounts),
+  const { grouping, gaps, gapIndexes, unusableIndexes, dayCounts, hasStopped } = shareByFilters(
+    query,
+    'history-description',
+    [periods, span.to],
+    () => describePeriods(scope, periods, span, byDay.rowCounts),
   );
 
-  const byPeriod = byDay.merge(
-    memoizeOn(periods, 'grouping', () => groupCodesByRange(scope.column, periods)),
-  );
+  const byPeriod = byDay.merge(grouping);
   const periodValues = readValues(byPeriod, query.metric, true);
-  const valuesInGaps = new Map<number, number>();
-  gapDayCounts.forEach((gapDayCount, index) => {
-    if (gapDayCount > MAX_GAP_SHARE * dayCounts[index]!) valuesInGaps.set(index, periodValues[index] ?? 0);
-  });
-  const filterStart = scope.filteredRanges[0]!.from;
-  const usableValues = periods.map((period, index) => {
-    const isLeftOut =
-      scope.filteredRanges.length > 1 && period.from >= filterStart && !isAdmitted(scope, period);
-    return isLeftOut || valuesInGaps.has(index) ? NaN : (periodValues[index] ?? NaN);
-  });
+  const values = allocateFloat64(periods.length);
+  for (let index = 0; index < values.length; index++) values[index] = periodValues[index] ?? NaN;
+  for (const index of unusableIndexes) values[index] = NaN;
   const sampleSizes = query.metric.isAdditive ? undefined : byPeriod.rowCounts;
+  const { weekLength, yearLength } = getCycleLengths(scope.profile.cadence, grain);
   return {
     periods,
     gaps,
-    valuesInGaps,
+    valuesInGaps: new Map(gapIndexes.map((index) => [index, periodValues[index] ?? 0])),
     hasStopped,
-    series: {
-      values: new Float64Array(usableValues),
-      dayCounts,
-      sampleSizes,
-      ...getCycleLengths(scope.profile.cadence, grain),
-    },
+    series: { values, dayCounts, sampleSizes, weekLength, yearLength },
   };
 }
 

@@ -6,13 +6,17 @@ import type { Aggregate } from '../aggregate';
 import { BLANK_CODE, decodeLabel } from '../dictionary';
 import { compareAlphabetically } from '../kernels/compare-labels';
 import { createTextComparator } from '../label-order';
-import { allocateUint32 } from '../pooled-arrays';
+import { allocateFloat64, allocateUint32 } from '../pooled-arrays';
 import { isYearColumn } from '../profile';
+import { selectValue } from '../statistics';
 import type { Column } from '../table';
 import { hasValueOrder } from '../value-order';
 import type { Axis, GroupHeader } from './axis';
 
+type RankedValues = Pick<Aggregate, 'rowCounts' | 'computeValues'>;
 type CodeComparator = (left: number, right: number) => number;
+
+const BUCKETS_PER_RANK = 3;
 
 function compareCodeUnits(left: string, right: string): number {
   return left < right ? -1 : 1;
@@ -29,16 +33,35 @@ function createLabelComparator(
   };
 }
 
+/**
+ * A score that at least `limit` groups reach, and seldom many more: the `limit`th highest among the maximums of
+ * interleaved buckets. Few groups then have to be inserted into the ranking.
+ */
+function estimateCutoffScore(values: Float64Array, rowCounts: Int32Array, sign: number, limit: number): number {
+  const bucketCount = BUCKETS_PER_RANK * limit;
+  if (values.length <= bucketCount / 2) return -Infinity;
+  const maxScores = allocateFloat64(bucketCount).fill(-Infinity);
+  for (let start = 0; start < values.length; start += bucketCount) {
+    for (let code = start, end = Math.min(start + bucketCount, values.length); code < end; code++) {
+      const score = sign * values[code]!;
+      if (score > maxScores[code - start]! && rowCounts[code] !== 0) maxScores[code - start] = score;
+    }
+  }
+  return selectValue(maxScores, bucketCount - limit);
+}
+
 /** The first `limit` non-empty groups by descending `sign` × value, with null values last. */
-function findTopCodes(byValue: Aggregate, sign: number, limit: number, breakTie: CodeComparator): number[] {
+function findTopCodes(byValue: RankedValues, sign: number, limit: number, breakTie: CodeComparator): number[] {
   const { rowCounts } = byValue;
   const values = byValue.computeValues();
   const topCodes: number[] = [];
   const topScores: number[] = [];
-  for (let code = 0, cutoffScore = -Infinity; code < values.length; code++) {
+  let cutoffScore = estimateCutoffScore(values, rowCounts, sign, limit);
+  for (let code = 0; code < values.length; code++) {
     // Of 100,000 groups, nearly all lose against the last one that is kept.
     if (sign * values[code]! < cutoffScore || rowCounts[code] === 0) continue;
     const score = Number.isNaN(values[code]) ? -Infinity : sign * values[code]!;
+    if (score < cutoffScore) continue;
     if (topCodes.length === limit && (cutoffScore - score || breakTie(code, topCodes[limit - 1]!)) > 0)
       continue;
     let rank = 0;
@@ -59,7 +82,7 @@ function findTopCodes(byValue: Aggregate, sign: number, limit: number, breakTie:
 }
 
 /** The last `limit` non-empty groups of a number column, from the highest value down. */
-function findHighestCodes({ rowCounts }: Aggregate, limit: number): number[] {
+function findHighestCodes({ rowCounts }: RankedValues, limit: number): number[] {
   return [...rowCounts.keys()]
     .filter((code) => rowCounts[code]! > 0)
     .reverse()
@@ -76,7 +99,7 @@ function getDefaultOrder(column: Column): Omit<GroupOrder, 'index'> {
  */
 export function createRankedAxis(
   column: Column,
-  byValue: Aggregate,
+  byValue: RankedValues,
   { order = getDefaultOrder(column), topCount }: { order?: Omit<GroupOrder, 'index'>; topCount: number },
 ): Axis {
   const breakTie = createLabelComparator(column, compareCodeUnits);
@@ -103,5 +126,5 @@ export function createRankedAxis(
   const headers = namedCodes.map((code): GroupHeader => ({ label: decodeLabel(column, code) }));
   if (hasOther) headers.push({ label: OTHER_LABEL, other: true });
   const groups = { codes, groupCount: headers.length + 1 };
-  return { headers, groups, runningGroups: groups, isContinuous: false };
+  return { headers, groups, getRunningGroups: () => groups, isContinuous: false };
 }

@@ -2,13 +2,12 @@ import { MAX_GROUPS } from '@core/common/limits';
 import type { Timeline } from '@core/queries/results';
 import { type EpochDay, formatIsoDate, type Grain, GRAINS } from '@core/time/calendar';
 
-import { getObjectId, memoizeOn } from '../memoize';
 import { formatDayRange, getEnclosingRange } from '../ranges';
 import { listDatedDays } from '../time/date-profile';
 import { DAYS_PER_WEEK } from '../time/expected-days';
 import { describePeriod, listPeriodStarts, type Period } from '../time/periods';
 import type { Axis, GroupHeader } from './axis';
-import type { ChartQuery } from './chart-query';
+import { type ChartQuery, shareByFilters } from './chart-query';
 import type { DateScope } from './date-scope';
 import { createPeriodAxis, selectPage } from './period-axis';
 
@@ -82,6 +81,6 @@ function createTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Arr
  * `rowCounts` holds the selected rows by day. Queries that differ only in their metric share the axis.
  */
 export function getTimeAxis(query: ChartQuery, scope: DateScope, rowCounts: Int32Array): TimeAxis {
-  const key = `time-axis:${getObjectId(scope)}:${query.options.grain}:${query.pageIndex}`;
-  return memoizeOn(query.selection.identity, key, () => createTimeAxis(query, scope, rowCounts));
+  const inputs = [scope, query.options.grain, query.pageIndex];
+  return shareByFilters(query, 'time-axis', inputs, () => createTimeAxis(query, scope, rowCounts));
 }

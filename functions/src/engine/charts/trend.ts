@@ -1,16 +1,15 @@
 import type { Series } from '@core/queries/results';
-import { formatIsoDate, type IsoDate } from '@core/time/calendar';
+import { type DateRange, formatIsoDate, type IsoDate } from '@core/time/calendar';
 import type { Mover, Stretch, Trend, TrendDirection } from '@core/trend/trend';
 import { greatest, mean, sum } from 'd3-array';
 
-import { getObjectId, memoizeOn } from '../memoize';
-import { formatDayRange, getEnclosingRange, intersectRanges } from '../ranges';
+import { formatDayRange, getEnclosingRange, intersectRanges, type Range } from '../ranges';
 import { countExpectedDays } from '../time/expected-days';
 import { MAX_GAP_SHARE } from '../time/gaps';
 import { isAdmitted } from '../time/periods';
 import { analyzeSeries, type SeriesAnalysis } from '../trend/analyze-series';
 import { getLineValue } from '../trend/line-fit';
-import type { ChartQuery } from './chart-query';
+import { type ChartQuery, shareByFilters, shareByMetric } from './chart-query';
 import type { DateScope } from './date-scope';
 import { computeChartHistory, type PeriodHistory } from './period-history';
 import type { TimeAxis } from './time-axis';
@@ -116,6 +115,31 @@ function findDataEnd({ profile, calendar }: DateScope, { periods }: TimeAxis): I
   return hasEnded && periods.at(-1)!.to >= lastDay ? formatIsoDate(lastDay) : undefined;
 }
 
+/** Those on the chart that cost a period its value. */
+function listShownGaps({ profile }: DateScope, { gaps, series }: PeriodHistory, axis: TimeAxis): DateRange[] {
+  if (gaps.length === 0) return [];
+  const minGapDayCount = MAX_GAP_SHARE * mean(series.dayCounts)!;
+  return intersectRanges(gaps, [getEnclosingRange(axis.periods)])
+    .filter((gap) => countExpectedDays(profile.cadence, gap) > minGapDayCount)
+    .map(formatDayRange);
+}
+
+/** Where the filter and the chart begin in `periods`, and the index there of each period of `axis`, or −1. */
+function locateAxis(scope: DateScope, periods: readonly Range[], axis: TimeAxis) {
+  const firstFilteredIndex = periods.findIndex(
+    (period) => period.to >= scope.filteredRanges[0]!.from && isAdmitted(scope, period),
+  );
+  const firstShownIndex = Math.max(
+    firstFilteredIndex,
+    periods.findIndex(({ from }) => from >= axis.periods[0]!.start),
+  );
+  const periodStarts = periods.map(({ from }) => from);
+  return {
+    window: { firstFilteredIndex, firstShownIndex },
+    historyIndexes: axis.periods.map(({ start }) => periodStarts.lastIndexOf(start)),
+  };
+}
+
 function createTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): Trend {
   const { axis, total } = chart;
   const { transform } = query.options;
@@ -125,27 +149,19 @@ function createTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): T
   if (!history) return NO_TREND;
 
   const { periods, series, hasStopped } = history;
-  const minGapDayCount = MAX_GAP_SHARE * mean(series.dayCounts)!;
-  const gaps = intersectRanges(history.gaps, [getEnclosingRange(axis.periods)])
-    .filter((gap) => countExpectedDays(scope.profile.cadence, gap) > minGapDayCount)
-    .map(formatDayRange);
-  const firstFilteredIndex = periods.findIndex(
-    (period) => period.to >= scope.filteredRanges[0]!.from && isAdmitted(scope, period),
+  const gaps = listShownGaps(scope, history, axis);
+  const { window, historyIndexes } = shareByFilters(query, 'trend-layout', [axis], () =>
+    locateAxis(scope, periods, axis),
   );
-  const firstShownIndex = Math.max(
-    firstFilteredIndex,
-    periods.findIndex(({ from }) => from >= axis.periods[0]!.start),
-  );
+  const { firstFilteredIndex, firstShownIndex } = window;
   // Rows that have stopped leave no latest stretch to speak of.
   const analysis =
-    firstFilteredIndex >= 0 && !hasStopped && analyzeSeries(series, { firstFilteredIndex, firstShownIndex });
+    firstFilteredIndex >= 0 && !hasStopped && analyzeSeries(series, window);
   if (!analysis) return { ...NO_TREND, gaps };
 
   const scale = transform && total ? 1 / total : 1;
   const stretch = describeStretch(history, analysis, scale);
-  const periodStarts = periods.map(({ from }) => from);
-  const fitted = axis.periods.map(({ start }) => {
-    const index = periodStarts.lastIndexOf(start);
+  const fitted = historyIndexes.map((index) => {
     const segment = analysis.segments.find(
       ({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex,
     );
@@ -177,8 +193,7 @@ function createTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): T
  */
 export function computeTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): Trend {
   if (chart.seriesList) return createTrend(query, scope, chart);
-  const inputIds = [query.selection.identity, query.metric, scope].map(getObjectId);
-  return memoizeOn(chart.axis, `trend:${inputIds.join()}:${query.options.transform}`, () =>
+  return shareByMetric(query, 'trend', [chart.axis, query.options.transform], () =>
     createTrend(query, scope, chart),
   );
 }

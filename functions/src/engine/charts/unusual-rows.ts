@@ -10,8 +10,8 @@ import { toStudentScore } from '../statistics';
 import type { Grouping } from '../table';
 import type { UnusualPoint } from '../trend/analyze-series';
 import { type Point, toPoints } from '../trend/line-fit';
-import { aggregateByValue, type ChartQuery } from './chart-query';
-import type { DateScope } from './date-scope';
+import type { ChartQuery } from './chart-query';
+import { aggregateFilteredDays, type DateScope } from './date-scope';
 import type { PeriodHistory } from './period-history';
 
 /** A statistic of the shown periods that is near normal however skewed their rows are. */
@@ -76,7 +76,7 @@ export function confirmUnusualPoints(
 ): UnusualPoint[] {
   if (candidates.every(({ isCertain }) => isCertain)) return candidates;
   const grouping = groupCodesByRange(scope.column, history.periods.slice(firstShownIndex));
-  const rowCounts = mergeCounts(aggregateByValue(query, scope.column).rowCounts, grouping);
+  const rowCounts = mergeCounts(aggregateFilteredDays(query, scope).rowCounts, grouping);
   const periodIndexes = toPoints(history.series.values, firstShownIndex)
     .filter((point) => !candidates.some(({ index, isCertain }) => isCertain && index === point.index))
     .map(({ index }) => index - firstShownIndex);

@@ -6,7 +6,7 @@ import { least, range, sort } from 'd3-array';
 import { aggregateRows } from '../aggregate';
 import { readValues } from '../charts/axis';
 import type { ChartQuery } from '../charts/chart-query';
-import { getComparedRanges } from '../charts/comparison';
+import { findQueryRanges, getComparedRanges } from '../charts/comparison';
 import { type DateScope, replaceDateFilters } from '../charts/date-scope';
 import { getPairs } from '../composite-groupings';
 import { groupByValue, groupCodesByRange } from '../dictionary';
@@ -42,7 +42,7 @@ function findPeriodRanges(
   grain: Grain,
 ): ComparedRanges | null {
   const period = getWholePeriod(parseIsoDate(label), grain, query.calendar);
-  return getComparedRanges(query, {
+  return findQueryRanges(query, {
     ...dateScope,
     filteredRanges: intersectRanges(dateScope.filteredRanges, [period]),
     step: { unit: grain, count: 1 },

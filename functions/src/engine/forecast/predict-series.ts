@@ -57,7 +57,7 @@ function addSeason(values: Float64Array, pattern: Pattern, cycleLength: number):
 function clampOneOffs(values: Float64Array, isByDay: boolean): Float64Array {
   const points = toPoints(values);
   if (points.length <= MEDIAN_WINDOW_LENGTH) return values;
-  const levels = smoothByMedian(points.map(({ value }) => value));
+  const levels = smoothByMedian(points);
   const distances = points.map(({ value }, position) => value - levels[position]!);
   const limit = ONE_OFF_LIMIT.ratio * quantile(distances, ONE_OFF_LIMIT.quantile, Math.abs)!;
   const hasNewLevel =

@@ -9,6 +9,7 @@ import type { ChartQuery } from '../charts/chart-query';
 import type { DateField } from '../charts/date-scope';
 import { computeKpi, revealsRowByPeriod } from '../charts/kpi';
 import { computeForecast } from '../forecast/compute-forecast';
+import { Memo } from '../memo';
 import { memoizeOn } from '../memoize';
 import { compileMetric, createTargetExpression } from '../metrics/compile-metric';
 import { createMetric, describeMetric, getDecimalPlaces, type Metric } from '../metrics/metric';
@@ -68,7 +69,7 @@ function* computeResult(
 ): Steps<ChartResultData> {
   const { query, calendar, metric, target, options, dimension, dateField } = chart;
   const { pageIndex, openFields, forecastPeriods, includesForecast } = query;
-  const chartQuery = { table, calendar, metric, target, predicates, selection, options, pageIndex };
+  const chartQuery = { table, calendar, metric, target, predicates, selection, options, pageIndex, memo: new Memo() };
   const isDateClosed = dateField !== null && openFields?.includes(dateField.name) === false;
   const hidesPeriods = !dimension && isDateClosed && revealsRowByPeriod(chartQuery, dateField);
   const periodField = hidesPeriods ? null : dateField;

@@ -4,6 +4,7 @@ import type { Query } from '@core/queries/query';
 import type { ChartQuery } from '../charts/chart-query';
 import { computeCrosstab, type CrosstabData } from '../crosstab/compute-crosstab';
 import { createCube } from '../crosstab/cube';
+import { Memo } from '../memo';
 import { compileMetric } from '../metrics/compile-metric';
 import { hasType, requireField } from '../table';
 import { createTargetUse } from '../targets/target-use';
@@ -55,6 +56,7 @@ export function planCrosstab(query: Query<'crosstab'>, scope: QueryScope): Shape
         calendar: scope.calendar,
         options: { comparison: 'none' },
         pageIndex: 0,
+        memo: new Memo(),
       }));
       return computeCrosstab(createCube(metricQueries[0]!, dimensions, dateField), metricQueries, {
         ...query,

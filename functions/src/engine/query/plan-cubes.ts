@@ -8,6 +8,7 @@ import type { RetentionResult } from '@core/queries/retention';
 import type { ChartQuery } from '../charts/chart-query';
 import { createCube } from '../crosstab/cube';
 import { describeDimension } from '../crosstab/pivot';
+import { Memo } from '../memo';
 import { compileMetric } from '../metrics/compile-metric';
 import type { Metric } from '../metrics/metric';
 import { computeCohorts } from '../retention/compute-cohorts';
@@ -21,7 +22,7 @@ import { bindChartTarget } from './plan-chart';
 export type RetentionData = Omit<RetentionResult, keyof FilteredResult>;
 
 function bindQuery(filtered: FilteredTable, metric: Metric, { calendar }: QueryScope): ChartQuery {
-  return { ...filtered, metric, calendar, options: { comparison: 'none' }, pageIndex: 0 };
+  return { ...filtered, metric, calendar, options: { comparison: 'none' }, pageIndex: 0, memo: new Memo() };
 }
 
 export function planScatter(

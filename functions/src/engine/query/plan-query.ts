@@ -143,10 +143,9 @@ export function planQuery<Shape extends QueryShape>(
   const { inputs, metrics = [], targetUse = NO_TARGET_USE } = shapePlan;
   // Filters intersect, so their order is free: the caller's come first because all queries of a call share
   // them, and dates last because a comparison needs the selection without them.
-  const predicates = [
-    ...applyWindow(callerPredicates, query, scope),
-    ...compileOwnFilters(query.filters, scope.fields, scope.calendar),
-  ].sort((left, right) => Number(left.field.type === 'date') - Number(right.field.type === 'date'));
+  const predicates = applyWindow(callerPredicates, query, scope)
+    .concat(compileOwnFilters(query.filters, scope.fields, scope.calendar))
+    .sort((left, right) => Number(left.field.type === 'date') - Number(right.field.type === 'date'));
   const alignmentScope = { mainDate: scope.mainDate, calendar: scope.calendar, predicates };
   const alignment = { targets: targetUse.targets, fields: listAlignedFields(targetUse, alignmentScope) };
   const usedFields = [...predicates.map(({ field }) => field), ...inputs, ...alignment.fields];

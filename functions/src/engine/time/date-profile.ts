@@ -3,6 +3,7 @@ import { bisectLeft, bisectRight, pairs } from 'd3-array';
 
 import { FIRST_VALUE_CODE, groupByValue } from '../dictionary';
 import { createScanCache, getOrEncode } from '../memoize';
+import { allocateInt32 } from '../pooled-arrays';
 import type { Range } from '../ranges';
 import { countRows } from '../scans';
 import { selectAllRows, type Selection } from '../selection';
@@ -34,7 +35,7 @@ const MAX_HOLIDAY_LENGTH = 14;
 
 /** The days of `column` that have rows. `rowCounts` is by code. */
 export function listDatedDays(column: DateColumn, rowCounts: Int32Array): Int32Array {
-  const days = new Int32Array(column.days.length);
+  const days = allocateInt32(column.days.length);
   let dayCount = 0;
   for (let code = FIRST_VALUE_CODE; code < days.length; code++)
     if (rowCounts[code]! > 0) days[dayCount++] = column.days[code]!;
@@ -114,7 +115,8 @@ export function getDateProfile(
       selectAllRows(ownColumn.codes.length, createScanCache()),
       groupByValue(ownColumn),
     );
-    const days = listDatedDays(ownColumn, rowCounts);
+    // A copy, because the profile outlives the call.
+    const days = listDatedDays(ownColumn, rowCounts).slice();
     const profile = createDateProfile(days, today, loadDay);
     const isCut =
       profile && loadDay < today && isLoadedPartially(profile, { column: ownColumn, rowCounts }, loadDay);

@@ -1,3 +1,4 @@
+import { allocateFloat64, copyToFloat64 } from '../pooled-arrays';
 import { MIN_SEGMENT_LENGTH } from './breakpoint';
 import { toPoints } from './line-fit';
 import type { NoiseLimits } from './noise';
@@ -51,7 +52,7 @@ export function isRateSeries({ values }: PeriodSeries): boolean {
 }
 
 function divideValues(values: Float64Array, divisors: Float64Array): Float64Array {
-  const quotients = new Float64Array(values.length);
+  const quotients = allocateFloat64(values.length);
   for (let i = 0; i < values.length; i++) quotients[i] = values[i]! / divisors[i]!;
   return quotients;
 }
@@ -67,7 +68,7 @@ function getRoughness(values: Float64Array): number {
 
 /** A sum of daily sales grows with the month's length; an average or a rent does not. The smoother reading wins. */
 export function getLengthFactors({ values, dayCounts }: PeriodSeries): Float64Array {
-  const factors = new Float64Array(dayCounts.length).fill(1);
+  const factors = allocateFloat64(dayCounts.length).fill(1);
   if (dayCounts.every((dayCount) => dayCount === dayCounts[0])) return factors;
   const usedDayCounts = dayCounts.filter((_dayCount, index) => !Number.isNaN(values[index]));
   const meanDayCount =
@@ -79,8 +80,8 @@ export function getLengthFactors({ values, dayCounts }: PeriodSeries): Float64Ar
 /** Periods whose effect equals `baseEffect` keep their values. */
 function removeSeason(series: AdjustedSeries, season: Season, baseEffect: number): AdjustedSeries {
   const { effects, isRelative } = season;
-  const values = series.values.slice();
-  const factors = series.factors.slice();
+  const values = copyToFloat64(series.values);
+  const factors = copyToFloat64(series.factors);
   const baseFactor = Math.max(1 + baseEffect, MIN_SEASON_FACTOR);
   for (let i = 0; i < values.length; i++) {
     if (isRelative) {
@@ -99,7 +100,7 @@ function fitLevels(series: AdjustedSeries, splitDepth?: number) {
   const { weightedPoints: points, trustedPoints } = selectTrustedPoints(toPoints(series.values), series);
   if (points.length < MIN_SEGMENT_LENGTH) return { levels: series.values, cost: Infinity, segmentCount: 0 };
   const segments = findSegments(trustedPoints, series, { splitDepth });
-  const levels = new Float64Array(series.values.length);
+  const levels = allocateFloat64(series.values.length);
   for (let i = 0; i < levels.length; i++) levels[i] = getFittedValue(segments, i, series.values[i]!);
   let logScaleSum = 0;
   let errorSum = 0;

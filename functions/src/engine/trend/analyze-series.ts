@@ -4,6 +4,7 @@ import { MONTHS_PER_YEAR } from '@core/time/calendar';
 import { range } from 'd3-array';
 
 import { createSharedCache } from '../../memory/shared-cache';
+import { allocateFloat64, copyToFloat64 } from '../pooled-arrays';
 import { selectQuantile } from '../statistics';
 import { type AdjustedSeries, adjustSeries, type PeriodSeries } from './adjust-series';
 import { appendLateTurn } from './late-turn';
@@ -81,7 +82,8 @@ function fitRobustly(points: readonly Point[], series: PeriodSeries, adjusted: A
     segments = findSegments(otherPoints, adjusted);
   }
 
-  const levels = points.map(({ index, value }) => getFittedValue(segments, index, value));
+  const levels = allocateFloat64(points.length);
+  for (let i = 0; i < levels.length; i++) levels[i] = getFittedValue(segments, points[i]!.index, points[i]!.value);
   const weights = estimateWeights(points, levels, {
     factors: adjusted.factors,
     sampleSizes: series.sampleSizes,
@@ -113,7 +115,7 @@ function getLocalDeviation(values: Float64Array, index: number, series: PeriodSe
   const neighbors: number[] = [];
   for (let i = Math.max(index - radius, 0); i <= Math.min(index + radius, values.length - 1); i++)
     if (!Number.isNaN(values[i])) neighbors.push(values[i]!);
-  return values[index]! - selectQuantile(neighbors, 0.5);
+  return values[index]! - selectQuantile(copyToFloat64(neighbors), 0.5);
 }
 
 /** Whether about the same time of another year stood out likewise, as a holiday does. */
@@ -232,15 +234,16 @@ function createAnalysis(series: PeriodSeries, window: SeriesWindow): SeriesAnaly
 /** By all of their input. An analysis takes longer than its series takes to aggregate, and many views share one. */
 const analyses = createSharedCache<{ analysis: SeriesAnalysis | null }>();
 
-function getAnalysisKey(
-  { values, dayCounts, sampleSizes = [], ...cycleLengths }: PeriodSeries,
-  window: SeriesWindow,
-): string {
-  const numbers = new Float64Array(values.length + dayCounts.length + sampleSizes.length);
-  numbers.set(values);
-  numbers.set(dayCounts, values.length);
-  numbers.set(sampleSizes, values.length + dayCounts.length);
-  return JSON.stringify([hash('sha256', numbers), values.length, cycleLengths, window]);
+function getAnalysisKey(series: PeriodSeries, { firstFilteredIndex, firstShownIndex }: SeriesWindow): string {
+  const { values, dayCounts, sampleSizes = [], weekLength, yearLength } = series;
+  const settings = [values.length, weekLength, yearLength, firstFilteredIndex, firstShownIndex];
+  const numbers = allocateFloat64(settings.length + values.length + dayCounts.length + sampleSizes.length);
+  let offset = 0;
+  for (const part of [settings, values, dayCounts, sampleSizes]) {
+    numbers.set(part, offset);
+    offset += part.length;
+  }
+  return hash('sha256', numbers, 'base64');
 }
 
 /** What can be claimed of a series. Null if too few of its filtered periods have a value. Never modify the result. */

@@ -1,3 +1,5 @@
+import { allocateFloat64 } from '../pooled-arrays';
+
 export interface Point {
   /** Position in the series. */
   index: number;
@@ -50,8 +52,9 @@ export function toPoints(values: Float64Array, firstIndex = 0): Point[] {
 export function createMomentReader(points: readonly Point[]): MomentReader {
   // Squares are taken about the last point, which keeps their differences precise.
   const origin = points.at(-1)!;
-  const sums = new Float64Array(SUM_COUNT * (points.length + 1));
-  points.forEach(({ index, value, weight }, position) => {
+  const sums = allocateFloat64(SUM_COUNT * (points.length + 1));
+  for (let position = 0; position < points.length; position++) {
+    const { index, value, weight } = points[position]!;
     const x = index - origin.index;
     const y = value - origin.value;
     const i = SUM_COUNT * position;
@@ -62,7 +65,7 @@ export function createMomentReader(points: readonly Point[]): MomentReader {
     sums[j + 3] = sums[i + 3]! + weight * x * x;
     sums[j + 4] = sums[i + 4]! + weight * y * y;
     sums[j + 5] = sums[i + 5]! + weight * x * y;
-  });
+  }
   return (start, end) => {
     const i = SUM_COUNT * start;
     const j = SUM_COUNT * end;

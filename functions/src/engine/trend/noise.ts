@@ -1,3 +1,4 @@
+import { allocateFloat64 } from '../pooled-arrays';
 import { selectQuantile } from '../statistics';
 import type { Point } from './line-fit';
 
@@ -19,10 +20,10 @@ const SCALES_PER_LOGARITHM = 32;
 
 /** The standard deviation that the differences between neighbours suggest. Turns and steps hardly affect it. */
 export function estimateLocalNoise(points: readonly Point[], { minNoise }: NoiseLimits): number {
-  const differences: number[] = [];
+  const differences = allocateFloat64(points.length - 1);
   for (let i = 1; i < points.length; i++) {
     const weight = Math.min(points[i - 1]!.weight, points[i]!.weight);
-    differences.push((points[i]!.value - points[i - 1]!.value) * Math.sqrt(weight));
+    differences[i - 1] = (points[i]!.value - points[i - 1]!.value) * Math.sqrt(weight);
   }
   const drift = selectQuantile(differences, 0.5);
   for (let i = 0; i < differences.length; i++) differences[i] = Math.abs(differences[i]! - drift);
@@ -37,7 +38,7 @@ interface NoiseSources {
   sampleSizes?: ArrayLike<number>;
 }
 
-function getMeanMagnitude(values: readonly number[]): number {
+function getMeanMagnitude(values: Float64Array): number {
   let total = 0;
   for (let i = 0; i < values.length; i++) total += Math.abs(values[i]!);
   return total / values.length;
@@ -46,14 +47,14 @@ function getMeanMagnitude(values: readonly number[]): number {
 /** By position: noise may be constant, grow with the level as that of a count or a percentage does, or shrink with the rows. */
 function listScaleModels(
   points: readonly Point[],
-  levels: readonly number[],
+  levels: Float64Array,
   { factors, sampleSizes }: NoiseSources,
-): number[][] {
+): Float64Array[] {
   const meanLevel = getMeanMagnitude(levels) || 1;
-  const constant = new Array<number>(points.length);
-  const count = new Array<number>(points.length);
-  const percentage = new Array<number>(points.length);
-  const average = new Array<number>(points.length);
+  const constant = allocateFloat64(points.length);
+  const count = allocateFloat64(points.length);
+  const percentage = allocateFloat64(points.length);
+  const average = allocateFloat64(points.length);
   for (let i = 0; i < points.length; i++) {
     const { index } = points[i]!;
     const levelShare = Math.max(Math.abs(levels[i]!) / meanLevel, MIN_LEVEL_SHARE);
@@ -66,41 +67,38 @@ function listScaleModels(
 }
 
 /** The cost is the negative log-likelihood of Laplace noise, which an outlier sways less than normal noise. */
-function fitScaleModel(points: readonly Point[], levels: readonly number[], scales: readonly number[]) {
+function fitScaleModel(errors: Float64Array, scales: Float64Array) {
   let errorSum = 0;
   let logSum = 0;
   let product = 1;
-  for (let i = 0; i < points.length; i++) {
-    errorSum += Math.abs(points[i]!.value - levels[i]!) / scales[i]!;
+  for (let i = 0; i < errors.length; i++) {
+    errorSum += errors[i]! / scales[i]!;
     product *= scales[i]!;
     if (i % SCALES_PER_LOGARITHM > 0) continue;
     logSum += Math.log(product);
     product = 1;
   }
-  const size = errorSum / points.length || 1;
-  return { scales, size, cost: points.length * Math.log(size) + logSum + Math.log(product) };
+  const size = errorSum / errors.length || 1;
+  return { scales, size, cost: errors.length * Math.log(size) + logSum + Math.log(product) };
 }
 
 /** By position: the weight of each point about its level, from the largest noise that a plausible model gives it. */
 export function estimateWeights(
   points: readonly Point[],
-  levels: readonly number[],
+  levels: Float64Array,
   sources: NoiseSources,
-): number[] {
-  const models = listScaleModels(points, levels, sources).map((scales) =>
-    fitScaleModel(points, levels, scales),
-  );
-  const lowestCost = Math.min(...models.map(({ cost }) => cost));
-  const plausibleModels = models.filter(({ cost }) => cost <= lowestCost + LIKELIHOOD_MARGIN);
-  const noises = new Array<number>(points.length);
-  for (let i = 0; i < noises.length; i++) {
-    let noise = 0;
-    for (let j = 0; j < plausibleModels.length; j++)
-      noise = Math.max(noise, plausibleModels[j]!.size * plausibleModels[j]!.scales[i]!);
-    noises[i] = noise;
+): Float64Array {
+  const errors = allocateFloat64(points.length);
+  for (let i = 0; i < errors.length; i++) errors[i] = Math.abs(points[i]!.value - levels[i]!);
+  const models = listScaleModels(points, levels, sources).map((scales) => fitScaleModel(errors, scales));
+  const lowestCost = models.reduce((lowest, { cost }) => Math.min(lowest, cost), Infinity);
+  const noises = allocateFloat64(points.length);
+  for (const { cost, size, scales } of models) {
+    if (cost <= lowestCost + LIKELIHOOD_MARGIN)
+      for (let i = 0; i < noises.length; i++) noises[i] = Math.max(noises[i]!, size * scales[i]!);
   }
   const meanNoise = getMeanMagnitude(noises);
-  const weights = new Array<number>(points.length);
+  const weights = allocateFloat64(points.length);
   for (let i = 0; i < noises.length; i++) weights[i] = (meanNoise / noises[i]!) * (meanNoise / noises[i]!);
   return weights;
 }

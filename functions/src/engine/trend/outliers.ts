@@ -1,5 +1,6 @@
 import { mean } from 'd3-array';
 
+import { allocateFloat64, copyToFloat64 } from '../pooled-arrays';
 import { getCriticalScore, selectQuantile, toStudentScore } from '../statistics';
 import { getLineValue, type Point } from './line-fit';
 import { estimateLocalNoise, estimateWeights, type NoiseLimits } from './noise';
@@ -38,21 +39,38 @@ function getMedianOfThree(first: number, second: number, third: number): number 
   return Math.max(Math.min(first, second), Math.min(Math.max(first, second), third));
 }
 
-function getWindowMedian(values: readonly number[], i: number): number {
-  const lower = Math.max(Math.min(values[i - 2]!, values[i - 1]!), Math.min(values[i + 1]!, values[i + 2]!));
-  const upper = Math.min(Math.max(values[i - 2]!, values[i - 1]!), Math.max(values[i + 1]!, values[i + 2]!));
-  return getMedianOfThree(values[i]!, lower, upper);
+/** Of two indexes, that of the lower value. It takes no branch, which noise would make unpredictable. */
+function getLowerIndex(values: Float64Array, left: number, right: number): number {
+  return left + (right - left) * Number(values[right]! < values[left]!);
+}
+
+function getUpperIndex(values: Float64Array, left: number, right: number): number {
+  return left + right - getLowerIndex(values, left, right);
+}
+
+/** Neither the lowest nor the highest of the four neighbours of `i` can be the median of all five. */
+function getWindowMedian(values: Float64Array, i: number): number {
+  const first = getUpperIndex(values, getLowerIndex(values, i - 2, i - 1), getLowerIndex(values, i + 1, i + 2));
+  const second = getLowerIndex(values, getUpperIndex(values, i - 2, i - 1), getUpperIndex(values, i + 1, i + 2));
+  const upper = getLowerIndex(values, getUpperIndex(values, first, second), i);
+  return values[getUpperIndex(values, getLowerIndex(values, first, second), upper)]!;
 }
 
 /** The running median of five, which keeps steps and slopes, with Tukey's rule for the two values at each end. */
-export function smoothByMedian(values: readonly number[]): number[] {
-  return values.map((value, position) => {
-    const center = Math.min(Math.max(position, 2), values.length - 3);
-    const level = getWindowMedian(values, center);
-    if (center === position) return level;
-    const outwardSlope = level - getWindowMedian(values, center + Math.sign(center - position));
-    return getMedianOfThree(value, level, level + 2 * Math.abs(position - center) * outwardSlope);
-  });
+export function smoothByMedian(points: readonly Point[]): Float64Array {
+  const values = allocateFloat64(points.length);
+  for (let i = 0; i < values.length; i++) values[i] = points[i]!.value;
+  const levels = allocateFloat64(values.length);
+  const lastCenter = values.length - 3;
+  for (let i = 2; i <= lastCenter; i++) levels[i] = getWindowMedian(values, i);
+  for (const position of [0, 1, lastCenter + 1, lastCenter + 2]) {
+    const center = position < 2 ? 2 : lastCenter;
+    const level = levels[center]!;
+    const outwardSlope = level - levels[center + Math.sign(center - position)]!;
+    const extrapolated = level + 2 * Math.abs(position - center) * outwardSlope;
+    levels[position] = getMedianOfThree(values[position]!, level, extrapolated);
+  }
+  return levels;
 }
 
 /**
@@ -64,7 +82,7 @@ export function selectTrustedPoints(
   series: NoiseLimits & { factors: Float64Array },
 ): { weightedPoints: readonly Point[]; trustedPoints: readonly Point[] } {
   if (points.length < MIN_POINT_COUNT) return { weightedPoints: points, trustedPoints: points };
-  const levels = smoothByMedian(points.map(({ value }) => value));
+  const levels = smoothByMedian(points);
   const weights = estimateWeights(points, levels, { factors: series.factors });
   const weightedPoints = points.map(({ index, value }, position) => ({
     index,
@@ -105,15 +123,20 @@ function getDeviation(point: FittedPoint): number {
   return Math.abs(getResidual(point));
 }
 
+function listDeviations(points: readonly FittedPoint[]): Float64Array {
+  const deviations = allocateFloat64(points.length);
+  for (let i = 0; i < points.length; i++) deviations[i] = getDeviation(points[i]!);
+  return deviations;
+}
+
 function getMedianDeviation(points: readonly FittedPoint[]): number {
-  return selectQuantile(points.map(getDeviation), 0.5);
+  return selectQuantile(listDeviations(points), 0.5);
 }
 
 function sumSquaredResiduals(points: readonly FittedPoint[]): number {
-  return points.reduce(
-    (total, { value, level, weight }) => total + weight * (value - level) * (value - level),
-    0,
-  );
+  let total = 0;
+  for (const { value, level, weight } of points) total += weight * (value - level) * (value - level);
+  return total;
 }
 
 /** Moves far points towards their level, so that skewed noise fakes no turn or step. */
@@ -161,13 +184,14 @@ export function exceedsTail(point: FittedPoint, points: readonly FittedPoint[]):
 /** The generalised extreme Studentized deviate test, in which several outliers cannot mask each other. */
 function findExtremePoints(points: readonly FittedPoint[], limits: NoiseLimits): Outliers {
   const maxCount = Math.ceil(MAX_OUTLIER_SHARE * points.length);
-  const minDeviation = selectQuantile(points.map(getDeviation), 1 - (maxCount + 1) / points.length);
+  const deviations = listDeviations(points);
+  const minDeviation = selectQuantile(copyToFloat64(deviations), 1 - (maxCount + 1) / points.length);
   const ranked = points
-    .filter((point) => getDeviation(point) >= minDeviation)
+    .filter((_point, position) => deviations[position]! >= minDeviation)
     .sort((left, right) => getDeviation(right) - getDeviation(left));
   const tailRatio = getTailRatio(points.length);
   let squaredError =
-    sumSquaredResiduals(points.filter((point) => getDeviation(point) < minDeviation)) +
+    sumSquaredResiduals(points.filter((_point, position) => deviations[position]! < minDeviation)) +
     sumSquaredResiduals(ranked.slice(maxCount));
   let suspects: FittedPoint[] | undefined;
   for (let count = maxCount; count > 0; count--) {
@@ -175,6 +199,8 @@ function findExtremePoints(points: readonly FittedPoint[], limits: NoiseLimits):
     const noise = Math.max(Math.sqrt(squaredError / degreesOfFreedom), limits.minNoise);
     const deviation = getDeviation(ranked[count - 1]!);
     squaredError += deviation * deviation;
+    // Student's t only widens the score, and is slow to compute.
+    if (deviation <= CRITICAL_SCORE * noise) continue;
     const criticalScore = toStudentScore(CRITICAL_SCORE, degreesOfFreedom);
     if (deviation <= criticalScore * noise) continue;
 
@@ -198,6 +224,7 @@ export function findOutliers(
   if (points.length < MIN_POINT_COUNT) return { outliers: [], suspects: [] };
   const singlePoints = omitPoints(points, excursions.flat());
   const { outliers, suspects } = findExtremePoints(singlePoints, limits);
+  if (outliers.length + suspects.length + excursions.length === 0) return { outliers, suspects };
   const ordinaryPoints = omitPoints(singlePoints, outliers);
 
   // A deviation that an ordinary neighbour shares is a curve that the lines miss.

@@ -2,6 +2,7 @@
 import { mean } from 'd3-array';
 import { quickselect } from 'simple-statistics';
 
+import { allocateFloat64, allocateInt32 } from '../pooled-arrays';
 import { getAutocorrelation, getVarianceInflation, selectQuantile } from '../statistics';
 import { summarizeValues } from './summarize-values';
 
@@ -30,12 +31,12 @@ export interface Season {
 
 /** The mean of each window of `length` periods that starts `offset` periods earlier, cut at the ends. */
 function computeWindowMeans(values: Float64Array, offset: number, length: number): Float64Array {
-  const means = new Float64Array(values.length);
-  const sums = [0];
-  const counts = [0];
+  const means = allocateFloat64(values.length);
+  const sums = allocateFloat64(values.length + 1);
+  const counts = allocateInt32(values.length + 1);
   for (let i = 0; i < values.length; i++) {
-    sums.push(sums[i]! + (values[i]! || 0));
-    counts.push(counts[i]! + Number(!Number.isNaN(values[i])));
+    sums[i + 1] = sums[i]! + (values[i]! || 0);
+    counts[i + 1] = counts[i]! + Number(!Number.isNaN(values[i]));
   }
   for (let i = 0; i < values.length; i++) {
     const start = Math.max(i - offset, 0);
@@ -84,7 +85,7 @@ function hasValueAt(values: Float64Array, index: number): boolean {
 /** How well the other cycles, smoothed over `radius`, predict `deviations`: their correlation, and its t statistic. */
 function crossValidate(deviations: Float64Array, radius: number, { lastIndexes, phaseCount }: Cycles) {
   const smoothed = smoothByMean(deviations, radius);
-  const errors = new Float64Array(deviations.length).fill(NaN);
+  const errors = allocateFloat64(deviations.length).fill(NaN);
   const sums = { products: 0, deviationSquares: 0, predictionSquares: 0, count: 0 };
   for (let phase = 0; phase < phaseCount; phase++) {
     let phaseSum = 0;
@@ -140,7 +141,7 @@ function computeEffects(
     phaseEffects.push(getTypicalDeviation(phaseDeviations));
   }
   const meanEffect = mean(phaseEffects) ?? 0;
-  const effects = new Float64Array(smoothed.length).fill(NaN);
+  const effects = allocateFloat64(smoothed.length).fill(NaN);
   for (const lastIndex of lastIndexes) {
     for (let phase = 0; phase < phaseCount && phase <= lastIndex; phase++) {
       if (hasValueAt(deviations, lastIndex - phase))
@@ -154,11 +155,12 @@ function computeEffects(
 
 /** Centred on zero. A peak of the season recurs in every cycle, so the limit keeps it and cuts only one-offs. */
 function clampOneOffs(deviations: Float64Array, cycleLength: number): Float64Array {
-  const magnitudes: number[] = [];
+  const magnitudes = allocateFloat64(deviations.length);
+  let valueCount = 0;
   for (let i = 0; i < deviations.length; i++)
-    if (hasValueAt(deviations, i)) magnitudes.push(Math.abs(deviations[i]!));
-  const limit = selectQuantile(magnitudes, 1 - 1 / cycleLength);
-  const clamped = new Float64Array(deviations.length);
+    if (hasValueAt(deviations, i)) magnitudes[valueCount++] = Math.abs(deviations[i]!);
+  const limit = selectQuantile(magnitudes.subarray(0, valueCount), 1 - 1 / cycleLength);
+  const clamped = allocateFloat64(deviations.length);
   for (let i = 0; i < clamped.length; i++) clamped[i] = Math.min(Math.max(deviations[i]!, -limit), limit);
   const center = summarizeValues(clamped).mean;
   for (let i = 0; i < clamped.length; i++) clamped[i]! -= center;
@@ -180,7 +182,7 @@ export function estimateSeason(
 
   const levels = fittedLevels ?? computeLevels(values, cycleLength);
   const isRelative = min >= 0 && summarizeValues(levels).min >= 0;
-  const deviations = new Float64Array(values.length);
+  const deviations = allocateFloat64(values.length);
   for (let i = 0; i < values.length; i++) {
     deviations[i] = isRelative ? values[i]! / (levels[i]! || NaN) - 1 : values[i]! - levels[i]!;
   }

@@ -1,5 +1,6 @@
 import { minIndex } from 'd3-array';
 
+import { allocateFloat64 } from '../pooled-arrays';
 import { getAutocorrelation, getVarianceInflation, toStudentScore } from '../statistics';
 import {
   type Breakpoint,
@@ -52,14 +53,15 @@ function estimateNoiseVariance(
   positions: readonly number[],
   { minNoise, freeShare }: NoiseLimits,
 ): number {
-  const residuals: number[] = [];
+  const residuals = allocateFloat64(points.length);
   let squaredError = 0;
+  let position = 0;
   for (const end of [...positions, points.length]) {
-    const line = fitLine(readMoments(residuals.length, end), true);
-    while (residuals.length < end) {
-      const { index, value, weight } = points[residuals.length]!;
+    const line = fitLine(readMoments(position, end), true);
+    for (; position < end; position++) {
+      const { index, value, weight } = points[position]!;
       const residual = (value - getLineValue(line, index)) * Math.sqrt(weight);
-      residuals.push(residual);
+      residuals[position] = residual;
       squaredError += residual * residual;
     }
   }
