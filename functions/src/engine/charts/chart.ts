@@ -95,7 +95,7 @@ function createCategoryAxis(query: ChartQuery, column: Column, byValue: Aggregat
 /** Adds the timeline, each period's base and the trend to `data`. */
 function addPeriodDetails(query: ChartQuery, scope: DateScope, axis: TimeAxis, data: ChartData): void {
   if (!axis.timeline) return;
-  data.timeline = { ...axis.timeline, grains: listOfferedGrains(scope, axis.timeline) };
+  data.timeline = Object.assign({}, axis.timeline, { grains: listOfferedGrains(scope, axis.timeline) });
   data.trend = computeTrend(query, scope, { axis, total: data.total, seriesList: data.split?.series });
   const previousRange = addPeriodBases(query, scope, axis, data.groups);
   if (previousRange) data.timeline.previousRange = previousRange;

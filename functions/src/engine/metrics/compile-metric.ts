@@ -200,7 +200,7 @@ export function compileMetric(text: string, scope: MetricScope, owner?: NamedMet
     throw createFormulaError('formulaTooManyAggregates', wholeFormula, { limit: MAX_TERMS_PER_METRIC });
   }
   return {
-    ...createMetric(expression),
     named: node.kind === 'field' ? resolveMetric(node, scope) : undefined,
+    ...createMetric(expression),
   };
 }

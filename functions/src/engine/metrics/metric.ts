@@ -102,6 +102,7 @@ export function getQuotientParts({ expression }: Metric): [Metric, Metric] | nul
 export function getExactPlaces(table: Table, { expression }: Metric): number {
   const getPlaces = (term: Term) =>
     term.name === 'target' ? Infinity : getTermPlaces(getOwnTable(table), term);
+  if (expression.kind === 'input') return getPlaces(expression.input);
   return evaluateExpression(expression, (term) => createVector(NO_VALUES, getPlaces(term))).decimalPlaces;
 }
 
@@ -115,8 +116,8 @@ export function getDecimalPlaces(table: Table, metric: Metric): number {
 
 /** The format of the field that the metric aggregates, if its values have that field's unit. */
 function getMeasureFormat({ expression }: Metric): ValueFormat | undefined {
-  const [term] = expression.kind === 'input' ? listRowTerms(expression) : [];
-  if (!term || !AGGREGATION_TRAITS[term.name].keepsUnit) return undefined;
+  const term = expression.kind === 'input' ? expression.input : null;
+  if (!term || term.name === 'target' || !AGGREGATION_TRAITS[term.name].keepsUnit) return undefined;
   const measure = term.operands[0]?.expression;
   return measure?.kind === 'input' ? measure.input.format : undefined;
 }

@@ -1,5 +1,6 @@
 import { type Field, findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
+import type { MetricDescription } from '@core/metrics/metrics';
 import { getTargetKind } from '@core/metrics/targets';
 import type { GroupOrder, Query } from '@core/queries/query';
 import type { ChartResult, FilteredResult } from '@core/queries/results';
@@ -52,22 +53,27 @@ export function bindChartTarget({ named, expression }: Metric): ChartQuery['targ
   };
 }
 
-/** The widgets of a call get one object for one formula, by which they recognise the results that they can share. */
-function compileSharedMetric(formula: string, scope: QueryScope): Metric {
-  return memoizeOn(scope, `metric:${formula}`, () => compileMetric(formula, scope));
+/** The widgets of a call get one metric for one formula, by which they recognise the results that they can share. */
+function compileSharedMetric(formula: string, scope: QueryScope) {
+  const compiled = memoizeOn(scope, 'metrics', () => new Memo());
+  return compiled.getOrCompute('metric', [formula], () => {
+    const metric = compileMetric(formula, scope);
+    return { metric, description: describeMetric(metric) };
+  });
 }
 
 /** What `planChart` binds before any row is read. */
 interface BoundChart extends Pick<ChartQuery, 'calendar' | 'metric' | 'target' | 'options'>, ChartFields {
   query: Query<'chart'>;
   dimension: Field | null;
+  description: MetricDescription;
 }
 
 function* computeResult(
   chart: BoundChart,
   { table, predicates, selection }: FilteredTable,
 ): Steps<ChartResultData> {
-  const { query, calendar, metric, target, options, dimension, dateField } = chart;
+  const { query, calendar, metric, target, options, dimension, dateField, description } = chart;
   const { pageIndex, openFields, forecastPeriods, includesForecast } = query;
   const chartQuery = { table, calendar, metric, target, predicates, selection, options, pageIndex, memo: new Memo() };
   const isDateClosed = dateField !== null && openFields?.includes(dateField.name) === false;
@@ -83,15 +89,10 @@ function* computeResult(
     forecastPeriods,
     includesForecast,
   };
-  const description = describeMetric(metric);
-  return {
-    dimension,
-    decimalPlaces: getDecimalPlaces(table, metric),
-    ...(description.format && { format: description.format }),
-    ...(metric.named && { metric: description }),
-    ...data,
-    ...(yield* computeForecast(chartQuery, data, forecastRequest)),
-  };
+  const result: ChartResultData = { dimension, decimalPlaces: getDecimalPlaces(table, metric), ...data };
+  if (description.format) result.format = description.format;
+  if (metric.named) result.metric = description;
+  return Object.assign(result, yield* computeForecast(chartQuery, data, forecastRequest));
 }
 
 export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<ChartResultData> {
@@ -99,7 +100,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
   const { fields, calendar } = scope;
   const dimensionFields = dimensions.map(({ field }) => requireField(fields, field));
   const [dimension = null, splitField = null] = dimensionFields;
-  const metric = compileSharedMetric(query.metrics[0], scope);
+  const { metric, description } = compileSharedMetric(query.metrics[0], scope);
   const otherMetrics = query.metrics.slice(1).map((formula) => compileMetric(formula, scope));
   const metrics = [metric, ...otherMetrics];
   const dateField = sparkline || comparison !== 'none' ? resolveDateField(query, scope) : null;
@@ -117,7 +118,7 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
     transform,
     isMix: isMix && metric.isAdditive,
   };
-  const chart = { query, calendar, metric, target, options, dimension, splitField, dateField, otherMetrics };
+  const chart = { query, calendar, metric, target, options, dimension, splitField, dateField, otherMetrics, description };
   return {
     inputs: dimensionFields.concat(otherFields, ...metrics.map(({ inputs }) => inputs)),
     targetUse: createTargetUse(target ? [...metrics, target.metric] : metrics, {

@@ -60,7 +60,7 @@ function alignWithBase(scope: ComparisonScope, period: Range, periodShift: Inter
 
 function alignPeriod(scope: ComparisonScope, period: Range, periodShift: Interval): ComparedRanges | null {
   const ranges = alignWithBase(scope, period, periodShift);
-  return ranges && { ...ranges, isPartial: ranges.current.to < period.to, periodShift };
+  return ranges && { isPartial: ranges.current.to < period.to, periodShift, ...ranges };
 }
 
 /** For a filter with a start. The data may not cover the previous range. */

@@ -61,10 +61,11 @@ export function listPeriodStarts(
   for (const range of chartedRanges.toReversed()) {
     while (starts.length < maxCount) {
       const limit = Math.min(range.to, (starts.at(-1) ?? Infinity) - 1);
-      const day = Math.max(
-        datedDays[bisectRight(datedDays, limit) - 1] ?? -Infinity,
-        getLatestExpectedDay(profile.cadence, Math.min(limit, profile.lastDay)),
-      );
+      const expectedDay = getLatestExpectedDay(profile.cadence, Math.min(limit, profile.lastDay));
+      const day =
+        expectedDay === limit
+          ? limit
+          : Math.max(datedDays[bisectRight(datedDays, limit) - 1] ?? -Infinity, expectedDay);
       if (day < range.from) break;
       starts.push(getPeriodStart(day, grain, calendar));
     }
