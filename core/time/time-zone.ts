@@ -42,9 +42,13 @@ export function getCalendar(
 }
 
 /** A load from this hour on is taken to hold its whole day. */
-export const LOAD_CLOSING_HOUR = 20;
+const LOAD_CLOSING_HOUR = 20;
 
-/** The first day that a load at `loadedAtMs` cannot hold whole: its own, or from `LOAD_CLOSING_HOUR` the next. */
-export function getLoadDay(rules: CalendarRules & { timeZone: string }, loadedAtMs: number): EpochDay {
-  return getCalendar(rules, loadedAtMs + (MS_PER_DAY * (24 - LOAD_CLOSING_HOUR)) / 24).today;
+/** The first day that a load at `loadedAtMs` cannot hold whole: its own, or from `closingHour` the next. */
+export function getLoadDay(
+  rules: CalendarRules & { timeZone: string },
+  loadedAtMs: number,
+  closingHour = LOAD_CLOSING_HOUR,
+): EpochDay {
+  return getCalendar(rules, loadedAtMs + (MS_PER_DAY * (24 - closingHour)) / 24).today;
 }

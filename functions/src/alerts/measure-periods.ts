@@ -15,7 +15,6 @@ import {
   type Interval,
   parseIsoDate,
 } from '@core/time/calendar';
-import { LOAD_CLOSING_HOUR } from '@core/time/time-zone';
 import { isAdditive } from '@core/widgets/widgets';
 
 import type { DateField } from '../engine/charts/date-scope';
@@ -25,8 +24,8 @@ import { type DateColumn, getColumn } from '../engine/table';
 import { type DateProfile, getDateProfile, isCovered } from '../engine/time/date-profile';
 import { findGaps } from '../engine/time/gaps';
 import { getWholePeriod } from '../engine/time/periods';
+import { getFirstUnsettledDay } from '../engine/time/unfinished-load';
 import { type CompletePeriod, listCompletePeriods } from '../findings/periods';
-import { getFirstUnsettledDay } from '../findings/unsettled-days';
 import { type AlertQuery, queryRange } from './alert-query';
 
 /** In the first days of a period, any sum is behind its pace about half of the time. */
@@ -113,10 +112,7 @@ export async function measurePeriods(alertQuery: AlertQuery, overview: ChartResu
   const profile = getDateProfile(column, source.calendar);
   if (!profile) return [];
   const chart = replaceGaps(overview, column, profile, source.calendar);
-  const firstUnsettledDay = getFirstUnsettledDay(profile, source.calendar, {
-    loadedAt: source.loadedAt,
-    closingHour: LOAD_CLOSING_HOUR,
-  });
+  const firstUnsettledDay = getFirstUnsettledDay(profile, source.calendar);
   const series = { ...alertQuery, span, dateField, chart, profile, firstUnsettledDay };
   const periods = listCompletePeriods(chart).filter(
     ({ range }) => parseIsoDate(range.to) < firstUnsettledDay,

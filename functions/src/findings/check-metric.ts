@@ -5,7 +5,7 @@ import { type DateRange, type Grain, parseIsoDate } from '@core/time/calendar';
 import { detectMovement } from './detect-movement';
 import { detectShortfalls } from './detect-shortfalls';
 import { createDismissalKey } from './dismissal-key';
-import { loadFirstUnsettledDay } from './load-date-profile';
+import { getFirstUnloadedDay, loadDateProfile } from './load-date-profile';
 import type { MetricQueries } from './metric-queries';
 import { type Detection, listCompletePeriods } from './periods';
 
@@ -64,11 +64,13 @@ export async function checkMetric(queries: MetricQueries): Promise<MetricFinding
   );
   if (!latest || filtersOtherDate) return null;
 
-  const firstUnsettledDay = await loadFirstUnsettledDay(source, dateField);
-  const findings = [detectMovement(chart), ...(await detectShortfalls(queries))]
+  const profile = await loadDateProfile(source, dateField);
+  if (!profile) return null;
+  const firstUnloadedDay = getFirstUnloadedDay(source, profile);
+  const findings = [detectMovement(chart), ...(await detectShortfalls(queries, profile))]
     .filter((detection) => detection !== null)
     .filter(({ current, grain }) => isRecent(queries, current, grain))
-    .filter(({ current }) => parseIsoDate(current.to) < firstUnsettledDay)
+    .filter(({ current }) => parseIsoDate(current.to) < firstUnloadedDay)
     .map((detection) => createFinding(queries, detection));
   const hasRecentTrend = Boolean(chart.trend?.direction) && isRecent(queries, latest.range, latest.grain);
   return findings.length > 0 || hasRecentTrend ? findings : null;

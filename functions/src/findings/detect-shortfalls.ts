@@ -3,8 +3,8 @@ import type { ChartResult } from '@core/queries/results';
 import type { Grain } from '@core/time/calendar';
 
 import { formatDayRange } from '../engine/ranges';
+import type { DateProfile } from '../engine/time/date-profile';
 import { getWholePeriod } from '../engine/time/periods';
-import { loadDateProfile } from './load-date-profile';
 import type { MetricQueries } from './metric-queries';
 import { type Detection, listCompletePeriods } from './periods';
 import type { WatchedMetric } from './watched-metrics';
@@ -39,14 +39,13 @@ function findMiss(metric: WatchedMetric, chart: ChartResult): Detection | null {
 }
 
 /** Judges the running period by its complete days, against the part of the target that is due by then. */
-async function findRisk(queries: MetricQueries, chart: ChartResult, grain: Grain): Promise<Detection | null> {
+async function findRisk(queries: MetricQueries, profile: DateProfile, chart: ChartResult, grain: Grain): Promise<Detection | null> {
   const { metric, reviewedDays } = queries;
   const { calendar } = metric.source;
   if (reviewedDays.to < calendar.today - 1) return null;
   const days = getWholePeriod(reviewedDays.to, grain, calendar);
   const { target } = await queries.queryGroups([], formatDayRange(days));
-  const profile = await loadDateProfile(metric.source, metric.dateField);
-  if (!target?.pace || !target.value || !profile) return null;
+  if (!target?.pace || !target.value) return null;
 
   const { actual, value } = target.pace;
   const elapsedShare = value / target.value;
@@ -64,19 +63,19 @@ async function findRisk(queries: MetricQueries, chart: ChartResult, grain: Grain
   };
 }
 
-async function checkMetricTarget(queries: MetricQueries, target: MetricTarget) {
+async function checkMetricTarget(queries: MetricQueries, profile: DateProfile, target: MetricTarget) {
   const ownGrain = target.period === 'day' ? 'week' : target.period;
   for (const grain of ownGrain ? [ownGrain] : BUDGET_GRAINS) {
     const chart = await queries.querySeries(grain);
     // Nobody promised a month its share of a yearly target.
     if (listCompletePeriods(chart).at(-1)?.target?.isProrated) continue;
-    return [findMiss(queries.metric, chart), await findRisk(queries, chart, grain)];
+    return [findMiss(queries.metric, chart), await findRisk(queries, profile, chart, grain)];
   }
   return [];
 }
 
-async function checkWidgetTarget({ metric, querySeries }: MetricQueries, value: number) {
-  const unit = (await loadDateProfile(metric.source, metric.dateField))?.cadence.interval.unit ?? 'day';
+async function checkWidgetTarget({ metric, querySeries }: MetricQueries, profile: DateProfile, value: number) {
+  const { unit } = profile.cadence.interval;
   const { target: _metricTarget, ...chart } = await querySeries(unit === 'day' ? 'month' : unit);
   // The number was typed for all of the widget's rows.
   const isNarrowed = chart.applied.some(({ isOwn, type }) => !isOwn && type !== 'date');
@@ -85,13 +84,13 @@ async function checkWidgetTarget({ metric, querySeries }: MetricQueries, value: 
 }
 
 /** The latest period's missed target, and the running period's target if it is at risk. */
-export async function detectShortfalls(queries: MetricQueries): Promise<Detection[]> {
+export async function detectShortfalls(queries: MetricQueries, profile: DateProfile): Promise<Detection[]> {
   const { named, widgetTarget } = queries.metric;
   const target = widgetTarget === undefined ? named?.target : { value: widgetTarget };
   if (!target) return [];
   const detections =
     widgetTarget === undefined
-      ? await checkMetricTarget(queries, target)
-      : await checkWidgetTarget(queries, widgetTarget);
+      ? await checkMetricTarget(queries, profile, target)
+      : await checkWidgetTarget(queries, profile, widgetTarget);
   return detections.filter((detection) => detection !== null);
 }

@@ -1,8 +1,10 @@
+import { getLoadDay } from '@core/time/time-zone';
+
 import type { DateField } from '../engine/charts/date-scope';
 import { getColumn } from '../engine/table';
 import { type DateProfile, getDateProfile } from '../engine/time/date-profile';
+import { getFirstUnsettledDay } from '../engine/time/unfinished-load';
 import type { DataSource } from '../queries/data-source';
-import { getFirstUnsettledDay } from './unsettled-days';
 
 /** Findings judge weeks or longer, in which a missing afternoon is no fall. */
 const CLOSING_HOUR = 12;
@@ -14,8 +16,6 @@ export async function loadDateProfile(source: DataSource, field: DateField): Pro
 }
 
 /** The first day whose rows the latest load cannot have brought in full, or Infinity. */
-export async function loadFirstUnsettledDay(source: DataSource, field: DateField): Promise<number> {
-  const profile = await loadDateProfile(source, field);
-  const load = { loadedAt: source.loadedAt, closingHour: CLOSING_HOUR };
-  return profile ? getFirstUnsettledDay(profile, source.calendar, load) : Infinity;
+export function getFirstUnloadedDay({ calendar, loadedAt }: DataSource, profile: DateProfile): number {
+  return getFirstUnsettledDay(profile, { ...calendar, loadDay: getLoadDay(calendar, loadedAt, CLOSING_HOUR) });
 }

@@ -15,7 +15,7 @@ import { getWorkspaceRef } from '../platform/membership';
 import { limitReadDuration } from '../platform/read-timeout';
 import type { DataSource } from '../queries/data-source';
 import { createDismissalKey } from './dismissal-key';
-import { loadDateProfile, loadFirstUnsettledDay } from './load-date-profile';
+import { getFirstUnloadedDay, loadDateProfile } from './load-date-profile';
 import { detectOverdueLoad } from './load-rhythm';
 
 const MAX_READ_COUNT = 24;
@@ -64,9 +64,11 @@ async function findOverdueLoad(
 async function hasCurrentRows(source: DataSource): Promise<boolean> {
   const { mainDate, calendar } = source;
   if (!mainDate || !hasType(mainDate, 'date')) return false;
-  const lastDay = (await loadDateProfile(source, mainDate))?.extent.to;
+  const profile = await loadDateProfile(source, mainDate);
+  if (!profile) return false;
+  const lastDay = profile.extent.to;
   if (lastDay === calendar.today) return true;
-  return lastDay === calendar.today - 1 && (await loadFirstUnsettledDay(source, mainDate)) === Infinity;
+  return lastDay === calendar.today - 1 && getFirstUnloadedDay(source, profile) === Infinity;
 }
 
 /** `dashboards` are those that show the dataset. */

@@ -12,7 +12,7 @@ function getWallMs(epochMs: number, timeZone: string): number {
 }
 
 /** The first instant at which a clock in `timeZone` shows `hour` on `day`, or has skipped it. */
-export function getZonedInstant(day: EpochDay, hour: number, timeZone: string): number {
+function getZonedInstant(day: EpochDay, hour: number, timeZone: string): number {
   const wallMs = day * MS_PER_DAY + hour * SECONDS_PER_HOUR * MS_PER_SECOND;
   const offsets = [wallMs - MS_PER_DAY, wallMs + MS_PER_DAY].map(
     (instant) => getWallMs(instant, timeZone) - instant,
