@@ -12,7 +12,11 @@ it.each([
   { name: 'ascending', getAmount: (index) => index },
   { name: 'mostly blank', getAmount: (index) => (index % 50 === 1 ? -index : null) },
 ])('keeps the largest of many $name values among the filtered rows', ({ getAmount }) => {
-  const rows = range(GROUP_COUNT).map((index) => [`P${index}`, index % 3 ? 'kept' : 'other', getAmount(index)]);
+  const rows = range(GROUP_COUNT).map((index) => [
+    `P${index}`,
+    index % 3 ? 'kept' : 'other',
+    getAmount(index),
+  ]);
   const table = createTable({ product: 'text', status: 'text', amount: 'number' }, rows);
   const rankedRows = sort(
     rows.filter(([, status]) => status === 'kept'),
@@ -22,5 +26,8 @@ it.each([
 
   const { groups } = runWidget(table, { dimension: 'product' }, { filters: [filterIn('status', 'kept')] });
 
-  expect(groups.map(({ label }) => label)).toEqual([...rankedRows.slice(0, 49).map(([product]) => product), 'Other']);
+  expect(groups.map(({ label }) => label)).toEqual([
+    ...rankedRows.slice(0, 49).map(([product]) => product),
+    'Other',
+  ]);
 });

@@ -1,7 +1,13 @@
 import { createScanCache } from '@server/engine/memoize';
 import { compileCallerFilters } from '@server/engine/predicates';
 import { planQuery } from '@server/engine/query/plan-query';
-import { createScope, createTable, createWidgetQuery, filterBetween, filterIn } from '@test/engine/support/run-widget';
+import {
+  createScope,
+  createTable,
+  createWidgetQuery,
+  filterBetween,
+  filterIn,
+} from '@test/engine/support/run-widget';
 import { createSalesRows, SALES_TYPES } from '@test/support/regional-sales';
 import { cross } from 'd3-array';
 import { expect, it } from 'vitest';

@@ -19,7 +19,9 @@ it('selects the quantile that d3 computes, also among equal values', () => {
   const valueLists = fc.array(fc.integer({ min: -9, max: 9 }), { minLength: 1, maxLength: 200, size: 'max' });
   fc.assert(
     fc.property(valueLists, fc.integer({ min: 0, max: 16 }), (values, sixteenths) => {
-      expect(selectQuantile(Float64Array.from(values), sixteenths / 16)).toBe(quantile(values, sixteenths / 16));
+      expect(selectQuantile(Float64Array.from(values), sixteenths / 16)).toBe(
+        quantile(values, sixteenths / 16),
+      );
     }),
     { seed: 1 },
   );

@@ -43,7 +43,13 @@ export function getVarianceInflation(autocorrelation: number, maxAutocorrelation
 }
 
 /** Moves the values from `start` to `end` that are below `pivot`, or with `takesEqual` not above it, to the front. */
-function partitionValues(values: Float64Array, start: number, end: number, pivot: number, takesEqual: boolean): number {
+function partitionValues(
+  values: Float64Array,
+  start: number,
+  end: number,
+  pivot: number,
+  takesEqual: boolean,
+): number {
   let boundary = start;
   for (let i = start; i < end; i++) {
     const value = values[i]!;

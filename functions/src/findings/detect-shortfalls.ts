@@ -39,7 +39,12 @@ function findMiss(metric: WatchedMetric, chart: ChartResult): Detection | null {
 }
 
 /** Judges the running period by its complete days, against the part of the target that is due by then. */
-async function findRisk(queries: MetricQueries, profile: DateProfile, chart: ChartResult, grain: Grain): Promise<Detection | null> {
+async function findRisk(
+  queries: MetricQueries,
+  profile: DateProfile,
+  chart: ChartResult,
+  grain: Grain,
+): Promise<Detection | null> {
   const { metric, reviewedDays } = queries;
   const { calendar } = metric.source;
   if (reviewedDays.to < calendar.today - 1) return null;
@@ -74,7 +79,11 @@ async function checkMetricTarget(queries: MetricQueries, profile: DateProfile, t
   return [];
 }
 
-async function checkWidgetTarget({ metric, querySeries }: MetricQueries, profile: DateProfile, value: number) {
+async function checkWidgetTarget(
+  { metric, querySeries }: MetricQueries,
+  profile: DateProfile,
+  value: number,
+) {
   const { unit } = profile.cadence.interval;
   const { target: _metricTarget, ...chart } = await querySeries(unit === 'day' ? 'month' : unit);
   // The number was typed for all of the widget's rows.

@@ -17,5 +17,8 @@ export async function loadDateProfile(source: DataSource, field: DateField): Pro
 
 /** The first day whose rows the latest load cannot have brought in full, or Infinity. */
 export function getFirstUnloadedDay({ calendar, loadedAt }: DataSource, profile: DateProfile): number {
-  return getFirstUnsettledDay(profile, { ...calendar, loadDay: getLoadDay(calendar, loadedAt, CLOSING_HOUR) });
+  return getFirstUnsettledDay(profile, {
+    ...calendar,
+    loadDay: getLoadDay(calendar, loadedAt, CLOSING_HOUR),
+  });
 }

@@ -1,4 +1,11 @@
-import { FIRST_DAY, formatIsoDate, LAST_DAY, MS_PER_DAY, parseIsoDate, toEpochDay } from '@core/time/calendar';
+import {
+  FIRST_DAY,
+  formatIsoDate,
+  LAST_DAY,
+  MS_PER_DAY,
+  parseIsoDate,
+  toEpochDay,
+} from '@core/time/calendar';
 import { cross, range } from 'd3-array';
 import { expect, it } from 'vitest';
 
@@ -14,9 +21,14 @@ it.each([
   );
 });
 
-it.each([0, 1, 99, 1900, 1970, 2000, 2024, 9999])('carries months and days of the year %i as Date does', (year) => {
-  const dates = cross(range(-13, 27), [-1, 0, 1, 29, 31, 400]);
-  expect(dates.map(([month, dayOfMonth]) => toEpochDay(year, month, dayOfMonth))).toEqual(
-    dates.map(([month, dayOfMonth]) => new Date(0).setUTCFullYear(year, month - 1, dayOfMonth) / MS_PER_DAY),
-  );
-});
+it.each([0, 1, 99, 1900, 1970, 2000, 2024, 9999])(
+  'carries months and days of the year %i as Date does',
+  (year) => {
+    const dates = cross(range(-13, 27), [-1, 0, 1, 29, 31, 400]);
+    expect(dates.map(([month, dayOfMonth]) => toEpochDay(year, month, dayOfMonth))).toEqual(
+      dates.map(
+        ([month, dayOfMonth]) => new Date(0).setUTCFullYear(year, month - 1, dayOfMonth) / MS_PER_DAY,
+      ),
+    );
+  },
+);

@@ -157,7 +157,9 @@ export function replaceDateFilters(query: ChartQuery, scope: DateScope, range: R
 /** The metric by day under all of the query's filters. */
 export function aggregateFilteredDays(query: ChartQuery, { column }: DateScope): Aggregate {
   const { selection, metric, memo } = query;
-  return memo.getOrCompute('filtered-days', [selection, metric, column], () => aggregateByValue(query, column));
+  return memo.getOrCompute('filtered-days', [selection, metric, column], () =>
+    aggregateByValue(query, column),
+  );
 }
 
 /**

@@ -40,8 +40,8 @@ function findTrailingRanges(
   fixedPredicates: readonly Predicate[],
 ) {
   const visibleDays = intersectAdmittedDays(fixedPredicates, scope.field);
-  const ranges = listTrailingRanges(narrowScope(query, scope), compared, MAX_SPARKLINE_LENGTH).filter((range) =>
-    containsRange(visibleDays, range),
+  const ranges = listTrailingRanges(narrowScope(query, scope), compared, MAX_SPARKLINE_LENGTH).filter(
+    (range) => containsRange(visibleDays, range),
   );
   if (ranges.length < MIN_SPARKLINE_LENGTH) return null;
   const span = getEnclosingRange(ranges);
@@ -69,9 +69,11 @@ function computeTrailingSparkline(
 
   const byRange = aggregateDays(query, scope, trailing.span).merge(trailing.grouping);
   const values = readValues(byRange, query.metric, true);
-  const groups = trailing.labels.map(
-    (label, index): Group => ({ label, value: values[index]!, rowCount: byRange.rowCounts[index]! }),
-  );
+  const groups = trailing.labels.map((label, index): Group => ({
+    label,
+    value: values[index]!,
+    rowCount: byRange.rowCounts[index]!,
+  }));
   const grain = compared.periodShift.unit;
   return { dateField: scope.field.name, grain, range: trailing.dates, groups, isTrailing: true };
 }

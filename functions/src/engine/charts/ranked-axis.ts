@@ -37,7 +37,12 @@ function createLabelComparator(
  * A score that at least `limit` groups reach, and seldom many more: the `limit`th highest among the maximums of
  * interleaved buckets. Few groups then have to be inserted into the ranking.
  */
-function estimateCutoffScore(values: Float64Array, rowCounts: Int32Array, sign: number, limit: number): number {
+function estimateCutoffScore(
+  values: Float64Array,
+  rowCounts: Int32Array,
+  sign: number,
+  limit: number,
+): number {
   const bucketCount = BUCKETS_PER_RANK * limit;
   if (values.length <= bucketCount / 2) return -Infinity;
   const maxScores = allocateFloat64(bucketCount).fill(-Infinity);
@@ -51,7 +56,12 @@ function estimateCutoffScore(values: Float64Array, rowCounts: Int32Array, sign: 
 }
 
 /** The first `limit` non-empty groups by descending `sign` × value, with null values last. */
-function findTopCodes(byValue: RankedValues, sign: number, limit: number, breakTie: CodeComparator): number[] {
+function findTopCodes(
+  byValue: RankedValues,
+  sign: number,
+  limit: number,
+  breakTie: CodeComparator,
+): number[] {
   const { rowCounts } = byValue;
   const values = byValue.computeValues();
   const topCodes: number[] = [];

@@ -155,8 +155,7 @@ function createTrend(query: ChartQuery, scope: DateScope, chart: ChartValues): T
   );
   const { firstFilteredIndex, firstShownIndex } = window;
   // Rows that have stopped leave no latest stretch to speak of.
-  const analysis =
-    firstFilteredIndex >= 0 && !hasStopped && analyzeSeries(series, window);
+  const analysis = firstFilteredIndex >= 0 && !hasStopped && analyzeSeries(series, window);
   if (!analysis) return { ...NO_TREND, gaps };
 
   const scale = transform && total ? 1 / total : 1;

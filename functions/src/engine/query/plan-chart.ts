@@ -75,7 +75,17 @@ function* computeResult(
 ): Steps<ChartResultData> {
   const { query, calendar, metric, target, options, dimension, dateField, description } = chart;
   const { pageIndex, openFields, forecastPeriods, includesForecast } = query;
-  const chartQuery = { table, calendar, metric, target, predicates, selection, options, pageIndex, memo: new Memo() };
+  const chartQuery = {
+    table,
+    calendar,
+    metric,
+    target,
+    predicates,
+    selection,
+    options,
+    pageIndex,
+    memo: new Memo(),
+  };
   const isDateClosed = dateField !== null && openFields?.includes(dateField.name) === false;
   const hidesPeriods = !dimension && isDateClosed && revealsRowByPeriod(chartQuery, dateField);
   const periodField = hidesPeriods ? null : dateField;
@@ -118,7 +128,18 @@ export function planChart(query: Query<'chart'>, scope: QueryScope): ShapePlan<C
     transform,
     isMix: isMix && metric.isAdditive,
   };
-  const chart = { query, calendar, metric, target, options, dimension, splitField, dateField, otherMetrics, description };
+  const chart = {
+    query,
+    calendar,
+    metric,
+    target,
+    options,
+    dimension,
+    splitField,
+    dateField,
+    otherMetrics,
+    description,
+  };
   return {
     inputs: dimensionFields.concat(otherFields, ...metrics.map(({ inputs }) => inputs)),
     targetUse: createTargetUse(target ? [...metrics, target.metric] : metrics, {

@@ -1,4 +1,11 @@
-import { type Calendar, type CalendarRules, type EpochDay, getPeriodEnd, getPeriodStart, ISO_CALENDAR } from '@core/time/calendar';
+import {
+  type Calendar,
+  type CalendarRules,
+  type EpochDay,
+  getPeriodEnd,
+  getPeriodStart,
+  ISO_CALENDAR,
+} from '@core/time/calendar';
 import { bisectLeft, bisectRight, max } from 'd3-array';
 
 import { findCodeRange } from '../dictionary';
@@ -16,7 +23,11 @@ function getDensity(days: Int32Array, { from, to }: Range): number {
 }
 
 /** The day of the last rows, or their unit of a coarser cadence. Null if it had ended before `loadDay`. */
-function findUnsettledUnit({ cadence, lastDay }: DateProfile, rules: CalendarRules, loadDay: EpochDay): Range | null {
+function findUnsettledUnit(
+  { cadence, lastDay }: DateProfile,
+  rules: CalendarRules,
+  loadDay: EpochDay,
+): Range | null {
   const { unit } = cadence.interval;
   const to = getPeriodEnd(lastDay, unit, rules);
   return loadDay <= to ? { from: getPeriodStart(lastDay, unit, rules), to } : null;

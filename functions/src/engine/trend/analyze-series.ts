@@ -83,7 +83,8 @@ function fitRobustly(points: readonly Point[], series: PeriodSeries, adjusted: A
   }
 
   const levels = allocateFloat64(points.length);
-  for (let i = 0; i < levels.length; i++) levels[i] = getFittedValue(segments, points[i]!.index, points[i]!.value);
+  for (let i = 0; i < levels.length; i++)
+    levels[i] = getFittedValue(segments, points[i]!.index, points[i]!.value);
   const weights = estimateWeights(points, levels, {
     factors: adjusted.factors,
     sampleSizes: series.sampleSizes,

@@ -50,8 +50,16 @@ function getUpperIndex(values: Float64Array, left: number, right: number): numbe
 
 /** Neither the lowest nor the highest of the four neighbours of `i` can be the median of all five. */
 function getWindowMedian(values: Float64Array, i: number): number {
-  const first = getUpperIndex(values, getLowerIndex(values, i - 2, i - 1), getLowerIndex(values, i + 1, i + 2));
-  const second = getLowerIndex(values, getUpperIndex(values, i - 2, i - 1), getUpperIndex(values, i + 1, i + 2));
+  const first = getUpperIndex(
+    values,
+    getLowerIndex(values, i - 2, i - 1),
+    getLowerIndex(values, i + 1, i + 2),
+  );
+  const second = getLowerIndex(
+    values,
+    getUpperIndex(values, i - 2, i - 1),
+    getUpperIndex(values, i + 1, i + 2),
+  );
   const upper = getLowerIndex(values, getUpperIndex(values, first, second), i);
   return values[getUpperIndex(values, getLowerIndex(values, first, second), upper)]!;
 }
