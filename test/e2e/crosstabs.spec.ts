@@ -4,7 +4,7 @@ import { getButton, getSheet, selectOption } from '@test/support/browser/control
 import { startWidget } from '@test/support/browser/editor';
 import { test } from '@test/support/browser/fixtures';
 import { openApp } from '@test/support/browser/sign-in';
-import { longPress } from '@test/support/browser/touch';
+import { drag, longPress } from '@test/support/browser/touch';
 import { getTile, openDashboard } from '@test/support/browser/widgets';
 import { createDataset } from '@test/support/content';
 import { range } from 'd3-array';
@@ -79,6 +79,24 @@ test.describe('summary tables and pivots', { tag: '@charts' }, () => {
     const lines = bytes.toString().trim().split(/\r?\n/);
     expect(lines.filter((line) => line.startsWith('Store '))).toHaveLength(60);
     expect(lines).toContain('Total,5490');
+  });
+
+  test('a scrolled pivot keeps its header, labels and total in view', async ({ page, team }) => {
+    await openTable(page, team, {
+      type: 'pivot',
+      dimension: 'amount',
+      options: { columnDimension: { field: 'store' } },
+    });
+    await getButton(page, /^Show all/).tap();
+    await page.getByRole('button', { name: 'Next page' }).waitFor();
+    const table = page.getByRole('table');
+    await drag(table, { y: -300 });
+    await drag(table, { position: { x: 0.9, y: 0.5 }, x: -300 });
+
+    await expect(getButton(table, '120')).not.toBeInViewport();
+    await expect(getButton(table, /^Total, Store 60/)).not.toBeInViewport();
+    await expect(table.getByRole('columnheader').first()).toBeInViewport({ ratio: 1 });
+    await expect(getButton(table, 'Total')).toBeInViewport({ ratio: 1 });
   });
 
   test('a cell of a pivot opens its rows', async ({ page, team }) => {

@@ -1,6 +1,6 @@
-import { bisectRight, cumsum } from 'd3-array';
+import { bisectRight, cumsum, sum } from 'd3-array';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { CellValue } from '@core/datasets/fields';
 
@@ -14,7 +14,7 @@ import { formatRows, type TableColumn } from './format-rows';
 import { HeaderCell, type SortProps } from './header-cell';
 import { getColumnWidths, shrinkTextColumns } from './table-layout';
 import { TableRows } from './table-rows';
-import { usePinnedScroll } from './use-pinned-scroll';
+import { PinnedView, TableRow, TableScrollView } from './table-scroll-view';
 
 interface DataTableProps extends SortProps {
   columns: readonly TableColumn[];
@@ -60,57 +60,43 @@ export function DataTable({
     isInline ? Infinity : Math.ceil(windowHeight / MIN_ROW_HEIGHT),
   );
 
-  const { bodyProps, verticalScrollRef, pinnedStyle, followingStyle } = usePinnedScroll(
-    cellTexts[0]?.join(),
-    (offset) => {
-      const neededCount = countNeededColumns(offset);
-      if (neededCount > reachedColumnCount) setReachedColumnCount(neededCount);
-    },
-  );
+  function mountNeededColumns(offset: number) {
+    const neededCount = countNeededColumns(offset);
+    if (neededCount > mountedColumns.length && mountedColumns.length < columns.length)
+      setReachedColumnCount(neededCount);
+  }
 
   const [firstHeader, ...otherHeaders] = mountedColumns.map((column, index) => (
     <HeaderCell key={index} column={column} width={widths[index]} {...sortProps} />
   ));
-  const body = (
-    <Animated.ScrollView {...bodyProps}>
-      <View style={{ width: columnEnds.at(-1) }}>
+
+  return (
+    <View role="table" {...layoutProps} style={!isInline && styles.fill}>
+      <TableScrollView
+        contentWidth={sum(widths)}
+        isInline={isInline}
+        firstRowKey={cellTexts[0]?.join()}
+        onOffsetChange={mountNeededColumns}
+        header={
+          <TableRow style={styles.header}>
+            <PinnedView style={styles.pinnedHeader}>{firstHeader}</PinnedView>
+            {otherHeaders}
+          </TableRow>
+        }
+      >
         <TableRows
           columns={mountedColumns}
           widths={widths}
           cellTexts={cellTexts.slice(0, mountedRowCount)}
           maxLineCount={isInline && !isStatic ? 1 : 4}
-          pinnedStyle={pinnedStyle}
         />
-      </View>
-    </Animated.ScrollView>
-  );
-
-  return (
-    <View role="table" {...layoutProps} style={!isInline && styles.fill}>
-      <View role="row" style={styles.header}>
-        <View style={styles.pinnedHeader}>{firstHeader}</View>
-        <Animated.View style={[styles.headerCells, followingStyle]}>{otherHeaders}</Animated.View>
-      </View>
-      {isInline ? (
-        body
-      ) : (
-        <ScrollView ref={verticalScrollRef} nestedScrollEnabled style={styles.fill}>
-          {body}
-        </ScrollView>
-      )}
+      </TableScrollView>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    overflow: 'hidden',
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  pinnedHeader: { zIndex: 1, flexDirection: 'row', backgroundColor: colors.card },
-  headerCells: { flexDirection: 'row' },
+  header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  pinnedHeader: { flexDirection: 'row', backgroundColor: colors.card },
 }));

@@ -1,4 +1,4 @@
-import { Animated, Text, View } from 'react-native';
+import { Text } from 'react-native';
 
 import type { Field } from '@core/datasets/fields';
 
@@ -7,7 +7,7 @@ import { createThemedStyles } from '@/theme/use-theme';
 
 import { MAX_CHART_FONT_SCALE } from '@/hooks/use-chart-font-scale';
 import { CELL_PADDING } from './table-layout';
-import type { PinnedScroll } from './use-pinned-scroll';
+import { PinnedView, TableRow } from './table-scroll-view';
 
 interface TableRowsProps {
   /** The columns to mount, from the first. */
@@ -15,10 +15,9 @@ interface TableRowsProps {
   widths: readonly number[];
   cellTexts: readonly string[][];
   maxLineCount: number;
-  pinnedStyle: PinnedScroll['pinnedStyle'];
 }
 
-export function TableRows({ columns, widths, cellTexts, maxLineCount, pinnedStyle }: TableRowsProps) {
+export function TableRows({ columns, widths, cellTexts, maxLineCount }: TableRowsProps) {
   const styles = useStyles();
 
   return cellTexts.map((texts, rowIndex) => {
@@ -41,19 +40,18 @@ export function TableRows({ columns, widths, cellTexts, maxLineCount, pinnedStyl
       </Text>
     ));
     return (
-      <View key={rowIndex} role="row" style={[styles.row, fillStyle]}>
-        <Animated.View style={[styles.pinned, fillStyle, pinnedStyle]}>{firstCell}</Animated.View>
+      <TableRow key={rowIndex} style={fillStyle}>
+        <PinnedView style={[styles.pinned, fillStyle]}>{firstCell}</PinnedView>
         {otherCells}
-      </View>
+      </TableRow>
     );
   });
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row' },
   evenRow: { backgroundColor: colors.card },
   oddRow: { backgroundColor: colors.surface },
-  pinned: { zIndex: 1, marginRight: -1, borderRightWidth: 1, borderColor: colors.rule },
+  pinned: { marginRight: -1, borderRightWidth: 1, borderColor: colors.rule },
   cell: {
     ...typography.small,
     alignSelf: 'flex-start',

@@ -1,6 +1,5 @@
 import { type ComponentProps, useRef } from 'react';
 import { Platform } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
 
 import { Touchable } from '@/components/ui/touchable';
 
@@ -19,7 +18,7 @@ interface DrillTargetProps extends Omit<ComponentProps<typeof Touchable>, 'onLon
  */
 export function DrillTarget({ onPress, onLongPress, onDrillIntent, ...props }: DrillTargetProps) {
   const isHeldRef = useRef(false);
-  const reportHold = useDebouncedCallback(() => onDrillIntent?.(), HOLD_DURATION_MS);
+  const holdTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const markHeld = () => {
     isHeldRef.current = true;
   };
@@ -27,14 +26,16 @@ export function DrillTarget({ onPress, onLongPress, onDrillIntent, ...props }: D
   return (
     <Touchable
       {...props}
-      onPressIn={() => reportHold()}
+      onPressIn={() => {
+        if (onDrillIntent) holdTimerRef.current = setTimeout(onDrillIntent, HOLD_DURATION_MS);
+      }}
       onPress={(event) => {
         onDrillIntent?.();
         onPress?.(event);
       }}
       onLongPress={onLongPress && Platform.OS === 'web' ? markHeld : onLongPress}
       onPressOut={(event) => {
-        reportHold.cancel();
+        clearTimeout(holdTimerRef.current);
         if (!isHeldRef.current) return;
         isHeldRef.current = false;
         event.preventDefault();

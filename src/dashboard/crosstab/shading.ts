@@ -45,7 +45,9 @@ export function createShader(
     const size = getSize(row, block);
     if (size === null || min === undefined || max === undefined || !shadedBlocks.includes(block))
       return undefined;
-    const { tone } = columns[0]!.formatCell(block.getCell(row));
+    const cell = block.getCell(row);
+    // Formatting is slow, and only a difference has a tone.
+    const tone = cell.operands?.[0] && columns[0]!.formatCell(cell).tone;
     const color = tone ? colors[tone] : theme.accents[accent].base;
     const fraction = max > min ? (size - min) / (max - min) : 0;
     return color && applyOpacity(color, OPACITY.min + fraction * (OPACITY.max - OPACITY.min));

@@ -1,184 +1,142 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { Text } from 'react-native';
+
+import type { CrosstabRow } from '@core/queries/crosstab';
 
 import { ChartText } from '@/components/ui/chart-text';
-import { spacing } from '@/theme/tokens';
-import { useTheme } from '@/theme/use-theme';
+import { MAX_CHART_FONT_SCALE } from '@/hooks/use-chart-font-scale';
+import { fontFamily, spacing, typography } from '@/theme/tokens';
+import { createThemedStyles, useIsPrinted, useTheme } from '@/theme/use-theme';
 
 import { DrillTarget } from '../../charts/drill-target';
-import { DetailsPopover } from '../../details/details-popover';
-import { type CellPosition, describeCell, getCellName } from '../cell-details';
-import type { ColumnPresenter } from '../column-presenter';
-import type { Block, CrosstabPresenter } from '../crosstab-presenter';
-import type { Shader } from '../shading';
-import type { CellActions } from '../use-cell-actions';
-import type { RowLine } from '../use-table-lines';
-import { CELL_PADDING, type GridLayout, LABEL_INDENT } from './grid-layout';
-
-export interface CellProps {
-  presenter: CrosstabPresenter;
-  layout: GridLayout;
-  actions: CellActions;
-  line: RowLine;
-}
-
-interface CellTooltipProps extends Pick<CellProps, 'presenter' | 'actions'> {
-  position: CellPosition;
-  onClose: () => void;
-}
-
-function CellTooltip({ presenter, actions, position, onClose }: CellTooltipProps) {
-  return (
-    <DetailsPopover
-      details={describeCell(presenter, position, actions.listActions(position))}
-      onClose={onClose}
-    />
-  );
-}
+import { getCellName } from '../cell-details';
+import type { Notation } from '../column-presenter';
+import type { CrosstabPresenter } from '../crosstab-presenter';
+import { CELL_PADDING, LABEL_INDENT } from './grid-layout';
 
 /** The total, and a subtotal while its inner groups are shown. */
-function getWeight({ row, disclosure }: RowLine) {
-  return row.labels.length === 0 || disclosure?.isExpanded ? 'semibold' : undefined;
+function isEmphasized(row: CrosstabRow, isExpanded = false): boolean {
+  return row.labels.length === 0 || isExpanded;
 }
 
-/** Expands an outer group, or else opens the row's tooltip. */
-export const LabelCell = memo(function LabelCell({ layout, line, ...props }: CellProps) {
-  const { presenter, actions } = props;
-  const { row, disclosure } = line;
+/** Every prop keeps its identity between renders, so that a large grid renders only the cells that changed. */
+interface CellProps {
+  presenter: CrosstabPresenter;
+  row: CrosstabRow;
+  /** Undefined if the row has no inner groups. */
+  isExpanded: boolean | undefined;
+}
+
+interface LabelCellProps extends CellProps {
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export const LabelCell = memo(function LabelCell({
+  presenter,
+  row,
+  isExpanded,
+  ...handlers
+}: LabelCellProps) {
+  const styles = useStyles();
   const { colors } = useTheme();
-  const [isSelected, setIsSelected] = useState(false);
-  const block = presenter.blocks.at(-1)!;
-  const Chevron = disclosure?.isExpanded ? IconChevronDown : IconChevronRight;
-  const isIndented = !disclosure && row.labels.length > 0 && presenter.result.dimensions.length > 1;
+  const isGroup = isExpanded !== undefined;
+  const Chevron = isExpanded ? IconChevronDown : IconChevronRight;
+  const isIndented = !isGroup && row.labels.length > 0 && presenter.result.dimensions.length > 1;
 
   return (
-    <View role="rowheader" style={[styles.cell, { width: layout.labelWidth }]}>
-      <DrillTarget
-        aria-label={presenter.listRowNames(row).join(', ')}
-        aria-expanded={disclosure?.isExpanded}
-        feedback="highlight"
-        onPress={disclosure?.onToggle ?? (() => setIsSelected(true))}
-        onLongPress={actions.getDrill(row, block)}
-        style={[styles.target, styles.label, isIndented && styles.indented]}
-      >
-        {disclosure && <Chevron size={LABEL_INDENT} color={colors.mutedText} style={styles.chevron} />}
-        <ChartText
-          variant="small"
-          weight={getWeight(line)}
-          tone={row.labels.at(-1) === null ? 'muted' : 'default'}
-          numberOfLines={2}
-          style={styles.fill}
-        >
-          {presenter.listRowNames(row, 'short').at(-1)}
-        </ChartText>
-      </DrillTarget>
-      {isSelected && (
-        <CellTooltip
-          {...props}
-          position={{ row, block, column: presenter.columns[0]! }}
-          onClose={() => setIsSelected(false)}
-        />
-      )}
-    </View>
-  );
-});
-
-interface BlockCellProps extends CellProps {
-  block: Block;
-  shader?: Shader;
-}
-
-function renderNumber(
-  { text, tone }: ReturnType<ColumnPresenter['formatCell']>,
-  line: RowLine,
-  isShaded: boolean,
-) {
-  return (
-    <ChartText
-      variant="small"
-      weight={getWeight(line)}
-      // Green or red text would lack contrast on a tint.
-      tone={isShaded ? 'default' : tone}
-      align="right"
-      isTabular
-      numberOfLines={1}
-      style={styles.number}
+    <DrillTarget
+      {...handlers}
+      aria-label={presenter.listRowNames(row).join(', ')}
+      aria-expanded={isExpanded}
+      feedback="highlight"
+      style={[styles.label, isIndented && styles.indented]}
     >
-      {text}
-    </ChartText>
+      {isGroup && <Chevron size={LABEL_INDENT} color={colors.mutedText} style={styles.chevron} />}
+      <ChartText
+        variant="small"
+        weight={isEmphasized(row, isExpanded) ? 'semibold' : undefined}
+        tone={row.labels.at(-1) === null ? 'muted' : 'default'}
+        numberOfLines={2}
+        style={styles.fill}
+      >
+        {presenter.listRowNames(row, 'short').at(-1)}
+      </ChartText>
+    </DrillTarget>
   );
+});
+
+export interface CellIndexes {
+  blockIndex: number;
+  columnIndex: number;
 }
 
-/** Looks like `BlockCell`, without its buttons. */
-export const StaticBlockCell = memo(function StaticBlockCell(props: BlockCellProps) {
-  const { presenter, layout, line, block, shader } = props;
-  return presenter.columns.map(({ index, formatCell }) => {
-    const content = formatCell(block.getCell(line.row), layout.notation);
-    const backgroundColor = shader?.(line.row, block, index);
-    return (
-      <View
-        key={index}
-        role="cell"
-        style={[styles.staticCell, { width: layout.columnWidths[index], backgroundColor }]}
-      >
-        {renderNumber(content, line, Boolean(backgroundColor))}
-      </View>
-    );
-  });
-});
+interface NumberCellProps extends CellProps, CellIndexes {
+  notation: Notation;
+  width: number;
+  backgroundColor: string | undefined;
+  onPress: (cell: CellIndexes) => void;
+  onLongPress: (cell: CellIndexes) => void;
+}
 
-/** The numbers of one row under one block. */
-export const BlockCell = memo(function BlockCell({ layout, line, block, shader, ...props }: BlockCellProps) {
-  const { presenter, actions } = props;
-  const { row } = line;
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const cellName = getCellName(presenter, row, block);
-  const onDrill = actions.getDrill(row, block);
+export const NumberCell = memo(function NumberCell(props: NumberCellProps) {
+  const { presenter, row, isExpanded, blockIndex, columnIndex, notation, width, backgroundColor } = props;
+  const styles = useStyles();
+  const isPrinted = useIsPrinted();
+  const block = presenter.blocks[blockIndex]!;
+  const { name, formatCell } = presenter.columns[columnIndex]!;
+  const { text, tone } = formatCell(block.getCell(row), notation);
 
   return (
-    <View style={styles.cell}>
-      {presenter.columns.map((column) => {
-        const { index, name, formatCell } = column;
-        const content = formatCell(block.getCell(row), layout.notation);
-        const backgroundColor = shader?.(row, block, index);
-        return (
-          <View
-            key={index}
-            role="cell"
-            style={[styles.cell, { width: layout.columnWidths[index], backgroundColor }]}
-          >
-            <DrillTarget
-              aria-label={`${cellName}: ${name} ${content.text}`}
-              feedback="highlight"
-              onPress={() => setSelectedIndex(index)}
-              onLongPress={onDrill}
-              style={styles.target}
-            >
-              {renderNumber(content, line, Boolean(backgroundColor))}
-            </DrillTarget>
-            {selectedIndex === index && (
-              <CellTooltip
-                {...props}
-                position={{ row, block, column }}
-                onClose={() => setSelectedIndex(null)}
-              />
-            )}
-          </View>
-        );
-      })}
-    </View>
+    <DrillTarget
+      aria-label={`${getCellName(presenter, row, block)}: ${name} ${text}`}
+      feedback="highlight"
+      onPress={() => props.onPress({ blockIndex, columnIndex })}
+      onLongPress={() => props.onLongPress({ blockIndex, columnIndex })}
+      style={{ width, backgroundColor }}
+    >
+      {/* A grid has a thousand of these, so they are bare text nodes with static styles. */}
+      <Text
+        maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+        style={[
+          styles.number,
+          isEmphasized(row, isExpanded) && styles.emphasized,
+          // Green or red text would lack contrast on a tint.
+          tone && !backgroundColor && styles[tone],
+          // A browser's picture of a view draws proportional digits, which would overrun the box of tabular ones.
+          !isPrinted && styles.tabular,
+        ]}
+      >
+        {text}
+      </Text>
+    </DrillTarget>
   );
 });
 
-const styles = StyleSheet.create({
-  cell: { flexDirection: 'row' },
-  staticCell: { flexDirection: 'row', alignItems: 'center' },
-  target: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
-  label: { paddingLeft: CELL_PADDING, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+const useStyles = createThemedStyles(({ colors }) => ({
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: CELL_PADDING,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   indented: { paddingLeft: CELL_PADDING + LABEL_INDENT },
   chevron: { marginLeft: -spacing.xs, marginRight: spacing.xs },
   fill: { flex: 1 },
-  number: { flex: 1, paddingRight: CELL_PADDING },
-});
+  number: {
+    ...typography.small,
+    position: 'static',
+    paddingRight: CELL_PADDING,
+    color: colors.text,
+    textAlign: 'right',
+  },
+  emphasized: { fontFamily: fontFamily.semibold },
+  tabular: { fontVariant: ['tabular-nums'] },
+  brand: { color: colors.brandText },
+  danger: { color: colors.dangerText },
+  muted: { color: colors.mutedText },
+}));

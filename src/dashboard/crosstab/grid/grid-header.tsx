@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { CrosstabOrder } from '@core/queries/crosstab';
@@ -52,7 +53,7 @@ export function LabelHeader(props: HeaderProps) {
   );
 }
 
-export function BlockHeader({ block, ...props }: HeaderProps & { block: Block }) {
+export const BlockHeader = memo(function BlockHeader({ block, ...props }: HeaderProps & { block: Block }) {
   const { presenter, layout } = props;
   const styles = useStyles();
   const isTiered = block.name !== '' && presenter.columns.length > 1;
@@ -80,7 +81,7 @@ export function BlockHeader({ block, ...props }: HeaderProps & { block: Block })
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   label: { paddingRight: 0 },
