@@ -30,15 +30,14 @@ export function useConnectionMonitor(listenerPhase: ListenerState['phase'] | nul
   useEffect(() => {
     if (!shouldProbe) return;
     let isStopped = false;
-    const probeRepeatedly = async () => {
-      await new Promise((resolve) => setTimeout(resolve, PROBE_INTERVAL_MS));
-      if (isStopped) return;
-      await probeServer();
-      void probeRepeatedly();
+    let timer: ReturnType<typeof setTimeout>;
+    const scheduleProbe = () => {
+      if (!isStopped) timer = setTimeout(() => void probeServer().then(scheduleProbe), PROBE_INTERVAL_MS);
     };
-    void probeRepeatedly();
+    scheduleProbe();
     return () => {
       isStopped = true;
+      clearTimeout(timer);
     };
   }, [shouldProbe]);
 }

@@ -1,5 +1,5 @@
 import { datasetVersionSchema } from '@core/datasets/datasets';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import type { QuerySources } from '@/contexts/query-sources-context';
@@ -33,10 +33,12 @@ export function useThrottledDatasetVersions(
     };
     return { workspaceId, versions };
   }, [workspaceId, isLoading, data]);
-  const [throttled] = useDebounce(latest, REFETCH_INTERVAL_MS, {
+  const [throttled, throttle] = useDebounce(latest, REFETCH_INTERVAL_MS, {
     leading: true,
     maxWait: REFETCH_INTERVAL_MS,
   });
+  // The library's timer would outlive the component.
+  useEffect(() => () => void throttle.flush(), [throttle]);
   // A workspace's first versions are not held back, because its first queries wait for them.
   return (throttled?.workspaceId === workspaceId ? throttled : latest)?.versions;
 }

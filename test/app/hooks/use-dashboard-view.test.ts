@@ -14,6 +14,7 @@ import { useViewAsStore } from '@/stores/view-as-store';
 
 import { renderHookWithProviders, SESSION, setOffline, WORKSPACE } from '../support/render';
 
+jest.useFakeTimers();
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const createFilter = (field, scope) => ({ field, type: 'text', op: 'in', values: ['x'], scope });
