@@ -46,10 +46,12 @@ const styles = StyleSheet.create({
   lines: { gap: spacing.xs },
   line: {
     flexDirection: 'row',
-    gap: spacing.xs,
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
     paddingHorizontal: 6,
     paddingVertical: spacing.xs,
     borderRadius: 3,
   },
-  label: { flex: 1 },
+  // Under large text, the number moves to a second line.
+  label: { flex: 1, minWidth: '40%' },
 });
