@@ -24,7 +24,7 @@ for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   }));
 }
 
-const { Platform, ReactNativeVersion, ScrollView } = require('react-native');
+const { Platform, ReactNativeVersion, ScrollView, View } = require('react-native');
 
 // The preset reports version 1000, for which the drawer falls back to the deprecated InteractionManager.
 const { major, minor, patch } = ReactNativeVersion;
@@ -32,6 +32,9 @@ Platform.constants.reactNativeVersion = { major, minor, patch };
 
 // Reanimated needs a view tag to observe a scroll offset, and the mocked ScrollView has none.
 ScrollView.prototype.getScrollableNode = () => 1;
+
+// A tooltip opens only once its anchor is measured, and Jest performs no layout.
+View.prototype.measure = (onMeasure) => onMeasure(0, 0, 100, 44, 0, 0);
 
 // React's development build captures a stack for every element, and Jest raises this limit to 100.
 Error.stackTraceLimit = 10;

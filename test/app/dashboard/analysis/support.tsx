@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import { createInMemoryServer } from '@test/app/dashboard/in-memory-server';
 import { createWidgetDocuments, renderDashboard } from '@test/app/dashboard/render-dashboard';
@@ -7,9 +6,6 @@ import { createTable } from '@test/engine/support/run-widget';
 import { WEEKLY_FIELD_TYPES, WEEKLY_ROWS } from '@test/support/weekly-orders';
 
 import { pressControl } from '../../components/datasets/support';
-
-// A tooltip opens only once its anchor is measured, and Jest performs no layout.
-View.prototype.measure = (onMeasure) => onMeasure(0, 0, 100, 44, 0, 0);
 
 export function createQueryHandler({ definitions = [], rows = WEEKLY_ROWS } = {}) {
   return createInMemoryServer({
