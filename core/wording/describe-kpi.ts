@@ -17,7 +17,8 @@ export function describeKpi(presenter: WidgetPresenter) {
       ? progress.valueText
       : presenter.formatShort(result.total);
   // The target stands directly under the value that it is for.
-  const isTargetFirst = !!statement?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
+  const isTargetFirst =
+    !!(statement ?? yearStatement)?.period && !progress?.isForLatestPeriod && !progress?.ownPeriodName;
   // Above the value of a shorter period, a total of all dates must say that it is one.
   const hasSecondPeriod = Boolean(statement?.period ?? progress?.ownPeriodName);
   const namesAllDates = hasSecondPeriod && !result.applied.some(({ type }) => type === 'date');

@@ -26,6 +26,7 @@ export interface Headline {
   rangeName?: string | null;
   change: ChangeStatement | null;
   progress?: TargetProgress | null;
+  isTargetFirst?: boolean;
 }
 
 /** The widget's total with its change and target. */
@@ -33,13 +34,14 @@ export function useTotalHeadline(widget: WidgetDefinition, result: ChartResult):
   // A total is never a share, whatever the groups are.
   const untransformed = { ...widget, options: { ...widget.options, transform: undefined } };
   const presenter = useWidgetPresenter(untransformed, result);
-  const { rangeName, statement, progress } = describeKpi(presenter);
+  const { rangeName, statement, progress, isTargetFirst } = describeKpi(presenter);
   return {
     label: widget.title || getMeasureLabel(widget, presenter.t),
     valueText: presenter.formatShort(result.total),
     rangeName,
     change: statement,
     progress,
+    isTargetFirst,
   };
 }
 
@@ -52,7 +54,7 @@ interface ThumbnailLayoutProps {
 
 /** A widget at a glance: its headline value and change, beside a small chart. */
 export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayoutProps) {
-  const { label, valueText, rangeName, change, progress } = headline;
+  const { label, valueText, rangeName, change, progress, isTargetFirst } = headline;
   const { t } = useTranslation();
   const caption = rangeName ?? (change ? null : t('rowCount', { count: rowCount }));
   return (
@@ -67,7 +69,7 @@ export function ThumbnailLayout({ headline, rowCount, children }: ThumbnailLayou
             {caption}
           </ChartText>
         )}
-        <KpiComparisons statement={change} progress={progress} />
+        <KpiComparisons statement={change} progress={progress} isTargetFirst={isTargetFirst} />
       </View>
       <View style={styles.chartSlot}>{rowCount > 0 && children}</View>
     </View>

@@ -15,6 +15,8 @@ interface KpiComparisonsProps {
   statement: ChangeStatement | null;
   yearStatement?: ChangeStatement | null;
   progress?: TargetProgress | null;
+  /** From `describeKpi`. */
+  isTargetFirst?: boolean;
 }
 
 function PeriodSection({
@@ -41,10 +43,10 @@ function PeriodSection({
 }
 
 /** The changes and the target below a headline value. Those of another period follow a divider and that period's value. */
-export function KpiComparisons({ statement, yearStatement, progress }: KpiComparisonsProps) {
+export function KpiComparisons({ statement, yearStatement, progress, isTargetFirst }: KpiComparisonsProps) {
   const { isForLatestPeriod, ownPeriodName } = progress ?? {};
   const target = progress && <KpiTarget progress={progress} />;
-  const period = statement?.period ?? yearStatement?.period;
+  const period = (statement ?? yearStatement)?.period;
   const changes = (
     <>
       {statement && <ChangeLine statement={statement} />}
@@ -53,31 +55,33 @@ export function KpiComparisons({ statement, yearStatement, progress }: KpiCompar
   );
   return (
     <>
-      {!period && changes}
-      {!isForLatestPeriod && !ownPeriodName && target}
-      {progress && ownPeriodName && (
-        <PeriodSection name={ownPeriodName} valueText={progress.valueText}>
-          {target}
-        </PeriodSection>
-      )}
-      {period && (
+      {isTargetFirst && target}
+      {period ? (
         <PeriodSection {...period}>
           {changes}
           {isForLatestPeriod && target}
         </PeriodSection>
+      ) : (
+        changes
+      )}
+      {progress && ownPeriodName ? (
+        <PeriodSection name={ownPeriodName} valueText={progress.valueText}>
+          {target}
+        </PeriodSection>
+      ) : (
+        !isTargetFirst && !isForLatestPeriod && target
       )}
     </>
   );
 }
 
 /** The texts of `KpiComparisons` in its order, so that a screen reader names a target after the value that it is for. */
-export function listSpokenComparisons({ statement, yearStatement, progress }: KpiComparisonsProps): string[] {
+export function listSpokenComparisons({ statement, yearStatement, progress, isTargetFirst }: KpiComparisonsProps): string[] {
   const changes = [statement, yearStatement].flatMap((each) => (each ? formatChangeStatement(each) : []));
   if (!progress) return changes;
-  const { ownPeriodName, valueText, text, notes = [], isForLatestPeriod } = progress;
+  const { ownPeriodName, valueText, text, notes = [] } = progress;
   const target = [...(ownPeriodName ? [`${ownPeriodName}: ${valueText}`] : []), text, ...notes];
-  const hasPeriod = Boolean(statement?.period ?? yearStatement?.period);
-  return hasPeriod && !isForLatestPeriod ? [...target, ...changes] : [...changes, ...target];
+  return isTargetFirst ? [...target, ...changes] : [...changes, ...target];
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

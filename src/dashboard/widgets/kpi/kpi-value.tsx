@@ -29,7 +29,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const getActions = useValueActions({ snapshot, display, controls });
   const isFullScreen = display !== 'tile';
   const [isSelected, setIsSelected] = useState(false);
-  const { shortText, rangeName, statement, yearStatement, progress, targetCaption } = describeKpi(presenter);
+  const { shortText, rangeName, targetCaption, ...comparisons } = describeKpi(presenter);
   const outlook =
     snapshot.missingForecast?.reason === 'failed'
       ? { notes: [presenter.t('failed', { ns: 'forecast' })] }
@@ -38,7 +38,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
   const spokenParts = [
     `${title}: ${valueText}`,
     rangeName,
-    ...listSpokenComparisons({ statement, yearStatement, progress }),
+    ...listSpokenComparisons(comparisons),
     targetCaption,
     outlook?.heading?.text,
     ...(outlook?.notes ?? []),
@@ -58,7 +58,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
             {rangeName}
           </ChartText>
         )}
-        <KpiComparisons statement={statement} yearStatement={yearStatement} progress={progress} />
+        <KpiComparisons {...comparisons} />
         {targetCaption && (
           <ChartText variant="micro" weight="regular" tone="muted" style={styles.targetCaption}>
             {targetCaption}
@@ -69,7 +69,7 @@ export function KpiValue({ snapshot, title, display, controls }: SnapshotViewPro
           <View style={styles.sparklineSlot}>
             <Sparkline
               groups={sparkline.groups}
-              endTone={sparkline.isTrailing ? statement?.change.tone : undefined}
+              endTone={sparkline.isTrailing ? comparisons.statement?.change.tone : undefined}
               style={styles.sparkline}
             />
           </View>
