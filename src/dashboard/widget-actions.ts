@@ -76,6 +76,8 @@ export interface WidgetControls {
   prefetchDrillDown?: (result: ChartResult, group: Group) => void;
   /** Narrows the view to a part of `result`, and moves the widget to `grain`. */
   addDrill: (filters: Filter[], result: WidgetResult, grain?: TimeGrain) => void;
+  /** Starts loading what `addDrill` would show. */
+  prefetchDrill?: WidgetControls['addDrill'];
   clearFilters: () => void;
   /** Absent on the full-screen view itself. */
   openFullScreen?: (mode: 'chart' | 'table') => void;

@@ -1,11 +1,13 @@
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { playHaptic } from '@/lib/haptics';
 import type { Size } from '@/lib/size';
 
-import type { ValueDetails } from '../details/value-details';
+import { prefetchActions, type ValueDetails } from '../details/value-details';
+import { HOLD_DURATION_MS } from './drill-target';
 import type { Position } from './plot-layout';
 import { PlotTooltip } from './plot-tooltip';
 import type { Cursor } from './tooltip-position';
@@ -59,6 +61,11 @@ export function ChartCursor({
     if (selectedIndex !== null) playHaptic('selection');
   }, [selectedIndex]);
 
+  const reportHold = useDebouncedCallback(
+    (position: Position) => prefetchActions(getDetails(findIndex(position)).actions),
+    HOLD_DURATION_MS,
+  );
+
   // A new gesture object would reconfigure the native handlers at every point of a scrub.
   const gesture = useMemo(() => {
     const selectNearest = (position: Position) => setSelectedIndex(findIndex(position));
@@ -80,7 +87,9 @@ export function ChartCursor({
         .runOnJS(true)
         .enabled(onLongPress !== undefined)
         .minDuration(LONG_PRESS_MS)
-        .onStart((event) => onLongPress?.(findIndex(event))),
+        .onBegin(({ x, y }) => reportHold({ x, y }))
+        .onStart((event) => onLongPress?.(findIndex(event)))
+        .onFinalize(() => reportHold.cancel()),
       Gesture.Tap()
         .runOnJS(true)
         .maxDistance(DRAG_THRESHOLD)
@@ -89,7 +98,7 @@ export function ChartCursor({
           setSelectedIndex((currentIndex) => (currentIndex === tappedIndex ? null : tappedIndex));
         }),
     );
-  }, [findIndex, onLongPress]);
+  }, [findIndex, onLongPress, reportHold]);
 
   function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;

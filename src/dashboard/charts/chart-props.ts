@@ -15,7 +15,5 @@ export interface ChartProps {
   /** Null stands for the chart as a whole. */
   getActions: (group: Group | null) => ValueAction[];
   onDrill?: (group: Group) => void;
-  /** The reader is likely to drill into the group next. */
-  onDrillIntent?: (group: Group) => void;
   legend?: LegendStore;
 }

@@ -4,11 +4,11 @@ import { Platform } from 'react-native';
 import { Touchable } from '@/components/ui/touchable';
 
 /** The delay before `onDrillIntent`. A touch that starts a scroll has moved by then. */
-const HOLD_DURATION_MS = 150;
+export const HOLD_DURATION_MS = 150;
 
 interface DrillTargetProps extends Omit<ComponentProps<typeof Touchable>, 'onLongPress'> {
   onLongPress?: () => void;
-  /** Called early in a long press, and on a tap, which offers the same drill-down. */
+  /** Called early in a long press. */
   onDrillIntent?: () => void;
 }
 
@@ -16,7 +16,7 @@ interface DrillTargetProps extends Omit<ComponentProps<typeof Touchable>, 'onLon
  * A control that its own long press may replace. In a browser the handler waits for the release and
  * cancels it, since the release would otherwise click whatever has appeared under the finger.
  */
-export function DrillTarget({ onPress, onLongPress, onDrillIntent, ...props }: DrillTargetProps) {
+export function DrillTarget({ onLongPress, onDrillIntent, ...props }: DrillTargetProps) {
   const isHeldRef = useRef(false);
   const holdTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const markHeld = () => {
@@ -28,10 +28,6 @@ export function DrillTarget({ onPress, onLongPress, onDrillIntent, ...props }: D
       {...props}
       onPressIn={() => {
         if (onDrillIntent) holdTimerRef.current = setTimeout(onDrillIntent, HOLD_DURATION_MS);
-      }}
-      onPress={(event) => {
-        onDrillIntent?.();
-        onPress?.(event);
       }}
       onLongPress={onLongPress && Platform.OS === 'web' ? markHeld : onLongPress}
       onPressOut={(event) => {

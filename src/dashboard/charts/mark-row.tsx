@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing } from '@/theme/tokens';
 
 import { DetailsPopover } from '../details/details-popover';
-import type { ValueDetails } from '../details/value-details';
+import { prefetchActions, type ValueDetails } from '../details/value-details';
 import { DrillTarget } from './drill-target';
 import { usePageBreakRef } from './page-breaks';
 
@@ -27,6 +27,7 @@ export function MarkRow({ spokenLabel, getDetails, onDrill, style, children }: M
         feedback="highlight"
         onPress={() => setIsSelected(true)}
         onLongPress={onDrill}
+        onDrillIntent={() => prefetchActions(getDetails().actions)}
         style={[styles.row, style]}
       >
         {children}

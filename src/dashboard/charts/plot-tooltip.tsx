@@ -13,6 +13,7 @@ import { createThemedStyles, useTheme } from '@/theme/use-theme';
 import { ChartText } from '@/components/ui/chart-text';
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { DetailsSummary } from '../details/details-summary';
+import { useActionPrefetch } from '../details/use-action-prefetch';
 import type { ValueDetails } from '../details/value-details';
 import { type Cursor, getTooltipPosition } from './tooltip-position';
 
@@ -43,7 +44,9 @@ export function PlotTooltip({ details, cursor, frame, hasActions, onClose }: Plo
   const width = Math.min(TOOLTIP_WIDTHS[isSplit ? 'split' : 'single'] * fontScale, frame.width);
   const { height, layoutProps } = useLayoutSize();
   const position = getTooltipPosition(cursor, { width, height }, frame, MAX_TOP_OVERHANG * fontScale);
-  const [mainAction, ...otherActions] = hasActions ? details.actions : [];
+  const actions = hasActions ? details.actions : [];
+  const [mainAction, ...otherActions] = actions;
+  useActionPrefetch(details.title, actions);
 
   return (
     <>

@@ -16,7 +16,7 @@ import { describeBarTarget } from '@core/wording/target-wording';
 import type { WidgetPresenter } from '@core/wording/widget-presenter';
 import { ComparedRanges } from '../details/compared-ranges';
 import { DetailsPopover } from '../details/details-popover';
-import { describeGroup, type ValueDetails } from '../details/value-details';
+import { describeGroup, prefetchActions, type ValueDetails } from '../details/value-details';
 import { getComparedValue } from '../groups';
 import { useChartSeries } from '../hooks/use-chart-series';
 import { TargetCaption } from '../targets/target-caption';
@@ -52,7 +52,6 @@ export function RankingChart({
   accent,
   getActions,
   onDrill,
-  onDrillIntent,
   legend,
   showsAllBars,
 }: ChartProps & { showsAllBars: boolean }) {
@@ -102,7 +101,7 @@ export function RankingChart({
           isGrouped={seriesLayout === 'grouped'}
           onPress={({ key }) => selection.setState(key)}
           onLongPress={onDrill && (({ group }) => onDrill(group))}
-          onDrillIntent={({ group }) => onDrillIntent?.(group)}
+          onDrillIntent={({ group }) => prefetchActions(getActions(group))}
           renderOverlay={({ key, group }) => (
             <BarTooltip
               barKey={key}

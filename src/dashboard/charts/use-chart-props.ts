@@ -23,6 +23,5 @@ export function useChartProps(
     getActions,
     legend,
     onDrill: canDrill ? drillInto : undefined,
-    onDrillIntent: canDrill ? (group) => controls.prefetchDrillDown?.(result, group) : undefined,
   };
 }

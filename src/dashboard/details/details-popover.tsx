@@ -10,6 +10,7 @@ import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { useChartFontScale } from '@/hooks/use-chart-font-scale';
 import { DetailsSummary } from './details-summary';
+import { useActionPrefetch } from './use-action-prefetch';
 import type { ValueDetails } from './value-details';
 
 const TOOLTIP_WIDTH = 260;
@@ -25,6 +26,7 @@ export function DetailsPopover({ details, onClose }: DetailsPopoverProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const fontScale = useChartFontScale();
+  useActionPrefetch(details.title, details.actions);
   return (
     <View style={styles.position}>
       <Popover

@@ -20,6 +20,12 @@ export interface ValueAction {
   icon: Icon;
   isDisabled?: boolean;
   onPress: () => void;
+  /** Starts loading what `onPress` would show. */
+  prefetch?: () => void;
+}
+
+export function prefetchActions(actions: readonly ValueAction[]): void {
+  for (const { prefetch } of actions) prefetch?.();
 }
 
 interface DetailRow {

@@ -72,8 +72,9 @@ export function useMarkActions(
       hasRows && controls && drillFilters.length > 0
         ? () => controls.addDrill(drillFilters, result, drillGrain)
         : undefined;
+    const prefetch = () => controls?.prefetchDrill?.(drillFilters, result, drillGrain);
     const actions: ValueAction[] = onDrill
-      ? [{ label: t('actions.drillDown'), icon: IconZoomIn, onPress: onDrill }]
+      ? [{ label: t('actions.drillDown'), icon: IconZoomIn, onPress: onDrill, prefetch }]
       : [];
     if (!furtherFilters || !areOpen(furtherFilters)) return { onDrill, actions };
 

@@ -91,6 +91,7 @@ function listChartActions(
       label: t('actions.drillDown'),
       icon: IconZoomIn,
       onPress: () => controls.drillDown(snapshot.result, group),
+      prefetch: () => controls.prefetchDrillDown?.(snapshot.result, group),
     };
     if (drillsOnLongPress) actions.unshift(drillAction);
     else actions.push(drillAction);

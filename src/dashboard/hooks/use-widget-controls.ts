@@ -27,16 +27,17 @@ export function useWidgetControls(
       playHaptic('medium');
       addDrill(filters, result, grain && { [widgetKey]: grain });
     };
+    const prefetchWidgetDrill: WidgetControls['addDrill'] = (filters, result, grain) =>
+      prefetchDrill?.(filters, result, grain && { [widgetKey]: grain });
     return {
       setGrain: (grain) => setGrain(widgetKey, grain),
       // A period also moves its widget to the next finer grain.
       drillDown: (result, group) =>
         addWidgetDrill(getGroupFilters(result, group), result, getFinerGrain(result, group)),
-      prefetchDrillDown: (result, group) => {
-        const grain = getFinerGrain(result, group);
-        prefetchDrill?.(getGroupFilters(result, group), result, grain && { [widgetKey]: grain });
-      },
+      prefetchDrillDown: (result, group) =>
+        prefetchWidgetDrill(getGroupFilters(result, group), result, getFinerGrain(result, group)),
       addDrill: addWidgetDrill,
+      prefetchDrill: prefetchWidgetDrill,
       clearFilters,
     };
   }, [setGrain, addDrill, prefetchDrill, clearFilters, widgetKey]);
