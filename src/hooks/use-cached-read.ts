@@ -8,7 +8,7 @@ import { type CachedQuery, getCachedQueryOptions, type ReadError } from '@/lib/c
 import type { CacheEntry } from '@/lib/cache/device-cache';
 import { restoreEntry } from '@/lib/cache/entries';
 import { selectIsOffline, useConnectionStore } from '@/lib/connection-store';
-import { queryClient } from '@/lib/query-client';
+import { queryClient, STALE_TIME_MS } from '@/lib/query-client';
 import { createReadState, type ReadState } from '@/lib/read-state';
 
 import { useIsOffline } from './use-is-offline';
@@ -117,6 +117,13 @@ export function prefetchReads<Data>(reads: CachedRead<Data>[], scope: string): v
   for (const query of reads.map((read) => createQuery(read, scope, isOffline))) {
     if (query.options.enabled) void queryClient.prefetchQuery(getCachedQueryOptions(query));
   }
+}
+
+/** Whether mounting `read` would show its answer at once, and ask the server nothing. */
+export function isReadFresh<Data>(read: CachedRead<Data>, scope: string): boolean {
+  const { options, revision } = createQuery(read, scope, false);
+  const query = queryClient.getQueryCache().get<CacheEntry<Data> | null>(hashKey(options.queryKey));
+  return query?.state.data?.revision === revision && !query.isStaleByTime(STALE_TIME_MS);
 }
 
 /** Prefetches `reads` whenever their keys or revisions change. */

@@ -23,6 +23,7 @@ import {
 import {
   type CachedRead,
   type CachedReadState,
+  isReadFresh,
   prefetchReads,
   useCachedRead,
   useCachedReads,
@@ -132,24 +133,25 @@ export function usePrefetchedDatasetQueries(queries: DatasetQuery[]): void {
   useEffect(() => queueMicrotask(flushDatasetQueries), [queries]);
 }
 
-/** Returns a function that sends queries at once and in one call. It keeps its identity when rows are loaded. */
-export function useQueryPrefetcher(): (queries: DatasetQuery[]) => void {
+/** Its functions keep their identity when rows are loaded. */
+export function useQueryPrefetcher() {
   const scope = useCacheScope();
   const reader = useReader();
   const readerRef = useRef(reader);
   useLayoutEffect(() => {
     readerRef.current = reader;
   }, [reader]);
-  return useCallback(
-    (queries) => {
-      prefetchReads(
-        queries.map((query) => toCachedRead(query, readerRef.current)),
-        scope,
-      );
-      flushDatasetQueries();
-    },
-    [scope],
-  );
+  return useMemo(() => {
+    const toRead = (query: DatasetQuery) => toCachedRead(query, readerRef.current);
+    return {
+      /** Sends `queries` at once and in one call. */
+      prefetchQueries: (queries: DatasetQuery[]) => {
+        prefetchReads(queries.map(toRead), scope);
+        flushDatasetQueries();
+      },
+      isQueryFresh: (query: DatasetQuery) => isReadFresh(toRead(query), scope),
+    };
+  }, [scope]);
 }
 
 /** Runs a request of the `aggregate` function, with the device cache behind it, and keeps the result current. */

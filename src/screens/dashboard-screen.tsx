@@ -1,6 +1,7 @@
 import IconLayoutDashboard from '@tabler/icons-react-native/IconLayoutDashboard';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconShare from '@tabler/icons-react-native/IconShare';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canModify } from '@core/workspaces/permissions';
@@ -41,6 +42,32 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
   // After the tiles are drawn, because it renders the portal underneath.
   useRecordDashboardVisit(viewReads.answeredView ? dashboard?.id : undefined);
 
+  const canShare = dashboard !== undefined && isViewReady;
+  const openShareSheet = shareSheet.open;
+  // Memoised, so that a change of the view does not render the header.
+  const headerAction = useMemo(
+    () => (
+      <>
+        {canEdit && (
+          <IconButton
+            icon={IconPencil}
+            label={t('edit', { ns: 'common' })}
+            isDisabled={isOffline}
+            onPress={() => navigation.navigate('Editor', { dashboardId })}
+          />
+        )}
+        {canShare && (
+          <IconButton
+            icon={IconShare}
+            label={t('dashboard.title', { ns: 'sharing' })}
+            onPress={() => openShareSheet(true)}
+          />
+        )}
+      </>
+    ),
+    [canEdit, canShare, isOffline, dashboardId, navigation, openShareSheet, t],
+  );
+
   return (
     <Screen
       title={dashboard?.title ?? t('dashboard.title')}
@@ -48,25 +75,7 @@ export function DashboardScreen({ route, navigation }: ScreenProps<'Dashboard'>)
       toolbar={
         read.data && <DashboardFilterBar content={read.data} view={view} mainDateNames={mainDateNames} />
       }
-      headerAction={
-        <>
-          {canEdit && (
-            <IconButton
-              icon={IconPencil}
-              label={t('edit', { ns: 'common' })}
-              isDisabled={isOffline}
-              onPress={() => navigation.navigate('Editor', { dashboardId })}
-            />
-          )}
-          {dashboard && isViewReady && (
-            <IconButton
-              icon={IconShare}
-              label={t('dashboard.title', { ns: 'sharing' })}
-              onPress={() => shareSheet.open(true)}
-            />
-          )}
-        </>
-      }
+      headerAction={headerAction}
     >
       <DashboardBoundary read={read} isViewReady={isViewReady}>
         {() =>

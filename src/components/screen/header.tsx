@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
 import IconMenu2 from '@tabler/icons-react-native/IconMenu2';
-import { type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, startTransition, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ import { estimateMaxTextWidth, estimateTextWidth } from '@/utils/text-width';
 
 const MAX_TITLE_SCALE = 1.3;
 
-export function Header({ title, action }: { title: string; action?: ReactNode }) {
+export const Header = memo(function Header({ title, action }: { title: string; action?: ReactNode }) {
   const { t } = useTranslation(['shell', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -31,7 +31,8 @@ export function Header({ title, action }: { title: string; action?: ReactNode })
   const canWrap = isTitleLong && estimateMaxTextWidth(title.split(' '), longTitleFontSize) <= slotWidth;
 
   useEffect(() => {
-    navigation.setOptions({ title });
+    // It renders the navigator again, which must not delay the screen.
+    startTransition(() => navigation.setOptions({ title }));
   }, [navigation, title]);
 
   return (
@@ -77,7 +78,7 @@ export function Header({ title, action }: { title: string; action?: ReactNode })
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { borderBottomWidth: 1, borderColor: colors.rule, backgroundColor: colors.card },

@@ -1,4 +1,5 @@
 import type { Icon } from '@tabler/icons-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AccentName } from '@/theme/themes';
@@ -11,14 +12,14 @@ interface AccentIconProps {
 }
 
 /** An icon on a tinted square. */
-export function AccentIcon({ icon: Glyph, accent, size = 'small' }: AccentIconProps) {
+export const AccentIcon = memo(function AccentIcon({ icon: Glyph, accent, size = 'small' }: AccentIconProps) {
   const { tint, text } = useTheme().accents[accent];
   return (
     <View style={[styles.square, styles[size], { backgroundColor: tint }]}>
       <Glyph size={size === 'small' ? 16 : 22} color={text} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   square: { alignItems: 'center', justifyContent: 'center' },

@@ -9,6 +9,7 @@ import { spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
 import { playHaptic } from '@/lib/haptics';
+import { Glyph } from './glyph';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -42,7 +43,7 @@ interface ChipProps {
 /** The pill is 32 points high within a 44-point touch target, so wrapped rows of chips need no row gap. */
 export function Chip({
   label,
-  icon: ChipIcon,
+  icon,
   detail,
   trailing,
   role = 'button',
@@ -64,7 +65,7 @@ export function Chip({
 
   const content = (
     <>
-      {ChipIcon && <ChipIcon size={CHIP_ICON_SIZE} color={color} />}
+      {icon && <Glyph icon={icon} size={CHIP_ICON_SIZE} color={color} />}
       <Text
         variant="small"
         weight="medium"
@@ -80,7 +81,7 @@ export function Chip({
         </Text>
       ) : null}
       {trailing}
-      {hasChevron && <IconChevronDown size={CHIP_ICON_SIZE} color={color} />}
+      {hasChevron && <Glyph icon={IconChevronDown} size={CHIP_ICON_SIZE} color={color} />}
     </>
   );
 

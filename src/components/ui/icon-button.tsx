@@ -4,6 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { iconSize, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
+import { Glyph } from './glyph';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -23,7 +24,7 @@ interface IconButtonProps {
 }
 
 export function IconButton({
-  icon: ButtonIcon,
+  icon,
   label,
   onPress,
   variant = 'plain',
@@ -44,7 +45,7 @@ export function IconButton({
       style={[styles.centered, style]}
     >
       <View style={[styles.centered, styles[variant]]}>
-        <ButtonIcon size={size} color={color ?? colors.text} />
+        <Glyph icon={icon} size={size} color={color ?? colors.text} />
       </View>
     </Touchable>
   );

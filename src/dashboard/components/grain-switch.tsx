@@ -1,8 +1,9 @@
 import type { TimeGrain } from '@core/time/date-time';
 import { sum } from 'd3-array';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { Chip } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
@@ -22,8 +23,15 @@ interface GrainSwitchProps {
   onChange: (grain: TimeGrain) => void;
 }
 
+/** Each result brings a list of its own, usually of the same grains. */
+function areEqual(first: GrainSwitchProps, second: GrainSwitchProps): boolean {
+  return (
+    first.value === second.value && first.onChange === second.onChange && shallow(first.grains, second.grains)
+  );
+}
+
 /** One segment per grain, or a chip that opens a list where the segments would not fit. */
-export function GrainSwitch({ grains, value, onChange }: GrainSwitchProps) {
+export const GrainSwitch = memo(function GrainSwitch({ grains, value, onChange }: GrainSwitchProps) {
   const { t } = useTranslation('charts');
   const { width, layoutProps } = useLayoutSize();
   const fontSize = typography.caption.fontSize * useChartFontScale();
@@ -60,6 +68,6 @@ export function GrainSwitch({ grains, value, onChange }: GrainSwitchProps) {
       )}
     </View>
   );
-}
+}, areEqual);
 
 const styles = StyleSheet.create({ slot: { flex: 1, flexDirection: 'row', justifyContent: 'center' } });

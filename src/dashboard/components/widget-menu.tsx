@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
+import { MountOnOpen } from '@/components/ui/mount-on-open';
 import { useResultDescription } from '@/hooks/use-result-description';
 
 import { type ActionTarget, useValueActions } from '../hooks/use-value-actions';
@@ -22,16 +23,18 @@ export const WidgetMenu = memo(function WidgetMenu(target: ActionTarget) {
   return (
     <>
       <IconButton icon={IconDots} label={t('actions.menu', { title })} onPress={() => setIsOpen(true)} />
-      <ActionSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={title}
-        subtitle={caption?.restriction || result.applied.length > 0 ? caption?.filters : undefined}
-        actions={actions.map((action) => ({
-          ...action,
-          description: action.isDisabled ? t('states.offline') : undefined,
-        }))}
-      />
+      <MountOnOpen isOpen={isOpen}>
+        <ActionSheet
+          isOpen={isOpen}
+          onClose={() => setIsOpen(false)}
+          title={title}
+          subtitle={caption?.restriction || result.applied.length > 0 ? caption?.filters : undefined}
+          actions={actions.map((action) => ({
+            ...action,
+            description: action.isDisabled ? t('states.offline') : undefined,
+          }))}
+        />
+      </MountOnOpen>
     </>
   );
 });

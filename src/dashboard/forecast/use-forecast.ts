@@ -19,7 +19,8 @@ export function useForecast(
 ): { result: WidgetResult | undefined; missingForecast?: MissingForecast } {
   const chart = result && isChartResult(result) && result.omitsForecast ? result : undefined;
   const read = useDatasetQuery<'widget'>(
-    { ...request, includesForecast: true },
+    // Without a forecast, the key stays the same under every filter and creates no cache entry.
+    chart ? { ...request, includesForecast: true } : { ...request, filters: [] },
     { ...options, isEnabled: chart !== undefined && !isStale },
   );
   const { error, retry } = read;

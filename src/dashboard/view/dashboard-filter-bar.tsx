@@ -17,6 +17,7 @@ import { MainDateNamesContext } from '@/components/filters/main-dates';
 import { findSelection } from '@/components/filters/selections';
 import { getFilterPage, type SheetPage } from '@/components/filters/sheet-page';
 import { IconButton } from '@/components/ui/icon-button';
+import { MountOnOpen } from '@/components/ui/mount-on-open';
 import { Text } from '@/components/ui/text';
 import { useRestrictions } from '@/contexts/restrictions-context';
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -152,22 +153,26 @@ export const DashboardFilterBar = memo(function DashboardFilterBar(props: Dashbo
           <BookmarkButton content={content} view={view} />
         </View>
         {hasTwoRows && <View style={styles.row}>{chips}</View>}
-        <ComparisonSheet
-          isOpen={isComparisonOpen}
-          onClose={() => setIsComparisonOpen(false)}
-          choice={view.comparison}
-          onChange={view.setComparison}
-        />
-        <FilterSheet
-          {...target}
-          page={page}
-          onPageChange={setPage}
-          filters={filters}
-          scope="local"
-          onApply={view.replaceFilters}
-          onPreview={view.prefetchFilters}
-          getQueries={view.getFilterQueries}
-        />
+        <MountOnOpen isOpen={isComparisonOpen}>
+          <ComparisonSheet
+            isOpen={isComparisonOpen}
+            onClose={() => setIsComparisonOpen(false)}
+            choice={view.comparison}
+            onChange={view.setComparison}
+          />
+        </MountOnOpen>
+        <MountOnOpen isOpen={page !== null}>
+          <FilterSheet
+            {...target}
+            page={page}
+            onPageChange={setPage}
+            filters={filters}
+            scope="local"
+            onApply={view.replaceFilters}
+            onPreview={view.prefetchFilters}
+            getQueries={view.getFilterQueries}
+          />
+        </MountOnOpen>
       </View>
       <MainDateNamesContext value={mainDateNames}>
         <DateOverlapNotices filters={filters} onRemove={removeFilter} style={styles.overlap} />

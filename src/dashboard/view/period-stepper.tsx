@@ -13,6 +13,7 @@ import { formatIsoDate } from '@core/time/calendar';
 
 import { PeriodSheet } from '@/components/filters/period-sheet';
 import { IconButton } from '@/components/ui/icon-button';
+import { MountOnOpen } from '@/components/ui/mount-on-open';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -150,15 +151,17 @@ export function PeriodStepper({
         </View>
       )}
       {hasArrows && <StepButton view={view} direction={1} />}
-      <PeriodSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        query={{ ...target, filters: others, selections: [] }}
-        notice={isGlobal ? t('globalNotice') : undefined}
-        lastRow={<ComparisonRow choice={view.comparison} onPress={showComparisons} />}
-        selection={chosen}
-        onChange={(period) => view.replaceFilters(replacePeriod(view.filters, period, mainDateNames))}
-      />
+      <MountOnOpen isOpen={isOpen}>
+        <PeriodSheet
+          isOpen={isOpen}
+          onClose={() => setIsOpen(false)}
+          query={{ ...target, filters: others, selections: [] }}
+          notice={isGlobal ? t('globalNotice') : undefined}
+          lastRow={<ComparisonRow choice={view.comparison} onPress={showComparisons} />}
+          selection={chosen}
+          onChange={(period) => view.replaceFilters(replacePeriod(view.filters, period, mainDateNames))}
+        />
+      </MountOnOpen>
     </View>
   );
 }

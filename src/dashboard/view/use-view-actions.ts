@@ -83,7 +83,7 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
   const { filters: globalFilters, setFilters: setGlobalFilters } = useGlobalFilters();
   const renames = useFieldRenames();
   const guardView = useViewGuard();
-  const prefetchQueries = useQueryPrefetcher();
+  const { prefetchQueries, isQueryFresh } = useQueryPrefetcher();
   const { firstWidgets } = useWidgetLayout(content?.widgets);
   /** Null until the reader scrolls. */
   const visibleIdsRef = useRef<string[]>(null);
@@ -139,9 +139,12 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
       return visibleIds ? widgets.filter(({ id }) => visibleIds.includes(id)) : firstWidgets;
     }
 
+    const getVisibleQueries = (next: FullView) =>
+      getDashboardQueries(listVisibleWidgets(), getSnapshot(next));
+
     /** For a view that the reader may choose next. Only the tiles on screen, so that a wrong guess costs little. */
     function prefetchCandidate(next: FullView): void {
-      prefetchQueries(getDashboardQueries(listVisibleWidgets(), getSnapshot(next)));
+      prefetchQueries(getVisibleQueries(next));
     }
 
     /** Sends the call that `useViewReads` would send once `next` is rendered. */
@@ -161,7 +164,8 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
         if (changesGlobalFilter(next)) setGlobalFilters(view.globalFilters);
       }
       guardView(getQueries(next), () => {
-        prefetchView(next);
+        // If the tiles on screen have their answers, the call for the others can wait until those are drawn.
+        if (!getVisibleQueries(next).every(isQueryFresh)) prefetchView(next);
         storeView(next);
         if (!undoMessage) return;
         showToast(undoMessage, {
@@ -243,6 +247,7 @@ export function useViewActions(dashboardId: string, content: DashboardContent | 
     setGlobalFilters,
     guardView,
     prefetchQueries,
+    isQueryFresh,
     firstWidgets,
     t,
   ]);

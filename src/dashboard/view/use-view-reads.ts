@@ -15,8 +15,11 @@ import type { DashboardView } from './use-dashboard-view';
 export function useViewReads(
   widgets: readonly StoredWidget[] | undefined,
   visibleWidgets: readonly StoredWidget[] | undefined,
-  view: DashboardView,
+  latestView: DashboardView,
 ) {
+  // A change of the view reaches the tiles on screen first. New widgets do not wait, since their view is new too.
+  const deferred = useDeferredValue(useMemo(() => ({ widgets, view: latestView }), [widgets, latestView]));
+  const view = deferred.widgets === widgets ? deferred.view : latestView;
   const isReady = view.isReady && widgets !== undefined;
   const reads = useDatasetQueries(
     useMemo(() => (isReady ? getDashboardQueries(widgets, view) : []), [isReady, widgets, view]),
