@@ -27,9 +27,8 @@ registerRootComponent(
   createApp({
     firebaseOptions: { ...FIREBASE_OPTIONS, projectId },
     functionsUrl: getFunctionsUrl(hostname, ports.functions),
-    configureFirebase({ auth, firestore }) {
-      connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
-      connectFirestoreEmulator(firestore, hostname, ports.firestore);
-    },
+    configureAuth: (auth) =>
+      connectAuthEmulator(auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true }),
+    configureFirestore: (firestore) => connectFirestoreEmulator(firestore, hostname, ports.firestore),
   }),
 );

@@ -17,12 +17,13 @@ import { maintainCache } from '@/services/cache';
 import { watchNetwork } from '@/services/connection';
 import { watchSession } from '@/services/session';
 import { useSessionStore } from '@/stores/session-store';
+import { loadFonts, useHasFonts } from '@/theme/fonts';
+import { watchReducedMotion } from '@/theme/reduced-motion';
 import { ThemeContext, useChosenTheme } from '@/theme/use-theme';
-import { useThemeFonts } from '@/theme/use-theme-fonts';
 
 function App() {
   const theme = useChosenTheme();
-  const hasFonts = useThemeFonts();
+  const hasFonts = useHasFonts();
   const session = useSessionStore((state) => state.session);
   return (
     <ThemeContext value={theme}>
@@ -50,6 +51,9 @@ export function createApp(settings: FirebaseSettings): ComponentType {
   if (maybeCompleteAuthSession().type === 'success') return () => null;
 
   void SplashScreen.preventAutoHideAsync();
+  // First, so that the files are read while the modules below are evaluated.
+  void loadFonts();
+  watchReducedMotion();
   initializeFirebase(settings);
   watchNetwork();
   maintainCache();

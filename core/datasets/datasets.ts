@@ -124,19 +124,6 @@ export function getKeyFields({ fields, key }: Pick<Dataset, 'fields' | 'key'>): 
   return key.flatMap((fieldId) => findFieldById(fields, fieldId) ?? []);
 }
 
-/** `datasetVersions/{datasetId}`: what every member, viewers too, listens to for new rows. */
-export const datasetVersionSchema = z.object({
-  id: idSchema,
-  workspaceId: idSchema,
-  version: z.int(),
-  /** The version at which `listFieldRenames` last changed. 0 if it never did. */
-  namesVersion: z.int().default(0),
-  /** A change of these datasets also changes this one's answers. */
-  lookupDatasetIds: z.array(idSchema).default([]),
-  hasRowRules: z.boolean().default(false),
-  updatedAt: timestampSchema,
-});
-
 /** However large a dataset may be, only its first rows have documents. */
 export function countRowDocuments({ rowCount }: Pick<Dataset, 'rowCount'>): number {
   return Math.min(rowCount, MAX_ROWS_PER_DATASET);

@@ -11,7 +11,7 @@ import { useRenamedDatasets } from './use-workspace-renames';
 /** Reads and writes whole dashboards, with the fields under the names that the server knows at that moment. */
 export function useDashboardStorage() {
   const { workspaceId, userId } = useWorkspace();
-  const renamedDatasets = useRenamedDatasets(workspaceId);
+  const renamedDatasets = useRenamedDatasets();
 
   async function fetchRenames(widgets: readonly { datasetId: string | null }[]): Promise<RenamesByDataset> {
     const datasetIds = (renamedDatasets ?? [])

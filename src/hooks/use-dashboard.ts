@@ -5,6 +5,7 @@ import { canReadDashboard } from '@core/workspaces/permissions';
 import { use, useEffect, useMemo, useState } from 'react';
 
 import { useCacheScope } from '@/contexts/cache-scope-context';
+import { useReportDataAge } from '@/contexts/data-age-context';
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import { QuerySourcesContext } from '@/contexts/query-sources-context';
 import { useWorkspace } from '@/contexts/workspace-context';
@@ -55,6 +56,7 @@ export function usePrefetchedWidgets(dashboard: Dashboard): void {
 /** Listens only to a dashboard that the portal's listener does not cover. Fields have their current names. */
 function useDashboardDocument(dashboardId: string): ReadState<Dashboard | null> {
   const latestRead = useLatestDashboards();
+  useReportDataAge([latestRead], 'listener');
   const listed = latestRead.data?.find(({ id }) => id === dashboardId);
   const ownRead = useLiveDocument(
     listed || latestRead.status === 'loading'

@@ -1,21 +1,26 @@
-import { datasetVersionSchema } from '@core/datasets/datasets';
+import { datasetVersionSchema } from '@core/datasets/dataset-versions';
 import { useEffect, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import type { QuerySources } from '@/contexts/query-sources-context';
+import { useOptionalWorkspace } from '@/contexts/workspace-context';
 
+import { createSharedRead } from './shared-read';
 import { useLiveQuery } from './use-live-read';
 
 /** However often rows arrive, mounted screens query at most once in this interval. */
 const REFETCH_INTERVAL_MS = 2_000;
 
-export function useDatasetVersionDocuments(workspaceId: string | undefined) {
+function useVersionListener() {
+  const workspaceId = useOptionalWorkspace()?.workspaceId;
   return useLiveQuery(
     workspaceId
       ? { collection: 'datasetVersions', where: { workspaceId }, schema: datasetVersionSchema }
       : null,
   );
 }
+
+export const [DatasetVersionsProvider, useDatasetVersionDocuments] = createSharedRead(useVersionListener);
 
 export type DatasetVersionsRead = ReturnType<typeof useDatasetVersionDocuments>;
 

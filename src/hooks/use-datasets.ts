@@ -14,9 +14,11 @@ import { type LiveReadState, useLiveQuery } from './use-live-read';
 /** The datasets with row rules that are not among `documents`, as the server describes them to the analyst. */
 function useRestrictedDatasets(documents: readonly Dataset[] | undefined) {
   const { workspaceId } = useWorkspace();
-  const { data: versions = [] } = useDatasetVersionDocuments(documents && workspaceId);
+  const { data: versions = [] } = useDatasetVersionDocuments();
   const datasetIds = versions
-    .filter(({ id, hasRowRules }) => hasRowRules && !documents?.some((dataset) => dataset.id === id))
+    .filter(
+      ({ id, hasRowRules }) => documents && hasRowRules && !documents.some((dataset) => dataset.id === id),
+    )
     .map(({ id }) => id);
   const isEnabled = datasetIds.length > 0;
   const read = useDatasetQuery<'datasets'>(

@@ -5,10 +5,11 @@ import { pinFilters, restoreFilters } from '@core/queries/pinned-filters';
 import { getMemberId } from '@core/workspaces/workspaces';
 
 import { useFieldRenames, usePortalDatasetIds } from '@/contexts/field-renames-context';
-import { useWorkspace } from '@/contexts/workspace-context';
+import { useOptionalWorkspace, useWorkspace } from '@/contexts/workspace-context';
 import { globalFilterSchema } from '@/schemas/global-filter';
 import { changeGlobalFilter, useGlobalFilterChange } from '@/stores/global-filter-store';
 
+import { createSharedRead } from './shared-read';
 import { useLiveDocument } from './use-live-read';
 
 const NO_FILTERS: Filter[] = [];
@@ -21,16 +22,21 @@ interface GlobalFilters {
   setFilters: (filters: Filter[]) => void;
 }
 
-/** The global filter as the server last reported it. */
-export function useStoredGlobalFilters(): Omit<GlobalFilters, 'setFilters'> {
-  const { workspaceId, userId } = useWorkspace();
-  const { data, status } = useLiveDocument({
-    collection: 'globalFilters',
-    id: getMemberId(workspaceId, userId),
-    schema: globalFilterSchema,
-  });
+function useGlobalFilterListener(): Omit<GlobalFilters, 'setFilters'> {
+  const owner = useOptionalWorkspace();
+  const { data, status } = useLiveDocument(
+    owner && {
+      collection: 'globalFilters',
+      id: getMemberId(owner.workspaceId, owner.userId),
+      schema: globalFilterSchema,
+    },
+  );
   return { isReady: status !== 'loading', filters: data?.filters ?? NO_FILTERS };
 }
+
+/** The global filter as the server last reported it. */
+export const [StoredGlobalFiltersProvider, useStoredGlobalFilters] =
+  createSharedRead(useGlobalFilterListener);
 
 /** The user's global filter in the active workspace. */
 export function useGlobalFilters(): GlobalFilters {

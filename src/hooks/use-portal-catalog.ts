@@ -14,6 +14,7 @@ import { refreshReads } from '@/lib/refresh-reads';
 import type { Constraints } from '@/services/live-sources';
 import { fetchCatalog } from '@/services/portal';
 
+import { createSharedRead } from './shared-read';
 import { type CachedReadState, useCachedRead } from './use-cached-read';
 import { useDatasetVersionDocuments } from './use-dataset-versions';
 import { type LiveReadState, useLiveDocument, useLiveQuery } from './use-live-read';
@@ -32,8 +33,7 @@ function listAudienceConstraints({ userId, role, groupIds }: Member): Constraint
   return hasPermission(role, 'build') ? [...byAudience, { ownerId: userId }] : byAudience;
 }
 
-/** At most `LIVE_DASHBOARD_COUNT` published dashboards as they are stored, last changed first. */
-export function useLatestDashboards(): LiveReadState<Dashboard[]> {
+function useLatestListener(): LiveReadState<Dashboard[]> {
   const { workspace, member } = useOptionalWorkspace() ?? {};
   const read = useLiveQuery(
     workspace && member
@@ -53,10 +53,13 @@ export function useLatestDashboards(): LiveReadState<Dashboard[]> {
   return { ...read, data };
 }
 
+/** At most `LIVE_DASHBOARD_COUNT` published dashboards as they are stored, last changed first. */
+export const [LatestDashboardsProvider, useLatestDashboards] = createSharedRead(useLatestListener);
+
 /** Every save or Publish puts its dashboard among the latest, which renews the catalog. */
 export function usePortalCatalog(isEnabled: boolean): CachedReadState<CatalogEntry[]> {
   const workspaceId = useOptionalWorkspace()?.workspaceId;
-  const versions = useDatasetVersionDocuments(workspaceId);
+  const versions = useDatasetVersionDocuments();
   return useCachedRead({
     key: ['portal-catalog'],
     revision: [
@@ -72,11 +75,12 @@ export function usePortalCatalog(isEnabled: boolean): CachedReadState<CatalogEnt
 
 /** Listens to a dashboard that only the catalog lists, and renews the portal when it is unpublished. */
 export function useUnpublishMonitor(dashboardId: string): void {
-  const isLive = useLatestDashboards().data?.some(({ id }) => id === dashboardId) ?? true;
-  const { data, phase } = useLiveDocument(
-    isLive ? null : { collection: 'dashboards', id: dashboardId, schema: dashboardSchema },
-  );
-  const isUnpublished = !isLive && phase === 'synced' && data?.state !== 'published';
+  const { data, phase } = useLiveDocument({
+    collection: 'dashboards',
+    id: dashboardId,
+    schema: dashboardSchema,
+  });
+  const isUnpublished = phase === 'synced' && data?.state !== 'published';
   useEffect(() => {
     if (isUnpublished) void refreshReads();
   }, [isUnpublished]);

@@ -8,26 +8,31 @@ import {
 } from '@core/portal/portal-choices';
 import { getMemberId } from '@core/workspaces/workspaces';
 
-import { useWorkspace } from '@/contexts/workspace-context';
+import { useOptionalWorkspace, useWorkspace } from '@/contexts/workspace-context';
 import { showToast } from '@/lib/toast';
 import { updatePortalChoices } from '@/services/portal';
 
+import { createSharedRead } from './shared-read';
 import { useLiveDocument } from './use-live-read';
 import { useWrite } from './use-write';
 
 const NO_CHOICES = portalChoicesSchema.parse({});
 const MAX_LENGTHS = { favoriteIds: MAX_FAVORITES, dismissedKeys: MAX_DISMISSED_KEYS };
 
-/** The user's favourites and dismissed findings. There are none while they view as someone else. */
-export function usePortalChoices(): PortalChoices & { isReady: boolean } {
-  const { workspaceId, userId, viewedMember } = useWorkspace();
-  const { data, status } = useLiveDocument({
-    collection: 'portalChoices',
-    id: getMemberId(workspaceId, userId),
-    schema: portalChoicesSchema,
-  });
-  return { ...(data && !viewedMember ? data : NO_CHOICES), isReady: status !== 'loading' };
+function useChoicesListener(): PortalChoices & { isReady: boolean } {
+  const owner = useOptionalWorkspace();
+  const { data, status } = useLiveDocument(
+    owner && {
+      collection: 'portalChoices',
+      id: getMemberId(owner.workspaceId, owner.userId),
+      schema: portalChoicesSchema,
+    },
+  );
+  return { ...(data && !owner?.viewedMember ? data : NO_CHOICES), isReady: status !== 'loading' };
 }
+
+/** The user's favourites and dismissed findings. There are none while they view as someone else. */
+export const [PortalChoicesProvider, usePortalChoices] = createSharedRead(useChoicesListener);
 
 /** A write that adds `items` to one of the lists, or removes them. A full list loses its oldest items. */
 export function useChoiceWrite(list: keyof PortalChoices) {

@@ -5,6 +5,7 @@ import { createNameConverter } from '@core/dashboards/dashboard-fields';
 import type { Dashboard } from '@core/dashboards/dashboards';
 import { canReadDashboard } from '@core/workspaces/permissions';
 
+import { useReportDataAge } from '@/contexts/data-age-context';
 import { useFieldRenames } from '@/contexts/field-renames-context';
 import { useOptionalWorkspace } from '@/contexts/workspace-context';
 import type { ReadState } from '@/lib/read-state';
@@ -30,6 +31,7 @@ function addOlderDashboards(latest: Dashboard[], catalog: CatalogEntry[] = []): 
 export function usePublishedDashboards(): PublishedDashboardsRead {
   const viewedMember = useOptionalWorkspace()?.viewedMember;
   const read = useLatestDashboards();
+  useReportDataAge([read], 'listener');
   const hasOlder = read.data?.length === LIVE_DASHBOARD_COUNT;
   const catalogRead = usePortalCatalog(hasOlder);
   const renames = useFieldRenames();

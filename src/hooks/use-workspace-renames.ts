@@ -13,8 +13,8 @@ import type { PublishedDashboardsRead } from './use-published-dashboards';
 const entriesSchema = z.array(z.tuple([z.string(), z.array(fieldRenameSchema)]));
 
 /** The version documents of the datasets in which a field was ever renamed. Undefined while they load. */
-export function useRenamedDatasets(workspaceId: string | undefined) {
-  const { data = [], status } = useDatasetVersionDocuments(workspaceId);
+export function useRenamedDatasets() {
+  const { data = [], status } = useDatasetVersionDocuments();
   return status === 'loading' ? undefined : data.filter(({ namesVersion }) => namesVersion > 0);
 }
 
@@ -23,7 +23,7 @@ export function useWorkspaceRenames(
   workspaceId: string | undefined,
   { data: dashboards = [], status: dashboardStatus }: PublishedDashboardsRead,
 ): RenamesByDataset | undefined {
-  const datasets = useRenamedDatasets(workspaceId) ?? [];
+  const datasets = useRenamedDatasets() ?? [];
   const isEnabled = datasets.length > 0;
   const { data, status } = useCachedRead({
     key: ['field-renames'],

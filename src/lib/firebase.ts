@@ -17,27 +17,35 @@ export interface FirebaseSettings {
   firebaseOptions: FirebaseOptions;
   /** Each function is served at `${functionsUrl}/${name}`. */
   functionsUrl: string;
-  /** Runs once, before the clients send their first request. */
-  configureFirebase?: (clients: FirebaseClients) => void;
+  /** Each runs once, before its client sends the first request. */
+  configureAuth?: (auth: Auth) => void;
+  configureFirestore?: (firestore: Firestore) => void;
 }
 
 let clients: FirebaseClients | undefined;
 
-export function initializeFirebase({
-  firebaseOptions,
-  functionsUrl,
-  configureFirebase,
-}: FirebaseSettings): void {
-  const app = initializeApp(firebaseOptions);
+export function initializeFirebase(settings: FirebaseSettings): void {
+  const app = initializeApp(settings.firebaseOptions);
   const persistence =
     Platform.OS === 'web' ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
+  const auth = initializeAuth(app, { persistence });
+  settings.configureAuth?.(auth);
+
+  let firestore: Firestore | undefined;
+  // Getters, because the cached portal is drawn without evaluating these two libraries.
   clients = {
-    auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
-    functions: getFunctions(app),
-    functionsUrl,
+    auth,
+    get firestore() {
+      if (firestore) return firestore;
+      firestore = getFirestore(app);
+      settings.configureFirestore?.(firestore);
+      return firestore;
+    },
+    get functions() {
+      return getFunctions(app);
+    },
+    functionsUrl: settings.functionsUrl,
   };
-  configureFirebase?.(clients);
 }
 
 export function getFirebase(): FirebaseClients {

@@ -7,7 +7,11 @@ import { SessionContext } from '@/contexts/session-context';
 import { WorkspaceContext } from '@/contexts/workspace-context';
 import { useAccessMonitor } from '@/hooks/use-access-monitor';
 import { useConnectionMonitor } from '@/hooks/use-connection-monitor';
+import { DatasetVersionsProvider } from '@/hooks/use-dataset-versions';
+import { StoredGlobalFiltersProvider } from '@/hooks/use-global-filters';
 import { useMemberships } from '@/hooks/use-memberships';
+import { LatestDashboardsProvider } from '@/hooks/use-portal-catalog';
+import { PortalChoicesProvider } from '@/hooks/use-portal-choices';
 import { useSelectedWorkspace } from '@/hooks/use-selected-workspace';
 import { FiscalYearContext } from '@/i18n/fiscal-year-context';
 import { getAccountScope, getMemberScope } from '@/lib/cache/scopes';
@@ -15,6 +19,18 @@ import type { Session } from '@/stores/session-store';
 
 import { GlobalFilterSync } from './global-filter-sync';
 import { QuerySourcesProvider } from './query-sources-provider';
+
+function SharedReadProviders({ children }: PropsWithChildren) {
+  return (
+    <DatasetVersionsProvider>
+      <LatestDashboardsProvider>
+        <StoredGlobalFiltersProvider>
+          <PortalChoicesProvider>{children}</PortalChoicesProvider>
+        </StoredGlobalFiltersProvider>
+      </LatestDashboardsProvider>
+    </DatasetVersionsProvider>
+  );
+}
 
 /** Provides the session and the active workspace, and keeps both in step with the server. */
 export function AccountProviders({ session, children }: PropsWithChildren<{ session: Session | null }>) {
@@ -32,9 +48,11 @@ export function AccountProviders({ session, children }: PropsWithChildren<{ sess
       <WorkspaceContext value={activeWorkspace}>
         <CacheScopeContext value={cacheScope}>
           <FiscalYearContext value={activeWorkspace?.calendar.fiscalYearStartMonth ?? JANUARY}>
-            <QuerySourcesProvider>{children}</QuerySourcesProvider>
+            <SharedReadProviders>
+              <QuerySourcesProvider>{children}</QuerySourcesProvider>
+              {activeWorkspace && <GlobalFilterSync key={activeWorkspace.workspaceId} />}
+            </SharedReadProviders>
           </FiscalYearContext>
-          {activeWorkspace && <GlobalFilterSync key={activeWorkspace.workspaceId} />}
         </CacheScopeContext>
       </WorkspaceContext>
     </SessionContext>

@@ -2,22 +2,27 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayerProps } from '@/components/ui/modal-layers';
 import { useAndroidBack } from '@/components/ui/use-android-back';
 import { useEscapeKey } from '@/components/ui/use-escape-key';
+import { runWhenIdle } from '@/lib/idle';
 import { closeMenu, openMenu, useMenuStore } from '@/stores/menu-store';
+import { useIsMotionReduced } from '@/theme/reduced-motion';
 import { createThemedStyles } from '@/theme/use-theme';
 
 import { Menu } from './menu';
 
 const MENU_WIDTH = 280;
 
-type DrawerProps = PropsWithChildren<{ isOpen: boolean; width: number; menu: ReactNode }>;
+interface DrawerProps {
+  isOpen: boolean;
+  width: number;
+  menu: ReactNode;
+}
 
-function SlidingDrawer({ isOpen, width, menu, children }: DrawerProps) {
+function SlidingDrawer({ isOpen, width, menu }: DrawerProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   // A closed menu is unmounted, so that neither a screen reader nor a keyboard reaches it.
@@ -40,37 +45,35 @@ function SlidingDrawer({ isOpen, width, menu, children }: DrawerProps) {
       style={styles.container}
       renderDrawerContent={() => isMounted && menu}
     >
-      {children}
+      {null}
     </Drawer>
   );
 }
 
 /** For reduced motion, which react-native-drawer-layout overrides with `ReduceMotion.Never`. */
-function StaticDrawer({ isOpen, width, menu, children }: DrawerProps) {
+function StaticDrawer({ isOpen, width, menu }: DrawerProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
+  if (!isOpen) return null;
   return (
-    <View style={styles.fill}>
-      <View aria-hidden={isOpen} collapsable={false} style={styles.fill}>
-        {children}
-      </View>
-      {isOpen && (
-        <View style={[StyleSheet.absoluteFill, styles.row, styles.overlay]}>
-          <Pressable role="button" aria-label={t('menu.close')} onPress={closeMenu} style={styles.fill} />
-          <View style={[styles.drawer, { width }]}>{menu}</View>
-        </View>
-      )}
+    <View style={[styles.fill, styles.row, styles.overlay]}>
+      <Pressable role="button" aria-label={t('menu.close')} onPress={closeMenu} style={styles.fill} />
+      <View style={[styles.drawer, { width }]}>{menu}</View>
     </View>
   );
 }
 
+/** The drawer lies over `children` and does not wrap them, so that the first screen is drawn without its libraries. */
 export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnabled: boolean }>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const layerProps = useLayerProps();
   const isOpen = useMenuStore((state) => state.isOpen);
-  const DrawerLayout = useReducedMotion() ? StaticDrawer : SlidingDrawer;
+  const [hasDrawer, setHasDrawer] = useState(false);
+  if (isOpen && !hasDrawer) setHasDrawer(true);
+  const DrawerLayout = useIsMotionReduced() ? StaticDrawer : SlidingDrawer;
 
+  useEffect(() => runWhenIdle(() => setHasDrawer(true)), []);
   useAndroidBack(isOpen, closeMenu);
   useEscapeKey(isOpen, closeMenu);
   useEffect(() => closeMenu, [isEnabled]);
@@ -79,11 +82,18 @@ export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnable
   }, [isOpen]);
 
   return (
-    <DrawerLayout isOpen={isOpen} width={MENU_WIDTH + insets.right} menu={isEnabled && <Menu />}>
+    <>
       <View {...layerProps} style={styles.fill}>
-        {children}
+        <View aria-hidden={isOpen} collapsable={false} style={styles.fill}>
+          {children}
+        </View>
       </View>
-    </DrawerLayout>
+      {hasDrawer && (
+        <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}>
+          <DrawerLayout isOpen={isOpen} width={MENU_WIDTH + insets.right} menu={isEnabled && <Menu />} />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -91,6 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // A browser scrolls a `hidden` overflow towards the closed menu when it moves the focus.
   container: { overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'] },
   fill: { flex: 1 },
+  inert: { pointerEvents: 'none' },
   row: { flexDirection: 'row' },
   drawer: { backgroundColor: colors.card },
   overlay: { backgroundColor: colors.scrim },

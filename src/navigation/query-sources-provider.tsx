@@ -15,7 +15,7 @@ import { retryRefusedListeners } from '@/lib/listeners';
 
 export function QuerySourcesProvider({ children }: PropsWithChildren) {
   const workspaceId = useOptionalWorkspace()?.workspaceId;
-  const versionsRead = useDatasetVersionDocuments(workspaceId);
+  const versionsRead = useDatasetVersionDocuments();
   const dashboardsRead = usePublishedDashboards();
   const { data: dashboards, status } = dashboardsRead;
   const versions = useThrottledDatasetVersions(workspaceId, versionsRead);

@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/use-theme';
 
 import { createLinking } from './linking';
 import { MenuDrawer } from './menu-drawer';
+import { usePreloadedModules } from './preload-modules';
 import { RetainedOverlayHost } from './retained-overlay-host';
 import { StackNavigator } from './stack-navigator';
 
@@ -20,6 +21,7 @@ function useNavigationTheme(): Theme {
 export function RootNavigator({ isSignedIn, onReady }: { isSignedIn: boolean; onReady: () => void }) {
   const { t } = useTranslation('shell');
   const [linking] = useState(createLinking);
+  usePreloadedModules();
   return (
     <NavigationContainer
       linking={linking}

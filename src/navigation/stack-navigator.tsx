@@ -1,5 +1,4 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { AccountScreen } from '@/screens/account-screen';
 import { AlertsScreen } from '@/screens/alerts-screen';
@@ -22,6 +21,7 @@ import { SignInScreen } from '@/screens/sign-in-screen';
 import { WidgetScreen } from '@/screens/widget-screen';
 import { WorkspacePickerScreen } from '@/screens/workspace-picker-screen';
 import { WorkspaceSettingsScreen } from '@/screens/workspace-settings-screen';
+import { useIsMotionReduced } from '@/theme/reduced-motion';
 
 import type { RouteParams } from '@/lib/routes';
 import { ScreenLayout } from './screen-layout';
@@ -34,7 +34,7 @@ const IMAGE_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as con
 /** With inline requires (metro.config.js), `getComponent` evaluates a screen's modules when it first opens. */
 export function StackNavigator({ isSignedIn }: { isSignedIn: boolean }) {
   // A cross-fade is what iOS itself substitutes for a slide under reduced motion.
-  const animation = useReducedMotion() ? 'fade' : 'default';
+  const animation = useIsMotionReduced() ? 'fade' : 'default';
   return (
     <Stack.Navigator
       // A link that arrives before sign-in opens after it.

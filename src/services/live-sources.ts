@@ -90,7 +90,7 @@ function listenToQueries<Data>(source: QuerySource<Data>, observer: SourceObserv
   return stopListening;
 }
 
-export function listenToSource<Data>(
+function startListening<Data>(
   source: DocumentSource<Data> | QuerySource<Data>,
   observer: SourceObserver,
 ): () => void {
@@ -105,4 +105,23 @@ export function listenToSource<Data>(
     });
   }
   return listenToQueries(source, observer);
+}
+
+/** Firestore sends nothing before Firebase Auth has checked its stored user, so the first screen is drawn without it. */
+export function listenToSource<Data>(
+  source: DocumentSource<Data> | QuerySource<Data>,
+  observer: SourceObserver,
+): () => void {
+  let isStopped = false;
+  let stopListening: (() => void) | undefined;
+  getFirebase()
+    .auth.authStateReady()
+    .then(() => {
+      if (!isStopped) stopListening = startListening(source, observer);
+    })
+    .catch(observer.onError);
+  return () => {
+    isStopped = true;
+    stopListening?.();
+  };
 }

@@ -1,9 +1,9 @@
 import { type ReactNode, useId, useRef } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { HorizontalScrollView } from '@/components/ui/horizontal-scroll-view';
+import { useIsMotionReduced } from '@/theme/reduced-motion';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -17,7 +17,7 @@ interface ChipScrollerProps {
 export function ChipScroller({ isPinnedToEnd = false, children }: ChipScrollerProps) {
   const { colors } = useTheme();
   const gradientId = useId();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
   return (
     <View style={styles.container}>

@@ -1,6 +1,7 @@
 import IconHourglass from '@tabler/icons-react-native/IconHourglass';
 import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useIsMotionReduced } from '@/theme/reduced-motion';
 
 /** The sizes of `ActivityIndicator`. */
 const ICON_SIZES = { small: 20, large: 36 };
@@ -12,7 +13,7 @@ interface BusyIndicatorProps extends ViewProps {
 
 /** The platform's activity indicator, or a still hourglass under reduced motion. */
 export function BusyIndicator({ color, size = 'small', style, ...props }: BusyIndicatorProps) {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   if (!isMotionReduced) return <ActivityIndicator color={color} size={size} style={style} {...props} />;
   return (
     <View accessible role="progressbar" style={[styles.centered, style]} {...props}>

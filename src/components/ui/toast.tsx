@@ -3,11 +3,11 @@ import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { clearVisibleMessage, type ToastCardProps } from '@/lib/toast';
+import { useIsMotionReduced } from '@/theme/reduced-motion';
 import { MAX_DIALOG_WIDTH, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/use-theme';
 
@@ -57,7 +57,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   useEffect(() => clearVisibleMessage, []);
   return (
     <Toast

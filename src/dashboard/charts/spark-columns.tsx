@@ -1,14 +1,12 @@
-import { flatGroup } from 'd3-array';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 
 import type { Group } from '@core/queries/results';
 
 import { applyOpacity } from '@/theme/themes';
 
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import { ColumnMark } from './marks';
-import { getStepWidth, type PlotFrame } from './plot-layout';
+import { getStepWidth, getX, getY, type PlotFrame } from './plot-layout';
 
 const RANKED_COLUMN_COUNT = 6;
 
@@ -27,7 +25,7 @@ export function SparkColumns({ groups, isRanking, color, negativeColor, style }:
   const columns = (isRanking ? groups.slice(0, RANKED_COLUMN_COUNT) : groups).map((group, index) => {
     const to = group.value ?? 0;
     const isPale = isRanking ? index > 0 : group.partial === true;
-    return { x: index, from: 0, to, fill: applyOpacity(to < 0 ? negativeColor : color, isPale ? 0.5 : 1) };
+    return { index, to, fill: applyOpacity(to < 0 ? negativeColor : color, isPale ? 0.5 : 1) };
   });
   const values = [0, ...columns.map((column) => column.to)];
   const frame: PlotFrame = {
@@ -46,19 +44,19 @@ export function SparkColumns({ groups, isRanking, color, negativeColor, style }:
     <View aria-hidden {...layoutProps} style={style}>
       {width > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          {flatGroup(
-            columns.filter(({ to }) => to !== 0),
-            ({ fill }) => fill,
-          ).map(([fill, markColumns]) => (
-            <ColumnMark
-              key={fill}
-              frame={frame}
-              columns={markColumns}
-              columnWidth={columnWidth}
-              color={fill}
-              cornerRadius={Math.min(2, columnWidth / 4)}
-            />
-          ))}
+          {columns
+            .filter(({ to }) => to !== 0)
+            .map(({ index, to, fill }) => (
+              <Rect
+                key={index}
+                x={getX(frame, index) - columnWidth / 2}
+                y={getY(frame, Math.max(to, 0))}
+                width={columnWidth}
+                height={Math.abs(getY(frame, to) - getY(frame, 0))}
+                rx={Math.min(2, columnWidth / 4)}
+                fill={fill}
+              />
+            ))}
         </Svg>
       )}
     </View>

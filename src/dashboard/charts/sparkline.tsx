@@ -1,14 +1,13 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
-import { getValues, toPoints } from '@/utils/points';
+import { getValues, type Point, toPoints } from '@/utils/points';
 import type { Group } from '@core/queries/results';
 
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useTheme } from '@/theme/use-theme';
 
 import type { ChangeDescription } from '@core/wording/widget-presenter';
-import { LineMark, PointMark } from './marks';
 import { getX, getY, type PlotFrame } from './plot-layout';
 
 const END_POINT_SIZE = 3;
@@ -23,7 +22,19 @@ interface SparklineProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Leaves partial periods out: without an axis, they would read as a fall. It is grey, as a line is neither good nor bad. */
+/** The line breaks at a missing value. */
+function getLinePath(frame: PlotFrame, points: readonly Point[]): string {
+  const commands = points.map(({ index, value }, position) => {
+    const isJoined = points[position - 1]?.index === index - 1;
+    return `${isJoined ? 'L' : 'M'}${getX(frame, index)} ${getY(frame, value)}`;
+  });
+  return commands.join('');
+}
+
+/**
+ * Leaves partial periods out: without an axis, they would read as a fall. It is grey, as a line is neither good nor
+ * bad. It is drawn without Victory, which the portal would otherwise evaluate at start-up.
+ */
 export function Sparkline({ groups, endTone, style }: SparklineProps) {
   const { colors } = useTheme();
   const { width, height, layoutProps } = useLayoutSize();
@@ -45,12 +56,19 @@ export function Sparkline({ groups, endTone, style }: SparklineProps) {
     <View aria-hidden testID="sparkline" {...layoutProps} style={style}>
       {width > 0 && lastPoint && points.length > 1 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          <LineMark frame={frame} values={series} stroke={{ color: colors.chartMuted, width: 1.75 }} />
+          <Path
+            d={getLinePath(frame, points)}
+            fill="none"
+            stroke={colors.chartMuted}
+            strokeWidth={1.75}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
           {endTone && (
-            <PointMark
-              x={getX(frame, lastPoint.index)}
-              y={getY(frame, lastPoint.value)}
-              size={END_POINT_SIZE}
+            <Circle
+              cx={getX(frame, lastPoint.index)}
+              cy={getY(frame, lastPoint.value)}
+              r={END_POINT_SIZE}
               fill={colors[`${endTone}Text`]}
             />
           )}

@@ -5,12 +5,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Screen } from '@/components/screen/screen';
 import { FormTextField } from '@/components/ui/text-field';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { createDocumentId } from '@/lib/firebase';
+import { useIsMotionReduced } from '@/theme/reduced-motion';
 import { spacing } from '@/theme/tokens';
 
 import { DashboardStart, type ProposalRequest } from './dashboard-start';
@@ -61,7 +62,7 @@ export function DashboardEditor({
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [menuWidget, setMenuWidget] = useState<DraftWidget | null>(null);
   const [sheet, setSheet] = useState<WidgetSheetState>({ isOpen: false, openCount: 0, widget: null });
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const followUntilMsRef = useRef(0);
   useEffect(() => {

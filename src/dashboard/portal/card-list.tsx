@@ -9,7 +9,7 @@ import { PullToRefresh } from '@/components/screen/pull-to-refresh';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { usePrefetchedWidgets } from '@/hooks/use-dashboard';
-import { useUnpublishMonitor } from '@/hooks/use-portal-catalog';
+import { useLatestDashboards, useUnpublishMonitor } from '@/hooks/use-portal-catalog';
 import { spacing } from '@/theme/tokens';
 
 import { DashboardCard } from './dashboard-card';
@@ -29,9 +29,19 @@ interface CardListProps {
   footer: ReactElement;
 }
 
+function UnpublishListener({ dashboardId }: { dashboardId: string }) {
+  useUnpublishMonitor(dashboardId);
+  return null;
+}
+
+/** Apart from the card, which need not render for every snapshot of the portal's listener. */
+function UnpublishMonitor({ dashboardId }: { dashboardId: string }) {
+  const isLive = useLatestDashboards().data?.some(({ id }) => id === dashboardId) ?? true;
+  return !isLive && <UnpublishListener dashboardId={dashboardId} />;
+}
+
 const CardCell = memo(function CardCell({ dashboard, matches }: { dashboard: Dashboard; matches: string }) {
   const { t } = useTranslation('portal');
-  useUnpublishMonitor(dashboard.id);
   usePrefetchedWidgets(dashboard);
   return (
     <View style={styles.cell}>
@@ -41,6 +51,7 @@ const CardCell = memo(function CardCell({ dashboard, matches }: { dashboard: Das
         </Text>
       )}
       <DashboardCard dashboard={dashboard} />
+      <UnpublishMonitor dashboardId={dashboard.id} />
     </View>
   );
 });

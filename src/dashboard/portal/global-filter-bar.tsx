@@ -10,6 +10,7 @@ import type { Filter } from '@core/queries/filters';
 import { isPeriodFilter } from '@core/queries/period-filters';
 
 import { Chip } from '@/components/ui/chip';
+import { MountOnOpen } from '@/components/ui/mount-on-open';
 import { useWorkspace } from '@/contexts/workspace-context';
 import { useFilterDescriber } from '@/hooks/use-filter-description';
 import { useGlobalFilters } from '@/hooks/use-global-filters';
@@ -125,24 +126,28 @@ export function GlobalFilterBar({ dashboards }: { dashboards: readonly Dashboard
           }}
         />
       </ChipScroller>
-      <PeriodSheet
-        isOpen={isPeriodOpen}
-        onClose={() => setIsPeriodOpen(false)}
-        query={query}
-        notice={hasDefaultPeriods ? t('period:portalNotice') : undefined}
-        emptyLabel={t('period:portalNone')}
-        selection={period}
-        onChange={(selection) => replaceFilter(period, selection)}
-      />
-      <FilterSheet
-        {...target}
-        page={page}
-        onPageChange={setPage}
-        filters={filters}
-        scope="global"
-        onApply={applyFilters}
-        getQueries={getQueries}
-      />
+      <MountOnOpen isOpen={isPeriodOpen}>
+        <PeriodSheet
+          isOpen={isPeriodOpen}
+          onClose={() => setIsPeriodOpen(false)}
+          query={query}
+          notice={hasDefaultPeriods ? t('period:portalNotice') : undefined}
+          emptyLabel={t('period:portalNone')}
+          selection={period}
+          onChange={(selection) => replaceFilter(period, selection)}
+        />
+      </MountOnOpen>
+      <MountOnOpen isOpen={page !== null}>
+        <FilterSheet
+          {...target}
+          page={page}
+          onPageChange={setPage}
+          filters={filters}
+          scope="global"
+          onApply={applyFilters}
+          getQueries={getQueries}
+        />
+      </MountOnOpen>
     </View>
   );
 }

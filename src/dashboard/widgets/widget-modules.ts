@@ -17,23 +17,56 @@ import { TEXT_MODULE } from './text/text-module';
 import { WATERFALL_MODULE } from './waterfall/waterfall-module';
 import type { QueryWidgetModule, WidgetModule } from './widget-module';
 
-/** Names and descriptions are under `types` in the `charts` namespace. */
+/**
+ * Names and descriptions are under `types` in the `charts` namespace. With inline requires (metro.config.js), a
+ * getter evaluates a type's files when it is first used.
+ */
 export const WIDGET_MODULES: Record<WidgetType, WidgetModule> = {
-  line: LINE_MODULE,
-  bar: BAR_MODULE,
-  kpi: KPI_MODULE,
-  summary: SUMMARY_MODULE,
-  pivot: PIVOT_MODULE,
-  table: TABLE_MODULE,
-  image: IMAGE_MODULE,
-  combo: COMBO_MODULE,
-  multiples: MULTIPLES_MODULE,
-  heatmap: HEATMAP_MODULE,
-  retention: RETENTION_MODULE,
-  scatter: SCATTER_MODULE,
-  funnel: FUNNEL_MODULE,
-  waterfall: WATERFALL_MODULE,
-  text: TEXT_MODULE,
+  get line() {
+    return LINE_MODULE;
+  },
+  get bar() {
+    return BAR_MODULE;
+  },
+  get kpi() {
+    return KPI_MODULE;
+  },
+  get summary() {
+    return SUMMARY_MODULE;
+  },
+  get pivot() {
+    return PIVOT_MODULE;
+  },
+  get table() {
+    return TABLE_MODULE;
+  },
+  get image() {
+    return IMAGE_MODULE;
+  },
+  get combo() {
+    return COMBO_MODULE;
+  },
+  get multiples() {
+    return MULTIPLES_MODULE;
+  },
+  get heatmap() {
+    return HEATMAP_MODULE;
+  },
+  get retention() {
+    return RETENTION_MODULE;
+  },
+  get scatter() {
+    return SCATTER_MODULE;
+  },
+  get funnel() {
+    return FUNNEL_MODULE;
+  },
+  get waterfall() {
+    return WATERFALL_MODULE;
+  },
+  get text() {
+    return TEXT_MODULE;
+  },
 };
 
 /** For code that only a widget with a query reaches, such as whatever handles a result. */

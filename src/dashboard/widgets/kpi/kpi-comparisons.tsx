@@ -76,7 +76,12 @@ export function KpiComparisons({ statement, yearStatement, progress, isTargetFir
 }
 
 /** The texts of `KpiComparisons` in its order, so that a screen reader names a target after the value that it is for. */
-export function listSpokenComparisons({ statement, yearStatement, progress, isTargetFirst }: KpiComparisonsProps): string[] {
+export function listSpokenComparisons({
+  statement,
+  yearStatement,
+  progress,
+  isTargetFirst,
+}: KpiComparisonsProps): string[] {
   const changes = [statement, yearStatement].flatMap((each) => (each ? formatChangeStatement(each) : []));
   if (!progress) return changes;
   const { ownPeriodName, valueText, text, notes = [] } = progress;
