@@ -1,6 +1,7 @@
 import type { FieldType } from '@core/datasets/fields';
 import { type EpochSecond, getSecondOfDay, SECONDS_PER_DAY, toEpochSecond } from '@core/time/date-time';
 
+import { rankNumbers } from './kernels/rank-numbers';
 import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from './table';
 
 /** The blank is the empty string or NaN. Dates are epoch days, and a time of day is their fraction. */
@@ -16,9 +17,9 @@ export function allocateCodes(dictionarySize: number, rowCount: number): Codes {
   return dictionarySize <= 2 ** 16 ? new Uint16Array(rowCount) : new Uint32Array(rowCount);
 }
 
-/** Values that `initialEntries` lacks are added to the dictionary in order of first occurrence. */
-function encodeDictionary<Value>(values: readonly Value[], initialEntries: readonly Value[]) {
-  const codeByValue = new Map(initialEntries.map((value, code) => [value, code]));
+/** The entries are the blank, then the values in order of first occurrence. */
+function encodeDictionary(values: readonly string[]) {
+  const codeByValue = new Map([['', 0]]);
   const wideCodes = new Uint32Array(values.length);
   for (let row = 0; row < values.length; row++) {
     const value = values[row]!;
@@ -35,7 +36,7 @@ function encodeDictionary<Value>(values: readonly Value[], initialEntries: reado
 }
 
 export function buildTextColumn(values: readonly string[]): TextColumn {
-  const { codes, entries } = encodeDictionary(values, ['']);
+  const { codes, entries } = encodeDictionary(values);
   // UTF-8 stores every unpaired surrogate as U+FFFD, which would leave equal labels under different codes.
   if (!entries.every((label) => label.isWellFormed())) {
     return buildTextColumn(values.map((value) => value.toWellFormed()));
@@ -43,15 +44,22 @@ export function buildTextColumn(values: readonly string[]): TextColumn {
   return { type: 'text', codes, labels: entries };
 }
 
-export function buildDateColumn(values: readonly number[]): DateColumn {
-  const days = [...new Set(values)].filter((day) => !Number.isNaN(day)).sort((left, right) => left - right);
-  const { codes } = encodeDictionary(values, [NaN, ...days]);
-  return { type: 'date', codes, days: Int32Array.from([0, ...days]) };
+export function buildDateColumn(values: ArrayLike<number>): DateColumn {
+  const { codes: wideCodes, sortedValues } = rankNumbers(new Float64Array(values));
+  const codes = allocateCodes(sortedValues.length, values.length);
+  codes.set(wideCodes);
+  // The blank's NaN becomes 0.
+  return { type: 'date', codes, days: new Int32Array(sortedValues) };
 }
 
-export function buildDateTimeColumn(times: readonly EpochSecond[]): DateColumn {
-  const column = buildDateColumn(times.map((time) => Math.floor(time / SECONDS_PER_DAY)));
-  return { ...column, seconds: new Int32Array(times.map(getSecondOfDay)) };
+export function buildDateTimeColumn(times: ArrayLike<EpochSecond>): DateColumn {
+  const days = new Float64Array(times.length);
+  const seconds = new Int32Array(times.length);
+  for (let row = 0; row < times.length; row++) {
+    days[row] = Math.floor(times[row]! / SECONDS_PER_DAY);
+    seconds[row] = getSecondOfDay(times[row]!);
+  }
+  return { ...buildDateColumn(days), seconds };
 }
 
 function countDecimalPlaces(value: number): number {

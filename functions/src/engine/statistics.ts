@@ -62,7 +62,7 @@ function partitionValues(
 
 /**
  * The value that sorting would put at `rank`. It reorders `values` so that none after it is smaller. The quickselects
- * of d3 and simple-statistics branch on each comparison, which takes three times as long on noise.
+ * of d3 and simple-statistics branch on each comparison, which takes twice as long on noise.
  */
 export function selectValue(values: Float64Array, rank: number): number {
   let start = 0;

@@ -57,12 +57,12 @@ export function* evaluateFormula(formula: Formula, table: Table): Steps<Column> 
   const { rowCount } = table;
   const vector = yield* evaluateInSteps(formula.expression, (field) => toVector(getColumn(table, field)));
   if (formula.type === 'date')
-    return buildDateColumn([...expandToRows(vector.values, rowCount, FIRST_DAY, LAST_DAY)]);
+    return buildDateColumn(expandToRows(vector.values, rowCount, FIRST_DAY, LAST_DAY));
   if (formula.type === 'datetime') {
     const lastSecond = (LAST_DAY + 1) * SECONDS_PER_DAY - 1;
-    return buildDateTimeColumn([
-      ...expandToRows(vector.values, rowCount, FIRST_DAY * SECONDS_PER_DAY, lastSecond),
-    ]);
+    return buildDateTimeColumn(
+      expandToRows(vector.values, rowCount, FIRST_DAY * SECONDS_PER_DAY, lastSecond),
+    );
   }
   if (formula.type === 'number') {
     const values = expandToRows(removeResidue(vector), rowCount, -MAX_MAGNITUDE, MAX_MAGNITUDE);

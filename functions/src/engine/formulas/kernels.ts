@@ -97,6 +97,12 @@ export function chooseValues(conditions: Float64Array, whenTrue: Float64Array, w
   return result;
 }
 
+export function flagBlanks(values: Float64Array) {
+  const result = allocateResult(values);
+  for (let i = 0; i < result.length; i++) result[i] = +Number.isNaN(values[i]);
+  return result;
+}
+
 /** For the less common operations. */
 export function combineValues(
   left: Float64Array,

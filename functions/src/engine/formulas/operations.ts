@@ -5,6 +5,7 @@ import {
   combineValues,
   compareValues,
   divideValues,
+  flagBlanks,
   multiplyValues,
   roundResidue,
   roundValues,
@@ -149,9 +150,9 @@ const FUNCTIONS: Record<string, Operation> = {
     example: 'if(isblank([cost]), 0, [cost])',
     evaluate: ({ values, labels }) =>
       createVector(
-        values.map((value) =>
-          Number(Number.isNaN(value) || (labels.length > 0 && labels[value]!.trim() === '')),
-        ),
+        labels.length === 0
+          ? flagBlanks(values)
+          : values.map((value) => Number(Number.isNaN(value) || labels[value]!.trim() === '')),
       ),
   },
   not: {

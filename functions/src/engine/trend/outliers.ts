@@ -64,7 +64,7 @@ function getWindowMedian(values: Float64Array, i: number): number {
   return values[getUpperIndex(values, getLowerIndex(values, first, second), upper)]!;
 }
 
-/** The running median of five, which keeps steps and slopes, with Tukey's rule for the two values at each end. */
+/** The running median of five, which keeps steps and slopes, with Tukey's rule at each end. It needs six `points`. */
 export function smoothByMedian(points: readonly Point[]): Float64Array {
   const values = allocateFloat64(points.length);
   for (let i = 0; i < values.length; i++) values[i] = points[i]!.value;
