@@ -120,6 +120,11 @@ export function getStoredMainDate(dataset: Dataset): DatasetField | undefined {
   return dataset.fields.find((field) => field === mainDate);
 }
 
+/** The main date, or the first stored date if that is calculated. */
+export function findStoredDateField(dataset: Dataset): DatasetField | undefined {
+  return getStoredMainDate(dataset) ?? dataset.fields.find(({ type }) => isDateType(type));
+}
+
 export function getKeyFields({ fields, key }: Pick<Dataset, 'fields' | 'key'>): DatasetField[] {
   return key.flatMap((fieldId) => findFieldById(fields, fieldId) ?? []);
 }

@@ -1,5 +1,4 @@
-import { getStoredMainDate } from '@core/datasets/datasets';
-import { isDateType } from '@core/datasets/fields';
+import { findStoredDateField } from '@core/datasets/datasets';
 import type { Load } from '@core/datasets/loads';
 import { type EpochDay, ISO_CALENDAR } from '@core/time/calendar';
 import { getCalendar } from '@core/time/time-zone';
@@ -25,7 +24,7 @@ export async function advancesLoadTime(
   { mode, incoming, timeZone }: Pick<Load, 'mode'> & { incoming: IncomingRows; timeZone: string },
 ): Promise<boolean> {
   if (mode === 'edit' && change.addedRows.length === 0) return false;
-  const dateField = getStoredMainDate(dataset) ?? dataset.fields.find(({ type }) => isDateType(type));
+  const dateField = findStoredDateField(dataset);
   if (!dateField || change.isReplacement) return true;
 
   const lastIncomingDay = getLastDay(selectColumns(dataset, incoming, [dateField]).map(computeStatistics));

@@ -1,5 +1,4 @@
-import { getStoredMainDate } from '@core/datasets/datasets';
-import { isDateType } from '@core/datasets/fields';
+import { findStoredDateField } from '@core/datasets/datasets';
 import { intersection, max, min, sum } from 'd3-array';
 import pMap from 'p-map';
 
@@ -27,7 +26,7 @@ function listSeconds({ codes, days, seconds }: DateColumn, day: number): number[
  * corrected ones, only from a later time of day or from an identifier.
  */
 async function repeatsStoredDays(dataset: StoredDataset, incoming: IncomingRows): Promise<boolean> {
-  const dateField = getStoredMainDate(dataset) ?? dataset.fields.find(({ type }) => isDateType(type));
+  const dateField = findStoredDateField(dataset);
   if (!dateField) return false;
   const [dates] = selectColumns(dataset, incoming, [dateField]) as [DateColumn];
   const storedDates = await pMap(

@@ -64,10 +64,12 @@ export function lookUpColumn(matchColumn: Column, keyColumn: Column, sourceColum
     const name = `lookup:${getObjectId(keyColumn)}:${getObjectId(sourceColumn)}`;
     const type = getColumnType(sourceColumn);
     const blankRow = getRowCount(sourceColumn);
+    let sourceWithBlank: Column | undefined;
     const parts = encodeBlocks(name, matchColumn, (block) => {
       const rows = matchKeys(matchColumn, keyColumn, block).slice();
       for (let i = 0; i < rows.length; i++) if (rows[i] === NO_ROW) rows[i] = blankRow;
-      return takeRows(concatenateColumns(type, [sourceColumn, createBlankColumn(type, 1)]), rows);
+      sourceWithBlank ??= concatenateColumns(type, [sourceColumn, createBlankColumn(type, 1)]);
+      return takeRows(sourceWithBlank, rows);
     });
     return recordDerivation(concatenateColumns(type, parts), name, [matchColumn]);
   });

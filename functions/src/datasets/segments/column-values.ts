@@ -3,6 +3,7 @@ import { SECONDS_PER_DAY } from '@core/time/date-time';
 
 import { allocateCodes, buildTextColumn, findDecimalPlaces } from '../../engine/build-column';
 import { getDictionarySize } from '../../engine/dictionary';
+import { takeNumbers } from '../../engine/kernels/take-rows';
 import type { Codes, Column, DateColumn, TextColumn } from '../../engine/table';
 import { readTime } from '../../engine/time-columns';
 
@@ -99,8 +100,9 @@ export function takeRows(column: Column, rows: Int32Array): Column {
       };
     }
     case 'number': {
-      const values = new Float64Array(rows.length);
-      for (let index = 0; index < rows.length; index++) values[index] = column.values[rows[index]!]!;
+      const taken = takeNumbers(column.values, rows);
+      // A view would keep all rows alive, beyond what a cache counts for it.
+      const values = taken.buffer === column.values.buffer ? taken.slice() : taken;
       return { type: 'number', values, decimalPlaces: findDecimalPlaces(values, column.decimalPlaces) };
     }
   }
