@@ -1,4 +1,5 @@
 import type { DatasetField } from '@core/datasets/fields';
+import { range } from 'd3-array';
 import pMap from 'p-map';
 
 import { recordPredecessor } from '../engine/lineage';
@@ -9,13 +10,17 @@ import { listRowRange, takeLeadingRows, takeRows } from './segments/column-value
 import { concatenateInSteps } from './segments/concatenate-columns';
 import { countRows, locateRuns, type Manifest } from './segments/manifest';
 import { loadRunColumn, loadRunStatistics } from './segments/read-runs';
-import { COLUMN_CONCURRENCY, RUN_CONCURRENCY } from './segments/run-store';
+import { COLUMN_CONCURRENCY } from './segments/run-store';
 import { getColumnAddress, getColumnCacheKey, type StoredDataset } from './stored-dataset';
 
 interface JoinedColumn {
   manifest: Manifest;
   column: Column;
 }
+
+/** The runs of a batch share a request to Firestore. One batch is decoded while the next arrives. */
+const RUNS_PER_BATCH = 12;
+const BATCH_CONCURRENCY = 2;
 
 /** Holds one version of each column, from which the next is built without joining its earlier runs again. */
 const joinedColumns = createSharedCache<JoinedColumn>();
@@ -52,20 +57,26 @@ async function reuseLeadingRows(
 }
 
 /** The rows of `field` from `startPosition` on, run by run. */
-function loadTrailingRows(
+async function loadTrailingRows(
   dataset: StoredDataset,
   field: DatasetField,
   startPosition: number,
 ): Promise<Column[]> {
-  return pMap(
-    locateRuns(dataset.manifest.runs).filter(({ endPosition }) => endPosition > startPosition),
-    async ({ run, firstPosition }) => {
-      const column = await loadRunColumn(dataset.id, run, getColumnAddress(dataset, field));
-      const startRow = startPosition - firstPosition;
-      return startRow > 0 ? takeRows(column, listRowRange(startRow, run.rowCount)) : column;
-    },
-    { concurrency: RUN_CONCURRENCY },
+  const address = getColumnAddress(dataset, field);
+  const locations = locateRuns(dataset.manifest.runs).filter(
+    ({ endPosition }) => endPosition > startPosition,
   );
+  async function loadPart({ run, firstPosition }: (typeof locations)[number]): Promise<Column> {
+    const column = await loadRunColumn(dataset.id, run, address);
+    const startRow = startPosition - firstPosition;
+    return startRow > 0 ? takeRows(column, listRowRange(startRow, run.rowCount)) : column;
+  }
+  const batches = await pMap(
+    range(0, locations.length, RUNS_PER_BATCH),
+    (start) => Promise.all(locations.slice(start, start + RUNS_PER_BATCH).map(loadPart)),
+    { concurrency: BATCH_CONCURRENCY },
+  );
+  return batches.flat();
 }
 
 async function joinRuns(dataset: StoredDataset, field: DatasetField, cacheKey: string): Promise<Column> {

@@ -27,6 +27,11 @@ const inflateAsync = promisify(inflate);
 /** On number columns the default level takes eight times as long and saves 5% of the bytes. */
 const ZLIB_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 };
 
+/** Schema, record header and padding. */
+const ARROW_HEADER_BYTES = 2048;
+/** The size of text in memory overstates that of its stream. Numbers and dates need less than this. */
+const MAX_CHUNK_BYTES = 1024 * 1024;
+
 type NumericArray = Codes | Int32Array | Float64Array;
 
 function getItemType(values: NumericArray): DataType {
@@ -80,9 +85,13 @@ export function encodeColumn(column: Column): Promise<Buffer> {
   return deflateAsync(tableToIPC(table, { format: 'stream' }) as Uint8Array, ZLIB_OPTIONS);
 }
 
-/** zlib verifies its checksum, so damaged bytes reject instead of giving wrong values. */
-export async function decodeColumn(bytes: Buffer): Promise<Column> {
-  const column = tableFromIPC(await inflateAsync(bytes, ZLIB_OPTIONS)).at(0) as Column;
+/**
+ * zlib verifies its checksum, so damaged bytes reject instead of giving wrong values. With about the
+ * column's size as `expectedBytes`, it inflates in one pass and copies nothing.
+ */
+export async function decodeColumn(bytes: Buffer, expectedBytes = ZLIB_OPTIONS.chunkSize): Promise<Column> {
+  const chunkSize = Math.min(expectedBytes + ARROW_HEADER_BYTES, MAX_CHUNK_BYTES);
+  const column = tableFromIPC(await inflateAsync(bytes, { chunkSize })).at(0) as Column;
   // As a view, the codes would keep the labels' bytes alive beside the decoded labels.
   return column.type === 'text' ? { ...column, codes: column.codes.slice() } : column;
 }

@@ -6,6 +6,12 @@ import { runSteps, type Steps } from '../../engine/steps';
 import type { Codes, Column, DateColumn, NumberColumn, TextColumn } from '../../engine/table';
 import { listRowRange } from './column-values';
 
+/** On one array type, because a loop that is compiled for codes of several widths is slower than two copies. */
+function translateInPlace(codes: Int32Array, translation: Int32Array): Int32Array {
+  for (let i = 0; i < codes.length; i++) codes[i] = translation[codes[i]!]!;
+  return codes;
+}
+
 /** `translations` has, for each of `parts`, the new code of each of its codes. */
 function translateCodes(
   parts: readonly (TextColumn | DateColumn)[],
@@ -14,13 +20,16 @@ function translateCodes(
 ): Codes {
   const rowCount = parts.reduce((count, part) => count + part.codes.length, 0);
   const codes = allocateCodes(dictionarySize, rowCount);
+  let buffer = new Int32Array(0);
   let rowOffset = 0;
   for (const [partIndex, { codes: partCodes }] of parts.entries()) {
     const translation = translations[partIndex]!;
     if (translation.every((newCode, code) => newCode === code)) {
       codes.set(partCodes, rowOffset);
     } else {
-      for (let i = 0; i < partCodes.length; i++) codes[rowOffset + i] = translation[partCodes[i]!]!;
+      if (buffer.length < partCodes.length) buffer = new Int32Array(partCodes.length);
+      buffer.set(partCodes);
+      codes.set(translateInPlace(buffer.subarray(0, partCodes.length), translation), rowOffset);
     }
     rowOffset += partCodes.length;
   }

@@ -7,6 +7,7 @@ import pMap from 'p-map';
 import { type Column, getColumnType } from '../../engine/table';
 import { estimateBytes } from '../../memory/estimate-bytes';
 import { createSharedCache } from '../../memory/shared-cache';
+import { readBatched } from '../../platform/batched-read';
 import { parseDocument } from '../../platform/firebase';
 import { convertColumn } from '../fields/convert-column';
 import {
@@ -37,10 +38,12 @@ function countRetainedBytes(column: Column): number {
 }
 
 /** Until it is decoded, a column takes several times its size. */
-const MAX_DECODING_MEBIBYTES = 64;
+const MAX_DECODING_BYTES = 64 * MEBIBYTE;
+/** The unit of `decodingSemaphore`. */
+const BLOCK_BYTES = MEBIBYTE / 8;
 /** Format 1 did not record a column's size, which is about this many times that of its segments. */
 const FORMAT_1_EXPANSION = 8;
-const decodingSemaphore = new Semaphore(MAX_DECODING_MEBIBYTES);
+const decodingSemaphore = new Semaphore(MAX_DECODING_BYTES / BLOCK_BYTES);
 
 const documentCache = createSharedCache<RunDocument>();
 const columnCache = createSharedCache(countRetainedBytes);
@@ -48,7 +51,7 @@ const statisticsCache = createSharedCache<ColumnStatistics>();
 
 function loadRunDocument(datasetId: string, run: Run): Promise<RunDocument> {
   return documentCache.getOrLoad(`${datasetId}/${run.id}`, async () =>
-    parseDocument(runDocumentSchema, await getRunRef(datasetId, run.id).get()),
+    parseDocument(runDocumentSchema, await readBatched(getRunRef(datasetId, run.id))),
   );
 }
 
@@ -72,11 +75,11 @@ export async function readRunColumn(
   if (!segmentCount) return createBlankColumn(type, run.rowCount);
 
   const decodedBytes = stored?.decodedBytes ?? segmentCount * SEGMENT_BYTES * FORMAT_1_EXPANSION;
-  const weight = Math.min(Math.ceil(decodedBytes / MEBIBYTE) || 1, MAX_DECODING_MEBIBYTES);
+  const weight = Math.ceil(Math.min(decodedBytes, MAX_DECODING_BYTES) / BLOCK_BYTES) || 1;
   const column = await decodingSemaphore.runExclusive(async () => {
     const bytes = await readSegments(getSegmentCollection(datasetId), `${run.id}_${key}`, segmentCount);
     if (!bytes) throw new Error(`Dataset ${datasetId} lacks a segment of run ${run.id}, column ${key}`);
-    return decodeColumn(bytes);
+    return decodeColumn(bytes, stored?.decodedBytes);
   }, weight);
   if (getColumnType(column) !== type) {
     throw new TypeError(

@@ -2,6 +2,8 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
+import { readBatched } from '../../platform/batched-read';
+
 /** A Firestore document holds at most 1 MiB, its name and other fields included. */
 export const SEGMENT_BYTES = 1_000_000;
 const WRITE_CONCURRENCY = 4;
@@ -40,7 +42,7 @@ export async function readSegments(
   idPrefix: string,
   segmentCount: number,
 ): Promise<Buffer | null> {
-  const segments = await collection.firestore.getAll(...getSegmentRefs(collection, idPrefix, segmentCount));
+  const segments = await Promise.all(getSegmentRefs(collection, idPrefix, segmentCount).map(readBatched));
   if (!segments.every((segment) => segment.exists)) return null;
   return Buffer.concat(segments.map((segment) => segment.get('bytes') as Buffer));
 }
