@@ -4,7 +4,7 @@ import type { Calendar } from '@core/time/calendar';
 import { getCalendar } from '@core/time/time-zone';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { hasPermission } from '@core/workspaces/permissions';
-import { type Member, memberSchema, workspaceSchema } from '@core/workspaces/workspaces';
+import { type Member, memberSchema, type Workspace, workspaceSchema } from '@core/workspaces/workspaces';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -15,8 +15,9 @@ import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datas
 import { createSharedCache } from '../memory/shared-cache';
 import { readVerifiedEmails } from '../platform/accounts';
 import type { Caller } from '../platform/callable';
-import { getDatabase } from '../platform/firebase';
+import { getDatabase, parseDocument } from '../platform/firebase';
 import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
+import { limitReadDuration } from '../platform/read-timeout';
 import { createDocumentReader, type DocumentReader } from './document-reader';
 import { createPublishedWidgetLoader, readPublishedDashboards } from './published-dashboards';
 
@@ -44,6 +45,7 @@ interface References {
 interface QueryDocuments {
   /** Throws unless all of them are members. */
   readReaders: (workspaceId: string) => Promise<QueryReaders>;
+  /** Null unless the user is a member. */
   readCalendar: (workspaceId: string) => Promise<ZonedCalendar | null>;
   readDashboard: (dashboardId: string) => Promise<Dashboard | null>;
   listPublishedDashboardIds: (workspaceId: string) => Promise<string[]>;
@@ -69,6 +71,12 @@ const knownReferences = createSharedCache<References>();
 /** Likewise, by dataset id: the datasets that it looks up. */
 const knownLookups = createSharedCache<string[]>();
 
+/** `updateWorkspace` raises every member's `calendarVersion` with the calendar, which saves each call a read. */
+const queryingMemberSchema = memberSchema.extend({ calendarVersion: z.int().default(0) });
+
+/** By membership and its `calendarVersion`. Only their calendars are current. */
+const workspaces = createSharedCache<Workspace>();
+
 /** Owners write widgets directly, so a stored one may be invalid. */
 const storedWidgetSchema = z.looseObject({});
 
@@ -86,8 +94,7 @@ export function createQueryDocuments(
   { inspector, readDocument = createDocumentReader() }: QueryOptions = {},
 ): QueryDocuments {
   const readMember = (workspaceId: string, memberUserId: string) =>
-    readDocument(memberSchema, getMemberRef(workspaceId, memberUserId));
-  const readWorkspace = memoizeById((id: string) => readDocument(workspaceSchema, getWorkspaceRef(id)));
+    readDocument(queryingMemberSchema, getMemberRef(workspaceId, memberUserId));
   const readOwnMember = memoizeById((workspaceId: string) => readMember(workspaceId, userId));
 
   async function readReaders(workspaceId: string): Promise<QueryReaders> {
@@ -105,6 +112,16 @@ export function createQueryDocuments(
     );
     const verifiedEmail = email ?? (await readVerifiedEmails([userId]))[userId];
     return [{ ...member, email: verifiedEmail, isEmailHidden }, ...inspectors];
+  }
+
+  async function readCalendar(workspaceId: string): Promise<ZonedCalendar | null> {
+    const member = await readOwnMember(workspaceId);
+    if (!member) return null;
+    const key = [workspaceId, userId, member.joinedAt, member.calendarVersion].join('/');
+    const workspace = await workspaces.getOrLoad(key, async () =>
+      parseDocument(workspaceSchema, await limitReadDuration(getWorkspaceRef(workspaceId).get())),
+    );
+    return { timeZone: workspace.timeZone, ...getCalendar(workspace, Date.now()) };
   }
 
   const listedDashboards = new Map<string, Dashboard>();
@@ -137,24 +154,19 @@ export function createQueryDocuments(
 
   const readDataset = memoizeById((id: string) => readDocument(storedDatasetSchema, getDatasetRef(id)));
   // A failed read surfaces where its document is used.
-  const prefetchWorkspace = memoizeById((id: string) =>
-    Promise.allSettled([readOwnMember(id), readWorkspace(id)]),
-  );
+  const prefetchMember = memoizeById((id: string) => Promise.allSettled([readOwnMember(id)]));
   const prefetchDataset = memoizeById((id: string) =>
     Promise.allSettled([id, ...(knownLookups.get(id) ?? [])].map(readDataset)),
   );
 
   function prefetch({ workspaceId, datasetIds }: References): void {
-    void prefetchWorkspace(workspaceId);
+    void prefetchMember(workspaceId);
     for (const datasetId of datasetIds) void prefetchDataset(datasetId);
   }
 
   return {
     readReaders: memoizeById(readReaders),
-    readCalendar: memoizeById(async (workspaceId) => {
-      const workspace = await readWorkspace(workspaceId);
-      return workspace && { ...getCalendar(workspace, Date.now()), timeZone: workspace.timeZone };
-    }),
+    readCalendar: memoizeById(readCalendar),
     readDashboard: memoizeById(
       async (id) =>
         listedDashboards.get(id) ?? readDocument(dashboardSchema, getDashboardCollection().doc(id)),

@@ -1,7 +1,7 @@
 import type { ParsedInput } from '@core/api/callables';
 import { DomainError } from '@core/errors/domain-error';
 import { workspaceSchema } from '@core/workspaces/workspaces';
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { Caller } from '../platform/callable';
 import { getDatabase, parseDocument } from '../platform/firebase';
@@ -11,6 +11,12 @@ import { queryByWorkspace } from './member-documents';
 async function hasRows(transaction: Transaction, workspaceId: string): Promise<boolean> {
   const datasets = await transaction.get(queryByWorkspace('datasets', workspaceId).select('rowCount'));
   return datasets.docs.some((dataset) => dataset.get('rowCount') !== 0);
+}
+
+/** Queries read the caller's membership, and the workspace only when this version has changed. */
+async function raiseCalendarVersions(transaction: Transaction, workspaceId: string): Promise<void> {
+  const members = await transaction.get(queryByWorkspace('members', workspaceId).select());
+  for (const { ref } of members.docs) transaction.update(ref, { calendarVersion: FieldValue.increment(1) });
 }
 
 export async function updateWorkspace(input: ParsedInput<'updateWorkspace'>, caller: Caller) {
@@ -29,6 +35,11 @@ export async function updateWorkspace(input: ParsedInput<'updateWorkspace'>, cal
     if (timeZone !== workspace.timeZone && (await hasRows(transaction, workspaceId))) {
       throw new DomainError('timeZoneFixed');
     }
+    const changesCalendar =
+      timeZone !== workspace.timeZone ||
+      weekStart !== workspace.weekStart ||
+      fiscalYearStartMonth !== workspace.fiscalYearStartMonth;
+    if (changesCalendar) await raiseCalendarVersions(transaction, workspaceId);
     transaction.update(getWorkspaceRef(workspaceId), {
       name,
       timeZone,
