@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import IconLinkOff from '@tabler/icons-react-native/IconLinkOff';
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { idSchema } from '@core/common/primitives';
@@ -8,6 +8,7 @@ import { dashboardSchema } from '@core/dashboards/dashboards';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { QuerySourcesContext } from '@/contexts/query-sources-context';
 import { useSession } from '@/contexts/session-context';
 import { useLiveDocument } from '@/hooks/use-live-read';
 import { useMemberships } from '@/hooks/use-memberships';
@@ -62,7 +63,9 @@ export function DashboardLink({ dashboardId, children }: PropsWithChildren<{ das
   const scope = getAccountScope(userId);
   const memberships = useMemberships(userId);
   const selectedId = useSessionStore((state) => state.selection?.workspaceId);
-  const [isResolved, setIsResolved] = useState(false);
+  const isInPortal =
+    use(QuerySourcesContext)?.publishedDashboards.some(({ id }) => id === dashboardId) ?? false;
+  const [isResolved, setIsResolved] = useState(isInPortal);
   usePortalAsBackTarget(isResolved);
   const isValidId = idSchema.safeParse(dashboardId).success;
   const read = useLiveDocument(

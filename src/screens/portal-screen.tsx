@@ -15,6 +15,7 @@ import { GlobalFilterBar } from '@/dashboard/portal/global-filter-bar';
 import { PortalContent } from '@/dashboard/portal/portal-content';
 import { usePortalChoices } from '@/hooks/use-portal-choices';
 import { usePublishedDashboards } from '@/hooks/use-published-dashboards';
+import { useWasFocused } from '@/hooks/use-was-focused';
 import { spacing } from '@/theme/tokens';
 
 export function PortalScreen() {
@@ -22,8 +23,18 @@ export function PortalScreen() {
   const { workspace } = useWorkspace();
   const read = usePublishedDashboards();
   const hasChoices = usePortalChoices().isReady;
+  const wasFocused = useWasFocused();
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
+
+  // A link opens its dashboard over the portal, whose cards would be queried unseen.
+  if (!wasFocused) {
+    return (
+      <Screen title={workspace.name}>
+        <CardListSkeleton />
+      </Screen>
+    );
+  }
 
   if (!read.data?.length) {
     return (

@@ -37,18 +37,33 @@ function scheduleBatch(dispatch: () => void): void {
   pendingDispatches.push(dispatch);
 }
 
-function createLoader() {
+const widgetCalls = new Set<Promise<unknown>>();
+
+/** The answers in flight will ask for their forecasts too, and the server's reads are billed by the call. */
+function scheduleAfterWidgets(dispatch: () => void): void {
+  scheduleBatch(() =>
+    // After the other batches of this window have left.
+    queueMicrotask(() => {
+      if (widgetCalls.size === 0) dispatch();
+      else void Promise.allSettled(widgetCalls).then(() => scheduleBatch(dispatch));
+    }),
+  );
+}
+
+function createLoader(batchScheduleFn = scheduleBatch, calls?: Set<Promise<unknown>>) {
   const loader = new DataLoader<QueryRequest, QueryResult, string>(
     async (requests): Promise<(QueryResult | DomainError)[]> => {
       // The loader's cache only removes duplicates within one batch.
       loader.clearAll();
-      const response = await callServer('aggregate', { requests });
+      const call = callServer('aggregate', { requests });
+      calls?.add(call);
+      const response = await call.finally(() => calls?.delete(call));
       if (!('results' in response)) throw new Error('aggregate answered a batch without "results"');
       return response.results.map(toResultOrError);
     },
     {
       maxBatchSize: MAX_REQUESTS_PER_CALL,
-      batchScheduleFn: scheduleBatch,
+      batchScheduleFn,
       cacheKeyFn: (request) => hashKey([request]),
     },
   );
@@ -56,14 +71,17 @@ function createLoader() {
 }
 
 /** A batch returns when its slowest request does, so requests of different latency get separate loaders. */
-const loaders = { definitions: createLoader(), queries: createLoader(), background: createLoader() };
+const loaders = {
+  definitions: createLoader(),
+  queries: createLoader(scheduleBatch, widgetCalls),
+  forecasts: createLoader(scheduleAfterWidgets),
+  background: createLoader(),
+};
 
 function selectLoader(request: QueryRequest) {
   if (request.kind === 'definitions') return loaders.definitions;
-  const isBackgroundRequest =
-    ['findings', 'catalog'].includes(request.kind) ||
-    ('includesForecast' in request && request.includesForecast === true);
-  return isBackgroundRequest ? loaders.background : loaders.queries;
+  if ('includesForecast' in request && request.includesForecast) return loaders.forecasts;
+  return ['findings', 'catalog'].includes(request.kind) ? loaders.background : loaders.queries;
 }
 
 function addViewedMember<Request extends QueryRequest>(request: Request): Request {

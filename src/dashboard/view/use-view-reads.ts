@@ -5,6 +5,7 @@ import type { StoredWidget } from '@core/widgets/stored-widgets';
 
 import { useDatasetQueries, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
 
+import { usePrefetchedForecasts } from '../forecast/use-prefetched-forecasts';
 import { getDashboardQueries } from '../widget-query';
 import type { DashboardView } from './use-dashboard-view';
 
@@ -21,9 +22,11 @@ export function useViewReads(
   const deferred = useDeferredValue(useMemo(() => ({ widgets, view: latestView }), [widgets, latestView]));
   const view = deferred.widgets === widgets ? deferred.view : latestView;
   const isReady = view.isReady && widgets !== undefined;
-  const reads = useDatasetQueries(
-    useMemo(() => (isReady ? getDashboardQueries(widgets, view) : []), [isReady, widgets, view]),
+  const queries = useMemo(
+    () => (isReady ? getDashboardQueries(widgets, view) : []),
+    [isReady, widgets, view],
   );
+  const reads = useDatasetQueries(queries);
   usePrefetchedDatasetQueries(
     useMemo(
       () => (isReady ? view.getAdjacentPeriodQueries(visibleWidgets ?? []) : []),
@@ -31,6 +34,7 @@ export function useViewReads(
     ),
   );
   const isAnswered = isReady && reads.every(({ status }) => status !== 'loading');
+  usePrefetchedForecasts(queries, isAnswered ? reads : []);
 
   // The last answers count while new ones load, so that the filter bar keeps its layout.
   const [answered, setAnswered] = useState<{ view: DashboardView | null; mainDateNames: string[] | null }>({

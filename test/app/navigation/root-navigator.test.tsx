@@ -116,6 +116,19 @@ test("a dashboard link selects the dashboard's workspace", async () => {
   expect(useSessionStore.getState().selection.workspaceId).toBe('support');
 });
 
+test("a link to one of the portal's dashboards reads no document", async () => {
+  const dashboards = [{ ...SUPPORT_DOCUMENTS.dashboards[0], workspaceId: WORKSPACE.id }];
+  renderApp({ documents: { dashboards } });
+  await screen.findByText('Tickets');
+  const listen = jest.spyOn(liveSources, 'listenToSource');
+  listen.mockClear();
+
+  await openLink(DASHBOARD_LINK);
+
+  expect(await findHeading('Tickets')).toBeOnTheScreen();
+  expect(listen).not.toHaveBeenCalled();
+});
+
 test('a dashboard link that starts the app opens above the portal', async () => {
   Linking.getInitialURL.mockResolvedValueOnce(DASHBOARD_LINK);
 
