@@ -17,6 +17,8 @@ test('one switch adds a forecast to a line', { tag: '@forecast' }, async ({ page
   await getButton(sheet, 'Add').tap();
 
   await expect(sheet).toBeHidden();
-  await expect(page.getByText(/^Forecast for .+, likely .+ Past forecasts were off by/)).toBeVisible();
-  await expect(page.getByTestId('forecast-band')).toBeVisible();
+  // The sheet's preview stays in the page while the sheet slides away.
+  const tile = page.getByRole('region', { name: 'Amount by Day' });
+  await expect(tile.getByText(/^Forecast for .+, likely .+ Past forecasts were off by/)).toBeVisible();
+  await expect(tile.getByTestId('forecast-band')).toBeVisible();
 });
