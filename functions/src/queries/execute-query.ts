@@ -12,8 +12,8 @@ import {
   bindOwnMetricFilters,
 } from '../engine/metric-filters/bind-filters';
 import type { Predicate } from '../engine/predicates';
-import { liftToDateFilter } from '../engine/query/apply-window';
 import { planQuery, type QueryData } from '../engine/query/plan-query';
+import { liftToDateFilter } from '../engine/query/to-date-filter';
 import { runInTimeSlices } from '../platform/time-slices';
 import type { DataSource } from './data-source';
 import { loadBudgets } from './load-budgets';
@@ -54,12 +54,12 @@ async function bindCallerView(
  * Requests with equal `filters` get the same predicates, by whose identity the engine shares work. The query's own
  * metric filters move into `predicates` too, since they must read rows before the query can be planned.
  */
-export async function bindFilters<OwnQuery extends Pick<Query, 'filters' | 'window'>>(
-  ownQuery: OwnQuery,
+export async function bindFilters<Shape extends QueryShape>(
+  ownQuery: Query<Shape>,
   source: DataSource,
   filters: readonly Filter[],
   scans: ScanCache,
-): Promise<BoundFilters & { boundQuery: OwnQuery }> {
+): Promise<BoundFilters & { boundQuery: Query<Shape> }> {
   const { predicates, header } = await memoizeOn(source, JSON.stringify(filters), () =>
     bindCallerView(source, filters, scans),
   );

@@ -15,6 +15,8 @@ const DAYS = createTable(
 const LAST_MONTH_PERIOD = createPeriodFilter(DATE_PRESETS.lastMonth);
 const EARLIER_PERIOD = createPeriodFilter({ from: '2025-06-01', to: '2025-06-30' });
 const YEAR_TO_DATE = filterRelative('day', DATE_PRESETS.yearToDate);
+const ONES = filterIn('amount', 1);
+const REVENUE = { type: 'kpi', measure: 'amount', aggregation: 'sum' };
 
 /** Every date has the amount 1, and the fiscal year starts in April. */
 function queryKpi(filter, ownRange = DATE_PRESETS.yearToDate, sourceOptions = {}) {
@@ -36,17 +38,32 @@ describe("a widget's own year-to-date filter", () => {
   });
 
   it.each([
-    ['follows it for a viewer to whom another widget shows all dates', [], 91],
-    ['withholds earlier years if every widget has it', [YEAR_TO_DATE], 0],
-    ['withholds them if the other widget shows only some rows', [filterIn('amount', 2)], 0],
-  ])('%s', async (_name, localFilters, expectedRowCount) => {
-    const widgets = [[YEAR_TO_DATE], localFilters].map((filters) => ({
-      type: 'kpi',
-      aggregation: 'count',
-      localFilters: filters,
-    }));
-    const { rowCount } = await queryKpi(EARLIER_PERIOD, undefined, { openNames: ['day'], widgets });
-    expect(rowCount).toBe(expectedRowCount);
+    ['follows it for a viewer to whom another widget shows the measure for all dates', {}, {}, 91],
+    [
+      'follows it under a filter that both widgets have',
+      { localFilters: [ONES] },
+      { localFilters: [ONES] },
+      91,
+    ],
+    ['withholds earlier years if every widget has it', {}, { localFilters: [YEAR_TO_DATE] }, 0],
+    ['withholds them if the other widget shows only some rows', {}, { localFilters: [ONES] }, 0],
+    ['withholds them if the other widget shows another measure', {}, { aggregation: 'count' }, 0],
+    ['withholds them under a filter on a closed field', { localFilters: [ONES] }, {}, 0],
+    ['withholds their breakdown by a closed field', { type: 'bar', dimension: 'amount' }, {}, 0],
+    ['withholds their single rows', { type: 'table', options: { columns: ['day', 'amount'] } }, {}, 0],
+  ])('%s', async (_name, own, other, expectedRowCount) => {
+    const widget = { ...REVENUE, ...own, localFilters: [YEAR_TO_DATE, ...(own.localFilters ?? [])] };
+    const widgets = [widget, { ...REVENUE, ...other }];
+    const source = createFilterSource(DAYS, {
+      today: TODAY,
+      fiscalYearStartMonth: 4,
+      openNames: ['day'],
+      widgets,
+    });
+    const result = await executeQuery(createWidgetQuery(widget), source, [EARLIER_PERIOD], {
+      scans: createScanCache(),
+    });
+    expect(result.rowCount).toBe(expectedRowCount);
   });
 
   it('ends with the period where it withholds earlier years', async () => {

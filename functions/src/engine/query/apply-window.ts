@@ -1,8 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { findField } from '@core/datasets/fields';
 import { DomainError } from '@core/errors/domain-error';
-import type { Filter } from '@core/queries/filters';
 import type { Query } from '@core/queries/query';
 import {
   addPeriods,
@@ -12,14 +8,13 @@ import {
   getPeriodStart,
   type Interval,
 } from '@core/time/calendar';
-import { hasQuery } from '@core/widgets/widgets';
 
 import { intersectAdmittedDays } from '../charts/date-scope';
-import type { FilterSource } from '../metric-filters/bound-metric';
 import { hasTimeOperand, type Predicate } from '../predicates';
 import { formatDayRange, type Range } from '../ranges';
 import { hasType } from '../table';
 import type { QueryScope } from './plan';
+import { findToDateFilter } from './to-date-filter';
 
 /** Under a period that is still running, such as this year, the last of the window's periods is today's. */
 function resolveWindow({ unit, count }: Interval, period: Range, calendar: Calendar): Range {
@@ -30,48 +25,6 @@ function resolveWindow({ unit, count }: Interval, period: Range, calendar: Calen
     from: Math.max(FIRST_DAY, addPeriods(getPeriodStart(lastDay, unit, calendar), unit, 1 - count)),
     to: Math.min(periodEnd, getPeriodEnd(lastDay, unit, calendar)),
   };
-}
-
-/** An own filter such as "Year to date" on the field of the caller's period, and the window that it stands for. */
-function findToDateFilter(
-  ownFilters: readonly Filter[],
-  predicates: readonly Predicate[],
-): { filter: Filter; window: Interval } | undefined {
-  const period = predicates.find(({ isPeriod }) => isPeriod);
-  if (!period) return undefined;
-  const filter = ownFilters.find(
-    ({ field, relative, exclude }) =>
-      relative?.end === 'today' &&
-      relative.count === 1 &&
-      relative.unit !== 'day' &&
-      !exclude &&
-      findField([period.field], field),
-  );
-  return filter?.relative && { filter, window: { unit: filter.relative.unit, count: 1 } };
-}
-
-/** Whether some widget already shows the caller every row that passes `filters`. */
-async function canSeeRows(filters: readonly Filter[], source: FilterSource): Promise<boolean> {
-  if (source.canBuild) return true;
-  const isAmongFilters = (filter: Filter) => filters.some((other) => isDeepStrictEqual(filter, other));
-  return (await source.readWidgets()).some(
-    (widget) => hasQuery(widget) && widget.localFilters.every(isAmongFilters),
-  );
-}
-
-/**
- * `query` with a window in place of its own filter such as "Year to date", so that it follows the period into
- * earlier years. The filter stays if it is what withholds those dates from the caller, and the period only ends it.
- */
-export async function liftToDateFilter<OwnQuery extends Pick<Query, 'filters' | 'window'>>(
-  query: OwnQuery,
-  predicates: readonly Predicate[],
-  source: FilterSource,
-): Promise<OwnQuery> {
-  const toDate = query.window ? undefined : findToDateFilter(query.filters, predicates);
-  if (!toDate) return query;
-  const filters = query.filters.filter((filter) => filter !== toDate.filter);
-  return (await canSeeRows(filters, source)) ? { ...query, filters, window: toDate.window } : query;
 }
 
 /**
