@@ -4,7 +4,7 @@ import { type Aggregate, aggregateRows } from '../aggregate';
 import { getQuotientParts, type Metric } from '../metrics/metric';
 import type { Selection } from '../selection';
 import type { Grouping, Table } from '../table';
-import { mapGroups, sumGroups, toGroupValues } from './group-values';
+import { addGroups, mapGroups, sumGroups, toGroupValues } from './group-values';
 import { computeTypicalRows, findPlainMeasure } from './typical-rows';
 
 export interface Periods<Value> {
@@ -80,18 +80,24 @@ export function computeGroupTotals(
 
 export function toShares(weights: number[]): number[] {
   const total = sumGroups(weights);
-  return mapGroups(weights, (weight) => weight / total || 0);
+  const shares = weights.slice();
+  for (let group = 0; group < shares.length; group++) shares[group] = weights[group]! / total || 0;
+  return shares;
 }
 
 /** Each group's fraction of the rows of both periods. */
 export function computeRowShares({ previous, current }: Periods<GroupTotals>): number[] {
-  return toShares(mapGroups(previous.rowCounts, (rowCount, group) => rowCount + current.rowCounts[group]!));
+  return toShares(addGroups(previous.rowCounts, current.rowCounts));
 }
 
 /** Averages change alike if each moves by the same percentage or, where some are negative, the same amount. */
 function computeExpectedShares(weights: number[], previousValues: number[]): number[] {
-  const weighted = mapGroups(weights, (weight, group) => weight * previousValues[group]! || 0);
-  return weighted.some((value) => value < 0) || sumGroups(weighted) === 0 ? weights : toShares(weighted);
+  const weighted = weights.slice();
+  for (let group = 0; group < weighted.length; group++) {
+    weighted[group] = weights[group]! * previousValues[group]! || 0;
+    if (weighted[group]! < 0) return weights;
+  }
+  return sumGroups(weighted) === 0 ? weights : toShares(weighted);
 }
 
 /** Sums change alike if each moves by the same percentage or, where signs cancel as in a profit, by its share of the rows. */
@@ -99,11 +105,16 @@ export function computeAdditiveContributions(
   { previous, current }: Periods<number[]>,
   rowCounts: number[],
 ): Contributions {
-  const magnitudes = mapGroups(previous, (value) => Math.abs(value) || 0);
+  const magnitudes = previous.slice();
+  const values = current.slice();
+  for (let group = 0; group < values.length; group++) {
+    magnitudes[group] = Math.abs(previous[group]!) || 0;
+    values[group] = (current[group]! || 0) - (previous[group]! || 0);
+  }
   const previousSum = sumGroups(previous);
   const netSum = sumGroups(current) * previousSum < 0 ? 0 : Math.abs(previousSum);
   return {
-    values: mapGroups(current, (value, group) => (value || 0) - (previous[group]! || 0)),
+    values,
     expectedShares: toShares(netSum < MIN_NET_SHARE * sumGroups(magnitudes) ? rowCounts : magnitudes),
   };
 }
@@ -145,12 +156,12 @@ export function weighOwnChanges(
   { previous, current }: Periods<number[]>,
   rowShares: number[],
 ): Contributions {
-  const changes = mapGroups(current, (value, group) => value - previous[group]!);
-  const shares = toShares(
-    mapGroups(rowShares, (share, group) => (Number.isFinite(changes[group]) ? share : 0)),
-  );
-  return {
-    values: mapGroups(shares, (share, group) => share * changes[group]! || 0),
-    expectedShares: computeExpectedShares(shares, previous),
-  };
+  const weights = rowShares.slice();
+  for (let group = 0; group < weights.length; group++)
+    if (!Number.isFinite(current[group]! - previous[group]!)) weights[group] = 0;
+  const shares = toShares(weights);
+  const values = shares.slice();
+  for (let group = 0; group < values.length; group++)
+    values[group] = shares[group]! * (current[group]! - previous[group]!) || 0;
+  return { values, expectedShares: computeExpectedShares(shares, previous) };
 }

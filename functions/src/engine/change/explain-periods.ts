@@ -5,7 +5,7 @@ import type { Calendar, DateRange } from '@core/time/calendar';
 
 import type { Metric } from '../metrics/metric';
 import { formatDayRange, parseDayRange, type Range } from '../ranges';
-import { filterRows, type Selection } from '../selection';
+import { filterRows, narrowSelection, type Selection } from '../selection';
 import type { Steps } from '../steps';
 import type { DateColumn, Table } from '../table';
 import { alignGivenRanges } from '../time/align-ranges';
@@ -33,6 +33,8 @@ type ChangeData = Omit<ChangeResult, keyof FilteredResult | 'dateField' | 'metri
 
 /** Five Fridays against four. A change between periods that differ more is not called usual. */
 const MAX_LENGTH_RATIO = 1.25;
+/** Of both periods. Up to here, a pre-aggregate for every field takes longer to build than dozens of explanations save. */
+const MAX_SCANNED_ROW_COUNT = 200_000;
 
 function getLengthRatio({ cadence }: DateProfile, { previous, current }: Periods<Range>): number {
   const ratio = countExpectedDays(cadence, current) / countExpectedDays(cadence, previous);
@@ -42,7 +44,7 @@ function getLengthRatio({ cadence }: DateProfile, { previous, current }: Periods
 /** Explains the change between two date ranges, after cutting them alike if the data ends inside one. */
 export function* explainPeriods(query: PeriodChangeQuery): Steps<ChangeData> {
   const { table, metric, calendar, dateColumn, selection } = query;
-  const selectRange = (range: Range) => {
+  const filterByRange = (range: Range) => {
     const { from, to } = formatDayRange(range);
     return filterRows(selection, dateColumn, { op: 'between', values: [from, to], isExcluded: false });
   };
@@ -51,8 +53,12 @@ export function* explainPeriods(query: PeriodChangeQuery): Steps<ChangeData> {
   const requestedRanges = mapPeriods(query.ranges, parseDayRange);
   const alignedRanges = profile && alignGivenRanges({ profile, calendar }, requestedRanges, query.cutsAlike);
   const ranges = alignedRanges ?? requestedRanges;
+  const rowCount = filterByRange(ranges.previous).rows.length + filterByRange(ranges.current).rows.length;
+  const selectRange = (range: Range) =>
+    rowCount > MAX_SCANNED_ROW_COUNT
+      ? filterByRange(range)
+      : narrowSelection(filterByRange(range), 'scanned', (rows) => rows);
   const selections = mapPeriods(ranges, selectRange);
-  const rowCount = selections.previous.rows.length + selections.current.rows.length;
   const references = alignedRanges ? listReferenceRanges({ profile, calendar }, alignedRanges, rowCount) : [];
   const earlierRanges = alignedRanges ? listEarlierRanges({ profile, calendar }, alignedRanges) : [];
 

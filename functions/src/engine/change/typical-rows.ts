@@ -1,6 +1,5 @@
 // A few large rows make the mean of skewed amounts erratic. The mean of their logarithms stays near normal.
 import type { AggregateName } from '@core/queries/aggregations';
-import { mean } from 'd3-array';
 
 import type { GroupedRows } from '../aggregations/aggregate-function';
 import { decodeFixedPoint } from '../fixed-point';
@@ -17,14 +16,25 @@ const AGGREGATE_NAMES: AggregateName[] = ['sum', 'avg'];
 const LINEAR_SHARE = 0.2;
 const DECIMAL_PLACES = 4;
 
+/** NaN is skipped. */
+function computeMeanMagnitude(values: Float64Array): number {
+  let total = 0;
+  let count = 0;
+  for (let row = 0; row < values.length; row++) {
+    if (Number.isNaN(values[row])) continue;
+    total += Math.abs(values[row]!);
+    count++;
+  }
+  return total / count;
+}
+
 const compressValues = memoizeByColumn(({ values }: NumberColumn): NumberColumn => {
-  const unit = LINEAR_SHARE * (mean(values, Math.abs) || 1);
+  const unit = LINEAR_SHARE * (computeMeanMagnitude(values) || 1);
   const precision = 10 ** DECIMAL_PLACES;
-  return {
-    type: 'number',
-    values: values.map((value) => Math.round(precision * Math.asinh(value / unit)) / precision),
-    decimalPlaces: DECIMAL_PLACES,
-  };
+  const compressed = new Float64Array(values.length);
+  for (let row = 0; row < values.length; row++)
+    compressed[row] = Math.round(precision * Math.asinh(values[row]! / unit)) / precision;
+  return { type: 'number', values: compressed, decimalPlaces: DECIMAL_PLACES };
 });
 
 /** The measure of a metric that is one plain sum or average. */
