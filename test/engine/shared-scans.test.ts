@@ -7,7 +7,7 @@ import { count, max, mean, min, range, rollups, sort, sum } from 'd3-array';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 
-import { createTable, filterBetween, runSummary } from './support/run-widget';
+import { createTable, filterBetween, filterIn, runSummary } from './support/run-widget';
 
 const SCAN_CACHE_BYTES = vi.hoisted(() => 100_000);
 
@@ -86,6 +86,17 @@ it('sums the rows once for groupings that are often scanned together', () => {
   for (const dimension of DIMENSIONS)
     runSummary(table, { dimensions: [dimension], metrics: ['sum([amount])'] }, { scans });
   expect(sumRows).toHaveBeenCalledTimes(1);
+});
+
+it('sums a few selected rows exactly beside a value that needs more digits', () => {
+  const rows = [['A', 0.1], ['A', 0.2], ['A', null], ...range(100).map(() => ['B', 1e20])];
+  const table = createTable({ region: 'text', amount: 'number' }, rows);
+  const { totals } = runSummary(
+    table,
+    { metrics: ['sum([amount])', 'avg([amount])'] },
+    { filters: [filterIn('region', 'A')] },
+  );
+  expect(totals).toEqual([0.3, 0.15]);
 });
 
 it('drops only the oldest scans of a call that exceeds its budget', () => {

@@ -61,7 +61,7 @@ function encodeSingleLimb(values: Float64Array, scale: number): Int32Array | nul
  * A blank becomes 0. Calculated quotients have more digits than their column's `decimalPlaces`; the guard limb
  * keeps the next nine, so that three thirds add up to 1.
  */
-function encodeValues(values: Float64Array, decimalPlaces: number): FixedPoint<Int32Array> {
+export function encodeValues(values: Float64Array, decimalPlaces: number): FixedPoint<Int32Array> {
   const places = Math.min(decimalPlaces, MAX_PLACES);
   const scale = POWERS_OF_TEN[places] ?? NaN;
   const singleLimb = encodeSingleLimb(values, scale);

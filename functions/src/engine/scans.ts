@@ -1,7 +1,14 @@
 // Each scan reduces a selection to one state per group: from a pre-aggregate if one serves it, and otherwise from the
 // rows. Its result is shared, so never modify it.
 import { BLANK_CODE, groupByValue } from './dictionary';
-import { addFixedPoints, compactLimbSums, encodeFixedPoint, type FixedPoint } from './fixed-point';
+import {
+  addFixedPoints,
+  compactLimbSums,
+  encodeFixedPoint,
+  encodeValues,
+  type FixedPoint,
+} from './fixed-point';
+import { gatherRows } from './gather-buffer';
 import {
   accumulateRowCounts,
   COUNT_REDUCER,
@@ -11,12 +18,15 @@ import {
   SUM_REDUCER,
 } from './kernels/accumulate';
 import { sortRowsByCode } from './kernels/sort-rows';
+import { takeNumbers } from './kernels/take-rows';
 import { encodeBlocks, type RowRange } from './lineage';
 import { getObjectId, getOrEncode, memoizeByColumn } from './memoize';
 import { countPreaggregatedRows, selectParts } from './preaggregates/select-parts';
 import { createListedPart, type ScanPart } from './scan-parts';
 import { type Selection, shareScan } from './selection';
 import { type Column, getRowCount, type Grouping, type NumberColumn } from './table';
+
+const MAX_FEW_ROWS_SHARE = 1 / 16;
 
 /** All groupings with a single group are equal. */
 export function getGroupingId({ codes, groupCount }: Grouping): number | string {
@@ -114,9 +124,27 @@ function sumPart(part: ScanPart, { groupCount }: Grouping, column: NumberColumn)
   return { limbs, places: values.places };
 }
 
+/** Encodes only the selected values. After a load, encoding the whole column would take most of the query's time. */
+function sumFewRows(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {
+  const values = shareScan(selection, `limbs:${getObjectId(column)}`, () =>
+    encodeValues(takeNumbers(column.values, selection.rows), column.decimalPlaces),
+  );
+  const { codes } = gatherRows(selection, grouping, null);
+  const limbs = values.limbs.map((limb) => {
+    const sums = createStates(SUM_REDUCER, grouping.groupCount);
+    SUM_REDUCER.reduceRows(sums, codes, [0, codes.length], limb);
+    return sums;
+  });
+  return { limbs, places: values.places };
+}
+
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {
   return runScan(selection, grouping, { name: 'scan-sums', column }, (parts) => {
-    const { limbs, places } = parts.map((part) => sumPart(part, grouping, column)).reduce(addFixedPoints);
+    const { listedRowCount = Infinity } = parts[0]!;
+    const hasFewRows = listedRowCount <= MAX_FEW_ROWS_SHARE * column.values.length;
+    const { limbs, places } = hasFewRows
+      ? sumFewRows(selection, grouping, column)
+      : parts.map((part) => sumPart(part, grouping, column)).reduce(addFixedPoints);
     return { limbs: compactLimbSums(limbs), places };
   });
 }
