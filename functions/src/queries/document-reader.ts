@@ -22,7 +22,7 @@ interface DocumentRequest {
 interface KnownDocument {
   value: object;
   updateTime: Timestamp;
-  /** When Firestore last confirmed `value`, in epoch milliseconds. */
+  /** When a read last found it unchanged, in epoch milliseconds. 0 until then, so a busy one is never recent. */
   confirmedAt: number;
 }
 
@@ -54,7 +54,7 @@ function storeDocument({ schema, ref }: DocumentRequest, snapshot: DocumentSnaps
   if (!snapshot.updateTime) return null;
   try {
     const value = parseDocument(schema, snapshot);
-    knownDocuments.set(ref.path, { value, updateTime: snapshot.updateTime, confirmedAt: Date.now() });
+    knownDocuments.set(ref.path, { value, updateTime: snapshot.updateTime, confirmedAt: 0 });
     return value;
   } catch (cause) {
     return new Error(`Document ${ref.path} is invalid`, { cause });

@@ -17,7 +17,7 @@ import { type Caller, defineCallable } from '../platform/callable';
 import { toDomainError } from '../platform/errors';
 import { consumeInstanceRateLimit, type RateLimit } from '../platform/rate-limit';
 import { createResponseSizeCheck } from '../platform/response-size';
-import { answerOnCurrentDocuments, type DocumentReader } from './document-reader';
+import { answerOnCurrentDocuments, createDocumentReader, type DocumentReader } from './document-reader';
 import { queryDatasets, queryRestrictions } from './handlers/access';
 import { queryCatalog } from './handlers/catalog';
 import { queryChange } from './handlers/change';
@@ -123,17 +123,32 @@ function answerBatch(requests: unknown[], getContext: ContextResolver): Promise<
   );
 }
 
+function isWidgetRequest(input: unknown): boolean {
+  return typeof input === 'object' && input !== null && (!('kind' in input) || input.kind === 'widget');
+}
+
+/** Only widgets start before their documents are confirmed. Other kinds may take seconds, too long to risk twice. */
+function answerCall<Result>(
+  caller: Caller,
+  requests: unknown[],
+  answer: (getContext: ContextResolver) => Promise<Result>,
+): Promise<Result> {
+  const answerWith = (readDocument: DocumentReader) => answer(createContextResolver(caller, readDocument));
+  return requests.every(isWidgetRequest)
+    ? answerOnCurrentDocuments(answerWith)
+    : answerWith(createDocumentReader());
+}
+
 /** One function answers every query, so that all of them share an instance's column cache. */
 export function createQueryFunctions(options: CallableOptions = AGGREGATE_OPTIONS) {
   const aggregate = defineCallable(
     'aggregate',
     async (input, caller) => {
       consumeInstanceRateLimit(QUERY_LIMIT, caller.userId);
-      const answerCall = <Result>(answer: (getContext: ContextResolver) => Promise<Result>) =>
-        answerOnCurrentDocuments((readDocument) => answer(createContextResolver(caller, readDocument)));
-      if (!('requests' in input)) return answerCall((getContext) => answerRequest(input, getContext));
+      if (!('requests' in input))
+        return answerCall(caller, [input], (getContext) => answerRequest(input, getContext));
       const { requests } = parseInput(queryBatchSchema, input);
-      const results = await answerCall((getContext) => answerBatch(requests, getContext));
+      const results = await answerCall(caller, requests, (getContext) => answerBatch(requests, getContext));
       if (results.some((result) => 'error' in result && result.error.reason === 'notMember'))
         await requireAccount(caller.userId);
       return { results };

@@ -10,10 +10,11 @@ afterEach(() => {
   vi.useRealTimers();
 });
 
-/** A team whose viewer has just queried a published total of 22. */
+/** A team whose viewer has just queried a published total of 22 twice, which makes its documents recent. */
 async function setUpRecentCall() {
   const team = await setUpGroup();
   const orders = await publishOrders(team);
+  await orders.queryTotal(team.viewer);
   await orders.queryTotal(team.viewer);
   return { ...team, ...orders, queryAgain: () => orders.queryTotal(team.viewer) };
 }
@@ -47,6 +48,7 @@ describe('the very next call', () => {
   test('is answered once the dashboard is published again', async () => {
     const { owner, dashboardId, queryAgain } = await setUpRecentCall();
     await owner.call('setDashboardState', { dashboardId, state: 'draft' });
+    await Promise.allSettled([queryAgain()]);
     await expect(queryAgain()).rejects.toThrow();
     await owner.call('setDashboardState', { dashboardId, state: 'published' });
     expect(await queryAgain()).toBe(22);
@@ -97,6 +99,13 @@ describe('round trips', () => {
       { collections, isWhole: false },
       { collections: ['datasets'], isWhole: true },
     ]);
+  });
+
+  test('one reads the documents whole after a call that found a change', async () => {
+    const { datasetId, queryAgain } = await setUpRecentCall();
+    await getDatabase().doc(`datasets/${datasetId}`).update({ name: 'Renamed' });
+    await queryAgain();
+    expect(await recordRoundTrips(queryAgain)).toEqual([{ collections, isWhole: true }]);
   });
 
   test('one reads older documents whole', async () => {
