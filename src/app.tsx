@@ -8,6 +8,7 @@ import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { deviceCache } from '@/lib/cache/entries';
 import { type FirebaseSettings, initializeFirebase } from '@/lib/firebase';
 import { queryClient } from '@/lib/query-client';
 import { AccountProviders } from '@/navigation/account-providers';
@@ -21,7 +22,8 @@ import { loadFonts, useHasFonts } from '@/theme/fonts';
 import { watchReducedMotion } from '@/theme/reduced-motion';
 import { ThemeContext, useChosenTheme } from '@/theme/use-theme';
 
-function App() {
+/** `onReady` reports that the first screen is mounted. */
+function App({ onReady }: { onReady: () => void }) {
   const theme = useChosenTheme();
   const hasFonts = useHasFonts();
   const session = useSessionStore((state) => state.session);
@@ -31,10 +33,10 @@ function App() {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style={theme.isDark ? 'light' : 'dark'} />
           <QueryClientProvider client={queryClient}>
-            <AppErrorBoundary onError={SplashScreen.hide}>
+            <AppErrorBoundary onError={onReady}>
               {hasFonts && session !== undefined && (
                 <AccountProviders session={session}>
-                  <RootNavigator isSignedIn={session !== null} onReady={SplashScreen.hide} />
+                  <RootNavigator isSignedIn={session !== null} onReady={onReady} />
                 </AccountProviders>
               )}
             </AppErrorBoundary>
@@ -56,7 +58,16 @@ export function createApp(settings: FirebaseSettings): ComponentType {
   watchReducedMotion();
   initializeFirebase(settings);
   watchNetwork();
+  const resumeCacheChanges = deviceCache.pauseChanges();
   maintainCache();
   void watchSession();
-  return App;
+
+  function finishStart(): void {
+    SplashScreen.hide();
+    // In a later task, so that the first screen is drawn before the cache's index is read.
+    setTimeout(resumeCacheChanges);
+  }
+  return function Root() {
+    return <App onReady={finishStart} />;
+  };
 }

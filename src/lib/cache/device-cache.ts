@@ -69,12 +69,19 @@ export class DeviceCache {
   private limitBytes = Infinity;
   /** Changes run one at a time. Reads do not wait for them, so start-up does not wait for the index. */
   private lastChange: Promise<void> = Promise.resolve();
+  private indexLoad: Promise<void> | undefined;
 
   constructor(
     private readonly storage: AsyncStorageStatic,
     private readonly files: FileStore,
-  ) {
-    void this.enqueueChange(() => this.loadIndex());
+  ) {}
+
+  /** Holds back changes, and the loading of the index that they need, until the returned function is called. */
+  pauseChanges(): () => void {
+    let resume = () => {};
+    const resumption = new Promise<void>((resolve) => (resume = resolve));
+    this.lastChange = this.lastChange.then(() => resumption);
+    return resume;
   }
 
   async read<Data>(address: CacheAddress, schema: z.ZodType<Data>): Promise<CacheEntry<Data> | null> {
@@ -180,7 +187,7 @@ export class DeviceCache {
   }
 
   async getUsedBytes(): Promise<number> {
-    await this.lastChange;
+    await this.enqueueChange(() => undefined);
     return this.sumUsedBytes();
   }
 
@@ -199,7 +206,10 @@ export class DeviceCache {
 
   private enqueueChange(change: () => void | Promise<void>): Promise<void> {
     // The app works without its cache, so a storage failure must not stop later changes or reach a screen.
-    this.lastChange = this.lastChange.then(change).catch(() => undefined);
+    this.lastChange = this.lastChange
+      .then(() => (this.indexLoad ??= this.loadIndex().catch(() => undefined)))
+      .then(change)
+      .catch(() => undefined);
     return this.lastChange;
   }
 

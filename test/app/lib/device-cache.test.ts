@@ -71,6 +71,18 @@ test('entries count towards the size even if the index was never saved', async (
   expect(await createCache().getUsedBytes()).toBe(await cache.getUsedBytes());
 });
 
+test('a change that is made while changes are paused is applied afterwards', async () => {
+  const cache = createCache();
+  const resumeChanges = cache.pauseChanges();
+  const write = writeEntries(cache, ['a']);
+  expect(await findCachedKeys(cache, ['a'])).toEqual([]);
+
+  resumeChanges();
+  await write;
+
+  expect(await findCachedKeys(cache, ['a'])).toEqual(['a']);
+});
+
 test('a pinned entry is not evicted, however old', async () => {
   const cache = createCache();
   await cache.setLimit(TWO_ENTRY_LIMIT_BYTES);
