@@ -28,23 +28,34 @@ interface RowTilesProps {
   onHeightChange: (rowKey: string, height: number) => void;
 }
 
+function estimateSpacedHeight(row: StoredWidget[]): number {
+  return estimateRowHeight(row) + spacing.md;
+}
+
+/** Reserved space is not measured, since each report makes every row check whether it is on screen. */
 const RowTiles = memo(function RowTiles({ widgets, view, onHeightChange }: RowTilesProps) {
   return (
     <View
-      onLayout={(event) => onHeightChange(getRowKey(widgets), event.nativeEvent.layout.height)}
       aria-busy={view === null}
-      style={[styles.row, !view && { height: estimateRowHeight(widgets) + spacing.md }]}
+      collapsable={false}
+      style={!view && { height: estimateSpacedHeight(widgets) }}
     >
-      {view &&
-        widgets.map((widget) => (
-          <View key={widget.id + widget.key} testID="widget-slot" style={styles.slot}>
-            {isSupported(widget) ? (
-              <StackedWidget widget={widget} view={view} />
-            ) : (
-              <UnsupportedTile widget={widget} />
-            )}
-          </View>
-        ))}
+      {view && (
+        <View
+          onLayout={(event) => onHeightChange(getRowKey(widgets), event.nativeEvent.layout.height)}
+          style={styles.row}
+        >
+          {widgets.map((widget) => (
+            <View key={widget.id + widget.key} testID="widget-slot" style={styles.slot}>
+              {isSupported(widget) ? (
+                <StackedWidget widget={widget} view={view} />
+              ) : (
+                <UnsupportedTile widget={widget} />
+              )}
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 });
@@ -69,7 +80,7 @@ interface WidgetRowProps extends ViewProps {
 }
 
 function selectVisibleRows(rows: StoredWidget[][], state: ScrollState): RowRange {
-  const heights = rows.map((row) => state.rowHeights[getRowKey(row)] ?? estimateRowHeight(row));
+  const heights = rows.map((row) => state.rowHeights[getRowKey(row)] ?? estimateSpacedHeight(row));
   return findVisibleRows(heights, state.offset - HEADER_HEIGHT, state.viewportHeight);
 }
 
