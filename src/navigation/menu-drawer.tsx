@@ -89,7 +89,11 @@ export function MenuDrawer({ isEnabled, children }: PropsWithChildren<{ isEnable
         </View>
       </View>
       {hasDrawer && (
-        <View aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}>
+        <View
+          aria-hidden={!isOpen}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, !isOpen && styles.inert]}
+        >
           <DrawerLayout isOpen={isOpen} width={MENU_WIDTH + insets.right} menu={isEnabled && <Menu />} />
         </View>
       )}
