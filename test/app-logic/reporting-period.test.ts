@@ -21,6 +21,7 @@ import { EMPTY_VIEW, setFilters } from '@/stores/view-state';
 import { listDefaultFilters } from '@core/dashboards/default-filters';
 import { formatChangeStatement, stateChange, stateYearChange } from '@core/wording/change-statement';
 import { getTargetProgress } from '@core/wording/target-progress';
+import { describeKpi } from '@core/wording/describe-kpi';
 import { createWidgetPresenter } from '@core/wording/widget-presenter';
 
 const calendar = { today: parseIsoDate(TODAY), weekStart: 'monday' };
@@ -141,6 +142,17 @@ describe('a KPI', () => {
       '+3.3% vs\u00a0Nov\u00a02026',
       '+100% vs\u00a0Dec\u00a02025',
     ]);
+  });
+
+  it('puts the target of the total before a period that only the change from last year names', () => {
+    const presenter = presentKpi([], { addsPreviousYear: true, target: 60 });
+    const yearOnly = { ...presenter, result: { ...presenter.result, comparison: undefined } };
+
+    expect(describeKpi(yearOnly)).toMatchObject({
+      statement: null,
+      yearStatement: { period: { name: expect.any(String) } },
+      isTargetFirst: true,
+    });
   });
 
   it('states no change if the reader compares with the target', () => {

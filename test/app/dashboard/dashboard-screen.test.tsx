@@ -7,10 +7,18 @@ import { getCalendar } from '@core/time/time-zone';
 import { createDailyRows } from '@test/engine/support/run-widget';
 
 import { arrangeWidgetRows } from '@/dashboard/widget-rows';
+import { queryClient } from '@/lib/query-client';
 import { WidgetScreen } from '@/screens/widget-screen';
 
 import { setOffline, WORKSPACE } from '../support/render';
-import { createQueryHandler, createWidgetDocuments, DASHBOARD, renderDashboard } from './render-dashboard';
+import {
+  createQueryHandler,
+  createWidgetDocuments,
+  DASHBOARD,
+  layOutPlot,
+  renderDashboard,
+  selectPointFromEnd,
+} from './render-dashboard';
 
 jest.useFakeTimers({ now: Date.parse('2026-12-31T12:00Z') });
 
@@ -104,6 +112,29 @@ describe('dashboard screen', () => {
     fireEvent(bar, 'longPress');
 
     expect((await screen.findAllByLabelText('South: 7, 100%'))[0]).toBeOnTheScreen();
+    await waitFor(() => expect(callServer).toHaveBeenCalledTimes(3));
+  });
+
+  it('asks for the other tiles in one call after a drill-down that was loaded ahead', async () => {
+    const { callServer } = await renderDashboard(Array(20).fill(BAR), ROWS);
+    fireEvent.press((await screen.findAllByLabelText(/^South: 7/))[0]);
+    await waitFor(() => expect(callServer).toHaveBeenCalledTimes(2));
+    const prefetchedCount = callServer.mock.lastCall[1].requests.length;
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    fireEvent.press(screen.getByText('Drill down'));
+
+    await waitFor(() => expect(callServer).toHaveBeenCalledTimes(3));
+    expect(callServer.mock.lastCall[1].requests).toHaveLength(20 - prefetchedCount);
+  });
+
+  it.each(['line', 'bar'])('loads the drill-down of a period while a %s shows its tooltip', async (type) => {
+    const { callServer } = await renderDashboard([{ type, dimension: 'day' }], ROWS);
+    await layOutPlot();
+    selectPointFromEnd();
+
+    await waitFor(() => expect(callServer).toHaveBeenCalledTimes(2));
+    expect(callServer.mock.lastCall[1].requests).toMatchObject([{ filters: [{ scope: 'drill' }] }]);
   });
 
   it('keeps the old numbers under a spinner while a drill-down loads', async () => {
