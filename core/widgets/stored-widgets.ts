@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { type WidgetDefinition, widgetDefinitionSchema, widgetPlacementSchema } from './widgets';
+import { getTypeSchema, WIDGET_TYPES } from './widget-types';
+import { type WidgetDefinition, widgetPlacementSchema } from './widgets';
 
 /** Stands in for a definition with a type, property or value that this release does not know. */
 interface UnsupportedDefinition {
@@ -35,7 +36,8 @@ function isParsedWithoutLoss(stored: Record<string, unknown>, definition: Widget
 }
 
 function parseStoredDefinition(stored: Record<string, unknown>): StoredDefinition {
-  const { data: definition } = widgetDefinitionSchema.safeParse(stored);
+  const type = WIDGET_TYPES.find((knownType) => knownType === stored.type);
+  const definition = type && getTypeSchema(type).safeParse(stored).data;
   if (definition && isParsedWithoutLoss(stored, definition)) return definition;
   return { type: 'unsupported', title: typeof stored.title === 'string' ? stored.title : '' };
 }

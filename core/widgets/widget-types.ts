@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { DomainError } from '../errors/domain-error';
 import type { Query } from '../queries/query';
@@ -20,46 +20,6 @@ import { buildTableQuery, TABLE_TRAITS, tableSchema } from './types/table';
 import { textSchema } from './types/text';
 import { buildWaterfallQuery, WATERFALL_TRAITS, waterfallSchema } from './types/waterfall';
 
-/** In the gallery's order. `firestore.rules` lists the same types. */
-export const widgetUnionSchema = z.discriminatedUnion('type', [
-  lineSchema,
-  barSchema,
-  kpiSchema,
-  tableSchema,
-  imageSchema,
-  summarySchema,
-  pivotSchema,
-  comboSchema,
-  multiplesSchema,
-  heatmapSchema,
-  retentionSchema,
-  scatterSchema,
-  funnelSchema,
-  waterfallSchema,
-  textSchema,
-]);
-
-export const WIDGET_TYPES = widgetUnionSchema.options.map(({ shape }) => shape.type.value);
-export type WidgetType = (typeof WIDGET_TYPES)[number];
-
-export const WIDGET_TRAITS: Record<WidgetType, WidgetTraits> = {
-  line: LINE_TRAITS,
-  bar: BAR_TRAITS,
-  kpi: KPI_TRAITS,
-  summary: SUMMARY_TRAITS,
-  pivot: SUMMARY_TRAITS,
-  table: TABLE_TRAITS,
-  image: IMAGE_TRAITS,
-  combo: COMBO_TRAITS,
-  multiples: MULTIPLES_TRAITS,
-  heatmap: HEATMAP_TRAITS,
-  retention: RETENTION_TRAITS,
-  scatter: SCATTER_TRAITS,
-  funnel: FUNNEL_TRAITS,
-  waterfall: WATERFALL_TRAITS,
-  text: IMAGE_TRAITS,
-};
-
 type WidgetQuery =
   | Query<'chart'>
   | Query<'rows'>
@@ -67,34 +27,58 @@ type WidgetQuery =
   | Query<'scatter'>
   | Query<'waterfall'>
   | Query<'retention'>;
-type DefinitionOf<Type extends WidgetType> = z.output<typeof widgetUnionSchema> & { type: Type };
 
-/** Null for a type that reads no dataset. */
-const QUERY_BUILDERS: { [Type in WidgetType]: ((definition: DefinitionOf<Type>) => WidgetQuery) | null } = {
-  line: buildLineQuery,
-  bar: buildBarQuery,
-  kpi: buildKpiQuery,
-  summary: buildCrosstabQuery,
-  pivot: buildPivotQuery,
-  table: buildTableQuery,
-  image: null,
-  combo: buildComboQuery,
-  multiples: buildMultiplesQuery,
-  heatmap: buildHeatmapQuery,
-  retention: buildRetentionQuery,
-  scatter: buildScatterQuery,
-  funnel: buildFunnelQuery,
-  waterfall: buildWaterfallQuery,
-  text: null,
+/** `buildQuery` is null for a type that reads no dataset. */
+function defineType<Schema extends z.ZodType>(
+  schema: Schema,
+  traits: WidgetTraits,
+  buildQuery: ((definition: z.output<Schema>) => WidgetQuery) | null,
+) {
+  return { schema, traits, buildQuery };
+}
+
+/**
+ * In the gallery's order. `firestore.rules` lists the same types. They are functions, so that the app evaluates a
+ * type's file, which builds its schema, only when it meets the type.
+ */
+const TYPE_LOADERS = {
+  line: () => defineType(lineSchema, LINE_TRAITS, buildLineQuery),
+  bar: () => defineType(barSchema, BAR_TRAITS, buildBarQuery),
+  kpi: () => defineType(kpiSchema, KPI_TRAITS, buildKpiQuery),
+  table: () => defineType(tableSchema, TABLE_TRAITS, buildTableQuery),
+  image: () => defineType(imageSchema, IMAGE_TRAITS, null),
+  summary: () => defineType(summarySchema, SUMMARY_TRAITS, buildCrosstabQuery),
+  pivot: () => defineType(pivotSchema, SUMMARY_TRAITS, buildPivotQuery),
+  combo: () => defineType(comboSchema, COMBO_TRAITS, buildComboQuery),
+  multiples: () => defineType(multiplesSchema, MULTIPLES_TRAITS, buildMultiplesQuery),
+  heatmap: () => defineType(heatmapSchema, HEATMAP_TRAITS, buildHeatmapQuery),
+  retention: () => defineType(retentionSchema, RETENTION_TRAITS, buildRetentionQuery),
+  scatter: () => defineType(scatterSchema, SCATTER_TRAITS, buildScatterQuery),
+  funnel: () => defineType(funnelSchema, FUNNEL_TRAITS, buildFunnelQuery),
+  waterfall: () => defineType(waterfallSchema, WATERFALL_TRAITS, buildWaterfallQuery),
+  text: () => defineType(textSchema, IMAGE_TRAITS, null),
 };
+
+export type WidgetType = keyof typeof TYPE_LOADERS;
+export const WIDGET_TYPES = Object.keys(TYPE_LOADERS) as WidgetType[];
+
+export type TypeSchema = ReturnType<(typeof TYPE_LOADERS)[WidgetType]>['schema'];
+
+export function getTypeSchema(type: WidgetType): TypeSchema {
+  return TYPE_LOADERS[type]().schema;
+}
+
+export function getWidgetTraits(type: WidgetType): WidgetTraits {
+  return TYPE_LOADERS[type]().traits;
+}
 
 /**
  * The query that a widget draws. It holds only what the widget shows, so a reader of the widget may run it.
  * Throws a `DomainError` that names what the definition lacks.
  */
-export function buildWidgetQuery<Type extends WidgetType>(definition: DefinitionOf<Type>): WidgetQuery {
-  const type: Type = definition.type;
-  const buildQuery = QUERY_BUILDERS[type];
+export function buildWidgetQuery(definition: z.output<TypeSchema>): WidgetQuery {
+  const { buildQuery } = TYPE_LOADERS[definition.type]();
   if (!buildQuery) throw new DomainError('widgetHasNoDataset');
-  return buildQuery(definition);
+  // `defineType` has checked that the builder takes the definitions of its own type.
+  return buildQuery(definition as never);
 }

@@ -3,14 +3,20 @@ import { z } from 'zod';
 
 import { idSchema } from '../common/primitives';
 import type { SharedOptions } from './shared-options';
-import { WIDGET_TRAITS, type WidgetType, widgetUnionSchema } from './widget-types';
+import {
+  getTypeSchema,
+  getWidgetTraits,
+  type TypeSchema,
+  WIDGET_TYPES,
+  type WidgetType,
+} from './widget-types';
 
 export type { ValueFormat } from '../datasets/value-format';
 export { type Aggregation, AGGREGATIONS, isAdditive } from '../queries/aggregations';
 export type { RowSort } from '../queries/query';
-export { buildWidgetQuery, WIDGET_TRAITS, WIDGET_TYPES, type WidgetType } from './widget-types';
+export { buildWidgetQuery, getWidgetTraits, WIDGET_TYPES, type WidgetType } from './widget-types';
 
-type UnionMember = z.output<typeof widgetUnionSchema>;
+type UnionMember = z.output<TypeSchema>;
 type KeyOfUnion<Union> = Union extends unknown ? keyof Union : never;
 type ValueInUnion<Union, Key> = Union extends unknown ? Union[Key & keyof Union] : never;
 
@@ -25,12 +31,14 @@ type WithAllOptionKeys<Member extends UnionMember> = Member extends unknown
 
 export type WidgetDefinition = WithAllOptionKeys<UnionMember>;
 
-type DefinitionInput = Omit<z.input<typeof widgetUnionSchema>, 'options'> & {
-  options?: WidgetOptions | z.input<typeof widgetUnionSchema>['options'];
+type DefinitionInput = Omit<z.input<TypeSchema>, 'options'> & {
+  options?: WidgetOptions | z.input<TypeSchema>['options'];
 };
 
 /** Parsing drops the options that the definition's type does not have. */
-export const widgetDefinitionSchema: z.ZodType<WidgetDefinition, DefinitionInput> = widgetUnionSchema;
+export const widgetDefinitionSchema: z.ZodType<WidgetDefinition, DefinitionInput> = z.lazy(() =>
+  z.discriminatedUnion('type', WIDGET_TYPES.map(getTypeSchema) as [TypeSchema, ...TypeSchema[]]),
+);
 
 /** What `widgets/{dashboardId}_{slot}` holds beside the definition. Slots 0–19 let the rules cap the count. */
 export const widgetPlacementSchema = z.object({
@@ -46,21 +54,21 @@ export type Widget = z.infer<typeof widgetSchema>;
 
 /** Whether the widget reads a dataset at all. */
 export function hasQuery({ type }: { type: WidgetType }): boolean {
-  return WIDGET_TRAITS[type].content !== 'static';
+  return getWidgetTraits(type).content !== 'static';
 }
 
 /** Whether the widget shows aggregates of its `measure`. Another type may name a `measure` and not show it. */
 export function showsMeasure({ type }: { type: WidgetType }): boolean {
-  return WIDGET_TRAITS[type].content === 'measure';
+  return getWidgetTraits(type).content === 'measure';
 }
 
 /** Whether the widget shows single rows of its dataset. */
 export function showsRows({ type }: { type: WidgetType }): boolean {
-  return WIDGET_TRAITS[type].content === 'rows';
+  return getWidgetTraits(type).content === 'rows';
 }
 
 export function hasDimension({ type }: { type: WidgetType }): boolean {
-  return WIDGET_TRAITS[type].dimensionTypes.length > 0;
+  return getWidgetTraits(type).dimensionTypes.length > 0;
 }
 
 /** The fields by which the widget groups rows. */
@@ -73,9 +81,7 @@ export function listDimensionNames(definition: WidgetDefinition): string[] {
 }
 
 export function listOptionKeys(type: WidgetType): WidgetOptionKey[] {
-  return widgetUnionSchema.options.flatMap(({ shape }) =>
-    shape.type.value === type ? shape.options.in.unwrap().keyof().options : [],
-  );
+  return getTypeSchema(type).shape.options.in.unwrap().keyof().options;
 }
 
 /** Whether those of `options` that the type has are valid for it. */
@@ -84,7 +90,7 @@ export function acceptsOptions(type: WidgetType, options: WidgetOptions): boolea
 }
 
 export function getComparison({ type, options }: WidgetDefinition): SharedOptions['comparison'] {
-  return options.comparison ?? WIDGET_TRAITS[type].defaultComparison;
+  return options.comparison ?? getWidgetTraits(type).defaultComparison;
 }
 
 /** The definition with those of `changes` that its type has. An undefined value removes the option. */
@@ -107,5 +113,5 @@ export function getDashboardIdOfWidget(widgetId: string): string | undefined {
 /** Equal on app and server for equal definitions, so a result can be matched with the widget it answers. */
 export function getDefinitionHash(definition: WidgetDefinition): string {
   // Parsing drops the document's own fields and fixes key order; JSON drops undefined options.
-  return hash(JSON.stringify(widgetDefinitionSchema.parse(definition)));
+  return hash(JSON.stringify(getTypeSchema(definition.type).parse(definition)));
 }

@@ -2,7 +2,7 @@ import IconTable from '@tabler/icons-react-native/IconTable';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { type Widget, WIDGET_TRAITS } from '@core/widgets/widgets';
+import { getWidgetTraits, type Widget } from '@core/widgets/widgets';
 
 import { NotAppliedBadge } from '@/components/filters/not-applied-badge';
 import { Card } from '@/components/ui/card';
@@ -39,7 +39,7 @@ export function FullScreenWidget({ widget, view, initialPage, mode, onModeChange
   const describeResult = useResultDescription();
   const { snapshot } = read;
   const { icon, Summary } = getQueryModule(widget);
-  const { isTabular } = WIDGET_TRAITS[widget.type];
+  const { isTabular } = getWidgetTraits(widget.type);
   const display = isTabular ? 'table' : mode;
   // A table cannot be pinched, but must say if it shows only the zoomed days.
   const zoomBar = (display === 'chart' || Boolean(zoomControls.zoom)) && <ZoomBar {...zoomControls} />;

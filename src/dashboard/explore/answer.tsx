@@ -2,7 +2,7 @@ import { use, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Filter } from '@core/queries/filters';
-import { mergeOptions, WIDGET_TRAITS } from '@core/widgets/widgets';
+import { getWidgetTraits, mergeOptions } from '@core/widgets/widgets';
 
 import { Sheet } from '@/components/ui/sheet';
 
@@ -44,7 +44,7 @@ function AnswerTile({ question, onChange }: AnswerProps) {
   const controls = useQuestionControls({ question, onChange });
   const tileControls = useMemo(() => ({ ...controls, openFullScreen: setMode }), [controls]);
   const { icon } = getQueryModule(question);
-  const { isTabular } = WIDGET_TRAITS[question.type];
+  const { isTabular } = getWidgetTraits(question.type);
 
   function closeFullScreen() {
     setMode(null);

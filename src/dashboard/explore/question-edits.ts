@@ -6,9 +6,9 @@ import type { TimeGrain } from '@core/time/date-time';
 import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 import { toMeasureProperties } from '@core/widgets/widget-measures';
 import {
+  getWidgetTraits,
   mergeOptions,
   showsMeasure,
-  WIDGET_TRAITS,
   type WidgetDefinition,
   widgetDefinitionSchema,
 } from '@core/widgets/widgets';
@@ -51,7 +51,7 @@ export function changeGrouping(
   if (!dimension) return changeType(question, createChart('kpi', datasetId, {}), fields);
   const chart = createChart(dimension.type === 'date' ? 'line' : 'bar', datasetId, { dimension });
   const converted =
-    question.options.measures && WIDGET_TRAITS[question.type].dimensionTypes.includes(dimension.type)
+    question.options.measures && getWidgetTraits(question.type).dimensionTypes.includes(dimension.type)
       ? question
       : changeType(question, chart, fields);
   return changeDimension(mergeOptions(converted, { grain: undefined }), dimension.name, fields);

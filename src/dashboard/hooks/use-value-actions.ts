@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { getGroupFilters, getRunningTotalFilters } from '@/utils/group-filters';
 import type { Filter } from '@core/queries/filters';
 import type { ChartResult, Group } from '@core/queries/results';
-import { hasDimension, showsMeasure, WIDGET_TRAITS } from '@core/widgets/widgets';
+import { getWidgetTraits, hasDimension, showsMeasure } from '@core/widgets/widgets';
 
 import { useIsOffline } from '@/hooks/use-is-offline';
 
@@ -133,7 +133,7 @@ function listViewActions({ snapshot, display, controls, handlers, isOffline, t }
       onPress: () => openFullScreen('chart'),
     });
   }
-  if (openFullScreen && hasDimension(snapshot.widget) && !WIDGET_TRAITS[snapshot.widget.type].isTabular) {
+  if (openFullScreen && hasDimension(snapshot.widget) && !getWidgetTraits(snapshot.widget.type).isTabular) {
     actions.push({
       label: t('actions.showAsTable'),
       icon: IconTable,

@@ -6,7 +6,7 @@ import { DomainError } from '@core/errors/domain-error';
 import { isCrosstabResult } from '@core/queries/crosstab';
 import type { ResultHeader, WidgetResult } from '@core/queries/results';
 import { isSupported, type StoredWidget } from '@core/widgets/stored-widgets';
-import { getDefinitionHash, hasQuery, type Widget, WIDGET_TRAITS } from '@core/widgets/widgets';
+import { getDefinitionHash, getWidgetTraits, hasQuery, type Widget } from '@core/widgets/widgets';
 
 import type { Formatters } from '@/i18n/use-formatters';
 import { isTransientError, toDomainError } from '@/lib/errors';
@@ -60,7 +60,7 @@ async function createContent(
   source: ReportSource,
 ): Promise<Partial<ReportBlock>> {
   if (result.rowCount === 0) return { captions: [{ text: source.t('states.noRows') }] };
-  if (WIDGET_TRAITS[widget.type].isTabular && isCrosstabResult(result))
+  if (getWidgetTraits(widget.type).isTabular && isCrosstabResult(result))
     return { table: await readCrosstabTable(request, { widget, result }, source) };
   if ('table' in result) return { table: await readRowsTable(request, result, source) };
   const snapshot = { widget, result, filters: source.view.filters };

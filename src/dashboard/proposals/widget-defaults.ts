@@ -3,7 +3,7 @@ import { hasCalendarValues, hasCodeValues } from '@core/datasets/code-fields';
 import { getFieldRole, inferMeasureOptions } from '@core/datasets/field-roles';
 import type { ProfileResult } from '@core/queries/results';
 import {
-  WIDGET_TRAITS,
+  getWidgetTraits,
   type WidgetDefinition,
   widgetDefinitionSchema,
   type WidgetOptions,
@@ -28,7 +28,7 @@ export function getDimensionOptions(type: WidgetType, dimension: FieldProfile): 
   const isNumber = dimension.type === 'number';
   const hasManyGroups = dimension.distinctCount > MAX_DEFAULT_BAR_COUNT;
   if (isNumber && hasManyGroups && !hasCodeValues(dimension)) return { isBinned: true };
-  if (hasCalendarValues(dimension) || (isNumber && !hasManyGroups) || WIDGET_TRAITS[type].isSequential)
+  if (hasCalendarValues(dimension) || (isNumber && !hasManyGroups) || getWidgetTraits(type).isSequential)
     return { sort: 'label' };
   return hasManyGroups ? { topCount: DEFAULT_TOP_COUNT } : {};
 }

@@ -11,7 +11,7 @@ import { isPlainMeasure } from '@core/metrics/measures';
 import { MAX_METRICS } from '@core/queries/query';
 import { listCalculations } from '@core/widgets/crosstab-options';
 import { listWidgetMeasures } from '@core/widgets/widget-measures';
-import { WIDGET_TRAITS } from '@core/widgets/widgets';
+import { getWidgetTraits } from '@core/widgets/widgets';
 
 import { FormField } from '@/components/ui/form-field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -30,7 +30,7 @@ import { MeasureEditor, type MeasureRole } from './measure-editor';
 export function MeasureList(props: DefinitionControlsProps & { measureRole?: MeasureRole }) {
   const { definition, fields, measureRole, onChange } = props;
   const { min: minCount = 1, max: maxCount = MAX_METRICS } =
-    WIDGET_TRAITS[definition.type].measureCounts ?? {};
+    getWidgetTraits(definition.type).measureCounts ?? {};
   const { t } = useTranslation(['crosstabs', 'metrics', 'common']);
   const { t: translateChart } = useTranslation('charts');
   const styles = useStyles();

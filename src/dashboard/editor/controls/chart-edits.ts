@@ -8,16 +8,16 @@ import { findField } from '@core/datasets/fields';
 import type { NamedMetric } from '@core/metrics/metrics';
 import { acceptsLookedUpField, AGGREGATION_TRAITS } from '@core/queries/aggregations';
 import {
-  isAdditive,
-  mergeOptions,
-  getComparison,
-  hasDimension,
-  listOptionKeys,
-  WIDGET_TRAITS,
-  type WidgetOptionKey,
   type Aggregation,
   AGGREGATIONS,
+  getComparison,
+  getWidgetTraits,
+  hasDimension,
+  isAdditive,
+  listOptionKeys,
+  mergeOptions,
   type WidgetDefinition,
+  type WidgetOptionKey,
   type WidgetOptions,
 } from '@core/widgets/widgets';
 
@@ -66,7 +66,7 @@ export function getApplicableOptions(
   const isCompared = dateFieldCount > 0 && getComparison(definition) !== 'none';
   const conditions: Partial<Record<WidgetOptionKey, boolean>> = {
     sort: isRanked,
-    topCount: isRanked && !WIDGET_TRAITS[type].isSequential,
+    topCount: isRanked && !getWidgetTraits(type).isSequential,
     grain: dimensionType === 'date',
     forecastPeriods: dimensionType === 'date' && !options.splitBy && options.transform !== 'share-of-total',
     isBinned: dimensionType === 'number',

@@ -1,6 +1,6 @@
 import type { FieldProfile } from '@core/dashboards/viewer-fields';
 import { type Field, findField } from '@core/datasets/fields';
-import { WIDGET_TRAITS, type WidgetDefinition } from '@core/widgets/widgets';
+import { getWidgetTraits, type WidgetDefinition } from '@core/widgets/widgets';
 
 import { FIELD_TYPE_ICONS } from '@/components/field-type-icons';
 import type { FormFieldProps } from '@/components/ui/form-field';
@@ -19,7 +19,7 @@ export function listDimensionChoices({
   definition,
   fields,
 }: Omit<DefinitionControlsProps, 'onChange'>): FieldProfile[] {
-  return WIDGET_TRAITS[definition.type].dimensionTypes.flatMap((type) =>
+  return getWidgetTraits(definition.type).dimensionTypes.flatMap((type) =>
     fields.filter((field) => field.type === type),
   );
 }

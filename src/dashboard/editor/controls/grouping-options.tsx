@@ -2,7 +2,7 @@ import { MAX_GROUPS, SERIES_COUNTS } from '@core/common/limits';
 import { findField } from '@core/datasets/fields';
 import { GRAINS } from '@core/time/calendar';
 import { TIME_GRAINS } from '@core/time/date-time';
-import { acceptsOptions, WIDGET_TRAITS } from '@core/widgets/widgets';
+import { acceptsOptions, getWidgetTraits } from '@core/widgets/widgets';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/ui/field-row';
@@ -40,7 +40,7 @@ export function GroupingOptions({
   /** Bars start with as many series as there can be, so that Other hides little. So many lines would tangle. */
   function selectSplit(name: string | null) {
     const showsMost =
-      !WIDGET_TRAITS[definition.type].isSequential && countValues(name) > SERIES_COUNTS.default + 1;
+      !getWidgetTraits(definition.type).isSequential && countValues(name) > SERIES_COUNTS.default + 1;
     onOptionsChange({ splitBy: name ?? undefined, seriesCount: showsMost ? SERIES_COUNTS.max : undefined });
   }
 

@@ -7,9 +7,9 @@ import type { WidgetMeasure } from '@core/widgets/crosstab-options';
 import { listWidgetMeasures, toMeasureProperties } from '@core/widgets/widget-measures';
 import {
   acceptsOptions,
+  getWidgetTraits,
   listDimensionNames,
   listOptionKeys,
-  WIDGET_TRAITS,
   type WidgetDefinition,
   widgetDefinitionSchema,
   type WidgetOptions,
@@ -19,9 +19,9 @@ import { changeDimension, changeOptions } from '../controls/chart-edits';
 
 /** As many measures as the type of `defaults` takes. Its own fill up for any that `definition` lacks. */
 function convertMeasures(definition: WidgetDefinition, defaults: WidgetDefinition): WidgetMeasure[] {
-  const { min = 1, max } = WIDGET_TRAITS[defaults.type].measureCounts ?? {};
+  const { min = 1, max } = getWidgetTraits(defaults.type).measureCounts ?? {};
   const defaultMeasures = listWidgetMeasures(defaults);
-  const staysLine = WIDGET_TRAITS[definition.type].isSequential && defaultMeasures[0]?.mark !== undefined;
+  const staysLine = getWidgetTraits(definition.type).isSequential && defaultMeasures[0]?.mark !== undefined;
   const kept = listWidgetMeasures(definition).map((entry): WidgetMeasure =>
     staysLine ? { ...entry, mark: 'line' } : entry,
   );
@@ -39,7 +39,9 @@ function pickDimension(
   groupedFields: readonly FieldProfile[],
   { type }: WidgetDefinition,
 ): FieldProfile | undefined {
-  const candidates = groupedFields.filter((field) => WIDGET_TRAITS[type].dimensionTypes.includes(field.type));
+  const candidates = groupedFields.filter((field) =>
+    getWidgetTraits(type).dimensionTypes.includes(field.type),
+  );
   const axisField = listOptionKeys(type).includes('splitBy')
     ? candidates.find((field) => field.type !== 'text')
     : undefined;
