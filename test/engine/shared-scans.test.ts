@@ -1,4 +1,8 @@
 // Scans that no pre-aggregate serves, within calls whose buffers are small enough to overflow.
+import { setImmediate } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
 import { SUM_REDUCER } from '@server/engine/kernels/accumulate';
 import { createScanCache } from '@server/engine/memoize';
 import { SCANS_PER_BUILD } from '@server/engine/preaggregates/admission';
@@ -97,6 +101,21 @@ it('sums a few selected rows exactly beside a value that needs more digits', () 
     { filters: [filterIn('region', 'A')] },
   );
   expect(totals).toEqual([0.3, 0.15]);
+});
+
+it('keeps no grouped column alive for the rest of the call', async () => {
+  const scans = createScanCache();
+  function groupNewColumn() {
+    const table = createTable(FIELD_TYPES, ROWS);
+    runSummary(table, { dimensions: ['product'], metrics: ['count()'] }, { scans });
+    return new WeakRef(table.columns.get('product'));
+  }
+  const columnRef = groupNewColumn();
+  // A WeakRef holds its target until the current task ends.
+  await setImmediate();
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc()');
+  expect(columnRef.deref()?.type).toBeUndefined();
 });
 
 it('drops only the oldest scans of a call that exceeds its budget', () => {

@@ -14,6 +14,12 @@ interface SharedPairs {
   toGroups: Grouping;
 }
 
+/** A call holds it outside any budget, so it keeps neither the codes nor their columns alive. */
+interface ScannedGrouping {
+  codesRef: WeakRef<Uint32Array>;
+  groupCount: number;
+}
+
 /** With fewer selected rows for each pair, merging the states costs more than the scan that it saves. */
 const MIN_ROWS_PER_PAIR = 8;
 /** A shorter scan takes less time than looking for its pairs. */
@@ -22,7 +28,7 @@ export const MIN_PAIRED_ROWS = 4_096;
 /** By the key of either side. */
 const sharedPairs = createSharedCache<SharedPairs>();
 
-function getKey({ codes }: Grouping): string {
+function getKey({ codes }: Pick<Grouping, 'codes'>): string {
   return String(getObjectId(codes));
 }
 
@@ -32,20 +38,30 @@ function pairGroupings(outer: Grouping, inner: Grouping): void {
   sharedPairs.set(getKey(inner), { byRow, toGroups: toInner });
 }
 
+/** One of `scanned` that has no pairs yet, and few enough with `grouping` for a scan of `rowCount` rows. */
+function findPartner(
+  scanned: Iterable<ScannedGrouping>,
+  grouping: Grouping,
+  rowCount: number,
+): Grouping | null {
+  for (const { codesRef, groupCount } of scanned) {
+    if (groupCount * grouping.groupCount * MIN_ROWS_PER_PAIR > rowCount) continue;
+    const codes = codesRef.deref();
+    if (codes?.length === grouping.codes.length && !sharedPairs.get(getKey({ codes })))
+      return { codes, groupCount };
+  }
+  return null;
+}
+
 /** Counts the demand for pairing `grouping` with one that `selection` was scanned by, and pairs them if it suffices. */
 function recordScan({ identity, rows, scans }: Selection, grouping: Grouping): void {
-  const scanned = identity.getOrCompute('unpaired-groupings', [], () => new Map<string, Grouping>());
+  const scanned = identity.getOrCompute('unpaired-groupings', [], () => new Map<string, ScannedGrouping>());
   if (scanned.has(getKey(grouping))) return;
-  const tableRowCount = grouping.codes.length;
-  const partner = [...scanned.values()].find(
-    (other) =>
-      other.codes.length === tableRowCount &&
-      other.groupCount * grouping.groupCount * MIN_ROWS_PER_PAIR <= rows.length &&
-      !sharedPairs.get(getKey(other)),
-  );
-  scanned.set(getKey(grouping), grouping);
+  const partner = findPartner(scanned.values(), grouping, rows.length);
+  scanned.set(getKey(grouping), { codesRef: new WeakRef(grouping.codes), groupCount: grouping.groupCount });
   if (!partner) return;
   const key = `pairs:${getKey(partner)}:${getKey(grouping)}`;
+  const tableRowCount = grouping.codes.length;
   if (admitBuild({ key, tableRowCount, missingRowCount: tableRowCount }, scans))
     pairGroupings(partner, grouping);
 }
