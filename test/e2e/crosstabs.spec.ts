@@ -99,6 +99,14 @@ test.describe('summary tables and pivots', { tag: '@charts' }, () => {
     await expect(getButton(table, 'Total')).toBeInViewport({ ratio: 1 });
   });
 
+  test('a pivot by month opens on its latest months', async ({ page, team }) => {
+    const rows = range(1, 10).map((month) => ({ region: 'North', amount: month, day: `2026-0${month}-01` }));
+    const options = { measures, columnDimension: { field: 'day', grain: 'month' } };
+    await openDashboard(page, team, { dataset: { ...SALES, rows }, widgets: [{ type: 'pivot', options }] });
+
+    await expect(getButton(page, /^North, Sep\w*\s2026/)).toBeInViewport();
+  });
+
   test('a cell of a pivot opens its rows', async ({ page, team }) => {
     await openTable(
       page,

@@ -14,6 +14,15 @@ const IS_WEB = Platform.OS === 'web';
 
 const ScrollOffsetContext = createContext<Animated.Value | number>(0);
 
+/** In a browser, the view's own methods would reset the other axis. */
+function setElementOffset(
+  scrollView: ScrollView | null,
+  name: 'scrollLeft' | 'scrollTop',
+  offset: number,
+): void {
+  if (scrollView) (scrollView.getScrollableNode() as HTMLElement)[name] = offset;
+}
+
 export function TableRow({ style, ...props }: ViewProps) {
   return <View role="row" {...props} style={[styles.row, style]} />;
 }
@@ -50,16 +59,17 @@ export function TableScrollView(props: TableScrollViewProps) {
   const horizontalScrollRef = useRef<ScrollView>(null);
   const verticalScrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (IS_WEB) (horizontalScrollRef.current?.getScrollableNode() as HTMLElement).scrollTop = 0;
+    if (IS_WEB) setElementOffset(horizontalScrollRef.current, 'scrollTop', 0);
     else verticalScrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [firstRowKey]);
 
   const alignedWidthRef = useRef(0);
   /** Not for a change of height alone, as when a group expands. */
   function scrollToStartPosition(width: number) {
-    if (startsAtEnd && width !== alignedWidthRef.current)
-      horizontalScrollRef.current?.scrollToEnd({ animated: false });
+    if (!startsAtEnd || width === alignedWidthRef.current) return;
     alignedWidthRef.current = width;
+    if (IS_WEB) setElementOffset(horizontalScrollRef.current, 'scrollLeft', width);
+    else horizontalScrollRef.current?.scrollToEnd({ animated: false });
   }
 
   const onScroll = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {

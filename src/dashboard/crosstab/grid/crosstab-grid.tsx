@@ -29,7 +29,7 @@ export function CrosstabGrid({ lines, shader, actions, isInline, ...headerProps 
   const columnEnds = [...cumsum(blocks.flatMap(() => columnWidths))];
 
   const { blockWindow, trackOffset } = useBlockWindow(
-    presenter,
+    { presenter, lines },
     {
       blockCount: blocks.length,
       blockWidth,
