@@ -27,14 +27,8 @@ export function PortalScreen() {
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
 
-  // A link opens its dashboard over the portal, whose cards would be queried unseen.
-  if (!wasFocused) {
-    return (
-      <Screen title={workspace.name}>
-        <CardListSkeleton />
-      </Screen>
-    );
-  }
+  // A link opens its dashboard over the portal, whose cards would be queried unseen. A skeleton would pulse unseen.
+  if (!wasFocused) return <Screen title={workspace.name}>{null}</Screen>;
 
   if (!read.data?.length) {
     return (
