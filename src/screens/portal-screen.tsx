@@ -28,7 +28,7 @@ export function PortalScreen() {
   const isSearching = searchText !== null;
 
   // A link opens its dashboard over the portal, whose cards would be queried unseen. A skeleton would pulse unseen.
-  if (!wasFocused) return <Screen title={workspace.name}>{null}</Screen>;
+  if (!wasFocused) return <Screen title={workspace.name} />;
 
   if (!read.data?.length) {
     return (
