@@ -10,8 +10,8 @@ import type { Column, Grouping } from './table';
 export interface ScanPart {
   /** Absent for the whole table. */
   block?: RowRange;
-  /** Absent if a pre-aggregate serves the rows. */
-  listedRowCount?: number;
+  /** Set if no pre-aggregate serves the rows. */
+  isListed?: true;
   /** These take a value for each row of `block`, and lay them out as `reduceValues` needs them. */
   arrangeIntegers: (values: Int32Array) => Int32Array;
   arrangeNumbers: (values: Float64Array) => Float64Array;
@@ -58,7 +58,7 @@ function reduceListedRows<Values extends Int32Array | Float64Array | null>(
 export function createListedPart(selection: Selection, grouping: Grouping): ScanPart {
   const rows = { selection, grouping, canPair: grouping.columns !== undefined };
   return {
-    listedRowCount: selection.rows.length,
+    isListed: true,
     arrangeIntegers: (values) => values,
     arrangeNumbers: (values) => values,
     getValues: (_name, _column, arrangeValues) => arrangeValues(),

@@ -26,7 +26,7 @@ import { createListedPart, type ScanPart } from './scan-parts';
 import { type Selection, shareScan } from './selection';
 import { type Column, getRowCount, type Grouping, type NumberColumn } from './table';
 
-const MAX_FEW_ROWS_SHARE = 1 / 16;
+const MAX_SELECTED_SHARE = 1 / 8;
 
 /** All groupings with a single group are equal. */
 export function getGroupingId({ codes, groupCount }: Grouping): number | string {
@@ -124,11 +124,24 @@ function sumPart(part: ScanPart, { groupCount }: Grouping, column: NumberColumn)
   return { limbs, places: values.places };
 }
 
-/** Encodes only the selected values. After a load, encoding the whole column would take most of the query's time. */
-function sumFewRows(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {
-  const values = shareScan(selection, `limbs:${getObjectId(column)}`, () =>
-    encodeValues(takeNumbers(column.values, selection.rows), column.decimalPlaces),
-  );
+/**
+ * After a load, encoding a whole column would take most of a selective query's time. So only the selected values are
+ * encoded, until such selections add up to `MAX_SELECTED_SHARE` of the column. From then on it gives null.
+ */
+function encodeSelectedValues(selection: Selection, column: NumberColumn): FixedPoint<Int32Array> | null {
+  return shareScan(selection, `limbs:${getObjectId(column)}`, () => {
+    const selected = getOrEncode('selected-row-count', [column], () => ({ rowCount: 0 }));
+    selected.rowCount += selection.rows.length;
+    if (selected.rowCount > MAX_SELECTED_SHARE * column.values.length) return { values: null };
+    return { values: encodeValues(takeNumbers(column.values, selection.rows), column.decimalPlaces) };
+  }).values;
+}
+
+function sumSelectedValues(
+  selection: Selection,
+  grouping: Grouping,
+  values: FixedPoint<Int32Array>,
+): FixedPoint {
   const { codes } = gatherRows(selection, grouping, null);
   const limbs = values.limbs.map((limb) => {
     const sums = createStates(SUM_REDUCER, grouping.groupCount);
@@ -140,10 +153,9 @@ function sumFewRows(selection: Selection, grouping: Grouping, column: NumberColu
 
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {
   return runScan(selection, grouping, { name: 'scan-sums', column }, (parts) => {
-    const { listedRowCount = Infinity } = parts[0]!;
-    const hasFewRows = listedRowCount <= MAX_FEW_ROWS_SHARE * column.values.length;
-    const { limbs, places } = hasFewRows
-      ? sumFewRows(selection, grouping, column)
+    const selectedValues = parts[0]!.isListed && encodeSelectedValues(selection, column);
+    const { limbs, places } = selectedValues
+      ? sumSelectedValues(selection, grouping, selectedValues)
       : parts.map((part) => sumPart(part, grouping, column)).reduce(addFixedPoints);
     return { limbs: compactLimbSums(limbs), places };
   });
