@@ -21,7 +21,6 @@ interface DocumentRequest {
 
 interface KnownDocument {
   value: object;
-  updateTime: Timestamp;
   /** When a read last found it unchanged, in epoch milliseconds. 0 until then, so a busy one is never recent. */
   confirmedAt: number;
 }
@@ -34,6 +33,13 @@ const UPDATE_TIME_ONLY = { fieldMask: ['id'] };
 /** By path. */
 const knownDocuments = createSharedCache<KnownDocument>(({ value }) => estimateBytes(value));
 
+const updateTimes = new WeakMap<object, Timestamp>();
+
+/** When `document`, which must come from a `DocumentReader`, was last written. */
+export function getUpdateTime(document: object): Timestamp {
+  return updateTimes.get(document)!;
+}
+
 function findRecentDocument({ path }: DocumentReference): KnownDocument | undefined {
   const known = knownDocuments.get(path);
   return known && Date.now() - known.confirmedAt < RECENT_DOCUMENT_MS ? known : undefined;
@@ -41,7 +47,7 @@ function findRecentDocument({ path }: DocumentReference): KnownDocument | undefi
 
 /** Renews `known` if `snapshot` is of the same write. */
 function confirmDocument(known: KnownDocument | undefined, snapshot: DocumentSnapshot): object | undefined {
-  if (!known || !snapshot.updateTime?.isEqual(known.updateTime)) return undefined;
+  if (!known || !snapshot.updateTime?.isEqual(getUpdateTime(known.value))) return undefined;
   known.confirmedAt = Date.now();
   return known.value;
 }
@@ -54,7 +60,8 @@ function storeDocument({ schema, ref }: DocumentRequest, snapshot: DocumentSnaps
   if (!snapshot.updateTime) return null;
   try {
     const value = parseDocument(schema, snapshot);
-    knownDocuments.set(ref.path, { value, updateTime: snapshot.updateTime, confirmedAt: 0 });
+    updateTimes.set(value, snapshot.updateTime);
+    knownDocuments.set(ref.path, { value, confirmedAt: 0 });
     return value;
   } catch (cause) {
     return new Error(`Document ${ref.path} is invalid`, { cause });

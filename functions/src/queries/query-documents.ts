@@ -4,7 +4,7 @@ import type { Calendar } from '@core/time/calendar';
 import { getCalendar } from '@core/time/time-zone';
 import { getDashboardIdOfWidget, type WidgetDefinition, widgetDefinitionSchema } from '@core/widgets/widgets';
 import { hasPermission } from '@core/workspaces/permissions';
-import { type Member, memberSchema, type Workspace, workspaceSchema } from '@core/workspaces/workspaces';
+import { type Member, memberSchema } from '@core/workspaces/workspaces';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -15,9 +15,9 @@ import { getDatasetRef, type StoredDataset, storedDatasetSchema } from '../datas
 import { createSharedCache } from '../memory/shared-cache';
 import { readVerifiedEmails } from '../platform/accounts';
 import type { Caller } from '../platform/callable';
-import { getDatabase, parseDocument } from '../platform/firebase';
-import { authorizeMember, getMemberRef, getWorkspaceRef } from '../platform/membership';
-import { limitReadDuration } from '../platform/read-timeout';
+import { getDatabase } from '../platform/firebase';
+import { authorizeMember, getMemberRef } from '../platform/membership';
+import { readCalendarRules } from './calendar-rules';
 import { createDocumentReader, type DocumentReader } from './document-reader';
 import { createPublishedWidgetLoader, readPublishedDashboards } from './published-dashboards';
 
@@ -71,12 +71,6 @@ const knownReferences = createSharedCache<References>();
 /** Likewise, by dataset id: the datasets that it looks up. */
 const knownLookups = createSharedCache<string[]>();
 
-/** `updateWorkspace` raises every member's `calendarVersion` with the calendar, which saves each call a read. */
-const queryingMemberSchema = memberSchema.extend({ calendarVersion: z.int().default(0) });
-
-/** By membership and its `calendarVersion`. Only their calendars are current. */
-const workspaces = createSharedCache<Workspace>();
-
 /** Owners write widgets directly, so a stored one may be invalid. */
 const storedWidgetSchema = z.looseObject({});
 
@@ -94,7 +88,7 @@ export function createQueryDocuments(
   { inspector, readDocument = createDocumentReader() }: QueryOptions = {},
 ): QueryDocuments {
   const readMember = (workspaceId: string, memberUserId: string) =>
-    readDocument(queryingMemberSchema, getMemberRef(workspaceId, memberUserId));
+    readDocument(memberSchema, getMemberRef(workspaceId, memberUserId));
   const readOwnMember = memoizeById((workspaceId: string) => readMember(workspaceId, userId));
 
   async function readReaders(workspaceId: string): Promise<QueryReaders> {
@@ -117,11 +111,8 @@ export function createQueryDocuments(
   async function readCalendar(workspaceId: string): Promise<ZonedCalendar | null> {
     const member = await readOwnMember(workspaceId);
     if (!member) return null;
-    const key = [workspaceId, userId, member.joinedAt, member.calendarVersion].join('/');
-    const workspace = await workspaces.getOrLoad(key, async () =>
-      parseDocument(workspaceSchema, await limitReadDuration(getWorkspaceRef(workspaceId).get())),
-    );
-    return { timeZone: workspace.timeZone, ...getCalendar(workspace, Date.now()) };
+    const rules = await readCalendarRules(member);
+    return { timeZone: rules.timeZone, ...getCalendar(rules, Date.now()) };
   }
 
   const listedDashboards = new Map<string, Dashboard>();

@@ -13,7 +13,7 @@ async function hasRows(transaction: Transaction, workspaceId: string): Promise<b
   return datasets.docs.some((dataset) => dataset.get('rowCount') !== 0);
 }
 
-/** Queries read the caller's membership, and the workspace only when this version has changed. */
+/** Queries read the workspace again only after a write to the caller's membership. */
 async function raiseCalendarVersions(transaction: Transaction, workspaceId: string): Promise<void> {
   const members = await transaction.get(queryByWorkspace('members', workspaceId).select());
   for (const { ref } of members.docs) transaction.update(ref, { calendarVersion: FieldValue.increment(1) });

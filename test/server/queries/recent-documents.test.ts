@@ -77,6 +77,19 @@ describe('the very next call', () => {
     expect((await analyst.call('aggregate', request)).rows[0].labels).toEqual([expectedLabel]);
   });
 
+  test('follows a calendar change that preceded the caller’s first call', async () => {
+    const { admin, analyst, workspaceId, datasetId } = await setUpRecentCall();
+    await admin.call('updateWorkspace', { workspaceId, fiscalYearStartMonth: 4 });
+    const dimensions = [{ field: 'day', grain: 'year' }];
+    const { rows } = await analyst.call('aggregate', {
+      kind: 'query',
+      datasetId,
+      dimensions,
+      metrics: ['count()'],
+    });
+    expect(rows[0].labels).toEqual(['2026-04-01']);
+  });
+
   test('gives no answer unless Firestore confirms its documents', async () => {
     const { queryAgain } = await setUpRecentCall();
     vi.spyOn(getDatabase(), 'getAll').mockRejectedValueOnce(new Error('Injected failure'));
@@ -90,6 +103,12 @@ describe('round trips', () => {
   test('one confirms recent documents without their fields', async () => {
     const { queryAgain } = await setUpRecentCall();
     expect(await recordRoundTrips(queryAgain)).toEqual([{ collections, isWhole: false }]);
+  });
+
+  test('another member’s first call does not read the workspace', async () => {
+    const { admin, queryTotal } = await setUpRecentCall();
+    const roundTrips = await recordRoundTrips(() => queryTotal(admin));
+    expect(roundTrips).toEqual([{ collections, isWhole: true }]);
   });
 
   test('a second reads only the document that changed', async () => {
