@@ -1,9 +1,9 @@
 import { G, Path, type PathProps } from 'react-native-svg';
-import { Bar, Curve, Point, VictoryBar, VictoryLine } from 'victory-native';
+import { Bar, Curve, Point, VictoryBar } from 'victory-native';
 
 import type { TimeSeries } from '@/utils/points';
 
-import type { PlotFrame } from './plot-layout';
+import { getX, getY, type PlotFrame } from './plot-layout';
 
 export type MarkSymbol = 'circle' | 'square' | 'triangleUp' | 'diamond' | 'triangleDown' | 'star' | 'plus';
 
@@ -27,11 +27,6 @@ function MarkPath({ d, style = {} }: { d?: string; style?: PathProps }) {
 }
 
 const MARK_PATH = <MarkPath />;
-const SHARED_PROPS = { standalone: false, groupComponent: <G /> };
-
-function toData(values: TimeSeries) {
-  return values.map((y, x) => ({ x, y }));
-}
 
 interface SeriesMarkProps {
   frame: PlotFrame;
@@ -39,16 +34,15 @@ interface SeriesMarkProps {
   values: TimeSeries;
 }
 
+/** Victory's primitive, because `VictoryLine` would derive again the scales that `frame` already defines. */
 export function LineMark({ frame, values, stroke }: SeriesMarkProps & { stroke: Stroke }) {
+  if (values.length < 2) return null;
   return (
-    <VictoryLine
-      {...SHARED_PROPS}
-      {...frame}
-      data={toData(values)}
-      dataComponent={<Curve pathComponent={MARK_PATH} />}
-      style={{
-        data: { fill: 'none', stroke: stroke.color, strokeWidth: stroke.width, strokeDasharray: stroke.dash },
-      }}
+    <Curve
+      data={values.map((value, index) => ({ _x: index, _y: value }))}
+      scale={{ x: (index: number) => getX(frame, index), y: (value: number) => getY(frame, value) }}
+      pathComponent={MARK_PATH}
+      style={{ fill: 'none', stroke: stroke.color, strokeWidth: stroke.width, strokeDasharray: stroke.dash }}
     />
   );
 }
@@ -84,8 +78,9 @@ export function ColumnMark({
     : { strokeWidth: 0 };
   return (
     <VictoryBar
-      {...SHARED_PROPS}
       {...frame}
+      standalone={false}
+      groupComponent={<G />}
       data={columns.map(({ x, from, to }) => ({ x, y0: from, y: to }))}
       barWidth={columnWidth}
       cornerRadius={cornerRadius}
