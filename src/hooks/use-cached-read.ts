@@ -72,17 +72,14 @@ function useRestoredEntries<Data>(queries: MountedQuery<Data>[]): void {
 
 function toReadState<Data>(
   { revision, isEnabled }: MountedQuery<Data>,
-  {
-    data,
-    error,
-    isFetching,
-    isFetchedAfterMount,
-  }: UseQueryResult<CacheEntry<Data> | null | undefined, ReadError>,
+  result: UseQueryResult<CacheEntry<Data> | null | undefined, ReadError>,
   isOffline: boolean,
 ): CachedReadState<Data> {
+  // A property that was read renders the caller when it changes, as `isFetchedAfterMount` does on a device miss.
+  const { data, error, isFetching } = result;
   const entry = isEnabled ? data : undefined;
   // An error stays on screen during automatic retries, but is not carried into a later visit or revision.
-  const isErrorCurrent = error?.revision === revision && (isFetchedAfterMount || !isFetching);
+  const isErrorCurrent = error?.revision === revision && (result.isFetchedAfterMount || !isFetching);
   return {
     ...createReadState({ entry, error: isErrorCurrent ? error : null, isOffline }),
     isFetching,

@@ -70,7 +70,10 @@ export const Header = memo(function Header({ title, action }: { title: string; a
         </View>
         <View
           style={styles.actions}
-          onLayout={(event) => setActionsWidth(Math.max(MIN_TOUCH_SIZE, event.nativeEvent.layout.width))}
+          onLayout={({ nativeEvent: { layout } }) => {
+            // A screen under another one reports no size.
+            if (layout.width > 0) setActionsWidth(Math.max(MIN_TOUCH_SIZE, layout.width));
+          }}
         >
           {action}
           <IconButton icon={IconMenu2} size={iconSize.navigation} label={t('menu.open')} onPress={openMenu} />

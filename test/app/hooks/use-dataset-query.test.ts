@@ -98,6 +98,19 @@ test('a refused request of a batch fails alone', async () => {
   await waitFor(() => expect(result.current.map((query) => query.status)).toEqual(['error', 'ready']));
 });
 
+test('a miss on the device does not render a loading query again', async () => {
+  const server = createManualServer();
+  const { result, rerender } = await renderQuery(server);
+  await server.answerRequest(0, 15);
+  rerender('South');
+  const loadingState = result.current;
+
+  await server.waitForRequests(2);
+  await advanceTime(20);
+
+  expect(result.current).toBe(loadingState);
+});
+
 test('the previous result is marked stale while new filters load', async () => {
   const server = createManualServer();
   const { result, rerender } = await renderQuery(server);
