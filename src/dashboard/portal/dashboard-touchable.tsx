@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
@@ -14,11 +14,14 @@ const PRESS_DELAY_MS = 60;
 function DashboardPrefetcher({ dashboardId, onDone }: { dashboardId: string; onDone: () => void }) {
   const { data: content, status } = useDashboard(dashboardId);
   const { isReady, prefetch } = useDashboardView(dashboardId, content);
+  const isLoading = status === 'loading';
+  // Before the pressed card is painted.
+  useLayoutEffect(() => {
+    if (!isLoading && isReady) prefetch();
+  }, [isLoading, isReady, prefetch]);
   useEffect(() => {
-    if (status === 'loading') return;
-    if (isReady) prefetch();
-    onDone();
-  }, [status, isReady, prefetch, onDone]);
+    if (!isLoading) onDone();
+  }, [isLoading, onDone]);
   return null;
 }
 
@@ -32,17 +35,30 @@ export function DashboardTouchable({ dashboardId, ...props }: PropsWithChildren<
   const navigation = useNavigation();
   // An id and not a flag, because a list recycles this component for other dashboards.
   const [touchedId, setTouchedId] = useState<string>();
+  const isPrefetchPendingRef = useRef(false);
+
+  function setPrefetchedId(prefetchedId: string | undefined) {
+    isPrefetchPendingRef.current = prefetchedId !== undefined;
+    setTouchedId(prefetchedId);
+  }
+
+  function openDashboard() {
+    const navigate = () => navigation.navigate('Dashboard', { dashboardId });
+    // A tap that is shorter than the delay reports its touch-down only now, and the call must leave first.
+    if (isPrefetchPendingRef.current) requestAnimationFrame(navigate);
+    else navigate();
+  }
+
   return (
     <>
       <Touchable
         {...props}
         unstable_pressDelay={PRESS_DELAY_MS}
-        onPressIn={() => setTouchedId(dashboardId)}
-        // A tap that is shorter than the delay reports its touch-down only now, and the call must leave first.
-        onPress={() => requestAnimationFrame(() => navigation.navigate('Dashboard', { dashboardId }))}
+        onPressIn={() => setPrefetchedId(dashboardId)}
+        onPress={openDashboard}
       />
       {touchedId !== undefined && (
-        <DashboardPrefetcher dashboardId={touchedId} onDone={() => setTouchedId(undefined)} />
+        <DashboardPrefetcher dashboardId={touchedId} onDone={() => setPrefetchedId(undefined)} />
       )}
     </>
   );
