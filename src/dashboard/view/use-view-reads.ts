@@ -1,9 +1,10 @@
 import { isEqual } from 'ohash';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { StoredWidget } from '@core/widgets/stored-widgets';
 
 import { useDatasetQueries, usePrefetchedDatasetQueries } from '@/hooks/use-dataset-query';
+import { useValueAfterPaint } from '@/hooks/use-value-after-paint';
 
 import { usePrefetchedForecasts } from '../forecast/use-prefetched-forecasts';
 import { getDashboardQueries } from '../widget-query';
@@ -19,7 +20,7 @@ export function useViewReads(
   latestView: DashboardView,
 ) {
   // A change of the view reaches the tiles on screen first. New widgets do not wait, since their view is new too.
-  const deferred = useDeferredValue(useMemo(() => ({ widgets, view: latestView }), [widgets, latestView]));
+  const deferred = useValueAfterPaint(useMemo(() => ({ widgets, view: latestView }), [widgets, latestView]));
   const view = deferred.widgets === widgets ? deferred.view : latestView;
   const isReady = view.isReady && widgets !== undefined;
   const queries = useMemo(
@@ -53,9 +54,9 @@ export function useViewReads(
   return {
     reads,
     /** The last view for which every widget has its answer. */
-    answeredView: useDeferredValue(answered.view, null),
+    answeredView: useValueAfterPaint(answered.view, null),
     /** Null before the first answers. */
-    mainDateNames: useDeferredValue(answered.mainDateNames),
+    mainDateNames: useValueAfterPaint(isAnswered ? mainDateNames : answered.mainDateNames),
   };
 }
 
