@@ -109,7 +109,8 @@ test('a viewer breaks a bar down by an open field and drills from there', TAGS, 
 
   await expect(sheet.getByRole('radio')).toHaveText(['product', 'day']);
 
-  await getButton(sheet, /^Tea: 460/).tap({ trial: true });
+  await getButton(sheet, /^Tea: 460/).waitFor();
+  await waitForSheetToSettle(page, 'Break down by');
   await longPress(getButton(sheet, /^Tea: 460/));
 
   await expect(getButton(getTile(page, 'By region'), 'South: 460, 100%')).toBeVisible();
