@@ -19,15 +19,6 @@ export function createScanCache(): ScanCache {
   return new ScanCache();
 }
 
-/** `key` must determine the type of the value. */
-export function getOrCompute<Value extends object>(
-  scans: ScanCache,
-  key: string,
-  compute: () => Value,
-): Value {
-  return scans.getOrScan(scans.root, key, [], compute);
-}
-
 const valuesByOwner = new WeakMap<object, Map<string, unknown>>();
 
 /** Keeps a value for as long as `owner` lives, outside any budget. `key` must identify `compute`. */

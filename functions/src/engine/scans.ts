@@ -111,17 +111,26 @@ export function countValues(selection: Selection, grouping: Grouping, column: Co
   });
 }
 
-function sumPart(part: ScanPart, { groupCount }: Grouping, column: NumberColumn): FixedPoint {
+/** `addLimb` folds the selected rows of one limb into its sums by group. */
+function sumLimbs(
+  values: FixedPoint<Int32Array>,
+  { groupCount }: Grouping,
+  addLimb: (sums: Float64Array, limb: Int32Array) => void,
+): FixedPoint {
+  const limbs = values.limbs.map((limb) => {
+    const sums = createStates(SUM_REDUCER, groupCount);
+    addLimb(sums, limb);
+    return sums;
+  });
+  return { limbs, places: values.places };
+}
+
+function sumPart(part: ScanPart, grouping: Grouping, column: NumberColumn): FixedPoint {
   const values = part.getValues(`limbs:${column.decimalPlaces}`, column, () => {
     const { limbs, places } = encodeFixedPoint(column, part.block);
     return { limbs: limbs.map(part.arrangeIntegers), places };
   });
-  const limbs = values.limbs.map((limb) => {
-    const sums = createStates(SUM_REDUCER, groupCount);
-    part.reduceValues(sums, SUM_REDUCER, limb);
-    return sums;
-  });
-  return { limbs, places: values.places };
+  return sumLimbs(values, grouping, (sums, limb) => part.reduceValues(sums, SUM_REDUCER, limb));
 }
 
 /**
@@ -143,12 +152,9 @@ function sumSelectedValues(
   values: FixedPoint<Int32Array>,
 ): FixedPoint {
   const { codes } = gatherRows(selection, grouping, null);
-  const limbs = values.limbs.map((limb) => {
-    const sums = createStates(SUM_REDUCER, grouping.groupCount);
-    SUM_REDUCER.reduceRows(sums, codes, [0, codes.length], limb);
-    return sums;
-  });
-  return { limbs, places: values.places };
+  return sumLimbs(values, grouping, (sums, limb) =>
+    SUM_REDUCER.reduceRows(sums, codes, [0, codes.length], limb),
+  );
 }
 
 export function scanSums(selection: Selection, grouping: Grouping, column: NumberColumn): FixedPoint {

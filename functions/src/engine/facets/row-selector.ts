@@ -2,7 +2,7 @@ import { sort } from 'd3-array';
 
 import { groupByValue } from '../dictionary';
 import { filterByMask } from '../kernels/filter-rows';
-import { getObjectId, getOrCompute, type ScanCache } from '../memoize';
+import { getObjectId, type ScanCache } from '../memoize';
 import type { Predicate } from '../predicates';
 import { prepareFilter } from '../query/prepare-encodings';
 import { filterRows, findMatchingRows, narrowSelection, type Selection, selectRows } from '../selection';
@@ -57,7 +57,7 @@ export function selectScopedRows(
     ...new Set(rowScope.map((scopePredicates) => selectRows(table, scopePredicates, scans).rows)),
   ];
   const key = `union:${table.rowCount}:${rowLists.map(getObjectId).join()}`;
-  const flags = getOrCompute(scans, key, () => {
+  const flags = scans.getOrScan(scans.root, key, [], () => {
     const isInScope = new Uint32Array(table.rowCount);
     for (const rows of rowLists) for (let i = 0; i < rows.length; i++) isInScope[rows[i]!] = 1;
     return isInScope;

@@ -55,8 +55,7 @@ export function bindChartTarget({ named, expression }: Metric): ChartQuery['targ
 
 /** The widgets of a call get one metric for one formula, by which they recognise the results that they can share. */
 function compileSharedMetric(formula: string, scope: QueryScope) {
-  const compiled = memoizeOn(scope, 'metrics', () => new Memo());
-  return compiled.getOrCompute('metric', [formula], () => {
+  return memoizeOn(scope, `metric:${formula}`, () => {
     const metric = compileMetric(formula, scope);
     return { metric, description: describeMetric(metric) };
   });
